@@ -1,0 +1,3 @@
+import type { StandIns } from './standIns';
+
+export const accountsStandIns: StandIns = () => ({});

@@ -1,0 +1,93 @@
+const APP_ID = process.env.APP_ID ?? 'app.glassine';
+const server = process.env.SERVER_URL ? new URL(process.env.SERVER_URL) : undefined;
+
+// Paths go through the parent folder so that a config in a sibling workspace can extend this one.
+const here = (path) => `../mobile/${path}`;
+
+const faceIDPermission = 'Glassine uses Face ID to unlock your files.';
+const photosPermission = 'Glassine encrypts the photos that you choose before it uploads them.';
+const savePhotosPermission = 'Glassine saves the photos that you download to your library.';
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Glassine',
+  slug: 'glassine',
+  version: '1.0.0',
+  scheme: ['glassine', APP_ID],
+  icon: here('assets/icon.png'),
+  userInterfaceStyle: 'automatic',
+  extra: { serverUrl: server?.origin },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: server && [`applinks:${server.host}`],
+    config: { usesNonExemptEncryption: true },
+    entitlements: {
+      // Background uploads read their encrypted parts while the phone is locked.
+      'com.apple.developer.default-data-protection':
+        'NSFileProtectionCompleteUntilFirstUserAuthentication',
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: here('assets/adaptive-icon.png'),
+      monochromeImage: here('assets/adaptive-icon.png'),
+      backgroundColor: '#1D4E89',
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: server && [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host: server.hostname, pathPrefix: '/s/' }],
+      },
+    ],
+  },
+  web: { output: 'single' },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-asset',
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    'expo-document-picker',
+    'expo-file-system',
+    'expo-font',
+    'expo-image',
+    [
+      'expo-image-picker',
+      { photosPermission, cameraPermission: false, microphonePermission: false },
+    ],
+    ['expo-local-authentication', { faceIDPermission }],
+    'expo-mail-composer',
+    [
+      'expo-media-library',
+      {
+        photosPermission,
+        savePhotosPermission,
+        isAccessMediaLocationEnabled: true,
+        granularPermissions: ['photo', 'video'],
+      },
+    ],
+    ['expo-notifications', { icon: here('assets/notification-icon.png'), color: '#1D4E89' }],
+    ['expo-secure-store', { faceIDPermission }],
+    'expo-sharing',
+    [
+      'expo-splash-screen',
+      {
+        image: here('assets/splash.png'),
+        imageWidth: 96,
+        backgroundColor: '#F4F1EC',
+        dark: { backgroundColor: '#0D0D0F' },
+      },
+    ],
+    'expo-sqlite',
+    'expo-status-bar',
+    'expo-system-ui',
+    'expo-video',
+    'expo-web-browser',
+    'react-native-libsodium',
+  ],
+};

@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { preparePage } from './src/services/browser/general/page';
+import { browserServices } from './src/services/browser/services';
+
+preparePage();
+const services = browserServices(location.origin);
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,46 @@
+import { accounts } from './en/accounts';
+import { activity } from './en/activity';
+import { brand } from './en/brand';
+import { common } from './en/common';
+import { downloads } from './en/downloads';
+import { galleries } from './en/galleries';
+import { home } from './en/home';
+import { library } from './en/library';
+import { notifications } from './en/notifications';
+import { plan } from './en/plan';
+import { player } from './en/player';
+import { requests } from './en/requests';
+import { search } from './en/search';
+import { settings } from './en/settings';
+import { sharing } from './en/sharing';
+import { signatures } from './en/signatures';
+import { team } from './en/team';
+import { trash } from './en/trash';
+import { uploads } from './en/uploads';
+import { viewer } from './en/viewer';
+import { workspaces } from './en/workspaces';
+
+/** One namespace per area. */
+export const en = {
+  accounts,
+  activity,
+  brand,
+  common,
+  downloads,
+  galleries,
+  home,
+  library,
+  notifications,
+  plan,
+  player,
+  requests,
+  search,
+  settings,
+  sharing,
+  signatures,
+  team,
+  trash,
+  uploads,
+  viewer,
+  workspaces,
+};

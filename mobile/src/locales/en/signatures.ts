@@ -1,0 +1,1 @@
+export const signatures = {} as const;

@@ -1,0 +1,39 @@
+import { accountsRoutes, type AccountsParams } from '../screens/accounts/routes';
+import { activityRoutes, type ActivityParams } from '../screens/activity/routes';
+import { brandRoutes, type BrandParams } from '../screens/brand/routes';
+import { galleriesRoutes, type GalleriesParams } from '../screens/galleries/routes';
+import { notificationsRoutes, type NotificationsParams } from '../screens/notifications/routes';
+import { planRoutes, type PlanParams } from '../screens/plan/routes';
+import { requestsRoutes, type RequestsParams } from '../screens/requests/routes';
+import { sharingRoutes, type SharingParams } from '../screens/sharing/routes';
+import { signaturesRoutes, type SignaturesParams } from '../screens/signatures/routes';
+import { teamRoutes, type TeamParams } from '../screens/team/routes';
+import { trashRoutes, type TrashParams } from '../screens/trash/routes';
+import type { Routes } from './types';
+
+export type PageParams = AccountsParams &
+  ActivityParams &
+  BrandParams &
+  GalleriesParams &
+  NotificationsParams &
+  PlanParams &
+  RequestsParams &
+  SharingParams &
+  SignaturesParams &
+  TeamParams &
+  TrashParams;
+
+/** Every screen that is pushed over the tabs. */
+export const pages: Routes<PageParams> = {
+  ...accountsRoutes,
+  ...activityRoutes,
+  ...brandRoutes,
+  ...galleriesRoutes,
+  ...notificationsRoutes,
+  ...planRoutes,
+  ...requestsRoutes,
+  ...sharingRoutes,
+  ...signaturesRoutes,
+  ...teamRoutes,
+  ...trashRoutes,
+};

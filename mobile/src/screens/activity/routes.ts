@@ -1,0 +1,5 @@
+import type { Routes } from '../../navigation/types';
+
+export type ActivityParams = Record<never, never>;
+
+export const activityRoutes: Routes<ActivityParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../../navigation/types';
+
+export type BrandParams = Record<never, never>;
+
+export const brandRoutes: Routes<BrandParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../../navigation/types';
+
+export type GalleriesParams = Record<never, never>;
+
+export const galleriesRoutes: Routes<GalleriesParams> = {};

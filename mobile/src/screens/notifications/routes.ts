@@ -1,0 +1,5 @@
+import type { Routes } from '../../navigation/types';
+
+export type NotificationsParams = Record<never, never>;
+
+export const notificationsRoutes: Routes<NotificationsParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../../navigation/types';
+
+export type RequestsParams = Record<never, never>;
+
+export const requestsRoutes: Routes<RequestsParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../../navigation/types';
+
+export type TeamParams = Record<never, never>;
+
+export const teamRoutes: Routes<TeamParams> = {};

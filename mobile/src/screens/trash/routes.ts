@@ -1,0 +1,5 @@
+import type { Routes } from '../../navigation/types';
+
+export type TrashParams = Record<never, never>;
+
+export const trashRoutes: Routes<TrashParams> = {};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function SidebarWorkspace(): ReactNode {
+  return null;
+}

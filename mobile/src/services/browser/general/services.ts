@@ -1,0 +1,51 @@
+import { setStringAsync } from 'expo-clipboard';
+import { mailtoUrl } from '../../mailto';
+import { createNetwork } from '../../network';
+import type { GeneralServices, NetworkState } from '../../types/general';
+import { Blurhash } from './Blurhash';
+import { DatePicker } from './DatePicker';
+import { Menu } from './Menu';
+import { createStorage } from './storage';
+import { WebView } from './WebView';
+
+// NetInfo's browser build misses the online and offline events wherever `connection` exists.
+function watchNetwork(report: (state: NetworkState) => void): void {
+  const { connection } = navigator as { connection?: EventTarget & { type?: string } };
+  const read = (): void =>
+    report({ online: navigator.onLine, wifi: connection?.type !== 'cellular' });
+  addEventListener('online', read);
+  addEventListener('offline', read);
+  connection?.addEventListener('change', read);
+  read();
+}
+
+async function shareText(text: string): Promise<void> {
+  try {
+    await navigator.share({ text });
+  } catch (error) {
+    const dismissed = error instanceof DOMException && error.name === 'AbortError';
+    if (!dismissed) throw error;
+  }
+}
+
+export function generalServices(serverUrl: string): GeneralServices {
+  return {
+    device: 'browser',
+    serverUrl,
+    storage: createStorage(),
+    network: createNetwork(watchNetwork),
+    copyText: async (text) => void (await setStringAsync(text)),
+    shareText: 'share' in navigator ? shareText : null,
+    composeMail: async (draft) => void open(mailtoUrl(draft), '_blank', 'noopener'),
+    openUrl: async (url) => void open(url, '_blank', 'noopener'),
+    openSettings: null,
+    haptic: () => undefined,
+    applyAppearance(choice, pageColor) {
+      const { style } = document.documentElement;
+      style.colorScheme = choice === 'system' ? 'light dark' : choice;
+      style.backgroundColor = pageColor;
+      document.querySelector('meta[name="theme-color"]')?.setAttribute('content', pageColor);
+    },
+    views: { Menu, DatePicker, WebView, Blurhash },
+  };
+}

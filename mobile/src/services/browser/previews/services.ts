@@ -1,0 +1,4 @@
+import type { PreviewsServices } from '../../types/previews';
+import type { ServiceFactory } from '../../types/general';
+
+export const previewsServices: ServiceFactory<PreviewsServices> = () => ({});

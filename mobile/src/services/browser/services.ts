@@ -1,0 +1,25 @@
+import type { Services } from '../types/services';
+import { accountsServices } from './accounts/services';
+import { downloadsServices } from './downloads/services';
+import { generalServices } from './general/services';
+import { notificationsServices } from './notifications/services';
+import { planServices } from './plan/services';
+import { previewsServices } from './previews/services';
+import { signaturesServices } from './signatures/services';
+import { uploadsServices } from './uploads/services';
+import { viewerServices } from './viewer/services';
+
+export function browserServices(serverUrl: string): Services {
+  const general = generalServices(serverUrl);
+  return {
+    ...general,
+    ...accountsServices(general),
+    ...uploadsServices(general),
+    ...previewsServices(general),
+    ...downloadsServices(general),
+    ...viewerServices(general),
+    ...signaturesServices(general),
+    ...notificationsServices(general),
+    ...planServices(general),
+  };
+}

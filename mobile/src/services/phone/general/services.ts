@@ -1,0 +1,57 @@
+import NetInfo from '@react-native-community/netinfo';
+import { setStringAsync } from 'expo-clipboard';
+import * as MailComposer from 'expo-mail-composer';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Appearance, Linking, Share } from 'react-native';
+import { mailtoUrl } from '../../mailto';
+import { createNetwork } from '../../network';
+import type { GeneralServices, MailDraft } from '../../types/general';
+import { Blurhash } from './Blurhash';
+import { DatePicker } from './DatePicker';
+import { haptic } from './haptic';
+import { Menu } from './Menu';
+import { createStorage } from './storage';
+import { WebView } from './WebView';
+
+async function composeMail(draft: MailDraft): Promise<void> {
+  // iOS offers its composer only to people who use Apple's Mail.
+  if (await MailComposer.isAvailableAsync()) {
+    await MailComposer.composeAsync({
+      recipients: draft.to,
+      subject: draft.subject,
+      body: draft.body,
+    });
+  } else {
+    await Linking.openURL(mailtoUrl(draft));
+  }
+}
+
+export function generalServices(serverUrl: string): GeneralServices {
+  return {
+    device: 'phone',
+    serverUrl,
+    storage: createStorage(),
+    network: createNetwork((report) => {
+      // NetInfo's reachability check would call a third party's host.
+      NetInfo.configure({ reachabilityShouldRun: () => false });
+      NetInfo.addEventListener(({ isConnected, type }) =>
+        report({
+          online: isConnected !== false,
+          wifi: isConnected === true && type !== 'cellular',
+        }),
+      );
+    }),
+    copyText: async (text) => void (await setStringAsync(text)),
+    shareText: async (message) => void (await Share.share({ message })),
+    composeMail,
+    openUrl: async (url) => void (await openBrowserAsync(url)),
+    openSettings: () => Linking.openSettings(),
+    haptic,
+    applyAppearance(choice, pageColor) {
+      Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+      void setBackgroundColorAsync(pageColor);
+    },
+    views: { Menu, DatePicker, WebView, Blurhash },
+  };
+}

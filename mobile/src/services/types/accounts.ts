@@ -1,0 +1,1 @@
+export type AccountsServices = Record<never, never>;

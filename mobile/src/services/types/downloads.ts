@@ -1,0 +1,1 @@
+export type DownloadsServices = Record<never, never>;

@@ -1,0 +1,52 @@
+import type { Views } from './views';
+
+/** Bytes kept on this device and out of its backups. Callers encrypt what they put here. */
+export interface LocalStorage {
+  get(key: string): Promise<Uint8Array<ArrayBuffer> | undefined>;
+  set(key: string, value: Uint8Array): Promise<void>;
+  delete(key: string): Promise<void>;
+  keys(prefix: string): Promise<string[]>;
+  clear(): Promise<void>;
+}
+
+export interface NetworkState {
+  online: boolean;
+  /** False on mobile data. A browser that cannot tell reports true. */
+  wifi: boolean;
+}
+
+export interface Network {
+  /** The same object until the state changes. */
+  current(): NetworkState;
+  subscribe(listener: (state: NetworkState) => void): () => void;
+}
+
+export interface MailDraft {
+  to: string[];
+  subject: string;
+  body: string;
+}
+
+export type Haptic = 'light' | 'medium' | 'selection' | 'success' | 'error';
+
+export interface GeneralServices {
+  device: 'phone' | 'browser';
+  /** The origin of the API and of clients' links, with no trailing slash. */
+  serverUrl: string;
+  storage: LocalStorage;
+  network: Network;
+  copyText(text: string): Promise<void>;
+  /** Opens the system's share sheet. Null in a browser that has none. */
+  shareText: ((text: string) => Promise<void>) | null;
+  composeMail(draft: MailDraft): Promise<void>;
+  /** Opens a web page over the app, or in a new tab. */
+  openUrl(url: string): Promise<void>;
+  /** Opens this app's page in the system's Settings. Null in a browser. */
+  openSettings: (() => Promise<void>) | null;
+  haptic(kind: Haptic): void;
+  /** Matches what the system draws (menus, pickers, scroll bars, the window) to the app. */
+  applyAppearance(choice: 'system' | 'light' | 'dark', pageColor: string): void;
+  views: Views;
+}
+
+export type ServiceFactory<AreaServices> = (general: GeneralServices) => AreaServices;

@@ -1,0 +1,1 @@
+export type NotificationsServices = Record<never, never>;

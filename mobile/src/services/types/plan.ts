@@ -1,0 +1,1 @@
+export type PlanServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PreviewsServices = Record<never, never>;

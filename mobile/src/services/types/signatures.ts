@@ -1,0 +1,1 @@
+export type SignaturesServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type UploadsServices = Record<never, never>;

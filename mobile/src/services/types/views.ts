@@ -1,0 +1,50 @@
+import type { ComponentType, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { IconName } from '../../components/Icon';
+
+export interface MenuItem {
+  label: string;
+  icon?: IconName;
+  checked?: boolean;
+  destructive?: boolean;
+  disabled?: boolean;
+  onSelect(): void;
+}
+
+export interface MenuProps {
+  label: string;
+  items: MenuItem[];
+  /**
+   * With `press`, the children are the face of a button and handle no presses themselves.
+   * With `context` they keep their presses, and a long press or a right-click opens the menu.
+   */
+  trigger?: 'press' | 'context';
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export interface DatePickerProps {
+  label: string;
+  value: Date;
+  minimum?: Date;
+  /** Gives a moment within the chosen local day. */
+  onChange(day: Date): void;
+}
+
+export interface WebViewProps {
+  label: string;
+  /** `html` is untrusted, so it gets no scripts, network or navigation. `url` is a page of ours. */
+  source: { html: string } | { url: string };
+}
+
+export interface BlurhashProps {
+  hash: string;
+}
+
+/** The views whose phone library has no browser build. WebView and Blurhash fill their parent. */
+export interface Views {
+  Menu: ComponentType<MenuProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+  WebView: ComponentType<WebViewProps>;
+  Blurhash: ComponentType<BlurhashProps>;
+}

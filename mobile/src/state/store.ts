@@ -1,0 +1,32 @@
+import { combineReducers, configureStore, type EnhancedStore } from '@reduxjs/toolkit';
+import { useDispatch, useSelector } from 'react-redux';
+import { FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE } from 'redux-persist';
+import { accountsReducers } from './accounts/reducers';
+import { appearanceSlice } from './appearance';
+import { libraryReducers } from './library/reducers';
+import { persisted } from './persisted';
+import { playerReducers } from './player/reducers';
+import { uploadsReducers } from './uploads/reducers';
+
+const reducer = combineReducers({
+  appearance: persisted(appearanceSlice),
+  ...accountsReducers,
+  ...libraryReducers,
+  ...uploadsReducers,
+  ...playerReducers,
+});
+
+export type RootState = ReturnType<typeof reducer>;
+
+export function createStore(): EnhancedStore<RootState> {
+  return configureStore({
+    reducer,
+    middleware: (defaults) =>
+      defaults({
+        serializableCheck: { ignoredActions: [FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE] },
+      }),
+  });
+}
+
+export const useAppDispatch = useDispatch.withTypes<EnhancedStore<RootState>['dispatch']>();
+export const useAppSelector = useSelector.withTypes<RootState>();
