@@ -1,0 +1,58 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import * as z from 'zod';
+import { bytesToText, fromBase64, toBase64, type Base64, type Bytes } from '../bytes';
+import { DecryptionError, decrypting } from './DecryptionError';
+import { label } from './labels';
+import { KEY_BYTES, type Boxes, type KeyPair } from './primitives';
+import { sealedJson } from './sealed';
+
+/** Every version of one workspace's key. New things are wrapped under `keyVersion`. */
+export interface Keyring {
+  workspaceId: string;
+  keyVersion: number;
+  keys: ReadonlyMap<number, Bytes>;
+}
+
+export function workspaceKey(keyring: Keyring, version: number = keyring.keyVersion): Bytes {
+  const key = keyring.keys.get(version);
+  if (!key) throw new DecryptionError(`workspace key ${version}`);
+  return key;
+}
+
+export const workspaceName = sealedJson('workspace name', z.string());
+
+export interface KeyAddress {
+  workspaceId: string;
+  keyVersion: number;
+  memberId: string;
+}
+
+// crypto_box has no associated data, so the address travels inside the box.
+const addressLabel = ({ workspaceId, keyVersion, memberId }: KeyAddress): Bytes =>
+  label('workspace key', workspaceId, keyVersion, memberId);
+
+export async function boxWorkspaceKey(
+  boxes: Boxes,
+  parties: { owner: KeyPair; memberPublicKey: Bytes },
+  address: KeyAddress,
+  key: Bytes,
+): Promise<Base64> {
+  const message = concatBytes(key, addressLabel(address));
+  return toBase64(await boxes.box(message, parties.memberPublicKey, parties.owner));
+}
+
+/** `ownerPublicKey` is one's own or a pinned one, never what the server says it is. */
+export function openWorkspaceKey(
+  boxes: Boxes,
+  parties: { member: KeyPair; ownerPublicKey: Bytes },
+  address: KeyAddress,
+  boxed: Base64,
+): Promise<Bytes> {
+  return decrypting('workspace key', async () => {
+    const message = await boxes.openBox(fromBase64(boxed), parties.ownerPublicKey, parties.member);
+    if (bytesToText(message.subarray(KEY_BYTES)) !== bytesToText(addressLabel(address))) {
+      throw new Error('The key is for another workspace, version or member');
+    }
+    return message.slice(0, KEY_BYTES);
+  });
+}

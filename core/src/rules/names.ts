@@ -1,0 +1,63 @@
+import * as z from 'zod';
+
+const MAX_NAME_LENGTH = 255;
+
+export type ItemKind = 'file' | 'folder';
+
+const tidy = (name: string): string =>
+  name
+    .normalize('NFC')
+    .replace(/\p{Cc}+/gu, ' ')
+    .trim();
+
+const lengthOf = (text: string): number => [...text].length;
+
+/** A name that a person typed. */
+export const itemName = z
+  .string()
+  .overwrite(tidy)
+  .min(1, 'Enter a name.')
+  .refine((name) => !name.includes('/'), 'Names can’t contain “/”.')
+  .refine(
+    (name) => lengthOf(name) <= MAX_NAME_LENGTH,
+    `Names can be at most ${MAX_NAME_LENGTH} characters.`,
+  );
+
+/** Two names collide when these are equal. */
+export const comparableName = (name: string): string => name.normalize('NFC').toLowerCase();
+
+/** The extension keeps its dot. A folder has none, even when called "Shoot 4.1". */
+export function splitName(
+  name: string,
+  kind: ItemKind = 'file',
+): [stem: string, extension: string] {
+  const dot = kind === 'file' ? name.search(/\.[\p{L}\p{N}]{1,16}$/u) : -1;
+  return dot > 0 ? [name.slice(0, dot), name.slice(dot)] : [name, ''];
+}
+
+const join = (stem: string, ending: string): string =>
+  [...stem].slice(0, MAX_NAME_LENGTH - lengthOf(ending)).join('') + ending;
+
+/** Makes a valid name from one that nobody typed here, such as a picked or received file's. */
+export function repairName(name: string, kind: ItemKind = 'file'): string {
+  return join(...splitName(tidy(name.replaceAll('/', '-')) || 'Untitled', kind)).trim();
+}
+
+/** Hands out names that collide with none in `taken`, nor with each other: "a.jpg", "a (2).jpg". */
+export function createNamer(taken: Iterable<string>): (name: string, kind?: ItemKind) => string {
+  const used = new Set(Array.from(taken, comparableName));
+  // Resuming from the last number keeps a thousand files of one name linear.
+  const lastNumber = new Map<string, number>();
+
+  return (name, kind = 'file') => {
+    const [stem, extension] = splitName(name, kind);
+    const series = `${kind}/${comparableName(name)}`;
+    let number = lastNumber.get(series) ?? 1;
+    let candidate = name;
+    while (used.has(comparableName(candidate)))
+      candidate = join(stem, ` (${++number})${extension}`);
+    lastNumber.set(series, number);
+    used.add(comparableName(candidate));
+    return candidate;
+  };
+}

@@ -1,0 +1,10 @@
+import type { Primitives } from '@glassine/core/crypto/primitives';
+import { createSodiumBoxes } from '@glassine/core/crypto/sodiumBoxes';
+import { createWebCipher } from '@glassine/core/crypto/webCipher';
+import sodium from 'libsodium-wrappers';
+
+/** The browser's primitives, running in Node. */
+export const primitives: Primitives = {
+  ...createWebCipher(crypto),
+  ...createSodiumBoxes(() => sodium.ready.then(() => sodium)),
+};

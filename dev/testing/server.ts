@@ -1,0 +1,86 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { buildServer, type Server } from '@glassine/server/buildServer';
+import type { Adapters, Settings } from '@glassine/server/context';
+import { openPool } from '@glassine/server/db/database';
+import { migrateDatabase } from '@glassine/server/db/migrate';
+import { createLogger } from '@glassine/server/http/logging';
+import { servePages, type BuiltPages } from '@glassine/server/site/servePages';
+import type pg from 'pg';
+import { createThrowawayDatabase } from '../run/databases';
+import { createMailbox } from '../standIns/memoryMail';
+import { createMemoryObjects, type MemoryObjects } from '../standIns/memoryObjects';
+import { createMovableClock, type MovableClock } from '../standIns/movableClock';
+import type { Service } from './service';
+
+export interface TestServer extends Service, Server {
+  pool: pg.Pool;
+  objects: MemoryObjects;
+  clock: MovableClock;
+  logLines: string[];
+  /** Waits until every job that is due has run. */
+  jobsDone(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface TestServerOptions {
+  adapters?: Partial<Adapters>;
+  pages?: BuiltPages;
+}
+
+async function jobsDone(pool: pg.Pool): Promise<void> {
+  const due = `select from graphile_worker.jobs
+    where locked_at is not null or (run_at <= now() and attempts < max_attempts)`;
+  while ((await pool.query(due)).rowCount) await sleep(20);
+}
+
+/** The real routes on a loopback port and a throwaway database, with all else in memory. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const database = await createThrowawayDatabase();
+  const pool = openPool(database.url, 10);
+  await migrateDatabase(pool);
+
+  const logLines: string[] = [];
+  const log = createLogger('info', {
+    write(line) {
+      logLines.push(line);
+      if (line.startsWith('{"level":50')) console.error(line);
+    },
+  });
+  const standIns = {
+    objects: createMemoryObjects(),
+    mail: createMailbox(),
+    clock: createMovableClock(),
+  };
+  const settings: Settings = {
+    publicUrl: '',
+    secret: 'a secret that only tests use',
+    trustedProxies: 0,
+  };
+  const server = await buildServer(
+    { database: pool, ...standIns, ...options.adapters },
+    settings,
+    log,
+  );
+  if (options.pages) await servePages(server.app, options.pages);
+
+  // Passkeys need a host name.
+  const address = await server.app.listen({ host: '127.0.0.1', port: 0 });
+  settings.publicUrl = address.replace('127.0.0.1', 'localhost');
+
+  return {
+    ...server,
+    ...standIns,
+    url: settings.publicUrl,
+    databaseUrl: database.url,
+    pool,
+    logLines,
+    jobsDone: () => jobsDone(pool),
+    async close() {
+      // Devices reconnect at once, and one that slips in would hold the server open.
+      const cutting = setInterval(() => server.app.server.closeAllConnections(), 20);
+      await server.app.close().finally(() => clearInterval(cutting));
+      await pool.end();
+      await database.drop();
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { repoPath } from '../../dev/run/environment';
+import { startTestServer, type TestServer } from '../../dev/testing/server';
+import { recordRequests } from './leaks';
+
+interface Fixtures {
+  /** A server of this test's own, serving the dev entry's app and the portal. */
+  server: TestServer;
+  /** A page in a browser that shares nothing with `page`: a client, or a second device. */
+  anotherBrowser: (options?: BrowserContextOptions) => Promise<Page>;
+  /** Uncaught errors and breaches of the content security policy. Any of them fails the test. */
+  faults: string[];
+}
+
+export function watchForFaults(context: BrowserContext, faults: string[]) {
+  context.on('weberror', (event) => faults.push(event.error().stack || String(event.error())));
+  context.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) faults.push(message.text());
+  });
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  server: async ({}, use) => {
+    const server = await startTestServer({
+      pages: { app: repoPath('dev/dist/web'), portal: repoPath('portal/dist') },
+    });
+    recordRequests(server);
+    await use(server);
+    await server.close();
+  },
+  baseURL: ({ server }, use) => use(server.url),
+  faults: [
+    async ({ context }, use) => {
+      const faults: string[] = [];
+      watchForFaults(context, faults);
+      await use(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+  anotherBrowser: async ({ browser, faults }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async (options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      watchForFaults(context, faults);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };

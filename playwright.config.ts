@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './dev/testing/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 2 : 0,
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumOptions,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'product', testIgnore: /e2e.(screens|samples|operations)./ },
+    { name: 'screens', testDir: 'e2e/screens', timeout: 400_000 },
+    { name: 'samples', testDir: 'e2e/samples', timeout: 400_000 },
+    { name: 'operations', testDir: 'e2e/operations', timeout: 400_000 },
+  ],
+});

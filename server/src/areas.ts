@@ -1,0 +1,39 @@
+import { accountsArea } from './accounts/routes';
+import { activityArea } from './activity/routes';
+import { brandArea } from './brand/routes';
+import { galleriesArea } from './galleries/routes';
+import { libraryArea } from './library/routes';
+import { notificationsArea } from './notifications/routes';
+import { operationsArea } from './operations/routes';
+import { planArea } from './plan/routes';
+import { requestsArea } from './requests/routes';
+import { sharingArea } from './sharing/routes';
+import { signaturesArea } from './signatures/routes';
+import { teamArea } from './team/routes';
+import { trashArea } from './trash/routes';
+import { uploadsArea } from './uploads/routes';
+import { visitorsArea } from './visitors/routes';
+import { workspacesArea } from './workspaces/routes';
+import type { Area } from './area';
+
+export const areas: Record<string, Area> = {
+  accounts: accountsArea,
+  team: teamArea,
+  plan: planArea,
+  workspaces: workspacesArea,
+  library: libraryArea,
+  trash: trashArea,
+  uploads: uploadsArea,
+  requests: requestsArea,
+  sharing: sharingArea,
+  galleries: galleriesArea,
+  visitors: visitorsArea,
+  brand: brandArea,
+  signatures: signaturesArea,
+  activity: activityArea,
+  notifications: notificationsArea,
+  operations: operationsArea,
+};
+
+export const routes = Object.values(areas).flatMap((area) => area.routes);
+export const jobs = Object.values(areas).flatMap((area) => area.jobs ?? []);

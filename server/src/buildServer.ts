@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { notFound } from '@glassine/core/api/errors';
+import { MINUTE } from '@glassine/core/clock';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jobs, routes } from './areas';
+import type { Adapters, Context, Settings } from './context';
+import { createDatabase } from './db/database';
+import { openEventHub } from './events/eventHub';
+import { replyWithError } from './http/errorReply';
+import { logRequests } from './http/logging';
+import { addSecurityHeaders } from './http/securityHeaders';
+import { startWorker } from './jobs/worker';
+
+const MAX_JSON_BYTES = 256 * 1024;
+
+export interface Server {
+  app: FastifyInstance;
+  ctx: Context;
+}
+
+async function createApp(settings: Settings, log: FastifyBaseLogger): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: (_address, hop) => hop < settings.trustedProxies,
+    bodyLimit: MAX_JSON_BYTES,
+    // Measures silence, so it ends frozen uploads and spares slow ones.
+    connectionTimeout: 2 * MINUTE,
+    frameworkErrors: replyWithError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => Promise.reject(notFound('page')));
+  // Left unread, so that routes can stream it to the object store.
+  app.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
+  logRequests(app);
+  await addSecurityHeaders(app);
+  return app;
+}
+
+/** The API and its job worker, on a migrated database. The caller adds the pages and listens. */
+export async function buildServer(
+  { database, ...adapters }: Adapters,
+  settings: Settings,
+  log: FastifyBaseLogger,
+): Promise<Server> {
+  const events = await openEventHub(database, log);
+  const ctx: Context = { ...adapters, db: createDatabase(database), events, settings, log };
+  const app = await createApp(settings, log);
+  for (const route of routes) route.register(app, ctx);
+
+  const worker = await startWorker(ctx, database, jobs);
+  // Open event streams would hold the server open, so they end first.
+  app.addHook('preClose', () => events.close());
+  app.addHook('onClose', () => worker.stop());
+  return { app, ctx };
+}

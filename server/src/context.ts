@@ -1,0 +1,32 @@
+import type { Clock } from '@glassine/core/clock';
+import type { FastifyBaseLogger } from 'fastify';
+import type pg from 'pg';
+import type { Mailer } from './adapters/mail/mailer';
+import type { ObjectStore } from './adapters/objects/objectStore';
+import type { Database } from './db/database';
+import type { EventHub } from './events/eventHub';
+
+/** The outside world. Only an entry point decides what these are. */
+export interface Adapters {
+  database: pg.Pool;
+  objects: ObjectStore;
+  mail: Mailer;
+  clock: Clock;
+}
+
+export interface Settings {
+  /** Where people reach the service, with no trailing slash. */
+  publicUrl: string;
+  /** Keys what must not be guessable from the database alone, such as 6-digit codes. */
+  secret: string;
+  /** How many proxies stand in front, whose `X-Forwarded-For` is believed. */
+  trustedProxies: number;
+}
+
+/** The first argument of every use case and job. */
+export interface Context extends Omit<Adapters, 'database'> {
+  db: Database;
+  events: EventHub;
+  settings: Settings;
+  log: FastifyBaseLogger;
+}

@@ -1,0 +1,29 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, pgTable, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { bytea, instant, int64 } from '../columns';
+import { workspaces } from './workspaces';
+
+export const folders = pgTable(
+  'folders',
+  {
+    id: uuid().primaryKey(),
+    workspaceId: uuid()
+      .notNull()
+      .references(() => workspaces.id, { onDelete: 'cascade' }),
+    parentId: uuid().references((): AnyPgColumn => folders.id),
+    nameEnc: bytea().notNull(),
+    folderKeyWrapped: bytea().notNull(),
+    keyVersion: integer().notNull(),
+    depth: integer().notNull(),
+    changeNumber: int64().notNull(),
+    createdAt: instant().notNull(),
+    deletedAt: instant(),
+    /** The item whose deletion took this one along: itself, or a folder above it. */
+    deletedWithId: uuid(),
+  },
+  (table) => [
+    index().on(table.workspaceId, table.changeNumber, table.id),
+    index().on(table.parentId),
+    check('folders_depth', sql`${table.depth} between 1 and 10`),
+  ],
+);

@@ -1,0 +1,55 @@
+import type { Endpoint, EndpointInput, EndpointOutput } from '@glassine/core/api/endpoint';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { authenticate, type Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+
+type Call<E extends Endpoint> = EndpointInput<E> & {
+  caller: E['access'] extends 'session' | 'unlocked' ? Caller : undefined;
+  /** A raw body is read from `request.raw`, and the handler bounds its length. */
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+type Handler<E extends Endpoint> = (ctx: Context, call: Call<E>) => Promise<EndpointOutput<E>>;
+
+export interface Route {
+  endpoint: Endpoint;
+  register(app: FastifyInstance, ctx: Context): void;
+}
+
+function schemaOf({ params, query, body, response }: Endpoint): object {
+  return {
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(response && { response: { 200: response } }),
+  };
+}
+
+/** Joins a contract to its handler. Fields that the contract does not name are left out of a reply. */
+export function route<E extends Endpoint>(endpoint: E, handle: Handler<E>): Route {
+  const { access } = endpoint;
+  const callers = new WeakMap<FastifyRequest, Caller>();
+  return {
+    endpoint,
+    register: (app, ctx) =>
+      app.route({
+        method: endpoint.method,
+        url: endpoint.path,
+        schema: schemaOf(endpoint),
+        bodyLimit: endpoint.maxBodyBytes,
+        // Before the body is read, so that a stranger is refused cheaply.
+        async onRequest(request, reply) {
+          void reply.header('cache-control', 'no-store');
+          if (access === 'session' || access === 'unlocked') {
+            callers.set(request, await authenticate(ctx, request, access));
+          }
+        },
+        handler(request, reply) {
+          const { params, query, body } = request;
+          const call = { params, query, body, caller: callers.get(request), request, reply };
+          return handle(ctx, call as unknown as Call<E>);
+        },
+      }),
+  };
+}

@@ -1,0 +1,3 @@
+export const PORTAL_ASSETS = '/portal/';
+
+export const isPortalPage = (url: string): boolean => /^\/(s\/|verify\/?(\?|$))/.test(url);
