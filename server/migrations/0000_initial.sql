@@ -41,6 +41,14 @@ CREATE TABLE "folders" (
 	CONSTRAINT "folders_depth" CHECK ("folders"."depth" between 1 and 10)
 );
 --> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"workspace_id" uuid NOT NULL,
+	"change_number" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "tombstones_workspace_id_change_number_id_pk" PRIMARY KEY("workspace_id","change_number","id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
@@ -83,6 +91,7 @@ CREATE TABLE "memberships" (
 CREATE TABLE "workspace_keys" (
 	"workspace_id" uuid NOT NULL,
 	"version" integer NOT NULL,
+	"previous_key_wrapped" "bytea",
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "workspace_keys_workspace_id_version_pk" PRIMARY KEY("workspace_id","version")
 );
@@ -91,14 +100,17 @@ CREATE TABLE "workspaces" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"name_enc" "bytea" NOT NULL,
+	"name_key_version" integer DEFAULT 1 NOT NULL,
 	"key_version" integer DEFAULT 1 NOT NULL,
 	"change_number" bigint DEFAULT 0 NOT NULL,
+	"forgotten_up_to" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -107,7 +119,10 @@ ALTER TABLE "workspace_keys" ADD CONSTRAINT "workspace_keys_workspace_id_workspa
 ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "folders_workspace_id_change_number_id_index" ON "folders" USING btree ("workspace_id","change_number","id");--> statement-breakpoint
-CREATE INDEX "folders_parent_id_index" ON "folders" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "folders_parent_id_workspace_id_index" ON "folders" USING btree ("parent_id","workspace_id");--> statement-breakpoint
+CREATE INDEX "folders_deleted_with_id_index" ON "folders" USING btree ("deleted_with_id") WHERE "folders"."deleted_with_id" is not null;--> statement-breakpoint
+CREATE INDEX "folders_deleted_at_index" ON "folders" USING btree ("deleted_at") WHERE "folders"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "tombstones_created_at_index" ON "tombstones" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "rate_counters_resets_at_index" ON "rate_counters" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "files_workspace_id_change_number_id_index" ON "files" USING btree ("workspace_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "files_folder_id_index" ON "files" USING btree ("folder_id");--> statement-breakpoint

@@ -3,8 +3,9 @@ import * as z from 'zod';
 import { bytesToText, fromBase64, toBase64, type Base64, type Bytes } from '../bytes';
 import { DecryptionError, decrypting } from './DecryptionError';
 import { label } from './labels';
-import { KEY_BYTES, type Boxes, type KeyPair } from './primitives';
-import { sealedJson } from './sealed';
+import { KEY_BYTES, type Boxes, type Cipher, type KeyPair } from './primitives';
+import { newKey } from './random';
+import { sealedJson, wrappedKey } from './sealed';
 
 /** Every version of one workspace's key. New things are wrapped under `keyVersion`. */
 export interface Keyring {
@@ -20,6 +21,40 @@ export function workspaceKey(keyring: Keyring, version: number = keyring.keyVers
 }
 
 export const workspaceName = sealedJson('workspace name', z.string());
+
+/** Under the key that replaced it, so a member needs one box however often the key has rotated. */
+const previousKey = wrappedKey('previous workspace key');
+
+/** The keyring with one more version, and what the server keeps so that members reach the older ones. */
+export async function rotateKeyring(
+  cipher: Cipher,
+  old: Keyring,
+): Promise<{ keyring: Keyring; previousKeyWrapped: Base64 }> {
+  const { workspaceId } = old;
+  const keyVersion = old.keyVersion + 1;
+  const key = newKey(cipher);
+  const place = `${workspaceId}/${old.keyVersion}`;
+  return {
+    keyring: { workspaceId, keyVersion, keys: new Map([...old.keys, [keyVersion, key]]) },
+    previousKeyWrapped: await previousKey.seal(cipher, key, place, workspaceKey(old)),
+  };
+}
+
+/** Walks back from the current key through `earlierKeys`, which are listed oldest first. */
+export async function openKeyring(
+  cipher: Cipher,
+  { workspaceId, keyVersion }: Omit<Keyring, 'keys'>,
+  current: Bytes,
+  earlierKeys: readonly Base64[],
+): Promise<Keyring> {
+  const keys = new Map([[keyVersion, current]]);
+  for (let version = keyVersion - 1, key = current; version >= 1; version--) {
+    const wrapped = earlierKeys[version - 1] ?? '';
+    key = await previousKey.open(cipher, key, `${workspaceId}/${version}`, wrapped);
+    keys.set(version, key);
+  }
+  return { workspaceId, keyVersion, keys };
+}
 
 export interface KeyAddress {
   workspaceId: string;

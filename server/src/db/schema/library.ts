@@ -1,5 +1,13 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import {
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import { bytea, instant, int64 } from '../columns';
 import { workspaces } from './workspaces';
 
@@ -23,7 +31,30 @@ export const folders = pgTable(
   },
   (table) => [
     index().on(table.workspaceId, table.changeNumber, table.id),
-    index().on(table.parentId),
+    index().on(table.parentId, table.workspaceId),
+    index()
+      .on(table.deletedWithId)
+      .where(sql`${table.deletedWithId} is not null`),
+    index()
+      .on(table.deletedAt)
+      .where(sql`${table.deletedAt} is not null`),
     check('folders_depth', sql`${table.depth} between 1 and 10`),
+  ],
+);
+
+/** What a purged file or folder leaves in the change feed. */
+export const tombstones = pgTable(
+  'tombstones',
+  {
+    workspaceId: uuid()
+      .notNull()
+      .references(() => workspaces.id, { onDelete: 'cascade' }),
+    changeNumber: int64().notNull(),
+    id: uuid().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.workspaceId, table.changeNumber, table.id] }),
+    index().on(table.createdAt),
   ],
 );

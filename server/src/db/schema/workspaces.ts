@@ -13,8 +13,11 @@ export const workspaces = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     nameEnc: bytea().notNull(),
+    nameKeyVersion: integer().notNull().default(1),
     keyVersion: integer().notNull().default(1),
     changeNumber: int64().notNull().default(0),
+    /** Tombstones up to this change are gone, so a device that is further behind starts afresh. */
+    forgottenUpTo: int64().notNull().default(0),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.ownerId)],
@@ -27,6 +30,8 @@ export const workspaceKeys = pgTable(
       .notNull()
       .references(() => workspaces.id, { onDelete: 'cascade' }),
     version: integer().notNull(),
+    /** The version before, under this one. Null for the first. */
+    previousKeyWrapped: bytea(),
     createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.workspaceId, table.version] })],

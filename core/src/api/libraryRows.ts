@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { count, time } from './fields';
+
+// These rows come by the ten thousand and decrypting them proves them, so their checks are light.
+const itemRow = z.object({
+  id: z.string(),
+  nameEnc: z.string(),
+  keyWrapped: z.string(),
+  keyVersion: count,
+  changeNumber: count,
+  createdAt: time,
+  deletedAt: time.nullable(),
+  deletedWithId: z.string().nullable(),
+});
+
+export const folderRow = itemRow;
+
+export const fileRow = itemRow.extend({
+  mimeType: z.string(),
+  sizeBytes: count,
+  thumbnailBytes: count.nullable(),
+  previewBytes: count.nullable(),
+});
+
+export type FolderRow = z.infer<typeof folderRow>;
+export type FileRow = z.infer<typeof fileRow>;

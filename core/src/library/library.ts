@@ -1,0 +1,38 @@
+import type { FileItem, FolderItem, Item } from './item';
+
+/** What a folder holds, subfolders included. */
+export interface FolderSummary {
+  files: number;
+  folders: number;
+  sizeBytes: number;
+  /** Up to three of its files that have a picture. */
+  covers: readonly FileItem[];
+}
+
+/**
+ * One workspace's decrypted tree. Each change makes a new `Library`, while items and lists that it
+ * did not touch keep their identity. A null folder is the root. Only `deleted` has deleted items.
+ */
+export interface Library {
+  /** False while part of the tree is still on its way, from the cache or the server. */
+  readonly isComplete: boolean;
+  get(id: string): Item | undefined;
+  /** In no particular order. */
+  children(folderId: string | null): readonly Item[];
+  /** Everything below a folder, each folder before its contents. */
+  descendants(folderId: string | null): Item[];
+  /** The folders from the root down to this one, itself included. Its length is the depth. */
+  path(folderId: string | null): FolderItem[];
+  summary(folderId: string | null): FolderSummary;
+  /** The photos and videos added last, newest first, up to 24. */
+  recentPhotos(): readonly FileItem[];
+  /** What people deleted, newest first, each with what went along with it. */
+  deleted(): readonly DeletedItem[];
+}
+
+export interface DeletedItem {
+  item: Item;
+  deletedAt: number;
+  files: number;
+  sizeBytes: number;
+}

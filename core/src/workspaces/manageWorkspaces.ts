@@ -1,0 +1,51 @@
+import type { Account } from '../accounts/account';
+import { plainLine } from '../api/fields';
+import { patchWorkspace, postWorkspace } from '../api/workspaces';
+import { newId, newKey } from '../crypto/random';
+import { boxWorkspaceKey, workspaceKey, workspaceName } from '../crypto/workspaceKeys';
+import { loadWorkspace, loadWorkspaces, withCurrentKey } from './loadWorkspaces';
+import type { Workspace } from './workspace';
+
+export const workspaceTitle = plainLine(80).min(1, 'Enter a name.');
+
+async function sendNew(account: Account, name: string, onlyIfFirst: boolean): Promise<string> {
+  const { primitives, keys, userId } = account;
+  const id = newId(primitives);
+  const key = newKey(primitives);
+  const nameEnc = await workspaceName.seal(primitives, key, id, workspaceTitle.parse(name));
+  const wrappedWorkspaceKey = await boxWorkspaceKey(
+    primitives,
+    { owner: keys.pair, memberPublicKey: keys.pair.publicKey },
+    { workspaceId: id, keyVersion: 1, memberId: userId },
+    key,
+  );
+  await account.api.call(postWorkspace, {
+    body: { id, nameEnc, wrappedWorkspaceKey, onlyIfFirst },
+  });
+  return id;
+}
+
+export async function createWorkspace(account: Account, name: string): Promise<Workspace> {
+  return loadWorkspace(account, await sendNew(account, name, false));
+}
+
+/** The account's workspaces, after making one called `firstName` if it owns none. */
+export async function ensureWorkspaces(account: Account, firstName: string): Promise<Workspace[]> {
+  const workspaces = await loadWorkspaces(account);
+  if (workspaces.some(({ role }) => role === 'owner')) return workspaces;
+  await sendNew(account, firstName, true);
+  return loadWorkspaces(account);
+}
+
+export async function renameWorkspace(
+  account: Account,
+  workspace: Workspace,
+  name: string,
+): Promise<void> {
+  const title = workspaceTitle.parse(name);
+  await withCurrentKey(account, workspace, async ({ id, keyring }) => {
+    const nameEnc = await workspaceName.seal(account.primitives, workspaceKey(keyring), id, title);
+    const body = { nameEnc, keyVersion: keyring.keyVersion };
+    return account.api.call(patchWorkspace, { params: { id }, body });
+  });
+}

@@ -1,0 +1,41 @@
+import type { WorkspaceRow } from '@glassine/core/api/workspaces';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+import { isAnyOf } from '../db/database';
+import { users } from '../db/schema/accounts';
+import { memberships, workspaceKeys, workspaces } from '../db/schema/workspaces';
+
+export const isMembershipOf = (userId: string): SQL | undefined =>
+  and(eq(memberships.userId, userId), isNull(memberships.removedAt));
+
+export async function workspacesOf({ db }: Context, caller: Caller): Promise<WorkspaceRow[]> {
+  const rows = await db
+    .select({
+      workspace: workspaces,
+      member: memberships,
+      owner: { name: users.displayName, email: users.email },
+    })
+    .from(memberships)
+    .innerJoin(workspaces, eq(workspaces.id, memberships.workspaceId))
+    .innerJoin(users, eq(users.id, workspaces.ownerId))
+    .where(isMembershipOf(caller.userId))
+    .orderBy(workspaces.createdAt, workspaces.id);
+  const ids = rows.map(({ workspace }) => workspace.id);
+  const keys = await db
+    .select()
+    .from(workspaceKeys)
+    .where(isAnyOf(workspaceKeys.workspaceId, ids))
+    .orderBy(workspaceKeys.version);
+
+  return rows.map(({ workspace, member: { role, wrappedWorkspaceKey, keyVersion }, owner }) => ({
+    ...workspace,
+    ownerName: owner.name || owner.email,
+    role,
+    wrappedWorkspaceKey,
+    keyVersion,
+    earlierKeys: keys
+      .filter((key) => key.workspaceId === workspace.id && key.version <= keyVersion)
+      .flatMap((key) => key.previousKeyWrapped ?? []),
+  }));
+}
