@@ -1,12 +1,23 @@
-import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { FILE_PURPOSES, FILE_STATUSES } from '@glassine/core/api/uploadsFields';
+import { RENDITIONS } from '@glassine/core/crypto/content';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { bytea, instant, int64 } from '../columns';
 import { folders } from './library';
 import { workspaces } from './workspaces';
 
-export const fileStatus = pgEnum('file_status', ['uploading', 'stalled', 'ready', 'failed']);
-
-/** Contracts and logos are stored like any file, but stay out of the Library. */
-export const filePurpose = pgEnum('file_purpose', ['library', 'signature', 'brand']);
+export const fileStatus = pgEnum('file_status', FILE_STATUSES);
+export const filePurpose = pgEnum('file_purpose', FILE_PURPOSES);
+export const rendition = pgEnum('rendition', RENDITIONS);
 
 export const files = pgTable(
   'files',
@@ -17,6 +28,8 @@ export const files = pgTable(
       .references(() => workspaces.id),
     folderId: uuid().references(() => folders.id),
     purpose: filePurpose().notNull().default('library'),
+    /** The member, or for a drop the visitor. Nobody else may send its parts. */
+    uploaderId: uuid().notNull(),
     nameEnc: bytea().notNull(),
     mimeType: text().notNull(),
     /** Of the plain file. */
@@ -24,6 +37,7 @@ export const files = pgTable(
     /** The prefix of this file's objects in the store. */
     objectKey: text().notNull(),
     fileKeyWrapped: bytea().notNull(),
+    /** 0 for a drop, whose key is sealed to its request. */
     keyVersion: integer().notNull(),
     status: fileStatus().notNull(),
     uploadedParts: integer().notNull().default(0),
@@ -31,8 +45,11 @@ export const files = pgTable(
     /** Encrypted sizes, or null for a file with no picture. */
     thumbnailBytes: integer(),
     previewBytes: integer(),
+    /** 0 until the file is ready. */
     changeNumber: int64().notNull(),
     createdAt: instant().notNull(),
+    /** When the sweep may remove an upload that has gone quiet. Null once it is ready. */
+    lapsesAt: instant(),
     deletedAt: instant(),
     /** The item whose deletion took this one along: itself, or a folder above it. */
     deletedWithId: uuid(),
@@ -40,5 +57,46 @@ export const files = pgTable(
   (table) => [
     index().on(table.workspaceId, table.changeNumber, table.id),
     index().on(table.folderId),
+    index()
+      .on(table.lapsesAt)
+      .where(sql`${table.lapsesAt} is not null`),
+    index()
+      .on(table.deletedAt)
+      .where(sql`${table.deletedAt} is not null`),
+    index()
+      .on(table.deletedWithId)
+      .where(sql`${table.deletedWithId} is not null`),
   ],
+);
+
+/** One attempt at a part or a picture. Its row comes before its bytes, so none is ever lost track of. */
+export const fileObjects = pgTable(
+  'file_objects',
+  {
+    key: text().primaryKey(),
+    fileId: uuid()
+      .notNull()
+      .references(() => files.id),
+    rendition: rendition().notNull(),
+    part: integer().notNull(),
+    sizeBytes: integer().notNull(),
+    committed: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.fileId),
+    uniqueIndex()
+      .on(table.fileId, table.rendition, table.part)
+      .where(sql`${table.committed}`),
+    index()
+      .on(table.createdAt)
+      .where(sql`not ${table.committed}`),
+  ],
+);
+
+/** Refuses a request that was already on its way when its upload was stopped. */
+export const stoppedUploads = pgTable(
+  'stopped_uploads',
+  { fileId: uuid().primaryKey(), stoppedAt: instant().notNull() },
+  (table) => [index().on(table.stoppedAt)],
 );

@@ -1,0 +1,59 @@
+import * as z from 'zod';
+import { count, id, recordBytes } from './fields';
+
+export const FILE_STATUSES = ['uploading', 'stalled', 'ready', 'failed'] as const;
+
+/**
+ * Only `library` files appear in the Library. A `drop` came through a file request and becomes one
+ * when it is adopted. `signed` PDFs do not count towards storage.
+ */
+export const FILE_PURPOSES = ['library', 'drop', 'signature', 'signed', 'brand'] as const;
+export type FilePurpose = (typeof FILE_PURPOSES)[number];
+
+export const PICTURES = ['thumbnail', 'preview'] as const;
+export type Picture = (typeof PICTURES)[number];
+
+/** Of ciphertext. Pictures do not count towards storage, so they are capped. */
+export const MAX_PICTURE_BYTES: Record<Picture, number> = {
+  thumbnail: 512 * 1024,
+  preview: 4 * 1024 * 1024,
+};
+
+export const mimeType = z
+  .string()
+  .max(127)
+  .regex(/^[\w.+-]+\/[\w.+-]+$/, 'Use a type such as image/jpeg.');
+
+/** What every new file states, whether a member or a client sends it. */
+export const fileBasics = z.object({ id, nameEnc: recordBytes, mimeType, sizeBytes: count });
+
+/** The encrypted lengths of the pictures that follow a file sent in one request, or 0. */
+export const pictureSizes = z.object({
+  thumbnail: count.max(MAX_PICTURE_BYTES.thumbnail),
+  preview: count.max(MAX_PICTURE_BYTES.preview),
+});
+export type PictureSizes = z.infer<typeof pictureSizes>;
+
+export const partAddress = z.object({ id, n: z.coerce.number().int().min(1).max(10_000) });
+export const pictureAddress = z.object({ id, rendition: z.enum(PICTURES) });
+
+export const uploadState = z.object({
+  id,
+  status: z.enum(FILE_STATUSES),
+  totalParts: count,
+  /** The unbroken run from the first part. */
+  uploadedParts: count,
+  /** Parts held beyond that run. */
+  laterParts: z.array(count),
+  pictures: z.array(z.enum(PICTURES)),
+});
+export type UploadState = z.infer<typeof uploadState>;
+
+export const partReceipt = z.object({ id, part: count, uploadedParts: count });
+export type PartReceipt = z.infer<typeof partReceipt>;
+
+export const pictureReceipt = pictureAddress;
+
+/** A file that finished before the stop arrived is kept. */
+export const abortOutcome = z.object({ id, outcome: z.enum(['removed', 'kept']) });
+export type AbortOutcome = z.infer<typeof abortOutcome>;

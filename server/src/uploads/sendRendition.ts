@@ -1,0 +1,76 @@
+import { Readable } from 'node:stream';
+import { ApiError, notFound } from '@glassine/core/api/errors';
+import type { Rendition } from '@glassine/core/crypto/content';
+import { PART_BYTES, encryptedSize, type Span } from '@glassine/core/crypto/contentSizes';
+import { and, between, eq } from 'drizzle-orm';
+import type { FastifyReply } from 'fastify';
+import type { Context } from '../context';
+import { fileObjects, type files } from '../db/schema/uploads';
+
+type Sendable = Pick<
+  typeof files.$inferSelect,
+  'id' | 'sizeBytes' | 'thumbnailBytes' | 'previewBytes'
+>;
+type StoredPart = typeof fileObjects.$inferSelect;
+
+const partAt = (offset: number): number => Math.floor(offset / PART_BYTES) + 1;
+
+/** Null for no range, and for a form that we do not serve, which HTTP lets a server ignore. */
+function requestedRange(header: string | undefined, size: number): Span | null {
+  const [, first, last] = /^bytes=(\d*)-(\d*)$/.exec(header ?? '') ?? [];
+  if (!first && !last) return null;
+  const start = first ? Number(first) : Math.max(0, size - Number(last));
+  const end = first && last ? Math.min(Number(last) + 1, size) : size;
+  if (start >= end) throw new ApiError(416, 'bad_range', 'That range is outside the file.');
+  return { start, end };
+}
+
+function openPart(ctx: Context, object: StoredPart, span: Span): Promise<Readable> {
+  const offset = (object.part - 1) * PART_BYTES;
+  return ctx.objects.get(object.key, {
+    start: Math.max(0, span.start - offset),
+    end: Math.min(object.sizeBytes, span.end - offset),
+  });
+}
+
+async function* joinParts(ctx: Context, parts: StoredPart[], span: Span): AsyncGenerator<Buffer> {
+  for (const part of parts) yield* await openPart(ctx, part, span);
+}
+
+/** Streams ciphertext, honouring `Range`. The caller has checked that the file is ready and allowed. */
+export async function sendRendition(
+  ctx: Context,
+  reply: FastifyReply,
+  file: Sendable,
+  rendition: Rendition,
+): Promise<FastifyReply> {
+  const size = rendition === 'original' ? encryptedSize(file.sizeBytes) : file[`${rendition}Bytes`];
+  if (size === null) throw notFound(rendition);
+  const range = requestedRange(reply.request.headers.range, size);
+  const span = range ?? { start: 0, end: size };
+
+  const parts = await ctx.db
+    .select()
+    .from(fileObjects)
+    .where(
+      and(
+        eq(fileObjects.fileId, file.id),
+        eq(fileObjects.rendition, rendition),
+        eq(fileObjects.committed, true),
+        between(fileObjects.part, partAt(span.start), partAt(span.end - 1)),
+      ),
+    )
+    .orderBy(fileObjects.part);
+  if (parts.length === 0) throw notFound('file');
+
+  if (range)
+    reply.status(206).header('content-range', `bytes ${span.start}-${span.end - 1}/${size}`);
+  return reply
+    .type('application/octet-stream')
+    .headers({
+      'accept-ranges': 'bytes',
+      'content-disposition': 'attachment',
+      'content-length': span.end - span.start,
+    })
+    .send(Readable.from(joinParts(ctx, parts, span), { objectMode: false }));
+}
