@@ -30,9 +30,8 @@ export function createSodiumBoxes(load: () => Promise<Sodium>): Boxes {
       return concatBytes(nonce, box);
     },
     async openBox(box, senderPublicKey, { privateKey }) {
-      // Copies, not views: the phone's binding reads a view's whole buffer.
-      const nonce = box.slice(0, BOX_NONCE_BYTES);
-      const body = box.slice(BOX_NONCE_BYTES);
+      const nonce = box.subarray(0, BOX_NONCE_BYTES);
+      const body = box.subarray(BOX_NONCE_BYTES);
       return (await load()).crypto_box_open_easy(body, nonce, senderPublicKey, privateKey) as Bytes;
     },
     async boxAnonymously(message, recipientPublicKey) {
