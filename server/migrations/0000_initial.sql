@@ -1,4 +1,6 @@
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro');--> statement-breakpoint
+CREATE TYPE "public"."gallery_layout" AS ENUM('cards', 'grid', 'list');--> statement-breakpoint
+CREATE TYPE "public"."target_type" AS ENUM('file', 'folder', 'list', 'gallery', 'request', 'signature');--> statement-breakpoint
 CREATE TYPE "public"."file_purpose" AS ENUM('library', 'drop', 'signature', 'signed', 'brand');--> statement-breakpoint
 CREATE TYPE "public"."file_status" AS ENUM('uploading', 'stalled', 'ready', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."rendition" AS ENUM('original', 'preview', 'thumbnail');--> statement-breakpoint
@@ -25,6 +27,46 @@ CREATE TABLE "users" (
 	"storage_used" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "brands" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"name_enc" "bytea" NOT NULL,
+	"logo_file_id" uuid,
+	"logo_enc" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "workspace_brand_keys" (
+	"workspace_id" uuid PRIMARY KEY NOT NULL,
+	"wrapped_key" "bytea" NOT NULL,
+	"key_version" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "galleries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"gallery_key_wrapped" "bytea" NOT NULL,
+	"contents_enc" "bytea" NOT NULL,
+	"key_version" integer NOT NULL,
+	"title_enc" "bytea" NOT NULL,
+	"layout" "gallery_layout" NOT NULL,
+	"theme" integer NOT NULL,
+	"cover_file_id" uuid,
+	"show_brand" boolean NOT NULL,
+	"selection_min" integer,
+	"selection_max" integer,
+	"version" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "gallery_items" (
+	"gallery_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"section" integer NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "gallery_items_gallery_id_file_id_pk" PRIMARY KEY("gallery_id","file_id")
 );
 --> statement-breakpoint
 CREATE TABLE "folders" (
@@ -54,6 +96,50 @@ CREATE TABLE "rate_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
 	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "grants" (
+	"share_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"wrapped_key" "bytea" NOT NULL,
+	"position" integer,
+	CONSTRAINT "grants_share_id_item_id_pk" PRIMARY KEY("share_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "link_holders" (
+	"link_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"taken_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "link_holders_link_id_user_id_pk" PRIMARY KEY("link_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "share_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"share_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"linked_share_key" "bytea" NOT NULL,
+	"secret_wrapped" "bytea" NOT NULL,
+	"recipients" text[] NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"allow_download" boolean NOT NULL,
+	"passcode_hash" text,
+	"is_preview" boolean DEFAULT false NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"exposed_at" timestamp (3) with time zone,
+	"revoked_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "shares" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"target_type" "target_type" NOT NULL,
+	"target_id" uuid NOT NULL,
+	"target_ids" uuid[] NOT NULL,
+	"share_key_wrapped" "bytea" NOT NULL,
+	"key_version" integer NOT NULL,
+	"brand_key_wrapped" "bytea",
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "file_objects" (
@@ -95,6 +181,42 @@ CREATE TABLE "stopped_uploads" (
 	"stopped_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "link_downloads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"link_id" uuid NOT NULL,
+	"visitor_id" uuid NOT NULL,
+	"file_count" integer NOT NULL,
+	"downloaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "link_opens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"link_id" uuid NOT NULL,
+	"visitor_id" uuid NOT NULL,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"is_owner_open" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "visitor_sessions" (
+	"token_hash" text NOT NULL,
+	"link_id" uuid NOT NULL,
+	"visitor_id" uuid NOT NULL,
+	"passcode_hash" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "visitor_sessions_token_hash_link_id_pk" PRIMARY KEY("token_hash","link_id")
+);
+--> statement-breakpoint
+CREATE TABLE "visitors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"label" text,
+	"email" text,
+	"email_verified_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "visitors_email" UNIQUE("workspace_id","target_id","email")
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"workspace_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -126,23 +248,51 @@ CREATE TABLE "workspaces" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "brands" ADD CONSTRAINT "brands_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workspace_brand_keys" ADD CONSTRAINT "workspace_brand_keys_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "galleries" ADD CONSTRAINT "galleries_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "galleries" ADD CONSTRAINT "galleries_cover_file_id_files_id_fk" FOREIGN KEY ("cover_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gallery_items" ADD CONSTRAINT "gallery_items_gallery_id_galleries_id_fk" FOREIGN KEY ("gallery_id") REFERENCES "public"."galleries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gallery_items" ADD CONSTRAINT "gallery_items_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grants" ADD CONSTRAINT "grants_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_holders" ADD CONSTRAINT "link_holders_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_holders" ADD CONSTRAINT "link_holders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_objects" ADD CONSTRAINT "file_objects_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_downloads" ADD CONSTRAINT "link_downloads_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_downloads" ADD CONSTRAINT "link_downloads_visitor_id_visitors_id_fk" FOREIGN KEY ("visitor_id") REFERENCES "public"."visitors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_opens" ADD CONSTRAINT "link_opens_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_opens" ADD CONSTRAINT "link_opens_visitor_id_visitors_id_fk" FOREIGN KEY ("visitor_id") REFERENCES "public"."visitors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visitor_sessions" ADD CONSTRAINT "visitor_sessions_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visitor_sessions" ADD CONSTRAINT "visitor_sessions_visitor_id_visitors_id_fk" FOREIGN KEY ("visitor_id") REFERENCES "public"."visitors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visitors" ADD CONSTRAINT "visitors_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workspace_keys" ADD CONSTRAINT "workspace_keys_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "galleries_workspace_id_index" ON "galleries" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "galleries_cover_file_id_index" ON "galleries" USING btree ("cover_file_id");--> statement-breakpoint
+CREATE INDEX "gallery_items_gallery_id_position_index" ON "gallery_items" USING btree ("gallery_id","position");--> statement-breakpoint
+CREATE INDEX "gallery_items_file_id_index" ON "gallery_items" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "folders_workspace_id_change_number_id_index" ON "folders" USING btree ("workspace_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "folders_parent_id_workspace_id_index" ON "folders" USING btree ("parent_id","workspace_id");--> statement-breakpoint
 CREATE INDEX "folders_deleted_with_id_index" ON "folders" USING btree ("deleted_with_id") WHERE "folders"."deleted_with_id" is not null;--> statement-breakpoint
 CREATE INDEX "folders_deleted_at_index" ON "folders" USING btree ("deleted_at") WHERE "folders"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "tombstones_created_at_index" ON "tombstones" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "rate_counters_resets_at_index" ON "rate_counters" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "link_holders_user_id_index" ON "link_holders" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "share_links_share_id_index" ON "share_links" USING btree ("share_id");--> statement-breakpoint
+CREATE INDEX "share_links_created_by_index" ON "share_links" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "shares_workspace_id_target_type_index" ON "shares" USING btree ("workspace_id","target_type");--> statement-breakpoint
+CREATE INDEX "shares_target_id_index" ON "shares" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "file_objects_file_id_index" ON "file_objects" USING btree ("file_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "file_objects_file_id_rendition_part_index" ON "file_objects" USING btree ("file_id","rendition","part") WHERE "file_objects"."committed";--> statement-breakpoint
 CREATE INDEX "file_objects_created_at_index" ON "file_objects" USING btree ("created_at") WHERE not "file_objects"."committed";--> statement-breakpoint
@@ -152,5 +302,11 @@ CREATE INDEX "files_lapses_at_index" ON "files" USING btree ("lapses_at") WHERE 
 CREATE INDEX "files_deleted_at_index" ON "files" USING btree ("deleted_at") WHERE "files"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "files_deleted_with_id_index" ON "files" USING btree ("deleted_with_id") WHERE "files"."deleted_with_id" is not null;--> statement-breakpoint
 CREATE INDEX "stopped_uploads_stopped_at_index" ON "stopped_uploads" USING btree ("stopped_at");--> statement-breakpoint
+CREATE INDEX "link_downloads_link_id_index" ON "link_downloads" USING btree ("link_id");--> statement-breakpoint
+CREATE INDEX "link_downloads_visitor_id_index" ON "link_downloads" USING btree ("visitor_id");--> statement-breakpoint
+CREATE INDEX "link_opens_link_id_opened_at_index" ON "link_opens" USING btree ("link_id","opened_at");--> statement-breakpoint
+CREATE INDEX "link_opens_visitor_id_index" ON "link_opens" USING btree ("visitor_id");--> statement-breakpoint
+CREATE INDEX "visitor_sessions_link_id_index" ON "visitor_sessions" USING btree ("link_id");--> statement-breakpoint
+CREATE INDEX "visitor_sessions_visitor_id_index" ON "visitor_sessions" USING btree ("visitor_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "workspaces_owner_id_index" ON "workspaces" USING btree ("owner_id");

@@ -5,9 +5,10 @@ import { deriveKey } from './labels';
 import type { Cipher } from './primitives';
 import { wrappedKey, wrappedKeyWith } from './sealed';
 
-const LINK_SECRET_BYTES = 20;
+export const LINK_SECRET_BYTES = 20;
 
 export const TARGET_TYPES = ['file', 'folder', 'list', 'gallery', 'request', 'signature'] as const;
+export type TargetType = (typeof TARGET_TYPES)[number];
 
 /** Under the workspace key, bound to the share's id. Only a `list` has several target ids. */
 export const shareKey = wrappedKeyWith(

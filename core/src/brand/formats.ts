@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import { sealedBytes, sealedJson, wrappedKey } from '../crypto/sealed';
+
+export const LOGO_TYPES = ['image/png', 'image/jpeg', 'image/webp'] as const;
+export type LogoType = (typeof LOGO_TYPES)[number];
+
+/** `nameEnc`: under the brand key, bound to the owner's id. */
+export const brandRecord = sealedJson(
+  'brand record',
+  z.object({ name: z.string(), logoType: z.enum(LOGO_TYPES).optional() }),
+);
+
+/** Under the brand key, bound to the logo's id. */
+export const brandLogo = sealedBytes('brand logo');
+
+/** Under a workspace key or a share key, bound to that workspace's or share's id. */
+export const wrappedBrandKey = wrappedKey('brand key');

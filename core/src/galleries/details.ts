@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import { sealedJson } from '../crypto/sealed';
+
+const fraction = z.number().min(0).max(1);
+
+const detailsSchema = z.object({
+  title: z.string(),
+  note: z.string(),
+  /** The point of the cover that stays in view, from its top left. */
+  focalPoint: z.object({ x: fraction, y: fraction }),
+  sectionNames: z.array(z.string()),
+});
+
+export type GalleryDetails = z.infer<typeof detailsSchema>;
+export type FocalPoint = GalleryDetails['focalPoint'];
+
+/** `titleEnc`: under the gallery's key, bound to the gallery's id. */
+export const galleryDetails = sealedJson('gallery details', detailsSchema);

@@ -1,0 +1,38 @@
+import type { Account } from '../accounts/account';
+import { MAX_GRANTS_PER_CALL, listFolderShares, type NewGrant } from '../api/sharing';
+import type { Keyring } from '../crypto/workspaceKeys';
+import { grantItem, openShare, type Keyed, type Share } from './shares';
+
+/** `folderIds` is a folder and all those above it, by the parent ids that this device decrypted. */
+export interface Granter {
+  isShared(folderIds: readonly string[]): boolean;
+  /** For items that enter the folder. Any beyond what one call carries become owed. */
+  grantsFor(folderIds: readonly string[], items: readonly Keyed[]): Promise<NewGrant[]>;
+}
+
+/** Load one per move or batch of uploads. What a link made meanwhile misses becomes owed. */
+export async function loadGranter(
+  { api, primitives }: Account,
+  keyring: Keyring,
+): Promise<Granter> {
+  const reply = await api.call(listFolderShares, { params: { id: keyring.workspaceId } });
+  // One share that cannot be opened must not stop every upload in the workspace.
+  const opened = await Promise.allSettled(
+    reply.shares.map((row) => openShare(primitives, keyring, row)),
+  );
+  const shares = opened.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+
+  const covering = (folderIds: readonly string[]): Share[] =>
+    shares.filter(({ targetIds }) => folderIds.some((id) => targetIds.includes(id)));
+
+  return {
+    isShared: (folderIds) => covering(folderIds).length > 0,
+    grantsFor: (folderIds, items) =>
+      Promise.all(
+        covering(folderIds)
+          .flatMap((share) => items.map((item) => ({ share, item })))
+          .slice(0, MAX_GRANTS_PER_CALL)
+          .map(({ share, item }) => grantItem(primitives, share, item)),
+      ),
+  };
+}

@@ -1,0 +1,107 @@
+import { hex } from '@scure/base';
+import type { Api } from '../api/client';
+import { readSharedLogo, startVisit, type Opening } from '../api/visitors';
+import { brandLogo, brandRecord, wrappedBrandKey, type LogoType } from '../brand/formats';
+import type { Bytes } from '../bytes';
+import type { Cipher } from '../crypto/primitives';
+import { deriveLinkKeys, grant, linkedShareKey } from '../crypto/shareKeys';
+import { galleryDetails, type GalleryDetails } from '../galleries/details';
+import type { LinkAddress } from '../sharing/linkAddress';
+import {
+  openGranted,
+  openListing,
+  type LinkAccess,
+  type Listing,
+  type SharedFile,
+} from './sharedItems';
+
+type GalleryRow = NonNullable<Opening['gallery']>;
+
+export interface SharedGallery
+  extends
+    Omit<GalleryDetails, 'sectionNames'>,
+    Omit<GalleryRow, 'grant' | 'titleEnc' | 'cover' | 'sections'> {
+  id: string;
+  /** The same through every link to the gallery, so comments are sealed under it. */
+  key: Bytes;
+  cover: SharedFile | null;
+  /** Consecutive runs of the listing. A name is empty for photos outside any section. */
+  sections: { name: string; count: number }[];
+}
+
+export interface SharedBrand {
+  name: string;
+  logo: { mimeType: LogoType; load(): Promise<Bytes> } | null;
+}
+
+export interface OpenedLink
+  extends LinkAccess, Omit<Opening, 'linkedShareKey' | 'brand' | 'gallery' | 'listing'> {
+  address: LinkAddress;
+  brand: SharedBrand | null;
+  gallery: SharedGallery | null;
+  listing: Listing;
+}
+
+/** Made once per browser and kept there. It is what makes a visitor the same one tomorrow. */
+export const newBrowserToken = (cipher: Cipher): string => hex.encode(cipher.randomBytes(32));
+
+/** The bearer token of every request made through a link. */
+export function visitorBearer({ linkId, secret }: LinkAddress, browserToken: string): string {
+  return [linkId, deriveLinkKeys(linkId, secret).accessToken, browserToken].join('.');
+}
+
+async function openGallery(
+  access: LinkAccess,
+  id: string,
+  row: GalleryRow,
+): Promise<SharedGallery> {
+  const { grant: wrappedKey, titleEnc, cover, sections, ...design } = row;
+  const key = await grant.open(access.cipher, access.shareKey, id, wrappedKey);
+  const { sectionNames, ...details } = await galleryDetails.open(access.cipher, key, id, titleEnc);
+  return {
+    ...design,
+    ...details,
+    id,
+    key,
+    cover: cover && (await openGranted(access, cover)),
+    sections: sections.map(({ section, count }) => ({ name: sectionNames[section] ?? '', count })),
+  };
+}
+
+async function openBrand(
+  { api, cipher, shareKey }: LinkAccess,
+  shareId: string,
+  { ownerId, wrappedKey, nameEnc, logoFileId }: NonNullable<Opening['brand']>,
+): Promise<SharedBrand | null> {
+  const key = await wrappedBrandKey.open(cipher, shareKey, shareId, wrappedKey);
+  const { name, logoType } = await brandRecord.open(cipher, key, ownerId, nameEnc);
+  if (!logoFileId || !logoType) return name ? { name, logo: null } : null;
+  const load = async (): Promise<Bytes> =>
+    brandLogo.open(cipher, key, logoFileId, await api.download(readSharedLogo, {}));
+  return { name, logo: { mimeType: logoType, load } };
+}
+
+/**
+ * Opens a link in one round trip, over an `api` whose token is `visitorBearer`. A closed gate is an
+ * `ApiError`: pass `passcode_needed` or `email_needed` and call this again.
+ */
+export async function openLink(
+  api: Api,
+  cipher: Cipher,
+  address: LinkAddress,
+): Promise<OpenedLink> {
+  const { linkId, secret, exposed = false } = address;
+  const { linkedShareKey: wrapped, ...opening } = await api.call(startVisit, { body: { exposed } });
+  const { linkKey } = deriveLinkKeys(linkId, secret);
+  const access = {
+    api,
+    cipher,
+    shareKey: await linkedShareKey.open(cipher, linkKey, linkId, wrapped),
+  };
+  const [brand, gallery, listing] = await Promise.all([
+    opening.brand && openBrand(access, opening.shareId, opening.brand),
+    opening.gallery && openGallery(access, opening.targetId, opening.gallery),
+    openListing(access, opening.listing),
+  ]);
+  return { ...opening, ...access, address, brand, gallery, listing };
+}

@@ -1,0 +1,65 @@
+import type { Api } from '../api/client';
+import {
+  MAX_PAGE_SIZE,
+  listSharedItems,
+  type ListingRows,
+  type SharedFileRow,
+  type SharedFolderRow,
+} from '../api/visitors';
+import type { Bytes } from '../bytes';
+import { itemRecord, type ItemRecord } from '../crypto/itemKeys';
+import type { Cipher } from '../crypto/primitives';
+import { grant as grantFormat } from '../crypto/shareKeys';
+
+type Granted = ListingRows['path'][number];
+type Opened<Row> = Omit<Row, 'nameEnc' | 'grant'> & ItemRecord & { key: Bytes };
+
+export type SharedFile = Opened<SharedFileRow>;
+export type SharedFolder = Opened<SharedFolderRow>;
+export type SharedItem = SharedFile | SharedFolder;
+
+export interface Listing extends Pick<ListingRows, 'total' | 'totalBytes'> {
+  path: { id: string; name: string }[];
+  /** Folders first, then files, in the order that the sender's device wrote. */
+  items: SharedItem[];
+}
+
+/** What it takes to read through a link. */
+export interface LinkAccess {
+  api: Api;
+  cipher: Cipher;
+  shareKey: Bytes;
+}
+
+export async function openGranted<Row extends Granted>(
+  { cipher, shareKey }: LinkAccess,
+  row: Row,
+): Promise<Opened<Row>> {
+  const { nameEnc, grant, ...facts } = row;
+  const key = await grantFormat.open(cipher, shareKey, row.id, grant);
+  return { ...facts, ...(await itemRecord.open(cipher, key, row.id, nameEnc)), key };
+}
+
+export async function openListing(access: LinkAccess, rows: ListingRows): Promise<Listing> {
+  const [path, items] = await Promise.all([
+    Promise.all(rows.path.map((row) => openGranted(access, row))),
+    Promise.all(rows.items.map((row) => openGranted(access, row) as Promise<SharedItem>)),
+  ]);
+  return { ...rows, path, items };
+}
+
+interface Page {
+  /** Left out for the top of the link. */
+  folderId?: string;
+  offset?: number;
+  limit?: number;
+  signal?: AbortSignal;
+}
+
+export async function listItems(
+  access: LinkAccess,
+  { folderId, offset = 0, limit = MAX_PAGE_SIZE, signal }: Page = {},
+): Promise<Listing> {
+  const query = { folderId, offset, limit };
+  return openListing(access, await access.api.call(listSharedItems, { query, signal }));
+}

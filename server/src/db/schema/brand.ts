@@ -1,0 +1,23 @@
+import { pgTable, integer, uuid } from 'drizzle-orm/pg-core';
+import { bytea } from '../columns';
+import { users } from './accounts';
+import { workspaces } from './workspaces';
+
+export const brands = pgTable('brands', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  nameEnc: bytea().notNull(),
+  /** A logo is small and belongs to no workspace, so it is kept here, bound to this id. */
+  logoFileId: uuid(),
+  logoEnc: bytea(),
+});
+
+/** The owner's brand key under the workspace key, so that editors' links carry the brand too. */
+export const workspaceBrandKeys = pgTable('workspace_brand_keys', {
+  workspaceId: uuid()
+    .primaryKey()
+    .references(() => workspaces.id, { onDelete: 'cascade' }),
+  wrappedKey: bytea().notNull(),
+  keyVersion: integer().notNull(),
+});

@@ -1,0 +1,93 @@
+import { TARGET_TYPES } from '@glassine/core/crypto/shareKeys';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { bytea, instant } from '../columns';
+import { users } from './accounts';
+import { workspaces } from './workspaces';
+
+export const targetType = pgEnum('target_type', TARGET_TYPES);
+
+/** One share key and what it opens. Several links can lead to it. */
+export const shares = pgTable(
+  'shares',
+  {
+    id: uuid().primaryKey(),
+    workspaceId: uuid()
+      .notNull()
+      .references(() => workspaces.id, { onDelete: 'cascade' }),
+    targetType: targetType().notNull(),
+    /** A list has no row of its own, so its target is the share's id. */
+    targetId: uuid().notNull(),
+    targetIds: uuid().array().notNull(),
+    shareKeyWrapped: bytea().notNull(),
+    keyVersion: integer().notNull(),
+    brandKeyWrapped: bytea(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.workspaceId, table.targetType), index().on(table.targetId)],
+);
+
+export const shareLinks = pgTable(
+  'share_links',
+  {
+    id: uuid().primaryKey(),
+    shareId: uuid()
+      .notNull()
+      .references(() => shares.id, { onDelete: 'cascade' }),
+    tokenHash: text().notNull(),
+    linkedShareKey: bytea().notNull(),
+    /** Under the same version of the workspace key as its share. */
+    secretWrapped: bytea().notNull(),
+    /** Empty when anyone with the link may open it. */
+    recipients: text().array().notNull(),
+    expiresAt: instant(),
+    allowDownload: boolean().notNull(),
+    passcodeHash: text(),
+    /** A short-lived link that shows a gallery to its editor, published or not. */
+    isPreview: boolean().notNull().default(false),
+    createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    createdAt: instant().notNull(),
+    /** When a mangled address carried the secret to the server. */
+    exposedAt: instant(),
+    revokedAt: instant(),
+  },
+  (table) => [index().on(table.shareId), index().on(table.createdBy)],
+);
+
+/** Who has held a link's secret: its maker, and each member who copied it. */
+export const linkHolders = pgTable(
+  'link_holders',
+  {
+    linkId: uuid()
+      .notNull()
+      .references(() => shareLinks.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    takenAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.linkId, table.userId] }), index().on(table.userId)],
+);
+
+export const grants = pgTable(
+  'grants',
+  {
+    shareId: uuid()
+      .notNull()
+      .references(() => shares.id, { onDelete: 'cascade' }),
+    /** A file, a folder or a gallery. */
+    itemId: uuid().notNull(),
+    wrappedKey: bytea().notNull(),
+    /** Its place in its folder, or null until a device has sorted it in. */
+    position: integer(),
+  },
+  (table) => [primaryKey({ columns: [table.shareId, table.itemId] })],
+);
