@@ -1,18 +1,25 @@
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
-import type { ObjectStore } from '@glassine/server/adapters/objects/objectStore';
+import {
+  StoreFullError,
+  requireSize,
+  type ObjectStore,
+} from '@glassine/server/adapters/objects/objectStore';
 
 export interface MemoryObjects extends ObjectStore {
   readonly held: Map<string, Buffer>;
+  /** While true, it behaves as a disk with no space left. */
+  full: boolean;
 }
 
 export function createMemoryObjects(): MemoryObjects {
   const held = new Map<string, Buffer>();
   return {
     held,
+    full: false,
     async put(key, body, size) {
-      const bytes = await buffer(body);
-      if (bytes.length !== size) throw new Error(`Expected ${size} bytes, got ${bytes.length}`);
+      if (this.full) throw new StoreFullError();
+      const bytes = Buffer.concat((await body.toArray()) as Buffer[]);
+      requireSize(size, bytes.length);
       held.set(key, bytes);
     },
     async get(key, range) {

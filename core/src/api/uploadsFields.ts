@@ -27,6 +27,9 @@ export const mimeType = z
 /** What every new file states, whether a member or a client sends it. */
 export const fileBasics = z.object({ id, nameEnc: recordBytes, mimeType, sizeBytes: count });
 
+/** A file sent in one request starts with the length of its JSON header, big-endian. */
+export const HEADER_LENGTH_BYTES = 4;
+
 /** The encrypted lengths of the pictures that follow a file sent in one request, or 0. */
 export const pictureSizes = z.object({
   thumbnail: count.max(MAX_PICTURE_BYTES.thumbnail),

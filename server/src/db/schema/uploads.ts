@@ -74,9 +74,8 @@ export const fileObjects = pgTable(
   'file_objects',
   {
     key: text().primaryKey(),
-    fileId: uuid()
-      .notNull()
-      .references(() => files.id),
+    /** Null while the object waits to be deleted. */
+    fileId: uuid().references(() => files.id, { onDelete: 'set null' }),
     rendition: rendition().notNull(),
     part: integer().notNull(),
     sizeBytes: integer().notNull(),

@@ -1,0 +1,73 @@
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, opendir, readdir, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { StoreFullError, requireSize, type ObjectStore } from './objectStore';
+
+const BUFFER_BYTES = 512 * 1024;
+const SHARD_LENGTH = 2;
+
+const codeOf = (error: unknown): string => String((error as NodeJS.ErrnoException).code);
+
+async function syncFolder(folder: string): Promise<void> {
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+}
+
+async function write(file: string, body: Readable, size: number): Promise<void> {
+  const sink = createWriteStream(file, { flush: true, highWaterMark: BUFFER_BYTES });
+  const closed = new Promise<void>((resolve) => sink.once('close', resolve));
+  // A failed pipeline settles before its file has closed, or even opened.
+  await pipeline(body, sink).finally(() => closed);
+  requireSize(size, sink.bytesWritten);
+  await syncFolder(path.dirname(file));
+}
+
+async function sizeOf(file: string): Promise<number | null> {
+  try {
+    return (await stat(file)).size;
+  } catch (error) {
+    if (codeOf(error) === 'ENOENT') return null;
+    throw error;
+  }
+}
+
+/** Objects as files, spread over subfolders named after the start of their keys. */
+export function createDiskObjects(root: string): ObjectStore {
+  function fileOf(key: string): string {
+    if (!/^\w\w[\w.-]*$/.test(key)) throw new Error(`Not an object key: ${key}`);
+    return path.join(root, key.slice(0, SHARD_LENGTH), key);
+  }
+
+  return {
+    async put(key, body, size) {
+      const file = fileOf(key);
+      try {
+        if (await mkdir(path.dirname(file), { recursive: true })) await syncFolder(root);
+        await write(file, body, size);
+      } catch (error) {
+        await rm(file, { force: true });
+        throw ['ENOSPC', 'EDQUOT'].includes(codeOf(error)) ? new StoreFullError(error) : error;
+      }
+    },
+    async get(key, range) {
+      const handle = await open(fileOf(key));
+      const span = range && { start: range.start, end: range.end - 1 };
+      return handle.createReadStream({ ...span, highWaterMark: BUFFER_BYTES });
+    },
+    async delete(keys) {
+      for (const key of keys) await rm(fileOf(key), { force: true });
+    },
+    async *list() {
+      await mkdir(root, { recursive: true });
+      const shards = (await readdir(root)).filter((name) => name.length === SHARD_LENGTH);
+      for (const shard of shards) {
+        for await (const { name } of await opendir(path.join(root, shard))) {
+          const size = await sizeOf(path.join(root, shard, name));
+          if (size !== null) yield { key: name, size };
+        }
+      }
+    },
+  };
+}

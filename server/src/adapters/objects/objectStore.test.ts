@@ -1,0 +1,113 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { CreateBucketCommand, DeleteBucketCommand } from '@aws-sdk/client-s3';
+import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { createMemoryObjects } from '../../../../dev/standIns/memoryObjects';
+import { createDiskObjects } from './diskObjects';
+import { objectsEnvironment } from './environment';
+import type { ObjectStore } from './objectStore';
+import { createS3Client, createS3Objects } from './s3Objects';
+
+type Opened = { store: ObjectStore; remove?(): Promise<unknown> };
+
+async function onDisk(): Promise<Opened> {
+  const folder = await mkdtemp(path.join(tmpdir(), 'glassine-objects-'));
+  return {
+    store: createDiskObjects(path.join(folder, 'objects')),
+    remove: () => rm(folder, { recursive: true }),
+  };
+}
+
+async function onS3(url: URL): Promise<Opened> {
+  process.env.AWS_EC2_METADATA_DISABLED = 'true';
+  const settings = {
+    endpoint: url.origin,
+    region: 'us-east-1',
+    bucket: `glassine-${randomUUID()}`,
+    accessKeyId: decodeURIComponent(url.username),
+    secretAccessKey: decodeURIComponent(url.password),
+  };
+  const client = createS3Client(settings);
+  await client.send(new CreateBucketCommand({ Bucket: settings.bucket }));
+  return {
+    store: createS3Objects(settings),
+    remove: () => client.send(new DeleteBucketCommand({ Bucket: settings.bucket })),
+  };
+}
+
+const { TEST_S3_URL } = process.env;
+const stores: Record<string, () => Promise<Opened>> = {
+  memory: async () => ({ store: createMemoryObjects() }),
+  disk: onDisk,
+  ...(TEST_S3_URL && { S3: () => onS3(new URL(TEST_S3_URL)) }),
+};
+
+describe.each(Object.entries(stores))('the %s store', (_name, open) => {
+  let opened: Opened;
+  let store: ObjectStore;
+  const put = (key: string, bytes: Buffer, size = bytes.length) =>
+    store.put(key, Readable.from([bytes.subarray(0, 5), bytes.subarray(5)]), size);
+  const read = async (...asked: Parameters<ObjectStore['get']>) =>
+    Buffer.concat(await (await store.get(...asked)).toArray());
+  const list = () => Readable.from(store.list()).toArray();
+
+  beforeAll(async () => {
+    opened = await open();
+    store = opened.store;
+  });
+  afterEach(async () => store.delete((await list()).map(({ key }) => key)));
+  afterAll(() => opened.remove?.());
+
+  test('gives back a whole part, and any range of it', async () => {
+    const bytes = randomBytes(16 * 1024 * 1024);
+    await put('file.one', bytes);
+    expect((await read('file.one')).equals(bytes)).toBe(true);
+    for (const start of [0, 1_000_003, bytes.length - 7]) {
+      const range = await read('file.one', { start, end: start + 7 });
+      expect(range).toEqual(bytes.subarray(start, start + 7));
+    }
+  });
+
+  test.each([
+    ['short', 11],
+    ['long', 9],
+    ['a chunk too long', 5],
+  ])('keeps nothing of a body that is %s', async (_how, size) => {
+    await expect(put('file.one', randomBytes(10), size)).rejects.toThrow(/Expected/);
+    expect(await list()).toEqual([]);
+  });
+
+  test('keeps nothing of a body that breaks off', async () => {
+    async function* breaking() {
+      yield randomBytes(1000);
+      yield randomBytes(1000);
+      throw new Error('cut');
+    }
+    await expect(store.put('file.one', Readable.from(breaking()), 3000)).rejects.toThrow('cut');
+    expect(await list()).toEqual([]);
+  });
+
+  test('fails at once for a key that holds nothing', async () => {
+    await expect(store.get('file.none')).rejects.toThrow();
+  });
+
+  test('lists and deletes more objects than fit in one page', async () => {
+    const keys = Array.from({ length: 1010 }, (_, index) => `ab.${index}`);
+    await Readable.from(keys).forEach((key) => put(key, randomBytes(6)), { concurrency: 16 });
+    expect(await list()).toHaveLength(1010);
+    await store.delete([...keys.slice(1), 'ab.none']);
+    expect(await list()).toEqual([{ key: 'ab.0', size: 6 }]);
+  });
+});
+
+test('the disk store refuses a key that would leave its folder', async () => {
+  await expect(createDiskObjects('unused').get('../secret')).rejects.toThrow('Not an object key');
+});
+
+test('half an S3 configuration names what is missing', () => {
+  const { error } = objectsEnvironment.safeParse({ S3_BUCKET: 'a', S3_ACCESS_KEY_ID: 'b' });
+  expect(error?.issues.map(({ path }) => path[0])).toEqual(['S3_ENDPOINT', 'S3_SECRET_ACCESS_KEY']);
+});

@@ -1,0 +1,98 @@
+import { Readable } from 'node:stream';
+import {
+  DeleteObjectsCommand,
+  GetObjectCommand,
+  PutObjectCommand,
+  S3Client,
+  S3ServiceException,
+  paginateListObjectsV2,
+} from '@aws-sdk/client-s3';
+import { MINUTE, SECOND } from '@glassine/core/clock';
+import { StoreFullError, requireSize, type ObjectStore } from './objectStore';
+
+const KEYS_PER_DELETE = 1000;
+
+export interface S3Settings {
+  endpoint: string;
+  region: string;
+  bucket: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+export function createS3Client(settings: S3Settings): S3Client {
+  const { endpoint, region, accessKeyId, secretAccessKey } = settings;
+  // Each transfer holds a socket for as long as its device takes, so a cap would queue them.
+  const agent = { keepAlive: true, maxSockets: Infinity };
+  return new S3Client({
+    endpoint,
+    region,
+    credentials: { accessKeyId, secretAccessKey },
+    forcePathStyle: true,
+    // Trailing checksums are not understood by every S3-compatible store.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    requestHandler: {
+      httpAgent: agent,
+      httpsAgent: agent,
+      connectionTimeout: 10 * SECOND,
+      socketTimeout: 2 * MINUTE,
+    },
+  });
+}
+
+/** Holds the last chunk back until the length is known to be right, so a wrong one never lands. */
+async function* exactly(size: number, body: Readable): AsyncGenerator<Buffer> {
+  let held: Buffer | undefined;
+  let seen = 0;
+  for await (const chunk of body as AsyncIterable<Buffer>) {
+    seen += chunk.length;
+    if (seen > size) break;
+    if (held) yield held;
+    held = chunk;
+  }
+  requireSize(size, seen);
+  if (held) yield held;
+}
+
+const isFull = (error: unknown): boolean =>
+  error instanceof S3ServiceException && error.$metadata.httpStatusCode === 507;
+
+export function createS3Objects(settings: S3Settings): ObjectStore {
+  const client = createS3Client(settings);
+  const Bucket = settings.bucket;
+
+  return {
+    async put(Key, body, size) {
+      // The SDK would wait for ever on a body that has failed.
+      const failed = new AbortController();
+      const Body = Readable.from(exactly(size, body), { objectMode: false });
+      Body.on('error', (error) => failed.abort(error));
+      try {
+        const command = new PutObjectCommand({ Bucket, Key, Body, ContentLength: size });
+        await client.send(command, { abortSignal: failed.signal });
+      } catch (error) {
+        failed.signal.throwIfAborted();
+        throw isFull(error) ? new StoreFullError(error) : error;
+      }
+    },
+    async get(Key, range) {
+      const Range = range && `bytes=${range.start}-${range.end - 1}`;
+      const { Body } = await client.send(new GetObjectCommand({ Bucket, Key, Range }));
+      return Body as Readable;
+    },
+    async delete(keys) {
+      for (let start = 0; start < keys.length; start += KEYS_PER_DELETE) {
+        const Objects = keys.slice(start, start + KEYS_PER_DELETE).map((Key) => ({ Key }));
+        const command = new DeleteObjectsCommand({ Bucket, Delete: { Objects, Quiet: true } });
+        const [refused] = (await client.send(command)).Errors ?? [];
+        if (refused) throw new Error(`Could not delete ${refused.Key}: ${refused.Message}`);
+      }
+    },
+    async *list() {
+      for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket })) {
+        yield* Contents.map(({ Key = '', Size = 0 }) => ({ key: Key, size: Size }));
+      }
+    },
+  };
+}

@@ -1,0 +1,130 @@
+import { ApiError } from '@glassine/core/api/errors';
+import type { AbortOutcome, UploadState } from '@glassine/core/api/uploadsFields';
+import { HOUR } from '@glassine/core/clock';
+import { partCount } from '@glassine/core/crypto/contentSizes';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { files, stoppedUploads } from '../db/schema/uploads';
+import { spend, type RateLimit } from '../limits/rateLimit';
+import { dropFiles } from './dropFiles';
+import { reserveStorage } from './quota';
+import { lockFile, lockUpload, type FileRow, type Uploader } from './uploader';
+import { stateOf } from './uploadState';
+
+const ABORTS: RateLimit = { name: 'abortUpload', most: 50_000, perMs: HOUR };
+
+type NewUpload = Pick<
+  FileRow,
+  | 'id'
+  | 'workspaceId'
+  | 'purpose'
+  | 'nameEnc'
+  | 'mimeType'
+  | 'sizeBytes'
+  | 'fileKeyWrapped'
+  | 'keyVersion'
+>;
+
+/** Orders a start and a stop of one file, which may have no row to lock yet. */
+async function lockId(tx: Database, fileId: string): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${fileId}, 0))`);
+}
+
+/** Makes the file's row and reserves its storage, or finds the row of an earlier, identical start. */
+export async function startUpload(
+  tx: Database,
+  uploader: Uploader,
+  upload: NewUpload,
+  now: number,
+): Promise<{ file: FileRow; isNew: boolean }> {
+  await lockId(tx, upload.id);
+  if (await tx.$count(stoppedUploads, eq(stoppedUploads.fileId, upload.id))) {
+    throw new ApiError(410, 'upload_stopped', 'This upload was stopped.');
+  }
+  const [created] = await tx
+    .insert(files)
+    .values({
+      ...upload,
+      folderId: null,
+      uploaderId: uploader.id,
+      objectKey: upload.id,
+      status: 'uploading',
+      totalParts: partCount(upload.sizeBytes),
+      changeNumber: 0,
+      createdAt: now,
+      lapsesAt: now + uploader.patienceMs,
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (created) {
+    await reserveStorage(tx, created);
+    return { file: created, isNew: true };
+  }
+
+  const file = await lockUpload(tx, uploader, upload.id);
+  if (file.workspaceId !== upload.workspaceId || file.sizeBytes !== upload.sizeBytes) {
+    throw new ApiError(409, 'id_taken', 'Another file already has this id.');
+  }
+  return { file: await keepAlive(tx, uploader, file, now), isNew: false };
+}
+
+/** Marks an unfinished upload as under way, which puts off its sweep. */
+export async function keepAlive(
+  tx: Database,
+  uploader: Uploader,
+  file: FileRow,
+  now: number,
+): Promise<FileRow> {
+  if (file.status === 'ready') return file;
+  const alive = { status: 'uploading', lapsesAt: now + uploader.patienceMs } as const;
+  await tx.update(files).set(alive).where(eq(files.id, file.id));
+  return { ...file, ...alive };
+}
+
+/** The caller holds the file's lock. */
+export async function markReady(
+  tx: Database,
+  file: FileRow,
+  final: Partial<FileRow>,
+): Promise<FileRow> {
+  if (file.uploadedParts < file.totalParts) {
+    throw new ApiError(409, 'incomplete', `Part ${file.uploadedParts + 1} hasn’t arrived yet.`);
+  }
+  const ready = { ...final, status: 'ready', lapsesAt: null } as const;
+  await tx.update(files).set(ready).where(eq(files.id, file.id));
+  return { ...file, ...ready };
+}
+
+export function stallUpload(
+  ctx: Context,
+  uploader: Uploader,
+  fileId: string,
+  status: 'stalled' | 'failed',
+): Promise<UploadState> {
+  return ctx.db.transaction(async (tx) => {
+    const file = await lockUpload(tx, uploader, fileId);
+    if (file.status === 'ready') return stateOf(tx, file);
+    await tx.update(files).set({ status }).where(eq(files.id, fileId));
+    return stateOf(tx, { ...file, status });
+  });
+}
+
+/** Asks only who started the upload: giving storage back is allowed after access has ended. */
+export async function abortUpload(
+  ctx: Context,
+  uploader: Uploader,
+  id: string,
+): Promise<AbortOutcome> {
+  await spend(ctx, ABORTS, uploader.id);
+  return ctx.db.transaction(async (tx) => {
+    await lockId(tx, id);
+    const file = await lockFile(tx, id);
+    if (file && file.uploaderId !== uploader.id) await uploader.admit(tx, file);
+    if (file?.status === 'ready') return { id, outcome: 'kept' };
+    const stop = { fileId: id, stoppedAt: ctx.clock.now() };
+    await tx.insert(stoppedUploads).values(stop).onConflictDoNothing();
+    if (file) await dropFiles(tx, [id]);
+    return { id, outcome: 'removed' };
+  });
+}

@@ -1,0 +1,120 @@
+import { ApiError } from '@glassine/core/api/errors';
+import {
+  HEADER_LENGTH_BYTES,
+  MAX_PICTURE_BYTES,
+  PICTURES,
+  type PartReceipt,
+  type Picture,
+  type PictureSizes,
+} from '@glassine/core/api/uploadsFields';
+import { encryptedPartSize, encryptedSize, partCount } from '@glassine/core/crypto/contentSizes';
+import type { FastifyRequest } from 'fastify';
+import type * as z from 'zod';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { finishAttempt, openAttempt, type Slot } from './attempts';
+import { keepAlive } from './lifecycle';
+import { withRawBody, wrongLength, type RawBody } from './rawBody';
+import { lockUpload, type FileRow, type Uploader } from './uploader';
+
+const MAX_HEADER_BYTES = 256 * 1024;
+
+function receiveObject(
+  ctx: Context,
+  uploader: Uploader,
+  request: FastifyRequest,
+  fileId: string,
+  slotFor: (file: FileRow, sizeBytes: number) => Slot,
+): Promise<FileRow> {
+  return withRawBody(request, async (body) => {
+    const now = ctx.clock.now();
+    const attempt = await ctx.db.transaction(async (tx) => {
+      const file = await keepAlive(tx, uploader, await lockUpload(tx, uploader, fileId), now);
+      return openAttempt(tx, file, [slotFor(file, body.remaining)], now);
+    });
+    return finishAttempt(ctx, uploader, attempt, body);
+  });
+}
+
+export async function receivePart(
+  ctx: Context,
+  uploader: Uploader,
+  request: FastifyRequest,
+  { id, n: part }: { id: string; n: number },
+): Promise<PartReceipt> {
+  const { uploadedParts } = await receiveObject(ctx, uploader, request, id, (file, sizeBytes) => {
+    if (part > file.totalParts) throw new ApiError(400, 'invalid', `There is no part ${part}.`);
+    if (sizeBytes !== encryptedPartSize(file.sizeBytes, part)) throw wrongLength();
+    return { rendition: 'original', part, sizeBytes };
+  });
+  return { id, part, uploadedParts };
+}
+
+export function receivePicture(
+  ctx: Context,
+  uploader: Uploader,
+  request: FastifyRequest,
+  { id, rendition }: { id: string; rendition: Picture },
+): Promise<FileRow> {
+  return receiveObject(ctx, uploader, request, id, (_file, sizeBytes) => {
+    if (sizeBytes <= encryptedSize(0)) throw wrongLength();
+    if (sizeBytes > MAX_PICTURE_BYTES[rendition]) {
+      throw new ApiError(413, 'body_too_large', `That ${rendition} is too large.`);
+    }
+    return { rendition, part: 1, sizeBytes };
+  });
+}
+
+async function readHeader<Header>(body: RawBody, schema: z.ZodType<Header>): Promise<Header> {
+  const read = async (size: number): Promise<Buffer> =>
+    Buffer.concat((await body.take(size).toArray()) as Buffer[]);
+  const length = (await read(HEADER_LENGTH_BYTES)).readUInt32BE();
+  if (length > MAX_HEADER_BYTES) throw wrongLength();
+  const text = (await read(length)).toString();
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    throw new ApiError(400, 'invalid', 'The file’s description could not be read.');
+  }
+}
+
+interface WholeFileHeader {
+  id: string;
+  sizeBytes: number;
+  pictures: PictureSizes;
+}
+
+function slotsOf({ sizeBytes, pictures }: WholeFileHeader): Slot[] {
+  if (partCount(sizeBytes) > 1) throw new ApiError(400, 'invalid', 'Send this file in parts.');
+  return [
+    { rendition: 'original' as const, part: 1, sizeBytes: encryptedSize(sizeBytes) },
+    ...PICTURES.map((rendition) => ({ rendition, part: 1, sizeBytes: pictures[rendition] })),
+  ].filter((slot) => slot.sizeBytes > 0);
+}
+
+interface WholeFile<Header> {
+  id: string;
+  schema: z.ZodType<Header>;
+  start(tx: Database, header: Header): Promise<FileRow>;
+}
+
+/** Takes a header, the only part and the pictures from one body. The caller then completes the file. */
+export function receiveWholeFile<Header extends WholeFileHeader>(
+  ctx: Context,
+  uploader: Uploader,
+  request: FastifyRequest,
+  { id, schema, start }: WholeFile<Header>,
+): Promise<Header> {
+  return withRawBody(request, async (body) => {
+    const header = await readHeader(body, schema);
+    if (header.id !== id) throw new ApiError(400, 'invalid', 'The address names another file.');
+    const slots = slotsOf(header);
+    if (slots.reduce((sum, slot) => sum + slot.sizeBytes, 0) !== body.remaining)
+      throw wrongLength();
+    const attempt = await ctx.db.transaction(async (tx) =>
+      openAttempt(tx, await start(tx, header), slots, ctx.clock.now()),
+    );
+    await finishAttempt(ctx, uploader, attempt, body);
+    return header;
+  });
+}

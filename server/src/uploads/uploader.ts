@@ -1,0 +1,48 @@
+import { notFound } from '@glassine/core/api/errors';
+import { DAY } from '@glassine/core/clock';
+import { eq } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { Database } from '../db/database';
+import { files } from '../db/schema/uploads';
+import { requireRole } from '../workspaces/access';
+
+export type FileRow = typeof files.$inferSelect;
+
+/** Whoever is sending a file: a member, or a client on a file request. */
+export interface Uploader {
+  id: string;
+  /** How long their unfinished uploads may sit idle. */
+  patienceMs: number;
+  /** Throws unless they may write to the file. It is asked again once the bytes have arrived. */
+  admit(db: Database, file: FileRow): Promise<void>;
+}
+
+/** Any editor of the file's workspace, as when adding pictures to a finished file. */
+export function editor(caller: Caller): Uploader {
+  return {
+    id: caller.userId,
+    patienceMs: 7 * DAY,
+    async admit(db, file) {
+      await requireRole(db, caller, file.workspaceId, 'editor');
+      const inLibrary = file.status === 'ready' && file.purpose === 'library';
+      if (!inLibrary && file.uploaderId !== caller.userId) throw notFound('file');
+    },
+  };
+}
+
+export async function lockFile(tx: Database, fileId: string): Promise<FileRow | undefined> {
+  const [file] = await tx.select().from(files).where(eq(files.id, fileId)).for('no key update');
+  return file;
+}
+
+/** Every step of an upload starts here, so no two of them act on one file at once. */
+export async function lockUpload(
+  tx: Database,
+  uploader: Uploader,
+  fileId: string,
+): Promise<FileRow> {
+  const file = await lockFile(tx, fileId);
+  if (!file) throw notFound('file');
+  await uploader.admit(tx, file);
+  return file;
+}
