@@ -1,3 +1,4 @@
+CREATE TYPE "public"."device_kind" AS ENUM('phone', 'browser');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro');--> statement-breakpoint
 CREATE TYPE "public"."gallery_layout" AS ENUM('cards', 'grid', 'list');--> statement-breakpoint
 CREATE TYPE "public"."target_type" AS ENUM('file', 'folder', 'list', 'gallery', 'request', 'signature');--> statement-breakpoint
@@ -5,10 +6,27 @@ CREATE TYPE "public"."file_purpose" AS ENUM('library', 'drop', 'signature', 'sig
 CREATE TYPE "public"."file_status" AS ENUM('uploading', 'stalled', 'ready', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."rendition" AS ENUM('original', 'preview', 'thumbnail');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('owner', 'editor', 'viewer');--> statement-breakpoint
+CREATE TABLE "emailed_codes" (
+	"scope" text NOT NULL,
+	"email" text NOT NULL,
+	"code_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	CONSTRAINT "emailed_codes_scope_email_pk" PRIMARY KEY("scope","email")
+);
+--> statement-breakpoint
+CREATE TABLE "revoked_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"revoked_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
+	"device_name" text DEFAULT '' NOT NULL,
+	"device_kind" "device_kind" DEFAULT 'browser' NOT NULL,
 	"unlocked_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
@@ -23,6 +41,7 @@ CREATE TABLE "users" (
 	"wrapped_private_key" "bytea",
 	"wrapped_phrase" "bytea",
 	"kit_confirmed_at" timestamp (3) with time zone,
+	"start_over_at" timestamp (3) with time zone,
 	"plan" "plan" DEFAULT 'free' NOT NULL,
 	"storage_used" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -277,7 +296,11 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_workspace_id_workspaces_id
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workspace_keys" ADD CONSTRAINT "workspace_keys_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "emailed_codes_expires_at_index" ON "emailed_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "revoked_sessions_revoked_at_index" ON "revoked_sessions" USING btree ("revoked_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_start_over_at_index" ON "users" USING btree ("start_over_at") WHERE "users"."start_over_at" is not null;--> statement-breakpoint
 CREATE INDEX "galleries_workspace_id_index" ON "galleries" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "galleries_cover_file_id_index" ON "galleries" USING btree ("cover_file_id");--> statement-breakpoint
 CREATE INDEX "gallery_items_gallery_id_position_index" ON "gallery_items" USING btree ("gallery_id","position");--> statement-breakpoint

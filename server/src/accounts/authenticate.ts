@@ -1,28 +1,44 @@
 import { ApiError } from '@glassine/core/api/errors';
+import { DAY, MINUTE } from '@glassine/core/clock';
 import { and, eq, gt } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { sessions } from '../db/schema/accounts';
+import { revokedSessions, sessions } from '../db/schema/accounts';
 import { bearerToken, hashToken } from '../http/tokens';
+
+/** A session lapses after this long unused. */
+export const SESSION_IDLE_MS = 90 * DAY;
+const RENEW_EVERY_MS = 5 * MINUTE;
 
 export interface Caller {
   userId: string;
   sessionId: string;
 }
 
+export const signedOut = (code: 'signed_out' | 'revoked' = 'signed_out'): ApiError =>
+  new ApiError(401, code, 'Sign in again to carry on.');
+
 export async function authenticate(
   ctx: Context,
   request: FastifyRequest,
   needed: 'session' | 'unlocked',
 ): Promise<Caller> {
+  const now = ctx.clock.now();
   const tokenHash = hashToken(bearerToken(request));
   const [session] = await ctx.db
     .select()
     .from(sessions)
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, ctx.clock.now())));
-  if (!session) throw new ApiError(401, 'signed_out', 'Sign in again to carry on.');
+    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now)));
+  if (!session) {
+    const revoked = await ctx.db.$count(revokedSessions, eq(revokedSessions.tokenHash, tokenHash));
+    throw signedOut(revoked ? 'revoked' : 'signed_out');
+  }
   if (needed === 'unlocked' && session.unlockedAt === null) {
     throw new ApiError(403, 'locked', 'Unlock Glassine to carry on.');
+  }
+  const expiresAt = now + SESSION_IDLE_MS;
+  if (expiresAt - session.expiresAt > RENEW_EVERY_MS) {
+    await ctx.db.update(sessions).set({ expiresAt }).where(eq(sessions.id, session.id));
   }
   return { userId: session.userId, sessionId: session.id };
 }

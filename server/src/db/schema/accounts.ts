@@ -1,21 +1,30 @@
+import { DEVICE_KINDS } from '@glassine/core/api/accounts';
 import { PLANS } from '@glassine/core/rules/plans';
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull } from 'drizzle-orm';
+import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { bytea, instant, int64 } from '../columns';
 
 export const plan = pgEnum('plan', PLANS);
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  email: text().notNull().unique(),
-  displayName: text().notNull().default(''),
-  publicKey: bytea(),
-  wrappedPrivateKey: bytea(),
-  wrappedPhrase: bytea(),
-  kitConfirmedAt: instant(),
-  plan: plan().notNull().default('free'),
-  storageUsed: int64().notNull().default(0),
-  createdAt: instant().notNull(),
-});
+export const deviceKind = pgEnum('device_kind', DEVICE_KINDS);
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    displayName: text().notNull().default(''),
+    publicKey: bytea(),
+    wrappedPrivateKey: bytea(),
+    wrappedPhrase: bytea(),
+    kitConfirmedAt: instant(),
+    startOverAt: instant(),
+    plan: plan().notNull().default('free'),
+    storageUsed: int64().notNull().default(0),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.startOverAt).where(isNotNull(table.startOverAt))],
+);
 
 export const sessions = pgTable(
   'sessions',
@@ -25,9 +34,33 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     tokenHash: text().notNull().unique(),
+    deviceName: text().notNull().default(''),
+    deviceKind: deviceKind().notNull().default('browser'),
     unlockedAt: instant(),
     createdAt: instant().notNull(),
+    /** Moves ahead as the session is used. */
     expiresAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
+);
+
+/** Sessions ended on purpose. Their devices forget the key, where a lapsed one's keeps it. */
+export const revokedSessions = pgTable(
+  'revoked_sessions',
+  { tokenHash: text().primaryKey(), revokedAt: instant().notNull() },
+  (table) => [index().on(table.revokedAt)],
+);
+
+export const emailedCodes = pgTable(
+  'emailed_codes',
+  {
+    scope: text().notNull(),
+    email: text().notNull(),
+    /** Null once the code is spent by too many wrong guesses. */
+    codeHash: text(),
+    expiresAt: instant().notNull(),
+    failures: integer().notNull().default(0),
+    lockedUntil: instant(),
+  },
+  (table) => [primaryKey({ columns: [table.scope, table.email] }), index().on(table.expiresAt)],
 );

@@ -1,0 +1,17 @@
+import * as z from 'zod';
+
+/** Where a device keeps its session: the keychain on a phone, `localStorage` in a browser. */
+export const SAVED_SESSION_KEY = 'glassine.session';
+
+const savedSession = z.object({ token: z.string(), userId: z.string(), email: z.string() });
+
+export type SavedSession = z.infer<typeof savedSession>;
+
+/** Null for anything but a whole session, so that damaged storage leads to Welcome. */
+export function parseSavedSession(text: string | null): SavedSession | null {
+  try {
+    return savedSession.parse(JSON.parse(text ?? ''));
+  } catch {
+    return null;
+  }
+}

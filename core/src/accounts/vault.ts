@@ -1,0 +1,60 @@
+import { bytesToText, textToBytes, type Bytes } from '../bytes';
+import { deriveKey } from '../crypto/labels';
+import { sealedBytes } from '../crypto/sealed';
+import type { Account } from './account';
+
+const PREFIX = 'vault/';
+
+const entry = sealedBytes('vault entry');
+
+export interface ByteStore {
+  get(key: string): Promise<Bytes | undefined>;
+  set(key: string, value: Bytes): Promise<void>;
+  delete(key: string): Promise<void>;
+  keys(prefix: string): Promise<string[]>;
+}
+
+/**
+ * What one account keeps on one device. Values are encrypted, but keys are not: build them from
+ * ids. An entry that cannot be read counts as missing.
+ */
+export interface Vault extends ByteStore {
+  /** The caller vouches for the type, so put a version in the key when the shape may change. */
+  getJson<Value>(key: string): Promise<Value | undefined>;
+  setJson(key: string, value: unknown): Promise<void>;
+  deleteAll(prefix: string): Promise<void>;
+  /** Drops every later write, so that work still in flight cannot undo a wipe. */
+  close(): void;
+}
+
+export function openVault({ primitives, keys, userId }: Account, store: ByteStore): Vault {
+  const vaultKey = deriveKey(keys.secret, 'vault key', userId);
+  let closed = false;
+
+  const vault: Vault = {
+    async get(key) {
+      const sealed = await store.get(PREFIX + key);
+      return sealed && entry.open(primitives, vaultKey, key, sealed).catch(() => undefined);
+    },
+    async set(key, value) {
+      const sealed = await entry.seal(primitives, vaultKey, key, value);
+      if (!closed) await store.set(PREFIX + key, sealed);
+    },
+    delete: (key) => store.delete(PREFIX + key),
+    async keys(prefix) {
+      return (await store.keys(PREFIX + prefix)).map((key) => key.slice(PREFIX.length));
+    },
+    async getJson<Value>(key: string) {
+      const value = await vault.get(key);
+      return value && (JSON.parse(bytesToText(value)) as Value);
+    },
+    setJson: (key, value) => vault.set(key, textToBytes(JSON.stringify(value))),
+    async deleteAll(prefix) {
+      await Promise.all((await vault.keys(prefix)).map(vault.delete));
+    },
+    close() {
+      closed = true;
+    },
+  };
+  return vault;
+}

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import type { Account } from '@glassine/core/accounts/account';
+import {
+  makeAccountKeys,
+  openPhrase,
+  unlockOnServer,
+  type LockedAccount,
+} from '@glassine/core/accounts/keys';
+import { openVault, type ByteStore, type Vault } from '@glassine/core/accounts/vault';
+import * as accounts from '@glassine/core/api/accounts';
+import type { Bytes } from '@glassine/core/bytes';
+import { primitives } from './primitives';
+import { apiFor, type Service } from './service';
+
+export const newEmail = (): string => `${randomUUID().slice(0, 8)}@studio.example`;
+
+export async function signInByCode(
+  service: Service,
+  email: string,
+  device: accounts.DeviceLabel = { name: 'iPhone', kind: 'phone' },
+): Promise<accounts.SignedIn> {
+  const api = apiFor(service);
+  await api.call(accounts.startEmailSignIn, { body: { email } });
+  const code = service.mail.codeFor(email);
+  return api.call(accounts.verifyEmailSignIn, { body: { email, code, device } });
+}
+
+/** A session that has proved its mailbox and nothing more. */
+export async function signInLocked(
+  service: Service,
+  email = newEmail(),
+  device?: accounts.DeviceLabel,
+): Promise<LockedAccount> {
+  const { token, profile } = await signInByCode(service, email, device);
+  return { userId: profile.id, email: profile.email, api: apiFor(service, token), primitives };
+}
+
+/** A new, unlocked account whose Emergency Kit is saved. It has no workspace yet. */
+export async function signUp(
+  service: Service,
+  email = newEmail(),
+  displayName?: string,
+): Promise<Account> {
+  const { account, stored } = await makeAccountKeys(await signInLocked(service, email));
+  await account.api.call(accounts.putAccountKeys, { body: stored });
+  await unlockOnServer(account);
+  await account.api.call(accounts.confirmKit);
+  if (displayName) await account.api.call(accounts.updateProfile, { body: { displayName } });
+  return account;
+}
+
+/** The same account, unlocked in a session of its own. */
+export async function anotherDevice(
+  service: Service,
+  { email, keys }: Account,
+  device?: accounts.DeviceLabel,
+): Promise<Account> {
+  const account = { ...(await signInLocked(service, email, device)), keys };
+  await unlockOnServer(account);
+  return account;
+}
+
+export async function phraseOf(account: Account): Promise<string[]> {
+  const { keys } = await account.api.call(accounts.getProfile);
+  if (!keys) throw new Error(`${account.email} has no keys`);
+  return openPhrase(account, keys);
+}
+
+export function memoryStore(held = new Map<string, Bytes>()): ByteStore {
+  return {
+    get: async (key) => held.get(key),
+    set: async (key, value) => void held.set(key, value),
+    delete: async (key) => void held.delete(key),
+    keys: async (prefix) => [...held.keys()].filter((key) => key.startsWith(prefix)).sort(),
+  };
+}
+
+export const memoryVault = (account: Account): Vault => openVault(account, memoryStore());

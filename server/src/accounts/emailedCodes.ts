@@ -1,0 +1,111 @@
+import { randomInt } from 'node:crypto';
+import { CODE_LENGTH } from '@glassine/core/api/accounts';
+import { ApiError } from '@glassine/core/api/errors';
+import { toBase64 } from '@glassine/core/bytes';
+import { DAY, HOUR, MINUTE, SECOND } from '@glassine/core/clock';
+import { and, eq, lt, type SQL } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { emailedCodes } from '../db/schema/accounts';
+import { defineJob, NIGHTLY } from '../jobs/job';
+import { spend } from '../limits/rateLimit';
+import { composeMail, type Letter } from '../mail/letter';
+import { isSameSecret, keyedHash } from './keyedHash';
+
+const VALID_MS = 10 * MINUTE;
+const LOCK_MS = 15 * MINUTE;
+const MOST_FAILURES = 5;
+
+const message = 'We’ve sent several codes to this address. Use the latest, or try again later.';
+const PER_SCOPE = { name: 'codesPerScope', most: 10, perMs: 15 * MINUTE, message };
+const PER_MAILBOX = { name: 'codesPerMailbox', most: 20, perMs: HOUR, message };
+
+/** A code works in one scope, and its limits and lock touch no other purpose. */
+export interface CodeScope {
+  purpose: 'signIn' | 'visitor';
+  /** What the code opens, such as a link. */
+  id?: string;
+  email: string;
+}
+
+const nameOf = ({ purpose, id = '' }: CodeScope): string => `${purpose}:${id}`;
+
+const rowOf = (scope: CodeScope): SQL | undefined =>
+  and(eq(emailedCodes.scope, nameOf(scope)), eq(emailedCodes.email, scope.email));
+
+const hashCode = (ctx: Context, scope: CodeScope, code: string): string =>
+  toBase64(keyedHash(ctx, 'emailed code', nameOf(scope), scope.email, code));
+
+function locked(remainingMs: number): ApiError {
+  const minutes = Math.ceil(remainingMs / MINUTE);
+  const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
+  const text = `Too many wrong codes. Try again in ${wait}.`;
+  return new ApiError(429, 'code_locked', text, Math.ceil(remainingMs / SECOND));
+}
+
+/** Mails a fresh code in this letter. Any earlier code of the scope stops working. */
+export async function sendCode(
+  ctx: Context,
+  scope: CodeScope,
+  letter: Omit<Letter, 'to' | 'code'>,
+): Promise<void> {
+  const { email, purpose } = scope;
+  const now = ctx.clock.now();
+  const [earlier] = await ctx.db.select().from(emailedCodes).where(rowOf(scope));
+  if (earlier?.lockedUntil && earlier.lockedUntil > now) throw locked(earlier.lockedUntil - now);
+  await spend(ctx, PER_SCOPE, `${nameOf(scope)}:${email}`);
+  await spend(ctx, PER_MAILBOX, `${purpose}:${email}`);
+
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  // Failures carry over, or asking again would buy five more guesses.
+  const fresh = { codeHash: hashCode(ctx, scope, code), expiresAt: now + VALID_MS };
+  await ctx.db
+    .insert(emailedCodes)
+    .values({ scope: nameOf(scope), email, ...fresh })
+    .onConflictDoUpdate({ target: [emailedCodes.scope, emailedCodes.email], set: fresh });
+
+  await ctx.mail.send(composeMail({ ...letter, to: email, code })).catch((error: unknown) => {
+    ctx.log.warn({ err: error }, 'a code could not be mailed');
+    throw new ApiError(502, 'mail_failed', 'We couldn’t send the code. Check the address.');
+  });
+}
+
+/** Returns its refusal, since throwing would roll the count of failures back. */
+async function judgeGuess(
+  ctx: Context,
+  tx: Database,
+  scope: CodeScope,
+  code: string,
+): Promise<ApiError | null> {
+  const now = ctx.clock.now();
+  const [row] = await tx.select().from(emailedCodes).where(rowOf(scope)).for('update');
+  if (row?.lockedUntil && row.lockedUntil > now) return locked(row.lockedUntil - now);
+  if (!row?.codeHash || row.expiresAt <= now) {
+    return new ApiError(401, 'code_expired', 'That code has expired. Ask for a new one.');
+  }
+  if (isSameSecret(row.codeHash, hashCode(ctx, scope, code))) {
+    await tx.delete(emailedCodes).where(rowOf(scope));
+    return null;
+  }
+  const failures = row.failures + 1;
+  const isLast = failures === MOST_FAILURES;
+  await tx
+    .update(emailedCodes)
+    .set(isLast ? { failures: 0, codeHash: null, lockedUntil: now + LOCK_MS } : { failures })
+    .where(rowOf(scope));
+  const text = isLast ? locked(LOCK_MS).message : 'That code isn’t right. Check the latest email.';
+  return new ApiError(401, 'wrong_code', text);
+}
+
+/** Spends the code, or throws: 401 when it is wrong or old, 429 while the address is locked. */
+export async function redeemCode(ctx: Context, scope: CodeScope, code: string): Promise<void> {
+  const refusal = await ctx.db.transaction((tx) => judgeGuess(ctx, tx, scope, code));
+  if (refusal) throw refusal;
+}
+
+export const forgetOldCodes = defineJob({
+  name: 'forgetOldCodes',
+  schedule: NIGHTLY,
+  run: (ctx) =>
+    ctx.db.delete(emailedCodes).where(lt(emailedCodes.expiresAt, ctx.clock.now() - DAY)),
+});

@@ -1,0 +1,98 @@
+import type { Device, DeviceLabel, SignedIn } from '@glassine/core/api/accounts';
+import { notFound } from '@glassine/core/api/errors';
+import { DAY } from '@glassine/core/clock';
+import { and, desc, eq, gt, inArray, isNull, lt, type SQL } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { revokedSessions, sessions } from '../db/schema/accounts';
+import { ACCESS_CHANGED } from '../events/eventStream';
+import { publish } from '../events/publish';
+import { hashToken, newToken } from '../http/tokens';
+import { defineJob, NIGHTLY } from '../jobs/job';
+import { SESSION_IDLE_MS, type Caller } from './authenticate';
+import { toProfile, type User } from './profile';
+
+const MOST_SESSIONS = 100;
+const REVOCATION_KEPT_MS = 730 * DAY;
+
+/** Locked sessions give way first, so that a mailbox alone cannot sign the real devices out. */
+async function makeRoom(db: Database, userId: string): Promise<void> {
+  const surplus = db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .orderBy(isNull(sessions.unlockedAt), desc(sessions.expiresAt))
+    .offset(MOST_SESSIONS - 1);
+  await db.delete(sessions).where(inArray(sessions.id, surplus));
+}
+
+export async function startSession(
+  ctx: Context,
+  user: User,
+  device: DeviceLabel | undefined,
+): Promise<SignedIn> {
+  const now = ctx.clock.now();
+  const token = newToken();
+  await makeRoom(ctx.db, user.id);
+  await ctx.db.insert(sessions).values({
+    userId: user.id,
+    tokenHash: hashToken(token),
+    deviceName: device?.name,
+    deviceKind: device?.kind,
+    createdAt: now,
+    expiresAt: now + SESSION_IDLE_MS,
+  });
+  return { token, profile: toProfile(user) };
+}
+
+/** Ends the sessions and their event streams, and returns how many there were. */
+export async function revokeSessions(
+  ctx: Context,
+  tx: Database,
+  userId: string,
+  only?: SQL,
+): Promise<number> {
+  const ended = await tx
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), only))
+    .returning();
+  for (const { id, tokenHash } of ended) {
+    await tx.insert(revokedSessions).values({ tokenHash, revokedAt: ctx.clock.now() });
+    await publish(tx, `session:${id}`, ACCESS_CHANGED);
+  }
+  return ended.length;
+}
+
+export async function endSession(ctx: Context, caller: Caller, sessionId: string): Promise<void> {
+  const ended = await ctx.db.transaction((tx) =>
+    revokeSessions(ctx, tx, caller.userId, eq(sessions.id, sessionId)),
+  );
+  if (ended === 0) throw notFound('device');
+}
+
+export async function devicesOf(ctx: Context, caller: Caller): Promise<Device[]> {
+  const rows = await ctx.db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.userId, caller.userId), gt(sessions.expiresAt, ctx.clock.now())))
+    .orderBy(desc(eq(sessions.id, caller.sessionId)), desc(sessions.expiresAt));
+  return rows.map((row) => ({
+    id: row.id,
+    name: row.deviceName,
+    kind: row.deviceKind,
+    createdAt: row.createdAt,
+    lastSeenAt: row.expiresAt - SESSION_IDLE_MS,
+    current: row.id === caller.sessionId,
+  }));
+}
+
+export const forgetOldSessions = defineJob({
+  name: 'forgetOldSessions',
+  schedule: NIGHTLY,
+  async run({ db, clock }) {
+    await db.delete(sessions).where(lt(sessions.expiresAt, clock.now()));
+    await db
+      .delete(revokedSessions)
+      .where(lt(revokedSessions.revokedAt, clock.now() - REVOCATION_KEPT_MS));
+  },
+});
