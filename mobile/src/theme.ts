@@ -22,7 +22,7 @@ const light = {
   success: '#1B7046',
   warning: '#8F5400',
   danger: '#B92B2B',
-  glass: 'rgba(250, 248, 245, 0.86)',
+  glass: 'rgba(250, 248, 245, 0.8)',
   glassRim: 'rgba(32, 29, 26, 0.12)',
   scrim: 'rgba(20, 18, 16, 0.45)',
   /** These three lie on or behind photographs, so they are the same in the dark. */
@@ -53,7 +53,7 @@ const dark: Colors = {
   success: '#5CCB8F',
   warning: '#F0B04A',
   danger: '#FF7A70',
-  glass: 'rgba(36, 36, 41, 0.88)',
+  glass: 'rgba(40, 40, 45, 0.8)',
   glassRim: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(0, 0, 0, 0.62)',
 };
@@ -81,7 +81,7 @@ export const size = {
   tabBar: 62,
   sidebar: 240,
   /** The widest that a form or a list of rows grows. */
-  column: 720,
+  column: 760,
   /** Windows from this width get the sidebar and dialogs. */
   wide: 900,
 } as const;

@@ -1,8 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { ClientsScreen } from '../screens/clients/ClientsScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
 import { folderRoute } from '../screens/library/routes';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useIsWide } from '../theme';
+import { TabBar } from './TabBar';
 import type { LibraryStackParams, TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -17,9 +22,12 @@ function LibraryStack(): ReactNode {
 }
 
 export function Tabs(): ReactNode {
-  return (
-    <Tab.Navigator backBehavior="fullHistory" screenOptions={{ headerShown: false }}>
+  const isWide = useIsWide();
+return ( <Tab.Navigator backBehavior="fullHistory" screenOptions={{ headerShown: false }} tabBar={(props) => !isWide && <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Library" component={LibraryStack} />
+      <Tab.Screen name="Clients" component={ClientsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
     </Tab.Navigator>
   );

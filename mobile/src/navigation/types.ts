@@ -4,7 +4,7 @@ import type { FolderParams } from '../screens/library/routes';
 import type { PageParams } from './pages';
 
 export interface ScreenProps<Params> {
-  route: { params: Params };
+  route: undefined extends Params ? { params?: Params } : { params: Params };
 }
 
 export interface Route<Params> {

@@ -6,6 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
+import { Toasts } from '../components/feedback/Toasts';
+import { Questions } from '../components/sheet/Questions';
 import { ThemeProvider } from '../components/ThemeProvider';
 import { i18n } from '../locales/i18n';
 import type { Services } from '../services/types/services';
@@ -31,7 +33,7 @@ export function AppProviders({
             <QueryClientProvider client={queryClient}>
               <GestureHandlerRootView>
                 <SafeAreaProvider>
-                  <ThemeProvider>{children}</ThemeProvider>
+                  <ThemeProvider>{children}<Questions /><Toasts /></ThemeProvider>
                 </SafeAreaProvider>
               </GestureHandlerRootView>
             </QueryClientProvider>

@@ -1,1 +1,5 @@
-export const home = {} as const;
+export const home = {
+  title: 'Home',
+  offline: 'Your Library still opens, and uploads will wait.',
+  waiting: 'Waiting on clients',
+} as const;

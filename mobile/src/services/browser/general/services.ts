@@ -6,6 +6,7 @@ import { Blurhash } from './Blurhash';
 import { DatePicker } from './DatePicker';
 import { Menu } from './Menu';
 import { createStorage } from './storage';
+import { TopLayer } from './TopLayer';
 import { WebView } from './WebView';
 
 // NetInfo's browser build misses the online and offline events wherever `connection` exists.
@@ -46,6 +47,6 @@ export function generalServices(serverUrl: string): GeneralServices {
       style.backgroundColor = pageColor;
       document.querySelector('meta[name="theme-color"]')?.setAttribute('content', pageColor);
     },
-    views: { Menu, DatePicker, WebView, Blurhash },
+    views: { Menu, DatePicker, WebView, Blurhash, TopLayer },
   };
 }

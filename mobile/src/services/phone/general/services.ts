@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import * as MailComposer from 'expo-mail-composer';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { openBrowserAsync } from 'expo-web-browser';
+import { Fragment } from 'react';
 import { Appearance, Linking, Share } from 'react-native';
 import { mailtoUrl } from '../../mailto';
 import { createNetwork } from '../../network';
@@ -52,6 +53,6 @@ export function generalServices(serverUrl: string): GeneralServices {
       Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
       void setBackgroundColorAsync(pageColor);
     },
-    views: { Menu, DatePicker, WebView, Blurhash },
+    views: { Menu, DatePicker, WebView, Blurhash, TopLayer: Fragment },
   };
 }

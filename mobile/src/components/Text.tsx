@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { typography, useHasLargeText, useTheme, type ColorName } from '../theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function Text({ variant = 'row', color = 'text', align, numberOfLines, style, ...props }: Props): ReactNode {
+  const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      numberOfLines={numberOfLines && hasLargeText ? numberOfLines + 1 : numberOfLines}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { toast as sonner } from 'sonner-native';
+import { Icon } from '../Icon';
+import { errorMessage } from './errorMessage';
+import { ToastCard, type ToastOptions } from './ToastCard';
+
+function show(message: string, icon: ReactNode, options: ToastOptions = {}): void {
+  const needsTime = options.action ?? options.onPress ?? message.length > 40;
+  // The same words said twice replace each other.
+  const id = `${message}${options.description ?? ''}`;
+  sonner.custom(<ToastCard message={message} leading={icon} {...options} onDone={() => sonner.dismiss(id)} />, {
+    id,
+    duration: needsTime ? 6000 : 3000,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export const toast = {
+  success(message: string, options?: ToastOptions): void {
+    show(message, <Icon name="checkmark-circle" color="success" />, options);
+  },
+  info(message: string, options?: ToastOptions): void {
+    show(message, <Icon name="information-circle" color="accent" />, options);
+  },
+  /** Takes the words to show, or whatever was thrown. */
+  error(cause: unknown, options?: ToastOptions): void {
+    const message = typeof cause === 'string' ? cause : errorMessage(cause);
+    show(message, <Icon name="alert-circle" color="danger" />, options);
+  },
+  dismissAll(): void {
+    sonner.dismiss();
+  },
+};

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView, View, type ViewProps } from 'react-native';
+import { space } from '../../theme';
+import { useScreenLayout } from './screenLayout';
+import { useRefresh } from './useRefresh';
+
+export interface ScreenScrollProps {
+  /** Pull to refresh. The spinner stays until the promise settles. */
+  onRefresh?(): Promise<unknown>;
+  children?: ReactNode;
+}
+
+export function ScreenScroll({ onRefresh, children }: ScreenScrollProps): ReactNode {
+  const { top, bottom, side, onScroll } = useScreenLayout();
+  const refresh = useRefresh(onRefresh);
+  return (
+    <ScrollView
+      onScroll={onScroll}
+      scrollEventThrottle={32}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refresh && <RefreshControl {...refresh} />}
+      contentContainerStyle={{ flexGrow: 1, gap: space.lg, paddingTop: top, paddingBottom: bottom, paddingHorizontal: side }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Fills the room between the header and the dock, without scrolling. */
+export function ScreenBody({ style, ...props }: ViewProps): ReactNode {
+  const { top, bottom, side } = useScreenLayout();
+  return <View style={[{ flex: 1, paddingTop: top, paddingBottom: bottom, paddingHorizontal: side }, style]} {...props} />;
+}

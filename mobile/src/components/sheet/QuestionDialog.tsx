@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { z } from 'zod';
+import { space } from '../../theme';
+import { Button } from '../controls/Button';
+import { errorMessage } from '../feedback/errorMessage';
+import { FormTextField } from '../form/TextField';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import type { Question } from './ask';
+import { Overlay } from './Overlay';
+
+export function QuestionDialog({ question }: { question: Question }): ReactNode {
+  const { t } = useTranslation();
+  const { title, message, entry } = question;
+  const [answer, setAnswer] = useState<string | null>();
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: { text: entry?.initialValue ?? '' },
+    resolver: zodResolver(z.object({ text: entry?.schema ?? z.string() })),
+  });
+
+  const cancel = (): void => setAnswer((given) => given ?? null);
+  const submit = handleSubmit(async ({ text }) => {
+    try {
+      await entry?.onSubmit?.(text);
+      setAnswer(text);
+    } catch (error) {
+      setError('text', { message: errorMessage(error) });
+    }
+  });
+  const isOpen = answer === undefined;
+
+  return (
+    <Overlay label={title} visible={isOpen} placement="center" onDismiss={cancel} onClosed={() => question.answer(answer ?? null)} style={styles.dialog}>
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <Stack gap="sm">
+          <Text role="heading" aria-level={2} variant="section" numberOfLines={4}>{title}</Text>
+          {message ? <Text color="muted">{message}</Text> : null}
+        </Stack>
+        {entry && (
+          <FormTextField
+            control={control}
+            name="text"
+            label={entry.label}
+            autoFocus
+            selectTextOnFocus
+            enterKeyHint="done"
+            onSubmitEditing={isOpen && !formState.isSubmitting ? () => submit() : undefined}
+            {...entry.input}
+          />
+        )}
+        <Stack row gap="sm" style={styles.buttons}>
+          <Button variant="secondary" label={question.cancelLabel ?? t('cancel')} onPress={cancel} style={styles.button} />
+          <Button
+            variant={question.destructive ? 'danger' : 'primary'}
+            label={question.confirmLabel}
+            busy={entry && formState.isSubmitting}
+            onPress={submit}
+            style={styles.button}
+          />
+        </Stack>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxWidth: 400 },
+  content: { gap: 20, padding: space.xl },
+  buttons: { flexWrap: 'wrap-reverse' },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+});

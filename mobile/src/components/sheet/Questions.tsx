@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { questions } from './ask';
+import { QuestionDialog } from './QuestionDialog';
+import { createSharedList, useSharedList } from './sharedList';
+
+export const openSheets = createSharedList<string>();
+
+/**
+ * Shows the oldest unanswered question. The app and every sheet hold one of these and only the
+ * topmost speaks, because iOS presents a modal only from within the one above all others.
+ */
+export function Questions({ sheetId }: { sheetId?: string }): ReactNode {
+  const [question] = useSharedList(questions);
+  const isTopmost = useSharedList(openSheets).at(-1) === sheetId;
+  return question && isTopmost ? <QuestionDialog key={question.id} question={question} /> : null;
+}

@@ -1,0 +1,93 @@
+import { CommonActions } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pill } from '../components/content/Pill';
+import { Icon, type IconName } from '../components/Icon';
+import { Logo } from '../components/Logo';
+import { Stack } from '../components/Stack';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { withUnread } from '../locales/format';
+import { SidebarWorkspace } from '../screens/workspaces/SidebarWorkspace';
+import { useUnreadTotal } from '../state/activity/useUnreadTotal';
+import { makeStyles, radius, size, space } from '../theme';
+import type { Place } from './places';
+import { useAppNavigation, useOpenTab } from './useAppNavigation';
+
+export function Sidebar({ current }: { current: Place }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const unread = useUnreadTotal();
+
+  function entry(place: Place, icon: IconName, open: () => void, badge = 0): ReactNode {
+    const chosen = place === current;
+    const color = chosen ? 'accent' : 'text';
+    const label = t(`places.${place}`);
+    return (
+      <Touchable
+        role="tab"
+        aria-label={withUnread(label, badge)}
+        aria-selected={chosen}
+        feedback={chosen ? 'dim' : 'tint'}
+        onPress={open}
+        style={[styles.entry, chosen && styles.chosen]}
+      >
+        <Icon name={icon} size={20} color={color} />
+        <Text variant={chosen ? 'rowTitle' : 'row'} color={color} style={styles.label}>{label}</Text>
+        {badge > 0 && <Pill tone="news" label={String(badge)} />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View role="navigation" style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <Stack row gap="xs" style={styles.workspace}>
+        <Logo />
+        <Stack grow>
+          <SidebarWorkspace />
+        </Stack>
+      </Stack>
+      <ScrollView>
+        <Stack role="tablist" aria-label={t('places.label')} aria-orientation="vertical" gap="lg" style={styles.entries}>
+          <View>
+            {entry('home', 'home-outline', () => openTab('Home'))}
+            {entry('library', 'folder-outline', () => openTab('Library', { screen: 'Folder', params: {}, pop: true }))}
+            {entry('search', 'search-outline', () => openTab('Search'))}
+          </View>
+          <View>
+            {entry('galleries', 'images-outline', () => openTab('Clients', { segment: 'galleries' }), unread)}
+            {entry('links', 'link-outline', () => openTab('Clients', { segment: 'links' }))}
+            {entry('requests', 'download-outline', () => openTab('Clients', { segment: 'requests' }))}
+            {entry('signatures', 'create-outline', () => openTab('Clients', { segment: 'signatures' }))}
+          </View>
+          <View>
+            {entry('team', 'people-outline', () => navigation.dispatch(CommonActions.navigate('Team', undefined, { pop: true })))}
+            {entry('trash', 'trash-outline', () => navigation.dispatch(CommonActions.navigate('Trash', undefined, { pop: true })))}
+            {entry('settings', 'settings-outline', () => openTab('Settings'))}
+          </View>
+        </Stack>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  sidebar: { width: size.sidebar, borderRightWidth: 1, borderColor: colors.hairline, backgroundColor: colors.page },
+  workspace: { minHeight: size.touch, marginTop: space.lg, marginLeft: 22, marginRight: 14 },
+  entries: { paddingHorizontal: 14, paddingVertical: space.md },
+  entry: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.tile,
+  },
+  chosen: { backgroundColor: colors.card },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { Segments } from '../../components/controls/Segments';
+import { Screen } from '../../components/screen/Screen';
+import { clientsSegments } from '../../navigation/places';
+import type { ClientsSegment } from '../../navigation/types';
+import { useOpenTab } from '../../navigation/useAppNavigation';
+import { useIsWide } from '../../theme';
+
+interface Props {
+  segment: ClientsSegment;
+  /** Makes a new one: the add button on a phone, and a button by the title in a wide window. */
+  create?: { label: string; onPress(): void };
+  children: ReactNode;
+}
+
+/** The screen around each of the Clients lists. In a wide window the sidebar stands for the segments. */
+export function ClientsFrame({ segment, create, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const openTab = useOpenTab();
+  const options = clientsSegments.map((value) => ({ value, label: t(`places.${value === 'requests' ? 'requestsShort' : value}`) }));
+
+  return (
+    <Screen
+      large
+      fullWidth
+      title={t(`places.${isWide ? segment : 'clients'}`)}
+      actions={isWide && create && <Button small {...create} />}
+      floating={!isWide && create && <IconButton variant="add" icon="add" {...create} />}
+      toolbar={
+        !isWide && (
+          <Segments label={t('places.clients')} options={options} value={segment} onChange={(next) => openTab('Clients', { segment: next })} />
+        )
+      }
+    >
+      {children}
+    </Screen>
+  );
+}

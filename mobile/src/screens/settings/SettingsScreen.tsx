@@ -1,0 +1,50 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group } from '../../components/content/Card';
+import { Field } from '../../components/form/Field';
+import { Page } from '../../components/screen/Page';
+import { Text } from '../../components/Text';
+import { ProfileCard } from '../accounts/ProfileCard';
+import { SecuritySettings } from '../accounts/SecuritySettings';
+import { SignOutSettings } from '../accounts/SignOutSettings';
+import { BrandSettingsRow } from '../brand/BrandSettingsRow';
+import { NotificationsSettingsRow } from '../notifications/NotificationsSettingsRow';
+import { TeamSettingsRow } from '../team/TeamSettingsRow';
+import { TrashSettingsRow } from '../trash/TrashSettingsRow';
+import { UploadSettingsRow } from '../uploads/UploadSettingsRow';
+import { AppearanceRow } from './AppearanceRow';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation('settings');
+  return (
+    <Page large title={t('title')}>
+      <ProfileCard />
+      <Field label={t('studio')}>
+        <Group>
+          <BrandSettingsRow />
+          <TeamSettingsRow />
+          <TrashSettingsRow />
+        </Group>
+      </Field>
+      <Field label={t('preferences')}>
+        <Group>
+          <NotificationsSettingsRow />
+          <AppearanceRow />
+          <UploadSettingsRow />
+        </Group>
+      </Field>
+      <Field label={t('security')}>
+        <Group>
+          <SecuritySettings />
+        </Group>
+      </Field>
+      <Group>
+        <SignOutSettings />
+      </Group>
+      <Text variant="detail" color="faint" align="center">
+        {t('version', { version: Constants.expoConfig?.version ?? '' })}
+      </Text>
+    </Page>
+  );
+}
