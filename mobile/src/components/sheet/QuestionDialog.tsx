@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { space } from '../../theme';
 import { Button } from '../controls/Button';
 import { errorMessage } from '../feedback/errorMessage';
@@ -34,10 +34,23 @@ export function QuestionDialog({ question }: { question: Question }): ReactNode 
   const isOpen = answer === undefined;
 
   return (
-    <Overlay label={title} visible={isOpen} placement="center" onDismiss={cancel} onClosed={() => question.answer(answer ?? null)} style={styles.dialog}>
-      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <Overlay
+      label={title}
+      visible={isOpen}
+      placement="center"
+      onDismiss={cancel}
+      onClosed={() => question.answer(answer ?? null)}
+      style={styles.dialog}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <Stack gap="sm">
-          <Text role="heading" aria-level={2} variant="section" numberOfLines={4}>{title}</Text>
+          <Text role="heading" aria-level={2} variant="section" numberOfLines={4}>
+            {title}
+          </Text>
           {message ? <Text color="muted">{message}</Text> : null}
         </Stack>
         {entry && (
@@ -53,7 +66,12 @@ export function QuestionDialog({ question }: { question: Question }): ReactNode 
           />
         )}
         <Stack row gap="sm" style={styles.buttons}>
-          <Button variant="secondary" label={question.cancelLabel ?? t('cancel')} onPress={cancel} style={styles.button} />
+          <Button
+            variant="secondary"
+            label={question.cancelLabel ?? t('cancel')}
+            onPress={cancel}
+            style={styles.button}
+          />
           <Button
             variant={question.destructive ? 'danger' : 'primary'}
             label={question.confirmLabel}

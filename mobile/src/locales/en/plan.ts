@@ -1,1 +1,1 @@
-export const plan = {} as const;
+export const plan = { title: 'Plan' } as const;
