@@ -39,7 +39,7 @@ export const getBrandKey = endpoint({
   path: '/workspaces/:id/brand-key',
   access: 'unlocked',
   params: byId,
-  response: z.object({ ownerId: id, brandKey: brandKey.nullable() }),
+  response: z.object({ brandKey: brandKey.nullable() }),
 });
 
 export const putBrandKey = endpoint({

@@ -1,6 +1,6 @@
 import type { Account } from '../accounts/account';
 import { MAX_GRANTS_PER_CALL, listFolderShares, type NewGrant } from '../api/sharing';
-import type { Keyring } from '../crypto/workspaceKeys';
+import type { Workspace } from '../workspaces/workspace';
 import { grantItem, openShare, type Keyed, type Share } from './shares';
 
 /** `folderIds` is a folder and all those above it, by the parent ids that this device decrypted. */
@@ -13,7 +13,7 @@ export interface Granter {
 /** Load one per move or batch of uploads. What a link made meanwhile misses becomes owed. */
 export async function loadGranter(
   { api, primitives }: Account,
-  keyring: Keyring,
+  { keyring }: Workspace,
 ): Promise<Granter> {
   const reply = await api.call(listFolderShares, { params: { id: keyring.workspaceId } });
   // One share that cannot be opened must not stop every upload in the workspace.

@@ -10,7 +10,8 @@ import {
   newLinkSecret,
   storedLinkSecret,
 } from '../crypto/shareKeys';
-import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
+import { workspaceKey } from '../crypto/workspaceKeys';
+import type { Workspace } from '../workspaces/workspace';
 import { formatLinkAddress } from './linkAddress';
 import type { Keyed } from './shares';
 
@@ -24,7 +25,7 @@ export const OPEN_TO_ANYONE: LinkSettings = {
 /** Makes a link's secret. `row` is what the server stores, and `url` never reaches it. */
 export async function prepareLink(
   { api, primitives: cipher }: Account,
-  keyring: Keyring,
+  { keyring }: Workspace,
   share: Keyed,
   keyHash: Bytes = new Uint8Array(),
 ): Promise<{ url: string; row: NewLinkKeys }> {
@@ -47,7 +48,7 @@ export async function prepareLink(
 /** The whole link again. The server notes who asked, so ask only when a person wants it. */
 export async function fetchLinkUrl(
   { api, primitives }: Account,
-  keyring: Keyring,
+  { keyring }: Workspace,
   linkId: string,
 ): Promise<string> {
   const { secretWrapped, keyVersion } = await api.call(takeLinkSecret, { params: { id: linkId } });

@@ -1,12 +1,12 @@
 import type { Account } from '../accounts/account';
 import type { NewGrant, NewShare, WrappedShare } from '../api/sharing';
-import { loadBrandKey } from '../brand/brandKey';
-import { wrappedBrandKey } from '../brand/formats';
+import { wrapBrandKey } from '../brand/brandKey';
 import type { Bytes } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { newId, newKey } from '../crypto/random';
 import { grant, shareKey } from '../crypto/shareKeys';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
+import type { Workspace } from '../workspaces/workspace';
 
 export type Target = Pick<NewShare, 'targetType' | 'targetIds'>;
 
@@ -24,20 +24,20 @@ export interface Keyed {
 /** Makes a fresh share key. `row` is what the server stores. */
 export async function prepareShare(
   account: Account,
-  keyring: Keyring,
+  workspace: Workspace,
   { targetType, targetIds }: Target,
 ): Promise<{ share: Share; row: NewShare }> {
   const cipher = account.primitives;
   const id = newId(cipher);
   const key = newKey(cipher);
   const target = { targetType, targetIds };
-  const brandKey = await loadBrandKey(account, keyring);
+  const { keyring } = workspace;
   const row = {
     id,
     ...target,
     keyVersion: keyring.keyVersion,
     shareKeyWrapped: await shareKey.seal(cipher, workspaceKey(keyring), id, { key, ...target }),
-    brandKeyWrapped: brandKey && (await wrappedBrandKey.seal(cipher, key, id, brandKey)),
+    brandKeyWrapped: await wrapBrandKey(account, workspace, { id, key }),
   };
   return { share: { id, key, ...target }, row };
 }

@@ -1,0 +1,49 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Context } from '../context';
+import { isAnyOf, type Database } from '../db/database';
+import { shareLinks, shares } from '../db/schema/sharing';
+import { visitors } from '../db/schema/visitors';
+import { announceLinks, recheckVisitors } from './announce';
+import { ofTarget } from './conditions';
+
+export async function revokeLinks(
+  ctx: Context,
+  tx: Database,
+  linkIds: readonly string[],
+): Promise<void> {
+  await tx
+    .update(shareLinks)
+    .set({ revokedAt: ctx.clock.now() })
+    .where(and(isAnyOf(shareLinks.id, linkIds), isNull(shareLinks.revokedAt)));
+  await recheckVisitors(tx, linkIds);
+}
+
+export async function recheckTarget(
+  tx: Database,
+  workspaceId: string,
+  targetId: string,
+): Promise<void> {
+  const links = await tx
+    .select({ id: shareLinks.id })
+    .from(shareLinks)
+    .innerJoin(shares, eq(shares.id, shareLinks.shareId))
+    .where(ofTarget(workspaceId, targetId));
+  await recheckVisitors(
+    tx,
+    links.map(({ id }) => id),
+  );
+}
+
+/** Removes a target's shares with their links, grants and visitors. */
+export async function deleteShares(
+  tx: Database,
+  workspaceId: string,
+  targetId: string,
+): Promise<void> {
+  await recheckTarget(tx, workspaceId, targetId);
+  await tx.delete(shares).where(ofTarget(workspaceId, targetId));
+  await tx
+    .delete(visitors)
+    .where(and(eq(visitors.workspaceId, workspaceId), eq(visitors.targetId, targetId)));
+  await announceLinks(tx, workspaceId);
+}

@@ -1,0 +1,39 @@
+import type { NewGrant } from '@glassine/core/api/sharing';
+import { sql } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { grants, shares } from '../db/schema/sharing';
+
+/** Grants for a share that has gone, or is another workspace's, are dropped. */
+export async function saveGrants(
+  tx: Database,
+  workspaceId: string,
+  list: readonly (NewGrant & { position?: number })[],
+): Promise<void> {
+  if (list.length === 0) return;
+  await tx.execute(sql`
+    insert into ${grants} (share_id, item_id, wrapped_key, position)
+    select distinct on (share_id, item_id) share_id, item_id, decode(key, 'base64'), place
+    from unnest(
+      ${sql.param(list.map((grant) => grant.shareId))}::uuid[],
+      ${sql.param(list.map((grant) => grant.itemId))}::uuid[],
+      ${sql.param(list.map((grant) => grant.wrappedKey))}::text[],
+      ${sql.param(list.map((grant) => grant.position ?? null))}::integer[]
+    ) as given (share_id, item_id, key, place)
+    join ${shares} on ${shares.id} = share_id and ${shares.workspaceId} = ${workspaceId}
+    on conflict (share_id, item_id)
+    do update set wrapped_key = excluded.wrapped_key, position = excluded.position`);
+}
+
+export async function placeGrants(
+  tx: Database,
+  shareId: string,
+  places: readonly { itemId: string; position: number }[],
+): Promise<void> {
+  await tx.execute(sql`
+    update ${grants} set position = place
+    from unnest(
+      ${sql.param(places.map((item) => item.itemId))}::uuid[],
+      ${sql.param(places.map((item) => item.position))}::integer[]
+    ) as given (id, place)
+    where share_id = ${shareId} and item_id = given.id and position is distinct from place`);
+}

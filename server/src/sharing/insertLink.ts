@@ -1,0 +1,50 @@
+import { notFound } from '@glassine/core/api/errors';
+import type { NewLink, NewLinkKeys } from '@glassine/core/api/sharing';
+import { eq } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
+import { hashToken } from '../http/tokens';
+import { requireRole } from '../workspaces/access';
+import { announceLinks } from './announce';
+import { holdCurrentKey } from './insertShare';
+import { hashPasscode } from './passcodes';
+
+type Gates = Pick<
+  typeof shareLinks.$inferInsert,
+  'recipients' | 'expiresAt' | 'allowDownload' | 'passcodeHash' | 'isPreview'
+>;
+
+/** A share made before the key last rotated takes no new link, since a removed member knows it. */
+export async function storeLink(
+  ctx: Context,
+  tx: Database,
+  caller: Caller,
+  { accessToken, ...link }: NewLinkKeys & Gates,
+): Promise<void> {
+  const [share] = await tx
+    .select({ workspaceId: shares.workspaceId, keyVersion: shares.keyVersion })
+    .from(shares)
+    .where(eq(shares.id, link.shareId));
+  if (!share) throw notFound('share');
+  await requireRole(tx, caller, share.workspaceId, 'editor');
+  await holdCurrentKey(tx, share.workspaceId, share.keyVersion);
+
+  const { userId } = caller;
+  const now = ctx.clock.now();
+  const tokenHash = hashToken(accessToken);
+  await tx.insert(shareLinks).values({ ...link, tokenHash, createdBy: userId, createdAt: now });
+  await tx.insert(linkHolders).values({ linkId: link.id, userId, takenAt: now });
+  await announceLinks(tx, share.workspaceId);
+}
+
+export async function insertLink(
+  ctx: Context,
+  tx: Database,
+  caller: Caller,
+  { passcode, ...link }: NewLink,
+): Promise<void> {
+  const passcodeHash = passcode === null ? null : await hashPasscode(passcode);
+  await storeLink(ctx, tx, caller, { ...link, passcodeHash });
+}

@@ -1,0 +1,77 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { galleries } from '../db/schema/galleries';
+import { shareLinks, shares } from '../db/schema/sharing';
+import { visitorSessions, visitors } from '../db/schema/visitors';
+import { bearerToken, hashToken } from '../http/tokens';
+import { linkColumns, type LinkRow } from '../sharing/access';
+import { refusal } from './refusals';
+
+export type Visitor = Pick<
+  typeof visitors.$inferSelect,
+  'id' | 'label' | 'email' | 'emailVerifiedAt'
+>;
+
+/** Someone who holds a working link, and may not have passed its gates yet. */
+export interface Arrival {
+  link: LinkRow;
+  /** Differs by target, so that stored sessions do not tie one browser's visits together. */
+  sessionHash: string;
+  givenPasscodeHash: string | null;
+  visitor: Visitor | null;
+  ip: string;
+}
+
+export const visitorColumns = {
+  id: visitors.id,
+  label: visitors.label,
+  email: visitors.email,
+  emailVerifiedAt: visitors.emailVerifiedAt,
+};
+
+const BEARER = /^([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\.([\da-f]{64})\.([\da-f]{64})$/;
+
+/** One query, since it runs for every thumbnail. */
+export async function requireArrival(ctx: Context, request: FastifyRequest): Promise<Arrival> {
+  const [, linkId, accessToken, browserToken] = BEARER.exec(bearerToken(request)) ?? [];
+  if (!linkId || !accessToken || !browserToken) throw refusal('link_unknown');
+
+  const salted = sql`concat(${shares.workspaceId}, ${shares.targetId}, ${hashToken(browserToken)}::text)`;
+  const sessionHash = sql<string>`encode(sha256(${salted}::bytea), 'hex')`;
+  const [found] = await ctx.db
+    .select({
+      link: linkColumns,
+      sessionHash,
+      givenPasscodeHash: visitorSessions.passcodeHash,
+      visitor: visitorColumns,
+      publishedAt: galleries.publishedAt,
+    })
+    .from(shareLinks)
+    .innerJoin(shares, eq(shares.id, shareLinks.shareId))
+    .leftJoin(galleries, eq(galleries.id, shares.targetId))
+    .leftJoin(
+      visitorSessions,
+      and(eq(visitorSessions.tokenHash, sessionHash), eq(visitorSessions.linkId, shareLinks.id)),
+    )
+    .leftJoin(visitors, eq(visitors.id, visitorSessions.visitorId))
+    .where(and(eq(shareLinks.id, linkId), eq(shareLinks.tokenHash, hashToken(accessToken))));
+  if (!found) throw refusal('link_unknown');
+
+  const { publishedAt, ...arrival } = found;
+  const { revokedAt, expiresAt, targetType, isPreview } = arrival.link;
+  if (revokedAt !== null) throw refusal('link_revoked');
+  if (expiresAt !== null && expiresAt <= ctx.clock.now()) throw refusal('link_expired');
+  if (targetType === 'gallery' && publishedAt === null && !isPreview)
+    throw refusal('link_unpublished');
+  return { ...arrival, ip: request.ip };
+}
+
+export function requirePasscode({ link, givenPasscodeHash }: Arrival): void {
+  if (link.passcodeHash !== null && link.passcodeHash !== givenPasscodeHash) {
+    throw refusal('passcode_needed');
+  }
+}
+
+export const admits = ({ recipients }: LinkRow, email: string | null | undefined): boolean =>
+  recipients.length === 0 || recipients.some((recipient) => recipient === email);

@@ -1,0 +1,77 @@
+import { FIRST_PAGE_SIZE, type Opening } from '@glassine/core/api/visitors';
+import { eq } from 'drizzle-orm';
+import { senderOf } from '../brand/sharedBrand';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { galleries } from '../db/schema/galleries';
+import { grants, shareLinks } from '../db/schema/sharing';
+import { files } from '../db/schema/uploads';
+import type { LinkRow } from '../sharing/access';
+import { announceLinks } from '../sharing/announce';
+import { requirePasscode, type Arrival } from './arrival';
+import { galleryFiles, gallerySections, listGallery } from './galleryListing';
+import { listItems } from './listing';
+import { refusal } from './refusals';
+import { passGates, type Visit } from './requireVisitor';
+import { grantOf } from './scope';
+import { ensureSession } from './sessions';
+
+type Content = Pick<Opening, 'gallery' | 'listing'>;
+
+const FIRST_PAGE = { offset: 0, limit: FIRST_PAGE_SIZE };
+
+async function flagExposed(ctx: Context, link: LinkRow): Promise<void> {
+  if (link.exposedAt !== null) return;
+  await ctx.db
+    .update(shareLinks)
+    .set({ exposedAt: ctx.clock.now() })
+    .where(eq(shareLinks.id, link.id));
+  await announceLinks(ctx.db, link.workspaceId);
+}
+
+async function galleryContent(db: Database, visit: Visit): Promise<Content> {
+  const { titleEnc, layout, theme, coverFileId, selectionMin, selectionMax, publishedAt } =
+    galleries;
+  const [[design], sections] = await Promise.all([
+    db
+      .select({
+        grant: grants.wrappedKey,
+        titleEnc,
+        layout,
+        theme,
+        coverFileId,
+        selectionMin,
+        selectionMax,
+        publishedAt,
+      })
+      .from(galleries)
+      .innerJoin(grants, grantOf(visit, galleries.id))
+      .where(eq(galleries.id, visit.targetId)),
+    gallerySections(db, visit),
+  ]);
+  if (!design) throw refusal('link_empty');
+
+  const [listing, [chosen]] = await Promise.all([
+    listGallery(db, visit, sections, FIRST_PAGE),
+    design.coverFileId ? galleryFiles(db, visit, FIRST_PAGE, eq(files.id, design.coverFileId)) : [],
+  ]);
+  const firstPicture = listing.items
+    .filter((item) => item.kind === 'file')
+    .find((file) => file.previewBytes !== null);
+  return { gallery: { ...design, sections, cover: chosen ?? firstPicture ?? null }, listing };
+}
+
+async function contentOf(db: Database, visit: Visit): Promise<Content> {
+  if (visit.targetType === 'gallery') return galleryContent(db, visit);
+  return { gallery: null, listing: await listItems(db, visit, FIRST_PAGE) };
+}
+
+export async function openLink(ctx: Context, arrival: Arrival, exposed: boolean): Promise<Opening> {
+  const { link } = arrival;
+  if (exposed) await flagExposed(ctx, link);
+  requirePasscode(arrival);
+  const visit = passGates({ ...arrival, visitor: await ensureSession(ctx, arrival) });
+  const [sender, content] = await Promise.all([senderOf(ctx.db, visit), contentOf(ctx.db, visit)]);
+  const { linkedShareKey, expiresAt } = link;
+  return { ...visit, ...sender, ...content, linkedShareKey, expiresAt };
+}

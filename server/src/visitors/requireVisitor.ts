@@ -1,0 +1,47 @@
+import { notFound } from '@glassine/core/api/errors';
+import type { TargetType } from '@glassine/core/crypto/shareKeys';
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { admits, requireArrival, requirePasscode, type Arrival, type Visitor } from './arrival';
+import { refusal } from './refusals';
+
+/** A visitor who has passed every gate of a link. */
+export interface Visit {
+  linkId: string;
+  shareId: string;
+  workspaceId: string;
+  targetType: TargetType;
+  targetId: string;
+  allowDownload: boolean;
+  isPreview: boolean;
+  visitor: Visitor;
+}
+
+export function passGates(arrival: Arrival): Visit {
+  const { link, visitor } = arrival;
+  requirePasscode(arrival);
+  if (!admits(link, visitor?.email)) throw refusal('email_needed');
+  if (!visitor) throw refusal('visit_needed');
+  const { id, shareId, workspaceId, targetType, targetId, allowDownload, isPreview } = link;
+  return {
+    linkId: id,
+    shareId,
+    workspaceId,
+    targetType,
+    targetId,
+    allowDownload,
+    isPreview,
+    visitor,
+  };
+}
+
+/** The first line of a link's use case: revocation, expiry, passcode and recipients, as of now. */
+export async function requireVisitor(
+  ctx: Context,
+  request: FastifyRequest,
+  targetType?: TargetType,
+): Promise<Visit> {
+  const visit = passGates(await requireArrival(ctx, request));
+  if (targetType && visit.targetType !== targetType) throw notFound(targetType);
+  return visit;
+}

@@ -1,0 +1,26 @@
+import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { folders } from '../db/schema/library';
+import { grants, shares } from '../db/schema/sharing';
+import type { Visit } from './requireVisitor';
+
+export const grantOf = (visit: Visit, itemId: Column): SQL | undefined =>
+  and(eq(grants.shareId, visit.shareId), eq(grants.itemId, itemId));
+
+export const isTarget = (visit: Visit, itemId: Column | SQL): SQL =>
+  sql`${itemId} in (select unnest(target_ids) from ${shares} where id = ${visit.shareId})`;
+
+/** Folder ids from the shared folder down to this one. Empty when it is outside the link's target. */
+export async function pathInside(db: Database, visit: Visit, folderId: string): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string; shared: boolean }>(sql`
+    with recursive above as (
+      select id, parent_id, depth from ${folders}
+      where id = ${folderId} and workspace_id = ${visit.workspaceId} and deleted_at is null
+      union
+      select parent.id, parent.parent_id, parent.depth
+      from ${folders} parent join above on parent.id = above.parent_id
+    )
+    select id, ${isTarget(visit, sql`above.id`)} as shared from above order by depth`);
+  const top = rows.findIndex(({ shared }) => shared);
+  return top < 0 ? [] : rows.slice(top).map(({ id }) => id);
+}

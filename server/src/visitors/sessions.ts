@@ -1,0 +1,58 @@
+import { HOUR } from '@glassine/core/clock';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../context';
+import { onlyRow, type Database } from '../db/database';
+import { visitorSessions, visitors } from '../db/schema/visitors';
+import { spend } from '../limits/rateLimit';
+import { visitorColumns, type Arrival, type Visitor } from './arrival';
+
+const NEW_SESSIONS = { name: 'visitor sessions', most: 1000, perMs: HOUR };
+
+export const isSessionOf = ({ sessionHash, link }: Arrival): SQL | undefined =>
+  and(eq(visitorSessions.tokenHash, sessionHash), eq(visitorSessions.linkId, link.id));
+
+/** For a race over a row that does not exist yet, and so cannot be locked. */
+export async function takeTurn(tx: Database, name: string): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+}
+
+/** Who this browser is on this link, or failing that on another link to the same target. */
+export async function knownVisitor(
+  db: Database,
+  { sessionHash, link }: Arrival,
+): Promise<Visitor | undefined> {
+  const [visitor] = await db
+    .select(visitorColumns)
+    .from(visitorSessions)
+    .innerJoin(visitors, eq(visitors.id, visitorSessions.visitorId))
+    .where(eq(visitorSessions.tokenHash, sessionHash))
+    .orderBy(desc(eq(visitorSessions.linkId, link.id)), desc(visitorSessions.createdAt))
+    .limit(1);
+  return visitor;
+}
+
+/** Gives a browser its session on a link. A session alone passes no gate. */
+export async function ensureSession(ctx: Context, arrival: Arrival): Promise<Visitor> {
+  if (arrival.visitor) return arrival.visitor;
+  const { link, sessionHash, ip } = arrival;
+  const { workspaceId, targetId } = link;
+  const createdAt = ctx.clock.now();
+  await spend(ctx, NEW_SESSIONS, `${link.id}:${ip}`);
+
+  return ctx.db.transaction(async (tx) => {
+    await takeTurn(tx, sessionHash);
+    const visitor =
+      (await knownVisitor(tx, arrival)) ??
+      onlyRow(
+        await tx
+          .insert(visitors)
+          .values({ workspaceId, targetId, createdAt })
+          .returning(visitorColumns),
+      );
+    await tx
+      .insert(visitorSessions)
+      .values({ tokenHash: sessionHash, linkId: link.id, visitorId: visitor.id, createdAt })
+      .onConflictDoNothing();
+    return visitor;
+  });
+}

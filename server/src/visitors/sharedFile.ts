@@ -1,0 +1,55 @@
+import { notFound } from '@glassine/core/api/errors';
+import type { Rendition } from '@glassine/core/crypto/content';
+import { needsOriginalToShow } from '@glassine/core/sharing/downloadsOff';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { FastifyReply } from 'fastify';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { galleryItems } from '../db/schema/galleries';
+import { grants } from '../db/schema/sharing';
+import { files } from '../db/schema/uploads';
+import { DELIVERIES, isLiveFile } from '../sharing/conditions';
+import { sendRendition } from '../uploads/sendRendition';
+import { refusal } from './refusals';
+import type { Visit } from './requireVisitor';
+import { grantOf, isTarget, pathInside } from './scope';
+
+/** A file is served only while it is inside the link's target, granted, ready and not deleted. */
+export async function findSharedFile(
+  db: Database,
+  visit: Visit,
+  fileId: string,
+): Promise<typeof files.$inferSelect | undefined> {
+  if (!DELIVERIES.includes(visit.targetType)) return undefined;
+  const isGallery = visit.targetType === 'gallery';
+  const inGallery = and(
+    eq(galleryItems.galleryId, visit.targetId),
+    eq(galleryItems.fileId, fileId),
+  );
+  const named = isGallery
+    ? sql`exists (select from ${galleryItems} where ${inGallery})`
+    : isTarget(visit, files.id);
+  const [found] = await db
+    .select({ file: getTableColumns(files), named: named.mapWith(Boolean) })
+    .from(files)
+    .innerJoin(grants, grantOf(visit, files.id))
+    .where(and(eq(files.id, fileId), isLiveFile(visit.workspaceId)));
+  if (!found || found.named) return found?.file;
+
+  const { folderId } = found.file;
+  const path = isGallery || folderId === null ? [] : await pathInside(db, visit, folderId);
+  return path.length > 0 ? found.file : undefined;
+}
+
+export async function sendSharedFile(
+  ctx: Context,
+  visit: Visit,
+  { id, rendition }: { id: string; rendition: Rendition },
+  reply: FastifyReply,
+): Promise<FastifyReply> {
+  const file = await findSharedFile(ctx.db, visit, id);
+  if (!file) throw notFound('file');
+  const mayHaveOriginal = visit.allowDownload || needsOriginalToShow(file.mimeType);
+  if (rendition === 'original' && !mayHaveOriginal) throw refusal('downloads_off');
+  return sendRendition(ctx, reply, file, rendition);
+}
