@@ -1,0 +1,15 @@
+import { lockClosed } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { common } from '../locales/en/common';
+import { brand } from './brand';
+import { Icon } from './Icon';
+import './Page.css';
+
+export function PageFooter(): JSX.Element {
+  return (
+    <footer class="page-footer detail">
+      <Icon icon={lockClosed} size={12} /> {common.encrypted}
+      {!brand.value && ` · ${common.deliveredWith}`}
+    </footer>
+  );
+}

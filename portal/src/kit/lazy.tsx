@@ -1,0 +1,45 @@
+import { cloudOfflineOutline } from 'ionicons/icons';
+import type { ComponentType, FunctionComponent, JSX } from 'preact';
+import { common } from '../locales/en/common';
+import { Button } from './Button';
+import { LoadingPage, MessagePage } from './MessagePage';
+import { toast } from './toast';
+import { useAsync } from './useAsync';
+
+type Load<Props> = () => Promise<ComponentType<Props>>;
+
+// Browsers remember that a module failed to load, so only a fresh page can try again.
+const reload = (): void => location.reload();
+
+/** A page whose code is fetched when it is first shown. */
+export function lazyPage<Props extends object>(load: Load<Props>): FunctionComponent<Props> {
+  return function LazyPage(props): JSX.Element {
+    const { value: Loaded, error } = useAsync(load);
+    if (Loaded) return <Loaded {...props} />;
+    if (!error) return <LoadingPage />;
+    return (
+      <MessagePage icon={cloudOfflineOutline} title={common.offlineTitle} body={common.offlineBody}>
+        <Button wide onClick={reload}>
+          {common.tryAgain}
+        </Button>
+      </MessagePage>
+    );
+  };
+}
+
+/** The same for a dialog or a panel, which shows nothing until it has arrived. */
+export function lazyPart<Props extends object>(load: Load<Props>): FunctionComponent<Props> {
+  async function loadOrExplain(): Promise<ComponentType<Props> | null> {
+    try {
+      return await load();
+    } catch {
+      toast(common.offlineTitle, { action: { label: common.tryAgain, run: reload } });
+      return null;
+    }
+  }
+
+  return function LazyPart(props): JSX.Element | null {
+    const { value: Loaded } = useAsync(loadOrExplain);
+    return Loaded ? <Loaded {...props} /> : null;
+  };
+}

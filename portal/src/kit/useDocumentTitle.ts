@@ -1,0 +1,10 @@
+import { useEffect } from 'preact/hooks';
+import { common } from '../locales/en/common';
+import { brand } from './brand';
+
+export function useDocumentTitle(title: string): void {
+  const sender = brand.value?.name || common.product;
+  useEffect(() => {
+    document.title = `${title} · ${sender}`;
+  }, [title, sender]);
+}

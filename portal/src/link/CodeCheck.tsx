@@ -1,0 +1,64 @@
+import type { Api } from '@glassine/core/api/client';
+import {
+  sendVisitorCode,
+  verifyVisitorCode,
+  type VisitorProfile,
+} from '@glassine/core/api/visitors';
+import type { JSX } from 'preact';
+import { useState } from 'preact/hooks';
+import { Button } from '../kit/Button';
+import { CODE_LENGTH, CodeInput } from '../kit/CodeInput';
+import { Form } from '../kit/Form';
+import { toast } from '../kit/toast';
+import { useAction } from '../kit/useAction';
+import { common } from '../locales/en/common';
+import { link } from '../locales/en/link';
+
+const text = link.code;
+
+interface Props {
+  api: Api;
+  /** A code has just been mailed to this address. */
+  email: string;
+  onProved: (visitor: VisitorProfile) => Promise<void> | void;
+  onBack: () => void;
+}
+
+export function CodeCheck({ api, email, onProved, onBack }: Props): JSX.Element {
+  const [typed, setTyped] = useState('');
+  const verify = useAction(async (code: string): Promise<void> => {
+    resend.clearError();
+    await onProved(await api.call(verifyVisitorCode, { body: { email, code } }));
+  });
+  const resend = useAction(async (): Promise<void> => {
+    verify.clearError();
+    await api.call(sendVisitorCode, { body: { email } });
+    setTyped('');
+    toast(text.resent);
+  });
+
+  return (
+    <Form onSubmit={() => verify.run(typed)}>
+      <CodeInput
+        label={text.label}
+        hint={text.sentTo(email)}
+        value={typed}
+        onValue={setTyped}
+        onComplete={verify.run}
+        error={verify.error ?? resend.error}
+        autofocus
+      />
+      <Button wide type="submit" busy={verify.busy} disabled={typed.length < CODE_LENGTH}>
+        {common.continue}
+      </Button>
+      <div class="cluster">
+        <Button variant="plain" busy={resend.busy} onClick={() => resend.run()}>
+          {text.resend}
+        </Button>
+        <Button variant="plain" onClick={onBack}>
+          {text.changeAddress}
+        </Button>
+      </div>
+    </Form>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Api } from '@glassine/core/api/client';
+import { email as emailRule } from '@glassine/core/api/fields';
+import { sendVisitorCode, type VisitorProfile } from '@glassine/core/api/visitors';
+import type { JSX } from 'preact';
+import { useState } from 'preact/hooks';
+import { Button } from '../kit/Button';
+import { Field } from '../kit/Field';
+import { Form } from '../kit/Form';
+import { useAction } from '../kit/useAction';
+import { link } from '../locales/en/link';
+import { CodeCheck } from './CodeCheck';
+
+interface Props {
+  api: Api;
+  onProved: (visitor: VisitorProfile) => Promise<void> | void;
+}
+
+/** Asks for an address, mails it a code and takes that code. */
+export function EmailCheck(props: Props): JSX.Element {
+  const [typed, setTyped] = useState('');
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const send = useAction(async () => {
+    const email = emailRule.parse(typed);
+    await props.api.call(sendVisitorCode, { body: { email } });
+    setSentTo(email);
+  });
+
+  if (sentTo) return <CodeCheck {...props} email={sentTo} onBack={() => setSentTo(null)} />;
+  return (
+    <Form onSubmit={send.run}>
+      <Field
+        label={link.email.label}
+        value={typed}
+        onValue={setTyped}
+        error={send.error}
+        autofocus
+        inputMode="email"
+        autocomplete="email"
+        autocapitalize="none"
+        spellcheck={false}
+      />
+      <Button wide type="submit" busy={send.busy}>
+        {link.email.submit}
+      </Button>
+    </Form>
+  );
+}

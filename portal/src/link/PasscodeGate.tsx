@@ -1,0 +1,42 @@
+import { enterPasscode, passcode as passcodeRule } from '@glassine/core/api/visitors';
+import { lockClosedOutline } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { useState } from 'preact/hooks';
+import { Button } from '../kit/Button';
+import { Field } from '../kit/Field';
+import { Form } from '../kit/Form';
+import { MessagePage } from '../kit/MessagePage';
+import { useAction } from '../kit/useAction';
+import { link } from '../locales/en/link';
+import type { Visit } from './visit';
+
+const text = link.passcode;
+
+export function PasscodeGate({ visit }: { visit: Visit }): JSX.Element {
+  const [typed, setTyped] = useState('');
+  const open = useAction(async () => {
+    await visit.api.call(enterPasscode, { body: { passcode: passcodeRule.parse(typed) } });
+    await visit.reopen();
+  });
+
+  return (
+    <MessagePage icon={lockClosedOutline} title={text.title} body={text.body}>
+      <Form onSubmit={open.run}>
+        <Field
+          label={text.label}
+          value={typed}
+          onValue={setTyped}
+          error={open.error}
+          autofocus
+          autocomplete="off"
+          autocapitalize="none"
+          spellcheck={false}
+          enterkeyhint="go"
+        />
+        <Button wide type="submit" busy={open.busy}>
+          {text.submit}
+        </Button>
+      </Form>
+    </MessagePage>
+  );
+}

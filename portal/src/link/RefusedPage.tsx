@@ -1,0 +1,60 @@
+import { isApiError, isTemporary } from '@glassine/core/api/errors';
+import {
+  alertCircleOutline,
+  cloudOfflineOutline,
+  eyeOffOutline,
+  timeOutline,
+  unlinkOutline,
+} from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { Button } from '../kit/Button';
+import { describeError } from '../kit/describeError';
+import { MessagePage } from '../kit/MessagePage';
+import { useAction } from '../kit/useAction';
+import { useWindowEvent } from '../kit/useWindowEvent';
+import { common } from '../locales/en/common';
+import { link as text } from '../locales/en/link';
+import { EmailGate } from './EmailGate';
+import { PasscodeGate } from './PasscodeGate';
+import type { Visit } from './visit';
+
+interface Explanation {
+  icon: string;
+  title: string;
+  body: string;
+}
+
+const EXPLANATIONS: Record<string, Explanation> = {
+  offline: { icon: cloudOfflineOutline, title: common.offlineTitle, body: common.offlineBody },
+  link_expired: { icon: timeOutline, ...text.expired },
+  link_revoked: { icon: unlinkOutline, ...text.revoked },
+  link_unpublished: { icon: eyeOffOutline, ...text.unpublished },
+};
+
+function explain(refusal: unknown): Explanation {
+  const known = isApiError(refusal) && EXPLANATIONS[refusal.code];
+  if (known) return known;
+  if (isApiError(refusal) && !isTemporary(refusal)) {
+    return { icon: unlinkOutline, title: refusal.message, body: text.askSender };
+  }
+  return { icon: alertCircleOutline, title: text.failed, body: describeError(refusal) };
+}
+
+export function RefusedPage({ visit, refusal }: { visit: Visit; refusal: unknown }): JSX.Element {
+  const retry = useAction(visit.reopen);
+  useWindowEvent('online', () => retry.run());
+  if (isApiError(refusal, 'passcode_needed')) return <PasscodeGate visit={visit} />;
+  if (isApiError(refusal, 'email_needed')) return <EmailGate visit={visit} />;
+  return (
+    <MessagePage {...explain(refusal)} tone="muted">
+      <Button
+        wide
+        variant={isTemporary(refusal) ? 'primary' : 'secondary'}
+        busy={retry.busy}
+        onClick={() => retry.run()}
+      >
+        {common.tryAgain}
+      </Button>
+    </MessagePage>
+  );
+}

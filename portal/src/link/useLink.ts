@@ -1,0 +1,7 @@
+import type { OpenedLink } from '@glassine/core/visitors/openLink';
+import { requiredContext } from '../kit/requiredContext';
+
+export const [LinkProvider, useLink] = requiredContext<OpenedLink>('an opened link');
+
+/** Whom the visitor knows the sender as. */
+export const senderOf = (link: OpenedLink): string => link.brand?.name || link.senderName;

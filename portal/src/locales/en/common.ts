@@ -1,0 +1,16 @@
+export const common = {
+  product: 'Glassine',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  back: 'Back',
+  continue: 'Continue',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  encrypted: 'End-to-end encrypted',
+  deliveredWith: 'Delivered with Glassine',
+  offlineTitle: "You're offline",
+  offlineBody: 'Check your connection, then try again.',
+  damaged: 'This could not be unlocked. It may have been damaged, so ask the sender about it.',
+  unexpected: 'Something went wrong. Please try again.',
+};

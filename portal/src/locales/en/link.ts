@@ -1,0 +1,46 @@
+export const link = {
+  passcode: {
+    title: 'Enter the passcode',
+    body: 'This link is private. The person who sent it can tell you the passcode.',
+    label: 'Passcode',
+    submit: 'Open',
+  },
+  email: {
+    title: 'Confirm your email',
+    body: 'Only the people this link was sent to can open it.',
+    label: 'Email address',
+    submit: 'Send code',
+  },
+  code: {
+    label: '6-digit code',
+    sentTo: (email: string) => `Look for it at ${email}. It lasts 10 minutes.`,
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+    changeAddress: 'Change address',
+  },
+  incomplete: {
+    title: 'This link is incomplete',
+    body: 'Its end is missing, and that part is the key. Copy the whole link from the message and paste it here.',
+    label: 'Whole link',
+    submit: 'Open link',
+    stillIncomplete: 'Part of that link is missing too. Ask the sender to send it again.',
+  },
+  insecure: {
+    title: 'This page needs a secure connection',
+    body: 'Files are unlocked on your device, which browsers allow only at an address that starts with https.',
+  },
+  expired: {
+    title: 'This link has expired',
+    body: 'Ask the person who sent it to extend it, or to send a new one.',
+  },
+  revoked: {
+    title: 'This link has been turned off',
+    body: 'Ask the person who sent it for a new one.',
+  },
+  unpublished: {
+    title: 'This gallery is not on show',
+    body: 'The same link will work again once the gallery is published.',
+  },
+  askSender: 'If you were not expecting this, ask the person who sent the link.',
+  failed: 'This link did not open',
+};

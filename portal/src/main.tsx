@@ -1,0 +1,15 @@
+import './platform/configureZod';
+import '@fontsource-variable/inter/wght.css';
+import './kit/tokens.css';
+import './kit/base.css';
+import { render } from 'preact';
+import { App } from './App';
+import { takeLinkAddress } from './link/address';
+import { beginVisit } from './link/visit';
+
+const address = takeLinkAddress();
+const root = document.getElementById('root');
+if (root) render(<App visit={address && isSecureContext ? beginVisit(address) : null} />, root);
+
+// Pasting the whole link over a cut one changes only the fragment, which loads nothing by itself.
+addEventListener('hashchange', () => location.reload());

@@ -1,0 +1,3 @@
+import { createWebCipher } from '@glassine/core/crypto/webCipher';
+
+export const cipher = createWebCipher(crypto);

@@ -1,0 +1,5 @@
+import type { JSX } from 'preact';
+
+export function SignPage(): JSX.Element | null {
+  return null;
+}

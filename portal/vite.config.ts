@@ -1,0 +1,12 @@
+import { defineConfig } from 'vite';
+
+export default defineConfig({
+  base: '/portal/',
+  build: {
+    target: ['chrome111', 'firefox121', 'safari16.4'],
+    // Inlined font subsets would be sent to everyone, whatever script they read.
+    assetsInlineLimit: 0,
+    modulePreload: { polyfill: false },
+    reportCompressedSize: false,
+  },
+});
