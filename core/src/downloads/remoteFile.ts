@@ -1,0 +1,60 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { isApiError, isTemporary, offline } from '../api/errors';
+import type { Bytes } from '../bytes';
+import { SECOND, systemClock, type Clock } from '../clock';
+import { decryptSegments, type Content } from '../crypto/content';
+import { encryptedSpan, plainSpan, segmentsHolding, type Span } from '../crypto/contentSizes';
+import type { Cipher } from '../crypto/primitives';
+import { pause, throwIfCancelled } from './cancelling';
+
+/** About two minutes in all: long enough for a tunnel or a change of network. */
+const RETRY_DELAYS_MS = [0.5, 1, 2, 4, 8, 15, 30, 30, 30].map((seconds) => seconds * SECOND);
+
+/** Fetches these bytes of the ciphertext, and throws an `ApiError` if it cannot. */
+export type FetchRange = (range: Span, signal?: AbortSignal) => Promise<Bytes>;
+
+/** A file on the server, read as plain bytes. */
+export interface RemoteFile {
+  size: number;
+  /** One request, held in memory. Use `streamFile` for anything large. */
+  read(range: Span, signal?: AbortSignal): Promise<Bytes>;
+}
+
+interface RemoteFileOptions {
+  cipher: Cipher;
+  content: Content;
+  fetchRange: FetchRange;
+  clock?: Clock;
+}
+
+export function openRemoteFile(options: RemoteFileOptions): RemoteFile {
+  const { cipher, content, fetchRange, clock = systemClock } = options;
+
+  async function fetchPatiently(range: Span, signal?: AbortSignal): Promise<Bytes> {
+    for (let attempt = 0; ; attempt++) {
+      throwIfCancelled(signal);
+      try {
+        const bytes = await fetchRange(range, signal);
+        // Any other length is a cut connection or a hotel's login page.
+        if (bytes.length !== range.end - range.start) throw offline();
+        return bytes;
+      } catch (error) {
+        throwIfCancelled(signal);
+        const delayMs = RETRY_DELAYS_MS[attempt];
+        if (delayMs === undefined || !isApiError(error) || !isTemporary(error)) throw error;
+        await pause(clock, Math.max(delayMs, (error.retryAfterSeconds ?? 0) * SECOND), signal);
+      }
+    }
+  }
+
+  return {
+    size: content.plainSize,
+    async read(range, signal) {
+      const segments = segmentsHolding(range);
+      const ciphertext = await fetchPatiently(encryptedSpan(content.plainSize, segments), signal);
+      const plain = concatBytes(...(await decryptSegments(cipher, content, segments, ciphertext)));
+      const { start } = plainSpan(content.plainSize, segments);
+      return plain.subarray(range.start - start, range.end - start);
+    },
+  };
+}

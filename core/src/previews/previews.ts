@@ -1,0 +1,40 @@
+import type { Bytes } from '../bytes';
+import type { Span } from '../crypto/contentSizes';
+import type { ItemRecord } from '../crypto/itemKeys';
+import type { Typed } from './kinds';
+
+export interface PreviewSource extends Typed {
+  size: number;
+  read(range: Span): Promise<Bytes>;
+  /** The picked file, in a browser. */
+  blob?: Blob;
+  /** Where the platform's decoders can open the file. A phone needs it. */
+  uri?: string;
+}
+
+/** The part of an item's record that comes from looking inside the file. */
+export type MediaFacts = Pick<
+  ItemRecord,
+  'width' | 'height' | 'capturedAt' | 'camera' | 'durationSeconds' | 'blurhash'
+>;
+
+/** Upright sRGB JPEGs that carry no EXIF. */
+export interface Pictures {
+  thumbnail: Bytes;
+  preview: Bytes;
+}
+
+export interface PreviewSet {
+  facts: MediaFacts;
+  /** Null for a file that has no picture, or that this device cannot decode. */
+  pictures: Pictures | null;
+}
+
+export interface Previews {
+  /** Works on two files at a time, gives up on one that hangs, and rejects only if aborted. */
+  make(source: PreviewSource, signal?: AbortSignal): Promise<PreviewSet>;
+  /** The record's `capturedAt`, without decoding the picture. Never rejects. */
+  captureTime(source: PreviewSource): Promise<string | undefined>;
+}
+
+export const NO_PREVIEWS: PreviewSet = { facts: {}, pictures: null };
