@@ -9,13 +9,8 @@ export interface FolderSummary {
   covers: readonly FileItem[];
 }
 
-/**
- * One workspace's decrypted tree. Each change makes a new `Library`, while items and lists that it
- * did not touch keep their identity. A null folder is the root. Only `deleted` has deleted items.
- */
-export interface Library {
-  /** False while part of the tree is still on its way, from the cache or the server. */
-  readonly isComplete: boolean;
+/** A null folder is the root. Only `deleted` has deleted items. */
+export interface Tree {
   get(id: string): Item | undefined;
   /** In no particular order. */
   children(folderId: string | null): readonly Item[];
@@ -32,7 +27,23 @@ export interface Library {
 
 export interface DeletedItem {
   item: Item;
+  contents: readonly Item[];
   deletedAt: number;
   files: number;
   sizeBytes: number;
+}
+
+/**
+ * One workspace's decrypted tree. Each change makes a new `Library`, while the items and lists that
+ * it did not touch keep their identity.
+ */
+export interface Library extends Tree {
+  /** False while part of the tree is still on its way, from the cache or the server. */
+  readonly isComplete: boolean;
+  /** True once all of a folder's own items are here, which for the open one is well before the rest. */
+  hasLoaded(folderId: string | null): boolean;
+  /** How many rows failed to decrypt and are left out. */
+  readonly unreadable: number;
+  /** Why the last sync failed, or null. */
+  readonly error: unknown;
 }

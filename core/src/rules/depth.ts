@@ -8,3 +8,6 @@ export const fitsUnder = (parentDepth: number, subtreeHeight = 1): boolean =>
 
 export const tooDeep = (): ApiError =>
   new ApiError(422, 'too_deep', `Folders can be at most ${MAX_FOLDER_DEPTH} levels deep.`);
+
+export const intoItself = (): ApiError =>
+  new ApiError(422, 'into_itself', 'A folder can’t be moved into itself.');

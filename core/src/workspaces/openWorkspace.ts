@@ -1,12 +1,17 @@
 import type { Account } from '../accounts/account';
+import type { Clock } from '../clock';
 import type { Library } from '../library/library';
+import type { Change } from '../library/replica';
 import type { Workspace } from './workspace';
 
 /** A workspace with its index, kept up to date on this device. Its properties are always the latest. */
 export interface OpenWorkspace {
   readonly account: Account;
+  readonly clock: Clock;
   readonly workspace: Workspace;
   readonly library: Library;
   /** Resolves with the whole index, holding every change committed before the call. */
   sync(): Promise<Library>;
+  /** Shows `expected` at once, runs `write` after earlier ones, and takes it back if that fails. */
+  change(expected: Change, write: () => Promise<unknown>): Promise<void>;
 }

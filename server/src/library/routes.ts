@@ -1,3 +1,33 @@
+import {
+  getChanges,
+  listFolder,
+  postFolders,
+  postMove,
+  putRecord,
+} from '@glassine/core/api/library';
 import type { Area } from '../area';
+import { route } from '../http/route';
+import { spend } from '../limits/rateLimit';
+import { changesSince } from './changeFeed';
+import { changeTree } from './changeTree';
+import { NEW_FOLDERS, createFolders } from './createFolders';
+import { folderListing } from './listFolder';
+import { moveItems } from './moveItems';
+import { replaceRecord } from './rewriteItems';
 
-export const libraryArea: Area = { routes: [] };
+export const libraryArea: Area = {
+  routes: [
+    route(getChanges, (ctx, { caller, params, query }) =>
+      changesSince(ctx, caller, params.id, query.cursor),
+    ),
+    route(listFolder, (ctx, { caller, params, query }) =>
+      folderListing(ctx, caller, params.id, query),
+    ),
+    route(postFolders, async (ctx, call) => {
+      await spend(ctx, NEW_FOLDERS, call.caller.userId, call.body.folders.length);
+      return changeTree('editor', createFolders)(ctx, call);
+    }),
+    route(putRecord, changeTree('editor', replaceRecord)),
+    route(postMove, changeTree('editor', moveItems)),
+  ],
+};

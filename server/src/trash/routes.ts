@@ -1,3 +1,17 @@
+import { postPurge, postRestore, postTrash } from '@glassine/core/api/trash';
 import type { Area } from '../area';
+import { route } from '../http/route';
+import { changeTree } from '../library/changeTree';
+import { forgetTombstones } from './forgetTombstones';
+import { purgeExpired, purgeItems } from './purge';
+import { restoreItems } from './restoreItems';
+import { trashItems } from './trashItems';
 
-export const trashArea: Area = { routes: [] };
+export const trashArea: Area = {
+  routes: [
+    route(postTrash, changeTree('editor', trashItems)),
+    route(postRestore, changeTree('editor', restoreItems)),
+    route(postPurge, changeTree('owner', purgeItems)),
+  ],
+  jobs: [purgeExpired, forgetTombstones],
+};

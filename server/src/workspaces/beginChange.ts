@@ -28,3 +28,6 @@ export function requireCurrentKey(workspace: LockedWorkspace, keyVersion: number
     throw new ApiError(409, 'stale_key', 'This workspace’s key has changed. Try again.');
   }
 }
+
+export const idTaken = (): ApiError =>
+  new ApiError(409, 'id_taken', 'That didn’t save. Try again.');

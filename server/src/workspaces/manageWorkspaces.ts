@@ -9,7 +9,7 @@ import { memberships, workspaceKeys, workspaces } from '../db/schema/workspaces'
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
 import { requireRole } from './access';
-import { beginChange, requireCurrentKey } from './beginChange';
+import { beginChange, idTaken, requireCurrentKey } from './beginChange';
 
 const MAX_OWNED_WORKSPACES = 100;
 
@@ -35,7 +35,7 @@ export function createWorkspace(
       .insert(workspaces)
       .values({ id, ownerId: userId, nameEnc, createdAt: now })
       .onConflictDoNothing();
-    if (!rowCount) throw new ApiError(409, 'id_taken', 'That didn’t save. Try again.');
+    if (!rowCount) throw idTaken();
     await tx.insert(workspaceKeys).values({ workspaceId: id, version: 1, createdAt: now });
     await tx.insert(memberships).values({
       workspaceId: id,

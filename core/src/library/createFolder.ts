@@ -1,0 +1,93 @@
+import { postFolders } from '../api/library';
+import { newId, newKey } from '../crypto/random';
+import { fitsUnder, tooDeep } from '../rules/depth';
+import { comparableName, createNamer, itemName, repairName } from '../rules/names';
+import { withCurrentKey } from '../workspaces/loadWorkspaces';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import { grantsOnArrival, inCalls, wholeLibrary } from './arrivals';
+import { isFolder, type FolderItem } from './item';
+import { sealItem } from './itemRows';
+import { remembered } from './lists';
+
+function newFolder(open: OpenWorkspace, parentId: string | null, name: string): FolderItem {
+  const { primitives } = open.account;
+  return {
+    kind: 'folder',
+    id: newId(primitives),
+    workspaceId: open.workspace.id,
+    parentId,
+    key: newKey(primitives),
+    record: { name },
+    name,
+    createdAt: open.clock.now(),
+    deletedAt: null,
+    deletedWithId: null,
+    changeNumber: 0,
+  };
+}
+
+function save(open: OpenWorkspace, items: FolderItem[]): Promise<void> {
+  const { account } = open;
+  const send = (some: FolderItem[]): Promise<unknown> =>
+    withCurrentKey(account, open.workspace, async (workspace) => {
+      const { id, keyring } = workspace;
+      const folders = await Promise.all(
+        some.map(async (folder) => ({
+          id: folder.id,
+          parentId: folder.parentId,
+          ...(await sealItem(account.primitives, keyring, folder)),
+        })),
+      );
+      const grants = await grantsOnArrival(open, workspace, some, 'alone');
+      const body = { keyVersion: keyring.keyVersion, folders, grants };
+      return account.api.call(postFolders, { params: { id }, body });
+    });
+  return open.change({ items }, () => inCalls(items, send));
+}
+
+export async function createFolder(
+  open: OpenWorkspace,
+  parentId: string | null,
+  name: string,
+): Promise<FolderItem> {
+  const library = await wholeLibrary(open);
+  if (!fitsUnder(library.path(parentId).length)) throw tooDeep();
+  const freeName = createNamer(library.children(parentId).map((item) => item.name));
+  const folder = newFolder(open, parentId, freeName(itemName.parse(name), 'folder'));
+  await save(open, [folder]);
+  return folder;
+}
+
+/** Gives the folder at the end of each path of names, and makes those that are not there yet. */
+export async function ensureFolders(
+  open: OpenWorkspace,
+  topId: string | null,
+  paths: readonly (readonly string[])[],
+): Promise<(string | null)[]> {
+  const library = await wholeLibrary(open);
+  const depth = library.path(topId).length;
+  if (paths.some((path) => !fitsUnder(depth, path.length))) throw tooDeep();
+
+  const made: FolderItem[] = [];
+  const finders = new Map<string | null, (name: string) => string>();
+
+  function createFinder(parentId: string | null): (name: string) => string {
+    const siblings = library.children(parentId);
+    const ids = new Map(
+      siblings.filter(isFolder).map(({ id, name }) => [comparableName(name), id]),
+    );
+    const freeName = createNamer(siblings.map(({ name }) => name));
+    return (name) =>
+      remembered(ids, comparableName(name), () => {
+        const folder = newFolder(open, parentId, freeName(name, 'folder'));
+        made.push(folder);
+        return folder.id;
+      });
+  }
+
+  const enter = (parentId: string | null, name: string): string =>
+    remembered(finders, parentId, () => createFinder(parentId))(repairName(name, 'folder'));
+  const folderIds = paths.map((path) => path.reduce(enter, topId));
+  if (made.length > 0) await save(open, made);
+  return folderIds;
+}

@@ -1,0 +1,73 @@
+import type { Account } from '../accounts/account';
+import type { EndpointOutput } from '../api/endpoint';
+import { isApiError } from '../api/errors';
+import { getChanges, listFolder, type ItemRows } from '../api/library';
+import type { Keyring } from '../crypto/workspaceKeys';
+import type { Position } from './indexCache';
+import { openRows } from './itemRows';
+import type { Replica } from './replica';
+
+export interface Follower {
+  account: Account;
+  workspaceId: string;
+  replica: Replica;
+  /** A keyring that holds this version, fetched anew if the key has rotated. */
+  keyringWith(keyVersion: number): Promise<Keyring>;
+  /** The folders on screen that have not been loaded yet. */
+  wanted: Set<string | null>;
+  onLoaded(folderIds: (string | null)[]): Promise<void>;
+}
+
+type FeedPage = EndpointOutput<typeof getChanges>;
+
+async function pageThrough(follower: Follower, from: Position): Promise<Position> {
+  const { account, replica, wanted } = follower;
+  const params = { id: follower.workspaceId };
+  const unreadable = new Set(from.unreadableIds);
+  // A sync from the start meets no old tombstones: whatever it does not meet at all is gone.
+  const unmet = new Set(from.cursor ? [] : replica.confirmed.keys());
+
+  async function apply(rows: ItemRows, purgedIds: string[] = []): Promise<void> {
+    const versions = [...rows.folders, ...rows.files].map((row) => row.keyVersion);
+    const keyring = await follower.keyringWith(Math.max(1, ...versions));
+    const { items, unreadableIds } = await openRows(account.primitives, keyring, rows);
+    for (const id of [...items.map((item) => item.id), ...purgedIds]) {
+      unmet.delete(id);
+      unreadable.delete(id);
+    }
+    for (const id of unreadableIds) unreadable.add(id);
+    replica.apply({ items, purgedIds: [...purgedIds, ...unreadableIds] });
+  }
+
+  async function loadAhead(folderId: string | null, afterId?: string): Promise<void> {
+    const query = { folderId: folderId ?? undefined, afterId };
+    const listing = await account.api.call(listFolder, { params, query });
+    await apply(listing);
+    if (listing.nextAfterId) await loadAhead(folderId, listing.nextAfterId);
+    else await follower.onLoaded([folderId]);
+  }
+
+  const fetchPage = (cursor: string | undefined): Promise<FeedPage> =>
+    account.api.call(getChanges, { params, query: { cursor } });
+
+  let page = await fetchPage(from.cursor);
+  while (page.hasMore) {
+    for (const folderId of [...wanted]) await loadAhead(folderId);
+    [page] = await Promise.all([fetchPage(page.cursor), apply(page, page.purgedIds)]);
+  }
+  await apply(page, page.purgedIds);
+  replica.apply({ items: [], purgedIds: [...unmet] });
+  return { cursor: page.cursor, changeNumber: page.changeNumber, unreadableIds: [...unreadable] };
+}
+
+export const FEED_START: Position = { cursor: undefined, changeNumber: -1, unreadableIds: [] };
+
+/** Brings a replica level with the server, from the start if its cursor has grown too old. */
+export async function followFeed(follower: Follower, from: Position): Promise<Position> {
+  try {
+    return await pageThrough(follower, from);
+  } catch (error) {
+    if (!isApiError(error, 'cursor_expired')) throw error;
+    return pageThrough(follower, FEED_START);
+  }
+}

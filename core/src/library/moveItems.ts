@@ -1,0 +1,70 @@
+import type { ApiError } from '../api/errors';
+import { postMove } from '../api/library';
+import { fitsUnder, intoItself, tooDeep } from '../rules/depth';
+import { withCurrentKey } from '../workspaces/loadWorkspaces';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import { grantsOnArrival, inCalls, nameArrivals, wholeLibrary } from './arrivals';
+import { isFolder, type FolderItem, type Item } from './item';
+import { sealKey, sealRecord } from './itemRows';
+import type { Library } from './library';
+
+function heightOf(library: Library, top: FolderItem): number {
+  const levels = new Map<string | null, number>([[top.id, 1]]);
+  let height = 1;
+  for (const { id, parentId } of library.descendants(top.id).filter(isFolder)) {
+    // Descendants come level by level, so the last is the deepest.
+    height = (levels.get(parentId) ?? 0) + 1;
+    levels.set(id, height);
+  }
+  return height;
+}
+
+/** Why these items cannot go into that folder, or null if they can. */
+export function moveRefusal(
+  library: Library,
+  items: readonly Item[],
+  parentId: string | null,
+): ApiError | null {
+  const above = library.path(parentId).map(({ id }) => id);
+  const folders = items.filter(isFolder);
+  if (folders.some(({ id }) => above.includes(id))) return intoItself();
+  const fits = folders.every((folder) => fitsUnder(above.length, heightOf(library, folder)));
+  return fits ? null : tooDeep();
+}
+
+export async function moveItems(
+  open: OpenWorkspace,
+  itemIds: readonly string[],
+  parentId: string | null,
+): Promise<void> {
+  const { account } = open;
+  const library = await wholeLibrary(open);
+  const moving = [...new Set(itemIds)]
+    .flatMap((id) => library.get(id) ?? [])
+    .filter((item) => item.parentId !== parentId);
+  const refusal = moveRefusal(library, moving, parentId);
+  if (refusal) throw refusal;
+
+  const oldRecords = new Set(moving.map(({ record }) => record));
+  const moved = nameArrivals(
+    library,
+    moving.map((item) => ({ ...item, parentId })),
+  );
+
+  const send = (some: Item[]): Promise<unknown> =>
+    withCurrentKey(account, open.workspace, async (workspace) => {
+      const { id, keyring } = workspace;
+      const { primitives } = account;
+      const items = await Promise.all(
+        some.map(async (item) => ({
+          id: item.id,
+          keyWrapped: await sealKey(primitives, keyring, item),
+          nameEnc: oldRecords.has(item.record) ? undefined : await sealRecord(primitives, item),
+        })),
+      );
+      const grants = await grantsOnArrival(open, workspace, some, 'with contents');
+      const body = { parentId, keyVersion: keyring.keyVersion, items, grants };
+      return account.api.call(postMove, { params: { id }, body });
+    });
+  await open.change({ items: moved }, () => inCalls(moved, send));
+}

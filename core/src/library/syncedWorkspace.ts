@@ -1,0 +1,166 @@
+import pLimit from 'p-limit';
+import type { Account } from '../accounts/account';
+import type { Vault } from '../accounts/vault';
+import { SECOND, type Clock } from '../clock';
+import { newId } from '../crypto/random';
+import type { Keyring } from '../crypto/workspaceKeys';
+import { loadWorkspace } from '../workspaces/loadWorkspaces';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import { ignoreFailure, oneAtATime, paced } from '../workspaces/pacing';
+import type { Workspace } from '../workspaces/workspace';
+import { FEED_START, followFeed, type Follower } from './followFeed';
+import { createIndexCache, type IndexCache } from './indexCache';
+import type { Library } from './library';
+import { readCachedIndex } from './readCachedIndex';
+import { Replica, type Change } from './replica';
+
+/** While 1,500 uploads finish one after another, the screen and the cache follow at this pace. */
+const SYNC_GAP_MS = SECOND / 2;
+const SAVE_GAP_MS = 2 * SECOND;
+
+export interface Device {
+  account: Account;
+  clock: Clock;
+  /** Without one, nothing is kept between runs. */
+  vault?: Vault;
+}
+
+/** An `OpenWorkspace` that starts from the device's cache, follows the change feed and saves. */
+export class SyncedWorkspace implements OpenWorkspace {
+  readonly account: Account;
+  readonly clock: Clock;
+  workspace: Workspace;
+  library: Library;
+
+  readonly #replica = new Replica();
+  readonly #listeners = new Set<() => void>();
+  readonly #loaded = new Set<string | null>();
+  readonly #writes = pLimit(1);
+  readonly #follower: Follower;
+  readonly #cacheRead: Promise<void>;
+  readonly #syncSoon: () => void;
+  readonly #saveSoon: () => void;
+  #cache: IndexCache | undefined;
+  #saving: Promise<unknown> = Promise.resolve();
+  #position = FEED_START;
+
+  constructor({ account, clock, vault }: Device, workspace: Workspace) {
+    this.account = account;
+    this.clock = clock;
+    this.workspace = workspace;
+    this.library = this.#snapshot(null);
+    this.#cache = vault && createIndexCache(vault, workspace.id, () => newId(account.primitives));
+    this.#syncSoon = paced(clock, SYNC_GAP_MS, this.sync);
+    this.#saveSoon = paced(clock, SAVE_GAP_MS, () => this.#save());
+    this.#follower = {
+      account,
+      workspaceId: workspace.id,
+      replica: this.#replica,
+      wanted: new Set(),
+      keyringWith: (keyVersion) => this.#keyringWith(keyVersion),
+      onLoaded: (folderIds) => {
+        this.#markLoaded(folderIds);
+        // Lets the screen draw these before the rest of the index takes the thread again.
+        return new Promise((resolve) => clock.after(0, resolve));
+      },
+    };
+    // Whatever the cache cannot give, the server does.
+    this.#cacheRead = this.#readCache().catch(ignoreFailure);
+  }
+
+  sync = oneAtATime(async (): Promise<Library> => {
+    await this.#cacheRead;
+    const from = this.#position;
+    try {
+      this.#position = await followFeed(this.#follower, from);
+    } catch (error) {
+      this.#announce(error);
+      throw error;
+    }
+    const hasMoved = this.#position.cursor !== from.cursor;
+    if (hasMoved || this.library.error) this.#announce(null);
+    if (hasMoved) this.#saveSoon();
+    return this.library;
+  });
+
+  async change(expected: Change, write: () => Promise<unknown>): Promise<void> {
+    const settle = this.#replica.foresee(expected);
+    this.#announce();
+    let accepted = false;
+    try {
+      await this.#writes(write);
+      accepted = true;
+    } finally {
+      settle(accepted);
+      this.#announce();
+      this.#syncSoon();
+    }
+  }
+
+  /** Syncs unless this change is here already. */
+  hear(changeNumber: number): void {
+    if (changeNumber > this.#position.changeNumber || this.library.error) this.#syncSoon();
+  }
+
+  /** Has a folder loaded ahead of the rest of the index. */
+  want(folderId: string | null): void {
+    if (!this.library.hasLoaded(folderId)) this.#follower.wanted.add(folderId);
+  }
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.#listeners.add(listener);
+    return () => this.#listeners.delete(listener);
+  };
+
+  /** Once this resolves, nothing more is written to the device. */
+  async close(): Promise<void> {
+    this.#cache = undefined;
+    await this.#saving.catch(ignoreFailure);
+  }
+
+  #snapshot(error: unknown): Library {
+    const isComplete = this.#position.cursor !== undefined;
+    return {
+      ...this.#replica.tree,
+      isComplete,
+      hasLoaded: (folderId) => isComplete || this.#loaded.has(folderId),
+      unreadable: this.#position.unreadableIds.length,
+      error,
+    };
+  }
+
+  #announce(error = this.library.error): void {
+    this.library = this.#snapshot(error);
+    if (this.library.isComplete) this.#follower.wanted.clear();
+    for (const listener of this.#listeners) listener();
+  }
+
+  #markLoaded(folderIds: (string | null)[]): void {
+    for (const folderId of folderIds) {
+      this.#follower.wanted.delete(folderId);
+      this.#loaded.add(folderId);
+    }
+    this.#announce();
+  }
+
+  async #keyringWith(keyVersion: number): Promise<Keyring> {
+    if (keyVersion > this.workspace.keyring.keyVersion) {
+      const latest = await loadWorkspace(this.account, this.workspace.id);
+      if (latest.keyring.keyVersion >= keyVersion) this.workspace = latest;
+    }
+    return this.workspace.keyring;
+  }
+
+  async #readCache(): Promise<void> {
+    const cache = this.#cache;
+    const position = cache && (await readCachedIndex({ ...this.#follower, cache }));
+    if (!position) return;
+    this.#position = position;
+    this.#announce();
+  }
+
+  #save(): Promise<unknown> {
+    if (this.#cache) this.#saving = this.#cache.save(this.#replica.confirmed, this.#position);
+    return this.#saving;
+  }
+}

@@ -1,0 +1,26 @@
+import type { Account } from '@glassine/core/accounts/account';
+import { notFound } from '@glassine/core/api/errors';
+import { systemClock } from '@glassine/core/clock';
+import { SyncedWorkspace } from '@glassine/core/library/syncedWorkspace';
+import { loadWorkspace } from '@glassine/core/workspaces/loadWorkspaces';
+import { createWorkspace, ensureWorkspaces } from '@glassine/core/workspaces/manageWorkspaces';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import type { Workspace } from '@glassine/core/workspaces/workspace';
+
+async function synced(account: Account, workspace: Workspace): Promise<OpenWorkspace> {
+  const open = new SyncedWorkspace({ account, clock: systemClock }, workspace);
+  await open.sync();
+  return open;
+}
+
+/** A workspace as a fresh device has it. Without an id, the account's first, made if need be. */
+export async function openWorkspace(account: Account, id?: string): Promise<OpenWorkspace> {
+  if (id) return synced(account, await loadWorkspace(account, id));
+  const first = (await ensureWorkspaces(account, 'My studio')).find(({ role }) => role === 'owner');
+  if (!first) throw notFound('workspace');
+  return synced(account, first);
+}
+
+export async function newWorkspace(account: Account, name: string): Promise<OpenWorkspace> {
+  return synced(account, await createWorkspace(account, name));
+}

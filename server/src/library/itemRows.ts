@@ -1,0 +1,44 @@
+import { ROWS_PER_PAGE } from '@glassine/core/api/library';
+import { and, eq } from 'drizzle-orm';
+import { folders } from '../db/schema/library';
+import { files } from '../db/schema/uploads';
+
+export const isLibraryFile = and(eq(files.status, 'ready'), eq(files.purpose, 'library'));
+
+export const folderColumns = {
+  id: folders.id,
+  nameEnc: folders.nameEnc,
+  keyWrapped: folders.folderKeyWrapped,
+  keyVersion: folders.keyVersion,
+  changeNumber: folders.changeNumber,
+  createdAt: folders.createdAt,
+  deletedAt: folders.deletedAt,
+  deletedWithId: folders.deletedWithId,
+};
+
+export const fileColumns = {
+  id: files.id,
+  nameEnc: files.nameEnc,
+  keyWrapped: files.fileKeyWrapped,
+  keyVersion: files.keyVersion,
+  changeNumber: files.changeNumber,
+  createdAt: files.createdAt,
+  deletedAt: files.deletedAt,
+  deletedWithId: files.deletedWithId,
+  mimeType: files.mimeType,
+  sizeBytes: files.sizeBytes,
+  thumbnailBytes: files.thumbnailBytes,
+  previewBytes: files.previewBytes,
+};
+
+/** Each table is asked for one row more than a page, which tells whether another page follows. */
+export const ROWS_TO_ASK = ROWS_PER_PAGE + 1;
+
+/** Cuts one page from the rows of several tables. `last` is undefined when they all fit. */
+export function cutPage<Row>(
+  rows: Row[],
+  compare: (a: Row, b: Row) => number,
+): { last: Row | undefined; isOnPage: (row: Row) => boolean } {
+  const last = rows.length > ROWS_PER_PAGE ? rows.toSorted(compare)[ROWS_PER_PAGE - 1] : undefined;
+  return { last, isOnPage: (row) => last === undefined || compare(row, last) <= 0 };
+}

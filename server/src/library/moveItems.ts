@@ -1,0 +1,33 @@
+import type { EndpointInput } from '@glassine/core/api/endpoint';
+import type { postMove } from '@glassine/core/api/library';
+import { fitsUnder, intoItself, tooDeep } from '@glassine/core/rules/depth';
+import { saveGrants } from '../sharing/grants';
+import { requireCurrentKey } from '../workspaces/beginChange';
+import type { TreeChange } from './changeTree';
+import { placeItems, replaceRecords } from './rewriteItems';
+import { requireLiveFolder, setDepths, subtreesOf } from './tree';
+
+export async function moveItems(
+  change: TreeChange,
+  { body: { parentId, keyVersion, items, grants } }: EndpointInput<typeof postMove>,
+): Promise<void> {
+  const { tx, workspace } = change;
+  requireCurrentKey(workspace, keyVersion);
+  const parentDepth = await requireLiveFolder(tx, workspace.id, parentId);
+  const subtrees = await subtreesOf(
+    tx,
+    workspace.id,
+    items.map(({ id }) => id),
+  );
+  if (subtrees.some(({ id }) => id === parentId)) throw intoItself();
+
+  // A folder chosen along with one above it leaves that one, so its lowest level is what counts.
+  subtrees.sort((a, b) => b.level - a.level);
+  const levels = [...new Map(subtrees.map(({ id, level }) => [id, level]))];
+  if (levels.some(([, level]) => !fitsUnder(parentDepth, level))) throw tooDeep();
+
+  await placeItems(change, parentId, items);
+  await setDepths(tx, new Map(levels.map(([id, level]) => [id, parentDepth + level])));
+  await replaceRecords(change, items);
+  await saveGrants(tx, workspace.id, grants);
+}

@@ -1,0 +1,60 @@
+import type { EndpointInput } from '@glassine/core/api/endpoint';
+import type { postRestore } from '@glassine/core/api/trash';
+import { planRestore } from '@glassine/core/trash/planRestore';
+import { folders } from '../db/schema/library';
+import { files } from '../db/schema/uploads';
+import type { TreeChange } from '../library/changeTree';
+import { placeItems, replaceRecords } from '../library/rewriteItems';
+import { liveDepths, setDepths, wasDeletedWith } from '../library/tree';
+import { saveGrants } from '../sharing/grants';
+import { requireCurrentKey } from '../workspaces/beginChange';
+
+/** Items that someone else has restored or purged meanwhile are passed over. */
+export async function restoreItems(
+  change: TreeChange,
+  { body }: EndpointInput<typeof postRestore>,
+): Promise<void> {
+  const { tx, workspace } = change;
+  requireCurrentKey(workspace, body.keyVersion);
+  const ids = body.items.map(({ id }) => id);
+  const restored = { deletedAt: null, deletedWithId: null, changeNumber: workspace.changeNumber };
+
+  const returningFolders = await tx
+    .select({ id: folders.id, parentId: folders.parentId, deletedWithId: folders.deletedWithId })
+    .from(folders)
+    .where(wasDeletedWith(folders, workspace.id, ids));
+  const returningFiles = await tx
+    .select({ id: files.id, parentId: files.folderId, deletedWithId: files.deletedWithId })
+    .from(files)
+    .where(wasDeletedWith(files, workspace.id, ids));
+  const tops = [...returningFolders, ...returningFiles].filter(
+    (row) => row.deletedWithId === row.id,
+  );
+  const depths = await liveDepths(
+    tx,
+    workspace.id,
+    tops.flatMap(({ parentId }) => parentId ?? []),
+  );
+  const plan = planRestore({ folders: returningFolders, files: returningFiles }, (id) =>
+    depths.get(id),
+  );
+
+  await tx
+    .update(folders)
+    .set(restored)
+    .where(wasDeletedWith(folders, workspace.id, ids));
+  await tx
+    .update(files)
+    .set(restored)
+    .where(wasDeletedWith(files, workspace.id, ids));
+  await setDepths(tx, plan.folderDepths);
+
+  const topIds = new Set(tops.map(({ id }) => id));
+  const items = body.items.filter(({ id }) => topIds.has(id));
+  const atRoot = items
+    .filter(({ id }) => plan.atRoot.has(id))
+    .map(({ id, rootKeyWrapped }) => ({ id, keyWrapped: rootKeyWrapped }));
+  await placeItems(change, null, atRoot);
+  await replaceRecords(change, items);
+  await saveGrants(tx, workspace.id, body.grants);
+}
