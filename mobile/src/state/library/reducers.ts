@@ -1,1 +1,4 @@
-export const libraryReducers = {};
+import { persisted } from '../persisted';
+import { viewSlice } from './viewSlice';
+
+export const libraryReducers = { libraryView: persisted(viewSlice) };

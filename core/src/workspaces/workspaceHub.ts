@@ -1,0 +1,133 @@
+import type { Vault } from '../accounts/vault';
+import type { LiveEvent } from '../api/events';
+import { deviceEvents } from '../api/workspaces';
+import { wipeIndex } from '../library/indexCache';
+import { remembered } from '../library/lists';
+import { SyncedWorkspace, type Device } from '../library/syncedWorkspace';
+import { followEvents } from './followEvents';
+import { createListeners, type Listeners } from './listeners';
+import { ensureWorkspaces } from './manageWorkspaces';
+import { ignoreFailure, oneAtATime } from './pacing';
+import { readSavedWorkspaces, saveWorkspaces } from './savedWorkspaces';
+import type { Workspace } from './workspace';
+
+const FACTS = ['name', 'role', 'ownerName', 'keyring'] as const;
+
+/** Keeps what has not changed, and never goes back to a key that a removed member still holds. */
+function updated(known: Workspace | undefined, latest: Workspace): Workspace {
+  if (!known || latest.keyring.keyVersion > known.keyring.keyVersion) return latest;
+  const next = { ...latest, keyring: known.keyring };
+  return FACTS.every((fact) => next[fact] === known[fact]) ? known : next;
+}
+
+/** An account's workspaces on one device, and the one event stream that keeps them up to date. */
+export class WorkspaceHub {
+  /** Empty until the cache or the server has answered. */
+  workspaces: readonly Workspace[] = [];
+  /** Why the last refresh failed, or null. */
+  error: unknown = null;
+
+  readonly #device: Device & { vault: Vault };
+  readonly #firstName: string;
+  readonly #opened = new Map<string, SyncedWorkspace>();
+  readonly #removedIds = new Set<string>();
+  readonly #changes = createListeners();
+  readonly #removals = createListeners<string>();
+  readonly #events = new Map<string, Listeners<LiveEvent>>();
+  readonly #cacheRead: Promise<void>;
+
+  /** An account that owns no workspace is given one called `firstName`. */
+  constructor(device: Device & { vault: Vault }, firstName: string) {
+    this.#device = device;
+    this.#firstName = firstName;
+    this.#cacheRead = readSavedWorkspaces(device.vault).then(
+      (saved) => this.#show(saved),
+      ignoreFailure,
+    );
+  }
+
+  subscribe = this.#changes.add;
+
+  /** Reloads the list and its keys, and wipes each workspace that is no longer in it. */
+  refresh = oneAtATime(async (): Promise<void> => {
+    await this.#cacheRead;
+    const known = new Map(this.workspaces.map((workspace) => [workspace.id, workspace]));
+    try {
+      const latest = await ensureWorkspaces(this.#device.account, this.#firstName);
+      this.#show(latest.map((workspace) => updated(known.get(workspace.id), workspace)));
+    } catch (error) {
+      this.#show(this.workspaces, error);
+      throw error;
+    }
+    for (const { id } of this.workspaces) known.delete(id);
+    await Promise.all([...known.keys()].map((id) => this.#wipe(id)));
+    await saveWorkspaces(this.#device.vault, this.workspaces);
+  });
+
+  /** Starts loading the workspace's index, the first time that it is asked for. */
+  open = (id: string): SyncedWorkspace | undefined => {
+    const workspace = this.workspaces.find((one) => one.id === id);
+    if (!workspace) return undefined;
+    return remembered(this.#opened, id, () => {
+      const opened = new SyncedWorkspace(this.#device, workspace);
+      opened.hear(Infinity);
+      return opened;
+    });
+  };
+
+  /** A listener that comes late is told of the removals that it missed. */
+  onRemoved = (listener: (workspaceId: string) => void): (() => void) => {
+    for (const id of this.#removedIds) listener(id);
+    return this.#removals.add(listener);
+  };
+
+  /** Beside the server's kinds there is `connected`, after which events may have been missed. */
+  onEvent(kind: string, listener: (event: LiveEvent) => void): () => void {
+    return remembered(this.#events, kind, createListeners<LiveEvent>).add(listener);
+  }
+
+  /** Follows the server until the returned function is called. */
+  connect(): () => void {
+    const { account, clock } = this.#device;
+    return followEvents({
+      url: account.api.url(deviceEvents, {}),
+      headers: account.api.headers,
+      clock,
+      onOpen: () => this.#hear({ kind: 'connected' }),
+      onEvent: (event) => this.#hear(event),
+      // The same refusal to an ordinary call is what tells the app that its session has ended.
+      onRefusal: () => void this.refresh().catch(ignoreFailure),
+    });
+  }
+
+  #hear(event: LiveEvent): void {
+    const { kind, workspaceId, changeNumber } = event;
+    const isRetry = kind === 'heartbeat' && this.error !== null;
+    if (kind === 'library') this.#opened.get(String(workspaceId))?.hear(Number(changeNumber));
+    if (isRetry || ['connected', 'access', 'workspace'].includes(kind)) {
+      this.refresh().catch(ignoreFailure);
+    }
+    this.#events.get(kind)?.tell(event);
+  }
+
+  #show(workspaces: readonly Workspace[], error: unknown = null): void {
+    const old = this.workspaces;
+    const isSame = old.length === workspaces.length && old.every((one, i) => one === workspaces[i]);
+    if (!isSame) this.workspaces = workspaces;
+    this.error = error;
+    for (const workspace of workspaces) {
+      const opened = this.#opened.get(workspace.id);
+      if (opened) opened.workspace = updated(opened.workspace, workspace);
+      this.#removedIds.delete(workspace.id);
+    }
+    this.#changes.tell();
+  }
+
+  async #wipe(id: string): Promise<void> {
+    this.#removedIds.add(id);
+    this.#removals.tell(id);
+    await this.#opened.get(id)?.close();
+    this.#opened.delete(id);
+    await wipeIndex(this.#device.vault, id);
+  }
+}

@@ -1,0 +1,38 @@
+import type { Item } from '@glassine/core/library/item';
+import { ItemTree } from '@glassine/core/library/itemTree';
+import type { Library } from '@glassine/core/library/library';
+import type { SyncedWorkspace } from '@glassine/core/library/syncedWorkspace';
+import { useSyncExternalStore } from 'react';
+import { useOpenWorkspace, useWorkspaceHub } from '../workspaces/useWorkspace';
+
+type Source = Pick<SyncedWorkspace, 'library' | 'subscribe'>;
+
+/** What is left of a workspace after one is removed from it. */
+const NOTHING: Source = {
+  library: {
+    ...new ItemTree(),
+    isComplete: true,
+    hasLoaded: () => true,
+    unreadable: 0,
+    error: null,
+  },
+  subscribe: () => () => undefined,
+};
+
+function useSource(workspaceId: string | undefined): Source {
+  const hub = useWorkspaceHub();
+  const current = useOpenWorkspace();
+  return workspaceId === undefined ? current : (hub.open(workspaceId) ?? NOTHING);
+}
+
+/** Without an id, the current workspace's. */
+export function useLibrary(workspaceId?: string): Library {
+  const source = useSource(workspaceId);
+  return useSyncExternalStore(source.subscribe, () => source.library);
+}
+
+/** Renders again only when this one item changes. */
+export function useItem(id: string | null | undefined, workspaceId?: string): Item | undefined {
+  const source = useSource(workspaceId);
+  return useSyncExternalStore(source.subscribe, () => (id ? source.library.get(id) : undefined));
+}
