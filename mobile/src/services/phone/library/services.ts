@@ -1,0 +1,3 @@
+import type { LibraryServices } from '../../types/library';
+
+export const libraryServices = (): LibraryServices => ({ desktop: null });
