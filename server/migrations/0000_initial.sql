@@ -2,7 +2,7 @@ CREATE TYPE "public"."device_kind" AS ENUM('phone', 'browser');--> statement-bre
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro');--> statement-breakpoint
 CREATE TYPE "public"."gallery_layout" AS ENUM('cards', 'grid', 'list');--> statement-breakpoint
 CREATE TYPE "public"."target_type" AS ENUM('file', 'folder', 'list', 'gallery', 'request', 'signature');--> statement-breakpoint
-CREATE TYPE "public"."file_purpose" AS ENUM('library', 'drop', 'signature', 'signed', 'brand');--> statement-breakpoint
+CREATE TYPE "public"."file_purpose" AS ENUM('library', 'drop', 'signature', 'signed');--> statement-breakpoint
 CREATE TYPE "public"."file_status" AS ENUM('uploading', 'stalled', 'ready', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."rendition" AS ENUM('original', 'preview', 'thumbnail');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('owner', 'editor', 'viewer');--> statement-breakpoint
@@ -320,7 +320,7 @@ CREATE INDEX "file_objects_file_id_index" ON "file_objects" USING btree ("file_i
 CREATE UNIQUE INDEX "file_objects_file_id_rendition_part_index" ON "file_objects" USING btree ("file_id","rendition","part") WHERE "file_objects"."committed";--> statement-breakpoint
 CREATE INDEX "file_objects_created_at_index" ON "file_objects" USING btree ("created_at") WHERE not "file_objects"."committed";--> statement-breakpoint
 CREATE INDEX "files_workspace_id_change_number_id_index" ON "files" USING btree ("workspace_id","change_number","id");--> statement-breakpoint
-CREATE INDEX "files_folder_id_index" ON "files" USING btree ("folder_id");--> statement-breakpoint
+CREATE INDEX "files_folder_id_workspace_id_index" ON "files" USING btree ("folder_id","workspace_id");--> statement-breakpoint
 CREATE INDEX "files_lapses_at_index" ON "files" USING btree ("lapses_at") WHERE "files"."lapses_at" is not null;--> statement-breakpoint
 CREATE INDEX "files_deleted_at_index" ON "files" USING btree ("deleted_at") WHERE "files"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "files_deleted_with_id_index" ON "files" USING btree ("deleted_with_id") WHERE "files"."deleted_with_id" is not null;--> statement-breakpoint

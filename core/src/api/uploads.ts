@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { RENDITIONS } from '../crypto/content';
+import { PLANS } from '../rules/plans';
 import { endpoint } from './endpoint';
 import { byId, count, id, recordBytes, wrappedKeyBytes } from './fields';
+import { newGrants } from './sharing';
 import {
   abortOutcome,
   fileBasics,
@@ -9,25 +11,30 @@ import {
   partReceipt,
   pictureAddress,
   pictureReceipt,
+  pictureSizes,
   uploadState,
 } from './uploadsFields';
+import { keyVersion } from './workspaces';
 
-const placement = {
-  folderId: id.nullable(),
-  fileKeyWrapped: wrappedKeyBytes,
-  keyVersion: z.int32().min(1),
-};
+const wrap = { fileKeyWrapped: wrappedKeyBytes, keyVersion };
 
-export const newFile = fileBasics.extend({
+const newFile = fileBasics.extend({
+  ...wrap,
   workspaceId: id,
-  purpose: z.enum(['library', 'signature', 'signed', 'brand']),
-  ...placement,
+  purpose: z.enum(['library', 'signature', 'signed']),
 });
 export type NewFile = z.infer<typeof newFile>;
 
-/** Stated again at the end, since the key or the folder's links may change during a long upload. */
-export const fileCompletion = z.object({ nameEnc: recordBytes, ...placement });
-export type FileCompletion = z.infer<typeof fileCompletion>;
+/** Stated at the end, since the key or the folder's links may change during a long upload. */
+const filePlacement = z.object({
+  ...wrap,
+  nameEnc: recordBytes,
+  folderId: id.nullable(),
+  grants: newGrants,
+});
+export type FilePlacement = z.infer<typeof filePlacement>;
+
+export const wholeFileHeader = newFile.extend({ ...filePlacement.shape, pictures: pictureSizes });
 
 export const getAllowance = endpoint({
   summary: 'Read how much may still be uploaded to a workspace, under its owner’s plan',
@@ -35,7 +42,7 @@ export const getAllowance = endpoint({
   path: '/workspaces/:id/allowance',
   access: 'unlocked',
   params: byId,
-  response: z.object({ plan: z.enum(['free', 'pro']), storageUsed: count }),
+  response: z.object({ plan: z.enum(PLANS), storageUsed: count }),
 });
 
 export const createFile = endpoint({
@@ -71,7 +78,7 @@ export const completeFile = endpoint({
   path: '/files/:id/complete',
   access: 'unlocked',
   params: byId,
-  body: fileCompletion,
+  body: filePlacement,
   response: uploadState,
 });
 

@@ -7,7 +7,7 @@ export const FILE_STATUSES = ['uploading', 'stalled', 'ready', 'failed'] as cons
  * Only `library` files appear in the Library. A `drop` came through a file request and becomes one
  * when it is adopted. `signed` PDFs do not count towards storage.
  */
-export const FILE_PURPOSES = ['library', 'drop', 'signature', 'signed', 'brand'] as const;
+export const FILE_PURPOSES = ['library', 'drop', 'signature', 'signed'] as const;
 export type FilePurpose = (typeof FILE_PURPOSES)[number];
 
 export const PICTURES = ['thumbnail', 'preview'] as const;

@@ -18,3 +18,19 @@ export function overLimit({ plan, storageUsed }: Allowance, sizeBytes: number): 
   }
   return null;
 }
+
+/** Splits files into those that the plan has room for, taken in order, and those that it has not. */
+export function sortByLimits<File extends { size: number }>(
+  { plan, storageUsed }: Allowance,
+  files: readonly File[],
+): Record<'fitting' | 'tooLarge' | 'noRoom', File[]> {
+  const sorted = { fitting: [] as File[], tooLarge: [] as File[], noRoom: [] as File[] };
+  let used = storageUsed;
+  for (const file of files) {
+    const refusal = overLimit({ plan, storageUsed: used }, file.size);
+    if (!refusal) used += file.size;
+    if (!refusal) sorted.fitting.push(file);
+    else sorted[refusal.code === 'file_too_large' ? 'tooLarge' : 'noRoom'].push(file);
+  }
+  return sorted;
+}

@@ -1,7 +1,8 @@
 import type { Bytes } from '../bytes';
 import type { Span } from '../crypto/contentSizes';
-
-export const UNKNOWN_TYPE = 'application/octet-stream';
+import { mimeTypeOf } from '../previews/kinds';
+import type { PreviewSet } from '../previews/previews';
+import { Trouble } from './trouble';
 
 /** What is known about a file without reading it. */
 export interface SourceFacts {
@@ -18,6 +19,20 @@ export interface SourceFile extends SourceFacts {
   /** The same bytes for a browser's decoders, which take a `Blob` where a phone's take `uri`. */
   blob?: Blob;
   read(range: Span): Promise<Bytes>;
+  /** For a file whose pictures exist already. It never rejects. */
+  previews?(): Promise<PreviewSet>;
+}
+
+/** A file that was picked or dropped, perhaps inside folders that are to be made for it. */
+export interface PickedFile extends SourceFile {
+  folders?: string[];
+}
+
+export const isSameVersion = (one: SourceFacts, other: SourceFacts): boolean =>
+  one.size === other.size && one.modifiedAt === other.modifiedAt;
+
+export function factsOf({ name, mimeType, size, modifiedAt, uri }: SourceFacts): SourceFacts {
+  return { name, mimeType: mimeTypeOf({ name, mimeType }), size, modifiedAt, uri };
 }
 
 export function sourceFromBytes(name: string, mimeType: string, bytes: Bytes): SourceFile {
@@ -33,10 +48,17 @@ export function sourceFromBytes(name: string, mimeType: string, bytes: Bytes): S
 export function sourceFromFile(file: File): SourceFile {
   return {
     name: file.name,
-    mimeType: file.type || UNKNOWN_TYPE,
+    mimeType: file.type,
     size: file.size,
     modifiedAt: file.lastModified,
     blob: file,
-    read: async ({ start, end }) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
+    async read({ start, end }) {
+      try {
+        return new Uint8Array(await file.slice(start, end).arrayBuffer());
+      } catch (error) {
+        // A browser refuses to read a file that was altered after it was picked.
+        throw new Trouble((error as Error).name === 'NotFoundError' ? 'missing' : 'changed');
+      }
+    },
   };
 }

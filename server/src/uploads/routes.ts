@@ -1,3 +1,45 @@
+import * as api from '@glassine/core/api/uploads';
 import type { Area } from '../area';
+import { route } from '../http/route';
+import { deleteObjects } from './dropFiles';
+import { abortUpload, stallUpload } from './lifecycle';
+import {
+  beginFile,
+  finishFile,
+  readAllowance,
+  readableFile,
+  takePicture,
+  takeWholeFile,
+} from './memberUploads';
+import { receivePart } from './receive';
+import { sendRendition } from './sendRendition';
+import { sweepUploads } from './sweep';
+import { editor } from './uploader';
 
-export const uploadsArea: Area = { routes: [] };
+export const uploadsArea: Area = {
+  routes: [
+    route(api.getAllowance, (ctx, { caller, params }) => readAllowance(ctx, caller, params.id)),
+    route(api.createFile, (ctx, { caller, body }) => beginFile(ctx, caller, body)),
+    route(api.putPart, (ctx, { caller, request, params }) =>
+      receivePart(ctx, editor(caller), request, params),
+    ),
+    route(api.putPicture, async (ctx, { caller, request, params }) => {
+      await takePicture(ctx, caller, request, params);
+      return params;
+    }),
+    route(api.completeFile, (ctx, { caller, params, body }) =>
+      finishFile(ctx, caller, params.id, body),
+    ),
+    route(api.putWholeFile, (ctx, { caller, request, params }) =>
+      takeWholeFile(ctx, caller, request, params.id),
+    ),
+    route(api.stallFile, (ctx, { caller, params, body }) =>
+      stallUpload(ctx, editor(caller), params.id, body.status),
+    ),
+    route(api.abortFile, (ctx, { caller, params }) => abortUpload(ctx, editor(caller), params.id)),
+    route(api.getRendition, async (ctx, { caller, params, reply }) =>
+      sendRendition(ctx, reply, await readableFile(ctx, caller, params.id), params.rendition),
+    ),
+  ],
+  jobs: [deleteObjects, sweepUploads],
+};

@@ -56,7 +56,7 @@ export const files = pgTable(
   },
   (table) => [
     index().on(table.workspaceId, table.changeNumber, table.id),
-    index().on(table.folderId),
+    index().on(table.folderId, table.workspaceId),
     index()
       .on(table.lapsesAt)
       .where(sql`${table.lapsesAt} is not null`),

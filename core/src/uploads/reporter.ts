@@ -1,0 +1,46 @@
+import type { Clock } from '../clock';
+import type { QueueSnapshot } from './snapshot';
+
+const REPORT_EVERY_MS = 250;
+
+type Listener = (snapshot: QueueSnapshot) => void;
+
+const isMoving = ({ batches }: QueueSnapshot): boolean =>
+  batches.some(({ uploads }) => uploads.some(({ status }) => status === 'sending'));
+
+/** Tells listeners of a change at once, and then four times a second at most. */
+export class Reporter {
+  readonly #clock: Clock;
+  readonly #snapshot: () => QueueSnapshot;
+  readonly #listeners = new Set<Listener>();
+  #stopTimer: (() => void) | null = null;
+  #hasNews = false;
+
+  constructor(clock: Clock, snapshot: () => QueueSnapshot) {
+    this.#clock = clock;
+    this.#snapshot = snapshot;
+  }
+
+  subscribe(listener: Listener): () => void {
+    this.#listeners.add(listener);
+    return () => this.#listeners.delete(listener);
+  }
+
+  changed(): void {
+    this.#hasNews = true;
+    this.#stopTimer ??= this.#clock.after(0, () => this.#report());
+  }
+
+  close(): void {
+    this.#stopTimer?.();
+  }
+
+  #report(): void {
+    this.#stopTimer = null;
+    if (!this.#hasNews) return;
+    const snapshot = this.#snapshot();
+    this.#hasNews = isMoving(snapshot);
+    this.#stopTimer = this.#clock.after(REPORT_EVERY_MS, () => this.#report());
+    for (const listener of this.#listeners) listener(snapshot);
+  }
+}

@@ -1,0 +1,134 @@
+import { isApiError } from '../api/errors';
+import type { Ledger } from './ledger';
+import { sendFile, type Job } from './sendFile';
+import { factsOf, isSameVersion } from './source';
+import type { Sources } from './sources';
+import type { Target } from './target';
+import { causeOf, isSignedOut } from './trouble';
+import { newIdentity, type Upload, type UploadEvent } from './upload';
+
+interface RunnerOptions extends Pick<Job, 'cipher' | 'clock' | 'pace' | 'previews'> {
+  ledger: Ledger;
+  sources: Sources;
+  targetOf(upload: Upload): Target;
+  /** There may be room to start another file. */
+  onRoom(): void;
+  onSignedOut(): void;
+}
+
+interface Run {
+  upload: Upload;
+  controller: AbortController;
+  inFlight: Map<number, number>;
+  stoodAside: boolean;
+}
+
+/** Starts waiting files as room allows, and turns how each run ends into an event. */
+export class Runner {
+  readonly #options: RunnerOptions;
+  readonly #runs = new Map<string, Run>();
+
+  constructor(options: RunnerOptions) {
+    this.#options = options;
+  }
+
+  get isBusy(): boolean {
+    return this.#runs.size > 0;
+  }
+
+  bytesInFlight(uploadId: string): number {
+    const parts = this.#runs.get(uploadId)?.inFlight.values() ?? [];
+    return [...parts].reduce((sum, bytes) => sum + bytes, 0);
+  }
+
+  fill(): void {
+    for (let next = this.#next(); next; next = this.#next()) void this.#run(next);
+  }
+
+  abort(uploadId: string): void {
+    this.#runs.get(uploadId)?.controller.abort();
+    this.#runs.delete(uploadId);
+  }
+
+  abortAll(): void {
+    for (const id of this.#runs.keys()) this.abort(id);
+  }
+
+  /** Puts every running file back to wait. One that the network cut off midway shows Retry instead. */
+  holdAll(cutOff: boolean): void {
+    const { ledger } = this.#options;
+    for (const [id, { inFlight }] of this.#runs) {
+      const midway = inFlight.size > 0 || Boolean(ledger.get(id)?.sentBytes);
+      ledger.apply(id, cutOff && midway ? { type: 'fail', cause: 'offline' } : { type: 'hold' });
+    }
+  }
+
+  /** From the batch with the fewest files under way, so a small batch is not stuck behind a large one. */
+  #next(): Upload | undefined {
+    const { ledger, pace } = this.#options;
+    const active = [...this.#runs.values()].filter(({ stoodAside }) => !stoodAside);
+    if (active.length >= pace.filesAtOnce) return undefined;
+    const load = ({ batchId }: Upload): number =>
+      active.filter(({ upload }) => upload.batchId === batchId).length;
+    return [...ledger.batches.values()]
+      .flatMap(({ uploads }) => uploads.find(({ status }) => status === 'waiting') ?? [])
+      .sort((one, other) => load(one) - load(other))[0];
+  }
+
+  async #run(upload: Upload): Promise<void> {
+    const run = {
+      upload,
+      controller: new AbortController(),
+      inFlight: new Map(),
+      stoodAside: false,
+    };
+    this.#runs.set(upload.id, run);
+    this.#apply(run, { type: 'start' });
+    try {
+      await sendFile(this.#jobFor(run));
+      this.#apply(run, { type: 'finish' });
+    } catch (error) {
+      if (run.controller.signal.aborted) return;
+      if (isSignedOut(error)) this.#options.onSignedOut();
+      else if (isApiError(error, 'upload_stopped')) this.#apply(run, { type: 'cancel' });
+      else this.#apply(run, { type: 'fail', cause: causeOf(error) });
+    }
+  }
+
+  /** A run that was aborted has no say: its file may be running again already. */
+  #apply({ upload, controller }: Run, event: UploadEvent): void {
+    if (!controller.signal.aborted) this.#options.ledger.apply(upload.id, event);
+  }
+
+  #jobFor(run: Run): Job {
+    const { cipher, clock, pace, previews, targetOf, onRoom } = this.#options;
+    const { upload, inFlight } = run;
+    return {
+      cipher,
+      clock,
+      pace,
+      previews,
+      upload,
+      inFlight,
+      target: targetOf(upload),
+      signal: run.controller.signal,
+      onAcknowledged: (sentBytes) => this.#apply(run, { type: 'acknowledge', sentBytes }),
+      openSource: () => this.#openSource(run),
+      stepAside() {
+        run.stoodAside = true;
+        onRoom();
+      },
+    };
+  }
+
+  async #openSource(run: Run): ReturnType<Job['openSource']> {
+    const { cipher, ledger, sources } = this.#options;
+    const source = await sources.open(run.upload);
+    if (!isSameVersion(source, run.upload.source)) {
+      this.#apply(run, { type: 'renew', identity: newIdentity(cipher) });
+    }
+    this.#apply(run, { type: 'announce', source: factsOf(source) });
+    await ledger.saved();
+    return { source, upload: ledger.get(run.upload.id) ?? run.upload };
+  }
+}

@@ -1,0 +1,76 @@
+import type { Batch } from './journal';
+import { isTroubled, isUnfinished, type Upload } from './upload';
+
+/** Why nothing is being sent. */
+export type Hold = 'signedOut' | 'paused' | 'offline' | 'wifi';
+
+export interface Tally {
+  /** Not counting those cancelled, here and in `totalBytes`. */
+  files: number;
+  done: number;
+  cancelled: number;
+  /** Stalled or blocked. */
+  troubled: number;
+  /** Waiting, sending, stalled or blocked. */
+  unfinished: number;
+  sentBytes: number;
+  totalBytes: number;
+}
+
+/** Here an upload's `sentBytes` includes what is on its way. */
+export interface BatchView extends Omit<Batch, 'dismissed'> {
+  tally: Tally;
+}
+
+export interface QueueSnapshot {
+  /** Oldest first. */
+  batches: BatchView[];
+  hold: Hold | null;
+  bytesPerSecond: number | null;
+}
+
+export const EMPTY_QUEUE: QueueSnapshot = { batches: [], hold: null, bytesPerSecond: null };
+
+export function tallyOf(uploads: readonly Upload[]): Tally {
+  const kept = uploads.filter(({ status }) => status !== 'cancelled');
+  const unfinished = kept.filter(isUnfinished);
+  return {
+    files: kept.length,
+    done: kept.length - unfinished.length,
+    cancelled: uploads.length - kept.length,
+    troubled: unfinished.filter(isTroubled).length,
+    unfinished: unfinished.length,
+    sentBytes: kept.reduce((sum, { sentBytes }) => sum + sentBytes, 0),
+    totalBytes: kept.reduce((sum, { source }) => sum + source.size, 0),
+  };
+}
+
+export function viewOf(
+  { dismissed, ...batch }: Batch,
+  bytesInFlight: (uploadId: string) => number,
+): BatchView {
+  const uploads = batch.uploads.map((upload) => {
+    if (upload.status !== 'sending') return upload;
+    const sentBytes = Math.min(upload.source.size, upload.sentBytes + bytesInFlight(upload.id));
+    return { ...upload, sentBytes };
+  });
+  return { ...batch, uploads, tally: tallyOf(uploads) };
+}
+
+/** From 0 to 1. */
+export const shareSent = (sentBytes: number, totalBytes: number): number =>
+  totalBytes === 0 ? 0 : sentBytes / totalBytes;
+
+export const percentSent = ({ sentBytes, source }: Upload): number =>
+  Math.floor(100 * shareSent(sentBytes, source.size));
+
+/** Rounded as a person would say it: "40 s", "5 min", "2 h 10 min". */
+export function timeLeft({ sentBytes, totalBytes }: Tally, bytesPerSecond: number): string {
+  const seconds = (totalBytes - sentBytes) / bytesPerSecond;
+  if (seconds <= 55) return `${Math.max(1, Math.ceil(seconds / 5)) * 5} s`;
+  const minutes = Math.round(seconds / 60);
+  if (minutes < 60) return `${minutes} min`;
+  const rounded = Math.round(minutes / 5) * 5;
+  const hours = `${Math.floor(rounded / 60)} h`;
+  return rounded % 60 === 0 ? hours : `${hours} ${rounded % 60} min`;
+}

@@ -1,0 +1,60 @@
+import { isApiError } from '../api/errors';
+
+/** These may pass, so the file resumes by itself. */
+const STALL_CAUSES = [
+  'no_answer',
+  'connection',
+  'intercepted',
+  'server',
+  'server_full',
+  'offline',
+  'unreadable',
+] as const;
+
+/** The server's refusals that have a message of their own. */
+const REFUSALS = [
+  'storage_full',
+  'file_too_large',
+  'folder_gone',
+  'request_closed',
+  'request_full',
+] as const;
+
+/** The file has to be found again. `lost` is a browser's handle that did not survive a reload. */
+const SOURCE_CAUSES = ['missing', 'changed', 'lost'] as const;
+
+export type Cause =
+  (typeof STALL_CAUSES | typeof REFUSALS | typeof SOURCE_CAUSES)[number] | 'no_access' | 'refused';
+
+/** Why a file cannot go on, in terms that the tray can explain. */
+export class Trouble extends Error {
+  override name = 'Trouble';
+  override readonly cause: Cause;
+
+  constructor(cause: Cause) {
+    super(`The upload cannot go on: ${cause}`);
+    this.cause = cause;
+  }
+}
+
+export const mayPass = (cause: Cause): boolean => STALL_CAUSES.some((one) => one === cause);
+
+export const needsSource = (cause: Cause | null): boolean =>
+  SOURCE_CAUSES.some((one) => one === cause);
+
+export const isOverLimit = (cause: Cause | null): cause is 'storage_full' | 'file_too_large' =>
+  cause === 'storage_full' || cause === 'file_too_large';
+
+export const isSignedOut = (error: unknown): boolean => isApiError(error) && error.status === 401;
+
+export const isBusyStatus = (status: number): boolean => status === 429 || status === 503;
+
+export function causeOf(error: unknown): Cause {
+  if (error instanceof Trouble) return error.cause;
+  if (!isApiError(error)) return 'unreadable';
+  if (error.status === 0) return 'connection';
+  if (error.code === 'server_full') return 'server_full';
+  if (error.status >= 500 || error.code === 'incomplete') return 'server';
+  const refusal = REFUSALS.find((code) => code === error.code);
+  return refusal ?? ([403, 404, 410].includes(error.status) ? 'no_access' : 'refused');
+}

@@ -1,0 +1,133 @@
+import { toBase64, type Base64 } from '../bytes';
+import type { Cipher } from '../crypto/primitives';
+import { newId, newKey } from '../crypto/random';
+import { factsOf, type SourceFacts, type SourceFile } from './source';
+import { mayPass, type Cause } from './trouble';
+
+/** A `stalled` file resumes by itself in time. A `blocked` one needs its person to act. */
+type UploadStatus = 'waiting' | 'sending' | 'stalled' | 'blocked' | 'done' | 'cancelled';
+
+interface FileIdentity {
+  fileId: string;
+  key: Base64;
+}
+
+/** One file in the queue. It is plain data, replaced at each change. */
+export interface Upload extends FileIdentity {
+  /** Stays the same when a changed source starts again under a new `fileId`. */
+  id: string;
+  batchId: string;
+  folderId: string | null;
+  name: string;
+  source: SourceFacts;
+  status: UploadStatus;
+  cause: Cause | null;
+  /** The server may have heard of `fileId`. Saved before the first request leaves. */
+  announced: boolean;
+  /** Plain bytes that the server has acknowledged. */
+  sentBytes: number;
+  /** Stalls since it last made headway. */
+  stalls: number;
+  startedAgain: boolean;
+  /** File ids that the server has yet to be told to remove. */
+  leftovers: string[];
+}
+
+/** A file, named and placed, ready to be queued. */
+export interface Entry extends Pick<Upload, 'name' | 'folderId'> {
+  source: SourceFile;
+}
+
+export const newIdentity = (cipher: Cipher): FileIdentity => ({
+  fileId: newId(cipher),
+  key: toBase64(newKey(cipher)),
+});
+
+export function newUpload(cipher: Cipher, batchId: string, entry: Entry): Upload {
+  const identity = newIdentity(cipher);
+  return {
+    ...identity,
+    id: identity.fileId,
+    batchId,
+    folderId: entry.folderId,
+    name: entry.name,
+    source: factsOf(entry.source),
+    status: 'waiting',
+    cause: null,
+    announced: false,
+    sentBytes: 0,
+    stalls: 0,
+    startedAgain: false,
+    leftovers: [],
+  };
+}
+
+export type UploadEvent =
+  | { type: 'start' | 'finish' | 'hold' | 'retry' | 'cancel' }
+  | { type: 'acknowledge'; sentBytes: number }
+  | { type: 'fail'; cause: Cause }
+  | { type: 'announce'; source: SourceFacts }
+  | { type: 'renew'; identity: FileIdentity }
+  | { type: 'settle'; fileId: string; kept: boolean };
+
+const UNFINISHED: UploadStatus[] = ['waiting', 'sending', 'stalled', 'blocked'];
+
+const ALLOWED_FROM: Record<UploadEvent['type'], UploadStatus[]> = {
+  start: ['waiting'],
+  acknowledge: ['sending'],
+  finish: ['sending'],
+  fail: ['sending'],
+  hold: ['sending'],
+  renew: ['sending'],
+  announce: ['sending'],
+  retry: ['stalled', 'blocked'],
+  cancel: UNFINISHED,
+  settle: [...UNFINISHED, 'done', 'cancelled'],
+};
+
+export const isUnfinished = ({ status }: Upload): boolean => UNFINISHED.includes(status);
+
+export const isTroubled = ({ status }: Upload): boolean => ALLOWED_FROM.retry.includes(status);
+
+const withOwnLeftover = ({ announced, leftovers, fileId }: Upload): string[] =>
+  announced ? [...leftovers, fileId] : leftovers;
+
+function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
+  const done = { status: 'done', sentBytes: upload.source.size } as const;
+  switch (event.type) {
+    case 'start':
+      return { status: 'sending' };
+    case 'acknowledge': {
+      const { sentBytes } = event;
+      return { sentBytes, stalls: sentBytes > upload.sentBytes ? 0 : upload.stalls };
+    }
+    case 'finish':
+      return done;
+    case 'fail': {
+      const { cause } = event;
+      return { status: mayPass(cause) ? 'stalled' : 'blocked', cause, stalls: upload.stalls + 1 };
+    }
+    case 'hold':
+    case 'retry':
+      return { status: 'waiting', cause: null };
+    case 'announce':
+      return { source: event.source, announced: true };
+    case 'renew': {
+      const leftovers = withOwnLeftover(upload);
+      return { ...event.identity, leftovers, announced: false, sentBytes: 0, startedAgain: true };
+    }
+    case 'cancel':
+      return { status: 'cancelled', cause: null, leftovers: withOwnLeftover(upload) };
+    case 'settle': {
+      const leftovers = upload.leftovers.filter((id) => id !== event.fileId);
+      const finishedFirst = event.kept && event.fileId === upload.fileId;
+      return { leftovers, ...(finishedFirst && done) };
+    }
+  }
+}
+
+/** The state machine. An event that a status does not allow, such as a late receipt, changes nothing. */
+export function advance(upload: Upload, event: UploadEvent): Upload {
+  if (!ALLOWED_FROM[event.type].includes(upload.status)) return upload;
+  return { ...upload, ...changesFrom(upload, event) };
+}
