@@ -1,3 +1,4 @@
+import '@glassine/mobile/src/services/browser/general/configureZod';
 import { App } from '@glassine/mobile/src/App';
 import { preparePage } from '@glassine/mobile/src/services/browser/general/page';
 import { browserServices } from '@glassine/mobile/src/services/browser/services';

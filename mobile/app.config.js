@@ -89,5 +89,6 @@ module.exports = {
     'expo-video',
     'expo-web-browser',
     'react-native-libsodium',
+    here('plugins/withoutBackups.js'),
   ],
 };

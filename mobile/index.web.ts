@@ -1,3 +1,4 @@
+import './src/services/browser/general/configureZod';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';

@@ -1,0 +1,37 @@
+import { Fragment } from 'react';
+import { createNetwork } from '../src/services/network';
+import { Blurhash } from '../src/services/phone/general/Blurhash';
+import { DatePicker } from '../src/services/phone/general/DatePicker';
+import { Menu } from '../src/services/phone/general/Menu';
+import { WebView } from '../src/services/phone/general/WebView';
+import type { GeneralServices, LocalStorage } from '../src/services/types/general';
+
+function memoryStorage(): LocalStorage {
+  const entries = new Map<string, Uint8Array<ArrayBuffer>>();
+  return {
+    get: async (key) => entries.get(key),
+    set: async (key, value) => void entries.set(key, value.slice()),
+    delete: async (key) => void entries.delete(key),
+    keys: async (prefix) => [...entries.keys()].filter((key) => key.startsWith(prefix)).sort(),
+    clear: async () => entries.clear(),
+  };
+}
+
+const spy = () => jest.fn(async () => undefined);
+
+export function generalServices(): GeneralServices {
+  return {
+    device: 'phone',
+    serverUrl: 'https://glassine.test',
+    storage: memoryStorage(),
+    network: createNetwork((report) => report({ online: true, wifi: true })),
+    copyText: spy(),
+    shareText: spy(),
+    composeMail: spy(),
+    openUrl: spy(),
+    openSettings: spy(),
+    haptic: jest.fn(),
+    applyAppearance: jest.fn(),
+    views: { Menu, DatePicker, WebView, Blurhash, TopLayer: Fragment },
+  };
+}

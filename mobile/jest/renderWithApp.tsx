@@ -1,0 +1,54 @@
+import { MenuView } from '@react-native-menu/menu';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import type { Services } from '../src/services/types/services';
+import { AppProviders } from '../src/state/AppProviders';
+import { testServices } from './services';
+
+interface Options {
+  services?: Partial<Services>;
+}
+
+const Stack = createNativeStackNavigator();
+
+async function mount(tree: ReactElement) {
+  render(tree);
+  // Lets the stored preferences load, which the first frame waits for.
+  await act(async () => undefined);
+}
+
+/** Renders one screen or part. `navigated` is called with each attempt to leave it. */
+export async function renderWithApp(subject: ReactElement, options: Options = {}) {
+  const services = testServices(options.services);
+  const navigated = jest.fn();
+  await mount(
+    <AppProviders services={services}>
+      <NavigationContainer onUnhandledAction={navigated}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Subject">{() => subject}</Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </AppProviders>,
+  );
+  return { services, navigated };
+}
+
+export async function renderApp(options: Options = {}) {
+  // Loaded here so that the test of one part does not compile every screen.
+  const { App } = require('../src/App');
+  const services = testServices(options.services);
+  await mount(<App services={services} />);
+  return { services };
+}
+
+/** Picks an entry of a native menu, which draws nothing that a test could press. */
+export async function chooseFromMenu(title: string) {
+  for (const { props } of screen.UNSAFE_getAllByType(MenuView)) {
+    const action = props.actions.find((candidate: { title: string }) => candidate.title === title);
+    if (action)
+      return act(async () => void props.onPressAction({ nativeEvent: { event: action.id } }));
+  }
+  throw new Error(`No menu offers "${title}".`);
+}

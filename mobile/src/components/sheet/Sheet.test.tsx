@@ -1,0 +1,61 @@
+import { ApiError } from '@glassine/core/api/errors';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import * as z from 'zod';
+import { renderWithApp } from '../../../jest/renderWithApp';
+import { prompt } from './ask';
+import { Sheet } from './Sheet';
+
+const press = (name: string) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+test("Android's Back closes a sheet", async () => {
+  const onClose = jest.fn();
+  await renderWithApp(<Sheet visible title="Share" onClose={onClose} />);
+
+  await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet with unsaved text asks before it closes', async () => {
+  const onClose = jest.fn();
+  await renderWithApp(<Sheet visible dirty title="Share" onClose={onClose} />);
+
+  await press('Close');
+  await press('Keep editing');
+  await waitFor(() =>
+    expect(screen.queryAllByText('Discard your changes?')).toHaveProperty('length', 0),
+  );
+  expect(onClose).not.toHaveBeenCalled();
+
+  await press('Close');
+  await press('Discard');
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+});
+
+test('a prompt keeps what was typed until it is accepted', async () => {
+  await renderWithApp(<></>);
+  const answered = jest.fn();
+  const onSubmit = jest.fn().mockRejectedValueOnce(new ApiError(0, 'offline', ''));
+  const schema = z.string().trim().min(1, 'Enter a name.');
+  await act(async () => {
+    void prompt({
+      title: 'New folder',
+      label: 'Name',
+      confirmLabel: 'Create',
+      schema,
+      onSubmit,
+    }).then(answered);
+  });
+
+  await press('Create');
+  expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Name'), ' Selects ');
+  await press('Create');
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+
+  await press('Create');
+  await waitFor(() => expect(answered).toHaveBeenCalledWith('Selects'));
+});

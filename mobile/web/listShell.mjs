@@ -1,0 +1,18 @@
+// After an export, tells the service worker which files make up the app's shell.
+import { createHash } from 'node:crypto';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { buildServiceWorker } from './workers.mjs';
+
+const EXPORT = 'dist/web';
+
+const page = await readFile(path.join(EXPORT, 'index.html'), 'utf8');
+const exported = await readdir(EXPORT, { recursive: true });
+const urls = exported.map((file) => `/${file.replaceAll(path.sep, '/')}`);
+const files = [
+  '/',
+  ...urls.filter((url) => page.includes(`"${url}"`) || /\.(woff2|ttf)$/.test(url)),
+];
+const version = createHash('sha256').update(page).update(files.join()).digest('hex').slice(0, 16);
+
+await buildServiceWorker(EXPORT, { version, files });
