@@ -6,9 +6,9 @@ import {
   unlockOnServer,
   type LockedAccount,
 } from '@glassine/core/accounts/keys';
-import { openVault, type ByteStore, type Vault } from '@glassine/core/accounts/vault';
+import { openVault, type Vault } from '@glassine/core/accounts/vault';
 import * as accounts from '@glassine/core/api/accounts';
-import type { Bytes } from '@glassine/core/bytes';
+import { memoryStore } from '../standIns/memoryDevice';
 import { primitives } from './primitives';
 import { apiFor, type Service } from './service';
 
@@ -64,15 +64,6 @@ export async function phraseOf(account: Account): Promise<string[]> {
   const { keys } = await account.api.call(accounts.getProfile);
   if (!keys) throw new Error(`${account.email} has no keys`);
   return openPhrase(account, keys);
-}
-
-export function memoryStore(held = new Map<string, Bytes>()): ByteStore {
-  return {
-    get: async (key) => held.get(key),
-    set: async (key, value) => void held.set(key, value),
-    delete: async (key) => void held.delete(key),
-    keys: async (prefix) => [...held.keys()].filter((key) => key.startsWith(prefix)).sort(),
-  };
 }
 
 export const memoryVault = (account: Account): Vault => openVault(account, memoryStore());

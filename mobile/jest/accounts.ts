@@ -1,4 +1,57 @@
+import { webcrypto } from 'node:crypto';
+import type { OpenAccount } from '@glassine/core/accounts/DeviceSession';
+import { makeAccountKeys } from '@glassine/core/accounts/keys';
+import { openVault } from '@glassine/core/accounts/vault';
+import type { Profile } from '@glassine/core/api/accounts';
+import { createApi, type Api, type Transport } from '@glassine/core/api/client';
+import type { Primitives } from '@glassine/core/crypto/primitives';
+import { newId } from '@glassine/core/crypto/random';
+import { createSodiumBoxes } from '@glassine/core/crypto/sodiumBoxes';
+import { createWebCipher } from '@glassine/core/crypto/webCipher';
+import sodium from 'libsodium-wrappers';
+import { Fragment } from 'react';
+import { memoryKeyStore, memoryStore } from '../../dev/standIns/memoryDevice';
 import type { AccountsServices } from '../src/services/types/accounts';
 import type { ServiceFactory } from '../src/services/types/general';
 
-export const accountsServices: ServiceFactory<AccountsServices> = () => ({});
+const primitives: Primitives = {
+  ...createWebCipher(webcrypto as Crypto),
+  ...createSodiumBoxes(() => sodium.ready.then(() => sodium)),
+};
+
+const unreachable = (): Promise<never> => Promise.reject(new Error('There is no server here'));
+const transport: Transport = { text: unreachable, bytes: unreachable };
+
+export const accountsServices: ServiceFactory<AccountsServices> = () => ({
+  primitives,
+  transport,
+  keyStore: memoryKeyStore(['faceId']),
+  deviceName: 'Test phone',
+  promptIdentity: jest.fn(async () => null),
+  kitOutlets: { save: jest.fn(), share: jest.fn() },
+  blockScreenshots: jest.fn(() => jest.fn()),
+  hideInAppSwitcher: jest.fn(() => jest.fn()),
+  Cover: Fragment,
+  WelcomeAccessory: null,
+});
+
+/** A value for `OpenAccountContext`, with real keys. Without an `api` it is offline. */
+export async function testOpenAccount(
+  api: Api = createApi({ baseUrl: 'https://glassine.example', transport }),
+  overrides: Partial<Profile> = {},
+): Promise<OpenAccount> {
+  const { id = newId(primitives), email = 'mara@studio.example' } = overrides;
+  const { account, stored } = await makeAccountKeys({ userId: id, email, api, primitives });
+  const profile: Profile = {
+    id,
+    email,
+    displayName: 'Mara Lindqvist',
+    keys: stored,
+    kitConfirmedAt: 1,
+    plan: 'free',
+    storageUsed: 0,
+    startOverAt: null,
+    ...overrides,
+  };
+  return { account, profile, vault: openVault(account, memoryStore()) };
+}

@@ -37,7 +37,7 @@ export async function makeAccountKeys(
 /** Throws a `PhraseError` that says what is wrong with the text. */
 export async function recoverAccount(
   locked: LockedAccount,
-  { wrappedPrivateKey }: StoredKeys,
+  wrappedPrivateKey: Base64,
   text: string,
 ): Promise<Account> {
   const { primitives, userId } = locked;

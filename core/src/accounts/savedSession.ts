@@ -3,7 +3,15 @@ import * as z from 'zod';
 /** Where a device keeps its session: the keychain on a phone, `localStorage` in a browser. */
 export const SAVED_SESSION_KEY = 'glassine.session';
 
-const savedSession = z.object({ token: z.string(), userId: z.string(), email: z.string() });
+const savedSession = z.object({
+  token: z.string(),
+  userId: z.string(),
+  email: z.string(),
+  /** So that the phrase unlocks this device while it is offline. */
+  wrappedPrivateKey: z.string().optional(),
+  /** Once `ready`, a start needs no network. `lapsed` remembers whose data is on the device. */
+  status: z.enum(['ready', 'lapsed']).optional(),
+});
 
 export type SavedSession = z.infer<typeof savedSession>;
 

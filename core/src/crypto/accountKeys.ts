@@ -17,6 +17,9 @@ const accountSecret = wrappedKey('account secret');
 /** The phrase's entropy under the personal key, so that Settings can show the kit again. */
 export const storedPhrase = wrappedKey('recovery phrase');
 
+/** The account's secret as a browser stores it, under a key from a passkey or the browser itself. */
+export const deviceSecret = wrappedKey('device secret');
+
 export async function deriveAccountKeys(boxes: Boxes, secret: Bytes): Promise<AccountKeys> {
   const pair = await boxes.keyPairFromSeed(deriveKey(secret, 'account key pair'));
   return { secret, pair, personalKey: deriveKey(secret, 'personal key') };

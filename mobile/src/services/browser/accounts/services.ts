@@ -1,4 +1,29 @@
+import { axiosTransport } from '@glassine/core/api/axiosTransport';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { Modal } from 'react-native';
+import { promptIdentity } from '../../promptIdentity';
 import type { AccountsServices } from '../../types/accounts';
 import type { ServiceFactory } from '../../types/general';
+import { nameBrowser } from './deviceName';
+import { createKeyStore } from './keyStore';
+import { createKitOutlets } from './kitOutlets';
+import { primitives } from './primitives';
 
-export const accountsServices: ServiceFactory<AccountsServices> = () => ({});
+const nothingToUndo = (): void => undefined;
+
+export const accountsServices: ServiceFactory<AccountsServices> = () => {
+  // In the sign-in pop-up, this hands the answer to the window that opened it.
+  maybeCompleteAuthSession();
+  return {
+    primitives,
+    transport: axiosTransport,
+    keyStore: createKeyStore(),
+    deviceName: nameBrowser(navigator.userAgent),
+    promptIdentity,
+    kitOutlets: createKitOutlets(),
+    blockScreenshots: () => nothingToUndo,
+    hideInAppSwitcher: () => nothingToUndo,
+    Cover: Modal,
+    WelcomeAccessory: null,
+  };
+};

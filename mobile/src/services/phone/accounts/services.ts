@@ -1,4 +1,27 @@
+import { axiosTransport } from '@glassine/core/api/axiosTransport';
+import { modelName } from 'expo-device';
+import { promptIdentity } from '../../promptIdentity';
 import type { AccountsServices } from '../../types/accounts';
 import type { ServiceFactory } from '../../types/general';
+import { Cover } from './Cover';
+import { keyStore } from './keyStore';
+import { kitOutlets, removeKitFiles } from './kitOutlets';
+import { primitives } from './primitives';
+import { blockScreenshots, hideInAppSwitcher } from './privacy';
 
-export const accountsServices: ServiceFactory<AccountsServices> = () => ({});
+export const accountsServices: ServiceFactory<AccountsServices> = () => {
+  // The last run may have been ended while it was sharing a kit.
+  removeKitFiles();
+  return {
+    primitives,
+    transport: axiosTransport,
+    keyStore,
+    deviceName: modelName ?? '',
+    promptIdentity,
+    kitOutlets,
+    blockScreenshots,
+    hideInAppSwitcher,
+    Cover,
+    WelcomeAccessory: null,
+  };
+};

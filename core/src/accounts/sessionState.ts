@@ -1,0 +1,21 @@
+import type { Guard } from './keyStore';
+
+/** What the screens know of the session. It holds no key or token. */
+export interface SessionState {
+  stage: 'starting' | 'offline' | 'failed' | 'signedOut' | 'locked' | 'kit' | 'guard' | 'unlocked';
+  email: string;
+  /** Null when the key is missing on this device. */
+  guard: Guard | null;
+  /** True from the first unlock until sign-out. A later lock covers the app, and uploads go on. */
+  running: boolean;
+  /** Why a session ended without being asked to. */
+  notice: 'revoked' | 'lapsed' | null;
+}
+
+export const STARTING: SessionState = {
+  stage: 'starting',
+  email: '',
+  guard: null,
+  running: false,
+  notice: null,
+};

@@ -1,0 +1,153 @@
+import * as z from 'zod';
+import { publicKeyBytes } from './accounts';
+import { endpoint } from './endpoint';
+import { byId, bytes, done, email, id, time, wrappedKeyBytes } from './fields';
+import { keyVersion } from './workspaces';
+
+export const MAX_TEAMMATES = 50;
+const MAX_WORKSPACES = 100;
+const ROSTERS_BODY_BYTES = 4 * 1024 * 1024;
+
+export const MEMBER_ROLES = ['editor', 'viewer'] as const;
+export const memberRole = z.enum(MEMBER_ROLES);
+export type MemberRole = z.infer<typeof memberRole>;
+
+const sealedList = bytes(16 * 1024);
+const pin = bytes(2048);
+
+const person = z.object({
+  userId: id,
+  email: z.string(),
+  displayName: z.string(),
+  publicKey: publicKeyBytes,
+});
+export type Person = z.infer<typeof person>;
+
+const teammateRow = z.object({
+  id,
+  /** Where the invitation went. The account that takes it may have another address. */
+  email: z.string(),
+  sealedOffer: sealedList,
+  /** Set once they have accepted. */
+  member: person.nullable(),
+  /** Set once the owner has confirmed the safety words. */
+  memberKeyPin: pin.nullable(),
+  expiresAt: time,
+});
+export type TeammateRow = z.infer<typeof teammateRow>;
+
+const rosterRow = z.object({
+  workspaceId: id,
+  version: z.int32().min(1),
+  sealedRoster: sealedList,
+});
+export type RosterRow = z.infer<typeof rosterRow>;
+
+/** A workspace's next roster, with the key boxed for everyone on it. */
+const rosterChange = rosterRow.extend({
+  keyVersion,
+  /** Present when `keyVersion` is a new one. */
+  rotation: z
+    .object({ previousKeyWrapped: wrappedKeyBytes, wrappedForOwner: wrappedKeyBytes })
+    .optional(),
+  members: z
+    .array(z.object({ userId: id, role: memberRole, wrappedWorkspaceKey: wrappedKeyBytes }))
+    .max(MAX_TEAMMATES),
+});
+export type RosterChange = z.infer<typeof rosterChange>;
+
+const withRosters = z.object({ rosters: z.array(rosterChange).max(MAX_WORKSPACES) });
+
+const studioRow = z.object({
+  id,
+  owner: person,
+  /** Set once the caller has accepted. */
+  ownerKeyPin: pin.nullable(),
+  confirmed: z.boolean(),
+});
+export type StudioRow = z.infer<typeof studioRow>;
+
+export const getTeam = endpoint({
+  summary: 'List the caller’s teammates, invitations and rosters',
+  method: 'GET',
+  path: '/team',
+  access: 'unlocked',
+  response: z.object({ teammates: z.array(teammateRow), rosters: z.array(rosterRow) }),
+});
+
+export const postInvitation = endpoint({
+  summary: 'Invite an address, or send its invitation again',
+  method: 'POST',
+  path: '/team/invitations',
+  access: 'unlocked',
+  body: z.object({ email, sealedOffer: sealedList }),
+  response: done,
+});
+
+export const confirmTeammate = endpoint({
+  summary: 'Pin a teammate’s key and give them their first workspaces',
+  method: 'POST',
+  path: '/team/members/:id/confirmation',
+  access: 'unlocked',
+  params: byId,
+  body: withRosters.extend({ memberKeyPin: pin }),
+  maxBodyBytes: ROSTERS_BODY_BYTES,
+  response: done,
+});
+
+export const removeTeammate = endpoint({
+  summary: 'Remove a teammate and rotate their workspaces’ keys, or withdraw an invitation',
+  method: 'POST',
+  path: '/team/members/:id/removal',
+  access: 'unlocked',
+  params: byId,
+  body: withRosters,
+  maxBodyBytes: ROSTERS_BODY_BYTES,
+  response: done,
+});
+
+export const putRosters = endpoint({
+  summary: 'Change who is in some workspaces, and in which role',
+  method: 'PUT',
+  path: '/team/rosters',
+  access: 'unlocked',
+  body: withRosters,
+  maxBodyBytes: ROSTERS_BODY_BYTES,
+  response: done,
+});
+
+export const listStudios = endpoint({
+  summary: 'List the teams that the caller is in or is invited to',
+  method: 'GET',
+  path: '/studios',
+  access: 'unlocked',
+  response: z.object({ studios: z.array(studioRow) }),
+});
+
+export const claimInvitation = endpoint({
+  summary: 'Take an invitation by its token, whichever address it went to',
+  method: 'POST',
+  path: '/studios/claims',
+  access: 'unlocked',
+  body: z.object({ token: z.string().max(128) }),
+  response: byId,
+});
+
+export const acceptInvitation = endpoint({
+  summary: 'Accept an invitation and pin its owner’s key',
+  method: 'POST',
+  path: '/studios/:id/acceptance',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({ ownerKeyPin: pin }),
+  response: done,
+});
+
+export const leaveStudio = endpoint({
+  summary: 'Leave a team, or decline its invitation',
+  method: 'DELETE',
+  path: '/studios/:id',
+  access: 'unlocked',
+  params: byId,
+  response: done,
+});

@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import type { Account } from '../accounts/account';
+import { listStudios, type Person } from '../api/team';
+import { fromBase64, type Base64, type Bytes } from '../bytes';
+import { sealedJson } from '../crypto/sealed';
+
+/** Under the personal key, bound to the other person's id. */
+const pinnedKey = sealedJson('pinned key', z.object({ publicKey: z.string(), email: z.string() }));
+
+export const pinPerson = ({ primitives, keys }: Account, person: Person): Promise<Base64> =>
+  pinnedKey.seal(primitives, keys.personalKey, person.userId, person);
+
+/** The person with the key and address that were pinned, whatever the server says of them now. */
+export async function asPinned(
+  account: Account,
+  person: Person,
+  pin: Base64 | null,
+): Promise<Person> {
+  if (pin === null) return person;
+  const { primitives, keys } = account;
+  return { ...person, ...(await pinnedKey.open(primitives, keys.personalKey, person.userId, pin)) };
+}
+
+/** The public keys of the owners whose teams this account has joined, by user id. */
+export async function loadPinnedKeys(account: Account): Promise<ReadonlyMap<string, Bytes>> {
+  const { studios } = await account.api.call(listStudios);
+  const owners = await Promise.all(
+    studios
+      .filter(({ ownerKeyPin }) => ownerKeyPin !== null)
+      .map(({ owner, ownerKeyPin }) => asPinned(account, owner, ownerKeyPin)),
+  );
+  return new Map(owners.map(({ userId, publicKey }) => [userId, fromBase64(publicKey)]));
+}

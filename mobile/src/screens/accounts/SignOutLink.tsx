@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextButton } from '../../components/controls/TextButton';
+import { useSessionState } from '../../state/accounts/useSession';
+import { useSignOut } from './useSignOut';
+
+export function SignOutLink(): ReactNode {
+  const { t } = useTranslation('accounts');
+  const { running } = useSessionState();
+  const signOut = useSignOut();
+  // Its question would open beneath the cover of a running app.
+  return running ? null : <TextButton label={t('signOut.action')} onPress={signOut} />;
+}
