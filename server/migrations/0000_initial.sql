@@ -146,7 +146,9 @@ CREATE TABLE "share_links" (
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"exposed_at" timestamp (3) with time zone,
-	"revoked_at" timestamp (3) with time zone
+	"revoked_at" timestamp (3) with time zone,
+	"withdrawn_at" timestamp (3) with time zone,
+	"replaced_by_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "shares" (

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { MB } from '../rules/sizes';
 import { endpoint } from './endpoint';
 import { byId, bytes, done, id, wrappedKeyBytes } from './fields';
+import { keyVersion } from './workspaces';
 
 export const MAX_LOGO_BYTES = 512_000;
 
@@ -10,7 +11,7 @@ const brand = z.object({
   logo: z.object({ id, ciphertext: bytes(MAX_LOGO_BYTES + 64) }).nullable(),
 });
 
-const brandKey = z.object({ wrappedKey: wrappedKeyBytes, keyVersion: z.int32().min(1) });
+const brandKey = z.object({ wrappedKey: wrappedKeyBytes, keyVersion });
 
 export type SealedBrand = z.infer<typeof brand>;
 export type WrappedBrandKey = z.infer<typeof brandKey>;

@@ -1,12 +1,15 @@
 import * as z from 'zod';
 import { TARGET_TYPES } from '../crypto/shareKeys';
+import { HOUR } from '../clock';
 import { MB } from '../rules/sizes';
 import { endpoint } from './endpoint';
 import { byId, bytes, count, done, email, id, time, wrappedKeyBytes } from './fields';
 import { passcode } from './visitors';
+import { keyVersion } from './workspaces';
 
-export const MAX_RECIPIENTS = 200;
-export const MAX_LIST_ITEMS = 5000;
+export const PREVIEW_LINK_MS = HOUR;
+const MAX_RECIPIENTS = 200;
+const MAX_LIST_ITEMS = 5000;
 export const MAX_GRANTS_PER_CALL = 5000;
 
 /** What a full `newGrants` adds to a body. */
@@ -20,7 +23,7 @@ export const newGrants = z.array(newGrant).max(MAX_GRANTS_PER_CALL);
 export const wrappedShare = z.object({
   id,
   shareKeyWrapped: bytes(512 + MAX_LIST_ITEMS * 40),
-  keyVersion: z.int32().min(1),
+  keyVersion,
 });
 
 const target = {
@@ -58,12 +61,15 @@ export const newLink = linkKeys.extend(linkSettings.shape);
 
 const link = z.object({
   id,
-  ...target,
+  targetType: target.targetType,
+  firstTargetId: id,
+  targetCount: count,
   ...gates,
   hasPasscode: z.boolean(),
   createdAt: time,
   exposedAt: time.nullable(),
   revokedAt: time.nullable(),
+  replacedById: id.nullable(),
   /** The rest counts clients only. */
   lastOpenedAt: time.nullable(),
   lastOpenedBy: z.string().nullable(),
@@ -116,6 +122,7 @@ export const listOwedGrants = endpoint({
   params: byId,
   response: z.object({
     shares: z.array(wrappedShare.extend({ itemIds: z.array(id), lacksBrand: z.boolean() })),
+    lacksBrandKey: z.boolean(),
   }),
 });
 
@@ -168,6 +175,24 @@ export const listLinks = endpoint({
   response: z.object({ links: z.array(link) }),
 });
 
+export const listWithdrawnLinks = endpoint({
+  summary: 'List the links that a member’s removal ended and that await replacing',
+  method: 'GET',
+  path: '/workspaces/:id/withdrawn-links',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ linkIds: z.array(id) }),
+});
+
+export const getLinkShare = endpoint({
+  summary: 'Read a link’s wrapped share key, which says what its target is',
+  method: 'GET',
+  path: '/links/:id/share',
+  access: 'unlocked',
+  params: byId,
+  response: wrappedShare.extend({ linkedShareKey: wrappedKeyBytes }),
+});
+
 export const listLinkVisitors = endpoint({
   summary: 'List the clients who opened a link',
   method: 'GET',
@@ -183,7 +208,7 @@ export const takeLinkSecret = endpoint({
   path: '/links/:id/secret',
   access: 'unlocked',
   params: byId,
-  response: z.object({ secretWrapped: wrappedKeyBytes, keyVersion: count }),
+  response: z.object({ secretWrapped: wrappedKeyBytes, keyVersion }),
 });
 
 export const changeLink = endpoint({

@@ -106,7 +106,7 @@ export const verifyVisitorCode = endpoint({
   method: 'POST',
   path: '/visit/email/verify',
   access: 'link',
-  body: z.object({ email, code: z.string().max(20) }),
+  body: z.object({ email, code: z.string().max(64) }),
   response: visitor,
 });
 

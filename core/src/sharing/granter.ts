@@ -1,7 +1,7 @@
 import type { Account } from '../accounts/account';
-import { MAX_GRANTS_PER_CALL, listFolderShares, type NewGrant } from '../api/sharing';
+import { listFolderShares, type NewGrant } from '../api/sharing';
 import type { Workspace } from '../workspaces/workspace';
-import { grantItem, openShare, type Keyed, type Share } from './shares';
+import { grantItems, openShares, type Keyed, type Share } from './shares';
 
 /** `folderIds` is a folder and all those above it, by the parent ids that this device decrypted. */
 export interface Granter {
@@ -16,23 +16,12 @@ export async function loadGranter(
   { keyring }: Workspace,
 ): Promise<Granter> {
   const reply = await api.call(listFolderShares, { params: { id: keyring.workspaceId } });
-  // One share that cannot be opened must not stop every upload in the workspace.
-  const opened = await Promise.allSettled(
-    reply.shares.map((row) => openShare(primitives, keyring, row)),
-  );
-  const shares = opened.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
-
+  const shares = await openShares(primitives, keyring, reply.shares);
   const covering = (folderIds: readonly string[]): Share[] =>
     shares.filter(({ targetIds }) => folderIds.some((id) => targetIds.includes(id)));
 
   return {
     isShared: (folderIds) => covering(folderIds).length > 0,
-    grantsFor: (folderIds, items) =>
-      Promise.all(
-        covering(folderIds)
-          .flatMap((share) => items.map((item) => ({ share, item })))
-          .slice(0, MAX_GRANTS_PER_CALL)
-          .map(({ share, item }) => grantItem(primitives, share, item)),
-      ),
+    grantsFor: (folderIds, items) => grantItems(primitives, covering(folderIds), items),
   };
 }

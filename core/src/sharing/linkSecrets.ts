@@ -1,7 +1,8 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Account } from '../accounts/account';
-import { takeLinkSecret, type LinkSettings, type NewLinkKeys } from '../api/sharing';
-import type { Bytes } from '../bytes';
+import { getLinkShare, takeLinkSecret, type LinkSettings, type NewLinkKeys } from '../api/sharing';
+import { toBase64, type Bytes } from '../bytes';
+import { DecryptionError } from '../crypto/DecryptionError';
 import { newId } from '../crypto/random';
 import {
   LINK_SECRET_BYTES,
@@ -12,8 +13,8 @@ import {
 } from '../crypto/shareKeys';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import type { Workspace } from '../workspaces/workspace';
-import { formatLinkAddress } from './linkAddress';
-import type { Keyed } from './shares';
+import { formatLinkAddress, type LinkAddress } from './linkAddress';
+import { openShare, type Keyed, type Share } from './shares';
 
 export const OPEN_TO_ANYONE: LinkSettings = {
   recipients: [],
@@ -45,18 +46,41 @@ export async function prepareLink(
   };
 }
 
-/** The whole link again. The server notes who asked, so ask only when a person wants it. */
-export async function fetchLinkUrl(
+async function fetchAddress(
   { api, primitives }: Account,
   { keyring }: Workspace,
   linkId: string,
-): Promise<string> {
+): Promise<LinkAddress> {
   const { secretWrapped, keyVersion } = await api.call(takeLinkSecret, { params: { id: linkId } });
   const key = workspaceKey(keyring, keyVersion);
   const fragment = await storedLinkSecret.open(primitives, key, linkId, secretWrapped);
-  return formatLinkAddress(api.baseUrl, {
+  return {
     linkId,
     secret: fragment.slice(0, LINK_SECRET_BYTES),
     keyHash: fragment.slice(LINK_SECRET_BYTES),
-  });
+  };
+}
+
+/** The whole link again. The server notes who asked, so ask only when a person wants it. */
+export async function fetchLinkUrl(
+  account: Account,
+  workspace: Workspace,
+  linkId: string,
+): Promise<string> {
+  return formatLinkAddress(account.api.baseUrl, await fetchAddress(account, workspace, linkId));
+}
+
+/** Checked against the link's own key, or a server could have a link replaced by one to elsewhere. */
+export async function fetchLinkShare(
+  account: Account,
+  workspace: Workspace,
+  id: string,
+): Promise<Share> {
+  const cipher = account.primitives;
+  const row = await account.api.call(getLinkShare, { params: { id } });
+  const share = await openShare(cipher, workspace.keyring, row);
+  const { linkKey } = deriveLinkKeys(id, (await fetchAddress(account, workspace, id)).secret);
+  const linked = await linkedShareKey.open(cipher, linkKey, id, row.linkedShareKey);
+  if (toBase64(linked) !== toBase64(share.key)) throw new DecryptionError('linked share key');
+  return share;
 }

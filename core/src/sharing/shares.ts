@@ -1,5 +1,10 @@
 import type { Account } from '../accounts/account';
-import type { NewGrant, NewShare, WrappedShare } from '../api/sharing';
+import {
+  MAX_GRANTS_PER_CALL,
+  type NewGrant,
+  type NewShare,
+  type WrappedShare,
+} from '../api/sharing';
 import { wrapBrandKey } from '../brand/brandKey';
 import type { Bytes } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
@@ -51,7 +56,30 @@ export async function openShare(
   return { id: row.id, ...(await shareKey.open(cipher, key, row.id, row.shareKeyWrapped)) };
 }
 
-export async function grantItem(cipher: Cipher, share: Keyed, item: Keyed): Promise<NewGrant> {
-  const wrappedKey = await grant.seal(cipher, share.key, item.id, item.key);
-  return { shareId: share.id, itemId: item.id, wrappedKey };
+/** Leaves out any that cannot be opened, since one broken share must not hold up the others. */
+export async function openShares(
+  cipher: Cipher,
+  keyring: Keyring,
+  rows: readonly WrappedShare[],
+): Promise<Share[]> {
+  const opened = await Promise.allSettled(rows.map((row) => openShare(cipher, keyring, row)));
+  return opened.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+}
+
+/** Each item's key for each share, as many as one call carries. The rest become owed. */
+export function grantItems(
+  cipher: Cipher,
+  shares: readonly Keyed[],
+  items: readonly Keyed[],
+): Promise<NewGrant[]> {
+  return Promise.all(
+    shares
+      .flatMap((share) => items.map((item) => ({ share, item })))
+      .slice(0, MAX_GRANTS_PER_CALL)
+      .map(async ({ share, item }) => ({
+        shareId: share.id,
+        itemId: item.id,
+        wrappedKey: await grant.seal(cipher, share.key, item.id, item.key),
+      })),
+  );
 }

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { brands, workspaceBrandKeys } from '../db/schema/brand';
-import { holdCurrentKey } from '../sharing/insertShare';
+import { holdCurrentKey } from '../sharing/workspaceLock';
 import { requireRole } from '../workspaces/access';
 
 export async function readBrand(ctx: Context, { userId }: Caller): Promise<SealedBrand | null> {

@@ -24,6 +24,12 @@ const shareFacts = {
   keyVersion: shares.keyVersion,
 };
 
+export const wrappedShareColumns = {
+  id: shares.id,
+  shareKeyWrapped: shares.shareKeyWrapped,
+  keyVersion: shares.keyVersion,
+};
+
 export const linkColumns = { ...getTableColumns(shareLinks), ...shareFacts };
 
 /** A share of files, folders or a gallery that the caller may add to. */

@@ -14,11 +14,10 @@ export const isDelivery = inArray(shares.targetType, DELIVERIES);
 export const ofTarget = (workspaceId: string, targetId: string): Condition =>
   and(eq(shares.workspaceId, workspaceId), eq(shares.targetId, targetId));
 
-export const isWorking = (now: number): Condition =>
-  and(
-    isNull(shareLinks.revokedAt),
-    or(isNull(shareLinks.expiresAt), gt(shareLinks.expiresAt, now)),
-  );
+export const hasNotExpired = (now: number): Condition =>
+  or(isNull(shareLinks.expiresAt), gt(shareLinks.expiresAt, now));
+
+const isWorking = (now: number): Condition => and(isNull(shareLinks.revokedAt), hasNotExpired(now));
 
 /** Only such a share is given new keys. If an expired link is extended, they become owed. */
 export const hasWorkingLink = (now: number): SQL =>

@@ -7,9 +7,10 @@ import type { Database } from '../db/database';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { hashToken } from '../http/tokens';
 import { requireRole } from '../workspaces/access';
+import { idTaken } from '../workspaces/beginChange';
 import { announceLinks } from './announce';
-import { holdCurrentKey } from './insertShare';
 import { hashPasscode } from './passcodes';
+import { holdCurrentKey } from './workspaceLock';
 
 type Gates = Pick<
   typeof shareLinks.$inferInsert,
@@ -34,7 +35,11 @@ export async function storeLink(
   const { userId } = caller;
   const now = ctx.clock.now();
   const tokenHash = hashToken(accessToken);
-  await tx.insert(shareLinks).values({ ...link, tokenHash, createdBy: userId, createdAt: now });
+  const { rowCount } = await tx
+    .insert(shareLinks)
+    .values({ ...link, tokenHash, createdBy: userId, createdAt: now })
+    .onConflictDoNothing();
+  if (!rowCount) throw idTaken();
   await tx.insert(linkHolders).values({ linkId: link.id, userId, takenAt: now });
   await announceLinks(tx, share.workspaceId);
 }

@@ -9,6 +9,7 @@ const REFUSALS = {
   passcode_needed: [401, 'Enter the passcode to open this link.'],
   wrong_passcode: [401, 'That passcode isn’t right.'],
   email_needed: [401, 'Confirm your email address to open this link.'],
+  signer_needed: [401, 'Confirm your email address to open this document.'],
   not_recipient: [403, 'This link wasn’t sent to that address.'],
   visit_needed: [401, 'Open the link again to carry on.'],
   downloads_off: [403, 'The sender has turned downloads off.'],

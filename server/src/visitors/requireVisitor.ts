@@ -20,7 +20,9 @@ export interface Visit {
 export function passGates(arrival: Arrival): Visit {
   const { link, visitor } = arrival;
   requirePasscode(arrival);
-  if (!admits(link, visitor?.email)) throw refusal('email_needed');
+  if (!admits(link, visitor?.email)) {
+    throw refusal(link.targetType === 'signature' ? 'signer_needed' : 'email_needed');
+  }
   if (!visitor) throw refusal('visit_needed');
   const { id, shareId, workspaceId, targetType, targetId, allowDownload, isPreview } = link;
   return {

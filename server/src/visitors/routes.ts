@@ -1,3 +1,52 @@
+import {
+  enterPasscode,
+  listSharedItems,
+  nameVisitor,
+  readSharedFile,
+  reportDownload,
+  sendVisitorCode,
+  startVisit,
+  verifyVisitorCode,
+} from '@glassine/core/api/visitors';
 import type { Area } from '../area';
+import { route } from '../http/route';
+import { requireArrival } from './arrival';
+import { mailVisitorCode, proveAddress } from './emailCheck';
+import { listItems } from './listing';
+import { openLink } from './opening';
+import { checkPasscode } from './passcode';
+import { saveDownload, saveLabel } from './reports';
+import { requireVisitor } from './requireVisitor';
+import { sendSharedFile } from './sharedFile';
 
-export const visitorsArea: Area = { routes: [] };
+export const visitorsArea: Area = {
+  routes: [
+    route(startVisit, async (ctx, { request, body }) =>
+      openLink(ctx, await requireArrival(ctx, request), body.exposed),
+    ),
+    route(enterPasscode, async (ctx, { request, body }) => {
+      await checkPasscode(ctx, await requireArrival(ctx, request), body.passcode);
+      return {};
+    }),
+    route(sendVisitorCode, async (ctx, { request, body }) => {
+      await mailVisitorCode(ctx, await requireArrival(ctx, request), body.email);
+      return {};
+    }),
+    route(verifyVisitorCode, async (ctx, { request, body }) =>
+      proveAddress(ctx, await requireArrival(ctx, request), body),
+    ),
+    route(nameVisitor, async (ctx, { request, body }) =>
+      saveLabel(ctx, await requireVisitor(ctx, request), body.label),
+    ),
+    route(listSharedItems, async (ctx, { request, query }) =>
+      listItems(ctx.db, await requireVisitor(ctx, request), query),
+    ),
+    route(readSharedFile, async (ctx, { request, params, reply }) =>
+      sendSharedFile(ctx, await requireVisitor(ctx, request), params, reply),
+    ),
+    route(reportDownload, async (ctx, { request, body }) => {
+      await saveDownload(ctx, await requireVisitor(ctx, request), body.fileCount);
+      return {};
+    }),
+  ],
+};

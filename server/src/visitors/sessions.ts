@@ -6,7 +6,7 @@ import { visitorSessions, visitors } from '../db/schema/visitors';
 import { spend } from '../limits/rateLimit';
 import { visitorColumns, type Arrival, type Visitor } from './arrival';
 
-const NEW_SESSIONS = { name: 'visitor sessions', most: 1000, perMs: HOUR };
+const NEW_SESSIONS = { name: 'visitorSessions', most: 1000, perMs: HOUR };
 
 export const isSessionOf = ({ sessionHash, link }: Arrival): SQL | undefined =>
   and(eq(visitorSessions.tokenHash, sessionHash), eq(visitorSessions.linkId, link.id));

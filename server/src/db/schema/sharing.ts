@@ -15,7 +15,7 @@ import { workspaces } from './workspaces';
 
 export const targetType = pgEnum('target_type', TARGET_TYPES);
 
-/** One share key and what it opens. Several links can lead to it. */
+/** One share key and what it opens. Devices make a fresh one for each link. */
 export const shares = pgTable(
   'shares',
   {
@@ -58,6 +58,9 @@ export const shareLinks = pgTable(
     /** When a mangled address carried the secret to the server. */
     exposedAt: instant(),
     revokedAt: instant(),
+    /** Set when it was revoked because a member who held it was removed. */
+    withdrawnAt: instant(),
+    replacedById: uuid(),
   },
   (table) => [index().on(table.shareId), index().on(table.createdBy)],
 );

@@ -1,0 +1,64 @@
+import { ApiError } from '../api/errors';
+import { MAX_GALLERY_ITEMS, MAX_SECTIONS } from '../api/galleries';
+import { isFile, isFolder, type Item } from '../library/item';
+import type { Library } from '../library/library';
+import { sortItems } from '../library/sortItems';
+import { kindOf } from '../previews/kinds';
+import {
+  MAX_SECTION_NAME_LENGTH,
+  NO_SECTION,
+  addSections,
+  fileIdsOf,
+  type Arrangement,
+  type Section,
+} from './arrangement';
+
+const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
+
+/** Sidecars, catalogues and whatever else a page cannot show are left out. */
+function folderSections(library: Library, folderId: string, names: string[]): Section[] {
+  const children = sortItems(library.children(folderId), { by: 'name', descending: false });
+  const shown = children.filter((item) => isFile(item) && kindOf(item) !== 'other');
+  const name = [...names.join(' · ')].slice(-MAX_SECTION_NAME_LENGTH).join('');
+  return [
+    { name, fileIds: idsOf(shown) },
+    ...children
+      .filter(isFolder)
+      .flatMap((folder) => folderSections(library, folder.id, [...names, folder.name])),
+  ];
+}
+
+/** True for the one folder that a gallery is made from, also when picked again for its new files. */
+function isWholeShoot(
+  arrangement: Arrangement,
+  library: Library,
+  [first, second]: readonly Item[],
+): boolean {
+  if (!isFolder(first) || second) return false;
+  const present = new Set(fileIdsOf(arrangement));
+  return present.size === 0 || library.descendants(first.id).some(({ id }) => present.has(id));
+}
+
+/** Each folder becomes a section, except the shoot's own, whose subfolders do. */
+export function addItems(
+  arrangement: Arrangement,
+  library: Library,
+  items: readonly Item[],
+): Arrangement {
+  const wholeShoot = isWholeShoot(arrangement, library, items);
+  return addSections(arrangement, library, [
+    { name: NO_SECTION, fileIds: idsOf(items.filter(isFile)) },
+    ...items
+      .filter(isFolder)
+      .flatMap(({ id, name }) => folderSections(library, id, wholeShoot ? [] : [name])),
+  ]);
+}
+
+export function requireWithinLimits(arrangement: Arrangement): void {
+  if (fileIdsOf(arrangement).length > MAX_GALLERY_ITEMS) {
+    throw new ApiError(422, 'gallery_full', 'A gallery can hold at most 20,000 files.');
+  }
+  if (arrangement.sections.length > MAX_SECTIONS) {
+    throw new ApiError(422, 'gallery_full', `A gallery can have at most ${MAX_SECTIONS} sections.`);
+  }
+}

@@ -1,0 +1,151 @@
+import { isApiError } from '../api/errors';
+import { getGallery, patchGallery, postGallery, type GalleryChange } from '../api/galleries';
+import { newId, newKey } from '../crypto/random';
+import type { Item } from '../library/item';
+import type { Library } from '../library/library';
+import { grantItems, openShares } from '../sharing/shares';
+import { withCurrentKey } from '../workspaces/loadWorkspaces';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import type { Workspace } from '../workspaces/workspace';
+import { addItems, requireWithinLimits } from './addItems';
+import { EMPTY_ARRANGEMENT, fileIdsOf, swapFile, type Arrangement } from './arrangement';
+import {
+  openGalleryRow,
+  sealContents,
+  sealDesign,
+  type Gallery,
+  type GalleryDesign,
+} from './gallery';
+import { loadContents } from './loadGalleries';
+
+const MOST_TRIES = 5;
+
+export const CENTRE = { x: 0.5, y: 0.5 };
+
+const DEFAULT_DESIGN: Omit<GalleryDesign, 'title'> = {
+  note: '',
+  layout: 'grid',
+  theme: 0,
+  coverFileId: null,
+  focalPoint: CENTRE,
+  showBrand: true,
+  selectionMin: null,
+  selectionMax: null,
+};
+
+export type Rearrange = (arrangement: Arrangement, library: Library) => Arrangement;
+export type Replacement = NonNullable<GalleryChange['replaced']>;
+
+const namesOf = ({ sections }: Arrangement): string[] => sections.map(({ name }) => name);
+
+/** Each try starts from the gallery as it now is, so two editors' changes both stand. */
+async function untilSaved<T>(save: () => Promise<T>, triesLeft = MOST_TRIES): Promise<T> {
+  try {
+    return await save();
+  } catch (error) {
+    if (triesLeft === 1 || !isApiError(error, 'gallery_changed')) throw error;
+    return untilSaved(save, triesLeft - 1);
+  }
+}
+
+export async function createGallery(
+  open: OpenWorkspace,
+  design: Pick<GalleryDesign, 'title'> & Partial<GalleryDesign>,
+  items: readonly Item[],
+  order = EMPTY_ARRANGEMENT.order,
+): Promise<Gallery> {
+  const { api, primitives: cipher } = open.account;
+  const arrangement = addItems({ order, sections: [] }, await open.sync(), items);
+  requireWithinLimits(arrangement);
+  const identity = { id: newId(cipher), key: newKey(cipher) };
+  const draft = { ...DEFAULT_DESIGN, ...design, ...identity, sectionNames: namesOf(arrangement) };
+
+  return withCurrentKey(open.account, open.workspace, async ({ id, keyring }) => {
+    const body = {
+      id: draft.id,
+      design: await sealDesign(cipher, draft),
+      contents: await sealContents(cipher, keyring, draft, arrangement),
+    };
+    return openGalleryRow(cipher, keyring, await api.call(postGallery, { params: { id }, body }));
+  });
+}
+
+export function restyleGallery(
+  open: OpenWorkspace,
+  id: string,
+  change: Partial<GalleryDesign>,
+): Promise<void> {
+  const { api, primitives: cipher } = open.account;
+  return untilSaved(async () => {
+    const row = await api.call(getGallery, { params: { id } });
+    const gallery = await openGalleryRow(cipher, open.workspace.keyring, { ...row, id });
+    const design = await sealDesign(cipher, { ...gallery, ...change });
+    await api.call(patchGallery, {
+      params: { id },
+      body: { version: gallery.version, design, grants: [] },
+    });
+  });
+}
+
+async function prepareChange(
+  { account, library }: OpenWorkspace,
+  workspace: Workspace,
+  id: string,
+  rearrange: Rearrange,
+  replaced?: Replacement,
+): Promise<GalleryChange> {
+  const cipher = account.primitives;
+  const { gallery, ...stored } = await loadContents({ account, workspace }, id);
+  const arrangement = rearrange(stored.arrangement, library);
+  requireWithinLimits(arrangement);
+
+  const before = new Set(fileIdsOf(stored.arrangement));
+  const added = fileIdsOf(arrangement).flatMap(
+    (fileId) => (!before.has(fileId) && library.get(fileId)) || [],
+  );
+  const shares = await openShares(cipher, workspace.keyring, stored.shares);
+  const ownShares = shares.filter(
+    ({ targetType, targetIds }) => targetType === 'gallery' && targetIds.includes(id),
+  );
+  const coverFileId =
+    replaced?.oldFileId === gallery.coverFileId ? replaced.newFileId : gallery.coverFileId;
+  return {
+    version: gallery.version,
+    design: await sealDesign(cipher, {
+      ...gallery,
+      coverFileId,
+      sectionNames: namesOf(arrangement),
+    }),
+    contents: await sealContents(cipher, workspace.keyring, gallery, arrangement),
+    grants: await grantItems(cipher, ownShares, added),
+    replaced,
+  };
+}
+
+/** Changes a gallery's files. Its links are given the keys of new ones in the same call. */
+export async function rearrangeGallery(
+  open: OpenWorkspace,
+  id: string,
+  rearrange: Rearrange,
+  replaced?: Replacement,
+): Promise<void> {
+  await open.sync();
+  await untilSaved(() =>
+    withCurrentKey(open.account, open.workspace, async (workspace) => {
+      const body = await prepareChange(open, workspace, id, rearrange, replaced);
+      return open.account.api.call(patchGallery, { params: { id }, body });
+    }),
+  );
+}
+
+export const replacing =
+  ({ oldFileId, newFileId }: Replacement): Rearrange =>
+  (arrangement, library) =>
+    swapFile(arrangement, library, oldFileId, newFileId);
+
+/** The retouched file takes over the old one's place, hearts and comments, and the cover. */
+export const replacePhoto = (
+  open: OpenWorkspace,
+  id: string,
+  replaced: Replacement,
+): Promise<void> => rearrangeGallery(open, id, replacing(replaced), replaced);

@@ -1,0 +1,68 @@
+import * as z from 'zod';
+import { plainLine } from '../api/fields';
+import type { GalleryRow, SealedContents, SealedDesign } from '../api/galleries';
+import type { Bytes } from '../bytes';
+import type { Cipher } from '../crypto/primitives';
+import { sealedJson, wrappedKey } from '../crypto/sealed';
+import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
+import { ORDERS, type Arrangement } from './arrangement';
+import { galleryDetails, type GalleryDetails } from './details';
+
+export const MAX_TITLE_LENGTH = 120;
+export const galleryTitle = plainLine(MAX_TITLE_LENGTH).min(1, 'Enter a title.');
+export const galleryNote = z.string().trim().max(1000, 'Use at most 1,000 characters.');
+
+/** Everything that an editor chooses, apart from the files. */
+export type GalleryDesign = Omit<SealedDesign, 'titleEnc'> & Omit<GalleryDetails, 'sectionNames'>;
+
+export type Gallery = Omit<GalleryRow, 'titleEnc' | 'galleryKeyWrapped' | 'keyVersion'> &
+  GalleryDetails & { key: Bytes };
+
+/** Under the workspace key, bound to the gallery's id. */
+export const galleryKey = wrappedKey('gallery key');
+
+/** Under the workspace key, not the gallery's: clients hold that one, and could forge a list. */
+export const galleryContents = sealedJson<Arrangement>(
+  'gallery contents',
+  z.object({
+    order: z.enum(ORDERS),
+    sections: z.array(z.object({ name: z.string(), fileIds: z.array(z.string()) })),
+  }),
+);
+
+export async function openGalleryRow(
+  cipher: Cipher,
+  keyring: Keyring,
+  { titleEnc, galleryKeyWrapped, keyVersion, ...row }: GalleryRow,
+): Promise<Gallery> {
+  const key = await galleryKey.open(
+    cipher,
+    workspaceKey(keyring, keyVersion),
+    row.id,
+    galleryKeyWrapped,
+  );
+  return { ...row, ...(await galleryDetails.open(cipher, key, row.id, titleEnc)), key };
+}
+
+export async function sealDesign(
+  cipher: Cipher,
+  gallery: GalleryDesign & Pick<Gallery, 'id' | 'key' | 'sectionNames'>,
+): Promise<SealedDesign> {
+  const { id, key, layout, theme, coverFileId, showBrand, selectionMin, selectionMax } = gallery;
+  const titleEnc = await galleryDetails.seal(cipher, key, id, gallery);
+  return { titleEnc, layout, theme, coverFileId, showBrand, selectionMin, selectionMax };
+}
+
+export async function sealContents(
+  cipher: Cipher,
+  keyring: Keyring,
+  { id, key }: Pick<Gallery, 'id' | 'key'>,
+  arrangement: Arrangement,
+): Promise<SealedContents> {
+  return {
+    keyVersion: keyring.keyVersion,
+    galleryKeyWrapped: await galleryKey.seal(cipher, workspaceKey(keyring), id, key),
+    contentsEnc: await galleryContents.seal(cipher, workspaceKey(keyring), id, arrangement),
+    sections: arrangement.sections.map(({ fileIds }) => fileIds),
+  };
+}

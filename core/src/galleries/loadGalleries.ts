@@ -1,0 +1,28 @@
+import { getGalleryContents, listGalleries } from '../api/galleries';
+import type { WrappedShare } from '../api/sharing';
+import { workspaceKey } from '../crypto/workspaceKeys';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import type { Arrangement } from './arrangement';
+import { galleryContents, openGalleryRow, type Gallery } from './gallery';
+
+type Member = Pick<OpenWorkspace, 'account' | 'workspace'>;
+
+export async function loadGalleries({ account, workspace }: Member): Promise<Gallery[]> {
+  const { galleries } = await account.api.call(listGalleries, { params: { id: workspace.id } });
+  return Promise.all(
+    galleries.map((row) => openGalleryRow(account.primitives, workspace.keyring, row)),
+  );
+}
+
+export async function loadContents(
+  { account: { api, primitives }, workspace: { keyring } }: Member,
+  id: string,
+): Promise<{ gallery: Gallery; arrangement: Arrangement; shares: WrappedShare[] }> {
+  const { contentsEnc, shares, ...row } = await api.call(getGalleryContents, { params: { id } });
+  const key = workspaceKey(keyring, row.keyVersion);
+  return {
+    gallery: await openGalleryRow(primitives, keyring, { ...row, id }),
+    arrangement: await galleryContents.open(primitives, key, id, contentsEnc),
+    shares,
+  };
+}

@@ -1,0 +1,12 @@
+import type { Link } from '../api/sharing';
+
+export type LinkStatus = 'unopened' | 'opened' | 'expired' | 'revoked';
+
+export function linkStatus({ revokedAt, expiresAt, lastOpenedAt }: Link, now: number): LinkStatus {
+  if (revokedAt !== null) return 'revoked';
+  if (expiresAt !== null && expiresAt <= now) return 'expired';
+  return lastOpenedAt === null ? 'unopened' : 'opened';
+}
+
+export const isWorking = (status: LinkStatus): boolean =>
+  status === 'unopened' || status === 'opened';

@@ -1,0 +1,29 @@
+import { fillShare, listOwedGrants } from '../api/sharing';
+import { leaveBrandKey, wrapBrandKey } from '../brand/brandKey';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import { sendGrants } from './sendGrants';
+import { openShares } from './shares';
+import { itemsInside } from './targetItems';
+
+/** Gives links what they still lack. The server says what is owed, and this device what is inside. */
+export async function settleOwedGrants(open: OpenWorkspace): Promise<void> {
+  const { account } = open;
+  const owed = await account.api.call(listOwedGrants, { params: { id: open.workspace.id } });
+  if (owed.shares.length > 0) await open.sync();
+  const { workspace } = open;
+
+  for (const row of owed.shares) {
+    const [share] = await openShares(account.primitives, workspace.keyring, [row]);
+    if (!share) continue;
+    const lacking = new Set(row.itemIds);
+    if (lacking.size > 0)
+      await sendGrants(account, share, await itemsInside(open, share), (id) => lacking.has(id));
+    const brandKeyWrapped = row.lacksBrand && (await wrapBrandKey(account, workspace, share));
+    if (brandKeyWrapped)
+      await account.api.call(fillShare, {
+        params: { id: share.id },
+        body: { items: [], brandKeyWrapped },
+      });
+  }
+  if (owed.lacksBrandKey && workspace.role === 'owner') await leaveBrandKey(account, workspace);
+}

@@ -1,0 +1,45 @@
+import { isApiError } from '../api/errors';
+import { listWithdrawnLinks, replaceLink, revokeLink } from '../api/sharing';
+import { loadContents } from '../galleries/loadGalleries';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import { fetchLinkShare } from './linkSecrets';
+import { issueLink, type MadeLink } from './makeLink';
+import type { Target } from './shares';
+
+export interface FreshLink extends MadeLink {
+  title: string;
+}
+
+async function titleOf(open: OpenWorkspace, { targetType, targetIds }: Target): Promise<string> {
+  const [firstId = ''] = targetIds;
+  if (targetType === 'gallery') return (await loadContents(open, firstId)).gallery.title;
+  const [name = '', ...others] = targetIds.flatMap((id) => open.library.get(id)?.name ?? []);
+  return others.length > 0 ? `${name} +${others.length}` : name;
+}
+
+/** Revokes a link and makes another to the same target, with the same settings and new keys. */
+export async function renewLink(open: OpenWorkspace, id: string): Promise<FreshLink> {
+  const { api } = open.account;
+  const target = await fetchLinkShare(open.account, open.workspace, id);
+  const link = await issueLink(open, target, (body) =>
+    api.call(replaceLink, { params: { id }, body }),
+  );
+  return { ...link, title: await titleOf(open, target) };
+}
+
+/** After a removal: a fresh link for each that it ended, for the owner to send again. */
+export async function replaceWithdrawnLinks(open: OpenWorkspace): Promise<FreshLink[]> {
+  const { api } = open.account;
+  const { linkIds } = await api.call(listWithdrawnLinks, { params: { id: open.workspace.id } });
+  const fresh: FreshLink[] = [];
+  for (const id of linkIds) {
+    try {
+      fresh.push(await renewLink(open, id));
+    } catch (error) {
+      // Its target has been deleted, so there is nothing to send again.
+      if (isApiError(error, 'not_found')) await api.call(revokeLink, { params: { id } });
+      else if (!isApiError(error, 'already_replaced')) throw error;
+    }
+  }
+  return fresh;
+}

@@ -1,0 +1,74 @@
+import type { EndpointOutput } from '@glassine/core/api/endpoint';
+import { notFound } from '@glassine/core/api/errors';
+import type { GalleryRow, getGalleryContents } from '@glassine/core/api/galleries';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { galleries } from '../db/schema/galleries';
+import { shares } from '../db/schema/sharing';
+import { wrappedShareColumns } from '../sharing/access';
+import { hasWorkingLink, ofTarget } from '../sharing/conditions';
+import { requireRole } from '../workspaces/access';
+import { requireGallery } from './access';
+
+const { contentsEnc, ...designColumns } = getTableColumns(galleries);
+
+const shownFiles = sql`from gallery_items join files on files.id = file_id
+  where gallery_id = galleries.id and files.deleted_at is null`;
+
+const columns = {
+  ...designColumns,
+  itemCount: sql`(select count(*) ${shownFiles})`.mapWith(Number),
+  firstPictureId: sql<string | null>`(
+    select file_id ${shownFiles} and thumbnail_bytes is not null order by position limit 1
+  )`,
+};
+
+export async function workspaceGalleries(
+  ctx: Context,
+  caller: Caller,
+  workspaceId: string,
+): Promise<GalleryRow[]> {
+  await requireRole(ctx.db, caller, workspaceId, 'viewer');
+  return ctx.db
+    .select(columns)
+    .from(galleries)
+    .where(eq(galleries.workspaceId, workspaceId))
+    .orderBy(desc(galleries.updatedAt), galleries.id);
+}
+
+export async function galleryRow(db: Database, galleryId: string): Promise<GalleryRow> {
+  const [row] = await db.select(columns).from(galleries).where(eq(galleries.id, galleryId));
+  if (!row) throw notFound('gallery');
+  return row;
+}
+
+export async function readGallery(
+  ctx: Context,
+  caller: Caller,
+  galleryId: string,
+): Promise<GalleryRow> {
+  await requireGallery(ctx.db, caller, galleryId, 'viewer');
+  return galleryRow(ctx.db, galleryId);
+}
+
+export async function readContents(
+  ctx: Context,
+  caller: Caller,
+  galleryId: string,
+): Promise<EndpointOutput<typeof getGalleryContents>> {
+  const workspaceId = await requireGallery(ctx.db, caller, galleryId, 'viewer');
+  const [[row], following] = await Promise.all([
+    ctx.db
+      .select({ ...columns, contentsEnc })
+      .from(galleries)
+      .where(eq(galleries.id, galleryId)),
+    ctx.db
+      .select(wrappedShareColumns)
+      .from(shares)
+      .where(and(ofTarget(workspaceId, galleryId), hasWorkingLink(ctx.clock.now()))),
+  ]);
+  if (!row) throw notFound('gallery');
+  return { ...row, shares: following };
+}

@@ -1,0 +1,129 @@
+import { ApiError } from '@glassine/core/api/errors';
+import type { GalleryChange, GalleryRow, NewGallery } from '@glassine/core/api/galleries';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { galleries } from '../db/schema/galleries';
+import { files } from '../db/schema/uploads';
+import { publish } from '../events/publish';
+import { isLibraryFile } from '../sharing/conditions';
+import { deleteShares, recheckTarget } from '../sharing/endShares';
+import { saveGrants } from '../sharing/grants';
+import { holdCurrentKey } from '../sharing/workspaceLock';
+import { requireRole } from '../workspaces/access';
+import { idTaken } from '../workspaces/beginChange';
+import { requireGallery } from './access';
+import { writeItems } from './items';
+import { galleryRow } from './readGalleries';
+
+const MOST_GALLERIES = 2000;
+
+const announce = (tx: Database, workspaceId: string): Promise<void> =>
+  publish(tx, `workspace:${workspaceId}`, { kind: 'galleries', workspaceId });
+
+/** Null for a cover that has been purged, or was never this workspace's. */
+const existingCover = (workspaceId: string, fileId: string | null): SQL =>
+  sql`(select ${files.id} from ${files} where ${files.id} = ${fileId} and ${isLibraryFile(workspaceId)})`;
+
+export async function createGallery(
+  ctx: Context,
+  caller: Caller,
+  workspaceId: string,
+  { id, design, contents }: NewGallery,
+): Promise<GalleryRow> {
+  await requireRole(ctx.db, caller, workspaceId, 'editor');
+  const { sections, ...sealed } = contents;
+  const now = ctx.clock.now();
+  return ctx.db.transaction(async (tx) => {
+    await holdCurrentKey(tx, workspaceId, sealed.keyVersion);
+    if ((await tx.$count(galleries, eq(galleries.workspaceId, workspaceId))) >= MOST_GALLERIES) {
+      throw new ApiError(
+        422,
+        'too_many_galleries',
+        'A workspace can have at most 2,000 galleries.',
+      );
+    }
+    const coverFileId = existingCover(workspaceId, design.coverFileId);
+    const { rowCount } = await tx
+      .insert(galleries)
+      .values({
+        ...design,
+        ...sealed,
+        id,
+        workspaceId,
+        coverFileId,
+        version: 1,
+        createdAt: now,
+        updatedAt: now,
+      })
+      .onConflictDoNothing();
+    if (!rowCount) throw idTaken();
+    await writeItems(tx, workspaceId, id, sections);
+    await announce(tx, workspaceId);
+    return galleryRow(tx, id);
+  });
+}
+
+export async function changeGallery(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  { version, design, contents, grants }: GalleryChange,
+): Promise<void> {
+  const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');
+  const { sections, ...sealed } = contents ?? {};
+  await ctx.db.transaction(async (tx) => {
+    if (contents) await holdCurrentKey(tx, workspaceId, contents.keyVersion);
+    const coverFileId = existingCover(workspaceId, design.coverFileId);
+    const { rowCount } = await tx
+      .update(galleries)
+      .set({
+        ...design,
+        ...sealed,
+        coverFileId,
+        version: sql`${galleries.version} + 1`,
+        updatedAt: ctx.clock.now(),
+      })
+      .where(and(eq(galleries.id, id), eq(galleries.version, version)));
+    if (!rowCount)
+      throw new ApiError(
+        409,
+        'gallery_changed',
+        'Someone else is editing this gallery. Try again.',
+      );
+
+    if (sections) await writeItems(tx, workspaceId, id, sections);
+    await saveGrants(tx, workspaceId, grants);
+    await announce(tx, workspaceId);
+  });
+}
+
+/** Unpublishing pauses the gallery's links, and publishing again brings them back. */
+export async function setPublished(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  published: boolean,
+): Promise<void> {
+  const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');
+  const updatedAt = ctx.clock.now();
+  const since = sql`coalesce(${galleries.publishedAt}, ${sql.param(updatedAt, galleries.publishedAt)})`;
+  await ctx.db.transaction(async (tx) => {
+    await tx
+      .update(galleries)
+      .set({ publishedAt: published ? since : null, updatedAt })
+      .where(eq(galleries.id, id));
+    if (!published) await recheckTarget(tx, workspaceId, id);
+    await announce(tx, workspaceId);
+  });
+}
+
+export async function removeGallery(ctx: Context, caller: Caller, id: string): Promise<void> {
+  const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');
+  await ctx.db.transaction(async (tx) => {
+    await tx.delete(galleries).where(eq(galleries.id, id));
+    await deleteShares(tx, workspaceId, id);
+    await announce(tx, workspaceId);
+  });
+}

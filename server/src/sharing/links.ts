@@ -1,0 +1,139 @@
+import { ApiError, notFound } from '@glassine/core/api/errors';
+import {
+  PREVIEW_LINK_MS,
+  type LinkSettings,
+  type NewLink,
+  type NewLinkKeys,
+  type WrappedShare,
+} from '@glassine/core/api/sharing';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+import { onlyRow } from '../db/database';
+import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
+import { spend } from '../limits/rateLimit';
+import { requireRole } from '../workspaces/access';
+import {
+  requireDeliveryLink,
+  requireLink,
+  requireShare,
+  wrappedShareColumns,
+  type LinkRow,
+} from './access';
+import { announceLinks, recheckVisitors } from './announce';
+import { revokeLinks } from './endShares';
+import { insertLink, storeLink } from './insertLink';
+import { NEW_LINKS } from './limits';
+import { hashPasscode } from './passcodes';
+import { lockWorkspace } from './workspaceLock';
+
+function requireFuture(ctx: Context, expiresAt: number | null | undefined): void {
+  if (typeof expiresAt === 'number' && expiresAt <= ctx.clock.now()) {
+    throw new ApiError(422, 'expiry_passed', 'Pick a date that hasn’t passed.');
+  }
+}
+
+export async function addLink(ctx: Context, caller: Caller, link: NewLink): Promise<void> {
+  await requireShare(ctx.db, caller, link.shareId);
+  requireFuture(ctx, link.expiresAt);
+  await spend(ctx, NEW_LINKS, caller.userId);
+  await ctx.db.transaction((tx) => insertLink(ctx, tx, caller, link));
+}
+
+export async function addPreviewLink(
+  ctx: Context,
+  caller: Caller,
+  keys: NewLinkKeys,
+): Promise<void> {
+  const { targetType } = await requireShare(ctx.db, caller, keys.shareId);
+  if (targetType !== 'gallery') throw notFound('gallery');
+  await spend(ctx, NEW_LINKS, caller.userId);
+  const expiresAt = ctx.clock.now() + PREVIEW_LINK_MS;
+  const gates = { recipients: [], allowDownload: true, expiresAt, isPreview: true };
+  await ctx.db.transaction((tx) => storeLink(ctx, tx, caller, { ...keys, ...gates }));
+}
+
+export async function handOutSecret(
+  ctx: Context,
+  caller: Caller,
+  linkId: string,
+): Promise<LinkRow> {
+  const link = await requireLink(ctx.db, caller, linkId, 'editor');
+  await ctx.db.transaction(async (tx) => {
+    // Under the lock that a removal takes, so that it either sees this record or has ended access.
+    await lockWorkspace(tx, link.workspaceId);
+    await requireRole(tx, caller, link.workspaceId, 'editor');
+    await tx
+      .insert(linkHolders)
+      .values({ linkId, userId: caller.userId, takenAt: ctx.clock.now() })
+      .onConflictDoNothing();
+  });
+  return link;
+}
+
+export async function shareOfLink(
+  ctx: Context,
+  caller: Caller,
+  linkId: string,
+): Promise<WrappedShare & { linkedShareKey: string }> {
+  const { shareId, linkedShareKey } = await requireDeliveryLink(ctx.db, caller, linkId);
+  const rows = await ctx.db.select(wrappedShareColumns).from(shares).where(eq(shares.id, shareId));
+  return { ...onlyRow(rows), linkedShareKey };
+}
+
+export async function updateLink(
+  ctx: Context,
+  caller: Caller,
+  linkId: string,
+  { passcode, ...gates }: Partial<LinkSettings>,
+): Promise<void> {
+  const { workspaceId } = await requireDeliveryLink(ctx.db, caller, linkId);
+  requireFuture(ctx, gates.expiresAt);
+  const changes = { ...gates, passcodeHash: passcode && (await hashPasscode(passcode)) };
+  if (Object.values(changes).every((value) => value === undefined)) return;
+  await ctx.db.transaction(async (tx) => {
+    await tx.update(shareLinks).set(changes).where(eq(shareLinks.id, linkId));
+    await recheckVisitors(tx, [linkId]);
+    await announceLinks(tx, workspaceId);
+  });
+}
+
+export async function endLink(ctx: Context, caller: Caller, linkId: string): Promise<void> {
+  const { workspaceId } = await requireDeliveryLink(ctx.db, caller, linkId);
+  await ctx.db.transaction(async (tx) => {
+    await tx.update(shareLinks).set({ withdrawnAt: null }).where(eq(shareLinks.id, linkId));
+    await revokeLinks(ctx, tx, [linkId]);
+    await announceLinks(tx, workspaceId);
+  });
+}
+
+/** A link is replaced once, however many devices try. */
+export async function swapLink(
+  ctx: Context,
+  caller: Caller,
+  linkId: string,
+  keys: NewLinkKeys,
+): Promise<void> {
+  const { workspaceId, recipients, expiresAt, allowDownload, passcodeHash } =
+    await requireDeliveryLink(ctx.db, caller, linkId);
+  const share = await requireShare(ctx.db, caller, keys.shareId);
+  if (share.workspaceId !== workspaceId) throw notFound('share');
+  await spend(ctx, NEW_LINKS, caller.userId);
+
+  await ctx.db.transaction(async (tx) => {
+    await storeLink(ctx, tx, caller, {
+      ...keys,
+      recipients,
+      expiresAt,
+      allowDownload,
+      passcodeHash,
+    });
+    const { rowCount } = await tx
+      .update(shareLinks)
+      .set({ replacedById: keys.id })
+      .where(and(eq(shareLinks.id, linkId), isNull(shareLinks.replacedById)));
+    if (!rowCount)
+      throw new ApiError(409, 'already_replaced', 'This link has already been replaced.');
+    await revokeLinks(ctx, tx, [linkId]);
+  });
+}

@@ -1,0 +1,94 @@
+import type { EndpointInput } from '@glassine/core/api/endpoint';
+import { notFound } from '@glassine/core/api/errors';
+import type { NewShare, WrappedShare, fillShare } from '@glassine/core/api/sharing';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+import { isAnyOf, type Database } from '../db/database';
+import { galleries } from '../db/schema/galleries';
+import { folders } from '../db/schema/library';
+import { shares } from '../db/schema/sharing';
+import { files } from '../db/schema/uploads';
+import { spend } from '../limits/rateLimit';
+import { requireRole } from '../workspaces/access';
+import { requireShare, wrappedShareColumns } from './access';
+import { DELIVERIES, hasWorkingLink, isLiveFile, isLiveFolder } from './conditions';
+import { placeGrants, saveGrants } from './grants';
+import { insertShare } from './insertShare';
+import { NEW_SHARES } from './limits';
+
+async function hasTarget(
+  db: Database,
+  workspaceId: string,
+  { targetType, targetIds }: NewShare,
+): Promise<boolean> {
+  if (!DELIVERIES.includes(targetType) || (targetType !== 'list' && targetIds.length > 1))
+    return false;
+  const counts =
+    targetType === 'gallery'
+      ? [
+          db.$count(
+            galleries,
+            and(isAnyOf(galleries.id, targetIds), eq(galleries.workspaceId, workspaceId)),
+          ),
+        ]
+      : [
+          db.$count(files, and(isAnyOf(files.id, targetIds), isLiveFile(workspaceId))),
+          db.$count(folders, and(isAnyOf(folders.id, targetIds), isLiveFolder(workspaceId))),
+        ];
+  return (await Promise.all(counts)).some((count) => count > 0);
+}
+
+export async function addShare(
+  ctx: Context,
+  caller: Caller,
+  workspaceId: string,
+  share: NewShare,
+): Promise<void> {
+  await requireRole(ctx.db, caller, workspaceId, 'editor');
+  await spend(ctx, NEW_SHARES, caller.userId);
+  if (!(await hasTarget(ctx.db, workspaceId, share))) throw notFound('item');
+  await ctx.db.transaction((tx) => insertShare(ctx, tx, workspaceId, share));
+}
+
+export async function addToShare(
+  ctx: Context,
+  caller: Caller,
+  shareId: string,
+  { items, brandKeyWrapped }: EndpointInput<typeof fillShare>['body'],
+): Promise<void> {
+  const { workspaceId } = await requireShare(ctx.db, caller, shareId);
+  const granted = items.flatMap(({ wrappedKey, ...item }) =>
+    wrappedKey ? { ...item, shareId, wrappedKey } : [],
+  );
+  await ctx.db.transaction(async (tx) => {
+    // Two devices settling the same debt would otherwise lock its grants in different orders.
+    await tx.select({ id: shares.id }).from(shares).where(eq(shares.id, shareId)).for('update');
+    if (brandKeyWrapped)
+      await tx.update(shares).set({ brandKeyWrapped }).where(eq(shares.id, shareId));
+    await saveGrants(tx, workspaceId, granted);
+    await placeGrants(
+      tx,
+      shareId,
+      items.filter(({ wrappedKey }) => !wrappedKey),
+    );
+  });
+}
+
+export async function folderShares(
+  ctx: Context,
+  caller: Caller,
+  workspaceId: string,
+): Promise<WrappedShare[]> {
+  await requireRole(ctx.db, caller, workspaceId, 'editor');
+  return ctx.db
+    .select(wrappedShareColumns)
+    .from(shares)
+    .where(
+      and(
+        eq(shares.workspaceId, workspaceId),
+        inArray(shares.targetType, ['folder', 'list']),
+        hasWorkingLink(ctx.clock.now()),
+      ),
+    );
+}

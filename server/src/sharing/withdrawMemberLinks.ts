@@ -1,0 +1,83 @@
+import {
+  and,
+  arrayContains,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  not,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
+import { requireRole } from '../workspaces/access';
+import { announceLinks, recheckVisitors } from './announce';
+import { hasNotExpired, isDelivery } from './conditions';
+
+const isOfShare = (db: Database, condition: SQL | undefined): SQL =>
+  inArray(shareLinks.shareId, db.select({ id: shares.id }).from(shares).where(condition));
+
+/** Call it in the transaction that removes the member, holding the workspace's lock. */
+export async function withdrawMemberLinks(
+  ctx: Context,
+  tx: Database,
+  workspaceId: string,
+  { userId, email }: { userId: string; email: string },
+): Promise<void> {
+  const now = ctx.clock.now();
+  const { id, recipients, revokedAt } = shareLinks;
+  const isOurs = and(isOfShare(tx, eq(shares.workspaceId, workspaceId)), isNull(revokedAt));
+  const held = tx
+    .select({ id: linkHolders.linkId })
+    .from(linkHolders)
+    .where(eq(linkHolders.userId, userId));
+
+  const withdrawn = await tx
+    .update(shareLinks)
+    .set({ revokedAt: now, withdrawnAt: now })
+    .where(and(isOurs, sql`cardinality(${recipients}) = 0`, inArray(id, held)))
+    .returning({ id });
+
+  // An empty list would mean anyone, so a link that loses its last recipient ends.
+  const others = sql`array_remove(${recipients}, ${email})`;
+  const trimmed = await tx
+    .update(shareLinks)
+    .set({
+      recipients: others,
+      revokedAt: sql`case when cardinality(${others}) = 0 then ${sql.param(now, revokedAt)}::timestamptz end`,
+    })
+    .where(and(isOurs, arrayContains(recipients, [email])))
+    .returning({ id });
+
+  await recheckVisitors(
+    tx,
+    [...withdrawn, ...trimmed].map((link) => link.id),
+  );
+  await announceLinks(tx, workspaceId);
+}
+
+/** The links that a removal ended and that the owner's device has yet to replace. */
+export async function withdrawnLinkIds(
+  ctx: Context,
+  caller: Caller,
+  workspaceId: string,
+): Promise<string[]> {
+  await requireRole(ctx.db, caller, workspaceId, 'owner');
+  const rows = await ctx.db
+    .select({ id: shareLinks.id })
+    .from(shareLinks)
+    .where(
+      and(
+        isOfShare(ctx.db, and(eq(shares.workspaceId, workspaceId), isDelivery)),
+        isNotNull(shareLinks.withdrawnAt),
+        isNull(shareLinks.replacedById),
+        not(shareLinks.isPreview),
+        hasNotExpired(ctx.clock.now()),
+      ),
+    )
+    .orderBy(shareLinks.createdAt);
+  return rows.map((link) => link.id);
+}

@@ -1,0 +1,114 @@
+import { emailedCode } from '@glassine/core/api/accounts';
+import { HOUR } from '@glassine/core/clock';
+import { and, eq } from 'drizzle-orm';
+import { redeemCode, sendCode, type CodeScope } from '../accounts/emailedCodes';
+import type { Context } from '../context';
+import { onlyRow, type Database } from '../db/database';
+import { linkDownloads, linkOpens, visitorSessions, visitors } from '../db/schema/visitors';
+import { ACCESS_CHANGED } from '../events/eventStream';
+import { publish } from '../events/publish';
+import { spend } from '../limits/rateLimit';
+import { admits, requirePasscode, visitorColumns, type Arrival, type Visitor } from './arrival';
+import { refusal } from './refusals';
+import { ensureSession, isSessionOf, knownVisitor, takeTurn } from './sessions';
+
+const PER_LINK = { name: 'visitorCodesPerLink', most: 600, perMs: HOUR };
+const PER_ADDRESS = { name: 'visitorCodesPerAddress', most: 600, perMs: HOUR };
+const STRANGERS = { name: 'visitorStrangers', most: 50, perMs: HOUR };
+
+const LETTER = {
+  subject: 'Your code to open the link',
+  heading: 'Confirm it’s you',
+  paragraphs: ['Enter this code on the page that asked for it. It works once, for 10 minutes.'],
+  footnote: 'If you didn’t ask for a code, you can ignore this email.',
+};
+
+async function codeScope(ctx: Context, arrival: Arrival, email: string): Promise<CodeScope> {
+  const { link, ip } = arrival;
+  requirePasscode(arrival);
+  if (admits(link, email)) return { purpose: 'visitor', id: link.id, email };
+  // Someone with several addresses needs to be told. The limit keeps the list from being guessed.
+  await spend(ctx, STRANGERS, `${link.id}:${ip}`);
+  throw refusal('not_recipient');
+}
+
+export async function mailVisitorCode(
+  ctx: Context,
+  arrival: Arrival,
+  email: string,
+): Promise<void> {
+  await spend(ctx, PER_ADDRESS, arrival.ip);
+  const scope = await codeScope(ctx, arrival, email);
+  await spend(ctx, PER_LINK, arrival.link.id);
+  await sendCode(ctx, scope, LETTER);
+}
+
+async function mergeVisitor(tx: Database, from: Visitor, into: Visitor): Promise<Visitor> {
+  for (const table of [visitorSessions, linkOpens, linkDownloads]) {
+    await tx.update(table).set({ visitorId: into.id }).where(eq(table.visitorId, from.id));
+  }
+  await tx.delete(visitors).where(eq(visitors.id, from.id));
+  const label = into.label ?? from.label;
+  await tx.update(visitors).set({ label }).where(eq(visitors.id, into.id));
+  return { ...into, label };
+}
+
+/** What a browser did with no address joins that address. Two proved addresses stay two people. */
+async function identify(
+  tx: Database,
+  arrival: Arrival,
+  current: Visitor,
+  email: string,
+  now: number,
+): Promise<Visitor> {
+  const { workspaceId, targetId } = arrival.link;
+  const [earlier] = await tx
+    .select(visitorColumns)
+    .from(visitors)
+    .where(
+      and(
+        eq(visitors.workspaceId, workspaceId),
+        eq(visitors.targetId, targetId),
+        eq(visitors.email, email),
+      ),
+    );
+  const proof = { email, emailVerifiedAt: now };
+
+  if (current.email === null) {
+    if (earlier) return mergeVisitor(tx, current, earlier);
+    await tx.update(visitors).set(proof).where(eq(visitors.id, current.id));
+    return { ...current, ...proof };
+  }
+  const newcomer = { workspaceId, targetId, ...proof, createdAt: now };
+  const other =
+    earlier ?? onlyRow(await tx.insert(visitors).values(newcomer).returning(visitorColumns));
+  await tx.update(visitorSessions).set({ visitorId: other.id }).where(isSessionOf(arrival));
+  return other;
+}
+
+export async function proveAddress(
+  ctx: Context,
+  arrival: Arrival,
+  { email, code }: { email: string; code: string },
+): Promise<Visitor> {
+  requirePasscode(arrival);
+  const before = await ensureSession(ctx, arrival);
+  await redeemCode(
+    ctx,
+    { purpose: 'visitor', id: arrival.link.id, email },
+    emailedCode.safeParse(code).data ?? code,
+  );
+  return ctx.db.transaction(async (tx) => {
+    await takeTurn(tx, `visitors of ${arrival.link.targetId}`);
+    const current = (await knownVisitor(tx, arrival)) ?? before;
+    // Waits for this visitor's writes in flight, so that a merge carries them along.
+    await tx
+      .select({ id: visitors.id })
+      .from(visitors)
+      .where(eq(visitors.id, current.id))
+      .for('update');
+    const visitor = await identify(tx, arrival, current, email, ctx.clock.now());
+    if (visitor.id !== current.id) await publish(tx, `visitor:${current.id}`, ACCESS_CHANGED);
+    return visitor;
+  });
+}
