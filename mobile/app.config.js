@@ -43,7 +43,11 @@ module.exports = {
         action: 'VIEW',
         autoVerify: true,
         category: ['BROWSABLE', 'DEFAULT'],
-        data: [{ scheme: 'https', host: server.hostname, pathPrefix: '/s/' }],
+        data: ['/s/', '/join'].map((pathPrefix) => ({
+          scheme: 'https',
+          host: server.hostname,
+          pathPrefix,
+        })),
       },
     ],
   },

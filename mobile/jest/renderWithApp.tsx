@@ -4,11 +4,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import type { Services } from '../src/services/types/services';
+import { OpenAccountContext } from '../src/state/accounts/useAccount';
 import { AppProviders } from '../src/state/AppProviders';
+import { testOpenAccount } from './accounts';
 import { testServices } from './services';
 
 interface Options {
   services?: Partial<Services>;
+  api?: Parameters<typeof testOpenAccount>[0];
+  profile?: Parameters<typeof testOpenAccount>[1];
 }
 
 const Stack = createNativeStackNavigator();
@@ -22,20 +26,23 @@ async function mount(tree: ReactElement) {
 /** Renders one screen or part. `navigated` is called with each attempt to leave it. */
 export async function renderWithApp(subject: ReactElement, options: Options = {}) {
   const services = testServices(options.services);
+  const openAccount = await testOpenAccount(options.api, options.profile);
   const navigated = jest.fn();
   await mount(
     <AppProviders services={services}>
-      <NavigationContainer onUnhandledAction={navigated}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Subject">{() => subject}</Stack.Screen>
-        </Stack.Navigator>
-      </NavigationContainer>
+      <OpenAccountContext value={openAccount}>
+        <NavigationContainer onUnhandledAction={navigated}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Subject">{() => subject}</Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </OpenAccountContext>
     </AppProviders>,
   );
   return { services, navigated };
 }
 
-export async function renderApp(options: Options = {}) {
+export async function renderApp(options: Pick<Options, 'services'> = {}) {
   // Loaded here so that the test of one part does not compile every screen.
   const { App } = require('../src/App');
   const services = testServices(options.services);

@@ -1,3 +1,4 @@
+import { libraryServices } from '../src/services/phone/library/services';
 import type { Services } from '../src/services/types/services';
 import { accountsServices } from './accounts';
 import { downloadsServices } from './downloads';
@@ -14,6 +15,7 @@ export function testServices(overrides: Partial<Services> = {}): Services {
   return {
     ...general,
     ...accountsServices(general),
+    ...libraryServices(),
     ...uploadsServices(general),
     ...previewsServices(general),
     ...downloadsServices(general),

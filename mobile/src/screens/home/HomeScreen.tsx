@@ -4,6 +4,7 @@ import { Group } from '../../components/content/Card';
 import { Section } from '../../components/content/Section';
 import { OfflineBanner } from '../../components/feedback/Banner';
 import { Page } from '../../components/screen/Page';
+import { StartOverAlert } from '../accounts/StartOverAlert';
 import { ActivityBell } from '../activity/ActivityBell';
 import { HomeGalleries } from '../galleries/HomeGalleries';
 import { useOpenRequestRows } from '../requests/useOpenRequestRows';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   return (
     <Page large fullWidth title={t('title')} actions={<ActivityBell />}>
+      <StartOverAlert />
       <OfflineBanner message={t('offline')} />
       <HomeInvitations />
       <HomeGalleries />

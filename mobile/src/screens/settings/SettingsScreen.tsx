@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { ProfileCard } from '../accounts/ProfileCard';
 import { SecuritySettings } from '../accounts/SecuritySettings';
 import { SignOutSettings } from '../accounts/SignOutSettings';
+import { StartOverAlert } from '../accounts/StartOverAlert';
 import { BrandSettingsRow } from '../brand/BrandSettingsRow';
 import { NotificationsSettingsRow } from '../notifications/NotificationsSettingsRow';
 import { TeamSettingsRow } from '../team/TeamSettingsRow';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
   return (
     <Page large title={t('title')}>
+      <StartOverAlert />
       <ProfileCard />
       <Field label={t('studio')}>
         <Group>

@@ -2,6 +2,7 @@ import type { Services } from '../types/services';
 import { accountsServices } from './accounts/services';
 import { downloadsServices } from './downloads/services';
 import { generalServices } from './general/services';
+import { libraryServices } from './library/services';
 import { notificationsServices } from './notifications/services';
 import { planServices } from './plan/services';
 import { previewsServices } from './previews/services';
@@ -14,6 +15,7 @@ export function browserServices(serverUrl: string): Services {
   return {
     ...general,
     ...accountsServices(general),
+    ...libraryServices(),
     ...uploadsServices(general),
     ...previewsServices(general),
     ...downloadsServices(general),

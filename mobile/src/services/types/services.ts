@@ -1,6 +1,7 @@
 import type { AccountsServices } from './accounts';
 import type { DownloadsServices } from './downloads';
 import type { GeneralServices } from './general';
+import type { LibraryServices } from './library';
 import type { NotificationsServices } from './notifications';
 import type { PlanServices } from './plan';
 import type { PreviewsServices } from './previews';
@@ -11,6 +12,7 @@ import type { ViewerServices } from './viewer';
 /** Everything that differs between a phone and a browser. An entry point builds it. */
 export type Services = GeneralServices &
   AccountsServices &
+  LibraryServices &
   UploadsServices &
   PreviewsServices &
   DownloadsServices &
