@@ -2,6 +2,7 @@ import type { Bytes } from '../bytes';
 import { findEmbeddedJpeg, withOrientation } from './embeddedJpeg';
 import { readExif } from './exif';
 import { kindOf } from './kinds';
+import { uprightSize } from './orientation';
 import type { Pictures, PreviewSet, PreviewSource } from './previews';
 import { readSensorSize } from './sensorSize';
 import type { PixelSize } from './sizes';
@@ -18,17 +19,13 @@ export function toPreviewSet({ thumbnail, preview, ...facts }: Rendered): Previe
   return { facts, pictures: { thumbnail, preview } };
 }
 
-/** EXIF orientations 5 to 8 turn the picture on its side. */
-export const upright = ({ width, height }: PixelSize, orientation: number): PixelSize =>
-  orientation >= 5 ? { width: height, height: width } : { width, height };
-
 async function renderRaw(
   source: PreviewSource,
   orientation: number,
   render: Render,
 ): Promise<Rendered> {
   const rendered = await render(withOrientation(await findEmbeddedJpeg(source), orientation));
-  const sensor = upright(await readSensorSize(source), orientation);
+  const sensor = uprightSize(await readSensorSize(source), orientation);
   return sensor.width > rendered.width ? { ...rendered, ...sensor } : rendered;
 }
 

@@ -1,0 +1,99 @@
+import { makeZip, predictLength } from 'client-zip';
+import type { Bytes } from '../bytes';
+import { within } from './cancelling';
+import type { Download } from './download';
+import type { RemoteFile } from './remoteFile';
+import { createPathMaker, safeName } from './safeNames';
+import { piecesOf, readPieces, type Piece, type Watching } from './streams';
+
+/** client-zip counts entries in 16 bits unless the archive is also over 4 GB. */
+const MAX_ENTRIES = 65_000;
+
+export interface ArchiveFile {
+  /** The names of the folders above it, outermost first. */
+  folders: readonly string[];
+  name: string;
+  file: RemoteFile;
+  modifiedAt?: number;
+}
+
+interface Entry {
+  name: string;
+  size: number;
+  lastModified?: number;
+  file: RemoteFile;
+}
+
+function* allPieces(entries: Entry[]): Generator<Piece> {
+  for (const { file } of entries) yield* piecesOf(file);
+}
+
+async function* take(pieces: AsyncIterator<Bytes, void>, size: number): AsyncGenerator<Bytes> {
+  let left = size;
+  do {
+    const { value } = await pieces.next();
+    if (!value) throw new Error('The download ended early');
+    left -= value.length;
+    yield value;
+  } while (left > 0);
+}
+
+async function* streamZip(entries: Entry[], watching: Watching = {}): AsyncGenerator<Bytes, void> {
+  const controller = within(watching.signal);
+  // One reader for all the entries keeps the link busy from one file to the next.
+  const pieces = readPieces(allPieces(entries), { signal: controller.signal });
+  const zip = makeZip(entries.map((entry) => ({ ...entry, input: take(pieces, entry.size) })));
+  const reader = zip.getReader();
+  try {
+    let doneBytes = 0;
+    for (let next = await reader.read(); !next.done; next = await reader.read()) {
+      doneBytes += next.value.length;
+      watching.onProgress?.(doneBytes);
+      yield next.value as Bytes;
+    }
+  } finally {
+    controller.abort();
+  }
+}
+
+function split(entries: Entry[], maxBytes: number): Entry[][] {
+  const groups: Entry[][] = [];
+  let room = 0;
+  for (const entry of entries) {
+    const group = groups.at(-1);
+    if (group && entry.size <= room && group.length < MAX_ENTRIES) {
+      group.push(entry);
+    } else {
+      groups.push([entry]);
+      room = maxBytes;
+    }
+    room -= entry.size;
+  }
+  return groups;
+}
+
+/**
+ * One ZIP64, or numbered ones whose files come to at most `maxBytes` each. A file larger than
+ * that gets a ZIP to itself. Unpacked in one place, they rebuild the tree.
+ */
+export function planArchives(
+  title: string,
+  files: readonly ArchiveFile[],
+  maxBytes = Infinity,
+): Download[] {
+  const pathOf = createPathMaker();
+  const entries = files.map(({ folders, name, file, modifiedAt }) => ({
+    name: pathOf(folders, name),
+    size: file.size,
+    lastModified: modifiedAt,
+    file,
+  }));
+  const stem = safeName([...title].slice(0, 55).join(''), 'folder');
+
+  return split(entries, maxBytes).map((group, index, { length }) => ({
+    name: length === 1 ? `${stem}.zip` : `${stem} (${index + 1} of ${length}).zip`,
+    mimeType: 'application/zip',
+    size: Number(predictLength(group)),
+    stream: (watching) => streamZip(group, watching),
+  }));
+}

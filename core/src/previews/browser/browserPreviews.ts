@@ -1,0 +1,84 @@
+import { blobUrl } from '../../downloads/browser/blobUrl';
+import { unlessCancelled } from '../../downloads/cancelling';
+import { createPreviews } from '../createPreviews';
+import type { Previews, PreviewSet, PreviewSource } from '../previews';
+import { posterSecond, withDuration } from '../video';
+import { createWorkerPool, type RunJob } from './workerPool';
+
+interface VideoElement extends EventTarget {
+  src: string;
+  muted: boolean;
+  preload: string;
+  currentTime: number;
+  readonly duration: number;
+  readonly videoWidth: number;
+  readonly videoHeight: number;
+  removeAttribute(name: string): void;
+  load(): void;
+}
+
+interface BrowserParts {
+  document: { createElement(tag: 'video'): VideoElement };
+  /** Starts a module worker whose entry file calls `servePreviews`. */
+  startWorker: () => Worker;
+}
+
+const blobOf = async (source: PreviewSource): Promise<Blob> =>
+  source.blob ?? new Blob([await source.read({ start: 0, end: source.size })]);
+
+function once(video: VideoElement, event: string, signal: AbortSignal): Promise<unknown> {
+  const fired = new Promise((resolve, reject) => {
+    video.addEventListener(event, resolve);
+    video.addEventListener('error', () => reject(new Error('This browser cannot play the video')));
+  });
+  return unlessCancelled(fired, signal);
+}
+
+/** Drawing applies the video's rotation, which a bitmap taken straight from it may lose. */
+function currentFrame(video: VideoElement): ImageBitmap {
+  const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
+  canvas.getContext('2d')?.drawImage(video as unknown as CanvasImageSource, 0, 0);
+  return canvas.transferToImageBitmap();
+}
+
+/** Workers have no `<video>`, so the page takes the frame and a worker does the rest. */
+async function previewVideo(
+  video: VideoElement,
+  run: RunJob,
+  source: PreviewSource,
+  signal: AbortSignal,
+): Promise<PreviewSet> {
+  const local = source.uri ? { url: source.uri, release() {} } : blobUrl(await blobOf(source));
+  try {
+    Object.assign(video, { muted: true, preload: 'metadata', src: local.url });
+    await once(video, 'loadedmetadata', signal);
+    video.currentTime = posterSecond(video.duration);
+    await once(video, 'seeked', signal);
+    const set = await run({ task: 'frame', frame: currentFrame(video) }, signal);
+    return withDuration(set, video.duration);
+  } finally {
+    video.removeAttribute('src');
+    video.load();
+    local.release();
+  }
+}
+
+export function createBrowserPreviews({ document, startWorker }: BrowserParts): Previews {
+  const run = createWorkerPool(startWorker);
+
+  async function inWorker(
+    task: 'photo' | 'exif',
+    source: PreviewSource,
+    signal: AbortSignal,
+  ): Promise<PreviewSet> {
+    const typed = { name: source.name, mimeType: source.mimeType };
+    return run({ task, typed, blob: await blobOf(source) }, signal);
+  }
+
+  return createPreviews({
+    photo: (source, signal) => inWorker('photo', source, signal),
+    video: (source, signal) => previewVideo(document.createElement('video'), run, source, signal),
+    captureTime: async (source, signal) =>
+      (await inWorker('exif', source, signal)).facts.capturedAt,
+  });
+}

@@ -1,0 +1,55 @@
+import { encode as encodeBlurhash } from 'blurhash';
+import type { Bytes } from '../../bytes';
+import type { Rendered } from '../photo';
+import {
+  BLURHASH,
+  PICTURE_TYPE,
+  PREVIEW,
+  THUMBNAIL,
+  encodeWithin,
+  fitWithin,
+  type PixelSize,
+} from '../sizes';
+
+type Drawable = ImageBitmap | OffscreenCanvas;
+type Context = OffscreenCanvasRenderingContext2D;
+
+function draw(picture: Drawable, { width, height }: PixelSize): Context {
+  // Every canvas here is read back, which is quicker when it never went to the GPU.
+  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error('No canvas is available');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.drawImage(picture, 0, 0, width, height);
+  return context;
+}
+
+/** Never by more than half at a step, so that every pixel counts and fine detail cannot shimmer. */
+export function shrink(picture: Drawable, size: PixelSize): Context {
+  if (picture.width <= 2 * size.width && picture.height <= 2 * size.height) {
+    return draw(picture, size);
+  }
+  const half = { width: Math.ceil(picture.width / 2), height: Math.ceil(picture.height / 2) };
+  return shrink(draw(picture, half).canvas, size);
+}
+
+export async function toJpeg({ canvas }: Context, quality: number): Promise<Bytes> {
+  const blob = await canvas.convertToBlob({ type: PICTURE_TYPE, quality });
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+/** Closes the bitmap. Drawing it converts it to sRGB and leaves all its metadata behind. */
+export async function renderBitmap(bitmap: ImageBitmap): Promise<Rendered> {
+  const size = { width: bitmap.width, height: bitmap.height };
+  const large = shrink(bitmap, fitWithin(size, PREVIEW.edge));
+  bitmap.close();
+  const small = shrink(large.canvas, fitWithin(size, THUMBNAIL.edge));
+  const { width, height } = fitWithin(size, BLURHASH.edge);
+  const { data } = shrink(small.canvas, { width, height }).getImageData(0, 0, width, height);
+  return {
+    ...size,
+    preview: await encodeWithin(PREVIEW, (quality) => toJpeg(large, quality)),
+    thumbnail: await encodeWithin(THUMBNAIL, (quality) => toJpeg(small, quality)),
+    blurhash: encodeBlurhash(data, width, height, BLURHASH.across, BLURHASH.down),
+  };
+}

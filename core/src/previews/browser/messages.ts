@@ -1,0 +1,8 @@
+import type { Typed } from '../kinds';
+import type { PreviewSet } from '../previews';
+
+export type PreviewJob =
+  { task: 'photo' | 'exif'; typed: Typed; blob: Blob } | { task: 'frame'; frame: ImageBitmap };
+
+/** Null when the job failed. */
+export type PreviewReply = PreviewSet | null;
