@@ -30,7 +30,8 @@ export default defineConfig(
     '.data',
     'screens',
     'test-results',
-    'mobile/{ios,android}',
+    '{mobile,dev}/public',
+    'mobile/{ios,android,generated}',
   ]),
   js.configs.recommended,
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
@@ -49,7 +50,11 @@ export default defineConfig(
     ignores: tests,
     languageOptions: {
       parserOptions: {
-        project: ['{core,server,portal,mobile,dev}/tsconfig.json', 'dev/tsconfig.app.json'],
+        project: [
+          '{core,server,portal,mobile,dev}/tsconfig.json',
+          'dev/tsconfig.app.json',
+          'mobile/tsconfig.workers.json',
+        ],
         tsconfigRootDir: import.meta.dirname,
       },
     },

@@ -23,9 +23,10 @@ async function precompressFolder(folder: string): Promise<void> {
 }
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/checkStorage.ts'],
   outdir: 'dist',
   bundle: true,
+  splitting: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',

@@ -9,12 +9,14 @@ import type pg from 'pg';
 import { createThrowawayDatabase } from '../run/databases';
 import { createMailbox } from '../standIns/memoryMail';
 import { createMemoryObjects, type MemoryObjects } from '../standIns/memoryObjects';
+import { createMemoryPush, type MemoryPush } from '../standIns/memoryPush';
 import { createMovableClock, type MovableClock } from '../standIns/movableClock';
 import type { Service } from './service';
 
 export interface TestServer extends Service, Server {
   pool: pg.Pool;
   objects: MemoryObjects;
+  push: MemoryPush;
   clock: MovableClock;
   logLines: string[];
   /** Waits until every job that is due has run. */
@@ -49,6 +51,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const standIns = {
     objects: createMemoryObjects(),
     mail: createMailbox(),
+    push: createMemoryPush(),
     clock: createMovableClock(),
   };
   const settings: Settings = {

@@ -5,11 +5,14 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import type { Adapters } from '@glassine/server/context';
 import { repoPath } from '../../dev/run/environment';
 import { startTestServer, type TestServer } from '../../dev/testing/server';
 import { recordRequests } from './leaks';
 
 interface Fixtures {
+  /** Laid over the test server's own stand-ins. */
+  adapters: Partial<Adapters>;
   /** A server of this test's own, serving the dev entry's app and the portal. */
   server: TestServer;
   /** A page in a browser that shares nothing with `page`: a client, or a second device. */
@@ -26,9 +29,10 @@ export function watchForFaults(context: BrowserContext, faults: string[]) {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  server: async ({}, use) => {
+  adapters: [{}, { option: true }],
+  server: async ({ adapters }, use) => {
     const server = await startTestServer({
+      adapters,
       pages: { app: repoPath('dev/dist/web'), portal: repoPath('portal/dist') },
     });
     recordRequests(server);

@@ -1,6 +1,9 @@
 CREATE TYPE "public"."device_kind" AS ENUM('phone', 'browser');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro');--> statement-breakpoint
+CREATE TYPE "public"."activity_kind" AS ENUM('heart', 'comment', 'selection', 'galleryOpened', 'linkOpened', 'signatureViewed', 'signatureSigned', 'signatureDeclined', 'filesReceived', 'dropRefused');--> statement-breakpoint
+CREATE TYPE "public"."client_action_type" AS ENUM('heart', 'comment', 'selection');--> statement-breakpoint
 CREATE TYPE "public"."gallery_layout" AS ENUM('cards', 'grid', 'list');--> statement-breakpoint
+CREATE TYPE "public"."push_platform" AS ENUM('apns', 'fcm', 'web');--> statement-breakpoint
 CREATE TYPE "public"."target_type" AS ENUM('file', 'folder', 'list', 'gallery', 'request', 'signature');--> statement-breakpoint
 CREATE TYPE "public"."file_purpose" AS ENUM('library', 'drop', 'signature', 'signed');--> statement-breakpoint
 CREATE TYPE "public"."file_status" AS ENUM('uploading', 'stalled', 'ready', 'failed');--> statement-breakpoint
@@ -46,6 +49,57 @@ CREATE TABLE "users" (
 	"storage_used" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "activity_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"kind" "activity_kind" NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"visitor_id" uuid,
+	"actor" text NOT NULL,
+	"count" integer NOT NULL,
+	"private_to" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "applied_actions" (
+	"gallery_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "applied_actions_gallery_id_id_pk" PRIMARY KEY("gallery_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "client_actions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"gallery_id" uuid NOT NULL,
+	"visitor_id" uuid NOT NULL,
+	"client_label" text NOT NULL,
+	"type" "client_action_type" NOT NULL,
+	"file_id" uuid,
+	"body_enc" "bytea",
+	"file_ids" uuid[],
+	"entry_id" uuid,
+	"replied_by" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"resolved_at" timestamp (3) with time zone,
+	"reopened_at" timestamp (3) with time zone,
+	"seen_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "pick_revisions" (
+	"visitor_id" uuid PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unread_activity" (
+	"user_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"mark" bigserial NOT NULL,
+	"mailed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "unread_activity_user_id_entry_id_item_id_pk" PRIMARY KEY("user_id","entry_id","item_id")
 );
 --> statement-breakpoint
 CREATE TABLE "brands" (
@@ -115,6 +169,30 @@ CREATE TABLE "rate_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
 	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"muted_topics" text[] DEFAULT '{}' NOT NULL,
+	"muted_gallery_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"email_summary" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"platform" "push_platform" NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "push_devices_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "pushes" (
+	"session_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"sent_at" timestamp (3) with time zone,
+	"failures" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "pushes_session_id_entry_id_pk" PRIMARY KEY("session_id","entry_id")
 );
 --> statement-breakpoint
 CREATE TABLE "grants" (
@@ -269,6 +347,14 @@ CREATE TABLE "workspaces" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_entries" ADD CONSTRAINT "activity_entries_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_entries" ADD CONSTRAINT "activity_entries_visitor_id_visitors_id_fk" FOREIGN KEY ("visitor_id") REFERENCES "public"."visitors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_actions" ADD CONSTRAINT "applied_actions_gallery_id_galleries_id_fk" FOREIGN KEY ("gallery_id") REFERENCES "public"."galleries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_actions" ADD CONSTRAINT "client_actions_gallery_id_galleries_id_fk" FOREIGN KEY ("gallery_id") REFERENCES "public"."galleries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_actions" ADD CONSTRAINT "client_actions_visitor_id_visitors_id_fk" FOREIGN KEY ("visitor_id") REFERENCES "public"."visitors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pick_revisions" ADD CONSTRAINT "pick_revisions_visitor_id_visitors_id_fk" FOREIGN KEY ("visitor_id") REFERENCES "public"."visitors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_activity" ADD CONSTRAINT "unread_activity_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_activity" ADD CONSTRAINT "unread_activity_entry_id_activity_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."activity_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "brands" ADD CONSTRAINT "brands_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workspace_brand_keys" ADD CONSTRAINT "workspace_brand_keys_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "galleries" ADD CONSTRAINT "galleries_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -278,6 +364,10 @@ ALTER TABLE "gallery_items" ADD CONSTRAINT "gallery_items_file_id_files_id_fk" F
 ALTER TABLE "folders" ADD CONSTRAINT "folders_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pushes" ADD CONSTRAINT "pushes_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pushes" ADD CONSTRAINT "pushes_entry_id_activity_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."activity_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grants" ADD CONSTRAINT "grants_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_holders" ADD CONSTRAINT "link_holders_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_holders" ADD CONSTRAINT "link_holders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -303,6 +393,14 @@ CREATE INDEX "revoked_sessions_revoked_at_index" ON "revoked_sessions" USING btr
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_start_over_at_index" ON "users" USING btree ("start_over_at") WHERE "users"."start_over_at" is not null;--> statement-breakpoint
+CREATE INDEX "activity_entries_workspace_id_updated_at_id_index" ON "activity_entries" USING btree ("workspace_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "activity_entries_subject_id_updated_at_id_index" ON "activity_entries" USING btree ("subject_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "activity_entries_visitor_id_updated_at_index" ON "activity_entries" USING btree ("visitor_id","updated_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_heart" ON "client_actions" USING btree ("visitor_id","file_id") WHERE "client_actions"."type" = 'heart';--> statement-breakpoint
+CREATE INDEX "client_actions_visitor_id_type_index" ON "client_actions" USING btree ("visitor_id","type");--> statement-breakpoint
+CREATE INDEX "client_actions_gallery_id_file_id_index" ON "client_actions" USING btree ("gallery_id","file_id");--> statement-breakpoint
+CREATE INDEX "client_actions_entry_id_sequence_index" ON "client_actions" USING btree ("entry_id","sequence");--> statement-breakpoint
+CREATE INDEX "unread_activity_entry_id_item_id_index" ON "unread_activity" USING btree ("entry_id","item_id");--> statement-breakpoint
 CREATE INDEX "galleries_workspace_id_index" ON "galleries" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "galleries_cover_file_id_index" ON "galleries" USING btree ("cover_file_id");--> statement-breakpoint
 CREATE INDEX "gallery_items_gallery_id_position_index" ON "gallery_items" USING btree ("gallery_id","position");--> statement-breakpoint
@@ -313,6 +411,8 @@ CREATE INDEX "folders_deleted_with_id_index" ON "folders" USING btree ("deleted_
 CREATE INDEX "folders_deleted_at_index" ON "folders" USING btree ("deleted_at") WHERE "folders"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "tombstones_created_at_index" ON "tombstones" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "rate_counters_resets_at_index" ON "rate_counters" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "pushes_entry_id_index" ON "pushes" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "pushes_due_at_index" ON "pushes" USING btree ("due_at") WHERE "pushes"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "link_holders_user_id_index" ON "link_holders" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "share_links_share_id_index" ON "share_links" USING btree ("share_id");--> statement-breakpoint
 CREATE INDEX "share_links_created_by_index" ON "share_links" USING btree ("created_by");--> statement-breakpoint

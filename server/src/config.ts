@@ -1,10 +1,12 @@
 import { existsSync } from 'node:fs';
 import * as z from 'zod';
+import { objectsEnvironment } from './adapters/objects/environment';
+import { pushEnvironment } from './adapters/push/environment';
 import type { Settings } from './context';
 
 const needed = (what: string): { error: string } => ({ error: `set it to ${what}` });
 
-const environment = z.object({
+const ownEnvironment = z.object({
   DATABASE_URL: z.string(needed('the address of a PostgreSQL database, postgres://…')),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, ...needed('the address that people open, https://…') })
@@ -19,8 +21,11 @@ const environment = z.object({
     .int()
     .min(0)
     .default(0),
+  ANDROID_CERT_SHA256: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
+
+const environment = ownEnvironment.and(objectsEnvironment).and(pushEnvironment);
 
 export type Config = z.infer<typeof environment>;
 

@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
 import type { Mailer } from './adapters/mail/mailer';
 import type { ObjectStore } from './adapters/objects/objectStore';
+import type { PushSenders } from './adapters/push/pushSender';
 import type { Database } from './db/database';
 import type { EventHub } from './events/eventHub';
 
@@ -11,6 +12,7 @@ export interface Adapters {
   database: pg.Pool;
   objects: ObjectStore;
   mail: Mailer;
+  push: PushSenders;
   clock: Clock;
 }
 

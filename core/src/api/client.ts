@@ -1,6 +1,7 @@
 import { bytesToText, type Bytes } from '../bytes';
 import { SECOND } from '../clock';
 import type { Span } from '../crypto/contentSizes';
+import { parseJson } from '../json';
 import type { Endpoint, EndpointInput, EndpointOutput } from './endpoint';
 import { ApiError, errorBody, offline } from './errors';
 
@@ -57,14 +58,6 @@ function pathOf(endpoint: Endpoint, { params = {}, query = {} }: AnyInput): stri
     value === undefined || value === null ? [] : `${name}=${encodeURIComponent(value)}`,
   );
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /** An answer that is not ours, such as a hotel's login page, means that we were not reached. */

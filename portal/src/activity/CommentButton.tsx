@@ -1,4 +1,11 @@
+import { computed } from '@preact/signals';
+import { chatbubble, chatbubbleOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { useMemo } from 'preact/hooks';
+import { IconButton } from '../kit/IconButton';
+import { activity } from '../locales/en/activity';
+import { commentCounts } from './picks';
+import './PhotoButtons.css';
 
 interface Props {
   fileId: string;
@@ -7,6 +14,16 @@ interface Props {
   onClick: () => void;
 }
 
-export function CommentButton(_props: Props): JSX.Element | null {
-  return null;
+export function CommentButton({ fileId, variant, expanded, onClick }: Props): JSX.Element | null {
+  const count = useMemo(() => computed(() => commentCounts.value.get(fileId) ?? 0), [fileId]).value;
+  if (variant === 'tile' && count === 0) return null;
+  return (
+    <IconButton
+      class={`photo-button photo-button-${variant}`}
+      icon={count > 0 ? chatbubble : chatbubbleOutline}
+      label={activity.comments.open(count)}
+      aria-expanded={expanded}
+      onClick={onClick}
+    />
+  );
 }

@@ -1,5 +1,36 @@
 import type { JSX } from 'preact';
+import { activity } from '../locales/en/activity';
+import { Comment } from './Comment';
+import { CommentForm } from './CommentForm';
+import { act, picks } from './picks';
+import { useSealText } from './useGallery';
+import './CommentsPanel.css';
 
-export function CommentsPanel(_props: { fileId: string }): JSX.Element | null {
-  return null;
+export function CommentsPanel({ fileId }: { fileId: string }): JSX.Element {
+  const sealText = useSealText();
+  const thread = picks.value.comments.filter((comment) => comment.fileId === fileId);
+
+  async function send(text: string): Promise<void> {
+    const id = crypto.randomUUID();
+    await act({ id, type: 'comment', fileId, bodyEnc: await sealText(id, text) });
+  }
+
+  return (
+    <>
+      <div class="comment-thread" role="log" aria-label={activity.comments.thread} tabIndex={0}>
+        {thread.length === 0 ? (
+          <p class="muted">{activity.comments.none}</p>
+        ) : (
+          <ol>
+            {thread.map((comment) => (
+              <Comment key={comment.id} comment={comment} onRestore={send} />
+            ))}
+          </ol>
+        )}
+      </div>
+      <div class="comment-composer">
+        <CommentForm draftKey={fileId} onSend={send} />
+      </div>
+    </>
+  );
 }

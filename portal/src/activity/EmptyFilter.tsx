@@ -1,5 +1,20 @@
+import { chatbubbleOutline, heartOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { Button } from '../kit/Button';
+import { Message } from '../kit/MessagePage';
+import { activity } from '../locales/en/activity';
+import { chooseFilter, filter } from './shownIds';
+
+const ICONS = { favourites: heartOutline, comments: chatbubbleOutline };
 
 export function EmptyFilter(): JSX.Element | null {
-  return null;
+  const chosen = filter.value;
+  if (chosen === 'all') return null;
+  return (
+    <Message icon={ICONS[chosen]} {...activity.empty[chosen]}>
+      <Button variant="secondary" onClick={() => chooseFilter('all')}>
+        {activity.empty.showAll}
+      </Button>
+    </Message>
+  );
 }

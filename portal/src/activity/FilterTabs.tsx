@@ -1,5 +1,54 @@
+import { personCircleOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { IconButton } from '../kit/IconButton';
+import { describeError } from '../kit/describeError';
+import { toast } from '../kit/toast';
+import { useLink } from '../link/useLink';
+import { activity } from '../locales/en/activity';
+import { formatCount } from '../locales/format';
+import { askForName, sendName } from './identity';
+import { commentCounts } from './picks';
+import { previewing } from './preview';
+import { chooseFilter, favouriteIds, filter, type Filter } from './shownIds';
+import './FilterTabs.css';
 
-export function FilterTabs(): JSX.Element | null {
-  return null;
+const FILTERS: Filter[] = ['all', 'favourites', 'comments'];
+
+export function FilterTabs(): JSX.Element {
+  const link = useLink();
+  const counts = {
+    all: 0,
+    favourites: favouriteIds.value.size,
+    comments: commentCounts.value.size,
+  };
+
+  async function changeName(): Promise<void> {
+    await askForName(link);
+    await sendName(link).catch((error: unknown) => toast(describeError(error)));
+  }
+
+  return (
+    <div class="filter-tabs">
+      <div role="group" aria-label={activity.filters.label}>
+        {FILTERS.map((name) => (
+          <button
+            key={name}
+            type="button"
+            class={name === 'comments' && counts.comments === 0 ? 'filter-unused' : undefined}
+            aria-pressed={filter.value === name}
+            onClick={() => chooseFilter(name)}
+          >
+            {activity.filters[name]} {counts[name] > 0 && formatCount(counts[name])}
+          </button>
+        ))}
+      </div>
+      {!previewing.value && (
+        <IconButton
+          icon={personCircleOutline}
+          label={activity.identity.open}
+          onClick={() => void changeName()}
+        />
+      )}
+    </div>
+  );
 }

@@ -1,10 +1,28 @@
+import { computed } from '@preact/signals';
+import { heart, heartOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { useMemo } from 'preact/hooks';
+import { IconButton } from '../kit/IconButton';
+import { activity } from '../locales/en/activity';
+import { act } from './picks';
+import { favouriteIds } from './shownIds';
+import './PhotoButtons.css';
 
 interface Props {
   fileId: string;
   variant: 'tile' | 'inline' | 'lightbox';
 }
 
-export function HeartButton(_props: Props): JSX.Element | null {
-  return null;
+export function HeartButton({ fileId, variant }: Props): JSX.Element {
+  // Its own signal, so that one heart redraws one button.
+  const isOn = useMemo(() => computed(() => favouriteIds.value.has(fileId)), [fileId]).value;
+  return (
+    <IconButton
+      class={`photo-button photo-button-${variant} heart-button`}
+      icon={isOn ? heart : heartOutline}
+      label={activity.heart}
+      aria-pressed={isOn}
+      onClick={() => void act({ id: crypto.randomUUID(), type: 'heart', fileId, on: !isOn })}
+    />
+  );
 }

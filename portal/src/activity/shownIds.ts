@@ -1,6 +1,22 @@
-import { signal } from '@preact/signals';
+import { computed, signal } from '@preact/signals';
+import { commentCounts, picks } from './picks';
+
+export type Filter = 'all' | 'favourites' | 'comments';
+
+export const filter = signal<Filter>('all');
+
+export const favouriteIds = computed<ReadonlySet<string>>(() => new Set(picks.value.hearts));
 
 /** The files that the chosen filter lets through, or null for all of them. */
 export const shownIds = signal<ReadonlySet<string> | null>(null);
 
-export const favouriteIds = signal<ReadonlySet<string>>(new Set());
+/** Takes a snapshot, so that a photo stays under the finger that has just taken its heart back. */
+export function chooseFilter(chosen: Filter): void {
+  const ids = {
+    all: null,
+    favourites: favouriteIds.value,
+    comments: new Set(commentCounts.value.keys()),
+  };
+  filter.value = chosen;
+  shownIds.value = ids[chosen];
+}

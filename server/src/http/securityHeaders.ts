@@ -6,6 +6,8 @@ const SELF = "'self'";
 /** Pages hold keys, so they run our scripts only and talk to no other host. */
 export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
   await app.register(helmet, {
+    // The Apple and Google sign-in pop-up answers through its opener.
+    crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {

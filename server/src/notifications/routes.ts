@@ -1,3 +1,33 @@
+import {
+  changePreferences,
+  readPreferences,
+  readWebPushKey,
+  registerDevice,
+  unregisterDevice,
+} from '@glassine/core/api/notifications';
 import type { Area } from '../area';
+import { route } from '../http/route';
+import { deliverPush, forgetSentPushes, rescuePushes } from './deliverPush';
+import { forgetDevice, saveDevice } from './devices';
+import { mailSummary } from './mailSummary';
+import { loadPreferences, savePreferences } from './preferences';
+import { deliverNotice } from './pushNotice';
 
-export const notificationsArea: Area = { routes: [] };
+export const notificationsArea: Area = {
+  routes: [
+    route(registerDevice, async (ctx, { caller, body }) => {
+      await saveDevice(ctx, caller.sessionId, body);
+      return {};
+    }),
+    route(unregisterDevice, async (ctx, { caller }) => {
+      await forgetDevice(ctx.db, caller.sessionId);
+      return {};
+    }),
+    route(readWebPushKey, async (ctx) => ({ publicKey: ctx.push.web.publicKey })),
+    route(readPreferences, (ctx, { caller }) => loadPreferences(ctx.db, caller.userId)),
+    route(changePreferences, (ctx, { caller, body }) =>
+      savePreferences(ctx.db, caller.userId, body),
+    ),
+  ],
+  jobs: [deliverPush, deliverNotice, rescuePushes, forgetSentPushes, mailSummary],
+};

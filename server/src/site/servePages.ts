@@ -1,47 +1,55 @@
 import fastifyStatic from '@fastify/static';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { isPortalPage, PORTAL_ASSETS } from './portalPaths';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 
 export interface BuiltPages {
   app: string;
   portal: string;
 }
 
+const FILES = { preCompressed: true, cacheControl: false, index: false } as const;
 const HASHED_FILE = /^\/(_expo\/static|assets|portal\/assets)\//;
+
+function cacheHashedFiles(site: FastifyInstance): void {
+  site.addHook('onSend', async ({ url, routeOptions }, reply) => {
+    const forever = reply.statusCode < 400 && routeOptions.url !== '/*' && HASHED_FILE.test(url);
+    void reply.header(
+      'cache-control',
+      forever ? 'public, max-age=31536000, immutable' : 'no-cache',
+    );
+  });
+}
+
+export async function servePortal(server: FastifyInstance, root: string): Promise<void> {
+  const sendPage = (_request: unknown, reply: FastifyReply): FastifyReply =>
+    reply.header('x-robots-tag', 'noindex').sendFile('index.html');
+
+  await server.register(async (site) => {
+    cacheHashedFiles(site);
+    site.addHook('onSend', async ({ url }, reply) => {
+      // The worker that streams downloads lives under /portal/ and serves pages under /s/.
+      if (url === '/portal/worker.js') void reply.header('service-worker-allowed', '/s/');
+    });
+    await site.register(fastifyStatic, { ...FILES, root, prefix: '/portal/' });
+    site.get('/s/*', sendPage);
+    site.get('/verify', sendPage);
+  });
+}
+
+async function serveApp(server: FastifyInstance, root: string): Promise<void> {
+  await server.register(async (site) => {
+    cacheHashedFiles(site);
+    await site.register(fastifyStatic, { ...FILES, root, wildcard: false });
+    // The app's screens have addresses of their own, which only the app knows.
+    site.get('/*', ({ url, headers }, reply) =>
+      url === '/' || headers.accept?.includes('text/html')
+        ? reply.sendFile('index.html')
+        : reply.callNotFound(),
+    );
+  });
+}
 
 /** Serves the built browser app and portal beside the API. */
 export async function servePages(server: FastifyInstance, folders: BuiltPages): Promise<void> {
-  function sendPage({ url, headers }: FastifyRequest, reply: FastifyReply): FastifyReply {
-    if (isPortalPage(url)) {
-      return reply.header('x-robots-tag', 'noindex').sendFile('index.html', folders.portal);
-    }
-    // The app's screens have addresses of their own, which only the app knows.
-    if (url === '/' || headers.accept?.includes('text/html')) return reply.sendFile('index.html');
-    reply.callNotFound();
-    return reply;
-  }
-
-  await server.register(async (site) => {
-    const options = {
-      preCompressed: true,
-      cacheControl: false,
-      wildcard: false,
-      index: false as const,
-    };
-    site.addHook('onSend', async ({ url, routeOptions }, reply) => {
-      const forever = routeOptions.url !== '/*' && HASHED_FILE.test(url);
-      void reply.header(
-        'cache-control',
-        forever ? 'public, max-age=31536000, immutable' : 'no-cache',
-      );
-    });
-    await site.register(fastifyStatic, { ...options, root: folders.app });
-    await site.register(fastifyStatic, {
-      ...options,
-      root: folders.portal,
-      prefix: PORTAL_ASSETS,
-      decorateReply: false,
-    });
-    site.get('/*', sendPage);
-  });
+  await servePortal(server, folders.portal);
+  await serveApp(server, folders.app);
 }

@@ -1,0 +1,41 @@
+import Papa from 'papaparse';
+import { splitName } from '../rules/names';
+
+export interface PickedPhoto {
+  name: string;
+  /** The camera's name for it, which is what a catalogue knows. */
+  originalName: string;
+  selected: boolean;
+  hearted: boolean;
+  comments: { author: string; text: string }[];
+}
+
+/** For Lightroom's text filter. With no extension, a delivered JPEG finds its RAW. */
+export function lightroomFilter(photos: Pick<PickedPhoto, 'originalName'>[]): string {
+  return [...new Set(photos.map(({ originalName }) => splitName(originalName)[0]))].join(', ');
+}
+
+const FIELDS = ['File name', 'Camera file name', 'Client', 'Selected', 'Hearted', 'Comments'];
+
+// Papa's own pattern stops at the first line break, and comments have several lines.
+const LOOKS_LIKE_A_FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
+
+// Without the byte order mark, Excel reads accents wrongly.
+const BYTE_ORDER_MARK = '\uFEFF';
+
+const yesOrNo = (value: boolean): string => (value ? 'Yes' : 'No');
+
+export function picksCsv(client: string, photos: PickedPhoto[]): string {
+  const data = photos.map(({ name, originalName, selected, hearted, comments }) => [
+    name,
+    originalName,
+    client,
+    yesOrNo(selected),
+    yesOrNo(hearted),
+    comments.map(({ author, text }) => `${author}: ${text}`).join('\n'),
+  ]);
+  return (
+    BYTE_ORDER_MARK +
+    Papa.unparse({ fields: FIELDS, data }, { escapeFormulae: LOOKS_LIKE_A_FORMULA })
+  );
+}

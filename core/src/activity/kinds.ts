@@ -1,0 +1,31 @@
+/** What a member can switch notifications on and off for. */
+export const TOPICS = ['hearts', 'comments', 'selections', 'signatures', 'requests'] as const;
+export type Topic = (typeof TOPICS)[number];
+
+export const ACTIVITY_KINDS = [
+  'heart',
+  'comment',
+  'selection',
+  'galleryOpened',
+  'linkOpened',
+  'signatureViewed',
+  'signatureSigned',
+  'signatureDeclined',
+  'filesReceived',
+  'dropRefused',
+] as const;
+export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+
+/** A kind with no topic is only listed: it is never unread and tells nobody. */
+export const TOPIC_OF: Record<ActivityKind, Topic | null> = {
+  heart: 'hearts',
+  comment: 'comments',
+  selection: 'selections',
+  galleryOpened: null,
+  linkOpened: null,
+  signatureViewed: 'signatures',
+  signatureSigned: 'signatures',
+  signatureDeclined: 'signatures',
+  filesReceived: 'requests',
+  dropRefused: 'requests',
+};

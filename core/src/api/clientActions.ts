@@ -1,0 +1,103 @@
+import * as z from 'zod';
+import { endpoint } from './endpoint';
+import { bytes, count, done, id, time } from './fields';
+
+export const MAX_ACTIONS_PER_CALL = 25;
+const MAX_SELECTED = 20_000;
+
+/** Room for 2,000 characters of any script. */
+export const commentBytes = bytes(12_100);
+
+const clientAction = z.discriminatedUnion('type', [
+  z.object({ id, type: z.literal('heart'), fileId: id, on: z.boolean() }),
+  z.object({ id, type: z.literal('comment'), fileId: id, bodyEnc: commentBytes }),
+  z.object({ id, type: z.literal('editComment'), commentId: id, bodyEnc: commentBytes }),
+  z.object({ id, type: z.literal('deleteComment'), commentId: id }),
+  z.object({
+    id,
+    type: z.literal('selection'),
+    fileIds: z.array(id).min(1).max(MAX_SELECTED),
+    bodyEnc: commentBytes.nullable(),
+  }),
+]);
+
+export const commentRow = z.object({
+  id,
+  fileId: id,
+  bodyEnc: z.string(),
+  /** The member who replied, or null for the client's own comment. */
+  repliedBy: z.string().nullable(),
+  createdAt: time,
+  editedAt: time.nullable(),
+});
+
+export const selectionRow = z.object({
+  id,
+  fileIds: z.array(id),
+  bodyEnc: z.string().nullable(),
+  createdAt: time,
+  reopenedAt: time.nullable(),
+});
+
+/** All that one client has done in one gallery. */
+export const picks = z.object({
+  /** Rises by one with each call that changes the picks, from any browser or from the studio. */
+  revision: count,
+  hearts: z.array(id),
+  comments: z.array(commentRow),
+  /** The newest, then the one before it. */
+  selections: z.array(selectionRow),
+});
+
+const refusal = z.object({ id, code: z.string(), message: z.string() });
+
+export type ClientAction = z.infer<typeof clientAction>;
+export type CommentRow = z.infer<typeof commentRow>;
+export type SelectionRow = z.infer<typeof selectionRow>;
+export type Picks = z.infer<typeof picks>;
+export type Refusal = z.infer<typeof refusal>;
+
+export const readOwnPicks = endpoint({
+  summary: 'Read a visitor’s own hearts, comments and selections',
+  method: 'GET',
+  path: '/visit/picks',
+  access: 'link',
+  response: picks,
+});
+
+export const sendClientActions = endpoint({
+  summary: 'Apply a visitor’s actions in order, each at most once',
+  method: 'POST',
+  path: '/visit/actions',
+  access: 'link',
+  body: z.object({ actions: z.array(clientAction).min(1).max(MAX_ACTIONS_PER_CALL) }),
+  maxBodyBytes: 2 * 1024 * 1024,
+  response: z.object({ revision: count, refused: z.array(refusal) }),
+});
+
+export const followOwnPicks = endpoint({
+  summary: 'Stream the revision of a visitor’s picks as it changes',
+  method: 'GET',
+  path: '/visit/events',
+  access: 'link',
+});
+
+const withMarker = z.object({ marker: z.string().max(200).nullable() });
+
+export const checkOwnerMarker = endpoint({
+  summary: 'Ask whether this browser belongs to the studio that sent the link',
+  method: 'POST',
+  path: '/visit/marker',
+  access: 'link',
+  body: withMarker,
+  response: z.object({ isOwner: z.boolean() }),
+});
+
+export const logOpen = endpoint({
+  summary: 'Say that a person has touched the decrypted page',
+  method: 'POST',
+  path: '/visit/opens',
+  access: 'link',
+  body: withMarker,
+  response: done,
+});

@@ -1,0 +1,48 @@
+import { systemClock } from '@glassine/core/clock';
+import { createSmtpMailer } from '@glassine/server/adapters/mail/smtpMailer';
+import { createDiskObjects } from '@glassine/server/adapters/objects/diskObjects';
+import { buildServer } from '@glassine/server/buildServer';
+import type { Adapters } from '@glassine/server/context';
+import { openPool } from '@glassine/server/db/database';
+import { migrateDatabase } from '@glassine/server/db/migrate';
+import { createLogger } from '@glassine/server/http/logging';
+import { servePortal } from '@glassine/server/site/servePages';
+import type { FastifyInstance } from 'fastify';
+import { createMemoryPush } from '../standIns/memoryPush';
+import type { Service } from '../testing/service';
+import { databaseName } from './databases';
+import { databaseUrl, repoPath } from './environment';
+import { serveMailPage } from './mailPage';
+import { startMailSink } from './mailSink';
+
+export interface DevServer extends Service {
+  app: FastifyInstance;
+}
+
+/** The real server, with stand-ins for what a developer's machine cannot reach. */
+export async function buildDevServer(
+  url: string,
+  print: (text: string) => void,
+): Promise<DevServer> {
+  const sink = await startMailSink(({ to, subject, text }) =>
+    print(`\nMail to ${to}: ${subject}\n${text}`),
+  );
+  const adapters: Adapters = {
+    database: openPool(databaseUrl),
+    objects: await createDiskObjects(repoPath(`.data/${databaseName(databaseUrl)}`)),
+    mail: createSmtpMailer(sink.smtpUrl, 'Glassine <hello@glassine.test>'),
+    push: createMemoryPush(({ title, body }) => print(`\nPush: ${title}. ${body}`)),
+    clock: systemClock,
+  };
+  await migrateDatabase(adapters.database);
+
+  const settings = {
+    publicUrl: url,
+    secret: 'a secret that only developers use',
+    trustedProxies: 0,
+  };
+  const { app } = await buildServer(adapters, settings, createLogger('warn'));
+  serveMailPage(app, sink.mailbox);
+  await servePortal(app, repoPath('portal/dist'));
+  return { app, url, databaseUrl, mail: sink.mailbox };
+}

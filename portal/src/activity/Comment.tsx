@@ -1,0 +1,70 @@
+import type { CommentRow } from '@glassine/core/api/clientActions';
+import type { JSX } from 'preact';
+import { useState } from 'preact/hooks';
+import { classes } from '../kit/classes';
+import { toast } from '../kit/toast';
+import { senderOf, useLink } from '../link/useLink';
+import { activity } from '../locales/en/activity';
+import { formatDateTime } from '../locales/format';
+import { CommentForm } from './CommentForm';
+import { act, heldUpIds } from './picks';
+import { useSealText, useText } from './useGallery';
+
+const copy = activity.comments;
+
+interface Props {
+  comment: CommentRow;
+  onRestore: (text: string) => Promise<void>;
+}
+
+export function Comment({ comment, onRestore }: Props): JSX.Element {
+  const { id: commentId, repliedBy, createdAt, editedAt } = comment;
+  const link = useLink();
+  const sealText = useSealText();
+  const text = useText(comment);
+  const [isEditing, setEditing] = useState(false);
+  const isOwn = repliedBy === null;
+
+  async function save(edited: string): Promise<void> {
+    const bodyEnc = await sealText(commentId, edited);
+    await act({ id: crypto.randomUUID(), type: 'editComment', commentId, bodyEnc });
+    setEditing(false);
+  }
+
+  function remove(): void {
+    void act({ id: crypto.randomUUID(), type: 'deleteComment', commentId });
+    if (text)
+      toast(copy.deleted, { action: { label: copy.undo, run: () => void onRestore(text) } });
+  }
+
+  if (isEditing) {
+    const editing = { text: text ?? '', onCancel: () => setEditing(false) };
+    return (
+      <li>
+        <CommentForm draftKey={commentId} editing={editing} onSend={save} />
+      </li>
+    );
+  }
+  return (
+    <li class={classes('comment', !isOwn && 'comment-reply')}>
+      <p class="detail">
+        <bdi>{isOwn ? copy.you : repliedBy || senderOf(link) || activity.studio}</bdi>
+        {heldUpIds.value.has(commentId) ? copy.waiting : formatDateTime(createdAt)}
+        {editedAt && ` · ${copy.edited}`}
+      </p>
+      <p class="comment-text" dir="auto">
+        {text === null ? copy.unreadable : text}
+      </p>
+      {isOwn && (
+        <div class="comment-actions">
+          <button type="button" onClick={() => setEditing(true)}>
+            {copy.edit}
+          </button>
+          <button type="button" onClick={remove}>
+            {copy.delete}
+          </button>
+        </div>
+      )}
+    </li>
+  );
+}

@@ -1,0 +1,53 @@
+import { commentLength, commentText, MAX_COMMENT_LENGTH } from '@glassine/core/activity/comments';
+import type { JSX } from 'preact';
+import { Button } from '../kit/Button';
+import { TextArea } from '../kit/Field';
+import { Form } from '../kit/Form';
+import { useAction } from '../kit/useAction';
+import { activity } from '../locales/en/activity';
+import { useDraft } from './useDraft';
+
+const COUNT_DOWN_FROM = 200;
+const copy = activity.comments;
+
+interface Props {
+  draftKey: string;
+  onSend: (text: string) => Promise<void>;
+  editing?: { text: string; onCancel: () => void };
+}
+
+export function CommentForm({ draftKey, onSend, editing }: Props): JSX.Element {
+  const [text, setText] = useDraft(draftKey, editing?.text);
+  const left = MAX_COMMENT_LENGTH - commentLength(text);
+  const send = useAction(async () => {
+    await onSend(commentText.parse(text));
+    setText('');
+  });
+
+  return (
+    <Form onSubmit={send.run}>
+      <TextArea
+        hideLabel
+        label={editing ? copy.editing : copy.write}
+        placeholder={copy.write}
+        rows={2}
+        autofocus={Boolean(editing)}
+        value={text}
+        onValue={setText}
+        error={send.error}
+        hint={left < COUNT_DOWN_FROM ? copy.left(left) : undefined}
+        onKeyDown={({ key, metaKey, ctrlKey }) =>
+          key === 'Enter' && (metaKey || ctrlKey) && send.run()
+        }
+      />
+      <div class="comment-buttons">
+        {editing && (
+          <Button variant="plain" onClick={editing.onCancel}>
+            {copy.cancel}
+          </Button>
+        )}
+        <Button type="submit">{editing ? copy.save : copy.send}</Button>
+      </div>
+    </Form>
+  );
+}

@@ -1,0 +1,42 @@
+.filter-tabs {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  min-width: 0;
+
+  [role='group'] {
+    --space: clamp(6px, 1.4vw, 11px);
+    display: flex;
+    flex: 1;
+    margin-inline-start: calc(-1 * var(--space));
+    overflow-x: auto;
+    scrollbar-width: none;
+
+    button {
+      min-height: var(--target);
+      padding: 0 var(--space);
+      border: 0;
+      outline-offset: -3px;
+      background: none;
+      color: var(--muted);
+      font: inherit;
+      font-size: clamp(var(--type-detail), 3.6vw, var(--type-row));
+      white-space: nowrap;
+      cursor: pointer;
+
+      &:is(:hover, :active, [aria-pressed='true']) {
+        color: var(--text);
+      }
+
+      &[aria-pressed='true'] {
+        font-weight: 600;
+      }
+    }
+  }
+}
+
+@media (width < 480px) {
+  .filter-unused:not([aria-pressed='true']) {
+    display: none;
+  }
+}

@@ -1,0 +1,96 @@
+import { email as emailRule } from '@glassine/core/api/fields';
+import { sendVisitorCode, visitorLabel, type VisitorProfile } from '@glassine/core/api/visitors';
+import { checkmarkCircleOutline } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { useState } from 'preact/hooks';
+import { Button } from '../kit/Button';
+import { Dialog } from '../kit/Dialog';
+import { Field } from '../kit/Field';
+import { Form } from '../kit/Form';
+import { Notice } from '../kit/Notice';
+import { toast } from '../kit/toast';
+import { useAction } from '../kit/useAction';
+import { CodeCheck } from '../link/CodeCheck';
+import { useLink } from '../link/useLink';
+import { activity } from '../locales/en/activity';
+import { knownName, nameQuestion, visitor } from './identity';
+import { reloadPicks } from './picks';
+
+const copy = activity.identity;
+
+function close(): void {
+  nameQuestion.value?.('');
+  nameQuestion.value = null;
+}
+
+async function becomeVisitor(proved: VisitorProfile): Promise<void> {
+  visitor.value = proved;
+  await reloadPicks();
+  close();
+  toast(copy.confirmed(proved.email ?? ''));
+}
+
+export function NameDialog(): JSX.Element {
+  const { api } = useLink();
+  const [name, setName] = useState(knownName);
+  const [nameError, setNameError] = useState<string>();
+  const [typedEmail, setTypedEmail] = useState('');
+  const [codeSentTo, setCodeSentTo] = useState<string | null>(null);
+
+  const save = useAction(async () => {
+    const label = visitorLabel.safeParse(name);
+    setNameError(label.error?.issues[0]?.message);
+    if (!label.success) return;
+    nameQuestion.value?.(label.data);
+    if (!typedEmail.trim()) return close();
+    const email = emailRule.parse(typedEmail);
+    await api.call(sendVisitorCode, { body: { email } });
+    setCodeSentTo(email);
+  });
+
+  if (codeSentTo) {
+    return (
+      <Dialog guarded title={copy.codeTitle} onClose={close}>
+        <CodeCheck
+          api={api}
+          email={codeSentTo}
+          onProved={becomeVisitor}
+          onBack={() => setCodeSentTo(null)}
+        />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog guarded title={copy.title} description={copy.body} onClose={close}>
+      <Form onSubmit={save.run}>
+        <Field
+          label={copy.name}
+          value={name}
+          onValue={setName}
+          error={nameError}
+          autofocus
+          autocomplete="name"
+        />
+        {visitor.value.email ? (
+          <Notice tone="success" icon={checkmarkCircleOutline}>
+            {copy.confirmed(visitor.value.email)}
+          </Notice>
+        ) : (
+          <Field
+            label={copy.email}
+            hint={copy.emailHint}
+            value={typedEmail}
+            onValue={setTypedEmail}
+            error={save.error}
+            inputMode="email"
+            autocomplete="email"
+            autocapitalize="none"
+          />
+        )}
+        <Button wide type="submit" busy={save.busy}>
+          {copy.submit}
+        </Button>
+      </Form>
+    </Dialog>
+  );
+}

@@ -1,0 +1,32 @@
+.selection-bar {
+  position: fixed;
+  inset: auto 0 max(20px, env(safe-area-inset-bottom));
+  z-index: var(--layer-floating);
+  display: flex;
+  gap: 8px;
+  align-items: center;
+  width: fit-content;
+  max-width: calc(100% - 16px);
+  margin-inline: auto;
+  padding: 6px 6px 6px 20px;
+  border-radius: var(--radius-pill);
+  background: var(--page);
+  box-shadow:
+    0 0 0 1px var(--hairline),
+    var(--shadow);
+  font-size: var(--type-row);
+  font-variant-numeric: tabular-nums;
+  animation: rise 0.3s var(--spring);
+
+  > .icon {
+    color: var(--accent);
+  }
+
+  p {
+    margin-inline-end: 10px;
+  }
+
+  .button {
+    flex: none;
+  }
+}

@@ -1,0 +1,46 @@
+import { nameVisitor, type VisitorProfile } from '@glassine/core/api/visitors';
+import type { OpenedLink } from '@glassine/core/visitors/openLink';
+import { signal } from '@preact/signals';
+import { storage } from '../platform/storage';
+
+export const visitor = signal<Omit<VisitorProfile, 'id'>>({ label: null, email: null });
+
+/** Set while the name dialog is open. It takes the name, or an empty one if they would rather not. */
+export const nameQuestion = signal<((label: string) => void) | null>(null);
+
+/** Kept here too, because a name given offline has to wait with the actions. */
+let typedName: string | null = null;
+
+const nameKey = (link: OpenedLink): string => `glassine.name.${link.address.linkId}`;
+
+export function restoreIdentity(link: OpenedLink): void {
+  visitor.value = link.visitor;
+  typedName = storage.get(nameKey(link));
+}
+
+export const knownName = (): string => typedName || visitor.value.label || '';
+
+export function askForName(link: OpenedLink): Promise<void> {
+  const askedAlready = nameQuestion.value;
+  return new Promise((resolve) => {
+    nameQuestion.value = (label): void => {
+      typedName = label || typedName || '';
+      storage.set(nameKey(link), typedName);
+      askedAlready?.(label);
+      resolve();
+    };
+  });
+}
+
+export async function sendName(link: OpenedLink): Promise<void> {
+  if (!typedName) return;
+  visitor.value = await link.api.call(nameVisitor, { body: { label: typedName } });
+  typedName = null;
+  storage.remove(nameKey(link));
+}
+
+/** Asks for a name once, at the first action. */
+export async function introduce(link: OpenedLink): Promise<void> {
+  if (!visitor.value.label && typedName === null) await askForName(link);
+  await sendName(link);
+}

@@ -1,0 +1,78 @@
+import { applyAction } from '@glassine/core/activity/applyAction';
+import {
+  NO_PICKS,
+  Outbox,
+  type OutboxState,
+  type OutboxStore,
+  type Unsent,
+} from '@glassine/core/activity/outbox';
+import type { ClientAction, Refusal } from '@glassine/core/api/clientActions';
+import { systemClock } from '@glassine/core/clock';
+import type { OpenedLink } from '@glassine/core/visitors/openLink';
+import { computed, signal } from '@preact/signals';
+import { toast } from '../kit/toast';
+import { activity } from '../locales/en/activity';
+import { storage } from '../platform/storage';
+import { introduce, restoreIdentity } from './identity';
+import { previewing, whenOwnerKnown } from './preview';
+
+const state = signal<OutboxState>({ picks: NO_PICKS, unsent: [], failure: undefined });
+
+/** What the studio tries out while previewing. It goes nowhere. */
+const rehearsal = signal(NO_PICKS);
+
+let outbox: Outbox | undefined;
+
+export const picks = computed(() => (previewing.value ? rehearsal.value : state.value.picks));
+
+/** Actions that have met a failure and are waiting for another try. */
+export const heldUpIds = computed(() => {
+  const { unsent, failure } = state.value;
+  return new Set(failure ? unsent.map(({ action }) => action.id) : []);
+});
+
+export const commentCounts = computed(() => {
+  const counts = new Map<string, number>();
+  for (const { fileId } of picks.value.comments) counts.set(fileId, (counts.get(fileId) ?? 0) + 1);
+  return counts;
+});
+
+function storeFor(link: OpenedLink): OutboxStore {
+  const key = `glassine.outbox.${link.address.linkId}`;
+  let written = '[]';
+  return {
+    read: () => JSON.parse(storage.get(key) ?? written) as Unsent[],
+    write(unsent) {
+      written = JSON.stringify(unsent);
+      storage.set(key, written);
+    },
+  };
+}
+
+function show(next: OutboxState): void {
+  const wasHeldUp = heldUpIds.value.size > 0;
+  state.value = next;
+  if (!wasHeldUp && heldUpIds.value.size > 0) toast(activity.unsent);
+}
+
+export function openOutbox(link: OpenedLink): Outbox {
+  restoreIdentity(link);
+  outbox = new Outbox({
+    api: link.api,
+    clock: systemClock,
+    store: storeFor(link),
+    beforeSending: () => introduce(link),
+    onChange: show,
+    onRefusal: ({ message }: Refusal) => toast(message),
+  });
+  void outbox.flush();
+  return outbox;
+}
+
+export const reloadPicks = async (): Promise<void> => outbox?.reload();
+
+export async function act(action: ClientAction): Promise<void> {
+  await whenOwnerKnown();
+  if (previewing.value) rehearsal.value = applyAction(rehearsal.value, action, Date.now());
+  else outbox?.add(action);
+}

@@ -1,0 +1,53 @@
+import type { replyToClient } from '@glassine/core/api/activity';
+import type { EndpointInput } from '@glassine/core/api/endpoint';
+import { notFound } from '@glassine/core/api/errors';
+import { and, eq } from 'drizzle-orm';
+import { loadUser } from '../accounts/profile';
+import type { Context } from '../context';
+import { clientActions as actions } from '../db/schema/activity';
+import { requireClient, type GalleryPlace } from './clients';
+import { nextRevision } from './picks';
+import { announceChange } from './recordActivity';
+import { nameOf } from './saveAction';
+
+export async function saveReply(
+  ctx: Context,
+  gallery: GalleryPlace,
+  userId: string,
+  reply: EndpointInput<typeof replyToClient>['body'],
+): Promise<void> {
+  const client = await requireClient(ctx.db, gallery, reply.visitorId);
+  const { displayName } = await loadUser(ctx.db, userId);
+  await ctx.db.transaction(async (tx) => {
+    await nextRevision(tx, client.id);
+    await tx
+      .insert(actions)
+      .values({
+        ...reply,
+        type: 'comment',
+        galleryId: gallery.id,
+        clientLabel: nameOf(client),
+        repliedBy: displayName,
+        createdAt: ctx.clock.now(),
+      })
+      .onConflictDoNothing();
+    await announceChange(tx, gallery.workspaceId, gallery.id);
+  });
+}
+
+/** Resolves a comment or reopens a selection. */
+export async function stampAction(
+  ctx: Context,
+  gallery: GalleryPlace,
+  { id, type }: { id: string; type: 'comment' | 'selection' },
+  stamp: { resolvedAt: number | null } | { reopenedAt: number },
+): Promise<void> {
+  const isIt = and(eq(actions.id, id), eq(actions.type, type), eq(actions.galleryId, gallery.id));
+  const [action] = await ctx.db.select({ visitorId: actions.visitorId }).from(actions).where(isIt);
+  if (!action) throw notFound(type);
+  await ctx.db.transaction(async (tx) => {
+    await nextRevision(tx, action.visitorId);
+    await tx.update(actions).set(stamp).where(isIt);
+    await announceChange(tx, gallery.workspaceId, gallery.id);
+  });
+}

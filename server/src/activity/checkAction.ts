@@ -1,0 +1,61 @@
+import { isLocked, selectionShortfall } from '@glassine/core/activity/selectionRules';
+import type { ClientAction } from '@glassine/core/api/clientActions';
+import { eq } from 'drizzle-orm';
+import { onlyRow, type Database } from '../db/database';
+import { clientActions } from '../db/schema/activity';
+import { galleries, galleryItems } from '../db/schema/galleries';
+import { files } from '../db/schema/uploads';
+import type { Visit } from '../visitors/requireVisitor';
+import { findSharedFile } from '../visitors/sharedFile';
+import { actionsBy, isOnShow, latestSelections } from './picks';
+
+const MAX_COMMENTS_PER_CLIENT = 5000;
+
+export const REFUSALS = {
+  photo_gone: 'That photo is no longer in the gallery.',
+  too_many_comments: 'This gallery can’t take any more of your comments.',
+  selection_locked: 'Your selection has already been sent. Ask the studio to reopen it.',
+  selection_outdated:
+    'A photo that you chose has left the gallery. Check your selection and send it again.',
+  selection_size:
+    'The number of photos to choose has changed. Check your selection and send it again.',
+};
+
+type Problem = keyof typeof REFUSALS | null;
+
+async function checkSelection(tx: Database, visit: Visit, fileIds: string[]): Promise<Problem> {
+  const [latest] = await latestSelections(tx, visit.visitor.id);
+  if (isLocked(latest)) return 'selection_locked';
+
+  const photos = await tx
+    .select({ id: files.id })
+    .from(galleryItems)
+    .innerJoin(files, isOnShow)
+    .where(eq(galleryItems.galleryId, visit.targetId));
+  const onShow = new Set(photos.map(({ id }) => id));
+  if (!fileIds.every((id) => onShow.has(id))) return 'selection_outdated';
+
+  const limits = await tx
+    .select({ selectionMin: galleries.selectionMin, selectionMax: galleries.selectionMax })
+    .from(galleries)
+    .where(eq(galleries.id, visit.targetId))
+    .then(onlyRow);
+  return selectionShortfall(new Set(fileIds).size, onShow.size, limits) ? 'selection_size' : null;
+}
+
+/** Taking something back is always allowed. */
+export async function checkAction(
+  tx: Database,
+  visit: Visit,
+  action: ClientAction,
+): Promise<Problem> {
+  if (action.type === 'selection') return checkSelection(tx, visit, action.fileIds);
+  if (action.type === 'comment' || (action.type === 'heart' && action.on)) {
+    if (!(await findSharedFile(tx, visit, action.fileId))) return 'photo_gone';
+  }
+  if (action.type === 'comment') {
+    const written = await tx.$count(clientActions, actionsBy(visit.visitor.id, 'comment'));
+    if (written >= MAX_COMMENTS_PER_CLIENT) return 'too_many_comments';
+  }
+  return null;
+}

@@ -1,0 +1,31 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { activityEntries, clientActions } from '../db/schema/activity';
+import { actionsBy, nextRevision } from './picks';
+import { announceChange } from './recordActivity';
+import { withdraw } from './saveAction';
+
+/** Two visitors proved the same address, so what the first did becomes the second's. */
+export async function mergeActivity(tx: Database, fromId: string, intoId: string): Promise<void> {
+  for (const visitorId of [fromId, intoId].sort()) await nextRevision(tx, visitorId);
+
+  const alreadyHearted = tx
+    .select({ fileId: clientActions.fileId })
+    .from(clientActions)
+    .where(actionsBy(intoId, 'heart'));
+  await withdraw(
+    tx,
+    and(actionsBy(fromId, 'heart'), inArray(clientActions.fileId, alreadyHearted)),
+  );
+
+  await tx
+    .update(clientActions)
+    .set({ visitorId: intoId })
+    .where(eq(clientActions.visitorId, fromId));
+  const [moved] = await tx
+    .update(activityEntries)
+    .set({ visitorId: intoId })
+    .where(eq(activityEntries.visitorId, fromId))
+    .returning();
+  if (moved) await announceChange(tx, moved.workspaceId, moved.subjectId);
+}

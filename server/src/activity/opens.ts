@@ -1,0 +1,87 @@
+import type { ActivityKind } from '@glassine/core/activity/kinds';
+import type { LinkOpen } from '@glassine/core/api/activity';
+import { notFound } from '@glassine/core/api/errors';
+import { MINUTE } from '@glassine/core/clock';
+import { and, desc, eq, gt } from 'drizzle-orm';
+import type { Context } from '../context';
+import { onlyRow, type Database } from '../db/database';
+import { activityEntries } from '../db/schema/activity';
+import { linkOpens, visitors } from '../db/schema/visitors';
+import { publish } from '../events/publish';
+import type { Visit } from '../visitors/requireVisitor';
+import { isOwnVisit } from './ownerMarker';
+import { announceChange, recordActivity } from './recordActivity';
+import { nameOf } from './saveAction';
+
+/** Reloading within this time is the same open. */
+const SAME_OPEN_MS = 30 * MINUTE;
+const LISTED_OPENS = 100;
+
+// File and signature requests report what matters about them in their own words.
+const FEED_KIND: Partial<Record<Visit['targetType'], ActivityKind>> = {
+  gallery: 'galleryOpened',
+  file: 'linkOpened',
+  folder: 'linkOpened',
+  list: 'linkOpened',
+};
+
+export async function saveOpen(ctx: Context, visit: Visit, marker: string | null): Promise<void> {
+  const { linkId, workspaceId, visitor } = visit;
+  const openedAt = ctx.clock.now();
+  const isOwnerOpen = await isOwnVisit(ctx, visit, marker);
+  const isRepeat = and(
+    eq(linkOpens.linkId, linkId),
+    eq(linkOpens.visitorId, visitor.id),
+    gt(linkOpens.openedAt, openedAt - SAME_OPEN_MS),
+  );
+  if (visit.isPreview || (await ctx.db.$count(linkOpens, isRepeat)) > 0) return;
+
+  await ctx.db.transaction(async (tx) => {
+    const open = { linkId, visitorId: visitor.id, openedAt, isOwnerOpen };
+    const { id } = onlyRow(await tx.insert(linkOpens).values(open).returning());
+    await publish(tx, `workspace:${workspaceId}`, { kind: 'links', workspaceId });
+    const kind = FEED_KIND[visit.targetType];
+    if (isOwnerOpen || !kind) return;
+    const subjectId = kind === 'galleryOpened' ? visit.targetId : linkId;
+    await recordActivity(ctx, tx, {
+      id,
+      kind,
+      workspaceId,
+      subjectId,
+      visitorId: visitor.id,
+      actor: nameOf(visitor),
+    });
+  });
+}
+
+export async function findOpens(db: Database, linkId: string): Promise<LinkOpen[]> {
+  const rows = await db
+    .select({ open: linkOpens, visitor: visitors })
+    .from(linkOpens)
+    .innerJoin(visitors, eq(visitors.id, linkOpens.visitorId))
+    .where(eq(linkOpens.linkId, linkId))
+    .orderBy(desc(linkOpens.openedAt))
+    .limit(LISTED_OPENS);
+  return rows.map(({ open, visitor }) => ({ ...open, visitor: nameOf(visitor) }));
+}
+
+export async function claimOpen(
+  db: Database,
+  link: { id: string; workspaceId: string },
+  openId: string,
+): Promise<void> {
+  const { workspaceId } = link;
+  await db.transaction(async (tx) => {
+    const { rowCount } = await tx
+      .update(linkOpens)
+      .set({ isOwnerOpen: true })
+      .where(and(eq(linkOpens.id, openId), eq(linkOpens.linkId, link.id)));
+    if (!rowCount) throw notFound('open');
+    const [entry] = await tx
+      .delete(activityEntries)
+      .where(eq(activityEntries.id, openId))
+      .returning();
+    if (entry) await announceChange(tx, workspaceId, entry.subjectId);
+    await publish(tx, `workspace:${workspaceId}`, { kind: 'links', workspaceId });
+  });
+}

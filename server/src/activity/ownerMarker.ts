@@ -1,0 +1,28 @@
+import { id } from '@glassine/core/api/fields';
+import { and, eq, isNull } from 'drizzle-orm';
+import { isSameSecret, keyedHash } from '../accounts/keyedHash';
+import type { Context } from '../context';
+import { memberships } from '../db/schema/workspaces';
+import type { Visit } from '../visitors/requireVisitor';
+
+/** Says whose browser this is, and grants nothing. */
+export function markerFor(ctx: Context, userId: string): string {
+  const proof = keyedHash(ctx, 'owner marker', userId).subarray(0, 16);
+  return `${userId}.${Buffer.from(proof).toString('hex')}`;
+}
+
+/** A photographer who is sent another studio's link is a client there. */
+export async function isOwnVisit(
+  ctx: Context,
+  visit: Visit,
+  marker: string | null,
+): Promise<boolean> {
+  const userId = id.safeParse(marker?.split('.')[0]).data;
+  if (!marker || !userId || !isSameSecret(marker, markerFor(ctx, userId))) return false;
+  const isMember = and(
+    eq(memberships.workspaceId, visit.workspaceId),
+    eq(memberships.userId, userId),
+    isNull(memberships.removedAt),
+  );
+  return (await ctx.db.$count(memberships, isMember)) > 0;
+}

@@ -1,0 +1,55 @@
+import type { ClientAction, Refusal } from '@glassine/core/api/clientActions';
+import { MINUTE } from '@glassine/core/clock';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { appliedActions } from '../db/schema/activity';
+import { spend } from '../limits/rateLimit';
+import type { Visit } from '../visitors/requireVisitor';
+import { checkAction, REFUSALS } from './checkAction';
+import { nextRevision } from './picks';
+import { saveAction } from './saveAction';
+
+const PER_CLIENT = { name: 'clientActions', most: 3000, perMs: 10 * MINUTE };
+
+// Each of these sounds on a phone, and anyone with the link can become a new client at will.
+const LOUD_PER_LINK = { name: 'loudActions', most: 2000, perMs: 10 * MINUTE };
+
+async function applyOnce(
+  ctx: Context,
+  tx: Database,
+  visit: Visit,
+  action: ClientAction,
+): Promise<Refusal[]> {
+  const receipt = { galleryId: visit.targetId, id: action.id };
+  const { rowCount } = await tx.insert(appliedActions).values(receipt).onConflictDoNothing();
+  if (rowCount === 0) return [];
+
+  const code = await checkAction(tx, visit, action);
+  if (!code) {
+    await saveAction(ctx, tx, visit, action);
+    return [];
+  }
+  // With no receipt, a client that missed this refusal is refused again, not told that all is well.
+  await tx
+    .delete(appliedActions)
+    .where(and(eq(appliedActions.galleryId, receipt.galleryId), eq(appliedActions.id, action.id)));
+  return [{ id: action.id, code, message: REFUSALS[code] }];
+}
+
+export async function receiveActions(
+  ctx: Context,
+  visit: Visit,
+  actions: ClientAction[],
+): Promise<{ revision: number; refused: Refusal[] }> {
+  const loud = actions.filter(({ type }) => type === 'comment' || type === 'selection').length;
+  await spend(ctx, PER_CLIENT, visit.visitor.id, actions.length);
+  if (loud > 0) await spend(ctx, LOUD_PER_LINK, visit.linkId, loud);
+
+  return ctx.db.transaction(async (tx) => {
+    const revision = await nextRevision(tx, visit.visitor.id);
+    const refused: Refusal[] = [];
+    for (const action of actions) refused.push(...(await applyOnce(ctx, tx, visit, action)));
+    return { revision, refused };
+  });
+}

@@ -1,0 +1,120 @@
+import { TOPIC_OF, type ActivityKind } from '@glassine/core/activity/kinds';
+import { MINUTE } from '@glassine/core/clock';
+import { and, desc, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { onlyRow, type Database } from '../db/database';
+import { activityEntries as entries, unreadActivity } from '../db/schema/activity';
+import { memberships } from '../db/schema/workspaces';
+import { publish } from '../events/publish';
+import { notifyMembers } from '../notifications/notifyMembers';
+import { maySeeEntry } from './audience';
+
+/** One person's run of these is one entry and one notification, until they pause this long. */
+const RUN_KINDS: ActivityKind[] = ['heart', 'filesReceived', 'dropRefused'];
+const RUN_GAP_MS = 30 * MINUTE;
+
+export type Entry = typeof entries.$inferSelect;
+
+export interface Happening {
+  workspaceId: string;
+  kind: ActivityKind;
+  subjectId: string;
+  actor: string;
+  count?: number;
+  visitorId?: string | null;
+  privateTo?: string | null;
+  /** The action or open behind it. It counts as unread by itself, and names a new entry. */
+  id?: string;
+}
+
+async function extendRun(
+  tx: Database,
+  happening: Happening,
+  now: number,
+): Promise<Entry | undefined> {
+  const { kind, subjectId, visitorId, count = 1 } = happening;
+  // Files finish side by side, and each would otherwise start a run of its own.
+  await tx.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${subjectId + visitorId}, 0))`,
+  );
+  const run = tx
+    .select({ id: entries.id })
+    .from(entries)
+    .where(
+      and(
+        visitorId ? eq(entries.visitorId, visitorId) : isNull(entries.visitorId),
+        eq(entries.subjectId, subjectId),
+        eq(entries.kind, kind),
+        gt(entries.updatedAt, now - RUN_GAP_MS),
+      ),
+    )
+    .orderBy(desc(entries.updatedAt))
+    .limit(1);
+  const [entry] = await tx
+    .update(entries)
+    .set({ count: sql`${entries.count} + ${count}`, updatedAt: now })
+    .where(inArray(entries.id, run))
+    .returning();
+  return entry;
+}
+
+async function saveEntry(tx: Database, happening: Happening, now: number): Promise<Entry> {
+  const run = RUN_KINDS.includes(happening.kind) ? await extendRun(tx, happening, now) : undefined;
+  const fresh = { ...happening, count: happening.count ?? 1, updatedAt: now };
+  return run ?? onlyRow(await tx.insert(entries).values(fresh).returning());
+}
+
+/** Writes the feed, the unread marks and the notifications in the caller's transaction. */
+export async function recordActivity(
+  ctx: Context,
+  tx: Database,
+  happening: Happening,
+): Promise<Entry> {
+  const entry = await saveEntry(tx, happening, ctx.clock.now());
+  const { id: entryId, kind: entryKind, workspaceId, subjectId } = entry;
+  const members = await tx
+    .select({ userId: memberships.userId })
+    .from(entries)
+    .innerJoin(memberships, maySeeEntry)
+    .where(eq(entries.id, entryId))
+    .orderBy(memberships.userId);
+  const userIds = members.map(({ userId }) => userId);
+
+  if (TOPIC_OF[entryKind] && userIds.length > 0) {
+    const itemId = happening.id ?? entryId;
+    const marks = userIds.map((userId) => ({ userId, itemId, entryId }));
+    await tx.insert(unreadActivity).values(marks).onConflictDoNothing();
+    await notifyMembers(ctx, tx, entry, userIds);
+  }
+  for (const userId of userIds) {
+    await publish(tx, `user:${userId}`, {
+      kind: 'activity',
+      entryId,
+      entryKind,
+      workspaceId,
+      subjectId,
+    });
+  }
+  return entry;
+}
+
+/** Tells members that something already in the feed was changed or taken back. */
+export function announceChange(
+  tx: Database,
+  workspaceId: string,
+  subjectId: string,
+): Promise<void> {
+  return publish(tx, `workspace:${workspaceId}`, { kind: 'activity', workspaceId, subjectId });
+}
+
+/** For a gallery or request that is being deleted. */
+export async function forgetActivity(
+  tx: Database,
+  workspaceId: string,
+  subjectId: string,
+): Promise<void> {
+  await tx
+    .delete(entries)
+    .where(and(eq(entries.workspaceId, workspaceId), eq(entries.subjectId, subjectId)));
+  await announceChange(tx, workspaceId, subjectId);
+}

@@ -1,0 +1,89 @@
+import type { ClientAction } from '@glassine/core/api/clientActions';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import {
+  activityEntries as entries,
+  clientActions as actions,
+  unreadActivity,
+} from '../db/schema/activity';
+import type { Visit } from '../visitors/requireVisitor';
+import { actionsBy } from './picks';
+import { announceChange, recordActivity } from './recordActivity';
+
+type Addition = Pick<typeof actions.$inferInsert, 'id' | 'type' | 'fileId' | 'fileIds' | 'bodyEnc'>;
+
+export const nameOf = ({ label, email }: { label: string | null; email: string | null }): string =>
+  label ?? email ?? '';
+
+const heartOn = ({ visitor }: Visit, fileId: string): SQL | undefined =>
+  and(actionsBy(visitor.id, 'heart'), eq(actions.fileId, fileId));
+
+const ownComment = ({ visitor }: Visit, id: string): SQL | undefined =>
+  and(actionsBy(visitor.id, 'comment'), eq(actions.id, id), isNull(actions.repliedBy));
+
+async function add(ctx: Context, tx: Database, visit: Visit, addition: Addition): Promise<void> {
+  const { workspaceId, targetId: galleryId, visitor } = visit;
+  const entry = await recordActivity(ctx, tx, {
+    id: addition.id,
+    kind: addition.type,
+    count: addition.fileIds?.length,
+    workspaceId,
+    subjectId: galleryId,
+    visitorId: visitor.id,
+    actor: nameOf(visitor),
+  });
+  await tx.insert(actions).values({
+    ...addition,
+    galleryId,
+    visitorId: visitor.id,
+    clientLabel: nameOf(visitor),
+    entryId: entry.id,
+    createdAt: entry.updatedAt,
+  });
+}
+
+/** Deletes hearts or comments, with their share of the feed and of the unread counts. */
+export async function withdraw(tx: Database, which: SQL | undefined): Promise<void> {
+  for (const { id, entryId } of await tx.delete(actions).where(which).returning()) {
+    if (!entryId) continue;
+    // An empty entry stays, hidden, so that hearting again does not sound again.
+    await tx
+      .update(entries)
+      .set({ count: sql`${entries.count} - 1` })
+      .where(eq(entries.id, entryId));
+    await tx
+      .delete(unreadActivity)
+      .where(and(eq(unreadActivity.entryId, entryId), eq(unreadActivity.itemId, id)));
+  }
+}
+
+export async function saveAction(
+  ctx: Context,
+  tx: Database,
+  visit: Visit,
+  action: ClientAction,
+): Promise<void> {
+  switch (action.type) {
+    case 'comment':
+      return add(ctx, tx, visit, action);
+    case 'selection':
+      return add(ctx, tx, visit, { ...action, fileIds: [...new Set(action.fileIds)] });
+    case 'heart': {
+      const { on, ...heart } = action;
+      const existing = heartOn(visit, heart.fileId);
+      if (on) return (await tx.$count(actions, existing)) ? undefined : add(ctx, tx, visit, heart);
+      await withdraw(tx, existing);
+      break;
+    }
+    case 'editComment':
+      await tx
+        .update(actions)
+        .set({ bodyEnc: action.bodyEnc, editedAt: ctx.clock.now(), resolvedAt: null })
+        .where(ownComment(visit, action.commentId));
+      break;
+    case 'deleteComment':
+      await withdraw(tx, ownComment(visit, action.commentId));
+  }
+  await announceChange(tx, visit.workspaceId, visit.targetId);
+}

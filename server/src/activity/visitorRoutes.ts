@@ -1,0 +1,39 @@
+import {
+  checkOwnerMarker,
+  followOwnPicks,
+  logOpen,
+  readOwnPicks,
+  sendClientActions,
+} from '@glassine/core/api/clientActions';
+import { streamEvents } from '../events/eventStream';
+import { route, type Route } from '../http/route';
+import { requireVisitor } from '../visitors/requireVisitor';
+import { saveOpen } from './opens';
+import { isOwnVisit } from './ownerMarker';
+import { currentRevision, readPicks } from './picks';
+import { receiveActions } from './receiveActions';
+
+export const visitorRoutes: Route[] = [
+  route(readOwnPicks, async (ctx, { request }) => {
+    const { visitor } = await requireVisitor(ctx, request, 'gallery');
+    return readPicks(ctx.db, visitor.id);
+  }),
+  route(sendClientActions, async (ctx, { request, body }) =>
+    receiveActions(ctx, await requireVisitor(ctx, request, 'gallery'), body.actions),
+  ),
+  route(followOwnPicks, async (ctx, { request, reply }) => {
+    const { visitor } = await requireVisitor(ctx, request, 'gallery');
+    return streamEvents(ctx, reply, [`visitor:${visitor.id}`], async () => {
+      // A link can expire while its stream is open.
+      await requireVisitor(ctx, request, 'gallery');
+      return [{ kind: 'picks', revision: await currentRevision(ctx.db, visitor.id) }];
+    });
+  }),
+  route(checkOwnerMarker, async (ctx, { request, body }) => ({
+    isOwner: await isOwnVisit(ctx, await requireVisitor(ctx, request), body.marker),
+  })),
+  route(logOpen, async (ctx, { request, body }) => {
+    await saveOpen(ctx, await requireVisitor(ctx, request), body.marker);
+    return {};
+  }),
+];

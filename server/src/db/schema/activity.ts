@@ -1,0 +1,122 @@
+import { ACTIVITY_KINDS } from '@glassine/core/activity/kinds';
+import { sql } from 'drizzle-orm';
+import {
+  bigserial,
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { bytea, instant } from '../columns';
+import { users } from './accounts';
+import { galleries } from './galleries';
+import { visitors } from './visitors';
+import { workspaces } from './workspaces';
+
+export const activityKind = pgEnum('activity_kind', ACTIVITY_KINDS);
+export const clientActionType = pgEnum('client_action_type', ['heart', 'comment', 'selection']);
+
+/** The feed. A run of hearts or of received files is one entry, whose count grows. */
+export const activityEntries = pgTable(
+  'activity_entries',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    workspaceId: uuid()
+      .notNull()
+      .references(() => workspaces.id, { onDelete: 'cascade' }),
+    kind: activityKind().notNull(),
+    subjectId: uuid().notNull(),
+    visitorId: uuid().references(() => visitors.id, { onDelete: 'cascade' }),
+    actor: text().notNull(),
+    count: integer().notNull(),
+    /** When set, only this member and the workspace's owner see the entry. */
+    privateTo: uuid(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.workspaceId, table.updatedAt, table.id),
+    index().on(table.subjectId, table.updatedAt, table.id),
+    index().on(table.visitorId, table.updatedAt),
+  ],
+);
+
+export const clientActions = pgTable(
+  'client_actions',
+  {
+    id: uuid().primaryKey(),
+    sequence: bigserial({ mode: 'number' }),
+    galleryId: uuid()
+      .notNull()
+      .references(() => galleries.id, { onDelete: 'cascade' }),
+    /** For a reply, the client whom it answers. */
+    visitorId: uuid()
+      .notNull()
+      .references(() => visitors.id, { onDelete: 'cascade' }),
+    clientLabel: text().notNull(),
+    type: clientActionType().notNull(),
+    /** No foreign key: what was said about a photo outlives it. */
+    fileId: uuid(),
+    bodyEnc: bytea(),
+    fileIds: uuid().array(),
+    entryId: uuid(),
+    repliedBy: text(),
+    createdAt: instant().notNull(),
+    editedAt: instant(),
+    resolvedAt: instant(),
+    reopenedAt: instant(),
+    /** When anyone at the studio first read it. */
+    seenAt: instant(),
+  },
+  (table) => [
+    uniqueIndex('one_heart')
+      .on(table.visitorId, table.fileId)
+      .where(sql`${table.type} = 'heart'`),
+    index().on(table.visitorId, table.type),
+    index().on(table.galleryId, table.fileId),
+    index().on(table.entryId, table.sequence),
+  ],
+);
+
+/** The ids of the actions already applied, so that one sent again does nothing. */
+export const appliedActions = pgTable(
+  'applied_actions',
+  {
+    galleryId: uuid()
+      .notNull()
+      .references(() => galleries.id, { onDelete: 'cascade' }),
+    id: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.galleryId, table.id] })],
+);
+
+export const pickRevisions = pgTable('pick_revisions', {
+  visitorId: uuid()
+    .primaryKey()
+    .references(() => visitors.id, { onDelete: 'cascade' }),
+  revision: integer().notNull(),
+});
+
+/** A row per member and thing that they have yet to read: a heart, or a whole entry. */
+export const unreadActivity = pgTable(
+  'unread_activity',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    itemId: uuid().notNull(),
+    entryId: uuid()
+      .notNull()
+      .references(() => activityEntries.id, { onDelete: 'cascade' }),
+    mark: bigserial({ mode: 'number' }),
+    mailed: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.entryId, table.itemId] }),
+    index().on(table.entryId, table.itemId),
+  ],
+);

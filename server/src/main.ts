@@ -1,0 +1,38 @@
+import { SECOND, systemClock } from '@glassine/core/clock';
+import closeWithGrace from 'close-with-grace';
+import { createSmtpMailer } from './adapters/mail/smtpMailer';
+import { openObjects } from './adapters/objects/environment';
+import { openPushSenders } from './adapters/push/environment';
+import { buildServer } from './buildServer';
+import { loadConfig, settingsFrom } from './config';
+import type { Adapters } from './context';
+import { openPool } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import { createLogger } from './http/logging';
+import { BUILT_PAGES } from './paths';
+import { serveAppLinks } from './site/appLinks';
+import { servePages } from './site/servePages';
+
+const config = loadConfig();
+const settings = settingsFrom(config);
+const log = createLogger(config.LOG_LEVEL);
+
+const adapters: Adapters = {
+  database: openPool(config.DATABASE_URL),
+  objects: await openObjects(config),
+  mail: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  push: openPushSenders(config, settings),
+  clock: systemClock,
+};
+await migrateDatabase(adapters.database);
+
+const { app } = await buildServer(adapters, settings, log);
+serveAppLinks(app, config);
+await servePages(app, BUILT_PAGES);
+await app.listen({ host: config.HOST, port: config.PORT });
+
+closeWithGrace({ delay: 25 * SECOND }, async ({ err }) => {
+  if (err) log.error({ err }, 'stopping after a fault');
+  await app.close();
+  await adapters.database.end();
+});

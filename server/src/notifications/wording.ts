@@ -1,0 +1,40 @@
+import type { ActivityKind } from '@glassine/core/activity/kinds';
+
+const several = (count: number, thing: string): string =>
+  count === 1 ? `a ${thing}` : `${count.toLocaleString('en-GB')} ${thing}s`;
+
+const WORDING: Record<ActivityKind, [title: string, deed: (count: number) => string]> = {
+  heart: ['New favourites', (count) => `hearted ${several(count, 'photo')}`],
+  comment: [
+    'New comment',
+    (count) => (count === 1 ? 'commented on a photo' : `left ${several(count, 'comment')}`),
+  ],
+  selection: [
+    'Selection received',
+    (count) => `sent a selection of ${count === 1 ? 'one photo' : several(count, 'photo')}`,
+  ],
+  galleryOpened: ['Gallery opened', () => 'opened a gallery'],
+  linkOpened: ['Link opened', () => 'opened a link'],
+  signatureViewed: ['Document viewed', () => 'opened a document to sign'],
+  signatureSigned: ['Document signed', () => 'signed a document'],
+  signatureDeclined: ['Signature declined', () => 'declined to sign a document'],
+  filesReceived: ['Files received', (count) => `sent you ${several(count, 'file')}`],
+  dropRefused: [
+    'Files turned away',
+    () => 'tried to send you files, but there was no room for them',
+  ],
+};
+
+/** All that the server can say: it knows no title, file name or comment. */
+export function describe({
+  kind,
+  actor,
+  count,
+}: {
+  kind: ActivityKind;
+  actor: string;
+  count: number;
+}): { title: string; body: string } {
+  const [title, deed] = WORDING[kind];
+  return { title, body: `${actor || 'A client'} ${deed(count)}` };
+}
