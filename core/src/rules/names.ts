@@ -38,6 +38,13 @@ export function splitName(
 const join = (stem: string, ending: string): string =>
   [...stem].slice(0, MAX_NAME_LENGTH - lengthOf(ending)).join('') + ending;
 
+/** Someone who types "Cover" over "IMG_1.jpg" still wants a file that opens. */
+export function withExtension(typed: string, oldName: string): string {
+  const [, extension] = splitName(oldName);
+  const hasItsOwn = /\.(?=\d*[a-z])[a-z\d]{1,5}$/i.test(typed) || typed.endsWith(extension);
+  return hasItsOwn ? typed : join(typed, extension);
+}
+
 /** Makes a valid name from one that nobody typed here, such as a picked or received file's. */
 export function repairName(name: string, kind: ItemKind = 'file'): string {
   return join(...splitName(tidy(name.replaceAll('/', '-')) || 'Untitled', kind)).trim();

@@ -1,6 +1,6 @@
 import type { Item } from '@glassine/core/library/item';
 import { ItemTree } from '@glassine/core/library/itemTree';
-import type { Library } from '@glassine/core/library/library';
+import type { FolderSummary, Library } from '@glassine/core/library/library';
 import type { SyncedWorkspace } from '@glassine/core/library/syncedWorkspace';
 import { useSyncExternalStore } from 'react';
 import { useOpenWorkspace, useWorkspaceHub } from '../workspaces/useWorkspace';
@@ -35,4 +35,12 @@ export function useLibrary(workspaceId?: string): Library {
 export function useItem(id: string | null | undefined, workspaceId?: string): Item | undefined {
   const source = useSource(workspaceId);
   return useSyncExternalStore(source.subscribe, () => (id ? source.library.get(id) : undefined));
+}
+
+/** Undefined for a file, and until the whole index is here, since counts would still be rising. */
+export function useSummary({ id, kind, workspaceId }: Item): FolderSummary | undefined {
+  const source = useSource(workspaceId);
+  return useSyncExternalStore(source.subscribe, () =>
+    kind === 'folder' && source.library.isComplete ? source.library.summary(id) : undefined,
+  );
 }

@@ -1,0 +1,80 @@
+import { createFolder } from '@glassine/core/library/createFolder';
+import type { FolderItem, Item } from '@glassine/core/library/item';
+import type { Tree } from '@glassine/core/library/library';
+import { moveItems } from '@glassine/core/library/moveItems';
+import { renameItem } from '@glassine/core/library/renameItem';
+import { fitsUnder, tooDeep } from '@glassine/core/rules/depth';
+import { itemName, withExtension } from '@glassine/core/rules/names';
+import { restoreItems, trashItems } from '@glassine/core/trash/trashItems';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { toast } from '../../../components/feedback/toast';
+import { prompt } from '../../../components/sheet/ask';
+import { i18n } from '../../../locales/i18n';
+import { shortened } from '../shortened';
+
+const t = i18n.getFixedT(null, 'library');
+
+export const folderName = (library: Tree, folderId: string | null): string =>
+  shortened((folderId && library.get(folderId)?.name) || t('title'));
+
+function noteNumbering(wanted: string, name: string): void {
+  if (name !== wanted) toast.info(t('nameTaken', { name }));
+}
+
+function offerUndo(message: string, undo: () => Promise<unknown>): void {
+  const onPress = (): void => void undo().catch(toast.error);
+  toast.success(message, { action: { label: i18n.t('undo'), onPress } });
+}
+
+/** Undefined when the person cancels. */
+export async function askForNewFolder(
+  open: OpenWorkspace,
+  parentId: string | null,
+): Promise<FolderItem | undefined> {
+  if (!fitsUnder(open.library.path(parentId).length)) throw tooDeep();
+  let folder: FolderItem | undefined;
+  await prompt({
+    title: t('newFolder.title'),
+    label: t('name'),
+    confirmLabel: t('newFolder.confirm'),
+    schema: itemName,
+    async onSubmit(name) {
+      folder = await createFolder(open, parentId, name);
+      noteNumbering(name, folder.name);
+    },
+  });
+  return folder;
+}
+
+export async function askToRename(open: OpenWorkspace, item: Item): Promise<void> {
+  await prompt({
+    title: t(`rename.${item.kind}`),
+    label: t('name'),
+    confirmLabel: t('actions.rename'),
+    initialValue: item.name,
+    schema: itemName,
+    input: { autoCorrect: false },
+    async onSubmit(typed) {
+      const wanted = item.kind === 'file' ? withExtension(typed, item.name) : typed;
+      noteNumbering(wanted, await renameItem(open, item.id, wanted));
+    },
+  });
+}
+
+/** The items are from one folder. */
+export async function moveWithUndo(
+  open: OpenWorkspace,
+  items: readonly Item[],
+  folderId: string | null,
+): Promise<void> {
+  const ids = items.map(({ id }) => id);
+  await moveItems(open, ids, folderId);
+  const message = t('move.done', { count: ids.length, folder: folderName(open.library, folderId) });
+  offerUndo(message, () => moveItems(open, ids, items[0]?.parentId ?? null));
+}
+
+export async function deleteWithUndo(open: OpenWorkspace, items: readonly Item[]): Promise<void> {
+  const ids = items.map(({ id }) => id);
+  await trashItems(open, ids);
+  offerUndo(t('deleted', { count: ids.length }), () => restoreItems(open, ids));
+}
