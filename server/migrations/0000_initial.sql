@@ -241,6 +241,29 @@ CREATE TABLE "shares" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "rosters" (
+	"workspace_id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"sealed_roster" "bytea" NOT NULL,
+	"rotation_owed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "teammates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"sealed_offer" "bytea" NOT NULL,
+	"member_id" uuid,
+	"owner_key_pin" "bytea",
+	"member_key_pin" "bytea",
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "teammates_tokenHash_unique" UNIQUE("token_hash"),
+	CONSTRAINT "teammates_address" UNIQUE("owner_id","email"),
+	CONSTRAINT "teammates_member" UNIQUE("member_id","owner_id")
+);
+--> statement-breakpoint
 CREATE TABLE "file_objects" (
 	"key" text PRIMARY KEY NOT NULL,
 	"file_id" uuid,
@@ -374,6 +397,9 @@ ALTER TABLE "link_holders" ADD CONSTRAINT "link_holders_user_id_users_id_fk" FOR
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rosters" ADD CONSTRAINT "rosters_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teammates" ADD CONSTRAINT "teammates_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teammates" ADD CONSTRAINT "teammates_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_objects" ADD CONSTRAINT "file_objects_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -418,6 +444,7 @@ CREATE INDEX "share_links_share_id_index" ON "share_links" USING btree ("share_i
 CREATE INDEX "share_links_created_by_index" ON "share_links" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "shares_workspace_id_target_type_index" ON "shares" USING btree ("workspace_id","target_type");--> statement-breakpoint
 CREATE INDEX "shares_target_id_index" ON "shares" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "teammates_email_index" ON "teammates" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "file_objects_file_id_index" ON "file_objects" USING btree ("file_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "file_objects_file_id_rendition_part_index" ON "file_objects" USING btree ("file_id","rendition","part") WHERE "file_objects"."committed";--> statement-breakpoint
 CREATE INDEX "file_objects_created_at_index" ON "file_objects" USING btree ("created_at") WHERE not "file_objects"."committed";--> statement-breakpoint

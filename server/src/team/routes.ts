@@ -1,3 +1,32 @@
+import * as api from '@glassine/core/api/team';
 import type { Area } from '../area';
+import { route } from '../http/route';
+import { invite } from './invite';
+import { accept, claim, studiosOf } from './join';
+import { leave } from './leave';
+import { teamOf } from './listTeam';
+import { changeRosters, confirm, remove } from './manage';
 
-export const teamArea: Area = { routes: [] };
+const done = (): Record<string, never> => ({});
+
+export const teamArea: Area = {
+  routes: [
+    route(api.getTeam, (ctx, { caller }) => teamOf(ctx, caller)),
+    route(api.postInvitation, (ctx, { caller, body }) => invite(ctx, caller, body).then(done)),
+    route(api.confirmTeammate, (ctx, { caller, params, body }) =>
+      confirm(ctx, caller, params.id, body).then(done),
+    ),
+    route(api.removeTeammate, (ctx, { caller, params, body }) =>
+      remove(ctx, caller, params.id, body.rosters).then(done),
+    ),
+    route(api.putRosters, (ctx, { caller, body }) =>
+      changeRosters(ctx, caller, body.rosters).then(done),
+    ),
+    route(api.listStudios, async (ctx, { caller }) => ({ studios: await studiosOf(ctx, caller) })),
+    route(api.claimInvitation, (ctx, { caller, body }) => claim(ctx, caller, body.token)),
+    route(api.acceptInvitation, (ctx, { caller, params, body }) =>
+      accept(ctx, caller, params.id, body.ownerKeyPin).then(done),
+    ),
+    route(api.leaveStudio, (ctx, { caller, params }) => leave(ctx, caller, params.id).then(done)),
+  ],
+};

@@ -1,0 +1,95 @@
+import * as z from 'zod';
+import type { Account } from '../accounts/account';
+import { ApiError } from '../api/errors';
+import { memberRole, type RosterChange, type RosterRow } from '../api/team';
+import { fromBase64, type Base64, type Bytes } from '../bytes';
+import { sealedJson } from '../crypto/sealed';
+import {
+  boxWorkspaceKey,
+  rotateKeyring,
+  workspaceKey,
+  type Keyring,
+} from '../crypto/workspaceKeys';
+
+const entry = z.object({ userId: z.string(), publicKey: z.string(), role: memberRole });
+export type RosterEntry = z.infer<typeof entry>;
+
+/** Under the owner's personal key. */
+const sealedRoster = sealedJson(
+  'roster',
+  z.object({ keyVersion: z.int(), members: z.array(entry) }),
+);
+
+const placeOf = (workspaceId: string, version: number): string => `${workspaceId}/${version}`;
+
+/** Who is in a workspace besides its owner. Keys are boxed from this, never from the server's list. */
+export interface Roster {
+  keyring: Keyring;
+  version: number;
+  members: RosterEntry[];
+}
+
+export const staleTeam = (): ApiError =>
+  new ApiError(409, 'stale_team', 'Your team has just changed. Try again.');
+
+export async function openRoster(
+  account: Account,
+  keyring: Keyring,
+  row?: RosterRow,
+): Promise<Roster> {
+  if (!row) return { keyring, version: 0, members: [] };
+  const { primitives, keys } = account;
+  const place = placeOf(keyring.workspaceId, row.version);
+  const { keyVersion, members } = await sealedRoster.open(
+    primitives,
+    keys.personalKey,
+    place,
+    row.sealedRoster,
+  );
+  // Every removal rotates, so a roster from before one cannot be passed off as current.
+  if (keyVersion !== keyring.keyVersion) throw staleTeam();
+  return { keyring, version: row.version, members };
+}
+
+export async function nextRoster(
+  account: Account,
+  old: Roster,
+  next: { members: RosterEntry[]; rotate: boolean },
+): Promise<RosterChange> {
+  const { primitives, keys, userId: ownerId } = account;
+  const rotated = next.rotate ? await rotateKeyring(primitives, old.keyring) : undefined;
+  const keyring = rotated?.keyring ?? old.keyring;
+  const { workspaceId, keyVersion } = keyring;
+  const version = old.version + 1;
+
+  const boxFor = (memberId: string, memberPublicKey: Bytes): Promise<Base64> =>
+    boxWorkspaceKey(
+      primitives,
+      { owner: keys.pair, memberPublicKey },
+      { workspaceId, keyVersion, memberId },
+      workspaceKey(keyring),
+    );
+
+  return {
+    workspaceId,
+    version,
+    keyVersion,
+    sealedRoster: await sealedRoster.seal(
+      primitives,
+      keys.personalKey,
+      placeOf(workspaceId, version),
+      { keyVersion, members: next.members },
+    ),
+    rotation: rotated && {
+      previousKeyWrapped: rotated.previousKeyWrapped,
+      wrappedForOwner: await boxFor(ownerId, keys.pair.publicKey),
+    },
+    members: await Promise.all(
+      next.members.map(async ({ userId, role, publicKey }) => ({
+        userId,
+        role,
+        wrappedWorkspaceKey: await boxFor(userId, fromBase64(publicKey)),
+      })),
+    ),
+  };
+}

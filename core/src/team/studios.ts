@@ -1,0 +1,35 @@
+import type { Account } from '../accounts/account';
+import { acceptInvitation, listStudios, type Person, type StudioRow } from '../api/team';
+import { fromBase64 } from '../bytes';
+import { asPinned, pinPerson } from './pins';
+import { safetyWords } from './safetyWords';
+import type { Teammate } from './team';
+
+/** Another owner's team, as someone in it or invited to it sees it. */
+export interface Studio {
+  id: string;
+  owner: Person;
+  status: Teammate['status'];
+  safetyWords: string[];
+}
+
+function statusOf({ ownerKeyPin, confirmed }: StudioRow): Studio['status'] {
+  if (ownerKeyPin === null) return 'invited';
+  return confirmed ? 'member' : 'accepted';
+}
+
+export async function loadStudios(account: Account): Promise<Studio[]> {
+  const { studios } = await account.api.call(listStudios);
+  return Promise.all(
+    studios.map(async (row) => {
+      const owner = await asPinned(account, row.owner, row.ownerKeyPin);
+      const words = safetyWords(fromBase64(owner.publicKey), account.keys.pair.publicKey);
+      return { id: row.id, owner, status: statusOf(row), safetyWords: words };
+    }),
+  );
+}
+
+export async function joinStudio(account: Account, { id, owner }: Studio): Promise<void> {
+  const ownerKeyPin = await pinPerson(account, owner);
+  await account.api.call(acceptInvitation, { params: { id }, body: { ownerKeyPin } });
+}

@@ -1,0 +1,107 @@
+import * as z from 'zod';
+import type { Account } from '../accounts/account';
+import { isApiError } from '../api/errors';
+import { getTeam, memberRole, type Person, type TeammateRow } from '../api/team';
+import { fromBase64 } from '../bytes';
+import { sealedJson } from '../crypto/sealed';
+import { loadWorkspaces } from '../workspaces/loadWorkspaces';
+import { asPinned } from './pins';
+import { openRoster, type Roster } from './roster';
+import { safetyWords } from './safetyWords';
+
+const STALE_RETRIES = 3;
+
+/** A role in each workspace that someone can see, by workspace id. */
+export const teamAccess = z.record(z.string(), memberRole);
+export type TeamAccess = z.infer<typeof teamAccess>;
+
+/** Under the owner's personal key, bound to the invited address. */
+export const sealedOffer = sealedJson('team offer', teamAccess);
+
+interface Listed {
+  id: string;
+  email: string;
+  /** What is on offer, until they are a member. */
+  access: TeamAccess;
+}
+
+type Invited = Listed & { status: 'invited'; expiresAt: number };
+export type Joined = Listed & {
+  status: 'accepted' | 'member';
+  person: Person;
+  safetyWords: string[];
+};
+export type Teammate = Invited | Joined;
+
+export interface Team {
+  teammates: Teammate[];
+  rosters: Roster[];
+}
+
+export const personName = ({ displayName, email }: Person): string => displayName || email;
+
+/** Another of the owner's devices, or someone leaving, may change the team in the middle. */
+export async function retryIfStale<T>(
+  attempt: () => Promise<T>,
+  retries = STALE_RETRIES,
+): Promise<T> {
+  try {
+    return await attempt();
+  } catch (error) {
+    if (retries === 0 || !isApiError(error, 'stale_team')) throw error;
+    return retryIfStale(attempt, retries - 1);
+  }
+}
+
+function accessOf(rosters: Roster[], userId: string): TeamAccess {
+  return Object.fromEntries(
+    rosters.flatMap(({ keyring, members }) =>
+      members.filter((one) => one.userId === userId).map(({ role }) => [keyring.workspaceId, role]),
+    ),
+  );
+}
+
+async function openTeammate(
+  account: Account,
+  rosters: Roster[],
+  row: TeammateRow,
+): Promise<Teammate> {
+  const { id, email, expiresAt, member, memberKeyPin } = row;
+  const { primitives, keys } = account;
+  const offer = await sealedOffer.open(primitives, keys.personalKey, email, row.sealedOffer);
+  if (!member) return { id, email, access: offer, status: 'invited', expiresAt };
+  const person = await asPinned(account, member, memberKeyPin);
+  const joined = {
+    id,
+    email,
+    person,
+    safetyWords: safetyWords(keys.pair.publicKey, fromBase64(person.publicKey)),
+  };
+  return memberKeyPin === null
+    ? { ...joined, status: 'accepted', access: offer }
+    : { ...joined, status: 'member', access: accessOf(rosters, person.userId) };
+}
+
+/** The account's own team, decrypted. */
+export function loadTeam(account: Account): Promise<Team> {
+  return retryIfStale(async () => {
+    const rows = await account.api.call(getTeam);
+    const worksAlone = rows.teammates.length === 0 && rows.rosters.length === 0;
+    const workspaces = worksAlone ? [] : await loadWorkspaces(account);
+    const rosters = await Promise.all(
+      workspaces
+        .filter(({ ownerId }) => ownerId === account.userId)
+        .map(({ id, keyring }) =>
+          openRoster(
+            account,
+            keyring,
+            rows.rosters.find((row) => row.workspaceId === id),
+          ),
+        ),
+    );
+    const teammates = await Promise.all(
+      rows.teammates.map((row) => openTeammate(account, rosters, row)),
+    );
+    return { teammates, rosters };
+  });
+}

@@ -1,0 +1,94 @@
+import type { EndpointInput } from '@glassine/core/api/endpoint';
+import { ApiError } from '@glassine/core/api/errors';
+import { MAX_TEAMMATES, type postInvitation } from '@glassine/core/api/team';
+import { DAY } from '@glassine/core/clock';
+import { and, eq, isNull, ne } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import { loadUser, type User } from '../accounts/profile';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { users } from '../db/schema/accounts';
+import { teammates } from '../db/schema/team';
+import { hashToken, newToken } from '../http/tokens';
+import { enqueue } from '../jobs/job';
+import { spend } from '../limits/rateLimit';
+import type { Letter } from '../mail/letter';
+import { sendLetter } from '../mail/sendLetter';
+import { announceTeam, lockTeam } from './teamLock';
+
+const VALID_MS = 14 * DAY;
+
+const message = 'You’ve sent a lot of invitations today. Try again tomorrow.';
+const PER_OWNER = { name: 'invitations', most: 100, perMs: DAY, message };
+const PER_ADDRESS = { name: 'invitationsToOne', most: 5, perMs: DAY, message };
+
+export const alreadyInTeam = (): ApiError =>
+  new ApiError(409, 'already_in_team', 'That account is already in this team.');
+
+function invitation(ctx: Context, owner: User, to: string, token: string): Letter {
+  const sender = owner.displayName ? `${owner.displayName} (${owner.email})` : owner.email;
+  return {
+    to,
+    subject: `${owner.displayName || owner.email} invited you to their team on Glassine`,
+    heading: 'You’re invited to a team',
+    paragraphs: [
+      `${sender} would like you to work with them on Glassine, where photographers keep and deliver their work, encrypted.`,
+      'Sign in or make a free account, accept, then compare your safety words with theirs.',
+    ],
+    button: { label: 'See the invitation', url: `${ctx.settings.publicUrl}/join?token=${token}` },
+    footnote: 'The invitation lasts 14 days. If you don’t know the sender, ignore it.',
+  };
+}
+
+async function requireRoomFor(
+  tx: Database,
+  ownerId: string,
+  email: string,
+  memberId?: string,
+): Promise<void> {
+  const others = await tx
+    .select({ memberId: teammates.memberId })
+    .from(teammates)
+    .where(and(eq(teammates.ownerId, ownerId), ne(teammates.email, email)));
+  if (others.some((other) => other.memberId === memberId)) throw alreadyInTeam();
+  if (others.length >= MAX_TEAMMATES) {
+    throw new ApiError(422, 'team_full', `A team can have at most ${MAX_TEAMMATES} people.`);
+  }
+}
+
+/** The answer is the same whether or not the address has an account. */
+export async function invite(
+  ctx: Context,
+  { userId: ownerId }: Caller,
+  { email, sealedOffer }: EndpointInput<typeof postInvitation>['body'],
+): Promise<void> {
+  const owner = await loadUser(ctx.db, ownerId);
+  if (email === owner.email) throw new ApiError(422, 'own_address', 'That’s your own address.');
+  await spend(ctx, PER_OWNER, ownerId);
+  await spend(ctx, PER_ADDRESS, `${ownerId}:${email}`);
+  const now = ctx.clock.now();
+  const token = newToken();
+  const offer = {
+    sealedOffer,
+    tokenHash: hashToken(token),
+    memberId: null,
+    expiresAt: now + VALID_MS,
+  };
+
+  await ctx.db.transaction(async (tx) => {
+    await lockTeam(tx, ownerId);
+    const [invitee] = await tx.select({ id: users.id }).from(users).where(eq(users.email, email));
+    await requireRoomFor(tx, ownerId, email, invitee?.id);
+    const { rowCount } = await tx
+      .insert(teammates)
+      .values({ ownerId, email, createdAt: now, ...offer })
+      .onConflictDoUpdate({
+        target: [teammates.ownerId, teammates.email],
+        set: offer,
+        setWhere: isNull(teammates.ownerKeyPin),
+      });
+    if (!rowCount) throw alreadyInTeam();
+    await enqueue(tx, sendLetter, invitation(ctx, owner, email, token));
+    await announceTeam(tx, { ownerId, memberId: invitee?.id ?? null });
+  });
+}

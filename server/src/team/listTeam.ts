@@ -1,0 +1,42 @@
+import type { EndpointOutput } from '@glassine/core/api/endpoint';
+import type { getTeam, Person } from '@glassine/core/api/team';
+import { eq, getTableColumns } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { User } from '../accounts/profile';
+import type { Context } from '../context';
+import { users } from '../db/schema/accounts';
+import { rosters, teammates } from '../db/schema/team';
+import { workspaces } from '../db/schema/workspaces';
+
+/** Only an unlocked session can invite or accept, so both sides have a key. */
+export const toPerson = ({ id, email, displayName, publicKey }: User): Person => ({
+  userId: id,
+  email,
+  displayName,
+  publicKey: publicKey ?? '',
+});
+
+export async function teamOf(
+  { db }: Context,
+  { userId }: Caller,
+): Promise<EndpointOutput<typeof getTeam>> {
+  // Rosters first: read second, they could name someone whom the list still shows as unconfirmed.
+  const rosterRows = await db
+    .select(getTableColumns(rosters))
+    .from(rosters)
+    .innerJoin(workspaces, eq(workspaces.id, rosters.workspaceId))
+    .where(eq(workspaces.ownerId, userId));
+  const rows = await db
+    .select({ teammate: teammates, member: users })
+    .from(teammates)
+    .leftJoin(users, eq(users.id, teammates.memberId))
+    .where(eq(teammates.ownerId, userId))
+    .orderBy(teammates.createdAt, teammates.id);
+  return {
+    rosters: rosterRows,
+    teammates: rows.map(({ teammate, member }) => ({
+      ...teammate,
+      member: member && teammate.ownerKeyPin !== null ? toPerson(member) : null,
+    })),
+  };
+}
