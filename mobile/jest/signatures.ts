@@ -1,4 +1,8 @@
-import type { SignaturesServices } from '../src/services/types/signatures';
+import { createElement } from 'react';
+import { View } from 'react-native';
 import type { ServiceFactory } from '../src/services/types/general';
+import type { SignaturesServices } from '../src/services/types/signatures';
 
-export const signaturesServices: ServiceFactory<SignaturesServices> = () => ({});
+export const signaturesServices: ServiceFactory<SignaturesServices> = () => ({
+  PdfFrame: ({ label }) => createElement(View, { 'aria-label': label }),
+});

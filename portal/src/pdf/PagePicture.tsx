@@ -1,0 +1,45 @@
+import type { PDFPageProxy } from 'pdfjs-dist';
+import type { JSX } from 'preact';
+import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
+
+/** Half of what iOS allows one canvas, since a few pages are alive at once. */
+const MOST_PIXELS = 8_000_000;
+const SETTLE_MS = 150;
+
+/** While a pinch goes on the old picture is stretched, and it is drawn again once that settles. */
+function useSettled(width: number): number {
+  const [settled, setSettled] = useState(width);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(width), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [width]);
+  return settled;
+}
+
+export function PagePicture({ page, width }: { page: PDFPageProxy; width: number }): JSX.Element {
+  const holder = useRef<HTMLDivElement>(null);
+  const drawnWidth = useSettled(width);
+
+  useLayoutEffect(() => {
+    const size = page.getViewport({ scale: 1 });
+    const sharp = (drawnWidth * devicePixelRatio) / size.width;
+    const scale = Math.min(sharp, Math.sqrt(MOST_PIXELS / (size.width * size.height)));
+    const viewport = page.getViewport({ scale });
+    const canvas = document.createElement('canvas');
+    canvas.width = Math.round(viewport.width);
+    canvas.height = Math.round(viewport.height);
+    const task = page.render({ canvas, viewport });
+    task.promise.then(
+      () => holder.current?.replaceChildren(canvas),
+      (error: Error) => {
+        if (error.name === 'RenderingCancelledException') return;
+        holder.current?.replaceChildren('This page can’t be shown.');
+      },
+    );
+    return () => task.cancel();
+  }, [page, drawnWidth]);
+
+  useEffect(() => () => void page.cleanup(), [page]);
+
+  return <div class="pdf-picture" ref={holder} />;
+}

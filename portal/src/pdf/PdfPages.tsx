@@ -1,0 +1,119 @@
+import type { Bytes } from '@glassine/core/bytes';
+import { clamp, type Size, type Spot } from '@glassine/core/signing/fields';
+import type { PDFPageProxy } from 'pdfjs-dist';
+import type { ComponentChildren, JSX } from 'preact';
+import { useCallback, useEffect, useRef, useState } from 'preact/hooks';
+import { PdfPage } from './PdfPage';
+import { usePdf } from './usePdf';
+import { useSize } from './useSize';
+import { LEAST_ZOOM, MOST_ZOOM, useZoom } from './useZoom';
+import './pdf.css';
+
+const GUTTER = 12;
+const WIDEST_PAGE = 820;
+const ZOOM_STEP = 1.4;
+
+interface Props {
+  /** Undefined while the document is on its way. */
+  bytes: Bytes | undefined;
+  label: string;
+  /** What lies on a page, given its number from 0 and its size in points. */
+  overlay?: (page: number, size: Size) => ComponentChildren;
+  /** Told which spot is in the middle of the view. */
+  onLook?: (spot: Spot) => void;
+}
+
+function sizeOf(page: PDFPageProxy): Size {
+  const { width, height } = page.getViewport({ scale: 1 });
+  return { width, height };
+}
+
+function middleOf(scroller: HTMLElement, pages: PDFPageProxy[]): Spot | undefined {
+  const view = scroller.getBoundingClientRect();
+  const [x, y] = [view.x + view.width / 2, view.y + view.height / 2];
+  const sheets = Array.from(scroller.querySelectorAll('.pdf-page'), (sheet) =>
+    sheet.getBoundingClientRect(),
+  );
+  const index = Math.max(sheets.filter(({ top }) => top <= y).length - 1, 0);
+  const [sheet, page] = [sheets[index], pages[index]];
+  if (!sheet || !page) return undefined;
+  return {
+    page: index,
+    x: clamp((x - sheet.x) / sheet.width, 0, 1),
+    y: clamp((y - sheet.y) / sheet.height, 0, 1),
+    pageSize: sizeOf(page),
+  };
+}
+
+/** The one view of a PDF's pages, for the portal and, in a frame, the app. It fills its parent. */
+export function PdfPages({ bytes, label, overlay, onLook }: Props): JSX.Element {
+  const scroller = useRef<HTMLDivElement>(null);
+  const { pages, pageCount, problem } = usePdf(bytes);
+  const { zoom, zoomBy, gestures } = useZoom(scroller);
+  const width = Math.round(clamp(useSize(scroller).width - 2 * GUTTER, 0, WIDEST_PAGE) * zoom);
+  const [current, setCurrent] = useState(0);
+
+  const look = useCallback(() => {
+    const spot = scroller.current && middleOf(scroller.current, pages);
+    if (!spot) return;
+    setCurrent(spot.page);
+    onLook?.(spot);
+  }, [pages, onLook]);
+  useEffect(look, [look, width]);
+
+  return (
+    <div class="pdf">
+      <div
+        class="pdf-scroller"
+        ref={scroller}
+        role="document"
+        aria-label={label}
+        tabIndex={0}
+        onScroll={look}
+        {...gestures}
+      >
+        <div class="pdf-column" style={{ paddingInline: `${GUTTER}px` }}>
+          {pages.length === 0 && (
+            <div
+              class="pdf-blank"
+              style={{ width: `${width}px` }}
+              role="status"
+              aria-busy={!problem}
+            >
+              {problem ?? 'Opening the document…'}
+            </div>
+          )}
+          {width > 0 &&
+            pages.map((page, index) => (
+              <PdfPage key={index} page={page} width={width} scroller={scroller}>
+                {overlay?.(index, sizeOf(page))}
+              </PdfPage>
+            ))}
+        </div>
+      </div>
+      {pages.length > 0 && (
+        <div class="pdf-controls">
+          <button
+            type="button"
+            aria-label="Zoom out"
+            aria-disabled={zoom <= LEAST_ZOOM}
+            onClick={() => zoomBy(1 / ZOOM_STEP)}
+          >
+            −
+          </button>
+          <span>
+            {current + 1} of {pageCount}
+          </span>
+          <button
+            type="button"
+            aria-label="Zoom in"
+            aria-disabled={zoom >= MOST_ZOOM}
+            onClick={() => zoomBy(ZOOM_STEP)}
+          >
+            +
+          </button>
+        </div>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Bytes } from '@glassine/core/bytes';
+import type { Spot } from '@glassine/core/signing/fields';
+import type { FrameView } from '@glassine/core/signing/frameMessages';
+import type { JSX } from 'preact';
+import { PdfPages } from '../PdfPages';
+import { Cover } from './Cover';
+import { tellHost } from './host';
+import { PlacedField } from './PlacedField';
+
+const tellSpot = (spot: Spot): void => tellHost({ type: 'looking', spot });
+
+export function Frame({ bytes, view }: { bytes: Bytes | undefined; view: FrameView }): JSX.Element {
+  if (view.mode === 'cover') return <Cover bytes={bytes} />;
+  const { label, insets = { top: 0, bottom: 0 }, marks, selectedId } = view;
+  return (
+    <div
+      style={{ '--pdf-top': `${insets.top}px`, '--pdf-bottom': `${insets.bottom}px` }}
+      onClick={() => selectedId && tellHost({ type: 'selected', id: null })}
+    >
+      <PdfPages
+        bytes={bytes}
+        label={label}
+        onLook={marks && tellSpot}
+        overlay={(page, pageSize) =>
+          marks
+            ?.filter(({ field }) => field.page === page)
+            .map((mark) => (
+              <PlacedField
+                key={mark.field.id}
+                mark={mark}
+                pageSize={pageSize}
+                selected={mark.field.id === selectedId}
+              />
+            ))
+        }
+      />
+    </div>
+  );
+}

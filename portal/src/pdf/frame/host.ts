@@ -1,0 +1,21 @@
+import type { FromFrame, ToFrame } from '@glassine/core/signing/frameMessages';
+
+declare global {
+  interface Window {
+    /** Present inside the phone app's web view. */
+    ReactNativeWebView?: { postMessage(text: string): void };
+  }
+}
+
+/** With no target origin, a browser delivers the message only to a parent of our own origin. */
+export function tellHost(message: FromFrame): void {
+  (window.ReactNativeWebView ?? window.parent).postMessage(JSON.stringify(message));
+}
+
+/** On a phone the page is its own parent, and the app posts from inside it. */
+export function listenToHost(handle: (message: ToFrame) => void): void {
+  window.addEventListener('message', ({ source, origin, data }: MessageEvent<string>) => {
+    if (source === window.parent && origin === window.origin) handle(JSON.parse(data) as ToFrame);
+  });
+  tellHost({ type: 'ready' });
+}

@@ -1,0 +1,35 @@
+import { fromBase64, type Bytes } from '@glassine/core/bytes';
+import type { FrameView, ToFrame } from '@glassine/core/signing/frameMessages';
+import { render } from 'preact';
+import { letter } from '../letter';
+import { listenToHost, tellHost } from './host';
+import './frame.css';
+
+let arriving: Bytes = new Uint8Array();
+let bytes: Bytes | undefined;
+let view: FrameView | undefined;
+
+function takePiece({ offset, total, bytes: text }: Extract<ToFrame, { type: 'piece' }>): void {
+  const piece = fromBase64(text);
+  if (offset === 0) arriving = new Uint8Array(total);
+  arriving.set(piece, offset);
+  bytes = offset + piece.length === total ? arriving : undefined;
+}
+
+async function show(): Promise<void> {
+  // A frame that only does lettering never loads pdf.js.
+  const { Frame } = await import('./Frame');
+  if (view) render(<Frame bytes={bytes} view={view} />, document.body);
+}
+
+listenToHost((message) => {
+  if (message.type === 'letter') {
+    void letter(message.order)
+      .catch(() => null)
+      .then((ink) => tellHost({ type: 'lettered', id: message.id, ink }));
+    return;
+  }
+  if (message.type === 'piece') takePiece(message);
+  else view = message.view;
+  void show();
+});

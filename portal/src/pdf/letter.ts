@@ -1,0 +1,15 @@
+import { SCRIPT_FAMILY, traceLettering } from '@glassine/core/signing/tracing';
+import type { Letterer } from '@glassine/core/signing/writing';
+import '@fontsource/mrs-saint-delafield/400.css';
+
+function newSurface(width: number, height: number): CanvasRenderingContext2D {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const surface = canvas.getContext('2d', { willReadFrequently: true });
+  if (!surface) throw new Error('This browser can’t draw text.');
+  return surface;
+}
+
+export const letter: Letterer = async (order) => {
+  if (order.face === 'script') await document.fonts.load(`1em "${SCRIPT_FAMILY}"`, order.text);
+  return traceLettering(newSurface, order);
+};

@@ -1,0 +1,148 @@
+.pdf,
+.pdf-scroller,
+.pdf-picture,
+.pdf-text {
+  position: absolute;
+  inset: 0;
+}
+
+.pdf-scroller {
+  overflow: auto;
+  overscroll-behavior: contain;
+  scrollbar-gutter: stable;
+  scrollbar-width: thin;
+  scrollbar-color: #8a857d transparent;
+  touch-action: pan-x pan-y;
+  outline-offset: -2px;
+}
+
+.pdf-column {
+  display: grid;
+  gap: 12px;
+  width: max-content;
+  margin-inline: auto;
+  padding-block: calc(var(--pdf-top, 0px) + 12px) calc(var(--pdf-bottom, 0px) + 68px);
+}
+
+/* Paper is white in every theme. */
+.pdf-page,
+.pdf-blank {
+  position: relative;
+  border-radius: 4px;
+  background: #fff;
+  color: #6f685f;
+  color-scheme: light;
+  box-shadow:
+    0 1px 3px rgb(32 29 26 / 12%),
+    0 8px 24px rgb(32 29 26 / 10%);
+}
+
+.pdf-blank,
+.pdf-picture {
+  display: grid;
+  place-items: center;
+  font-size: 15px;
+  text-align: center;
+}
+
+.pdf-blank {
+  box-sizing: border-box;
+  height: 60vh;
+  padding: 24px;
+}
+
+.pdf-picture,
+.pdf-picture canvas {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  border-radius: inherit;
+}
+
+/* These rules, and the variables in them, are what pdf.js's text layer expects. */
+.pdf-text {
+  --scale-round-x: 1px;
+  --scale-round-y: 1px;
+  --min-font-size: 1;
+  overflow: clip;
+  line-height: 1;
+  letter-spacing: normal;
+  text-align: initial;
+  text-size-adjust: none;
+  forced-color-adjust: none;
+  transform-origin: 0 0;
+}
+
+.pdf-text :is(span, br) {
+  position: absolute;
+  color: transparent;
+  font-size: calc(var(--total-scale-factor) * var(--min-font-size) * var(--font-height, 0px));
+  white-space: pre;
+  cursor: text;
+  transform: rotate(var(--rotate, 0deg)) scaleX(var(--scale-x, 1))
+    scale(calc(1 / var(--min-font-size)));
+  transform-origin: 0 0;
+}
+
+.pdf-text ::selection {
+  background: rgb(29 78 137 / 25%);
+  color: transparent;
+}
+
+.pdf-text[data-main-rotation='90'] {
+  transform: rotate(90deg) translateY(-100%);
+}
+
+.pdf-text[data-main-rotation='180'] {
+  transform: rotate(180deg) translate(-100%, -100%);
+}
+
+.pdf-text[data-main-rotation='270'] {
+  transform: rotate(270deg) translateX(-100%);
+}
+
+.hiddenCanvasElement {
+  display: none;
+}
+
+.pdf-controls {
+  position: absolute;
+  right: 16px;
+  bottom: calc(var(--pdf-bottom, 0px) + 12px);
+  z-index: 2;
+  display: flex;
+  align-items: center;
+  border-radius: 22px;
+  background: rgb(32 29 26 / 88%);
+  box-shadow: 0 0 0 1px rgb(255 255 255 / 16%);
+  color: #fff;
+  font-size: 13px;
+  font-weight: 600;
+  font-variant-numeric: tabular-nums;
+  user-select: none;
+}
+
+.pdf-controls button {
+  width: 44px;
+  height: 44px;
+  padding: 0;
+  border: 0;
+  border-radius: 50%;
+  background: none;
+  color: inherit;
+  font: inherit;
+  font-size: 20px;
+  font-weight: 400;
+  text-align: center;
+  cursor: pointer;
+  touch-action: manipulation;
+}
+
+.pdf-controls button:active {
+  background: rgb(255 255 255 / 18%);
+}
+
+.pdf-controls button[aria-disabled='true'] {
+  opacity: 0.4;
+  cursor: default;
+}
