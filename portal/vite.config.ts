@@ -9,4 +9,14 @@ export default defineConfig({
     modulePreload: { polyfill: false },
     reportCompressedSize: false,
   },
+  worker: {
+    format: 'es',
+    rolldownOptions: {
+      output: {
+        // A service worker is known by its address, which must outlive each release.
+        entryFileNames: ({ name }) =>
+          name === 'serviceWorker' ? 'worker.js' : 'assets/[name]-[hash].js',
+      },
+    },
+  },
 });

@@ -5,11 +5,10 @@ import './kit/base.css';
 import { render } from 'preact';
 import { App } from './App';
 import { takeLinkAddress } from './link/address';
+import { followHistory } from './link/place';
 import { beginVisit } from './link/visit';
 
 const address = takeLinkAddress();
 const root = document.getElementById('root');
 if (root) render(<App visit={address && isSecureContext ? beginVisit(address) : null} />, root);
-
-// Pasting the whole link over a cut one changes only the fragment, which loads nothing by itself.
-addEventListener('hashchange', () => location.reload());
+followHistory();

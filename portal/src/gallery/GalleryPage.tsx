@@ -1,5 +1,74 @@
+import { themeAt } from '@glassine/core/galleries/themes';
+import type { SharedGallery } from '@glassine/core/visitors/openLink';
+import { imageOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { useLayoutEffect, useMemo } from 'preact/hooks';
+import { ActivityProvider } from '../activity/ActivityProvider';
+import { EmptyFilter } from '../activity/EmptyFilter';
+import { FilterTabs } from '../activity/FilterTabs';
+import { SelectionBar } from '../activity/SelectionBar';
+import { favouriteIds, shownIds } from '../activity/shownIds';
+import { DownloadAllButton } from '../downloads/DownloadAllButton';
+import { createCollection } from '../items/collection';
+import { FileBrowser } from '../items/FileBrowser';
+import { CollectionProvider, pagesOf } from '../items/useCollection';
+import { Message } from '../kit/MessagePage';
+import { PageFooter } from '../kit/PageFooter';
+import { useDocumentTitle } from '../kit/useDocumentTitle';
+import { useLink } from '../link/useLink';
+import { items as text } from '../locales/en/items';
+import { Cover } from './Cover';
+import './GalleryPage.css';
+import { PhotoActions } from './PhotoActions';
+import { wearTheme } from './wearTheme';
+
+/** Comes first on the page, so that the theme is on before the grid is measured. */
+function Dress({ gallery: { theme, title } }: { gallery: SharedGallery }): null {
+  useLayoutEffect(() => wearTheme(themeAt(theme)), [theme]);
+  useDocumentTitle(title);
+  return null;
+}
+
+function Photos({ gallery }: { gallery: SharedGallery }): JSX.Element {
+  const only = shownIds.value;
+  return (
+    <FileBrowser
+      layout={gallery.layout}
+      sections={gallery.sections}
+      only={only}
+      Actions={PhotoActions}
+      start={<FilterTabs />}
+      end={<DownloadAllButton name={gallery.title} favouriteIds={favouriteIds} />}
+      empty={only ? <EmptyFilter /> : <Message icon={imageOutline} {...text.emptyGallery} />}
+    />
+  );
+}
 
 export function GalleryPage(): JSX.Element | null {
-  return null;
+  const link = useLink();
+  const collection = useMemo(() => createCollection(pagesOf(link), link.listing), [link]);
+  const { gallery, expiresAt } = link;
+  if (!gallery) return null;
+
+  return (
+    <CollectionProvider value={collection}>
+      <Dress gallery={gallery} />
+      <ActivityProvider>
+        <div class={`gallery layout-${gallery.layout}`}>
+          <Cover gallery={gallery} />
+          <main>
+            {gallery.note && (
+              <p class="gallery-note" dir="auto">
+                {gallery.note}
+              </p>
+            )}
+            <Photos gallery={gallery} />
+            {expiresAt && <p class="gallery-expiry detail">{text.availableUntil(expiresAt)}</p>}
+            <SelectionBar />
+          </main>
+          <PageFooter />
+        </div>
+      </ActivityProvider>
+    </CollectionProvider>
+  );
 }

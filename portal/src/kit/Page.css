@@ -41,7 +41,12 @@
 }
 
 .page-full {
-  --page-width: 1760px;
+  --page-width: var(--content-width);
+}
+
+.page-bleed {
+  gap: 0;
+  width: 100%;
 }
 
 .page-footer {

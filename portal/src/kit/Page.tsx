@@ -10,7 +10,7 @@ import { useDocumentTitle } from './useDocumentTitle';
 interface Props {
   /** Names the browser's tab. The page draws its own heading. */
   title: string;
-  width?: 'narrow' | 'medium' | 'wide' | 'full';
+  width?: 'narrow' | 'medium' | 'wide' | 'full' | 'bleed';
   children: ComponentChildren;
 }
 

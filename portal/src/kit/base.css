@@ -68,6 +68,7 @@ dialog {
 }
 
 html:has(dialog[open]) {
+  padding-right: var(--scrollbar-width);
   overflow: hidden;
 }
 
@@ -85,12 +86,12 @@ html:has(dialog[open]) {
 }
 
 .title {
-  font-size: var(--type-title);
+  font-size: calc(var(--type-title) * var(--title-scale));
   text-wrap: balance;
 }
 
 .heading {
-  font-size: var(--type-section);
+  font-size: calc(var(--type-section) * var(--title-scale));
 }
 
 .muted {
@@ -133,6 +134,15 @@ html:has(dialog[open]) {
   padding: clamp(20px, 4vw, 28px);
   border-radius: var(--radius-card);
   background: var(--card);
+}
+
+.icon-tile {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: var(--target);
+  height: var(--target);
+  border-radius: var(--radius-tile);
 }
 
 .tinted {

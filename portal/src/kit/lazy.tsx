@@ -8,12 +8,19 @@ import { useAsync } from './useAsync';
 
 type Load<Props> = () => Promise<ComponentType<Props>>;
 
+type Lazy<Props> = FunctionComponent<Props> & { preload(): void };
+
+function preloadable<Props>(load: Load<Props>, component: FunctionComponent<Props>): Lazy<Props> {
+  // A failure is explained if the component is ever shown.
+  return Object.assign(component, { preload: () => void load().catch(() => null) });
+}
+
 // Browsers remember that a module failed to load, so only a fresh page can try again.
 const reload = (): void => location.reload();
 
 /** A page whose code is fetched when it is first shown. */
-export function lazyPage<Props extends object>(load: Load<Props>): FunctionComponent<Props> {
-  return function LazyPage(props): JSX.Element {
+export function lazyPage<Props extends object>(load: Load<Props>): Lazy<Props> {
+  return preloadable(load, function LazyPage(props): JSX.Element {
     const { value: Loaded, error } = useAsync(load);
     if (Loaded) return <Loaded {...props} />;
     if (!error) return <LoadingPage />;
@@ -24,11 +31,11 @@ export function lazyPage<Props extends object>(load: Load<Props>): FunctionCompo
         </Button>
       </MessagePage>
     );
-  };
+  });
 }
 
 /** The same for a dialog or a panel, which shows nothing until it has arrived. */
-export function lazyPart<Props extends object>(load: Load<Props>): FunctionComponent<Props> {
+export function lazyPart<Props extends object>(load: Load<Props>): Lazy<Props> {
   async function loadOrExplain(): Promise<ComponentType<Props> | null> {
     try {
       return await load();
@@ -38,8 +45,8 @@ export function lazyPart<Props extends object>(load: Load<Props>): FunctionCompo
     }
   }
 
-  return function LazyPart(props): JSX.Element | null {
+  return preloadable(load, function LazyPart(props): JSX.Element | null {
     const { value: Loaded } = useAsync(loadOrExplain);
     return Loaded ? <Loaded {...props} /> : null;
-  };
+  });
 }

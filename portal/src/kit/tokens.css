@@ -23,12 +23,14 @@
   --title-face: var(--body-face);
   --title-weight: 700;
   --title-spacing: -0.02em;
+  --title-scale: 1;
   --type-title: 1.875rem;
   --type-section: 1.25rem;
   --type-body: 1.0625rem;
   --type-row: 0.9375rem;
   --type-detail: 0.8125rem;
 
+  --radius-print: 8px;
   --radius-thumbnail: 10px;
   --radius-tile: 12px;
   --radius-button: 14px;
@@ -38,6 +40,7 @@
 
   --target: 44px;
   --gutter: clamp(16px, 3vw, 40px);
+  --content-width: 1760px;
   --spring: cubic-bezier(0.2, 0.9, 0.25, 1);
   --layer-sticky: 10;
   --layer-floating: 20;

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'preact/hooks';
+import { useCallback, useLayoutEffect, useState } from 'preact/hooks';
 
 interface Outcome<T> {
   value?: T;
@@ -12,7 +12,7 @@ export function useAsync<T>(load: Load<T>): Outcome<T> & { retry: () => void } {
   const [attempt, setAttempt] = useState(0);
   const [settled, setSettled] = useState<{ load: Load<T>; attempt: number; outcome: Outcome<T> }>();
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const controller = new AbortController();
     function settle(outcome: Outcome<T>): void {
       if (!controller.signal.aborted) setSettled({ load, attempt, outcome });
@@ -24,6 +24,7 @@ export function useAsync<T>(load: Load<T>): Outcome<T> & { retry: () => void } {
     return () => controller.abort();
   }, [load, attempt]);
 
+  const retry = useCallback(() => setAttempt((count) => count + 1), []);
   const isCurrent = settled?.load === load && settled.attempt === attempt;
-  return { ...(isCurrent && settled.outcome), retry: () => setAttempt(attempt + 1) };
+  return { ...(isCurrent && settled.outcome), retry };
 }

@@ -1,13 +1,18 @@
 import { mailOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { MessagePage } from '../kit/MessagePage';
-import { link } from '../locales/en/link';
 import { EmailCheck } from './EmailCheck';
 import type { Visit } from './visit';
 
-export function EmailGate({ visit }: { visit: Visit }): JSX.Element {
+interface Props {
+  visit: Visit;
+  title: string;
+  body: string;
+}
+
+export function EmailGate({ visit, ...words }: Props): JSX.Element {
   return (
-    <MessagePage icon={mailOutline} title={link.email.title} body={link.email.body}>
+    <MessagePage icon={mailOutline} {...words}>
       <EmailCheck api={visit.api} onProved={visit.reopen} />
     </MessagePage>
   );

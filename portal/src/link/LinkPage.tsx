@@ -1,3 +1,4 @@
+import { isApiError } from '@glassine/core/api/errors';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { ComponentType, JSX } from 'preact';
 import { VisitWatcher } from '../activity/VisitWatcher';
@@ -8,19 +9,23 @@ import { LinkProvider } from './useLink';
 import type { Visit } from './visit';
 
 const RefusedPage = lazyPage(async () => (await import('./RefusedPage')).RefusedPage);
+const FolderPage = lazyPage(async () => (await import('../files/FolderPage')).FolderPage);
+const SignPage = lazyPage(async () => (await import('../signatures/SignPage')).SignPage);
 
 // Most links are galleries, so that page comes with the first script and saves a round trip.
 const PAGES: Record<OpenedLink['targetType'], ComponentType> = {
   gallery: GalleryPage,
-  file: GalleryPage,
-  folder: GalleryPage,
-  list: GalleryPage,
+  file: lazyPage(async () => (await import('../files/FilePage')).FilePage),
+  folder: FolderPage,
+  list: FolderPage,
   request: lazyPage(async () => (await import('../requests/DropPage')).DropPage),
-  signature: lazyPage(async () => (await import('../signatures/SignPage')).SignPage),
+  signature: SignPage,
 };
 
 export function LinkPage({ visit }: { visit: Visit }): JSX.Element {
   const { link, refusal } = visit.state.value;
+  // The signing page is heavy, and there is time to fetch it while the signer finds their code.
+  if (isApiError(refusal, 'signer_needed')) SignPage.preload();
   if (refusal) return <RefusedPage visit={visit} refusal={refusal} />;
   if (!link) return <LoadingPage />;
   const Target = PAGES[link.targetType];

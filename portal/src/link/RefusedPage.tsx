@@ -3,6 +3,7 @@ import {
   alertCircleOutline,
   cloudOfflineOutline,
   eyeOffOutline,
+  fileTrayOutline,
   timeOutline,
   unlinkOutline,
 } from 'ionicons/icons';
@@ -28,6 +29,8 @@ const EXPLANATIONS: Record<string, Explanation> = {
   offline: { icon: cloudOfflineOutline, title: common.offlineTitle, body: common.offlineBody },
   link_expired: { icon: timeOutline, ...text.expired },
   link_revoked: { icon: unlinkOutline, ...text.revoked },
+  link_unknown: { icon: unlinkOutline, ...text.unknown },
+  link_empty: { icon: fileTrayOutline, ...text.empty },
   link_unpublished: { icon: eyeOffOutline, ...text.unpublished },
 };
 
@@ -44,7 +47,8 @@ export function RefusedPage({ visit, refusal }: { visit: Visit; refusal: unknown
   const retry = useAction(visit.reopen);
   useWindowEvent('online', () => retry.run());
   if (isApiError(refusal, 'passcode_needed')) return <PasscodeGate visit={visit} />;
-  if (isApiError(refusal, 'email_needed')) return <EmailGate visit={visit} />;
+  if (isApiError(refusal, 'email_needed')) return <EmailGate visit={visit} {...text.recipient} />;
+  if (isApiError(refusal, 'signer_needed')) return <EmailGate visit={visit} {...text.signer} />;
   return (
     <MessagePage {...explain(refusal)} tone="muted">
       <Button

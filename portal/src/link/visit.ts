@@ -16,7 +16,7 @@ import { showBrand } from './showBrand';
 const BROWSER_TOKEN = 'glassine.visitor';
 
 /** The refusals that close a link which was open. */
-const CLOSED_GATE = /^(link_.+|passcode_needed|email_needed)$/;
+const CLOSED_GATE = /^link_|^(passcode|email|signer|visit)_needed$/;
 
 export interface Visit {
   api: Api;

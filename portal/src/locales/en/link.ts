@@ -5,9 +5,15 @@ export const link = {
     label: 'Passcode',
     submit: 'Open',
   },
-  email: {
+  recipient: {
     title: 'Confirm your email',
     body: 'Only the people this link was sent to can open it.',
+  },
+  signer: {
+    title: 'Confirm your email',
+    body: 'A document is waiting for your signature. First, show that it is you.',
+  },
+  email: {
     label: 'Email address',
     submit: 'Send code',
   },
@@ -40,6 +46,14 @@ export const link = {
   unpublished: {
     title: 'This gallery is not on show',
     body: 'The same link will work again once the gallery is published.',
+  },
+  unknown: {
+    title: 'This link does not work',
+    body: 'Check that it was copied whole, or ask the person who sent it for a new one.',
+  },
+  empty: {
+    title: 'There is nothing here now',
+    body: 'What this link led to has been removed. Ask the person who sent it.',
   },
   askSender: 'If you were not expecting this, ask the person who sent the link.',
   failed: 'This link did not open',

@@ -1,0 +1,107 @@
+import { fileDownload } from '@glassine/core/downloads/download';
+import type { LinkAccess, SharedFile } from '@glassine/core/visitors/sharedItems';
+import { downloadOutline, stop } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { useState } from 'preact/hooks';
+import { Button } from '../kit/Button';
+import { describeError } from '../kit/describeError';
+import { IconButton } from '../kit/IconButton';
+import { toast } from '../kit/toast';
+import { slideshowPlaying } from '../lightbox/opening';
+import { useLink } from '../link/useLink';
+import { common } from '../locales/en/common';
+import { downloads as text } from '../locales/en/downloads';
+import { items } from '../locales/en/items';
+import './downloads.css';
+import { needsBrowser, OpenInBrowser } from './OpenInBrowser';
+import { canSaveToPhotos, SaveToPhotos } from './SaveToPhotos';
+import { countDownload, transferToDisk } from './saving';
+import { openShared } from './sharedFiles';
+import type { Transfer } from './transfer';
+
+// Kept apart from the button, so that a download outlives a swipe or a scroll.
+const transfers = new WeakMap<SharedFile, Transfer>();
+
+function transferOf(link: LinkAccess, file: SharedFile): Transfer {
+  const transfer =
+    transfers.get(file) ??
+    transferToDisk(fileDownload(file, openShared(link, file)), () => countDownload(link, 1));
+  transfers.set(file, transfer);
+  return transfer;
+}
+
+async function runAndTell(transfer: Transfer): Promise<void> {
+  const stage = await transfer.run();
+  const { name } = transfer.download;
+  if (stage.name === 'saved') toast(text.saved(name));
+  if (stage.name !== 'failed') return;
+  const action = { label: common.tryAgain, run: () => void runAndTell(transfer) };
+  toast(text.notSaved(name, describeError(stage.error)), { action });
+}
+
+interface Props {
+  file: SharedFile;
+  prominent?: boolean;
+}
+
+function Trigger(props: Props & { transfer: Transfer; onStart: () => void }): JSX.Element {
+  const { stage, progress, cancel } = props.transfer;
+  const isRunning = stage.value.name === 'running';
+  const percent = `${Math.floor(progress.value * 100)}%`;
+  const shared = isRunning
+    ? { icon: stop, onClick: cancel }
+    : { icon: downloadOutline, onClick: props.onStart };
+
+  if (props.prominent) {
+    return (
+      <Button {...shared} variant={isRunning ? 'secondary' : 'primary'}>
+        {isRunning ? `${text.cancel} · ${percent}` : items.download}
+      </Button>
+    );
+  }
+  if (!isRunning) return <IconButton {...shared} label={text.one} />;
+  return (
+    <IconButton
+      {...shared}
+      label={text.cancel}
+      class="download-ring"
+      style={{ '--done': percent }}
+    />
+  );
+}
+
+/** Saves one original, in the way that suits the device. */
+export function FileDownloadButton(props: Props): JSX.Element | null {
+  const link = useLink();
+  const [sheet, setSheet] = useState<'browser' | 'photos' | null>(null);
+  if (!link.allowDownload) return null;
+  const transfer = transferOf(link, props.file);
+  const close = (): void => setSheet(null);
+
+  function download(): void {
+    close();
+    void runAndTell(transfer);
+  }
+
+  function start(): void {
+    slideshowPlaying.value = false;
+    if (needsBrowser.value) setSheet('browser');
+    else if (canSaveToPhotos(transfer.download)) setSheet('photos');
+    else download();
+  }
+
+  return (
+    <>
+      <Trigger {...props} transfer={transfer} onStart={start} />
+      {sheet === 'browser' && <OpenInBrowser onClose={close} onStay={start} />}
+      {sheet === 'photos' && (
+        <SaveToPhotos
+          download={transfer.download}
+          onShared={() => countDownload(link, 1)}
+          onDownload={download}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

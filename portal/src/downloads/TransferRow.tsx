@@ -1,0 +1,51 @@
+import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
+import { alertCircleOutline, checkmarkOutline, downloadOutline } from 'ionicons/icons';
+import type { ComponentChildren, JSX } from 'preact';
+import { describeError } from '../kit/describeError';
+import { Icon } from '../kit/Icon';
+import { Notice } from '../kit/Notice';
+import { ProgressBar } from '../kit/ProgressBar';
+import { toneStyle } from '../kit/tone';
+import { downloads as text } from '../locales/en/downloads';
+import './downloads.css';
+import type { Transfer } from './transfer';
+
+const LOOKS = {
+  waiting: { icon: downloadOutline, tone: 'muted' },
+  running: { icon: downloadOutline, tone: 'accent' },
+  saved: { icon: checkmarkOutline, tone: 'success' },
+  failed: { icon: alertCircleOutline, tone: 'danger' },
+} as const;
+
+export function TransferRow(props: {
+  transfer: Transfer;
+  children?: ComponentChildren;
+}): JSX.Element {
+  const { name, size } = props.transfer.download;
+  const [stage, progress] = [props.transfer.stage.value, props.transfer.progress.value];
+  const isRunning = stage.name === 'running';
+  const { icon, tone } = LOOKS[stage.name];
+  return (
+    <div class="transfer" role="group" aria-label={name}>
+      <div class="transfer-summary">
+        <span class="icon-tile tinted" style={toneStyle(tone)}>
+          <Icon icon={icon} size={22} />
+        </span>
+        <div class="transfer-words">
+          <bdi>{name}</bdi>
+          <p class="detail">
+            {isRunning ? text.progress(formatShare(progress * size, size)) : formatBytes(size)}
+          </p>
+        </div>
+        {props.children}
+      </div>
+      {isRunning && <ProgressBar label={name} value={progress} />}
+      {stage.name === 'failed' && (
+        <Notice tone="danger">
+          <p>{describeError(stage.error)}</p>
+          <p class="detail">{text.incomplete}</p>
+        </Notice>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,67 @@
+import { readSharedFile } from '@glassine/core/api/visitors';
+import { decryptedSize } from '@glassine/core/crypto/contentSizes';
+import type { ArchiveFile } from '@glassine/core/downloads/archives';
+import { openRemoteFile, type RemoteFile } from '@glassine/core/downloads/remoteFile';
+import { splitName } from '@glassine/core/rules/names';
+import type { LinkAccess, SharedFile, SharedItem } from '@glassine/core/visitors/sharedItems';
+import { readToEnd } from '../items/collection';
+import { pagesOf } from '../items/useCollection';
+import { isPhoto } from '../viewer/isPhoto';
+
+export type Quality = 'original' | 'web';
+
+export interface PlacedFile {
+  folders: string[];
+  file: SharedFile;
+}
+
+export function openShared(
+  { api, cipher }: LinkAccess,
+  { id, key, sizeBytes, previewBytes }: SharedFile,
+  rendition: 'original' | 'preview' = 'original',
+): RemoteFile {
+  const plainSize = rendition === 'original' ? sizeBytes : decryptedSize(previewBytes ?? 0);
+  return openRemoteFile({
+    cipher,
+    content: { fileId: id, rendition, key, plainSize },
+    fetchRange: (range, signal) =>
+      api.download(readSharedFile, { params: { id, rendition }, range, signal }),
+  });
+}
+
+/** Every file among these items and inside their folders. */
+export async function gatherFiles(
+  link: LinkAccess,
+  items: SharedItem[],
+  signal: AbortSignal,
+  folders: string[] = [],
+): Promise<PlacedFile[]> {
+  const found: PlacedFile[][] = [];
+  for (const item of items) {
+    if (item.kind === 'file') {
+      found.push([{ folders, file: item }]);
+    } else {
+      const readPage = pagesOf(link, item.id, signal);
+      const inside = await readToEnd(readPage, await readPage({ offset: 0 }));
+      found.push(await gatherFiles(link, inside.items, signal, [...folders, item.name]));
+    }
+  }
+  return found.flat();
+}
+
+/** Web size is each photograph's preview. Other files have no such size, and are left out. */
+export function archiveFiles(
+  link: LinkAccess,
+  files: PlacedFile[],
+  quality: Quality,
+): ArchiveFile[] {
+  const isWeb = quality === 'web';
+  return files
+    .filter(({ file }) => !isWeb || isPhoto(file))
+    .map(({ folders, file }) => ({
+      folders,
+      name: isWeb ? `${splitName(file.name)[0]}.jpg` : file.name,
+      file: openShared(link, file, isWeb ? 'preview' : 'original'),
+      modifiedAt: file.createdAt,
+    }));
+}

@@ -1,0 +1,60 @@
+import { formatBytes } from '@glassine/core/rules/sizes';
+import type { SharedFile } from '@glassine/core/visitors/sharedItems';
+import { fileTrayOutline } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { useMemo } from 'preact/hooks';
+import { FileDownloadButton } from '../downloads/FileDownloadButton';
+import { MessagePage } from '../kit/MessagePage';
+import { Page } from '../kit/Page';
+import { LightboxHost } from '../lightbox/LightboxHost';
+import { openLightbox } from '../lightbox/opening';
+import { useLink } from '../link/useLink';
+import { items } from '../locales/en/items';
+import { link as linkText } from '../locales/en/link';
+import { sizeOf } from '../pictures/measures';
+import { FileView } from '../viewer/FileView';
+import { isPhoto } from '../viewer/isPhoto';
+import { PhotoView } from '../viewer/PhotoView';
+import { FilesHeader } from './FilesHeader';
+
+function Print({ file }: { file: SharedFile }): JSX.Element {
+  const { width, height } = sizeOf(file);
+  const lists = useMemo(() => [[file]], [file]);
+  return (
+    <>
+      <button
+        type="button"
+        class="file-print"
+        style={{ '--aspect': width / height, maxWidth: width }}
+        aria-label={items.open(file.name)}
+        data-file-id={file.id}
+        onClick={() => openLightbox(file.id)}
+      >
+        <PhotoView file={file} active zoomed={false} />
+      </button>
+      <LightboxHost lists={lists} count={1} />
+    </>
+  );
+}
+
+export function FilePage(): JSX.Element {
+  const [file] = useLink().listing.items;
+  if (file?.kind !== 'file') {
+    return <MessagePage icon={fileTrayOutline} tone="muted" {...linkText.empty} />;
+  }
+  return (
+    <Page title={file.name} width="wide">
+      <div class="file-heading">
+        <FilesHeader title={file.name} facts={formatBytes(file.sizeBytes)} />
+        <FileDownloadButton file={file} prominent />
+      </div>
+      {isPhoto(file) ? (
+        <Print file={file} />
+      ) : (
+        <div class="file-stage viewer">
+          <FileView file={file} active />
+        </div>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ComponentChildren, JSX } from 'preact';
+import { senderOf, useLink } from '../link/useLink';
+import { files as text } from '../locales/en/files';
+import { items } from '../locales/en/items';
+import { joinFacts } from '../locales/format';
+import './files.css';
+
+interface Props {
+  title: string;
+  facts: string;
+  children?: ComponentChildren;
+}
+
+export function FilesHeader({ title, facts, children }: Props): JSX.Element {
+  const link = useLink();
+  const expiry = link.expiresAt && items.availableUntil(link.expiresAt);
+  return (
+    <div class="files-header">
+      {children}
+      <h1 class="title">
+        <bdi>{title}</bdi>
+      </h1>
+      <p class="muted">{joinFacts(text.from(senderOf(link)), facts, expiry)}</p>
+    </div>
+  );
+}

@@ -1,0 +1,55 @@
+import { kindOf } from '@glassine/core/previews/kinds';
+import type { SharedGallery } from '@glassine/core/visitors/openLink';
+import type { JSX } from 'preact';
+import { useCollection } from '../items/useCollection';
+import { BrandMark } from '../kit/BrandMark';
+import { items as text } from '../locales/en/items';
+import { formatDate, joinFacts } from '../locales/format';
+import { Picture } from '../pictures/Picture';
+import { themeAt, type GalleryTheme } from '@glassine/core/galleries/themes';
+import { classes } from '../kit/classes';
+import './Cover.css';
+
+const LONG_TITLE = 40;
+
+/** Where each theme sets its title. On a phone, all but `over` go under the picture. */
+const COMPOSITIONS: Record<GalleryTheme['name'], string> = {
+  paper: 'cover-over',
+  darkroom: 'cover-over',
+  studio: 'cover-masthead',
+  cyanotype: 'cover-mounted',
+  blush: 'cover-beside',
+  sage: 'cover-beside cover-mirrored',
+};
+
+export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
+  const { title, cover, focalPoint, publishedAt, theme } = gallery;
+  const { listing, files } = useCollection();
+  const allPhotos = files.value.every((file) => ['photo', 'raw'].includes(kindOf(file)));
+  const count = (allPhotos ? text.photos : text.files)(listing.value.total);
+  const picture = cover?.thumbnailBytes ? cover : files.value.find((file) => file.thumbnailBytes);
+
+  return (
+    <header class={classes('cover', picture && COMPOSITIONS[themeAt(theme).name])}>
+      {picture && (
+        <div
+          class="cover-picture"
+          style={{ '--focal-point': `${focalPoint.x * 100}% ${focalPoint.y * 100}%` }}
+        >
+          <Picture
+            file={picture}
+            box={{ width: innerWidth, height: innerHeight / 2 }}
+            sharpen="soon"
+          />
+        </div>
+      )}
+      <div class="cover-words">
+        <BrandMark />
+        <h1 class={classes('title', title.length > LONG_TITLE && 'cover-long')} dir="auto">
+          {title}
+        </h1>
+        <p class="eyebrow">{joinFacts(publishedAt && formatDate(publishedAt), count)}</p>
+      </div>
+    </header>
+  );
+}

@@ -1,0 +1,36 @@
+.gallery {
+  /* The selection bar floats here. */
+  padding-bottom: 72px;
+
+  /* A filter that leaves few photographs must not make the page jump. */
+  .browser {
+    min-height: calc(100dvh - 160px);
+  }
+}
+
+.gallery-note {
+  max-width: calc(36em + 2 * var(--gutter));
+  margin-inline: auto;
+  padding: 4px var(--gutter) 20px;
+  color: var(--muted);
+  font-size: clamp(var(--type-row), 1.4vw, var(--type-body));
+  line-height: 1.6;
+  text-align: center;
+  text-wrap: pretty;
+  white-space-collapse: preserve-breaks;
+}
+
+.cover-over + main .gallery-note {
+  padding-top: clamp(24px, 3vw, 36px);
+}
+
+@media (width >= 800px) {
+  .cover-beside + main .gallery-note {
+    padding-top: 28px;
+  }
+}
+
+.gallery-expiry {
+  margin: 48px var(--gutter) -32px;
+  text-align: center;
+}

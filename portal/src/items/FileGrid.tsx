@@ -1,0 +1,95 @@
+import type { Layout } from '@glassine/core/galleries/themes';
+import type { SharedFile } from '@glassine/core/visitors/sharedItems';
+import type { JSX, Ref } from 'preact';
+import { useEffect, useImperativeHandle, useMemo, useRef } from 'preact/hooks';
+import { sizeOf } from '../pictures/measures';
+import { arrange, bottomOf, indexesBetween, type Section } from './arrange';
+import './FileGrid.css';
+import { Tile, type FileActions } from './Tile';
+import { useFrame } from './useFrame';
+import { useKeptPlace } from './useKeptPlace';
+
+/** How far beyond the window tiles are drawn, and their thumbnails fetched. */
+const [BEHIND, AHEAD] = [600, 1200];
+
+export interface GridHandle {
+  showSection(index: number): void;
+  /** Scrolls only if the file's tile is not wholly in view. */
+  showFile(fileId: string): void;
+}
+
+interface Props {
+  layout: Layout;
+  files: SharedFile[];
+  /** More than `files` holds while records are still arriving. */
+  count: number;
+  sections: Section[];
+  Actions?: FileActions;
+  handle: Ref<GridHandle>;
+  /** The height of what sticks to the top of the window. */
+  getInset: () => number;
+  onSection: (index: number) => void;
+}
+
+function aspectOf(file: SharedFile | undefined): number {
+  const { width, height } = sizeOf(file);
+  return width / height;
+}
+
+/** Has the height of all its files, and draws only those near the window. */
+export function FileGrid(props: Props): JSX.Element {
+  const { layout, files, count, sections, Actions, handle, getInset, onSection } = props;
+  const ref = useRef<HTMLDivElement>(null);
+  const { width, top, bottom } = useFrame(ref);
+  const { boxes, headings, height } = useMemo(() => {
+    const aspects = Array.from({ length: width && count }, (_, index) => aspectOf(files[index]));
+    return arrange(layout, width, aspects, sections);
+  }, [layout, width, files, count, sections]);
+  useKeptPlace(ref, boxes);
+
+  useImperativeHandle(handle, () => {
+    const offset = (): number => ref.current?.getBoundingClientRect().y ?? 0;
+    return {
+      showSection: (index) => scrollBy(0, offset() + (headings[index]?.top ?? 0) - getInset()),
+      showFile(fileId) {
+        const box = boxes[files.findIndex(({ id }) => id === fileId)];
+        if (!box) return;
+        const y = offset() + box.top;
+        const isHidden = y + box.height / 2 < getInset() || y + box.height / 2 > innerHeight;
+        if (isHidden) scrollBy(0, y - (innerHeight - box.height) / 2);
+      },
+    };
+  }, [boxes, headings, files, getInset]);
+
+  const readingLine = top + (bottom - top) / 3;
+  const section = Math.max(0, headings.filter((heading) => heading.top <= readingLine).length - 1);
+  useEffect(() => onSection(section), [section, onSection]);
+
+  const tiles = indexesBetween(boxes, top - BEHIND, bottom + AHEAD).flatMap((index) => {
+    const [file, box] = [files[index], boxes[index]];
+    if (!box) return [];
+    const onScreen = box.top < bottom && bottomOf(box) > top;
+    const node = file ? (
+      <Tile key={file.id} {...{ file, box, layout, onScreen, Actions }} />
+    ) : (
+      <div key={index} class="tile tile-awaited" style={{ ...box }} />
+    );
+    return { top: box.top, node };
+  });
+  const titles = indexesBetween(headings, top - BEHIND, bottom + AHEAD).flatMap((index) => {
+    const [name, box] = [sections[index]?.name, headings[index]];
+    if (!name || !box) return [];
+    const node = (
+      <h2 key={`section ${index}`} class="grid-heading title" style={{ ...box }}>
+        <bdi class="ellipsis">{name}</bdi>
+      </h2>
+    );
+    return { top: box.top, node };
+  });
+
+  return (
+    <div ref={ref} class={`grid grid-${layout}`} style={{ height }}>
+      {[...titles, ...tiles].sort((a, b) => a.top - b.top).map(({ node }) => node)}
+    </div>
+  );
+}

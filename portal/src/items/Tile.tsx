@@ -1,0 +1,77 @@
+import type { Layout } from '@glassine/core/galleries/themes';
+import { kindOf } from '@glassine/core/previews/kinds';
+import type { SharedFile } from '@glassine/core/visitors/sharedItems';
+import { play } from 'ionicons/icons';
+import type { ComponentType, JSX } from 'preact';
+import { useMemo } from 'preact/hooks';
+import { Icon } from '../kit/Icon';
+import { openLightbox } from '../lightbox/opening';
+import { items as text } from '../locales/en/items';
+import { formatDuration } from '../locales/format';
+import { Picture } from '../pictures/Picture';
+import { CAPTION_HEIGHT, type Box } from './arrange';
+import { FileFacts } from './FileFacts';
+import './Tile.css';
+
+/** The buttons that go with a file: over its picture, beside its name, or in the lightbox. */
+export type FileActions = ComponentType<{
+  file: SharedFile;
+  variant: 'tile' | 'inline' | 'lightbox';
+}>;
+
+interface Props {
+  file: SharedFile;
+  box: Box;
+  layout: Layout;
+  onScreen: boolean;
+  Actions?: FileActions;
+}
+
+function TileContent({ file, box, layout, onScreen, Actions }: Props): JSX.Element {
+  const { width, height } = box;
+  const pictureBoxes = { grid: box, cards: { width, height: height - CAPTION_HEIGHT } };
+  return (
+    <div class="tile" role="group" aria-label={file.name} style={{ ...box }}>
+      <button
+        type="button"
+        class="tile-open"
+        aria-label={text.open(file.name)}
+        data-file-id={file.id}
+        onClick={() => openLightbox(file.id)}
+      >
+        <span class="tile-picture">
+          <Picture
+            file={file}
+            box={layout === 'list' ? undefined : pictureBoxes[layout]}
+            onScreen={onScreen}
+          />
+          {kindOf(file) === 'video' && file.thumbnailBytes && (
+            <span class="tile-duration">
+              <Icon icon={play} size={11} />
+              {file.durationSeconds && formatDuration(file.durationSeconds)}
+            </span>
+          )}
+        </span>
+        {layout !== 'grid' && (
+          <span class="tile-caption">
+            <bdi class="tile-name ellipsis">{file.name}</bdi>
+            {layout === 'list' && <FileFacts file={file} />}
+          </span>
+        )}
+      </button>
+      {Actions && (
+        <div class="tile-actions">
+          <Actions file={file} variant={layout === 'grid' ? 'tile' : 'inline'} />
+        </div>
+      )}
+    </div>
+  );
+}
+
+/** Draws again only when a prop changes, so that scrolling touches just the tiles at the edges. */
+export function Tile({ file, box, layout, onScreen, Actions }: Props): JSX.Element {
+  return useMemo(
+    () => <TileContent {...{ file, box, layout, onScreen, Actions }} />,
+    [file, box, layout, onScreen, Actions],
+  );
+}

@@ -1,0 +1,131 @@
+import type { Layout } from '@glassine/core/galleries/themes';
+
+/** Under a card's picture: its name and buttons. */
+export const CAPTION_HEIGHT = 48;
+const NARROW_WIDTH = 600;
+const CARD_WIDTH = 330;
+const LEAST_TILE_WIDTH = 44;
+/** A row that would have to grow by more than this to fill the width is left short. */
+const STRETCH = { lastRow: 1.7, otherRows: 3 };
+
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface Section {
+  /** Empty for a run without a heading. */
+  name: string;
+  count: number;
+}
+
+export interface Arrangement {
+  /** One for each item, in order. No box starts above the one before it. */
+  boxes: Box[];
+  /** One for each section, of no height where it has no name. */
+  headings: Box[];
+  height: number;
+}
+
+/** Lays out one section from the top of the page. An aspect is a width over a height. */
+type Placer = (aspects: number[], width: number) => Box[];
+
+const clamp = (value: number, least: number, most: number): number =>
+  Math.min(most, Math.max(least, value));
+
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+
+export const bottomOf = ({ top, height }: Box): number => top + height;
+
+/** Rows that each fill the width, so that no photograph is cropped. */
+const justifiedRows: Placer = (aspects, width) => {
+  const gap = width < NARROW_WIDTH ? 3 : 6;
+  const aim = clamp(width * 0.19, 160, 300);
+  const fullHeight = (row: number[]): number => (width - gap * (row.length - 1)) / sum(row);
+  const miss = (row: number[]): number => Math.abs(Math.log(fullHeight(row) / aim));
+  const improves = (row: number[], longer: number[]): boolean =>
+    miss(longer) < miss(row) && Math.min(...longer) * fullHeight(longer) >= LEAST_TILE_WIDTH;
+
+  const rows: number[][] = [];
+  for (const aspect of aspects.map((one) => clamp(one, 1 / 3, 8))) {
+    const row = rows.at(-1);
+    if (row && improves(row, [...row, aspect])) row.push(aspect);
+    else rows.push([aspect]);
+  }
+
+  let nextTop = 0;
+  return rows.flatMap((row) => {
+    const tallest = aim * (row === rows.at(-1) ? STRETCH.lastRow : STRETCH.otherRows);
+    const exactHeight = fullHeight(row) > tallest ? aim : fullHeight(row);
+    const [top, height] = [nextTop, Math.round(exactHeight)];
+    nextTop += height + gap;
+    let edge = 0;
+    return row.map((aspect) => {
+      const left = Math.round(edge);
+      edge += aspect * exactHeight + gap;
+      return { left, top, width: Math.round(edge) - gap - left, height };
+    });
+  });
+};
+
+/** Equal columns, with each card going to the shortest. */
+const cardColumns: Placer = (aspects, width) => {
+  const gap = 24;
+  const count = clamp(Math.floor((width + gap) / CARD_WIDTH), 1, 4);
+  const cardWidth = Math.floor((width - gap * (count - 1)) / count);
+  const tops = new Array<number>(count).fill(0);
+  return aspects.map((aspect) => {
+    const top = Math.min(...tops);
+    const column = tops.indexOf(top);
+    const height = Math.round(cardWidth / clamp(aspect, 0.56, 4)) + CAPTION_HEIGHT;
+    tops[column] = top + height + 8;
+    return { left: column * (cardWidth + gap), top, width: cardWidth, height };
+  });
+};
+
+const listRows: Placer = (aspects, width) => {
+  const height = width < NARROW_WIDTH ? 80 : 96;
+  return aspects.map((_, index) => ({ left: 0, top: index * height, width, height }));
+};
+
+const PLACERS: Record<Layout, Placer> = { grid: justifiedRows, cards: cardColumns, list: listRows };
+
+/** The last section takes whatever the others leave. */
+export function arrange(
+  layout: Layout,
+  width: number,
+  aspects: number[],
+  sections: Section[],
+): Arrangement {
+  const arrangement: Arrangement = { boxes: [], headings: [], height: 0 };
+  const { boxes, headings } = arrangement;
+  const runs = sections.length > 0 ? sections : [{ name: '', count: aspects.length }];
+  const headingHeight = width < NARROW_WIDTH ? 104 : 136;
+
+  for (const run of runs) {
+    const unnamedHeight = run === runs[0] ? 0 : headingHeight / 2;
+    const height = run.name ? headingHeight : unnamedHeight;
+    const heading = { left: 0, top: arrangement.height, width, height };
+    headings.push(heading);
+    arrangement.height = bottomOf(heading);
+    const end = run === runs.at(-1) ? undefined : boxes.length + run.count;
+    for (const box of PLACERS[layout](aspects.slice(boxes.length, end), width)) {
+      box.top += bottomOf(heading);
+      boxes.push(box);
+      arrangement.height = Math.max(arrangement.height, bottomOf(box));
+    }
+  }
+  return arrangement;
+}
+
+/** The indexes of the boxes that reach into a band of the page. */
+export function indexesBetween(boxes: Box[], top: number, bottom: number): number[] {
+  const indexes = [];
+  for (const [index, box] of boxes.entries()) {
+    if (box.top >= bottom) break;
+    if (bottomOf(box) > top) indexes.push(index);
+  }
+  return indexes;
+}

@@ -1,0 +1,23 @@
+import { useCallback, useEffect } from 'preact/hooks';
+import { useAsync } from '../kit/useAsync';
+import { pictures } from '../pictures/pictures';
+import { RETRY_MS } from '../pictures/pictureStore';
+import type { Collection } from './collection';
+
+/** Fetches the rest of the records once the first screen is drawn, and says if it is failing to. */
+export function useRemainingPages(collection: Collection): unknown {
+  const { error, retry } = useAsync(
+    useCallback(async () => {
+      await pictures.whenShown();
+      await collection.loadAll();
+    }, [collection]),
+  );
+
+  useEffect(() => {
+    if (!error) return;
+    const timer = setTimeout(retry, RETRY_MS);
+    return () => clearTimeout(timer);
+  }, [error, retry]);
+
+  return error;
+}

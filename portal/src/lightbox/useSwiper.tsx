@@ -1,0 +1,81 @@
+import type { SharedFile } from '@glassine/core/visitors/sharedItems';
+import { useSignal, type ReadonlySignal } from '@preact/signals';
+import type { JSX, RefObject } from 'preact';
+import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { LinkProvider, useLink } from '../link/useLink';
+import { FileView } from '../viewer/FileView';
+import { isPhoto } from '../viewer/isPhoto';
+import { canShowOriginal, PhotoView } from '../viewer/PhotoView';
+import type { LightboxProps } from './Lightbox';
+import { closeLightbox } from './opening';
+import { openSwiper, tileOf, type Swiper } from './swiper';
+
+interface SlideProps {
+  file: SharedFile;
+  files: ReadonlySignal<SharedFile[]>;
+  swiper: Swiper;
+}
+
+function Slide({ file, files, swiper }: SlideProps): JSX.Element {
+  const active = files.value[swiper.index.value]?.id === file.id;
+  if (!isPhoto(file)) return <FileView file={file} active={active} />;
+  return <PhotoView file={file} active={active} zoomed={active && swiper.isZoomed.value} />;
+}
+
+export function useSwiper(
+  stage: RefObject<HTMLElement>,
+  props: LightboxProps,
+): { swiper: Swiper | undefined; files: SharedFile[] } {
+  const link = useLink();
+  const latest = useRef(props);
+  latest.current = props;
+  const [swiper, setSwiper] = useState<Swiper>();
+  const files = useSignal(props.files);
+
+  // It takes later pages, but no other change: taking back a heart must not pull a slide away.
+  useEffect(() => {
+    const isLonger = props.files.length > files.value.length;
+    if (isLonger && files.value.every(({ id }, index) => props.files[index]?.id === id)) {
+      files.value = props.files;
+    }
+  }, [files, props.files]);
+
+  useLayoutEffect(() => {
+    if (!stage.current) return;
+    const { fileId, onPresence } = latest.current;
+    const opened = openSwiper({
+      stage: stage.current,
+      files,
+      index: files.value.findIndex(({ id }) => id === fileId),
+      hasFullSize: (file) => canShowOriginal(link, file),
+      renderSlide: (file, own) => (
+        <LinkProvider value={link}>
+          <Slide file={file} files={files} swiper={own} />
+        </LinkProvider>
+      ),
+      onDismiss: closeLightbox,
+      onGone() {
+        stage.current?.closest('dialog')?.close();
+        tileOf(files.value[opened.index.value]?.id)?.focus({ preventScroll: true });
+        onPresence(false);
+      },
+    });
+    setSwiper(opened);
+    onPresence(true);
+    return opened.close;
+  }, [stage, files, link]);
+
+  useLayoutEffect(() => {
+    if (!props.fileId) swiper?.close();
+  }, [swiper, props.fileId]);
+
+  // The page follows behind, so that there is a tile to shrink back into.
+  const shownId = swiper && files.value[swiper.index.value]?.id;
+  const hasMoved = useRef(false);
+  useEffect(() => {
+    hasMoved.current ||= Boolean(shownId) && shownId !== latest.current.fileId;
+    if (shownId && hasMoved.current) latest.current.onShow?.(shownId);
+  }, [shownId]);
+
+  return { swiper, files: files.value };
+}

@@ -1,0 +1,47 @@
+export const downloads = {
+  one: 'Download original',
+  saved: (name: string) => `Downloaded ${name}`,
+  notSaved: (name: string, cause: string) => `${name} was not downloaded. ${cause}`,
+  scope: 'What to download',
+  everything: 'Everything',
+  favourites: 'Favourites',
+  quality: 'Size',
+  original: { label: 'Original size', use: 'Full quality, to print and keep' },
+  web: { label: 'Web size', use: 'For phones and sharing' },
+  photosOnly: 'Photos only',
+  archiveName(title: string, favourites: boolean, web: boolean): string {
+    return [title, favourites && 'favourites', web && 'web size'].filter(Boolean).join(' - ');
+  },
+  start: 'Download ZIP',
+  cancel: 'Cancel download',
+  keepBrowsing: 'Keep browsing',
+  progress: ({ part, whole }: { part: string; whole: string }) => `${part} of ${whole}`,
+  incomplete: 'Any part that was saved is incomplete, so delete it.',
+  stages: {
+    waiting: { title: 'Download cancelled' },
+    running: { title: 'Downloading', description: 'Keep this page open until it has finished.' },
+    saved: { title: 'Download complete', description: 'Look for it in your downloads.' },
+    failed: { title: 'The download did not finish' },
+  },
+  parts: (count: number) => ({
+    title: `Download in ${count} parts`,
+    description: 'This browser cannot save one ZIP so large. Save each part in turn.',
+  }),
+  partActions: { waiting: 'Save', running: 'Cancel', saved: 'Save again', failed: 'Try again' },
+  photos: {
+    title: 'Save the original',
+    body: 'Tap Save to Photos, then choose Save or your photos app.',
+    save: 'Save to Photos',
+    asFile: 'Download as a file',
+    refused: 'This phone would not take it. Download it as a file instead.',
+  },
+  inApp: {
+    title: 'Download in your browser',
+    body: 'This page is open inside another app, which may not save files. The app’s own menu can open it in your browser too.',
+    open: 'Open in browser',
+    copy: 'Copy link',
+    copied: 'Link copied. Paste it into your browser.',
+    notCopied: 'The link could not be copied. Use this app’s menu instead.',
+    stay: 'Try here anyway',
+  },
+};

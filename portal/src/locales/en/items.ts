@@ -1,0 +1,17 @@
+import { counted, formatDate } from '../format';
+
+export const items = {
+  open: (name: string) => `Open ${name}`,
+  sections: 'Sections',
+  slideshow: 'Slideshow',
+  download: 'Download',
+  downloading: (percent: number) => `Downloading, ${percent}%`,
+  photos: (count: number) => counted(count, 'photo'),
+  files: (count: number) => counted(count, 'file'),
+  items: (count: number) => counted(count, 'item'),
+  availableUntil: (time: number) => `Available until ${formatDate(time)}`,
+  emptyGallery: {
+    title: 'No photos yet',
+    body: 'They will be here as soon as they are added. Keep this link.',
+  },
+};

@@ -1,0 +1,41 @@
+import type { PixelSize } from '@glassine/core/previews/sizes';
+import type { SharedFile } from '@glassine/core/visitors/sharedItems';
+import type { JSX } from 'preact';
+import { useRef } from 'preact/hooks';
+import { meanColour, outgrowsThumbnail, sizeOf } from './measures';
+import './Picture.css';
+import type { Urgency } from './pictureStore';
+import { TypedTile } from './TypedTile';
+import { usePicture } from './usePicture';
+
+/** Renditions of one file, each laid over the last as it arrives. It fills its positioned parent. */
+export function Layers(props: { file: SharedFile; urls: (string | undefined)[] }): JSX.Element {
+  const { blurhash } = props.file;
+  return (
+    <span class="picture" style={{ backgroundColor: blurhash && meanColour(blurhash) }}>
+      {props.urls.map(
+        (url) => url && <img key={url} src={url} alt="" decoding="async" draggable={false} />,
+      )}
+    </span>
+  );
+}
+
+interface Props {
+  file: SharedFile;
+  /** Its size on the page, if that may be more than a thumbnail can fill. */
+  box?: PixelSize;
+  onScreen?: boolean;
+  sharpen?: Urgency;
+}
+
+export function Picture({ file, box, onScreen = true, sharpen = 'later' }: Props): JSX.Element {
+  const wasOnScreen = useRef(false);
+  wasOnScreen.current ||= onScreen;
+  const isSoft = box && file.previewBytes && outgrowsThumbnail(sizeOf(file), box, devicePixelRatio);
+  const urgency = onScreen ? 'now' : 'soon';
+  const thumbnail = usePicture(file, 'thumbnail', file.thumbnailBytes ? urgency : null);
+  const preview = usePicture(file, 'preview', isSoft && wasOnScreen.current ? sharpen : null);
+
+  if (!file.thumbnailBytes || thumbnail.error) return <TypedTile file={file} />;
+  return <Layers file={file} urls={[thumbnail.url, preview.url]} />;
+}

@@ -1,0 +1,50 @@
+import { mimeTypeOf } from '@glassine/core/previews/kinds';
+import { MB } from '@glassine/core/rules/sizes';
+import type { OpenedLink } from '@glassine/core/visitors/openLink';
+import type { SharedFile } from '@glassine/core/visitors/sharedItems';
+import type { JSX } from 'preact';
+import { describeError } from '../kit/describeError';
+import { Spinner } from '../kit/Spinner';
+import { useLink } from '../link/useLink';
+import { common } from '../locales/en/common';
+import { Layers } from '../pictures/Picture';
+import { usePicture } from '../pictures/usePicture';
+import './viewer.css';
+
+const MAX_ORIGINAL_BYTES = 40 * MB;
+const DRAWN_BY_EVERY_BROWSER = /^image\/(jpeg|png|webp|avif|gif)$/;
+
+export const canShowOriginal = (link: OpenedLink, file: SharedFile): boolean =>
+  link.allowDownload &&
+  file.sizeBytes <= MAX_ORIGINAL_BYTES &&
+  DRAWN_BY_EVERY_BROWSER.test(mimeTypeOf(file));
+
+interface Props {
+  file: SharedFile;
+  active: boolean;
+  zoomed: boolean;
+}
+
+/** The thumbnail, then the preview, and the original for a close look or an animation. */
+export function PhotoView({ file, active, zoomed }: Props): JSX.Element {
+  const link = useLink();
+  const isAnimation = active && mimeTypeOf(file) === 'image/gif';
+  const wantsOriginal = (zoomed || isAnimation) && canShowOriginal(link, file);
+  const urgency = active ? 'now' : 'soon';
+  const thumbnail = usePicture(file, 'thumbnail', urgency);
+  const preview = usePicture(file, 'preview', urgency);
+  const original = usePicture(file, 'original', wantsOriginal ? 'soon' : null);
+
+  return (
+    <>
+      <div class="viewer-photo" role="img" aria-label={file.name} aria-busy={!preview.url}>
+        <Layers file={file} urls={[thumbnail.url, preview.url, original.url]} />
+      </div>
+      {active && !preview.url && (
+        <p class="viewer-status glass">
+          {preview.error ? describeError(preview.error) : <Spinner label={common.loading} />}
+        </p>
+      )}
+    </>
+  );
+}

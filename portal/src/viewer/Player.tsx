@@ -1,0 +1,70 @@
+import { MAX_BLOB_BYTES } from '@glassine/core/downloads/browser/browserDownloads';
+import { kindOf, mimeTypeOf } from '@glassine/core/previews/kinds';
+import type { LinkAccess, SharedFile } from '@glassine/core/visitors/sharedItems';
+import type { JSX } from 'preact';
+import { useCallback, useState } from 'preact/hooks';
+import { browserDownloads, streamingSettled } from '../downloads/browserDownloads';
+import { openShared } from '../downloads/sharedFiles';
+import { Message } from '../kit/MessagePage';
+import { useAsync } from '../kit/useAsync';
+import { useLink } from '../link/useLink';
+import { viewer as text } from '../locales/en/viewer';
+import { iconOf } from '../pictures/TypedTile';
+import { usePicture } from '../pictures/usePicture';
+import { Awaited, Unshown } from './Unshown';
+
+/** An address that plays until `signal` aborts. Null if it cannot stream and would not fit in memory. */
+async function playableUrl(
+  link: LinkAccess,
+  file: SharedFile,
+  signal: AbortSignal,
+): Promise<string | null> {
+  await streamingSettled;
+  if (!navigator.serviceWorker?.controller && file.sizeBytes > MAX_BLOB_BYTES) return null;
+  const source = await browserDownloads.playable(openShared(link, file), mimeTypeOf(file), {
+    signal,
+  });
+  if (signal.aborted) source.release();
+  else signal.addEventListener('abort', source.release);
+  return source.url;
+}
+
+export function Player({ file }: { file: SharedFile }): JSX.Element {
+  const link = useLink();
+  const poster = usePicture(file, 'preview', file.previewBytes ? 'now' : null);
+  const [fault, setFault] = useState<MediaError | null>(null);
+  const {
+    value: src,
+    error,
+    retry,
+  } = useAsync(useCallback((signal) => playableUrl(link, file, signal), [link, file]));
+
+  function tryAgain(): void {
+    setFault(null);
+    retry();
+  }
+
+  if (src === null) return <Unshown file={file} reason={text.tooLarge} />;
+  if (fault && fault.code !== fault.MEDIA_ERR_NETWORK) {
+    return <Unshown file={file} reason={text.cannotPlay} />;
+  }
+  if (!src || fault) return <Awaited error={error ?? fault} retry={tryAgain} />;
+
+  const media = {
+    src,
+    controls: true,
+    // The browser's own download would have no name, and would ignore the link's setting.
+    controlsList: 'nodownload',
+    preload: 'metadata' as const,
+    'aria-label': file.name,
+    onError: (event: { currentTarget: HTMLMediaElement }) => setFault(event.currentTarget.error),
+  };
+  if (kindOf(file) === 'video') return <video {...media} poster={poster.url} playsInline />;
+  return (
+    <div class="viewer-audio">
+      <Message icon={iconOf(file)} title={file.name}>
+        <audio {...media} />
+      </Message>
+    </div>
+  );
+}
