@@ -143,7 +143,7 @@
   padding: 10px 10px 2px 20px;
 }
 
-@media (width >= 760px) or (orientation: landscape) and (width >= 560px) {
+@media (width >= 760px), (orientation: landscape) and (width >= 560px) {
   .lightbox[open] {
     flex-direction: row;
   }

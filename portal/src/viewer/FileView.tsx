@@ -6,12 +6,15 @@ import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import type { ComponentType, JSX } from 'preact';
 import { useCallback, useMemo } from 'preact/hooks';
 import { openShared } from '../downloads/sharedFiles';
+import { lazyPart } from '../kit/lazy';
 import { useAsync } from '../kit/useAsync';
 import { useLink } from '../link/useLink';
 import { viewer as text } from '../locales/en/viewer';
 import { Player } from './Player';
 import { Awaited, Unshown } from './Unshown';
 import './viewer.css';
+
+const PdfPages = lazyPart(async () => (await import('../pdf/PdfPages')).PdfPages);
 
 interface Content {
   bytes: Bytes;
@@ -24,8 +27,17 @@ function Drawing({ bytes, label }: Content): JSX.Element {
   return <img class="viewer-drawing" src={src} alt={label} draggable={false} />;
 }
 
+function Pdf(content: Content): JSX.Element {
+  return (
+    <div class="viewer-pdf">
+      <PdfPages {...content} />
+    </div>
+  );
+}
+
 const DOCUMENTS = {
   svg: { View: Drawing, maxBytes: 20 * MB },
+  pdf: { View: Pdf, maxBytes: 200 * MB },
 };
 
 function InMemory({ file, View }: { file: SharedFile; View: ComponentType<Content> }): JSX.Element {
@@ -46,7 +58,7 @@ export function FileView({
 }): JSX.Element | null {
   const kind = kindOf(file);
   if (kind === 'video' || kind === 'audio') return active ? <Player file={file} /> : null;
-  if (kind !== 'svg') return <Unshown file={file} reason={text.noPreview} />;
+  if (kind !== 'svg' && kind !== 'pdf') return <Unshown file={file} reason={text.noPreview} />;
   const { View, maxBytes } = DOCUMENTS[kind];
   if (file.sizeBytes > maxBytes) return <Unshown file={file} reason={text.tooLarge} />;
   return active ? <InMemory file={file} View={View} /> : null;
