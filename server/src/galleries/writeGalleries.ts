@@ -2,6 +2,8 @@ import { ApiError } from '@glassine/core/api/errors';
 import type { GalleryChange, GalleryRow, NewGallery } from '@glassine/core/api/galleries';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
+import { forgetActivity } from '../activity/recordActivity';
+import { replaceInActivity } from '../activity/replaceInActivity';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { galleries } from '../db/schema/galleries';
@@ -69,7 +71,7 @@ export async function changeGallery(
   ctx: Context,
   caller: Caller,
   id: string,
-  { version, design, contents, grants }: GalleryChange,
+  { version, design, contents, grants, replaced }: GalleryChange,
 ): Promise<void> {
   const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');
   const { sections, ...sealed } = contents ?? {};
@@ -95,6 +97,9 @@ export async function changeGallery(
 
     if (sections) await writeItems(tx, workspaceId, id, sections);
     await saveGrants(tx, workspaceId, grants);
+    if (replaced && sections?.some((ids) => ids.includes(replaced.newFileId))) {
+      await replaceInActivity(tx, id, replaced.oldFileId, replaced.newFileId);
+    }
     await announce(tx, workspaceId);
   });
 }
@@ -123,6 +128,7 @@ export async function removeGallery(ctx: Context, caller: Caller, id: string): P
   const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');
   await ctx.db.transaction(async (tx) => {
     await tx.delete(galleries).where(eq(galleries.id, id));
+    await forgetActivity(tx, workspaceId, id);
     await deleteShares(tx, workspaceId, id);
     await announce(tx, workspaceId);
   });

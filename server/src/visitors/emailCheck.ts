@@ -2,6 +2,7 @@ import { emailedCode } from '@glassine/core/api/accounts';
 import { HOUR } from '@glassine/core/clock';
 import { and, eq } from 'drizzle-orm';
 import { redeemCode, sendCode, type CodeScope } from '../accounts/emailedCodes';
+import { mergeActivity } from '../activity/mergeActivity';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { linkDownloads, linkOpens, visitorSessions, visitors } from '../db/schema/visitors';
@@ -44,6 +45,7 @@ export async function mailVisitorCode(
 }
 
 async function mergeVisitor(tx: Database, from: Visitor, into: Visitor): Promise<Visitor> {
+  await mergeActivity(tx, from.id, into.id);
   for (const table of [visitorSessions, linkOpens, linkDownloads]) {
     await tx.update(table).set({ visitorId: into.id }).where(eq(table.visitorId, from.id));
   }
