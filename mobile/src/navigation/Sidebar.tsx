@@ -10,6 +10,7 @@ import { Stack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { withUnread } from '../locales/format';
+import { StorageMeter } from '../screens/plan/StorageMeter';
 import { SidebarWorkspace } from '../screens/workspaces/SidebarWorkspace';
 import { useUnreadTotal } from '../state/activity/useUnreadTotal';
 import { makeStyles, radius, size, space } from '../theme';
@@ -72,6 +73,7 @@ export function Sidebar({ current }: { current: Place }): ReactNode {
           </View>
         </Stack>
       </ScrollView>
+<Touchable feedback="tint" onPress={() => navigation.navigate('Plan')} style={styles.storage}><StorageMeter compact /></Touchable>
     </View>
   );
 }
@@ -90,4 +92,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   chosen: { backgroundColor: colors.card },
   label: { flex: 1 },
+storage: { margin: 14, padding: space.md, borderRadius: radius.tile },
 }));

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityProvider } from './activity/ActivityProvider';
 import { DownloadsProvider } from './downloads/DownloadsProvider';
 import { LibraryProvider } from './library/LibraryProvider';
+import { PlanProvider } from './plan/PlanProvider';
 import { PlayerProvider } from './player/PlayerProvider';
 import { PicturesProvider } from './previews/PicturesProvider';
 import { RequestsProvider } from './requests/RequestsProvider';
@@ -14,7 +15,7 @@ import { ViewerProvider } from './viewer/ViewerProvider';
 /** Outermost first: each may use the ones before it. */
 const providers = [
   LibraryProvider,
-  TeamProvider,
+  TeamProvider, PlanProvider,
   PicturesProvider,
   UploadsProvider,
   DownloadsProvider,

@@ -1,3 +1,49 @@
+import { getSubscription, postPurchase, postStoreNotification } from '@glassine/core/api/plan';
+import { HOUR, MINUTE } from '@glassine/core/clock';
+import { PRO_PRODUCTS, type StoreName } from '@glassine/core/plan/products';
+import { unverified, type Store, type StoreReport } from '../adapters/stores/store';
 import type { Area } from '../area';
+import type { Context } from '../context';
+import { route } from '../http/route';
+import { spend, type RateLimit } from '../limits/rateLimit';
+import { findHolder, heldByAnother, recordReport } from './recordReport';
+import { endLapsedPlans, readStanding } from './settlePlan';
 
-export const planArea: Area = { routes: [] };
+const PURCHASES: RateLimit = { name: 'purchases', most: 120, perMs: HOUR };
+const NOTIFICATIONS: RateLimit = { name: 'storeNotifications', most: 3000, perMs: MINUTE };
+
+function storeNamed(ctx: Context, name: StoreName): Store {
+  const store = ctx.stores[name];
+  if (!store) throw unverified();
+  return store;
+}
+
+/** A purchase that still waits for its payment has no end date. */
+const isPaidPro = ({ productId, activeUntil }: StoreReport): boolean =>
+  activeUntil > 0 && PRO_PRODUCTS.some(({ id }) => id === productId);
+
+export const planArea: Area = {
+  routes: [
+    route(getSubscription, (ctx, { caller }) => readStanding(ctx.db, caller.userId, ctx.clock.now())),
+
+    route(postPurchase, async (ctx, { caller: { userId }, body: { store, proof } }) => {
+      await spend(ctx, PURCHASES, userId);
+      const report = await storeNamed(ctx, store).readPurchase(proof);
+      if (!isPaidPro(report)) throw unverified();
+      const holder = await findHolder(ctx.db, store, report);
+      if (holder && holder !== userId) throw heldByAnother();
+      await recordReport(ctx, userId, store, report);
+      return readStanding(ctx.db, userId, ctx.clock.now());
+    }),
+
+    route(postStoreNotification, async (ctx, { params: { store }, body, request }) => {
+      await spend(ctx, NOTIFICATIONS, request.ip);
+      const report = await storeNamed(ctx, store).readNotification(body, request.headers.authorization);
+      if (!report || !isPaidPro(report)) return {};
+      const holder = await findHolder(ctx.db, store, report);
+      if (holder) await recordReport(ctx, holder, store, report);
+      return {};
+    }),
+  ],
+  jobs: [endLapsedPlans],
+};

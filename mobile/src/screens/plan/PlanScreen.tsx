@@ -1,8 +1,53 @@
+import type { Standing } from '@glassine/core/api/plan';
+import type { StoreName } from '@glassine/core/plan/products';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { Banner, OfflineBanner } from '../../components/feedback/Banner';
+import { toast } from '../../components/feedback/toast';
 import { Page } from '../../components/screen/Page';
+import { Stack } from '../../components/Stack';
+import { formatDate } from '../../locales/format';
+import { i18n } from '../../locales/i18n';
+import { useServices } from '../../services/useServices';
+import { useProfile } from '../../state/accounts/useProfile';
+import { useSubscription } from '../../state/plan/useSubscription';
+import { Paywall } from './Paywall';
+import { PlanSummary } from './PlanSummary';
+import { ProCard } from './ProCard';
+import { SmallPrint } from './SmallPrint';
+
+/** A phone hands these to the store's own app. */
+const MANAGE_URLS: Record<StoreName, string> = {
+  apple: 'https://apps.apple.com/account/subscriptions',
+  google: 'https://play.google.com/store/account/subscriptions',
+};
+
+function describe({ active, renews, activeUntil, store }: NonNullable<Standing['subscription']>): string {
+  const future = renews ? 'renews' : 'ends';
+  return i18n.t(`plan:standing.${active ? future : 'ended'}`, { date: formatDate(activeUntil), store: i18n.t(`plan:stores.${store}`) });
+}
 
 export function PlanScreen(): ReactNode {
   const { t } = useTranslation('plan');
-  return <Page title={t('title')} />;
+  const { billing } = useServices();
+  const isPro = useProfile().plan === 'pro';
+  const subscription = useSubscription();
+  return (
+    <Page title={t('title')}>
+      <OfflineBanner />
+      <ProCard message={subscription ? describe(subscription) : t('pitch')} />
+      {!isPro && billing && <Paywall billing={billing} />}
+      {!isPro && !billing && <Banner icon="phone-portrait-outline" title={t('onPhone.title')} message={t('onPhone.message')} />}
+      <PlanSummary />
+      {isPro && subscription && (
+        <Button variant="secondary" label={t('manage')} onPress={() => Linking.openURL(MANAGE_URLS[subscription.store]).catch(toast.error)} />
+      )}
+      <Stack row center gap="xl">
+        <SmallPrint topic="terms" />
+        <SmallPrint topic="privacy" />
+      </Stack>
+    </Page>
+  );
 }

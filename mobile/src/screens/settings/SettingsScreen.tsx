@@ -5,12 +5,14 @@ import { Group } from '../../components/content/Card';
 import { Field } from '../../components/form/Field';
 import { Page } from '../../components/screen/Page';
 import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ProfileCard } from '../accounts/ProfileCard';
 import { SecuritySettings } from '../accounts/SecuritySettings';
 import { SignOutSettings } from '../accounts/SignOutSettings';
 import { StartOverAlert } from '../accounts/StartOverAlert';
 import { BrandSettingsRow } from '../brand/BrandSettingsRow';
 import { NotificationsSettingsRow } from '../notifications/NotificationsSettingsRow';
+import { PlanSummary } from '../plan/PlanSummary';
 import { TeamSettingsRow } from '../team/TeamSettingsRow';
 import { TrashSettingsRow } from '../trash/TrashSettingsRow';
 import { UploadSettingsRow } from '../uploads/UploadSettingsRow';
@@ -18,10 +20,11 @@ import { AppearanceRow } from './AppearanceRow';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
+const navigation = useAppNavigation();
   return (
     <Page large title={t('title')}>
       <StartOverAlert />
-      <ProfileCard />
+      <ProfileCard /><PlanSummary onPress={() => navigation.navigate('Plan')} />
       <Field label={t('studio')}>
         <Group>
           <BrandSettingsRow />

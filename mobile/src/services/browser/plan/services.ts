@@ -1,4 +1,4 @@
-import type { PlanServices } from '../../types/plan';
 import type { ServiceFactory } from '../../types/general';
+import type { PlanServices } from '../../types/plan';
 
-export const planServices: ServiceFactory<PlanServices> = () => ({});
+export const planServices: ServiceFactory<PlanServices> = () => ({ billing: null });

@@ -1,4 +1,5 @@
-import type { PlanServices } from '../../types/plan';
 import type { ServiceFactory } from '../../types/general';
+import type { PlanServices } from '../../types/plan';
+import { billing } from './billing';
 
-export const planServices: ServiceFactory<PlanServices> = () => ({});
+export const planServices: ServiceFactory<PlanServices> = () => ({ billing });

@@ -1,0 +1,5 @@
+import type { PurchaseProof } from '@glassine/core/api/plan';
+
+export function sandboxPurchase(productId: string, accountId: string): PurchaseProof {
+  return { store: 'apple', proof: `sandbox:${productId}:${accountId}` };
+}

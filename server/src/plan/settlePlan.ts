@@ -1,0 +1,45 @@
+import type { Standing } from '@glassine/core/api/plan';
+import { desc, eq, max, sql } from 'drizzle-orm';
+import { changeUser, lockUser } from '../accounts/profile';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { users } from '../db/schema/accounts';
+import { subscriptions } from '../db/schema/plan';
+import { defineJob } from '../jobs/job';
+
+export async function readStanding(db: Database, userId: string, now: number): Promise<Standing> {
+  const [longest] = await db
+    .select({ store: subscriptions.source, activeUntil: subscriptions.activeUntil, renews: subscriptions.renews })
+    .from(subscriptions)
+    .where(eq(subscriptions.userId, userId))
+    .orderBy(desc(subscriptions.activeUntil))
+    .limit(1);
+  return { subscription: longest ? { ...longest, active: longest.activeUntil > now } : null };
+}
+
+/** Makes the plan agree with the subscriptions. The caller holds the user's row. */
+export async function settlePlan(tx: Database, userId: string, now: number): Promise<void> {
+  const { subscription } = await readStanding(tx, userId, now);
+  await changeUser(tx, userId, { plan: subscription?.active ? 'pro' : 'free' });
+}
+
+/** Ends Pro on time even when the store's notification never comes. */
+export const endLapsedPlans = defineJob({
+  name: 'endLapsedPlans',
+  schedule: '41 * * * *',
+  async run({ db, clock }: Context) {
+    const lapsed = await db
+      .select({ id: users.id })
+      .from(subscriptions)
+      .innerJoin(users, eq(users.id, subscriptions.userId))
+      .where(eq(users.plan, 'pro'))
+      .groupBy(users.id)
+      .having(sql`${max(subscriptions.activeUntil)} <= ${new Date(clock.now())}`);
+    for (const { id } of lapsed) {
+      await db.transaction(async (tx) => {
+        await lockUser(tx, id);
+        await settlePlan(tx, id, clock.now());
+      });
+    }
+  },
+});
