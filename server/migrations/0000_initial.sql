@@ -195,6 +195,18 @@ CREATE TABLE "pushes" (
 	CONSTRAINT "pushes_session_id_entry_id_pk" PRIMARY KEY("session_id","entry_id")
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"source" text NOT NULL,
+	"store_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"entitlement" text DEFAULT 'pro' NOT NULL,
+	"active_until" timestamp (3) with time zone NOT NULL,
+	"renews" boolean NOT NULL,
+	"period_start" timestamp (3) with time zone NOT NULL,
+	"reported_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "subscriptions_source_store_id_pk" PRIMARY KEY("source","store_id")
+);
+--> statement-breakpoint
 CREATE TABLE "grants" (
 	"share_id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -391,6 +403,7 @@ ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_entry_id_activity_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."activity_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grants" ADD CONSTRAINT "grants_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_holders" ADD CONSTRAINT "link_holders_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_holders" ADD CONSTRAINT "link_holders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -439,6 +452,7 @@ CREATE INDEX "tombstones_created_at_index" ON "tombstones" USING btree ("created
 CREATE INDEX "rate_counters_resets_at_index" ON "rate_counters" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "pushes_entry_id_index" ON "pushes" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "pushes_due_at_index" ON "pushes" USING btree ("due_at") WHERE "pushes"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "link_holders_user_id_index" ON "link_holders" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "share_links_share_id_index" ON "share_links" USING btree ("share_id");--> statement-breakpoint
 CREATE INDEX "share_links_created_by_index" ON "share_links" USING btree ("created_by");--> statement-breakpoint

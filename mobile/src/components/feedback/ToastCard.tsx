@@ -7,6 +7,8 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 export interface ToastOptions {
+  /** A toast replaces the one on screen that has its id. */
+  id?: string;
   description?: string;
   /** In place of the icon. It is drawn outside the unlocked account's providers. */
   leading?: ReactNode;
@@ -19,7 +21,14 @@ interface Props extends ToastOptions {
   onDone(): void;
 }
 
-export function ToastCard({ message, description, leading, action, onPress, onDone }: Props): ReactNode {
+export function ToastCard({
+  message,
+  description,
+  leading,
+  action,
+  onPress,
+  onDone,
+}: Props): ReactNode {
   const styles = useStyles();
   const closeThen = (act: () => void) => (): void => {
     onDone();
@@ -29,19 +38,29 @@ export function ToastCard({ message, description, leading, action, onPress, onDo
     <>
       {leading}
       <Stack grow gap="xxs">
-        <Text variant="control" numberOfLines={4}>{message}</Text>
-        {description ? <Text variant="detail" color="muted" numberOfLines={2}>{description}</Text> : null}
+        <Text variant="control" numberOfLines={4}>
+          {message}
+        </Text>
+        {description ? (
+          <Text variant="detail" color="muted" numberOfLines={2}>
+            {description}
+          </Text>
+        ) : null}
       </Stack>
     </>
   );
   return (
     <View role="status" style={styles.card}>
       {onPress ? (
-        <Touchable onPress={closeThen(onPress)} style={styles.body}>{content}</Touchable>
+        <Touchable onPress={closeThen(onPress)} style={styles.body}>
+          {content}
+        </Touchable>
       ) : (
         <View style={styles.body}>{content}</View>
       )}
-      {action && <Button small variant="plain" label={action.label} onPress={closeThen(action.onPress)} />}
+      {action && (
+        <Button small variant="plain" label={action.label} onPress={closeThen(action.onPress)} />
+      )}
     </View>
   );
 }
@@ -57,5 +76,13 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     backgroundColor: colors.raised,
     boxShadow: shadows.floating,
   },
-  body: { flex: 1, minHeight: size.button, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 14, paddingVertical: 10 },
+  body: {
+    flex: 1,
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
 }));

@@ -8,11 +8,14 @@ import { ToastCard, type ToastOptions } from './ToastCard';
 function show(message: string, icon: ReactNode, options: ToastOptions = {}): void {
   const needsTime = options.action ?? options.onPress ?? message.length > 40;
   // The same words said twice replace each other.
-  const id = `${message}${options.description ?? ''}`;
-  sonner.custom(<ToastCard message={message} leading={icon} {...options} onDone={() => sonner.dismiss(id)} />, {
-    id,
-    duration: needsTime ? 6000 : 3000,
-  });
+  const id = options.id ?? `${message}${options.description ?? ''}`;
+  sonner.custom(
+    <ToastCard message={message} leading={icon} {...options} onDone={() => sonner.dismiss(id)} />,
+    {
+      id,
+      duration: needsTime ? 6000 : 3000,
+    },
+  );
   AccessibilityInfo.announceForAccessibility(message);
 }
 
