@@ -1,4 +1,9 @@
-import type { PreviewsServices } from '../src/services/types/previews';
+import { dataUrl } from '@glassine/core/previews/dataUrl';
+import { NO_PREVIEWS } from '@glassine/core/previews/previews';
 import type { ServiceFactory } from '../src/services/types/general';
+import type { PreviewsServices } from '../src/services/types/previews';
 
-export const previewsServices: ServiceFactory<PreviewsServices> = () => ({});
+export const previewsServices: ServiceFactory<PreviewsServices> = () => ({
+  previews: { make: async () => NO_PREVIEWS, captureTime: async () => undefined },
+  pictureUrl: (jpeg) => ({ url: dataUrl('image/jpeg', jpeg), release() {} }),
+});

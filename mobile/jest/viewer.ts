@@ -1,4 +1,1 @@
-import type { ViewerServices } from '../src/services/types/viewer';
-import type { ServiceFactory } from '../src/services/types/general';
-
-export const viewerServices: ServiceFactory<ViewerServices> = () => ({});
+export { viewerServices } from '../src/services/phone/viewer/services';

@@ -27,6 +27,14 @@ export function fileDownload(typed: Typed, file: RemoteFile): Download {
   };
 }
 
+/** For something made on this device, such as a CSV. */
+export function bytesDownload(typed: Typed, bytes: Bytes): Download {
+  return fileDownload(typed, {
+    size: bytes.length,
+    read: async ({ start, end }) => bytes.subarray(start, end),
+  });
+}
+
 /** For browsers. Each piece becomes a Blob at once, which a browser may move to disk. */
 export async function toFile(download: Download, watching?: Watching): Promise<File> {
   const pieces: Blob[] = [];

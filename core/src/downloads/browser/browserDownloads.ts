@@ -17,6 +17,8 @@ const SMALL_BYTES = 32 * MB;
 export interface BrowserDownloads {
   /** Whether a download of any size can go to disk without being held in memory. */
   canStream(): boolean;
+  /** Whether `playable` fetches only what is played. */
+  playsRanges(): boolean;
   /** Call it straight from a tap, since it may open a save dialog. */
   save(download: Download, watching?: Watching): Promise<void>;
   /** For `<video>` and `<audio>`. Without a service worker the whole file is fetched first. */
@@ -51,6 +53,7 @@ export function createBrowserDownloads(window: BrowserWindow, prefix: string): B
 
   return {
     canStream: () => hasWorker() || Boolean(window.showSaveFilePicker),
+    playsRanges: hasWorker,
     async save(download, watching = {}) {
       // The page does the decrypting, so leaving it ends the download.
       const guard = new AbortController();

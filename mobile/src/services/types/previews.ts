@@ -1,1 +1,9 @@
-export type PreviewsServices = Record<never, never>;
+import type { Bytes } from '@glassine/core/bytes';
+import type { LocalUrl } from '@glassine/core/downloads/download';
+import type { Previews } from '@glassine/core/previews/previews';
+
+export interface PreviewsServices {
+  previews: Previews;
+  /** An address that an image view can load. The picture stays in memory. */
+  pictureUrl(jpeg: Bytes): LocalUrl;
+}

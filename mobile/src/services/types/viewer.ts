@@ -1,1 +1,11 @@
-export type ViewerServices = Record<never, never>;
+export interface ViewerCommands {
+  close(): void;
+  step(by: 1 | -1): void;
+  /** About a point measured from the middle of the window. False if nothing there zooms. */
+  zoom(factor: number, point: { x: number; y: number }): boolean;
+}
+
+export interface ViewerServices {
+  /** Passes on the input that is not touch (keys, the wheel, Android's Back) until stopped. */
+  watchViewerInput(commands: ViewerCommands): () => void;
+}

@@ -1,4 +1,47 @@
-import type { ViewerServices } from '../../types/viewer';
 import type { ServiceFactory } from '../../types/general';
+import type { ViewerCommands, ViewerServices } from '../../types/viewer';
 
-export const viewerServices: ServiceFactory<ViewerServices> = () => ({});
+const MIDDLE = { x: 0, y: 0 };
+const KEY_ZOOM = 1.5;
+const WHEEL_PIXELS_TO_DOUBLE = 300;
+/** A trackpad's pinch arrives as the wheel with Ctrl held, in far smaller steps. */
+const PINCH_PIXELS_TO_DOUBLE = 70;
+
+const KEYS: Record<string, (commands: ViewerCommands) => unknown> = {
+  Escape: ({ close }) => close(),
+  ArrowLeft: ({ step }) => step(-1),
+  ArrowRight: ({ step }) => step(1),
+  '+': ({ zoom }) => zoom(KEY_ZOOM, MIDDLE),
+  '=': ({ zoom }) => zoom(KEY_ZOOM, MIDDLE),
+  '-': ({ zoom }) => zoom(1 / KEY_ZOOM, MIDDLE),
+};
+
+const isCovered = (): boolean => document.querySelectorAll('[aria-modal], [role=menu]').length > 1;
+
+function watchViewerInput(commands: ViewerCommands): () => void {
+  const opener = document.activeElement;
+  const controller = new AbortController();
+
+  function onKey(event: KeyboardEvent): void {
+    const seeksVideo = event.target instanceof HTMLVideoElement && event.key !== 'Escape';
+    if (isCovered() || seeksVideo || event.ctrlKey || event.metaKey || event.altKey) return;
+    KEYS[event.key]?.(commands);
+  }
+
+  function onWheel(event: WheelEvent): void {
+    if (isCovered()) return;
+    const pixelsToDouble = event.ctrlKey ? PINCH_PIXELS_TO_DOUBLE : WHEEL_PIXELS_TO_DOUBLE;
+    const point = { x: event.clientX - innerWidth / 2, y: event.clientY - innerHeight / 2 };
+    if (commands.zoom(2 ** (-event.deltaY / pixelsToDouble), point)) event.preventDefault();
+  }
+
+  addEventListener('keydown', onKey, { signal: controller.signal, capture: true });
+  addEventListener('wheel', onWheel, { signal: controller.signal, passive: false });
+  return () => {
+    controller.abort();
+    // The screens behind take focus again only once the viewer has gone.
+    queueMicrotask(() => opener instanceof HTMLElement && opener.focus({ preventScroll: true }));
+  };
+}
+
+export const viewerServices: ServiceFactory<ViewerServices> = () => ({ watchViewerInput });

@@ -1,0 +1,56 @@
+import type { Account } from '../accounts/account';
+import { getRendition } from '../api/uploads';
+import type { Rendition } from '../crypto/content';
+import { decryptedSize } from '../crypto/contentSizes';
+import { isFile, type FileItem, type Item } from '../library/item';
+import type { Library } from '../library/library';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import { planArchives, type ArchiveFile } from './archives';
+import { fileDownload, type Download } from './download';
+import { openRemoteFile, type RemoteFile } from './remoteFile';
+
+export function openLibraryFile(
+  { api, primitives }: Account,
+  file: FileItem,
+  rendition: Rendition = 'original',
+): RemoteFile {
+  const plainSize =
+    rendition === 'original' ? file.sizeBytes : decryptedSize(file[`${rendition}Bytes`] ?? 0);
+  return openRemoteFile({
+    cipher: primitives,
+    content: { fileId: file.id, rendition, key: file.key, plainSize },
+    fetchRange: (range, signal) =>
+      api.download(getRendition, { params: { id: file.id, rendition }, range, signal }),
+  });
+}
+
+export const originalOf = (account: Account, file: FileItem): Download =>
+  fileDownload(file, openLibraryFile(account, file));
+
+function archiveFilesOf(
+  account: Account,
+  library: Library,
+  items: readonly Item[],
+  folders: string[] = [],
+): ArchiveFile[] {
+  return items.flatMap((item) => {
+    if (!isFile(item)) {
+      return archiveFilesOf(account, library, library.children(item.id), [...folders, item.name]);
+    }
+    const file = openLibraryFile(account, item);
+    return { folders, name: item.name, file, modifiedAt: item.createdAt };
+  });
+}
+
+/** ZIPs of these files and folders, named after the one folder or the folder that holds them. */
+export async function archivesOf(
+  open: OpenWorkspace,
+  items: readonly Item[],
+  maxBytes: number,
+): Promise<Download[]> {
+  const library = open.library.isComplete ? open.library : await open.sync();
+  const [first] = items;
+  const named = items.length === 1 ? first : library.path(first?.parentId ?? null).at(-1);
+  const files = archiveFilesOf(open.account, library, items);
+  return planArchives((named ?? open.workspace).name, files, maxBytes);
+}

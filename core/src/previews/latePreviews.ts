@@ -1,0 +1,68 @@
+import pLimit from 'p-limit';
+import type { Vault } from '../accounts/vault';
+import type { LocalUrl } from '../downloads/download';
+import { openLibraryFile } from '../downloads/libraryFiles';
+import type { RemoteFile } from '../downloads/remoteFile';
+import { isFile, type FileItem } from '../library/item';
+import { updateRecord } from '../library/renameItem';
+import { MB } from '../rules/sizes';
+import { addPictures } from '../uploads/storeFile';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import { isPictured, kindOf } from './kinds';
+import type { Previews, PreviewSet, PreviewSource } from './previews';
+
+/** The most that a device fetches, unasked, to make one file's pictures. */
+const MAX_FETCH_BYTES = 250 * MB;
+
+export type LocalSource = PreviewSource & Pick<LocalUrl, 'release'>;
+
+interface LatePreviewParts {
+  previews: Previews;
+  vault: Vault;
+  /** Whether a video can be opened without fetching all of it. */
+  playsRanges(): boolean;
+  fetchSource(file: FileItem, original: RemoteFile): Promise<LocalSource>;
+}
+
+export const lacksPictures = (file: FileItem): boolean =>
+  (file.thumbnailBytes === null || file.previewBytes === null) &&
+  file.sizeBytes > 0 &&
+  file.deletedAt === null &&
+  isPictured(kindOf(file));
+
+/** Skips its turn if `signal` has aborted by then, as when the tile has scrolled away. */
+export type AddLatePreviews = (
+  open: OpenWorkspace,
+  fileId: string,
+  signal?: AbortSignal,
+) => Promise<void>;
+
+/** Gives pictures to files whose own device could not decode them, one file at a time. */
+export function createLatePreviews(parts: LatePreviewParts): AddLatePreviews {
+  const { previews, vault } = parts;
+  const limit = pLimit(1);
+
+  const isAffordable = (file: FileItem): boolean =>
+    file.sizeBytes <= MAX_FETCH_BYTES || (kindOf(file) === 'video' && parts.playsRanges());
+
+  async function decode(open: OpenWorkspace, file: FileItem): Promise<PreviewSet> {
+    const source = await parts.fetchSource(file, openLibraryFile(open.account, file));
+    return previews.make(source).finally(() => source.release());
+  }
+
+  return (open, fileId, signal) =>
+    limit(async () => {
+      const file = open.library.get(fileId);
+      if (signal?.aborted || open.workspace.role === 'viewer') return;
+      if (!isFile(file) || !lacksPictures(file) || !isAffordable(file)) return;
+      const triedKey = `pictures/undecodable/${file.id}`;
+      if (await vault.getJson(triedKey)) return;
+
+      const { facts, pictures } = await decode(open, file);
+      if (!pictures) return vault.setJson(triedKey, true);
+      // The record goes first: once the pictures are there, no device looks at this file again.
+      await updateRecord(open, file.id, facts);
+      await addPictures(open, file, pictures);
+      await open.sync();
+    });
+}

@@ -1,0 +1,82 @@
+import type { Picture } from '@glassine/core/api/uploadsFields';
+import type { FileItem } from '@glassine/core/library/item';
+import { formatDuration } from '@glassine/core/previews/duration';
+import { kindOf } from '@glassine/core/previews/kinds';
+import { placeholderOf } from '@glassine/core/previews/placeholder';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useServices } from '../../services/useServices';
+import { usePicture } from '../../state/previews/usePicture';
+import { useViewerTile } from '../../state/viewer/tiles';
+import { makeStyles, radius, space } from '../../theme';
+import { PlainImage } from './PlainImage';
+import { TypedTile } from './TypedTile';
+
+const FADE_MS = 160;
+
+interface Props {
+  file: FileItem;
+  rendition?: Picture;
+  /** The point, from 0 to 1 each way, that cropping keeps in view. */
+  focalPoint?: { x: number; y: number };
+  /** Marks the tile that the viewer grows out of and shrinks back into. */
+  opensViewer?: boolean;
+  /** Without it, the thumbnail fills its parent. */
+  style?: StyleProp<ViewStyle>;
+}
+
+function Photo({ file, rendition = 'thumbnail', focalPoint }: Props): ReactNode {
+  const { views } = useServices();
+  const url = usePicture(file, rendition);
+  const [wasReady] = useState(Boolean(url));
+  const hash = wasReady ? undefined : placeholderOf(file.record);
+  const position = focalPoint && { left: `${focalPoint.x * 100}%`, top: `${focalPoint.y * 100}%` };
+  return (
+    <>
+      {hash ? <views.Blurhash hash={hash} /> : null}
+      {url ? (
+        <PlainImage url={url} contentPosition={position} transition={wasReady ? 0 : FADE_MS} />
+      ) : null}
+    </>
+  );
+}
+
+export function Thumbnail({ file, opensViewer, style, ...look }: Props): ReactNode {
+  const styles = useStyles();
+  const tile = useViewerTile(opensViewer ? file.id : undefined);
+  const hasPicture = file.thumbnailBytes !== null;
+  const { durationSeconds } = file.record;
+  return (
+    <View ref={tile} collapsable={false} style={[styles.frame, style ?? StyleSheet.absoluteFill]}>
+      {hasPicture ? <Photo key={file.id} file={file} {...look} /> : <TypedTile file={file} />}
+      {hasPicture && kindOf(file) === 'video' && (
+        <View aria-hidden style={styles.badge}>
+          <Icon name="play" size={10} color="onPhoto" />
+          {durationSeconds ? (
+            <Text variant="tab" color="onPhoto" numberOfLines={1}>
+              {formatDuration(durationSeconds)}
+            </Text>
+          ) : null}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { overflow: 'hidden', backgroundColor: colors.hover },
+  badge: {
+    position: 'absolute',
+    left: space.xs,
+    bottom: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingVertical: space.xxs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.scrim,
+  },
+}));

@@ -1,0 +1,125 @@
+import { StatusBar } from 'expo-status-bar';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { GalleryRef } from 'react-native-awesome-gallery';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import type { Viewing } from '../../state/viewer/useViewer';
+import { makeStyles, useIsWide } from '../../theme';
+import { ActionBar } from './controls/ActionBar';
+import { Controls } from './controls/Controls';
+import { AT_REST, zoomAbout, type Point } from './geometry';
+import { Pager } from './Pager';
+import { OpenPdf } from './pages/OpenPdf';
+import { PlayingVideo } from './pages/PlayingVideo';
+import { canZoom, layoutOf, presentationOf } from './presentation';
+import { StageContext } from './stageContext';
+import { useMotion } from './useMotion';
+import { useViewerInput } from './useViewerInput';
+
+export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): void }): ReactNode {
+  const { files, fileId, panel } = viewing;
+  const { t } = useTranslation('viewer');
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const size = useSafeAreaFrame();
+  const pager = useRef<GalleryRef>(null);
+  const { motion, phase, isZoomed, shrinkInto } = useMotion(fileId);
+  const { pose, presence } = motion;
+  const [index, setIndex] = useState(() => files.findIndex(({ id }) => id === fileId));
+  const [hasControls, setHasControls] = useState(true);
+  // A video that was tapped plays at once. One that is swiped to waits to be asked.
+  const [playsVideo, setPlaysVideo] = useState(true);
+  const file = files[index];
+  const fade = useAnimatedStyle(() => ({ opacity: presence.get() }));
+
+  function close(then?: () => void): void {
+    shrinkInto(file?.id ?? fileId, () => {
+      onClosed();
+      then?.();
+    });
+  }
+
+  function show(next: number): void {
+    const shown = files[next];
+    if (!shown || next === index) return;
+    setIndex(next);
+    setPlaysVideo(false);
+    pose.set({ ...AT_REST });
+    viewing.onShow?.(shown.id);
+  }
+
+  function step(by: 1 | -1): void {
+    if (phase !== 'closing' && files[index + by]) pager.current?.setIndex(index + by);
+  }
+
+  function zoom(factor: number, point: Point): boolean {
+    if (!file || !canZoom(file)) return false;
+    pose.set(zoomAbout(pose.get(), factor, point, layoutOf(file, size)));
+    return true;
+  }
+
+  useViewerInput({ close, step, zoom });
+  if (!file) return null;
+
+  const presentation = presentationOf(file);
+  const isFilmShowing = presentation === 'video' && playsVideo;
+  const actions = (viewing.actions?.(file) ?? []).map((action) => ({
+    ...action,
+    onSelect: () => close(action.onSelect),
+  }));
+  const stage = {
+    size,
+    motion,
+    isZoomed,
+    currentId: file.id,
+    close: () => close(),
+    toggleControls: () => setHasControls(!hasControls),
+    playVideo: () => setPlaysVideo(true),
+  };
+
+  return (
+    <StageContext value={stage}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={t('label')}
+        onAccessibilityEscape={stage.close}
+        style={styles.viewer}
+      >
+        <StatusBar style="light" />
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fade]} />
+        <Pager
+          ref={pager}
+          files={files}
+          initialIndex={index}
+          hasNeighbours={phase !== 'opening'}
+          onIndexChange={show}
+        />
+        <Animated.View style={[StyleSheet.absoluteFill, styles.through, fade]}>
+          {presentation === 'pdf' && <OpenPdf key={file.id} file={file} />}
+          {isFilmShowing && phase === 'open' && (
+            <PlayingVideo file={file} onStop={() => setPlaysVideo(false)} />
+          )}
+        </Animated.View>
+        <Controls
+          name={file.name}
+          index={index}
+          total={files.length}
+          isShown={hasControls || !canZoom(file)}
+          hasArrows={isWide || presentation === 'pdf'}
+          onStep={step}
+        >
+          <ActionBar file={file} actions={actions} panel={panel} />
+        </Controls>
+      </View>
+    </StageContext>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  viewer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  backdrop: { backgroundColor: colors.stage },
+  through: { pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,114 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Glass } from '../../../components/glass/Glass';
+import { Text } from '../../../components/Text';
+import { size, space } from '../../../theme';
+import { DownloadTray } from '../../downloads/DownloadTray';
+import { useStage } from '../stageContext';
+
+const FADE_MS = 220;
+
+interface Props extends PropsWithChildren {
+  name: string;
+  index: number;
+  total: number;
+  isShown: boolean;
+  hasArrows: boolean;
+  onStep(by: 1 | -1): void;
+}
+
+/** Everything that floats over the stage. Its children go along the bottom. */
+export function Controls({
+  name,
+  index,
+  total,
+  isShown,
+  hasArrows,
+  onStep,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation('viewer');
+  const { motion, close } = useStage();
+  const { presence } = motion;
+  const insets = useSafeAreaInsets();
+  const shown = useDerivedValue(() => withTiming(isShown ? 1 : 0, { duration: FADE_MS }));
+  const fade = useAnimatedStyle(() => ({ opacity: shown.get() * presence.get() ** 3 }));
+
+  return (
+    <Animated.View
+      style={[styles.layer, insets, isShown ? styles.through : styles.untouchable, fade]}
+    >
+      <View style={[styles.row, styles.through]}>
+        <IconButton variant="glass" icon="close" label={t('close')} onPress={close} />
+        <Glass aria-live="polite" style={styles.title}>
+          <Text role="heading" variant="control" numberOfLines={1}>
+            {name}
+          </Text>
+          {total > 1 && (
+            <Text variant="detail" color="muted">
+              {t('position', { number: index + 1, total })}
+            </Text>
+          )}
+        </Glass>
+        <View style={styles.balance} />
+      </View>
+      {hasArrows && index > 0 && (
+        <View style={[styles.arrow, styles.previous]}>
+          <IconButton
+            variant="glass"
+            icon="chevron-back"
+            label={t('previous')}
+            onPress={() => onStep(-1)}
+          />
+        </View>
+      )}
+      {hasArrows && index < total - 1 && (
+        <View style={[styles.arrow, styles.next]}>
+          <IconButton
+            variant="glass"
+            icon="chevron-forward"
+            label={t('next')}
+            onPress={() => onStep(1)}
+          />
+        </View>
+      )}
+      <View style={[styles.foot, styles.through]}>
+        <DownloadTray />
+        {children}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    justifyContent: 'space-between',
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+  },
+  through: { pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'flex-start',
+    gap: space.md,
+  },
+  title: {
+    flexShrink: 1,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xl,
+  },
+  balance: { width: size.touch },
+  arrow: { position: 'absolute', top: '50%', marginTop: -size.touch / 2 },
+  previous: { left: space.lg },
+  next: { right: space.lg },
+  foot: { width: '100%', maxWidth: 400, alignSelf: 'center', gap: space.sm },
+});

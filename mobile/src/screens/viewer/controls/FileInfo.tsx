@@ -1,0 +1,26 @@
+import type { FileItem } from '@glassine/core/library/item';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Group } from '../../../components/content/Card';
+import { RowFrame } from '../../../components/rows/RowFrame';
+import { Text } from '../../../components/Text';
+import { fileFacts } from './fileFacts';
+
+export function FileInfo({ file }: { file: FileItem }): ReactNode {
+  const { t } = useTranslation('viewer');
+  return fileFacts(t, file).map((facts, index) => (
+    <Group key={index}>
+      {facts.map(([label, value]) => (
+        <RowFrame key={label}>
+          <Text color="muted">{label}</Text>
+          <Text selectable align="right" style={styles.value}>
+            {value}
+          </Text>
+        </RowFrame>
+      ))}
+    </Group>
+  ));
+}
+
+const styles = StyleSheet.create({ value: { flex: 1, minWidth: 0 } });

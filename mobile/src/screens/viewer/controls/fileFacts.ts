@@ -1,0 +1,58 @@
+import type { ItemRecord } from '@glassine/core/crypto/itemKeys';
+import type { FileItem } from '@glassine/core/library/item';
+import { formatDuration } from '@glassine/core/previews/duration';
+import { formatBytes } from '@glassine/core/rules/sizes';
+import type { TFunction } from 'i18next';
+import { formatDateTime, joinFacts } from '../../../locales/format';
+
+type Words = TFunction<'viewer'>;
+
+const tenths = (value: number): number => Math.round(value * 10) / 10;
+
+/** As a camera shows it: "1/250", "0.5", "30". */
+const shutterSpeed = (seconds: number): string =>
+  seconds < 0.3 ? `1/${Math.round(1 / seconds)}` : String(tenths(seconds));
+
+function dimensions(t: Words, { width, height }: ItemRecord): string | undefined {
+  if (!width || !height) return undefined;
+  const amount = tenths((width * height) / 1e6);
+  return joinFacts(
+    t('info.pixelSize', { width, height }),
+    amount >= 1 && t('info.megapixels', { amount }),
+  );
+}
+
+function exposure(t: Words, camera: ItemRecord['camera'] = {}): string {
+  const { focalLengthMm, aperture, exposureSeconds, iso } = camera;
+  return joinFacts(
+    focalLengthMm !== undefined && t('info.millimetres', { amount: tenths(focalLengthMm) }),
+    aperture !== undefined && t('info.aperture', { amount: tenths(aperture) }),
+    exposureSeconds !== undefined && t('info.seconds', { amount: shutterSpeed(exposureSeconds) }),
+    iso !== undefined && t('info.iso', { amount: iso }),
+  );
+}
+
+type Fact = [label: string, value: string | undefined];
+
+/** The info panel's rows, in groups, leaving out whatever the file does not say. */
+export function fileFacts(t: Words, { name, record, sizeBytes, createdAt }: FileItem): Fact[][] {
+  const { originalName, durationSeconds, capturedAt, camera } = record;
+  const aboutFile: Fact[] = [
+    [t('info.name'), name],
+    [t('info.originalName'), originalName === name ? undefined : originalName],
+    [t('info.size'), formatBytes(sizeBytes)],
+    [t('info.pixels'), dimensions(t, record)],
+    [t('info.length'), durationSeconds ? formatDuration(durationSeconds) : undefined],
+    [t('info.added'), formatDateTime(createdAt)],
+  ];
+  const aboutShot: Fact[] = [
+    // Without its offset, so that it reads as the camera's clock did wherever it is seen.
+    [t('info.taken'), capturedAt && formatDateTime(capturedAt.slice(0, 19))],
+    [t('info.camera'), camera?.model],
+    [t('info.lens'), camera?.lens],
+    [t('info.exposure'), exposure(t, camera)],
+  ];
+  return [aboutFile, aboutShot]
+    .map((facts) => facts.filter(([, value]) => value))
+    .filter((facts) => facts.length > 0);
+}

@@ -1,0 +1,56 @@
+import type { FileItem } from '@glassine/core/library/item';
+import { mimeTypeOf } from '@glassine/core/previews/kinds';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../../services/useServices';
+import { useLocalCopy } from '../../../state/downloads/useFileContent';
+import { PlainImage } from '../../previews/PlainImage';
+import { canDrawOriginal } from '../presentation';
+import { useStage } from '../stageContext';
+import { Opening } from './Opening';
+import { BLEND_MS, Pictures } from './Pictures';
+import { SaveInstead } from './SaveInstead';
+
+function Sharpened({ file }: { file: FileItem }): ReactNode {
+  const { value } = useLocalCopy(file);
+  if (!value) return null;
+  return (
+    <PlainImage
+      url={value.url}
+      contentFit="contain"
+      allowDownscaling={false}
+      transition={BLEND_MS}
+    />
+  );
+}
+
+function OriginalAlone({ file }: { file: FileItem }): ReactNode {
+  const original = useLocalCopy(file);
+  const [isDamaged, setIsDamaged] = useState(false);
+  if (isDamaged) return <SaveInstead file={file} reason="noPreview" />;
+  if (!original.value) return <Opening {...original} />;
+  return (
+    <PlainImage
+      url={original.value.url}
+      accessibilityLabel={file.name}
+      contentFit="contain"
+      onError={() => setIsDamaged(true)}
+    />
+  );
+}
+
+export function PhotoPage({ file, isCurrent }: { file: FileItem; isCurrent: boolean }): ReactNode {
+  const { device } = useServices();
+  const { isZoomed } = useStage();
+  // Only a GIF's original moves.
+  const [wantsOriginal, setWantsOriginal] = useState(mimeTypeOf(file) === 'image/gif');
+  if (isCurrent && isZoomed && !wantsOriginal) setWantsOriginal(true);
+
+  if (file.previewBytes === null) return isCurrent && <OriginalAlone file={file} />;
+  return (
+    <View accessible role="img" aria-label={file.name} style={StyleSheet.absoluteFill}>
+      <Pictures file={file} />
+      {isCurrent && wantsOriginal && canDrawOriginal(file, device) && <Sharpened file={file} />}
+    </View>
+  );
+}

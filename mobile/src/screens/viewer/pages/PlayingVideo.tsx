@@ -1,0 +1,59 @@
+import type { FileItem } from '@glassine/core/library/item';
+import { useEvent } from 'expo';
+import { VideoView, useVideoPlayer } from 'expo-video';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePlayable } from '../../../state/downloads/useFileContent';
+import { playingSet } from '../../../state/player/playerSlice';
+import { useAppDispatch } from '../../../state/store';
+import { makeStyles } from '../../../theme';
+import { useControlInsets } from '../controls/useControlInsets';
+import { layoutOf } from '../presentation';
+import { useStage } from '../stageContext';
+import { Opening } from './Opening';
+import { SaveInstead } from './SaveInstead';
+
+function Film({ file, url }: { file: FileItem; url: string }): ReactNode {
+  const dispatch = useAppDispatch();
+  const { size } = useStage();
+  const { top, bottom } = useControlInsets();
+  const player = useVideoPlayer(url);
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (status === 'readyToPlay' && !hasLoaded) setHasLoaded(true);
+
+  useEffect(() => {
+    if (!hasLoaded) return;
+    dispatch(playingSet(false));
+    player.play();
+  }, [player, hasLoaded, dispatch]);
+
+  if (status === 'error') return <SaveInstead file={file} reason="cannotPlay" />;
+  const { fitted } = layoutOf(file, { width: size.width, height: size.height - top - bottom });
+  return (
+    <VideoView player={player} playsInline fullscreenOptions={{ enable: true }} style={fitted} />
+  );
+}
+
+/** Lies over the pager, so that the system's controls get their touches. Swipes pass around it. */
+export function PlayingVideo({ file, onStop }: { file: FileItem; onStop(): void }): ReactNode {
+  const styles = useStyles();
+  const playable = usePlayable(file);
+  return (
+    <>
+      <View style={[StyleSheet.absoluteFill, styles.curtain]} />
+      <View style={[StyleSheet.absoluteFill, styles.centred]}>
+        {playable.value ? (
+          <Film file={file} url={playable.value.url} />
+        ) : (
+          <Opening {...playable} onCancel={onStop} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  curtain: { backgroundColor: colors.stage, pointerEvents: 'none' },
+  centred: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+}));

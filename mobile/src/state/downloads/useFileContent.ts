@@ -1,0 +1,84 @@
+import { offline } from '@glassine/core/api/errors';
+import type { Bytes } from '@glassine/core/bytes';
+import type { LocalUrl } from '@glassine/core/downloads/download';
+import { openLibraryFile, originalOf } from '@glassine/core/downloads/libraryFiles';
+import { readWhole, type Watching } from '@glassine/core/downloads/streams';
+import type { FileItem } from '@glassine/core/library/item';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useNetwork } from '../../services/useNetwork';
+import { useServices } from '../../services/useServices';
+import { useAccount } from '../accounts/useAccount';
+
+export interface Loading<Value> {
+  value?: Value;
+  error?: unknown;
+  /** From 0 to 1, once the first bytes have come. */
+  progress?: number;
+  retry(): void;
+}
+
+/** Holds a file's decrypted content for as long as the component shows, and no longer. */
+function useContent<Value>(
+  file: FileItem,
+  load: (watching: Watching) => Promise<Value>,
+  release?: (value: Value) => void,
+): Loading<Value> {
+  const { online } = useNetwork();
+  const [state, setState] = useState<Omit<Loading<Value>, 'retry'>>({});
+  const [attempt, setAttempt] = useState(0);
+  const isCutOff = !online && !state.value;
+
+  const start = useEffectEvent(async (signal: AbortSignal) => {
+    function onProgress(doneBytes: number): void {
+      const progress = Math.floor((100 * doneBytes) / Math.max(1, file.sizeBytes)) / 100;
+      setState((last) => (last.progress === progress ? last : { progress }));
+    }
+    try {
+      const value = await load({ signal, onProgress });
+      if (signal.aborted) return release?.(value);
+      signal.addEventListener('abort', () => release?.(value));
+      setState({ value });
+    } catch (error) {
+      if (!signal.aborted) setState({ error });
+    }
+  });
+
+  useEffect(() => {
+    if (isCutOff) return undefined;
+    const controller = new AbortController();
+    void start(controller.signal);
+    return () => {
+      controller.abort();
+      setState({});
+    };
+  }, [file.id, attempt, isCutOff]);
+
+  return { ...(isCutOff ? { error: offline() } : state), retry: () => setAttempt(attempt + 1) };
+}
+
+const releaseUrl = (local: LocalUrl): void => local.release();
+
+export function usePlayable(file: FileItem): Loading<LocalUrl> {
+  const account = useAccount();
+  const { downloads } = useServices();
+  return useContent(
+    file,
+    (watching) => downloads.playable(file, openLibraryFile(account, file), watching),
+    releaseUrl,
+  );
+}
+
+export function useLocalCopy(file: FileItem): Loading<LocalUrl> {
+  const account = useAccount();
+  const { downloads } = useServices();
+  return useContent<LocalUrl>(
+    file,
+    (watching) => downloads.localCopy(originalOf(account, file), watching),
+    releaseUrl,
+  );
+}
+
+export function useFileBytes(file: FileItem): Loading<Bytes> {
+  const account = useAccount();
+  return useContent(file, (watching) => readWhole(openLibraryFile(account, file), watching));
+}

@@ -1,0 +1,44 @@
+import { isCancellation } from '@glassine/core/downloads/cancelling';
+import type { Download } from '@glassine/core/downloads/download';
+import { use, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { errorMessage } from '../../components/feedback/errorMessage';
+import { toast } from '../../components/feedback/toast';
+import type { Destination } from '../../services/types/downloads';
+import { useServices } from '../../services/useServices';
+import { StartJobContext } from './jobs';
+
+type SaveDownload = (wanted: Download | Promise<Download[]>, destination?: Destination) => void;
+
+/** Saves with progress in the dock, and says how it ended. By default it goes wherever files go. */
+export function useSaveDownload(): SaveDownload {
+  const { t } = useTranslation('downloads');
+  const { device, downloads, openSettings } = useServices();
+  const startJob = use(StartJobContext);
+
+  return useCallback<SaveDownload>(
+    (wanted, destination = device === 'phone' ? 'files' : 'browser') => {
+      async function save(): Promise<void> {
+        const all = [await wanted].flat();
+        const [first] = all;
+        if (!first) return toast.info(t('nothing'));
+
+        const saver = await downloads.openDestination(destination);
+        if (!saver) {
+          const action = openSettings
+            ? { label: t('openSettings'), onPress: openSettings }
+            : undefined;
+          return toast.info(t('photosDenied'), { action });
+        }
+        const title = all.length === 1 ? first.name : t('files', { count: all.length });
+        await startJob(title, all, saver);
+        toast.success(t(`done.${destination}`), { description: title });
+      }
+
+      save().catch((error: unknown) => {
+        if (!isCancellation(error)) toast.error(t('failed', { reason: errorMessage(error) }));
+      });
+    },
+    [t, device, downloads, openSettings, startJob],
+  );
+}
