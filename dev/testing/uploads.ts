@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
+import { getRendition } from '@glassine/core/api/uploads';
 import type { Bytes } from '@glassine/core/bytes';
-import { systemClock } from '@glassine/core/clock';
+import { decryptWhole, type Rendition } from '@glassine/core/crypto/content';
 import type { ItemRecord } from '@glassine/core/crypto/itemKeys';
 import { newId, newKey } from '@glassine/core/crypto/random';
 import { isFile, type FileItem } from '@glassine/core/library/item';
@@ -8,8 +9,10 @@ import { mimeTypeOf } from '@glassine/core/previews/kinds';
 import { createNamer } from '@glassine/core/rules/names';
 import { bufferTransfer } from '@glassine/core/uploads/axiosTransfer';
 import { sendAtOnce } from '@glassine/core/uploads/storeFile';
+import type { OutgoingFile, Target } from '@glassine/core/uploads/target';
 import { libraryTarget } from '@glassine/core/uploads/workspaceTarget';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { primitives } from './primitives';
 
 export interface TestFile {
   name: string;
@@ -20,30 +23,59 @@ export interface TestFile {
   record?: Partial<ItemRecord>;
 }
 
+export function outgoingFile(name: string, sizeBytes: number): OutgoingFile {
+  const identity = { id: newId(primitives), key: newKey(primitives) };
+  return {
+    ...identity,
+    folderId: null,
+    mimeType: mimeTypeOf({ name }),
+    sizeBytes,
+    record: { name },
+  };
+}
+
+/** Gives the files' ids, in order. */
+export function sendFiles(
+  target: Target,
+  files: TestFile[],
+  folderId: string | null = null,
+): Promise<string[]> {
+  async function send(file: TestFile): Promise<string> {
+    const outgoing = {
+      ...outgoingFile(file.name, file.bytes.length),
+      ...(file.mimeType && { mimeType: file.mimeType }),
+      folderId,
+      record: { ...file.record, name: file.name },
+    };
+    await sendAtOnce(target, primitives, outgoing, file as { bytes: Bytes });
+    return outgoing.id;
+  }
+  return Readable.from(files).map(send, { concurrency: 4 }).toArray();
+}
+
 /** Uploads through the real routes and encryption, and gives the files as the Library has them. */
 export async function uploadFiles(
   open: OpenWorkspace,
   files: TestFile[],
   folderId: string | null = null,
 ): Promise<FileItem[]> {
-  const cipher = open.account.primitives;
-  const target = libraryTarget(open, bufferTransfer, systemClock);
   const freeName = createNamer(open.library.children(folderId).map(({ name }) => name));
-
-  async function upload(file: TestFile): Promise<string> {
-    const outgoing = {
-      id: newId(cipher),
-      key: newKey(cipher),
-      folderId,
-      mimeType: file.mimeType ?? mimeTypeOf(file),
-      sizeBytes: file.bytes.length,
-      record: { originalName: file.name, ...file.record, name: freeName(file.name) },
-    };
-    await sendAtOnce(target, cipher, outgoing, file as { bytes: Bytes });
-    return outgoing.id;
-  }
-
-  const ids: string[] = await Readable.from(files).map(upload, { concurrency: 4 }).toArray();
+  const named = files.map((file) => ({
+    ...file,
+    name: freeName(file.name),
+    record: { originalName: file.name, ...file.record },
+  }));
+  const ids = await sendFiles(libraryTarget(open, bufferTransfer), named, folderId);
   const library = await open.sync();
   return ids.map((id) => library.get(id)).filter(isFile);
+}
+
+/** A file's plain bytes, fetched and decrypted as a member's device would. */
+export async function readBack(
+  { account }: OpenWorkspace,
+  { id, key }: Pick<FileItem, 'id' | 'key'>,
+  rendition: Rendition = 'original',
+): Promise<Buffer> {
+  const sealed = await account.api.download(getRendition, { params: { id, rendition } });
+  return Buffer.from(await decryptWhole(primitives, { fileId: id, rendition, key }, sealed));
 }

@@ -1,4 +1,14 @@
-import type { UploadsServices } from '../src/services/types/uploads';
+import { HANDLES_ONLY } from '@glassine/core/uploads/sources';
 import type { ServiceFactory } from '../src/services/types/general';
+import type { UploadsServices } from '../src/services/types/uploads';
 
-export const uploadsServices: ServiceFactory<UploadsServices> = () => ({});
+export const uploadsServices: ServiceFactory<UploadsServices> = () => ({
+  uploader: {
+    pick: jest.fn(async () => []),
+    sources: HANDLES_ONLY,
+    transfer: jest.fn(() => Promise.reject(new Error('No server'))),
+    sendsWhileAsleep: false,
+    keepAwake: jest.fn(() => jest.fn()),
+    notify: jest.fn(async () => undefined),
+  },
+});

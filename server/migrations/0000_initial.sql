@@ -4,6 +4,7 @@ CREATE TYPE "public"."activity_kind" AS ENUM('heart', 'comment', 'selection', 'g
 CREATE TYPE "public"."client_action_type" AS ENUM('heart', 'comment', 'selection');--> statement-breakpoint
 CREATE TYPE "public"."gallery_layout" AS ENUM('cards', 'grid', 'list');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('apns', 'fcm', 'web');--> statement-breakpoint
+CREATE TYPE "public"."request_status" AS ENUM('waiting', 'receiving', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."target_type" AS ENUM('file', 'folder', 'list', 'gallery', 'request', 'signature');--> statement-breakpoint
 CREATE TYPE "public"."file_purpose" AS ENUM('library', 'drop', 'signature', 'signed');--> statement-breakpoint
 CREATE TYPE "public"."file_status" AS ENUM('uploading', 'stalled', 'ready', 'failed');--> statement-breakpoint
@@ -207,6 +208,30 @@ CREATE TABLE "subscriptions" (
 	CONSTRAINT "subscriptions_source_store_id_pk" PRIMARY KEY("source","store_id")
 );
 --> statement-breakpoint
+CREATE TABLE "dropped_files" (
+	"file_id" uuid PRIMARY KEY NOT NULL,
+	"request_id" uuid NOT NULL,
+	"sender" text,
+	"received_at" timestamp (3) with time zone,
+	"is_adopted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "file_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"title_enc" "bytea" NOT NULL,
+	"secrets_enc" "bytea" NOT NULL,
+	"key_version" integer NOT NULL,
+	"client_title_enc" "bytea" NOT NULL,
+	"public_key" "bytea" NOT NULL,
+	"link_id" uuid NOT NULL,
+	"folder_id" uuid,
+	"expires_at" timestamp (3) with time zone,
+	"status" "request_status" DEFAULT 'waiting' NOT NULL,
+	"received_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "grants" (
 	"share_id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -404,6 +429,10 @@ ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_f
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_entry_id_activity_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."activity_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dropped_files" ADD CONSTRAINT "dropped_files_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dropped_files" ADD CONSTRAINT "dropped_files_request_id_file_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."file_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_requests" ADD CONSTRAINT "file_requests_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_requests" ADD CONSTRAINT "file_requests_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grants" ADD CONSTRAINT "grants_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_holders" ADD CONSTRAINT "link_holders_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_holders" ADD CONSTRAINT "link_holders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -453,6 +482,10 @@ CREATE INDEX "rate_counters_resets_at_index" ON "rate_counters" USING btree ("re
 CREATE INDEX "pushes_entry_id_index" ON "pushes" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "pushes_due_at_index" ON "pushes" USING btree ("due_at") WHERE "pushes"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "dropped_files_request_id_received_at_index" ON "dropped_files" USING btree ("request_id","received_at");--> statement-breakpoint
+CREATE INDEX "dropped_files_request_id_index" ON "dropped_files" USING btree ("request_id") WHERE not "dropped_files"."is_adopted";--> statement-breakpoint
+CREATE INDEX "file_requests_workspace_id_created_at_index" ON "file_requests" USING btree ("workspace_id","created_at");--> statement-breakpoint
+CREATE INDEX "file_requests_folder_id_index" ON "file_requests" USING btree ("folder_id");--> statement-breakpoint
 CREATE INDEX "link_holders_user_id_index" ON "link_holders" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "share_links_share_id_index" ON "share_links" USING btree ("share_id");--> statement-breakpoint
 CREATE INDEX "share_links_created_by_index" ON "share_links" USING btree ("created_by");--> statement-breakpoint

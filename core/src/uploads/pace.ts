@@ -64,7 +64,9 @@ export class Pace {
   bytesPerSecond(): number | null {
     const bytes = this.#recentBytes();
     const seconds = (this.#clock.now() - (this.#since ?? Infinity)) / SECOND;
-    return bytes > 0 && seconds >= 1 ? bytes / Math.min(seconds, SPEED_WINDOW_SECONDS) : null;
+    if (bytes === 0 || seconds < 1) return null;
+    // Two figures, since more would only flicker.
+    return Number((bytes / Math.min(seconds, SPEED_WINDOW_SECONDS)).toPrecision(2));
   }
 
   #recentBytes(): number {

@@ -1,7 +1,6 @@
 import type { Clock } from '../clock';
 import type { Cipher } from '../crypto/primitives';
 import { newId } from '../crypto/random';
-import type { Previews } from '../previews/previews';
 import { Errands } from './errands';
 import { Journal, type Batch, type QueueStore } from './journal';
 import { Ledger } from './ledger';
@@ -9,6 +8,7 @@ import { Pace } from './pace';
 import { Reporter } from './reporter';
 import { matchSources } from './reselect';
 import { Runner } from './runner';
+import type { Job } from './sendFile';
 import { viewOf, type Hold, type QueueSnapshot } from './snapshot';
 import type { SourceFile } from './source';
 import { Sources, type SourceAccess } from './sources';
@@ -30,11 +30,12 @@ export type Claim = (batchId: string, signal: AbortSignal) => Promise<void>;
 export interface QueueOptions {
   cipher: Cipher;
   clock: Clock;
-  previews: Pick<Previews, 'make'>;
+  previews: Job['previews'];
   sources: SourceAccess;
   targetFor(targetId: string): Target;
   /** Without it, the queue lasts as long as its page. */
-  saving?: { store: QueueStore; claim: Claim };
+  store?: QueueStore;
+  claim?: Claim;
 }
 
 export class UploadQueue {
@@ -53,7 +54,7 @@ export class UploadQueue {
   constructor(options: QueueOptions) {
     const onRoom = (): void => this.#fillSoon();
     this.#options = options;
-    this.#journal = options.saving ? new Journal(options.saving.store) : null;
+    this.#journal = options.store ? new Journal(options.store) : null;
     this.#ledger = new Ledger(this.#journal, (upload) => this.#follow(upload));
     this.#sources = new Sources(options.sources);
     this.#pace = new Pace(options.clock, onRoom);
@@ -74,7 +75,7 @@ export class UploadQueue {
   async restore(): Promise<void> {
     const { signal } = this.#life;
     const takeUp = async (batchId: string): Promise<void> => {
-      await this.#options.saving?.claim(batchId, signal);
+      await this.#options.claim?.(batchId, signal);
       const batch = await this.#journal?.load(batchId);
       if (batch && !signal.aborted && !this.#ledger.batches.has(batchId))
         this.#ledger.restore(batch);
@@ -84,9 +85,9 @@ export class UploadQueue {
 
   /** Resolves with the new batch's id once it is saved. */
   async add(where: Pick<Batch, 'targetId' | 'label'>, entries: readonly Entry[]): Promise<string> {
-    const { cipher, clock, saving } = this.#options;
+    const { cipher, clock, claim } = this.#options;
     const id = newId(cipher);
-    await saving?.claim(id, this.#life.signal);
+    await claim?.(id, this.#life.signal);
     const uploads = entries.map((entry) => {
       const upload = newUpload(cipher, id, entry);
       this.#sources.hold(upload.id, entry.source);
@@ -106,14 +107,15 @@ export class UploadQueue {
     for (const { id } of this.#ledger.all().filter(which)) this.retry(id);
   }
 
-  /** Resumes the uploads whose files are among these, and says how many there were. */
-  resumeWith(picked: readonly SourceFile[]): number {
+  /** Resumes the uploads whose files are among these, and gives back the rest. */
+  resumeWith(picked: readonly SourceFile[]): SourceFile[] {
     const matches = matchSources(this.#ledger.all(), picked);
     for (const [uploadId, source] of matches) {
       this.#sources.hold(uploadId, source);
       this.retry(uploadId);
     }
-    return matches.size;
+    const used = new Set(matches.values());
+    return picked.filter((source) => !used.has(source));
   }
 
   cancel(uploadId: string): void {
@@ -133,6 +135,24 @@ export class UploadQueue {
   dismiss(batchId: string): void {
     const batch = this.#ledger.batches.get(batchId);
     if (batch && !batch.uploads.some(isUnfinished)) this.#ledger.mark(batch, 'dismissed');
+  }
+
+  dismissEnded(): void {
+    for (const batchId of this.#ledger.batches.keys()) this.dismiss(batchId);
+  }
+
+  /** Resolves when the batch has nothing left to do, with the ids of the files that arrived. */
+  ended(batchId: string): Promise<string[]> {
+    const uploads = this.#ledger.batches.get(batchId)?.uploads ?? [];
+    return new Promise((resolve) => {
+      const check = (): void => {
+        if (uploads.some(isUnfinished)) return;
+        unsubscribe();
+        resolve(uploads.flatMap(({ status, fileId }) => (status === 'done' ? fileId : [])));
+      };
+      const unsubscribe = this.subscribe(check);
+      check();
+    });
   }
 
   setConditions(changes: Partial<Conditions>): void {

@@ -1,21 +1,10 @@
+import { groupBy } from '../library/lists';
 import { comparableName } from '../rules/names';
-import type { SourceFacts, SourceFile } from './source';
+import { versionOf, type SourceFacts, type SourceFile } from './source';
 import { needsSource } from './trouble';
 import type { Upload } from './upload';
 
 const nameOf = ({ name }: SourceFacts): string => comparableName(name);
-const versionOf = (facts: SourceFacts): string =>
-  `${facts.size}/${facts.modifiedAt}/${nameOf(facts)}`;
-
-function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item)) ?? [];
-    group.push(item);
-    groups.set(keyOf(item), group);
-  }
-  return groups;
-}
 
 /**
  * Pairs files that were picked again with the uploads that lost them. A file of the right name but

@@ -3,7 +3,7 @@ import { SECOND } from '../clock';
 import { partCount } from '../crypto/contentSizes';
 import type { Cipher } from '../crypto/primitives';
 import { pause, throwIfCancelled, unlessCancelled, within } from '../downloads/cancelling';
-import { NO_PREVIEWS, type PreviewSet, type Previews } from '../previews/previews';
+import { NO_PREVIEWS, type PreviewSet } from '../previews/previews';
 import { repairName } from '../rules/names';
 import { Courier, type Line } from './courier';
 import { whileHeard } from './patience';
@@ -17,7 +17,7 @@ const DAWDLE_MS = 3 * SECOND;
 
 export interface Job extends Line {
   cipher: Cipher;
-  previews: Pick<Previews, 'make'>;
+  previews: { make(source: SourceFile, signal: AbortSignal): Promise<PreviewSet> };
   /** As it was before this run began. */
   upload: Upload;
   /** Gives the upload under a new identity if its source turns out to have changed. */

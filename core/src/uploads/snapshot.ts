@@ -57,6 +57,31 @@ export function viewOf(
   return { ...batch, uploads, tally: tallyOf(uploads) };
 }
 
+export type Phase = Hold | 'uploading' | 'troubled' | 'done' | 'stopped';
+
+/** The one thing to say about a batch. */
+export function phaseOf({ tally, stopped }: BatchView, hold: Hold | null): Phase {
+  if (tally.unfinished === 0) return stopped || tally.done === 0 ? 'stopped' : 'done';
+  return hold ?? (tally.troubled === tally.unfinished ? 'troubled' : 'uploading');
+}
+
+export const allUploads = ({ batches }: QueueSnapshot): Upload[] =>
+  batches.flatMap(({ uploads }) => uploads);
+
+/** Bytes queued for these targets that the server has yet to count. */
+export function unreservedBytes({ batches }: QueueSnapshot, targets: { id: string }[]): number {
+  return batches
+    .filter(({ targetId }) => targets.some(({ id }) => id === targetId))
+    .flatMap(({ uploads }) => uploads.filter((one) => one.status === 'waiting' && !one.announced))
+    .reduce((sum, { source }) => sum + source.size, 0);
+}
+
+const INTEREST = ['blocked', 'stalled', 'sending', 'waiting', 'done', 'cancelled'];
+
+/** What needs a person comes first. */
+export const inOrderOfInterest = (uploads: readonly Upload[]): Upload[] =>
+  INTEREST.flatMap((status) => uploads.filter((upload) => upload.status === status));
+
 /** From 0 to 1. */
 export const shareSent = (sentBytes: number, totalBytes: number): number =>
   totalBytes === 0 ? 0 : sentBytes / totalBytes;

@@ -2,6 +2,7 @@ import type { Bytes } from '../bytes';
 import type { Span } from '../crypto/contentSizes';
 import { mimeTypeOf } from '../previews/kinds';
 import type { PreviewSet } from '../previews/previews';
+import { comparableName } from '../rules/names';
 import { Trouble } from './trouble';
 
 /** What is known about a file without reading it. */
@@ -30,6 +31,10 @@ export interface PickedFile extends SourceFile {
 
 export const isSameVersion = (one: SourceFacts, other: SourceFacts): boolean =>
   one.size === other.size && one.modifiedAt === other.modifiedAt;
+
+/** Equal for one file picked twice. */
+export const versionOf = ({ size, modifiedAt, name }: SourceFacts): string =>
+  `${size}/${modifiedAt}/${comparableName(name)}`;
 
 export function factsOf({ name, mimeType, size, modifiedAt, uri }: SourceFacts): SourceFacts {
   return { name, mimeType: mimeTypeOf({ name, mimeType }), size, modifiedAt, uri };

@@ -89,6 +89,10 @@ export const isUnfinished = ({ status }: Upload): boolean => UNFINISHED.includes
 
 export const isTroubled = ({ status }: Upload): boolean => ALLOWED_FROM.retry.includes(status);
 
+/** True while the file can still finish with no help. */
+export const willMove = (upload: Upload): boolean =>
+  isUnfinished(upload) && upload.status !== 'blocked';
+
 const withOwnLeftover = ({ announced, leftovers, fileId }: Upload): string[] =>
   announced ? [...leftovers, fileId] : leftovers;
 

@@ -1,7 +1,7 @@
 import type { Account } from '../accounts/account';
 import type { NewGrant } from '../api/sharing';
 import * as routes from '../api/uploads';
-import { SECOND, type Clock } from '../clock';
+import { SECOND } from '../clock';
 import { sealItem } from '../library/itemRows';
 import { loadGranter, type Granter } from '../sharing/granter';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
@@ -45,7 +45,8 @@ export function workspaceTarget(
 }
 
 /** Files sent here enter the Library, and every link to their folder, in one call. */
-export function libraryTarget(open: OpenWorkspace, transfer: Transfer, clock: Clock): Target {
+export function libraryTarget(open: OpenWorkspace, transfer: Transfer): Target {
+  const { clock } = open;
   let shares: { granter: Promise<Granter>; at: number } | null = null;
 
   return workspaceTarget(open, transfer, 'library', async (file) => {

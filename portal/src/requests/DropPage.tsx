@@ -1,5 +1,36 @@
+import { isApiError } from '@glassine/core/api/errors';
+import { openInvitation } from '@glassine/core/requests/drop';
+import { alertCircleOutline, lockClosedOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { useCallback } from 'preact/hooks';
+import { Button } from '../kit/Button';
+import { describeError } from '../kit/describeError';
+import { LoadingPage, MessagePage } from '../kit/MessagePage';
+import { useAsync } from '../kit/useAsync';
+import { senderOf, useLink } from '../link/useLink';
+import { common } from '../locales/en/common';
+import { requests as copy } from '../locales/en/requests';
+import { OpenRequest } from './OpenRequest';
 
-export function DropPage(): JSX.Element | null {
-  return null;
+export function DropPage(): JSX.Element {
+  const link = useLink();
+  const { value, error, retry } = useAsync(useCallback(() => openInvitation(link), [link]));
+  if (value) return <OpenRequest invitation={value} />;
+  if (!error) return <LoadingPage />;
+  if (isApiError(error, 'request_closed')) {
+    return (
+      <MessagePage
+        icon={lockClosedOutline}
+        title={copy.closed}
+        body={copy.closedBody(senderOf(link))}
+      />
+    );
+  }
+  return (
+    <MessagePage icon={alertCircleOutline} tone="warning" title={describeError(error)}>
+      <Button wide onClick={retry}>
+        {common.tryAgain}
+      </Button>
+    </MessagePage>
+  );
 }

@@ -1,3 +1,79 @@
+import * as api from '@glassine/core/api/requests';
+import * as drops from '@glassine/core/api/requestsDrops';
 import type { Area } from '../area';
+import { route } from '../http/route';
+import { abortUpload, stallUpload } from '../uploads/lifecycle';
+import { receivePart, receivePicture } from '../uploads/receive';
+import { adopt, arrivalsIn } from './adoption';
+import {
+  beginDrop,
+  finishDrop,
+  openRequestOf,
+  requireActiveSender,
+  requireSender,
+  takeWholeDrop,
+} from './drops';
+import {
+  endRequest,
+  makeRequest,
+  readRequest,
+  relinkRequest,
+  removeRequest,
+  requestsOf,
+} from './manageRequests';
 
-export const requestsArea: Area = { routes: [] };
+const done = (): Record<string, never> => ({});
+
+const memberRoutes = [
+  route(api.postRequest, (ctx, { caller, params, body }) =>
+    makeRequest(ctx, caller, params.id, body).then(done),
+  ),
+  route(api.listRequests, async (ctx, { caller, params }) => ({
+    requests: await requestsOf(ctx, caller, params.id),
+  })),
+  route(api.getRequest, (ctx, { caller, params }) => readRequest(ctx, caller, params.id)),
+  route(api.putRequestLink, (ctx, { caller, params, body }) =>
+    relinkRequest(ctx, caller, params.id, body).then(done),
+  ),
+  route(api.closeRequest, (ctx, { caller, params }) =>
+    endRequest(ctx, caller, params.id).then(done),
+  ),
+  route(api.deleteRequest, (ctx, { caller, params }) =>
+    removeRequest(ctx, caller, params.id).then(done),
+  ),
+  route(api.listArrivals, (ctx, { caller, params }) => arrivalsIn(ctx, caller, params.id)),
+  route(api.postAdoptions, (ctx, { caller, params, body }) =>
+    adopt(ctx, caller, params.id, body).then(done),
+  ),
+];
+
+const clientRoutes = [
+  route(drops.getInvitation, async (ctx, { request }) => {
+    const open = await openRequestOf(ctx, ctx.db, await requireSender(ctx, request));
+    return { titleEnc: open.clientTitleEnc, publicKey: open.publicKey, expiresAt: open.expiresAt };
+  }),
+  route(drops.createFile, async (ctx, { request, body }) =>
+    beginDrop(ctx, await requireSender(ctx, request), body),
+  ),
+  route(drops.putPart, async (ctx, { request, params }) =>
+    receivePart(ctx, await requireActiveSender(ctx, request), request, params),
+  ),
+  route(drops.putPicture, async (ctx, { request, params }) => {
+    await receivePicture(ctx, await requireActiveSender(ctx, request), request, params);
+    return params;
+  }),
+  route(drops.completeFile, async (ctx, { request, params, body }) =>
+    finishDrop(ctx, await requireActiveSender(ctx, request), { ...params, ...body }),
+  ),
+  route(drops.putWholeFile, async (ctx, { request, params }) =>
+    takeWholeDrop(ctx, await requireActiveSender(ctx, request), request, params.id),
+  ),
+  route(drops.stallFile, async (ctx, { request, params, body }) =>
+    stallUpload(ctx, await requireSender(ctx, request), params.id, body.status),
+  ),
+  route(drops.abortFile, async (ctx, { request, params }) =>
+    abortUpload(ctx, await requireSender(ctx, request), params.id),
+  ),
+];
+
+export const requestsArea: Area = { routes: [...memberRoutes, ...clientRoutes] };

@@ -1,1 +1,30 @@
-export type UploadsServices = Record<never, never>;
+import type { DropListener } from '@glassine/core/uploads/browser/drops';
+import type { PickKind } from '@glassine/core/uploads/browser/pickers';
+import type { Claim } from '@glassine/core/uploads/queue';
+import type { PickedFile } from '@glassine/core/uploads/source';
+import type { SourceAccess } from '@glassine/core/uploads/sources';
+import type { Transfer } from '@glassine/core/uploads/transfer';
+
+type Undo = () => void;
+
+export interface Uploader {
+  /** Empty when the person cancels, and `denied` when the system refuses access to photos. */
+  pick(kind: PickKind): Promise<PickedFile[] | 'denied'>;
+  sources: SourceAccess;
+  transfer: Transfer;
+  /** True where the system carries on with parts in flight while the app is suspended. */
+  sendsWhileAsleep: boolean;
+  keepAwake(): Undo;
+  /** Shows a system notification, if they are allowed. */
+  notify(title: string, body: string): Promise<void>;
+  /** A phone's: deletes the copies that its pickers made. */
+  wipe?(): void;
+  /** These three are a browser's, which has tabs and a desktop to drag from. */
+  claim?: Claim;
+  warnBeforeLeaving?(): Undo;
+  watchDrops?(listener: DropListener): Undo;
+}
+
+export interface UploadsServices {
+  uploader: Uploader;
+}

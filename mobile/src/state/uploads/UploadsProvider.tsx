@@ -1,5 +1,58 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { UploadQuestionSheet, type Asked } from '../../screens/uploads/UploadQuestionSheet';
+import { useServices } from '../../services/useServices';
+import { useAccount, useVault } from '../accounts/useAccount';
+import { onSignOut } from '../accounts/wipes';
+import { useAppDispatch } from '../store';
+import { useWorkspaceHub } from '../workspaces/useWorkspace';
+import { createDeviceQueue, type DeviceQueue } from './deviceQueue';
+import type { Ask } from './questions';
+import { queueChanged } from './slices';
+import { useKeepGoing, useQueueConditions } from './useQueueConditions';
+import { useQueueNews } from './useQueueNews';
+import { useUploadActions } from './useUploadActions';
+import { UploadsContext } from './useUploads';
+
+onSignOut(({ uploader }) => uploader.wipe?.());
 
 export function UploadsProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+  const services = useServices();
+  const account = useAccount();
+  const vault = useVault();
+  const hub = useWorkspaceHub();
+  const dispatch = useAppDispatch();
+  const [device, setDevice] = useState<DeviceQueue | null>(null);
+
+  useEffect(() => {
+    const made = createDeviceQueue(services, account, vault, hub);
+    made.queue.subscribe((snapshot) => dispatch(queueChanged(snapshot)));
+    setDevice(made);
+    return () => made.queue.close();
+  }, [account, dispatch, hub, services, vault]);
+
+  return device && <RunningQueue device={device}>{children}</RunningQueue>;
+}
+
+function RunningQueue({ device, children }: PropsWithChildren<{ device: DeviceQueue }>): ReactNode {
+  const { queue } = device;
+  const [asked, setAsked] = useState<Asked[]>([]);
+  const ask = useCallback<Ask>(
+    (question) => new Promise((answer) => setAsked((all) => [...all, { ...question, answer }])),
+    [],
+  );
+
+  useQueueConditions(queue);
+  // After the conditions, so that a paused queue never wakes up sending.
+  useEffect(() => void queue.restore(), [queue]);
+  useKeepGoing(queue);
+  useQueueNews(queue, ask);
+
+  return (
+    <UploadsContext value={useUploadActions(device, ask)}>
+      {children}
+      {asked[0] && (
+        <UploadQuestionSheet asked={asked[0]} onGone={() => setAsked((all) => all.slice(1))} />
+      )}
+    </UploadsContext>
+  );
 }

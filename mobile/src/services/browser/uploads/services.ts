@@ -1,4 +1,38 @@
-import type { UploadsServices } from '../../types/uploads';
+import { blobTransfer } from '@glassine/core/uploads/axiosTransfer';
+import { watchDrops } from '@glassine/core/uploads/browser/drops';
+import { keepScreenOn, warnBeforeLeaving } from '@glassine/core/uploads/browser/leaving';
+import { pickInBrowser } from '@glassine/core/uploads/browser/pickers';
+import { HANDLES_ONLY } from '@glassine/core/uploads/sources';
 import type { ServiceFactory } from '../../types/general';
+import type { UploadsServices } from '../../types/uploads';
 
-export const uploadsServices: ServiceFactory<UploadsServices> = () => ({});
+/** A Web Lock, which the browser also gives up when the tab closes or crashes. */
+function claim(batchId: string, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const holdUntilAborted = (): Promise<unknown> => {
+      resolve();
+      return new Promise((release) => signal.addEventListener('abort', release));
+    };
+    navigator.locks.request(`upload batch ${batchId}`, { signal }, holdUntilAborted).catch(reject);
+  });
+}
+
+async function notify(title: string, body: string): Promise<void> {
+  if (globalThis.Notification?.permission !== 'granted') return;
+  const worker = await navigator.serviceWorker.ready;
+  await worker.showNotification(title, { body, tag: 'uploads' });
+}
+
+export const uploadsServices: ServiceFactory<UploadsServices> = () => ({
+  uploader: {
+    pick: (kind) => pickInBrowser(document.body, document.createElement('input'), kind),
+    sources: HANDLES_ONLY,
+    transfer: blobTransfer,
+    sendsWhileAsleep: false,
+    keepAwake: () => keepScreenOn(window),
+    notify,
+    claim,
+    warnBeforeLeaving: () => warnBeforeLeaving(window),
+    watchDrops: (listener) => watchDrops(window, listener),
+  },
+});

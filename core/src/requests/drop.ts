@@ -1,0 +1,49 @@
+import * as routes from '../api/requestsDrops';
+import { fromBase64, toBase64, type Bytes } from '../bytes';
+import { ApiError } from '../api/errors';
+import { itemRecord } from '../crypto/itemKeys';
+import type { Boxes } from '../crypto/primitives';
+import { createTarget, type OutgoingFile, type Target } from '../uploads/target';
+import type { Transfer } from '../uploads/transfer';
+import type { OpenedLink } from '../visitors/openLink';
+import { hashPublicKey, requestTitle, sealDroppedKey } from './formats';
+
+/** A file request as its client sees it. */
+export interface Invitation {
+  title: string;
+  expiresAt: number | null;
+  publicKey: Bytes;
+}
+
+export async function openInvitation(link: OpenedLink): Promise<Invitation> {
+  const { api, cipher, shareKey, targetId, address } = link;
+  const { titleEnc, expiresAt, ...reply } = await api.call(routes.getInvitation);
+  const publicKey = fromBase64(reply.publicKey);
+  if (!address.keyHash || toBase64(address.keyHash) !== toBase64(hashPublicKey(publicKey))) {
+    throw new ApiError(400, 'key_mismatch', 'This link is incomplete. Ask for the whole link.');
+  }
+  const title = await requestTitle.open(cipher, shareKey, targetId, titleEnc);
+  return { title, expiresAt, publicKey };
+}
+
+/** Files sent here can be opened by the request's workspace, and not even by their sender. */
+export function dropTarget(
+  { api, cipher, targetId: requestId }: OpenedLink,
+  { publicKey }: Invitation,
+  boxes: Pick<Boxes, 'boxAnonymously'>,
+  transfer: Transfer,
+): Target {
+  async function description(file: OutgoingFile): Promise<routes.DroppedFile> {
+    const { id, key, mimeType, sizeBytes } = file;
+    const nameEnc = await itemRecord.seal(cipher, key, id, file.record);
+    const sealedKey = await sealDroppedKey(boxes, publicKey, { requestId, fileId: id }, key);
+    return { id, mimeType, sizeBytes, nameEnc, sealedKey };
+  }
+
+  return createTarget({
+    api,
+    transfer,
+    routes,
+    describe: (file, send) => description(file).then(send),
+  });
+}

@@ -1,0 +1,30 @@
+import { isBlurhashValid } from 'blurhash';
+import type { ItemRecord } from '../crypto/itemKeys';
+import { repairName } from '../rules/names';
+
+const MOST_PIXELS_A_SIDE = 1_000_000;
+const CAPTURE_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)?$/;
+
+/** Direction overrides can make a name that ends in "gpj.exe" read as a JPEG’s. */
+const DIRECTION_MARKS = /[\u202a-\u202e\u2066-\u2069]/g;
+
+const pixels = (side = 0): number | undefined =>
+  side >= 1 && side <= MOST_PIXELS_A_SIDE ? Math.round(side) : undefined;
+
+const shortLine = (text?: string): string | undefined => text?.replace(/\p{C}/gu, '').slice(0, 80);
+
+/** Whoever holds a request's link writes its records, so nothing in one is taken on trust. */
+export function vetRecord(record: ItemRecord): ItemRecord {
+  const { capturedAt = '', blurhash = '', camera } = record;
+  const name = repairName(record.name.replace(DIRECTION_MARKS, '').replace(/\p{Cs}/gu, ''));
+  return {
+    name,
+    originalName: name,
+    width: pixels(record.width),
+    height: pixels(record.height),
+    durationSeconds: record.durationSeconds,
+    capturedAt: CAPTURE_TIME.test(capturedAt) && Date.parse(capturedAt) ? capturedAt : undefined,
+    blurhash: /^[!-~]+$/.test(blurhash) && isBlurhashValid(blurhash).result ? blurhash : undefined,
+    camera: camera && { ...camera, model: shortLine(camera.model), lens: shortLine(camera.lens) },
+  };
+}

@@ -1,0 +1,35 @@
+import { nameVisitor } from '@glassine/core/api/visitors';
+import { dropTarget, openInvitation } from '@glassine/core/requests/drop';
+import { createRequest } from '@glassine/core/requests/fileRequest';
+import type { RequestDraft } from '@glassine/core/requests/rules';
+import { bufferTransfer } from '@glassine/core/uploads/axiosTransfer';
+import type { Target } from '@glassine/core/uploads/target';
+import type { OpenedLink } from '@glassine/core/visitors/openLink';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { primitives } from './primitives';
+import type { Service } from './service';
+import { visit } from './sharing';
+import { sendFiles, type TestFile } from './uploads';
+
+export function requestFiles(
+  open: OpenWorkspace,
+  title: string,
+  draft: Partial<RequestDraft> = {},
+): ReturnType<typeof createRequest> {
+  return createRequest(open, { title, folderId: null, expiresAt: null, ...draft });
+}
+
+interface Sender {
+  link: OpenedLink;
+  target: Target;
+  /** Gives the files' ids. */
+  send(files: TestFile[]): Promise<string[]>;
+}
+
+/** A client who has opened a request's link and given their name. */
+export async function openDrop(service: Service, url: string, label: string): Promise<Sender> {
+  const link = await visit(service, url);
+  await link.api.call(nameVisitor, { body: { label } });
+  const target = dropTarget(link, await openInvitation(link), primitives, bufferTransfer);
+  return { link, target, send: (files) => sendFiles(target, files) };
+}

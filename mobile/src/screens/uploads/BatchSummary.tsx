@@ -1,0 +1,96 @@
+import { phaseOf, shareSent, type BatchView, type Phase } from '@glassine/core/uploads/snapshot';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconTile } from '../../components/content/IconTile';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { confirm } from '../../components/sheet/ask';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useUploadQueue, useUploads } from '../../state/uploads/useUploads';
+import { radius, size, space, type Tone } from '../../theme';
+import { detailOf, headlineOf } from './words';
+
+const BAR_TONES: Partial<Record<Phase, Tone>> = { uploading: 'accent', troubled: 'warning' };
+
+interface Props {
+  batch: BatchView;
+  onOpen?(): void;
+}
+
+/** How far one batch has got, with Stop batch beside it, or Dismiss once it has ended. */
+export function BatchSummary({ batch, onOpen }: Props): ReactNode {
+  const { t } = useTranslation('uploads');
+  const { queue } = useUploads();
+  const { hold, bytesPerSecond } = useUploadQueue();
+  const phase = phaseOf(batch, hold);
+  const { unfinished, sentBytes, totalBytes } = batch.tally;
+  const headline = headlineOf(batch, phase);
+  const detail = detailOf(batch, phase, bytesPerSecond);
+
+  async function stop(): Promise<void> {
+    const isSure = await confirm({
+      title: t('stop.title'),
+      message: t('stop.message', { count: unfinished }),
+      confirmLabel: t('stop.confirm'),
+      cancelLabel: t('stop.cancel'),
+      destructive: true,
+    });
+    if (isSure) await queue.stop(batch.id);
+  }
+
+  return (
+    <Stack row gap="md">
+      {phase === 'done' && <IconTile icon="checkmark" tone="success" />}
+      {phase === 'stopped' && <IconTile icon="stop" tone="muted" />}
+      <View style={[styles.words, { gap: unfinished > 0 ? 6 : space.xxs }]}>
+        <Text
+          variant="rowTitle"
+          aria-live={phase === 'uploading' ? 'off' : 'polite'}
+          style={styles.figures}
+        >
+          {headline}
+        </Text>
+        {unfinished > 0 && (
+          <ProgressBar
+            label={t('progress')}
+            value={shareSent(sentBytes, totalBytes)}
+            tone={BAR_TONES[phase] ?? 'muted'}
+          />
+        )}
+        {detail ? (
+          <Text variant="detail" color="muted" numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
+        {onOpen && (
+          <Touchable
+            aria-label={t('showAll')}
+            feedback="tint"
+            onPress={onOpen}
+            style={styles.opener}
+          />
+        )}
+      </View>
+      {unfinished > 0 ? (
+        <Button small variant="secondary" label={t('stop.action')} onPress={stop} />
+      ) : (
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('dismiss')}
+          onPress={() => queue.dismiss(batch.id)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
+  figures: { fontVariant: ['tabular-nums'] },
+  opener: { ...StyleSheet.absoluteFill, margin: -space.xs, borderRadius: radius.tile },
+});

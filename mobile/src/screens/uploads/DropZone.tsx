@@ -1,0 +1,60 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Glass } from '../../components/glass/Glass';
+import { useServices } from '../../services/useServices';
+import { useUploads, type Destination } from '../../state/uploads/useUploads';
+import { makeStyles, radius, space } from '../../theme';
+
+/** While its screen is in front, takes files dropped on the window and shows where they will go. */
+export function DropZone({
+  destination,
+  name,
+}: {
+  destination: Destination;
+  name: string;
+}): ReactNode {
+  const { t } = useTranslation('uploads');
+  const styles = useStyles();
+  const { uploader } = useServices();
+  const { upload } = useUploads();
+  const [isOver, setOver] = useState(false);
+  const { workspaceId, folderId } = destination;
+
+  useFocusEffect(
+    useCallback(
+      () =>
+        uploader.watchDrops?.({
+          onHover: setOver,
+          onDrop: (files) => void upload({ workspaceId, folderId }, files),
+        }),
+      [folderId, upload, uploader, workspaceId],
+    ),
+  );
+
+  if (!isOver) return null;
+  return (
+    <Glass radius={radius.card} style={styles.zone}>
+      <View style={styles.outline}>
+        <EmptyState
+          icon="cloud-upload-outline"
+          title={t('drop.title')}
+          message={t('drop.message', { name })}
+        />
+      </View>
+    </Glass>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  zone: { ...StyleSheet.absoluteFill, zIndex: 10, margin: space.md, pointerEvents: 'none' },
+  outline: {
+    flex: 1,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    borderRadius: radius.card,
+  },
+}));

@@ -1,0 +1,103 @@
+import { PLAN_LIMITS } from '@glassine/core/rules/plans';
+import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
+import type { Allowance } from '@glassine/core/uploads/limits';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Group } from '../../components/content/Card';
+import { IconTile } from '../../components/content/IconTile';
+import { Button } from '../../components/controls/Button';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Row } from '../../components/rows/Row';
+import { Sheet } from '../../components/sheet/Sheet';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { Answer, UploadQuestion } from '../../state/uploads/questions';
+import { KindTile } from './UploadTile';
+
+const FILES_SHOWN = 3;
+
+export interface Asked extends UploadQuestion {
+  answer(answer: Answer | null): void;
+}
+
+/** The answer is given once the sheet has gone, because iOS opens no picker over a closing sheet. */
+export function UploadQuestionSheet({
+  asked,
+  onGone,
+}: {
+  asked: Asked;
+  onGone(): void;
+}): ReactNode {
+  const { t } = useTranslation(['uploads', 'common']);
+  const navigation = useAppNavigation();
+  const [reply, setReply] = useState<{ to: Asked; answer: Answer | null }>();
+  const { icon, tone, title, message, files, allowance } = asked;
+  const choices = Object.entries(asked.choices).filter(([, label]) => label) as [Answer, string][];
+  const choose = (answer: Answer | null): void => setReply({ to: asked, answer });
+
+  function finish(): void {
+    if (reply?.answer === 'upgrade') navigation.navigate('Plan');
+    asked.answer(reply?.answer ?? null);
+    onGone();
+  }
+
+  const buttons = choices.map(([answer, label], index) => (
+    <Button
+      key={answer}
+      label={label}
+      variant={index === 0 ? 'primary' : 'secondary'}
+      onPress={() => choose(answer)}
+    />
+  ));
+
+  return (
+    <Sheet
+      visible={reply?.to !== asked}
+      onClose={() => choose(null)}
+      onClosed={finish}
+      title={title}
+      leading={<IconTile icon={icon} tone={tone} />}
+      footer={
+        buttons.length > 0 ? (
+          buttons
+        ) : (
+          <Button label={t('common:done')} onPress={() => choose(null)} />
+        )
+      }
+    >
+      <Text color="muted">{message}</Text>
+      {allowance && <StorageCard {...allowance} />}
+      {files.length > 0 && (
+        <Stack gap="sm">
+          <Group>
+            {files.slice(0, FILES_SHOWN).map((file, index) => (
+              <Row
+                key={index}
+                leading={<KindTile source={file} />}
+                title={file.name}
+                subtitle={formatBytes(file.size)}
+              />
+            ))}
+          </Group>
+          {files.length > FILES_SHOWN && (
+            <Text variant="detail" color="faint" align="center">
+              {t('andMore', { count: files.length - FILES_SHOWN })}
+            </Text>
+          )}
+        </Stack>
+      )}
+    </Sheet>
+  );
+}
+
+function StorageCard({ plan, storageUsed }: Allowance): ReactNode {
+  const { t } = useTranslation('uploads');
+  const { storageBytes } = PLAN_LIMITS[plan];
+  return (
+    <Card>
+      <Text variant="rowTitle">{t('used', formatShare(storageUsed, storageBytes))}</Text>
+      <ProgressBar label={t('storage')} value={storageUsed / storageBytes} tone="warning" />
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { isFile } from '@glassine/core/library/item';
+import { kindOf, type MediaKind } from '@glassine/core/previews/kinds';
+import type { SourceFacts } from '@glassine/core/uploads/source';
+import type { Upload } from '@glassine/core/uploads/upload';
+import { Image } from 'expo-image';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconTile } from '../../components/content/IconTile';
+import type { IconName } from '../../components/Icon';
+import { useItem } from '../../state/library/useLibrary';
+import { useUploads } from '../../state/uploads/useUploads';
+import { radius, size } from '../../theme';
+import { Thumbnail } from '../previews/Thumbnail';
+
+const ICONS: Record<MediaKind, IconName> = {
+  photo: 'image-outline',
+  raw: 'aperture-outline',
+  video: 'videocam-outline',
+  audio: 'musical-notes-outline',
+  pdf: 'document-text-outline',
+  svg: 'shapes-outline',
+  other: 'document-outline',
+};
+
+export function KindTile({ source }: { source: SourceFacts }): ReactNode {
+  return <IconTile icon={ICONS[kindOf(source)]} tone="muted" />;
+}
+
+type Props = Pick<Upload, 'source' | 'fileId' | 'status'> & { workspaceId: string };
+
+/** The file's picture as soon as this device has made one. It looks again when `status` changes. */
+export const UploadTile = memo(function UploadTile({
+  source,
+  fileId,
+  workspaceId,
+}: Props): ReactNode {
+  const uri = useUploads().thumbnailOf(source);
+  const item = useItem(fileId, workspaceId);
+  if (uri)
+    return (
+      <Image alt="" source={{ uri }} cachePolicy="none" recyclingKey={fileId} style={styles.tile} />
+    );
+  if (!isFile(item) || item.thumbnailBytes === null) return <KindTile source={source} />;
+  return (
+    <View style={styles.tile}>
+      <Thumbnail file={item} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { width: size.tile, height: size.tile, borderRadius: radius.thumbnail, overflow: 'hidden' },
+});

@@ -1,0 +1,42 @@
+import { allUploads } from '@glassine/core/uploads/snapshot';
+import { needsSource } from '@glassine/core/uploads/trouble';
+import { isTroubled, type Upload } from '@glassine/core/uploads/upload';
+import { useAppDispatch, useAppSelector } from '../../state/store';
+import { uploadPreferencesChosen } from '../../state/uploads/slices';
+import { useUploadQueue, useUploads } from '../../state/uploads/useUploads';
+
+export interface PlacedUpload {
+  upload: Upload;
+  workspaceId: string;
+}
+
+interface QueueControls {
+  /** The files that Retry may help. */
+  stuck: PlacedUpload[];
+  /** How many files have to be chosen again. */
+  unreachable: number;
+  paused: boolean;
+  wifiOnly: boolean;
+  choose(preferences: { paused?: boolean; wifiOnly?: boolean }): void;
+  retryAll(): void;
+}
+
+const isStuck = (upload: Upload): boolean => isTroubled(upload) && upload.cause !== 'lost';
+
+/** What the tray and its sheet both offer for the queue as a whole. */
+export function useQueueControls(): QueueControls {
+  const dispatch = useAppDispatch();
+  const { queue } = useUploads();
+  const snapshot = useUploadQueue();
+  const { paused, wifiOnly } = useAppSelector((state) => state.uploadPreferences);
+  return {
+    stuck: snapshot.batches.flatMap(({ uploads, targetId }) =>
+      uploads.filter(isStuck).map((upload) => ({ upload, workspaceId: targetId })),
+    ),
+    unreachable: allUploads(snapshot).filter(({ cause }) => needsSource(cause)).length,
+    paused,
+    wifiOnly,
+    choose: (preferences) => void dispatch(uploadPreferencesChosen(preferences)),
+    retryAll: () => queue.retryAll(isStuck),
+  };
+}

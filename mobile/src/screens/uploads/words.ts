@@ -1,0 +1,42 @@
+import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
+import { percentSent, timeLeft, type BatchView, type Phase } from '@glassine/core/uploads/snapshot';
+import type { Upload } from '@glassine/core/uploads/upload';
+import { joinFacts } from '../../locales/format';
+import { i18n } from '../../locales/i18n';
+
+const t = i18n.getFixedT(null, 'uploads');
+
+export function headlineOf({ tally }: BatchView, phase: Phase): string {
+  const current = Math.min(tally.done + 1, tally.files);
+  return t(`phase.${phase}`, { ...tally, current, count: tally.done });
+}
+
+export function detailOf(batch: BatchView, phase: Phase, bytesPerSecond: number | null): string {
+  const { tally, label } = batch;
+  if (tally.unfinished === 0) {
+    return tally.done > 0 ? joinFacts(t('inFolder', { label }), formatBytes(tally.totalBytes)) : '';
+  }
+  const share = t('share', formatShare(tally.sentBytes, tally.totalBytes));
+  if (phase !== 'uploading') return joinFacts(share, t('toGo', { count: tally.unfinished }));
+  if (!bytesPerSecond) return share;
+  return joinFacts(
+    share,
+    t('speed', { bytes: formatBytes(bytesPerSecond) }),
+    t('left', { time: timeLeft(tally, bytesPerSecond) }),
+  );
+}
+
+export function statusOf(upload: Upload): string {
+  const words = { percent: percentSent(upload), size: formatBytes(upload.source.size) };
+  const cause = upload.cause ? t(`cause.${upload.cause}`) : '';
+  switch (upload.status) {
+    case 'blocked':
+      return cause;
+    case 'stalled':
+      return joinFacts(t('status.stalled', words), cause);
+    case 'sending':
+      return joinFacts(t('status.sending', words), upload.startedAgain && t('status.startedAgain'));
+    default:
+      return joinFacts(t(`status.${upload.status}`), words.size);
+  }
+}

@@ -1,0 +1,62 @@
+import type { PickedFile } from '@glassine/core/uploads/source';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { keepCopy, openSource } from './sources';
+
+async function photos(): Promise<PickedFile[] | 'denied'> {
+  if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return 'denied';
+  // Each default here would hand over something other than the original.
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    mediaTypes: ['images', 'videos'],
+    allowsMultipleSelection: true,
+    allowsEditing: false,
+    quality: 1,
+    preferredAssetRepresentationMode:
+      ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
+    videoExportPreset: ImagePicker.VideoExportPreset.Passthrough,
+    shouldDownloadFromNetwork: true,
+  });
+  return Promise.all(
+    (assets ?? []).map(async ({ uri, fileName, mimeType = '' }) => {
+      const file = uri.startsWith(Paths.cache.uri) ? await keepCopy(uri) : new File(uri);
+      return openSource(file, { name: fileName ?? Paths.basename(uri), mimeType });
+    }),
+  );
+}
+
+async function files(): Promise<PickedFile[]> {
+  // Copying waits for the limit check. iOS hands over a copy of its own regardless.
+  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
+  return Promise.all(
+    (assets ?? []).map(async ({ uri, name, mimeType = '' }) =>
+      openSource(Platform.OS === 'ios' ? await keepCopy(uri) : new File(uri), { name, mimeType }),
+    ),
+  );
+}
+
+function filesIn(directory: Directory, folders: string[]): PickedFile[] {
+  return directory
+    .list()
+    .flatMap((entry) =>
+      entry instanceof Directory
+        ? filesIn(entry, [...folders, entry.name])
+        : { ...openSource(entry, { name: entry.name, mimeType: '' }), folders },
+    );
+}
+
+/** The only picker that reads in place on iOS, which matters for a 40 GB film. */
+async function folder(): Promise<PickedFile[]> {
+  try {
+    const picked = await Directory.pickDirectoryAsync();
+    // Android puts the volume before a top folder's name, as in "primary:Shoots".
+    const name = Platform.OS === 'android' ? picked.name.replace(/^[\w-]+:/, '') : picked.name;
+    return filesIn(picked, [name]);
+  } catch (error) {
+    if (/_CANCELLED$/.test((error as { code?: string }).code ?? '')) return [];
+    throw error;
+  }
+}
+
+export const pickers = { photos, files, folder };

@@ -1,0 +1,76 @@
+import type { Bytes } from '@glassine/core/bytes';
+import type { Span } from '@glassine/core/crypto/contentSizes';
+import { isSameVersion, type SourceFacts, type SourceFile } from '@glassine/core/uploads/source';
+import type { SourceAccess } from '@glassine/core/uploads/sources';
+import { Trouble } from '@glassine/core/uploads/trouble';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+/** Reads block the JavaScript thread, so a part is read in steps with room for touches between. */
+const READ_STEP_BYTES = 2 * 1024 * 1024;
+
+export const copiesFolder = (): Directory => new Directory(Paths.cache, 'upload-copies');
+
+type Named = Pick<SourceFacts, 'name' | 'mimeType'>;
+
+function currentFacts(file: File, { name, mimeType }: Named): SourceFacts {
+  try {
+    const { exists, uri, size, lastModified: modifiedAt } = file;
+    if (exists) return { name, mimeType, uri, size, modifiedAt };
+  } catch {
+    // Android withdraws its permission to read a picked document when the app restarts.
+    throw new Trouble('lost');
+  }
+  throw new Trouble('missing');
+}
+
+async function readRange(file: File, { start, end }: Span): Promise<Bytes> {
+  const bytes = new Uint8Array(end - start);
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    for (let filled = 0; filled < bytes.length;) {
+      const step = handle.readBytes(Math.min(READ_STEP_BYTES, bytes.length - filled));
+      if (step.length === 0) throw new Trouble('changed');
+      bytes.set(step, filled);
+      filled += step.length;
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+    return bytes;
+  } finally {
+    handle.close();
+  }
+}
+
+export function openSource(file: File, named: Named): SourceFile {
+  const facts = currentFacts(file, named);
+  return {
+    ...facts,
+    async read(range) {
+      if (!isSameVersion(currentFacts(file, named), facts)) throw new Trouble('changed');
+      return readRange(file, range);
+    },
+  };
+}
+
+/** Moves a picker's copy to a folder of ours: iOS soon empties the one that it was left in. */
+export async function keepCopy(uri: string): Promise<File> {
+  const folder = copiesFolder();
+  folder.create({ idempotent: true });
+  const copy = new File(uri);
+  const kept = new File(folder, randomUUID() + copy.extension);
+  await copy.move(kept);
+  return kept;
+}
+
+export const phoneSources: SourceAccess = {
+  async reopen(facts) {
+    if (!facts.uri) throw new Trouble('lost');
+    return openSource(new File(facts.uri), facts);
+  },
+  release({ uri }) {
+    if (!uri?.startsWith(copiesFolder().uri)) return;
+    const copy = new File(uri);
+    if (copy.exists) copy.delete();
+  },
+};

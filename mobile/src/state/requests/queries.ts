@@ -1,0 +1,72 @@
+import { notFound } from '@glassine/core/api/errors';
+import * as api from '@glassine/core/api/requests';
+import { loadRequests, openRequests, type FileRequest } from '@glassine/core/requests/fileRequest';
+import { isAtLeast } from '@glassine/core/rules/roles';
+import { loadGranter } from '@glassine/core/sharing/granter';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { toast } from '../../components/feedback/toast';
+import { useAccount } from '../accounts/useAccount';
+import { useLibrary } from '../library/useLibrary';
+import { useOpenWorkspace, useWorkspace, useWorkspaceHub } from '../workspaces/useWorkspace';
+
+export const REQUESTS = 'requests';
+
+export interface RequestDetail {
+  request: FileRequest;
+  files: api.ReceivedFile[];
+}
+
+export function useRequests(): UseQueryResult<FileRequest[]> {
+  const open = useOpenWorkspace();
+  const { id, role } = useWorkspace();
+  return useQuery({
+    queryKey: [REQUESTS, 'list', id],
+    queryFn: () => loadRequests(open),
+    enabled: isAtLeast(role, 'editor'),
+  });
+}
+
+export function useRequest(id: string): UseQueryResult<RequestDetail> {
+  const account = useAccount();
+  const hub = useWorkspaceHub();
+  return useQuery({
+    queryKey: [REQUESTS, 'detail', id],
+    async queryFn() {
+      const { request: row, files } = await account.api.call(api.getRequest, { params: { id } });
+      const open = hub.open(row.workspaceId);
+      const [request] = open ? await openRequests(open, [row]) : [];
+      if (!request) throw notFound('request');
+      return { request, files };
+    },
+  });
+}
+
+/** A change to requests, after which they are fetched again. A failure shows as a toast. */
+export function useRequestChange<Result, Input = void>(
+  change: (input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: change,
+    onSuccess: () => void client.invalidateQueries({ queryKey: [REQUESTS] }),
+    onError: (error) => toast.error(error),
+  });
+}
+
+export function useIsFolderShared(folderId: string | null): boolean {
+  const account = useAccount();
+  const workspace = useWorkspace();
+  const path = useLibrary().path(folderId);
+  const { data: granter } = useQuery({
+    queryKey: ['folderShares', workspace.id],
+    queryFn: () => loadGranter(account, workspace),
+    enabled: folderId !== null,
+  });
+  return granter?.isShared(path.map(({ id }) => id)) ?? false;
+}

@@ -1,0 +1,79 @@
+import type { Account } from '@glassine/core/accounts/account';
+import type { Vault } from '@glassine/core/accounts/vault';
+import { notFound } from '@glassine/core/api/errors';
+import { toBase64, type Bytes } from '@glassine/core/bytes';
+import { systemClock } from '@glassine/core/clock';
+import { isFile } from '@glassine/core/library/item';
+import { libraryAddress, sourceFromItem } from '@glassine/core/uploads/librarySource';
+import { UploadQueue } from '@glassine/core/uploads/queue';
+import { versionOf, type SourceFacts } from '@glassine/core/uploads/source';
+import type { SourceAccess } from '@glassine/core/uploads/sources';
+import type { Target } from '@glassine/core/uploads/target';
+import type { Transfer } from '@glassine/core/uploads/transfer';
+import { Trouble } from '@glassine/core/uploads/trouble';
+import { libraryTarget } from '@glassine/core/uploads/workspaceTarget';
+import type { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
+import QuickLRU from 'quick-lru';
+import type { Services } from '../../services/types/services';
+import type { Uploads } from './useUploads';
+
+const THUMBNAILS_KEPT = 40;
+
+export type DeviceQueue = Pick<Uploads, 'queue' | 'thumbnailOf'>;
+
+function targetsIn(hub: WorkspaceHub, transfer: Transfer): (workspaceId: string) => Target {
+  const targets = new WeakMap<object, Target>();
+  return (workspaceId) => {
+    const open = hub.open(workspaceId);
+    if (!open) throw notFound('workspace');
+    const target = targets.get(open) ?? libraryTarget(open, transfer);
+    targets.set(open, target);
+    return target;
+  };
+}
+
+function withLibraryFiles(device: SourceAccess, hub: WorkspaceHub): SourceAccess {
+  return {
+    release: device.release,
+    async reopen(facts) {
+      const address = libraryAddress(facts);
+      if (!address) return device.reopen(facts);
+      const open = hub.open(address.workspaceId);
+      const item = open?.library.get(address.id) ?? (await open?.sync())?.get(address.id);
+      if (!open || !isFile(item)) throw new Trouble('missing');
+      return sourceFromItem(open.account, item);
+    },
+  };
+}
+
+/** The queue of one account on this device. */
+export function createDeviceQueue(
+  { uploader, previews }: Services,
+  account: Account,
+  vault: Vault,
+  hub: WorkspaceHub,
+): DeviceQueue {
+  const thumbnails = new QuickLRU<string, Bytes>({ maxSize: THUMBNAILS_KEPT });
+  const queue = new UploadQueue({
+    cipher: account.primitives,
+    clock: systemClock,
+    sources: withLibraryFiles(uploader.sources, hub),
+    targetFor: targetsIn(hub, uploader.transfer),
+    store: vault,
+    claim: uploader.claim,
+    previews: {
+      async make(source, signal) {
+        const made = await previews.make(source, signal);
+        if (made.pictures) thumbnails.set(versionOf(source), made.pictures.thumbnail);
+        return made;
+      },
+    },
+  });
+
+  function thumbnailOf(source: SourceFacts): string | undefined {
+    const bytes = thumbnails.get(versionOf(source));
+    return bytes && `data:image/jpeg;base64,${toBase64(bytes)}`;
+  }
+
+  return { queue, thumbnailOf };
+}

@@ -1,0 +1,94 @@
+import { ensureFolders } from '@glassine/core/library/createFolder';
+import { compareNames } from '@glassine/core/library/sortItems';
+import { isClutter } from '@glassine/core/uploads/clutter';
+import { findDuplicates, findTooDeep, nameEntries } from '@glassine/core/uploads/intake';
+import { sortByLimits, type Allowance } from '@glassine/core/uploads/limits';
+import type { UploadQueue } from '@glassine/core/uploads/queue';
+import { allUploads } from '@glassine/core/uploads/snapshot';
+import type { PickedFile } from '@glassine/core/uploads/source';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { toast } from '../../components/feedback/toast';
+import { i18n } from '../../locales/i18n';
+import type { Services } from '../../services/types/services';
+import { duplicatesQuestion, overLimitQuestion, tooDeepQuestion, type Ask } from './questions';
+
+interface Intake {
+  services: Services;
+  queue: UploadQueue;
+  open: OpenWorkspace;
+  folderId: string | null;
+  /** Unknown when offline in someone else's workspace, which leaves the check to the server. */
+  allowance: Promise<Allowance | undefined>;
+  ask: Ask;
+}
+
+type Check = (intake: Intake, files: PickedFile[]) => Promise<PickedFile[]>;
+
+function without(files: PickedFile[], unwanted: PickedFile[]): PickedFile[] {
+  const set = new Set(unwanted);
+  return files.filter((file) => !set.has(file));
+}
+
+const pathOf = ({ folders = [], name }: PickedFile): string => [...folders, name].join('/');
+
+const labelOf = ({ open, folderId }: Intake): string =>
+  open.library.path(folderId).at(-1)?.name ?? open.workspace.name;
+
+const dropClutter: Check = async (_intake, files) => {
+  const wanted = files.filter((file) => !isClutter(file));
+  if (wanted.length === 0) toast.info(i18n.t('uploads:nothingToUpload'));
+  return wanted.sort((one, other) => compareNames(pathOf(one), pathOf(other)));
+};
+
+const checkDepth: Check = async ({ open, folderId, ask }, files) => {
+  const deep = findTooDeep(open.library, folderId, files);
+  if (deep.length === 0) return files;
+  const rest = without(files, deep);
+  return (await ask(tooDeepQuestion(deep, rest.length))) ? rest : [];
+};
+
+const checkDuplicates: Check = async (intake, files) => {
+  const { open, folderId, services, ask } = intake;
+  const twice = await findDuplicates(open.library, folderId, files, services.previews);
+  if (twice.length === 0) return files;
+  const answer = await ask(duplicatesQuestion(twice, labelOf(intake)));
+  if (answer === 'all') return files;
+  return answer ? without(files, twice) : [];
+};
+
+const checkLimits: Check = async (intake, files) => {
+  const allowance = await intake.allowance;
+  if (!allowance) return files;
+  const sorted = sortByLimits(allowance, files);
+  if (sorted.fitting.length === files.length) return files;
+  const answer = await intake.ask(overLimitQuestion(intake.open.workspace, allowance, sorted));
+  return answer === 'rest' ? sorted.fitting : [];
+};
+
+async function enqueue(intake: Intake, files: PickedFile[]): Promise<string> {
+  const { open, folderId, queue } = intake;
+  const paths = files.map(({ folders = [] }) => folders);
+  const isTree = paths.some((path) => path.length > 0);
+  const folderIds = isTree ? await ensureFolders(open, folderId, paths) : [];
+  const placed = files.map((source, index) => ({ source, folderId: folderIds[index] ?? folderId }));
+  const entries = nameEntries(open.library, allUploads(queue.snapshot()), placed);
+  queue.dismissEnded();
+  return queue.add({ targetId: open.workspace.id, label: labelOf(intake) }, entries);
+}
+
+/** Queues what passes the checks as one batch and gives its id. Nothing is encrypted before then. */
+export async function takeIn(intake: Intake, picked: PickedFile[]): Promise<string | null> {
+  let queued: PickedFile[] = [];
+  try {
+    let files = picked;
+    for (const check of [dropClutter, checkDepth, checkDuplicates, checkLimits]) {
+      files = await check(intake, files);
+      if (files.length === 0) return null;
+    }
+    const batchId = await enqueue(intake, files);
+    queued = files;
+    return batchId;
+  } finally {
+    for (const file of without(picked, queued)) intake.services.uploader.sources.release(file);
+  }
+}

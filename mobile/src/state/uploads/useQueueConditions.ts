@@ -1,0 +1,80 @@
+import type { UploadQueue } from '@glassine/core/uploads/queue';
+import { phaseOf } from '@glassine/core/uploads/snapshot';
+import { isOverLimit, needsSource } from '@glassine/core/uploads/trouble';
+import { isUnfinished, willMove } from '@glassine/core/uploads/upload';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useNetwork } from '../../services/useNetwork';
+import { useServices } from '../../services/useServices';
+import { useProfile, useRefreshProfile } from '../accounts/useProfile';
+import { useAppDispatch, useAppSelector, type RootState } from '../store';
+import { useLiveEvent } from '../workspaces/useLiveEvent';
+import { uploadPreferencesChosen } from './slices';
+
+const selectUploading = ({ uploadQueue: { batches, hold } }: RootState): boolean =>
+  batches.some((batch) => phaseOf(batch, hold) === 'uploading');
+
+/** Files that will move again by themselves count, so that a night's upload outlasts a stall. */
+const selectBusy = ({ uploadQueue: { batches, hold } }: RootState): boolean =>
+  hold !== 'paused' && hold !== 'wifi' && batches.some(({ uploads }) => uploads.some(willMove));
+
+const selectHoldsFiles = ({ uploadQueue: { batches } }: RootState): boolean =>
+  batches.some(({ uploads }) =>
+    uploads.some((one) => isUnfinished(one) && !needsSource(one.cause)),
+  );
+
+const selectAllEnded = ({ uploadQueue: { batches } }: RootState): boolean =>
+  batches.length > 0 && batches.every(({ tally }) => tally.unfinished === 0);
+
+/** Tells the queue about the network, the session, the plan and the person's preferences. */
+export function useQueueConditions(queue: UploadQueue): void {
+  const dispatch = useAppDispatch();
+  const { online, wifi } = useNetwork();
+  const { paused, wifiOnly } = useAppSelector((state) => state.uploadPreferences);
+  useEffect(
+    () => queue.setConditions({ online, paused, networkAllowed: wifi || !wifiOnly }),
+    [online, paused, queue, wifi, wifiOnly],
+  );
+
+  // Otherwise a pause would outlive its batch, and the next one would seem stuck.
+  const allEnded = useAppSelector(selectAllEnded);
+  useEffect(() => {
+    if (allEnded) dispatch(uploadPreferencesChosen({ paused: false }));
+  }, [allEnded, dispatch]);
+
+  // Parts bypass the API client, so an ordinary call is what tells the app that its session ended.
+  const isSignedOut = useAppSelector((state) => state.uploadQueue.hold === 'signedOut');
+  const refreshProfile = useRefreshProfile();
+  useEffect(() => {
+    if (isSignedOut) void Promise.allSettled([refreshProfile()]);
+  }, [isSignedOut, refreshProfile]);
+  useLiveEvent('connected', () => queue.setConditions({ signedIn: true }));
+
+  const { plan } = useProfile();
+  useEffect(() => {
+    if (plan === 'pro') queue.retryAll(({ cause }) => isOverLimit(cause));
+  }, [plan, queue]);
+}
+
+/** Keeps the device working for as long as the queue is. */
+export function useKeepGoing(queue: UploadQueue): void {
+  const { uploader } = useServices();
+
+  const isBusy = useAppSelector(selectBusy);
+  useEffect(() => (isBusy ? uploader.keepAwake() : undefined), [isBusy, uploader]);
+
+  const holdsFiles = useAppSelector(selectHoldsFiles);
+  useEffect(
+    () => (holdsFiles ? uploader.warnBeforeLeaving?.() : undefined),
+    [holdsFiles, uploader],
+  );
+
+  const isUploading = useAppSelector(selectUploading);
+  useEffect(() => {
+    if (!isUploading || !uploader.sendsWhileAsleep) return undefined;
+    const watching = AppState.addEventListener('change', (state) => {
+      if (state === 'background') queue.handOver();
+    });
+    return () => watching.remove();
+  }, [isUploading, queue, uploader]);
+}

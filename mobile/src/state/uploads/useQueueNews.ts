@@ -1,0 +1,52 @@
+import { followNews } from '@glassine/core/uploads/news';
+import type { UploadQueue } from '@glassine/core/uploads/queue';
+import type { BatchView } from '@glassine/core/uploads/snapshot';
+import type { SourceFacts } from '@glassine/core/uploads/source';
+import type { Cause } from '@glassine/core/uploads/trouble';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useServices } from '../../services/useServices';
+import { useRefreshProfile } from '../accounts/useProfile';
+import { useWorkspaceHub } from '../workspaces/useWorkspace';
+import { overLimitQuestion, type Ask } from './questions';
+import { useAllowance } from './useAllowance';
+
+/** Says when a batch ends or stalls out of sight, and when the server finds it over a limit. */
+export function useQueueNews(queue: UploadQueue, ask: Ask): void {
+  const { t } = useTranslation('uploads');
+  const { uploader, haptic } = useServices();
+  const hub = useWorkspaceHub();
+  const allowanceOf = useAllowance();
+  const refreshProfile = useRefreshProfile();
+
+  // A lock screen may show these, so they hold counts and no names.
+  const onRest = useEffectEvent((phase: 'done' | 'troubled', { tally }: BatchView) => {
+    const count = phase === 'done' ? tally.done : tally.troubled;
+    const notify = (): Promise<void> =>
+      uploader.notify(t(`news.${phase}.title`), t(`news.${phase}.body`, { count }));
+    const isInSight = AppState.currentState === 'active';
+    if (isInSight) haptic(phase === 'done' ? 'success' : 'error');
+    void Promise.allSettled([refreshProfile(), isInSight || notify()]);
+  });
+
+  const onOverLimit = useEffectEvent(async ({ targetId, uploads }: BatchView) => {
+    const workspace = hub.open(targetId)?.workspace;
+    const allowance = workspace && (await allowanceOf(workspace));
+    if (!workspace || !allowance) return;
+    const refused = (cause: Cause): SourceFacts[] =>
+      uploads.filter((upload) => upload.cause === cause).map(({ source }) => source);
+    const files = { tooLarge: refused('file_too_large'), noRoom: refused('storage_full') };
+    await ask(overLimitQuestion(workspace, allowance, { ...files, fitting: [] }));
+  });
+
+  useEffect(
+    () =>
+      queue.subscribe(
+        followNews(
+          (news, batch) => void (news === 'overLimit' ? onOverLimit(batch) : onRest(news, batch)),
+        ),
+      ),
+    [queue],
+  );
+}

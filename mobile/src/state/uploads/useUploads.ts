@@ -1,0 +1,36 @@
+import type { PickKind } from '@glassine/core/uploads/browser/pickers';
+import type { UploadQueue } from '@glassine/core/uploads/queue';
+import type { QueueSnapshot } from '@glassine/core/uploads/snapshot';
+import type { PickedFile, SourceFacts } from '@glassine/core/uploads/source';
+import { createContext, use } from 'react';
+import { useAppSelector } from '../store';
+
+export interface Destination {
+  workspaceId: string;
+  folderId: string | null;
+}
+
+export interface Uploads {
+  queue: UploadQueue;
+  /** Opens a picker, and then does as `upload`. */
+  pick(kind: PickKind, destination: Destination): Promise<string[]>;
+  /**
+   * Checks the files, asks what needs asking and queues them. It resolves when the batch has ended,
+   * with the ids of the files that are now in the Library, and shows its own errors.
+   */
+  upload(destination: Destination, files: PickedFile[] | Promise<PickedFile[]>): Promise<string[]>;
+  /** Opens a picker for the files that the queue can no longer reach. */
+  findAgain(kind: PickKind): Promise<void>;
+  /** A data URI, for a file whose previews were made lately. */
+  thumbnailOf(source: SourceFacts): string | undefined;
+}
+
+export const UploadsContext = createContext<Uploads | null>(null);
+
+export function useUploads(): Uploads {
+  const uploads = use(UploadsContext);
+  if (!uploads) throw new Error('Uploads are only available below UploadsProvider');
+  return uploads;
+}
+
+export const useUploadQueue = (): QueueSnapshot => useAppSelector((state) => state.uploadQueue);

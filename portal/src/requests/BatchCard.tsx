@@ -1,0 +1,110 @@
+import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
+import type { UploadQueue } from '@glassine/core/uploads/queue';
+import {
+  inOrderOfInterest,
+  phaseOf,
+  shareSent,
+  timeLeft,
+  type BatchView,
+  type QueueSnapshot,
+} from '@glassine/core/uploads/snapshot';
+import { checkmark } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { useState } from 'preact/hooks';
+import { Button } from '../kit/Button';
+import { Dialog } from '../kit/Dialog';
+import { Icon } from '../kit/Icon';
+import { ProgressBar } from '../kit/ProgressBar';
+import { toneStyle } from '../kit/tone';
+import { requests as copy } from '../locales/en/requests';
+import { joinFacts } from '../locales/format';
+import './BatchCard.css';
+import { FileLine, canRetry } from './FileLine';
+
+const FILES_SHOWN = 50;
+
+interface Props {
+  queue: UploadQueue;
+  snapshot: QueueSnapshot;
+  batch: BatchView;
+  sender: string;
+}
+
+export function BatchCard({ queue, snapshot, batch, sender }: Props): JSX.Element {
+  const [isAsking, setAsking] = useState(false);
+  const { tally, uploads } = batch;
+  const canRetryAll = uploads.filter(canRetry).length > 1;
+  const phase = phaseOf(batch, snapshot.hold);
+  const speed = phase === 'uploading' && snapshot.bytesPerSecond;
+
+  return (
+    <section class="batch card" aria-label={copy.batch}>
+      <div class="batch-line">
+        {phase === 'done' && (
+          <div class="icon-tile tinted" style={toneStyle('success')}>
+            <Icon icon={checkmark} />
+          </div>
+        )}
+        <div class="batch-words">
+          <h2 aria-live={phase === 'uploading' ? 'off' : 'polite'}>
+            {copy.headline(phase, tally)}
+          </h2>
+          {phase === 'done' && <p class="detail">{copy.thanks(sender)}</p>}
+          {tally.unfinished > 0 && (
+            <>
+              <ProgressBar
+                label={copy.progress}
+                value={shareSent(tally.sentBytes, tally.totalBytes)}
+              />
+              <p class="detail">
+                {joinFacts(
+                  copy.share(formatShare(tally.sentBytes, tally.totalBytes)),
+                  speed && copy.speed(formatBytes(speed)),
+                  speed && copy.left(timeLeft(tally, speed)),
+                )}
+              </p>
+            </>
+          )}
+        </div>
+        {tally.unfinished > 0 && (
+          <Button variant="secondary" onClick={() => setAsking(true)}>
+            {copy.stop}
+          </Button>
+        )}
+      </div>
+      <ul>
+        {inOrderOfInterest(uploads)
+          .slice(0, FILES_SHOWN)
+          .map((upload) => (
+            <FileLine key={upload.id} queue={queue} upload={upload} />
+          ))}
+      </ul>
+      {(uploads.length > FILES_SHOWN || canRetryAll) && (
+        <div class="batch-foot cluster">
+          {uploads.length > FILES_SHOWN && (
+            <p class="detail">{copy.andMore(uploads.length - FILES_SHOWN)}</p>
+          )}
+          {canRetryAll && (
+            <Button variant="plain" onClick={() => queue.retryAll(canRetry)}>
+              {copy.retryAll}
+            </Button>
+          )}
+        </div>
+      )}
+      {isAsking && tally.unfinished > 0 && (
+        <Dialog
+          title={copy.stopTitle}
+          description={copy.stopBody(tally.unfinished)}
+          onClose={() => setAsking(false)}
+        >
+          <Button wide variant="danger" onClick={() => void queue.stop(batch.id)}>
+            {copy.stop}
+          </Button>
+          <Button wide onClick={() => setAsking(false)}>
+            {copy.keepSending}
+          </Button>
+        </Dialog>
+      )}
+    </section>
+  );
+}

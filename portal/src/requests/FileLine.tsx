@@ -1,0 +1,63 @@
+import { formatBytes } from '@glassine/core/rules/sizes';
+import type { UploadQueue } from '@glassine/core/uploads/queue';
+import { percentSent } from '@glassine/core/uploads/snapshot';
+import { needsSource } from '@glassine/core/uploads/trouble';
+import { isTroubled, isUnfinished, type Upload } from '@glassine/core/uploads/upload';
+import { checkmarkCircle, closeOutline } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { Button } from '../kit/Button';
+import { Icon } from '../kit/Icon';
+import { IconButton } from '../kit/IconButton';
+import { requests as copy } from '../locales/en/requests';
+import { joinFacts } from '../locales/format';
+import { iconOf } from '../pictures/TypedTile';
+
+function statusOf(upload: Upload): string {
+  const size = formatBytes(upload.source.size);
+  const cause = upload.cause ? copy.causes[upload.cause] : '';
+  switch (upload.status) {
+    case 'blocked':
+      return cause;
+    case 'stalled':
+      return joinFacts(copy.stalled(percentSent(upload)), cause);
+    case 'sending':
+      return copy.sending(percentSent(upload), size);
+    default:
+      return joinFacts(copy.status[upload.status], size);
+  }
+}
+
+export const canRetry = (upload: Upload): boolean =>
+  isTroubled(upload) && !needsSource(upload.cause) && upload.cause !== 'request_closed';
+
+export function FileLine({ queue, upload }: { queue: UploadQueue; upload: Upload }): JSX.Element {
+  const { id, name, status } = upload;
+  return (
+    <li class="batch-line" data-status={status}>
+      <div class="icon-tile muted">
+        <Icon icon={iconOf(upload.source)} />
+      </div>
+      <div class="batch-words">
+        <p class="ellipsis">{name}</p>
+        <p class="detail">{statusOf(upload)}</p>
+      </div>
+      {canRetry(upload) && (
+        <Button aria-label={copy.retryFile(name)} onClick={() => queue.retry(id)}>
+          {copy.retry}
+        </Button>
+      )}
+      {isUnfinished(upload) && (
+        <IconButton
+          icon={closeOutline}
+          label={copy.cancelFile(name)}
+          onClick={() => queue.cancel(id)}
+        />
+      )}
+      {status === 'done' && (
+        <span class="batch-tick">
+          <Icon icon={checkmarkCircle} size={22} />
+        </span>
+      )}
+    </li>
+  );
+}

@@ -1,0 +1,3 @@
+import { servePreviews } from '@glassine/core/previews/browser/previewWorker';
+
+servePreviews(self);

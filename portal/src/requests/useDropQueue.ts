@@ -1,0 +1,50 @@
+import { systemClock } from '@glassine/core/clock';
+import { createSodiumBoxes } from '@glassine/core/crypto/sodiumBoxes';
+import { createBrowserPreviews } from '@glassine/core/previews/browser/browserPreviews';
+import { dropTarget, type Invitation } from '@glassine/core/requests/drop';
+import { blobTransfer } from '@glassine/core/uploads/axiosTransfer';
+import { keepScreenOn, warnBeforeLeaving } from '@glassine/core/uploads/browser/leaving';
+import { UploadQueue } from '@glassine/core/uploads/queue';
+import { EMPTY_QUEUE, allUploads, type QueueSnapshot } from '@glassine/core/uploads/snapshot';
+import { HANDLES_ONLY } from '@glassine/core/uploads/sources';
+import { willMove } from '@glassine/core/uploads/upload';
+import type { OpenedLink } from '@glassine/core/visitors/openLink';
+import sodium from 'libsodium-wrappers';
+import { useEffect, useState } from 'preact/hooks';
+import { useWindowEvent } from '../kit/useWindowEvent';
+
+const boxes = createSodiumBoxes(() => sodium.ready.then(() => sodium));
+
+function createDropQueue(link: OpenedLink, invitation: Invitation): UploadQueue {
+  const target = dropTarget(link, invitation, boxes, blobTransfer);
+  const startWorker = (): Worker =>
+    new Worker(new URL('./previews.worker.ts', import.meta.url), { type: 'module' });
+  return new UploadQueue({
+    cipher: link.cipher,
+    clock: systemClock,
+    previews: createBrowserPreviews({ document, startWorker }),
+    sources: HANDLES_ONLY,
+    targetFor: () => target,
+  });
+}
+
+/** The app's own queue, aimed at a file request. It lasts as long as the page. */
+export function useDropQueue(
+  link: OpenedLink,
+  invitation: Invitation,
+): [UploadQueue, QueueSnapshot] {
+  const [queue] = useState(() => createDropQueue(link, invitation));
+  const [snapshot, setSnapshot] = useState(EMPTY_QUEUE);
+  useEffect(() => {
+    queue.subscribe(setSnapshot);
+    return () => queue.close();
+  }, [queue]);
+
+  useWindowEvent('online', () => queue.setConditions({ online: true }));
+  useWindowEvent('offline', () => queue.setConditions({ online: false }));
+
+  const isBusy = allUploads(snapshot).some(willMove);
+  useEffect(() => (isBusy ? keepScreenOn(window) : undefined), [isBusy]);
+  useEffect(() => (isBusy ? warnBeforeLeaving(window) : undefined), [isBusy]);
+  return [queue, snapshot];
+}

@@ -1,0 +1,104 @@
+import {
+  ADOPTIONS_PER_CALL,
+  type Adoptions,
+  type Arrival,
+  type RequestRow,
+} from '@glassine/core/api/requests';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+import { isAnyOf, type Database } from '../db/database';
+import { droppedFiles, fileRequests } from '../db/schema/requests';
+import { files } from '../db/schema/uploads';
+import { requireLiveFolder } from '../library/tree';
+import { saveGrants } from '../sharing/grants';
+import { dropFiles } from '../uploads/dropFiles';
+import { requireRole } from '../workspaces/access';
+import { beginChange, requireCurrentKey } from '../workspaces/beginChange';
+import { announceRequests, findRequests } from './requestRows';
+
+export async function arrivalsIn(
+  ctx: Context,
+  caller: Caller,
+  workspaceId: string,
+): Promise<{ files: Arrival[]; requests: RequestRow[] }> {
+  await requireRole(ctx.db, caller, workspaceId, 'editor');
+  const { id, nameEnc, sizeBytes, createdAt, fileKeyWrapped: sealedKey } = files;
+  const { requestId, receivedAt, isAdopted } = droppedFiles;
+  const arrivals = await ctx.db
+    .select({ id, requestId, nameEnc, sealedKey, sizeBytes, createdAt })
+    .from(fileRequests)
+    .innerJoin(droppedFiles, eq(requestId, fileRequests.id))
+    .innerJoin(files, eq(id, droppedFiles.fileId))
+    .where(
+      and(eq(fileRequests.workspaceId, workspaceId), eq(isAdopted, false), isNotNull(receivedAt)),
+    )
+    .orderBy(receivedAt)
+    .limit(ADOPTIONS_PER_CALL);
+  // Read second, so that each request's keys are at least as new as its files.
+  const requestIds = arrivals.map((arrival) => arrival.requestId);
+  return {
+    files: arrivals,
+    requests: await findRequests(ctx, isAnyOf(fileRequests.id, requestIds)),
+  };
+}
+
+async function stillWaiting(
+  tx: Database,
+  workspaceId: string,
+  ids: string[],
+): Promise<Set<string>> {
+  const rows = await tx
+    .select({ id: files.id })
+    .from(files)
+    .where(
+      and(
+        isAnyOf(files.id, ids),
+        eq(files.workspaceId, workspaceId),
+        eq(files.purpose, 'drop'),
+        eq(files.status, 'ready'),
+      ),
+    );
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** Files that another device adopted first are passed over. */
+export async function adopt(
+  ctx: Context,
+  caller: Caller,
+  workspaceId: string,
+  { keyVersion, files: offered, unreadableIds, grants }: Adoptions,
+): Promise<void> {
+  await requireRole(ctx.db, caller, workspaceId, 'editor');
+  await ctx.db.transaction(async (tx) => {
+    const workspace = await beginChange(tx, workspaceId);
+    requireCurrentKey(workspace, keyVersion);
+    const named = [...offered.map(({ id }) => id), ...unreadableIds];
+    const waiting = await stillWaiting(tx, workspaceId, named);
+    const adopted = offered.filter(({ id }) => waiting.has(id));
+
+    for (const folderId of new Set(adopted.map((file) => file.folderId))) {
+      await requireLiveFolder(tx, workspaceId, folderId);
+    }
+    for (const { id, ...sealed } of adopted) {
+      await tx
+        .update(files)
+        .set({ ...sealed, keyVersion, purpose: 'library', changeNumber: workspace.changeNumber })
+        .where(eq(files.id, id));
+    }
+    await saveGrants(
+      tx,
+      workspaceId,
+      grants.filter(({ itemId }) => waiting.has(itemId)),
+    );
+    await tx
+      .update(droppedFiles)
+      .set({ isAdopted: true })
+      .where(isAnyOf(droppedFiles.fileId, [...waiting]));
+    await dropFiles(
+      tx,
+      unreadableIds.filter((id) => waiting.has(id)),
+    );
+    await announceRequests(tx, workspaceId);
+  });
+}

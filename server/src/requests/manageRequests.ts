@@ -1,0 +1,137 @@
+import { ApiError, notFound } from '@glassine/core/api/errors';
+import type {
+  NewRequest,
+  ReceivedFile,
+  RequestKeys,
+  RequestRow,
+} from '@glassine/core/api/requests';
+import { requestClosed } from '@glassine/core/requests/rules';
+import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import { forgetActivity } from '../activity/recordActivity';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { droppedFiles, fileRequests } from '../db/schema/requests';
+import { files } from '../db/schema/uploads';
+import { requireLiveFolder } from '../library/tree';
+import { deleteShares } from '../sharing/endShares';
+import { insertLink } from '../sharing/insertLink';
+import { insertShare } from '../sharing/insertShare';
+import { requireRole } from '../workspaces/access';
+import { idTaken } from '../workspaces/beginChange';
+import { closeRequests } from './closeRequests';
+import { announceRequests, findRequests, lockRequest, type StoredRequest } from './requestRows';
+
+const MAX_REQUESTS = 1000;
+
+type KeyColumns = Omit<RequestKeys, 'share' | 'link'> &
+  Pick<StoredRequest, 'keyVersion' | 'linkId'>;
+
+async function requireRequest(ctx: Context, caller: Caller, id: string): Promise<RequestRow> {
+  const [request] = await findRequests(ctx, eq(fileRequests.id, id));
+  if (!request) throw notFound('request');
+  await requireRole(ctx.db, caller, request.workspaceId, 'editor');
+  return request;
+}
+
+async function storeKeys(
+  ctx: Context,
+  tx: Database,
+  caller: Caller,
+  { id, workspaceId }: Pick<RequestRow, 'id' | 'workspaceId'>,
+  { share, link, ...sealed }: RequestKeys,
+): Promise<KeyColumns> {
+  await insertShare(ctx, tx, workspaceId, { ...share, targetType: 'request', targetIds: [id] });
+  await insertLink(ctx, tx, caller, { ...link, shareId: share.id });
+  await announceRequests(tx, workspaceId);
+  return { ...sealed, keyVersion: share.keyVersion, linkId: link.id };
+}
+
+export async function makeRequest(
+  ctx: Context,
+  caller: Caller,
+  workspaceId: string,
+  { id, folderId, expiresAt, ...keys }: NewRequest,
+): Promise<void> {
+  await requireRole(ctx.db, caller, workspaceId, 'editor');
+  const createdAt = ctx.clock.now();
+  if (expiresAt !== null && expiresAt <= createdAt) {
+    throw new ApiError(422, 'invalid', 'Choose a closing date that hasn’t passed.');
+  }
+  await ctx.db.transaction(async (tx) => {
+    const columns = await storeKeys(ctx, tx, caller, { id, workspaceId }, keys);
+    await requireLiveFolder(tx, workspaceId, folderId);
+    if (
+      (await tx.$count(fileRequests, eq(fileRequests.workspaceId, workspaceId))) >= MAX_REQUESTS
+    ) {
+      const message = 'A workspace can have 1,000 file requests. Delete some closed ones first.';
+      throw new ApiError(422, 'too_many', message);
+    }
+    const { rowCount } = await tx
+      .insert(fileRequests)
+      .values({ ...columns, id, workspaceId, folderId, expiresAt, createdAt })
+      .onConflictDoNothing();
+    if (!rowCount) throw idTaken();
+  });
+}
+
+export async function requestsOf(ctx: Context, caller: Caller, id: string): Promise<RequestRow[]> {
+  await requireRole(ctx.db, caller, id, 'editor');
+  return findRequests(ctx, eq(fileRequests.workspaceId, id));
+}
+
+export async function readRequest(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+): Promise<{ request: RequestRow; files: ReceivedFile[] }> {
+  const request = await requireRequest(ctx, caller, id);
+  const { sender, receivedAt } = droppedFiles;
+  const isDeleted = isNotNull(files.deletedAt);
+  const { uploaderId: senderId, sizeBytes } = files;
+  const received = await ctx.db
+    .select({ id: files.id, senderId, sizeBytes, sender, receivedAt, isDeleted })
+    .from(droppedFiles)
+    .innerJoin(files, eq(files.id, droppedFiles.fileId))
+    .where(and(eq(droppedFiles.requestId, id), isNotNull(receivedAt)))
+    .orderBy(desc(receivedAt));
+  return { request, files: received as ReceivedFile[] };
+}
+
+export async function relinkRequest(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  keys: RequestKeys,
+): Promise<void> {
+  const request = await requireRequest(ctx, caller, id);
+  if (request.status === 'expired') throw requestClosed();
+  await ctx.db.transaction(async (tx) => {
+    const columns = await storeKeys(ctx, tx, caller, request, keys);
+    if (!request.isLinkRevoked || (await lockRequest(tx, id)).linkId !== request.linkId) {
+      throw new ApiError(409, 'already_replaced', 'This request has a working link already.');
+    }
+    await tx.update(fileRequests).set(columns).where(eq(fileRequests.id, id));
+  });
+}
+
+export async function endRequest(ctx: Context, caller: Caller, id: string): Promise<void> {
+  await requireRequest(ctx, caller, id);
+  await ctx.db.transaction((tx) => closeRequests(ctx, tx, eq(fileRequests.id, id)));
+}
+
+export async function removeRequest(ctx: Context, caller: Caller, id: string): Promise<void> {
+  const { workspaceId } = await requireRequest(ctx, caller, id);
+  await ctx.db.transaction(async (tx) => {
+    await closeRequests(ctx, tx, eq(fileRequests.id, id));
+    // The request holds the only key to these.
+    const unadopted = and(eq(droppedFiles.requestId, id), eq(droppedFiles.isAdopted, false));
+    if (await tx.$count(droppedFiles, unadopted)) {
+      throw new ApiError(409, 'still_arriving', 'Files are still arriving. Try again in a moment.');
+    }
+    await tx.delete(fileRequests).where(eq(fileRequests.id, id));
+    await forgetActivity(tx, workspaceId, id);
+    await deleteShares(tx, workspaceId, id);
+    await announceRequests(tx, workspaceId);
+  });
+}
