@@ -1,6 +1,8 @@
 import type { Account } from '@glassine/core/accounts/account';
 import { notFound } from '@glassine/core/api/errors';
 import { systemClock } from '@glassine/core/clock';
+import { ensureFolders } from '@glassine/core/library/createFolder';
+import type { FolderItem } from '@glassine/core/library/item';
 import { SyncedWorkspace } from '@glassine/core/library/syncedWorkspace';
 import { loadWorkspace } from '@glassine/core/workspaces/loadWorkspaces';
 import { createWorkspace, ensureWorkspaces } from '@glassine/core/workspaces/manageWorkspaces';
@@ -23,4 +25,24 @@ export async function openWorkspace(account: Account, id?: string): Promise<Open
 
 export async function newWorkspace(account: Account, name: string): Promise<OpenWorkspace> {
   return synced(account, await createWorkspace(account, name));
+}
+
+/** Folders inside one another, called "Level 1", "Level 2" and so on, from the top down. */
+export async function nestFolders(
+  open: OpenWorkspace,
+  depth: number,
+  word = 'Level',
+): Promise<FolderItem[]> {
+  const names = Array.from({ length: depth }, (_, index) => `${word} ${index + 1}`);
+  const [deepestId = null] = await ensureFolders(open, null, [names]);
+  return open.library.path(deepestId);
+}
+
+/** Every item as a fresh device finds it, such as "Shoot/Day 1/a.jpg", sorted. */
+export async function pathsOnServer({ account, workspace }: OpenWorkspace): Promise<string[]> {
+  const { library } = await openWorkspace(account, workspace.id);
+  return library
+    .descendants(null)
+    .map((item) => [...library.path(item.parentId), item].map(({ name }) => name).join('/'))
+    .sort();
 }

@@ -36,3 +36,5 @@ export type Item = FolderItem | FileItem;
 
 export const isFile = (item: Item | undefined): item is FileItem => item?.kind === 'file';
 export const isFolder = (item: Item | undefined): item is FolderItem => item?.kind === 'folder';
+export const hasPicture = (item: Item): item is FileItem =>
+  isFile(item) && item.thumbnailBytes !== null;

@@ -1,4 +1,4 @@
-import { isFile, isFolder, type FileItem, type FolderItem, type Item } from './item';
+import { hasPicture, isFile, isFolder, type FileItem, type FolderItem, type Item } from './item';
 import type { DeletedItem, FolderSummary, Tree } from './library';
 import { ascending, firstInOrder, groupBy, remembered } from './lists';
 import { numberCollisions } from './numberCollisions';
@@ -15,7 +15,6 @@ interface Listing {
 
 const EMPTY: Listing = { items: [], renumbered: new Map() };
 
-const hasPicture = (item: Item): item is FileItem => isFile(item) && item.thumbnailBytes !== null;
 const oldestFirst = (a: Item, b: Item): number =>
   a.createdAt - b.createdAt || ascending(a.id, b.id);
 const totalSize = (files: FileItem[]): number => files.reduce((sum, f) => sum + f.sizeBytes, 0);

@@ -6,7 +6,7 @@ export interface Change {
   purgedIds?: readonly string[];
 }
 
-/** What the server has confirmed, with this device's unanswered changes laid over it in `tree`. */
+/** What the server has confirmed, with this device's latest changes laid over it in `tree`. */
 export class Replica {
   readonly tree = new ItemTree();
   readonly confirmed = new Map<string, Item>();
@@ -27,8 +27,8 @@ export class Replica {
     for (const id of purgedIds) this.#confirm(id, undefined);
   }
 
-  /** Shows a change at once. The returned function keeps it or takes it back. */
-  foresee(change: Change): (accepted: boolean) => void {
+  /** Shows a change until the returned function is called, and then what is confirmed again. */
+  foresee(change: Change): () => void {
     const outcomes = new Map<string, Item | undefined>(change.items.map((item) => [item.id, item]));
     for (const id of change.purgedIds ?? []) outcomes.set(id, undefined);
     for (const [id, item] of outcomes) {
@@ -36,12 +36,7 @@ export class Replica {
       this.tree.set(id, item);
     }
 
-    return (accepted) => {
-      // A new item has no change number yet. Any other that is unknown was purged meanwhile.
-      const items = change.items.filter(
-        (item) => !item.changeNumber || this.confirmed.has(item.id),
-      );
-      if (accepted) this.apply({ ...change, items });
+    return () => {
       for (const id of outcomes.keys()) {
         if (this.#awaiting.get(id) !== change) continue;
         this.#awaiting.delete(id);

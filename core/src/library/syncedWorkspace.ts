@@ -35,6 +35,7 @@ export class SyncedWorkspace implements OpenWorkspace {
   readonly #replica = new Replica();
   readonly #listeners = new Set<() => void>();
   readonly #loaded = new Set<string | null>();
+  readonly #untilNextSync = new Set<() => void>();
   readonly #writes = pLimit(1);
   readonly #follower: Follower;
   readonly #cacheRead: Promise<void>;
@@ -71,28 +72,35 @@ export class SyncedWorkspace implements OpenWorkspace {
   sync = oneAtATime(async (): Promise<Library> => {
     await this.#cacheRead;
     const from = this.#position;
+    const foreseen = [...this.#untilNextSync];
     try {
       this.#position = await followFeed(this.#follower, from);
     } catch (error) {
       this.#announce(error);
       throw error;
     }
+    for (const withdraw of foreseen) {
+      this.#untilNextSync.delete(withdraw);
+      withdraw();
+    }
     const hasMoved = this.#position.cursor !== from.cursor;
-    if (hasMoved || this.library.error) this.#announce(null);
+    if (hasMoved || foreseen.length > 0 || this.library.error) this.#announce(null);
     if (hasMoved) this.#saveSoon();
     return this.library;
   });
 
   async change(expected: Change, write: () => Promise<unknown>): Promise<void> {
-    const settle = this.#replica.foresee(expected);
+    const withdraw = this.#replica.foresee(expected);
     this.#announce();
-    let accepted = false;
     try {
       await this.#writes(write);
-      accepted = true;
-    } finally {
-      settle(accepted);
+      // The server may have done more or less than expected, so the feed has the last word.
+      this.#untilNextSync.add(withdraw);
+    } catch (error) {
+      withdraw();
       this.#announce();
+      throw error;
+    } finally {
       this.#syncSoon();
     }
   }

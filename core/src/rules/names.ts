@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-const MAX_NAME_LENGTH = 255;
+export const MAX_NAME_LENGTH = 255;
 
 export type ItemKind = 'file' | 'folder';
 

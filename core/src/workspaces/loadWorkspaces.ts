@@ -8,6 +8,7 @@ import {
   workspaceKey,
   workspaceName,
 } from '../crypto/workspaceKeys';
+import { loadPinnedKeys } from '../team/pins';
 import type { Workspace } from './workspace';
 
 async function openRow(
@@ -28,13 +29,17 @@ async function openRow(
 /** Oldest first. Another owner's workspace opens only with the key that was pinned for them. */
 export async function loadWorkspaces(account: Account): Promise<Workspace[]> {
   const { workspaces: rows } = await account.api.call(listWorkspaces);
-  const ownerKeys = new Map([[account.userId, account.keys.pair.publicKey]]);
-  return Promise.all(
-    rows.flatMap((row) => {
-      const ownerPublicKey = ownerKeys.get(row.ownerId);
-      return ownerPublicKey ? openRow(account, row, ownerPublicKey) : [];
+  const isOwn = ({ ownerId }: WorkspaceRow): boolean => ownerId === account.userId;
+  const pinned = rows.every(isOwn) ? undefined : await loadPinnedKeys(account);
+  const opened = await Promise.all(
+    rows.map(async (row) => {
+      if (isOwn(row)) return openRow(account, row, account.keys.pair.publicKey);
+      const ownerPublicKey = pinned?.get(row.ownerId);
+      // What another owner sealed badly must not lock this account out of its own workspaces.
+      return ownerPublicKey ? openRow(account, row, ownerPublicKey).catch(() => []) : [];
     }),
   );
+  return opened.flat();
 }
 
 export async function loadWorkspace(account: Account, id: string): Promise<Workspace> {

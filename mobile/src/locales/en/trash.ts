@@ -6,6 +6,7 @@ export const trash = {
   daysLeft_other: '{{count}} days left',
   restore: 'Restore',
   restoreItem: 'Restore {{name}}',
+  allItems: 'All items',
   restoreAll: 'Restore all',
   restored_one: 'Restored to {{folder}}',
   restored_other: 'Restored {{count, number}} items',

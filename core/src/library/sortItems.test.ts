@@ -1,0 +1,50 @@
+import { expect, it } from 'vitest';
+import { namesOf, testFile, testFolder } from '../../../dev/testing/libraryItems';
+import { sortItems } from './sortItems';
+
+it('orders names as people read them, with folders first', () => {
+  const names = ['a.jpg', 'a (2).jpg', 'Éclair.jpg', 'fig.jpg', 'IMG_2.jpg', 'img_10.jpg'];
+  const items = [...names.toReversed().map((name) => testFile(name)), testFolder('Zoo')];
+  expect(namesOf(sortItems(items, { by: 'name', descending: false }))).toEqual(['Zoo', ...names]);
+  expect(namesOf(sortItems(items, { by: 'name', descending: true }))).toEqual([
+    'Zoo',
+    ...names.toReversed(),
+  ]);
+});
+
+it('orders by the camera’s clock, a burst by name, and the undated by when they were added', () => {
+  const shot = (name: string, capturedAt?: string) =>
+    testFile(name, { record: { name, capturedAt }, createdAt: Date.UTC(2027, 5, 1) });
+  const items = [
+    shot('a scan.jpg'),
+    shot('B_10.jpg', '2027-01-04T09:30:00'),
+    shot('B_9.jpg', '2027-01-04T09:30:00'),
+    shot('Z_1.jpg', '2027-01-04T09:12:30-08:00'),
+  ];
+  expect(namesOf(sortItems(items, { by: 'captured', descending: false }))).toEqual([
+    'Z_1.jpg',
+    'B_9.jpg',
+    'B_10.jpg',
+    'a scan.jpg',
+  ]);
+});
+
+it('orders by size and by date added', () => {
+  const [thin, fat] = [testFolder('thin'), testFolder('fat')];
+  const items = [
+    thin,
+    fat,
+    testFile('big', { sizeBytes: 9e9 }),
+    testFile('small', { sizeBytes: 9 }),
+  ];
+  const bySize = sortItems(items, { by: 'size', descending: true }, (id) =>
+    id === fat.id ? 5 : 1,
+  );
+  expect(namesOf(bySize)).toEqual(['fat', 'thin', 'big', 'small']);
+  expect(namesOf(sortItems(items, { by: 'added', descending: true }))).toEqual([
+    'fat',
+    'thin',
+    'small',
+    'big',
+  ]);
+});

@@ -1,0 +1,30 @@
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { systemClock } from '../clock';
+import { oneAtATime, paced } from './pacing';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+it('gives late callers one run that starts after their call, even if the one before failed', async () => {
+  let runs = 0;
+  const run = oneAtATime(async () => {
+    const number = ++runs;
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    if (number === 1) throw new Error('first');
+    return number;
+  });
+  const first = run().catch(() => 'failed');
+  await vi.advanceTimersByTimeAsync(50);
+  const all = Promise.all([first, run(), run()]);
+  await vi.runAllTimersAsync();
+  expect(await all).toEqual(['failed', 2, 2]);
+});
+
+it('runs at once, and a burst of requests only once more', async () => {
+  const work = vi.fn(async () => undefined);
+  const ask = paced(systemClock, 500, work);
+  for (let upload = 0; upload < 1500; upload++) ask();
+  expect(work).toHaveBeenCalledTimes(1);
+  await vi.runAllTimersAsync();
+  expect(work).toHaveBeenCalledTimes(2);
+});

@@ -1,0 +1,60 @@
+import type { ItemRecord } from '@glassine/core/crypto/itemKeys';
+import { newId, newKey } from '@glassine/core/crypto/random';
+import { sealItem } from '@glassine/core/library/itemRows';
+import { chunks } from '@glassine/core/library/lists';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { createDatabase, openPool } from '@glassine/server/db/database';
+import { files } from '@glassine/server/db/schema/uploads';
+import { beginChange } from '@glassine/server/workspaces/beginChange';
+import type { Service } from './service';
+
+export interface PlantedFile extends ItemRecord {
+  parentId: string | null;
+}
+
+type Row = Omit<typeof files.$inferInsert, 'changeNumber'>;
+
+async function toRow(open: OpenWorkspace, { parentId, ...record }: PlantedFile): Promise<Row> {
+  const { primitives, userId } = open.account;
+  const { keyring } = open.workspace;
+  const item = { id: newId(primitives), key: newKey(primitives), parentId, record };
+  const { nameEnc, keyWrapped } = await sealItem(primitives, keyring, item);
+  return {
+    id: item.id,
+    workspaceId: keyring.workspaceId,
+    folderId: parentId,
+    uploaderId: userId,
+    nameEnc,
+    fileKeyWrapped: keyWrapped,
+    keyVersion: keyring.keyVersion,
+    mimeType: 'image/jpeg',
+    sizeBytes: 0,
+    objectKey: item.id,
+    status: 'ready',
+    totalParts: 1,
+    createdAt: open.clock.now(),
+  };
+}
+
+/** Writes properly encrypted rows with no content, for more files than there is time to upload. */
+export async function plantFiles(
+  { databaseUrl }: Service,
+  open: OpenWorkspace,
+  planted: PlantedFile[],
+): Promise<void> {
+  const pool = openPool(databaseUrl, 1);
+  try {
+    for (const some of chunks(planted, 2000)) {
+      const rows = await Promise.all(some.map((file) => toRow(open, file)));
+      await createDatabase(pool).transaction(async (tx) => {
+        const { changeNumber } = await beginChange(tx, open.workspace.id);
+        await tx.insert(files).values(rows.map((row) => ({ ...row, changeNumber })));
+      });
+    }
+  } finally {
+    await pool.end();
+  }
+}
+
+export const numberedFiles = (count: number, parentId: string | null): PlantedFile[] =>
+  Array.from({ length: count }, (_, index) => ({ name: `IMG_${index + 1}.jpg`, parentId }));
