@@ -8,7 +8,9 @@ import { migrateDatabase } from '@glassine/server/db/migrate';
 import { createLogger } from '@glassine/server/http/logging';
 import { servePortal } from '@glassine/server/site/servePages';
 import type { FastifyInstance } from 'fastify';
+import { startLoopbackIdentity } from '../standIns/loopbackIdentity';
 import { createMemoryPush } from '../standIns/memoryPush';
+import { devReceipts } from '../standIns/receipts';
 import type { Service } from '../testing/service';
 import { databaseName } from './databases';
 import { databaseUrl, repoPath } from './environment';
@@ -32,6 +34,8 @@ export async function buildDevServer(
     objects: await createDiskObjects(repoPath(`.data/${databaseName(databaseUrl)}`)),
     mail: createSmtpMailer(sink.smtpUrl, 'Glassine <hello@glassine.test>'),
     push: createMemoryPush(({ title, body }) => print(`\nPush: ${title}. ${body}`)),
+    receipts: devReceipts,
+    identity: (await startLoopbackIdentity()).identity,
     clock: systemClock,
   };
   await migrateDatabase(adapters.database);

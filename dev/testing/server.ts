@@ -10,6 +10,7 @@ import { createThrowawayDatabase } from '../run/databases';
 import { createMailbox } from '../standIns/memoryMail';
 import { createMemoryObjects, type MemoryObjects } from '../standIns/memoryObjects';
 import { createMemoryPush, type MemoryPush } from '../standIns/memoryPush';
+import { devReceipts } from '../standIns/receipts';
 import { createMovableClock, type MovableClock } from '../standIns/movableClock';
 import type { Service } from './service';
 
@@ -52,6 +53,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     objects: createMemoryObjects(),
     mail: createMailbox(),
     push: createMemoryPush(),
+    receipts: devReceipts,
+    identity: {},
     clock: createMovableClock(),
   };
   const settings: Settings = {

@@ -1,4 +1,3 @@
-import type { NotificationsServices } from '../src/services/types/notifications';
-import type { ServiceFactory } from '../src/services/types/general';
+import { createFakePush } from '../../dev/fakePush';
 
-export const notificationsServices: ServiceFactory<NotificationsServices> = () => ({});
+export const notificationsServices = () => ({ push: createFakePush() });

@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import * as z from 'zod';
+import { identityEnvironment } from './adapters/identity/environment';
 import { objectsEnvironment } from './adapters/objects/environment';
 import { pushEnvironment } from './adapters/push/environment';
+import { receiptsEnvironment } from './adapters/signatures/receiptSigner';
 import type { Settings } from './context';
 
 const needed = (what: string): { error: string } => ({ error: `set it to ${what}` });
@@ -25,7 +27,11 @@ const ownEnvironment = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 
-const environment = ownEnvironment.and(objectsEnvironment).and(pushEnvironment);
+const environment = ownEnvironment
+  .and(objectsEnvironment)
+  .and(pushEnvironment)
+  .and(receiptsEnvironment)
+  .and(identityEnvironment);
 
 export type Config = z.infer<typeof environment>;
 

@@ -1,9 +1,11 @@
 import type { Clock } from '@glassine/core/clock';
 import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
+import type { IdentityProviders } from './adapters/identity/identityProvider';
 import type { Mailer } from './adapters/mail/mailer';
 import type { ObjectStore } from './adapters/objects/objectStore';
 import type { PushSenders } from './adapters/push/pushSender';
+import type { ReceiptSigner } from './adapters/signatures/receiptSigner';
 import type { Database } from './db/database';
 import type { EventHub } from './events/eventHub';
 
@@ -13,6 +15,8 @@ export interface Adapters {
   objects: ObjectStore;
   mail: Mailer;
   push: PushSenders;
+  receipts: ReceiptSigner;
+  identity: IdentityProviders;
   clock: Clock;
 }
 

@@ -1,8 +1,10 @@
 import { SECOND, systemClock } from '@glassine/core/clock';
 import closeWithGrace from 'close-with-grace';
+import { identityFromEnvironment } from './adapters/identity/environment';
 import { createSmtpMailer } from './adapters/mail/smtpMailer';
 import { openObjects } from './adapters/objects/environment';
 import { openPushSenders } from './adapters/push/environment';
+import { createReceiptSigner } from './adapters/signatures/receiptSigner';
 import { buildServer } from './buildServer';
 import { loadConfig, settingsFrom } from './config';
 import type { Adapters } from './context';
@@ -22,6 +24,8 @@ const adapters: Adapters = {
   objects: await openObjects(config),
   mail: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   push: openPushSenders(config, settings),
+  receipts: createReceiptSigner(config),
+  identity: identityFromEnvironment(config),
   clock: systemClock,
 };
 await migrateDatabase(adapters.database);

@@ -1,5 +1,42 @@
+import { isLocked } from '@glassine/core/activity/selectionRules';
+import { checkmarkCircle, timeOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { useState } from 'preact/hooks';
+import { Button } from '../kit/Button';
+import { Icon } from '../kit/Icon';
+import { lazyPart } from '../kit/lazy';
+import { activity } from '../locales/en/activity';
+import { formatCount } from '../locales/format';
+import { heldUpIds, picks } from './picks';
+import { useGallery } from './useGallery';
+import './SelectionBar.css';
+
+const SelectionDialog = lazyPart(async () => (await import('./SelectionDialog')).SelectionDialog);
+
+const copy = activity.selection;
 
 export function SelectionBar(): JSX.Element | null {
-  return null;
+  const { selectionMin, selectionMax } = useGallery();
+  const [isOpen, setOpen] = useState(false);
+  const { hearts, selections } = picks.value;
+  const sent = isLocked(selections[0]) ? selections[0] : undefined;
+  const isWaiting = sent && heldUpIds.value.has(sent.id);
+  if (hearts.length === 0 && !sent && !selectionMin && !selectionMax) return null;
+
+  return (
+    <>
+      <section class="selection-bar" aria-label={copy.bar}>
+        {sent && <Icon icon={isWaiting ? timeOutline : checkmarkCircle} />}
+        <p aria-live="polite">
+          {!sent && <strong>{formatCount(hearts.length)}</strong>}
+          {!sent && copy.chosen(selectionMax)}
+          {sent && (isWaiting ? copy.waiting : copy.sent)}
+        </p>
+        <Button variant={sent ? 'secondary' : 'primary'} onClick={() => setOpen(true)}>
+          {sent ? copy.view : copy.send}
+        </Button>
+      </section>
+      {isOpen && <SelectionDialog sent={sent} onClose={() => setOpen(false)} />}
+    </>
+  );
 }

@@ -1,4 +1,6 @@
-/** The count on the Clients tab and beside Galleries in the sidebar. */
+import { useNews } from './news';
+
+/** Across every workspace, since news from a client should not hide behind the switcher. */
 export function useUnreadTotal(): number {
-  return 0;
+  return useNews(({ subjects }) => subjects.reduce((sum, { unread }) => sum + unread, 0)) ?? 0;
 }

@@ -1,0 +1,39 @@
+import type { CommentRow, Picks } from '../api/clientActions';
+import { isFile, type FileItem } from '../library/item';
+import type { Library } from '../library/library';
+import type { PickedPhoto } from './exports';
+
+type Files = Pick<Library, 'get'>;
+
+/** Those in Recently Deleted still have their names. Those purged since are left out. */
+export const pickedFiles = (library: Files, fileIds: readonly string[]): FileItem[] =>
+  fileIds.map((id) => library.get(id)).filter(isFile);
+
+export const namesOf = ({
+  name,
+  record,
+}: FileItem): Pick<PickedPhoto, 'name' | 'originalName'> => ({
+  name,
+  originalName: record.originalName ?? record.name,
+});
+
+/** A row for every photo that a client selected, hearted or commented on, in that order. */
+export function tabulatePicks(
+  library: Files,
+  { hearts, selections }: Picks,
+  comments: (Pick<CommentRow, 'fileId'> & PickedPhoto['comments'][number])[],
+): PickedPhoto[] {
+  const selected = new Set(selections[0]?.fileIds);
+  const hearted = new Set(hearts);
+  const threads = new Map<string, PickedPhoto['comments']>();
+  for (const { fileId, author, text } of comments) {
+    threads.set(fileId, [...(threads.get(fileId) ?? []), { author, text }]);
+  }
+  const fileIds = [...new Set([...selected, ...hearted, ...threads.keys()])];
+  return pickedFiles(library, fileIds).map((file) => ({
+    ...namesOf(file),
+    selected: selected.has(file.id),
+    hearted: hearted.has(file.id),
+    comments: threads.get(file.id) ?? [],
+  }));
+}

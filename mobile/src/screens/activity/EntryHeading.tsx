@@ -1,0 +1,64 @@
+import type { ActivityKind } from '@glassine/core/activity/kinds';
+import type { ActivityEntry } from '@glassine/core/api/activity';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconTile } from '../../components/content/IconTile';
+import type { IconName } from '../../components/Icon';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { makeStyles, radius, size, space, type Tone } from '../../theme';
+import { describeEntry } from './describeEntry';
+import { Photo } from './Photo';
+
+const MARKS: Record<Exclude<ActivityKind, 'comment'>, { icon: IconName; tone: Tone }> = {
+  heart: { icon: 'heart', tone: 'heart' },
+  selection: { icon: 'checkmark-done-outline', tone: 'accent' },
+  galleryOpened: { icon: 'eye-outline', tone: 'accent' },
+  linkOpened: { icon: 'link-outline', tone: 'accent' },
+  signatureViewed: { icon: 'document-text-outline', tone: 'warning' },
+  signatureSigned: { icon: 'create-outline', tone: 'success' },
+  signatureDeclined: { icon: 'close-circle-outline', tone: 'danger' },
+  filesReceived: { icon: 'download-outline', tone: 'success' },
+  dropRefused: { icon: 'alert-circle-outline', tone: 'danger' },
+};
+
+interface Props {
+  entry: ActivityEntry;
+  detail: string;
+  status?: ReactNode;
+}
+
+export function EntryHeading({ entry, detail, status }: Props): ReactNode {
+  const { t } = useTranslation('activity');
+  const styles = useStyles();
+  return (
+    <Stack row>
+      {entry.kind === 'comment' ? (
+        <Photo workspaceId={entry.workspaceId} fileId={entry.fileIds[0]} style={styles.photo} />
+      ) : (
+        <IconTile {...MARKS[entry.kind]} size={size.touch} />
+      )}
+      <Stack grow gap="xxs">
+        <Text variant="rowTitle" numberOfLines={2}>
+          {describeEntry(entry)}
+        </Text>
+        <Text variant="detail" color="faint" numberOfLines={3}>
+          {detail}
+        </Text>
+      </Stack>
+      {status}
+      {entry.unread && <View role="img" aria-label={t('unread')} style={styles.dot} />}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  photo: { width: size.touch },
+  dot: {
+    width: space.sm,
+    height: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,122 @@
+import { compareSelections } from '@glassine/core/activity/selectionRules';
+import type { Picks, SelectionRow } from '@glassine/core/api/clientActions';
+import type { Gallery } from '@glassine/core/galleries/gallery';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/content/Card';
+import { Banner } from '../../components/feedback/Banner';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { useScreenLayout } from '../../components/screen/screenLayout';
+import { ScreenList } from '../../components/screen/ScreenList';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { formatDateTime } from '../../locales/format';
+import { useCommentText } from '../../state/activity/comments';
+import { useLibrary } from '../../state/library/useLibrary';
+import { space, useIsWide } from '../../theme';
+import { describeSize } from './describeEntry';
+import { PickedTile, type Picked } from './PickedTile';
+import { useOpenPhoto } from './useOpenPhoto';
+
+interface Props {
+  gallery: Gallery;
+  picks: Picks;
+  /** Without one, the grid shows the favourites. */
+  selection: SelectionRow | undefined;
+}
+
+function toTiles(picks: Picks, selection: SelectionRow | undefined): Picked[] {
+  const commented = new Set(picks.comments.map(({ fileId }) => fileId));
+  const tile = (fileId: string, change?: Picked['change']): Picked => ({
+    fileId,
+    change,
+    hasComments: commented.has(fileId),
+  });
+  if (!selection) return picks.hearts.map((fileId) => tile(fileId));
+
+  const changes = compareSelections((picks.selections[1] ?? selection).fileIds, selection.fileIds);
+  const added = new Set(changes.added);
+  return [
+    ...selection.fileIds.map((fileId) => tile(fileId, added.has(fileId) ? 'added' : undefined)),
+    ...changes.removed.map((fileId) => tile(fileId, 'removed')),
+  ];
+}
+
+function SelectionSummary({
+  gallery,
+  picks,
+  selection,
+}: Props & { selection: SelectionRow }): ReactNode {
+  const { t } = useTranslation('activity');
+  const library = useLibrary(gallery.workspaceId);
+  const note = useCommentText(gallery, selection);
+  const changes =
+    picks.selections[1] && compareSelections(picks.selections[1].fileIds, selection.fileIds);
+  const missing = selection.fileIds.filter((id) => library.get(id)?.deletedAt !== null).length;
+  return (
+    <Stack style={styles.summary}>
+      <Card>
+        <Stack gap="xxs">
+          <Text variant="headline">
+            {describeSize(selection.fileIds.length, gallery.selectionMax)}
+          </Text>
+          <Text variant="detail" color="faint">
+            {t('picks.sent', { when: formatDateTime(selection.createdAt) })}
+          </Text>
+        </Stack>
+        {note ? <Text selectable>“{note}”</Text> : null}
+        {changes && (
+          <Text color="muted">
+            {t('picks.changes', { added: changes.added.length, removed: changes.removed.length })}
+          </Text>
+        )}
+      </Card>
+      {selection.reopenedAt !== null && (
+        <Banner icon="lock-open-outline" message={t('picks.waiting')} />
+      )}
+      {library.isComplete && missing > 0 && (
+        <Banner
+          tone="warning"
+          icon="trash-outline"
+          message={t('picks.missing', { count: missing })}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function PicksGrid({ gallery, picks, selection }: Props): ReactNode {
+  const { t } = useTranslation('activity');
+  const { side } = useScreenLayout();
+  const openPhoto = useOpenPhoto();
+  const tiles = useMemo(() => toTiles(picks, selection), [picks, selection]);
+  const open = ({ fileId, hasComments }: Picked): void =>
+    openPhoto(gallery, {
+      fileIds: tiles.map((tile) => tile.fileId),
+      fileId,
+      withThread: hasComments,
+    });
+
+  return (
+    <ScreenList
+      data={tiles}
+      numColumns={useIsWide() ? 5 : 3}
+      keyExtractor={({ fileId }) => fileId}
+      contentContainerStyle={{ paddingHorizontal: side - space.xs }}
+      ListHeaderComponent={
+        selection && <SelectionSummary gallery={gallery} picks={picks} selection={selection} />
+      }
+      ListEmptyComponent={
+        <EmptyState icon="heart-outline" tone="heart" title={t('picks.noFavourites')} />
+      }
+      renderItem={({ item }) => (
+        <PickedTile {...item} workspaceId={gallery.workspaceId} onPress={() => open(item)} />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginHorizontal: space.xs, marginBottom: space.md },
+});

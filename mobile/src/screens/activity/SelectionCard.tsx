@@ -1,0 +1,69 @@
+import type { GalleryClient } from '@glassine/core/api/activity';
+import type { Gallery } from '@glassine/core/galleries/gallery';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/content/Card';
+import { Pill } from '../../components/content/Pill';
+import { Button } from '../../components/controls/Button';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { formatAgo, joinFacts } from '../../locales/format';
+import { useCommentText } from '../../state/activity/comments';
+import { usePicks } from '../../state/activity/picks';
+import { space } from '../../theme';
+import { describeSize } from './describeEntry';
+import { EntryHeading } from './EntryHeading';
+import { PhotoStrip } from './PhotoStrip';
+import { useCopyForLightroom } from './useCopyForLightroom';
+import { useOpenEntry } from './useOpenEntry';
+
+interface Props {
+  gallery: Gallery;
+  selection: NonNullable<GalleryClient['selection']> & { visitorId: string };
+}
+
+export function SelectionCard({ gallery, selection }: Props): ReactNode {
+  const { t } = useTranslation('activity');
+  const review = useOpenEntry(selection, gallery);
+  const note = useCommentText(gallery, selection);
+  const copy = useCopyForLightroom(gallery.workspaceId);
+  // Loaded ahead, because Safari lets a page copy only straight from a press.
+  const whole = usePicks(gallery.id, selection.visitorId).data?.selections.find(
+    ({ id }) => id === selection.id,
+  );
+
+  return (
+    <Card style={styles.card}>
+      <EntryHeading
+        entry={selection}
+        detail={joinFacts(
+          describeSize(selection.count, gallery.selectionMax),
+          formatAgo(selection.updatedAt),
+        )}
+        status={
+          selection.reopenedAt !== null && <Pill tone="warning" label={t('picks.reopened')} />
+        }
+      />
+      <PhotoStrip entry={selection} />
+      {note ? (
+        <Text color="muted" numberOfLines={3}>
+          “{note}”
+        </Text>
+      ) : null}
+      <Stack row wrap gap="sm">
+        <Button small label={t('picks.review')} onPress={review} style={styles.button} />
+        <Button
+          small
+          variant="secondary"
+          label={t('picks.lightroom')}
+          disabled={!whole}
+          onPress={() => copy(whole?.fileIds ?? [])}
+          style={styles.button}
+        />
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: space.md }, button: { flexGrow: 1 } });

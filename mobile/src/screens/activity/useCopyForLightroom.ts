@@ -1,0 +1,23 @@
+import { lightroomFilter } from '@glassine/core/activity/exports';
+import { namesOf, pickedFiles } from '@glassine/core/activity/pickedPhotos';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../components/feedback/toast';
+import { useServices } from '../../services/useServices';
+import { useLibrary } from '../../state/library/useLibrary';
+
+export function useCopyForLightroom(workspaceId: string): (fileIds: readonly string[]) => void {
+  const { t } = useTranslation('activity');
+  const { copyText } = useServices();
+  const library = useLibrary(workspaceId);
+
+  return (fileIds) => {
+    const files = pickedFiles(library, fileIds);
+    const missing = fileIds.length - files.length;
+    if (missing > 0 && !library.isComplete) return toast.info(t('picks.notReady'));
+    const description = missing > 0 ? t('picks.missing', { count: missing }) : t('picks.pasteHint');
+    copyText(lightroomFilter(files.map(namesOf))).then(
+      () => toast.success(t('picks.copied', { count: files.length }), { description }),
+      toast.error,
+    );
+  };
+}

@@ -1,0 +1,50 @@
+import type { ActivityEntry } from '@glassine/core/api/activity';
+import type { Gallery } from '@glassine/core/galleries/gallery';
+import { ignoreFailure } from '@glassine/core/workspaces/pacing';
+import { use, useEffect, useEffectEvent } from 'react';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useMarkRead } from '../../state/activity/news';
+import { TappedEntryContext } from '../../state/activity/tappedEntry';
+import { useShowSubject } from '../../state/activity/useShowSubject';
+import { useLibrary } from '../../state/library/useLibrary';
+import { useSwitchWorkspace } from '../../state/workspaces/useWorkspace';
+import { useOpenPhoto } from './useOpenPhoto';
+
+/** What pressing an entry does. It also happens by itself when the entry's push was tapped. */
+export function useOpenEntry(entry: ActivityEntry, gallery: Gallery | undefined): () => void {
+  const { id, kind, workspaceId, subjectId, visitorId, fileIds, count } = entry;
+  const navigation = useAppNavigation();
+  const switchWorkspace = useSwitchWorkspace();
+  const showSubject = useShowSubject();
+  const openPhoto = useOpenPhoto();
+  const markRead = useMarkRead();
+
+  function open(): void {
+    if (entry.unread) markRead({ entryId: id }).catch(ignoreFailure);
+    const isOnePhoto = kind === 'comment' || (kind === 'heart' && count === 1);
+    if (gallery && isOnePhoto) {
+      openPhoto(gallery, { fileIds, fileId: fileIds[0], withThread: kind === 'comment' });
+    } else if (gallery && visitorId) {
+      switchWorkspace(workspaceId);
+      navigation.navigate('Picks', {
+        id: subjectId,
+        visitorId,
+        show: kind === 'heart' ? 'favourites' : 'selection',
+      });
+    } else {
+      showSubject({ entryKind: kind, workspaceId, subjectId });
+    }
+  }
+
+  const tapped = use(TappedEntryContext);
+  const isWanted = useLibrary(workspaceId).isComplete && tapped.entryId === id && Boolean(gallery);
+  const openTapped = useEffectEvent(() => {
+    tapped.clear();
+    open();
+  });
+  useEffect(() => {
+    if (isWanted) openTapped();
+  }, [isWanted]);
+
+  return open;
+}

@@ -1,0 +1,57 @@
+import { axiosTransport } from '@glassine/core/api/axiosTransport';
+import { createApi } from '@glassine/core/api/client';
+import { pushTarget, readWebPushKey, type PushTarget } from '@glassine/core/api/notifications';
+import * as z from 'zod';
+import type { Push } from '../../types/notifications';
+import { TAP_FRAGMENT } from './tapAddress';
+
+const workerMessage = z.object({ target: pushTarget, tapped: z.boolean() });
+
+function takeTapFromAddress(): PushTarget | undefined {
+  if (!location.hash.startsWith(TAP_FRAGMENT)) return undefined;
+  const fields = new URLSearchParams(location.hash.slice(TAP_FRAGMENT.length));
+  history.replaceState(history.state, '', location.pathname);
+  return pushTarget.safeParse(Object.fromEntries(fields)).data;
+}
+
+async function subscribe(serverUrl: string): Promise<PushSubscription> {
+  const { publicKey } = await createApi({ baseUrl: serverUrl, transport: axiosTransport }).call(
+    readWebPushKey,
+  );
+  const { pushManager } = await navigator.serviceWorker.ready;
+  const options = { userVisibleOnly: true, applicationServerKey: publicKey };
+  return pushManager.subscribe(options).catch(async (error: DOMException) => {
+    // The browser holds a subscription under the server's former key.
+    if (error.name !== 'InvalidStateError') throw error;
+    await (await pushManager.getSubscription())?.unsubscribe();
+    return pushManager.subscribe(options);
+  });
+}
+
+export function createBrowserPush(serverUrl: string): Push {
+  // On an iPhone, only an app added to the Home Screen has it.
+  const isAvailable = 'PushManager' in window;
+  let waitingTap = takeTapFromAddress();
+
+  return {
+    async permission() {
+      if (!isAvailable) return 'unavailable';
+      return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+    },
+    async register() {
+      if (!isAvailable || (await Notification.requestPermission()) !== 'granted') return null;
+      return { platform: 'web', token: JSON.stringify(await subscribe(serverUrl)) };
+    },
+    onReceive(listener) {
+      function onMessage({ data }: MessageEvent): void {
+        const push = workerMessage.safeParse(data).data;
+        if (push) listener(push);
+      }
+      if (waitingTap) listener({ target: waitingTap, tapped: true });
+      waitingTap = undefined;
+      navigator.serviceWorker?.addEventListener('message', onMessage);
+      return () => navigator.serviceWorker?.removeEventListener('message', onMessage);
+    },
+    setBadge: async (count) => navigator.setAppBadge?.(count),
+  };
+}

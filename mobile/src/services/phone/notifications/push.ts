@@ -1,0 +1,67 @@
+import { pushTarget } from '@glassine/core/api/notifications';
+import { CHANNELS } from '@glassine/core/notifications/channels';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { i18n } from '../../../locales/i18n';
+import type { Push, PushPermission, ReceivedPush } from '../../types/notifications';
+
+const targetOf = ({ request }: Notifications.Notification): ReceivedPush['target'] | undefined =>
+  pushTarget.safeParse(request.content.data).data;
+
+/** Android shows its permission prompt only once a channel exists. */
+async function createChannels(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(CHANNELS.activity, {
+    name: i18n.t('notifications:channels.activity'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  await Notifications.setNotificationChannelAsync(CHANNELS.updates, {
+    name: i18n.t('notifications:channels.updates'),
+    importance: Notifications.AndroidImportance.LOW,
+  });
+}
+
+function onReceive(listener: (push: ReceivedPush) => void): () => void {
+  function report(notification: Notifications.Notification, tapped: boolean): void {
+    const target = targetOf(notification);
+    if (target) listener({ target, tapped });
+  }
+
+  function reportTap(response: Notifications.NotificationResponse | null): void {
+    Notifications.clearLastNotificationResponse();
+    if (response) report(response.notification, true);
+  }
+
+  const subscriptions = [
+    Notifications.addNotificationReceivedListener((notification) => report(notification, false)),
+    Notifications.addNotificationResponseReceivedListener(reportTap),
+  ];
+  reportTap(Notifications.getLastNotificationResponse());
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+export function createPhonePush(): Push {
+  Notifications.setNotificationHandler({
+    async handleNotification(notification) {
+      // In front, activity is a toast, which can show what the push cannot: the title and the photo.
+      const show = !targetOf(notification);
+      return {
+        shouldShowBanner: show,
+        shouldShowList: show,
+        shouldPlaySound: show,
+        shouldSetBadge: false,
+      };
+    },
+  });
+
+  return {
+    permission: async () => (await Notifications.getPermissionsAsync()).status as PushPermission,
+    async register() {
+      if (Platform.OS === 'android') await createChannels();
+      if (!(await Notifications.requestPermissionsAsync()).granted) return null;
+      const { type, data } = await Notifications.getDevicePushTokenAsync();
+      return { platform: type === 'ios' ? 'apns' : 'fcm', token: String(data) };
+    },
+    onReceive,
+    setBadge: async (count) => void (await Notifications.setBadgeCountAsync(count)),
+  };
+}

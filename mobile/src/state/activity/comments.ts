@@ -1,0 +1,76 @@
+import { commentBody, withText } from '@glassine/core/activity/comments';
+import { readPhotoThreads, replyToClient, resolveComment } from '@glassine/core/api/activity';
+import type { EndpointOutput } from '@glassine/core/api/endpoint';
+import { newId } from '@glassine/core/crypto/random';
+import type { Gallery } from '@glassine/core/galleries/gallery';
+import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { toast } from '../../components/feedback/toast';
+import { useAccount } from '../accounts/useAccount';
+import { ACTIVITY_KEY } from './news';
+import { useAnswer } from './useAnswer';
+
+/** Undefined while there is none, and null for text that cannot be read. */
+export function useCommentText(
+  gallery: Gallery | undefined,
+  row: { id: string; bodyEnc: string | null } | undefined,
+): string | null | undefined {
+  const { primitives } = useAccount();
+  return useQuery({
+    queryKey: ['commentText', row?.id, row?.bodyEnc],
+    queryFn: gallery && row?.bodyEnc ? () => withText(primitives, gallery.key, row) : skipToken,
+    staleTime: Infinity,
+  }).data?.text;
+}
+
+export function useThreads(
+  galleryId: string,
+  fileId: string,
+): UseQueryResult<EndpointOutput<typeof readPhotoThreads>> {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: [...ACTIVITY_KEY, 'threads', galleryId, fileId],
+    queryFn: () => api.call(readPhotoThreads, { params: { id: galleryId, fileId } }),
+  });
+}
+
+export function useReply(
+  gallery: Gallery,
+  thread: { visitorId: string; fileId: string },
+): (text: string) => Promise<void> {
+  const { primitives } = useAccount();
+  const answer = useAnswer();
+  // The same words sent again after a lost answer keep their id, and so arrive once.
+  const unconfirmed = useRef<{ id: string; text: string }>(undefined);
+
+  return async (text) => {
+    const id = unconfirmed.current?.text === text ? unconfirmed.current.id : newId(primitives);
+    unconfirmed.current = { id, text };
+    const body = {
+      ...thread,
+      id,
+      bodyEnc: await commentBody.seal(primitives, gallery.key, id, text),
+    };
+    await answer((api) => api.call(replyToClient, { params: { id: gallery.id }, body }));
+    unconfirmed.current = undefined;
+  };
+}
+
+/** Shows the change at once, and goes back with a toast if it is refused. */
+export function useResolved(
+  galleryId: string,
+  comment: { id: string; resolvedAt: number | null },
+): [boolean, (resolved: boolean) => void] {
+  const answer = useAnswer();
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: (resolved: boolean) =>
+      answer((api) =>
+        api.call(resolveComment, {
+          params: { id: galleryId, commentId: comment.id },
+          body: { resolved },
+        }),
+      ),
+    onError: (error) => toast.error(error),
+  });
+  return [isPending ? variables : comment.resolvedAt !== null, mutate];
+}

@@ -1,0 +1,33 @@
+import { MARKER_STORAGE_KEY, markLink } from '@glassine/core/activity/ownerMarker';
+import { readOwnerMarker } from '@glassine/core/api/activity';
+import type { Api } from '@glassine/core/api/client';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useQuery } from '@tanstack/react-query';
+import { toast } from '../../components/feedback/toast';
+import { useServices } from '../../services/useServices';
+import { useAccount } from '../accounts/useAccount';
+import { onSignOut } from '../accounts/wipes';
+
+// The next person at this browser may be a client.
+onSignOut(() => AsyncStorage.removeItem(MARKER_STORAGE_KEY));
+
+async function fetchMarker(api: Api): Promise<string> {
+  const { marker } = await api.call(readOwnerMarker);
+  // In a browser this is `localStorage`, where the portal finds it however a link is opened.
+  await AsyncStorage.setItem(MARKER_STORAGE_KEY, marker);
+  return marker;
+}
+
+/** Opens a link in a browser without it counting as the client's open. */
+export function useOpenAsOwner(): (url: string) => void {
+  const { api } = useAccount();
+  const { openUrl } = useServices();
+  const { data: marker } = useQuery({
+    queryKey: ['ownerMarker'],
+    queryFn: () => fetchMarker(api),
+    staleTime: Infinity,
+  });
+  const open = async (url: string): Promise<void> =>
+    openUrl(markLink(url, marker ?? (await fetchMarker(api))));
+  return (url) => void open(url).catch(toast.error);
+}

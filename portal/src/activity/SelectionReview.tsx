@@ -1,0 +1,107 @@
+import { commentText } from '@glassine/core/activity/comments';
+import { compareSelections, selectionShortfall } from '@glassine/core/activity/selectionRules';
+import { checkmark } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { signal } from '@preact/signals';
+import { useCollection } from '../items/useCollection';
+import { Button } from '../kit/Button';
+import { Dialog } from '../kit/Dialog';
+import { TextArea } from '../kit/Field';
+import { Icon } from '../kit/Icon';
+import { Notice } from '../kit/Notice';
+import { useAction } from '../kit/useAction';
+import { useLink } from '../link/useLink';
+import { activity } from '../locales/en/activity';
+import { Thumbnail } from '../pictures/Thumbnail';
+import { act, picks } from './picks';
+import { useDraft } from './useDraft';
+import { useGallery, useSealText } from './useGallery';
+
+const copy = activity.selection;
+
+/** Outlives the dialog, so that a client can go and look at a photo again in the middle of trimming. */
+const leftOut = signal<ReadonlySet<string>>(new Set());
+
+function toggle(fileId: string): void {
+  const next = new Set(leftOut.value);
+  if (!next.delete(fileId)) next.add(fileId);
+  leftOut.value = next;
+}
+
+function Candidate({ fileId }: { fileId: string }): JSX.Element {
+  const name = useCollection().byId.value.get(fileId)?.name;
+  return (
+    <label class="selection-photo">
+      <input
+        type="checkbox"
+        aria-label={name}
+        checked={!leftOut.value.has(fileId)}
+        onChange={() => toggle(fileId)}
+      />
+      <Thumbnail fileId={fileId} />
+      <span class="selection-tick">
+        <Icon icon={checkmark} size={16} />
+      </span>
+    </label>
+  );
+}
+
+function advice(shortfall: number, most: number | null): string {
+  if (shortfall === 0) return copy.final;
+  return shortfall > 0 ? copy.addMore(shortfall) : copy.takeOut(-shortfall, most ?? 0);
+}
+
+export function SelectionReview({ onClose }: { onClose: () => void }): JSX.Element {
+  const gallery = useGallery();
+  const sealText = useSealText();
+  const [note, setNote] = useDraft(gallery.id);
+  const { hearts, selections } = picks.value;
+  const fileIds = hearts.filter((fileId) => !leftOut.value.has(fileId));
+  const shortfall = selectionShortfall(fileIds.length, useLink().listing.total, gallery);
+  const changes = selections[0] && compareSelections(selections[0].fileIds, fileIds);
+
+  const send = useAction(async () => {
+    const id = crypto.randomUUID();
+    const bodyEnc = note.trim() ? await sealText(id, commentText.parse(note)) : null;
+    await act({ id, type: 'selection', fileIds, bodyEnc });
+  });
+
+  const footer = (
+    <div class="selection-footer">
+      <p class={shortfall ? 'selection-advice' : 'detail'} role="status">
+        {advice(shortfall, gallery.selectionMax)}
+      </p>
+      {shortfall > 0 ? (
+        <Button wide variant="secondary" onClick={onClose}>
+          {copy.keepChoosing}
+        </Button>
+      ) : (
+        <Button wide disabled={shortfall < 0} busy={send.busy} onClick={send.run}>
+          {copy.confirm(fileIds.length)}
+        </Button>
+      )}
+    </div>
+  );
+  const description = hearts.length > 0 ? copy.reviewBody : activity.empty.favourites.body;
+
+  return (
+    <Dialog
+      large
+      guarded
+      title={copy.reviewTitle}
+      description={description}
+      footer={footer}
+      onClose={onClose}
+    >
+      {changes && <Notice>{copy.changes(changes.added.length, changes.removed.length)}</Notice>}
+      <div class="selection-grid">
+        {hearts.map((fileId) => (
+          <Candidate key={fileId} fileId={fileId} />
+        ))}
+      </div>
+      {hearts.length > 0 && (
+        <TextArea label={copy.note} rows={2} value={note} onValue={setNote} error={send.error} />
+      )}
+    </Dialog>
+  );
+}

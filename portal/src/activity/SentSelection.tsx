@@ -1,0 +1,45 @@
+import type { SelectionRow } from '@glassine/core/api/clientActions';
+import type { JSX } from 'preact';
+import { Dialog } from '../kit/Dialog';
+import { activity } from '../locales/en/activity';
+import { formatDate } from '../locales/format';
+import { Thumbnail } from '../pictures/Thumbnail';
+import { heldUpIds } from './picks';
+import { useText } from './useGallery';
+
+const copy = activity.selection;
+
+export function SentSelection({
+  selection,
+  onClose,
+}: {
+  selection: SelectionRow;
+  onClose: () => void;
+}): JSX.Element {
+  const { id, fileIds, createdAt } = selection;
+  const note = useText(selection);
+  const isWaiting = heldUpIds.value.has(id);
+  return (
+    <Dialog
+      large
+      title={isWaiting ? copy.waiting : copy.sent}
+      description={
+        isWaiting ? copy.waitingBody : copy.sentBody(fileIds.length, formatDate(createdAt))
+      }
+      onClose={onClose}
+    >
+      {note && (
+        <blockquote class="selection-note" dir="auto">
+          {note}
+        </blockquote>
+      )}
+      <div class="selection-grid">
+        {fileIds.map((fileId) => (
+          <div key={fileId} class="selection-photo">
+            <Thumbnail fileId={fileId} />
+          </div>
+        ))}
+      </div>
+    </Dialog>
+  );
+}
