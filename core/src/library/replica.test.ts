@@ -19,13 +19,14 @@ it('shows a change at once, and afterwards what the server said meanwhile', () =
   expect(shown()).toBe('theirs');
 });
 
-it('keeps a later change on screen when an earlier one is withdrawn', () => {
+it('goes back to an earlier change when a later one is withdrawn', () => {
   const { replica, file, named, shown } = holdingOneFile();
   const withdrawRename = replica.foresee(named('first'));
   const withdrawPurge = replica.foresee({ items: [], purgedIds: [file.id] });
-  withdrawRename();
   expect(shown()).toBeUndefined();
   withdrawPurge();
+  expect(shown()).toBe('first');
+  withdrawRename();
   expect(shown()).toBe('old');
 });
 

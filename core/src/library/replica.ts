@@ -10,38 +10,35 @@ export interface Change {
 export class Replica {
   readonly tree = new ItemTree();
   readonly confirmed = new Map<string, Item>();
-  readonly #awaiting = new Map<string, Change>();
-
-  #confirm(id: string, item: Item | undefined): void {
-    if (item) this.confirmed.set(id, item);
-    else this.confirmed.delete(id);
-    if (!this.#awaiting.has(id)) this.tree.set(id, item);
-  }
+  /** Newest first. An undefined item is one that is being purged. */
+  #overlays: Map<string, Item | undefined>[] = [];
 
   /** An older version of an item never replaces a newer one. */
   apply({ items, purgedIds = [] }: Change): void {
     for (const item of items) {
       const known = this.confirmed.get(item.id);
-      if (!known || known.changeNumber <= item.changeNumber) this.#confirm(item.id, item);
+      if (!known || known.changeNumber <= item.changeNumber) this.confirmed.set(item.id, item);
     }
-    for (const id of purgedIds) this.#confirm(id, undefined);
+    for (const id of purgedIds) this.confirmed.delete(id);
+    this.#show([...items.map(({ id }) => id), ...purgedIds]);
   }
 
-  /** Shows a change until the returned function is called, and then what is confirmed again. */
-  foresee(change: Change): () => void {
-    const outcomes = new Map<string, Item | undefined>(change.items.map((item) => [item.id, item]));
-    for (const id of change.purgedIds ?? []) outcomes.set(id, undefined);
-    for (const [id, item] of outcomes) {
-      this.#awaiting.set(id, change);
-      this.tree.set(id, item);
-    }
-
+  /** Shows a change until the returned function is called. */
+  foresee({ items, purgedIds = [] }: Change): () => void {
+    const overlay = new Map<string, Item | undefined>(items.map((item) => [item.id, item]));
+    for (const id of purgedIds) overlay.set(id, undefined);
+    this.#overlays.unshift(overlay);
+    this.#show(overlay.keys());
     return () => {
-      for (const id of outcomes.keys()) {
-        if (this.#awaiting.get(id) !== change) continue;
-        this.#awaiting.delete(id);
-        this.tree.set(id, this.confirmed.get(id));
-      }
+      this.#overlays = this.#overlays.filter((other) => other !== overlay);
+      this.#show(overlay.keys());
     };
+  }
+
+  #show(ids: Iterable<string>): void {
+    for (const id of ids) {
+      const source = this.#overlays.find((overlay) => overlay.has(id)) ?? this.confirmed;
+      this.tree.set(id, source.get(id));
+    }
   }
 }

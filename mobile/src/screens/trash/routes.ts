@@ -1,5 +1,8 @@
 import type { Routes } from '../../navigation/types';
+import { TrashScreen } from './TrashScreen';
 
-export type TrashParams = Record<never, never>;
+export type TrashParams = { Trash: undefined };
 
-export const trashRoutes: Routes<TrashParams> = {};
+export const trashRoutes: Routes<TrashParams> = {
+  Trash: { screen: TrashScreen, path: 'settings/deleted' },
+};

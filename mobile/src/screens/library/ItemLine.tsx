@@ -1,0 +1,31 @@
+import type { Item } from '@glassine/core/library/item';
+import { formatBytes } from '@glassine/core/rules/sizes';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/rows/Row';
+import { formatDate, joinFacts } from '../../locales/format';
+import { useSummary } from '../../state/library/useLibrary';
+import { ItemPicture } from './ItemPicture';
+
+type Props = Partial<ComponentProps<typeof Row>> & { item: Item };
+
+export function ItemLine({ item, ...row }: Props): ReactNode {
+  const { t } = useTranslation('library');
+  const summary = useSummary(item);
+  const facts =
+    item.kind === 'file'
+      ? [formatBytes(item.sizeBytes), formatDate(item.createdAt)]
+      : [
+          t('folder'),
+          summary && t('items', { count: summary.files + summary.folders }),
+          summary && summary.files > 0 && formatBytes(summary.sizeBytes),
+        ];
+  return (
+    <Row
+      title={item.name}
+      subtitle={joinFacts(...facts)}
+      leading={<ItemPicture item={item} />}
+      {...row}
+    />
+  );
+}

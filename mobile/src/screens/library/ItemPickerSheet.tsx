@@ -1,0 +1,110 @@
+import { isFile, isFolder, type FileItem, type Item } from '@glassine/core/library/item';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { TextButton } from '../../components/controls/TextButton';
+import { Sheet } from '../../components/sheet/Sheet';
+import { useFolderItems } from '../../state/library/useFolderItems';
+import { size, space, useIsWide } from '../../theme';
+import type { CellControls, CellState, HeldKeys } from './grid/cellControls';
+import { gridRows, measureGrid } from './grid/gridRows';
+import { GridRowView, rowKey, rowShape } from './grid/GridRowView';
+import { PickerBody } from './PickerBody';
+import { extendedTo, selectionOf, toggled } from './selection';
+
+interface Props {
+  visible: boolean;
+  onClose(): void;
+  onClosed?(): void;
+  workspaceId?: string;
+  title: string;
+  multiple?: boolean;
+  /** With `multiple`, whole folders can be ticked too. */
+  allowFolders?: boolean;
+  accept?(file: FileItem): boolean;
+  onPick(items: Item[]): void;
+}
+
+/** Picks from the Library. What is ticked stays ticked from one folder to the next. */
+export function ItemPickerSheet(props: Props): ReactNode {
+  const { visible, onClose, workspaceId, title, multiple, allowFolders, accept } = props;
+  const { t } = useTranslation('library');
+  const [folderId, enter] = useState<string | null>(null);
+  const [selection, select] = useState(selectionOf([]));
+  const { library, items = [] } = useFolderItems(folderId, workspaceId);
+  const width = Math.min(useWindowDimensions().width, size.column);
+  const grid = measureGrid(width, space.lg, useIsWide());
+
+  const shown = items.filter((item) => isFolder(item) || (accept?.(item) ?? true));
+  const tickable = allowFolders ? shown : shown.filter(isFile);
+  const hasAll = tickable.every(({ id }) => selection.ids.has(id));
+  const picked = [...selection.ids].flatMap((id) => library.get(id) ?? []);
+
+  function finish(chosen: Item[]): void {
+    props.onPick(chosen);
+    onClose();
+  }
+
+  function reset(): void {
+    enter(null);
+    select(selectionOf([]));
+    props.onClosed?.();
+  }
+
+  function tick({ id }: Item, { shift }: HeldKeys): void {
+    select(shift ? extendedTo(selection, id, tickable) : toggled(selection, id));
+  }
+
+  function tickAll(): void {
+    const elsewhere = picked.filter((item) => item.parentId !== folderId);
+    select(selectionOf(hasAll ? elsewhere : [...elsewhere, ...tickable]));
+  }
+
+  const controls: CellControls = {
+    onCheck: multiple && allowFolders ? tick : undefined,
+    onPress(item, held) {
+      if (isFolder(item)) enter(item.id);
+      else if (multiple) tick(item, held);
+      else finish([item]);
+    },
+  };
+  const stateOf = (item: Item): CellState =>
+    multiple && (allowFolders || isFile(item))
+      ? { selected: selection.ids.has(item.id), checksApart: isFolder(item) }
+      : {};
+
+  const footer = multiple && (
+    <Button
+      label={t('picker.confirm', { count: picked.length })}
+      disabled={picked.length === 0}
+      onPress={() => finish(picked)}
+    />
+  );
+  const action = multiple && tickable.length > 0 && (
+    <TextButton label={t(hasAll ? 'selection.none' : 'selection.all')} onPress={tickAll} />
+  );
+
+  return (
+    <Sheet fill visible={visible} title={title} footer={footer} onClose={onClose} onClosed={reset}>
+      <PickerBody
+        workspaceId={workspaceId}
+        folderId={folderId}
+        onOpen={enter}
+        action={action}
+        emptyTitle={shown.length === 0 && t('picker.nothing')}
+      >
+        <FlashList
+          key={folderId}
+          data={gridRows(shown, 'grid', grid)}
+          keyExtractor={rowKey}
+          getItemType={rowShape}
+          renderItem={({ item: row }) => (
+            <GridRowView row={row} grid={grid} controls={controls} stateOf={stateOf} />
+          )}
+        />
+      </PickerBody>
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Item } from '@glassine/core/library/item';
+import { moveRefusal } from '@glassine/core/library/moveItems';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../../../state/library/useAttempt';
+import { useOpenWorkspace } from '../../../state/workspaces/useWorkspace';
+import { FolderPickerSheet } from '../FolderPickerSheet';
+import { selectionOf } from '../selection';
+import { shortened } from '../shortened';
+import { moveWithUndo } from './organise';
+
+interface Props {
+  /** From one folder. */
+  items: readonly Item[];
+  onClosed(): void;
+}
+
+export function MoveSheet({ items, onClosed }: Props): ReactNode {
+  const { t } = useTranslation('library');
+  const open = useOpenWorkspace();
+  const attempt = useAttempt();
+  const [visible, setVisible] = useState(true);
+  const { name = '', parentId = null } = items[0] ?? {};
+  return (
+    <FolderPickerSheet
+      visible={visible}
+      title={t('move.title', { count: items.length, name: shortened(name) })}
+      actionLabel={(folder) => t('move.confirm', { folder })}
+      initialFolderId={parentId}
+      hiddenIds={selectionOf(items).ids}
+      refusalFor={(id) =>
+        id === parentId ? t('move.alreadyHere') : moveRefusal(open.library, items, id)?.message
+      }
+      onPick={(id) => attempt(() => moveWithUndo(open, items, id))}
+      onClose={() => setVisible(false)}
+      onClosed={onClosed}
+    />
+  );
+}

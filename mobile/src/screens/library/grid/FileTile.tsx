@@ -1,0 +1,31 @@
+import type { FileItem } from '@glassine/core/library/item';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { makeStyles, space, useIsWide } from '../../../theme';
+import { Thumbnail } from '../../previews/Thumbnail';
+
+/** A file with no picture always shows its name, since nothing else tells it from the next. */
+export function FileTile({ file, showsName }: { file: FileItem; showsName: boolean }): ReactNode {
+  const styles = useStyles();
+  const hasPicture = file.thumbnailBytes !== null;
+  return (
+    <View style={[styles.tile, useIsWide() && styles.rounded]}>
+      <Thumbnail file={file} />
+      {(showsName || !hasPicture) && (
+        <View style={[styles.caption, hasPicture && styles.overPhoto]}>
+          <Text variant="pill" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {file.name}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  tile: { aspectRatio: 1, overflow: 'hidden' },
+  rounded: { borderRadius: space.xs },
+  caption: { position: 'absolute', left: 0, right: 0, bottom: 0, padding: space.sm },
+  overPhoto: { backgroundColor: colors.glass },
+}));

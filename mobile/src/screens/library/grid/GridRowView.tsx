@@ -1,0 +1,50 @@
+import type { Item } from '@glassine/core/library/item';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GroupCell } from '../../../components/content/Card';
+import { space } from '../../../theme';
+import type { CellControls, CellState } from './cellControls';
+import type { Grid, GridRow } from './gridRows';
+import { ItemCell } from './ItemCell';
+
+interface Props {
+  row: GridRow;
+  grid: Grid;
+  controls: CellControls;
+  stateOf(item: Item): CellState;
+}
+
+export const rowKey = (row: GridRow): string => row.key;
+export const rowShape = (row: GridRow): string => row.shape;
+
+export function GridRowView({ row, grid, controls, stateOf }: Props): ReactNode {
+  const { shape, items, index, count } = row;
+  const { columns, gap, side } = grid[shape];
+  const cells = (
+    <View style={[styles.cells, { gap }]}>
+      {Array.from({ length: columns }, (_, column) => {
+        const item = items[column];
+        // Keyed by column, so that a recycled row keeps its cells.
+        return (
+          <View key={column} style={styles.cell}>
+            {item && <ItemCell item={item} shape={shape} controls={controls} {...stateOf(item)} />}
+          </View>
+        );
+      })}
+    </View>
+  );
+  const endsFolders = shape === 'card' && index === count - 1;
+  return (
+    <View style={{ paddingHorizontal: side, paddingBottom: endsFolders ? space.lg : gap }}>
+      {shape === 'line' ? (
+        <GroupCell index={index} count={count}>
+          {cells}
+        </GroupCell>
+      ) : (
+        cells
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ cells: { flexDirection: 'row' }, cell: { flex: 1 } });

@@ -1,0 +1,106 @@
+import type { Item } from '@glassine/core/library/item';
+import { memo, useState, type ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { Menu, MenuButton } from '../../../components/controls/Menu';
+import { Touchable } from '../../../components/Touchable';
+import { i18n } from '../../../locales/i18n';
+import { makeStyles, radius, size, space, wash } from '../../../theme';
+import { itemMark } from '../desktop/desktopMarks';
+import { ItemLine } from '../ItemLine';
+import type { CellControls, CellState, HeldKeys } from './cellControls';
+import { CheckMark } from './CheckMark';
+import { FileTile } from './FileTile';
+import { FolderCard } from './FolderCard';
+import type { CellShape } from './gridRows';
+
+interface Props extends CellState {
+  item: Item;
+  shape: CellShape;
+  controls: CellControls;
+}
+
+function heldKeys({ nativeEvent }: Partial<GestureResponderEvent> = {}): HeldKeys {
+  const click = nativeEvent as
+    Partial<Pick<MouseEvent, 'shiftKey' | 'metaKey' | 'ctrlKey'>> | undefined;
+  return { shift: Boolean(click?.shiftKey), command: Boolean(click?.metaKey || click?.ctrlKey) };
+}
+
+/** An item that can be pressed, selected, dragged and asked for its menu, in any of three shapes. */
+export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
+  const { item, shape, controls, selected, checksApart, lit } = props;
+  const { name } = item;
+  const styles = useStyles();
+  const [hovered, setHovered] = useState(false);
+  const menu = props.menu ?? controls.menuFor?.(item) ?? [];
+  const menuLabel = i18n.t('library:actionsFor', { name });
+  const isSelecting = selected !== undefined;
+  const offersCheck = isSelecting ? checksApart : hovered && shape !== 'line';
+  const mark = <CheckMark checked={selected ?? false} onPhoto={shape === 'tile'} />;
+  const corner = [styles.control, shape === 'tile' ? styles.topRight : styles.right];
+
+  function face(): ReactNode {
+    if (shape === 'line') return <ItemLine item={item} trailing={<View style={styles.room} />} />;
+    if (item.kind === 'folder')
+      return <FolderCard folder={item} hasMark={isSelecting || hovered} />;
+    return <FileTile file={item} showsName={hovered} />;
+  }
+
+  return (
+    <Menu trigger="context" label={menuLabel} items={menu}>
+      <View
+        onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
+        onPointerLeave={() => setHovered(false)}
+        {...itemMark.around(item)}
+      >
+        <Touchable
+          aria-label={item.kind === 'folder' ? i18n.t('library:folderLabel', { name }) : name}
+          aria-pressed={checksApart ? undefined : selected}
+          accessibilityState={{ selected }}
+          feedback={shape === 'line' ? 'tint' : 'dim'}
+          haptic={isSelecting ? 'selection' : undefined}
+          onPress={(event) => controls.onPress(item, heldKeys(event))}
+          style={styles[shape]}
+          {...itemMark.on(item)}
+        >
+          {face()}
+          {(selected || lit) && <View style={[styles.wash, styles[shape], lit && styles.lit]} />}
+          {isSelecting && !checksApart && <View style={corner}>{mark}</View>}
+        </Touchable>
+        {offersCheck && controls.onCheck && (
+          <Touchable
+            role="checkbox"
+            aria-label={i18n.t('library:selection.item', { name })}
+            aria-checked={selected ?? false}
+            haptic="selection"
+            onPress={(event) => controls.onCheck?.(item, heldKeys(event))}
+            style={corner}
+          >
+            {mark}
+          </Touchable>
+        )}
+        {shape === 'line' && !isSelecting && menu.length > 0 && (
+          <View style={corner}>
+            <MenuButton label={menuLabel} items={menu} color="faint" />
+          </View>
+        )}
+      </View>
+    </Menu>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { borderRadius: radius.field },
+  tile: {},
+  line: { outlineOffset: -space.xs },
+  wash: { position: 'absolute', inset: 0, backgroundColor: wash(colors.accent) },
+  lit: { borderWidth: 3, borderColor: colors.accent },
+  control: {
+    position: 'absolute',
+    width: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  topRight: { top: 0, right: 0, height: size.touch },
+  right: { top: 0, bottom: 0, right: space.xxs },
+  room: { width: space.xl },
+}));

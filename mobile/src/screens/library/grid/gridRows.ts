@@ -1,0 +1,81 @@
+import { isFile, isFolder, type Item } from '@glassine/core/library/item';
+import { chunks } from '@glassine/core/library/lists';
+import type { LibraryLayout } from '../../../state/library/viewSlice';
+import { space } from '../../../theme';
+
+export type CellShape = 'card' | 'tile' | 'line';
+
+/** A line of the list. Whole lines are virtualised, since folders and files differ in columns. */
+export interface GridRow {
+  key: string;
+  shape: CellShape;
+  items: readonly Item[];
+  /** Among the rows of its shape. */
+  index: number;
+  count: number;
+}
+
+export interface Track {
+  columns: number;
+  gap: number;
+  side: number;
+}
+
+export type Grid = Record<CellShape, Track>;
+
+const NARROW = { card: 160, tile: 130 };
+const WIDE = { card: 220, tile: 164 };
+
+/** On a phone the photos run from edge to edge, and in a wide window they keep its gutter. */
+export function measureGrid(width: number, side: number, isWide: boolean): Grid {
+  const aim = isWide ? WIDE : NARROW;
+  const tileSide = isWide ? side : 0;
+  return {
+    card: { columns: Math.max(1, Math.floor((width - 2 * side) / aim.card)), gap: space.md, side },
+    tile: {
+      columns: Math.max(3, Math.round((width - 2 * tileSide) / aim.tile)),
+      gap: isWide ? space.xs : space.xxs,
+      side: tileSide,
+    },
+    line: { columns: 1, gap: 0, side },
+  };
+}
+
+export function gridRows(items: readonly Item[], layout: LibraryLayout, grid: Grid): GridRow[] {
+  const rowsOf = (shape: CellShape, some: readonly Item[]): GridRow[] =>
+    chunks(some, grid[shape].columns).map((items, index, { length: count }) => ({
+      key: `${shape}-${index}`,
+      shape,
+      items,
+      index,
+      count,
+    }));
+  if (layout === 'list') return rowsOf('line', items);
+  return [...rowsOf('card', items.filter(isFolder)), ...rowsOf('tile', items.filter(isFile))];
+}
+
+export const rowHolding = (rows: readonly GridRow[], itemId: string | undefined): number =>
+  rows.findIndex(({ items }) => items.some(({ id }) => id === itemId));
+
+/** The item that an arrow key, Home or End leads to. From nowhere, the arrows lead to the first. */
+export function neighbour(
+  rows: readonly GridRow[],
+  itemId: string | undefined,
+  key: string,
+): Item | undefined {
+  const row = rowHolding(rows, itemId);
+  const here = rows[row]?.items;
+  if (key === 'End') return rows.at(-1)?.items.at(-1);
+  if (key === 'Home' || (!here && key.startsWith('Arrow'))) return rows[0]?.items[0];
+
+  const column = here?.findIndex(({ id }) => id === itemId) ?? 0;
+  const above = rows[row - 1]?.items;
+  const below = rows[row + 1]?.items;
+  const targets: Record<string, Item | undefined> = {
+    ArrowLeft: here?.[column - 1] ?? above?.at(-1),
+    ArrowRight: here?.[column + 1] ?? below?.[0],
+    ArrowUp: above?.[column] ?? above?.at(-1),
+    ArrowDown: below?.[column] ?? below?.at(-1),
+  };
+  return targets[key];
+}

@@ -1,0 +1,103 @@
+import type { Item } from '@glassine/core/library/item';
+import { searchIndexOf, searchItems, type Search } from '@glassine/core/search/searchItems';
+import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { GroupCell } from '../../components/content/Card';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Row } from '../../components/rows/Row';
+import { ScreenList } from '../../components/screen/ScreenList';
+import { Text } from '../../components/Text';
+import { useLibrary } from '../../state/library/useLibrary';
+import { space } from '../../theme';
+import { ItemPicture } from '../library/ItemPicture';
+import { LibraryPending } from '../library/LibraryPending';
+import { useShowInLibrary } from '../library/useShowInLibrary';
+
+const PAGE = 100;
+
+interface ResultProps {
+  item: Item;
+  path: string;
+  onOpen(item: Item): void;
+}
+
+const Result = memo(function Result({ item, path, onOpen }: ResultProps): ReactNode {
+  function open(): void {
+    Keyboard.dismiss();
+    onOpen(item);
+  }
+  return (
+    <Row
+      title={item.name}
+      subtitle={path}
+      leading={<ItemPicture item={item} />}
+      chevron={item.kind === 'folder'}
+      onPress={open}
+    />
+  );
+});
+
+export function SearchResults({ text, filter }: Omit<Search, 'limit'>): ReactNode {
+  const { t } = useTranslation(['search', 'library']);
+  const library = useLibrary();
+  const show = useShowInLibrary();
+  const list = useRef<FlashListRef<Item>>(null);
+  const [limit, setLimit] = useState(PAGE);
+
+  // Made as the screen opens rather than at the first key, and not kept up behind other tabs.
+  const isFocused = useIsFocused();
+  const index = useMemo(() => (isFocused ? searchIndexOf(library) : []), [isFocused, library]);
+  const isAsking = text !== '' || filter !== 'all';
+  const { items, total } = useMemo(
+    () => searchItems(isAsking ? index : [], { text, filter, limit }),
+    [isAsking, index, text, filter, limit],
+  );
+
+  useEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+    setLimit(PAGE);
+  }, [text, filter]);
+
+  const pathOf = ({ parentId }: Item): string =>
+    [t('library:title'), ...library.path(parentId).map(({ name }) => isolated(name))].join(' › ');
+  const state = isAsking ? 'nothing' : 'start';
+  const empty = (
+    <EmptyState
+      icon="search-outline"
+      tone={isAsking ? 'muted' : 'accent'}
+      title={t(`${state}.title`)}
+      message={t(`${state}.message`)}
+    />
+  );
+  const count = (
+    <Text variant="detail" color="faint" aria-live="polite" style={styles.count}>
+      {total > 0 && t('results', { count: total })}
+    </Text>
+  );
+
+  return (
+    <ScreenList
+      ref={list}
+      data={items}
+      // In a browser any scroll counts as a drag, and would take the focus from the field.
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+      onEndReached={() => items.length < total && setLimit(2 * limit)}
+      ListHeaderComponent={count}
+      ListEmptyComponent={isAsking && !library.isComplete ? <LibraryPending /> : empty}
+      renderItem={({ item, index: row }) => (
+        <GroupCell index={row} count={items.length}>
+          <Result item={item} path={pathOf(item)} onOpen={show} />
+        </GroupCell>
+      )}
+    />
+  );
+}
+
+/** Keeps two right-to-left names from changing places in a path. */
+const isolated = (name: string): string =>
+  /[\u0590-\u08ff]/.test(name) ? `\u2068${name}\u2069` : name;
+
+const styles = StyleSheet.create({ count: { paddingLeft: space.xxs, paddingBottom: space.sm } });

@@ -1,0 +1,57 @@
+import { hasPicture } from '@glassine/core/library/item';
+import type { DeletedItem } from '@glassine/core/library/library';
+import { formatBytes } from '@glassine/core/rules/sizes';
+import { daysLeft } from '@glassine/core/trash/retention';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { Row } from '../../components/rows/Row';
+import { Stack } from '../../components/Stack';
+import { joinFacts } from '../../locales/format';
+import { ItemPicture } from '../library/ItemPicture';
+import type { TrashActions } from './useTrashActions';
+
+const SOON_DAYS = 3;
+
+export function DeletedRow({
+  deleted,
+  restore,
+  purge,
+}: TrashActions & { deleted: DeletedItem }): ReactNode {
+  const { t } = useTranslation(['trash', 'library']);
+  const { item, contents, files, sizeBytes } = deleted;
+  const { name } = item;
+  const days = daysLeft(deleted.deletedAt, Date.now());
+  const holds =
+    item.kind === 'folder' ? t('library:files', { count: files }) : formatBytes(sizeBytes);
+  return (
+    <Row
+      title={name}
+      subtitle={joinFacts(t('daysLeft', { count: days }), holds)}
+      subtitleColor={days <= SOON_DAYS ? 'warning' : 'faint'}
+      leading={<ItemPicture item={item} cover={contents.find(hasPicture)} />}
+      action={
+        restore && (
+          <Stack row gap="xxs">
+            <Button
+              small
+              variant="secondary"
+              label={t('restore')}
+              aria-label={t('restoreItem', { name })}
+              onPress={() => restore([deleted])}
+            />
+            {purge && (
+              <IconButton
+                icon="trash-outline"
+                color="danger"
+                label={t('deleteItem', { name })}
+                onPress={() => purge([deleted])}
+              />
+            )}
+          </Stack>
+        )
+      }
+    />
+  );
+}
