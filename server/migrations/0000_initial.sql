@@ -6,6 +6,8 @@ CREATE TYPE "public"."gallery_layout" AS ENUM('cards', 'grid', 'list');--> state
 CREATE TYPE "public"."push_platform" AS ENUM('apns', 'fcm', 'web');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('waiting', 'receiving', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."target_type" AS ENUM('file', 'folder', 'list', 'gallery', 'request', 'signature');--> statement-breakpoint
+CREATE TYPE "public"."signature_status" AS ENUM('sent', 'viewed', 'signed', 'declined', 'expired', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."signer_status" AS ENUM('sent', 'viewed', 'signed', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."file_purpose" AS ENUM('library', 'drop', 'signature', 'signed');--> statement-breakpoint
 CREATE TYPE "public"."file_status" AS ENUM('uploading', 'stalled', 'ready', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."rendition" AS ENUM('original', 'preview', 'thumbnail');--> statement-breakpoint
@@ -278,6 +280,65 @@ CREATE TABLE "shares" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "saved_signatures" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"hand_enc" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "signature_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"created_by" uuid,
+	"sender_email" text NOT NULL,
+	"share_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"document_hash" text NOT NULL,
+	"summary_enc" "bytea" NOT NULL,
+	"terms_enc" "bytea" NOT NULL,
+	"status" "signature_status" DEFAULT 'sent' NOT NULL,
+	"signed_file_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"signed_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone,
+	"invalid_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "signature_templates" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"created_by" uuid,
+	"file_id" uuid NOT NULL,
+	"layout_enc" "bytea" NOT NULL,
+	"key_version" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "signers" (
+	"request_id" uuid NOT NULL,
+	"seat" integer NOT NULL,
+	"email" text NOT NULL,
+	"link_id" uuid,
+	"status" "signer_status" DEFAULT 'sent' NOT NULL,
+	"handed_over_at" timestamp (3) with time zone,
+	"reminders_sent" integer DEFAULT 0 NOT NULL,
+	"reminded_at" timestamp (3) with time zone,
+	"viewed_at" timestamp (3) with time zone,
+	"answered_at" timestamp (3) with time zone,
+	"reason_enc" "bytea",
+	"is_invalid" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "signers_request_id_seat_pk" PRIMARY KEY("request_id","seat"),
+	CONSTRAINT "signers_link" UNIQUE("link_id")
+);
+--> statement-breakpoint
+CREATE TABLE "signature_submissions" (
+	"request_id" uuid NOT NULL,
+	"seat" integer NOT NULL,
+	"answers_enc" "bytea" NOT NULL,
+	"receipt" jsonb NOT NULL,
+	CONSTRAINT "signature_submissions_request_id_seat_pk" PRIMARY KEY("request_id","seat")
+);
+--> statement-breakpoint
 CREATE TABLE "rosters" (
 	"workspace_id" uuid PRIMARY KEY NOT NULL,
 	"version" integer NOT NULL,
@@ -439,6 +500,18 @@ ALTER TABLE "link_holders" ADD CONSTRAINT "link_holders_user_id_users_id_fk" FOR
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_signatures" ADD CONSTRAINT "saved_signatures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature_requests" ADD CONSTRAINT "signature_requests_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature_requests" ADD CONSTRAINT "signature_requests_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature_requests" ADD CONSTRAINT "signature_requests_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature_requests" ADD CONSTRAINT "signature_requests_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature_requests" ADD CONSTRAINT "signature_requests_signed_file_id_files_id_fk" FOREIGN KEY ("signed_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature_templates" ADD CONSTRAINT "signature_templates_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature_templates" ADD CONSTRAINT "signature_templates_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature_templates" ADD CONSTRAINT "signature_templates_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signers" ADD CONSTRAINT "signers_request_id_signature_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."signature_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signers" ADD CONSTRAINT "signers_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature_submissions" ADD CONSTRAINT "signature_submissions_request_id_signature_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."signature_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rosters" ADD CONSTRAINT "rosters_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teammates" ADD CONSTRAINT "teammates_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teammates" ADD CONSTRAINT "teammates_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -491,6 +564,15 @@ CREATE INDEX "share_links_share_id_index" ON "share_links" USING btree ("share_i
 CREATE INDEX "share_links_created_by_index" ON "share_links" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "shares_workspace_id_target_type_index" ON "shares" USING btree ("workspace_id","target_type");--> statement-breakpoint
 CREATE INDEX "shares_target_id_index" ON "shares" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "signature_requests_workspace_id_created_at_id_index" ON "signature_requests" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "signature_requests_created_by_index" ON "signature_requests" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "signature_requests_share_id_index" ON "signature_requests" USING btree ("share_id");--> statement-breakpoint
+CREATE INDEX "signature_requests_file_id_index" ON "signature_requests" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "signature_requests_signed_file_id_index" ON "signature_requests" USING btree ("signed_file_id");--> statement-breakpoint
+CREATE INDEX "signature_requests_expires_at_index" ON "signature_requests" USING btree ("expires_at") WHERE "signature_requests"."status" in ('sent', 'viewed');--> statement-breakpoint
+CREATE INDEX "signature_templates_workspace_id_index" ON "signature_templates" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "signature_templates_created_by_index" ON "signature_templates" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "signature_templates_file_id_index" ON "signature_templates" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "teammates_email_index" ON "teammates" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "file_objects_file_id_index" ON "file_objects" USING btree ("file_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "file_objects_file_id_rendition_part_index" ON "file_objects" USING btree ("file_id","rendition","part") WHERE "file_objects"."committed";--> statement-breakpoint

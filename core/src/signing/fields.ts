@@ -60,6 +60,13 @@ const GAP = 0.012;
 export const clamp = (value: number, least: number, most: number): number =>
   Math.min(Math.max(value, least), most);
 
+export const toPoints = ({ x, y, width, height }: Box, page: Size): Box => ({
+  x: x * page.width,
+  y: y * page.height,
+  width: width * page.width,
+  height: height * page.height,
+});
+
 export function moveBox<B extends Box>(box: B, right: number, down: number): B {
   const x = clamp(box.x + right, 0, 1 - box.width);
   return { ...box, x, y: clamp(box.y + down, 0, 1 - box.height) };

@@ -1,3 +1,93 @@
+import * as api from '@glassine/core/api/signatures';
+import { eq } from 'drizzle-orm';
 import type { Area } from '../area';
+import { savedSignatures } from '../db/schema/signatures';
+import { route } from '../http/route';
+import { requireRequest } from './access';
+import { takeCountersignature } from './answerRequest';
+import { createRequest } from './createRequest';
+import { sendDocument, sweepUnsentDocuments } from './documents';
+import {
+  cancelRequest,
+  deleteRequest,
+  expireSignatureRequests,
+  flagInvalid,
+  keepSignedFile,
+} from './endRequest';
+import { findSubmissions, listRequests, readRequest } from './findRequests';
+import { noteHandOver, remindNow, remindSigners } from './reminders';
+import { signerRoutes } from './signerRoutes';
+import { createTemplate, deleteTemplate, listTemplates } from './templates';
 
-export const signaturesArea: Area = { routes: [] };
+const done = (): Record<string, never> => ({});
+
+const requestRoutes = [
+  route(api.createSignatureRequest, (ctx, { caller, params, body }) =>
+    createRequest(ctx, caller, params.id, body).then(done),
+  ),
+  route(api.listSignatureRequests, async (ctx, { caller, params, query }) => ({
+    requests: await listRequests(ctx, caller, params.id, query.after),
+  })),
+  route(api.getSignatureRequest, (ctx, { caller, params }) => readRequest(ctx, caller, params.id)),
+  route(api.getSignatureEvidence, async (ctx, { caller, params }) => {
+    const { id, termsEnc } = await requireRequest(ctx.db, caller, params.id);
+    return { termsEnc, submissions: await findSubmissions(ctx.db, id) };
+  }),
+  route(api.recordHandOver, (ctx, { caller, params }) =>
+    noteHandOver(ctx, caller, params).then(done),
+  ),
+  route(api.remindSigner, (ctx, { caller, params }) => remindNow(ctx, caller, params).then(done)),
+  route(api.submitCountersignature, (ctx, { caller, request, params, body }) =>
+    takeCountersignature(ctx, caller, request, params.id, body),
+  ),
+  route(api.cancelSignatureRequest, (ctx, { caller, params }) =>
+    cancelRequest(ctx, caller, params.id).then(done),
+  ),
+  route(api.flagInvalidAnswers, (ctx, { caller, params, body }) =>
+    flagInvalid(ctx, caller, params.id, body.seats).then(done),
+  ),
+  route(api.setSignedFile, (ctx, { caller, params, body }) =>
+    keepSignedFile(ctx, caller, params.id, body.fileId).then(done),
+  ),
+  route(api.readSignedFile, async (ctx, { caller, params, reply }) => {
+    const { signedFileId } = await requireRequest(ctx.db, caller, params.id);
+    return sendDocument(ctx, reply, signedFileId);
+  }),
+  route(api.deleteSignatureRequest, (ctx, { caller, params }) =>
+    deleteRequest(ctx, caller, params.id).then(done),
+  ),
+];
+
+const templateRoutes = [
+  route(api.createSignatureTemplate, (ctx, { caller, params, body }) =>
+    createTemplate(ctx, caller, params.id, body).then(done),
+  ),
+  route(api.listSignatureTemplates, async (ctx, { caller, params }) => ({
+    templates: await listTemplates(ctx, caller, params.id),
+  })),
+  route(api.deleteSignatureTemplate, (ctx, { caller, params }) =>
+    deleteTemplate(ctx, caller, params.id).then(done),
+  ),
+];
+
+const savedSignatureRoutes = [
+  route(api.getSavedSignature, async (ctx, { caller }) => {
+    const [saved] = await ctx.db
+      .select()
+      .from(savedSignatures)
+      .where(eq(savedSignatures.userId, caller.userId));
+    return { handEnc: saved?.handEnc ?? null };
+  }),
+  route(api.setSavedSignature, (ctx, { caller, body }) =>
+    ctx.db
+      .insert(savedSignatures)
+      .values({ userId: caller.userId, ...body })
+      .onConflictDoUpdate({ target: savedSignatures.userId, set: body })
+      .then(done),
+  ),
+];
+
+export const signaturesArea: Area = {
+  routes: [...requestRoutes, ...templateRoutes, ...savedSignatureRoutes, ...signerRoutes],
+  jobs: [remindSigners, expireSignatureRequests, sweepUnsentDocuments],
+};

@@ -1,0 +1,28 @@
+import type { Account } from '../accounts/account';
+import { getSavedSignature, setSavedSignature, submitCountersignature } from '../api/signatures';
+import type { Hand } from '../signing/answers';
+import { sealedHand } from '../signing/formats';
+import { sealSubmission, type Filled } from '../signing/submission';
+import type { SignatureRequest } from './requests';
+
+export async function loadHand({ api, primitives, keys, userId }: Account): Promise<Hand | null> {
+  const { handEnc } = await api.call(getSavedSignature);
+  return handEnc ? sealedHand.open(primitives, keys.personalKey, userId, handEnc) : null;
+}
+
+export async function saveHand(
+  { api, primitives, keys, userId }: Account,
+  hand: Hand,
+): Promise<void> {
+  const handEnc = await sealedHand.seal(primitives, keys.personalKey, userId, hand);
+  await api.call(setSavedSignature, { body: { handEnc } });
+}
+
+export async function countersign(
+  { api, primitives }: Account,
+  request: SignatureRequest,
+  filled: Filled,
+): Promise<void> {
+  const body = await sealSubmission(primitives, request, filled);
+  await api.call(submitCountersignature, { params: { id: request.id }, body });
+}

@@ -1,0 +1,35 @@
+import type { Account } from '../accounts/account';
+import { getRendition } from '../api/uploads';
+import { toBase64, type Bytes } from '../bytes';
+import { decryptDocument, PDF_TYPE, type StoredDocument } from '../signing/document';
+import { hashFile } from '../signing/hashes';
+import { storeFile } from '../uploads/storeFile';
+import type { Workspace } from '../workspaces/workspace';
+import type { DraftDocument } from './draft';
+
+/** Uploads a document, outside the Library, unless it is stored already. */
+export async function storeDocument(
+  account: Account,
+  workspace: Workspace,
+  document: DraftDocument,
+): Promise<StoredDocument> {
+  if (!('bytes' in document)) return document;
+  const { bytes, ...facts } = document;
+  const { id, key } = await storeFile(account, workspace, {
+    name: facts.name,
+    mimeType: PDF_TYPE,
+    bytes,
+    purpose: 'signature',
+  });
+  return { ...facts, fileId: id, key: toBase64(key), fileHash: hashFile(bytes) };
+}
+
+export async function readDocument(account: Account, document: DraftDocument): Promise<Bytes> {
+  if ('bytes' in document) return document.bytes;
+  const params = { id: document.fileId, rendition: 'original' } as const;
+  return decryptDocument(
+    account.primitives,
+    document,
+    await account.api.download(getRendition, { params }),
+  );
+}

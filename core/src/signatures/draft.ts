@@ -1,0 +1,70 @@
+import * as z from 'zod';
+import { email, plainLine } from '../api/fields';
+import type { Bytes } from '../bytes';
+import type { RemoteFile } from '../downloads/remoteFile';
+import { repairName, splitName } from '../rules/names';
+import type { StoredDocument } from '../signing/document';
+import { SENDER_SEAT, type Field } from '../signing/fields';
+import { MAX_DOCUMENT_BYTES, MAX_SIGNERS, MAX_TITLE_LENGTH } from '../signing/limits';
+import { unsignable } from '../signing/refusals';
+
+/** A PDF that has passed inspection, and is uploaded only when it is sent. */
+export interface PickedDocument extends Omit<StoredDocument, 'fileId' | 'key' | 'fileHash'> {
+  bytes: Bytes;
+}
+
+export type DraftDocument = PickedDocument | StoredDocument;
+
+/** What the sender types. */
+export const draftDetails = z.object({
+  title: plainLine(MAX_TITLE_LENGTH).min(1, 'Enter a title.'),
+  signers: z
+    .array(z.object({ email }))
+    .min(1)
+    .max(MAX_SIGNERS)
+    .superRefine((signers, context) =>
+      signers.forEach((signer, seat) => {
+        if (!signer.email || signers.findIndex((other) => other.email === signer.email) === seat)
+          return;
+        context.addIssue({
+          code: 'custom',
+          path: [seat, 'email'],
+          message: 'Each signer needs an address of their own.',
+        });
+      }),
+    ),
+  countersign: z.boolean(),
+});
+
+export type DraftDetails = z.infer<typeof draftDetails>;
+
+export interface Draft extends DraftDetails {
+  document: StoredDocument;
+  fields: Field[];
+}
+
+/** Reads a picked or Library file, and throws an `ApiError` that says why if it cannot be signed. */
+export async function pickDocument(name: string, file: RemoteFile): Promise<PickedDocument> {
+  if (file.size > MAX_DOCUMENT_BYTES) throw unsignable('pdf_too_large');
+  const bytes = await file.read({ start: 0, end: file.size });
+  const { inspectPdf } = await import('../signing/pdf/tools');
+  return { ...(await inspectPdf(bytes)), name: repairName(name), sizeBytes: bytes.length, bytes };
+}
+
+export function titleFrom(fileName: string): string {
+  const words = splitName(fileName)[0].replaceAll('_', ' ');
+  // Cutting may leave half of an emoji.
+  return words
+    .slice(0, MAX_TITLE_LENGTH)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trim();
+}
+
+/** The fields that are left when a signer goes. Those after them move up a seat. */
+export function withoutSeat(fields: Field[], gone: number): Field[] {
+  return fields
+    .filter(({ seat }) => seat !== gone)
+    .map((field) =>
+      field.seat > gone && field.seat !== SENDER_SEAT ? { ...field, seat: field.seat - 1 } : field,
+    );
+}

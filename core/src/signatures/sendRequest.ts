@@ -1,0 +1,72 @@
+import type { Account } from '../accounts/account';
+import { createSignatureRequest } from '../api/signatures';
+import { newId } from '../crypto/random';
+import { workspaceKey } from '../crypto/workspaceKeys';
+import { prepareLink } from '../sharing/linkSecrets';
+import { prepareShare } from '../sharing/shares';
+import { SENDER_SEAT } from '../signing/fields';
+import { sealedSummary, sealedTerms } from '../signing/formats';
+import { hashTerms, newSalt } from '../signing/hashes';
+import { encodeTerms } from '../signing/terms';
+import { write, type Letterer } from '../signing/writing';
+import { withCurrentKey } from '../workspaces/loadWorkspaces';
+import type { Workspace } from '../workspaces/workspace';
+import { draftDetails, type Draft } from './draft';
+
+export interface SentRequest {
+  id: string;
+  /** Each signer's link, by seat. Nobody has them yet. */
+  urls: string[];
+}
+
+export async function sendRequest(
+  account: Account,
+  workspace: Workspace,
+  draft: Draft,
+  letter: Letterer,
+): Promise<SentRequest> {
+  const cipher = account.primitives;
+  const { title, signers, countersign } = draftDetails.parse(draft);
+  const { document, fields } = draft;
+  const id = newId(cipher);
+  const emails = signers.map(({ email }) => email);
+  const terms = encodeTerms({
+    version: 1,
+    requestId: id,
+    salt: newSalt(cipher),
+    title: await write(letter, title),
+    fileHash: document.fileHash,
+    pageCount: document.pageCount,
+    signers: [
+      ...emails.map((email, seat) => ({ seat, email })),
+      ...(countersign ? [{ seat: SENDER_SEAT, email: account.email }] : []),
+    ],
+    fields,
+  });
+  const documentHash = hashTerms(terms);
+  const summary = { title, document, documentHash, emails };
+
+  return withCurrentKey(account, workspace, async (current) => {
+    const { share, row } = await prepareShare(account, current, {
+      targetType: 'signature',
+      targetIds: [id],
+    });
+    const links = await Promise.all(
+      emails.map(async (email) => ({ email, ...(await prepareLink(account, current, share)) })),
+    );
+    await account.api.call(createSignatureRequest, {
+      params: { id: current.id },
+      body: {
+        id,
+        fileId: document.fileId,
+        documentHash,
+        summaryEnc: await sealedSummary.seal(cipher, workspaceKey(current.keyring), id, summary),
+        termsEnc: await sealedTerms.seal(cipher, share.key, id, { terms, document }),
+        share: row,
+        signers: links.map(({ email, row: link }) => ({ email, link })),
+        countersign,
+      },
+    });
+    return { id, urls: links.map(({ url }) => url) };
+  });
+}

@@ -1,0 +1,67 @@
+import type { Account } from '../accounts/account';
+import { notFound } from '../api/errors';
+import { flagInvalidAnswers, readSignedFile, setSignedFile } from '../api/signatures';
+import { listReceiptKeys } from '../api/signing';
+import type { Bytes } from '../bytes';
+import { decryptWhole } from '../crypto/content';
+import { PDF_TYPE, signedName } from '../signing/document';
+import { examine, type Findings } from '../signing/evidence';
+import { isPending } from '../signing/status';
+import { storeFile } from '../uploads/storeFile';
+import type { Workspace } from '../workspaces/workspace';
+import { readDocument } from './documents';
+import { loadEvidence, type SignatureRequest } from './requests';
+
+/** Someone has signed, and no device of the sender's has yet stored the PDF or refused the answers. */
+export function needsCheck({
+  status,
+  signers,
+  signedFileId,
+  invalidAt,
+}: SignatureRequest): boolean {
+  const isLive = (status === 'signed' || isPending(status)) && invalidAt === null;
+  return isLive && signedFileId === null && signers.some((signer) => signer.status === 'signed');
+}
+
+/**
+ * The sender's check. Answers that fail it are flagged, and once everyone's have passed the signed
+ * PDF is built and stored. It is safe to repeat, and to run on two devices at once.
+ */
+export async function settle(
+  account: Account,
+  workspace: Workspace,
+  request: SignatureRequest,
+): Promise<Findings> {
+  const { api } = account;
+  const params = { id: request.id };
+  const [evidence, { keys }] = await Promise.all([
+    loadEvidence(account, request),
+    api.call(listReceiptKeys),
+  ]);
+  const findings = examine(evidence, keys);
+  if (!needsCheck(request)) return findings;
+
+  if (findings.invalidSeats.length > 0) {
+    await api.call(flagInvalidAnswers, { params, body: { seats: findings.invalidSeats } });
+  } else if (findings.isComplete) {
+    const { buildSignedPdf } = await import('../signing/pdf/tools');
+    const file = await storeFile(account, workspace, {
+      name: signedName(request.title),
+      mimeType: PDF_TYPE,
+      bytes: await buildSignedPdf(await readDocument(account, request.document), evidence, keys),
+      purpose: 'signed',
+      key: request.signedFileKey,
+    });
+    await api.call(setSignedFile, { params, body: { fileId: file.id } });
+  }
+  return findings;
+}
+
+export async function readSignedPdf(
+  { api, primitives }: Account,
+  { id, signedFileId, signedFileKey: key }: SignatureRequest,
+): Promise<Bytes> {
+  if (!signedFileId) throw notFound('signed PDF');
+  const encrypted = await api.download(readSignedFile, { params: { id } });
+  return decryptWhole(primitives, { fileId: signedFileId, rendition: 'original', key }, encrypted);
+}

@@ -1,0 +1,154 @@
+import { ApiError, notFound } from '@glassine/core/api/errors';
+import type { NewSubmission } from '@glassine/core/api/signing';
+import { SENDER_SEAT } from '@glassine/core/signing/fields';
+import type { Receipt, Statement } from '@glassine/core/signing/receipt';
+import { isPending, mayBecome, standingAt, statusOfSigners } from '@glassine/core/signing/status';
+import { and, eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import type { Caller } from '../accounts/authenticate';
+import { recordActivity } from '../activity/recordActivity';
+import type { Context } from '../context';
+import { onlyRow, type Database } from '../db/database';
+import { submissions } from '../db/schema/signatures';
+import { workspaces } from '../db/schema/workspaces';
+import { requirePending, requireRequest, requireSigner, type Signer } from './access';
+import { changeRequest, signerIn, updateRequest, updateSigner, type Locked } from './change';
+import { mailSigners } from './letters';
+
+const LONGEST_BROWSER = 300;
+
+const ACTIVITY = {
+  viewed: 'signatureViewed',
+  signed: 'signatureSigned',
+  declined: 'signatureDeclined',
+} as const;
+
+type Step = Partial<Signer> & { status: keyof typeof ACTIVITY };
+type Witnessed = Pick<Statement, 'requestId' | 'seat' | 'confirmedAt' | 'ipAddress' | 'browser'>;
+
+/** Moves one signer on, with the request behind them, and tells the sender. */
+async function advance(ctx: Context, locked: Locked, signer: Signer, step: Step): Promise<void> {
+  const { tx, request, everyone } = locked;
+  requirePending(ctx, request);
+  if (!mayBecome(signer.status, step.status)) {
+    throw new ApiError(409, 'already_signed', 'You’ve signed this document already.');
+  }
+  await updateSigner(tx, signer, step);
+  const status = statusOfSigners(
+    everyone.map((each) => (each === signer ? { ...each, ...step } : each)),
+  );
+  await updateRequest(locked, { status, signedAt: status === 'signed' ? step.answeredAt : null });
+  if (status === 'signed') await mailSigners(tx, 'completed', request, everyone);
+  if (signer.seat === SENDER_SEAT) return;
+  await recordActivity(ctx, tx, {
+    workspaceId: request.workspaceId,
+    kind: ACTIVITY[step.status],
+    subjectId: request.id,
+    actor: signer.email,
+    privateTo: request.createdBy ?? (await ownerOf(tx, request.workspaceId)),
+  });
+}
+
+async function ownerOf(tx: Database, workspaceId: string): Promise<string> {
+  return onlyRow(await tx.select().from(workspaces).where(eq(workspaces.id, workspaceId))).ownerId;
+}
+
+const whereFrom = ({ ip, headers }: FastifyRequest): Pick<Statement, 'ipAddress' | 'browser'> => ({
+  ipAddress: ip.replace(/^::ffff:/, ''),
+  browser: (headers['user-agent'] || 'Not given').slice(0, LONGEST_BROWSER),
+});
+
+function sign(ctx: Context, witnessed: Witnessed, submission: NewSubmission): Promise<Receipt> {
+  const { requestId, seat } = witnessed;
+  const { documentHash, answersHash, answersEnc } = submission;
+  return changeRequest(ctx, requestId, async (locked) => {
+    const { tx, request } = locked;
+    const signer = signerIn(locked, seat);
+    const [earlier] = await tx
+      .select({ receipt: submissions.receipt })
+      .from(submissions)
+      .where(and(eq(submissions.requestId, requestId), eq(submissions.seat, seat)));
+    if (earlier) return earlier.receipt;
+    if (documentHash !== request.documentHash) {
+      throw new ApiError(
+        409,
+        'other_document',
+        'This isn’t the document that was sent. Ask the sender for a new request.',
+      );
+    }
+
+    const signedAt = ctx.clock.now();
+    const viewedAt = signer.viewedAt ?? signedAt;
+    await advance(ctx, locked, signer, { status: 'signed', viewedAt, answeredAt: signedAt });
+    const receipt = ctx.receipts.sign({
+      ...witnessed,
+      version: 1,
+      service: ctx.settings.publicUrl,
+      senderEmail: request.senderEmail,
+      email: signer.email,
+      documentHash,
+      answersHash,
+      sentAt: request.createdAt,
+      viewedAt,
+      signedAt,
+    });
+    await tx.insert(submissions).values({ requestId, seat, answersEnc, receipt });
+    return receipt;
+  });
+}
+
+export async function takeSignature(
+  ctx: Context,
+  http: FastifyRequest,
+  submission: NewSubmission,
+): Promise<Receipt> {
+  const { signer, confirmedAt } = await requireSigner(ctx, http);
+  const { requestId, seat } = signer;
+  return sign(ctx, { requestId, seat, confirmedAt, ...whereFrom(http) }, submission);
+}
+
+export async function takeCountersignature(
+  ctx: Context,
+  caller: Caller,
+  http: FastifyRequest,
+  requestId: string,
+  submission: NewSubmission,
+): Promise<Receipt> {
+  const request = await requireRequest(ctx.db, caller, requestId);
+  // The seat bears the sender's address, so not even the workspace's owner may take it.
+  if (request.createdBy !== caller.userId) throw notFound('signer');
+  return sign(
+    ctx,
+    { requestId, seat: SENDER_SEAT, confirmedAt: null, ...whereFrom(http) },
+    submission,
+  );
+}
+
+export async function takeView(ctx: Context, http: FastifyRequest): Promise<void> {
+  const {
+    signer: { requestId, seat },
+  } = await requireSigner(ctx, http);
+  await changeRequest(ctx, requestId, async (locked) => {
+    const signer = signerIn(locked, seat);
+    const viewedAt = ctx.clock.now();
+    if (signer.status !== 'sent' || !isPending(standingAt(locked.request, viewedAt))) return;
+    await advance(ctx, locked, signer, { status: 'viewed', viewedAt });
+  });
+}
+
+export async function takeDecline(
+  ctx: Context,
+  http: FastifyRequest,
+  reasonEnc: string | null,
+): Promise<void> {
+  const {
+    signer: { requestId, seat },
+  } = await requireSigner(ctx, http);
+  await changeRequest(ctx, requestId, async (locked) => {
+    const signer = signerIn(locked, seat);
+    if (signer.status === 'declined') return;
+    const answeredAt = ctx.clock.now();
+    const viewedAt = signer.viewedAt ?? answeredAt;
+    await advance(ctx, locked, signer, { status: 'declined', viewedAt, answeredAt, reasonEnc });
+  });
+}

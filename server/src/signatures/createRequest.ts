@@ -1,0 +1,74 @@
+import type { NewSignatureRequest } from '@glassine/core/api/signatures';
+import { DAY } from '@glassine/core/clock';
+import { SENDER_SEAT } from '@glassine/core/signing/fields';
+import { TIME_TO_SIGN } from '@glassine/core/signing/limits';
+import type { Caller } from '../accounts/authenticate';
+import { loadUser } from '../accounts/profile';
+import type { Context } from '../context';
+import { signatureRequests, signers } from '../db/schema/signatures';
+import { spend, type RateLimit } from '../limits/rateLimit';
+import { insertLink } from '../sharing/insertLink';
+import { insertShare } from '../sharing/insertShare';
+import { requireRole } from '../workspaces/access';
+import { idTaken } from '../workspaces/beginChange';
+import { announceSignatures } from './change';
+import { holdDocument } from './documents';
+
+const NEW_REQUESTS: RateLimit = {
+  name: 'signatureRequests',
+  most: 500,
+  perMs: DAY,
+  message: 'You’ve sent 500 signature requests today. Try again tomorrow.',
+};
+
+/** The link never expires by itself, so that a signer can come back for their copy. */
+const LINK_SETTINGS = { expiresAt: null, allowDownload: true, passcode: null };
+
+export async function createRequest(
+  ctx: Context,
+  caller: Caller,
+  workspaceId: string,
+  { share, signers: invited, countersign, ...request }: NewSignatureRequest,
+): Promise<void> {
+  await requireRole(ctx.db, caller, workspaceId, 'editor');
+  await spend(ctx, NEW_REQUESTS, caller.userId);
+  const { email: senderEmail } = await loadUser(ctx.db, caller.userId);
+  const { id: requestId, fileId } = request;
+  const createdAt = ctx.clock.now();
+
+  await ctx.db.transaction(async (tx) => {
+    await insertShare(ctx, tx, workspaceId, {
+      ...share,
+      targetType: 'signature',
+      targetIds: [requestId],
+    });
+    await holdDocument(tx, caller, { workspaceId, fileId, purpose: 'signature' });
+    const { rowCount } = await tx
+      .insert(signatureRequests)
+      .values({
+        ...request,
+        workspaceId,
+        shareId: share.id,
+        createdBy: caller.userId,
+        senderEmail,
+        createdAt,
+        expiresAt: createdAt + TIME_TO_SIGN,
+      })
+      .onConflictDoNothing();
+    if (!rowCount) throw idTaken();
+
+    for (const [seat, { email, link }] of invited.entries()) {
+      await insertLink(ctx, tx, caller, {
+        ...link,
+        ...LINK_SETTINGS,
+        shareId: share.id,
+        recipients: [email],
+      });
+      await tx.insert(signers).values({ requestId, seat, email, linkId: link.id });
+    }
+    if (countersign) {
+      await tx.insert(signers).values({ requestId, seat: SENDER_SEAT, email: senderEmail });
+    }
+    await announceSignatures(tx, workspaceId);
+  });
+}

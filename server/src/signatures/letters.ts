@@ -1,0 +1,67 @@
+import { SENDER_SEAT } from '@glassine/core/signing/fields';
+import { loadUser } from '../accounts/profile';
+import type { Database } from '../db/database';
+import { enqueue } from '../jobs/job';
+import type { Letter } from '../mail/letter';
+import { sendLetter } from '../mail/sendLetter';
+import type { RequestRow, Signer } from './access';
+
+interface Facts {
+  name: string;
+  address: string;
+  sentOn: string;
+  lastDay: string;
+}
+
+const NO_LINK =
+  'The link holds the key to the document. We never see it, so we can’t put it in this email.';
+
+const LETTERS = {
+  reminder: ({ name, address, sentOn, lastDay }) => ({
+    subject: `Reminder: ${name} is waiting for your signature`,
+    heading: 'A document is waiting for your signature',
+    paragraphs: [
+      `${name} asked you to sign a document. Open the link in their message of ${sentOn} to read and sign it, until ${lastDay}.`,
+      `Can’t find the message? Ask ${address} to send it again.`,
+    ],
+    footnote: NO_LINK,
+  }),
+  completed: ({ name, sentOn }) => ({
+    subject: `Your signed copy from ${name} is ready`,
+    heading: 'Everyone has signed',
+    paragraphs: [`Open the link that ${name} sent you on ${sentOn} to download your signed copy.`],
+    footnote: NO_LINK,
+  }),
+  cancelled: ({ name, sentOn }) => ({
+    subject: `${name} cancelled a signature request`,
+    heading: 'There’s nothing to sign',
+    paragraphs: [`${name} has cancelled the request that they sent you on ${sentOn}.`],
+  }),
+} satisfies Record<string, (facts: Facts) => Omit<Letter, 'to'>>;
+
+const DAY_AND_MONTH = new Intl.DateTimeFormat('en-GB', {
+  day: 'numeric',
+  month: 'long',
+  timeZone: 'UTC',
+});
+
+/** Writes only to those who have had their link, since each letter points them back to it. */
+export async function mailSigners(
+  tx: Database,
+  kind: keyof typeof LETTERS,
+  { createdBy, senderEmail, expiresAt }: RequestRow,
+  signers: Signer[],
+): Promise<void> {
+  const sender = createdBy ? await loadUser(tx, createdBy) : undefined;
+  for (const { seat, email, handedOverAt, viewedAt } of signers) {
+    const sentAt = handedOverAt ?? viewedAt;
+    if (seat === SENDER_SEAT || sentAt === null) continue;
+    const letter = LETTERS[kind]({
+      name: sender?.displayName || senderEmail,
+      address: senderEmail,
+      sentOn: DAY_AND_MONTH.format(sentAt),
+      lastDay: DAY_AND_MONTH.format(expiresAt),
+    });
+    await enqueue(tx, sendLetter, { to: email, ...letter });
+  }
+}

@@ -1,0 +1,123 @@
+import { ApiError, isApiError } from '@glassine/core/api/errors';
+import { DAY, HOUR } from '@glassine/core/clock';
+import {
+  isPending,
+  PENDING_STATUSES,
+  remindersDue,
+  standingAt,
+} from '@glassine/core/signing/status';
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+import { signatureRequests as requests, signers } from '../db/schema/signatures';
+import { defineJob } from '../jobs/job';
+import { spend, type RateLimit } from '../limits/rateLimit';
+import { requirePending, requireRequest } from './access';
+import { changeRequest, signerIn, updateSigner } from './change';
+import { mailSigners } from './letters';
+
+/** However many requests name an address, its mailbox is not flooded. */
+const PER_ADDRESS: RateLimit = {
+  name: 'signatureReminders',
+  most: 10,
+  perMs: DAY,
+  message: 'This address has had enough reminders for today.',
+};
+
+const QUIET_MS = 20 * HOUR;
+
+interface SeatAddress {
+  id: string;
+  seat: number;
+}
+
+export async function noteHandOver(
+  ctx: Context,
+  caller: Caller,
+  { id, seat }: SeatAddress,
+): Promise<void> {
+  await requireRequest(ctx.db, caller, id);
+  await changeRequest(ctx, id, async (locked) => {
+    const signer = signerIn(locked, seat);
+    await updateSigner(locked.tx, signer, { handedOverAt: signer.handedOverAt ?? ctx.clock.now() });
+  });
+}
+
+export async function remindNow(
+  ctx: Context,
+  caller: Caller,
+  { id, seat }: SeatAddress,
+): Promise<void> {
+  await requireRequest(ctx.db, caller, id);
+  const isThem = and(eq(signers.requestId, id), eq(signers.seat, seat));
+  const [addressee] = await ctx.db.select({ email: signers.email }).from(signers).where(isThem);
+  if (addressee) await spend(ctx, PER_ADDRESS, addressee.email);
+
+  await changeRequest(ctx, id, async (locked) => {
+    const signer = signerIn(locked, seat);
+    const now = ctx.clock.now();
+    requirePending(ctx, locked.request);
+    if (!isPending(signer.status))
+      throw new ApiError(409, 'already_signed', 'They’ve signed already.');
+    if (signer.handedOverAt === null) {
+      throw new ApiError(
+        409,
+        'not_handed_over',
+        'Send them their link first. A reminder doesn’t hold it.',
+      );
+    }
+    if (signer.remindedAt !== null && now < signer.remindedAt + QUIET_MS) {
+      throw new ApiError(
+        409,
+        'reminded_recently',
+        'They’ve just had a reminder. You can send another tomorrow.',
+      );
+    }
+    await updateSigner(locked.tx, signer, { remindedAt: now });
+    await mailSigners(locked.tx, 'reminder', locked.request, [signer]);
+  });
+}
+
+/** One letter, even if both days went by while the server was down. */
+async function remindIfDue(ctx: Context, { id, seat }: SeatAddress): Promise<void> {
+  await changeRequest(ctx, id, async (locked) => {
+    const signer = signerIn(locked, seat);
+    const now = ctx.clock.now();
+    const due = remindersDue(signer.handedOverAt, now);
+    const isWaiting = isPending(standingAt(locked.request, now)) && isPending(signer.status);
+    if (!isWaiting || due <= signer.remindersSent) return;
+    await updateSigner(locked.tx, signer, { remindersSent: due, remindedAt: now });
+    await mailSigners(locked.tx, 'reminder', locked.request, [signer]);
+  });
+}
+
+/** Hourly, so that a reminder comes at about the time of day that the link did. */
+export const remindSigners = defineJob({
+  name: 'remindSigners',
+  schedule: '5 * * * *',
+  async run(ctx) {
+    const now = ctx.clock.now();
+    const waiting = await ctx.db
+      .select({ id: requests.id, signer: signers })
+      .from(requests)
+      .innerJoin(signers, eq(signers.requestId, requests.id))
+      .where(
+        and(
+          inArray(requests.status, PENDING_STATUSES),
+          gt(requests.expiresAt, now),
+          inArray(signers.status, PENDING_STATUSES),
+        ),
+      );
+
+    for (const { id, signer } of waiting) {
+      if (remindersDue(signer.handedOverAt, now) <= signer.remindersSent) continue;
+      try {
+        await spend(ctx, PER_ADDRESS, signer.email);
+        await remindIfDue(ctx, { id, seat: signer.seat });
+      } catch (error) {
+        // The address has had its fill, or the request has just been deleted. Neither stops the rest.
+        if (!isApiError(error)) throw error;
+      }
+    }
+  },
+});

@@ -1,0 +1,47 @@
+import { ApiError } from '@glassine/core/api/errors';
+import * as api from '@glassine/core/api/signing';
+import { standingAt } from '@glassine/core/signing/status';
+import { eq } from 'drizzle-orm';
+import { signers } from '../db/schema/signatures';
+import { route } from '../http/route';
+import { requireSigner } from './access';
+import { takeDecline, takeSignature, takeView } from './answerRequest';
+import { sendDocument } from './documents';
+import { findSubmissions } from './findRequests';
+
+export const signerRoutes = [
+  route(api.listReceiptKeys, async (ctx) => ({ keys: ctx.receipts.publicKeys })),
+  route(api.getSigning, async (ctx, call) => {
+    const { request, signer } = await requireSigner(ctx, call.request);
+    return {
+      ...request,
+      standing: standingAt(request, ctx.clock.now()),
+      seat: signer.seat,
+      signers: await ctx.db
+        .select()
+        .from(signers)
+        .where(eq(signers.requestId, request.id))
+        .orderBy(signers.seat),
+    };
+  }),
+  route(api.readSigningDocument, async (ctx, call) => {
+    const { request } = await requireSigner(ctx, call.request);
+    return sendDocument(ctx, call.reply, request.fileId);
+  }),
+  route(api.reportViewed, async (ctx, { request }) => {
+    await takeView(ctx, request);
+    return {};
+  }),
+  route(api.submitAnswers, (ctx, { request, body }) => takeSignature(ctx, request, body)),
+  route(api.declineSigning, async (ctx, { request, body }) => {
+    await takeDecline(ctx, request, body.reasonEnc);
+    return {};
+  }),
+  route(api.listSubmissions, async (ctx, call) => {
+    const { request } = await requireSigner(ctx, call.request);
+    if (request.status !== 'signed') {
+      throw new ApiError(409, 'not_signed', 'The signed copy is ready once everyone has signed.');
+    }
+    return { submissions: await findSubmissions(ctx.db, request.id) };
+  }),
+];

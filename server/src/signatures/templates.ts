@@ -1,0 +1,58 @@
+import { ApiError, notFound } from '@glassine/core/api/errors';
+import type { NewTemplate, TemplateRow } from '@glassine/core/api/signatures';
+import { MAX_TEMPLATES } from '@glassine/core/signing/limits';
+import { desc, eq } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+import { signatureTemplates as templates } from '../db/schema/signatures';
+import { files } from '../db/schema/uploads';
+import { holdCurrentKey } from '../sharing/workspaceLock';
+import { requireRole } from '../workspaces/access';
+import { idTaken } from '../workspaces/beginChange';
+import { ownRows, requireOwn } from './access';
+import { announceSignatures } from './change';
+import { dropUnused, holdDocument } from './documents';
+
+export async function createTemplate(
+  ctx: Context,
+  caller: Caller,
+  workspaceId: string,
+  template: NewTemplate,
+): Promise<void> {
+  await requireRole(ctx.db, caller, workspaceId, 'editor');
+  await ctx.db.transaction(async (tx) => {
+    await holdCurrentKey(tx, workspaceId, template.keyVersion);
+    await holdDocument(tx, caller, { workspaceId, fileId: template.fileId, purpose: 'signature' });
+    if ((await tx.$count(templates, eq(templates.workspaceId, workspaceId))) >= MAX_TEMPLATES) {
+      throw new ApiError(
+        422,
+        'too_many_templates',
+        `A workspace can keep ${MAX_TEMPLATES} templates. Delete one first.`,
+      );
+    }
+    const row = { ...template, workspaceId, createdBy: caller.userId, createdAt: ctx.clock.now() };
+    const { rowCount } = await tx.insert(templates).values(row).onConflictDoNothing();
+    if (!rowCount) throw idTaken();
+    await announceSignatures(tx, workspaceId);
+  });
+}
+
+export async function listTemplates(
+  ctx: Context,
+  caller: Caller,
+  workspaceId: string,
+): Promise<TemplateRow[]> {
+  const isOwn = await ownRows(ctx.db, caller, workspaceId, templates);
+  return ctx.db.select().from(templates).where(isOwn).orderBy(desc(templates.createdAt));
+}
+
+export async function deleteTemplate(ctx: Context, caller: Caller, id: string): Promise<void> {
+  const [template] = await ctx.db.select().from(templates).where(eq(templates.id, id));
+  if (!template) throw notFound('template');
+  await requireOwn(ctx.db, caller, template, 'template');
+  await ctx.db.transaction(async (tx) => {
+    await tx.delete(templates).where(eq(templates.id, id));
+    await dropUnused(tx, eq(files.id, template.fileId));
+    await announceSignatures(tx, template.workspaceId);
+  });
+}
