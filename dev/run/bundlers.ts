@@ -17,14 +17,20 @@ export async function watchPortal(): Promise<void> {
   await build({ root: repoPath('portal'), logLevel: 'error', build: { watch: {} } });
 }
 
-export async function startMetro(): Promise<Metro> {
+export async function startMetro(serverPort: number): Promise<Metro> {
   execFileSync(process.execPath, [repoPath('mobile/web/prepare.mjs')], { cwd: repoPath('dev') });
   const port = await freePort(8081);
   const url = `http://localhost:${port}`;
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   const child = spawn(process.execPath, [expo, 'start', '--dev-client', '--port', String(port)], {
     cwd: repoPath('dev'),
-    env: { ...process.env, NODE_ENV: 'development', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      NODE_ENV: 'development',
+      EXPO_PUBLIC_SERVER_PORT: String(serverPort),
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   process.on('exit', () => child.kill());

@@ -11,6 +11,7 @@ import type { FastifyInstance } from 'fastify';
 import { startLoopbackIdentity } from '../standIns/loopbackIdentity';
 import { createMemoryPush } from '../standIns/memoryPush';
 import { devReceipts } from '../standIns/receipts';
+import { createSandboxStores } from '../standIns/sandboxStores';
 import type { Service } from '../testing/service';
 import { databaseName } from './databases';
 import { databaseUrl, repoPath } from './environment';
@@ -36,6 +37,7 @@ export async function buildDevServer(
     push: createMemoryPush(({ title, body }) => print(`\nPush: ${title}. ${body}`)),
     receipts: devReceipts,
     identity: (await startLoopbackIdentity()).identity,
+    stores: createSandboxStores(systemClock),
     clock: systemClock,
   };
   await migrateDatabase(adapters.database);

@@ -12,6 +12,7 @@ import { createMemoryObjects, type MemoryObjects } from '../standIns/memoryObjec
 import { createMemoryPush, type MemoryPush } from '../standIns/memoryPush';
 import { devReceipts } from '../standIns/receipts';
 import { createMovableClock, type MovableClock } from '../standIns/movableClock';
+import { createSandboxStores } from '../standIns/sandboxStores';
 import type { Service } from './service';
 
 export interface TestServer extends Service, Server {
@@ -49,13 +50,15 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       if (line.startsWith('{"level":50')) console.error(line);
     },
   });
+  const clock = createMovableClock();
   const standIns = {
     objects: createMemoryObjects(),
     mail: createMailbox(),
     push: createMemoryPush(),
     receipts: devReceipts,
     identity: {},
-    clock: createMovableClock(),
+    stores: createSandboxStores(clock),
+    clock,
   };
   const settings: Settings = {
     publicUrl: '',

@@ -4,6 +4,7 @@ import { identityEnvironment } from './adapters/identity/environment';
 import { objectsEnvironment } from './adapters/objects/environment';
 import { pushEnvironment } from './adapters/push/environment';
 import { receiptsEnvironment } from './adapters/signatures/receiptSigner';
+import { storesEnvironment } from './adapters/stores/environment';
 import type { Settings } from './context';
 
 const needed = (what: string): { error: string } => ({ error: `set it to ${what}` });
@@ -31,7 +32,8 @@ const environment = ownEnvironment
   .and(objectsEnvironment)
   .and(pushEnvironment)
   .and(receiptsEnvironment)
-  .and(identityEnvironment);
+  .and(identityEnvironment)
+  .and(storesEnvironment);
 
 export type Config = z.infer<typeof environment>;
 

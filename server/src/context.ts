@@ -6,6 +6,7 @@ import type { Mailer } from './adapters/mail/mailer';
 import type { ObjectStore } from './adapters/objects/objectStore';
 import type { PushSenders } from './adapters/push/pushSender';
 import type { ReceiptSigner } from './adapters/signatures/receiptSigner';
+import type { Stores } from './adapters/stores/store';
 import type { Database } from './db/database';
 import type { EventHub } from './events/eventHub';
 
@@ -17,6 +18,7 @@ export interface Adapters {
   push: PushSenders;
   receipts: ReceiptSigner;
   identity: IdentityProviders;
+  stores: Stores;
   clock: Clock;
 }
 

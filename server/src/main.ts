@@ -5,6 +5,7 @@ import { createSmtpMailer } from './adapters/mail/smtpMailer';
 import { openObjects } from './adapters/objects/environment';
 import { openPushSenders } from './adapters/push/environment';
 import { createReceiptSigner } from './adapters/signatures/receiptSigner';
+import { openStores } from './adapters/stores/environment';
 import { buildServer } from './buildServer';
 import { loadConfig, settingsFrom } from './config';
 import type { Adapters } from './context';
@@ -26,6 +27,7 @@ const adapters: Adapters = {
   push: openPushSenders(config, settings),
   receipts: createReceiptSigner(config),
   identity: identityFromEnvironment(config),
+  stores: openStores(config),
   clock: systemClock,
 };
 await migrateDatabase(adapters.database);
