@@ -3,6 +3,7 @@ import { timeoutManager } from '@tanstack/react-query';
 
 // Stand-ins for native code, which cannot load in Node.
 require('react-native-reanimated').setUpTests();
+require('./viewerNative');
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

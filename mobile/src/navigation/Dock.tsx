@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DockHeightContext, useBottomMargin } from '../components/dock/dockSpace';
 import { useHeight } from '../components/screen/useHeight';
+import { DownloadTray } from '../screens/downloads/DownloadTray';
 import { PlayerBar } from '../screens/player/PlayerBar';
 import { UploadTray } from '../screens/uploads/UploadTray';
 import { size, space, useIsWide } from '../theme';
@@ -9,15 +10,27 @@ import { size, space, useIsWide } from '../theme';
 const GAP = 10;
 
 /** Stacks the upload tray and the player over the screens, and tells them how much is covered. */
-export function Dock({ aboveTabBar, children }: { aboveTabBar: boolean; children: ReactNode }): ReactNode {
+export function Dock({
+  aboveTabBar,
+  children,
+}: {
+  aboveTabBar: boolean;
+  children: ReactNode;
+}): ReactNode {
   const isWide = useIsWide();
   const bottom = useBottomMargin() + (aboveTabBar ? size.tabBar + GAP : 0);
   const [height, measure] = useHeight();
   return (
     <View role="main" style={styles.area}>
-      <DockHeightContext value={bottom + (height > 0 ? height + GAP : 0)}>{children}</DockHeightContext>
-      <View onLayout={measure} style={[styles.dock, isWide ? styles.corner : styles.across, { bottom }]}>
+      <DockHeightContext value={bottom + (height > 0 ? height + GAP : 0)}>
+        {children}
+      </DockHeightContext>
+      <View
+        onLayout={measure}
+        style={[styles.dock, isWide ? styles.corner : styles.across, { bottom }]}
+      >
         <UploadTray />
+        <DownloadTray />
         <PlayerBar />
       </View>
     </View>

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE } from 'redux-persist';
 import { accountsReducers } from './accounts/reducers';
 import { appearanceSlice } from './appearance';
+import { firstStepsSlice } from './firstSteps';
 import { libraryReducers } from './library/reducers';
 import { persisted } from './persisted';
 import { playerReducers } from './player/reducers';
@@ -10,6 +11,7 @@ import { uploadsReducers } from './uploads/reducers';
 
 const reducer = combineReducers({
   appearance: persisted(appearanceSlice),
+  firstSteps: persisted(firstStepsSlice),
   ...accountsReducers,
   ...libraryReducers,
   ...uploadsReducers,

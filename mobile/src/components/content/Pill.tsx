@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme, wash, type Tone } from '../../theme';
+import { View } from 'react-native';
+import { makeStyles, radius, space, useTheme, wash, type Tone } from '../../theme';
 import { Text } from '../Text';
 
 interface Props {
@@ -10,14 +10,25 @@ interface Props {
 }
 
 export function Pill({ label, tone = 'muted' }: Props): ReactNode {
+  const styles = useStyles();
   const { colors } = useTheme();
+  const backgroundColor = tone === 'news' ? colors.badge : wash(colors[tone]);
   return (
-    <View style={[styles.pill, { backgroundColor: tone === 'news' ? colors.badge : wash(colors[tone]) }]}>
-      <Text variant="pill" color={tone === 'news' ? 'onPhoto' : tone} maxFontSizeMultiplier={1.4}>{label}</Text>
+    <View style={styles.ground}>
+      <Text
+        variant="pill"
+        color={tone === 'news' ? 'onPhoto' : tone}
+        maxFontSizeMultiplier={1.4}
+        style={[styles.label, { backgroundColor }]}
+      >
+        {label}
+      </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  pill: { paddingHorizontal: 10, paddingVertical: space.xs, borderRadius: radius.round },
-});
+const useStyles = makeStyles(({ colors }) => ({
+  // Straight on the page, a wash would take some tones under 4.5:1.
+  ground: { overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.card },
+  label: { paddingHorizontal: 10, paddingVertical: space.xs },
+}));

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
@@ -10,27 +11,32 @@ import { HomeGalleries } from '../galleries/HomeGalleries';
 import { useOpenRequestRows } from '../requests/useOpenRequestRows';
 import { usePendingSignatureRows } from '../signatures/usePendingSignatureRows';
 import { HomeInvitations } from '../team/HomeInvitations';
-
-function WaitingOnClients(): ReactNode {
-  const { t } = useTranslation('home');
-  const rows = [...usePendingSignatureRows(), ...useOpenRequestRows()];
-  if (rows.length === 0) return null;
-  return (
-    <Section title={t('waiting')}>
-      <Group>{rows}</Group>
-    </Section>
-  );
-}
+import { Beginnings } from './Beginnings';
+import { RecentPhotos } from './RecentPhotos';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
+  const queryClient = useQueryClient();
+  const waiting = [...usePendingSignatureRows(), ...useOpenRequestRows()];
   return (
-    <Page large fullWidth title={t('title')} actions={<ActivityBell />}>
+    <Page
+      large
+      fullWidth
+      title={t('title')}
+      actions={<ActivityBell />}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
       <StartOverAlert />
       <OfflineBanner message={t('offline')} />
       <HomeInvitations />
+      <Beginnings isWaitingOnClients={waiting.length > 0} />
       <HomeGalleries />
-      <WaitingOnClients />
+      {waiting.length > 0 && (
+        <Section title={t('waiting')}>
+          <Group>{waiting}</Group>
+        </Section>
+      )}
+      <RecentPhotos />
     </Page>
   );
 }

@@ -1,0 +1,89 @@
+import { ApiError, offline } from '@glassine/core/api/errors';
+import { postPurchase } from '@glassine/core/api/plan';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { renderWithApp } from '../../../jest/renderWithApp';
+import { StoreBilling } from '../../../modules/store-billing';
+import { billing } from '../../services/phone/plan/billing';
+import { PlanProvider } from '../../state/plan/PlanProvider';
+import { Paywall } from './Paywall';
+
+jest.mock('../../../modules/store-billing', () => ({
+  StoreBilling: {
+    prices: async () => ({ 'glassine.pro.monthly': '9,99 €', 'glassine.pro.yearly': '99,99 €' }),
+    purchase: jest.fn(async () => ({ status: 'purchased', id: '7', proof: 'signed' })),
+    restore: jest.fn(async () => []),
+    unfinished: jest.fn(async () => []),
+    finish: jest.fn(),
+    addListener: () => ({ remove() {} }),
+  },
+}));
+
+const native = jest.mocked(StoreBilling);
+const store = Platform.OS === 'ios' ? 'apple' : 'google';
+const call = jest.fn(async () => ({ subscription: { active: true } }));
+
+async function openPaywall() {
+  await renderWithApp(
+    <PlanProvider>
+      <Paywall billing={billing} />
+    </PlanProvider>,
+    {
+      services: { billing },
+      api: { call } as any,
+      profile: { id: 'c0a8f3a2-7d1e-4b58-9a3c-2f6e1d4b7a90' },
+    },
+  );
+}
+
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+
+afterEach(() => jest.clearAllMocks());
+
+test('buys the chosen period at the store’s price, bound to the account', async () => {
+  await openPaywall();
+  fireEvent.press(await screen.findByRole('radio', { name: /Monthly/ }));
+  expect(screen.getByText(/Renews at 9,99 € a month/)).toBeOnTheScreen();
+
+  await press('Subscribe');
+
+  await waitFor(() => expect(native.finish).toHaveBeenCalledWith('7'));
+  expect(native.purchase).toHaveBeenCalledWith(
+    'glassine.pro.monthly',
+    'c0a8f3a2-7d1e-4b58-9a3c-2f6e1d4b7a90',
+  );
+  expect(call).toHaveBeenCalledWith(postPurchase, { body: { store, proof: 'signed' } });
+});
+
+test.each([
+  [offline(), /Your purchase is safe/],
+  [new ApiError(409, 'purchase_taken', 'It belongs to another account.'), /another account/],
+])('a purchase that the server has not recorded stays unfinished: %s', async (error, words) => {
+  call.mockRejectedValueOnce(error);
+  await openPaywall();
+
+  await press('Subscribe');
+
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+  expect(native.finish).not.toHaveBeenCalled();
+});
+
+test('a purchase left unfinished is handed in at the next launch', async () => {
+  native.unfinished.mockResolvedValueOnce([{ id: '3', proof: 'earlier' }]);
+
+  await openPaywall();
+
+  await waitFor(() => expect(native.finish).toHaveBeenCalledWith('3'));
+  expect(call).toHaveBeenCalledWith(postPurchase, { body: { store, proof: 'earlier' } });
+});
+
+test('Restore hands in what the store holds, or says that it holds nothing', async () => {
+  await openPaywall();
+  await press('Restore purchases');
+  expect(await screen.findByText('There is no active subscription to restore.')).toBeOnTheScreen();
+
+  native.restore.mockResolvedValueOnce([{ id: '5', proof: 'owned' }]);
+  await press('Restore purchases');
+
+  expect(await screen.findByText('Welcome to Pro')).toBeOnTheScreen();
+});

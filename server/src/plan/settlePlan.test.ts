@@ -1,0 +1,43 @@
+import { postPurchase } from '@glassine/core/api/plan';
+import { DAY } from '@glassine/core/clock';
+import { expect, onTestFinished, test } from 'vitest';
+import { sandboxPurchase } from '../../../dev/standIns/sandboxPurchase';
+import { signUp } from '../../../dev/testing/accounts';
+import { buyPro, planOf } from '../../../dev/testing/plan';
+import { startTestServer } from '../../../dev/testing/server';
+import { openStores } from '../adapters/stores/environment';
+import { endLapsedPlans } from './settlePlan';
+
+test('Pro ends with its period, with no word from the store', async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.close());
+  const [monthly, yearly] = await Promise.all([signUp(server), signUp(server)]);
+  await monthly.api.call(postPurchase, {
+    body: sandboxPurchase('glassine.pro.monthly', monthly.userId),
+  });
+  await buyPro(yearly);
+
+  async function plansAfter(days: number) {
+    server.clock.advance(days * DAY);
+    await endLapsedPlans.run(server.ctx);
+    return Promise.all([monthly, yearly].map(planOf));
+  }
+
+  expect(await plansAfter(29)).toEqual(['pro', 'pro']);
+  expect(await plansAfter(2)).toEqual(['free', 'pro']);
+});
+
+test('production refuses the fake purchase when it has no store set up', async () => {
+  const stores = openStores({
+    APP_ID: 'app.glassine',
+    PUBLIC_URL: 'https://glassine.example',
+    APP_STORE_SANDBOX: true,
+  });
+  const server = await startTestServer({ adapters: { stores } });
+  onTestFinished(() => server.close());
+  const account = await signUp(server);
+
+  await expect(buyPro(account)).rejects.toMatchObject({ code: 'purchase_unverified' });
+
+  expect(await planOf(account)).toBe('free');
+});
