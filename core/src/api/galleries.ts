@@ -11,7 +11,7 @@ export const MAX_SECTIONS = 200;
 
 const CONTENTS_BODY_BYTES = 4 * MB;
 
-const selectionLimit = z.int().min(1).max(MAX_GALLERY_ITEMS).nullable();
+export const selectionLimit = z.int().min(1).max(MAX_GALLERY_ITEMS).nullable();
 
 const design = z.object({
   titleEnc: bytes(200_000),
@@ -23,8 +23,12 @@ const design = z.object({
   selectionMax: selectionLimit,
 });
 
+export const areLimitsInOrder = (
+  limits: Pick<SealedDesign, 'selectionMin' | 'selectionMax'>,
+): boolean => (limits.selectionMin ?? 0) <= (limits.selectionMax ?? Infinity);
+
 const checkedDesign = design.refine(
-  ({ selectionMin, selectionMax }) => (selectionMin ?? 0) <= (selectionMax ?? Infinity),
+  areLimitsInOrder,
   'The minimum can’t be more than the maximum.',
 );
 

@@ -7,6 +7,9 @@ import { byId, bytes, count, done, email, id, time, wrappedKeyBytes } from './fi
 import { passcode } from './visitors';
 import { keyVersion } from './workspaces';
 
+/** The targets that deliver files. File requests and signatures look after their own links. */
+export const DELIVERY_TYPES = ['file', 'folder', 'list', 'gallery'] as const;
+
 export const PREVIEW_LINK_MS = HOUR;
 const MAX_RECIPIENTS = 200;
 const MAX_LIST_ITEMS = 5000;
@@ -61,7 +64,7 @@ export const newLink = linkKeys.extend(linkSettings.shape);
 
 const link = z.object({
   id,
-  targetType: target.targetType,
+  targetType: z.enum(DELIVERY_TYPES),
   firstTargetId: id,
   targetCount: count,
   ...gates,

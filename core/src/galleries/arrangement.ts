@@ -85,6 +85,10 @@ export function addSections(
 export const removeFiles = (arrangement: Arrangement, ids: readonly string[]): Arrangement =>
   withSections(arrangement, without(arrangement.sections, ids));
 
+/** Undoes a change by going back to `earlier`, keeping any file that has been added since. */
+export const restore = (arrangement: Arrangement, earlier: Arrangement): Arrangement =>
+  withSections(earlier, [...earlier.sections, ...arrangement.sections]);
+
 export function moveToSection(
   arrangement: Arrangement,
   library: Index,

@@ -9,6 +9,7 @@ import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
 import { addItems, requireWithinLimits } from './addItems';
 import { EMPTY_ARRANGEMENT, fileIdsOf, swapFile, type Arrangement } from './arrangement';
+import { CENTRE } from './cover';
 import {
   openGalleryRow,
   sealContents,
@@ -19,8 +20,6 @@ import {
 import { loadContents } from './loadGalleries';
 
 const MOST_TRIES = 5;
-
-export const CENTRE = { x: 0.5, y: 0.5 };
 
 const DEFAULT_DESIGN: Omit<GalleryDesign, 'title'> = {
   note: '',
@@ -87,54 +86,62 @@ export function restyleGallery(
   });
 }
 
-async function prepareChange(
+/** The cover follows its replacement, and lapses when its file leaves the gallery. */
+function coverAfter(
+  gallery: Gallery,
+  arrangement: Arrangement,
+  replaced?: Replacement,
+): Partial<GalleryDesign> {
+  const coverFileId =
+    replaced?.oldFileId === gallery.coverFileId ? replaced.newFileId : gallery.coverFileId;
+  const remains = coverFileId !== null && fileIdsOf(arrangement).includes(coverFileId);
+  return remains ? { coverFileId } : { coverFileId: null, focalPoint: CENTRE };
+}
+
+async function saveArrangement(
   { account, library }: OpenWorkspace,
   workspace: Workspace,
   id: string,
   rearrange: Rearrange,
   replaced?: Replacement,
-): Promise<GalleryChange> {
+): Promise<Arrangement> {
   const cipher = account.primitives;
   const { gallery, ...stored } = await loadContents({ account, workspace }, id);
   const arrangement = rearrange(stored.arrangement, library);
   requireWithinLimits(arrangement);
 
   const before = new Set(fileIdsOf(stored.arrangement));
-  const added = fileIdsOf(arrangement).flatMap(
-    (fileId) => (!before.has(fileId) && library.get(fileId)) || [],
-  );
+  const added = fileIdsOf(arrangement)
+    .filter((fileId) => !before.has(fileId))
+    .flatMap((fileId) => library.get(fileId) ?? []);
   const shares = await openShares(cipher, workspace.keyring, stored.shares);
   const ownShares = shares.filter(
     ({ targetType, targetIds }) => targetType === 'gallery' && targetIds.includes(id),
   );
-  const coverFileId =
-    replaced?.oldFileId === gallery.coverFileId ? replaced.newFileId : gallery.coverFileId;
-  return {
+  const cover = coverAfter(gallery, arrangement, replaced);
+  const body = {
     version: gallery.version,
-    design: await sealDesign(cipher, {
-      ...gallery,
-      coverFileId,
-      sectionNames: namesOf(arrangement),
-    }),
+    design: await sealDesign(cipher, { ...gallery, ...cover, sectionNames: namesOf(arrangement) }),
     contents: await sealContents(cipher, workspace.keyring, gallery, arrangement),
     grants: await grantItems(cipher, ownShares, added),
     replaced,
   };
+  await account.api.call(patchGallery, { params: { id }, body });
+  return stored.arrangement;
 }
 
-/** Changes a gallery's files. Its links are given the keys of new ones in the same call. */
+/** Changes a gallery's files, and gives what they were. Its links get new keys in the same call. */
 export async function rearrangeGallery(
   open: OpenWorkspace,
   id: string,
   rearrange: Rearrange,
   replaced?: Replacement,
-): Promise<void> {
+): Promise<Arrangement> {
   await open.sync();
-  await untilSaved(() =>
-    withCurrentKey(open.account, open.workspace, async (workspace) => {
-      const body = await prepareChange(open, workspace, id, rearrange, replaced);
-      return open.account.api.call(patchGallery, { params: { id }, body });
-    }),
+  return untilSaved(() =>
+    withCurrentKey(open.account, open.workspace, (workspace) =>
+      saveArrangement(open, workspace, id, rearrange, replaced),
+    ),
   );
 }
 
@@ -148,4 +155,4 @@ export const replacePhoto = (
   open: OpenWorkspace,
   id: string,
   replaced: Replacement,
-): Promise<void> => rearrangeGallery(open, id, replacing(replaced), replaced);
+): Promise<Arrangement> => rearrangeGallery(open, id, replacing(replaced), replaced);

@@ -8,5 +8,5 @@ export function linkStatus({ revokedAt, expiresAt, lastOpenedAt }: Link, now: nu
   return lastOpenedAt === null ? 'unopened' : 'opened';
 }
 
-export const isWorking = (status: LinkStatus): boolean =>
-  status === 'unopened' || status === 'opened';
+export const isWorking = (link: Link, now: number): boolean =>
+  !['expired', 'revoked'].includes(linkStatus(link, now));

@@ -1,3 +1,4 @@
+import type { EndpointOutput } from '../api/endpoint';
 import { fillShare, listOwedGrants } from '../api/sharing';
 import { leaveBrandKey, wrapBrandKey } from '../brand/brandKey';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
@@ -6,9 +7,13 @@ import { openShares } from './shares';
 import { itemsInside } from './targetItems';
 
 /** Gives links what they still lack. The server says what is owed, and this device what is inside. */
-export async function settleOwedGrants(open: OpenWorkspace): Promise<void> {
+export async function settleOwedGrants(
+  open: OpenWorkspace,
+  known?: EndpointOutput<typeof listOwedGrants>,
+): Promise<void> {
   const { account } = open;
-  const owed = await account.api.call(listOwedGrants, { params: { id: open.workspace.id } });
+  const owed =
+    known ?? (await account.api.call(listOwedGrants, { params: { id: open.workspace.id } }));
   if (owed.shares.length > 0) await open.sync();
   const { workspace } = open;
 

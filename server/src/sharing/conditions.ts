@@ -1,3 +1,4 @@
+import { DELIVERY_TYPES } from '@glassine/core/api/sharing';
 import type { TargetType } from '@glassine/core/crypto/shareKeys';
 import { and, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { folders } from '../db/schema/library';
@@ -6,8 +7,7 @@ import { files } from '../db/schema/uploads';
 
 type Condition = SQL | undefined;
 
-/** The targets that deliver files. File requests and signatures look after their own links. */
-export const DELIVERIES: TargetType[] = ['file', 'folder', 'list', 'gallery'];
+export const DELIVERIES: readonly TargetType[] = DELIVERY_TYPES;
 
 export const isDelivery = inArray(shares.targetType, DELIVERIES);
 

@@ -42,7 +42,7 @@ export async function workspaceLinks(
   return ctx.db
     .select({
       ...getTableColumns(shareLinks),
-      targetType: shares.targetType,
+      targetType: sql<Link['targetType']>`${shares.targetType}`,
       firstTargetId: sql<string>`${shares.targetIds}[1]`,
       targetCount: sql<number>`cardinality(${shares.targetIds})`,
       hasPasscode: sql<boolean>`${shareLinks.passcodeHash} is not null`,

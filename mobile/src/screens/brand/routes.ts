@@ -1,5 +1,8 @@
 import type { Routes } from '../../navigation/types';
+import { BrandScreen } from './BrandScreen';
 
-export type BrandParams = Record<never, never>;
+export type BrandParams = { Brand: undefined };
 
-export const brandRoutes: Routes<BrandParams> = {};
+export const brandRoutes: Routes<BrandParams> = {
+  Brand: { screen: BrandScreen, path: 'settings/brand' },
+};

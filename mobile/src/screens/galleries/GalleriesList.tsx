@@ -1,5 +1,86 @@
-import type { ReactNode } from 'react';
+import type { Gallery } from '@glassine/core/galleries/gallery';
+import { chunks } from '@glassine/core/library/lists';
+import { isAtLeast } from '@glassine/core/rules/roles';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Pending } from '../../components/feedback/Pending';
+import { useScreenLayout } from '../../components/screen/screenLayout';
+import { ScreenList } from '../../components/screen/ScreenList';
+import { Stack } from '../../components/Stack';
+import { useGalleries } from '../../state/galleries/useGalleries';
+import { useNewGallery } from '../../state/galleries/useNewGallery';
+import { useAttempt } from '../../state/library/useAttempt';
+import { useWorkspace } from '../../state/workspaces/useWorkspace';
+import { space } from '../../theme';
+import { ClientsFrame } from '../clients/ClientsFrame';
+import { ItemPickerSheet } from '../library/ItemPickerSheet';
+import { cardColumns } from './cardColumns';
+import { GalleryCard } from './GalleryCard';
+
+interface Props {
+  query: UseQueryResult<Gallery[]>;
+  create?: { label: string; onPress(): void };
+}
+
+function Cards({ query, create }: Props): ReactNode {
+  const { t } = useTranslation('galleries');
+  const { width, side } = useScreenLayout();
+  const room = width - 2 * side;
+  const columns = cardColumns(room);
+  const card = { width: (room + space.lg) / columns - space.lg, flexShrink: 1 };
+  return (
+    <ScreenList
+      data={chunks(query.data ?? [], columns)}
+      renderItem={({ item: row }) => (
+        <Stack row gap="lg" style={styles.row}>
+          {row.map((gallery, column) => (
+            <GalleryCard key={column} gallery={gallery} style={card} />
+          ))}
+        </Stack>
+      )}
+      onRefresh={() => query.refetch({ throwOnError: true })}
+      ListEmptyComponent={
+        query.data ? (
+          <EmptyState
+            icon="images-outline"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={create}
+          />
+        ) : (
+          <Pending query={query} />
+        )
+      }
+    />
+  );
+}
 
 export function GalleriesList(): ReactNode {
-  return null;
+  const { t } = useTranslation('galleries', { keyPrefix: 'create' });
+  const query = useGalleries();
+  const newGallery = useNewGallery();
+  const attempt = useAttempt();
+  const [picking, setPicking] = useState(false);
+  const create = isAtLeast(useWorkspace().role, 'editor')
+    ? { label: t('action'), onPress: () => attempt(() => setPicking(true)) }
+    : undefined;
+
+  return (
+    <ClientsFrame segment="galleries" create={query.data?.length ? create : undefined}>
+      <Cards query={query} create={create} />
+      <ItemPickerSheet
+        multiple
+        allowFolders
+        visible={picking}
+        title={t('pick')}
+        onPick={(items) => newGallery(items)}
+        onClose={() => setPicking(false)}
+      />
+    </ClientsFrame>
+  );
 }
+
+const styles = StyleSheet.create({ row: { paddingBottom: space.lg } });

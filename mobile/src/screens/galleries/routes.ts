@@ -1,5 +1,9 @@
 import type { Routes } from '../../navigation/types';
+import { GalleryScreen } from './GalleryScreen';
+import type { GalleryTab } from './GalleryView';
 
-export type GalleriesParams = Record<never, never>;
+export type GalleriesParams = { Gallery: { id: string; tab?: GalleryTab } };
 
-export const galleriesRoutes: Routes<GalleriesParams> = {};
+export const galleriesRoutes: Routes<GalleriesParams> = {
+  Gallery: { screen: GalleryScreen, path: 'gallery/:id/:tab?' },
+};

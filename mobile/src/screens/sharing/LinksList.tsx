@@ -1,5 +1,61 @@
-import type { ReactNode } from 'react';
+import { isAtLeast } from '@glassine/core/rules/roles';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupCell } from '../../components/content/Card';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Pending } from '../../components/feedback/Pending';
+import { ScreenList } from '../../components/screen/ScreenList';
+import { useAttempt } from '../../state/library/useAttempt';
+import { useLinks } from '../../state/sharing/useLinks';
+import { useShare } from '../../state/sharing/useShare';
+import { useWorkspace } from '../../state/workspaces/useWorkspace';
+import { ClientsFrame } from '../clients/ClientsFrame';
+import { ItemPickerSheet } from '../library/ItemPickerSheet';
+import { LinkRow } from './LinkRow';
 
 export function LinksList(): ReactNode {
-  return null;
+  const { t } = useTranslation('sharing', { keyPrefix: 'list' });
+  const query = useLinks();
+  const share = useShare();
+  const attempt = useAttempt();
+  const [picking, setPicking] = useState(false);
+  const links = query.data ?? [];
+  const create = isAtLeast(useWorkspace().role, 'editor')
+    ? { label: t('create'), onPress: () => attempt(() => setPicking(true)) }
+    : undefined;
+
+  return (
+    <ClientsFrame segment="links" create={links.length > 0 ? create : undefined}>
+      <ScreenList
+        data={links}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <GroupCell index={index} count={links.length}>
+            <LinkRow link={item} />
+          </GroupCell>
+        )}
+        onRefresh={() => query.refetch({ throwOnError: true })}
+        ListEmptyComponent={
+          query.data ? (
+            <EmptyState
+              icon="link-outline"
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+              action={create}
+            />
+          ) : (
+            <Pending query={query} />
+          )
+        }
+      />
+      <ItemPickerSheet
+        multiple
+        allowFolders
+        visible={picking}
+        title={t('pick')}
+        onPick={share}
+        onClose={() => setPicking(false)}
+      />
+    </ClientsFrame>
+  );
 }

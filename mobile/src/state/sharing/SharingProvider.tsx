@@ -1,5 +1,31 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { ShareSheet } from '../../screens/sharing/ShareSheet';
+import { useAttempt } from '../library/useAttempt';
+import { useWorkspaceHub } from '../workspaces/useWorkspace';
+import { useLiveSharing } from './useLiveSharing';
+import { ShareContext, isGallery, type Shareable } from './useShare';
 
 export function SharingProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+  const hub = useWorkspaceHub();
+  const attempt = useAttempt();
+  const [sharing, setSharing] = useState<{ open: OpenWorkspace; subject: Shareable }>();
+  useLiveSharing();
+
+  const share = useCallback(
+    (subject: Shareable) =>
+      attempt(() => {
+        const [first] = isGallery(subject) ? [subject] : subject;
+        const open = first && hub.open(first.workspaceId);
+        if (open) setSharing({ open, subject });
+      }),
+    [attempt, hub],
+  );
+
+  return (
+    <ShareContext value={share}>
+      {children}
+      {sharing && <ShareSheet {...sharing} onClosed={() => setSharing(undefined)} />}
+    </ShareContext>
+  );
 }

@@ -1,0 +1,79 @@
+import { coverOf } from '@glassine/core/galleries/cover';
+import type { Gallery } from '@glassine/core/galleries/gallery';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pill } from '../../components/content/Pill';
+import { Icon } from '../../components/Icon';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatAgo, joinFacts } from '../../locales/format';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useGalleryNews } from '../../state/activity/useGalleryNews';
+import { useLibrary } from '../../state/library/useLibrary';
+import { makeStyles, radius, space } from '../../theme';
+import { Thumbnail } from '../previews/Thumbnail';
+
+const COVER_RATIO = 12 / 7;
+
+export function GalleryCard({
+  gallery,
+  style,
+}: {
+  gallery: Gallery;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
+  const { t } = useTranslation('galleries');
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { id, title, itemCount, publishedAt, focalPoint } = gallery;
+  const { unread, line } = useGalleryNews(id);
+  const cover = coverOf(gallery, useLibrary(gallery.workspaceId));
+  const photos = t('photoCount', { count: itemCount });
+  const status =
+    publishedAt === null
+      ? joinFacts(t('draft'), photos)
+      : (line ?? joinFacts(photos, formatAgo(publishedAt)));
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Gallery', unread > 0 ? { id, tab: 'activity' } : { id })}
+      style={[styles.card, style]}
+    >
+      <Stack gap="xxs" style={styles.words}>
+        <Text variant="rowTitle" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="detail" color="faint" numberOfLines={1}>
+          {status}
+        </Text>
+      </Stack>
+      <Stack center style={styles.cover}>
+        {cover ? (
+          <Thumbnail file={cover} focalPoint={focalPoint} />
+        ) : (
+          <Icon name="images-outline" size={space.xxl} color="faint" />
+        )}
+        {unread > 0 && (
+          <View style={styles.news}>
+            <Pill tone="news" label={t('unread', { count: unread })} />
+          </View>
+        )}
+      </Stack>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  // Reversed, so that a screen reader starts with the title.
+  card: {
+    flexDirection: 'column-reverse',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  cover: { aspectRatio: COVER_RATIO, backgroundColor: colors.fill },
+  news: { position: 'absolute', top: space.md, right: space.md },
+  words: { paddingHorizontal: space.lg, paddingTop: space.sm + space.xxs, paddingBottom: space.md },
+}));

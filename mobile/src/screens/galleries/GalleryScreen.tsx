@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Pending } from '../../components/feedback/Pending';
+import { Page } from '../../components/screen/Page';
+import type { ScreenProps } from '../../navigation/types';
+import { useGalleries } from '../../state/galleries/useGalleries';
+import { useWorkspaceHub } from '../../state/workspaces/useWorkspace';
+import { GalleryView } from './GalleryView';
+import type { GalleriesParams } from './routes';
+
+export function GalleryScreen({
+  route: { params },
+}: ScreenProps<GalleriesParams['Gallery']>): ReactNode {
+  const { t } = useTranslation('galleries');
+  const hub = useWorkspaceHub();
+  const query = useGalleries();
+  const gallery = query.data?.find(({ id }) => id === params.id);
+  const open = gallery && hub.open(gallery.workspaceId);
+  if (gallery && open)
+    return <GalleryView key={gallery.id} open={open} gallery={gallery} tab={params.tab} />;
+
+  return (
+    <Page title={t('tabs.label')}>
+      {query.data && !query.isFetching ? (
+        <EmptyState icon="images-outline" tone="muted" title={t('gone')} />
+      ) : (
+        <Pending query={query} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,102 @@
+import type { Gallery } from '@glassine/core/galleries/gallery';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { MenuButton } from '../../components/controls/Menu';
+import { Segments } from '../../components/controls/Segments';
+import { Screen } from '../../components/screen/Screen';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useGalleryNews } from '../../state/activity/useGalleryNews';
+import { useGalleryEditor } from '../../state/galleries/useGalleryEditor';
+import { size, useIsWide } from '../../theme';
+import { GalleryActivity } from '../activity/GalleryActivity';
+import { DesignTab } from './design/DesignTab';
+import { LinksTab } from './LinksTab';
+import { PhotoPickers } from './photos/PhotoPickers';
+import { PhotosBar } from './photos/PhotosBar';
+import { PhotosTab } from './photos/PhotosTab';
+import { usePhotos } from './photos/usePhotos';
+import { useGalleryCommands } from './useGalleryCommands';
+
+const TABS = ['photos', 'design', 'activity', 'links'] as const;
+export type GalleryTab = (typeof TABS)[number];
+
+interface Props {
+  open: OpenWorkspace;
+  gallery: Gallery;
+  tab: GalleryTab | undefined;
+}
+
+export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
+  const { t } = useTranslation(['galleries', 'common']);
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const editor = useGalleryEditor(open, gallery.id);
+  const commands = useGalleryCommands(editor, gallery);
+  const photos = usePhotos(editor, gallery.id);
+  const { unread } = useGalleryNews(gallery.id);
+
+  const tabs = TABS.filter((one) => editor.canEdit || one !== 'design');
+  const tab = tabs.find((one) => one === asked) ?? 'photos';
+  const options = tabs.map((value) => ({
+    value,
+    label: t(`tabs.${value}`),
+    badge: value === 'activity' ? unread : 0,
+  }));
+  const isDraft = gallery.publishedAt === null;
+  const main = {
+    label: t(isDraft ? 'actions.publish' : 'actions.share'),
+    onPress: isDraft ? commands.publish : commands.share,
+  };
+  const isSelecting = tab === 'photos' && photos.selection.isActive;
+
+  return (
+    <Screen
+      fullWidth
+      title={gallery.title}
+      actions={
+        editor.canEdit && (
+          <>
+            {isWide && (
+              <Button
+                small
+                variant="secondary"
+                label={t('actions.preview')}
+                busy={commands.isOpeningPreview}
+                onPress={commands.preview}
+              />
+            )}
+            {isWide && <Button small {...main} />}
+            <MenuButton variant="glass" label={t('common:more')} items={commands.menu} />
+          </>
+        )
+      }
+      toolbar={
+        <View style={isWide && styles.tabs}>
+          <Segments
+            label={t('tabs.label')}
+            options={options}
+            value={tab}
+            onChange={(next) => navigation.setParams({ tab: next })}
+          />
+        </View>
+      }
+      floating={tab === 'photos' && editor.canEdit && <PhotosBar photos={photos} />}
+      footer={isDraft && editor.canEdit && !isWide && !isSelecting && <Button {...main} />}
+    >
+      {tab === 'photos' && <PhotosTab photos={photos} />}
+      {tab === 'design' && (
+        <DesignTab editor={editor} gallery={gallery} files={photos.files} commands={commands} />
+      )}
+      {tab === 'activity' && <GalleryActivity gallery={gallery} />}
+      {tab === 'links' && (
+        <LinksTab gallery={gallery} onCreate={editor.canEdit ? commands.share : undefined} />
+      )}
+      <PhotoPickers photos={photos} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ tabs: { maxWidth: size.wide / 2 } });

@@ -1,0 +1,87 @@
+import { CENTRE } from '@glassine/core/galleries/cover';
+import type { FocalPoint } from '@glassine/core/galleries/details';
+import type { GalleryDesign } from '@glassine/core/galleries/gallery';
+import { isFile, type FileItem } from '@glassine/core/library/item';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { Sheet } from '../../../components/sheet/Sheet';
+import { size, space, useIsWide } from '../../../theme';
+import type { CellControls } from '../../library/grid/cellControls';
+import { gridRows, measureGrid } from '../../library/grid/gridRows';
+import { GridRowView } from '../../library/grid/GridRowView';
+import { FocalPointPicker } from './FocalPointPicker';
+
+interface Props {
+  files: readonly FileItem[];
+  cover: FileItem;
+  focalPoint: FocalPoint;
+  onSave(change: Partial<GalleryDesign>): void;
+  onClosed(): void;
+}
+
+export function CoverSheet({ files, onSave, onClosed, ...initial }: Props): ReactNode {
+  const { t } = useTranslation('galleries');
+  const isWide = useIsWide();
+  const width = Math.min(useWindowDimensions().width, size.column);
+  const [visible, setVisible] = useState(true);
+  const [{ cover, focalPoint }, choose] = useState(initial);
+
+  const grid = useMemo(() => measureGrid(width, space.lg, isWide), [width, isWide]);
+  const rows = useMemo(
+    () =>
+      gridRows(
+        files.filter(({ previewBytes }) => previewBytes !== null),
+        'grid',
+        grid,
+      ),
+    [files, grid],
+  );
+  const controls = useMemo<CellControls>(
+    () => ({ onPress: (item) => isFile(item) && choose({ cover: item, focalPoint: CENTRE }) }),
+    [],
+  );
+
+  function save(): void {
+    onSave({ coverFileId: cover.id, focalPoint });
+    setVisible(false);
+  }
+
+  return (
+    <Sheet
+      fill
+      visible={visible}
+      title={t('design.cover')}
+      footer={<Button label={t('cover.save')} onPress={save} />}
+      onClose={() => setVisible(false)}
+      onClosed={onClosed}
+    >
+      <View style={styles.stage}>
+        <FocalPointPicker
+          file={cover}
+          room={width - 2 * space.lg}
+          value={focalPoint}
+          onChange={(point) => choose({ cover, focalPoint: point })}
+        />
+      </View>
+      <FlashList
+        data={rows}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item: row }) => (
+          <GridRowView
+            row={row}
+            grid={grid}
+            controls={controls}
+            stateOf={({ id }) => ({ selected: id === cover.id })}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

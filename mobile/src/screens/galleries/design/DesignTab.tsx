@@ -1,0 +1,127 @@
+import { coverOf } from '@glassine/core/galleries/cover';
+import { galleryNote, type Gallery, type GalleryDesign } from '@glassine/core/galleries/gallery';
+import type { FileItem } from '@glassine/core/library/item';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Group } from '../../../components/content/Card';
+import { Button } from '../../../components/controls/Button';
+import { Field } from '../../../components/form/Field';
+import { SettingRow } from '../../../components/rows/SettingRow';
+import { ScreenScroll } from '../../../components/screen/ScreenScroll';
+import { prompt } from '../../../components/sheet/ask';
+import { Stack } from '../../../components/Stack';
+import { useProfile } from '../../../state/accounts/useProfile';
+import { useBrand } from '../../../state/brand/useBrand';
+import type { GalleryEditor } from '../../../state/galleries/useGalleryEditor';
+import { useAttempt } from '../../../state/library/useAttempt';
+import { useLibrary } from '../../../state/library/useLibrary';
+import { size, useIsWide } from '../../../theme';
+import type { GalleryCommands } from '../useGalleryCommands';
+import { BrandSwitch } from './BrandSwitch';
+import { CoverSheet } from './CoverSheet';
+import { LookPickers } from './LookPickers';
+import { Miniature } from './Miniature';
+import { SelectionLimits } from './SelectionLimits';
+
+interface Props {
+  editor: GalleryEditor;
+  gallery: Gallery;
+  files: readonly FileItem[];
+  commands: GalleryCommands;
+}
+
+export function DesignTab({ editor, gallery, files, commands }: Props): ReactNode {
+  const { t } = useTranslation(['galleries', 'common']);
+  const isWide = useIsWide();
+  const attempt = useAttempt();
+  const [choosingCover, setChoosingCover] = useState(false);
+  const cover = coverOf(gallery, useLibrary(gallery.workspaceId));
+  const isOwner = editor.open.workspace.role === 'owner';
+  const showsBrand = useProfile().plan === 'pro' && isOwner && gallery.showBrand;
+  const { data: brand } = useBrand();
+
+  const restyle = (change: Partial<GalleryDesign>): void => attempt(() => editor.restyle(change));
+  const editNote = (): unknown =>
+    prompt({
+      title: t('design.note'),
+      message: t('design.noteMessage'),
+      label: t('design.note'),
+      initialValue: gallery.note,
+      schema: galleryNote,
+      input: { multiline: true },
+      confirmLabel: t('common:save'),
+      onSubmit: (note) => editor.restyle({ note }),
+    });
+
+  return (
+    <ScreenScroll>
+      <Stack gap={isWide ? 'xxl' : 'lg'} style={isWide && styles.columns}>
+        <Stack grow={isWide} style={styles.miniature}>
+          <Miniature
+            gallery={gallery}
+            cover={cover}
+            files={files}
+            brand={showsBrand ? brand : undefined}
+          />
+        </Stack>
+        <Stack grow={isWide} gap="lg">
+          <LookPickers gallery={gallery} onChange={restyle} />
+          <Field label={t('design.page')}>
+            <Group>
+              {cover && (
+                <SettingRow
+                  icon="image-outline"
+                  label={t('design.cover')}
+                  value={cover.name}
+                  onPress={() => setChoosingCover(true)}
+                />
+              )}
+              <SettingRow
+                icon="text-outline"
+                label={t('design.title')}
+                value={gallery.title}
+                onPress={commands.rename}
+              />
+              <SettingRow
+                icon="chatbox-outline"
+                label={t('design.note')}
+                value={t(gallery.note ? 'design.written' : 'design.none')}
+                onPress={editNote}
+              />
+              <BrandSwitch
+                isOwner={isOwner}
+                value={gallery.showBrand}
+                onChange={(showBrand) => restyle({ showBrand })}
+              />
+            </Group>
+          </Field>
+          <SelectionLimits editor={editor} gallery={gallery} />
+          {!isWide && (
+            <Button
+              variant="secondary"
+              icon="eye-outline"
+              label={t('design.preview')}
+              busy={commands.isOpeningPreview}
+              onPress={commands.preview}
+            />
+          )}
+        </Stack>
+      </Stack>
+      {choosingCover && cover && (
+        <CoverSheet
+          files={files}
+          cover={cover}
+          focalPoint={gallery.focalPoint}
+          onSave={restyle}
+          onClosed={() => setChoosingCover(false)}
+        />
+      )}
+    </ScreenScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', maxWidth: size.wide + size.sidebar },
+  miniature: { width: '100%', maxWidth: 2 * size.sidebar, marginHorizontal: 'auto' },
+});

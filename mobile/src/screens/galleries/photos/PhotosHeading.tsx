@@ -1,0 +1,63 @@
+import { ORDERS, orderBy } from '@glassine/core/galleries/arrangement';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonFace, pillTarget } from '../../../components/controls/Button';
+import { Menu } from '../../../components/controls/Menu';
+import { toast } from '../../../components/feedback/toast';
+import { useScreenLayout } from '../../../components/screen/screenLayout';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { space } from '../../../theme';
+import { selectionOf } from '../../library/selection';
+import type { Photos } from './usePhotos';
+
+export function PhotosHeading({
+  photos: { editor, query, files, selection, change },
+}: {
+  photos: Photos;
+}): ReactNode {
+  const { t } = useTranslation('galleries');
+  const { side } = useScreenLayout();
+  const current = query.data?.order;
+  if (!current || files.length === 0) return null;
+
+  const orders = ORDERS.map((order) => ({
+    label: t(`order.${order}`),
+    checked: order === current,
+    onSelect() {
+      const losesHandwork = current === 'manual' && order !== 'manual';
+      change(
+        (now, library) => orderBy(now, library, order),
+        losesHandwork ? t('order.changed') : undefined,
+      );
+      if (order === 'manual') toast.info(t('order.manualHint'));
+    },
+  }));
+  const orderLabel = t(`order.${current}`);
+
+  return (
+    <Stack
+      row
+      wrap
+      gap="sm"
+      style={{ paddingHorizontal: side, paddingTop: space.xs, paddingBottom: space.md }}
+    >
+      <Text color="muted" style={{ flexGrow: 1 }}>
+        {t('photoCount', { count: files.length })}
+      </Text>
+      {editor.canEdit && (
+        <Stack row gap="sm">
+          <Menu label={t('order.label', { order: orderLabel })} items={orders} style={pillTarget}>
+            <ButtonFace small variant="secondary" icon="swap-vertical" label={orderLabel} />
+          </Menu>
+          <Button
+            small
+            variant="secondary"
+            label={t(selection.isActive ? 'photos.selectAll' : 'photos.select')}
+            onPress={() => selection.set(selectionOf(selection.isActive ? files : []))}
+          />
+        </Stack>
+      )}
+    </Stack>
+  );
+}

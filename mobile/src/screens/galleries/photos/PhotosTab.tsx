@@ -1,0 +1,90 @@
+import type { Item } from '@glassine/core/library/item';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Pending } from '../../../components/feedback/Pending';
+import { useScreenLayout } from '../../../components/screen/screenLayout';
+import { ScreenList } from '../../../components/screen/ScreenList';
+import { useIsWide } from '../../../theme';
+import type { CellState } from '../../library/grid/cellControls';
+import { gridRows, measureGrid, type Grid, type GridRow } from '../../library/grid/gridRows';
+import { GridRowView } from '../../library/grid/GridRowView';
+import { GridSkeleton } from '../../library/grid/GridSkeleton';
+import { PhotosHeading } from './PhotosHeading';
+import { SectionHeading } from './SectionHeading';
+import { usePhotoActions } from './usePhotoActions';
+import { usePhotoControls } from './usePhotoControls';
+import type { Photos, ShownSection } from './usePhotos';
+
+type Line = GridRow | { key: string; shape: 'heading'; section: ShownSection };
+
+function linesOf(section: ShownSection, grid: Grid): Line[] {
+  const { name, files } = section;
+  const rows = gridRows(files, 'grid', grid).map((row) => ({ ...row, key: `${row.key} ${name}` }));
+  return name ? [{ key: `heading ${name}`, shape: 'heading', section }, ...rows] : rows;
+}
+
+function Placeholder({
+  photos: { editor, query, isLoaded, setErrand },
+  grid,
+}: {
+  photos: Photos;
+  grid: Grid;
+}): ReactNode {
+  const { t } = useTranslation('galleries', { keyPrefix: 'photos' });
+  if (!isLoaded)
+    return query.error ? <Pending query={query} /> : <GridSkeleton track={grid.tile} />;
+  const add = { label: t('add'), onPress: () => setErrand({ kind: 'add' }) };
+  return (
+    <EmptyState
+      icon="images-outline"
+      title={t('emptyTitle')}
+      {...(editor.canEdit && { message: t('emptyMessage'), action: add })}
+    />
+  );
+}
+
+export function PhotosTab({ photos }: { photos: Photos }): ReactNode {
+  const { sections, selection, query } = photos;
+  const { width, side } = useScreenLayout();
+  const isWide = useIsWide();
+  const list = useRef<FlashListRef<Line>>(null);
+  const grid = useMemo(() => measureGrid(width, side, isWide), [width, side, isWide]);
+  const lines = useMemo(
+    () => sections.flatMap((section) => linesOf(section, grid)),
+    [sections, grid],
+  );
+  const selectionMenu = usePhotoActions(photos).menuFor(selection.items);
+
+  const controls = usePhotoControls(photos, (fileId) => {
+    const index = lines.findIndex(
+      (line) => line.shape !== 'heading' && line.items.some(({ id }) => id === fileId),
+    );
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  });
+  const stateOf = ({ id }: Item): CellState => ({
+    selected: selection.isActive ? selection.has(id) : undefined,
+    menu: selection.has(id) ? selectionMenu : undefined,
+  });
+
+  return (
+    <ScreenList
+      ref={list}
+      bleed
+      data={lines}
+      keyExtractor={({ key }) => key}
+      getItemType={({ shape }) => shape}
+      renderItem={({ item: line }) =>
+        line.shape === 'heading' ? (
+          <SectionHeading photos={photos} section={line.section} />
+        ) : (
+          <GridRowView row={line} grid={grid} controls={controls} stateOf={stateOf} />
+        )
+      }
+      onRefresh={() => query.refetch({ throwOnError: true })}
+      ListHeaderComponent={<PhotosHeading photos={photos} />}
+      ListEmptyComponent={<Placeholder photos={photos} grid={grid} />}
+    />
+  );
+}

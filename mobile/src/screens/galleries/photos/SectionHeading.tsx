@@ -1,0 +1,103 @@
+import {
+  NO_SECTION,
+  removeFiles,
+  renameSection,
+  sectionName,
+  shiftSection,
+} from '@glassine/core/galleries/arrangement';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { MenuButton } from '../../../components/controls/Menu';
+import { useScreenLayout } from '../../../components/screen/screenLayout';
+import { prompt } from '../../../components/sheet/ask';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import type { MenuItem } from '../../../services/types/views';
+import { size, space } from '../../../theme';
+import type { Photos, ShownSection } from './usePhotos';
+
+export function SectionHeading({
+  photos: { editor, sections, change },
+  section: { name, files },
+}: {
+  photos: Photos;
+  section: ShownSection;
+}): ReactNode {
+  const { t } = useTranslation(['galleries', 'common']);
+  const { side } = useScreenLayout();
+  const names = sections.map((section) => section.name).filter(Boolean);
+
+  const rename = (to: string): void => change((now) => renameSection(now, name, to));
+  const shift = (step: -1 | 1): void => change((now) => shiftSection(now, name, step));
+  const askName = {
+    title: t('sections.rename'),
+    label: t('sections.name'),
+    initialValue: name,
+    schema: sectionName,
+    confirmLabel: t('common:save'),
+  };
+  const menu: MenuItem[] = [
+    {
+      label: t('sections.rename'),
+      icon: 'pencil-outline',
+      onSelect: () => void prompt({ ...askName, onSubmit: rename }),
+    },
+    {
+      label: t('sections.up'),
+      icon: 'arrow-up-outline',
+      disabled: names[0] === name,
+      onSelect: () => shift(-1),
+    },
+    {
+      label: t('sections.down'),
+      icon: 'arrow-down-outline',
+      disabled: names.at(-1) === name,
+      onSelect: () => shift(1),
+    },
+    {
+      label: t('sections.dissolve'),
+      icon: 'text-outline',
+      onSelect: () =>
+        change((now) => renameSection(now, name, NO_SECTION), t('sections.dissolved')),
+    },
+    {
+      label: t('sections.remove'),
+      icon: 'remove-circle-outline',
+      destructive: true,
+      onSelect: () =>
+        change(
+          (now) =>
+            removeFiles(
+              now,
+              files.map(({ id }) => id),
+            ),
+          t('photos.removed', { count: files.length }),
+        ),
+    },
+  ];
+
+  return (
+    <Stack
+      row
+      gap="sm"
+      style={[styles.heading, { paddingLeft: side, paddingRight: side - space.sm }]}
+    >
+      <Stack row grow gap="sm" style={styles.words}>
+        <Text role="heading" aria-level={2} variant="section" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        <Text color="faint">{files.length}</Text>
+      </Stack>
+      {editor.canEdit && (
+        <MenuButton color="muted" label={t('sections.actions', { name })} items={menu} />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minHeight: size.row, paddingTop: space.sm },
+  words: { alignItems: 'baseline' },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,125 @@
+import {
+  NO_SECTION,
+  moveToSection,
+  removeFiles,
+  sectionName,
+} from '@glassine/core/galleries/arrangement';
+import { CENTRE } from '@glassine/core/galleries/cover';
+import { isFile, type FileItem, type Item } from '@glassine/core/library/item';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../../components/feedback/toast';
+import { prompt } from '../../../components/sheet/ask';
+import type { MenuItem } from '../../../services/types/views';
+import { useAttempt } from '../../../state/library/useAttempt';
+import { useUploads } from '../../../state/uploads/useUploads';
+import type { ViewerAction } from '../../../state/viewer/useViewer';
+import { selectionOf } from '../../library/selection';
+import type { Photos } from './usePhotos';
+
+interface PhotoActions {
+  place(items: readonly Item[]): ViewerAction;
+  /** Everything that can be done to these photos. */
+  menuFor(items: readonly Item[]): ViewerAction[];
+  sectionsFor(items: readonly Item[]): MenuItem[];
+  replace(oldFileId: string, newFileId: string): void;
+}
+
+const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
+
+export function usePhotoActions({
+  editor,
+  sections,
+  selection,
+  setErrand,
+  stopSelecting,
+  change,
+}: Photos): PhotoActions {
+  const { t } = useTranslation(['galleries', 'common']);
+  const attempt = useAttempt();
+  const uploads = useUploads();
+
+  const announce = (message: string, edit: () => Promise<unknown>): void => {
+    stopSelecting();
+    attempt(() => edit().then(() => toast.success(message)));
+  };
+
+  const replace = (oldFileId: string, newFileId: string): void =>
+    announce(t('photos.replaced'), () => editor.replace({ oldFileId, newFileId }));
+
+  async function uploadReplacement({ id, workspaceId, parentId }: FileItem): Promise<void> {
+    const [newId, another] = await uploads.pick('photos', { workspaceId, folderId: parentId });
+    if (another) toast.info(t('photos.oneReplacement'));
+    else if (newId) replace(id, newId);
+  }
+
+  const place = (items: readonly Item[]): ViewerAction => ({
+    label: t('photos.place'),
+    icon: 'move-outline',
+    onSelect() {
+      selection.set(selectionOf(items));
+      setErrand({ kind: 'place' });
+    },
+  });
+
+  const remove = (items: readonly Item[]): ViewerAction => ({
+    label: t('photos.remove'),
+    icon: 'remove-circle-outline',
+    destructive: true,
+    onSelect: () =>
+      change((now) => removeFiles(now, idsOf(items)), t('photos.removed', { count: items.length })),
+  });
+
+  function forOne(file: FileItem): ViewerAction[] {
+    const cover: ViewerAction = {
+      label: t('photos.useAsCover'),
+      icon: 'image-outline',
+      onSelect: () =>
+        announce(t('photos.coverSet'), () =>
+          editor.restyle({ coverFileId: file.id, focalPoint: CENTRE }),
+        ),
+    };
+    return [
+      ...(file.previewBytes === null ? [] : [cover]),
+      {
+        label: t('photos.replace'),
+        icon: 'swap-horizontal-outline',
+        onSelect: () => setErrand({ kind: 'replace', file }),
+      },
+      {
+        label: t('photos.replaceByUpload'),
+        icon: 'cloud-upload-outline',
+        onSelect: () => attempt(() => uploadReplacement(file)),
+      },
+    ];
+  }
+
+  function sectionsFor(items: readonly Item[]): MenuItem[] {
+    const moveTo = (name: string): void =>
+      change((now, library) => moveToSection(now, library, idsOf(items), name));
+    const names = new Set([NO_SECTION, ...sections.map(({ name }) => name)]);
+    const ask = {
+      title: t('sections.create'),
+      label: t('sections.name'),
+      schema: sectionName,
+      confirmLabel: t('common:save'),
+    };
+    return [
+      {
+        label: t('sections.create'),
+        icon: 'add',
+        onSelect: () => void prompt({ ...ask, onSubmit: moveTo }),
+      },
+      ...Array.from(names, (name) => ({
+        label: name || t('sections.none'),
+        onSelect: () => moveTo(name),
+      })),
+    ];
+  }
+
+  function menuFor(items: readonly Item[]): ViewerAction[] {
+    const [first, second] = items;
+    return [...(isFile(first) && !second ? forOne(first) : []), place(items), remove(items)];
+  }
+
+  return { place, menuFor, sectionsFor, replace };
+}

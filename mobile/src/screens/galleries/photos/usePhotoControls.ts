@@ -1,0 +1,48 @@
+import { moveOnto } from '@glassine/core/galleries/arrangement';
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useViewer } from '../../../state/viewer/useViewer';
+import type { CellControls } from '../../library/grid/cellControls';
+import { extendedTo, toggled } from '../../library/selection';
+import { usePhotoActions } from './usePhotoActions';
+import type { Photos } from './usePhotos';
+
+/** What presses on the tiles do. It keeps its identity, so that selecting one tile redraws no other. */
+export function usePhotoControls(photos: Photos, onShow: (fileId: string) => void): CellControls {
+  const { canEdit } = photos.editor;
+  const current = { ...photos, ...usePhotoActions(photos), viewer: useViewer(), onShow };
+  const latest = useRef(current);
+  useLayoutEffect(() => {
+    latest.current = current;
+  });
+
+  return useMemo(() => {
+    const onCheck: CellControls['onPress'] = ({ id }, { shift }) => {
+      const { selection, files } = latest.current;
+      selection.set((old) => (shift ? extendedTo(old, id, files) : toggled(old, id)));
+    };
+
+    const onPress: CellControls['onPress'] = (item, held) => {
+      const { selection, errand, files, viewer, change, menuFor, onShow } = latest.current;
+      if (errand?.kind === 'place')
+        change((now) =>
+          moveOnto(
+            now,
+            selection.items.map(({ id }) => id),
+            item.id,
+          ),
+        );
+      else if (canEdit && (selection.isActive || held.shift || held.command)) onCheck(item, held);
+      else
+        viewer.open({
+          files,
+          fileId: item.id,
+          onShow,
+          actions: (file) => (canEdit ? menuFor([file]) : []),
+        });
+    };
+
+    return canEdit
+      ? { onPress, onCheck, menuFor: (item) => latest.current.menuFor([item]) }
+      : { onPress };
+  }, [canEdit]);
+}

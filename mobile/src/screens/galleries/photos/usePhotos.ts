@@ -1,0 +1,83 @@
+import { restore, type Arrangement } from '@glassine/core/galleries/arrangement';
+import type { Rearrange } from '@glassine/core/galleries/editGallery';
+import { isFile, type FileItem } from '@glassine/core/library/item';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../../components/feedback/toast';
+import { useArrangement } from '../../../state/galleries/useGalleries';
+import type { GalleryEditor } from '../../../state/galleries/useGalleryEditor';
+import { useAttempt } from '../../../state/library/useAttempt';
+import { useLibrary } from '../../../state/library/useLibrary';
+import { useSelection, type FolderSelection } from '../../library/useSelection';
+
+export interface ShownSection {
+  name: string;
+  files: FileItem[];
+}
+
+/** What the editor is waiting for a choice about. */
+type Errand = { kind: 'add' } | { kind: 'place' } | { kind: 'replace'; file: FileItem };
+
+/** The state of the Photos tab, which its grid, its bar and its pickers share. */
+export interface Photos {
+  editor: GalleryEditor;
+  query: UseQueryResult<Arrangement>;
+  isLoaded: boolean;
+  sections: ShownSection[];
+  files: FileItem[];
+  selection: FolderSelection;
+  errand: Errand | null;
+  setErrand(errand: Errand | null): void;
+  stopSelecting(): void;
+  /** With a message, it is announced with Undo. */
+  change(rearrange: Rearrange, message?: string): void;
+}
+
+export function usePhotos(editor: GalleryEditor, galleryId: string): Photos {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const library = useLibrary(editor.open.workspace.id);
+  const query = useArrangement(editor.open, galleryId);
+  const { data: arrangement } = query;
+  const [errand, setErrand] = useState<Errand | null>(null);
+
+  const sections = useMemo(
+    () =>
+      (arrangement?.sections ?? [])
+        .map(({ name, fileIds }) => ({
+          name,
+          files: fileIds.map((id) => library.get(id)).filter(isFile),
+        }))
+        .filter(({ files }) => files.length > 0),
+    [arrangement, library],
+  );
+  const files = useMemo(() => sections.flatMap((section) => section.files), [sections]);
+  const selection = useSelection(files);
+  if (errand?.kind === 'place' && !selection.isActive) setErrand(null);
+
+  const stopSelecting = (): void => selection.set(null);
+
+  function change(rearrange: Rearrange, message?: string): void {
+    stopSelecting();
+    attempt(async () => {
+      const earlier = await editor.rearrange(rearrange);
+      const undo = (): void => change((now) => restore(now, earlier));
+      if (message) toast.success(message, { action: { label: t('undo'), onPress: undo } });
+    });
+  }
+
+  const isLoaded = Boolean(arrangement) && library.isComplete;
+  return {
+    editor,
+    query,
+    isLoaded,
+    sections,
+    files,
+    selection,
+    errand,
+    setErrand,
+    stopSelecting,
+    change,
+  };
+}

@@ -1,0 +1,99 @@
+import { galleryTitle, type Gallery } from '@glassine/core/galleries/gallery';
+import { isWorking } from '@glassine/core/sharing/linkStatus';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../components/feedback/toast';
+import { confirm, prompt } from '../../components/sheet/ask';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { MenuItem } from '../../services/types/views';
+import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
+import type { GalleryEditor } from '../../state/galleries/useGalleryEditor';
+import { useAttempt } from '../../state/library/useAttempt';
+import { useLinks } from '../../state/sharing/useLinks';
+import { useShare } from '../../state/sharing/useShare';
+
+export interface GalleryCommands {
+  publish(): void;
+  share(): void;
+  preview(): void;
+  rename(): void;
+  isOpeningPreview: boolean;
+  menu: MenuItem[];
+}
+
+export function useGalleryCommands(editor: GalleryEditor, gallery: Gallery): GalleryCommands {
+  const { t } = useTranslation(['galleries', 'common']);
+  const navigation = useAppNavigation();
+  const attempt = useAttempt();
+  const openShareSheet = useShare();
+  const openAsOwner = useOpenAsOwner();
+  const { refetch: fetchLinks } = useLinks();
+  const previewing = useMutation({ mutationFn: editor.previewUrl });
+
+  const share = (): void => openShareSheet(gallery);
+  const preview = (): void => attempt(() => previewing.mutateAsync().then(openAsOwner));
+
+  async function publish(): Promise<void> {
+    const { data: links = [] } = await fetchLinks({ throwOnError: true });
+    if (!links.some((link) => link.firstTargetId === gallery.id && isWorking(link, Date.now())))
+      return share();
+    await editor.setPublished(true);
+    toast.success(t('actions.republished'));
+  }
+
+  const rename = (): unknown =>
+    prompt({
+      title: t('actions.rename'),
+      label: t('design.title'),
+      initialValue: gallery.title,
+      schema: galleryTitle,
+      confirmLabel: t('common:save'),
+      onSubmit: (title) => editor.restyle({ title }),
+    });
+
+  const isSure = (action: 'unpublish' | 'delete'): Promise<boolean> =>
+    confirm({
+      title: t(`actions.${action}Title`),
+      message: t(`actions.${action}Message`),
+      confirmLabel: t(`actions.${action}`),
+      destructive: true,
+    });
+
+  async function unpublish(): Promise<void> {
+    if (!(await isSure('unpublish'))) return;
+    await editor.setPublished(false);
+    toast.success(t('actions.unpublished'));
+  }
+
+  async function remove(): Promise<void> {
+    if (!(await isSure('delete'))) return;
+    await editor.remove();
+    navigation.goBack();
+    toast.success(t('actions.deleted'));
+  }
+
+  const whenPublished: MenuItem[] = [
+    { label: t('actions.share'), icon: 'share-outline', onSelect: share },
+    { label: t('actions.unpublish'), icon: 'eye-off-outline', onSelect: () => attempt(unpublish) },
+  ];
+  const menu: MenuItem[] = [
+    { label: t('actions.preview'), icon: 'eye-outline', onSelect: preview },
+    { label: t('actions.rename'), icon: 'pencil-outline', onSelect: rename },
+    ...(gallery.publishedAt === null ? [] : whenPublished),
+    {
+      label: t('actions.delete'),
+      icon: 'trash-outline',
+      destructive: true,
+      onSelect: () => attempt(remove),
+    },
+  ];
+
+  return {
+    publish: () => attempt(publish),
+    share,
+    preview,
+    rename,
+    menu,
+    isOpeningPreview: previewing.isPending,
+  };
+}

@@ -1,0 +1,82 @@
+import { endOfDay } from '@glassine/core/sharing/expiry';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import { errorMessage } from '../../components/feedback/errorMessage';
+import { FieldNote } from '../../components/form/Field';
+import { Icon } from '../../components/Icon';
+import { Sheet } from '../../components/sheet/Sheet';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useLibrary } from '../../state/library/useLibrary';
+import { useAskForPush } from '../../state/notifications/useAskForPush';
+import { useCreateLink } from '../../state/sharing/useCreateLink';
+import type { Shareable } from '../../state/sharing/useShare';
+import { space } from '../../theme';
+import { describeSubject } from './describeSubject';
+import { LinkFields } from './form/LinkFields';
+import { useLinkForm } from './form/useLinkForm';
+import { LinkReady } from './LinkReady';
+import { TargetPicture } from './TargetPicture';
+
+const DEFAULT_DAYS = 30;
+
+interface Props {
+  open: OpenWorkspace;
+  subject: Shareable;
+  onClosed(): void;
+}
+
+export function ShareSheet({ open, subject, onClosed }: Props): ReactNode {
+  const { t } = useTranslation(['sharing', 'common']);
+  const [visible, setVisible] = useState(true);
+  const askForPush = useAskForPush();
+  const { name, heading, facts, item, publishes } = describeSubject(
+    subject,
+    useLibrary(open.workspace.id),
+  );
+  const expiresAt = endOfDay(open.clock.now(), DEFAULT_DAYS);
+  const form = useLinkForm({ recipients: [], expiresAt, allowDownload: true, hasPasscode: false });
+  const [recipients, typed, passcode] = form.watch(['recipients', 'typed', 'passcode']);
+  const { data: link, error, isPending, mutate } = useCreateLink(open, subject);
+  const close = (): void => setVisible(false);
+
+  const formFooter = (
+    <>
+      {error ? (
+        <FieldNote error={errorMessage(error)} />
+      ) : (
+        <Stack row center gap="xs">
+          <Icon name="lock-closed" size={space.md} color="faint" />
+          <Text variant="detail" color="faint">
+            {t('sheet.promise')}
+          </Text>
+        </Stack>
+      )}
+      <Button
+        label={t(publishes ? 'sheet.createAndPublish' : 'sheet.create')}
+        busy={isPending}
+        onPress={form.handleSubmit(({ hasPasscode, ...settings }) => mutate(settings))}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      visible={visible}
+      title={link ? t(publishes ? 'sheet.published' : 'sheet.ready') : heading}
+      subtitle={link ? name : facts}
+      leading={<TargetPicture item={item} />}
+      dirty={!link && Boolean(recipients.length || typed || passcode)}
+      footer={link ? <Button label={t('common:done')} onPress={close} /> : formFooter}
+      onClose={close}
+      onClosed={() => {
+        onClosed();
+        if (link && publishes) askForPush();
+      }}
+    >
+      {link ? <LinkReady title={name} link={link} /> : <LinkFields control={form.control} />}
+    </Sheet>
+  );
+}

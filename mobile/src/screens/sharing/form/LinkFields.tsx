@@ -1,0 +1,69 @@
+import { plainLine } from '@glassine/core/api/fields';
+import { passcode } from '@glassine/core/api/visitors';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Group } from '../../../components/content/Card';
+import { SettingRow } from '../../../components/rows/SettingRow';
+import { SwitchRow } from '../../../components/rows/SwitchRow';
+import { prompt } from '../../../components/sheet/ask';
+import { ExpiryField } from '../ExpiryField';
+import { RecipientsField } from './RecipientsField';
+import type { LinkFormControl } from './useLinkForm';
+
+const passcodeOrNone = plainLine(Infinity).superRefine((text, context) => {
+  const [issue] = (text && passcode.safeParse(text).error?.issues) || [];
+  if (issue) context.addIssue(issue.message);
+});
+
+function PasscodeRow({ control }: { control: LinkFormControl }): ReactNode {
+  const { t } = useTranslation(['sharing', 'common']);
+  const code = useController({ control, name: 'passcode' }).field;
+  const hasCode = useController({ control, name: 'hasPasscode' }).field;
+
+  const ask = (): unknown =>
+    prompt({
+      title: t('passcode.title'),
+      message: t('passcode.message'),
+      label: t('passcode.label'),
+      initialValue: code.value ?? '',
+      schema: passcodeOrNone,
+      input: { autoCapitalize: 'none', autoCorrect: false },
+      confirmLabel: t('common:done'),
+      onSubmit(text) {
+        code.onChange(text || null);
+        hasCode.onChange(text !== '');
+      },
+    });
+
+  return (
+    <SettingRow
+      icon="keypad-outline"
+      label={t('passcode.label')}
+      value={code.value ?? t(hasCode.value ? 'passcode.set' : 'passcode.none')}
+      onPress={ask}
+    />
+  );
+}
+
+export function LinkFields({ control }: { control: LinkFormControl }): ReactNode {
+  const { t } = useTranslation('sharing');
+  const expiry = useController({ control, name: 'expiresAt' }).field;
+  const downloads = useController({ control, name: 'allowDownload' }).field;
+  return (
+    <>
+      <RecipientsField control={control} />
+      <ExpiryField label={t('expiry.label')} value={expiry.value} onChange={expiry.onChange} />
+      <Group>
+        <SwitchRow
+          icon="download-outline"
+          label={t('downloads.allow')}
+          hint={downloads.value ? undefined : t('downloads.offHint')}
+          value={downloads.value}
+          onChange={downloads.onChange}
+        />
+        <PasscodeRow control={control} />
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { linkSettings } from '@glassine/core/api/sharing';
+import { parseRecipients } from '@glassine/core/sharing/recipients';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
+import * as z from 'zod';
+import { i18n } from '../../../locales/i18n';
+
+// `typed` is what has not become a chip yet, and counts all the same. `hasPasscode` with no
+// `passcode` means the link's present one, which cannot be read back.
+const settled = linkSettings.extend({ hasPasscode: z.boolean() });
+
+const schema = settled
+  .extend({ typed: z.string() })
+  .transform(({ typed, ...values }, context) => {
+    const {
+      addresses,
+      rejected: [text],
+    } = parseRecipients(typed);
+    if (text !== undefined) {
+      context.addIssue({
+        code: 'custom',
+        path: ['typed'],
+        message: i18n.t('sharing:recipients.invalid', { text }),
+      });
+    }
+    return { ...values, recipients: [...new Set([...values.recipients, ...addresses])] };
+  })
+  .pipe(settled);
+
+type Entered = z.input<typeof schema>;
+
+export type LinkFormValues = z.output<typeof schema>;
+export type LinkFormControl = Control<Entered, unknown, LinkFormValues>;
+
+export function useLinkForm(
+  initial: Omit<LinkFormValues, 'passcode'>,
+): UseFormReturn<Entered, unknown, LinkFormValues> {
+  const { recipients, expiresAt, allowDownload, hasPasscode } = initial;
+  return useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { recipients, expiresAt, allowDownload, hasPasscode, passcode: null, typed: '' },
+  });
+}

@@ -1,0 +1,57 @@
+import { SECOND } from '@glassine/core/clock';
+import type { Arrangement } from '@glassine/core/galleries/arrangement';
+import type { Gallery } from '@glassine/core/galleries/gallery';
+import { loadContents, loadGalleries } from '@glassine/core/galleries/loadGalleries';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useAccount } from '../accounts/useAccount';
+import { useWorkspaces } from '../workspaces/useWorkspace';
+
+export const GALLERIES = { queryKey: ['galleries'] };
+export const GALLERY_LISTS = { queryKey: ['galleries', 'list'] };
+export const GALLERY_EDITS = { mutationKey: ['galleries'] };
+
+export const arrangementKey = (galleryId: string): string[] => ['galleries', 'files', galleryId];
+
+/** The galleries of every workspace, or of the one named, last changed first. */
+export function useGalleries(workspaceId?: string): UseQueryResult<Gallery[]> {
+  const account = useAccount();
+  const workspaces = useWorkspaces();
+  const wanted = workspaceId ? [workspaceId] : workspaces.map(({ id }) => id);
+  return useQuery({
+    queryKey: [
+      ...GALLERY_LISTS.queryKey,
+      workspaces.map(({ id, keyring }) => [id, keyring.keyVersion]),
+    ],
+    staleTime: 5 * SECOND,
+    placeholderData: keepPreviousData,
+    async queryFn() {
+      const lists = await Promise.all(
+        workspaces.map((workspace) => loadGalleries({ account, workspace })),
+      );
+      return lists.flat().sort((a, b) => b.updatedAt - a.updatedAt);
+    },
+    select: (all) => all.filter((gallery) => wanted.includes(gallery.workspaceId)),
+  });
+}
+
+export function useArrangement(
+  open: OpenWorkspace,
+  galleryId: string,
+): UseQueryResult<Arrangement> {
+  return useQuery({
+    queryKey: arrangementKey(galleryId),
+    queryFn: async () => (await loadContents(open, galleryId)).arrangement,
+  });
+}
+
+/** Waits for the last edit in flight, since an earlier answer would undo on screen what is still to be saved. */
+export async function refreshGalleries(queryClient: QueryClient, ownEdits = 0): Promise<void> {
+  if (queryClient.isMutating(GALLERY_EDITS) <= ownEdits)
+    await queryClient.invalidateQueries(GALLERIES);
+}

@@ -1,0 +1,113 @@
+import { deleteGallery, putGalleryPublished } from '@glassine/core/api/galleries';
+import { PREVIEW_LINK_MS } from '@glassine/core/api/sharing';
+import type { Arrangement } from '@glassine/core/galleries/arrangement';
+import {
+  rearrangeGallery,
+  replacePhoto,
+  replacing,
+  restyleGallery,
+  type Rearrange,
+  type Replacement,
+} from '@glassine/core/galleries/editGallery';
+import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
+import { makePreviewLink } from '@glassine/core/galleries/publishGallery';
+import { isAtLeast } from '@glassine/core/rules/roles';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import {
+  GALLERIES,
+  GALLERY_EDITS,
+  GALLERY_LISTS,
+  arrangementKey,
+  refreshGalleries,
+} from './useGalleries';
+
+export interface GalleryEditor {
+  open: OpenWorkspace;
+  canEdit: boolean;
+  restyle(change: Partial<GalleryDesign>): Promise<unknown>;
+  /** Resolves with the arrangement as it was before. */
+  rearrange(change: Rearrange): Promise<Arrangement>;
+  replace(files: Replacement): Promise<unknown>;
+  setPublished(published: boolean): Promise<unknown>;
+  remove(): Promise<unknown>;
+  /** The address of the real page, once every edit so far is saved. */
+  previewUrl(): Promise<string>;
+}
+
+interface Edit<Result = unknown> {
+  save(): Promise<Result>;
+  show?(): void;
+}
+
+type EditQueue = <Result>(edit: Edit<Result>) => Promise<Result>;
+
+/** Edits show at once, are saved one after another, and are taken back if refused. */
+function useEditQueue(galleryId: string): EditQueue {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...GALLERY_EDITS,
+    scope: { id: galleryId },
+    mutationFn: (edit: Edit) => edit.save(),
+    async onMutate(edit) {
+      await queryClient.cancelQueries(GALLERIES);
+      const before = queryClient.getQueriesData(GALLERIES);
+      edit.show?.();
+      return before;
+    },
+    onError: (_error, _edit, before) =>
+      before?.forEach(([key, data]) => queryClient.setQueryData(key, data)),
+    onSettled: () => void refreshGalleries(queryClient, 1),
+  }).mutateAsync as EditQueue;
+}
+
+export function useGalleryEditor(open: OpenWorkspace, id: string): GalleryEditor {
+  const queryClient = useQueryClient();
+  const queue = useEditQueue(id);
+  const canEdit = isAtLeast(open.workspace.role, 'editor');
+
+  return useMemo(() => {
+    const showDesign = (change: Partial<Gallery>): unknown =>
+      queryClient.setQueriesData<Gallery[]>(GALLERY_LISTS, (all) =>
+        all?.map((gallery) => (gallery.id === id ? { ...gallery, ...change } : gallery)),
+      );
+    const showFiles = (change: Rearrange): unknown =>
+      queryClient.setQueryData<Arrangement>(
+        arrangementKey(id),
+        (old) => old && change(old, open.library),
+      );
+    const { api } = open.account;
+    const params = { id };
+
+    return {
+      open,
+      canEdit,
+      restyle: (change) =>
+        queue({ show: () => showDesign(change), save: () => restyleGallery(open, id, change) }),
+      rearrange: (change) =>
+        queue({ show: () => showFiles(change), save: () => rearrangeGallery(open, id, change) }),
+      replace: (files) =>
+        queue({
+          show: () => showFiles(replacing(files)),
+          save: () => replacePhoto(open, id, files),
+        }),
+      setPublished: (published) =>
+        queue({
+          show: () => showDesign({ publishedAt: published ? open.clock.now() : null }),
+          save: () => api.call(putGalleryPublished, { params, body: { published } }),
+        }),
+      remove: () => queue({ save: () => api.call(deleteGallery, { params }) }),
+      async previewUrl() {
+        const link = queryClient.fetchQuery({
+          queryKey: ['previewLink', id],
+          queryFn: () => makePreviewLink(open, id),
+          staleTime: PREVIEW_LINK_MS / 2,
+          gcTime: PREVIEW_LINK_MS / 2,
+        });
+        const [{ url }] = await Promise.all([link, queue({ save: () => link })]);
+        return url;
+      },
+    };
+  }, [canEdit, id, open, queryClient, queue]);
+}

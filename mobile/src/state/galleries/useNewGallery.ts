@@ -1,0 +1,45 @@
+import { createGallery } from '@glassine/core/galleries/editGallery';
+import { galleryTitle } from '@glassine/core/galleries/gallery';
+import { isFolder, type Item } from '@glassine/core/library/item';
+import { StackActions } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { prompt } from '../../components/sheet/ask';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAttempt } from '../library/useAttempt';
+import { useWorkspaceHub } from '../workspaces/useWorkspace';
+import { GALLERIES } from './useGalleries';
+
+/** Gives the function that asks for a title, makes a draft of these items and opens it. */
+export function useNewGallery(): (items: readonly Item[], title?: string) => void {
+  const { t } = useTranslation('galleries');
+  const hub = useWorkspaceHub();
+  const attempt = useAttempt();
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+
+  return useCallback(
+    (items, suggested) => {
+      const [first, second] = items;
+      const open = first && hub.open(first.workspaceId);
+      if (!first || !open) return;
+      const folder = isFolder(first) && !second ? first : open.library.path(first.parentId).at(-1);
+      attempt(() =>
+        prompt({
+          title: t('create.action'),
+          label: t('design.title'),
+          initialValue: suggested ?? folder?.name,
+          schema: galleryTitle,
+          confirmLabel: t('create.confirm'),
+          async onSubmit(title) {
+            const { id } = await createGallery(open, { title }, items);
+            await queryClient.invalidateQueries(GALLERIES);
+            navigation.dispatch(StackActions.push('Gallery', { id }));
+          },
+        }),
+      );
+    },
+    [attempt, hub, navigation, queryClient, t],
+  );
+}

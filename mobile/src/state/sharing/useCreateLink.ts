@@ -1,0 +1,37 @@
+import type { LinkSettings } from '@glassine/core/api/sharing';
+import { publishWithLink } from '@glassine/core/galleries/publishGallery';
+import { makeLink, type MadeLink } from '@glassine/core/sharing/makeLink';
+import { targetOf } from '@glassine/core/sharing/targetItems';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useServices } from '../../services/useServices';
+import { GALLERIES } from '../galleries/useGalleries';
+import { LINKS } from './useLinks';
+import { isGallery, type Shareable } from './useShare';
+
+export interface CreatedLink extends MadeLink {
+  settings: LinkSettings;
+  /** A browser may refuse the clipboard so long after the press. */
+  copied: boolean;
+}
+
+export function useCreateLink(
+  open: OpenWorkspace,
+  subject: Shareable,
+): UseMutationResult<CreatedLink, Error, LinkSettings> {
+  const queryClient = useQueryClient();
+  const { copyText, haptic } = useServices();
+  return useMutation({
+    async mutationFn(settings) {
+      const link = isGallery(subject)
+        ? await publishWithLink(open, subject.id, settings)
+        : await makeLink(open, targetOf(open.library, subject), settings);
+      const [copying] = await Promise.allSettled([copyText(link.url)]);
+      return { ...link, settings, copied: copying.status === 'fulfilled' };
+    },
+    onSuccess() {
+      haptic('success');
+      for (const queries of [LINKS, GALLERIES]) void queryClient.invalidateQueries(queries);
+    },
+  });
+}

@@ -1,0 +1,31 @@
+import { changeLink, revokeLink, type LinkSettings } from '@glassine/core/api/sharing';
+import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
+import type { MadeLink } from '@glassine/core/sharing/makeLink';
+import { renewLink } from '@glassine/core/sharing/replaceLinks';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { useQueryClient } from '@tanstack/react-query';
+import { LINKS } from './useLinks';
+
+export interface LinkCommands {
+  getUrl(): Promise<string>;
+  change(settings: Partial<LinkSettings>): Promise<unknown>;
+  revoke(): Promise<unknown>;
+  replace(): Promise<MadeLink>;
+}
+
+export function useLinkCommands(open: OpenWorkspace, id: string): LinkCommands {
+  const queryClient = useQueryClient();
+  const { account } = open;
+  const refresh = (): Promise<void> => queryClient.invalidateQueries(LINKS);
+  return {
+    getUrl: () =>
+      queryClient.fetchQuery({
+        queryKey: ['linkUrl', id],
+        queryFn: () => fetchLinkUrl(account, open.workspace, id),
+        staleTime: Infinity,
+      }),
+    change: (body) => account.api.call(changeLink, { params: { id }, body }).then(refresh),
+    revoke: () => account.api.call(revokeLink, { params: { id } }).then(refresh),
+    replace: () => renewLink(open, id).finally(refresh),
+  };
+}

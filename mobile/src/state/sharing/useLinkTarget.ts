@@ -1,0 +1,41 @@
+import { coverOf } from '@glassine/core/galleries/cover';
+import type { Gallery } from '@glassine/core/galleries/gallery';
+import type { Item } from '@glassine/core/library/item';
+import { useTranslation } from 'react-i18next';
+import { useGalleries } from '../galleries/useGalleries';
+import { useLibrary } from '../library/useLibrary';
+import type { SentLink } from './useLinks';
+
+export interface LinkTarget {
+  title: string;
+  /** What stands for the target in a list. */
+  item: Item | undefined;
+  gallery?: Gallery;
+}
+
+export function useLinkTarget({
+  workspaceId,
+  targetType,
+  firstTargetId,
+  targetCount,
+}: SentLink): LinkTarget {
+  const { t } = useTranslation('sharing');
+  const library = useLibrary(workspaceId);
+  const gallery = useGalleries().data?.find(({ id }) => id === firstTargetId);
+  if (targetType === 'gallery') {
+    return {
+      title: gallery?.title ?? t('target.gallery'),
+      item: gallery && coverOf(gallery, library),
+      gallery,
+    };
+  }
+
+  const item = library.get(firstTargetId);
+  if (targetCount === 1) {
+    return { title: item?.name ?? t(`target.${library.isComplete ? 'gone' : targetType}`), item };
+  }
+  const title = item
+    ? t('target.andMore', { name: item.name, count: targetCount - 1 })
+    : t('target.items', { count: targetCount });
+  return { title, item };
+}
