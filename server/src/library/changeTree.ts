@@ -6,9 +6,9 @@ import { requireRole } from '../workspaces/access';
 import { beginChange, type LockedWorkspace } from '../workspaces/beginChange';
 
 export interface TreeChange {
+  ctx: Context;
   tx: Database;
   workspace: LockedWorkspace;
-  now: number;
 }
 
 type Call<Input> = Input & { caller: Caller; params: { id: string } };
@@ -22,7 +22,7 @@ export function changeTree<Input>(
     await requireRole(ctx.db, call.caller, call.params.id, needed);
     await ctx.db.transaction(async (tx) => {
       const workspace = await beginChange(tx, call.params.id);
-      await change({ tx, workspace, now: ctx.clock.now() }, call);
+      await change({ ctx, tx, workspace }, call);
     });
     return {};
   };

@@ -17,7 +17,7 @@ export const NEW_FOLDERS: RateLimit = {
 };
 
 export async function createFolders(
-  { tx, workspace, now }: TreeChange,
+  { ctx, tx, workspace }: TreeChange,
   { body }: EndpointInput<typeof postFolders>,
 ): Promise<void> {
   requireCurrentKey(workspace, body.keyVersion);
@@ -34,7 +34,7 @@ export async function createFolders(
     if (!fitsUnder(parentDepth)) throw tooDeep();
     const depth = parentDepth + 1;
     depths.set(folder.id, depth);
-    const facts = { workspaceId, keyVersion, depth, changeNumber, createdAt: now };
+    const facts = { workspaceId, keyVersion, depth, changeNumber, createdAt: ctx.clock.now() };
     return { ...folder, ...facts, folderKeyWrapped: keyWrapped };
   });
 

@@ -16,7 +16,7 @@ import { beginChange } from '../workspaces/beginChange';
 
 const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
-async function purge({ tx, workspace, now }: TreeChange, ids: string[]): Promise<void> {
+async function purge({ ctx, tx, workspace }: TreeChange, ids: string[]): Promise<void> {
   const goingFrom = (table: typeof folders | typeof files): Promise<string[]> =>
     tx
       .select({ id: table.id })
@@ -38,9 +38,10 @@ async function purge({ tx, workspace, now }: TreeChange, ids: string[]): Promise
 
   await dropFiles(tx, fileIds);
   await tx.delete(folders).where(isAnyOf(folders.id, folderIds));
+  const createdAt = sql.param(ctx.clock.now(), tombstones.createdAt);
   await tx.execute(sql`
     insert into ${tombstones} (workspace_id, change_number, id, created_at)
-    select ${workspace.id}, ${workspace.changeNumber}, id, ${new Date(now).toISOString()}
+    select ${workspace.id}, ${workspace.changeNumber}, id, ${createdAt}
     from unnest(${sql.param([...new Set([...folderIds, ...fileIds])])}::uuid[]) as id`);
 }
 
@@ -65,7 +66,7 @@ function purgeSomeExpired(ctx: Context, workspaceId: string, now: number): Promi
         .limit(MAX_ITEMS_PER_CALL);
       ids.push(...idsOf(expired));
     }
-    await purge({ tx, workspace, now }, ids);
+    await purge({ ctx, tx, workspace }, ids);
     return ids.length;
   });
 }

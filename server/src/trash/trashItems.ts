@@ -6,10 +6,11 @@ import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';
 import type { TreeChange } from '../library/changeTree';
 import { isLive, subtreesOf } from '../library/tree';
+import { closeRequestsInto } from '../requests/closeRequests';
 
 /** Ids that are deleted already are passed over, so two people may delete the same thing. */
 export async function trashItems(
-  { tx, workspace, now }: TreeChange,
+  { ctx, tx, workspace }: TreeChange,
   { body: { ids } }: EndpointInput<typeof postTrash>,
 ): Promise<void> {
   const subtrees = await subtreesOf(tx, workspace.id, ids);
@@ -21,7 +22,7 @@ export async function trashItems(
   const going = sql`unnest(
     ${sql.param(folderIds)}::uuid[], ${sql.param([...goesWith.values()])}::uuid[]
   ) as going (id, with_id)`;
-  const deleted = { deletedAt: now, changeNumber: workspace.changeNumber };
+  const deleted = { deletedAt: ctx.clock.now(), changeNumber: workspace.changeNumber };
   const withFolder = { ...deleted, deletedWithId: sql`going.with_id` };
   await tx
     .update(folders)
@@ -37,4 +38,5 @@ export async function trashItems(
     .update(files)
     .set({ ...deleted, deletedWithId: files.id })
     .where(and(isAnyOf(files.id, ids), isLive(files, workspace.id)));
+  await closeRequestsInto(ctx, tx, folderIds);
 }

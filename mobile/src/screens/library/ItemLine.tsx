@@ -7,9 +7,9 @@ import { formatDate, joinFacts } from '../../locales/format';
 import { useSummary } from '../../state/library/useLibrary';
 import { ItemPicture } from './ItemPicture';
 
-type Props = Partial<ComponentProps<typeof Row>> & { item: Item };
+type Props = Partial<ComponentProps<typeof Row>> & { item: Item; opensViewer?: boolean };
 
-export function ItemLine({ item, ...row }: Props): ReactNode {
+export function ItemLine({ item, opensViewer, ...row }: Props): ReactNode {
   const { t } = useTranslation('library');
   const summary = useSummary(item);
   const facts =
@@ -24,7 +24,7 @@ export function ItemLine({ item, ...row }: Props): ReactNode {
     <Row
       title={item.name}
       subtitle={joinFacts(...facts)}
-      leading={<ItemPicture item={item} />}
+      leading={<ItemPicture item={item} opensViewer={opensViewer} />}
       {...row}
     />
   );

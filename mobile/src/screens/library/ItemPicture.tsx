@@ -6,14 +6,21 @@ import { useSummary } from '../../state/library/useLibrary';
 import { radius, size } from '../../theme';
 import { Thumbnail } from '../previews/Thumbnail';
 
+interface Props {
+  item: Item;
+  /** For a deleted folder, whose contents the tree no longer has. */
+  cover?: FileItem;
+  opensViewer?: boolean;
+}
+
 /** A file's thumbnail, or that of the first photo in a folder. */
-export function ItemPicture({ item, cover }: { item: Item; cover?: FileItem }): ReactNode {
+export function ItemPicture({ item, cover, opensViewer }: Props): ReactNode {
   const summary = useSummary(item);
   const file = item.kind === 'file' ? item : (cover ?? summary?.covers[0]);
   if (!file) return <IconTile icon="folder" size={size.touch} />;
   return (
     <View style={styles.picture}>
-      <Thumbnail file={file} />
+      <Thumbnail file={file} opensViewer={opensViewer && file === item} />
     </View>
   );
 }

@@ -1,15 +1,15 @@
 import { SECOND, systemClock } from '@glassine/core/clock';
 import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState, type RefObject } from 'react';
+import { useEffect, useState } from 'react';
 import type { LibraryStackParams } from '../../navigation/types';
 import { rowHolding, type GridRow } from './grid/gridRows';
+import type { GridRef } from './grid/useBringIntoView';
 
 const LIT_MS = 3 * SECOND;
 
 /** Scrolls to the item named in the route, then drops it from the route. Gives the list's `onLoad`. */
 export function useReveal(
-  list: RefObject<FlashListRef<GridRow> | null>,
+  list: GridRef,
   rows: readonly GridRow[],
   itemId: string | undefined,
 ): () => void {

@@ -5,13 +5,19 @@ import { Text } from '../../../components/Text';
 import { makeStyles, space, useIsWide } from '../../../theme';
 import { Thumbnail } from '../../previews/Thumbnail';
 
+interface Props {
+  file: FileItem;
+  showsName: boolean;
+  opensViewer?: boolean;
+}
+
 /** A file with no picture always shows its name, since nothing else tells it from the next. */
-export function FileTile({ file, showsName }: { file: FileItem; showsName: boolean }): ReactNode {
+export function FileTile({ file, showsName, opensViewer }: Props): ReactNode {
   const styles = useStyles();
   const hasPicture = file.thumbnailBytes !== null;
   return (
     <View style={[styles.tile, useIsWide() && styles.rounded]}>
-      <Thumbnail file={file} />
+      <Thumbnail file={file} opensViewer={opensViewer} />
       {(showsName || !hasPicture) && (
         <View style={[styles.caption, hasPicture && styles.overPhoto]}>
           <Text variant="pill" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>

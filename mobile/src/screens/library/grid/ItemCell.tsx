@@ -29,6 +29,7 @@ function heldKeys({ nativeEvent }: Partial<GestureResponderEvent> = {}): HeldKey
 export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
   const { item, shape, controls, selected, checksApart, lit } = props;
   const { name } = item;
+  const { opensViewer } = controls;
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
   const menu = props.menu ?? controls.menuFor?.(item) ?? [];
@@ -39,10 +40,13 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
   const corner = [styles.control, shape === 'tile' ? styles.topRight : styles.right];
 
   function face(): ReactNode {
-    if (shape === 'line') return <ItemLine item={item} trailing={<View style={styles.room} />} />;
+    if (shape === 'line')
+      return (
+        <ItemLine item={item} opensViewer={opensViewer} trailing={<View style={styles.room} />} />
+      );
     if (item.kind === 'folder')
       return <FolderCard folder={item} hasMark={isSelecting || hovered} />;
-    return <FileTile file={item} showsName={hovered} />;
+    return <FileTile file={item} opensViewer={opensViewer} showsName={hovered} />;
   }
 
   return (

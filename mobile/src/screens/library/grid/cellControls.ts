@@ -12,6 +12,8 @@ export interface CellControls {
   /** Without it, cells offer no check mark of their own. */
   onCheck?(item: Item, held: HeldKeys): void;
   menuFor?(item: Item): MenuItem[];
+  /** The viewer then grows out of these cells' pictures. */
+  opensViewer?: boolean;
 }
 
 export interface CellState {

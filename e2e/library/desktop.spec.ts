@@ -1,0 +1,81 @@
+import { createFolder } from '@glassine/core/library/createFolder';
+import type { Page } from '@playwright/test';
+import { signUp } from '../../dev/testing/accounts';
+import { openWorkspace, pathsOnServer } from '../../dev/testing/library';
+import { numberedFiles, plantFiles } from '../../dev/testing/libraryBulk';
+import type { TestServer } from '../../dev/testing/server';
+import { openApp } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { button, choose, expectItems, folderCard, giveName, heading } from '../support/library';
+
+test.use({ viewport: { width: 1280, height: 800 } });
+
+async function openShoot(page: Page, server: TestServer, photos: number) {
+  const open = await openWorkspace(await signUp(server));
+  const selects = await createFolder(open, null, 'Selects');
+  await plantFiles(server, open, numberedFiles(photos, null));
+  await openApp(page, open.account, '/library');
+  return { open, selects, photo: (number: number) => button(page, `IMG_${number}.jpg`) };
+}
+
+test('a mouse selects, drags into folders and opens menus', async ({ page, server }) => {
+  const { open, selects, photo } = await openShoot(page, server, 6);
+  await photo(1).hover();
+  await page.getByRole('checkbox', { name: 'Select IMG_1.jpg' }).click();
+  await photo(4).click({ modifiers: ['Shift'] });
+  await photo(2).click({ modifiers: ['ControlOrMeta'] });
+  await expect(page.getByText('3 selected')).toBeVisible();
+
+  await photo(3).dragTo(folderCard(page, 'Selects'));
+  await expectItems(page, ['Selects, folder', 'IMG_2.jpg', 'IMG_5.jpg', 'IMG_6.jpg']);
+  await expect(page.getByText('Moved 3 items to Selects')).toBeVisible();
+
+  await folderCard(page, 'Selects').click();
+  await expect(page).toHaveURL(`/library/${selects.id}`);
+  await page.reload();
+  await photo(4).dragTo(button(page, 'Library'));
+  await photo(1).click({ button: 'right' });
+  await choose(page, 'Rename');
+  await giveName(page, 'img_3');
+  await expectItems(page, ['IMG_3.jpg', 'img_3 (2).jpg']);
+  expect(await pathsOnServer(open)).toEqual([
+    'IMG_2.jpg',
+    'IMG_4.jpg',
+    'IMG_5.jpg',
+    'IMG_6.jpg',
+    'Selects',
+    'Selects/IMG_3.jpg',
+    'Selects/img_3 (2).jpg',
+  ]);
+
+  await page.goBack();
+  await expect(heading(page, 'Library')).toBeVisible();
+});
+
+test('the keyboard moves, selects, renames and deletes', async ({ page, server }) => {
+  const { photo } = await openShoot(page, server, 300);
+  const { keyboard } = page;
+  await photo(1).focus();
+  await keyboard.press('ArrowDown');
+  await expect(photo(7)).toBeFocused();
+  await keyboard.press('Shift+ArrowRight');
+  await expect(page.getByText('2 selected')).toBeVisible();
+
+  await keyboard.press('Delete');
+  await expect(photo(8)).toBeHidden();
+  await button(page, 'Undo').click();
+  await expect(photo(8)).toBeVisible();
+
+  await keyboard.press('ControlOrMeta+a');
+  await expect(page.getByText('301 selected')).toBeVisible();
+  await keyboard.press('Escape');
+  await keyboard.press('End');
+  await expect(photo(300)).toBeFocused();
+  await expect(photo(300)).toBeInViewport();
+  await keyboard.press('F2');
+  await giveName(page, 'Last light');
+  await expect(button(page, 'Last light.jpg')).toBeVisible();
+
+  await keyboard.press('/');
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});

@@ -1,0 +1,89 @@
+import type { Item } from '@glassine/core/library/item';
+import { isAtLeast } from '@glassine/core/rules/roles';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../../../components/Icon';
+import type { MenuItem } from '../../../services/types/views';
+import { useSave } from '../../../state/downloads/useSave';
+import { useNewGallery } from '../../../state/galleries/useNewGallery';
+import { useAttempt } from '../../../state/library/useAttempt';
+import { useShare } from '../../../state/sharing/useShare';
+import { useOpenWorkspace, useWorkspace } from '../../../state/workspaces/useWorkspace';
+import { askToRename, deleteWithUndo } from './organise';
+
+const ICONS = {
+  share: 'share-outline',
+  newGallery: 'images-outline',
+  rename: 'pencil-outline',
+  move: 'folder-outline',
+  delete: 'trash-outline',
+} satisfies Record<string, IconName>;
+
+type ActionName = keyof typeof ICONS;
+type Entry = MenuItem & { icon: IconName };
+
+export interface ItemActions {
+  canEdit: boolean;
+  /** Those of the named actions that this member may take on these items. */
+  offered(names: ActionName[], items: readonly Item[]): Entry[];
+  menuFor(items: readonly Item[], organising?: ActionName[]): MenuItem[];
+}
+
+interface Result {
+  actions: ItemActions;
+  /** The items that a destination is being chosen for. */
+  moving: readonly Item[] | undefined;
+  stopMoving(): void;
+}
+
+const soleFolderName = ([first, second]: Item[]): string | undefined =>
+  first?.kind === 'folder' && !second ? first.name : undefined;
+
+export function useItemActions(): Result {
+  const { t } = useTranslation('library');
+  const open = useOpenWorkspace();
+  const canEdit = isAtLeast(useWorkspace().role, 'editor');
+  const attempt = useAttempt();
+  const share = useShare();
+  const newGallery = useNewGallery();
+  const save = useSave();
+  const [moving, move] = useState<readonly Item[]>();
+
+  const actions = useMemo((): ItemActions => {
+    const labels = t('actions', { returnObjects: true });
+    const tasks: Record<ActionName, (items: Item[]) => unknown> = {
+      share,
+      newGallery: (items) => newGallery(items, soleFolderName(items)),
+      rename: ([item]) => item && askToRename(open, item),
+      move,
+      delete: (items) => deleteWithUndo(open, items),
+    };
+
+    function offered(names: ActionName[], items: readonly Item[]): Entry[] {
+      if (!canEdit || items.length === 0) return [];
+      const conditions: Partial<Record<ActionName, boolean>> = {
+        rename: items.length === 1,
+      };
+      return names
+        .filter((name) => conditions[name] ?? true)
+        .map((name) => ({
+          label: labels[name],
+          icon: ICONS[name],
+          destructive: name === 'delete',
+          onSelect: () => attempt(() => tasks[name]([...items])),
+        }));
+    }
+
+    return {
+      canEdit,
+      offered,
+      menuFor: (items, organising = ['rename', 'move', 'delete']) => [
+        ...offered(['share', 'newGallery'], items),
+        ...(items.length > 0 ? save(items) : []),
+        ...offered(organising, items),
+      ],
+    };
+  }, [t, open, canEdit, attempt, share, newGallery, save]);
+
+  return { actions, moving, stopMoving: () => move(undefined) };
+}

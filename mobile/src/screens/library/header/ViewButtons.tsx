@@ -1,0 +1,43 @@
+import { SORT_FIELDS } from '@glassine/core/library/sortItems';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/controls/IconButton';
+import { MenuButton } from '../../../components/controls/Menu';
+import { viewChosen } from '../../../state/library/viewSlice';
+import { useAppDispatch, useAppSelector } from '../../../state/store';
+
+export function ViewButtons(): ReactNode {
+  const { t } = useTranslation('library');
+  const dispatch = useAppDispatch();
+  const { layout, order } = useAppSelector((state) => state.libraryView);
+  const other = layout === 'grid' ? 'list' : 'grid';
+
+  const fields = SORT_FIELDS.map((by) => ({
+    label: t(`sort.${by}.label`),
+    checked: by === order.by,
+    // People who sort by these two are looking for the newest and the largest.
+    onSelect: () =>
+      dispatch(viewChosen({ order: { by, descending: by === 'added' || by === 'size' } })),
+  }));
+  const directions = [false, true].map((descending) => ({
+    label: t(`sort.${order.by}.${descending ? 'descending' : 'ascending'}`),
+    icon: descending ? ('arrow-down' as const) : ('arrow-up' as const),
+    checked: descending === order.descending,
+    onSelect: () => dispatch(viewChosen({ order: { ...order, descending } })),
+  }));
+
+  return (
+    <>
+      <IconButton
+        icon={`${other}-outline`}
+        label={t(`showAs.${other}`)}
+        onPress={() => dispatch(viewChosen({ layout: other }))}
+      />
+      <MenuButton
+        icon="swap-vertical-outline"
+        label={t('sort.label')}
+        items={[...fields, ...directions]}
+      />
+    </>
+  );
+}
