@@ -48,6 +48,7 @@ export async function createDeployment(
   const variables = {
     DATABASE_URL: database.url,
     SERVER_SECRET: randomBytes(32).toString('hex'),
+    RECEIPT_KEY: randomBytes(32).toString('base64'),
     SMTP_URL: sink.smtpUrl,
     MAIL_FROM: 'Glassine <hello@example.com>',
     OBJECTS_DIR: path.join(folder, 'objects'),

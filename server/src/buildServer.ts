@@ -9,6 +9,7 @@ import { createDatabase } from './db/database';
 import { openEventHub } from './events/eventHub';
 import { replyWithError } from './http/errorReply';
 import { logRequests } from './http/logging';
+import { describeApi } from './http/openApi';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { startWorker } from './jobs/worker';
 
@@ -38,6 +39,7 @@ async function createApp(settings: Settings, log: FastifyBaseLogger): Promise<Fa
   app.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
   logRequests(app);
   await addSecurityHeaders(app);
+  await describeApi(app);
   return app;
 }
 

@@ -17,8 +17,10 @@ export interface Route {
   register(app: FastifyInstance, ctx: Context): void;
 }
 
-function schemaOf({ params, query, body, response }: Endpoint): object {
+function schemaOf({ summary, access, params, query, body, response }: Endpoint): object {
   return {
+    summary,
+    security: access === 'public' ? [] : [{ [access]: [] }],
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),

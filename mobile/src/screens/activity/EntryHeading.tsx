@@ -35,7 +35,12 @@ export function EntryHeading({ entry, detail, status }: Props): ReactNode {
   return (
     <Stack row>
       {entry.kind === 'comment' ? (
-        <Photo workspaceId={entry.workspaceId} fileId={entry.fileIds[0]} style={styles.photo} />
+        <Photo
+          opensViewer
+          workspaceId={entry.workspaceId}
+          fileId={entry.fileIds[0]}
+          style={styles.photo}
+        />
       ) : (
         <IconTile {...MARKS[entry.kind]} size={size.touch} />
       )}

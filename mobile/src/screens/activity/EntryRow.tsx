@@ -11,7 +11,6 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatAgo, formatTime, joinFacts } from '../../locales/format';
 import { useCommentText, useResolved } from '../../state/activity/comments';
-import { useGalleries } from '../../state/galleries/useGalleries';
 import { size, space } from '../../theme';
 import { describeSize } from './describeEntry';
 import { EntryHeading } from './EntryHeading';
@@ -72,15 +71,12 @@ function PlainEntry({ entry, gallery, facts, onOpen }: PartProps): ReactNode {
   );
 }
 
-/** `namesGallery` is for a feed that mixes galleries. */
-export function EntryRow({
-  entry,
-  namesGallery,
-}: {
-  entry: ActivityEntry;
+interface Props extends Pick<PartProps, 'entry' | 'gallery'> {
+  /** For a feed that mixes galleries. */
   namesGallery: boolean;
-}): ReactNode {
-  const gallery = useGalleries(entry.workspaceId).data?.find(({ id }) => id === entry.subjectId);
+}
+
+export function EntryRow({ entry, gallery, namesGallery }: Props): ReactNode {
   const open = useOpenEntry(entry, gallery);
   const when = dayjs(entry.updatedAt).isSame(Date.now(), 'day')
     ? formatAgo(entry.updatedAt)

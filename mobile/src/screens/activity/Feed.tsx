@@ -11,6 +11,7 @@ import { formatDay } from '../../locales/format';
 import { useMarkRead, useNews } from '../../state/activity/news';
 import { clientName } from '../../state/activity/useClients';
 import { useFeed, type FeedScope } from '../../state/activity/useFeed';
+import { useGalleries } from '../../state/galleries/useGalleries';
 import { space } from '../../theme';
 import { EntryRow } from './EntryRow';
 
@@ -57,6 +58,7 @@ export function Feed({ scope, clients, onTop, header, footer, empty }: Props): R
   const { t } = useTranslation('activity');
   const { subjectId } = scope;
   const feed = useFeed(scope);
+  const { data: galleries } = useGalleries();
   const markRead = useMarkRead();
   const lines = useMemo(
     () => toLines(feed.data ?? [], clients ?? [], onTop ?? []),
@@ -88,7 +90,12 @@ export function Feed({ scope, clients, onTop, header, footer, empty }: Props): R
             </View>
           )}
           <GroupCell index={index} count={count}>
-            <EntryRow key={entry.id} entry={entry} namesGallery={!subjectId} />
+            <EntryRow
+              key={entry.id}
+              entry={entry}
+              gallery={galleries?.find(({ id }) => id === entry.subjectId)}
+              namesGallery={!subjectId}
+            />
           </GroupCell>
         </>
       )}

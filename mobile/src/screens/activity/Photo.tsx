@@ -9,16 +9,21 @@ import { Thumbnail } from '../previews/Thumbnail';
 interface Props {
   workspaceId: string;
   fileId: string | undefined;
+  opensViewer?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A square of a photo that a client picked, which may since have been deleted. */
-export function Photo({ workspaceId, fileId, style }: Props): ReactNode {
+export function Photo({ workspaceId, fileId, opensViewer, style }: Props): ReactNode {
   const styles = useStyles();
   const file = useItem(fileId, workspaceId);
   return (
     <View style={[styles.square, style]}>
-      {isFile(file) ? <Thumbnail file={file} /> : <Icon name="image-outline" color="faint" />}
+      {isFile(file) ? (
+        <Thumbnail file={file} opensViewer={opensViewer} />
+      ) : (
+        <Icon name="image-outline" color="faint" />
+      )}
     </View>
   );
 }

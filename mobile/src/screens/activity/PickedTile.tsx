@@ -33,7 +33,7 @@ export function PickedTile({
   return (
     <Touchable onPress={onPress} style={styles.tile}>
       <View style={status && status !== 'added' && styles.faded}>
-        <Photo workspaceId={workspaceId} fileId={fileId} />
+        <Photo opensViewer workspaceId={workspaceId} fileId={fileId} />
       </View>
       <Stack row gap="xs">
         <Text variant="detail" color="muted" numberOfLines={1} style={styles.name}>

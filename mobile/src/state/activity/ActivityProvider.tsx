@@ -1,5 +1,63 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { pushTarget, type PushTarget } from '@glassine/core/api/notifications';
+import { ignoreFailure } from '@glassine/core/workspaces/pacing';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { useActivityToast } from '../../screens/activity/useActivityToast';
+import type { ReceivedPush } from '../../services/types/notifications';
+import { useServices } from '../../services/useServices';
+import { onSignOut } from '../accounts/wipes';
+import { useDeviceRegistration } from '../notifications/pushPermission';
+import { usePreferences } from '../notifications/usePreferences';
+import { useLiveEvent } from '../workspaces/useLiveEvent';
+import { useNews } from './news';
+import { TappedEntryContext } from './tappedEntry';
+import { useLiveActivity } from './useLiveActivity';
+import { useShowSubject } from './useShowSubject';
+import { useUniversalLinks } from './useUniversalLinks';
+import { useUnreadTotal } from './useUnreadTotal';
+
+onSignOut(({ push }) => push.setBadge(0));
+
+function useIconBadge(): void {
+  const { push } = useServices();
+  const unread = useUnreadTotal();
+  const isKnown = useNews(() => true);
+  useEffect(() => {
+    if (isKnown) push.setBadge(unread).catch(ignoreFailure);
+  }, [push, isKnown, unread]);
+}
 
 export function ActivityProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+  const { push } = useServices();
+  const showSubject = useShowSubject();
+  const [entryId, setEntryId] = useState<string | null>(null);
+
+  function open(target: PushTarget): void {
+    showSubject(target);
+    setEntryId(['comment', 'selection'].includes(target.entryKind) ? target.entryId : null);
+  }
+
+  const announce = useActivityToast(open);
+  const onPush = useEffectEvent(({ target, tapped }: ReceivedPush) =>
+    (tapped ? open : announce)(target),
+  );
+  useEffect(() => push.onReceive((received) => onPush(received)), [push]);
+  // The event stream is quicker than a push, and needs no permission.
+  useLiveEvent('activity', (event) => event.entryId && announce(pushTarget.parse(event)));
+
+  const { refetch } = usePreferences();
+  useLiveEvent('notificationPreferences', () => refetch());
+  useLiveActivity();
+  useDeviceRegistration();
+  useIconBadge();
+  useUniversalLinks();
+
+  const tapped = useMemo(() => ({ entryId, clear: () => setEntryId(null) }), [entryId]);
+  return <TappedEntryContext value={tapped}>{children}</TappedEntryContext>;
 }

@@ -1,0 +1,65 @@
+import { markLink } from '@glassine/core/activity/ownerMarker';
+import { readOwnerMarker } from '@glassine/core/api/activity';
+import { seedActivity } from '../../dev/seed/activity';
+import { openApp } from '../support/accounts';
+import { giveName, heartOf, publishPhotos } from '../support/activity';
+import { capture } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+
+test('the owner’s activity', async ({ server, page }) => {
+  const shoot = await publishPhotos(server, 16, { selectionMax: 12 });
+  await openApp(page, shoot.owner, shoot.activityPath);
+  await expect(page.getByText('No activity yet')).toBeVisible();
+  await capture(page, 'activity-empty');
+
+  await page.goto('/settings/notifications');
+  await expect(page.getByRole('switch', { name: 'Hearts' })).toBeVisible();
+  await capture(page, 'activity-notifications');
+
+  await seedActivity(server, shoot.owner, shoot);
+  await page.goto('/activity');
+  await expect(page.getByText('Art director commented')).toBeVisible();
+  await capture(page, 'activity-bell');
+
+  await page.goto(shoot.activityPath);
+  await expect(page.getByRole('button', { name: 'Copy for Lightroom' })).toBeEnabled();
+  await capture(page, 'activity-gallery');
+  await page.getByRole('button', { name: 'Review selection' }).click();
+  await capture(page, 'activity-selection');
+  await page.getByRole('button', { name: 'DSC_4101.jpg' }).click();
+  await expect(page.getByLabel('Reply to Art director')).toBeVisible();
+  await capture(page, 'activity-thread');
+});
+
+test('a client’s hearts, comments and selection', async ({ server, page }) => {
+  const { url, owner } = await publishPhotos(server, 16, { selectionMax: 5 });
+  await page.goto(url);
+  await heartOf(page, 1).click();
+  await expect(page.getByRole('textbox', { name: 'Your name' })).toBeVisible();
+  await capture(page, 'client-name');
+  await giveName(page, 'Ana');
+  for (const number of [3, 4, 6, 7, 8, 9]) await heartOf(page, number).click();
+  await page.evaluate(() => scrollTo(0, 0));
+  await capture(page, 'client-hearts');
+
+  await page.getByRole('button', { name: 'Send selection' }).click();
+  await page.getByRole('checkbox', { name: 'DSC_4104.jpg' }).uncheck();
+  await capture(page, 'client-review');
+  await page.getByRole('checkbox', { name: 'DSC_4106.jpg' }).uncheck();
+  await page.getByRole('button', { name: 'Send 5 photos' }).click();
+  await capture(page, 'client-sent');
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: 'Open DSC_4101.jpg' }).click();
+  await page
+    .getByRole('dialog', { name: 'Viewer' })
+    .getByRole('button', { name: 'Comments' })
+    .click();
+  await page.getByLabel('Add a comment').fill('Could the sky be a little warmer?');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await capture(page, 'client-comments');
+
+  await page.goto(markLink(url, (await owner.api.call(readOwnerMarker)).marker));
+  await expect(page.getByRole('switch', { name: 'View as client' })).toBeVisible();
+  await capture(page, 'client-previewing');
+});

@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+import { drawPhoto } from '../../dev/testing/pictures';
+import { publishGallery } from '../../dev/testing/sharing';
+import { newStudio } from '../../dev/testing/sharingStudio';
+import { uploadFiles } from '../../dev/testing/uploads';
+
+export const TITLE = 'Dolomites campaign';
+
+/** A published gallery of DSC_4101.jpg, DSC_4102.jpg and so on. */
+export async function publishPhotos(service, count = 4, design = {}) {
+  const open = await newStudio(service);
+  const drawn = Array.from({ length: count }, async (_, index) => {
+    const bytes = await drawPhoto(index + 1, { width: 480, height: 320 });
+    const record = { width: 480, height: 320 };
+    return { name: `DSC_${4101 + index}.jpg`, bytes, thumbnail: bytes, preview: bytes, record };
+  });
+  const photos = (await uploadFiles(open, await Promise.all(drawn))).map(({ id }) => id);
+  const published = await publishGallery(open, { title: TITLE, itemIds: photos, ...design });
+  return {
+    ...published,
+    open,
+    owner: open.account,
+    photos,
+    activityPath: `/gallery/${published.gallery.id}?tab=activity`,
+  };
+}
+
+export const heartOf = (page: Page, number: number) =>
+  page
+    .getByRole('group', { name: `DSC_${4100 + number}.jpg` })
+    .getByRole('button', { name: 'Favourite' });
+
+export async function giveName(page: Page, name: string, email?: string) {
+  const dialog = page.getByRole('dialog', { name: 'Who’s choosing?' });
+  await dialog.getByLabel('Your name').fill(name);
+  if (email) await dialog.getByLabel('Email (optional)').fill(email);
+  await dialog.getByRole('button', { name: 'Continue' }).click();
+}

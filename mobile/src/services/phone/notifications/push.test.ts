@@ -1,0 +1,75 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { createPhonePush } from './push';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { LOW: 4, HIGH: 6 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getDevicePushTokenAsync: jest.fn(async () => ({
+    type: require('react-native').Platform.OS,
+    data: 'abc',
+  })),
+  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+}));
+
+const id = '00000000-0000-4000-8000-000000000001';
+const target = { entryId: id, entryKind: 'comment', workspaceId: id, subjectId: id };
+const notificationWith = (data) => ({ request: { content: { data } } });
+
+beforeEach(() => jest.clearAllMocks());
+
+test('registers the platform’s own token, after making Android’s two channels', async () => {
+  const isIos = Platform.OS === 'ios';
+  expect(await createPhonePush().register()).toEqual({
+    platform: isIos ? 'apns' : 'fcm',
+    token: 'abc',
+  });
+  const channels = Notifications.setNotificationChannelAsync.mock.calls.map(
+    ([name, { importance }]) => [name, importance],
+  );
+  expect(channels).toEqual(
+    isIos
+      ? []
+      : [
+          ['activity', 6],
+          ['activity-updates', 4],
+        ],
+  );
+});
+
+test('has no token when permission is refused', async () => {
+  Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  const push = createPhonePush();
+  expect([await push.register(), await push.permission()]).toEqual([null, 'denied']);
+});
+
+test('hands over the tap that started the app, then pushes that arrive in front', () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: notificationWith(target),
+  });
+  const listener = jest.fn();
+  createPhonePush().onReceive(listener);
+  const [arrive] = Notifications.addNotificationReceivedListener.mock.lastCall;
+  arrive(notificationWith(target));
+  arrive(notificationWith({}));
+  expect(listener.mock.calls.flat()).toEqual([
+    { target, tapped: true },
+    { target, tapped: false },
+  ]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('in front, the system shows account warnings and leaves activity to the toast', async () => {
+  createPhonePush();
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  expect(await handleNotification(notificationWith(target))).toMatchObject({
+    shouldShowBanner: false,
+  });
+  expect(await handleNotification(notificationWith({}))).toMatchObject({ shouldShowBanner: true });
+});
