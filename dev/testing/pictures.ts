@@ -48,16 +48,19 @@ function hills(seed: number, { width, height }: PixelSize): string {
   </svg>`;
 }
 
-function minutesIntoShoot(minutes: number): string {
-  const time = new Date(Date.UTC(2027, 0, 4, 9, minutes % 100_000));
-  return time.toISOString().slice(0, 19).replaceAll('-', ':').replace('T', ' ');
+export function exifTime(time: number): string {
+  return new Date(time).toISOString().slice(0, 19).replaceAll('-', ':').replace('T', ' ');
 }
 
 /** A JPEG as a camera would write it, GPS position included. One seed always gives one file. */
 export async function drawPhoto(
   seed: number,
   size: PixelSize = { width: 900, height: 600 },
-  { capturedAt = minutesIntoShoot(seed), orientation = 1, grain = 0.04 }: PhotoOptions = {},
+  {
+    capturedAt = exifTime(Date.UTC(2027, 0, 4, 9, seed % 100_000)),
+    orientation = 1,
+    grain = 0.04,
+  }: PhotoOptions = {},
 ): Promise<Buffer<ArrayBuffer>> {
   const edge = Math.min(GRAIN_EDGE, size.width, size.height);
   const specks = randomBytes(seed, edge * edge * 4);
