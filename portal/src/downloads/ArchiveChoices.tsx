@@ -31,7 +31,11 @@ async function gather(
   signal: AbortSignal,
 ): Promise<PlacedFile[]> {
   await Promise.all([collection.loadAll(), streamingSettled]);
-  const files = await gatherFiles(link, collection.listing.value.items, signal);
+  const files = await gatherFiles(
+    link,
+    [...collection.files.value, ...collection.folders.value],
+    signal,
+  );
   const sectionOf = link.gallery?.sections.flatMap(({ name, count }) =>
     Array<string>(count).fill(name),
   );

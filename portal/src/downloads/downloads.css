@@ -2,6 +2,10 @@
   display: grid;
   gap: 8px;
 
+  &:first-child {
+    margin-top: 8px;
+  }
+
   .choice-text > :first-child {
     font-weight: 600;
   }

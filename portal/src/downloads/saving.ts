@@ -1,8 +1,8 @@
 import { reportDownload } from '@glassine/core/api/visitors';
 import type { Download } from '@glassine/core/downloads/download';
 import type { LinkAccess } from '@glassine/core/visitors/sharedItems';
+import { keepScreenOn } from '@glassine/core/uploads/browser/leaving';
 import { previewing } from '../activity/preview';
-import { keepAwake } from '../platform/keepAwake';
 import { browserDownloads, streamingSettled } from './browserDownloads';
 import { createTransfer, type Transfer } from './transfer';
 
@@ -15,7 +15,7 @@ export function countDownload({ api }: LinkAccess, fileCount: number): void {
 export function transferToDisk(download: Download, onSaved: () => void): Transfer {
   return createTransfer(download, async (_, watching) => {
     await streamingSettled;
-    await browserDownloads.save(download, watching).finally(keepAwake());
+    await browserDownloads.save(download, watching).finally(keepScreenOn(window));
     onSaved();
   });
 }

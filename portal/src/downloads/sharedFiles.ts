@@ -5,6 +5,7 @@ import { openRemoteFile, type RemoteFile } from '@glassine/core/downloads/remote
 import { splitName } from '@glassine/core/rules/names';
 import type { LinkAccess, SharedFile, SharedItem } from '@glassine/core/visitors/sharedItems';
 import { readToEnd } from '../items/collection';
+import { numbered } from '../items/numbered';
 import { pagesOf } from '../items/useCollection';
 import { isPhoto } from '../viewer/isPhoto';
 
@@ -43,7 +44,7 @@ export async function gatherFiles(
     } else {
       const readPage = pagesOf(link, item.id, signal);
       const inside = await readToEnd(readPage, await readPage({ offset: 0 }));
-      found.push(await gatherFiles(link, inside.items, signal, [...folders, item.name]));
+      found.push(await gatherFiles(link, numbered(inside.items), signal, [...folders, item.name]));
     }
   }
   return found.flat();

@@ -1,5 +1,5 @@
 import type { ComponentChildren, JSX } from 'preact';
-import { senderOf, useLink } from '../link/useLink';
+import { useLink } from '../link/useLink';
 import { files as text } from '../locales/en/files';
 import { items } from '../locales/en/items';
 import { joinFacts } from '../locales/format';
@@ -20,7 +20,9 @@ export function FilesHeader({ title, facts, children }: Props): JSX.Element {
       <h1 class="title">
         <bdi>{title}</bdi>
       </h1>
-      <p class="muted">{joinFacts(text.from(senderOf(link)), facts, expiry)}</p>
+      <p class="muted">
+        {joinFacts(!link.brand?.name && text.from(link.senderName), facts, expiry)}
+      </p>
     </div>
   );
 }

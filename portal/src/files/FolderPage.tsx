@@ -3,6 +3,7 @@ import { formatBytes } from '@glassine/core/rules/sizes';
 import { signal } from '@preact/signals';
 import { alertCircleOutline, folderOpenOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { useState } from 'preact/hooks';
 import { DownloadAllButton } from '../downloads/DownloadAllButton';
 import { FileDownloadButton } from '../downloads/FileDownloadButton';
 import { FileBrowser } from '../items/FileBrowser';
@@ -19,10 +20,11 @@ import { files as text } from '../locales/en/files';
 import { items } from '../locales/en/items';
 import { joinFacts } from '../locales/format';
 import { FilesHeader } from './FilesHeader';
-import { FolderCards, FolderPath, LayoutSwitch } from './FolderParts';
+import { FolderCards } from './FolderCards';
+import { FolderPath } from './FolderPath';
+import { LayoutSwitch } from './LayoutSwitch';
 import { openFolder, useScrollOfFolder } from './openFolder';
 import { useFolder } from './useFolder';
-import { useState } from 'preact/hooks';
 
 const chosenLayout = signal<Layout | null>(null);
 

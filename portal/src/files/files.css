@@ -71,6 +71,7 @@
 }
 
 .folder-icon {
+  position: relative;
   grid-row: span 2;
 }
 
@@ -123,7 +124,8 @@
   background: var(--card);
 
   &:has(.viewer-pdf) {
-    min-height: 76svh;
+    min-height: max(320px, 100svh - 250px);
+    background: var(--wash);
   }
 
   &:has(video) {

@@ -1,11 +1,12 @@
+import { isTemporary } from '@glassine/core/api/errors';
+import { FIRST_PAGE_SIZE } from '@glassine/core/api/visitors';
 import { SECOND } from '@glassine/core/clock';
 import { useCallback, useEffect, useMemo } from 'preact/hooks';
 import { createCollection, type Collection } from '../items/collection';
+import { numbered } from '../items/numbered';
 import { pagesOf } from '../items/useCollection';
 import { useAsync } from '../kit/useAsync';
 import { useLink } from '../link/useLink';
-import { FIRST_PAGE_SIZE } from '@glassine/core/api/visitors';
-import { isTemporary } from '@glassine/core/api/errors';
 
 const CHECK_EVERY_MS = 20 * SECOND;
 
@@ -20,7 +21,9 @@ export function useFolder(folderId: string | undefined): Folder {
   const link = useLink();
   const seen = useMemo(
     () =>
-      new Map([[undefined as string | undefined, createCollection(pagesOf(link), link.listing)]]),
+      new Map([
+        [undefined as string | undefined, createCollection(pagesOf(link), link.listing, numbered)],
+      ]),
     [link],
   );
 
@@ -29,7 +32,7 @@ export function useFolder(folderId: string | undefined): Folder {
       if (seen.has(folderId)) return;
       const readPage = pagesOf(link, folderId);
       const firstPage = await readPage({ offset: 0, limit: FIRST_PAGE_SIZE });
-      seen.set(folderId, createCollection(readPage, firstPage));
+      seen.set(folderId, createCollection(readPage, firstPage, numbered));
     }, [link, seen, folderId]),
   );
   const collection = seen.get(folderId);

@@ -40,7 +40,9 @@
 }
 
 .cover-over {
-  min-height: clamp(320px, 50svh, 520px);
+  --darkness: 1;
+
+  min-height: clamp(320px, 48svh, 520px);
   color: #fff;
 
   > * {
@@ -50,16 +52,18 @@
   .cover-words {
     justify-content: end;
     padding-block: max(20px, env(safe-area-inset-top)) clamp(32px, 4vw, 48px);
-    background: linear-gradient(transparent 38%, rgb(0 0 0 / 34%) 66%, rgb(0 0 0 / 64%));
+    background:
+      linear-gradient(var(--top-shade, transparent), transparent 140px),
+      linear-gradient(
+        rgb(0 0 0 / 6%) 30%,
+        rgb(0 0 0 / 16%) 48%,
+        rgb(0 0 0 / 46%) 72%,
+        rgb(0 0 0 / 68%)
+      );
     text-shadow: 0 1px 16px rgb(0 0 0 / 35%);
 
     &:has(.brand) {
-      background: linear-gradient(
-        rgb(0 0 0 / 50%),
-        transparent 28% 38%,
-        rgb(0 0 0 / 34%) 66%,
-        rgb(0 0 0 / 64%)
-      );
+      --top-shade: rgb(0 0 0 / 62%);
     }
   }
 
@@ -74,11 +78,11 @@
 
 @media (width >= 800px) {
   .cover-picture {
-    min-height: clamp(300px, 48svh, 680px);
+    min-height: clamp(300px, 44svh, 680px);
   }
 
   .cover-over {
-    min-height: clamp(340px, 62svh, 820px);
+    min-height: clamp(340px, 54svh, 820px);
   }
 
   .cover-masthead .cover-words {
@@ -106,7 +110,7 @@
     --cover-title: clamp(2.25rem, 4.4vw, 4.5rem);
 
     grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
-    min-height: clamp(340px, 64svh, 820px);
+    min-height: clamp(340px, 56svh, 820px);
     margin-bottom: 12px;
 
     .cover-words {

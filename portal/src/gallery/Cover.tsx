@@ -1,13 +1,13 @@
+import { themeAt, type GalleryTheme } from '@glassine/core/galleries/themes';
 import { kindOf } from '@glassine/core/previews/kinds';
 import type { SharedGallery } from '@glassine/core/visitors/openLink';
 import type { JSX } from 'preact';
 import { useCollection } from '../items/useCollection';
 import { BrandMark } from '../kit/BrandMark';
+import { classes } from '../kit/classes';
 import { items as text } from '../locales/en/items';
 import { formatDate, joinFacts } from '../locales/format';
 import { Picture } from '../pictures/Picture';
-import { themeAt, type GalleryTheme } from '@glassine/core/galleries/themes';
-import { classes } from '../kit/classes';
 import './Cover.css';
 
 const LONG_TITLE = 40;

@@ -16,8 +16,8 @@
   font-size: clamp(var(--type-row), 1.4vw, var(--type-body));
   line-height: 1.6;
   text-align: center;
-  text-wrap: pretty;
-  white-space-collapse: preserve-breaks;
+  white-space: pre-line;
+  text-wrap: balance;
 }
 
 .cover-over + main .gallery-note {
@@ -27,6 +27,12 @@
 @media (width >= 800px) {
   .cover-beside + main .gallery-note {
     padding-top: 28px;
+  }
+
+  .cover-masthead + main .gallery-note {
+    margin-inline: var(--inset) 0;
+    padding-inline: 0;
+    text-align: start;
   }
 }
 

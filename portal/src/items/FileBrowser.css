@@ -40,7 +40,11 @@
 .toolbar-end {
   grid-column: -2;
   justify-content: end;
-  margin-inline-end: -8px;
+  gap: 2px;
+
+  > .icon-button:last-of-type {
+    margin-inline-end: -10px;
+  }
 }
 
 .toolbar-sections {
@@ -96,6 +100,10 @@
 @media (width >= 1000px) {
   .toolbar:has(.toolbar-sections) {
     grid-template-columns: minmax(max-content, 1fr) minmax(0, auto) minmax(max-content, 1fr);
+
+    .toolbar-start {
+      justify-self: start;
+    }
   }
 
   .toolbar-sections {

@@ -1,7 +1,8 @@
+import { formatDuration } from '@glassine/core/previews/duration';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import type { JSX } from 'preact';
-import { formatDuration, joinFacts } from '../locales/format';
+import { joinFacts } from '../locales/format';
 
 export function FileFacts({ file }: { file: SharedFile }): JSX.Element {
   const { sizeBytes, width, height, durationSeconds } = file;

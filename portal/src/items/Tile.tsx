@@ -1,4 +1,5 @@
 import type { Layout } from '@glassine/core/galleries/themes';
+import { formatDuration } from '@glassine/core/previews/duration';
 import { kindOf } from '@glassine/core/previews/kinds';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import { play } from 'ionicons/icons';
@@ -7,7 +8,6 @@ import { useMemo } from 'preact/hooks';
 import { Icon } from '../kit/Icon';
 import { openLightbox } from '../lightbox/opening';
 import { items as text } from '../locales/en/items';
-import { formatDuration } from '../locales/format';
 import { Picture } from '../pictures/Picture';
 import { CAPTION_HEIGHT, type Box } from './arrange';
 import { FileFacts } from './FileFacts';

@@ -6,7 +6,7 @@ const NARROW_WIDTH = 600;
 const CARD_WIDTH = 330;
 const LEAST_TILE_WIDTH = 44;
 /** A row that would have to grow by more than this to fill the width is left short. */
-const STRETCH = { lastRow: 1.7, otherRows: 3 };
+const MOST_STRETCH = 3;
 
 export interface Box {
   left: number;
@@ -39,26 +39,41 @@ const sum = (values: number[]): number => values.reduce((total, value) => total 
 
 export const bottomOf = ({ top, height }: Box): number => top + height;
 
+type Row = number[];
+
+/** Each row takes photographs for as long as that lowers its cost. */
+function breakIntoRows(aspects: number[], cost: (row: Row) => number): Row[] {
+  const rows: Row[] = [];
+  for (const aspect of aspects) {
+    const row = rows.at(-1);
+    if (row && cost([...row, aspect]) < cost(row)) row.push(aspect);
+    else rows.push([aspect]);
+  }
+
+  // The last two rows share out what is left, so that the grid ends flush.
+  const rest = rows.splice(-2).flat();
+  const worst = (ending: Row[]): number => Math.max(...ending.map(cost));
+  const endings = rest.map((_, cut) => (cut ? [rest.slice(0, cut), rest.slice(cut)] : [rest]));
+  return rows.concat(endings.sort((a, b) => worst(a) - worst(b))[0] ?? []);
+}
+
 /** Rows that each fill the width, so that no photograph is cropped. */
 const justifiedRows: Placer = (aspects, width) => {
   const gap = width < NARROW_WIDTH ? 3 : 6;
   const aim = clamp(width * 0.19, 160, 300);
-  const fullHeight = (row: number[]): number => (width - gap * (row.length - 1)) / sum(row);
-  const miss = (row: number[]): number => Math.abs(Math.log(fullHeight(row) / aim));
-  const improves = (row: number[], longer: number[]): boolean =>
-    miss(longer) < miss(row) && Math.min(...longer) * fullHeight(longer) >= LEAST_TILE_WIDTH;
-
-  const rows: number[][] = [];
-  for (const aspect of aspects.map((one) => clamp(one, 1 / 3, 8))) {
-    const row = rows.at(-1);
-    if (row && improves(row, [...row, aspect])) row.push(aspect);
-    else rows.push([aspect]);
-  }
+  const fullHeight = (row: Row): number => (width - gap * (row.length - 1)) / sum(row);
+  const rows = breakIntoRows(
+    aspects.map((aspect) => clamp(aspect, 1 / 3, 8)),
+    (row) => {
+      const height = fullHeight(row);
+      const canBeTapped = Math.min(...row) * height >= LEAST_TILE_WIDTH;
+      return canBeTapped ? Math.max(height / aim, aim / height) : Number.MAX_VALUE;
+    },
+  );
 
   let nextTop = 0;
   return rows.flatMap((row) => {
-    const tallest = aim * (row === rows.at(-1) ? STRETCH.lastRow : STRETCH.otherRows);
-    const exactHeight = fullHeight(row) > tallest ? aim : fullHeight(row);
+    const exactHeight = fullHeight(row) > aim * MOST_STRETCH ? aim : fullHeight(row);
     const [top, height] = [nextTop, Math.round(exactHeight)];
     nextTop += height + gap;
     let edge = 0;

@@ -46,9 +46,13 @@ function fingerprint({ total, totalBytes, path, items }: Listing): string {
   return [total, totalBytes, ...named].join('/');
 }
 
-export function createCollection(readPage: ReadPage, firstPage: Listing): Collection {
+export function createCollection(
+  readPage: ReadPage,
+  firstPage: Listing,
+  present = (items: SharedItem[]): SharedItem[] => items,
+): Collection {
   const listing = signal(firstPage);
-  const items = computed(() => listing.value.items);
+  const items = computed(() => present(listing.value.items));
   const isComplete = computed(() => items.value.length >= listing.value.total);
   const show = (next: Listing): void => void (listing.value = next);
   let lastTask = Promise.resolve();

@@ -2,7 +2,7 @@
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 14px;
+  gap: 16px;
   min-width: 0;
   max-width: 100%;
   min-height: 40px;
@@ -16,6 +16,24 @@
     max-width: 132px;
     max-height: 40px;
     border-radius: 4px;
+    background: var(--backing, none);
+    box-shadow: 0 0 0 5px var(--backing, transparent);
     animation: fade-in 0.3s;
+  }
+
+  [data-tone] {
+    max-height: 32px;
+  }
+
+  [data-tone='dark'] {
+    --backing: rgb(255 255 255 / var(--darkness));
+  }
+
+  [data-tone='light'] {
+    --backing: rgb(32 29 26 / calc(1 - var(--darkness)));
+  }
+
+  span:empty {
+    display: none;
   }
 }

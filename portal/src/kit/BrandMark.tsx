@@ -4,10 +4,10 @@ import './BrandMark.css';
 
 export function BrandMark(): JSX.Element | null {
   if (!brand.value) return null;
-  const { name, logoUrl } = brand.value;
+  const { name, logo } = brand.value;
   return (
     <div class="brand">
-      {logoUrl && <img src={logoUrl} alt="" />}
+      {logo && <img src={logo.url} alt="" data-tone={logo.tone} />}
       <span class="ellipsis" dir="auto">
         {name}
       </span>

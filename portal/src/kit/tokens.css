@@ -1,6 +1,7 @@
 /* A gallery's theme overrides the colours and the title face on the root element. */
 :root {
   color-scheme: light;
+  --darkness: 0;
   --page: #f4f1ec;
   --card: #fff;
   --text: #201d1a;
@@ -52,6 +53,7 @@
 @media (prefers-color-scheme: dark) {
   :root:not([data-scheme]) {
     color-scheme: dark;
+    --darkness: 1;
     --page: #0d0d0f;
     --card: #1b1b1f;
     --text: #eceae6;
@@ -67,6 +69,7 @@
 
 :root[data-scheme='dark'] {
   color-scheme: dark;
+  --darkness: 1;
   --heart: #ff7396;
   --success: #5ccb8f;
   --warning: #f0b04a;

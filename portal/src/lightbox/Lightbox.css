@@ -32,6 +32,14 @@
   isolation: isolate;
   outline: 0;
 
+  .pswp__top-bar {
+    display: none;
+  }
+
+  .viewer {
+    position: absolute;
+  }
+
   .pswp {
     --pswp-bg: var(--page);
     --pswp-placeholder-bg: transparent;

@@ -87,7 +87,7 @@ function supplySlides(pswp: PhotoSwipe, options: SwiperOptions, swiper: Swiper):
     if (!file) return;
     event.preventDefault();
     content.element = document.createElement('div');
-    content.element.className = content.type === 'photo' ? 'pswp__img' : 'pswp__content viewer';
+    content.element.className = content.type === 'photo' ? 'pswp__img' : 'viewer';
     // PhotoSwipe cancels every wheel turn that reaches it, which would stop a PDF scrolling.
     if (content.type === 'file') content.element.onwheel = (turn) => turn.stopPropagation();
     drawn.add(content.element);

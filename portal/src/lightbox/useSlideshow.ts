@@ -1,8 +1,8 @@
 import { SECOND } from '@glassine/core/clock';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
+import { keepScreenOn } from '@glassine/core/uploads/browser/leaving';
 import { useEffect } from 'preact/hooks';
 import { usePicture } from '../pictures/usePicture';
-import { keepAwake } from '../platform/keepAwake';
 import { isPhoto } from '../viewer/isPhoto';
 import { commentsShown, slideshowPlaying } from './opening';
 import type { Swiper } from './swiper';
@@ -16,7 +16,7 @@ export function useSlideshow(swiper: Swiper, files: SharedFile[], file: SharedFi
   const hasArrived = !isPhoto(file) || Boolean(url ?? error);
   const isCounting = playing && hasArrived && !swiper.isZoomed.value && !commentsShown.value;
 
-  useEffect(() => (playing ? keepAwake() : undefined), [playing]);
+  useEffect(() => (playing ? keepScreenOn(window) : undefined), [playing]);
 
   useEffect(() => {
     if (!isCounting) return;

@@ -1,12 +1,15 @@
 import type { SharedBrand } from '@glassine/core/visitors/openLink';
-import { brand } from '../kit/brand';
+import { brand, type ShownLogo } from '../kit/brand';
+import { logoTone } from './logoTone';
+
+async function loadLogo({ load, mimeType }: NonNullable<SharedBrand['logo']>): Promise<ShownLogo> {
+  const blob = new Blob([await load()], { type: mimeType });
+  return { tone: await logoTone(blob), url: URL.createObjectURL(blob) };
+}
 
 /** The name shows at once and the logo follows. A logo that fails to arrive leaves the name. */
 export async function showBrand(shared: SharedBrand | null): Promise<void> {
-  brand.value = shared && { name: shared.name };
+  brand.value = shared && { name: shared.name, logo: null };
   if (!shared?.logo) return;
-  const bytes = await shared.logo.load().catch(() => null);
-  if (!bytes) return;
-  const logoUrl = URL.createObjectURL(new Blob([bytes], { type: shared.logo.mimeType }));
-  brand.value = { name: shared.name, logoUrl };
+  brand.value = { name: shared.name, logo: await loadLogo(shared.logo).catch(() => null) };
 }

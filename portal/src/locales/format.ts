@@ -17,13 +17,3 @@ export const formatDateTime = (time: number): string =>
 /** "12.1 MB · 6000 × 4000", leaving out what is not known. */
 export const joinFacts = (...facts: (string | 0 | false | null | undefined)[]): string =>
   facts.filter(Boolean).join(' · ');
-
-/** "0:07", "3:07", "1:02:09". */
-export function formatDuration(seconds: number): string {
-  const whole = Math.round(seconds);
-  const units = [Math.floor(whole / 3600), Math.floor(whole / 60) % 60, whole % 60];
-  return units
-    .map((unit) => String(unit).padStart(2, '0'))
-    .join(':')
-    .replace(/^(00:)?0?/, '');
-}

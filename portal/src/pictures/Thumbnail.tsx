@@ -1,22 +1,12 @@
 import type { JSX } from 'preact';
-import { useEffect, useRef, useState } from 'preact/hooks';
 import { useCollection } from '../items/useCollection';
+import { useInView } from '../kit/useInView';
 import { Picture } from './Picture';
 
 /** Fills its positioned parent. Only those in view hold a picture, so a list can be any length. */
 export function Thumbnail({ fileId }: { fileId: string }): JSX.Element {
   const file = useCollection().byId.value.get(fileId);
-  const frame = useRef<HTMLSpanElement>(null);
-  const [inView, setInView] = useState(false);
-
-  useEffect(() => {
-    const observer = new IntersectionObserver((changes) =>
-      setInView(changes.at(-1)?.isIntersecting ?? false),
-    );
-    if (frame.current) observer.observe(frame.current);
-    return () => observer.disconnect();
-  }, []);
-
+  const [frame, inView] = useInView<HTMLSpanElement>();
   return (
     <span ref={frame} class="picture">
       {inView && file?.kind === 'file' && <Picture file={file} />}

@@ -19,7 +19,7 @@ export const link = {
   },
   code: {
     label: '6-digit code',
-    sentTo: (email: string) => `Look for it at ${email}. It lasts 10 minutes.`,
+    sentTo: (email: string) => `Sent to ${email}`,
     resend: 'Send a new code',
     resent: 'A new code is on its way.',
     changeAddress: 'Change address',
