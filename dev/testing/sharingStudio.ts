@@ -1,5 +1,5 @@
 import { readSharedFile } from '@glassine/core/api/visitors';
-import { bytesToText, textToBytes } from '@glassine/core/bytes';
+import { bytesToText, textToBytes, type Bytes } from '@glassine/core/bytes';
 import { decryptWhole, type Rendition } from '@glassine/core/crypto/content';
 import type { FileItem } from '@glassine/core/library/item';
 import { listItems, type LinkAccess } from '@glassine/core/visitors/sharedItems';
@@ -27,14 +27,17 @@ export async function addFiles<const Names extends readonly string[]>(
   return (await uploadFiles(open, files, folderId)) as { [Index in keyof Names]: FileItem };
 }
 
-export async function readText(
+export async function readBytes(
   { api, cipher }: LinkAccess,
   { id, key }: Pick<FileItem, 'id' | 'key'>,
   rendition: Rendition = 'original',
-): Promise<string> {
+): Promise<Bytes> {
   const bytes = await api.download(readSharedFile, { params: { id, rendition } });
-  return bytesToText(await decryptWhole(cipher, { fileId: id, rendition, key }, bytes));
+  return decryptWhole(cipher, { fileId: id, rendition, key }, bytes);
 }
+
+export const readText = (...file: Parameters<typeof readBytes>): Promise<string> =>
+  readBytes(...file).then(bytesToText);
 
 export async function namesSeen(link: LinkAccess, folderId?: string): Promise<string[]> {
   return (await listItems(link, { folderId })).items.map(({ name }) => name);

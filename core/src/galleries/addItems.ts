@@ -13,10 +13,12 @@ import {
   type Section,
 } from './arrangement';
 
+type Tree = Pick<Library, 'get' | 'children' | 'descendants'>;
+
 const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
 
 /** Sidecars, catalogues and whatever else a page cannot show are left out. */
-function folderSections(library: Library, folderId: string, names: string[]): Section[] {
+function folderSections(library: Tree, folderId: string, names: string[]): Section[] {
   const children = sortItems(library.children(folderId), { by: 'name', descending: false });
   const shown = children.filter((item) => isFile(item) && kindOf(item) !== 'other');
   const name = [...names.join(' · ')].slice(-MAX_SECTION_NAME_LENGTH).join('');
@@ -31,7 +33,7 @@ function folderSections(library: Library, folderId: string, names: string[]): Se
 /** True for the one folder that a gallery is made from, also when picked again for its new files. */
 function isWholeShoot(
   arrangement: Arrangement,
-  library: Library,
+  library: Tree,
   [first, second]: readonly Item[],
 ): boolean {
   if (!isFolder(first) || second) return false;
@@ -42,7 +44,7 @@ function isWholeShoot(
 /** Each folder becomes a section, except the shoot's own, whose subfolders do. */
 export function addItems(
   arrangement: Arrangement,
-  library: Library,
+  library: Tree,
   items: readonly Item[],
 ): Arrangement {
   const wholeShoot = isWholeShoot(arrangement, library, items);

@@ -22,7 +22,7 @@ export function parseRecipients(text: string): { addresses: string[]; rejected: 
     .normalize('NFKC')
     .replace(/"[^"]*"(?=\s*<)/g, '')
     // "Rossi, Anna <anna@example.com>" is one person.
-    .replace(/(^|[;\n])[^@,;.<>\n]+,(?=[^@,;<>\n]+<)/g, '$1')
+    .replace(/(^|[,;\n])[^@,;.<>\n]+,(?=[^@,;<>\n]+<)/g, '$1')
     .split(SEPARATORS)
     .map((entry) => entry.trim())
     .filter(Boolean);

@@ -1,0 +1,35 @@
+import { expect, test } from 'vitest';
+import { parseRecipients } from './recipients';
+
+const both = ['anna@example.com', 'marco@example.com'];
+
+test.each([
+  'anna@example.com, marco@example.com',
+  'anna@example.com;marco@example.com;',
+  'anna@example.com\r\nmarco@example.com\n',
+  'anna@example.com\tmarco@example.com',
+  ' ANNA@Example.com   marco@example.com anna@example.com',
+  'Anna Rossi <anna@example.com>, Marco <marco@example.com>',
+  'Anna Rossi <anna@example.com> Marco <marco@example.com>',
+  '"Rossi, Anna" <anna@example.com>, "marco@old.example" <marco@example.com>',
+  'Rossi, Anna <anna@example.com>; De Luca, Marco <marco@example.com>',
+  'Rossi, Anna <anna@example.com>, De Luca, Marco <marco@example.com>',
+  "'anna@example.com'; Marco (marco@example.com).",
+  'mailto:anna@example.com，\u202amarco@example.com\u202c',
+])('reads %j', (text) => {
+  expect(parseRecipients(text)).toEqual({ addresses: both, rejected: [] });
+});
+
+test('keeps apostrophes, tags and accents inside an address', () => {
+  const addresses = ["o'neill@example.ie", 'zoë+proofs@example.com'];
+  expect(parseRecipients(addresses.join(' ')).addresses).toEqual(addresses);
+});
+
+test('names what is no address instead of dropping it', () => {
+  expect(
+    parseRecipients('luca.example.com, Anna <anna@example.com>, marco@example, Sofia'),
+  ).toEqual({
+    addresses: ['anna@example.com'],
+    rejected: ['luca.example.com', 'marco@example', 'Sofia'],
+  });
+});
