@@ -59,8 +59,8 @@ test('a downgrade pauses uploads and loses nothing', async ({ page, server }) =>
   const account = await signUp(server);
   await buyPro(account);
   const open = await openWorkspace(account);
-  const content = new TextEncoder().encode('the call sheet');
-  const [file] = await uploadFiles(open, null, [{ name: 'Call sheet.txt', content }]);
+  const bytes = new TextEncoder().encode('the call sheet');
+  const [file] = await uploadFiles(open, [{ name: 'Call sheet.txt', bytes }]);
   await server.pool.query('update users set storage_used = $1', [20 * GB]);
   await openApp(page, account, '/settings/plan');
   await expect(meter(page, '20 of 500 GB')).toBeVisible();
@@ -69,6 +69,8 @@ test('a downgrade pauses uploads and loses nothing', async ({ page, server }) =>
 
   await expect(meter(page, '20 of 5 GB')).toBeVisible();
   await expect(page.getByText('Nothing has been deleted.')).toBeVisible();
-  await expect(uploadFiles(open, null, [{ name: 'More.txt', content }])).rejects.toThrow();
-  expect([...(await readBack(open, file))]).toEqual([...content]);
+  await expect(uploadFiles(open, [{ name: 'More.txt', bytes }])).rejects.toMatchObject({
+    status: 413,
+  });
+  expect([...(await readBack(open, file))]).toEqual([...bytes]);
 });

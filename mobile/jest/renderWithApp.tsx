@@ -6,11 +6,14 @@ import type { ReactElement } from 'react';
 import type { Services } from '../src/services/types/services';
 import { OpenAccountContext } from '../src/state/accounts/useAccount';
 import { AppProviders } from '../src/state/AppProviders';
+import { WorkspacesProvider } from '../src/state/workspaces/WorkspacesProvider';
 import { testOpenAccount } from './accounts';
+import { testHub, type TestLibrary } from './library';
 import { testServices } from './services';
 
 interface Options {
   services?: Partial<Services>;
+  library?: TestLibrary;
   api?: Parameters<typeof testOpenAccount>[0];
   profile?: Parameters<typeof testOpenAccount>[1];
 }
@@ -27,14 +30,17 @@ async function mount(tree: ReactElement) {
 export async function renderWithApp(subject: ReactElement, options: Options = {}) {
   const services = testServices(options.services);
   const openAccount = await testOpenAccount(options.api, options.profile);
+  const hub = await testHub(openAccount, options.library);
   const navigated = jest.fn();
   await mount(
     <AppProviders services={services}>
       <OpenAccountContext value={openAccount}>
         <NavigationContainer onUnhandledAction={navigated}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Subject">{() => subject}</Stack.Screen>
-          </Stack.Navigator>
+          <WorkspacesProvider hub={hub}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Subject">{() => subject}</Stack.Screen>
+            </Stack.Navigator>
+          </WorkspacesProvider>
         </NavigationContainer>
       </OpenAccountContext>
     </AppProviders>,

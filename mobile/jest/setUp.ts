@@ -43,6 +43,8 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer: any) => clearInterval(timer),
 });
 
+globalThis.fetch = () => Promise.reject(new TypeError('There is no network here'));
+
 configure({ asyncUtilTimeout: 15_000 });
 
 afterEach(() => require('@react-native-async-storage/async-storage').clear());

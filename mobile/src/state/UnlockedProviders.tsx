@@ -15,9 +15,10 @@ import { ViewerProvider } from './viewer/ViewerProvider';
 /** Outermost first: each may use the ones before it. */
 const providers = [
   LibraryProvider,
-  TeamProvider, PlanProvider,
+  PlanProvider,
   PicturesProvider,
   UploadsProvider,
+  TeamProvider,
   DownloadsProvider,
   SharingProvider,
   RequestsProvider,

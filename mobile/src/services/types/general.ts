@@ -36,9 +36,10 @@ export interface GeneralServices {
   storage: LocalStorage;
   network: Network;
   copyText(text: string): Promise<void>;
-  /** Opens the system's share sheet. Null in a browser that has none. */
-  shareText: ((text: string) => Promise<void>) | null;
-  composeMail(draft: MailDraft): Promise<void>;
+  /** Opens the system's share sheet, and gives false if that is cancelled. Null where there is none. */
+  shareText: ((text: string) => Promise<boolean>) | null;
+  /** False when the platform says that the person cancelled. */
+  composeMail(draft: MailDraft): Promise<boolean>;
   /** Opens a web page over the app, or in a new tab. */
   openUrl(url: string): Promise<void>;
   /** Opens this app's page in the system's Settings. Null in a browser. */

@@ -20,12 +20,13 @@ function watchNetwork(report: (state: NetworkState) => void): void {
   read();
 }
 
-async function shareText(text: string): Promise<void> {
+async function shareText(text: string): Promise<boolean> {
   try {
     await navigator.share({ text });
+    return true;
   } catch (error) {
-    const dismissed = error instanceof DOMException && error.name === 'AbortError';
-    if (!dismissed) throw error;
+    if (error instanceof DOMException && error.name === 'AbortError') return false;
+    throw error;
   }
 }
 
@@ -37,7 +38,10 @@ export function generalServices(serverUrl: string): GeneralServices {
     network: createNetwork(watchNetwork),
     copyText: async (text) => void (await setStringAsync(text)),
     shareText: 'share' in navigator ? shareText : null,
-    composeMail: async (draft) => void open(mailtoUrl(draft), '_blank', 'noopener'),
+    async composeMail(draft) {
+      open(mailtoUrl(draft), '_blank', 'noopener');
+      return true;
+    },
     openUrl: async (url) => void open(url, '_blank', 'noopener'),
     openSettings: null,
     haptic: () => undefined,

@@ -15,17 +15,15 @@ import { Menu } from './Menu';
 import { createStorage } from './storage';
 import { WebView } from './WebView';
 
-async function composeMail(draft: MailDraft): Promise<void> {
+async function composeMail(draft: MailDraft): Promise<boolean> {
   // iOS offers its composer only to people who use Apple's Mail.
-  if (await MailComposer.isAvailableAsync()) {
-    await MailComposer.composeAsync({
-      recipients: draft.to,
-      subject: draft.subject,
-      body: draft.body,
-    });
-  } else {
+  if (!(await MailComposer.isAvailableAsync())) {
     await Linking.openURL(mailtoUrl(draft));
+    return true;
   }
+  const { to: recipients, subject, body } = draft;
+  const { status } = await MailComposer.composeAsync({ recipients, subject, body });
+  return status !== MailComposer.MailComposerStatus.CANCELLED;
 }
 
 export function generalServices(serverUrl: string): GeneralServices {
@@ -44,7 +42,7 @@ export function generalServices(serverUrl: string): GeneralServices {
       );
     }),
     copyText: async (text) => void (await setStringAsync(text)),
-    shareText: async (message) => void (await Share.share({ message })),
+    shareText: async (message) => (await Share.share({ message })).action === Share.sharedAction,
     composeMail,
     openUrl: async (url) => void (await openBrowserAsync(url)),
     openSettings: () => Linking.openSettings(),
