@@ -1,23 +1,23 @@
 import { isFile, isFolder, type Item } from '../library/item';
-import type { Library } from '../library/library';
+import type { Tree } from '../library/library';
 import type { Previews } from '../previews/previews';
 import { fitsUnder } from '../rules/depth';
 import { comparableName, createNamer, repairName } from '../rules/names';
-import type { PickedFile } from './source';
+import type { SourceFile } from './source';
 import { isUnfinished, type Entry, type Upload } from './upload';
 
 /** The files whose folders would not fit below the destination. */
 export function findTooDeep(
-  library: Library,
+  library: Tree,
   folderId: string | null,
-  files: readonly PickedFile[],
-): PickedFile[] {
+  files: readonly SourceFile[],
+): SourceFile[] {
   const depth = library.path(folderId).length;
   return files.filter(({ folders = [] }) => !fitsUnder(depth, folders.length));
 }
 
 /** Looks items up by name. A numbered or renamed file also answers to the name that it came with. */
-function createDirectory(library: Library): (folderId: string | null, name: string) => Item[] {
+function createDirectory(library: Tree): (folderId: string | null, name: string) => Item[] {
   const folders = new Map<string | null, Map<string, Item[]>>();
 
   function index(folderId: string | null): Map<string, Item[]> {
@@ -36,14 +36,14 @@ function createDirectory(library: Library): (folderId: string | null, name: stri
 
 /** The picked files that their folder holds already: the same name, size and capture time. */
 export async function findDuplicates(
-  library: Library,
+  library: Tree,
   folderId: string | null,
-  files: readonly PickedFile[],
+  files: readonly SourceFile[],
   previews: Pick<Previews, 'captureTime'>,
-): Promise<PickedFile[]> {
+): Promise<SourceFile[]> {
   const named = createDirectory(library);
 
-  async function isThere(file: PickedFile): Promise<boolean> {
+  async function isThere(file: SourceFile): Promise<boolean> {
     let parentId = folderId;
     for (const name of file.folders ?? []) {
       const folder = named(parentId, repairName(name, 'folder')).find(isFolder);
@@ -66,7 +66,7 @@ export async function findDuplicates(
 
 /** Names each file so that it collides with nothing in its folder, nor with anything on its way there. */
 export function nameEntries(
-  library: Library,
+  library: Tree,
   queued: readonly Upload[],
   placed: readonly Omit<Entry, 'name'>[],
 ): Entry[] {

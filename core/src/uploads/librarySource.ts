@@ -1,6 +1,8 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { Account } from '../accounts/account';
+import type { Bytes } from '../bytes';
 import { openLibraryFile } from '../downloads/libraryFiles';
-import { readWhole } from '../downloads/streams';
+import { readWhole, streamFile } from '../downloads/streams';
 import type { FileItem } from '../library/item';
 import type { Pictures } from '../previews/previews';
 import type { SourceFacts, SourceFile } from './source';
@@ -24,7 +26,12 @@ export function sourceFromItem(account: Account, file: FileItem): SourceFile {
     size: file.sizeBytes,
     modifiedAt: file.createdAt,
     uri: `${SCHEME}${file.workspaceId}/${file.id}`,
-    read: (range) => openLibraryFile(account, file, 'original').read(range),
+    async read(range, watching) {
+      const pieces: Bytes[] = [];
+      const stream = streamFile(openLibraryFile(account, file), { ...watching, range });
+      for await (const piece of stream) pieces.push(piece);
+      return concatBytes(...pieces);
+    },
     // A copy that arrives without pictures is given them later, like any other file.
     previews: async () => ({ facts, pictures: await picturesOf(account, file).catch(() => null) }),
   };

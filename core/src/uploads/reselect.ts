@@ -4,37 +4,33 @@ import { versionOf, type SourceFacts, type SourceFile } from './source';
 import { needsSource } from './trouble';
 import type { Upload } from './upload';
 
-const nameOf = ({ name }: SourceFacts): string => comparableName(name);
+/** From sure to likely. The last finds a file that has changed, which then starts again. */
+const LIKENESSES: ((facts: SourceFacts) => string)[] = [
+  (facts) => [versionOf(facts), ...(facts.folders ?? [])].join('/'),
+  versionOf,
+  ({ name }) => comparableName(name),
+];
 
-/**
- * Pairs files that were picked again with the uploads that lost them. A file of the right name but
- * another size or date is taken as a changed version, if there is no doubt whose it is.
- */
+/** Pairs files that were picked again with the uploads that lost them, wherever there is no doubt. */
 export function matchSources(
   uploads: readonly Upload[],
   picked: readonly SourceFile[],
 ): Map<string, SourceFile> {
   const matches = new Map<string, SourceFile>();
-  const needy = uploads.filter(({ cause }) => needsSource(cause));
+  const unclaimed = new Set(picked);
 
-  const byVersion = groupBy(picked, versionOf);
-  for (const [version, twins] of groupBy(uploads, ({ source }) => versionOf(source))) {
-    const found = byVersion.get(version) ?? [];
-    // Look-alikes from different folders come in the same order each time they are picked.
-    const takers =
-      found.length >= twins.length ? twins : twins.filter(({ cause }) => needsSource(cause));
-    takers.forEach((upload, index) => {
-      const source = found[index];
-      if (source && needsSource(upload.cause)) matches.set(upload.id, source);
-    });
-    byVersion.delete(version);
-  }
-
-  const strangers = groupBy([...byVersion.values()].flat(), nameOf);
-  const unmatched = needy.filter(({ id }) => !matches.has(id));
-  for (const [name, [upload, ...others]] of groupBy(unmatched, ({ source }) => nameOf(source))) {
-    const [source, ...rivals] = strangers.get(name) ?? [];
-    if (upload && source && others.length + rivals.length === 0) matches.set(upload.id, source);
+  for (const likeness of LIKENESSES) {
+    const candidates = groupBy(unclaimed, likeness);
+    const unmatched = uploads.filter(({ id }) => !matches.has(id));
+    for (const [key, alike] of groupBy(unmatched, ({ source }) => likeness(source))) {
+      const [source, ...rivals] = candidates.get(key) ?? [];
+      if (!source || rivals.length > 0) continue;
+      // Claimed even by an upload that has finished, so that it is not mistaken for another's.
+      unclaimed.delete(source);
+      const needy = alike.filter(({ cause }) => needsSource(cause));
+      const isSure = needy.length === 1 || likeness === LIKENESSES[0];
+      if (isSure) for (const { id } of needy) matches.set(id, source);
+    }
   }
   return matches;
 }

@@ -3,14 +3,11 @@ import type { Bytes } from '../bytes';
 import { encryptSegments, encryptWhole } from '../crypto/content';
 import { encryptedSize, plainSpan, segmentsOfPart, type Span } from '../crypto/contentSizes';
 import type { Cipher } from '../crypto/primitives';
+import type { Watching } from '../downloads/streams';
 import type { Pictures } from '../previews/previews';
+import type { Keyed } from '../sharing/shares';
 import type { SourceFile } from './source';
 import { Trouble } from './trouble';
-
-interface Keyed {
-  id: string;
-  key: Bytes;
-}
 
 export type SealedPictures = ReadonlyMap<Picture, Bytes>;
 
@@ -27,9 +24,10 @@ export async function sealPart(
   { id, key }: Keyed,
   source: SourceFile,
   part: number,
+  watching?: Watching,
 ): Promise<Bytes[]> {
   const { size } = source;
-  const plain = await source.read(spanOfPart(size, part));
+  const plain = await source.read(spanOfPart(size, part), watching);
   if (plain.length !== plainPartSize(size, part)) throw new Trouble('changed');
   const content = { fileId: id, rendition: 'original', key, plainSize: size } as const;
   return encryptSegments(cipher, content, segmentsOfPart(size, part), plain);

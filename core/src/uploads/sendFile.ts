@@ -38,7 +38,10 @@ function outgoing({ fileId, key, folderId, name, source }: Upload): OutgoingFile
 }
 
 /** A slow read stands aside, and one that hangs stalls the file. */
-function fromDevice<T>(job: Job, read: () => Promise<T>): Promise<T> {
+function fromDevice<T>(
+  job: Job,
+  read: (signal: AbortSignal, heard: () => void) => Promise<T>,
+): Promise<T> {
   let endExcuse = (): void => undefined;
   const stopTimer = job.clock.after(DAWDLE_MS, () => (endExcuse = job.pace.excuseSlowRead()));
   return whileHeard(job.clock, job.signal, 'unreadable', read).finally(() => {
@@ -94,7 +97,9 @@ async function sendContent(
 ): Promise<void> {
   const { signal } = job;
   const seal = (part: number): Promise<Bytes[]> =>
-    fromDevice(job, () => sealPart(job.cipher, file, source, part));
+    fromDevice(job, (signal, onProgress) =>
+      sealPart(job.cipher, file, source, part, { signal, onProgress }),
+    );
   const making = (source.previews?.() ?? job.previews.make(source, signal)).catch(
     () => NO_PREVIEWS,
   );

@@ -1,5 +1,6 @@
 import type { Bytes } from '../bytes';
 import type { Span } from '../crypto/contentSizes';
+import type { Watching } from '../downloads/streams';
 import { mimeTypeOf } from '../previews/kinds';
 import type { PreviewSet } from '../previews/previews';
 import { comparableName } from '../rules/names';
@@ -13,20 +14,18 @@ export interface SourceFacts {
   modifiedAt: number | null;
   /** Where the device finds the file again, such as a phone's `file://` or `content://` address. */
   uri?: string;
+  /** The picked or dropped folders that it is inside, outermost first. */
+  folders?: string[];
 }
 
 /** A file on this device, read a range at a time. */
 export interface SourceFile extends SourceFacts {
   /** The same bytes for a browser's decoders, which take a `Blob` where a phone's take `uri`. */
   blob?: Blob;
-  read(range: Span): Promise<Bytes>;
+  /** A source that may take long over a part reports progress, or it is taken to have hung. */
+  read(range: Span, watching?: Watching): Promise<Bytes>;
   /** For a file whose pictures exist already. It never rejects. */
   previews?(): Promise<PreviewSet>;
-}
-
-/** A file that was picked or dropped, perhaps inside folders that are to be made for it. */
-export interface PickedFile extends SourceFile {
-  folders?: string[];
 }
 
 export const isSameVersion = (one: SourceFacts, other: SourceFacts): boolean =>
@@ -36,8 +35,15 @@ export const isSameVersion = (one: SourceFacts, other: SourceFacts): boolean =>
 export const versionOf = ({ size, modifiedAt, name }: SourceFacts): string =>
   `${size}/${modifiedAt}/${comparableName(name)}`;
 
-export function factsOf({ name, mimeType, size, modifiedAt, uri }: SourceFacts): SourceFacts {
-  return { name, mimeType: mimeTypeOf({ name, mimeType }), size, modifiedAt, uri };
+export function factsOf({
+  name,
+  mimeType,
+  size,
+  modifiedAt,
+  uri,
+  folders,
+}: SourceFacts): SourceFacts {
+  return { name, mimeType: mimeTypeOf({ name, mimeType }), size, modifiedAt, uri, folders };
 }
 
 export function sourceFromBytes(name: string, mimeType: string, bytes: Bytes): SourceFile {

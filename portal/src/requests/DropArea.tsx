@@ -1,6 +1,6 @@
 import { watchDrops } from '@glassine/core/uploads/browser/drops';
 import { pickInBrowser, type PickKind } from '@glassine/core/uploads/browser/pickers';
-import type { PickedFile } from '@glassine/core/uploads/source';
+import type { SourceFile } from '@glassine/core/uploads/source';
 import { cloudUploadOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
@@ -15,7 +15,7 @@ interface Props {
   sender: string;
   /** Leaves room for the files that are on their way. */
   compact: boolean;
-  onFiles(files: Promise<PickedFile[]>): void;
+  onFiles(files: Promise<SourceFile[]>): void;
 }
 
 export function DropArea({ sender, compact, onFiles }: Props): JSX.Element {

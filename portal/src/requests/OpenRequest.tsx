@@ -2,7 +2,7 @@ import type { Invitation } from '@glassine/core/requests/drop';
 import { repairName } from '@glassine/core/rules/names';
 import { isClutter } from '@glassine/core/uploads/clutter';
 import { allUploads } from '@glassine/core/uploads/snapshot';
-import type { PickedFile } from '@glassine/core/uploads/source';
+import type { SourceFile } from '@glassine/core/uploads/source';
 import { lockClosedOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
@@ -24,19 +24,19 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
   const link = useLink();
   const [queue, snapshot] = useDropQueue(link, invitation);
   const [isNamed, setNamed] = useState(link.visitor.label !== null);
-  const [awaitingName, setAwaitingName] = useState<PickedFile[]>([]);
+  const [awaitingName, setAwaitingName] = useState<SourceFile[]>([]);
   const { title, expiresAt } = invitation;
   const sender = senderOf(link);
   const causes = new Set(allUploads(snapshot).map(({ cause }) => cause));
 
-  function send(files: PickedFile[]): void {
+  function send(files: SourceFile[]): void {
     const entries = queue
       .resumeWith(files)
       .map((source) => ({ source, name: repairName(source.name), folderId: null }));
     if (entries.length > 0) void queue.add({ targetId: link.targetId, label: title }, entries);
   }
 
-  function take(picked: PickedFile[]): void {
+  function take(picked: SourceFile[]): void {
     const files = picked.filter((file) => !isClutter(file));
     if (picked.length === 0) return;
     if (files.length === 0) toast(copy.nothing);

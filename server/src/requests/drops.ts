@@ -54,6 +54,7 @@ export async function requireSender(ctx: Context, request: FastifyRequest): Prom
     requestId: targetId,
     workspaceId,
     patienceMs: HOUR,
+    addsPicturesLater: false,
     async admit(db, file) {
       if (file.uploaderId !== visitor.id) throw notFound('file');
       // A file that arrived in time stays arrived, though its receipt was lost.

@@ -1,4 +1,4 @@
-import { ApiError } from '@glassine/core/api/errors';
+import { ApiError, notFound } from '@glassine/core/api/errors';
 import {
   HEADER_LENGTH_BYTES,
   MAX_PICTURE_BYTES,
@@ -56,7 +56,8 @@ export function receivePicture(
   request: FastifyRequest,
   { id, rendition }: { id: string; rendition: Picture },
 ): Promise<FileRow> {
-  return receiveObject(ctx, uploader, request, id, (_file, sizeBytes) => {
+  return receiveObject(ctx, uploader, request, id, (file, sizeBytes) => {
+    if (file.status === 'ready' && !uploader.addsPicturesLater) throw notFound('upload');
     if (sizeBytes <= encryptedSize(0)) throw wrongLength();
     if (sizeBytes > MAX_PICTURE_BYTES[rendition]) {
       throw new ApiError(413, 'body_too_large', `That ${rendition} is too large.`);
@@ -111,10 +112,11 @@ export function receiveWholeFile<Header extends WholeFileHeader>(
     const slots = slotsOf(header);
     if (slots.reduce((sum, slot) => sum + slot.sizeBytes, 0) !== body.remaining)
       throw wrongLength();
-    const attempt = await ctx.db.transaction(async (tx) =>
-      openAttempt(tx, await start(tx, header), slots, ctx.clock.now()),
-    );
-    await finishAttempt(ctx, uploader, attempt, body);
+    const attempt = await ctx.db.transaction(async (tx) => {
+      const file = await start(tx, header);
+      return file.status === 'ready' ? null : openAttempt(tx, file, slots, ctx.clock.now());
+    });
+    if (attempt) await finishAttempt(ctx, uploader, attempt, body);
     return header;
   });
 }

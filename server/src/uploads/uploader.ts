@@ -13,15 +13,17 @@ export interface Uploader {
   id: string;
   /** How long their unfinished uploads may sit idle. */
   patienceMs: number;
+  addsPicturesLater: boolean;
   /** Throws unless they may write to the file. It is asked again once the bytes have arrived. */
   admit(db: Database, file: FileRow): Promise<void>;
 }
 
-/** Any editor of the file's workspace, as when adding pictures to a finished file. */
+/** A member reaches their own uploads, and any file that is in the Library already. */
 export function editor(caller: Caller): Uploader {
   return {
     id: caller.userId,
     patienceMs: 7 * DAY,
+    addsPicturesLater: true,
     async admit(db, file) {
       await requireRole(db, caller, file.workspaceId, 'editor');
       const inLibrary = file.status === 'ready' && file.purpose === 'library';

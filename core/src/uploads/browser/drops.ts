@@ -1,4 +1,4 @@
-import { sourceFromFile, type PickedFile } from '../source';
+import { sourceFromFile, type SourceFile } from '../source';
 
 type Reading<T> = (resolve: (value: T) => void, reject: (error: unknown) => void) => void;
 
@@ -17,16 +17,16 @@ type Drag = Event & { dataTransfer?: { types: string[]; items: ArrayLike<Dragged
 
 export interface DropListener {
   onHover(isOver: boolean): void;
-  onDrop(files: Promise<PickedFile[]>): void;
+  onDrop(files: Promise<SourceFile[]>): void;
 }
 
-async function filesIn(entry: Entry, folders: string[]): Promise<PickedFile[]> {
+async function filesIn(entry: Entry, folders: string[]): Promise<SourceFile[]> {
   const reader = entry.createReader?.();
   if (!reader) {
     const file = await new Promise<File>((...callbacks) => entry.file?.(...callbacks));
     return [{ ...sourceFromFile(file), folders }];
   }
-  const files: PickedFile[][] = [];
+  const files: SourceFile[][] = [];
   // A reader gives a hundred entries at a time, and an empty list at the end.
   for (;;) {
     const some = await new Promise<Entry[]>((...callbacks) => reader.readEntries(...callbacks));
@@ -35,7 +35,7 @@ async function filesIn(entry: Entry, folders: string[]): Promise<PickedFile[]> {
   }
 }
 
-async function filesOf(item: DraggedItem): Promise<PickedFile[]> {
+async function filesOf(item: DraggedItem): Promise<SourceFile[]> {
   const entry = item.webkitGetAsEntry();
   if (entry?.createReader) return filesIn(entry, []);
   const file = item.getAsFile();

@@ -1,4 +1,4 @@
-import { sourceFromFile, type PickedFile } from '../source';
+import { sourceFromFile, type SourceFile } from '../source';
 
 export type PickKind = 'photos' | 'files' | 'folder';
 
@@ -12,7 +12,7 @@ interface FileInput extends Pick<EventTarget, 'addEventListener'> {
 const PHOTO_TYPES =
   'image/*,video/*,image/heic,image/heif,.heic,.heif,.hif,.dng,.cr2,.cr3,.nef,.nrw,.arw,.raf,.orf,.rw2,.pef';
 
-function toPicked(file: File): PickedFile {
+function toPicked(file: File): SourceFile {
   return { ...sourceFromFile(file), folders: file.webkitRelativePath.split('/').slice(0, -1) };
 }
 
@@ -21,7 +21,7 @@ export function pickInBrowser<Input extends FileInput>(
   body: { append(input: NoInfer<Input>): void },
   input: Input,
   kind: PickKind,
-): Promise<PickedFile[]> {
+): Promise<SourceFile[]> {
   Object.assign(input, {
     type: 'file',
     hidden: true,

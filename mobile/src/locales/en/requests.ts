@@ -34,7 +34,6 @@ export const requests = {
     subject: 'Please send your files: {{title}}',
     message:
       'You can send me your files here. They’re encrypted before they leave your device.\n\n{{url}}',
-    open: 'Open the page',
     from: 'From {{sender}}',
     saveAll: 'Save the files from {{sender}}',
     someone: 'someone',

@@ -1,5 +1,62 @@
-import type { ReactNode } from 'react';
+import { isAtLeast } from '@glassine/core/rules/roles';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupCell } from '../../components/content/Card';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Pending } from '../../components/feedback/Pending';
+import { ScreenList } from '../../components/screen/ScreenList';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useRequests } from '../../state/requests/queries';
+import { useWorkspace } from '../../state/workspaces/useWorkspace';
+import { ClientsFrame } from '../clients/ClientsFrame';
+import { NewRequestSheet } from './NewRequestSheet';
+import { RequestRow } from './RequestRow';
 
 export function RequestsList(): ReactNode {
-  return null;
+  const { t } = useTranslation('requests');
+  const navigation = useAppNavigation();
+  const workspace = useWorkspace();
+  const query = useRequests();
+  const [isCreating, setCreating] = useState(false);
+  const requests = query.data ?? [];
+  const canEdit = isAtLeast(workspace.role, 'editor');
+  const create = { label: t('create'), onPress: () => setCreating(true) };
+  const open = (id: string): void => navigation.navigate('FileRequest', { id });
+
+  function whenEmpty(): ReactElement {
+    const icon = 'download-outline';
+    if (!canEdit)
+      return <EmptyState icon={icon} title={t('viewer.title')} message={t('viewer.message')} />;
+    if (!query.data) return <Pending query={query} />;
+    return (
+      <EmptyState
+        icon={icon}
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={create}
+      />
+    );
+  }
+
+  return (
+    <ClientsFrame segment="requests" create={requests.length > 0 ? create : undefined}>
+      <ScreenList
+        data={requests}
+        keyExtractor={({ id }) => id}
+        onRefresh={canEdit ? () => query.refetch() : undefined}
+        ListEmptyComponent={whenEmpty()}
+        renderItem={({ item, index }) => (
+          <GroupCell index={index} count={requests.length}>
+            <RequestRow request={item} onPress={() => open(item.id)} />
+          </GroupCell>
+        )}
+      />
+      <NewRequestSheet
+        key={workspace.id}
+        visible={isCreating}
+        onClose={() => setCreating(false)}
+        onCreated={open}
+      />
+    </ClientsFrame>
+  );
 }

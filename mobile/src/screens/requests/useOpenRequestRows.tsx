@@ -1,6 +1,19 @@
 import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useRequests } from '../../state/requests/queries';
+import { RequestRow } from './RequestRow';
 
 /** Keyed rows for Home's "Waiting on clients". */
 export function useOpenRequestRows(): ReactElement[] {
-  return [];
+  const navigation = useAppNavigation();
+  const { data: requests = [] } = useRequests();
+  return requests
+    .filter(({ status }) => status !== 'expired')
+    .map((request) => (
+      <RequestRow
+        key={request.id}
+        request={request}
+        onPress={() => navigation.navigate('FileRequest', { id: request.id })}
+      />
+    ));
 }

@@ -1,29 +1,19 @@
 import { isFile } from '@glassine/core/library/item';
-import { kindOf, type MediaKind } from '@glassine/core/previews/kinds';
+import { kindOf } from '@glassine/core/previews/kinds';
 import type { SourceFacts } from '@glassine/core/uploads/source';
 import type { Upload } from '@glassine/core/uploads/upload';
 import { Image } from 'expo-image';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../components/content/IconTile';
-import type { IconName } from '../../components/Icon';
 import { useItem } from '../../state/library/useLibrary';
 import { useUploads } from '../../state/uploads/useUploads';
 import { radius, size } from '../../theme';
 import { Thumbnail } from '../previews/Thumbnail';
-
-const ICONS: Record<MediaKind, IconName> = {
-  photo: 'image-outline',
-  raw: 'aperture-outline',
-  video: 'videocam-outline',
-  audio: 'musical-notes-outline',
-  pdf: 'document-text-outline',
-  svg: 'shapes-outline',
-  other: 'document-outline',
-};
+import { KIND_LOOKS } from '../previews/TypedTile';
 
 export function KindTile({ source }: { source: SourceFacts }): ReactNode {
-  return <IconTile icon={ICONS[kindOf(source)]} tone="muted" />;
+  return <IconTile {...KIND_LOOKS[kindOf(source)]} />;
 }
 
 type Props = Pick<Upload, 'source' | 'fileId' | 'status'> & { workspaceId: string };

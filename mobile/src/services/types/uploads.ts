@@ -1,7 +1,7 @@
 import type { DropListener } from '@glassine/core/uploads/browser/drops';
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
 import type { Claim } from '@glassine/core/uploads/queue';
-import type { PickedFile } from '@glassine/core/uploads/source';
+import type { SourceFile } from '@glassine/core/uploads/source';
 import type { SourceAccess } from '@glassine/core/uploads/sources';
 import type { Transfer } from '@glassine/core/uploads/transfer';
 
@@ -9,7 +9,7 @@ type Undo = () => void;
 
 export interface Uploader {
   /** Empty when the person cancels, and `denied` when the system refuses access to photos. */
-  pick(kind: PickKind): Promise<PickedFile[] | 'denied'>;
+  pick(kind: PickKind): Promise<SourceFile[] | 'denied'>;
   sources: SourceAccess;
   transfer: Transfer;
   /** True where the system carries on with parts in flight while the app is suspended. */

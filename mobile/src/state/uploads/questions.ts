@@ -2,7 +2,7 @@ import { MAX_FOLDER_DEPTH } from '@glassine/core/rules/depth';
 import { PLAN_LIMITS } from '@glassine/core/rules/plans';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { Allowance } from '@glassine/core/uploads/limits';
-import type { PickedFile, SourceFacts } from '@glassine/core/uploads/source';
+import type { SourceFile, SourceFacts } from '@glassine/core/uploads/source';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import type { IconName } from '../../components/Icon';
 import { i18n } from '../../locales/i18n';
@@ -63,7 +63,7 @@ export function overLimitQuestion(
   };
 }
 
-export function tooDeepQuestion(files: PickedFile[], others: number): UploadQuestion {
+export function tooDeepQuestion(files: SourceFile[], others: number): UploadQuestion {
   const path = files[0]?.folders?.join(' › ') ?? '';
   return {
     icon: 'folder-outline',
@@ -75,7 +75,7 @@ export function tooDeepQuestion(files: PickedFile[], others: number): UploadQues
   };
 }
 
-export function duplicatesQuestion(files: PickedFile[], folder: string): UploadQuestion {
+export function duplicatesQuestion(files: SourceFile[], folder: string): UploadQuestion {
   const count = files.length;
   return {
     icon: 'copy-outline',

@@ -5,7 +5,7 @@ import { findDuplicates, findTooDeep, nameEntries } from '@glassine/core/uploads
 import { sortByLimits, type Allowance } from '@glassine/core/uploads/limits';
 import type { UploadQueue } from '@glassine/core/uploads/queue';
 import { allUploads } from '@glassine/core/uploads/snapshot';
-import type { PickedFile } from '@glassine/core/uploads/source';
+import type { SourceFile } from '@glassine/core/uploads/source';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { toast } from '../../components/feedback/toast';
 import { i18n } from '../../locales/i18n';
@@ -22,14 +22,14 @@ interface Intake {
   ask: Ask;
 }
 
-type Check = (intake: Intake, files: PickedFile[]) => Promise<PickedFile[]>;
+type Check = (intake: Intake, files: SourceFile[]) => Promise<SourceFile[]>;
 
-function without(files: PickedFile[], unwanted: PickedFile[]): PickedFile[] {
+function without(files: SourceFile[], unwanted: SourceFile[]): SourceFile[] {
   const set = new Set(unwanted);
   return files.filter((file) => !set.has(file));
 }
 
-const pathOf = ({ folders = [], name }: PickedFile): string => [...folders, name].join('/');
+const pathOf = ({ folders = [], name }: SourceFile): string => [...folders, name].join('/');
 
 const labelOf = ({ open, folderId }: Intake): string =>
   open.library.path(folderId).at(-1)?.name ?? open.workspace.name;
@@ -65,7 +65,7 @@ const checkLimits: Check = async (intake, files) => {
   return answer === 'rest' ? sorted.fitting : [];
 };
 
-async function enqueue(intake: Intake, files: PickedFile[]): Promise<string> {
+async function enqueue(intake: Intake, files: SourceFile[]): Promise<string> {
   const { open, folderId, queue } = intake;
   const paths = files.map(({ folders = [] }) => folders);
   const isTree = paths.some((path) => path.length > 0);
@@ -77,8 +77,8 @@ async function enqueue(intake: Intake, files: PickedFile[]): Promise<string> {
 }
 
 /** Queues what passes the checks as one batch and gives its id. Nothing is encrypted before then. */
-export async function takeIn(intake: Intake, picked: PickedFile[]): Promise<string | null> {
-  let queued: PickedFile[] = [];
+export async function takeIn(intake: Intake, picked: SourceFile[]): Promise<string | null> {
+  let queued: SourceFile[] = [];
   try {
     let files = picked;
     for (const check of [dropClutter, checkDepth, checkDuplicates, checkLimits]) {

@@ -2,7 +2,7 @@ import { notFound } from '@glassine/core/api/errors';
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
 import type { Allowance } from '@glassine/core/uploads/limits';
 import { unreservedBytes } from '@glassine/core/uploads/snapshot';
-import type { PickedFile } from '@glassine/core/uploads/source';
+import type { SourceFile } from '@glassine/core/uploads/source';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import { useMemo } from 'react';
 import { toast } from '../../components/feedback/toast';
@@ -21,7 +21,7 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
   const allowanceOf = useAllowance();
 
   return useMemo(() => {
-    async function choose(kind: PickKind): Promise<PickedFile[]> {
+    async function choose(kind: PickKind): Promise<SourceFile[]> {
       const picked = await services.uploader.pick(kind);
       if (picked !== 'denied') return picked;
       const answer = await ask(photosDeniedQuestion());

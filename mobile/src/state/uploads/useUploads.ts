@@ -1,7 +1,7 @@
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
 import type { UploadQueue } from '@glassine/core/uploads/queue';
 import type { QueueSnapshot } from '@glassine/core/uploads/snapshot';
-import type { PickedFile, SourceFacts } from '@glassine/core/uploads/source';
+import type { SourceFile, SourceFacts } from '@glassine/core/uploads/source';
 import { createContext, use } from 'react';
 import { useAppSelector } from '../store';
 
@@ -18,7 +18,7 @@ export interface Uploads {
    * Checks the files, asks what needs asking and queues them. It resolves when the batch has ended,
    * with the ids of the files that are now in the Library, and shows its own errors.
    */
-  upload(destination: Destination, files: PickedFile[] | Promise<PickedFile[]>): Promise<string[]>;
+  upload(destination: Destination, files: SourceFile[] | Promise<SourceFile[]>): Promise<string[]>;
   /** Opens a picker for the files that the queue can no longer reach. */
   findAgain(kind: PickKind): Promise<void>;
   /** A data URI, for a file whose previews were made lately. */

@@ -8,7 +8,7 @@ import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { createMemoryObjects } from '../../../../dev/standIns/memoryObjects';
 import { createDiskObjects } from './diskObjects';
 import { objectsEnvironment } from './environment';
-import type { ObjectStore } from './objectStore';
+import { StoreFullError, type ObjectStore } from './objectStore';
 import { createS3Client, createS3Objects } from './s3Objects';
 
 type Opened = { store: ObjectStore; remove?(): Promise<unknown> };
@@ -105,6 +105,18 @@ describe.each(Object.entries(stores))('the %s store', (_name, open) => {
 
 test('the disk store refuses a key that would leave its folder', async () => {
   await expect(createDiskObjects('unused').get('../secret')).rejects.toThrow('Not an object key');
+});
+
+test('the disk store says when it is out of space, and keeps nothing', async () => {
+  const { store, remove } = await onDisk();
+  const body = new Readable({
+    read() {
+      this.destroy(Object.assign(new Error('no space left on device'), { code: 'ENOSPC' }));
+    },
+  });
+  await expect(store.put('file.one', body, 10)).rejects.toThrow(StoreFullError);
+  expect(await Readable.from(store.list()).toArray()).toEqual([]);
+  await remove?.();
 });
 
 test('half an S3 configuration names what is missing', () => {

@@ -1,11 +1,11 @@
-import type { PickedFile } from '@glassine/core/uploads/source';
+import type { SourceFile } from '@glassine/core/uploads/source';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { keepCopy, openSource } from './sources';
 
-async function photos(): Promise<PickedFile[] | 'denied'> {
+async function photos(): Promise<SourceFile[] | 'denied'> {
   if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return 'denied';
   // Each default here would hand over something other than the original.
   const { assets } = await ImagePicker.launchImageLibraryAsync({
@@ -26,7 +26,7 @@ async function photos(): Promise<PickedFile[] | 'denied'> {
   );
 }
 
-async function files(): Promise<PickedFile[]> {
+async function files(): Promise<SourceFile[]> {
   // Copying waits for the limit check. iOS hands over a copy of its own regardless.
   const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
   return Promise.all(
@@ -36,7 +36,7 @@ async function files(): Promise<PickedFile[]> {
   );
 }
 
-function filesIn(directory: Directory, folders: string[]): PickedFile[] {
+function filesIn(directory: Directory, folders: string[]): SourceFile[] {
   return directory
     .list()
     .flatMap((entry) =>
@@ -47,7 +47,7 @@ function filesIn(directory: Directory, folders: string[]): PickedFile[] {
 }
 
 /** The only picker that reads in place on iOS, which matters for a 40 GB film. */
-async function folder(): Promise<PickedFile[]> {
+async function folder(): Promise<SourceFile[]> {
   try {
     const picked = await Directory.pickDirectoryAsync();
     // Android puts the volume before a top folder's name, as in "primary:Shoots".

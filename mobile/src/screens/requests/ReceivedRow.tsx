@@ -1,0 +1,99 @@
+import type { ReceivedFile } from '@glassine/core/api/requests';
+import { isFile, type FileItem } from '@glassine/core/library/item';
+import { groupBy } from '@glassine/core/library/lists';
+import { formatBytes } from '@glassine/core/rules/sizes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GroupCell } from '../../components/content/Card';
+import { Row } from '../../components/rows/Row';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { formatAgo, joinFacts } from '../../locales/format';
+import { useLibrary } from '../../state/library/useLibrary';
+import { useViewer } from '../../state/viewer/useViewer';
+import { MenuButton } from '../../components/controls/Menu';
+import { useSave } from '../../state/downloads/useSave';
+import { radius, size, space } from '../../theme';
+import { Thumbnail } from '../previews/Thumbnail';
+
+interface Received {
+  file: ReceivedFile;
+  /** Everything from the same sender, and this file's place in it. */
+  group: ReceivedFile[];
+  index: number;
+}
+
+export function bySender(files: ReceivedFile[]): Received[] {
+  return [...groupBy(files, ({ senderId }) => senderId).values()].flatMap((group) =>
+    group.map((file, index) => ({ file, group, index })),
+  );
+}
+
+/** One received file. A sender's first also carries their heading. */
+export function ReceivedRow({
+  file,
+  group,
+  index,
+  workspaceId,
+}: Received & { workspaceId: string }): ReactNode {
+  const { t } = useTranslation('requests');
+  const library = useLibrary(workspaceId);
+  const viewer = useViewer();
+  const saveChoices = useSave();
+  const item = library.get(file.id);
+  const sender = file.sender ?? t('detail.someone');
+  const subtitle = joinFacts(formatBytes(file.sizeBytes), formatAgo(file.receivedAt));
+  const sendersFiles = (): FileItem[] => group.map(({ id }) => library.get(id)).filter(isFile);
+  const savable = index === 0 ? sendersFiles() : [];
+
+  return (
+    <>
+      {index === 0 && (
+        <Stack row style={styles.heading}>
+          <Stack grow gap="xxs">
+            <Text role="heading" aria-level={2} variant="section" numberOfLines={1}>
+              {t('detail.from', { sender })}
+            </Text>
+          </Stack>
+          <Text variant="detail" color="faint">
+            {t('files', { count: group.length })}
+          </Text>
+          {savable.length > 0 && (
+            <MenuButton
+              icon="arrow-down-circle-outline"
+              label={t('detail.saveAll', { sender })}
+              items={saveChoices(savable)}
+            />
+          )}
+        </Stack>
+      )}
+      <GroupCell index={index} count={group.length}>
+        {isFile(item) ? (
+          <Row
+            title={item.name}
+            subtitle={subtitle}
+            leading={
+              <View style={styles.tile}>
+                <Thumbnail file={item} />
+              </View>
+            }
+            onPress={() => viewer.open({ files: sendersFiles(), fileId: item.id })}
+          />
+        ) : (
+          <Row
+            icon={file.isDeleted ? 'trash-outline' : 'hourglass-outline'}
+            tone="muted"
+            title={t(file.isDeleted ? 'detail.removed' : 'detail.arriving')}
+            subtitle={subtitle}
+          />
+        )}
+      </GroupCell>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minHeight: size.touch, marginTop: space.lg, marginBottom: space.xxs, gap: space.xs },
+  tile: { width: size.tile, height: size.tile, borderRadius: radius.thumbnail, overflow: 'hidden' },
+});

@@ -1,0 +1,79 @@
+import { renewRequestLink, type FileRequest } from '@glassine/core/requests/fileRequest';
+import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group } from '../../components/content/Card';
+import { Banner } from '../../components/feedback/Banner';
+import { toast } from '../../components/feedback/toast';
+import { SettingRow } from '../../components/rows/SettingRow';
+import { Stack } from '../../components/Stack';
+import { useOpenTab } from '../../navigation/useAppNavigation';
+import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
+import { useLibrary } from '../../state/library/useLibrary';
+import { useRequestChange } from '../../state/requests/queries';
+import { useSwitchWorkspace, useWorkspaceHub } from '../../state/workspaces/useWorkspace';
+import { HandOver } from '../sharing/HandOver';
+import { RequestRow } from './RequestRow';
+
+const urlOf = ({ account, workspace }: OpenWorkspace, { linkId }: FileRequest): Promise<string> =>
+  fetchLinkUrl(account, workspace, linkId);
+
+/** A request's status, its link and its destination. The children are more rows. */
+export function RequestOverview({
+  request,
+  children,
+}: {
+  request: FileRequest;
+  children: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation(['requests', 'common']);
+  const { workspaceId, status, isLinkRevoked, title } = request;
+  const open = useWorkspaceHub().open(workspaceId);
+  const folder = useLibrary(workspaceId).path(request.folderId).at(-1);
+  const switchWorkspace = useSwitchWorkspace();
+  const openTab = useOpenTab();
+  const openAsOwner = useOpenAsOwner();
+  const renewing = useRequestChange((from: OpenWorkspace) => renewRequestLink(from, request));
+  const live = status === 'expired' ? undefined : open;
+
+  function showDestination(): void {
+    switchWorkspace(workspaceId);
+    openTab('Library', { screen: 'Folder', params: { folderId: folder?.id } });
+  }
+
+  return (
+    <Stack gap="lg">
+      <Group>
+        <RequestRow request={request} />
+      </Group>
+      {live && isLinkRevoked && (
+        <Banner
+          tone="warning"
+          title={t('detail.revokedTitle')}
+          message={t('detail.revokedMessage')}
+          action={{ label: t('detail.renew'), onPress: () => renewing.mutate(live) }}
+        />
+      )}
+      {live && !isLinkRevoked && (
+        <HandOver
+          key={request.linkId}
+          getUrl={() => urlOf(live, request)}
+          onOpen={openAsOwner}
+          recipients={[]}
+          subject={t('detail.subject', { title })}
+          message={(url) => t('detail.message', { url })}
+        />
+      )}
+      <Group>
+        <SettingRow
+          icon="folder-outline"
+          label={t('form.destination')}
+          value={folder?.name ?? t('common:places.library')}
+          onPress={showDestination}
+        />
+        {children}
+      </Group>
+    </Stack>
+  );
+}

@@ -1,0 +1,39 @@
+import type { FileRequest } from '@glassine/core/requests/fileRequest';
+import type { RequestStatus } from '@glassine/core/requests/rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../../components/content/Pill';
+import { Row } from '../../components/rows/Row';
+import { formatDate, joinFacts } from '../../locales/format';
+import type { Tone } from '../../theme';
+
+const TONES: Record<RequestStatus, Tone> = {
+  waiting: 'warning',
+  receiving: 'success',
+  expired: 'muted',
+};
+
+export function RequestRow({
+  request,
+  onPress,
+}: {
+  request: FileRequest;
+  onPress?(): void;
+}): ReactNode {
+  const { t } = useTranslation('requests');
+  const { title, status, receivedCount: count, expiresAt } = request;
+  const isOpen = status !== 'expired';
+  return (
+    <Row
+      icon="download-outline"
+      tone={isOpen ? 'accent' : 'muted'}
+      title={title}
+      subtitle={joinFacts(
+        isOpen && count === 0 ? t('noFiles') : t('files', { count }),
+        expiresAt !== null && t(isOpen ? 'closes' : 'closed', { date: formatDate(expiresAt) }),
+      )}
+      trailing={<Pill label={t(`status.${status}`)} tone={TONES[status]} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,231 @@
+import { randomBytes } from 'node:crypto';
+import * as api from '@glassine/core/api/requests';
+import { getAllowance, getRendition } from '@glassine/core/api/uploads';
+import { readSharedFile } from '@glassine/core/api/visitors';
+import { HOUR, MINUTE } from '@glassine/core/clock';
+import { createFolder } from '@glassine/core/library/createFolder';
+import { adoptArrivals } from '@glassine/core/requests/adopt';
+import { dropTarget, openInvitation } from '@glassine/core/requests/drop';
+import { loadRequests, renewWithdrawnRequests } from '@glassine/core/requests/fileRequest';
+import { GB } from '@glassine/core/rules/sizes';
+import { trashItems } from '@glassine/core/trash/trashItems';
+import { bufferTransfer } from '@glassine/core/uploads/axiosTransfer';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { signUp } from '../../../dev/testing/accounts';
+import { openWorkspace } from '../../../dev/testing/library';
+import { namesOf } from '../../../dev/testing/libraryItems';
+import { buyPro } from '../../../dev/testing/plan';
+import { primitives } from '../../../dev/testing/primitives';
+import { openDrop, requestFiles } from '../../../dev/testing/requests';
+import { startTestServer, type TestServer } from '../../../dev/testing/server';
+import { shareItems, visit } from '../../../dev/testing/sharing';
+import { addFiles, namesSeen, newStudio } from '../../../dev/testing/sharingStudio';
+import { addMember, removeMember } from '../../../dev/testing/team';
+import { outgoingFile, readBack } from '../../../dev/testing/uploads';
+import { sweepUploads } from '../uploads/sweep';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+const CLOSED = { status: 410, message: 'This request is closed.' };
+const text = (name: string) => ({ name, bytes: Buffer.from(`inside ${name}`) });
+const part = () => ({
+  pieces: [randomBytes(128)],
+  signal: new AbortController().signal,
+  onProgress() {},
+});
+const used = async ({ account, workspace: { id } }: OpenWorkspace) =>
+  (await account.api.call(getAllowance, { params: { id } })).storageUsed;
+const activityOf = async (id: string) =>
+  (
+    await server.pool.query(
+      'select kind, actor, count from activity_entries where subject_id = $1',
+      [id],
+    )
+  ).rows;
+
+async function setUp(expiresAt: number | null = null) {
+  const studio = await newStudio(server);
+  const folder = await createFolder(studio, null, 'From clients');
+  const { id, url } = await requestFiles(studio, '  Logos   and moodboard ', {
+    folderId: folder.id,
+    expiresAt,
+  });
+  const maya = await openDrop(server, url, 'Maya');
+  const listed = async () => (await loadRequests(studio))[0]!;
+  return { studio, folder, id, url, maya, listed, params: { id } };
+}
+
+test('a request waits until its first upload completes, and tells the owner once for a batch', async () => {
+  const { studio, id, maya, listed, params } = await setUp();
+  await maya.target.start(outgoingFile('unfinished.psd', 100));
+  expect(await listed()).toMatchObject({
+    title: 'Logos and moodboard',
+    status: 'waiting',
+    receivedCount: 0,
+  });
+
+  await maya.send(['a.png', 'b.png', 'c.png'].map(text));
+  expect(await listed()).toMatchObject({ status: 'receiving', receivedCount: 3 });
+  expect(await activityOf(id)).toEqual([{ kind: 'filesReceived', actor: 'Maya', count: 3 }]);
+  const { files } = await studio.account.api.call(api.getRequest, { params });
+  expect(files.map(({ sender }) => sender)).toEqual(['Maya', 'Maya', 'Maya']);
+});
+
+test('two devices adopt at once, into the destination and its links, with names made safe', async () => {
+  const { studio, folder, maya } = await setUp();
+  await addFiles(studio, ['logo.png'], folder.id);
+  const shared = await shareItems(studio, [folder.id]);
+  const [logoId, pageId] = await maya.send([
+    text('logo.png'),
+    { ...text('../x\u202egpj.html'), mimeType: 'image/jpeg' },
+  ]);
+  expect((await studio.sync()).children(folder.id)).toHaveLength(1);
+
+  await Promise.all([adoptArrivals(studio), adoptArrivals(await openWorkspace(studio.account))]);
+  const library = await studio.sync();
+  expect(`${await readBack(studio, library.get(logoId!)!)}`).toBe('inside logo.png');
+  expect(library.get(pageId!)).toMatchObject({ mimeType: 'application/octet-stream' });
+  expect((await namesSeen(await visit(server, shared.url))).sort()).toEqual([
+    '..-xgpj.html',
+    'logo (2).png',
+    'logo.png',
+  ]);
+});
+
+test('one uploader cannot read, list, overwrite or stop another’s files', async () => {
+  const { studio, url, maya } = await setUp();
+  const [id = ''] = await maya.send([{ ...text('a.png'), thumbnail: randomBytes(9) }]);
+  const unfinished = outgoingFile('b.png', 100);
+  await maya.target.start(unfinished);
+  const { link, target } = await openDrop(server, url, 'Noah');
+
+  for (const step of [async () => {}, () => adoptArrivals(studio)]) {
+    await step();
+    expect(await namesSeen(link)).toEqual([]);
+    for (const rendition of ['original', 'thumbnail'] as const) {
+      await expect(
+        link.api.download(readSharedFile, { params: { id, rendition } }),
+      ).rejects.toMatchObject({ status: 404 });
+      await expect(
+        link.api.download(getRendition, { params: { id, rendition } }),
+      ).rejects.toMatchObject({ status: 401 });
+    }
+  }
+  await expect(target.start(unfinished)).rejects.toMatchObject({ status: 404 });
+  await expect(target.abort(unfinished.id)).rejects.toMatchObject({ status: 404 });
+  await expect(target.sendPart(unfinished.id, 1, part())).rejects.toThrow();
+  expect(await maya.target.start(unfinished)).toMatchObject({ uploadedParts: 0 });
+});
+
+test('a sender can add nothing to a file once it has arrived', async () => {
+  const { studio, maya } = await setUp();
+  const [id = ''] = await maya.send([text('a.png')]);
+  await adoptArrivals(studio);
+  await expect(maya.target.sendPicture(id, 'preview', part())).rejects.toThrow();
+  const { rows } = await server.pool.query('select preview_bytes from files where id = $1', [id]);
+  expect(rows).toEqual([{ preview_bytes: null }]);
+});
+
+test('closing refuses an upload that is under way, and frees its storage', async () => {
+  const { studio, url, maya, listed, params } = await setUp();
+  const file = outgoingFile('a.psd', 100);
+  await maya.target.start(file);
+  await studio.account.api.call(api.closeRequest, { params });
+  await expect(maya.target.sendPart(file.id, 1, part())).rejects.toMatchObject(CLOSED);
+  await expect(maya.target.start(file)).rejects.toMatchObject(CLOSED);
+  await expect(openDrop(server, url, 'Noah')).rejects.toMatchObject(CLOSED);
+  expect([(await listed()).status, await used(studio)]).toEqual(['expired', 0]);
+});
+
+test('a request expires on time with no job, and idle drops lapse after an hour', async () => {
+  const { studio, maya, listed } = await setUp(server.clock.now() + 2 * HOUR);
+  await maya.target.start(outgoingFile('a.psd', 100));
+  server.clock.advance(HOUR + MINUTE);
+  await sweepUploads.run(server.ctx);
+  expect([(await listed()).status, await used(studio)]).toEqual(['waiting', 0]);
+  server.clock.advance(HOUR);
+  await expect(maya.send([text('late.png')])).rejects.toMatchObject(CLOSED);
+  expect((await listed()).status).toBe('expired');
+});
+
+test('deleting the destination closes the request, and what had arrived goes to the root', async () => {
+  const { studio, folder, maya, listed, params } = await setUp();
+  await maya.send([text('a.png')]);
+  await trashItems(studio, [folder.id]);
+  expect((await listed()).status).toBe('expired');
+  await expect(studio.account.api.call(api.deleteRequest, { params })).rejects.toMatchObject({
+    code: 'still_arriving',
+  });
+  await adoptArrivals(studio);
+  await studio.account.api.call(api.deleteRequest, { params });
+  expect([await listed(), namesOf((await studio.sync()).children(null))]).toEqual([
+    undefined,
+    ['a.png'],
+  ]);
+});
+
+test('a full account refuses politely and its owner is told; a full request refuses too', async () => {
+  const { studio, id, maya } = await setUp();
+  const start = (size: number) => maya.target.start(outgoingFile('film.mov', size));
+  await Promise.all([start(2 * GB), start(2 * GB)]);
+  await expect(start(2 * GB)).rejects.toMatchObject({
+    status: 413,
+    message: expect.stringContaining('let them know'),
+  });
+  expect(await activityOf(id)).toMatchObject([{ kind: 'dropRefused', actor: 'Maya' }]);
+  await buyPro(studio.account);
+  await expect(start(47 * GB)).rejects.toMatchObject({ code: 'request_full' });
+  expect(await used(studio)).toBe(4 * GB);
+});
+
+test('a server that swaps the public key or the destination gains nothing', async () => {
+  const { studio, folder, id, url, maya } = await setUp();
+  const elsewhere = await createFolder(studio, null, 'Shared with everyone');
+  const change = 'update file_requests set public_key = $2, folder_id = $3 where id = $1';
+  await server.pool.query(change, [id, randomBytes(32), elsewhere.id]);
+  await expect(openDrop(server, url, 'Noah')).rejects.toMatchObject({ code: 'key_mismatch' });
+  await maya.send([text('a.png')]);
+  await adoptArrivals(studio);
+  expect(namesOf(studio.library.children(folder.id))).toEqual(['a.png']);
+});
+
+test('a file that nobody can open is discarded, and holds up no other', async () => {
+  const { studio, folder, maya } = await setUp();
+  const { publicKey } = await primitives.keyPairFromSeed(randomBytes(32));
+  const astray = dropTarget(
+    maya.link,
+    { ...(await openInvitation(maya.link)), publicKey },
+    primitives,
+    bufferTransfer,
+  );
+  const file = outgoingFile('junk', 100);
+  await astray.start(file);
+  await astray.sendPart(file.id, 1, part());
+  await astray.complete(file);
+  await maya.send([text('a.png')]);
+  await adoptArrivals(studio);
+  expect([namesOf(studio.library.children(folder.id)), await used(studio)]).toEqual([
+    ['a.png'],
+    12,
+  ]);
+});
+
+test('removing the member who made a request gives it a new link and key, and loses no file', async () => {
+  const { account, workspace } = await newStudio(server);
+  const assistant = await signUp(server);
+  await addMember(account, assistant, { [workspace.id]: 'editor' });
+  const old = await requestFiles(await openWorkspace(assistant, workspace.id), 'Briefs');
+  await (await openDrop(server, old.url, 'Maya')).send([text('before.pdf')]);
+  await removeMember(account, assistant);
+
+  const studio = await openWorkspace(account);
+  const [fresh] = await renewWithdrawnRequests(studio);
+  await expect(openDrop(server, old.url, 'Maya')).rejects.toMatchObject({ code: 'link_revoked' });
+  await (await openDrop(server, fresh!.url, 'Maya')).send([text('after.pdf')]);
+  await adoptArrivals(studio);
+  expect(namesOf(studio.library.children(null)).sort()).toEqual(['after.pdf', 'before.pdf']);
+  expect((await loadRequests(studio))[0]!.seeds).toHaveLength(2);
+});

@@ -1,0 +1,249 @@
+import { createCipheriv, randomBytes } from 'node:crypto';
+import { setImmediate as settle } from 'node:timers/promises';
+import { createApi } from '@glassine/core/api/client';
+import { fromBase64, type Bytes } from '@glassine/core/bytes';
+import { SECOND } from '@glassine/core/clock';
+import { decryptWhole } from '@glassine/core/crypto/content';
+import { SEGMENT_PLAIN_BYTES as PART } from '@glassine/core/crypto/contentSizes';
+import type { UploadQueue } from '@glassine/core/uploads/queue';
+import { sourceFromBytes } from '@glassine/core/uploads/source';
+import { isUnfinished } from '@glassine/core/uploads/upload';
+import { workspaceTarget } from '@glassine/core/uploads/workspaceTarget';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import fc from 'fast-check';
+import type { InjectOptions } from 'fastify';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { primitives } from '../../../dev/testing/primitives';
+import { startTestServer, type TestServer } from '../../../dev/testing/server';
+import { newStudio } from '../../../dev/testing/sharingStudio';
+import { createManualClock } from '../../../dev/testing/uploadsClock';
+import { addBatch, memoryQueueStore, queueFor, uploadsIn } from '../../../dev/testing/uploadsQueue';
+import { checkStorage } from './checkStorage';
+
+// One segment to a part in place of sixteen, on both sides, or this would move 30 GB.
+vi.mock('@glassine/core/crypto/contentSizes', async (original) => {
+  const real = await original<typeof import('@glassine/core/crypto/contentSizes')>();
+  const segmentsOfPart = (_size: number, part: number) => ({ start: part - 1, end: part });
+  function encryptedPartSize(size: number, part: number) {
+    const { start, end } = real.encryptedSpan(size, segmentsOfPart(size, part));
+    return end - start;
+  }
+  return {
+    ...real,
+    PART_BYTES: real.SEGMENT_BYTES,
+    partCount: real.segmentCount,
+    segmentsOfPart,
+    encryptedPartSize,
+  };
+});
+
+/** WebCrypto answers from other threads in any order, and a schedule must replay exactly. */
+const cipher = {
+  ...primitives,
+  async encrypt(key: Bytes, plaintext: Bytes, label: Bytes) {
+    const nonce = randomBytes(12);
+    const gcm = createCipheriv('aes-256-gcm', key, nonce).setAAD(label);
+    return Buffer.concat([nonce, gcm.update(plaintext), gcm.final(), gcm.getAuthTag()]);
+  },
+};
+
+const NOISE = randomBytes(3 * PART);
+const FATES = ['arrive', 'lose reply', 'drop', 'arrive late', 'login page', 'busy'] as const;
+const EVENTS = ['wait', 'restart', 'retry', 'stop', 'cancel', 'edit', 'network', 'pause'] as const;
+type Fate = (typeof FATES)[number];
+
+const size = fc.oneof(
+  { weight: 4, arbitrary: fc.nat(2000) },
+  { weight: 1, arbitrary: fc.constantFrom(PART, PART + 1, PART + 500, 2 * PART + 1) },
+);
+const step = fc.tuple(
+  fc.constantFrom(...FATES, ...FATES, ...EVENTS, ...Array<Fate>(4).fill('arrive')),
+  fc.nat(11),
+);
+const schedule = fc.record({
+  batches: fc.array(fc.array(size, { minLength: 1, maxLength: 2 }), { minLength: 1, maxLength: 2 }),
+  steps: fc.array(step, { minLength: 4, maxLength: 24, size: 'max' }),
+});
+type Schedule = typeof schedule extends fc.Arbitrary<infer Value> ? Value : never;
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+/** Holds each request until the schedule decides what becomes of it. */
+function createNetwork() {
+  type Reply = { status: number; body: string };
+  const waiting: {
+    request: InjectOptions;
+    signal?: AbortSignal;
+    answer(reply: Reply | null): void;
+  }[] = [];
+  const acknowledged = new Set<string>();
+  const sentAgain: string[] = [];
+
+  function send(request: InjectOptions & { url: string }, signal?: AbortSignal) {
+    if (acknowledged.has(`${request.method} ${request.url}`)) sentAgain.push(request.url);
+    return new Promise<Reply>((resolve, reject) => {
+      waiting.push({
+        request,
+        signal,
+        answer: (reply) => (reply ? resolve(reply) : reject(new Error('cut'))),
+      });
+    });
+  }
+
+  async function decide(fate: Fate, which: number) {
+    const [next] = waiting.splice(which % waiting.length, 1);
+    if (!next) return;
+    const { request, signal, answer } = next;
+    if (fate === 'login page') return answer({ status: 200, body: '<html>' });
+    if (fate === 'busy') return answer({ status: 503, body: '{"code":"busy","message":""}' });
+    if (fate === 'arrive late') waiting.push({ request, signal: AbortSignal.abort(), answer });
+    if (fate === 'arrive late' || fate === 'drop') return answer(null);
+    const { statusCode: status, body } = await server.app.inject(request);
+    expect(status).toBeLessThan(500);
+    const isReceipt = fate === 'arrive' && request.method === 'PUT' && status === 200;
+    if (isReceipt && !signal?.aborted) acknowledged.add(`PUT ${request.url}`);
+    answer(fate === 'arrive' ? { status, body } : null);
+  }
+
+  return { waiting, sentAgain, send, decide };
+}
+
+function createDevice({ account, workspace }: OpenWorkspace) {
+  const network = createNetwork();
+  const clock = createManualClock();
+  const store = memoryQueueStore();
+  const disk = new Map<string, { size: number; version: number }>();
+
+  const api = createApi({
+    baseUrl: '',
+    token: () => account.api.headers().authorization?.replace('Bearer ', ''),
+    transport: { text: ({ signal, ...request }) => network.send(request, signal), bytes: vi.fn() },
+  });
+  const target = workspaceTarget(
+    { account: { ...account, api, primitives: cipher }, workspace },
+    ({ url, headers, pieces, signal }) =>
+      network.send({ method: 'PUT', url, headers, body: Buffer.concat(pieces) }, signal),
+    'library',
+  );
+  const open = (name: string) => {
+    const { size, version } = disk.get(name)!;
+    return {
+      ...sourceFromBytes(name, '', NOISE.subarray(version, version + size)),
+      modifiedAt: version,
+    };
+  };
+  const sources = { reopen: async ({ name }: { name: string }) => open(name), release: () => {} };
+  return {
+    network,
+    clock,
+    disk,
+    open,
+    launch: () => queueFor(target, { cipher, clock, store, sources }),
+  };
+}
+
+async function play(studio: OpenWorkspace, { batches, steps }: Schedule) {
+  const { network, clock, disk, open, launch } = createDevice(studio);
+  const conditions = { online: true, paused: false };
+  const spared = new Set<string>();
+  let queue: UploadQueue = launch();
+
+  for (const sizes of batches) {
+    const names = sizes.map((size) => {
+      const name = `${disk.size}.bin`;
+      disk.set(name, { size, version: 100 * disk.size });
+      return name;
+    });
+    await addBatch(queue, names.map(open));
+  }
+  for (const { id } of uploadsIn(queue)) spared.add(id);
+
+  const restart = () => {
+    queue.close();
+    queue = launch();
+    queue.setConditions(conditions);
+    return queue.restore();
+  };
+  const uploadAt = (which: number) => uploadsIn(queue)[which % disk.size]!;
+  const events: Record<(typeof EVENTS)[number], (which: number) => unknown> = {
+    wait: (which) => clock.advance(which * 7 * SECOND),
+    restart,
+    retry: () => queue.retryAll(),
+    stop(which) {
+      const { batchId } = uploadAt(which);
+      for (const upload of uploadsIn(queue))
+        if (upload.batchId === batchId) spared.delete(upload.id);
+      return queue.stop(batchId);
+    },
+    cancel: (which) => spared.delete(uploadAt(which).id) && queue.cancel(uploadAt(which).id),
+    edit: (which) => (disk.get(uploadAt(which).name)!.version++, restart()),
+    network: () => queue.setConditions({ online: (conditions.online = !conditions.online) }),
+    pause: () => queue.setConditions({ paused: (conditions.paused = !conditions.paused) }),
+  };
+
+  for (const [what, which] of steps) {
+    await settle();
+    if (network.waiting.length === 0) await settle(clock.advance(2 * SECOND));
+    await (what in events ? events[what as 'wait'](which) : network.decide(what as Fate, which));
+  }
+
+  // From here the network is sound and nobody touches anything.
+  queue.setConditions({ online: true, paused: false });
+  for (await settle(); network.waiting.length > 0 || clock.skipAhead(); await settle()) {
+    await network.decide('arrive', network.waiting.length - 1);
+  }
+  queue.close();
+
+  const uploads = uploadsIn(queue);
+  expect(network.sentAgain).toEqual([]);
+  expect(uploads.filter(isUnfinished)).toEqual([]);
+  expect(uploads.filter(({ id, status }) => spared.has(id) && status !== 'done')).toEqual([]);
+  return uploads.filter(({ status }) => status === 'done');
+}
+
+async function expectToAddUp(studio: OpenWorkspace, schedule: Schedule) {
+  const { account, workspace } = studio;
+  const holdings = async () => {
+    const { rows } = await server.pool.query(
+      `select storage_used::float as bytes, (select count(*)::int from files where workspace_id = $2) as files
+       from users where id = $1`,
+      [account.userId, workspace.id],
+    );
+    return rows[0];
+  };
+  const expected = await holdings();
+  for (const { fileId, key, source } of await play(studio, schedule)) {
+    const url = `/files/${fileId}/renditions/original`;
+    const sealed = (await server.app.inject({ url, headers: account.api.headers() }))
+      .rawPayload as Bytes;
+    const plain = await decryptWhole(
+      primitives,
+      { fileId, rendition: 'original', key: fromBase64(key) },
+      sealed,
+    );
+    expect(NOISE.subarray(source.modifiedAt!, source.modifiedAt! + source.size).equals(plain)).toBe(
+      true,
+    );
+    expected.bytes += source.size;
+    expected.files += 1;
+  }
+  expect(await holdings()).toEqual(expected);
+}
+
+test('in 1,000 schedules of faults, restarts, retries and stops, each file ends whole or wholly gone', async () => {
+  const seeds = [1, 2, 3, 4];
+  await Promise.all(
+    seeds.map(async (seed) => {
+      const studio = await newStudio(server);
+      const property = fc.asyncProperty(schedule, (one) => expectToAddUp(studio, one));
+      await fc.assert(property, { seed, numRuns: 1000 / seeds.length });
+    }),
+  );
+  await server.jobsDone();
+  expect((await checkStorage(server.ctx.db, server.objects)).differences).toEqual([]);
+  expect((await server.pool.query('select from file_objects where not committed')).rowCount).toBe(
+    0,
+  );
+}, 600_000);
