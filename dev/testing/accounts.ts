@@ -6,6 +6,7 @@ import {
   unlockOnServer,
   type LockedAccount,
 } from '@glassine/core/accounts/keys';
+import { readPhrase } from '@glassine/core/accounts/phrase';
 import { openVault, type Vault } from '@glassine/core/accounts/vault';
 import * as accounts from '@glassine/core/api/accounts';
 import { memoryStore } from '../standIns/memoryDevice';
@@ -40,8 +41,10 @@ export async function signUp(
   service: Service,
   email = newEmail(),
   displayName?: string,
+  phrase?: string,
 ): Promise<Account> {
-  const { account, stored } = await makeAccountKeys(await signInLocked(service, email));
+  const entropy = phrase === undefined ? undefined : readPhrase(phrase);
+  const { account, stored } = await makeAccountKeys(await signInLocked(service, email), entropy);
   await account.api.call(accounts.putAccountKeys, { body: stored });
   await unlockOnServer(account);
   await account.api.call(accounts.confirmKit);

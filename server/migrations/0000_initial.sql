@@ -1,4 +1,5 @@
 CREATE TYPE "public"."device_kind" AS ENUM('phone', 'browser');--> statement-breakpoint
+CREATE TYPE "public"."identity_provider" AS ENUM('apple', 'google');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro');--> statement-breakpoint
 CREATE TYPE "public"."activity_kind" AS ENUM('heart', 'comment', 'selection', 'galleryOpened', 'linkOpened', 'signatureViewed', 'signatureSigned', 'signatureDeclined', 'filesReceived', 'dropRefused');--> statement-breakpoint
 CREATE TYPE "public"."client_action_type" AS ENUM('heart', 'comment', 'selection');--> statement-breakpoint
@@ -22,6 +23,14 @@ CREATE TABLE "emailed_codes" (
 	CONSTRAINT "emailed_codes_scope_email_pk" PRIMARY KEY("scope","email")
 );
 --> statement-breakpoint
+CREATE TABLE "identities" (
+	"provider" "identity_provider" NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token" text,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
 CREATE TABLE "revoked_sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"revoked_at" timestamp (3) with time zone NOT NULL
@@ -37,6 +46,16 @@ CREATE TABLE "sessions" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_attempts" (
+	"nonce" text PRIMARY KEY NOT NULL,
+	"provider" "identity_provider" NOT NULL,
+	"code_challenge" text NOT NULL,
+	"return_url" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"grant_code" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -467,6 +486,7 @@ CREATE TABLE "workspaces" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_entries" ADD CONSTRAINT "activity_entries_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_entries" ADD CONSTRAINT "activity_entries_visitor_id_visitors_id_fk" FOREIGN KEY ("visitor_id") REFERENCES "public"."visitors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -530,9 +550,11 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "workspace_keys" ADD CONSTRAINT "workspace_keys_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "emailed_codes_expires_at_index" ON "emailed_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "revoked_sessions_revoked_at_index" ON "revoked_sessions" USING btree ("revoked_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sign_in_attempts_expires_at_index" ON "sign_in_attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_start_over_at_index" ON "users" USING btree ("start_over_at") WHERE "users"."start_over_at" is not null;--> statement-breakpoint
 CREATE INDEX "activity_entries_workspace_id_updated_at_id_index" ON "activity_entries" USING btree ("workspace_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "activity_entries_subject_id_updated_at_id_index" ON "activity_entries" USING btree ("subject_id","updated_at","id");--> statement-breakpoint

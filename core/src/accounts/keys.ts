@@ -21,11 +21,11 @@ export async function withSecret(locked: LockedAccount, secret: Bytes): Promise<
 /** A new key and a new phrase, and what the server keeps of them. */
 export async function makeAccountKeys(
   locked: LockedAccount,
+  entropy = newKey(locked.primitives),
 ): Promise<{ account: Account; stored: StoredKeys }> {
   const { primitives, userId } = locked;
   const account = await withSecret(locked, newKey(primitives));
   const { pair, personalKey, secret } = account.keys;
-  const entropy = newKey(primitives);
   const stored = {
     publicKey: toBase64(pair.publicKey),
     wrappedPrivateKey: await wrapAccountSecret(primitives, entropy, userId, secret),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { parseJson } from '../json';
 
 /** Where a device keeps its session: the keychain on a phone, `localStorage` in a browser. */
 export const SAVED_SESSION_KEY = 'glassine.session';
@@ -16,10 +17,5 @@ const savedSession = z.object({
 export type SavedSession = z.infer<typeof savedSession>;
 
 /** Null for anything but a whole session, so that damaged storage leads to Welcome. */
-export function parseSavedSession(text: string | null): SavedSession | null {
-  try {
-    return savedSession.parse(JSON.parse(text ?? ''));
-  } catch {
-    return null;
-  }
-}
+export const parseSavedSession = (text: string | null): SavedSession | null =>
+  savedSession.safeParse(parseJson(text ?? '')).data ?? null;

@@ -33,6 +33,7 @@ const teammateRow = z.object({
   /** Set once the owner has confirmed the safety words. */
   memberKeyPin: pin.nullable(),
   expiresAt: time,
+  expired: z.boolean(),
 });
 export type TeammateRow = z.infer<typeof teammateRow>;
 

@@ -1,7 +1,7 @@
 import type { Account } from '../accounts/account';
 import { email as emailRule } from '../api/fields';
 import * as api from '../api/team';
-import type { Person, RosterChange } from '../api/team';
+import type { MemberRole, Person, RosterChange } from '../api/team';
 import { pinPerson } from './pins';
 import { nextRoster, type Roster, type RosterEntry } from './roster';
 import {
@@ -16,7 +16,7 @@ import {
 
 interface Edit {
   person: Person;
-  access: TeamAccess;
+  roleIn(workspaceId: string, current?: MemberRole): MemberRole | null | undefined;
 }
 
 const isInTeam = ({ teammates }: Team, { userId }: RosterEntry): boolean =>
@@ -30,7 +30,8 @@ function membersAfter(team: Team, { keyring, members }: Roster, edit?: Edit): Ro
   const others = members.filter(
     (entry) => isInTeam(team, entry) && entry.userId !== edit?.person.userId,
   );
-  const role = edit?.access[keyring.workspaceId];
+  const current = members.find(({ userId }) => userId === edit?.person.userId);
+  const role = edit?.roleIn(keyring.workspaceId, current?.role);
   if (!edit || !role) return others;
   return [...others, { userId: edit.person.userId, publicKey: edit.person.publicKey, role }];
 }
@@ -51,17 +52,18 @@ function planRosters(account: Account, team: Team, edit?: Edit): Promise<RosterC
   );
 }
 
-/** Resolves with the ids of the workspaces whose key was rotated. */
-function rewrite(
+async function rewrite(
   account: Account,
   edit: Edit | undefined,
   send: (rosters: RosterChange[]) => Promise<unknown>,
-): Promise<string[]> {
-  return retryIfStale(async () => {
-    const rosters = await planRosters(account, await loadTeam(account), edit);
-    await send(rosters);
-    return rosters.filter(({ rotation }) => rotation).map(({ workspaceId }) => workspaceId);
-  });
+): Promise<void> {
+  await retryIfStale(async () => send(await planRosters(account, await loadTeam(account), edit)));
+}
+
+function putRosters(account: Account, edit?: Edit): Promise<void> {
+  return rewrite(account, edit, (rosters) =>
+    account.api.call(api.putRosters, { body: { rosters } }),
+  );
 }
 
 export async function inviteTeammate(
@@ -78,21 +80,32 @@ export async function inviteTeammate(
 export async function confirmTeammate(account: Account, teammate: Joined): Promise<void> {
   const params = { id: teammate.id };
   const memberKeyPin = await pinPerson(account, teammate.person);
-  await rewrite(account, teammate, (rosters) =>
-    account.api.call(api.confirmTeammate, { params, body: { memberKeyPin, rosters } }),
+  await rewrite(
+    account,
+    { person: teammate.person, roleIn: (id) => teammate.access[id] },
+    (rosters) => account.api.call(api.confirmTeammate, { params, body: { memberKeyPin, rosters } }),
   );
 }
 
-/** With no edit, this rotates the keys of the workspaces that someone has left. */
-export function changeAccess(account: Account, edit?: Edit): Promise<string[]> {
-  return rewrite(account, edit, (rosters) =>
-    account.api.call(api.putRosters, { body: { rosters } }),
-  );
+/** A null role takes them out of the workspace, and rotates its key. */
+export function changeRole(
+  account: Account,
+  person: Person,
+  workspaceId: string,
+  role: MemberRole | null,
+): Promise<void> {
+  return putRosters(account, {
+    person,
+    roleIn: (id, current) => (id === workspaceId ? role : current),
+  });
 }
 
-export function removeTeammate(account: Account, teammate: Teammate): Promise<string[]> {
+export const rotateAfterLeavers = (account: Account): Promise<void> => putRosters(account);
+
+export function removeTeammate(account: Account, teammate: Teammate): Promise<void> {
   const params = { id: teammate.id };
-  const edit = teammate.status === 'invited' ? undefined : { person: teammate.person, access: {} };
+  const edit =
+    teammate.status === 'invited' ? undefined : { person: teammate.person, roleIn: () => null };
   return rewrite(account, edit, (rosters) =>
     account.api.call(api.removeTeammate, { params, body: { rosters } }),
   );

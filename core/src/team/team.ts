@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Account } from '../accounts/account';
 import { isApiError } from '../api/errors';
-import { getTeam, memberRole, type Person, type TeammateRow } from '../api/team';
+import { getTeam, memberRole, type MemberRole, type Person, type TeammateRow } from '../api/team';
 import { fromBase64 } from '../bytes';
 import { sealedJson } from '../crypto/sealed';
 import { loadWorkspaces } from '../workspaces/loadWorkspaces';
@@ -25,7 +25,7 @@ interface Listed {
   access: TeamAccess;
 }
 
-type Invited = Listed & { status: 'invited'; expiresAt: number };
+export type Invited = Listed & { status: 'invited'; expiresAt: number; expired: boolean };
 export type Joined = Listed & {
   status: 'accepted' | 'member';
   person: Person;
@@ -39,6 +39,19 @@ export interface Team {
 }
 
 export const personName = ({ displayName, email }: Person): string => displayName || email;
+
+export const teammateName = (teammate: Teammate): string =>
+  teammate.status === 'invited' ? teammate.email : personName(teammate.person);
+
+/** A null role is no access. */
+export function withRole(
+  access: TeamAccess,
+  workspaceId: string,
+  role: MemberRole | null,
+): TeamAccess {
+  const { [workspaceId]: _earlier, ...others } = access;
+  return role ? { ...others, [workspaceId]: role } : others;
+}
 
 /** Another of the owner's devices, or someone leaving, may change the team in the middle. */
 export async function retryIfStale<T>(
@@ -66,10 +79,10 @@ async function openTeammate(
   rosters: Roster[],
   row: TeammateRow,
 ): Promise<Teammate> {
-  const { id, email, expiresAt, member, memberKeyPin } = row;
+  const { id, email, expiresAt, expired, member, memberKeyPin } = row;
   const { primitives, keys } = account;
   const offer = await sealedOffer.open(primitives, keys.personalKey, email, row.sealedOffer);
-  if (!member) return { id, email, access: offer, status: 'invited', expiresAt };
+  if (!member) return { id, email, access: offer, status: 'invited', expiresAt, expired };
   const person = await asPinned(account, member, memberKeyPin);
   const joined = {
     id,

@@ -66,7 +66,11 @@ export async function sendCode(
 
   await ctx.mail.send(composeMail({ ...letter, to: email, code })).catch((error: unknown) => {
     ctx.log.warn({ err: error }, 'a code could not be mailed');
-    throw new ApiError(502, 'mail_failed', 'We couldn’t send the code. Check the address.');
+    throw new ApiError(
+      424,
+      'mail_failed',
+      'The code wasn’t sent. Check the address and try again.',
+    );
   });
 }
 

@@ -17,7 +17,7 @@ export const toPerson = ({ id, email, displayName, publicKey }: User): Person =>
 });
 
 export async function teamOf(
-  { db }: Context,
+  { db, clock }: Context,
   { userId }: Caller,
 ): Promise<EndpointOutput<typeof getTeam>> {
   // Rosters first: read second, they could name someone whom the list still shows as unconfirmed.
@@ -36,6 +36,7 @@ export async function teamOf(
     rosters: rosterRows,
     teammates: rows.map(({ teammate, member }) => ({
       ...teammate,
+      expired: teammate.expiresAt <= clock.now(),
       member: member && teammate.ownerKeyPin !== null ? toPerson(member) : null,
     })),
   };

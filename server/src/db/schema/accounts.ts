@@ -1,4 +1,5 @@
 import { DEVICE_KINDS } from '@glassine/core/api/accounts';
+import { PROVIDERS } from '@glassine/core/api/accountsIdentity';
 import { PLANS } from '@glassine/core/rules/plans';
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
@@ -63,4 +64,36 @@ export const emailedCodes = pgTable(
     lockedUntil: instant(),
   },
   (table) => [primaryKey({ columns: [table.scope, table.email] }), index().on(table.expiresAt)],
+);
+
+export const identityProvider = pgEnum('identity_provider', PROVIDERS);
+
+/** An Apple or Google account that signs in as one of ours. */
+export const identities = pgTable(
+  'identities',
+  {
+    provider: identityProvider().notNull(),
+    subject: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** Apple's, kept so that it can be revoked when the account is deleted. */
+    refreshToken: text(),
+  },
+  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
+);
+
+/** A sign-in that has gone to a provider's page and not yet been exchanged for a session. */
+export const signInAttempts = pgTable(
+  'sign_in_attempts',
+  {
+    nonce: text().primaryKey(),
+    provider: identityProvider().notNull(),
+    codeChallenge: text().notNull(),
+    returnUrl: text().notNull(),
+    name: text().notNull().default(''),
+    grantCode: text(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
 );

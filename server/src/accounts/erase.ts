@@ -1,0 +1,86 @@
+import type { Base64 } from '@glassine/core/bytes';
+import { eq, or } from 'drizzle-orm';
+import type { Context } from '../context';
+import { isAnyOf, type Database } from '../db/database';
+import { identities, users } from '../db/schema/accounts';
+import { brands } from '../db/schema/brand';
+import { teammates } from '../db/schema/team';
+import { files } from '../db/schema/uploads';
+import { workspaces } from '../db/schema/workspaces';
+import { ACCESS_CHANGED } from '../events/eventStream';
+import { publish } from '../events/publish';
+import { enqueue } from '../jobs/job';
+import { sendLetter } from '../mail/sendLetter';
+import { depart } from '../team/leave';
+import { announceTeam, lockTeam } from '../team/teamLock';
+import { dropFiles } from '../uploads/dropFiles';
+import { beginChange } from '../workspaces/beginChange';
+import type { Caller } from './authenticate';
+import { revokeGrant } from './identities';
+import { requireKeyProof } from './keys';
+import { loadUser } from './profile';
+import { revokeSessions } from './sessions';
+
+async function dissolveTeams(ctx: Context, tx: Database, userId: string): Promise<void> {
+  const rows = await tx
+    .select()
+    .from(teammates)
+    .where(or(eq(teammates.memberId, userId), eq(teammates.ownerId, userId)))
+    .orderBy(teammates.ownerId);
+  for (const { ownerId } of rows) await lockTeam(tx, ownerId);
+  for (const teammate of rows) {
+    if (teammate.memberId === userId) await depart(ctx, tx, teammate, userId);
+    else await announceTeam(tx, teammate);
+  }
+  await tx.delete(teammates).where(eq(teammates.ownerId, userId));
+}
+
+async function dropWorkspaces(tx: Database, userId: string): Promise<void> {
+  const owned = eq(workspaces.ownerId, userId);
+  const rows = await tx
+    .select({ id: workspaces.id })
+    .from(workspaces)
+    .where(owned)
+    .orderBy(workspaces.id);
+  const ids = rows.map(({ id }) => id);
+  for (const id of ids) {
+    await publish(tx, `workspace:${id}`, ACCESS_CHANGED);
+    await beginChange(tx, id);
+  }
+  const held = await tx.select({ id: files.id }).from(files).where(isAnyOf(files.workspaceId, ids));
+  await dropFiles(
+    tx,
+    held.map(({ id }) => id),
+  );
+  await tx.delete(workspaces).where(owned);
+}
+
+/** Removes everything that hangs on the account's key. */
+export async function eraseContents(ctx: Context, tx: Database, userId: string): Promise<void> {
+  await dissolveTeams(ctx, tx, userId);
+  await dropWorkspaces(tx, userId);
+  await tx.delete(brands).where(eq(brands.userId, userId));
+}
+
+/** Asks for the key again, so that a copied session token cannot do this. */
+export async function deleteUser(ctx: Context, caller: Caller, answer: Base64): Promise<void> {
+  requireKeyProof(ctx, caller, answer);
+  await ctx.db.transaction(async (tx) => {
+    const { id, email } = await loadUser(tx, caller.userId);
+    await eraseContents(ctx, tx, id);
+    await revokeSessions(ctx, tx, id);
+    const linked = await tx.delete(identities).where(eq(identities.userId, id)).returning();
+    for (const { provider, refreshToken } of linked)
+      await enqueue(tx, revokeGrant, { provider, refreshToken });
+    await tx.delete(users).where(eq(users.id, id));
+    await enqueue(tx, sendLetter, {
+      to: email,
+      subject: 'Your Glassine account has been deleted',
+      heading: 'Your account has been deleted',
+      paragraphs: [
+        'Your workspaces, files and links are gone for good.',
+        'If you paid for Pro, cancel it in the App Store or Google Play, or billing will continue.',
+      ],
+    });
+  });
+}
