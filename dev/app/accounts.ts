@@ -1,3 +1,4 @@
+import { DemoButton } from './accounts/DemoButton';
 import type { StandIns } from './standIns';
 
-export const accountsStandIns: StandIns = () => ({});
+export const accountsStandIns: StandIns = () => ({ WelcomeAccessory: DemoButton });

@@ -1,5 +1,49 @@
+import { personName, teammateName } from '@glassine/core/team/team';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/feedback/Banner';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useLinksToResend, useStudios, useTeammates } from '../../state/team/useTeam';
 
+/** Whatever a team is waiting for this person to do. */
 export function HomeInvitations(): ReactNode {
-  return null;
+  const { t } = useTranslation('team');
+  const { navigate } = useAppNavigation();
+  const invitations = useStudios().data?.filter(({ status }) => status === 'invited');
+  const candidates = useTeammates().data?.filter(({ status }) => status === 'accepted');
+  const links = useLinksToResend();
+
+  return (
+    <>
+      {invitations?.map(({ id, owner }) => (
+        <Banner
+          key={id}
+          icon="mail-unread-outline"
+          title={t('studio.invited', { name: personName(owner) })}
+          message={t('studio.invitedHint')}
+          action={{ label: t('home.view'), onPress: () => navigate('TeamStudio', { id }) }}
+        />
+      ))}
+      {candidates?.map((candidate) => (
+        <Banner
+          key={candidate.id}
+          icon="person-add-outline"
+          title={t('home.accepted', { name: teammateName(candidate) })}
+          message={t('home.acceptedHint')}
+          action={{
+            label: t('home.compare'),
+            onPress: () => navigate('Teammate', { id: candidate.id }),
+          }}
+        />
+      ))}
+      {links.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="link-outline"
+          title={t('home.links', { count: links.length })}
+          action={{ label: t('home.view'), onPress: () => navigate('Team') }}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,110 @@
+import { getProfile } from '@glassine/core/api/accounts';
+import type { Page } from '@playwright/test';
+import { anotherDevice, phraseOf, signUp } from '../../dev/testing/accounts';
+import { openApp } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { button, giveName, heading, storedKeys } from '../support/library';
+import { addAuthenticator, shownWords, signInByEmail } from '../support/signIn';
+
+const inDialog = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
+
+const setVisibility = (page: Page, value: DocumentVisibilityState) =>
+  page.evaluate((state) => {
+    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, value);
+
+test('the passkey guards the kit, a return after a while, and a start with no network', async ({
+  page,
+  context,
+  server,
+}) => {
+  const account = await signUp(server);
+  const setOwnerPresent = await addAuthenticator(page);
+  await openApp(page, account, '/settings');
+  await button(page, /^Lock/).click();
+  const passkey = page.getByRole('radio', { name: /Use a passkey/ });
+  await passkey.click();
+  await expect(passkey).toBeChecked();
+  await button(page, 'Back').click();
+  await button(page, 'Emergency Kit').click();
+  await button(page, 'Show Emergency Kit').click();
+  expect(await shownWords(page)).toEqual(await phraseOf(account));
+
+  await setOwnerPresent(false);
+  await setVisibility(page, 'hidden');
+  await page.clock.setSystemTime(Date.now() + 16 * 60_000);
+  await setVisibility(page, 'visible');
+  await expect(button(page, 'Unlock with passkey')).toBeEnabled();
+  await expect(page.getByRole('list', { name: 'Recovery phrase' })).toBeHidden();
+  await setOwnerPresent(true);
+  await button(page, 'Unlock with passkey').click();
+  await expect(button(page, 'Show Emergency Kit')).toBeVisible();
+
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+  await context.setOffline(true);
+  await page.goto('/settings');
+  await expect(page.getByText(account.email)).toBeVisible();
+});
+
+test('signing another device out wipes it, and so does signing out here', async ({
+  page,
+  server,
+  anotherBrowser,
+}) => {
+  const account = await signUp(server);
+  const laptop = await anotherBrowser();
+  await openApp(
+    laptop,
+    await anotherDevice(server, account, { name: 'Safari · Mac', kind: 'browser' }),
+    '/settings',
+  );
+  await openApp(page, account, '/settings');
+  await button(page, /Add your name/).click();
+  await giveName(page, ' Mara  Lindqvist ');
+  await expect(laptop.getByText('Mara Lindqvist')).toBeVisible();
+
+  await button(page, 'Signed-in devices').click();
+  await button(page, 'Sign out Safari · Mac').click();
+  await inDialog(page, 'Sign out').click();
+  await expect(laptop.getByText('This device was signed out.')).toBeVisible();
+  await expect.poll(() => storedKeys(laptop)).toEqual([]);
+
+  await button(page, 'Back').click();
+  await button(page, 'Sign out').click();
+  await inDialog(page, 'Sign out').click();
+  await signInByEmail(page, server, account.email);
+  await expect(heading(page, 'Enter your recovery phrase')).toBeVisible();
+  expect(await storedKeys(page)).toEqual([]);
+});
+
+test('an unlocked device stops someone starting over, and can delete the account itself', async ({
+  page,
+  server,
+  anotherBrowser,
+}) => {
+  const account = await signUp(server);
+  await openApp(page, account, '/settings');
+  const other = await anotherBrowser();
+  await other.goto(server.url);
+  await signInByEmail(other, server, account.email);
+  await button(other, 'I’ve lost my phrase').click();
+  await expect(heading(other, 'Your files can’t be recovered without it')).toBeVisible();
+  await other.getByRole('checkbox').click();
+  await button(other, 'Start over').click();
+  await expect(other.getByText(/^Starting over on/)).toBeVisible();
+
+  await button(page, 'Keep my account').click();
+  await expect(button(page, 'Keep my account')).toBeHidden();
+  expect(await account.api.call(getProfile)).toMatchObject({ startOverAt: null });
+
+  await button(page, 'Delete account').click();
+  await page.getByRole('textbox').fill('someone@else.example');
+  await button(page, 'Delete my account').click();
+  await expect(page.getByText('That isn’t this account’s address.')).toBeVisible();
+  await page.getByRole('textbox').fill(account.email);
+  await button(page, 'Delete my account').click();
+  await expect(button(page, 'Continue with email')).toBeVisible();
+  expect((await server.pool.query('select from users')).rowCount).toBe(0);
+});

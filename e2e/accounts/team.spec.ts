@@ -1,0 +1,137 @@
+import { getRendition } from '@glassine/core/api/uploads';
+import { bytesToText } from '@glassine/core/bytes';
+import { decryptWhole } from '@glassine/core/crypto/content';
+import { workspaceKey } from '@glassine/core/crypto/workspaceKeys';
+import { createFolder } from '@glassine/core/library/createFolder';
+import { loadWorkspace } from '@glassine/core/workspaces/loadWorkspaces';
+import type { Page } from '@playwright/test';
+import { signUp } from '../../dev/testing/accounts';
+import { newWorkspace, openWorkspace } from '../../dev/testing/library';
+import { shareItems, visit } from '../../dev/testing/sharing';
+import { addFiles, namesSeen, newStudio } from '../../dev/testing/sharingStudio';
+import { addMember } from '../../dev/testing/team';
+import { openApp } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { expectNoLeak } from '../support/leaks';
+import { button, choose, folderCard, storedKeys } from '../support/library';
+import { shownWords, signUpInBrowser } from '../support/signIn';
+import { expectUploaded, pickFiles } from '../support/uploads';
+
+const switcher = (page: Page) => button(page, /^Workspace:/);
+
+test('acceptance 8: a removed member loses the workspace, and new files use the next key', async ({
+  page,
+  context,
+  server,
+  anotherBrowser,
+}) => {
+  const owner = await signUp(server, 'mara@studio.example', 'Mara');
+  const member = await signUp(server, 'jonas@studio.example', 'Jonas Weber');
+  const open = await newWorkspace(owner, 'Workspace A');
+  const { id } = open.workspace;
+  const [old] = await addFiles(open, ['call-sheet.txt']);
+  await addMember(owner, member, { [id]: 'editor' });
+  await shareItems(await openWorkspace(member, id), [old.id]);
+
+  const theirs = await anotherBrowser();
+  await openApp(theirs, member, '/library');
+  await switcher(theirs).click();
+  await choose(theirs, 'Workspace A · Mara');
+  await expect(button(theirs, 'call-sheet.txt')).toBeVisible();
+
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openApp(page, owner, '/settings/team');
+  await button(page, /Jonas Weber/).click();
+  await button(page, 'Remove from team').click();
+  await button(page, 'Remove').click();
+
+  await button(theirs, 'Workspace: My studio').click();
+  await expect(theirs.getByRole('menu')).not.toContainText('Workspace A');
+  await expect.poll(async () => (await storedKeys(theirs)).join()).not.toContain(id);
+
+  await button(page, 'Copy the link to call-sheet.txt').click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  const freshUrl = await page.evaluate(() => navigator.clipboard.readText());
+  expect(await namesSeen(await visit(server, freshUrl))).toEqual(['call-sheet.txt']);
+
+  await page.goto('/library');
+  await pickFiles(page, {
+    name: 'invoice.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('Due'),
+  });
+  await expectUploaded(page, 1);
+  await expect(button(page, 'call-sheet.txt')).toBeVisible();
+  const { rows } = await server.pool.query('select key_version from files order by created_at');
+  expect(rows).toEqual([{ key_version: 1 }, { key_version: 2 }]);
+  await expectNoLeak(server, [
+    'Workspace A',
+    new URL(freshUrl).hash.slice(1),
+    workspaceKey((await loadWorkspace(owner, id)).keyring),
+  ]);
+});
+
+test('someone with no account is invited, confirmed, made a viewer, and leaves', async ({
+  page,
+  server,
+  anotherBrowser,
+}) => {
+  const email = 'priya@retouch.example';
+  const owner = await signUp(server, 'mara@studio.example', 'Mara');
+  const { workspace } = await newWorkspace(owner, 'Commercial');
+  await openApp(page, owner, '/settings/team');
+  await button(page, 'Invite someone').click();
+  await page.getByRole('textbox', { name: 'Email address' }).fill('Priya@Retouch.example');
+  await button(page, 'Send invitation').click();
+  await button(page, /priya@retouch.example.*Editor in Commercial/).click();
+
+  await server.jobsDone();
+  const theirs = await anotherBrowser();
+  await theirs.goto(String(/http\S+/.exec(server.mail.received[0].text)));
+  await signUpInBrowser(theirs, server, email);
+  await button(theirs, 'Accept invitation').click();
+  expect(await shownWords(page, 'Safety words')).toEqual(await shownWords(theirs, 'Safety words'));
+  await button(page, 'The words match').click();
+  await expect(theirs.getByText('Editor', { exact: true })).toBeVisible();
+
+  await button(page, 'Commercial, Editor').click();
+  await choose(page, 'Viewer');
+  await expect(theirs.getByText('Viewer', { exact: true })).toBeVisible();
+
+  await button(theirs, 'Leave team').click();
+  await theirs.getByRole('dialog').getByRole('button', { name: 'Leave team' }).click();
+  await expect(page.getByText('This invitation or membership has ended.')).toBeVisible();
+  await expect
+    .poll(async () => (await loadWorkspace(owner, workspace.id)).keyring.keyVersion)
+    .toBe(2);
+});
+
+test('a folder is copied to another workspace under new keys', async ({ page, server }) => {
+  const open = await newStudio(server);
+  const { account } = open;
+  const retouching = await newWorkspace(account, 'Retouching');
+  const selects = await createFolder(open, null, 'Selects');
+  const [original] = await addFiles(
+    open,
+    ['notes.txt'],
+    (await createFolder(open, selects.id, 'Day 1')).id,
+  );
+
+  await openApp(page, account, '/library');
+  await folderCard(page, 'Selects').click({ button: 'right' });
+  await choose(page, 'Copy to workspace');
+  await button(page, /^Retouching/).click();
+  await expectUploaded(page, 1);
+
+  const copied = (await retouching.sync()).descendants(null);
+  expect(copied.map(({ name }) => name)).toEqual(['Selects', 'Day 1', 'notes.txt']);
+  const { id, key } = copied[2];
+  expect(key).not.toEqual(original.key);
+  const bytes = await account.api.download(getRendition, { params: { id, rendition: 'original' } });
+  const content = await decryptWhole(
+    account.primitives,
+    { fileId: id, rendition: 'original', key },
+    bytes,
+  );
+  expect(bytesToText(content)).toBe('original of notes.txt');
+});

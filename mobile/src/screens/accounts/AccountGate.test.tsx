@@ -1,0 +1,177 @@
+import { CACHED_PROFILE } from '@glassine/core/accounts/DeviceSession';
+import { openPhrase } from '@glassine/core/accounts/keys';
+import { openVault } from '@glassine/core/accounts/vault';
+import type { StoredKeys } from '@glassine/core/api/accounts';
+import { MINUTE, systemClock } from '@glassine/core/clock';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Authentication from 'expo-local-authentication';
+import * as ScreenCapture from 'expo-screen-capture';
+import type { ReactNode } from 'react';
+import { AppState, Platform, Text, type AppStateStatus } from 'react-native';
+import { testOpenAccount } from '../../../jest/accounts';
+import { testServices } from '../../../jest/services';
+import { Cover } from '../../services/phone/accounts/Cover';
+import { keyStore } from '../../services/phone/accounts/keyStore';
+import { blockScreenshots, hideInAppSwitcher } from '../../services/phone/accounts/privacy';
+import { AppProviders } from '../../state/AppProviders';
+import { AccountGate } from './AccountGate';
+import { EmergencyKitScreen } from './kit/EmergencyKitScreen';
+import { LockScreen } from './LockScreen';
+
+jest.mock('expo-local-authentication');
+jest.mock('expo-screen-capture');
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
+  const keychain = new Map<string, string>();
+  return {
+    getValueWithKeyAsync: async (key: string) => keychain.get(key) ?? null,
+    setValueWithKeyAsync: async (value: string, key: string) => keychain.set(key, value),
+    deleteValueWithKeyAsync: async (key: string) => keychain.delete(key),
+  };
+});
+
+const { SecurityLevel, AuthenticationType } = Authentication;
+const prompt = jest.mocked(Authentication.authenticateAsync);
+const enrolled = jest.mocked(Authentication.getEnrolledLevelAsync);
+const UNLOCK = Platform.OS === 'ios' ? 'Unlock with Face ID' : 'Unlock with biometrics';
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  prompt.mockResolvedValue({ success: true });
+  enrolled.mockResolvedValue(SecurityLevel.BIOMETRIC_STRONG);
+  jest
+    .mocked(Authentication.supportedAuthenticationTypesAsync)
+    .mockResolvedValue([AuthenticationType.FACIAL_RECOGNITION]);
+  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+/** Starts a phone that was set up earlier, with no network. */
+async function coldStart({ app = (<Text>Photos</Text>) as ReactNode, hasKey = true } = {}) {
+  const services = testServices({ keyStore, Cover, blockScreenshots, hideInAppSwitcher });
+  const { account, profile } = await testOpenAccount();
+  const keys = profile.keys as StoredKeys;
+  await keyStore.saveSession({
+    ...keys,
+    token: 'token',
+    userId: profile.id,
+    email: profile.email,
+    status: 'ready',
+  });
+  if (hasKey) await keyStore.save(account, account.keys.secret, 'faceId');
+  await openVault(account, services.storage).setJson(CACHED_PROFILE, profile);
+  render(
+    <AppProviders services={services}>
+      <AccountGate>{app}</AccountGate>
+    </AppProviders>,
+  );
+  return act(() => openPhrase(account, keys));
+}
+
+async function press(name: string) {
+  const target = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(target));
+}
+
+function leaveFor(minutes: number, state: AppStateStatus) {
+  act(() => appStateListeners.forEach((listener) => listener(state)));
+  const now = jest.spyOn(systemClock, 'now').mockReturnValue(Date.now() + minutes * MINUTE);
+  act(() => appStateListeners.forEach((listener) => listener('active')));
+  now.mockRestore();
+}
+
+test('a cold start with no network prompts once, opens, and hides in the app switcher', async () => {
+  await coldStart();
+  await screen.findByText('Photos');
+  expect(prompt.mock.calls).toMatchObject([[{ disableDeviceFallback: true }]]);
+  const hide =
+    Platform.OS === 'ios' ? 'enableAppSwitcherProtectionAsync' : 'preventScreenCaptureAsync';
+  expect(jest.mocked(ScreenCapture)[hide]).toHaveBeenCalledTimes(1);
+});
+
+test('offers the device passcode after three failures', async () => {
+  prompt.mockResolvedValue({ success: false, error: 'authentication_failed' });
+  await coldStart();
+  await screen.findByText('That wasn’t recognised. Try again.');
+  await press(UNLOCK);
+  expect(screen.queryByText('Use device passcode')).toBeNull();
+  await press(UNLOCK);
+  await screen.findByText('Use device passcode');
+
+  prompt.mockResolvedValue({ success: true });
+  await press('Use device passcode');
+  await screen.findByText('Photos');
+  expect(prompt.mock.calls.map(([options]) => options?.disableDeviceFallback)).toEqual([
+    true,
+    true,
+    true,
+    false,
+  ]);
+});
+
+test('a lockout offers the passcode at once', async () => {
+  prompt.mockResolvedValue({ success: false, error: 'lockout' });
+  await coldStart();
+  expect(await screen.findByText('Use device passcode')).toBeOnTheScreen();
+});
+
+test('a phone with no passcode opens without a prompt', async () => {
+  enrolled.mockResolvedValue(SecurityLevel.NONE);
+  await coldStart();
+  await screen.findByText('Photos');
+  expect(prompt).not.toHaveBeenCalled();
+});
+
+test('a missing key leads to the phrase, which puts it back in the keychain', async () => {
+  const words = await coldStart({ hasKey: false });
+  fireEvent.changeText(await screen.findByLabelText('Recovery phrase'), words.join('\n'));
+  await press('Unlock');
+  await screen.findByText('Photos');
+  expect(await keyStore.release(String((await keyStore.loadSession())?.userId))).toHaveLength(32);
+});
+
+test('locks after time in the background, and a cancelled prompt does not loop', async () => {
+  await coldStart();
+  await screen.findByText('Photos');
+  prompt.mockClear().mockResolvedValue({ success: false, error: 'user_cancel' });
+  leaveFor(60, 'inactive');
+  leaveFor(14, 'background');
+  expect(screen.getByText('Photos')).toBeVisible();
+
+  leaveFor(16, 'background');
+  expect(screen.queryByText('Photos')).toBeNull();
+  await act(async () => undefined);
+  leaveFor(16, 'background');
+  await act(async () => undefined);
+  expect(prompt).toHaveBeenCalledTimes(1);
+
+  prompt.mockResolvedValue({ success: true });
+  await press(UNLOCK);
+  expect(await screen.findByText('Photos')).toBeVisible();
+});
+
+test('the kit shows again only after a prompt, and blocks screenshots only while it shows', async () => {
+  const [firstWord] = await coldStart({ app: <EmergencyKitScreen /> });
+  await screen.findByText('For your eyes only');
+  prompt.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
+  await press('Show Emergency Kit');
+  expect(ScreenCapture.preventScreenCaptureAsync).not.toHaveBeenCalledWith('phrase');
+
+  await press('Show Emergency Kit');
+  await screen.findAllByText(firstWord);
+  expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledWith('phrase');
+  screen.unmount();
+  expect(ScreenCapture.allowScreenCaptureAsync).toHaveBeenCalledWith('phrase');
+});
+
+test('weakening the lock takes a prompt', async () => {
+  await coldStart({ app: <LockScreen /> });
+  const toggle = await screen.findByRole('switch', { name: 'Hide in app switcher' });
+  prompt.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
+  await act(async () => fireEvent.press(toggle));
+  expect(toggle).toBeChecked();
+  await act(async () => fireEvent.press(toggle));
+  await screen.findByRole('switch', { checked: false });
+});

@@ -1,0 +1,88 @@
+import { leaveStudio } from '@glassine/core/api/team';
+import { joinStudio, type Studio } from '@glassine/core/team/studios';
+import { personName } from '@glassine/core/team/team';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { confirm } from '../../components/sheet/ask';
+import type { ScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useStudios, useTeamChange } from '../../state/team/useTeam';
+import { useWorkspaces } from '../../state/workspaces/useWorkspace';
+import { AccessField } from './AccessField';
+import { AbsentPersonPage, PersonPage, SafetyWords } from './PersonPage';
+
+function StudioActions({ studio }: { studio: Studio }): ReactNode {
+  const { t } = useTranslation('team');
+  const { goBack } = useAppNavigation();
+  const joining = useTeamChange();
+  const leaving = useTeamChange();
+  const isInvited = studio.status === 'invited';
+
+  async function leave(): Promise<void> {
+    const question = {
+      title: t('studio.leaveTitle'),
+      message: t('studio.leaveMessage'),
+      confirmLabel: t('studio.leave'),
+      destructive: true,
+    };
+    if (!isInvited && !(await confirm(question))) return;
+    leaving.mutate(({ api }) => api.call(leaveStudio, { params: { id: studio.id } }).then(goBack));
+  }
+
+  return (
+    <>
+      {isInvited && (
+        <Button
+          label={t('studio.accept')}
+          busy={joining.isPending}
+          onPress={() => joining.mutate((account) => joinStudio(account, studio))}
+        />
+      )}
+      <Button
+        variant="dangerPlain"
+        label={t(isInvited ? 'studio.decline' : 'studio.leave')}
+        busy={leaving.isPending}
+        onPress={leave}
+      />
+    </>
+  );
+}
+
+function Granted({ ownerId }: { ownerId: string }): ReactNode {
+  const workspaces = useWorkspaces().filter((workspace) => workspace.ownerId === ownerId);
+  const access = Object.fromEntries(
+    workspaces.flatMap(({ id, role }) => (role === 'owner' ? [] : [[id, role]])),
+  );
+  return <AccessField workspaces={workspaces} access={access} />;
+}
+
+export function StudioScreen({ route }: ScreenProps<{ id: string }>): ReactNode {
+  const { t } = useTranslation('team');
+  const studios = useStudios();
+  const studio = studios.data?.find(({ id }) => id === route.params.id);
+  if (!studio) return <AbsentPersonPage query={studios} />;
+  const { owner, status, safetyWords } = studio;
+  const name = personName(owner);
+
+  return (
+    <PersonPage
+      title={t(status === 'member' ? 'title' : 'invitation')}
+      name={name}
+      email={owner.email}
+      footer={<StudioActions studio={studio} />}
+    >
+      {status === 'member' ? (
+        <Granted ownerId={owner.userId} />
+      ) : (
+        <Banner
+          icon="people-outline"
+          title={t(`studio.${status}`, { name })}
+          message={t(`studio.${status}Hint`)}
+        />
+      )}
+      <SafetyWords words={safetyWords} hint={t('words.reference', { name })} />
+    </PersonPage>
+  );
+}

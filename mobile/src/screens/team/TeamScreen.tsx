@@ -1,0 +1,78 @@
+import type { Studio } from '@glassine/core/team/studios';
+import type { Teammate } from '@glassine/core/team/team';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group } from '../../components/content/Card';
+import { Section } from '../../components/content/Section';
+import { IconButton } from '../../components/controls/IconButton';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Pending } from '../../components/feedback/Pending';
+import { Page } from '../../components/screen/Page';
+import { useStudios, useTeammates } from '../../state/team/useTeam';
+import { InviteSheet } from './InviteSheet';
+import { LinksToResend } from './LinksToResend';
+import { StudioRow, TeammateRow } from './PeopleRows';
+
+const ORDER = ['accepted', 'member', 'invited'] as const;
+
+function Teammates({ teammates }: { teammates: Teammate[] }): ReactNode {
+  const { t } = useTranslation('team');
+  return ORDER.map((status) => {
+    const people = teammates.filter((one) => one.status === status);
+    return people.length === 0 ? null : (
+      <Section key={status} title={t(`sections.${status}`)}>
+        <Group>
+          {people.map((one) => (
+            <TeammateRow key={one.id} teammate={one} />
+          ))}
+        </Group>
+      </Section>
+    );
+  });
+}
+
+function Studios({ studios }: { studios: Studio[] }): ReactNode {
+  const { t } = useTranslation('team');
+  return studios.length === 0 ? null : (
+    <Section title={t('sections.studios')}>
+      <Group>
+        {studios.map((one) => (
+          <StudioRow key={one.id} studio={one} />
+        ))}
+      </Group>
+    </Section>
+  );
+}
+
+export function TeamScreen(): ReactNode {
+  const { t } = useTranslation('team');
+  const teammates = useTeammates();
+  const studios = useStudios();
+  const [inviting, setInviting] = useState(false);
+  const invite = { label: t('invite.action'), onPress: () => setInviting(true) };
+  const isEmpty = teammates.data?.length === 0;
+
+  return (
+    <Page
+      title={t('title')}
+      actions={
+        teammates.data &&
+        !isEmpty && <IconButton variant="glass" icon="person-add-outline" {...invite} />
+      }
+      onRefresh={() => Promise.all([teammates.refetch(), studios.refetch()])}
+    >
+      <LinksToResend />
+      {teammates.data ? <Teammates teammates={teammates.data} /> : <Pending query={teammates} />}
+      <Studios studios={studios.data ?? []} />
+      {isEmpty && (
+        <EmptyState
+          icon="people-outline"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={invite}
+        />
+      )}
+      <InviteSheet visible={inviting} onClose={() => setInviting(false)} />
+    </Page>
+  );
+}
