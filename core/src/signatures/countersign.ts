@@ -1,6 +1,6 @@
 import type { Account } from '../accounts/account';
 import { getSavedSignature, setSavedSignature, submitCountersignature } from '../api/signatures';
-import type { Hand } from '../signing/answers';
+import type { Hand } from '../signing/hand';
 import { sealedHand } from '../signing/formats';
 import { sealSubmission, type Filled } from '../signing/submission';
 import type { SignatureRequest } from './requests';

@@ -24,8 +24,7 @@ export async function storeDocument(
   return { ...facts, fileId: id, key: toBase64(key), fileHash: hashFile(bytes) };
 }
 
-export async function readDocument(account: Account, document: DraftDocument): Promise<Bytes> {
-  if ('bytes' in document) return document.bytes;
+export async function readDocument(account: Account, document: StoredDocument): Promise<Bytes> {
   const params = { id: document.fileId, rendition: 'original' } as const;
   return decryptDocument(
     account.primitives,

@@ -3,10 +3,10 @@ import type { SealedSubmission } from '../api/signing';
 import type { Bytes } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { sealedJson } from '../crypto/sealed';
-import { handSchema } from './answers';
 import { storedDocument } from './document';
 import type { Evidence } from './evidence';
 import { fieldSchema } from './fields';
+import { handSchema } from './hand';
 import { hash } from './hashes';
 import { MAX_REASON_LENGTH, MAX_SIGNERS } from './limits';
 

@@ -1,5 +1,6 @@
 import { DAY } from '../clock';
-import { SENDER_SEAT } from './fields';
+import { clamp, SENDER_SEAT } from './fields';
+import { DAYS_TO_SIGN } from './limits';
 
 export const PENDING_STATUSES = ['sent', 'viewed'] as const;
 export const SIGNER_STATUSES = [...PENDING_STATUSES, 'signed', 'declined'] as const;
@@ -38,8 +39,9 @@ export function standingAt(
   return isPending(request.status) && now >= request.expiresAt ? 'expired' : request.status;
 }
 
+/** Never more than the whole time, even on a device whose clock is slow. */
 export const daysLeft = (expiresAt: number, now: number): number =>
-  Math.max(Math.ceil((expiresAt - now) / DAY), 0);
+  clamp(Math.ceil((expiresAt - now) / DAY), 0, DAYS_TO_SIGN);
 
 /** How many reminders a signer should have had by now, counted from when they got the link. */
 export function remindersDue(handedOverAt: number | null, now: number): number {

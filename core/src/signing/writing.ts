@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { ApiError } from '../api/errors';
 import type { Size } from './fields';
 import { inkSchema, type Ink } from './ink';
 
@@ -31,9 +32,12 @@ export interface LetteringOrder {
 /** Null when the text leaves no mark. */
 export type Letterer = (order: LetteringOrder) => Promise<Ink | null>;
 
+export function requireInk(ink: Ink | null): Ink {
+  if (!ink) throw new ApiError(422, 'unwritable', 'That text can’t be put on the page. Use letters or digits.');
+  return ink;
+}
+
 export async function write(letter: Letterer, text: string, box?: Size): Promise<Writing> {
   if (!needsLettering(text)) return { text };
-  const ink = await letter({ text, face: 'plain', box });
-  if (!ink) throw new Error('That text can’t be drawn. Use letters or digits.');
-  return { text, ink };
+  return { text, ink: requireInk(await letter({ text, face: 'plain', box })) };
 }

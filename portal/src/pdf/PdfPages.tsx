@@ -19,6 +19,8 @@ interface Props {
   label: string;
   /** What lies on a page, given its number from 0 and its size in points. */
   overlay?: (page: number, size: Size) => ComponentChildren;
+  /** Told each page's size in points. */
+  onMeasured?: (sizes: Size[]) => void;
   /** Told which spot is in the middle of the view. */
   onLook?: (spot: Spot) => void;
 }
@@ -46,7 +48,7 @@ function middleOf(scroller: HTMLElement, pages: PDFPageProxy[]): Spot | undefine
 }
 
 /** The one view of a PDF's pages, for the portal and, in a frame, the app. It fills its parent. */
-export function PdfPages({ bytes, label, overlay, onLook }: Props): JSX.Element {
+export function PdfPages({ bytes, label, overlay, onMeasured, onLook }: Props): JSX.Element {
   const scroller = useRef<HTMLDivElement>(null);
   const { pages, pageCount, problem } = usePdf(bytes);
   const { zoom, zoomBy, gestures } = useZoom(scroller);
@@ -60,6 +62,7 @@ export function PdfPages({ bytes, label, overlay, onLook }: Props): JSX.Element 
     onLook?.(spot);
   }, [pages, onLook]);
   useEffect(look, [look, width]);
+  useEffect(() => onMeasured?.(pages.map(sizeOf)), [pages, onMeasured]);
 
   return (
     <div class="pdf">

@@ -1,5 +1,55 @@
+import { isApiError } from '@glassine/core/api/errors';
+import { getSigning } from '@glassine/core/api/signing';
+import { openSigning, ownStatus, type Progress, type Signing } from '@glassine/core/signing/signerVisit';
+import { isPending } from '@glassine/core/signing/status';
+import { alertCircleOutline, banOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { useCallback, useEffect, useState } from 'preact/hooks';
+import { Button } from '../kit/Button';
+import { describeError } from '../kit/describeError';
+import { LoadingPage, MessagePage } from '../kit/MessagePage';
+import { useAsync } from '../kit/useAsync';
+import { useWindowEvent } from '../kit/useWindowEvent';
+import { senderOf, useLink } from '../link/useLink';
+import { common } from '../locales/en/common';
+import { signatures as text } from '../locales/en/signatures';
+import { Desk } from './Desk';
+import { Outcome } from './Outcome';
+import { forgetDraft } from './useDraft';
 
-export function SignPage(): JSX.Element | null {
-  return null;
+const isWithdrawal = (error: unknown): boolean => isApiError(error, 'signature_cancelled');
+
+function Withdrawn(): JSX.Element {
+  const link = useLink();
+  const { title, body } = text.outcome.cancelled;
+  useEffect(() => forgetDraft(link), [link]);
+  return <MessagePage icon={banOutline} tone="muted" title={title} body={body(senderOf(link))} />;
+}
+
+function OpenedRequest({ signing }: { signing: Signing }): JSX.Element {
+  const [progress, setProgress] = useState<Progress | 'withdrawn'>(signing.progress);
+  const refresh = (): Promise<void> =>
+    signing.link.api.call(getSigning).then(setProgress, (error: unknown) => {
+      if (!isWithdrawal(error)) throw error;
+      setProgress('withdrawn');
+    });
+  // Others may have signed, declined or cancelled while this tab was in the background.
+  useWindowEvent('focus', () => void refresh().catch(() => null));
+
+  if (progress === 'withdrawn') return <Withdrawn />;
+  const maySign = isPending(progress.standing) && isPending(ownStatus(progress));
+  return maySign ? <Desk signing={signing} refresh={refresh} /> : <Outcome signing={signing} progress={progress} />;
+}
+
+export function SignPage(): JSX.Element {
+  const link = useLink();
+  const { value: signing, error, retry } = useAsync(useCallback(() => openSigning(link), [link]));
+  if (signing) return <OpenedRequest signing={signing} />;
+  if (!error) return <LoadingPage />;
+  if (isWithdrawal(error)) return <Withdrawn />;
+  return (
+    <MessagePage icon={alertCircleOutline} tone="muted" title={text.failed} body={describeError(error)}>
+      <Button wide onClick={retry}>{common.tryAgain}</Button>
+    </MessagePage>
+  );
 }

@@ -1,5 +1,66 @@
+import { createApi } from '@glassine/core/api/client';
+import { listReceiptKeys } from '@glassine/core/api/signing';
+import { MAX_DOCUMENT_BYTES } from '@glassine/core/signing/limits';
+import type { Verdict } from '@glassine/core/signing/pdf/verifySignedPdf';
+import { watchDrops } from '@glassine/core/uploads/browser/drops';
+import { pickInBrowser } from '@glassine/core/uploads/browser/pickers';
+import type { SourceFile } from '@glassine/core/uploads/source';
+import { shieldCheckmarkOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { useCallback, useEffect, useState } from 'preact/hooks';
+import { Button } from '../kit/Button';
+import { classes } from '../kit/classes';
+import { describeError } from '../kit/describeError';
+import { Message } from '../kit/MessagePage';
+import { Notice } from '../kit/Notice';
+import { Page } from '../kit/Page';
+import { useAsync } from '../kit/useAsync';
+import { signatures } from '../locales/en/signatures';
+import { fetchTransport } from '../platform/fetchTransport';
+import { VerdictCard } from './VerdictCard';
+import './VerifyPage.css';
 
-export function VerifyPage(): JSX.Element | null {
-  return null;
+const text = signatures.verify;
+
+/** A signed PDF holds the original twice, and is written with less compression. */
+const LARGEST_FILE = 8 * MAX_DOCUMENT_BYTES;
+
+/** Asks the server for its public keys and nothing else. */
+async function verify(file: SourceFile): Promise<Verdict> {
+  if (file.size > LARGEST_FILE) return { outcome: 'unsigned' };
+  const [bytes, { keys }, { verifySignedPdf }] = await Promise.all([
+    file.read({ start: 0, end: file.size }),
+    createApi({ baseUrl: location.origin, transport: fetchTransport }).call(listReceiptKeys),
+    import('@glassine/core/signing/pdf/verifySignedPdf'),
+  ]);
+  return verifySignedPdf(bytes, keys);
+}
+
+export function VerifyPage(): JSX.Element {
+  const [file, setFile] = useState<SourceFile>();
+  const [isOver, setOver] = useState(false);
+  const { value: verdict, error } = useAsync(useCallback(async () => file && verify(file), [file]));
+
+  const take = useCallback((files: Promise<SourceFile[]>) => void files.then(([first]) => first && setFile(first)), []);
+  useEffect(() => watchDrops(window, { onHover: setOver, onDrop: take }), [take]);
+  const choose = (): void => take(pickInBrowser(document.body, document.createElement('input'), 'files'));
+
+  return (
+    <Page title={text.title}>
+      {file && verdict ? (
+        <>
+          <VerdictCard fileName={file.name} verdict={verdict} />
+          <Button variant="plain" onClick={choose}>{text.another}</Button>
+        </>
+      ) : (
+        <div class={classes('verify-drop card', isOver && 'verify-over')}>
+          <Message as="h1" icon={shieldCheckmarkOutline} title={text.title} body={text.body}>
+            <Button busy={Boolean(file) && !error} onClick={choose}>{text.choose}</Button>
+            <p class="detail">{text.privacy}</p>
+          </Message>
+        </div>
+      )}
+      {Boolean(error) && <Notice tone="danger">{describeError(error)}</Notice>}
+    </Page>
+  );
 }

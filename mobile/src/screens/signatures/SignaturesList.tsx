@@ -1,5 +1,47 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupCell } from '../../components/content/Card';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Pending } from '../../components/feedback/Pending';
+import { ScreenList } from '../../components/screen/ScreenList';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAttempt } from '../../state/library/useAttempt';
+import { maySign, useRefreshSignatures, useSignatureRequests } from '../../state/signatures/requests';
+import { useWorkspace } from '../../state/workspaces/useWorkspace';
+import { ClientsFrame } from '../clients/ClientsFrame';
+import { SignatureRow } from './SignatureRow';
+import { Templates } from './Templates';
 
 export function SignaturesList(): ReactNode {
-  return null;
+  const { t } = useTranslation('signatures', { keyPrefix: 'list' });
+  const navigation = useAppNavigation();
+  const attempt = useAttempt();
+  const query = useSignatureRequests();
+  const refresh = useRefreshSignatures();
+  const requests = query.data ?? [];
+
+  const start = (): void => attempt(() => navigation.navigate('NewSignature'));
+  const create = maySign(useWorkspace()) ? { label: t('create'), onPress: start } : undefined;
+  const empty = create ? (
+    <EmptyState icon="create-outline" title={t('empty')} message={t('emptyDetail')} action={create} />
+  ) : (
+    <EmptyState icon="lock-closed-outline" title={t('viewer')} message={t('viewerDetail')} />
+  );
+
+  return (
+    <ClientsFrame segment="signatures" create={requests.length > 0 ? create : undefined}>
+      <ScreenList
+        data={requests}
+        keyExtractor={({ id }) => id}
+        onRefresh={refresh}
+        ListHeaderComponent={<Templates aboveRequests={requests.length > 0} />}
+        ListEmptyComponent={query.data ? empty : <Pending query={query} />}
+        renderItem={({ item, index }) => (
+          <GroupCell index={index} count={requests.length}>
+            <SignatureRow request={item} />
+          </GroupCell>
+        )}
+      />
+    </ClientsFrame>
+  );
 }

@@ -1,6 +1,11 @@
+import { isPending, standingAt } from '@glassine/core/signing/status';
 import type { ReactElement } from 'react';
+import { useEverySignatureRequest } from '../../state/signatures/requests';
+import { SignatureRow } from './SignatureRow';
 
 /** Keyed rows for Home's "Waiting on clients". */
 export function usePendingSignatureRows(): ReactElement[] {
-  return [];
+  return useEverySignatureRequest()
+    .filter((request) => isPending(standingAt(request, Date.now())))
+    .map((request) => <SignatureRow key={request.id} request={request} />);
 }

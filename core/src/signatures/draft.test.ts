@@ -1,0 +1,75 @@
+import { PDFBool, PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { describe, expect, it, vi } from 'vitest';
+import { devReceipts } from '../../../dev/standIns/receipts';
+import { agreementFields, drawAgreement } from '../../../dev/testing/signaturesDocuments';
+import { evidenceFor } from '../../../dev/testing/signaturesEvidence';
+import { readPages } from '../../../dev/testing/signaturesText';
+import { textToBytes, type Bytes } from '../bytes';
+import { SENDER_SEAT } from '../signing/fields';
+import { MAX_DOCUMENT_BYTES } from '../signing/limits';
+import { buildSignedPdf } from '../signing/pdf/buildSignedPdf';
+import { sourceFromBytes } from '../uploads/source';
+import { draftDetails, pickDocument, titleFrom, withoutSeat } from './draft';
+
+const pick = (bytes: Bytes) => pickDocument('Release.pdf', sourceFromBytes('Release.pdf', '', bytes));
+
+async function changed(change: (document: PDFDocument) => unknown) {
+  const document = await PDFDocument.load(await drawAgreement());
+  change(document);
+  return (await document.save({ useObjectStreams: false })) as Bytes;
+}
+
+const withPages = (count: number) => changed((document) => Array.from({ length: count - 1 }, () => document.addPage()));
+
+describe('picking a document', () => {
+  it.each<[string, () => Promise<Bytes>]>([
+    ['pdf_needs_password', () => changed((pdf) => pdf.encrypt({ userPassword: 'open', ownerPassword: 'own' }))],
+    ['pdf_forbids_changes', () => changed((pdf) => pdf.encrypt({ ownerPassword: 'own', permissions: { modifying: false } }))],
+    ['pdf_too_long', () => withPages(501)],
+    ['pdf_dynamic_form', () => changed((pdf) => pdf.catalog.set(PDFName.of('NeedsRendering'), PDFBool.True))],
+    ['pdf_damaged', async () => (await drawAgreement()).slice(0, 900)],
+    ['pdf_damaged', async () => textToBytes('Dear Anna, %%EOF')],
+    ['pdf_damaged', async () => new Uint8Array()],
+    ['pdf_damaged', () => changed((pdf) => pdf.getPage(0).node.delete(PDFName.of('MediaBox')))],
+  ])('refuses with %s (%#)', async (code, make) => {
+    await expect(pick(await make())).rejects.toMatchObject({ code });
+  });
+
+  it('refuses over 50 MB without reading it', async () => {
+    const read = vi.fn();
+    await expect(pickDocument('Big.pdf', { size: MAX_DOCUMENT_BYTES + 1, read })).rejects.toThrow('This PDF is over 50 MB.');
+    expect(read).not.toHaveBeenCalled();
+  });
+
+  it('takes 500 pages', async () => {
+    expect(await pick(await withPages(500))).toMatchObject({ pageCount: 500, hasSeal: false });
+  });
+
+  it('takes and signs an encrypted PDF that allows changes', async () => {
+    const { bytes } = await pick(await changed((pdf) => pdf.encrypt({ ownerPassword: 'own', permissions: { modifying: true } })));
+    const [page] = await readPages(await buildSignedPdf(bytes, evidenceFor(bytes), devReceipts.publicKeys));
+    expect(page).toContain('I give the Photographer permission');
+  });
+
+  it('notices a digital signature, but not an empty place for one', async () => {
+    const withField = (value: object) =>
+      changed(({ catalog, context }) => catalog.set(PDFName.of('AcroForm'), context.obj({ Fields: [context.register(context.obj({ FT: 'Sig', ...value }))] })));
+    expect(await pick(await withField({ V: { ByteRange: [0, 1, 2, 3] } }))).toMatchObject({ hasSeal: true });
+    expect(await pick(await withField({}))).toMatchObject({ hasSeal: false });
+  });
+});
+
+it('suggests a title from the file’s name', () => {
+  expect(titleFrom('Model_release v1.2.PDF')).toBe('Model release v1.2');
+});
+
+it('refuses one address twice, however it is typed', () => {
+  const signers = [{ email: 'ana@example.com' }, { email: ' Ana@Example.com ' }];
+  const { error } = draftDetails.safeParse({ title: 'Release', countersign: false, signers });
+  expect(error?.issues).toMatchObject([{ path: ['signers', 1, 'email'] }]);
+});
+
+it('keeps fields with their signers when one is removed', () => {
+  const fields = agreementFields().map((field, index) => ({ ...field, seat: [0, 1, 2][index] ?? SENDER_SEAT }));
+  expect(withoutSeat(fields, 1).map(({ kind, seat }) => [kind, seat])).toEqual([['checkbox', 0], ['name', 1], ['date', SENDER_SEAT]]);
+});

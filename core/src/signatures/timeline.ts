@@ -1,0 +1,53 @@
+import { SENDER_SEAT } from '../signing/fields';
+import { isPending, standingAt, type Standing } from '../signing/status';
+import type { SignatureRequest, Signer } from './requests';
+
+export type StepKind = 'sent' | 'reminded' | 'confirmed' | 'viewed' | 'signed' | 'countersigned' | 'declined' | 'invalid' | 'expired' | 'cancelled';
+
+export interface Step {
+  kind: StepKind;
+  /** Null for a step that is still to come. */
+  at: number | null;
+}
+
+/** A request's standing, with the two moments that only its sender sees. */
+export type Stage = Standing | 'unsent' | 'checking';
+
+/** Nothing shows that this signer has ever had their link. */
+export const lacksLink = ({ seat, handedOverAt, confirmedAt }: Signer): boolean =>
+  seat !== SENDER_SEAT && handedOverAt === null && confirmedAt === null;
+
+/** It is never `signed` before the sender's device has checked the answers. */
+export function stageAt(request: SignatureRequest, now: number): Stage {
+  const standing = standingAt(request, now);
+  if (standing === 'signed' && request.signedFileId === null) return 'checking';
+  return standing === 'sent' && request.signers.some(lacksLink) ? 'unsent' : standing;
+}
+
+export function awaitsCountersignature(request: SignatureRequest, userId: string, now: number): boolean {
+  const isOpen = request.createdBy === userId && isPending(standingAt(request, now));
+  return isOpen && request.signers.some(({ seat, status }) => seat === SENDER_SEAT && isPending(status));
+}
+
+function lastStep(request: SignatureRequest, signer: Signer, standing: Standing): Step {
+  const at = signer.answeredAt;
+  if (signer.isInvalid) return { kind: 'invalid', at };
+  if (signer.status === 'declined') return { kind: 'declined', at };
+  if (at === null && standing === 'expired') return { kind: 'expired', at: request.expiresAt };
+  if (at === null && standing === 'cancelled') return { kind: 'cancelled', at: request.cancelledAt };
+  return { kind: signer.seat === SENDER_SEAT ? 'countersigned' : 'signed', at };
+}
+
+/** What has happened for one signer, and while the request is open, what is still to come. */
+export function timelineOf(request: SignatureRequest, signer: Signer, now: number): Step[] {
+  const standing = standingAt(request, now);
+  const leadUp: Step[] = [
+    { kind: 'sent', at: lacksLink(signer) ? null : (signer.handedOverAt ?? request.createdAt) },
+    { kind: 'confirmed', at: signer.confirmedAt },
+    { kind: 'viewed', at: signer.viewedAt },
+    ...(signer.remindedAt === null ? [] : [{ kind: 'reminded', at: signer.remindedAt } as const]),
+  ];
+  const steps = [...(signer.seat === SENDER_SEAT ? [] : leadUp), lastStep(request, signer, standing)];
+  const order = ({ at }: Step): number => at ?? Number.MAX_SAFE_INTEGER;
+  return steps.filter(({ at }) => at !== null || isPending(standing)).sort((a, b) => order(a) - order(b));
+}

@@ -1,0 +1,100 @@
+import { loadRequests } from '@glassine/core/signatures/requests';
+import { seedSignatures } from '../../dev/seed/signatures';
+import { signUp } from '../../dev/testing/accounts';
+import { openWorkspace } from '../../dev/testing/library';
+import type { Service } from '../../dev/testing/service';
+import { requestSignatures } from '../../dev/testing/signatures';
+import { agreementFields, drawAgreement, withEditedPage } from '../../dev/testing/signaturesDocuments';
+import { openApp } from '../support/accounts';
+import { capture } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+import { button, choosePdf, consentAndSign, downloadBy, firstPage, openSignerLink, scribble, standing } from '../support/signatures';
+
+const marasStudio = async (service: Service) => openWorkspace(await signUp(service, 'mara@studio.example', 'Mara Lindqvist'));
+
+test('signature requests in the app', async ({ page, server }) => {
+  const studio = await marasStudio(server);
+  const drawn = () => expect(page.locator('iframe').last().contentFrame().locator('canvas').first()).toBeVisible();
+  await openApp(page, studio.account, '/clients/signatures');
+  await expect(page.getByText('No signature requests yet')).toBeVisible();
+  await capture(page, 'signatures-empty');
+
+  await page.goto('/health');
+  await seedSignatures(server, studio);
+  for (const { id, status } of await loadRequests(studio.account, studio.workspace)) {
+    await page.goto(`/signature/${id}`);
+    await drawn();
+    await capture(page, `signatures-${status}`);
+    if (status !== 'signed') continue;
+    await page.getByRole('button', { name: 'Same document that you sent' }).click();
+    await capture(page, 'signatures-check');
+    await button(page, 'Close').click();
+    await button(page, 'Open signed PDF').click();
+    await drawn();
+    await capture(page, 'signatures-pdf');
+  }
+
+  await page.goto('/clients/signatures');
+  await expect(page.getByText('Portrait agreement')).toBeVisible();
+  await capture(page, 'signatures-list');
+  await button(page, 'Request a signature').click();
+  await capture(page, 'signatures-choose');
+  await choosePdf(page, 'Wedding contract.pdf', await drawAgreement('Wedding contract', 3));
+  await page.getByRole('textbox', { name: 'Signer’s email' }).fill('ana@example.com');
+  await page.getByRole('switch', { name: 'I’ll sign too' }).click();
+  await drawn();
+  await capture(page, 'signatures-form');
+
+  await page.getByRole('button', { name: 'Place fields' }).click();
+  for (const kind of ['Signature', 'Name', 'Text']) await button(page, `Add field: ${kind}`).click();
+  await capture(page, 'signatures-fields');
+  await button(page, 'Done').click();
+  await button(page, 'Use a link or QR code').click();
+  await expect(standing(page, 'Not sent')).toBeVisible();
+  await drawn();
+  await capture(page, 'signatures-unsent');
+
+  await button(page, 'Countersign').click();
+  await expect(button(page, 'Change')).toBeVisible();
+  await capture(page, 'signatures-countersign');
+  await button(page, 'Change').click();
+  await scribble(page, page.getByRole('img', { name: 'Draw your signature here' }));
+  await capture(page, 'signatures-own-signature');
+});
+
+test('signing and verifying in the portal', async ({ page, server }) => {
+  const sent = await requestSignatures(await marasStudio(server), { emails: ['model@example.com'], fields: agreementFields() });
+  await openSignerLink(page, server, sent.urls[0], sent.emails[0]);
+  await expect(firstPage(page).locator('canvas')).toBeVisible();
+  await button(page, 'Start').click();
+  await button(page, 'Next field').click();
+  await capture(page, 'portal-sign');
+  await button(page, 'Decline').click();
+  await capture(page, 'portal-sign-decline');
+  await button(page, 'Close').click();
+
+  await button(page, 'Signature').click();
+  await page.getByLabel('Full name').fill('Noor Haddad');
+  await scribble(page, page.getByRole('img', { name: 'Draw your signature here' }));
+  await capture(page, 'portal-sign-draw');
+  await page.getByRole('radio', { name: 'Type' }).check();
+  await capture(page, 'portal-sign-type');
+  await button(page, 'Use this signature').click();
+  await capture(page, 'portal-sign-filled');
+  await button(page, 'Sign').click();
+  await capture(page, 'portal-sign-consent');
+  await consentAndSign(page);
+  await expect(button(page, 'Download signed copy')).toBeVisible();
+  await capture(page, 'portal-signed');
+  const { name, bytes } = await downloadBy(page, 'Download signed copy');
+
+  await page.goto('/verify');
+  await expect(button(page, 'Choose a PDF')).toBeVisible();
+  await capture(page, 'portal-verify');
+  await choosePdf(page, name, bytes);
+  await expect(page.getByText('This is the signed document')).toBeVisible();
+  await capture(page, 'portal-verify-genuine');
+  await choosePdf(page, name, await withEditedPage(bytes), 'Check another PDF');
+  await expect(page.getByText('This PDF has been changed')).toBeVisible();
+  await capture(page, 'portal-verify-changed');
+});

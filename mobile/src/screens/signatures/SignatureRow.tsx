@@ -1,0 +1,42 @@
+import type { SignatureRequest } from '@glassine/core/signatures/requests';
+import { awaitsCountersignature, stageAt } from '@glassine/core/signatures/timeline';
+import { daysLeft, isPending, standingAt } from '@glassine/core/signing/status';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/rows/Row';
+import { formatAgo, formatDate, joinFacts } from '../../locales/format';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAccount } from '../../state/accounts/useAccount';
+import { StagePill } from './StagePill';
+
+export function SignatureRow({ request }: { request: SignatureRequest }): ReactNode {
+  const { t } = useTranslation('signatures');
+  const { userId } = useAccount();
+  const navigation = useAppNavigation();
+  const { id, title, signers } = request;
+  const now = Date.now();
+  const who = request.emails.join(', ');
+
+  function latestNews(): string {
+    const all = signers.length;
+    const signed = signers.filter(({ status }) => status === 'signed').length;
+    const viewedAt = Math.max(...signers.map((signer) => signer.viewedAt ?? 0));
+    if (signed === all - 1 && awaitsCountersignature(request, userId, now)) return t('list.yourTurn');
+    if (signed > 0) return t('list.signedOf', { signed, all });
+    return viewedAt > 0 ? t('list.viewed', { when: formatAgo(viewedAt) }) : who;
+  }
+
+  const subtitle = isPending(standingAt(request, now))
+    ? joinFacts(latestNews(), t('daysLeft', { count: daysLeft(request.expiresAt, now) }))
+    : joinFacts(who, formatDate(request.signedAt ?? request.createdAt));
+
+  return (
+    <Row
+      icon="create-outline"
+      title={title}
+      subtitle={subtitle}
+      trailing={<StagePill stage={stageAt(request, now)} />}
+      onPress={() => navigation.navigate('Signature', { id })}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { deleteSignatureTemplate } from '@glassine/core/api/signatures';
+import type { Template } from '@glassine/core/signatures/templates';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Group } from '../../components/content/Card';
+import { Section } from '../../components/content/Section';
+import { MenuButton } from '../../components/controls/Menu';
+import { Row } from '../../components/rows/Row';
+import { confirm } from '../../components/sheet/ask';
+import { Stack } from '../../components/Stack';
+import { joinFacts } from '../../locales/format';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAccount } from '../../state/accounts/useAccount';
+import { useAttempt } from '../../state/library/useAttempt';
+import { useRefreshSignatures } from '../../state/signatures/requests';
+import { useTemplates } from '../../state/signatures/templates';
+import { space } from '../../theme';
+
+function TemplateRow({ template: { id, title, document, fields } }: { template: Template }): ReactNode {
+  const { t } = useTranslation('signatures');
+  const { api } = useAccount();
+  const navigation = useAppNavigation();
+  const attempt = useAttempt();
+  const refresh = useRefreshSignatures();
+
+  async function remove(): Promise<void> {
+    const question = { title: t('templates.removeTitle'), message: t('templates.removeMessage') };
+    if (!(await confirm({ ...question, confirmLabel: t('templates.remove'), destructive: true }))) return;
+    await api.call(deleteSignatureTemplate, { params: { id } });
+    await refresh();
+  }
+
+  return (
+    <Row
+      icon="copy-outline"
+      tone="muted"
+      title={title}
+      subtitle={joinFacts(t('pages', { count: document.pageCount }), fields.length > 0 && t('fields.count', { count: fields.length }))}
+      aria-label={t('templates.use', { title })}
+      onPress={() => attempt(() => navigation.navigate('NewSignature', { templateId: id }))}
+      action={
+        <MenuButton
+          label={t('templates.menu', { title })}
+          items={[{ label: t('templates.remove'), icon: 'trash-outline', destructive: true, onSelect: () => attempt(remove) }]}
+        />
+      }
+    />
+  );
+}
+
+export function Templates({ aboveRequests }: { aboveRequests: boolean }): ReactNode {
+  const { t } = useTranslation('signatures');
+  const { data: templates = [] } = useTemplates();
+  if (templates.length === 0) return null;
+  return (
+    <Stack gap="xl" style={styles.templates}>
+      <Section title={t('templates.title')}>
+        <Group>
+          {templates.map((template) => <TemplateRow key={template.id} template={template} />)}
+        </Group>
+      </Section>
+      {aboveRequests && <Section title={t('list.requests')} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ templates: { paddingBottom: space.sm } });

@@ -1,0 +1,68 @@
+import { openLibraryFile } from '@glassine/core/downloads/libraryFiles';
+import { isFile } from '@glassine/core/library/item';
+import { kindOf } from '@glassine/core/previews/kinds';
+import { formatBytes } from '@glassine/core/rules/sizes';
+import { pickDocument, type PickedDocument } from '@glassine/core/signatures/draft';
+import { MAX_DOCUMENT_BYTES } from '@glassine/core/signing/limits';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/content/Card';
+import { Button } from '../../../components/controls/Button';
+import { Banner } from '../../../components/feedback/Banner';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { errorMessage } from '../../../components/feedback/errorMessage';
+import { toast } from '../../../components/feedback/toast';
+import { Stack } from '../../../components/Stack';
+import { useServices } from '../../../services/useServices';
+import { useAccount } from '../../../state/accounts/useAccount';
+import { ItemPickerSheet } from '../../library/ItemPickerSheet';
+
+interface Props {
+  workspaceId: string;
+  onChoose(document: PickedDocument): void;
+}
+
+export function DocumentChooser({ workspaceId, onChoose }: Props): ReactNode {
+  const { t } = useTranslation('signatures', { keyPrefix: 'form' });
+  const account = useAccount();
+  const { uploader } = useServices();
+  const [isBrowsing, setBrowsing] = useState(false);
+  const reading = useMutation({ mutationFn: (read: () => Promise<PickedDocument>) => read(), onSuccess: (document) => onChoose(document), gcTime: 0 });
+
+  async function pickFromDevice(): Promise<void> {
+    const picked = await uploader.pick('files');
+    const files = picked === 'denied' ? [] : picked;
+    const [file] = files;
+    const release = (): void => files.forEach((each) => uploader.sources.release(each));
+    if (file) reading.mutate(() => pickDocument(file.name, file).finally(release));
+  }
+
+  return (
+    <>
+      {reading.error && <Banner tone="danger" icon="alert-circle-outline" message={errorMessage(reading.error)} />}
+      <Card>
+        <EmptyState icon="document-text-outline" title={t('document')} message={t('documentDetail', { size: formatBytes(MAX_DOCUMENT_BYTES) })}>
+          <Stack gap="sm" style={styles.ways}>
+            <Button label={t(reading.isPending ? 'reading' : 'choose')} busy={reading.isPending} onPress={() => void pickFromDevice().catch(toast.error)} />
+            <Button variant="plain" label={t('fromLibrary')} disabled={reading.isPending} onPress={() => setBrowsing(true)} />
+          </Stack>
+        </EmptyState>
+      </Card>
+      <ItemPickerSheet
+        visible={isBrowsing}
+        onClose={() => setBrowsing(false)}
+        workspaceId={workspaceId}
+        title={t('choose')}
+        accept={(file) => kindOf(file) === 'pdf'}
+        onPick={(items) => {
+          const file = items.find(isFile);
+          if (file) reading.mutate(() => pickDocument(file.name, openLibraryFile(account, file)));
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ ways: { width: '100%', maxWidth: 280 } });

@@ -1,0 +1,105 @@
+import { newId } from '@glassine/core/crypto/random';
+import type { DraftDetails, DraftDocument } from '@glassine/core/signatures/draft';
+import { placeField, SENDER_SEAT, type Field, type FieldKind, type Spot } from '@glassine/core/signing/fields';
+import type { FieldMark, FromFrame } from '@glassine/core/signing/frameMessages';
+import { MAX_FIELDS } from '@glassine/core/signing/limits';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { Chips } from '../../../components/controls/Chips';
+import { toast } from '../../../components/feedback/toast';
+import { Screen } from '../../../components/screen/Screen';
+import { useAccount } from '../../../state/accounts/useAccount';
+import { useDraftPdf } from '../../../state/signatures/documents';
+import { space, themes } from '../../../theme';
+import { PdfStage } from '../pdf/PdfStage';
+import { PdfView } from '../pdf/PdfView';
+import { FieldPalette } from './FieldPalette';
+import { FieldSettings } from './FieldSettings';
+
+/** By seat. Fields lie on white paper, so they take the light colours in the dark too. */
+const SEAT_COLORS = ['accent', 'heart', 'success', 'warning', 'faint', 'text'] as const;
+
+interface Props {
+  document: DraftDocument;
+  details: DraftDetails;
+  fields: Field[];
+  onChange(fields: Field[]): void;
+  onDone(): void;
+}
+
+export function FieldEditor({ document, details, fields, onChange, onDone }: Props): ReactNode {
+  const { t } = useTranslation(['signatures', 'common']);
+  const { primitives } = useAccount();
+  const pdf = useDraftPdf(document);
+  const middle = useRef<Spot>(undefined);
+  const [isShown, setShown] = useState(false);
+  const [seat, setSeat] = useState(0);
+  const [selectedId, select] = useState<string | null>(null);
+
+  const seats = [
+    ...details.signers.map(({ email }, value) => ({ value, label: email.trim() || t('fields.signer', { number: value + 1 }) })),
+    ...(details.countersign ? [{ value: SENDER_SEAT, label: t('you') }] : []),
+  ];
+  const replace = (field: Field): void => onChange(fields.map((each) => (each.id === field.id ? field : each)));
+  const remove = (id: string): void => onChange(fields.filter((field) => field.id !== id));
+
+  function markOf(field: Field): FieldMark {
+    const caption = field.label || t(`kinds.${field.kind}`);
+    const signer = seats.find(({ value }) => value === field.seat)?.label ?? '';
+    const color = themes.light.colors[SEAT_COLORS[field.seat] ?? 'accent'];
+    return { field, caption, color, label: t('fields.mark', { caption, signer }) };
+  }
+
+  function add(kind: FieldKind): void {
+    if (fields.length >= MAX_FIELDS) return toast.error(t('fields.full', { count: MAX_FIELDS }));
+    if (!middle.current) return;
+    const field = placeField({ id: newId(primitives), kind, seat }, middle.current, fields);
+    onChange([...fields, field]);
+    select(field.id);
+  }
+
+  function chooseSeat(chosen: number): void {
+    setSeat(chosen);
+    select(null);
+  }
+
+  function onEvent(message: FromFrame): void {
+    if (message.type === 'looking') {
+      middle.current = message.spot;
+      setShown(true);
+    } else if (message.type === 'selected') {
+      select(message.id);
+      setSeat(fields.find(({ id }) => id === message.id)?.seat ?? seat);
+    } else if (message.type === 'changed') replace(message.field);
+    else if (message.type === 'removed') remove(message.id);
+  }
+
+  return (
+    <Screen
+      title={t('form.place')}
+      onBack={onDone}
+      actions={<Button small label={t('common:done')} onPress={onDone} />}
+      toolbar={
+        seats.length > 1 && (
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.seats}>
+            <Chips label={t('fields.whose')} options={seats} value={seat} onChange={chooseSeat} />
+          </ScrollView>
+        )
+      }
+      footer={
+        <>
+          <FieldSettings field={fields.find(({ id }) => id === selectedId)} onChange={replace} onRemove={remove} />
+          <FieldPalette disabled={!isShown} onAdd={add} />
+        </>
+      }
+    >
+      <PdfStage query={pdf}>
+        <PdfView bytes={pdf.data} label={document.name} view={{ mode: 'pages', label: document.name, marks: fields.map(markOf), selectedId }} onEvent={onEvent} />
+      </PdfStage>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ seats: { paddingVertical: space.xs } });

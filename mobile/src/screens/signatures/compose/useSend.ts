@@ -1,0 +1,71 @@
+import { storeDocument } from '@glassine/core/signatures/documents';
+import type { Draft, DraftDocument } from '@glassine/core/signatures/draft';
+import { sendRequest, type SentRequest } from '@glassine/core/signatures/sendRequest';
+import { saveTemplate } from '@glassine/core/signatures/templates';
+import type { StoredDocument } from '@glassine/core/signing/document';
+import { StackActions } from '@react-navigation/native';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { toast } from '../../../components/feedback/toast';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useServices } from '../../../services/useServices';
+import { useAccount } from '../../../state/accounts/useAccount';
+import { useRefreshSignatures, useWorkspaceOf } from '../../../state/signatures/requests';
+import { useLetterer } from '../pdf/useLetterer';
+import { useInvitation } from '../useInvitation';
+
+interface Order extends Omit<Draft, 'document'> {
+  document: DraftDocument;
+  asTemplate: boolean;
+  byMail: boolean;
+}
+
+interface Sender {
+  /** Gives the new request's id, and moves on to its screen. */
+  sending: UseMutationResult<string, Error, Order>;
+  workshop: ReactNode;
+}
+
+export function useSend(workspaceId: string): Sender {
+  const account = useAccount();
+  const { composeMail, haptic } = useServices();
+  const navigation = useAppNavigation();
+  const workspaceOf = useWorkspaceOf();
+  const refresh = useRefreshSignatures();
+  const invitation = useInvitation();
+  const { letter, workshop } = useLetterer();
+  // So that trying again does not upload the document again.
+  const [uploaded] = useState(() => new WeakMap<DraftDocument, StoredDocument>());
+
+  /** A browser opens one composer at a time, so other signers are mailed from the next screen. */
+  async function mailFirstSigner({ title, signers: [first] }: Order, { id, urls: [url] }: SentRequest): Promise<void> {
+    if (!first || !url) return;
+    const mail = { to: [first.email], subject: invitation.subject(title), body: invitation.message(title, url) };
+    if (await composeMail(mail)) await invitation.handedOver(id, 0);
+  }
+
+  const sending = useMutation({
+    async mutationFn(order: Order) {
+      const workspace = workspaceOf({ workspaceId });
+      const document = uploaded.get(order.document) ?? (await storeDocument(account, workspace, order.document));
+      uploaded.set(order.document, document);
+      const sent = await sendRequest(account, workspace, { ...order, document }, letter);
+      haptic('success');
+      // The request exists by now, and both of these can be done again from its screen.
+      const layout = { ...order, document, signerCount: order.signers.length };
+      if (order.byMail) await mailFirstSigner(order, sent).catch(toast.error);
+      if (order.asTemplate) await saveTemplate(account, workspace, layout).catch(toast.error);
+      return sent.id;
+    },
+    onSuccess: () => void refresh(),
+    onError: (error) => toast.error(error),
+  });
+
+  // In an effect, so that the form has stopped guarding its draft by then.
+  const id = sending.data;
+  useEffect(() => {
+    if (id) navigation.dispatch(StackActions.replace('Signature', { id }));
+  }, [id, navigation]);
+
+  return { sending, workshop };
+}

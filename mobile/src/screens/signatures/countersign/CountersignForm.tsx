@@ -1,0 +1,106 @@
+import { countersign } from '@glassine/core/signatures/countersign';
+import type { SignatureRequest } from '@glassine/core/signatures/requests';
+import { missingFields, withTick, writeTexts, type Entries } from '@glassine/core/signing/answers';
+import { utcOffsetAt } from '@glassine/core/signing/dates';
+import type { Field } from '@glassine/core/signing/fields';
+import type { Hand } from '@glassine/core/signing/hand';
+import { toSvgPath } from '@glassine/core/signing/ink';
+import { MAX_TEXT_LENGTH } from '@glassine/core/signing/limits';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Svg, { Path } from 'react-native-svg';
+import { Card } from '../../../components/content/Card';
+import { Button } from '../../../components/controls/Button';
+import { Checkbox } from '../../../components/controls/Checkbox';
+import { TextButton } from '../../../components/controls/TextButton';
+import { errorMessage } from '../../../components/feedback/errorMessage';
+import { FieldNote } from '../../../components/form/Field';
+import { TextField } from '../../../components/form/TextField';
+import { Stack } from '../../../components/Stack';
+import { useAccount } from '../../../state/accounts/useAccount';
+import { useRefreshSignatures } from '../../../state/signatures/requests';
+import { useTheme } from '../../../theme';
+import { useLetterer } from '../pdf/useLetterer';
+
+const SAMPLE_HEIGHT = 72;
+
+interface Props {
+  request: SignatureRequest;
+  hand: Hand;
+  /** The sender's own. */
+  fields: Field[];
+  onChangeHand(): void;
+  onSigned(): void;
+}
+
+/** The saved signature and initials go wherever they were asked for. */
+const signedEverywhere = (fields: Field[]): Entries => ({
+  ticked: fields.filter(({ kind }) => kind === 'signature' || kind === 'initials').map(({ id }) => id),
+  texts: {},
+});
+
+export function CountersignForm({ request, hand, fields, onChangeHand, onSigned }: Props): ReactNode {
+  const { t } = useTranslation('signatures');
+  const { colors } = useTheme();
+  const account = useAccount();
+  const { letter, workshop } = useLetterer();
+  const [entries, setEntries] = useState(() => signedEverywhere(fields));
+  const [consents, setConsents] = useState(false);
+  const [hasTried, setTried] = useState(false);
+  const missing = missingFields(fields, entries);
+
+  const signing = useMutation({
+    async mutationFn() {
+      const texts = await writeTexts(letter, fields, entries);
+      const utcOffsetMinutes = utcOffsetAt(Date.now());
+      await countersign(account, request, { ...hand, ...entries, texts, utcOffsetMinutes, consent: true });
+    },
+    onSuccess: onSigned,
+    onSettled: useRefreshSignatures(),
+  });
+
+  function submit(): void {
+    setTried(true);
+    if (missing.length === 0) signing.mutate();
+  }
+
+  function question(field: Field): ReactNode {
+    const { id, kind } = field;
+    const label = field.label || t(`kinds.${kind}`);
+    const error = hasTried && missing.includes(field) ? t('countersign.needed') : undefined;
+    if (kind === 'text') {
+      const onChangeText = (text: string): void => setEntries({ ...entries, texts: { ...entries.texts, [id]: text } });
+      return <TextField key={id} label={label} error={error} maxLength={MAX_TEXT_LENGTH} value={entries.texts[id] ?? ''} onChangeText={onChangeText} />;
+    }
+    return (
+      kind === 'checkbox' && (
+        <Stack key={id} gap="xxs">
+          <Checkbox label={label} value={entries.ticked.includes(id)} onChange={(on) => setEntries({ ...entries, ticked: withTick(entries.ticked, id, on) })} />
+          <FieldNote error={error} />
+        </Stack>
+      )
+    );
+  }
+
+  const { signature } = hand;
+  return (
+    <>
+      <Card>
+        <Stack row>
+          <Stack grow role="img" aria-label={t('countersign.yours')}>
+            <Svg height={SAMPLE_HEIGHT} width="100%" viewBox={`0 0 ${signature.width} ${signature.height}`} preserveAspectRatio="xMinYMid">
+              <Path d={toSvgPath(signature)} fill={colors.accent} />
+            </Svg>
+          </Stack>
+          <TextButton label={t('countersign.change')} onPress={onChangeHand} />
+        </Stack>
+      </Card>
+      {fields.map(question)}
+      <Checkbox label={t('countersign.consent')} value={consents} onChange={setConsents} />
+      <FieldNote error={signing.error ? errorMessage(signing.error) : undefined} />
+      <Button label={t('countersign.submit')} disabled={!consents} busy={signing.isPending} onPress={submit} />
+      {workshop}
+    </>
+  );
+}

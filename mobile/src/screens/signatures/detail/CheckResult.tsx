@@ -1,0 +1,43 @@
+import type { SignatureRequest } from '@glassine/core/signatures/requests';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Group } from '../../../components/content/Card';
+import { Banner } from '../../../components/feedback/Banner';
+import { errorMessage } from '../../../components/feedback/errorMessage';
+import { Row } from '../../../components/rows/Row';
+import { useServices } from '../../../services/useServices';
+import { useCheckQuery } from '../../../state/signatures/checks';
+import { useTheme } from '../../../theme';
+import { CheckSheet } from './CheckSheet';
+
+/** How this device's own check of a completed request came out. */
+export function CheckResult({ request }: { request: SignatureRequest }): ReactNode {
+  const { t } = useTranslation(['signatures', 'common']);
+  const { device } = useServices();
+  const { colors } = useTheme();
+  const [isExplaining, setExplaining] = useState(false);
+  const isFlagged = request.invalidAt !== null;
+  const enabled = request.status === 'signed' && !isFlagged;
+  const check = useQuery({ ...useCheckQuery()(request), enabled });
+
+  if (isFlagged || (enabled && check.data?.isComplete === false)) {
+    return <Banner tone="danger" icon="alert-circle-outline" title={t('check.failed')} message={t('check.failedDetail')} />;
+  }
+  if (!enabled) return null;
+  if (check.error) {
+    const action = { label: t('common:tryAgain'), onPress: () => void check.refetch() };
+    return <Banner tone="warning" title={t('check.unfinished')} message={errorMessage(check.error)} action={action} />;
+  }
+  return (
+    <Group>
+      {check.data ? (
+        <Row chevron icon="shield-checkmark-outline" title={t('check.passed')} subtitle={t(`check.${device}`)} onPress={() => setExplaining(true)} />
+      ) : (
+        <Row icon="shield-outline" title={t('check.running')} trailing={<ActivityIndicator aria-hidden color={colors.faint} />} />
+      )}
+      <CheckSheet fileHash={request.document.fileHash} visible={isExplaining} onClose={() => setExplaining(false)} />
+    </Group>
+  );
+}

@@ -1,0 +1,92 @@
+import type { SignatureRequest } from '@glassine/core/signatures/requests';
+import { awaitsCountersignature, stageAt } from '@glassine/core/signatures/timeline';
+import { daysLeft, isPending, standingAt } from '@glassine/core/signing/status';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { MenuButton } from '../../../components/controls/Menu';
+import { Page } from '../../../components/screen/Page';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { joinFacts } from '../../../locales/format';
+import type { ScreenProps } from '../../../navigation/types';
+import { useAccount } from '../../../state/accounts/useAccount';
+import { useReadActivity } from '../../../state/activity/useReadActivity';
+import { useLatestPdf } from '../../../state/signatures/documents';
+import { radius, useIsWide } from '../../../theme';
+import { CountersignSheet } from '../countersign/CountersignSheet';
+import { PdfCover } from '../pdf/PdfCover';
+import type { SignaturesParams } from '../routes';
+import { StagePill } from '../StagePill';
+import { CheckResult } from './CheckResult';
+import { SignerCard } from './SignerCard';
+import { useRequestActions } from './useRequestActions';
+import { WithRequest } from './WithRequest';
+
+const COVER_HEIGHT = { narrow: 254, wide: 360 };
+
+function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
+  const { t } = useTranslation(['signatures', 'common']);
+  const { userId } = useAccount();
+  const isWide = useIsWide();
+  const pdf = useLatestPdf(request);
+  const actions = useRequestActions(request);
+  const [isCountersigning, setCountersigning] = useState(false);
+
+  const now = Date.now();
+  const stage = stageAt(request, now);
+  const isOpen = isPending(standingAt(request, now));
+  const isAlone = request.signers.length === 1;
+  const facts = joinFacts(isAlone && request.emails[0], isOpen && t('daysLeft', { count: daysLeft(request.expiresAt, now) }));
+
+  function footer(): ReactNode {
+    if (awaitsCountersignature(request, userId, now)) {
+      return <Button label={t('countersign.title')} onPress={() => setCountersigning(true)} />;
+    }
+    if (isOpen || stage === 'checking') return null;
+    if (stage !== 'signed') return <Button label={t('detail.sendAgain')} onPress={actions.sendAgain} />;
+    return (
+      <Stack gap="xxs">
+        <Button label={t('detail.open')} onPress={actions.read} />
+        <Button variant="plain" label={t('detail.save')} onPress={actions.save} />
+      </Stack>
+    );
+  }
+
+  return (
+    <Page title={request.title} actions={<MenuButton variant="glass" label={t('common:more')} items={actions.menu} />} footer={!isWide && footer()} onRefresh={actions.refresh}>
+      <Stack style={isWide && styles.columns}>
+        <Stack gap="lg" grow={isWide}>
+          <Touchable aria-label={t('detail.read')} onPress={actions.read} style={styles.cover}>
+            <PdfCover bytes={pdf.data} label={request.title} height={COVER_HEIGHT[isWide ? 'wide' : 'narrow']} />
+          </Touchable>
+          <Stack center gap="sm" role="status">
+            <StagePill stage={stage} />
+            {facts ? <Text variant="detail" color="faint" align="center">{facts}</Text> : null}
+          </Stack>
+        </Stack>
+        <Stack style={isWide && styles.progress}>
+          {request.signers.map((signer) => (
+            <SignerCard key={signer.seat} request={request} signer={signer} named={!isAlone} />
+          ))}
+          <CheckResult request={request} />
+          {isWide && footer()}
+        </Stack>
+      </Stack>
+      <CountersignSheet request={request} visible={isCountersigning} onClose={() => setCountersigning(false)} />
+    </Page>
+  );
+}
+
+export function SignatureScreen({ route }: ScreenProps<SignaturesParams['Signature']>): ReactNode {
+  useReadActivity(route.params.id);
+  return <WithRequest id={route.params.id} screen={RequestDetail} />;
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  progress: { flex: 1.25 },
+  cover: { borderRadius: radius.tile },
+});

@@ -1,0 +1,86 @@
+import { remindSigner } from '@glassine/core/api/signatures';
+import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
+import type { SignatureRequest, Signer } from '@glassine/core/signatures/requests';
+import { lacksLink, timelineOf } from '@glassine/core/signatures/timeline';
+import { isPending, standingAt } from '@glassine/core/signing/status';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/content/Card';
+import { Button } from '../../../components/controls/Button';
+import { Banner } from '../../../components/feedback/Banner';
+import { toast } from '../../../components/feedback/toast';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useAccount } from '../../../state/accounts/useAccount';
+import { useRefreshSignatures, useWorkspaceOf } from '../../../state/signatures/requests';
+import { HandOver } from '../../sharing/HandOver';
+import { useInvitation } from '../useInvitation';
+import { Timeline } from './Timeline';
+
+interface Props {
+  request: SignatureRequest;
+  signer: Signer;
+}
+
+/** The ways to get a signer who is still awaited to their link. */
+function Chasing({ request, signer, linkId }: Props & { linkId: string }): ReactNode {
+  const { t } = useTranslation('signatures');
+  const account = useAccount();
+  const workspaceOf = useWorkspaceOf();
+  const invitation = useInvitation();
+  const { id, title } = request;
+  const isUnsent = lacksLink(signer);
+  // Stays open once the link is handed over, since that may be a QR code that is being scanned.
+  const [isSending, setSending] = useState(isUnsent);
+  const reminding = useMutation({
+    mutationFn: () => account.api.call(remindSigner, { params: { id, seat: signer.seat } }),
+    onSuccess: () => toast.success(t('signer.reminded'), { description: signer.email }),
+    onError: (error) => toast.error(error),
+    onSettled: useRefreshSignatures(),
+  });
+
+  return (
+    <>
+      {isUnsent ? (
+        <Banner tone="warning" icon="key-outline" title={t('signer.unsent')} message={t('signer.unsentDetail')} />
+      ) : (
+        <Stack row gap="sm">
+          <Button small variant="secondary" label={t('signer.remind')} busy={reminding.isPending} onPress={reminding.mutate} style={styles.half} />
+          <Button small variant={isSending ? 'ink' : 'secondary'} label={t('detail.sendAgain')} onPress={() => setSending(!isSending)} style={styles.half} />
+        </Stack>
+      )}
+      {isSending && (
+        <HandOver
+          getUrl={() => fetchLinkUrl(account, workspaceOf(request), linkId)}
+          recipients={[signer.email]}
+          subject={invitation.subject(title)}
+          message={(url) => invitation.message(title, url)}
+          onHandedOver={() => void invitation.handedOver(id, signer.seat).catch(toast.error)}
+        />
+      )}
+    </>
+  );
+}
+
+export function SignerCard({ request, signer, named }: Props & { named: boolean }): ReactNode {
+  const { t } = useTranslation('signatures');
+  const { userId } = useAccount();
+  const { email, linkId, reason } = signer;
+  const now = Date.now();
+  const name = linkId === null && request.createdBy === userId ? t('you') : email;
+  const isAwaited = isPending(standingAt(request, now)) && isPending(signer.status);
+  const steps = isAwaited && lacksLink(signer) ? [] : timelineOf(request, signer, now);
+
+  return (
+    <Card role="group" aria-label={name}>
+      {named && <Text variant="rowTitle" numberOfLines={1}>{name}</Text>}
+      {steps.length > 0 && <Timeline steps={steps} />}
+      {reason ? <Text selectable color="muted">{t('signer.reason', { reason })}</Text> : null}
+      {isAwaited && linkId ? <Chasing request={request} signer={signer} linkId={linkId} /> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -1,0 +1,97 @@
+import { cancelSignatureRequest, deleteSignatureRequest } from '@glassine/core/api/signatures';
+import { fileDownload } from '@glassine/core/downloads/download';
+import type { SignatureRequest } from '@glassine/core/signatures/requests';
+import { layoutOf, saveTemplate } from '@glassine/core/signatures/templates';
+import { PDF_TYPE, signedName } from '@glassine/core/signing/document';
+import { isPending, standingAt } from '@glassine/core/signing/status';
+import { sourceFromBytes, type SourceFile } from '@glassine/core/uploads/source';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../../components/feedback/toast';
+import type { IconName } from '../../../components/Icon';
+import { confirm } from '../../../components/sheet/ask';
+import { useAppNavigation, useOpenTab } from '../../../navigation/useAppNavigation';
+import type { MenuItem } from '../../../services/types/views';
+import { useAccount } from '../../../state/accounts/useAccount';
+import { useSaveDownload } from '../../../state/downloads/useSaveDownload';
+import { useAttempt } from '../../../state/library/useAttempt';
+import { latestPdfQuery } from '../../../state/signatures/documents';
+import { useRefreshSignatures, useWorkspaceOf } from '../../../state/signatures/requests';
+import { useUploads } from '../../../state/uploads/useUploads';
+import { useWorkspaces } from '../../../state/workspaces/useWorkspace';
+
+interface RequestActions {
+  read(): void;
+  save(): void;
+  sendAgain(): void;
+  refresh(): Promise<void>;
+  menu: MenuItem[];
+}
+
+export function useRequestActions(request: SignatureRequest): RequestActions {
+  const { t } = useTranslation('signatures');
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const attempt = useAttempt();
+  const refresh = useRefreshSignatures();
+  const workspaceOf = useWorkspaceOf();
+  const saveDownload = useSaveDownload();
+  const { upload } = useUploads();
+
+  const { id, workspaceId, signedFileId } = request;
+  const standing = standingAt(request, Date.now());
+  const isOwner = useWorkspaces().some((each) => each.id === workspaceId && each.role === 'owner');
+  const mayDelete = !isPending(standing) && (isOwner || standing !== 'signed');
+
+  async function readPdf(): Promise<SourceFile> {
+    const name = signedFileId ? signedName(request.title) : request.document.name;
+    return sourceFromBytes(name, PDF_TYPE, await queryClient.fetchQuery(latestPdfQuery(account, request)));
+  }
+
+  const save = (): void => saveDownload(readPdf().then((file) => [fileDownload(file, file)]));
+
+  const agrees = (to: 'cancel' | 'remove'): Promise<boolean> =>
+    confirm({ title: t(`detail.${to}Title`), message: t(`detail.${to}Message`), confirmLabel: t(`detail.${to}`), cancelLabel: t('detail.keep'), destructive: true });
+
+  async function addToLibrary(): Promise<void> {
+    const question = { title: t('detail.addTitle'), message: t('detail.addMessage') };
+    if (!(await confirm({ ...question, confirmLabel: t('detail.addToLibrary') }))) return;
+    await upload({ workspaceId, folderId: null }, [await readPdf()]);
+  }
+
+  async function keepAsTemplate(): Promise<void> {
+    await saveTemplate(account, workspaceOf(request), await layoutOf(account, request));
+    toast.success(t('templates.kept'));
+    await refresh();
+  }
+
+  async function cancel(): Promise<void> {
+    if (await agrees('cancel')) await account.api.call(cancelSignatureRequest, { params: { id } }).finally(refresh);
+  }
+
+  async function remove(): Promise<void> {
+    if (!(await agrees('remove'))) return;
+    await account.api.call(deleteSignatureRequest, { params: { id } });
+    openTab('Clients', { segment: 'signatures' });
+    await refresh();
+  }
+
+  const item = (label: string, icon: IconName, action: () => unknown, destructive = false): MenuItem => ({ label, icon, destructive, onSelect: () => attempt(action) });
+  const menu = [
+    item(t(signedFileId ? 'detail.save' : 'detail.saveOriginal'), 'download-outline', save),
+    signedFileId !== null && item(t('detail.addToLibrary'), 'folder-outline', addToLibrary),
+    item(t('templates.keep'), 'copy-outline', keepAsTemplate),
+    isPending(standing) && item(t('detail.cancel'), 'close-circle-outline', cancel, true),
+    mayDelete && item(t('detail.remove'), 'trash-outline', remove, true),
+  ].filter((entry) => entry !== false);
+
+  return {
+    read: () => navigation.navigate('SignaturePdf', { id }),
+    sendAgain: () => navigation.navigate('NewSignature', { requestId: id }),
+    save,
+    refresh,
+    menu,
+  };
+}

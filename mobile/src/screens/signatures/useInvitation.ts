@@ -1,0 +1,22 @@
+import { recordHandOver } from '@glassine/core/api/signatures';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../state/accounts/useAccount';
+import { useRefreshSignatures } from '../../state/signatures/requests';
+
+interface Invitation {
+  subject(title: string): string;
+  message(title: string, url: string): string;
+  /** Tells the server that this signer has their link, which starts their reminders. */
+  handedOver(id: string, seat: number): Promise<void>;
+}
+
+export function useInvitation(): Invitation {
+  const { t } = useTranslation('signatures');
+  const { api } = useAccount();
+  const refresh = useRefreshSignatures();
+  return {
+    subject: (title) => t('mail.subject', { title }),
+    message: (title, url) => t('mail.body', { title, url }),
+    handedOver: (id, seat) => api.call(recordHandOver, { params: { id, seat } }).then(refresh),
+  };
+}

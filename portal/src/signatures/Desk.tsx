@@ -1,0 +1,78 @@
+import { reportViewed } from '@glassine/core/api/signing';
+import { missingFields } from '@glassine/core/signing/answers';
+import type { Size } from '@glassine/core/signing/fields';
+import type { Signing } from '@glassine/core/signing/signerVisit';
+import type { JSX } from 'preact';
+import { useEffect, useState } from 'preact/hooks';
+import { previewing, whenOwnerKnown } from '../activity/preview';
+import { BrandMark } from '../kit/BrandMark';
+import { Button } from '../kit/Button';
+import { useDocumentTitle } from '../kit/useDocumentTitle';
+import { senderOf } from '../link/useLink';
+import { signatures as text } from '../locales/en/signatures';
+import { PdfPages } from '../pdf/PdfPages';
+import './Desk.css';
+import { DeskDialog } from './DeskDialog';
+import { OriginalDownload } from './PdfDownload';
+import { SignerField } from './SignerField';
+import { useFilling } from './useFilling';
+
+/** Getting here took a code from the signer's mailbox, so a mail scanner never does. */
+function useViewReport({ link }: Signing): void {
+  const isPreview = previewing.value;
+  useEffect(() => {
+    // If this is lost, signing or declining records the view.
+    whenOwnerKnown()
+      .then(() => (previewing.value ? null : link.api.call(reportViewed)))
+      .catch(() => null);
+  }, [link, isPreview]);
+}
+
+interface Props {
+  signing: Signing;
+  refresh: () => Promise<void>;
+}
+
+/** The document with this signer's fields on it, and the bar that leads through them. */
+export function Desk({ signing, refresh }: Props): JSX.Element {
+  const { link, terms, fields, progress } = signing;
+  const filling = useFilling(signing);
+  const [pageSizes, setPageSizes] = useState<Size[]>([]);
+  useDocumentTitle(terms.title.text);
+  useViewReport(signing);
+
+  const left = missingFields(fields, filling.draft).length;
+  const whenNoneLeft = filling.current || filling.draft.hand ? text.bar.ready : text.bar.read;
+  const toNextField = filling.current ? text.bar.next : text.bar.start;
+
+  return (
+    <div class="desk">
+      <header class="desk-header">
+        <BrandMark />
+        <div class="desk-title">
+          <h1 class="ellipsis" dir="auto">{terms.title.text}</h1>
+          <p class="detail">{text.from(senderOf(link), progress.expiresAt)}</p>
+        </div>
+        <OriginalDownload signing={signing} look="icon" />
+      </header>
+      <main class="desk-pages">
+        <PdfPages
+          bytes={signing.original}
+          label={terms.title.text}
+          onMeasured={setPageSizes}
+          overlay={(page) =>
+            fields
+              .filter((field) => field.page === page)
+              .map((field) => <SignerField key={field.id} field={field} filling={filling} />)
+          }
+        />
+      </main>
+      <footer class="desk-bar" aria-label={text.bar.label}>
+        <p role="status">{left > 0 ? text.bar.left(left) : whenNoneLeft}</p>
+        <Button variant="plain" onClick={() => filling.open({ name: 'decline' })}>{text.bar.decline}</Button>
+        <Button onClick={filling.goOn}>{filling.next ? toNextField : text.bar.sign}</Button>
+      </footer>
+      <DeskDialog signing={signing} filling={filling} pageSizes={pageSizes} refresh={refresh} />
+    </div>
+  );
+}

@@ -1,0 +1,68 @@
+import { writeTexts } from '@glassine/core/signing/answers';
+import type { Hand } from '@glassine/core/signing/hand';
+import { utcOffsetAt } from '@glassine/core/signing/dates';
+import type { Size } from '@glassine/core/signing/fields';
+import { decline, sign, type Signing } from '@glassine/core/signing/signerVisit';
+import type { JSX } from 'preact';
+import { previewing, viewingAsClient } from '../activity/preview';
+import { Button } from '../kit/Button';
+import { Dialog } from '../kit/Dialog';
+import { senderOf } from '../link/useLink';
+import { signatures as text } from '../locales/en/signatures';
+import { letter } from '../pdf/letter';
+import { DeclineDialog } from './DeclineDialog';
+import { FinishDialog } from './FinishDialog';
+import { HandDialog } from './HandDialog';
+import { TextDialog } from './TextDialog';
+import type { Filling } from './useFilling';
+
+interface Props {
+  signing: Signing;
+  filling: Filling;
+  pageSizes: Size[];
+  /** Also run after a refusal, since the request may have ended meanwhile. */
+  refresh: () => Promise<void>;
+}
+
+function PreviewDialog({ onClose }: { onClose: () => void }): JSX.Element {
+  const { title, body, carryOn } = text.preview;
+  const footer = <Button wide onClick={() => (viewingAsClient.value = true)}>{carryOn}</Button>;
+  return <Dialog title={title} description={body} onClose={onClose} footer={footer} />;
+}
+
+export function DeskDialog({ signing, filling, pageSizes, refresh }: Props): JSX.Element | null {
+  const { draft, change, step, open } = filling;
+  const sender = senderOf(signing.link);
+  const close = (): void => open(null);
+
+  async function submit(hand: Hand): Promise<void> {
+    const texts = await writeTexts(letter, signing.fields, draft, pageSizes);
+    const utcOffsetMinutes = utcOffsetAt(Date.now());
+    await sign(signing, { ...hand, ticked: draft.ticked, texts, utcOffsetMinutes, consent: true }).finally(refresh);
+  }
+
+  if (!step) return null;
+  if (step.name === 'text') {
+    const { id } = step.field;
+    const onValue = (value: string): void => change({ texts: { ...draft.texts, [id]: value } });
+    return <TextDialog field={step.field} value={draft.texts[id] ?? ''} onValue={onValue} onClose={close} />;
+  }
+  if (step.name === 'hand') {
+    return (
+      <HandDialog
+        name={draft.typedName}
+        onName={(typedName) => change({ typedName })}
+        asksInitials={signing.fields.some(({ kind }) => kind === 'initials')}
+        onAdopt={(hand) => filling.adopt(hand, step.field)}
+        onClose={close}
+      />
+    );
+  }
+  if (previewing.value) return <PreviewDialog onClose={close} />;
+  if (step.name === 'decline') {
+    const onDecline = (reason: string): Promise<void> => decline(signing, reason).finally(refresh);
+    return <DeclineDialog sender={sender} onDecline={onDecline} onClose={close} />;
+  }
+  const onChange = (): void => open({ name: 'hand' });
+  return draft.hand && <FinishDialog sender={sender} hand={draft.hand} onChange={onChange} onSign={submit} onClose={close} />;
+}

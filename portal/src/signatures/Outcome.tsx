@@ -1,0 +1,61 @@
+import { signedName } from '@glassine/core/signing/document';
+import { buildSignedCopy, ownStatus, type Progress, type Signing } from '@glassine/core/signing/signerVisit';
+import { isPending } from '@glassine/core/signing/status';
+import { alertCircleOutline, banOutline, checkmarkCircleOutline, closeCircleOutline, timeOutline } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { useEffect } from 'preact/hooks';
+import { MessagePage } from '../kit/MessagePage';
+import type { Tone } from '../kit/tone';
+import { senderOf } from '../link/useLink';
+import { signatures } from '../locales/en/signatures';
+import { OriginalDownload, PdfDownload } from './PdfDownload';
+import { forgetDraft } from './useDraft';
+
+const text = signatures.outcome;
+
+interface Props {
+  signing: Signing;
+  progress: Progress;
+}
+
+function describe({ signing, progress }: Props): { icon: string; tone: Tone; title: string; body: string } {
+  const sender = senderOf(signing.link);
+  const done = { icon: checkmarkCircleOutline, tone: 'success' } as const;
+  const others = progress.signers.filter(({ status }) => isPending(status)).length;
+  switch (progress.standing) {
+    case 'signed':
+      return { ...done, title: text.signed.title, body: text.signed.body(signing.terms.title.text) };
+    case 'sent':
+    case 'viewed':
+      return { ...done, title: text.waiting.title, body: text.waiting.body(others) };
+    case 'declined': {
+      const own = { title: text.declined.title, body: text.declined.body(sender) };
+      const words = ownStatus(progress) === 'declined' ? own : text.declinedByAnother;
+      return { icon: closeCircleOutline, tone: 'muted', ...words };
+    }
+    default: {
+      const icon = { expired: timeOutline, cancelled: banOutline, invalid: alertCircleOutline }[progress.standing];
+      const { title, body } = text[progress.standing];
+      return { icon, tone: 'muted', title, body: body(sender) };
+    }
+  }
+}
+
+/** What a signer sees once there is nothing left for them to do. */
+export function Outcome(props: Props): JSX.Element {
+  const { signing, progress } = props;
+  const isComplete = progress.standing === 'signed';
+  useEffect(() => forgetDraft(signing.link), [signing.link]);
+
+  return (
+    <MessagePage {...describe(props)}>
+      {isComplete && (
+        <PdfDownload look="primary" label={signatures.downloadSigned} name={signedName(signing.terms.title.text)} make={() => buildSignedCopy(signing)} />
+      )}
+      <OriginalDownload signing={signing} look="secondary" />
+      {isComplete && (
+        <a class="button button-plain" href="/verify" target="_blank" rel="noreferrer">{text.verify}</a>
+      )}
+    </MessagePage>
+  );
+}

@@ -1,0 +1,63 @@
+import { isFilled } from '@glassine/core/signing/answers';
+import { signingDate, utcOffsetAt } from '@glassine/core/signing/dates';
+import type { Field } from '@glassine/core/signing/fields';
+import { checkmark } from 'ionicons/icons';
+import type { ComponentChild, JSX } from 'preact';
+import { classes } from '../kit/classes';
+import { Icon } from '../kit/Icon';
+import { signatures as text } from '../locales/en/signatures';
+import { boxStyle } from '../pdf/boxStyle';
+import { elementIdOf } from './guide';
+import { InkPicture } from './InkPicture';
+import './SignerField.css';
+import type { Draft } from './useDraft';
+import type { Filling } from './useFilling';
+
+export const nameOfField = (field: Field): string => field.label || text.kinds[field.kind];
+
+/** What the signed PDF will show there, or nothing while the field is empty. */
+function answerIn(field: Field, draft: Draft): ComponentChild {
+  if (!isFilled(field, draft)) return null;
+  switch (field.kind) {
+    case 'signature':
+    case 'initials':
+      return draft.hand && <InkPicture ink={draft.hand[field.kind]} />;
+    case 'checkbox':
+      return <Icon icon={checkmark} />;
+    case 'name':
+      return draft.hand?.name.text;
+    case 'date':
+      return signingDate(Date.now(), utcOffsetAt(Date.now()));
+    case 'text':
+      return draft.texts[field.id];
+  }
+}
+
+export function SignerField({ field, filling }: { field: Field; filling: Filling }): JSX.Element {
+  const { kind, required } = field;
+  const answer = answerIn(field, filling.draft);
+  const isWords = typeof answer === 'string';
+  const look = {
+    class: classes('sign-field', `sign-field-${kind}`, Boolean(answer) && 'sign-field-filled', !required && 'sign-field-optional'),
+    style: boxStyle(field),
+  };
+  if (kind === 'date') return <div {...look}>{answer}</div>;
+
+  const name = required ? nameOfField(field) : text.field.optional(nameOfField(field));
+  const prompt = kind === 'signature' ? text.field.signHere : nameOfField(field);
+  return (
+    <button
+      {...look}
+      type="button"
+      id={elementIdOf(field)}
+      role={kind === 'checkbox' ? 'checkbox' : undefined}
+      aria-label={isWords ? `${name}: ${answer}` : name}
+      aria-checked={kind === 'checkbox' ? Boolean(answer) : undefined}
+      aria-pressed={kind === 'signature' || kind === 'initials' ? Boolean(answer) : undefined}
+      aria-current={field === filling.current}
+      onClick={() => filling.press(field)}
+    >
+      {isWords || (!answer && kind !== 'checkbox') ? <span dir="auto">{answer ?? prompt}</span> : answer}
+    </button>
+  );
+}

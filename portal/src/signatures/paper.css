@@ -1,0 +1,75 @@
+:root {
+  /* The blue that the signed PDF draws in. */
+  --paper-ink: #1d4e89;
+}
+
+.sign-ink {
+  display: block;
+  width: 100%;
+  height: 100%;
+  fill: var(--paper-ink);
+}
+
+/* A slip to sign on, which stays light in the dark. */
+.sign-paper {
+  position: relative;
+  overflow: hidden;
+  border-radius: var(--radius-button);
+  background: #faf8f5;
+  box-shadow: inset 0 0 0 1px var(--hairline);
+  color: var(--paper-ink);
+
+  .button {
+    position: absolute;
+    top: 2px;
+    right: 2px;
+    color: inherit;
+    outline-color: currentcolor;
+    outline-offset: -2px;
+  }
+}
+
+.sign-sample {
+  height: 112px;
+  padding: 22px 92px 22px 20px;
+}
+
+.sign-pad {
+  height: 176px;
+
+  canvas {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+    cursor: crosshair;
+  }
+
+  &::before {
+    content: '';
+    position: absolute;
+    inset: auto 20px 44px;
+    border-bottom: 1px solid #cfc9c0;
+  }
+}
+
+.sign-pad-hint {
+  position: absolute;
+  inset: auto 20px 16px;
+  color: #6f685f;
+  font-size: var(--type-detail);
+}
+
+.sign-typed {
+  position: absolute;
+  inset: auto 24px 30px;
+  font: min(64px, 820px / var(--letters)) / 1.1 'Mrs Saint Delafield', cursive;
+  text-align: left;
+  white-space: nowrap;
+}
+
+.sign-methods {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 8px;
+}

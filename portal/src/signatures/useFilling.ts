@@ -1,0 +1,60 @@
+import { withTick } from '@glassine/core/signing/answers';
+import type { Field } from '@glassine/core/signing/fields';
+import type { Hand } from '@glassine/core/signing/hand';
+import type { Signing } from '@glassine/core/signing/signerVisit';
+import { useState } from 'preact/hooks';
+import { nextField, showField } from './guide';
+import { useDraft, type Draft } from './useDraft';
+
+/** The dialog that is open. A signature asked for by no field leads on to signing. */
+type Step =
+  | { name: 'hand'; field?: Field }
+  | { name: 'text'; field: Field }
+  | { name: 'finish' }
+  | { name: 'decline' };
+
+export interface Filling {
+  draft: Draft;
+  change(changes: Partial<Draft>): void;
+  step: Step | null;
+  open(step: Step | null): void;
+  /** The field that the signer was last led to, or chose. */
+  current: Field | undefined;
+  next: Field | undefined;
+  /** Goes to the next field, or to signing when there is none. */
+  goOn(): void;
+  press(field: Field): void;
+  adopt(hand: Hand, field: Field | undefined): void;
+}
+
+export function useFilling({ link, fields }: Signing): Filling {
+  const [draft, change] = useDraft(link);
+  const [step, open] = useState<Step | null>(null);
+  const [current, setCurrent] = useState<Field>();
+  const next = nextField(fields, draft, current);
+
+  function tick({ id }: Field, on = !draft.ticked.includes(id)): void {
+    change({ ticked: withTick(draft.ticked, id, on) });
+  }
+
+  function goOn(): void {
+    if (!next) return open(draft.hand ? { name: 'finish' } : { name: 'hand' });
+    setCurrent(next);
+    showField(next);
+  }
+
+  function press(field: Field): void {
+    setCurrent(field);
+    if (field.kind === 'text') open({ name: 'text', field });
+    else if (field.kind === 'checkbox' || (draft.hand && field.kind !== 'name')) tick(field);
+    else open({ name: 'hand', field });
+  }
+
+  function adopt(hand: Hand, field: Field | undefined): void {
+    change({ hand });
+    if (field && field.kind !== 'name') tick(field, true);
+    open(field ? null : { name: 'finish' });
+  }
+
+  return { draft, change, step, open, current, next, goOn, press, adopt };
+}
