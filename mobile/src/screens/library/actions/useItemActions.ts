@@ -8,7 +8,8 @@ import { useSave } from '../../../state/downloads/useSave';
 import { useNewGallery } from '../../../state/galleries/useNewGallery';
 import { useAttempt } from '../../../state/library/useAttempt';
 import { useShare } from '../../../state/sharing/useShare';
-import { useOpenWorkspace, useWorkspace } from '../../../state/workspaces/useWorkspace';
+import { useCopyToWorkspace } from '../../../state/team/useCopyToWorkspace';
+import { useOpenWorkspace, useWorkspace, useWorkspaces } from '../../../state/workspaces/useWorkspace';
 import { askToRename, deleteWithUndo } from './organise';
 
 const ICONS = {
@@ -16,6 +17,7 @@ const ICONS = {
   newGallery: 'images-outline',
   rename: 'pencil-outline',
   move: 'folder-outline',
+  copyToWorkspace: 'copy-outline',
   delete: 'trash-outline',
 } satisfies Record<string, IconName>;
 
@@ -43,9 +45,11 @@ export function useItemActions(): Result {
   const { t } = useTranslation('library');
   const open = useOpenWorkspace();
   const canEdit = isAtLeast(useWorkspace().role, 'editor');
+  const canCopy = useWorkspaces().filter(({ role }) => isAtLeast(role, 'editor')).length > 1;
   const attempt = useAttempt();
   const share = useShare();
   const newGallery = useNewGallery();
+  const copyToWorkspace = useCopyToWorkspace();
   const save = useSave();
   const [moving, move] = useState<readonly Item[]>();
 
@@ -56,6 +60,7 @@ export function useItemActions(): Result {
       newGallery: (items) => newGallery(items, soleFolderName(items)),
       rename: ([item]) => item && askToRename(open, item),
       move,
+      copyToWorkspace,
       delete: (items) => deleteWithUndo(open, items),
     };
 
@@ -63,6 +68,7 @@ export function useItemActions(): Result {
       if (!canEdit || items.length === 0) return [];
       const conditions: Partial<Record<ActionName, boolean>> = {
         rename: items.length === 1,
+        copyToWorkspace: canCopy,
       };
       return names
         .filter((name) => conditions[name] ?? true)
@@ -77,13 +83,13 @@ export function useItemActions(): Result {
     return {
       canEdit,
       offered,
-      menuFor: (items, organising = ['rename', 'move', 'delete']) => [
+      menuFor: (items, organising = ['rename', 'move', 'copyToWorkspace', 'delete']) => [
         ...offered(['share', 'newGallery'], items),
         ...(items.length > 0 ? save(items) : []),
         ...offered(organising, items),
       ],
     };
-  }, [t, open, canEdit, attempt, share, newGallery, save]);
+  }, [t, open, canEdit, canCopy, attempt, share, newGallery, copyToWorkspace, save]);
 
   return { actions, moving, stopMoving: () => move(undefined) };
 }

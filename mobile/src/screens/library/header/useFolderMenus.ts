@@ -35,7 +35,7 @@ export function useFolderMenus({ id, path, items, selection, actions }: ShownFol
       onSelect: () => selection.set(selectionOf([])),
     },
     more: [
-      ...actions.menuFor(path.slice(-1), ['rename']),
+      ...actions.menuFor(path.slice(-1), ['rename', 'copyToWorkspace']),
       {
         label: t('trash:title'),
         icon: 'trash-outline',
