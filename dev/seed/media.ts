@@ -21,7 +21,7 @@ const ROLLS: Roll[] = [
 const MIN_PHOTOS_A_ROLL = 8;
 const MAX_OWN_PHOTOS = 240;
 
-const LOGO = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 240 240">
+export const LOGO = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 240 240">
   <circle cx="120" cy="96" r="72" fill="#b4552f"/>
   <path d="M109 52h22c-6 16-4 24 8 34 20 18 14 42-4 56h-30c-18-14-24-38-4-56 12-10 14-18 8-34z" fill="#f6eee2"/>
   <text x="123" y="208" text-anchor="middle" font-family="Georgia, serif" font-size="22" letter-spacing="6" fill="#35302b">KILN &amp; CO</text>

@@ -1,30 +1,14 @@
 import { fileDownload } from '@glassine/core/downloads/download';
-import { FileMode } from 'expo-file-system';
 import type { Downloads, DownloadsServices } from '../../types/downloads';
 import type { ServiceFactory } from '../../types/general';
+import { openSource } from '../uploads/sources';
 import { openFiles, openPhotos } from './destinations';
 import { wipeTemporaryFiles, writeTemporaryFile } from './temporaryFiles';
 
 const localCopy: Downloads['localCopy'] = async (download, watching) => {
   const { file, release } = await writeTemporaryFile(download, watching);
-  const { name, mimeType, size } = download;
-  return {
-    name,
-    mimeType,
-    size,
-    url: file.uri,
-    uri: file.uri,
-    release,
-    async read({ start, end }) {
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        handle.offset = start;
-        return handle.readBytes(end - start);
-      } finally {
-        handle.close();
-      }
-    },
-  };
+  const { name, mimeType } = download;
+  return { ...openSource(file, { name, mimeType }), url: file.uri, release };
 };
 
 export const downloadsServices: ServiceFactory<DownloadsServices> = () => {

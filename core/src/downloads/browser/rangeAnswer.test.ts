@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { rangeAnswer } from './rangeAnswer';
+
+const file = { size: 50e9, read: async () => new Uint8Array() };
+
+test.each([
+  [null, 200, undefined],
+  ['bytes=0-1', 206, 'bytes 0-1/50000000000'],
+  ['bytes=0-', 206, 'bytes 0-6291287/50000000000'],
+  ['bytes=49999999990-60000000000', 206, 'bytes 49999999990-49999999999/50000000000'],
+  ['bytes=-10', 206, 'bytes 49999999990-49999999999/50000000000'],
+  ['bytes=50000000000-', 416, 'bytes */50000000000'],
+])('a player that asks for %s gets %i', (range, status, contentRange) => {
+  const { head } = rangeAnswer(file, 'video/mp4', range, new AbortController().signal);
+  expect([head.status, head.headers['content-range']]).toEqual([status, contentRange]);
+});

@@ -1,0 +1,40 @@
+import { afterAll, expect, test, vi } from 'vitest';
+import { memoryStore } from '../../../../dev/standIns/memoryDevice';
+import { signUp } from '../../../../dev/testing/accounts';
+import { openWorkspace } from '../../../../dev/testing/library';
+import { startTestServer } from '../../../../dev/testing/server';
+import { uploadFiles } from '../../../../dev/testing/uploads';
+import { openVault } from '../../accounts/vault';
+import { bytesToText, textToBytes, type Bytes } from '../../bytes';
+import { systemClock } from '../../clock';
+import { createPictureCache } from './pictureCache';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+test('a picture is fetched once, kept encrypted for the next start, and forgotten with its workspace', async () => {
+  const account = await signUp(server);
+  const picture = textToBytes('a private picture');
+  const [file] = await uploadFiles(await openWorkspace(account), [{ name: 'a.jpg', bytes: picture, thumbnail: picture, preview: picture }]);
+  const download = vi.spyOn(account.api, 'download');
+  const disk = new Map<string, Bytes>();
+  const start = () =>
+    createPictureCache('thumbnail', {
+      account,
+      vault: openVault(account, memoryStore(disk)),
+      clock: systemClock,
+      toUrl: (bytes) => ({ url: bytesToText(bytes), release() {} }),
+    });
+
+  const first = start();
+  await Promise.all([first.take(file!).url, first.take(file!).url]);
+  await expect.poll(() => disk.size).toBe(1);
+  expect(Buffer.concat([...disk.values()]).includes('private')).toBe(false);
+
+  const second = start();
+  expect(await second.take(file!).url).toBe('a private picture');
+  expect(download).toHaveBeenCalledTimes(1);
+
+  await second.forget(file!.workspaceId);
+  expect([disk.size, second.peek(file!)]).toEqual([0, undefined]);
+});

@@ -1,0 +1,39 @@
+import { afterAll, expect, test, vi } from 'vitest';
+import { memoryVault, signUp } from '../../../dev/testing/accounts';
+import { openWorkspace } from '../../../dev/testing/library';
+import { drawPhoto, sharpPreviews } from '../../../dev/testing/pictures';
+import { startTestServer } from '../../../dev/testing/server';
+import { uploadFiles } from '../../../dev/testing/uploads';
+import { createLatePreviews } from './latePreviews';
+import { NO_PREVIEWS, type Previews } from './previews';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+test('a device that cannot decode a file tries once, and the next one supplies its pictures', async () => {
+  const open = await openWorkspace(await signUp(server));
+  const [file] = await uploadFiles(open, [{ name: 'IMG_1.jpg', bytes: await drawPhoto(1) }]);
+  const release = vi.fn();
+  const device = (make: Previews['make']) =>
+    createLatePreviews({
+      previews: { ...sharpPreviews, make },
+      vault: memoryVault(open.account),
+      playsRanges: () => false,
+      fetchSource: async ({ name }, original) => ({ ...original, name, release }),
+    });
+  const unable = device(async () => NO_PREVIEWS);
+  const able = device(sharpPreviews.make);
+
+  await unable(open, file!.id);
+  await unable(open, file!.id);
+  await able({ library: open.library, workspace: { role: 'viewer' } } as typeof open, file!.id);
+  expect(release).toHaveBeenCalledTimes(1);
+
+  await Promise.all([able(open, file!.id), able(open, file!.id)]);
+  expect(release).toHaveBeenCalledTimes(2);
+  expect((await openWorkspace(open.account)).library.get(file!.id)).toMatchObject({
+    thumbnailBytes: expect.any(Number),
+    previewBytes: expect.any(Number),
+    record: { name: 'IMG_1.jpg', width: 900, height: 600 },
+  });
+});
