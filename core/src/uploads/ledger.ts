@@ -29,7 +29,7 @@ export class Ledger {
 
   /** A stop is saved before its cancellations are, so those are made again here. */
   restore(batch: Batch): void {
-    const event = { type: batch.stopped ? 'cancel' : 'hold' } as const;
+    const event = { type: batch.stopped ? 'cancel' : 'relaunch' } as const;
     const restored = { ...batch, uploads: batch.uploads.map((upload) => advance(upload, event)) };
     this.#enter(restored);
     restored.uploads.forEach((upload) => this.#onChange(upload));

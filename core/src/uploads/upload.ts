@@ -63,7 +63,7 @@ export function newUpload(cipher: Cipher, batchId: string, entry: Entry): Upload
 }
 
 export type UploadEvent =
-  | { type: 'start' | 'finish' | 'hold' | 'retry' | 'cancel' }
+  | { type: 'start' | 'finish' | 'hold' | 'retry' | 'relaunch' | 'cancel' }
   | { type: 'acknowledge'; sentBytes: number }
   | { type: 'fail'; cause: Cause }
   | { type: 'announce'; source: SourceFacts }
@@ -81,6 +81,7 @@ const ALLOWED_FROM: Record<UploadEvent['type'], UploadStatus[]> = {
   renew: ['sending'],
   announce: ['sending'],
   retry: ['stalled', 'blocked'],
+  relaunch: ['sending', 'stalled'],
   cancel: UNFINISHED,
   settle: [...UNFINISHED, 'done', 'cancelled'],
 };
@@ -113,6 +114,7 @@ function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
     }
     case 'hold':
     case 'retry':
+    case 'relaunch':
       return { status: 'waiting', cause: null };
     case 'announce':
       return { source: event.source, announced: true };

@@ -1,0 +1,94 @@
+import { closeRequest } from '@glassine/core/api/requests';
+import { createFolder } from '@glassine/core/library/createFolder';
+import type { Page } from '@playwright/test';
+import { drawPhoto } from '../../dev/testing/pictures';
+import { requestFiles } from '../../dev/testing/requests';
+import { shareItems } from '../../dev/testing/sharing';
+import { newStudio } from '../../dev/testing/sharingStudio';
+import { readBack } from '../../dev/testing/uploads';
+import { openApp } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { expectNoLeak } from '../support/leaks';
+import { button, heading } from '../support/library';
+import { chooseWith } from '../support/uploads';
+import { onDisk, storageUsed, swallow } from '../uploads/support';
+
+async function sendAs(client: Page, name: string, files: string[]) {
+  await chooseWith(button(client, 'Choose files'), files);
+  await client.getByRole('textbox', { name: 'Your name' }).fill(name);
+  await button(client, /^Send \d+ files?$/).click();
+}
+
+test('acceptance 7: a request goes from waiting to receiving when a client uploads a file', async ({ page, context, server, anotherBrowser }) => {
+  const studio = await newStudio(server);
+  const folder = await createFolder(studio, null, 'Autumn menu');
+  await shareItems(studio, [folder.id]);
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openApp(page, studio.account, '/clients/requests');
+
+  await button(page, 'New file request').click();
+  await button(page, 'Create link').click();
+  await expect(page.getByText('Enter a title.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Logos and moodboard');
+  await button(page, 'Destination: Library').click();
+  await button(page, /^Autumn menu/).click();
+  await button(page, 'Receive in Autumn menu').click();
+  await expect(page.getByText('This folder is shared')).toBeVisible();
+  await button(page, 'Create link').click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  const badge = (words: string) => page.getByText(words, { exact: true }).filter({ visible: true });
+  await expect(badge('Waiting')).toBeVisible();
+  const url = await page.evaluate(() => navigator.clipboard.readText());
+
+  const client = await anotherBrowser();
+  const photo = await drawPhoto(3);
+  await client.goto(url);
+  await expect(heading(client, 'Logos and moodboard')).toBeVisible();
+  await sendAs(client, 'Maya Lindqvist', [await onDisk('Terrace at dusk.jpg', photo)]);
+  await expect(heading(client, '1 file sent')).toBeVisible();
+
+  await expect(badge('Receiving')).toBeVisible();
+  await expect(heading(page, 'From Maya Lindqvist')).toBeVisible();
+  await expect(button(page, /Terrace at dusk\.jpg/)).toBeVisible();
+  const [received] = (await studio.sync()).children(folder.id);
+  expect(received).toMatchObject({ thumbnailBytes: expect.any(Number), record: { width: 900 } });
+  expect((await readBack(studio, received!)).equals(photo)).toBe(true);
+  await expectNoLeak(server, ['Logos and moodboard', 'Terrace at dusk', url.split('#')[1]!, photo.subarray(5000, 5032), received!.key]);
+
+  await button(page, 'Close request').click();
+  await page.getByRole('alertdialog').or(page.getByRole('dialog')).getByRole('button', { name: 'Close request' }).click();
+  await expect(badge('Expired')).toBeVisible();
+  await client.reload();
+  await expect(heading(client, 'This request is closed.')).toBeVisible();
+});
+
+test('the drop page retries, stops, and says so when the request closes mid-upload', async ({ page, context, server }) => {
+  const studio = await newStudio(server);
+  const { id, url } = await requestFiles(studio, 'Briefs');
+  const note = (name: string) => onDisk(name, 'ten bytes.');
+  await page.goto(url);
+
+  let letThrough = swallow(server, /^PUT \/visit\/drops/);
+  const sending = page.waitForRequest(/drops/);
+  await sendAs(page, 'Noah', [await note('First.txt')]);
+  await sending;
+  await context.setOffline(true);
+  await expect(page.getByText('Stalled at 0% · went offline')).toBeVisible();
+  letThrough();
+  await context.setOffline(false);
+  await button(page, 'Retry First.txt').click();
+  await expect(heading(page, '1 file sent')).toBeVisible();
+
+  letThrough = swallow(server, /^PUT \/visit\/drops/);
+  await chooseWith(button(page, 'Choose files'), [await note('Second.txt'), await note('Third.txt')]);
+  await button(page, 'Stop').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Stop' }).click();
+  await expect(heading(page, 'Stopped. 0 uploaded, 2 cancelled.')).toBeVisible();
+
+  await chooseWith(button(page, 'Choose files'), await note('Fourth.txt'));
+  await expect(heading(page, 'Sending 1 of 1')).toBeVisible();
+  await studio.account.api.call(closeRequest, { params: { id } });
+  letThrough();
+  await expect(heading(page, 'This request is closed.')).toBeVisible();
+  expect(await storageUsed(server)).toBe(10);
+});

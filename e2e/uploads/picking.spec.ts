@@ -1,0 +1,70 @@
+import path from 'node:path';
+import { GB } from '@glassine/core/rules/sizes';
+import { drawPhoto } from '../../dev/testing/pictures';
+import { buyPro } from '../../dev/testing/plan';
+import { readBack } from '../../dev/testing/uploads';
+import { expect, test } from '../support/fixtures';
+import { expectNoLeak } from '../support/leaks';
+import { button, folderCard } from '../support/library';
+import { expectUploaded, pickFiles, uploadTray } from '../support/uploads';
+import { dragOnto, fileRows, onDisk, openLibrary, sparseFile } from './support';
+
+test('acceptance 10: on Free, a 3 GB file is blocked with an upgrade prompt', async ({ page, server }) => {
+  await openLibrary(page, server);
+  await pickFiles(page, await sparseFile('Wedding film.mov', 3 * GB));
+  const prompt = page.getByRole('dialog', { name: 'This file is too large' });
+  await expect(prompt.getByText(/up to 2 GB.*500 GB.*50 GB/)).toBeVisible();
+  await prompt.getByRole('button', { name: 'Upgrade to Pro' }).click();
+  await expect(page).toHaveURL(/plan$/);
+  await expect(uploadTray(page)).toBeHidden();
+  expect(await fileRows(server)).toEqual([]);
+});
+
+test('files queue offline, the server’s 413 leads to the same prompt, and Pro resumes them', async ({ page, context, server }) => {
+  const { account } = await openLibrary(page, server);
+  await expect(button(page, 'Add')).toBeVisible();
+  await context.setOffline(true);
+  await pickFiles(page, await onDisk('Shot list.txt', 'Rings, then the cake'));
+  await expect(uploadTray(page).getByText(/1 file to go/)).toBeVisible();
+  await server.pool.query('update users set storage_used = $1', [5 * GB]);
+  await context.setOffline(false);
+
+  const prompt = page.getByRole('dialog', { name: 'Not enough storage' });
+  await prompt.getByRole('button', { name: 'Upgrade to Pro' }).click();
+  await expect(uploadTray(page).getByText('Not enough storage left')).toBeVisible();
+  await buyPro(account);
+  await expectUploaded(page, 1);
+});
+
+test('a folder keeps its tree and loses its clutter, and dropping it again skips what is there', async ({ page, server }) => {
+  const studio = await openLibrary(page, server);
+  const photo = await drawPhoto(1);
+  await onDisk('Hallstatt/Day one/Boathouse.jpg', photo);
+  await onDisk(`Hallstatt/${'deeper/'.repeat(10)}Buried.txt`, 'out of reach');
+  const folder = path.dirname(await onDisk('Hallstatt/.DS_Store', 'clutter'));
+
+  await pickFiles(page, folder, 'Upload a folder');
+  await expect(page.getByText(/^Folders can be at most 10 levels deep\./)).toBeVisible();
+  await button(page, 'Upload the other file').click();
+  await expectUploaded(page, 1);
+  await expect(folderCard(page, 'Hallstatt')).toBeVisible();
+
+  await onDisk('Hallstatt/Day two/Boathouse.jpg', await drawPhoto(2));
+  await onDisk('Hallstatt/Empty.txt', '');
+  const drop = await dragOnto(page, folder);
+  await expect(page.getByText('Drop to upload')).toBeVisible();
+  await drop();
+  await button(page, 'Upload the other 3').click();
+  await page.getByRole('dialog', { name: '1 file is already here' }).getByRole('button', { name: 'Skip it' }).click();
+  await expectUploaded(page, 2);
+
+  const library = await studio.sync();
+  const files = library.descendants(null).filter((item) => item.kind === 'file');
+  const byPath = new Map(files.map((file) => [[...library.path(file.parentId), file].map(({ name }) => name).join('/'), file]));
+  expect([...byPath.keys()].sort()).toEqual(['Hallstatt/Day one/Boathouse.jpg', 'Hallstatt/Day two/Boathouse.jpg', 'Hallstatt/Empty.txt']);
+  const first = byPath.get('Hallstatt/Day one/Boathouse.jpg')!;
+  expect(first.record).toMatchObject({ width: 900, height: 600 });
+  expect((await readBack(studio, first)).equals(photo)).toBe(true);
+  const preview = await readBack(studio, first, 'preview');
+  await expectNoLeak(server, ['Hallstatt', 'Boathouse', photo.subarray(5000, 5032), preview.subarray(3000, 3032), first.key]);
+});

@@ -1,0 +1,96 @@
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { readBack } from '../../dev/testing/uploads';
+import { expect, test } from '../support/fixtures';
+import { button } from '../support/library';
+import { chooseWith, expectUploaded, pickFiles, uploadTray } from '../support/uploads';
+import { fileRows, onDisk, openLibrary, partsReceived, storageUsed, swallow, twoPartFilm } from './support';
+
+async function expectOnlyFile(studio: OpenWorkspace, bytes: Buffer) {
+  const [file, ...others] = (await studio.sync()).children(null);
+  expect(others).toEqual([]);
+  expect((await readBack(studio, file!)).equals(bytes)).toBe(true);
+}
+
+test('acceptance 9: once the network is back, Retry resumes from the last part', async ({ page, context, server }) => {
+  const studio = await openLibrary(page, server);
+  const film = await twoPartFilm();
+  const parts = partsReceived(server);
+  const letThrough = swallow(server, /parts\/2$/);
+  await pickFiles(page, film.file);
+  await expect.poll(() => fileRows(server)).toEqual([{ status: 'uploading', uploadedParts: 1 }]);
+
+  await context.setOffline(true);
+  const tray = uploadTray(page);
+  await expect(tray.getByText("You're offline")).toBeVisible();
+  await expect(tray.getByText(/Stalled at \d+% · went offline/)).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+
+  letThrough();
+  await context.setOffline(false);
+  await expect.poll(() => fileRows(server)).toEqual([{ status: 'stalled', uploadedParts: 1 }]);
+  await tray.getByRole('button', { name: 'Retry' }).click();
+  await expectUploaded(page, 1);
+  expect(await fileRows(server)).toEqual([{ status: 'ready', uploadedParts: 2 }]);
+  expect(parts.sort()).toEqual([1, 2]);
+  await expectOnlyFile(studio, film.bytes);
+});
+
+test('a second tab leaves the queue alone, and takes it over when the first is closed', async ({ page, context, server }) => {
+  const studio = await openLibrary(page, server);
+  const film = await twoPartFilm();
+  const parts = partsReceived(server);
+  const letThrough = swallow(server, /parts\/2$/);
+  await pickFiles(page, film.file);
+  await expect.poll(() => fileRows(server)).toMatchObject([{ uploadedParts: 1 }]);
+
+  const second = await context.newPage();
+  await second.goto('/library');
+  await expect.poll(() => second.evaluate(async () => (await navigator.locks.query()).pending?.length)).toBe(1);
+  await expect(uploadTray(second)).toBeHidden();
+
+  const warning = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  expect((await warning).type()).toBe('beforeunload');
+  await (await warning).accept();
+
+  letThrough();
+  await expect(uploadTray(second).getByText('1 file to find again')).toBeVisible();
+  await button(second, 'Choose again').click();
+  await chooseWith(second.getByRole('menuitem', { name: 'Choose files' }), film.file);
+  await expectUploaded(second, 1);
+  expect(parts.sort()).toEqual([1, 2]);
+  await expectOnlyFile(studio, film.bytes);
+});
+
+test('Stop batch works offline, keeps what arrived, and never comes back', async ({ page, context, server }) => {
+  await openLibrary(page, server);
+  const film = await twoPartFilm('0 Ceremony.braw');
+  const notes = await Promise.all(Array.from({ length: 20 }, (_, n) => onDisk(`Note ${n}.txt`, 'ten bytes.')));
+  swallow(server, /parts\/2$/);
+  swallow(server, /^PUT \/files\/[^/]+$/, 3);
+  await pickFiles(page, [film.file, ...notes]);
+  const tray = uploadTray(page);
+  await expect(tray.getByText('Uploading 4 of 21')).toBeVisible();
+
+  await button(page, 'Show all uploads').click();
+  const sheet = page.getByRole('dialog', { name: 'Uploads' });
+  await sheet.getByRole('button', { name: 'Pause' }).click();
+  await sheet.getByRole('button', { name: 'Cancel Note 7.txt' }).click();
+  await expect(sheet.getByText(/17 files to go/)).toBeVisible();
+  await sheet.getByRole('button', { name: 'Close' }).click();
+
+  await context.setOffline(true);
+  await tray.getByRole('button', { name: 'Stop batch' }).click();
+  await button(page, 'Stop').click();
+  await expect(tray.getByText('Stopped. 3 uploaded, 18 cancelled.')).toBeVisible();
+  expect(await storageUsed(server)).toBe(film.bytes.length + 30);
+
+  await page.goto('about:blank');
+  await context.setOffline(false);
+  await page.goto('/library');
+  await expect(tray.getByText('Stopped. 3 uploaded, 18 cancelled.')).toBeVisible();
+  await expect.poll(() => storageUsed(server)).toBe(30);
+  await expect.poll(() => server.objects.held.size).toBe(3);
+  await button(page, 'Dismiss').click();
+  await expect(tray).toBeHidden();
+});

@@ -1,0 +1,65 @@
+import { randomBytes } from 'node:crypto';
+import { mkdir, truncate, writeFile } from 'node:fs/promises';
+import type { Socket } from 'node:net';
+import path from 'node:path';
+import { PART_PLAIN_BYTES } from '@glassine/core/crypto/contentSizes';
+import type { Page } from '@playwright/test';
+import type { TestServer } from '../../dev/testing/server';
+import { newStudio } from '../../dev/testing/sharingStudio';
+import { openApp } from '../support/accounts';
+import { test } from '../support/fixtures';
+
+export async function onDisk(name: string, bytes: Uint8Array | string) {
+  const file = test.info().outputPath('files', name);
+  await mkdir(path.dirname(file), { recursive: true });
+  await writeFile(file, bytes);
+  return file;
+}
+
+/** A file of any size that takes no room. */
+export async function sparseFile(name: string, size: number) {
+  const file = await onDisk(name, '');
+  await truncate(file, size);
+  return file;
+}
+
+export async function twoPartFilm(name = 'Ceremony.braw') {
+  const bytes = randomBytes(PART_PLAIN_BYTES + PART_PLAIN_BYTES / 4);
+  return { name, bytes, file: await onDisk(name, bytes) };
+}
+
+export async function openLibrary(page: Page, server: TestServer) {
+  const studio = await newStudio(server);
+  await openApp(page, studio.account, '/library');
+  return studio;
+}
+
+/**
+ * After the first `spared` of them, matching requests get no answer and never reach a route. The
+ * returned function cuts their connections and lets later ones through.
+ */
+export function swallow({ app: { server } }: TestServer, line: RegExp, spared = 0) {
+  const listeners = server.listeners('request');
+  const swallowed: Socket[] = [];
+  server.removeAllListeners('request').on('request', (request, reply) => {
+    if (line.test(`${request.method} ${request.url}`) && spared-- <= 0) swallowed.push(request.resume().socket);
+    else for (const listener of listeners) listener(request, reply);
+  });
+  return () => {
+    spared = Infinity;
+    for (const socket of swallowed) socket.destroy();
+  };
+}
+
+/** The numbers of the parts that reach the server, as they do. */
+export function partsReceived({ app }: TestServer) {
+  const parts: number[] = [];
+  app.server.on('request', ({ url = '' }) => parts.push(...(/(?<=\/parts\/)\d+/.exec(url) ?? []).map(Number)));
+  return parts;
+}
+
+export const fileRows = async ({ pool }: TestServer) =>
+  (await pool.query('select status, uploaded_parts as "uploadedParts" from files')).rows;
+
+export const storageUsed = async ({ pool }: TestServer) =>
+  Number((await pool.query('select sum(storage_used) from users')).rows[0].sum);
