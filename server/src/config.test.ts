@@ -1,0 +1,31 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { parseConfig } from './config';
+
+const complete = {
+  DATABASE_URL: 'postgres://localhost/glassine',
+  PUBLIC_URL: ' https://Photos.Example.com/ ',
+  SERVER_SECRET: 's'.repeat(32),
+  RECEIPT_KEY: Buffer.alloc(32, 1).toString('base64'),
+  SMTP_URL: 'smtps://mail.example.com',
+  MAIL_FROM: 'hello@example.com',
+};
+
+test.each(Object.keys(complete))('names %s when it is missing or empty', (name) => {
+  expect(() => parseConfig({})).toThrow(`${name}: `);
+  expect(() => parseConfig({ ...complete, [name]: '' })).toThrow(`${name}: `);
+});
+
+test('reads the public address as an origin', () => {
+  expect(parseConfig(complete).PUBLIC_URL).toBe('https://photos.example.com');
+});
+
+test('names the rest of a service that is half set up', () => {
+  expect(() => parseConfig({ ...complete, APNS_KEY_ID: 'KEY' })).toThrow(/APNS_KEY_FILE.*APPLE_TEAM_ID/s);
+  expect(() => parseConfig({ ...complete, FCM_ACCOUNT_FILE: 'nowhere.json' })).toThrow('no such file');
+});
+
+test('.env.example lists every setting that is needed or has a default', () => {
+  const example = readFileSync('.env.example', 'utf8');
+  expect(Object.keys(parseConfig(complete)).filter((name) => !example.includes(`${name}=`))).toEqual([]);
+});
