@@ -19,7 +19,8 @@ export function createFakeBilling(): FakeBilling {
   const billing: FakeBilling = {
     behaviour: 'buy',
     store: 'apple',
-    getProducts: async () => PRO_PRODUCTS.map((product) => ({ ...product, price: PRICES[product.period] })),
+    getProducts: async () =>
+      PRO_PRODUCTS.map((product) => ({ ...product, price: PRICES[product.period] })),
     async purchase(productId, accountId) {
       const purchase = { id: productId, ...sandboxPurchase(productId, accountId) };
       if (billing.behaviour === 'fail') throw new Error('The sandbox declined the payment');
@@ -28,7 +29,8 @@ export function createFakeBilling(): FakeBilling {
         waiting = [purchase];
         return { status: 'pending' };
       }
-      if (billing.behaviour === 'slow') await new Promise((resolve) => setTimeout(resolve, 3 * SECOND));
+      if (billing.behaviour === 'slow')
+        await new Promise((resolve) => setTimeout(resolve, 3 * SECOND));
       owned = [purchase];
       return { status: 'purchased', purchase };
     },

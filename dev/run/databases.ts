@@ -24,19 +24,25 @@ function withName(url: string, name: string): string {
 export const databaseName = (url: string): string =>
   decodeURIComponent(new URL(url).pathname.slice(1));
 
-async function execute(url: string, statement: string): Promise<void> {
+/** One statement, on a connection of its own. */
+export async function query(
+  url: string,
+  statement: string,
+  values?: unknown[],
+): Promise<pg.QueryResult> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   await client.connect().catch((error: Error & { code?: string }) => {
     throw error.code === DATABASE_MISSING ? error : new PostgresUnreachable(url, error);
   });
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement, values).finally(() => client.end());
 }
 
-const administer = (statement: string): Promise<void> =>
-  execute(withName(databaseUrl, 'postgres'), statement);
+async function administer(statement: string): Promise<void> {
+  await query(withName(databaseUrl, 'postgres'), statement);
+}
 
 export async function ensureDevDatabase(): Promise<void> {
-  await execute(databaseUrl, 'select 1').catch((error: { code?: string }) => {
+  await query(databaseUrl, 'select 1').catch((error: { code?: string }) => {
     if (error.code !== DATABASE_MISSING) throw error;
     return administer(`create database ${pg.escapeIdentifier(databaseName(databaseUrl))}`);
   });

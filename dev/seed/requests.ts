@@ -17,7 +17,12 @@ async function reference(name: string, seed: number): Promise<TestFile> {
   return { name, bytes, record: facts, ...pictures };
 }
 
-async function dropIn(service: Service, url: string, sender: string, names: string[]): Promise<void> {
+async function dropIn(
+  service: Service,
+  url: string,
+  sender: string,
+  names: string[],
+): Promise<void> {
   const files = await Promise.all(names.map((name) => reference(name, 700 + name.length)));
   await (await openDrop(service, url, sender)).send(files);
 }

@@ -10,7 +10,14 @@ export function createSandboxStores(clock: Clock): Stores {
         if (mark !== 'sandbox' || !productId || !accountId) throw unverified();
         const now = clock.now();
         const activeUntil = now + (productId.endsWith('yearly') ? 365 : 30) * DAY;
-        return { storeId: accountId, productId, accountId, activeUntil, periodStart: now, reportedAt: now };
+        return {
+          storeId: accountId,
+          productId,
+          accountId,
+          activeUntil,
+          periodStart: now,
+          reportedAt: now,
+        };
       },
       readNotification: () => Promise.reject(unverified()),
     },

@@ -16,8 +16,15 @@ interface ServedFile {
 type Network = (answer: Bytes, requestNumber: number) => Bytes | Promise<Bytes>;
 
 /** Encrypts these bytes and serves them from memory, with a clock on which no wait takes time. */
-export async function serveFile(plain: Bytes, network: Network = (answer) => answer): Promise<ServedFile> {
-  const key = { fileId: newId(primitives), rendition: 'original', key: newKey(primitives) } as const;
+export async function serveFile(
+  plain: Bytes,
+  network: Network = (answer) => answer,
+): Promise<ServedFile> {
+  const key = {
+    fileId: newId(primitives),
+    rendition: 'original',
+    key: newKey(primitives),
+  } as const;
   const stored = await encryptWhole(primitives, key, plain);
   const requests: Span[] = [];
   const waitsMs: number[] = [];
@@ -33,7 +40,8 @@ export async function serveFile(plain: Bytes, network: Network = (answer) => ans
     cipher: primitives,
     content: { ...key, plainSize: plain.length },
     clock,
-    fetchRange: async (range) => network(stored.slice(range.start, range.end), requests.push(range)),
+    fetchRange: async (range) =>
+      network(stored.slice(range.start, range.end), requests.push(range)),
   });
   return { file, requests, waitsMs };
 }

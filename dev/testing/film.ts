@@ -44,22 +44,35 @@ function describeFilm(seconds: number): Buffer {
   const codec = element('codec', Buffer.from('V_VP8'));
   return Buffer.concat([
     element('info', element('timeScale', 1e6), element('duration', duration)),
-    element('tracks', element('track', element('trackNumber', 1), element('trackType', 1), codec, video)),
+    element(
+      'tracks',
+      element('track', element('trackNumber', 1), element('trackType', 1), codec, video),
+    ),
   ]);
 }
 
 /** A seekable WebM of one frame a second. A lossy WebP holds exactly one VP8 key frame. */
 export async function makeFilm(seconds: number, paddingPerSecond = 0): Promise<Buffer> {
-  const frame = (await sharp(await drawPhoto(4, SIZE)).webp().toBuffer()).subarray(WEBP_HEADER_BYTES);
+  const frame = (
+    await sharp(await drawPhoto(4, SIZE))
+      .webp()
+      .toBuffer()
+  ).subarray(WEBP_HEADER_BYTES);
   const keyFrameOnTrackOne = Buffer.from('81000080', 'hex');
   const block = element('block', keyFrameOnTrackOne, frame, Buffer.alloc(paddingPerSecond));
-  const clusters = Array.from({ length: seconds }, (_, second) => element('cluster', element('time', second * 1000), block));
+  const clusters = Array.from({ length: seconds }, (_, second) =>
+    element('cluster', element('time', second * 1000), block),
+  );
 
   const cues = (start: number): Buffer =>
     element(
       'cues',
       ...clusters.map(({ length }, second) => {
-        const place = element('cuePlace', element('cueTrack', 1), element('cueOffset', start + second * length));
+        const place = element(
+          'cuePlace',
+          element('cueTrack', 1),
+          element('cueOffset', start + second * length),
+        );
         return element('cue', element('cueTime', second * 1000), place);
       }),
     );

@@ -8,7 +8,9 @@ export function testPhotos(count: number, first = 1): Promise<TestFile[]> {
     Array.from({ length: count }, async (_, index) => {
       const name = `IMG_${first + index}.jpg`;
       const bytes = await drawPhoto(first + index, undefined, { grain: 0.12 });
-      const { facts, pictures } = await sharpPreviews.make(sourceFromBytes(name, 'image/jpeg', bytes));
+      const { facts, pictures } = await sharpPreviews.make(
+        sourceFromBytes(name, 'image/jpeg', bytes),
+      );
       return { name, bytes, record: facts, ...pictures };
     }),
   );

@@ -35,16 +35,42 @@ export interface Requested extends SentRequest {
   emails: string[];
 }
 
-export async function storePdf({ account, workspace }: Studio, name: string, bytes: Bytes): Promise<StoredDocument> {
-  return storeDocument(account, workspace, await pickDocument(name, sourceFromBytes(name, PDF_TYPE, bytes)));
+export async function storePdf(
+  { account, workspace }: Studio,
+  name: string,
+  bytes: Bytes,
+): Promise<StoredDocument> {
+  return storeDocument(
+    account,
+    workspace,
+    await pickDocument(name, sourceFromBytes(name, PDF_TYPE, bytes)),
+  );
 }
 
-export async function requestSignatures(studio: Studio, options: RequestOptions = {}): Promise<Requested> {
+export async function requestSignatures(
+  studio: Studio,
+  options: RequestOptions = {},
+): Promise<Requested> {
   const { account, workspace } = studio;
-  const { title = 'Model release', emails = [newEmail()], countersign = false, fields = [], handedOver = true } = options;
-  const document = await storePdf(studio, `${title}.pdf`, options.bytes ?? (await drawAgreement(title)));
+  const {
+    title = 'Model release',
+    emails = [newEmail()],
+    countersign = false,
+    fields = [],
+    handedOver = true,
+  } = options;
+  const document = await storePdf(
+    studio,
+    `${title}.pdf`,
+    options.bytes ?? (await drawAgreement(title)),
+  );
   const signers = emails.map((email) => ({ email }));
-  const sent = await sendRequest(account, workspace, { title, signers, countersign, document, fields }, letter);
+  const sent = await sendRequest(
+    account,
+    workspace,
+    { title, signers, countersign, document, fields },
+    letter,
+  );
   for (const seat of handedOver ? emails.keys() : []) {
     await account.api.call(recordHandOver, { params: { id: sent.id, seat } });
   }
@@ -52,25 +78,45 @@ export async function requestSignatures(studio: Studio, options: RequestOptions 
 }
 
 /** The signer in this seat proves their address and opens the document. */
-export async function openAsSigner(service: Service, { urls, emails }: Requested, seat = 0): Promise<Signing> {
+export async function openAsSigner(
+  service: Service,
+  { urls, emails }: Requested,
+  seat = 0,
+): Promise<Signing> {
   return openSigning(await visit(service, urls[seat] ?? '', { email: emails[seat] }));
 }
 
 /** Every field filled in, with a typed signature. */
 export async function fillIn(fields: Field[], name: string, text = name): Promise<Filled> {
   const ticked = fields.map(({ id }) => id);
-  const typed = Object.fromEntries(fields.filter(({ kind }) => kind === 'text').map(({ id }) => [id, text]));
+  const typed = Object.fromEntries(
+    fields.filter(({ kind }) => kind === 'text').map(({ id }) => [id, text]),
+  );
   const texts = await writeTexts(letter, fields, { ticked, texts: typed });
-  return { ...(await makeHand(letter, { name })), ticked, texts, consent: true, utcOffsetMinutes: 0 };
+  return {
+    ...(await makeHand(letter, { name })),
+    ticked,
+    texts,
+    consent: true,
+    utcOffsetMinutes: 0,
+  };
 }
 
-export async function signAs(service: Service, requested: Requested, name: string, seat = 0): Promise<Signing> {
+export async function signAs(
+  service: Service,
+  requested: Requested,
+  name: string,
+  seat = 0,
+): Promise<Signing> {
   const signing = await openAsSigner(service, requested, seat);
   await sign(signing, await fillIn(signing.fields, name));
   return signing;
 }
 
-export async function requestOf({ account, workspace }: Studio, { id }: { id: string }): Promise<SignatureRequest> {
+export async function requestOf(
+  { account, workspace }: Studio,
+  { id }: { id: string },
+): Promise<SignatureRequest> {
   const row = await account.api.call(getSignatureRequest, { params: { id } });
   return openRequest(account.primitives, workspace.keyring, row);
 }

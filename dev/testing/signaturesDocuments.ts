@@ -1,4 +1,11 @@
-import { PageSizes, PDFDocument, rgb, StandardFonts, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
+import {
+  PageSizes,
+  PDFDocument,
+  rgb,
+  StandardFonts,
+  type PDFFont,
+  type PDFPage,
+} from '@cantoo/pdf-lib';
 import type { Bytes } from '@glassine/core/bytes';
 import { SENDER_SEAT, type Field, type FieldKind } from '@glassine/core/signing/fields';
 
@@ -12,16 +19,50 @@ const TEXT = rgb(0.13, 0.11, 0.1);
 const FAINT = rgb(0.44, 0.41, 0.37);
 
 const CLAUSES = [
-  ['Permission', 'I give the Photographer permission to use the photographs taken of me at this session in print and online, for editorial work, advertising and the Photographer’s own portfolio.'],
-  ['Ownership', 'The photographs, and the copyright in them, belong to the Photographer. I may share the finished pictures for personal use, with a credit to the studio.'],
-  ['Retouching', 'The photographs may be cropped, graded and retouched, but not altered in a way that is misleading or unkind to me.'],
-  ['Fee', 'I have received the fee that we agreed, and no further payment is due for the uses described here.'],
-  ['Agreement', 'I am eighteen or older, or my parent or guardian signs with me. I have read this document and understand it.'],
+  [
+    'Permission',
+    'I give the Photographer permission to use the photographs taken of me at this session in print and online, for editorial work, advertising and the Photographer’s own portfolio.',
+  ],
+  [
+    'Ownership',
+    'The photographs, and the copyright in them, belong to the Photographer. I may share the finished pictures for personal use, with a credit to the studio.',
+  ],
+  [
+    'Retouching',
+    'The photographs may be cropped, graded and retouched, but not altered in a way that is misleading or unkind to me.',
+  ],
+  [
+    'Fee',
+    'I have received the fee that we agreed, and no further payment is due for the uses described here.',
+  ],
+  [
+    'Agreement',
+    'I am eighteen or older, or my parent or guardian signs with me. I have read this document and understand it.',
+  ],
 ] as const;
 
-function drawPage(page: PDFPage, title: string, fonts: Record<'serif' | 'body' | 'bold', PDFFont>): void {
-  const put = (text: string, x: number, top: number, size: number, font = fonts.body, color = TEXT): void =>
-    page.drawText(text, { x, y: HEIGHT - top, size, font, color, maxWidth: WIDTH - 2 * MARGIN, lineHeight: 17 });
+function drawPage(
+  page: PDFPage,
+  title: string,
+  fonts: Record<'serif' | 'body' | 'bold', PDFFont>,
+): void {
+  const put = (
+    text: string,
+    x: number,
+    top: number,
+    size: number,
+    font = fonts.body,
+    color = TEXT,
+  ): void =>
+    page.drawText(text, {
+      x,
+      y: HEIGHT - top,
+      size,
+      font,
+      color,
+      maxWidth: WIDTH - 2 * MARGIN,
+      lineHeight: 17,
+    });
   const line = (caption: string, x: number, top: number): void => {
     const y = HEIGHT - top;
     page.drawLine({ start: { x, y }, end: { x: x + COLUMN, y }, thickness: 0.75, color: FAINT });
@@ -52,8 +93,20 @@ export async function drawAgreement(title = 'Model release', pages = 1): Promise
   return (await document.save()) as Bytes;
 }
 
-function fieldAt(kind: FieldKind, seat: number, x: number, bottom: number, width: number, height: number): Field {
-  const box = { x: x / WIDTH, y: (bottom - height) / HEIGHT, width: width / WIDTH, height: height / HEIGHT };
+function fieldAt(
+  kind: FieldKind,
+  seat: number,
+  x: number,
+  bottom: number,
+  width: number,
+  height: number,
+): Field {
+  const box = {
+    x: x / WIDTH,
+    y: (bottom - height) / HEIGHT,
+    width: width / WIDTH,
+    height: height / HEIGHT,
+  };
   return { id: crypto.randomUUID(), kind, seat, page: 0, ...box, required: kind !== 'checkbox' };
 }
 
@@ -65,7 +118,8 @@ export const agreementFields = (): Field[] => [
   fieldAt('date', 0, RIGHT, DETAIL_LINE, COLUMN, 24),
 ];
 
-export const countersignatureField = (): Field => fieldAt('signature', SENDER_SEAT, RIGHT, SIGNATURE_LINE, COLUMN, 68);
+export const countersignatureField = (): Field =>
+  fieldAt('signature', SENDER_SEAT, RIGHT, SIGNATURE_LINE, COLUMN, 68);
 
 /** The same PDF with a line added to its first page. */
 export async function withEditedPage(bytes: Uint8Array): Promise<Bytes> {

@@ -31,7 +31,16 @@ interface Options {
 export function evidenceFor(original: Bytes, options: Options = {}): Evidence {
   const { pageCount = 1, seats = [0], fields = [] } = options;
   const signers = seats.map((seat) => ({ seat, email: `signer${seat}@example.com` }));
-  const terms = encodeTerms({ version: 1, requestId: REQUEST_ID, salt: 'a'.repeat(64), title: { text: 'Model release' }, fileHash: hashFile(original), pageCount, signers, fields });
+  const terms = encodeTerms({
+    version: 1,
+    requestId: REQUEST_ID,
+    salt: 'a'.repeat(64),
+    title: { text: 'Model release' },
+    fileHash: hashFile(original),
+    pageCount,
+    signers,
+    fields,
+  });
 
   const submissions = signers.map(({ seat, email }) => {
     const answers = encodeAnswers({

@@ -3,7 +3,8 @@ import { SCRIPT_FAMILY, traceLettering } from '@glassine/core/signing/tracing';
 import type { Letterer } from '@glassine/core/signing/writing';
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 
-const SCRIPT_FILE = '@fontsource/mrs-saint-delafield/files/mrs-saint-delafield-latin-400-normal.woff2';
+const SCRIPT_FILE =
+  '@fontsource/mrs-saint-delafield/files/mrs-saint-delafield-latin-400-normal.woff2';
 
 GlobalFonts.registerFromPath(createRequire(import.meta.url).resolve(SCRIPT_FILE), SCRIPT_FAMILY);
 

@@ -24,7 +24,10 @@ const interfere = (page: Page, handle: (route: Route) => unknown) =>
     route.request().headers().range?.startsWith('bytes=0-') ? route.continue() : handle(route),
   );
 
-test('a folder downloads as a ZIP of its tree, through a dropped connection', async ({ page, server }) => {
+test('a folder downloads as a ZIP of its tree, through a dropped connection', async ({
+  page,
+  server,
+}) => {
   const { open } = await openLibraryOf(page, server, []);
   const wedding = await createFolder(open, null, 'Zoë & 大輔');
   const film = await createFolder(open, wedding.id, 'Film: day 1');
@@ -55,7 +58,9 @@ test('a download that is cancelled or damaged never looks complete', async ({ pa
   await interfere(page, (route) => held.push(route));
   const damaged = await download(page, 'Rushes.bin');
   await expect.poll(() => held.length).toBe(5);
-  await Promise.allSettled(held.map((route) => route.fulfill({ status: 206, body: randomBytes(2 * 1024 * 1024) })));
+  await Promise.allSettled(
+    held.map((route) => route.fulfill({ status: 206, body: randomBytes(2 * 1024 * 1024) })),
+  );
   await expect(page.getByText('The download didn’t finish.')).toBeVisible();
   expect(await damaged.failure()).not.toBeNull();
 });

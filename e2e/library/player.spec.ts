@@ -16,7 +16,8 @@ async function overhear(page: Page) {
     };
     return elements;
   });
-  const playingAt = () => heard.evaluate((elements) => [...elements].find(({ paused }) => !paused)?.currentTime ?? -1);
+  const playingAt = () =>
+    heard.evaluate((elements) => [...elements].find(({ paused }) => !paused)?.currentTime ?? -1);
   return {
     expectPast: (seconds: number) => expect.poll(playingAt).toBeGreaterThan(seconds),
     expectSilence: () => expect.poll(playingAt).toBe(-1),
@@ -24,7 +25,10 @@ async function overhear(page: Page) {
   };
 }
 
-test('acceptance 12: the floating bar persists across tabs, and closing it stops playback', async ({ page, server }) => {
+test('acceptance 12: the floating bar persists across tabs, and closing it stops playback', async ({
+  page,
+  server,
+}) => {
   await openLibraryOf(page, server, [{ name: 'Slideshow theme.wav', bytes: synthesiseTune(90) }]);
   const audio = await overhear(page);
   await button(page, 'Slideshow theme.wav').click();

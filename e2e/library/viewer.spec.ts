@@ -5,15 +5,29 @@ import { drawPhoto } from '../../dev/testing/pictures';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/library';
 import { expectNoLeak } from '../support/leaks';
-import { boxOf, openLibraryOf, recordPhotoBoxes, shownPhoto, swipe, touch, viewer } from '../support/viewer';
+import {
+  boxOf,
+  openLibraryOf,
+  recordPhotoBoxes,
+  shownPhoto,
+  swipe,
+  touch,
+  viewer,
+} from '../support/viewer';
 
 const shoot = (count: number) =>
-  Promise.all(Array.from({ length: count }, async (_, n) => ({ name: `IMG_${n + 1}.jpg`, bytes: await drawPhoto(n + 1) })));
+  Promise.all(
+    Array.from({ length: count }, async (_, n) => ({
+      name: `IMG_${n + 1}.jpg`,
+      bytes: await drawPhoto(n + 1),
+    })),
+  );
 
 const near = (box: object) =>
   Object.fromEntries(Object.entries(box).map(([side, value]) => [side, expect.closeTo(value, -1)]));
 
-const expectWidth = (page: Page, name: string) => expect.poll(async () => (await boxOf(shownPhoto(page, name))).width);
+const expectWidth = (page: Page, name: string) =>
+  expect.poll(async () => (await boxOf(shownPhoto(page, name))).width);
 
 function countOriginalBytes(page: Page) {
   const fetched = { bytes: 0 };
@@ -27,7 +41,10 @@ function countOriginalBytes(page: Page) {
 test.describe('by touch', () => {
   test.use({ hasTouch: true });
 
-  test('a photo grows out of its tile, and a swipe down shrinks the one now showing into its own', async ({ page, server }) => {
+  test('a photo grows out of its tile, and a swipe down shrinks the one now showing into its own', async ({
+    page,
+    server,
+  }) => {
     await openLibraryOf(page, server, await shoot(3));
     const firstTile = await boxOf(button(page, 'IMG_1.jpg'));
     const secondTile = await boxOf(button(page, 'IMG_2.jpg'));
@@ -37,11 +54,17 @@ test.describe('by touch', () => {
     await expectWidth(page, 'IMG_1.jpg').toBe(390);
     expect((await boxes())[0]).toEqual(near(firstTile));
 
-    await swipe(page, [[340, 420], [40, 426]]);
+    await swipe(page, [
+      [340, 420],
+      [40, 426],
+    ]);
     const fitted = near({ x: 0, y: 292, width: 390, height: 260 });
     await expect.poll(() => boxOf(shownPhoto(page, 'IMG_2.jpg'))).toEqual(fitted);
 
-    const lift = await touch(page, [[195, 400], [195, 660]]);
+    const lift = await touch(page, [
+      [195, 400],
+      [195, 660],
+    ]);
     await expectWidth(page, 'IMG_2.jpg').toBeLessThan(340);
     expect((await boxOf(shownPhoto(page, 'IMG_2.jpg'))).y).toBeGreaterThan(480);
     await lift();
@@ -49,7 +72,10 @@ test.describe('by touch', () => {
     expect((await boxes()).at(-1)).toEqual(near(secondTile));
   });
 
-  test('pinching and double-tapping zoom, and only then is the original fetched', async ({ page, server }) => {
+  test('pinching and double-tapping zoom, and only then is the original fetched', async ({
+    page,
+    server,
+  }) => {
     const fetched = countOriginalBytes(page);
     await openLibraryOf(page, server, await shoot(2));
     await button(page, 'IMG_1.jpg').tap();
@@ -57,13 +83,26 @@ test.describe('by touch', () => {
     await expect(shownPhoto(page, 'IMG_1.jpg').locator('img')).toHaveCount(2);
     expect(fetched.bytes).toBe(0);
 
-    await swipe(page, [[160, 420], [40, 420]], [[230, 420], [350, 420]]);
+    await swipe(
+      page,
+      [
+        [160, 420],
+        [40, 420],
+      ],
+      [
+        [230, 420],
+        [350, 420],
+      ],
+    );
     await expectWidth(page, 'IMG_1.jpg').toBeGreaterThan(600);
     await expect(shownPhoto(page, 'IMG_1.jpg').locator('img')).toHaveCount(3);
     expect(fetched.bytes).toBeGreaterThan(0);
 
     const { x } = await boxOf(shownPhoto(page, 'IMG_1.jpg'));
-    await swipe(page, [[340, 420], [40, 420]]);
+    await swipe(page, [
+      [340, 420],
+      [40, 420],
+    ]);
     await expect.poll(async () => (await boxOf(shownPhoto(page, 'IMG_1.jpg'))).x).toBeLessThan(x);
 
     await page.mouse.dblclick(195, 420);
@@ -73,11 +112,18 @@ test.describe('by touch', () => {
   });
 });
 
-test('the keys and the wheel work, and the info panel describes the photo', async ({ page, server }) => {
+test('the keys and the wheel work, and the info panel describes the photo', async ({
+  page,
+  server,
+}) => {
   await openLibraryOf(page, server, await shoot(3));
   await button(page, 'IMG_1.jpg').click();
   await expectWidth(page, 'IMG_1.jpg').toBe(390);
-  for (const [key, position] of [['ArrowRight', '2 of 3'], ['ArrowRight', '3 of 3'], ['ArrowLeft', '2 of 3']] as const) {
+  for (const [key, position] of [
+    ['ArrowRight', '2 of 3'],
+    ['ArrowRight', '3 of 3'],
+    ['ArrowLeft', '2 of 3'],
+  ] as const) {
     await page.keyboard.press(key);
     await expect(viewer(page).getByText(position)).toBeVisible();
   }
@@ -87,7 +133,14 @@ test('the keys and the wheel work, and the info panel describes the photo', asyn
 
   await viewer(page).getByRole('button', { name: 'Info' }).click();
   const info = page.getByRole('dialog', { name: 'Info' });
-  for (const fact of ['IMG_2.jpg', /\d+ kB/, '900 × 600', /4 Jan.*09:02/, 'Canon EOS R5', '50 mm · f/2.8 · 1/250 s · ISO 200']) {
+  for (const fact of [
+    'IMG_2.jpg',
+    /\d+ kB/,
+    '900 × 600',
+    /4 Jan.*09:02/,
+    'Canon EOS R5',
+    '50 mm · f/2.8 · 1/250 s · ISO 200',
+  ]) {
     await expect(info).toContainText(fact);
   }
   await page.keyboard.press('Escape');
@@ -103,19 +156,27 @@ test('a video plays and seeks without being fetched whole', async ({ page, serve
   const fetched = countOriginalBytes(page);
   const bytes = await makeFilm(300, 200_000);
   const poster = await drawPhoto(4);
-  await openLibraryOf(page, server, [{ name: 'Film.webm', bytes, thumbnail: poster, preview: poster }]);
+  await openLibraryOf(page, server, [
+    { name: 'Film.webm', bytes, thumbnail: poster, preview: poster },
+  ]);
   await button(page, 'Film.webm').click();
 
   const video = viewer(page).locator('video');
-  const expectSeconds = () => expect.poll(() => video.evaluate((element: HTMLVideoElement) => element.currentTime));
+  const expectSeconds = () =>
+    expect.poll(() => video.evaluate((element: HTMLVideoElement) => element.currentTime));
   await expectSeconds().toBeGreaterThan(0);
   await video.evaluate((element: HTMLVideoElement) => (element.currentTime = 280));
   await expectSeconds().toBeGreaterThan(280.2);
   expect(fetched.bytes).toBeLessThan(bytes.length / 2);
 });
 
-test('a file that came without pictures gets them from the first editor to see it', async ({ page, server }) => {
-  const { open } = await openLibraryOf(page, server, [{ name: 'Clip.webm', bytes: await makeFilm(8) }]);
+test('a file that came without pictures gets them from the first editor to see it', async ({
+  page,
+  server,
+}) => {
+  const { open } = await openLibraryOf(page, server, [
+    { name: 'Clip.webm', bytes: await makeFilm(8) },
+  ]);
   await expect(button(page, 'Clip.webm')).toContainText('0:08');
   expect((await open.sync()).children(null)).toMatchObject([
     { thumbnailBytes: expect.any(Number), record: { width: 480, height: 270, durationSeconds: 8 } },
@@ -152,7 +213,9 @@ test('a PDF is drawn, and what cannot be shown offers its download', async ({ pa
   await expect(viewer(page).locator('canvas').first()).toBeVisible();
 
   await viewer(page).getByRole('button', { name: 'Next' }).click();
-  await expect(viewer(page).getByRole('heading', { name: 'This file can’t be shown here' })).toBeVisible();
+  await expect(
+    viewer(page).getByRole('heading', { name: 'This file can’t be shown here' }),
+  ).toBeVisible();
   await page.keyboard.press('ArrowRight');
   await viewer(page).getByRole('button', { name: 'Play' }).click();
   await expect(viewer(page).getByText('This video can’t be played here')).toBeVisible();

@@ -5,7 +5,9 @@ import { publishShoot } from '../../dev/testing/activityShoot';
 import { readText, visit } from '../../dev/testing/sharing';
 import { checkStorage, test } from './fixtures';
 
-test('a backup restores into an empty database and store, and an old link opens', async ({ deploy }) => {
+test('a backup restores into an empty database and store, and an old link opens', async ({
+  deploy,
+}) => {
   const old = await deploy();
   const server = await old.startServer();
   const { url } = await publishShoot(server);

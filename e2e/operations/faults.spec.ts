@@ -29,7 +29,9 @@ async function keepDoing(signal: AbortSignal, work) {
   return acknowledged;
 }
 
-test('kills and cut database connections lose nothing that was acknowledged', async ({ deploy }) => {
+test('kills and cut database connections lose nothing that was acknowledged', async ({
+  deploy,
+}) => {
   const deployment = await deploy();
   let server = await deployment.startServer();
   const { open, url, photos } = await publishShoot(server, 100);
@@ -67,8 +69,10 @@ test('kills and cut database connections lose nothing that was acknowledged', as
     causeFaults(),
   ]);
 
-  for (const { file, bytes } of uploads) expect((await readBack(open, file)).equals(bytes)).toBe(true);
+  for (const { file, bytes } of uploads)
+    expect((await readBack(open, file)).equals(bytes)).toBe(true);
   expect((await ana.api.call(readOwnPicks)).hearts).toEqual(expect.arrayContaining(hearts));
-  for (const requested of signatures) expect((await requestOf(open, requested)).status).toBe('signed');
+  for (const requested of signatures)
+    expect((await requestOf(open, requested)).status).toBe('signed');
   expect(await checkStorage(deployment)).toMatch(/^Files: \d+\. Objects: \d+\. Differences: 0\./);
 });

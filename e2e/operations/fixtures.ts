@@ -13,7 +13,9 @@ export const CLONE = `${tmpdir()}/glassine-release-${process.ppid}`;
 /** `RELEASE_DIR` names a checkout that is already built, to save building the clone. */
 export const RELEASE = process.env.RELEASE_DIR ?? CLONE;
 
-export const test = base.extend<{ deploy: (variables?: Record<string, string>) => Promise<Deployment> }>({
+export const test = base.extend<{
+  deploy: (variables?: Record<string, string>) => Promise<Deployment>;
+}>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   deploy: async ({}, use) => {
     const deployments: Deployment[] = [];
@@ -30,14 +32,29 @@ export async function sharedStore() {
   if (!process.env.TEST_S3_URL) return {};
   const { origin, username, password } = new URL(process.env.TEST_S3_URL);
   const bucket = `glassine-${randomUUID()}`;
-  const settings = { endpoint: origin, region: 'us-east-1', bucket, accessKeyId: username, secretAccessKey: password };
+  const settings = {
+    endpoint: origin,
+    region: 'us-east-1',
+    bucket,
+    accessKeyId: username,
+    secretAccessKey: password,
+  };
   await createS3Client(settings).send(new CreateBucketCommand({ Bucket: bucket }));
-  return { S3_ENDPOINT: origin, S3_BUCKET: bucket, S3_ACCESS_KEY_ID: username, S3_SECRET_ACCESS_KEY: password };
+  return {
+    S3_ENDPOINT: origin,
+    S3_BUCKET: bucket,
+    S3_ACCESS_KEY_ID: username,
+    S3_SECRET_ACCESS_KEY: password,
+  };
 }
 
 /** What `npm run check-storage` prints. */
 export async function checkStorage({ folder, variables }: Deployment) {
   const options = { cwd: folder, env: { ...variables, PUBLIC_URL: 'http://localhost' } };
-  const command = promisify(execFile)(process.execPath, [`${RELEASE}/server/dist/checkStorage.js`], options);
+  const command = promisify(execFile)(
+    process.execPath,
+    [`${RELEASE}/server/dist/checkStorage.js`],
+    options,
+  );
   return (await command.catch((failure) => failure)).stdout;
 }

@@ -8,7 +8,8 @@ test('a fresh clone installs and builds outside the checkout', () => {
   test.setTimeout(20 * 60_000);
   if (!process.env.RELEASE_DIR) {
     execFileSync('git', ['clone', '--quiet', repoPath('.'), RELEASE]);
-    for (const command of [['ci'], ['run', 'build']]) execFileSync('npm', command, { cwd: RELEASE, stdio: 'pipe' });
+    for (const command of [['ci'], ['run', 'build']])
+      execFileSync('npm', command, { cwd: RELEASE, stdio: 'pipe' });
   }
   expect(existsSync(`${RELEASE}/server/dist/main.js`)).toBe(true);
 });

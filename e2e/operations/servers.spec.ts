@@ -24,7 +24,10 @@ test('parts sent to either of two servers make one file', async ({ deploy }) => 
   }).unref();
   await once(balancer.listen(0, '127.0.0.1'), 'listening');
 
-  const open = await newStudio({ ...servers[0], url: `http://127.0.0.1:${balancer.address().port}` });
+  const open = await newStudio({
+    ...servers[0],
+    url: `http://127.0.0.1:${balancer.address().port}`,
+  });
   const bytes = randomBytes(40e6);
   const [film] = await uploadFiles(open, [{ name: 'film.mov', bytes }]);
   expect(partsAt).toEqual([1, 0, 1]);
@@ -55,9 +58,12 @@ test('two servers run the nightly purge once between them', async ({ deploy }) =
   deployment.logLines.length = 0;
 
   const servers = await startTwo(deployment);
-  const purges = () => deployment.logLines.filter((line) => /"job":"purgeExpired".*"job done"/.test(line));
+  const purges = () =>
+    deployment.logLines.filter((line) => /"job":"purgeExpired".*"job done"/.test(line));
   await expect.poll(purges).not.toEqual([]);
-  await expect.poll(async () => (await deployment.query('select from graphile_worker.jobs')).rowCount).toBe(0);
+  await expect
+    .poll(async () => (await deployment.query('select from graphile_worker.jobs')).rowCount)
+    .toBe(0);
   await Promise.all(servers.map(({ stop }) => stop()));
   expect(purges()).toHaveLength(1);
 });

@@ -36,22 +36,35 @@ function expectFacts({ name, record }: FileItem, expected: string) {
 
 async function difference(first: Uint8Array, second: string) {
   const patches = (input: Uint8Array | string) =>
-    sharp(input, { autoOrient: true }).flatten({ background: 'white' }).resize(6, 6, { fit: 'fill' }).toColourspace('srgb').raw().toBuffer();
+    sharp(input, { autoOrient: true })
+      .flatten({ background: 'white' })
+      .resize(6, 6, { fit: 'fill' })
+      .toColourspace('srgb')
+      .raw()
+      .toBuffer();
   const [a, b] = await Promise.all([patches(first), patches(second)]);
   return a.reduce((sum, value, index) => sum + Math.abs(value - b[index]!), 0) / a.length;
 }
 
-test('every photo and video uploads with its size, its capture time and clean, upright previews', async ({ page, server }) => {
+test('every photo and video uploads with its size, its capture time and clean, upright previews', async ({
+  page,
+  server,
+}) => {
   const samples = readManifest().filter((sample) => isPictured(kindOf(sample)));
   const { open } = await openLibraryOf(page, server, []);
-  await pickFiles(page, samples.map(({ file }) => file));
+  await pickFiles(
+    page,
+    samples.map(({ file }) => file),
+  );
   await expectUploaded(page, samples.length, 300_000);
   const uploaded = (await open.sync()).children(null).filter(isFile);
 
   for (const { file, name, expected } of samples) {
     const item = uploaded.find((candidate) => candidate.name === name)!;
     expectFacts(item, expected);
-    expect.soft(readFileSync(file).equals(await readWhole(openLibraryFile(open.account, item))), name).toBe(true);
+    expect
+      .soft(readFileSync(file).equals(await readWhole(openLibraryFile(open.account, item))), name)
+      .toBe(true);
 
     for (const picture of PICTURES) {
       expect(item[`${picture}Bytes`], name).not.toBeNull();
@@ -76,17 +89,29 @@ async function expectShown(page: Page, name: string) {
   } else if (kind === 'pdf') {
     await expect(viewer(page).locator('canvas').or(refusal).first()).toBeVisible();
   } else if (kind === 'svg') {
-    await expect(viewer(page).getByTitle(name).contentFrame().locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+    await expect(viewer(page).getByTitle(name).contentFrame().locator('img')).not.toHaveJSProperty(
+      'naturalWidth',
+      0,
+    );
   } else if (kind !== 'audio') {
-    await expect(shownPhoto(page, name).locator('img').nth(1)).not.toHaveJSProperty('naturalWidth', 0);
+    await expect(shownPhoto(page, name).locator('img').nth(1)).not.toHaveJSProperty(
+      'naturalWidth',
+      0,
+    );
   }
 }
 
-test('every sample opens in the viewer or the player, or offers its download', async ({ page, server }) => {
+test('every sample opens in the viewer or the player, or offers its download', async ({
+  page,
+  server,
+}) => {
   const samples = readManifest();
   await page.setViewportSize({ width: 1440, height: 3000 });
   await openLibraryOf(page, server, []);
-  await pickFiles(page, samples.map(({ file }) => file));
+  await pickFiles(
+    page,
+    samples.map(({ file }) => file),
+  );
   await expectUploaded(page, samples.length, 300_000);
 
   for (const { name } of samples.filter((sample) => kindOf(sample) === 'audio')) {

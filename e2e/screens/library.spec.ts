@@ -18,9 +18,18 @@ test('the Library, Search and Recently Deleted', async ({ page, server }) => {
   await capture(page, 'library-empty');
 
   const day = ['Dolomites', 'Day 2'];
-  const paths = [day, [...day, 'Selects'], [...day, 'RAW'], [...day, 'RAW', LONGEST_NAME], ['Contracts']];
+  const paths = [
+    day,
+    [...day, 'Selects'],
+    [...day, 'RAW'],
+    [...day, 'RAW', LONGEST_NAME],
+    ['Contracts'],
+  ];
   const [dayId, selectsId, rawId, longId] = await ensureFolders(open, null, paths);
-  const papers = ['Brief.pdf', 'Logo.svg', 'Layers.psd', 'Theme.mp3'].map((name) => ({ name, bytes: new Uint8Array(48_000) }));
+  const papers = ['Brief.pdf', 'Logo.svg', 'Layers.psd', 'Theme.mp3'].map((name) => ({
+    name,
+    bytes: new Uint8Array(48_000),
+  }));
   await uploadFiles(open, [...papers, ...(await testPhotos(2, 80))]);
   await uploadFiles(open, await testPhotos(26), dayId);
   await uploadFiles(open, await testPhotos(2, 40), selectsId);

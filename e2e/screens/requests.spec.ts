@@ -34,7 +34,9 @@ test('file requests', async ({ page, server, anotherBrowser }) => {
   await capture(client, 'portal-drop');
 
   const names = ['Bar at night', 'Kitchen pass', 'Linen and brass', 'Signage'];
-  const files = await Promise.all(names.map(async (name, n) => onDisk(`${name}.jpg`, await drawPhoto(n))));
+  const files = await Promise.all(
+    names.map(async (name, n) => onDisk(`${name}.jpg`, await drawPhoto(n))),
+  );
   swallow(server, /^PUT \/visit\/drops/, 2);
   await chooseWith(button(client, 'Choose files'), files);
   await client.getByRole('textbox', { name: 'Your name' }).fill('Noah Okafor');

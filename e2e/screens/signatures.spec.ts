@@ -4,17 +4,32 @@ import { signUp } from '../../dev/testing/accounts';
 import { openWorkspace } from '../../dev/testing/library';
 import type { Service } from '../../dev/testing/service';
 import { requestSignatures } from '../../dev/testing/signatures';
-import { agreementFields, drawAgreement, withEditedPage } from '../../dev/testing/signaturesDocuments';
+import {
+  agreementFields,
+  drawAgreement,
+  withEditedPage,
+} from '../../dev/testing/signaturesDocuments';
 import { openApp } from '../support/accounts';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import { button, choosePdf, consentAndSign, downloadBy, firstPage, openSignerLink, scribble, standing } from '../support/signatures';
+import {
+  button,
+  choosePdf,
+  consentAndSign,
+  downloadBy,
+  firstPage,
+  openSignerLink,
+  scribble,
+  standing,
+} from '../support/signatures';
 
-const marasStudio = async (service: Service) => openWorkspace(await signUp(service, 'mara@studio.example', 'Mara Lindqvist'));
+const marasStudio = async (service: Service) =>
+  openWorkspace(await signUp(service, 'mara@studio.example', 'Mara Lindqvist'));
 
 test('signature requests in the app', async ({ page, server }) => {
   const studio = await marasStudio(server);
-  const drawn = () => expect(page.locator('iframe').last().contentFrame().locator('canvas').first()).toBeVisible();
+  const drawn = () =>
+    expect(page.locator('iframe').last().contentFrame().locator('canvas').first()).toBeVisible();
   await openApp(page, studio.account, '/clients/signatures');
   await expect(page.getByText('No signature requests yet')).toBeVisible();
   await capture(page, 'signatures-empty');
@@ -46,7 +61,8 @@ test('signature requests in the app', async ({ page, server }) => {
   await capture(page, 'signatures-form');
 
   await page.getByRole('button', { name: 'Place fields' }).click();
-  for (const kind of ['Signature', 'Name', 'Text']) await button(page, `Add field: ${kind}`).click();
+  for (const kind of ['Signature', 'Name', 'Text'])
+    await button(page, `Add field: ${kind}`).click();
   await capture(page, 'signatures-fields');
   await button(page, 'Done').click();
   await button(page, 'Use a link or QR code').click();
@@ -63,7 +79,10 @@ test('signature requests in the app', async ({ page, server }) => {
 });
 
 test('signing and verifying in the portal', async ({ page, server }) => {
-  const sent = await requestSignatures(await marasStudio(server), { emails: ['model@example.com'], fields: agreementFields() });
+  const sent = await requestSignatures(await marasStudio(server), {
+    emails: ['model@example.com'],
+    fields: agreementFields(),
+  });
   await openSignerLink(page, server, sent.urls[0], sent.emails[0]);
   await expect(firstPage(page).locator('canvas')).toBeVisible();
   await button(page, 'Start').click();

@@ -25,7 +25,11 @@ test('the viewer, the player and a download', async ({ page, server }) => {
   await capture(page, 'player');
   await player(page).getByRole('button', { name: 'Close player' }).click();
 
-  for (const [name, screen] of [['Logo.svg', 'svg'], ['Making of.webm', 'video'], ['Schedule.pdf', 'pdf']] as const) {
+  for (const [name, screen] of [
+    ['Logo.svg', 'svg'],
+    ['Making of.webm', 'video'],
+    ['Schedule.pdf', 'pdf'],
+  ] as const) {
     await button(page, name).click();
     await expect(viewer(page).locator('iframe, video, canvas').last()).toBeVisible();
     await capture(page, `viewer-${screen}`);
@@ -39,7 +43,10 @@ test('the viewer, the player and a download', async ({ page, server }) => {
   await page.getByRole('dialog', { name: 'Info' }).getByRole('button', { name: 'Close' }).click();
   await viewer(page).getByRole('button', { name: 'Close viewer' }).click();
 
-  await page.route('**/original', (route) => route.request().headers().range?.startsWith('bytes=0-') && route.continue());
+  await page.route(
+    '**/original',
+    (route) => route.request().headers().range?.startsWith('bytes=0-') && route.continue(),
+  );
   await button(page, 'Layout.psd').click();
   await viewer(page).getByRole('button', { name: 'Download' }).first().click();
   await capture(page, 'viewer-download');

@@ -19,7 +19,12 @@ async function sendAs(client: Page, name: string, files: string[]) {
   await button(client, /^Send \d+ files?$/).click();
 }
 
-test('acceptance 7: a request goes from waiting to receiving when a client uploads a file', async ({ page, context, server, anotherBrowser }) => {
+test('acceptance 7: a request goes from waiting to receiving when a client uploads a file', async ({
+  page,
+  context,
+  server,
+  anotherBrowser,
+}) => {
   const studio = await newStudio(server);
   const folder = await createFolder(studio, null, 'Autumn menu');
   await shareItems(studio, [folder.id]);
@@ -53,16 +58,30 @@ test('acceptance 7: a request goes from waiting to receiving when a client uploa
   const [received] = (await studio.sync()).children(folder.id);
   expect(received).toMatchObject({ thumbnailBytes: expect.any(Number), record: { width: 900 } });
   expect((await readBack(studio, received!)).equals(photo)).toBe(true);
-  await expectNoLeak(server, ['Logos and moodboard', 'Terrace at dusk', url.split('#')[1]!, photo.subarray(5000, 5032), received!.key]);
+  await expectNoLeak(server, [
+    'Logos and moodboard',
+    'Terrace at dusk',
+    url.split('#')[1]!,
+    photo.subarray(5000, 5032),
+    received!.key,
+  ]);
 
   await button(page, 'Close request').click();
-  await page.getByRole('alertdialog').or(page.getByRole('dialog')).getByRole('button', { name: 'Close request' }).click();
+  await page
+    .getByRole('alertdialog')
+    .or(page.getByRole('dialog'))
+    .getByRole('button', { name: 'Close request' })
+    .click();
   await expect(badge('Expired')).toBeVisible();
   await client.reload();
   await expect(heading(client, 'This request is closed.')).toBeVisible();
 });
 
-test('the drop page retries, stops, and says so when the request closes mid-upload', async ({ page, context, server }) => {
+test('the drop page retries, stops, and says so when the request closes mid-upload', async ({
+  page,
+  context,
+  server,
+}) => {
   const studio = await newStudio(server);
   const { id, url } = await requestFiles(studio, 'Briefs');
   const note = (name: string) => onDisk(name, 'ten bytes.');
@@ -80,7 +99,10 @@ test('the drop page retries, stops, and says so when the request closes mid-uplo
   await expect(heading(page, '1 file sent')).toBeVisible();
 
   letThrough = swallow(server, /^PUT \/visit\/drops/);
-  await chooseWith(button(page, 'Choose files'), [await note('Second.txt'), await note('Third.txt')]);
+  await chooseWith(button(page, 'Choose files'), [
+    await note('Second.txt'),
+    await note('Third.txt'),
+  ]);
   await button(page, 'Stop').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Stop' }).click();
   await expect(heading(page, 'Stopped. 0 uploaded, 2 cancelled.')).toBeVisible();

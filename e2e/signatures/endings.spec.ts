@@ -4,11 +4,25 @@ import { hashTerms } from '@glassine/core/signing/hashes';
 import { sealSubmission } from '@glassine/core/signing/submission';
 import type { Page } from '@playwright/test';
 import { newStudio } from '../../dev/testing/sharingStudio';
-import { fillIn, openAsSigner, requestOf, requestSignatures, signAs } from '../../dev/testing/signatures';
+import {
+  fillIn,
+  openAsSigner,
+  requestOf,
+  requestSignatures,
+  signAs,
+} from '../../dev/testing/signatures';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
-import { askForCode, button, consentAndSign, firstPage, openSignerLink, standing, typeSignature } from '../support/signatures';
+import {
+  askForCode,
+  button,
+  consentAndSign,
+  firstPage,
+  openSignerLink,
+  standing,
+  typeSignature,
+} from '../support/signatures';
 
 async function chooseAndConfirm(page: Page, name: string) {
   await button(page, 'More').click();
@@ -16,7 +30,11 @@ async function chooseAndConfirm(page: Page, name: string) {
   await button(page, name).click();
 }
 
-test('a decline ends the request, and only the owner reads the reason', async ({ page, server, anotherBrowser }) => {
+test('a decline ends the request, and only the owner reads the reason', async ({
+  page,
+  server,
+  anotherBrowser,
+}) => {
   const studio = await newStudio(server);
   const sent = await requestSignatures(studio);
   await openApp(page, studio.account, '/home');
@@ -35,7 +53,11 @@ test('a decline ends the request, and only the owner reads the reason', async ({
   await expectNoLeak(server, ['The fee is not what we agreed']);
 });
 
-test('a cancelled request cannot be signed, even from a page that was already open', async ({ page, server, anotherBrowser }) => {
+test('a cancelled request cannot be signed, even from a page that was already open', async ({
+  page,
+  server,
+  anotherBrowser,
+}) => {
   const studio = await newStudio(server);
   const sent = await requestSignatures(studio);
   const signer = await anotherBrowser();
@@ -50,7 +72,11 @@ test('a cancelled request cannot be signed, even from a page that was already op
   await expect(signer.getByRole('heading', { name: 'This request was cancelled' })).toBeVisible();
 });
 
-test('a request expires after 30 days, and can be sent again', async ({ page, server, anotherBrowser }) => {
+test('a request expires after 30 days, and can be sent again', async ({
+  page,
+  server,
+  anotherBrowser,
+}) => {
   const studio = await newStudio(server);
   const sent = await requestSignatures(studio);
   server.clock.advance(30 * DAY);
@@ -67,7 +93,11 @@ test('a request expires after 30 days, and can be sent again', async ({ page, se
   await expect(standing(page, 'Not sent')).toBeVisible();
 });
 
-test('the wrong person gets nothing from the link, and the owner’s preview is no view', async ({ page, server, anotherBrowser }) => {
+test('the wrong person gets nothing from the link, and the owner’s preview is no view', async ({
+  page,
+  server,
+  anotherBrowser,
+}) => {
   const studio = await newStudio(server);
   const sent = await requestSignatures(studio);
   const stranger = await anotherBrowser();
@@ -86,13 +116,20 @@ test('the wrong person gets nothing from the link, and the owner’s preview is 
   expect((await requestOf(studio, sent)).status).toBe('sent');
 });
 
-test('answers that differ from their receipt show as invalid, never as signed', async ({ page, server }) => {
+test('answers that differ from their receipt show as invalid, never as signed', async ({
+  page,
+  server,
+}) => {
   const studio = await newStudio(server);
   const sent = await requestSignatures(studio);
   const { link, termsText } = await openAsSigner(server, sent);
   const request = { id: sent.id, key: link.shareKey, documentHash: hashTerms(termsText) };
   const given = await sealSubmission(link.cipher, request, await fillIn([], 'Ana Ruiz'));
-  const { answersEnc } = await sealSubmission(link.cipher, request, await fillIn([], 'Someone Else'));
+  const { answersEnc } = await sealSubmission(
+    link.cipher,
+    request,
+    await fillIn([], 'Someone Else'),
+  );
   await link.api.call(submitAnswers, { body: { ...given, answersEnc } });
 
   await openApp(page, studio.account, '/clients/signatures');

@@ -9,7 +9,10 @@ import { firstPage } from '../support/signatures';
 
 const BASE_URL = 'https://pdf.glassine.invalid/';
 
-test('the page that phones bundle shows a PDF and letters a name, with no network', async ({ page, context }) => {
+test('the page that phones bundle shows a PDF and letters a name, with no network', async ({
+  page,
+  context,
+}) => {
   execSync('npm run build:phone -w portal');
   const heard: FromFrame[] = [];
   const faults: string[] = [];
@@ -24,16 +27,24 @@ test('the page that phones bundle shows a PDF and letters a name, with no networ
   await page.goto(BASE_URL);
   await expect.poll(() => heard).toEqual([{ type: 'ready' }]);
 
-  const post = (message: ToFrame) => page.evaluate((text) => window.postMessage(text), JSON.stringify(message));
+  const post = (message: ToFrame) =>
+    page.evaluate((text) => window.postMessage(text), JSON.stringify(message));
   const pdf = await drawAgreement();
   await post({ type: 'view', view: { mode: 'pages', label: 'Release' } });
   for (let offset = 0; offset < pdf.length; offset += 1000) {
-    await post({ type: 'piece', offset, total: pdf.length, bytes: toBase64(pdf.subarray(offset, offset + 1000)) });
+    await post({
+      type: 'piece',
+      offset,
+      total: pdf.length,
+      bytes: toBase64(pdf.subarray(offset, offset + 1000)),
+    });
   }
   await expect(firstPage(page).locator('canvas')).toBeVisible();
   await expect(firstPage(page)).toContainText('Model release');
 
   await post({ type: 'letter', id: 1, order: { text: 'Mara', face: 'script' } });
-  await expect.poll(() => heard.at(-1)).toMatchObject({ type: 'lettered', id: 1, ink: { outlines: expect.any(Array) } });
+  await expect
+    .poll(() => heard.at(-1))
+    .toMatchObject({ type: 'lettered', id: 1, ink: { outlines: expect.any(Array) } });
   expect({ asked, faults }).toEqual({ asked: [BASE_URL], faults: [] });
 });

@@ -3,7 +3,14 @@ import { newStudio } from '../../dev/testing/sharingStudio';
 import { drawAgreement } from '../../dev/testing/signaturesDocuments';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { button, choosePdf, firstPage, openSignerLink, standing, watchComposer } from '../support/signatures';
+import {
+  button,
+  choosePdf,
+  firstPage,
+  openSignerLink,
+  standing,
+  watchComposer,
+} from '../support/signatures';
 import type { Locator, Page } from '@playwright/test';
 
 test.use({ hasTouch: true });
@@ -14,23 +21,38 @@ type Point = { x: number; y: number };
 async function touch(page: Page, ...fingers: [Point, Point][]) {
   const devtools = await page.context().newCDPSession(page);
   for (const share of [0, 0.25, 0.5, 0.75, 1]) {
-    const touchPoints = fingers.map(([from, to], id) => ({ id, x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share }));
-    await devtools.send('Input.dispatchTouchEvent', { type: share ? 'touchMove' : 'touchStart', touchPoints });
+    const touchPoints = fingers.map(([from, to], id) => ({
+      id,
+      x: from.x + (to.x - from.x) * share,
+      y: from.y + (to.y - from.y) * share,
+    }));
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: share ? 'touchMove' : 'touchStart',
+      touchPoints,
+    });
   }
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 /** In hundredths of its page: left, top, width and height. */
-const placeOf = (field: Locator) => field.evaluate(({ style }: HTMLElement) => [style.left, style.top, style.width, style.height].map(parseFloat));
+const placeOf = (field: Locator) =>
+  field.evaluate(({ style }: HTMLElement) =>
+    [style.left, style.top, style.width, style.height].map(parseFloat),
+  );
 
-test('a locked PDF is refused, and fields moved by touch and mouse reach the signer in place', async ({ page, server }) => {
+test('a locked PDF is refused, and fields moved by touch and mouse reach the signer in place', async ({
+  page,
+  server,
+}) => {
   const studio = await newStudio(server);
   const mails = await watchComposer(page);
   const locked = await PDFDocument.load(await drawAgreement());
   locked.encrypt({ userPassword: 'open', ownerPassword: 'own' });
   await openApp(page, studio.account, '/new-signature');
   await choosePdf(page, 'Locked.pdf', await locked.save());
-  await expect(page.getByRole('alert')).toContainText('This PDF needs a password. Open it, save a copy without one');
+  await expect(page.getByRole('alert')).toContainText(
+    'This PDF needs a password. Open it, save a copy without one',
+  );
 
   await choosePdf(page, 'Release.pdf', await drawAgreement());
   await page.getByRole('textbox', { name: 'Signer’s email' }).fill('ana@example.com');
@@ -42,13 +64,20 @@ test('a locked PDF is refused, and fields moved by touch and mouse reach the sig
 
   await touch(page, [middle, { x: middle.x - 80, y: middle.y - 120 }]);
   const moved = { ...start, x: start.x - 80, y: start.y - 120 };
-  await expect.poll(() => field.boundingBox()).toMatchObject({ x: expect.closeTo(moved.x, 0), y: expect.closeTo(moved.y, 0) });
+  await expect
+    .poll(() => field.boundingBox())
+    .toMatchObject({ x: expect.closeTo(moved.x, 0), y: expect.closeTo(moved.y, 0) });
   const corner = { x: moved.x + moved.width, y: moved.y + moved.height };
   await page.mouse.move(corner.x, corner.y);
   await page.mouse.down();
   await page.mouse.move(corner.x + 40, corner.y + 20, { steps: 3 });
   await page.mouse.up();
-  await expect.poll(() => field.boundingBox()).toMatchObject({ width: expect.closeTo(start.width + 40, 0), height: expect.closeTo(start.height + 20, 0) });
+  await expect
+    .poll(() => field.boundingBox())
+    .toMatchObject({
+      width: expect.closeTo(start.width + 40, 0),
+      height: expect.closeTo(start.height + 20, 0),
+    });
   await page.getByRole('checkbox', { name: 'Required' }).click();
   const placed = await placeOf(field);
   await button(page, 'Done').click();
@@ -59,6 +88,16 @@ test('a locked PDF is refused, and fields moved by touch and mouse reach the sig
   expect(await placeOf(button(page, 'Initials (optional)'))).toEqual(placed);
   const widthOfPage = async () => (await firstPage(page).boundingBox())!.width;
   const fitted = await widthOfPage();
-  await touch(page, [{ x: 170, y: 500 }, { x: 70, y: 500 }], [{ x: 220, y: 500 }, { x: 320, y: 500 }]);
+  await touch(
+    page,
+    [
+      { x: 170, y: 500 },
+      { x: 70, y: 500 },
+    ],
+    [
+      { x: 220, y: 500 },
+      { x: 320, y: 500 },
+    ],
+  );
   await expect.poll(widthOfPage).toBeGreaterThan(1.2 * fitted);
 });

@@ -1,14 +1,33 @@
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { requestOf, requestSignatures, settleAndRead, signAs } from '../../dev/testing/signatures';
-import { agreementFields, drawAgreement, withEditedPage } from '../../dev/testing/signaturesDocuments';
+import {
+  agreementFields,
+  drawAgreement,
+  withEditedPage,
+} from '../../dev/testing/signaturesDocuments';
 import { readPages } from '../../dev/testing/signaturesText';
 import { uploadFiles } from '../../dev/testing/uploads';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
-import { button, choosePdf, consentAndSign, downloadBy, firstPage, openSignerLink, scribble, standing, typeSignature, watchComposer } from '../support/signatures';
+import {
+  button,
+  choosePdf,
+  consentAndSign,
+  downloadBy,
+  firstPage,
+  openSignerLink,
+  scribble,
+  standing,
+  typeSignature,
+  watchComposer,
+} from '../support/signatures';
 
-test('a release is sent in three steps, signed and verified, and an edited copy fails', async ({ page, server, anotherBrowser }) => {
+test('a release is sent in three steps, signed and verified, and an edited copy fails', async ({
+  page,
+  server,
+  anotherBrowser,
+}) => {
   const studio = await newStudio(server);
   const original = await drawAgreement('Kestrel release');
   const mails = await watchComposer(page);
@@ -19,14 +38,19 @@ test('a release is sent in three steps, signed and verified, and an edited copy 
   await button(page, 'Send').click();
   await expect(standing(page, 'Sent')).toBeVisible();
   await expect(standing(page, 'model@example.com · 30 days left')).toBeVisible();
-  expect(mails).toMatchObject([{ to: 'model@example.com', subject: 'Please sign: Kestrel release' }]);
+  expect(mails).toMatchObject([
+    { to: 'model@example.com', subject: 'Please sign: Kestrel release' },
+  ]);
   const { link } = mails[0]!;
 
   const signer = await anotherBrowser();
   await openSignerLink(signer, server, link, 'model@example.com');
   await expect(firstPage(signer)).toContainText('I give the Photographer permission');
   await expect(standing(page, 'Viewed')).toBeVisible();
-  expect(await downloadBy(signer, 'Download the original')).toEqual({ name: 'Kestrel release.pdf', bytes: Buffer.from(original) });
+  expect(await downloadBy(signer, 'Download the original')).toEqual({
+    name: 'Kestrel release.pdf',
+    bytes: Buffer.from(original),
+  });
   await button(signer, 'Sign').click();
   await signer.getByLabel('Full name').fill('Ottoline Vasquez');
   await scribble(signer, signer.getByRole('img', { name: 'Draw your signature here' }));
@@ -57,10 +81,20 @@ test('a release is sent in three steps, signed and verified, and an edited copy 
   expect(await downloadBy(signer, 'Download it as it was signed')).toEqual(copy);
 
   await server.jobsDone();
-  await expectNoLeak(server, ['Kestrel release', 'Ottoline Vasquez', '"outlines"', original.slice(300, 340), link.split('#')[1]!]);
+  await expectNoLeak(server, [
+    'Kestrel release',
+    'Ottoline Vasquez',
+    '"outlines"',
+    original.slice(300, 340),
+    link.split('#')[1]!,
+  ]);
 });
 
-test('two signers fill in their own fields, the owner countersigns, and the template sends the next', async ({ page, server, anotherBrowser }) => {
+test('two signers fill in their own fields, the owner countersigns, and the template sends the next', async ({
+  page,
+  server,
+  anotherBrowser,
+}) => {
   const studio = await newStudio(server);
   await uploadFiles(studio, [{ name: 'Wedding.pdf', bytes: await drawAgreement('Wedding') }]);
   const mails = await watchComposer(page);
@@ -68,7 +102,8 @@ test('two signers fill in their own fields, the owner countersigns, and the temp
   await button(page, 'From the Library').click();
   await button(page.getByRole('dialog'), 'Wedding.pdf').click();
   await button(page, 'Add a signer').click();
-  const emailOf = (number: number) => page.getByRole('textbox', { name: `Signer ${number}’s email` });
+  const emailOf = (number: number) =>
+    page.getByRole('textbox', { name: `Signer ${number}’s email` });
   await emailOf(1).fill('ana@example.com');
   await emailOf(2).fill('ben@example.com');
   await page.getByRole('switch', { name: 'I’ll sign too' }).click();
@@ -109,7 +144,9 @@ test('two signers fill in their own fields, the owner countersigns, and the temp
   await scribble(page, page.getByRole('img', { name: 'Draw your signature here' }));
   await button(page, 'Save signature').click();
   await consentAndSign(page);
-  const [contract, added, certificate] = await readPages((await downloadBy(page, 'Save a copy')).bytes);
+  const [contract, added, certificate] = await readPages(
+    (await downloadBy(page, 'Save a copy')).bytes,
+  );
   expect(contract).toMatch(/北京市朝阳区.*Ben Okafor/);
   expect(added).toMatch(/^Signatures Wedding Ben Okafor.*Mara Lindqvist/);
   expect(certificate).toMatch(/王安娜.*Ben Okafor.*Mara Lindqvist/);
@@ -127,14 +164,18 @@ test('two signers fill in their own fields, the owner countersigns, and the temp
   await expectNoLeak(server, ['Home address', '北京市朝阳区', 'Ben Okafor']);
 });
 
-test('a signer is led through the fields by keyboard alone, and a reload keeps them', async ({ page, server }) => {
+test('a signer is led through the fields by keyboard alone, and a reload keeps them', async ({
+  page,
+  server,
+}) => {
   const studio = await newStudio(server);
   const sent = await requestSignatures(studio, { fields: agreementFields() });
   await openSignerLink(page, server, sent.urls[0], sent.emails[0]);
   const tabTo = async (name: string) => {
     const target = button(page, name);
     await expect(target).toBeVisible();
-    while (!(await target.evaluate((element) => element.matches(':focus')))) await page.keyboard.press('Tab');
+    while (!(await target.evaluate((element) => element.matches(':focus'))))
+      await page.keyboard.press('Tab');
     await page.keyboard.press('Enter');
   };
   const tag = page.getByRole('checkbox', { name: 'The studio may tag me' });

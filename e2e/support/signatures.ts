@@ -2,12 +2,15 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Service } from '../../dev/testing/service';
 
-export const button = (within: Pick<Page, 'getByRole'>, name: string) => within.getByRole('button', { name, exact: true });
+export const button = (within: Pick<Page, 'getByRole'>, name: string) =>
+  within.getByRole('button', { name, exact: true });
 
-export const firstPage = (within: Pick<Page, 'getByRole'>) => within.getByRole('group', { name: 'Page 1', exact: true });
+export const firstPage = (within: Pick<Page, 'getByRole'>) =>
+  within.getByRole('group', { name: 'Page 1', exact: true });
 
 /** The pill and the facts under the document, on a request's screen. */
-export const standing = (page: Page, text: string) => page.getByRole('status').getByText(text, { exact: true });
+export const standing = (page: Page, text: string) =>
+  page.getByRole('status').getByText(text, { exact: true });
 
 export async function askForCode(page: Page, url: string, email: string) {
   await page.goto(url);
@@ -27,7 +30,10 @@ export async function scribble(page: Page, pad: Locator) {
   const { x, y } = (await pad.boundingBox())!;
   await page.mouse.down();
   for (let step = 1; step <= 28; step++) {
-    await page.mouse.move(x + 40 + step * 7 - 16 * Math.sin(step), y + 90 - (36 - step) * Math.cos(step));
+    await page.mouse.move(
+      x + 40 + step * 7 - 16 * Math.sin(step),
+      y + 90 - (36 - step) * Math.cos(step),
+    );
   }
   await page.mouse.up();
 }
@@ -43,14 +49,24 @@ export async function consentAndSign(page: Page) {
   await button(page, 'Sign document').click();
 }
 
-export async function choosePdf(page: Page, name: string, bytes: Uint8Array, trigger = 'Choose a PDF') {
+export async function choosePdf(
+  page: Page,
+  name: string,
+  bytes: Uint8Array,
+  trigger = 'Choose a PDF',
+) {
   const choosing = page.waitForEvent('filechooser');
   await button(page, trigger).click();
-  await (await choosing).setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.from(bytes) });
+  await (
+    await choosing
+  ).setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.from(bytes) });
 }
 
 export async function downloadBy(page: Page, trigger: string) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, trigger).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, trigger).click(),
+  ]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
@@ -60,7 +76,11 @@ export async function watchComposer(page: Page) {
   await page.exposeFunction('composed', (address: string) => {
     const { pathname, searchParams } = new URL(address);
     const link = /http\S+/.exec(searchParams.get('body') ?? '')?.[0] ?? '';
-    mails.push({ to: decodeURIComponent(pathname), subject: searchParams.get('subject') ?? '', link });
+    mails.push({
+      to: decodeURIComponent(pathname),
+      subject: searchParams.get('subject') ?? '',
+      link,
+    });
   });
   await page.addInitScript('window.open = (address) => void composed(address)');
   return mails;

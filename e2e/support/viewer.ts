@@ -29,7 +29,12 @@ export async function boxOf(locator: Locator) {
   const box = await locator.boundingBox();
   if (!box) throw new Error('It is not on screen');
   const { x, y, width, height } = box;
-  return { x: Math.round(x), y: Math.round(y), width: Math.round(width), height: Math.round(height) };
+  return {
+    x: Math.round(x),
+    y: Math.round(y),
+    width: Math.round(width),
+    height: Math.round(height),
+  };
 }
 
 /** Real touch input: each finger moves in a line, and stays down until the result is called. */
@@ -42,12 +47,16 @@ export async function touch(page: Page, ...fingers: [from: Point, to: Point][]) 
       x: from[0] + ((to[0] - from[0]) * step) / steps,
       y: from[1] + ((to[1] - from[1]) * step) / steps,
     }));
-    await session.send('Input.dispatchTouchEvent', { type: step ? 'touchMove' : 'touchStart', touchPoints });
+    await session.send('Input.dispatchTouchEvent', {
+      type: step ? 'touchMove' : 'touchStart',
+      touchPoints,
+    });
   }
   return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-export const swipe = async (page: Page, ...fingers: [Point, Point][]) => (await touch(page, ...fingers))();
+export const swipe = async (page: Page, ...fingers: [Point, Point][]) =>
+  (await touch(page, ...fingers))();
 
 /** Every box that the viewer's photo is given from now on, however few frames are painted. */
 export async function recordPhotoBoxes(page: Page) {
@@ -57,7 +66,13 @@ export async function recordPhotoBoxes(page: Page) {
       const photos = [...document.querySelectorAll('[aria-label=Viewer] [role=img]')];
       const box = photos.find((photo) => !photo.closest('[inert]'))?.getBoundingClientRect();
       const { round } = Math;
-      if (box) seen.push({ x: round(box.x), y: round(box.y), width: round(box.width), height: round(box.height) });
+      if (box)
+        seen.push({
+          x: round(box.x),
+          y: round(box.y),
+          width: round(box.width),
+          height: round(box.height),
+        });
     }).observe(document.body, { subtree: true, childList: true, attributes: true });
     return seen;
   });

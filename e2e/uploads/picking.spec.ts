@@ -9,7 +9,10 @@ import { button, folderCard } from '../support/library';
 import { expectUploaded, pickFiles, uploadTray } from '../support/uploads';
 import { dragOnto, fileRows, onDisk, openLibrary, sparseFile } from './support';
 
-test('acceptance 10: on Free, a 3 GB file is blocked with an upgrade prompt', async ({ page, server }) => {
+test('acceptance 10: on Free, a 3 GB file is blocked with an upgrade prompt', async ({
+  page,
+  server,
+}) => {
   await openLibrary(page, server);
   await pickFiles(page, await sparseFile('Wedding film.mov', 3 * GB));
   const prompt = page.getByRole('dialog', { name: 'This file is too large' });
@@ -20,7 +23,11 @@ test('acceptance 10: on Free, a 3 GB file is blocked with an upgrade prompt', as
   expect(await fileRows(server)).toEqual([]);
 });
 
-test('files queue offline, the server’s 413 leads to the same prompt, and Pro resumes them', async ({ page, context, server }) => {
+test('files queue offline, the server’s 413 leads to the same prompt, and Pro resumes them', async ({
+  page,
+  context,
+  server,
+}) => {
   const { account } = await openLibrary(page, server);
   await expect(button(page, 'Add')).toBeVisible();
   await context.setOffline(true);
@@ -36,7 +43,10 @@ test('files queue offline, the server’s 413 leads to the same prompt, and Pro 
   await expectUploaded(page, 1);
 });
 
-test('a folder keeps its tree and loses its clutter, and dropping it again skips what is there', async ({ page, server }) => {
+test('a folder keeps its tree and loses its clutter, and dropping it again skips what is there', async ({
+  page,
+  server,
+}) => {
   const studio = await openLibrary(page, server);
   const photo = await drawPhoto(1);
   await onDisk('Hallstatt/Day one/Boathouse.jpg', photo);
@@ -55,16 +65,34 @@ test('a folder keeps its tree and loses its clutter, and dropping it again skips
   await expect(page.getByText('Drop to upload')).toBeVisible();
   await drop();
   await button(page, 'Upload the other 3').click();
-  await page.getByRole('dialog', { name: '1 file is already here' }).getByRole('button', { name: 'Skip it' }).click();
+  await page
+    .getByRole('dialog', { name: '1 file is already here' })
+    .getByRole('button', { name: 'Skip it' })
+    .click();
   await expectUploaded(page, 2);
 
   const library = await studio.sync();
   const files = library.descendants(null).filter((item) => item.kind === 'file');
-  const byPath = new Map(files.map((file) => [[...library.path(file.parentId), file].map(({ name }) => name).join('/'), file]));
-  expect([...byPath.keys()].sort()).toEqual(['Hallstatt/Day one/Boathouse.jpg', 'Hallstatt/Day two/Boathouse.jpg', 'Hallstatt/Empty.txt']);
+  const byPath = new Map(
+    files.map((file) => [
+      [...library.path(file.parentId), file].map(({ name }) => name).join('/'),
+      file,
+    ]),
+  );
+  expect([...byPath.keys()].sort()).toEqual([
+    'Hallstatt/Day one/Boathouse.jpg',
+    'Hallstatt/Day two/Boathouse.jpg',
+    'Hallstatt/Empty.txt',
+  ]);
   const first = byPath.get('Hallstatt/Day one/Boathouse.jpg')!;
   expect(first.record).toMatchObject({ width: 900, height: 600 });
   expect((await readBack(studio, first)).equals(photo)).toBe(true);
   const preview = await readBack(studio, first, 'preview');
-  await expectNoLeak(server, ['Hallstatt', 'Boathouse', photo.subarray(5000, 5032), preview.subarray(3000, 3032), first.key]);
+  await expectNoLeak(server, [
+    'Hallstatt',
+    'Boathouse',
+    photo.subarray(5000, 5032),
+    preview.subarray(3000, 3032),
+    first.key,
+  ]);
 });

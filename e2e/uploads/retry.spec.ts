@@ -3,7 +3,15 @@ import { readBack } from '../../dev/testing/uploads';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/library';
 import { chooseWith, expectUploaded, pickFiles, uploadTray } from '../support/uploads';
-import { fileRows, onDisk, openLibrary, partsReceived, storageUsed, swallow, twoPartFilm } from './support';
+import {
+  fileRows,
+  onDisk,
+  openLibrary,
+  partsReceived,
+  storageUsed,
+  swallow,
+  twoPartFilm,
+} from './support';
 
 async function expectOnlyFile(studio: OpenWorkspace, bytes: Buffer) {
   const [file, ...others] = (await studio.sync()).children(null);
@@ -11,7 +19,11 @@ async function expectOnlyFile(studio: OpenWorkspace, bytes: Buffer) {
   expect((await readBack(studio, file!)).equals(bytes)).toBe(true);
 }
 
-test('acceptance 9: once the network is back, Retry resumes from the last part', async ({ page, context, server }) => {
+test('acceptance 9: once the network is back, Retry resumes from the last part', async ({
+  page,
+  context,
+  server,
+}) => {
   const studio = await openLibrary(page, server);
   const film = await twoPartFilm();
   const parts = partsReceived(server);
@@ -35,7 +47,11 @@ test('acceptance 9: once the network is back, Retry resumes from the last part',
   await expectOnlyFile(studio, film.bytes);
 });
 
-test('a second tab leaves the queue alone, and takes it over when the first is closed', async ({ page, context, server }) => {
+test('a second tab leaves the queue alone, and takes it over when the first is closed', async ({
+  page,
+  context,
+  server,
+}) => {
   const studio = await openLibrary(page, server);
   const film = await twoPartFilm();
   const parts = partsReceived(server);
@@ -45,7 +61,9 @@ test('a second tab leaves the queue alone, and takes it over when the first is c
 
   const second = await context.newPage();
   await second.goto('/library');
-  await expect.poll(() => second.evaluate(async () => (await navigator.locks.query()).pending?.length)).toBe(1);
+  await expect
+    .poll(() => second.evaluate(async () => (await navigator.locks.query()).pending?.length))
+    .toBe(1);
   await expect(uploadTray(second)).toBeHidden();
 
   const warning = page.waitForEvent('dialog');
@@ -62,10 +80,16 @@ test('a second tab leaves the queue alone, and takes it over when the first is c
   await expectOnlyFile(studio, film.bytes);
 });
 
-test('Stop batch works offline, keeps what arrived, and never comes back', async ({ page, context, server }) => {
+test('Stop batch works offline, keeps what arrived, and never comes back', async ({
+  page,
+  context,
+  server,
+}) => {
   await openLibrary(page, server);
   const film = await twoPartFilm('0 Ceremony.braw');
-  const notes = await Promise.all(Array.from({ length: 20 }, (_, n) => onDisk(`Note ${n}.txt`, 'ten bytes.')));
+  const notes = await Promise.all(
+    Array.from({ length: 20 }, (_, n) => onDisk(`Note ${n}.txt`, 'ten bytes.')),
+  );
   swallow(server, /parts\/2$/);
   swallow(server, /^PUT \/files\/[^/]+$/, 3);
   await pickFiles(page, [film.file, ...notes]);

@@ -42,7 +42,8 @@ export function swallow({ app: { server } }: TestServer, line: RegExp, spared = 
   const listeners = server.listeners('request');
   const swallowed: Socket[] = [];
   server.removeAllListeners('request').on('request', (request, reply) => {
-    if (line.test(`${request.method} ${request.url}`) && spared-- <= 0) swallowed.push(request.resume().socket);
+    if (line.test(`${request.method} ${request.url}`) && spared-- <= 0)
+      swallowed.push(request.resume().socket);
     else for (const listener of listeners) listener(request, reply);
   });
   return () => {
@@ -54,7 +55,9 @@ export function swallow({ app: { server } }: TestServer, line: RegExp, spared = 
 /** The numbers of the parts that reach the server, as they do. */
 export function partsReceived({ app }: TestServer) {
   const parts: number[] = [];
-  app.server.on('request', ({ url = '' }) => parts.push(...(/(?<=\/parts\/)\d+/.exec(url) ?? []).map(Number)));
+  app.server.on('request', ({ url = '' }) =>
+    parts.push(...(/(?<=\/parts\/)\d+/.exec(url) ?? []).map(Number)),
+  );
   return parts;
 }
 

@@ -21,11 +21,17 @@ test('reads the public address as an origin', () => {
 });
 
 test('names the rest of a service that is half set up', () => {
-  expect(() => parseConfig({ ...complete, APNS_KEY_ID: 'KEY' })).toThrow(/APNS_KEY_FILE.*APPLE_TEAM_ID/s);
-  expect(() => parseConfig({ ...complete, FCM_ACCOUNT_FILE: 'nowhere.json' })).toThrow('no such file');
+  expect(() => parseConfig({ ...complete, APNS_KEY_ID: 'KEY' })).toThrow(
+    /APNS_KEY_FILE.*APPLE_TEAM_ID/s,
+  );
+  expect(() => parseConfig({ ...complete, FCM_ACCOUNT_FILE: 'nowhere.json' })).toThrow(
+    'no such file',
+  );
 });
 
 test('.env.example lists every setting that is needed or has a default', () => {
   const example = readFileSync('.env.example', 'utf8');
-  expect(Object.keys(parseConfig(complete)).filter((name) => !example.includes(`${name}=`))).toEqual([]);
+  expect(
+    Object.keys(parseConfig(complete)).filter((name) => !example.includes(`${name}=`)),
+  ).toEqual([]);
 });

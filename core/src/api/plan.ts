@@ -10,7 +10,9 @@ const purchase = z.object({ store, proof: z.string().min(1).max(16_000) });
 
 /** The subscription that lasts longest, which may have ended. Null if there never was one. */
 const standing = z.object({
-  subscription: z.object({ store, active: z.boolean(), activeUntil: time, renews: z.boolean() }).nullable(),
+  subscription: z
+    .object({ store, active: z.boolean(), activeUntil: time, renews: z.boolean() })
+    .nullable(),
 });
 
 export type PurchaseProof = z.infer<typeof purchase>;

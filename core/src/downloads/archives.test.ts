@@ -13,7 +13,11 @@ async function entry(path: string, size: number) {
 }
 
 test('a ZIP holds the tree, and is exactly as long as promised', async () => {
-  const files = await Promise.all([entry('Día 1/写真 📷.jpg', 2_500_000), entry('Día 1/Raw/empty.txt', 0), entry('notes.txt', 10)]);
+  const files = await Promise.all([
+    entry('Día 1/写真 📷.jpg', 2_500_000),
+    entry('Día 1/Raw/empty.txt', 0),
+    entry('notes.txt', 10),
+  ]);
   const [zip, ...others] = planArchives('Zoë: the wedding', files);
   let doneBytes = 0;
   const bytes = await buffer(zip!.stream({ onProgress: (done) => (doneBytes = done) }));
@@ -27,7 +31,10 @@ test('a ZIP holds the tree, and is exactly as long as promised', async () => {
 
 test('a size limit gives numbered ZIPs whose names do not collide', async () => {
   const files = await Promise.all([40, 40, 300, 40].map((size) => entry('a.jpg', size)));
-  const listings = planArchives('Shoot', files, 100).map(async (zip) => [zip.name, ...Object.keys(unzipSync(await buffer(zip.stream())))]);
+  const listings = planArchives('Shoot', files, 100).map(async (zip) => [
+    zip.name,
+    ...Object.keys(unzipSync(await buffer(zip.stream()))),
+  ]);
   expect(await Promise.all(listings)).toEqual([
     ['Shoot (1 of 3).zip', 'a.jpg', 'a (2).jpg'],
     ['Shoot (2 of 3).zip', 'a (3).jpg'],
@@ -36,7 +43,11 @@ test('a size limit gives numbered ZIPs whose names do not collide', async () => 
 });
 
 test('a damaged file stops the ZIP before its directory is written', async () => {
-  const damaged = { folders: [], name: 'b.jpg', ...(await serveFile(randomBytes(99), (answer) => answer.reverse())) };
+  const damaged = {
+    folders: [],
+    name: 'b.jpg',
+    ...(await serveFile(randomBytes(99), (answer) => answer.reverse())),
+  };
   const [zip] = planArchives('Shoot', [await entry('a.jpg', 99), damaged]);
   const written: Uint8Array[] = [];
   const saving = async () => {

@@ -20,17 +20,35 @@ test.each([
 ])('%s is saved as %s', (name, saved) => expect(safeName(name)).toBe(saved));
 
 test('no set of names escapes the folder or overwrites itself', () => {
-  const pieces = fc.constantFrom('.', '..', '/', '\\', ' ', 'a', 'A', 'C:', '?', '\0', 'CON', ' (2)');
+  const pieces = fc.constantFrom(
+    '.',
+    '..',
+    '/',
+    '\\',
+    ' ',
+    'a',
+    'A',
+    'C:',
+    '?',
+    '\0',
+    'CON',
+    ' (2)',
+  );
   const name = fc.string({ unit: pieces, maxLength: 3 });
   fc.assert(
     fc.property(fc.array(fc.tuple(fc.array(name, { maxLength: 3 }), name)), (files) => {
       const pathOf = createPathMaker();
       const paths = files.map(([folders, file]) => {
         const resolved = path.win32.resolve('D:\\out', pathOf(folders, file)).toLowerCase();
-        expect(resolved.split('\\')).toEqual(['d:', 'out', ...[...folders, file].map(() => expect.stringMatching(/[^. ]$/))]);
+        expect(resolved.split('\\')).toEqual([
+          'd:',
+          'out',
+          ...[...folders, file].map(() => expect.stringMatching(/[^. ]$/)),
+        ]);
         return `${resolved}\\`;
       });
-      for (const one of paths) expect(paths.filter((other) => other.startsWith(one))).toHaveLength(1);
+      for (const one of paths)
+        expect(paths.filter((other) => other.startsWith(one))).toHaveLength(1);
     }),
     { seed: 7, numRuns: 300 },
   );

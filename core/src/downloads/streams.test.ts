@@ -17,11 +17,15 @@ test('any range gives exactly its bytes', async () => {
   const { file } = await serveFile(plain);
   const nearBoundary = fc
     .tuple(fc.nat(5), fc.integer({ min: -2, max: 2 }))
-    .map(([segment, off]) => Math.max(0, Math.min(plain.length - 1, segment * SEGMENT_PLAIN_BYTES + off)));
+    .map(([segment, off]) =>
+      Math.max(0, Math.min(plain.length - 1, segment * SEGMENT_PLAIN_BYTES + off)),
+    );
   await fc.assert(
     fc.asyncProperty(nearBoundary, nearBoundary, async (a, b) => {
       const range = { start: Math.min(a, b), end: Math.max(a, b) + 1 };
-      return (await buffer(streamFile(file, { range }))).equals(plain.subarray(range.start, range.end));
+      return (await buffer(streamFile(file, { range }))).equals(
+        plain.subarray(range.start, range.end),
+      );
     }),
     { seed: 7, numRuns: 30 },
   );
@@ -49,7 +53,9 @@ test('a refusal ends it at once, and a lasting outage in the end', async () => {
   const revoked = await serveFile(plain, fail(notFound('file')));
   await expect(readWhole(revoked.file)).rejects.toThrow('no longer available');
   expect(revoked.requests).toHaveLength(1);
-  await expect(readWhole((await serveFile(plain, fail(offline()))).file)).rejects.toThrow('offline');
+  await expect(readWhole((await serveFile(plain, fail(offline()))).file)).rejects.toThrow(
+    'offline',
+  );
 });
 
 test('a slow reader holds back the fetching', async () => {

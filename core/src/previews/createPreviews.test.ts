@@ -13,16 +13,25 @@ const DECODED: PreviewSet = { facts: { width: 1 }, pictures: null };
 function setUp() {
   const decode = vi.fn(({ name }: PreviewSource, _signal: AbortSignal) => {
     if (name.startsWith('hangs')) return new Promise<PreviewSet>(() => undefined);
-    return name.startsWith('fails') ? Promise.reject(new Error('Damaged')) : Promise.resolve(DECODED);
+    return name.startsWith('fails')
+      ? Promise.reject(new Error('Damaged'))
+      : Promise.resolve(DECODED);
   });
-  const previews = createPreviews({ photo: decode, video: decode, captureTime: async () => undefined });
-  const make = (name: string, size = 1, signal?: AbortSignal) => previews.make(sourceFromBytes(name, '', new Uint8Array(size)), signal);
+  const previews = createPreviews({
+    photo: decode,
+    video: decode,
+    captureTime: async () => undefined,
+  });
+  const make = (name: string, size = 1, signal?: AbortSignal) =>
+    previews.make(sourceFromBytes(name, '', new Uint8Array(size)), signal);
   return { decode, make };
 }
 
 test('two decode at a time, and one that hangs is stopped and gives way', async () => {
   const { decode, make } = setUp();
-  const all = Promise.all(['hangs.jpg', 'hangs.mov', 'fails.jpg', 'fine.jpg'].map((name) => make(name)));
+  const all = Promise.all(
+    ['hangs.jpg', 'hangs.mov', 'fails.jpg', 'fine.jpg'].map((name) => make(name)),
+  );
   await vi.advanceTimersByTimeAsync(1000);
   expect(decode).toHaveBeenCalledTimes(2);
   await vi.advanceTimersByTimeAsync(MINUTE);
@@ -34,7 +43,10 @@ test('empty, unknown and stopped files never wait for a decoder', async () => {
   const { decode, make } = setUp();
   void make('hangs.jpg');
   void make('hangs.jpg');
-  expect([await make('empty.jpg', 0), await make('layout.psd')]).toEqual([NO_PREVIEWS, NO_PREVIEWS]);
+  expect([await make('empty.jpg', 0), await make('layout.psd')]).toEqual([
+    NO_PREVIEWS,
+    NO_PREVIEWS,
+  ]);
   await expect(make('fine.jpg', 1, AbortSignal.abort())).rejects.toSatisfy(isCancellation);
   await vi.advanceTimersByTimeAsync(MINUTE);
   expect(decode).toHaveBeenCalledTimes(2);

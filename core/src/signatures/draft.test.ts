@@ -11,7 +11,8 @@ import { buildSignedPdf } from '../signing/pdf/buildSignedPdf';
 import { sourceFromBytes } from '../uploads/source';
 import { draftDetails, pickDocument, titleFrom, withoutSeat } from './draft';
 
-const pick = (bytes: Bytes) => pickDocument('Release.pdf', sourceFromBytes('Release.pdf', '', bytes));
+const pick = (bytes: Bytes) =>
+  pickDocument('Release.pdf', sourceFromBytes('Release.pdf', '', bytes));
 
 async function changed(change: (document: PDFDocument) => unknown) {
   const document = await PDFDocument.load(await drawAgreement());
@@ -19,14 +20,25 @@ async function changed(change: (document: PDFDocument) => unknown) {
   return (await document.save({ useObjectStreams: false })) as Bytes;
 }
 
-const withPages = (count: number) => changed((document) => Array.from({ length: count - 1 }, () => document.addPage()));
+const withPages = (count: number) =>
+  changed((document) => Array.from({ length: count - 1 }, () => document.addPage()));
 
 describe('picking a document', () => {
   it.each<[string, () => Promise<Bytes>]>([
-    ['pdf_needs_password', () => changed((pdf) => pdf.encrypt({ userPassword: 'open', ownerPassword: 'own' }))],
-    ['pdf_forbids_changes', () => changed((pdf) => pdf.encrypt({ ownerPassword: 'own', permissions: { modifying: false } }))],
+    [
+      'pdf_needs_password',
+      () => changed((pdf) => pdf.encrypt({ userPassword: 'open', ownerPassword: 'own' })),
+    ],
+    [
+      'pdf_forbids_changes',
+      () =>
+        changed((pdf) => pdf.encrypt({ ownerPassword: 'own', permissions: { modifying: false } })),
+    ],
     ['pdf_too_long', () => withPages(501)],
-    ['pdf_dynamic_form', () => changed((pdf) => pdf.catalog.set(PDFName.of('NeedsRendering'), PDFBool.True))],
+    [
+      'pdf_dynamic_form',
+      () => changed((pdf) => pdf.catalog.set(PDFName.of('NeedsRendering'), PDFBool.True)),
+    ],
     ['pdf_damaged', async () => (await drawAgreement()).slice(0, 900)],
     ['pdf_damaged', async () => textToBytes('Dear Anna, %%EOF')],
     ['pdf_damaged', async () => new Uint8Array()],
@@ -37,7 +49,9 @@ describe('picking a document', () => {
 
   it('refuses over 50 MB without reading it', async () => {
     const read = vi.fn();
-    await expect(pickDocument('Big.pdf', { size: MAX_DOCUMENT_BYTES + 1, read })).rejects.toThrow('This PDF is over 50 MB.');
+    await expect(pickDocument('Big.pdf', { size: MAX_DOCUMENT_BYTES + 1, read })).rejects.toThrow(
+      'This PDF is over 50 MB.',
+    );
     expect(read).not.toHaveBeenCalled();
   });
 
@@ -46,15 +60,28 @@ describe('picking a document', () => {
   });
 
   it('takes and signs an encrypted PDF that allows changes', async () => {
-    const { bytes } = await pick(await changed((pdf) => pdf.encrypt({ ownerPassword: 'own', permissions: { modifying: true } })));
-    const [page] = await readPages(await buildSignedPdf(bytes, evidenceFor(bytes), devReceipts.publicKeys));
+    const { bytes } = await pick(
+      await changed((pdf) =>
+        pdf.encrypt({ ownerPassword: 'own', permissions: { modifying: true } }),
+      ),
+    );
+    const [page] = await readPages(
+      await buildSignedPdf(bytes, evidenceFor(bytes), devReceipts.publicKeys),
+    );
     expect(page).toContain('I give the Photographer permission');
   });
 
   it('notices a digital signature, but not an empty place for one', async () => {
     const withField = (value: object) =>
-      changed(({ catalog, context }) => catalog.set(PDFName.of('AcroForm'), context.obj({ Fields: [context.register(context.obj({ FT: 'Sig', ...value }))] })));
-    expect(await pick(await withField({ V: { ByteRange: [0, 1, 2, 3] } }))).toMatchObject({ hasSeal: true });
+      changed(({ catalog, context }) =>
+        catalog.set(
+          PDFName.of('AcroForm'),
+          context.obj({ Fields: [context.register(context.obj({ FT: 'Sig', ...value }))] }),
+        ),
+      );
+    expect(await pick(await withField({ V: { ByteRange: [0, 1, 2, 3] } }))).toMatchObject({
+      hasSeal: true,
+    });
     expect(await pick(await withField({}))).toMatchObject({ hasSeal: false });
   });
 });
@@ -70,6 +97,13 @@ it('refuses one address twice, however it is typed', () => {
 });
 
 it('keeps fields with their signers when one is removed', () => {
-  const fields = agreementFields().map((field, index) => ({ ...field, seat: [0, 1, 2][index] ?? SENDER_SEAT }));
-  expect(withoutSeat(fields, 1).map(({ kind, seat }) => [kind, seat])).toEqual([['checkbox', 0], ['name', 1], ['date', SENDER_SEAT]]);
+  const fields = agreementFields().map((field, index) => ({
+    ...field,
+    seat: [0, 1, 2][index] ?? SENDER_SEAT,
+  }));
+  expect(withoutSeat(fields, 1).map(({ kind, seat }) => [kind, seat])).toEqual([
+    ['checkbox', 0],
+    ['name', 1],
+    ['date', SENDER_SEAT],
+  ]);
 });

@@ -2,7 +2,17 @@ import { SENDER_SEAT } from '../signing/fields';
 import { isPending, standingAt, type Standing } from '../signing/status';
 import type { SignatureRequest, Signer } from './requests';
 
-export type StepKind = 'sent' | 'reminded' | 'confirmed' | 'viewed' | 'signed' | 'countersigned' | 'declined' | 'invalid' | 'expired' | 'cancelled';
+export type StepKind =
+  | 'sent'
+  | 'reminded'
+  | 'confirmed'
+  | 'viewed'
+  | 'signed'
+  | 'countersigned'
+  | 'declined'
+  | 'invalid'
+  | 'expired'
+  | 'cancelled';
 
 export interface Step {
   kind: StepKind;
@@ -24,9 +34,15 @@ export function stageAt(request: SignatureRequest, now: number): Stage {
   return standing === 'sent' && request.signers.some(lacksLink) ? 'unsent' : standing;
 }
 
-export function awaitsCountersignature(request: SignatureRequest, userId: string, now: number): boolean {
+export function awaitsCountersignature(
+  request: SignatureRequest,
+  userId: string,
+  now: number,
+): boolean {
   const isOpen = request.createdBy === userId && isPending(standingAt(request, now));
-  return isOpen && request.signers.some(({ seat, status }) => seat === SENDER_SEAT && isPending(status));
+  return (
+    isOpen && request.signers.some(({ seat, status }) => seat === SENDER_SEAT && isPending(status))
+  );
 }
 
 function lastStep(request: SignatureRequest, signer: Signer, standing: Standing): Step {
@@ -34,7 +50,8 @@ function lastStep(request: SignatureRequest, signer: Signer, standing: Standing)
   if (signer.isInvalid) return { kind: 'invalid', at };
   if (signer.status === 'declined') return { kind: 'declined', at };
   if (at === null && standing === 'expired') return { kind: 'expired', at: request.expiresAt };
-  if (at === null && standing === 'cancelled') return { kind: 'cancelled', at: request.cancelledAt };
+  if (at === null && standing === 'cancelled')
+    return { kind: 'cancelled', at: request.cancelledAt };
   return { kind: signer.seat === SENDER_SEAT ? 'countersigned' : 'signed', at };
 }
 
@@ -47,7 +64,12 @@ export function timelineOf(request: SignatureRequest, signer: Signer, now: numbe
     { kind: 'viewed', at: signer.viewedAt },
     ...(signer.remindedAt === null ? [] : [{ kind: 'reminded', at: signer.remindedAt } as const]),
   ];
-  const steps = [...(signer.seat === SENDER_SEAT ? [] : leadUp), lastStep(request, signer, standing)];
+  const steps = [
+    ...(signer.seat === SENDER_SEAT ? [] : leadUp),
+    lastStep(request, signer, standing),
+  ];
   const order = ({ at }: Step): number => at ?? Number.MAX_SAFE_INTEGER;
-  return steps.filter(({ at }) => at !== null || isPending(standing)).sort((a, b) => order(a) - order(b));
+  return steps
+    .filter(({ at }) => at !== null || isPending(standing))
+    .sort((a, b) => order(a) - order(b));
 }

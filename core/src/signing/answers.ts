@@ -31,7 +31,8 @@ const answersSchema = handSchema.extend({
 /** All that a signer sends back. They never send a PDF, so they cannot alter one. */
 export type Answers = z.infer<typeof answersSchema>;
 
-export const encodeAnswers = (answers: Answers): string => JSON.stringify(answersSchema.parse(answers));
+export const encodeAnswers = (answers: Answers): string =>
+  JSON.stringify(answersSchema.parse(answers));
 
 export const decodeAnswers = (text: string): Answers => answersSchema.parse(JSON.parse(text));
 
@@ -48,7 +49,12 @@ export const missingFields = (fields: Field[], entries: Entries | Answers): Fiel
   fields.filter((field) => field.required && !isFilled(field, entries));
 
 /** Readies the filled text fields for the PDF. Where a page's size is known, lettering wraps. */
-export async function writeTexts(letter: Letterer, fields: Field[], entries: Entries, pageSizes: Size[] = []): Promise<Answers['texts']> {
+export async function writeTexts(
+  letter: Letterer,
+  fields: Field[],
+  entries: Entries,
+  pageSizes: Size[] = [],
+): Promise<Answers['texts']> {
   const texts: Record<string, Writing> = {};
   for (const field of fields) {
     const text = fieldText.parse(entries.texts[field.id] ?? '');

@@ -12,7 +12,10 @@ const original = textToBytes('a document');
 it('is complete only when everyone has signed', () => {
   const evidence = evidenceFor(original, { seats: [0, 1] });
   expect(examine(evidence, keys)).toMatchObject({ isComplete: true, invalidSeats: [] });
-  expect(examine({ ...evidence, submissions: evidence.submissions.slice(1) }, keys)).toMatchObject({ isComplete: false, invalidSeats: [] });
+  expect(examine({ ...evidence, submissions: evidence.submissions.slice(1) }, keys)).toMatchObject({
+    isComplete: false,
+    invalidSeats: [],
+  });
 });
 
 it.each([
@@ -22,7 +25,10 @@ it.each([
   ['another address', { email: 'someone@example.com' }],
   ['another seat', { seat: 1 }],
 ])('refuses a real receipt for %s', (_, statement) => {
-  expect(examine(evidenceFor(original, { statement }), keys)).toMatchObject({ isComplete: false, invalidSeats: [0] });
+  expect(examine(evidenceFor(original, { statement }), keys)).toMatchObject({
+    isComplete: false,
+    invalidSeats: [0],
+  });
 });
 
 it('refuses answers that leave out a required field, but not an optional one', () => {
@@ -42,14 +48,18 @@ it('notices any one character that is changed in the answers or the receipt', ()
     return text.slice(0, index) + (text[index] === '1' ? '2' : '1') + text.slice(index + 1);
   };
   fc.assert(
-    fc.property(fc.constantFrom('answers', 'statement', 'signature', 'publicKey'), fc.nat(), (part, place) => {
-      const submissions = evidence.submissions.map(({ seat, answers, receipt }) =>
-        part === 'answers'
-          ? { seat, receipt, answers: change(answers, place) }
-          : { seat, answers, receipt: { ...receipt, [part]: change(receipt[part], place) } },
-      );
-      expect(examine({ ...evidence, submissions }, keys).invalidSeats).toEqual([0]);
-    }),
+    fc.property(
+      fc.constantFrom('answers', 'statement', 'signature', 'publicKey'),
+      fc.nat(),
+      (part, place) => {
+        const submissions = evidence.submissions.map(({ seat, answers, receipt }) =>
+          part === 'answers'
+            ? { seat, receipt, answers: change(answers, place) }
+            : { seat, answers, receipt: { ...receipt, [part]: change(receipt[part], place) } },
+        );
+        expect(examine({ ...evidence, submissions }, keys).invalidSeats).toEqual([0]);
+      },
+    ),
     { seed: 5, numRuns: 60 },
   );
 });

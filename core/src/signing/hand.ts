@@ -6,7 +6,10 @@ import { requireInk, write, writingSchema, type Letterer } from './writing';
 
 const MOST_INITIALS = 4;
 
-export const signerName = plainLine(MAX_SIGNER_NAME_LENGTH).regex(/\p{L}/u, 'Enter your full name.');
+export const signerName = plainLine(MAX_SIGNER_NAME_LENGTH).regex(
+  /\p{L}/u,
+  'Enter your full name.',
+);
 
 /** How one person signs, wherever they are asked to. */
 export const handSchema = z.object({
@@ -27,9 +30,13 @@ export const initialsOf = (name: string): string =>
     .toUpperCase();
 
 /** With nothing drawn, the signature is the name in a script face. */
-export async function makeHand(letter: Letterer, given: { name: string; initials?: string; drawn?: Ink }): Promise<Hand> {
+export async function makeHand(
+  letter: Letterer,
+  given: { name: string; initials?: string; drawn?: Ink },
+): Promise<Hand> {
   const name = signerName.parse(given.name);
-  const inScript = (text: string): Promise<Ink> => letter({ text, face: 'script' }).then(requireInk);
+  const inScript = (text: string): Promise<Ink> =>
+    letter({ text, face: 'script' }).then(requireInk);
   return {
     name: await write(letter, name),
     signature: given.drawn ?? (await inScript(name)),

@@ -33,7 +33,12 @@ export interface LetteringOrder {
 export type Letterer = (order: LetteringOrder) => Promise<Ink | null>;
 
 export function requireInk(ink: Ink | null): Ink {
-  if (!ink) throw new ApiError(422, 'unwritable', 'That text can’t be put on the page. Use letters or digits.');
+  if (!ink)
+    throw new ApiError(
+      422,
+      'unwritable',
+      'That text can’t be put on the page. Use letters or digits.',
+    );
   return ink;
 }
 

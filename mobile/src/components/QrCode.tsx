@@ -16,7 +16,9 @@ const { card, text } = themes.light.colors;
 export function QrCode({ value, label, size = 220 }: Props): ReactNode {
   const { path, modules } = useMemo(() => {
     const { data } = encode(value, { ecc: 'M', border: 4 });
-    const squares = data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')));
+    const squares = data.flatMap((row, y) =>
+      row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
+    );
     return { path: squares.join(''), modules: data.length };
   }, [value]);
 

@@ -14,7 +14,14 @@ interface Props extends ViewProps {
 export function Stack({ gap = 'md', row, wrap, grow, center, style, ...props }: Props): ReactNode {
   return (
     <View
-      style={[{ gap: space[gap] }, row && styles.row, wrap && styles.wrap, grow && styles.grow, center && styles.center, style]}
+      style={[
+        { gap: space[gap] },
+        row && styles.row,
+        wrap && styles.wrap,
+        grow && styles.grow,
+        center && styles.center,
+        style,
+      ]}
       {...props}
     />
   );

@@ -8,7 +8,14 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ variant = 'row', color = 'text', align, numberOfLines, style, ...props }: Props): ReactNode {
+export function Text({
+  variant = 'row',
+  color = 'text',
+  align,
+  numberOfLines,
+  style,
+  ...props
+}: Props): ReactNode {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   return (

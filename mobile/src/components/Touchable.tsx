@@ -1,5 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { Pressable, type GestureResponderEvent, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import type { Haptic } from '../services/types/general';
 import { useServices } from '../services/useServices';
 import { makeStyles } from '../theme';
@@ -13,7 +20,14 @@ interface Props extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control. */
-export function Touchable({ feedback = 'dim', role = 'button', haptic, style, onPress, ...props }: Props): ReactNode {
+export function Touchable({
+  feedback = 'dim',
+  role = 'button',
+  haptic,
+  style,
+  onPress,
+  ...props
+}: Props): ReactNode {
   const services = useServices();
   const styles = useStyles();
 

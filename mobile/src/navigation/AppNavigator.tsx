@@ -8,7 +8,10 @@ const Stack = createNativeStackNavigator();
 
 export function AppNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} layout={({ state, children }) => <Frame state={state}>{children}</Frame>}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ state, children }) => <Frame state={state}>{children}</Frame>}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       {Object.entries<{ screen: unknown }>(pages).map(([name, { screen }]) => (
         <Stack.Screen key={name} name={name} component={screen as ComponentType} />

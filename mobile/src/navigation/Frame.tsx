@@ -8,7 +8,13 @@ import { currentPlace } from './places';
 import { Sidebar } from './Sidebar';
 
 /** What stays put while screens change: the dock, and a wide window's sidebar. */
-export function Frame({ state, children }: { state: NavigationState; children: ReactNode }): ReactNode {
+export function Frame({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}): ReactNode {
   const isWide = useIsWide();
   return (
     <View style={styles.frame}>

@@ -39,14 +39,19 @@ export function Sidebar({ current }: { current: Place }): ReactNode {
         style={[styles.entry, chosen && styles.chosen]}
       >
         <Icon name={icon} size={20} color={color} />
-        <Text variant={chosen ? 'rowTitle' : 'row'} color={color} style={styles.label}>{label}</Text>
+        <Text variant={chosen ? 'rowTitle' : 'row'} color={color} style={styles.label}>
+          {label}
+        </Text>
         {badge > 0 && <Pill tone="news" label={String(badge)} />}
       </Touchable>
     );
   }
 
   return (
-    <View role="navigation" style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View
+      role="navigation"
+      style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
       <Stack row gap="xs" style={styles.workspace}>
         <Logo />
         <Stack grow>
@@ -54,32 +59,60 @@ export function Sidebar({ current }: { current: Place }): ReactNode {
         </Stack>
       </Stack>
       <ScrollView>
-        <Stack role="tablist" aria-label={t('places.label')} aria-orientation="vertical" gap="lg" style={styles.entries}>
+        <Stack
+          role="tablist"
+          aria-label={t('places.label')}
+          aria-orientation="vertical"
+          gap="lg"
+          style={styles.entries}
+        >
           <View>
             {entry('home', 'home-outline', () => openTab('Home'))}
-            {entry('library', 'folder-outline', () => openTab('Library', { screen: 'Folder', params: {}, pop: true }))}
+            {entry('library', 'folder-outline', () =>
+              openTab('Library', { screen: 'Folder', params: {}, pop: true }),
+            )}
             {entry('search', 'search-outline', () => openTab('Search'))}
           </View>
           <View>
-            {entry('galleries', 'images-outline', () => openTab('Clients', { segment: 'galleries' }), unread)}
+            {entry(
+              'galleries',
+              'images-outline',
+              () => openTab('Clients', { segment: 'galleries' }),
+              unread,
+            )}
             {entry('links', 'link-outline', () => openTab('Clients', { segment: 'links' }))}
-            {entry('requests', 'download-outline', () => openTab('Clients', { segment: 'requests' }))}
-            {entry('signatures', 'create-outline', () => openTab('Clients', { segment: 'signatures' }))}
+            {entry('requests', 'download-outline', () =>
+              openTab('Clients', { segment: 'requests' }),
+            )}
+            {entry('signatures', 'create-outline', () =>
+              openTab('Clients', { segment: 'signatures' }),
+            )}
           </View>
           <View>
-            {entry('team', 'people-outline', () => navigation.dispatch(CommonActions.navigate('Team', undefined, { pop: true })))}
-            {entry('trash', 'trash-outline', () => navigation.dispatch(CommonActions.navigate('Trash', undefined, { pop: true })))}
+            {entry('team', 'people-outline', () =>
+              navigation.dispatch(CommonActions.navigate('Team', undefined, { pop: true })),
+            )}
+            {entry('trash', 'trash-outline', () =>
+              navigation.dispatch(CommonActions.navigate('Trash', undefined, { pop: true })),
+            )}
             {entry('settings', 'settings-outline', () => openTab('Settings'))}
           </View>
         </Stack>
       </ScrollView>
-<Touchable feedback="tint" onPress={() => navigation.navigate('Plan')} style={styles.storage}><StorageMeter compact /></Touchable>
+      <Touchable feedback="tint" onPress={() => navigation.navigate('Plan')} style={styles.storage}>
+        <StorageMeter compact />
+      </Touchable>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  sidebar: { width: size.sidebar, borderRightWidth: 1, borderColor: colors.hairline, backgroundColor: colors.page },
+  sidebar: {
+    width: size.sidebar,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
   workspace: { minHeight: size.touch, marginTop: space.lg, marginLeft: 22, marginRight: 14 },
   entries: { paddingHorizontal: 14, paddingVertical: space.md },
   entry: {
@@ -92,5 +125,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   chosen: { backgroundColor: colors.card },
   label: { flex: 1 },
-storage: { margin: 14, padding: space.md, borderRadius: radius.tile },
+  storage: { margin: 14, padding: space.md, borderRadius: radius.tile },
 }));

@@ -53,7 +53,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               style={[styles.tab, chosen && styles.chosen]}
             >
               <Icon name={chosen ? icon : `${icon}-outline`} size={24} color={color} />
-              <Text variant="tab" color={color} allowFontScaling={false}>{label}</Text>
+              <Text variant="tab" color={color} allowFontScaling={false}>
+                {label}
+              </Text>
               <Badge count={badge} style={styles.badge} />
             </Touchable>
           );
@@ -88,7 +90,13 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   capsule: { flex: 1, maxWidth: 400, flexDirection: 'row', padding: space.xs },
   circle: { width: size.tabBar, padding: space.xs },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radius.round },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    borderRadius: radius.round,
+  },
   chosen: { backgroundColor: colors.fill },
   badge: { position: 'absolute', top: space.xxs, left: '56%' },
 }));

@@ -23,7 +23,12 @@ function LibraryStack(): ReactNode {
 
 export function Tabs(): ReactNode {
   const isWide = useIsWide();
-return ( <Tab.Navigator backBehavior="fullHistory" screenOptions={{ headerShown: false }} tabBar={(props) => !isWide && <TabBar {...props} />}>
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => !isWide && <TabBar {...props} />}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Library" component={LibraryStack} />
       <Tab.Screen name="Clients" component={ClientsScreen} />

@@ -1,7 +1,12 @@
 import type { NavigationState, PartialState } from '@react-navigation/native';
 import type { ClientsSegment } from './types';
 
-export const clientsSegments: readonly ClientsSegment[] = ['galleries', 'links', 'requests', 'signatures'];
+export const clientsSegments: readonly ClientsSegment[] = [
+  'galleries',
+  'links',
+  'requests',
+  'signatures',
+];
 
 /** Reads a segment from an address, which may hold anything. */
 export function toSegment(param: unknown): ClientsSegment {
@@ -30,6 +35,7 @@ export function currentPlace(state: State | undefined): Place {
   const route = state?.routes.at(state.index ?? -1);
   if (!route) return 'home';
   if (route.name === 'Tabs') return currentPlace(route.state);
-  if (route.name === 'Clients') return toSegment(route.params && 'segment' in route.params && route.params.segment);
+  if (route.name === 'Clients')
+    return toSegment(route.params && 'segment' in route.params && route.params.segment);
   return placesByScreen.find(([screens]) => screens.test(route.name))?.[1] ?? 'settings';
 }

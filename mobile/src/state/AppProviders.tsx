@@ -33,7 +33,11 @@ export function AppProviders({
             <QueryClientProvider client={queryClient}>
               <GestureHandlerRootView>
                 <SafeAreaProvider>
-                  <ThemeProvider>{children}<Questions /><Toasts /></ThemeProvider>
+                  <ThemeProvider>
+                    {children}
+                    <Questions />
+                    <Toasts />
+                  </ThemeProvider>
                 </SafeAreaProvider>
               </GestureHandlerRootView>
             </QueryClientProvider>

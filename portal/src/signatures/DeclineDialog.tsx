@@ -20,10 +20,24 @@ export function DeclineDialog({ sender, onDecline, onClose }: Props): JSX.Elemen
   const [reason, setReason] = useState('');
   const declining = useAction(onDecline);
   return (
-    <Dialog guarded={reason !== ''} title={text.title} description={text.body(sender)} onClose={onClose}>
+    <Dialog
+      guarded={reason !== ''}
+      title={text.title}
+      description={text.body(sender)}
+      onClose={onClose}
+    >
       <Form onSubmit={() => declining.run(reason)}>
-        <TextArea label={text.reason} hint={text.reasonHint} value={reason} onValue={setReason} error={declining.error} maxLength={MAX_REASON_LENGTH} />
-        <Button wide type="submit" variant="danger" busy={declining.busy}>{text.submit}</Button>
+        <TextArea
+          label={text.reason}
+          hint={text.reasonHint}
+          value={reason}
+          onValue={setReason}
+          error={declining.error}
+          maxLength={MAX_REASON_LENGTH}
+        />
+        <Button wide type="submit" variant="danger" busy={declining.busy}>
+          {text.submit}
+        </Button>
       </Form>
     </Dialog>
   );

@@ -50,7 +50,9 @@ export function Desk({ signing, refresh }: Props): JSX.Element {
       <header class="desk-header">
         <BrandMark />
         <div class="desk-title">
-          <h1 class="ellipsis" dir="auto">{terms.title.text}</h1>
+          <h1 class="ellipsis" dir="auto">
+            {terms.title.text}
+          </h1>
           <p class="detail">{text.from(senderOf(link), progress.expiresAt)}</p>
         </div>
         <OriginalDownload signing={signing} look="icon" />
@@ -69,7 +71,9 @@ export function Desk({ signing, refresh }: Props): JSX.Element {
       </main>
       <footer class="desk-bar" aria-label={text.bar.label}>
         <p role="status">{left > 0 ? text.bar.left(left) : whenNoneLeft}</p>
-        <Button variant="plain" onClick={() => filling.open({ name: 'decline' })}>{text.bar.decline}</Button>
+        <Button variant="plain" onClick={() => filling.open({ name: 'decline' })}>
+          {text.bar.decline}
+        </Button>
         <Button onClick={filling.goOn}>{filling.next ? toNextField : text.bar.sign}</Button>
       </footer>
       <DeskDialog signing={signing} filling={filling} pageSizes={pageSizes} refresh={refresh} />

@@ -26,7 +26,11 @@ interface Props {
 
 function PreviewDialog({ onClose }: { onClose: () => void }): JSX.Element {
   const { title, body, carryOn } = text.preview;
-  const footer = <Button wide onClick={() => (viewingAsClient.value = true)}>{carryOn}</Button>;
+  const footer = (
+    <Button wide onClick={() => (viewingAsClient.value = true)}>
+      {carryOn}
+    </Button>
+  );
   return <Dialog title={title} description={body} onClose={onClose} footer={footer} />;
 }
 
@@ -38,14 +42,27 @@ export function DeskDialog({ signing, filling, pageSizes, refresh }: Props): JSX
   async function submit(hand: Hand): Promise<void> {
     const texts = await writeTexts(letter, signing.fields, draft, pageSizes);
     const utcOffsetMinutes = utcOffsetAt(Date.now());
-    await sign(signing, { ...hand, ticked: draft.ticked, texts, utcOffsetMinutes, consent: true }).finally(refresh);
+    await sign(signing, {
+      ...hand,
+      ticked: draft.ticked,
+      texts,
+      utcOffsetMinutes,
+      consent: true,
+    }).finally(refresh);
   }
 
   if (!step) return null;
   if (step.name === 'text') {
     const { id } = step.field;
     const onValue = (value: string): void => change({ texts: { ...draft.texts, [id]: value } });
-    return <TextDialog field={step.field} value={draft.texts[id] ?? ''} onValue={onValue} onClose={close} />;
+    return (
+      <TextDialog
+        field={step.field}
+        value={draft.texts[id] ?? ''}
+        onValue={onValue}
+        onClose={close}
+      />
+    );
   }
   if (step.name === 'hand') {
     return (
@@ -64,5 +81,15 @@ export function DeskDialog({ signing, filling, pageSizes, refresh }: Props): JSX
     return <DeclineDialog sender={sender} onDecline={onDecline} onClose={close} />;
   }
   const onChange = (): void => open({ name: 'hand' });
-  return draft.hand && <FinishDialog sender={sender} hand={draft.hand} onChange={onChange} onSign={submit} onClose={close} />;
+  return (
+    draft.hand && (
+      <FinishDialog
+        sender={sender}
+        hand={draft.hand}
+        onChange={onChange}
+        onSign={submit}
+        onClose={close}
+      />
+    )
+  );
 }

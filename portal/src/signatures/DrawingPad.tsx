@@ -42,15 +42,22 @@ export function DrawingPad({ drawing }: { drawing: Ref<Drawing> }): JSX.Element 
     trace() {
       const surface = canvas.current?.getContext('2d');
       if (!surface || pad.current?.toData().length === 0) return null;
-      return traceInk(surface.getImageData(0, 0, surface.canvas.width, surface.canvas.height), UNITS_PER_PIXEL);
+      return traceInk(
+        surface.getImageData(0, 0, surface.canvas.width, surface.canvas.height),
+        UNITS_PER_PIXEL,
+      );
     },
   }));
 
   return (
     <div class="sign-paper sign-pad">
-      <p class="sign-pad-hint" aria-hidden>{text.pad}</p>
+      <p class="sign-pad-hint" aria-hidden>
+        {text.pad}
+      </p>
       <canvas ref={canvas} role="img" aria-label={text.pad} />
-      <Button variant="plain" onClick={() => pad.current?.clear()}>{text.clear}</Button>
+      <Button variant="plain" onClick={() => pad.current?.clear()}>
+        {text.clear}
+      </Button>
     </div>
   );
 }

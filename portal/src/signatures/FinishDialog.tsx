@@ -36,12 +36,18 @@ export function FinishDialog({ sender, hand, onChange, onSign, onClose }: Props)
       <Form onSubmit={submit}>
         <div class="sign-paper sign-sample">
           <InkPicture ink={hand.signature} label={signatures.verify.signatureOf(hand.name.text)} />
-          <Button variant="plain" onClick={onChange}>{text.change}</Button>
+          <Button variant="plain" onClick={onChange}>
+            {text.change}
+          </Button>
         </div>
-        <Choice checked={consents} onChange={setConsents} detail={text.consentDetail(sender)}>{text.consent}</Choice>
+        <Choice checked={consents} onChange={setConsents} detail={text.consentDetail(sender)}>
+          {text.consent}
+        </Choice>
         <p class="detail">{text.recorded}</p>
         {problem && <Notice tone="danger">{problem}</Notice>}
-        <Button wide type="submit" busy={signing.busy}>{text.submit}</Button>
+        <Button wide type="submit" busy={signing.busy}>
+          {text.submit}
+        </Button>
       </Form>
     </Dialog>
   );

@@ -40,22 +40,48 @@ export function HandDialog({ name, onName, asksInitials, onAdopt, onClose }: Pro
   return (
     <Dialog guarded title={text.title} onClose={onClose}>
       <Form onSubmit={adopt.run}>
-        <Field label={text.name} value={name} onValue={onName} error={adopt.error} autocomplete="name" maxLength={MAX_SIGNER_NAME_LENGTH} autofocus={!name} />
-        {asksInitials && <Field label={text.initials} value={initials ?? initialsOf(name)} onValue={setInitials} maxLength={MOST_INITIALS} />}
+        <Field
+          label={text.name}
+          value={name}
+          onValue={onName}
+          error={adopt.error}
+          autocomplete="name"
+          maxLength={MAX_SIGNER_NAME_LENGTH}
+          autofocus={!name}
+        />
+        {asksInitials && (
+          <Field
+            label={text.initials}
+            value={initials ?? initialsOf(name)}
+            onValue={setInitials}
+            maxLength={MOST_INITIALS}
+          />
+        )}
         <div class="sign-methods" role="radiogroup" aria-label={text.method}>
           {(['draw', 'type'] as const).map((each) => (
-            <Choice key={each} name="method" checked={method === each} onChange={() => setMethod(each)}>{text[each]}</Choice>
+            <Choice
+              key={each}
+              name="method"
+              checked={method === each}
+              onChange={() => setMethod(each)}
+            >
+              {text[each]}
+            </Choice>
           ))}
         </div>
         {method === 'draw' ? (
           <DrawingPad drawing={drawing} />
         ) : (
           <div class="sign-paper sign-pad" aria-hidden>
-            <p class="sign-typed" dir="auto" style={{ '--letters': name.length || 1 }}>{name}</p>
+            <p class="sign-typed" dir="auto" style={{ '--letters': name.length || 1 }}>
+              {name}
+            </p>
           </div>
         )}
         {isBlank && method === 'draw' && <Notice tone="danger">{text.nothingDrawn}</Notice>}
-        <Button wide type="submit" busy={adopt.busy}>{text.use}</Button>
+        <Button wide type="submit" busy={adopt.busy}>
+          {text.use}
+        </Button>
       </Form>
     </Dialog>
   );

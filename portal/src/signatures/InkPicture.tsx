@@ -4,7 +4,14 @@ import './paper.css';
 
 export function InkPicture({ ink, label }: { ink: Ink; label?: string }): JSX.Element {
   return (
-    <svg class="sign-ink" viewBox={`0 0 ${ink.width} ${ink.height}`} preserveAspectRatio="xMinYMid" role="img" aria-label={label} aria-hidden={!label}>
+    <svg
+      class="sign-ink"
+      viewBox={`0 0 ${ink.width} ${ink.height}`}
+      preserveAspectRatio="xMinYMid"
+      role="img"
+      aria-label={label}
+      aria-hidden={!label}
+    >
       <path d={toSvgPath(ink)} />
     </svg>
   );

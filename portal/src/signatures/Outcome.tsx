@@ -1,7 +1,18 @@
 import { signedName } from '@glassine/core/signing/document';
-import { buildSignedCopy, ownStatus, type Progress, type Signing } from '@glassine/core/signing/signerVisit';
+import {
+  buildSignedCopy,
+  ownStatus,
+  type Progress,
+  type Signing,
+} from '@glassine/core/signing/signerVisit';
 import { isPending } from '@glassine/core/signing/status';
-import { alertCircleOutline, banOutline, checkmarkCircleOutline, closeCircleOutline, timeOutline } from 'ionicons/icons';
+import {
+  alertCircleOutline,
+  banOutline,
+  checkmarkCircleOutline,
+  closeCircleOutline,
+  timeOutline,
+} from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect } from 'preact/hooks';
 import { MessagePage } from '../kit/MessagePage';
@@ -18,13 +29,22 @@ interface Props {
   progress: Progress;
 }
 
-function describe({ signing, progress }: Props): { icon: string; tone: Tone; title: string; body: string } {
+function describe({ signing, progress }: Props): {
+  icon: string;
+  tone: Tone;
+  title: string;
+  body: string;
+} {
   const sender = senderOf(signing.link);
   const done = { icon: checkmarkCircleOutline, tone: 'success' } as const;
   const others = progress.signers.filter(({ status }) => isPending(status)).length;
   switch (progress.standing) {
     case 'signed':
-      return { ...done, title: text.signed.title, body: text.signed.body(signing.terms.title.text) };
+      return {
+        ...done,
+        title: text.signed.title,
+        body: text.signed.body(signing.terms.title.text),
+      };
     case 'sent':
     case 'viewed':
       return { ...done, title: text.waiting.title, body: text.waiting.body(others) };
@@ -34,7 +54,9 @@ function describe({ signing, progress }: Props): { icon: string; tone: Tone; tit
       return { icon: closeCircleOutline, tone: 'muted', ...words };
     }
     default: {
-      const icon = { expired: timeOutline, cancelled: banOutline, invalid: alertCircleOutline }[progress.standing];
+      const icon = { expired: timeOutline, cancelled: banOutline, invalid: alertCircleOutline }[
+        progress.standing
+      ];
       const { title, body } = text[progress.standing];
       return { icon, tone: 'muted', title, body: body(sender) };
     }
@@ -50,11 +72,18 @@ export function Outcome(props: Props): JSX.Element {
   return (
     <MessagePage {...describe(props)}>
       {isComplete && (
-        <PdfDownload look="primary" label={signatures.downloadSigned} name={signedName(signing.terms.title.text)} make={() => buildSignedCopy(signing)} />
+        <PdfDownload
+          look="primary"
+          label={signatures.downloadSigned}
+          name={signedName(signing.terms.title.text)}
+          make={() => buildSignedCopy(signing)}
+        />
       )}
       <OriginalDownload signing={signing} look="secondary" />
       {isComplete && (
-        <a class="button button-plain" href="/verify" target="_blank" rel="noreferrer">{text.verify}</a>
+        <a class="button button-plain" href="/verify" target="_blank" rel="noreferrer">
+          {text.verify}
+        </a>
       )}
     </MessagePage>
   );

@@ -37,12 +37,25 @@ export function PdfDownload({ label, name, look, make }: Props): JSX.Element {
   const button = { icon: downloadOutline, onClick: () => run() };
   return (
     <>
-      {look === 'icon' ? <IconButton {...button} label={label} /> : <Button {...button} wide variant={look} busy={busy}>{label}</Button>}
+      {look === 'icon' ? (
+        <IconButton {...button} label={label} />
+      ) : (
+        <Button {...button} wide variant={look} busy={busy}>
+          {label}
+        </Button>
+      )}
       {isAsking && <OpenInBrowser onClose={() => setAsking(false)} onStay={run} />}
     </>
   );
 }
 
 export function OriginalDownload({ signing, look }: { signing: Signing; look: Look }): JSX.Element {
-  return <PdfDownload label={text.downloadOriginal} name={signing.fileName} look={look} make={() => signing.original} />;
+  return (
+    <PdfDownload
+      label={text.downloadOriginal}
+      name={signing.fileName}
+      look={look}
+      make={() => signing.original}
+    />
+  );
 }

@@ -1,6 +1,11 @@
 import { isApiError } from '@glassine/core/api/errors';
 import { getSigning } from '@glassine/core/api/signing';
-import { openSigning, ownStatus, type Progress, type Signing } from '@glassine/core/signing/signerVisit';
+import {
+  openSigning,
+  ownStatus,
+  type Progress,
+  type Signing,
+} from '@glassine/core/signing/signerVisit';
 import { isPending } from '@glassine/core/signing/status';
 import { alertCircleOutline, banOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
@@ -38,7 +43,11 @@ function OpenedRequest({ signing }: { signing: Signing }): JSX.Element {
 
   if (progress === 'withdrawn') return <Withdrawn />;
   const maySign = isPending(progress.standing) && isPending(ownStatus(progress));
-  return maySign ? <Desk signing={signing} refresh={refresh} /> : <Outcome signing={signing} progress={progress} />;
+  return maySign ? (
+    <Desk signing={signing} refresh={refresh} />
+  ) : (
+    <Outcome signing={signing} progress={progress} />
+  );
 }
 
 export function SignPage(): JSX.Element {
@@ -48,8 +57,15 @@ export function SignPage(): JSX.Element {
   if (!error) return <LoadingPage />;
   if (isWithdrawal(error)) return <Withdrawn />;
   return (
-    <MessagePage icon={alertCircleOutline} tone="muted" title={text.failed} body={describeError(error)}>
-      <Button wide onClick={retry}>{common.tryAgain}</Button>
+    <MessagePage
+      icon={alertCircleOutline}
+      tone="muted"
+      title={text.failed}
+      body={describeError(error)}
+    >
+      <Button wide onClick={retry}>
+        {common.tryAgain}
+      </Button>
     </MessagePage>
   );
 }

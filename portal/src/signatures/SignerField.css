@@ -52,7 +52,10 @@
   justify-content: start;
   outline: 1px solid rgb(29 78 137 / 25%);
   background: rgb(29 78 137 / 4%);
-  font: calc(var(--total-scale-factor) * 11px) / 1.2 Helvetica, Arial, sans-serif;
+  font:
+    calc(var(--total-scale-factor) * 11px) / 1.2 Helvetica,
+    Arial,
+    sans-serif;
   text-align: start;
 
   span {

@@ -38,7 +38,12 @@ export function SignerField({ field, filling }: { field: Field; filling: Filling
   const answer = answerIn(field, filling.draft);
   const isWords = typeof answer === 'string';
   const look = {
-    class: classes('sign-field', `sign-field-${kind}`, Boolean(answer) && 'sign-field-filled', !required && 'sign-field-optional'),
+    class: classes(
+      'sign-field',
+      `sign-field-${kind}`,
+      Boolean(answer) && 'sign-field-filled',
+      !required && 'sign-field-optional',
+    ),
     style: boxStyle(field),
   };
   if (kind === 'date') return <div {...look}>{answer}</div>;
@@ -57,7 +62,11 @@ export function SignerField({ field, filling }: { field: Field; filling: Filling
       aria-current={field === filling.current}
       onClick={() => filling.press(field)}
     >
-      {isWords || (!answer && kind !== 'checkbox') ? <span dir="auto">{answer ?? prompt}</span> : answer}
+      {isWords || (!answer && kind !== 'checkbox') ? (
+        <span dir="auto">{answer ?? prompt}</span>
+      ) : (
+        answer
+      )}
     </button>
   );
 }

@@ -21,8 +21,17 @@ export function TextDialog({ field, value, onValue, onClose }: Props): JSX.Eleme
   return (
     <Dialog title={name} onClose={onClose}>
       <Form onSubmit={onClose}>
-        <Field hideLabel autofocus label={name} value={value} onValue={onValue} maxLength={MAX_TEXT_LENGTH} />
-        <Button wide type="submit">{common.done}</Button>
+        <Field
+          hideLabel
+          autofocus
+          label={name}
+          value={value}
+          onValue={onValue}
+          maxLength={MAX_TEXT_LENGTH}
+        />
+        <Button wide type="submit">
+          {common.done}
+        </Button>
       </Form>
     </Dialog>
   );

@@ -1,7 +1,12 @@
 import { signedName } from '@glassine/core/signing/document';
 import type { Findings } from '@glassine/core/signing/evidence';
 import type { Verdict } from '@glassine/core/signing/pdf/verifySignedPdf';
-import { closeCircleOutline, helpCircleOutline, shieldCheckmarkOutline, warningOutline } from 'ionicons/icons';
+import {
+  closeCircleOutline,
+  helpCircleOutline,
+  shieldCheckmarkOutline,
+  warningOutline,
+} from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { Message } from '../kit/MessagePage';
 import { signatures } from '../locales/en/signatures';
@@ -21,15 +26,21 @@ const LOOKS = {
 function Signers({ terms, signatures: signed }: Findings): JSX.Element {
   return (
     <section class="card">
-      <h2 class="heading" dir="auto">{terms.title.text}</h2>
+      <h2 class="heading" dir="auto">
+        {terms.title.text}
+      </h2>
       <p class="detail">{signed[0] && text.sentBy(signed[0].statement.senderEmail)}</p>
       <ul class="verify-signers" aria-label={text.signers}>
         {signed.map(({ answers, statement }) => (
           <li key={statement.seat}>
             <div>
-              <strong><bdi>{answers.name.text}</bdi></strong>
+              <strong>
+                <bdi>{answers.name.text}</bdi>
+              </strong>
               <p>{statement.email}</p>
-              <p class="detail">{joinFacts(text.signedAt(statement.signedAt), statement.ipAddress)}</p>
+              <p class="detail">
+                {joinFacts(text.signedAt(statement.signedAt), statement.ipAddress)}
+              </p>
             </div>
             <div class="sign-paper">
               <InkPicture ink={answers.signature} label={text.signatureOf(answers.name.text)} />
@@ -41,14 +52,27 @@ function Signers({ terms, signatures: signed }: Findings): JSX.Element {
   );
 }
 
-export function VerdictCard({ fileName, verdict }: { fileName: string; verdict: Verdict }): JSX.Element {
+export function VerdictCard({
+  fileName,
+  verdict,
+}: {
+  fileName: string;
+  verdict: Verdict;
+}): JSX.Element {
   return (
     <>
       <div class="verify-verdict card" role="status">
         <Message as="h1" {...LOOKS[verdict.outcome]} {...text[verdict.outcome]}>
-          <p class="detail" dir="auto">{fileName}</p>
+          <p class="detail" dir="auto">
+            {fileName}
+          </p>
           {verdict.outcome === 'altered' && (
-            <PdfDownload look="primary" label={text.downloadAsSigned} name={signedName(verdict.findings.terms.title.text)} make={() => verdict.asSigned} />
+            <PdfDownload
+              look="primary"
+              label={text.downloadAsSigned}
+              name={signedName(verdict.findings.terms.title.text)}
+              make={() => verdict.asSigned}
+            />
           )}
         </Message>
       </div>

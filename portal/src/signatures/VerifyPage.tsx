@@ -41,21 +41,29 @@ export function VerifyPage(): JSX.Element {
   const [isOver, setOver] = useState(false);
   const { value: verdict, error } = useAsync(useCallback(async () => file && verify(file), [file]));
 
-  const take = useCallback((files: Promise<SourceFile[]>) => void files.then(([first]) => first && setFile(first)), []);
+  const take = useCallback(
+    (files: Promise<SourceFile[]>) => void files.then(([first]) => first && setFile(first)),
+    [],
+  );
   useEffect(() => watchDrops(window, { onHover: setOver, onDrop: take }), [take]);
-  const choose = (): void => take(pickInBrowser(document.body, document.createElement('input'), 'files'));
+  const choose = (): void =>
+    take(pickInBrowser(document.body, document.createElement('input'), 'files'));
 
   return (
     <Page title={text.title}>
       {file && verdict ? (
         <>
           <VerdictCard fileName={file.name} verdict={verdict} />
-          <Button variant="plain" onClick={choose}>{text.another}</Button>
+          <Button variant="plain" onClick={choose}>
+            {text.another}
+          </Button>
         </>
       ) : (
         <div class={classes('verify-drop card', isOver && 'verify-over')}>
           <Message as="h1" icon={shieldCheckmarkOutline} title={text.title} body={text.body}>
-            <Button busy={Boolean(file) && !error} onClick={choose}>{text.choose}</Button>
+            <Button busy={Boolean(file) && !error} onClick={choose}>
+              {text.choose}
+            </Button>
             <p class="detail">{text.privacy}</p>
           </Message>
         </div>

@@ -63,7 +63,9 @@
 .sign-typed {
   position: absolute;
   inset: auto 24px 30px;
-  font: min(64px, 820px / var(--letters)) / 1.1 'Mrs Saint Delafield', cursive;
+  font:
+    min(64px, 820px / var(--letters)) / 1.1 'Mrs Saint Delafield',
+    cursive;
   text-align: left;
   white-space: nowrap;
 }

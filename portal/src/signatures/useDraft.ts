@@ -24,7 +24,9 @@ export function useDraft(link: OpenedLink): [Draft, (changes: Partial<Draft>) =>
   useLayoutEffect(() => {
     const stored = storage.get(storageKey(link));
     if (!stored) return;
-    sealedDraft.open(link.cipher, link.shareKey, link.address.linkId, stored).then(setDraft, () => forgetDraft(link));
+    sealedDraft
+      .open(link.cipher, link.shareKey, link.address.linkId, stored)
+      .then(setDraft, () => forgetDraft(link));
   }, [link]);
 
   useEffect(() => {

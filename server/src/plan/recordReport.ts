@@ -10,17 +10,31 @@ import { users } from '../db/schema/accounts';
 import { subscriptions } from '../db/schema/plan';
 import { settlePlan } from './settlePlan';
 
-type Terms = Pick<typeof subscriptions.$inferSelect, 'activeUntil' | 'renews' | 'periodStart' | 'reportedAt'>;
+type Terms = Pick<
+  typeof subscriptions.$inferSelect,
+  'activeUntil' | 'renews' | 'periodStart' | 'reportedAt'
+>;
 
 export const heldByAnother = (): ApiError =>
-  new ApiError(409, 'purchase_taken', 'This subscription belongs to another Glassine account. Sign in to that one to use it.');
+  new ApiError(
+    409,
+    'purchase_taken',
+    'This subscription belongs to another Glassine account. Sign in to that one to use it.',
+  );
 
 const isSubscription = (source: StoreName, storeId: string): SQL | undefined =>
   and(eq(subscriptions.source, source), eq(subscriptions.storeId, storeId));
 
 /** Nobody holds one that was bought outside the app, or by an account since deleted. */
-export async function findHolder(db: Database, source: StoreName, report: StoreReport): Promise<string | undefined> {
-  const [known] = await db.select().from(subscriptions).where(isSubscription(source, report.storeId));
+export async function findHolder(
+  db: Database,
+  source: StoreName,
+  report: StoreReport,
+): Promise<string | undefined> {
+  const [known] = await db
+    .select()
+    .from(subscriptions)
+    .where(isSubscription(source, report.storeId));
   if (known) return known.userId;
   const named = id.safeParse(report.accountId).data;
   if (!named) return undefined;
@@ -29,7 +43,10 @@ export async function findHolder(db: Database, source: StoreName, report: StoreR
 }
 
 /** The latest period counts, and within it the latest word, so a replay cannot undo a refund. */
-function merge(known: Terms | undefined, { activeUntil, renews, periodStart, reportedAt }: StoreReport): Terms {
+function merge(
+  known: Terms | undefined,
+  { activeUntil, renews, periodStart, reportedAt }: StoreReport,
+): Terms {
   const reported = { activeUntil, renews: renews ?? true, periodStart, reportedAt };
   if (!known || periodStart > known.periodStart) return reported;
   if (periodStart < known.periodStart || reportedAt < known.reportedAt) return known;
@@ -37,7 +54,12 @@ function merge(known: Terms | undefined, { activeUntil, renews, periodStart, rep
   return { ...known, activeUntil: Math.max(activeUntil, known.activeUntil) };
 }
 
-export async function recordReport(ctx: Context, userId: string, source: StoreName, report: StoreReport): Promise<void> {
+export async function recordReport(
+  ctx: Context,
+  userId: string,
+  source: StoreName,
+  report: StoreReport,
+): Promise<void> {
   const { storeId, replaces } = report;
   const now = ctx.clock.now();
   await ctx.db.transaction(async (tx) => {
@@ -47,7 +69,11 @@ export async function recordReport(ctx: Context, userId: string, source: StoreNa
     const saved = await tx
       .insert(subscriptions)
       .values({ ...terms, source, storeId, userId })
-      .onConflictDoUpdate({ target: [subscriptions.source, subscriptions.storeId], set: terms, setWhere: eq(subscriptions.userId, userId) })
+      .onConflictDoUpdate({
+        target: [subscriptions.source, subscriptions.storeId],
+        set: terms,
+        setWhere: eq(subscriptions.userId, userId),
+      })
       .returning();
     if (saved.length === 0) throw heldByAnother();
 

@@ -24,7 +24,9 @@ const isPaidPro = ({ productId, activeUntil }: StoreReport): boolean =>
 
 export const planArea: Area = {
   routes: [
-    route(getSubscription, (ctx, { caller }) => readStanding(ctx.db, caller.userId, ctx.clock.now())),
+    route(getSubscription, (ctx, { caller }) =>
+      readStanding(ctx.db, caller.userId, ctx.clock.now()),
+    ),
 
     route(postPurchase, async (ctx, { caller: { userId }, body: { store, proof } }) => {
       await spend(ctx, PURCHASES, userId);
@@ -38,7 +40,10 @@ export const planArea: Area = {
 
     route(postStoreNotification, async (ctx, { params: { store }, body, request }) => {
       await spend(ctx, NOTIFICATIONS, request.ip);
-      const report = await storeNamed(ctx, store).readNotification(body, request.headers.authorization);
+      const report = await storeNamed(ctx, store).readNotification(
+        body,
+        request.headers.authorization,
+      );
       if (!report || !isPaidPro(report)) return {};
       const holder = await findHolder(ctx.db, store, report);
       if (holder) await recordReport(ctx, holder, store, report);

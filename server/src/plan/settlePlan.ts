@@ -9,7 +9,11 @@ import { defineJob } from '../jobs/job';
 
 export async function readStanding(db: Database, userId: string, now: number): Promise<Standing> {
   const [longest] = await db
-    .select({ store: subscriptions.source, activeUntil: subscriptions.activeUntil, renews: subscriptions.renews })
+    .select({
+      store: subscriptions.source,
+      activeUntil: subscriptions.activeUntil,
+      renews: subscriptions.renews,
+    })
     .from(subscriptions)
     .where(eq(subscriptions.userId, userId))
     .orderBy(desc(subscriptions.activeUntil))

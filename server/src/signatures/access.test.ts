@@ -1,4 +1,9 @@
-import { cancelSignatureRequest, deleteSignatureRequest, deleteSignatureTemplate, listSignatureRequests } from '@glassine/core/api/signatures';
+import {
+  cancelSignatureRequest,
+  deleteSignatureRequest,
+  deleteSignatureTemplate,
+  listSignatureRequests,
+} from '@glassine/core/api/signatures';
 import { DAY } from '@glassine/core/clock';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
 import { countersign, loadHand, saveHand } from '@glassine/core/signatures/countersign';
@@ -12,7 +17,15 @@ import { signUp } from '../../../dev/testing/accounts';
 import { openWorkspace } from '../../../dev/testing/library';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { newStudio } from '../../../dev/testing/sharingStudio';
-import { fillIn, openAsSigner, requestOf, requestSignatures, settleAndRead, signAs, storePdf } from '../../../dev/testing/signatures';
+import {
+  fillIn,
+  openAsSigner,
+  requestOf,
+  requestSignatures,
+  settleAndRead,
+  signAs,
+  storePdf,
+} from '../../../dev/testing/signatures';
 import { agreementFields, drawAgreement } from '../../../dev/testing/signaturesDocuments';
 import { addMember, removeMember } from '../../../dev/testing/team';
 import { sweepUnsentDocuments } from './documents';
@@ -29,7 +42,8 @@ async function join(owner: OpenWorkspace, role: 'editor' | 'viewer') {
   return openWorkspace(account, owner.workspace.id);
 }
 
-const titlesFor = async ({ account, workspace }: OpenWorkspace) => (await loadRequests(account, workspace)).map(({ title }) => title);
+const titlesFor = async ({ account, workspace }: OpenWorkspace) =>
+  (await loadRequests(account, workspace)).map(({ title }) => title);
 
 const fileCount = async ({ workspace }: OpenWorkspace) =>
   (await server.pool.query('select from files where workspace_id = $1', [workspace.id])).rowCount;
@@ -60,7 +74,9 @@ it('shows the owner every request, an editor their own and a viewer none', async
   for (const attempt of attempts) expect(attempt).toMatchObject({ reason: { status: 404 } });
 
   const nextPage = { params: { id: owner.workspace.id }, query: { after: editors.id } };
-  expect(await owner.account.api.call(listSignatureRequests, nextPage)).toMatchObject({ requests: [{ id: owners.id }] });
+  expect(await owner.account.api.call(listSignatureRequests, nextPage)).toMatchObject({
+    requests: [{ id: owners.id }],
+  });
 });
 
 it('keeps an editor’s countersignature for them, and their signed contract for the owner', async () => {
@@ -69,12 +85,16 @@ it('keeps an editor’s countersignature for them, and their signed contract for
   const sent = await requestSignatures(editor, { countersign: true });
   const filled = await fillIn([], 'Ed');
   await signAs(server, sent, 'Ana');
-  await expect(countersign(owner.account, await requestOf(owner, sent), filled)).rejects.toMatchObject({ status: 404 });
+  await expect(
+    countersign(owner.account, await requestOf(owner, sent), filled),
+  ).rejects.toMatchObject({ status: 404 });
   await countersign(editor.account, await requestOf(editor, sent), filled);
 
   const pdf = await settleAndRead(owner, sent);
   expect(await readSignedPdf(editor.account, await requestOf(editor, sent))).toEqual(pdf);
-  await expect(editor.account.api.call(deleteSignatureRequest, { params: { id: sent.id } })).rejects.toMatchObject({ status: 403 });
+  await expect(
+    editor.account.api.call(deleteSignatureRequest, { params: { id: sent.id } }),
+  ).rejects.toMatchObject({ status: 403 });
 
   await removeMember(owner.account, editor.account);
   await expect(requestOf(editor, sent)).rejects.toMatchObject({ status: 404 });
@@ -101,7 +121,9 @@ it('keeps a document for as long as a request or a template uses it', async () =
   await sweepUnsentDocuments.run(server.ctx);
   expect(await fileCount(studio)).toBe(1);
 
-  await expect(account.api.call(deleteSignatureRequest, { params })).rejects.toMatchObject({ code: 'still_waiting' });
+  await expect(account.api.call(deleteSignatureRequest, { params })).rejects.toMatchObject({
+    code: 'still_waiting',
+  });
   await account.api.call(cancelSignatureRequest, { params });
   await account.api.call(deleteSignatureRequest, { params });
   const [template] = await loadTemplates(account, workspace);

@@ -1,5 +1,11 @@
 import { cancelSignatureRequest, flagInvalidAnswers } from '@glassine/core/api/signatures';
-import { getSigning, listSubmissions, readSigningDocument, reportViewed, submitAnswers } from '@glassine/core/api/signing';
+import {
+  getSigning,
+  listSubmissions,
+  readSigningDocument,
+  reportViewed,
+  submitAnswers,
+} from '@glassine/core/api/signing';
 import { countersign } from '@glassine/core/signatures/countersign';
 import { settle } from '@glassine/core/signatures/settle';
 import { stageAt, timelineOf } from '@glassine/core/signatures/timeline';
@@ -14,7 +20,14 @@ import { primitives } from '../../../dev/testing/primitives';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { visit, visitorApi } from '../../../dev/testing/sharing';
 import { newStudio } from '../../../dev/testing/sharingStudio';
-import { fillIn, openAsSigner, requestOf, requestSignatures, settleAndRead, signAs } from '../../../dev/testing/signatures';
+import {
+  fillIn,
+  openAsSigner,
+  requestOf,
+  requestSignatures,
+  settleAndRead,
+  signAs,
+} from '../../../dev/testing/signatures';
 import { agreementFields } from '../../../dev/testing/signaturesDocuments';
 
 let server: TestServer;
@@ -26,10 +39,14 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const couple = () => [newEmail(), newEmail()];
-const stageOf = async (sent: { id: string }) => stageAt(await requestOf(studio, sent), server.clock.now());
+const stageOf = async (sent: { id: string }) =>
+  stageAt(await requestOf(studio, sent), server.clock.now());
 
 async function activityOf({ id }: { id: string }) {
-  const { rows } = await server.pool.query('select kind from activity_entries where subject_id = $1 order by updated_at', [id]);
+  const { rows } = await server.pool.query(
+    'select kind from activity_entries where subject_id = $1 order by updated_at',
+    [id],
+  );
   return rows.map(({ kind }) => kind);
 }
 
@@ -54,7 +71,12 @@ it('goes from sent through viewed to signed, and gives both sides the same PDF',
   expect(await activityOf(sent)).toEqual(['signatureViewed', 'signatureSigned']);
 
   const request = await requestOf(studio, sent);
-  expect(timelineOf(request, request.signers[0]!, Date.now()).map(({ kind }) => kind)).toEqual(['sent', 'confirmed', 'viewed', 'signed']);
+  expect(timelineOf(request, request.signers[0]!, Date.now()).map(({ kind }) => kind)).toEqual([
+    'sent',
+    'confirmed',
+    'viewed',
+    'signed',
+  ]);
 });
 
 it('makes one signature and one notification of submits that race', async () => {
@@ -71,31 +93,47 @@ it('keeps one signed PDF when two devices build it at once', async () => {
   const sent = await requestSignatures(own);
   await signAs(server, sent, 'Ana');
   await Promise.all([settleAndRead(own, sent), settleAndRead(own, sent)]);
-  const stored = await server.pool.query(`select from files where purpose = 'signed' and workspace_id = $1`, [own.workspace.id]);
+  const stored = await server.pool.query(
+    `select from files where purpose = 'signed' and workspace_id = $1`,
+    [own.workspace.id],
+  );
   expect(stored.rowCount).toBe(1);
 });
 
 it('waits for every signer and the countersignature, then tells the signers', async () => {
   const sent = await requestSignatures(studio, { emails: couple(), countersign: true });
-  const [first] = await Promise.all([signAs(server, sent, 'Ana', 0), signAs(server, sent, 'Ben', 1)]);
+  const [first] = await Promise.all([
+    signAs(server, sent, 'Ana', 0),
+    signAs(server, sent, 'Ben', 1),
+  ]);
   expect(await stageOf(sent)).toBe('viewed');
   await expect(first.link.api.call(listSubmissions)).rejects.toMatchObject({ code: 'not_signed' });
 
   await countersign(studio.account, await requestOf(studio, sent), await fillIn([], 'Mara'));
   expect(await settleAndRead(studio, sent)).toEqual(await buildSignedCopy(first));
   await server.jobsDone();
-  const told = server.mail.received.filter(({ subject }) => subject.includes('signed copy')).map(({ to }) => to);
+  const told = server.mail.received
+    .filter(({ subject }) => subject.includes('signed copy'))
+    .map(({ to }) => to);
   expect(told).toEqual(expect.arrayContaining(sent.emails));
 });
 
 it('ends for everyone at one decline, and keeps the reason encrypted', async () => {
   const sent = await requestSignatures(studio, { emails: couple() });
-  const [first, second] = [await openAsSigner(server, sent, 0), await openAsSigner(server, sent, 1)];
+  const [first, second] = [
+    await openAsSigner(server, sent, 0),
+    await openAsSigner(server, sent, 1),
+  ];
   await decline(first, 'The fee is wrong');
   await decline(first, 'Said twice');
 
-  await expect(sign(second, await fillIn([], 'Ben'))).rejects.toMatchObject({ code: 'signature_declined' });
-  expect(await requestOf(studio, sent)).toMatchObject({ status: 'declined', signers: [{ reason: 'The fee is wrong' }, { status: 'sent' }] });
+  await expect(sign(second, await fillIn([], 'Ben'))).rejects.toMatchObject({
+    code: 'signature_declined',
+  });
+  expect(await requestOf(studio, sent)).toMatchObject({
+    status: 'declined',
+    signers: [{ reason: 'The fee is wrong' }, { status: 'sent' }],
+  });
   expect(await activityOf(sent)).toEqual(['signatureDeclined']);
 });
 
@@ -107,7 +145,9 @@ it('never changes a final status', async () => {
   const { api } = studio.account;
   await expect(decline(signing, '')).rejects.toMatchObject({ status: 409 });
   await expect(api.call(cancelSignatureRequest, { params })).rejects.toMatchObject({ status: 409 });
-  await expect(api.call(flagInvalidAnswers, { params, body: { seats: [0] } })).rejects.toMatchObject({ status: 409 });
+  await expect(
+    api.call(flagInvalidAnswers, { params, body: { seats: [0] } }),
+  ).rejects.toMatchObject({ status: 409 });
   await signing.link.api.call(reportViewed);
   expect(await stageOf(sent)).toBe('signed');
 });
@@ -116,16 +156,26 @@ it('lets exactly one of a signature and a cancellation win', async () => {
   const sent = await requestSignatures(studio);
   const signing = await openAsSigner(server, sent);
   const filled = await fillIn([], 'Ana');
-  const [signed, cancelled] = await Promise.allSettled([sign(signing, filled), studio.account.api.call(cancelSignatureRequest, { params: { id: sent.id } })]);
+  const [signed, cancelled] = await Promise.allSettled([
+    sign(signing, filled),
+    studio.account.api.call(cancelSignatureRequest, { params: { id: sent.id } }),
+  ]);
   expect(signed.status).not.toBe(cancelled.status);
-  expect((await requestOf(studio, sent)).status).toBe(signed.status === 'fulfilled' ? 'signed' : 'cancelled');
+  expect((await requestOf(studio, sent)).status).toBe(
+    signed.status === 'fulfilled' ? 'signed' : 'cancelled',
+  );
 });
 
 it('takes a cancelled document back, except from someone who signed it', async () => {
   const sent = await requestSignatures(studio, { emails: couple() });
-  const [signed, unsigned] = [await signAs(server, sent, 'Ana', 0), await openAsSigner(server, sent, 1)];
+  const [signed, unsigned] = [
+    await signAs(server, sent, 'Ana', 0),
+    await openAsSigner(server, sent, 1),
+  ];
   await studio.account.api.call(cancelSignatureRequest, { params: { id: sent.id } });
-  await expect(unsigned.link.api.download(readSigningDocument, {})).rejects.toMatchObject({ code: 'signature_cancelled' });
+  await expect(unsigned.link.api.download(readSigningDocument, {})).rejects.toMatchObject({
+    code: 'signature_cancelled',
+  });
   expect(await signed.link.api.call(getSigning)).toMatchObject({ standing: 'cancelled' });
 });
 
@@ -134,17 +184,25 @@ it('does not let one signer answer through another’s link', async () => {
   const browserToken = newBrowserToken(primitives);
   await visit(server, sent.urls[0]!, { email: sent.emails[0], browserToken });
 
-  await expect(visit(server, sent.urls[1]!, { browserToken })).rejects.toMatchObject({ code: 'signer_needed' });
-  await expect(visit(server, sent.urls[1]!, { email: sent.emails[0], browserToken })).rejects.toMatchObject({ code: 'not_recipient' });
+  await expect(visit(server, sent.urls[1]!, { browserToken })).rejects.toMatchObject({
+    code: 'signer_needed',
+  });
+  await expect(
+    visit(server, sent.urls[1]!, { email: sent.emails[0], browserToken }),
+  ).rejects.toMatchObject({ code: 'not_recipient' });
   const body = { documentHash: 'a'.repeat(64), answersHash: 'a'.repeat(64), answersEnc: 'AAAA' };
-  await expect(visitorApi(server, sent.urls[1]!, browserToken).call(submitAnswers, { body })).rejects.toMatchObject({ code: 'signer_needed' });
+  await expect(
+    visitorApi(server, sent.urls[1]!, browserToken).call(submitAnswers, { body }),
+  ).rejects.toMatchObject({ code: 'signer_needed' });
 });
 
 it('gives no receipt for other terms, and flags answers that will not decrypt', async () => {
   const sent = await requestSignatures(studio, { emails: couple() });
   const { link, termsText } = await openAsSigner(server, sent);
   const body = { documentHash: 'a'.repeat(64), answersHash: 'a'.repeat(64), answersEnc: 'AAAA' };
-  await expect(link.api.call(submitAnswers, { body })).rejects.toMatchObject({ code: 'other_document' });
+  await expect(link.api.call(submitAnswers, { body })).rejects.toMatchObject({
+    code: 'other_document',
+  });
 
   await link.api.call(submitAnswers, { body: { ...body, documentHash: hashTerms(termsText) } });
   await settle(studio.account, studio.workspace, await requestOf(studio, sent));

@@ -6,7 +6,13 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { newEmail } from '../../../dev/testing/accounts';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { newStudio } from '../../../dev/testing/sharingStudio';
-import { fillIn, openAsSigner, requestOf, requestSignatures, signAs } from '../../../dev/testing/signatures';
+import {
+  fillIn,
+  openAsSigner,
+  requestOf,
+  requestSignatures,
+  signAs,
+} from '../../../dev/testing/signatures';
 import { expireSignatureRequests } from './endRequest';
 import { remindSigners } from './reminders';
 
@@ -18,7 +24,9 @@ afterAll(() => server.close());
 
 async function remindersTo(address: string | undefined) {
   await server.jobsDone();
-  return server.mail.received.filter(({ to, subject }) => to === address && subject.startsWith('Reminder'));
+  return server.mail.received.filter(
+    ({ to, subject }) => to === address && subject.startsWith('Reminder'),
+  );
 }
 
 async function passDays(days: number) {
@@ -27,7 +35,9 @@ async function passDays(days: number) {
 }
 
 it('reminds on days 3 and 7, with no link or title, and only those who have yet to sign', async () => {
-  const sent = await requestSignatures(await newStudio(server), { emails: [newEmail(), newEmail()] });
+  const sent = await requestSignatures(await newStudio(server), {
+    emails: [newEmail(), newEmail()],
+  });
   await signAs(server, sent, 'Ben', 1);
   const counts = [];
   for (let day = 1; day <= 9; day++) {
@@ -70,11 +80,16 @@ it('expires after 30 days, before the nightly job has run, and leaves signed req
 
   expect((await requestOf(studio, late)).status).toBe('expired');
   expect(await signing.link.api.call(getSigning)).toMatchObject({ standing: 'expired' });
-  await expect(sign(signing, await fillIn([], 'Ana'))).rejects.toMatchObject({ code: 'signature_expired' });
+  await expect(sign(signing, await fillIn([], 'Ana'))).rejects.toMatchObject({
+    code: 'signature_expired',
+  });
   expect(await signing.link.api.download(readSigningDocument, {})).not.toHaveLength(0);
 
   await expireSignatureRequests.run(server.ctx);
-  const { rows } = await server.pool.query('select status from signature_requests where workspace_id = $1 order by created_at', [studio.workspace.id]);
+  const { rows } = await server.pool.query(
+    'select status from signature_requests where workspace_id = $1 order by created_at',
+    [studio.workspace.id],
+  );
   expect(rows).toEqual([{ status: 'expired' }, { status: 'signed' }]);
   expect(await buildSignedCopy(signed)).not.toHaveLength(0);
 });

@@ -6,9 +6,13 @@ import { saveToHandle } from './savers';
 
 async function save(failingRequest: number) {
   const writable = { write: vi.fn(), close: vi.fn(), abort: vi.fn() };
-  const { file } = await serveFile(new Uint8Array(3e6), (answer, number) => (number === failingRequest ? Promise.reject(notFound('file')) : answer));
+  const { file } = await serveFile(new Uint8Array(3e6), (answer, number) =>
+    number === failingRequest ? Promise.reject(notFound('file')) : answer,
+  );
   const handle: any = { createWritable: async () => writable };
-  const [{ status }] = await Promise.allSettled([saveToHandle(handle, fileDownload({ name: 'a.bin' }, file), {})]);
+  const [{ status }] = await Promise.allSettled([
+    saveToHandle(handle, fileDownload({ name: 'a.bin' }, file), {}),
+  ]);
   return [status, ...Object.values(writable).map(({ mock }) => mock.calls.length)];
 }
 

@@ -4,7 +4,8 @@ import { createLeases } from './leases';
 test('an address lives while it is held, and for a few others after', async () => {
   const leases = createLeases(1);
   const released: string[] = [];
-  const take = (url: string) => leases.take(url, async () => ({ url, release: () => released.push(url) }));
+  const take = (url: string) =>
+    leases.take(url, async () => ({ url, release: () => released.push(url) }));
   const [held, ...others] = ['a', 'a', 'b', 'c'].map(take);
   await Promise.all(others.map(({ url }) => url));
 

@@ -15,7 +15,9 @@ afterAll(() => server.close());
 test('a picture is fetched once, kept encrypted for the next start, and forgotten with its workspace', async () => {
   const account = await signUp(server);
   const picture = textToBytes('a private picture');
-  const [file] = await uploadFiles(await openWorkspace(account), [{ name: 'a.jpg', bytes: picture, thumbnail: picture, preview: picture }]);
+  const [file] = await uploadFiles(await openWorkspace(account), [
+    { name: 'a.jpg', bytes: picture, thumbnail: picture, preview: picture },
+  ]);
   const download = vi.spyOn(account.api, 'download');
   const disk = new Map<string, Bytes>();
   const start = () =>

@@ -7,7 +7,12 @@ import { openShelf } from './shelf';
 test('the least recently used make room, also after a restart', async () => {
   const disk = new Map<string, Bytes>();
   let time = 0;
-  const options = { store: memoryStore(disk), prefix: 'p/', maxBytes: 30, clock: { ...systemClock, now: () => ++time } };
+  const options = {
+    store: memoryStore(disk),
+    prefix: 'p/',
+    maxBytes: 30,
+    clock: { ...systemClock, now: () => ++time },
+  };
   const kept = () => [...disk.keys()].map((key) => key[2]).join('');
 
   const shelf = openShelf(options);

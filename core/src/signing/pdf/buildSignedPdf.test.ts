@@ -1,7 +1,11 @@
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { describe, expect, it } from 'vitest';
 import { devReceipts } from '../../../../dev/standIns/receipts';
-import { agreementFields, drawAgreement, withEditedPage } from '../../../../dev/testing/signaturesDocuments';
+import {
+  agreementFields,
+  drawAgreement,
+  withEditedPage,
+} from '../../../../dev/testing/signaturesDocuments';
 import { cornerInk, evidenceFor } from '../../../../dev/testing/signaturesEvidence';
 import { readPages } from '../../../../dev/testing/signaturesText';
 import { textToBytes, type Bytes } from '../../bytes';
@@ -42,32 +46,55 @@ describe('the signed PDF', () => {
   // Verification compares bytes, so PDFs that people hold would read as changed if this hash moved.
   it('is pinned byte for byte (golden)', async () => {
     const name = { text: '王小明', ink: cornerInk(3000, 1000) };
-    const signed = await build(TURNED_PDF, { seats: [0, 1, 2, SENDER_SEAT], fields: ONE_OF_EACH, answers: { name } });
-    expect(hashFile(signed)).toBe('5737281b726e277ac84438c2745df809a19288d91719d6ed431f9194bece9a85');
+    const signed = await build(TURNED_PDF, {
+      seats: [0, 1, 2, SENDER_SEAT],
+      fields: ONE_OF_EACH,
+      answers: { name },
+    });
+    expect(hashFile(signed)).toBe(
+      '5737281b726e277ac84438c2745df809a19288d91719d6ed431f9194bece9a85',
+    );
   });
 
   it('does not depend on the order that the evidence arrived in', async () => {
     const evidence = evidenceFor(TURNED_PDF, { seats: [0, 1] });
-    const submissions = evidence.submissions.toReversed().map(({ receipt: { statement, publicKey, signature }, ...rest }) => ({
-      receipt: { signature, publicKey, statement },
-      ...rest,
-    }));
-    expect(await buildSignedPdf(TURNED_PDF, { ...evidence, submissions }, keys)).toEqual(await buildSignedPdf(TURNED_PDF, evidence, keys));
+    const submissions = evidence.submissions
+      .toReversed()
+      .map(({ receipt: { statement, publicKey, signature }, ...rest }) => ({
+        receipt: { signature, publicKey, statement },
+        ...rest,
+      }));
+    expect(await buildSignedPdf(TURNED_PDF, { ...evidence, submissions }, keys)).toEqual(
+      await buildSignedPdf(TURNED_PDF, evidence, keys),
+    );
   });
 
   it('keeps the pages, adds one for an unplaced signature and ends with the certificate', async () => {
     const original = await drawAgreement('Wedding contract', 2);
-    const [first, second, added, certificate, ...more] = await readPages(await build(original, { pageCount: 2 }));
+    const [first, second, added, certificate, ...more] = await readPages(
+      await build(original, { pageCount: 2 }),
+    );
     expect([first, second]).toEqual(await readPages(original));
     expect(added).toContain('Zoë Signer 0 signer0@example.com Signed electronically on 4 Jan 2027');
-    for (const fact of ['Certificate of signing', 'signer0@example.com', 'By an emailed code', '4 Jan 2027, 23:08:42 UTC', '203.0.113.7', hashFile(original)]) {
+    for (const fact of [
+      'Certificate of signing',
+      'signer0@example.com',
+      'By an emailed code',
+      '4 Jan 2027, 23:08:42 UTC',
+      '203.0.113.7',
+      hashFile(original),
+    ]) {
       expect(certificate).toContain(fact);
     }
     expect(more).toEqual([]);
   });
 
   it('fills each field from its own signer, and dates it where they are', async () => {
-    const signed = await build(TURNED_PDF, { seats: [0, 1], fields: ONE_OF_EACH, answers: { utcOffsetMinutes: 120 } });
+    const signed = await build(TURNED_PDF, {
+      seats: [0, 1],
+      fields: ONE_OF_EACH,
+      answers: { utcOffsetMinutes: 120 },
+    });
     const [page, added] = await readPages(signed);
     expect(page).toBe('The terms Zoë Signer 0 5 Jan 2027 Answer of 0');
     expect(added).toContain('signer1@');
@@ -83,20 +110,35 @@ describe('the signed PDF', () => {
     }
   });
 
-  it.each(['王小明', 'محمد عبد الله', 'प्रिया शर्मा', 'Nguyễn Łukasz'])('keeps the name %s searchable', async (text) => {
-    const signed = await build(TURNED_PDF, { answers: { name: { text, ink: cornerInk(6000, 1000) } } });
-    expect((await readPages(signed)).at(-1)?.replaceAll(' ', '')).toContain(text.replaceAll(' ', ''));
-  });
+  it.each(['王小明', 'محمد عبد الله', 'प्रिया शर्मा', 'Nguyễn Łukasz'])(
+    'keeps the name %s searchable',
+    async (text) => {
+      const signed = await build(TURNED_PDF, {
+        answers: { name: { text, ink: cornerInk(6000, 1000) } },
+      });
+      expect((await readPages(signed)).at(-1)?.replaceAll(' ', '')).toContain(
+        text.replaceAll(' ', ''),
+      );
+    },
+  );
 
   it('locks the original’s form, and hides an empty box that would cover a signature', async () => {
     const document = await PDFDocument.load(await drawAgreement());
     const form = document.getForm();
     form.createTextField('under').addToPage(document.getPage(0), { x: 70, y: 160 });
     form.createTextField('elsewhere').addToPage(document.getPage(0), { x: 70, y: 700 });
-    const signed = await PDFDocument.load(await build((await document.save()) as Bytes, { fields: agreementFields() }));
+    const signed = await PDFDocument.load(
+      await build((await document.save()) as Bytes, { fields: agreementFields() }),
+    );
 
-    const states = signed.getForm().getFields().map((field) => [field.isReadOnly(), field.acroField.getWidgets()[0]?.getFlags()]);
-    expect(states).toEqual([[true, 2], [true, 4]]);
+    const states = signed
+      .getForm()
+      .getFields()
+      .map((field) => [field.isReadOnly(), field.acroField.getWidgets()[0]?.getFlags()]);
+    expect(states).toEqual([
+      [true, 2],
+      [true, 4],
+    ]);
   });
 
   it('drops the original’s scripts', async () => {
@@ -107,7 +149,9 @@ describe('the signed PDF', () => {
   });
 
   it('is not built on another document', async () => {
-    await expect(buildSignedPdf(await drawAgreement(), evidenceFor(TURNED_PDF), keys)).rejects.toMatchObject({ code: 'signatures_invalid' });
+    await expect(
+      buildSignedPdf(await drawAgreement(), evidenceFor(TURNED_PDF), keys),
+    ).rejects.toMatchObject({ code: 'signatures_invalid' });
   });
 });
 
@@ -116,12 +160,18 @@ describe('verification', () => {
     const once = await build(TURNED_PDF);
     const twice = await build(once, { pageCount: 3, seats: [0, 1] });
     expect(await verifySignedPdf(once, keys)).toMatchObject({ outcome: 'genuine' });
-    expect(await verifySignedPdf(twice, keys)).toMatchObject({ outcome: 'genuine', findings: { signatures: { length: 2 } } });
+    expect(await verifySignedPdf(twice, keys)).toMatchObject({
+      outcome: 'genuine',
+      findings: { signatures: { length: 2 } },
+    });
   });
 
   it('finds an edited page, and gives back the document as it was signed', async () => {
     const signed = await build(await drawAgreement());
-    expect(await verifySignedPdf(await withEditedPage(signed), keys)).toMatchObject({ outcome: 'altered', asSigned: signed });
+    expect(await verifySignedPdf(await withEditedPage(signed), keys)).toMatchObject({
+      outcome: 'altered',
+      asSigned: signed,
+    });
   });
 
   it('refuses a swapped original, and receipts under a key that it does not know', async () => {
@@ -129,7 +179,9 @@ describe('verification', () => {
     const forged = await PDFDocument.load(signed);
     forged.detach(ORIGINAL_ATTACHMENT);
     await forged.attach(await drawAgreement('Other terms'), ORIGINAL_ATTACHMENT);
-    expect(await verifySignedPdf((await forged.save()) as Bytes, keys)).toEqual({ outcome: 'unproven' });
+    expect(await verifySignedPdf((await forged.save()) as Bytes, keys)).toEqual({
+      outcome: 'unproven',
+    });
     expect(await verifySignedPdf(signed, [])).toEqual({ outcome: 'unproven' });
   });
 

@@ -13,7 +13,12 @@ export function IconTile({ icon, tone = 'accent', size = sizes.tile }: Props): R
   const { colors } = useTheme();
   const borderRadius = (radius.tile * size) / sizes.tile;
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor: wash(colors[tone]) }]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius, backgroundColor: wash(colors[tone]) },
+      ]}
+    >
       <Icon name={icon} size={size / 2} color={tone} />
     </View>
   );

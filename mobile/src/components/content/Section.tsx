@@ -15,7 +15,9 @@ export function Section({ title, action, children }: Props): ReactNode {
   return (
     <Stack gap="sm">
       <Stack row style={styles.heading}>
-        <Text role="heading" aria-level={2} variant="section" style={styles.title}>{title}</Text>
+        <Text role="heading" aria-level={2} variant="section" style={styles.title}>
+          {title}
+        </Text>
         {action && <TextButton {...action} />}
       </Stack>
       {children}

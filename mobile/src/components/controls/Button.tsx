@@ -24,7 +24,13 @@ interface FaceProps {
 }
 
 /** A button's look alone, for a control that handles the press itself, such as a menu. */
-export function ButtonFace({ label, variant = 'primary', small, icon, busy }: FaceProps): ReactNode {
+export function ButtonFace({
+  label,
+  variant = 'primary',
+  small,
+  icon,
+  busy,
+}: FaceProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const ink = inks[variant];
@@ -32,7 +38,12 @@ export function ButtonFace({ label, variant = 'primary', small, icon, busy }: Fa
     <View style={[styles.face, small && styles.small, styles[variant]]}>
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {icon && !busy && <Icon name={icon} size={small ? 16 : 20} color={ink} />}
-      <Text variant={small ? 'control' : 'headline'} color={ink} align="center" style={styles.label}>
+      <Text
+        variant={small ? 'control' : 'headline'}
+        color={ink}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -46,7 +57,13 @@ interface Props extends FaceProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ onPress, disabled, style, 'aria-label': name, ...face }: Props): ReactNode {
+export function Button({
+  onPress,
+  disabled,
+  style,
+  'aria-label': name,
+  ...face
+}: Props): ReactNode {
   return (
     <Touchable
       aria-label={name}
@@ -64,7 +81,11 @@ export function Button({ onPress, disabled, style, 'aria-label': name, ...face }
 const reach = (size.touch - size.chip) / 2;
 
 /** Makes a pill tall enough for a thumb without taking more room. */
-export const pillTarget: ViewStyle = { paddingVertical: reach, marginVertical: -reach, borderRadius: radius.round };
+export const pillTarget: ViewStyle = {
+  paddingVertical: reach,
+  marginVertical: -reach,
+  borderRadius: radius.round,
+};
 
 const useStyles = makeStyles(({ colors }) => ({
   face: {

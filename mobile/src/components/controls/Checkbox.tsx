@@ -15,17 +15,33 @@ interface Props {
 export function Checkbox({ label, value, onChange, disabled }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable role="checkbox" aria-label={label} aria-checked={value} disabled={disabled} haptic="selection" onPress={() => onChange(!value)} style={styles.row}>
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      haptic="selection"
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <View style={[styles.box, value && styles.ticked]}>
         {value && <Icon name="checkmark" size={18} color="onAccent" />}
       </View>
-      <Text variant="body" style={styles.label}>{label}</Text>
+      <Text variant="body" style={styles.label}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: radius.tile },
+  row: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    borderRadius: radius.tile,
+  },
   box: {
     width: 26,
     height: 26,

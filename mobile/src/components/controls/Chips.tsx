@@ -24,7 +24,11 @@ export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Va
           onPress={() => onChange(option.value)}
           style={[pillTarget, styles.chip]}
         >
-          <ButtonFace small label={option.label} variant={option.value === value ? 'ink' : 'secondary'} />
+          <ButtonFace
+            small
+            label={option.label}
+            variant={option.value === value ? 'ink' : 'secondary'}
+          />
         </Touchable>
       ))}
     </Stack>

@@ -10,7 +10,12 @@ export function Menu(props: MenuProps): ReactNode {
 
 type MenuButtonProps = Pick<MenuProps, 'label' | 'items'> & Partial<IconFaceProps>;
 
-export function MenuButton({ label, items, icon = 'ellipsis-horizontal', ...face }: MenuButtonProps): ReactNode {
+export function MenuButton({
+  label,
+  items,
+  icon = 'ellipsis-horizontal',
+  ...face
+}: MenuButtonProps): ReactNode {
   return (
     <Menu label={label} items={items}>
       <IconFace icon={icon} {...face} />

@@ -8,7 +8,12 @@ import { Touchable } from '../Touchable';
 import type { ChoiceProps } from './Chips';
 
 /** Switches between the views of one screen. */
-export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
@@ -25,7 +30,12 @@ export function Segments<Value>({ label, options, value, onChange }: ChoiceProps
             style={styles.target}
           >
             <View style={[styles.segment, chosen && styles.chosen]}>
-              <Text variant="control" color={chosen ? 'text' : 'muted'} maxFontSizeMultiplier={1.2} style={!chosen && styles.resting}>
+              <Text
+                variant="control"
+                color={chosen ? 'text' : 'muted'}
+                maxFontSizeMultiplier={1.2}
+                style={!chosen && styles.resting}
+              >
                 {option.label}
               </Text>
               <Badge count={badge} />
@@ -38,8 +48,18 @@ export function Segments<Value>({ label, options, value, onChange }: ChoiceProps
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
-  track: { flexDirection: 'row', paddingHorizontal: space.xs, borderRadius: radius.round, backgroundColor: colors.fill },
-  target: { flexGrow: 1, height: size.touch, paddingVertical: space.xs, borderRadius: radius.round },
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.fill,
+  },
+  target: {
+    flexGrow: 1,
+    height: size.touch,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+  },
   segment: {
     flex: 1,
     flexDirection: 'row',

@@ -16,7 +16,9 @@ interface Props {
 export function TextButton({ label, onPress, small, ...props }: Props): ReactNode {
   return (
     <Touchable onPress={() => onPress()} style={styles.target} {...props}>
-      <Text variant={small ? 'label' : 'row'} color="accent">{label}</Text>
+      <Text variant={small ? 'label' : 'row'} color="accent">
+        {label}
+      </Text>
     </Touchable>
   );
 }

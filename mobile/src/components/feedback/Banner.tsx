@@ -16,15 +16,28 @@ interface Props {
   action?: { label: string; onPress(): void };
 }
 
-export function Banner({ tone = 'accent', icon = 'information-circle-outline', title, message, action }: Props): ReactNode {
+export function Banner({
+  tone = 'accent',
+  icon = 'information-circle-outline',
+  title,
+  message,
+  action,
+}: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <Stack role={tone === 'danger' ? 'alert' : 'status'} style={[styles.banner, { backgroundColor: wash(colors[tone]) }]}>
+    <Stack
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: wash(colors[tone]) }]}
+    >
       <Icon name={icon} size={20} color={tone} />
       <Stack row wrap grow>
         <Stack gap="xxs" style={styles.words}>
           {title ? <Text variant="rowTitle">{title}</Text> : null}
-          {message ? <Text variant={title ? 'detail' : 'row'} color={title ? 'muted' : 'text'}>{message}</Text> : null}
+          {message ? (
+            <Text variant={title ? 'detail' : 'row'} color={title ? 'muted' : 'text'}>
+              {message}
+            </Text>
+          ) : null}
         </Stack>
         {action && <Button small variant="secondary" {...action} />}
       </Stack>
@@ -36,10 +49,18 @@ export function Banner({ tone = 'accent', icon = 'information-circle-outline', t
 export function OfflineBanner({ message }: { message?: string }): ReactNode {
   const { t } = useTranslation();
   const { online } = useNetwork();
-  return online ? null : <Banner tone="muted" icon="cloud-offline-outline" title={t('offline')} message={message} />;
+  return online ? null : (
+    <Banner tone="muted" icon="cloud-offline-outline" title={t('offline')} message={message} />
+  );
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'flex-start', paddingHorizontal: 14, paddingVertical: space.md, borderRadius: radius.field },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingHorizontal: 14,
+    paddingVertical: space.md,
+    borderRadius: radius.field,
+  },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
 });

@@ -22,8 +22,14 @@ export function EmptyState({ icon, tone, title, message, action, children }: Pro
     <Stack center gap="lg" style={styles.state}>
       <IconTile icon={icon} tone={tone} size={68} />
       <Stack gap="xs" style={styles.words}>
-        <Text role="heading" aria-level={2} variant="section" align="center">{title}</Text>
-        {message ? <Text color="muted" align="center">{message}</Text> : null}
+        <Text role="heading" aria-level={2} variant="section" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="muted" align="center">
+            {message}
+          </Text>
+        ) : null}
       </Stack>
       {action && <Button {...action} style={styles.action} />}
       {children}

@@ -8,8 +8,20 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unkn
   const { t } = useTranslation();
   const action = { label: t('tryAgain'), onPress: onRetry };
   return isOffline(error) ? (
-    <EmptyState icon="cloud-offline-outline" tone="muted" title={t('offline')} message={t('offlineDetail')} action={action} />
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone="muted"
+      title={t('offline')}
+      message={t('offlineDetail')}
+      action={action}
+    />
   ) : (
-    <EmptyState icon="alert-circle-outline" tone="warning" title={t('loadFailed')} message={errorMessage(error)} action={action} />
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="warning"
+      title={t('loadFailed')}
+      message={errorMessage(error)}
+      action={action}
+    />
   );
 }

@@ -1,7 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { radius, size, useTheme } from '../../theme';
 import { Group } from '../content/Card';
 import { RowFrame } from '../rows/RowFrame';
@@ -11,9 +16,16 @@ import { Stack } from '../Stack';
 export function Skeleton({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.45, { duration: 900 }), -1, true)), [opacity]);
+  useEffect(
+    () => opacity.set(withRepeat(withTiming(0.45, { duration: 900 }), -1, true)),
+    [opacity],
+  );
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return <Animated.View style={[{ backgroundColor: colors.fill, borderRadius: radius.thumbnail }, style, pulse]} />;
+  return (
+    <Animated.View
+      style={[{ backgroundColor: colors.fill, borderRadius: radius.thumbnail }, style, pulse]}
+    />
+  );
 }
 
 export function SkeletonRows({ count = 5 }: { count?: number }): ReactNode {

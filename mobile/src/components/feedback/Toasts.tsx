@@ -15,7 +15,12 @@ export function Toasts(): ReactNode {
   const width = Math.min(window.width, MAX_WIDTH);
   return (
     <views.TopLayer>
-      <Toaster theme={scheme} gap={space.sm} animation={animation} positionerStyle={{ width, left: (window.width - width) / 2 }} />
+      <Toaster
+        theme={scheme}
+        gap={space.sm}
+        animation={animation}
+        positionerStyle={{ width, left: (window.width - width) / 2 }}
+      />
     </views.TopLayer>
   );
 }

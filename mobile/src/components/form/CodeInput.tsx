@@ -30,7 +30,14 @@ export function CodeInput({ label, hint, error, value, onChange, onComplete }: P
       <View>
         <Stack row gap="sm" aria-hidden>
           {Array.from({ length: LENGTH }, (_, index) => (
-            <View key={index} style={[styles.box, Boolean(error) && styles.invalid, index === cursor && styles.current]}>
+            <View
+              key={index}
+              style={[
+                styles.box,
+                Boolean(error) && styles.invalid,
+                index === cursor && styles.current,
+              ]}
+            >
               <Text variant="section">{value[index]}</Text>
             </View>
           ))}

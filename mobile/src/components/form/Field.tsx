@@ -11,10 +11,17 @@ export interface FieldProps {
 }
 
 /** A label above any control, and its hint or error below. */
-export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
   return (
     <Stack gap="sm">
-      <Text variant="label" color="faint" style={styles.inset}>{label}</Text>
+      <Text variant="label" color="faint" style={styles.inset}>
+        {label}
+      </Text>
       {children}
       <FieldNote hint={hint} error={error} />
     </Stack>
@@ -22,8 +29,17 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 }
 
 export function FieldNote({ hint, error }: Omit<FieldProps, 'label'>): ReactNode {
-  if (error) return <Text role="alert" variant="detail" color="danger" style={styles.inset}>{error}</Text>;
-  return hint ? <Text variant="detail" color="faint" style={styles.inset}>{hint}</Text> : null;
+  if (error)
+    return (
+      <Text role="alert" variant="detail" color="danger" style={styles.inset}>
+        {error}
+      </Text>
+    );
+  return hint ? (
+    <Text variant="detail" color="faint" style={styles.inset}>
+      {hint}
+    </Text>
+  ) : null;
 }
 
 const styles = StyleSheet.create({ inset: { paddingHorizontal: space.xs } });

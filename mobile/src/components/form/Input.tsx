@@ -13,7 +13,16 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 }
 
 /** A text box whose label is spoken but not shown, as for search. Forms use `TextField`. */
-export function Input({ label, icon, trailing, invalid, style, onFocus, onBlur, ...props }: InputProps): ReactNode {
+export function Input({
+  label,
+  icon,
+  trailing,
+  invalid,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactNode {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);

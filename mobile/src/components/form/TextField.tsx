@@ -19,7 +19,11 @@ interface FormProps<Values extends FieldValues, Output> extends Props {
 }
 
 /** A `TextField` whose value and error belong to a react-hook-form form. */
-export function FormTextField<Values extends FieldValues, Output>({ control, name, ...props }: FormProps<Values, Output>): ReactNode {
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField

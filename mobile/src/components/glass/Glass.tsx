@@ -5,13 +5,22 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { makeStyles, radius as radii, useTheme } from '../../theme';
 
 /** The material of floating controls: a capsule, unless given another radius. */
-export function Glass({ radius = radii.round, style, children, ...props }: ViewProps & { radius?: number }): ReactNode {
+export function Glass({
+  radius = radii.round,
+  style,
+  children,
+  ...props
+}: ViewProps & { radius?: number }): ReactNode {
   const styles = useStyles();
   const { scheme } = useTheme();
   const layer = [StyleSheet.absoluteFill, styles.layer, { borderRadius: radius }];
   return (
     <View style={[styles.shadow, { borderRadius: radius }, style]} {...props}>
-      {isLiquidGlassAvailable() ? <GlassView colorScheme={scheme} style={layer} /> : <BlurView intensity={76} tint={scheme} style={layer} />}
+      {isLiquidGlassAvailable() ? (
+        <GlassView colorScheme={scheme} style={layer} />
+      ) : (
+        <BlurView intensity={76} tint={scheme} style={layer} />
+      )}
       <View style={[layer, styles.fill]} />
       {children}
     </View>
@@ -21,5 +30,9 @@ export function Glass({ radius = radii.round, style, children, ...props }: ViewP
 const useStyles = makeStyles(({ colors, shadows }) => ({
   shadow: { boxShadow: shadows.floating },
   layer: { zIndex: -1, overflow: 'hidden', pointerEvents: 'none' },
-  fill: { backgroundColor: colors.glass, borderWidth: StyleSheet.hairlineWidth, borderColor: colors.glassRim },
+  fill: {
+    backgroundColor: colors.glass,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.glassRim,
+  },
 }));

@@ -21,13 +21,30 @@ interface Props extends RowFrameProps {
 }
 
 /** A thing in a list: a file, a link, a person. */
-export function Row({ title, subtitle, subtitleColor = 'faint', icon, tone, leading, trailing, chevron, children, ...frame }: Props): ReactNode {
+export function Row({
+  title,
+  subtitle,
+  subtitleColor = 'faint',
+  icon,
+  tone,
+  leading,
+  trailing,
+  chevron,
+  children,
+  ...frame
+}: Props): ReactNode {
   return (
     <RowFrame {...frame}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Stack grow gap="xxs">
-        <Text variant="rowTitle" numberOfLines={1}>{title}</Text>
-        {subtitle ? <Text variant="detail" color={subtitleColor} numberOfLines={2}>{subtitle}</Text> : null}
+        <Text variant="rowTitle" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" color={subtitleColor} numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
         {children}
       </Stack>
       {trailing}

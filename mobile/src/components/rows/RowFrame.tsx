@@ -3,21 +3,31 @@ import { View, type AccessibilityProps } from 'react-native';
 import { makeStyles, size, space } from '../../theme';
 import { Touchable } from '../Touchable';
 
-export interface RowFrameProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
+export interface RowFrameProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-label' | 'aria-checked'
+> {
   onPress?(): void;
   disabled?: boolean;
   /** A control at the row's end, pressed apart from the row. */
   action?: ReactNode;
 }
 
-export function RowFrame({ onPress, action, children, ...props }: RowFrameProps & { children: ReactNode }): ReactNode {
+export function RowFrame({
+  onPress,
+  action,
+  children,
+  ...props
+}: RowFrameProps & { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const body = [styles.body, Boolean(action) && styles.beforeAction];
   return (
     <View style={styles.row}>
       <View style={styles.divider} />
       {onPress ? (
-        <Touchable feedback="tint" onPress={() => onPress()} style={body} {...props}>{children}</Touchable>
+        <Touchable feedback="tint" onPress={() => onPress()} style={body} {...props}>
+          {children}
+        </Touchable>
       ) : (
         <View style={body}>{children}</View>
       )}
@@ -29,7 +39,14 @@ export function RowFrame({ onPress, action, children, ...props }: RowFrameProps 
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   // It lies just above the row, so that a group clips its first row's away.
-  divider: { position: 'absolute', top: -1, left: 0, right: 0, height: 1, backgroundColor: colors.hairline },
+  divider: {
+    position: 'absolute',
+    top: -1,
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.hairline,
+  },
   body: {
     flex: 1,
     minHeight: size.row,

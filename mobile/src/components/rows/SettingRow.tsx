@@ -20,16 +20,34 @@ interface Props extends SettingProps, RowFrameProps {
 }
 
 /** A setting or a command: a label, its value, and a way in. */
-export function SettingRow({ label, hint, icon, value, destructive, trailing, ...frame }: Props): ReactNode {
+export function SettingRow({
+  label,
+  hint,
+  icon,
+  value,
+  destructive,
+  trailing,
+  ...frame
+}: Props): ReactNode {
   const leadsOn = frame.onPress && !destructive && trailing === undefined;
   return (
     <RowFrame {...frame}>
       {icon && <Icon name={icon} color={destructive ? 'danger' : 'muted'} />}
       <Stack grow gap="xxs">
-        <Text variant="body" color={destructive ? 'danger' : 'text'}>{label}</Text>
-        {hint ? <Text variant="detail" color="faint">{hint}</Text> : null}
+        <Text variant="body" color={destructive ? 'danger' : 'text'}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text variant="detail" color="faint">
+            {hint}
+          </Text>
+        ) : null}
       </Stack>
-      {value ? <Text variant="body" color="faint" numberOfLines={1} style={styles.value}>{value}</Text> : null}
+      {value ? (
+        <Text variant="body" color="faint" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
       {leadsOn ? <Icon name="chevron-forward" size={16} color="faint" /> : trailing}
     </RowFrame>
   );

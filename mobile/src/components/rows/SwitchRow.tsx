@@ -15,7 +15,9 @@ const TRAVEL = 20;
 /** The whole row is the switch. */
 export function SwitchRow({ value, onChange, ...setting }: Props): ReactNode {
   const styles = useStyles();
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: withSpring(value ? TRAVEL : 0, spring) }] }));
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: withSpring(value ? TRAVEL : 0, spring) }],
+  }));
   return (
     <SettingRow
       {...setting}
@@ -33,7 +35,18 @@ export function SwitchRow({ value, onChange, ...setting }: Props): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
-  track: { width: THUMB + TRAVEL + 2 * space.xxs, padding: space.xxs, borderRadius: radius.round, backgroundColor: colors.border },
+  track: {
+    width: THUMB + TRAVEL + 2 * space.xxs,
+    padding: space.xxs,
+    borderRadius: radius.round,
+    backgroundColor: colors.border,
+  },
   on: { backgroundColor: colors.accent },
-  thumb: { width: THUMB, height: THUMB, borderRadius: radius.round, backgroundColor: colors.onPhoto, boxShadow: shadows.raised },
+  thumb: {
+    width: THUMB,
+    height: THUMB,
+    borderRadius: radius.round,
+    backgroundColor: colors.onPhoto,
+    boxShadow: shadows.raised,
+  },
 }));

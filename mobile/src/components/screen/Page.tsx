@@ -3,7 +3,11 @@ import { Screen, type ScreenProps } from './Screen';
 import { ScreenScroll, type ScreenScrollProps } from './ScreenScroll';
 
 /** A screen whose content is one scrolling column. */
-export function Page({ onRefresh, children, ...screen }: ScreenProps & ScreenScrollProps): ReactNode {
+export function Page({
+  onRefresh,
+  children,
+  ...screen
+}: ScreenProps & ScreenScrollProps): ReactNode {
   return (
     <Screen {...screen}>
       <ScreenScroll onRefresh={onRefresh}>{children}</ScreenScroll>

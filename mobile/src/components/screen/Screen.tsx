@@ -21,12 +21,22 @@ export interface ScreenProps extends TitleBarProps {
 }
 
 /** A screen's frame. Its child is a `ScreenScroll`, a `ScreenList` or a `ScreenBody`. */
-export function Screen({ toolbar, footer, floating, fullWidth = false, children, ...titleBar }: ScreenProps): ReactNode {
+export function Screen({
+  toolbar,
+  footer,
+  floating,
+  fullWidth = false,
+  children,
+  ...titleBar
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const gutter = useGutter();
   const dockTop = useDockTop();
   const { side, width } = useScreenSides(fullWidth);
-  const paddingTop = Math.max(useSafeAreaInsets().top + space.xs, useIsWide() ? space.xl : space.lg);
+  const paddingTop = Math.max(
+    useSafeAreaInsets().top + space.xs,
+    useIsWide() ? space.xl : space.lg,
+  );
   const [headerHeight, measureHeader] = useHeight(paddingTop + size.touch + space.sm);
   const [floatingHeight, measureFloating] = useHeight();
   const [scrolled, setScrolled] = useState(false);
@@ -35,13 +45,22 @@ export function Screen({ toolbar, footer, floating, fullWidth = false, children,
   const floor = footer ? 0 : dockTop;
   const bottom = floor + (floating ? floatingHeight : 0) + space.lg;
   const layout = useMemo<ContextType<typeof ScreenLayoutContext>>(
-    () => ({ top, bottom, side, width, onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > space.xs) }),
+    () => ({
+      top,
+      bottom,
+      side,
+      width,
+      onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > space.xs),
+    }),
     [top, bottom, side, width],
   );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View onLayout={measureHeader} style={[styles.header, { paddingTop, paddingHorizontal: side }]}>
+      <View
+        onLayout={measureHeader}
+        style={[styles.header, { paddingTop, paddingHorizontal: side }]}
+      >
         {scrolled && <ScrollEdge />}
         <TitleBar {...titleBar} />
         {toolbar}
@@ -49,19 +68,34 @@ export function Screen({ toolbar, footer, floating, fullWidth = false, children,
       <View style={styles.content}>
         <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
         {floating ? (
-          <View onLayout={measureFloating} style={[styles.floating, { bottom: floor, left: gutter, right: gutter }]}>
+          <View
+            onLayout={measureFloating}
+            style={[styles.floating, { bottom: floor, left: gutter, right: gutter }]}
+          >
             {floating}
           </View>
         ) : null}
       </View>
-      {footer ? <View style={[styles.footer, { paddingBottom: dockTop, paddingHorizontal: side }]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: dockTop, paddingHorizontal: side }]}>
+          {footer}
+        </View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, gap: space.sm, paddingBottom: space.sm },
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    gap: space.sm,
+    paddingBottom: space.sm,
+  },
   content: { flex: 1 },
   floating: { position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },
   footer: { gap: space.sm, paddingTop: space.sm },

@@ -11,7 +11,13 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshi
 }
 
 /** A virtualised list that scrolls under the header and the dock, and ends clear of both. */
-export function ScreenList<Item>({ bleed, onRefresh, onScroll, contentContainerStyle, ...props }: Props<Item>): ReactNode {
+export function ScreenList<Item>({
+  bleed,
+  onRefresh,
+  onScroll,
+  contentContainerStyle,
+  ...props
+}: Props<Item>): ReactNode {
   const layout = useScreenLayout();
   const refresh = useRefresh(onRefresh);
   return (
@@ -23,7 +29,11 @@ export function ScreenList<Item>({ bleed, onRefresh, onScroll, contentContainerS
         onScroll?.(event);
       }}
       contentContainerStyle={[
-        { paddingTop: layout.top, paddingBottom: layout.bottom, paddingHorizontal: bleed ? 0 : layout.side },
+        {
+          paddingTop: layout.top,
+          paddingBottom: layout.bottom,
+          paddingHorizontal: bleed ? 0 : layout.side,
+        },
         contentContainerStyle,
       ]}
       {...refresh}

@@ -19,7 +19,13 @@ export function ScreenScroll({ onRefresh, children }: ScreenScrollProps): ReactN
       scrollEventThrottle={32}
       keyboardShouldPersistTaps="handled"
       refreshControl={refresh && <RefreshControl {...refresh} />}
-      contentContainerStyle={{ flexGrow: 1, gap: space.lg, paddingTop: top, paddingBottom: bottom, paddingHorizontal: side }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: space.lg,
+        paddingTop: top,
+        paddingBottom: bottom,
+        paddingHorizontal: side,
+      }}
     >
       {children}
     </ScrollView>
@@ -29,5 +35,10 @@ export function ScreenScroll({ onRefresh, children }: ScreenScrollProps): ReactN
 /** Fills the room between the header and the dock, without scrolling. */
 export function ScreenBody({ style, ...props }: ViewProps): ReactNode {
   const { top, bottom, side } = useScreenLayout();
-  return <View style={[{ flex: 1, paddingTop: top, paddingBottom: bottom, paddingHorizontal: side }, style]} {...props} />;
+  return (
+    <View
+      style={[{ flex: 1, paddingTop: top, paddingBottom: bottom, paddingHorizontal: side }, style]}
+      {...props}
+    />
+  );
 }

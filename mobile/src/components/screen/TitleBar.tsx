@@ -24,7 +24,9 @@ export function TitleBar({ title, large, eyebrow, actions, onBack }: TitleBarPro
   // The screens before Unlock have no navigator.
   const navigation = use(NavigationContext);
   const goBack = onBack ?? (large ? undefined : navigation?.goBack);
-  const back = goBack && <IconButton variant="glass" icon="chevron-back" label={t('back')} onPress={goBack} />;
+  const back = goBack && (
+    <IconButton variant="glass" icon="chevron-back" label={t('back')} onPress={goBack} />
+  );
 
   if (large || isWide) {
     return (
@@ -32,9 +34,21 @@ export function TitleBar({ title, large, eyebrow, actions, onBack }: TitleBarPro
         {back}
         <View style={styles.titles}>
           {eyebrow}
-          {title ? <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.fitted}>{title}</Text> : null}
+          {title ? (
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.fitted}
+            >
+              {title}
+            </Text>
+          ) : null}
         </View>
-        <Stack row gap={isWide ? 'sm' : 'xxs'}>{actions}</Stack>
+        <Stack row gap={isWide ? 'sm' : 'xxs'}>
+          {actions}
+        </Stack>
       </Stack>
     );
   }
@@ -42,9 +56,21 @@ export function TitleBar({ title, large, eyebrow, actions, onBack }: TitleBarPro
     <Stack row style={styles.bar}>
       <View style={styles.side}>{back}</View>
       <Stack grow>
-        {title ? <Text role="heading" variant="headline" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>{title}</Text> : null}
+        {title ? (
+          <Text
+            role="heading"
+            variant="headline"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </Text>
+        ) : null}
       </Stack>
-      <Stack row gap="sm" style={styles.side}>{actions}</Stack>
+      <Stack row gap="sm" style={styles.side}>
+        {actions}
+      </Stack>
     </Stack>
   );
 }

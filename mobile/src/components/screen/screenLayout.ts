@@ -1,5 +1,9 @@
 import { createContext, use } from 'react';
-import { useWindowDimensions, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  useWindowDimensions,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, useGutter } from '../../theme';
 
@@ -14,7 +18,12 @@ interface ScreenLayout {
   onScroll?(event: NativeSyntheticEvent<NativeScrollEvent>): void;
 }
 
-export const ScreenLayoutContext = createContext<ScreenLayout>({ top: 0, bottom: space.lg, side: space.lg, width: 0 });
+export const ScreenLayoutContext = createContext<ScreenLayout>({
+  top: 0,
+  bottom: space.lg,
+  side: space.lg,
+  width: 0,
+});
 
 export const SidebarWidthContext = createContext(0);
 

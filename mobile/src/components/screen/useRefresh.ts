@@ -14,7 +14,9 @@ export function useRefresh(load: (() => Promise<unknown>) | undefined): Refresh 
     progressViewOffset: top,
     onRefresh() {
       setRefreshing(true);
-      load().catch(toast.error).finally(() => setRefreshing(false));
+      load()
+        .catch(toast.error)
+        .finally(() => setRefreshing(false));
     },
   };
 }

@@ -1,7 +1,22 @@
 import { memo, useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space, spring } from '../../theme';
 import { Toasts } from '../feedback/Toasts';
@@ -31,7 +46,11 @@ function Stage({ visible, placement, pull, onDismiss, style, children }: Props):
   const { height } = useWindowDimensions();
   const shown = useSharedValue(0);
   useEffect(() => {
-    shown.set(visible ? withSpring(1, { ...spring, overshootClamping: true }) : withTiming(0, { duration: LEAVE_MS }));
+    shown.set(
+      visible
+        ? withSpring(1, { ...spring, overshootClamping: true })
+        : withTiming(0, { duration: LEAVE_MS }),
+    );
   }, [shown, visible]);
 
   const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
@@ -51,7 +70,10 @@ function Stage({ visible, placement, pull, onDismiss, style, children }: Props):
       />
       <KeyboardAvoidingView behavior="padding" style={styles.through}>
         <View style={[styles.through, styles[placement], { paddingTop: insets.top + space.xl }]}>
-          <Animated.View onAccessibilityEscape={onDismiss} style={[styles.panel, styles[`${placement}Panel`], style, arrive]}>
+          <Animated.View
+            onAccessibilityEscape={onDismiss}
+            style={[styles.panel, styles[`${placement}Panel`], style, arrive]}
+          >
             <Held leaving={!visible}>{children}</Held>
           </Animated.View>
         </View>

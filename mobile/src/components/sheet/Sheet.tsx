@@ -22,7 +22,16 @@ interface Props extends SheetHeading {
 }
 
 /** Rises from the bottom of a phone, and is a dialog in a wide window. */
-export function Sheet({ visible, onClose, onClosed, dirty, fill, footer, children, ...heading }: Props): ReactNode {
+export function Sheet({
+  visible,
+  onClose,
+  onClosed,
+  dirty,
+  fill,
+  footer,
+  children,
+  ...heading
+}: Props): ReactNode {
   const id = useId();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
@@ -47,7 +56,11 @@ export function Sheet({ visible, onClose, onClosed, dirty, fill, footer, childre
       {fill ? (
         <View style={styles.list}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
       )}

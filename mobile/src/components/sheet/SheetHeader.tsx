@@ -44,8 +44,14 @@ export function SheetHeader({ title, subtitle, leading, pull, onDismiss }: Props
         <Stack row>
           {leading}
           <Stack grow gap="xxs">
-            <Text role="heading" aria-level={2} variant="section" numberOfLines={2}>{title}</Text>
-            {subtitle ? <Text variant="detail" color="faint" numberOfLines={3}>{subtitle}</Text> : null}
+            <Text role="heading" aria-level={2} variant="section" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="detail" color="faint" numberOfLines={3}>
+                {subtitle}
+              </Text>
+            ) : null}
           </Stack>
           <IconButton icon="close" color="muted" label={t('close')} onPress={onDismiss} />
         </Stack>

@@ -23,7 +23,8 @@ export const plan = {
   restore: 'Restore purchases',
   manage: 'Manage subscription',
   stores: { apple: 'the App Store', google: 'Google Play' },
-  renewal: 'Renews at {{price}} {{per}} until you cancel in {{store}}, at least a day before the period ends.',
+  renewal:
+    'Renews at {{price}} {{per}} until you cancel in {{store}}, at least a day before the period ends.',
   standing: {
     renews: 'Renews on {{date}} through {{store}}.',
     ends: 'Ends on {{date}}. Your files will stay.',
@@ -31,7 +32,8 @@ export const plan = {
   },
   onPhone: {
     title: 'Subscribe on your phone',
-    message: 'Open Glassine on your iPhone or Android phone and go to Settings, then Plan. Pro then applies here too.',
+    message:
+      'Open Glassine on your iPhone or Android phone and go to Settings, then Plan. Pro then applies here too.',
   },
   noPrices: 'The store’s prices didn’t load.',
   failed: 'The purchase didn’t go through. Try again.',

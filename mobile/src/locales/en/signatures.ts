@@ -18,7 +18,8 @@ export const signatures = {
   list: {
     create: 'Request a signature',
     empty: 'No signature requests yet',
-    emptyDetail: 'Send a contract or a model release. Your client signs it in their browser, with no account.',
+    emptyDetail:
+      'Send a contract or a model release. Your client signs it in their browser, with no account.',
     viewer: 'Signatures are private',
     viewerDetail: 'Only the owner and editors of this workspace can request them.',
     requests: 'Requests',
@@ -46,7 +47,8 @@ export const signatures = {
     replace: 'Replace',
     reading: 'Reading the PDF',
     sealed: 'This PDF is already digitally signed',
-    sealedDetail: 'That seal won’t carry over to the signed copy. The original stays attached to it, seal and all.',
+    sealedDetail:
+      'That seal won’t carry over to the signed copy. The original stays attached to it, seal and all.',
     name: 'Title',
     email: 'Signer’s email',
     emailOf: 'Signer {{number}}’s email',
@@ -103,11 +105,13 @@ export const signatures = {
     keep: 'Keep it',
     remove: 'Delete request',
     removeTitle: 'Delete this request?',
-    removeMessage: 'Its PDFs go for good, and signers can no longer download their copy. Save a copy first if you need one.',
+    removeMessage:
+      'Its PDFs go for good, and signers can no longer download their copy. Save a copy first if you need one.',
   },
   signer: {
     unsent: 'They don’t have their link yet',
-    unsentDetail: 'It holds the key, so we can’t send it for you. No reminder goes out until you have passed it on.',
+    unsentDetail:
+      'It holds the key, so we can’t send it for you. No reminder goes out until you have passed it on.',
     remind: 'Remind',
     reminded: 'Reminder sent',
     reason: '“{{reason}}”',
@@ -132,10 +136,12 @@ export const signatures = {
     browser: 'Checked in this browser',
     unfinished: 'The check didn’t finish',
     failed: 'This isn’t a valid signature',
-    failedDetail: 'What came back doesn’t match its receipt or the document that you sent. Send the request again.',
+    failedDetail:
+      'What came back doesn’t match its receipt or the document that you sent. Send the request again.',
     sheet: 'What was checked',
     document: 'The document',
-    documentDetail: 'Everyone signed the very file that you sent. Signers return only their answers, never a PDF.',
+    documentDetail:
+      'Everyone signed the very file that you sent. Signers return only their answers, never a PDF.',
     answers: 'The answers',
     answersDetail: 'Each signature matches its receipt, and every required field is filled in.',
     addresses: 'The signers',

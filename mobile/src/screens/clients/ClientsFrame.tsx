@@ -21,7 +21,10 @@ export function ClientsFrame({ segment, create, children }: Props): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const openTab = useOpenTab();
-  const options = clientsSegments.map((value) => ({ value, label: t(`places.${value === 'requests' ? 'requestsShort' : value}`) }));
+  const options = clientsSegments.map((value) => ({
+    value,
+    label: t(`places.${value === 'requests' ? 'requestsShort' : value}`),
+  }));
 
   return (
     <Screen
@@ -32,7 +35,12 @@ export function ClientsFrame({ segment, create, children }: Props): ReactNode {
       floating={!isWide && create && <IconButton variant="add" icon="add" {...create} />}
       toolbar={
         !isWide && (
-          <Segments label={t('places.clients')} options={options} value={segment} onChange={(next) => openTab('Clients', { segment: next })} />
+          <Segments
+            label={t('places.clients')}
+            options={options}
+            value={segment}
+            onChange={(next) => openTab('Clients', { segment: next })}
+          />
         )
       }
     >

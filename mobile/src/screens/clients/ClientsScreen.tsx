@@ -6,7 +6,12 @@ import { RequestsList } from '../requests/RequestsList';
 import { LinksList } from '../sharing/LinksList';
 import { SignaturesList } from '../signatures/SignaturesList';
 
-const lists = { galleries: GalleriesList, links: LinksList, requests: RequestsList, signatures: SignaturesList };
+const lists = {
+  galleries: GalleriesList,
+  links: LinksList,
+  requests: RequestsList,
+  signatures: SignaturesList,
+};
 
 export function ClientsScreen({ route }: ScreenProps<TabParams['Clients']>): ReactNode {
   const List = lists[toSegment(route.params?.segment)];

@@ -27,7 +27,11 @@ export function Paywall({ billing }: { billing: Billing }): ReactNode {
       {chosen || products.isPending ? (
         <PriceOptions products={products.data} chosen={chosen} onChoose={setChosenId} />
       ) : (
-        <Banner tone="warning" message={t('noPrices')} action={{ label: t('common:tryAgain'), onPress: products.refetch }} />
+        <Banner
+          tone="warning"
+          message={t('noPrices')}
+          action={{ label: t('common:tryAgain'), onPress: products.refetch }}
+        />
       )}
       {notice && <Banner tone={notice.isFailure ? 'danger' : 'accent'} message={notice.message} />}
       {chosen && (
@@ -39,11 +43,22 @@ export function Paywall({ billing }: { billing: Billing }): ReactNode {
             onPress={() => start({ kind: 'buy', productId: chosen.id })}
           />
           <Text variant="detail" color="faint" align="center">
-            {t('renewal', { price: chosen.price, per: t(`per.${chosen.period}`), store: t(`stores.${billing.store}`) })}
+            {t('renewal', {
+              price: chosen.price,
+              per: t(`per.${chosen.period}`),
+              store: t(`stores.${billing.store}`),
+            })}
           </Text>
         </>
       )}
-      <Button small variant="plain" label={t('restore')} busy={underWay === 'restore'} disabled={underWay === 'buy'} onPress={() => start({ kind: 'restore' })} />
+      <Button
+        small
+        variant="plain"
+        label={t('restore')}
+        busy={underWay === 'restore'}
+        disabled={underWay === 'buy'}
+        onPress={() => start({ kind: 'restore' })}
+      />
     </Stack>
   );
 }

@@ -24,9 +24,17 @@ const MANAGE_URLS: Record<StoreName, string> = {
   google: 'https://play.google.com/store/account/subscriptions',
 };
 
-function describe({ active, renews, activeUntil, store }: NonNullable<Standing['subscription']>): string {
+function describe({
+  active,
+  renews,
+  activeUntil,
+  store,
+}: NonNullable<Standing['subscription']>): string {
   const future = renews ? 'renews' : 'ends';
-  return i18n.t(`plan:standing.${active ? future : 'ended'}`, { date: formatDate(activeUntil), store: i18n.t(`plan:stores.${store}`) });
+  return i18n.t(`plan:standing.${active ? future : 'ended'}`, {
+    date: formatDate(activeUntil),
+    store: i18n.t(`plan:stores.${store}`),
+  });
 }
 
 export function PlanScreen(): ReactNode {
@@ -39,10 +47,20 @@ export function PlanScreen(): ReactNode {
       <OfflineBanner />
       <ProCard message={subscription ? describe(subscription) : t('pitch')} />
       {!isPro && billing && <Paywall billing={billing} />}
-      {!isPro && !billing && <Banner icon="phone-portrait-outline" title={t('onPhone.title')} message={t('onPhone.message')} />}
+      {!isPro && !billing && (
+        <Banner
+          icon="phone-portrait-outline"
+          title={t('onPhone.title')}
+          message={t('onPhone.message')}
+        />
+      )}
       <PlanSummary />
       {isPro && subscription && (
-        <Button variant="secondary" label={t('manage')} onPress={() => Linking.openURL(MANAGE_URLS[subscription.store]).catch(toast.error)} />
+        <Button
+          variant="secondary"
+          label={t('manage')}
+          onPress={() => Linking.openURL(MANAGE_URLS[subscription.store]).catch(toast.error)}
+        />
       )}
       <Stack row center gap="xl">
         <SmallPrint topic="terms" />

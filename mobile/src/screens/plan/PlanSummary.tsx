@@ -29,11 +29,20 @@ export function PlanSummary({ onPress }: { onPress?(): void }): ReactNode {
   const deletedBytes = useDeletedBytes();
   return (
     <Group>
-      <SettingRow icon="sparkles-outline" label={t('title')} value={t(`names.${plan}`)} onPress={onPress} />
+      <SettingRow
+        icon="sparkles-outline"
+        label={t('title')}
+        value={t(`names.${plan}`)}
+        onPress={onPress}
+      />
       <Divider />
       <Stack gap="sm" style={styles.storage}>
         <StorageMeter />
-        {deletedBytes > 0 && <Text variant="detail" color="faint">{t('storage.deleted', { size: formatBytes(deletedBytes) })}</Text>}
+        {deletedBytes > 0 && (
+          <Text variant="detail" color="faint">
+            {t('storage.deleted', { size: formatBytes(deletedBytes) })}
+          </Text>
+        )}
       </Stack>
     </Group>
   );

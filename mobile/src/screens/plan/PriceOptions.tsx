@@ -24,13 +24,26 @@ export function PriceOptions({ products, chosen, onChoose }: Props): ReactNode {
       {products.map(({ id, period, price }) => {
         const isChosen = id === chosen?.id;
         return (
-          <Touchable key={id} role="radio" aria-checked={isChosen} haptic="selection" onPress={() => onChoose(id)} style={[styles.option, isChosen && styles.chosen]}>
+          <Touchable
+            key={id}
+            role="radio"
+            aria-checked={isChosen}
+            haptic="selection"
+            onPress={() => onChoose(id)}
+            style={[styles.option, isChosen && styles.chosen]}
+          >
             <Stack row style={styles.heading}>
               <Text variant="rowTitle">{t(`periods.${period}`)}</Text>
-              <Icon name={isChosen ? 'checkmark-circle' : 'ellipse-outline'} color={isChosen ? 'accent' : 'faint'} />
+              <Icon
+                name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
+                color={isChosen ? 'accent' : 'faint'}
+              />
             </Stack>
             <Text variant="section">
-              {price} <Text variant="detail" color="faint">{t(`per.${period}`)}</Text>
+              {price}{' '}
+              <Text variant="detail" color="faint">
+                {t(`per.${period}`)}
+              </Text>
             </Text>
           </Touchable>
         );

@@ -12,13 +12,23 @@ import { radius, space, ThemeContext, themes } from '../../theme';
 
 const cyanotype = [themes.light.colors.accent, themes.dark.colors.onAccent] as const;
 
-function Benefit({ icon, title, detail }: { icon: IconName; title: string; detail: string }): ReactNode {
+function Benefit({
+  icon,
+  title,
+  detail,
+}: {
+  icon: IconName;
+  title: string;
+  detail: string;
+}): ReactNode {
   return (
     <Stack row>
       <IconTile icon={icon} />
       <Stack grow gap="xxs">
         <Text variant="rowTitle">{title}</Text>
-        <Text variant="detail" color="accent">{detail}</Text>
+        <Text variant="detail" color="accent">
+          {detail}
+        </Text>
       </Stack>
     </Stack>
   );
@@ -27,18 +37,38 @@ function Benefit({ icon, title, detail }: { icon: IconName; title: string; detai
 export function ProCard({ message }: { message: string }): ReactNode {
   const { t } = useTranslation('plan');
   const { free, pro } = PLAN_LIMITS;
-  const sized = (key: 'storage' | 'files' | 'onFree', bytes: number): string => t(`benefits.${key}`, { size: formatBytes(bytes) });
+  const sized = (key: 'storage' | 'files' | 'onFree', bytes: number): string =>
+    t(`benefits.${key}`, { size: formatBytes(bytes) });
   return (
     <ThemeContext value={themes.dark}>
-      <LinearGradient colors={cyanotype} start={{ x: 0.2, y: 0 }} end={{ x: 0.8, y: 1 }} style={styles.card}>
+      <LinearGradient
+        colors={cyanotype}
+        start={{ x: 0.2, y: 0 }}
+        end={{ x: 0.8, y: 1 }}
+        style={styles.card}
+      >
         <Stack gap="xs">
-          <Text role="heading" aria-level={2} variant="title">{t('product')}</Text>
+          <Text role="heading" aria-level={2} variant="title">
+            {t('product')}
+          </Text>
           <Text>{message}</Text>
         </Stack>
         <Stack>
-          <Benefit icon="albums-outline" title={sized('storage', pro.storageBytes)} detail={sized('onFree', free.storageBytes)} />
-          <Benefit icon="film-outline" title={sized('files', pro.fileBytes)} detail={sized('onFree', free.fileBytes)} />
-          <Benefit icon="color-palette-outline" title={t('benefits.brand')} detail={t('benefits.brandDetail')} />
+          <Benefit
+            icon="albums-outline"
+            title={sized('storage', pro.storageBytes)}
+            detail={sized('onFree', free.storageBytes)}
+          />
+          <Benefit
+            icon="film-outline"
+            title={sized('files', pro.fileBytes)}
+            detail={sized('onFree', free.fileBytes)}
+          />
+          <Benefit
+            icon="color-palette-outline"
+            title={t('benefits.brand')}
+            detail={t('benefits.brandDetail')}
+          />
         </Stack>
       </LinearGradient>
     </ThemeContext>

@@ -13,7 +13,9 @@ export function SmallPrint({ topic }: { topic: 'terms' | 'privacy' }): ReactNode
       <TextButton small label={title} onPress={() => setOpen(true)} />
       <Sheet title={title} visible={isOpen} onClose={() => setOpen(false)}>
         {t(`${topic}.text`, { returnObjects: true }).map((paragraph) => (
-          <Text key={paragraph} color="muted">{paragraph}</Text>
+          <Text key={paragraph} color="muted">
+            {paragraph}
+          </Text>
         ))}
       </Sheet>
     </>

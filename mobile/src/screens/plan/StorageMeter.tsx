@@ -39,10 +39,20 @@ export function StorageMeter({ compact }: { compact?: boolean }): ReactNode {
             <Text variant="body">{t('storage.label')}</Text>
           </Stack>
         )}
-        <Text variant={compact ? 'detail' : 'row'} color="faint">{t('storage.used', formatShare(storageUsed, limit))}</Text>
+        <Text variant={compact ? 'detail' : 'row'} color="faint">
+          {t('storage.used', formatShare(storageUsed, limit))}
+        </Text>
       </Stack>
-      <ProgressBar label={t('storage.label')} value={storageUsed > 0 ? Math.max(share, 0.015) : 0} tone={toneOf(share)} />
-      {!compact && share >= 1 && <Text variant="detail" color="danger">{t('storage.full')}</Text>}
+      <ProgressBar
+        label={t('storage.label')}
+        value={storageUsed > 0 ? Math.max(share, 0.015) : 0}
+        tone={toneOf(share)}
+      />
+      {!compact && share >= 1 && (
+        <Text variant="detail" color="danger">
+          {t('storage.full')}
+        </Text>
+      )}
     </Stack>
   );
 }

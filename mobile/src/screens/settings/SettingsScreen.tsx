@@ -20,11 +20,12 @@ import { AppearanceRow } from './AppearanceRow';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
-const navigation = useAppNavigation();
+  const navigation = useAppNavigation();
   return (
     <Page large title={t('title')}>
       <StartOverAlert />
-      <ProfileCard /><PlanSummary onPress={() => navigation.navigate('Plan')} />
+      <ProfileCard />
+      <PlanSummary onPress={() => navigation.navigate('Plan')} />
       <Field label={t('studio')}>
         <Group>
           <BrandSettingsRow />

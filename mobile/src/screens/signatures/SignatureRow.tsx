@@ -21,7 +21,8 @@ export function SignatureRow({ request }: { request: SignatureRequest }): ReactN
     const all = signers.length;
     const signed = signers.filter(({ status }) => status === 'signed').length;
     const viewedAt = Math.max(...signers.map((signer) => signer.viewedAt ?? 0));
-    if (signed === all - 1 && awaitsCountersignature(request, userId, now)) return t('list.yourTurn');
+    if (signed === all - 1 && awaitsCountersignature(request, userId, now))
+      return t('list.yourTurn');
     if (signed > 0) return t('list.signedOf', { signed, all });
     return viewedAt > 0 ? t('list.viewed', { when: formatAgo(viewedAt) }) : who;
   }

@@ -6,7 +6,11 @@ import { Pending } from '../../components/feedback/Pending';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAttempt } from '../../state/library/useAttempt';
-import { maySign, useRefreshSignatures, useSignatureRequests } from '../../state/signatures/requests';
+import {
+  maySign,
+  useRefreshSignatures,
+  useSignatureRequests,
+} from '../../state/signatures/requests';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { ClientsFrame } from '../clients/ClientsFrame';
 import { SignatureRow } from './SignatureRow';
@@ -23,7 +27,12 @@ export function SignaturesList(): ReactNode {
   const start = (): void => attempt(() => navigation.navigate('NewSignature'));
   const create = maySign(useWorkspace()) ? { label: t('create'), onPress: start } : undefined;
   const empty = create ? (
-    <EmptyState icon="create-outline" title={t('empty')} message={t('emptyDetail')} action={create} />
+    <EmptyState
+      icon="create-outline"
+      title={t('empty')}
+      message={t('emptyDetail')}
+      action={create}
+    />
   ) : (
     <EmptyState icon="lock-closed-outline" title={t('viewer')} message={t('viewerDetail')} />
   );

@@ -17,7 +17,11 @@ import { useRefreshSignatures } from '../../state/signatures/requests';
 import { useTemplates } from '../../state/signatures/templates';
 import { space } from '../../theme';
 
-function TemplateRow({ template: { id, title, document, fields } }: { template: Template }): ReactNode {
+function TemplateRow({
+  template: { id, title, document, fields },
+}: {
+  template: Template;
+}): ReactNode {
   const { t } = useTranslation('signatures');
   const { api } = useAccount();
   const navigation = useAppNavigation();
@@ -26,7 +30,8 @@ function TemplateRow({ template: { id, title, document, fields } }: { template: 
 
   async function remove(): Promise<void> {
     const question = { title: t('templates.removeTitle'), message: t('templates.removeMessage') };
-    if (!(await confirm({ ...question, confirmLabel: t('templates.remove'), destructive: true }))) return;
+    if (!(await confirm({ ...question, confirmLabel: t('templates.remove'), destructive: true })))
+      return;
     await api.call(deleteSignatureTemplate, { params: { id } });
     await refresh();
   }
@@ -36,13 +41,23 @@ function TemplateRow({ template: { id, title, document, fields } }: { template: 
       icon="copy-outline"
       tone="muted"
       title={title}
-      subtitle={joinFacts(t('pages', { count: document.pageCount }), fields.length > 0 && t('fields.count', { count: fields.length }))}
+      subtitle={joinFacts(
+        t('pages', { count: document.pageCount }),
+        fields.length > 0 && t('fields.count', { count: fields.length }),
+      )}
       aria-label={t('templates.use', { title })}
       onPress={() => attempt(() => navigation.navigate('NewSignature', { templateId: id }))}
       action={
         <MenuButton
           label={t('templates.menu', { title })}
-          items={[{ label: t('templates.remove'), icon: 'trash-outline', destructive: true, onSelect: () => attempt(remove) }]}
+          items={[
+            {
+              label: t('templates.remove'),
+              icon: 'trash-outline',
+              destructive: true,
+              onSelect: () => attempt(remove),
+            },
+          ]}
         />
       }
     />
@@ -57,7 +72,9 @@ export function Templates({ aboveRequests }: { aboveRequests: boolean }): ReactN
     <Stack gap="xl" style={styles.templates}>
       <Section title={t('templates.title')}>
         <Group>
-          {templates.map((template) => <TemplateRow key={template.id} template={template} />)}
+          {templates.map((template) => (
+            <TemplateRow key={template.id} template={template} />
+          ))}
         </Group>
       </Section>
       {aboveRequests && <Section title={t('list.requests')} />}

@@ -47,6 +47,6 @@ export interface Views {
   DatePicker: ComponentType<DatePickerProps>;
   WebView: ComponentType<WebViewProps>;
   Blurhash: ComponentType<BlurhashProps>;
-/** Draws its children above any open sheet. */
-TopLayer: ComponentType<{ children: ReactNode }>;
+  /** Draws its children above any open sheet. */
+  TopLayer: ComponentType<{ children: ReactNode }>;
 }

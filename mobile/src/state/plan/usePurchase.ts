@@ -48,7 +48,11 @@ export function usePurchase(billing: Billing, onPro: () => void): Purchasing {
 
   function describe(): Purchasing['notice'] {
     if (isApiError(error)) return { message: error.message, isFailure: true };
-    if (error) return { message: i18n.t(variables.kind === 'buy' ? 'plan:failed' : 'plan:restoreFailed'), isFailure: true };
+    if (error)
+      return {
+        message: i18n.t(variables.kind === 'buy' ? 'plan:failed' : 'plan:restoreFailed'),
+        isFailure: true,
+      };
     if (!data || data === 'pro' || data === 'cancelled') return undefined;
     return { message: i18n.t(`plan:${data}`), isFailure: false };
   }

@@ -11,7 +11,10 @@ const KEY = 'subscription';
 export function useSubscription(): Standing['subscription'] | undefined {
   const { api } = useAccount();
   const { plan } = useProfile();
-  return useQuery({ queryKey: [KEY, plan], queryFn: ({ signal }) => api.call(getSubscription, { signal }) }).data?.subscription;
+  return useQuery({
+    queryKey: [KEY, plan],
+    queryFn: ({ signal }) => api.call(getSubscription, { signal }),
+  }).data?.subscription;
 }
 
 /** Hands a purchase to the server, and only then lets the store forget it. True if Pro is on. */
@@ -22,7 +25,9 @@ export function useClaimPurchase(): (purchase: Purchase) => Promise<boolean> {
   const refreshProfile = useRefreshProfile();
   return useCallback(
     async (purchase) => {
-      const { subscription } = await api.call(postPurchase, { body: { store: purchase.store, proof: purchase.proof } });
+      const { subscription } = await api.call(postPurchase, {
+        body: { store: purchase.store, proof: purchase.proof },
+      });
       await billing?.finish(purchase);
       await Promise.all([refreshProfile(), queryClient.invalidateQueries({ queryKey: [KEY] })]);
       return subscription?.active ?? false;

@@ -5,7 +5,12 @@ import { readDocument } from '@glassine/core/signatures/documents';
 import type { DraftDocument } from '@glassine/core/signatures/draft';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { readSignedPdf } from '@glassine/core/signatures/settle';
-import { skipToken, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
 
 /** A file never changes, and may be large, so it is fetched once and let go soon after. */
@@ -16,14 +21,23 @@ const pdfQuery = (fileId: string | undefined): UseQueryOptions<Bytes> => ({
 });
 
 /** The signed PDF once there is one, and until then the original. */
-export const latestPdfQuery = (account: Account, request: SignatureRequest): UseQueryOptions<Bytes> => ({
+export const latestPdfQuery = (
+  account: Account,
+  request: SignatureRequest,
+): UseQueryOptions<Bytes> => ({
   ...pdfQuery(request.signedFileId ?? request.document.fileId),
-  queryFn: () => (request.signedFileId ? readSignedPdf(account, request) : readDocument(account, request.document)),
+  queryFn: () =>
+    request.signedFileId
+      ? readSignedPdf(account, request)
+      : readDocument(account, request.document),
 });
 
-export const useLatestPdf = (request: SignatureRequest): UseQueryResult<Bytes> => useQuery(latestPdfQuery(useAccount(), request));
+export const useLatestPdf = (request: SignatureRequest): UseQueryResult<Bytes> =>
+  useQuery(latestPdfQuery(useAccount(), request));
 
-export function useDraftPdf(document: DraftDocument): Pick<UseQueryResult<Bytes>, 'data' | 'error' | 'refetch'> {
+export function useDraftPdf(
+  document: DraftDocument,
+): Pick<UseQueryResult<Bytes>, 'data' | 'error' | 'refetch'> {
   const account = useAccount();
   const stored = 'fileId' in document ? document : undefined;
   const { data, error, refetch } = useQuery({

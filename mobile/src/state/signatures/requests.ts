@@ -2,9 +2,19 @@ import { notFound } from '@glassine/core/api/errors';
 import { getSignatureRequest } from '@glassine/core/api/signatures';
 import type { Account } from '@glassine/core/accounts/account';
 import { isAtLeast } from '@glassine/core/rules/roles';
-import { loadRequests, openRequest, type SignatureRequest } from '@glassine/core/signatures/requests';
+import {
+  loadRequests,
+  openRequest,
+  type SignatureRequest,
+} from '@glassine/core/signatures/requests';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
-import { useQueries, useQuery, useQueryClient, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
 import { useWorkspace, useWorkspaceHub, useWorkspaces } from '../workspaces/useWorkspace';
 
@@ -13,12 +23,16 @@ export const SIGNATURES = 'signatures';
 
 export const maySign = ({ role }: Workspace): boolean => isAtLeast(role, 'editor');
 
-const listQuery = (account: Account, workspace: Workspace): UseQueryOptions<SignatureRequest[]> => ({
+const listQuery = (
+  account: Account,
+  workspace: Workspace,
+): UseQueryOptions<SignatureRequest[]> => ({
   queryKey: [SIGNATURES, 'list', workspace.id, workspace.role, workspace.keyring.keyVersion],
   queryFn: () => (maySign(workspace) ? loadRequests(account, workspace) : []),
 });
 
-export const useSignatureRequests = (): UseQueryResult<SignatureRequest[]> => useQuery(listQuery(useAccount(), useWorkspace()));
+export const useSignatureRequests = (): UseQueryResult<SignatureRequest[]> =>
+  useQuery(listQuery(useAccount(), useWorkspace()));
 
 /** From every workspace, as far as they have loaded. */
 export function useEverySignatureRequest(): SignatureRequest[] {

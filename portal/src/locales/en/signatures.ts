@@ -47,12 +47,14 @@ export const signatures = {
     consentDetail: (sender: string) =>
       `It counts as my handwritten signature, for this document only. I can ask ${sender} for paper instead, or decline.`,
     consentNeeded: 'Tick the box to agree to sign electronically.',
-    recorded: 'Your email address, IP address, browser and the time go on the certificate that everyone who signs receives.',
+    recorded:
+      'Your email address, IP address, browser and the time go on the certificate that everyone who signs receives.',
     submit: 'Sign document',
   },
   decline: {
     title: 'Decline to sign?',
-    body: (sender: string) => `This ends the request for everyone, and ${sender} is told. It can’t be undone.`,
+    body: (sender: string) =>
+      `This ends the request for everyone, and ${sender} is told. It can’t be undone.`,
     reason: 'Reason (optional)',
     reasonHint: 'Encrypted, like the document.',
     submit: 'Decline to sign',
@@ -63,17 +65,36 @@ export const signatures = {
     carryOn: 'Carry on as the signer',
   },
   outcome: {
-    signed: { title: 'Signed', body: (title: string) => `“${title}” is complete. Keep a copy for your records.` },
+    signed: {
+      title: 'Signed',
+      body: (title: string) => `“${title}” is complete. Keep a copy for your records.`,
+    },
     waiting: {
       title: 'You have signed',
       body: (others: number) =>
         `${others === 1 ? 'One more person has' : `${others} more people have`} yet to sign. We’ll email you when your signed copy is ready at this link.`,
     },
-    declined: { title: 'You declined to sign', body: (sender: string) => `${sender} has been told.` },
-    declinedByAnother: { title: 'This request has ended', body: 'Another signer declined, so it can’t be completed.' },
-    expired: { title: 'This request has expired', body: (sender: string) => `Ask ${sender} to send it again.` },
-    cancelled: { title: 'This request was cancelled', body: (sender: string) => `${sender} no longer needs your signature on it.` },
-    invalid: { title: 'This request has ended', body: (sender: string) => `A signature did not pass the sender’s check. Ask ${sender} to send it again.` },
+    declined: {
+      title: 'You declined to sign',
+      body: (sender: string) => `${sender} has been told.`,
+    },
+    declinedByAnother: {
+      title: 'This request has ended',
+      body: 'Another signer declined, so it can’t be completed.',
+    },
+    expired: {
+      title: 'This request has expired',
+      body: (sender: string) => `Ask ${sender} to send it again.`,
+    },
+    cancelled: {
+      title: 'This request was cancelled',
+      body: (sender: string) => `${sender} no longer needs your signature on it.`,
+    },
+    invalid: {
+      title: 'This request has ended',
+      body: (sender: string) =>
+        `A signature did not pass the sender’s check. Ask ${sender} to send it again.`,
+    },
     verify: 'Check a signed PDF',
   },
   verify: {
@@ -83,7 +104,10 @@ export const signatures = {
     choose: 'Choose a PDF',
     another: 'Check another PDF',
     downloadAsSigned: 'Download it as it was signed',
-    genuine: { title: 'This is the signed document', body: 'Nothing in it has changed since it was signed.' },
+    genuine: {
+      title: 'This is the signed document',
+      body: 'Nothing in it has changed since it was signed.',
+    },
     altered: {
       title: 'This PDF has been changed',
       body: 'The signatures inside it are real, but it is not the file that was signed. Don’t rely on its pages.',

@@ -22,12 +22,18 @@ const transaction = z.object({
   signedDate: z.number(),
 });
 
-const renewal = z.object({ autoRenewStatus: z.number(), gracePeriodExpiresDate: z.number().default(0) });
+const renewal = z.object({
+  autoRenewStatus: z.number(),
+  gracePeriodExpiresDate: z.number().default(0),
+});
 
 const envelope = z.object({ signedPayload: z.string().catch('') });
 
 const notification = z.object({
-  data: z.object({ signedTransactionInfo: z.string(), signedRenewalInfo: z.string() }).partial().optional(),
+  data: z
+    .object({ signedTransactionInfo: z.string(), signedRenewalInfo: z.string() })
+    .partial()
+    .optional(),
 });
 
 export function createAppStore({ root, bundleId, acceptSandbox }: Options): Store {

@@ -21,17 +21,25 @@ const isValidAt = ({ validFrom, validTo }: X509Certificate, time: number): boole
 
 async function verify(jws: string, root: X509Certificate): Promise<unknown> {
   const { x5c = [] } = decodeProtectedHeader(jws);
-  const [signer, issuer] = x5c.slice(0, 2).map((der) => new X509Certificate(Buffer.from(der, 'base64')));
+  const [signer, issuer] = x5c
+    .slice(0, 2)
+    .map((der) => new X509Certificate(Buffer.from(der, 'base64')));
   if (!signer || !issuer || !isIssuedBy(issuer, root) || !isIssuedBy(signer, issuer)) return null;
   if (!isMarked(signer, STORE_SIGNER_MARK) || !isMarked(issuer, STORE_ISSUER_MARK)) return null;
 
   const { payload } = await compactVerify(jws, signer.publicKey, { algorithms: ['ES256'] });
   const content = dated.parse(JSON.parse(Buffer.from(payload).toString()));
-  return [signer, issuer, root].every((link) => isValidAt(link, content.signedDate)) ? content : null;
+  return [signer, issuer, root].every((link) => isValidAt(link, content.signedDate))
+    ? content
+    : null;
 }
 
 /** Reads what the App Store signed, trusting only the root that the operator supplied. */
-export async function readSigned<Content>(jws: string, root: X509Certificate, schema: z.ZodType<Content>): Promise<Content> {
+export async function readSigned<Content>(
+  jws: string,
+  root: X509Certificate,
+  schema: z.ZodType<Content>,
+): Promise<Content> {
   const parsed = schema.safeParse(await verify(jws, root).catch(() => null));
   if (!parsed.success) throw unverified();
   return parsed.data;

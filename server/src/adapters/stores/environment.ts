@@ -33,7 +33,10 @@ export function openStores(config: StoresConfig): Stores {
     stores.google = createPlayStore({
       apiUrl: 'https://androidpublisher.googleapis.com',
       packageName: config.APP_ID,
-      accessToken: createAccessTokens(config.PLAY_ACCOUNT_FILE, 'https://www.googleapis.com/auth/androidpublisher'),
+      accessToken: createAccessTokens(
+        config.PLAY_ACCOUNT_FILE,
+        'https://www.googleapis.com/auth/androidpublisher',
+      ),
       notifier: {
         email: config.PLAY_ACCOUNT_FILE.client_email,
         audience: `${config.PUBLIC_URL}/stores/google/notifications`,

@@ -31,7 +31,9 @@ const subscription = z.object({
   acknowledgementState: z.string().optional(),
   startTime: moment,
   linkedPurchaseToken: z.string().optional(),
-  externalAccountIdentifiers: z.object({ obfuscatedExternalAccountId: z.string().optional() }).optional(),
+  externalAccountIdentifiers: z
+    .object({ obfuscatedExternalAccountId: z.string().optional() })
+    .optional(),
   lineItems: z.tuple([lineItem], lineItem),
 });
 
@@ -42,7 +44,12 @@ const delivery = z.object({
     data: z
       .string()
       .transform((data) => parseJson(Buffer.from(data, 'base64').toString()))
-      .pipe(z.object({ subscriptionNotification: aboutPurchase, voidedPurchaseNotification: aboutPurchase })),
+      .pipe(
+        z.object({
+          subscriptionNotification: aboutPurchase,
+          voidedPurchaseNotification: aboutPurchase,
+        }),
+      ),
   }),
 });
 
@@ -51,7 +58,10 @@ function unavailable(cause: unknown): ApiError {
   return Object.assign(new ApiError(503, 'store_unavailable', message), { cause });
 }
 
-async function isFromNotifier({ email, audience, keys }: Options['notifier'], authorization = ''): Promise<boolean> {
+async function isFromNotifier(
+  { email, audience, keys }: Options['notifier'],
+  authorization = '',
+): Promise<boolean> {
   const verified = await jwtVerify(authorization.replace(/^Bearer /, ''), keys, {
     algorithms: ['RS256'],
     issuer: ['https://accounts.google.com', 'accounts.google.com'],
@@ -60,15 +70,24 @@ async function isFromNotifier({ email, audience, keys }: Options['notifier'], au
   return verified?.payload.email === email && verified.payload.email_verified === true;
 }
 
-export function createPlayStore({ apiUrl, packageName, accessToken, notifier, clock }: Options): Store {
+export function createPlayStore({
+  apiUrl,
+  packageName,
+  accessToken,
+  notifier,
+  clock,
+}: Options): Store {
   /** Null when Play does not know the token. */
   async function call(method: 'GET' | 'POST', path: string): Promise<string | null> {
     try {
-      const response = await fetch(`${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases/${path}`, {
-        method,
-        headers: { authorization: `Bearer ${await accessToken()}` },
-        signal: AbortSignal.timeout(10 * SECOND),
-      });
+      const response = await fetch(
+        `${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases/${path}`,
+        {
+          method,
+          headers: { authorization: `Bearer ${await accessToken()}` },
+          signal: AbortSignal.timeout(10 * SECOND),
+        },
+      );
       const text = await response.text();
       if (response.ok) return text;
       if (UNKNOWN_TOKEN.includes(response.status)) return null;

@@ -9,7 +9,9 @@ export const subscriptions = pgTable(
     source: text({ enum: STORES }).notNull(),
     /** Apple's original transaction id or Play's purchase token, which renewals keep. */
     storeId: text().notNull(),
-    userId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     entitlement: text().notNull().default('pro'),
     activeUntil: instant().notNull(),
     renews: boolean().notNull(),

@@ -9,7 +9,11 @@ import { useNewGallery } from '../../../state/galleries/useNewGallery';
 import { useAttempt } from '../../../state/library/useAttempt';
 import { useShare } from '../../../state/sharing/useShare';
 import { useCopyToWorkspace } from '../../../state/team/useCopyToWorkspace';
-import { useOpenWorkspace, useWorkspace, useWorkspaces } from '../../../state/workspaces/useWorkspace';
+import {
+  useOpenWorkspace,
+  useWorkspace,
+  useWorkspaces,
+} from '../../../state/workspaces/useWorkspace';
 import { askToRename, deleteWithUndo } from './organise';
 
 const ICONS = {

@@ -13,7 +13,13 @@ import { PdfCover } from '../pdf/PdfCover';
 
 const COVER_HEIGHT = 132;
 
-export function ChosenDocument({ document, onReplace }: { document: DraftDocument; onReplace(): void }): ReactNode {
+export function ChosenDocument({
+  document,
+  onReplace,
+}: {
+  document: DraftDocument;
+  onReplace(): void;
+}): ReactNode {
   const { t } = useTranslation('signatures');
   const { name, pageCount, sizeBytes, hasSeal } = document;
   const { data: bytes } = useDraftPdf(document);
@@ -26,7 +32,14 @@ export function ChosenDocument({ document, onReplace }: { document: DraftDocumen
         </Text>
         <TextButton small label={t('form.replace')} onPress={onReplace} />
       </Stack>
-      {hasSeal && <Banner tone="warning" icon="ribbon-outline" title={t('form.sealed')} message={t('form.sealedDetail')} />}
+      {hasSeal && (
+        <Banner
+          tone="warning"
+          icon="ribbon-outline"
+          title={t('form.sealed')}
+          message={t('form.sealedDetail')}
+        />
+      )}
     </Stack>
   );
 }

@@ -29,7 +29,11 @@ export function DocumentChooser({ workspaceId, onChoose }: Props): ReactNode {
   const account = useAccount();
   const { uploader } = useServices();
   const [isBrowsing, setBrowsing] = useState(false);
-  const reading = useMutation({ mutationFn: (read: () => Promise<PickedDocument>) => read(), onSuccess: (document) => onChoose(document), gcTime: 0 });
+  const reading = useMutation({
+    mutationFn: (read: () => Promise<PickedDocument>) => read(),
+    onSuccess: (document) => onChoose(document),
+    gcTime: 0,
+  });
 
   async function pickFromDevice(): Promise<void> {
     const picked = await uploader.pick('files');
@@ -41,12 +45,27 @@ export function DocumentChooser({ workspaceId, onChoose }: Props): ReactNode {
 
   return (
     <>
-      {reading.error && <Banner tone="danger" icon="alert-circle-outline" message={errorMessage(reading.error)} />}
+      {reading.error && (
+        <Banner tone="danger" icon="alert-circle-outline" message={errorMessage(reading.error)} />
+      )}
       <Card>
-        <EmptyState icon="document-text-outline" title={t('document')} message={t('documentDetail', { size: formatBytes(MAX_DOCUMENT_BYTES) })}>
+        <EmptyState
+          icon="document-text-outline"
+          title={t('document')}
+          message={t('documentDetail', { size: formatBytes(MAX_DOCUMENT_BYTES) })}
+        >
           <Stack gap="sm" style={styles.ways}>
-            <Button label={t(reading.isPending ? 'reading' : 'choose')} busy={reading.isPending} onPress={() => void pickFromDevice().catch(toast.error)} />
-            <Button variant="plain" label={t('fromLibrary')} disabled={reading.isPending} onPress={() => setBrowsing(true)} />
+            <Button
+              label={t(reading.isPending ? 'reading' : 'choose')}
+              busy={reading.isPending}
+              onPress={() => void pickFromDevice().catch(toast.error)}
+            />
+            <Button
+              variant="plain"
+              label={t('fromLibrary')}
+              disabled={reading.isPending}
+              onPress={() => setBrowsing(true)}
+            />
           </Stack>
         </EmptyState>
       </Card>

@@ -1,6 +1,12 @@
 import { newId } from '@glassine/core/crypto/random';
 import type { DraftDetails, DraftDocument } from '@glassine/core/signatures/draft';
-import { placeField, SENDER_SEAT, type Field, type FieldKind, type Spot } from '@glassine/core/signing/fields';
+import {
+  placeField,
+  SENDER_SEAT,
+  type Field,
+  type FieldKind,
+  type Spot,
+} from '@glassine/core/signing/fields';
 import type { FieldMark, FromFrame } from '@glassine/core/signing/frameMessages';
 import { MAX_FIELDS } from '@glassine/core/signing/limits';
 import { useRef, useState, type ReactNode } from 'react';
@@ -39,10 +45,14 @@ export function FieldEditor({ document, details, fields, onChange, onDone }: Pro
   const [selectedId, select] = useState<string | null>(null);
 
   const seats = [
-    ...details.signers.map(({ email }, value) => ({ value, label: email.trim() || t('fields.signer', { number: value + 1 }) })),
+    ...details.signers.map(({ email }, value) => ({
+      value,
+      label: email.trim() || t('fields.signer', { number: value + 1 }),
+    })),
     ...(details.countersign ? [{ value: SENDER_SEAT, label: t('you') }] : []),
   ];
-  const replace = (field: Field): void => onChange(fields.map((each) => (each.id === field.id ? field : each)));
+  const replace = (field: Field): void =>
+    onChange(fields.map((each) => (each.id === field.id ? field : each)));
   const remove = (id: string): void => onChange(fields.filter((field) => field.id !== id));
 
   function markOf(field: Field): FieldMark {
@@ -83,20 +93,33 @@ export function FieldEditor({ document, details, fields, onChange, onDone }: Pro
       actions={<Button small label={t('common:done')} onPress={onDone} />}
       toolbar={
         seats.length > 1 && (
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.seats}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.seats}
+          >
             <Chips label={t('fields.whose')} options={seats} value={seat} onChange={chooseSeat} />
           </ScrollView>
         )
       }
       footer={
         <>
-          <FieldSettings field={fields.find(({ id }) => id === selectedId)} onChange={replace} onRemove={remove} />
+          <FieldSettings
+            field={fields.find(({ id }) => id === selectedId)}
+            onChange={replace}
+            onRemove={remove}
+          />
           <FieldPalette disabled={!isShown} onAdd={add} />
         </>
       }
     >
       <PdfStage query={pdf}>
-        <PdfView bytes={pdf.data} label={document.name} view={{ mode: 'pages', label: document.name, marks: fields.map(markOf), selectedId }} onEvent={onEvent} />
+        <PdfView
+          bytes={pdf.data}
+          label={document.name}
+          view={{ mode: 'pages', label: document.name, marks: fields.map(markOf), selectedId }}
+          onEvent={onEvent}
+        />
       </PdfStage>
     </Screen>
   );

@@ -17,14 +17,30 @@ const ICONS: Record<FieldKind, IconName> = {
   checkbox: 'checkbox-outline',
 };
 
-export function FieldPalette({ disabled, onAdd }: { disabled: boolean; onAdd(kind: FieldKind): void }): ReactNode {
+export function FieldPalette({
+  disabled,
+  onAdd,
+}: {
+  disabled: boolean;
+  onAdd(kind: FieldKind): void;
+}): ReactNode {
   const { t } = useTranslation('signatures');
   return (
     <Group style={styles.palette}>
       {FIELD_KINDS.map((kind) => (
-        <Touchable key={kind} aria-label={t('fields.add', { kind: t(`kinds.${kind}`) })} feedback="tint" haptic="light" disabled={disabled} onPress={() => onAdd(kind)} style={styles.kind}>
+        <Touchable
+          key={kind}
+          aria-label={t('fields.add', { kind: t(`kinds.${kind}`) })}
+          feedback="tint"
+          haptic="light"
+          disabled={disabled}
+          onPress={() => onAdd(kind)}
+          style={styles.kind}
+        >
           <Icon name={ICONS[kind]} color="accent" />
-          <Text variant="tab" maxFontSizeMultiplier={1.3}>{t(`kinds.${kind}`)}</Text>
+          <Text variant="tab" maxFontSizeMultiplier={1.3}>
+            {t(`kinds.${kind}`)}
+          </Text>
         </Touchable>
       ))}
     </Group>
@@ -33,5 +49,12 @@ export function FieldPalette({ disabled, onAdd }: { disabled: boolean; onAdd(kin
 
 const styles = StyleSheet.create({
   palette: { flexDirection: 'row', flexWrap: 'wrap' },
-  kind: { flexGrow: 1, minWidth: size.touch, alignItems: 'center', gap: space.xs, paddingVertical: space.md, outlineOffset: -space.xs },
+  kind: {
+    flexGrow: 1,
+    minWidth: size.touch,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.md,
+    outlineOffset: -space.xs,
+  },
 });

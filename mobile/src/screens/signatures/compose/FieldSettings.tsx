@@ -36,7 +36,9 @@ export function FieldSettings({ field, onChange, onRemove }: Props): ReactNode {
   if (!field) {
     return (
       <Stack center style={styles.bar}>
-        <Text variant="detail" color="faint" align="center">{t('fields.help')}</Text>
+        <Text variant="detail" color="faint" align="center">
+          {t('fields.help')}
+        </Text>
       </Stack>
     );
   }
@@ -46,13 +48,26 @@ export function FieldSettings({ field, onChange, onRemove }: Props): ReactNode {
         {fillsItself(field.kind) ? (
           <Text color="muted">{t('fields.automatic')}</Text>
         ) : (
-          <Checkbox label={t('fields.required')} value={field.required} onChange={(required) => onChange({ ...field, required })} />
+          <Checkbox
+            label={t('fields.required')}
+            value={field.required}
+            onChange={(required) => onChange({ ...field, required })}
+          />
         )}
       </Stack>
       {(field.kind === 'text' || field.kind === 'checkbox') && (
-        <Button small variant="secondary" label={t('fields.label')} onPress={() => void relabel(field)} />
+        <Button
+          small
+          variant="secondary"
+          label={t('fields.label')}
+          onPress={() => void relabel(field)}
+        />
       )}
-      <IconButton icon="trash-outline" label={t('fields.remove')} onPress={() => onRemove(field.id)} />
+      <IconButton
+        icon="trash-outline"
+        label={t('fields.remove')}
+        onPress={() => onRemove(field.id)}
+      />
     </Stack>
   );
 }

@@ -1,4 +1,10 @@
-import { draftDetails, titleFrom, withoutSeat, type DraftDetails, type DraftDocument } from '@glassine/core/signatures/draft';
+import {
+  draftDetails,
+  titleFrom,
+  withoutSeat,
+  type DraftDetails,
+  type DraftDocument,
+} from '@glassine/core/signatures/draft';
 import { SENDER_SEAT } from '@glassine/core/signing/fields';
 import type { Layout } from '@glassine/core/signing/formats';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -29,7 +35,9 @@ interface Props {
 const detailsFrom = ({ layout, emails }: Props): DraftDetails => ({
   title: layout?.title ?? '',
   countersign: layout?.countersign ?? false,
-  signers: Array.from({ length: layout?.signerCount ?? 1 }, (_, seat) => ({ email: emails?.[seat] ?? '' })),
+  signers: Array.from({ length: layout?.signerCount ?? 1 }, (_, seat) => ({
+    email: emails?.[seat] ?? '',
+  })),
 });
 
 export function RequestForm(props: Props): ReactNode {
@@ -45,7 +53,10 @@ export function RequestForm(props: Props): ReactNode {
 
   const countersign = form.watch('countersign');
   const fields = countersign ? placed : withoutSeat(placed, SENDER_SEAT);
-  const isChanged = form.formState.isDirty || document !== layout?.document || (layout !== undefined && placed !== layout.fields);
+  const isChanged =
+    form.formState.isDirty ||
+    document !== layout?.document ||
+    (layout !== undefined && placed !== layout.fields);
 
   usePreventRemove(isPlacing || (isChanged && !sending.isSuccess), ({ data }) => {
     if (isPlacing) setPlacing(false);
@@ -66,11 +77,21 @@ export function RequestForm(props: Props): ReactNode {
     );
   }
   if (isPlacing) {
-    return <FieldEditor document={document} details={form.getValues()} fields={fields} onChange={setPlaced} onDone={() => setPlacing(false)} />;
+    return (
+      <FieldEditor
+        document={document}
+        details={form.getValues()}
+        fields={fields}
+        onChange={setPlaced}
+        onDone={() => setPlacing(false)}
+      />
+    );
   }
 
   const send = (byMail: boolean) => (): void =>
-    void form.handleSubmit((details) => sending.mutate({ ...details, document, fields, asTemplate, byMail }))();
+    void form.handleSubmit((details) =>
+      sending.mutate({ ...details, document, fields, asTemplate, byMail }),
+    )();
   const footer = [true, false].map((byMail) => (
     <Button
       key={String(byMail)}
@@ -86,7 +107,10 @@ export function RequestForm(props: Props): ReactNode {
     <Page title={t('form.title')} footer={footer}>
       <ChosenDocument document={document} onReplace={() => setDocument(undefined)} />
       <FormTextField control={form.control} name="title" label={t('form.name')} />
-      <SignerFields control={form.control} onRemove={(seat) => setPlaced(withoutSeat(placed, seat))} />
+      <SignerFields
+        control={form.control}
+        onRemove={(seat) => setPlaced(withoutSeat(placed, seat))}
+      />
       <Group>
         <SettingRow
           icon="scan-outline"
@@ -95,8 +119,19 @@ export function RequestForm(props: Props): ReactNode {
           value={fields.length > 0 ? t('fields.count', { count: fields.length }) : undefined}
           onPress={() => setPlacing(true)}
         />
-        <SwitchRow icon="create-outline" label={t('form.countersign')} value={countersign} onChange={(on) => form.setValue('countersign', on, { shouldDirty: true })} />
-        <SwitchRow icon="copy-outline" label={t('templates.keep')} hint={t('templates.keepHint')} value={asTemplate} onChange={setAsTemplate} />
+        <SwitchRow
+          icon="create-outline"
+          label={t('form.countersign')}
+          value={countersign}
+          onChange={(on) => form.setValue('countersign', on, { shouldDirty: true })}
+        />
+        <SwitchRow
+          icon="copy-outline"
+          label={t('templates.keep')}
+          hint={t('templates.keepHint')}
+          value={asTemplate}
+          onChange={setAsTemplate}
+        />
       </Group>
       {workshop}
     </Page>

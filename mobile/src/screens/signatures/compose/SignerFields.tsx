@@ -38,7 +38,15 @@ export function SignerFields({ control, onRemove }: Props): ReactNode {
             autoCapitalize="none"
             autoComplete="off"
             autoCorrect={false}
-            trailing={!isAlone && <IconButton icon="close" label={t('removeSigner', { number: seat + 1 })} onPress={() => removeSigner(seat)} />}
+            trailing={
+              !isAlone && (
+                <IconButton
+                  icon="close"
+                  label={t('removeSigner', { number: seat + 1 })}
+                  onPress={() => removeSigner(seat)}
+                />
+              )
+            }
           />
         ))}
       </Stack>
@@ -46,7 +54,9 @@ export function SignerFields({ control, onRemove }: Props): ReactNode {
         <Stack grow>
           <FieldNote hint={t('emailHint')} />
         </Stack>
-        {signers.length < MAX_SIGNERS && <TextButton small label={t('addSigner')} onPress={() => append({ email: '' })} />}
+        {signers.length < MAX_SIGNERS && (
+          <TextButton small label={t('addSigner')} onPress={() => append({ email: '' })} />
+        )}
       </Stack>
     </Stack>
   );

@@ -38,16 +38,24 @@ export function useSend(workspaceId: string): Sender {
   const [uploaded] = useState(() => new WeakMap<DraftDocument, StoredDocument>());
 
   /** A browser opens one composer at a time, so other signers are mailed from the next screen. */
-  async function mailFirstSigner({ title, signers: [first] }: Order, { id, urls: [url] }: SentRequest): Promise<void> {
+  async function mailFirstSigner(
+    { title, signers: [first] }: Order,
+    { id, urls: [url] }: SentRequest,
+  ): Promise<void> {
     if (!first || !url) return;
-    const mail = { to: [first.email], subject: invitation.subject(title), body: invitation.message(title, url) };
+    const mail = {
+      to: [first.email],
+      subject: invitation.subject(title),
+      body: invitation.message(title, url),
+    };
     if (await composeMail(mail)) await invitation.handedOver(id, 0);
   }
 
   const sending = useMutation({
     async mutationFn(order: Order) {
       const workspace = workspaceOf({ workspaceId });
-      const document = uploaded.get(order.document) ?? (await storeDocument(account, workspace, order.document));
+      const document =
+        uploaded.get(order.document) ?? (await storeDocument(account, workspace, order.document));
       uploaded.set(order.document, document);
       const sent = await sendRequest(account, workspace, { ...order, document }, letter);
       haptic('success');

@@ -36,11 +36,19 @@ interface Props {
 
 /** The saved signature and initials go wherever they were asked for. */
 const signedEverywhere = (fields: Field[]): Entries => ({
-  ticked: fields.filter(({ kind }) => kind === 'signature' || kind === 'initials').map(({ id }) => id),
+  ticked: fields
+    .filter(({ kind }) => kind === 'signature' || kind === 'initials')
+    .map(({ id }) => id),
   texts: {},
 });
 
-export function CountersignForm({ request, hand, fields, onChangeHand, onSigned }: Props): ReactNode {
+export function CountersignForm({
+  request,
+  hand,
+  fields,
+  onChangeHand,
+  onSigned,
+}: Props): ReactNode {
   const { t } = useTranslation('signatures');
   const { colors } = useTheme();
   const account = useAccount();
@@ -54,7 +62,13 @@ export function CountersignForm({ request, hand, fields, onChangeHand, onSigned 
     async mutationFn() {
       const texts = await writeTexts(letter, fields, entries);
       const utcOffsetMinutes = utcOffsetAt(Date.now());
-      await countersign(account, request, { ...hand, ...entries, texts, utcOffsetMinutes, consent: true });
+      await countersign(account, request, {
+        ...hand,
+        ...entries,
+        texts,
+        utcOffsetMinutes,
+        consent: true,
+      });
     },
     onSuccess: onSigned,
     onSettled: useRefreshSignatures(),
@@ -70,13 +84,27 @@ export function CountersignForm({ request, hand, fields, onChangeHand, onSigned 
     const label = field.label || t(`kinds.${kind}`);
     const error = hasTried && missing.includes(field) ? t('countersign.needed') : undefined;
     if (kind === 'text') {
-      const onChangeText = (text: string): void => setEntries({ ...entries, texts: { ...entries.texts, [id]: text } });
-      return <TextField key={id} label={label} error={error} maxLength={MAX_TEXT_LENGTH} value={entries.texts[id] ?? ''} onChangeText={onChangeText} />;
+      const onChangeText = (text: string): void =>
+        setEntries({ ...entries, texts: { ...entries.texts, [id]: text } });
+      return (
+        <TextField
+          key={id}
+          label={label}
+          error={error}
+          maxLength={MAX_TEXT_LENGTH}
+          value={entries.texts[id] ?? ''}
+          onChangeText={onChangeText}
+        />
+      );
     }
     return (
       kind === 'checkbox' && (
         <Stack key={id} gap="xxs">
-          <Checkbox label={label} value={entries.ticked.includes(id)} onChange={(on) => setEntries({ ...entries, ticked: withTick(entries.ticked, id, on) })} />
+          <Checkbox
+            label={label}
+            value={entries.ticked.includes(id)}
+            onChange={(on) => setEntries({ ...entries, ticked: withTick(entries.ticked, id, on) })}
+          />
           <FieldNote error={error} />
         </Stack>
       )
@@ -89,7 +117,12 @@ export function CountersignForm({ request, hand, fields, onChangeHand, onSigned 
       <Card>
         <Stack row>
           <Stack grow role="img" aria-label={t('countersign.yours')}>
-            <Svg height={SAMPLE_HEIGHT} width="100%" viewBox={`0 0 ${signature.width} ${signature.height}`} preserveAspectRatio="xMinYMid">
+            <Svg
+              height={SAMPLE_HEIGHT}
+              width="100%"
+              viewBox={`0 0 ${signature.width} ${signature.height}`}
+              preserveAspectRatio="xMinYMid"
+            >
               <Path d={toSvgPath(signature)} fill={colors.accent} />
             </Svg>
           </Stack>
@@ -99,7 +132,12 @@ export function CountersignForm({ request, hand, fields, onChangeHand, onSigned 
       {fields.map(question)}
       <Checkbox label={t('countersign.consent')} value={consents} onChange={setConsents} />
       <FieldNote error={signing.error ? errorMessage(signing.error) : undefined} />
-      <Button label={t('countersign.submit')} disabled={!consents} busy={signing.isPending} onPress={submit} />
+      <Button
+        label={t('countersign.submit')}
+        disabled={!consents}
+        busy={signing.isPending}
+        onPress={submit}
+      />
       {workshop}
     </>
   );

@@ -21,16 +21,28 @@ function Steps({ request, onClose }: Props): ReactNode {
 
   if (saved.data === undefined) return <Pending query={saved} />;
   if (!layout.data) return <Pending query={layout} />;
-  if (!saved.data || isChanging) return <HandForm name={saved.data?.name.text} onSaved={() => setChanging(false)} />;
+  if (!saved.data || isChanging)
+    return <HandForm name={saved.data?.name.text} onSaved={() => setChanging(false)} />;
   return (
-    <CountersignForm request={request} hand={saved.data} fields={fieldsOfSeat(layout.data.fields, SENDER_SEAT)} onChangeHand={() => setChanging(true)} onSigned={onClose} />
+    <CountersignForm
+      request={request}
+      hand={saved.data}
+      fields={fieldsOfSeat(layout.data.fields, SENDER_SEAT)}
+      onChangeHand={() => setChanging(true)}
+      onSigned={onClose}
+    />
   );
 }
 
 export function CountersignSheet({ visible, ...props }: Props & { visible: boolean }): ReactNode {
   const { t } = useTranslation('signatures');
   return (
-    <Sheet visible={visible} onClose={props.onClose} title={t('countersign.title')} subtitle={props.request.title}>
+    <Sheet
+      visible={visible}
+      onClose={props.onClose}
+      title={t('countersign.title')}
+      subtitle={props.request.title}
+    >
       <Steps {...props} />
     </Sheet>
   );

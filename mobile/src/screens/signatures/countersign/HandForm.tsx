@@ -20,12 +20,21 @@ const METHODS = ['draw', 'type'] as const;
 const resolver = zodResolver(z.object({ name: signerName }));
 
 /** Makes the signature that this person countersigns with, and saves it. */
-export function HandForm({ name, onSaved }: { name: string | undefined; onSaved(): void }): ReactNode {
+export function HandForm({
+  name,
+  onSaved,
+}: {
+  name: string | undefined;
+  onSaved(): void;
+}): ReactNode {
   const { t } = useTranslation('signatures', { keyPrefix: 'countersign' });
   const { displayName } = useProfile();
   const saveHand = useSaveHand();
   const { letter, workshop } = useLetterer();
-  const { control, handleSubmit, formState, setError } = useForm({ resolver, defaultValues: { name: name ?? displayName } });
+  const { control, handleSubmit, formState, setError } = useForm({
+    resolver,
+    defaultValues: { name: name ?? displayName },
+  });
   const [method, setMethod] = useState<(typeof METHODS)[number]>('draw');
   const [strokes, setStrokes] = useState<Point[][]>([]);
 
@@ -40,9 +49,17 @@ export function HandForm({ name, onSaved }: { name: string | undefined; onSaved(
   return (
     <>
       <FormTextField control={control} name="name" label={t('name')} autoComplete="name" />
-      <Segments label={t('method')} options={METHODS.map((value) => ({ value, label: t(value) }))} value={method} onChange={setMethod} />
+      <Segments
+        label={t('method')}
+        options={METHODS.map((value) => ({ value, label: t(value) }))}
+        value={method}
+        onChange={setMethod}
+      />
       {method === 'draw' && <SignaturePad strokes={strokes} onChange={setStrokes} />}
-      <FieldNote hint={t(method === 'draw' ? 'saveHint' : 'typed')} error={formState.errors.root?.message} />
+      <FieldNote
+        hint={t(method === 'draw' ? 'saveHint' : 'typed')}
+        error={formState.errors.root?.message}
+      />
       <Button label={t('save')} busy={formState.isSubmitting} onPress={() => void save()} />
       {workshop}
     </>

@@ -33,7 +33,9 @@ export function SignaturePad({ strokes, onChange }: Props): ReactNode {
         .minDistance(0)
         .maxPointers(1)
         .onBegin(({ x, y }) => onChange((drawn) => [...drawn, [{ x, y }]]))
-        .onUpdate(({ x, y }) => onChange((drawn) => [...drawn.slice(0, -1), [...(drawn.at(-1) ?? []), { x, y }]])),
+        .onUpdate(({ x, y }) =>
+          onChange((drawn) => [...drawn.slice(0, -1), [...(drawn.at(-1) ?? []), { x, y }]]),
+        ),
     [onChange],
   );
 
@@ -42,15 +44,24 @@ export function SignaturePad({ strokes, onChange }: Props): ReactNode {
       <GestureDetector gesture={pen}>
         <View role="img" aria-label={t('pad')} collapsable={false}>
           <Svg width="100%" height={PAD_HEIGHT}>
-            {strokes.map((points, index) => <Stroke key={index} points={points} />)}
+            {strokes.map((points, index) => (
+              <Stroke key={index} points={points} />
+            ))}
           </Svg>
         </View>
       </GestureDetector>
       <Stack style={styles.foot}>
         <Divider />
         <Stack row>
-          <Text variant="detail" color="faint" style={styles.hint}>{t('pad')}</Text>
-          <TextButton small label={t('clear')} disabled={strokes.length === 0} onPress={() => onChange([])} />
+          <Text variant="detail" color="faint" style={styles.hint}>
+            {t('pad')}
+          </Text>
+          <TextButton
+            small
+            label={t('clear')}
+            disabled={strokes.length === 0}
+            onPress={() => onChange([])}
+          />
         </Stack>
       </Stack>
     </Group>

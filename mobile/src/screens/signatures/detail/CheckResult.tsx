@@ -23,21 +23,49 @@ export function CheckResult({ request }: { request: SignatureRequest }): ReactNo
   const check = useQuery({ ...useCheckQuery()(request), enabled });
 
   if (isFlagged || (enabled && check.data?.isComplete === false)) {
-    return <Banner tone="danger" icon="alert-circle-outline" title={t('check.failed')} message={t('check.failedDetail')} />;
+    return (
+      <Banner
+        tone="danger"
+        icon="alert-circle-outline"
+        title={t('check.failed')}
+        message={t('check.failedDetail')}
+      />
+    );
   }
   if (!enabled) return null;
   if (check.error) {
     const action = { label: t('common:tryAgain'), onPress: () => void check.refetch() };
-    return <Banner tone="warning" title={t('check.unfinished')} message={errorMessage(check.error)} action={action} />;
+    return (
+      <Banner
+        tone="warning"
+        title={t('check.unfinished')}
+        message={errorMessage(check.error)}
+        action={action}
+      />
+    );
   }
   return (
     <Group>
       {check.data ? (
-        <Row chevron icon="shield-checkmark-outline" title={t('check.passed')} subtitle={t(`check.${device}`)} onPress={() => setExplaining(true)} />
+        <Row
+          chevron
+          icon="shield-checkmark-outline"
+          title={t('check.passed')}
+          subtitle={t(`check.${device}`)}
+          onPress={() => setExplaining(true)}
+        />
       ) : (
-        <Row icon="shield-outline" title={t('check.running')} trailing={<ActivityIndicator aria-hidden color={colors.faint} />} />
+        <Row
+          icon="shield-outline"
+          title={t('check.running')}
+          trailing={<ActivityIndicator aria-hidden color={colors.faint} />}
+        />
       )}
-      <CheckSheet fileHash={request.document.fileHash} visible={isExplaining} onClose={() => setExplaining(false)} />
+      <CheckSheet
+        fileHash={request.document.fileHash}
+        visible={isExplaining}
+        onClose={() => setExplaining(false)}
+      />
     </Group>
   );
 }

@@ -22,8 +22,14 @@ export function CheckSheet({ fileHash, visible, onClose }: Props): ReactNode {
   const { openUrl, serverUrl } = useServices();
   const footer = (
     <>
-      <Text variant="detail" color="faint" align="center">{t('verifyHint')}</Text>
-      <Button variant="secondary" label={t('verify')} onPress={() => void openUrl(`${serverUrl}/verify`).catch(toast.error)} />
+      <Text variant="detail" color="faint" align="center">
+        {t('verifyHint')}
+      </Text>
+      <Button
+        variant="secondary"
+        label={t('verify')}
+        onPress={() => void openUrl(`${serverUrl}/verify`).catch(toast.error)}
+      />
     </>
   );
   return (
@@ -31,14 +37,20 @@ export function CheckSheet({ fileHash, visible, onClose }: Props): ReactNode {
       <Group>
         {CHECKS.map((check) => (
           <Row key={check} icon="checkmark" tone="success" title={t(check)}>
-            <Text variant="detail" color="faint">{t(`${check}Detail`)}</Text>
+            <Text variant="detail" color="faint">
+              {t(`${check}Detail`)}
+            </Text>
           </Row>
         ))}
       </Group>
       <Card>
         <Stack gap="xs">
-          <Text variant="label" color="faint">{t('fingerprint')}</Text>
-          <Text selectable variant="mono">{fileHash.replace(/.{8}(?!$)/g, '$& ')}</Text>
+          <Text variant="label" color="faint">
+            {t('fingerprint')}
+          </Text>
+          <Text selectable variant="mono">
+            {fileHash.replace(/.{8}(?!$)/g, '$& ')}
+          </Text>
         </Stack>
       </Card>
     </Sheet>

@@ -18,7 +18,17 @@ function RequestPdf({ request }: { request: SignatureRequest }): ReactNode {
   const { save } = useRequestActions(request);
   const bottom = useDockTop();
   return (
-    <Screen title={request.title} actions={<IconButton variant="glass" icon="download-outline" label={t('detail.save')} onPress={save} />}>
+    <Screen
+      title={request.title}
+      actions={
+        <IconButton
+          variant="glass"
+          icon="download-outline"
+          label={t('detail.save')}
+          onPress={save}
+        />
+      }
+    >
       <PdfStage query={pdf}>
         <PdfPages bytes={pdf.data} label={request.title} insets={{ top: 0, bottom }} />
       </PdfStage>
@@ -26,6 +36,8 @@ function RequestPdf({ request }: { request: SignatureRequest }): ReactNode {
   );
 }
 
-export function SignaturePdfScreen({ route }: ScreenProps<SignaturesParams['SignaturePdf']>): ReactNode {
+export function SignaturePdfScreen({
+  route,
+}: ScreenProps<SignaturesParams['SignaturePdf']>): ReactNode {
   return <WithRequest id={route.params.id} screen={RequestPdf} />;
 }

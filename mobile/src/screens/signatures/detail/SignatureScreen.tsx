@@ -39,14 +39,18 @@ function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
   const stage = stageAt(request, now);
   const isOpen = isPending(standingAt(request, now));
   const isAlone = request.signers.length === 1;
-  const facts = joinFacts(isAlone && request.emails[0], isOpen && t('daysLeft', { count: daysLeft(request.expiresAt, now) }));
+  const facts = joinFacts(
+    isAlone && request.emails[0],
+    isOpen && t('daysLeft', { count: daysLeft(request.expiresAt, now) }),
+  );
 
   function footer(): ReactNode {
     if (awaitsCountersignature(request, userId, now)) {
       return <Button label={t('countersign.title')} onPress={() => setCountersigning(true)} />;
     }
     if (isOpen || stage === 'checking') return null;
-    if (stage !== 'signed') return <Button label={t('detail.sendAgain')} onPress={actions.sendAgain} />;
+    if (stage !== 'signed')
+      return <Button label={t('detail.sendAgain')} onPress={actions.sendAgain} />;
     return (
       <Stack gap="xxs">
         <Button label={t('detail.open')} onPress={actions.read} />
@@ -56,15 +60,28 @@ function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
   }
 
   return (
-    <Page title={request.title} actions={<MenuButton variant="glass" label={t('common:more')} items={actions.menu} />} footer={!isWide && footer()} onRefresh={actions.refresh}>
+    <Page
+      title={request.title}
+      actions={<MenuButton variant="glass" label={t('common:more')} items={actions.menu} />}
+      footer={!isWide && footer()}
+      onRefresh={actions.refresh}
+    >
       <Stack style={isWide && styles.columns}>
         <Stack gap="lg" grow={isWide}>
           <Touchable aria-label={t('detail.read')} onPress={actions.read} style={styles.cover}>
-            <PdfCover bytes={pdf.data} label={request.title} height={COVER_HEIGHT[isWide ? 'wide' : 'narrow']} />
+            <PdfCover
+              bytes={pdf.data}
+              label={request.title}
+              height={COVER_HEIGHT[isWide ? 'wide' : 'narrow']}
+            />
           </Touchable>
           <Stack center gap="sm" role="status">
             <StagePill stage={stage} />
-            {facts ? <Text variant="detail" color="faint" align="center">{facts}</Text> : null}
+            {facts ? (
+              <Text variant="detail" color="faint" align="center">
+                {facts}
+              </Text>
+            ) : null}
           </Stack>
         </Stack>
         <Stack style={isWide && styles.progress}>
@@ -75,7 +92,11 @@ function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
           {isWide && footer()}
         </Stack>
       </Stack>
-      <CountersignSheet request={request} visible={isCountersigning} onClose={() => setCountersigning(false)} />
+      <CountersignSheet
+        request={request}
+        visible={isCountersigning}
+        onClose={() => setCountersigning(false)}
+      />
     </Page>
   );
 }

@@ -44,11 +44,29 @@ function Chasing({ request, signer, linkId }: Props & { linkId: string }): React
   return (
     <>
       {isUnsent ? (
-        <Banner tone="warning" icon="key-outline" title={t('signer.unsent')} message={t('signer.unsentDetail')} />
+        <Banner
+          tone="warning"
+          icon="key-outline"
+          title={t('signer.unsent')}
+          message={t('signer.unsentDetail')}
+        />
       ) : (
         <Stack row gap="sm">
-          <Button small variant="secondary" label={t('signer.remind')} busy={reminding.isPending} onPress={reminding.mutate} style={styles.half} />
-          <Button small variant={isSending ? 'ink' : 'secondary'} label={t('detail.sendAgain')} onPress={() => setSending(!isSending)} style={styles.half} />
+          <Button
+            small
+            variant="secondary"
+            label={t('signer.remind')}
+            busy={reminding.isPending}
+            onPress={reminding.mutate}
+            style={styles.half}
+          />
+          <Button
+            small
+            variant={isSending ? 'ink' : 'secondary'}
+            label={t('detail.sendAgain')}
+            onPress={() => setSending(!isSending)}
+            style={styles.half}
+          />
         </Stack>
       )}
       {isSending && (
@@ -75,9 +93,17 @@ export function SignerCard({ request, signer, named }: Props & { named: boolean 
 
   return (
     <Card role="group" aria-label={name}>
-      {named && <Text variant="rowTitle" numberOfLines={1}>{name}</Text>}
+      {named && (
+        <Text variant="rowTitle" numberOfLines={1}>
+          {name}
+        </Text>
+      )}
       {steps.length > 0 && <Timeline steps={steps} />}
-      {reason ? <Text selectable color="muted">{t('signer.reason', { reason })}</Text> : null}
+      {reason ? (
+        <Text selectable color="muted">
+          {t('signer.reason', { reason })}
+        </Text>
+      ) : null}
       {isAwaited && linkId ? <Chasing request={request} signer={signer} linkId={linkId} /> : null}
     </Card>
   );

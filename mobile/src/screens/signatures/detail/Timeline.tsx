@@ -31,8 +31,12 @@ export function Timeline({ steps }: { steps: Step[] }): ReactNode {
       {steps.map(({ kind, at }) => (
         <Stack key={kind} row role="listitem" style={styles.step}>
           <Icon {...(at === null ? TO_COME : (MARKS[kind] ?? DONE))} size={22} />
-          <Text color={at === null ? 'faint' : 'text'} style={styles.label}>{t(kind)}</Text>
-          <Text variant="detail" color="faint">{at === null ? t('notYet') : formatDateTime(at)}</Text>
+          <Text color={at === null ? 'faint' : 'text'} style={styles.label}>
+            {t(kind)}
+          </Text>
+          <Text variant="detail" color="faint">
+            {at === null ? t('notYet') : formatDateTime(at)}
+          </Text>
         </Stack>
       ))}
     </View>

@@ -15,7 +15,8 @@ interface Props {
 export function WithRequest({ id, screen: Loaded }: Props): ReactNode {
   const { t } = useTranslation('signatures');
   const query = useSignatureRequest(id);
-  if (query.data && !isApiError(query.error, 'not_found')) return <Loaded key={id} request={query.data} />;
+  if (query.data && !isApiError(query.error, 'not_found'))
+    return <Loaded key={id} request={query.data} />;
   return (
     <Page title={t('detail.title')}>
       <Pending query={query} />

@@ -47,13 +47,23 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
 
   async function readPdf(): Promise<SourceFile> {
     const name = signedFileId ? signedName(request.title) : request.document.name;
-    return sourceFromBytes(name, PDF_TYPE, await queryClient.fetchQuery(latestPdfQuery(account, request)));
+    return sourceFromBytes(
+      name,
+      PDF_TYPE,
+      await queryClient.fetchQuery(latestPdfQuery(account, request)),
+    );
   }
 
   const save = (): void => saveDownload(readPdf().then((file) => [fileDownload(file, file)]));
 
   const agrees = (to: 'cancel' | 'remove'): Promise<boolean> =>
-    confirm({ title: t(`detail.${to}Title`), message: t(`detail.${to}Message`), confirmLabel: t(`detail.${to}`), cancelLabel: t('detail.keep'), destructive: true });
+    confirm({
+      title: t(`detail.${to}Title`),
+      message: t(`detail.${to}Message`),
+      confirmLabel: t(`detail.${to}`),
+      cancelLabel: t('detail.keep'),
+      destructive: true,
+    });
 
   async function addToLibrary(): Promise<void> {
     const question = { title: t('detail.addTitle'), message: t('detail.addMessage') };
@@ -68,7 +78,8 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
   }
 
   async function cancel(): Promise<void> {
-    if (await agrees('cancel')) await account.api.call(cancelSignatureRequest, { params: { id } }).finally(refresh);
+    if (await agrees('cancel'))
+      await account.api.call(cancelSignatureRequest, { params: { id } }).finally(refresh);
   }
 
   async function remove(): Promise<void> {
@@ -78,7 +89,12 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
     await refresh();
   }
 
-  const item = (label: string, icon: IconName, action: () => unknown, destructive = false): MenuItem => ({ label, icon, destructive, onSelect: () => attempt(action) });
+  const item = (
+    label: string,
+    icon: IconName,
+    action: () => unknown,
+    destructive = false,
+  ): MenuItem => ({ label, icon, destructive, onSelect: () => attempt(action) });
   const menu = [
     item(t(signedFileId ? 'detail.save' : 'detail.saveOriginal'), 'download-outline', save),
     signedFileId !== null && item(t('detail.addToLibrary'), 'folder-outline', addToLibrary),

@@ -4,7 +4,14 @@ import { Pending } from '../../../components/feedback/Pending';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
 
 /** All of a screen below its header, for a PDF or the reason that it did not load. */
-export function PdfStage({ query, children }: ComponentProps<typeof Pending> & { children: ReactNode }): ReactNode {
+export function PdfStage({
+  query,
+  children,
+}: ComponentProps<typeof Pending> & { children: ReactNode }): ReactNode {
   const { top } = useScreenLayout();
-  return <View style={{ flex: 1, marginTop: top }}>{query.error ? <Pending query={query} /> : children}</View>;
+  return (
+    <View style={{ flex: 1, marginTop: top }}>
+      {query.error ? <Pending query={query} /> : children}
+    </View>
+  );
 }

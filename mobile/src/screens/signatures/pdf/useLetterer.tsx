@@ -45,4 +45,6 @@ export function useLetterer(): { letter: Letterer; workshop: ReactNode } {
   };
 }
 
-const styles = StyleSheet.create({ unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 } });
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+});

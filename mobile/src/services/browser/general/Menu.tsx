@@ -22,7 +22,9 @@ export function Menu({ label, items, trigger = 'press', style, children }: MenuP
   return (
     <>
       {trigger === 'context' ? (
-        <View style={style} {...rightClick}>{children}</View>
+        <View style={style} {...rightClick}>
+          {children}
+        </View>
       ) : (
         <Touchable
           ref={button}
@@ -35,7 +37,14 @@ export function Menu({ label, items, trigger = 'press', style, children }: MenuP
           {children}
         </Touchable>
       )}
-      {anchor && <MenuPopover label={label} items={items} anchor={anchor} onClose={() => setAnchor(undefined)} />}
+      {anchor && (
+        <MenuPopover
+          label={label}
+          items={items}
+          anchor={anchor}
+          onClose={() => setAnchor(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,11 @@
-import { useLayoutEffect, useRef, useState, type KeyboardEvent, type MouseEvent, type ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  useRef,
+  useState,
+  type KeyboardEvent,
+  type MouseEvent,
+  type ReactNode,
+} from 'react';
 import { Modal, useWindowDimensions, type Role } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -17,7 +24,12 @@ interface Props {
 function moveFocus(event: KeyboardEvent<HTMLElement>): void {
   const items = [...event.currentTarget.querySelectorAll<HTMLElement>('[tabindex="0"]')];
   const current = items.findIndex((item) => item === document.activeElement);
-  const targets: Record<string, number> = { ArrowDown: (current + 1) % items.length, ArrowUp: Math.max(current, 0) - 1, Home: 0, End: -1 };
+  const targets: Record<string, number> = {
+    ArrowDown: (current + 1) % items.length,
+    ArrowUp: Math.max(current, 0) - 1,
+    Home: 0,
+    End: -1,
+  };
   const target = targets[event.key];
   // The screen's own shortcuts must not act behind an open menu.
   event.stopPropagation();
@@ -42,7 +54,9 @@ function Item({ item, onClose }: { item: MenuItem; onClose(): void }): ReactNode
       style={styles.item}
     >
       {item.icon && <Icon name={item.icon} size={18} color={color} />}
-      <Text color={color} numberOfLines={1} style={styles.label}>{item.label}</Text>
+      <Text color={color} numberOfLines={1} style={styles.label}>
+        {item.label}
+      </Text>
       {item.checked && <Icon name="checkmark" size={18} color="accent" />}
     </Touchable>
   );
@@ -81,7 +95,9 @@ function Panel({ label, items, anchor, onClose }: Props): ReactNode {
         boxShadow: shadows.floating,
       }}
     >
-      {items.map((item, index) => <Item key={index} item={item} onClose={onClose} />)}
+      {items.map((item, index) => (
+        <Item key={index} item={item} onClose={onClose} />
+      ))}
     </div>
   );
 }

@@ -6,7 +6,9 @@ const Z_INDEX = 10_000;
 
 export function TopLayer({ children }: { children: ReactNode }): ReactNode {
   return createPortal(
-    <div style={{ position: 'fixed', inset: 0, zIndex: Z_INDEX, pointerEvents: 'none' }}>{children}</div>,
+    <div style={{ position: 'fixed', inset: 0, zIndex: Z_INDEX, pointerEvents: 'none' }}>
+      {children}
+    </div>,
     document.body,
   );
 }

@@ -8,7 +8,11 @@ import type { DatePickerProps } from '../../types/views';
 
 export function DatePicker({ label, value, minimum, onChange }: DatePickerProps): ReactNode {
   const { colors, scheme } = useTheme();
-  const picker = { value, minimumDate: minimum, onValueChange: (_event: unknown, day: Date) => onChange(day) };
+  const picker = {
+    value,
+    minimumDate: minimum,
+    onValueChange: (_event: unknown, day: Date) => onChange(day),
+  };
 
   // Android's picker is a dialog, with no control of its own to open it.
   if (Platform.OS === 'android') {
@@ -22,5 +26,13 @@ export function DatePicker({ label, value, minimum, onChange }: DatePickerProps)
       />
     );
   }
-  return <DateTimePicker {...picker} accessibilityLabel={label} display="inline" accentColor={colors.accent} themeVariant={scheme} />;
+  return (
+    <DateTimePicker
+      {...picker}
+      accessibilityLabel={label}
+      display="inline"
+      accentColor={colors.accent}
+      themeVariant={scheme}
+    />
+  );
 }

@@ -18,7 +18,9 @@ export const billing: Billing = {
   },
   async purchase(productId, accountId) {
     const result = await StoreBilling.purchase(productId, accountId);
-    return result.status === 'purchased' ? { status: 'purchased', purchase: toPurchase(result) } : result;
+    return result.status === 'purchased'
+      ? { status: 'purchased', purchase: toPurchase(result) }
+      : result;
   },
   restore: async () => (await StoreBilling.restore()).map(toPurchase),
   finish: ({ id }) => StoreBilling.finish(id),
@@ -26,7 +28,10 @@ export const billing: Billing = {
     const report = (purchase: StorePurchase): void => listener(toPurchase(purchase));
     function catchUp(): void {
       // A store that cannot be reached now is asked again at the next return to the app.
-      StoreBilling.unfinished().then((purchases) => purchases.forEach(report), () => undefined);
+      StoreBilling.unfinished().then(
+        (purchases) => purchases.forEach(report),
+        () => undefined,
+      );
     }
     const subscriptions = [
       StoreBilling.addListener('onPurchase', report),

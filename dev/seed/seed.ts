@@ -1,0 +1,32 @@
+import { query } from '../run/databases';
+import { buyPro } from '../testing/plan';
+import type { Service } from '../testing/service';
+import { seedAccounts } from './accounts';
+import { DEMO_LOGIN } from './accountsLogin';
+import { seedActivity } from './activity';
+import { seedMedia } from './media';
+import { seedRequests } from './requests';
+import { seedSharing } from './sharing';
+import { seedSignatures } from './signatures';
+import { seedTeam } from './team';
+import { seedTrash } from './trash';
+
+export async function isSeeded({ databaseUrl }: Service): Promise<boolean> {
+  const { rowCount } = await query(databaseUrl, 'select from users where email = $1', [
+    DEMO_LOGIN.email,
+  ]);
+  return rowCount === 1;
+}
+
+/** Fills the demo studio as its owner's device would: through the API, and encrypted. */
+export async function seedStudio(service: Service): Promise<void> {
+  const owner = await seedAccounts(service);
+  await buyPro(owner);
+  const library = await seedMedia(owner);
+  const { dolomites } = await seedSharing(library, service);
+  await seedTeam(service, library.commercial);
+  await seedTrash(library.commercial);
+  await seedRequests(service, library.commercial);
+  await seedSignatures(service, library.commercial);
+  await seedActivity(service, owner, dolomites);
+}
