@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { email, plainLine } from '../api/fields';
 import type { Bytes } from '../bytes';
-import type { RemoteFile } from '../downloads/remoteFile';
 import { repairName, splitName } from '../rules/names';
 import type { StoredDocument } from '../signing/document';
 import { SENDER_SEAT, type Field } from '../signing/fields';
@@ -43,8 +42,14 @@ export interface Draft extends DraftDetails {
   fields: Field[];
 }
 
-/** Reads a picked or Library file, and throws an `ApiError` that says why if it cannot be signed. */
-export async function pickDocument(name: string, file: RemoteFile): Promise<PickedDocument> {
+/** A picked file, or one in the Library. */
+interface Readable {
+  size: number;
+  read(range: { start: number; end: number }): Promise<Bytes>;
+}
+
+/** Throws an `ApiError` that says why if it cannot be signed. */
+export async function pickDocument(name: string, file: Readable): Promise<PickedDocument> {
   if (file.size > MAX_DOCUMENT_BYTES) throw unsignable('pdf_too_large');
   const bytes = await file.read({ start: 0, end: file.size });
   const { inspectPdf } = await import('../signing/pdf/tools');

@@ -1,10 +1,11 @@
 import { cancelSignatureRequest, deleteSignatureRequest } from '@glassine/core/api/signatures';
-import { fileDownload } from '@glassine/core/downloads/download';
+import type { Bytes } from '@glassine/core/bytes';
+import { bytesDownload } from '@glassine/core/downloads/download';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { layoutOf, saveTemplate } from '@glassine/core/signatures/templates';
 import { PDF_TYPE, signedName } from '@glassine/core/signing/document';
 import { isPending, standingAt } from '@glassine/core/signing/status';
-import { sourceFromBytes, type SourceFile } from '@glassine/core/uploads/source';
+import { sourceFromBytes } from '@glassine/core/uploads/source';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';
@@ -45,16 +46,10 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
   const isOwner = useWorkspaces().some((each) => each.id === workspaceId && each.role === 'owner');
   const mayDelete = !isPending(standing) && (isOwner || standing !== 'signed');
 
-  async function readPdf(): Promise<SourceFile> {
-    const name = signedFileId ? signedName(request.title) : request.document.name;
-    return sourceFromBytes(
-      name,
-      PDF_TYPE,
-      await queryClient.fetchQuery(latestPdfQuery(account, request)),
-    );
-  }
-
-  const save = (): void => saveDownload(readPdf().then((file) => [fileDownload(file, file)]));
+  const name = signedFileId ? signedName(request.title) : request.document.name;
+  const readPdf = (): Promise<Bytes> => queryClient.fetchQuery(latestPdfQuery(account, request));
+  const save = (): void =>
+    saveDownload(readPdf().then((bytes) => [bytesDownload({ name, mimeType: PDF_TYPE }, bytes)]));
 
   const agrees = (to: 'cancel' | 'remove'): Promise<boolean> =>
     confirm({
@@ -68,7 +63,9 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
   async function addToLibrary(): Promise<void> {
     const question = { title: t('detail.addTitle'), message: t('detail.addMessage') };
     if (!(await confirm({ ...question, confirmLabel: t('detail.addToLibrary') }))) return;
-    await upload({ workspaceId, folderId: null }, [await readPdf()]);
+    await upload({ workspaceId, folderId: null }, [
+      sourceFromBytes(name, PDF_TYPE, await readPdf()),
+    ]);
   }
 
   async function keepAsTemplate(): Promise<void> {
