@@ -1,5 +1,5 @@
 import { logOpen } from '@glassine/core/api/clientActions';
-import { reportDownload } from '@glassine/core/api/visitors';
+import { nameVisitor, reportDownload } from '@glassine/core/api/visitors';
 import { saveBrand } from '@glassine/core/brand/brand';
 import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
 import { isFolder } from '@glassine/core/library/item';
@@ -7,9 +7,8 @@ import { sortItems } from '@glassine/core/library/sortItems';
 import { endOfDay } from '@glassine/core/sharing/expiry';
 import type { MadeLink } from '@glassine/core/sharing/makeLink';
 import sharp from 'sharp';
-import { arriveAs } from '../testing/activity';
 import type { Service } from '../testing/service';
-import { draftGallery, publishGallery, shareItems } from '../testing/sharing';
+import { draftGallery, publishGallery, shareItems, visit } from '../testing/sharing';
 import type { SeededLibrary, Shoot } from './media';
 
 const LOGO = `<svg width="160" height="160">
@@ -40,7 +39,8 @@ async function publish(shoot: Shoot, design: Partial<GalleryDesign>): Promise<Se
 }
 
 async function openAs(service: Service, url: string, label: string, fileCount = 0): Promise<void> {
-  const { api } = await arriveAs(service, url, label);
+  const { api } = await visit(service, url);
+  await api.call(nameVisitor, { body: { label } });
   await api.call(logOpen, { body: { marker: null } });
   if (fileCount > 0) await api.call(reportDownload, { body: { fileCount } });
 }

@@ -10,6 +10,8 @@ export interface GalleryTheme {
   accent: string;
   dark: boolean;
   titleFace: string;
+  /** Where the title stands by the cover. On a phone, all but `over` put it underneath. */
+  cover: 'over' | 'masthead' | 'mounted' | 'beside' | 'mirrored';
 }
 
 /** A gallery stores its theme's index, so new themes go at the end. */
@@ -22,6 +24,7 @@ export const THEMES: readonly [GalleryTheme, ...GalleryTheme[]] = [
     accent: '#8A5A2B',
     dark: false,
     titleFace: 'Cormorant Garamond',
+    cover: 'over',
   },
   {
     name: 'studio',
@@ -31,6 +34,7 @@ export const THEMES: readonly [GalleryTheme, ...GalleryTheme[]] = [
     accent: '#111111',
     dark: false,
     titleFace: 'Space Grotesk',
+    cover: 'masthead',
   },
   {
     name: 'darkroom',
@@ -40,6 +44,7 @@ export const THEMES: readonly [GalleryTheme, ...GalleryTheme[]] = [
     accent: '#E9C9A0',
     dark: true,
     titleFace: 'Jost',
+    cover: 'over',
   },
   {
     name: 'blush',
@@ -49,6 +54,7 @@ export const THEMES: readonly [GalleryTheme, ...GalleryTheme[]] = [
     accent: '#9C3F4F',
     dark: false,
     titleFace: 'DM Serif Display',
+    cover: 'beside',
   },
   {
     name: 'cyanotype',
@@ -58,6 +64,7 @@ export const THEMES: readonly [GalleryTheme, ...GalleryTheme[]] = [
     accent: '#F2DDB0',
     dark: true,
     titleFace: 'Libre Caslon Text',
+    cover: 'mounted',
   },
   {
     name: 'sage',
@@ -67,6 +74,7 @@ export const THEMES: readonly [GalleryTheme, ...GalleryTheme[]] = [
     accent: '#3C5A3E',
     dark: false,
     titleFace: 'Fraunces',
+    cover: 'mirrored',
   },
 ];
 

@@ -1,16 +1,26 @@
 import { email } from '../api/fields';
 
-const SEPARATORS = /[,;\n\r\t，；、]/;
+// A tab is not among them: it divides a spreadsheet's columns, where a name stands by its address.
+const SEPARATORS = /[,;\n\r、،]/;
+
+/** From the first letter or digit to the last, which leaves out bullets, quotes and full stops. */
+const bare = (word: string): string => /[\p{L}\p{N}_@].*[\p{L}\p{M}\p{N}@]/u.exec(word)?.[0] ?? '';
+
+/** "luca.example.com" counts too, so that a mistyped address is not taken for a name. */
+const isMeantAsAddress = (word: string): boolean => /.@|@.|\p{L}\.\p{Ll}{2}/u.test(word);
 
 function addressesIn(entry: string): string[] {
-  const bracketed = Array.from(entry.matchAll(/<([^<>]*)>/g), ([, address = '']) => address);
-  const words = entry
-    .replace(/<[^<>]*>/g, ' ')
-    .split(/[\s()[\]"“”<>]+/)
-    .filter((word) => word.includes('@'));
-  return [...bracketed, ...words].map((word) =>
-    word.trim().replace(/^(mailto:|['‘])+|['’.]+$/gi, ''),
-  );
+  const words =
+    entry.replace(/ ?@ ?(?=[^\s.@]+\.[^\s@]+(\s|$))/g, '@').match(/<[^<>]*>|[^\s()[\]"“”<>|:]+/g) ??
+    [];
+  const isBracketed = (word = ''): boolean => word.startsWith('<');
+  return words
+    .filter((word, index) =>
+      isBracketed(words[index + 1]) && !isBracketed(word)
+        ? /.@./.test(word)
+        : isBracketed(word) || isMeantAsAddress(word),
+    )
+    .map((word) => bare(word) || word);
 }
 
 /**
@@ -20,12 +30,13 @@ function addressesIn(entry: string): string[] {
 export function parseRecipients(text: string): { addresses: string[]; rejected: string[] } {
   const entries = text
     .normalize('NFKC')
-    .replace(/"[^"]*"(?=\s*<)/g, '')
+    .replace(/mailto:([^\s?>,;]*)(\?[^\s>]*)?/gi, '$1')
+    .replace(/["“][^"“”]*["”](?=\s*<)/g, '')
     // "Rossi, Anna <anna@example.com>" is one person.
-    .replace(/(^|[,;\n])[^@,;.<>\n]+,(?=[^@,;<>\n]+<)/g, '$1')
+    .replace(/(^|[,;\n>])(?:[^@,;.<>\n]|\. )+,(?=[^@,;<>\n]+<)/g, '$1')
     .split(SEPARATORS)
     .map((entry) => entry.trim())
-    .filter(Boolean);
+    .filter((entry) => /[\p{L}\p{N}@]/u.test(entry));
 
   const addresses = new Set<string>();
   const rejected: string[] = [];
