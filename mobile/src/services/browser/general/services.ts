@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { mailtoUrl } from '../../mailto';
 import { createNetwork } from '../../network';
 import type { GeneralServices, NetworkState } from '../../types/general';
@@ -36,7 +35,7 @@ export function generalServices(serverUrl: string): GeneralServices {
     serverUrl,
     storage: createStorage(),
     network: createNetwork(watchNetwork),
-    copyText: async (text) => void (await setStringAsync(text)),
+    copyText: (text) => navigator.clipboard.writeText(text),
     shareText: 'share' in navigator ? shareText : null,
     async composeMail(draft) {
       open(mailtoUrl(draft), '_blank', 'noopener');
