@@ -5,14 +5,12 @@ import path from 'node:path';
 import { buildServiceWorker } from './workers.mjs';
 
 const EXPORT = 'dist/web';
+const LOADED_LATER = /^\/_expo\/.+\.js$|\.woff2$|\/Ionicons\.\w+\.ttf$/;
 
 const page = await readFile(path.join(EXPORT, 'index.html'), 'utf8');
 const exported = await readdir(EXPORT, { recursive: true });
 const urls = exported.map((file) => `/${file.replaceAll(path.sep, '/')}`);
-const files = [
-  '/',
-  ...urls.filter((url) => page.includes(`"${url}"`) || /\.(woff2|ttf)$/.test(url)),
-];
+const files = ['/', ...urls.filter((url) => page.includes(`"${url}"`) || LOADED_LATER.test(url))];
 const version = createHash('sha256').update(page).update(files.join()).digest('hex').slice(0, 16);
 
 await buildServiceWorker(EXPORT, { version, files });
