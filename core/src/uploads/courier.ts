@@ -1,4 +1,4 @@
-import type { Picture, UploadState } from '../api/uploadsFields';
+import type { AbortOutcome, Picture, UploadState } from '../api/uploadsFields';
 import type { Bytes } from '../bytes';
 import type { Clock } from '../clock';
 import type { Pace } from './pace';
@@ -35,6 +35,12 @@ export class Courier {
 
   async start(): Promise<void> {
     if (!this.#started) await persist(this.#line.clock, this.#line.signal, () => this.#ask());
+  }
+
+  /** Removes the file, unless a request that was still on its way has finished it. */
+  withdraw(): Promise<AbortOutcome> {
+    const { clock, signal, target } = this.#line;
+    return persist(clock, signal, () => this.#call(() => target.abort(this.#file.id)));
   }
 
   sendPart(part: number, pieces: Bytes[]): Promise<void> {

@@ -33,8 +33,8 @@ export class Errands {
   }
 
   follow(upload: Upload): void {
-    for (const fileId of upload.leftovers) {
-      this.#begin(`remove ${fileId}`, (signal) => this.#remove(upload, fileId, signal));
+    if (upload.status === 'cancelled' && upload.abandoned) {
+      this.#begin(`remove ${upload.id}`, (signal) => this.#remove(upload, signal));
     }
     const name = `watch ${upload.id}`;
     if (upload.status === 'stalled' || upload.cause === 'missing') {
@@ -57,11 +57,11 @@ export class Errands {
     void Promise.allSettled([errand(controller.signal)]);
   }
 
-  async #remove(upload: Upload, fileId: string, signal: AbortSignal): Promise<void> {
+  async #remove(upload: Upload, signal: AbortSignal): Promise<void> {
     await this.#ledger.saved();
-    const reply = await this.#tell(signal, () => this.#targetOf(upload).abort(fileId));
+    const reply = await this.#tell(signal, () => this.#targetOf(upload).abort(upload.fileId));
     throwIfCancelled(signal);
-    this.#ledger.apply(upload.id, { type: 'settle', fileId, kept: reply?.outcome === 'kept' });
+    this.#ledger.apply(upload.id, { type: 'settle', kept: reply?.outcome === 'kept' });
   }
 
   #watch(upload: Upload, signal: AbortSignal): Promise<unknown> {

@@ -66,7 +66,7 @@ export class Ledger {
   }
 
   #forgetIfSpent(batch: Batch): void {
-    if (!batch.dismissed || batch.uploads.some(({ leftovers }) => leftovers.length > 0)) return;
+    if (!batch.dismissed || batch.uploads.some(({ abandoned }) => abandoned)) return;
     this.batches.delete(batch.id);
     for (const { id } of batch.uploads) this.#places.delete(id);
     this.#journal?.remove(batch.id);

@@ -191,6 +191,18 @@ describe('stalls', () => {
     expect(first()).toMatchObject({ status: 'blocked', cause: 'storage_full' });
     expect(calls('')).toHaveLength(1);
   });
+
+  test.each([
+    ['request_closed', 'blocked'],
+    ['storage_full', 'done'],
+  ])('after %s the rest are not sent in vain, and a smaller file ends %s', async (code, status) => {
+    const { server, queue, statuses, calls } = setUp();
+    server.before = (call) => call.endsWith('.jpg') && Promise.reject(new ApiError(413, code, ''));
+    await addBatch(queue, [...photos(500), { ...blankSource('note.txt'), size: 10 }]);
+    await pass(HOUR);
+    expect(statuses()).toEqual([...Array(500).fill('blocked'), status]);
+    expect(calls('whole').length).toBeLessThan(8);
+  });
 });
 
 describe('holds', () => {

@@ -70,10 +70,20 @@ describe('after a restart', () => {
     const queue = launch(finding(async () => ({ ...film, modifiedAt: 2 })));
     await pass(MINUTE);
     const [after] = uploadsIn(queue);
-    expect(after).toMatchObject({ status: 'done', startedAgain: true, leftovers: [] });
+    expect(after).toMatchObject({ status: 'done', startedAgain: true, abandoned: false });
     expect(after!.key).not.toBe(before.key);
     expect([...server.files.keys()]).toEqual([after!.fileId]);
     expect(server.calls).toContain('part 1 film');
+  });
+
+  test('a changed file whose old version a late request finishes is not stored twice', async () => {
+    const { server, launch, before } = await closedMidway();
+    server.before = (call) =>
+      call === 'abort film' && (server.files.get(before.fileId)!.status = 'ready');
+    const queue = launch(finding(async () => ({ ...film, modifiedAt: 2 })));
+    await pass(MINUTE);
+    expect(uploadsIn(queue)).toMatchObject([{ status: 'done', fileId: before.fileId }]);
+    expect(server.calls).toEqual(['start film', 'abort film']);
   });
 
   test('a missing file says so, on the server too', async () => {

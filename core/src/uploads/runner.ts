@@ -1,11 +1,10 @@
 import { isApiError } from '../api/errors';
 import type { Ledger } from './ledger';
 import { sendFile, type Job } from './sendFile';
-import { factsOf, isSameVersion } from './source';
 import type { Sources } from './sources';
 import type { Target } from './target';
-import { causeOf, isSignedOut } from './trouble';
-import { newIdentity, type Upload, type UploadEvent } from './upload';
+import { causeOf, isSignedOut, type Cause } from './trouble';
+import { sharesRefusal, type Upload, type UploadEvent } from './upload';
 
 interface RunnerOptions extends Pick<Job, 'cipher' | 'clock' | 'pace' | 'previews'> {
   ledger: Ledger;
@@ -91,8 +90,16 @@ export class Runner {
       if (run.controller.signal.aborted) return;
       if (isSignedOut(error)) this.#options.onSignedOut();
       else if (isApiError(error, 'upload_stopped')) this.#apply(run, { type: 'cancel' });
-      else this.#apply(run, { type: 'fail', cause: causeOf(error) });
+      else this.#fail(upload, causeOf(error));
     }
+  }
+
+  /** A refusal is heard only after the bytes have gone, so files that would meet it are not sent. */
+  #fail(upload: Upload, cause: Cause): void {
+    const { ledger } = this.#options;
+    const batch = ledger.batches.get(upload.batchId)?.uploads ?? [];
+    const alike = batch.filter((other) => sharesRefusal(other, upload, cause));
+    for (const { id } of [upload, ...alike]) ledger.apply(id, { type: 'fail', cause });
   }
 
   /** A run that was aborted has no say: its file may be running again already. */
@@ -101,7 +108,7 @@ export class Runner {
   }
 
   #jobFor(run: Run): Job {
-    const { cipher, clock, pace, previews, targetOf, onRoom } = this.#options;
+    const { cipher, clock, pace, previews, sources, targetOf, onRoom } = this.#options;
     const { upload, inFlight } = run;
     return {
       cipher,
@@ -113,7 +120,8 @@ export class Runner {
       target: targetOf(upload),
       signal: run.controller.signal,
       onAcknowledged: (sentBytes) => this.#apply(run, { type: 'acknowledge', sentBytes }),
-      openSource: () => this.#openSource(run),
+      openSource: () => sources.open(upload),
+      record: (event) => this.#record(run, event),
       stepAside() {
         run.stoodAside = true;
         onRoom();
@@ -121,14 +129,10 @@ export class Runner {
     };
   }
 
-  async #openSource(run: Run): ReturnType<Job['openSource']> {
-    const { cipher, ledger, sources } = this.#options;
-    const source = await sources.open(run.upload);
-    if (!isSameVersion(source, run.upload.source)) {
-      this.#apply(run, { type: 'renew', identity: newIdentity(cipher) });
-    }
-    this.#apply(run, { type: 'announce', source: factsOf(source) });
+  async #record(run: Run, event: UploadEvent): Promise<Upload> {
+    const { ledger } = this.#options;
+    this.#apply(run, event);
     await ledger.saved();
-    return { source, upload: ledger.get(run.upload.id) ?? run.upload };
+    return ledger.get(run.upload.id) ?? run.upload;
   }
 }

@@ -8,9 +8,9 @@ import { repairName } from '../rules/names';
 import { Courier, type Line } from './courier';
 import { whileHeard } from './patience';
 import { sealPart, sealPictures, type SealedPictures } from './sealing';
-import type { SourceFile } from './source';
+import { factsOf, isSameVersion, type SourceFile } from './source';
 import type { OutgoingFile } from './target';
-import type { Upload } from './upload';
+import { newIdentity, type Upload, type UploadEvent } from './upload';
 
 /** How long a file waits for a read or a decode before it lets the next file go ahead. */
 const DAWDLE_MS = 3 * SECOND;
@@ -20,8 +20,9 @@ export interface Job extends Line {
   previews: { make(source: SourceFile, signal: AbortSignal): Promise<PreviewSet> };
   /** As it was before this run began. */
   upload: Upload;
-  /** Gives the upload under a new identity if its source turns out to have changed. */
-  openSource(): Promise<{ source: SourceFile; upload: Upload }>;
+  openSource(): Promise<SourceFile>;
+  /** Resolves once the change is saved, with the upload as it then is. */
+  record(event: UploadEvent): Promise<Upload>;
   /** The file no longer counts towards how many are worked on at once. */
   stepAside(): void;
 }
@@ -128,14 +129,23 @@ async function sendContent(
 
 /** Takes one file from wherever it had got to until it is ready, or throws what stopped it. */
 export async function sendFile(job: Job): Promise<void> {
+  const before = job.upload;
+  const record = (event: UploadEvent): Promise<Upload> => fromDevice(job, () => job.record(event));
+
   // Asked before the source is, since a file may have finished while the app was closed.
-  const resumed = new Courier(job, outgoing(job.upload));
-  if (job.upload.announced) await resumed.start();
+  const resumed = new Courier(job, outgoing(before));
+  if (before.announced && !before.abandoned) await resumed.start();
   if (resumed.holds('ready')) return;
 
-  const { source, upload } = await fromDevice(job, job.openSource);
+  const source = await fromDevice(job, job.openSource);
+  if (before.abandoned || !isSameVersion(source, before.source)) {
+    // The old version goes first, or a late request could finish it beside the new one.
+    const { abandoned } = await record({ type: 'abandon' });
+    if (abandoned && (await resumed.withdraw()).outcome === 'kept') return;
+    await record({ type: 'renew', identity: newIdentity(job.cipher) });
+  }
+  const file = outgoing(await record({ type: 'announce', source: factsOf(source) }));
   throwIfCancelled(job.signal);
-  const file = outgoing(upload);
-  const courier = file.id === job.upload.fileId ? resumed : new Courier(job, file);
+  const courier = file.id === before.fileId ? resumed : new Courier(job, file);
   await sendContent(job, courier, file, source);
 }

@@ -12,6 +12,7 @@ import {
 } from '../api/uploadsFields';
 import { textToBytes, type Bytes } from '../bytes';
 import type { ItemRecord } from '../crypto/itemKeys';
+import { throwIfCancelled } from '../downloads/cancelling';
 import type { Payload, Transfer } from './transfer';
 import { Trouble, isBusyStatus } from './trouble';
 
@@ -92,6 +93,8 @@ export function createTarget({ api, transfer, routes, describe }: TargetOptions)
     payload: Payload,
     expected: Record<string, string | number>,
   ): Promise<void> {
+    // A stop can come while the file's description is being sealed.
+    throwIfCancelled(payload.signal);
     const headers = { ...api.headers(), 'content-type': 'application/octet-stream' };
     const reply = await transfer({ ...payload, url, headers }).catch((error: unknown) => {
       throw error instanceof Trouble ? error : new Trouble('connection');

@@ -29,8 +29,8 @@ export interface Upload extends FileIdentity {
   /** Stalls since it last made headway. */
   stalls: number;
   startedAgain: boolean;
-  /** File ids that the server has yet to be told to remove. */
-  leftovers: string[];
+  /** Cancelled, or its source changed, and the server has yet to say that `fileId` is removed. */
+  abandoned: boolean;
 }
 
 /** A file, named and placed, ready to be queued. */
@@ -58,17 +58,17 @@ export function newUpload(cipher: Cipher, batchId: string, entry: Entry): Upload
     sentBytes: 0,
     stalls: 0,
     startedAgain: false,
-    leftovers: [],
+    abandoned: false,
   };
 }
 
 export type UploadEvent =
-  | { type: 'start' | 'finish' | 'hold' | 'retry' | 'relaunch' | 'cancel' }
+  | { type: 'start' | 'finish' | 'hold' | 'retry' | 'relaunch' | 'abandon' | 'cancel' }
   | { type: 'acknowledge'; sentBytes: number }
   | { type: 'fail'; cause: Cause }
   | { type: 'announce'; source: SourceFacts }
   | { type: 'renew'; identity: FileIdentity }
-  | { type: 'settle'; fileId: string; kept: boolean };
+  | { type: 'settle'; kept: boolean };
 
 const UNFINISHED: UploadStatus[] = ['waiting', 'sending', 'stalled', 'blocked'];
 
@@ -76,14 +76,15 @@ const ALLOWED_FROM: Record<UploadEvent['type'], UploadStatus[]> = {
   start: ['waiting'],
   acknowledge: ['sending'],
   finish: ['sending'],
-  fail: ['sending'],
+  fail: ['waiting', 'sending'],
   hold: ['sending'],
+  abandon: ['sending'],
   renew: ['sending'],
   announce: ['sending'],
   retry: ['stalled', 'blocked'],
   relaunch: ['sending', 'stalled'],
   cancel: UNFINISHED,
-  settle: [...UNFINISHED, 'done', 'cancelled'],
+  settle: ['cancelled'],
 };
 
 export const isUnfinished = ({ status }: Upload): boolean => UNFINISHED.includes(status);
@@ -94,11 +95,16 @@ export const isTroubled = ({ status }: Upload): boolean => ALLOWED_FROM.retry.in
 export const willMove = (upload: Upload): boolean =>
   isUnfinished(upload) && upload.status !== 'blocked';
 
-const withOwnLeftover = ({ announced, leftovers, fileId }: Upload): string[] =>
-  announced ? [...leftovers, fileId] : leftovers;
+/** Whether a file that has yet to start would be refused for the same cause as another. */
+export function sharesRefusal(upload: Upload, refused: Upload, cause: Cause): boolean {
+  if (upload.status !== 'waiting' || upload.announced) return false;
+  if (cause === 'request_closed' || cause === 'no_access') return true;
+  const isOutOfRoom = cause === 'storage_full' || cause === 'request_full';
+  return isOutOfRoom && upload.source.size >= refused.source.size;
+}
 
 function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
-  const done = { status: 'done', sentBytes: upload.source.size } as const;
+  const done = { status: 'done', sentBytes: upload.source.size, abandoned: false } as const;
   switch (event.type) {
     case 'start':
       return { status: 'sending' };
@@ -118,17 +124,16 @@ function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
       return { status: 'waiting', cause: null };
     case 'announce':
       return { source: event.source, announced: true };
+    case 'abandon':
+      return { abandoned: upload.announced };
     case 'renew': {
-      const leftovers = withOwnLeftover(upload);
-      return { ...event.identity, leftovers, announced: false, sentBytes: 0, startedAgain: true };
+      const unheardOf = { announced: false, abandoned: false, sentBytes: 0 };
+      return { ...event.identity, ...unheardOf, startedAgain: true };
     }
     case 'cancel':
-      return { status: 'cancelled', cause: null, leftovers: withOwnLeftover(upload) };
-    case 'settle': {
-      const leftovers = upload.leftovers.filter((id) => id !== event.fileId);
-      const finishedFirst = event.kept && event.fileId === upload.fileId;
-      return { leftovers, ...(finishedFirst && done) };
-    }
+      return { status: 'cancelled', cause: null, abandoned: upload.announced };
+    case 'settle':
+      return event.kept ? done : { abandoned: false };
   }
 }
 

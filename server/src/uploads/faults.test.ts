@@ -50,12 +50,12 @@ async function setUp(transfer: Transfer = bufferTransfer) {
   const api = createApi({ baseUrl: proxy.url, transport: axiosTransport, token });
   const place = { account: { ...open.account, api }, workspace: open.workspace };
 
-  // Back-offs pass quickly by themselves, and timeouts only when the test says so.
+  // Back-offs pass quickly by themselves, and anything longer only when the test says so.
   const time = createManualClock();
   const clock: Clock = {
     now: time.now,
     after: (ms, action) =>
-      ms < 5 * SECOND ? systemClock.after(ms / 10, action) : time.after(ms, action),
+      ms <= 2 * SECOND ? systemClock.after(ms / 10, action) : time.after(ms, action),
   };
   const queue = queueFor(workspaceTarget(place, transfer, 'library'), { clock });
   onTestFinished(() => {
@@ -205,7 +205,7 @@ test('Stop that arrives before complete removes the file, and the late complete 
   let isLetThrough = false;
   rig.spoil('POST /files/:id/complete', async () => {
     await rig.queue.stop(batchId);
-    await rig.reaches({ status: 'cancelled', leftovers: [] });
+    await rig.reaches({ status: 'cancelled', abandoned: false });
     isLetThrough = true;
   });
   const batchId = await addBatch(rig.queue, [film]);
@@ -238,7 +238,7 @@ test('Stop on 1,500 queued files sends no further create or part', async () => {
   const begun = transfer.mock.calls.length;
 
   await eventually(() =>
-    expect(uploadsIn(rig.queue).flatMap(({ leftovers }) => leftovers)).toEqual([]),
+    expect(uploadsIn(rig.queue).filter(({ abandoned }) => abandoned)).toEqual([]),
   );
   rig.time.advance(3600 * SECOND);
   const { done, cancelled } = rig.queue.snapshot().batches[0]!.tally;

@@ -63,14 +63,19 @@ export async function keepCopy(uri: string): Promise<File> {
   return kept;
 }
 
+/** Found by name, since iOS moves the app's folders when it updates the app. */
+function keptCopy(uri = ''): File | null {
+  const name = /\/upload-copies\/([\da-f-]{36}[^/]*)$/i.exec(uri)?.[1];
+  return name ? new File(copiesFolder(), name) : null;
+}
+
 export const phoneSources: SourceAccess = {
   async reopen(facts) {
     if (!facts.uri) throw new Trouble('lost');
-    return openSource(new File(facts.uri), facts);
+    return openSource(keptCopy(facts.uri) ?? new File(facts.uri), facts);
   },
   release({ uri }) {
-    if (!uri?.startsWith(copiesFolder().uri)) return;
-    const copy = new File(uri);
-    if (copy.exists) copy.delete();
+    const copy = keptCopy(uri);
+    if (copy?.exists) copy.delete();
   },
 };

@@ -1,0 +1,173 @@
+import { createApi } from '@glassine/core/api/client';
+import { GB } from '@glassine/core/rules/sizes';
+import { sourceFromBytes } from '@glassine/core/uploads/source';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
+import { TEST_WORKSPACE_ID } from '../../../../dev/testing/libraryItems';
+import { chooseFromMenu, renderWithApp } from '../../../jest/renderWithApp';
+import { uploadsServices } from '../../../jest/uploads';
+import { MenuButton } from '../../components/controls/Menu';
+import { createNetwork } from '../../services/network';
+import type { NetworkState } from '../../services/types/general';
+import { UploadsProvider } from '../../state/uploads/UploadsProvider';
+import { UploadTray } from './UploadTray';
+import { useUploadMenu } from './useUploadMenu';
+
+const photos = (count: number) =>
+  Array.from({ length: count }, (_, n) => sourceFromBytes(`${n}.nef`, '', new Uint8Array(1000)));
+const idIn = (url: string) => url.split('/')[4];
+const ready = { status: 'ready', totalParts: 1, uploadedParts: 1, laterParts: [], pictures: [] };
+const json = (body: object) => ({ status: 200, body: JSON.stringify(body) });
+
+async function press(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+/** Presses a sheet's button, and waits for the sheet to go. */
+async function answer(name: string) {
+  await press(name);
+  await waitFor(() => expect(screen.queryAllByText(name).length).toBe(0));
+}
+
+function AddButton() {
+  const items = useUploadMenu({ workspaceId: TEST_WORKSPACE_ID, folderId: null });
+  return <MenuButton icon="add" label="Add" items={items} />;
+}
+
+/** A phone whose transfers stay on their way until the test lets them arrive. */
+async function setUp() {
+  const onTheWay: { signal: AbortSignal; arrive(): void }[] = [];
+  const uploader = jest.mocked({
+    ...uploadsServices({} as never).uploader,
+    sendsWhileAsleep: Platform.OS === 'ios',
+  });
+  uploader.transfer.mockImplementation(
+    ({ url, signal }) =>
+      new Promise((resolve) => {
+        onTheWay.push({ signal, arrive: () => resolve(json({ ...ready, id: idIn(url) })) });
+      }),
+  );
+  async function text({ method, url, body }: any) {
+    if (method === 'DELETE') return json({ id: idIn(url), outcome: 'removed' });
+    if (!url.endsWith('/files')) throw new Error('There is no server here');
+    return json({ ...ready, id: JSON.parse(body).id, status: 'uploading', uploadedParts: 0 });
+  }
+  const api = createApi({
+    baseUrl: 'https://glassine.test',
+    transport: { text, bytes: jest.fn() },
+  });
+  let report: (state: NetworkState) => void;
+  const network = createNetwork((given) => (report = given));
+  const app = await renderWithApp(
+    <UploadsProvider>
+      <AddButton />
+      <UploadTray />
+    </UploadsProvider>,
+    { services: { uploader, network }, api },
+  );
+  return {
+    ...{ ...app, uploader, onTheWay },
+    connect: (state: NetworkState) => act(async () => report(state)),
+    untilSending: (count: number) => waitFor(() => expect(onTheWay).toHaveLength(count)),
+    arrive: (count: number) =>
+      act(async () => onTheWay.splice(0, count).forEach((one) => one.arrive())),
+    pick(files: Awaited<ReturnType<typeof uploader.pick>>) {
+      uploader.pick.mockResolvedValueOnce(files);
+      return chooseFromMenu('Upload photos');
+    },
+  };
+}
+
+beforeEach(() => {
+  jest.mocked(AppState.addEventListener).mockClear();
+  AppState.currentState = 'active';
+});
+
+test('a file that was cut off shows why, and Retry finishes it', async () => {
+  const phone = await setUp();
+  await phone.pick(photos(1));
+  await phone.untilSending(1);
+  await phone.connect({ online: false, wifi: false });
+  await screen.findByText('Stalled at 0% · went offline');
+  expect(phone.onTheWay.pop()!.signal.aborted).toBe(true);
+
+  await phone.connect({ online: true, wifi: false });
+  await press('Retry 0.nef');
+  await phone.untilSending(1);
+  const letScreenSleep = phone.uploader.keepAwake.mock.results[0]!.value;
+  expect(letScreenSleep).not.toHaveBeenCalled();
+  await phone.arrive(1);
+  await screen.findByText('Uploaded 1 file');
+  expect(letScreenSleep).toHaveBeenCalled();
+  expect(phone.uploader.notify).not.toHaveBeenCalled();
+});
+
+test('Stop batch asks first, aborts what is on its way and keeps what arrived', async () => {
+  const phone = await setUp();
+  await phone.pick(photos(20));
+  await phone.untilSending(2);
+  await phone.arrive(2);
+  await screen.findByText('Uploading 3 of 20');
+  await phone.untilSending(4);
+  await press('Stop batch');
+  await answer('Stop');
+  await screen.findByText('Stopped. 2 uploaded, 18 cancelled.');
+  expect(phone.onTheWay.map(({ signal }) => signal.aborted)).toEqual([true, true, true, true]);
+});
+
+test('Wi-Fi only holds a batch on mobile data', async () => {
+  const phone = await setUp();
+  await phone.pick(photos(1));
+  await phone.untilSending(1);
+  await press('Show all uploads');
+  fireEvent(await screen.findByRole('switch', { name: /Wi-Fi only/ }), 'press');
+  await screen.findAllByText('Waiting for Wi-Fi');
+  expect(phone.onTheWay.pop()!.signal.aborted).toBe(true);
+  await phone.connect({ online: true, wifi: true });
+  await phone.untilSending(1);
+});
+
+test('out of sight, iOS is handed all the parts that it may take, and the end is notified', async () => {
+  const phone = await setUp();
+  await phone.pick(photos(4));
+  await screen.findByText('Uploading 1 of 4');
+  await phone.untilSending(2);
+  await act(async () => {
+    AppState.currentState = 'background';
+    for (const [, tell] of jest.mocked(AppState.addEventListener).mock.calls) tell('background');
+  });
+  await phone.untilSending(Platform.OS === 'ios' ? 4 : 2);
+
+  await phone.arrive(2);
+  await phone.untilSending(2);
+  await phone.arrive(2);
+  await screen.findByText('Uploaded 4 files');
+  expect(phone.uploader.notify.mock.calls).toEqual([
+    ['Upload finished', '4 files are in your Library.'],
+  ]);
+});
+
+test('denied photo access offers Settings and the file picker', async () => {
+  const phone = await setUp();
+  await phone.pick('denied');
+  await answer('Open Settings');
+  await waitFor(() => expect(phone.services.openSettings).toHaveBeenCalled());
+
+  await phone.pick('denied');
+  phone.uploader.pick.mockResolvedValueOnce(photos(1));
+  await answer('Choose files');
+  await screen.findByText('Uploading 1 of 1');
+  expect(phone.uploader.pick).toHaveBeenLastCalledWith('files');
+});
+
+test('acceptance 10: on Free, a 3 GB file is blocked before any of it is read', async () => {
+  const phone = await setUp();
+  const film = { ...photos(1)[0]!, size: 3 * GB, read: jest.fn() };
+  await phone.pick([film]);
+  await answer('Upgrade to Pro');
+  await waitFor(() =>
+    expect(phone.navigated.mock.calls).toMatchObject([[{ payload: { name: 'Plan' } }]]),
+  );
+  expect(film.read).not.toHaveBeenCalled();
+});

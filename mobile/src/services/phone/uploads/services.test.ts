@@ -1,0 +1,189 @@
+import { DAY } from '@glassine/core/clock';
+import type { PickKind } from '@glassine/core/uploads/browser/pickers';
+import type { SourceFile } from '@glassine/core/uploads/source';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
+import { Platform } from 'react-native';
+import { uploadsServices } from './services';
+import { copiesFolder } from './sources';
+import { partsFolder } from './transfer';
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+}));
+
+const { uploader } = uploadsServices({} as never);
+const isIos = Platform.OS === 'ios';
+const pick = (kind: PickKind) => uploader.pick(kind) as Promise<SourceFile[]>;
+const answer = (call: unknown, value: object) => (call as jest.Mock).mockResolvedValueOnce(value);
+const textOf = async (source: SourceFile, start = 0, end = source.size) =>
+  Buffer.from(await source.read({ start, end })).toString();
+
+function write(folder: Directory, path: string, text: string) {
+  const file = new File(folder, path);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(text);
+  return file;
+}
+
+async function pickedPhoto(text = 'original bytes') {
+  const { uri } = write(Paths.cache, 'ImagePicker/4F2A.jpeg', text);
+  answer(launchImageLibraryAsync, {
+    assets: [{ uri, fileName: 'IMG_0042.HEIC', mimeType: 'image/heic' }],
+  });
+  return (await pick('photos'))[0]!;
+}
+
+afterEach(() => {
+  uploader.wipe?.();
+  jest.clearAllMocks();
+});
+
+describe('pickers', () => {
+  test('photos are asked for as they are stored, and keep the camera’s name and type', async () => {
+    const photo = await pickedPhoto();
+    expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+      expect.objectContaining({
+        quality: 1,
+        allowsEditing: false,
+        preferredAssetRepresentationMode: 'current',
+        videoExportPreset: 0,
+        shouldDownloadFromNetwork: true,
+      }),
+    );
+    expect(photo).toMatchObject({ name: 'IMG_0042.HEIC', mimeType: 'image/heic', size: 14 });
+    expect(await textOf(photo, 9)).toBe('bytes');
+  });
+
+  test('without access to photos, no picker opens', async () => {
+    answer(requestMediaLibraryPermissionsAsync, { granted: false });
+    expect(await uploader.pick('photos')).toBe('denied');
+    expect(launchImageLibraryAsync).not.toHaveBeenCalled();
+  });
+
+  test('a document is not copied, and releasing it deletes only a copy that iOS made', async () => {
+    const { uri } = write(Paths.document, 'Inbox/Brief.pdf', 'brief');
+    answer(getDocumentAsync, { assets: [{ uri, name: 'Brief.pdf' }] });
+    const [brief] = await pick('files');
+    expect(getDocumentAsync).toHaveBeenCalledWith({ multiple: true, copyToCacheDirectory: false });
+    expect(await textOf(brief!)).toBe('brief');
+    uploader.sources.release(brief!);
+    expect(new File(brief!.uri!).exists).toBe(!isIos);
+  });
+
+  test('a folder keeps its tree, and its files stay where they are', async () => {
+    write(Paths.document, 'Hallstatt/Notes.txt', 'notes');
+    const raw = write(Paths.document, 'Hallstatt/RAW/1.nef', 'raw');
+    answer(jest.spyOn(Directory, 'pickDirectoryAsync'), new Directory(Paths.document, 'Hallstatt'));
+    const files = await pick('folder');
+    expect(files.map(({ folders, name }) => [...folders!, name].join('/'))).toEqual([
+      'Hallstatt/Notes.txt',
+      'Hallstatt/RAW/1.nef',
+    ]);
+    files.forEach(uploader.sources.release);
+    expect(raw.exists).toBe(true);
+  });
+
+  test('closing a picker picks nothing', async () => {
+    answer(launchImageLibraryAsync, { canceled: true, assets: null });
+    answer(getDocumentAsync, { canceled: true, assets: null });
+    const code = isIos ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValueOnce({ code });
+    expect([await pick('photos'), await pick('files'), await pick('folder')]).toEqual([[], [], []]);
+  });
+});
+
+describe('sources', () => {
+  test('a range longer than one read step comes back whole', async () => {
+    const text = '0123456789'.repeat(500_000);
+    expect((await textOf(await pickedPhoto(text), 3)) === text.slice(3)).toBe(true);
+  });
+
+  test('a file that changes or goes says which', async () => {
+    const photo = await pickedPhoto();
+    new File(photo.uri!).write('retouched byte');
+    await expect(textOf(photo)).rejects.toMatchObject({ cause: 'changed' });
+    new File(photo.uri!).delete();
+    await expect(uploader.sources.reopen(photo)).rejects.toMatchObject({ cause: 'missing' });
+  });
+
+  test('a copy is found and released after an update has moved the app’s folder', async () => {
+    const photo = await pickedPhoto();
+    const saved = { ...photo, uri: photo.uri!.replace(Paths.cache.uri, 'file:///before/cache/') };
+    expect(await textOf(await uploader.sources.reopen(saved))).toBe('original bytes');
+    uploader.sources.release(saved);
+    expect(copiesFolder().list()).toEqual([]);
+  });
+});
+
+describe('transfer', () => {
+  const upload = jest.spyOn(File.prototype, 'upload');
+  const request = {
+    url: 'https://glassine.test/files/1/parts/2',
+    headers: { authorization: 'Bearer token' },
+    pieces: [Uint8Array.of(1, 2), Uint8Array.of(3)],
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+  };
+
+  test('a part goes to the background session as a file, which is then deleted', async () => {
+    upload.mockImplementationOnce(async function (this: File, _url, options) {
+      options?.onProgress?.({ bytesSent: 2, totalBytes: 3 });
+      return { status: 413, body: this.bytesSync().join(), headers: {} };
+    });
+    expect(await uploader.transfer(request)).toMatchObject({ status: 413, body: '1,2,3' });
+    const { url, headers, signal, onProgress } = request;
+    expect(upload).toHaveBeenCalledWith(
+      url,
+      expect.objectContaining({ httpMethod: 'PUT', sessionType: 'background', headers, signal }),
+    );
+    expect(onProgress).toHaveBeenCalledWith(2);
+    expect([partsFolder().list(), uploader.sendsWhileAsleep]).toEqual([[], isIos]);
+  });
+
+  test('a failed part is deleted, and one from an earlier launch is left to iOS for a day', async () => {
+    const earlier = write(partsFolder(), 'earlier', 'ciphertext');
+    const now = jest.spyOn(Date, 'now').mockReturnValue(earlier.lastModified! + DAY);
+    upload.mockRejectedValue(new Error('The connection was lost'));
+    await expect(uploader.transfer(request)).rejects.toThrow('lost');
+    expect(partsFolder().list()).toMatchObject([{ uri: earlier.uri }]);
+
+    now.mockReturnValue(Date.now() + 1);
+    await expect(uploader.transfer(request)).rejects.toThrow('lost');
+    expect(partsFolder().list()).toEqual([]);
+    now.mockRestore();
+  });
+});
+
+test('the screen stays awake until it is let go', () => {
+  const letGo = uploader.keepAwake();
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('uploads');
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  letGo();
+  expect(deactivateKeepAwake).toHaveBeenCalledWith('uploads');
+});
+
+test('a notification shows only where they are allowed', async () => {
+  for (const granted of [false, true]) {
+    answer(getPermissionsAsync, { granted });
+    await uploader.notify('Upload finished', `${granted}`);
+  }
+  expect(jest.mocked(scheduleNotificationAsync).mock.calls).toEqual([
+    [{ content: { title: 'Upload finished', body: 'true' }, trigger: null }],
+  ]);
+});
