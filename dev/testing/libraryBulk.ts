@@ -51,6 +51,8 @@ export async function plantFiles(
         await tx.insert(files).values(rows.map((row) => ({ ...row, changeNumber })));
       });
     }
+    // As autovacuum would have done by the time that so many files had been uploaded.
+    await pool.query('analyze files');
   } finally {
     await pool.end();
   }

@@ -47,4 +47,6 @@ export const storedKeys = (page: Page) =>
   });
 
 export const untilIndexSaved = (page: Page, timeout?: number) =>
-  expect.poll(async () => (await storedKeys(page)).join(), { timeout }).toContain('manifest');
+  expect
+    .poll(async () => (await storedKeys(page)).join(), { timeout, intervals: [100] })
+    .toContain('manifest');

@@ -12,6 +12,8 @@ export interface DragPoint {
   y: number;
   /** The folder under the pointer: null for the root, and undefined for none. */
   folderId: string | null | undefined;
+  /** The item under the pointer. */
+  itemId: string | undefined;
 }
 
 export interface DragHandlers {

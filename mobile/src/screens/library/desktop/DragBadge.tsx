@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Text } from '../../../components/Text';
 import { makeStyles, radius, size, space } from '../../../theme';
 import { ItemPicture } from '../ItemPicture';
-import type { Drag } from './useDragToMove';
+import type { Drag } from './useItemDrag';
 
 /** Follows the pointer with what is being dragged. */
 export function DragBadge({ drag: { items, pointer } }: { drag: Drag }): ReactNode {

@@ -6,7 +6,7 @@ const SLACK_PX = 8;
 
 function pointOf({ clientX: x, clientY: y, target }: PointerEvent): DragPoint {
   const mark = markAt(target, 'folder');
-  return { x, y, folderId: mark === '' ? null : mark };
+  return { x, y, folderId: mark === '' ? null : mark, itemId: markAt(target, 'item') };
 }
 
 function swallow(event: Event): void {
