@@ -1,3 +1,5 @@
+import { fromBase64 } from '@glassine/core/bytes';
+import { loadRequests } from '@glassine/core/signatures/requests';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { requestOf, requestSignatures, settleAndRead, signAs } from '../../dev/testing/signatures';
 import {
@@ -10,6 +12,7 @@ import { uploadFiles } from '../../dev/testing/uploads';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
+import { expectAccessible } from '../support/portal';
 import {
   button,
   choosePdf,
@@ -23,7 +26,7 @@ import {
   watchComposer,
 } from '../support/signatures';
 
-test('a release is sent in three steps, signed and verified, and an edited copy fails', async ({
+test('acceptance 3: a release is sent, signed and verified unseen by the server, and an edited copy fails', async ({
   page,
   server,
   anotherBrowser,
@@ -80,8 +83,16 @@ test('a release is sent in three steps, signed and verified, and an edited copy 
   await expect(signer.getByRole('heading', { name: 'This PDF has been changed' })).toBeVisible();
   expect(await downloadBy(signer, 'Download it as it was signed')).toEqual(copy);
 
+  await expectAccessible(signer);
+
+  const request = (await loadRequests(studio.account, studio.workspace))[0]!;
   await server.jobsDone();
   await expectNoLeak(server, [
+    request.key,
+    request.signedFileKey,
+    fromBase64(request.document.key),
+    request.document.fileHash,
+    copy.bytes.subarray(-60),
     'Kestrel release',
     'Ottoline Vasquez',
     '"outlines"',
@@ -181,6 +192,7 @@ test('a signer is led through the fields by keyboard alone, and a reload keeps t
   const tag = page.getByRole('checkbox', { name: 'The studio may tag me' });
 
   await expect(tag).toBeVisible();
+  await expectAccessible(page);
   await tabTo('Start');
   await expect(tag).toBeFocused();
   await page.keyboard.press('Space');

@@ -1,9 +1,7 @@
 import {
   declineSigning,
-  getSigning,
   listReceiptKeys,
   listSubmissions,
-  readSigningDocument,
   submitAnswers,
   type SigningRow,
 } from '../api/signing';
@@ -15,6 +13,7 @@ import { fieldsOfSeat, type Field } from './fields';
 import { openEvidence, sealedReason, sealedTerms } from './formats';
 import { hashFile, hashTerms } from './hashes';
 import type { Receipt } from './receipt';
+import { fetchSealedSigning, type SealedSigning } from './sealedSigning';
 import type { SignerStatus } from './status';
 import { sealSubmission, type Filled } from './submission';
 import { decodeTerms, type Terms } from './terms';
@@ -42,12 +41,12 @@ const requestOf = (link: OpenedLink): { id: string; key: Bytes } => ({
   key: link.shareKey,
 });
 
-export async function openSigning(link: OpenedLink): Promise<Signing> {
-  const { api, cipher, shareKey, targetId } = link;
-  const [{ termsEnc, ...progress }, encrypted] = await Promise.all([
-    api.call(getSigning),
-    api.download(readSigningDocument, {}),
-  ]);
+export async function openSigning(
+  link: OpenedLink,
+  fetched: Promise<SealedSigning> = fetchSealedSigning(link.api),
+): Promise<Signing> {
+  const { cipher, shareKey, targetId } = link;
+  const [{ termsEnc, ...progress }, encrypted] = await fetched;
   const { terms: termsText, document } = await sealedTerms.open(
     cipher,
     shareKey,

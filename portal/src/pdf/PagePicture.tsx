@@ -1,6 +1,7 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
 import type { JSX } from 'preact';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { pdf as text } from '../locales/en/pdf';
 
 /** Half of what iOS allows one canvas, since a few pages are alive at once. */
 const MOST_PIXELS = 8_000_000;
@@ -33,7 +34,7 @@ export function PagePicture({ page, width }: { page: PDFPageProxy; width: number
       () => holder.current?.replaceChildren(canvas),
       (error: Error) => {
         if (error.name === 'RenderingCancelledException') return;
-        holder.current?.replaceChildren('This page can’t be shown.');
+        holder.current?.replaceChildren(text.unreadablePage);
       },
     );
     return () => task.cancel();

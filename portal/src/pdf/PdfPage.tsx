@@ -1,6 +1,7 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
 import type { ComponentChildren, JSX, RefObject } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
+import { pdf as text } from '../locales/en/pdf';
 import { PagePicture } from './PagePicture';
 import { PageText } from './PageText';
 
@@ -39,7 +40,7 @@ export function PdfPage({ page, width, scroller, children }: Props): JSX.Element
       ref={sheet}
       style={style}
       role="group"
-      aria-label={`Page ${page.pageNumber}`}
+      aria-label={text.page(page.pageNumber)}
     >
       {isNear && <PagePicture page={page} width={width} />}
       {isNear && <PageText page={page} />}

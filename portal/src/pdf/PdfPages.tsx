@@ -3,6 +3,7 @@ import { clamp, type Size, type Spot } from '@glassine/core/signing/fields';
 import type { PDFPageProxy } from 'pdfjs-dist';
 import type { ComponentChildren, JSX } from 'preact';
 import { useCallback, useEffect, useRef, useState } from 'preact/hooks';
+import { pdf as text } from '../locales/en/pdf';
 import { PdfPage } from './PdfPage';
 import { usePdf } from './usePdf';
 import { useSize } from './useSize';
@@ -83,7 +84,7 @@ export function PdfPages({ bytes, label, overlay, onMeasured, onLook }: Props): 
               role="status"
               aria-busy={!problem}
             >
-              {problem ?? 'Opening the document…'}
+              {problem ?? text.opening}
             </div>
           )}
           {width > 0 &&
@@ -98,18 +99,16 @@ export function PdfPages({ bytes, label, overlay, onMeasured, onLook }: Props): 
         <div class="pdf-controls">
           <button
             type="button"
-            aria-label="Zoom out"
+            aria-label={text.zoomOut}
             aria-disabled={zoom <= LEAST_ZOOM}
             onClick={() => zoomBy(1 / ZOOM_STEP)}
           >
             −
           </button>
-          <span>
-            {current + 1} of {pageCount}
-          </span>
+          <span>{text.position(current + 1, pageCount)}</span>
           <button
             type="button"
-            aria-label="Zoom in"
+            aria-label={text.zoomIn}
             aria-disabled={zoom >= MOST_ZOOM}
             onClick={() => zoomBy(ZOOM_STEP)}
           >

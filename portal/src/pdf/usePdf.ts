@@ -1,6 +1,7 @@
 import type { Bytes } from '@glassine/core/bytes';
 import type { PDFPageProxy } from 'pdfjs-dist';
 import { useLayoutEffect, useState } from 'preact/hooks';
+import { pdf as text } from '../locales/en/pdf';
 import { openPdf } from './openPdf';
 
 interface Pdf {
@@ -14,8 +15,8 @@ const OPENING: Pdf = { pages: [], pageCount: 0 };
 
 const describe = (error: unknown): string =>
   error instanceof Error && error.name === 'PasswordException'
-    ? 'This PDF needs a password. Download it to open it.'
-    : 'This PDF can’t be shown here. Download it to open it.';
+    ? text.needsPassword
+    : text.unreadable;
 
 export function usePdf(bytes: Bytes | undefined): Pdf {
   const [pdf, setPdf] = useState(OPENING);

@@ -19,6 +19,7 @@ import { senderOf, useLink } from '../link/useLink';
 import { common } from '../locales/en/common';
 import { signatures as text } from '../locales/en/signatures';
 import { Desk } from './Desk';
+import { takeFetched } from './headStart';
 import { Outcome } from './Outcome';
 import { forgetDraft } from './useDraft';
 
@@ -52,7 +53,11 @@ function OpenedRequest({ signing }: { signing: Signing }): JSX.Element {
 
 export function SignPage(): JSX.Element {
   const link = useLink();
-  const { value: signing, error, retry } = useAsync(useCallback(() => openSigning(link), [link]));
+  const {
+    value: signing,
+    error,
+    retry,
+  } = useAsync(useCallback(() => openSigning(link, takeFetched()), [link]));
   if (signing) return <OpenedRequest signing={signing} />;
   if (!error) return <LoadingPage />;
   if (isWithdrawal(error)) return <Withdrawn />;

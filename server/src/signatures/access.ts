@@ -13,6 +13,10 @@ import { requireRole } from '../workspaces/access';
 export type RequestRow = typeof requests.$inferSelect;
 export type Signer = typeof signers.$inferSelect;
 
+/** Whoever has opened the document has their link, even if the sender's device never said so. */
+export const hadLinkAt = ({ handedOverAt, viewedAt }: Signer): number | null =>
+  handedOverAt ?? viewedAt;
+
 export interface Seated {
   request: RequestRow;
   signer: Signer;

@@ -4,7 +4,7 @@ import type { Database } from '../db/database';
 import { enqueue } from '../jobs/job';
 import type { Letter } from '../mail/letter';
 import { sendLetter } from '../mail/sendLetter';
-import type { RequestRow, Signer } from './access';
+import { hadLinkAt, type RequestRow, type Signer } from './access';
 
 interface Facts {
   name: string;
@@ -21,7 +21,7 @@ const LETTERS = {
     subject: `Reminder: ${name} is waiting for your signature`,
     heading: 'A document is waiting for your signature',
     paragraphs: [
-      `${name} asked you to sign a document. Open the link in their message of ${sentOn} to read and sign it, until ${lastDay}.`,
+      `${name} asked you to sign a document. Open the link in their message of ${sentOn} to read it. You can sign until ${lastDay}.`,
       `Can’t find the message? Ask ${address} to send it again.`,
     ],
     footnote: NO_LINK,
@@ -53,15 +53,15 @@ export async function mailSigners(
   signers: Signer[],
 ): Promise<void> {
   const sender = createdBy ? await loadUser(tx, createdBy) : undefined;
-  for (const { seat, email, handedOverAt, viewedAt } of signers) {
-    const sentAt = handedOverAt ?? viewedAt;
-    if (seat === SENDER_SEAT || sentAt === null) continue;
+  for (const signer of signers) {
+    const sentAt = hadLinkAt(signer);
+    if (signer.seat === SENDER_SEAT || sentAt === null) continue;
     const letter = LETTERS[kind]({
       name: sender?.displayName || senderEmail,
       address: senderEmail,
       sentOn: DAY_AND_MONTH.format(sentAt),
       lastDay: DAY_AND_MONTH.format(expiresAt),
     });
-    await enqueue(tx, sendLetter, { to: email, ...letter });
+    await enqueue(tx, sendLetter, { to: signer.email, ...letter });
   }
 }

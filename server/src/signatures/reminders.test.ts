@@ -1,5 +1,5 @@
 import { recordHandOver, remindSigner } from '@glassine/core/api/signatures';
-import { getSigning, readSigningDocument } from '@glassine/core/api/signing';
+import { getSigning, readSigningDocument, reportViewed } from '@glassine/core/api/signing';
 import { DAY } from '@glassine/core/clock';
 import { buildSignedCopy, sign } from '@glassine/core/signing/signerVisit';
 import { afterAll, beforeAll, expect, it } from 'vitest';
@@ -66,6 +66,15 @@ it('sends no reminder until the link has been handed over, and one a day when as
   await expect(remind()).rejects.toMatchObject({ code: 'reminded_recently' });
   await passDays(1);
   await remind();
+  expect(await remindersTo(sent.emails[0])).toHaveLength(2);
+});
+
+it('reminds a signer who has opened the document, even if no hand-over was recorded', async () => {
+  const studio = await newStudio(server);
+  const sent = await requestSignatures(studio, { handedOver: false });
+  await (await openAsSigner(server, sent)).link.api.call(reportViewed);
+  await studio.account.api.call(remindSigner, { params: { id: sent.id, seat: 0 } });
+  await passDays(3);
   expect(await remindersTo(sent.emails[0])).toHaveLength(2);
 });
 

@@ -12,7 +12,7 @@ import type { Context } from '../context';
 import { signatureRequests as requests, signers } from '../db/schema/signatures';
 import { defineJob } from '../jobs/job';
 import { spend, type RateLimit } from '../limits/rateLimit';
-import { requirePending, requireRequest } from './access';
+import { hadLinkAt, requirePending, requireRequest } from './access';
 import { changeRequest, signerIn, updateSigner } from './change';
 import { mailSigners } from './letters';
 
@@ -59,7 +59,7 @@ export async function remindNow(
     requirePending(ctx, locked.request);
     if (!isPending(signer.status))
       throw new ApiError(409, 'already_signed', 'They’ve signed already.');
-    if (signer.handedOverAt === null) {
+    if (hadLinkAt(signer) === null) {
       throw new ApiError(
         409,
         'not_handed_over',
@@ -83,7 +83,7 @@ async function remindIfDue(ctx: Context, { id, seat }: SeatAddress): Promise<voi
   await changeRequest(ctx, id, async (locked) => {
     const signer = signerIn(locked, seat);
     const now = ctx.clock.now();
-    const due = remindersDue(signer.handedOverAt, now);
+    const due = remindersDue(hadLinkAt(signer), now);
     const isWaiting = isPending(standingAt(locked.request, now)) && isPending(signer.status);
     if (!isWaiting || due <= signer.remindersSent) return;
     await updateSigner(locked.tx, signer, { remindersSent: due, remindedAt: now });
@@ -110,7 +110,7 @@ export const remindSigners = defineJob({
       );
 
     for (const { id, signer } of waiting) {
-      if (remindersDue(signer.handedOverAt, now) <= signer.remindersSent) continue;
+      if (remindersDue(hadLinkAt(signer), now) <= signer.remindersSent) continue;
       try {
         await spend(ctx, PER_ADDRESS, signer.email);
         await remindIfDue(ctx, { id, seat: signer.seat });

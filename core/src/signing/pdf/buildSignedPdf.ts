@@ -1,18 +1,15 @@
-import { AFRelationship, ParseSpeeds } from '@cantoo/pdf-lib';
+import { ParseSpeeds } from '@cantoo/pdf-lib';
 import { ApiError } from '../../api/errors';
 import { textToBytes, type Base64, type Bytes } from '../../bytes';
-import { PDF_TYPE } from '../document';
 import { evidenceSchema, examine, type Evidence } from '../evidence';
 import { hashFile } from '../hashes';
+import { attachInputs } from './attachments';
 import { addCertificate } from './certificate';
 import { freeze } from './forms';
 import { loadPdf } from './loadPdf';
 import { embedFaces } from './sheet';
 import { addSignaturePage } from './signaturePage';
 import { stampFields } from './stampFields';
-
-export const ORIGINAL_ATTACHMENT = 'original.pdf';
-export const EVIDENCE_ATTACHMENT = 'glassine-evidence.json';
 
 /** One spelling, in whatever order the evidence arrived. */
 function encodeEvidence(evidence: Evidence): Bytes {
@@ -44,17 +41,8 @@ export async function buildSignedPdf(
   stampFields(document, faces, findings);
   addSignaturePage(document, faces, findings);
   addCertificate(document, faces, findings);
+  attachInputs(document, original, encodeEvidence(evidence));
 
-  await document.attach(original, ORIGINAL_ATTACHMENT, {
-    mimeType: PDF_TYPE,
-    description: 'The document as it was sent',
-    afRelationship: AFRelationship.Source,
-  });
-  await document.attach(encodeEvidence(evidence), EVIDENCE_ATTACHMENT, {
-    mimeType: 'application/json',
-    description: 'The terms, answers and receipts',
-    afRelationship: AFRelationship.Data,
-  });
   const options = { updateFieldAppearances: false, objectsPerTick: ParseSpeeds.Fast };
   return (await document.save({ ...options, useObjectStreams: false })) as Bytes;
 }

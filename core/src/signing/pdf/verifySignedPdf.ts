@@ -1,6 +1,8 @@
+import { equalBytes } from '@noble/curves/utils.js';
 import { bytesToText, type Base64, type Bytes } from '../../bytes';
 import { evidenceSchema, examine, type Evidence, type Findings } from '../evidence';
-import { buildSignedPdf, EVIDENCE_ATTACHMENT, ORIGINAL_ATTACHMENT } from './buildSignedPdf';
+import { EVIDENCE_ATTACHMENT, ORIGINAL_ATTACHMENT } from './attachments';
+import { buildSignedPdf } from './buildSignedPdf';
 import { loadPdf } from './loadPdf';
 
 export type Verdict =
@@ -18,9 +20,6 @@ async function readAttachments(file: Bytes): Promise<Map<string, Bytes>> {
   return new Map(attachments.map(({ name, data }) => [name, data as Bytes]));
 }
 
-const isSame = (a: Bytes, b: Bytes): boolean =>
-  a.length === b.length && a.every((byte, index) => byte === b[index]);
-
 /** Builds the PDF again from the inputs that it carries, and compares the two. */
 export async function verifySignedPdf(file: Bytes, trustedKeys: Base64[]): Promise<Verdict> {
   const attachments = await readAttachments(file).catch(() => undefined);
@@ -32,7 +31,7 @@ export async function verifySignedPdf(file: Bytes, trustedKeys: Base64[]): Promi
     const evidence: Evidence = evidenceSchema.parse(JSON.parse(bytesToText(attached)));
     const asSigned = await buildSignedPdf(original, evidence, trustedKeys);
     const findings = examine(evidence, trustedKeys);
-    return isSame(file, asSigned)
+    return equalBytes(file, asSigned)
       ? { outcome: 'genuine', findings }
       : { outcome: 'altered', findings, asSigned };
   } catch {

@@ -1,0 +1,199 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { degrees, PDFDocument } from '@cantoo/pdf-lib';
+import type { Bytes } from '@glassine/core/bytes';
+import { FIELD_KINDS, toPoints, type Field, type Size } from '@glassine/core/signing/fields';
+import { verifySignedPdf } from '@glassine/core/signing/pdf/verifySignedPdf';
+import { sign } from '@glassine/core/signing/signerVisit';
+import sharp from 'sharp';
+import { devReceipts } from '../../dev/standIns/receipts';
+import { newStudio } from '../../dev/testing/sharingStudio';
+import {
+  fillIn,
+  openAsSigner,
+  requestOf,
+  requestSignatures,
+  settleAndRead,
+} from '../../dev/testing/signatures';
+import { drawAgreement } from '../../dev/testing/signaturesDocuments';
+import { cornerInk } from '../../dev/testing/signaturesEvidence';
+import { expect, test } from '../support/fixtures';
+import { downloadBy, firstPage, openSignerLink } from '../support/signatures';
+
+const PIXELS_PER_POINT = 2;
+const TOLERANCE_POINTS = 2;
+/** How far around its box a field's ink is looked for. Fields are further apart than this. */
+const REACH_POINTS = 10;
+const FIELD_HEIGHT = 24;
+/** Like the corner ink, these letters are heavier at the top, which shows which way is up. */
+const TOP_HEAVY = 'TFT PFT';
+
+/** Pages of four sizes, each turned another way, cropped, and away from the origin. */
+async function drawAwkwardPages() {
+  const document = await PDFDocument.load(await drawAgreement('Awkward pages', 4));
+  document.getPages().forEach((page, index) => {
+    page.setMediaBox(-40 * index, 25 * index, 595 + 90 * index, 842 - 60 * index);
+    page.setCropBox(20, 90, 480 + 30 * index, 700 - 70 * index);
+    page.setRotation(degrees(270 - 90 * index));
+  });
+  return (await document.save()) as Bytes;
+}
+
+function listSamples(): [name: string, read: () => Promise<Bytes>][] {
+  const folder = process.env.SAMPLES_DIR;
+  if (!folder) throw new Error('Set SAMPLES_DIR to a folder of samples.');
+  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((name) => /\.pdf$/i.test(name))
+    .map((name) => [name, async () => new Uint8Array(readFileSync(path.join(folder, name)))]);
+}
+
+function run(tool: string, ...options: string[]) {
+  const { stdout, stderr, status, error } = spawnSync(tool, options, { maxBuffer: 2 ** 28 });
+  if (error) throw error;
+  return { status, text: String(stdout), complaints: String(stderr) };
+}
+
+/** What other tools make of the file: its pages, and why we should refuse it, if we should. */
+function judge(file: string) {
+  const { text, complaints, status } = run('pdfinfo', file);
+  const pageCount = Number(/^Pages: +(\d+)/m.exec(text)?.[1]);
+  const causes = {
+    pdf_too_large: readFileSync(file).length > 50e6,
+    pdf_needs_password: complaints.includes('Incorrect password'),
+    pdf_damaged: status !== 0,
+    pdf_forbids_changes: text.includes('change:no'),
+    pdf_too_long: pageCount > 500,
+  };
+  return { pageCount, refusal: Object.entries(causes).find(([, holds]) => holds)?.[0] };
+}
+
+/** qpdf's complaints, without the file's name and the places in it. */
+const faultsIn = (file: string) =>
+  run('qpdf', '--check', file)
+    .complaints.split('\n')
+    .filter(Boolean)
+    .map((line) => line.replaceAll(file, '').replace(/\(.*?\)|\d+/g, ''));
+
+function render(file: string, page: number) {
+  const only = ['-f', `${page + 1}`, '-l', `${page + 1}`];
+  const options = ['-cropbox', '-gray', '-png', '-r', `${72 * PIXELS_PER_POINT}`, ...only];
+  // A form's empty boxes go when a field is placed on them, which is no ink of the field's.
+  return execFileSync('pdftoppm', [...options, '-q', '-hide-annotations', file], {
+    maxBuffer: 2 ** 28,
+  });
+}
+
+const pixelsOf = (png: Buffer) =>
+  sharp(png).greyscale().raw().toBuffer({ resolveWithObject: true });
+type Pixels = Awaited<ReturnType<typeof pixelsOf>>;
+
+const pointsOf = ({ info }: Pixels): Size => ({
+  width: info.width / PIXELS_PER_POINT,
+  height: info.height / PIXELS_PER_POINT,
+});
+
+/** One of each kind, on a diagonal from the top left to the bottom right. */
+const fieldsAcross = (page: number, size: Size): Field[] =>
+  FIELD_KINDS.map((kind, index) => {
+    const width =
+      (kind === 'checkbox' || kind === 'initials' ? 1 : 4) * (FIELD_HEIGHT / size.width);
+    const height = FIELD_HEIGHT / size.height;
+    const along = 0.03 + (0.94 * index) / (FIELD_KINDS.length - 1);
+    const box = { x: along * (1 - width), y: along * (1 - height), width, height };
+    return { id: crypto.randomUUID(), kind, seat: 0, page, ...box, required: true };
+  });
+
+/** The points at which the two pictures differ, in and around a field. */
+function inkOf(field: Field, before: Pixels, after: Pixels) {
+  const { width, height } = before.info;
+  const box = toPoints(field, { width, height });
+  const reach = REACH_POINTS * PIXELS_PER_POINT;
+  const ink = { xs: [] as number[], ys: [] as number[] };
+  for (let y = Math.round(box.y - reach); y < box.y + box.height + reach; y++) {
+    for (let x = Math.round(box.x - reach); x < box.x + box.width + reach; x++) {
+      const pixel = y * width + x;
+      if (!(Math.abs(before.data[pixel]! - after.data[pixel]!) > 24)) continue;
+      ink.xs.push((x + 0.5) / PIXELS_PER_POINT);
+      ink.ys.push((y + 0.5) / PIXELS_PER_POINT);
+    }
+  }
+  return ink;
+}
+
+function expectInPlace(field: Field, before: Pixels, after: Pixels) {
+  const { kind } = field;
+  const what = `${kind} on page ${field.page + 1}`;
+  const { x, y, width, height } = toPoints(field, pointsOf(before));
+  const { xs, ys } = inkOf(field, before, after);
+  const [left, right, top, bottom] = [Math.min(...xs), Math.max(...xs), ys[0]!, ys.at(-1)!];
+
+  // Words start at the left, halfway down. The other kinds fill their box.
+  const errors = ['name', 'date', 'text'].includes(kind)
+    ? [left - x, (top + bottom) / 2 - (y + height / 2)]
+    : [left - x, top - y, right - (x + width), bottom - (y + height)];
+  expect.soft(Math.max(...errors.map(Math.abs)), what).toBeLessThanOrEqual(TOLERANCE_POINTS);
+  if (kind === 'date' || kind === 'checkbox') return;
+  expect.soft(ys[ys.length >> 1], `${what} is upright`).toBeLessThan((top + bottom) / 2);
+}
+
+for (const [name, read] of [['awkward pages', drawAwkwardPages] as const, ...listSamples()]) {
+  test(`${name} is signed with every field in place, or refused with its cause`, async ({
+    page,
+    server,
+  }, testInfo) => {
+    const [originalFile, signedFile] = ['original', 'signed'].map((stem) =>
+      testInfo.outputPath(`${stem}.pdf`),
+    ) as [string, string];
+    const studio = await newStudio(server);
+    const bytes = await read();
+    writeFileSync(originalFile, bytes);
+    const { pageCount, refusal } = judge(originalFile);
+    if (refusal) {
+      await expect(requestSignatures(studio, { bytes })).rejects.toMatchObject({ code: refusal });
+      return;
+    }
+
+    const indexes = new Set([0, 1, 2, pageCount - 1].filter((index) => index < pageCount));
+    const sheets = await Promise.all(
+      [...indexes].map(async (index) => {
+        const before = await pixelsOf(render(originalFile, index));
+        return { index, before, fields: fieldsAcross(index, pointsOf(before)) };
+      }),
+    );
+    const fields = sheets.flatMap((sheet) => sheet.fields);
+    const sent = await requestSignatures(studio, { bytes, fields });
+    expect((await requestOf(studio, sent)).document.hasSeal).toBe(
+      Buffer.from(bytes).includes('/ByteRange'),
+    );
+
+    // Fields are placed on what pdf.js shows, so that must be the page that poppler measures.
+    await openSignerLink(page, server, sent.urls[0], sent.emails[0]);
+    const shown = (await firstPage(page).locator('canvas').boundingBox())!;
+    const { width, height } = sheets[0]!.before.info;
+    expect(shown.height / shown.width).toBeCloseTo(height / width, 2);
+
+    await sign(await openAsSigner(server, sent), {
+      ...(await fillIn(fields, TOP_HEAVY)),
+      signature: cornerInk(400, 100),
+      initials: cornerInk(100, 100),
+    });
+    const signed = await settleAndRead(studio, sent);
+    writeFileSync(signedFile, signed);
+    for (const sheet of sheets) {
+      const after = await pixelsOf(render(signedFile, sheet.index));
+      for (const field of sheet.fields) expectInPlace(field, sheet.before, after);
+    }
+
+    const known = faultsIn(originalFile);
+    expect(faultsIn(signedFile).filter((fault) => !known.includes(fault))).toEqual([]);
+    const wordsIn = (file: string) => run('pdftotext', '-raw', file, '-').text.split(/\s+/);
+    const kept = new Set(wordsIn(signedFile));
+    expect(wordsIn(originalFile).filter((word) => !kept.has(word))).toEqual([]);
+    expect((await verifySignedPdf(signed, devReceipts.publicKeys)).outcome).toBe('genuine');
+
+    await page.reload();
+    const copy = await downloadBy(page, 'Download signed copy');
+    expect(copy.bytes.equals(signed), 'the signer builds the same bytes').toBe(true);
+  });
+}

@@ -1,0 +1,10 @@
+export const pdf = {
+  opening: 'Opening the document…',
+  needsPassword: 'This PDF needs a password. Download it to open it.',
+  unreadable: 'This PDF can’t be shown here. Download it to open it.',
+  unreadablePage: 'This page can’t be shown.',
+  page: (number: number) => `Page ${number}`,
+  position: (number: number, count: number) => `${number} of ${count}`,
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+};

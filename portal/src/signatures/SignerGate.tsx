@@ -1,0 +1,15 @@
+import type { JSX } from 'preact';
+import { EmailGate } from '../link/EmailGate';
+import type { Visit } from '../link/visit';
+import { link as text } from '../locales/en/link';
+import { fetchAhead } from './headStart';
+
+/** Once the code is accepted, the document is asked for beside the link's keys, not after them. */
+export function SignerGate({ visit }: { visit: Visit }): JSX.Element {
+  function reopen(): Promise<void> {
+    const opening = visit.reopen();
+    fetchAhead(visit.api);
+    return opening;
+  }
+  return <EmailGate visit={{ ...visit, reopen }} {...text.signer} />;
+}
