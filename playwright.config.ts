@@ -22,6 +22,8 @@ export default defineConfig({
     { name: 'product', testIgnore: /e2e.(screens|samples|operations)./ },
     { name: 'screens', testDir: 'e2e/screens', timeout: 400_000 },
     { name: 'samples', testDir: 'e2e/samples', timeout: 400_000 },
-    { name: 'operations', testDir: 'e2e/operations', timeout: 400_000 },
+    { name: 'operations', testDir: 'e2e/operations', timeout: 400_000, dependencies: ['clone'] },
+    { name: 'clone', testMatch: 'release.setup.ts', teardown: 'remove clone' },
+    { name: 'remove clone', testMatch: 'release.teardown.ts' },
   ],
 });

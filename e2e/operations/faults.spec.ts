@@ -4,6 +4,7 @@ import { readOwnPicks } from '@glassine/core/api/clientActions';
 import { isTemporary } from '@glassine/core/api/errors';
 import { expect } from '@playwright/test';
 import fc from 'fast-check';
+import { query } from '../../dev/run/databases';
 import { arriveAs } from '../../dev/testing/activity';
 import { publishShoot } from '../../dev/testing/activityShoot';
 import { requestOf, requestSignatures, signAs } from '../../dev/testing/signatures';
@@ -42,7 +43,7 @@ test('kills and cut database connections lose nothing that was acknowledged', as
     for (const [round, pauseMs] of PAUSES_MS.entries()) {
       await sleep(pauseMs);
       if (round % 2) {
-        await deployment.query(CUT_CONNECTIONS);
+        await query(deployment.databaseUrl, CUT_CONNECTIONS);
       } else {
         await server.stop('SIGKILL');
         server = await deployment.startServer({ port: server.port });

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect } from '@playwright/test';
 import { createProxyServer } from 'http-proxy-3';
+import { query } from '../../dev/run/databases';
 import { arriveAs } from '../../dev/testing/activity';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { readBack, uploadFiles } from '../../dev/testing/uploads';
@@ -53,7 +54,9 @@ test('two servers run the nightly purge once between them', async ({ deploy }) =
   const server = await deployment.startServer();
   const missANight = `update graphile_worker._private_known_crontabs
     set known_since = now() - interval '2 days', last_execution = null`;
-  await expect.poll(async () => (await deployment.query(missANight)).rowCount).toBeGreaterThan(0);
+  await expect
+    .poll(async () => (await query(deployment.databaseUrl, missANight)).rowCount)
+    .toBeGreaterThan(0);
   await server.stop();
   deployment.logLines.length = 0;
 
@@ -62,7 +65,10 @@ test('two servers run the nightly purge once between them', async ({ deploy }) =
     deployment.logLines.filter((line) => /"job":"purgeExpired".*"job done"/.test(line));
   await expect.poll(purges).not.toEqual([]);
   await expect
-    .poll(async () => (await deployment.query('select from graphile_worker.jobs')).rowCount)
+    .poll(
+      async () =>
+        (await query(deployment.databaseUrl, 'select from graphile_worker.jobs')).rowCount,
+    )
     .toBe(0);
   await Promise.all(servers.map(({ stop }) => stop()));
   expect(purges()).toHaveLength(1);

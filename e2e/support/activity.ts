@@ -21,7 +21,7 @@ export async function publishPhotos(service, count = 4, design = {}) {
     open,
     owner: open.account,
     photos,
-    activityPath: `/gallery/${published.gallery.id}?tab=activity`,
+    activityPath: `/gallery/${published.gallery.id}/activity`,
   };
 }
 

@@ -1,3 +1,4 @@
+import type { AppPath } from '@glassine/core/rules/appAddresses';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { FunctionComponent } from 'react';
 import type { FolderParams } from '../screens/library/routes';
@@ -10,7 +11,7 @@ export interface ScreenProps<Params> {
 export interface Route<Params> {
   screen: FunctionComponent<ScreenProps<Params>>;
   /** The screen's address. Params end up in it, so they are ids and never names. */
-  path: string;
+  path: AppPath;
 }
 
 export type Routes<Params> = { [Name in keyof Params]: Route<Params[Name]> };

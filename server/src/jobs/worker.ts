@@ -1,8 +1,15 @@
-import { HOUR } from '@glassine/core/clock';
-import { Logger, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
+import { DAY } from '@glassine/core/clock';
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type CronItem,
+  type Runner,
+  type TaskList,
+} from 'graphile-worker';
 import type pg from 'pg';
 import type { Context } from '../context';
-import type { Job } from './job';
+import { NIGHTLY, type Job } from './job';
 
 function toTasks(ctx: Context, jobs: Job<never>[]): TaskList {
   const tasks: TaskList = {};
@@ -10,6 +17,7 @@ function toTasks(ctx: Context, jobs: Job<never>[]): TaskList {
     tasks[job.name] = async (payload): Promise<void> => {
       try {
         await job.run(ctx, payload as never);
+        if (job.schedule === NIGHTLY) ctx.log.info({ job: job.name }, 'job done');
       } catch (error) {
         ctx.log.error({ err: error, job: job.name }, 'job failed');
         throw error;
@@ -19,20 +27,22 @@ function toTasks(ctx: Context, jobs: Job<never>[]): TaskList {
   return tasks;
 }
 
+function toCronItems({ name, schedule }: Job<never>): CronItem[] {
+  // A night missed while every server was down is made up. The other jobs come round soon enough.
+  const backfillPeriod = schedule === NIGHTLY ? DAY : 0;
+  return schedule
+    ? [{ task: name, match: schedule, options: { backfillPeriod, jobKey: name } }]
+    : [];
+}
+
 export function startWorker(ctx: Context, pool: pg.Pool, jobs: Job<never>[]): Promise<Runner> {
-  const scheduled = jobs.flatMap(({ name, schedule }) =>
-    // Runs missed while every server was down are made up, and the key merges them into one.
-    schedule
-      ? { task: name, match: schedule, options: { backfillPeriod: HOUR, jobKey: name } }
-      : [],
-  );
   return run({
     pgPool: pool,
     concurrency: 6,
     pollInterval: 1000,
     noHandleSignals: true,
     taskList: toTasks(ctx, jobs),
-    parsedCronItems: parseCronItems(scheduled),
+    parsedCronItems: parseCronItems(jobs.flatMap(toCronItems)),
     logger: new Logger(() => (_level, message) => ctx.log.debug(message)),
   });
 }

@@ -1,3 +1,4 @@
+import { isAppAddress } from '@glassine/core/rules/appAddresses';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
@@ -39,10 +40,10 @@ async function serveApp(server: FastifyInstance, root: string): Promise<void> {
   await server.register(async (site) => {
     cacheHashedFiles(site);
     await site.register(fastifyStatic, { ...FILES, root, wildcard: false });
-    // The app's screens have addresses of their own, which only the app knows.
+    // A mistyped address is a 404 that still shows the app, so that there is a way on.
     site.get('/*', ({ url, headers }, reply) =>
       url === '/' || headers.accept?.includes('text/html')
-        ? reply.sendFile('index.html')
+        ? reply.code(isAppAddress(url) ? 200 : 404).sendFile('index.html')
         : reply.callNotFound(),
     );
   });

@@ -1,0 +1,24 @@
+/** How each of the app's addresses begins. The server answers any other with a 404. */
+const APP_SECTIONS = [
+  'activity',
+  'clients',
+  'gallery',
+  'home',
+  'join',
+  'library',
+  'link',
+  'new-signature',
+  'request',
+  'search',
+  'settings',
+  'signature',
+] as const;
+
+type AppSection = (typeof APP_SECTIONS)[number];
+
+export type AppPath = AppSection | `${AppSection}/${string}`;
+
+export function isAppAddress(url: string): boolean {
+  const first = url.split(/[/?]/)[1];
+  return first === '' || APP_SECTIONS.some((section) => section === first);
+}
