@@ -1,13 +1,23 @@
 import { markLink } from '@glassine/core/activity/ownerMarker';
 import { readOwnerMarker } from '@glassine/core/api/activity';
 import { seedActivity } from '../../dev/seed/activity';
+import { drawnPhotos } from '../../dev/seed/pictures/drawnPhotos';
+import { withPreviews } from '../../dev/testing/media';
 import { openApp } from '../support/accounts';
-import { giveName, heartOf, publishPhotos } from '../support/activity';
+import { giveName, heartOf, publishFiles } from '../support/activity';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 
+async function publishShoot(server, design) {
+  const photos = [
+    ...(await drawnPhotos('mountainsDayOne')),
+    ...(await drawnPhotos('mountainsDayTwo')),
+  ];
+  return publishFiles(server, await Promise.all(photos.map(withPreviews)), design);
+}
+
 test('the owner’s activity', async ({ server, page }) => {
-  const shoot = await publishPhotos(server, 16, { selectionMax: 12 });
+  const shoot = await publishShoot(server, { selectionMax: 12 });
   await openApp(page, shoot.owner, shoot.activityPath);
   await expect(page.getByText('No activity yet')).toBeVisible();
   await capture(page, 'activity-empty');
@@ -32,7 +42,7 @@ test('the owner’s activity', async ({ server, page }) => {
 });
 
 test('a client’s hearts, comments and selection', async ({ server, page }) => {
-  const { url, owner } = await publishPhotos(server, 16, { selectionMax: 5 });
+  const { url, owner } = await publishShoot(server, { selectionMax: 5 });
   await page.goto(url);
   await heartOf(page, 1).click();
   await expect(page.getByRole('textbox', { name: 'Your name' })).toBeVisible();

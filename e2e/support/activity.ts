@@ -7,14 +7,10 @@ import { uploadFiles } from '../../dev/testing/uploads';
 export const TITLE = 'Dolomites campaign';
 
 /** A published gallery of DSC_4101.jpg, DSC_4102.jpg and so on. */
-export async function publishPhotos(service, count = 4, design = {}) {
+export async function publishFiles(service, files, design = {}) {
   const open = await newStudio(service);
-  const drawn = Array.from({ length: count }, async (_, index) => {
-    const bytes = await drawPhoto(index + 1, { width: 480, height: 320 });
-    const record = { width: 480, height: 320 };
-    return { name: `DSC_${4101 + index}.jpg`, bytes, thumbnail: bytes, preview: bytes, record };
-  });
-  const photos = (await uploadFiles(open, await Promise.all(drawn))).map(({ id }) => id);
+  const named = files.map((file, index) => ({ ...file, name: `DSC_${4101 + index}.jpg` }));
+  const photos = (await uploadFiles(open, named)).map(({ id }) => id);
   const published = await publishGallery(open, { title: TITLE, itemIds: photos, ...design });
   return {
     ...published,
@@ -23,6 +19,15 @@ export async function publishPhotos(service, count = 4, design = {}) {
     photos,
     activityPath: `/gallery/${published.gallery.id}/activity`,
   };
+}
+
+export async function publishPhotos(service, count = 4, design = {}) {
+  const record = { width: 480, height: 320 };
+  const drawn = Array.from({ length: count }, async (_, index) => {
+    const bytes = await drawPhoto(index + 1, record);
+    return { bytes, thumbnail: bytes, preview: bytes, record };
+  });
+  return publishFiles(service, await Promise.all(drawn), design);
 }
 
 export const heartOf = (page: Page, number: number) =>

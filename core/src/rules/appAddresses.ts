@@ -1,3 +1,5 @@
+import { APP_RETURN_PATH } from '../api/accountsIdentity';
+
 /** How each of the app's addresses begins. The server answers any other with a 404. */
 const APP_SECTIONS = [
   'activity',
@@ -12,6 +14,7 @@ const APP_SECTIONS = [
   'search',
   'settings',
   'signature',
+  APP_RETURN_PATH,
 ] as const;
 
 type AppSection = (typeof APP_SECTIONS)[number];

@@ -10,7 +10,9 @@ interface PhoneApps {
 export function serveAppLinks(server: FastifyInstance, apps: PhoneApps): void {
   const { APP_ID: appId, APPLE_TEAM_ID: teamId, ANDROID_CERT_SHA256: fingerprints } = apps;
   if (teamId) {
-    const details = [{ appIDs: [`${teamId}.${appId}`], components: [{ '/': '/s/*' }] }];
+    const details = [
+      { appIDs: [`${teamId}.${appId}`], components: [{ '/': '/s/*' }, { '/': '/join' }] },
+    ];
     server.get('/.well-known/apple-app-site-association', async () => ({ applinks: { details } }));
   }
   if (fingerprints) {
