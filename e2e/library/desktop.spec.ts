@@ -79,3 +79,26 @@ test('the keyboard moves, selects, renames and deletes', async ({ page, server }
   await keyboard.press('/');
   await expect(page.getByRole('searchbox')).toBeFocused();
 });
+
+test('a wide list is a table that sorts by its headings', async ({ page, server }) => {
+  const open = await openWorkspace(await signUp(server));
+  const shot = { parentId: null, width: 6000, height: 4000 };
+  await plantFiles(server, open, [
+    { ...shot, name: 'A.jpg', capturedAt: '2020-06-04T16:40:00+09:00' },
+    { ...shot, name: 'B.jpg', capturedAt: '2020-06-04T09:12:30' },
+  ]);
+  await openApp(page, open.account, '/library');
+  await button(page, 'Show as list').click();
+  await expect(button(page, 'A.jpg')).toContainText('JPG · 6000 × 4000');
+  await expect(button(page, 'A.jpg')).toContainText('4 Jun 2020, 16:40');
+
+  await button(page, 'Capture time').click();
+  await expectItems(page, ['B.jpg', 'A.jpg']);
+  await button(page, 'Capture time, Oldest first').click();
+  await expectItems(page, ['A.jpg', 'B.jpg']);
+
+  await button(page, 'B.jpg').hover();
+  await page.getByRole('checkbox', { name: 'Select B.jpg' }).click();
+  await button(page, 'Delete').click();
+  await expectItems(page, ['A.jpg']);
+});

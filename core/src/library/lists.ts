@@ -30,6 +30,23 @@ export function firstInOrder<Value>(
   return kept.sort(compare).slice(0, limit);
 }
 
+/** Joins two lists that are each in order. */
+export function merged<Value>(
+  some: readonly Value[],
+  others: readonly Value[],
+  compare: (a: Value, b: Value) => number,
+): Value[] {
+  const all: Value[] = [];
+  let next = 0;
+  for (const value of some) {
+    while (next < others.length && compare(others[next] as Value, value) < 0) {
+      all.push(others[next++] as Value);
+    }
+    all.push(value);
+  }
+  return all.concat(others.slice(next));
+}
+
 export function remembered<Key, Value>(
   memory: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
   key: Key,

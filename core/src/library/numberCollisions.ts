@@ -12,9 +12,10 @@ interface Named {
  * the lowest id keeps the name. The result holds the new names of the others, by id.
  */
 export function numberCollisions(siblings: readonly Named[]): Map<string, string> {
-  const byName = groupBy(siblings, ({ name }) => comparableName(name));
-  if (byName.size === siblings.length) return new Map();
+  const nameOf = ({ name }: Named): string => comparableName(name);
+  if (new Set(siblings.map(nameOf)).size === siblings.length) return new Map();
 
+  const byName = groupBy(siblings, nameOf);
   const byId = (a: Named, b: Named): number => ascending(a.id, b.id);
   const later = [...byName.values()].flatMap((alike) => alike.sort(byId).slice(1)).sort(byId);
   const freeName = createNamer(byName.keys());

@@ -1,6 +1,7 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { namesOf, testFile, testFolder } from '../../../dev/testing/libraryItems';
-import { sortItems } from './sortItems';
+import { SORT_FIELDS, createSorter, sortItems } from './sortItems';
 
 it('orders names as people read them, with folders first', () => {
   const names = ['a.jpg', 'a (2).jpg', 'Éclair.jpg', 'fig.jpg', 'IMG_2.jpg', 'img_10.jpg'];
@@ -37,8 +38,8 @@ it('orders by size and by date added', () => {
     testFile('big', { sizeBytes: 9e9 }),
     testFile('small', { sizeBytes: 9 }),
   ];
-  const bySize = sortItems(items, { by: 'size', descending: true }, (id) =>
-    id === fat.id ? 5 : 1,
+  const bySize = createSorter({ by: 'size', descending: true }, (id) => (id === fat.id ? 5 : 1))(
+    items,
   );
   expect(namesOf(bySize)).toEqual(['fat', 'thin', 'big', 'small']);
   expect(namesOf(sortItems(items, { by: 'added', descending: true }))).toEqual([
@@ -47,4 +48,21 @@ it('orders by size and by date added', () => {
     'small',
     'big',
   ]);
+});
+
+it('orders a folder that keeps changing as a fresh sort would', () => {
+  const pool = [...'qwerty123'].flatMap((name, index) => [
+    testFolder(name),
+    testFile(name, { sizeBytes: index % 3 }),
+    testFile(name.toUpperCase(), { sizeBytes: index % 2 }),
+  ]);
+  const orders = fc.record({ by: fc.constantFrom(...SORT_FIELDS), descending: fc.boolean() });
+  fc.assert(
+    fc.property(orders, fc.array(fc.shuffledSubarray(pool)), (order, states) => {
+      const sort = createSorter(order);
+      const ids = (items: typeof pool) => items.map(({ id }) => id);
+      for (const items of states) expect(ids(sort(items))).toEqual(ids(sortItems(items, order)));
+    }),
+    { seed: 6 },
+  );
 });

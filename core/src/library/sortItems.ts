@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
-import type { Item } from './item';
-import { ascending, remembered } from './lists';
+import { isFile, isFolder, type Item } from './item';
+import { ascending, merged, remembered } from './lists';
 import { fold, nameKeys, orderKey } from './nameKeys';
 
 export const SORT_FIELDS = ['name', 'captured', 'added', 'size'] as const;
@@ -13,9 +13,11 @@ export interface SortOrder {
 const addedOnWallClock = new WeakMap<Item, string>();
 
 /** The camera's wall clock, so that two cameras agree although only one recorded its time zone. */
+export const cameraTime = (item: Item): string | undefined => item.record.capturedAt?.slice(0, 19);
+
 function captureTime(item: Item): string {
   return (
-    item.record.capturedAt?.slice(0, 19) ??
+    cameraTime(item) ??
     remembered(addedOnWallClock, item, () => dayjs(item.createdAt).format('YYYY-MM-DDTHH:mm:ss'))
   );
 }
@@ -30,25 +32,39 @@ const VALUES: Record<SortOrder['by'], (item: Item) => string | number> = {
 export const compareNames = (a: string, b: string): number =>
   ascending(orderKey(fold(a)), orderKey(fold(b)));
 
-/** Folders first. Ties go by name, and `folderSize` lets folders be ordered by size too. */
-export function sortItems<Sorted extends Item>(
-  items: readonly Sorted[],
+interface Ranked<Sorted extends Item> {
+  item: Sorted;
+  value: string | number;
+  name: string;
+}
+
+/**
+ * Folders first. Ties go by name, and `folderSize` lets folders be ordered by size too. It remembers
+ * its last answer, so an upload into a folder of thousands sorts only what has arrived.
+ */
+export function createSorter<Sorted extends Item>(
   { by, descending }: SortOrder,
   folderSize?: (folderId: string) => number,
-): Sorted[] {
+): (items: readonly Sorted[]) => Sorted[] {
   const direction = descending ? -1 : 1;
-  return items
-    .map((item) => {
-      const isFolder = item.kind === 'folder';
-      const value =
-        isFolder && by === 'size' && folderSize ? folderSize(item.id) : VALUES[by](item);
-      return { item, group: isFolder ? 0 : 1, value, name: nameKeys(item).order };
-    })
-    .sort(
-      (a, b) =>
-        a.group - b.group ||
-        direction * (ascending(a.value, b.value) || ascending(a.name, b.name)) ||
-        ascending(a.item.id, b.item.id),
-    )
-    .map(({ item }) => item);
+  const compare = (a: Ranked<Sorted>, b: Ranked<Sorted>): number =>
+    direction * (ascending(a.value, b.value) || ascending(a.name, b.name)) ||
+    ascending(a.item.id, b.item.id);
+  const valueOf = (item: Item): string | number =>
+    by === 'size' && isFolder(item) && folderSize ? folderSize(item.id) : VALUES[by](item);
+  const rank = (items: Sorted[]): Ranked<Sorted>[] =>
+    items.map((item) => ({ item, value: valueOf(item), name: nameKeys(item).order })).sort(compare);
+
+  let files: Ranked<Sorted>[] = [];
+  return (items) => {
+    const arrived = new Set(items.filter(isFile));
+    const stayed = files.filter(({ item }) => arrived.delete(item));
+    files = merged(stayed, rank([...arrived]), compare);
+    return [...rank(items.filter(isFolder)), ...files].map(({ item }) => item);
+  };
 }
+
+export const sortItems = <Sorted extends Item>(
+  items: readonly Sorted[],
+  order: SortOrder,
+): Sorted[] => createSorter<Sorted>(order)(items);

@@ -7,6 +7,8 @@ export const library = {
   items_zero: 'Empty',
   items_one: '1 item',
   items_other: '{{count, number}} items',
+  counting: 'Counting…',
+  files_zero: 'No files',
   files_one: '1 file',
   files_other: '{{count, number}} files',
   name: 'Name',

@@ -11,6 +11,7 @@ export const search = {
     documents: 'Documents',
     folders: 'Folders',
   },
+  recent: 'Recently added',
   results_one: '1 result',
   results_other: '{{count, number}} results',
   start: {

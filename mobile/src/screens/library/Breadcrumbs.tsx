@@ -6,9 +6,13 @@ import { Menu } from '../../components/controls/Menu';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { makeStyles, radius, space, wash } from '../../theme';
+import { makeStyles, radius, size, space, wash } from '../../theme';
 import { folderMark } from './desktop/desktopMarks';
 import { lineTarget } from './lineTarget';
+import { shortened } from './shortened';
+
+/** Crumbs shrink in proportion, so one very long name would squeeze the others to nothing. */
+const CRUMB_CHARACTERS = 24;
 
 interface Props {
   path: readonly FolderItem[];
@@ -34,7 +38,7 @@ export function Breadcrumbs({ path, endsHere = true, most = 2, litId, onOpen }: 
   const crumb = (id: string | null, name: string): ReactNode =>
     id === hereId ? (
       <Text variant="label" numberOfLines={1} style={styles.here}>
-        {name}
+        {shortened(name, CRUMB_CHARACTERS)}
       </Text>
     ) : (
       <Touchable onPress={() => onOpen(id)} style={[lineTarget, styles.link]} {...folderMark(id)}>
@@ -44,7 +48,7 @@ export function Breadcrumbs({ path, endsHere = true, most = 2, litId, onOpen }: 
           numberOfLines={1}
           style={[styles.name, id === litId && styles.lit]}
         >
-          {name}
+          {shortened(name, CRUMB_CHARACTERS)}
         </Text>
       </Touchable>
     );
@@ -81,6 +85,7 @@ const useStyles = makeStyles(({ colors }) => ({
   link: { flexShrink: 1 },
   name: { paddingHorizontal: space.xs, borderRadius: radius.thumbnail },
   lit: { backgroundColor: wash(colors.accent) },
-  here: { flexShrink: 1, paddingHorizontal: space.xs },
+  // The title repeats this name, so it gives way first.
+  here: { flexShrink: 1e6, minWidth: size.touch, paddingHorizontal: space.xs },
   folded: { paddingHorizontal: space.sm },
 }));

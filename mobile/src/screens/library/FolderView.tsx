@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, type ScreenProps } from '../../components/screen/Screen';
 import { useFolderItems } from '../../state/library/useFolderItems';
+import { useAppSelector } from '../../state/store';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { useIsWide } from '../../theme';
 import { DropZone } from '../uploads/DropZone';
@@ -13,9 +14,11 @@ import { DragBadge } from './desktop/DragBadge';
 import { useDragToMove } from './desktop/useDragToMove';
 import { FolderContents } from './FolderContents';
 import { AddButton, FolderButtons, FolderTrail } from './header/FolderControls';
+import { LibraryTotals } from './header/LibraryTotals';
 import { SelectionButtons } from './header/SelectionButtons';
 import { SelectionBar } from './SelectionBar';
 import type { ShownFolder } from './shownFolder';
+import { TableHeadings } from './table/TableHeadings';
 import { useFolderNavigation } from './useFolderNavigation';
 import { useSelection } from './useSelection';
 
@@ -28,6 +31,7 @@ export function FolderView({ folderId, revealId }: Props): ReactNode {
   const { t } = useTranslation('library');
   const isWide = useIsWide();
   const workspace = useWorkspace();
+  const isList = useAppSelector((state) => state.libraryView.layout === 'list');
   const { library, items } = useFolderItems(folderId);
   const selection = useSelection(items);
   const { actions, moving, stopMoving } = useItemActions();
@@ -49,12 +53,12 @@ export function FolderView({ folderId, revealId }: Props): ReactNode {
   const drag = useDragToMove(folder);
   const name = path.at(-1)?.name ?? t('title');
   const crumbs = { litId: drag?.targetId, onOpen: goTo };
+  const above = <Breadcrumbs path={path.slice(0, -1)} endsHere={false} most={3} {...crumbs} />;
 
   const byWidth: Partial<ScreenProps> = isWide
     ? {
-        eyebrow: folderId !== null && (
-          <Breadcrumbs path={path.slice(0, -1)} endsHere={false} most={3} {...crumbs} />
-        ),
+        eyebrow: folderId === null ? <LibraryTotals /> : above,
+        toolbar: isList && Boolean(items?.length) && <TableHeadings />,
       }
     : {
         eyebrow: <WorkspaceSwitcher />,

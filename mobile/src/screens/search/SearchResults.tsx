@@ -1,4 +1,5 @@
 import type { Item } from '@glassine/core/library/item';
+import type { Library } from '@glassine/core/library/library';
 import { searchIndexOf, searchItems, type Search } from '@glassine/core/search/searchItems';
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
@@ -40,21 +41,29 @@ const Result = memo(function Result({ item, path, onOpen }: ResultProps): ReactN
   );
 });
 
+/** Behind other tabs the results stand still, and keep their place for a return. */
+function useLibraryWhileShown(): Library {
+  const latest = useLibrary();
+  const [shown, setShown] = useState(latest);
+  if (useIsFocused() && shown !== latest) setShown(latest);
+  return shown;
+}
+
 export function SearchResults({ text, filter }: Omit<Search, 'limit'>): ReactNode {
   const { t } = useTranslation(['search', 'library']);
-  const library = useLibrary();
+  const library = useLibraryWhileShown();
   const show = useShowInLibrary();
   const list = useRef<FlashListRef<Item>>(null);
   const [limit, setLimit] = useState(PAGE);
 
-  // Made as the screen opens rather than at the first key, and not kept up behind other tabs.
-  const isFocused = useIsFocused();
-  const index = useMemo(() => (isFocused ? searchIndexOf(library) : []), [isFocused, library]);
+  // Made as the screen opens rather than at the first key.
+  const index = useMemo(() => searchIndexOf(library), [library]);
   const isAsking = text !== '' || filter !== 'all';
-  const { items, total } = useMemo(
+  const { items: found, total } = useMemo(
     () => searchItems(isAsking ? index : [], { text, filter, limit }),
     [isAsking, index, text, filter, limit],
   );
+  const items = isAsking ? found : library.recentPhotos();
 
   useEffect(() => {
     list.current?.scrollToTop({ animated: false });
@@ -74,7 +83,12 @@ export function SearchResults({ text, filter }: Omit<Search, 'limit'>): ReactNod
   );
   const count = (
     <Text variant="detail" color="faint" aria-live="polite" style={styles.count}>
-      {total > 0 && t('results', { count: total })}
+      {items.length > 0 && (isAsking ? t('results', { count: total }) : t('recent'))}
+    </Text>
+  );
+  const privacy = (
+    <Text variant="detail" color="faint" align="center" style={styles.privacy}>
+      {t('start.message')}
     </Text>
   );
 
@@ -86,6 +100,7 @@ export function SearchResults({ text, filter }: Omit<Search, 'limit'>): ReactNod
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       onEndReached={() => items.length < total && setLimit(2 * limit)}
       ListHeaderComponent={count}
+      ListFooterComponent={items.length > 0 ? privacy : null}
       ListEmptyComponent={isAsking && !library.isComplete ? <LibraryPending /> : empty}
       renderItem={({ item, index: row }) => (
         <GroupCell index={row} count={items.length}>
@@ -100,4 +115,7 @@ export function SearchResults({ text, filter }: Omit<Search, 'limit'>): ReactNod
 const isolated = (name: string): string =>
   /[\u0590-\u08ff]/.test(name) ? `\u2068${name}\u2069` : name;
 
-const styles = StyleSheet.create({ count: { paddingLeft: space.xxs, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  count: { paddingLeft: space.xxs, paddingBottom: space.sm },
+  privacy: { padding: space.lg },
+});

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { Input } from '../../components/form/Input';
 import { Screen } from '../../components/screen/Screen';
 import { Stack } from '../../components/Stack';
+import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { useIsWide } from '../../theme';
 import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
 import { SearchResults } from './SearchResults';
@@ -16,6 +17,7 @@ import { TypeFilters } from './TypeFilters';
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation('search');
   const isWide = useIsWide();
+  const workspaceId = useWorkspace().id;
   const [text, setText] = useState('');
   const [filter, setFilter] = useState<SearchFilter>('all');
   const field = useRef<TextInput>(null);
@@ -54,7 +56,7 @@ export function SearchScreen(): ReactNode {
 
   return (
     <Screen large title={t('title')} eyebrow={!isWide && <WorkspaceSwitcher />} toolbar={toolbar}>
-      <SearchResults text={text.trim()} filter={filter} />
+      <SearchResults key={workspaceId} text={text.trim()} filter={filter} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { Item } from '@glassine/core/library/item';
 import type { Library } from '@glassine/core/library/library';
-import { sortItems } from '@glassine/core/library/sortItems';
+import { createSorter } from '@glassine/core/library/sortItems';
 import { useEffect, useMemo } from 'react';
 import { useAppSelector } from '../store';
 import { useWorkspace, useWorkspaceHub } from '../workspaces/useWorkspace';
@@ -26,9 +26,10 @@ export function useFolderItems(
   const order = useAppSelector((state) => state.libraryView.order);
   const children = library.hasLoaded(folderId) ? library.children(folderId) : undefined;
   const { summary } = library;
+  const sort = useMemo(() => createSorter(order, (id) => summary(id).sizeBytes), [order, summary]);
   const items = useMemo(
-    () => children && sortItems(children.filter(isShown), order, (id) => summary(id).sizeBytes),
-    [children, isShown, order, summary],
+    () => children && sort(children.filter(isShown)),
+    [children, isShown, sort],
   );
   return { library, items };
 }

@@ -10,10 +10,16 @@ interface LibraryView {
   order: SortOrder;
 }
 
+/** People who sort by date added or size are looking for the newest and the largest. */
+export const usualOrder = (by: SortOrder['by']): SortOrder => ({
+  by,
+  descending: by === 'added' || by === 'size',
+});
+
 const initialState: LibraryView = {
   workspaceId: null,
   layout: 'grid',
-  order: { by: 'name', descending: false },
+  order: usualOrder('name'),
 };
 
 export const viewSlice = createSlice({

@@ -2,21 +2,23 @@ import type { FileItem } from '@glassine/core/library/item';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
-import { makeStyles, space, useIsWide } from '../../../theme';
+import { makeStyles, radius, space, useIsWide } from '../../../theme';
 import { Thumbnail } from '../../previews/Thumbnail';
 
 interface Props {
   file: FileItem;
   showsName: boolean;
+  /** It steps back from its edges. A tint would falsify the photograph's colours. */
+  selected?: boolean;
   opensViewer?: boolean;
 }
 
 /** A file with no picture always shows its name, since nothing else tells it from the next. */
-export function FileTile({ file, showsName, opensViewer }: Props): ReactNode {
+export function FileTile({ file, showsName, selected, opensViewer }: Props): ReactNode {
   const styles = useStyles();
   const hasPicture = file.thumbnailBytes !== null;
   return (
-    <View style={[styles.tile, useIsWide() && styles.rounded]}>
+    <View style={[styles.tile, useIsWide() && styles.rounded, selected && styles.selected]}>
       <Thumbnail file={file} opensViewer={opensViewer} />
       {(showsName || !hasPicture) && (
         <View style={[styles.caption, hasPicture && styles.overPhoto]}>
@@ -32,6 +34,7 @@ export function FileTile({ file, showsName, opensViewer }: Props): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   tile: { aspectRatio: 1, overflow: 'hidden' },
   rounded: { borderRadius: space.xs },
+  selected: { borderRadius: radius.thumbnail, transform: [{ scale: 0.86 }] },
   caption: { position: 'absolute', left: 0, right: 0, bottom: 0, padding: space.sm },
   overPhoto: { backgroundColor: colors.glass },
 }));

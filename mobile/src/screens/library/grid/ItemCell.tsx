@@ -4,9 +4,10 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { Menu, MenuButton } from '../../../components/controls/Menu';
 import { Touchable } from '../../../components/Touchable';
 import { i18n } from '../../../locales/i18n';
-import { makeStyles, radius, size, space, wash } from '../../../theme';
+import { makeStyles, radius, size, space, useIsWide, wash } from '../../../theme';
 import { itemMark } from '../desktop/desktopMarks';
 import { ItemLine } from '../ItemLine';
+import { TableRow } from '../table/TableRow';
 import type { CellControls, CellState, HeldKeys } from './cellControls';
 import { CheckMark } from './CheckMark';
 import { FileTile } from './FileTile';
@@ -35,18 +36,24 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
   const menu = props.menu ?? controls.menuFor?.(item) ?? [];
   const menuLabel = i18n.t('library:actionsFor', { name });
   const isSelecting = selected !== undefined;
-  const offersCheck = isSelecting ? checksApart : hovered && shape !== 'line';
-  const mark = <CheckMark checked={selected ?? false} onPhoto={shape === 'tile'} />;
-  const corner = [styles.control, shape === 'tile' ? styles.topRight : styles.right];
+  const isTile = shape === 'tile';
+  const isInTable = useIsWide() && shape === 'line';
+  const offersCheck = isSelecting ? checksApart : hovered && (shape !== 'line' || isInTable);
+  const mark = <CheckMark checked={selected ?? false} onPhoto={isTile || isInTable} />;
+  const corner = [styles.control, isTile ? styles.topRight : styles[isInTable ? 'left' : 'right']];
+  const isWashed = lit || (selected && !isTile);
 
   function face(): ReactNode {
+    if (isInTable) return <TableRow item={item} opensViewer={opensViewer} />;
     if (shape === 'line')
       return (
         <ItemLine item={item} opensViewer={opensViewer} trailing={<View style={styles.room} />} />
       );
     if (item.kind === 'folder')
       return <FolderCard folder={item} hasMark={isSelecting || hovered} />;
-    return <FileTile file={item} opensViewer={opensViewer} showsName={hovered} />;
+    return (
+      <FileTile file={item} opensViewer={opensViewer} showsName={hovered} selected={selected} />
+    );
   }
 
   return (
@@ -63,11 +70,11 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
           feedback={shape === 'line' ? 'tint' : 'dim'}
           haptic={isSelecting ? 'selection' : undefined}
           onPress={(event) => controls.onPress(item, heldKeys(event))}
-          style={styles[shape]}
+          style={[styles[shape], selected && isTile && styles.behindSelected]}
           {...itemMark.on(item)}
         >
           {face()}
-          {(selected || lit) && <View style={[styles.wash, styles[shape], lit && styles.lit]} />}
+          {isWashed && <View style={[styles.wash, styles[shape], lit && styles.lit]} />}
           {isSelecting && !checksApart && <View style={corner}>{mark}</View>}
         </Touchable>
         {offersCheck && controls.onCheck && (
@@ -83,7 +90,7 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
           </Touchable>
         )}
         {shape === 'line' && !isSelecting && menu.length > 0 && (
-          <View style={corner}>
+          <View style={[styles.control, styles.right]}>
             <MenuButton label={menuLabel} items={menu} color="faint" />
           </View>
         )}
@@ -94,9 +101,10 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { borderRadius: radius.field },
-  tile: {},
+  tile: { borderRadius: space.xs },
   line: { outlineOffset: -space.xs },
   wash: { position: 'absolute', inset: 0, backgroundColor: wash(colors.accent) },
+  behindSelected: { backgroundColor: wash(colors.accent) },
   lit: { borderWidth: 3, borderColor: colors.accent },
   control: {
     position: 'absolute',
@@ -106,5 +114,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   topRight: { top: 0, right: 0, height: size.touch },
   right: { top: 0, bottom: 0, right: space.xxs },
+  left: { top: 0, bottom: 0, left: space.md + space.xxs },
   room: { width: space.xl },
 }));

@@ -1,4 +1,3 @@
-import { formatBytes } from '@glassine/core/rules/sizes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,13 +6,11 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { Menu, MenuButton } from '../../../components/controls/Menu';
 import { Icon } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { joinFacts } from '../../../locales/format';
-import { useLibrary } from '../../../state/library/useLibrary';
 import { size, space, useIsWide } from '../../../theme';
 import { Breadcrumbs } from '../Breadcrumbs';
 import { lineTarget } from '../lineTarget';
 import type { ShownFolder } from '../shownFolder';
+import { LibraryTotals } from './LibraryTotals';
 import { useFolderMenus } from './useFolderMenus';
 import { ViewButtons } from './ViewButtons';
 
@@ -71,16 +68,10 @@ export function AddButton({ folder }: Props): ReactNode {
 export function FolderTrail({ folder, litId }: Props & { litId?: string | null }): ReactNode {
   const { t } = useTranslation('library');
   const { more } = useFolderMenus(folder);
-  const library = useLibrary();
-  const total = library.isComplete && library.summary(null);
   return (
     <Stack row style={styles.trail}>
       {folder.id === null ? (
-        <Text variant="detail" color="faint">
-          {total &&
-            total.files > 0 &&
-            joinFacts(t('files', { count: total.files }), formatBytes(total.sizeBytes))}
-        </Text>
+        <LibraryTotals />
       ) : (
         <Breadcrumbs path={folder.path} litId={litId} onOpen={folder.goTo} />
       )}

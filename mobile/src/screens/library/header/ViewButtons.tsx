@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/controls/IconButton';
 import { MenuButton } from '../../../components/controls/Menu';
-import { viewChosen } from '../../../state/library/viewSlice';
+import { usualOrder, viewChosen } from '../../../state/library/viewSlice';
 import { useAppDispatch, useAppSelector } from '../../../state/store';
 
 export function ViewButtons(): ReactNode {
@@ -15,9 +15,7 @@ export function ViewButtons(): ReactNode {
   const fields = SORT_FIELDS.map((by) => ({
     label: t(`sort.${by}.label`),
     checked: by === order.by,
-    // People who sort by these two are looking for the newest and the largest.
-    onSelect: () =>
-      dispatch(viewChosen({ order: { by, descending: by === 'added' || by === 'size' } })),
+    onSelect: () => dispatch(viewChosen({ order: usualOrder(by) })),
   }));
   const directions = [false, true].map((descending) => ({
     label: t(`sort.${order.by}.${descending ? 'descending' : 'ascending'}`),

@@ -1,0 +1,49 @@
+import type { Item } from '@glassine/core/library/item';
+import { cameraTime } from '@glassine/core/library/sortItems';
+import { typeLabel } from '@glassine/core/previews/kinds';
+import { formatBytes } from '@glassine/core/rules/sizes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Row } from '../../../components/rows/Row';
+import { Text } from '../../../components/Text';
+import { formatDate, formatDateTime, joinFacts } from '../../../locales/format';
+import { useSummary } from '../../../state/library/useLibrary';
+import { ItemPicture } from '../ItemPicture';
+import { COLUMNS, columnStyles } from './columns';
+
+export function TableRow({ item, opensViewer }: { item: Item; opensViewer?: boolean }): ReactNode {
+  const { t } = useTranslation('library');
+  const summary = useSummary(item);
+  const { width, height } = item.record;
+  const capturedAt = cameraTime(item);
+  const sizeBytes = item.kind === 'file' ? item.sizeBytes : summary?.sizeBytes || undefined;
+  const values = {
+    captured: capturedAt && formatDateTime(capturedAt),
+    added: formatDate(item.createdAt),
+    size: sizeBytes !== undefined && formatBytes(sizeBytes),
+  };
+  const subtitle =
+    item.kind === 'file'
+      ? joinFacts(typeLabel(item.name), Boolean(width && height) && `${width} × ${height}`)
+      : joinFacts(t('folder'), summary && t('items', { count: summary.files + summary.folders }));
+
+  const cells = COLUMNS.map((column) => (
+    <Text key={column} variant="detail" color="muted" style={columnStyles[column]}>
+      {values[column]}
+    </Text>
+  ));
+  return (
+    <Row
+      title={item.name}
+      subtitle={subtitle}
+      leading={<ItemPicture item={item} opensViewer={opensViewer} />}
+      trailing={
+        <>
+          {cells}
+          <View style={columnStyles.end} />
+        </>
+      }
+    />
+  );
+}
