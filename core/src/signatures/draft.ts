@@ -52,7 +52,7 @@ interface Readable {
 export async function pickDocument(name: string, file: Readable): Promise<PickedDocument> {
   if (file.size > MAX_DOCUMENT_BYTES) throw unsignable('pdf_too_large');
   const bytes = await file.read({ start: 0, end: file.size });
-  const { inspectPdf } = await import('../signing/pdf/tools');
+  const { inspectPdf } = await import('../pdfTools');
   return { ...(await inspectPdf(bytes)), name: repairName(name), sizeBytes: bytes.length, bytes };
 }
 

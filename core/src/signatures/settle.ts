@@ -44,7 +44,7 @@ export async function settle(
   if (findings.invalidSeats.length > 0) {
     await api.call(flagInvalidAnswers, { params, body: { seats: findings.invalidSeats } });
   } else if (findings.isComplete) {
-    const { buildSignedPdf } = await import('../signing/pdf/tools');
+    const { buildSignedPdf } = await import('../pdfTools');
     const file = await storeFile(account, workspace, {
       name: signedName(request.title),
       mimeType: PDF_TYPE,
