@@ -4,11 +4,10 @@ import './kit/tokens.css';
 import './kit/base.css';
 import { render } from 'preact';
 import { App } from './App';
-import { takeLinkAddress } from './link/address';
+import { arrival } from './link/headStart';
 import { followHistory } from './link/place';
 import { beginVisit } from './link/visit';
 
-const address = takeLinkAddress();
 const root = document.getElementById('root');
-if (root) render(<App visit={address && isSecureContext ? beginVisit(address) : null} />, root);
+if (root) render(<App visit={arrival && beginVisit(arrival)} />, root);
 followHistory();

@@ -1,14 +1,14 @@
 import { useCallback, useEffect } from 'preact/hooks';
 import { useAsync } from '../kit/useAsync';
-import { pictures } from '../pictures/pictures';
 import { RETRY_MS } from '../pictures/pictureStore';
+import { whenPainted } from '../pictures/whenPainted';
 import type { Collection } from './collection';
 
 /** Fetches the rest of the records once the first screen is drawn, and says if it is failing to. */
 export function useRemainingPages(collection: Collection): unknown {
   const { error, retry } = useAsync(
     useCallback(async () => {
-      await pictures.whenShown();
+      await whenPainted();
       await collection.loadAll();
     }, [collection]),
   );

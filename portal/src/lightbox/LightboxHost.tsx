@@ -3,7 +3,7 @@ import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
 import { lazyPart } from '../kit/lazy';
 import { place } from '../link/place';
-import { pictures } from '../pictures/pictures';
+import { whenPainted } from '../pictures/whenPainted';
 import type { LightboxProps } from './Lightbox';
 
 const Lightbox = lazyPart(async () => (await import('./Lightbox')).Lightbox);
@@ -20,7 +20,7 @@ export function LightboxHost({ lists, ...rest }: Props): JSX.Element | null {
   const [openings, setOpenings] = useState(0);
   const files = lists.find((list) => fileId && list.some(({ id }) => id === fileId));
 
-  useEffect(() => void pictures.whenShown().then(Lightbox.preload), []);
+  useEffect(() => void whenPainted().then(Lightbox.preload), []);
 
   function onPresence(present: boolean): void {
     setPresent(present);

@@ -1,19 +1,11 @@
 import { createApi, type Api } from '@glassine/core/api/client';
 import type { ApiError } from '@glassine/core/api/errors';
-import type { LinkAddress } from '@glassine/core/sharing/linkAddress';
-import {
-  newBrowserToken,
-  openLink,
-  visitorBearer,
-  type OpenedLink,
-} from '@glassine/core/visitors/openLink';
+import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import { signal, type ReadonlySignal } from '@preact/signals';
 import { cipher } from '../platform/cipher';
 import { fetchTransport } from '../platform/fetchTransport';
-import { storage } from '../platform/storage';
+import type { Arrival } from './headStart';
 import { showBrand } from './showBrand';
-
-const BROWSER_TOKEN = 'glassine.visitor';
 
 /** The refusals that close a link which was open. */
 const CLOSED_GATE = /^link_|^(passcode|email|signer|visit)_needed$/;
@@ -26,15 +18,8 @@ export interface Visit {
   reopen(): Promise<void>;
 }
 
-function browserToken(): string {
-  const token = storage.get(BROWSER_TOKEN) ?? newBrowserToken(cipher);
-  storage.set(BROWSER_TOKEN, token);
-  return token;
-}
-
-export function beginVisit(address: LinkAddress): Visit {
+export function beginVisit({ address, bearer }: Arrival): Visit {
   const state = signal<Visit['state']['value']>({});
-  const bearer = visitorBearer(address, browserToken());
 
   function onRefusal(refusal: ApiError): void {
     if (state.peek().link && CLOSED_GATE.test(refusal.code)) state.value = { refusal };

@@ -1,9 +1,10 @@
 import type { HttpRequest, Transport } from '@glassine/core/api/client';
 import { untilSilent } from '@glassine/core/api/silence';
 import type { Bytes } from '@glassine/core/bytes';
+import { takeEarlyReply } from './earlyReplies';
 
 const send = ({ url, ...request }: HttpRequest, signal: AbortSignal): Promise<Response> =>
-  fetch(url, { ...request, signal });
+  takeEarlyReply(url, signal) ?? fetch(url, { ...request, signal });
 
 async function readBody({ body }: Response, heard: () => void): Promise<Bytes> {
   const chunks: Bytes[] = [];

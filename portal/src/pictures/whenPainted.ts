@@ -1,0 +1,12 @@
+import { pictures } from './pictures';
+
+const afterFrame = (): Promise<void> =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
+/** Resolves once the pictures on screen can be seen. Work that would delay them waits for it. */
+export async function whenPainted(): Promise<void> {
+  await pictures.whenShown();
+  await afterFrame();
+  await Promise.allSettled([...document.images].map((image) => image.decode()));
+  await afterFrame();
+}
