@@ -40,6 +40,11 @@ test('signature requests in the app', async ({ page, server }) => {
     await page.goto(`/signature/${id}`);
     await drawn();
     await capture(page, `signatures-${status}`);
+    if (status === 'viewed') {
+      await button(page, 'Read the document').click();
+      await drawn();
+      await capture(page, 'signatures-original');
+    }
     if (status !== 'signed') continue;
     await page.getByRole('button', { name: 'Same document that you sent' }).click();
     await capture(page, 'signatures-check');

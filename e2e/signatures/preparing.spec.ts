@@ -101,3 +101,25 @@ test('a locked PDF is refused, and fields moved by touch and mouse reach the sig
   );
   await expect.poll(widthOfPage).toBeGreaterThan(1.2 * fitted);
 });
+
+test('a field starts on a short first page, is dragged to the next, and shows there once sent', async ({
+  page,
+  server,
+}) => {
+  const landscape = await PDFDocument.load(await drawAgreement('Release', 3));
+  for (const sheet of landscape.getPages()) sheet.setCropBox(0, 540, 595, 300);
+  await openApp(page, (await newStudio(server)).account, '/new-signature');
+  await choosePdf(page, '婚礼合同.pdf', await landscape.save());
+  await page.getByRole('textbox', { name: 'Signer’s email' }).fill('ana@example.com');
+  await page.getByRole('button', { name: 'Place fields' }).click();
+  await button(page, 'Add field: Signature').click();
+
+  const frame = page.frameLocator('iframe:not([inert])');
+  const second = frame.getByRole('group', { name: 'Page 2' });
+  const name = 'Signature, ana@example.com';
+  await button(firstPage(frame), name).dragTo(second, { force: true });
+  await expect(button(second, name)).toBeVisible();
+  for (const step of ['Done', 'Use a link or QR code', 'Read the document'])
+    await button(page, step).click();
+  await expect(second.getByRole('img', { name })).toBeVisible();
+});

@@ -140,16 +140,17 @@ test('two signers fill in their own fields, the owner countersigns, and the temp
   const ana = await anotherBrowser();
   await openSignerLink(ana, server, sent.urls[0], 'ana@example.com');
   await expect(firstPage(ana).getByRole('button')).toHaveText(['Home address', 'Sign here']);
-  await button(ana, 'Home address').click();
+  for (const step of ['Start', 'Fill in']) await button(ana, step).click();
   await ana.getByRole('textbox', { name: 'Home address' }).fill('北京市朝阳区');
   await button(ana, 'Done').click();
-  await button(ana, 'Signature').click();
+  for (const step of ['Next field', 'Add signature']) await button(ana, step).click();
   await typeSignature(ana, '王安娜');
   await button(ana, 'Sign').click();
   await consentAndSign(ana);
   await expect(ana.getByText('2 more people have yet to sign')).toBeVisible();
   await signAs(server, sent, 'Ben Okafor', 1);
 
+  await expect(ben).toContainText('Ben Okafor');
   await button(page, 'Countersign').click();
   await page.getByRole('textbox', { name: 'Full name' }).fill('Mara Lindqvist');
   await scribble(page, page.getByRole('img', { name: 'Draw your signature here' }));

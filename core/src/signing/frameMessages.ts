@@ -21,6 +21,8 @@ export type FrameView =
       /** Room to leave for controls that float over the frame. */
       insets?: { top: number; bottom: number };
       marks?: FieldMark[];
+      /** Whether the marks can be selected, moved and resized. */
+      editable?: boolean;
       selectedId?: string | null;
     };
 

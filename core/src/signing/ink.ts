@@ -55,6 +55,13 @@ export function inkFromOutlines(outlines: Point[][], scale: number): Ink | null 
   };
 }
 
+/** Leaves room above and below. */
+export const withMargins = ({ width, height, outlines }: Ink, margin: number): Ink => ({
+  width,
+  height: height + 2 * margin,
+  outlines: outlines.map(([x = 0, y = 0, ...steps]) => [x, y + margin, ...steps]),
+});
+
 export function pointsOf(steps: number[]): Point[] {
   const points: Point[] = [];
   for (let index = 0, x = 0, y = 0; index < steps.length; index += 2) {

@@ -3,7 +3,7 @@ import { fitLines } from './fitLines';
 import { initialsOf } from './hand';
 import { inkSchema, pointsOf } from './ink';
 import { inkFromStrokes } from './strokes';
-import { traceInk } from './tracing';
+import { signatureFont, traceInk } from './tracing';
 import { needsLettering } from './writing';
 
 function picture(isPainted: (x: number, y: number) => boolean) {
@@ -53,6 +53,16 @@ it('letters only what the built-in faces lack', () => {
     true,
     true,
   ]);
+});
+
+it.each([
+  ['Zoë O’Brien-Łoza', '9px "Mrs Saint Delafield", cursive'],
+  ['Nguyễn Thị', 'italic 9px serif'],
+  ['Анна', 'italic 9px serif'],
+  ['王小明', '9px serif'],
+  ['محمد', '9px serif'],
+])('sets the typed signature of %s in one face', (name, font) => {
+  expect(signatureFont(name, '9px')).toBe(font);
 });
 
 it('takes initials in any script', () => {

@@ -1,15 +1,18 @@
 import { contours } from 'd3-contour';
 import simplify from 'simplify-js';
 import { fitLines } from './fitLines';
-import { inkFromOutlines, UNITS_PER_EM, type Ink } from './ink';
+import { inkFromOutlines, UNITS_PER_EM, withMargins, type Ink } from './ink';
 import type { LetteringOrder } from './writing';
 
 export const SCRIPT_FAMILY = 'Mrs Saint Delafield';
 
-const FACES = {
-  plain: { family: 'sans-serif', pixels: 64 },
-  script: { family: `"${SCRIPT_FAMILY}", cursive`, pixels: 192 },
-};
+const PIXELS_PER_EM = { plain: 64, script: 192 };
+
+/** All that the script face has. */
+const SCRIPT_LETTERS = /^[ -~\u00a1-\u00ffıŁłŒœŠšŸŽž‘’]*$/;
+const ITALIC_LETTERS = /^[ -\u052f\u1e00-\u206f]*$/;
+/** Print has no swashes to take up a signature's room, and would look huge without these. */
+const PRINT_MARGIN = UNITS_PER_EM / 2;
 
 /** Within what a phone's browser allows a canvas. */
 const WIDEST_CANVAS = 8000;
@@ -45,14 +48,24 @@ export function traceInk({ width, height, data }: Pixels, unitsPerPixel: number)
   );
 }
 
+/** A name is never set in two faces: if the script face lacks one letter, it is all in print. */
+export function signatureFont(text: string, size: string): string {
+  if (!isSetInPrint(text)) return `${size} "${SCRIPT_FAMILY}", cursive`;
+  return `${ITALIC_LETTERS.test(text) ? 'italic ' : ''}${size} serif`;
+}
+
+export const isSetInPrint = (text: string): boolean => !SCRIPT_LETTERS.test(text);
+
 /** Has the device shape the text with its own fonts, then traces the result. */
 export function traceLettering(
   newSurface: (width: number, height: number) => Surface,
   { text, face, box }: LetteringOrder,
 ): Ink | null {
-  const { family, pixels: fullSize } = FACES[face];
+  const fullSize = PIXELS_PER_EM[face];
+  const fontAt = (size: number): string =>
+    face === 'script' ? signatureFont(text, `${size}px`) : `${size}px sans-serif`;
   const ruler = newSurface(1, 1);
-  ruler.font = `${fullSize}px ${family}`;
+  ruler.font = fontAt(fullSize);
   const ems = (line: string): number => ruler.measureText(line).width / fullSize;
   const lines = box ? fitLines(text, box, ems).lines : [text];
 
@@ -64,10 +77,11 @@ export function traceLettering(
 
   const surface = newSurface(width, height);
   const rightToLeft = STARTS_RIGHT_TO_LEFT.test(text);
-  surface.font = `${pixels}px ${family}`;
+  surface.font = fontAt(pixels);
   surface.direction = rightToLeft ? 'rtl' : 'ltr';
   lines.forEach((line, index) =>
     surface.fillText(line, rightToLeft ? width - pixels : pixels, (index + 1) * LEADING * pixels),
   );
-  return traceInk(surface.getImageData(0, 0, width, height), UNITS_PER_EM / pixels);
+  const ink = traceInk(surface.getImageData(0, 0, width, height), UNITS_PER_EM / pixels);
+  return ink && face === 'script' && isSetInPrint(text) ? withMargins(ink, PRINT_MARGIN) : ink;
 }

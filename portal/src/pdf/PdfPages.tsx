@@ -31,12 +31,23 @@ function sizeOf(page: PDFPageProxy): Size {
   return { width, height };
 }
 
+/** The middle of the view, but nearer each end a short first or last page gets its turn too. */
+function readingLine(scroller: HTMLElement, sheets: DOMRect[]): number {
+  const view = scroller.getBoundingClientRect();
+  const middle = ({ y, height }: DOMRect = view): number => y + height / 2;
+  const above = scroller.scrollTop;
+  const below = scroller.scrollHeight - scroller.clientHeight - above;
+  return above <= below
+    ? Math.min(middle(view), middle(sheets[0]) + 2 * above)
+    : Math.max(middle(view), middle(sheets.at(-1)) - 2 * below);
+}
+
 function middleOf(scroller: HTMLElement, pages: PDFPageProxy[]): Spot | undefined {
   const view = scroller.getBoundingClientRect();
-  const [x, y] = [view.x + view.width / 2, view.y + view.height / 2];
   const sheets = Array.from(scroller.querySelectorAll('.pdf-page'), (sheet) =>
     sheet.getBoundingClientRect(),
   );
+  const [x, y] = [view.x + view.width / 2, readingLine(scroller, sheets)];
   const index = Math.max(sheets.filter(({ top }) => top <= y).length - 1, 0);
   const [sheet, page] = [sheets[index], pages[index]];
   if (!sheet || !page) return undefined;

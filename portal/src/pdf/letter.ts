@@ -1,3 +1,5 @@
+import type { Size } from '@glassine/core/signing/fields';
+import { fitLines } from '@glassine/core/signing/fitLines';
 import { SCRIPT_FAMILY, traceLettering } from '@glassine/core/signing/tracing';
 import type { Letterer } from '@glassine/core/signing/writing';
 import '@fontsource/mrs-saint-delafield/400.css';
@@ -7,6 +9,13 @@ function newSurface(width: number, height: number): CanvasRenderingContext2D {
   const surface = canvas.getContext('2d', { willReadFrequently: true });
   if (!surface) throw new Error('This browser can’t draw text.');
   return surface;
+}
+
+/** The size in points at which the signed PDF will set this text in this box. */
+export function fittingPoints(text: string, box: Size): number {
+  const ruler = newSurface(1, 1);
+  ruler.font = '100px Helvetica, Arial, sans-serif';
+  return fitLines(text, box, (line) => ruler.measureText(line).width / 100).points;
 }
 
 export const letter: Letterer = async (order) => {

@@ -9,7 +9,7 @@
 .pdf-scroller {
   overflow: auto;
   overscroll-behavior: contain;
-  scrollbar-gutter: stable;
+  scrollbar-gutter: stable both-edges;
   scrollbar-width: thin;
   scrollbar-color: #8a857d transparent;
   touch-action: pan-x pan-y;

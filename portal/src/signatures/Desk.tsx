@@ -15,7 +15,7 @@ import './Desk.css';
 import { DeskDialog } from './DeskDialog';
 import { OriginalDownload } from './PdfDownload';
 import { SignerField } from './SignerField';
-import { useFilling } from './useFilling';
+import { useFilling, type Filling } from './useFilling';
 
 /** Getting here took a code from the signer's mailbox, so a mail scanner never does. */
 function useViewReport({ link }: Signing): void {
@@ -26,6 +26,12 @@ function useViewReport({ link }: Signing): void {
       .then(() => (previewing.value ? null : link.api.call(reportViewed)))
       .catch(() => null);
   }, [link, isPreview]);
+}
+
+function wayOn({ due, next, current }: Filling): string {
+  if (due) return text.bar.fill[due.kind] ?? text.bar.fillIn;
+  if (!next) return text.bar.sign;
+  return current ? text.bar.next : text.bar.start;
 }
 
 interface Props {
@@ -43,7 +49,6 @@ export function Desk({ signing, refresh }: Props): JSX.Element {
 
   const left = missingFields(fields, filling.draft).length;
   const whenNoneLeft = filling.current || filling.draft.hand ? text.bar.ready : text.bar.read;
-  const toNextField = filling.current ? text.bar.next : text.bar.start;
 
   return (
     <div class="desk">
@@ -62,10 +67,12 @@ export function Desk({ signing, refresh }: Props): JSX.Element {
           bytes={signing.original}
           label={terms.title.text}
           onMeasured={setPageSizes}
-          overlay={(page) =>
+          overlay={(page, size) =>
             fields
               .filter((field) => field.page === page)
-              .map((field) => <SignerField key={field.id} field={field} filling={filling} />)
+              .map((field) => (
+                <SignerField key={field.id} field={field} pageSize={size} filling={filling} />
+              ))
           }
         />
       </main>
@@ -74,7 +81,7 @@ export function Desk({ signing, refresh }: Props): JSX.Element {
         <Button variant="plain" onClick={() => filling.open({ name: 'decline' })}>
           {text.bar.decline}
         </Button>
-        <Button onClick={filling.goOn}>{filling.next ? toNextField : text.bar.sign}</Button>
+        <Button onClick={filling.goOn}>{wayOn(filling)}</Button>
       </footer>
       <DeskDialog signing={signing} filling={filling} pageSizes={pageSizes} refresh={refresh} />
     </div>

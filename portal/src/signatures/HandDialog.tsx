@@ -1,9 +1,11 @@
 import { initialsOf, makeHand, signerName, type Hand } from '@glassine/core/signing/hand';
 import { MAX_SIGNER_NAME_LENGTH } from '@glassine/core/signing/limits';
+import { isSetInPrint, signatureFont } from '@glassine/core/signing/tracing';
 import type { JSX } from 'preact';
 import { useRef, useState } from 'preact/hooks';
 import { Button } from '../kit/Button';
 import { Choice } from '../kit/Choice';
+import { classes } from '../kit/classes';
 import { Dialog } from '../kit/Dialog';
 import { Field } from '../kit/Field';
 import { Form } from '../kit/Form';
@@ -73,7 +75,14 @@ export function HandDialog({ name, onName, asksInitials, onAdopt, onClose }: Pro
           <DrawingPad drawing={drawing} />
         ) : (
           <div class="sign-paper sign-pad" aria-hidden>
-            <p class="sign-typed" dir="auto" style={{ '--letters': name.length || 1 }}>
+            <p
+              class={classes('sign-typed', isSetInPrint(name) && 'sign-printed')}
+              dir="auto"
+              style={{
+                '--letters': name.length || 1,
+                font: signatureFont(name, 'var(--size)/1.1'),
+              }}
+            >
               {name}
             </p>
           </div>

@@ -53,7 +53,7 @@
   outline: 1px solid rgb(29 78 137 / 25%);
   background: rgb(29 78 137 / 4%);
   font:
-    calc(var(--total-scale-factor) * 11px) / 1.2 Helvetica,
+    calc(var(--total-scale-factor) * var(--points, 11) * 1px) / 1.2 Helvetica,
     Arial,
     sans-serif;
   text-align: start;

@@ -1,12 +1,14 @@
 import { isFilled } from '@glassine/core/signing/answers';
 import { signingDate, utcOffsetAt } from '@glassine/core/signing/dates';
-import type { Field } from '@glassine/core/signing/fields';
+import { toPoints, type Field, type Size } from '@glassine/core/signing/fields';
 import { checkmark } from 'ionicons/icons';
 import type { ComponentChild, JSX } from 'preact';
+import { useMemo } from 'preact/hooks';
 import { classes } from '../kit/classes';
 import { Icon } from '../kit/Icon';
 import { signatures as text } from '../locales/en/signatures';
 import { boxStyle } from '../pdf/boxStyle';
+import { fittingPoints } from '../pdf/letter';
 import { elementIdOf } from './guide';
 import { InkPicture } from './InkPicture';
 import './SignerField.css';
@@ -33,10 +35,22 @@ function answerIn(field: Field, draft: Draft): ComponentChild {
   }
 }
 
-export function SignerField({ field, filling }: { field: Field; filling: Filling }): JSX.Element {
+interface Props {
+  field: Field;
+  pageSize: Size;
+  filling: Filling;
+}
+
+export function SignerField({ field, pageSize, filling }: Props): JSX.Element {
   const { kind, required } = field;
   const answer = answerIn(field, filling.draft);
   const isWords = typeof answer === 'string';
+  const { width, height } = toPoints(field, pageSize);
+  const words = isWords ? answer : '';
+  const points = useMemo(
+    () => words && fittingPoints(words, { width, height }),
+    [words, width, height],
+  );
   const look = {
     class: classes(
       'sign-field',
@@ -44,7 +58,7 @@ export function SignerField({ field, filling }: { field: Field; filling: Filling
       Boolean(answer) && 'sign-field-filled',
       !required && 'sign-field-optional',
     ),
-    style: boxStyle(field),
+    style: { ...boxStyle(field), '--points': points },
   };
   if (kind === 'date') return <div {...look}>{answer}</div>;
 

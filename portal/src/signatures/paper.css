@@ -61,13 +61,16 @@
 }
 
 .sign-typed {
+  --size: min(64px, 820px / var(--letters));
   position: absolute;
   inset: auto 24px 30px;
-  font:
-    min(64px, 820px / var(--letters)) / 1.1 'Mrs Saint Delafield',
-    cursive;
   text-align: left;
   white-space: nowrap;
+}
+
+.sign-printed {
+  --size: min(36px, 480px / var(--letters));
+  bottom: 50px;
 }
 
 .sign-methods {

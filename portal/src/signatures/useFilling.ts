@@ -1,4 +1,4 @@
-import { withTick } from '@glassine/core/signing/answers';
+import { missingFields, withTick } from '@glassine/core/signing/answers';
 import type { Field } from '@glassine/core/signing/fields';
 import type { Hand } from '@glassine/core/signing/hand';
 import type { Signing } from '@glassine/core/signing/signerVisit';
@@ -21,7 +21,9 @@ export interface Filling {
   /** The field that the signer was last led to, or chose. */
   current: Field | undefined;
   next: Field | undefined;
-  /** Goes to the next field, or to signing when there is none. */
+  /** The current field, while it is required and empty. */
+  due: Field | undefined;
+  /** Fills the field that is due, or goes to the next, or to signing when there is none. */
   goOn(): void;
   press(field: Field): void;
   adopt(hand: Hand, field: Field | undefined): void;
@@ -32,12 +34,14 @@ export function useFilling({ link, fields }: Signing): Filling {
   const [step, open] = useState<Step | null>(null);
   const [current, setCurrent] = useState<Field>();
   const next = nextField(fields, draft, current);
+  const [due] = missingFields(current ? [current] : [], draft);
 
   function tick({ id }: Field, on = !draft.ticked.includes(id)): void {
     change({ ticked: withTick(draft.ticked, id, on) });
   }
 
   function goOn(): void {
+    if (due) return press(due);
     if (!next) return open(draft.hand ? { name: 'finish' } : { name: 'hand' });
     setCurrent(next);
     showField(next);
@@ -56,5 +60,5 @@ export function useFilling({ link, fields }: Signing): Filling {
     open(field ? null : { name: 'finish' });
   }
 
-  return { draft, change, step, open, current, next, goOn, press, adopt };
+  return { draft, change, step, open, current, next, due, goOn, press, adopt };
 }

@@ -13,7 +13,8 @@ export const UNDER_HEADING = 132;
 export const STYLES = {
   heading: { face: 'bold', points: 22, color: COLORS.text },
   title: { face: 'regular', points: 13, color: COLORS.muted },
-  name: { face: 'bold', points: 12, color: COLORS.text },
+  // Not bold, since a name in another script is lettered in one weight.
+  name: { face: 'regular', points: 13, color: COLORS.text },
   value: { face: 'regular', points: 9, color: COLORS.text },
   label: { face: 'regular', points: 9, color: COLORS.muted },
   code: { face: 'mono', points: 8, color: COLORS.text },

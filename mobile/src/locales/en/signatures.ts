@@ -41,7 +41,7 @@ export const signatures = {
   form: {
     title: 'Request a signature',
     document: 'Add the document',
-    documentDetail: 'A contract or a release, as a PDF of up to {{size}}.',
+    documentDetail: 'A contract or release, up to {{size}}.',
     choose: 'Choose a PDF',
     fromLibrary: 'From the Library',
     replace: 'Replace',
@@ -61,6 +61,14 @@ export const signatures = {
     placeHint: 'Optional. Without them, signatures go on an added page.',
     send: 'Send',
     otherWays: 'Use a link or QR code',
+  },
+  follows: {
+    send: 'Send the link',
+    sendDetail: 'By email, or as a QR code on set.',
+    sign: 'They sign in a browser',
+    signDetail: 'With an emailed code, and no account.',
+    keep: 'You both get the signed PDF',
+    keepDetail: 'It ends with a certificate. We can’t read it.',
   },
   fields: {
     count_one: '{{count}} field',

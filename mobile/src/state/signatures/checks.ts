@@ -1,7 +1,7 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { settle } from '@glassine/core/signatures/settle';
 import type { Findings } from '@glassine/core/signing/evidence';
-import type { UseQueryOptions } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { useAccount } from '../accounts/useAccount';
 import { useRefreshSignatures, useWorkspaceOf } from './requests';
@@ -19,4 +19,11 @@ export function useCheckQuery(): (request: SignatureRequest) => UseQueryOptions<
     queryFn: () => inTurn(() => settle(account, workspaceOf(request), request)).finally(refresh),
     staleTime: Infinity,
   });
+}
+
+/** The name that this seat signed with, once its answers have passed the check. */
+export function useSignedName(request: SignatureRequest, seat: number): string | undefined {
+  const enabled = request.signers.some((each) => each.seat === seat && each.status === 'signed');
+  const { data } = useQuery({ ...useCheckQuery()(request), enabled });
+  return data?.signatures.find(({ statement }) => statement.seat === seat)?.answers.name.text;
 }

@@ -25,6 +25,12 @@ export const signatures = {
     ready: 'Ready to sign',
     start: 'Start',
     next: 'Next field',
+    fill: {
+      signature: 'Add signature',
+      initials: 'Add initials',
+      checkbox: 'Tick the box',
+    } as Record<string, string>,
+    fillIn: 'Fill in',
     sign: 'Sign',
     decline: 'Decline',
   },

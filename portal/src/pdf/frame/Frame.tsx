@@ -4,6 +4,7 @@ import type { FrameView } from '@glassine/core/signing/frameMessages';
 import type { JSX } from 'preact';
 import { PdfPages } from '../PdfPages';
 import { Cover } from './Cover';
+import { FixedField } from './FixedField';
 import { tellHost } from './host';
 import { PlacedField } from './PlacedField';
 
@@ -11,7 +12,7 @@ const tellSpot = (spot: Spot): void => tellHost({ type: 'looking', spot });
 
 export function Frame({ bytes, view }: { bytes: Bytes | undefined; view: FrameView }): JSX.Element {
   if (view.mode === 'cover') return <Cover bytes={bytes} />;
-  const { label, insets = { top: 0, bottom: 0 }, marks, selectedId } = view;
+  const { label, insets = { top: 0, bottom: 0 }, marks, editable, selectedId } = view;
   return (
     <div
       style={{ '--pdf-top': `${insets.top}px`, '--pdf-bottom': `${insets.bottom}px` }}
@@ -20,18 +21,22 @@ export function Frame({ bytes, view }: { bytes: Bytes | undefined; view: FrameVi
       <PdfPages
         bytes={bytes}
         label={label}
-        onLook={marks && tellSpot}
+        onLook={editable ? tellSpot : undefined}
         overlay={(page, pageSize) =>
           marks
             ?.filter(({ field }) => field.page === page)
-            .map((mark) => (
-              <PlacedField
-                key={mark.field.id}
-                mark={mark}
-                pageSize={pageSize}
-                selected={mark.field.id === selectedId}
-              />
-            ))
+            .map((mark) =>
+              editable ? (
+                <PlacedField
+                  key={mark.field.id}
+                  mark={mark}
+                  pageSize={pageSize}
+                  selected={mark.field.id === selectedId}
+                />
+              ) : (
+                <FixedField key={mark.field.id} mark={mark} />
+              ),
+            )
         }
       />
     </div>

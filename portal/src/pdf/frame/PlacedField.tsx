@@ -2,7 +2,7 @@ import { moveBox, resizeBox, type Field, type Size } from '@glassine/core/signin
 import type { FieldMark } from '@glassine/core/signing/frameMessages';
 import type { JSX } from 'preact';
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';
-import { boxStyle } from '../boxStyle';
+import { Caption, lookOf } from './FixedField';
 import { tellHost } from './host';
 
 const KEY_STEP_POINTS = 4;
@@ -18,6 +18,24 @@ interface Props {
   mark: FieldMark;
   pageSize: Size;
   selected: boolean;
+}
+
+/** The field as it would lie on another page, if the pointer has carried it onto one. */
+function onOtherPage(
+  field: Field,
+  event: JSX.TargetedPointerEvent<HTMLElement>,
+): Field | undefined {
+  const sheets = Array.from(document.querySelectorAll('.pdf-page'), (each) =>
+    each.getBoundingClientRect(),
+  );
+  const page = sheets.findIndex(
+    ({ top, bottom }) => top <= event.clientY && event.clientY < bottom,
+  );
+  const [from, to] = [sheets[field.page], sheets[page]];
+  if (!from || !to || from === to) return undefined;
+  const y = (from.y + field.y * from.height - to.y) / to.height;
+  const height = Math.min((field.height * from.height) / to.height, 1);
+  return { ...field, page, y, height };
 }
 
 /** A field that is dragged to move it, and by its corner to resize it. Arrows and Shift do the same. */
@@ -45,12 +63,21 @@ export function PlacedField({ mark, pageSize, selected }: Props): JSX.Element {
     if (!grip.current || !sheet) return;
     const right = (event.clientX - grip.current.x) / sheet.clientWidth;
     const down = (event.clientY - grip.current.y) / sheet.clientHeight;
-    setDragged(adjust(mark.field, grip.current.resizing, right, down));
+    const { field } = mark;
+    const { resizing } = grip.current;
+    const adjusted = adjust(field, resizing, right, down);
+    setDragged(
+      !resizing && onOtherPage(field, event) ? { ...adjusted, y: field.y + down } : adjusted,
+    );
   }
 
-  function letGo(): void {
+  function letGo(event: JSX.TargetedPointerEvent<HTMLElement>): void {
+    const wasMoving = grip.current?.resizing === false;
     grip.current = undefined;
-    if (dragged) tellHost({ type: 'changed', field: dragged });
+    if (!dragged) return;
+    const dropped =
+      (wasMoving && event.type === 'pointerup' && onOtherPage(dragged, event)) || dragged;
+    tellHost({ type: 'changed', field: moveBox(dropped, 0, 0) });
   }
 
   function onKeyDown(event: KeyboardEvent): void {
@@ -70,9 +97,7 @@ export function PlacedField({ mark, pageSize, selected }: Props): JSX.Element {
   return (
     <button
       type="button"
-      class={mark.field.required ? 'placed' : 'placed placed-optional'}
-      style={{ ...boxStyle(dragged ?? mark.field), color: mark.color }}
-      aria-label={mark.label}
+      {...lookOf({ ...mark, field: dragged ?? mark.field })}
       aria-pressed={selected}
       onFocus={select}
       onClick={(event) => event.stopPropagation()}
@@ -82,7 +107,7 @@ export function PlacedField({ mark, pageSize, selected }: Props): JSX.Element {
       onPointerUp={letGo}
       onPointerCancel={letGo}
     >
-      <span class="placed-caption">{mark.field.kind === 'checkbox' ? '✓' : mark.caption}</span>
+      <Caption {...mark} />
       {selected && <span class="placed-corner" />}
     </button>
   );

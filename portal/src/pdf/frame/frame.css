@@ -19,16 +19,23 @@ body {
 
 .placed {
   position: absolute;
+  display: grid;
+  align-content: center;
+  box-sizing: border-box;
   padding: 0;
   border: 1.5px solid;
   border-radius: 4px;
-  background: color-mix(in srgb, currentColor 10%, rgb(255 255 255 / 75%));
+  background: color-mix(in srgb, currentColor 10%, rgb(255 255 255 / 88%));
   font:
     600 clamp(9px, calc(var(--total-scale-factor) * 11px), 16px) / 1.1 system-ui,
     sans-serif;
+  text-align: center;
+  user-select: none;
+}
+
+button.placed {
   cursor: move;
   touch-action: none;
-  user-select: none;
 }
 
 .placed-optional {

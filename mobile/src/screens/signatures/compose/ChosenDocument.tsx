@@ -9,6 +9,8 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { joinFacts } from '../../../locales/format';
 import { useDraftPdf } from '../../../state/signatures/documents';
+import { useIsWide } from '../../../theme';
+import { WIDE_COVER_HEIGHT } from '../BesideDocument';
 import { PdfCover } from '../pdf/PdfCover';
 
 const COVER_HEIGHT = 132;
@@ -23,9 +25,10 @@ export function ChosenDocument({
   const { t } = useTranslation('signatures');
   const { name, pageCount, sizeBytes, hasSeal } = document;
   const { data: bytes } = useDraftPdf(document);
+  const height = useIsWide() ? WIDE_COVER_HEIGHT : COVER_HEIGHT;
   return (
     <Stack>
-      <PdfCover bytes={bytes} label={name} height={COVER_HEIGHT} />
+      <PdfCover bytes={bytes} label={name} height={height} />
       <Stack row center gap="sm">
         <Text variant="detail" color="faint" numberOfLines={1} style={styles.facts}>
           {joinFacts(t('pages', { count: pageCount }), formatBytes(sizeBytes), name)}

@@ -18,14 +18,12 @@ import { toast } from '../../../components/feedback/toast';
 import { Screen } from '../../../components/screen/Screen';
 import { useAccount } from '../../../state/accounts/useAccount';
 import { useDraftPdf } from '../../../state/signatures/documents';
-import { space, themes } from '../../../theme';
+import { space } from '../../../theme';
 import { PdfStage } from '../pdf/PdfStage';
 import { PdfView } from '../pdf/PdfView';
+import { useFieldMarks } from '../pdf/useFieldMarks';
 import { FieldPalette } from './FieldPalette';
 import { FieldSettings } from './FieldSettings';
-
-/** By seat. Fields lie on white paper, so they take the light colours in the dark too. */
-const SEAT_COLORS = ['accent', 'heart', 'success', 'warning', 'faint', 'text'] as const;
 
 interface Props {
   document: DraftDocument;
@@ -44,23 +42,13 @@ export function FieldEditor({ document, details, fields, onChange, onDone }: Pro
   const [seat, setSeat] = useState(0);
   const [selectedId, select] = useState<string | null>(null);
 
-  const seats = [
-    ...details.signers.map(({ email }, value) => ({
-      value,
-      label: email.trim() || t('fields.signer', { number: value + 1 }),
-    })),
-    ...(details.countersign ? [{ value: SENDER_SEAT, label: t('you') }] : []),
-  ];
+  const { nameOf, markOf } = useFieldMarks(details.signers.map(({ email }) => email));
+  const seats = [...details.signers.keys(), ...(details.countersign ? [SENDER_SEAT] : [])].map(
+    (value) => ({ value, label: nameOf(value) }),
+  );
   const replace = (field: Field): void =>
     onChange(fields.map((each) => (each.id === field.id ? field : each)));
   const remove = (id: string): void => onChange(fields.filter((field) => field.id !== id));
-
-  function markOf(field: Field): FieldMark {
-    const caption = field.label || t(`kinds.${field.kind}`);
-    const signer = seats.find(({ value }) => value === field.seat)?.label ?? '';
-    const color = themes.light.colors[SEAT_COLORS[field.seat] ?? 'accent'];
-    return { field, caption, color, label: t('fields.mark', { caption, signer }) };
-  }
 
   function add(kind: FieldKind): void {
     if (fields.length >= MAX_FIELDS) return toast.error(t('fields.full', { count: MAX_FIELDS }));
@@ -117,7 +105,13 @@ export function FieldEditor({ document, details, fields, onChange, onDone }: Pro
         <PdfView
           bytes={pdf.data}
           label={document.name}
-          view={{ mode: 'pages', label: document.name, marks: fields.map(markOf), selectedId }}
+          view={{
+            mode: 'pages',
+            label: document.name,
+            marks: fields.map(markOf),
+            editable: true,
+            selectedId,
+          }}
           onEvent={onEvent}
         />
       </PdfStage>

@@ -19,12 +19,16 @@ import { SettingRow } from '../../../components/rows/SettingRow';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
 import { Page } from '../../../components/screen/Page';
 import { confirmDiscard } from '../../../components/sheet/ask';
+import { Stack } from '../../../components/Stack';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useIsWide } from '../../../theme';
+import { BesideDocument } from '../BesideDocument';
 import { ChosenDocument } from './ChosenDocument';
 import { DocumentChooser } from './DocumentChooser';
 import { FieldEditor } from './FieldEditor';
 import { SignerFields } from './SignerFields';
 import { useSend } from './useSend';
+import { WhatFollows } from './WhatFollows';
 
 interface Props {
   workspaceId: string;
@@ -44,6 +48,7 @@ export function RequestForm(props: Props): ReactNode {
   const { t } = useTranslation('signatures');
   const { layout, workspaceId } = props;
   const navigation = useAppNavigation();
+  const isWide = useIsWide();
   const form = useForm({ resolver: zodResolver(draftDetails), defaultValues: detailsFrom(props) });
   const [document, setDocument] = useState<DraftDocument | undefined>(layout?.document);
   const [placed, setPlaced] = useState(layout?.fields ?? []);
@@ -73,6 +78,7 @@ export function RequestForm(props: Props): ReactNode {
     return (
       <Page title={t('form.title')}>
         <DocumentChooser workspaceId={workspaceId} onChoose={choose} />
+        <WhatFollows />
       </Page>
     );
   }
@@ -104,35 +110,39 @@ export function RequestForm(props: Props): ReactNode {
   ));
 
   return (
-    <Page title={t('form.title')} footer={footer}>
-      <ChosenDocument document={document} onReplace={() => setDocument(undefined)} />
-      <FormTextField control={form.control} name="title" label={t('form.name')} />
-      <SignerFields
-        control={form.control}
-        onRemove={(seat) => setPlaced(withoutSeat(placed, seat))}
-      />
-      <Group>
-        <SettingRow
-          icon="scan-outline"
-          label={t('form.place')}
-          hint={fields.length === 0 ? t('form.placeHint') : undefined}
-          value={fields.length > 0 ? t('fields.count', { count: fields.length }) : undefined}
-          onPress={() => setPlacing(true)}
+    <Page title={t('form.title')} footer={!isWide && footer}>
+      <BesideDocument
+        document={<ChosenDocument document={document} onReplace={() => setDocument(undefined)} />}
+      >
+        <FormTextField control={form.control} name="title" label={t('form.name')} />
+        <SignerFields
+          control={form.control}
+          onRemove={(seat) => setPlaced(withoutSeat(placed, seat))}
         />
-        <SwitchRow
-          icon="create-outline"
-          label={t('form.countersign')}
-          value={countersign}
-          onChange={(on) => form.setValue('countersign', on, { shouldDirty: true })}
-        />
-        <SwitchRow
-          icon="copy-outline"
-          label={t('templates.keep')}
-          hint={t('templates.keepHint')}
-          value={asTemplate}
-          onChange={setAsTemplate}
-        />
-      </Group>
+        <Group>
+          <SettingRow
+            icon="scan-outline"
+            label={t('form.place')}
+            hint={fields.length === 0 ? t('form.placeHint') : undefined}
+            value={fields.length > 0 ? t('fields.count', { count: fields.length }) : undefined}
+            onPress={() => setPlacing(true)}
+          />
+          <SwitchRow
+            icon="create-outline"
+            label={t('form.countersign')}
+            value={countersign}
+            onChange={(on) => form.setValue('countersign', on, { shouldDirty: true })}
+          />
+          <SwitchRow
+            icon="copy-outline"
+            label={t('templates.keep')}
+            hint={t('templates.keepHint')}
+            value={asTemplate}
+            onChange={setAsTemplate}
+          />
+        </Group>
+        {isWide && <Stack gap="xxs">{footer}</Stack>}
+      </BesideDocument>
       {workshop}
     </Page>
   );

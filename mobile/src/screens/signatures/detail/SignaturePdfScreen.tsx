@@ -6,8 +6,10 @@ import { useDockTop } from '../../../components/dock/dockSpace';
 import { Screen } from '../../../components/screen/Screen';
 import type { ScreenProps } from '../../../navigation/types';
 import { useLatestPdf } from '../../../state/signatures/documents';
-import { PdfPages } from '../pdf/PdfPages';
+import { useLayout } from '../../../state/signatures/templates';
 import { PdfStage } from '../pdf/PdfStage';
+import { PdfView } from '../pdf/PdfView';
+import { useFieldMarks } from '../pdf/useFieldMarks';
 import type { SignaturesParams } from '../routes';
 import { useRequestActions } from './useRequestActions';
 import { WithRequest } from './WithRequest';
@@ -16,7 +18,10 @@ function RequestPdf({ request }: { request: SignatureRequest }): ReactNode {
   const { t } = useTranslation('signatures');
   const pdf = useLatestPdf(request);
   const { save } = useRequestActions(request);
-  const bottom = useDockTop();
+  const insets = { top: 0, bottom: useDockTop() };
+  const { markOf } = useFieldMarks(request.emails);
+  // Until there is a signed PDF, the original shows where everyone was asked to sign.
+  const marks = useLayout(request.signedFileId ? undefined : request).data?.fields.map(markOf);
   return (
     <Screen
       title={request.title}
@@ -30,7 +35,11 @@ function RequestPdf({ request }: { request: SignatureRequest }): ReactNode {
       }
     >
       <PdfStage query={pdf}>
-        <PdfPages bytes={pdf.data} label={request.title} insets={{ top: 0, bottom }} />
+        <PdfView
+          bytes={pdf.data}
+          label={request.title}
+          view={{ mode: 'pages', label: request.title, insets, marks }}
+        />
       </PdfStage>
     </Screen>
   );

@@ -14,8 +14,10 @@ import { joinFacts } from '../../../locales/format';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAccount } from '../../../state/accounts/useAccount';
 import { useReadActivity } from '../../../state/activity/useReadActivity';
+import { useSignedName } from '../../../state/signatures/checks';
 import { useLatestPdf } from '../../../state/signatures/documents';
 import { radius, useIsWide } from '../../../theme';
+import { BesideDocument, WIDE_COVER_HEIGHT } from '../BesideDocument';
 import { CountersignSheet } from '../countersign/CountersignSheet';
 import { PdfCover } from '../pdf/PdfCover';
 import type { SignaturesParams } from '../routes';
@@ -25,13 +27,43 @@ import { SignerCard } from './SignerCard';
 import { useRequestActions } from './useRequestActions';
 import { WithRequest } from './WithRequest';
 
-const COVER_HEIGHT = { narrow: 254, wide: 360 };
+const COVER_HEIGHT = 254;
+
+/** The first page, with how the request stands under it. */
+function Standing({ request, onRead }: { request: SignatureRequest; onRead(): void }): ReactNode {
+  const { t } = useTranslation('signatures');
+  const height = useIsWide() ? WIDE_COVER_HEIGHT : COVER_HEIGHT;
+  const pdf = useLatestPdf(request);
+  const name = useSignedName(request, 0);
+  const now = Date.now();
+  const all = request.signers.length;
+  const signed = request.signers.filter(
+    ({ status, isInvalid }) => status === 'signed' && !isInvalid,
+  ).length;
+  const facts = joinFacts(
+    all === 1 ? joinFacts(name, request.emails[0]) : t('list.signedOf', { signed, all }),
+    isPending(standingAt(request, now)) &&
+      t('daysLeft', { count: daysLeft(request.expiresAt, now) }),
+  );
+  return (
+    <>
+      <Touchable aria-label={t('detail.read')} onPress={onRead} style={styles.cover}>
+        <PdfCover bytes={pdf.data} label={request.title} height={height} />
+      </Touchable>
+      <Stack center gap="sm" role="status">
+        <StagePill stage={stageAt(request, now)} />
+        <Text variant="detail" color="faint" align="center">
+          {facts}
+        </Text>
+      </Stack>
+    </>
+  );
+}
 
 function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
   const { t } = useTranslation(['signatures', 'common']);
   const { userId } = useAccount();
   const isWide = useIsWide();
-  const pdf = useLatestPdf(request);
   const actions = useRequestActions(request);
   const [isCountersigning, setCountersigning] = useState(false);
 
@@ -39,10 +71,6 @@ function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
   const stage = stageAt(request, now);
   const isOpen = isPending(standingAt(request, now));
   const isAlone = request.signers.length === 1;
-  const facts = joinFacts(
-    isAlone && request.emails[0],
-    isOpen && t('daysLeft', { count: daysLeft(request.expiresAt, now) }),
-  );
 
   function footer(): ReactNode {
     if (awaitsCountersignature(request, userId, now)) {
@@ -66,32 +94,14 @@ function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
       footer={!isWide && footer()}
       onRefresh={actions.refresh}
     >
-      <Stack style={isWide && styles.columns}>
-        <Stack gap="lg" grow={isWide}>
-          <Touchable aria-label={t('detail.read')} onPress={actions.read} style={styles.cover}>
-            <PdfCover
-              bytes={pdf.data}
-              label={request.title}
-              height={COVER_HEIGHT[isWide ? 'wide' : 'narrow']}
-            />
-          </Touchable>
-          <Stack center gap="sm" role="status">
-            <StagePill stage={stage} />
-            {facts ? (
-              <Text variant="detail" color="faint" align="center">
-                {facts}
-              </Text>
-            ) : null}
-          </Stack>
-        </Stack>
-        <Stack style={isWide && styles.progress}>
-          {request.signers.map((signer) => (
-            <SignerCard key={signer.seat} request={request} signer={signer} named={!isAlone} />
-          ))}
-          <CheckResult request={request} />
-          {isWide && footer()}
-        </Stack>
-      </Stack>
+      <BesideDocument document={<Standing request={request} onRead={actions.read} />}>
+        {!isAlone && <CheckResult request={request} />}
+        {request.signers.map((signer) => (
+          <SignerCard key={signer.seat} request={request} signer={signer} named={!isAlone} />
+        ))}
+        {isAlone && <CheckResult request={request} />}
+        {isWide && footer()}
+      </BesideDocument>
       <CountersignSheet
         request={request}
         visible={isCountersigning}
@@ -107,7 +117,5 @@ export function SignatureScreen({ route }: ScreenProps<SignaturesParams['Signatu
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', alignItems: 'flex-start' },
-  progress: { flex: 1.25 },
   cover: { borderRadius: radius.tile },
 });

@@ -7,13 +7,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../components/content/Card';
+import { Card, Divider } from '../../../components/content/Card';
 import { Button } from '../../../components/controls/Button';
 import { Banner } from '../../../components/feedback/Banner';
 import { toast } from '../../../components/feedback/toast';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../state/accounts/useAccount';
+import { useSignedName } from '../../../state/signatures/checks';
 import { useRefreshSignatures, useWorkspaceOf } from '../../../state/signatures/requests';
 import { HandOver } from '../../sharing/HandOver';
 import { useInvitation } from '../useInvitation';
@@ -86,6 +87,7 @@ export function SignerCard({ request, signer, named }: Props & { named: boolean 
   const { t } = useTranslation('signatures');
   const { userId } = useAccount();
   const { email, linkId, reason } = signer;
+  const signedName = useSignedName(request, signer.seat);
   const now = Date.now();
   const name = linkId === null && request.createdBy === userId ? t('you') : email;
   const isAwaited = isPending(standingAt(request, now)) && isPending(signer.status);
@@ -94,11 +96,19 @@ export function SignerCard({ request, signer, named }: Props & { named: boolean 
   return (
     <Card role="group" aria-label={name}>
       {named && (
-        <Text variant="rowTitle" numberOfLines={1}>
-          {name}
-        </Text>
+        <Stack gap="xxs">
+          <Text variant="rowTitle" numberOfLines={1}>
+            {signedName ?? name}
+          </Text>
+          {signedName ? (
+            <Text variant="detail" color="faint" numberOfLines={1}>
+              {name}
+            </Text>
+          ) : null}
+        </Stack>
       )}
       {steps.length > 0 && <Timeline steps={steps} />}
+      {steps.length > 0 && Boolean(reason || (isAwaited && linkId)) && <Divider />}
       {reason ? (
         <Text selectable color="muted">
           {t('signer.reason', { reason })}

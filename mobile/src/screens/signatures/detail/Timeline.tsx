@@ -44,7 +44,7 @@ export function Timeline({ steps }: { steps: Step[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  steps: { marginVertical: -space.sm },
+  steps: { marginVertical: -space.xs },
   step: { minHeight: size.chip },
   label: { flex: 1 },
 });

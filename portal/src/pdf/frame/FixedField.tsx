@@ -1,0 +1,26 @@
+import type { FieldMark } from '@glassine/core/signing/frameMessages';
+import type { JSX } from 'preact';
+import { boxStyle } from '../boxStyle';
+
+export const lookOf = ({
+  field,
+  color,
+  label,
+}: FieldMark): Pick<JSX.HTMLAttributes, 'class' | 'style' | 'aria-label'> => ({
+  class: field.required ? 'placed' : 'placed placed-optional',
+  style: { ...boxStyle(field), color },
+  'aria-label': label,
+});
+
+export function Caption({ field, caption }: FieldMark): JSX.Element {
+  return <span class="placed-caption">{field.kind === 'checkbox' ? '✓' : caption}</span>;
+}
+
+/** A field of a request that has been sent. */
+export function FixedField({ mark }: { mark: FieldMark }): JSX.Element {
+  return (
+    <div {...lookOf(mark)} role="img">
+      <Caption {...mark} />
+    </div>
+  );
+}
