@@ -5,16 +5,16 @@ import { signUp } from '../../dev/testing/accounts';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { visit } from '../../dev/testing/sharing';
 import { readBytes } from '../../dev/testing/sharingStudio';
-import { deliverShoot, sha256 } from '../support/delivery';
+import { deliverShoot } from '../support/delivery';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak, findLeaks } from '../support/leaks';
-import { button, downloadBy, drawnWidths, heading, tile, viewer } from '../support/portal';
+import { button, downloadBy, drawnWidths, heading, sha256, tile, viewer } from '../support/portal';
 
 const jpeg = (name: string, buffer: Buffer) => ({ name, mimeType: 'image/jpeg', buffer });
 
 const pieceOf = (bytes: Uint8Array) => bytes.slice(bytes.length >> 1, (bytes.length >> 1) + 48);
 
-test('a shoot goes from a new account to a client’s download, unchanged', async ({
+test('acceptance 3: a new account’s shoot reaches a client unchanged, and the service sees only ciphertext', async ({
   server,
   page,
   anotherBrowser,
@@ -23,14 +23,15 @@ test('a shoot goes from a new account to a client’s download, unchanged', asyn
   const large = Buffer.concat([await drawPhoto(1), randomBytes(17_000_000)]);
   const files = [
     jpeg('Zoë at the lake 湖.jpg', large),
-    jpeg('DSC_4102.jpg', await drawPhoto(2, undefined, { orientation: 6 })),
+    jpeg('Planted file name.jpg', await drawPhoto(2, undefined, { orientation: 6 })),
   ];
-  const { url } = await deliverShoot(page, server, { folder: 'Day 2', title: 'Dolomites', files });
+  const shoot = { folder: 'Planted folder name', title: 'Planted gallery title', files };
+  const { url, words } = await deliverShoot(page, server, shoot);
 
   const client = await anotherBrowser();
   await client.setViewportSize({ width: 1280, height: 800 });
   await client.goto(url);
-  await expect(heading(client, 'Dolomites')).toBeVisible();
+  await expect(heading(client, shoot.title)).toBeVisible();
   for (const { name, buffer } of files) {
     await expect
       .poll(async () => Math.max(...(await drawnWidths(tile(client, name)))))
@@ -41,35 +42,23 @@ test('a shoot goes from a new account to a client’s download, unchanged', asyn
     await client.keyboard.press('Escape');
     await expect(viewer(client)).toBeHidden();
   }
-});
-
-test('acceptance 3: the database, the store, the logs and the requests hold only ciphertext', async ({
-  server,
-  page,
-  anotherBrowser,
-}) => {
-  const photo = jpeg('Planted file name.jpg', await drawPhoto(3));
-  const shoot = { folder: 'Planted folder name', title: 'Planted gallery title', files: [photo] };
-  const { url, words } = await deliverShoot(page, server, shoot);
-  const client = await anotherBrowser();
-  await client.goto(url);
-  await button(client, `Open ${photo.name}`).click();
-  await expect(viewer(client)).toBeVisible();
 
   const link = await visit(server, url);
-  const file = link.listing.items[0]!;
-  const pictures = [
-    await readBytes(link, file, 'thumbnail'),
-    await readBytes(link, file, 'preview'),
-  ];
+  const { items } = link.listing;
+  const pictures = await Promise.all(
+    items.flatMap((item) => [readBytes(link, item, 'thumbnail'), readBytes(link, item, 'preview')]),
+  );
   const { secret } = link.address;
-  expect(server.objects.held.size).toBe(3);
+  // Three parts, and two pictures of each photo.
+  expect(server.objects.held.size).toBe(7);
   await expectNoLeak(server, [
-    ...[photo.name, shoot.folder, shoot.title, words.slice(0, 4).join(' ')],
-    ...[photo.buffer, ...pictures].map(pieceOf),
-    ...[secret, encodeLinkSecret(secret), link.shareKey, link.gallery!.key, file.key],
+    ...[...files.map(({ name }) => name), shoot.folder, shoot.title, words.slice(0, 4).join(' ')],
+    ...[...files.map(({ buffer }) => buffer), ...pictures].map(pieceOf),
+    ...[secret, encodeLinkSecret(secret), link.shareKey, link.gallery!.key],
+    ...items.map(({ key }) => key),
   ]);
 });
+
 
 test('the search for leaks finds what is not encrypted, in each place that it looks', async ({
   server,

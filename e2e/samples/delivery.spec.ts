@@ -3,12 +3,14 @@ import path from 'node:path';
 import { listItems } from '@glassine/core/visitors/sharedItems';
 import { visit } from '../../dev/testing/sharing';
 import { readBytes } from '../../dev/testing/sharingStudio';
-import { deliverShoot, sha256 } from '../support/delivery';
+import { deliverShoot } from '../support/delivery';
 import { expect, test } from '../support/fixtures';
+import { button, downloadBy, sha256, viewer } from '../support/portal';
 
 test('every sample JPEG reaches the client with its name and its SHA-256', async ({
   server,
   page,
+  anotherBrowser,
 }) => {
   const samples = String(process.env.SAMPLES_DIR);
   const files = (await readdir(samples, { recursive: true }))
@@ -16,11 +18,20 @@ test('every sample JPEG reaches the client with its name and its SHA-256', async
     .map((name) => path.join(samples, name));
   const { url } = await deliverShoot(page, server, { folder: 'Samples', title: 'Samples', files });
 
+  const sent: Record<string, string> = {};
+  for (const file of files) sent[path.basename(file).normalize()] = sha256(await readFile(file));
   const link = await visit(server, url);
-  const sent = new Map<string, string>();
-  const received = new Map<string, string>();
-  for (const file of files) sent.set(path.basename(file).normalize(), sha256(await readFile(file)));
-  for (const item of (await listItems(link)).items)
-    received.set(item.name, sha256(await readBytes(link, item)));
+  const { items } = await listItems(link);
+  const received: typeof sent = {};
+  for (const item of items) {
+    received[item.name] = sha256(await readBytes(link, item));
+    expect(item, item.name).toMatchObject({ previewBytes: expect.any(Number) });
+  }
   expect(received).toEqual(sent);
+
+  const client = await anotherBrowser({ viewport: { width: 1280, height: 800 } });
+  await client.goto(url);
+  await button(client, `Open ${items[0]!.name}`).click();
+  const { name, bytes } = await downloadBy(button(viewer(client), /^Download/));
+  expect([name, sha256(bytes)]).toEqual([items[0]!.name, sent[name]]);
 });

@@ -19,7 +19,7 @@ async function seed(service: Service) {
   return { account, dolomites };
 }
 
-test('galleries', async ({ server, page }) => {
+test('galleries, links and the brand', async ({ server, page }) => {
   const { account, dolomites } = await seed(server);
   await openApp(page, account);
   await expect(button(page, /^Dolomites campaign/)).toBeVisible();
@@ -46,11 +46,8 @@ test('galleries', async ({ server, page }) => {
   await page.getByRole('radio', { name: 'Cards' }).click();
   await button(page, /^Maximum/).scrollIntoViewIfNeeded();
   await capture(page, 'gallery-draft');
-});
 
-test('links and the brand', async ({ server, page }) => {
-  const { account, dolomites } = await seed(server);
-  await openApp(page, account, `/library/${dolomites.folder.id}`);
+  await page.goto(`/library/${dolomites.folder.id}`);
   await expect(heading(page, dolomites.folder.name)).toBeVisible();
   await button(page, 'More').click();
   await choose(page, 'Share');

@@ -161,7 +161,7 @@ test('a brand set in Settings heads a client’s page on Pro, and the gallery’
   const { gallery, url } = await publishGallery(open, { title: 'Proofs', itemIds });
 
   await openApp(page, open.account, '/settings/brand');
-  await expect(page.getByText('Clients see your brand on Pro')).toBeVisible();
+  await expect(page.getByText('Clients see it on Pro')).toBeVisible();
   await page.getByRole('textbox', { name: 'Studio name' }).fill('Planted Studio');
   await chooseWith(button(page, 'Choose a logo'), {
     name: 'logo.jpg',

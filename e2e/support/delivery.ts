@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { newEmail } from '../../dev/testing/accounts';
 import type { Service } from '../../dev/testing/service';
@@ -12,8 +11,6 @@ interface Shoot {
   title: string;
   files: string[] | { name: string; mimeType: string; buffer: Buffer }[];
 }
-
-export const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
 
 /** A new photographer's way from Welcome to a published gallery, through the screens alone. */
 export async function deliverShoot(page: Page, service: Service, { folder, title, files }: Shoot) {

@@ -4,13 +4,15 @@ import { plainLine } from '../api/fields';
 import { fromBase64, toBase64, type Bytes } from '../bytes';
 import { newId } from '../crypto/random';
 import { ownBrandKey } from './brandKey';
-import { brandLogo, brandRecord, type LogoType } from './formats';
+import { brandLogo, brandRecord, type LogoTone, type LogoType } from './formats';
 
 export const brandName = plainLine(60);
 
 export interface Logo {
   mimeType: LogoType;
   bytes: Bytes;
+  /** Its ink, if a page of the same tone would hide it. */
+  tone?: LogoTone;
 }
 
 export interface Brand {
@@ -23,17 +25,17 @@ export async function loadBrand(account: Account): Promise<Brand> {
   const { brand } = await api.call(getBrand);
   if (!brand) return { name: '', logo: null };
   const key = ownBrandKey(account);
-  const { name, logoType } = await brandRecord.open(cipher, key, userId, brand.nameEnc);
+  const { name, logoType, logoTone } = await brandRecord.open(cipher, key, userId, brand.nameEnc);
   if (!brand.logo || !logoType) return { name, logo: null };
   const bytes = await brandLogo.open(cipher, key, brand.logo.id, fromBase64(brand.logo.ciphertext));
-  return { name, logo: { mimeType: logoType, bytes } };
+  return { name, logo: { mimeType: logoType, bytes, tone: logoTone } };
 }
 
 export async function saveBrand(account: Account, { name, logo }: Brand): Promise<void> {
   const { api, primitives: cipher, userId } = account;
   const key = ownBrandKey(account);
   const id = newId(cipher);
-  const record = { name: brandName.parse(name), logoType: logo?.mimeType };
+  const record = { name: brandName.parse(name), logoType: logo?.mimeType, logoTone: logo?.tone };
   await api.call(putBrand, {
     body: {
       nameEnc: await brandRecord.seal(cipher, key, userId, record),

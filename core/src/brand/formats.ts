@@ -1,13 +1,16 @@
 import * as z from 'zod';
 import { sealedBytes, sealedJson, wrappedKey } from '../crypto/sealed';
 
-export const LOGO_TYPES = ['image/png', 'image/jpeg', 'image/webp'] as const;
+const LOGO_TYPES = ['image/png', 'image/jpeg', 'image/webp'] as const;
 export type LogoType = (typeof LOGO_TYPES)[number];
+
+const LOGO_TONES = ['dark', 'light'] as const;
+export type LogoTone = (typeof LOGO_TONES)[number];
 
 /** `nameEnc`: under the brand key, bound to the owner's id. */
 export const brandRecord = sealedJson(
   'brand record',
-  z.object({ name: z.string(), logoType: z.enum(LOGO_TYPES).optional() }),
+  z.object({ name: z.string(), logoType: z.enum(LOGO_TYPES).optional(), logoTone: z.enum(LOGO_TONES).optional() }),
 );
 
 /** Under the brand key, bound to the logo's id. */

@@ -52,6 +52,7 @@ export const sharing = {
   },
   handOver: {
     copy: 'Copy link',
+    copyTo: 'Copy the link to {{title}}',
     copied: 'Link copied',
     mail: 'Email',
     share: 'Share',
@@ -69,6 +70,7 @@ export const sharing = {
     expired: 'Expired',
     revoked: 'Revoked',
   },
+  filter: { label: 'Show', all: 'All', unopened: 'Not opened', opened: 'Opened', ended: 'Ended' },
   list: {
     create: 'New link',
     pick: 'Choose what to share',

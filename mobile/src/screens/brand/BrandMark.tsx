@@ -1,45 +1,47 @@
 import type { Brand } from '@glassine/core/brand/brand';
-import { toBase64 } from '@glassine/core/bytes';
+import { dataUrl } from '@glassine/core/previews/dataUrl';
 import { Image } from 'expo-image';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { size, space, type ColorName } from '../../theme';
+import { size, space, themes } from '../../theme';
 
 const WIDEST_LOGO = 3.3;
 
 interface Props {
   brand: Brand;
-  color: ColorName;
-  /** The size that clients see, rather than a miniature's. */
-  fullSize?: boolean;
+  /** What it stands on, and the colour of text there. */
+  ground: { text: string; dark: boolean };
 }
 
-/** The logo and name, as they head a client's page. */
-export function BrandMark({ brand: { name, logo }, color, fullSize }: Props): ReactNode {
+/** The logo and name, as they head a client's page. A logo that would be lost gets a backing. */
+export function BrandMark({ brand: { name, logo }, ground }: Props): ReactNode {
   const [shape, setShape] = useState(1);
-  const uri = useMemo(() => logo && `data:${logo.mimeType};base64,${toBase64(logo.bytes)}`, [logo]);
-  const height = fullSize ? size.tile : space.xl;
+  const uri = useMemo(() => logo && dataUrl(logo.mimeType, logo.bytes), [logo]);
+  const tone = ground.dark ? 'dark' : 'light';
+  const isBacked = logo?.tone === tone;
+  const height = isBacked ? size.tile - space.sm : size.tile;
   return (
-    <Stack row center gap={fullSize ? 'md' : 'sm'} style={{ minHeight: height }}>
+    <Stack row center gap="lg" style={styles.mark}>
       {uri ? (
-        <Image
-          alt=""
-          source={{ uri }}
-          cachePolicy="none"
-          contentFit="contain"
-          onLoad={({ source }) => setShape(Math.min(WIDEST_LOGO, source.width / source.height))}
-          style={{ height, width: height * shape }}
-        />
+        <View style={isBacked && [styles.backing, styles[tone]]}>
+          <Image
+            alt=""
+            source={{ uri }}
+            cachePolicy="none"
+            contentFit="contain"
+            onLoad={({ source }) => setShape(Math.min(WIDEST_LOGO, source.width / source.height))}
+            style={{ height, width: height * shape }}
+          />
+        </View>
       ) : null}
       {name ? (
         <Text
-          variant={fullSize ? 'label' : 'tab'}
-          color={color}
+          variant="label"
           numberOfLines={1}
           allowFontScaling={false}
-          style={styles.name}
+          style={[styles.name, { color: ground.text }]}
         >
           {name}
         </Text>
@@ -48,6 +50,12 @@ export function BrandMark({ brand: { name, logo }, color, fullSize }: Props): Re
   );
 }
 
+export const ON_PHOTO = { text: themes.light.colors.onPhoto, dark: true };
+
 const styles = StyleSheet.create({
+  mark: { minHeight: size.tile, maxWidth: '100%' },
+  backing: { padding: space.xs, borderRadius: space.sm },
+  dark: { backgroundColor: themes.light.colors.card },
+  light: { backgroundColor: themes.light.colors.text },
   name: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 3, fontWeight: '500' },
 });

@@ -1,18 +1,23 @@
 import type { Brand } from '@glassine/core/brand/brand';
-import { LinearGradient } from 'expo-linear-gradient';
+import { THEMES } from '@glassine/core/galleries/themes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Group } from '../../components/content/Card';
+import { Text } from '../../components/Text';
 import { useLibrary } from '../../state/library/useLibrary';
-import { size, space, themes, useTheme } from '../../theme';
+import { size, space, themes } from '../../theme';
+import { CoverShade } from '../galleries/CoverShade';
+import { useTitleFace } from '../galleries/design/useTitleFace';
 import { Thumbnail } from '../previews/Thumbnail';
-import { BrandMark } from './BrandMark';
+import { BrandMark, ON_PHOTO } from './BrandMark';
+
+const { accent, card, text } = themes.light.colors;
 
 /** The brand on a cover and on a plain page, since a logo has to hold on both. */
 export function BrandPreview({ brand: { name, logo } }: { brand: Brand }): ReactNode {
   const { t } = useTranslation('brand');
-  const { scrim } = useTheme().colors;
+  const face = useTitleFace()(THEMES[0]);
   const photo = useLibrary()
     .recentPhotos()
     .find(({ previewBytes }) => previewBytes !== null);
@@ -21,17 +26,26 @@ export function BrandPreview({ brand: { name, logo } }: { brand: Brand }): React
     <Group accessible role="img" aria-label={t('preview')}>
       <View style={styles.cover}>
         {photo && <Thumbnail file={photo} rendition="preview" />}
-        <LinearGradient colors={[scrim, 'transparent']} style={StyleSheet.absoluteFill} />
-        <BrandMark fullSize brand={brand} color="onPhoto" />
+        <CoverShade />
+        <BrandMark brand={brand} ground={ON_PHOTO} />
+        <Text variant="title" color="onPhoto" align="center" allowFontScaling={false} style={face}>
+          {t('sampleTitle')}
+        </Text>
       </View>
       <View style={styles.page}>
-        <BrandMark fullSize brand={brand} color="text" />
+        <BrandMark brand={brand} ground={{ text, dark: false }} />
       </View>
     </Group>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { height: 4 * size.touch, padding: space.lg, backgroundColor: themes.light.colors.accent },
-  page: { padding: space.lg },
+  cover: {
+    height: 5 * size.touch,
+    justifyContent: 'space-between',
+    padding: space.lg,
+    paddingBottom: space.xl,
+    backgroundColor: accent,
+  },
+  page: { padding: space.lg, backgroundColor: card },
 });

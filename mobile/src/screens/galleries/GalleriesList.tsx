@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import { useScreenLayout } from '../../components/screen/screenLayout';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { Stack } from '../../components/Stack';
@@ -14,7 +15,7 @@ import { useGalleries } from '../../state/galleries/useGalleries';
 import { useNewGallery } from '../../state/galleries/useNewGallery';
 import { useAttempt } from '../../state/library/useAttempt';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
-import { space } from '../../theme';
+import { radius, space } from '../../theme';
 import { ClientsFrame } from '../clients/ClientsFrame';
 import { ItemPickerSheet } from '../library/ItemPickerSheet';
 import { cardColumns } from './cardColumns';
@@ -26,11 +27,20 @@ interface Props {
 }
 
 function Cards({ query, create }: Props): ReactNode {
-  const { t } = useTranslation('galleries');
+  const { t } = useTranslation(['galleries', 'common']);
   const { width, side } = useScreenLayout();
   const room = width - 2 * side;
   const columns = cardColumns(room);
   const card = { width: (room + space.lg) / columns - space.lg, flexShrink: 1 };
+  const pending = query.error ? (
+    <Pending query={query} />
+  ) : (
+    <Stack accessible row gap="lg" role="progressbar" aria-label={t('common:loading')}>
+      {Array.from({ length: columns }, (_, column) => (
+        <Skeleton key={column} style={[styles.skeleton, card]} />
+      ))}
+    </Stack>
+  );
   return (
     <ScreenList
       data={chunks(query.data ?? [], columns)}
@@ -51,7 +61,7 @@ function Cards({ query, create }: Props): ReactNode {
             action={create}
           />
         ) : (
-          <Pending query={query} />
+          pending
         )
       }
     />
@@ -83,4 +93,4 @@ export function GalleriesList(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: space.lg } });
+const styles = StyleSheet.create({ row: { paddingBottom: space.lg }, skeleton: { aspectRatio: 4 / 3, borderRadius: radius.card } });

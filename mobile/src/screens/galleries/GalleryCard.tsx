@@ -2,7 +2,7 @@ import { coverOf } from '@glassine/core/galleries/cover';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Pill } from '../../components/content/Pill';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
@@ -32,9 +32,7 @@ export function GalleryCard({
   const cover = coverOf(gallery, useLibrary(gallery.workspaceId));
   const photos = t('photoCount', { count: itemCount });
   const status =
-    publishedAt === null
-      ? joinFacts(t('draft'), photos)
-      : (line ?? joinFacts(photos, formatAgo(publishedAt)));
+    publishedAt === null ? photos : (line ?? joinFacts(photos, formatAgo(publishedAt)));
 
   return (
     <Touchable
@@ -55,11 +53,10 @@ export function GalleryCard({
         ) : (
           <Icon name="images-outline" size={space.xxl} color="faint" />
         )}
-        {unread > 0 && (
-          <View style={styles.news}>
-            <Pill tone="news" label={t('unread', { count: unread })} />
-          </View>
-        )}
+        <Stack row gap="xs" style={styles.pills}>
+          {publishedAt === null && <Pill label={t('draft')} />}
+          {unread > 0 && <Pill tone="news" label={t('unread', { count: unread })} />}
+        </Stack>
       </Stack>
     </Touchable>
   );
@@ -74,6 +71,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   cover: { aspectRatio: COVER_RATIO, backgroundColor: colors.fill },
-  news: { position: 'absolute', top: space.md, right: space.md },
+  pills: { position: 'absolute', top: space.md, right: space.md },
   words: { paddingHorizontal: space.lg, paddingTop: space.sm + space.xxs, paddingBottom: space.md },
 }));

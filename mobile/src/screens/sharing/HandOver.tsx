@@ -59,7 +59,7 @@ export function HandOver({
   const by = (way: (url: string) => unknown) => () =>
     void getUrl()
       .then(way)
-      .then(() => onHandedOver?.(), toast.error);
+      .then((went) => went !== false && onHandedOver?.(), toast.error);
   const copy = by((url) => copyText(url).then(() => toast.success(t('copied'))));
   const mail = by((url) => composeMail({ to: [...recipients], subject, body: message(url) }));
 

@@ -1,32 +1,44 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/content/Card';
+import { Card, Group } from '../../components/content/Card';
 import { FieldNote } from '../../components/form/Field';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { CreatedLink } from '../../state/sharing/useCreateLink';
+import type { Description } from './describeSubject';
 import { SendLink } from './SendLink';
+import { TargetCover } from './TargetCover';
 
-export function LinkReady({ title, link }: { title: string; link: CreatedLink }): ReactNode {
+interface Props {
+  subject: Description;
+  link: CreatedLink;
+}
+
+export function LinkReady({ subject: { name, item, focalPoint }, link }: Props): ReactNode {
   const { t } = useTranslation('sharing');
   const { url, settings, copied } = link;
   return (
     <>
-      <Card>
-        {copied && (
-          <Stack row gap="sm" role="status">
-            <Icon name="checkmark-circle" color="success" />
-            <Text variant="rowTitle">{t('sheet.copied')}</Text>
+      <Group>
+        {item && <TargetCover item={item} focalPoint={focalPoint} />}
+        <Card>
+          <Stack gap="xs">
+            {copied && (
+              <Stack row gap="sm" role="status">
+                <Icon name="checkmark-circle" color="success" />
+                <Text variant="rowTitle">{t('sheet.copied')}</Text>
+              </Stack>
+            )}
+            <Text selectable variant="detail" color="faint">
+              {url}
+            </Text>
           </Stack>
-        )}
-        <Text selectable variant="mono" color="muted">
-          {url}
-        </Text>
-      </Card>
+        </Card>
+      </Group>
       <Stack gap="sm">
         <SendLink
-          title={title}
+          title={name}
           link={{ ...settings, hasPasscode: settings.passcode !== null }}
           getUrl={async () => url}
         />

@@ -10,7 +10,9 @@ import { formatDate, joinFacts } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { SentLink } from '../../state/sharing/useLinks';
 import { useLinkTarget } from '../../state/sharing/useLinkTarget';
+import { useWorkspaceHub } from '../../state/workspaces/useWorkspace';
 import { size, space, useIsWide } from '../../theme';
+import { CopyLinkButton } from './CopyLinkButton';
 import { audienceOf, lastUseOf } from './linkFacts';
 import { LinkStatusPill } from './LinkStatusPill';
 import { TargetPicture } from './TargetPicture';
@@ -18,6 +20,7 @@ import { TargetPicture } from './TargetPicture';
 export function LinkRow({ link }: { link: SentLink }): ReactNode {
   const { t } = useTranslation('sharing');
   const navigation = useAppNavigation();
+  const open = useWorkspaceHub().open(link.workspaceId);
   const isWide = useIsWide();
   const { title, item } = useLinkTarget(link);
   const { expiresAt, exposedAt } = link;
@@ -37,7 +40,6 @@ export function LinkRow({ link }: { link: SentLink }): ReactNode {
   );
   return (
     <Row
-      chevron
       title={title}
       subtitle={joinFacts(
         t(`target.${link.targetType}`),
@@ -46,6 +48,7 @@ export function LinkRow({ link }: { link: SentLink }): ReactNode {
       )}
       leading={<TargetPicture item={item} />}
       trailing={isWide && status}
+      action={open && <CopyLinkButton open={open} linkId={link.id} title={title} disabled={!works} />}
       onPress={() => navigation.navigate('Link', { id: link.id })}
     >
       {!isWide && status}

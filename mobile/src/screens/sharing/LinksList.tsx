@@ -11,6 +11,7 @@ import { useShare } from '../../state/sharing/useShare';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { ClientsFrame } from '../clients/ClientsFrame';
 import { ItemPickerSheet } from '../library/ItemPickerSheet';
+import { LinkFilter, passes, type Filter } from './LinkFilter';
 import { LinkRow } from './LinkRow';
 
 export function LinksList(): ReactNode {
@@ -19,7 +20,10 @@ export function LinksList(): ReactNode {
   const share = useShare();
   const attempt = useAttempt();
   const [picking, setPicking] = useState(false);
-  const links = query.data ?? [];
+  const [asked, setFilter] = useState<Filter>('all');
+  const all = query.data ?? [];
+  const filter = all.some((link) => passes(link, asked)) ? asked : 'all';
+  const links = all.filter((link) => passes(link, filter));
   const create = isAtLeast(useWorkspace().role, 'editor')
     ? { label: t('create'), onPress: () => attempt(() => setPicking(true)) }
     : undefined;
@@ -35,6 +39,7 @@ export function LinksList(): ReactNode {
           </GroupCell>
         )}
         onRefresh={() => query.refetch({ throwOnError: true })}
+        ListHeaderComponent={<LinkFilter links={all} value={filter} onChange={setFilter} />}
         ListEmptyComponent={
           query.data ? (
             <EmptyState

@@ -32,10 +32,8 @@ export function ShareSheet({ open, subject, onClosed }: Props): ReactNode {
   const { t } = useTranslation(['sharing', 'common']);
   const [visible, setVisible] = useState(true);
   const askForPush = useAskForPush();
-  const { name, heading, facts, item, publishes } = describeSubject(
-    subject,
-    useLibrary(open.workspace.id),
-  );
+  const description = describeSubject(subject, useLibrary(open.workspace.id));
+  const { name, heading, facts, item, publishes } = description;
   const expiresAt = endOfDay(open.clock.now(), DEFAULT_DAYS);
   const form = useLinkForm({ recipients: [], expiresAt, allowDownload: true, hasPasscode: false });
   const [recipients, typed, passcode] = form.watch(['recipients', 'typed', 'passcode']);
@@ -76,7 +74,7 @@ export function ShareSheet({ open, subject, onClosed }: Props): ReactNode {
         if (link && publishes) askForPush();
       }}
     >
-      {link ? <LinkReady title={name} link={link} /> : <LinkFields control={form.control} />}
+      {link ? <LinkReady subject={description} link={link} /> : <LinkFields control={form.control} />}
     </Sheet>
   );
 }

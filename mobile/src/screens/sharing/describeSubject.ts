@@ -1,4 +1,5 @@
 import { coverOf } from '@glassine/core/galleries/cover';
+import type { FocalPoint } from '@glassine/core/galleries/details';
 import type { Item } from '@glassine/core/library/item';
 import type { Library } from '@glassine/core/library/library';
 import { formatBytes } from '@glassine/core/rules/sizes';
@@ -6,11 +7,12 @@ import { joinFacts } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 import { isGallery, type Shareable } from '../../state/sharing/useShare';
 
-interface Description {
+export interface Description {
   name: string;
   heading: string;
   facts: string;
   item: Item | undefined;
+  focalPoint?: FocalPoint;
   /** True for a gallery that this link will publish. */
   publishes: boolean;
 }
@@ -25,6 +27,7 @@ export function describeSubject(subject: Shareable, library: Library): Descripti
       heading: t(publishes ? 'sheet.publish' : 'sheet.share', { name }),
       facts: joinFacts(i18n.t('galleries:photoCount', { count }), t('sheet.quality')),
       item: coverOf(subject, library),
+      focalPoint: subject.focalPoint,
       publishes,
     };
   }

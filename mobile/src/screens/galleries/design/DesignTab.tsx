@@ -21,7 +21,7 @@ import type { GalleryCommands } from '../useGalleryCommands';
 import { BrandSwitch } from './BrandSwitch';
 import { CoverSheet } from './CoverSheet';
 import { LookPickers } from './LookPickers';
-import { Miniature } from './Miniature';
+import { Miniature } from './miniature/Miniature';
 import { SelectionLimits } from './SelectionLimits';
 
 interface Props {
@@ -54,19 +54,7 @@ export function DesignTab({ editor, gallery, files, commands }: Props): ReactNod
       onSubmit: (note) => editor.restyle({ note }),
     });
 
-  return (
-    <ScreenScroll>
-      <Stack gap={isWide ? 'xxl' : 'lg'} style={isWide && styles.columns}>
-        <Stack grow={isWide} style={styles.miniature}>
-          <Miniature
-            gallery={gallery}
-            cover={cover}
-            files={files}
-            brand={showsBrand ? brand : undefined}
-          />
-        </Stack>
-        <Stack grow={isWide} gap="lg">
-          <LookPickers gallery={gallery} onChange={restyle} />
+  const pageSettings = (
           <Field label={t('design.page')}>
             <Group>
               {cover && (
@@ -96,6 +84,23 @@ export function DesignTab({ editor, gallery, files, commands }: Props): ReactNod
               />
             </Group>
           </Field>
+  );
+
+  return (
+    <ScreenScroll>
+      <Stack gap={isWide ? 'xxl' : 'lg'} style={isWide && styles.columns}>
+        <Stack gap="lg" style={isWide && styles.main}>
+          <Miniature
+            gallery={gallery}
+            cover={cover}
+            files={files}
+            brand={showsBrand ? brand : undefined}
+          />
+          {isWide && pageSettings}
+        </Stack>
+        <Stack gap="lg" style={isWide && styles.side}>
+          <LookPickers gallery={gallery} cover={cover} onChange={restyle} />
+          {!isWide && pageSettings}
           <SelectionLimits editor={editor} gallery={gallery} />
           {!isWide && (
             <Button
@@ -123,5 +128,6 @@ export function DesignTab({ editor, gallery, files, commands }: Props): ReactNod
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', maxWidth: size.wide + size.sidebar },
-  miniature: { width: '100%', maxWidth: 2 * size.sidebar, marginHorizontal: 'auto' },
+  main: { flex: 3 },
+  side: { flex: 2, minWidth: size.wide / 3 },
 });

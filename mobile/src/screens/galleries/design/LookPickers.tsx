@@ -1,13 +1,15 @@
 import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
 import { LAYOUTS, THEMES, type Layout } from '@glassine/core/galleries/themes';
+import type { FileItem } from '@glassine/core/library/item';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Field } from '../../../components/form/Field';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { radius, space } from '../../../theme';
+import { space } from '../../../theme';
+import { Thumbnail } from '../../previews/Thumbnail';
 import { Option } from './Option';
 import { useTitleFace } from './useTitleFace';
 
@@ -29,9 +31,11 @@ function Options({ label, children }: { label: string; children: ReactNode }): R
 
 export function LookPickers({
   gallery,
+  cover,
   onChange,
 }: {
   gallery: Gallery;
+  cover: FileItem | undefined;
   onChange(change: Partial<GalleryDesign>): void;
 }): ReactNode {
   const { t } = useTranslation('galleries');
@@ -46,16 +50,18 @@ export function LookPickers({
             chosen={index === gallery.theme}
             onChoose={() => onChange({ theme: index })}
           >
-            <Stack center gap="xs">
-              <Text
-                variant="body"
-                maxFontSizeMultiplier={1.1}
-                style={[faceOf(theme), { color: theme.text }]}
-              >
-                {t(`themes.${theme.name}`)}
-              </Text>
-              <View style={[styles.accent, { backgroundColor: theme.accent }]} />
-            </Stack>
+            {cover && (
+              <Thumbnail file={cover} focalPoint={gallery.focalPoint} style={styles.print} />
+            )}
+            <Text
+              variant="body"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={[faceOf(theme), styles.name, { color: theme.text }]}
+            >
+              {t(`themes.${theme.name}`)}
+            </Text>
           </Option>
         ))}
       </Options>
@@ -66,13 +72,14 @@ export function LookPickers({
             chosen={layout === gallery.layout}
             onChoose={() => onChange({ layout })}
           >
+<Stack row center gap="sm">
             <Icon
               name={LAYOUT_ICONS[layout]}
               color={layout === gallery.layout ? 'accent' : 'muted'}
             />
             <Text variant="control" maxFontSizeMultiplier={1.3}>
               {t(`layouts.${layout}`)}
-            </Text>
+            </Text></Stack>
           </Option>
         ))}
       </Options>
@@ -82,5 +89,6 @@ export function LookPickers({
 
 const styles = StyleSheet.create({
   options: { margin: -space.xs },
-  accent: { width: space.lg, height: space.xxs, borderRadius: radius.round },
+  print: { aspectRatio: 2, margin: space.sm, marginBottom: 0, borderRadius: space.sm },
+  name: { paddingVertical: space.sm },
 });

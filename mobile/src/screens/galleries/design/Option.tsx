@@ -40,11 +40,9 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   chosen: { borderColor: colors.accent },
   face: {
-    minHeight: size.addButton,
-    flexDirection: 'row',
-    alignItems: 'center',
+    minHeight: size.button,
     justifyContent: 'center',
-    gap: space.sm,
+    overflow: 'hidden',
     borderRadius: radius.button,
     borderWidth: 1,
     borderColor: colors.border,

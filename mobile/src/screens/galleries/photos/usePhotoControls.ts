@@ -41,8 +41,9 @@ export function usePhotoControls(photos: Photos, onShow: (fileId: string) => voi
         });
     };
 
+    const viewing = { onPress, opensViewer: true };
     return canEdit
-      ? { onPress, onCheck, menuFor: (item) => latest.current.menuFor([item]) }
-      : { onPress };
+      ? { ...viewing, onCheck, menuFor: (item) => latest.current.menuFor([item]) }
+      : viewing;
   }, [canEdit]);
 }

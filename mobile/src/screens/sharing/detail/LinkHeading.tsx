@@ -11,7 +11,7 @@ import type { LinkTarget } from '../../../state/sharing/useLinkTarget';
 import { space } from '../../../theme';
 import { useShowInLibrary } from '../../library/useShowInLibrary';
 import { LinkStatusPill } from '../LinkStatusPill';
-import { TargetPicture } from '../TargetPicture';
+import { TargetCover } from '../TargetCover';
 
 /** What the link leads to, and the way there. */
 export function LinkHeading({
@@ -30,13 +30,13 @@ export function LinkHeading({
 
   return (
     <Group>
+      {item && <TargetCover item={item} focalPoint={gallery?.focalPoint} />}
       <Row
         title={title}
         subtitle={joinFacts(
           t(`target.${link.targetType}`),
           t('link.created', { date: formatDate(link.createdAt) }),
         )}
-        leading={<TargetPicture item={item} />}
         chevron={Boolean(openTarget)}
         onPress={openTarget}
       >

@@ -1,0 +1,17 @@
+import { expect, test } from 'vitest';
+import { logoTone } from './logoTone';
+
+const CLEAR = [0, 0, 0, 0];
+const BLACK = [20, 20, 20, 255];
+const WHITE = [255, 255, 255, 255];
+const GOLD = [201, 162, 39, 255];
+
+test.each([
+  ['black on nothing', [BLACK, CLEAR], 'dark'],
+  ['white on nothing', [WHITE, CLEAR], 'light'],
+  ['gold on nothing', [GOLD, CLEAR], undefined],
+  ['black on white', [BLACK, WHITE], undefined],
+  ['nothing at all', [CLEAR], undefined],
+])('the tone of %s', (_, pixels, tone) => {
+  expect(logoTone(Uint8Array.from(pixels.flat()))).toBe(tone);
+});

@@ -1,0 +1,71 @@
+import type { Api } from '@glassine/core/api/client';
+import type { Endpoint } from '@glassine/core/api/endpoint';
+import { offline } from '@glassine/core/api/errors';
+import * as brands from '@glassine/core/api/brand';
+import * as galleries from '@glassine/core/api/galleries';
+import { getChanges } from '@glassine/core/api/library';
+import * as sharing from '@glassine/core/api/sharing';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+const NO_CHANGES = { folders: [], files: [], purgedIds: [], cursor: 'saved', changeNumber: 1 };
+const UNUSED = { exposedAt: null, revokedAt: null, lastOpenedAt: null, downloadCount: 0 };
+
+/** Keeps one brand, gallery and link as the device sent them, and is offline for anything else. */
+export function sharingServer() {
+  const held: Record<string, any> = { brand: null };
+
+  function saveGallery({ design, contents, ...row }: any) {
+    held.gallery = { ...held.gallery, ...row, ...design, ...contents };
+    return Object.assign(held.gallery, { itemCount: held.gallery.sections.flat().length });
+  }
+
+  function saveLink({ passcode, ...link }: any) {
+    const { targetType, targetIds } = held.share;
+    const target = { targetType, firstTargetId: targetIds[0], targetCount: targetIds.length };
+    held.link = { ...UNUSED, ...link, ...target, hasPasscode: passcode !== null, createdAt: 1 };
+  }
+
+  const routes = new Map<Endpoint, (input: any) => unknown>([
+    [getChanges, () => NO_CHANGES],
+    [brands.getBrand, () => ({ brand: held.brand })],
+    [brands.putBrand, ({ body }) => (held.brand = body)],
+    [sharing.createShare, ({ body }) => (held.share = body)],
+    [sharing.fillShare, ({ body }) => (held.grants = body.items)],
+    [sharing.createLink, ({ body }) => saveLink(body)],
+    [sharing.listLinks, () => ({ links: held.link ? [held.link] : [] })],
+    [sharing.changeLink, ({ body }) => Object.assign(held.link, body)],
+    [sharing.revokeLink, () => (held.link.revokedAt = Date.now())],
+    [galleries.listGalleries, () => ({ galleries: held.gallery ? [held.gallery] : [] })],
+    [galleries.getGallery, () => held.gallery],
+    [galleries.getGalleryContents, () => ({ ...held.gallery, shares: [] })],
+    [galleries.patchGallery, ({ body }) => saveGallery(body)],
+    [
+      galleries.postGallery,
+      ({ params, body }) => saveGallery({ ...body, workspaceId: params.id, publishedAt: null }),
+    ],
+    [
+      galleries.putGalleryPublished,
+      ({ body }) => saveGallery({ publishedAt: body.published ? Date.now() : null }),
+    ],
+  ]);
+  const call = jest.fn(async (endpoint: Endpoint, input: unknown) => {
+    const route = routes.get(endpoint);
+    if (!route) throw offline();
+    return route(input);
+  });
+  const api = { baseUrl: 'https://glassine.test', call } as unknown as Api;
+  const everythingSent = () => JSON.stringify(call.mock.calls.map(([, input]) => input));
+  return { api, held, routes, everythingSent };
+}
+
+/** Presses the last control of that name, which is the one in the topmost sheet or dialog. */
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1)!);
+}
+
+export async function type(label: string, text: string) {
+  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1)!, text);
+}
+
+export const untilGone = (text: string) =>
+  waitFor(() => expect(screen.queryByText(text) === null).toBe(true));

@@ -1,0 +1,43 @@
+import { toBase64 } from '@glassine/core/bytes';
+import UPNG from '@pdf-lib/upng';
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderWithApp } from '../../../jest/renderWithApp';
+import { press, sharingServer, type } from '../../../jest/sharing';
+import { BrandScreen } from './BrandScreen';
+import { pickLogo } from './pickLogo';
+
+const blackOnNothing = new Uint8Array(16 * 16 * 4).fill(255, 3, 4);
+const mockPng = toBase64(new Uint8Array(UPNG.encode([blackOnNothing.buffer], 16, 16, 0)));
+const mockResize = jest.fn(() => ({
+  renderAsync: async () => ({ saveAsync: async () => ({ base64: mockPng }) }),
+}));
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () => ({
+    assets: [{ uri: 'file:///logo.png', width: 3000, height: 500 }],
+  }),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { PNG: 'png' },
+  ImageManipulator: { manipulate: () => ({ resize: mockResize }) },
+}));
+
+test('a logo is redrawn to fit, in proportion, and its ink is noted', async () => {
+  expect(await pickLogo()).toMatchObject({ mimeType: 'image/png', tone: 'dark' });
+  expect(mockResize).toHaveBeenCalledWith({ width: 600, height: 100 });
+});
+
+test('a name and a logo are saved encrypted, on Free too', async () => {
+  const { api, held, everythingSent } = sharingServer();
+  await renderWithApp(<BrandScreen />, { api });
+  await type('Studio name', 'Northlight Studio');
+  expect(screen.getByText('Clients see it on Pro')).toBeOnTheScreen();
+  await press('Choose a logo');
+  await screen.findByText('Remove logo');
+
+  await press('Save');
+
+  await waitFor(() => expect(held.brand?.logo).toBeTruthy());
+  expect(everythingSent()).not.toContain('Northlight');
+  expect(everythingSent()).not.toContain(mockPng);
+});

@@ -1,0 +1,71 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { screen, waitFor } from '@testing-library/react-native';
+import { patchGallery } from '@glassine/core/api/galleries';
+import { testFile, testFolder } from '../../../../dev/testing/libraryItems';
+import { chooseFromMenu, renderWithApp } from '../../../jest/renderWithApp';
+import { press, sharingServer } from '../../../jest/sharing';
+import { toast } from '../../components/feedback/toast';
+import { SharingProvider } from '../../state/sharing/SharingProvider';
+import { UploadsContext } from '../../state/uploads/useUploads';
+import { ViewerContext } from '../../state/viewer/useViewer';
+import { GalleriesList } from './GalleriesList';
+import { GalleryScreen } from './GalleryScreen';
+import type { GalleriesParams } from './routes';
+
+const Stack = createNativeStackNavigator<GalleriesParams & { Galleries: undefined }>();
+const shoot = testFolder('Wedding');
+const party = testFolder('Party', { parentId: shoot.id });
+const photo = (name: string, parentId: string) =>
+  testFile(name, { parentId, mimeType: 'image/jpeg' });
+const [rings, vows] = [photo('Rings.jpg', shoot.id), photo('Vows.jpg', shoot.id)];
+const dance = photo('Dance.jpg', party.id);
+const items = [shoot, party, rings, vows, dance, testFile('Vows.xmp', { parentId: shoot.id })];
+
+const miniature = (theme: string, layout: string) =>
+  screen.findByLabelText(`The gallery in the ${theme} theme, as ${layout}`);
+
+test('a folder becomes a gallery, which is ordered by hand, designed and published', async () => {
+  const { api, held, routes, everythingSent } = sharingServer();
+  const refused = jest.spyOn(toast, 'error').mockImplementation(() => undefined);
+  const { services } = await renderWithApp(
+    <UploadsContext value={{} as never}>
+      <ViewerContext value={{ open: jest.fn() }}>
+        <SharingProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Galleries" component={GalleriesList} />
+            <Stack.Screen name="Gallery" component={GalleryScreen} />
+          </Stack.Navigator>
+        </SharingProvider>
+      </ViewerContext>
+    </UploadsContext>,
+    { api, library: { items } },
+  );
+  await press('New gallery');
+  await press('Select Wedding', 'checkbox');
+  await press('Choose 1 item');
+  await press('Create gallery');
+  await screen.findByLabelText('Actions for Party');
+  expect(held.gallery.sections).toEqual([[rings.id, vows.id], [dance.id]]);
+
+  for (const name of ['Select', 'Vows.jpg', 'Move', 'Rings.jpg']) await press(name);
+  await waitFor(() => expect(held.gallery.sections).toEqual([[vows.id, rings.id], [dance.id]]));
+
+  await press('Design', 'tab');
+  await press('Cyanotype', 'radio');
+  await waitFor(() => expect(held.gallery.theme).toBe(4));
+  routes.delete(patchGallery);
+  await press('List', 'radio');
+  await waitFor(() => expect(refused).toHaveBeenCalledTimes(1));
+  await miniature('Cyanotype', 'Grid');
+
+  await press('Publish');
+  await press('Publish and create link');
+  await screen.findByText('Your gallery is live');
+  expect(services.copyText).toHaveBeenCalledWith(expect.stringContaining(`/s/${held.link.id}#`));
+  expect(everythingSent()).not.toMatch(/Wedding|"Party"/);
+
+  await press('Done');
+  await waitFor(() => chooseFromMenu('Unpublish'));
+  await press('Unpublish');
+  await waitFor(() => expect(held.gallery.publishedAt).toBeNull());
+});

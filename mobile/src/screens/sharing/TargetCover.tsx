@@ -1,0 +1,37 @@
+import type { FocalPoint } from '@glassine/core/galleries/details';
+import { isFile, type Item } from '@glassine/core/library/item';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSummary } from '../../state/library/useLibrary';
+import { space } from '../../theme';
+import { Thumbnail } from '../previews/Thumbnail';
+
+interface Props {
+  item: Item;
+  focalPoint?: FocalPoint;
+}
+
+/** Heads a card with what a link leads to: one picture, or a folder's first three. */
+export function TargetCover({ item, focalPoint }: Props): ReactNode {
+  const { covers = [] } = useSummary(item) ?? {};
+  const pictures = isFile(item) && item.previewBytes !== null ? [item] : covers;
+  if (pictures.length === 0) return null;
+  return (
+    <View style={styles.strip}>
+      {pictures.map((file) => (
+        <Thumbnail
+          key={file.id}
+          file={file}
+          rendition={file === item ? 'preview' : 'thumbnail'}
+          focalPoint={focalPoint}
+          style={styles.picture}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { aspectRatio: 3, flexDirection: 'row', gap: space.xxs },
+  picture: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import { createLink } from '@glassine/core/api/sharing';
+import { endOfDay } from '@glassine/core/sharing/expiry';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { testFile, testFolder } from '../../../../dev/testing/libraryItems';
+import { renderWithApp } from '../../../jest/renderWithApp';
+import { press, sharingServer, type, untilGone } from '../../../jest/sharing';
+import type { Services } from '../../services/types/services';
+import { SharingProvider } from '../../state/sharing/SharingProvider';
+import { LinkScreen } from './LinkScreen';
+import { LinksList } from './LinksList';
+
+const Stack = createNativeStackNavigator<{ Links: undefined; Link: { id: string } }>();
+const folder = testFolder('Day 2');
+const inside = testFile('Lake.jpg', { parentId: folder.id });
+
+async function shareFolder(services?: Partial<Services>) {
+  const server = sharingServer();
+  const app = await renderWithApp(
+    <SharingProvider>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Links" component={LinksList} />
+        <Stack.Screen name="Link" component={LinkScreen} />
+      </Stack.Navigator>
+    </SharingProvider>,
+    { api: server.api, services, library: { items: [folder, inside, testFile('Private.jpg')] } },
+  );
+  await press('New link');
+  await press('Select Day 2', 'checkbox');
+  await press('Choose 1 item');
+  await screen.findByText('1 file · 1 kB · original quality');
+  return { ...server, ...app };
+}
+
+async function pickDate(day: Date) {
+  await press('Pick a date', 'radio');
+  if (Platform.OS === 'ios')
+    return fireEvent(screen.getByLabelText('Expiry date'), 'valueChange', {}, day);
+  await press(/^Expiry date/);
+  const [picker]: any = jest.mocked(DateTimePickerAndroid.open).mock.lastCall;
+  act(() => picker.onValueChange({}, day));
+}
+
+test('a folder goes to pasted recipients by the phone’s mail, and is copied again and revoked', async () => {
+  const { held, services, everythingSent } = await shareFolder();
+  const recipients = ['anna@example.com', 'marco@example.com'];
+  const day = new Date(2040, 6, 1, 9);
+  await type('Who can open it', 'Rossi, Anna <Anna@example.com>; marco@example.com');
+  await pickDate(day);
+  await press('Allow downloads', 'switch');
+  await press('Create link');
+
+  await screen.findByText('Copied, and ready to paste');
+  const [url] = jest.mocked(services.copyText).mock.lastCall!;
+  expect(held.link).toMatchObject({ recipients, allowDownload: false, expiresAt: endOfDay(+day) });
+  expect(held.grants.map(({ itemId }: any) => itemId)).toEqual([folder.id, inside.id]);
+  expect(everythingSent()).not.toContain(url.split('#')[1]);
+  await press('Email');
+  await press('Share');
+  const body = expect.stringContaining(url);
+  await waitFor(() => expect(services.shareText).toHaveBeenCalledWith(body));
+  expect(services.composeMail).toHaveBeenCalledWith({ to: recipients, subject: 'Day 2', body });
+
+  await press('Done');
+  await press('Copy the link to Day 2');
+  await waitFor(() => expect(services.copyText).toHaveBeenNthCalledWith(2, url));
+  await press(/Not opened by client/);
+  await press('Revoke link');
+  await press('Revoke');
+  expect(await screen.findByText(/^Revoked on/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Copy link' })).toBeNull();
+});
+
+test('a failure keeps what was typed, and a refused clipboard is not called copied', async () => {
+  const copyText = () => Promise.reject(new Error('Refused'));
+  const { held, routes } = await shareFolder({ copyText });
+  await type('Who can open it', 'marco@example');
+  await press('Create link');
+  await screen.findByText('“marco@example” isn’t an email address.');
+
+  const store = routes.get(createLink)!;
+  routes.delete(createLink);
+  await type('Who can open it', 'marco@example.com');
+  await press('Create link');
+  await screen.findByText("You're offline");
+
+  routes.set(createLink, store);
+  await press('Create link');
+  await screen.findByText('Your link is ready');
+  expect(held.link.recipients).toEqual(['marco@example.com']);
+  expect(screen.queryByText('Copied, and ready to paste')).toBeNull();
+});
