@@ -14,6 +14,8 @@ import { button, choose, expectItems, heading } from '../support/library';
 import { answer, finishSharing, popupBy, tab } from '../support/sharing';
 import { chooseWith } from '../support/uploads';
 
+const BLACK_LOGO = '<svg width="1200" height="800"><circle cx="600" cy="400" r="300"/></svg>';
+
 /** Each is captured a little after the one before. */
 async function addPhotos(open: OpenWorkspace, names: string[], folderId: string | null = null) {
   const files = names.map(async (name, seed) =>
@@ -117,8 +119,8 @@ test('edits reach the same link, until the gallery is unpublished or deleted', a
   await clientSees('a.jpg b.jpg c.jpg d.jpg');
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await fromMenuOf('d.jpg', 'Move');
-  await button(page, 'a.jpg').click();
+  await button(page, 'd.jpg').dragTo(button(page, 'a.jpg'));
+  await expectItems(page, ['d.jpg', 'a.jpg', 'b.jpg', 'c.jpg']);
   await fromMenuOf('b.jpg', 'Replace from Library');
   await button(page, 'retouched.jpg').click();
   await clientSees('d.jpg a.jpg retouched.jpg c.jpg');
@@ -164,9 +166,9 @@ test('a brand set in Settings heads a client’s page on Pro, and the gallery’
   await expect(page.getByText('Clients see it on Pro')).toBeVisible();
   await page.getByRole('textbox', { name: 'Studio name' }).fill('Planted Studio');
   await chooseWith(button(page, 'Choose a logo'), {
-    name: 'logo.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await drawPhoto(1),
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer: await sharp(Buffer.from(BLACK_LOGO)).png().toBuffer(),
   });
   await expect(button(page, 'Remove logo')).toBeVisible();
   await button(page, 'Save').click();
@@ -176,7 +178,9 @@ test('a brand set in Settings heads a client’s page on Pro, and the gallery’
   const client = await anotherBrowser();
   await client.goto(url);
   await expect(client.getByText('Planted Studio').first()).toBeVisible();
-  const logo = await (await visit(server, url)).brand!.logo!.load();
+  const { load, tone } = (await visit(server, url)).brand!.logo!;
+  const logo = await load();
+  expect(tone).toBe('dark');
   expect(await sharp(logo).metadata()).toMatchObject({ format: 'png', width: 300, height: 200 });
 
   await page.goto(`/gallery/${gallery.id}/design`);

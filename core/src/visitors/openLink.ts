@@ -1,7 +1,7 @@
 import { hex } from '@scure/base';
 import type { Api } from '../api/client';
 import { readSharedLogo, startVisit, type Opening } from '../api/visitors';
-import { brandLogo, brandRecord, wrappedBrandKey, type LogoType } from '../brand/formats';
+import { brandLogo, brandRecord, wrappedBrandKey, type LogoTone, type LogoType } from '../brand/formats';
 import type { Bytes } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { deriveLinkKeys, grant, linkedShareKey } from '../crypto/shareKeys';
@@ -31,7 +31,7 @@ export interface SharedGallery
 
 export interface SharedBrand {
   name: string;
-  logo: { mimeType: LogoType; load(): Promise<Bytes> } | null;
+  logo: { mimeType: LogoType; tone: LogoTone | undefined; load(): Promise<Bytes> } | null;
 }
 
 export interface OpenedLink
@@ -74,11 +74,11 @@ async function openBrand(
   { ownerId, wrappedKey, nameEnc, logoFileId }: NonNullable<Opening['brand']>,
 ): Promise<SharedBrand | null> {
   const key = await wrappedBrandKey.open(cipher, shareKey, shareId, wrappedKey);
-  const { name, logoType } = await brandRecord.open(cipher, key, ownerId, nameEnc);
+  const { name, logoType, logoTone } = await brandRecord.open(cipher, key, ownerId, nameEnc);
   if (!logoFileId || !logoType) return name ? { name, logo: null } : null;
   const load = async (): Promise<Bytes> =>
     brandLogo.open(cipher, key, logoFileId, await api.download(readSharedLogo, {}));
-  return { name, logo: { mimeType: logoType, load } };
+  return { name, logo: { mimeType: logoType, tone: logoTone, load } };
 }
 
 /**

@@ -64,6 +64,7 @@ export const galleries = {
     name: 'By name',
     manual: 'By hand',
     manualHint: 'Select photos, then choose Move',
+    dragHint: 'Drag photos into place, or select them and choose Move',
     changed: 'Order changed',
   },
   sections: {

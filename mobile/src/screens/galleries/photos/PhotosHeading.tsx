@@ -7,6 +7,7 @@ import { toast } from '../../../components/feedback/toast';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useServices } from '../../../services/useServices';
 import { space } from '../../../theme';
 import { selectionOf } from '../../library/selection';
 import type { Photos } from './usePhotos';
@@ -18,6 +19,7 @@ export function PhotosHeading({
 }): ReactNode {
   const { t } = useTranslation('galleries');
   const { side } = useScreenLayout();
+  const { desktop } = useServices();
   const current = query.data?.order;
   if (!current || files.length === 0) return null;
 
@@ -30,7 +32,7 @@ export function PhotosHeading({
         (now, library) => orderBy(now, library, order),
         losesHandwork ? t('order.changed') : undefined,
       );
-      if (order === 'manual') toast.info(t('order.manualHint'));
+      if (order === 'manual') toast.info(t(desktop ? 'order.dragHint' : 'order.manualHint'));
     },
   }));
   const orderLabel = t(`order.${current}`);

@@ -7,6 +7,8 @@ import { Pending } from '../../../components/feedback/Pending';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { useIsWide } from '../../../theme';
+import { DragBadge } from '../../library/desktop/DragBadge';
+import { useItemDrag, useScrollWhileDragging } from '../../library/desktop/useItemDrag';
 import type { CellState } from '../../library/grid/cellControls';
 import { gridRows, measureGrid, type Grid, type GridRow } from '../../library/grid/gridRows';
 import { GridRowView } from '../../library/grid/GridRowView';
@@ -46,7 +48,7 @@ function Placeholder({
 }
 
 export function PhotosTab({ photos }: { photos: Photos }): ReactNode {
-  const { sections, selection, query } = photos;
+  const { editor, sections, files, selection, errand, query } = photos;
   const { width, side } = useScreenLayout();
   const isWide = useIsWide();
   const list = useRef<FlashListRef<Line>>(null);
@@ -55,7 +57,16 @@ export function PhotosTab({ photos }: { photos: Photos }): ReactNode {
     () => sections.flatMap((section) => linesOf(section, grid)),
     [sections, grid],
   );
-  const selectionMenu = usePhotoActions(photos).menuFor(selection.items);
+  const { menuFor, putAt } = usePhotoActions(photos);
+  const selectionMenu = menuFor(selection.items);
+  const drag = useItemDrag({
+    isOn: editor.canEdit && !errand,
+    items: files,
+    selection,
+    targetAt: ({ itemId }) => itemId,
+    onDrop: (items, targetId) => targetId && putAt(items, targetId),
+  });
+  useScrollWhileDragging(list, drag);
 
   const controls = usePhotoControls(photos, (fileId) => {
     const index = lines.findIndex(
@@ -66,9 +77,11 @@ export function PhotosTab({ photos }: { photos: Photos }): ReactNode {
   const stateOf = ({ id }: Item): CellState => ({
     selected: selection.isActive ? selection.has(id) : undefined,
     menu: selection.has(id) ? selectionMenu : undefined,
+    lit: id === drag?.targetId,
   });
 
   return (
+<>
     <ScreenList
       ref={list}
       bleed
@@ -86,5 +99,6 @@ export function PhotosTab({ photos }: { photos: Photos }): ReactNode {
       ListHeaderComponent={<PhotosHeading photos={photos} />}
       ListEmptyComponent={<Placeholder photos={photos} grid={grid} />}
     />
+{drag && <DragBadge drag={drag} />}</>
   );
 }

@@ -1,5 +1,6 @@
 import {
   NO_SECTION,
+  moveOnto,
   moveToSection,
   removeFiles,
   sectionName,
@@ -18,6 +19,8 @@ import type { Photos } from './usePhotos';
 
 interface PhotoActions {
   place(items: readonly Item[]): ViewerAction;
+  /** Puts these photos where another is. */
+  putAt(items: readonly Item[], targetId: string): void;
   /** Everything that can be done to these photos. */
   menuFor(items: readonly Item[]): ViewerAction[];
   sectionsFor(items: readonly Item[]): MenuItem[];
@@ -60,6 +63,9 @@ export function usePhotoActions({
       setErrand({ kind: 'place' });
     },
   });
+
+  const putAt = (items: readonly Item[], targetId: string): void =>
+    change((now) => moveOnto(now, idsOf(items), targetId));
 
   const remove = (items: readonly Item[]): ViewerAction => ({
     label: t('photos.remove'),
@@ -121,5 +127,5 @@ export function usePhotoActions({
     return [...(isFile(first) && !second ? forOne(first) : []), place(items), remove(items)];
   }
 
-  return { place, menuFor, sectionsFor, replace };
+  return { place, putAt, menuFor, sectionsFor, replace };
 }

@@ -1,4 +1,3 @@
-import { moveOnto } from '@glassine/core/galleries/arrangement';
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useViewer } from '../../../state/viewer/useViewer';
 import type { CellControls } from '../../library/grid/cellControls';
@@ -22,15 +21,9 @@ export function usePhotoControls(photos: Photos, onShow: (fileId: string) => voi
     };
 
     const onPress: CellControls['onPress'] = (item, held) => {
-      const { selection, errand, files, viewer, change, menuFor, onShow } = latest.current;
+      const { selection, errand, files, viewer, putAt, menuFor, onShow } = latest.current;
       if (errand?.kind === 'place')
-        change((now) =>
-          moveOnto(
-            now,
-            selection.items.map(({ id }) => id),
-            item.id,
-          ),
-        );
+putAt(selection.items, item.id);
       else if (canEdit && (selection.isActive || held.shift || held.command)) onCheck(item, held);
       else
         viewer.open({
