@@ -15,12 +15,8 @@ import { parseLinkAddress, type LinkAddress } from '@glassine/core/sharing/linkA
 import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
 import { makeLink, type MadeLink } from '@glassine/core/sharing/makeLink';
 import { targetOf } from '@glassine/core/sharing/targetItems';
-import {
-  newBrowserToken,
-  openLink,
-  visitorBearer,
-  type OpenedLink,
-} from '@glassine/core/visitors/openLink';
+import { newBrowserToken, visitorBearer } from '@glassine/core/visitors/bearer';
+import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { primitives } from './primitives';
 import { apiFor, type Service } from './service';

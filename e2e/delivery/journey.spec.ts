@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { updateProfile } from '@glassine/core/api/accounts';
-import { encodeLinkSecret } from '@glassine/core/crypto/shareKeys';
+import { encodeLinkSecret } from '@glassine/core/crypto/linkKeys';
 import { signUp } from '../../dev/testing/accounts';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { visit } from '../../dev/testing/sharing';
@@ -58,7 +58,6 @@ test('acceptance 3: a new account’s shoot reaches a client unchanged, and the 
     ...items.map(({ key }) => key),
   ]);
 });
-
 
 test('the search for leaks finds what is not encrypted, in each place that it looks', async ({
   server,

@@ -5,7 +5,7 @@ import * as brands from '@glassine/core/api/brand';
 import * as galleries from '@glassine/core/api/galleries';
 import { getChanges } from '@glassine/core/api/library';
 import * as sharing from '@glassine/core/api/sharing';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const NO_CHANGES = { folders: [], files: [], purgedIds: [], cursor: 'saved', changeNumber: 1 };
 const UNUSED = { exposedAt: null, revokedAt: null, lastOpenedAt: null, downloadCount: 0 };
@@ -66,6 +66,3 @@ export async function press(name: string | RegExp, role = 'button') {
 export async function type(label: string, text: string) {
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1)!, text);
 }
-
-export const untilGone = (text: string) =>
-  waitFor(() => expect(screen.queryByText(text) === null).toBe(true));

@@ -1,6 +1,6 @@
 import { base58 } from '@scure/base';
 import type { Bytes } from '../bytes';
-import { decodeLinkSecret, encodeLinkSecret } from '../crypto/shareKeys';
+import { decodeLinkSecret, encodeLinkSecret } from '../crypto/linkKeys';
 
 export interface LinkAddress {
   linkId: string;

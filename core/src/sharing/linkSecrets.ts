@@ -3,14 +3,9 @@ import type { Account } from '../accounts/account';
 import { getLinkShare, takeLinkSecret, type LinkSettings, type NewLinkKeys } from '../api/sharing';
 import { toBase64, type Bytes } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
+import { LINK_SECRET_BYTES, deriveLinkKeys, newLinkSecret } from '../crypto/linkKeys';
 import { newId } from '../crypto/random';
-import {
-  LINK_SECRET_BYTES,
-  deriveLinkKeys,
-  linkedShareKey,
-  newLinkSecret,
-  storedLinkSecret,
-} from '../crypto/shareKeys';
+import { linkedShareKey, storedLinkSecret } from '../crypto/shareKeys';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import type { Workspace } from '../workspaces/workspace';
 import { formatLinkAddress, type LinkAddress } from './linkAddress';

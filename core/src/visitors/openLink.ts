@@ -1,10 +1,16 @@
-import { hex } from '@scure/base';
 import type { Api } from '../api/client';
 import { readSharedLogo, startVisit, type Opening } from '../api/visitors';
-import { brandLogo, brandRecord, wrappedBrandKey, type LogoTone, type LogoType } from '../brand/formats';
+import {
+  brandLogo,
+  brandRecord,
+  wrappedBrandKey,
+  type LogoTone,
+  type LogoType,
+} from '../brand/formats';
 import type { Bytes } from '../bytes';
+import { deriveLinkKeys } from '../crypto/linkKeys';
 import type { Cipher } from '../crypto/primitives';
-import { deriveLinkKeys, grant, linkedShareKey } from '../crypto/shareKeys';
+import { grant, linkedShareKey } from '../crypto/shareKeys';
 import { galleryDetails, type GalleryDetails } from '../galleries/details';
 import type { LinkAddress } from '../sharing/linkAddress';
 import {
@@ -14,6 +20,8 @@ import {
   type Listing,
   type SharedFile,
 } from './sharedItems';
+
+export { newBrowserToken } from './bearer';
 
 type GalleryRow = NonNullable<Opening['gallery']>;
 
@@ -40,14 +48,6 @@ export interface OpenedLink
   brand: SharedBrand | null;
   gallery: SharedGallery | null;
   listing: Listing;
-}
-
-/** Made once per browser and kept there. It is what makes a visitor the same one tomorrow. */
-export const newBrowserToken = (cipher: Cipher): string => hex.encode(cipher.randomBytes(32));
-
-/** The bearer token of every request made through a link. */
-export function visitorBearer({ linkId, secret }: LinkAddress, browserToken: string): string {
-  return [linkId, deriveLinkKeys(linkId, secret).accessToken, browserToken].join('.');
 }
 
 async function openGallery(

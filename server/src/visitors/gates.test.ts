@@ -7,7 +7,7 @@ import {
   verifyVisitorCode,
 } from '@glassine/core/api/visitors';
 import { DAY, MINUTE } from '@glassine/core/clock';
-import { newBrowserToken } from '@glassine/core/visitors/openLink';
+import { newBrowserToken } from '@glassine/core/visitors/bearer';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { newEmail } from '../../../dev/testing/accounts';
 import { primitives } from '../../../dev/testing/primitives';

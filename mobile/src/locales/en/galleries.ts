@@ -90,7 +90,6 @@ export const galleries = {
     note: 'Welcome note',
     noteMessage: 'Clients read it under the cover.',
     none: 'None',
-    written: 'Written',
     cover: 'Cover',
     brand: 'Show your brand',
     brandOwnerHint: 'Shown while this workspace’s owner is on Pro',

@@ -18,9 +18,10 @@ const { accent, card, text } = themes.light.colors;
 export function BrandPreview({ brand: { name, logo } }: { brand: Brand }): ReactNode {
   const { t } = useTranslation('brand');
   const face = useTitleFace()(THEMES[0]);
-  const photo = useLibrary()
+  const photos = useLibrary()
     .recentPhotos()
-    .find(({ previewBytes }) => previewBytes !== null);
+    .filter(({ previewBytes }) => previewBytes !== null);
+  const photo = photos.find(({ record: { width = 0, height = 0 } }) => width > height) ?? photos[0];
   const brand = { name: name.trim() || (logo ? '' : t('placeholder')), logo };
   return (
     <Group accessible role="img" aria-label={t('preview')}>

@@ -92,7 +92,11 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
       )}
       {tab === 'activity' && <GalleryActivity gallery={gallery} />}
       {tab === 'links' && (
-        <LinksTab gallery={gallery} onCreate={editor.canEdit ? commands.share : undefined} />
+        <LinksTab
+          open={open}
+          gallery={gallery}
+          onCreate={editor.canEdit ? commands.share : undefined}
+        />
       )}
       <PhotoPickers photos={photos} />
     </Screen>

@@ -1,4 +1,6 @@
 import type { Gallery } from '@glassine/core/galleries/gallery';
+import { isWorking } from '@glassine/core/sharing/linkStatus';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
@@ -8,19 +10,31 @@ import { FieldNote } from '../../components/form/Field';
 import { SettingRow } from '../../components/rows/SettingRow';
 import { ScreenScroll } from '../../components/screen/ScreenScroll';
 import { Stack } from '../../components/Stack';
-import { useLinks } from '../../state/sharing/useLinks';
+import { useLinkCommands } from '../../state/sharing/useLinkCommands';
+import { useLinks, type SentLink } from '../../state/sharing/useLinks';
+import { LinkVisitors } from '../sharing/detail/LinkVisitors';
 import { LinkRow } from '../sharing/LinkRow';
+import { SendLink } from '../sharing/SendLink';
 
-export function LinksTab({
-  gallery,
-  onCreate,
-}: {
+interface Props {
+  open: OpenWorkspace;
   gallery: Gallery;
+  /** Left out for a viewer. */
   onCreate?(): void;
-}): ReactNode {
+}
+
+function SendAgain({ open, gallery, link }: Props & { link: SentLink }): ReactNode {
+  const { getUrl } = useLinkCommands(open, link.id);
+  return <SendLink title={gallery.title} link={link} getUrl={getUrl} />;
+}
+
+export function LinksTab({ open, gallery, onCreate }: Props): ReactNode {
   const { t } = useTranslation('galleries', { keyPrefix: 'links' });
   const query = useLinks();
   const links = query.data?.filter(({ firstTargetId }) => firstTargetId === gallery.id);
+  const working = links?.filter((link) => isWorking(link, open.clock.now()));
+  // Most galleries have one link, so what its own screen offers is brought here.
+  const only = working?.length === 1 && gallery.publishedAt !== null ? working[0] : undefined;
 
   function content(): ReactNode {
     if (!links) return <Pending query={query} />;
@@ -33,6 +47,8 @@ export function LinksTab({
             <LinkRow key={link.id} link={link} />
           ))}
         </Group>
+        {only && onCreate && <SendAgain key={only.id} open={open} gallery={gallery} link={only} />}
+        {only && <LinkVisitors linkId={only.id} />}
         {onCreate && (
           <Stack gap="sm">
             <Group>

@@ -11,11 +11,19 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { SentLink } from '../../state/sharing/useLinks';
 import { useLinkTarget } from '../../state/sharing/useLinkTarget';
 import { useWorkspaceHub } from '../../state/workspaces/useWorkspace';
-import { size, space, useIsWide } from '../../theme';
+import { space, useIsWide } from '../../theme';
 import { CopyLinkButton } from './CopyLinkButton';
 import { audienceOf, lastUseOf } from './linkFacts';
 import { LinkStatusPill } from './LinkStatusPill';
 import { TargetPicture } from './TargetPicture';
+
+function Fact({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="detail" color="faint" numberOfLines={1} style={styles.fact}>
+      {text}
+    </Text>
+  );
+}
 
 export function LinkRow({ link }: { link: SentLink }): ReactNode {
   const { t } = useTranslation('sharing');
@@ -26,38 +34,48 @@ export function LinkRow({ link }: { link: SentLink }): ReactNode {
   const { expiresAt, exposedAt } = link;
   const works = isWorking(link, Date.now());
   const lastUse = lastUseOf(link);
-
-  const status = (
-    <Stack row gap="sm" wrap={!isWide} style={isWide ? styles.beside : styles.below}>
-      <LinkStatusPill link={link} />
-      {works && exposedAt !== null && <Pill label={t('link.exposedTitle')} tone="warning" />}
-      {lastUse ? (
-        <Text variant="detail" color="muted" numberOfLines={1} style={styles.use}>
-          {lastUse}
-        </Text>
-      ) : null}
-    </Stack>
+  const kind = t(`target.${link.targetType}`);
+  const terms = joinFacts(
+    audienceOf(link),
+    works && expiresAt !== null && t('expiry.until', { date: formatDate(expiresAt) }),
   );
+  const pill =
+    works && exposedAt !== null ? (
+      <Pill label={t('link.exposedTitle')} tone="warning" />
+    ) : (
+      <LinkStatusPill link={link} />
+    );
+
   return (
     <Row
       title={title}
-      subtitle={joinFacts(
-        t(`target.${link.targetType}`),
-        audienceOf(link),
-        works && expiresAt !== null && t('expiry.until', { date: formatDate(expiresAt) }),
-      )}
       leading={<TargetPicture item={item} />}
-      trailing={isWide && status}
-      action={open && <CopyLinkButton open={open} linkId={link.id} title={title} disabled={!works} />}
+      trailing={
+        isWide && (
+          <Stack row style={styles.beside}>
+            <Fact text={lastUse} />
+            {pill}
+          </Stack>
+        )
+      }
+      action={
+        open && <CopyLinkButton open={open} linkId={link.id} title={title} disabled={!works} />
+      }
       onPress={() => navigation.navigate('Link', { id: link.id })}
     >
-      {!isWide && status}
+      <Fact text={isWide ? joinFacts(kind, terms) : lastUse || terms} />
+      {!isWide && (
+        <Stack row gap="sm" style={styles.below}>
+          {pill}
+          <Fact text={kind} />
+        </Stack>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  beside: { flexDirection: 'row-reverse', maxWidth: size.column / 2 },
-  below: { marginTop: space.xs, rowGap: space.xs },
-  use: { flexShrink: 1 },
+  beside: { maxWidth: '50%' },
+  below: { marginTop: space.xs },
+  fact: { flexShrink: 1 },
 });

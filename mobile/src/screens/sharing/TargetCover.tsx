@@ -3,7 +3,7 @@ import { isFile, type Item } from '@glassine/core/library/item';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSummary } from '../../state/library/useLibrary';
-import { space } from '../../theme';
+import { size, space, useIsWide } from '../../theme';
 import { Thumbnail } from '../previews/Thumbnail';
 
 interface Props {
@@ -13,11 +13,12 @@ interface Props {
 
 /** Heads a card with what a link leads to: one picture, or a folder's first three. */
 export function TargetCover({ item, focalPoint }: Props): ReactNode {
+  const isWide = useIsWide();
   const { covers = [] } = useSummary(item) ?? {};
   const pictures = isFile(item) && item.previewBytes !== null ? [item] : covers;
   if (pictures.length === 0) return null;
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, isWide && styles.tall]}>
       {pictures.map((file) => (
         <Thumbnail
           key={file.id}
@@ -32,6 +33,7 @@ export function TargetCover({ item, focalPoint }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { aspectRatio: 3, flexDirection: 'row', gap: space.xxs },
+  strip: { height: 3 * size.touch, flexDirection: 'row', gap: space.xxs },
+  tall: { height: 4 * size.touch },
   picture: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { testFile, testFolder } from '../../../../dev/testing/libraryItems';
 import { renderWithApp } from '../../../jest/renderWithApp';
-import { press, sharingServer, type, untilGone } from '../../../jest/sharing';
+import { press, sharingServer, type } from '../../../jest/sharing';
 import type { Services } from '../../services/types/services';
 import { SharingProvider } from '../../state/sharing/SharingProvider';
 import { LinkScreen } from './LinkScreen';

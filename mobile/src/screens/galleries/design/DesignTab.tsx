@@ -55,35 +55,35 @@ export function DesignTab({ editor, gallery, files, commands }: Props): ReactNod
     });
 
   const pageSettings = (
-          <Field label={t('design.page')}>
-            <Group>
-              {cover && (
-                <SettingRow
-                  icon="image-outline"
-                  label={t('design.cover')}
-                  value={cover.name}
-                  onPress={() => setChoosingCover(true)}
-                />
-              )}
-              <SettingRow
-                icon="text-outline"
-                label={t('design.title')}
-                value={gallery.title}
-                onPress={commands.rename}
-              />
-              <SettingRow
-                icon="chatbox-outline"
-                label={t('design.note')}
-                value={t(gallery.note ? 'design.written' : 'design.none')}
-                onPress={editNote}
-              />
-              <BrandSwitch
-                isOwner={isOwner}
-                value={gallery.showBrand}
-                onChange={(showBrand) => restyle({ showBrand })}
-              />
-            </Group>
-          </Field>
+    <Field label={t('design.page')}>
+      <Group>
+        {cover && (
+          <SettingRow
+            icon="image-outline"
+            label={t('design.cover')}
+            value={cover.name}
+            onPress={() => setChoosingCover(true)}
+          />
+        )}
+        <SettingRow
+          icon="text-outline"
+          label={t('design.title')}
+          value={gallery.title}
+          onPress={commands.rename}
+        />
+        <SettingRow
+          icon="chatbox-outline"
+          label={t('design.note')}
+          value={gallery.note || t('design.none')}
+          onPress={editNote}
+        />
+        <BrandSwitch
+          isOwner={isOwner}
+          value={gallery.showBrand}
+          onChange={(showBrand) => restyle({ showBrand })}
+        />
+      </Group>
+    </Field>
   );
 
   return (
