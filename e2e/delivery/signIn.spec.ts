@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { readPhrase } from '@glassine/core/accounts/phrase';
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { readPages } from '../../dev/testing/signaturesText';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
 import { button, heading } from '../support/library';
+import { expectAccessible } from '../support/portal';
 import {
   addAuthenticator,
   askForCode,
@@ -17,19 +18,13 @@ import {
 
 const EMAIL = 'mara@studio.example';
 
-async function textOfPdf(path: string) {
-  const data = new Uint8Array(await readFile(path));
-  const page = await (await getDocument({ data, verbosity: 0 }).promise).getPage(1);
-  return (await page.getTextContent()).items
-    .map((item) => ('str' in item ? item.str : ''))
-    .join('\n');
-}
-
 test('acceptance 1: a new email leads to the Emergency Kit, and Continue waits for the tick', async ({
   page,
   server,
 }) => {
   await page.goto('/');
+  await expect(button(page, 'Continue with email')).toBeVisible();
+  await expectAccessible(page);
   await askForCode(page, ' Mara@Studio.Example ');
   await enterCode(page, server, EMAIL);
 
@@ -40,6 +35,7 @@ test('acceptance 1: a new email leads to the Emergency Kit, and Continue waits f
   expect(await shownWords(page)).toEqual(words);
 
   await expect(button(page, 'Continue')).toBeDisabled();
+  await expectAccessible(page);
   await confirmKit(page);
   await trustBrowser(page);
   await expect(heading(page, 'Home')).toBeVisible();
@@ -93,7 +89,9 @@ test('a second device names a mistyped word, and takes the text of the kit’s P
   await expect(second.getByRole('alert')).toHaveText(
     'Word 3, “kitchin”, isn’t a recovery word. Did you mean “kitchen”?',
   );
-  await enterPhrase(second, await textOfPdf(await kit.path()));
+  await expectAccessible(second);
+  const [wholePage] = await readPages(await readFile(await kit.path()));
+  await enterPhrase(second, wholePage);
   await trustBrowser(second);
   await expect(heading(second, 'Home')).toBeVisible();
 });

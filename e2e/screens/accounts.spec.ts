@@ -54,7 +54,7 @@ test('the account’s settings', async ({ page, server }) => {
   await anotherDevice(server, account, { name: 'Safari · Mac', kind: 'browser' });
   await anotherDevice(server, account, { name: 'iPad Pro', kind: 'phone' });
   await openApp(page, account, '/settings/devices');
-  await expect(page.getByText('This device')).toBeVisible();
+  await expect(page.getByText('This device', { exact: true })).toBeVisible();
   await capture(page, 'settings-devices');
   await page.goto('/settings/emergency-kit');
   await button(page, 'Show Emergency Kit').click();

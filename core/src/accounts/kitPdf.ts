@@ -1,4 +1,5 @@
 import {
+  degrees,
   PageSizes,
   PDFDocument,
   rgb,
@@ -36,11 +37,20 @@ const PAPER = rgb(0.957, 0.945, 0.925);
 const INK = rgb(0.125, 0.114, 0.102);
 const MUTED = rgb(0.341, 0.322, 0.294);
 const WHITE = rgb(1, 1, 1);
+const SKY = rgb(0.553, 0.733, 0.941);
+
+/** A print slipping into its sleeve, from the sleeve's lower left corner. */
+function drawMark(page: PDFPage, x: number, y: number): void {
+  const print = { x: x + 6, y: y + 18, width: 40, height: 44, rx: 4, ry: 4 };
+  page.drawRectangle({ ...print, rotate: degrees(-8), color: WHITE });
+  page.drawRectangle({ x, y, width: 58, height: 37, rx: 8, ry: 8, color: SKY, opacity: 0.85 });
+}
 
 function drawHead({ page, regular, bold }: Sheet, { brand, title, facts }: KitText): void {
   page.drawRectangle({ x: 0, y: HEIGHT - BANNER, width: WIDTH, height: BANNER, color: BLUE });
   page.drawText(brand, { x: MARGIN, y: HEIGHT - 58, size: 14, font: bold, color: WHITE });
   page.drawText(title, { x: MARGIN, y: HEIGHT - 96, size: 30, font: bold, color: WHITE });
+  drawMark(page, WIDTH - MARGIN - 58, HEIGHT - 99);
   facts.forEach(({ label, value }, index) => {
     const y = HEIGHT - BANNER - 40 - index * 22;
     const size = Math.min(12, (INNER - 80) / bold.widthOfTextAtSize(value, 1));
@@ -53,7 +63,15 @@ function drawWords({ page, regular, bold }: Sheet, text: KitText, top: number): 
   const rows = text.words.length / COLUMNS;
   const height = rows * ROW + 24;
   page.drawText(text.wordsHeading, { x: MARGIN, y: top + 14, size: 16, font: bold, color: INK });
-  page.drawRectangle({ x: MARGIN, y: top - height, width: INNER, height, color: PAPER });
+  page.drawRectangle({
+    x: MARGIN,
+    y: top - height,
+    width: INNER,
+    height,
+    rx: 16,
+    ry: 16,
+    color: PAPER,
+  });
   text.words.forEach((word, index) => {
     const x = MARGIN + 44 + Math.floor(index / rows) * (INNER / COLUMNS - 6);
     const y = top - 33 - (index % rows) * ROW;

@@ -18,7 +18,10 @@ const MOST_FAILURES = 5;
 
 const message = 'We’ve sent several codes to this address. Use the latest, or try again later.';
 const PER_SCOPE = { name: 'codesPerScope', most: 10, perMs: 15 * MINUTE, message };
-const PER_MAILBOX = { name: 'codesPerMailbox', most: 20, perMs: HOUR, message };
+const PER_MAILBOX = [
+  { name: 'codesPerMailbox', most: 20, perMs: HOUR, message },
+  { name: 'codesPerMailboxDaily', most: 50, perMs: DAY, message },
+];
 
 /** A code works in one scope, and its limits and lock touch no other purpose. */
 export interface CodeScope {
@@ -54,7 +57,7 @@ export async function sendCode(
   const [earlier] = await ctx.db.select().from(emailedCodes).where(rowOf(scope));
   if (earlier?.lockedUntil && earlier.lockedUntil > now) throw locked(earlier.lockedUntil - now);
   await spend(ctx, PER_SCOPE, `${nameOf(scope)}:${email}`);
-  await spend(ctx, PER_MAILBOX, `${purpose}:${email}`);
+  for (const limit of PER_MAILBOX) await spend(ctx, limit, `${purpose}:${email}`);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   // Failures carry over, or asking again would buy five more guesses.

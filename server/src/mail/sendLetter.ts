@@ -1,8 +1,26 @@
+import { isApiError } from '@glassine/core/api/errors';
+import { DAY } from '@glassine/core/clock';
 import { defineJob } from '../jobs/job';
+import { spend } from '../limits/rateLimit';
 import { composeMail, type Letter } from './letter';
+
+/** Counted by kind, so that a flood of one kind cannot crowd out a warning. */
+const PER_MAILBOX = { name: 'lettersOfOneKind', most: 40, perMs: DAY };
 
 /** For mail that nobody is waiting on. Codes are sent directly, to keep them out of the database. */
 export const sendLetter = defineJob<Letter>({
   name: 'sendLetter',
-  run: (ctx, letter) => ctx.mail.send(composeMail(letter)),
+  async run(ctx, letter) {
+    const counter = `${letter.heading}:${letter.to}`;
+    try {
+      await spend(ctx, PER_MAILBOX, counter);
+    } catch (error) {
+      if (!isApiError(error, 'rate_limited')) throw error;
+      return ctx.log.warn({ heading: letter.heading }, 'a letter to a flooded mailbox was dropped');
+    }
+    await ctx.mail.send(composeMail(letter)).catch(async (error: unknown) => {
+      await spend(ctx, PER_MAILBOX, counter, -1);
+      throw error;
+    });
+  },
 });

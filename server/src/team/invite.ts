@@ -18,8 +18,14 @@ import { announceTeam, lockTeam } from './teamLock';
 
 const VALID_MS = 14 * DAY;
 
-const message = 'You’ve sent a lot of invitations today. Try again tomorrow.';
-const PER_OWNER = { name: 'invitations', most: 100, perMs: DAY, message };
+const PER_OWNER = {
+  name: 'invitations',
+  most: 100,
+  perMs: DAY,
+  message: 'You’ve sent a lot of invitations today. Try again tomorrow.',
+};
+const message = 'That address has had several invitations today. Try again tomorrow.';
+const PER_MAILBOX = { name: 'invitationsFromAll', most: 20, perMs: DAY, message };
 const PER_ADDRESS = { name: 'invitationsToOne', most: 5, perMs: DAY, message };
 
 export const alreadyInTeam = (): ApiError =>
@@ -66,6 +72,7 @@ export async function invite(
   if (email === owner.email) throw new ApiError(422, 'own_address', 'That’s your own address.');
   await spend(ctx, PER_OWNER, ownerId);
   await spend(ctx, PER_ADDRESS, `${ownerId}:${email}`);
+  await spend(ctx, PER_MAILBOX, email);
   const now = ctx.clock.now();
   const token = newToken();
   const offer = {

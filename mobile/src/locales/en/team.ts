@@ -6,8 +6,7 @@ export const team = {
   count_other: '{{count}} people',
   empty: {
     title: 'Work with your team',
-    message:
-      'Invite assistants, retouchers and partners. Each sees only the workspaces that you choose.',
+    message: 'Invite assistants, retouchers and partners. You choose which workspaces they see.',
   },
   sections: {
     accepted: 'Waiting for you',
@@ -37,6 +36,7 @@ export const team = {
     title: 'Invite to your team',
     email: 'Email address',
     emailHint: 'They don’t need an account yet.',
+    placeholder: 'name@example.com',
     chooseOne: 'Choose at least one workspace.',
     send: 'Send invitation',
     sent: 'Invitation sent to {{email}}',

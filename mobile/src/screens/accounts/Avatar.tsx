@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
-import { makeStyles, radius, size, wash } from '../../theme';
+import { radius, size, useTheme } from '../../theme';
+
+const TONES = ['accent', 'success', 'warning', 'heart'] as const;
+
+function toneOf(name: string): (typeof TONES)[number] {
+  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return TONES[sum % TONES.length] ?? 'accent';
+}
 
 function initialsOf(name: string): string {
   const words = name.replace(/@.*/, '').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu) ?? [];
@@ -11,26 +18,25 @@ function initialsOf(name: string): string {
     .join('');
 }
 
-/** A person's initials, from their name or their address. */
+/** A person's initials, from their name or their address, in a colour that stays theirs. */
 export function Avatar({ name, large }: { name: string; large?: boolean }): ReactNode {
-  const styles = useStyles();
+  const backgroundColor = useTheme().colors[toneOf(name)];
   return (
-    <View aria-hidden style={[styles.circle, large && styles.large]}>
-      <Text variant={large ? 'section' : 'rowTitle'} color="accent" allowFontScaling={false}>
+    <View aria-hidden style={[styles.circle, large && styles.large, { backgroundColor }]}>
+      <Text variant={large ? 'section' : 'rowTitle'} color="onAccent" allowFontScaling={false}>
         {initialsOf(name)}
       </Text>
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   circle: {
     width: size.tile,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: wash(colors.accent),
   },
   large: { width: size.addButton },
-}));
+});

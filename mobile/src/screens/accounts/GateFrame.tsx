@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { makeStyles, radius, space, useIsWide, wash } from '../../theme';
+import { makeStyles, radius, space, themes, useIsWide, useTheme } from '../../theme';
 import { SleeveArt } from './SleeveArt';
+
+const CYANOTYPE = { light: themes.light.colors.accent, dark: themes.dark.colors.onAccent };
 
 /** The page of every step before the app. Wide windows always show the art, phones only `withArt`. */
 export function GateFrame({
@@ -11,12 +13,13 @@ export function GateFrame({
 }: PropsWithChildren<{ withArt?: boolean }>): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
+  const { colors, scheme } = useTheme();
   return (
     <SafeAreaView role="main" style={styles.page}>
       {isWide && (
         <View style={styles.panel}>
           <View style={styles.largeArt}>
-            <SleeveArt />
+            <SleeveArt ground={CYANOTYPE[scheme]} slipsIn={withArt} />
           </View>
         </View>
       )}
@@ -28,7 +31,7 @@ export function GateFrame({
         >
           {withArt && !isWide && (
             <View style={styles.art}>
-              <SleeveArt />
+              <SleeveArt ground={colors.page} slipsIn />
             </View>
           )}
           {children}
@@ -38,7 +41,7 @@ export function GateFrame({
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, scheme }) => ({
   page: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
   panel: {
     flex: 1,
@@ -46,7 +49,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.sheet,
-    backgroundColor: wash(colors.accent),
+    backgroundColor: CYANOTYPE[scheme],
   },
   largeArt: { width: '82%', maxWidth: 600, height: '82%' },
   side: { flex: 1 },

@@ -41,7 +41,7 @@ export function ProfileCard(): ReactNode {
             {email}
           </Text>
         </Stack>
-        <Icon name="pencil-outline" size={18} color="faint" />
+        <Icon name="create-outline" size={20} color="faint" />
       </RowFrame>
     </Group>
   );

@@ -70,6 +70,7 @@ export function InviteSheet({
         name="email"
         label={t('invite.email')}
         hint={t('invite.emailHint')}
+        placeholder={t('invite.placeholder')}
         autoComplete="off"
         onSubmitEditing={() => void submit()}
       />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/content/Card';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
 import { Field } from '../../components/form/Field';
@@ -20,19 +21,21 @@ interface Props {
 export function PersonPage({ name, email, children, ...page }: Props): ReactNode {
   return (
     <Page {...page}>
-      <Stack row>
-        <Avatar large name={name} />
-        <Stack grow gap="xxs">
-          <Text variant="section" numberOfLines={2}>
+      <Card>
+        <Stack center>
+          <Avatar large name={name} />
+        </Stack>
+        <Stack gap="xxs">
+          <Text variant="section" align="center" numberOfLines={2}>
             {name}
           </Text>
           {name !== email && (
-            <Text color="muted" numberOfLines={2}>
+            <Text color="muted" align="center" numberOfLines={2}>
               {email}
             </Text>
           )}
         </Stack>
-      </Stack>
+      </Card>
       {children}
     </Page>
   );

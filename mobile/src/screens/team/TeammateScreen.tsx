@@ -56,9 +56,12 @@ function CandidatePage({ teammate }: { teammate: Joined }): ReactNode {
   const change = useTeamChange();
   const removal = useRemoval(teammate);
   const name = personName(teammate.person);
+  const [access, setAccess] = useState(teammate.access);
   const admit = (): void =>
     change.mutate((account) =>
-      confirmTeammate(account, teammate).then(() => toast.success(t('words.confirmed', { name }))),
+      confirmTeammate(account, { ...teammate, access }).then(() =>
+        toast.success(t('words.confirmed', { name })),
+      ),
     );
   const footer = (
     <>
@@ -75,7 +78,11 @@ function CandidatePage({ teammate }: { teammate: Joined }): ReactNode {
   return (
     <PersonPage title={t('invitation')} name={name} email={teammate.person.email} footer={footer}>
       <SafetyWords words={teammate.safetyWords} hint={t('words.compare', { name })} />
-      <AccessField workspaces={useOwnWorkspaces()} access={teammate.access} />
+      <AccessField
+        workspaces={useOwnWorkspaces()}
+        access={access}
+        onChange={({ id }, role) => setAccess(withRole(access, id, role))}
+      />
     </PersonPage>
   );
 }

@@ -1,3 +1,4 @@
+import { repairName } from '@glassine/core/rules/names';
 import { planCopy, type PlannedCopy } from '@glassine/core/team/copyPlan';
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { toast } from '../../components/feedback/toast';
@@ -21,7 +22,11 @@ export function TeamProvider({ children }: PropsWithChildren): ReactNode {
         .open(items[0]?.workspaceId ?? '')
         ?.sync()
         .then((library) => {
-          const planned = planCopy(library, items, folderName ? [folderName] : []);
+          const planned = planCopy(
+            library,
+            items,
+            folderName ? [repairName(folderName, 'folder')] : [],
+          );
           if (planned.length === 0) toast.info(i18n.t('team:copy.nothing'));
           setCopies(planned);
         }, toast.error);

@@ -8,7 +8,7 @@ export async function makeKitDocument(
   email: string,
   serverUrl: string,
 ): Promise<Bytes> {
-  const { buildKitPdf } = await import('@glassine/core/accounts/kitPdf');
+  const { buildKitPdf } = await import('@glassine/core/pdfTools');
   const t = i18n.getFixedT(null, 'accounts');
   return buildKitPdf({
     brand: i18n.t('appName'),

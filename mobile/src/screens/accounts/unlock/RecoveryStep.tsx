@@ -1,10 +1,11 @@
 import { typedWords } from '@glassine/core/accounts/phrase';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { Banner } from '../../../components/feedback/Banner';
 import { TextField } from '../../../components/form/TextField';
+import { useServices } from '../../../services/useServices';
 import { useSession, useSessionState } from '../../../state/accounts/useSession';
 import { GateStep } from '../GateStep';
 import { SignOutLink } from '../SignOutLink';
@@ -25,6 +26,8 @@ export function RecoveryStep({ phrase, onChange, onLost, onBack }: Props): React
   const session = useSession();
   const { email } = useSessionState();
   const recover = useMutation({ mutationFn: () => session.recover(phrase), gcTime: 0 });
+  const { blockScreenshots } = useServices();
+  useEffect(() => blockScreenshots(), [blockScreenshots]);
 
   function edit(text: string): void {
     if (recover.isError) recover.reset();

@@ -1,9 +1,14 @@
 import type { Primitives } from '@glassine/core/crypto/primitives';
 import { createSodiumBoxes } from '@glassine/core/crypto/sodiumBoxes';
 import { createWebCipher } from '@glassine/core/crypto/webCipher';
-import sodium from 'libsodium-wrappers';
+
+// Fetched beside the first paint, not before it.
+const sodium = import('libsodium-wrappers').then(async ({ default: library }) => {
+  await library.ready;
+  return library;
+});
 
 export const primitives: Primitives = {
   ...createWebCipher(crypto),
-  ...createSodiumBoxes(() => sodium.ready.then(() => sodium)),
+  ...createSodiumBoxes(() => sodium),
 };

@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+import * as activity from '@glassine/core/api/activity';
+import { sendClientActions } from '@glassine/core/api/clientActions';
+import type { Endpoint } from '@glassine/core/api/endpoint';
+import * as galleries from '@glassine/core/api/galleries';
+import * as library from '@glassine/core/api/library';
+import { postAdoptions } from '@glassine/core/api/requests';
+import * as sharing from '@glassine/core/api/sharing';
+import { createSignatureTemplate } from '@glassine/core/api/signatures';
+import * as trash from '@glassine/core/api/trash';
+import * as uploads from '@glassine/core/api/uploads';
+import { listSharedItems, readSharedFile } from '@glassine/core/api/visitors';
+import { postWorkspace } from '@glassine/core/api/workspaces';
+import { createFolder } from '@glassine/core/library/createFolder';
+import { arriveAs } from '../activity';
+import { publishShoot, type Shoot } from '../activityShoot';
+import { addFiles } from '../sharingStudio';
+import { linkKeys, row, SEALED, SMALL_FILE, wholeFile, type Attempt, type Row } from './row';
+import type { Studio } from './studio';
+
+const THINGS = {
+  deleted: 'files where deleted_at is not null',
+  dropped: `files where purpose = 'drop' and status = 'ready'`,
+  contract: `files where purpose = 'signature'`,
+  comment: `client_actions where type = 'comment'`,
+  selection: `client_actions where type = 'selection'`,
+  open: 'link_opens',
+};
+
+type Others = 'workspace' | 'folder' | 'inFolder' | 'photo' | 'gallery' | 'share' | 'visitor';
+type Ids = Record<keyof typeof THINGS | Others, string>;
+type Cross = <E extends Endpoint>(endpoint: E, attempt: Attempt<E>) => Row;
+
+async function idsIn({ server, open, guest, photoId, galleryId }: Studio): Promise<Ids> {
+  const folder = await createFolder(open, null, 'Selects');
+  const [inFolder] = await addFiles(open, ['b.jpg'], folder.id);
+  const columns = Object.entries(THINGS).map(
+    ([name, rows]) => `(select id from ${rows} limit 1) as "${name}"`,
+  );
+  const { rows } = await server.pool.query(`select ${columns.join()}`);
+  return {
+    ...(rows[0] as typeof THINGS),
+    workspace: open.workspace.id,
+    folder: folder.id,
+    inFolder: inFolder.id,
+    photo: photoId,
+    gallery: galleryId,
+    share: guest.shareId,
+    visitor: guest.visitor.id,
+  };
+}
+
+function throughLibrary(cross: Cross, { open, photos: [own = ''] }: Shoot, ids: Ids): Row[] {
+  const params = { id: open.workspace.id };
+  const change = { keyVersion: 1, grants: [] };
+  const item = { nameEnc: SEALED, keyWrapped: SEALED, rootKeyWrapped: SEALED };
+  const file = { ...SMALL_FILE, ...change, fileKeyWrapped: SEALED, folderId: null };
+  const upload = { ...file, id: randomUUID(), workspaceId: params.id, purpose: 'library' } as const;
+  const grants = [{ shareId: ids.share, itemId: upload.id, wrappedKey: SEALED }];
+  const again = { id: ids.workspace, nameEnc: SEALED, wrappedWorkspaceKey: SEALED };
+  const folders = [
+    { ...item, id: randomUUID(), parentId: ids.folder },
+    { ...item, id: ids.folder, parentId: null },
+  ];
+  const moves = [
+    { parentId: null, items: [{ ...item, id: ids.inFolder }] },
+    { parentId: ids.folder, items: [{ ...item, id: own }] },
+  ];
+  const adoptions = [
+    { files: [{ ...file, id: ids.dropped }], unreadableIds: [] },
+    { files: [], unreadableIds: [ids.dropped] },
+  ];
+  return [
+    cross(postWorkspace, { body: { ...again, onlyIfFirst: false } }),
+    cross(library.listFolder, { params, query: { folderId: ids.folder } }),
+    cross(library.putRecord, { params: { ...params, itemId: ids.photo }, body: item }),
+    ...folders.map((one) =>
+      cross(library.postFolders, { params, body: { ...change, folders: [one] } }),
+    ),
+    ...moves.map((move) => cross(library.postMove, { params, body: { ...change, ...move } })),
+    cross(trash.postTrash, { params, body: { ids: [ids.photo, ids.folder] } }),
+    cross(trash.postRestore, {
+      params,
+      body: { ...change, items: [{ ...item, id: ids.deleted }] },
+    }),
+    cross(trash.postPurge, { params, body: { ids: [ids.deleted] } }),
+    cross(uploads.createFile, { body: { ...upload, id: ids.photo } }),
+    ...[{ folderId: ids.folder }, { grants }].map((place) =>
+      cross(uploads.putWholeFile, { params: upload, rawBody: wholeFile({ ...upload, ...place }) }),
+    ),
+    ...adoptions.map((some) => cross(postAdoptions, { params, body: { ...change, ...some } })),
+  ];
+}
+
+async function throughSharing(cross: Cross, shoot: Shoot, ids: Ids): Promise<Row[]> {
+  const { api } = shoot.owner;
+  const [workspace, link] = [{ id: shoot.open.workspace.id }, { id: shoot.linkId }];
+  const params = { id: shoot.gallery.id };
+  const design = await api.call(galleries.getGallery, { params });
+  const own = await api.call(sharing.getLinkShare, { params: link });
+  const fresh = { id: randomUUID(), keyVersion: 1 };
+  const share = { ...fresh, shareKeyWrapped: SEALED, brandKeyWrapped: null };
+  const targets = { file: ids.photo, list: ids.photo, folder: ids.folder, gallery: ids.gallery };
+  const contents = { ...design, contentsEnc: SEALED, sections: [[ids.photo]] };
+  const change = { version: design.version, design, grants: [] };
+  const changes = [
+    { contents },
+    { design: { ...design, coverFileId: ids.photo } },
+    { replaced: { oldFileId: ids.photo, newFileId: String(shoot.photos[0]) } },
+  ];
+  const items = [{ itemId: ids.photo, position: 0, wrappedKey: SEALED }];
+  // A share takes a key for any id. The client's calls show that one for a stranger's opens nothing.
+  await api.call(sharing.fillShare, { params: own, body: { items } });
+  const reply = { ...fresh, visitorId: ids.visitor, fileId: ids.photo, bodyEnc: SEALED };
+  const template = { ...fresh, layoutEnc: SEALED, fileId: ids.contract };
+  return [
+    ...sharing.DELIVERY_TYPES.map((targetType) =>
+      cross(sharing.createShare, {
+        params: workspace,
+        body: { ...share, targetType, targetIds: [targets[targetType]] },
+      }),
+    ),
+    cross(sharing.replaceLink, { params: link, body: linkKeys(ids.share) }),
+    cross(galleries.postGallery, { params: workspace, body: { ...fresh, design, contents } }),
+    ...changes.map((one) => cross(galleries.patchGallery, { params, body: { ...change, ...one } })),
+    cross(activity.readClientPicks, { params: { ...params, visitorId: ids.visitor } }),
+    cross(activity.readPhotoThreads, { params: { ...params, fileId: ids.photo } }),
+    cross(activity.replyToClient, { params, body: reply }),
+    cross(activity.reopenSelection, { params: { ...params, selectionId: ids.selection } }),
+    cross(activity.resolveComment, {
+      params: { ...params, commentId: ids.comment },
+      body: { resolved: true },
+    }),
+    cross(activity.claimLinkOpen, { params: { ...link, openId: ids.open } }),
+    cross(createSignatureTemplate, { params: workspace, body: template }),
+  ];
+}
+
+function throughLink(cross: Cross, ids: Ids): Row[] {
+  const id = randomUUID();
+  return [
+    cross(listSharedItems, { query: { folderId: ids.folder, offset: 0, limit: 10 } }),
+    cross(listSharedItems, { query: { offset: 0, limit: 10 } }),
+    cross(readSharedFile, { params: { id: ids.photo, rendition: 'original' } }),
+    ...[
+      { id, type: 'heart' as const, fileId: ids.photo, on: true },
+      { id, type: 'selection' as const, fileIds: [ids.photo], bodyEnc: null },
+      { id, type: 'editComment' as const, commentId: ids.comment, bodyEnc: SEALED },
+      { id, type: 'deleteComment' as const, commentId: ids.comment },
+    ].map((action) => cross(sendClientActions, { body: { actions: [action] } })),
+  ];
+}
+
+/** Calls that another studio and its client may make at home, but which name this studio's things. */
+export async function crossings(studio: Studio): Promise<{ ids: string[]; rows: Row[] }> {
+  const ids = await idsIn(studio);
+  const shoot = await publishShoot(studio.server, 1);
+  const client = await arriveAs(studio.server, shoot.url, 'Cleo');
+  const as =
+    ({ api }: Pick<Attempt, 'api'>): Cross =>
+    (endpoint, attempt) =>
+      row(endpoint, [], { ...attempt, api });
+  const rows = [
+    ...throughLibrary(as(shoot.owner), shoot, ids),
+    ...(await throughSharing(as(shoot.owner), shoot, ids)),
+    ...throughLink(as(client), ids),
+  ];
+  return { ids: Object.values(ids), rows };
+}

@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import * as activity from '@glassine/core/api/activity';
+import * as actions from '@glassine/core/api/clientActions';
+import * as galleries from '@glassine/core/api/galleries';
+import * as sharing from '@glassine/core/api/sharing';
+import * as visitors from '@glassine/core/api/visitors';
+import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
+import { newEmail } from '../accounts';
+import { addFiles } from '../sharingStudio';
+import {
+  EDITORS,
+  linkKeys,
+  MEMBERS,
+  OWNER,
+  row,
+  SEALED,
+  UNLOCKED,
+  VISITORS,
+  type Row,
+} from './row';
+import { PASSCODE, type Studio } from './studio';
+
+const GUEST = ['gallery visitor'] as const;
+
+export function linkRows({ workspaceId, keyVersion, photoId, linkId, guest }: Studio): Row[] {
+  const workspace = { id: workspaceId };
+  const params = { id: linkId };
+  const keys = linkKeys(guest.shareId);
+  const share: sharing.NewShare = {
+    id: randomUUID(),
+    shareKeyWrapped: SEALED,
+    keyVersion,
+    brandKeyWrapped: null,
+    targetType: 'file',
+    targetIds: [photoId],
+  };
+  const items = [{ itemId: photoId, position: 3 }];
+  return [
+    row(sharing.createShare, EDITORS, { params: workspace, body: share }),
+    row(sharing.fillShare, EDITORS, { params: { id: guest.shareId }, body: { items } }),
+    row(sharing.listFolderShares, EDITORS, { params: workspace }),
+    row(sharing.listOwedGrants, EDITORS, { params: workspace }),
+    row(sharing.listLinks, MEMBERS, { params: workspace }),
+    row(sharing.listWithdrawnLinks, OWNER, { params: workspace }),
+    row(sharing.createLink, EDITORS, { body: { ...keys, ...OPEN_TO_ANYONE } }),
+    row(sharing.createPreviewLink, EDITORS, { body: keys }),
+    row(sharing.getLinkShare, EDITORS, { params }),
+    row(sharing.listLinkVisitors, MEMBERS, { params }),
+    row(sharing.takeLinkSecret, EDITORS, { params }),
+    row(sharing.changeLink, EDITORS, { params, body: { allowDownload: false } }),
+    row(sharing.revokeLink, EDITORS, { params }),
+    row(sharing.replaceLink, EDITORS, { params, body: keys }),
+  ];
+}
+
+export async function galleryRows(studio: Studio): Promise<Row[]> {
+  const { apis, workspaceId, keyVersion, galleryId, photoId } = studio;
+  const workspace = { id: workspaceId };
+  const params = { id: galleryId };
+  const design = await apis.owner.call(galleries.getGallery, { params });
+  const sealed = { keyVersion, galleryKeyWrapped: SEALED, contentsEnc: SEALED };
+  const fresh = { id: randomUUID(), design, contents: { ...sealed, sections: [[photoId]] } };
+  const change = { version: design.version, design, grants: [] };
+  return [
+    row(galleries.listGalleries, MEMBERS, { params: workspace }),
+    row(galleries.getGallery, MEMBERS, { params }),
+    row(galleries.getGalleryContents, MEMBERS, { params }),
+    row(galleries.postGallery, EDITORS, { params: workspace, body: fresh }),
+    row(galleries.patchGallery, EDITORS, { params, body: change }),
+    row(galleries.putGalleryPublished, EDITORS, { params, body: { published: false } }),
+    row(galleries.deleteGallery, EDITORS, { params }),
+  ];
+}
+
+export async function activityRows(studio: Studio): Promise<Row[]> {
+  const { apis, guest, galleryId: id, photoId: fileId } = studio;
+  const link = { id: studio.linkId };
+  const [visitorId, commentId, selectionId] = [guest.visitor.id, randomUUID(), randomUUID()];
+  await guest.comment(fileId, 'Warmer, please', commentId);
+  await guest.send({ id: selectionId, type: 'selection', fileIds: [fileId], bodyEnc: null });
+  await guest.api.call(actions.logOpen, { body: { marker: null } });
+  const { opens } = await apis.owner.call(activity.listLinkOpens, { params: link });
+  const reply = { id: randomUUID(), visitorId, fileId, bodyEnc: SEALED };
+  return [
+    row(activity.listActivity, UNLOCKED, { query: { subjectId: id } }),
+    row(activity.readNews, UNLOCKED),
+    row(activity.markRead, UNLOCKED, { body: { subjectId: id, mark: 1000 } }),
+    row(activity.readOwnerMarker, UNLOCKED),
+    row(activity.listGalleryClients, MEMBERS, { params: { id } }),
+    row(activity.readClientPicks, MEMBERS, { params: { id, visitorId } }),
+    row(activity.readPhotoThreads, MEMBERS, { params: { id, fileId } }),
+    row(activity.listLinkOpens, MEMBERS, { params: link }),
+    row(activity.replyToClient, EDITORS, { params: { id }, body: reply }),
+    row(activity.resolveComment, EDITORS, { params: { id, commentId }, body: { resolved: true } }),
+    row(activity.reopenSelection, EDITORS, { params: { id, selectionId } }),
+    row(activity.claimLinkOpen, EDITORS, { params: { ...link, openId: String(opens[0]?.id) } }),
+  ];
+}
+
+export async function visitorRows(studio: Studio): Promise<Row[]> {
+  const { server, open, guest, photoId, begunBy } = studio;
+  const [unshared] = await addFiles(open, ['unshared.jpg']);
+  const [signerEmail = ''] = begunBy('owner').signatures.emails;
+  const email = newEmail();
+  await guest.api.call(visitors.sendVisitorCode, { body: { email } });
+  const heart = { id: randomUUID(), type: 'heart', fileId: photoId, on: true } as const;
+  return [
+    row(visitors.startVisit, VISITORS, { body: { exposed: false } }),
+    row(visitors.enterPasscode, [...VISITORS, 'visitor without the passcode'], {
+      body: { passcode: PASSCODE },
+    }),
+    row(visitors.sendVisitorCode, VISITORS, { body: { email: signerEmail } }),
+    row(visitors.verifyVisitorCode, GUEST, { body: { email, code: server.mail.codeFor(email) } }),
+    row(visitors.nameVisitor, VISITORS, { body: { label: 'Ana' } }),
+    row(visitors.listSharedItems, VISITORS, { query: { offset: 0, limit: 10 } }),
+    row(visitors.readSharedFile, GUEST, { params: { id: photoId, rendition: 'original' } }),
+    row(visitors.readSharedFile, [], {
+      about: 'a file outside the link',
+      params: { id: unshared.id, rendition: 'thumbnail' },
+    }),
+    row(visitors.readSharedLogo, VISITORS),
+    row(visitors.reportDownload, [...GUEST, 'signer'], { body: { fileCount: 1 } }),
+    row(actions.checkOwnerMarker, VISITORS, { body: { marker: null } }),
+    row(actions.logOpen, VISITORS, { body: { marker: null } }),
+    row(actions.readOwnPicks, GUEST),
+    row(actions.followOwnPicks, GUEST),
+    row(actions.sendClientActions, GUEST, { body: { actions: [heart] } }),
+  ];
+}
