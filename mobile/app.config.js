@@ -13,7 +13,7 @@ module.exports = {
   name: 'Glassine',
   slug: 'glassine',
   version: '1.0.0',
-  scheme: ['glassine', APP_ID],
+  scheme: 'glassine',
   icon: here('assets/icon.png'),
   userInterfaceStyle: 'automatic',
   extra: { serverUrl: server?.origin },
@@ -55,7 +55,7 @@ module.exports = {
   plugins: [
     '@react-native-community/datetimepicker',
     'expo-asset',
-    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     'expo-document-picker',
     'expo-file-system',
     'expo-font',

@@ -1,7 +1,38 @@
+import { DEMO_LOGIN } from '../../dev/seed/accountsLogin';
+import { seedStudio } from '../../dev/seed/seed';
 import { signUp } from '../../dev/testing/accounts';
+import { drawPhoto } from '../../dev/testing/pictures';
 import { openApp } from '../support/accounts';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
+import { button, folderCard, heading } from '../support/library';
+import { enterPhrase, signInByEmail, trustBrowser } from '../support/signIn';
+import { pickFiles, uploadTray } from '../support/uploads';
+import { player } from '../support/viewer';
+import { onDisk, swallow } from '../uploads/support';
+
+test('the demo studio’s Home, Settings and dock', async ({ page, server }) => {
+  await seedStudio(server);
+  await page.goto('/');
+  await signInByEmail(page, server, DEMO_LOGIN.email);
+  await enterPhrase(page, DEMO_LOGIN.phrase);
+  await trustBrowser(page);
+  await expect(heading(page, 'Recent photos')).toBeVisible();
+  await expect(heading(page, 'Waiting on clients')).toBeVisible();
+  await capture(page, 'home');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await capture(page, 'settings');
+
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await folderCard(page, 'Dolomites campaign').click();
+  await button(page, 'Slideshow theme.wav').click();
+  await expect(player(page)).toBeVisible();
+  await folderCard(page, 'Day 2').click();
+  swallow(server, /^PUT \/files/);
+  await pickFiles(page, await onDisk('DSC_5127.jpg', await drawPhoto(3)));
+  await expect(uploadTray(page)).toBeVisible();
+  await capture(page, 'dock');
+});
 
 test('a new account’s Home, Settings and Plan', async ({ page, server }) => {
   await openApp(page, await signUp(server, 'mara@studio.example', 'Mara Lindqvist'));
@@ -9,8 +40,6 @@ test('a new account’s Home, Settings and Plan', async ({ page, server }) => {
   await capture(page, 'home-first-steps');
 
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await capture(page, 'settings');
-
   await page.getByRole('button', { name: 'Plan Free' }).click();
   await capture(page, 'plan-free');
 

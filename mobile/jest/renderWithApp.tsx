@@ -48,14 +48,6 @@ export async function renderWithApp(subject: ReactElement, options: Options = {}
   return { services, navigated };
 }
 
-export async function renderApp(options: Pick<Options, 'services'> = {}) {
-  // Loaded here so that the test of one part does not compile every screen.
-  const { App } = require('../src/App');
-  const services = testServices(options.services);
-  await mount(<App services={services} />);
-  return { services };
-}
-
 /** Picks an entry of a native menu, which draws nothing that a test could press. */
 export async function chooseFromMenu(title: string) {
   for (const { props } of screen.UNSAFE_getAllByType(MenuView)) {

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { buildServiceWorker } from './workers.mjs';
 
 const EXPORT = 'dist/web';
+/** What the app needs offline although the page does not name it: lazy scripts, Inter, icons. */
 const LOADED_LATER = /^\/_expo\/.+\.js$|\.woff2$|\/Ionicons\.\w+\.ttf$/;
 
 const page = await readFile(path.join(EXPORT, 'index.html'), 'utf8');

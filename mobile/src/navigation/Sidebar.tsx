@@ -12,10 +12,10 @@ import { Touchable } from '../components/Touchable';
 import { withUnread } from '../locales/format';
 import { StorageMeter } from '../screens/plan/StorageMeter';
 import { SidebarWorkspace } from '../screens/workspaces/SidebarWorkspace';
-import { useUnreadTotal } from '../state/activity/useUnreadTotal';
 import { makeStyles, radius, size, space } from '../theme';
 import type { Place } from './places';
 import { useAppNavigation, useOpenTab } from './useAppNavigation';
+import { useUnreadByPlace } from './useUnreadByPlace';
 
 export function Sidebar({ current }: { current: Place }): ReactNode {
   const { t } = useTranslation();
@@ -23,9 +23,10 @@ export function Sidebar({ current }: { current: Place }): ReactNode {
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
-  const unread = useUnreadTotal();
+  const unread = useUnreadByPlace();
 
-  function entry(place: Place, icon: IconName, open: () => void, badge = 0): ReactNode {
+  function entry(place: Place, icon: IconName, open: () => void): ReactNode {
+    const badge = unread[place] ?? 0;
     const chosen = place === current;
     const color = chosen ? 'accent' : 'text';
     const label = t(`places.${place}`);
@@ -78,7 +79,6 @@ export function Sidebar({ current }: { current: Place }): ReactNode {
               'galleries',
               'images-outline',
               () => openTab('Clients', { segment: 'galleries' }),
-              unread,
             )}
             {entry('links', 'link-outline', () => openTab('Clients', { segment: 'links' }))}
             {entry('requests', 'download-outline', () =>

@@ -3,7 +3,6 @@ import { ActivityProvider } from './activity/ActivityProvider';
 import { DownloadsProvider } from './downloads/DownloadsProvider';
 import { LibraryProvider } from './library/LibraryProvider';
 import { PlanProvider } from './plan/PlanProvider';
-import { PlayerProvider } from './player/PlayerProvider';
 import { PicturesProvider } from './previews/PicturesProvider';
 import { RequestsProvider } from './requests/RequestsProvider';
 import { SharingProvider } from './sharing/SharingProvider';
@@ -23,7 +22,6 @@ const providers = [
   SharingProvider,
   RequestsProvider,
   SignaturesProvider,
-  PlayerProvider,
   ActivityProvider,
   ViewerProvider,
 ];

@@ -31,6 +31,10 @@
       #root {
         display: flex;
       }
+      /* The splash, until the app has drawn something. */
+      #root:empty {
+        background: url('/icons/mark.svg') center / 72px no-repeat;
+      }
       * {
         scrollbar-width: thin;
       }

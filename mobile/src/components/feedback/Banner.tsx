@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNetwork } from '../../services/useNetwork';
 import { radius, space, useTheme, wash, type Tone } from '../../theme';
 import { Button } from '../controls/Button';
@@ -25,10 +25,11 @@ export function Banner({
 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <Stack
+    <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.banner, { backgroundColor: wash(colors[tone]) }]}
+      style={[styles.ground, { backgroundColor: colors.card }]}
     >
+    <Stack style={[styles.banner, { backgroundColor: wash(colors[tone]) }]}>
       <Icon name={icon} size={20} color={tone} />
       <Stack row wrap grow>
         <Stack gap="xxs" style={styles.words}>
@@ -41,7 +42,7 @@ export function Banner({
         </Stack>
         {action && <Button small variant="secondary" {...action} />}
       </Stack>
-    </Stack>
+    </Stack></View>
   );
 }
 
@@ -55,6 +56,8 @@ export function OfflineBanner({ message }: { message?: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Straight on the warm page, a wash of blue would turn grey.
+  ground: { borderRadius: radius.field },
   banner: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -62,5 +65,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: radius.field,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 184 },
 });

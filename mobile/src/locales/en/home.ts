@@ -2,6 +2,10 @@ export const home = {
   title: 'Home',
   offline: 'Your Library still opens, and uploads will wait.',
   waiting: 'Waiting on clients',
+  more: {
+    signatures: '{{more, number}} more signature requests',
+    requests: '{{more, number}} more file requests',
+  },
   recent: 'Recent photos',
   allPhotos: 'See all photos',
   steps: {

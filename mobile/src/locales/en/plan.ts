@@ -14,7 +14,7 @@ export const plan = {
     files: 'Files up to {{size}} each',
     onFree: '{{size}} on Free',
     brand: 'Your brand',
-    brandDetail: 'On every page a client opens',
+    brandDetail: 'On every client page',
   },
   billing: 'Billing',
   periods: { year: 'Yearly', month: 'Monthly' },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
 import { useOpenTab } from '../../navigation/useAppNavigation';
@@ -7,6 +8,7 @@ import { useGalleries } from '../../state/galleries/useGalleries';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useAppSelector } from '../../state/store';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
+import { SleeveArt } from '../accounts/SleeveArt';
 import { FirstSteps } from './FirstSteps';
 
 /** The first steps until a gallery is published, and what stands in for an otherwise bare Home. */
@@ -24,7 +26,10 @@ export function Beginnings({ isWaitingOnClients }: { isWaitingOnClients: boolean
   const hasDelivered = galleries.data.some(({ publishedAt }) => publishedAt !== null);
   if (!hasDelivered && !hidden && role !== 'viewer') {
     return (
+      <>
       <FirstSteps hasFiles={library.summary(null).files > 0} draftId={galleries.data[0]?.id} />
+      {isBare && <View style={styles.art}><SleeveArt /></View>}
+      </>
     );
   }
   const action = { label: t('quiet.action'), onPress: () => openTab('Library') };
@@ -39,3 +44,5 @@ export function Beginnings({ isWaitingOnClients }: { isWaitingOnClients: boolean
     )
   );
 }
+
+const styles = StyleSheet.create({ art: { flexGrow: 1, minHeight: 180, maxHeight: 380 } });

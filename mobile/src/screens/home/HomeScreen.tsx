@@ -1,8 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Group } from '../../components/content/Card';
-import { Section } from '../../components/content/Section';
 import { OfflineBanner } from '../../components/feedback/Banner';
 import { Page } from '../../components/screen/Page';
 import { StartOverAlert } from '../accounts/StartOverAlert';
@@ -13,11 +11,14 @@ import { usePendingSignatureRows } from '../signatures/usePendingSignatureRows';
 import { HomeInvitations } from '../team/HomeInvitations';
 import { Beginnings } from './Beginnings';
 import { RecentPhotos } from './RecentPhotos';
+import { Waiting } from './Waiting';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const queryClient = useQueryClient();
-  const waiting = [...usePendingSignatureRows(), ...useOpenRequestRows()];
+  const signatures = usePendingSignatureRows();
+  const requests = useOpenRequestRows();
+  const isWaiting = signatures.length + requests.length > 0;
   return (
     <Page
       large
@@ -29,13 +30,9 @@ export function HomeScreen(): ReactNode {
       <StartOverAlert />
       <OfflineBanner message={t('offline')} />
       <HomeInvitations />
-      <Beginnings isWaitingOnClients={waiting.length > 0} />
+      <Beginnings isWaitingOnClients={isWaiting} />
       <HomeGalleries />
-      {waiting.length > 0 && (
-        <Section title={t('waiting')}>
-          <Group>{waiting}</Group>
-        </Section>
-      )}
+      {isWaiting && <Waiting signatures={signatures} requests={requests} />}
       <RecentPhotos />
     </Page>
   );

@@ -22,7 +22,7 @@ function Benefit({
   detail: string;
 }): ReactNode {
   return (
-    <Stack row>
+    <Stack row style={styles.benefit}>
       <IconTile icon={icon} />
       <Stack grow gap="xxs">
         <Text variant="rowTitle">{title}</Text>
@@ -53,7 +53,7 @@ export function ProCard({ message }: { message: string }): ReactNode {
           </Text>
           <Text>{message}</Text>
         </Stack>
-        <Stack>
+        <Stack row wrap>
           <Benefit
             icon="albums-outline"
             title={sized('storage', pro.storageBytes)}
@@ -77,4 +77,5 @@ export function ProCard({ message }: { message: string }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: space.lg, padding: space.xl, borderRadius: radius.card },
+  benefit: { flexGrow: 1, flexBasis: 224 },
 });

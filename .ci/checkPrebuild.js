@@ -1,0 +1,62 @@
+// Generates the iOS and Android projects in a scratch folder, and checks what they ask of a phone.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const INPUTS = ['app.config.js', 'package.json', 'assets', 'modules', 'plugins'];
+
+const EXPECTED = {
+  'ios/Glassine/Info.plist': [
+    /NSFaceIDUsageDescription<\/key>\s*<string>Glassine /,
+    /NSPhotoLibraryUsageDescription<\/key>\s*<string>Glassine /,
+    /NSPhotoLibraryAddUsageDescription<\/key>\s*<string>Glassine /,
+    /NSAllowsArbitraryLoads<\/key>\s*<false/,
+    /^(?!.*(NSCameraUsage|NSMicrophoneUsage|<string>audio<))/s,
+    /<string>glassine<\/string>/,
+  ],
+  'ios/Glassine/Glassine.entitlements': [
+    /aps-environment/,
+    /applinks:photos\.example</,
+    /NSFileProtectionCompleteUntilFirstUserAuthentication/,
+  ],
+  'ios/Glassine/AppDelegate.swift': [/isExcludedFromBackup = true/],
+  'android/app/src/main/AndroidManifest.xml': [
+    /permission\.USE_BIOMETRIC"\/>/,
+    /permission\.CAMERA" tools:node="remove"/,
+    /permission\.RECORD_AUDIO" tools:node="remove"/,
+    /allowBackup="false"/,
+    /scheme="glassine"/,
+    /autoVerify="true"/,
+    /scheme="https" android:host="photos\.example" android:pathPrefix="\/s\/"/,
+    /scheme="https" android:host="photos\.example" android:pathPrefix="\/join"/,
+  ],
+};
+
+const scratch = mkdtempSync(path.join(tmpdir(), 'glassine-prebuild-'));
+const project = path.join(scratch, 'mobile');
+
+function run(...command) {
+  const env = { ...process.env, SERVER_URL: 'https://photos.example', EXPO_OFFLINE: '1' };
+  return execFileSync('npx', command, { cwd: project, env, encoding: 'utf8', stdio: 'pipe' });
+}
+
+try {
+  symlinkSync(path.resolve('node_modules'), path.join(scratch, 'node_modules'));
+  for (const input of INPUTS)
+    cpSync(path.join('mobile', input), path.join(project, input), { recursive: true });
+  run('expo', 'prebuild', '--no-install');
+
+  for (const [file, patterns] of Object.entries(EXPECTED)) {
+    const text = readFileSync(path.join(project, file), 'utf8');
+    for (const pattern of patterns) assert.match(text, pattern, `${file} fails ${pattern}`);
+  }
+  for (const platform of ['apple', 'android']) {
+    const linked = run('expo-modules-autolinking', 'resolve', '--platform', platform, '--json');
+    assert.match(linked, /StoreBillingModule/, `The billing module is not linked for ${platform}`);
+  }
+  console.log('Both native projects have their permissions, entitlements, links and billing.');
+} finally {
+  rmSync(scratch, { recursive: true });
+}

@@ -1,0 +1,69 @@
+import sharp from 'sharp';
+import { signUp } from '../../dev/testing/accounts';
+import { openApp } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { button, heading } from '../support/library';
+import { boxOf } from '../support/viewer';
+
+test.use({ viewport: { width: 1280, height: 800 } });
+
+test('Chromium finds the app installable, and each icon has its stated size', async ({ page }) => {
+  await page.goto('/');
+  const devtools = await page.context().newCDPSession(page);
+  const { errors, data } = await devtools.send('Page.getAppManifest');
+  const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
+  const manifest = JSON.parse(String(data));
+
+  expect(errors).toEqual([]);
+  // Every Playwright window is a private one.
+  expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+  expect(manifest).toMatchObject({ name: 'Glassine', display: 'standalone' });
+  for (const { src, sizes } of manifest.icons) {
+    const { width, height } = await sharp(await (await page.request.get(src)).body()).metadata();
+    expect(`${width}x${height}`).toBe(sizes);
+  }
+});
+
+test('a sheet is a centred dialog that holds the focus, and Escape closes it', async ({
+  page,
+  server,
+}) => {
+  await openApp(page, await signUp(server), '/clients/requests');
+  const opener = button(page, 'New file request').first();
+  const dialog = page.getByRole('dialog', { name: 'New file request' });
+  const title = dialog.getByRole('textbox', { name: 'Title' });
+
+  await opener.press('Enter');
+  await expect(title).toBeVisible();
+  const { x, width } = await boxOf(dialog.getByRole('button', { name: 'Create link' }));
+  expect(x + width / 2).toBe(640);
+  for (const key of ['Tab', 'Shift+Tab']) {
+    for (let presses = 0; presses < 12; presses++) {
+      await page.keyboard.press(key);
+      await expect(dialog.locator(':focus')).toHaveCount(1);
+    }
+  }
+  await page.keyboard.press('Escape');
+  await expect(dialog).toBeHidden();
+  await expect(opener).toBeFocused();
+
+  await opener.press('Enter');
+  await title.fill('Logos');
+  await page.keyboard.press('Escape');
+  await expect(heading(page, 'Discard your changes?')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(heading(page, 'Discard your changes?')).toBeHidden();
+  await expect(title).toHaveValue('Logos');
+});
+
+test('an unknown address opens Home, and a page opened directly has a way back', async ({
+  page,
+  server,
+}) => {
+  await openApp(page, await signUp(server), '/no/such/screen');
+  await expect(heading(page, 'Home')).toBeVisible();
+
+  await page.goto('/settings/plan');
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Home')).toBeVisible();
+});

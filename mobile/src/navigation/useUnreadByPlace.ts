@@ -1,0 +1,18 @@
+import { useNews } from '../state/activity/news';
+import { useGalleries } from '../state/galleries/useGalleries';
+import { useRequests } from '../state/requests/queries';
+import { useSignatureRequests } from '../state/signatures/requests';
+import type { Place } from './places';
+
+/** Each sidebar entry counts the news of what its own list shows. */
+export function useUnreadByPlace(): Partial<Record<Place, number>> {
+  const news = useNews(({ subjects }) => subjects) ?? [];
+  const unreadById = new Map(news.map(({ subjectId, unread }) => [subjectId, unread]));
+  const total = (listed: readonly { id: string }[] = []): number =>
+    listed.reduce((sum, { id }) => sum + (unreadById.get(id) ?? 0), 0);
+  return {
+    galleries: total(useGalleries().data),
+    requests: total(useRequests().data),
+    signatures: total(useSignatureRequests().data),
+  };
+}

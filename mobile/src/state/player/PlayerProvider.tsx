@@ -1,5 +1,0 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-
-export function PlayerProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
-}
