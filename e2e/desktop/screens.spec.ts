@@ -77,7 +77,7 @@ test('Back retraces each step, after a reload too, and the history holds no name
   }
   for (const title of titles.slice(1)) {
     await page.goBack();
-    await expect.soft(page.getByRole('heading', { level: 1 })).toHaveText(title, { timeout: 3000 });
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(title);
     if (title !== 'Galleries') continue;
     await page.reload();
     await expect(heading(page, title)).toBeVisible();

@@ -60,7 +60,7 @@ test('an unknown address opens Home, and a page opened directly has a way back',
   page,
   server,
 }) => {
-  await openApp(page, await signUp(server), '/no/such/screen');
+  await openApp(page, await signUp(server), '/settings/no/such/screen');
   await expect(heading(page, 'Home')).toBeVisible();
 
   await page.goto('/settings/plan');

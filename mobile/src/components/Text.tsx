@@ -5,13 +5,14 @@ import { typography, useHasLargeText, useTheme, type ColorName } from '../theme'
 interface Props extends TextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
-  align?: 'center' | 'right';
+  /** Left by default, since a browser would send a right-to-left name to the far edge. */
+  align?: 'left' | 'center' | 'right';
 }
 
 export function Text({
   variant = 'row',
   color = 'text',
-  align,
+  align = 'left',
   numberOfLines,
   style,
   ...props

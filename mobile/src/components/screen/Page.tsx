@@ -10,7 +10,9 @@ export function Page({
 }: ScreenProps & ScreenScrollProps): ReactNode {
   return (
     <Screen {...screen}>
-      <ScreenScroll onRefresh={onRefresh}>{children}</ScreenScroll>
+      <ScreenScroll onRefresh={onRefresh} takesFocus={Boolean(screen.footer)}>
+        {children}
+      </ScreenScroll>
     </Screen>
   );
 }

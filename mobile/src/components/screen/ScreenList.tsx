@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
+import { List } from '../List';
 import { useScreenLayout } from './screenLayout';
 import { useRefresh } from './useRefresh';
 
@@ -21,7 +22,7 @@ export function ScreenList<Item>({
   const layout = useScreenLayout();
   const refresh = useRefresh(onRefresh);
   return (
-    <FlashList
+    <List
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       onScroll={(event) => {

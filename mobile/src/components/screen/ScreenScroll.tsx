@@ -10,11 +10,18 @@ export interface ScreenScrollProps {
   children?: ReactNode;
 }
 
-export function ScreenScroll({ onRefresh, children }: ScreenScrollProps): ReactNode {
+/** `takesFocus` lets a keyboard scroll content whose only controls may lie outside it. */
+export function ScreenScroll({
+  onRefresh,
+  takesFocus,
+  children,
+}: ScreenScrollProps & { takesFocus?: boolean }): ReactNode {
   const { top, bottom, side, onScroll } = useScreenLayout();
   const refresh = useRefresh(onRefresh);
   return (
     <ScrollView
+      tabIndex={takesFocus ? 0 : undefined}
+      style={{ outlineOffset: -space.xxs }}
       onScroll={onScroll}
       scrollEventThrottle={32}
       keyboardShouldPersistTaps="handled"
