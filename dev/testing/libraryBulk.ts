@@ -32,6 +32,8 @@ async function toRow(open: OpenWorkspace, { parentId, ...record }: PlantedFile):
     objectKey: item.id,
     status: 'ready',
     totalParts: 1,
+    // It then shows its placeholder, as any photo does until its thumbnail arrives.
+    thumbnailBytes: record.blurhash ? 40_000 : null,
     createdAt: open.clock.now(),
   };
 }

@@ -1,5 +1,6 @@
 import { createFolder } from '@glassine/core/library/createFolder';
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { signUp } from '../../dev/testing/accounts';
 import { openWorkspace, pathsOnServer } from '../../dev/testing/library';
 import { numberedFiles, plantFiles } from '../../dev/testing/libraryBulk';
@@ -24,6 +25,13 @@ test('a mouse selects, drags into folders and opens menus', async ({ page, serve
   await page.getByRole('checkbox', { name: 'Select IMG_1.jpg' }).click();
   await photo(4).click({ modifiers: ['Shift'] });
   await photo(2).click({ modifiers: ['ControlOrMeta'] });
+  await expect(page.getByText('3 selected')).toBeVisible();
+
+  await photo(3).hover();
+  await page.mouse.down();
+  await folderCard(page, 'Selects').hover();
+  await page.keyboard.press('Escape');
+  await page.mouse.up();
   await expect(page.getByText('3 selected')).toBeVisible();
 
   await photo(3).dragTo(folderCard(page, 'Selects'));
@@ -101,4 +109,14 @@ test('a wide list is a table that sorts by its headings', async ({ page, server 
   await page.getByRole('checkbox', { name: 'Select B.jpg' }).click();
   await button(page, 'Delete').click();
   await expectItems(page, ['A.jpg']);
+});
+
+test('a photo shows its own colours until its thumbnail arrives', async ({ page, server }) => {
+  const open = await openWorkspace(await signUp(server));
+  const plainRed = '00TI:j';
+  await plantFiles(server, open, [{ name: 'Poppy.jpg', parentId: null, blurhash: plainRed }]);
+  await openApp(page, open.account, '/library');
+  const colour = async () =>
+    (await sharp(await button(page, 'Poppy.jpg').screenshot()).stats()).dominant;
+  await expect.poll(colour).toEqual({ r: 248, g: 8, b: 8 });
 });

@@ -4,6 +4,7 @@ export const trash = {
   daysLeft_zero: 'Goes tonight',
   daysLeft_one: '1 day left',
   daysLeft_other: '{{count}} days left',
+  from: 'from {{folder}}',
   restore: 'Restore',
   restoreItem: 'Restore {{name}}',
   allItems: 'All items',

@@ -12,12 +12,14 @@ import { Row } from '../../components/rows/Row';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { Text } from '../../components/Text';
 import { useLibrary } from '../../state/library/useLibrary';
-import { space } from '../../theme';
+import { size, space } from '../../theme';
 import { ItemPicture } from '../library/ItemPicture';
 import { LibraryPending } from '../library/LibraryPending';
+import { shortened } from '../library/shortened';
 import { useShowInLibrary } from '../library/useShowInLibrary';
 
 const PAGE = 100;
+const MOST_FOLDERS = 4;
 
 interface ResultProps {
   item: Item;
@@ -70,8 +72,13 @@ export function SearchResults({ text, filter }: Omit<Search, 'limit'>): ReactNod
     setLimit(PAGE);
   }, [text, filter]);
 
-  const pathOf = ({ parentId }: Item): string =>
-    [t('library:title'), ...library.path(parentId).map(({ name }) => isolated(name))].join(' › ');
+  function pathOf({ parentId }: Item): string {
+    const names = library.path(parentId).map(({ name }) => isolated(shortened(name)));
+    // A path that does not fit keeps its shoot and its nearest folders.
+    if (names.length > MOST_FOLDERS) names.splice(1, names.length - MOST_FOLDERS + 1, '…');
+    return [t('library:title'), ...names].join(' › ');
+  }
+
   const state = isAsking ? 'nothing' : 'start';
   const empty = (
     <EmptyState
@@ -96,6 +103,8 @@ export function SearchResults({ text, filter }: Omit<Search, 'limit'>): ReactNod
     <ScreenList
       ref={list}
       data={items}
+      // Each key redraws every row, so few are kept ready beyond the screen.
+      drawDistance={2 * size.row}
       // In a browser any scroll counts as a drag, and would take the focus from the field.
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       onEndReached={() => items.length < total && setLimit(2 * limit)}

@@ -66,6 +66,7 @@ export function TrashScreen(): ReactNode {
 
   return (
     <Screen
+      large={isWide}
       title={t('title')}
       actions={
         deleted.length > 0 &&

@@ -6,6 +6,13 @@ import { MenuButton } from '../../../components/controls/Menu';
 import { usualOrder, viewChosen } from '../../../state/library/viewSlice';
 import { useAppDispatch, useAppSelector } from '../../../state/store';
 
+const FIELD_ICONS = {
+  name: 'text-outline',
+  captured: 'camera-outline',
+  added: 'calendar-outline',
+  size: 'pie-chart-outline',
+} as const;
+
 export function ViewButtons(): ReactNode {
   const { t } = useTranslation('library');
   const dispatch = useAppDispatch();
@@ -14,6 +21,7 @@ export function ViewButtons(): ReactNode {
 
   const fields = SORT_FIELDS.map((by) => ({
     label: t(`sort.${by}.label`),
+    icon: FIELD_ICONS[by],
     checked: by === order.by,
     onSelect: () => dispatch(viewChosen({ order: usualOrder(by) })),
   }));

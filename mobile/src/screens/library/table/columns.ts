@@ -6,7 +6,7 @@ export const COLUMNS = ['captured', 'added', 'size'] as const;
 
 export const columnStyles = StyleSheet.create({
   name: { flex: 1 },
-  captured: { width: '18%', minWidth: 116 },
+  captured: { width: '18%', minWidth: 128 },
   added: { width: '12%', minWidth: 92 },
   size: { width: 68 },
   /** Kept free for the row's menu button. */

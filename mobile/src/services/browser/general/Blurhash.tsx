@@ -1,14 +1,10 @@
-import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { placeholderUrl } from '@glassine/core/previews/placeholderUrl';
+import { useMemo, type CSSProperties, type ReactNode } from 'react';
 import type { BlurhashProps } from '../../types/views';
 
+const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
+
 export function Blurhash({ hash }: BlurhashProps): ReactNode {
-  return (
-    <Image
-      alt=""
-      source={{ blurhash: hash, width: 16, height: 16 }}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  const url = useMemo(() => placeholderUrl(hash), [hash]);
+  return <img alt="" src={url} draggable={false} style={FILL} />;
 }

@@ -33,6 +33,13 @@ function follow(press: PointerEvent, itemId: string, handlers: DragHandlers): vo
     if (state === 'dragging') handlers.onMove(itemId, pointOf(event));
   }
 
+  function callOff(event: KeyboardEvent): void {
+    if (event.key !== 'Escape') return;
+    // Otherwise the same press would also end the selection.
+    swallow(event);
+    end();
+  }
+
   function release(event: PointerEvent): void {
     end(event.type === 'pointerup' ? pointOf(event) : undefined);
     // The click that follows the release must still be swallowed.
@@ -42,7 +49,7 @@ function follow(press: PointerEvent, itemId: string, handlers: DragHandlers): vo
   window.addEventListener('pointermove', move, options);
   window.addEventListener('pointerup', release, options);
   window.addEventListener('pointercancel', release, options);
-  window.addEventListener('keydown', ({ key }) => key === 'Escape' && end(), options);
+  window.addEventListener('keydown', callOff, options);
   window.addEventListener('dragstart', swallow, options);
   window.addEventListener('selectstart', swallow, options);
 }
