@@ -9,6 +9,7 @@ import {
   boxOf,
   openLibraryOf,
   recordPhotoBoxes,
+  shownDocument,
   shownPhoto,
   swipe,
   touch,
@@ -193,7 +194,7 @@ test('an SVG holding a script is drawn, and runs and loads nothing', async ({ pa
   await openLibraryOf(page, server, [{ name: 'Logo.svg', bytes: Buffer.from(svg) }]);
   await button(page, 'Logo.svg').click();
 
-  const drawing = viewer(page).frameLocator('iframe').locator('img');
+  const drawing = shownDocument(page, 'Logo.svg').locator('img');
   await expect(drawing).toHaveJSProperty('naturalWidth', 64);
   await viewer(page).getByRole('button', { name: 'Close viewer' }).click();
   await expect(viewer(page)).toBeHidden();
@@ -210,7 +211,7 @@ test('a PDF is drawn, and what cannot be shown offers its download', async ({ pa
     ...['2 Damaged.jpg', '3 Damaged.mp4', '4 Page.html'].map((name) => ({ name, bytes: noise })),
   ]);
   await button(page, '1 Call sheet.pdf').click();
-  await expect(viewer(page).locator('canvas').first()).toBeVisible();
+  await expect(shownDocument(page, '1 Call sheet.pdf').locator('canvas').first()).toBeVisible();
 
   await viewer(page).getByRole('button', { name: 'Next' }).click();
   await expect(

@@ -34,6 +34,7 @@ test('the viewer, the player and a download', async ({ page, server }) => {
     await expect(viewer(page).locator('iframe, video, canvas').last()).toBeVisible();
     await capture(page, `viewer-${screen}`);
     await page.keyboard.press('Escape');
+    await expect(viewer(page)).toBeHidden();
   }
 
   await button(page, 'IMG_2041.jpg').click();

@@ -11,6 +11,8 @@ type Point = [x: number, y: number];
 
 export const viewer = (page: Page) => page.getByRole('dialog', { name: 'Viewer' });
 export const shownPhoto = (page: Page, name: string) => viewer(page).getByRole('img', { name });
+export const shownDocument = (page: Page, name: string) =>
+  viewer(page).getByTitle(name, { exact: true }).contentFrame();
 export const player = (page: Page) => page.getByRole('region', { name: 'Player' });
 
 export const untilServiceWorker = (page: Page) =>
@@ -58,13 +60,14 @@ export async function touch(page: Page, ...fingers: [from: Point, to: Point][]) 
 export const swipe = async (page: Page, ...fingers: [Point, Point][]) =>
   (await touch(page, ...fingers))();
 
-/** Every box that the viewer's photo is given from now on, however few frames are painted. */
+/** Every box that the viewer's photo is cropped to from now on, however few frames are painted. */
 export async function recordPhotoBoxes(page: Page) {
   const boxes = await page.evaluateHandle(() => {
     const seen: Record<'x' | 'y' | 'width' | 'height', number>[] = [];
     new MutationObserver(() => {
       const photos = [...document.querySelectorAll('[aria-label=Viewer] [role=img]')];
-      const box = photos.find((photo) => !photo.closest('[inert]'))?.getBoundingClientRect();
+      const shown = photos.find((photo) => !photo.closest('[inert]'));
+      const box = shown?.parentElement?.parentElement?.getBoundingClientRect();
       const { round } = Math;
       if (box)
         seen.push({

@@ -9,6 +9,7 @@ jest.mock('expo-audio', () => {
       () =>
         Object.assign(new EventEmitter(), {
           source,
+          isLoaded: true,
           play: jest.fn(),
           pause: jest.fn(),
           replace: jest.fn(),

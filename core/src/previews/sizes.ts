@@ -18,6 +18,13 @@ export function fitWithin({ width, height }: PixelSize, edge: number): PixelSize
   return { width: side(width), height: side(height) };
 }
 
+/** The sizes to pass through, so that no step shrinks by more than half and detail cannot shimmer. */
+export function halvings(from: PixelSize, to: PixelSize): PixelSize[] {
+  if (from.width <= 2 * to.width && from.height <= 2 * to.height) return [];
+  const half = { width: Math.ceil(from.width / 2), height: Math.ceil(from.height / 2) };
+  return [half, ...halvings(half, to)];
+}
+
 /** Steps the quality down for a picture so detailed that it would be slow to load. */
 export async function encodeWithin<Encoded extends { length: number }>(
   { qualities, aimBytes }: PictureSpec,

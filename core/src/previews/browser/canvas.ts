@@ -8,11 +8,18 @@ import {
   THUMBNAIL,
   encodeWithin,
   fitWithin,
+  halvings,
   type PixelSize,
 } from '../sizes';
 
-type Drawable = ImageBitmap | OffscreenCanvas;
+type Decoded = ImageBitmap | VideoFrame;
+type Drawable = Decoded | OffscreenCanvas;
 type Context = OffscreenCanvasRenderingContext2D;
+
+const sizeOf = (picture: Drawable): PixelSize =>
+  'displayWidth' in picture
+    ? { width: picture.displayWidth, height: picture.displayHeight }
+    : { width: picture.width, height: picture.height };
 
 function draw(picture: Drawable, { width, height }: PixelSize): Context {
   // Every canvas here is read back, which is quicker when it never went to the GPU.
@@ -24,13 +31,9 @@ function draw(picture: Drawable, { width, height }: PixelSize): Context {
   return context;
 }
 
-/** Never by more than half at a step, so that every pixel counts and fine detail cannot shimmer. */
 export function shrink(picture: Drawable, size: PixelSize): Context {
-  if (picture.width <= 2 * size.width && picture.height <= 2 * size.height) {
-    return draw(picture, size);
-  }
-  const half = { width: Math.ceil(picture.width / 2), height: Math.ceil(picture.height / 2) };
-  return shrink(draw(picture, half).canvas, size);
+  const halve = (larger: Drawable, half: PixelSize): Drawable => draw(larger, half).canvas;
+  return draw(halvings(sizeOf(picture), size).reduce(halve, picture), size);
 }
 
 export async function toJpeg({ canvas }: Context, quality: number): Promise<Bytes> {
@@ -39,8 +42,7 @@ export async function toJpeg({ canvas }: Context, quality: number): Promise<Byte
 }
 
 /** Closes the bitmap. Drawing it converts it to sRGB and leaves all its metadata behind. */
-export async function renderBitmap(bitmap: ImageBitmap): Promise<Rendered> {
-  const size = { width: bitmap.width, height: bitmap.height };
+export async function renderBitmap(bitmap: Decoded, size = sizeOf(bitmap)): Promise<Rendered> {
   const large = shrink(bitmap, fitWithin(size, PREVIEW.edge));
   bitmap.close();
   const small = shrink(large.canvas, fitWithin(size, THUMBNAIL.edge));

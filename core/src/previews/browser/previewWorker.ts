@@ -6,6 +6,7 @@ import { previewPhoto, toPreviewSet, type Rendered } from '../photo';
 import type { PreviewSet } from '../previews';
 import { hasAt } from '../scanning';
 import { renderBitmap } from './canvas';
+import { renderLargeJpeg } from './largeJpeg';
 import type { PreviewJob, PreviewReply } from './messages';
 import { renderPixels, type Pixels } from './pixels';
 
@@ -23,7 +24,8 @@ async function decodeOurselves(blob: Blob): Promise<Pixels> {
   throw new Error('No decoder reads this file');
 }
 
-const renderBlob = (blob: Blob): Promise<Rendered> =>
+const renderBlob = async (blob: Blob): Promise<Rendered> =>
+  (await renderLargeJpeg(blob)) ??
   createImageBitmap(blob).then(renderBitmap, async () => renderPixels(await decodeOurselves(blob)));
 
 async function run(job: PreviewJob): Promise<PreviewSet> {

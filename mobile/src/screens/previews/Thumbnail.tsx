@@ -8,6 +8,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useServices } from '../../services/useServices';
+import { useLatePictures } from '../../state/previews/useLatePictures';
 import { usePicture } from '../../state/previews/usePicture';
 import { useViewerTile } from '../../state/viewer/tiles';
 import { makeStyles, radius, space } from '../../theme';
@@ -43,6 +44,11 @@ function Photo({ file, rendition = 'thumbnail', focalPoint }: Props): ReactNode 
   );
 }
 
+function Unpictured({ file }: Props): ReactNode {
+  useLatePictures(file);
+  return <TypedTile file={file} />;
+}
+
 export function Thumbnail({ file, opensViewer, style, ...look }: Props): ReactNode {
   const styles = useStyles();
   const tile = useViewerTile(opensViewer ? file.id : undefined);
@@ -50,7 +56,7 @@ export function Thumbnail({ file, opensViewer, style, ...look }: Props): ReactNo
   const { durationSeconds } = file.record;
   return (
     <View ref={tile} collapsable={false} style={[styles.frame, style ?? StyleSheet.absoluteFill]}>
-      {hasPicture ? <Photo key={file.id} file={file} {...look} /> : <TypedTile file={file} />}
+      {hasPicture ? <Photo key={file.id} file={file} {...look} /> : <Unpictured file={file} />}
       {hasPicture && kindOf(file) === 'video' && (
         <View aria-hidden style={styles.badge}>
           <Icon name="play" size={10} color="onPhoto" />

@@ -97,12 +97,14 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
           hasNeighbours={phase !== 'opening'}
           onIndexChange={show}
         />
-        <Animated.View style={[StyleSheet.absoluteFill, styles.through, fade]}>
-          {presentation === 'pdf' && <OpenPdf key={file.id} file={file} />}
-          {isFilmShowing && phase === 'open' && (
-            <PlayingVideo file={file} onStop={() => setPlaysVideo(false)} />
-          )}
-        </Animated.View>
+        {presentation === 'pdf' && (
+          <Animated.View style={[StyleSheet.absoluteFill, fade]}>
+            <OpenPdf key={file.id} file={file} />
+          </Animated.View>
+        )}
+        {isFilmShowing && phase === 'open' && (
+          <PlayingVideo file={file} onStop={() => setPlaysVideo(false)} />
+        )}
         <Controls
           name={file.name}
           index={index}
@@ -121,5 +123,4 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
 const useStyles = makeStyles(({ colors }) => ({
   viewer: { position: 'absolute', inset: 0, overflow: 'hidden' },
   backdrop: { backgroundColor: colors.stage },
-  through: { pointerEvents: 'box-none' },
 }));

@@ -9,6 +9,9 @@ import { canZoom, layoutOf, matchesTile } from './presentation';
 import { useStage } from './stageContext';
 import { usePageGesture } from './usePageGesture';
 
+/** Disabling one gesture would otherwise hand the page's touches back to a browser. */
+const keepsTouches: object = { touchAction: 'none' };
+
 /**
  * The frame stretches from the tile's shape to the photo's, and its content stretches the other
  * way, so the crop opens up with transforms alone.
@@ -42,7 +45,7 @@ export function ViewerPage({ file }: { file: FileItem }): ReactNode {
   const offStage: object | false = !isCurrent && { 'aria-hidden': true, inert: true };
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.page} {...offStage}>
+      <View collapsable={false} style={[styles.page, keepsTouches]} {...offStage}>
         <Animated.View style={[styles.frame, layout.fitted, frameStyle]}>
           <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
             <PageContent file={file} isCurrent={isCurrent} />

@@ -15,7 +15,9 @@ export function usePlayback(url: string): Playback {
   const dispatch = useAppDispatch();
   const isPlaying = useAppSelector((state) => state.player.isPlaying);
   const player = useAudioPlayer(url);
-  const { isLoaded, didJustFinish, currentTime, duration, error } = useAudioPlayerStatus(player);
+  const { didJustFinish, currentTime, duration, error } = useAudioPlayerStatus(player);
+  // In a browser a status says "loaded" from the start, and "not playing" during a seek.
+  const { isLoaded } = player;
 
   useEffect(() => void setAudioModeAsync({ playsInSilentMode: true }), []);
 
@@ -28,7 +30,8 @@ export function usePlayback(url: string): Playback {
   // A call, a media key or unplugged headphones start and stop it from outside.
   useEffect(() => {
     let wasPlaying = false;
-    const subscription = player.addListener('playbackStatusUpdate', ({ playing, isBuffering }) => {
+    const subscription = player.addListener('playbackStatusUpdate', ({ isBuffering }) => {
+      const { playing } = player;
       if (isBuffering || playing === wasPlaying) return;
       wasPlaying = playing;
       dispatch(playingSet(playing));

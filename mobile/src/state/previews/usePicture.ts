@@ -1,13 +1,8 @@
 import type { Picture } from '@glassine/core/api/uploadsFields';
-import { SECOND } from '@glassine/core/clock';
 import type { FileItem } from '@glassine/core/library/item';
-import { lacksPictures } from '@glassine/core/previews/latePreviews';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useNetwork } from '../../services/useNetwork';
 import { PicturesContext } from './picturesContext';
-
-/** A tile that is only scrolled past is not worth fetching an original for. */
-const SUPPLY_AFTER_MS = 2 * SECOND;
 
 /** The address of a file's thumbnail or preview, once it is ready. */
 export function usePicture(file: FileItem, picture: Picture): string | undefined {
@@ -32,16 +27,6 @@ export function usePicture(file: FileItem, picture: Picture): string | undefined
     };
   });
   useEffect(() => load(), [cache, fileId, online]);
-
-  useEffect(() => {
-    if (!online || !lacksPictures(file)) return undefined;
-    const controller = new AbortController();
-    const timer = setTimeout(() => pictures?.supply(file, controller.signal), SUPPLY_AFTER_MS);
-    return () => {
-      clearTimeout(timer);
-      controller.abort();
-    };
-  }, [pictures, file, online]);
 
   return url;
 }

@@ -6,11 +6,13 @@ import { Viewer } from '../../screens/viewer/Viewer';
 import { ThemeContext, themes } from '../../theme';
 import { trackChosen } from '../player/playerSlice';
 import { useAppDispatch } from '../store';
+import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { ViewerContext, type Viewing } from './useViewer';
 
 export function ViewerProvider({ children }: PropsWithChildren): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const hub = useWorkspaceHub();
   const [viewing, setViewing] = useState<Viewing | null>(null);
 
   const viewer = useMemo(
@@ -28,6 +30,12 @@ export function ViewerProvider({ children }: PropsWithChildren): ReactNode {
 
   // The browser's Back button, or a tapped notification, changes the screen underneath.
   useEffect(() => navigation.addListener('state', () => setViewing(null)), [navigation]);
+
+  const workspaceId = viewing?.files[0]?.workspaceId;
+  useEffect(
+    () => hub.onRemoved((id) => id === workspaceId && setViewing(null)),
+    [hub, workspaceId],
+  );
 
   // `inert` keeps a browser's keyboard out of the screens that the viewer covers.
   const covered: object | null = viewing && { 'aria-hidden': true, inert: true };

@@ -38,11 +38,10 @@ export function Controls({
   const shown = useDerivedValue(() => withTiming(isShown ? 1 : 0, { duration: FADE_MS }));
   const fade = useAnimatedStyle(() => ({ opacity: shown.get() * presence.get() ** 3 }));
 
+  // Each part fades by itself: in a browser an animated layer cannot let touches through.
   return (
-    <Animated.View
-      style={[styles.layer, insets, isShown ? styles.through : styles.untouchable, fade]}
-    >
-      <View style={[styles.row, styles.through]}>
+    <View style={[styles.layer, insets, isShown ? styles.through : styles.untouchable]}>
+      <Animated.View style={[styles.row, fade]}>
         <IconButton variant="glass" icon="close" label={t('close')} onPress={close} />
         <Glass aria-live="polite" style={styles.title}>
           <Text role="heading" variant="control" numberOfLines={1}>
@@ -55,32 +54,32 @@ export function Controls({
           )}
         </Glass>
         <View style={styles.balance} />
-      </View>
+      </Animated.View>
       {hasArrows && index > 0 && (
-        <View style={[styles.arrow, styles.previous]}>
+        <Animated.View style={[styles.arrow, styles.previous, fade]}>
           <IconButton
             variant="glass"
             icon="chevron-back"
             label={t('previous')}
             onPress={() => onStep(-1)}
           />
-        </View>
+        </Animated.View>
       )}
       {hasArrows && index < total - 1 && (
-        <View style={[styles.arrow, styles.next]}>
+        <Animated.View style={[styles.arrow, styles.next, fade]}>
           <IconButton
             variant="glass"
             icon="chevron-forward"
             label={t('next')}
             onPress={() => onStep(1)}
           />
-        </View>
+        </Animated.View>
       )}
-      <View style={[styles.foot, styles.through]}>
+      <Animated.View style={[styles.foot, fade]}>
         <DownloadTray />
         {children}
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </View>
   );
 }
 

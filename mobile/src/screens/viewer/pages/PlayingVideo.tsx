@@ -2,7 +2,8 @@ import type { FileItem } from '@glassine/core/library/item';
 import { useEvent } from 'expo';
 import { VideoView, useVideoPlayer } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { usePlayable } from '../../../state/downloads/useFileContent';
 import { playingSet } from '../../../state/player/playerSlice';
 import { useAppDispatch } from '../../../state/store';
@@ -12,6 +13,13 @@ import { layoutOf } from '../presentation';
 import { useStage } from '../stageContext';
 import { Opening } from './Opening';
 import { SaveInstead } from './SaveInstead';
+
+/** Thins out on a swipe down, which uncovers the poster that follows the finger. */
+function Fading({ style, children }: ViewProps): ReactNode {
+  const { presence } = useStage().motion;
+  const fade = useAnimatedStyle(() => ({ opacity: presence.get() ** 4 }));
+  return <Animated.View style={[style, fade]}>{children}</Animated.View>;
+}
 
 function Film({ file, url }: { file: FileItem; url: string }): ReactNode {
   const dispatch = useAppDispatch();
@@ -31,7 +39,9 @@ function Film({ file, url }: { file: FileItem; url: string }): ReactNode {
   if (status === 'error') return <SaveInstead file={file} reason="cannotPlay" />;
   const { fitted } = layoutOf(file, { width: size.width, height: size.height - top - bottom });
   return (
-    <VideoView player={player} playsInline fullscreenOptions={{ enable: true }} style={fitted} />
+    <Fading>
+      <VideoView player={player} playsInline fullscreenOptions={{ enable: true }} style={fitted} />
+    </Fading>
   );
 }
 
@@ -41,7 +51,7 @@ export function PlayingVideo({ file, onStop }: { file: FileItem; onStop(): void 
   const playable = usePlayable(file);
   return (
     <>
-      <View style={[StyleSheet.absoluteFill, styles.curtain]} />
+      <Fading style={[StyleSheet.absoluteFill, styles.curtain]} />
       <View style={[StyleSheet.absoluteFill, styles.centred]}>
         {playable.value ? (
           <Film file={file} url={playable.value.url} />

@@ -2,6 +2,7 @@ import { ApiError } from '@glassine/core/api/errors';
 import type { Download } from '@glassine/core/downloads/download';
 import type { Watching } from '@glassine/core/downloads/streams';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { i18n } from '../../../locales/i18n';
 
 /** The second is where the image manipulator writes previews before they are encrypted. */
@@ -42,12 +43,15 @@ export async function writeTemporaryFile(
   const temporary = createTemporaryFile(download.name);
   const handle = temporary.file.open(FileMode.WriteOnly);
   try {
+    // A phone that sleeps stops decrypting.
+    await activateKeepAwakeAsync(temporary.file.uri).catch(() => undefined);
     for await (const bytes of download.stream(watching)) handle.writeBytes(bytes);
   } catch (error) {
     temporary.release();
     throw error;
   } finally {
     handle.close();
+    deactivateKeepAwake(temporary.file.uri).catch(() => undefined);
   }
   return temporary;
 }

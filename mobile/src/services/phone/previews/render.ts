@@ -8,6 +8,7 @@ import {
   THUMBNAIL,
   encodeWithin,
   fitWithin,
+  halvings,
   type PixelSize,
 } from '@glassine/core/previews/sizes';
 import { File } from 'expo-file-system';
@@ -34,9 +35,12 @@ export async function render(picture: Picture): Promise<Rendered> {
 
   // The garbage collector cannot see how large a native bitmap is, so each is released by hand.
   async function shrinkTo(edge: number): Promise<void> {
-    const larger = image;
-    image = await load(larger, fitWithin(size, edge));
-    larger.release();
+    const target = fitWithin(size, edge);
+    for (const step of [...halvings(image, target), target]) {
+      const larger = image;
+      image = await load(larger, step);
+      larger.release();
+    }
   }
 
   try {

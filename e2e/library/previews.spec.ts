@@ -1,0 +1,66 @@
+import { isFile } from '@glassine/core/library/item';
+import sharp from 'sharp';
+import { expect, test } from '../support/fixtures';
+import { expectFaithful } from '../support/previews';
+import { expectUploaded, pickFiles } from '../support/uploads';
+import { openLibraryOf } from '../support/viewer';
+
+/** Four strong colours, so that a wrong turn or a dropped profile shows. */
+const corners = (width: number, height: number) =>
+  sharp(Uint8Array.of(220, 40, 30, 30, 190, 70, 40, 70, 210, 240, 200, 40), {
+    raw: { width: 2, height: 2, channels: 3 },
+  }).resize(width, height, { fit: 'fill' });
+
+const small = () => corners(300, 200);
+/** Wide enough to be halved as it is decoded, and no whole number of JPEG blocks. */
+const large = () => corners(4301, 1003);
+
+/** A CMYK TIFF is shown as a typical press would print it, whatever its profile. */
+const ANY_PRESS = 12;
+
+const FORMATS = {
+  ...Object.fromEntries(
+    [1, 2, 3, 4, 5, 6, 7, 8].flatMap((orientation) =>
+      Object.entries({ small, large }).map(([size, draw]) => [
+        `${size} ${orientation}.jpg`,
+        draw().withMetadata({ orientation }).withIccProfile('p3').jpeg(),
+      ]),
+    ),
+  ),
+  'progressive.jpg': large().jpeg({ progressive: true }),
+  'grey.jpg': large().toColourspace('b-w').jpeg(),
+  'alpha.png': small().ensureAlpha(0.5).png(),
+  'web.webp': small().webp(),
+  'web.avif': small().avif({ effort: 0 }),
+  'web.gif': small().gif({ effort: 1 }),
+  'turned.tif': small()
+    .withMetadata({ orientation: 6 })
+    .withIccProfile('p3')
+    .tiff({ compression: 'lzw' }),
+  '16 bit.tif': small().toColourspace('rgb16').tiff({ compression: 'deflate' }),
+  'grey.tif': small().toColourspace('grey16').tiff({ compression: 'none' }),
+  'print.tif': small().withIccProfile('cmyk').toColourspace('cmyk').tiff({ compression: 'lzw' }),
+};
+
+test('each format and orientation gets upright pictures in true colour', async ({
+  page,
+  server,
+}) => {
+  const files = await Promise.all(
+    Object.entries(FORMATS).map(async ([name, picture]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: await picture.toBuffer(),
+    })),
+  );
+  const { open } = await openLibraryOf(page, server, []);
+  await pickFiles(page, files);
+  await expectUploaded(page, files.length);
+  const uploaded = (await open.sync()).children(null).filter(isFile);
+
+  for (const { name, buffer } of files) {
+    const item = uploaded.find((candidate) => candidate.name === name)!;
+    expect.soft(item.record, name).toMatchObject((await sharp(buffer).metadata()).autoOrient);
+    await expectFaithful(open.account, item, buffer, name === 'print.tif' ? ANY_PRESS : undefined);
+  }
+});

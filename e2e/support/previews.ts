@@ -1,0 +1,49 @@
+import { writeFile } from 'node:fs/promises';
+import type { Account } from '@glassine/core/accounts/account';
+import { PICTURES } from '@glassine/core/api/uploadsFields';
+import { openLibraryFile } from '@glassine/core/downloads/libraryFiles';
+import { readWhole } from '@glassine/core/downloads/streams';
+import type { FileItem } from '@glassine/core/library/item';
+import { kindOf } from '@glassine/core/previews/kinds';
+import sharp from 'sharp';
+import { expect, test } from './fixtures';
+
+/** The most that a picture may differ from sharp's colour-managed decode, out of 255. */
+const COLOUR_TOLERANCE = 3;
+
+const patchesOf = (picture: Uint8Array) =>
+  sharp(picture, { autoOrient: true })
+    .flatten({ background: 'white' })
+    .resize(6, 6, { fit: 'fill', fastShrinkOnLoad: false })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer();
+
+const difference = (a: Buffer, b: Buffer) =>
+  a.reduce((sum, value, index) => sum + Math.abs(value - b[index]!), 0) / a.length;
+
+/** The original is untouched, and its pictures look like it and carry no metadata. They are kept with the test's results. */
+export async function expectFaithful(
+  account: Account,
+  item: FileItem,
+  original: Buffer,
+  tolerance = COLOUR_TOLERANCE,
+) {
+  const { name, record } = item;
+  expect.soft(original.equals(await readWhole(openLibraryFile(account, item))), name).toBe(true);
+  expect.soft(item.previewBytes, `${name} has pictures`).not.toBeNull();
+  if (item.previewBytes === null) return;
+
+  const sharpReadsIt = kindOf(item) === 'photo' && item.mimeType !== 'image/heic';
+  const expected = sharpReadsIt && (await patchesOf(original));
+  for (const picture of PICTURES) {
+    const bytes = await readWhole(openLibraryFile(account, item, picture));
+    await writeFile(test.info().outputPath(`${name}.${picture}.jpg`), bytes);
+    const { width, height, exif, xmp, iptc } = await sharp(bytes).metadata();
+    expect.soft(exif ?? xmp ?? iptc, `${name}: metadata, where GPS would be`).toBeUndefined();
+    expect.soft(width / height, name).toBeCloseTo(record.width! / record.height!, 1);
+    if (expected) {
+      expect.soft(difference(await patchesOf(bytes), expected), name).toBeLessThan(tolerance);
+    }
+  }
+}

@@ -1,0 +1,96 @@
+import type { Watching } from '@glassine/core/downloads/streams';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { testFile } from '../../../../dev/testing/libraryItems';
+import { chooseFromMenu } from '../../../jest/renderWithApp';
+import { press, showViewer } from '../../../jest/showViewer';
+import { toast } from '../../components/feedback/toast';
+import { ViewerPage } from './ViewerPage';
+
+const photo = testFile('IMG_1.HEIC', {
+  thumbnailBytes: 900,
+  previewBytes: 9000,
+  record: { name: 'IMG_1.HEIC', width: 4032, height: 3024, camera: { model: 'iPhone 17' } },
+});
+
+const untilClosed = () =>
+  waitFor(() => expect(screen.queryAllByLabelText('Viewer').length).toBe(0));
+
+/** What the native side calls as the page's first gesture of this kind goes on. */
+const handlersOf = (kind: 'Pan' | 'Pinch') =>
+  screen
+    .UNSAFE_getByType(ViewerPage)
+    .findByType(GestureDetector)
+    .props.gesture.toGestureArray()
+    .find(({ handlerName }: any) => handlerName === `${kind}GestureHandler`).handlers;
+
+it('decrypts the original on a pinch, and deletes it when Back closes the viewer', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const copy: any = { url: 'file:///IMG_1.HEIC', release: jest.fn() };
+  const localCopy = jest.fn(async () => copy);
+  await showViewer([photo], { localCopy });
+  expect(screen.getByRole('img', { name: 'IMG_1.HEIC' })).toBeOnTheScreen();
+  expect(localCopy).not.toHaveBeenCalled();
+
+  handlersOf('Pinch').onChange({ scaleChange: 2, focalX: 100, focalY: 300 });
+  await waitFor(() => expect(localCopy).toHaveBeenCalledTimes(1));
+
+  act(() => void (listen.mock.lastCall![1] as () => boolean)());
+  await untilClosed();
+  expect(copy.release).toHaveBeenCalled();
+});
+
+it('describes the photo, and closes on a swipe down', async () => {
+  await showViewer([photo]);
+  await press('Info');
+  expect(screen.getByText('4032 × 3024 · 12.2 MP')).toBeOnTheScreen();
+  expect(screen.getByText('iPhone 17')).toBeOnTheScreen();
+  await press('Close');
+  await screen.findByLabelText('Viewer');
+
+  await act(async () => handlersOf('Pan').onEnd({ translationY: 200, velocityY: 0 }, true));
+  await untilClosed();
+});
+
+it('shows a video’s progress while it decrypts, and can cancel it and start again', async () => {
+  const attempts: (Watching & { finish(local: any): void })[] = [];
+  await showViewer([testFile('Film.mov')], {
+    playable: (_typed, _file, watching) =>
+      new Promise((finish) => attempts.push({ ...watching, finish })),
+  });
+  await screen.findByRole('button', { name: 'Cancel' });
+  act(() => attempts[0]!.onProgress!(400));
+  expect(screen.getByLabelText('Opening')).toHaveAccessibilityValue({ now: 40 });
+  await press('Cancel');
+  expect(attempts[0]!.signal!.aborted).toBe(true);
+
+  await press('Play');
+  await act(async () => attempts[1]!.finish({ url: 'file:///Film.mov', release() {} }));
+  const { player } = screen.UNSAFE_getByType('VideoView' as never).props;
+  expect(player.source).toBe('file:///Film.mov');
+  expect(player.play).toHaveBeenCalled();
+});
+
+it('offers to save what it cannot show, with progress and a way to cancel', async () => {
+  const save = jest.fn((_download, _watching: Watching) => new Promise<void>(() => undefined));
+  await showViewer([testFile('Layout.psd')], { openDestination: async () => save });
+  expect(screen.getByText('This file can’t be shown here')).toBeOnTheScreen();
+  await press('Save to Files');
+
+  const [download, { onProgress, signal }] = save.mock.lastCall!;
+  expect(download.name).toBe('Layout.psd');
+  act(() => onProgress!(250));
+  expect(screen.getByLabelText('Layout.psd')).toHaveAccessibilityValue({ now: 25 });
+  await press('Cancel download');
+  expect(signal!.aborted).toBe(true);
+});
+
+it('points to Settings when Photos may not be added to', async () => {
+  const told = jest.spyOn(toast, 'info').mockImplementation(() => undefined);
+  const { services } = await showViewer([photo], { openDestination: async () => null });
+  await chooseFromMenu('Save to Photos');
+  expect(told).toHaveBeenCalledWith('Glassine isn’t allowed to add to Photos.', {
+    action: { label: 'Settings', onPress: services.openSettings },
+  });
+});
