@@ -4,16 +4,18 @@ import { createFolder } from '@glassine/core/library/createFolder';
 import { adoptArrivals } from '@glassine/core/requests/adopt';
 import { sourceFromBytes } from '@glassine/core/uploads/source';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
-import { drawPhoto, sharpPreviews } from '../testing/pictures';
+import { sharpPreviews } from '../testing/pictures';
 import { openDrop, requestFiles } from '../testing/requests';
 import type { Service } from '../testing/service';
 import type { TestFile } from '../testing/uploads';
+import { drawnPhotos, type Roll } from './pictures/drawnPhotos';
 
 type Seeded = Record<'waiting' | 'receiving' | 'expired', { id: string; url: string }>;
 
-async function reference(name: string, seed: number): Promise<TestFile> {
-  const bytes = await drawPhoto(seed);
-  const { facts, pictures } = await sharpPreviews.make(sourceFromBytes(name, '', bytes));
+async function reference({ name, bytes }: TestFile): Promise<TestFile> {
+  const { facts, pictures } = await sharpPreviews.make(
+    sourceFromBytes(name, '', new Uint8Array(bytes)),
+  );
   return { name, bytes, record: facts, ...pictures };
 }
 
@@ -21,9 +23,13 @@ async function dropIn(
   service: Service,
   url: string,
   sender: string,
+  roll: Roll,
   names: string[],
 ): Promise<void> {
-  const files = await Promise.all(names.map((name) => reference(name, 700 + name.length)));
+  const photos = (await drawnPhotos(roll)).slice(-names.length);
+  const files = await Promise.all(
+    photos.map((photo, index) => reference({ ...photo, name: names[index] ?? photo.name })),
+  );
   await (await openDrop(service, url, sender)).send(files);
 }
 
@@ -32,15 +38,18 @@ export async function seedRequests(service: Service, open: OpenWorkspace): Promi
   const { id: folderId } = await createFolder(open, null, 'From clients');
 
   const expired = await requestFiles(open, 'Location scouting snaps', { folderId });
-  await dropIn(service, expired.url, 'Jonas Gruber', ['Boathouse jetty.jpg']);
+  await dropIn(service, expired.url, 'Jonas Gruber', 'hotel', ['Boathouse jetty.jpg']);
   await open.account.api.call(closeRequest, { params: { id: expired.id } });
 
   const waiting = await requestFiles(open, 'Wardrobe references', { folderId });
 
   const expiresAt = open.clock.now() + 14 * DAY;
   const receiving = await requestFiles(open, 'Logos and moodboard', { folderId, expiresAt });
-  await dropIn(service, receiving.url, 'Brand team', ['Last year’s campaign.jpg', 'Palette.jpg']);
-  await dropIn(service, receiving.url, 'Maya Lindqvist', [
+  await dropIn(service, receiving.url, 'Brand team', 'desert', [
+    'Last year’s campaign.jpg',
+    'Palette.jpg',
+  ]);
+  await dropIn(service, receiving.url, 'Maya Lindqvist', 'coast', [
     'Terrace at dusk.jpg',
     'Morning light on water.jpg',
     'Ridge line.jpg',

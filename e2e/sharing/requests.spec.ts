@@ -1,5 +1,6 @@
 import { closeRequest } from '@glassine/core/api/requests';
 import { createFolder } from '@glassine/core/library/createFolder';
+import { GB } from '@glassine/core/rules/sizes';
 import type { Page } from '@playwright/test';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { requestFiles } from '../../dev/testing/requests';
@@ -10,6 +11,7 @@ import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
 import { button, heading } from '../support/library';
+import { expectAccessible } from '../support/portal';
 import { chooseWith } from '../support/uploads';
 import { onDisk, storageUsed, swallow } from '../uploads/support';
 
@@ -55,6 +57,7 @@ test('acceptance 7: a request goes from waiting to receiving when a client uploa
   await expect(badge('Receiving')).toBeVisible();
   await expect(heading(page, 'From Maya Lindqvist')).toBeVisible();
   await expect(button(page, /Terrace at dusk\.jpg/)).toBeVisible();
+  await expectAccessible(page);
   const [received] = (await studio.sync()).children(folder.id);
   expect(received).toMatchObject({ thumbnailBytes: expect.any(Number), record: { width: 900 } });
   expect((await readBack(studio, received!)).equals(photo)).toBe(true);
@@ -77,7 +80,7 @@ test('acceptance 7: a request goes from waiting to receiving when a client uploa
   await expect(heading(client, 'This request is closed.')).toBeVisible();
 });
 
-test('the drop page retries, stops, and says so when the request closes mid-upload', async ({
+test('the drop page retries, stops, apologises for a full account, and closes mid-upload', async ({
   page,
   context,
   server,
@@ -92,11 +95,21 @@ test('the drop page retries, stops, and says so when the request closes mid-uplo
   await sendAs(page, 'Noah', [await note('First.txt')]);
   await sending;
   await context.setOffline(true);
-  await expect(page.getByText('Stalled at 0% · went offline')).toBeVisible();
+  await expect(page.getByText('Stalled · went offline')).toBeVisible();
+  await expectAccessible(page);
   letThrough();
   await context.setOffline(false);
   await button(page, 'Retry First.txt').click();
   await expect(heading(page, '1 file sent')).toBeVisible();
+
+  const fill = (bytes: number) =>
+    server.pool.query('update users set storage_used = storage_used + $1', [bytes]);
+  await fill(5 * GB);
+  await chooseWith(button(page, 'Choose files'), await note('Late.txt'));
+  await expect(page.getByText(/has no room for more files just now/)).toBeVisible();
+  await fill(-5 * GB);
+  await button(page, 'Retry Late.txt').click();
+  await expect(heading(page, '1 file sent')).toHaveCount(2);
 
   letThrough = swallow(server, /^PUT \/visit\/drops/);
   await chooseWith(button(page, 'Choose files'), [
@@ -112,5 +125,5 @@ test('the drop page retries, stops, and says so when the request closes mid-uplo
   await studio.account.api.call(closeRequest, { params: { id } });
   letThrough();
   await expect(heading(page, 'This request is closed.')).toBeVisible();
-  expect(await storageUsed(server)).toBe(10);
+  expect(await storageUsed(server)).toBe(20);
 });

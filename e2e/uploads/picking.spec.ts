@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { GB } from '@glassine/core/rules/sizes';
 import { drawPhoto } from '../../dev/testing/pictures';
@@ -6,7 +7,7 @@ import { readBack } from '../../dev/testing/uploads';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
 import { button, folderCard } from '../support/library';
-import { expectUploaded, pickFiles, uploadTray } from '../support/uploads';
+import { chooseWith, expectUploaded, pickFiles, uploadTray } from '../support/uploads';
 import { dragOnto, fileRows, onDisk, openLibrary, sparseFile } from './support';
 
 test('acceptance 10: on Free, a 3 GB file is blocked with an upgrade prompt', async ({
@@ -41,6 +42,30 @@ test('files queue offline, the server’s 413 leads to the same prompt, and Pro 
   await expect(uploadTray(page).getByText('Not enough storage left')).toBeVisible();
   await buyPro(account);
   await expectUploaded(page, 1);
+});
+
+test('files that change or go while they wait say which, and the changed one can be chosen again', async ({
+  page,
+  context,
+  server,
+}) => {
+  const studio = await openLibrary(page, server);
+  const [edited, gone] = [await onDisk('Edited.txt', 'draft'), await onDisk('Gone.txt', 'draft')];
+  await expect(button(page, 'Add')).toBeVisible();
+  await context.setOffline(true);
+  await pickFiles(page, [edited, gone]);
+  const tray = uploadTray(page);
+  await expect(tray.getByText(/2 files to go/)).toBeVisible();
+  await Promise.all([onDisk('Edited.txt', 'final version'), rm(gone)]);
+  await context.setOffline(false);
+  await expect(tray.getByRole('group', { name: 'Edited.txt' })).toContainText('changed after');
+  await expect(tray.getByRole('group', { name: 'Gone.txt' })).toContainText('moved or deleted');
+
+  await button(page, 'Choose again').click();
+  await chooseWith(page.getByRole('menuitem', { name: 'Choose files' }), edited);
+  await expect(tray.getByText('1 of 2 uploaded')).toBeVisible();
+  const [file] = (await studio.sync()).children(null);
+  expect(String(await readBack(studio, file!))).toBe('final version');
 });
 
 test('a folder keeps its tree and loses its clutter, and dropping it again skips what is there', async ({

@@ -1,7 +1,9 @@
-import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import type { Page } from '@playwright/test';
+import type { TestServer } from '../../dev/testing/server';
 import { readBack } from '../../dev/testing/uploads';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/library';
+import { expectAccessible } from '../support/portal';
 import { chooseWith, expectUploaded, pickFiles, uploadTray } from '../support/uploads';
 import {
   fileRows,
@@ -13,17 +15,8 @@ import {
   twoPartFilm,
 } from './support';
 
-async function expectOnlyFile(studio: OpenWorkspace, bytes: Buffer) {
-  const [file, ...others] = (await studio.sync()).children(null);
-  expect(others).toEqual([]);
-  expect((await readBack(studio, file!)).equals(bytes)).toBe(true);
-}
-
-test('acceptance 9: once the network is back, Retry resumes from the last part', async ({
-  page,
-  context,
-  server,
-}) => {
+/** A film's first part is acknowledged, and its second gets no answer. */
+async function stuckMidway(page: Page, server: TestServer) {
   const studio = await openLibrary(page, server);
   const film = await twoPartFilm();
   const parts = partsReceived(server);
@@ -31,10 +24,26 @@ test('acceptance 9: once the network is back, Retry resumes from the last part',
   await pickFiles(page, film.file);
   await expect.poll(() => fileRows(server)).toEqual([{ status: 'uploading', uploadedParts: 1 }]);
 
+  async function expectEachPartSentOnce() {
+    const [file, ...others] = (await studio.sync()).children(null);
+    expect([parts.sort(), others]).toEqual([[1, 2], []]);
+    expect((await readBack(studio, file!)).equals(film.bytes)).toBe(true);
+  }
+  return { film, letThrough, expectEachPartSentOnce };
+}
+
+test('acceptance 9: once the network is back, Retry resumes from the last part', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { letThrough, expectEachPartSentOnce } = await stuckMidway(page, server);
+
   await context.setOffline(true);
   const tray = uploadTray(page);
   await expect(tray.getByText("You're offline")).toBeVisible();
   await expect(tray.getByText(/Stalled at \d+% · went offline/)).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('tab', { name: 'Settings' }).click();
 
   letThrough();
@@ -43,8 +52,7 @@ test('acceptance 9: once the network is back, Retry resumes from the last part',
   await tray.getByRole('button', { name: 'Retry' }).click();
   await expectUploaded(page, 1);
   expect(await fileRows(server)).toEqual([{ status: 'ready', uploadedParts: 2 }]);
-  expect(parts.sort()).toEqual([1, 2]);
-  await expectOnlyFile(studio, film.bytes);
+  await expectEachPartSentOnce();
 });
 
 test('a second tab leaves the queue alone, and takes it over when the first is closed', async ({
@@ -52,12 +60,7 @@ test('a second tab leaves the queue alone, and takes it over when the first is c
   context,
   server,
 }) => {
-  const studio = await openLibrary(page, server);
-  const film = await twoPartFilm();
-  const parts = partsReceived(server);
-  const letThrough = swallow(server, /parts\/2$/);
-  await pickFiles(page, film.file);
-  await expect.poll(() => fileRows(server)).toMatchObject([{ uploadedParts: 1 }]);
+  const { film, letThrough, expectEachPartSentOnce } = await stuckMidway(page, server);
 
   const second = await context.newPage();
   await second.goto('/library');
@@ -76,8 +79,24 @@ test('a second tab leaves the queue alone, and takes it over when the first is c
   await button(second, 'Choose again').click();
   await chooseWith(second.getByRole('menuitem', { name: 'Choose files' }), film.file);
   await expectUploaded(second, 1);
-  expect(parts.sort()).toEqual([1, 2]);
-  await expectOnlyFile(studio, film.bytes);
+  await expectEachPartSentOnce();
+});
+
+test('a file picked twice is skipped, and picking it after a reload resumes it', async ({
+  page,
+  server,
+}) => {
+  const { film, letThrough, expectEachPartSentOnce } = await stuckMidway(page, server);
+  await pickFiles(page, film.file);
+  await button(page, 'Skip it').click();
+
+  page.on('dialog', (leaving) => leaving.accept());
+  await page.reload();
+  await expect(uploadTray(page).getByText('1 file to find again')).toBeVisible();
+  letThrough();
+  await pickFiles(page, film.file);
+  await expectUploaded(page, 1);
+  await expectEachPartSentOnce();
 });
 
 test('Stop batch works offline, keeps what arrived, and never comes back', async ({
@@ -101,6 +120,7 @@ test('Stop batch works offline, keeps what arrived, and never comes back', async
   await sheet.getByRole('button', { name: 'Pause' }).click();
   await sheet.getByRole('button', { name: 'Cancel Note 7.txt' }).click();
   await expect(sheet.getByText(/17 files to go/)).toBeVisible();
+  await expectAccessible(page);
   await sheet.getByRole('button', { name: 'Close' }).click();
 
   await context.setOffline(true);

@@ -5,7 +5,7 @@ import { blankSource } from '../../../dev/testing/uploadsQueue';
 import type { Item } from '../library/item';
 import { GB } from '../rules/sizes';
 import { isClutter } from './clutter';
-import { findDuplicates, findTooDeep, nameEntries } from './intake';
+import { findDuplicates, findQueued, findTooDeep, nameEntries } from './intake';
 import { sortByLimits } from './limits';
 import { matchSources } from './reselect';
 import { timeLeft, type Tally } from './snapshot';
@@ -54,9 +54,21 @@ test('a file is a duplicate only with the same folder, name, size and capture ti
     picked('Café.jpg'),
   ];
   const captureTime = async (file: unknown) => (file === later ? 'dusk' : 'noon');
-  expect(await findDuplicates(library, null, [same, later, ...others], { captureTime })).toEqual([
-    same,
-  ]);
+  const twins = await findDuplicates(library, null, [same, later, ...others], { captureTime });
+  expect([...twins]).toEqual([[same, library.children(day.id)[0]!.id]]);
+});
+
+test('a file is on its way already only as the same version, bound for the same folder', () => {
+  const day = testFolder('Day 1');
+  const upload = newUpload(primitives, 'batch', {
+    source: picked('a.jpg'),
+    name: 'a.jpg',
+    folderId: day.id,
+  });
+  const file = picked('day 1/A.jpg');
+  const files = [file, picked('a.jpg'), picked('Day 1/a.jpg', { modifiedAt: 2 })];
+  expect(findQueued(libraryOf(day), null, files, [upload])).toEqual([{ file, upload }]);
+  expect(findQueued(libraryOf(day), null, files, [{ ...upload, status: 'cancelled' }])).toEqual([]);
 });
 
 test('names avoid the folder, the queue and each other', () => {

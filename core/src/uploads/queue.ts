@@ -8,6 +8,7 @@ import { Pace } from './pace';
 import { Reporter } from './reporter';
 import { matchSources } from './reselect';
 import { Runner } from './runner';
+import { sealPart, type SealPart } from './sealing';
 import type { Job } from './sendFile';
 import { viewOf, type Hold, type QueueSnapshot } from './snapshot';
 import type { SourceFile } from './source';
@@ -29,6 +30,8 @@ export type Claim = (batchId: string, signal: AbortSignal) => Promise<void>;
 
 export interface QueueOptions {
   cipher: Cipher;
+  /** Without it, parts are read and encrypted from the queue's own thread. */
+  sealPart?: SealPart;
   clock: Clock;
   previews: Job['previews'];
   sources: SourceAccess;
@@ -61,6 +64,7 @@ export class UploadQueue {
     this.#reporter = new Reporter(options.clock, () => this.snapshot());
     this.#runner = new Runner({
       ...options,
+      sealPart: options.sealPart ?? sealPart,
       ledger: this.#ledger,
       sources: this.#sources,
       pace: this.#pace,
@@ -103,6 +107,11 @@ export class UploadQueue {
     this.#ledger.apply(uploadId, { type: 'retry' });
   }
 
+  retryWith(uploadId: string, source: SourceFile): void {
+    this.#sources.hold(uploadId, source);
+    this.retry(uploadId);
+  }
+
   retryAll(which: (upload: Upload) => boolean = () => true): void {
     for (const { id } of this.#ledger.all().filter(which)) this.retry(id);
   }
@@ -110,10 +119,7 @@ export class UploadQueue {
   /** Resumes the uploads whose files are among these, and gives back the rest. */
   resumeWith(picked: readonly SourceFile[]): SourceFile[] {
     const matches = matchSources(this.#ledger.all(), picked);
-    for (const [uploadId, source] of matches) {
-      this.#sources.hold(uploadId, source);
-      this.retry(uploadId);
-    }
+    for (const [uploadId, source] of matches) this.retryWith(uploadId, source);
     const used = new Set(matches.values());
     return picked.filter((source) => !used.has(source));
   }

@@ -6,7 +6,7 @@ import type { Target } from './target';
 import { causeOf, isSignedOut, type Cause } from './trouble';
 import { sharesRefusal, type Upload, type UploadEvent } from './upload';
 
-interface RunnerOptions extends Pick<Job, 'cipher' | 'clock' | 'pace' | 'previews'> {
+interface RunnerOptions extends Pick<Job, 'cipher' | 'sealPart' | 'clock' | 'pace' | 'previews'> {
   ledger: Ledger;
   sources: Sources;
   targetOf(upload: Upload): Target;
@@ -108,10 +108,11 @@ export class Runner {
   }
 
   #jobFor(run: Run): Job {
-    const { cipher, clock, pace, previews, sources, targetOf, onRoom } = this.#options;
+    const { cipher, sealPart, clock, pace, previews, sources, targetOf, onRoom } = this.#options;
     const { upload, inFlight } = run;
     return {
       cipher,
+      sealPart,
       clock,
       pace,
       previews,

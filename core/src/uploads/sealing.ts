@@ -33,6 +33,8 @@ export async function sealPart(
   return encryptSegments(cipher, content, segmentsOfPart(size, part), plain);
 }
 
+export type SealPart = typeof sealPart;
+
 /** A picture over its cap is left out rather than allowed to fail the file. */
 export async function sealPictures(
   cipher: Cipher,

@@ -7,7 +7,7 @@ import { NO_PREVIEWS, type PreviewSet } from '../previews/previews';
 import { repairName } from '../rules/names';
 import { Courier, type Line } from './courier';
 import { whileHeard } from './patience';
-import { sealPart, sealPictures, type SealedPictures } from './sealing';
+import { sealPictures, type SealPart, type SealedPictures } from './sealing';
 import { factsOf, isSameVersion, type SourceFile } from './source';
 import type { OutgoingFile } from './target';
 import { newIdentity, type Upload, type UploadEvent } from './upload';
@@ -17,6 +17,7 @@ const DAWDLE_MS = 3 * SECOND;
 
 export interface Job extends Line {
   cipher: Cipher;
+  sealPart: SealPart;
   previews: { make(source: SourceFile, signal: AbortSignal): Promise<PreviewSet> };
   /** As it was before this run began. */
   upload: Upload;
@@ -51,7 +52,7 @@ function fromDevice<T>(
   });
 }
 
-/** Parts are read one after another, each as soon as there is room for it, and sent side by side. */
+/** Parts are sealed in order as room allows, one being read while the last is being encrypted. */
 function sendParts(
   job: Job,
   courier: Courier,
@@ -61,12 +62,14 @@ function sendParts(
   return new Promise((resolve, reject) => {
     async function feed(): Promise<unknown> {
       const sending: Promise<void>[] = [];
+      let previous: Promise<Bytes[]> | undefined;
       for (const part of parts) {
         const release = await job.pace.buffers.take(job.signal);
         const sealing = seal(part);
         const sent = sealing.then((pieces) => courier.sendPart(part, pieces));
         sending.push(sent.catch(reject).finally(release));
-        await sealing;
+        await previous;
+        previous = sealing;
       }
       return Promise.all(sending);
     }
@@ -99,7 +102,7 @@ async function sendContent(
   const { signal } = job;
   const seal = (part: number): Promise<Bytes[]> =>
     fromDevice(job, (signal, onProgress) =>
-      sealPart(job.cipher, file, source, part, { signal, onProgress }),
+      job.sealPart(job.cipher, file, source, part, { signal, onProgress }),
     );
   const making = (source.previews?.() ?? job.previews.make(source, signal)).catch(
     () => NO_PREVIEWS,

@@ -86,8 +86,9 @@ export const inOrderOfInterest = (uploads: readonly Upload[]): Upload[] =>
 export const shareSent = (sentBytes: number, totalBytes: number): number =>
   totalBytes === 0 ? 0 : sentBytes / totalBytes;
 
+/** Of a file that has yet to arrive, so never 100. */
 export const percentSent = ({ sentBytes, source }: Upload): number =>
-  Math.floor(100 * shareSent(sentBytes, source.size));
+  Math.min(99, Math.floor(100 * shareSent(sentBytes, source.size)));
 
 /** Rounded as a person would say it: "40 s", "5 min", "2 h 10 min". */
 export function timeLeft({ sentBytes, totalBytes }: Tally, bytesPerSecond: number): string {

@@ -20,6 +20,7 @@
 
     .icon-tile {
       background: var(--wash);
+      object-fit: cover;
     }
 
     .icon-button {
@@ -60,5 +61,6 @@
 
 .batch-foot {
   min-height: var(--target);
+  padding: 6px;
   border-top: 1px solid var(--hairline);
 }

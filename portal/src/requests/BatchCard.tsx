@@ -1,5 +1,4 @@
 import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
-import type { UploadQueue } from '@glassine/core/uploads/queue';
 import {
   inOrderOfInterest,
   phaseOf,
@@ -8,6 +7,7 @@ import {
   type BatchView,
   type QueueSnapshot,
 } from '@glassine/core/uploads/snapshot';
+import { isUnfinished } from '@glassine/core/uploads/upload';
 import { checkmark } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
@@ -20,20 +20,21 @@ import { requests as copy } from '../locales/en/requests';
 import { joinFacts } from '../locales/format';
 import './BatchCard.css';
 import { FileLine, canRetry } from './FileLine';
+import type { DropQueue } from './useDropQueue';
 
 const FILES_SHOWN = 50;
 
-interface Props {
-  queue: UploadQueue;
+interface Props extends DropQueue {
   snapshot: QueueSnapshot;
   batch: BatchView;
   sender: string;
 }
 
-export function BatchCard({ queue, snapshot, batch, sender }: Props): JSX.Element {
+export function BatchCard({ queue, thumbnailOf, snapshot, batch, sender }: Props): JSX.Element {
   const [isAsking, setAsking] = useState(false);
   const { tally, uploads } = batch;
   const canRetryAll = uploads.filter(canRetry).length > 1;
+  const canStop = uploads.some((one) => isUnfinished(one) && one.cause !== 'request_closed');
   const phase = phaseOf(batch, snapshot.hold);
   const speed = phase === 'uploading' && snapshot.bytesPerSecond;
 
@@ -66,7 +67,7 @@ export function BatchCard({ queue, snapshot, batch, sender }: Props): JSX.Elemen
             </>
           )}
         </div>
-        {tally.unfinished > 0 && (
+        {canStop && (
           <Button variant="secondary" onClick={() => setAsking(true)}>
             {copy.stop}
           </Button>
@@ -76,7 +77,12 @@ export function BatchCard({ queue, snapshot, batch, sender }: Props): JSX.Elemen
         {inOrderOfInterest(uploads)
           .slice(0, FILES_SHOWN)
           .map((upload) => (
-            <FileLine key={upload.id} queue={queue} upload={upload} />
+            <FileLine
+              key={upload.id}
+              queue={queue}
+              upload={upload}
+              thumbnail={thumbnailOf(upload.source)}
+            />
           ))}
       </ul>
       {(uploads.length > FILES_SHOWN || canRetryAll) && (
@@ -91,7 +97,7 @@ export function BatchCard({ queue, snapshot, batch, sender }: Props): JSX.Elemen
           )}
         </div>
       )}
-      {isAsking && tally.unfinished > 0 && (
+      {isAsking && canStop && (
         <Dialog
           title={copy.stopTitle}
           description={copy.stopBody(tally.unfinished)}

@@ -30,13 +30,23 @@ function statusOf(upload: Upload): string {
 export const canRetry = (upload: Upload): boolean =>
   isTroubled(upload) && !needsSource(upload.cause) && upload.cause !== 'request_closed';
 
-export function FileLine({ queue, upload }: { queue: UploadQueue; upload: Upload }): JSX.Element {
+interface Props {
+  queue: UploadQueue;
+  upload: Upload;
+  thumbnail?: string;
+}
+
+export function FileLine({ queue, upload, thumbnail }: Props): JSX.Element {
   const { id, name, status } = upload;
   return (
     <li class="batch-line" data-status={status}>
-      <div class="icon-tile muted">
-        <Icon icon={iconOf(upload.source)} />
-      </div>
+      {thumbnail ? (
+        <img class="icon-tile" src={thumbnail} alt="" />
+      ) : (
+        <div class="icon-tile muted">
+          <Icon icon={iconOf(upload.source)} />
+        </div>
+      )}
       <div class="batch-words">
         <p class="ellipsis">{name}</p>
         <p class="detail">{statusOf(upload)}</p>

@@ -22,7 +22,8 @@ import { useDropQueue } from './useDropQueue';
 
 export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Element {
   const link = useLink();
-  const [queue, snapshot] = useDropQueue(link, invitation);
+  const [drop, snapshot] = useDropQueue(link, invitation);
+  const { queue } = drop;
   const [isNamed, setNamed] = useState(link.visitor.label !== null);
   const [awaitingName, setAwaitingName] = useState<SourceFile[]>([]);
   const { title, expiresAt } = invitation;
@@ -75,7 +76,7 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
       )}
       {causes.has('storage_full') && <Notice tone="warning">{copy.noRoom(sender)}</Notice>}
       {[...snapshot.batches].reverse().map((batch) => (
-        <BatchCard key={batch.id} queue={queue} snapshot={snapshot} batch={batch} sender={sender} />
+        <BatchCard key={batch.id} {...drop} snapshot={snapshot} batch={batch} sender={sender} />
       ))}
       {awaitingName.length > 0 && (
         <SenderDialog

@@ -4,7 +4,9 @@ import { createBrowserPreviews } from '@glassine/core/previews/browser/browserPr
 import { dropTarget, type Invitation } from '@glassine/core/requests/drop';
 import { blobTransfer } from '@glassine/core/uploads/axiosTransfer';
 import { keepScreenOn, warnBeforeLeaving } from '@glassine/core/uploads/browser/leaving';
+import { sealInWorkers } from '@glassine/core/uploads/browser/workerSealing';
 import { UploadQueue } from '@glassine/core/uploads/queue';
+import { keepingThumbnails, type ThumbnailOf } from '@glassine/core/uploads/recentThumbnails';
 import { EMPTY_QUEUE, allUploads, type QueueSnapshot } from '@glassine/core/uploads/snapshot';
 import { HANDLES_ONLY } from '@glassine/core/uploads/sources';
 import { willMove } from '@glassine/core/uploads/upload';
@@ -15,25 +17,33 @@ import { useWindowEvent } from '../kit/useWindowEvent';
 
 const boxes = createSodiumBoxes(() => sodium.ready.then(() => sodium));
 
-function createDropQueue(link: OpenedLink, invitation: Invitation): UploadQueue {
+export interface DropQueue {
+  queue: UploadQueue;
+  thumbnailOf: ThumbnailOf;
+}
+
+function createDropQueue(link: OpenedLink, invitation: Invitation): DropQueue {
   const target = dropTarget(link, invitation, boxes, blobTransfer);
   const startWorker = (): Worker =>
     new Worker(new URL('./previews.worker.ts', import.meta.url), { type: 'module' });
-  return new UploadQueue({
+  const previews = keepingThumbnails(createBrowserPreviews({ document, startWorker }));
+  const queue = new UploadQueue({
     cipher: link.cipher,
+    sealPart: sealInWorkers(
+      () => new Worker(new URL('./sealing.worker.ts', import.meta.url), { type: 'module' }),
+    ),
     clock: systemClock,
-    previews: createBrowserPreviews({ document, startWorker }),
+    previews,
     sources: HANDLES_ONLY,
     targetFor: () => target,
   });
+  return { queue, thumbnailOf: previews.thumbnailOf };
 }
 
 /** The app's own queue, aimed at a file request. It lasts as long as the page. */
-export function useDropQueue(
-  link: OpenedLink,
-  invitation: Invitation,
-): [UploadQueue, QueueSnapshot] {
-  const [queue] = useState(() => createDropQueue(link, invitation));
+export function useDropQueue(link: OpenedLink, invitation: Invitation): [DropQueue, QueueSnapshot] {
+  const [drop] = useState(() => createDropQueue(link, invitation));
+  const { queue } = drop;
   const [snapshot, setSnapshot] = useState(EMPTY_QUEUE);
   useEffect(() => {
     queue.subscribe(setSnapshot);
@@ -46,5 +56,5 @@ export function useDropQueue(
   const isBusy = allUploads(snapshot).some(willMove);
   useEffect(() => (isBusy ? keepScreenOn(window) : undefined), [isBusy]);
   useEffect(() => (isBusy ? warnBeforeLeaving(window) : undefined), [isBusy]);
-  return [queue, snapshot];
+  return [drop, snapshot];
 }

@@ -23,7 +23,6 @@ export const uploads = {
   inFolder: 'In {{label}}',
   toFolder: 'To {{label}}',
   progress: 'Upload progress',
-  progressOf: 'Progress of {{name}}',
 
   showAll: 'Show all uploads',
   seeFiles: 'See files',
@@ -51,7 +50,8 @@ export const uploads = {
     waiting: 'Waiting',
     sending: '{{percent}}% of {{size}}',
     startedAgain: 'changed, so started again',
-    stalled: 'Stalled at {{percent}}%',
+    stalled: 'Stalled',
+    stalledAt: 'Stalled at {{percent}}%',
     done: 'Uploaded',
     cancelled: 'Cancelled',
   },

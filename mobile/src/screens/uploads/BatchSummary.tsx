@@ -45,7 +45,6 @@ export function BatchSummary({ batch, onOpen }: Props): ReactNode {
   return (
     <Stack row gap="md">
       {phase === 'done' && <IconTile icon="checkmark" tone="success" />}
-      {phase === 'stopped' && <IconTile icon="stop" tone="muted" />}
       <View style={[styles.words, { gap: unfinished > 0 ? 6 : space.xxs }]}>
         <Text
           variant="rowTitle"

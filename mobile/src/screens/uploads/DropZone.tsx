@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Glass } from '../../components/glass/Glass';
 import { useServices } from '../../services/useServices';
@@ -36,20 +36,22 @@ export function DropZone({
 
   if (!isOver) return null;
   return (
-    <Glass radius={radius.card} style={styles.zone}>
-      <View style={styles.outline}>
-        <EmptyState
-          icon="cloud-upload-outline"
-          title={t('drop.title')}
-          message={t('drop.message', { name })}
-        />
-      </View>
-    </Glass>
+    <Modal transparent aria-label={t('drop.title')}>
+      <Glass radius={0} style={styles.zone}>
+        <View style={styles.outline}>
+          <EmptyState
+            icon="cloud-upload-outline"
+            title={t('drop.title')}
+            message={t('drop.message', { name })}
+          />
+        </View>
+      </Glass>
+    </Modal>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  zone: { ...StyleSheet.absoluteFill, zIndex: 10, margin: space.md, pointerEvents: 'none' },
+  zone: { flex: 1, padding: space.lg, pointerEvents: 'none' },
   outline: {
     flex: 1,
     borderWidth: 2,

@@ -13,7 +13,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Answer, UploadQuestion } from '../../state/uploads/questions';
-import { KindTile } from './UploadTile';
+import { KindTile, UploadTile } from './UploadTile';
 
 const FILES_SHOWN = 3;
 
@@ -32,7 +32,7 @@ export function UploadQuestionSheet({
   const { t } = useTranslation(['uploads', 'common']);
   const navigation = useAppNavigation();
   const [reply, setReply] = useState<{ to: Asked; answer: Answer | null }>();
-  const { icon, tone, title, message, files, allowance } = asked;
+  const { icon, tone, title, message, files, twins, allowance } = asked;
   const choices = Object.entries(asked.choices).filter(([, label]) => label) as [Answer, string][];
   const choose = (answer: Answer | null): void => setReply({ to: asked, answer });
 
@@ -74,7 +74,17 @@ export function UploadQuestionSheet({
             {files.slice(0, FILES_SHOWN).map((file, index) => (
               <Row
                 key={index}
-                leading={<KindTile source={file} />}
+                leading={
+                  twins ? (
+                    <UploadTile
+                      source={file}
+                      workspaceId={twins.workspaceId}
+                      fileId={twins.fileIds.get(file) ?? ''}
+                    />
+                  ) : (
+                    <KindTile source={file} />
+                  )
+                }
                 title={file.name}
                 subtitle={formatBytes(file.size)}
               />

@@ -16,7 +16,10 @@ export function KindTile({ source }: { source: SourceFacts }): ReactNode {
   return <IconTile {...KIND_LOOKS[kindOf(source)]} />;
 }
 
-type Props = Pick<Upload, 'source' | 'fileId' | 'status'> & { workspaceId: string };
+interface Props extends Pick<Upload, 'source' | 'fileId'> {
+  workspaceId: string;
+  status?: Upload['status'];
+}
 
 /** The file's picture as soon as this device has made one. It looks again when `status` changes. */
 export const UploadTile = memo(function UploadTile({
@@ -28,7 +31,13 @@ export const UploadTile = memo(function UploadTile({
   const item = useItem(fileId, workspaceId);
   if (uri)
     return (
-      <Image alt="" source={{ uri }} cachePolicy="none" recyclingKey={fileId} style={styles.tile} />
+      <Image
+        accessibilityLabel=""
+        source={{ uri }}
+        cachePolicy="none"
+        recyclingKey={fileId}
+        style={styles.tile}
+      />
     );
   if (!isFile(item) || item.thumbnailBytes === null) return <KindTile source={source} />;
   return (

@@ -89,7 +89,7 @@ test('a file that was cut off shows why, and Retry finishes it', async () => {
   await phone.pick(photos(1));
   await phone.untilSending(1);
   await phone.connect({ online: false, wifi: false });
-  await screen.findByText('Stalled at 0% · went offline');
+  await screen.findByText('Stalled · went offline');
   expect(phone.onTheWay.pop()!.signal.aborted).toBe(true);
 
   await phone.connect({ online: true, wifi: false });

@@ -1,6 +1,5 @@
 import { inOrderOfInterest, type BatchView } from '@glassine/core/uploads/snapshot';
 import { isUnfinished, type Upload } from '@glassine/core/uploads/upload';
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { Card, Group, GroupCell } from '../../components/content/Card';
 import { Button } from '../../components/controls/Button';
 import { IconButton, IconFace } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { List } from '../../components/List';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Stack } from '../../components/Stack';
@@ -55,7 +55,7 @@ function Batches({ onLeave }: { onLeave(): void }): ReactNode {
   const { t } = useTranslation('uploads');
   const { batches } = useUploadQueue();
   return (
-    <FlashList
+    <List
       data={[...batches].reverse().flatMap(rowsOf)}
       keyExtractor={({ batch, upload }) => (upload ?? batch).id}
       getItemType={({ upload }) => (upload ? 'file' : 'batch')}

@@ -33,7 +33,7 @@ export function statusOf(upload: Upload): string {
     case 'blocked':
       return cause;
     case 'stalled':
-      return joinFacts(t('status.stalled', words), cause);
+      return joinFacts(t(words.percent > 0 ? 'status.stalledAt' : 'status.stalled', words), cause);
     case 'sending':
       return joinFacts(t('status.sending', words), upload.startedAgain && t('status.startedAgain'));
     default:

@@ -1,6 +1,7 @@
 import type { DropListener } from '@glassine/core/uploads/browser/drops';
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
 import type { Claim } from '@glassine/core/uploads/queue';
+import type { SealPart } from '@glassine/core/uploads/sealing';
 import type { SourceFile } from '@glassine/core/uploads/source';
 import type { SourceAccess } from '@glassine/core/uploads/sources';
 import type { Transfer } from '@glassine/core/uploads/transfer';
@@ -19,7 +20,8 @@ export interface Uploader {
   notify(title: string, body: string): Promise<void>;
   /** A phone's: deletes the copies that its pickers made. */
   wipe?(): void;
-  /** These three are a browser's, which has tabs and a desktop to drag from. */
+  /** The rest are a browser's, which has workers, tabs and a desktop to drag from. */
+  sealPart?: SealPart;
   claim?: Claim;
   warnBeforeLeaving?(): Undo;
   watchDrops?(listener: DropListener): Undo;

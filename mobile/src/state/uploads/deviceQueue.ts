@@ -1,23 +1,19 @@
 import type { Account } from '@glassine/core/accounts/account';
 import type { Vault } from '@glassine/core/accounts/vault';
 import { notFound } from '@glassine/core/api/errors';
-import { toBase64, type Bytes } from '@glassine/core/bytes';
 import { systemClock } from '@glassine/core/clock';
 import { isFile } from '@glassine/core/library/item';
 import { libraryAddress, sourceFromItem } from '@glassine/core/uploads/librarySource';
 import { UploadQueue } from '@glassine/core/uploads/queue';
-import { versionOf, type SourceFacts } from '@glassine/core/uploads/source';
+import { keepingThumbnails } from '@glassine/core/uploads/recentThumbnails';
 import type { SourceAccess } from '@glassine/core/uploads/sources';
 import type { Target } from '@glassine/core/uploads/target';
 import type { Transfer } from '@glassine/core/uploads/transfer';
 import { Trouble } from '@glassine/core/uploads/trouble';
 import { libraryTarget } from '@glassine/core/uploads/workspaceTarget';
 import type { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
-import QuickLRU from 'quick-lru';
 import type { Services } from '../../services/types/services';
 import type { Uploads } from './useUploads';
-
-const THUMBNAILS_KEPT = 40;
 
 export type DeviceQueue = Pick<Uploads, 'queue' | 'thumbnailOf'>;
 
@@ -53,27 +49,16 @@ export function createDeviceQueue(
   vault: Vault,
   hub: WorkspaceHub,
 ): DeviceQueue {
-  const thumbnails = new QuickLRU<string, Bytes>({ maxSize: THUMBNAILS_KEPT });
+  const maker = keepingThumbnails(previews);
   const queue = new UploadQueue({
     cipher: account.primitives,
+    sealPart: uploader.sealPart,
     clock: systemClock,
     sources: withLibraryFiles(uploader.sources, hub),
     targetFor: targetsIn(hub, uploader.transfer),
     store: vault,
     claim: uploader.claim,
-    previews: {
-      async make(source, signal) {
-        const made = await previews.make(source, signal);
-        if (made.pictures) thumbnails.set(versionOf(source), made.pictures.thumbnail);
-        return made;
-      },
-    },
+    previews: maker,
   });
-
-  function thumbnailOf(source: SourceFacts): string | undefined {
-    const bytes = thumbnails.get(versionOf(source));
-    return bytes && `data:image/jpeg;base64,${toBase64(bytes)}`;
-  }
-
-  return { queue, thumbnailOf };
+  return { queue, thumbnailOf: maker.thumbnailOf };
 }

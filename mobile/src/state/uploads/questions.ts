@@ -12,6 +12,12 @@ const t = i18n.getFixedT(null, 'uploads');
 
 export type Answer = 'upgrade' | 'rest' | 'all' | 'files' | 'settings';
 
+/** Where picked files are already, which is where their pictures come from. */
+interface Twins {
+  workspaceId: string;
+  fileIds: ReadonlyMap<SourceFacts, string>;
+}
+
 export interface UploadQuestion {
   icon: IconName;
   tone: Tone;
@@ -19,6 +25,7 @@ export interface UploadQuestion {
   message: string;
   /** The files that it is about. */
   files: readonly SourceFacts[];
+  twins?: Twins;
   allowance?: Allowance;
   /** The first is the main one. Closing the sheet answers null. */
   choices: Partial<Record<Answer, string | false>>;
@@ -75,14 +82,15 @@ export function tooDeepQuestion(files: SourceFile[], others: number): UploadQues
   };
 }
 
-export function duplicatesQuestion(files: SourceFile[], folder: string): UploadQuestion {
-  const count = files.length;
+export function duplicatesQuestion(twins: Twins, folder: string): UploadQuestion {
+  const count = twins.fileIds.size;
   return {
     icon: 'copy-outline',
     tone: 'accent',
     title: t('duplicates.title', { count }),
     message: t('duplicates.message', { count, folder }),
-    files,
+    files: [...twins.fileIds.keys()],
+    twins,
     choices: { rest: t('duplicates.skip', { count }), all: t('duplicates.keepBoth') },
   };
 }

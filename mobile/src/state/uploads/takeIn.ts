@@ -1,11 +1,17 @@
 import { ensureFolders } from '@glassine/core/library/createFolder';
 import { compareNames } from '@glassine/core/library/sortItems';
 import { isClutter } from '@glassine/core/uploads/clutter';
-import { findDuplicates, findTooDeep, nameEntries } from '@glassine/core/uploads/intake';
+import {
+  findDuplicates,
+  findQueued,
+  findTooDeep,
+  nameEntries,
+} from '@glassine/core/uploads/intake';
 import { sortByLimits, type Allowance } from '@glassine/core/uploads/limits';
 import type { UploadQueue } from '@glassine/core/uploads/queue';
 import { allUploads } from '@glassine/core/uploads/snapshot';
 import type { SourceFile } from '@glassine/core/uploads/source';
+import { needsSource } from '@glassine/core/uploads/trouble';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { toast } from '../../components/feedback/toast';
 import { i18n } from '../../locales/i18n';
@@ -36,8 +42,27 @@ const labelOf = ({ open, folderId }: Intake): string =>
 
 const dropClutter: Check = async (_intake, files) => {
   const wanted = files.filter((file) => !isClutter(file));
-  if (wanted.length === 0) toast.info(i18n.t('uploads:nothingToUpload'));
   return wanted.sort((one, other) => compareNames(pathOf(one), pathOf(other)));
+};
+
+function alreadyQueued(
+  { open, folderId, queue }: Intake,
+  files: SourceFile[],
+): ReturnType<typeof findQueued> {
+  const queued = queue
+    .snapshot()
+    .batches.flatMap(({ targetId, uploads }) => (targetId === open.workspace.id ? uploads : []));
+  return findQueued(open.library, folderId, files, queued);
+}
+
+/** After a reload, people tend to upload the same folder again rather than press Choose again. */
+const resumeLost: Check = async (intake, files) => {
+  const lost = alreadyQueued(intake, files).filter(({ upload }) => needsSource(upload.cause));
+  for (const { upload, file } of lost) intake.queue.retryWith(upload.id, file);
+  return without(
+    files,
+    lost.map(({ file }) => file),
+  );
 };
 
 const checkDepth: Check = async ({ open, folderId, ask }, files) => {
@@ -49,11 +74,13 @@ const checkDepth: Check = async ({ open, folderId, ask }, files) => {
 
 const checkDuplicates: Check = async (intake, files) => {
   const { open, folderId, services, ask } = intake;
-  const twice = await findDuplicates(open.library, folderId, files, services.previews);
-  if (twice.length === 0) return files;
-  const answer = await ask(duplicatesQuestion(twice, labelOf(intake)));
+  const fileIds = await findDuplicates(open.library, folderId, files, services.previews);
+  for (const { file, upload } of alreadyQueued(intake, files)) fileIds.set(file, upload.fileId);
+  if (fileIds.size === 0) return files;
+  const twins = { workspaceId: open.workspace.id, fileIds };
+  const answer = await ask(duplicatesQuestion(twins, labelOf(intake)));
   if (answer === 'all') return files;
-  return answer ? without(files, twice) : [];
+  return answer ? without(files, [...fileIds.keys()]) : [];
 };
 
 const checkLimits: Check = async (intake, files) => {
@@ -78,9 +105,11 @@ async function enqueue(intake: Intake, files: SourceFile[]): Promise<string> {
 
 /** Queues what passes the checks as one batch and gives its id. Nothing is encrypted before then. */
 export async function takeIn(intake: Intake, picked: SourceFile[]): Promise<string | null> {
+  const fresh = await resumeLost(intake, picked);
   let queued: SourceFile[] = [];
   try {
-    let files = picked;
+    if (picked.every(isClutter)) toast.info(i18n.t('uploads:nothingToUpload'));
+    let files = fresh;
     for (const check of [dropClutter, checkDepth, checkDuplicates, checkLimits]) {
       files = await check(intake, files);
       if (files.length === 0) return null;
@@ -89,6 +118,6 @@ export async function takeIn(intake: Intake, picked: SourceFile[]): Promise<stri
     queued = files;
     return batchId;
   } finally {
-    for (const file of without(picked, queued)) intake.services.uploader.sources.release(file);
+    for (const file of without(fresh, queued)) intake.services.uploader.sources.release(file);
   }
 }

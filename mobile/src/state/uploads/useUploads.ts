@@ -1,7 +1,8 @@
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
 import type { UploadQueue } from '@glassine/core/uploads/queue';
+import type { ThumbnailOf } from '@glassine/core/uploads/recentThumbnails';
 import type { QueueSnapshot } from '@glassine/core/uploads/snapshot';
-import type { SourceFile, SourceFacts } from '@glassine/core/uploads/source';
+import type { SourceFile } from '@glassine/core/uploads/source';
 import { createContext, use } from 'react';
 import { useAppSelector } from '../store';
 
@@ -21,8 +22,7 @@ export interface Uploads {
   upload(destination: Destination, files: SourceFile[] | Promise<SourceFile[]>): Promise<string[]>;
   /** Opens a picker for the files that the queue can no longer reach. */
   findAgain(kind: PickKind): Promise<void>;
-  /** A data URI, for a file whose previews were made lately. */
-  thumbnailOf(source: SourceFacts): string | undefined;
+  thumbnailOf: ThumbnailOf;
 }
 
 export const UploadsContext = createContext<Uploads | null>(null);

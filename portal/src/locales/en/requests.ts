@@ -79,6 +79,6 @@ export const requests = {
   andMore: (count: number) => `and ${formatCount(count)} more`,
   status: { waiting: 'Waiting', done: 'Sent', cancelled: 'Cancelled' },
   sending: (percent: number, size: string) => `${percent}% of ${size}`,
-  stalled: (percent: number) => `Stalled at ${percent}%`,
+  stalled: (percent: number) => (percent > 0 ? `Stalled at ${percent}%` : 'Stalled'),
   causes,
 };

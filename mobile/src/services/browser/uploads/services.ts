@@ -2,6 +2,7 @@ import { blobTransfer } from '@glassine/core/uploads/axiosTransfer';
 import { watchDrops } from '@glassine/core/uploads/browser/drops';
 import { keepScreenOn, warnBeforeLeaving } from '@glassine/core/uploads/browser/leaving';
 import { pickInBrowser } from '@glassine/core/uploads/browser/pickers';
+import { sealInWorkers } from '@glassine/core/uploads/browser/workerSealing';
 import { HANDLES_ONLY } from '@glassine/core/uploads/sources';
 import type { ServiceFactory } from '../../types/general';
 import type { UploadsServices } from '../../types/uploads';
@@ -31,6 +32,7 @@ export const uploadsServices: ServiceFactory<UploadsServices> = () => ({
     sendsWhileAsleep: false,
     keepAwake: () => keepScreenOn(window),
     notify,
+    sealPart: sealInWorkers(() => new Worker('/workers/sealing.js', { type: 'module' })),
     claim,
     warnBeforeLeaving: () => warnBeforeLeaving(window),
     watchDrops: (listener) => watchDrops(window, listener),

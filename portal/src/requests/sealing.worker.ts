@@ -1,0 +1,3 @@
+import { serveSealing } from '@glassine/core/uploads/browser/workerSealing';
+
+serveSealing(self);
