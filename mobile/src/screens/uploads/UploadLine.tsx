@@ -37,7 +37,7 @@ export function UploadLine({ children, ...props }: Props): ReactNode {
         <Text numberOfLines={1} ellipsizeMode="middle">
           {name}
         </Text>
-        <Text variant="detail" color={STATUS_COLORS[status] ?? 'faint'} numberOfLines={2}>
+        <Text variant="detail" color={STATUS_COLORS[status] ?? 'faint'}>
           {statusOf(props.upload)}
         </Text>
       </Stack>
