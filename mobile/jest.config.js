@@ -11,6 +11,7 @@ const compiled = [
   '@shopify',
   'axios',
   'client-zip',
+  'exifreader',
   'immer',
   'p-limit',
   'quick-lru',

@@ -59,8 +59,8 @@ test.each([
   [offline(), /Your purchase is safe/],
   [new ApiError(409, 'purchase_taken', 'It belongs to another account.'), /another account/],
 ])('a purchase that the server has not recorded stays unfinished: %s', async (error, words) => {
-  call.mockRejectedValueOnce(error);
   await openPaywall();
+  call.mockRejectedValueOnce(error);
 
   await press('Subscribe');
 
