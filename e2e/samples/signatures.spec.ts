@@ -164,7 +164,7 @@ for (const [name, read] of [['awkward pages', drawAwkwardPages] as const, ...lis
     const fields = sheets.flatMap((sheet) => sheet.fields);
     const sent = await requestSignatures(studio, { bytes, fields });
     expect((await requestOf(studio, sent)).document.hasSeal).toBe(
-      Buffer.from(bytes).includes('/ByteRange'),
+      run('pdfsig', '-nocert', originalFile).text.includes('Signed Ranges'),
     );
 
     // Fields are placed on what pdf.js shows, so that must be the page that poppler measures.

@@ -17,7 +17,14 @@ function useSettled(width: number): number {
   return settled;
 }
 
-export function PagePicture({ page, width }: { page: PDFPageProxy; width: number }): JSX.Element {
+interface Props {
+  page: PDFPageProxy;
+  width: number;
+  /** Called once the picture, or its failure, is on the screen. */
+  onDrawn?: (drawn: true) => void;
+}
+
+export function PagePicture({ page, width, onDrawn }: Props): JSX.Element {
   const holder = useRef<HTMLDivElement>(null);
   const drawnWidth = useSettled(width);
 
@@ -30,15 +37,19 @@ export function PagePicture({ page, width }: { page: PDFPageProxy; width: number
     canvas.width = Math.round(viewport.width);
     canvas.height = Math.round(viewport.height);
     const task = page.render({ canvas, viewport });
+    function show(content: Node | string): void {
+      holder.current?.replaceChildren(content);
+      requestAnimationFrame(() => setTimeout(() => onDrawn?.(true)));
+    }
     task.promise.then(
-      () => holder.current?.replaceChildren(canvas),
+      () => show(canvas),
       (error: Error) => {
         if (error.name === 'RenderingCancelledException') return;
-        holder.current?.replaceChildren(text.unreadablePage);
+        show(text.unreadablePage);
       },
     );
     return () => task.cancel();
-  }, [page, drawnWidth]);
+  }, [page, drawnWidth, onDrawn]);
 
   useEffect(() => () => void page.cleanup(), [page]);
 

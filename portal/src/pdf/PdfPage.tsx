@@ -9,13 +9,16 @@ interface Props {
   page: PDFPageProxy;
   width: number;
   scroller: RefObject<HTMLElement>;
+  onDrawn?: () => void;
   children?: ComponentChildren;
 }
 
 /** A sheet that is drawn only while it is near the screen. What lies on it is always there. */
-export function PdfPage({ page, width, scroller, children }: Props): JSX.Element {
+export function PdfPage({ page, width, scroller, onDrawn, children }: Props): JSX.Element {
   const sheet = useRef<HTMLDivElement>(null);
   const [isNear, setNear] = useState(page.pageNumber === 1);
+  const [wasDrawn, setDrawn] = useState(false);
+  useEffect(() => (wasDrawn ? onDrawn?.() : undefined), [wasDrawn, onDrawn]);
 
   useEffect(() => {
     const observer = new IntersectionObserver(
@@ -42,8 +45,8 @@ export function PdfPage({ page, width, scroller, children }: Props): JSX.Element
       role="group"
       aria-label={text.page(page.pageNumber)}
     >
-      {isNear && <PagePicture page={page} width={width} />}
-      {isNear && <PageText page={page} />}
+      {isNear && <PagePicture page={page} width={width} onDrawn={setDrawn} />}
+      {isNear && wasDrawn && <PageText page={page} />}
       {children}
     </div>
   );

@@ -62,7 +62,7 @@ function middleOf(scroller: HTMLElement, pages: PDFPageProxy[]): Spot | undefine
 /** The one view of a PDF's pages, for the portal and, in a frame, the app. It fills its parent. */
 export function PdfPages({ bytes, label, overlay, onMeasured, onLook }: Props): JSX.Element {
   const scroller = useRef<HTMLDivElement>(null);
-  const { pages, pageCount, problem } = usePdf(bytes);
+  const { pages, pageCount, problem, loadRest } = usePdf(bytes);
   const { zoom, zoomBy, gestures } = useZoom(scroller);
   const width = Math.round(clamp(useSize(scroller).width - 2 * GUTTER, 0, WIDEST_PAGE) * zoom);
   const [current, setCurrent] = useState(0);
@@ -100,7 +100,7 @@ export function PdfPages({ bytes, label, overlay, onMeasured, onLook }: Props): 
           )}
           {width > 0 &&
             pages.map((page, index) => (
-              <PdfPage key={index} page={page} width={width} scroller={scroller}>
+              <PdfPage key={index} page={page} width={width} scroller={scroller} onDrawn={loadRest}>
                 {overlay?.(index, sizeOf(page))}
               </PdfPage>
             ))}

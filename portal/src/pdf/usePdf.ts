@@ -5,10 +5,10 @@ import { pdf as text } from '../locales/en/pdf';
 import { openPdf } from './openPdf';
 
 interface Pdf {
-  /** The first page comes alone, so that it can be drawn before the others are known. */
   pages: PDFPageProxy[];
   pageCount: number;
   problem?: string;
+  loadRest?: () => void;
 }
 
 const OPENING: Pdf = { pages: [], pageCount: 0 };
@@ -18,23 +18,37 @@ const describe = (error: unknown): string =>
     ? text.needsPassword
     : text.unreadable;
 
+/** Gives the first page alone, so that nothing holds it up, and the others when asked. */
 export function usePdf(bytes: Bytes | undefined): Pdf {
   const [pdf, setPdf] = useState(OPENING);
 
   useLayoutEffect(() => {
     if (!bytes) return;
     const task = openPdf(bytes);
-    const show = (next: Pdf): void => {
+
+    async function read(most: number): Promise<Pdf> {
+      const document = await task.promise;
+      const pageCount = document.numPages;
+      const length = Math.min(most, pageCount);
+      const pages = await Promise.all(
+        Array.from({ length }, (_, index) => document.getPage(index + 1)),
+      );
+      return {
+        pages,
+        pageCount,
+        loadRest: length < pageCount ? () => void load(pageCount) : undefined,
+      };
+    }
+
+    async function load(most: number): Promise<void> {
+      const next = await read(most).catch((error: unknown) => ({
+        ...OPENING,
+        problem: describe(error),
+      }));
       if (!task.destroyed) setPdf(next);
-    };
-    task.promise
-      .then(async (document) => {
-        const pageCount = document.numPages;
-        show({ pages: [await document.getPage(1)], pageCount });
-        const pages = Array.from({ length: pageCount }, (_, index) => document.getPage(index + 1));
-        show({ pages: await Promise.all(pages), pageCount });
-      })
-      .catch((error: unknown) => show({ ...OPENING, problem: describe(error) }));
+    }
+
+    void load(1);
     return () => {
       setPdf(OPENING);
       void task.destroy();

@@ -1,4 +1,5 @@
 import type { JSX } from 'preact';
+import { useEffect } from 'preact/hooks';
 import { EmailGate } from '../link/EmailGate';
 import type { Visit } from '../link/visit';
 import { link as text } from '../locales/en/link';
@@ -6,6 +7,9 @@ import { fetchAhead } from './headStart';
 
 /** Once the code is accepted, the document is asked for beside the link's keys, not after them. */
 export function SignerGate({ visit }: { visit: Visit }): JSX.Element {
+  // If this fails to load, so does the signing page, which says so.
+  useEffect(() => void import('./warmUp').then(({ warmUp }) => warmUp()).catch(() => null), []);
+
   function reopen(): Promise<void> {
     const opening = visit.reopen();
     fetchAhead(visit.api);

@@ -12,7 +12,7 @@ import { stageAt, timelineOf } from '@glassine/core/signatures/timeline';
 import { hashTerms } from '@glassine/core/signing/hashes';
 import { openReceipt } from '@glassine/core/signing/receipt';
 import { buildSignedCopy, decline, sign } from '@glassine/core/signing/signerVisit';
-import { newBrowserToken } from '@glassine/core/visitors/openLink';
+import { newBrowserToken } from '@glassine/core/visitors/bearer';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { newEmail } from '../../../dev/testing/accounts';

@@ -22,6 +22,7 @@ jest.mock('@glassine/core/signatures/documents');
 jest.mock('@glassine/core/signatures/requests');
 jest.mock('@glassine/core/signatures/sendRequest');
 jest.mock('@glassine/core/signatures/templates');
+jest.mock('../../state/uploads/useUploads', () => ({ useUploads: () => ({}) }));
 
 const gives = (work: unknown, value: unknown) =>
   (work as jest.Mock).mockReset().mockResolvedValue(value);
