@@ -63,7 +63,8 @@ export const mailSummary = defineJob<{ userId: string }>({
         to: (await loadUser(tx, userId)).email,
         subject: 'News from your clients',
         heading: 'News from your clients',
-        paragraphs: toLines(deeds),
+        paragraphs: [],
+        rows: toLines(deeds),
         button: { label: 'See the activity', url: `${ctx.settings.publicUrl}/activity` },
         footnote:
           'You get this because none of your devices takes notifications. You can turn it off in Settings, under Notifications.',

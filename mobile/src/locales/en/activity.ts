@@ -72,6 +72,7 @@ export const activity = {
     csv: 'Export CSV',
     newGallery: 'Make a new gallery',
     newTitle: '{{title}}, chosen by {{name}}',
+    copyToWorkspace: 'Copy to workspace',
     reopen: 'Reopen selection',
     reopenTitle: 'Reopen this selection?',
     reopenMessage: '{{name}} will be able to change it and send it again.',

@@ -17,6 +17,7 @@ import { useSave } from '../../state/downloads/useSave';
 import { useSaveDownload } from '../../state/downloads/useSaveDownload';
 import { useNewGallery } from '../../state/galleries/useNewGallery';
 import { useLibrary } from '../../state/library/useLibrary';
+import { useCanCopyToWorkspace, useCopyToWorkspace } from '../../state/team/useCopyToWorkspace';
 import { useMayAnswer } from './useMayAnswer';
 
 export interface ShownPicks {
@@ -73,11 +74,14 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
   const reopen = useReopen(shown);
   const save = useSave();
   const newGallery = useNewGallery();
+  const copyToWorkspace = useCopyToWorkspace();
+  const canCopy = useCanCopyToWorkspace();
   const mayAnswer = useMayAnswer(gallery.workspaceId);
   const files = pickedFiles(useLibrary(gallery.workspaceId), fileIds).filter(
     ({ deletedAt }) => !deletedAt,
   );
   const [latest] = picks.selections;
+  const title = t('picks.newTitle', { title: gallery.title, name }).slice(0, MAX_TITLE_LENGTH);
 
   const items: MenuItem[] = [
     {
@@ -88,11 +92,17 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
     ...(files.length > 0 ? save(files) : []),
   ];
   if (mayAnswer && files.length > 0) {
-    const title = t('picks.newTitle', { title: gallery.title, name }).slice(0, MAX_TITLE_LENGTH);
     items.push({
       label: t('picks.newGallery'),
       icon: 'images-outline',
       onSelect: () => newGallery(files, title),
+    });
+  }
+  if (canCopy && files.length > 0) {
+    items.push({
+      label: t('picks.copyToWorkspace'),
+      icon: 'copy-outline',
+      onSelect: () => copyToWorkspace(files, title),
     });
   }
   if (mayAnswer && latest && isLocked(latest)) {
