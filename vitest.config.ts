@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: [
       '{core,server,portal}/src/**/*.test.{ts,tsx}',
-      'dev/{run,seed,standIns,testing,releases}/**/*.test.ts',
+      'dev/{docs,releases,run,seed,standIns,testing}/**/*.test.ts',
     ],
     testTimeout: 60_000,
     hookTimeout: 60_000,

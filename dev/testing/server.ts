@@ -6,7 +6,7 @@ import { migrateDatabase } from '@glassine/server/db/migrate';
 import { createLogger } from '@glassine/server/http/logging';
 import { servePages, type BuiltPages } from '@glassine/server/site/servePages';
 import type pg from 'pg';
-import { createThrowawayDatabase } from '../run/databases';
+import { createThrowawayDatabase, query } from '../run/databases';
 import { createMailbox } from '../standIns/memoryMail';
 import { createMemoryObjects, type MemoryObjects } from '../standIns/memoryObjects';
 import { createMemoryPush, type MemoryPush } from '../standIns/memoryPush';
@@ -29,6 +29,8 @@ export interface TestServer extends Service, Server {
 export interface TestServerOptions {
   adapters?: Partial<Adapters>;
   pages?: BuiltPages;
+  /** SQL that fills the database before it is migrated. */
+  dump?: string;
 }
 
 async function jobsDone(pool: pg.Pool): Promise<void> {
@@ -40,6 +42,7 @@ async function jobsDone(pool: pg.Pool): Promise<void> {
 /** The real routes on a loopback port and a throwaway database, with all else in memory. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const database = await createThrowawayDatabase();
+  if (options.dump) await query(database.url, options.dump);
   const pool = openPool(database.url, 10);
   await migrateDatabase(pool);
 

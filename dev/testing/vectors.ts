@@ -8,15 +8,9 @@ import {
 } from '@glassine/core/crypto/accountKeys';
 import { decryptWhole } from '@glassine/core/crypto/content';
 import { itemKey, itemRecord } from '@glassine/core/crypto/itemKeys';
+import { deriveLinkKeys, encodeLinkSecret } from '@glassine/core/crypto/linkKeys';
 import type { Primitives } from '@glassine/core/crypto/primitives';
-import {
-  deriveLinkKeys,
-  encodeLinkSecret,
-  grant,
-  linkedShareKey,
-  shareKey,
-  storedLinkSecret,
-} from '@glassine/core/crypto/shareKeys';
+import { grant, linkedShareKey, shareKey, storedLinkSecret } from '@glassine/core/crypto/shareKeys';
 import { openWorkspaceKey, workspaceName } from '@glassine/core/crypto/workspaceKeys';
 import vectors from './vectors.json' with { type: 'json' };
 

@@ -2,7 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { cpSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { publishShoot } from '../../dev/testing/activityShoot';
-import { readText, visit } from '../../dev/testing/sharing';
+import { visit } from '../../dev/testing/sharing';
+import { readText } from '../../dev/testing/sharingStudio';
 import { checkStorage, test } from './fixtures';
 
 test('a backup restores into an empty database and store, and an old link opens', async ({

@@ -14,7 +14,10 @@ export const emailedCode = z
 
 export const displayName = plainLine(80);
 
-export const publicKeyBytes = z.base64().regex(/^[^=]{43}=$/, 'A public key has 32 bytes.');
+export const publicKeyBytes = z
+  .base64()
+  .length(44)
+  .regex(/^[^=]{43}=$/, 'A public key has 32 bytes.');
 
 export const DEVICE_KINDS = ['phone', 'browser'] as const;
 

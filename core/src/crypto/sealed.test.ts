@@ -5,7 +5,7 @@ import { expectedFromVectors, openVectors } from '../../../dev/testing/vectors';
 import { DecryptionError } from './DecryptionError';
 import { newKey } from './random';
 import { sealedBytes } from './sealed';
-import { decodeLinkSecret, encodeLinkSecret } from './shareKeys';
+import { decodeLinkSecret, encodeLinkSecret } from './linkKeys';
 import { boxWorkspaceKey, openWorkspaceKey } from './workspaceKeys';
 
 fc.configureGlobal({ seed: 1 });

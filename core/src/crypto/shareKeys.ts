@@ -1,8 +1,6 @@
 import * as z from 'zod';
 import { wrappedKey, wrappedKeyWith } from './sealed';
 
-export * from './linkKeys';
-
 export const TARGET_TYPES = ['file', 'folder', 'list', 'gallery', 'request', 'signature'] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 

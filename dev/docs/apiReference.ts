@@ -1,0 +1,48 @@
+import type { Endpoint } from '@glassine/core/api/endpoint';
+import { areas } from '@glassine/server/areas';
+import * as z from 'zod';
+
+const INTRODUCTION = `# The API
+
+\`npm run docs:api\` writes this page from the contracts in \`core/src/api\`. A running server gives the
+same contracts, with every field's type and limit, as OpenAPI 3.1 at \`/openapi.json\`.
+
+- Bodies are JSON of up to 256 kB, unless a route says otherwise. Parts and pictures are
+  \`application/octet-stream\`.
+- Bytes in JSON are base64, and times are milliseconds since 1970.
+- Devices make the ids, which are UUIDs. A field that ends in \`Enc\` or \`Wrapped\` is
+  [ciphertext](encryption.md).
+- A refusal is \`{code, message}\`, and its message is fit to show. A 429 adds \`retryAfterSeconds\`.
+  What belongs to someone else is a 404.
+
+| Access | \`Authorization: Bearer\` |
+| - | - |
+| public | None |
+| session | A session token from sign-in |
+| unlocked | The token of a session that has proved the account's key |
+| link | \`<link id>.<access token>.<browser token>\`, checked against the link's gates |`;
+
+function fieldsOf(schema: z.ZodType | undefined, io: 'input' | 'output'): string[] {
+  if (!schema) return [];
+  const { properties = {}, required = [] } = z.toJSONSchema(schema, { io, unrepresentable: 'any' });
+  return Object.keys(properties).map((name) => `\`${name}${required.includes(name) ? '' : '?'}\``);
+}
+
+function describeRoute(endpoint: Endpoint): string {
+  const { method, path, access, summary, maxBodyBytes } = endpoint;
+  const limit = maxBodyBytes ? ` (up to ${(maxBodyBytes / 1e6).toFixed(1)} MB)` : '';
+  const sections = Object.entries({
+    Query: fieldsOf(endpoint.query, 'input'),
+    [`Body${limit}`]: fieldsOf(endpoint.body, 'input'),
+    Answer: fieldsOf(endpoint.response, 'output'),
+  }).flatMap(([name, fields]) => (fields.length > 0 ? `  - ${name}: ${fields.join(', ')}` : []));
+  return [`- **\`${method} ${path}\`** (${access}). ${summary}.`, ...sections].join('\n');
+}
+
+export function writeApiReference(): string {
+  const sections = Object.entries(areas).map(([name, { routes }]) => {
+    const heading = name.charAt(0).toUpperCase() + name.slice(1);
+    return `## ${heading}\n\n${routes.map(({ endpoint }) => describeRoute(endpoint)).join('\n')}`;
+  });
+  return [INTRODUCTION, ...sections].join('\n\n');
+}
