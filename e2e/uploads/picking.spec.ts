@@ -7,8 +7,8 @@ import { readBack } from '../../dev/testing/uploads';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
 import { button, folderCard } from '../support/library';
-import { chooseWith, expectUploaded, pickFiles, uploadTray } from '../support/uploads';
-import { dragOnto, fileRows, onDisk, openLibrary, sparseFile } from './support';
+import { expectUploaded, pickFiles, uploadTray } from '../support/uploads';
+import { chooseAgain, dragOnto, fileRows, onDisk, openLibrary, sparseFile } from './support';
 
 test('acceptance 10: on Free, a 3 GB file is blocked with an upgrade prompt', async ({
   page,
@@ -61,8 +61,7 @@ test('files that change or go while they wait say which, and the changed one can
   await expect(tray.getByRole('group', { name: 'Edited.txt' })).toContainText('changed after');
   await expect(tray.getByRole('group', { name: 'Gone.txt' })).toContainText('moved or deleted');
 
-  await button(page, 'Choose again').click();
-  await chooseWith(page.getByRole('menuitem', { name: 'Choose files' }), edited);
+  await chooseAgain(page, edited);
   await expect(tray.getByText('1 of 2 uploaded')).toBeVisible();
   const [file] = (await studio.sync()).children(null);
   expect(String(await readBack(studio, file!))).toBe('final version');

@@ -4,8 +4,10 @@ import { readBack } from '../../dev/testing/uploads';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/library';
 import { expectAccessible } from '../support/portal';
-import { chooseWith, expectUploaded, pickFiles, uploadTray } from '../support/uploads';
+import { signInByEmail } from '../support/signIn';
+import { expectUploaded, pickFiles, uploadTray } from '../support/uploads';
 import {
+  chooseAgain,
   fileRows,
   onDisk,
   openLibrary,
@@ -76,8 +78,7 @@ test('a second tab leaves the queue alone, and takes it over when the first is c
 
   letThrough();
   await expect(uploadTray(second).getByText('1 file to find again')).toBeVisible();
-  await button(second, 'Choose again').click();
-  await chooseWith(second.getByRole('menuitem', { name: 'Choose files' }), film.file);
+  await chooseAgain(second, film.file);
   await expectUploaded(second, 1);
   await expectEachPartSentOnce();
 });
@@ -95,6 +96,20 @@ test('a file picked twice is skipped, and picking it after a reload resumes it',
   await expect(uploadTray(page).getByText('1 file to find again')).toBeVisible();
   letThrough();
   await pickFiles(page, film.file);
+  await expectUploaded(page, 1);
+  await expectEachPartSentOnce();
+});
+
+test('a session that expires mid-upload costs nothing but signing in again', async ({
+  page,
+  server,
+}) => {
+  const { film, letThrough, expectEachPartSentOnce } = await stuckMidway(page, server);
+  await server.pool.query(`update sessions set expires_at = 'epoch'`);
+  letThrough();
+  const { rows } = await server.pool.query('select email from users');
+  await signInByEmail(page, server, rows[0].email);
+  await chooseAgain(page, film.file);
   await expectUploaded(page, 1);
   await expectEachPartSentOnce();
 });

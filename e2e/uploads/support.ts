@@ -8,6 +8,8 @@ import type { TestServer } from '../../dev/testing/server';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { openApp } from '../support/accounts';
 import { test } from '../support/fixtures';
+import { button } from '../support/library';
+import { chooseWith } from '../support/uploads';
 
 export async function onDisk(name: string, bytes: Uint8Array | string) {
   const file = test.info().outputPath('files', name);
@@ -32,6 +34,11 @@ export async function openLibrary(page: Page, server: TestServer) {
   const studio = await newStudio(server);
   await openApp(page, studio.account, '/library');
   return studio;
+}
+
+export async function chooseAgain(page: Page, file: string) {
+  await button(page, 'Choose again').click();
+  await chooseWith(page.getByRole('menuitem', { name: 'Choose files' }), file);
 }
 
 /**

@@ -601,6 +601,7 @@ CREATE UNIQUE INDEX "file_objects_file_id_rendition_part_index" ON "file_objects
 CREATE INDEX "file_objects_created_at_index" ON "file_objects" USING btree ("created_at") WHERE not "file_objects"."committed";--> statement-breakpoint
 CREATE INDEX "files_workspace_id_change_number_id_index" ON "files" USING btree ("workspace_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "files_folder_id_workspace_id_index" ON "files" USING btree ("folder_id","workspace_id");--> statement-breakpoint
+CREATE INDEX "files_created_at_index" ON "files" USING btree ("created_at") WHERE "files"."purpose" in ('signature', 'signed');--> statement-breakpoint
 CREATE INDEX "files_lapses_at_index" ON "files" USING btree ("lapses_at") WHERE "files"."lapses_at" is not null;--> statement-breakpoint
 CREATE INDEX "files_deleted_at_index" ON "files" USING btree ("deleted_at") WHERE "files"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "files_deleted_with_id_index" ON "files" USING btree ("deleted_with_id") WHERE "files"."deleted_with_id" is not null;--> statement-breakpoint

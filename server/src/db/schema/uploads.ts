@@ -58,6 +58,9 @@ export const files = pgTable(
     index().on(table.workspaceId, table.changeNumber, table.id),
     index().on(table.folderId, table.workspaceId),
     index()
+      .on(table.createdAt)
+      .where(sql`${table.purpose} in ('signature', 'signed')`),
+    index()
       .on(table.lapsesAt)
       .where(sql`${table.lapsesAt} is not null`),
     index()
