@@ -16,11 +16,12 @@ export function Frame({
   children: ReactNode;
 }): ReactNode {
   const isWide = useIsWide();
+  const isOnTabs = state.routes[state.index]?.name === 'Tabs';
   return (
     <View style={styles.frame}>
-      {isWide && <Sidebar current={currentPlace(state)} />}
+      {isWide && <Sidebar current={currentPlace(state)} isOnTabs={isOnTabs} />}
       <SidebarWidthContext value={isWide ? size.sidebar : 0}>
-        <Dock aboveTabBar={!isWide && state.routes[state.index]?.name === 'Tabs'}>{children}</Dock>
+        <Dock aboveTabBar={!isWide && isOnTabs}>{children}</Dock>
       </SidebarWidthContext>
     </View>
   );

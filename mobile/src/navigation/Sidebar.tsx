@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -13,19 +12,18 @@ import { withUnread } from '../locales/format';
 import { StorageMeter } from '../screens/plan/StorageMeter';
 import { SidebarWorkspace } from '../screens/workspaces/SidebarWorkspace';
 import { makeStyles, radius, size, space } from '../theme';
-import type { Place } from './places';
-import { useAppNavigation, useOpenTab } from './useAppNavigation';
+import { moveTo, type Place } from './places';
+import { useAppNavigation } from './useAppNavigation';
 import { useUnreadByPlace } from './useUnreadByPlace';
 
-export function Sidebar({ current }: { current: Place }): ReactNode {
+export function Sidebar({ current, isOnTabs }: { current: Place; isOnTabs: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
-  const openTab = useOpenTab();
   const unread = useUnreadByPlace();
 
-  function entry(place: Place, icon: IconName, open: () => void): ReactNode {
+  function entry(place: Place, icon: IconName): ReactNode {
     const badge = unread[place] ?? 0;
     const chosen = place === current;
     const color = chosen ? 'accent' : 'text';
@@ -36,7 +34,7 @@ export function Sidebar({ current }: { current: Place }): ReactNode {
         aria-label={withUnread(label, badge)}
         aria-selected={chosen}
         feedback={chosen ? 'dim' : 'tint'}
-        onPress={open}
+        onPress={() => navigation.dispatch(moveTo(place, current, isOnTabs))}
         style={[styles.entry, chosen && styles.chosen]}
       >
         <Icon name={icon} size={20} color={color} />
@@ -68,34 +66,20 @@ export function Sidebar({ current }: { current: Place }): ReactNode {
           style={styles.entries}
         >
           <View>
-            {entry('home', 'home-outline', () => openTab('Home'))}
-            {entry('library', 'folder-outline', () =>
-              openTab('Library', { screen: 'Folder', params: {}, pop: true }),
-            )}
-            {entry('search', 'search-outline', () => openTab('Search'))}
+            {entry('home', 'home-outline')}
+            {entry('library', 'folder-outline')}
+            {entry('search', 'search-outline')}
           </View>
           <View>
-            {entry(
-              'galleries',
-              'images-outline',
-              () => openTab('Clients', { segment: 'galleries' }),
-            )}
-            {entry('links', 'link-outline', () => openTab('Clients', { segment: 'links' }))}
-            {entry('requests', 'download-outline', () =>
-              openTab('Clients', { segment: 'requests' }),
-            )}
-            {entry('signatures', 'create-outline', () =>
-              openTab('Clients', { segment: 'signatures' }),
-            )}
+            {entry('galleries', 'images-outline')}
+            {entry('links', 'link-outline')}
+            {entry('requests', 'download-outline')}
+            {entry('signatures', 'create-outline')}
           </View>
           <View>
-            {entry('team', 'people-outline', () =>
-              navigation.dispatch(CommonActions.navigate('Team', undefined, { pop: true })),
-            )}
-            {entry('trash', 'trash-outline', () =>
-              navigation.dispatch(CommonActions.navigate('Trash', undefined, { pop: true })),
-            )}
-            {entry('settings', 'settings-outline', () => openTab('Settings'))}
+            {entry('team', 'people-outline')}
+            {entry('trash', 'trash-outline')}
+            {entry('settings', 'settings-outline')}
           </View>
         </Stack>
       </ScrollView>

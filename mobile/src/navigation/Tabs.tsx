@@ -7,6 +7,7 @@ import { folderRoute } from '../screens/library/routes';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useIsWide } from '../theme';
+import { restingLayout } from './resting';
 import { TabBar } from './TabBar';
 import type { LibraryStackParams, TabParams } from './types';
 
@@ -16,7 +17,7 @@ const Folders = createNativeStackNavigator<LibraryStackParams>();
 function LibraryStack(): ReactNode {
   return (
     <Folders.Navigator screenOptions={{ headerShown: false }}>
-      <Folders.Screen name="Folder" component={folderRoute.screen} />
+      <Folders.Screen name="Folder" component={folderRoute.screen} layout={restingLayout} />
     </Folders.Navigator>
   );
 }
@@ -29,11 +30,11 @@ export function Tabs(): ReactNode {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => !isWide && <TabBar {...props} />}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Home" component={HomeScreen} layout={restingLayout} />
       <Tab.Screen name="Library" component={LibraryStack} />
-      <Tab.Screen name="Clients" component={ClientsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
-      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Clients" component={ClientsScreen} layout={restingLayout} />
+      <Tab.Screen name="Settings" component={SettingsScreen} layout={restingLayout} />
+      <Tab.Screen name="Search" component={SearchScreen} layout={restingLayout} />
     </Tab.Navigator>
   );
 }

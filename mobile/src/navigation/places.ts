@@ -1,5 +1,5 @@
-import type { NavigationState, PartialState } from '@react-navigation/native';
-import type { ClientsSegment } from './types';
+import { CommonActions, StackActions, type NavigationAction, type NavigationState, type PartialState } from '@react-navigation/native';
+import type { ClientsSegment, RootParams } from './types';
 
 export const clientsSegments: readonly ClientsSegment[] = [
   'galleries',
@@ -20,11 +20,11 @@ const placesByScreen: [RegExp, Place][] = [
   [/^(Home|Activity)/, 'home'],
   [/^Library/, 'library'],
   [/^Search/, 'search'],
-  [/Galler|Selection/, 'galleries'],
+  [/^(Gallery|Picks)/, 'galleries'],
   [/Link/, 'links'],
   [/Sign/, 'signatures'],
   [/Request/, 'requests'],
-  [/Team|Member/, 'team'],
+  [/Team/, 'team'],
   [/Trash/, 'trash'],
 ];
 
@@ -38,4 +38,29 @@ export function currentPlace(state: State | undefined): Place {
   if (route.name === 'Clients')
     return toSegment(route.params && 'segment' in route.params && route.params.segment);
   return placesByScreen.find(([screens]) => screens.test(route.name))?.[1] ?? 'settings';
+}
+
+function tabOf(place: Exclude<Place, 'team' | 'trash'>): RootParams['Tabs'] {
+  switch (place) {
+    case 'home':
+      return { screen: 'Home' };
+    case 'library':
+      return { screen: 'Library', params: { screen: 'Folder', params: {}, pop: true } };
+    case 'search':
+      return { screen: 'Search' };
+    case 'settings':
+      return { screen: 'Settings' };
+    default:
+      return { screen: 'Clients', params: { segment: place } };
+  }
+}
+
+/** The browser's history grows only with a push or a change of tab, so each move is one of those. */
+export function moveTo(place: Place, current: Place, isOnTabs: boolean): NavigationAction {
+  if (place === 'team') return CommonActions.navigate('Team');
+  if (place === 'trash') return CommonActions.navigate('Trash');
+  const sharesTab = place !== current && [place, current].every((one) => one === toSegment(one));
+  return isOnTabs && !sharesTab
+    ? CommonActions.navigate('Tabs', tabOf(place))
+    : StackActions.push('Tabs', tabOf(place));
 }
