@@ -55,7 +55,10 @@ module.exports = {
   plugins: [
     '@react-native-community/datetimepicker',
     'expo-asset',
-    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     'expo-document-picker',
     'expo-file-system',
     'expo-font',

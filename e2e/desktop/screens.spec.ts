@@ -73,6 +73,8 @@ test('Back retraces each step, after a reload too, and the history holds no name
   for (const [control, title] of steps) {
     await control.click();
     await expect(heading(page, title).first()).toBeVisible();
+    if (await place(title).count())
+      await expect(place(title)).toHaveAttribute('aria-selected', 'true');
     titles.unshift(title);
   }
   for (const title of titles.slice(1)) {

@@ -24,7 +24,9 @@ const transport: Transport = {
 };
 
 const screensOf = ({ screens }: any): string[] =>
-  Object.entries<any>(screens).flatMap(([name, entry]) => (entry.screens ? screensOf(entry) : name));
+  Object.entries<any>(screens).flatMap(([name, entry]) =>
+    entry.screens ? screensOf(entry) : name,
+  );
 
 let server: ChildProcess;
 let tour: any;

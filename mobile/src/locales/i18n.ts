@@ -19,3 +19,7 @@ void i18n.use(initReactI18next).init({
   // React escapes what it renders.
   interpolation: { escapeValue: false },
 });
+
+// i18next's own formatter builds, and keeps, a new NumberFormat for every different count.
+const numbers = new Intl.NumberFormat('en');
+i18n.services.formatter?.add('number', (value: number) => numbers.format(value));

@@ -11,7 +11,11 @@ export function AppNavigator(): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      layout={({ state, children }) => (<RootStateContext value={state}><Frame state={state}>{children}</Frame></RootStateContext>)}
+      layout={({ state, children }) => (
+        <RootStateContext value={state}>
+          <Frame state={state}>{children}</Frame>
+        </RootStateContext>
+      )}
       screenLayout={({ route, children }) => (
         <RestWhenCovered routeKey={route.key}>
           {route.name === 'Tabs' ? children : restingLayout({ children })}

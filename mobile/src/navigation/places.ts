@@ -1,43 +1,54 @@
-import { CommonActions, StackActions, type NavigationAction, type NavigationState, type PartialState } from '@react-navigation/native';
+import type { AppPath } from '@glassine/core/rules/appAddresses';
+import {
+  CommonActions,
+  StackActions,
+  type NavigationAction,
+  type NavigationState,
+  type PartialState,
+} from '@react-navigation/native';
+import { pages, type PageParams } from './pages';
+import { toSegment } from './segments';
 import type { ClientsSegment, RootParams } from './types';
-
-export const clientsSegments: readonly ClientsSegment[] = [
-  'galleries',
-  'links',
-  'requests',
-  'signatures',
-];
-
-/** Reads a segment from an address, which may hold anything. */
-export function toSegment(param: unknown): ClientsSegment {
-  return clientsSegments.find((segment) => segment === param) ?? 'galleries';
-}
 
 /** An entry of the sidebar. */
 export type Place = 'home' | 'library' | 'search' | ClientsSegment | 'team' | 'trash' | 'settings';
 
-const placesByScreen: [RegExp, Place][] = [
-  [/^(Home|Activity)/, 'home'],
-  [/^Library/, 'library'],
-  [/^Search/, 'search'],
-  [/^(Gallery|Picks)/, 'galleries'],
-  [/Link/, 'links'],
-  [/Sign/, 'signatures'],
-  [/Request/, 'requests'],
-  [/Team/, 'team'],
-  [/Trash/, 'trash'],
+/** By how a page's address begins. What is left is under Settings. */
+const placesOfPages: [AppPath, Place][] = [
+  ['activity', 'home'],
+  ['gallery', 'galleries'],
+  ['link', 'links'],
+  ['request', 'requests'],
+  ['signature', 'signatures'],
+  ['new-signature', 'signatures'],
+  ['join', 'team'],
+  ['settings/team', 'team'],
+  ['settings/studio', 'team'],
+  ['settings/deleted', 'trash'],
 ];
 
-type State = NavigationState | PartialState<NavigationState>;
+interface Shown {
+  name: string;
+  params?: { screen?: string; params?: Shown['params']; segment?: unknown };
+  state?: { index?: number; routes: readonly Shown[] };
+}
+
+function placeOfTabs({ state, params }: Shown): Place {
+  // Tabs that were only just pushed have no state yet.
+  const tab = state?.routes.at(state.index ?? -1) ?? {
+    name: params?.screen,
+    params: params?.params,
+  };
+  if (tab.name === 'Clients') return toSegment(tab.params?.segment);
+  return (tab.name?.toLowerCase() ?? 'home') as Place;
+}
 
 /** The sidebar entry that the screen in front belongs to. */
-export function currentPlace(state: State | undefined): Place {
-  const route = state?.routes.at(state.index ?? -1);
-  if (!route) return 'home';
-  if (route.name === 'Tabs') return currentPlace(route.state);
-  if (route.name === 'Clients')
-    return toSegment(route.params && 'segment' in route.params && route.params.segment);
-  return placesByScreen.find(([screens]) => screens.test(route.name))?.[1] ?? 'settings';
+export function currentPlace({ routes, index }: NavigationState): Place {
+  const route = routes[index] as Shown;
+  if (route.name === 'Tabs') return placeOfTabs(route);
+  const { path } = pages[route.name as keyof PageParams];
+  return placesOfPages.find(([start]) => path.startsWith(start))?.[1] ?? 'settings';
 }
 
 function tabOf(place: Exclude<Place, 'team' | 'trash'>): RootParams['Tabs'] {

@@ -1,5 +1,11 @@
 import { usePreventRemoveContext, type NavigationState } from '@react-navigation/native';
-import { createContext, use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 // The sidebar pushes new tabs over a page, so that the browser's Back returns to it. What lies
 // beneath them keeps its place in the history, but draws nothing until it is back in view.

@@ -9,6 +9,8 @@ import { persisted } from './persisted';
 import { playerReducers } from './player/reducers';
 import { uploadsReducers } from './uploads/reducers';
 
+const PERSIST_ACTIONS = [FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE];
+
 const reducer = combineReducers({
   appearance: persisted(appearanceSlice),
   firstSteps: persisted(firstStepsSlice),
@@ -25,7 +27,12 @@ export function createStore(): EnhancedStore<RootState> {
     reducer,
     middleware: (defaults) =>
       defaults({
-        serializableCheck: { ignoredActions: [FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE] },
+        // In development, these checks would walk every queued file several times a second.
+        immutableCheck: { ignoredPaths: ['uploadQueue'] },
+        serializableCheck: {
+          ignoredPaths: ['uploadQueue'],
+          ignoredActions: [...PERSIST_ACTIONS, 'uploadQueue/queueChanged'],
+        },
       }),
   });
 }

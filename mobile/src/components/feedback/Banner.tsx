@@ -29,20 +29,21 @@ export function Banner({
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.ground, { backgroundColor: colors.card }]}
     >
-    <Stack style={[styles.banner, { backgroundColor: wash(colors[tone]) }]}>
-      <Icon name={icon} size={20} color={tone} />
-      <Stack row wrap grow>
-        <Stack gap="xxs" style={styles.words}>
-          {title ? <Text variant="rowTitle">{title}</Text> : null}
-          {message ? (
-            <Text variant={title ? 'detail' : 'row'} color={title ? 'muted' : 'text'}>
-              {message}
-            </Text>
-          ) : null}
+      <Stack style={[styles.banner, { backgroundColor: wash(colors[tone]) }]}>
+        <Icon name={icon} size={20} color={tone} />
+        <Stack row wrap grow>
+          <Stack gap="xxs" style={styles.words}>
+            {title ? <Text variant="rowTitle">{title}</Text> : null}
+            {message ? (
+              <Text variant={title ? 'detail' : 'row'} color={title ? 'muted' : 'text'}>
+                {message}
+              </Text>
+            ) : null}
+          </Stack>
+          {action && <Button small variant="secondary" {...action} />}
         </Stack>
-        {action && <Button small variant="secondary" {...action} />}
       </Stack>
-    </Stack></View>
+    </View>
   );
 }
 

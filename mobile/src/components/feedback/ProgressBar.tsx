@@ -9,9 +9,11 @@ interface Props {
   /** From 0 to 1. Without it, the bar shows only that work is under way. */
   value?: number;
   tone?: Tone;
+  /** For a value that changes several times a second, whose animation would never rest. */
+  stepped?: boolean;
 }
 
-export function ProgressBar({ label, value, tone = 'accent' }: Props): ReactNode {
+export function ProgressBar({ label, value, tone = 'accent', stepped }: Props): ReactNode {
   const { colors } = useTheme();
   const reducedMotion = useReducedMotion();
   return (
@@ -26,7 +28,7 @@ export function ProgressBar({ label, value, tone = 'accent' }: Props): ReactNode
       <Bar
         progress={value}
         indeterminate={value === undefined}
-        animated={!reducedMotion}
+        animated={!reducedMotion && !stepped}
         width={null}
         height={5}
         borderWidth={0}

@@ -61,7 +61,12 @@ export function SheetHeader({ title, subtitle, leading, pull, onDismiss }: Props
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  header: { paddingTop: 20, paddingBottom: space.md, paddingLeft: space.lg, paddingRight: space.md },
+  header: {
+    paddingTop: 20,
+    paddingBottom: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+  },
   handle: {
     position: 'absolute',
     top: space.sm,

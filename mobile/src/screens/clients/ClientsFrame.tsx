@@ -4,7 +4,7 @@ import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Segments } from '../../components/controls/Segments';
 import { Screen } from '../../components/screen/Screen';
-import { clientsSegments } from '../../navigation/places';
+import { clientsSegments } from '../../navigation/segments';
 import type { ClientsSegment } from '../../navigation/types';
 import { useOpenTab } from '../../navigation/useAppNavigation';
 import { useIsWide } from '../../theme';

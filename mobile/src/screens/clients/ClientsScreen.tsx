@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { toSegment } from '../../navigation/places';
+import { toSegment } from '../../navigation/segments';
 import type { ScreenProps, TabParams } from '../../navigation/types';
 import { GalleriesList } from '../galleries/GalleriesList';
 import { RequestsList } from '../requests/RequestsList';

@@ -8,12 +8,14 @@ import { useGalleries } from '../../state/galleries/useGalleries';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useAppSelector } from '../../state/store';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
+import { useTheme } from '../../theme';
 import { SleeveArt } from '../accounts/SleeveArt';
 import { FirstSteps } from './FirstSteps';
 
 /** The first steps until a gallery is published, and what stands in for an otherwise bare Home. */
 export function Beginnings({ isWaitingOnClients }: { isWaitingOnClients: boolean }): ReactNode {
   const { t } = useTranslation('home');
+  const { colors } = useTheme();
   const openTab = useOpenTab();
   const library = useLibrary();
   const galleries = useGalleries();
@@ -27,8 +29,12 @@ export function Beginnings({ isWaitingOnClients }: { isWaitingOnClients: boolean
   if (!hasDelivered && !hidden && role !== 'viewer') {
     return (
       <>
-      <FirstSteps hasFiles={library.summary(null).files > 0} draftId={galleries.data[0]?.id} />
-      {isBare && <View style={styles.art}><SleeveArt /></View>}
+        <FirstSteps hasFiles={library.summary(null).files > 0} draftId={galleries.data[0]?.id} />
+        {isBare && (
+          <View style={styles.art}>
+            <SleeveArt ground={colors.page} />
+          </View>
+        )}
       </>
     );
   }

@@ -111,5 +111,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   column: { flex: 1, padding: space.xl },
   words: { flexShrink: 1, alignItems: 'flex-start' },
-  action: { marginTop: space.sm },
+  action: { marginTop: space.md },
 });

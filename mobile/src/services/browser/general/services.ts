@@ -38,6 +38,8 @@ export function generalServices(serverUrl: string): GeneralServices {
     copyText: (text) => navigator.clipboard.writeText(text),
     shareText: 'share' in navigator ? shareText : null,
     async composeMail(draft) {
+      // Long after a press, as after a slow upload, the browser would block the window.
+      if (!navigator.userActivation.isActive) return false;
       open(mailtoUrl(draft), '_blank', 'noopener');
       return true;
     },
