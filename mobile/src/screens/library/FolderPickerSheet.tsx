@@ -1,10 +1,10 @@
 import { isFolder } from '@glassine/core/library/item';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupCell } from '../../components/content/Card';
 import { Button } from '../../components/controls/Button';
 import { TextButton } from '../../components/controls/TextButton';
+import { List } from '../../components/List';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Text } from '../../components/Text';
 import { useAttempt } from '../../state/library/useAttempt';
@@ -85,7 +85,7 @@ export function FolderPickerSheet(props: Props): ReactNode {
         action={<TextButton label={t('newFolder.title')} onPress={() => attempt(addFolder)} />}
         emptyTitle={shown.length === 0 && t('picker.noFolders')}
       >
-        <FlashList
+        <List
           key={folderId}
           data={shown}
           keyExtractor={({ id }) => id}

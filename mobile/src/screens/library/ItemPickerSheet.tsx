@@ -1,10 +1,10 @@
 import { isFile, isFolder, type FileItem, type Item } from '@glassine/core/library/item';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { TextButton } from '../../components/controls/TextButton';
+import { List } from '../../components/List';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useFolderItems } from '../../state/library/useFolderItems';
 import { size, space, useIsWide } from '../../theme';
@@ -95,7 +95,7 @@ export function ItemPickerSheet(props: Props): ReactNode {
         action={action}
         emptyTitle={shown.length === 0 && t('picker.nothing')}
       >
-        <FlashList
+        <List
           key={folderId}
           data={gridRows(shown, 'grid', grid)}
           keyExtractor={rowKey}
