@@ -3,7 +3,7 @@ import type { FileItem } from '@glassine/core/library/item';
 import { formatDuration } from '@glassine/core/previews/duration';
 import { kindOf } from '@glassine/core/previews/kinds';
 import { placeholderOf } from '@glassine/core/previews/placeholder';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -16,6 +16,8 @@ import { PlainImage } from './PlainImage';
 import { TypedTile } from './TypedTile';
 
 const FADE_MS = 160;
+/** Tiles are drawn ahead of the scroll, so a picture that comes sooner has nobody to fade in for. */
+const SEEN_AFTER_MS = 400;
 
 interface Props {
   file: FileItem;
@@ -28,18 +30,25 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+function Arrival({
+  askedAt,
+  ...image
+}: ComponentProps<typeof PlainImage> & { askedAt: number }): ReactNode {
+  const [wasAwaited] = useState(() => Date.now() - askedAt > SEEN_AFTER_MS);
+  return <PlainImage {...image} transition={wasAwaited ? FADE_MS : undefined} />;
+}
+
 function Photo({ file, rendition = 'thumbnail', focalPoint }: Props): ReactNode {
   const { views } = useServices();
   const url = usePicture(file, rendition);
   const [wasReady] = useState(Boolean(url));
+  const [askedAt] = useState(Date.now);
   const hash = wasReady ? undefined : placeholderOf(file.record);
   const position = focalPoint && { left: `${focalPoint.x * 100}%`, top: `${focalPoint.y * 100}%` };
   return (
     <>
       {hash ? <views.Blurhash hash={hash} /> : null}
-      {url ? (
-        <PlainImage url={url} contentPosition={position} transition={wasReady ? 0 : FADE_MS} />
-      ) : null}
+      {url ? <Arrival url={url} contentPosition={position} askedAt={askedAt} /> : null}
     </>
   );
 }

@@ -8,12 +8,8 @@ import { useSave } from '../../../state/downloads/useSave';
 import { useNewGallery } from '../../../state/galleries/useNewGallery';
 import { useAttempt } from '../../../state/library/useAttempt';
 import { useShare } from '../../../state/sharing/useShare';
-import { useCopyToWorkspace } from '../../../state/team/useCopyToWorkspace';
-import {
-  useOpenWorkspace,
-  useWorkspace,
-  useWorkspaces,
-} from '../../../state/workspaces/useWorkspace';
+import { useCanCopyToWorkspace, useCopyToWorkspace } from '../../../state/team/useCopyToWorkspace';
+import { useOpenWorkspace, useWorkspace } from '../../../state/workspaces/useWorkspace';
 import { askToRename, deleteWithUndo } from './organise';
 
 const ICONS = {
@@ -49,7 +45,7 @@ export function useItemActions(): Result {
   const { t } = useTranslation('library');
   const open = useOpenWorkspace();
   const canEdit = isAtLeast(useWorkspace().role, 'editor');
-  const canCopy = useWorkspaces().filter(({ role }) => isAtLeast(role, 'editor')).length > 1;
+  const canCopy = useCanCopyToWorkspace();
   const attempt = useAttempt();
   const share = useShare();
   const newGallery = useNewGallery();

@@ -25,10 +25,10 @@ export function GridRowView({ row, grid, controls, stateOf }: Props): ReactNode 
       {Array.from({ length: columns }, (_, column) => {
         const item = items[column];
         // Keyed by column, so that a recycled row keeps its cells.
-        return (
-          <View key={column} style={styles.cell}>
-            {item && <ItemCell item={item} shape={shape} controls={controls} {...stateOf(item)} />}
-          </View>
+        return item ? (
+          <ItemCell key={column} item={item} shape={shape} controls={controls} {...stateOf(item)} />
+        ) : (
+          <View key={column} style={styles.gap} />
         );
       })}
     </View>
@@ -47,4 +47,4 @@ export function GridRowView({ row, grid, controls, stateOf }: Props): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ cells: { flexDirection: 'row' }, cell: { flex: 1 } });
+const styles = StyleSheet.create({ cells: { flexDirection: 'row' }, gap: { flex: 1 } });

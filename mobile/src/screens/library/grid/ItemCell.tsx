@@ -57,9 +57,10 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
   }
 
   return (
-    <Menu trigger="context" label={menuLabel} items={menu}>
+    <Menu trigger="context" label={menuLabel} items={menu} style={styles.cell}>
       <View
-        onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
+        // Tiles that scroll under a resting pointer are entered, but it does not move in them.
+        onPointerMove={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
         onPointerLeave={() => setHovered(false)}
         {...itemMark.around(item)}
       >
@@ -100,6 +101,7 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
 });
 
 const useStyles = makeStyles(({ colors }) => ({
+  cell: { flex: 1 },
   card: { borderRadius: radius.field },
   tile: { borderRadius: space.xs },
   line: { outlineOffset: -space.xs },

@@ -4,7 +4,7 @@ import { markAt } from './marks';
 const isTaken = ({ target, defaultPrevented, altKey }: KeyboardEvent): boolean =>
   defaultPrevented ||
   altKey ||
-  (target instanceof Element && target.matches('input, textarea')) ||
+  (target instanceof Element && target.matches('input, textarea, [role="slider"]')) ||
   document.querySelector('[role="dialog"], [role="menu"]') !== null;
 
 export function onKey(handler: (press: KeyPress) => boolean): () => void {
