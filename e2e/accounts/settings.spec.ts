@@ -4,7 +4,13 @@ import { anotherDevice, phraseOf, signUp } from '../../dev/testing/accounts';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { button, giveName, heading, storedKeys } from '../support/library';
-import { addAuthenticator, shownWords, signInByEmail } from '../support/signIn';
+import {
+  addAuthenticator,
+  enterPhrase,
+  shownWords,
+  signInByEmail,
+  trustBrowser,
+} from '../support/signIn';
 
 const inDialog = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true });
@@ -15,13 +21,20 @@ const setVisibility = (page: Page, value: DocumentVisibilityState) =>
     document.dispatchEvent(new Event('visibilitychange'));
   }, value);
 
+async function leaveForAWhile(page: Page) {
+  await setVisibility(page, 'hidden');
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 16 * 60_000);
+  await setVisibility(page, 'visible');
+}
+
 test('the passkey guards the kit, a return after a while, and a start with no network', async ({
   page,
   context,
   server,
 }) => {
   const account = await signUp(server);
-  const setOwnerPresent = await addAuthenticator(page);
+  const words = await phraseOf(account);
+  const handToStranger = await addAuthenticator(page);
   await openApp(page, account, '/settings');
   await button(page, /^Lock/).click();
   const passkey = page.getByRole('radio', { name: /Use a passkey/ });
@@ -30,22 +43,27 @@ test('the passkey guards the kit, a return after a while, and a start with no ne
   await button(page, 'Back').click();
   await button(page, 'Emergency Kit').click();
   await button(page, 'Show Emergency Kit').click();
-  expect(await shownWords(page)).toEqual(await phraseOf(account));
+  expect(await shownWords(page)).toEqual(words);
 
-  await setOwnerPresent(false);
-  await setVisibility(page, 'hidden');
-  await page.clock.setSystemTime(Date.now() + 16 * 60_000);
-  await setVisibility(page, 'visible');
-  await expect(button(page, 'Unlock with passkey')).toBeEnabled();
-  await expect(page.getByRole('list', { name: 'Recovery phrase' })).toBeHidden();
-  await setOwnerPresent(true);
-  await button(page, 'Unlock with passkey').click();
+  await leaveForAWhile(page);
   await expect(button(page, 'Show Emergency Kit')).toBeVisible();
 
   await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
   await context.setOffline(true);
   await page.goto('/settings');
-  await expect(page.getByText(account.email)).toBeVisible();
+  await expect(button(page, 'Signed-in devices')).toBeVisible();
+
+  await handToStranger();
+  await leaveForAWhile(page);
+  await expect(button(page, 'Unlock with passkey')).toBeEnabled();
+  await expect(button(page, 'Signed-in devices')).toBeHidden();
+  await button(page, 'Use recovery phrase').click();
+  await enterPhrase(
+    page,
+    words.map((word, index) => `${index + 1}) ${word.toUpperCase()}`).join('\n'),
+  );
+  await trustBrowser(page);
+  await expect(button(page, 'Signed-in devices')).toBeVisible();
 });
 
 test('signing another device out wipes it, and so does signing out here', async ({

@@ -97,20 +97,19 @@ test('a second device names a mistyped word, and takes the text of the kit’s P
 });
 
 test('a passkey unlocks a later start, and only for its owner', async ({ page, server }) => {
-  const setOwnerPresent = await addAuthenticator(page);
+  const handToStranger = await addAuthenticator(page);
   await page.goto('/');
   await signInByEmail(page, server, EMAIL);
   await confirmKit(page);
   await button(page, /Use a passkey/).click();
   await expect(heading(page, 'Home')).toBeVisible();
+  await page.reload();
+  await expect(heading(page, 'Home')).toBeVisible();
 
-  await setOwnerPresent(false);
+  await handToStranger();
   await page.reload();
   await expect(button(page, 'Unlock with passkey')).toBeEnabled();
   await expect(heading(page, 'Home')).toBeHidden();
-  await setOwnerPresent(true);
-  await button(page, 'Unlock with passkey').click();
-  await expect(heading(page, 'Home')).toBeVisible();
 });
 
 test('a passkey that cannot hold a key is refused, and the phrase serves instead', async ({

@@ -16,7 +16,7 @@ import {
 const EMAIL = 'mara@lindqvist.studio';
 
 test('the way in', async ({ page, server }) => {
-  const setOwnerPresent = await addAuthenticator(page);
+  const handToStranger = await addAuthenticator(page);
   await page.goto('/');
   await expect(button(page, 'Continue with Apple')).toBeVisible();
   await capture(page, 'welcome');
@@ -38,7 +38,7 @@ test('the way in', async ({ page, server }) => {
   await expect(heading(page, 'Lock')).toBeVisible();
   await capture(page, 'settings-lock');
 
-  await setOwnerPresent(false);
+  await handToStranger();
   await page.reload();
   await expect(button(page, 'Unlock with passkey')).toBeEnabled();
   await capture(page, 'unlock');

@@ -57,7 +57,10 @@ export async function signUpInBrowser(page: Page, service: Service, email: strin
   return words;
 }
 
-/** Gives the browser Chromium's virtual passkey store, and returns a switch for its owner's presence. */
+/**
+ * Gives the browser Chromium's virtual passkey store, and returns a way to hand it to a stranger.
+ * That is final, since the store locks itself after their failed tries.
+ */
 export async function addAuthenticator(page: Page, { hasPrf = true } = {}) {
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('WebAuthn.enable');
@@ -71,6 +74,6 @@ export async function addAuthenticator(page: Page, { hasPrf = true } = {}) {
       isUserVerified: true,
     },
   });
-  return (isUserVerified: boolean) =>
-    devtools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified });
+  return () =>
+    devtools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified: false });
 }

@@ -46,7 +46,7 @@ export function GateStep({ title, message, onBack, corner, footer, children }: P
         {corner}
       </Stack>
       <Stack gap="sm">
-        <Text role="heading" variant="title">
+        <Text role="heading" aria-level={1} variant="title">
           {title}
         </Text>
         <Text color="muted">{message}</Text>

@@ -19,9 +19,9 @@ import { space, spring, themes, useTheme } from '../../theme';
 
 /** `tint` stands in for a picture until it has loaded. */
 const PRINTS = [
-  { picture: canyon, tint: '#A8452A', place: 'translate(27 121) rotate(-13) scale(0.95)' },
-  { picture: shore, tint: '#2A98A0', place: 'translate(224 88) rotate(13) scale(0.95)' },
-  { picture: lake, tint: '#6F93B8', place: 'translate(111 64) rotate(-1.5) scale(1.08)' },
+  { picture: canyon, tint: '#A8452A', place: 'translate(25 135) rotate(-13) scale(0.95)' },
+  { picture: shore, tint: '#2A98A0', place: 'translate(226 102) rotate(13) scale(0.95)' },
+  { picture: lake, tint: '#6F93B8', place: 'translate(111 70) rotate(-1.5) scale(1.08)' },
 ];
 
 /** With the thumb notch that a real sleeve has. */
@@ -91,7 +91,7 @@ function Sleeve({ ground }: { ground: string }): ReactNode {
         <Blurred id="frost" by={7}>
           <Prints />
         </Blurred>
-        <Path d={SLEEVE} fill={white} opacity={isDark ? 0.17 : 0.5} />
+        <Path d={SLEEVE} fill={white} opacity={isDark ? 0.17 : 0.42} />
       </G>
       <Path d={SLEEVE} fill="none" stroke={white} strokeOpacity={isDark ? 0.3 : 0.9} />
       <Circle cx={195} cy={300} r={21} fill={accent} />

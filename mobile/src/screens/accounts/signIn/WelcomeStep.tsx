@@ -43,7 +43,7 @@ export function WelcomeStep({ onEmail, onCodeNeeded }: Props): ReactNode {
         <Text variant="headline">{t('common:appName')}</Text>
       </Stack>
       <Stack gap="sm">
-        <Text role="heading" variant="title">
+        <Text role="heading" aria-level={1} variant="title">
           {t('welcome.title')}
         </Text>
         <Text color="muted">{t(`welcome.${device}`)}</Text>

@@ -17,22 +17,23 @@ export function GuardChoices(): ReactNode {
   const { t } = useTranslation('accounts');
   const { keyStore } = useServices();
   const session = useSession();
-  const { guard, running } = useSessionState();
+  const { guard, stage } = useSessionState();
+  const inSettings = stage === 'unlocked';
   const afterPrompt = useAfterPrompt();
   const offered = useQuery({ queryKey: ['guards'], queryFn: keyStore.guards });
 
   if (!offered.data) return <Pending query={offered} />;
   return (
-    <Group role={running ? 'radiogroup' : undefined}>
+    <Group role={inSettings ? 'radiogroup' : undefined}>
       {CHOICES.filter((choice) => offered.data.includes(choice)).map((choice) => (
         <Row
           key={choice}
-          {...(running && { role: 'radio', 'aria-checked': choice === guard })}
+          {...(inSettings && { role: 'radio', 'aria-checked': choice === guard })}
           icon={GUARD_ICONS[choice]}
           title={t(`guard.${choice}`)}
           subtitle={t(`guard.${choice}Hint`)}
-          chevron={!running}
-          trailing={running && choice === guard && <Icon name="checkmark" color="accent" />}
+          chevron={!inSettings}
+          trailing={inSettings && choice === guard && <Icon name="checkmark" color="accent" />}
           disabled={afterPrompt.isPending}
           onPress={() => choice !== guard && afterPrompt.mutate(() => session.chooseGuard(choice))}
         />

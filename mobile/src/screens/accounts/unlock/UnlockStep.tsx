@@ -46,7 +46,7 @@ export function UnlockStep({
   return (
     <GateFrame withArt>
       <Stack gap="sm" style={styles.heading}>
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" aria-level={1} variant="title" align="center">
           {t('unlock.title')}
         </Text>
         <Text color="muted" align="center">

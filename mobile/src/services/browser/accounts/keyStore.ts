@@ -14,8 +14,11 @@ type Lock =
 
 type Entry = (Lock & { wrapped: Base64 }) | { guard: 'phrase' };
 
-async function makeLock(owner: KeyOwner, guard: Lock['guard']): Promise<Lock> {
-  if (guard === 'passkey') return { guard, passkeyId: await createPasskey(owner) };
+async function makeLock(owner: KeyOwner, guard: Lock['guard']): Promise<Lock & { key?: Bytes }> {
+  if (guard === 'passkey') {
+    const { id, key } = await createPasskey(owner);
+    return { guard, passkeyId: id, key };
+  }
   const algorithm: HmacKeyGenParams = { name: 'HMAC', hash: 'SHA-256' };
   return { guard, browserKey: await crypto.subtle.generateKey(algorithm, false, ['sign']) };
 }
@@ -41,8 +44,8 @@ export function createKeyStore(): KeyStore {
     guardOf: async (userId) => (await get<Entry>(userId, store))?.guard ?? null,
     async save({ userId, email }, secret, guard) {
       if (guard === 'phrase') return set(userId, { guard } satisfies Entry, store);
-      const lock = await makeLock({ userId, email }, guard);
-      const key = await wrappingKey(lock, userId);
+      const { key: given, ...lock } = await makeLock({ userId, email }, guard);
+      const key = given ?? (await wrappingKey(lock, userId));
       const wrapped = await deviceSecret.seal(primitives, key, userId, secret);
       await set(userId, { ...lock, wrapped } satisfies Entry, store);
     },

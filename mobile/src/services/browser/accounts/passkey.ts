@@ -22,8 +22,20 @@ export async function canUsePasskeys(): Promise<boolean> {
   );
 }
 
-/** Returns the passkey's id. It signs nobody in, so no server checks its challenge. */
-export async function createPasskey({ email }: KeyOwner): Promise<Bytes> {
+const askingForKey = (userId: string): AuthenticationExtensionsClientInputs => ({
+  prf: { eval: { first: label('passkey salt', userId) } },
+});
+
+function keyIn(credential: PublicKeyCredential): Bytes | undefined {
+  const output = credential.getClientExtensionResults().prf?.results?.first;
+  return output && deriveKey(new Uint8Array(output as ArrayBuffer), 'passkey key');
+}
+
+/** It signs nobody in, so no server checks its challenge. Some give their key only at a second prompt. */
+export async function createPasskey({
+  userId,
+  email,
+}: KeyOwner): Promise<{ id: Bytes; key?: Bytes }> {
   const credential = await ceremony(
     navigator.credentials.create({
       publicKey: {
@@ -33,11 +45,11 @@ export async function createPasskey({ email }: KeyOwner): Promise<Bytes> {
         user: { id: newKey(primitives), name: email, displayName: email },
         pubKeyCredParams: [ES256, RS256].map((alg) => ({ type: 'public-key', alg })),
         authenticatorSelection: { residentKey: 'preferred', userVerification: 'required' },
-        extensions: { prf: {} },
+        extensions: askingForKey(userId),
       },
     }),
   );
-  return new Uint8Array(credential.rawId);
+  return { id: new Uint8Array(credential.rawId), key: keyIn(credential) };
 }
 
 /** A key that the passkey gives only after it has verified its owner. */
@@ -48,11 +60,11 @@ export async function keyFromPasskey(id: Bytes, userId: string): Promise<Bytes> 
         challenge: newKey(primitives),
         allowCredentials: [{ type: 'public-key', id }],
         userVerification: 'required',
-        extensions: { prf: { eval: { first: label('passkey salt', userId) } } },
+        extensions: askingForKey(userId),
       },
     }),
   );
-  const output = credential.getClientExtensionResults().prf?.results?.first;
-  if (!output) throw new UnlockError('unsupported');
-  return deriveKey(new Uint8Array(output as ArrayBuffer), 'passkey key');
+  const key = keyIn(credential);
+  if (!key) throw new UnlockError('unsupported');
+  return key;
 }
