@@ -15,6 +15,9 @@ import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { button, galleryOf, giveBrand, heading, TITLE, viewer, writePdf } from '../support/portal';
 
+const USUAL_WINDOWS = { wide: { width: 1280, height: 800 }, narrow: { width: 390, height: 844 } };
+const EXTREME_WINDOWS = { wide: { width: 1440, height: 900 }, narrow: { width: 320, height: 568 } };
+
 /** Photographs from `SEED_PHOTOS`, spread across that folder, or drawn ones without it. */
 async function photographs(count: number) {
   const folder = process.env.SEED_PHOTOS;
@@ -29,8 +32,7 @@ async function photographs(count: number) {
 }
 
 /** A theme is the same in light and dark, so it needs only the two widths. */
-async function captureThemed(page: Page, name: string) {
-  const windows = { wide: { width: 1280, height: 800 }, narrow: { width: 390, height: 844 } };
+async function captureThemed(page: Page, name: string, windows = USUAL_WINDOWS) {
   for (const [window, size] of Object.entries(windows)) {
     await page.setViewportSize(size);
     await expect(page.locator('.picture:not(.typed-tile, :has(img))')).toHaveCount(0);
@@ -125,6 +127,29 @@ test('a folder and single files', async ({ page, server }) => {
     await expect(button(page, 'Download')).toBeVisible();
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await capture(page, `portal-file-${kind}`);
+  }
+});
+
+test('the longest names in the smallest window', async ({ page, server }) => {
+  const long = 'The wedding of Amara Okonkwo-Fitzgerald and Tom at Lago di Braies, '.repeat(4);
+  const photos = (await photographs(3)).map((photo, index) => ({
+    ...photo,
+    name: `${index} ${long.slice(0, 249)}.jpg`,
+  }));
+  const title = long.slice(0, 110);
+  const { studio, itemIds, url } = await galleryOf(server, photos, { title, layout: 'list' });
+  await giveBrand(server, studio);
+
+  await page.goto(url);
+  await expect(heading(page, title)).toBeVisible();
+  await captureThemed(page, 'long-gallery', EXTREME_WINDOWS);
+  await button(page, 'Slideshow').click();
+  await button(page, 'Pause slideshow').click();
+  await captureThemed(page, 'long-lightbox', EXTREME_WINDOWS);
+  for (const [name, ids] of Object.entries({ files: itemIds, file: itemIds.slice(0, 1) })) {
+    await page.goto((await shareItems(studio, ids)).url);
+    await expect(button(page, 'Download')).toBeVisible();
+    await captureThemed(page, `long-${name}`, EXTREME_WINDOWS);
   }
 });
 

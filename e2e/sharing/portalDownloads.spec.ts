@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { MAX_BLOB_BYTES } from '@glassine/core/downloads/browser/browserDownloads';
 import { MB } from '@glassine/core/rules/sizes';
 import { cameraName, drawShoot } from '../../dev/testing/portalFiles';
 import { expect, test } from '../support/fixtures';
@@ -95,6 +96,31 @@ test('a streamed ZIP can be cancelled, never looks complete when damaged, and re
   await expect(heading(page, 'Download complete')).toBeVisible();
   expect(zipHashes(zip.bytes)).toEqual({ [scan.name]: sha256(scan.bytes) });
   expect(fates).toEqual([]);
+});
+
+test('a browser that cannot stream gets numbered ZIPs', async ({ anotherBrowser, server }) => {
+  const [first, second] = await drawShoot(2);
+  const { url, itemIds } = await galleryOf(server, [first!, second!]);
+  await server.pool.query('update files set size_bytes = $1 where id = $2', [
+    MAX_BLOB_BYTES,
+    itemIds[1],
+  ]);
+  const page = await anotherBrowser();
+  await page.addInitScript(`
+    delete Navigator.prototype.serviceWorker;
+    delete window.showSaveFilePicker;
+  `);
+
+  await page.goto(url);
+  await button(page, 'Download').click();
+  await button(page, 'Download ZIP').click();
+  await expect(heading(page, 'Download in 2 parts')).toBeVisible();
+  const part = (number: number) => page.getByRole('group', { name: `(${number} of 2).zip` });
+  const zip = await downloadBy(button(part(1), 'Save'));
+  expect(zip.name).toBe(`${TITLE} (1 of 2).zip`);
+  expect(zipHashes(zip.bytes)).toEqual({ [first!.name]: sha256(first!.bytes) });
+  await expect(button(part(1), 'Save again')).toBeVisible();
+  await expect(button(part(2), 'Save')).toBeEnabled();
 });
 
 test('inside another app a phone is offered its browser, and then Save to Photos', async ({

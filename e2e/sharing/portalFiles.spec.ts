@@ -97,13 +97,12 @@ test('video, audio, PDF and SVG open, and neither SVG nor HTML runs', async ({ p
   await playedTo('1.webm').toBeGreaterThan(0);
 
   await button(page, 'Next').click();
-  await viewer(page)
-    .getByLabel('2.wav')
-    .evaluate((audio: HTMLAudioElement) => {
-      audio.currentTime = 280;
-      return audio.play();
-    });
+  await expect(viewer(page).getByText('5:00')).toBeVisible();
+  await page.getByRole('slider', { name: 'Position' }).fill('280');
+  await button(page, 'Play').click();
   await playedTo('2.wav').toBeGreaterThan(280);
+  await button(page, 'Pause').click();
+  await expectAccessible(page);
 
   await button(page, 'Next').click();
   await expect(viewer(page).getByText('Licence to use the photographs')).toBeAttached();

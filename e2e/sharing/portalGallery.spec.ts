@@ -38,7 +38,7 @@ test('each theme has its title face and passes axe, and the brand shows only on 
   }
   await expect(page.getByText(words.note)).toBeVisible();
   await expect(page).toHaveTitle(`${words.title} · ${BRAND_NAME}`);
-  await expect.poll(() => drawnWidths(page.getByText(BRAND_NAME).locator('..'))).toEqual([160]);
+  await expect.poll(() => drawnWidths(page.locator('.brand'))).toEqual([160]);
 
   await setPlan(server, studio, 'free');
   await page.reload();
@@ -115,6 +115,34 @@ test('a card on a dense screen sharpens, and a picture that failed to come is fe
   await page.route('**/thumbnail', (route) => route.abort(), { times: 1 });
   await page.goto(url);
   await expect.poll(() => drawnWidths(tile(page, cameraName(0)))).toEqual([640, 900]);
+});
+
+test('thumbnails are asked for before the page’s code has arrived, and only once', async ({
+  anotherBrowser,
+  server,
+}) => {
+  const page = await anotherBrowser({ serviceWorkers: 'block' });
+  const { url } = await galleryOf(server, await drawShoot(2));
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(...(request.url().match(/visit$|thumbnail$/) ?? [])));
+  async function expectEachOnce() {
+    await expect(page.locator('.tile:has(img)')).toHaveCount(2);
+    expect(asked.splice(0)).toEqual(['visit', 'thumbnail', 'thumbnail']);
+  }
+
+  const thumbnailAsked = page.waitForRequest('**/thumbnail');
+  await page.route('**/index-*.js', (route) => thumbnailAsked.then(() => route.continue()));
+
+  await page.goto(url);
+  await expectEachOnce();
+
+  // The other way round: the page's code is already waiting when the reply comes.
+  await page.route('**/visit', async (route) => {
+    await page.getByRole('main').waitFor();
+    await route.continue();
+  });
+  await page.reload();
+  await expectEachOnce();
 });
 
 test('a long gallery draws few tiles, jumps to a section and keeps its place when turned', async ({

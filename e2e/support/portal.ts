@@ -61,7 +61,10 @@ export async function giveBrand(server: TestServer, studio: OpenWorkspace) {
     <circle cx="80" cy="80" r="74"/><path d="M34 106l32-52 20 32 12-16 28 36z"/></svg>`;
   const bytes = new Uint8Array(await sharp(Buffer.from(drawing)).png().toBuffer());
   await setPlan(server, studio, 'pro');
-  await saveBrand(studio.account, { name: BRAND_NAME, logo: { mimeType: 'image/png', bytes } });
+  await saveBrand(studio.account, {
+    name: BRAND_NAME,
+    logo: { mimeType: 'image/png', bytes, tone: 'dark' },
+  });
 }
 
 export async function writePdf(line: string) {

@@ -4,7 +4,6 @@ import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { toast } from '../kit/toast';
 import { downloads } from '../locales/en/downloads';
-import './downloads.css';
 import { browserAddress, isInAppBrowser } from './inAppBrowser';
 
 const text = downloads.inApp;
@@ -30,7 +29,7 @@ export function OpenInBrowser(props: { onClose: () => void; onStay?: () => void 
   const footer = (
     <>
       <a
-        class="button button-primary button-wide download-elsewhere"
+        class="button button-primary button-wide"
         href={browserAddress(location.href, navigator.userAgent)}
       >
         {text.open}

@@ -17,10 +17,6 @@
   border-bottom: 1px solid var(--hairline);
 }
 
-.download-elsewhere {
-  text-decoration: none;
-}
-
 .download-ring {
   .icon {
     scale: 0.6;

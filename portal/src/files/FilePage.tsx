@@ -1,9 +1,9 @@
-import { formatBytes } from '@glassine/core/rules/sizes';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import { fileTrayOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useMemo } from 'preact/hooks';
 import { FileDownloadButton } from '../downloads/FileDownloadButton';
+import { fileFacts } from '../items/fileFacts';
 import { MessagePage } from '../kit/MessagePage';
 import { Page } from '../kit/Page';
 import { LightboxHost } from '../lightbox/LightboxHost';
@@ -21,7 +21,7 @@ function Print({ file }: { file: SharedFile }): JSX.Element {
   const { width, height } = sizeOf(file);
   const lists = useMemo(() => [[file]], [file]);
   return (
-    <>
+    <div class="file-mat">
       <button
         type="button"
         class="file-print"
@@ -33,7 +33,7 @@ function Print({ file }: { file: SharedFile }): JSX.Element {
         <PhotoView file={file} active zoomed={false} />
       </button>
       <LightboxHost lists={lists} count={1} />
-    </>
+    </div>
   );
 }
 
@@ -44,17 +44,17 @@ export function FilePage(): JSX.Element {
   }
   return (
     <Page title={file.name} width="wide">
-      <div class="file-heading">
-        <FilesHeader title={file.name} facts={formatBytes(file.sizeBytes)} />
+      <div class="file-page">
+        <FilesHeader title={file.name} facts={fileFacts(file)} />
+        {isPhoto(file) ? (
+          <Print file={file} />
+        ) : (
+          <div class="file-stage viewer">
+            <FileView file={file} active />
+          </div>
+        )}
         <FileDownloadButton file={file} prominent />
       </div>
-      {isPhoto(file) ? (
-        <Print file={file} />
-      ) : (
-        <div class="file-stage viewer">
-          <FileView file={file} active />
-        </div>
-      )}
     </Page>
   );
 }

@@ -5,6 +5,8 @@ import { items } from '../locales/en/items';
 import { joinFacts } from '../locales/format';
 import './files.css';
 
+const LONG_TITLE = 48;
+
 interface Props {
   title: string;
   facts: string;
@@ -17,7 +19,7 @@ export function FilesHeader({ title, facts, children }: Props): JSX.Element {
   return (
     <div class="files-header">
       {children}
-      <h1 class="title">
+      <h1 class={title.length > LONG_TITLE ? 'heading' : 'title'}>
         <bdi>{title}</bdi>
       </h1>
       <p class="muted">

@@ -95,25 +95,51 @@
   }
 }
 
-.file-heading {
+.file-page {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   align-items: center;
-  gap: 16px 32px;
-  margin-bottom: 8px;
-
-  @media (width >= 640px) {
-    grid-template-columns: minmax(0, 1fr) auto;
-  }
+  gap: 20px 32px;
 }
 
 .file-print {
   position: relative;
-  width: min(100%, 72svh * var(--aspect));
+  display: block;
+  width: min(100%, max(280px, 100svh - 330px) * var(--aspect));
   aspect-ratio: var(--aspect);
   margin-inline: auto;
   overflow: hidden;
   border-radius: var(--radius-thumbnail);
   cursor: zoom-in;
+}
+
+@media (width < 640px) {
+  .file-page > .button {
+    min-height: 52px;
+    border-radius: var(--radius-button);
+    font-size: var(--type-body);
+  }
+}
+
+@media (width >= 640px) {
+  .file-page {
+    grid-template-columns: minmax(0, 1fr) auto;
+
+    > .button {
+      grid-area: 1 / 2;
+    }
+  }
+
+  .file-mat,
+  .file-stage {
+    grid-column: span 2;
+  }
+
+  .file-mat {
+    padding: 32px;
+    border-radius: var(--radius-card);
+    background: var(--card);
+  }
 }
 
 .file-stage {
@@ -124,7 +150,7 @@
   background: var(--card);
 
   &:has(.viewer-pdf) {
-    min-height: max(320px, 100svh - 250px);
+    min-height: max(320px, 100svh - 270px);
     background: var(--wash);
   }
 

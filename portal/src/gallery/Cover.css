@@ -35,7 +35,7 @@
   text-align: center;
 
   .brand {
-    margin-top: -10px;
+    margin-block: -10px 2px;
   }
 }
 
@@ -52,18 +52,29 @@
   .cover-words {
     justify-content: end;
     padding-block: max(20px, env(safe-area-inset-top)) clamp(32px, 4vw, 48px);
+    /* Both shades tail off, since an even one leaves a visible edge across a sky. */
     background:
-      linear-gradient(var(--top-shade, transparent), transparent 140px),
+      var(--top-shade, none),
       linear-gradient(
-        rgb(0 0 0 / 6%) 30%,
-        rgb(0 0 0 / 16%) 48%,
-        rgb(0 0 0 / 46%) 72%,
-        rgb(0 0 0 / 68%)
+        rgb(0 0 0 / 8%) 30%,
+        rgb(0 0 0 / 11%) 42%,
+        rgb(0 0 0 / 19%) 53%,
+        rgb(0 0 0 / 32%) 64%,
+        rgb(0 0 0 / 47%) 76%,
+        rgb(0 0 0 / 58%) 88%,
+        rgb(0 0 0 / 64%)
       );
     text-shadow: 0 1px 16px rgb(0 0 0 / 35%);
 
     &:has(.brand) {
-      --top-shade: rgb(0 0 0 / 62%);
+      --top-shade: linear-gradient(
+        rgb(0 0 0 / 52%),
+        rgb(0 0 0 / 42%) 44px,
+        rgb(0 0 0 / 22%) 92px,
+        rgb(0 0 0 / 9%) 136px,
+        rgb(0 0 0 / 2%) 180px,
+        transparent 220px
+      );
     }
   }
 
@@ -106,7 +117,8 @@
     outline-offset: 10px;
   }
 
-  .cover-beside {
+  .cover-beside,
+  .cover-mirrored {
     --cover-title: clamp(2.25rem, 4.4vw, 4.5rem);
 
     grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);

@@ -1,4 +1,4 @@
-import { themeAt, type GalleryTheme } from '@glassine/core/galleries/themes';
+import { themeAt } from '@glassine/core/galleries/themes';
 import { kindOf } from '@glassine/core/previews/kinds';
 import type { SharedGallery } from '@glassine/core/visitors/openLink';
 import type { JSX } from 'preact';
@@ -12,16 +12,6 @@ import './Cover.css';
 
 const LONG_TITLE = 40;
 
-/** Where each theme sets its title. On a phone, all but `over` go under the picture. */
-const COMPOSITIONS: Record<GalleryTheme['name'], string> = {
-  paper: 'cover-over',
-  darkroom: 'cover-over',
-  studio: 'cover-masthead',
-  cyanotype: 'cover-mounted',
-  blush: 'cover-beside',
-  sage: 'cover-beside cover-mirrored',
-};
-
 export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
   const { title, cover, focalPoint, publishedAt, theme } = gallery;
   const { listing, files } = useCollection();
@@ -30,7 +20,7 @@ export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
   const picture = cover?.thumbnailBytes ? cover : files.value.find((file) => file.thumbnailBytes);
 
   return (
-    <header class={classes('cover', picture && COMPOSITIONS[themeAt(theme).name])}>
+    <header class={classes('cover', picture && `cover-${themeAt(theme).cover}`)}>
       {picture && (
         <div
           class="cover-picture"

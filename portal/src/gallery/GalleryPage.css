@@ -25,7 +25,7 @@
 }
 
 @media (width >= 800px) {
-  .cover-beside + main .gallery-note {
+  :is(.cover-beside, .cover-mirrored) + main .gallery-note {
     padding-top: 28px;
   }
 

@@ -6,21 +6,27 @@ import { useLayoutEffect, useMemo } from 'preact/hooks';
 import { ActivityProvider } from '../activity/ActivityProvider';
 import { EmptyFilter } from '../activity/EmptyFilter';
 import { FilterTabs } from '../activity/FilterTabs';
-import { SelectionBar } from '../activity/SelectionBar';
 import { favouriteIds, shownIds } from '../activity/shownIds';
 import { DownloadAllButton } from '../downloads/DownloadAllButton';
 import { createCollection } from '../items/collection';
 import { FileBrowser } from '../items/FileBrowser';
 import { CollectionProvider, pagesOf } from '../items/useCollection';
+import { lazyPart } from '../kit/lazy';
 import { Message } from '../kit/MessagePage';
 import { PageFooter } from '../kit/PageFooter';
 import { useDocumentTitle } from '../kit/useDocumentTitle';
 import { useLink } from '../link/useLink';
 import { items as text } from '../locales/en/items';
+import { whenPainted } from '../pictures/whenPainted';
 import { Cover } from './Cover';
 import './GalleryPage.css';
 import { PhotoActions } from './PhotoActions';
 import { wearTheme } from './wearTheme';
+
+const SelectionBar = lazyPart(async () => {
+  await whenPainted();
+  return (await import('../activity/SelectionBar')).SelectionBar;
+});
 
 /** Comes first on the page, so that the theme is on before the grid is measured. */
 function Dress({ gallery: { theme, title } }: { gallery: SharedGallery }): null {

@@ -2,15 +2,20 @@ import type { Layout } from '@glassine/core/galleries/themes';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import type { JSX, Ref } from 'preact';
 import { useEffect, useImperativeHandle, useMemo, useRef } from 'preact/hooks';
+import { useAsync } from '../kit/useAsync';
 import { sizeOf } from '../pictures/measures';
+import { whenPainted } from '../pictures/whenPainted';
 import { arrange, bottomOf, indexesBetween, type Section } from './arrange';
 import './FileGrid.css';
 import { Tile, type FileActions } from './Tile';
 import { useFrame } from './useFrame';
 import { useKeptPlace } from './useKeptPlace';
 
-/** How far beyond the window tiles are drawn, and their thumbnails fetched. */
-const [BEHIND, AHEAD] = [600, 1200];
+/** How far beyond the window tiles are drawn and thumbnails fetched, once those in it show. */
+async function reachOncePainted(): Promise<[behind: number, ahead: number]> {
+  await whenPainted();
+  return [600, 1200];
+}
 
 export interface GridHandle {
   showSection(index: number): void;
@@ -46,6 +51,7 @@ export function FileGrid(props: Props): JSX.Element {
     return arrange(layout, width, aspects, sections);
   }, [layout, width, files, count, sections]);
   useKeptPlace(ref, boxes);
+  const [behind, ahead] = useAsync(reachOncePainted).value ?? [0, 0];
 
   useImperativeHandle(handle, () => {
     const offset = (): number => ref.current?.getBoundingClientRect().y ?? 0;
@@ -65,7 +71,7 @@ export function FileGrid(props: Props): JSX.Element {
   const section = Math.max(0, headings.filter((heading) => heading.top <= readingLine).length - 1);
   useEffect(() => onSection(section), [section, onSection]);
 
-  const tiles = indexesBetween(boxes, top - BEHIND, bottom + AHEAD).flatMap((index) => {
+  const tiles = indexesBetween(boxes, top - behind, bottom + ahead).flatMap((index) => {
     const [file, box] = [files[index], boxes[index]];
     if (!box) return [];
     const onScreen = box.top < bottom && bottomOf(box) > top;
@@ -76,7 +82,7 @@ export function FileGrid(props: Props): JSX.Element {
     );
     return { top: box.top, node };
   });
-  const titles = indexesBetween(headings, top - BEHIND, bottom + AHEAD).flatMap((index) => {
+  const titles = indexesBetween(headings, top - behind, bottom + ahead).flatMap((index) => {
     const [name, box] = [sections[index]?.name, headings[index]];
     if (!name || !box) return [];
     const node = (

@@ -10,7 +10,7 @@ import { openLightbox } from '../lightbox/opening';
 import { items as text } from '../locales/en/items';
 import { Picture } from '../pictures/Picture';
 import { CAPTION_HEIGHT, type Box } from './arrange';
-import { FileFacts } from './FileFacts';
+import { fileFacts } from './fileFacts';
 import './Tile.css';
 
 /** The buttons that go with a file: over its picture, beside its name, or in the lightbox. */
@@ -55,7 +55,7 @@ function TileContent({ file, box, layout, onScreen, Actions }: Props): JSX.Eleme
         {layout !== 'grid' && (
           <span class="tile-caption">
             <bdi class="tile-name ellipsis">{file.name}</bdi>
-            {layout === 'list' && <FileFacts file={file} />}
+            {layout === 'list' && <span class="detail ellipsis">{fileFacts(file)}</span>}
           </span>
         )}
       </button>

@@ -4,8 +4,8 @@ import { RETRY_MS } from '../pictures/pictureStore';
 import { whenPainted } from '../pictures/whenPainted';
 import type { Collection } from './collection';
 
-/** Fetches the rest of the records once the first screen is drawn, and says if it is failing to. */
-export function useRemainingPages(collection: Collection): unknown {
+/** Fetches the rest of the records once the first screen is drawn, until it has them all. */
+export function useRemainingPages(collection: Collection): void {
   const { error, retry } = useAsync(
     useCallback(async () => {
       await whenPainted();
@@ -18,6 +18,4 @@ export function useRemainingPages(collection: Collection): unknown {
     const timer = setTimeout(retry, RETRY_MS);
     return () => clearTimeout(timer);
   }, [error, retry]);
-
-  return error;
 }

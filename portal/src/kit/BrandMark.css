@@ -2,7 +2,7 @@
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 16px;
+  gap: 14px;
   min-width: 0;
   max-width: 100%;
   min-height: 40px;
@@ -23,6 +23,14 @@
 
   [data-tone] {
     max-height: 32px;
+  }
+
+  [data-tone='black'] {
+    filter: invert(var(--darkness));
+  }
+
+  [data-tone='white'] {
+    filter: invert(calc(1 - var(--darkness)));
   }
 
   [data-tone='dark'] {

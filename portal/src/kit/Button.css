@@ -34,6 +34,7 @@
   font-size: var(--type-row);
   font-weight: 600;
   line-height: 1.2;
+  text-decoration: none;
 }
 
 .button-wide {

@@ -43,6 +43,47 @@
   }
 }
 
+/* Two prints in a glassine sleeve, with the icon on its front. */
+.message-card .message-icon {
+  position: relative;
+  align-items: end;
+  width: 128px;
+  height: 116px;
+  margin-bottom: 16px;
+  background: none;
+
+  &::before,
+  &::after {
+    position: absolute;
+    inset: 10px 48px 24px 16px;
+    border: 4px solid #fff;
+    border-radius: 4px;
+    background:
+      radial-gradient(circle at 70% 20%, #fff 5px, transparent 6px),
+      radial-gradient(90% 62% at 12% 92%, rgb(0 0 0 / 26%) 99%, transparent),
+      radial-gradient(80% 56% at 92% 96%, rgb(0 0 0 / 18%) 99%, transparent),
+      color-mix(in srgb, var(--tone) 56%, #fff);
+    box-shadow: 0 1px 5px rgb(0 0 0 / 22%);
+    content: '';
+    rotate: -9deg;
+  }
+
+  &::after {
+    inset: 2px 16px 32px 48px;
+    rotate: 7deg;
+  }
+
+  .icon {
+    z-index: 1;
+    box-sizing: content-box;
+    padding: 20px 50px;
+    border-radius: 6px 6px 18px 18px;
+    background: color-mix(in srgb, var(--tone) 12%, var(--card) 62%);
+    backdrop-filter: blur(5px);
+    box-shadow: inset 0 0 0 1px color-mix(in srgb, var(--tone) 14%, transparent);
+  }
+}
+
 .loading-page {
   display: grid;
   place-items: center;

@@ -1,9 +1,10 @@
+import type { LogoTone } from '@glassine/core/brand/formats';
 import { signal } from '@preact/signals';
 
 export interface ShownLogo {
   url: string;
-  /** It is given a backing wherever the page has the same tone. */
-  tone: 'dark' | 'light' | null;
+  /** On a page of its own tone, black or white is reversed and a colour is given a backing. */
+  tone?: LogoTone;
 }
 
 /** The sender's brand, once a link that carries one has been decrypted. */

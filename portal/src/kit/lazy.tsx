@@ -1,4 +1,4 @@
-import { cloudOfflineOutline } from 'ionicons/icons';
+import { refreshOutline } from 'ionicons/icons';
 import type { ComponentType, FunctionComponent, JSX } from 'preact';
 import { common } from '../locales/en/common';
 import { Button } from './Button';
@@ -25,7 +25,7 @@ export function lazyPage<Props extends object>(load: Load<Props>): Lazy<Props> {
     if (Loaded) return <Loaded {...props} />;
     if (!error) return <LoadingPage />;
     return (
-      <MessagePage icon={cloudOfflineOutline} title={common.offlineTitle} body={common.offlineBody}>
+      <MessagePage icon={refreshOutline} title={common.offlineTitle} body={common.offlineBody}>
         <Button wide onClick={reload}>
           {common.tryAgain}
         </Button>

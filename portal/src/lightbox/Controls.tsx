@@ -21,7 +21,7 @@ import { closeLightbox, slideshowPlaying } from './opening';
 import type { Swiper } from './swiper';
 import { useSlideshow } from './useSlideshow';
 
-const TAKES_ITS_OWN_KEYS = 'input, textarea, video, audio, .dialog';
+const TAKES_ITS_OWN_KEYS = 'input, textarea, video, .dialog';
 
 interface Props {
   swiper: Swiper;

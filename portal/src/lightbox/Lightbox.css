@@ -36,8 +36,11 @@
     display: none;
   }
 
+  /* A player's or a document's own controls stay clear of the two bars. */
   .viewer {
     position: absolute;
+    border-top: calc(54px + max(10px, env(safe-area-inset-top))) solid transparent;
+    border-bottom: calc(54px + max(10px, env(safe-area-inset-bottom))) solid transparent;
   }
 
   .pswp {
@@ -119,6 +122,20 @@
 @media (hover: none) {
   .lightbox-over-photo .lightbox-arrows:not(:has(:focus-visible)) {
     clip-path: inset(50%);
+  }
+}
+
+/* A document fills a narrow window, so the arrows move off it and into the top bar. */
+@media (width < 640px) {
+  .lightbox:not(.lightbox-playing) :not(.lightbox-over-photo) > .lightbox-arrows {
+    position: absolute;
+    top: max(10px, env(safe-area-inset-top));
+    right: 46px;
+    gap: 4px;
+
+    button {
+      background: none;
+    }
   }
 }
 

@@ -9,7 +9,7 @@ import { pictureKey, pictures } from '../pictures/pictures';
 import { isPhoto } from '../viewer/isPhoto';
 
 /** These take their own drags and wheel turns. */
-const INTERACTIVE = 'video, audio, button, .viewer-pdf';
+const INTERACTIVE = 'video, input, button, .viewer-pdf';
 const BAR_HEIGHT = 64;
 
 interface SwiperOptions {
@@ -50,9 +50,9 @@ function createPhotoSwipe({ stage, index }: SwiperOptions): PhotoSwipe {
     index,
     appendToEl: stage,
     getViewportSizeFn: () => ({ x: stage.clientWidth, y: stage.clientHeight }),
-    paddingFn({ x, y }, { type }) {
+    paddingFn({ x, y }) {
       const isRoomy = x >= 640 && y >= 520;
-      const [across, down] = [isRoomy ? 72 : 0, isRoomy || type === 'file' ? BAR_HEIGHT : 0];
+      const [across, down] = isRoomy ? [72, BAR_HEIGHT] : [0, 0];
       return { top: down, bottom: down, left: across, right: across };
     },
     bgOpacity: 1,

@@ -15,6 +15,7 @@ import { useAction } from '../kit/useAction';
 import { useWindowEvent } from '../kit/useWindowEvent';
 import { common } from '../locales/en/common';
 import { link as text } from '../locales/en/link';
+import { SignerGate } from '../signatures/SignerGate';
 import { EmailGate } from './EmailGate';
 import { PasscodeGate } from './PasscodeGate';
 import type { Visit } from './visit';
@@ -48,7 +49,7 @@ export function RefusedPage({ visit, refusal }: { visit: Visit; refusal: unknown
   useWindowEvent('online', () => retry.run());
   if (isApiError(refusal, 'passcode_needed')) return <PasscodeGate visit={visit} />;
   if (isApiError(refusal, 'email_needed')) return <EmailGate visit={visit} {...text.recipient} />;
-  if (isApiError(refusal, 'signer_needed')) return <EmailGate visit={visit} {...text.signer} />;
+  if (isApiError(refusal, 'signer_needed')) return <SignerGate visit={visit} />;
   return (
     <MessagePage {...explain(refusal)} tone="muted">
       <Button

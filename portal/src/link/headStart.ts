@@ -2,10 +2,11 @@
 // their way while the page's code still loads. So it must import neither Zod nor Preact.
 import interUrl from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
 import type { Opening, readSharedFile, startVisit } from '@glassine/core/api/visitors';
+import { parseJson } from '@glassine/core/json';
 import type { LinkAddress } from '@glassine/core/sharing/linkAddress';
 import { newBrowserToken, visitorBearer } from '@glassine/core/visitors/bearer';
 import { cipher } from '../platform/cipher';
-import { fetchEarly } from '../platform/earlyReplies';
+import { askEarly } from '../platform/earlyReplies';
 import { storage } from '../platform/storage';
 import { takeLinkAddress } from './address';
 
@@ -27,24 +28,29 @@ function browserToken(): string {
   return token;
 }
 
-function firstPictureIds({ gallery, listing }: Opening): string[] {
-  const files = listing.items.filter((item) => item.kind === 'file');
-  const first = files.slice(0, FIRST_THUMBNAILS[gallery?.layout ?? 'grid']);
-  return [gallery?.cover, ...first].flatMap((file) => (file?.thumbnailBytes ? file.id : []));
+function askForThumbnails({ gallery, listing }: Partial<Opening>, headers: HeadersInit): void {
+  const files = listing?.items.filter((item) => item.kind === 'file') ?? [];
+  const first = [gallery?.cover, ...files.slice(0, FIRST_THUMBNAILS[gallery?.layout ?? 'grid'])];
+  for (const id of new Set(first.flatMap((file) => (file?.thumbnailBytes ? file.id : [])))) {
+    const path = FILE_PATH.replace(':id', id).replace(':rendition', 'thumbnail');
+    askEarly(path, (signal) => fetch(path, { headers, signal }));
+  }
 }
 
-async function askAhead({ address: { exposed = false }, bearer }: Arrival): Promise<void> {
+function askAhead({ address: { exposed = false }, bearer }: Arrival): void {
   const headers = { authorization: `Bearer ${bearer}` };
-  const reply = await fetchEarly(location.origin + VISIT_PATH, {
-    method: 'POST',
-    headers: { ...headers, 'content-type': 'application/json' },
-    body: JSON.stringify({ exposed }),
+  askEarly(VISIT_PATH, async (signal) => {
+    const reply = await fetch(VISIT_PATH, {
+      method: 'POST',
+      headers: { ...headers, 'content-type': 'application/json' },
+      body: JSON.stringify({ exposed }),
+      signal,
+    });
+    // The page gets the reply only afterwards, or it could ask for the same pictures again.
+    const body = await reply.text();
+    askForThumbnails(parseJson(body) ?? {}, headers);
+    return new Response(body, { status: reply.status });
   });
-  if (!reply.ok) return;
-  for (const id of new Set(firstPictureIds((await reply.clone().json()) as Opening))) {
-    const path = FILE_PATH.replace(':id', id).replace(':rendition', 'thumbnail');
-    void fetchEarly(location.origin + path, { headers });
-  }
 }
 
 function preloadBodyFace(): void {
@@ -56,8 +62,7 @@ function arrive(): Arrival | null {
   const address = takeLinkAddress();
   if (!address || !isSecureContext) return null;
   const arrived = { address, bearer: visitorBearer(address, browserToken()) };
-  // The page meets any failure again when it takes the reply, and explains it.
-  askAhead(arrived).catch(() => null);
+  askAhead(arrived);
   preloadBodyFace();
   return arrived;
 }

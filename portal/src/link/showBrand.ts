@@ -1,10 +1,12 @@
 import type { SharedBrand } from '@glassine/core/visitors/openLink';
 import { brand, type ShownLogo } from '../kit/brand';
-import { logoTone } from './logoTone';
 
-async function loadLogo({ load, mimeType }: NonNullable<SharedBrand['logo']>): Promise<ShownLogo> {
-  const blob = new Blob([await load()], { type: mimeType });
-  return { tone: await logoTone(blob), url: URL.createObjectURL(blob) };
+async function loadLogo({
+  load,
+  mimeType,
+  tone,
+}: NonNullable<SharedBrand['logo']>): Promise<ShownLogo> {
+  return { tone, url: URL.createObjectURL(new Blob([await load()], { type: mimeType })) };
 }
 
 /** The name shows at once and the logo follows. A logo that fails to arrive leaves the name. */

@@ -5,6 +5,8 @@ const afterFrame = (): Promise<void> =>
 
 /** Resolves once the pictures on screen can be seen. Work that would delay them waits for it. */
 export async function whenPainted(): Promise<void> {
+  // A grid asks for its pictures only once it has measured itself.
+  await afterFrame();
   await pictures.whenShown();
   await afterFrame();
   await Promise.allSettled([...document.images].map((image) => image.decode()));

@@ -11,6 +11,7 @@ import { useLink } from '../link/useLink';
 import { viewer as text } from '../locales/en/viewer';
 import { iconOf } from '../pictures/TypedTile';
 import { usePicture } from '../pictures/usePicture';
+import { AudioPlayer } from './AudioPlayer';
 import { Awaited, Unshown } from './Unshown';
 
 /** An address that plays until `signal` aborts. Null if it cannot stream and would not fit in memory. */
@@ -20,7 +21,7 @@ async function playableUrl(
   signal: AbortSignal,
 ): Promise<string | null> {
   await streamingSettled;
-  if (!navigator.serviceWorker?.controller && file.sizeBytes > MAX_BLOB_BYTES) return null;
+  if (!browserDownloads.playsRanges() && file.sizeBytes > MAX_BLOB_BYTES) return null;
   const source = await browserDownloads.playable(openShared(link, file), mimeTypeOf(file), {
     signal,
   });
@@ -52,19 +53,17 @@ export function Player({ file }: { file: SharedFile }): JSX.Element {
 
   const media = {
     src,
-    controls: true,
-    // The browser's own download would have no name, and would ignore the link's setting.
-    controlsList: 'nodownload',
     preload: 'metadata' as const,
     'aria-label': file.name,
     onError: (event: { currentTarget: HTMLMediaElement }) => setFault(event.currentTarget.error),
   };
-  if (kindOf(file) === 'video') return <video {...media} poster={poster.url} playsInline />;
+  if (kindOf(file) === 'video') {
+    // The browser's own download would have no name, and would ignore the link's setting.
+    return <video {...media} controls controlsList="nodownload" poster={poster.url} playsInline />;
+  }
   return (
-    <div class="viewer-audio">
-      <Message icon={iconOf(file)} title={file.name}>
-        <audio {...media} />
-      </Message>
-    </div>
+    <Message icon={iconOf(file)} title={file.name}>
+      <AudioPlayer {...media} />
+    </Message>
   );
 }

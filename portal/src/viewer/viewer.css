@@ -53,10 +53,28 @@
   object-fit: contain;
 }
 
-.viewer-audio .message-actions {
-  width: min(380px, 78vw);
+.audio-player {
+  display: grid;
+  grid-template-columns: 1fr auto;
+  justify-items: start;
+  width: min(360px, 72vw);
+  font-variant-numeric: tabular-nums;
 
-  audio {
+  input {
+    grid-column: span 2;
     width: 100%;
+    height: var(--target);
+    margin: -12px 0 -8px;
+    accent-color: var(--accent);
+    cursor: pointer;
+  }
+
+  .icon-button {
+    grid-column: span 2;
+    justify-self: center;
+    width: 64px;
+    height: 64px;
+    background: var(--accent);
+    color: var(--on-accent);
   }
 }

@@ -9,6 +9,7 @@ export const viewer = {
   zoomOut: 'Zoom out',
   play: 'Play slideshow',
   pause: 'Pause slideshow',
+  audio: { play: 'Play', pause: 'Pause', position: 'Position' },
   comments: 'Comments',
   hideComments: 'Hide comments',
   failed: 'This file did not open',
