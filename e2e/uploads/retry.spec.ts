@@ -111,6 +111,8 @@ test('a session that expires mid-upload costs nothing but signing in again', asy
   await signInByEmail(page, server, rows[0].email);
   await chooseAgain(page, film.file);
   await expectUploaded(page, 1);
+  // The check reads the film back in the first session.
+  await server.pool.query(`update sessions set expires_at = now() + interval '1 day'`);
   await expectEachPartSentOnce();
 });
 

@@ -121,11 +121,13 @@ export class Courier {
     const { clock, pace, inFlight } = this.#line;
     let counted = 0;
 
+    // Only the original's bytes count, as they do in what is left, or the time left would run short.
     const count = (sentBytes: number): void => {
-      pace.countSent(Math.max(0, sentBytes - counted));
       counted = sentBytes;
       if (part === null) return;
-      inFlight.set(part, Math.min(sentBytes, plainPartSize(this.#file.sizeBytes, part)));
+      const ofPart = Math.min(sentBytes, plainPartSize(this.#file.sizeBytes, part));
+      pace.countSent(Math.max(0, ofPart - (inFlight.get(part) ?? 0)));
+      inFlight.set(part, ofPart);
     };
 
     return pace.lanes.use(this.#line.signal, async () => {

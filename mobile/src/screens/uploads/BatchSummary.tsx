@@ -55,6 +55,7 @@ export function BatchSummary({ batch, onOpen }: Props): ReactNode {
         </Text>
         {unfinished > 0 && (
           <ProgressBar
+            stepped
             label={t('progress')}
             value={shareSent(sentBytes, totalBytes)}
             tone={BAR_TONES[phase] ?? 'muted'}

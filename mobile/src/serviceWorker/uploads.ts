@@ -1,0 +1,3 @@
+import { routeUploadsPast } from '@glassine/core/uploads/browser/serviceWorkerRoute';
+
+routeUploadsPast(self);
