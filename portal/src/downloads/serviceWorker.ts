@@ -1,4 +1,5 @@
 import { answerStream } from '@glassine/core/downloads/browser/serveStreams';
+import { routeUploadsPast } from '@glassine/core/uploads/browser/serviceWorkerRoute';
 import { STREAM_PREFIX } from './streamPrefix';
 
 interface WorkerEvent {
@@ -12,8 +13,9 @@ declare const self: {
   clients: Parameters<typeof answerStream>[1] & { claim(): Promise<void> };
   skipWaiting(): Promise<void>;
   addEventListener(type: string, listener: (event: WorkerEvent) => void): void;
-};
+} & EventTarget;
 
+routeUploadsPast(self);
 self.addEventListener('install', (event) => event.waitUntil(self.skipWaiting()));
 self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 self.addEventListener('fetch', (event) => {

@@ -1,5 +1,5 @@
 import type { ComponentChildren, JSX } from 'preact';
-import { useLink } from '../link/useLink';
+import { senderOf, useLink } from '../link/useLink';
 import { files as text } from '../locales/en/files';
 import { items } from '../locales/en/items';
 import { joinFacts } from '../locales/format';
@@ -23,7 +23,7 @@ export function FilesHeader({ title, facts, children }: Props): JSX.Element {
         <bdi>{title}</bdi>
       </h1>
       <p class="muted">
-        {joinFacts(!link.brand?.name && text.from(link.senderName), facts, expiry)}
+        {joinFacts(!link.brand?.name && text.from(senderOf(link)), facts, expiry)}
       </p>
     </div>
   );

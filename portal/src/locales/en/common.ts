@@ -1,5 +1,6 @@
 export const common = {
   product: 'Glassine',
+  unnamedSender: 'your photographer',
   close: 'Close',
   cancel: 'Cancel',
   done: 'Done',
