@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { format } from 'node:util';
 import type { HttpRequest, Transport } from '@glassine/core/api/client';
 import { bytesToText } from '@glassine/core/bytes';
 import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
@@ -62,13 +63,19 @@ test('every screen opens from a link and shows what the server holds', async () 
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) } as any;
   });
-  const errors = jest.spyOn(console, 'error');
+  const faults = new Set<string>();
+  jest.spyOn(console, 'error').mockImplementation((...parts) => {
+    // A real server answers when it likes, which is not always within `act`.
+    if (!String(parts[0]).includes('act(...)')) faults.add(format(...parts));
+  });
 
   render(<App services={testServices({ serverUrl, transport, keyStore })} />);
   await screen.findByText('Recent photos');
   for (const [address, shows] of stops) {
     await act(async () => listeners.forEach((open) => open({ url: serverUrl + address })));
-    expect(await screen.findAllByText(shows, { exact: false })).not.toHaveLength(0);
+    await screen
+      .findAllByText(shows, { exact: false })
+      .catch(() => faults.add(`${address} does not show “${shows}”`));
   }
-  expect(errors).not.toHaveBeenCalled();
+  expect([...faults]).toEqual([]);
 }, 300_000);

@@ -4,7 +4,6 @@ import {
   StackActions,
   type NavigationAction,
   type NavigationState,
-  type PartialState,
 } from '@react-navigation/native';
 import { pages, type PageParams } from './pages';
 import { toSegment } from './segments';

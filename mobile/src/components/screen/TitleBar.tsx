@@ -37,6 +37,7 @@ export function TitleBar({ title, large, eyebrow, actions, onBack }: TitleBarPro
           {title ? (
             <Text
               role="heading"
+              aria-level={1}
               variant="title"
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
@@ -59,6 +60,7 @@ export function TitleBar({ title, large, eyebrow, actions, onBack }: TitleBarPro
         {title ? (
           <Text
             role="heading"
+            aria-level={1}
             variant="headline"
             align="center"
             numberOfLines={1}
