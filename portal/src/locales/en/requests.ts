@@ -1,5 +1,6 @@
 import type { Phase, Tally } from '@glassine/core/uploads/snapshot';
 import type { Cause } from '@glassine/core/uploads/trouble';
+import { capitalised } from '../capitalised';
 import { counted, formatCount, formatDate } from '../format';
 
 const CHOOSE_AGAIN = 'Choose it again to carry on';
@@ -40,7 +41,7 @@ function headline(phase: Phase, { done, files, cancelled }: Tally): string {
 }
 
 export const requests = {
-  asking: (sender: string) => `${sender} is asking for files`,
+  asking: (sender: string) => `${capitalised(sender)} is asking for files`,
   closes: (time: number) => `Open until ${formatDate(time)}`,
   closed: 'This request is closed.',
   closedBody: (sender: string) => `If you still have files to send, ask ${sender} for a new link.`,
@@ -56,13 +57,13 @@ export const requests = {
     `Sorry, ${sender} has no room for more files just now. We’ve let them know, so please try again later.`,
   name: {
     title: 'Who are these from?',
-    body: (sender: string) => `${sender} will see this name beside your files.`,
+    body: (sender: string) => `${capitalised(sender)} will see this name beside your files.`,
     label: 'Your name',
     submit: (count: number) => `Send ${counted(count, 'file')}`,
   },
   batch: 'Your files',
   headline,
-  thanks: (sender: string) => `${sender} has been told. Thank you.`,
+  thanks: (sender: string) => `${capitalised(sender)} has been told. Thank you.`,
   share: ({ part, whole }: { part: string; whole: string }) => `${part} of ${whole}`,
   speed: (bytes: string) => `${bytes}/s`,
   left: (time: string) => `${time} left`,
