@@ -180,7 +180,7 @@ test('a brand set in Settings heads a client’s page on Pro, and the gallery’
   await expect(client.getByText('Planted Studio').first()).toBeVisible();
   const { load, tone } = (await visit(server, url)).brand!.logo!;
   const logo = await load();
-  expect(tone).toBe('dark');
+  expect(tone).toBe('black');
   expect(await sharp(logo).metadata()).toMatchObject({ format: 'png', width: 300, height: 200 });
 
   await page.goto(`/gallery/${gallery.id}/design`);

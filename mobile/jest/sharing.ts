@@ -5,7 +5,7 @@ import * as brands from '@glassine/core/api/brand';
 import * as galleries from '@glassine/core/api/galleries';
 import { getChanges } from '@glassine/core/api/library';
 import * as sharing from '@glassine/core/api/sharing';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const NO_CHANGES = { folders: [], files: [], purgedIds: [], cursor: 'saved', changeNumber: 1 };
 const UNUSED = { exposedAt: null, revokedAt: null, lastOpenedAt: null, downloadCount: 0 };
@@ -33,7 +33,7 @@ export function sharingServer() {
     [sharing.fillShare, ({ body }) => (held.grants = body.items)],
     [sharing.createLink, ({ body }) => saveLink(body)],
     [sharing.listLinks, () => ({ links: held.link ? [held.link] : [] })],
-    [sharing.changeLink, ({ body }) => Object.assign(held.link, body)],
+    [sharing.takeLinkSecret, () => ({ ...held.link, keyVersion: held.share.keyVersion })],
     [sharing.revokeLink, () => (held.link.revokedAt = Date.now())],
     [galleries.listGalleries, () => ({ galleries: held.gallery ? [held.gallery] : [] })],
     [galleries.getGallery, () => held.gallery],
@@ -60,9 +60,11 @@ export function sharingServer() {
 
 /** Presses the last control of that name, which is the one in the topmost sheet or dialog. */
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1)!);
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(controls.at(-1)!));
 }
 
 export async function type(label: string, text: string) {
-  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1)!, text);
+  const fields = await screen.findAllByLabelText(label);
+  await act(async () => fireEvent.changeText(fields.at(-1)!, text));
 }

@@ -4,13 +4,18 @@ import { sealedBytes, sealedJson, wrappedKey } from '../crypto/sealed';
 const LOGO_TYPES = ['image/png', 'image/jpeg', 'image/webp'] as const;
 export type LogoType = (typeof LOGO_TYPES)[number];
 
-const LOGO_TONES = ['dark', 'light'] as const;
+/** Black and white ink can be reversed on a page that would hide it. Coloured ink needs a backing. */
+const LOGO_TONES = ['black', 'white', 'dark', 'light'] as const;
 export type LogoTone = (typeof LOGO_TONES)[number];
 
 /** `nameEnc`: under the brand key, bound to the owner's id. */
 export const brandRecord = sealedJson(
   'brand record',
-  z.object({ name: z.string(), logoType: z.enum(LOGO_TYPES).optional(), logoTone: z.enum(LOGO_TONES).optional() }),
+  z.object({
+    name: z.string(),
+    logoType: z.enum(LOGO_TYPES).optional(),
+    logoTone: z.enum(LOGO_TONES).optional(),
+  }),
 );
 
 /** Under the brand key, bound to the logo's id. */

@@ -1,8 +1,15 @@
 import type { Account } from '../accounts/account';
-import { MAX_GRANTS_PER_CALL, fillShare } from '../api/sharing';
+import type { EndpointInput } from '../api/endpoint';
+import { fillShare } from '../api/sharing';
 import { grant } from '../crypto/shareKeys';
+import { chunks } from '../library/lists';
 import type { Keyed } from './shares';
 import type { Siblings } from './targetItems';
+
+/** The device seals one batch while the server stores the one before. */
+const GRANTS_PER_BATCH = 1000;
+
+type Placed = EndpointInput<typeof fillShare>['body']['items'][number];
 
 /** Sends the keys that a share lacks, and a new place for each of their siblings. */
 export async function sendGrants(
@@ -15,14 +22,19 @@ export async function sendGrants(
     .filter((siblings) => siblings.some(({ id }) => lacks(id)))
     .flatMap((siblings) => siblings.map(({ id, key }, position) => ({ id, key, position })));
 
-  for (let start = 0; start < placed.length; start += MAX_GRANTS_PER_CALL) {
-    const items = await Promise.all(
-      placed.slice(start, start + MAX_GRANTS_PER_CALL).map(async ({ id, key, position }) => ({
+  const seal = (batch: typeof placed = []): Promise<Placed[]> =>
+    Promise.all(
+      batch.map(async ({ id, key, position }) => ({
         itemId: id,
         position,
         wrappedKey: lacks(id) ? await grant.seal(primitives, share.key, id, key) : undefined,
       })),
     );
-    await api.call(fillShare, { params: { id: share.id }, body: { items } });
+
+  const batches = chunks(placed, GRANTS_PER_BATCH);
+  let items = await seal(batches.shift());
+  while (items.length > 0) {
+    const storing = api.call(fillShare, { params: { id: share.id }, body: { items } });
+    [items] = await Promise.all([seal(batches.shift()), storing]);
   }
 }

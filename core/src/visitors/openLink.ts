@@ -21,8 +21,6 @@ import {
   type SharedFile,
 } from './sharedItems';
 
-export { newBrowserToken } from './bearer';
-
 type GalleryRow = NonNullable<Opening['gallery']>;
 
 export interface SharedGallery

@@ -21,6 +21,7 @@ async function owedItems(
 ): Promise<Map<string, string[]>> {
   const liveFile = isLiveFile(workspaceId);
   const liveFolder = isLiveFolder(workspaceId);
+  // The planner overrates a recursive query, and without the arrays it would scan every file.
   const { rows } = await db.execute<{ shareId: string; itemIds: string[] }>(sql`
     with recursive named as (
       select id as share_id, unnest(target_ids) as id from ${shares} where ${isOpen}
@@ -32,8 +33,10 @@ async function owedItems(
       select share_id, id, true as ordered from tree
       union all
       select share_id, ${files.id}, true from tree join ${files} on ${files.folderId} = tree.id and ${liveFile}
+        and ${files.folderId} = any(array(select id from tree))
       union all
       select share_id, named.id, true from named join ${files} on ${files.id} = named.id and ${liveFile}
+        and ${files.id} = any(array(select id from named))
       union all
       select share_id, ${files.id}, false from named
       join ${galleryItems} on ${galleryItems.galleryId} = named.id

@@ -1,5 +1,5 @@
 import type { ListingRows, SharedFileRow } from '@glassine/core/api/visitors';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { galleryItems } from '../db/schema/galleries';
 import { grants } from '../db/schema/sharing';
@@ -9,53 +9,63 @@ import { fileColumns, fileTotals, type Page } from './pages';
 import type { Visit } from './requireVisitor';
 import { grantOf } from './scope';
 
-export interface SectionTotals {
+interface SectionTotals {
   section: number;
   count: number;
   bytes: number;
 }
 
-const isShown = (visit: Visit): SQL | undefined =>
-  and(eq(galleryItems.galleryId, visit.targetId), isLiveFile(visit.workspaceId));
-
-export function gallerySections(db: Database, visit: Visit): Promise<SectionTotals[]> {
+function gallerySections(db: Database, visit: Visit): Promise<SectionTotals[]> {
   return db
     .select({ section: galleryItems.section, ...fileTotals })
     .from(galleryItems)
     .innerJoin(files, eq(files.id, galleryItems.fileId))
     .innerJoin(grants, grantOf(visit, files.id))
-    .where(isShown(visit))
+    .where(and(eq(galleryItems.galleryId, visit.targetId), isLiveFile(visit.workspaceId)))
     .groupBy(galleryItems.section)
     .orderBy(galleryItems.section);
 }
 
-export function galleryFiles(
+export async function galleryFiles(
   db: Database,
   visit: Visit,
   { offset, limit }: Page,
   only?: SQL,
 ): Promise<SharedFileRow[]> {
-  return db
-    .select(fileColumns)
-    .from(galleryItems)
-    .innerJoin(files, eq(files.id, galleryItems.fileId))
+  // Lateral, so that reading stops at the page's end. Left to choose, PostgreSQL takes a new
+  // share to have few grants, and joins every one before it sorts.
+  const shown = db
+    .select({ ...fileColumns, kind: fileColumns.kind.as('kind') })
+    .from(files)
     .innerJoin(grants, grantOf(visit, files.id))
-    .where(and(isShown(visit), only))
+    .where(and(eq(files.id, galleryItems.fileId), isLiveFile(visit.workspaceId)))
+    .limit(1)
+    .as('shown');
+  const rows = await db
+    .select()
+    .from(galleryItems)
+    .innerJoinLateral(shown, sql`true`)
+    .where(and(eq(galleryItems.galleryId, visit.targetId), only))
     .orderBy(galleryItems.position)
     .offset(offset)
     .limit(limit);
+  return rows.map((row) => row.shown);
 }
 
 export async function listGallery(
   db: Database,
   visit: Visit,
-  sections: SectionTotals[],
   page: Page,
-): Promise<ListingRows> {
+): Promise<ListingRows & { sections: SectionTotals[] }> {
+  const [sections, items] = await Promise.all([
+    gallerySections(db, visit),
+    galleryFiles(db, visit, page),
+  ]);
   return {
     path: [],
     total: sections.reduce((sum, { count }) => sum + count, 0),
     totalBytes: sections.reduce((sum, { bytes }) => sum + bytes, 0),
-    items: await galleryFiles(db, visit, page),
+    items,
+    sections,
   };
 }

@@ -6,7 +6,7 @@ import { folders } from '../db/schema/library';
 import { grants } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { isLiveFile, isLiveFolder } from '../sharing/conditions';
-import { gallerySections, listGallery } from './galleryListing';
+import { listGallery } from './galleryListing';
 import { fileColumns, fileTotals, type Page } from './pages';
 import { refusal } from './refusals';
 import type { Visit } from './requireVisitor';
@@ -134,7 +134,7 @@ export async function listItems(
 ): Promise<ListingRows> {
   switch (visit.targetType) {
     case 'gallery':
-      return listGallery(db, visit, await gallerySections(db, visit), page);
+      return listGallery(db, visit, page);
     case 'folder':
       return listFolder(db, visit, folderId ?? visit.targetId, page);
     case 'file':

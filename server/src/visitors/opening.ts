@@ -3,13 +3,12 @@ import { eq } from 'drizzle-orm';
 import { senderOf } from '../brand/sharedBrand';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { galleries } from '../db/schema/galleries';
+import { galleries, galleryItems } from '../db/schema/galleries';
 import { grants, shareLinks } from '../db/schema/sharing';
-import { files } from '../db/schema/uploads';
 import type { LinkRow } from '../sharing/access';
 import { announceLinks } from '../sharing/announce';
 import { requirePasscode, type Arrival } from './arrival';
-import { galleryFiles, gallerySections, listGallery } from './galleryListing';
+import { galleryFiles, listGallery } from './galleryListing';
 import { listItems } from './listing';
 import { refusal } from './refusals';
 import { passGates, type Visit } from './requireVisitor';
@@ -32,7 +31,7 @@ async function flagExposed(ctx: Context, link: LinkRow): Promise<void> {
 async function galleryContent(db: Database, visit: Visit): Promise<Content> {
   const { titleEnc, layout, theme, coverFileId, selectionMin, selectionMax, publishedAt } =
     galleries;
-  const [[design], sections] = await Promise.all([
+  const [[design], { sections, ...listing }] = await Promise.all([
     db
       .select({
         grant: grants.wrappedKey,
@@ -47,14 +46,13 @@ async function galleryContent(db: Database, visit: Visit): Promise<Content> {
       .from(galleries)
       .innerJoin(grants, grantOf(visit, galleries.id))
       .where(eq(galleries.id, visit.targetId)),
-    gallerySections(db, visit),
+    listGallery(db, visit, FIRST_PAGE),
   ]);
   if (!design) throw refusal('link_empty');
 
-  const [listing, [chosen]] = await Promise.all([
-    listGallery(db, visit, sections, FIRST_PAGE),
-    design.coverFileId ? galleryFiles(db, visit, FIRST_PAGE, eq(files.id, design.coverFileId)) : [],
-  ]);
+  const [chosen] = design.coverFileId
+    ? await galleryFiles(db, visit, FIRST_PAGE, eq(galleryItems.fileId, design.coverFileId))
+    : [];
   const firstPicture = listing.items
     .filter((item) => item.kind === 'file')
     .find((file) => file.previewBytes !== null);

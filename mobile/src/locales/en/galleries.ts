@@ -90,6 +90,7 @@ export const galleries = {
     note: 'Welcome note',
     noteMessage: 'Clients read it under the cover.',
     none: 'None',
+    written: 'Written',
     cover: 'Cover',
     brand: 'Show your brand',
     brandOwnerHint: 'Shown while this workspace’s owner is on Pro',

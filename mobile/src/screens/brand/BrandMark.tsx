@@ -15,19 +15,21 @@ interface Props {
   ground: { text: string; dark: boolean };
 }
 
-/** The logo and name, as they head a client's page. A logo that would be lost gets a backing. */
+/** The logo and name, as they head a client's page. A hidden logo is reversed or backed. */
 export function BrandMark({ brand: { name, logo }, ground }: Props): ReactNode {
   const [shape, setShape] = useState(1);
   const uri = useMemo(() => logo && dataUrl(logo.mimeType, logo.bytes), [logo]);
   const tone = ground.dark ? 'dark' : 'light';
   const isBacked = logo?.tone === tone;
+  const isReversed = logo?.tone === (ground.dark ? 'black' : 'white');
   const height = isBacked ? size.tile - space.sm : size.tile;
   return (
     <Stack row center gap="lg" style={styles.mark}>
       {uri ? (
         <View style={isBacked && [styles.backing, styles[tone]]}>
           <Image
-            alt=""
+            accessibilityLabel=""
+            tintColor={isReversed ? ground.text : undefined}
             source={{ uri }}
             cachePolicy="none"
             contentFit="contain"

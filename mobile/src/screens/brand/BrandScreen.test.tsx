@@ -3,6 +3,7 @@ import UPNG from '@pdf-lib/upng';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { press, sharingServer, type } from '../../../jest/sharing';
+import { toast } from '../../components/feedback/toast';
 import { BrandScreen } from './BrandScreen';
 import { pickLogo } from './pickLogo';
 
@@ -23,12 +24,13 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 test('a logo is redrawn to fit, in proportion, and its ink is noted', async () => {
-  expect(await pickLogo()).toMatchObject({ mimeType: 'image/png', tone: 'dark' });
+  expect(await pickLogo()).toMatchObject({ mimeType: 'image/png', tone: 'black' });
   expect(mockResize).toHaveBeenCalledWith({ width: 600, height: 100 });
 });
 
 test('a name and a logo are saved encrypted, on Free too', async () => {
   const { api, held, everythingSent } = sharingServer();
+  const told = jest.spyOn(toast, 'success').mockImplementation(() => undefined);
   await renderWithApp(<BrandScreen />, { api });
   await type('Studio name', 'Northlight Studio');
   expect(screen.getByText('Clients see it on Pro')).toBeOnTheScreen();
@@ -37,7 +39,8 @@ test('a name and a logo are saved encrypted, on Free too', async () => {
 
   await press('Save');
 
-  await waitFor(() => expect(held.brand?.logo).toBeTruthy());
+  await waitFor(() => expect(told).toHaveBeenCalledWith('Brand saved'));
+  expect(held.brand.logo.ciphertext.length).toBeGreaterThan(mockPng.length);
   expect(everythingSent()).not.toContain('Northlight');
   expect(everythingSent()).not.toContain(mockPng);
 });

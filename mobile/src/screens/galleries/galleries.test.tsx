@@ -26,6 +26,7 @@ const miniature = (theme: string, layout: string) =>
 
 test('a folder becomes a gallery, which is ordered by hand, designed and published', async () => {
   const { api, held, routes, everythingSent } = sharingServer();
+  const told = jest.spyOn(toast, 'success').mockImplementation(() => undefined);
   const refused = jest.spyOn(toast, 'error').mockImplementation(() => undefined);
   const { services } = await renderWithApp(
     <UploadsContext value={{} as never}>
@@ -65,7 +66,9 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
   expect(everythingSent()).not.toMatch(/Wedding|"Party"/);
 
   await press('Done');
-  await waitFor(() => chooseFromMenu('Unpublish'));
+  await waitFor(() => expect(screen.queryAllByText('Publish').length).toBe(0));
+  await chooseFromMenu('Unpublish');
   await press('Unpublish');
-  await waitFor(() => expect(held.gallery.publishedAt).toBeNull());
+  await waitFor(() => expect(told).toHaveBeenCalledWith('Gallery unpublished'));
+  expect(held.gallery.publishedAt).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { isWorking } from '@glassine/core/sharing/linkStatus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Pill } from '../../components/content/Pill';
 import { Row } from '../../components/rows/Row';
 import { Stack } from '../../components/Stack';
@@ -17,6 +17,8 @@ import { audienceOf, lastUseOf } from './linkFacts';
 import { LinkStatusPill } from './LinkStatusPill';
 import { TargetPicture } from './TargetPicture';
 
+const ROOMY_WIDTH = 360;
+
 function Fact({ text }: { text: string }): ReactNode {
   return (
     <Text variant="detail" color="faint" numberOfLines={1} style={styles.fact}>
@@ -29,6 +31,7 @@ export function LinkRow({ link }: { link: SentLink }): ReactNode {
   const { t } = useTranslation('sharing');
   const navigation = useAppNavigation();
   const open = useWorkspaceHub().open(link.workspaceId);
+  const hasRoomForKind = useWindowDimensions().width >= ROOMY_WIDTH;
   const isWide = useIsWide();
   const { title, item } = useLinkTarget(link);
   const { expiresAt, exposedAt } = link;
@@ -67,7 +70,7 @@ export function LinkRow({ link }: { link: SentLink }): ReactNode {
       {!isWide && (
         <Stack row gap="sm" style={styles.below}>
           {pill}
-          <Fact text={kind} />
+          {hasRoomForKind && <Fact text={kind} />}
         </Stack>
       )}
     </Row>

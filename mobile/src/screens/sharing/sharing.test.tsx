@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { testFile, testFolder } from '../../../../dev/testing/libraryItems';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { press, sharingServer, type } from '../../../jest/sharing';
+import { toast } from '../../components/feedback/toast';
 import type { Services } from '../../services/types/services';
 import { SharingProvider } from '../../state/sharing/SharingProvider';
 import { LinkScreen } from './LinkScreen';
@@ -15,6 +16,8 @@ import { LinksList } from './LinksList';
 const Stack = createNativeStackNavigator<{ Links: undefined; Link: { id: string } }>();
 const folder = testFolder('Day 2');
 const inside = testFile('Lake.jpg', { parentId: folder.id });
+
+jest.spyOn(toast, 'success').mockImplementation(() => undefined);
 
 async function shareFolder(services?: Partial<Services>) {
   const server = sharingServer();
@@ -37,10 +40,10 @@ async function shareFolder(services?: Partial<Services>) {
 async function pickDate(day: Date) {
   await press('Pick a date', 'radio');
   if (Platform.OS === 'ios')
-    return fireEvent(screen.getByLabelText('Expiry date'), 'valueChange', {}, day);
+    return act(async () => fireEvent(screen.getByLabelText('Expiry date'), 'valueChange', {}, day));
   await press(/^Expiry date/);
   const [picker]: any = jest.mocked(DateTimePickerAndroid.open).mock.lastCall;
-  act(() => picker.onValueChange({}, day));
+  await act(async () => picker.onValueChange({}, day));
 }
 
 test('a folder goes to pasted recipients by the phone’s mail, and is copied again and revoked', async () => {

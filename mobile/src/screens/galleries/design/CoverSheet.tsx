@@ -2,11 +2,11 @@ import { CENTRE } from '@glassine/core/galleries/cover';
 import type { FocalPoint } from '@glassine/core/galleries/details';
 import type { GalleryDesign } from '@glassine/core/galleries/gallery';
 import { isFile, type FileItem } from '@glassine/core/library/item';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/controls/Button';
+import { List } from '../../../components/List';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { size, space, useIsWide } from '../../../theme';
 import type { CellControls } from '../../library/grid/cellControls';
@@ -66,7 +66,7 @@ export function CoverSheet({ files, onSave, onClosed, ...initial }: Props): Reac
           onChange={(point) => choose({ cover, focalPoint: point })}
         />
       </View>
-      <FlashList
+      <List
         data={rows}
         keyExtractor={({ key }) => key}
         renderItem={({ item: row }) => (

@@ -74,7 +74,7 @@ export function DesignTab({ editor, gallery, files, commands }: Props): ReactNod
         <SettingRow
           icon="chatbox-outline"
           label={t('design.note')}
-          value={gallery.note || t('design.none')}
+          value={t(gallery.note ? 'design.written' : 'design.none')}
           onPress={editNote}
         />
         <BrandSwitch

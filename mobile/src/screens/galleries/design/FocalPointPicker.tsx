@@ -6,7 +6,7 @@ import { View, useWindowDimensions, type GestureResponderEvent } from 'react-nat
 import { IconButton } from '../../../components/controls/IconButton';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { makeStyles, radius, size, space } from '../../../theme';
+import { makeStyles, radius, size } from '../../../theme';
 import { Thumbnail } from '../../previews/Thumbnail';
 
 const SHARE_OF_WINDOW = 0.28;

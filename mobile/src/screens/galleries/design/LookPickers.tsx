@@ -54,7 +54,6 @@ export function LookPickers({
               <Thumbnail file={cover} focalPoint={gallery.focalPoint} style={styles.print} />
             )}
             <Text
-              variant="body"
               align="center"
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
@@ -72,14 +71,15 @@ export function LookPickers({
             chosen={layout === gallery.layout}
             onChoose={() => onChange({ layout })}
           >
-<Stack row center gap="sm">
-            <Icon
-              name={LAYOUT_ICONS[layout]}
-              color={layout === gallery.layout ? 'accent' : 'muted'}
-            />
-            <Text variant="control" maxFontSizeMultiplier={1.3}>
-              {t(`layouts.${layout}`)}
-            </Text></Stack>
+            <Stack row center gap="sm">
+              <Icon
+                name={LAYOUT_ICONS[layout]}
+                color={layout === gallery.layout ? 'accent' : 'muted'}
+              />
+              <Text variant="control" maxFontSizeMultiplier={1.3}>
+                {t(`layouts.${layout}`)}
+              </Text>
+            </Stack>
           </Option>
         ))}
       </Options>

@@ -14,6 +14,8 @@ import { DEVICES, type PageProps } from './page';
 
 const { gutter, cover: coverHeight } = DEVICES.laptop;
 
+const LONG_TITLE = 40;
+
 type Composition = Partial<Record<'frame' | 'picture' | 'words' | 'brand', ViewStyle>>;
 
 const COMPOSITIONS: Record<GalleryTheme['cover'] | 'under', Composition> = {
@@ -25,7 +27,13 @@ const COMPOSITIONS: Record<GalleryTheme['cover'] | 'under', Composition> = {
   },
   masthead: { words: { alignItems: 'flex-start' } },
   mounted: {
-    picture: { height: coverHeight - gutter, margin: gutter, marginBottom: 0, padding: space.md, borderWidth: 2 },
+    picture: {
+      height: coverHeight - gutter,
+      margin: gutter,
+      marginBottom: 0,
+      padding: space.md,
+      borderWidth: 2,
+    },
   },
   beside: { frame: { flexDirection: 'row' }, picture: { width: '58%' }, words: { flex: 1 } },
   mirrored: {
@@ -44,7 +52,8 @@ export function MiniatureCover({ gallery, cover, files, brand, device }: PagePro
   const isOver = Boolean(cover) && theme.cover === 'over';
   const parts = COMPOSITIONS[isOver || (cover && device === 'laptop') ? theme.cover : 'under'];
   const ground = isOver ? ON_PHOTO : theme;
-  const type = { fontSize: measures.title, lineHeight: 1.15 * measures.title, color: ground.text };
+  const fontSize = measures.title * (title.length > LONG_TITLE ? 0.6 : 1);
+  const type = { fontSize, lineHeight: 1.15 * fontSize, color: ground.text };
 
   return (
     <View style={parts.frame}>
@@ -60,7 +69,12 @@ export function MiniatureCover({ gallery, cover, files, brand, device }: PagePro
             <BrandMark brand={brand} ground={ground} />
           </View>
         )}
-        <Text align="center" numberOfLines={3} allowFontScaling={false} style={[face, type]}>
+        <Text
+          align={parts === COMPOSITIONS.masthead ? undefined : 'center'}
+          numberOfLines={6}
+          allowFontScaling={false}
+          style={[face, type]}
+        >
           {title}
         </Text>
         <Text
