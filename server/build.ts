@@ -8,9 +8,13 @@ import { BUILT_PAGES } from './src/paths';
 
 const COMPRESSIBLE = /\.(m?js|css|html|json|svg|ttf|wasm|webmanifest)$/;
 
+const SMALL_FILE_BYTES = 200_000;
+
 async function precompress(file: string): Promise<void> {
   const bytes = await readFile(file);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MAX_QUALITY };
+  // The best quality takes twenty times as long, which on the large files is a minute.
+  const quality = bytes.length < SMALL_FILE_BYTES ? constants.BROTLI_MAX_QUALITY : 9;
+  const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }

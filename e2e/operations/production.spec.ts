@@ -2,9 +2,9 @@ import { spawnSync } from 'node:child_process';
 import { tmpdir } from 'node:os';
 import { expect } from '@playwright/test';
 import { drawPhoto } from '../../dev/testing/pictures';
-import { deliverShoot, sha256 } from '../support/delivery';
+import { deliverShoot } from '../support/delivery';
 import { watchForFaults } from '../support/fixtures';
-import { button, downloadBy, viewer } from '../support/portal';
+import { button, downloadBy, sha256, viewer } from '../support/portal';
 import { RELEASE, test } from './fixtures';
 
 test('the main job works on the production build, with real mail and the strict policy', async ({

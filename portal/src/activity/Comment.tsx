@@ -4,13 +4,11 @@ import { useState } from 'preact/hooks';
 import { classes } from '../kit/classes';
 import { toast } from '../kit/toast';
 import { senderOf, useLink } from '../link/useLink';
-import { activity } from '../locales/en/activity';
+import { comments as copy } from '../locales/en/activityDialogs';
 import { formatDateTime } from '../locales/format';
 import { CommentForm } from './CommentForm';
 import { act, heldUpIds } from './picks';
 import { useSealText, useText } from './useGallery';
-
-const copy = activity.comments;
 
 interface Props {
   comment: CommentRow;
@@ -48,7 +46,7 @@ export function Comment({ comment, onRestore }: Props): JSX.Element {
   return (
     <li class={classes('comment', !isOwn && 'comment-reply')}>
       <p class="detail">
-        <bdi>{isOwn ? copy.you : repliedBy || senderOf(link) || activity.studio}</bdi>
+        <bdi>{isOwn ? copy.you : repliedBy || senderOf(link)}</bdi>
         {heldUpIds.value.has(commentId) ? copy.waiting : formatDateTime(createdAt)}
         {editedAt && ` · ${copy.edited}`}
       </p>

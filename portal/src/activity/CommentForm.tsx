@@ -4,11 +4,10 @@ import { Button } from '../kit/Button';
 import { TextArea } from '../kit/Field';
 import { Form } from '../kit/Form';
 import { useAction } from '../kit/useAction';
-import { activity } from '../locales/en/activity';
+import { comments as copy } from '../locales/en/activityDialogs';
 import { useDraft } from './useDraft';
 
 const COUNT_DOWN_FROM = 200;
-const copy = activity.comments;
 
 interface Props {
   draftKey: string;

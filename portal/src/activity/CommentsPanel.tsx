@@ -1,5 +1,5 @@
 import type { JSX } from 'preact';
-import { activity } from '../locales/en/activity';
+import { comments as copy } from '../locales/en/activityDialogs';
 import { Comment } from './Comment';
 import { CommentForm } from './CommentForm';
 import { act, picks } from './picks';
@@ -17,9 +17,9 @@ export function CommentsPanel({ fileId }: { fileId: string }): JSX.Element {
 
   return (
     <>
-      <div class="comment-thread" role="log" aria-label={activity.comments.thread} tabIndex={0}>
+      <div class="comment-thread" role="log" aria-label={copy.thread} tabIndex={0}>
         {thread.length === 0 ? (
-          <p class="muted">{activity.comments.none}</p>
+          <p class="muted">{copy.none}</p>
         ) : (
           <ol>
             {thread.map((comment) => (

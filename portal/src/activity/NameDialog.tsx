@@ -12,11 +12,9 @@ import { toast } from '../kit/toast';
 import { useAction } from '../kit/useAction';
 import { CodeCheck } from '../link/CodeCheck';
 import { useLink } from '../link/useLink';
-import { activity } from '../locales/en/activity';
+import { identity as copy } from '../locales/en/activityDialogs';
 import { knownName, nameQuestion, visitor } from './identity';
 import { reloadPicks } from './picks';
-
-const copy = activity.identity;
 
 function close(): void {
   nameQuestion.value?.('');

@@ -1,11 +1,9 @@
 import { eyeOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { Icon } from '../kit/Icon';
-import { activity } from '../locales/en/activity';
+import { preview as copy } from '../locales/en/activityDialogs';
 import { viewingAsClient } from './preview';
 import './PreviewBar.css';
-
-const copy = activity.preview;
 
 export function PreviewBar(): JSX.Element {
   const asClient = viewingAsClient.value;

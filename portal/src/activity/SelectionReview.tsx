@@ -12,12 +12,11 @@ import { Notice } from '../kit/Notice';
 import { useAction } from '../kit/useAction';
 import { useLink } from '../link/useLink';
 import { activity } from '../locales/en/activity';
+import { selection as copy } from '../locales/en/activityDialogs';
 import { Thumbnail } from '../pictures/Thumbnail';
 import { act, picks } from './picks';
 import { useDraft } from './useDraft';
 import { useGallery, useSealText } from './useGallery';
-
-const copy = activity.selection;
 
 /** Outlives the dialog, so that a client can go and look at a photo again in the middle of trimming. */
 const leftOut = signal<ReadonlySet<string>>(new Set());

@@ -2,12 +2,11 @@ import type { SelectionRow } from '@glassine/core/api/clientActions';
 import type { JSX } from 'preact';
 import { Dialog } from '../kit/Dialog';
 import { activity } from '../locales/en/activity';
+import { selection as copy } from '../locales/en/activityDialogs';
 import { formatDate } from '../locales/format';
 import { Thumbnail } from '../pictures/Thumbnail';
 import { heldUpIds } from './picks';
 import { useText } from './useGallery';
-
-const copy = activity.selection;
 
 export function SentSelection({
   selection,
@@ -22,7 +21,7 @@ export function SentSelection({
   return (
     <Dialog
       large
-      title={isWaiting ? copy.waiting : copy.sent}
+      title={isWaiting ? activity.selection.waiting : activity.selection.sent}
       description={
         isWaiting ? copy.waitingBody : copy.sentBody(fileIds.length, formatDate(createdAt))
       }

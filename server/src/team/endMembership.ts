@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -32,7 +32,7 @@ export async function endMembership(
       and(
         eq(files.workspaceId, workspaceId),
         eq(files.uploaderId, userId),
-        ne(files.status, 'ready'),
+        isNotNull(files.lapsesAt),
       ),
     );
   await dropFiles(

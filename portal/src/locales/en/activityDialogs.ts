@@ -1,0 +1,58 @@
+// Apart from `activity`, so that a gallery's first screen does not wait for these.
+import { counted, formatCount } from '../format';
+
+export const identity = {
+  title: 'Who’s choosing?',
+  body: 'The photographer sees this name beside your favourites and comments. Other guests see none of them.',
+  name: 'Your name',
+  email: 'Email (optional)',
+  emailHint: 'Confirm it with a code, and your picks follow you to any other device.',
+  confirmed: (email: string) => `Your picks follow ${email} to any device.`,
+  submit: 'Continue',
+  codeTitle: 'Check your email',
+};
+
+export const comments = {
+  thread: 'Comments on this photo',
+  none: 'Ask for a change, or say what you love. Only the photographer reads this.',
+  you: 'You',
+  edited: 'edited',
+  waiting: 'Waiting to send',
+  unreadable: 'This comment can’t be read.',
+  write: 'Add a comment',
+  send: 'Send',
+  edit: 'Edit',
+  editing: 'Edit your comment',
+  save: 'Save',
+  cancel: 'Cancel',
+  delete: 'Delete',
+  deleted: 'Comment deleted',
+  undo: 'Undo',
+  left: (count: number) =>
+    count >= 0 ? `${counted(count, 'character')} left` : `${counted(-count, 'character')} too many`,
+};
+
+export const selection = {
+  reviewTitle: 'Review your selection',
+  reviewBody: 'These are your favourites. Untick any that you want to leave out.',
+  addMore: (count: number) => `Choose ${counted(count, 'more photo')} to send your selection.`,
+  takeOut: (count: number, most: number) =>
+    `You can send up to ${formatCount(most)}. Leave out ${counted(count, 'photo')}.`,
+  changes: (added: number, removed: number) =>
+    `Since your last selection: ${formatCount(added)} added, ${formatCount(removed)} removed.`,
+  note: 'Note (optional)',
+  confirm: (count: number) => `Send ${counted(count, 'photo')}`,
+  keepChoosing: 'Keep choosing',
+  final: 'Once sent, only the photographer can reopen it.',
+  sentBody: (count: number, date: string) =>
+    `${counted(count, 'photo')}, sent on ${date}. To change them, ask the photographer to reopen your selection.`,
+  waitingBody: 'It is saved on this device, and goes as soon as you’re back online.',
+};
+
+export const preview = {
+  label: 'Previewing',
+  silent: 'Nothing you do here is recorded.',
+  asClientLabel: 'Viewing as a client',
+  recorded: 'What you do counts and notifies.',
+  asClient: 'View as client',
+};
