@@ -29,10 +29,12 @@ test('each theme has its title face and passes axe, and the brand shows only on 
   await giveBrand(server, studio);
 
   await page.goto(url);
-  for (const [theme, { titleFace }] of THEMES.entries()) {
+  for (const [theme, { titleFace, dark, cover }] of THEMES.entries()) {
     await restyleGallery(studio, gallery.id, { theme, layout: LAYOUTS[theme % LAYOUTS.length] });
     await page.reload();
     await expect(heading(page, words.title)).toHaveCSS('font-family', RegExp(titleFace));
+    const isReversed = dark || cover === 'over';
+    await expect(page.locator('.brand img')).toHaveCSS('filter', `invert(${Number(isReversed)})`);
     await expect(tile(page, cameraName(1))).toBeVisible();
     await expectAccessible(page);
   }

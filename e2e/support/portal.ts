@@ -63,7 +63,7 @@ export async function giveBrand(server: TestServer, studio: OpenWorkspace) {
   await setPlan(server, studio, 'pro');
   await saveBrand(studio.account, {
     name: BRAND_NAME,
-    logo: { mimeType: 'image/png', bytes, tone: 'dark' },
+    logo: { mimeType: 'image/png', bytes, tone: 'black' },
   });
 }
 

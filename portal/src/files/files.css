@@ -16,6 +16,16 @@
     margin-bottom: 4px;
     padding-block: 6px;
   }
+
+  @media (width < 360px) {
+    .toolbar-end > .button {
+      padding-inline: 16px;
+
+      .icon {
+        display: none;
+      }
+    }
+  }
 }
 
 .folder-path {
