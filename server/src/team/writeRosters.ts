@@ -1,6 +1,6 @@
 import type { RosterChange } from '@glassine/core/api/team';
 import { staleTeam } from '@glassine/core/team/roster';
-import { and, eq, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
@@ -12,12 +12,12 @@ import { requireRole } from '../workspaces/access';
 import { beginChange, type LockedWorkspace } from '../workspaces/beginChange';
 import { endMembership, isMemberOf } from './endMembership';
 
-/** The compare-and-swap. Returns those who lose access, which only a new key may bring about. */
+/** The compare-and-swap. Nobody may be dropped without a new key. */
 async function checkChange(
   tx: Database,
   workspace: LockedWorkspace,
   change: RosterChange,
-): Promise<string[]> {
+): Promise<{ dropped: string[]; added: string[] }> {
   const listed = change.members.map(({ userId }) => userId);
   const [roster] = await tx.select().from(rosters).where(eq(rosters.workspaceId, workspace.id));
   const current = await tx
@@ -42,7 +42,7 @@ async function checkChange(
   ) {
     throw staleTeam();
   }
-  return dropped;
+  return { dropped, added: listed.filter((id) => !current.some(({ userId }) => userId === id)) };
 }
 
 async function rotate(
@@ -67,16 +67,20 @@ async function admit(
   tx: Database,
   { workspaceId, keyVersion, members }: RosterChange,
 ): Promise<void> {
-  for (const { userId, ...granted } of members) {
-    await tx
-      .insert(memberships)
-      .values({ workspaceId, userId, keyVersion, addedAt: ctx.clock.now(), ...granted })
-      .onConflictDoUpdate({
-        target: [memberships.workspaceId, memberships.userId],
-        set: { ...granted, keyVersion, removedAt: null },
-      });
-    await publish(tx, `user:${userId}`, ACCESS_CHANGED);
-  }
+  if (members.length === 0) return;
+  const shared = { workspaceId, keyVersion, addedAt: ctx.clock.now() };
+  await tx
+    .insert(memberships)
+    .values(members.map((member) => ({ ...member, ...shared })))
+    .onConflictDoUpdate({
+      target: [memberships.workspaceId, memberships.userId],
+      set: {
+        role: sql`excluded.role`,
+        wrappedWorkspaceKey: sql`excluded.wrapped_workspace_key`,
+        keyVersion,
+        removedAt: null,
+      },
+    });
 }
 
 /** The caller holds the team's lock. */
@@ -93,9 +97,9 @@ export async function writeRosters(
   }
   for (const [workspace, change] of locked) {
     const { workspaceId, version, sealedRoster } = change;
-    for (const userId of await checkChange(tx, workspace, change)) {
-      await endMembership(ctx, tx, workspaceId, userId);
-    }
+    const { dropped, added } = await checkChange(tx, workspace, change);
+    for (const userId of dropped) await endMembership(ctx, tx, workspaceId, userId);
+    for (const userId of added) await publish(tx, `user:${userId}`, ACCESS_CHANGED);
     await rotate(ctx, tx, change);
     await admit(ctx, tx, change);
     await tx
