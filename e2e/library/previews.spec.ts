@@ -15,9 +15,6 @@ const small = () => corners(300, 200);
 /** Wide enough to be halved as it is decoded, and no whole number of JPEG blocks. */
 const large = () => corners(4301, 1003);
 
-/** A CMYK TIFF is shown as a typical press would print it, whatever its profile. */
-const ANY_PRESS = 12;
-
 const FORMATS = {
   ...Object.fromEntries(
     [1, 2, 3, 4, 5, 6, 7, 8].flatMap((orientation) =>
@@ -61,6 +58,6 @@ test('each format and orientation gets upright pictures in true colour', async (
   for (const { name, buffer } of files) {
     const item = uploaded.find((candidate) => candidate.name === name)!;
     expect.soft(item.record, name).toMatchObject((await sharp(buffer).metadata()).autoOrient);
-    await expectFaithful(open.account, item, buffer, name === 'print.tif' ? ANY_PRESS : undefined);
+    await expectFaithful(open.account, item, buffer);
   }
 });

@@ -5,6 +5,7 @@ import { drawPhoto } from '../../dev/testing/pictures';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/library';
 import { expectNoLeak } from '../support/leaks';
+import { expectAccessible } from '../support/portal';
 import {
   boxOf,
   openLibraryOf,
@@ -113,7 +114,7 @@ test.describe('by touch', () => {
   });
 });
 
-test('the keys and the wheel work, and the info panel describes the photo', async ({
+test('the keys and the wheel work, and the info panel docks beside the photo', async ({
   page,
   server,
 }) => {
@@ -144,6 +145,14 @@ test('the keys and the wheel work, and the info panel describes the photo', asyn
   ]) {
     await expect(info).toContainText(fact);
   }
+  const expectBox = (name: string) => expect.poll(() => boxOf(shownPhoto(page, name)));
+  await expectBox('IMG_2.jpg').toEqual({ x: 0, y: 81, width: 390, height: 260 });
+  await page.keyboard.press('ArrowRight');
+  await expect(info).toContainText('IMG_3.jpg');
+  await page.setViewportSize({ width: 800, height: 500 });
+  await expectBox('IMG_3.jpg').toEqual({ x: 0, y: 110, width: 420, height: 280 });
+  await expectAccessible(page);
+  await page.setViewportSize({ width: 390, height: 844 });
   await page.keyboard.press('Escape');
   await expect(info).toBeHidden();
   await expect(viewer(page)).toBeVisible();

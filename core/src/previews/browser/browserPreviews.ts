@@ -1,9 +1,10 @@
+import { createWorkerPool, type RunInWorker } from '../../browser/workerPool';
 import { blobUrl } from '../../downloads/browser/blobUrl';
 import { unlessCancelled } from '../../downloads/cancelling';
 import { createPreviews } from '../createPreviews';
 import type { Previews, PreviewSet, PreviewSource } from '../previews';
 import { posterSecond, withDuration } from '../video';
-import { createWorkerPool, type RunJob } from './workerPool';
+import type { PreviewJob } from './messages';
 
 interface VideoElement extends EventTarget {
   src: string;
@@ -44,7 +45,7 @@ function currentFrame(video: VideoElement): ImageBitmap {
 /** Workers have no `<video>`, so the page takes the frame and a worker does the rest. */
 async function previewVideo(
   video: VideoElement,
-  run: RunJob,
+  run: RunInWorker<PreviewJob, PreviewSet>,
   source: PreviewSource,
   signal: AbortSignal,
 ): Promise<PreviewSet> {
@@ -54,7 +55,8 @@ async function previewVideo(
     await once(video, 'loadedmetadata', signal);
     video.currentTime = posterSecond(video.duration);
     await once(video, 'seeked', signal);
-    const set = await run({ task: 'frame', frame: currentFrame(video) }, signal);
+    const frame = currentFrame(video);
+    const set = await run({ task: 'frame', frame }, signal, [frame]);
     return withDuration(set, video.duration);
   } finally {
     video.removeAttribute('src');
@@ -64,7 +66,7 @@ async function previewVideo(
 }
 
 export function createBrowserPreviews({ document, startWorker }: BrowserParts): Previews {
-  const run = createWorkerPool(startWorker);
+  const run = createWorkerPool<PreviewJob, PreviewSet>(startWorker);
 
   async function inWorker(
     task: 'photo' | 'exif',

@@ -21,8 +21,9 @@ export function Scrubber({ seconds, totalSeconds, seek }: Props): ReactNode {
   const [heldAt, setHeldAt] = useState<number | null>(null);
   const time = formatDuration(seconds);
 
-  // The slider's browser build takes no focus and no keys by itself.
-  const keyboard: object = {
+  // The slider's browser build takes no focus, no keys and no `thumbSize`.
+  const inBrowser: object = {
+    thumbStyle: { width: space.md, height: space.md },
     tabIndex: 0,
     onKeyDown({ key }: { key: string }) {
       const step = KEY_STEP_SECONDS[key];
@@ -51,7 +52,7 @@ export function Scrubber({ seconds, totalSeconds, seek }: Props): ReactNode {
           setHeldAt(null);
         }}
         style={styles.slider}
-        {...keyboard}
+        {...inBrowser}
       />
       <Text variant="detail" color="muted" style={styles.time}>
         {time}

@@ -1,14 +1,21 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import type { GalleryRef } from 'react-native-awesome-gallery';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Viewing } from '../../state/viewer/useViewer';
 import { makeStyles, useIsWide } from '../../theme';
 import { ActionBar } from './controls/ActionBar';
 import { Controls } from './controls/Controls';
+import { DockedPanel } from './controls/DockedPanel';
+import { usePanels } from './controls/usePanels';
 import { AT_REST, zoomAbout, type Point } from './geometry';
 import { Pager } from './Pager';
 import { OpenPdf } from './pages/OpenPdf';
@@ -18,12 +25,19 @@ import { StageContext } from './stageContext';
 import { useMotion } from './useMotion';
 import { useViewerInput } from './useViewerInput';
 
+/** A keyboard can leave an upright phone's window wider than it is tall. */
+const UPRIGHT_UP_TO = 560;
+
 export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): void }): ReactNode {
-  const { files, fileId, panel } = viewing;
+  const { files, fileId } = viewing;
   const { t } = useTranslation('viewer');
   const styles = useStyles();
   const isWide = useIsWide();
-  const size = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
+  const [size, setSize] = useState({ width, height });
+  const panels = usePanels(viewing.panel);
+  const panel = panels.open;
+  const isPanelBeside = width > Math.max(height, UPRIGHT_UP_TO);
   const pager = useRef<GalleryRef>(null);
   const { motion, phase, isZoomed, shrinkInto } = useMotion(fileId);
   const { pose, presence } = motion;
@@ -54,13 +68,22 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
     if (phase !== 'closing' && files[index + by]) pager.current?.setIndex(index + by);
   }
 
-  function zoom(factor: number, point: Point): boolean {
-    if (!file || !canZoom(file)) return false;
+  function refit({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width === size.width && layout.height === size.height) return;
+    setSize({ width: layout.width, height: layout.height });
+    pose.set({ ...AT_REST });
+  }
+
+  function zoom(factor: number, at?: Point): boolean {
+    const middle = { x: size.width / 2, y: size.height / 2 };
+    const { x, y } = at ?? middle;
+    if (!file || !canZoom(file) || x > size.width || y > size.height) return false;
+    const point = { x: x - middle.x, y: y - middle.y };
     pose.set(zoomAbout(pose.get(), factor, point, layoutOf(file, size)));
     return true;
   }
 
-  useViewerInput({ close, step, zoom });
+  useViewerInput({ close: () => (panel ? panels.toggle(panel) : close()), step, zoom });
   if (!file) return null;
 
   const presentation = presentationOf(file);
@@ -90,31 +113,46 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
       >
         <StatusBar style="light" />
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fade]} />
-        <Pager
-          ref={pager}
-          files={files}
-          initialIndex={index}
-          hasNeighbours={phase !== 'opening'}
-          onIndexChange={show}
-        />
-        {presentation === 'pdf' && (
-          <Animated.View style={[StyleSheet.absoluteFill, fade]}>
-            <OpenPdf key={file.id} file={file} />
-          </Animated.View>
-        )}
-        {isFilmShowing && phase === 'open' && (
-          <PlayingVideo file={file} onStop={() => setPlaysVideo(false)} />
-        )}
-        <Controls
-          name={file.name}
-          index={index}
-          total={files.length}
-          isShown={hasControls || !canZoom(file)}
-          hasArrows={isWide || presentation === 'pdf'}
-          onStep={step}
-        >
-          <ActionBar file={file} actions={actions} panel={panel} />
-        </Controls>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={[styles.fill, isPanelBeside && styles.row]}>
+            <View onLayout={refit} style={styles.fill}>
+              <Pager
+                ref={pager}
+                files={files}
+                initialIndex={index}
+                hasNeighbours={phase !== 'opening'}
+                onIndexChange={show}
+              />
+              {presentation === 'pdf' && (
+                <Animated.View style={[StyleSheet.absoluteFill, fade]}>
+                  <OpenPdf key={file.id} file={file} />
+                </Animated.View>
+              )}
+              {isFilmShowing && phase === 'open' && (
+                <PlayingVideo file={file} onStop={() => setPlaysVideo(false)} />
+              )}
+              <Controls
+                name={file.name}
+                index={index}
+                total={files.length}
+                isShown={hasControls || !canZoom(file)}
+                hasArrows={isWide || presentation === 'pdf'}
+                onStep={step}
+              >
+                <ActionBar file={file} actions={actions} panels={panels} />
+              </Controls>
+            </View>
+            {panel && (
+              <DockedPanel
+                title={panel.label}
+                isBeside={isPanelBeside}
+                onClose={() => panels.toggle(panel)}
+              >
+                {panel.render(file)}
+              </DockedPanel>
+            )}
+          </View>
+        </KeyboardAvoidingView>
       </View>
     </StageContext>
   );
@@ -122,5 +160,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
 
 const useStyles = makeStyles(({ colors }) => ({
   viewer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  fill: { flex: 1, overflow: 'hidden' },
+  row: { flexDirection: 'row' },
   backdrop: { backgroundColor: colors.stage },
 }));

@@ -1,8 +1,8 @@
 export interface ViewerCommands {
   close(): void;
   step(by: 1 | -1): void;
-  /** About a point measured from the middle of the window. False if nothing there zooms. */
-  zoom(factor: number, point: { x: number; y: number }): boolean;
+  /** About a point in the window, or else the photo's middle. False if nothing there zooms. */
+  zoom(factor: number, point?: { x: number; y: number }): boolean;
 }
 
 export interface ViewerServices {

@@ -10,7 +10,7 @@ export interface ViewerAction {
   onSelect(): void;
 }
 
-/** More about the file on show, such as its comments, in a sheet with a button of its own. */
+/** More about the file on show, such as its comments, docked beside it, with a button of its own. */
 export interface ViewerPanel {
   label: string;
   icon: IconName;

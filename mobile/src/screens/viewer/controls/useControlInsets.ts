@@ -5,5 +5,5 @@ import { size, space } from '../../../theme';
 export function useControlInsets(): { top: number; bottom: number } {
   const { top, bottom } = useSafeAreaInsets();
   const bar = size.touch + 2 * space.md;
-  return { top: top + bar, bottom: bottom + bar + space.sm };
+  return { top: top + bar + space.sm, bottom: bottom + bar + space.sm };
 }

@@ -1,7 +1,6 @@
 import type { ServiceFactory } from '../../types/general';
 import type { ViewerCommands, ViewerServices } from '../../types/viewer';
 
-const MIDDLE = { x: 0, y: 0 };
 const KEY_ZOOM = 1.5;
 const WHEEL_PIXELS_TO_DOUBLE = 300;
 /** A trackpad's pinch arrives as the wheel with Ctrl held, in far smaller steps. */
@@ -11,27 +10,34 @@ const KEYS: Record<string, (commands: ViewerCommands) => unknown> = {
   Escape: ({ close }) => close(),
   ArrowLeft: ({ step }) => step(-1),
   ArrowRight: ({ step }) => step(1),
-  '+': ({ zoom }) => zoom(KEY_ZOOM, MIDDLE),
-  '=': ({ zoom }) => zoom(KEY_ZOOM, MIDDLE),
-  '-': ({ zoom }) => zoom(1 / KEY_ZOOM, MIDDLE),
+  '+': ({ zoom }) => zoom(KEY_ZOOM),
+  '=': ({ zoom }) => zoom(KEY_ZOOM),
+  '-': ({ zoom }) => zoom(1 / KEY_ZOOM),
 };
 
 const isCovered = (): boolean => document.querySelectorAll('[aria-modal], [role=menu]').length > 1;
+
+/** A video seeks with the arrows, and no key may throw away a half-written reply. */
+function isForItsTarget({ target, key }: KeyboardEvent): boolean {
+  const isField = target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+  if (key === 'Escape') return isField && target.value !== '';
+  return isField || target instanceof HTMLVideoElement;
+}
 
 function watchViewerInput(commands: ViewerCommands): () => void {
   const opener = document.activeElement;
   const controller = new AbortController();
 
   function onKey(event: KeyboardEvent): void {
-    const seeksVideo = event.target instanceof HTMLVideoElement && event.key !== 'Escape';
-    if (isCovered() || seeksVideo || event.ctrlKey || event.metaKey || event.altKey) return;
+    if (isCovered() || isForItsTarget(event) || event.ctrlKey || event.metaKey || event.altKey)
+      return;
     KEYS[event.key]?.(commands);
   }
 
   function onWheel(event: WheelEvent): void {
     if (isCovered()) return;
     const pixelsToDouble = event.ctrlKey ? PINCH_PIXELS_TO_DOUBLE : WHEEL_PIXELS_TO_DOUBLE;
-    const point = { x: event.clientX - innerWidth / 2, y: event.clientY - innerHeight / 2 };
+    const point = { x: event.clientX, y: event.clientY };
     if (commands.zoom(2 ** (-event.deltaY / pixelsToDouble), point)) event.preventDefault();
   }
 
