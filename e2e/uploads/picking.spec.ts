@@ -67,6 +67,22 @@ test('files that change or go while they wait say which, and the changed one can
   expect(String(await readBack(studio, file!))).toBe('final version');
 });
 
+test('uploads bypass the service worker, under which they would stop at 2 GB', async ({
+  page,
+  server,
+}) => {
+  await openLibrary(page, server);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await pickFiles(page, await onDisk('Note.txt', 'ten bytes.'));
+  await expectUploaded(page, 1);
+  const requests = await page.evaluate(() =>
+    performance.getEntriesByType('resource').map((entry) => entry.toJSON()),
+  );
+  expect(requests.filter(({ name }) => name.startsWith(`${server.url}/files/`))).toMatchObject([
+    { workerMatchedSourceType: 'network' },
+  ]);
+});
+
 test('a folder keeps its tree and loses its clutter, and dropping it again skips what is there', async ({
   page,
   server,

@@ -59,11 +59,14 @@ export function swallow({ app: { server } }: TestServer, line: RegExp, spared = 
   };
 }
 
-/** The numbers of the parts that reach the server, as they do. */
+/** The numbers of the parts that the server acknowledges, as it does. */
 export function partsReceived({ app }: TestServer) {
   const parts: number[] = [];
-  app.server.on('request', ({ url = '' }) =>
-    parts.push(...(/(?<=\/parts\/)\d+/.exec(url) ?? []).map(Number)),
+  app.server.on('request', ({ url = '' }, reply) =>
+    reply.on('finish', () => {
+      const [, part] = url.split('/parts/');
+      if (part && reply.statusCode === 200) parts.push(Number(part));
+    }),
   );
   return parts;
 }
