@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: radius.field,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 184 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
 });
