@@ -6,6 +6,7 @@ import { expect, test } from '../support/fixtures';
 import {
   button,
   choosePdf,
+  dropPdf,
   firstPage,
   openSignerLink,
   standing,
@@ -109,7 +110,8 @@ test('a field starts on a short first page, is dragged to the next, and shows th
   const landscape = await PDFDocument.load(await drawAgreement('Release', 3));
   for (const sheet of landscape.getPages()) sheet.setCropBox(0, 540, 595, 300);
   await openApp(page, (await newStudio(server)).account, '/new-signature');
-  await choosePdf(page, '婚礼合同.pdf', await landscape.save());
+  await dropPdf(page, 'Release.pdf', await landscape.save());
+  await page.getByRole('textbox', { name: 'Title' }).fill('婚礼合同');
   await page.getByRole('textbox', { name: 'Signer’s email' }).fill('ana@example.com');
   await page.getByRole('button', { name: 'Place fields' }).click();
   await button(page, 'Add field: Signature').click();

@@ -18,6 +18,7 @@ import {
   choosePdf,
   consentAndSign,
   downloadBy,
+  dropPdf,
   firstPage,
   openSignerLink,
   scribble,
@@ -76,7 +77,7 @@ test('acceptance 3: a release is sent, signed and verified unseen by the server,
   await expect(page.frameLocator('iframe:not([inert])').getByText('1 of 3')).toBeVisible();
 
   await signer.goto('/verify');
-  await choosePdf(signer, copy.name, copy.bytes);
+  await dropPdf(signer, copy.name, copy.bytes);
   await expect(signer.getByRole('heading', { name: 'This is the signed document' })).toBeVisible();
   await expect(signer.getByRole('list', { name: 'Signers' })).toContainText('Ottoline Vasquez');
   await choosePdf(signer, 'Edited.pdf', await withEditedPage(copy.bytes), 'Check another PDF');

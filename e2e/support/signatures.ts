@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { readFile, writeFile } from 'node:fs/promises';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 import type { Service } from '../../dev/testing/service';
 
 export const button = (within: Pick<Page, 'getByRole'>, name: string) =>
@@ -84,4 +84,16 @@ export async function watchComposer(page: Page) {
   });
   await page.addInitScript('window.open = (address) => void composed(address)');
   return mails;
+}
+
+/** Drags a file in from the desktop. */
+export async function dropPdf(page: Page, name: string, bytes: Uint8Array) {
+  const file = test.info().outputPath(name);
+  await writeFile(file, bytes);
+  await expect(button(page, 'Choose a PDF')).toBeVisible();
+  const devtools = await page.context().newCDPSession(page);
+  const data = { items: [], files: [file], dragOperationsMask: 1 };
+  for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
+    await devtools.send('Input.dispatchDragEvent', { type, x: 195, y: 200, data });
+  }
 }

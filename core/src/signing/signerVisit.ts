@@ -46,7 +46,7 @@ export async function openSigning(
   fetched: Promise<SealedSigning> = fetchSealedSigning(link.api),
 ): Promise<Signing> {
   const { cipher, shareKey, targetId } = link;
-  const [{ termsEnc, ...progress }, encrypted] = await fetched;
+  const [encrypted, { termsEnc, ...progress }] = await fetched;
   const { terms: termsText, document } = await sealedTerms.open(
     cipher,
     shareKey,

@@ -11,9 +11,8 @@ export function SignerGate({ visit }: { visit: Visit }): JSX.Element {
   useEffect(() => void import('./warmUp').then(({ warmUp }) => warmUp()).catch(() => null), []);
 
   function reopen(): Promise<void> {
-    const opening = visit.reopen();
     fetchAhead(visit.api);
-    return opening;
+    return visit.reopen();
   }
   return <EmailGate visit={{ ...visit, reopen }} {...text.signer} />;
 }

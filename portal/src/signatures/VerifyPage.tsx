@@ -7,7 +7,7 @@ import { pickInBrowser } from '@glassine/core/uploads/browser/pickers';
 import type { SourceFile } from '@glassine/core/uploads/source';
 import { shieldCheckmarkOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { useCallback, useEffect, useState } from 'preact/hooks';
+import { useCallback, useLayoutEffect, useState } from 'preact/hooks';
 import { Button } from '../kit/Button';
 import { classes } from '../kit/classes';
 import { describeError } from '../kit/describeError';
@@ -45,7 +45,7 @@ export function VerifyPage(): JSX.Element {
     (files: Promise<SourceFile[]>) => void files.then(([first]) => first && setFile(first)),
     [],
   );
-  useEffect(() => watchDrops(window, { onHover: setOver, onDrop: take }), [take]);
+  useLayoutEffect(() => watchDrops(window, { onHover: setOver, onDrop: take }), [take]);
   const choose = (): void =>
     take(pickInBrowser(document.body, document.createElement('input'), 'files'));
 

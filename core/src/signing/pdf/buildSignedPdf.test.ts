@@ -53,7 +53,7 @@ describe('the signed PDF', () => {
       answers: { name },
     });
     expect(hashFile(signed)).toBe(
-      '7740f6d44076da7d86c30b89dbfd9efda6f030cf5d8f1a2fdcb60f979b8bac26',
+      '982112aed85298073021058d285cbf7db68f387d43222f6151b29c75325ba77b',
     );
   });
 

@@ -42,6 +42,7 @@ export const signatures = {
     title: 'Request a signature',
     document: 'Add the document',
     documentDetail: 'A contract or release, up to {{size}}.',
+    drop: 'Drop it here',
     choose: 'Choose a PDF',
     fromLibrary: 'From the Library',
     replace: 'Replace',

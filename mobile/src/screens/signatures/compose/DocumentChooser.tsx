@@ -4,8 +4,10 @@ import { kindOf } from '@glassine/core/previews/kinds';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import { pickDocument, type PickedDocument } from '@glassine/core/signatures/draft';
 import { MAX_DOCUMENT_BYTES } from '@glassine/core/signing/limits';
+import type { SourceFile } from '@glassine/core/uploads/source';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/content/Card';
@@ -29,19 +31,29 @@ export function DocumentChooser({ workspaceId, onChoose }: Props): ReactNode {
   const account = useAccount();
   const { uploader } = useServices();
   const [isBrowsing, setBrowsing] = useState(false);
+  const [isOver, setOver] = useState(false);
+  const isFocused = useIsFocused();
   const reading = useMutation({
     mutationFn: (read: () => Promise<PickedDocument>) => read(),
     onSuccess: (document) => onChoose(document),
     gcTime: 0,
   });
 
-  async function pickFromDevice(): Promise<void> {
-    const picked = await uploader.pick('files');
+  async function take(picking: Promise<SourceFile[] | 'denied'>): Promise<void> {
+    const picked = await picking;
     const files = picked === 'denied' ? [] : picked;
     const [file] = files;
     const release = (): void => files.forEach((each) => uploader.sources.release(each));
     if (file) reading.mutate(() => pickDocument(file.name, file).finally(release));
   }
+
+  const onDrop = useEffectEvent(
+    (files: Promise<SourceFile[]>) => void take(files).catch(toast.error),
+  );
+  useEffect(() => {
+    if (isFocused)
+      return uploader.watchDrops?.({ onHover: setOver, onDrop: (files) => onDrop(files) });
+  }, [uploader, isFocused]);
 
   return (
     <>
@@ -51,14 +63,14 @@ export function DocumentChooser({ workspaceId, onChoose }: Props): ReactNode {
       <Card>
         <EmptyState
           icon="document-text-outline"
-          title={t('document')}
+          title={t(isOver ? 'drop' : 'document')}
           message={t('documentDetail', { size: formatBytes(MAX_DOCUMENT_BYTES) })}
         >
           <Stack gap="sm" style={styles.ways}>
             <Button
               label={t(reading.isPending ? 'reading' : 'choose')}
               busy={reading.isPending}
-              onPress={() => void pickFromDevice().catch(toast.error)}
+              onPress={() => void take(uploader.pick('files')).catch(toast.error)}
             />
             <Button
               variant="plain"

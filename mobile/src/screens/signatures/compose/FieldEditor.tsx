@@ -7,7 +7,7 @@ import {
   type FieldKind,
   type Spot,
 } from '@glassine/core/signing/fields';
-import type { FieldMark, FromFrame } from '@glassine/core/signing/frameMessages';
+import type { FromFrame } from '@glassine/core/signing/frameMessages';
 import { MAX_FIELDS } from '@glassine/core/signing/limits';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
