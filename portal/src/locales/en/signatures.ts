@@ -1,3 +1,4 @@
+import { capitalised } from '../capitalised';
 import { counted, formatDate, formatDateTime } from '../format';
 
 export const signatures = {
@@ -82,7 +83,7 @@ export const signatures = {
     },
     declined: {
       title: 'You declined to sign',
-      body: (sender: string) => `${sender} has been told.`,
+      body: (sender: string) => `${capitalised(sender)} has been told.`,
     },
     declinedByAnother: {
       title: 'This request has ended',
@@ -94,7 +95,7 @@ export const signatures = {
     },
     cancelled: {
       title: 'This request was cancelled',
-      body: (sender: string) => `${sender} no longer needs your signature on it.`,
+      body: (sender: string) => `${capitalised(sender)} no longer needs your signature on it.`,
     },
     invalid: {
       title: 'This request has ended',
