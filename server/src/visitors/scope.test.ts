@@ -7,6 +7,7 @@ import { settleOwedGrants } from '@glassine/core/sharing/owedGrants';
 import { trashItems, restoreItems } from '@glassine/core/trash/trashItems';
 import { listItems } from '@glassine/core/visitors/sharedItems';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { numberedFiles, plantFiles } from '../../../dev/testing/libraryBulk';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { publishGallery, shareItems, visit } from '../../../dev/testing/sharing';
 import { addFiles, namesSeen, newStudio, readText } from '../../../dev/testing/sharingStudio';
@@ -143,6 +144,23 @@ describe('a folder link is live', () => {
     );
     expect(pages.map(({ total }) => total)).toEqual([3, 3, 3, 3]);
   });
+});
+
+test('a shoot of more than one batch arrives whole and in order, as a folder or a gallery', async () => {
+  const open = await newStudio(server);
+  const { id } = await createFolder(open, null, 'Wedding');
+  await plantFiles(server, open, numberedFiles(1002, id));
+  const links = [
+    await shareItems(open, [id]),
+    await publishGallery(open, { title: 'Wedding', itemIds: [id], order: 'name' }),
+  ];
+  for (const { url } of links) {
+    const { total, items } = await listItems(await visit(server, url), { offset: 997, limit: 9 });
+    expect(total).toBe(1002);
+    expect(items.map(({ name }) => name)).toEqual(
+      [998, 999, 1000, 1001, 1002].map((number) => `IMG_${number}.jpg`),
+    );
+  }
 });
 
 describe('a server that alters its rows wins no key', () => {
