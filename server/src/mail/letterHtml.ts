@@ -8,8 +8,9 @@ const STYLES = {
   page: 'margin:0;padding:32px 16px;background:#F4F1EC',
   column: `max-width:520px;table-layout:fixed;overflow-wrap:anywhere;${FONT}`,
   masthead: 'padding:22px 28px;border-radius:24px 24px 0 0;background:#1D4E89',
-  print: 'width:18px;height:11px;margin:0 auto;border-radius:2px 2px 0 0;background:#FFFFFF',
-  sleeve: 'width:26px;height:16px;border-radius:4px;background:#8DBBF0',
+  print:
+    'width:18px;height:20px;margin:0 auto -10px;border-radius:2px;background:#FFFFFF;transform:rotate(8deg)',
+  sleeve: 'width:26px;height:16px;border-radius:4px;background:#8DBBF0;opacity:0.85',
   brand: 'padding-left:11px;color:#FFFFFF;font-size:19px;font-weight:700;letter-spacing:-0.2px',
   card: 'padding:30px 28px 32px;border-radius:0 0 24px 24px;background:#FFFFFF',
   heading: 'margin:0 0 4px;color:#201D1A;font-size:26px;line-height:32px;letter-spacing:-0.3px',
