@@ -49,7 +49,7 @@ it('shows a deletion at once, and takes it back with the reason when it fails', 
   for (const name of ['Select', 'Brief.pdf', 'Delete']) {
     await act(async () => fireEvent.press(button(name)!));
   }
-  expect(button('Brief.pdf')).toBeNull();
+  expect(button('Brief.pdf')).not.toBeOnTheScreen();
 
   await act(async () => cutOff(new Error('No network')));
   expect(button('Brief.pdf')).toBeOnTheScreen();
