@@ -57,6 +57,8 @@ test('every sample uploads with its facts and clean previews, and opens or offer
   server,
 }) => {
   const samples = readManifest();
+  // Room for every tile, since a grid that scrolls or reflows reuses them under the pointer.
+  await page.setViewportSize({ width: 1440, height: 3000 });
   const { open } = await openLibraryOf(page, server, []);
   await pickFiles(
     page,
@@ -71,15 +73,14 @@ test('every sample uploads with its facts and clean previews, and opens or offer
     await expectFaithful(open.account, item, readFileSync(file));
   }
 
-  await page.setViewportSize({ width: 1440, height: 3000 });
   for (const { name } of samples.filter((sample) => kindOf(sample) === 'audio')) {
     await button(page, name).click();
     await expect(player(page).filter({ hasText: name })).toContainText(/0:0[1-9]/);
   }
 
   const names = samples.map(({ name }) => name).sort(compareNames);
-  await page.setViewportSize({ width: 390, height: 844 });
   await button(page, names[0]!).click();
+  await page.setViewportSize({ width: 390, height: 844 });
   for (const name of names) {
     await expect(viewer(page).getByRole('heading', { name, exact: true }).last()).toBeVisible();
     await test.step(name, () => expectShown(page, name));

@@ -23,7 +23,6 @@ const [CHALK, OAT, RUST, MOSS, INK, OCHRE, SLATE] = [
   0xf1ebe0, 0xd9c7ac, 0xb4552f, 0x6f7d5a, 0x24395c, 0xd19a3c, 0x35373a,
 ];
 
-/** Each seed was picked by eye. */
 export const SHOTS = {
   mountainsDayOne: [
     wide(view('lake', 'morning'), 9),
@@ -42,7 +41,7 @@ export const SHOTS = {
     wide(view('ridges', 'mist'), 12),
     tall(view('lake', 'evening'), 13),
     wide(view('summits', 'dawn'), 14),
-    wide(view('ridges', 'dusk'), 15),
+    wide(view('lake', 'evening'), 21),
     tall(view('tarn', 'night'), 16),
   ],
   ceramics: [
@@ -98,7 +97,7 @@ export const SHOTS = {
     wide(arcade(0xe08a62, 0.31, HOURS.morning), 1),
     tall(stairways([0xd9543f, 0xf0a08c, 0xf6cdbb, 0xe57f6a]), 2),
     wide(balconies(0xf4f0e8, HOURS.morning), 3),
-    tall(arcade(0xf5ead8, 0.56, HOURS.evening), 4),
+    tall(arcade(0xf6c470, 0.56, HOURS.morning), 4),
     wide(stairways([0x2f62a8, 0xf4efe6, 0x8fb4dc]), 5),
     tall(balconies(0xf0c4a0, HOURS.alpenglow), 6),
     tall(stairways([0xe0a030, 0xf4e6cc, 0xc8643c, 0xf0d0a0]), 7),
@@ -109,9 +108,9 @@ export const SHOTS = {
     tall(slotCanyon, 2),
     wide(view('mesas', 'evening'), 3),
     tall(view('dunes', 'alpenglow'), 4),
-    wide(view('dunes', 'golden'), 5),
+    wide(view('dunes', 'dawn'), 5),
     wide(slotCanyon, 6),
-    tall(view('mesas', 'night'), 7),
+    tall(view('mesas', 'alpenglow'), 3),
     wide(view('mesas', 'sunset'), 8),
     tall(slotCanyon, 9),
   ],
