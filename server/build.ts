@@ -8,7 +8,7 @@ import { BUILT_PAGES } from './src/paths';
 
 const COMPRESSIBLE = /\.(m?js|css|html|json|svg|ttf|wasm|webmanifest)$/;
 
-const SMALL_FILE_BYTES = 200_000;
+const SMALL_FILE_BYTES = 300_000;
 
 async function precompress(file: string): Promise<void> {
   const bytes = await readFile(file);

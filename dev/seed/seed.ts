@@ -1,3 +1,4 @@
+import type { Account } from '@glassine/core/accounts/account';
 import { query } from '../run/databases';
 import { buyPro } from '../testing/plan';
 import type { Service } from '../testing/service';
@@ -19,7 +20,9 @@ export async function isSeeded({ databaseUrl }: Service): Promise<boolean> {
 }
 
 /** Fills the demo studio as its owner's device would: through the API, and encrypted. */
-export async function seedStudio(service: Service): Promise<void> {
+export async function seedStudio(
+  service: Service,
+): Promise<{ owner: Account; galleryUrl: string }> {
   const owner = await seedAccounts(service);
   await buyPro(owner);
   const library = await seedMedia(owner);
@@ -29,4 +32,5 @@ export async function seedStudio(service: Service): Promise<void> {
   await seedRequests(service, library.commercial);
   await seedSignatures(service, library.commercial);
   await seedActivity(service, owner, dolomites);
+  return { owner, galleryUrl: dolomites.url };
 }
