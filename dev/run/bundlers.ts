@@ -22,17 +22,21 @@ export async function startMetro(serverPort: number): Promise<Metro> {
   const port = await freePort(8081);
   const url = `http://localhost:${port}`;
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const child = spawn(process.execPath, [expo, 'start', '--dev-client', '--port', String(port)], {
-    cwd: repoPath('dev'),
-    env: {
-      ...process.env,
-      NODE_ENV: 'development',
-      EXPO_PUBLIC_SERVER_PORT: String(serverPort),
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
+  const child = spawn(
+    process.execPath,
+    [expo, 'start', '--dev-client', '--scheme', 'glassine', '--port', String(port)],
+    {
+      cwd: repoPath('dev'),
+      env: {
+        ...process.env,
+        NODE_ENV: 'development',
+        EXPO_PUBLIC_SERVER_PORT: String(serverPort),
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
+      stdio: ['ignore', 'ignore', 'inherit'],
     },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  );
   process.on('exit', () => child.kill());
 
   return {
