@@ -18,11 +18,11 @@ export interface Visit {
   reopen(): Promise<void>;
 }
 
-export function beginVisit({ address, bearer }: Arrival): Visit {
-  const state = signal<Visit['state']['value']>({});
+export const visitState = signal<Visit['state']['value']>({});
 
+export function beginVisit({ address, bearer }: Arrival): Visit {
   function onRefusal(refusal: ApiError): void {
-    if (state.peek().link && CLOSED_GATE.test(refusal.code)) state.value = { refusal };
+    if (visitState.peek().link && CLOSED_GATE.test(refusal.code)) visitState.value = { refusal };
   }
 
   const api = createApi({
@@ -36,12 +36,12 @@ export function beginVisit({ address, bearer }: Arrival): Visit {
     try {
       const link = await openLink(api, cipher, address);
       void showBrand(link.brand);
-      state.value = { link };
+      visitState.value = { link };
     } catch (refusal) {
-      state.value = { refusal };
+      visitState.value = { refusal };
     }
   }
 
   void reopen();
-  return { api, state, reopen };
+  return { api, state: visitState, reopen };
 }
