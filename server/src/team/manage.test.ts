@@ -1,6 +1,6 @@
 import type { Account } from '@glassine/core/accounts/account';
 import { leaveStudio, putRosters, removeTeammate } from '@glassine/core/api/team';
-import { getRendition } from '@glassine/core/api/uploads';
+import { createFile, getRendition } from '@glassine/core/api/uploads';
 import { deviceEvents } from '@glassine/core/api/workspaces';
 import { finishRemovals, linksToResend } from '@glassine/core/team/finishRemovals';
 import { changeRole } from '@glassine/core/team/manageTeam';
@@ -10,6 +10,7 @@ import { loadWorkspace, loadWorkspaces } from '@glassine/core/workspaces/loadWor
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
+import { SEALED, SMALL_FILE } from '../../../dev/testing/access/row';
 import { memoryVault, signUp } from '../../../dev/testing/accounts';
 import { openWorkspace } from '../../../dev/testing/library';
 import { startTestServer } from '../../../dev/testing/server';
@@ -63,11 +64,9 @@ test('removal ends access and the event stream at once, and everyone else reads 
 
 test('removal drops the member’s unfinished uploads, and keeps the finished ones', async () => {
   const { owner, id, jonas } = await teamOfThree();
-  const [done, halfway] = await addFiles(await openWorkspace(jonas, id), [
-    'done.jpg',
-    'halfway.jpg',
-  ]);
-  await server.ctx.db.update(files).set({ status: 'uploading' }).where(eq(files.id, halfway.id));
+  const [done] = await addFiles(await openWorkspace(jonas, id), ['done.jpg']);
+  const halfway = { ...SMALL_FILE, id: crypto.randomUUID(), fileKeyWrapped: SEALED, keyVersion: 1 };
+  await jonas.api.call(createFile, { body: { ...halfway, workspaceId: id, purpose: 'library' } });
   await removeMember(owner, jonas);
   expect(
     await server.ctx.db.select({ id: files.id }).from(files).where(eq(files.workspaceId, id)),

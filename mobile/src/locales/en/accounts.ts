@@ -177,7 +177,7 @@ export const accounts = {
   deletion: {
     title: 'Delete account',
     files: 'Everything that you own is deleted',
-    filesHint: 'Your workspaces and their {{size}} of files, for good.',
+    filesHint: 'All workspaces and files ({{size}}), for good.',
     links: 'Your links stop working',
     linksHint: 'Galleries, file requests and signed documents go too.',
     team: 'Your team loses access',
