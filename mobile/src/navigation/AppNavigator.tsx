@@ -10,7 +10,8 @@ const Stack = createNativeStackNavigator();
 export function AppNavigator(): ReactNode {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // iOS 26 would take any drag to the right, such as a signature field's, for going back.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       layout={({ state, children }) => (
         <RootStateContext value={state}>
           <Frame state={state}>{children}</Frame>

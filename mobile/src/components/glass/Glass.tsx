@@ -28,7 +28,8 @@ export function Glass({
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
-  shadow: { boxShadow: shadows.floating },
+  // Without its own `zIndex`, a phone would sink the layers beneath the whole screen.
+  shadow: { zIndex: 0, boxShadow: shadows.floating },
   layer: { zIndex: -1, overflow: 'hidden', pointerEvents: 'none' },
   fill: {
     backgroundColor: colors.glass,

@@ -1,4 +1,4 @@
-import { memo, useEffect, type ReactNode } from 'react';
+import { memo, use, useEffect, useId, useMemo, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -20,9 +20,12 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space, spring } from '../../theme';
 import { Toasts } from '../feedback/Toasts';
+import { LayerContext } from './layers';
 import { LEAVE_MS, usePresence } from './usePresence';
 
 interface Props {
+  /** Its id among the layers. */
+  id?: string;
   label: string;
   visible: boolean;
   placement: 'bottom' | 'center';
@@ -88,8 +91,24 @@ function Stage({ visible, placement, pull, onDismiss, style, children }: Props):
 
 /** A panel over a scrim that keeps clear of the keyboard, and answers Escape and Android's Back. */
 export function Overlay(props: Props): ReactNode {
-  const present = usePresence(props.visible, props.onClosed);
+  const ownId = useId();
+  const layer = useMemo(() => ({ id: props.id ?? ownId }), [props.id, ownId]);
+  const { drawsInline } = use(LayerContext);
+  const present = usePresence(layer.id, props.visible, props.onClosed);
   if (!present) return null;
+
+  const stage = (
+    <LayerContext value={layer}>
+      <Stage {...props} />
+    </LayerContext>
+  );
+  if (drawsInline) {
+    return (
+      <View aria-modal style={StyleSheet.absoluteFill}>
+        {stage}
+      </View>
+    );
+  }
   return (
     <Modal
       transparent
@@ -99,7 +118,7 @@ export function Overlay(props: Props): ReactNode {
       aria-label={props.label}
       onRequestClose={props.onDismiss}
     >
-      <Stage {...props} />
+      {stage}
     </Modal>
   );
 }

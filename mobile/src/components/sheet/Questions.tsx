@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { questions } from './ask';
+import { layers } from './layers';
 import { QuestionDialog } from './QuestionDialog';
 import { createSharedList, useSharedList } from './sharedList';
 
@@ -11,6 +12,8 @@ export const openSheets = createSharedList<string>();
  */
 export function Questions({ sheetId }: { sheetId?: string }): ReactNode {
   const [question] = useSharedList(questions);
-  const isTopmost = useSharedList(openSheets).at(-1) === sheetId;
+  const open = useSharedList(openSheets);
+  const showing = useSharedList(layers).filter((id) => open.includes(id));
+  const isTopmost = showing.at(-1) === sheetId;
   return question && isTopmost ? <QuestionDialog key={question.id} question={question} /> : null;
 }

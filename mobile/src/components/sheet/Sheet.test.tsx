@@ -1,13 +1,16 @@
 import { ApiError } from '@glassine/core/api/errors';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Modal } from 'react-native';
 import * as z from 'zod';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { prompt } from './ask';
 import { Sheet } from './Sheet';
 
-const press = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+async function press(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test("Android's Back closes a sheet", async () => {
   const onClose = jest.fn();
@@ -32,6 +35,34 @@ test('a sheet with unsaved text asks before it closes', async () => {
   await press('Close');
   await press('Discard');
   await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+});
+
+test('a sheet from elsewhere waits for the open one, which can still ask its question', async () => {
+  function TwoSheets() {
+    const [isOpen, setOpen] = useState(true);
+    return (
+      <>
+        <Sheet visible={isOpen} dirty title="Share" onClose={() => setOpen(false)} />
+        <Sheet visible title="Storage is full" onClose={jest.fn()} />
+      </>
+    );
+  }
+  await renderWithApp(<TwoSheets />);
+  expect(screen.queryByText('Storage is full')).not.toBeOnTheScreen();
+
+  await press('Close');
+  await press('Discard');
+  expect(await screen.findByText('Storage is full')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveProperty('length', 1);
+});
+
+test('a sheet opens over the sheet that holds it', async () => {
+  await renderWithApp(
+    <Sheet visible title="Request files" onClose={jest.fn()}>
+      <Sheet visible title="Choose a folder" onClose={jest.fn()} />
+    </Sheet>,
+  );
+  expect(screen.getByText('Choose a folder')).toBeOnTheScreen();
 });
 
 test('a prompt keeps what was typed until it is accepted', async () => {

@@ -44,6 +44,7 @@ export function Sheet({
 
   return (
     <Overlay
+      id={id}
       label={heading.title}
       visible={visible}
       placement={isWide ? 'center' : 'bottom'}

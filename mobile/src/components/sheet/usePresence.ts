@@ -1,36 +1,50 @@
-import { useEffect, useEffectEvent, useId, useLayoutEffect, useState } from 'react';
+import { use, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import { LayerContext, layers } from './layers';
 import { createSharedList, useSharedList } from './sharedList';
 
 export const LEAVE_MS = 180;
 
+/** iOS dismisses a modal a moment after React drops it, and with it any picker opened meanwhile. */
+const DISMISS_MS = 100;
+
 const leaving = createSharedList<string>();
 
-/**
- * Whether a modal is on screen. It stays while it animates away, and waits for others to leave
- * before it comes, since iOS refuses to present one while another is being dismissed.
- */
-export function usePresence(visible: boolean, onClosed?: () => void): boolean {
-  const id = useId();
-  const [present, setPresent] = useState(false);
+/** iOS presents a modal only from the topmost one, and Android would draw it over the lock screen. */
+function mayOpenFrom(layerId: string | undefined): boolean {
+  if (leaving.entries().length > 0) return false;
+  return Platform.OS === 'web' || layers.entries().at(-1) === layerId;
+}
+
+/** Whether a modal is on screen. It waits for its turn to come, and stays while it animates away. */
+export function usePresence(id: string, visible: boolean, onClosed?: () => void): boolean {
+  const parentId = use(LayerContext).id;
+  const [phase, setPhase] = useState<'away' | 'present' | 'dismissed'>('away');
+  const onScreen = useSharedList(layers);
   const othersLeaving = useSharedList(leaving);
+  const withdraw = useRef<() => void>(undefined);
   const closed = useEffectEvent(() => onClosed?.());
 
   useEffect(() => {
-    if (visible && leaving.entries().length === 0) setPresent(true);
-  }, [visible, othersLeaving]);
+    if (!visible || layers.entries().includes(id) || !mayOpenFrom(parentId)) return;
+    withdraw.current = layers.add(id);
+    setPhase('present');
+  }, [id, parentId, visible, onScreen, othersLeaving]);
+  useEffect(() => () => withdraw.current?.(), []);
 
+  const isLeaving = phase === 'dismissed' || (phase === 'present' && !visible);
+  useLayoutEffect(() => (isLeaving ? leaving.add(id) : undefined), [id, isLeaving]);
   useLayoutEffect(() => {
-    if (visible || !present) return;
-    const forget = leaving.add(id);
-    const timer = setTimeout(() => {
-      setPresent(false);
+    if (!isLeaving) return;
+    function moveOn(): void {
+      if (phase === 'present' && Platform.OS === 'ios') return setPhase('dismissed');
+      withdraw.current?.();
+      setPhase('away');
       closed();
-    }, LEAVE_MS);
-    return () => {
-      clearTimeout(timer);
-      forget();
-    };
-  }, [id, visible, present]);
+    }
+    const timer = setTimeout(moveOn, phase === 'present' ? LEAVE_MS : DISMISS_MS);
+    return () => clearTimeout(timer);
+  }, [isLeaving, phase]);
 
-  return present;
+  return phase === 'present';
 }

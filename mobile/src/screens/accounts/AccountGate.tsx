@@ -38,7 +38,11 @@ export function AccountGate({ children }: PropsWithChildren): ReactNode {
     <SessionContext value={session}>
       <OpenAccountContext value={session.open}>
         {running && (
-          <View aria-hidden={step !== null} style={[styles.app, step !== null && styles.hidden]}>
+          <View
+            collapsable={false}
+            aria-hidden={step !== null}
+            style={[styles.app, step !== null && styles.hidden]}
+          >
             {children}
           </View>
         )}

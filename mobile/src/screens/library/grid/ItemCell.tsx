@@ -1,6 +1,6 @@
 import type { Item } from '@glassine/core/library/item';
 import { memo, useState, type ReactNode } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { Platform, View, type GestureResponderEvent } from 'react-native';
 import { Menu, MenuButton } from '../../../components/controls/Menu';
 import { Touchable } from '../../../components/Touchable';
 import { i18n } from '../../../locales/i18n';
@@ -25,6 +25,9 @@ function heldKeys({ nativeEvent }: Partial<GestureResponderEvent> = {}): HeldKey
     Partial<Pick<MouseEvent, 'shiftKey' | 'metaKey' | 'ctrlKey'>> | undefined;
   return { shift: Boolean(click?.shiftKey), command: Boolean(click?.metaKey || click?.ctrlKey) };
 }
+
+/** A phone's menu opens without ending the press, so lifting the finger would open the item too. */
+const yieldsToMenu = Platform.select({ native: { delayLongPress: 350, onLongPress() {} } });
 
 /** An item that can be pressed, selected, dragged and asked for its menu, in any of three shapes. */
 export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
@@ -73,6 +76,7 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
           onPress={(event) => controls.onPress(item, heldKeys(event))}
           style={[styles[shape], selected && isTile && styles.behindSelected]}
           {...itemMark.on(item)}
+          {...(menu.length > 0 && yieldsToMenu)}
         >
           {face()}
           {isWashed && <View style={[styles.wash, styles[shape], lit && styles.lit]} />}

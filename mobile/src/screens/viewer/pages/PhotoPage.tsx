@@ -1,11 +1,11 @@
 import type { FileItem } from '@glassine/core/library/item';
 import { mimeTypeOf } from '@glassine/core/previews/kinds';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../services/useServices';
 import { useLocalCopy } from '../../../state/downloads/useFileContent';
 import { PlainImage } from '../../previews/PlainImage';
-import { canDrawOriginal } from '../presentation';
+import { canDrawOriginal, matchesTile } from '../presentation';
 import { useStage } from '../stageContext';
 import { Opening } from './Opening';
 import { BLEND_MS, Pictures } from './Pictures';
@@ -14,11 +14,13 @@ import { SaveInstead } from './SaveInstead';
 function Sharpened({ file }: { file: FileItem }): ReactNode {
   const { value } = useLocalCopy(file);
   if (!value) return null;
+  // Android crashes on drawing over 26 megapixels. With `fill`, it keeps as many as it can draw.
+  const isCapped = Platform.OS === 'android';
   return (
     <PlainImage
       url={value.url}
-      contentFit="contain"
-      allowDownscaling={false}
+      contentFit={isCapped && matchesTile(file) ? 'fill' : 'contain'}
+      allowDownscaling={isCapped}
       transition={BLEND_MS}
     />
   );

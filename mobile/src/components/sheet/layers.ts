@@ -1,0 +1,14 @@
+import { createContext } from 'react';
+import { createSharedList } from './sharedList';
+
+/** The ids of the modals on screen, lowest first. */
+export const layers = createSharedList<string>();
+
+interface Layer {
+  id?: string;
+  /** It lies outside iOS's stack of modals, so what opens from it is drawn inside it. */
+  drawsInline?: boolean;
+}
+
+/** The layer that a component is in. The screens themselves are in none. */
+export const LayerContext = createContext<Layer>({});
