@@ -23,6 +23,32 @@ function importsOf(workspace, ...alsoBanned) {
   };
 }
 
+const NOT_ON_PHONES = 'Phones run this file too, and lack this. Keep it in a `browser` folder.';
+const browserGlobals =
+  'window document navigator location localStorage sessionStorage indexedDB crypto WebAssembly Worker Buffer CompressionStream DecompressionStream BroadcastChannel DOMParser createImageBitmap';
+const browserSyntax = [
+  'MemberExpression[object.name="Intl"][property.name!=/^(NumberFormat|DateTimeFormat)$/]',
+  'MemberExpression[property.name=/^(throwIfAborted|createObjectURL)$/]',
+  'MemberExpression[property.name="reason"]:matches([object.name="signal"], [object.property.name="signal"])',
+  'NewExpression[callee.name="TextDecoder"] > Literal[value!="utf-8"]',
+];
+
+/** TypeScript's DOM types allow all of these, and so do Jest and Chromium. */
+const runsOnPhones = {
+  files: ['{core,mobile}/src/**/*.{ts,tsx}'],
+  ignores: [...tests, '**/browser/**', 'mobile/src/serviceWorker/**'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...browserGlobals.split(' ').map((name) => ({ name, message: NOT_ON_PHONES })),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      ...browserSyntax.map((selector) => ({ selector, message: NOT_ON_PHONES })),
+    ],
+  },
+};
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -84,6 +110,7 @@ export default defineConfig(
       '@typescript-eslint/no-explicit-any': 'off',
     },
   },
+  runsOnPhones,
   importsOf('core', {
     regex: '^(node:|react|preact|expo|@react)',
     message: 'core runs on every device, so it is handed what it needs.',

@@ -37,7 +37,11 @@ module.exports = {
       monochromeImage: here('assets/adaptive-icon.png'),
       backgroundColor: '#1D4E89',
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // The system's pickers need no right to read the library, and Play refuses apps that ask in vain.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_MEDIA_IMAGES',
+    ],
     intentFilters: server && [
       {
         action: 'VIEW',
@@ -75,7 +79,7 @@ module.exports = {
         photosPermission,
         savePhotosPermission,
         isAccessMediaLocationEnabled: true,
-        granularPermissions: ['photo', 'video'],
+        granularPermissions: [],
       },
     ],
     ['expo-notifications', { icon: here('assets/notification-icon.png'), color: '#1D4E89' }],

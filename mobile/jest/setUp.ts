@@ -44,6 +44,7 @@ timeoutManager.setTimeoutProvider({
 });
 
 globalThis.fetch = () => Promise.reject(new TypeError('There is no network here'));
+globalThis.requestIdleCallback = require('node:timers').setImmediate;
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -53,6 +53,7 @@ export class UploadQueue {
   #conditions: Conditions = { online: true, networkAllowed: true, paused: false, signedIn: true };
   #errands: Errands | null = null;
   #fillIsDue = false;
+  #wasBusy = false;
 
   constructor(options: QueueOptions) {
     const onRoom = (): void => this.#fillSoon();
@@ -230,7 +231,11 @@ export class UploadQueue {
     this.#fillIsDue = true;
     void Promise.resolve().then(() => {
       this.#fillIsDue = false;
-      if (!this.#hold() && !this.#life.signal.aborted) this.#runner.fill();
+      if (this.#life.signal.aborted) return;
+      if (!this.#hold()) this.#runner.fill();
+      const cameToRest = this.#wasBusy && !this.#runner.isBusy;
+      this.#wasBusy = this.#runner.isBusy;
+      if (cameToRest) this.#reporter.reportNow();
     });
   }
 }

@@ -31,6 +31,12 @@ export class Reporter {
     this.#stopTimer ??= this.#clock.after(0, () => this.#report());
   }
 
+  /** Android stops timers while the app is out of sight, which is when a notification is due. */
+  reportNow(): void {
+    this.#stopTimer?.();
+    this.#report();
+  }
+
   close(): void {
     this.#stopTimer?.();
   }

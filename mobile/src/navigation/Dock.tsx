@@ -4,6 +4,7 @@ import { DockHeightContext, useBottomMargin } from '../components/dock/dockSpace
 import { useHeight } from '../components/screen/useHeight';
 import { DownloadTray } from '../screens/downloads/DownloadTray';
 import { PlayerBar } from '../screens/player/PlayerBar';
+import { PickerWait } from '../screens/uploads/PickerWait';
 import { UploadTray } from '../screens/uploads/UploadTray';
 import { size, space, useIsWide } from '../theme';
 
@@ -29,6 +30,7 @@ export function Dock({
         onLayout={measure}
         style={[styles.dock, isWide ? styles.corner : styles.across, { bottom }]}
       >
+        <PickerWait />
         <UploadTray />
         <DownloadTray />
         <PlayerBar />

@@ -2,6 +2,7 @@ export const uploads = {
   title: 'Uploads',
   pick: { photos: 'Upload photos', files: 'Upload files', folder: 'Upload a folder' },
   drop: { title: 'Drop to upload', message: 'Files and folders go into {{name}}, encrypted.' },
+  waitingForPicker: 'Waiting for the files that you choose…',
   nothingToUpload: 'There are no files to upload there.',
 
   phase: {

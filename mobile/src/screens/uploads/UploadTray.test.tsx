@@ -10,6 +10,7 @@ import { MenuButton } from '../../components/controls/Menu';
 import { createNetwork } from '../../services/network';
 import type { NetworkState } from '../../services/types/general';
 import { UploadsProvider } from '../../state/uploads/UploadsProvider';
+import { PickerWait } from './PickerWait';
 import { UploadTray } from './UploadTray';
 import { useUploadMenu } from './useUploadMenu';
 
@@ -62,6 +63,7 @@ async function setUp() {
   const app = await renderWithApp(
     <UploadsProvider>
       <AddButton />
+      <PickerWait />
       <UploadTray />
     </UploadsProvider>,
     { services: { uploader, network }, api },
@@ -170,4 +172,14 @@ test('acceptance 10: on Free, a 3 GB file is blocked before any of it is read', 
     expect(phone.navigated.mock.calls).toMatchObject([[{ payload: { name: 'Plan' } }]]),
   );
   expect(film.read).not.toHaveBeenCalled();
+});
+
+test('the wait for a picker to copy its files is shown', async () => {
+  const { pick } = await setUp();
+  let finish: (files: []) => void;
+  await pick(new Promise((resolve) => (finish = resolve)) as never);
+  const notices = () => screen.queryAllByText('Waiting for the files that you choose…').length;
+  expect(notices()).toBe(1);
+  await act(async () => finish([]));
+  expect(notices()).toBe(0);
 });

@@ -1,6 +1,6 @@
 import type { Watching } from '@glassine/core/downloads/streams';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { testFile } from '../../../../dev/testing/libraryItems';
 import { chooseFromMenu } from '../../../jest/renderWithApp';
@@ -35,6 +35,10 @@ it('decrypts the original on a pinch, and deletes it when Back closes the viewer
 
   handlersOf('Pinch').onChange({ scaleChange: 2, focalX: 100, focalY: 300 });
   await waitFor(() => expect(localCopy).toHaveBeenCalledTimes(1));
+  const { props } = await waitFor(() => screen.UNSAFE_getByProps({ url: copy.url }));
+  expect([props.contentFit, props.allowDownscaling]).toEqual(
+    Platform.OS === 'android' ? ['fill', true] : ['contain', false],
+  );
 
   act(() => void (listen.mock.lastCall![1] as () => boolean)());
   await untilClosed();

@@ -1,7 +1,8 @@
 import { persisted } from '../persisted';
-import { preferencesSlice, queueSlice } from './slices';
+import { pickingSlice, preferencesSlice, queueSlice } from './slices';
 
 export const uploadsReducers = {
   uploadQueue: queueSlice.reducer,
+  isPicking: pickingSlice.reducer,
   uploadPreferences: persisted(preferencesSlice),
 };

@@ -10,6 +10,12 @@ export const queueSlice = createSlice({
   extraReducers: (builder) => builder.addCase(signedOut, () => EMPTY_QUEUE),
 });
 
+export const pickingSlice = createSlice({
+  name: 'isPicking',
+  initialState: false,
+  reducers: { pickingSet: (_state, { payload }: PayloadAction<boolean>) => payload },
+});
+
 const DEFAULTS = { paused: false, wifiOnly: false };
 
 export const preferencesSlice = createSlice({
@@ -25,4 +31,5 @@ export const preferencesSlice = createSlice({
 });
 
 export const { queueChanged } = queueSlice.actions;
+export const { pickingSet } = pickingSlice.actions;
 export const { uploadPreferencesChosen } = preferencesSlice.actions;

@@ -8,9 +8,11 @@ import { useMemo } from 'react';
 import { toast } from '../../components/feedback/toast';
 import { i18n } from '../../locales/i18n';
 import { useServices } from '../../services/useServices';
+import { useAppDispatch } from '../store';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import type { DeviceQueue } from './deviceQueue';
 import { photosDeniedQuestion, type Ask } from './questions';
+import { pickingSet } from './slices';
 import { takeIn } from './takeIn';
 import { useAllowance } from './useAllowance';
 import type { Uploads } from './useUploads';
@@ -19,10 +21,12 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
   const services = useServices();
   const hub = useWorkspaceHub();
   const allowanceOf = useAllowance();
+  const dispatch = useAppDispatch();
 
   return useMemo(() => {
     async function choose(kind: PickKind): Promise<SourceFile[]> {
-      const picked = await services.uploader.pick(kind);
+      dispatch(pickingSet(true));
+      const picked = await services.uploader.pick(kind).finally(() => dispatch(pickingSet(false)));
       if (picked !== 'denied') return picked;
       const answer = await ask(photosDeniedQuestion());
       if (answer === 'settings') await services.openSettings?.();
@@ -69,5 +73,5 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
       pick: (kind, destination) => upload(destination, choose(kind)),
       findAgain: (kind) => findAgain(kind).catch((error: unknown) => toast.error(error)),
     };
-  }, [allowanceOf, ask, hub, queue, services, thumbnailOf]);
+  }, [allowanceOf, ask, dispatch, hub, queue, services, thumbnailOf]);
 }

@@ -1,4 +1,4 @@
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { kitOutlets } from './kitOutlets';
@@ -17,6 +17,16 @@ test('shares the kit from a file that it then removes', async () => {
   expect([...shared.bytesSync()]).toEqual([...pdf]);
   jest.runOnlyPendingTimers();
   expect(shared.exists).toBe(false);
+});
+
+test('a second kit is saved beside the first', async () => {
+  const folder = new Directory(Paths.document, 'Safe');
+  folder.create();
+  new File(folder, 'Kit.pdf').write('older');
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValueOnce(folder);
+  await kitOutlets.save?.('Kit.pdf', pdf);
+  const textOf = (name: string) => new File(folder, name).textSync();
+  expect([textOf('Kit.pdf'), textOf('Kit (2).pdf')]).toEqual(['older', '%PDF']);
 });
 
 test('closing the folder picker or the print sheet is no error, but a failure is', async () => {

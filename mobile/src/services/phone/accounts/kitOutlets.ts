@@ -1,4 +1,5 @@
 import type { Bytes } from '@glassine/core/bytes';
+import { createNamer } from '@glassine/core/rules/names';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -31,12 +32,15 @@ function unlessDismissed(error: { code?: string }): void {
   if (!/CANCEL|PRINT_INCOMPLETE/.test(error.code ?? '')) throw error;
 }
 
+/** iOS refuses a name that is taken, as by an earlier kit. */
+function saveIn(chosen: Directory, name: string, pdf: Bytes): void {
+  const freeName = createNamer(chosen.list().map((entry) => entry.name));
+  chosen.createFile(freeName(name), PDF.mimeType).write(pdf);
+}
+
 export const kitOutlets: AccountsServices['kitOutlets'] = {
   save: (name, pdf) =>
-    Directory.pickDirectoryAsync().then(
-      (chosen) => chosen.createFile(name, PDF.mimeType).write(pdf),
-      unlessDismissed,
-    ),
+    Directory.pickDirectoryAsync().then((chosen) => saveIn(chosen, name, pdf), unlessDismissed),
   share: (name, pdf) => handOver(name, pdf, (uri) => shareAsync(uri, PDF)),
   print: (name, pdf) => handOver(name, pdf, (uri) => printAsync({ uri }).catch(unlessDismissed)),
 };

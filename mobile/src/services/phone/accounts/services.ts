@@ -1,4 +1,3 @@
-import { axiosTransport } from '@glassine/core/api/axiosTransport';
 import { modelName } from 'expo-device';
 import { promptIdentity } from '../../promptIdentity';
 import type { AccountsServices } from '../../types/accounts';
@@ -8,13 +7,14 @@ import { keyStore } from './keyStore';
 import { kitOutlets, removeKitFiles } from './kitOutlets';
 import { primitives } from './primitives';
 import { blockScreenshots, hideInAppSwitcher } from './privacy';
+import { transport } from './transport';
 
 export const accountsServices: ServiceFactory<AccountsServices> = () => {
   // The last run may have been ended while it was sharing a kit.
   removeKitFiles();
   return {
     primitives,
-    transport: axiosTransport,
+    transport,
     keyStore,
     deviceName: modelName ?? '',
     promptIdentity,

@@ -3,11 +3,20 @@ import type { Saver } from '@glassine/core/downloads/saveInTurn';
 import { createNamer } from '@glassine/core/rules/names';
 import { Directory } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Platform } from 'react-native';
 import { writeTemporaryFile } from './temporaryFiles';
 
-export async function openPhotos(): Promise<Saver | null> {
+const ANDROID_11 = 30;
+
+async function mayAddPhotos(): Promise<boolean> {
+  // Any app may add there, and asking would ask to read the library.
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_11) return true;
   const writeOnly = true;
-  if (!(await requestPermissionsAsync(writeOnly)).granted) return null;
+  return (await requestPermissionsAsync(writeOnly)).granted;
+}
+
+export async function openPhotos(): Promise<Saver | null> {
+  if (!(await mayAddPhotos())) return null;
   return async (download, watching) => {
     const { file, release } = await writeTemporaryFile(download, watching);
     await Asset.create(file.uri).finally(release);

@@ -62,6 +62,13 @@ test('Save to Files overwrites nothing, and no name can leave the folder', async
   expect(leftInTheClear()).toEqual([]);
 });
 
+test('a name with brackets and quotes is kept, in an address that Android accepts', async () => {
+  const name = "Anna's day! [final] ^2.mov";
+  const { url } = await start().playable({ name }, remote('frames'));
+  expect(url).toMatch(/\/decrypted\/\d+\/[\w.()%-]+$/);
+  expect([new File(url).name, new File(url).textSync()]).toEqual([name, 'frames']);
+});
+
 test('a folder is saved as a ZIP', async () => {
   const { save, contents } = await pickFolder('Archives');
   const files = [{ folders: ['Day 1'], name: 'Notes.txt', file: remote('golden hour') }];

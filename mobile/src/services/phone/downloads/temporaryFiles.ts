@@ -23,11 +23,15 @@ export function wipeTemporaryFiles(): void {
   for (const name of PLAIN_FOLDERS) deleteFolder(new Directory(Paths.cache, name));
 }
 
+/** Android refuses a URI with a bare "[", and cannot tell the type of one with a bare "'". */
+const asUriSegment = (name: string): string =>
+  encodeURIComponent(name).replace(/[!'*~]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
+
 /** Each gets a folder of its own, since Photos and Files keep the name that a file has here. */
 export function createTemporaryFile(name: string): TemporaryFile {
   const folder = new Directory(Paths.cache, PLAIN_FOLDERS[0], String(++made));
   // A path is a URI here, in which "%2F" could become a slash.
-  const file = new File(folder, name.replaceAll('%', '_'));
+  const file = new File(`${folder.uri}/${asUriSegment(name.replaceAll('%', '_'))}`);
   file.create({ intermediates: true, overwrite: true });
   return { file, release: () => deleteFolder(folder) };
 }

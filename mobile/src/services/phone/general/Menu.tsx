@@ -1,6 +1,6 @@
-import { MenuView, type MenuAction } from '@react-native-menu/menu';
-import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { MenuView, type MenuAction, type MenuComponentRef } from '@react-native-menu/menu';
+import { createContext, use, useRef, type ReactNode } from 'react';
+import { Platform, Pressable, View } from 'react-native';
 import type { IconName } from '../../../components/Icon';
 import { useTheme, type Colors } from '../../../theme';
 import type { MenuItem, MenuProps } from '../../types/views';
@@ -39,23 +39,38 @@ function toAction(item: MenuItem, index: number, colors: Colors): MenuAction {
   };
 }
 
+/** On Android a context menu keeps every touch from the native menus inside it. */
+const TouchesTakenContext = createContext(false);
+
 export function Menu({ label, items, trigger = 'press', style, children }: MenuProps): ReactNode {
   const { colors, scheme } = useTheme();
+  const menu = useRef<MenuComponentRef>(null);
+  const areTouchesTaken = use(TouchesTakenContext);
+
+  function face(): ReactNode {
+    if (trigger === 'context') {
+      return (
+        <TouchesTakenContext value={Platform.OS === 'android'}>{children}</TouchesTakenContext>
+      );
+    }
+    const button = { accessible: true, role: 'button', 'aria-label': label, children } as const;
+    return areTouchesTaken ? (
+      <Pressable {...button} onPress={() => menu.current?.show()} />
+    ) : (
+      <View {...button} />
+    );
+  }
+
   return (
     <MenuView
+      ref={menu}
       style={style}
       themeVariant={scheme}
       shouldOpenOnLongPress={trigger === 'context'}
       actions={items.map((item, index) => toAction(item, index, colors))}
       onPressAction={({ nativeEvent }) => items[Number(nativeEvent.event)]?.onSelect()}
     >
-      {trigger === 'context' ? (
-        children
-      ) : (
-        <View accessible role="button" aria-label={label}>
-          {children}
-        </View>
-      )}
+      {face()}
     </MenuView>
   );
 }

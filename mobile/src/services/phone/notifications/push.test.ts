@@ -43,10 +43,25 @@ test('registers the platform’s own token, after making Android’s two channel
   );
 });
 
+test('does not ask again for a permission that it has', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'granted', granted: true });
+  expect(await createPhonePush().register()).toMatchObject({ token: 'abc' });
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
 test('has no token when permission is refused', async () => {
   Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   const push = createPhonePush();
   expect([await push.register(), await push.permission()]).toEqual([null, 'denied']);
+});
+
+test.each([
+  ['has never asked', { granted: false, canAskAgain: true }, 'undetermined'],
+  ['will not ask again', { granted: false, canAskAgain: false }, 'denied'],
+  ['has notifications switched off', { granted: true, canAskAgain: true }, 'denied'],
+])('Android’s “denied” when it %s', async (_case, answer, expected) => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', ...answer });
+  expect(await createPhonePush().permission()).toBe(expected);
 });
 
 test('hands over the tap that started the app, then pushes that arrive in front', () => {

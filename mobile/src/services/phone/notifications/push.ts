@@ -20,6 +20,12 @@ async function createChannels(): Promise<void> {
   });
 }
 
+async function permission(): Promise<PushPermission> {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // From version 13, Android says "denied" before it has ever asked.
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
+
 function onReceive(listener: (push: ReceivedPush) => void): () => void {
   function report(notification: Notifications.Notification, tapped: boolean): void {
     const target = targetOf(notification);
@@ -54,10 +60,14 @@ export function createPhonePush(): Push {
   });
 
   return {
-    permission: async () => (await Notifications.getPermissionsAsync()).status as PushPermission,
+    permission,
     async register() {
       if (Platform.OS === 'android') await createChannels();
-      if (!(await Notifications.requestPermissionsAsync()).granted) return null;
+      // On Android even a needless request leaves the app, and each return to it registers again.
+      const isAllowed =
+        (await permission()) === 'granted' ||
+        (await Notifications.requestPermissionsAsync()).granted;
+      if (!isAllowed) return null;
       const { type, data } = await Notifications.getDevicePushTokenAsync();
       return { platform: type === 'ios' ? 'apns' : 'fcm', token: String(data) };
     },

@@ -2,8 +2,14 @@ import type { SourceFile } from '@glassine/core/uploads/source';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { keepCopy, openSource } from './sources';
+
+/** Without it, Android blanks the position in each photo that it hands over. A refusal stops nothing. */
+async function askForUntouchedFiles(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await PermissionsAndroid.request('android.permission.ACCESS_MEDIA_LOCATION');
+}
 
 async function photos(): Promise<SourceFile[] | 'denied'> {
   if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return 'denied';
@@ -27,6 +33,7 @@ async function photos(): Promise<SourceFile[] | 'denied'> {
 }
 
 async function files(): Promise<SourceFile[]> {
+  await askForUntouchedFiles();
   // Copying waits for the limit check. iOS hands over a copy of its own regardless.
   const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
   return Promise.all(
@@ -36,18 +43,23 @@ async function files(): Promise<SourceFile[]> {
   );
 }
 
+/** Outside Android's own storage, as in Downloads or a cloud drive, an address ends in an id. */
+const HIDES_NAMES = /^content:\/\/(?!com\.android\.externalstorage\.)/;
+
 function filesIn(directory: Directory, folders: string[]): SourceFile[] {
-  return directory
-    .list()
-    .flatMap((entry) =>
-      entry instanceof Directory
-        ? filesIn(entry, [...folders, entry.name])
-        : { ...openSource(entry, { name: entry.name, mimeType: '' }), folders },
-    );
+  const entries = directory.list();
+  const names = HIDES_NAMES.test(directory.uri) ? directory.info().files : undefined;
+  return entries.flatMap((entry, index) => {
+    const name = (names?.length === entries.length && names[index]) || entry.name;
+    return entry instanceof Directory
+      ? filesIn(entry, [...folders, name])
+      : { ...openSource(entry, { name, mimeType: '' }), folders };
+  });
 }
 
 /** The only picker that reads in place on iOS, which matters for a 40 GB film. */
 async function folder(): Promise<SourceFile[]> {
+  await askForUntouchedFiles();
   try {
     const picked = await Directory.pickDirectoryAsync();
     // Android puts the volume before a top folder's name, as in "primary:Shoots".

@@ -6,7 +6,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { uploadsServices } from './services';
 import { copiesFolder } from './sources';
 import { partsFolder } from './transfer';
@@ -29,6 +29,7 @@ jest.mock('expo-notifications', () => ({
 
 const { uploader } = uploadsServices({} as never);
 const isIos = Platform.OS === 'ios';
+const askAndroid = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
 const pick = (kind: PickKind) => uploader.pick(kind) as Promise<SourceFile[]>;
 const answer = (call: unknown, value: object) => (call as jest.Mock).mockResolvedValueOnce(value);
 const textOf = async (source: SourceFile, start = 0, end = source.size) =>
@@ -82,6 +83,9 @@ describe('pickers', () => {
     const [brief] = await pick('files');
     expect(getDocumentAsync).toHaveBeenCalledWith({ multiple: true, copyToCacheDirectory: false });
     expect(await textOf(brief!)).toBe('brief');
+    expect(askAndroid.mock.calls).toEqual(
+      isIos ? [] : [['android.permission.ACCESS_MEDIA_LOCATION']],
+    );
     uploader.sources.release(brief!);
     expect(new File(brief!.uri!).exists).toBe(!isIos);
   });
@@ -99,6 +103,16 @@ describe('pickers', () => {
     expect(raw.exists).toBe(true);
   });
 
+  test('files in a folder whose addresses are ids keep their real names', async () => {
+    answer(jest.spyOn(Directory, 'pickDirectoryAsync'), {
+      uri: 'content://com.android.providers.downloads.documents/tree/Shoot/',
+      name: 'Shoot',
+      list: () => [write(Paths.document, 'Downloads/1042', 'raw')],
+      info: () => ({ files: ['1.nef'] }),
+    });
+    expect(await pick('folder')).toMatchObject([{ name: '1.nef', folders: ['Shoot'] }]);
+  });
+
   test('closing a picker picks nothing', async () => {
     answer(launchImageLibraryAsync, { canceled: true, assets: null });
     answer(getDocumentAsync, { canceled: true, assets: null });
@@ -112,6 +126,18 @@ describe('sources', () => {
   test('a range longer than one read step comes back whole', async () => {
     const text = '0123456789'.repeat(500_000);
     expect((await textOf(await pickedPhoto(text), 3)) === text.slice(3)).toBe(true);
+  });
+
+  test('a read outlasts a handle that Android closes, and waits on no timer', async () => {
+    const photo = await pickedPhoto();
+    const readBytes = jest.fn(() => {
+      throw new Error('Bad file descriptor');
+    });
+    jest.spyOn(File.prototype, 'open').mockReturnValueOnce({ readBytes, close() {} } as never);
+    const timer = jest.spyOn(globalThis, 'setTimeout');
+    expect(await textOf(photo, 9)).toBe('bytes');
+    expect([readBytes.mock.calls.length, timer.mock.calls.length]).toEqual([1, 0]);
+    timer.mockRestore();
   });
 
   test('a file that changes or goes says which', async () => {

@@ -8,6 +8,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 /** Reads block the JavaScript thread, so a part is read in steps with room for touches between. */
 const READ_STEP_BYTES = 2 * 1024 * 1024;
+const READ_TRIES = 3;
 
 export const copiesFolder = (): Directory => new Directory(Paths.cache, 'upload-copies');
 
@@ -24,22 +25,31 @@ function currentFacts(file: File, { name, mimeType }: Named): SourceFacts {
   throw new Trouble('missing');
 }
 
-async function readRange(file: File, { start, end }: Span): Promise<Bytes> {
-  const bytes = new Uint8Array(end - start);
+/** Android's garbage collector can close a document's handle at any time, so none is kept. */
+function readStep(file: File, offset: number, length: number, triesLeft = READ_TRIES): Uint8Array {
   const handle = file.open(FileMode.ReadOnly);
   try {
-    handle.offset = start;
-    for (let filled = 0; filled < bytes.length;) {
-      const step = handle.readBytes(Math.min(READ_STEP_BYTES, bytes.length - filled));
-      if (step.length === 0) throw new Trouble('changed');
-      bytes.set(step, filled);
-      filled += step.length;
-      await new Promise((resolve) => setTimeout(resolve, 0));
-    }
-    return bytes;
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } catch (error) {
+    if (triesLeft === 1) throw error;
+    return readStep(file, offset, length, triesLeft - 1);
   } finally {
     handle.close();
   }
+}
+
+async function readRange(file: File, { start, end }: Span): Promise<Bytes> {
+  const bytes = new Uint8Array(end - start);
+  for (let filled = 0; filled < bytes.length;) {
+    const step = readStep(file, start + filled, Math.min(READ_STEP_BYTES, bytes.length - filled));
+    if (step.length === 0) throw new Trouble('changed');
+    bytes.set(step, filled);
+    filled += step.length;
+    // Not a timer: Android stops those while the app is out of sight.
+    await new Promise((resolve) => requestIdleCallback(resolve));
+  }
+  return bytes;
 }
 
 export function openSource(file: File, named: Named): SourceFile {
