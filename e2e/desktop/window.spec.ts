@@ -3,7 +3,7 @@ import { signUp } from '../../dev/testing/accounts';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { button, heading } from '../support/library';
-import { boxOf } from '../support/viewer';
+import { boxOf, untilServiceWorker } from '../support/viewer';
 
 test.use({ viewport: { width: 1280, height: 800 } });
 
@@ -66,4 +66,19 @@ test('an unknown address opens Home, and a page opened directly has a way back',
   await page.goto('/settings/plan');
   await button(page, 'Back').click();
   await expect(heading(page, 'Home')).toBeVisible();
+});
+
+test('a tab left open across a release still gets its own lazy files', async ({ page }) => {
+  await page.goto('/');
+  await untilServiceWorker(page);
+  const answers = await page.evaluate(async () => {
+    const files = ['/assets/a.ttf', '/assets/b.ttf', '/workers/c.js', '/_expo/static/js/web/d.js'];
+    for (const [release, file] of files.entries())
+      await (await caches.open(`shell-${release}`)).put(file, new Response('kept'));
+    const tookOver = new Promise((done) => (navigator.serviceWorker.oncontrollerchange = done));
+    await navigator.serviceWorker.register('/sw.js?next');
+    await tookOver;
+    return Promise.all(files.map(async (file) => (await fetch(file)).status));
+  });
+  expect(answers).toEqual([404, 200, 200, 200]);
 });

@@ -5,8 +5,8 @@ import path from 'node:path';
 import { buildServiceWorker } from './workers.mjs';
 
 const EXPORT = 'dist/web';
-/** What the app needs offline although the page does not name it: lazy scripts, Inter, icons. */
-const LOADED_LATER = /^\/_expo\/.+\.js$|\.woff2$|\/Ionicons\.\w+\.ttf$/;
+/** What the app needs offline although the page does not name it: scripts, Inter, icons. */
+const LOADED_LATER = /^\/(_expo|workers)\/.+\.js$|\.woff2$|\/Ionicons\.\w+\.ttf$/;
 
 const page = await readFile(path.join(EXPORT, 'index.html'), 'utf8');
 const exported = await readdir(EXPORT, { recursive: true });

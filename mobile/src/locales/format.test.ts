@@ -1,4 +1,4 @@
-import { formatAgo, formatDay } from './format';
+import { formatAgo, formatDay, joinFacts } from './format';
 
 const now = new Date(2027, 0, 7, 15, 0);
 
@@ -11,4 +11,8 @@ test.each([
   [new Date(2026, 11, 24), '24 Dec 2026', '24 Dec 2026'],
 ])('%s reads as "%s" under the heading "%s"', (moment, ago, day) => {
   expect([formatAgo(moment, now), formatDay(moment, now)]).toEqual([ago, day]);
+});
+
+test('a right-to-left name does not draw the next fact’s number into itself', () => {
+  expect(joinFacts('In حفل', false, '5.4 MB')).toBe('\u2068In حفل\u2069 · 5.4 MB');
 });

@@ -40,9 +40,13 @@ export function formatAgo(moment: Moment, now: Moment = Date.now()): string {
   return days < 7 ? i18n.t('time.daysAgo', { count: days }) : formatDate(moment, now);
 }
 
+/** Keeps a right-to-left name from changing places with what stands beside it. */
+export const isolated = (text: string): string =>
+  /[\u0590-\u08ff]/.test(text) ? `\u2068${text}\u2069` : text;
+
 /** Joins the facts that are present with middle dots. */
 export function joinFacts(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
+  return facts.flatMap((fact) => (fact ? isolated(fact) : [])).join(' · ');
 }
 
 /** The spoken name of a control that wears an unread badge. */

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { Frame } from './Frame';
 import { pages } from './pages';
 import { restingLayout, RestWhenCovered, RootStateContext } from './resting';
+import { withCover } from './routers';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -12,6 +13,7 @@ export function AppNavigator(): ReactNode {
     <Stack.Navigator
       // iOS 26 would take any drag to the right, such as a signature field's, for going back.
       screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      UNSTABLE_router={withCover}
       layout={({ state, children }) => (
         <RootStateContext value={state}>
           <Frame state={state}>{children}</Frame>

@@ -34,7 +34,7 @@ export function Sidebar({ current, isOnTabs }: { current: Place; isOnTabs: boole
         aria-label={withUnread(label, badge)}
         aria-selected={chosen}
         feedback={chosen ? 'dim' : 'tint'}
-        onPress={() => navigation.dispatch(moveTo(place, current, isOnTabs))}
+        onPress={() => navigation.dispatch(moveTo(place, isOnTabs))}
         style={[styles.entry, chosen && styles.chosen]}
       >
         <Icon name={icon} size={20} color={color} />

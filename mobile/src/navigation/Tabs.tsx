@@ -8,6 +8,7 @@ import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useIsWide } from '../theme';
 import { restingLayout } from './resting';
+import { withSegmentSteps } from './routers';
 import { TabBar } from './TabBar';
 import type { LibraryStackParams, TabParams } from './types';
 
@@ -27,6 +28,7 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
+      UNSTABLE_router={withSegmentSteps}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => !isWide && <TabBar {...props} />}
     >

@@ -66,11 +66,10 @@ function tabOf(place: Exclude<Place, 'team' | 'trash'>): RootParams['Tabs'] {
 }
 
 /** The browser's history grows only with a push or a change of tab, so each move is one of those. */
-export function moveTo(place: Place, current: Place, isOnTabs: boolean): NavigationAction {
+export function moveTo(place: Place, isOnTabs: boolean): NavigationAction {
   if (place === 'team') return CommonActions.navigate('Team');
   if (place === 'trash') return CommonActions.navigate('Trash');
-  const sharesTab = place !== current && [place, current].every((one) => one === toSegment(one));
-  return isOnTabs && !sharesTab
+  return isOnTabs
     ? CommonActions.navigate('Tabs', tabOf(place))
     : StackActions.push('Tabs', tabOf(place));
 }

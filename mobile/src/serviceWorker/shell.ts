@@ -7,6 +7,10 @@ declare const SHELL: { version: string; files: string[] };
 const PREFIX = 'shell-';
 const CACHE = PREFIX + SHELL.version;
 const PATIENCE_MS = 4 * SECOND;
+/** A tab that stays open goes on asking for its own release's files, which the server has lost. */
+const OLDER_SHELLS_KEPT = 3;
+
+const HASHED_FILE = /^\/(_expo\/static|assets)\//;
 
 /** Clients' pages and sign-in callbacks share this origin, but are no part of the app. */
 const OTHER_PAGES = /^\/(s|verify|portal|auth)(\/|$)/;
@@ -19,12 +23,19 @@ async function keepShell(): Promise<void> {
 
 async function dropOlderShells(): Promise<void> {
   const older = (await caches.keys()).filter((name) => name.startsWith(PREFIX) && name !== CACHE);
-  await Promise.all(older.map((name) => caches.delete(name)));
+  await Promise.all(older.slice(0, -OLDER_SHELLS_KEPT).map((name) => caches.delete(name)));
   await self.clients.claim();
 }
 
-const kept = (path: string): Promise<Response | undefined> =>
-  caches.match(path, { cacheName: CACHE, ignoreVary: true });
+const kept = async (path: string): Promise<Response | undefined> =>
+  (await caches.match(path, { cacheName: CACHE, ignoreVary: true })) ??
+  caches.match(path, { ignoreVary: true });
+
+/** A worker keeps its name from release to release, so the server is asked first. */
+async function openWorkerFile(request: Request, path: string): Promise<Response> {
+  const fresh = await fetch(request).catch(() => Response.error());
+  return fresh.ok ? fresh : ((await kept(path)) ?? fresh);
+}
 
 /** The server's page, so that a release shows at once, or else the kept one. */
 async function openPage(request: Request): Promise<Response> {
@@ -46,7 +57,9 @@ self.addEventListener('fetch', (event) => {
   if (request.method !== 'GET' || OTHER_PAGES.test(pathname)) return;
   if (request.destination === 'document') {
     event.respondWith(openPage(request));
-  } else if (SHELL.files.includes(pathname)) {
+  } else if (pathname.startsWith('/workers/')) {
+    event.respondWith(openWorkerFile(request, pathname));
+  } else if (HASHED_FILE.test(pathname) || SHELL.files.includes(pathname)) {
     event.respondWith(kept(pathname).then((file) => file ?? fetch(request)));
   }
 });

@@ -14,6 +14,9 @@ const photo = testFile('IMG_1.HEIC', {
   record: { name: 'IMG_1.HEIC', width: 4032, height: 3024, camera: { model: 'iPhone 17' } },
 });
 
+// Animations then move only while a test waits for something.
+jest.useFakeTimers();
+
 const untilClosed = () =>
   waitFor(() => expect(screen.queryAllByLabelText('Viewer').length).toBe(0));
 

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import type { GalleryRef } from 'react-native-awesome-gallery';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useCover } from '../../navigation/useCover';
 import type { Viewing } from '../../state/viewer/useViewer';
 import { makeStyles, useIsWide } from '../../theme';
 import { ActionBar } from './controls/ActionBar';
@@ -84,6 +85,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
   }
 
   useViewerInput({ close: () => (panel ? panels.toggle(panel) : close()), step, zoom });
+  useCover({ onBack: close, onLeft: onClosed });
   if (!file) return null;
 
   const presentation = presentationOf(file);

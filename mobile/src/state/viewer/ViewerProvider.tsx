@@ -1,7 +1,6 @@
 import { kindOf } from '@glassine/core/previews/kinds';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Viewer } from '../../screens/viewer/Viewer';
 import { ThemeContext, themes } from '../../theme';
 import { trackChosen } from '../player/playerSlice';
@@ -11,7 +10,6 @@ import { ViewerContext, type Viewing } from './useViewer';
 
 export function ViewerProvider({ children }: PropsWithChildren): ReactNode {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const hub = useWorkspaceHub();
   const [viewing, setViewing] = useState<Viewing | null>(null);
 
@@ -27,9 +25,6 @@ export function ViewerProvider({ children }: PropsWithChildren): ReactNode {
     }),
     [dispatch],
   );
-
-  // The browser's Back button, or a tapped notification, changes the screen underneath.
-  useEffect(() => navigation.addListener('state', () => setViewing(null)), [navigation]);
 
   const workspaceId = viewing?.files[0]?.workspaceId;
   useEffect(

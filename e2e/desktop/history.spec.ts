@@ -1,0 +1,38 @@
+import { drawPhoto } from '../../dev/testing/pictures';
+import { expect, test } from '../support/fixtures';
+import { button, heading } from '../support/library';
+import { openLibraryOf, viewer } from '../support/viewer';
+
+test('the viewer and each Clients list are one step of the history', async ({ page, server }) => {
+  await openLibraryOf(page, server, [{ name: 'Lago.jpg', bytes: await drawPhoto(1) }]);
+  const tab = (name: string) => page.getByRole('tab', { name, exact: true });
+  const step = () => page.evaluate<number>('navigation.currentEntry.index');
+  for (const name of ['Clients', 'Links', 'Signatures', 'Library']) await tab(name).click();
+  await expect(page).toHaveURL('/library');
+  const start = await step();
+
+  for (const leave of [() => page.goBack(), () => page.keyboard.press('Escape')]) {
+    await button(page, 'Lago.jpg').click();
+    await expect.poll(step).toBe(start + 1);
+    await leave();
+    await expect(viewer(page)).toBeHidden();
+    await expect.poll(step).toBe(start);
+    await expect(heading(page, 'Library')).toBeVisible();
+  }
+
+  for (const name of ['Signatures', 'Links', 'Galleries']) {
+    await page.goBack();
+    await expect(tab(name)).toHaveAttribute('aria-selected', 'true');
+  }
+});
+
+test('a photo that was just found stays open when its highlight ends', async ({ page, server }) => {
+  await openLibraryOf(page, server, [{ name: 'Lago.jpg', bytes: await drawPhoto(1) }]);
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await button(page, /^Lago.jpg./).click();
+  await expect(page).toHaveURL(/itemId/);
+  await button(page, 'Lago.jpg').click();
+  await expect(page).toHaveURL('/library');
+  await viewer(page).getByRole('button', { name: 'Info' }).click();
+  await expect(page.getByRole('dialog', { name: 'Info' })).toBeVisible();
+});
