@@ -1,4 +1,4 @@
-import { PDFBool, PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { PDFBool, PDFDocument, PDFHexString, PDFName, PDFStream, PDFString } from '@cantoo/pdf-lib';
 import { describe, expect, it, vi } from 'vitest';
 import { devReceipts } from '../../../dev/standIns/receipts';
 import { agreementFields, drawAgreement } from '../../../dev/testing/signaturesDocuments';
@@ -8,6 +8,7 @@ import { textToBytes, type Bytes } from '../bytes';
 import { SENDER_SEAT } from '../signing/fields';
 import { MAX_DOCUMENT_BYTES } from '../signing/limits';
 import { buildSignedPdf } from '../signing/pdf/buildSignedPdf';
+import { verifySignedPdf } from '../signing/pdf/verifySignedPdf';
 import { sourceFromBytes } from '../uploads/source';
 import { draftDetails, pickDocument, titleFrom, withoutSeat } from './draft';
 
@@ -69,6 +70,23 @@ describe('picking a document', () => {
       await buildSignedPdf(bytes, evidenceFor(bytes), devReceipts.publicKeys),
     );
     expect(page).toContain('I give the Photographer permission');
+  });
+
+  it('keeps the strings of an encrypted, compressed PDF, which verifies once signed', async () => {
+    const document = await PDFDocument.load(await drawAgreement());
+    const { context } = document;
+    document.encrypt({ ownerPassword: 'own', permissions: { modifying: true } });
+    // The library encrypts only streams by itself.
+    const ref = context.nextRef();
+    const encrypted = context.security!.getEncryptFn(ref.objectNumber, 0)(textToBytes('1) Fees'));
+    const escapes = Array.from(encrypted, (byte) => `\\${byte.toString(8).padStart(3, '0')}`);
+    context.assign(ref, context.stream('', { Title: PDFString.of(escapes.join('')) }));
+    const { bytes } = await pick((await document.save({ useObjectStreams: true })) as Bytes);
+
+    const signed = await buildSignedPdf(bytes, evidenceFor(bytes), devReceipts.publicKeys);
+    expect((await verifySignedPdf(signed, devReceipts.publicKeys)).outcome).toBe('genuine');
+    const { dict } = (await PDFDocument.load(signed)).context.lookup(ref, PDFStream);
+    expect(dict.lookup(PDFName.of('Title'), PDFHexString).decodeText()).toBe('1) Fees');
   });
 
   it('notices a digital signature, but not an empty place for one', async () => {

@@ -16,6 +16,7 @@ export const STYLES = {
   // Not bold, since a name in another script is lettered in one weight.
   name: { face: 'regular', points: 13, color: COLORS.text },
   value: { face: 'regular', points: 9, color: COLORS.text },
+  small: { face: 'regular', points: 8, color: COLORS.text },
   label: { face: 'regular', points: 9, color: COLORS.muted },
   code: { face: 'mono', points: 8, color: COLORS.text },
 } satisfies Record<string, TextStyle>;

@@ -1,5 +1,5 @@
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { devReceipts } from '../../../../dev/standIns/receipts';
 import {
   agreementFields,
@@ -11,6 +11,8 @@ import { readPages } from '../../../../dev/testing/signaturesText';
 import { textToBytes, type Bytes } from '../../bytes';
 import { FIELD_KINDS, SENDER_SEAT, type Field } from '../fields';
 import { hashFile } from '../hashes';
+import { needsLettering } from '../writing';
+import { annotationsOf } from './annotations';
 import { ORIGINAL_ATTACHMENT } from './attachments';
 import { buildSignedPdf } from './buildSignedPdf';
 import { verifySignedPdf } from './verifySignedPdf';
@@ -20,13 +22,20 @@ const keys = devReceipts.publicKeys;
 const build = (original: Bytes, options?: Parameters<typeof evidenceFor>[1]) =>
   buildSignedPdf(original, evidenceFor(original, options), keys);
 
+const annotationsIn = async (pdf: Bytes) =>
+  annotationsOf((await PDFDocument.load(pdf)).getPage(0)).join();
+
 const TURNED_PDF = textToBytes(`%PDF-1.4
 1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
 2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1/Rotate 90/CropBox[20 30 380 560]>> endobj
 3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 400 600]/Contents 4 0 R
+/Annots[<</Subtype/Square/Rect[30 90 70 200]/AP<</N 5 0 R>>>>]
 /Resources<</Font<</F1<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>>>>> endobj
 4 0 obj <</Length 40>> stream
 BT /F1 12 Tf 60 500 Td (The terms) Tj ET
+endstream endobj
+5 0 obj <</BBox[0 0 9 9]/Length 16>> stream
+1 g 0 0 9 9 re f
 endstream endobj
 trailer <</Root 1 0 R>>
 %%EOF`);
@@ -50,10 +59,10 @@ describe('the signed PDF', () => {
     const signed = await build(TURNED_PDF, {
       seats: [0, 1, 2, SENDER_SEAT],
       fields: ONE_OF_EACH,
-      answers: { name },
+      answers: { name, texts: { [ONE_OF_EACH[4]!.id]: { ...name, text: 'شارع 12' } } },
     });
     expect(hashFile(signed)).toBe(
-      '982112aed85298073021058d285cbf7db68f387d43222f6151b29c75325ba77b',
+      'bc353f098fa2e91225f10c436e72664cff6e433c79affba565f082b1d2776739',
     );
   });
 
@@ -68,6 +77,24 @@ describe('the signed PDF', () => {
     expect(await buildSignedPdf(TURNED_PDF, { ...evidence, submissions }, keys)).toEqual(
       await buildSignedPdf(TURNED_PDF, evidence, keys),
     );
+  });
+
+  it('does not depend on how the engine rounds a sine', async () => {
+    const here = await build(TURNED_PDF);
+    const { sin } = Math;
+    const otherEngine = vi.spyOn(Math, 'sin').mockImplementation((angle) => sin(angle) + 1e-13);
+    onTestFinished(() => otherEngine.mockRestore());
+    expect(await build(TURNED_PDF)).toEqual(here);
+  });
+
+  it('sets every letter that is not sent as outlines', async () => {
+    const letters = Array.from({ length: 0x2200 }, (_, code) => String.fromCharCode(code));
+    const text = letters.filter((letter) => letter > '~' && !needsLettering(letter)).join('');
+    const texts = { [ONE_OF_EACH[4]!.id]: { text } };
+    const [page] = await readPages(
+      await build(TURNED_PDF, { fields: ONE_OF_EACH, answers: { texts } }),
+    );
+    expect(page).toContain(text.slice(text.indexOf('À'), text.indexOf('…')));
   });
 
   it('keeps the pages, adds one for an unplaced signature and ends with the certificate', async () => {
@@ -142,11 +169,41 @@ describe('the signed PDF', () => {
     ]);
   });
 
-  it('drops the original’s scripts', async () => {
+  it('puts a patch made in a PDF viewer into the page, under the answer placed on it', async () => {
     const document = await PDFDocument.load(await drawAgreement());
+    const { context } = document;
+    const picture = context.stream('1 g 0 0 100 20 re f 0 g BT /F 5 Tf 2 2 Td (Guardian) Tj ET', {
+      BBox: [0, 0, 100, 20],
+      Resources: { Font: { F: { Type: 'Font', Subtype: 'Type1', BaseFont: 'Helvetica' } } },
+    });
+    const patch = {
+      Subtype: 'FreeText',
+      Rect: [60, 80, 260, 120],
+      AP: { N: context.register(picture) },
+    };
+    document.getPage(0).node.addAnnot(context.register(context.obj(patch)));
+    const signed = await build((await document.save()) as Bytes, { fields: agreementFields() });
+
+    expect((await readPages(signed))[0]).toContain('Guardian Zoë Signer 0');
+    expect(await annotationsIn(signed)).toContain('/F 2');
+  });
+
+  it('drops the original’s scripts, and keeps its links', async () => {
+    const document = await PDFDocument.load(await drawAgreement());
+    const { context } = document;
+    const script = { S: 'JavaScript' };
     document.addJavaScript('later', 'app.alert("Other terms")');
-    const { catalog } = await PDFDocument.load(await build((await document.save()) as Bytes));
+    for (const actions of [
+      { A: script },
+      { AA: { PO: script } },
+      { A: { S: 'URI', Next: script } },
+    ]) {
+      document.getPage(0).node.addAnnot(context.register(context.obj(actions)));
+    }
+    const signed = await build((await document.save()) as Bytes);
+    const { catalog } = await PDFDocument.load(signed);
     expect(String(catalog.lookup(PDFName.of('Names')))).not.toContain('JavaScript');
+    expect((await annotationsIn(signed)).match(/URI|JavaScript/g)).toEqual(['URI']);
   });
 
   it('is not built on another document', async () => {

@@ -10,18 +10,22 @@ import { addSheet, type Faces, type Sheet, type TextStyle } from './sheet';
 
 const SIGNERS_PER_PAGE = 3;
 const ROW = 12.5;
+/** Two lines, which a browser's name for itself nearly always takes. */
+const BROWSER_ROW = 22;
 const LABEL_WIDTH = 96;
 const PADDING = 12;
 const SUMMARY_HEIGHT = 5 * ROW + 2 * PADDING;
-const SIGNER_HEIGHT = 178;
+const SIGNER_HEIGHT = 182;
 const SIGNATURE_WIDTH = 150;
-const FOOT = 772;
+const FOOT = 776;
 
-type Fact = [label: string, value: string, style?: TextStyle];
+type Fact = [label: string, value: string, style?: TextStyle, height?: number];
 
 function factRows(sheet: Sheet, facts: Fact[], { x, y, width }: Omit<Box, 'height'>): Marks {
-  return facts.flatMap(([label, value, style = STYLES.value], index) => {
-    const row = { y: y + index * ROW, height: ROW };
+  let top = y;
+  return facts.flatMap(([label, value, style = STYLES.value, height = ROW]) => {
+    const row = { y: top, height };
+    top += height;
     return [
       ...sheet.text(label, { ...row, x, width: LABEL_WIDTH }, STYLES.label),
       ...sheet.text(
@@ -60,7 +64,7 @@ function signer(sheet: Sheet, { answers, statement, receipt }: Signature, top: n
     ['Viewed', certifiedTime(statement.viewedAt)],
     ['Signed', `${certifiedTime(statement.signedAt)}, having agreed to sign electronically`],
     ['IP address', statement.ipAddress],
-    ['Browser', statement.browser],
+    ['Browser', statement.browser, STYLES.small, BROWSER_ROW],
     ['Answers hash', statement.answersHash, STYLES.code],
     ['Receipt key', receipt.publicKey, STYLES.code],
   ];

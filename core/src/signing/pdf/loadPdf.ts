@@ -1,6 +1,7 @@
 import { ParseSpeeds, PDFDict, PDFDocument, PDFName, PDFNumber } from '@cantoo/pdf-lib';
 import type { Bytes } from '../../bytes';
 import { unsignable } from '../refusals';
+import { finishDecrypting } from './finishDecrypting';
 
 const MAY_MODIFY = 1 << 3;
 
@@ -21,5 +22,6 @@ export async function loadPdf(bytes: Bytes): Promise<PDFDocument> {
   const encryption = plain.context.lookup(plain.context.trailerInfo.Encrypt, PDFDict);
   const permissions = encryption.lookup(PDFName.of('P'), PDFNumber).asNumber();
   if (!(permissions & MAY_MODIFY)) throw unsignable('pdf_forbids_changes');
+  finishDecrypting(decrypted.context, plain.context);
   return decrypted;
 }

@@ -1,13 +1,11 @@
 import {
   degrees,
   PageSizes,
-  PDFContentStream,
   setFillingColor,
   StandardFonts,
   type Color,
   type PDFDocument,
   type PDFFont,
-  type PDFName,
   type PDFPage,
 } from '@cantoo/pdf-lib';
 import type { Box, Size } from '../fields';
@@ -15,6 +13,7 @@ import { fitLines, LINE_HEIGHT } from '../fitLines';
 import { UNITS_PER_EM } from '../ink';
 import type { Writing } from '../writing';
 import { fitInk, glyphs, inked, transformed, type Marks } from './marks';
+import { addResource, paintOn } from './pageContent';
 import { viewOf } from './pageView';
 import { unseenText } from './unseenText';
 
@@ -49,12 +48,10 @@ const widthIn = (font: PDFFont, text: string): number =>
 
 export function openSheet(page: PDFPage, faces: Faces): Sheet {
   const { matrix, width, height } = viewOf(page);
-  const { context } = page.doc;
-  const names: Partial<Record<keyof Faces, PDFName>> = {};
 
   function typeset(text: string, box: Box, style: TextStyle): Marks {
     const font = faces[style.face];
-    const name = (names[style.face] ??= page.node.newFontDictionary(font.name, font.ref));
+    const name = addResource(page, 'Font', font.ref);
     const { lines, points } = fitLines(text, box, (line) => widthIn(font, line), style.points);
     const top = box.y + (box.height - lines.length * LINE_HEIGHT * points) / 2;
     const marks = lines.flatMap((line, index) => {
@@ -73,10 +70,7 @@ export function openSheet(page: PDFPage, faces: Faces): Sheet {
       const room = fitInk(ink, box, style.points / UNITS_PER_EM);
       return [...inked(ink, room, style.color), ...unseenText(page, text, room)];
     },
-    paint(marks) {
-      const stream = PDFContentStream.of(context.obj({}), transformed(matrix, marks));
-      page.node.addContentStream(context.register(stream));
-    },
+    paint: (marks) => paintOn(page, transformed(matrix, marks)),
   };
 }
 

@@ -1,10 +1,11 @@
 import { PDFHexString, type PDFContext, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
 import type { Box } from '../fields';
 import { glyphs, type Marks } from './marks';
+import { addResource } from './pageContent';
+import { seenOrder } from './seenOrder';
 
 const GLYPH_WIDTH = 500;
 const EM = 1000;
-const RIGHT_TO_LEFT_RUN = /[\u0590-\u08ff]+(?: [\u0590-\u08ff]+)*/g;
 
 const codeOf = (index: number): string => index.toString(16).padStart(2, '0');
 
@@ -41,8 +42,8 @@ function blankFont(context: PDFContext, letters: string[]): PDFRef {
 /** Lays the words over their lettering, so that they can be searched for and copied. */
 export function unseenText(page: PDFPage, text: string, box: Box): Marks {
   // A PDF holds letters in the order that they are seen.
-  const letters = [...text.replace(RIGHT_TO_LEFT_RUN, (run) => [...run].reverse().join(''))];
-  const font = page.node.newFontDictionary('Unseen', blankFont(page.doc.context, letters));
+  const letters = [...seenOrder(text)];
+  const font = addResource(page, 'Font', blankFont(page.doc.context, letters));
   const codes = PDFHexString.of(letters.map((_, index) => codeOf(index)).join(''));
   const stretch = (box.width * EM) / (letters.length * GLYPH_WIDTH * box.height);
   return glyphs(codes, font, box.height, { x: box.x, y: box.y + 0.8 * box.height }, stretch);
