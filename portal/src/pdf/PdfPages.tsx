@@ -2,7 +2,7 @@ import type { Bytes } from '@glassine/core/bytes';
 import { clamp, type Size, type Spot } from '@glassine/core/signing/fields';
 import type { PDFPageProxy } from 'pdfjs-dist';
 import type { ComponentChildren, JSX } from 'preact';
-import { useCallback, useEffect, useRef, useState } from 'preact/hooks';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { pdf as text } from '../locales/en/pdf';
 import { PdfPage } from './PdfPage';
 import { usePdf } from './usePdf';
@@ -59,21 +59,34 @@ function middleOf(scroller: HTMLElement, pages: PDFPageProxy[]): Spot | undefine
   };
 }
 
+function returnTo(scroller: HTMLElement, spot: Spot): void {
+  const view = scroller.getBoundingClientRect();
+  const sheet = scroller.querySelectorAll('.pdf-page')[spot.page]?.getBoundingClientRect();
+  if (sheet) scroller.scrollBy(0, sheet.y + spot.y * sheet.height - view.y - view.height / 2);
+}
+
 /** The one view of a PDF's pages, for the portal and, in a frame, the app. It fills its parent. */
 export function PdfPages({ bytes, label, overlay, onMeasured, onLook }: Props): JSX.Element {
   const scroller = useRef<HTMLDivElement>(null);
   const { pages, pageCount, problem, loadRest } = usePdf(bytes);
   const { zoom, zoomBy, gestures } = useZoom(scroller);
-  const width = Math.round(clamp(useSize(scroller).width - 2 * GUTTER, 0, WIDEST_PAGE) * zoom);
+  const room = clamp(useSize(scroller).width - 2 * GUTTER, 0, WIDEST_PAGE);
+  const width = Math.round(room * zoom);
+  const place = useRef<Spot>();
   const [current, setCurrent] = useState(0);
 
   const look = useCallback(() => {
     const spot = scroller.current && middleOf(scroller.current, pages);
     if (!spot) return;
+    place.current = scroller.current?.scrollTop ? spot : undefined;
     setCurrent(spot.page);
     onLook?.(spot);
   }, [pages, onLook]);
   useEffect(look, [look, width]);
+  // Turning a phone resizes every page, which would leave the reader many pages away.
+  useLayoutEffect(() => {
+    if (scroller.current && place.current) returnTo(scroller.current, place.current);
+  }, [room]);
   useEffect(() => onMeasured?.(pages.map(sizeOf)), [pages, onMeasured]);
 
   return (

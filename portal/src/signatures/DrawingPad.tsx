@@ -1,8 +1,9 @@
+import type { Size } from '@glassine/core/signing/fields';
 import type { Ink } from '@glassine/core/signing/ink';
 import { traceInk } from '@glassine/core/signing/tracing';
 import type { JSX, Ref } from 'preact';
 import { useImperativeHandle, useLayoutEffect, useRef } from 'preact/hooks';
-import SignaturePad from 'signature_pad';
+import SignaturePad, { type PointGroup } from 'signature_pad';
 import { Button } from '../kit/Button';
 import { signatures } from '../locales/en/signatures';
 import { useSize } from '../pdf/useSize';
@@ -13,11 +14,22 @@ const text = signatures.hand;
 /** Whatever the screen has, since the drawing is traced from these pixels. */
 const PIXEL_RATIO = 3;
 const UNITS_PER_PIXEL = 8;
+const EDGE = 12;
 const PEN = { penColor: '#1d4e89', minWidth: 0.9, maxWidth: 2.4 };
 
 export interface Drawing {
   /** Null while the pad is empty. */
   trace(): Ink | null;
+}
+
+function shrunkToFit(strokes: PointGroup[], { width, height }: Size): PointGroup[] {
+  const excess = strokes
+    .flatMap(({ points }) => points)
+    .reduce((most, { x, y }) => Math.max(most, (x + EDGE) / width, (y + EDGE) / height), 1);
+  return strokes.map((stroke) => ({
+    ...stroke,
+    points: stroke.points.map((point) => ({ ...point, x: point.x / excess, y: point.y / excess })),
+  }));
 }
 
 export function DrawingPad({ drawing }: { drawing: Ref<Drawing> }): JSX.Element {
@@ -33,7 +45,7 @@ export function DrawingPad({ drawing }: { drawing: Ref<Drawing> }): JSX.Element 
     Object.assign(element, { width: width * PIXEL_RATIO, height: height * PIXEL_RATIO });
     element.getContext('2d')?.scale(PIXEL_RATIO, PIXEL_RATIO);
     const sized = new SignaturePad(element, PEN);
-    sized.fromData(strokes);
+    sized.fromData(shrunkToFit(strokes, { width, height }));
     pad.current = sized;
     return () => sized.off();
   }, [width, height]);

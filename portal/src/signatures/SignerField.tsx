@@ -3,13 +3,13 @@ import { signingDate, utcOffsetAt } from '@glassine/core/signing/dates';
 import { toPoints, type Field, type Size } from '@glassine/core/signing/fields';
 import { checkmark } from 'ionicons/icons';
 import type { ComponentChild, JSX } from 'preact';
-import { useMemo } from 'preact/hooks';
+import { useLayoutEffect, useMemo, useState } from 'preact/hooks';
 import { classes } from '../kit/classes';
 import { Icon } from '../kit/Icon';
 import { signatures as text } from '../locales/en/signatures';
 import { boxStyle } from '../pdf/boxStyle';
 import { fittingPoints } from '../pdf/letter';
-import { elementIdOf } from './guide';
+import { elementIdOf, showField } from './guide';
 import { InkPicture } from './InkPicture';
 import './SignerField.css';
 import type { Draft } from './useDraft';
@@ -51,6 +51,10 @@ export function SignerField({ field, pageSize, filling }: Props): JSX.Element {
     () => words && fittingPoints(words, { width, height }),
     [words, width, height],
   );
+  // The signer may have been led here before this page was laid out.
+  const [wasAwaited] = useState(field === filling.current);
+  useLayoutEffect(() => (wasAwaited ? showField(field) : undefined), [wasAwaited, field]);
+
   const look = {
     class: classes(
       'sign-field',

@@ -78,3 +78,36 @@
   grid-template-columns: 1fr 1fr;
   gap: 8px;
 }
+
+/* People turn a phone on its side to sign, so the pad stands beside the rest, all of it in view. */
+@media (orientation: landscape) and (height < 480px) and (width >= 560px) {
+  .dialog[open]:has(.sign-pad) {
+    padding: 8px max(8px, env(safe-area-inset-right)) 8px max(8px, env(safe-area-inset-left));
+
+    .dialog-panel {
+      max-width: 820px;
+    }
+
+    form {
+      display: grid;
+      grid-template-columns: 232px minmax(0, 1fr);
+      gap: 0 20px;
+
+      > * {
+        grid-column: 1;
+      }
+
+      > * + * {
+        margin-top: 12px;
+      }
+    }
+
+    .sign-pad {
+      position: sticky;
+      top: 0;
+      grid-area: 1 / 2 / span 5;
+      height: 208px;
+      margin-top: 0;
+    }
+  }
+}
