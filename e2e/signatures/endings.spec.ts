@@ -66,10 +66,13 @@ test('a cancelled request cannot be signed, even from a page that was already op
   await typeSignature(signer, 'Ana Ruiz');
 
   await openApp(page, studio.account, `/signature/${sent.id}`);
+  await expect(standing(page, 'Viewed')).toBeVisible();
   await chooseAndConfirm(page, 'Cancel request');
   await expect(standing(page, 'Cancelled')).toBeVisible();
   await consentAndSign(signer);
   await expect(signer.getByRole('heading', { name: 'This request was cancelled' })).toBeVisible();
+  await signer.reload();
+  await expect(button(signer, 'Download the original')).toBeVisible();
 });
 
 test('a request expires after 30 days, and can be sent again', async ({

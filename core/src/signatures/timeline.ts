@@ -24,14 +24,14 @@ export interface Step {
 export type Stage = Standing | 'unsent' | 'checking';
 
 /** Nothing shows that this signer has ever had their link. */
-export const lacksLink = ({ seat, handedOverAt, confirmedAt }: Signer): boolean =>
-  seat !== SENDER_SEAT && handedOverAt === null && confirmedAt === null;
+export const lacksLink = ({ seat, handedOverAt, confirmedAt, viewedAt }: Signer): boolean =>
+  seat !== SENDER_SEAT && (handedOverAt ?? confirmedAt ?? viewedAt) === null;
 
 /** It is never `signed` before the sender's device has checked the answers. */
 export function stageAt(request: SignatureRequest, now: number): Stage {
   const standing = standingAt(request, now);
   if (standing === 'signed' && request.signedFileId === null) return 'checking';
-  return standing === 'sent' && request.signers.some(lacksLink) ? 'unsent' : standing;
+  return isPending(standing) && request.signers.some(lacksLink) ? 'unsent' : standing;
 }
 
 export function awaitsCountersignature(

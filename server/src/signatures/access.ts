@@ -84,8 +84,8 @@ export async function requireSigner(
     .innerJoin(requests, eq(requests.id, signers.requestId))
     .where(eq(signers.linkId, linkId));
   if (!seated || seated.signer.email !== visitor.email) throw notFound('signature request');
-  // Cancelling takes the document back, except from someone who has put their name to it.
-  if (seated.request.status === 'cancelled' && seated.signer.status !== 'signed') {
+  // Cancelling is how a contract is taken back from a mistyped address, while it is still unread.
+  if (seated.request.status === 'cancelled' && seated.signer.viewedAt === null) {
     throw ended('cancelled');
   }
   return { ...seated, confirmedAt: visitor.emailVerifiedAt };

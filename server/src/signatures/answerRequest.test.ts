@@ -11,7 +11,7 @@ import { settle } from '@glassine/core/signatures/settle';
 import { stageAt, timelineOf } from '@glassine/core/signatures/timeline';
 import { hashTerms } from '@glassine/core/signing/hashes';
 import { openReceipt } from '@glassine/core/signing/receipt';
-import { buildSignedCopy, decline, sign } from '@glassine/core/signing/signerVisit';
+import { buildSignedCopy, decline, openSigning, sign } from '@glassine/core/signing/signerVisit';
 import { newBrowserToken } from '@glassine/core/visitors/bearer';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { afterAll, beforeAll, expect, it } from 'vitest';
@@ -166,17 +166,35 @@ it('lets exactly one of a signature and a cancellation win', async () => {
   );
 });
 
-it('takes a cancelled document back, except from someone who signed it', async () => {
-  const sent = await requestSignatures(studio, { emails: couple() });
-  const [signed, unsigned] = [
+it('takes a cancelled document back only from someone who has not opened it', async () => {
+  const sent = await requestSignatures(studio, { emails: [...couple(), newEmail()] });
+  const [signed, viewed] = [
     await signAs(server, sent, 'Ana', 0),
     await openAsSigner(server, sent, 1),
   ];
+  await viewed.link.api.call(reportViewed);
   await studio.account.api.call(cancelSignatureRequest, { params: { id: sent.id } });
-  await expect(unsigned.link.api.download(readSigningDocument, {})).rejects.toMatchObject({
-    code: 'signature_cancelled',
-  });
-  expect(await signed.link.api.call(getSigning)).toMatchObject({ standing: 'cancelled' });
+
+  for (const { link, original } of [signed, viewed]) {
+    expect(await openSigning(link)).toMatchObject({
+      original,
+      progress: { standing: 'cancelled' },
+    });
+  }
+  const { api } = await visit(server, sent.urls[2]!, { email: sent.emails[2] });
+  const attempts = [api.download(readSigningDocument, {}), api.call(getSigning)];
+  for (const attempt of await Promise.allSettled(attempts)) {
+    expect(attempt).toMatchObject({ reason: { code: 'signature_cancelled' } });
+  }
+});
+
+it('reads as not sent while anyone lacks their link, even once another has signed', async () => {
+  const sent = await requestSignatures(studio, { emails: couple(), handedOver: false });
+  const stage = async () => stageAt(await requestOf(studio, sent), server.clock.now());
+  await signAs(server, sent, 'Ana', 0);
+  expect(await stage()).toBe('unsent');
+  await openAsSigner(server, sent, 1);
+  expect(await stage()).toBe('viewed');
 });
 
 it('does not let one signer answer through another’s link', async () => {

@@ -24,6 +24,8 @@ export const signatures = {
     viewerDetail: 'Only the owner and editors of this workspace can request them.',
     requests: 'Requests',
     yourTurn: 'Your turn to sign',
+    toSend_one: '{{count}} more link to send',
+    toSend_other: '{{count}} more links to send',
     signedOf: '{{signed}} of {{all}} signed',
     viewed: 'Viewed {{when}}',
   },
@@ -110,7 +112,8 @@ export const signatures = {
     sendAgain: 'Send again',
     cancel: 'Cancel request',
     cancelTitle: 'Cancel this request?',
-    cancelMessage: 'Nobody will be able to sign it. This can’t be undone.',
+    cancelMessage:
+      'Nobody will be able to sign it, and only those who have already opened it can still read it. This can’t be undone.',
     keep: 'Keep it',
     remove: 'Delete request',
     removeTitle: 'Delete this request?',

@@ -1,5 +1,5 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
-import { awaitsCountersignature, stageAt } from '@glassine/core/signatures/timeline';
+import { awaitsCountersignature, lacksLink, stageAt } from '@glassine/core/signatures/timeline';
 import { daysLeft, isPending, standingAt } from '@glassine/core/signing/status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +21,8 @@ export function SignatureRow({ request }: { request: SignatureRequest }): ReactN
     const all = signers.length;
     const signed = signers.filter(({ status }) => status === 'signed').length;
     const viewedAt = Math.max(...signers.map((signer) => signer.viewedAt ?? 0));
+    const unsent = signers.filter(lacksLink).length;
+    if (unsent > 0 && unsent < request.emails.length) return t('list.toSend', { count: unsent });
     if (signed === all - 1 && awaitsCountersignature(request, userId, now))
       return t('list.yourTurn');
     if (signed > 0) return t('list.signedOf', { signed, all });
