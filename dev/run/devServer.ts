@@ -32,7 +32,7 @@ export async function buildDevServer(
   );
   const adapters: Adapters = {
     database: openPool(databaseUrl),
-    objects: await createDiskObjects(repoPath(`.data/${databaseName(databaseUrl)}`)),
+    objects: createDiskObjects(repoPath(`.data/${databaseName(databaseUrl)}`)),
     mail: createSmtpMailer(sink.smtpUrl, 'Glassine <hello@glassine.test>'),
     push: createMemoryPush(({ title, body }) => print(`\nPush: ${title}. ${body}`)),
     receipts: devReceipts,

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { newEmail } from '../../dev/testing/accounts';
 import type { Service } from '../../dev/testing/service';
 import { button, choose, folderCard, giveName } from './library';
