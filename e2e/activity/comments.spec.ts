@@ -17,7 +17,7 @@ test('a comment reaches the owner, and the reply reaches the client, both as pla
   await expect(page.getByText('No activity yet')).toBeVisible();
 
   const client = await anotherBrowser();
-  await client.goto(url);
+  await Promise.all([client.goto(url), client.waitForResponse('**/visit/events')]);
   await client.getByRole('button', { name: 'Open DSC_4101.jpg' }).click();
   await client
     .getByRole('dialog', { name: 'Viewer' })
@@ -29,7 +29,12 @@ test('a comment reaches the owner, and the reply reaches the client, both as pla
 
   await page.getByRole('button', { name: COMMENT }).click();
   await page.getByLabel(`Reply to ${NAME}`).fill(REPLY);
+  // Both look away: the owner's unsent reply is kept, and the client is told when it comes.
+  await page.getByRole('button', { name: 'Close' }).first().click();
+  await client.goBack();
+  await page.getByRole('button', { name: COMMENT }).click();
   await page.getByRole('button', { name: 'Send reply' }).click();
+  await client.getByRole('button', { name: 'View', exact: true }).click();
   const thread = client.getByRole('log', { name: 'Comments on this photo' });
   await expect(thread).toContainText(REPLY);
 

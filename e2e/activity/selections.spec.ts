@@ -3,6 +3,7 @@ import { openApp } from '../support/accounts';
 import { giveName, heartOf, publishPhotos } from '../support/activity';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
+import { viewer } from '../support/portal';
 
 const NOTE = 'The first is for the album cover';
 
@@ -32,6 +33,12 @@ test('a selection is trimmed, sent, reopened and sent again', async ({
   await expect(review.getByRole('button', { name: 'Send 3 photos' })).toBeDisabled();
   await review.getByRole('checkbox', { name: 'DSC_4103.jpg' }).uncheck();
   await review.getByLabel('Note (optional)').fill(NOTE);
+  await client.reload();
+  await expect(bar).toContainText('2 of 2 chosen');
+  await bar.getByRole('button', { name: 'Send selection' }).click();
+  await review.getByRole('button', { name: 'Look at DSC_4102.jpg' }).click();
+  await expect(viewer(client)).toContainText('2 of 3');
+  await client.goBack();
   await review.getByRole('button', { name: 'Send 2 photos' }).click();
   await client
     .getByRole('dialog', { name: 'Selection sent' })

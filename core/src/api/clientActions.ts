@@ -76,7 +76,7 @@ export const sendClientActions = endpoint({
 });
 
 export const followOwnPicks = endpoint({
-  summary: 'Stream the revision of a visitor’s picks as it changes',
+  summary: 'Stream changes to a visitor’s picks, replies to them, and edits to the gallery',
   method: 'GET',
   path: '/visit/events',
   access: 'link',

@@ -7,6 +7,7 @@ import { GRANTS_BODY_BYTES, newGrants, wrappedShare } from './sharing';
 import { keyVersion } from './workspaces';
 
 export const MAX_GALLERY_ITEMS = 20_000;
+export const MAX_REPLACEMENTS = 2000;
 export const MAX_SECTIONS = 200;
 
 const CONTENTS_BODY_BYTES = 4 * MB;
@@ -62,20 +63,23 @@ const gallery = z.object({
 
 const newGallery = z.object({ id, design: checkedDesign, contents });
 
+/** A retouched file that takes over another's hearts and comments. */
+const replacement = z.object({ oldFileId: id, newFileId: id });
+
 const galleryChange = z.object({
   /** The version that the change was made to. */
   version: z.int32(),
   design: checkedDesign,
   contents: contents.optional(),
   grants: newGrants,
-  /** A retouched file that takes over another's hearts and comments. */
-  replaced: z.object({ oldFileId: id, newFileId: id }).optional(),
+  replaced: z.array(replacement).max(MAX_REPLACEMENTS).optional(),
 });
 
 export type SealedDesign = z.infer<typeof design>;
 export type SealedContents = z.infer<typeof contents>;
 export type GalleryRow = z.infer<typeof gallery>;
 export type NewGallery = z.infer<typeof newGallery>;
+export type Replacement = z.infer<typeof replacement>;
 export type GalleryChange = z.infer<typeof galleryChange>;
 
 export const listGalleries = endpoint({

@@ -58,6 +58,8 @@ const opening = z.object({
       titleEnc: sealed,
       layout: z.enum(LAYOUTS),
       theme: count,
+      /** Rises with each edit. */
+      version: count,
       cover: sharedFile.nullable(),
       sections: z.array(z.object({ section: count, count })),
       selectionMin: count.nullable(),

@@ -2,7 +2,8 @@ import { ApiError } from '../api/errors';
 import { MAX_GALLERY_ITEMS, MAX_SECTIONS } from '../api/galleries';
 import { isFile, isFolder, type Item } from '../library/item';
 import type { Library } from '../library/library';
-import { sortItems } from '../library/sortItems';
+import { ascending } from '../library/lists';
+import { cameraTime, sortItems } from '../library/sortItems';
 import { kindOf } from '../previews/kinds';
 import {
   MAX_SECTION_NAME_LENGTH,
@@ -17,6 +18,20 @@ type Tree = Pick<Library, 'get' | 'children' | 'descendants'>;
 
 const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
 
+/** "Getting ready" comes before "Ceremony". Folders that are numbered, or undated, keep their order. */
+function asShot(library: Tree, folders: Item[]): Item[] {
+  const dated = folders.map((folder) => ({
+    folder,
+    start:
+      library
+        .descendants(folder.id)
+        .flatMap((item) => cameraTime(item) ?? [])
+        .sort()[0] ?? '',
+  }));
+  if (dated.some(({ folder, start }) => !start || /^\d/.test(folder.name))) return folders;
+  return dated.sort((a, b) => ascending(a.start, b.start)).map(({ folder }) => folder);
+}
+
 /** Sidecars, catalogues and whatever else a page cannot show are left out. */
 function folderSections(library: Tree, folderId: string, names: string[]): Section[] {
   const children = sortItems(library.children(folderId), { by: 'name', descending: false });
@@ -24,9 +39,9 @@ function folderSections(library: Tree, folderId: string, names: string[]): Secti
   const name = [...names.join(' · ')].slice(-MAX_SECTION_NAME_LENGTH).join('');
   return [
     { name, fileIds: idsOf(shown) },
-    ...children
-      .filter(isFolder)
-      .flatMap((folder) => folderSections(library, folder.id, [...names, folder.name])),
+    ...asShot(library, children.filter(isFolder)).flatMap((folder) =>
+      folderSections(library, folder.id, [...names, folder.name]),
+    ),
   ];
 }
 

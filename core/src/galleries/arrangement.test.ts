@@ -14,7 +14,7 @@ import {
   renameSection,
   restore,
   shiftSection,
-  swapFile,
+  swapFiles,
   type Arrangement,
 } from './arrangement';
 
@@ -50,6 +50,24 @@ describe('adding', () => {
     ]);
   });
 
+  test.each([
+    [
+      ['Getting ready', 'Ceremony'],
+      ['Getting ready', 'Ceremony'],
+    ],
+    [
+      ['2 The day', '1 Highlights'],
+      ['1 Highlights', '2 The day'],
+    ],
+  ])('sections follow the day, unless their folders are numbered: %s', (asShot, expected) => {
+    const folders = asShot.map((name) => testFolder(name, { parentId: shoot.id }));
+    const photos = folders.map(({ id }, hour) => photo('a.jpg', id, `1${hour}:00`));
+    const { sections } = addItems(EMPTY_ARRANGEMENT, treeOf([shoot, ...folders, ...photos]), [
+      shoot,
+    ]);
+    expect(sections.map(({ name }) => name)).toEqual(expected);
+  });
+
   test('the same folder again brings only what is new, into the same sections', () => {
     expect(addItems(removeFiles(whole, [a.id]), library, [shoot])).toEqual(whole);
   });
@@ -74,8 +92,9 @@ test('moving by hand reaches the first place and the last, and later additions k
 });
 
 test('a replacement keeps its place, and stops the sorting only if that would move it', () => {
-  expect(swapFile(whole, library, a.id, retouched.id).order).toBe('captured');
-  const swapped = swapFile(orderBy(whole, library, 'name'), library, a.id, retouched.id);
+  const pairs = [{ oldFileId: a.id, newFileId: retouched.id }];
+  expect(swapFiles(whole, library, pairs).order).toBe('captured');
+  const swapped = swapFiles(orderBy(whole, library, 'name'), library, pairs);
   expect([swapped.order, outline(swapped)[0]]).toEqual(['manual', ': IMG_2.jpg Final.jpg']);
 });
 

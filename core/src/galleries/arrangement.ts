@@ -1,4 +1,5 @@
 import { plainLine } from '../api/fields';
+import type { Replacement } from '../api/galleries';
 import type { Library } from '../library/library';
 import { sortItems } from '../library/sortItems';
 
@@ -115,22 +116,27 @@ export function moveOnto(
   return { ...withSections(arrangement, sections), order: 'manual' };
 }
 
-/** The new file takes the old one's place. If sorting would move it, the order becomes manual. */
-export function swapFile(
+/** Each new file takes its old one's place. If sorting would move one, the order becomes manual. */
+export function swapFiles(
   arrangement: Arrangement,
   library: Index,
-  oldId: string,
-  newId: string,
+  pairs: readonly Replacement[],
 ): Arrangement {
-  if (oldId === newId || !fileIdsOf(arrangement).includes(oldId)) return arrangement;
+  const present = new Set(fileIdsOf(arrangement));
+  const successors = new Map(
+    pairs
+      .filter(({ oldFileId, newFileId }) => oldFileId !== newFileId && present.has(oldFileId))
+      .map(({ oldFileId, newFileId }) => [oldFileId, newFileId]),
+  );
+  const newIds = new Set(successors.values());
   const swapped = withSections(
     arrangement,
-    mapFiles(without(arrangement.sections, [newId]), ({ fileIds }) =>
-      fileIds.map((id) => (id === oldId ? newId : id)),
+    mapFiles(without(arrangement.sections, [...newIds]), ({ fileIds }) =>
+      fileIds.map((id) => successors.get(id) ?? id),
     ),
   );
-  const placeIn = (one: Arrangement): number => fileIdsOf(one).indexOf(newId);
-  const staysPut = placeIn(orderBy(swapped, library, swapped.order)) === placeIn(swapped);
+  const sorted = fileIdsOf(orderBy(swapped, library, swapped.order));
+  const staysPut = fileIdsOf(swapped).every((id, place) => !newIds.has(id) || sorted[place] === id);
   return staysPut ? swapped : { ...swapped, order: 'manual' };
 }
 

@@ -1,5 +1,11 @@
-import { isApiError } from '../api/errors';
-import { getGallery, patchGallery, postGallery, type GalleryChange } from '../api/galleries';
+import { ApiError, isApiError } from '../api/errors';
+import {
+  MAX_REPLACEMENTS,
+  getGallery,
+  patchGallery,
+  postGallery,
+  type Replacement,
+} from '../api/galleries';
 import { newId, newKey } from '../crypto/random';
 import type { Item } from '../library/item';
 import type { Library } from '../library/library';
@@ -8,7 +14,7 @@ import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
 import { addItems, requireWithinLimits } from './addItems';
-import { EMPTY_ARRANGEMENT, fileIdsOf, swapFile, type Arrangement } from './arrangement';
+import { EMPTY_ARRANGEMENT, fileIdsOf, swapFiles, type Arrangement } from './arrangement';
 import { CENTRE } from './cover';
 import {
   openGalleryRow,
@@ -33,7 +39,6 @@ const DEFAULT_DESIGN: Omit<GalleryDesign, 'title'> = {
 };
 
 export type Rearrange = (arrangement: Arrangement, library: Library) => Arrangement;
-export type Replacement = NonNullable<GalleryChange['replaced']>;
 
 const namesOf = ({ sections }: Arrangement): string[] => sections.map(({ name }) => name);
 
@@ -90,10 +95,11 @@ export function restyleGallery(
 function coverAfter(
   gallery: Gallery,
   arrangement: Arrangement,
-  replaced?: Replacement,
+  replaced?: Replacement[],
 ): Partial<GalleryDesign> {
   const coverFileId =
-    replaced?.oldFileId === gallery.coverFileId ? replaced.newFileId : gallery.coverFileId;
+    replaced?.find(({ oldFileId }) => oldFileId === gallery.coverFileId)?.newFileId ??
+    gallery.coverFileId;
   const remains = coverFileId !== null && fileIdsOf(arrangement).includes(coverFileId);
   return remains ? { coverFileId } : { coverFileId: null, focalPoint: CENTRE };
 }
@@ -103,7 +109,7 @@ async function saveArrangement(
   workspace: Workspace,
   id: string,
   rearrange: Rearrange,
-  replaced?: Replacement,
+  replaced?: Replacement[],
 ): Promise<Arrangement> {
   const cipher = account.primitives;
   const { gallery, ...stored } = await loadContents({ account, workspace }, id);
@@ -135,7 +141,7 @@ export async function rearrangeGallery(
   open: OpenWorkspace,
   id: string,
   rearrange: Rearrange,
-  replaced?: Replacement,
+  replaced?: Replacement[],
 ): Promise<Arrangement> {
   await open.sync();
   return untilSaved(() =>
@@ -146,13 +152,18 @@ export async function rearrangeGallery(
 }
 
 export const replacing =
-  ({ oldFileId, newFileId }: Replacement): Rearrange =>
+  (pairs: Replacement[]): Rearrange =>
   (arrangement, library) =>
-    swapFile(arrangement, library, oldFileId, newFileId);
+    swapFiles(arrangement, library, pairs);
 
-/** The retouched file takes over the old one's place, hearts and comments, and the cover. */
-export const replacePhoto = (
+/** Each retouched file takes over its old one's place, hearts and comments, and the cover. */
+export async function replacePhotos(
   open: OpenWorkspace,
   id: string,
-  replaced: Replacement,
-): Promise<Arrangement> => rearrangeGallery(open, id, replacing(replaced), replaced);
+  pairs: Replacement[],
+): Promise<void> {
+  if (pairs.length > MAX_REPLACEMENTS) {
+    throw new ApiError(422, 'too_many_replacements', 'Replace at most 2,000 photos at a time.');
+  }
+  await rearrangeGallery(open, id, replacing(pairs), pairs);
+}

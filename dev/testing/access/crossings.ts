@@ -106,7 +106,7 @@ async function throughSharing(cross: Cross, shoot: Shoot, ids: Ids): Promise<Row
   const changes = [
     { contents },
     { design: { ...design, coverFileId: ids.photo } },
-    { replaced: { oldFileId: ids.photo, newFileId: String(shoot.photos[0]) } },
+    { replaced: [{ oldFileId: ids.photo, newFileId: String(shoot.photos[0]) }] },
   ];
   const items = [{ itemId: ids.photo, position: 0, wrappedKey: SEALED }];
   // A share takes a key for any id. The client's calls show that one for a stranger's opens nothing.

@@ -1,12 +1,10 @@
-import { SECOND } from '@glassine/core/clock';
 import type { ComponentChildren, JSX } from 'preact';
-import { useLayoutEffect } from 'preact/hooks';
+import { useLayoutEffect, useState } from 'preact/hooks';
 import { lazyPart } from '../kit/lazy';
 import { useLink } from '../link/useLink';
+import { whenPainted } from '../pictures/whenPainted';
 import { nameQuestion } from './identity';
 import { openOutbox } from './picks';
-
-const AFTER_FIRST_SCREEN_MS = SECOND;
 
 const NameDialog = lazyPart(async () => (await import('./NameDialog')).NameDialog);
 
@@ -20,23 +18,21 @@ const loadTheRest = (): Promise<typeof import('./stayLive')> =>
   ]).then(([live]) => live);
 
 export function ActivityProvider({ children }: { children: ComponentChildren }): JSX.Element {
-  const link = useLink();
+  // The outbox and the stream carry on through the gallery's edits, each of which is a new link.
+  const [link] = useState(useLink());
 
   useLayoutEffect(() => {
     const outbox = openOutbox(link);
     const mounted = new AbortController();
     addEventListener('online', () => void outbox.flush(), { signal: mounted.signal });
-    const timer = setTimeout(() => {
-      loadTheRest().then(
+    whenPainted()
+      .then(loadTheRest)
+      .then(
         ({ stayLive }) => stayLive(link, outbox, mounted.signal),
-        // The outbox still delivers. Only the studio's replies wait for a reload.
+        // The outbox still delivers. Only the studio's replies and edits wait for a reload.
         () => undefined,
       );
-    }, AFTER_FIRST_SCREEN_MS);
-    return () => {
-      clearTimeout(timer);
-      mounted.abort();
-    };
+    return () => mounted.abort();
   }, [link]);
 
   return (

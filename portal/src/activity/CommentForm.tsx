@@ -19,9 +19,16 @@ export function CommentForm({ draftKey, onSend, editing }: Props): JSX.Element {
   const [text, setText] = useDraft(draftKey, editing?.text);
   const left = MAX_COMMENT_LENGTH - commentLength(text);
   const send = useAction(async () => {
+    // A double tap's second half finds the field empty, which is no mistake.
+    if (!text && !editing) return;
     await onSend(commentText.parse(text));
     setText('');
   });
+
+  function cancel(): void {
+    setText('');
+    editing?.onCancel();
+  }
 
   return (
     <Form onSubmit={send.run}>
@@ -41,11 +48,13 @@ export function CommentForm({ draftKey, onSend, editing }: Props): JSX.Element {
       />
       <div class="comment-buttons">
         {editing && (
-          <Button variant="plain" onClick={editing.onCancel}>
+          <Button variant="plain" onClick={cancel}>
             {copy.cancel}
           </Button>
         )}
-        <Button type="submit">{editing ? copy.save : copy.send}</Button>
+        <Button type="submit" aria-disabled={!text}>
+          {editing ? copy.save : copy.send}
+        </Button>
       </div>
     </Form>
   );

@@ -6,7 +6,7 @@ import { Button } from '../kit/Button';
 import { Icon } from '../kit/Icon';
 import { lazyPart } from '../kit/lazy';
 import { activity } from '../locales/en/activity';
-import { formatCount } from '../locales/format';
+import { ChosenCount } from './ChosenCount';
 import { heldUpIds, picks } from './picks';
 import { useGallery } from './useGallery';
 import './SelectionBar.css';
@@ -28,8 +28,7 @@ export function SelectionBar(): JSX.Element | null {
       <section class="selection-bar" aria-label={copy.bar}>
         {sent && <Icon icon={isWaiting ? timeOutline : checkmarkCircle} />}
         <p aria-live="polite">
-          {!sent && <strong>{formatCount(hearts.length)}</strong>}
-          {!sent && copy.chosen(selectionMax)}
+          {!sent && <ChosenCount />}
           {sent && (isWaiting ? copy.waiting : copy.sent)}
         </p>
         <Button variant={sent ? 'secondary' : 'primary'} onClick={() => setOpen(true)}>

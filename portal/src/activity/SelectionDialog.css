@@ -50,6 +50,23 @@
   color: var(--on-accent);
 }
 
+.selection-photo .selection-enlarge {
+  position: absolute;
+  inset: 0 auto auto 0;
+  z-index: 2;
+  padding: 0 8px 8px 0;
+  outline-offset: -3px;
+  color: #fff;
+
+  .icon {
+    box-sizing: content-box;
+    padding: 7px;
+    border-radius: var(--radius-pill);
+    background: var(--scrim);
+    scale: 0.72;
+  }
+}
+
 .selection-footer {
   display: grid;
   flex: 1;

@@ -1,47 +1,60 @@
 import { commentText } from '@glassine/core/activity/comments';
 import { compareSelections, selectionShortfall } from '@glassine/core/activity/selectionRules';
-import { checkmark } from 'ionicons/icons';
+import { checkmark, expandOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { signal } from '@preact/signals';
 import { useCollection } from '../items/useCollection';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { TextArea } from '../kit/Field';
 import { Icon } from '../kit/Icon';
+import { IconButton } from '../kit/IconButton';
 import { Notice } from '../kit/Notice';
 import { useAction } from '../kit/useAction';
+import { openLightbox } from '../lightbox/opening';
 import { useLink } from '../link/useLink';
 import { activity } from '../locales/en/activity';
 import { selection as copy } from '../locales/en/activityDialogs';
 import { Thumbnail } from '../pictures/Thumbnail';
 import { act, picks } from './picks';
+import { chooseFilter } from './shownIds';
+import { useChosen } from './useChosen';
 import { useDraft } from './useDraft';
 import { useGallery, useSealText } from './useGallery';
 
-/** Outlives the dialog, so that a client can go and look at a photo again in the middle of trimming. */
-const leftOut = signal<ReadonlySet<string>>(new Set());
-
-function toggle(fileId: string): void {
-  const next = new Set(leftOut.value);
-  if (!next.delete(fileId)) next.add(fileId);
-  leftOut.value = next;
+interface CandidateProps {
+  fileId: string;
+  checked: boolean;
+  onToggle: (fileId: string) => void;
 }
 
-function Candidate({ fileId }: { fileId: string }): JSX.Element {
-  const name = useCollection().byId.value.get(fileId)?.name;
+function Candidate({ fileId, checked, onToggle }: CandidateProps): JSX.Element {
+  const name = useCollection().byId.value.get(fileId)?.name ?? '';
+
+  function enlarge(): void {
+    // So that a swipe leads to the next favourite.
+    chooseFilter('favourites');
+    openLightbox(fileId);
+  }
+
   return (
-    <label class="selection-photo">
+    <div class="selection-photo">
       <input
         type="checkbox"
         aria-label={name}
-        checked={!leftOut.value.has(fileId)}
-        onChange={() => toggle(fileId)}
+        checked={checked}
+        onChange={() => onToggle(fileId)}
       />
       <Thumbnail fileId={fileId} />
       <span class="selection-tick">
         <Icon icon={checkmark} size={16} />
       </span>
-    </label>
+      <IconButton
+        class="selection-enlarge"
+        icon={expandOutline}
+        label={copy.enlarge(name)}
+        onClick={enlarge}
+      />
+    </div>
   );
 }
 
@@ -55,7 +68,8 @@ export function SelectionReview({ onClose }: { onClose: () => void }): JSX.Eleme
   const sealText = useSealText();
   const [note, setNote] = useDraft(gallery.id);
   const { hearts, selections } = picks.value;
-  const fileIds = hearts.filter((fileId) => !leftOut.value.has(fileId));
+  const { chosen, toggle } = useChosen();
+  const fileIds = [...chosen];
   const shortfall = selectionShortfall(fileIds.length, useLink().listing.total, gallery);
   const changes = selections[0] && compareSelections(selections[0].fileIds, fileIds);
 
@@ -93,14 +107,14 @@ export function SelectionReview({ onClose }: { onClose: () => void }): JSX.Eleme
       onClose={onClose}
     >
       {changes && <Notice>{copy.changes(changes.added.length, changes.removed.length)}</Notice>}
-      <div class="selection-grid">
-        {hearts.map((fileId) => (
-          <Candidate key={fileId} fileId={fileId} />
-        ))}
-      </div>
       {hearts.length > 0 && (
         <TextArea label={copy.note} rows={2} value={note} onValue={setNote} error={send.error} />
       )}
+      <div class="selection-grid">
+        {hearts.map((fileId) => (
+          <Candidate key={fileId} fileId={fileId} checked={chosen.has(fileId)} onToggle={toggle} />
+        ))}
+      </div>
     </Dialog>
   );
 }

@@ -5,11 +5,22 @@ import { systemClock } from '@glassine/core/clock';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { followEvents } from '@glassine/core/workspaces/followEvents';
 import { toast } from '../kit/toast';
-import { activity } from '../locales/en/activity';
+import { openLightbox } from '../lightbox/opening';
+import { place } from '../link/place';
+import { senderOf } from '../link/useLink';
+import { comments, selection } from '../locales/en/activityDialogs';
+import { followEdits } from './followEdits';
 import { picks } from './picks';
 
+function announceReply(link: OpenedLink, fileId: string): void {
+  const view = { label: comments.view, run: () => openLightbox(fileId, { comments: true }) };
+  toast(comments.replied(senderOf(link)), place.value.fileId ? {} : { action: view });
+}
+
 /** A hidden tab gives its connection back: browsers allow only six to one host. */
-function followWhileVisible({ api }: OpenedLink, outbox: Outbox, signal: AbortSignal): void {
+function followWhileVisible(link: OpenedLink, outbox: Outbox, signal: AbortSignal): void {
+  const { api } = link;
+  const catchUp = followEdits(link, outbox, signal);
   let stop: (() => void) | undefined;
 
   function follow(): void {
@@ -19,9 +30,16 @@ function followWhileVisible({ api }: OpenedLink, outbox: Outbox, signal: AbortSi
       url: api.url(followOwnPicks, {}),
       headers: api.headers,
       clock: systemClock,
-      onOpen: () => void outbox.flush(),
-      onEvent: ({ kind, revision }) =>
-        kind === 'picks' ? outbox.heard(Number(revision)) : void outbox.reload(),
+      onOpen() {
+        void outbox.flush();
+        catchUp();
+      },
+      onEvent({ kind, revision, fileId }) {
+        if (kind === 'picks') outbox.heard(Number(revision));
+        else if (kind === 'gallery') catchUp();
+        else if (kind === 'reply') announceReply(link, String(fileId));
+        else void outbox.reload();
+      },
     });
   }
 
@@ -34,7 +52,7 @@ function followWhileVisible({ api }: OpenedLink, outbox: Outbox, signal: AbortSi
 function announceReopening(signal: AbortSignal): void {
   let lockedId: string | undefined;
   const stop = picks.subscribe(({ selections: [latest] }) => {
-    if (latest && latest.id === lockedId && !isLocked(latest)) toast(activity.selection.reopened);
+    if (latest && latest.id === lockedId && !isLocked(latest)) toast(selection.reopened);
     lockedId = isLocked(latest) ? latest?.id : undefined;
   });
   signal.addEventListener('abort', stop);

@@ -1,13 +1,14 @@
 import { useState } from 'preact/hooks';
+import { storage } from '../platform/storage';
 
-const drafts = new Map<string, string>();
-
-/** Typed text that outlives its field, as when a client swipes to the next photo and back. */
-export function useDraft(key: string, initial = ''): [string, (text: string) => void] {
-  const [text, setText] = useState(drafts.get(key) || initial);
+/** Typed text that outlives its field, as when a client swipes to the next photo or reloads. */
+export function useDraft(id: string, initial = ''): [string, (text: string) => void] {
+  const key = `glassine.draft.${id}`;
+  const [text, setText] = useState(() => storage.get(key) ?? initial);
 
   function change(next: string): void {
-    drafts.set(key, next);
+    if (next) storage.set(key, next);
+    else storage.remove(key);
     setText(next);
   }
 

@@ -4,6 +4,7 @@ import { formatBytes } from '@glassine/core/rules/sizes';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { JSX } from 'preact';
 import { useCallback, useState } from 'preact/hooks';
+import { picks } from '../activity/picks';
 import type { Collection } from '../items/collection';
 import { useCollection } from '../items/useCollection';
 import { Button } from '../kit/Button';
@@ -23,6 +24,9 @@ import type { ArchiveSource } from './DownloadAllButton';
 import './downloads.css';
 import { countDownload, transferToDisk } from './saving';
 import { archiveFiles, gatherFiles, type PlacedFile, type Quality } from './sharedFiles';
+
+const SCOPES = ['everything', 'favourites', 'selection'] as const;
+type Scope = (typeof SCOPES)[number];
 
 /** A gallery's sections become the ZIP's folders. */
 async function gather(
@@ -63,7 +67,7 @@ const sizeOf = (files: ArchiveFile[]): string | false =>
 export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): JSX.Element {
   const link = useLink();
   const collection = useCollection();
-  const [onlyFavourites, setOnlyFavourites] = useState(false);
+  const [scope, setScope] = useState<Scope>('everything');
   const [quality, setQuality] = useState<Quality>('original');
   const {
     value: all,
@@ -71,13 +75,19 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
     retry,
   } = useAsync(useCallback((signal) => gather(link, collection, signal), [link, collection]));
 
-  const favourites = all?.filter(({ file }) => props.favouriteIds?.value.has(file.id)) ?? [];
-  const picked = onlyFavourites ? favourites : (all ?? []);
+  const ids = {
+    favourites: props.favouriteIds?.value,
+    selection: new Set(picks.value.selections[0]?.fileIds),
+  };
+  const scopes = SCOPES.filter((option) => option === 'everything' || ids[option]?.size);
+  const filesIn = (option: Scope): PlacedFile[] =>
+    all?.filter(({ file }) => option === 'everything' || ids[option]?.has(file.id)) ?? [];
+  const picked = filesIn(scope);
   const offered = {
     original: archiveFiles(link, picked, 'original'),
     web: archiveFiles(link, picked, 'web'),
   };
-  const name = text.archiveName(props.name, onlyFavourites, quality === 'web');
+  const name = text.archiveName(props.name, text.scopeInName[scope], quality === 'web');
 
   const action = error ? (
     <Button wide onClick={retry}>
@@ -96,24 +106,19 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
 
   return (
     <Dialog title={items.download} onClose={props.onClose} footer={action}>
-      {Boolean(props.favouriteIds?.value.size) && (
+      {scopes.length > 1 && (
         <div class="download-choices download-scope" role="radiogroup" aria-label={text.scope}>
-          <Choice
-            name="scope"
-            checked={!onlyFavourites}
-            onChange={() => setOnlyFavourites(false)}
-            detail={all && items.files(all.length)}
-          >
-            {text.everything}
-          </Choice>
-          <Choice
-            name="scope"
-            checked={onlyFavourites}
-            onChange={() => setOnlyFavourites(true)}
-            detail={all && items.files(favourites.length)}
-          >
-            {text.favourites}
-          </Choice>
+          {scopes.map((option) => (
+            <Choice
+              key={option}
+              name="scope"
+              checked={scope === option}
+              onChange={() => setScope(option)}
+              detail={all && items.files(filesIn(option).length)}
+            >
+              {text.scopes[option]}
+            </Choice>
+          ))}
         </div>
       )}
       <div class="download-choices" role="radiogroup" aria-label={text.quality}>

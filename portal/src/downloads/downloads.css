@@ -15,6 +15,10 @@
   grid-template-columns: repeat(auto-fit, minmax(9.5rem, 1fr));
   padding-bottom: 16px;
   border-bottom: 1px solid var(--hairline);
+
+  > :nth-last-child(3) {
+    grid-column: 1 / -1;
+  }
 }
 
 .download-ring {

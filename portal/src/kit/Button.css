@@ -7,6 +7,7 @@
   min-width: var(--target);
   min-height: var(--target);
   border-radius: var(--radius-pill);
+  user-select: none;
   transition:
     scale 0.2s var(--spring),
     background-color 0.15s,

@@ -1,3 +1,4 @@
+import { isLocked } from '@glassine/core/activity/selectionRules';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import {
   chevronBackOutline,
@@ -9,11 +10,14 @@ import {
   playOutline,
 } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { ChosenCount } from '../activity/ChosenCount';
+import { picks } from '../activity/picks';
 import { FileDownloadButton } from '../downloads/FileDownloadButton';
 import type { FileActions } from '../items/Tile';
 import { classes } from '../kit/classes';
 import { IconButton } from '../kit/IconButton';
 import { useWindowEvent } from '../kit/useWindowEvent';
+import { useLink } from '../link/useLink';
 import { common } from '../locales/en/common';
 import { viewer as text } from '../locales/en/viewer';
 import { isPhoto } from '../viewer/isPhoto';
@@ -59,6 +63,8 @@ export function Controls(props: Props): JSX.Element {
     swiper.isZoomed.value,
     slideshowPlaying.value,
   ];
+  const isCounting =
+    Boolean(useLink().gallery?.selectionMax) && !isLocked(picks.value.selections[0]);
   useKeys(props);
   useSlideshow(swiper, files, file);
 
@@ -102,7 +108,14 @@ export function Controls(props: Props): JSX.Element {
         </div>
       )}
       <div class="lightbox-bar lightbox-bottom">
-        <bdi class="ellipsis">{file.name}</bdi>
+        <div class="lightbox-caption">
+          <bdi class="ellipsis">{file.name}</bdi>
+          {isCounting && (
+            <p>
+              <ChosenCount />
+            </p>
+          )}
+        </div>
         {Actions && <Actions file={file} variant="lightbox" />}
       </div>
     </div>

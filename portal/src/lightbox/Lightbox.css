@@ -91,9 +91,16 @@
 .lightbox-bottom {
   padding-bottom: max(10px, env(safe-area-inset-bottom));
   background: linear-gradient(transparent, rgb(10 10 11 / 40%) 40%, rgb(10 10 11 / 70%));
+}
 
-  bdi {
-    margin: 0 auto 0 12px;
+.lightbox-caption {
+  display: grid;
+  min-width: 0;
+  margin: 0 auto 0 12px;
+
+  p {
+    font-size: var(--type-detail);
+    font-variant-numeric: tabular-nums;
   }
 }
 

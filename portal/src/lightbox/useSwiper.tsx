@@ -26,7 +26,8 @@ export function useSwiper(
   stage: RefObject<HTMLElement>,
   props: LightboxProps,
 ): { swiper: Swiper | undefined; files: SharedFile[] } {
-  const link = useLink();
+  // An edit to the gallery makes a new link, and must not open the lightbox afresh.
+  const [link] = useState(useLink());
   const latest = useRef(props);
   latest.current = props;
   const [swiper, setSwiper] = useState<Swiper>();

@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';
 import { clientActions as actions } from '../db/schema/activity';
+import { publish } from '../events/publish';
 import { requireClient, type GalleryPlace } from './clients';
 import { nextRevision } from './picks';
 import { announceChange } from './recordActivity';
@@ -31,6 +32,7 @@ export async function saveReply(
         createdAt: ctx.clock.now(),
       })
       .onConflictDoNothing();
+    await publish(tx, `visitor:${client.id}`, { kind: 'reply', fileId: reply.fileId });
     await announceChange(tx, gallery.workspaceId, gallery.id);
   });
 }

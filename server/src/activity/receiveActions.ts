@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { appliedActions } from '../db/schema/activity';
+import { publish } from '../events/publish';
 import { spend } from '../limits/rateLimit';
 import type { Visit } from '../visitors/requireVisitor';
 import { checkAction, REFUSALS } from './checkAction';
@@ -50,6 +51,8 @@ export async function receiveActions(
     const revision = await nextRevision(tx, visit.visitor.id);
     const refused: Refusal[] = [];
     for (const action of actions) refused.push(...(await applyOnce(ctx, tx, visit, action)));
+    // A refusal means that their page is behind, as when a photo has been deleted.
+    if (refused.length > 0) await publish(tx, `visitor:${visit.visitor.id}`, { kind: 'gallery' });
     return { revision, refused };
   });
 }

@@ -23,6 +23,7 @@ export async function replaceInActivity(
     .from(actions)
     .where(or(onOld, selectsOld))
     .orderBy(actions.visitorId);
+  if (affected.length === 0) return;
   for (const { id } of affected) await nextRevision(tx, id);
 
   const heartedNew = tx

@@ -22,8 +22,8 @@ export const visitorRoutes: Route[] = [
     receiveActions(ctx, await requireVisitor(ctx, request, 'gallery'), body.actions),
   ),
   route(followOwnPicks, async (ctx, { request, reply }) => {
-    const { visitor } = await requireVisitor(ctx, request, 'gallery');
-    return streamEvents(ctx, reply, [`visitor:${visitor.id}`], async () => {
+    const { visitor, targetId } = await requireVisitor(ctx, request, 'gallery');
+    return streamEvents(ctx, reply, [`visitor:${visitor.id}`, `gallery:${targetId}`], async () => {
       // A link can expire while its stream is open.
       await requireVisitor(ctx, request, 'gallery');
       return [{ kind: 'picks', revision: await currentRevision(ctx.db, visitor.id) }];

@@ -5,7 +5,7 @@ import { addItems } from '@glassine/core/galleries/addItems';
 import { moveOnto, removeFiles } from '@glassine/core/galleries/arrangement';
 import {
   rearrangeGallery,
-  replacePhoto,
+  replacePhotos,
   restyleGallery,
 } from '@glassine/core/galleries/editGallery';
 import { loadGalleries } from '@glassine/core/galleries/loadGalleries';
@@ -94,7 +94,7 @@ test('a retouched photo keeps the place, the cover, the hearts and the comments'
   const guest = await arriveAs(server, url, 'Anna');
   await guest.heart(b.id);
   await guest.comment(b.id, 'Warmer, please');
-  await replacePhoto(open, id, { oldFileId: b.id, newFileId: c.id });
+  await replacePhotos(open, id, [{ oldFileId: b.id, newFileId: c.id }]);
 
   const link = await visit(server, url);
   expect([await namesSeen(link), link.gallery?.cover?.id]).toEqual([['a.jpg', 'c.jpg'], c.id]);

@@ -2,7 +2,7 @@ import { ApiError } from '@glassine/core/api/errors';
 import type { GalleryChange, GalleryRow, NewGallery } from '@glassine/core/api/galleries';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
-import { forgetActivity } from '../activity/recordActivity';
+import { announceChange, forgetActivity } from '../activity/recordActivity';
 import { replaceInActivity } from '../activity/replaceInActivity';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -97,9 +97,12 @@ export async function changeGallery(
 
     if (sections) await writeItems(tx, workspaceId, id, sections);
     await saveGrants(tx, workspaceId, grants);
-    if (replaced && sections?.some((ids) => ids.includes(replaced.newFileId))) {
-      await replaceInActivity(tx, id, replaced.oldFileId, replaced.newFileId);
+    const present = new Set(sections?.flat());
+    for (const { oldFileId, newFileId } of replaced ?? []) {
+      if (present.has(newFileId)) await replaceInActivity(tx, id, oldFileId, newFileId);
     }
+    if (replaced) await announceChange(tx, workspaceId, id);
+    await publish(tx, `gallery:${id}`, { kind: 'gallery' });
     await announce(tx, workspaceId);
   });
 }

@@ -35,6 +35,7 @@ async function galleryContent(db: Database, visit: Visit): Promise<Content> {
     db
       .select({
         grant: grants.wrappedKey,
+        version: galleries.version,
         titleEnc,
         layout,
         theme,

@@ -56,7 +56,21 @@ export const galleries = {
     replaceByUpload: 'Upload a replacement',
     replaceTitle: 'Choose the retouched version',
     replaced: 'Replaced, with its hearts and comments kept',
-    oneReplacement: 'Those are in the Library. Choose one of them with Replace from Library.',
+  },
+  retouched: {
+    start: 'Swap in retouched photos',
+    pick: 'Choose the retouched files',
+    none: 'No photo clearly matches those files',
+    naming: 'Start each name with its photo’s, as in DSC_4120-Edit.jpg.',
+    title_one: 'Replace 1 photo?',
+    title_other: 'Replace {{count, number}} photos?',
+    kept: 'Files are matched by name. Places, hearts and comments are kept, and the old files stay in the Library.',
+    unmatched_one: '“{{name}}” has no clear match, and is left out.',
+    unmatched_other:
+      '{{count, number}} files, such as “{{name}}”, have no clear match, and are left out.',
+    confirm: 'Replace',
+    done_one: 'Replaced 1 photo',
+    done_other: 'Replaced {{count, number}} photos',
   },
   order: {
     label: 'Order: {{order}}',

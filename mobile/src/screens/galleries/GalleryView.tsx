@@ -34,8 +34,8 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const editor = useGalleryEditor(open, gallery.id);
-  const commands = useGalleryCommands(editor, gallery);
   const photos = usePhotos(editor, gallery.id);
+  const commands = useGalleryCommands(photos, gallery);
   const { unread } = useGalleryNews(gallery.id);
 
   const tabs = TABS.filter((one) => editor.canEdit || one !== 'design');

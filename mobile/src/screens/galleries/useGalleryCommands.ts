@@ -7,10 +7,10 @@ import { confirm, prompt } from '../../components/sheet/ask';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { MenuItem } from '../../services/types/views';
 import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
-import type { GalleryEditor } from '../../state/galleries/useGalleryEditor';
 import { useAttempt } from '../../state/library/useAttempt';
 import { useLinks } from '../../state/sharing/useLinks';
 import { useShare } from '../../state/sharing/useShare';
+import type { Photos } from './photos/usePhotos';
 
 export interface GalleryCommands {
   publish(): void;
@@ -21,7 +21,10 @@ export interface GalleryCommands {
   menu: MenuItem[];
 }
 
-export function useGalleryCommands(editor: GalleryEditor, gallery: Gallery): GalleryCommands {
+export function useGalleryCommands(
+  { editor, setErrand }: Photos,
+  gallery: Gallery,
+): GalleryCommands {
   const { t } = useTranslation(['galleries', 'common']);
   const navigation = useAppNavigation();
   const attempt = useAttempt();
@@ -79,6 +82,11 @@ export function useGalleryCommands(editor: GalleryEditor, gallery: Gallery): Gal
   const menu: MenuItem[] = [
     { label: t('actions.preview'), icon: 'eye-outline', onSelect: preview },
     { label: t('actions.rename'), icon: 'pencil-outline', onSelect: rename },
+    {
+      label: t('retouched.start'),
+      icon: 'swap-horizontal-outline',
+      onSelect: () => setErrand({ kind: 'replaceByName' }),
+    },
     ...(gallery.publishedAt === null ? [] : whenPublished),
     {
       label: t('actions.delete'),

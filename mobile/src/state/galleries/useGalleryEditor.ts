@@ -1,13 +1,12 @@
-import { deleteGallery, putGalleryPublished } from '@glassine/core/api/galleries';
+import { deleteGallery, putGalleryPublished, type Replacement } from '@glassine/core/api/galleries';
 import { PREVIEW_LINK_MS } from '@glassine/core/api/sharing';
 import type { Arrangement } from '@glassine/core/galleries/arrangement';
 import {
   rearrangeGallery,
-  replacePhoto,
+  replacePhotos,
   replacing,
   restyleGallery,
   type Rearrange,
-  type Replacement,
 } from '@glassine/core/galleries/editGallery';
 import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
 import { makePreviewLink } from '@glassine/core/galleries/publishGallery';
@@ -29,7 +28,7 @@ export interface GalleryEditor {
   restyle(change: Partial<GalleryDesign>): Promise<unknown>;
   /** Resolves with the arrangement as it was before. */
   rearrange(change: Rearrange): Promise<Arrangement>;
-  replace(files: Replacement): Promise<unknown>;
+  replace(pairs: Replacement[]): Promise<unknown>;
   setPublished(published: boolean): Promise<unknown>;
   remove(): Promise<unknown>;
   /** The address of the real page, once every edit so far is saved. */
@@ -87,10 +86,10 @@ export function useGalleryEditor(open: OpenWorkspace, id: string): GalleryEditor
         queue({ show: () => showDesign(change), save: () => restyleGallery(open, id, change) }),
       rearrange: (change) =>
         queue({ show: () => showFiles(change), save: () => rearrangeGallery(open, id, change) }),
-      replace: (files) =>
+      replace: (pairs) =>
         queue({
-          show: () => showFiles(replacing(files)),
-          save: () => replacePhoto(open, id, files),
+          show: () => showFiles(replacing(pairs)),
+          save: () => replacePhotos(open, id, pairs),
         }),
       setPublished: (published) =>
         queue({

@@ -22,7 +22,6 @@ export const activity = {
     sent: 'Selection sent',
     waiting: 'Waiting to send',
     view: 'View',
-    reopened: 'Your selection was reopened. You can change it and send it again.',
   },
   unsent: 'Saved on this device. It will be sent when you’re back online.',
 };

@@ -28,6 +28,8 @@ export const comments = {
   delete: 'Delete',
   deleted: 'Comment deleted',
   undo: 'Undo',
+  replied: (studio: string) => `${studio} replied to your comment.`,
+  view: 'View',
   left: (count: number) =>
     count >= 0 ? `${counted(count, 'character')} left` : `${counted(-count, 'character')} too many`,
 };
@@ -42,6 +44,8 @@ export const selection = {
     `Since your last selection: ${formatCount(added)} added, ${formatCount(removed)} removed.`,
   note: 'Note (optional)',
   confirm: (count: number) => `Send ${counted(count, 'photo')}`,
+  reopened: 'Your selection was reopened. You can change it and send it again.',
+  enlarge: (name: string) => `Look at ${name}`,
   keepChoosing: 'Keep choosing',
   final: 'Once sent, only the photographer can reopen it.',
   sentBody: (count: number, date: string) =>

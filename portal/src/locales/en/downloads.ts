@@ -3,14 +3,14 @@ export const downloads = {
   saved: (name: string) => `Downloaded ${name}`,
   notSaved: (name: string, cause: string) => `${name} was not downloaded. ${cause}`,
   scope: 'What to download',
-  everything: 'Everything',
-  favourites: 'Favourites',
+  scopes: { everything: 'Everything', favourites: 'Favourites', selection: 'Your selection' },
+  scopeInName: { everything: '', favourites: 'favourites', selection: 'selection' },
   quality: 'Size',
   original: { label: 'Original size', use: 'Full quality, to print and keep' },
   web: { label: 'Web size', use: 'For phones and sharing' },
   photosOnly: 'Photos only',
-  archiveName(title: string, favourites: boolean, web: boolean): string {
-    return [title, favourites && 'favourites', web && 'web size'].filter(Boolean).join(' - ');
+  archiveName(title: string, scope: string, web: boolean): string {
+    return [title, scope, web && 'web size'].filter(Boolean).join(' - ');
   },
   start: 'Download ZIP',
   cancel: 'Cancel download',

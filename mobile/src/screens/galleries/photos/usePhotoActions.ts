@@ -16,6 +16,7 @@ import { useUploads } from '../../../state/uploads/useUploads';
 import type { ViewerAction } from '../../../state/viewer/useViewer';
 import { selectionOf } from '../../library/selection';
 import type { Photos } from './usePhotos';
+import { useReplaceByName } from './useReplaceByName';
 
 interface PhotoActions {
   place(items: readonly Item[]): ViewerAction;
@@ -29,17 +30,12 @@ interface PhotoActions {
 
 const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
 
-export function usePhotoActions({
-  editor,
-  sections,
-  selection,
-  setErrand,
-  stopSelecting,
-  change,
-}: Photos): PhotoActions {
+export function usePhotoActions(photos: Photos): PhotoActions {
+  const { editor, sections, selection, setErrand, stopSelecting, change } = photos;
   const { t } = useTranslation(['galleries', 'common']);
   const attempt = useAttempt();
   const uploads = useUploads();
+  const replaceByName = useReplaceByName(photos);
 
   const announce = (message: string, edit: () => Promise<unknown>): void => {
     stopSelecting();
@@ -47,12 +43,12 @@ export function usePhotoActions({
   };
 
   const replace = (oldFileId: string, newFileId: string): void =>
-    announce(t('photos.replaced'), () => editor.replace({ oldFileId, newFileId }));
+    announce(t('photos.replaced'), () => editor.replace([{ oldFileId, newFileId }]));
 
   async function uploadReplacement({ id, workspaceId, parentId }: FileItem): Promise<void> {
-    const [newId, another] = await uploads.pick('photos', { workspaceId, folderId: parentId });
-    if (another) toast.info(t('photos.oneReplacement'));
-    else if (newId) replace(id, newId);
+    const newIds = await uploads.pick('photos', { workspaceId, folderId: parentId });
+    if (newIds.length > 1) await replaceByName(newIds);
+    else if (newIds[0]) replace(id, newIds[0]);
   }
 
   const place = (items: readonly Item[]): ViewerAction => ({

@@ -17,7 +17,7 @@ export interface ShownSection {
 }
 
 /** What the editor is waiting for a choice about. */
-type Errand = { kind: 'add' } | { kind: 'place' } | { kind: 'replace'; file: FileItem };
+type Errand = { kind: 'add' | 'place' | 'replaceByName' } | { kind: 'replace'; file: FileItem };
 
 /** The state of the Photos tab, which its grid, its bar and its pickers share. */
 export interface Photos {

@@ -1,0 +1,41 @@
+import { expect, test } from 'vitest';
+import { testFile } from '../../../dev/testing/libraryItems';
+import type { FileItem } from '../library/item';
+import { matchRetouched } from './matchRetouched';
+
+const file = (name: string, record = {}) => testFile(name, { record: { name, ...record } });
+const takenAt = (time: string) => ({ capturedAt: `2027-01-04T${time}:00` });
+const pair = (old: FileItem, retouched: FileItem) => ({
+  oldFileId: old.id,
+  newFileId: retouched.id,
+});
+
+test.each([
+  'DSC_41.jpg',
+  'dsc_41.TIF',
+  'DSC_41-Edit-2.jpg',
+  'DSC_41 (2).jpg',
+  'DSC_41_final v2.png',
+])('%s takes the place of DSC_41, and of no name that begins alike', (name) => {
+  const [old, retouched] = [file('DSC_41.jpg'), file(name)];
+  const photos = [file('DSC_4.jpg'), old, file('DSC_410.jpg')];
+  expect(matchRetouched(photos, [retouched]).pairs).toEqual([pair(old, retouched)]);
+});
+
+test('two cameras with one name are told apart by capture time, even after a rename', () => {
+  const first = file('IMG_1.jpg', takenAt('09:00'));
+  const second = file('The kiss.jpg', { originalName: 'IMG_1.jpg', ...takenAt('14:00') });
+  const retouched = file('IMG_1-Edit.jpg', takenAt('14:00'));
+  expect(matchRetouched([first, second], [retouched]).pairs).toEqual([pair(second, retouched)]);
+});
+
+test('doubtful files, RAWs and strangers stay out, and the gallery’s own are passed over', () => {
+  const photos = ['a.jpg', 'b.jpg', 'b.jpg', 'c.jpg'].map((name) => file(name));
+  const unmatched = ['a-colour.jpg', 'a-mono.jpg', 'b-Edit.jpg', 'c.NEF', 'd.jpg'].map((name) =>
+    file(name),
+  );
+  expect(matchRetouched(photos, [...photos, ...unmatched, file('c.xmp')])).toEqual({
+    pairs: [],
+    unmatched,
+  });
+});

@@ -1,0 +1,58 @@
+import type { Replacement } from '../api/galleries';
+import type { FileItem } from '../library/item';
+import { fold } from '../library/nameKeys';
+import { cameraTime } from '../library/sortItems';
+import { kindOf } from '../previews/kinds';
+import { splitName } from '../rules/names';
+
+const LAST_WORD = /[^\p{L}\p{N}]+[\p{L}\p{N}]*$/u;
+
+const stemOf = (name: string): string => fold(splitName(name)[0]);
+
+function addTo<Key>(groups: Map<Key, FileItem[]>, key: Key, file: FileItem): void {
+  const group = groups.get(key);
+  if (group) group.push(file);
+  else groups.set(key, [file]);
+}
+
+/** "dsc_41-edit-2" is tried whole, then as "dsc_41-edit", then as "dsc_41". */
+function namedLike(byStem: Map<string, FileItem[]>, stem: string): FileItem[] {
+  const shorter = stem.replace(LAST_WORD, '');
+  return byStem.get(stem) ?? (shorter === stem ? [] : namedLike(byStem, shorter));
+}
+
+/** Two cameras can use one name, and their capture times tell them apart. */
+function couldBecome(old: FileItem, retouched: FileItem): boolean {
+  const [was, is] = [cameraTime(old), cameraTime(retouched)];
+  const kind = kindOf(old) === 'raw' ? 'photo' : kindOf(old);
+  return kind === kindOf(retouched) && (!was || !is || was === is);
+}
+
+/** Pairs files with the gallery's photos that they are named after. In doubt, it pairs neither. */
+export function matchRetouched(
+  photos: readonly FileItem[],
+  offered: readonly FileItem[],
+): { pairs: Replacement[]; unmatched: FileItem[] } {
+  const byStem = new Map<string, FileItem[]>();
+  for (const photo of photos) {
+    const names = [photo.name, photo.record.originalName ?? photo.name];
+    for (const stem of new Set(names.map(stemOf))) addTo(byStem, stem, photo);
+  }
+
+  const seen = new Set(photos.map(({ id }) => id));
+  const fresh = offered.filter(
+    (file) => kindOf(file) !== 'other' && !seen.has(file.id) && seen.add(file.id),
+  );
+  const claims = new Map<string, FileItem[]>();
+  for (const file of fresh) {
+    const named = namedLike(byStem, stemOf(file.record.originalName ?? file.name));
+    const [old, another] = named.filter((photo) => couldBecome(photo, file));
+    if (old && !another) addTo(claims, old.id, file);
+  }
+
+  const pairs = [...claims].flatMap(([oldFileId, [file, rival]]) =>
+    file && !rival ? { oldFileId, newFileId: file.id } : [],
+  );
+  const paired = new Set(pairs.map(({ newFileId }) => newFileId));
+  return { pairs, unmatched: fresh.filter(({ id }) => !paired.has(id)) };
+}

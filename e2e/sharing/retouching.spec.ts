@@ -1,0 +1,51 @@
+import { createFolder } from '@glassine/core/library/createFolder';
+import { drawShoot } from '../../dev/testing/portalFiles';
+import { uploadFiles } from '../../dev/testing/uploads';
+import { openApp } from '../support/accounts';
+import { giveName } from '../support/activity';
+import { expect, test } from '../support/fixtures';
+import { choose } from '../support/library';
+import { button, downloadBy, galleryOf, sha256, tile, zipHashes } from '../support/portal';
+
+test('a folder of retouched photos reaches the client’s open page, and the ZIP of their selection', async ({
+  server,
+  page,
+  anotherBrowser,
+}) => {
+  const proofs = await drawShoot(3);
+  const { studio, gallery, url } = await galleryOf(server, proofs);
+  const edits = (await drawShoot(2, { grain: 0.1 })).map((file) => ({
+    ...file,
+    name: file.name.replace('.jpg', '-Edit.jpg'),
+  }));
+  await uploadFiles(studio, edits, (await createFolder(studio, null, 'Finals')).id);
+
+  const client = await anotherBrowser();
+  await client.goto(url);
+  await button(tile(client, proofs[0]!.name), 'Favourite').click();
+  await giveName(client, 'Amara');
+  await button(tile(client, proofs[1]!.name), 'Favourite').click();
+  await button(client, 'Send selection').click();
+  await button(client, 'Send 2 photos').click();
+  await button(client.getByRole('dialog', { name: 'Selection sent' }), 'Close').click();
+
+  await openApp(page, studio.account, `/gallery/${gallery.id}/activity`);
+  await expect(button(page, 'Review selection')).toBeVisible();
+  await button(page, 'More').click();
+  await choose(page, 'Swap in retouched photos');
+  await page.getByRole('checkbox', { name: 'Finals' }).click();
+  await button(page, 'Choose 1 item').click();
+  await expect(page.getByText('Replace 2 photos?')).toBeVisible();
+  await button(page, 'Replace').click();
+
+  await expect(button(tile(client, edits[1]!.name), 'Favourite')).toHaveAttribute(
+    'aria-pressed',
+    'true',
+  );
+  await button(client, 'Download').click();
+  await client.getByRole('radio', { name: 'Your selection 2 files' }).check();
+  const zip = await downloadBy(button(client, 'Download ZIP'));
+  expect(zipHashes(zip.bytes)).toEqual(
+    Object.fromEntries(edits.map(({ name, bytes }) => [name, sha256(bytes)])),
+  );
+});
