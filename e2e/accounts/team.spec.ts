@@ -45,7 +45,8 @@ test('acceptance 8: a removed member loses the workspace, and new files use the 
   await button(page, 'Remove from team').click();
   await button(page, 'Remove').click();
 
-  await button(theirs, 'Workspace: My studio').click();
+  await expect(theirs.getByText('You no longer have access to “Workspace A”')).toBeVisible();
+  await button(theirs, 'Workspace: My studio').press('Enter');
   await expect(theirs.getByRole('menu')).not.toContainText('Workspace A');
   await expect.poll(async () => (await storedKeys(theirs)).join()).not.toContain(id);
 
@@ -96,6 +97,7 @@ test('someone with no account is invited, confirmed, made a viewer, and leaves',
 
   await button(page, 'Commercial, Editor').click();
   await choose(page, 'Viewer');
+  await expect(theirs.getByText('You’re now a viewer in “Commercial”')).toBeVisible();
   await expect(theirs.getByText('Viewer', { exact: true })).toBeVisible();
 
   await button(theirs, 'Leave team').click();

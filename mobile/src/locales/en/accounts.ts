@@ -66,8 +66,8 @@ export const accounts = {
     passkeyHint: 'Your face, fingerprint or screen lock, each time.',
     trusted: 'Trust this browser',
     trustedHint: 'Opens at once. Only for a device that is yours.',
-    phrase: 'Ask for my phrase each time',
-    phraseHint: 'Stores no key. Best for a shared computer.',
+    phrase: 'Ask for my phrase',
+    phraseHint: 'Every time. Best for a shared computer.',
   },
   guards: {
     faceId: 'Face ID',
@@ -176,8 +176,8 @@ export const accounts = {
   },
   deletion: {
     title: 'Delete account',
-    files: 'Everything that you own is deleted',
-    filesHint: 'All workspaces and files ({{size}}), for good.',
+    files: 'Your files are deleted',
+    filesHint: 'Every workspace that you own ({{size}}), for good.',
     links: 'Your links stop working',
     linksHint: 'Galleries, file requests and signed documents go too.',
     team: 'Your team loses access',

@@ -81,7 +81,14 @@ export const team = {
     leaveMessage:
       'You lose access to its workspaces at once, and they are removed from your devices.',
   },
+  news: {
+    editor: 'You can now edit “{{name}}”',
+    viewer: 'You’re now a viewer in “{{name}}”',
+    none: 'You no longer have access to “{{name}}”',
+    switch: 'Switch to it',
+  },
   home: {
+    waitingHint: 'Compare your safety words with theirs.',
     view: 'View',
     accepted: '{{name}} is ready to join',
     acceptedHint: 'Compare your safety words to let them in.',

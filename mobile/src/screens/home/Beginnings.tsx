@@ -26,7 +26,7 @@ export function Beginnings({ isWaitingOnClients }: { isWaitingOnClients: boolean
 
   if (!galleries.data || !library.isComplete) return isBare && <Pending query={galleries} />;
   const hasDelivered = galleries.data.some(({ publishedAt }) => publishedAt !== null);
-  if (!hasDelivered && !hidden && role !== 'viewer') {
+  if (!hasDelivered && !hidden && role === 'owner') {
     return (
       <>
         <FirstSteps hasFiles={library.summary(null).files > 0} draftId={galleries.data[0]?.id} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/content/Card';
 import { IconTile } from '../../components/content/IconTile';
 import { Section } from '../../components/content/Section';
@@ -44,12 +44,9 @@ function StepCard({
         <Text variant="headline">{`${number}. ${t(`steps.${step.name}.title`)}`}</Text>
         <Text color="muted">{step.isDone ? t('steps.done') : t(`steps.${step.name}.detail`)}</Text>
         {isNext && (
-          <Button
-            small
-            label={t(`steps.${step.name}.action`)}
-            onPress={step.start}
-            style={styles.action}
-          />
+          <View style={styles.action}>
+            <Button small label={t(`steps.${step.name}.action`)} onPress={step.start} />
+          </View>
         )}
       </Stack>
     </Card>
@@ -111,5 +108,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   column: { flex: 1, padding: space.xl },
   words: { flexShrink: 1, alignItems: 'flex-start' },
-  action: { marginTop: space.md },
+  action: { marginTop: space.sm },
 });

@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/feedback/Banner';
 import { Page } from '../../components/screen/Page';
+import { useWorkspaces } from '../../state/workspaces/useWorkspace';
+import { useIsWide } from '../../theme';
 import { StartOverAlert } from '../accounts/StartOverAlert';
 import { ActivityBell } from '../activity/ActivityBell';
 import { HomeGalleries } from '../galleries/HomeGalleries';
 import { useOpenRequestRows } from '../requests/useOpenRequestRows';
 import { usePendingSignatureRows } from '../signatures/usePendingSignatureRows';
 import { HomeInvitations } from '../team/HomeInvitations';
+import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
 import { Beginnings } from './Beginnings';
 import { RecentPhotos } from './RecentPhotos';
 import { Waiting } from './Waiting';
@@ -16,6 +19,8 @@ import { Waiting } from './Waiting';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const queryClient = useQueryClient();
+  const isWide = useIsWide();
+  const hasOtherWorkspaces = useWorkspaces().length > 1;
   const signatures = usePendingSignatureRows();
   const requests = useOpenRequestRows();
   const isWaiting = signatures.length + requests.length > 0;
@@ -24,6 +29,7 @@ export function HomeScreen(): ReactNode {
       large
       fullWidth
       title={t('title')}
+      eyebrow={hasOtherWorkspaces && !isWide && <WorkspaceSwitcher />}
       actions={<ActivityBell />}
       onRefresh={() => queryClient.invalidateQueries()}
     >

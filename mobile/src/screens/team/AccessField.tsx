@@ -3,10 +3,14 @@ import type { TeamAccess } from '@glassine/core/team/team';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Group } from '../../components/content/Card';
 import { Field } from '../../components/form/Field';
 import { ChoiceRow } from '../../components/rows/ChoiceRow';
 import { SettingRow } from '../../components/rows/SettingRow';
+
+/** In a narrower window, a workspace's name needs the icon's room. */
+const ICONS_FROM = 360;
 
 interface Props {
   workspaces: Workspace[];
@@ -14,10 +18,12 @@ interface Props {
   error?: string;
   /** Without this, the field only shows what is granted. A null role is no access. */
   onChange?(workspace: Workspace, role: MemberRole | null): void;
+  onOpen?(workspace: Workspace): void;
 }
 
-export function AccessField({ workspaces, access, error, onChange }: Props): ReactNode {
+export function AccessField({ workspaces, access, error, onChange, onOpen }: Props): ReactNode {
   const { t } = useTranslation('team');
+  const icon = useWindowDimensions().width < ICONS_FROM ? undefined : 'albums-outline';
   const options = [...MEMBER_ROLES, null].map((value) => ({
     value,
     label: t(`access.${value ?? 'none'}`),
@@ -25,9 +31,15 @@ export function AccessField({ workspaces, access, error, onChange }: Props): Rea
 
   function row(workspace: Workspace): ReactNode {
     const role = access[workspace.id] ?? null;
-    const look = { icon: 'albums-outline', label: workspace.name } as const;
-    if (!onChange)
-      return role && <SettingRow key={workspace.id} {...look} value={t(`access.${role}`)} />;
+    const look = { icon, label: workspace.name } as const;
+    if (!onChange) {
+      const open = onOpen && (() => onOpen(workspace));
+      return (
+        role && (
+          <SettingRow key={workspace.id} {...look} value={t(`access.${role}`)} onPress={open} />
+        )
+      );
+    }
     return (
       <ChoiceRow
         key={workspace.id}

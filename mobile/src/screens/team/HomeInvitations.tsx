@@ -9,21 +9,24 @@ import { useLinksToResend, useStudios, useTeammates } from '../../state/team/use
 export function HomeInvitations(): ReactNode {
   const { t } = useTranslation('team');
   const { navigate } = useAppNavigation();
-  const invitations = useStudios().data?.filter(({ status }) => status === 'invited');
+  const studios = useStudios().data;
   const candidates = useTeammates().data?.filter(({ status }) => status === 'accepted');
   const links = useLinksToResend();
 
   return (
     <>
-      {invitations?.map(({ id, owner }) => (
-        <Banner
-          key={id}
-          icon="mail-unread-outline"
-          title={t('studio.invited', { name: personName(owner) })}
-          message={t('studio.invitedHint')}
-          action={{ label: t('home.view'), onPress: () => navigate('TeamStudio', { id }) }}
-        />
-      ))}
+      {studios?.map(
+        ({ id, owner, status }) =>
+          status !== 'member' && (
+            <Banner
+              key={id}
+              icon={status === 'invited' ? 'mail-unread-outline' : 'time-outline'}
+              title={t(`studio.${status}`, { name: personName(owner) })}
+              message={t(status === 'invited' ? 'studio.invitedHint' : 'home.waitingHint')}
+              action={{ label: t('home.view'), onPress: () => navigate('TeamStudio', { id }) }}
+            />
+          ),
+      )}
       {candidates?.map((candidate) => (
         <Banner
           key={candidate.id}

@@ -26,11 +26,11 @@ export function PersonPage({ name, email, children, ...page }: Props): ReactNode
           <Avatar large name={name} />
         </Stack>
         <Stack gap="xxs">
-          <Text variant="section" align="center" numberOfLines={2}>
+          <Text variant={name === email ? 'headline' : 'section'} align="center">
             {name}
           </Text>
           {name !== email && (
-            <Text color="muted" align="center" numberOfLines={2}>
+            <Text color="muted" align="center">
               {email}
             </Text>
           )}

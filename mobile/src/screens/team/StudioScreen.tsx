@@ -7,9 +7,9 @@ import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { confirm } from '../../components/sheet/ask';
 import type { ScreenProps } from '../../navigation/types';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation, useOpenTab } from '../../navigation/useAppNavigation';
 import { useStudios, useTeamChange } from '../../state/team/useTeam';
-import { useWorkspaces } from '../../state/workspaces/useWorkspace';
+import { useSwitchWorkspace, useWorkspaces } from '../../state/workspaces/useWorkspace';
 import { AccessField } from './AccessField';
 import { AbsentPersonPage, PersonPage, SafetyWords } from './PersonPage';
 
@@ -51,11 +51,19 @@ function StudioActions({ studio }: { studio: Studio }): ReactNode {
 }
 
 function Granted({ ownerId }: { ownerId: string }): ReactNode {
+  const switchTo = useSwitchWorkspace();
+  const openTab = useOpenTab();
   const workspaces = useWorkspaces().filter((workspace) => workspace.ownerId === ownerId);
   const access = Object.fromEntries(
     workspaces.flatMap(({ id, role }) => (role === 'owner' ? [] : [[id, role]])),
   );
-  return <AccessField workspaces={workspaces} access={access} />;
+
+  function open({ id }: { id: string }): void {
+    switchTo(id);
+    openTab('Library');
+  }
+
+  return <AccessField workspaces={workspaces} access={access} onOpen={open} />;
 }
 
 export function StudioScreen({ route }: ScreenProps<{ id: string }>): ReactNode {

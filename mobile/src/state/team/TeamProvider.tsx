@@ -6,6 +6,7 @@ import { i18n } from '../../locales/i18n';
 import { CopySheet } from '../../screens/team/CopySheet';
 import { useLiveProfile } from '../accounts/useLiveProfile';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
+import { useAccessNews } from './useAccessNews';
 import { CopyToWorkspaceContext, type CopyToWorkspace } from './useCopyToWorkspace';
 import { useTeamUpkeep } from './useTeamUpkeep';
 
@@ -14,6 +15,7 @@ export function TeamProvider({ children }: PropsWithChildren): ReactNode {
   const [copies, setCopies] = useState<PlannedCopy[]>([]);
   useLiveProfile();
   useTeamUpkeep();
+  useAccessNews();
 
   const copyToWorkspace = useCallback<CopyToWorkspace>(
     (items, folderName) => {

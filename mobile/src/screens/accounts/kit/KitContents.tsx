@@ -75,4 +75,4 @@ export function KitContents(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: '45%' } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: '45%', minWidth: 148 } });

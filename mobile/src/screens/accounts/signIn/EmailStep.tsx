@@ -1,4 +1,5 @@
 import { startEmailSignIn } from '@glassine/core/api/accounts';
+import { ignoreFailure } from '@glassine/core/workspaces/pacing';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -19,13 +20,15 @@ interface Props {
 export function EmailStep({ initialEmail, onSent, onBack }: Props): ReactNode {
   const { t } = useTranslation('accounts');
   const sendCode = useSendCode();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(startEmailSignIn.body),
     defaultValues: { email: initialEmail },
   });
-  const submit = handleSubmit(({ email }) => {
-    if (!sendCode.isPending) sendCode.mutate(email, { onSuccess: () => onSent({ email }) });
-  });
+  const send = handleSubmit(({ email }) =>
+    sendCode.mutateAsync(email).then(() => onSent({ email }), ignoreFailure),
+  );
+  // The form knows of a press before the mutation does, and a second code would void the first.
+  const submit = (): unknown => formState.isSubmitting || send();
 
   return (
     <GateStep title={t('email.title')} message={t('email.message')} onBack={onBack}>
@@ -39,9 +42,9 @@ export function EmailStep({ initialEmail, onSent, onBack }: Props): ReactNode {
         autoFocus
         autoComplete="email"
         enterKeyHint="send"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
-      <Button label={t('email.send')} busy={sendCode.isPending} onPress={submit} />
+      <Button label={t('email.send')} busy={formState.isSubmitting} onPress={submit} />
     </GateStep>
   );
 }
