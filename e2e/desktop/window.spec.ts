@@ -75,9 +75,8 @@ test('a tab left open across a release still gets its own lazy files', async ({ 
     const files = ['/assets/a.ttf', '/assets/b.ttf', '/workers/c.js', '/_expo/static/js/web/d.js'];
     for (const [release, file] of files.entries())
       await (await caches.open(`shell-${release}`)).put(file, new Response('kept'));
-    const tookOver = new Promise((done) => (navigator.serviceWorker.oncontrollerchange = done));
-    await navigator.serviceWorker.register('/sw.js?next');
-    await tookOver;
+    const next = (await navigator.serviceWorker.register('/sw.js?next')).installing!;
+    await new Promise((done) => (next.onstatechange = () => next.state === 'activated' && done(0)));
     return Promise.all(files.map(async (file) => (await fetch(file)).status));
   });
   expect(answers).toEqual([404, 200, 200, 200]);

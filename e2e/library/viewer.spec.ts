@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { makeFilm } from '../../dev/testing/film';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { expect, test } from '../support/fixtures';
-import { button } from '../support/library';
+import { button, expectItems, giveName } from '../support/library';
 import { expectNoLeak } from '../support/leaks';
 import { expectAccessible } from '../support/portal';
 import {
@@ -160,6 +160,30 @@ test('the keys and the wheel work, and the info panel docks beside the photo', a
   await expect(viewer(page)).toBeHidden();
   await expect(button(page, 'IMG_1.jpg')).toBeFocused();
   await expectNoLeak(server, ['Canon EOS R5', 'RF50mm F1.2 L USM', '2027-01-04T09:02']);
+});
+
+test('a shoot is culled and renamed without leaving the viewer', async ({ page, server }) => {
+  await openLibraryOf(page, server, await shoot(3));
+  const expectShown = async (name: string, position: string) => {
+    await expect(shownPhoto(page, name)).toBeInViewport();
+    await expect(viewer(page).getByText(position)).toBeVisible();
+  };
+  await button(page, 'IMG_2.jpg').click();
+  await page.keyboard.press('Delete');
+  await expectShown('IMG_3.jpg', '2 of 2');
+  await button(page, 'Undo').click();
+  await expectShown('IMG_2.jpg', '2 of 3');
+
+  await button(page, 'Rename').click();
+  await page.getByRole('textbox', { name: 'Name' }).press('Backspace');
+  await giveName(page, 'Cover');
+  await expectShown('Cover.jpg', '2 of 3');
+  await page.keyboard.press('ArrowRight');
+  await expectShown('IMG_3.jpg', '3 of 3');
+  await page.keyboard.press('Delete');
+  await expectShown('Cover.jpg', '2 of 2');
+  await page.keyboard.press('Escape');
+  await expectItems(page, ['Cover.jpg', 'IMG_1.jpg']);
 });
 
 test('a video plays and seeks without being fetched whole', async ({ page, server }) => {

@@ -21,7 +21,7 @@ export async function giveName(page: Page, name: string) {
 }
 
 /** The labels of the items on screen, in reading order, which a recycling list's markup is not in. */
-export const shownItems = (page: Page) =>
+const shownItems = (page: Page) =>
   page
     .getByRole('button')
     .and(page.locator('[data-item]'))

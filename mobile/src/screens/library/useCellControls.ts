@@ -26,7 +26,12 @@ export function useCellControls(
       openViewer({
         files: latest.current.items?.filter(isFile) ?? [],
         fileId,
-        actions: (file) => actions.offered(['share', 'rename', 'move', 'delete'], [file]),
+        actions: (file) =>
+          (['share', 'rename', 'move', 'delete'] as const).flatMap((name) =>
+            actions
+              .offered([name], [file])
+              .map((action) => ({ ...action, keepsOpen: name === 'rename' || name === 'delete' })),
+          ),
         onShow: (shownId) => latest.current.bringIntoView(shownId),
       });
     return {

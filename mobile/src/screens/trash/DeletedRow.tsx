@@ -47,7 +47,7 @@ export function DeletedRow({
   return (
     <Row
       title={name}
-      subtitle={joinFacts(t('daysLeft', { count: days }), holds, origin)}
+      subtitle={joinFacts(t('daysLeft', { count: days }), holds.replace(' ', '\u00a0'), origin)}
       subtitleColor={days <= SOON_DAYS ? 'warning' : 'faint'}
       leading={<ItemPicture item={item} cover={contents.find(hasPicture)} />}
       action={

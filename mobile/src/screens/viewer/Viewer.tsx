@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -11,7 +11,7 @@ import {
 import type { GalleryRef } from 'react-native-awesome-gallery';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useCover } from '../../navigation/useCover';
-import type { Viewing } from '../../state/viewer/useViewer';
+import type { ViewerAction, Viewing } from '../../state/viewer/useViewer';
 import { makeStyles, useIsWide } from '../../theme';
 import { ActionBar } from './controls/ActionBar';
 import { Controls } from './controls/Controls';
@@ -24,13 +24,15 @@ import { PlayingVideo } from './pages/PlayingVideo';
 import { canZoom, layoutOf, presentationOf } from './presentation';
 import { StageContext } from './stageContext';
 import { useMotion } from './useMotion';
+import { useRoll } from './useRoll';
 import { useViewerInput } from './useViewerInput';
 
 /** A keyboard can leave an upright phone's window wider than it is tall. */
 const UPRIGHT_UP_TO = 560;
 
 export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): void }): ReactNode {
-  const { files, fileId } = viewing;
+  const { fileId } = viewing;
+  const { files, index, turnTo, follow } = useRoll(viewing);
   const { t } = useTranslation('viewer');
   const styles = useStyles();
   const isWide = useIsWide();
@@ -42,7 +44,6 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
   const pager = useRef<GalleryRef>(null);
   const { motion, phase, isZoomed, shrinkInto } = useMotion(fileId);
   const { pose, presence } = motion;
-  const [index, setIndex] = useState(() => files.findIndex(({ id }) => id === fileId));
   const [hasControls, setHasControls] = useState(true);
   // A video that was tapped plays at once. One that is swiped to waits to be asked.
   const [playsVideo, setPlaysVideo] = useState(true);
@@ -59,7 +60,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
   function show(next: number): void {
     const shown = files[next];
     if (!shown || next === index) return;
-    setIndex(next);
+    turnTo(shown.id);
     setPlaysVideo(false);
     pose.set({ ...AT_REST });
     viewing.onShow?.(shown.id);
@@ -84,16 +85,30 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
     return true;
   }
 
-  useViewerInput({ close: () => (panel ? panels.toggle(panel) : close()), step, zoom });
+  function take({ keepsOpen, destructive, onSelect }: ViewerAction): void {
+    if (!file || !keepsOpen || (destructive && files.length === 1)) return close(onSelect);
+    setPlaysVideo(false);
+    pose.set({ ...AT_REST });
+    follow(file);
+    onSelect();
+  }
+
+  const actions = ((file && viewing.actions?.(file)) ?? []).map((action) => ({
+    ...action,
+    onSelect: () => take(action),
+  }));
+  useViewerInput({
+    close: () => (panel ? panels.toggle(panel) : close()),
+    step,
+    zoom,
+    remove: () => actions.find((action) => action.keepsOpen && action.destructive)?.onSelect(),
+  });
   useCover({ onBack: close, onLeft: onClosed });
+  useEffect(() => (file ? undefined : onClosed()), [file, onClosed]);
   if (!file) return null;
 
   const presentation = presentationOf(file);
   const isFilmShowing = presentation === 'video' && playsVideo;
-  const actions = (viewing.actions?.(file) ?? []).map((action) => ({
-    ...action,
-    onSelect: () => close(action.onSelect),
-  }));
   const stage = {
     size,
     motion,
@@ -119,6 +134,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
           <View style={[styles.fill, isPanelBeside && styles.row]}>
             <View onLayout={refit} style={styles.fill}>
               <Pager
+                key={files.length}
                 ref={pager}
                 files={files}
                 initialIndex={index}

@@ -23,7 +23,7 @@ export interface DragHandlers {
 }
 
 /** The keyboard and the mouse, which find items and folders by the marks of `desktopMarks`. */
-export interface Desktop {
+interface Desktop {
   /** Keys pressed outside fields, dialogs and menus. The handler says whether it used one. */
   onKey(handler: (press: KeyPress) => boolean): () => void;
   onDrag(handlers: DragHandlers): () => void;

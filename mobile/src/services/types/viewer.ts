@@ -1,5 +1,6 @@
 export interface ViewerCommands {
   close(): void;
+  remove(): void;
   step(by: 1 | -1): void;
   /** About a point in the window, or else the photo's middle. False if nothing there zooms. */
   zoom(factor: number, point?: { x: number; y: number }): boolean;

@@ -6,7 +6,8 @@ export interface ViewerAction {
   label: string;
   icon: IconName;
   destructive?: boolean;
-  /** Runs once the viewer has closed. */
+  /** Any other action runs once the viewer has closed. */
+  keepsOpen?: boolean;
   onSelect(): void;
 }
 

@@ -6,7 +6,9 @@ const WHEEL_PIXELS_TO_DOUBLE = 300;
 /** A trackpad's pinch arrives as the wheel with Ctrl held, in far smaller steps. */
 const PINCH_PIXELS_TO_DOUBLE = 70;
 
-const KEYS: Record<string, (commands: ViewerCommands) => unknown> = {
+const KEYS: Record<string, (commands: ViewerCommands, isHeld: boolean) => unknown> = {
+  Delete: ({ remove }, isHeld) => isHeld || remove(),
+  Backspace: ({ remove }, isHeld) => isHeld || remove(),
   Escape: ({ close }) => close(),
   ArrowLeft: ({ step }) => step(-1),
   ArrowRight: ({ step }) => step(1),
@@ -31,7 +33,7 @@ function watchViewerInput(commands: ViewerCommands): () => void {
   function onKey(event: KeyboardEvent): void {
     if (isCovered() || isForItsTarget(event) || event.ctrlKey || event.metaKey || event.altKey)
       return;
-    KEYS[event.key]?.(commands);
+    KEYS[event.key]?.(commands, event.repeat);
   }
 
   function onWheel(event: WheelEvent): void {
