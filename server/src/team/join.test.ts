@@ -103,3 +103,10 @@ test('keys swapped after confirmation are never used', async () => {
   await changeRole(owner, (await teammateOf(owner, member)).person, workspace.id, 'editor');
   expect(await loadWorkspaces(member)).toMatchObject([{ name: workspace.name, role: 'editor' }]);
 });
+
+test('joining an older studio leaves a member’s own workspace first', async () => {
+  const older = await newStudio(server);
+  const own = await newStudio(server);
+  await addMember(older.account, own.account, { [older.workspace.id]: 'editor' });
+  expect((await loadWorkspaces(own.account)).map(({ role }) => role)).toEqual(['owner', 'editor']);
+});

@@ -20,7 +20,8 @@ export async function workspacesOf({ db }: Context, caller: Caller): Promise<Wor
     .innerJoin(workspaces, eq(workspaces.id, memberships.workspaceId))
     .innerJoin(users, eq(users.id, workspaces.ownerId))
     .where(isMembershipOf(caller.userId))
-    .orderBy(workspaces.createdAt, workspaces.id);
+    // A device opens the first, which must not change when its owner joins an older studio.
+    .orderBy(memberships.addedAt, workspaces.createdAt, workspaces.id);
   const ids = rows.map(({ workspace }) => workspace.id);
   const keys = await db
     .select()

@@ -5,6 +5,8 @@ import { Icon } from '../Icon';
 import { errorMessage } from './errorMessage';
 import { ToastCard, type ToastOptions } from './ToastCard';
 
+let isDiscreet = false;
+
 function show(message: string, icon: ReactNode, options: ToastOptions = {}): void {
   const needsTime = options.action ?? options.onPress ?? message.length > 40;
   // The same words said twice replace each other.
@@ -21,17 +23,22 @@ function show(message: string, icon: ReactNode, options: ToastOptions = {}): voi
 
 export const toast = {
   success(message: string, options?: ToastOptions): void {
-    show(message, <Icon name="checkmark-circle" color="success" />, options);
+    if (!isDiscreet) show(message, <Icon name="checkmark-circle" color="success" />, options);
   },
   info(message: string, options?: ToastOptions): void {
-    show(message, <Icon name="information-circle" color="accent" />, options);
+    if (!isDiscreet) show(message, <Icon name="information-circle" color="accent" />, options);
   },
   /** Takes the words to show, or whatever was thrown. */
   error(cause: unknown, options?: ToastOptions): void {
     const message = typeof cause === 'string' ? cause : errorMessage(cause);
-    show(message, <Icon name="alert-circle" color="danger" />, options);
+    show(message, <Icon name="alert-circle" color="danger" />, isDiscreet ? {} : options);
   },
-  dismissAll(): void {
+  /** Shows only bare errors until it is undone, since other toasts hold names and photos. */
+  beDiscreet(): () => void {
+    isDiscreet = true;
     sonner.dismiss();
+    return () => {
+      isDiscreet = false;
+    };
   },
 };
