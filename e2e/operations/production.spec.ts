@@ -74,12 +74,26 @@ test('the universal-link files name the phone apps', async ({ deploy, request })
   expect((await read('assetlinks.json'))[0].target.sha256_cert_fingerprints).toEqual(['AB:CD']);
 });
 
-test('a server without its settings names them and stops', () => {
-  const { status, stderr } = spawnSync(process.execPath, [`${RELEASE}/server/dist/main.js`], {
-    cwd: tmpdir(),
-    env: {},
-    encoding: 'utf8',
-  });
-  expect(status).toBe(1);
-  expect(stderr).toMatch(/DATABASE_URL.*SERVER_SECRET.*SMTP_URL/s);
+test('a server whose settings are missing or do not work names them and stops', async ({
+  deploy,
+}) => {
+  function refusalOf(env) {
+    const options = { cwd: tmpdir(), env, encoding: 'utf8', timeout: 60_000 } as const;
+    const { status, stderr } = spawnSync(
+      process.execPath,
+      [`${RELEASE}/server/dist/main.js`],
+      options,
+    );
+    expect(status).toBe(1);
+    return stderr;
+  }
+
+  const working = { ...(await deploy()).variables, PUBLIC_URL: 'http://localhost', PORT: '0' };
+  expect(refusalOf({})).toMatch(/DATABASE_URL.*SERVER_SECRET.*SMTP_URL/s);
+  expect(refusalOf({ ...working, DATABASE_URL: `${working.DATABASE_URL}x` })).toMatch(
+    /DATABASE_URL: .*does not exist/,
+  );
+  expect(refusalOf({ ...working, OBJECTS_DIR: `${RELEASE}/package.json` })).toContain(
+    'OBJECTS_DIR',
+  );
 });

@@ -20,6 +20,12 @@ test('reads the public address as an origin', () => {
   expect(parseConfig(complete).PUBLIC_URL).toBe('https://photos.example.com');
 });
 
+test('refuses a public address with a path', () => {
+  expect(() => parseConfig({ ...complete, PUBLIC_URL: 'https://example.com/photos' })).toThrow(
+    'no path',
+  );
+});
+
 test('names the rest of a service that is half set up', () => {
   expect(() => parseConfig({ ...complete, APNS_KEY_ID: 'KEY' })).toThrow(
     /APNS_KEY_FILE.*APPLE_TEAM_ID/s,

@@ -13,6 +13,7 @@ const ownEnvironment = z.object({
   DATABASE_URL: z.string(needed('the address of a PostgreSQL database, postgres://…')),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, ...needed('the address that people open, https://…') })
+    .regex(/^\w+:\/\/[^/?#]+\/?$/, 'Glassine needs a host of its own, with no path after it')
     .transform((url) => new URL(url).origin),
   SERVER_SECRET: z.string(needed('32 or more random characters')).min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/, ...needed('a mail server, smtps://user:password@host') }),
@@ -60,6 +61,15 @@ export function loadConfig(): Config {
     console.error(error.message);
     process.exit(1);
   }
+}
+
+/** Ends the process over a setting that read well but does not work. */
+export function blame(setting: string): (error: NodeJS.ErrnoException) => never {
+  return (error) => {
+    const { message, code } = (error.cause ?? error) as NodeJS.ErrnoException;
+    console.error(`Glassine cannot start. Check ${setting}: ${message || code}`);
+    process.exit(1);
+  };
 }
 
 export function settingsFrom(config: Config): Settings {

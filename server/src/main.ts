@@ -3,11 +3,12 @@ import closeWithGrace from 'close-with-grace';
 import { identityFromEnvironment } from './adapters/identity/environment';
 import { createSmtpMailer } from './adapters/mail/smtpMailer';
 import { openObjects } from './adapters/objects/environment';
+import { tryWriting } from './adapters/objects/objectStore';
 import { openPushSenders } from './adapters/push/environment';
 import { createReceiptSigner } from './adapters/signatures/receiptSigner';
 import { openStores } from './adapters/stores/environment';
 import { buildServer } from './buildServer';
-import { loadConfig, settingsFrom } from './config';
+import { blame, loadConfig, settingsFrom } from './config';
 import type { Adapters } from './context';
 import { openPool } from './db/database';
 import { migrateDatabase } from './db/migrate';
@@ -30,7 +31,8 @@ const adapters: Adapters = {
   stores: openStores(config),
   clock: systemClock,
 };
-await migrateDatabase(adapters.database);
+await migrateDatabase(adapters.database).catch(blame('DATABASE_URL'));
+await tryWriting(adapters.objects).catch(blame('OBJECTS_DIR or the S3_ settings'));
 
 const { app } = await buildServer(adapters, settings, log);
 serveAppLinks(app, config);

@@ -1,4 +1,5 @@
-import type { Readable } from 'node:stream';
+import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import type { Span } from '@glassine/core/crypto/contentSizes';
 
 export interface ObjectStore {
@@ -16,6 +17,13 @@ export class StoreFullError extends Error {
   constructor(cause?: unknown) {
     super('The object store has no space left', { cause });
   }
+}
+
+/** Finds a wrong bucket or a read-only folder before someone's upload does. */
+export async function tryWriting(store: ObjectStore): Promise<void> {
+  const key = randomUUID();
+  await store.put(key, Readable.from([Buffer.alloc(1)], { objectMode: false }), 1);
+  await store.delete([key]);
 }
 
 export function requireSize(expected: number, actual: number): void {
