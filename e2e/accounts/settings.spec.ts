@@ -1,7 +1,9 @@
 import { getProfile } from '@glassine/core/api/accounts';
 import type { Page } from '@playwright/test';
 import { anotherDevice, phraseOf, signUp } from '../../dev/testing/accounts';
+import { arriveAs } from '../../dev/testing/activity';
 import { openApp } from '../support/accounts';
+import { publishPhotos } from '../support/activity';
 import { expect, test } from '../support/fixtures';
 import { button, giveName, heading, storedKeys } from '../support/library';
 import {
@@ -64,6 +66,28 @@ test('the passkey guards the kit, a return after a while, and a start with no ne
   );
   await trustBrowser(page);
   await expect(button(page, 'Signed-in devices')).toBeVisible();
+});
+
+test('news from a client stays off the lock screen', async ({ page, server }) => {
+  const { owner, url, photos } = await publishPhotos(server, 1);
+  await openApp(page, owner, '/settings/lock');
+  const byPhrase = page.getByRole('radio', { name: /Ask for my phrase/ });
+  await byPhrase.click();
+  await expect(byPhrase).toBeChecked();
+  const reconnected = page.waitForResponse(/\/events/);
+  await leaveForAWhile(page);
+  await reconnected;
+
+  const heard = page.waitForEvent('requestfinished', (call) => call.url().includes('entryId='));
+  await (await arriveAs(server, url, 'Ana')).heart(photos[0]);
+  await heard;
+  await page.getByRole('textbox', { name: 'Recovery phrase' }).click();
+  expect(await page.getByText('Ana hearted a photo').count()).toBe(0);
+
+  await enterPhrase(page, (await phraseOf(owner)).join(' '));
+  await expect(byPhrase).toBeVisible();
+  await (await arriveAs(server, url, 'Ben')).heart(photos[0]);
+  await expect(page.getByText('Ben hearted a photo')).toBeVisible();
 });
 
 test('signing another device out wipes it, and so does signing out here', async ({
