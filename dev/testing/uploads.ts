@@ -21,6 +21,8 @@ export interface TestFile {
   thumbnail?: Uint8Array;
   preview?: Uint8Array;
   record?: Partial<ItemRecord>;
+  /** For a file request: the folders that the client sends it in. */
+  folders?: string[];
 }
 
 export function outgoingFile(name: string, sizeBytes: number): OutgoingFile {
@@ -45,6 +47,7 @@ export function sendFiles(
       ...outgoingFile(file.name, file.bytes.length),
       ...(file.mimeType && { mimeType: file.mimeType }),
       folderId,
+      newFolders: file.folders,
       record: { ...file.record, name: file.name },
     };
     await sendAtOnce(target, primitives, outgoing, file as { bytes: Bytes });

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { closeRequest } from '@glassine/core/api/requests';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { GB } from '@glassine/core/rules/sizes';
@@ -15,8 +16,8 @@ import { expectAccessible } from '../support/portal';
 import { chooseWith } from '../support/uploads';
 import { onDisk, storageUsed, swallow } from '../uploads/support';
 
-async function sendAs(client: Page, name: string, files: string[]) {
-  await chooseWith(button(client, 'Choose files'), files);
+async function sendAs(client: Page, name: string, files: string[], choice = 'Choose files') {
+  await chooseWith(button(client, choice), files);
   await client.getByRole('textbox', { name: 'Your name' }).fill(name);
   await button(client, /^Send \d+ files?$/).click();
 }
@@ -78,6 +79,29 @@ test('acceptance 7: a request goes from waiting to receiving when a client uploa
   await expect(badge('Expired')).toBeVisible();
   await client.reload();
   await expect(heading(client, 'This request is closed.')).toBeVisible();
+});
+
+test('after a reload, choosing the folder again on the drop page sends only what is missing', async ({
+  page,
+  server,
+}) => {
+  const { url } = await requestFiles(await newStudio(server), 'Briefs');
+  await onDisk('Brand kit/Dark/Wordmark.txt', 'ten bytes.');
+  const folder = path.dirname(await onDisk('Brand kit/Wordmark.txt', 'ten bytes.'));
+  await page.goto(url);
+  const letThrough = swallow(server, /^PUT \/visit\/drops/, 1);
+  await sendAs(page, 'Noah', [folder], 'Choose a folder');
+  await expect(heading(page, 'Sending 2 of 2')).toBeVisible();
+
+  page.on('dialog', (leaving) => leaving.accept());
+  await page.reload();
+  await expect(page.getByText(/reloaded with 1 file still to send/)).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain('Wordmark');
+  letThrough();
+  await chooseWith(button(page, 'Choose a folder'), folder);
+  await expect(heading(page, '2 files sent')).toBeVisible();
+  expect(await storageUsed(server)).toBe(20);
+  await expectNoLeak(server, ['Brand kit']);
 });
 
 test('the drop page retries, stops, apologises for a full account, and closes mid-upload', async ({

@@ -83,8 +83,9 @@ test('uploads bypass the service worker, under which they would stop at 2 GB', a
   ]);
 });
 
-test('a folder keeps its tree and loses its clutter, and dropping it again skips what is there', async ({
+test('a folder queued offline keeps its tree and loses its clutter, and dropping it again skips what is there', async ({
   page,
+  context,
   server,
 }) => {
   const studio = await openLibrary(page, server);
@@ -93,9 +94,13 @@ test('a folder keeps its tree and loses its clutter, and dropping it again skips
   await onDisk(`Hallstatt/${'deeper/'.repeat(10)}Buried.txt`, 'out of reach');
   const folder = path.dirname(await onDisk('Hallstatt/.DS_Store', 'clutter'));
 
+  await expect(button(page, 'Add')).toBeVisible();
+  await context.setOffline(true);
   await pickFiles(page, folder, 'Upload a folder');
   await expect(page.getByText(/^Folders can be at most 10 levels deep\./)).toBeVisible();
   await button(page, 'Upload the other file').click();
+  await expect(uploadTray(page).getByText(/1 file to go/)).toBeVisible();
+  await context.setOffline(false);
   await expectUploaded(page, 1);
   await expect(folderCard(page, 'Hallstatt')).toBeVisible();
 

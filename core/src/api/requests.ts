@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { REQUEST_STATUSES } from '../requests/rules';
-import { MB } from '../rules/sizes';
+import { MAX_DROP_DEPTH, REQUEST_STATUSES } from '../requests/rules';
 import { endpoint } from './endpoint';
 import { byId, bytes, count, done, id, recordBytes, time, wrappedKeyBytes } from './fields';
-import { GRANTS_BODY_BYTES, newGrants, newLink, newShare } from './sharing';
+import { ITEMS_BODY_BYTES, postFolders } from './library';
+import { newGrants, newLink, newShare } from './sharing';
 import { mimeType } from './uploadsFields';
 import { keyVersion } from './workspaces';
 
@@ -57,6 +57,8 @@ const arrival = z.object({
 
 const adoptions = z.object({
   keyVersion,
+  /** The folders that the files came in and that are not there yet, each after its parent. */
+  folders: z.array(postFolders.body.shape.folders.element).max(ADOPTIONS_PER_CALL * MAX_DROP_DEPTH),
   files: z
     .array(
       z.object({
@@ -152,6 +154,6 @@ export const postAdoptions = endpoint({
   access: 'unlocked',
   params: byId,
   body: adoptions,
-  maxBodyBytes: GRANTS_BODY_BYTES + 2 * MB,
+  maxBodyBytes: ITEMS_BODY_BYTES,
   response: done,
 });

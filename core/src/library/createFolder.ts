@@ -58,12 +58,12 @@ export async function createFolder(
   return folder;
 }
 
-/** Gives the folder at the end of each path of names, and makes those that are not there yet. */
-export async function ensureFolders(
+/** Gives the folder at the end of each path of names, and those that would have to be made. */
+export async function planFolders(
   open: OpenWorkspace,
   topId: string | null,
   paths: readonly (readonly string[])[],
-): Promise<(string | null)[]> {
+): Promise<{ folderIds: (string | null)[]; made: FolderItem[] }> {
   const library = await wholeLibrary(open);
   const depth = library.path(topId).length;
   if (paths.some((path) => !fitsUnder(depth, path.length))) throw tooDeep();
@@ -87,7 +87,16 @@ export async function ensureFolders(
 
   const enter = (parentId: string | null, name: string): string =>
     remembered(finders, parentId, () => createFinder(parentId))(repairName(name, 'folder'));
-  const folderIds = paths.map((path) => path.reduce(enter, topId));
+  return { folderIds: paths.map((path) => path.reduce(enter, topId)), made };
+}
+
+/** Gives the folder at the end of each path of names, and makes those that are not there yet. */
+export async function ensureFolders(
+  open: OpenWorkspace,
+  topId: string | null,
+  paths: readonly (readonly string[])[],
+): Promise<(string | null)[]> {
+  const { folderIds, made } = await planFolders(open, topId, paths);
   if (made.length > 0) await save(open, made);
   return folderIds;
 }

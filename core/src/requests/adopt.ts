@@ -3,14 +3,22 @@ import { fromBase64, type Bytes } from '../bytes';
 import { itemRecord } from '../crypto/itemKeys';
 import type { Primitives } from '../crypto/primitives';
 import { grantsOnArrival, nameArrivals } from '../library/arrivals';
-import { isFile, isFolder, type FileItem } from '../library/item';
+import { planFolders } from '../library/createFolder';
+import { isFile, isFolder, type FileItem, type Item } from '../library/item';
 import { sealItem } from '../library/itemRows';
 import { mimeTypeOf } from '../previews/kinds';
+import { MAX_FOLDER_DEPTH } from '../rules/depth';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { openRequests, type FileRequest } from './fileRequest';
 import { openDroppedKey } from './formats';
-import { vetRecord } from './vetRecord';
+import { vetFolders, vetRecord } from './vetRecord';
+
+/** A file in its request's destination, and the folders that it was sent in. */
+interface Received {
+  item: FileItem;
+  folders: string[];
+}
 
 async function openKey(
   primitives: Primitives,
@@ -26,18 +34,18 @@ async function openKey(
   return null;
 }
 
-async function toItem(
+async function receive(
   { account: { primitives }, library }: OpenWorkspace,
   request: FileRequest,
   arrival: Arrival,
-): Promise<FileItem | null> {
+): Promise<Received | null> {
   const { id, nameEnc } = arrival;
   const key = await openKey(primitives, request, arrival);
   if (!key) return null;
   const sent = await itemRecord.open(primitives, key, id, nameEnc).catch(() => ({ name: '' }));
   const record = vetRecord(sent);
   const { folderId, workspaceId } = request;
-  return {
+  const item: FileItem = {
     kind: 'file',
     id,
     workspaceId,
@@ -55,21 +63,43 @@ async function toItem(
     deletedWithId: null,
     changeNumber: 0,
   };
+  return { item, folders: vetFolders(sent) };
 }
 
-function save(open: OpenWorkspace, items: FileItem[], unreadableIds: string[]): Promise<unknown> {
+/** Puts each file below its destination in the folders that it came in, as deep as they fit. */
+async function inTheirFolders(open: OpenWorkspace, received: Received[]): Promise<Item[]> {
+  const topId = received[0]?.item.parentId ?? null;
+  const room = MAX_FOLDER_DEPTH - open.library.path(topId).length;
+  // Other destinations wait for the next round, which sees the folders that this one makes.
+  const together = received.filter(({ item }) => item.parentId === topId);
+  const paths = together.map(({ folders }) => folders.slice(0, room));
+  const { folderIds, made } = await planFolders(open, topId, paths);
+  const files = together.map(({ item }, index) => ({
+    ...item,
+    parentId: folderIds[index] ?? null,
+  }));
+  return [...made, ...nameArrivals(open.library, files)];
+}
+
+function save(open: OpenWorkspace, items: Item[], unreadableIds: string[]): Promise<unknown> {
   const { account } = open;
   return withCurrentKey(account, open.workspace, async (workspace) => {
     const { id, keyring } = workspace;
+    const folders = await Promise.all(
+      items.filter(isFolder).map(async (item) => {
+        const sealed = await sealItem(account.primitives, keyring, item);
+        return { id: item.id, parentId: item.parentId, ...sealed };
+      }),
+    );
     const files = await Promise.all(
-      items.map(async (item) => {
+      items.filter(isFile).map(async (item) => {
         const { nameEnc, keyWrapped } = await sealItem(account.primitives, keyring, item);
         const place = { id: item.id, folderId: item.parentId, mimeType: item.mimeType };
         return { ...place, nameEnc, fileKeyWrapped: keyWrapped };
       }),
     );
     const grants = await grantsOnArrival(open, workspace, items, 'alone');
-    const body = { keyVersion: keyring.keyVersion, files, unreadableIds, grants };
+    const body = { keyVersion: keyring.keyVersion, folders, files, unreadableIds, grants };
     return account.api.call(postAdoptions, { params: { id }, body });
   });
 }
@@ -79,18 +109,19 @@ async function adoptSome(open: OpenWorkspace): Promise<boolean> {
   const arrived = await open.account.api.call(listArrivals, { params: { id: open.workspace.id } });
   const requests = await openRequests(open, arrived.requests);
   if (requests.length === 0) return false;
-  const library = await open.sync();
+  await open.sync();
 
-  const items: FileItem[] = [];
+  const received: Received[] = [];
   const unreadableIds: string[] = [];
-  for (const request of requests) {
-    for (const arrival of arrived.files.filter(({ requestId }) => requestId === request.id)) {
-      const item = await toItem(open, request, arrival);
-      if (item) items.push(item);
-      else unreadableIds.push(arrival.id);
-    }
+  // Oldest first, so that two devices at work together always offer a file in common.
+  for (const arrival of arrived.files) {
+    const request = requests.find(({ id }) => id === arrival.requestId);
+    const opened = request && (await receive(open, request, arrival));
+    if (opened) received.push(opened);
+    else if (request) unreadableIds.push(arrival.id);
   }
-  await save(open, nameArrivals(library, items).filter(isFile), unreadableIds);
+  const items = await inTheirFolders(open, received);
+  await open.change({ items: items.filter(isFolder) }, () => save(open, items, unreadableIds));
   return true;
 }
 

@@ -7,6 +7,7 @@ import { createTarget, type OutgoingFile, type Target } from '../uploads/target'
 import type { Transfer } from '../uploads/transfer';
 import type { OpenedLink } from '../visitors/openLink';
 import { hashPublicKey, requestTitle, sealDroppedKey } from './formats';
+import { MAX_DROP_DEPTH } from './rules';
 
 /** A file request as its client sees it. */
 export interface Invitation {
@@ -34,8 +35,10 @@ export function dropTarget(
   transfer: Transfer,
 ): Target {
   async function description(file: OutgoingFile): Promise<routes.DroppedFile> {
-    const { id, key, mimeType, sizeBytes } = file;
-    const nameEnc = await itemRecord.seal(cipher, key, id, file.record);
+    const { id, key, mimeType, sizeBytes, record, newFolders = [] } = file;
+    // A sender cannot make folders, so the path travels in the record for the device that adopts it.
+    const originalName = [...newFolders.slice(0, MAX_DROP_DEPTH), record.name].join('/');
+    const nameEnc = await itemRecord.seal(cipher, key, id, { ...record, originalName });
     const sealedKey = await sealDroppedKey(boxes, publicKey, { requestId, fileId: id }, key);
     return { id, mimeType, sizeBytes, nameEnc, sealedKey };
   }

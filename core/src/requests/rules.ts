@@ -10,6 +10,9 @@ export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 export const MAX_REQUEST_BYTES = 50 * GB;
 export const MAX_REQUEST_FILES = 5000;
 
+/** How many levels of a sender's folders are kept. Deeper files join the last of them. */
+export const MAX_DROP_DEPTH = 5;
+
 export const requestDraft = z.object({
   title: plainLine(120).min(1, 'Enter a title.'),
   folderId: z.string().nullable(),

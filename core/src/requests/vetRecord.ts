@@ -1,6 +1,7 @@
 import { isBlurhashValid } from 'blurhash';
 import type { ItemRecord } from '../crypto/itemKeys';
-import { repairName } from '../rules/names';
+import { repairName, type ItemKind } from '../rules/names';
+import { MAX_DROP_DEPTH } from './rules';
 
 const MOST_PIXELS_A_SIDE = 1_000_000;
 const CAPTURE_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)?$/;
@@ -13,10 +14,22 @@ const pixels = (side = 0): number | undefined =>
 
 const shortLine = (text?: string): string | undefined => text?.replace(/\p{C}/gu, '').slice(0, 80);
 
+const vetName = (name: string, kind: ItemKind): string =>
+  repairName(name.replace(DIRECTION_MARKS, '').replace(/\p{Cs}/gu, ''), kind);
+
+/** The folders that a received file was sent in, outermost first. */
+export function vetFolders({ originalName = '' }: ItemRecord): string[] {
+  const folders = originalName.split('/').slice(0, -1);
+  return folders
+    .map((name) => vetName(name, 'folder'))
+    .filter((name) => name !== '.' && name !== '..')
+    .slice(0, MAX_DROP_DEPTH);
+}
+
 /** Whoever holds a request's link writes its records, so nothing in one is taken on trust. */
 export function vetRecord(record: ItemRecord): ItemRecord {
   const { capturedAt = '', blurhash = '', camera } = record;
-  const name = repairName(record.name.replace(DIRECTION_MARKS, '').replace(/\p{Cs}/gu, ''));
+  const name = vetName(record.name, 'file');
   return {
     name,
     originalName: name,

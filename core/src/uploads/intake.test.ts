@@ -7,7 +7,7 @@ import { GB } from '../rules/sizes';
 import { isClutter } from './clutter';
 import { findDuplicates, findQueued, findTooDeep, nameEntries } from './intake';
 import { sortByLimits } from './limits';
-import { matchSources } from './reselect';
+import { matchSources as matchLacking, maybePickedBefore, withoutRepeats } from './reselect';
 import { timeLeft, type Tally } from './snapshot';
 import type { SourceFile } from './source';
 import { newUpload, type Upload } from './upload';
@@ -21,6 +21,9 @@ const queued = (source: SourceFile, state: Partial<Upload> = {}): Upload => ({
   ...newUpload(primitives, 'batch', { source, name: source.name, folderId: null }),
   ...state,
 });
+
+const matchSources = (uploads: Upload[], files: SourceFile[]) =>
+  matchLacking(uploads, files, ({ cause }) => cause === 'lost');
 
 const libraryOf = (...items: Item[]) => treeOf(items);
 
@@ -72,12 +75,47 @@ test('a file is on its way already only as the same version, bound for the same 
 });
 
 test('names avoid the folder, the queue and each other', () => {
-  const placed = ['a.jpg', 'A.jpg', 'x/y.jpg'].map((name) => ({
-    source: blankSource(name),
-    folderId: null,
-  }));
-  const entries = nameEntries(libraryOf(testFile('a.jpg')), [queued(picked('a (2).jpg'))], placed);
+  const files = ['a.jpg', 'A.jpg', 'x/y.jpg'].map((name) => blankSource(name));
+  const entries = nameEntries(libraryOf(testFile('a.jpg')), null, files, [
+    queued(picked('a (2).jpg')),
+  ]);
   expect(namesOf(entries)).toEqual(['a (3).jpg', 'A (4).jpg', 'x-y.jpg']);
+});
+
+test('a tree is placed as far as its folders exist, and a folder yet to be made has names in it too', () => {
+  const day = testFolder('Day 1');
+  const waiting = queued(picked('Day 1/Drone/a.jpg'), { newFolders: ['Day 1', 'Drone'] });
+  const files = ['day 1/a.jpg', 'Day 1/drone/a.jpg', 'Day 2 /a.jpg'].map((path) => picked(path));
+  const entries = nameEntries(libraryOf(day), null, files, [waiting]);
+  expect(entries.map(({ source, ...entry }) => entry)).toEqual([
+    { folderId: day.id, name: 'a.jpg' },
+    { folderId: day.id, newFolders: ['drone'], name: 'a (2).jpg' },
+    { folderId: null, newFolders: ['Day 2'], name: 'a.jpg' },
+  ]);
+  expect(findQueued(libraryOf(day), null, files, [waiting])).toEqual([
+    { file: files[1], upload: waiting },
+  ]);
+});
+
+test('a sender who picks a folder again repeats only what was cancelled or is new', () => {
+  const files = ['A/1.jpg', 'A/2.jpg', 'A/3.jpg', 'B/1.jpg'].map((path) => picked(path));
+  const uploads = (['done', 'waiting', 'cancelled'] as const).map((status, index) =>
+    queued(files[index]!, { status }),
+  );
+  expect(withoutRepeats(uploads, files)).toEqual(files.slice(2));
+});
+
+test('a namesake of another size does not stand in for a lost file, but does for a changed one', () => {
+  const uploads = [
+    queued(picked('image.jpg'), { status: 'blocked', cause: 'lost' }),
+    queued(picked('brief.pdf'), { status: 'blocked', cause: 'changed' }),
+  ];
+  const [namesake, ...old] = [
+    picked('image.jpg', { size: 7 }),
+    picked('image.jpg', { modifiedAt: 2 }),
+    picked('brief.pdf', { size: 7 }),
+  ];
+  expect(maybePickedBefore(uploads, [namesake, ...old])).toEqual(old);
 });
 
 test('limits are decimal and inclusive, and count the files ahead', () => {

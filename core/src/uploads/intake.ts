@@ -1,10 +1,14 @@
 import { isFile, isFolder, type Item } from '../library/item';
 import type { Tree } from '../library/library';
+import { groupBy, remembered } from '../library/lists';
 import type { Previews } from '../previews/previews';
 import { fitsUnder } from '../rules/depth';
 import { comparableName, createNamer, repairName } from '../rules/names';
-import { versionOf, type SourceFacts, type SourceFile } from './source';
+import { foldersOf, versionOf, type SourceFacts, type SourceFile } from './source';
 import { isUnfinished, type Entry, type Upload } from './upload';
+
+type Place = Pick<Upload, 'folderId' | 'newFolders'>;
+type Directory = (folderId: string | null, name: string) => Item[];
 
 /** The files whose folders would not fit below the destination. */
 export function findTooDeep(
@@ -17,7 +21,7 @@ export function findTooDeep(
 }
 
 /** Looks items up by name. A numbered or renamed file also answers to the name that it came with. */
-function createDirectory(library: Tree): (folderId: string | null, name: string) => Item[] {
+function createDirectory(library: Tree): Directory {
   const folders = new Map<string | null, Map<string, Item[]>>();
 
   function index(folderId: string | null): Map<string, Item[]> {
@@ -34,6 +38,18 @@ function createDirectory(library: Tree): (folderId: string | null, name: string)
     (folders.get(folderId) ?? index(folderId)).get(comparableName(name)) ?? [];
 }
 
+/** Follows a picked file's folders down from the destination, as far as they exist. */
+function placeOf(named: Directory, topId: string | null, file: SourceFile): Place {
+  const path = foldersOf(file);
+  let folderId = topId;
+  for (const [level, name] of path.entries()) {
+    const folder = named(folderId, name).find(isFolder);
+    if (!folder) return { folderId, newFolders: path.slice(level) };
+    folderId = folder.id;
+  }
+  return { folderId };
+}
+
 /** Picked files that their folder holds already, by name, size and capture time, and their ids there. */
 export async function findDuplicates(
   library: Tree,
@@ -44,13 +60,9 @@ export async function findDuplicates(
   const named = createDirectory(library);
 
   async function twinOf(file: SourceFile): Promise<Item | undefined> {
-    let parentId = folderId;
-    for (const name of file.folders ?? []) {
-      const folder = named(parentId, repairName(name, 'folder')).find(isFolder);
-      if (!folder) return undefined;
-      parentId = folder.id;
-    }
-    const alike = named(parentId, repairName(file.name))
+    const place = placeOf(named, folderId, file);
+    if (place.newFolders) return undefined;
+    const alike = named(place.folderId, repairName(file.name))
       .filter(isFile)
       .filter(({ sizeBytes }) => sizeBytes === file.size);
     if (alike.length === 0) return undefined;
@@ -64,6 +76,12 @@ export async function findDuplicates(
   return new Map(pairs.flatMap(({ file, twin }) => (twin ? [[file, twin.id]] : [])));
 }
 
+/** The same for one folder before and after it is made. */
+function addressOf(library: Tree, { folderId, newFolders = [] }: Place): string {
+  const above = library.path(folderId).map(({ name }) => name);
+  return [...above, ...newFolders].map(comparableName).join('/');
+}
+
 /** Pairs picked files with the unfinished uploads that are taking them to the same folder. */
 export function findQueued(
   library: Tree,
@@ -71,39 +89,36 @@ export function findQueued(
   files: readonly SourceFile[],
   queued: readonly Upload[],
 ): { file: SourceFile; upload: Upload }[] {
-  function journeyOf(parentId: string | null, folders: string[], source: SourceFacts): string {
-    const above = library.path(parentId).map(({ name }) => name);
-    const below = folders.map((name) => repairName(name, 'folder'));
-    return [...[...above, ...below].map(comparableName), versionOf(source)].join('/');
-  }
+  const journeyOf = (place: Place, source: SourceFacts): string =>
+    `${addressOf(library, place)}/${versionOf(source)}`;
   const underWay = new Map(
     queued
       .filter((upload) => isUnfinished(upload) && upload.source.modifiedAt !== null)
-      .map((upload) => [journeyOf(upload.folderId, [], upload.source), upload]),
+      .map((upload) => [journeyOf(upload, upload.source), upload]),
   );
   return files.flatMap((file) => {
-    const upload = underWay.get(journeyOf(folderId, file.folders ?? [], file));
+    const upload = underWay.get(journeyOf({ folderId, newFolders: foldersOf(file) }, file));
     return upload ? { file, upload } : [];
   });
 }
 
-/** Names each file so that it collides with nothing in its folder, nor with anything on its way there. */
+/** Places each file, under a name that nothing in its folder has, nor anything on its way there. */
 export function nameEntries(
   library: Tree,
+  folderId: string | null,
+  files: readonly SourceFile[],
   queued: readonly Upload[],
-  placed: readonly Omit<Entry, 'name'>[],
 ): Entry[] {
-  const namers = new Map<string | null, (name: string) => string>();
-  return placed.map(({ source, folderId }) => {
-    const namer =
-      namers.get(folderId) ??
-      createNamer(
-        [
-          ...library.children(folderId),
-          ...queued.filter((upload) => upload.folderId === folderId && isUnfinished(upload)),
-        ].map(({ name }) => name),
-      );
-    namers.set(folderId, namer);
-    return { source, folderId, name: namer(repairName(source.name)) };
+  const named = createDirectory(library);
+  const onTheirWay = groupBy(queued.filter(isUnfinished), (upload) => addressOf(library, upload));
+  const namers = new Map<string, (name: string) => string>();
+  return files.map((source) => {
+    const place = placeOf(named, folderId, source);
+    const address = addressOf(library, place);
+    const namer = remembered(namers, address, () => {
+      const there = place.newFolders ? [] : library.children(place.folderId);
+      return createNamer([...there, ...(onTheirWay.get(address) ?? [])].map(({ name }) => name));
+    });
+    return { ...place, source, name: namer(repairName(source.name)) };
   });
 }

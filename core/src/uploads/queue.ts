@@ -117,9 +117,12 @@ export class UploadQueue {
     for (const { id } of this.#ledger.all().filter(which)) this.retry(id);
   }
 
+  /** Whether the file has to be chosen again. */
+  readonly lacksSource = (upload: Upload): boolean => this.#sources.lacks(upload);
+
   /** Resumes the uploads whose files are among these, and gives back the rest. */
   resumeWith(picked: readonly SourceFile[]): SourceFile[] {
-    const matches = matchSources(this.#ledger.all(), picked);
+    const matches = matchSources(this.#ledger.all(), picked, this.lacksSource);
     for (const [uploadId, source] of matches) this.retryWith(uploadId, source);
     const used = new Set(matches.values());
     return picked.filter((source) => !used.has(source));

@@ -65,6 +65,17 @@ describe('after a restart', () => {
     expect(server.calls.slice(2)).toEqual(['part 3 film', 'part 4 film', 'complete film']);
   });
 
+  test('a file chosen again while offline is not asked for a second time', async () => {
+    const { launch } = await closedMidway();
+    const queue = launch();
+    queue.setConditions({ online: false });
+    await pass(MINUTE);
+    expect(queue.resumeWith([film])).toEqual([]);
+    queue.setConditions({ online: true });
+    await pass(MINUTE);
+    expect(uploadsIn(queue)).toMatchObject([{ status: 'done' }]);
+  });
+
   test('a changed file starts again under a new id and key, and the old one is removed', async () => {
     const { server, launch, before } = await closedMidway();
     const queue = launch(finding(async () => ({ ...film, modifiedAt: 2 })));

@@ -1,4 +1,5 @@
 import { isApiError } from '../api/errors';
+import { FolderMaker } from './folderMaker';
 import type { Ledger } from './ledger';
 import { sendFile, type Job } from './sendFile';
 import type { Sources } from './sources';
@@ -26,9 +27,11 @@ interface Run {
 export class Runner {
   readonly #options: RunnerOptions;
   readonly #runs = new Map<string, Run>();
+  readonly #folders: FolderMaker;
 
   constructor(options: RunnerOptions) {
     this.#options = options;
+    this.#folders = new FolderMaker(options.ledger);
   }
 
   get isBusy(): boolean {
@@ -90,7 +93,7 @@ export class Runner {
       if (run.controller.signal.aborted) return;
       if (isSignedOut(error)) this.#options.onSignedOut();
       else if (isApiError(error, 'upload_stopped')) this.#apply(run, { type: 'cancel' });
-      else this.#fail(upload, causeOf(error));
+      else this.#fail(this.#options.ledger.get(upload.id) ?? upload, causeOf(error));
     }
   }
 
@@ -110,6 +113,7 @@ export class Runner {
   #jobFor(run: Run): Job {
     const { cipher, sealPart, clock, pace, previews, sources, targetOf, onRoom } = this.#options;
     const { upload, inFlight } = run;
+    const target = targetOf(upload);
     return {
       cipher,
       sealPart,
@@ -118,10 +122,11 @@ export class Runner {
       previews,
       upload,
       inFlight,
-      target: targetOf(upload),
+      target,
       signal: run.controller.signal,
       onAcknowledged: (sentBytes) => this.#apply(run, { type: 'acknowledge', sentBytes }),
       openSource: () => sources.open(upload),
+      makeFolder: () => this.#folders.makeFor(upload.id, target),
       record: (event) => this.#record(run, event),
       stepAside() {
         run.stoodAside = true;

@@ -6,7 +6,7 @@ import { pause, throwIfCancelled, unlessCancelled, within } from '../downloads/c
 import { NO_PREVIEWS, type PreviewSet } from '../previews/previews';
 import { repairName } from '../rules/names';
 import { Courier, type Line } from './courier';
-import { whileHeard } from './patience';
+import { persist, whileHeard } from './patience';
 import { sealPictures, type SealPart, type SealedPictures } from './sealing';
 import { factsOf, isSameVersion, type SourceFile } from './source';
 import type { OutgoingFile } from './target';
@@ -22,17 +22,20 @@ export interface Job extends Line {
   /** As it was before this run began. */
   upload: Upload;
   openSource(): Promise<SourceFile>;
+  /** Resolves once the folder that the file is bound for exists. */
+  makeFolder(): Promise<void>;
   /** Resolves once the change is saved, with the upload as it then is. */
   record(event: UploadEvent): Promise<Upload>;
   /** The file no longer counts towards how many are worked on at once. */
   stepAside(): void;
 }
 
-function outgoing({ fileId, key, folderId, name, source }: Upload): OutgoingFile {
+function outgoing({ fileId, key, folderId, newFolders, name, source }: Upload): OutgoingFile {
   return {
     id: fileId,
     key: fromBase64(key),
     folderId,
+    newFolders,
     mimeType: source.mimeType,
     sizeBytes: source.size,
     record: { name, originalName: repairName(source.name) },
@@ -147,6 +150,7 @@ export async function sendFile(job: Job): Promise<void> {
     if (abandoned && (await resumed.withdraw()).outcome === 'kept') return;
     await record({ type: 'renew', identity: newIdentity(job.cipher) });
   }
+  await persist(job.clock, job.signal, job.makeFolder);
   const file = outgoing(await record({ type: 'announce', source: factsOf(source) }));
   throwIfCancelled(job.signal);
   const courier = file.id === before.fileId ? resumed : new Courier(job, file);

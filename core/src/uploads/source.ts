@@ -3,7 +3,7 @@ import type { Span } from '../crypto/contentSizes';
 import type { Watching } from '../downloads/streams';
 import { mimeTypeOf } from '../previews/kinds';
 import type { PreviewSet } from '../previews/previews';
-import { comparableName } from '../rules/names';
+import { comparableName, repairName } from '../rules/names';
 import { Trouble } from './trouble';
 
 /** What is known about a file without reading it. */
@@ -34,6 +34,10 @@ export const isSameVersion = (one: SourceFacts, other: SourceFacts): boolean =>
 /** Equal for one file picked twice. */
 export const versionOf = ({ size, modifiedAt, name }: SourceFacts): string =>
   `${size}/${modifiedAt}/${comparableName(name)}`;
+
+/** The folders that a file came in, by the names that they would have in the Library. */
+export const foldersOf = ({ folders = [] }: SourceFacts): string[] =>
+  folders.map((name) => repairName(name, 'folder'));
 
 export function factsOf({
   name,

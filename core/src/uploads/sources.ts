@@ -29,6 +29,12 @@ export class Sources {
     this.#inHand.set(uploadId, source);
   }
 
+  /** Known before the file's turn comes: one with no address is lost along with its handle. */
+  lacks(upload: Upload): boolean {
+    const isLost = isUnfinished(upload) && !upload.source.uri && !this.#inHand.has(upload.id);
+    return isLost || needsSource(upload.cause);
+  }
+
   async open({ id, source }: Upload): Promise<SourceFile> {
     return this.#inHand.get(id) ?? this.#access.reopen(source);
   }

@@ -20,6 +20,8 @@ export interface OutgoingFile {
   id: string;
   key: Bytes;
   folderId: string | null;
+  /** The folders that it came in, where its target makes none. */
+  newFolders?: string[];
   mimeType: string;
   sizeBytes: number;
   record: ItemRecord;
@@ -36,6 +38,8 @@ export interface Target {
   sendWhole(file: OutgoingFile, pictures: PictureSizes, payload: Payload): Promise<unknown>;
   stall(fileId: string, status: 'stalled' | 'failed'): Promise<unknown>;
   abort(fileId: string): Promise<AbortOutcome>;
+  /** Gives the folder at the end of each path of names, and makes those that are not there yet. */
+  makeFolders?(topId: string | null, paths: string[][]): Promise<(string | null)[]>;
 }
 
 type Address = Pick<Endpoint, 'summary' | 'method' | 'path' | 'access'>;

@@ -18,6 +18,8 @@ export interface Upload extends FileIdentity {
   id: string;
   batchId: string;
   folderId: string | null;
+  /** The folders between `folderId` and the file that have yet to be made, outermost first. */
+  newFolders?: string[];
   name: string;
   source: SourceFacts;
   status: UploadStatus;
@@ -34,7 +36,7 @@ export interface Upload extends FileIdentity {
 }
 
 /** A file, named and placed, ready to be queued. */
-export interface Entry extends Pick<Upload, 'name' | 'folderId'> {
+export interface Entry extends Pick<Upload, 'name' | 'folderId' | 'newFolders'> {
   source: SourceFile;
 }
 
@@ -50,6 +52,7 @@ export function newUpload(cipher: Cipher, batchId: string, entry: Entry): Upload
     id: identity.fileId,
     batchId,
     folderId: entry.folderId,
+    newFolders: entry.newFolders,
     name: entry.name,
     source: factsOf(entry.source),
     status: 'waiting',
@@ -66,6 +69,7 @@ export type UploadEvent =
   | { type: 'start' | 'finish' | 'hold' | 'retry' | 'relaunch' | 'abandon' | 'cancel' }
   | { type: 'acknowledge'; sentBytes: number }
   | { type: 'fail'; cause: Cause }
+  | { type: 'place'; folderId: string | null }
   | { type: 'announce'; source: SourceFacts }
   | { type: 'renew'; identity: FileIdentity }
   | { type: 'settle'; kept: boolean };
@@ -83,6 +87,7 @@ const ALLOWED_FROM: Record<UploadEvent['type'], UploadStatus[]> = {
   announce: ['sending'],
   retry: ['stalled', 'blocked'],
   relaunch: ['sending', 'stalled'],
+  place: UNFINISHED,
   cancel: UNFINISHED,
   settle: ['cancelled'],
 };
@@ -90,6 +95,9 @@ const ALLOWED_FROM: Record<UploadEvent['type'], UploadStatus[]> = {
 export const isUnfinished = ({ status }: Upload): boolean => UNFINISHED.includes(status);
 
 export const isTroubled = ({ status }: Upload): boolean => ALLOWED_FROM.retry.includes(status);
+
+export const awaitsFolder = (upload: Upload): boolean =>
+  isUnfinished(upload) && Boolean(upload.newFolders?.length);
 
 /** True while the file can still finish with no help. */
 export const willMove = (upload: Upload): boolean =>
@@ -99,6 +107,7 @@ export const willMove = (upload: Upload): boolean =>
 export function sharesRefusal(upload: Upload, refused: Upload, cause: Cause): boolean {
   if (upload.status !== 'waiting' || upload.announced) return false;
   if (cause === 'request_closed' || cause === 'no_access') return true;
+  if (cause === 'folder_gone') return upload.folderId === refused.folderId;
   const isOutOfRoom = cause === 'storage_full' || cause === 'request_full';
   return isOutOfRoom && upload.source.size >= refused.source.size;
 }
@@ -122,6 +131,8 @@ function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
     case 'retry':
     case 'relaunch':
       return { status: 'waiting', cause: null };
+    case 'place':
+      return { folderId: event.folderId, newFolders: undefined };
     case 'announce':
       return { source: event.source, announced: true };
     case 'abandon':

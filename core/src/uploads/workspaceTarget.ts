@@ -1,7 +1,10 @@
+import pLimit from 'p-limit';
 import type { Account } from '../accounts/account';
+import { isApiError } from '../api/errors';
 import type { NewGrant } from '../api/sharing';
 import * as routes from '../api/uploads';
 import { SECOND } from '../clock';
+import { ensureFolders } from '../library/createFolder';
 import { sealItem } from '../library/itemRows';
 import { loadGranter, type Granter } from '../sharing/granter';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
@@ -44,12 +47,25 @@ export function workspaceTarget(
   });
 }
 
+function foldersIn(open: OpenWorkspace): Target['makeFolders'] {
+  const inTurn = pLimit(1);
+  return (topId, paths) => {
+    // Synced first, since an attempt whose reply was lost may have made them already.
+    const make = (): ReturnType<typeof ensureFolders> =>
+      open.sync().then(() => ensureFolders(open, topId, paths));
+    // A browser repeats a request by itself when its connection drops, and the repeat is refused.
+    const unlessRepeated = (error: unknown): ReturnType<typeof make> =>
+      isApiError(error, 'id_taken') ? make() : Promise.reject(error);
+    return inTurn(() => make().catch(unlessRepeated));
+  };
+}
+
 /** Files sent here enter the Library, and every link to their folder, in one call. */
 export function libraryTarget(open: OpenWorkspace, transfer: Transfer): Target {
   const { clock } = open;
   let shares: { granter: Promise<Granter>; at: number } | null = null;
 
-  return workspaceTarget(open, transfer, 'library', async (file) => {
+  const target = workspaceTarget(open, transfer, 'library', async (file) => {
     if (file.folderId === null) return [];
     if (!shares || clock.now() - shares.at > SHARES_FRESH_MS) {
       shares = { granter: loadGranter(open.account, open.workspace), at: clock.now() };
@@ -58,4 +74,6 @@ export function libraryTarget(open: OpenWorkspace, transfer: Transfer): Target {
     const folderIds = open.library.path(file.folderId).map(({ id }) => id);
     return (await shares.granter).grantsFor(folderIds, [file]);
   });
+
+  return { ...target, makeFolders: foldersIn(open) };
 }

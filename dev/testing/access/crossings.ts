@@ -67,8 +67,8 @@ function throughLibrary(cross: Cross, { open, photos: [own = ''] }: Shoot, ids: 
     { parentId: ids.folder, items: [{ ...item, id: own }] },
   ];
   const adoptions = [
-    { files: [{ ...file, id: ids.dropped }], unreadableIds: [] },
-    { files: [], unreadableIds: [ids.dropped] },
+    { folders: [], files: [{ ...file, id: ids.dropped }], unreadableIds: [] },
+    { folders: [], files: [], unreadableIds: [ids.dropped] },
   ];
   return [
     cross(postWorkspace, { body: { ...again, onlyIfFirst: false } }),

@@ -98,7 +98,7 @@ export function requestRows({ workspaceId, keyVersion, begunBy }: Studio): Row[]
     link: { ...linkKeys(shareId), ...OPEN_TO_ANYONE },
   };
   const fresh = { ...keys, id, folderId: null, expiresAt: null };
-  const adoptions = { keyVersion, files: [], unreadableIds: [], grants: [] };
+  const adoptions = { keyVersion, folders: [], files: [], unreadableIds: [], grants: [] };
   const withdrawn = { id: begunBy('removed member').fileRequestId };
   return [
     row(requests.postRequest, EDITORS, { params: workspace, body: fresh }),

@@ -1,8 +1,10 @@
 import type { Invitation } from '@glassine/core/requests/drop';
 import { repairName } from '@glassine/core/rules/names';
 import { isClutter } from '@glassine/core/uploads/clutter';
+import { maybePickedBefore, withoutRepeats } from '@glassine/core/uploads/reselect';
 import { allUploads } from '@glassine/core/uploads/snapshot';
-import type { SourceFile } from '@glassine/core/uploads/source';
+import { foldersOf, type SourceFile } from '@glassine/core/uploads/source';
+import type { Entry } from '@glassine/core/uploads/upload';
 import { lockClosedOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
@@ -20,6 +22,13 @@ import './OpenRequest.css';
 import { SenderDialog } from './SenderDialog';
 import { useDropQueue } from './useDropQueue';
 
+const entryOf = (source: SourceFile): Entry => ({
+  source,
+  name: repairName(source.name),
+  folderId: null,
+  newFolders: foldersOf(source),
+});
+
 export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Element {
   const link = useLink();
   const [drop, snapshot] = useDropQueue(link, invitation);
@@ -29,12 +38,18 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
   const { title, expiresAt } = invitation;
   const sender = senderOf(link);
   const causes = new Set(allUploads(snapshot).map(({ cause }) => cause));
+  const lost = allUploads(snapshot).filter(({ cause }) => cause === 'lost').length;
 
   function send(files: SourceFile[]): void {
-    const entries = queue
-      .resumeWith(files)
-      .map((source) => ({ source, name: repairName(source.name), folderId: null }));
+    const known = allUploads(queue.snapshot());
+    const familiar = new Set(maybePickedBefore(known, files));
+    const others = [
+      ...queue.resumeWith([...familiar]),
+      ...files.filter((one) => !familiar.has(one)),
+    ];
+    const entries = withoutRepeats(known, others).map(entryOf);
     if (entries.length > 0) void queue.add({ targetId: link.targetId, label: title }, entries);
+    else if (others.length === files.length) toast(copy.repeated(files.length));
   }
 
   function take(picked: SourceFile[]): void {
@@ -73,6 +88,9 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
             void files.then(take, (error: unknown) => toast(describeError(error)))
           }
         />
+      )}
+      {lost > 0 && !causes.has('request_closed') && (
+        <Notice tone="warning">{copy.interrupted(lost)}</Notice>
       )}
       {causes.has('storage_full') && <Notice tone="warning">{copy.noRoom(sender)}</Notice>}
       {[...snapshot.batches].reverse().map((batch) => (

@@ -14,6 +14,7 @@ import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import sodium from 'libsodium-wrappers';
 import { useEffect, useState } from 'preact/hooks';
 import { useWindowEvent } from '../kit/useWindowEvent';
+import { tabStore } from './tabStore';
 
 const boxes = createSodiumBoxes(() => sodium.ready.then(() => sodium));
 
@@ -36,17 +37,20 @@ function createDropQueue(link: OpenedLink, invitation: Invitation): DropQueue {
     previews,
     sources: HANDLES_ONLY,
     targetFor: () => target,
+    store: tabStore(link),
   });
   return { queue, thumbnailOf: previews.thumbnailOf };
 }
 
-/** The app's own queue, aimed at a file request. It lasts as long as the page. */
+/** The app's own queue, aimed at a file request. It lasts as long as the tab. */
 export function useDropQueue(link: OpenedLink, invitation: Invitation): [DropQueue, QueueSnapshot] {
   const [drop] = useState(() => createDropQueue(link, invitation));
   const { queue } = drop;
   const [snapshot, setSnapshot] = useState(EMPTY_QUEUE);
   useEffect(() => {
     queue.subscribe(setSnapshot);
+    // Where site data is blocked, there is nothing to take up.
+    void Promise.allSettled([queue.restore()]);
     return () => queue.close();
   }, [queue]);
 

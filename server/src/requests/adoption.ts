@@ -10,7 +10,9 @@ import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
 import { files } from '../db/schema/uploads';
+import { NEW_FOLDERS, createFolders } from '../library/createFolders';
 import { requireLiveFolder } from '../library/tree';
+import { spend } from '../limits/rateLimit';
 import { saveGrants } from '../sharing/grants';
 import { dropFiles } from '../uploads/dropFiles';
 import { requireRole } from '../workspaces/access';
@@ -62,21 +64,29 @@ async function stillWaiting(
   return new Set(rows.map(({ id }) => id));
 }
 
-/** Files that another device adopted first are passed over. */
+/**
+ * If another device adopted any of the files first, it has made their folders too. So nothing is
+ * done, and the caller finds what is left when it next lists the arrivals.
+ */
 export async function adopt(
   ctx: Context,
   caller: Caller,
   workspaceId: string,
-  { keyVersion, files: offered, unreadableIds, grants }: Adoptions,
+  { keyVersion, folders, files: adopted, unreadableIds, grants }: Adoptions,
 ): Promise<void> {
   await requireRole(ctx.db, caller, workspaceId, 'editor');
+  if (folders.length > 0) await spend(ctx, NEW_FOLDERS, caller.userId, folders.length);
   await ctx.db.transaction(async (tx) => {
     const workspace = await beginChange(tx, workspaceId);
     requireCurrentKey(workspace, keyVersion);
-    const named = [...offered.map(({ id }) => id), ...unreadableIds];
+    const named = [...adopted.map(({ id }) => id), ...unreadableIds];
     const waiting = await stillWaiting(tx, workspaceId, named);
-    const adopted = offered.filter(({ id }) => waiting.has(id));
+    if (named.some((id) => !waiting.has(id))) return;
 
+    if (folders.length > 0) {
+      const body = { keyVersion, folders, grants: [] };
+      await createFolders({ ctx, tx, workspace }, { params: { id: workspaceId }, body });
+    }
     for (const folderId of new Set(adopted.map((file) => file.folderId))) {
       await requireLiveFolder(tx, workspaceId, folderId);
     }
@@ -86,11 +96,7 @@ export async function adopt(
         .set({ ...sealed, keyVersion, purpose: 'library', changeNumber: workspace.changeNumber })
         .where(eq(files.id, id));
     }
-    await saveGrants(
-      tx,
-      workspaceId,
-      grants.filter(({ itemId }) => waiting.has(itemId)),
-    );
+    await saveGrants(tx, workspaceId, grants);
     await tx
       .update(droppedFiles)
       .set({ isAdopted: true })

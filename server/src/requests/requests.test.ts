@@ -4,6 +4,7 @@ import { getAllowance, getRendition } from '@glassine/core/api/uploads';
 import { readSharedFile } from '@glassine/core/api/visitors';
 import { HOUR, MINUTE } from '@glassine/core/clock';
 import { createFolder } from '@glassine/core/library/createFolder';
+import { isFile, isFolder } from '@glassine/core/library/item';
 import { adoptArrivals } from '@glassine/core/requests/adopt';
 import { dropTarget, openInvitation } from '@glassine/core/requests/drop';
 import { loadRequests, renewWithdrawnRequests } from '@glassine/core/requests/fileRequest';
@@ -93,6 +94,28 @@ test('two devices adopt at once, into the destination and its links, with names 
     'logo (2).png',
     'logo.png',
   ]);
+});
+
+test('a client’s folders are made once, however many devices adopt, and stay inside the destination', async () => {
+  const { studio, folder, maya } = await setUp();
+  await createFolder(studio, folder.id, 'Logos');
+  const within = (path: string) => ({ ...text('a.png'), folders: path.split('/') });
+  await maya.send(['logos', 'Logos/Dark', 'logos/Dark', '../..', '1/2/3/4/5/6/7'].map(within));
+
+  await Promise.all([adoptArrivals(studio), adoptArrivals(await openWorkspace(studio.account))]);
+  const library = await studio.sync();
+  const items = library.descendants(folder.id);
+  const paths = items
+    .filter(isFile)
+    .map((file) => namesOf([...library.path(file.parentId).slice(1), file]).join('/'));
+  expect(paths.sort()).toEqual([
+    '1/2/3/4/5/a.png',
+    'Logos/Dark/a (2).png',
+    'Logos/Dark/a.png',
+    'Logos/a.png',
+    'a.png',
+  ]);
+  expect(items.filter(isFolder)).toHaveLength(7);
 });
 
 test('one uploader cannot read, list, overwrite or stop another’s files', async () => {

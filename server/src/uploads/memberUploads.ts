@@ -1,4 +1,4 @@
-import { ApiError, notFound } from '@glassine/core/api/errors';
+import { notFound } from '@glassine/core/api/errors';
 import { wholeFileHeader, type FilePlacement, type NewFile } from '@glassine/core/api/uploads';
 import type { Picture, UploadState } from '@glassine/core/api/uploadsFields';
 import { DAY, HOUR } from '@glassine/core/clock';

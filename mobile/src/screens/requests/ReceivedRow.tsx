@@ -1,6 +1,7 @@
 import type { ReceivedFile } from '@glassine/core/api/requests';
 import { isFile, type FileItem } from '@glassine/core/library/item';
 import { groupBy } from '@glassine/core/library/lists';
+import type { FileRequest } from '@glassine/core/requests/fileRequest';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,15 +36,20 @@ export function ReceivedRow({
   file,
   group,
   index,
-  workspaceId,
-}: Received & { workspaceId: string }): ReactNode {
+  request,
+}: Received & { request: FileRequest }): ReactNode {
   const { t } = useTranslation('requests');
-  const library = useLibrary(workspaceId);
+  const library = useLibrary(request.workspaceId);
   const viewer = useViewer();
   const saveChoices = useSave();
   const item = library.get(file.id);
   const sender = file.sender ?? t('detail.someone');
-  const subtitle = joinFacts(formatBytes(file.sizeBytes), formatAgo(file.receivedAt));
+  const folder = library.path(item?.parentId ?? null).at(-1);
+  const subtitle = joinFacts(
+    formatBytes(file.sizeBytes),
+    formatAgo(file.receivedAt),
+    folder?.id !== request.folderId && folder?.name,
+  );
   const sendersFiles = (): FileItem[] => group.map(({ id }) => library.get(id)).filter(isFile);
   const savable = index === 0 ? sendersFiles() : [];
 

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
 import { Banner } from '../../components/feedback/Banner';
-import { toast } from '../../components/feedback/toast';
 import { SettingRow } from '../../components/rows/SettingRow';
 import { Stack } from '../../components/Stack';
 import { useOpenTab } from '../../navigation/useAppNavigation';

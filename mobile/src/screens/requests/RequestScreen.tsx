@@ -38,7 +38,7 @@ export function RequestScreen({ route }: ScreenProps<{ id: string }>): ReactNode
         keyExtractor={({ file }) => file.id}
         getItemType={({ index }) => (index === 0 ? 'first' : 'other')}
         onRefresh={() => query.refetch()}
-        renderItem={({ item }) => <ReceivedRow {...item} workspaceId={request.workspaceId} />}
+        renderItem={({ item }) => <ReceivedRow {...item} request={request} />}
         ListHeaderComponent={
           <RequestOverview request={request}>
             <EndRow id={id} ending={isOpen ? 'close' : 'remove'} />

@@ -5,6 +5,7 @@ import { Modal, View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Glass } from '../../components/glass/Glass';
 import { useServices } from '../../services/useServices';
+import { useSessionState } from '../../state/accounts/useSession';
 import { useUploads, type Destination } from '../../state/uploads/useUploads';
 import { makeStyles, radius, space } from '../../theme';
 
@@ -22,15 +23,17 @@ export function DropZone({
   const { upload } = useUploads();
   const [isOver, setOver] = useState(false);
   const { workspaceId, folderId } = destination;
+  // The lock screen covers this one without taking its focus.
+  const isUnlocked = useSessionState().stage === 'unlocked';
 
   useFocusEffect(
     useCallback(
       () =>
         uploader.watchDrops?.({
-          onHover: setOver,
-          onDrop: (files) => void upload({ workspaceId, folderId }, files),
+          onHover: (isHeld) => setOver(isHeld && isUnlocked),
+          onDrop: (files) => void (isUnlocked && upload({ workspaceId, folderId }, files)),
         }),
-      [folderId, upload, uploader, workspaceId],
+      [folderId, isUnlocked, upload, uploader, workspaceId],
     ),
   );
 

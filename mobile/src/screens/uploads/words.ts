@@ -22,7 +22,8 @@ export function detailOf(batch: BatchView, phase: Phase, bytesPerSecond: number 
   return joinFacts(
     share,
     t('speed', { bytes: formatBytes(bytesPerSecond) }),
-    t('left', { time: timeLeft(tally, bytesPerSecond) }),
+    // In a narrow tray it goes to the next line whole.
+    t('left', { time: timeLeft(tally, bytesPerSecond) }).replaceAll(' ', '\u00a0'),
   );
 }
 

@@ -1,4 +1,4 @@
-import { ensureFolders } from '@glassine/core/library/createFolder';
+import { wholeLibrary } from '@glassine/core/library/arrivals';
 import { compareNames } from '@glassine/core/library/sortItems';
 import { isClutter } from '@glassine/core/uploads/clutter';
 import {
@@ -9,9 +9,9 @@ import {
 } from '@glassine/core/uploads/intake';
 import { sortByLimits, type Allowance } from '@glassine/core/uploads/limits';
 import type { UploadQueue } from '@glassine/core/uploads/queue';
-import { allUploads } from '@glassine/core/uploads/snapshot';
+import { withoutRepeats } from '@glassine/core/uploads/reselect';
 import type { SourceFile } from '@glassine/core/uploads/source';
-import { needsSource } from '@glassine/core/uploads/trouble';
+import type { Upload } from '@glassine/core/uploads/upload';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { toast } from '../../components/feedback/toast';
 import { i18n } from '../../locales/i18n';
@@ -45,24 +45,26 @@ const dropClutter: Check = async (_intake, files) => {
   return wanted.sort((one, other) => compareNames(pathOf(one), pathOf(other)));
 };
 
-function alreadyQueued(
-  { open, folderId, queue }: Intake,
-  files: SourceFile[],
-): ReturnType<typeof findQueued> {
-  const queued = queue
+const boundHere = ({ open, queue }: Intake): Upload[] =>
+  queue
     .snapshot()
     .batches.flatMap(({ targetId, uploads }) => (targetId === open.workspace.id ? uploads : []));
-  return findQueued(open.library, folderId, files, queued);
-}
+
+const alreadyQueued = (intake: Intake, files: SourceFile[]): ReturnType<typeof findQueued> =>
+  findQueued(intake.open.library, intake.folderId, files, boundHere(intake));
 
 /** After a reload, people tend to upload the same folder again rather than press Choose again. */
 const resumeLost: Check = async (intake, files) => {
-  const lost = alreadyQueued(intake, files).filter(({ upload }) => needsSource(upload.cause));
-  for (const { upload, file } of lost) intake.queue.retryWith(upload.id, file);
-  return without(
-    files,
-    lost.map(({ file }) => file),
+  const { queue, open } = intake;
+  const lost = alreadyQueued(intake, files).filter(({ upload }) => queue.lacksSource(upload));
+  for (const { upload, file } of lost) queue.retryWith(upload.id, file);
+  // What the same batch has delivered needs no question.
+  const resumed = new Set(lost.map(({ upload }) => upload.batchId));
+  const delivered = boundHere(intake).filter(
+    ({ batchId, fileId }) => resumed.has(batchId) && open.library.get(fileId),
   );
+  const taken = lost.map(({ file }) => file);
+  return withoutRepeats(delivered, without(files, taken));
 };
 
 const checkDepth: Check = async ({ open, folderId, ask }, files) => {
@@ -92,19 +94,17 @@ const checkLimits: Check = async (intake, files) => {
   return answer === 'rest' ? sorted.fitting : [];
 };
 
-async function enqueue(intake: Intake, files: SourceFile[]): Promise<string> {
+function enqueue(intake: Intake, files: SourceFile[]): Promise<string> {
   const { open, folderId, queue } = intake;
-  const paths = files.map(({ folders = [] }) => folders);
-  const isTree = paths.some((path) => path.length > 0);
-  const folderIds = isTree ? await ensureFolders(open, folderId, paths) : [];
-  const placed = files.map((source, index) => ({ source, folderId: folderIds[index] ?? folderId }));
-  const entries = nameEntries(open.library, allUploads(queue.snapshot()), placed);
+  const entries = nameEntries(open.library, folderId, files, boundHere(intake));
   queue.dismissEnded();
   return queue.add({ targetId: open.workspace.id, label: labelOf(intake) }, entries);
 }
 
 /** Queues what passes the checks as one batch and gives its id. Nothing is encrypted before then. */
 export async function takeIn(intake: Intake, picked: SourceFile[]): Promise<string | null> {
+  // Offline, names and depths are judged from as much of the index as this device has.
+  await Promise.allSettled([wholeLibrary(intake.open)]);
   const fresh = await resumeLost(intake, picked);
   let queued: SourceFile[] = [];
   try {

@@ -52,6 +52,9 @@ export const requests = {
   chooseFiles: 'Choose files',
   chooseFolder: 'Choose a folder',
   nothing: 'There are no files to send there.',
+  repeated: (count: number) => `You’ve already added ${count === 1 ? 'that file' : 'those files'}.`,
+  interrupted: (count: number) =>
+    `This page reloaded with ${counted(count, 'file')} still to send. Choose the same files or folder again, and only what’s missing is sent.`,
   previewing: 'You’re previewing. Turn on “View as client” to send files.',
   noRoom: (sender: string) =>
     `Sorry, ${sender} has no room for more files just now. We’ve let them know, so please try again later.`,
