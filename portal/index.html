@@ -10,7 +10,7 @@
     <meta property="og:title" content="Shared with you" />
     <meta property="og:description" content="A private, end-to-end encrypted link." />
     <title>Shared with you</title>
-    <link rel="icon" type="image/svg+xml" href="/src/kit/mark.svg" />
+    <link rel="icon" type="image/png" href="/src/kit/mark.png" />
     <script type="module" src="/src/main.tsx"></script>
   </head>
   <body>

@@ -1,10 +1,9 @@
-import { build, defineConfig, mergeConfig, type Plugin } from 'vite';
-
-const BASE = '/portal/';
+import { createHash } from 'node:crypto';
+import { build, defineConfig, mergeConfig, type BuildOptions, type Plugin, type Rolldown } from 'vite';
 
 const shared = defineConfig({
   root: import.meta.dirname,
-  base: BASE,
+  base: '/portal/',
   build: {
     target: ['chrome111', 'firefox121', 'safari16.4'],
     // Inlined font subsets would be sent to everyone, whatever script they read.
@@ -24,35 +23,45 @@ const shared = defineConfig({
   },
 });
 
-/** A module otherwise runs only once everything that the page imports has arrived. */
-const runHeadStartFirst: Plugin = {
-  name: 'run-head-start-first',
-  transformIndexHtml(_html, { bundle = {} }) {
-    const chunk = Object.values(bundle).find(
-      (file) => file.type === 'chunk' && file.isEntry && file.name === 'headStart',
-    );
-    if (!chunk) throw new Error('The build has no head start');
-    const attrs = { type: 'module', async: true, crossorigin: true, src: BASE + chunk.fileName };
-    return [{ tag: 'script', attrs, injectTo: 'head-prepend' }];
-  },
-};
+const buildApart = (options: BuildOptions): ReturnType<typeof build> =>
+  build(mergeConfig(shared, { configFile: false, logLevel: 'error', build: options }));
+
+/** Writes the head start into the page, and beside it the hash by which the server lets it run. */
+function inlineHeadStart(): Plugin {
+  const rolldownOptions = { input: 'src/link/headStart.ts', output: { format: 'iife' } } as const;
+  let code = '';
+  return {
+    name: 'inline-head-start',
+    async buildStart() {
+      const built = await buildApart({ write: false, rolldownOptions });
+      const [script] = (built as Rolldown.RolldownOutput).output;
+      code = script.code;
+      for (const file of script.moduleIds) this.addWatchFile(file);
+      const source = createHash('sha256').update(code).digest('base64');
+      this.emitFile({ type: 'asset', fileName: 'headStart.sha256', source });
+    },
+    // Ahead of the style sheet, which a script after it would wait for.
+    transformIndexHtml: {
+      order: 'pre',
+      handler: () => [{ tag: 'script', children: code, injectTo: 'head' }],
+    },
+  };
+}
 
 /** In one build with the pages, the app's PDF frame would split their script into several. */
 const buildPdfFrameApart: Plugin = {
   name: 'build-pdf-frame-apart',
   async writeBundle() {
-    const frame = { emptyOutDir: false, rolldownOptions: { input: 'pdf.html' } };
-    await build(mergeConfig(shared, { configFile: false, logLevel: 'error', build: frame }));
+    await buildApart({ emptyOutDir: false, rolldownOptions: { input: 'pdf.html' } });
   },
 };
 
 export default mergeConfig(
   shared,
   defineConfig({
-    plugins: [runHeadStartFirst, buildPdfFrameApart],
+    plugins: [inlineHeadStart(), buildPdfFrameApart],
     build: {
       rolldownOptions: {
-        input: ['index.html', 'src/link/headStart.ts'],
         // Each icon then travels with the page that draws it, and not all with the first.
         optimization: { inlineConst: { mode: 'all' } },
         // The first script lists every later file, so their names are kept short.

@@ -11,11 +11,11 @@ import { createGallery } from '@glassine/core/galleries/editGallery';
 import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
 import { publishWithLink } from '@glassine/core/galleries/publishGallery';
 import type { Item } from '@glassine/core/library/item';
-import { parseLinkAddress, type LinkAddress } from '@glassine/core/sharing/linkAddress';
+import { parseLinkAddress } from '@glassine/core/sharing/linkAddress';
 import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
 import { makeLink, type MadeLink } from '@glassine/core/sharing/makeLink';
 import { targetOf } from '@glassine/core/sharing/targetItems';
-import { newBrowserToken, visitorBearer } from '@glassine/core/visitors/bearer';
+import { newBrowserToken, visitorBearer, withLinkKeys, type KeyedAddress } from '@glassine/core/visitors/bearer';
 import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { primitives } from './primitives';
@@ -63,10 +63,10 @@ export async function shareItems(
   return makeLink(open, targetOf(open.library, items), { ...OPEN_TO_ANYONE, ...settings });
 }
 
-function addressOf(url: string): LinkAddress {
+function addressOf(url: string): KeyedAddress {
   const address = parseLinkAddress(url);
   if (!address) throw new Error('That is not a whole link');
-  return address;
+  return withLinkKeys(address);
 }
 
 /** A browser that holds the link and has passed no gate. */

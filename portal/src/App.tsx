@@ -7,7 +7,7 @@ import type { Visit } from './link/visit';
 const VerifyPage = lazyPage(async () => (await import('./signatures/VerifyPage')).VerifyPage);
 const NoLinkPage = lazyPage(async () => (await import('./link/NoLinkPage')).NoLinkPage);
 
-export function App({ visit }: { visit: Visit | null }): JSX.Element {
+export function App({ visit }: { visit?: Visit }): JSX.Element {
   const Elsewhere = location.pathname.startsWith('/verify') ? VerifyPage : NoLinkPage;
   return (
     <>

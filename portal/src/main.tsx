@@ -1,13 +1,23 @@
+import './platform/preloadBodyFace';
 import './platform/configureZod';
 import '@fontsource-variable/inter/wght.css';
 import './kit/tokens.css';
 import './kit/base.css';
 import { render } from 'preact';
 import { App } from './App';
-import { arrival } from './link/headStart';
 import { followHistory } from './link/place';
-import { beginVisit } from './link/visit';
+import { createVisit } from './link/visit';
+
+/** Most links open within this, and drawing a spinner first would only delay them. */
+const SPINNER_AFTER_MS = 250;
+
+async function start(root: HTMLElement): Promise<void> {
+  const visit = window.arrival && createVisit(window.arrival);
+  const patience = new Promise((resolve) => setTimeout(resolve, SPINNER_AFTER_MS));
+  await Promise.race([visit?.reopen(), patience]);
+  render(<App visit={visit} />, root);
+}
 
 const root = document.getElementById('root');
-if (root) render(<App visit={arrival && beginVisit(arrival)} />, root);
+if (root) void start(root);
 followHistory();

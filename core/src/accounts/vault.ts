@@ -1,5 +1,5 @@
 import { bytesToText, textToBytes, type Bytes } from '../bytes';
-import { deriveKey } from '../crypto/labels';
+import { deriveKey } from '../crypto/derive';
 import { sealedBytes } from '../crypto/sealed';
 import type { Account } from './account';
 

@@ -1,7 +1,7 @@
 import type { Account } from '../accounts/account';
 import { getBrandKey, putBrandKey } from '../api/brand';
 import type { Base64, Bytes } from '../bytes';
-import { deriveKey } from '../crypto/labels';
+import { deriveKey } from '../crypto/derive';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import type { Workspace } from '../workspaces/workspace';
 import { wrappedBrandKey } from './formats';

@@ -1,6 +1,6 @@
 import { fromBase64, toBase64, type Base64, type Bytes } from '../bytes';
 import { decrypting } from './DecryptionError';
-import { deriveKey, labelledHash } from './labels';
+import { deriveKey, labelledHash } from './derive';
 import type { Boxes, Cipher, KeyPair } from './primitives';
 import { wrappedKey } from './sealed';
 

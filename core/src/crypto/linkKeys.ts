@@ -1,6 +1,6 @@
 import { base58, hex } from '@scure/base';
 import type { Bytes } from '../bytes';
-import { deriveKey } from './labels';
+import { deriveKey } from './derive';
 import type { Cipher } from './primitives';
 
 export const LINK_SECRET_BYTES = 20;
@@ -20,7 +20,7 @@ export function decodeLinkSecret(text: string): Bytes | null {
   }
 }
 
-interface LinkKeys {
+export interface LinkKeys {
   /** Shown to the server, which keeps its hash. It says nothing about the link key. */
   accessToken: string;
   linkKey: Bytes;

@@ -2,7 +2,8 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import * as z from 'zod';
 import { fromBase64, toBase64, type Base64, type Bytes } from '../bytes';
 import { decrypting } from '../crypto/DecryptionError';
-import { label, labelledHash } from '../crypto/labels';
+import { labelledHash } from '../crypto/derive';
+import { label } from '../crypto/labels';
 import { KEY_BYTES, type Boxes, type KeyPair } from '../crypto/primitives';
 import { sealedJson } from '../crypto/sealed';
 

@@ -8,7 +8,7 @@ import {
 } from '../api/signatures';
 import type { Bytes } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
-import { deriveKey } from '../crypto/labels';
+import { deriveKey } from '../crypto/derive';
 import type { Cipher } from '../crypto/primitives';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { openShare } from '../sharing/shares';

@@ -2,7 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { hex } from '@scure/base';
 import * as z from 'zod';
 import { textToBytes, type Bytes } from '../bytes';
-import { labelledHash } from '../crypto/labels';
+import { labelledHash } from '../crypto/derive';
 import type { Cipher } from '../crypto/primitives';
 
 export const hash = z.string().regex(/^[0-9a-f]{64}$/);

@@ -2,7 +2,7 @@ import { ed25519 } from '@noble/curves/ed25519.js';
 import * as z from 'zod';
 import { time } from '../api/fields';
 import { fromBase64, textToBytes, toBase64, type Base64, type Bytes } from '../bytes';
-import { labelledHash } from '../crypto/labels';
+import { labelledHash } from '../crypto/derive';
 import { hash } from './hashes';
 
 const statementSchema = z.object({

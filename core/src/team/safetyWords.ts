@@ -1,6 +1,6 @@
 import { phraseWords } from '../accounts/phrase';
 import type { Bytes } from '../bytes';
-import { labelledHash } from '../crypto/labels';
+import { labelledHash } from '../crypto/derive';
 
 const WORDS_PER_KEY = 6;
 

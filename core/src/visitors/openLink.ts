@@ -8,11 +8,10 @@ import {
   type LogoType,
 } from '../brand/formats';
 import type { Bytes } from '../bytes';
-import { deriveLinkKeys } from '../crypto/linkKeys';
 import type { Cipher } from '../crypto/primitives';
 import { grant, linkedShareKey } from '../crypto/shareKeys';
 import { galleryDetails, type GalleryDetails } from '../galleries/details';
-import type { LinkAddress } from '../sharing/linkAddress';
+import type { KeyedAddress } from './bearer';
 import {
   openGranted,
   openListing,
@@ -42,7 +41,7 @@ export interface SharedBrand {
 
 export interface OpenedLink
   extends LinkAccess, Omit<Opening, 'linkedShareKey' | 'brand' | 'gallery' | 'listing'> {
-  address: LinkAddress;
+  address: KeyedAddress;
   brand: SharedBrand | null;
   gallery: SharedGallery | null;
   listing: Listing;
@@ -86,11 +85,10 @@ async function openBrand(
 export async function openLink(
   api: Api,
   cipher: Cipher,
-  address: LinkAddress,
+  address: KeyedAddress,
 ): Promise<OpenedLink> {
-  const { linkId, secret, exposed = false } = address;
+  const { linkId, linkKey, exposed = false } = address;
   const { linkedShareKey: wrapped, ...opening } = await api.call(startVisit, { body: { exposed } });
-  const { linkKey } = deriveLinkKeys(linkId, secret);
   const access = {
     api,
     cipher,

@@ -1,14 +1,15 @@
-// A small script of its own, which runs first: the link's records and its first thumbnails are on
-// their way while the page's code still loads. So it must import neither Zod nor Preact.
-import interUrl from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
+// Built apart and written into the page, so that the link's records and its first thumbnails are on
+// their way while the page's code still loads. It must import neither Zod nor Preact.
 import type { Opening, readSharedFile, startVisit } from '@glassine/core/api/visitors';
+import { bytesToText } from '@glassine/core/bytes';
+import { themeAt } from '@glassine/core/galleries/themes';
 import { parseJson } from '@glassine/core/json';
-import type { LinkAddress } from '@glassine/core/sharing/linkAddress';
-import { newBrowserToken, visitorBearer } from '@glassine/core/visitors/bearer';
+import { formatLinkAddress, parseLinkAddress } from '@glassine/core/sharing/linkAddress';
+import { newBrowserToken, visitorBearer, withLinkKeys } from '@glassine/core/visitors/bearer';
 import { cipher } from '../platform/cipher';
-import { askEarly } from '../platform/earlyReplies';
+import { createEarlyReplies } from '../platform/earlyReplies';
 import { storage } from '../platform/storage';
-import { takeLinkAddress } from './address';
+import type { Arrival } from './arrival';
 
 const BROWSER_TOKEN = 'glassine.visitor';
 const VISIT_PATH: typeof startVisit.path = '/visit';
@@ -17,55 +18,43 @@ const FILE_PATH: typeof readSharedFile.path = '/visit/files/:id/:rendition';
 /** About as many as show under a cover. */
 const FIRST_THUMBNAILS = { grid: 6, list: 5, cards: 3 };
 
-export interface Arrival {
-  address: LinkAddress;
-  bearer: string;
-}
-
 function browserToken(): string {
   const token = storage.get(BROWSER_TOKEN) ?? newBrowserToken(cipher);
   storage.set(BROWSER_TOKEN, token);
   return token;
 }
 
-function askForThumbnails({ gallery, listing }: Partial<Opening>, headers: HeadersInit): void {
+function firstThumbnails({ gallery, listing }: Partial<Opening>): string[] {
   const files = listing?.items.filter((item) => item.kind === 'file') ?? [];
   const first = [gallery?.cover, ...files.slice(0, FIRST_THUMBNAILS[gallery?.layout ?? 'grid'])];
-  for (const id of new Set(first.flatMap((file) => (file?.thumbnailBytes ? file.id : [])))) {
-    const path = FILE_PATH.replace(':id', id).replace(':rendition', 'thumbnail');
-    askEarly(path, (signal) => fetch(path, { headers, signal }));
-  }
+  const ids = new Set(first.flatMap((file) => (file?.thumbnailBytes ? file.id : [])));
+  return [...ids].map((id) => FILE_PATH.replace(':id', id).replace(':rendition', 'thumbnail'));
 }
 
-function askAhead({ address: { exposed = false }, bearer }: Arrival): void {
+async function askAhead({ address, bearer, earlyReplies }: Arrival): Promise<void> {
   const headers = { authorization: `Bearer ${bearer}` };
-  askEarly(VISIT_PATH, async (signal) => {
-    const reply = await fetch(VISIT_PATH, {
-      method: 'POST',
-      headers: { ...headers, 'content-type': 'application/json' },
-      body: JSON.stringify({ exposed }),
-      signal,
-    });
-    // The page gets the reply only afterwards, or it could ask for the same pictures again.
-    const body = await reply.text();
-    askForThumbnails(parseJson(body) ?? {}, headers);
-    return new Response(body, { status: reply.status });
+  // This waits on the reply before the page does, so the page finds its pictures asked for.
+  const { body } = await earlyReplies.ask(VISIT_PATH, {
+    method: 'POST',
+    headers: { ...headers, 'content-type': 'application/json' },
+    body: JSON.stringify({ exposed: address.exposed ?? false }),
   });
+  const opening: Partial<Opening> = parseJson(bytesToText(body)) ?? {};
+  for (const path of firstThumbnails(opening)) void earlyReplies.ask(path, { headers });
+  if (opening.gallery && location.search.includes('T')) await document.fonts.load(`1em '${themeAt(opening.gallery.theme).titleFace}'`);
 }
 
-function preloadBodyFace(): void {
-  const hint = { rel: 'preload', as: 'font', crossOrigin: 'anonymous', href: interUrl };
-  document.head.append(Object.assign(document.createElement('link'), hint));
+function arrive(): Arrival | undefined {
+  const parsed = parseLinkAddress(location.href);
+  // With its `%23` mended, a reload does not send the secret to the server again.
+  if (parsed?.exposed) history.replaceState(null, '', formatLinkAddress(location.origin, parsed));
+  if (!parsed || !isSecureContext) return undefined;
+  const address = withLinkKeys(parsed);
+  const bearer = visitorBearer(address, browserToken());
+  const arrival = { address, bearer, earlyReplies: createEarlyReplies() };
+  // The page takes the same reply, and explains a failure.
+  askAhead(arrival).catch(() => null);
+  return arrival;
 }
 
-function arrive(): Arrival | null {
-  const address = takeLinkAddress();
-  if (!address || !isSecureContext) return null;
-  const arrived = { address, bearer: visitorBearer(address, browserToken()) };
-  askAhead(arrived);
-  preloadBodyFace();
-  return arrived;
-}
-
-/** Null when the address is no link that this browser could open. */
-export const arrival = arrive();
+window.arrival = arrive();

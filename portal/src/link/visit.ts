@@ -4,7 +4,7 @@ import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import { signal, type ReadonlySignal } from '@preact/signals';
 import { cipher } from '../platform/cipher';
 import { fetchTransport } from '../platform/fetchTransport';
-import type { Arrival } from './headStart';
+import type { Arrival } from './arrival';
 import { showBrand } from './showBrand';
 
 /** The refusals that close a link which was open. */
@@ -14,13 +14,13 @@ export interface Visit {
   api: Api;
   /** Both are empty until the first answer comes. */
   state: ReadonlySignal<{ link?: OpenedLink; refusal?: unknown }>;
-  /** Tries the link again, as after passing a gate. */
+  /** Tries the link: on arriving, and again after passing a gate. */
   reopen(): Promise<void>;
 }
 
 export const visitState = signal<Visit['state']['value']>({});
 
-export function beginVisit({ address, bearer }: Arrival): Visit {
+export function createVisit({ address, bearer }: Arrival): Visit {
   function onRefusal(refusal: ApiError): void {
     if (visitState.peek().link && CLOSED_GATE.test(refusal.code)) visitState.value = { refusal };
   }
@@ -42,6 +42,5 @@ export function beginVisit({ address, bearer }: Arrival): Visit {
     }
   }
 
-  void reopen();
   return { api, state: visitState, reopen };
 }

@@ -1,19 +1,39 @@
-const waiting = new Map<string, { reply: Promise<Response>; controller: AbortController }>();
+import type { Bytes } from '@glassine/core/bytes';
 
-/** Sends a request that the page is about to make. */
-export function askEarly(path: string, send: (signal: AbortSignal) => Promise<Response>): void {
-  const controller = new AbortController();
-  const reply = send(controller.signal);
-  // A failure is for whoever takes the reply.
-  reply.catch(() => null);
-  waiting.set(location.origin + path, { reply, controller });
+export interface Reply {
+  status: number;
+  body: Bytes;
 }
 
-/** Hands over the reply to `askEarly`, once. From here on `signal` can stop it. */
-export function takeEarlyReply(url: string, signal: AbortSignal): Promise<Response> | undefined {
-  const early = waiting.get(url);
-  if (!early) return undefined;
-  waiting.delete(url);
-  signal.addEventListener('abort', () => early.controller.abort());
-  return early.reply;
+export interface EarlyReplies {
+  /** Sends a small request that the page is about to make. */
+  ask(path: string, request: RequestInit): Promise<Reply>;
+  /** Hands over the reply to `ask`, once. From here on `signal` can stop it. */
+  take(url: string, signal: AbortSignal): Promise<Reply> | undefined;
+}
+
+export const readAtOnce = async (response: Response): Promise<Reply> => ({
+  status: response.status,
+  body: new Uint8Array(await response.arrayBuffer()),
+});
+
+export function createEarlyReplies(): EarlyReplies {
+  const waiting = new Map<string, { reply: Promise<Reply>; controller: AbortController }>();
+  return {
+    ask(path, request) {
+      const controller = new AbortController();
+      const reply = fetch(path, { ...request, signal: controller.signal }).then(readAtOnce);
+      // A failure is for whoever takes the reply.
+      reply.catch(() => null);
+      waiting.set(location.origin + path, { reply, controller });
+      return reply;
+    },
+    take(url, signal) {
+      const early = waiting.get(url);
+      if (!early) return undefined;
+      waiting.delete(url);
+      signal.addEventListener('abort', () => early.controller.abort());
+      return early.reply;
+    },
+  };
 }

@@ -1,37 +1,42 @@
 import type { HttpRequest, Transport } from '@glassine/core/api/client';
 import { untilSilent } from '@glassine/core/api/silence';
-import type { Bytes } from '@glassine/core/bytes';
-import { takeEarlyReply } from './earlyReplies';
+import { bytesToText, type Bytes } from '@glassine/core/bytes';
+import { readAtOnce, type Reply } from './earlyReplies';
 
-const send = ({ url, ...request }: HttpRequest, signal: AbortSignal): Promise<Response> =>
-  takeEarlyReply(url, signal) ?? fetch(url, { ...request, signal });
+/** A thumbnail is over too soon to be worth watching, which costs a stream and several tasks. */
+const SMALL_BYTES = 64_000;
 
-async function readBody({ body }: Response, heard: () => void): Promise<Bytes> {
+async function read(response: Response, heard: () => void): Promise<Reply> {
+  if (Number(response.headers.get('content-length') ?? Infinity) <= SMALL_BYTES) {
+    heard();
+    return readAtOnce(response);
+  }
   const chunks: Bytes[] = [];
-  const reader = body?.getReader();
-  for (let read = await reader?.read(); read?.value; read = await reader?.read()) {
-    chunks.push(read.value);
+  const reader = response.body?.getReader();
+  for (let next = await reader?.read(); next?.value; next = await reader?.read()) {
+    chunks.push(next.value);
     heard();
   }
-  const whole = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  const body = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
   let offset = 0;
   for (const chunk of chunks) {
-    whole.set(chunk, offset);
+    body.set(chunk, offset);
     offset += chunk.length;
   }
-  return whole;
+  return { status: response.status, body };
 }
+
+const bytes = ({ url, ...request }: HttpRequest): Promise<Reply> =>
+  untilSilent(request.signal, async (signal, heard) => {
+    const early = window.arrival?.earlyReplies.take(url, signal);
+    return early ?? read(await fetch(url, { ...request, signal }), heard);
+  });
 
 /** The app uses axios, which alone would take a quarter of this page's script budget. */
 export const fetchTransport: Transport = {
-  text: (request) =>
-    untilSilent(request.signal, async (signal) => {
-      const response = await send(request, signal);
-      return { status: response.status, body: await response.text() };
-    }),
-  bytes: (request) =>
-    untilSilent(request.signal, async (signal, heard) => {
-      const response = await send(request, signal);
-      return { status: response.status, body: await readBody(response, heard) };
-    }),
+  bytes,
+  async text(request) {
+    const { status, body } = await bytes(request);
+    return { status, body: bytesToText(body) };
+  },
 };

@@ -1,18 +1,15 @@
-import helmet from '@fastify/helmet';
-import type { FastifyInstance } from 'fastify';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 
 const SELF = "'self'";
 
 /** Pages hold keys, so they run our scripts only and talk to no other host. */
-export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
-    // The Apple and Google sign-in pop-up answers through its opener.
-    crossOriginOpenerPolicy: false,
-    contentSecurityPolicy: {
-      useDefaults: false,
+function policy(...scriptHashes: string[]): FastifyHelmetOptions['contentSecurityPolicy'] {
+  return {
+    useDefaults: false,
       directives: {
         defaultSrc: ["'none'"],
-        scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+        scriptSrc: [SELF, "'wasm-unsafe-eval'", ...scriptHashes.map((hash) => `'sha256-${hash}'`)],
         // React Native for Web writes its styles at run time.
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, 'blob:', 'data:'],
@@ -26,6 +23,18 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
         formAction: [SELF],
         baseUri: ["'none'"],
       },
-    },
+  };
+}
+
+export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
+  await app.register(helmet, {
+    // The Apple and Google sign-in pop-up answers through its opener.
+    crossOriginOpenerPolicy: false,
+    contentSecurityPolicy: policy(),
   });
+}
+
+/** Lets this page run the one inline script that has this SHA-256, in base 64. */
+export function allowInlineScript(reply: FastifyReply, hash: string): void {
+  reply.helmet({ contentSecurityPolicy: policy(hash) });
 }

@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { isAppAddress } from '@glassine/core/rules/appAddresses';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import { allowInlineScript } from '../http/securityHeaders';
 
 export interface BuiltPages {
   app: string;
@@ -21,8 +24,11 @@ function cacheHashedFiles(site: FastifyInstance): void {
 }
 
 export async function servePortal(server: FastifyInstance, root: string): Promise<void> {
-  const sendPage = (_request: unknown, reply: FastifyReply): FastifyReply =>
-    reply.header('x-robots-tag', 'noindex').sendFile('index.html');
+  async function sendPage(_request: unknown, reply: FastifyReply): Promise<FastifyReply> {
+    // Read each time, as the page is, so that the two agree after a new build.
+    allowInlineScript(reply, await readFile(path.join(root, 'headStart.sha256'), 'utf8'));
+    return reply.header('x-robots-tag', 'noindex').sendFile('index.html');
+  }
 
   await server.register(async (site) => {
     cacheHashedFiles(site);

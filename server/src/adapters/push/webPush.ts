@@ -1,6 +1,6 @@
 import { createECDH } from 'node:crypto';
 import { textToBytes } from '@glassine/core/bytes';
-import { deriveKey } from '@glassine/core/crypto/labels';
+import { deriveKey } from '@glassine/core/crypto/derive';
 import { parseJson } from '@glassine/core/json';
 import { generateRequestDetails } from 'web-push';
 import * as z from 'zod';

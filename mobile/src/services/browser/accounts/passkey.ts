@@ -1,6 +1,7 @@
 import { UnlockError, type KeyOwner } from '@glassine/core/accounts/keyStore';
 import type { Bytes } from '@glassine/core/bytes';
-import { deriveKey, label } from '@glassine/core/crypto/labels';
+import { deriveKey } from '@glassine/core/crypto/derive';
+import { label } from '@glassine/core/crypto/labels';
 import { newKey } from '@glassine/core/crypto/random';
 import { primitives } from './primitives';
 

@@ -1,0 +1,16 @@
+import type { KeyedAddress } from '@glassine/core/visitors/bearer';
+import type { EarlyReplies } from '../platform/earlyReplies';
+
+/** What the head start leaves for the page. */
+export interface Arrival {
+  address: KeyedAddress;
+  bearer: string;
+  earlyReplies: EarlyReplies;
+}
+
+declare global {
+  interface Window {
+    /** Empty when the address is no link that this browser could open. */
+    arrival?: Arrival;
+  }
+}
