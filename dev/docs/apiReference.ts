@@ -22,7 +22,7 @@ same contracts, with every field's type and limit, as OpenAPI 3.1 at \`/openapi.
 | unlocked | The token of a session that has proved the account's key |
 | link | \`<link id>.<access token>.<browser token>\`, checked against the link's gates |`;
 
-function fieldsOf(schema: z.ZodType | undefined, io: 'input' | 'output'): string[] {
+function fieldsOf(schema: Endpoint['body'], io: 'input' | 'output'): string[] {
   if (!schema) return [];
   const { properties = {}, required = [] } = z.toJSONSchema(schema, { io, unrepresentable: 'any' });
   return Object.keys(properties).map((name) => `\`${name}${required.includes(name) ? '' : '?'}\``);

@@ -1,4 +1,3 @@
-import './platform/preloadBodyFace';
 import './platform/configureZod';
 import '@fontsource-variable/inter/wght.css';
 import './kit/tokens.css';

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { splitName } from '../rules/names';
+import { splitName } from '../rules/splitName';
 
 export interface PickedPhoto {
   name: string;

@@ -42,7 +42,7 @@ const galleryClient = z.object({
   selection: entry.extend({ reopenedAt: time.nullable() }).nullable(),
 });
 
-const threadComment = commentRow.extend({ visitorId: id, resolvedAt: time.nullable() });
+const threadComment = z.object({ ...commentRow.shape, visitorId: id, resolvedAt: time.nullable() });
 
 export type ActivityEntry = z.infer<typeof entry>;
 export type SubjectNews = z.infer<typeof subjectNews>;

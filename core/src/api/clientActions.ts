@@ -1,6 +1,6 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import { endpoint } from './endpoint';
-import { bytes, count, done, id, time } from './fields';
+import { bytes, count, done, id, time } from './miniFields';
 
 export const MAX_ACTIONS_PER_CALL = 25;
 const MAX_SELECTED = 20_000;
@@ -16,8 +16,8 @@ const clientAction = z.discriminatedUnion('type', [
   z.object({
     id,
     type: z.literal('selection'),
-    fileIds: z.array(id).min(1).max(MAX_SELECTED),
-    bodyEnc: commentBytes.nullable(),
+    fileIds: z.array(id).check(z.minLength(1), z.maxLength(MAX_SELECTED)),
+    bodyEnc: z.nullable(commentBytes),
   }),
 ]);
 
@@ -26,17 +26,17 @@ export const commentRow = z.object({
   fileId: id,
   bodyEnc: z.string(),
   /** The member who replied, or null for the client's own comment. */
-  repliedBy: z.string().nullable(),
+  repliedBy: z.nullable(z.string()),
   createdAt: time,
-  editedAt: time.nullable(),
+  editedAt: z.nullable(time),
 });
 
 export const selectionRow = z.object({
   id,
   fileIds: z.array(id),
-  bodyEnc: z.string().nullable(),
+  bodyEnc: z.nullable(z.string()),
   createdAt: time,
-  reopenedAt: time.nullable(),
+  reopenedAt: z.nullable(time),
 });
 
 /** All that one client has done in one gallery. */
@@ -70,7 +70,9 @@ export const sendClientActions = endpoint({
   method: 'POST',
   path: '/visit/actions',
   access: 'link',
-  body: z.object({ actions: z.array(clientAction).min(1).max(MAX_ACTIONS_PER_CALL) }),
+  body: z.object({
+    actions: z.array(clientAction).check(z.minLength(1), z.maxLength(MAX_ACTIONS_PER_CALL)),
+  }),
   maxBodyBytes: 2 * 1024 * 1024,
   response: z.object({ revision: count, refused: z.array(refusal) }),
 });
@@ -82,7 +84,7 @@ export const followOwnPicks = endpoint({
   access: 'link',
 });
 
-const withMarker = z.object({ marker: z.string().max(200).nullable() });
+const withMarker = z.object({ marker: z.nullable(z.string().check(z.maxLength(200))) });
 
 export const checkOwnerMarker = endpoint({
   summary: 'Ask whether this browser belongs to the studio that sent the link',

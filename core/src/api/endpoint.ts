@@ -1,4 +1,7 @@
 import type * as z from 'zod';
+import type { ZodMiniType } from 'zod/mini';
+
+type Schema = z.ZodType | ZodMiniType;
 
 /**
  * Who may call: anyone; any signed-in session; a session that has proved it holds the account key;
@@ -12,14 +15,14 @@ export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   access: Access;
-  params?: z.ZodType;
-  query?: z.ZodType;
+  params?: Schema;
+  query?: Schema;
   /** Left out when there is no body, or it is raw bytes. */
-  body?: z.ZodType;
+  body?: Schema;
   /** Raises the 256 kB limit on a JSON body. */
   maxBodyBytes?: number;
   /** Left out when the answer is raw bytes or an event stream. */
-  response?: z.ZodType;
+  response?: Schema;
 }
 
 type Section = 'params' | 'query' | 'body';
@@ -29,7 +32,7 @@ export type EndpointInput<E extends Endpoint> = {
   [S in keyof E & Section]: z.output<E[S]>;
 };
 
-export type EndpointOutput<E extends Endpoint> = E['response'] extends z.ZodType
+export type EndpointOutput<E extends Endpoint> = E['response'] extends Schema
   ? z.output<E['response']>
   : unknown;
 

@@ -1,9 +1,9 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 
 export const errorBody = z.object({
   code: z.string(),
   message: z.string(),
-  retryAfterSeconds: z.number().optional(),
+  retryAfterSeconds: z.optional(z.number()),
 });
 
 /** A refusal, thrown by the server and thrown again by the client. The message is for people. */

@@ -50,7 +50,7 @@ const gates = {
   allowDownload: z.boolean(),
 };
 
-export const linkSettings = z.object({ ...gates, passcode: passcode.nullable() });
+export const linkSettings = z.object({ ...gates, passcode: z.nullable(passcode) });
 
 const linkKeys = z.object({
   id,

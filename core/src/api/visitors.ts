@@ -1,9 +1,9 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import { RENDITIONS } from '../crypto/content';
 import { TARGET_TYPES } from '../crypto/shareKeys';
 import { LAYOUTS } from '../galleries/themes';
 import { endpoint } from './endpoint';
-import { count, done, email, id, plainLine, time } from './fields';
+import { count, done, email, id, plainLine, time } from './miniFields';
 
 export const FIRST_PAGE_SIZE = 24;
 export const MAX_PAGE_SIZE = 500;
@@ -11,11 +11,11 @@ export const MAX_PAGE_SIZE = 500;
 const sealed = z.string();
 
 /** Case and surrounding spaces make no difference, since passcodes are read out and retyped. */
-export const passcode = plainLine(64).min(4, 'Use at least 4 characters.');
+export const passcode = plainLine(64).check(z.minLength(4, 'Use at least 4 characters.'));
 
-export const visitorLabel = plainLine(60).min(1, 'Enter your name.');
+export const visitorLabel = plainLine(60).check(z.minLength(1, 'Enter your name.'));
 
-const visitor = z.object({ id, label: z.string().nullable(), email: z.string().nullable() });
+const visitor = z.object({ id, label: z.nullable(z.string()), email: z.nullable(z.string()) });
 
 const granted = { id, nameEnc: sealed, grant: sealed };
 
@@ -24,8 +24,8 @@ const sharedFile = z.object({
   kind: z.literal('file'),
   mimeType: z.string(),
   sizeBytes: count,
-  thumbnailBytes: count.nullable(),
-  previewBytes: count.nullable(),
+  thumbnailBytes: z.nullable(count),
+  previewBytes: z.nullable(count),
   createdAt: time,
 });
 
@@ -46,27 +46,27 @@ const opening = z.object({
   targetId: id,
   linkedShareKey: sealed,
   allowDownload: z.boolean(),
-  expiresAt: time.nullable(),
+  expiresAt: z.nullable(time),
   senderName: z.string(),
   visitor,
-  brand: z
-    .object({ ownerId: id, wrappedKey: sealed, nameEnc: sealed, logoFileId: id.nullable() })
-    .nullable(),
-  gallery: z
-    .object({
+  brand: z.nullable(
+    z.object({ ownerId: id, wrappedKey: sealed, nameEnc: sealed, logoFileId: z.nullable(id) }),
+  ),
+  gallery: z.nullable(
+    z.object({
       grant: sealed,
       titleEnc: sealed,
       layout: z.enum(LAYOUTS),
       theme: count,
       /** Rises with each edit. */
       version: count,
-      cover: sharedFile.nullable(),
+      cover: z.nullable(sharedFile),
       sections: z.array(z.object({ section: count, count })),
-      selectionMin: count.nullable(),
-      selectionMax: count.nullable(),
-      publishedAt: time.nullable(),
-    })
-    .nullable(),
+      selectionMin: z.nullable(count),
+      selectionMax: z.nullable(count),
+      publishedAt: z.nullable(time),
+    }),
+  ),
   listing,
 });
 
@@ -108,7 +108,7 @@ export const verifyVisitorCode = endpoint({
   method: 'POST',
   path: '/visit/email/verify',
   access: 'link',
-  body: z.object({ email, code: z.string().max(64) }),
+  body: z.object({ email, code: z.string().check(z.maxLength(64)) }),
   response: visitor,
 });
 
@@ -127,9 +127,9 @@ export const listSharedItems = endpoint({
   path: '/visit/items',
   access: 'link',
   query: z.object({
-    folderId: id.optional(),
-    offset: z.coerce.number().int().min(0).max(10_000_000),
-    limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE),
+    folderId: z.optional(id),
+    offset: z.coerce.number().check(z.int(), z.gte(0), z.lte(10_000_000)),
+    limit: z.coerce.number().check(z.int(), z.gte(1), z.lte(MAX_PAGE_SIZE)),
   }),
   response: listing,
 });
@@ -154,6 +154,6 @@ export const reportDownload = endpoint({
   method: 'POST',
   path: '/visit/downloads',
   access: 'link',
-  body: z.object({ fileCount: z.int().min(1).max(1_000_000) }),
+  body: z.object({ fileCount: z.int().check(z.gte(1), z.lte(1_000_000)) }),
   response: done,
 });

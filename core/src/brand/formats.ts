@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import { sealedBytes, sealedJson, wrappedKey } from '../crypto/sealed';
 
 const LOGO_TYPES = ['image/png', 'image/jpeg', 'image/webp'] as const;
@@ -13,8 +13,8 @@ export const brandRecord = sealedJson(
   'brand record',
   z.object({
     name: z.string(),
-    logoType: z.enum(LOGO_TYPES).optional(),
-    logoTone: z.enum(LOGO_TONES).optional(),
+    logoType: z.optional(z.enum(LOGO_TYPES)),
+    logoTone: z.optional(z.enum(LOGO_TONES)),
   }),
 );
 

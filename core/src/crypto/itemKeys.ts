@@ -1,28 +1,28 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import { sealedJson, wrappedKeyWith } from './sealed';
 
-const detail = z.string().max(200).optional();
-const measure = z.number().positive().optional();
+const detail = z.optional(z.string().check(z.maxLength(200)));
+const measure = z.optional(z.number().check(z.positive()));
 
 const recordSchema = z.object({
   name: z.string(),
   /** The name at upload. It survives renames, so a selection can be found in a catalogue. */
-  originalName: z.string().optional(),
+  originalName: z.optional(z.string()),
   /** In pixels, once upright. */
   width: measure,
   height: measure,
   /** The camera's clock, `2027-01-04T09:12:30`, with its offset from UTC if it recorded one. */
   capturedAt: detail,
-  camera: z
-    .object({
+  camera: z.optional(
+    z.object({
       model: detail,
       lens: detail,
       focalLengthMm: measure,
       aperture: measure,
       exposureSeconds: measure,
       iso: measure,
-    })
-    .optional(),
+    }),
+  ),
   durationSeconds: measure,
   blurhash: detail,
 });
@@ -33,4 +33,4 @@ export type ItemRecord = z.infer<typeof recordSchema>;
 export const itemRecord = sealedJson('item record', recordSchema);
 
 /** Under the workspace key, bound to the item's id. This parent is the one that devices trust. */
-export const itemKey = wrappedKeyWith('item key', z.object({ parentId: z.string().nullable() }));
+export const itemKey = wrappedKeyWith('item key', z.object({ parentId: z.nullable(z.string()) }));

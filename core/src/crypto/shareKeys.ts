@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import { wrappedKey, wrappedKeyWith } from './sealed';
 
 export const TARGET_TYPES = ['file', 'folder', 'list', 'gallery', 'request', 'signature'] as const;

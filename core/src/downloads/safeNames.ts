@@ -1,5 +1,6 @@
 import { textToBytes } from '../bytes';
-import { createNamer, splitName, type ItemKind } from '../rules/names';
+import { createNamer, type ItemKind } from '../rules/names';
+import { splitName } from '../rules/splitName';
 
 /** File systems allow 255 bytes. The rest is room for " (2)". */
 const MAX_NAME_BYTES = 240;

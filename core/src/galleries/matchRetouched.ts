@@ -3,7 +3,7 @@ import type { FileItem } from '../library/item';
 import { fold } from '../library/nameKeys';
 import { cameraTime } from '../library/sortItems';
 import { kindOf } from '../previews/kinds';
-import { splitName } from '../rules/names';
+import { splitName } from '../rules/splitName';
 
 const LAST_WORD = /[^\p{L}\p{N}]+[\p{L}\p{N}]*$/u;
 

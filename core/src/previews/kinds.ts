@@ -1,4 +1,4 @@
-import { splitName } from '../rules/names';
+import { splitName } from '../rules/splitName';
 
 export type MediaKind = 'photo' | 'raw' | 'video' | 'audio' | 'pdf' | 'svg' | 'other';
 

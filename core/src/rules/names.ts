@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { splitName } from './splitName';
 
 export const MAX_NAME_LENGTH = 255;
 
@@ -25,15 +26,6 @@ export const itemName = z
 
 /** Two names collide when these are equal. */
 export const comparableName = (name: string): string => name.normalize('NFC').toLowerCase();
-
-/** The extension keeps its dot. A folder has none, even when called "Shoot 4.1". */
-export function splitName(
-  name: string,
-  kind: ItemKind = 'file',
-): [stem: string, extension: string] {
-  const dot = kind === 'file' ? name.search(/\.[\p{L}\p{N}]{1,16}$/u) : -1;
-  return dot > 0 ? [name.slice(0, dot), name.slice(dot)] : [name, ''];
-}
 
 const join = (stem: string, ending: string): string =>
   [...stem].slice(0, MAX_NAME_LENGTH - lengthOf(ending)).join('') + ending;

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { email, plainLine } from '../api/fields';
 import type { Bytes } from '../bytes';
-import { repairName, splitName } from '../rules/names';
+import { repairName } from '../rules/names';
+import { splitName } from '../rules/splitName';
 import type { StoredDocument } from '../signing/document';
 import { SENDER_SEAT, type Field } from '../signing/fields';
 import { MAX_DOCUMENT_BYTES, MAX_SIGNERS, MAX_TITLE_LENGTH } from '../signing/limits';

@@ -2,7 +2,7 @@ import { readSharedFile } from '@glassine/core/api/visitors';
 import { decryptedSize } from '@glassine/core/crypto/contentSizes';
 import type { ArchiveFile } from '@glassine/core/downloads/archives';
 import { openRemoteFile, type RemoteFile } from '@glassine/core/downloads/remoteFile';
-import { splitName } from '@glassine/core/rules/names';
+import { splitName } from '@glassine/core/rules/splitName';
 import type { LinkAccess, SharedFile, SharedItem } from '@glassine/core/visitors/sharedItems';
 import { readToEnd } from '../items/collection';
 import { numbered } from '../items/numbered';

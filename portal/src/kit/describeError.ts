@@ -1,12 +1,12 @@
 import { isApiError } from '@glassine/core/api/errors';
 import { DecryptionError } from '@glassine/core/crypto/DecryptionError';
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import { common } from '../locales/en/common';
 
 /** What to tell the visitor about anything that was thrown. */
 export function describeError(error: unknown): string {
   if (isApiError(error)) return error.message;
   if (error instanceof DecryptionError) return common.damaged;
-  if (error instanceof z.ZodError) return error.issues[0]?.message ?? common.unexpected;
+  if (error instanceof z.core.$ZodError) return error.issues[0]?.message ?? common.unexpected;
   return common.unexpected;
 }

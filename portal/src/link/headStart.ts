@@ -2,7 +2,6 @@
 // their way while the page's code still loads. It must import neither Zod nor Preact.
 import type { Opening, readSharedFile, startVisit } from '@glassine/core/api/visitors';
 import { bytesToText } from '@glassine/core/bytes';
-import { themeAt } from '@glassine/core/galleries/themes';
 import { parseJson } from '@glassine/core/json';
 import { formatLinkAddress, parseLinkAddress } from '@glassine/core/sharing/linkAddress';
 import { newBrowserToken, visitorBearer, withLinkKeys } from '@glassine/core/visitors/bearer';
@@ -41,7 +40,6 @@ async function askAhead({ address, bearer, earlyReplies }: Arrival): Promise<voi
   });
   const opening: Partial<Opening> = parseJson(bytesToText(body)) ?? {};
   for (const path of firstThumbnails(opening)) void earlyReplies.ask(path, { headers });
-  if (opening.gallery && location.search.includes('T')) await document.fonts.load(`1em '${themeAt(opening.gallery.theme).titleFace}'`);
 }
 
 function arrive(): Arrival | undefined {
@@ -51,10 +49,9 @@ function arrive(): Arrival | undefined {
   if (!parsed || !isSecureContext) return undefined;
   const address = withLinkKeys(parsed);
   const bearer = visitorBearer(address, browserToken());
-  const arrival = { address, bearer, earlyReplies: createEarlyReplies() };
-  // The page takes the same reply, and explains a failure.
-  askAhead(arrival).catch(() => null);
-  return arrival;
+  return { address, bearer, earlyReplies: createEarlyReplies() };
 }
 
 window.arrival = arrive();
+// The page takes the same reply, and explains a failure.
+if (window.arrival) askAhead(window.arrival).catch(() => null);

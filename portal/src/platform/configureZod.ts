@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 
 // Zod would otherwise try `new Function`, which the content security policy forbids.
 z.config({ jitless: true });

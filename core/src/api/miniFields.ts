@@ -1,0 +1,39 @@
+// In Zod Mini, like every schema in the portal's first script, which has no room for full Zod.
+import * as z from 'zod/mini';
+
+/** Lower case only: PostgreSQL would fold any other, and ciphertext is bound to the exact id. */
+export const id = z.uuid().check(z.lowercase());
+
+/** Milliseconds since 1970, up to the year 9999. */
+export const time = z.int().check(z.gte(0), z.lte(253_402_300_799_999));
+
+export const count = z.int().check(z.gte(0));
+
+/** Base64 of at most this many bytes. */
+export const bytes = (maxBytes: number): z.ZodMiniBase64 =>
+  z.base64().check(z.maxLength(Math.ceil(maxBytes / 3) * 4));
+
+const INVALID_EMAIL = 'Enter an email address like name@example.com.';
+
+/** Case, surrounding spaces and the invisible marks that contact cards add make no difference. */
+export const email = z.string().check(
+  z.overwrite((text) => text.normalize('NFKC').replace(/\p{Cf}/gu, '')),
+  z.trim(),
+  z.toLowerCase(),
+  z.overwrite((text) => text.replace(/ ?([@.]) ?/g, '$1')),
+  z.maxLength(254, { error: INVALID_EMAIL, abort: true }),
+  z.regex(
+    /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u,
+    INVALID_EMAIL,
+  ),
+);
+
+/** A line that the server may read, such as a display name. */
+export const plainLine = (maxLength: number): z.ZodMiniString<string> =>
+  z.string().check(
+    z.overwrite((text) => text.normalize('NFC').replace(/[\s\p{Cc}]+/gu, ' ')),
+    z.trim(),
+    z.maxLength(maxLength, `Use at most ${maxLength} characters.`),
+  );
+
+export const done = z.object({});

@@ -1,0 +1,10 @@
+import type { ItemKind } from './names';
+
+/** The extension keeps its dot. A folder has none, even when called "Shoot 4.1". */
+export function splitName(
+  name: string,
+  kind: ItemKind = 'file',
+): [stem: string, extension: string] {
+  const dot = kind === 'file' ? name.search(/\.[\p{L}\p{N}]{1,16}$/u) : -1;
+  return dot > 0 ? [name.slice(0, dot), name.slice(dot)] : [name, ''];
+}
