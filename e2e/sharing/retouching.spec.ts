@@ -43,7 +43,7 @@ test('a folder of retouched photos reaches the client’s open page, and the ZIP
     'true',
   );
   await button(client, 'Download').click();
-  await client.getByRole('radio', { name: 'Your selection 2 files' }).check();
+  await client.getByRole('radio', { name: 'Selection 2 files' }).check();
   const zip = await downloadBy(button(client, 'Download ZIP'));
   expect(zipHashes(zip.bytes)).toEqual(
     Object.fromEntries(edits.map(({ name, bytes }) => [name, sha256(bytes)])),

@@ -87,7 +87,7 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
     original: archiveFiles(link, picked, 'original'),
     web: archiveFiles(link, picked, 'web'),
   };
-  const name = text.archiveName(props.name, text.scopeInName[scope], quality === 'web');
+  const name = text.archiveName(props.name, scope, quality === 'web');
 
   const action = error ? (
     <Button wide onClick={retry}>

@@ -3,14 +3,13 @@ export const downloads = {
   saved: (name: string) => `Downloaded ${name}`,
   notSaved: (name: string, cause: string) => `${name} was not downloaded. ${cause}`,
   scope: 'What to download',
-  scopes: { everything: 'Everything', favourites: 'Favourites', selection: 'Your selection' },
-  scopeInName: { everything: '', favourites: 'favourites', selection: 'selection' },
+  scopes: { everything: 'Everything', favourites: 'Favourites', selection: 'Selection' },
   quality: 'Size',
   original: { label: 'Original size', use: 'Full quality, to print and keep' },
   web: { label: 'Web size', use: 'For phones and sharing' },
   photosOnly: 'Photos only',
   archiveName(title: string, scope: string, web: boolean): string {
-    return [title, scope, web && 'web size'].filter(Boolean).join(' - ');
+    return [title, scope !== 'everything' && scope, web && 'web size'].filter(Boolean).join(' - ');
   },
   start: 'Download ZIP',
   cancel: 'Cancel download',

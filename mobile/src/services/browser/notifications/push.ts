@@ -2,7 +2,7 @@ import { axiosTransport } from '@glassine/core/api/axiosTransport';
 import { createApi } from '@glassine/core/api/client';
 import { pushTarget, readWebPushKey, type PushTarget } from '@glassine/core/api/notifications';
 import * as z from 'zod';
-import type { Push } from '../../types/notifications';
+import type { Push, ReceivedPush } from '../../types/notifications';
 import { TAP_FRAGMENT } from './tapAddress';
 
 const workerMessage = z.object({ target: pushTarget, tapped: z.boolean() });
@@ -28,10 +28,29 @@ async function subscribe(serverUrl: string): Promise<PushSubscription> {
   });
 }
 
+/** Nothing listens while the app is locked, so a tap is held until something does. */
+function listenToWorker(): Push['onReceive'] {
+  const listeners = new Set<(push: ReceivedPush) => void>();
+  let waitingTap = takeTapFromAddress();
+
+  navigator.serviceWorker?.addEventListener('message', ({ data }) => {
+    const push = workerMessage.safeParse(data).data;
+    if (!push) return;
+    if (push.tapped && listeners.size === 0) waitingTap = push.target;
+    for (const listener of listeners) listener(push);
+  });
+
+  return (listener) => {
+    listeners.add(listener);
+    if (waitingTap) listener({ target: waitingTap, tapped: true });
+    waitingTap = undefined;
+    return () => listeners.delete(listener);
+  };
+}
+
 export function createBrowserPush(serverUrl: string): Push {
   // On an iPhone, only an app added to the Home Screen has it.
   const isAvailable = 'PushManager' in window;
-  let waitingTap = takeTapFromAddress();
 
   return {
     async permission() {
@@ -42,16 +61,7 @@ export function createBrowserPush(serverUrl: string): Push {
       if (!isAvailable || (await Notification.requestPermission()) !== 'granted') return null;
       return { platform: 'web', token: JSON.stringify(await subscribe(serverUrl)) };
     },
-    onReceive(listener) {
-      function onMessage({ data }: MessageEvent): void {
-        const push = workerMessage.safeParse(data).data;
-        if (push) listener(push);
-      }
-      if (waitingTap) listener({ target: waitingTap, tapped: true });
-      waitingTap = undefined;
-      navigator.serviceWorker?.addEventListener('message', onMessage);
-      return () => navigator.serviceWorker?.removeEventListener('message', onMessage);
-    },
+    onReceive: listenToWorker(),
     setBadge: async (count) => navigator.setAppBadge?.(count),
   };
 }
