@@ -42,7 +42,9 @@ export async function openRequest(
   keyring: Keyring,
   { share, summaryEnc, ...row }: SignatureRequestRow,
 ): Promise<SignatureRequest> {
-  const { key } = await openShare(cipher, keyring, share);
+  const { key, targetType, targetIds } = await openShare(cipher, keyring, share);
+  // The sender's signature is sealed under this key, so the server must not swap in another link's.
+  if (targetType !== 'signature' || targetIds[0] !== row.id) throw new DecryptionError('share key');
   const membersKey = workspaceKey(keyring, share.keyVersion);
   const summary = await sealedSummary.open(cipher, membersKey, row.id, summaryEnc);
   const signers = row.signers.map(async ({ reasonEnc, ...signer }) => {

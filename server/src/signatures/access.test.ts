@@ -2,13 +2,15 @@ import {
   cancelSignatureRequest,
   deleteSignatureRequest,
   deleteSignatureTemplate,
+  getSignatureRequest,
   listSignatureRequests,
 } from '@glassine/core/api/signatures';
 import { DAY } from '@glassine/core/clock';
+import { DecryptionError } from '@glassine/core/crypto/DecryptionError';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
 import { countersign, loadHand, saveHand } from '@glassine/core/signatures/countersign';
 import { readDocument } from '@glassine/core/signatures/documents';
-import { loadEvidence, loadRequests } from '@glassine/core/signatures/requests';
+import { loadEvidence, loadRequests, openRequest } from '@glassine/core/signatures/requests';
 import { readSignedPdf } from '@glassine/core/signatures/settle';
 import { layoutOf, loadTemplates, saveTemplate } from '@glassine/core/signatures/templates';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
@@ -132,6 +134,17 @@ it('keeps a document for as long as a request or a template uses it', async () =
 
   await account.api.call(deleteSignatureTemplate, { params: { id: template!.id } });
   expect(await fileCount(studio)).toBe(0);
+});
+
+it('does not open a request that comes with another link’s key', async () => {
+  const studio = await newStudio(server);
+  const { api, primitives } = studio.account;
+  const newRow = async () =>
+    api.call(getSignatureRequest, { params: { id: (await requestSignatures(studio)).id } });
+  const swapped = { ...(await newRow()), share: (await newRow()).share };
+  await expect(openRequest(primitives, studio.workspace.keyring, swapped)).rejects.toThrow(
+    DecryptionError,
+  );
 });
 
 it('saves one signature for each account', async () => {
