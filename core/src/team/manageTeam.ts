@@ -17,6 +17,8 @@ import {
 interface Edit {
   person: Person;
   roleIn(workspaceId: string, current?: MemberRole): MemberRole | null | undefined;
+  /** For a removal, since the server could hold back a roster that lists the person. */
+  rotatesAll?: boolean;
 }
 
 const isInTeam = ({ teammates }: Team, { userId }: RosterEntry): boolean =>
@@ -43,7 +45,9 @@ function planRosters(account: Account, team: Team, edit?: Edit): Promise<RosterC
       const members = membersAfter(team, roster, edit);
       const roleAfter = (entry: RosterEntry): string | undefined =>
         members.find(({ userId }) => userId === entry.userId)?.role;
-      const rotate = roster.members.some((entry) => !isInTeam(team, entry) || !roleAfter(entry));
+      const rotate =
+        edit?.rotatesAll ||
+        roster.members.some((entry) => !isInTeam(team, entry) || !roleAfter(entry));
       const isSame =
         members.length === roster.members.length &&
         roster.members.every((entry) => roleAfter(entry) === entry.role);
@@ -105,7 +109,9 @@ export const rotateAfterLeavers = (account: Account): Promise<void> => putRoster
 export function removeTeammate(account: Account, teammate: Teammate): Promise<void> {
   const params = { id: teammate.id };
   const edit =
-    teammate.status === 'invited' ? undefined : { person: teammate.person, roleIn: () => null };
+    teammate.status === 'invited'
+      ? undefined
+      : { person: teammate.person, roleIn: () => null, rotatesAll: true };
   return rewrite(account, edit, (rosters) =>
     account.api.call(api.removeTeammate, { params, body: { rosters } }),
   );

@@ -37,6 +37,8 @@ export async function openRoster(
   keyring: Keyring,
   row?: RosterRow,
 ): Promise<Roster> {
+  // Every rotation writes a roster, so only a first key can be without one.
+  if (!row && keyring.keyVersion > 1) throw staleTeam();
   if (!row) return { keyring, version: 0, members: [] };
   const { primitives, keys } = account;
   const place = placeOf(keyring.workspaceId, row.version);

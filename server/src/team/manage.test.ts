@@ -122,6 +122,16 @@ test('the server refuses a removal without a new key, and a roster sent twice', 
   await expect(owner.api.call(putRosters, { body })).rejects.toMatchObject(STALE);
 });
 
+test('a removal rotates even when the server holds the roster back', async () => {
+  const { owner, id, jonas, keyVersion } = await teamOfThree();
+  const hideRoster = () => server.pool.query('delete from rosters where workspace_id = $1', [id]);
+  await hideRoster();
+  await removeMember(owner, jonas);
+  expect(await keyVersion()).toBe(2);
+  await hideRoster();
+  await expect(loadTeam(owner)).rejects.toMatchObject({ code: 'stale_team' });
+});
+
 test('after any changes of role, each holds just what was granted, and each loss has rotated', async () => {
   const { owner, id, jonas, priya, keyVersion } = await teamOfThree();
   const members = [jonas, priya];

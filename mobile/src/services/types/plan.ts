@@ -8,7 +8,7 @@ export interface Purchase extends PurchaseProof {
   id: string;
 }
 
-export type PurchaseOutcome =
+type PurchaseOutcome =
   | { status: 'purchased'; purchase: Purchase }
   /** A parent or a bank has yet to approve it. It arrives later, as an entitlement change. */
   | { status: 'pending' }
