@@ -53,6 +53,7 @@ async function openAsClient(primitives: Primitives, secret: Bytes): Promise<obje
 /** Walks the committed key tree from the recovery phrase to a client's download. */
 export async function openVectors(primitives: Primitives): Promise<object> {
   const { key, opened } = await openAsOwner(primitives);
-  const secret = await storedLinkSecret.open(primitives, key, ids.link, sealed.linkSecret);
+  const place = `${ids.link}/${ids.folder}`;
+  const secret = await storedLinkSecret.open(primitives, key, place, sealed.linkSecret);
   return { ...opened, ...(await openAsClient(primitives, secret)) };
 }

@@ -16,5 +16,5 @@ export const grant = wrappedKey('grant');
 /** The share key under a link key, bound to the link's id. */
 export const linkedShareKey = wrappedKey('linked share key');
 
-/** Under the workspace key, bound to the link's id, so that editors can copy a link again. */
+/** Under the workspace key, bound to the link and its target, so that editors can copy it again. */
 export const storedLinkSecret = wrappedKey('link secret');

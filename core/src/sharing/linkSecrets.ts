@@ -9,7 +9,7 @@ import { linkedShareKey, storedLinkSecret } from '../crypto/shareKeys';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import type { Workspace } from '../workspaces/workspace';
 import { formatLinkAddress, type LinkAddress } from './linkAddress';
-import { openShare, type Keyed, type Share } from './shares';
+import { openShare, type Share } from './shares';
 
 export const OPEN_TO_ANYONE: LinkSettings = {
   recipients: [],
@@ -18,17 +18,22 @@ export const OPEN_TO_ANYONE: LinkSettings = {
   passcode: null,
 };
 
+/** With the target in it, a server cannot list one client's link under another's gallery. */
+const placeOf = (linkId: string, firstTargetId: string | undefined): string =>
+  `${linkId}/${firstTargetId}`;
+
 /** Makes a link's secret. `row` is what the server stores, and `url` never reaches it. */
 export async function prepareLink(
   { api, primitives: cipher }: Account,
   { keyring }: Workspace,
-  share: Keyed,
+  share: Share,
   keyHash: Bytes = new Uint8Array(),
 ): Promise<{ url: string; row: NewLinkKeys }> {
   const id = newId(cipher);
   const secret = newLinkSecret(cipher);
   const { accessToken, linkKey } = deriveLinkKeys(id, secret);
   const fragment = concatBytes(secret, keyHash);
+  const place = placeOf(id, share.targetIds[0]);
   return {
     url: formatLinkAddress(api.baseUrl, { linkId: id, secret, keyHash }),
     row: {
@@ -36,7 +41,7 @@ export async function prepareLink(
       shareId: share.id,
       accessToken,
       linkedShareKey: await linkedShareKey.seal(cipher, linkKey, id, share.key),
-      secretWrapped: await storedLinkSecret.seal(cipher, workspaceKey(keyring), id, fragment),
+      secretWrapped: await storedLinkSecret.seal(cipher, workspaceKey(keyring), place, fragment),
     },
   };
 }
@@ -45,10 +50,12 @@ async function fetchAddress(
   { api, primitives }: Account,
   { keyring }: Workspace,
   linkId: string,
+  firstTargetId: string | undefined,
 ): Promise<LinkAddress> {
   const { secretWrapped, keyVersion } = await api.call(takeLinkSecret, { params: { id: linkId } });
   const key = workspaceKey(keyring, keyVersion);
-  const fragment = await storedLinkSecret.open(primitives, key, linkId, secretWrapped);
+  const place = placeOf(linkId, firstTargetId);
+  const fragment = await storedLinkSecret.open(primitives, key, place, secretWrapped);
   return {
     linkId,
     secret: fragment.slice(0, LINK_SECRET_BYTES),
@@ -61,8 +68,10 @@ export async function fetchLinkUrl(
   account: Account,
   workspace: Workspace,
   linkId: string,
+  firstTargetId: string,
 ): Promise<string> {
-  return formatLinkAddress(account.api.baseUrl, await fetchAddress(account, workspace, linkId));
+  const address = await fetchAddress(account, workspace, linkId, firstTargetId);
+  return formatLinkAddress(account.api.baseUrl, address);
 }
 
 /** Checked against the link's own key, or a server could have a link replaced by one to elsewhere. */
@@ -70,11 +79,18 @@ export async function fetchLinkShare(
   account: Account,
   workspace: Workspace,
   id: string,
+  shownTargetId?: string,
 ): Promise<Share> {
   const cipher = account.primitives;
   const row = await account.api.call(getLinkShare, { params: { id } });
   const share = await openShare(cipher, workspace.keyring, row);
-  const { linkKey } = deriveLinkKeys(id, (await fetchAddress(account, workspace, id)).secret);
+  const { secret } = await fetchAddress(
+    account,
+    workspace,
+    id,
+    shownTargetId ?? share.targetIds[0],
+  );
+  const { linkKey } = deriveLinkKeys(id, secret);
   const linked = await linkedShareKey.open(cipher, linkKey, id, row.linkedShareKey);
   if (toBase64(linked) !== toBase64(share.key)) throw new DecryptionError('linked share key');
   return share;

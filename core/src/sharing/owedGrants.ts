@@ -30,5 +30,6 @@ export async function settleOwedGrants(
         body: { items: [], brandKeyWrapped },
       });
   }
-  if (owed.lacksBrandKey && workspace.role === 'owner') await leaveBrandKey(account, workspace);
+  if (owed.lacksBrandKey && workspace.ownerId === account.userId)
+    await leaveBrandKey(account, workspace);
 }

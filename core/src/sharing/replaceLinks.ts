@@ -18,9 +18,13 @@ async function titleOf(open: OpenWorkspace, { targetType, targetIds }: Target): 
 }
 
 /** Revokes a link and makes another to the same target, with the same settings and new keys. */
-export async function renewLink(open: OpenWorkspace, id: string): Promise<FreshLink> {
+export async function renewLink(
+  open: OpenWorkspace,
+  id: string,
+  shownTargetId?: string,
+): Promise<FreshLink> {
   const { api } = open.account;
-  const target = await fetchLinkShare(open.account, open.workspace, id);
+  const target = await fetchLinkShare(open.account, open.workspace, id, shownTargetId);
   const link = await issueLink(open, target, (body) =>
     api.call(replaceLink, { params: { id }, body }),
   );

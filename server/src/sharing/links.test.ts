@@ -96,14 +96,25 @@ describe('replacing', () => {
   });
 });
 
+test('a link that a server lists under another target is neither copied nor replaced', async () => {
+  const { open, a, b } = await studio();
+  const { linkId } = await shareItems(open, [a.id]);
+  await expect(fetchLinkUrl(open.account, open.workspace, linkId, b.id)).rejects.toThrow(
+    DecryptionError,
+  );
+  await expect(renewLink(open, linkId, b.id)).rejects.toThrow(DecryptionError);
+});
+
 describe('in a team', () => {
   test('an editor copies a link again, and a viewer cannot', async () => {
     const { open, a } = await studio();
     const [editor, viewer] = [await join(open, 'editor'), await join(open, 'viewer')];
     const { url, linkId } = await shareItems(open, [a.id]);
 
-    expect(await fetchLinkUrl(editor.account, editor.workspace, linkId)).toBe(url);
-    await expect(fetchLinkUrl(viewer.account, viewer.workspace, linkId)).rejects.toMatchObject({
+    expect(await fetchLinkUrl(editor.account, editor.workspace, linkId, a.id)).toBe(url);
+    await expect(
+      fetchLinkUrl(viewer.account, viewer.workspace, linkId, a.id),
+    ).rejects.toMatchObject({
       status: 403,
     });
     await expect(shareItems(viewer, [a.id])).rejects.toMatchObject({ status: 403 });
@@ -117,7 +128,7 @@ describe('in a team', () => {
     const toDeleted = await shareItems(editor, [b.id]);
     const addressed = await shareItems(editor, [a.id], { recipients: [client] });
     const [copied, untouched] = [await shareItems(open, [a.id]), await shareItems(open, [a.id])];
-    await fetchLinkUrl(editor.account, editor.workspace, copied.linkId);
+    await fetchLinkUrl(editor.account, editor.workspace, copied.linkId, a.id);
     await trashItems(open, [b.id]);
     await removeMember(open.account, editor.account);
 

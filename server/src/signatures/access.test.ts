@@ -69,7 +69,7 @@ it('shows the owner every request, an editor their own and a viewer none', async
     loadEvidence(editor.account, owners),
     readDocument(editor.account, owners.document),
     readDocument(viewer.account, owners.document),
-    fetchLinkUrl(editor.account, editor.workspace, owners.signers[0]!.linkId!),
+    fetchLinkUrl(editor.account, editor.workspace, owners.signers[0]!.linkId!, owners.id),
     saveTemplate(editor.account, editor.workspace, layout),
     editor.account.api.call(cancelSignatureRequest, { params: { id: owners.id } }),
   ]);

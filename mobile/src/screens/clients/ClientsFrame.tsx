@@ -7,7 +7,9 @@ import { Screen } from '../../components/screen/Screen';
 import { clientsSegments } from '../../navigation/segments';
 import type { ClientsSegment } from '../../navigation/types';
 import { useOpenTab } from '../../navigation/useAppNavigation';
+import { useWorkspaces } from '../../state/workspaces/useWorkspace';
 import { useIsWide } from '../../theme';
+import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
 
 interface Props {
   segment: ClientsSegment;
@@ -20,6 +22,7 @@ interface Props {
 export function ClientsFrame({ segment, create, children }: Props): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const hasOtherWorkspaces = useWorkspaces().length > 1;
   const openTab = useOpenTab();
   const options = clientsSegments.map((value) => ({
     value,
@@ -31,6 +34,7 @@ export function ClientsFrame({ segment, create, children }: Props): ReactNode {
       large
       fullWidth
       title={t(`places.${isWide ? segment : 'clients'}`)}
+      eyebrow={hasOtherWorkspaces && !isWide && <WorkspaceSwitcher />}
       actions={isWide && create && <Button small {...create} />}
       floating={!isWide && create && <IconButton variant="add" icon="add" {...create} />}
       toolbar={

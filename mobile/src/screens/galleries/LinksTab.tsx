@@ -24,7 +24,7 @@ interface Props {
 }
 
 function SendAgain({ open, gallery, link }: Props & { link: SentLink }): ReactNode {
-  const { getUrl } = useLinkCommands(open, link.id);
+  const { getUrl } = useLinkCommands(open, link.id, gallery.id);
   return <SendLink title={gallery.title} link={link} getUrl={getUrl} />;
 }
 

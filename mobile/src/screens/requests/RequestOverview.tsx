@@ -15,8 +15,10 @@ import { useSwitchWorkspace, useWorkspaceHub } from '../../state/workspaces/useW
 import { HandOver } from '../sharing/HandOver';
 import { RequestRow } from './RequestRow';
 
-const urlOf = ({ account, workspace }: OpenWorkspace, { linkId }: FileRequest): Promise<string> =>
-  fetchLinkUrl(account, workspace, linkId);
+const urlOf = (
+  { account, workspace }: OpenWorkspace,
+  { id, linkId }: FileRequest,
+): Promise<string> => fetchLinkUrl(account, workspace, linkId, id);
 
 /** A request's status, its link and its destination. The children are more rows. */
 export function RequestOverview({

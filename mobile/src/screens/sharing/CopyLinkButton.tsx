@@ -10,14 +10,15 @@ import { useLinkCommands } from '../../state/sharing/useLinkCommands';
 interface Props {
   open: OpenWorkspace;
   linkId: string;
+  targetId: string;
   title: string;
   disabled: boolean;
 }
 
-export function CopyLinkButton({ open, linkId, title, disabled }: Props): ReactNode {
+export function CopyLinkButton({ open, linkId, targetId, title, disabled }: Props): ReactNode {
   const { t } = useTranslation('sharing', { keyPrefix: 'handOver' });
   const { copyText } = useServices();
-  const { getUrl } = useLinkCommands(open, linkId);
+  const { getUrl } = useLinkCommands(open, linkId, targetId);
   if (!isAtLeast(open.workspace.role, 'editor')) return null;
 
   const copy = (): unknown =>

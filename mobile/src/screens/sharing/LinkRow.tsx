@@ -62,7 +62,15 @@ export function LinkRow({ link }: { link: SentLink }): ReactNode {
         )
       }
       action={
-        open && <CopyLinkButton open={open} linkId={link.id} title={title} disabled={!works} />
+        open && (
+          <CopyLinkButton
+            open={open}
+            linkId={link.id}
+            targetId={link.firstTargetId}
+            title={title}
+            disabled={!works}
+          />
+        )
       }
       onPress={() => navigation.navigate('Link', { id: link.id })}
     >

@@ -13,19 +13,19 @@ export interface LinkCommands {
   replace(): Promise<MadeLink>;
 }
 
-export function useLinkCommands(open: OpenWorkspace, id: string): LinkCommands {
+export function useLinkCommands(open: OpenWorkspace, id: string, targetId: string): LinkCommands {
   const queryClient = useQueryClient();
   const { account } = open;
   const refresh = (): Promise<void> => queryClient.invalidateQueries(LINKS);
   return {
     getUrl: () =>
       queryClient.fetchQuery({
-        queryKey: ['linkUrl', id],
-        queryFn: () => fetchLinkUrl(account, open.workspace, id),
+        queryKey: ['linkUrl', id, targetId],
+        queryFn: () => fetchLinkUrl(account, open.workspace, id, targetId),
         staleTime: Infinity,
       }),
     change: (body) => account.api.call(changeLink, { params: { id }, body }).then(refresh),
     revoke: () => account.api.call(revokeLink, { params: { id } }).then(refresh),
-    replace: () => renewLink(open, id).finally(refresh),
+    replace: () => renewLink(open, id, targetId).finally(refresh),
   };
 }

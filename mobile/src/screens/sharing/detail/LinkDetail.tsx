@@ -58,7 +58,7 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
   const { t } = useTranslation('sharing', { keyPrefix: 'link' });
   const navigation = useAppNavigation();
   const attempt = useAttempt();
-  const commands = useLinkCommands(open, link.id);
+  const commands = useLinkCommands(open, link.id, link.firstTargetId);
   const target = useLinkTarget(link);
   const [changing, setChanging] = useState(false);
   const canEdit = isAtLeast(open.workspace.role, 'editor');

@@ -72,7 +72,7 @@ function Chasing({ request, signer, linkId }: Props & { linkId: string }): React
       )}
       {isSending && (
         <HandOver
-          getUrl={() => fetchLinkUrl(account, workspaceOf(request), linkId)}
+          getUrl={() => fetchLinkUrl(account, workspaceOf(request), linkId, request.id)}
           recipients={[signer.email]}
           subject={invitation.subject(title)}
           message={(url) => invitation.message(title, url)}
