@@ -1,16 +1,15 @@
 import * as z from 'zod';
+import { CODE_LENGTH } from '../rules/codeLength';
 import { PLANS } from '../rules/plans';
 import { endpoint } from './endpoint';
 import { byId, bytes, count, done, email, id, plainLine, time, wrappedKeyBytes } from './fields';
-
-export const CODE_LENGTH = 6;
 
 /** Spaces, dashes and full-width digits make no difference. */
 export const emailedCode = z
   .string()
   .max(64)
   .overwrite((text) => text.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}]/gu, ''))
-  .regex(/^\d{6}$/, 'Enter the 6 digits from the email.');
+  .regex(new RegExp(`^[0-9]{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits from the email.`);
 
 export const displayName = plainLine(80);
 

@@ -10,7 +10,6 @@ import {
   partAddress,
   partReceipt,
   pictureAddress,
-  pictureReceipt,
   pictureSizes,
   uploadState,
 } from './uploadsFields';
@@ -69,7 +68,7 @@ export const putPicture = endpoint({
   path: '/files/:id/renditions/:rendition',
   access: 'unlocked',
   params: pictureAddress,
-  response: pictureReceipt,
+  response: pictureAddress,
 });
 
 export const completeFile = endpoint({

@@ -55,8 +55,6 @@ export type UploadState = z.infer<typeof uploadState>;
 export const partReceipt = z.object({ id, part: count, uploadedParts: count });
 export type PartReceipt = z.infer<typeof partReceipt>;
 
-export const pictureReceipt = pictureAddress;
-
 /** A file that finished before the stop arrived is kept. */
 export const abortOutcome = z.object({ id, outcome: z.enum(['removed', 'kept']) });
 export type AbortOutcome = z.infer<typeof abortOutcome>;

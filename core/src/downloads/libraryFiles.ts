@@ -2,6 +2,7 @@ import type { Account } from '../accounts/account';
 import { getRendition } from '../api/uploads';
 import type { Rendition } from '../crypto/content';
 import { decryptedSize } from '../crypto/contentSizes';
+import { wholeLibrary } from '../library/arrivals';
 import { isFile, type FileItem, type Item } from '../library/item';
 import type { Library } from '../library/library';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
@@ -48,7 +49,7 @@ export async function archivesOf(
   items: readonly Item[],
   maxBytes: number,
 ): Promise<Download[]> {
-  const library = open.library.isComplete ? open.library : await open.sync();
+  const library = await wholeLibrary(open);
   const [first] = items;
   const named = items.length === 1 ? first : library.path(first?.parentId ?? null).at(-1);
   const files = archiveFilesOf(open.account, library, items);

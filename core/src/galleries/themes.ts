@@ -1,6 +1,9 @@
 export const LAYOUTS = ['cards', 'grid', 'list'] as const;
 export type Layout = (typeof LAYOUTS)[number];
 
+/** A title of more characters than this is set smaller on its cover. */
+export const LONG_TITLE = 40;
+
 export interface GalleryTheme {
   name: 'paper' | 'studio' | 'darkroom' | 'blush' | 'cyanotype' | 'sage';
   page: string;

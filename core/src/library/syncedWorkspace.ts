@@ -4,6 +4,7 @@ import type { Vault } from '../accounts/vault';
 import { SECOND, type Clock } from '../clock';
 import { newId } from '../crypto/random';
 import type { Keyring } from '../crypto/workspaceKeys';
+import { createListeners } from '../workspaces/listeners';
 import { loadWorkspace } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { ignoreFailure, oneAtATime, paced } from '../workspaces/pacing';
@@ -33,7 +34,7 @@ export class SyncedWorkspace implements OpenWorkspace {
   library: Library;
 
   readonly #replica = new Replica();
-  readonly #listeners = new Set<() => void>();
+  readonly #listeners = createListeners();
   readonly #loaded = new Set<string | null>();
   readonly #untilNextSync = new Set<() => void>();
   readonly #writes = pLimit(1);
@@ -115,10 +116,7 @@ export class SyncedWorkspace implements OpenWorkspace {
     if (!this.library.hasLoaded(folderId)) this.#follower.wanted.add(folderId);
   }
 
-  subscribe = (listener: () => void): (() => void) => {
-    this.#listeners.add(listener);
-    return () => this.#listeners.delete(listener);
-  };
+  subscribe = this.#listeners.add;
 
   /** Once this resolves, nothing more is written to the device. */
   async close(): Promise<void> {
@@ -140,7 +138,7 @@ export class SyncedWorkspace implements OpenWorkspace {
   #announce(error = this.library.error): void {
     this.library = this.#snapshot(error);
     if (this.library.isComplete) this.#follower.wanted.clear();
-    for (const listener of this.#listeners) listener();
+    this.#listeners.tell();
   }
 
   #markLoaded(folderIds: (string | null)[]): void {

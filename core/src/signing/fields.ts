@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { clamp } from '../clamp';
 import { MAX_LABEL_LENGTH, MAX_PAGES, MAX_SIGNERS } from './limits';
 
 export const FIELD_KINDS = ['signature', 'initials', 'name', 'date', 'text', 'checkbox'] as const;
@@ -56,9 +57,6 @@ const USUAL_POINTS: Record<FieldKind, Size> = {
 
 const SMALLEST_POINTS = 10;
 const GAP = 0.012;
-
-export const clamp = (value: number, least: number, most: number): number =>
-  Math.min(Math.max(value, least), most);
 
 export const toPoints = ({ x, y, width, height }: Box, page: Size): Box => ({
   x: x * page.width,

@@ -1,5 +1,6 @@
+import { clamp } from '../clamp';
 import { DAY } from '../clock';
-import { clamp, SENDER_SEAT } from './fields';
+import { SENDER_SEAT } from './fields';
 import { DAYS_TO_SIGN } from './limits';
 
 export const PENDING_STATUSES = ['sent', 'viewed'] as const;

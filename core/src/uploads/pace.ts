@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { SECOND, type Clock } from '../clock';
 import { Slots } from './slots';
 
@@ -80,7 +81,7 @@ export class Pace {
   }
 
   #resize(width: number): void {
-    this.#width = Math.max(1, Math.min(MOST_LANES, width));
+    this.#width = clamp(width, 1, MOST_LANES);
     this.lanes.refill();
     this.buffers.refill();
     this.#onRoom();

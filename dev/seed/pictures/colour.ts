@@ -42,5 +42,3 @@ export function rgb(hex: number, strength = 1): Colour {
   const channel = (shift: number): number => (((hex >> shift) & 255) / 255) ** 2.2 * strength;
   return Object.assign(new Colour(), { red: channel(16), green: channel(8), blue: channel(0) });
 }
-
-export const WHITE = rgb(0xffffff);

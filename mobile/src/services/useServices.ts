@@ -1,10 +1,9 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
+import { useProvided } from '../useProvided';
 import type { Services } from './types/services';
 
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('useServices needs AppProviders above it.');
-  return services;
+  return useProvided(ServicesContext, 'AppProviders');
 }

@@ -1,4 +1,4 @@
-import { themeAt } from '@glassine/core/galleries/themes';
+import { LONG_TITLE, themeAt } from '@glassine/core/galleries/themes';
 import { kindOf } from '@glassine/core/previews/kinds';
 import type { SharedGallery } from '@glassine/core/visitors/openLink';
 import type { JSX } from 'preact';
@@ -9,8 +9,6 @@ import { items as text } from '../locales/en/items';
 import { formatDate, joinFacts } from '../locales/format';
 import { Picture } from '../pictures/Picture';
 import './Cover.css';
-
-const LONG_TITLE = 40;
 
 export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
   const { title, cover, focalPoint, publishedAt, theme } = gallery;

@@ -1,3 +1,4 @@
+import { clamp } from '@glassine/core/clamp';
 import type { Layout } from '@glassine/core/galleries/themes';
 
 /** Under a card's picture: its name and buttons. */
@@ -31,9 +32,6 @@ export interface Arrangement {
 
 /** Lays out one section from the top of the page. An aspect is a width over a height. */
 type Placer = (aspects: number[], width: number) => Box[];
-
-const clamp = (value: number, least: number, most: number): number =>
-  Math.min(most, Math.max(least, value));
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 

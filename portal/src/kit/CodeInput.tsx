@@ -1,7 +1,6 @@
+import { CODE_LENGTH } from '@glassine/core/rules/codeLength';
 import type { JSX } from 'preact';
 import { Field, type FieldProps } from './Field';
-
-export const CODE_LENGTH = 6;
 
 interface Props extends FieldProps {
   /** Called when the last digit is typed, pasted or filled in from a message. */

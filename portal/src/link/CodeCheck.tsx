@@ -4,10 +4,11 @@ import {
   verifyVisitorCode,
   type VisitorProfile,
 } from '@glassine/core/api/visitors';
+import { CODE_LENGTH } from '@glassine/core/rules/codeLength';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { Button } from '../kit/Button';
-import { CODE_LENGTH, CodeInput } from '../kit/CodeInput';
+import { CodeInput } from '../kit/CodeInput';
 import { Form } from '../kit/Form';
 import { toast } from '../kit/toast';
 import { useAction } from '../kit/useAction';

@@ -1,4 +1,4 @@
-import { clamp } from '@glassine/core/signing/fields';
+import { clamp } from '@glassine/core/clamp';
 import type { Point } from '@glassine/core/signing/ink';
 import type { JSX, RefObject } from 'preact';
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';

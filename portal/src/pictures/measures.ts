@@ -6,7 +6,7 @@ const BASE_83 =
 const MAX_DENSITY = 2;
 const UNNOTICED_STRETCH = 1.1;
 
-export const USUAL_SIZE: PixelSize = { width: 3000, height: 2000 };
+const USUAL_SIZE: PixelSize = { width: 3000, height: 2000 };
 
 export const sizeOf = ({ width, height }: Partial<PixelSize> = {}): PixelSize =>
   width && height ? { width, height } : USUAL_SIZE;

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
-import { CODE_LENGTH } from '@glassine/core/api/accounts';
 import { ApiError } from '@glassine/core/api/errors';
 import { toBase64 } from '@glassine/core/bytes';
 import { DAY, HOUR, MINUTE, SECOND } from '@glassine/core/clock';
+import { CODE_LENGTH } from '@glassine/core/rules/codeLength';
 import { and, eq, lt, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';

@@ -9,6 +9,7 @@ import {
 } from '@glassine/core/api/accountsIdentity';
 import { MINUTE } from '@glassine/core/clock';
 import type { Area } from '../area';
+import { done } from '../http/done';
 import { route, type Route } from '../http/route';
 import { spend } from '../limits/rateLimit';
 import { forgetOldCodes } from './emailedCodes';
@@ -23,8 +24,6 @@ import { devicesOf, endSession, forgetOldSessions } from './sessions';
 import { askToStartOver, startOverWhenDue } from './startOver';
 
 const PER_IP = { name: 'signInCalls', most: 600, perMs: 10 * MINUTE };
-
-const done = (): Record<string, never> => ({});
 
 /** In a scope of its own, so that no other route can be posted to from another site's form. */
 const takingForms = ({ endpoint, register }: Route): Route => ({

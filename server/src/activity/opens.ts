@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { activityEntries } from '../db/schema/activity';
 import { linkOpens, visitors } from '../db/schema/visitors';
-import { publish } from '../events/publish';
+import { announceLinks } from '../sharing/announce';
 import type { Visit } from '../visitors/requireVisitor';
 import { isOwnVisit } from './ownerMarker';
 import { announceChange, recordActivity } from './recordActivity';
@@ -39,7 +39,7 @@ export async function saveOpen(ctx: Context, visit: Visit, marker: string | null
   await ctx.db.transaction(async (tx) => {
     const open = { linkId, visitorId: visitor.id, openedAt, isOwnerOpen };
     const { id } = onlyRow(await tx.insert(linkOpens).values(open).returning());
-    await publish(tx, `workspace:${workspaceId}`, { kind: 'links', workspaceId });
+    await announceLinks(tx, workspaceId);
     const kind = FEED_KIND[visit.targetType];
     if (isOwnerOpen || !kind) return;
     const subjectId = kind === 'galleryOpened' ? visit.targetId : linkId;
@@ -82,6 +82,6 @@ export async function claimOpen(
       .where(eq(activityEntries.id, openId))
       .returning();
     if (entry) await announceChange(tx, workspaceId, entry.subjectId);
-    await publish(tx, `workspace:${workspaceId}`, { kind: 'links', workspaceId });
+    await announceLinks(tx, workspaceId);
   });
 }

@@ -1,9 +1,10 @@
 import { id } from '@glassine/core/api/fields';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { isSameSecret, keyedHash } from '../accounts/keyedHash';
 import type { Context } from '../context';
 import { memberships } from '../db/schema/workspaces';
 import type { Visit } from '../visitors/requireVisitor';
+import { isMembershipOf } from '../workspaces/access';
 
 /** Says whose browser this is, and grants nothing. */
 export function markerFor(ctx: Context, userId: string): string {
@@ -19,10 +20,6 @@ export async function isOwnVisit(
 ): Promise<boolean> {
   const userId = id.safeParse(marker?.split('.')[0]).data;
   if (!marker || !userId || !isSameSecret(marker, markerFor(ctx, userId))) return false;
-  const isMember = and(
-    eq(memberships.workspaceId, visit.workspaceId),
-    eq(memberships.userId, userId),
-    isNull(memberships.removedAt),
-  );
+  const isMember = and(eq(memberships.workspaceId, visit.workspaceId), isMembershipOf(userId));
   return (await ctx.db.$count(memberships, isMember)) > 0;
 }

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { activityEntries as entries, unreadActivity } from '../db/schema/activity';
 import { memberships } from '../db/schema/workspaces';
+import { takeTurn } from '../db/takeTurn';
 import { publish } from '../events/publish';
 import { notifyMembers } from '../notifications/notifyMembers';
 import { maySeeEntry } from './audience';
@@ -34,9 +35,7 @@ async function extendRun(
 ): Promise<Entry | undefined> {
   const { kind, subjectId, visitorId, count = 1 } = happening;
   // Files finish side by side, and each would otherwise start a run of its own.
-  await tx.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${subjectId + visitorId}, 0))`,
-  );
+  await takeTurn(tx, subjectId + visitorId);
   const run = tx
     .select({ id: entries.id })
     .from(entries)

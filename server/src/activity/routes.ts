@@ -14,6 +14,7 @@ import {
 } from '@glassine/core/api/activity';
 import type { Area } from '../area';
 import { requireGallery } from '../galleries/access';
+import { done } from '../http/done';
 import { route } from '../http/route';
 import { requireLink } from '../sharing/access';
 import { saveReply, stampAction } from './answerClient';
@@ -29,10 +30,7 @@ import { visitorRoutes } from './visitorRoutes';
 const feedRoutes = [
   route(listActivity, (ctx, { caller, query }) => readFeed(ctx.db, caller.userId, query)),
   route(readNews, (ctx, { caller }) => gatherNews(ctx.db, caller.userId)),
-  route(markRead, async (ctx, { caller, body }) => {
-    await markAsRead(ctx, caller.userId, body);
-    return {};
-  }),
+  route(markRead, (ctx, { caller, body }) => markAsRead(ctx, caller.userId, body).then(done)),
 ];
 
 const galleryRoutes = [

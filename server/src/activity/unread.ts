@@ -11,6 +11,7 @@ import {
 import { galleries } from '../db/schema/galleries';
 import { memberships } from '../db/schema/workspaces';
 import { publish } from '../events/publish';
+import { isMembershipOf } from '../workspaces/access';
 import { seenBy } from './audience';
 
 type UnreadCount = Omit<SubjectNews, 'latest'> & { mark: number | null };
@@ -53,7 +54,7 @@ function latestInGalleries(db: Database, userId: string): Promise<Omit<SubjectNe
     .from(memberships)
     .innerJoin(galleries, eq(galleries.workspaceId, memberships.workspaceId))
     .innerJoinLateral(latest, sql`true`)
-    .where(and(eq(memberships.userId, userId), isNull(memberships.removedAt)));
+    .where(isMembershipOf(userId));
 }
 
 export async function gatherNews(

@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { brands, workspaceBrandKeys } from '../db/schema/brand';
-import { holdCurrentKey } from '../sharing/workspaceLock';
 import { requireRole } from '../workspaces/access';
+import { holdCurrentKey } from '../workspaces/workspaceLock';
 
 export async function readBrand(ctx: Context, { userId }: Caller): Promise<SealedBrand | null> {
   const [row] = await ctx.db.select().from(brands).where(eq(brands.userId, userId));

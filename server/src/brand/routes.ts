@@ -1,6 +1,7 @@
 import { getBrand, getBrandKey, putBrand, putBrandKey } from '@glassine/core/api/brand';
 import { readSharedLogo } from '@glassine/core/api/visitors';
 import type { Area } from '../area';
+import { done } from '../http/done';
 import { route } from '../http/route';
 import { requireVisitor } from '../visitors/requireVisitor';
 import { readBrand, readBrandKey, writeBrand, writeBrandKey } from './brands';
@@ -9,17 +10,13 @@ import { sharedLogo } from './sharedBrand';
 export const brandArea: Area = {
   routes: [
     route(getBrand, async (ctx, { caller }) => ({ brand: await readBrand(ctx, caller) })),
-    route(putBrand, async (ctx, { caller, body }) => {
-      await writeBrand(ctx, caller, body);
-      return {};
-    }),
+    route(putBrand, (ctx, { caller, body }) => writeBrand(ctx, caller, body).then(done)),
     route(getBrandKey, async (ctx, { caller, params }) => ({
       brandKey: await readBrandKey(ctx, caller, params.id),
     })),
-    route(putBrandKey, async (ctx, { caller, params, body }) => {
-      await writeBrandKey(ctx, caller, params.id, body);
-      return {};
-    }),
+    route(putBrandKey, (ctx, { caller, params, body }) =>
+      writeBrandKey(ctx, caller, params.id, body).then(done),
+    ),
     route(readSharedLogo, async (ctx, { request }) =>
       sharedLogo(ctx.db, await requireVisitor(ctx, request)),
     ),

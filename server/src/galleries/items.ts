@@ -2,7 +2,7 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import { isAnyOf, type Database } from '../db/database';
 import { galleryItems } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
-import { isLibraryFile } from '../sharing/conditions';
+import { isInLibraryOf } from '../library/itemRows';
 
 /** Makes the rows match the device's list, touching only those that differ. Purged files are skipped. */
 export async function writeItems(
@@ -21,7 +21,7 @@ export async function writeItems(
     select ${galleryId}, file_id, section, place
     from unnest(${sql.param(fileIds)}::uuid[], ${sql.param(sectionOfEach)}::integer[])
       with ordinality as given (file_id, section, place)
-    join ${files} on ${files.id} = file_id and ${isLibraryFile(workspaceId)}
+    join ${files} on ${files.id} = file_id and ${isInLibraryOf(workspaceId)}
     on conflict (gallery_id, file_id)
     do update set section = excluded.section, position = excluded.position
     where (item.section, item.position) <> (excluded.section, excluded.position)`);

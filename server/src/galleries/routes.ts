@@ -1,5 +1,6 @@
 import * as api from '@glassine/core/api/galleries';
 import type { Area } from '../area';
+import { done } from '../http/done';
 import { route } from '../http/route';
 import { readContents, readGallery, workspaceGalleries } from './readGalleries';
 import { changeGallery, createGallery, removeGallery, setPublished } from './writeGalleries';
@@ -16,17 +17,14 @@ export const galleriesArea: Area = {
     route(api.getGalleryContents, (ctx, { caller, params }) =>
       readContents(ctx, caller, params.id),
     ),
-    route(api.patchGallery, async (ctx, { caller, params, body }) => {
-      await changeGallery(ctx, caller, params.id, body);
-      return {};
-    }),
-    route(api.putGalleryPublished, async (ctx, { caller, params, body }) => {
-      await setPublished(ctx, caller, params.id, body.published);
-      return {};
-    }),
-    route(api.deleteGallery, async (ctx, { caller, params }) => {
-      await removeGallery(ctx, caller, params.id);
-      return {};
-    }),
+    route(api.patchGallery, (ctx, { caller, params, body }) =>
+      changeGallery(ctx, caller, params.id, body).then(done),
+    ),
+    route(api.putGalleryPublished, (ctx, { caller, params, body }) =>
+      setPublished(ctx, caller, params.id, body.published).then(done),
+    ),
+    route(api.deleteGallery, (ctx, { caller, params }) =>
+      removeGallery(ctx, caller, params.id).then(done),
+    ),
   ],
 };

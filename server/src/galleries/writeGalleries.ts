@@ -9,12 +9,12 @@ import type { Database } from '../db/database';
 import { galleries } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
 import { publish } from '../events/publish';
-import { isLibraryFile } from '../sharing/conditions';
+import { isInLibraryOf } from '../library/itemRows';
 import { deleteShares, recheckTarget } from '../sharing/endShares';
 import { saveGrants } from '../sharing/grants';
-import { holdCurrentKey } from '../sharing/workspaceLock';
 import { requireRole } from '../workspaces/access';
 import { idTaken } from '../workspaces/beginChange';
+import { holdCurrentKey } from '../workspaces/workspaceLock';
 import { requireGallery } from './access';
 import { writeItems } from './items';
 import { galleryRow } from './readGalleries';
@@ -26,7 +26,7 @@ const announce = (tx: Database, workspaceId: string): Promise<void> =>
 
 /** Null for a cover that has been purged, or was never this workspace's. */
 const existingCover = (workspaceId: string, fileId: string | null): SQL =>
-  sql`(select ${files.id} from ${files} where ${files.id} = ${fileId} and ${isLibraryFile(workspaceId)})`;
+  sql`(select ${files.id} from ${files} where ${files.id} = ${fileId} and ${isInLibraryOf(workspaceId)})`;
 
 export async function createGallery(
   ctx: Context,

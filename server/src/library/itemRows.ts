@@ -1,9 +1,13 @@
 import { ROWS_PER_PAGE } from '@glassine/core/api/library';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';
 
 export const isLibraryFile = and(eq(files.status, 'ready'), eq(files.purpose, 'library'));
+
+/** Recently Deleted counts too. */
+export const isInLibraryOf = (workspaceId: string): SQL | undefined =>
+  and(eq(files.workspaceId, workspaceId), isLibraryFile);
 
 export const folderColumns = {
   id: folders.id,

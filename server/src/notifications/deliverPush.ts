@@ -12,6 +12,7 @@ import { activityEntries as entries } from '../db/schema/activity';
 import { pushes } from '../db/schema/notifications';
 import { visitors } from '../db/schema/visitors';
 import { memberships } from '../db/schema/workspaces';
+import { takeTurn } from '../db/takeTurn';
 import { defineJob, enqueue, NIGHTLY, type Job } from '../jobs/job';
 import { findDevices, sendToDevice } from './devices';
 import { scheduleSummary } from './mailSummary';
@@ -84,9 +85,7 @@ export const deliverPush: Job<PushId> = defineJob({
   run: (ctx, id) =>
     ctx.db.transaction(async (tx) => {
       // One process sends at a time, and dying frees the lock. A row lock would make hearts wait.
-      await tx.execute(
-        sql`select pg_advisory_xact_lock(hashtextextended(${id.sessionId + id.entryId}, 0))`,
-      );
+      await takeTurn(tx, id.sessionId + id.entryId);
       let [push] = await tx.select().from(pushes).where(isPush(id));
       if (push?.dueAt && push.dueAt <= ctx.clock.now()) {
         const outcome = await attempt(ctx, tx, push);

@@ -6,6 +6,7 @@ import {
   unregisterDevice,
 } from '@glassine/core/api/notifications';
 import type { Area } from '../area';
+import { done } from '../http/done';
 import { route } from '../http/route';
 import { deliverPush, forgetSentPushes, rescuePushes } from './deliverPush';
 import { forgetDevice, saveDevice } from './devices';
@@ -15,14 +16,10 @@ import { deliverNotice } from './pushNotice';
 
 export const notificationsArea: Area = {
   routes: [
-    route(registerDevice, async (ctx, { caller, body }) => {
-      await saveDevice(ctx, caller.sessionId, body);
-      return {};
-    }),
-    route(unregisterDevice, async (ctx, { caller }) => {
-      await forgetDevice(ctx.db, caller.sessionId);
-      return {};
-    }),
+    route(registerDevice, (ctx, { caller, body }) =>
+      saveDevice(ctx, caller.sessionId, body).then(done),
+    ),
+    route(unregisterDevice, (ctx, { caller }) => forgetDevice(ctx.db, caller.sessionId).then(done)),
     route(readWebPushKey, async (ctx) => ({ publicKey: ctx.push.web.publicKey })),
     route(readPreferences, (ctx, { caller }) => loadPreferences(ctx.db, caller.userId)),
     route(changePreferences, (ctx, { caller, body }) =>

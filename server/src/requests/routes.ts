@@ -1,6 +1,7 @@
 import * as api from '@glassine/core/api/requests';
 import * as drops from '@glassine/core/api/requestsDrops';
 import type { Area } from '../area';
+import { done } from '../http/done';
 import { route } from '../http/route';
 import { abortUpload, stallUpload } from '../uploads/lifecycle';
 import { receivePart, receivePicture } from '../uploads/receive';
@@ -21,8 +22,6 @@ import {
   removeRequest,
   requestsOf,
 } from './manageRequests';
-
-const done = (): Record<string, never> => ({});
 
 const memberRoutes = [
   route(api.postRequest, (ctx, { caller, params, body }) =>

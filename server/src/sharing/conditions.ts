@@ -1,9 +1,7 @@
 import { DELIVERY_TYPES } from '@glassine/core/api/sharing';
 import type { TargetType } from '@glassine/core/crypto/shareKeys';
 import { and, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
-import { folders } from '../db/schema/library';
 import { shareLinks, shares } from '../db/schema/sharing';
-import { files } from '../db/schema/uploads';
 
 type Condition = SQL | undefined;
 
@@ -22,12 +20,3 @@ const isWorking = (now: number): Condition => and(isNull(shareLinks.revokedAt), 
 /** Only such a share is given new keys. If an expired link is extended, they become owed. */
 export const hasWorkingLink = (now: number): SQL =>
   sql`exists (select from ${shareLinks} where ${and(eq(shareLinks.shareId, shares.id), isWorking(now))})`;
-
-export const isLibraryFile = (workspaceId: string): Condition =>
-  and(eq(files.workspaceId, workspaceId), eq(files.purpose, 'library'), eq(files.status, 'ready'));
-
-export const isLiveFile = (workspaceId: string): Condition =>
-  and(isLibraryFile(workspaceId), isNull(files.deletedAt));
-
-export const isLiveFolder = (workspaceId: string): Condition =>
-  and(eq(folders.workspaceId, workspaceId), isNull(folders.deletedAt));

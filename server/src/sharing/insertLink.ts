@@ -8,9 +8,9 @@ import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { hashToken } from '../http/tokens';
 import { requireRole } from '../workspaces/access';
 import { idTaken } from '../workspaces/beginChange';
+import { holdCurrentKey } from '../workspaces/workspaceLock';
 import { announceLinks } from './announce';
 import { hashPasscode } from './passcodes';
-import { holdCurrentKey } from './workspaceLock';
 
 type Gates = Pick<
   typeof shareLinks.$inferInsert,

@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { shares } from '../db/schema/sharing';
 import { idTaken } from '../workspaces/beginChange';
-import { holdCurrentKey } from './workspaceLock';
+import { holdCurrentKey } from '../workspaces/workspaceLock';
 
 /** The caller has checked the member's role, and that the target is this workspace's. */
 export async function insertShare(

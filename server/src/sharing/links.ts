@@ -13,6 +13,7 @@ import { onlyRow } from '../db/database';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { spend } from '../limits/rateLimit';
 import { requireRole } from '../workspaces/access';
+import { lockWorkspace } from '../workspaces/workspaceLock';
 import {
   requireDeliveryLink,
   requireLink,
@@ -25,7 +26,6 @@ import { revokeLinks } from './endShares';
 import { insertLink, storeLink } from './insertLink';
 import { NEW_LINKS } from './limits';
 import { hashPasscode } from './passcodes';
-import { lockWorkspace } from './workspaceLock';
 
 function requireFuture(ctx: Context, expiresAt: number | null | undefined): void {
   if (typeof expiresAt === 'number' && expiresAt <= ctx.clock.now()) {

@@ -9,9 +9,10 @@ import { galleryItems } from '../db/schema/galleries';
 import { folders } from '../db/schema/library';
 import { grants, shares } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
+import { isLive } from '../library/tree';
 import { requireRole } from '../workspaces/access';
 import { wrappedShareColumns } from './access';
-import { hasWorkingLink, isDelivery, isLiveFile, isLiveFolder } from './conditions';
+import { hasWorkingLink, isDelivery } from './conditions';
 
 /** By share: the items inside its target that have no key, or in a folder, no place yet. */
 async function owedItems(
@@ -19,8 +20,8 @@ async function owedItems(
   workspaceId: string,
   isOpen: SQL | undefined,
 ): Promise<Map<string, string[]>> {
-  const liveFile = isLiveFile(workspaceId);
-  const liveFolder = isLiveFolder(workspaceId);
+  const liveFile = isLive(files, workspaceId);
+  const liveFolder = isLive(folders, workspaceId);
   // The planner overrates a recursive query, and without the arrays it would scan every file.
   const { rows } = await db.execute<{ shareId: string; itemIds: string[] }>(sql`
     with recursive named as (

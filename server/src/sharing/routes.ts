@@ -1,5 +1,6 @@
 import * as api from '@glassine/core/api/sharing';
 import type { Area } from '../area';
+import { done } from '../http/done';
 import { route } from '../http/route';
 import { linkVisitors, workspaceLinks } from './linkLists';
 import {
@@ -18,26 +19,20 @@ import { withdrawnLinkIds } from './withdrawMemberLinks';
 
 export const sharingArea: Area = {
   routes: [
-    route(api.createShare, async (ctx, { caller, params, body }) => {
-      await addShare(ctx, caller, params.id, body);
-      return {};
-    }),
-    route(api.fillShare, async (ctx, { caller, params, body }) => {
-      await addToShare(ctx, caller, params.id, body);
-      return {};
-    }),
+    route(api.createShare, (ctx, { caller, params, body }) =>
+      addShare(ctx, caller, params.id, body).then(done),
+    ),
+    route(api.fillShare, (ctx, { caller, params, body }) =>
+      addToShare(ctx, caller, params.id, body).then(done),
+    ),
     route(api.listFolderShares, async (ctx, { caller, params }) => ({
       shares: await folderShares(ctx, caller, params.id),
     })),
     route(api.listOwedGrants, (ctx, { caller, params }) => owedGrants(ctx, caller, params.id)),
-    route(api.createLink, async (ctx, { caller, body }) => {
-      await addLink(ctx, caller, body);
-      return {};
-    }),
-    route(api.createPreviewLink, async (ctx, { caller, body }) => {
-      await addPreviewLink(ctx, caller, body);
-      return {};
-    }),
+    route(api.createLink, (ctx, { caller, body }) => addLink(ctx, caller, body).then(done)),
+    route(api.createPreviewLink, (ctx, { caller, body }) =>
+      addPreviewLink(ctx, caller, body).then(done),
+    ),
     route(api.listLinks, async (ctx, { caller, params }) => ({
       links: await workspaceLinks(ctx, caller, params.id),
     })),
@@ -49,18 +44,13 @@ export const sharingArea: Area = {
     })),
     route(api.takeLinkSecret, (ctx, { caller, params }) => handOutSecret(ctx, caller, params.id)),
     route(api.getLinkShare, (ctx, { caller, params }) => shareOfLink(ctx, caller, params.id)),
-    route(api.changeLink, async (ctx, { caller, params, body }) => {
-      await updateLink(ctx, caller, params.id, body);
-      return {};
-    }),
-    route(api.revokeLink, async (ctx, { caller, params }) => {
-      await endLink(ctx, caller, params.id);
-      return {};
-    }),
-    route(api.replaceLink, async (ctx, { caller, params, body }) => {
-      await swapLink(ctx, caller, params.id, body);
-      return {};
-    }),
+    route(api.changeLink, (ctx, { caller, params, body }) =>
+      updateLink(ctx, caller, params.id, body).then(done),
+    ),
+    route(api.revokeLink, (ctx, { caller, params }) => endLink(ctx, caller, params.id).then(done)),
+    route(api.replaceLink, (ctx, { caller, params, body }) =>
+      swapLink(ctx, caller, params.id, body).then(done),
+    ),
   ],
   jobs: [sweepShares],
 };

@@ -9,10 +9,11 @@ import { galleries } from '../db/schema/galleries';
 import { folders } from '../db/schema/library';
 import { shares } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
+import { isLive } from '../library/tree';
 import { spend } from '../limits/rateLimit';
 import { requireRole } from '../workspaces/access';
 import { requireShare, wrappedShareColumns } from './access';
-import { DELIVERIES, hasWorkingLink, isLiveFile, isLiveFolder } from './conditions';
+import { DELIVERIES, hasWorkingLink } from './conditions';
 import { placeGrants, saveGrants } from './grants';
 import { insertShare } from './insertShare';
 import { NEW_SHARES } from './limits';
@@ -33,8 +34,8 @@ async function hasTarget(
           ),
         ]
       : [
-          db.$count(files, and(isAnyOf(files.id, targetIds), isLiveFile(workspaceId))),
-          db.$count(folders, and(isAnyOf(folders.id, targetIds), isLiveFolder(workspaceId))),
+          db.$count(files, and(isAnyOf(files.id, targetIds), isLive(files, workspaceId))),
+          db.$count(folders, and(isAnyOf(folders.id, targetIds), isLive(folders, workspaceId))),
         ];
   return (await Promise.all(counts)).some((count) => count > 0);
 }

@@ -2,6 +2,7 @@ import * as api from '@glassine/core/api/signatures';
 import { eq } from 'drizzle-orm';
 import type { Area } from '../area';
 import { savedSignatures } from '../db/schema/signatures';
+import { done } from '../http/done';
 import { route } from '../http/route';
 import { requireRequest } from './access';
 import { takeCountersignature } from './answerRequest';
@@ -18,8 +19,6 @@ import { findSubmissions, listRequests, readRequest } from './findRequests';
 import { noteHandOver, remindNow, remindSigners } from './reminders';
 import { signerRoutes } from './signerRoutes';
 import { createTemplate, deleteTemplate, listTemplates } from './templates';
-
-const done = (): Record<string, never> => ({});
 
 const requestRoutes = [
   route(api.createSignatureRequest, (ctx, { caller, params, body }) =>

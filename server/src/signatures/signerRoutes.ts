@@ -3,6 +3,7 @@ import * as api from '@glassine/core/api/signing';
 import { standingAt } from '@glassine/core/signing/status';
 import { eq } from 'drizzle-orm';
 import { signers } from '../db/schema/signatures';
+import { done } from '../http/done';
 import { route } from '../http/route';
 import { requireSigner } from './access';
 import { takeDecline, takeSignature, takeView } from './answerRequest';
@@ -28,15 +29,11 @@ export const signerRoutes = [
     const { request } = await requireSigner(ctx, call.request);
     return sendDocument(ctx, call.reply, request.fileId);
   }),
-  route(api.reportViewed, async (ctx, { request }) => {
-    await takeView(ctx, request);
-    return {};
-  }),
+  route(api.reportViewed, (ctx, { request }) => takeView(ctx, request).then(done)),
   route(api.submitAnswers, (ctx, { request, body }) => takeSignature(ctx, request, body)),
-  route(api.declineSigning, async (ctx, { request, body }) => {
-    await takeDecline(ctx, request, body.reasonEnc);
-    return {};
-  }),
+  route(api.declineSigning, (ctx, { request, body }) =>
+    takeDecline(ctx, request, body.reasonEnc).then(done),
+  ),
   route(api.listSubmissions, async (ctx, call) => {
     const { request } = await requireSigner(ctx, call.request);
     if (request.status !== 'signed') {

@@ -1,13 +1,12 @@
 import * as api from '@glassine/core/api/team';
 import type { Area } from '../area';
+import { done } from '../http/done';
 import { route } from '../http/route';
 import { invite } from './invite';
 import { accept, claim, studiosOf } from './join';
 import { leave } from './leave';
 import { teamOf } from './listTeam';
 import { changeRosters, confirm, remove } from './manage';
-
-const done = (): Record<string, never> => ({});
 
 export const teamArea: Area = {
   routes: [

@@ -1,14 +1,15 @@
 import { notFound } from '@glassine/core/api/errors';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { teammates } from '../db/schema/team';
+import { takeTurn } from '../db/takeTurn';
 import { publish } from '../events/publish';
 
 export type Teammate = typeof teammates.$inferSelect;
 
 /** Changes to one owner's team take turns. Take this before any workspace's lock. */
 export async function lockTeam(tx: Database, ownerId: string): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`team:${ownerId}`}, 0))`);
+  await takeTurn(tx, `team:${ownerId}`);
 }
 
 export async function requireTeammate(

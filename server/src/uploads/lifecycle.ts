@@ -2,10 +2,11 @@ import { ApiError } from '@glassine/core/api/errors';
 import type { AbortOutcome, UploadState } from '@glassine/core/api/uploadsFields';
 import { HOUR } from '@glassine/core/clock';
 import { partCount } from '@glassine/core/crypto/contentSizes';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { files, stoppedUploads } from '../db/schema/uploads';
+import { takeTurn } from '../db/takeTurn';
 import { spend, type RateLimit } from '../limits/rateLimit';
 import { dropFiles } from './dropFiles';
 import { reserveStorage } from './quota';
@@ -28,7 +29,7 @@ type NewUpload = Pick<
 
 /** Orders a start and a stop of one file, which may have no row to lock yet. */
 async function lockId(tx: Database, fileId: string): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${fileId}, 0))`);
+  await takeTurn(tx, fileId);
 }
 
 /** Makes the file's row and reserves its storage, or finds the row of an earlier, identical start. */

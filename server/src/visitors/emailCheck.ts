@@ -6,12 +6,13 @@ import { mergeActivity } from '../activity/mergeActivity';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { linkDownloads, linkOpens, visitorSessions, visitors } from '../db/schema/visitors';
+import { takeTurn } from '../db/takeTurn';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
 import { spend } from '../limits/rateLimit';
 import { admits, requirePasscode, visitorColumns, type Arrival, type Visitor } from './arrival';
 import { refusal } from './refusals';
-import { ensureSession, isSessionOf, knownVisitor, takeTurn } from './sessions';
+import { ensureSession, isSessionOf, knownVisitor } from './sessions';
 
 const PER_LINK = { name: 'visitorCodesPerLink', most: 600, perMs: HOUR };
 const PER_ADDRESS = { name: 'visitorCodesPerAddress', most: 600, perMs: HOUR };

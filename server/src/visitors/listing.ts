@@ -5,7 +5,7 @@ import { isAnyOf, onlyRow, type Database } from '../db/database';
 import { folders } from '../db/schema/library';
 import { grants } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
-import { isLiveFile, isLiveFolder } from '../sharing/conditions';
+import { isLive } from '../library/tree';
 import { listGallery } from './galleryListing';
 import { fileColumns, fileTotals, type Page } from './pages';
 import { refusal } from './refusals';
@@ -26,17 +26,17 @@ const isAt = ({ visit, folderId }: Level, id: Column, parentId: Column): SQL =>
   folderId ? eq(parentId, folderId) : isTarget(visit, id);
 
 const filesAt = (level: Level): SQL | undefined =>
-  and(isAt(level, files.id, files.folderId), isLiveFile(level.visit.workspaceId));
+  and(isAt(level, files.id, files.folderId), isLive(files, level.visit.workspaceId));
 
 const foldersAt = (level: Level): SQL | undefined =>
-  and(isAt(level, folders.id, folders.parentId), isLiveFolder(level.visit.workspaceId));
+  and(isAt(level, folders.id, folders.parentId), isLive(folders, level.visit.workspaceId));
 
 function pageOfFolders(
   db: Database,
   level: Level,
   { offset, limit }: Page,
 ): Promise<SharedFolderRow[]> {
-  const filesInside = and(eq(files.folderId, folders.id), isLiveFile(level.visit.workspaceId));
+  const filesInside = and(eq(files.folderId, folders.id), isLive(files, level.visit.workspaceId));
   const itemCount = sql`(select count(*) from ${files} where ${filesInside})
     + (select count(*) from ${folders} child where child.parent_id = ${folders.id} and child.deleted_at is null)`;
   return db

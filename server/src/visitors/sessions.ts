@@ -1,8 +1,9 @@
 import { HOUR } from '@glassine/core/clock';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { visitorSessions, visitors } from '../db/schema/visitors';
+import { takeTurn } from '../db/takeTurn';
 import { spend } from '../limits/rateLimit';
 import { visitorColumns, type Arrival, type Visitor } from './arrival';
 
@@ -10,11 +11,6 @@ const NEW_SESSIONS = { name: 'visitorSessions', most: 1000, perMs: HOUR };
 
 export const isSessionOf = ({ sessionHash, link }: Arrival): SQL | undefined =>
   and(eq(visitorSessions.tokenHash, sessionHash), eq(visitorSessions.linkId, link.id));
-
-/** For a race over a row that does not exist yet, and so cannot be locked. */
-export async function takeTurn(tx: Database, name: string): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
-}
 
 /** Who this browser is on this link, or failing that on another link to the same target. */
 export async function knownVisitor(

@@ -8,7 +8,8 @@ import type { Database } from '../db/database';
 import { galleryItems } from '../db/schema/galleries';
 import { grants } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
-import { DELIVERIES, isLiveFile } from '../sharing/conditions';
+import { isLive } from '../library/tree';
+import { DELIVERIES } from '../sharing/conditions';
 import { sendRendition } from '../uploads/sendRendition';
 import { refusal } from './refusals';
 import type { Visit } from './requireVisitor';
@@ -33,7 +34,7 @@ export async function findSharedFile(
     .select({ file: getTableColumns(files), named: named.mapWith(Boolean) })
     .from(files)
     .innerJoin(grants, grantOf(visit, files.id))
-    .where(and(eq(files.id, fileId), isLiveFile(visit.workspaceId)));
+    .where(and(eq(files.id, fileId), isLive(files, visit.workspaceId)));
   if (!found || found.named) return found?.file;
 
   const { folderId } = found.file;

@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { memberships, workspaces } from '../db/schema/workspaces';
 import { ACCESS_CHANGED, streamEvents } from '../events/eventStream';
 import type { Topic } from '../events/publish';
-import { isMembershipOf } from './listWorkspaces';
+import { isMembershipOf } from './access';
 
 interface Counter {
   workspaceId: string;

@@ -1,13 +1,11 @@
 import type { WorkspaceRow } from '@glassine/core/api/workspaces';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { isAnyOf } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { memberships, workspaceKeys, workspaces } from '../db/schema/workspaces';
-
-export const isMembershipOf = (userId: string): SQL | undefined =>
-  and(eq(memberships.userId, userId), isNull(memberships.removedAt));
+import { isMembershipOf } from './access';
 
 export async function workspacesOf({ db }: Context, caller: Caller): Promise<WorkspaceRow[]> {
   const rows = await db

@@ -5,6 +5,7 @@ import {
   postWorkspace,
 } from '@glassine/core/api/workspaces';
 import type { Area } from '../area';
+import { done } from '../http/done';
 import { route } from '../http/route';
 import { streamDeviceEvents } from './deviceEvents';
 import { workspacesOf } from './listWorkspaces';
@@ -15,14 +16,10 @@ export const workspacesArea: Area = {
     route(listWorkspaces, async (ctx, { caller }) => ({
       workspaces: await workspacesOf(ctx, caller),
     })),
-    route(postWorkspace, async (ctx, { caller, body }) => {
-      await createWorkspace(ctx, caller, body);
-      return {};
-    }),
-    route(patchWorkspace, async (ctx, { caller, params, body }) => {
-      await renameWorkspace(ctx, caller, params.id, body);
-      return {};
-    }),
+    route(postWorkspace, (ctx, { caller, body }) => createWorkspace(ctx, caller, body).then(done)),
+    route(patchWorkspace, (ctx, { caller, params, body }) =>
+      renameWorkspace(ctx, caller, params.id, body).then(done),
+    ),
     route(deviceEvents, streamDeviceEvents),
   ],
 };

@@ -1,11 +1,10 @@
+import { CODE_LENGTH } from '@glassine/core/rules/codeLength';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { makeStyles, radius, space, typography } from '../../theme';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { FieldNote, type FieldProps } from './Field';
-
-const LENGTH = 6;
 
 interface Props extends FieldProps {
   value: string;
@@ -17,19 +16,19 @@ interface Props extends FieldProps {
 export function CodeInput({ label, hint, error, value, onChange, onComplete }: Props): ReactNode {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
-  const cursor = focused ? Math.min(value.length, LENGTH - 1) : -1;
+  const cursor = focused ? Math.min(value.length, CODE_LENGTH - 1) : -1;
 
   function change(text: string): void {
-    const code = text.normalize('NFKC').replace(/\D/g, '').slice(0, LENGTH);
+    const code = text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
     onChange(code);
-    if (code.length === LENGTH && code !== value) onComplete(code);
+    if (code.length === CODE_LENGTH && code !== value) onComplete(code);
   }
 
   return (
     <Stack gap="sm">
       <View>
         <Stack row gap="sm" aria-hidden>
-          {Array.from({ length: LENGTH }, (_, index) => (
+          {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <View
               key={index}
               style={[

@@ -20,7 +20,7 @@ export interface ScreenProps extends TitleBarProps {
   children?: ReactNode;
 }
 
-/** A screen's frame. Its child is a `ScreenScroll`, a `ScreenList` or a `ScreenBody`. */
+/** A screen's frame. Its child is a `ScreenScroll` or a `ScreenList`. */
 export function Screen({
   toolbar,
   footer,

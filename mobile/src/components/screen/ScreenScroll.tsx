@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView, View, type ViewProps } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 import { space } from '../../theme';
 import { useScreenLayout } from './screenLayout';
 import { useRefresh } from './useRefresh';
@@ -36,16 +36,5 @@ export function ScreenScroll({
     >
       {children}
     </ScrollView>
-  );
-}
-
-/** Fills the room between the header and the dock, without scrolling. */
-export function ScreenBody({ style, ...props }: ViewProps): ReactNode {
-  const { top, bottom, side } = useScreenLayout();
-  return (
-    <View
-      style={[{ flex: 1, paddingTop: top, paddingBottom: bottom, paddingHorizontal: side }, style]}
-      {...props}
-    />
   );
 }

@@ -1,3 +1,4 @@
+import { clamp } from '@glassine/core/clamp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +19,7 @@ export function RecentPhotos(): ReactNode {
   const { side, width } = useScreenLayout();
   const openTab = useOpenTab();
   const viewer = useViewer();
-  const columns = Math.min(8, Math.max(4, Math.floor(width / 170)));
+  const columns = clamp(Math.floor(width / 170), 4, 8);
   const files = useLibrary()
     .recentPhotos()
     .slice(0, columns * ROWS);

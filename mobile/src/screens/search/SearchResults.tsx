@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { Row } from '../../components/rows/Row';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { Text } from '../../components/Text';
+import { isolated } from '../../locales/format';
 import { useLibrary } from '../../state/library/useLibrary';
 import { size, space } from '../../theme';
 import { ItemPicture } from '../library/ItemPicture';
@@ -119,10 +120,6 @@ export function SearchResults({ text, filter }: Omit<Search, 'limit'>): ReactNod
     />
   );
 }
-
-/** Keeps two right-to-left names from changing places in a path. */
-const isolated = (name: string): string =>
-  /[\u0590-\u08ff]/.test(name) ? `\u2068${name}\u2069` : name;
 
 const styles = StyleSheet.create({
   count: { paddingLeft: space.xxs, paddingBottom: space.sm },

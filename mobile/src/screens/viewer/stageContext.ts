@@ -1,5 +1,6 @@
 import type { PixelSize } from '@glassine/core/previews/sizes';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
+import { useProvided } from '../../useProvided';
 import type { Motion } from './useMotion';
 
 /** What every page of the viewer shares. */
@@ -16,7 +17,5 @@ interface Stage {
 export const StageContext = createContext<Stage | null>(null);
 
 export function useStage(): Stage {
-  const stage = use(StageContext);
-  if (!stage) throw new Error('useStage needs the Viewer above it.');
-  return stage;
+  return useProvided(StageContext, 'Viewer');
 }

@@ -8,7 +8,7 @@ import type { Transfer } from '@glassine/core/uploads/transfer';
 
 type Undo = () => void;
 
-export interface Uploader {
+interface Uploader {
   /** Empty when the person cancels, and `denied` when the system refuses access to photos. */
   pick(kind: PickKind): Promise<SourceFile[] | 'denied'>;
   sources: SourceAccess;

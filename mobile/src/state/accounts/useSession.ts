@@ -1,8 +1,9 @@
 import { DeviceSession } from '@glassine/core/accounts/DeviceSession';
 import type { SessionState } from '@glassine/core/accounts/sessionState';
 import { useQueryClient } from '@tanstack/react-query';
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, useEffect, useState } from 'react';
 import { useServices } from '../../services/useServices';
+import { useProvided } from '../../useProvided';
 import { useAppDispatch, useAppSelector } from '../store';
 import { sessionChanged, signedOut } from './sessionSlice';
 import { wipeDevice } from './wipes';
@@ -10,9 +11,7 @@ import { wipeDevice } from './wipes';
 export const SessionContext = createContext<DeviceSession | null>(null);
 
 export function useSession(): DeviceSession {
-  const session = use(SessionContext);
-  if (!session) throw new Error('useSession needs AccountGate above it.');
-  return session;
+  return useProvided(SessionContext, 'AccountGate');
 }
 
 export const useSessionState = (): SessionState => useAppSelector((state) => state.session);

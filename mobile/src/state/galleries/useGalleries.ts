@@ -21,7 +21,7 @@ export const GALLERY_EDITS = { mutationKey: ['galleries'] };
 
 export const arrangementKey = (galleryId: string): string[] => ['galleries', 'files', galleryId];
 
-export function galleriesQuery(
+function galleriesQuery(
   account: Account,
   workspaces: readonly Workspace[],
 ): { queryKey: QueryKey; queryFn(): Promise<Gallery[]> } {

@@ -1,6 +1,7 @@
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { Item } from '@glassine/core/library/item';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
+import { useProvided } from '../../useProvided';
 
 /** What one link leads to: any mix of files and folders, or a gallery. */
 export type Shareable = readonly Item[] | Gallery;
@@ -11,7 +12,5 @@ export const ShareContext = createContext<((subject: Shareable) => void) | null>
 
 /** Gives the function that opens the share sheet. */
 export function useShare(): (subject: Shareable) => void {
-  const share = use(ShareContext);
-  if (!share) throw new Error('Sharing is only available below SharingProvider');
-  return share;
+  return useProvided(ShareContext, 'SharingProvider');
 }

@@ -1,6 +1,7 @@
 import type { Item } from '@glassine/core/library/item';
 import { isAtLeast } from '@glassine/core/rules/roles';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
+import { useProvided } from '../../useProvided';
 import { useWorkspaces } from '../workspaces/useWorkspace';
 
 /** Asks which workspace, then queues copies of the items, inside a new folder if one is named. */
@@ -9,9 +10,7 @@ export type CopyToWorkspace = (items: readonly Item[], folderName?: string) => v
 export const CopyToWorkspaceContext = createContext<CopyToWorkspace | null>(null);
 
 export function useCopyToWorkspace(): CopyToWorkspace {
-  const copy = use(CopyToWorkspaceContext);
-  if (!copy) throw new Error('useCopyToWorkspace needs TeamProvider above it.');
-  return copy;
+  return useProvided(CopyToWorkspaceContext, 'TeamProvider');
 }
 
 export const useCanCopyToWorkspace = (): boolean =>

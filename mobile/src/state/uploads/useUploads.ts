@@ -3,7 +3,8 @@ import type { UploadQueue } from '@glassine/core/uploads/queue';
 import type { ThumbnailOf } from '@glassine/core/uploads/recentThumbnails';
 import type { QueueSnapshot } from '@glassine/core/uploads/snapshot';
 import type { SourceFile } from '@glassine/core/uploads/source';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
+import { useProvided } from '../../useProvided';
 import { useAppSelector } from '../store';
 
 export interface Destination {
@@ -28,9 +29,7 @@ export interface Uploads {
 export const UploadsContext = createContext<Uploads | null>(null);
 
 export function useUploads(): Uploads {
-  const uploads = use(UploadsContext);
-  if (!uploads) throw new Error('Uploads are only available below UploadsProvider');
-  return uploads;
+  return useProvided(UploadsContext, 'UploadsProvider');
 }
 
 export const useUploadQueue = (): QueueSnapshot => useAppSelector((state) => state.uploadQueue);

@@ -1,6 +1,7 @@
 import type { FileItem } from '@glassine/core/library/item';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import type { IconName } from '../../components/Icon';
+import { useProvided } from '../../useProvided';
 
 export interface ViewerAction {
   label: string;
@@ -37,7 +38,5 @@ interface Viewer {
 export const ViewerContext = createContext<Viewer | null>(null);
 
 export function useViewer(): Viewer {
-  const viewer = use(ViewerContext);
-  if (!viewer) throw new Error('useViewer needs ViewerProvider above it.');
-  return viewer;
+  return useProvided(ViewerContext, 'ViewerProvider');
 }

@@ -1,7 +1,8 @@
 import type { SyncedWorkspace } from '@glassine/core/library/syncedWorkspace';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import type { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
-import { createContext, use, useCallback } from 'react';
+import { createContext, useCallback } from 'react';
+import { useProvided } from '../../useProvided';
 import { viewChosen } from '../library/viewSlice';
 import { useAppDispatch } from '../store';
 
@@ -14,16 +15,12 @@ interface Workspaces {
 
 export const WorkspacesContext = createContext<Workspaces | null>(null);
 
-function useProvided(): Workspaces {
-  const provided = use(WorkspacesContext);
-  if (!provided) throw new Error('Workspaces are only available below LibraryProvider');
-  return provided;
-}
+const useWorkspaceState = (): Workspaces => useProvided(WorkspacesContext, 'WorkspacesProvider');
 
-export const useWorkspace = (): Workspace => useProvided().current;
-export const useWorkspaces = (): readonly Workspace[] => useProvided().all;
-export const useOpenWorkspace = (): SyncedWorkspace => useProvided().open;
-export const useWorkspaceHub = (): WorkspaceHub => useProvided().hub;
+export const useWorkspace = (): Workspace => useWorkspaceState().current;
+export const useWorkspaces = (): readonly Workspace[] => useWorkspaceState().all;
+export const useOpenWorkspace = (): SyncedWorkspace => useWorkspaceState().open;
+export const useWorkspaceHub = (): WorkspaceHub => useWorkspaceState().hub;
 
 export function useSwitchWorkspace(): (workspaceId: string) => void {
   const dispatch = useAppDispatch();

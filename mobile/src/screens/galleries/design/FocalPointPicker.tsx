@@ -1,3 +1,4 @@
+import { clamp } from '@glassine/core/clamp';
 import type { FocalPoint } from '@glassine/core/galleries/details';
 import type { FileItem } from '@glassine/core/library/item';
 import type { ReactNode } from 'react';
@@ -26,7 +27,7 @@ interface Props {
   onChange(point: FocalPoint): void;
 }
 
-const fraction = (value: number): number => Math.round(Math.min(1, Math.max(0, value)) * 100) / 100;
+const fraction = (value: number): number => Math.round(clamp(value, 0, 1) * 100) / 100;
 
 export function FocalPointPicker({ file, room, value, onChange }: Props): ReactNode {
   const { t } = useTranslation('galleries', { keyPrefix: 'cover' });

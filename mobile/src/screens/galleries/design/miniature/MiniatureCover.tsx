@@ -1,4 +1,4 @@
-import { themeAt, type GalleryTheme } from '@glassine/core/galleries/themes';
+import { LONG_TITLE, themeAt, type GalleryTheme } from '@glassine/core/galleries/themes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
@@ -13,8 +13,6 @@ import { useTitleFace } from '../useTitleFace';
 import { DEVICES, type PageProps } from './page';
 
 const { gutter, cover: coverHeight } = DEVICES.laptop;
-
-const LONG_TITLE = 40;
 
 type Composition = Partial<Record<'frame' | 'picture' | 'words' | 'brand', ViewStyle>>;
 

@@ -8,7 +8,7 @@ export const DEVICES = {
   phone: { width: 390, height: 800, bezel: 14, corner: 68, gutter: 16, cover: 300, title: 38 },
 };
 
-export type Device = keyof typeof DEVICES;
+type Device = keyof typeof DEVICES;
 
 export interface PageContent {
   gallery: Gallery;

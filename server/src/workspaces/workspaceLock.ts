@@ -2,7 +2,7 @@ import { notFound } from '@glassine/core/api/errors';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { workspaces } from '../db/schema/workspaces';
-import { requireCurrentKey, type LockedWorkspace } from '../workspaces/beginChange';
+import { requireCurrentKey, type LockedWorkspace } from './beginChange';
 
 /** The lock of `beginChange`, for a write that devices have no need to sync. */
 export async function lockWorkspace(tx: Database, workspaceId: string): Promise<LockedWorkspace> {

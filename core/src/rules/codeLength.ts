@@ -1,0 +1,2 @@
+/** The digits in an emailed code. */
+export const CODE_LENGTH = 6;

@@ -1,0 +1,2 @@
+/** The reply of a route that has nothing to say. */
+export const done = (): Record<string, never> => ({});
