@@ -1,7 +1,7 @@
 import type { UploadState } from '@glassine/core/api/uploadsFields';
+import { pause } from '@glassine/core/cancelling';
 import { systemClock } from '@glassine/core/clock';
 import { PART_PLAIN_BYTES, partCount } from '@glassine/core/crypto/contentSizes';
-import { pause } from '@glassine/core/downloads/cancelling';
 import { NO_PREVIEWS } from '@glassine/core/previews/previews';
 import type { QueueStore } from '@glassine/core/uploads/journal';
 import { UploadQueue, type QueueOptions } from '@glassine/core/uploads/queue';

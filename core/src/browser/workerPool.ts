@@ -1,5 +1,5 @@
+import { unlessCancelled } from '../cancelling';
 import { SECOND, systemClock } from '../clock';
-import { unlessCancelled } from '../downloads/cancelling';
 
 /** A worker keeps the memory of its largest job, so an idle one is ended. */
 const IDLE_MS = 20 * SECOND;

@@ -1,6 +1,6 @@
 import { makeZip, predictLength } from 'client-zip';
 import type { Bytes } from '../bytes';
-import { within } from './cancelling';
+import { within } from '../cancelling';
 import type { Download } from './download';
 import type { RemoteFile } from './remoteFile';
 import { createPathMaker, safeName } from './safeNames';

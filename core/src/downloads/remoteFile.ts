@@ -1,11 +1,11 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { isApiError, isTemporary, offline } from '../api/errors';
 import type { Bytes } from '../bytes';
+import { pause, throwIfCancelled } from '../cancelling';
 import { SECOND, systemClock, type Clock } from '../clock';
 import { decryptSegments, type Content } from '../crypto/content';
 import { encryptedSpan, plainSpan, segmentsHolding, type Span } from '../crypto/contentSizes';
 import type { Cipher } from '../crypto/primitives';
-import { pause, throwIfCancelled } from './cancelling';
 
 /** About two minutes in all: long enough for a tunnel or a change of network. */
 const RETRY_DELAYS_MS = [0.5, 1, 2, 4, 8, 15, 30, 30, 30].map((seconds) => seconds * SECOND);

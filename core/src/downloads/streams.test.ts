@@ -4,9 +4,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { serveFile } from '../../../dev/testing/downloads';
 import { ApiError, notFound, offline } from '../api/errors';
+import { isCancellation } from '../cancelling';
 import { SEGMENT_PLAIN_BYTES } from '../crypto/contentSizes';
 import { DecryptionError } from '../crypto/DecryptionError';
-import { isCancellation } from './cancelling';
 import { readWhole, streamFile } from './streams';
 
 const plain = randomBytes(4 * SEGMENT_PLAIN_BYTES + 500);

@@ -1,6 +1,6 @@
 import type { Bytes } from '../bytes';
+import { throwIfCancelled, within } from '../cancelling';
 import { SEGMENT_PLAIN_BYTES, type Span } from '../crypto/contentSizes';
-import { throwIfCancelled, within } from './cancelling';
 import type { RemoteFile } from './remoteFile';
 
 const PIECE_BYTES = 2 * SEGMENT_PLAIN_BYTES;

@@ -1,5 +1,6 @@
 import type { Replacement } from '../api/galleries';
 import type { FileItem } from '../library/item';
+import { remembered } from '../library/lists';
 import { fold } from '../library/nameKeys';
 import { cameraTime } from '../library/sortItems';
 import { kindOf } from '../previews/kinds';
@@ -10,9 +11,7 @@ const LAST_WORD = /[^\p{L}\p{N}]+[\p{L}\p{N}]*$/u;
 const stemOf = (name: string): string => fold(splitName(name)[0]);
 
 function addTo<Key>(groups: Map<Key, FileItem[]>, key: Key, file: FileItem): void {
-  const group = groups.get(key);
-  if (group) group.push(file);
-  else groups.set(key, [file]);
+  remembered(groups, key, () => []).push(file);
 }
 
 /** "dsc_41-edit-2" is tried whole, then as "dsc_41-edit", then as "dsc_41". */

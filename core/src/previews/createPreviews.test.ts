@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { isCancellation } from '../cancelling';
 import { MINUTE } from '../clock';
-import { isCancellation } from '../downloads/cancelling';
 import { sourceFromBytes } from '../uploads/source';
 import { createPreviews } from './createPreviews';
 import { NO_PREVIEWS, type PreviewSet, type PreviewSource } from './previews';

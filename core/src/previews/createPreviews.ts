@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
+import { throwIfCancelled, unlessCancelled, within } from '../cancelling';
 import { SECOND, systemClock, type Clock } from '../clock';
-import { throwIfCancelled, unlessCancelled, within } from '../downloads/cancelling';
 import { kindOf } from './kinds';
 import { NO_PREVIEWS, type Previews, type PreviewSet, type PreviewSource } from './previews';
 

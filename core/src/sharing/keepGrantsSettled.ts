@@ -3,8 +3,8 @@ import type { LiveEvent } from '../api/events';
 import { listOwedGrants } from '../api/sharing';
 import { SECOND, type Clock } from '../clock';
 import { remembered } from '../library/lists';
+import { paced } from '../pacing';
 import { isAtLeast } from '../rules/roles';
-import { paced } from '../workspaces/pacing';
 import type { WorkspaceHub } from '../workspaces/workspaceHub';
 import { settleOwedGrants } from './owedGrants';
 

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { isTemporary } from '../api/errors';
+import { pause, throwIfCancelled } from '../cancelling';
 import { MINUTE, SECOND, type Clock } from '../clock';
-import { pause, throwIfCancelled } from '../downloads/cancelling';
 import type { Ledger } from './ledger';
 import type { Target } from './target';
 import { isSignedOut } from './trouble';

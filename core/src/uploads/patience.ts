@@ -1,7 +1,7 @@
 import { TIMEOUT_MS } from '../api/client';
 import { isApiError } from '../api/errors';
+import { pause, throwIfCancelled, unlessCancelled, within } from '../cancelling';
 import { MINUTE, SECOND, type Clock } from '../clock';
-import { pause, throwIfCancelled, unlessCancelled, within } from '../downloads/cancelling';
 import { Trouble, causeOf, isBusyStatus, mayPass, type Cause } from './trouble';
 
 const FAILURES_TO_STALL = 3;

@@ -8,9 +8,9 @@ import {
   uploadsIn,
 } from '../../../dev/testing/uploadsQueue';
 import { ApiError } from '../api/errors';
+import { pause } from '../cancelling';
 import { HOUR, MINUTE, SECOND, systemClock } from '../clock';
 import { PART_BYTES, PART_PLAIN_BYTES } from '../crypto/contentSizes';
-import { pause } from '../downloads/cancelling';
 import { NO_PREVIEWS } from '../previews/previews';
 import { followNews } from './news';
 import type { QueueOptions } from './queue';

@@ -1,8 +1,8 @@
 import { fromBase64, type Bytes } from '../bytes';
+import { pause, throwIfCancelled, unlessCancelled, within } from '../cancelling';
 import { SECOND } from '../clock';
 import { partCount } from '../crypto/contentSizes';
 import type { Cipher } from '../crypto/primitives';
-import { pause, throwIfCancelled, unlessCancelled, within } from '../downloads/cancelling';
 import { NO_PREVIEWS, type PreviewSet } from '../previews/previews';
 import { repairName } from '../rules/names';
 import { Courier, type Line } from './courier';

@@ -1,4 +1,4 @@
-import { cancellation } from '../downloads/cancelling';
+import { cancellation } from '../cancelling';
 
 /** A fair semaphore whose size may change, and whose waiters may give up. */
 export class Slots {

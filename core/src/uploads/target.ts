@@ -11,8 +11,8 @@ import {
   type UploadState,
 } from '../api/uploadsFields';
 import { textToBytes, type Bytes } from '../bytes';
+import { throwIfCancelled } from '../cancelling';
 import type { ItemRecord } from '../crypto/itemKeys';
-import { throwIfCancelled } from '../downloads/cancelling';
 import type { Payload, Transfer } from './transfer';
 import { Trouble, isBusyStatus } from './trouble';
 

@@ -1,13 +1,13 @@
 import type { Vault } from '../accounts/vault';
 import type { LiveEvent } from '../api/events';
+import { followEvents } from '../api/followEvents';
 import { deviceEvents } from '../api/workspaces';
 import { wipeIndex } from '../library/indexCache';
 import { remembered } from '../library/lists';
 import { SyncedWorkspace, type Device } from '../library/syncedWorkspace';
-import { followEvents } from './followEvents';
-import { createListeners, type Listeners } from './listeners';
+import { createListeners, type Listeners } from '../listeners';
+import { ignoreFailure, oneAtATime } from '../pacing';
 import { ensureWorkspaces } from './manageWorkspaces';
-import { ignoreFailure, oneAtATime } from './pacing';
 import { readSavedWorkspaces, saveWorkspaces } from './savedWorkspaces';
 import type { Workspace } from './workspace';
 

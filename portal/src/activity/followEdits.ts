@@ -1,7 +1,7 @@
 import type { Outbox } from '@glassine/core/activity/outbox';
 import { SECOND, systemClock } from '@glassine/core/clock';
+import { paced } from '@glassine/core/pacing';
 import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
-import { paced } from '@glassine/core/workspaces/pacing';
 import { readToEnd } from '../items/collection';
 import { pagesOf } from '../items/useCollection';
 import { visitState } from '../link/visit';

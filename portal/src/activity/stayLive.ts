@@ -1,9 +1,9 @@
 import type { Outbox } from '@glassine/core/activity/outbox';
 import { isLocked } from '@glassine/core/activity/selectionRules';
 import { followOwnPicks } from '@glassine/core/api/clientActions';
+import { followEvents } from '@glassine/core/api/followEvents';
 import { systemClock } from '@glassine/core/clock';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
-import { followEvents } from '@glassine/core/workspaces/followEvents';
 import { toast } from '../kit/toast';
 import { openLightbox } from '../lightbox/opening';
 import { place } from '../link/place';

@@ -1,5 +1,5 @@
+import { isCancellation } from '@glassine/core/cancelling';
 import { MAX_BLOB_BYTES } from '@glassine/core/downloads/browser/browserDownloads';
-import { isCancellation } from '@glassine/core/downloads/cancelling';
 import { toFile, type Download } from '@glassine/core/downloads/download';
 import type { JSX } from 'preact';
 import { useEffect, useMemo, useState } from 'preact/hooks';

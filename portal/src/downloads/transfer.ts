@@ -1,4 +1,4 @@
-import { isCancellation } from '@glassine/core/downloads/cancelling';
+import { isCancellation } from '@glassine/core/cancelling';
 import type { Download } from '@glassine/core/downloads/download';
 import type { Watching } from '@glassine/core/downloads/streams';
 import { signal, type ReadonlySignal } from '@preact/signals';

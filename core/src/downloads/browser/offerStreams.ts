@@ -1,5 +1,5 @@
 import type { Bytes } from '../../bytes';
-import { cancellation } from '../cancelling';
+import { cancellation } from '../../cancelling';
 import type { StreamHead, StreamPiece, StreamQuestion, StreamRequest } from './streamMessages';
 
 export interface StreamAnswer {

@@ -1,5 +1,5 @@
+import { unlessCancelled, within } from '../../cancelling';
 import { MINUTE, SECOND } from '../../clock';
-import { unlessCancelled, within } from '../cancelling';
 import { toFile, type Download } from '../download';
 import type { Watching } from '../streams';
 import type { BrowserWindow } from './browserWindow';

@@ -1,6 +1,6 @@
 import { createWorkerPool, type RunInWorker } from '../../browser/workerPool';
+import { unlessCancelled } from '../../cancelling';
 import { blobUrl } from '../../downloads/browser/blobUrl';
-import { unlessCancelled } from '../../downloads/cancelling';
 import { createPreviews } from '../createPreviews';
 import type { Previews, PreviewSet, PreviewSource } from '../previews';
 import { posterSecond, withDuration } from '../video';

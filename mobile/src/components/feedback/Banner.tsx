@@ -48,7 +48,7 @@ export function Banner({
 }
 
 /** Shown only while the device is offline. */
-export function OfflineBanner({ message }: { message?: string }): ReactNode {
+export function NoConnectionBanner({ message }: { message?: string }): ReactNode {
   const { t } = useTranslation();
   const { online } = useNetwork();
   return online ? null : (

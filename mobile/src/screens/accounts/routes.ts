@@ -1,6 +1,6 @@
 import type { Routes } from '../../navigation/types';
-import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { DevicesScreen } from './DevicesScreen';
+import { EraseAccountScreen } from './EraseAccountScreen';
 import { EmergencyKitScreen } from './kit/EmergencyKitScreen';
 import { LockScreen } from './LockScreen';
 
@@ -13,5 +13,5 @@ export const accountsRoutes: Routes<AccountsParams> = {
   Lock: { screen: LockScreen, path: 'settings/lock' },
   EmergencyKit: { screen: EmergencyKitScreen, path: 'settings/emergency-kit' },
   Devices: { screen: DevicesScreen, path: 'settings/devices' },
-  DeleteAccount: { screen: DeleteAccountScreen, path: 'settings/delete-account' },
+  DeleteAccount: { screen: EraseAccountScreen, path: 'settings/delete-account' },
 };

@@ -1,6 +1,6 @@
 import type { ActivityEntry } from '@glassine/core/api/activity';
 import type { Gallery } from '@glassine/core/galleries/gallery';
-import { ignoreFailure } from '@glassine/core/workspaces/pacing';
+import { ignoreFailure } from '@glassine/core/pacing';
 import { use, useEffect, useEffectEvent } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useMarkRead } from '../../state/activity/news';

@@ -13,7 +13,7 @@ import { ScreenList } from '../../components/screen/ScreenList';
 import { Stack } from '../../components/Stack';
 import { useGalleries } from '../../state/galleries/useGalleries';
 import { useNewGallery } from '../../state/galleries/useNewGallery';
-import { useAttempt } from '../../state/library/useAttempt';
+import { useAttempt } from '../../state/useAttempt';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { radius, space } from '../../theme';
 import { ClientsFrame } from '../clients/ClientsFrame';
@@ -93,4 +93,7 @@ export function GalleriesList(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: space.lg }, skeleton: { aspectRatio: 4 / 3, borderRadius: radius.card } });
+const styles = StyleSheet.create({
+  row: { paddingBottom: space.lg },
+  skeleton: { aspectRatio: 4 / 3, borderRadius: radius.card },
+});

@@ -7,9 +7,9 @@ import { confirm, prompt } from '../../components/sheet/ask';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { MenuItem } from '../../services/types/views';
 import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
-import { useAttempt } from '../../state/library/useAttempt';
 import { useLinks } from '../../state/sharing/useLinks';
 import { useShare } from '../../state/sharing/useShare';
+import { useAttempt } from '../../state/useAttempt';
 import type { Photos } from './photos/usePhotos';
 
 export interface GalleryCommands {

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineBanner } from '../../components/feedback/Banner';
+import { NoConnectionBanner } from '../../components/feedback/Banner';
 import { Page } from '../../components/screen/Page';
 import { useWorkspaces } from '../../state/workspaces/useWorkspace';
 import { useIsWide } from '../../theme';
@@ -34,7 +34,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => queryClient.invalidateQueries()}
     >
       <StartOverAlert />
-      <OfflineBanner message={t('offline')} />
+      <NoConnectionBanner message={t('offline')} />
       <HomeInvitations />
       <Beginnings isWaitingOnClients={isWaiting} />
       <HomeGalleries />

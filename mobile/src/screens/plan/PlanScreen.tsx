@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { Banner, OfflineBanner } from '../../components/feedback/Banner';
+import { Banner, NoConnectionBanner } from '../../components/feedback/Banner';
 import { toast } from '../../components/feedback/toast';
 import { Page } from '../../components/screen/Page';
 import { Stack } from '../../components/Stack';
@@ -44,7 +44,7 @@ export function PlanScreen(): ReactNode {
   const subscription = useSubscription();
   return (
     <Page title={t('title')}>
-      <OfflineBanner />
+      <NoConnectionBanner />
       <ProCard message={subscription ? describe(subscription) : t('pitch')} />
       {!isPro && billing && <Paywall billing={billing} />}
       {!isPro && !billing && (

@@ -1,13 +1,13 @@
+import { ignoreFailure } from '@glassine/core/pacing';
 import { createRequest } from '@glassine/core/requests/fileRequest';
 import { requestDraft, type RequestDraft } from '@glassine/core/requests/rules';
-import { ignoreFailure } from '@glassine/core/workspaces/pacing';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/content/IconTile';
 import { Button } from '../../components/controls/Button';
-import { OfflineBanner } from '../../components/feedback/Banner';
+import { NoConnectionBanner } from '../../components/feedback/Banner';
 import { toast } from '../../components/feedback/toast';
 import { FormTextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -61,7 +61,7 @@ export function NewRequestSheet({ visible, onClose, onCreated }: Props): ReactNo
         />
       }
     >
-      <OfflineBanner />
+      <NoConnectionBanner />
       <FormTextField
         control={form.control}
         name="title"

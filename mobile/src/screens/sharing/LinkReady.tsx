@@ -5,14 +5,14 @@ import { FieldNote } from '../../components/form/Field';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { CreatedLink } from '../../state/sharing/useCreateLink';
+import type { ReadyLink } from '../../state/sharing/useCreateLink';
 import type { Description } from './describeSubject';
 import { SendLink } from './SendLink';
 import { TargetCover } from './TargetCover';
 
 interface Props {
   subject: Description;
-  link: CreatedLink;
+  link: ReadyLink;
 }
 
 export function LinkReady({ subject: { name, item, focalPoint }, link }: Props): ReactNode {

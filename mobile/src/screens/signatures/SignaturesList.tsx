@@ -5,12 +5,12 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAttempt } from '../../state/library/useAttempt';
 import {
   maySign,
   useRefreshSignatures,
   useSignatureRequests,
 } from '../../state/signatures/requests';
+import { useAttempt } from '../../state/useAttempt';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { ClientsFrame } from '../clients/ClientsFrame';
 import { SignatureRow } from './SignatureRow';

@@ -12,9 +12,9 @@ import { Stack } from '../../components/Stack';
 import { joinFacts } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAccount } from '../../state/accounts/useAccount';
-import { useAttempt } from '../../state/library/useAttempt';
 import { useRefreshSignatures } from '../../state/signatures/requests';
 import { useTemplates } from '../../state/signatures/templates';
+import { useAttempt } from '../../state/useAttempt';
 import { space } from '../../theme';
 
 function TemplateRow({

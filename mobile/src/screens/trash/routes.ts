@@ -1,8 +1,8 @@
 import type { Routes } from '../../navigation/types';
-import { TrashScreen } from './TrashScreen';
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 
 export type TrashParams = { Trash: undefined };
 
 export const trashRoutes: Routes<TrashParams> = {
-  Trash: { screen: TrashScreen, path: 'settings/deleted' },
+  Trash: { screen: RecentlyDeletedScreen, path: 'settings/deleted' },
 };

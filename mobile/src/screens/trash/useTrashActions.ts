@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/feedback/toast';
 import { confirm } from '../../components/sheet/ask';
 import { useRefreshProfile } from '../../state/accounts/useProfile';
-import { useAttempt } from '../../state/library/useAttempt';
+import { useAttempt } from '../../state/useAttempt';
 import { useOpenWorkspace, useWorkspace } from '../../state/workspaces/useWorkspace';
 import { folderName } from '../library/actions/organise';
 import { shortened } from '../library/shortened';

@@ -6,7 +6,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { prompt } from '../../components/sheet/ask';
 import type { MenuItem, MenuProps } from '../../services/types/views';
-import { useAttempt } from '../../state/library/useAttempt';
+import { useAttempt } from '../../state/useAttempt';
 import {
   useOpenWorkspace,
   useSwitchWorkspace,

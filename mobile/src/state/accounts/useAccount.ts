@@ -7,7 +7,7 @@ import { useProvided } from '../../useProvided';
 export const OpenAccountContext = createContext<OpenAccount | null>(null);
 
 export function useOpenAccount(): OpenAccount {
-  return useProvided(OpenAccountContext, 'AccountGate');
+  return useProvided(OpenAccountContext, 'SessionGate');
 }
 
 export const useAccount = (): Account => useOpenAccount().account;

@@ -11,7 +11,7 @@ import { wipeDevice } from './wipes';
 export const SessionContext = createContext<DeviceSession | null>(null);
 
 export function useSession(): DeviceSession {
-  return useProvided(SessionContext, 'AccountGate');
+  return useProvided(SessionContext, 'SessionGate');
 }
 
 export const useSessionState = (): SessionState => useAppSelector((state) => state.session);

@@ -1,5 +1,5 @@
 import { pushTarget, type PushTarget } from '@glassine/core/api/notifications';
-import { ignoreFailure } from '@glassine/core/workspaces/pacing';
+import { ignoreFailure } from '@glassine/core/pacing';
 import {
   useEffect,
   useEffectEvent,

@@ -1,5 +1,5 @@
 import { systemClock } from '@glassine/core/clock';
-import { paced } from '@glassine/core/workspaces/pacing';
+import { paced } from '@glassine/core/pacing';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useLiveEvent } from '../workspaces/useLiveEvent';

@@ -1,4 +1,4 @@
-import { ignoreFailure } from '@glassine/core/workspaces/pacing';
+import { ignoreFailure } from '@glassine/core/pacing';
 import { useEffect } from 'react';
 import { useMarkRead, useNews } from './news';
 

@@ -1,4 +1,4 @@
-import { isCancellation } from '@glassine/core/downloads/cancelling';
+import { isCancellation } from '@glassine/core/cancelling';
 import type { Download } from '@glassine/core/downloads/download';
 import { use, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -7,7 +7,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { prompt } from '../../components/sheet/ask';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAttempt } from '../library/useAttempt';
+import { useAttempt } from '../useAttempt';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { GALLERIES } from './useGalleries';
 

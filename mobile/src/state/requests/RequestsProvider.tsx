@@ -1,8 +1,8 @@
 import { listArrivals } from '@glassine/core/api/requests';
 import { SECOND, systemClock } from '@glassine/core/clock';
+import { paced } from '@glassine/core/pacing';
 import { adoptArrivals } from '@glassine/core/requests/adopt';
 import { isAtLeast } from '@glassine/core/rules/roles';
-import { paced } from '@glassine/core/workspaces/pacing';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useAccount } from '../accounts/useAccount';

@@ -1,7 +1,7 @@
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ShareSheet } from '../../screens/sharing/ShareSheet';
-import { useAttempt } from '../library/useAttempt';
+import { useAttempt } from '../useAttempt';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { useLiveSharing } from './useLiveSharing';
 import { ShareContext, isGallery, type Shareable } from './useShare';

@@ -9,7 +9,7 @@ import { GALLERIES } from '../galleries/useGalleries';
 import { LINKS } from './useLinks';
 import { isGallery, type Shareable } from './useShare';
 
-export interface CreatedLink extends MadeLink {
+export interface ReadyLink extends MadeLink {
   settings: LinkSettings;
   /** A browser may refuse the clipboard so long after the press. */
   copied: boolean;
@@ -18,7 +18,7 @@ export interface CreatedLink extends MadeLink {
 export function useCreateLink(
   open: OpenWorkspace,
   subject: Shareable,
-): UseMutationResult<CreatedLink, Error, LinkSettings> {
+): UseMutationResult<ReadyLink, Error, LinkSettings> {
   const queryClient = useQueryClient();
   const { copyText, haptic } = useServices();
   return useMutation({

@@ -1,6 +1,6 @@
 import { SECOND, systemClock } from '@glassine/core/clock';
+import { paced } from '@glassine/core/pacing';
 import { keepGrantsSettled } from '@glassine/core/sharing/keepGrantsSettled';
-import { paced } from '@glassine/core/workspaces/pacing';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useAccount } from '../accounts/useAccount';

@@ -1,5 +1,5 @@
+import { ignoreFailure, oneAtATime } from '@glassine/core/pacing';
 import { finishRemovals } from '@glassine/core/team/finishRemovals';
-import { ignoreFailure, oneAtATime } from '@glassine/core/workspaces/pacing';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useOpenAccount } from '../accounts/useAccount';

@@ -3,6 +3,7 @@ import type { Vault } from '@glassine/core/accounts/vault';
 import { notFound } from '@glassine/core/api/errors';
 import { systemClock } from '@glassine/core/clock';
 import { isFile } from '@glassine/core/library/item';
+import { remembered } from '@glassine/core/library/lists';
 import { libraryAddress, sourceFromItem } from '@glassine/core/uploads/librarySource';
 import { UploadQueue } from '@glassine/core/uploads/queue';
 import { keepingThumbnails } from '@glassine/core/uploads/recentThumbnails';
@@ -22,9 +23,7 @@ function targetsIn(hub: WorkspaceHub, transfer: Transfer): (workspaceId: string)
   return (workspaceId) => {
     const open = hub.open(workspaceId);
     if (!open) throw notFound('workspace');
-    const target = targets.get(open) ?? libraryTarget(open, transfer);
-    targets.set(open, target);
-    return target;
+    return remembered(targets, open, () => libraryTarget(open, transfer));
   };
 }
 

@@ -1,4 +1,4 @@
-import { ignoreFailure } from '@glassine/core/workspaces/pacing';
+import { ignoreFailure } from '@glassine/core/pacing';
 import type { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
 import { useMemo, useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
 import { WorkspacesPending } from '../../screens/workspaces/WorkspacesPending';

@@ -1,4 +1,4 @@
-import { ignoreFailure } from '@glassine/core/workspaces/pacing';
+import { ignoreFailure } from '@glassine/core/pacing';
 import type { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';

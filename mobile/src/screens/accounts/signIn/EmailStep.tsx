@@ -1,5 +1,5 @@
 import { startEmailSignIn } from '@glassine/core/api/accounts';
-import { ignoreFailure } from '@glassine/core/workspaces/pacing';
+import { ignoreFailure } from '@glassine/core/pacing';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { Banner, OfflineBanner } from '../../../components/feedback/Banner';
+import { Banner, NoConnectionBanner } from '../../../components/feedback/Banner';
 import { toast } from '../../../components/feedback/toast';
 import { Logo } from '../../../components/Logo';
 import { Stack } from '../../../components/Stack';
@@ -49,7 +49,7 @@ export function WelcomeStep({ onEmail, onCodeNeeded }: Props): ReactNode {
         <Text color="muted">{t(`welcome.${device}`)}</Text>
       </Stack>
       {notice && <Banner message={t(`welcome.${notice}`)} />}
-      <OfflineBanner />
+      <NoConnectionBanner />
       <Stack gap="sm" style={styles.buttons}>
         {providers.map((provider) => (
           <Button

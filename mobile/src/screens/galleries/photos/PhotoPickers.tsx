@@ -1,7 +1,7 @@
 import { addItems } from '@glassine/core/galleries/addItems';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt } from '../../../state/library/useAttempt';
+import { useAttempt } from '../../../state/useAttempt';
 import { ItemPickerSheet } from '../../library/ItemPickerSheet';
 import { usePhotoActions } from './usePhotoActions';
 import type { Photos } from './usePhotos';

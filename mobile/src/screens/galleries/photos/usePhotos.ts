@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';
 import { useArrangement } from '../../../state/galleries/useGalleries';
 import type { GalleryEditor } from '../../../state/galleries/useGalleryEditor';
-import { useAttempt } from '../../../state/library/useAttempt';
 import { useLibrary } from '../../../state/library/useLibrary';
+import { useAttempt } from '../../../state/useAttempt';
 import { useSelection, type FolderSelection } from '../../library/useSelection';
 
 export interface ShownSection {

@@ -2,7 +2,7 @@ import type { Item } from '@glassine/core/library/item';
 import { moveRefusal } from '@glassine/core/library/moveItems';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt } from '../../../state/library/useAttempt';
+import { useAttempt } from '../../../state/useAttempt';
 import { useOpenWorkspace } from '../../../state/workspaces/useWorkspace';
 import { FolderPickerSheet } from '../FolderPickerSheet';
 import { selectionOf } from '../selection';

@@ -6,9 +6,9 @@ import type { IconName } from '../../../components/Icon';
 import type { MenuItem } from '../../../services/types/views';
 import { useSave } from '../../../state/downloads/useSave';
 import { useNewGallery } from '../../../state/galleries/useNewGallery';
-import { useAttempt } from '../../../state/library/useAttempt';
 import { useShare } from '../../../state/sharing/useShare';
 import { useCanCopyToWorkspace, useCopyToWorkspace } from '../../../state/team/useCopyToWorkspace';
+import { useAttempt } from '../../../state/useAttempt';
 import { useOpenWorkspace, useWorkspace } from '../../../state/workspaces/useWorkspace';
 import { askToRename, deleteWithUndo } from './organise';
 

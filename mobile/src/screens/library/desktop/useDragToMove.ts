@@ -1,4 +1,4 @@
-import { useAttempt } from '../../../state/library/useAttempt';
+import { useAttempt } from '../../../state/useAttempt';
 import { useOpenWorkspace } from '../../../state/workspaces/useWorkspace';
 import { moveWithUndo } from '../actions/organise';
 import type { ShownFolder } from '../shownFolder';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { MenuItem } from '../../../services/types/views';
-import { useAttempt } from '../../../state/library/useAttempt';
+import { useAttempt } from '../../../state/useAttempt';
 import { useOpenWorkspace } from '../../../state/workspaces/useWorkspace';
 import { useUploadMenu } from '../../uploads/useUploadMenu';
 import { askForNewFolder } from '../actions/organise';

@@ -15,10 +15,10 @@ import { useAppNavigation, useOpenTab } from '../../../navigation/useAppNavigati
 import type { MenuItem } from '../../../services/types/views';
 import { useAccount } from '../../../state/accounts/useAccount';
 import { useSaveDownload } from '../../../state/downloads/useSaveDownload';
-import { useAttempt } from '../../../state/library/useAttempt';
 import { latestPdfQuery } from '../../../state/signatures/documents';
 import { useRefreshSignatures, useWorkspaceOf } from '../../../state/signatures/requests';
 import { useUploads } from '../../../state/uploads/useUploads';
+import { useAttempt } from '../../../state/useAttempt';
 import { useWorkspaces } from '../../../state/workspaces/useWorkspace';
 
 interface RequestActions {

@@ -2,7 +2,7 @@ import type { FileItem } from '@glassine/core/library/item';
 import type { ReactNode } from 'react';
 import { presentationOf } from '../presentation';
 import { AudioPage } from './AudioPage';
-import { PhotoPage } from './PhotoPage';
+import { PhotographPage } from './PhotographPage';
 import { SaveInstead } from './SaveInstead';
 import { SvgPage } from './SvgPage';
 import { VideoPoster } from './VideoPoster';
@@ -17,7 +17,7 @@ export function PageContent({
   const presentation = presentationOf(file);
   switch (presentation) {
     case 'photo':
-      return <PhotoPage file={file} isCurrent={isCurrent} />;
+      return <PhotographPage file={file} isCurrent={isCurrent} />;
     case 'video':
       return <VideoPoster file={file} />;
     case 'audio':

@@ -1,4 +1,4 @@
-import { cancellation } from '@glassine/core/downloads/cancelling';
+import { cancellation } from '@glassine/core/cancelling';
 import type { Saver } from '@glassine/core/downloads/saveInTurn';
 import { createNamer } from '@glassine/core/rules/names';
 import { Directory } from 'expo-file-system';

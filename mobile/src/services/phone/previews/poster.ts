@@ -1,4 +1,4 @@
-import { unlessCancelled } from '@glassine/core/downloads/cancelling';
+import { unlessCancelled } from '@glassine/core/cancelling';
 import { toPreviewSet } from '@glassine/core/previews/photo';
 import type { PreviewSet } from '@glassine/core/previews/previews';
 import { posterSecond, withDuration } from '@glassine/core/previews/video';

@@ -17,7 +17,7 @@ import { useSession } from '../../state/accounts/useSession';
 import { emailInput } from './emailInput';
 import { useAfterPrompt } from './unlock/useAfterPrompt';
 
-export function DeleteAccountScreen(): ReactNode {
+export function EraseAccountScreen(): ReactNode {
   const { t } = useTranslation('accounts');
   const session = useSession();
   const { email, plan, storageUsed } = useProfile();

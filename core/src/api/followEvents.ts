@@ -1,7 +1,7 @@
 import { createParser } from 'eventsource-parser';
-import { liveEvent, type LiveEvent } from '../api/events';
-import { untilSilent } from '../api/silence';
 import { SECOND, type Clock } from '../clock';
+import { liveEvent, type LiveEvent } from './events';
+import { untilSilent } from './silence';
 
 const FIRST_RETRY_MS = SECOND / 4;
 const LONGEST_RETRY_MS = 30 * SECOND;

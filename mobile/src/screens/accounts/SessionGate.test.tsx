@@ -14,7 +14,7 @@ import { Cover } from '../../services/phone/accounts/Cover';
 import { keyStore } from '../../services/phone/accounts/keyStore';
 import { blockScreenshots, hideInAppSwitcher } from '../../services/phone/accounts/privacy';
 import { AppProviders } from '../../state/AppProviders';
-import { AccountGate } from './AccountGate';
+import { SessionGate } from './SessionGate';
 import { EmergencyKitScreen } from './kit/EmergencyKitScreen';
 import { LockScreen } from './LockScreen';
 
@@ -64,7 +64,7 @@ async function coldStart({ app = (<Text>Photos</Text>) as ReactNode, hasKey = tr
   await openVault(account, services.storage).setJson(CACHED_PROFILE, profile);
   render(
     <AppProviders services={services}>
-      <AccountGate>{app}</AccountGate>
+      <SessionGate>{app}</SessionGate>
     </AppProviders>,
   );
   return act(() => openPhrase(account, keys));

@@ -1,7 +1,7 @@
 import { offline } from '@glassine/core/api/errors';
 import { useCallback } from 'react';
-import { toast } from '../../components/feedback/toast';
-import { useServices } from '../../services/useServices';
+import { toast } from '../components/feedback/toast';
+import { useServices } from '../services/useServices';
 
 /** Starts something that needs the server, and says why if it cannot start or is refused. */
 export function useAttempt(): (action: () => unknown) => void {

@@ -1,4 +1,4 @@
-import type { Clock } from '../clock';
+import type { Clock } from './clock';
 
 /** Named as browsers name it, so a dismissed save dialog and a Cancel button look alike. */
 export const cancellation = (): Error =>

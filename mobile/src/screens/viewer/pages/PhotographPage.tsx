@@ -41,7 +41,13 @@ function OriginalAlone({ file }: { file: FileItem }): ReactNode {
   );
 }
 
-export function PhotoPage({ file, isCurrent }: { file: FileItem; isCurrent: boolean }): ReactNode {
+export function PhotographPage({
+  file,
+  isCurrent,
+}: {
+  file: FileItem;
+  isCurrent: boolean;
+}): ReactNode {
   const { device } = useServices();
   const { isZoomed } = useStage();
   // Only a GIF's original moves.

@@ -27,7 +27,7 @@ const STEPS = {
 };
 
 /** Shows its children to an unlocked account, and the way there to everyone else. */
-export function AccountGate({ children }: PropsWithChildren): ReactNode {
+export function SessionGate({ children }: PropsWithChildren): ReactNode {
   const { Cover } = useServices();
   const session = useStartedSession();
   const { stage, running } = useSessionState();

@@ -1,4 +1,4 @@
-import type { Clock } from '../clock';
+import type { Clock } from './clock';
 
 /** For background work whose failure is shown elsewhere, or mended by the next attempt. */
 export const ignoreFailure = (): void => undefined;

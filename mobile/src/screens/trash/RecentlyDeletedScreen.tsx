@@ -20,7 +20,7 @@ import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
 import { DeletedRow } from './DeletedRow';
 import { sizeOf, useTrashActions } from './useTrashActions';
 
-export function TrashScreen(): ReactNode {
+export function RecentlyDeletedScreen(): ReactNode {
   const { t } = useTranslation('trash');
   const openTab = useOpenTab();
   const isWide = useIsWide();

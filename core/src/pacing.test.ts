@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { systemClock } from '../clock';
+import { systemClock } from './clock';
 import { oneAtATime, paced } from './pacing';
 
 beforeEach(() => void vi.useFakeTimers());
