@@ -1,5 +1,5 @@
 import type { Replacement } from '../api/galleries';
-import type { FileItem } from '../library/item';
+import { originalNameOf, type FileItem } from '../library/item';
 import { remembered } from '../library/lists';
 import { fold } from '../library/nameKeys';
 import { cameraTime } from '../library/sortItems';
@@ -34,7 +34,7 @@ export function matchRetouched(
 ): { pairs: Replacement[]; unmatched: FileItem[] } {
   const byStem = new Map<string, FileItem[]>();
   for (const photo of photos) {
-    const names = [photo.name, photo.record.originalName ?? photo.name];
+    const names = [photo.name, originalNameOf(photo)];
     for (const stem of new Set(names.map(stemOf))) addTo(byStem, stem, photo);
   }
 
@@ -44,7 +44,7 @@ export function matchRetouched(
   );
   const claims = new Map<string, FileItem[]>();
   for (const file of fresh) {
-    const named = namedLike(byStem, stemOf(file.record.originalName ?? file.name));
+    const named = namedLike(byStem, stemOf(originalNameOf(file)));
     const [old, another] = named.filter((photo) => couldBecome(photo, file));
     if (old && !another) addTo(claims, old.id, file);
   }

@@ -38,3 +38,6 @@ export const isFile = (item: Item | undefined): item is FileItem => item?.kind =
 export const isFolder = (item: Item | undefined): item is FolderItem => item?.kind === 'folder';
 export const hasPicture = (item: Item): item is FileItem =>
   isFile(item) && item.thumbnailBytes !== null;
+
+/** The name that it was uploaded with, which is what a camera or a catalogue knows it by. */
+export const originalNameOf = ({ record, name }: Item): string => record.originalName ?? name;

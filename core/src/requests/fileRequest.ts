@@ -4,6 +4,7 @@ import { toBase64, type Base64 } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { newId, newKey } from '../crypto/random';
 import { workspaceKey } from '../crypto/workspaceKeys';
+import { fulfilled } from '../fulfilled';
 import { OPEN_TO_ANYONE, prepareLink } from '../sharing/linkSecrets';
 import { prepareShare } from '../sharing/shares';
 import { loadWorkspace, withCurrentKey } from '../workspaces/loadWorkspaces';
@@ -39,10 +40,7 @@ export async function openRequests(
 ): Promise<FileRequest[]> {
   const isBehind = rows.some(({ keyVersion }) => keyVersion > workspace.keyring.keyVersion);
   const current = isBehind ? await loadWorkspace(account, workspace.id) : workspace;
-  const opened = await Promise.allSettled(
-    rows.map((row) => openRow(account.primitives, current, row)),
-  );
-  return opened.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+  return fulfilled(rows.map((row) => openRow(account.primitives, current, row)));
 }
 
 export async function loadRequests(open: OpenWorkspace): Promise<FileRequest[]> {

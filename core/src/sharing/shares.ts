@@ -11,6 +11,7 @@ import type { Cipher } from '../crypto/primitives';
 import { newId, newKey } from '../crypto/random';
 import { grant, shareKey } from '../crypto/shareKeys';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
+import { fulfilled } from '../fulfilled';
 import type { Workspace } from '../workspaces/workspace';
 
 export type Target = Pick<NewShare, 'targetType' | 'targetIds'>;
@@ -62,8 +63,7 @@ export async function openShares(
   keyring: Keyring,
   rows: readonly WrappedShare[],
 ): Promise<Share[]> {
-  const opened = await Promise.allSettled(rows.map((row) => openShare(cipher, keyring, row)));
-  return opened.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+  return fulfilled(rows.map((row) => openShare(cipher, keyring, row)));
 }
 
 /** Each item's key for each share, as many as one call carries. The rest become owed. */

@@ -11,6 +11,7 @@ import { DecryptionError } from '../crypto/DecryptionError';
 import { deriveKey } from '../crypto/derive';
 import type { Cipher } from '../crypto/primitives';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
+import { fulfilled } from '../fulfilled';
 import { openShare } from '../sharing/shares';
 import type { Evidence } from '../signing/evidence';
 import {
@@ -77,8 +78,7 @@ export async function loadRequests(
     rows.push(...requests);
     isFull = requests.length === REQUESTS_PER_PAGE;
   }
-  const opened = await Promise.allSettled(rows.map((row) => openRequest(primitives, keyring, row)));
-  return opened.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+  return fulfilled(rows.map((row) => openRequest(primitives, keyring, row)));
 }
 
 /** The terms that this workspace sent, with the answers so far. */

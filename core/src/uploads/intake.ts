@@ -1,4 +1,4 @@
-import { isFile, isFolder, type Item } from '../library/item';
+import { isFile, isFolder, originalNameOf, type Item } from '../library/item';
 import type { Tree } from '../library/library';
 import { groupBy, remembered } from '../library/lists';
 import type { Previews } from '../previews/previews';
@@ -27,7 +27,7 @@ function createDirectory(library: Tree): Directory {
   function index(folderId: string | null): Map<string, Item[]> {
     const byName = new Map<string, Item[]>();
     for (const item of library.children(folderId)) {
-      const names = [item.name, item.record.originalName ?? item.name].map(comparableName);
+      const names = [item.name, originalNameOf(item)].map(comparableName);
       for (const name of new Set(names)) byName.set(name, [...(byName.get(name) ?? []), item]);
     }
     folders.set(folderId, byName);

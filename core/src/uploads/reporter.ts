@@ -1,4 +1,5 @@
 import type { Clock } from '../clock';
+import { createListeners } from '../listeners';
 import type { QueueSnapshot } from './snapshot';
 
 const REPORT_EVERY_MS = 250;
@@ -12,7 +13,7 @@ const isMoving = ({ batches }: QueueSnapshot): boolean =>
 export class Reporter {
   readonly #clock: Clock;
   readonly #snapshot: () => QueueSnapshot;
-  readonly #listeners = new Set<Listener>();
+  readonly #listeners = createListeners<QueueSnapshot>();
   #stopTimer: (() => void) | null = null;
   #hasNews = false;
 
@@ -22,8 +23,7 @@ export class Reporter {
   }
 
   subscribe(listener: Listener): () => void {
-    this.#listeners.add(listener);
-    return () => this.#listeners.delete(listener);
+    return this.#listeners.add(listener);
   }
 
   changed(): void {
@@ -47,6 +47,6 @@ export class Reporter {
     const snapshot = this.#snapshot();
     this.#hasNews = isMoving(snapshot);
     this.#stopTimer = this.#clock.after(REPORT_EVERY_MS, () => this.#report());
-    for (const listener of this.#listeners) listener(snapshot);
+    this.#listeners.tell(snapshot);
   }
 }

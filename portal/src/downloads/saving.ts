@@ -1,7 +1,7 @@
 import { reportDownload } from '@glassine/core/api/visitors';
+import { keepScreenOn } from '@glassine/core/browser/leaving';
 import type { Download } from '@glassine/core/downloads/download';
 import type { LinkAccess } from '@glassine/core/visitors/sharedItems';
-import { keepScreenOn } from '@glassine/core/uploads/browser/leaving';
 import { previewing } from '../activity/preview';
 import { browserDownloads, streamingSettled } from './browserDownloads';
 import { createTransfer, type Transfer } from './transfer';

@@ -1,6 +1,6 @@
+import { keepScreenOn } from '@glassine/core/browser/leaving';
 import { SECOND } from '@glassine/core/clock';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
-import { keepScreenOn } from '@glassine/core/uploads/browser/leaving';
 import { useEffect } from 'preact/hooks';
 import { usePicture } from '../pictures/usePicture';
 import { isPhoto } from '../viewer/isPhoto';

@@ -1,6 +1,7 @@
 import type { HttpRequest, Transport } from '@glassine/core/api/client';
+import { readBody } from '@glassine/core/api/readBody';
 import { untilSilent } from '@glassine/core/api/silence';
-import { bytesToText, type Bytes } from '@glassine/core/bytes';
+import { bytesToText } from '@glassine/core/bytes';
 import { readAtOnce, type Reply } from './earlyReplies';
 
 /** A thumbnail is over too soon to be worth watching, which costs a stream and several tasks. */
@@ -11,19 +12,7 @@ async function read(response: Response, heard: () => void): Promise<Reply> {
     heard();
     return readAtOnce(response);
   }
-  const chunks: Bytes[] = [];
-  const reader = response.body?.getReader();
-  for (let next = await reader?.read(); next?.value; next = await reader?.read()) {
-    chunks.push(next.value);
-    heard();
-  }
-  const body = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    body.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return { status: response.status, body };
+  return { status: response.status, body: await readBody(response, heard) };
 }
 
 const bytes = ({ url, ...request }: HttpRequest): Promise<Reply> =>

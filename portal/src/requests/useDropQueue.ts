@@ -1,9 +1,9 @@
+import { keepScreenOn, warnBeforeLeaving } from '@glassine/core/browser/leaving';
 import { systemClock } from '@glassine/core/clock';
 import { createSodiumBoxes } from '@glassine/core/crypto/sodiumBoxes';
 import { createBrowserPreviews } from '@glassine/core/previews/browser/browserPreviews';
 import { dropTarget, type Invitation } from '@glassine/core/requests/drop';
 import { blobTransfer } from '@glassine/core/uploads/axiosTransfer';
-import { keepScreenOn, warnBeforeLeaving } from '@glassine/core/uploads/browser/leaving';
 import { sealInWorkers } from '@glassine/core/uploads/browser/workerSealing';
 import { UploadQueue } from '@glassine/core/uploads/queue';
 import { keepingThumbnails, type ThumbnailOf } from '@glassine/core/uploads/recentThumbnails';

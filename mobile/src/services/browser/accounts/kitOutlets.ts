@@ -1,4 +1,5 @@
 import type { Bytes } from '@glassine/core/bytes';
+import { isCancellation } from '@glassine/core/cancelling';
 import { MINUTE } from '@glassine/core/clock';
 import type { AccountsServices } from '../../types/accounts';
 
@@ -12,8 +13,8 @@ async function save(name: string, pdf: Bytes): Promise<void> {
 }
 
 function share(name: string, pdf: Bytes): Promise<void> {
-  return navigator.share({ files: [toFile(name, pdf)] }).catch((error: DOMException) => {
-    if (error.name !== 'AbortError') throw error;
+  return navigator.share({ files: [toFile(name, pdf)] }).catch((error: unknown) => {
+    if (!isCancellation(error)) throw error;
   });
 }
 

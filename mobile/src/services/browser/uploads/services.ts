@@ -1,6 +1,6 @@
+import { keepScreenOn, warnBeforeLeaving } from '@glassine/core/browser/leaving';
 import { blobTransfer } from '@glassine/core/uploads/axiosTransfer';
 import { watchDrops } from '@glassine/core/uploads/browser/drops';
-import { keepScreenOn, warnBeforeLeaving } from '@glassine/core/uploads/browser/leaving';
 import { pickInBrowser } from '@glassine/core/uploads/browser/pickers';
 import { sealInWorkers } from '@glassine/core/uploads/browser/workerSealing';
 import { HANDLES_ONLY } from '@glassine/core/uploads/sources';

@@ -1,4 +1,5 @@
 import type { Bytes } from '@glassine/core/bytes';
+import { MINUTE } from '@glassine/core/clock';
 import { createNamer } from '@glassine/core/rules/names';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
@@ -8,7 +9,7 @@ import type { AccountsServices } from '../../types/accounts';
 const PDF = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
 
 /** Android's share sheet and printer return before the other app has read the file. */
-const HANDOVER_MS = 2 * 60_000;
+const HANDOVER_MS = 2 * MINUTE;
 
 const folder = (): Directory => new Directory(Paths.cache, 'emergency-kit');
 
