@@ -19,8 +19,6 @@ export function CommentForm({ draftKey, onSend, editing }: Props): JSX.Element {
   const [text, setText] = useDraft(draftKey, editing?.text);
   const left = MAX_COMMENT_LENGTH - commentLength(text);
   const send = useAction(async () => {
-    // A double tap's second half finds the field empty, which is no mistake.
-    if (!text && !editing) return;
     await onSend(commentText.parse(text));
     setText('');
   });
@@ -52,7 +50,7 @@ export function CommentForm({ draftKey, onSend, editing }: Props): JSX.Element {
             {copy.cancel}
           </Button>
         )}
-        <Button type="submit" aria-disabled={!text}>
+        <Button type="submit" disabled={!text}>
           {editing ? copy.save : copy.send}
         </Button>
       </div>

@@ -73,8 +73,3 @@
   justify-content: flex-end;
   margin-top: -6px;
 }
-
-.comment-buttons [aria-disabled='true'] {
-  cursor: default;
-  opacity: 0.45;
-}
