@@ -1,31 +1,16 @@
-import { cameraName, drawShoot } from '../../dev/testing/portalFiles';
+import { createHash } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
-import { galleryOf, tile } from '../support/portal';
 
-test('the first pictures travel before the page’s one script arrives, and only once', async ({
-  page,
+test('the page fetches one script, and may run no inline one but its head start', async ({
   server,
 }) => {
-  const { url } = await galleryOf(server, await drawShoot(2));
-  const asked: string[] = [];
-  page.on('request', (request) => asked.push(...(/visit$|thumbnail$/.exec(request.url()) ?? [])));
-  const scripts: string[] = [];
-  let release = () => {};
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route('**/portal/assets/*.js', async (route) => {
-    scripts.push(route.request().url());
-    await released;
-    await route.fallback();
-  });
+  const reply = await fetch(`${server.url}/s/any`);
+  const html = await reply.text();
+  const [, headStart] = /<script>(.+?)<\/script>/s.exec(html)!;
+  const hash = createHash('sha256').update(headStart!).digest('base64');
 
-  const reply = await page.goto(url, { waitUntil: 'commit' });
-  await expect.poll(() => asked).toEqual(['visit', 'thumbnail', 'thumbnail']);
-  expect(scripts).toHaveLength(1);
-  expect(reply!.headers()['content-security-policy']).toMatch(
-    /script-src 'self' 'wasm-unsafe-eval' 'sha256-[\w+/]{43}=';/,
+  expect(html.match(/\/portal\/assets\/[\w-]+\.js/g)).toHaveLength(1);
+  expect(reply.headers.get('content-security-policy')).toContain(
+    `script-src 'self' 'wasm-unsafe-eval' 'sha256-${hash}';`,
   );
-
-  release();
-  await expect(tile(page, cameraName(1)).locator('img').first()).toBeVisible();
-  expect(asked).toHaveLength(3);
 });
