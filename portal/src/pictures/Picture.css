@@ -20,6 +20,10 @@
   }
 }
 
+.picture-unseen img:first-child {
+  animation: none;
+}
+
 .typed-tile {
   display: flex;
   flex-direction: column;

@@ -2,17 +2,28 @@ import type { PixelSize } from '@glassine/core/previews/sizes';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import type { JSX } from 'preact';
 import { useRef } from 'preact/hooks';
+import { classes } from '../kit/classes';
 import { meanColour, outgrowsThumbnail, sizeOf } from './measures';
 import './Picture.css';
 import type { Urgency } from './pictureStore';
 import { TypedTile } from './TypedTile';
 import { usePicture } from './usePicture';
 
+interface LayersProps {
+  file: SharedFile;
+  urls: (string | undefined)[];
+  /** The first needs no fade, which would cost a layer of its own in every frame of a scroll. */
+  cameUnseen?: boolean;
+}
+
 /** Renditions of one file, each laid over the last as it arrives. It fills its positioned parent. */
-export function Layers(props: { file: SharedFile; urls: (string | undefined)[] }): JSX.Element {
+export function Layers(props: LayersProps): JSX.Element {
   const { blurhash } = props.file;
   return (
-    <span class="picture" style={{ backgroundColor: blurhash && meanColour(blurhash) }}>
+    <span
+      class={classes('picture', props.cameUnseen && 'picture-unseen')}
+      style={{ backgroundColor: blurhash && meanColour(blurhash) }}
+    >
       {props.urls.map(
         (url) => url && <img key={url} src={url} alt="" decoding="async" draggable={false} />,
       )}
@@ -35,7 +46,9 @@ export function Picture({ file, box, onScreen = true, sharpen = 'later' }: Props
   const urgency = onScreen ? 'now' : 'soon';
   const thumbnail = usePicture(file, 'thumbnail', file.thumbnailBytes ? urgency : null);
   const preview = usePicture(file, 'preview', isSoft && wasOnScreen.current ? sharpen : null);
+  const cameUnseen = useRef<boolean>();
+  if (thumbnail.url) cameUnseen.current ??= !onScreen;
 
   if (!file.thumbnailBytes || thumbnail.error) return <TypedTile file={file} />;
-  return <Layers file={file} urls={[thumbnail.url, preview.url]} />;
+  return <Layers file={file} urls={[thumbnail.url, preview.url]} cameUnseen={cameUnseen.current} />;
 }
