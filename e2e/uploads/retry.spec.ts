@@ -76,8 +76,9 @@ test('a second tab leaves the queue alone, and takes it over when the first is c
   expect((await warning).type()).toBe('beforeunload');
   await (await warning).accept();
 
-  letThrough();
   await expect(uploadTray(second).getByText('1 file to find again')).toBeVisible();
+  // No sooner: Chromium sends a closing tab's part again when its connection is cut.
+  letThrough();
   await chooseAgain(second, film.file);
   await expectUploaded(second, 1);
   await expectEachPartSentOnce();

@@ -1,4 +1,5 @@
 import type { Account } from '../accounts/account';
+import { isApiError } from '../api/errors';
 import * as api from '../api/requests';
 import { toBase64, type Base64 } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
@@ -73,6 +74,11 @@ async function freshKeys(
   return { url: link.url, keys };
 }
 
+/** The id is fresh, so it is taken only if a browser sent the call twice over a dropped connection. */
+function unlessRepeated(error: unknown): void {
+  if (!isApiError(error, 'id_taken')) throw error;
+}
+
 export async function createRequest(
   { account, workspace }: OpenWorkspace,
   draft: RequestDraft,
@@ -82,7 +88,9 @@ export async function createRequest(
   return withCurrentKey(account, workspace, async (current) => {
     const { url, keys } = await freshKeys(account, current, { id, title, folderId, seeds: [] });
     const body = { ...keys, id, folderId, expiresAt };
-    await account.api.call(api.postRequest, { params: { id: current.id }, body });
+    await account.api
+      .call(api.postRequest, { params: { id: current.id }, body })
+      .catch(unlessRepeated);
     return { id, url };
   });
 }

@@ -12,7 +12,7 @@ import { GB } from '@glassine/core/rules/sizes';
 import { trashItems } from '@glassine/core/trash/trashItems';
 import { bufferTransfer } from '@glassine/core/uploads/axiosTransfer';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { signUp } from '../../../dev/testing/accounts';
 import { openWorkspace } from '../../../dev/testing/library';
 import { namesOf } from '../../../dev/testing/libraryItems';
@@ -73,6 +73,18 @@ test('a request waits until its first upload completes, and tells the owner once
   expect(await activityOf(id)).toEqual([{ kind: 'filesReceived', actor: 'Maya', count: 3 }]);
   const { files } = await studio.account.api.call(api.getRequest, { params });
   expect(files.map(({ sender }) => sender)).toEqual(['Maya', 'Maya', 'Maya']);
+});
+
+test('a request whose call a browser repeats is made once, and its link works', async () => {
+  const studio = await newStudio(server);
+  const { call } = studio.account.api;
+  vi.spyOn(studio.account.api, 'call').mockImplementation(async (...args) => {
+    if (args[0] === api.postRequest) await call(...args);
+    return call(...args);
+  });
+  const { url } = await requestFiles(studio, 'Briefs');
+  expect(await loadRequests(studio)).toHaveLength(1);
+  expect(await openInvitation(await visit(server, url))).toMatchObject({ title: 'Briefs' });
 });
 
 test('two devices adopt at once, into the destination and its links, with names made safe', async () => {
