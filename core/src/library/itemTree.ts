@@ -1,3 +1,4 @@
+import { comparableName } from '../rules/names';
 import { hasPicture, isFile, isFolder, type FileItem, type FolderItem, type Item } from './item';
 import type { DeletedItem, FolderSummary, Tree } from './library';
 import { ascending, firstInOrder, groupBy, remembered } from './lists';
@@ -19,7 +20,8 @@ const oldestFirst = (a: Item, b: Item): number =>
   a.createdAt - b.createdAt || ascending(a.id, b.id);
 const totalSize = (files: FileItem[]): number => files.reduce((sum, f) => sum + f.sizeBytes, 0);
 
-function list(siblings: Item[]): Listing {
+function list(siblings: Item[], differentNames: number | undefined): Listing {
+  if (differentNames === siblings.length) return { ...EMPTY, items: siblings };
   const names = numberCollisions(siblings);
   const renumbered = new Map<string, Item>();
   const items = siblings.map((item) => {
@@ -33,6 +35,7 @@ function list(siblings: Item[]): Listing {
 export class ItemTree implements Tree {
   readonly #live = new Map<string, Item>();
   readonly #byParent = new Map<FolderId, Set<Item>>();
+  readonly #nameCounts = new Map<FolderId, Map<string, number>>();
   readonly #trash = new Map<string, Item>();
   readonly #listings = new Map<FolderId, Listing>();
   readonly #summaries = new Map<FolderId, FolderSummary>();
@@ -46,6 +49,7 @@ export class ItemTree implements Tree {
     if (old) {
       this.#live.delete(id);
       this.#byParent.get(old.parentId)?.delete(old);
+      this.#countName(old, -1);
       this.#forgetAbove(old);
     }
     if (this.#trash.delete(id)) this.#deleted = undefined;
@@ -53,11 +57,20 @@ export class ItemTree implements Tree {
     if (item?.deletedAt === null) {
       this.#live.set(id, item);
       remembered(this.#byParent, item.parentId, () => new Set()).add(item);
+      this.#countName(item, 1);
       this.#forgetAbove(item);
     } else if (item) {
       this.#trash.set(id, item);
       this.#deleted = undefined;
     }
+  }
+
+  #countName(item: Item, change: number): void {
+    const counts = remembered(this.#nameCounts, item.parentId, () => new Map());
+    const name = comparableName(item.name);
+    const count = (counts.get(name) ?? 0) + change;
+    if (count > 0) counts.set(name, count);
+    else counts.delete(name);
   }
 
   #forgetAbove(item: Item): void {
@@ -72,7 +85,9 @@ export class ItemTree implements Tree {
 
   #listing(folderId: FolderId): Listing {
     const siblings = this.#byParent.get(folderId);
-    return siblings ? remembered(this.#listings, folderId, () => list([...siblings])) : EMPTY;
+    if (!siblings) return EMPTY;
+    const differentNames = this.#nameCounts.get(folderId)?.size;
+    return remembered(this.#listings, folderId, () => list([...siblings], differentNames));
   }
 
   get = (id: string): Item | undefined => {

@@ -30,6 +30,20 @@ export function firstInOrder<Value>(
   return kept.sort(compare).slice(0, limit);
 }
 
+/** What to take out of one list, and then add to its end, to make another. */
+export function difference<Value>(
+  before: readonly Value[],
+  after: readonly Value[],
+): { left: Set<Value>; arrived: Value[] } {
+  const left = new Set<Value>();
+  let stayed = 0;
+  for (const value of before) {
+    if (value === after[stayed]) stayed++;
+    else left.add(value);
+  }
+  return { left, arrived: after.slice(stayed) };
+}
+
 /** Joins two lists that are each in order. */
 export function merged<Value>(
   some: readonly Value[],

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { isFile, isFolder, type Item } from './item';
-import { ascending, merged, remembered } from './lists';
+import { ascending, difference, merged, remembered } from './lists';
 import { fold, nameKeys, orderKey } from './nameKeys';
 
 export const SORT_FIELDS = ['name', 'captured', 'added', 'size'] as const;
@@ -55,11 +55,14 @@ export function createSorter<Sorted extends Item>(
   const rank = (items: Sorted[]): Ranked<Sorted>[] =>
     items.map((item) => ({ item, value: valueOf(item), name: nameKeys(item).order })).sort(compare);
 
+  let given: Sorted[] = [];
   let files: Ranked<Sorted>[] = [];
   return (items) => {
-    const arrived = new Set(items.filter(isFile));
-    const stayed = files.filter(({ item }) => arrived.delete(item));
-    files = merged(stayed, rank([...arrived]), compare);
+    const latest = items.filter(isFile);
+    const { left, arrived } = difference(given, latest);
+    const stayed = left.size > 0 ? files.filter(({ item }) => !left.has(item)) : files;
+    given = latest;
+    files = merged(stayed, rank(arrived), compare);
     return [...rank(items.filter(isFolder)), ...files].map(({ item }) => item);
   };
 }

@@ -12,6 +12,7 @@ const files = [
   'حَفْل الزفاف.mp3',
   'Party ❤️ (final) [1].jpg',
   'İSTANBUL.jpg',
+  'IMG_2-edit.jpg',
 ].map((name) => testFile(name));
 const index = searchIndexOf(
   treeOf([...files, testFolder('The café'), testFile('café, deleted.jpg', { deletedAt: 1 })]),
@@ -35,6 +36,8 @@ it.each([
   ['結婚式\u3000京都', '京都の結婚式.jpg'],
   ['حفل', 'حَفْل الزفاف.mp3'],
   ['❤ (final) [1', 'Party ❤️ (final) [1].jpg'],
+  ['img-2_edit', 'IMG_2-edit.jpg'],
+  ['old, cafe', 'Old café.mov'],
   ['istanbul', 'İSTANBUL.jpg'],
 ])('finds "%s"', (text, name) => {
   expect(find(text)).toEqual([name]);

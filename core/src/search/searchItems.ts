@@ -24,6 +24,9 @@ interface Entry extends NameKeys {
 
 export type SearchIndex = readonly Entry[];
 
+/** Nobody remembers which of the two a camera put in its names. */
+const oneJoiner = (folded: string): string => folded.replaceAll('-', '_');
+
 const entries = new WeakMap<Item, Entry>();
 
 /** Only the items that changed since the last index cost anything. */
@@ -32,7 +35,7 @@ export function searchIndexOf(library: Tree): SearchIndex {
     remembered(entries, item, () => {
       const { folded, order } = nameKeys(item);
       const type = item.kind === 'folder' ? 'folders' : FILTER_OF[kindOf(item)];
-      return { item, folded, order, type };
+      return { item, folded: oneJoiner(folded), order, type };
     }),
   );
 }
@@ -51,19 +54,29 @@ export function searchItems(
   index: SearchIndex,
   { text, filter, limit }: Search,
 ): { items: Item[]; total: number } {
-  const words = fold(text).split(/\s+/).filter(Boolean);
-  const [firstWord = ''] = words;
-  const matches = index.filter(
-    ({ type, folded }) =>
-      (filter === 'all' || type === filter) && words.every((word) => folded.includes(word)),
-  );
+  const words = oneJoiner(fold(text))
+    .split(/[\s,;]+/)
+    .filter(Boolean);
+  const [firstWord = '', ...otherWords] = words;
+  const byRank: Entry[][] = [[], [], [], []];
+  let total = 0;
+  for (const entry of index) {
+    const { type, folded } = entry;
+    const at = filter === 'all' || type === filter ? folded.indexOf(firstWord) : -1;
+    if (at === -1 || !hasAll(folded, otherWords)) continue;
+    byRank[(type === 'folders' ? 0 : 2) + (at === 0 ? 0 : 1)]?.push(entry);
+    total++;
+  }
 
-  const rank = ({ type, folded }: Entry): number =>
-    (type === 'folders' ? 0 : 2) + (folded.startsWith(firstWord) ? 0 : 1);
-  const best = firstInOrder(
-    matches,
-    limit,
-    (a, b) => rank(a) - rank(b) || ascending(a.order, b.order) || ascending(a.item.id, b.item.id),
-  );
-  return { items: best.map(({ item }) => item), total: matches.length };
+  let best: Entry[] = [];
+  for (const matches of byRank) {
+    if (best.length < limit) best = best.concat(firstInOrder(matches, limit - best.length, byName));
+  }
+  return { items: best.map(({ item }) => item), total };
 }
+
+const hasAll = (name: string, words: string[]): boolean =>
+  words.every((word) => name.includes(word));
+
+const byName = (a: Entry, b: Entry): number =>
+  ascending(a.order, b.order) || ascending(a.item.id, b.item.id);

@@ -15,7 +15,7 @@ export function Stack({ gap = 'md', row, wrap, grow, center, style, ...props }: 
   return (
     <View
       style={[
-        { gap: space[gap] },
+        gaps[gap],
         row && styles.row,
         wrap && styles.wrap,
         grow && styles.grow,
@@ -26,6 +26,10 @@ export function Stack({ gap = 'md', row, wrap, grow, center, style, ...props }: 
     />
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

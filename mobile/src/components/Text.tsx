@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { typography, useHasLargeText, useTheme, type ColorName } from '../theme';
 
 interface Props extends TextProps {
@@ -8,6 +8,9 @@ interface Props extends TextProps {
   /** Left by default, since a browser would send a right-to-left name to the far edge. */
   align?: 'left' | 'center' | 'right';
 }
+
+// In a browser a sheet's styles are classes, and others are worked out again at every render.
+const variants = StyleSheet.create(typography);
 
 export function Text({
   variant = 'row',
@@ -23,7 +26,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       numberOfLines={numberOfLines && hasLargeText ? numberOfLines + 1 : numberOfLines}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variants[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );

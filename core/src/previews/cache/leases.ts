@@ -28,8 +28,9 @@ export function createLeases(maxIdle: number): Leases {
   const idle = new Set<string>();
 
   function drop(name: string): void {
-    slots.get(name)?.controller.abort();
-    slots.get(name)?.local?.release();
+    const slot = slots.get(name);
+    if (slot?.local) slot.local.release();
+    else slot?.controller.abort();
     slots.delete(name);
     idle.delete(name);
   }

@@ -3,7 +3,7 @@ import type { Account } from '../../accounts/account';
 import type { ByteStore } from '../../accounts/vault';
 import type { Picture } from '../../api/uploadsFields';
 import type { Bytes } from '../../bytes';
-import { throwIfCancelled } from '../../cancelling';
+import { pause, throwIfCancelled } from '../../cancelling';
 import type { Clock } from '../../clock';
 import type { LocalUrl } from '../../downloads/download';
 import { openLibraryFile } from '../../downloads/libraryFiles';
@@ -47,6 +47,8 @@ export function createPictureCache(
 
   // A full or failing disk costs only the offline copy, never the picture on screen.
   async function load(file: FileItem, signal: AbortSignal): Promise<Bytes> {
+    // Lets the screen draw the tiles before their requests take the thread.
+    await pause(clock, 0, signal);
     const kept = await shelf.get(nameOf(file)).catch(() => undefined);
     if (kept) return kept;
     const remote = openLibraryFile(account, file, picture);

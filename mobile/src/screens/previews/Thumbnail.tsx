@@ -3,16 +3,16 @@ import type { FileItem } from '@glassine/core/library/item';
 import { formatDuration } from '@glassine/core/previews/duration';
 import { kindOf } from '@glassine/core/previews/kinds';
 import { placeholderOf } from '@glassine/core/previews/placeholder';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import type { TileImageProps } from '../../services/types/views';
 import { useServices } from '../../services/useServices';
 import { useLatePictures } from '../../state/previews/useLatePictures';
 import { usePicture } from '../../state/previews/usePicture';
 import { useViewerTile } from '../../state/viewer/tiles';
 import { makeStyles, radius, space } from '../../theme';
-import { PlainImage } from './PlainImage';
 import { TypedTile } from './TypedTile';
 
 const FADE_MS = 160;
@@ -30,12 +30,10 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-function Arrival({
-  askedAt,
-  ...image
-}: ComponentProps<typeof PlainImage> & { askedAt: number }): ReactNode {
+function Arrival({ askedAt, ...image }: TileImageProps & { askedAt: number }): ReactNode {
+  const { views } = useServices();
   const [wasAwaited] = useState(() => Date.now() - askedAt > SEEN_AFTER_MS);
-  return <PlainImage {...image} transition={wasAwaited ? FADE_MS : undefined} />;
+  return <views.TileImage {...image} fadeMs={wasAwaited ? FADE_MS : undefined} />;
 }
 
 function Photo({ file, rendition = 'thumbnail', focalPoint }: Props): ReactNode {
@@ -48,7 +46,7 @@ function Photo({ file, rendition = 'thumbnail', focalPoint }: Props): ReactNode 
   return (
     <>
       {hash ? <views.Blurhash hash={hash} /> : null}
-      {url ? <Arrival url={url} contentPosition={position} askedAt={askedAt} /> : null}
+      {url ? <Arrival url={url} position={position} askedAt={askedAt} /> : null}
     </>
   );
 }

@@ -73,11 +73,12 @@ export function SearchResults({ text, filter }: Omit<Search, 'limit'>): ReactNod
     setLimit(PAGE);
   }, [text, filter]);
 
+  const root = t('library:title');
   function pathOf({ parentId }: Item): string {
     const names = library.path(parentId).map(({ name }) => isolated(shortened(name)));
     // A path that does not fit keeps its shoot and its nearest folders.
     if (names.length > MOST_FOLDERS) names.splice(1, names.length - MOST_FOLDERS + 1, '…');
-    return [t('library:title'), ...names].join(' › ');
+    return [root, ...names].join(' › ');
   }
 
   const state = isAsking ? 'nothing' : 'start';

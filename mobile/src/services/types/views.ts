@@ -41,12 +41,21 @@ export interface BlurhashProps {
   hash: string;
 }
 
-/** The views whose phone library has no browser build. WebView and Blurhash fill their parent. */
+export interface TileImageProps {
+  url: string;
+  fit?: 'cover' | 'fill';
+  /** The point that cropping keeps in view, in percentages. */
+  position?: { left: string; top: string };
+  fadeMs?: number;
+}
+
+/** The views that a browser draws in its own way. WebView and the pictures fill their parent. */
 export interface Views {
   Menu: ComponentType<MenuProps>;
   DatePicker: ComponentType<DatePickerProps>;
   WebView: ComponentType<WebViewProps>;
   Blurhash: ComponentType<BlurhashProps>;
+  TileImage: ComponentType<TileImageProps>;
   /** Draws its children above any open sheet. */
   TopLayer: ComponentType<{ children: ReactNode }>;
 }

@@ -1,38 +1,68 @@
 import type { FolderItem } from '@glassine/core/library/item';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useSummary } from '../../../state/library/useLibrary';
-import { makeStyles, radius, size, space } from '../../../theme';
+import { makeStyles, radius, size, space, wash } from '../../../theme';
+import { Thumbnail } from '../../previews/Thumbnail';
 import { ItemPicture } from '../ItemPicture';
 
-export function FolderCard({
-  folder,
-  hasMark,
-}: {
+interface Props {
   folder: FolderItem;
-  hasMark: boolean;
-}): ReactNode {
+}
+
+function FolderWords({ folder }: Props): ReactNode {
   const { t } = useTranslation('library');
-  const styles = useStyles();
   const summary = useSummary(folder);
+  return (
+    <Stack grow gap="xxs">
+      <Text variant="rowTitle" numberOfLines={1}>
+        {folder.name}
+      </Text>
+      <Text variant="detail" color="faint" numberOfLines={1}>
+        {summary ? t('items', { count: summary.files + summary.folders }) : t('folder')}
+      </Text>
+    </Stack>
+  );
+}
+
+export function FolderCard({ folder, hasMark }: Props & { hasMark: boolean }): ReactNode {
+  const styles = useStyles();
   return (
     <Stack row style={[styles.card, hasMark && styles.besideMark]}>
       <ItemPicture item={folder} />
-      <Stack grow gap="xxs">
-        <Text variant="rowTitle" numberOfLines={1}>
-          {folder.name}
-        </Text>
-        <Text variant="detail" color="faint" numberOfLines={1}>
-          {summary ? t('items', { count: summary.files + summary.folders }) : t('folder')}
-        </Text>
-      </Stack>
+      <FolderWords folder={folder} />
     </Stack>
+  );
+}
+
+/** The large card, for where there are no photos to share the page with. */
+export function FolderCover({ folder }: Props): ReactNode {
+  const styles = useStyles();
+  const photo = useSummary(folder)?.covers[0];
+  return (
+    <View style={styles.cover}>
+      <Stack center style={styles.picture}>
+        {photo ? (
+          <Thumbnail file={photo} />
+        ) : (
+          <Icon name="folder" size={space.xxl} color="accent" />
+        )}
+      </Stack>
+      <Stack row style={styles.words}>
+        <FolderWords folder={folder} />
+      </Stack>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { padding: space.sm, borderRadius: radius.field, backgroundColor: colors.card },
   besideMark: { paddingRight: size.touch - space.xs },
+  cover: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.card },
+  picture: { aspectRatio: 3 / 2, backgroundColor: wash(colors.accent) },
+  words: { padding: space.md },
 }));

@@ -11,7 +11,7 @@ import { TableRow } from '../table/TableRow';
 import type { CellControls, CellState, HeldKeys } from './cellControls';
 import { CheckMark } from './CheckMark';
 import { FileTile } from './FileTile';
-import { FolderCard } from './FolderCard';
+import { FolderCard, FolderCover } from './FolderCard';
 import type { CellShape } from './gridRows';
 
 interface Props extends CellState {
@@ -40,10 +40,14 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
   const menuLabel = i18n.t('library:actionsFor', { name });
   const isSelecting = selected !== undefined;
   const isTile = shape === 'tile';
+  const marksPicture = isTile || shape === 'cover';
   const isInTable = useIsWide() && shape === 'line';
   const offersCheck = isSelecting ? checksApart : hovered && (shape !== 'line' || isInTable);
-  const mark = <CheckMark checked={selected ?? false} onPhoto={isTile || isInTable} />;
-  const corner = [styles.control, isTile ? styles.topRight : styles[isInTable ? 'left' : 'right']];
+  const mark = <CheckMark checked={selected ?? false} onPhoto={marksPicture || isInTable} />;
+  const corner = [
+    styles.control,
+    marksPicture ? styles.topRight : styles[isInTable ? 'left' : 'right'],
+  ];
   const isWashed = lit || (selected && !isTile);
 
   function face(): ReactNode {
@@ -52,6 +56,7 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
       return (
         <ItemLine item={item} opensViewer={opensViewer} trailing={<View style={styles.room} />} />
       );
+    if (item.kind === 'folder' && shape === 'cover') return <FolderCover folder={item} />;
     if (item.kind === 'folder')
       return <FolderCard folder={item} hasMark={isSelecting || hovered} />;
     return (
@@ -107,6 +112,7 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   cell: { flex: 1 },
   card: { borderRadius: radius.field },
+  cover: { borderRadius: radius.card },
   tile: { borderRadius: space.xs },
   line: { outlineOffset: -space.xs },
   wash: { position: 'absolute', inset: 0, backgroundColor: wash(colors.accent) },

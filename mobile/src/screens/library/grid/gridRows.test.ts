@@ -11,6 +11,12 @@ it('lays a phone out as two folders and three photos a row', () => {
   expect(rows.map((row) => row.items.map(({ name }) => name).join(''))).toEqual(['AB', '123', '4']);
 });
 
+it('gives folders large covers only where there are no files, two a row on the smallest phone', () => {
+  const alone = gridRows(items.slice(0, 2), 'grid', measureGrid(320, 16, false));
+  expect(alone.map(({ shape }) => shape)).toEqual(['cover']);
+  expect(rows[0]?.shape).toBe('card');
+});
+
 it.each([
   ['B', 'ArrowRight', '1'],
   ['1', 'ArrowLeft', 'B'],

@@ -3,7 +3,7 @@ import { chunks } from '@glassine/core/library/lists';
 import type { LibraryLayout } from '../../../state/library/viewSlice';
 import { space } from '../../../theme';
 
-export type CellShape = 'card' | 'tile' | 'line';
+export type CellShape = 'card' | 'cover' | 'tile' | 'line';
 
 /** A line of the list. Whole lines are virtualised, since folders and files differ in columns. */
 export interface GridRow {
@@ -30,8 +30,10 @@ const WIDE = { card: 220, tile: 164 };
 export function measureGrid(width: number, side: number, isWide: boolean): Grid {
   const aim = isWide ? WIDE : NARROW;
   const tileSide = isWide ? side : 0;
+  const cards = Math.floor((width - 2 * side) / aim.card);
   return {
-    card: { columns: Math.max(1, Math.floor((width - 2 * side) / aim.card)), gap: space.md, side },
+    card: { columns: Math.max(1, cards), gap: space.md, side },
+    cover: { columns: Math.max(2, cards), gap: isWide ? space.lg : space.md, side },
     tile: {
       columns: Math.max(3, Math.round((width - 2 * tileSide) / aim.tile)),
       gap: isWide ? space.xs : space.xxs,
@@ -51,6 +53,7 @@ export function gridRows(items: readonly Item[], layout: LibraryLayout, grid: Gr
       count,
     }));
   if (layout === 'list') return rowsOf('line', items);
+  if (items.every(isFolder)) return rowsOf('cover', items);
   return [...rowsOf('card', items.filter(isFolder)), ...rowsOf('tile', items.filter(isFile))];
 }
 

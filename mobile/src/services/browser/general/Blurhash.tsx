@@ -1,10 +1,8 @@
 import { placeholderUrl } from '@glassine/core/previews/placeholderUrl';
-import { useMemo, type CSSProperties, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { BlurhashProps } from '../../types/views';
+import { TileImage } from './TileImage';
 
-const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
-
-export function Blurhash({ hash }: BlurhashProps): ReactNode {
-  const url = useMemo(() => placeholderUrl(hash), [hash]);
-  return <img alt="" src={url} draggable={false} style={FILL} />;
-}
+export const Blurhash = memo(function Blurhash({ hash }: BlurhashProps): ReactNode {
+  return <TileImage url={placeholderUrl(hash)} fit="fill" />;
+});

@@ -5,6 +5,7 @@ import { Blurhash } from './Blurhash';
 import { DatePicker } from './DatePicker';
 import { Menu } from './Menu';
 import { createStorage } from './storage';
+import { TileImage } from './TileImage';
 import { TopLayer } from './TopLayer';
 import { WebView } from './WebView';
 
@@ -52,6 +53,6 @@ export function generalServices(serverUrl: string): GeneralServices {
       style.backgroundColor = pageColor;
       document.querySelector('meta[name="theme-color"]')?.setAttribute('content', pageColor);
     },
-    views: { Menu, DatePicker, WebView, Blurhash, TopLayer },
+    views: { Menu, DatePicker, WebView, Blurhash, TileImage, TopLayer },
   };
 }

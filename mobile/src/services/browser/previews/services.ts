@@ -1,13 +1,20 @@
 import { blobUrl } from '@glassine/core/downloads/browser/blobUrl';
 import { createBrowserPreviews } from '@glassine/core/previews/browser/browserPreviews';
+import { dataUrl } from '@glassine/core/previews/dataUrl';
 import { PICTURE_TYPE } from '@glassine/core/previews/sizes';
 import type { ServiceFactory } from '../../types/general';
 import type { PreviewsServices } from '../../types/previews';
+
+/** A blob's address makes the page wait twice for another process, which a grid cannot afford. */
+const INLINE_BYTES = 64_000;
 
 export const previewsServices: ServiceFactory<PreviewsServices> = () => ({
   previews: createBrowserPreviews({
     document,
     startWorker: () => new Worker('/workers/previews.js', { type: 'module' }),
   }),
-  pictureUrl: (jpeg) => blobUrl(new Blob([jpeg], { type: PICTURE_TYPE })),
+  pictureUrl: (jpeg) =>
+    jpeg.length <= INLINE_BYTES
+      ? { url: dataUrl(PICTURE_TYPE, jpeg), release() {} }
+      : blobUrl(new Blob([jpeg], { type: PICTURE_TYPE })),
 });

@@ -13,6 +13,7 @@ import { DatePicker } from './DatePicker';
 import { haptic } from './haptic';
 import { Menu } from './Menu';
 import { createStorage } from './storage';
+import { TileImage } from './TileImage';
 import { WebView } from './WebView';
 
 async function composeMail(draft: MailDraft): Promise<boolean> {
@@ -51,6 +52,6 @@ export function generalServices(serverUrl: string): GeneralServices {
       Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
       void setBackgroundColorAsync(pageColor);
     },
-    views: { Menu, DatePicker, WebView, Blurhash, TopLayer: Fragment },
+    views: { Menu, DatePicker, WebView, Blurhash, TileImage, TopLayer: Fragment },
   };
 }
