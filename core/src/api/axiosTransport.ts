@@ -11,6 +11,8 @@ function toConfig({ body, headers, ...request }: HttpRequest): AxiosRequestConfi
     transformRequest: [],
     transformResponse: [],
     validateStatus: null,
+    // Sessions are bearer tokens, so there is no cookie to look for before each request.
+    withXSRFToken: false,
   };
 }
 
