@@ -1,7 +1,7 @@
 import type { ItemRecord } from '@glassine/core/crypto/itemKeys';
 import { newId, newKey } from '@glassine/core/crypto/random';
 import { sealItem } from '@glassine/core/library/itemRows';
-import { chunks } from '@glassine/core/library/lists';
+import { chunks } from '@glassine/core/lists';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { createDatabase, openPool } from '@glassine/server/db/database';
 import { files } from '@glassine/server/db/schema/uploads';

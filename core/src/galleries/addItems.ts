@@ -2,8 +2,8 @@ import { ApiError } from '../api/errors';
 import { MAX_GALLERY_ITEMS, MAX_SECTIONS } from '../api/galleries';
 import { isFile, isFolder, type Item } from '../library/item';
 import type { Library } from '../library/library';
-import { ascending } from '../library/lists';
 import { cameraTime, sortItems } from '../library/sortItems';
+import { ascending } from '../lists';
 import { kindOf } from '../previews/kinds';
 import {
   MAX_SECTION_NAME_LENGTH,

@@ -1,8 +1,8 @@
 import type { Replacement } from '../api/galleries';
 import { originalNameOf, type FileItem } from '../library/item';
-import { remembered } from '../library/lists';
 import { fold } from '../library/nameKeys';
 import { cameraTime } from '../library/sortItems';
+import { remembered } from '../lists';
 import { kindOf } from '../previews/kinds';
 import { splitName } from '../rules/splitName';
 

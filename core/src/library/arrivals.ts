@@ -1,12 +1,12 @@
 import { MAX_ITEMS_PER_CALL } from '../api/library';
 import { MAX_GRANTS_PER_CALL, type NewGrant } from '../api/sharing';
+import { chunks, groupBy, remembered } from '../lists';
 import { createNamer } from '../rules/names';
 import { loadGranter } from '../sharing/granter';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
 import type { Item } from './item';
 import type { Library } from './library';
-import { chunks, groupBy, remembered } from './lists';
 
 /** Names, depths and grants can only be judged from the whole tree. */
 export const wholeLibrary = (open: OpenWorkspace): Promise<Library> =>

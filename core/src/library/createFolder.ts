@@ -1,5 +1,6 @@
 import { postFolders } from '../api/library';
 import { newId, newKey } from '../crypto/random';
+import { remembered } from '../lists';
 import { fitsUnder, tooDeep } from '../rules/depth';
 import { comparableName, createNamer, itemName, repairName } from '../rules/names';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
@@ -7,7 +8,6 @@ import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { grantsOnArrival, inCalls, wholeLibrary } from './arrivals';
 import { isFolder, type FolderItem } from './item';
 import { sealItem } from './itemRows';
-import { remembered } from './lists';
 
 function newFolder(open: OpenWorkspace, parentId: string | null, name: string): FolderItem {
   const { primitives } = open.account;

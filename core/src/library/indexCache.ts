@@ -1,7 +1,7 @@
 import type { Vault } from '../accounts/vault';
+import { chunks, groupBy } from '../lists';
 import { decodePage, encodePage } from './indexPages';
 import type { Item } from './item';
-import { chunks, groupBy } from './lists';
 
 const ITEMS_PER_PAGE = 500;
 const MANIFEST = 'manifest-1';

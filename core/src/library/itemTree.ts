@@ -1,7 +1,7 @@
+import { ascending, firstInOrder, groupBy, remembered } from '../lists';
 import { comparableName } from '../rules/names';
 import { hasPicture, isFile, isFolder, type FileItem, type FolderItem, type Item } from './item';
 import type { DeletedItem, FolderSummary, Tree } from './library';
-import { ascending, firstInOrder, groupBy, remembered } from './lists';
 import { numberCollisions } from './numberCollisions';
 
 const COVERS = 3;

@@ -1,5 +1,5 @@
+import { remembered } from '../lists';
 import type { Item } from './item';
-import { remembered } from './lists';
 
 /** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and invisible marks. */
 const ORNAMENTS = /[\u0300-\u036f\u0591-\u05bd\u064b-\u065f]|\p{Cf}|\p{Variation_Selector}/gu;

@@ -1,5 +1,5 @@
+import { ascending, groupBy } from '../lists';
 import { comparableName, createNamer, type ItemKind } from '../rules/names';
-import { ascending, groupBy } from './lists';
 
 interface Named {
   id: string;

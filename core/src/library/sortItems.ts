@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
+import { ascending, difference, merged, remembered } from '../lists';
 import { isFile, isFolder, type Item } from './item';
-import { ascending, difference, merged, remembered } from './lists';
 import { fold, nameKeys, orderKey } from './nameKeys';
 
 export const SORT_FIELDS = ['name', 'captured', 'added', 'size'] as const;

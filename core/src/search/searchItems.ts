@@ -1,7 +1,7 @@
 import type { Item } from '../library/item';
 import type { Tree } from '../library/library';
-import { ascending, firstInOrder, remembered } from '../library/lists';
 import { fold, nameKeys, type NameKeys } from '../library/nameKeys';
+import { ascending, firstInOrder, remembered } from '../lists';
 import { kindOf, type MediaKind } from '../previews/kinds';
 
 export const SEARCH_FILTERS = ['all', 'photos', 'videos', 'audio', 'documents', 'folders'] as const;

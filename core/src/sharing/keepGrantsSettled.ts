@@ -2,7 +2,7 @@ import type { Api } from '../api/client';
 import type { LiveEvent } from '../api/events';
 import { listOwedGrants } from '../api/sharing';
 import { SECOND, type Clock } from '../clock';
-import { remembered } from '../library/lists';
+import { remembered } from '../lists';
 import { paced } from '../pacing';
 import { isAtLeast } from '../rules/roles';
 import type { WorkspaceHub } from '../workspaces/workspaceHub';

@@ -2,7 +2,7 @@ import type { Account } from '../accounts/account';
 import type { EndpointInput } from '../api/endpoint';
 import { fillShare } from '../api/sharing';
 import { grant } from '../crypto/shareKeys';
-import { chunks } from '../library/lists';
+import { chunks } from '../lists';
 import type { Keyed } from './shares';
 import type { Siblings } from './targetItems';
 

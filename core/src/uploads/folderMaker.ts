@@ -1,4 +1,4 @@
-import { remembered } from '../library/lists';
+import { remembered } from '../lists';
 import type { Ledger } from './ledger';
 import type { Target } from './target';
 import { awaitsFolder } from './upload';

@@ -1,6 +1,6 @@
 import { isFile, isFolder, originalNameOf, type Item } from '../library/item';
 import type { Tree } from '../library/library';
-import { groupBy, remembered } from '../library/lists';
+import { groupBy, remembered } from '../lists';
 import type { Previews } from '../previews/previews';
 import { fitsUnder } from '../rules/depth';
 import { comparableName, createNamer, repairName } from '../rules/names';

@@ -1,4 +1,4 @@
-import { groupBy } from '../library/lists';
+import { groupBy } from '../lists';
 import { comparableName } from '../rules/names';
 import { versionOf, type SourceFacts, type SourceFile } from './source';
 import type { Upload } from './upload';

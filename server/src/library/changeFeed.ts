@@ -1,7 +1,7 @@
 import type { EndpointOutput } from '@glassine/core/api/endpoint';
 import { ApiError, notFound } from '@glassine/core/api/errors';
 import type { getChanges } from '@glassine/core/api/library';
-import { ascending } from '@glassine/core/library/lists';
+import { ascending } from '@glassine/core/lists';
 import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

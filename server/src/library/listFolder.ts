@@ -1,7 +1,7 @@
 import type { EndpointInput, EndpointOutput } from '@glassine/core/api/endpoint';
 import type { listFolder } from '@glassine/core/api/library';
 import type { FolderRow } from '@glassine/core/api/libraryRows';
-import { ascending } from '@glassine/core/library/lists';
+import { ascending } from '@glassine/core/lists';
 import { and, eq, gt, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

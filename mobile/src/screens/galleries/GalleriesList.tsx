@@ -1,5 +1,5 @@
 import type { Gallery } from '@glassine/core/galleries/gallery';
-import { chunks } from '@glassine/core/library/lists';
+import { chunks } from '@glassine/core/lists';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import type { ReceivedFile } from '@glassine/core/api/requests';
 import { isFile, type FileItem } from '@glassine/core/library/item';
-import { groupBy } from '@glassine/core/library/lists';
+import { groupBy } from '@glassine/core/lists';
 import type { FileRequest } from '@glassine/core/requests/fileRequest';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { ReactNode } from 'react';

@@ -3,7 +3,7 @@ import type { Vault } from '@glassine/core/accounts/vault';
 import { notFound } from '@glassine/core/api/errors';
 import { systemClock } from '@glassine/core/clock';
 import { isFile } from '@glassine/core/library/item';
-import { remembered } from '@glassine/core/library/lists';
+import { remembered } from '@glassine/core/lists';
 import { libraryAddress, sourceFromItem } from '@glassine/core/uploads/librarySource';
 import { UploadQueue } from '@glassine/core/uploads/queue';
 import { keepingThumbnails } from '@glassine/core/uploads/recentThumbnails';

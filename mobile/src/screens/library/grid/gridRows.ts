@@ -1,5 +1,5 @@
 import { isFile, isFolder, type Item } from '@glassine/core/library/item';
-import { chunks } from '@glassine/core/library/lists';
+import { chunks } from '@glassine/core/lists';
 import type { LibraryLayout } from '../../../state/library/viewSlice';
 import { space } from '../../../theme';
 

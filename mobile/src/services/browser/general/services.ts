@@ -1,3 +1,4 @@
+import { isCancellation } from '@glassine/core/cancelling';
 import { mailtoUrl } from '../../mailto';
 import { createNetwork } from '../../network';
 import type { GeneralServices, NetworkState } from '../../types/general';
@@ -25,7 +26,7 @@ async function shareText(text: string): Promise<boolean> {
     await navigator.share({ text });
     return true;
   } catch (error) {
-    if (error instanceof DOMException && error.name === 'AbortError') return false;
+    if (isCancellation(error)) return false;
     throw error;
   }
 }

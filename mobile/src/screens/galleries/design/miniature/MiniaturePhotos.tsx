@@ -1,7 +1,7 @@
 import { themeAt, type GalleryTheme, type Layout } from '@glassine/core/galleries/themes';
 import type { FileItem } from '@glassine/core/library/item';
-import { chunks } from '@glassine/core/library/lists';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { chunks } from '@glassine/core/lists';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stack } from '../../../../components/Stack';
