@@ -95,6 +95,7 @@ test('someone with no account is invited, confirmed, made a viewer, and leaves',
   await button(page, 'The words match').click();
   await expect(theirs.getByText('Editor', { exact: true })).toBeVisible();
 
+  await expect(page.getByRole('heading', { name: 'Member', exact: true })).toBeVisible();
   await button(page, 'Commercial, Editor').click();
   await choose(page, 'Viewer');
   await expect(theirs.getByText('You’re now a viewer in “Commercial”')).toBeVisible();

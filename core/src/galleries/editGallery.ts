@@ -1,4 +1,4 @@
-import { ApiError, isApiError } from '../api/errors';
+import { ApiError, isApiError, unlessRepeated } from '../api/errors';
 import {
   MAX_REPLACEMENTS,
   getGallery,
@@ -64,13 +64,17 @@ export async function createGallery(
   const identity = { id: newId(cipher), key: newKey(cipher) };
   const draft = { ...DEFAULT_DESIGN, ...design, ...identity, sectionNames: namesOf(arrangement) };
 
-  return withCurrentKey(open.account, open.workspace, async ({ id, keyring }) => {
+  return withCurrentKey(open.account, open.workspace, async (workspace) => {
+    const { id, keyring } = workspace;
     const body = {
       id: draft.id,
       design: await sealDesign(cipher, draft),
       contents: await sealContents(cipher, keyring, draft, arrangement),
     };
-    return openGalleryRow(cipher, keyring, await api.call(postGallery, { params: { id }, body }));
+    const row = await api.call(postGallery, { params: { id }, body }).catch(unlessRepeated);
+    return row
+      ? openGalleryRow(cipher, keyring, row)
+      : (await loadContents({ account: open.account, workspace }, draft.id)).gallery;
   });
 }
 

@@ -1,5 +1,5 @@
 import type { Account } from '../accounts/account';
-import { isApiError } from '../api/errors';
+import { unlessRepeated } from '../api/errors';
 import * as api from '../api/requests';
 import { toBase64, type Base64 } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
@@ -74,11 +74,6 @@ async function freshKeys(
   return { url: link.url, keys };
 }
 
-/** The id is fresh, so it is taken only if a browser sent the call twice over a dropped connection. */
-function unlessRepeated(error: unknown): void {
-  if (!isApiError(error, 'id_taken')) throw error;
-}
-
 export async function createRequest(
   { account, workspace }: OpenWorkspace,
   draft: RequestDraft,
@@ -102,7 +97,9 @@ export function renewRequestLink(
 ): Promise<string> {
   return withCurrentKey(account, workspace, async (current) => {
     const { url, keys } = await freshKeys(account, current, request);
-    await account.api.call(api.putRequestLink, { params: { id: request.id }, body: keys });
+    await account.api
+      .call(api.putRequestLink, { params: { id: request.id }, body: keys })
+      .catch(unlessRepeated);
     return url;
   });
 }

@@ -1,4 +1,5 @@
 import type { Account } from '../accounts/account';
+import { unlessRepeated } from '../api/errors';
 import { createSignatureTemplate, listSignatureTemplates } from '../api/signatures';
 import { newId } from '../crypto/random';
 import { workspaceKey } from '../crypto/workspaceKeys';
@@ -23,7 +24,9 @@ export async function saveTemplate(
   await withCurrentKey(account, workspace, async ({ keyring }) => {
     const layoutEnc = await sealedLayout.seal(primitives, workspaceKey(keyring), id, layout);
     const body = { id, fileId: layout.document.fileId, keyVersion: keyring.keyVersion, layoutEnc };
-    return api.call(createSignatureTemplate, { params: { id: workspace.id }, body });
+    return api
+      .call(createSignatureTemplate, { params: { id: workspace.id }, body })
+      .catch(unlessRepeated);
   });
 }
 

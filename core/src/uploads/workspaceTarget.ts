@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 import type { Account } from '../accounts/account';
-import { isApiError } from '../api/errors';
 import type { NewGrant } from '../api/sharing';
 import * as routes from '../api/uploads';
 import { SECOND } from '../clock';
@@ -49,15 +48,8 @@ export function workspaceTarget(
 
 function foldersIn(open: OpenWorkspace): Target['makeFolders'] {
   const inTurn = pLimit(1);
-  return (topId, paths) => {
-    // Synced first, since an attempt whose reply was lost may have made them already.
-    const make = (): ReturnType<typeof ensureFolders> =>
-      open.sync().then(() => ensureFolders(open, topId, paths));
-    // A browser repeats a request by itself when its connection drops, and the repeat is refused.
-    const unlessRepeated = (error: unknown): ReturnType<typeof make> =>
-      isApiError(error, 'id_taken') ? make() : Promise.reject(error);
-    return inTurn(() => make().catch(unlessRepeated));
-  };
+  // Synced first, since an attempt whose reply was lost may have made them already.
+  return (topId, paths) => inTurn(() => open.sync().then(() => ensureFolders(open, topId, paths)));
 }
 
 /** Files sent here enter the Library, and every link to their folder, in one call. */

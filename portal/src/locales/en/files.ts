@@ -1,6 +1,6 @@
 export const files = {
   sharedFiles: 'Shared files',
-  from: (sender: string) => `From ${sender}`,
+  from: (sender: string) => `From \u2068${sender}\u2069`,
   path: 'Folder path',
   folders: 'Folders',
   layout: 'Layout',
