@@ -21,6 +21,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space, spring } from '../../theme';
 import { Toasts } from '../feedback/Toasts';
 import { LayerContext } from './layers';
+import { SwitcherVeil } from './SwitcherVeil';
 import { LEAVE_MS, usePresence } from './usePresence';
 
 interface Props {
@@ -78,6 +79,7 @@ function Stage({ visible, placement, pull, onDismiss, style, children }: Props):
             style={[styles.panel, styles[`${placement}Panel`], style, arrive]}
           >
             <Held leaving={!visible}>{children}</Held>
+            {Platform.OS === 'ios' && <SwitcherVeil />}
           </Animated.View>
         </View>
       </KeyboardAvoidingView>

@@ -1,7 +1,7 @@
 import { ApiError } from '@glassine/core/api/errors';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { AppState, Modal, Platform } from 'react-native';
 import * as z from 'zod';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { prompt } from './ask';
@@ -19,6 +19,16 @@ test("Android's Back closes a sheet", async () => {
   await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('on iOS a sheet is blank in the app switcher', async () => {
+  await renderWithApp(<Sheet visible title="Share" onClose={jest.fn()} />);
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+
+  await act(async () => calls.forEach(([, listener]) => listener('inactive')));
+  expect(screen.queryAllByTestId('veil').length).toBe(Platform.OS === 'ios' ? 1 : 0);
+  await act(async () => calls.forEach(([, listener]) => listener('active')));
+  expect(screen.queryAllByTestId('veil').length).toBe(0);
 });
 
 test('a sheet with unsaved text asks before it closes', async () => {
