@@ -48,11 +48,12 @@ export async function encryptSegments(
   plaintext: Bytes,
 ): Promise<Bytes[]> {
   const span = plainSpan(content.plainSize, segments);
-  return Promise.all(
+  const encrypted = await Promise.all(
     cut(plaintext, span, segments, SEGMENT_PLAIN_BYTES).map((piece, offset) =>
       cipher.encrypt(content.key, piece, segmentLabel(content, segments.start + offset)),
     ),
   );
+  return encrypted.flat();
 }
 
 /** Decrypts the bytes of `encryptedSpan(segments)`. */

@@ -7,7 +7,8 @@ export const TAG_BYTES = 16;
 /** AES-256-GCM. A ciphertext is a random nonce, the encrypted bytes and the tag. */
 export interface Cipher {
   randomBytes(length: number): Bytes;
-  encrypt(key: Bytes, plaintext: Bytes, associatedData: Bytes): Promise<Bytes>;
+  /** Gives the ciphertext in pieces, since joining them would copy every byte of an upload. */
+  encrypt(key: Bytes, plaintext: Bytes, associatedData: Bytes): Promise<Bytes[]>;
   decrypt(key: Bytes, ciphertext: Bytes, associatedData: Bytes): Promise<Bytes>;
 }
 

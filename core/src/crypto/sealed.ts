@@ -19,7 +19,7 @@ export function sealedBytes(purpose: string): SealedFormat<Bytes, Bytes> {
   return {
     async seal(cipher, key, rowId, value) {
       const ciphertext = await cipher.encrypt(key, value, label(purpose, rowId));
-      return concatBytes(Uint8Array.of(FORMAT_VERSION), ciphertext);
+      return concatBytes(Uint8Array.of(FORMAT_VERSION), ...ciphertext);
     },
     open: (cipher, key, rowId, sealed) =>
       decrypting(purpose, () => {

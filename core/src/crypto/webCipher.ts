@@ -1,4 +1,3 @@
-import { concatBytes } from '@noble/hashes/utils.js';
 import type { Bytes } from '../bytes';
 import { NONCE_BYTES, type Cipher } from './primitives';
 
@@ -23,7 +22,7 @@ export function createWebCipher(crypto: Crypto): Cipher {
       const iv = randomBytes(NONCE_BYTES);
       const mode = { name: 'AES-GCM', iv, additionalData };
       const encrypted = await crypto.subtle.encrypt(mode, await importKey(key), plaintext);
-      return concatBytes(iv, new Uint8Array(encrypted));
+      return [iv, new Uint8Array(encrypted)];
     },
     async decrypt(key, ciphertext, additionalData) {
       const mode = { name: 'AES-GCM', iv: ciphertext.subarray(0, NONCE_BYTES), additionalData };

@@ -166,8 +166,12 @@ export async function replacePhotos(
   id: string,
   pairs: Replacement[],
 ): Promise<void> {
+  requireReplaceable(pairs);
+  await rearrangeGallery(open, id, replacing(pairs), pairs);
+}
+
+export function requireReplaceable(pairs: readonly Replacement[]): void {
   if (pairs.length > MAX_REPLACEMENTS) {
     throw new ApiError(422, 'too_many_replacements', 'Replace at most 2,000 photos at a time.');
   }
-  await rearrangeGallery(open, id, replacing(pairs), pairs);
 }

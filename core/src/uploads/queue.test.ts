@@ -23,7 +23,7 @@ const photos = (count: number) => Array.from({ length: count }, (_, n) => blankS
 function setUp(options: Partial<QueueOptions> = {}) {
   const server = scriptedTarget();
   const queue = queueFor(server, {
-    cipher: { ...primitives, encrypt: async (_, plain) => plain },
+    cipher: { ...primitives, encrypt: async (_, plain) => [plain] },
     ...options,
   });
   const statuses = () => uploadsIn(queue).map(({ status }) => status);

@@ -23,7 +23,7 @@ function setUp() {
   const saved = new Map<string, string>();
   const launch = (options: Partial<QueueOptions> = {}) => {
     server.calls = [];
-    const cipher = { ...primitives, encrypt: async (_: unknown, plain: any) => plain };
+    const cipher = { ...primitives, encrypt: async (_: unknown, plain: any) => [plain] };
     const queue = queueFor(server, { cipher, store: memoryQueueStore(saved), ...options });
     void queue.restore();
     return queue;

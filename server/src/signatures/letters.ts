@@ -21,7 +21,7 @@ const LETTERS = {
     subject: `Reminder: ${name} is waiting for your signature`,
     heading: 'A document is waiting for your signature',
     paragraphs: [
-      `${name} asked you to sign a document. Open the link in their message of ${sentOn} to read it. You can sign until ${lastDay}.`,
+      `${name} asked you to sign a document. Open the link in their message of ${sentOn} to read it. The request expires on ${lastDay}.`,
       `Can’t find the message? Ask ${address} to send it again.`,
     ],
     footnote: NO_LINK,

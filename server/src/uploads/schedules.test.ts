@@ -43,7 +43,7 @@ const cipher = {
   async encrypt(key: Bytes, plaintext: Bytes, label: Bytes) {
     const nonce = randomBytes(12);
     const gcm = createCipheriv('aes-256-gcm', key, nonce).setAAD(label);
-    return Buffer.concat([nonce, gcm.update(plaintext), gcm.final(), gcm.getAuthTag()]);
+    return [nonce, gcm.update(plaintext), gcm.final(), gcm.getAuthTag()];
   },
 };
 

@@ -1,3 +1,4 @@
+import { requireReplaceable } from '@glassine/core/galleries/editGallery';
 import { matchRetouched } from '@glassine/core/galleries/matchRetouched';
 import { isFile } from '@glassine/core/library/item';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ export function useReplaceByName({
     const { pairs, unmatched } = matchRetouched(files, offered.filter(isFile));
     const count = pairs.length;
     if (count === 0) return toast.info(t('none'), { description: t('naming') });
+    requireReplaceable(pairs);
 
     const [first] = unmatched;
     const leftOut = first && t('unmatched', { count: unmatched.length, name: first.name });

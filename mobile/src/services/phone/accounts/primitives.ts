@@ -24,7 +24,7 @@ export const primitives: Primitives = {
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
   async encrypt(key, plaintext, additionalData) {
     const sealed = await aesEncryptAsync(plaintext, await importKey(key), { additionalData });
-    return (await sealed.combined()) as Bytes;
+    return [(await sealed.combined()) as Bytes];
   },
   async decrypt(key, ciphertext, additionalData) {
     const sealed = AESSealedData.fromCombined(ciphertext);
