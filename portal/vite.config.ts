@@ -1,5 +1,12 @@
 import { createHash } from 'node:crypto';
-import { build, defineConfig, mergeConfig, type BuildOptions, type Plugin, type Rolldown } from 'vite';
+import {
+  build,
+  defineConfig,
+  mergeConfig,
+  type BuildOptions,
+  type Plugin,
+  type Rolldown,
+} from 'vite';
 
 const shared = defineConfig({
   root: import.meta.dirname,

@@ -25,11 +25,13 @@ describe.each(VERSIONS)('what release %s stored', (version) => {
   const login = JSON.parse(read('login.json'));
   let server, owner, open;
 
-  const named = (name, folderId = null) => open.library.children(folderId).find((item) => item.name === name);
+  const named = (name, folderId = null) =>
+    open.library.children(folderId).find((item) => item.name === name);
 
   beforeAll(async () => {
     server = await startTestServer({ dump: read('database.sql') });
-    for (const [key, bytes] of Object.entries(JSON.parse(read('objects.json')))) server.objects.held.set(key, Buffer.from(bytes, 'base64'));
+    for (const [key, bytes] of Object.entries(JSON.parse(read('objects.json'))))
+      server.objects.held.set(key, Buffer.from(bytes, 'base64'));
 
     const locked = await signInLocked(server, login.email);
     const { keys } = await locked.api.call(getProfile);
@@ -67,6 +69,8 @@ describe.each(VERSIONS)('what release %s stored', (version) => {
 
   test('a signed PDF still verifies', async () => {
     const pdf = await readSignedPdf(owner, await requestOf(open, { id: login.signatureId }));
-    expect(await verifySignedPdf(pdf, devReceipts.publicKeys)).toMatchObject({ outcome: 'genuine' });
+    expect(await verifySignedPdf(pdf, devReceipts.publicKeys)).toMatchObject({
+      outcome: 'genuine',
+    });
   });
 });

@@ -7,22 +7,22 @@ const SELF = "'self'";
 function policy(...scriptHashes: string[]): FastifyHelmetOptions['contentSecurityPolicy'] {
   return {
     useDefaults: false,
-      directives: {
-        defaultSrc: ["'none'"],
-        scriptSrc: [SELF, "'wasm-unsafe-eval'", ...scriptHashes.map((hash) => `'sha256-${hash}'`)],
-        // React Native for Web writes its styles at run time.
-        styleSrc: [SELF, "'unsafe-inline'"],
-        imgSrc: [SELF, 'blob:', 'data:'],
-        mediaSrc: [SELF, 'blob:'],
-        fontSrc: [SELF, 'data:'],
-        connectSrc: [SELF, 'blob:'],
-        workerSrc: [SELF],
-        manifestSrc: [SELF],
-        frameSrc: [SELF],
-        frameAncestors: [SELF],
-        formAction: [SELF],
-        baseUri: ["'none'"],
-      },
+    directives: {
+      defaultSrc: ["'none'"],
+      scriptSrc: [SELF, "'wasm-unsafe-eval'", ...scriptHashes.map((hash) => `'sha256-${hash}'`)],
+      // React Native for Web writes its styles at run time.
+      styleSrc: [SELF, "'unsafe-inline'"],
+      imgSrc: [SELF, 'blob:', 'data:'],
+      mediaSrc: [SELF, 'blob:'],
+      fontSrc: [SELF, 'data:'],
+      connectSrc: [SELF, 'blob:'],
+      workerSrc: [SELF],
+      manifestSrc: [SELF],
+      frameSrc: [SELF],
+      frameAncestors: [SELF],
+      formAction: [SELF],
+      baseUri: ["'none'"],
+    },
   };
 }
 

@@ -74,7 +74,11 @@ export function ShareSheet({ open, subject, onClosed }: Props): ReactNode {
         if (link && publishes) askForPush();
       }}
     >
-      {link ? <LinkReady subject={description} link={link} /> : <LinkFields control={form.control} />}
+      {link ? (
+        <LinkReady subject={description} link={link} />
+      ) : (
+        <LinkFields control={form.control} />
+      )}
     </Sheet>
   );
 }

@@ -81,24 +81,25 @@ export function PhotosTab({ photos }: { photos: Photos }): ReactNode {
   });
 
   return (
-<>
-    <ScreenList
-      ref={list}
-      bleed
-      data={lines}
-      keyExtractor={({ key }) => key}
-      getItemType={({ shape }) => shape}
-      renderItem={({ item: line }) =>
-        line.shape === 'heading' ? (
-          <SectionHeading photos={photos} section={line.section} />
-        ) : (
-          <GridRowView row={line} grid={grid} controls={controls} stateOf={stateOf} />
-        )
-      }
-      onRefresh={() => query.refetch({ throwOnError: true })}
-      ListHeaderComponent={<PhotosHeading photos={photos} />}
-      ListEmptyComponent={<Placeholder photos={photos} grid={grid} />}
-    />
-{drag && <DragBadge drag={drag} />}</>
+    <>
+      <ScreenList
+        ref={list}
+        bleed
+        data={lines}
+        keyExtractor={({ key }) => key}
+        getItemType={({ shape }) => shape}
+        renderItem={({ item: line }) =>
+          line.shape === 'heading' ? (
+            <SectionHeading photos={photos} section={line.section} />
+          ) : (
+            <GridRowView row={line} grid={grid} controls={controls} stateOf={stateOf} />
+          )
+        }
+        onRefresh={() => query.refetch({ throwOnError: true })}
+        ListHeaderComponent={<PhotosHeading photos={photos} />}
+        ListEmptyComponent={<Placeholder photos={photos} grid={grid} />}
+      />
+      {drag && <DragBadge drag={drag} />}
+    </>
   );
 }
