@@ -1,9 +1,5 @@
-import { Fragment } from 'react';
 import { createNetwork } from '../src/services/network';
-import { Blurhash } from '../src/services/phone/general/Blurhash';
-import { DatePicker } from '../src/services/phone/general/DatePicker';
-import { Menu } from '../src/services/phone/general/Menu';
-import { WebView } from '../src/services/phone/general/WebView';
+import { views } from '../src/services/phone/general/views';
 import type { GeneralServices, LocalStorage } from '../src/services/types/general';
 
 function memoryStorage(): LocalStorage {
@@ -32,6 +28,6 @@ export function generalServices(): GeneralServices {
     openSettings: spy(),
     haptic: jest.fn(),
     applyAppearance: jest.fn(),
-    views: { Menu, DatePicker, WebView, Blurhash, TopLayer: Fragment },
+    views,
   };
 }

@@ -3,18 +3,13 @@ import { setStringAsync } from 'expo-clipboard';
 import * as MailComposer from 'expo-mail-composer';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Fragment } from 'react';
 import { Appearance, Linking, Share } from 'react-native';
 import { mailtoUrl } from '../../mailto';
 import { createNetwork } from '../../network';
 import type { GeneralServices, MailDraft } from '../../types/general';
-import { Blurhash } from './Blurhash';
-import { DatePicker } from './DatePicker';
 import { haptic } from './haptic';
-import { Menu } from './Menu';
 import { createStorage } from './storage';
-import { TileImage } from './TileImage';
-import { WebView } from './WebView';
+import { views } from './views';
 
 async function composeMail(draft: MailDraft): Promise<boolean> {
   // iOS offers its composer only to people who use Apple's Mail.
@@ -52,6 +47,6 @@ export function generalServices(serverUrl: string): GeneralServices {
       Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
       void setBackgroundColorAsync(pageColor);
     },
-    views: { Menu, DatePicker, WebView, Blurhash, TileImage, TopLayer: Fragment },
+    views,
   };
 }
