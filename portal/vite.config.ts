@@ -42,7 +42,8 @@ function inlineHeadStart(): Plugin {
     async buildStart() {
       const built = await buildApart({ write: false, rolldownOptions });
       const [script] = (built as Rolldown.RolldownOutput).output;
-      code = script.code;
+      // The minifier writes this character raw, and HTML forbids it.
+      code = script.code.replaceAll('\x7f', '\\x7f');
       for (const file of script.moduleIds) this.addWatchFile(file);
       const source = createHash('sha256').update(code).digest('base64');
       this.emitFile({ type: 'asset', fileName: 'headStart.sha256', source });
