@@ -33,6 +33,36 @@
   }
 }
 
+/* Forced colours drop backgrounds, so there the browser draws its own marks. */
+@media (forced-colors: none) {
+  .choice input {
+    display: grid;
+    border: 1.5px solid var(--muted);
+    border-radius: 6px;
+    appearance: none;
+    cursor: inherit;
+
+    &:checked {
+      border-color: var(--accent);
+      background: var(--accent);
+    }
+
+    &:checked::before {
+      content: '';
+      background: var(--on-accent);
+      clip-path: polygon(14% 54%, 23% 45%, 40% 62%, 77% 22%, 86% 31%, 40% 80%);
+    }
+
+    &[type='radio'] {
+      border-radius: 50%;
+    }
+
+    &[type='radio']::before {
+      clip-path: circle(4px);
+    }
+  }
+}
+
 .choice-text {
   display: grid;
   overflow-wrap: anywhere;

@@ -44,6 +44,7 @@ export function AudioPlayer(props: AudioHTMLAttributes<HTMLAudioElement>): JSX.E
         aria-valuetext={formatDuration(at)}
         max={Math.round(length)}
         value={at}
+        style={{ '--played': `${length ? (at / length) * 100 : 0}%` }}
         onInput={seek}
       />
       <span class="detail">{formatDuration(at)}</span>

@@ -78,3 +78,25 @@
     color: var(--on-accent);
   }
 }
+
+@media (forced-colors: none) {
+  .audio-player input {
+    background: linear-gradient(to right, var(--accent) var(--played), var(--hairline) 0) center /
+      100% 4px no-repeat;
+    appearance: none;
+
+    &::-webkit-slider-thumb {
+      width: 16px;
+      height: 16px;
+      border-radius: 50%;
+      background: var(--accent);
+      appearance: none;
+    }
+
+    &::-moz-range-thumb {
+      border: 0;
+      border-radius: 50%;
+      background: var(--accent);
+    }
+  }
+}
