@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'preact/hooks';
+import { useLayoutEffect, useRef } from 'preact/hooks';
 
 export function useWindowEvent<Name extends keyof WindowEventMap>(
   name: Name,
@@ -6,7 +6,8 @@ export function useWindowEvent<Name extends keyof WindowEventMap>(
 ): void {
   const latest = useRef(handler);
   latest.current = handler;
-  useEffect(() => {
+  // Before the paint, or a key pressed the moment that something shows would be lost.
+  useLayoutEffect(() => {
     const listener = (event: WindowEventMap[Name]): void => latest.current(event);
     addEventListener(name, listener);
     return () => removeEventListener(name, listener);
