@@ -50,7 +50,8 @@ test('a sheet is a centred dialog that holds the focus, and Escape closes it', a
   await opener.press('Enter');
   await title.fill('Logos');
   await page.keyboard.press('Escape');
-  await expect(heading(page, 'Discard your changes?')).toBeVisible();
+  const question = page.getByRole('dialog', { name: 'Discard your changes?' });
+  await expect(question.locator(':focus')).toHaveCount(1);
   await page.keyboard.press('Escape');
   await expect(heading(page, 'Discard your changes?')).toBeHidden();
   await expect(title).toHaveValue('Logos');

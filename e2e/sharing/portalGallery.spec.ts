@@ -126,6 +126,8 @@ test('thumbnails are asked for before the page’s code has arrived, and only on
   const page = await anotherBrowser({ serviceWorkers: 'block' });
   const { url } = await galleryOf(server, await drawShoot(2));
   const asked: string[] = [];
+  // Once its live stream opens, the page rightly asks again, for edits made in between.
+  await page.route('**/visit/events', (route) => route.abort());
   page.on('request', (request) => asked.push(...(request.url().match(/visit$|thumbnail$/) ?? [])));
   async function expectEachOnce() {
     await expect(page.locator('.tile:has(img)')).toHaveCount(2);
