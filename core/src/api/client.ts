@@ -4,6 +4,7 @@ import type { Span } from '../crypto/contentSizes';
 import { parseJson } from '../json';
 import type { Endpoint, EndpointInput, EndpointOutput } from './endpoint';
 import { ApiError, errorBody, offline } from './errors';
+import { done } from './miniFields';
 
 /** A JSON call may take this long in all. A transfer of bytes may be silent for this long. */
 export const TIMEOUT_MS = 30 * SECOND;
@@ -71,7 +72,12 @@ export function readReply<E extends Endpoint>(
   endpoint: E,
   reply: { status: number; body: string },
 ): EndpointOutput<E> {
-  if (reply.status >= 300) throw refusalFrom(reply.status, reply.body);
+  if (reply.status >= 300) {
+    const refusal = refusalFrom(reply.status, reply.body);
+    // A fresh id is taken only if a browser sent the call twice over a dropped connection.
+    if (refusal.code === 'id_taken' && endpoint.response === done) return {} as EndpointOutput<E>;
+    throw refusal;
+  }
   const parsed = endpoint.response?.safeParse(parseJson(reply.body));
   if (!parsed?.success) throw offline();
   return parsed.data as EndpointOutput<E>;

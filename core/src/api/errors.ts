@@ -36,8 +36,3 @@ export const offline = (): ApiError => new ApiError(0, 'offline', "You're offlin
 /** Also the answer for what belongs to someone else, so that its existence is not confirmed. */
 export const notFound = (what: string): ApiError =>
   new ApiError(404, 'not_found', `This ${what} is no longer available.`);
-
-/** For a call with a fresh id, which is taken only if a browser sent it twice over a dropped connection. */
-export function unlessRepeated(error: unknown): undefined {
-  if (!isApiError(error, 'id_taken')) throw error;
-}

@@ -99,7 +99,7 @@ export const postGallery = endpoint({
   params: byId,
   body: newGallery,
   maxBodyBytes: CONTENTS_BODY_BYTES,
-  response: gallery,
+  response: done,
 });
 
 export const getGallery = endpoint({

@@ -1,11 +1,5 @@
-import { ApiError, isApiError, unlessRepeated } from '../api/errors';
-import {
-  MAX_REPLACEMENTS,
-  getGallery,
-  patchGallery,
-  postGallery,
-  type Replacement,
-} from '../api/galleries';
+import { ApiError, isApiError } from '../api/errors';
+import { MAX_REPLACEMENTS, patchGallery, postGallery, type Replacement } from '../api/galleries';
 import { newId, newKey } from '../crypto/random';
 import type { Item } from '../library/item';
 import type { Library } from '../library/library';
@@ -16,14 +10,8 @@ import type { Workspace } from '../workspaces/workspace';
 import { addItems, requireWithinLimits } from './addItems';
 import { EMPTY_ARRANGEMENT, fileIdsOf, swapFiles, type Arrangement } from './arrangement';
 import { CENTRE } from './cover';
-import {
-  openGalleryRow,
-  sealContents,
-  sealDesign,
-  type Gallery,
-  type GalleryDesign,
-} from './gallery';
-import { loadContents } from './loadGalleries';
+import { sealContents, sealDesign, type Gallery, type GalleryDesign } from './gallery';
+import { loadContents, loadGallery } from './loadGalleries';
 
 const MOST_TRIES = 5;
 
@@ -71,10 +59,8 @@ export async function createGallery(
       design: await sealDesign(cipher, draft),
       contents: await sealContents(cipher, keyring, draft, arrangement),
     };
-    const row = await api.call(postGallery, { params: { id }, body }).catch(unlessRepeated);
-    return row
-      ? openGalleryRow(cipher, keyring, row)
-      : (await loadContents({ account: open.account, workspace }, draft.id)).gallery;
+    await api.call(postGallery, { params: { id }, body });
+    return loadGallery({ account: open.account, workspace }, draft.id);
   });
 }
 
@@ -85,8 +71,7 @@ export function restyleGallery(
 ): Promise<void> {
   const { api, primitives: cipher } = open.account;
   return untilSaved(async () => {
-    const row = await api.call(getGallery, { params: { id } });
-    const gallery = await openGalleryRow(cipher, open.workspace.keyring, { ...row, id });
+    const gallery = await loadGallery(open, id);
     const design = await sealDesign(cipher, { ...gallery, ...change });
     await api.call(patchGallery, {
       params: { id },

@@ -1,4 +1,4 @@
-import { getGalleryContents, listGalleries } from '../api/galleries';
+import { getGallery, getGalleryContents, listGalleries } from '../api/galleries';
 import type { WrappedShare } from '../api/sharing';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
@@ -12,6 +12,11 @@ export async function loadGalleries({ account, workspace }: Member): Promise<Gal
   return Promise.all(
     galleries.map((row) => openGalleryRow(account.primitives, workspace.keyring, row)),
   );
+}
+
+export async function loadGallery({ account, workspace }: Member, id: string): Promise<Gallery> {
+  const row = await account.api.call(getGallery, { params: { id } });
+  return openGalleryRow(account.primitives, workspace.keyring, { ...row, id });
 }
 
 export async function loadContents(

@@ -1,4 +1,3 @@
-import { unlessRepeated } from '../api/errors';
 import { postFolders } from '../api/library';
 import { newId, newKey } from '../crypto/random';
 import { remembered } from '../lists';
@@ -41,7 +40,7 @@ function save(open: OpenWorkspace, items: FolderItem[]): Promise<void> {
       );
       const grants = await grantsOnArrival(open, workspace, some, 'alone');
       const body = { keyVersion: keyring.keyVersion, folders, grants };
-      return account.api.call(postFolders, { params: { id }, body }).catch(unlessRepeated);
+      return account.api.call(postFolders, { params: { id }, body });
     });
   return open.change({ items }, () => inCalls(items, send));
 }

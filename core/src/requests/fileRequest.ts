@@ -1,5 +1,4 @@
 import type { Account } from '../accounts/account';
-import { unlessRepeated } from '../api/errors';
 import * as api from '../api/requests';
 import { toBase64, type Base64 } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
@@ -83,9 +82,7 @@ export async function createRequest(
   return withCurrentKey(account, workspace, async (current) => {
     const { url, keys } = await freshKeys(account, current, { id, title, folderId, seeds: [] });
     const body = { ...keys, id, folderId, expiresAt };
-    await account.api
-      .call(api.postRequest, { params: { id: current.id }, body })
-      .catch(unlessRepeated);
+    await account.api.call(api.postRequest, { params: { id: current.id }, body });
     return { id, url };
   });
 }
@@ -97,9 +94,7 @@ export function renewRequestLink(
 ): Promise<string> {
   return withCurrentKey(account, workspace, async (current) => {
     const { url, keys } = await freshKeys(account, current, request);
-    await account.api
-      .call(api.putRequestLink, { params: { id: request.id }, body: keys })
-      .catch(unlessRepeated);
+    await account.api.call(api.putRequestLink, { params: { id: request.id }, body: keys });
     return url;
   });
 }

@@ -1,4 +1,3 @@
-import { unlessRepeated } from '../api/errors';
 import { createLink, createShare, type LinkSettings, type NewLinkKeys } from '../api/sharing';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
@@ -25,12 +24,10 @@ export async function issueLink(
   const library = await open.sync();
   return withCurrentKey(account, open.workspace, async (workspace) => {
     const { share, row } = await prepareShare(account, workspace, target);
-    await account.api
-      .call(createShare, { params: { id: workspace.id }, body: row })
-      .catch(unlessRepeated);
+    await account.api.call(createShare, { params: { id: workspace.id }, body: row });
     await sendGrants(account, share, await itemsInside({ account, workspace, library }, share));
     const link = await prepareLink(account, workspace, share);
-    await store(link.row).catch(unlessRepeated);
+    await store(link.row);
     return { linkId: link.row.id, url: link.url };
   });
 }

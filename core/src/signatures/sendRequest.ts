@@ -1,5 +1,4 @@
 import type { Account } from '../accounts/account';
-import { unlessRepeated } from '../api/errors';
 import { createSignatureRequest } from '../api/signatures';
 import { newId } from '../crypto/random';
 import { workspaceKey } from '../crypto/workspaceKeys';
@@ -55,21 +54,19 @@ export async function sendRequest(
     const links = await Promise.all(
       emails.map(async (email) => ({ email, ...(await prepareLink(account, current, share)) })),
     );
-    await account.api
-      .call(createSignatureRequest, {
-        params: { id: current.id },
-        body: {
-          id,
-          fileId: document.fileId,
-          documentHash,
-          summaryEnc: await sealedSummary.seal(cipher, workspaceKey(current.keyring), id, summary),
-          termsEnc: await sealedTerms.seal(cipher, share.key, id, { terms, document }),
-          share: row,
-          signers: links.map(({ email, row: link }) => ({ email, link })),
-          countersign,
-        },
-      })
-      .catch(unlessRepeated);
+    await account.api.call(createSignatureRequest, {
+      params: { id: current.id },
+      body: {
+        id,
+        fileId: document.fileId,
+        documentHash,
+        summaryEnc: await sealedSummary.seal(cipher, workspaceKey(current.keyring), id, summary),
+        termsEnc: await sealedTerms.seal(cipher, share.key, id, { terms, document }),
+        share: row,
+        signers: links.map(({ email, row: link }) => ({ email, link })),
+        countersign,
+      },
+    });
     return { id, urls: links.map(({ url }) => url) };
   });
 }

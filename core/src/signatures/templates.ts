@@ -1,5 +1,4 @@
 import type { Account } from '../accounts/account';
-import { unlessRepeated } from '../api/errors';
 import { createSignatureTemplate, listSignatureTemplates } from '../api/signatures';
 import { newId } from '../crypto/random';
 import { workspaceKey } from '../crypto/workspaceKeys';
@@ -24,9 +23,7 @@ export async function saveTemplate(
   await withCurrentKey(account, workspace, async ({ keyring }) => {
     const layoutEnc = await sealedLayout.seal(primitives, workspaceKey(keyring), id, layout);
     const body = { id, fileId: layout.document.fileId, keyVersion: keyring.keyVersion, layoutEnc };
-    return api
-      .call(createSignatureTemplate, { params: { id: workspace.id }, body })
-      .catch(unlessRepeated);
+    return api.call(createSignatureTemplate, { params: { id: workspace.id }, body });
   });
 }
 

@@ -1,5 +1,4 @@
 import type { Account } from '../accounts/account';
-import { unlessRepeated } from '../api/errors';
 import { plainLine } from '../api/fields';
 import { patchWorkspace, postWorkspace } from '../api/workspaces';
 import { newId, newKey } from '../crypto/random';
@@ -20,11 +19,9 @@ async function sendNew(account: Account, name: string, onlyIfFirst: boolean): Pr
     { workspaceId: id, keyVersion: 1, memberId: userId },
     key,
   );
-  await account.api
-    .call(postWorkspace, {
-      body: { id, nameEnc, wrappedWorkspaceKey, onlyIfFirst },
-    })
-    .catch(unlessRepeated);
+  await account.api.call(postWorkspace, {
+    body: { id, nameEnc, wrappedWorkspaceKey, onlyIfFirst },
+  });
   return id;
 }
 

@@ -38,19 +38,15 @@ export async function workspaceGalleries(
     .orderBy(desc(galleries.updatedAt), galleries.id);
 }
 
-export async function galleryRow(db: Database, galleryId: string): Promise<GalleryRow> {
-  const [row] = await db.select(columns).from(galleries).where(eq(galleries.id, galleryId));
-  if (!row) throw notFound('gallery');
-  return row;
-}
-
 export async function readGallery(
   ctx: Context,
   caller: Caller,
   galleryId: string,
 ): Promise<GalleryRow> {
   await requireGallery(ctx.db, caller, galleryId, 'viewer');
-  return galleryRow(ctx.db, galleryId);
+  const [row] = await ctx.db.select(columns).from(galleries).where(eq(galleries.id, galleryId));
+  if (!row) throw notFound('gallery');
+  return row;
 }
 
 export async function readContents(

@@ -11,7 +11,7 @@ export const galleriesArea: Area = {
       galleries: await workspaceGalleries(ctx, caller, params.id),
     })),
     route(api.postGallery, (ctx, { caller, params, body }) =>
-      createGallery(ctx, caller, params.id, body),
+      createGallery(ctx, caller, params.id, body).then(done),
     ),
     route(api.getGallery, (ctx, { caller, params }) => readGallery(ctx, caller, params.id)),
     route(api.getGalleryContents, (ctx, { caller, params }) =>

@@ -1,5 +1,5 @@
 import { ApiError } from '@glassine/core/api/errors';
-import type { GalleryChange, GalleryRow, NewGallery } from '@glassine/core/api/galleries';
+import type { GalleryChange, NewGallery } from '@glassine/core/api/galleries';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { announceChange, forgetActivity } from '../activity/recordActivity';
@@ -17,7 +17,6 @@ import { idTaken } from '../workspaces/beginChange';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
 import { requireGallery } from './access';
 import { writeItems } from './items';
-import { galleryRow } from './readGalleries';
 
 const MOST_GALLERIES = 2000;
 
@@ -33,11 +32,11 @@ export async function createGallery(
   caller: Caller,
   workspaceId: string,
   { id, design, contents }: NewGallery,
-): Promise<GalleryRow> {
+): Promise<void> {
   await requireRole(ctx.db, caller, workspaceId, 'editor');
   const { sections, ...sealed } = contents;
   const now = ctx.clock.now();
-  return ctx.db.transaction(async (tx) => {
+  await ctx.db.transaction(async (tx) => {
     await holdCurrentKey(tx, workspaceId, sealed.keyVersion);
     if ((await tx.$count(galleries, eq(galleries.workspaceId, workspaceId))) >= MOST_GALLERIES) {
       throw new ApiError(
@@ -63,7 +62,6 @@ export async function createGallery(
     if (!rowCount) throw idTaken();
     await writeItems(tx, workspaceId, id, sections);
     await announce(tx, workspaceId);
-    return galleryRow(tx, id);
   });
 }
 
