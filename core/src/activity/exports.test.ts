@@ -5,7 +5,7 @@ import { lightroomFilter, picksCsv } from './exports';
 
 const photo = {
   name: 'a.jpg',
-  originalName: 'DSC_1.NEF',
+  cameraName: 'DSC_1.NEF',
   selected: true,
   hearted: false,
   comments: [],
@@ -14,9 +14,7 @@ const rowsOf = (csv) => Papa.parse(csv, { delimiter: ',', newline: '\r\n' }).dat
 
 test('Lightroom gets each camera name once, with no extension', () => {
   const names = ['DSC_1.NEF', 'DSC_1.jpg', '2027.01.04 0042.CR3', 'IMG_9'];
-  expect(lightroomFilter(names.map((originalName) => ({ originalName })))).toBe(
-    'DSC_1, 2027.01.04 0042, IMG_9',
-  );
+  expect(lightroomFilter(names)).toBe('DSC_1, 2027.01.04 0042, IMG_9');
 });
 
 test('the CSV keeps quotes, commas, lines and any script', () => {

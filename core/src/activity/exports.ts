@@ -3,16 +3,15 @@ import { splitName } from '../rules/splitName';
 
 export interface PickedPhoto {
   name: string;
-  /** The camera's name for it, which is what a catalogue knows. */
-  originalName: string;
+  cameraName: string;
   selected: boolean;
   hearted: boolean;
   comments: { author: string; text: string }[];
 }
 
 /** For Lightroom's text filter. With no extension, a delivered JPEG finds its RAW. */
-export function lightroomFilter(photos: Pick<PickedPhoto, 'originalName'>[]): string {
-  return [...new Set(photos.map(({ originalName }) => splitName(originalName)[0]))].join(', ');
+export function lightroomFilter(cameraNames: string[]): string {
+  return [...new Set(cameraNames.map((name) => splitName(name)[0]))].join(', ');
 }
 
 const FIELDS = ['File name', 'Camera file name', 'Client', 'Selected', 'Hearted', 'Comments'];
@@ -26,9 +25,9 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const yesOrNo = (value: boolean): string => (value ? 'Yes' : 'No');
 
 export function picksCsv(client: string, photos: PickedPhoto[]): string {
-  const data = photos.map(({ name, originalName, selected, hearted, comments }) => [
+  const data = photos.map(({ name, cameraName, selected, hearted, comments }) => [
     name,
-    originalName,
+    cameraName,
     client,
     yesOrNo(selected),
     yesOrNo(hearted),

@@ -1,5 +1,5 @@
 import type { CommentRow, Picks } from '../api/clientActions';
-import { isFile, type FileItem } from '../library/item';
+import { cameraNameOf, isFile, type FileItem } from '../library/item';
 import type { Library } from '../library/library';
 import type { PickedPhoto } from './exports';
 
@@ -8,14 +8,6 @@ type Files = Pick<Library, 'get'>;
 /** Those in Recently Deleted still have their names. Those purged since are left out. */
 export const pickedFiles = (library: Files, fileIds: readonly string[]): FileItem[] =>
   fileIds.map((id) => library.get(id)).filter(isFile);
-
-export const namesOf = ({
-  name,
-  record,
-}: FileItem): Pick<PickedPhoto, 'name' | 'originalName'> => ({
-  name,
-  originalName: record.originalName ?? record.name,
-});
 
 /** A row for every photo that a client selected, hearted or commented on, in that order. */
 export function tabulatePicks(
@@ -31,7 +23,8 @@ export function tabulatePicks(
   }
   const fileIds = [...new Set([...selected, ...hearted, ...threads.keys()])];
   return pickedFiles(library, fileIds).map((file) => ({
-    ...namesOf(file),
+    name: file.name,
+    cameraName: cameraNameOf(file),
     selected: selected.has(file.id),
     hearted: hearted.has(file.id),
     comments: threads.get(file.id) ?? [],

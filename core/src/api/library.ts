@@ -66,13 +66,14 @@ export const postFolders = endpoint({
   response: done,
 });
 
-export const putRecord = endpoint({
-  summary: 'Replace a file’s or folder’s encrypted record, as when renaming it',
+export const putRecords = endpoint({
+  summary: 'Replace the encrypted records of files and folders, as when renaming one',
   method: 'PUT',
-  path: '/workspaces/:id/items/:itemId/record',
+  path: '/workspaces/:id/records',
   access: 'unlocked',
-  params: z.object({ id, itemId: id }),
-  body: z.object({ nameEnc: recordBytes }),
+  params: byId,
+  body: z.object({ items: someOf(z.object({ id, nameEnc: recordBytes })) }),
+  maxBodyBytes: ITEMS_BODY_BYTES,
   response: done,
 });
 

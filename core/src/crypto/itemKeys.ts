@@ -8,6 +8,8 @@ const recordSchema = z.object({
   name: z.string(),
   /** The name at upload. It survives renames, so a selection can be found in a catalogue. */
   originalName: z.optional(z.string()),
+  /** For a retouched file, the camera's name for the photo that it replaced in a gallery. */
+  cameraName: z.optional(z.string()),
   /** In pixels, once upright. */
   width: measure,
   height: measure,

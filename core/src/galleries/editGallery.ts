@@ -1,5 +1,5 @@
-import { ApiError, isApiError } from '../api/errors';
-import { MAX_REPLACEMENTS, patchGallery, postGallery, type Replacement } from '../api/galleries';
+import { isApiError } from '../api/errors';
+import { patchGallery, postGallery, type Replacement } from '../api/galleries';
 import { newId, newKey } from '../crypto/random';
 import type { Item } from '../library/item';
 import type { Library } from '../library/library';
@@ -8,7 +8,7 @@ import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
 import { addItems, requireWithinLimits } from './addItems';
-import { EMPTY_ARRANGEMENT, fileIdsOf, swapFiles, type Arrangement } from './arrangement';
+import { EMPTY_ARRANGEMENT, fileIdsOf, type Arrangement } from './arrangement';
 import { CENTRE } from './cover';
 import { sealContents, sealDesign, type Gallery, type GalleryDesign } from './gallery';
 import { loadContents, loadGallery } from './loadGalleries';
@@ -138,25 +138,4 @@ export async function rearrangeGallery(
       saveArrangement(open, workspace, id, rearrange, replaced),
     ),
   );
-}
-
-export const replacing =
-  (pairs: Replacement[]): Rearrange =>
-  (arrangement, library) =>
-    swapFiles(arrangement, library, pairs);
-
-/** Each retouched file takes over its old one's place, hearts and comments, and the cover. */
-export async function replacePhotos(
-  open: OpenWorkspace,
-  id: string,
-  pairs: Replacement[],
-): Promise<void> {
-  requireReplaceable(pairs);
-  await rearrangeGallery(open, id, replacing(pairs), pairs);
-}
-
-export function requireReplaceable(pairs: readonly Replacement[]): void {
-  if (pairs.length > MAX_REPLACEMENTS) {
-    throw new ApiError(422, 'too_many_replacements', 'Replace at most 2,000 photos at a time.');
-  }
 }

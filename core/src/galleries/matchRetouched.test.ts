@@ -29,6 +29,12 @@ test('two cameras with one name are told apart by capture time, even after a ren
   expect(matchRetouched([first, second], [retouched]).pairs).toEqual([pair(second, retouched)]);
 });
 
+test('a second round of retouching is matched by the camera’s name', () => {
+  const first = file('DSC_41-Edit.jpg', { cameraName: 'DSC_41.jpg' });
+  const second = file('DSC_41_final.jpg');
+  expect(matchRetouched([first], [second]).pairs).toEqual([pair(first, second)]);
+});
+
 test('doubtful files, RAWs and strangers stay out, and the gallery’s own are passed over', () => {
   const photos = ['a.jpg', 'b.jpg', 'b.jpg', 'c.jpg'].map((name) => file(name));
   const unmatched = ['a-colour.jpg', 'a-mono.jpg', 'b-Edit.jpg', 'c.NEF', 'd.jpg'].map((name) =>

@@ -1,5 +1,5 @@
 import type { Replacement } from '../api/galleries';
-import { originalNameOf, type FileItem } from '../library/item';
+import { cameraNameOf, originalNameOf, type FileItem } from '../library/item';
 import { fold } from '../library/nameKeys';
 import { cameraTime } from '../library/sortItems';
 import { remembered } from '../lists';
@@ -34,7 +34,7 @@ export function matchRetouched(
 ): { pairs: Replacement[]; unmatched: FileItem[] } {
   const byStem = new Map<string, FileItem[]>();
   for (const photo of photos) {
-    const names = [photo.name, originalNameOf(photo)];
+    const names = [photo.name, originalNameOf(photo), cameraNameOf(photo)];
     for (const stem of new Set(names.map(stemOf))) addTo(byStem, stem, photo);
   }
 
@@ -55,3 +55,6 @@ export function matchRetouched(
   const paired = new Set(pairs.map(({ newFileId }) => newFileId));
   return { pairs, unmatched: fresh.filter(({ id }) => !paired.has(id)) };
 }
+
+export const isRetouchOf = (photo: FileItem, file: FileItem): boolean =>
+  matchRetouched([photo], [file]).pairs.length > 0;

@@ -39,5 +39,8 @@ export const isFolder = (item: Item | undefined): item is FolderItem => item?.ki
 export const hasPicture = (item: Item): item is FileItem =>
   isFile(item) && item.thumbnailBytes !== null;
 
-/** The name that it was uploaded with, which is what a camera or a catalogue knows it by. */
-export const originalNameOf = ({ record, name }: Item): string => record.originalName ?? name;
+/** The name that it was uploaded with. */
+export const originalNameOf = ({ record }: Item): string => record.originalName ?? record.name;
+
+/** What a catalogue knows the photo by, through renames and retouching. */
+export const cameraNameOf = (item: Item): string => item.record.cameraName ?? originalNameOf(item);

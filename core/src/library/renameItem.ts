@@ -1,33 +1,7 @@
-import { notFound } from '../api/errors';
-import { putRecord } from '../api/library';
-import type { ItemRecord } from '../crypto/itemKeys';
 import { createNamer, itemName } from '../rules/names';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { wholeLibrary } from './arrivals';
-import type { Item } from './item';
-import { sealRecord } from './itemRows';
-
-async function requireItem(open: OpenWorkspace, itemId: string): Promise<Item> {
-  const item = (await wholeLibrary(open)).get(itemId);
-  if (!item) throw notFound('item');
-  return item;
-}
-
-/** Changes some of an item's record and keeps the rest. */
-export async function updateRecord(
-  open: OpenWorkspace,
-  itemId: string,
-  details: Partial<ItemRecord>,
-): Promise<void> {
-  const { api, primitives } = open.account;
-  const old = await requireItem(open, itemId);
-  const record = { ...old.record, ...details };
-  const item = { ...old, record, name: record.name };
-  await open.change({ items: [item] }, async () => {
-    const body = { nameEnc: await sealRecord(primitives, item) };
-    return api.call(putRecord, { params: { id: item.workspaceId, itemId }, body });
-  });
-}
+import { requireItem, updateRecords } from './updateRecords';
 
 /** Resolves with the name that the item got, which is numbered if the wanted one was taken. */
 export async function renameItem(
@@ -35,9 +9,10 @@ export async function renameItem(
   itemId: string,
   wanted: string,
 ): Promise<string> {
-  const { parentId, kind } = await requireItem(open, itemId);
-  const others = open.library.children(parentId).filter(({ id }) => id !== itemId);
+  const library = await wholeLibrary(open);
+  const { parentId, kind } = requireItem(library, itemId);
+  const others = library.children(parentId).filter(({ id }) => id !== itemId);
   const name = createNamer(others.map((other) => other.name))(itemName.parse(wanted), kind);
-  await updateRecord(open, itemId, { name });
+  await updateRecords(open, [{ id: itemId, details: { name } }]);
   return name;
 }

@@ -4,7 +4,7 @@ import type { LocalUrl } from '../downloads/download';
 import { openLibraryFile } from '../downloads/libraryFiles';
 import type { RemoteFile } from '../downloads/remoteFile';
 import { isFile, type FileItem } from '../library/item';
-import { updateRecord } from '../library/renameItem';
+import { updateRecords } from '../library/updateRecords';
 import { MB } from '../rules/sizes';
 import { addPictures } from '../uploads/storeFile';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
@@ -61,7 +61,7 @@ export function createLatePreviews(parts: LatePreviewParts): AddLatePreviews {
       const { facts, pictures } = await decode(open, file);
       if (!pictures) return vault.setJson(triedKey, true);
       // The record goes first: once the pictures are there, no device looks at this file again.
-      await updateRecord(open, file.id, facts);
+      await updateRecords(open, [{ id: file.id, details: facts }]);
       await addPictures(open, file, pictures);
       await open.sync();
     });

@@ -73,7 +73,7 @@ function throughLibrary(cross: Cross, { open, photos: [own = ''] }: Shoot, ids: 
   return [
     cross(postWorkspace, { body: { ...again, onlyIfFirst: false } }),
     cross(library.listFolder, { params, query: { folderId: ids.folder } }),
-    cross(library.putRecord, { params: { ...params, itemId: ids.photo }, body: item }),
+    cross(library.putRecords, { params, body: { items: [{ ...item, id: ids.photo }] } }),
     ...folders.map((one) =>
       cross(library.postFolders, { params, body: { ...change, folders: [one] } }),
     ),

@@ -44,9 +44,9 @@ export async function libraryRows(studio: Studio): Promise<Row[]> {
     row(library.getChanges, MEMBERS, { params, query: {} }),
     row(library.listFolder, MEMBERS, { params, query: {} }),
     row(library.postFolders, EDITORS, { params, body: { ...change, folders: [folder] } }),
-    row(library.putRecord, EDITORS, {
-      params: { ...params, itemId: photoId },
-      body: { nameEnc: SEALED },
+    row(library.putRecords, EDITORS, {
+      params,
+      body: { items: [{ id: photoId, nameEnc: SEALED }] },
     }),
     row(library.postMove, EDITORS, { params, body: { ...change, parentId: null, items: moved } }),
     row(trash.postTrash, EDITORS, { params, body: { ids: [photoId] } }),

@@ -3,20 +3,18 @@ import { PREVIEW_LINK_MS, changeLink, listLinks } from '@glassine/core/api/shari
 import { DAY } from '@glassine/core/clock';
 import { addItems } from '@glassine/core/galleries/addItems';
 import { moveOnto, removeFiles } from '@glassine/core/galleries/arrangement';
-import {
-  rearrangeGallery,
-  replacePhotos,
-  restyleGallery,
-} from '@glassine/core/galleries/editGallery';
+import { rearrangeGallery, restyleGallery } from '@glassine/core/galleries/editGallery';
 import { loadGalleries } from '@glassine/core/galleries/loadGalleries';
 import { makePreviewLink } from '@glassine/core/galleries/publishGallery';
+import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
 import { createFolder } from '@glassine/core/library/createFolder';
-import type { Item } from '@glassine/core/library/item';
+import { cameraNameOf, type Item } from '@glassine/core/library/item';
 import { settleOwedGrants } from '@glassine/core/sharing/owedGrants';
 import { purgeItems, restoreItems, trashItems } from '@glassine/core/trash/trashItems';
 import { listItems } from '@glassine/core/visitors/sharedItems';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { arriveAs } from '../../../dev/testing/activity';
+import { openWorkspace } from '../../../dev/testing/library';
 import { numberedFiles, plantFiles } from '../../../dev/testing/libraryBulk';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { draftGallery, publishGallery, visit } from '../../../dev/testing/sharing';
@@ -103,6 +101,19 @@ test('a retouched photo keeps the place, the cover, the hearts and the comments'
     [c.id],
   );
   expect(rows).toEqual([{ type: 'comment' }, { type: 'heart' }]);
+});
+
+test('the camera’s name lasts through rounds of retouching, and another frame keeps its own', async () => {
+  const { open, id, a, b, c } = await published();
+  const [edit, final] = await addFiles(open, ['a-Edit.jpg', 'a_final.jpg']);
+  await replacePhotos(open, id, [{ oldFileId: a.id, newFileId: edit.id }]);
+  await replacePhotos(open, id, [
+    { oldFileId: edit.id, newFileId: final.id },
+    { oldFileId: b.id, newFileId: c.id },
+  ]);
+
+  const library = await (await openWorkspace(open.account, open.workspace.id)).sync();
+  expect([final, c].map((file) => cameraNameOf(library.get(file.id)))).toEqual(['a.jpg', 'c.jpg']);
 });
 
 test('a deleted photo leaves at once and returns to its place, and a purged one breaks no edit', async () => {

@@ -1,6 +1,4 @@
-import type { EndpointInput } from '@glassine/core/api/endpoint';
 import { notFound } from '@glassine/core/api/errors';
-import type { putRecord } from '@glassine/core/api/library';
 import type { Base64 } from '@glassine/core/bytes';
 import { and, eq, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
@@ -62,8 +60,3 @@ export function replaceRecords(
   const records = new Map(items.flatMap(({ id, nameEnc }) => (nameEnc ? [[id, nameEnc]] : [])));
   return rewrite(change, records, { folder: { nameEnc: OWN_BYTES }, file: { nameEnc: OWN_BYTES } });
 }
-
-export const replaceRecord = (
-  change: TreeChange,
-  { params, body }: EndpointInput<typeof putRecord>,
-): Promise<void> => replaceRecords(change, [{ id: params.itemId, ...body }]);

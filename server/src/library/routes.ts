@@ -3,7 +3,7 @@ import {
   listFolder,
   postFolders,
   postMove,
-  putRecord,
+  putRecords,
 } from '@glassine/core/api/library';
 import type { Area } from '../area';
 import { route } from '../http/route';
@@ -13,7 +13,7 @@ import { changeTree } from './changeTree';
 import { NEW_FOLDERS, createFolders } from './createFolders';
 import { folderListing } from './listFolder';
 import { moveItems } from './moveItems';
-import { replaceRecord } from './rewriteItems';
+import { replaceRecords } from './rewriteItems';
 
 export const libraryArea: Area = {
   routes: [
@@ -27,7 +27,10 @@ export const libraryArea: Area = {
       await spend(ctx, NEW_FOLDERS, call.caller.userId, call.body.folders.length);
       return changeTree('editor', createFolders)(ctx, call);
     }),
-    route(putRecord, changeTree('editor', replaceRecord)),
+    route(
+      putRecords,
+      changeTree('editor', (change, { body }) => replaceRecords(change, body.items)),
+    ),
     route(postMove, changeTree('editor', moveItems)),
   ],
 };

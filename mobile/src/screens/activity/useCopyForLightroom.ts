@@ -1,5 +1,6 @@
 import { lightroomFilter } from '@glassine/core/activity/exports';
-import { namesOf, pickedFiles } from '@glassine/core/activity/pickedPhotos';
+import { pickedFiles } from '@glassine/core/activity/pickedPhotos';
+import { cameraNameOf } from '@glassine/core/library/item';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/feedback/toast';
 import { useServices } from '../../services/useServices';
@@ -15,7 +16,7 @@ export function useCopyForLightroom(workspaceId: string): (fileIds: readonly str
     const missing = fileIds.length - files.length;
     if (missing > 0 && !library.isComplete) return toast.info(t('picks.notReady'));
     const description = missing > 0 ? t('picks.missing', { count: missing }) : t('picks.pasteHint');
-    copyText(lightroomFilter(files.map(namesOf))).then(
+    copyText(lightroomFilter(files.map(cameraNameOf))).then(
       () => toast.success(t('picks.copied', { count: files.length }), { description }),
       toast.error,
     );

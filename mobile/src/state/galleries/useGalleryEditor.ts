@@ -3,13 +3,12 @@ import { PREVIEW_LINK_MS } from '@glassine/core/api/sharing';
 import type { Arrangement } from '@glassine/core/galleries/arrangement';
 import {
   rearrangeGallery,
-  replacePhotos,
-  replacing,
   restyleGallery,
   type Rearrange,
 } from '@glassine/core/galleries/editGallery';
 import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
 import { makePreviewLink } from '@glassine/core/galleries/publishGallery';
+import { replacePhotos, replacing } from '@glassine/core/galleries/replacePhotos';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useMutation, useQueryClient } from '@tanstack/react-query';

@@ -1,5 +1,5 @@
-import { requireReplaceable } from '@glassine/core/galleries/editGallery';
 import { matchRetouched } from '@glassine/core/galleries/matchRetouched';
+import { requireReplaceable } from '@glassine/core/galleries/replacePhotos';
 import { isFile } from '@glassine/core/library/item';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';

@@ -1,0 +1,41 @@
+import { ApiError } from '../api/errors';
+import { MAX_REPLACEMENTS, type Replacement } from '../api/galleries';
+import { cameraNameOf, isFile } from '../library/item';
+import { updateRecords } from '../library/updateRecords';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import { swapFiles } from './arrangement';
+import { rearrangeGallery, type Rearrange } from './editGallery';
+import { isRetouchOf } from './matchRetouched';
+
+export const replacing =
+  (pairs: Replacement[]): Rearrange =>
+  (arrangement, library) =>
+    swapFiles(arrangement, library, pairs);
+
+export function requireReplaceable(pairs: readonly Replacement[]): void {
+  if (pairs.length > MAX_REPLACEMENTS) {
+    throw new ApiError(422, 'too_many_replacements', 'Replace at most 2,000 photos at a time.');
+  }
+}
+
+/** Another frame that is put in a photo's place keeps its own name. */
+async function passOnCameraNames(open: OpenWorkspace, pairs: Replacement[]): Promise<void> {
+  const changes = pairs.flatMap(({ oldFileId, newFileId }) => {
+    const [old, successor] = [open.library.get(oldFileId), open.library.get(newFileId)];
+    if (!isFile(old) || !isFile(successor) || !isRetouchOf(old, successor)) return [];
+    return { id: newFileId, details: { cameraName: cameraNameOf(old) } };
+  });
+  if (changes.length > 0) await updateRecords(open, changes);
+}
+
+/** Each retouched file takes over its old one's place, hearts and comments, and the cover. */
+export async function replacePhotos(
+  open: OpenWorkspace,
+  id: string,
+  pairs: Replacement[],
+): Promise<void> {
+  requireReplaceable(pairs);
+  // The names go first, since they are true whether or not the gallery then changes.
+  await passOnCameraNames(open, pairs);
+  await rearrangeGallery(open, id, replacing(pairs), pairs);
+}
