@@ -1,4 +1,5 @@
 import { createFolder } from '@glassine/core/library/createFolder';
+import { restoreItems, trashItems } from '@glassine/core/trash/trashItems';
 import { drawShoot } from '../../dev/testing/portalFiles';
 import { uploadFiles } from '../../dev/testing/uploads';
 import { openApp } from '../support/accounts';
@@ -48,4 +49,24 @@ test('a folder of retouched photos reaches the client’s open page, and the ZIP
   expect(zipHashes(zip.bytes)).toEqual(
     Object.fromEntries(edits.map(({ name, bytes }) => [name, sha256(bytes)])),
   );
+});
+
+test('a photo that is deleted leaves the client’s open page, and returns when it is restored', async ({
+  server,
+  page,
+}) => {
+  const { studio, url } = await galleryOf(server, await drawShoot(2));
+  const [{ id, name }] = (await studio.sync()).children(null);
+  // The page catches up once as its stream opens, so only what comes after that shows the event.
+  let visits = 0;
+  const caughtUp = page.waitForResponse(
+    (reply) => reply.url().endsWith('/visit') && ++visits === 2,
+  );
+  await page.goto(url);
+  await caughtUp;
+
+  await trashItems(studio, [id]);
+  await expect(page.locator('.tile')).toHaveCount(1);
+  await restoreItems(studio, [id]);
+  await expect(tile(page, name)).toBeVisible();
 });

@@ -8,7 +8,6 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { galleries } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
-import { publish } from '../events/publish';
 import { isInLibraryOf } from '../library/itemRows';
 import { deleteShares, recheckTarget } from '../sharing/endShares';
 import { saveGrants } from '../sharing/grants';
@@ -16,12 +15,10 @@ import { requireRole } from '../workspaces/access';
 import { idTaken } from '../workspaces/beginChange';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
 import { requireGallery } from './access';
+import { announceGalleries, announceToGuests } from './announce';
 import { writeItems } from './items';
 
 const MOST_GALLERIES = 2000;
-
-const announce = (tx: Database, workspaceId: string): Promise<void> =>
-  publish(tx, `workspace:${workspaceId}`, { kind: 'galleries', workspaceId });
 
 /** Null for a cover that has been purged, or was never this workspace's. */
 const existingCover = (workspaceId: string, fileId: string | null): SQL =>
@@ -61,7 +58,7 @@ export async function createGallery(
       .onConflictDoNothing();
     if (!rowCount) throw idTaken();
     await writeItems(tx, workspaceId, id, sections);
-    await announce(tx, workspaceId);
+    await announceGalleries(tx, workspaceId);
   });
 }
 
@@ -100,8 +97,8 @@ export async function changeGallery(
       if (present.has(newFileId)) await replaceInActivity(tx, id, oldFileId, newFileId);
     }
     if (replaced) await announceChange(tx, workspaceId, id);
-    await publish(tx, `gallery:${id}`, { kind: 'gallery' });
-    await announce(tx, workspaceId);
+    await announceToGuests(tx, id);
+    await announceGalleries(tx, workspaceId);
   });
 }
 
@@ -121,7 +118,7 @@ export async function setPublished(
       .set({ publishedAt: published ? since : null, updatedAt })
       .where(eq(galleries.id, id));
     if (!published) await recheckTarget(tx, workspaceId, id);
-    await announce(tx, workspaceId);
+    await announceGalleries(tx, workspaceId);
   });
 }
 
@@ -131,6 +128,6 @@ export async function removeGallery(ctx: Context, caller: Caller, id: string): P
     await tx.delete(galleries).where(eq(galleries.id, id));
     await forgetActivity(tx, workspaceId, id);
     await deleteShares(tx, workspaceId, id);
-    await announce(tx, workspaceId);
+    await announceGalleries(tx, workspaceId);
   });
 }

@@ -3,6 +3,7 @@ import type { postRestore } from '@glassine/core/api/trash';
 import { planRestore } from '@glassine/core/trash/planRestore';
 import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';
+import { announceChangedFiles } from '../galleries/announce';
 import type { TreeChange } from '../library/changeTree';
 import { placeItems, replaceRecords } from '../library/rewriteItems';
 import { liveDepths, setDepths, wasDeletedWith } from '../library/tree';
@@ -57,4 +58,5 @@ export async function restoreItems(
   await placeItems(change, null, atRoot);
   await replaceRecords(change, items);
   await saveGrants(tx, workspace.id, body.grants);
+  await announceChangedFiles(tx, workspace);
 }

@@ -4,6 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../db/database';
 import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';
+import { announceChangedFiles } from '../galleries/announce';
 import type { TreeChange } from '../library/changeTree';
 import { isLive, subtreesOf } from '../library/tree';
 import { closeRequestsInto } from '../requests/closeRequests';
@@ -39,4 +40,5 @@ export async function trashItems(
     .set({ ...deleted, deletedWithId: files.id })
     .where(and(isAnyOf(files.id, ids), isLive(files, workspace.id)));
   await closeRequestsInto(ctx, tx, folderIds);
+  await announceChangedFiles(tx, workspace);
 }
