@@ -1,3 +1,5 @@
+import { renameItem } from '@glassine/core/library/renameItem';
+import { trashItems } from '@glassine/core/trash/trashItems';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
 import { makeFilm } from '../../dev/testing/film';
@@ -184,6 +186,19 @@ test('a shoot is culled and renamed without leaving the viewer', async ({ page, 
   await expectShown('Cover.jpg', '2 of 2');
   await page.keyboard.press('Escape');
   await expectItems(page, ['Cover.jpg', 'IMG_1.jpg']);
+});
+
+test('the viewer follows what another device renames and deletes', async ({ page, server }) => {
+  const { open } = await openLibraryOf(page, server, await shoot(2));
+  const { id } = (await open.sync()).children(null).find(({ name }) => name === 'IMG_1.jpg')!;
+  await button(page, 'IMG_1.jpg').click();
+  await expect(viewer(page).getByText('1 of 2')).toBeVisible();
+
+  await renameItem(open, id, 'Cover.jpg');
+  await expect(shownPhoto(page, 'Cover.jpg')).toBeInViewport();
+  await trashItems(open, [id]);
+  await expect(shownPhoto(page, 'Cover.jpg')).toBeHidden();
+  await expect(shownPhoto(page, 'IMG_2.jpg')).toBeInViewport();
 });
 
 test('a video plays and seeks without being fetched whole', async ({ page, server }) => {

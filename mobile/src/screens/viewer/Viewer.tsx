@@ -32,7 +32,7 @@ const UPRIGHT_UP_TO = 560;
 
 export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): void }): ReactNode {
   const { fileId } = viewing;
-  const { files, index, turnTo, follow } = useRoll(viewing);
+  const { files, index, turnTo } = useRoll(viewing);
   const { t } = useTranslation('viewer');
   const styles = useStyles();
   const isWide = useIsWide();
@@ -46,7 +46,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
   const { pose, presence } = motion;
   const [hasControls, setHasControls] = useState(true);
   // A video that was tapped plays at once. One that is swiped to waits to be asked.
-  const [playsVideo, setPlaysVideo] = useState(true);
+  const [playingId, setPlayingId] = useState<string | null>(fileId);
   const file = files[index];
   const fade = useAnimatedStyle(() => ({ opacity: presence.get() }));
 
@@ -61,7 +61,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
     const shown = files[next];
     if (!shown || next === index) return;
     turnTo(shown.id);
-    setPlaysVideo(false);
+    setPlayingId(null);
     pose.set({ ...AT_REST });
     viewing.onShow?.(shown.id);
   }
@@ -87,9 +87,8 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
 
   function take({ keepsOpen, destructive, onSelect }: ViewerAction): void {
     if (!file || !keepsOpen || (destructive && files.length === 1)) return close(onSelect);
-    setPlaysVideo(false);
+    setPlayingId(null);
     pose.set({ ...AT_REST });
-    follow(file);
     onSelect();
   }
 
@@ -108,7 +107,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
   if (!file) return null;
 
   const presentation = presentationOf(file);
-  const isFilmShowing = presentation === 'video' && playsVideo;
+  const isFilmShowing = presentation === 'video' && playingId === file.id;
   const stage = {
     size,
     motion,
@@ -116,7 +115,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
     currentId: file.id,
     close: () => close(),
     toggleControls: () => setHasControls(!hasControls),
-    playVideo: () => setPlaysVideo(true),
+    playVideo: () => setPlayingId(file.id),
   };
 
   return (
@@ -147,7 +146,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
                 </Animated.View>
               )}
               {isFilmShowing && phase === 'open' && (
-                <PlayingVideo file={file} onStop={() => setPlaysVideo(false)} />
+                <PlayingVideo file={file} onStop={() => setPlayingId(null)} />
               )}
               <Controls
                 name={file.name}

@@ -8,34 +8,28 @@ interface Roll {
   /** When the file on show is deleted, the next one takes its place. */
   index: number;
   turnTo(fileId: string): void;
-  /** From now on, shows this file's renaming, deletion and return. */
-  follow(file: FileItem): void;
 }
 
-/** What the viewer turns through. It ignores the Library's other changes, such as uploads. */
+/** What the viewer turns through. Its files are renamed, deleted and restored, but none is added. */
 export function useRoll({ files: opened, fileId }: Viewing): Roll {
   const workspace = useWorkspaceHub().open(opened[0]?.workspaceId ?? '');
   const [wantedId, turnTo] = useState(fileId);
-  const [followed, setFollowed] = useState(new Map<string, Item | undefined>());
+  const [current, setCurrent] = useState<readonly (Item | undefined)[]>(opened);
 
   useEffect(() => {
     function catchUp(): void {
-      const now = [...followed.keys()].map((id) => [id, workspace?.library.get(id)] as const);
-      if (now.some(([id, item]) => item !== followed.get(id))) setFollowed(new Map(now));
+      const library = workspace?.library;
+      if (!library?.isComplete) return;
+      const now = opened.map(({ id }) => library.get(id));
+      setCurrent((before) => (now.every((item, place) => item === before[place]) ? before : now));
     }
-    catchUp();
     return workspace?.subscribe(catchUp);
-  }, [workspace, followed]);
+  }, [workspace, opened]);
 
   return useMemo(() => {
-    const current = opened.map((file) => (followed.has(file.id) ? followed.get(file.id) : file));
     const files = current.filter(isFile);
     const position = opened.findIndex(({ id }) => id === wantedId);
-    return {
-      files,
-      index: Math.min(current.slice(0, position).filter(isFile).length, files.length - 1),
-      turnTo,
-      follow: (file) => setFollowed(new Map(followed).set(file.id, file)),
-    };
-  }, [opened, followed, wantedId]);
+    const index = Math.min(current.slice(0, position).filter(isFile).length, files.length - 1);
+    return { files, index, turnTo };
+  }, [opened, current, wantedId]);
 }
