@@ -1,3 +1,4 @@
+import { PDFBool, PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { requestSignatures } from '../../dev/testing/signatures';
 import { agreementFields, drawAgreement } from '../../dev/testing/signaturesDocuments';
@@ -29,4 +30,22 @@ test('a signer who starts at once reaches the last page, and keeps their place w
   await expect(button(page, 'Use this signature')).toBeInViewport({ ratio: 0.99 });
   await button(page, 'Close').click();
   await expect(page.getByRole('group', { name: 'Page 8' })).toBeInViewport();
+});
+
+test('a signer sees what a form was filled in with, even in a box too short for it', async ({
+  page,
+  server,
+}) => {
+  const document = await PDFDocument.load(await drawAgreement('Order form'));
+  const fee = document.getForm().createTextField('fee');
+  fee.enableMultiline();
+  fee.setText('Fee: 1,200');
+  fee.addToPage(document.getPage(0), { x: 64, y: 300, width: 150, height: 8, borderWidth: 0 });
+  fee.setFontSize(11);
+  // LibreOffice leaves the drawing of values to the reader.
+  document.getForm().acroForm.dict.set(PDFName.of('NeedAppearances'), PDFBool.True);
+  const sent = await requestSignatures(await newStudio(server), { bytes: await document.save() });
+
+  await openSignerLink(page, server, sent.urls[0], sent.emails[0]);
+  await expect(page.getByText('Fee: 1,200')).toHaveCSS('color', 'rgb(0, 0, 0)');
 });

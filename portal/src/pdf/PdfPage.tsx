@@ -2,6 +2,7 @@ import type { PDFPageProxy } from 'pdfjs-dist';
 import type { ComponentChildren, JSX, RefObject } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
 import { pdf as text } from '../locales/en/pdf';
+import { FormValues } from './FormValues';
 import { PagePicture } from './PagePicture';
 import { PageText } from './PageText';
 
@@ -47,6 +48,7 @@ export function PdfPage({ page, width, scroller, onDrawn, children }: Props): JS
     >
       {isNear && <PagePicture page={page} width={width} onDrawn={setDrawn} />}
       {isNear && wasDrawn && <PageText page={page} />}
+      {isNear && wasDrawn && <FormValues page={page} />}
       {children}
     </div>
   );

@@ -101,6 +101,23 @@
   transform: rotate(270deg) translateX(-100%);
 }
 
+.pdf-value {
+  position: absolute;
+  overflow: clip;
+  color: transparent;
+  pointer-events: none;
+  forced-color-adjust: none;
+}
+
+.pdf-value-drawn {
+  overflow: visible;
+  background: #fff;
+  color: #000;
+  font-size: calc(var(--total-scale-factor) * var(--box-height));
+  line-height: 1;
+  white-space: nowrap;
+}
+
 .hiddenCanvasElement {
   display: none;
 }
