@@ -26,6 +26,7 @@ export function generalServices(): GeneralServices {
     composeMail: jest.fn(async () => true),
     openUrl: spy(),
     openSettings: spy(),
+    takeBack: null,
     haptic: jest.fn(),
     applyAppearance: jest.fn(),
     views,

@@ -1,4 +1,4 @@
-import { memo, use, useEffect, useId, useMemo, type ReactNode } from 'react';
+import { memo, use, useEffect, useEffectEvent, useId, useMemo, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -18,9 +18,10 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../services/useServices';
 import { makeStyles, radius, space, spring } from '../../theme';
 import { Toasts } from '../feedback/Toasts';
-import { LayerContext } from './layers';
+import { LayerContext, layers } from './layers';
 import { SwitcherVeil } from './SwitcherVeil';
 import { LEAVE_MS, usePresence } from './usePresence';
 
@@ -91,12 +92,19 @@ function Stage({ visible, placement, pull, onDismiss, style, children }: Props):
   );
 }
 
-/** A panel over a scrim that keeps clear of the keyboard, and answers Escape and Android's Back. */
+function useBrowserBack(layerId: string, { visible, onDismiss }: Props): void {
+  const { takeBack } = useServices();
+  const onBack = useEffectEvent(() => layers.entries().at(-1) === layerId && onDismiss());
+  useEffect(() => (visible ? takeBack?.(() => onBack()) : undefined), [takeBack, visible]);
+}
+
+/** A panel over a scrim that keeps clear of the keyboard, and answers Escape and Back. */
 export function Overlay(props: Props): ReactNode {
   const ownId = useId();
   const layer = useMemo(() => ({ id: props.id ?? ownId }), [props.id, ownId]);
   const { drawsInline } = use(LayerContext);
   const present = usePresence(layer.id, props.visible, props.onClosed);
+  useBrowserBack(layer.id, props);
   if (!present) return null;
 
   const stage = (

@@ -44,6 +44,8 @@ export interface GeneralServices {
   openUrl(url: string): Promise<void>;
   /** Opens this app's page in the system's Settings. Null in a browser. */
   openSettings: (() => Promise<void>) | null;
+  /** Takes the browser's Back button until it is undone. Null on a phone, where modals take it. */
+  takeBack: ((onBack: () => void) => () => void) | null;
   haptic(kind: Haptic): void;
   /** Matches what the system draws (menus, pickers, scroll bars, the window) to the app. */
   applyAppearance(choice: 'system' | 'light' | 'dark', pageColor: string): void;

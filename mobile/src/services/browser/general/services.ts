@@ -6,6 +6,7 @@ import { Blurhash } from './Blurhash';
 import { DatePicker } from './DatePicker';
 import { Menu } from './Menu';
 import { createStorage } from './storage';
+import { takeBack } from './takeBack';
 import { TileImage } from './TileImage';
 import { TopLayer } from './TopLayer';
 import { WebView } from './WebView';
@@ -47,6 +48,7 @@ export function generalServices(serverUrl: string): GeneralServices {
     },
     openUrl: async (url) => void open(url, '_blank', 'noopener'),
     openSettings: null,
+    takeBack,
     haptic: () => undefined,
     applyAppearance(choice, pageColor) {
       const { style } = document.documentElement;

@@ -42,6 +42,7 @@ export function generalServices(serverUrl: string): GeneralServices {
     composeMail,
     openUrl: async (url) => void (await openBrowserAsync(url)),
     openSettings: () => Linking.openSettings(),
+    takeBack: null,
     haptic,
     applyAppearance(choice, pageColor) {
       Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
