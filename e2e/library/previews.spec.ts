@@ -1,5 +1,7 @@
 import { isFile } from '@glassine/core/library/item';
 import sharp from 'sharp';
+import { shareItems } from '../../dev/testing/sharing';
+import { addFiles } from '../../dev/testing/sharingStudio';
 import { expect, test } from '../support/fixtures';
 import { expectFaithful } from '../support/previews';
 import { expectUploaded, pickFiles } from '../support/uploads';
@@ -60,4 +62,20 @@ test('each format and orientation gets upright pictures in true colour', async (
     expect.soft(item.record, name).toMatchObject((await sharp(buffer).metadata()).autoOrient);
     await expectFaithful(open.account, item, buffer);
   }
+});
+
+test('a thumbnail that cannot be drawn gives way to the file’s type, for owner and client', async ({
+  page,
+  server,
+}) => {
+  const { open } = await openLibraryOf(page, server, []);
+  const files = await addFiles(open, ['Damaged.jpg', 'Damaged.png']);
+  await expect(page.getByText('JPG', { exact: true })).toBeVisible();
+
+  const { url } = await shareItems(
+    open,
+    files.map(({ id }) => id),
+  );
+  await page.goto(url);
+  await expect(page.locator('.tile').getByText('JPG', { exact: true })).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import type { PixelSize } from '@glassine/core/previews/sizes';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import type { JSX } from 'preact';
-import { useRef } from 'preact/hooks';
+import { useRef, useState } from 'preact/hooks';
 import { classes } from '../kit/classes';
 import { meanColour, outgrowsThumbnail, sizeOf } from './measures';
 import './Picture.css';
@@ -14,6 +14,7 @@ interface LayersProps {
   urls: (string | undefined)[];
   /** The first needs no fade, which would cost a layer of its own in every frame of a scroll. */
   cameUnseen?: boolean;
+  onUndrawn?(url: string): void;
 }
 
 /** Renditions of one file, each laid over the last as it arrives. It fills its positioned parent. */
@@ -25,7 +26,17 @@ export function Layers(props: LayersProps): JSX.Element {
       style={{ backgroundColor: blurhash && meanColour(blurhash) }}
     >
       {props.urls.map(
-        (url) => url && <img key={url} src={url} alt="" decoding="async" draggable={false} />,
+        (url) =>
+          url && (
+            <img
+              key={url}
+              src={url}
+              alt=""
+              decoding="async"
+              draggable={false}
+              onError={() => props.onUndrawn?.(url)}
+            />
+          ),
       )}
     </span>
   );
@@ -48,7 +59,16 @@ export function Picture({ file, box, onScreen = true, sharpen = 'later' }: Props
   const preview = usePicture(file, 'preview', isSoft && wasOnScreen.current ? sharpen : null);
   const cameUnseen = useRef<boolean>();
   if (thumbnail.url) cameUnseen.current ??= !onScreen;
+  const [undrawnUrl, setUndrawnUrl] = useState<string | null>(null);
 
-  if (!file.thumbnailBytes || thumbnail.error) return <TypedTile file={file} />;
-  return <Layers file={file} urls={[thumbnail.url, preview.url]} cameUnseen={cameUnseen.current} />;
+  if (!file.thumbnailBytes || thumbnail.error || thumbnail.url === undrawnUrl)
+    return <TypedTile file={file} />;
+  return (
+    <Layers
+      file={file}
+      urls={[thumbnail.url, preview.url]}
+      cameUnseen={cameUnseen.current}
+      onUndrawn={setUndrawnUrl}
+    />
+  );
 }

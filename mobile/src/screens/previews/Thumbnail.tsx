@@ -41,12 +41,22 @@ function Photo({ file, rendition = 'thumbnail', focalPoint }: Props): ReactNode 
   const url = usePicture(file, rendition);
   const [wasReady] = useState(Boolean(url));
   const [askedAt] = useState(Date.now);
+  const [undrawnUrl, setUndrawnUrl] = useState<string>();
+  if (url && url === undrawnUrl) return <TypedTile file={file} />;
+
   const hash = wasReady ? undefined : placeholderOf(file.record);
   const position = focalPoint && { left: `${focalPoint.x * 100}%`, top: `${focalPoint.y * 100}%` };
   return (
     <>
       {hash ? <views.Blurhash hash={hash} /> : null}
-      {url ? <Arrival url={url} position={position} askedAt={askedAt} /> : null}
+      {url ? (
+        <Arrival
+          url={url}
+          position={position}
+          askedAt={askedAt}
+          onError={() => setUndrawnUrl(url)}
+        />
+      ) : null}
     </>
   );
 }

@@ -47,6 +47,7 @@ export interface TileImageProps {
   /** The point that cropping keeps in view, in percentages. */
   position?: { left: string; top: string };
   fadeMs?: number;
+  onError?(): void;
 }
 
 /** The views that a browser draws in its own way. WebView and the pictures fill their parent. */
