@@ -1,7 +1,7 @@
 import type { Layout } from '@glassine/core/galleries/themes';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import { signal } from '@preact/signals';
-import { alertCircleOutline, folderOpenOutline } from 'ionicons/icons';
+import { folderOpenOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { DownloadAllButton } from '../downloads/DownloadAllButton';
@@ -10,12 +10,11 @@ import { FileBrowser } from '../items/FileBrowser';
 import type { FileActions } from '../items/Tile';
 import { CollectionProvider, useCollection } from '../items/useCollection';
 import { Button } from '../kit/Button';
-import { describeError } from '../kit/describeError';
-import { LoadingPage, Message, MessagePage } from '../kit/MessagePage';
+import { FailurePage } from '../kit/FailurePage';
+import { LoadingPage, Message } from '../kit/MessagePage';
 import { Page } from '../kit/Page';
 import { place } from '../link/place';
 import { useLink } from '../link/useLink';
-import { common } from '../locales/en/common';
 import { files as text } from '../locales/en/files';
 import { items } from '../locales/en/items';
 import { joinFacts } from '../locales/format';
@@ -85,20 +84,12 @@ export function FolderPage(): JSX.Element {
   }
   if (!error) return <LoadingPage />;
   return (
-    <MessagePage
-      icon={alertCircleOutline}
-      tone="muted"
-      title={text.failed}
-      body={describeError(error)}
-    >
-      <Button wide onClick={retry}>
-        {common.tryAgain}
-      </Button>
+    <FailurePage title={text.failed} error={error} retry={retry}>
       {folderId && (
         <Button variant="plain" onClick={() => openFolder(undefined)}>
           {text.backToTop}
         </Button>
       )}
-    </MessagePage>
+    </FailurePage>
   );
 }

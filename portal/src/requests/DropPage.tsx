@@ -1,14 +1,12 @@
 import { isApiError } from '@glassine/core/api/errors';
 import { openInvitation } from '@glassine/core/requests/drop';
-import { alertCircleOutline, lockClosedOutline } from 'ionicons/icons';
+import { lockClosedOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useCallback } from 'preact/hooks';
-import { Button } from '../kit/Button';
-import { describeError } from '../kit/describeError';
+import { FailurePage } from '../kit/FailurePage';
 import { LoadingPage, MessagePage } from '../kit/MessagePage';
 import { useAsync } from '../kit/useAsync';
 import { senderOf, useLink } from '../link/useLink';
-import { common } from '../locales/en/common';
 import { requests as copy } from '../locales/en/requests';
 import { OpenRequest } from './OpenRequest';
 
@@ -26,11 +24,5 @@ export function DropPage(): JSX.Element {
       />
     );
   }
-  return (
-    <MessagePage icon={alertCircleOutline} tone="warning" title={describeError(error)}>
-      <Button wide onClick={retry}>
-        {common.tryAgain}
-      </Button>
-    </MessagePage>
-  );
+  return <FailurePage title={copy.didNotOpen} error={error} retry={retry} />;
 }

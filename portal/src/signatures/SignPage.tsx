@@ -7,16 +7,14 @@ import {
   type Signing,
 } from '@glassine/core/signing/signerVisit';
 import { isPending } from '@glassine/core/signing/status';
-import { alertCircleOutline, banOutline } from 'ionicons/icons';
+import { banOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useCallback, useEffect, useState } from 'preact/hooks';
-import { Button } from '../kit/Button';
-import { describeError } from '../kit/describeError';
+import { FailurePage } from '../kit/FailurePage';
 import { LoadingPage, MessagePage } from '../kit/MessagePage';
 import { useAsync } from '../kit/useAsync';
 import { useWindowEvent } from '../kit/useWindowEvent';
 import { senderOf, useLink } from '../link/useLink';
-import { common } from '../locales/en/common';
 import { signatures as text } from '../locales/en/signatures';
 import { Desk } from './Desk';
 import { takeFetched } from './headStart';
@@ -61,16 +59,5 @@ export function SignPage(): JSX.Element {
   if (signing) return <OpenedRequest signing={signing} />;
   if (!error) return <LoadingPage />;
   if (isWithdrawal(error)) return <Withdrawn />;
-  return (
-    <MessagePage
-      icon={alertCircleOutline}
-      tone="muted"
-      title={text.failed}
-      body={describeError(error)}
-    >
-      <Button wide onClick={retry}>
-        {common.tryAgain}
-      </Button>
-    </MessagePage>
-  );
+  return <FailurePage title={text.failed} error={error} retry={retry} />;
 }
