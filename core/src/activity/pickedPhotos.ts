@@ -5,7 +5,7 @@ import type { PickedPhoto } from './exports';
 
 type Files = Pick<Library, 'get'>;
 
-/** Those in Recently Deleted still have their names. Those purged since are left out. */
+/** Those deleted since are left out. */
 export const pickedFiles = (library: Files, fileIds: readonly string[]): FileItem[] =>
   fileIds.map((id) => library.get(id)).filter(isFile);
 

@@ -77,9 +77,7 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
   const copyToWorkspace = useCopyToWorkspace();
   const canCopy = useCanCopyToWorkspace();
   const mayAnswer = useMayAnswer(gallery.workspaceId);
-  const files = pickedFiles(useLibrary(gallery.workspaceId), fileIds).filter(
-    ({ deletedAt }) => !deletedAt,
-  );
+  const files = pickedFiles(useLibrary(gallery.workspaceId), fileIds);
   const [latest] = picks.selections;
   const title = t('picks.newTitle', { title: gallery.title, name }).slice(0, MAX_TITLE_LENGTH);
 
