@@ -40,3 +40,10 @@
     display: none;
   }
 }
+
+/* Three filters need the slideshow button's room, and the lightbox has one too. */
+@media (width < 420px) {
+  .toolbar:has(.filter-tabs):not(:has(.filter-unused)) .slideshow-button {
+    display: none;
+  }
+}

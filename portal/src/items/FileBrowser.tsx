@@ -75,6 +75,7 @@ export function FileBrowser(props: Props): JSX.Element {
         <div class="toolbar-end">
           {firstPhoto && count > 1 && (
             <ToolButton
+              class="slideshow-button"
               icon={playOutline}
               label={text.slideshow}
               onClick={() => openLightbox(firstPhoto.id, { slideshow: true })}

@@ -168,6 +168,18 @@
   box-shadow: 0 0 0 var(--radius-card) #0a0a0b;
 }
 
+@media (width < 560px) {
+  .lightbox:has(.lightbox-comments) {
+    .lightbox-top {
+      padding-block: env(safe-area-inset-top) 0;
+    }
+
+    .lightbox-bottom {
+      padding-block: 0;
+    }
+  }
+}
+
 .lightbox-comments-header {
   display: flex;
   align-items: center;
