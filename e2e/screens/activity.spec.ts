@@ -36,6 +36,9 @@ test('the owner’s activity', async ({ server, page }) => {
   await capture(page, 'activity-gallery');
   await page.getByRole('button', { name: 'Review selection' }).click();
   await capture(page, 'activity-selection');
+  await page.context().grantPermissions(['clipboard-write']);
+  await page.getByRole('button', { name: 'Copy for Lightroom' }).click();
+  await capture(page, 'activity-copied');
   await page.getByRole('button', { name: 'DSC_4101.jpg' }).click();
   await expect(page.getByLabel('Reply to Art director')).toBeVisible();
   await capture(page, 'activity-thread');
@@ -68,6 +71,10 @@ test('a client’s hearts, comments and selection', async ({ server, page }) => 
   await page.getByLabel('Add a comment').fill('Could the sky be a little warmer?');
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await capture(page, 'client-comments');
+  await page.goto('about:blank');
+  await page.goto(url);
+  await expect(page.getByRole('button', { name: 'Comments 1' })).toBeVisible();
+  await capture(page, 'client-filters');
 
   await page.goto(markLink(url, (await owner.api.call(readOwnerMarker)).marker));
   await expect(page.getByRole('switch', { name: 'View as client' })).toBeVisible();

@@ -1,25 +1,31 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { useServices } from '../../services/useServices';
-import { space, useTheme } from '../../theme';
+import { size, space, useIsWide, useTheme } from '../../theme';
 
-const MAX_WIDTH = 440;
-const animation = { enter: FadeInUp.duration(220), exit: FadeOutUp.duration(180) };
+const MAX_WIDTH = 390;
+const animation = { enter: FadeIn.duration(220), exit: FadeOut.duration(180) };
 
+/** They keep off the title bar: under it on a phone, and in a wide window's free corner. */
 export function Toasts(): ReactNode {
   const { views } = useServices();
   const { scheme } = useTheme();
+  const isWide = useIsWide();
   const window = useWindowDimensions();
   const width = Math.min(window.width, MAX_WIDTH);
+  const underTitle = Math.max(useSafeAreaInsets().top, space.md) + size.touch + space.lg;
   return (
     <views.TopLayer>
       <Toaster
         theme={scheme}
         gap={space.sm}
         animation={animation}
-        positionerStyle={{ width, left: (window.width - width) / 2 }}
+        position={isWide ? 'bottom-center' : 'top-center'}
+        offset={isWide ? space.lg : underTitle}
+        positionerStyle={{ width, left: isWide ? 0 : (window.width - width) / 2 }}
       />
     </views.TopLayer>
   );

@@ -18,6 +18,9 @@ export interface TitleBarProps {
   onBack?(): void;
 }
 
+/** About as many letters of a large title as fit beside a phone's actions. */
+const FITS_LARGE = 12;
+
 export function TitleBar({ title, large, eyebrow, actions, onBack }: TitleBarProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
@@ -29,6 +32,7 @@ export function TitleBar({ title, large, eyebrow, actions, onBack }: TitleBarPro
   );
 
   if (large || isWide) {
+    const isLong = !isWide && title.length > FITS_LARGE;
     return (
       <Stack row style={styles.bar}>
         {back}
@@ -38,8 +42,8 @@ export function TitleBar({ title, large, eyebrow, actions, onBack }: TitleBarPro
             <Text
               role="heading"
               aria-level={1}
-              variant="title"
-              numberOfLines={1}
+              variant={isLong ? 'section' : 'title'}
+              numberOfLines={isLong ? 2 : 1}
               maxFontSizeMultiplier={1.3}
               style={styles.fitted}
             >

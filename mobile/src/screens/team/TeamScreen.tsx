@@ -8,7 +8,9 @@ import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
 import { Page } from '../../components/screen/Page';
+import { Stack } from '../../components/Stack';
 import { useStudios, useTeammates } from '../../state/team/useTeam';
+import { useIsWide } from '../../theme';
 import { InviteSheet } from './InviteSheet';
 import { LinksToResend } from './LinksToResend';
 import { StudioRow, TeammateRow } from './PeopleRows';
@@ -46,6 +48,7 @@ function Studios({ studios }: { studios: Studio[] }): ReactNode {
 
 export function TeamScreen(): ReactNode {
   const { t } = useTranslation('team');
+  const isWide = useIsWide();
   const teammates = useTeammates();
   const studios = useStudios();
   const [inviting, setInviting] = useState(false);
@@ -54,6 +57,7 @@ export function TeamScreen(): ReactNode {
 
   return (
     <Page
+      large={isWide}
       title={t('title')}
       actions={
         teammates.data &&
@@ -65,12 +69,14 @@ export function TeamScreen(): ReactNode {
       {teammates.data ? <Teammates teammates={teammates.data} /> : <Pending query={teammates} />}
       <Studios studios={studios.data ?? []} />
       {isEmpty && (
-        <EmptyState
-          icon="people-outline"
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={invite}
-        />
+        <Stack>
+          <EmptyState
+            icon="people-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={invite}
+          />
+        </Stack>
       )}
       <InviteSheet visible={inviting} onClose={() => setInviting(false)} />
     </Page>
