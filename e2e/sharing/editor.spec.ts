@@ -1,3 +1,5 @@
+import { removeFiles } from '@glassine/core/galleries/arrangement';
+import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
 import { createFolder } from '@glassine/core/library/createFolder';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import sharp from 'sharp';
@@ -151,6 +153,28 @@ test('edits reach the same link, until the gallery is unpublished or deleted', a
   await button(page, 'Delete gallery').click();
   await clientSees('link_unknown');
   await expect(heading(page, 'Home')).toBeVisible();
+});
+
+test('adding a folder again brings its new photos, and a removed one only on request', async ({
+  server,
+  page,
+}) => {
+  const open = await newStudio(server);
+  const folder = await createFolder(open, null, 'Wedding');
+  const [, b] = await addFiles(open, ['a.jpg', 'b.jpg'], folder.id);
+  const { gallery, url } = await publishGallery(open, { title: 'Proofs', itemIds: [folder.id] });
+  await rearrangeGallery(open, gallery.id, (now) => removeFiles(now, [b.id]));
+  await addFiles(open, ['c.jpg'], folder.id);
+  const link = await visit(server, url);
+
+  await openApp(page, open.account, `/gallery/${gallery.id}`);
+  await button(page, 'Add photos').click();
+  await page.getByRole('checkbox', { name: 'Wedding' }).click();
+  await button(page, 'Choose 1 item').click();
+  await expect(page.getByText('1 that was removed or replaced stays out.')).toBeVisible();
+  expect(await namesSeen(link)).toEqual(['a.jpg', 'c.jpg']);
+  await button(page, 'Add back').click();
+  await expect.poll(() => namesSeen(link)).toEqual(['a.jpg', 'b.jpg', 'c.jpg']);
 });
 
 test('a brand set in Settings heads a client’s page on Pro, and the gallery’s switch hides it', async ({

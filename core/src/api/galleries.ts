@@ -10,7 +10,7 @@ export const MAX_GALLERY_ITEMS = 20_000;
 export const MAX_REPLACEMENTS = 2000;
 export const MAX_SECTIONS = 200;
 
-const CONTENTS_BODY_BYTES = 4 * MB;
+const CONTENTS_BODY_BYTES = 5 * MB;
 
 export const selectionLimit = z.int().min(1).max(MAX_GALLERY_ITEMS).nullable();
 
@@ -37,7 +37,7 @@ const wrappedGallery = { keyVersion, galleryKeyWrapped: wrappedKeyBytes };
 
 const contents = z.object({
   ...wrappedGallery,
-  contentsEnc: bytes(MB),
+  contentsEnc: bytes(2 * MB),
   sections: z
     .array(z.array(id).max(MAX_GALLERY_ITEMS))
     .max(MAX_SECTIONS)

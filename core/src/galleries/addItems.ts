@@ -10,6 +10,7 @@ import {
   NO_SECTION,
   addSections,
   fileIdsOf,
+  without,
   type Arrangement,
   type Section,
 } from './arrangement';
@@ -52,8 +53,9 @@ function isWholeShoot(
   [first, second]: readonly Item[],
 ): boolean {
   if (!isFolder(first) || second) return false;
-  const present = new Set(fileIdsOf(arrangement));
-  return present.size === 0 || library.descendants(first.id).some(({ id }) => present.has(id));
+  const present = fileIdsOf(arrangement);
+  const known = new Set([...present, ...arrangement.leftOutIds]);
+  return present.length === 0 || library.descendants(first.id).some(({ id }) => known.has(id));
 }
 
 /** Each folder becomes a section, except the shoot's own, whose subfolders do. */
@@ -61,13 +63,15 @@ export function addItems(
   arrangement: Arrangement,
   library: Tree,
   items: readonly Item[],
+  skippedInFolders: readonly string[] = arrangement.leftOutIds,
 ): Arrangement {
   const wholeShoot = isWholeShoot(arrangement, library, items);
+  const fromFolders = items
+    .filter(isFolder)
+    .flatMap(({ id, name }) => folderSections(library, id, wholeShoot ? [] : [name]));
   return addSections(arrangement, library, [
     { name: NO_SECTION, fileIds: idsOf(items.filter(isFile)) },
-    ...items
-      .filter(isFolder)
-      .flatMap(({ id, name }) => folderSections(library, id, wholeShoot ? [] : [name])),
+    ...without(fromFolders, skippedInFolders),
   ]);
 }
 

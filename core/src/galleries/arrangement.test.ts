@@ -69,7 +69,19 @@ describe('adding', () => {
   });
 
   test('the same folder again brings only what is new, into the same sections', () => {
-    expect(addItems(removeFiles(whole, [a.id]), library, [shoot])).toEqual(whole);
+    const earlier = addItems(EMPTY_ARRANGEMENT, treeOf([shoot, day10, day2, party, b, c, d, e]), [
+      shoot,
+    ]);
+    expect(addItems(earlier, library, [shoot])).toEqual(whole);
+  });
+
+  test('what was removed or replaced returns only when it is asked for', () => {
+    const pairs = [{ oldFileId: a.id, newFileId: retouched.id }];
+    const edited = orderBy(swapFiles(removeFiles(whole, [b.id]), library, pairs), library, 'name');
+    const first = (...given) => outline(addItems(edited, library, ...given))[0];
+    expect(first([shoot])).toBe(': Final.jpg');
+    expect(first([b])).toBe(': Final.jpg IMG_2.jpg');
+    expect(first([shoot], [])).toBe(': Final.jpg IMG_2.jpg IMG_10.jpg');
   });
 
   test('a further folder becomes a section of its own', () => {

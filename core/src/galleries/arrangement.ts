@@ -1,5 +1,5 @@
 import { plainLine } from '../api/fields';
-import type { Replacement } from '../api/galleries';
+import { MAX_GALLERY_ITEMS, type Replacement } from '../api/galleries';
 import type { Library } from '../library/library';
 import { sortItems } from '../library/sortItems';
 
@@ -21,17 +21,19 @@ export interface Section {
 export interface Arrangement {
   order: GalleryOrder;
   sections: Section[];
+  /** The files last removed or replaced, which adding their folder again passes over. */
+  leftOutIds: string[];
 }
 
 type Index = Pick<Library, 'get'>;
 
-export const EMPTY_ARRANGEMENT: Arrangement = { order: 'captured', sections: [] };
+export const EMPTY_ARRANGEMENT: Arrangement = { order: 'captured', sections: [], leftOutIds: [] };
 
 export const fileIdsOf = ({ sections }: Arrangement): string[] =>
   sections.flatMap(({ fileIds }) => fileIds);
 
 /** Restores the rules above. Where a file appears twice, its first place stands. */
-function withSections({ order }: Arrangement, sections: Section[]): Arrangement {
+function withSections({ order, leftOutIds }: Arrangement, sections: Section[]): Arrangement {
   const byName = new Map<string, string[]>([[NO_SECTION, []]]);
   const placed = new Set<string>();
   for (const { name, fileIds } of sections) {
@@ -39,13 +41,22 @@ function withSections({ order }: Arrangement, sections: Section[]): Arrangement 
     byName.set(name, (byName.get(name) ?? []).concat(fresh));
   }
   const merged = Array.from(byName, ([name, fileIds]) => ({ name, fileIds }));
-  return { order, sections: merged.filter(({ fileIds }) => fileIds.length > 0) };
+  return {
+    order,
+    sections: merged.filter(({ fileIds }) => fileIds.length > 0),
+    leftOutIds: leftOutIds.filter((id) => !placed.has(id)).slice(-MAX_GALLERY_ITEMS),
+  };
 }
+
+const leavingOut = (arrangement: Arrangement, ids: Iterable<string>): Arrangement => ({
+  ...arrangement,
+  leftOutIds: [...new Set([...arrangement.leftOutIds, ...ids])],
+});
 
 const mapFiles = (sections: Section[], change: (section: Section) => string[]): Section[] =>
   sections.map((section) => ({ name: section.name, fileIds: change(section) }));
 
-function without(sections: Section[], ids: readonly string[]): Section[] {
+export function without(sections: Section[], ids: readonly string[]): Section[] {
   const gone = new Set(ids);
   return mapFiles(sections, ({ fileIds }) => fileIds.filter((id) => !gone.has(id)));
 }
@@ -58,19 +69,19 @@ function inOrder(arrangement: Arrangement, ids: readonly string[]): string[] {
 
 /** Files in Recently Deleted keep a place, at the end, so that they return on restore. */
 export function orderBy(
-  { sections }: Arrangement,
+  arrangement: Arrangement,
   library: Index,
   order: GalleryOrder,
 ): Arrangement {
-  if (order === 'manual') return { order, sections };
-  const sorted = mapFiles(sections, ({ fileIds }) => {
+  if (order === 'manual') return { ...arrangement, order };
+  const sorted = mapFiles(arrangement.sections, ({ fileIds }) => {
     const live = sortItems(
       fileIds.flatMap((id) => library.get(id) ?? []),
       { by: order, descending: false },
     );
     return live.map(({ id }) => id).concat(fileIds.filter((id) => !library.get(id)));
   });
-  return { order, sections: sorted };
+  return { ...arrangement, order, sections: sorted };
 }
 
 /** Files that are already in the gallery stay where they are. */
@@ -84,7 +95,7 @@ export function addSections(
 }
 
 export const removeFiles = (arrangement: Arrangement, ids: readonly string[]): Arrangement =>
-  withSections(arrangement, without(arrangement.sections, ids));
+  withSections(leavingOut(arrangement, ids), without(arrangement.sections, ids));
 
 /** Undoes a change by going back to `earlier`, keeping any file that has been added since. */
 export const restore = (arrangement: Arrangement, earlier: Arrangement): Arrangement =>
@@ -130,7 +141,7 @@ export function swapFiles(
   );
   const newIds = new Set(successors.values());
   const swapped = withSections(
-    arrangement,
+    leavingOut(arrangement, successors.keys()),
     mapFiles(without(arrangement.sections, [...newIds]), ({ fileIds }) =>
       fileIds.map((id) => successors.get(id) ?? id),
     ),

@@ -47,7 +47,7 @@ export async function createGallery(
   order = EMPTY_ARRANGEMENT.order,
 ): Promise<Gallery> {
   const { api, primitives: cipher } = open.account;
-  const arrangement = addItems({ order, sections: [] }, await open.sync(), items);
+  const arrangement = addItems({ ...EMPTY_ARRANGEMENT, order }, await open.sync(), items);
   requireWithinLimits(arrangement);
   const identity = { id: newId(cipher), key: newKey(cipher) };
   const draft = { ...DEFAULT_DESIGN, ...design, ...identity, sectionNames: namesOf(arrangement) };

@@ -27,6 +27,7 @@ export const galleryContents = sealedJson<Arrangement>(
   z.object({
     order: z.enum(ORDERS),
     sections: z.array(z.object({ name: z.string(), fileIds: z.array(z.string()) })),
+    leftOutIds: z.array(z.string()).default([]),
   }),
 );
 

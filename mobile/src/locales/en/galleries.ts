@@ -39,6 +39,12 @@ export const galleries = {
   },
   photos: {
     add: 'Add photos',
+    added_one: 'Added 1 photo',
+    added_other: 'Added {{count, number}} photos',
+    nothingNew: 'Nothing new to add',
+    leftOut_one: '1 that was removed or replaced stays out.',
+    leftOut_other: '{{count, number}} that were removed or replaced stay out.',
+    addAnyway: 'Add back',
     select: 'Select',
     selected: '{{count, number}} selected',
     selectAll: 'Select all',

@@ -1,18 +1,19 @@
-import { addItems } from '@glassine/core/galleries/addItems';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../../state/useAttempt';
 import { ItemPickerSheet } from '../../library/ItemPickerSheet';
+import { useAddPhotos } from './useAddPhotos';
 import { usePhotoActions } from './usePhotoActions';
 import type { Photos } from './usePhotos';
 import { useReplaceByName } from './useReplaceByName';
 
 export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
   const { t } = useTranslation('galleries');
-  const { editor, errand, setErrand, change } = photos;
+  const { editor, errand, setErrand } = photos;
   const { replace } = usePhotoActions(photos);
   const picker = { workspaceId: editor.open.workspace.id, onClose: () => setErrand(null) };
   const attempt = useAttempt();
+  const addPhotos = useAddPhotos(photos);
   const replaceByName = useReplaceByName(photos);
   const retouchedIds = useRef<string[]>([]);
 
@@ -30,7 +31,7 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
         allowFolders
         visible={errand?.kind === 'add'}
         title={t('create.pick')}
-        onPick={(items) => change((now, library) => addItems(now, library, items))}
+        onPick={addPhotos}
       />
       <ItemPickerSheet
         {...picker}

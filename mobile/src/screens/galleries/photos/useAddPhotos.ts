@@ -1,0 +1,30 @@
+import { addItems } from '@glassine/core/galleries/addItems';
+import { fileIdsOf } from '@glassine/core/galleries/arrangement';
+import type { Item } from '@glassine/core/library/item';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../../components/feedback/toast';
+import { useAttempt } from '../../../state/useAttempt';
+import type { Photos } from './usePhotos';
+
+/** Adds files and folders, and offers whatever was passed over for having been taken out before. */
+export function useAddPhotos({ editor, stopSelecting }: Photos): (items: readonly Item[]) => void {
+  const { t } = useTranslation('galleries', { keyPrefix: 'photos' });
+  const attempt = useAttempt();
+
+  async function add(items: readonly Item[], skipped?: readonly string[]): Promise<void> {
+    stopSelecting();
+    const before = await editor.rearrange((now, library) => addItems(now, library, items, skipped));
+    const sizeWithout = (ids?: readonly string[]): number =>
+      fileIdsOf(addItems(before, editor.open.library, items, ids)).length;
+    const size = sizeWithout(skipped);
+    const [added, leftOut] = [size - fileIdsOf(before).length, sizeWithout([]) - size];
+    const message = added > 0 ? t('added', { count: added }) : t('nothingNew');
+    if (leftOut === 0) return toast.success(message);
+    toast.info(message, {
+      description: t('leftOut', { count: leftOut }),
+      action: { label: t('addAnyway'), onPress: () => attempt(() => add(items, [])) },
+    });
+  }
+
+  return (items) => attempt(() => add(items));
+}
