@@ -17,6 +17,11 @@ function fail(message: string): never {
 // Exiting, unlike dying of the signal, also ends Metro.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
 
+// The demo studio and the stand-ins must never reach a real service's database and jobs.
+if (process.env.SERVER_SECRET) {
+  fail('SERVER_SECRET is set, so these settings are production’s. Run this without them.');
+}
+
 await ensureDevDatabase().catch((error: unknown) => {
   if (error instanceof PostgresUnreachable) fail(error.message);
   throw error;
