@@ -3,6 +3,7 @@ import { makeAccountKeys, proveKey } from '@glassine/core/accounts/keys';
 import * as accounts from '@glassine/core/api/accounts';
 import { DAY } from '@glassine/core/clock';
 import { createFolder } from '@glassine/core/library/createFolder';
+import { loadHand, saveHand } from '@glassine/core/signatures/countersign';
 import { owesRotation } from '@glassine/core/team/manageTeam';
 import { loadTeam } from '@glassine/core/team/team';
 import { loadWorkspaces } from '@glassine/core/workspaces/loadWorkspaces';
@@ -12,6 +13,7 @@ import { openWorkspace } from '../../../dev/testing/library';
 import { startTestServer } from '../../../dev/testing/server';
 import { publishGallery, visit } from '../../../dev/testing/sharing';
 import { addFiles, newStudio } from '../../../dev/testing/sharingStudio';
+import { fillIn } from '../../../dev/testing/signatures';
 import { addMember } from '../../../dev/testing/team';
 import { startOverWhenDue } from './startOver';
 
@@ -70,6 +72,7 @@ test('a member who deletes their account leaves their work behind, and a rotatio
 test('starting over warns once, waits seven days, and then empties the account', async () => {
   const { owner, expectGone } = await busyStudio();
   const { api } = await signInLocked(server, owner.email);
+  await saveHand(owner, await fillIn([], 'Mara'));
   const { startOverAt } = await api.call(accounts.requestStartOver);
   await waitDays(6);
   expect(await api.call(accounts.requestStartOver)).toMatchObject({ startOverAt });
@@ -83,6 +86,7 @@ test('starting over warns once, waits seven days, and then empties the account',
   await waitDays(1);
   await expectGone();
   const fresh = await signUp(server, owner.email);
+  expect(await loadHand(fresh)).toBeNull();
   expect(await fresh.api.call(accounts.getProfile)).toMatchObject({
     id: owner.userId,
     storageUsed: 0,

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { identities, users } from '../db/schema/accounts';
 import { brands } from '../db/schema/brand';
+import { savedSignatures } from '../db/schema/signatures';
 import { teammates } from '../db/schema/team';
 import { files } from '../db/schema/uploads';
 import { workspaces } from '../db/schema/workspaces';
@@ -60,6 +61,7 @@ export async function eraseContents(ctx: Context, tx: Database, userId: string):
   await dissolveTeams(ctx, tx, userId);
   await dropWorkspaces(tx, userId);
   await tx.delete(brands).where(eq(brands.userId, userId));
+  await tx.delete(savedSignatures).where(eq(savedSignatures.userId, userId));
 }
 
 /** Asks for the key again, so that a copied session token cannot do this. */
