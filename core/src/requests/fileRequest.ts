@@ -102,14 +102,12 @@ export function renewRequestLink(
 /** After a member's removal: the open requests whose new links have to be sent again. */
 export async function renewWithdrawnRequests(
   open: OpenWorkspace,
-): Promise<{ title: string; url: string }[]> {
+  keep: (link: { title: string; url: string }) => unknown,
+): Promise<void> {
   const withdrawn = (await loadRequests(open)).filter(
     ({ isLinkRevoked, status }) => isLinkRevoked && status !== 'expired',
   );
-  return Promise.all(
-    withdrawn.map(async (request) => ({
-      title: request.title,
-      url: await renewRequestLink(open, request),
-    })),
-  );
+  for (const request of withdrawn) {
+    await keep({ title: request.title, url: await renewRequestLink(open, request) });
+  }
 }

@@ -6,7 +6,7 @@ import { fetchLinkShare } from './linkSecrets';
 import { issueLink, type MadeLink } from './makeLink';
 import type { Target } from './shares';
 
-export interface FreshLink extends MadeLink {
+interface FreshLink extends MadeLink {
   title: string;
 }
 
@@ -32,18 +32,19 @@ export async function renewLink(
 }
 
 /** After a removal: a fresh link for each that it ended, for the owner to send again. */
-export async function replaceWithdrawnLinks(open: OpenWorkspace): Promise<FreshLink[]> {
+export async function replaceWithdrawnLinks(
+  open: OpenWorkspace,
+  keep: (link: FreshLink) => unknown,
+): Promise<void> {
   const { api } = open.account;
   const { linkIds } = await api.call(listWithdrawnLinks, { params: { id: open.workspace.id } });
-  const fresh: FreshLink[] = [];
   for (const id of linkIds) {
     try {
-      fresh.push(await renewLink(open, id));
+      await keep(await renewLink(open, id));
     } catch (error) {
       // Its target has been deleted, so there is nothing to send again.
       if (isApiError(error, 'not_found')) await api.call(revokeLink, { params: { id } });
       else if (!isApiError(error, 'already_replaced')) throw error;
     }
   }
-  return fresh;
 }

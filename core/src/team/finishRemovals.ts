@@ -19,11 +19,12 @@ export const linksToResend = async (vault: Vault): Promise<LinkToResend[]> =>
 export const forgetLinksToResend = (vault: Vault): Promise<void> => vault.delete(TO_RESEND);
 
 async function replaceLinks(open: OpenWorkspace, vault: Vault): Promise<void> {
+  // One at a time, since the server stops listing a link as soon as it is replaced.
+  const keep = async (link: LinkToResend): Promise<void> =>
+    vault.setJson(TO_RESEND, [...(await linksToResend(vault)), link]);
   await open.sync();
-  for (const replace of [replaceWithdrawnLinks, renewWithdrawnRequests]) {
-    const fresh = await replace(open);
-    await vault.setJson(TO_RESEND, [...(await linksToResend(vault)), ...fresh]);
-  }
+  await replaceWithdrawnLinks(open, keep);
+  await renewWithdrawnRequests(open, keep);
 }
 
 /**

@@ -257,7 +257,8 @@ test('removing the member who made a request gives it a new link and key, and lo
   await removeMember(account, assistant);
 
   const studio = await openWorkspace(account);
-  const [fresh] = await renewWithdrawnRequests(studio);
+  let fresh;
+  await renewWithdrawnRequests(studio, (link) => (fresh = link));
   await expect(openDrop(server, old.url, 'Maya')).rejects.toMatchObject({ code: 'link_revoked' });
   await (await openDrop(server, fresh!.url, 'Maya')).send([text('after.pdf')]);
   await adoptArrivals(studio);

@@ -20,6 +20,9 @@ import { hasNotExpired, isDelivery } from './conditions';
 const isOfShare = (db: Database, condition: SQL | undefined): SQL =>
   inArray(shareLinks.shareId, db.select({ id: shares.id }).from(shares).where(condition));
 
+const isDeliveryOf = (db: Database, workspaceId: string): SQL =>
+  isOfShare(db, and(eq(shares.workspaceId, workspaceId), isDelivery));
+
 /** Call it in the transaction that removes the member, holding the workspace's lock. */
 export async function withdrawMemberLinks(
   ctx: Context,
@@ -41,7 +44,8 @@ export async function withdrawMemberLinks(
     .where(and(isOurs, sql`cardinality(${recipients}) = 0`, inArray(id, held)))
     .returning({ id });
 
-  // An empty list would mean anyone, so a link that loses its last recipient ends.
+  // An empty list would mean anyone, so a link that loses its last recipient ends. A contract that
+  // they were asked to sign is still theirs.
   const others = sql`array_remove(${recipients}, ${email})`;
   const trimmed = await tx
     .update(shareLinks)
@@ -49,7 +53,9 @@ export async function withdrawMemberLinks(
       recipients: others,
       revokedAt: sql`case when cardinality(${others}) = 0 then ${sql.param(now, revokedAt)}::timestamptz end`,
     })
-    .where(and(isOurs, arrayContains(recipients, [email])))
+    .where(
+      and(isDeliveryOf(tx, workspaceId), isNull(revokedAt), arrayContains(recipients, [email])),
+    )
     .returning({ id });
 
   await recheckVisitors(
@@ -71,7 +77,7 @@ export async function withdrawnLinkIds(
     .from(shareLinks)
     .where(
       and(
-        isOfShare(ctx.db, and(eq(shares.workspaceId, workspaceId), isDelivery)),
+        isDeliveryOf(ctx.db, workspaceId),
         isNotNull(shareLinks.withdrawnAt),
         isNull(shareLinks.replacedById),
         not(shareLinks.isPreview),

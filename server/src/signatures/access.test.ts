@@ -103,6 +103,14 @@ it('keeps an editor’s countersignature for them, and their signed contract for
   expect(await readSignedPdf(owner.account, await requestOf(owner, sent))).toEqual(pdf);
 });
 
+it('leaves a removed member the contract that they were asked to sign', async () => {
+  const owner = await newStudio(server);
+  const { account } = await join(owner, 'editor');
+  const sent = await requestSignatures(owner, { title: 'NDA', emails: [account.email] });
+  await removeMember(owner.account, account);
+  expect((await openAsSigner(server, sent)).terms.title.text).toBe('NDA');
+});
+
 it('sends under the new key after a rotation that this device had not heard of', async () => {
   const owner = await newStudio(server);
   const stale = { account: owner.account, workspace: owner.workspace };
