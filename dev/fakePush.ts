@@ -5,7 +5,7 @@ import type {
 } from '@glassine/mobile/src/services/types/notifications';
 
 export interface FakePush extends Push {
-  /** Every token that `register` has handed out. */
+  /** Every token that `register` has handed out since `unregister`. */
   readonly tokens: string[];
   state: PushPermission;
   /** What the person will answer when asked for permission. */
@@ -30,6 +30,9 @@ export function createFakePush(): FakePush {
       if (fake.state !== 'granted') return null;
       fake.tokens.push(token);
       return { platform: 'fcm', token };
+    },
+    async unregister() {
+      fake.tokens.length = 0;
     },
     onReceive(listener) {
       listeners.add(listener);

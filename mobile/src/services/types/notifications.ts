@@ -12,6 +12,8 @@ export interface Push {
   permission(): Promise<PushPermission>;
   /** Asks for permission if it has not been decided. Null when it is refused. */
   register(): Promise<DeviceToken | null>;
+  /** Ends pushes from this side, for when the server cannot be told, and clears those on show. */
+  unregister(): Promise<void>;
   /** A tap that came before anyone listened, as at a cold start, goes to the first listener. */
   onReceive(listener: (push: ReceivedPush) => void): () => void;
   /** The count on the app's icon. */

@@ -23,6 +23,7 @@ import { useUniversalLinks } from './useUniversalLinks';
 import { useUnreadTotal } from './useUnreadTotal';
 
 onSignOut(({ push }) => push.setBadge(0));
+onSignOut(({ push }) => push.unregister());
 
 function useIconBadge(): void {
   const { push } = useServices();

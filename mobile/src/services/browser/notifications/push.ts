@@ -61,6 +61,12 @@ export function createBrowserPush(serverUrl: string): Push {
       if (!isAvailable || (await Notification.requestPermission()) !== 'granted') return null;
       return { platform: 'web', token: JSON.stringify(await subscribe(serverUrl)) };
     },
+    async unregister() {
+      if (!isAvailable || Notification.permission !== 'granted') return;
+      const worker = await navigator.serviceWorker.getRegistration();
+      for (const shown of (await worker?.getNotifications()) ?? []) shown.close();
+      await (await worker?.pushManager.getSubscription())?.unsubscribe();
+    },
     onReceive: listenToWorker(),
     setBadge: async (count) => navigator.setAppBadge?.(count),
   };

@@ -16,6 +16,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const id = '00000000-0000-4000-8000-000000000001';
@@ -47,6 +49,17 @@ test('does not ask again for a permission that it has', async () => {
   Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'granted', granted: true });
   expect(await createPhonePush().register()).toMatchObject({ token: 'abc' });
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('gives up its token and clears what it shows, if it could ever have had one', async () => {
+  const push = createPhonePush();
+  await push.unregister();
+  expect(Notifications.unregisterForNotificationsAsync).not.toHaveBeenCalled();
+
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'granted', granted: true });
+  await push.unregister();
+  expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 test('has no token when permission is refused', async () => {

@@ -71,6 +71,11 @@ export function createPhonePush(): Push {
       const { type, data } = await Notifications.getDevicePushTokenAsync();
       return { platform: type === 'ios' ? 'apns' : 'fcm', token: String(data) };
     },
+    async unregister() {
+      if ((await permission()) !== 'granted') return;
+      await Notifications.dismissAllNotificationsAsync();
+      await Notifications.unregisterForNotificationsAsync();
+    },
     onReceive,
     setBadge: async (count) => void (await Notifications.setBadgeCountAsync(count)),
   };
