@@ -57,7 +57,10 @@ const signInRoutes = [
     ),
   ),
   ...PROVIDERS.map((name) =>
-    route(signInWith[name], (ctx, { body }) => signInWithProvider(ctx, name, body)),
+    route(signInWith[name], async (ctx, { request, body }) => {
+      await spend(ctx, PER_IP, request.ip);
+      return signInWithProvider(ctx, name, body);
+    }),
   ),
 ];
 
