@@ -7,6 +7,7 @@ import {
   findTooDeep,
   nameEntries,
 } from '@glassine/core/uploads/intake';
+import { libraryAddress } from '@glassine/core/uploads/librarySource';
 import { sortByLimits, type Allowance } from '@glassine/core/uploads/limits';
 import type { UploadQueue } from '@glassine/core/uploads/queue';
 import { withoutRepeats } from '@glassine/core/uploads/reselect';
@@ -40,8 +41,11 @@ const pathOf = ({ folders = [], name }: SourceFile): string => [...folders, name
 const labelOf = ({ open, folderId }: Intake): string =>
   open.library.path(folderId).at(-1)?.name ?? open.workspace.name;
 
+/** Whatever is copied from a Library was wanted once already. */
+const isUnwanted = (file: SourceFile): boolean => isClutter(file) && !libraryAddress(file);
+
 const dropClutter: Check = async (_intake, files) => {
-  const wanted = files.filter((file) => !isClutter(file));
+  const wanted = files.filter((file) => !isUnwanted(file));
   return wanted.sort((one, other) => compareNames(pathOf(one), pathOf(other)));
 };
 
@@ -108,7 +112,7 @@ export async function takeIn(intake: Intake, picked: SourceFile[]): Promise<stri
   const fresh = await resumeLost(intake, picked);
   let queued: SourceFile[] = [];
   try {
-    if (picked.every(isClutter)) toast.info(i18n.t('uploads:nothingToUpload'));
+    if (picked.every(isUnwanted)) toast.info(i18n.t('uploads:nothingToUpload'));
     let files = fresh;
     for (const check of [dropClutter, checkDepth, checkDuplicates, checkLimits]) {
       files = await check(intake, files);
