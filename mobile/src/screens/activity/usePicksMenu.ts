@@ -77,9 +77,21 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
   const copyToWorkspace = useCopyToWorkspace();
   const canCopy = useCanCopyToWorkspace();
   const mayAnswer = useMayAnswer(gallery.workspaceId);
-  const files = pickedFiles(useLibrary(gallery.workspaceId), fileIds);
+  const library = useLibrary(gallery.workspaceId);
+  const files = pickedFiles(library, fileIds);
   const [latest] = picks.selections;
   const title = t('picks.newTitle', { title: gallery.title, name }).slice(0, MAX_TITLE_LENGTH);
+
+  // Until the whole index is here, each entry would act on only some of the picks.
+  if (!library.isComplete) {
+    return [
+      {
+        label: t('picks.csv'),
+        icon: 'grid-outline',
+        onSelect: () => toast.info(t('picks.notReady')),
+      },
+    ];
+  }
 
   const items: MenuItem[] = [
     {
