@@ -151,3 +151,18 @@ test('the drop page retries, stops, apologises for a full account, and closes mi
   await expect(heading(page, 'This request is closed.')).toBeVisible();
   expect(await storageUsed(server)).toBe(20);
 });
+
+test('a request whose key reached the server asks for a new link', async ({
+  page,
+  server,
+  anotherBrowser,
+}) => {
+  const studio = await newStudio(server);
+  const { id, url } = await requestFiles(studio, 'Briefs');
+  await openApp(page, studio.account, `/request/${id}`);
+  await (await anotherBrowser()).goto(url.replace('#', '%23'));
+
+  await expect(page.getByText('its key reached our server')).toBeVisible();
+  await button(page, 'New link').click();
+  await expect(page.getByText('its key reached our server')).toBeHidden();
+});

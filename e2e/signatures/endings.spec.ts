@@ -153,3 +153,15 @@ test('a signed PDF enters the Library only when it is added', async ({ page, ser
   await chooseAndConfirm(page, 'Add to Library');
   await expect.poll(names).toEqual(['Model release (signed).pdf']);
 });
+
+test('the sender is told when a signer’s key reached the server', async ({
+  page,
+  server,
+  anotherBrowser,
+}) => {
+  const studio = await newStudio(server);
+  const { id, urls } = await requestSignatures(studio);
+  await openApp(page, studio.account, `/signature/${id}`);
+  await (await anotherBrowser()).goto(urls[0].replace('#', '%23'));
+  await expect(page.getByText('Their link’s key reached our server')).toBeVisible();
+});

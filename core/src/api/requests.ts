@@ -35,6 +35,7 @@ const requestRow = z.object({
   linkId: id,
   /** A link is revoked when a member who held it is removed. */
   isLinkRevoked: z.boolean(),
+  exposedAt: time.nullable(),
 });
 
 const receivedFile = z.object({

@@ -31,6 +31,7 @@ const signerRow = z.object({
   handedOverAt: time.nullable(),
   remindedAt: time.nullable(),
   confirmedAt: time.nullable(),
+  exposedAt: time.nullable(),
   viewedAt: time.nullable(),
   /** When they signed or declined. */
   answeredAt: time.nullable(),

@@ -12,13 +12,18 @@ export type StoredRequest = typeof fileRequests.$inferSelect;
 
 export async function findRequests(ctx: Context, which: SQL): Promise<RequestRow[]> {
   const rows = await ctx.db
-    .select({ request: fileRequests, revokedAt: shareLinks.revokedAt })
+    .select({
+      request: fileRequests,
+      revokedAt: shareLinks.revokedAt,
+      exposedAt: shareLinks.exposedAt,
+    })
     .from(fileRequests)
     .innerJoin(shareLinks, eq(shareLinks.id, fileRequests.linkId))
     .where(which)
     .orderBy(desc(fileRequests.createdAt));
-  return rows.map(({ request, revokedAt }) => ({
+  return rows.map(({ request, revokedAt, exposedAt }) => ({
     ...request,
+    exposedAt,
     status: statusAt(request, ctx.clock.now()),
     isLinkRevoked: revokedAt !== null,
   }));

@@ -5,7 +5,7 @@ import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { isAnyOf, onlyRow, type Database } from '../db/database';
-import { shares } from '../db/schema/sharing';
+import { shareLinks, shares } from '../db/schema/sharing';
 import { signatureRequests as requests, signers, submissions } from '../db/schema/signatures';
 import { visitors } from '../db/schema/visitors';
 import { wrappedShareColumns } from '../sharing/access';
@@ -27,9 +27,14 @@ async function findRequests(ctx: Context, which: SQL | undefined): Promise<Signa
     .orderBy(desc(requests.createdAt), desc(requests.id))
     .limit(REQUESTS_PER_PAGE);
   const everyone = await ctx.db
-    .select({ ...getTableColumns(signers), confirmedAt: visitors.emailVerifiedAt })
+    .select({
+      ...getTableColumns(signers),
+      confirmedAt: visitors.emailVerifiedAt,
+      exposedAt: shareLinks.exposedAt,
+    })
     .from(signers)
     .innerJoin(requests, eq(requests.id, signers.requestId))
+    .leftJoin(shareLinks, eq(shareLinks.id, signers.linkId))
     .leftJoin(visitors, isThatSigner)
     .where(
       isAnyOf(

@@ -5,8 +5,10 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { galleries, galleryItems } from '../db/schema/galleries';
 import { grants, shareLinks } from '../db/schema/sharing';
+import { announceRequests } from '../requests/requestRows';
 import type { LinkRow } from '../sharing/access';
 import { announceLinks } from '../sharing/announce';
+import { announceSignatures } from '../signatures/change';
 import { requirePasscode, type Arrival } from './arrival';
 import { galleryFiles, listGallery } from './galleryListing';
 import { listItems } from './listing';
@@ -25,7 +27,9 @@ async function flagExposed(ctx: Context, link: LinkRow): Promise<void> {
     .update(shareLinks)
     .set({ exposedAt: ctx.clock.now() })
     .where(eq(shareLinks.id, link.id));
-  await announceLinks(ctx.db, link.workspaceId);
+  for (const announce of [announceLinks, announceRequests, announceSignatures]) {
+    await announce(ctx.db, link.workspaceId);
+  }
 }
 
 async function galleryContent(db: Database, visit: Visit): Promise<Content> {

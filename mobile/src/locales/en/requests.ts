@@ -45,6 +45,8 @@ export const requests = {
     closedMessage: 'This request is closed.',
     revokedTitle: 'The link no longer works',
     revokedMessage: 'Someone who held it was removed from your team.',
+    exposedTitle: '$t(sharing:link.exposedTitle)',
+    exposedMessage: '$t(sharing:link.exposed)',
     renew: 'New link',
   },
   close: {

@@ -124,6 +124,9 @@ export const signatures = {
     unsent: 'They don’t have their link yet',
     unsentDetail:
       'It holds the key, so we can’t send it for you. No reminder goes out until you have passed it on.',
+    exposed: 'Their link’s key reached our server',
+    exposedDetail:
+      'An app altered the link on the way. We didn’t keep the key. For a new one, cancel this request and upload the document again.',
     remind: 'Remind',
     reminded: 'Reminder sent',
     reason: '“{{reason}}”',

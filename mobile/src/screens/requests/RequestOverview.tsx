@@ -36,6 +36,7 @@ export function RequestOverview({
   const openTab = useOpenTab();
   const openAsOwner = useOpenAsOwner();
   const renewing = useRequestChange((from: OpenWorkspace) => renewRequestLink(from, request));
+  const trouble = isLinkRevoked ? 'revoked' : request.exposedAt !== null && 'exposed';
   const live = status === 'expired' ? undefined : open;
 
   function showDestination(): void {
@@ -48,11 +49,11 @@ export function RequestOverview({
       <Group>
         <RequestRow request={request} />
       </Group>
-      {live && isLinkRevoked && (
+      {live && trouble && (
         <Banner
           tone="warning"
-          title={t('detail.revokedTitle')}
-          message={t('detail.revokedMessage')}
+          title={t(`detail.${trouble}Title`)}
+          message={t(`detail.${trouble}Message`)}
           action={{ label: t('detail.renew'), onPress: () => renewing.mutate(live) }}
         />
       )}

@@ -46,6 +46,7 @@ const signerWith = (facts = {}) => ({
   handedOverAt: 1,
   remindedAt: null,
   confirmedAt: null,
+  exposedAt: null,
   viewedAt: null,
   answeredAt: null,
   ...facts,

@@ -44,6 +44,14 @@ function Chasing({ request, signer, linkId }: Props & { linkId: string }): React
 
   return (
     <>
+      {signer.exposedAt !== null && (
+        <Banner
+          tone="warning"
+          icon="warning-outline"
+          title={t('signer.exposed')}
+          message={t('signer.exposedDetail')}
+        />
+      )}
       {isUnsent ? (
         <Banner
           tone="warning"
