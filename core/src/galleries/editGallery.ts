@@ -10,6 +10,7 @@ import type { Workspace } from '../workspaces/workspace';
 import { addItems, requireWithinLimits } from './addItems';
 import { EMPTY_ARRANGEMENT, fileIdsOf, type Arrangement } from './arrangement';
 import { CENTRE } from './cover';
+import { dayOfShoot } from './dateline';
 import { sealContents, sealDesign, type Gallery, type GalleryDesign } from './gallery';
 import { loadContents, loadGallery } from './loadGalleries';
 
@@ -50,7 +51,14 @@ export async function createGallery(
   const arrangement = addItems({ ...EMPTY_ARRANGEMENT, order }, await open.sync(), items);
   requireWithinLimits(arrangement);
   const identity = { id: newId(cipher), key: newKey(cipher) };
-  const draft = { ...DEFAULT_DESIGN, ...design, ...identity, sectionNames: namesOf(arrangement) };
+  const dateline = dayOfShoot(fileIdsOf(arrangement).flatMap((id) => open.library.get(id) ?? []));
+  const draft = {
+    ...DEFAULT_DESIGN,
+    dateline,
+    ...design,
+    ...identity,
+    sectionNames: namesOf(arrangement),
+  };
 
   return withCurrentKey(open.account, open.workspace, async (workspace) => {
     const { id, keyring } = workspace;

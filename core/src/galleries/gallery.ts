@@ -10,6 +10,7 @@ import { galleryDetails, type GalleryDetails } from './details';
 
 export const MAX_TITLE_LENGTH = 120;
 export const galleryTitle = plainLine(MAX_TITLE_LENGTH).min(1, 'Enter a title.');
+export const galleryDateline = plainLine(60);
 export const galleryNote = z.string().trim().max(1000, 'Use at most 1,000 characters.');
 
 /** Everything that an editor chooses, apart from the files. */

@@ -6,12 +6,12 @@ import { useCollection } from '../items/useCollection';
 import { BrandMark } from '../kit/BrandMark';
 import { classes } from '../kit/classes';
 import { items as text } from '../locales/en/items';
-import { formatDate, joinFacts } from '../locales/format';
+import { joinFacts } from '../locales/format';
 import { Picture } from '../pictures/Picture';
 import './Cover.css';
 
 export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
-  const { title, cover, focalPoint, publishedAt, theme } = gallery;
+  const { title, cover, focalPoint, dateline, theme } = gallery;
   const { listing, files } = useCollection();
   const allPhotos = files.value.every((file) => ['photo', 'raw'].includes(kindOf(file)));
   const count = (allPhotos ? text.photos : text.files)(listing.value.total);
@@ -36,7 +36,7 @@ export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
         <h1 class={classes('title', title.length > LONG_TITLE && 'cover-long')} dir="auto">
           {title}
         </h1>
-        <p class="eyebrow">{joinFacts(publishedAt && formatDate(publishedAt), count)}</p>
+        <p class="eyebrow">{joinFacts(dateline, count)}</p>
       </div>
     </header>
   );

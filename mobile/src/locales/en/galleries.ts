@@ -107,6 +107,8 @@ export const galleries = {
     layout: 'Layout',
     page: 'On the page',
     title: 'Title',
+    dateline: 'Date',
+    datelineMessage: 'It shows under the title. Add a place if you like, or leave it empty.',
     note: 'Welcome note',
     noteMessage: 'Clients read it under the cover.',
     none: 'None',

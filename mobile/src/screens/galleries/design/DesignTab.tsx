@@ -1,5 +1,10 @@
 import { coverOf } from '@glassine/core/galleries/cover';
-import { galleryNote, type Gallery, type GalleryDesign } from '@glassine/core/galleries/gallery';
+import {
+  galleryDateline,
+  galleryNote,
+  type Gallery,
+  type GalleryDesign,
+} from '@glassine/core/galleries/gallery';
 import type { FileItem } from '@glassine/core/library/item';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +29,11 @@ import { LookPickers } from './LookPickers';
 import { Miniature } from './miniature/Miniature';
 import { SelectionLimits } from './SelectionLimits';
 
+const WORDS = {
+  dateline: { schema: galleryDateline },
+  note: { schema: galleryNote, input: { multiline: true } },
+};
+
 interface Props {
   editor: GalleryEditor;
   gallery: Gallery;
@@ -42,16 +52,15 @@ export function DesignTab({ editor, gallery, files, commands }: Props): ReactNod
   const { data: brand } = useBrand();
 
   const restyle = (change: Partial<GalleryDesign>): void => attempt(() => editor.restyle(change));
-  const editNote = (): unknown =>
+  const editWords = (field: keyof typeof WORDS): unknown =>
     prompt({
-      title: t('design.note'),
-      message: t('design.noteMessage'),
-      label: t('design.note'),
-      initialValue: gallery.note,
-      schema: galleryNote,
-      input: { multiline: true },
+      ...WORDS[field],
+      title: t(`design.${field}`),
+      message: t(`design.${field}Message`),
+      label: t(`design.${field}`),
+      initialValue: gallery[field],
       confirmLabel: t('common:save'),
-      onSubmit: (note) => editor.restyle({ note }),
+      onSubmit: (text) => editor.restyle({ [field]: text }),
     });
 
   const pageSettings = (
@@ -72,10 +81,16 @@ export function DesignTab({ editor, gallery, files, commands }: Props): ReactNod
           onPress={commands.rename}
         />
         <SettingRow
+          icon="calendar-outline"
+          label={t('design.dateline')}
+          value={gallery.dateline || t('design.none')}
+          onPress={() => editWords('dateline')}
+        />
+        <SettingRow
           icon="chatbox-outline"
           label={t('design.note')}
           value={t(gallery.note ? 'design.written' : 'design.none')}
-          onPress={editNote}
+          onPress={() => editWords('note')}
         />
         <BrandSwitch
           isOwner={isOwner}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Stack } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
-import { formatDate, joinFacts } from '../../../../locales/format';
+import { joinFacts } from '../../../../locales/format';
 import { space } from '../../../../theme';
 import { BrandMark, ON_PHOTO } from '../../../brand/BrandMark';
 import { Thumbnail } from '../../../previews/Thumbnail';
@@ -43,7 +43,7 @@ const COMPOSITIONS: Record<GalleryTheme['cover'] | 'under', Composition> = {
 
 export function MiniatureCover({ gallery, cover, files, brand, device }: PageProps): ReactNode {
   const { t } = useTranslation('galleries');
-  const { title, focalPoint, publishedAt } = gallery;
+  const { title, focalPoint, dateline } = gallery;
   const theme = themeAt(gallery.theme);
   const face = useTitleFace()(theme);
   const measures = DEVICES[device];
@@ -80,10 +80,7 @@ export function MiniatureCover({ gallery, cover, files, brand, device }: PagePro
           allowFontScaling={false}
           style={[styles.facts, { color: isOver ? ground.text : theme.muted }]}
         >
-          {joinFacts(
-            publishedAt !== null && formatDate(publishedAt),
-            t('photoCount', { count: files.length }),
-          )}
+          {joinFacts(dateline, t('photoCount', { count: files.length }))}
         </Text>
       </Stack>
     </View>

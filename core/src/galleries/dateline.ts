@@ -1,0 +1,10 @@
+import dayjs from 'dayjs';
+import type { Item } from '../library/item';
+import { cameraTime } from '../library/sortItems';
+
+/** The day of the middle photo, which a camera with its clock unset cannot move. */
+export function dayOfShoot(files: readonly Item[]): string {
+  const times = files.flatMap((file) => cameraTime(file) ?? []).sort();
+  const day = dayjs(times[times.length >> 1] ?? null);
+  return day.isValid() ? day.format('D MMMM YYYY') : '';
+}
