@@ -1,11 +1,9 @@
 import { getGallery, getGalleryContents, listGalleries } from '../api/galleries';
 import type { WrappedShare } from '../api/sharing';
 import { workspaceKey } from '../crypto/workspaceKeys';
-import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import type { Member } from '../workspaces/openWorkspace';
 import type { Arrangement } from './arrangement';
 import { galleryContents, openGalleryRow, type Gallery } from './gallery';
-
-type Member = Pick<OpenWorkspace, 'account' | 'workspace'>;
 
 export async function loadGalleries({ account, workspace }: Member): Promise<Gallery[]> {
   const { galleries } = await account.api.call(listGalleries, { params: { id: workspace.id } });

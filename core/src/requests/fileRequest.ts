@@ -8,7 +8,7 @@ import { fulfilled } from '../fulfilled';
 import { OPEN_TO_ANYONE, prepareLink } from '../sharing/linkSecrets';
 import { prepareShare } from '../sharing/shares';
 import { loadWorkspace, withCurrentKey } from '../workspaces/loadWorkspaces';
-import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import type { Member, OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
 import { hashPublicKey, requestSecrets, requestTitle } from './formats';
 import { requestDraft, type RequestDraft } from './rules';
@@ -35,7 +35,7 @@ async function openRow(
 
 /** Leaves out a row that cannot be opened, so that it does not hide the others. */
 export async function openRequests(
-  { account, workspace }: OpenWorkspace,
+  { account, workspace }: Member,
   rows: api.RequestRow[],
 ): Promise<FileRequest[]> {
   const isBehind = rows.some(({ keyVersion }) => keyVersion > workspace.keyring.keyVersion);
@@ -43,7 +43,7 @@ export async function openRequests(
   return fulfilled(rows.map((row) => openRow(account.primitives, current, row)));
 }
 
-export async function loadRequests(open: OpenWorkspace): Promise<FileRequest[]> {
+export async function loadRequests(open: Member): Promise<FileRequest[]> {
   const params = { id: open.workspace.id };
   return openRequests(open, (await open.account.api.call(api.listRequests, { params })).requests);
 }

@@ -15,3 +15,6 @@ export interface OpenWorkspace {
   /** Shows `expected` at once, runs `write` after earlier ones, and takes it back if that fails. */
   change(expected: Change, write: () => Promise<unknown>): Promise<void>;
 }
+
+/** Enough to read what is kept beside the index, such as galleries and requests. */
+export type Member = Pick<OpenWorkspace, 'account' | 'workspace'>;

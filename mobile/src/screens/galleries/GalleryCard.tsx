@@ -12,6 +12,7 @@ import { formatAgo, joinFacts } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useGalleryNews } from '../../state/activity/useGalleryNews';
 import { useLibrary } from '../../state/library/useLibrary';
+import { useOtherWorkspaceName } from '../../state/workspaces/useWorkspace';
 import { makeStyles, radius, space } from '../../theme';
 import { Thumbnail } from '../previews/Thumbnail';
 
@@ -30,6 +31,7 @@ export function GalleryCard({
   const { id, title, itemCount, publishedAt, focalPoint } = gallery;
   const { unread, line } = useGalleryNews(id);
   const cover = coverOf(gallery, useLibrary(gallery.workspaceId));
+  const elsewhere = useOtherWorkspaceName(gallery.workspaceId);
   const photos = t('photoCount', { count: itemCount });
   const status =
     publishedAt === null ? photos : (line ?? joinFacts(photos, formatAgo(publishedAt)));
@@ -44,7 +46,7 @@ export function GalleryCard({
           {title}
         </Text>
         <Text variant="detail" color="faint" numberOfLines={1}>
-          {status}
+          {joinFacts(elsewhere, status)}
         </Text>
       </Stack>
       <Stack center style={styles.cover}>

@@ -6,6 +6,7 @@ import { Field } from '../../components/form/Field';
 import { Row } from '../../components/rows/Row';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useIsFolderShared } from '../../state/requests/queries';
+import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { FolderPickerSheet } from '../library/FolderPickerSheet';
 
 interface Props {
@@ -18,7 +19,11 @@ export function DestinationField({ folderId, onChange }: Props): ReactNode {
   const [isPicking, setPicking] = useState(false);
   const isShared = useIsFolderShared(folderId);
   const folders = useLibrary().path(folderId);
-  const above = [t('common:places.library'), ...folders.map((folder) => folder.name)];
+  const above = [
+    useWorkspace().name,
+    t('common:places.library'),
+    ...folders.map((folder) => folder.name),
+  ];
   const name = above.pop() ?? '';
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/content/Pill';
 import { Row } from '../../components/rows/Row';
 import { formatDate, joinFacts } from '../../locales/format';
+import { useOtherWorkspaceName } from '../../state/workspaces/useWorkspace';
 import type { Tone } from '../../theme';
 
 const TONES: Record<RequestStatus, Tone> = {
@@ -22,6 +23,7 @@ export function RequestRow({
 }): ReactNode {
   const { t } = useTranslation('requests');
   const { title, status, receivedCount: count, expiresAt } = request;
+  const elsewhere = useOtherWorkspaceName(request.workspaceId);
   const isOpen = status !== 'expired';
   return (
     <Row
@@ -29,6 +31,7 @@ export function RequestRow({
       tone={isOpen ? 'accent' : 'muted'}
       title={title}
       subtitle={joinFacts(
+        elsewhere,
         isOpen && count === 0 ? t('noFiles') : t('files', { count }),
         expiresAt !== null && t(isOpen ? 'closes' : 'closed', { date: formatDate(expiresAt) }),
       )}

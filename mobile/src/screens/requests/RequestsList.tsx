@@ -39,11 +39,11 @@ export function RequestsList(): ReactNode {
   }
 
   return (
-    <ClientsFrame segment="requests" create={requests.length > 0 ? create : undefined}>
+    <ClientsFrame segment="requests" create={canEdit && requests.length > 0 ? create : undefined}>
       <ScreenList
         data={requests}
         keyExtractor={({ id }) => id}
-        onRefresh={canEdit ? () => query.refetch() : undefined}
+        onRefresh={() => query.refetch()}
         ListEmptyComponent={whenEmpty()}
         renderItem={({ item, index }) => (
           <GroupCell index={index} count={requests.length}>

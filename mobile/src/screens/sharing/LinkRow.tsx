@@ -10,7 +10,7 @@ import { formatDate, joinFacts } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { SentLink } from '../../state/sharing/useLinks';
 import { useLinkTarget } from '../../state/sharing/useLinkTarget';
-import { useWorkspaceHub } from '../../state/workspaces/useWorkspace';
+import { useOtherWorkspaceName, useWorkspaceHub } from '../../state/workspaces/useWorkspace';
 import { space, useIsWide } from '../../theme';
 import { CopyLinkButton } from './CopyLinkButton';
 import { audienceOf, lastUseOf } from './linkFacts';
@@ -37,7 +37,7 @@ export function LinkRow({ link }: { link: SentLink }): ReactNode {
   const { expiresAt, exposedAt } = link;
   const works = isWorking(link, Date.now());
   const lastUse = lastUseOf(link);
-  const kind = t(`target.${link.targetType}`);
+  const kind = joinFacts(useOtherWorkspaceName(link.workspaceId), t(`target.${link.targetType}`));
   const terms = joinFacts(
     audienceOf(link),
     works && expiresAt !== null && t('expiry.until', { date: formatDate(expiresAt) }),

@@ -7,6 +7,7 @@ import { Row } from '../../components/rows/Row';
 import { formatAgo, formatDate, joinFacts } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAccount } from '../../state/accounts/useAccount';
+import { useOtherWorkspaceName } from '../../state/workspaces/useWorkspace';
 import { StagePill } from './StagePill';
 
 export function SignatureRow({ request }: { request: SignatureRequest }): ReactNode {
@@ -14,6 +15,7 @@ export function SignatureRow({ request }: { request: SignatureRequest }): ReactN
   const { userId } = useAccount();
   const navigation = useAppNavigation();
   const { id, title, signers } = request;
+  const elsewhere = useOtherWorkspaceName(request.workspaceId);
   const now = Date.now();
   const who = request.emails.join(', ');
 
@@ -37,7 +39,7 @@ export function SignatureRow({ request }: { request: SignatureRequest }): ReactN
     <Row
       icon="create-outline"
       title={title}
-      subtitle={subtitle}
+      subtitle={joinFacts(elsewhere, subtitle)}
       trailing={<StagePill stage={stageAt(request, now)} />}
       onPress={() => navigation.navigate('Signature', { id })}
     />

@@ -1,11 +1,12 @@
 import { isPending, standingAt } from '@glassine/core/signing/status';
 import type { ReactElement } from 'react';
-import { useEverySignatureRequest } from '../../state/signatures/requests';
+import { useSignatureRequests } from '../../state/signatures/requests';
 import { SignatureRow } from './SignatureRow';
 
 /** Keyed rows for Home's "Waiting on clients". */
 export function usePendingSignatureRows(): ReactElement[] {
-  return useEverySignatureRequest()
+  const { data: requests = [] } = useSignatureRequests();
+  return requests
     .filter((request) => isPending(standingAt(request, Date.now())))
     .map((request) => <SignatureRow key={request.id} request={request} />);
 }

@@ -1,18 +1,11 @@
-import type { Account } from '@glassine/core/accounts/account';
 import { SECOND } from '@glassine/core/clock';
 import type { Arrangement } from '@glassine/core/galleries/arrangement';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { loadContents, loadGalleries } from '@glassine/core/galleries/loadGalleries';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
-import type { Workspace } from '@glassine/core/workspaces/workspace';
-import {
-  keepPreviousData,
-  useQuery,
-  type QueryClient,
-  type QueryKey,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
+import { acrossWorkspaces } from '../workspaces/acrossWorkspaces';
 import { useWorkspaces } from '../workspaces/useWorkspace';
 
 export const GALLERIES = { queryKey: ['galleries'] };
@@ -21,32 +14,19 @@ export const GALLERY_EDITS = { mutationKey: ['galleries'] };
 
 export const arrangementKey = (galleryId: string): string[] => ['galleries', 'files', galleryId];
 
-function galleriesQuery(
-  account: Account,
-  workspaces: readonly Workspace[],
-): { queryKey: QueryKey; queryFn(): Promise<Gallery[]> } {
-  return {
-    queryKey: [
-      ...GALLERY_LISTS.queryKey,
-      workspaces.map(({ id, keyring }) => [id, keyring.keyVersion]),
-    ],
-    async queryFn() {
-      const lists = await Promise.all(
-        workspaces.map((workspace) => loadGalleries({ account, workspace })),
-      );
-      return lists.flat().sort((a, b) => b.updatedAt - a.updatedAt);
-    },
-  };
-}
-
 /** The galleries of every workspace, or of the one named, last changed first. */
 export function useGalleries(workspaceId?: string): UseQueryResult<Gallery[]> {
+  const account = useAccount();
   const workspaces = useWorkspaces();
   const wanted = workspaceId ? [workspaceId] : workspaces.map(({ id }) => id);
   return useQuery({
-    ...galleriesQuery(useAccount(), workspaces),
+    ...acrossWorkspaces(
+      GALLERY_LISTS.queryKey,
+      workspaces,
+      (workspace) => loadGalleries({ account, workspace }),
+      ({ updatedAt }) => updatedAt,
+    ),
     staleTime: 5 * SECOND,
-    placeholderData: keepPreviousData,
     select: (all) => all.filter((gallery) => wanted.includes(gallery.workspaceId)),
   });
 }

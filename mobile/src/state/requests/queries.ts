@@ -1,7 +1,6 @@
 import { notFound } from '@glassine/core/api/errors';
 import * as api from '@glassine/core/api/requests';
 import { loadRequests, openRequests, type FileRequest } from '@glassine/core/requests/fileRequest';
-import { isAtLeast } from '@glassine/core/rules/roles';
 import { loadGranter } from '@glassine/core/sharing/granter';
 import {
   useMutation,
@@ -13,7 +12,8 @@ import {
 import { toast } from '../../components/feedback/toast';
 import { useAccount } from '../accounts/useAccount';
 import { useLibrary } from '../library/useLibrary';
-import { useOpenWorkspace, useWorkspace, useWorkspaceHub } from '../workspaces/useWorkspace';
+import { acrossWorkspaces } from '../workspaces/acrossWorkspaces';
+import { useEditableWorkspaces, useWorkspace, useWorkspaceHub } from '../workspaces/useWorkspace';
 
 export const REQUESTS = 'requests';
 
@@ -23,13 +23,15 @@ export interface RequestDetail {
 }
 
 export function useRequests(): UseQueryResult<FileRequest[]> {
-  const open = useOpenWorkspace();
-  const { id, role } = useWorkspace();
-  return useQuery({
-    queryKey: [REQUESTS, 'list', id],
-    queryFn: () => loadRequests(open),
-    enabled: isAtLeast(role, 'editor'),
-  });
+  const account = useAccount();
+  return useQuery(
+    acrossWorkspaces(
+      [REQUESTS, 'list'],
+      useEditableWorkspaces(),
+      (workspace) => loadRequests({ account, workspace }),
+      ({ createdAt }) => createdAt,
+    ),
+  );
 }
 
 export function useRequest(id: string): UseQueryResult<RequestDetail> {

@@ -7,6 +7,7 @@ import {
 import { MINUTE } from '@glassine/core/clock';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
+import { acrossWorkspaces } from '../workspaces/acrossWorkspaces';
 import { useWorkspaces } from '../workspaces/useWorkspace';
 
 export type SentLink = Link & { workspaceId: string };
@@ -16,19 +17,18 @@ export const LINKS = { queryKey: ['links'] };
 /** The links of every workspace, newest first. Live events keep them fresh. */
 export function useLinks(): UseQueryResult<SentLink[]> {
   const { api } = useAccount();
-  const workspaceIds = useWorkspaces().map(({ id }) => id);
+  async function load({ id }: { id: string }): Promise<SentLink[]> {
+    const { links } = await api.call(listLinks, { params: { id } });
+    return links.map((link) => ({ ...link, workspaceId: id }));
+  }
   return useQuery({
-    queryKey: [...LINKS.queryKey, 'list', workspaceIds],
+    ...acrossWorkspaces(
+      [...LINKS.queryKey, 'list'],
+      useWorkspaces(),
+      load,
+      (link) => link.createdAt,
+    ),
     staleTime: MINUTE,
-    async queryFn({ signal }) {
-      const lists = await Promise.all(
-        workspaceIds.map(async (id) => {
-          const { links } = await api.call(listLinks, { params: { id }, signal });
-          return links.map((link) => ({ ...link, workspaceId: id }));
-        }),
-      );
-      return lists.flat().sort((a, b) => b.createdAt - a.createdAt);
-    },
   });
 }
 

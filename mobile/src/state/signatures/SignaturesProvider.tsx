@@ -3,7 +3,7 @@ import { useQueries } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useLiveEvent } from '../workspaces/useLiveEvent';
 import { useCheckQuery } from './checks';
-import { useEverySignatureRequest, useRefreshSignatures } from './requests';
+import { useSignatureRequests, useRefreshSignatures } from './requests';
 
 /** Keeps requests up to date, and checks each signature as it arrives, whatever screen is open. */
 export function SignaturesProvider({ children }: PropsWithChildren): ReactNode {
@@ -11,6 +11,7 @@ export function SignaturesProvider({ children }: PropsWithChildren): ReactNode {
   const checkQuery = useCheckQuery();
   useLiveEvent('signatures', refresh);
   useLiveEvent('connected', refresh);
-  useQueries({ queries: useEverySignatureRequest().filter(needsCheck).map(checkQuery) });
+  const { data: requests = [] } = useSignatureRequests();
+  useQueries({ queries: requests.filter(needsCheck).map(checkQuery) });
   return children;
 }
