@@ -1,5 +1,8 @@
+import type { Account } from '../accounts/account';
 import { isFile, type FileItem, type Item } from '../library/item';
 import type { Tree } from '../library/library';
+import { sourceFromItem } from '../uploads/librarySource';
+import type { SourceFile } from '../uploads/source';
 
 export interface PlannedCopy {
   file: FileItem;
@@ -19,3 +22,6 @@ export function planCopy(
       : planCopy(tree, tree.children(item.id), [...folders, item.name]),
   );
 }
+
+export const copySources = (account: Account, copies: readonly PlannedCopy[]): SourceFile[] =>
+  copies.map(({ file, folders }) => ({ ...sourceFromItem(account, file), folders }));

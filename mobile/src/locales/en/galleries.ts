@@ -71,6 +71,8 @@ export const galleries = {
     title_one: 'Replace 1 photo?',
     title_other: 'Replace {{count, number}} photos?',
     kept: 'Files are matched by name. Places, hearts and comments are kept, and the old files stay in the Library.',
+    copiedFirst: 'They are copied into {{workspace}} first, so keep the app open.',
+    notCopied: 'Nothing was copied, so no photo was replaced',
     unmatched_one: '“{{name}}” has no clear match, and is left out.',
     unmatched_other:
       '{{count, number}} files, such as “{{name}}”, have no clear match, and are left out.',

@@ -73,6 +73,7 @@ export const library = {
   unreadable_other:
     '{{count, number}} items are damaged or were altered on the server, so they are not shown.',
   picker: {
+    workspace: 'Workspace',
     noFolders: 'No folders in here',
     nothing: 'Nothing to choose in here',
     confirm_zero: 'Choose',

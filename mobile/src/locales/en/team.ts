@@ -37,6 +37,8 @@ export const team = {
     email: 'Email address',
     emailHint: 'They don’t need an account yet.',
     placeholder: 'name@example.com',
+    seesAll:
+      'They will see everything in it. To hand over only some photos, give them a workspace of their own.',
     chooseOne: 'Choose at least one workspace.',
     send: 'Send invitation',
     sent: 'Invitation sent to {{email}}',
@@ -109,8 +111,6 @@ export const team = {
     files_other: '{{count}} files',
     hint: 'The copies get new keys and count towards storage. People there see nothing else of this workspace.',
     yours: 'Yours',
-    nowhere:
-      'You have no other workspace to add files to. Make one from the switcher at the top of the Library.',
     nothing: 'There are no files to copy.',
   },
 } as const;

@@ -17,7 +17,7 @@ import { useSave } from '../../state/downloads/useSave';
 import { useSaveDownload } from '../../state/downloads/useSaveDownload';
 import { useNewGallery } from '../../state/galleries/useNewGallery';
 import { useLibrary } from '../../state/library/useLibrary';
-import { useCanCopyToWorkspace, useCopyToWorkspace } from '../../state/team/useCopyToWorkspace';
+import { useCopyToWorkspace } from '../../state/team/useCopyToWorkspace';
 import { useMayAnswer } from './useMayAnswer';
 
 export interface ShownPicks {
@@ -75,7 +75,6 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
   const save = useSave();
   const newGallery = useNewGallery();
   const copyToWorkspace = useCopyToWorkspace();
-  const canCopy = useCanCopyToWorkspace();
   const mayAnswer = useMayAnswer(gallery.workspaceId);
   const library = useLibrary(gallery.workspaceId);
   const files = pickedFiles(library, fileIds);
@@ -102,18 +101,18 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
     ...(files.length > 0 ? save(files) : []),
   ];
   if (mayAnswer && files.length > 0) {
-    items.push({
-      label: t('picks.newGallery'),
-      icon: 'images-outline',
-      onSelect: () => newGallery(files, title),
-    });
-  }
-  if (canCopy && files.length > 0) {
-    items.push({
-      label: t('picks.copyToWorkspace'),
-      icon: 'copy-outline',
-      onSelect: () => copyToWorkspace(files, title),
-    });
+    items.push(
+      {
+        label: t('picks.newGallery'),
+        icon: 'images-outline',
+        onSelect: () => newGallery(files, title),
+      },
+      {
+        label: t('picks.copyToWorkspace'),
+        icon: 'copy-outline',
+        onSelect: () => copyToWorkspace(files, title),
+      },
+    );
   }
   if (mayAnswer && latest && isLocked(latest)) {
     items.push({

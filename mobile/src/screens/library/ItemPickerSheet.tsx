@@ -1,12 +1,14 @@
 import { isFile, isFolder, type FileItem, type Item } from '@glassine/core/library/item';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
+import { Chips } from '../../components/controls/Chips';
 import { TextButton } from '../../components/controls/TextButton';
 import { List } from '../../components/List';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useFolderItems } from '../../state/library/useFolderItems';
+import { useWorkspaces } from '../../state/workspaces/useWorkspace';
 import { size, space, useIsWide } from '../../theme';
 import type { CellControls, CellState, HeldKeys } from './grid/cellControls';
 import { gridRows, measureGrid } from './grid/gridRows';
@@ -19,6 +21,8 @@ interface Props {
   onClose(): void;
   onClosed?(): void;
   workspaceId?: string;
+  /** Offers the other workspaces too. All that is picked comes from one of them. */
+  anyWorkspace?: boolean;
   title: string;
   multiple?: boolean;
   /** With `multiple`, whole folders can be ticked too. */
@@ -29,8 +33,11 @@ interface Props {
 
 /** Picks from the Library. What is ticked stays ticked from one folder to the next. */
 export function ItemPickerSheet(props: Props): ReactNode {
-  const { visible, onClose, workspaceId, title, multiple, allowFolders, accept } = props;
+  const { visible, onClose, title, multiple, allowFolders, accept } = props;
   const { t } = useTranslation('library');
+  const workspaces = useWorkspaces();
+  const [chosenId, setChosenId] = useState<string>();
+  const workspaceId = chosenId ?? props.workspaceId;
   const [folderId, enter] = useState<string | null>(null);
   const [selection, select] = useState(selectionOf([]));
   const { library, items = [] } = useFolderItems(folderId, workspaceId);
@@ -47,9 +54,14 @@ export function ItemPickerSheet(props: Props): ReactNode {
     onClose();
   }
 
-  function reset(): void {
+  function startIn(id: string | undefined): void {
+    setChosenId(id);
     enter(null);
     select(selectionOf([]));
+  }
+
+  function reset(): void {
+    startIn(undefined);
     props.onClosed?.();
   }
 
@@ -88,6 +100,16 @@ export function ItemPickerSheet(props: Props): ReactNode {
 
   return (
     <Sheet fill visible={visible} title={title} footer={footer} onClose={onClose} onClosed={reset}>
+      {props.anyWorkspace && workspaces.length > 1 && (
+        <View style={styles.workspaces}>
+          <Chips
+            label={t('picker.workspace')}
+            options={workspaces.map(({ id, name }) => ({ value: id, label: name }))}
+            value={workspaceId}
+            onChange={startIn}
+          />
+        </View>
+      )}
       <PickerBody
         workspaceId={workspaceId}
         folderId={folderId}
@@ -108,3 +130,7 @@ export function ItemPickerSheet(props: Props): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  workspaces: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

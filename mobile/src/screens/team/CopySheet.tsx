@@ -1,18 +1,16 @@
-import { isAtLeast } from '@glassine/core/rules/roles';
 import { formatBytes } from '@glassine/core/rules/sizes';
-import type { PlannedCopy } from '@glassine/core/team/copyPlan';
-import { sourceFromItem } from '@glassine/core/uploads/librarySource';
+import { copySources, type PlannedCopy } from '@glassine/core/team/copyPlan';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
-import { Banner } from '../../components/feedback/Banner';
 import { FieldNote } from '../../components/form/Field';
 import { Row } from '../../components/rows/Row';
 import { Sheet } from '../../components/sheet/Sheet';
 import { joinFacts } from '../../locales/format';
 import { useAccount } from '../../state/accounts/useAccount';
 import { useUploads } from '../../state/uploads/useUploads';
-import { useWorkspaces } from '../../state/workspaces/useWorkspace';
+import { useEditableWorkspaces } from '../../state/workspaces/useWorkspace';
+import { useNewWorkspace } from '../workspaces/useNewWorkspace';
 
 export function CopySheet({
   copies,
@@ -24,19 +22,14 @@ export function CopySheet({
   const { t } = useTranslation('team');
   const account = useAccount();
   const { upload } = useUploads();
-  const targets = useWorkspaces().filter(
-    ({ id, role }) => id !== copies[0]?.file.workspaceId && isAtLeast(role, 'editor'),
-  );
+  const targets = useEditableWorkspaces().filter(({ id }) => id !== copies[0]?.file.workspaceId);
   const bytes = copies.reduce((sum, { file }) => sum + file.sizeBytes, 0);
   // The queue may have a question of its own, which iOS shows only once this sheet has gone.
   const chosen = useRef<() => unknown>(undefined);
+  const newWorkspace = useNewWorkspace(choose);
 
   function choose(workspaceId: string): void {
-    const files = copies.map(({ file, folders }) => ({
-      ...sourceFromItem(account, file),
-      folders,
-    }));
-    chosen.current = () => upload({ workspaceId, folderId: null }, files);
+    chosen.current = () => upload({ workspaceId, folderId: null }, copySources(account, copies));
     onClose();
   }
 
@@ -53,22 +46,19 @@ export function CopySheet({
       onClose={onClose}
       onClosed={start}
     >
-      {targets.length === 0 ? (
-        <Banner message={t('copy.nowhere')} />
-      ) : (
-        <Group>
-          {targets.map(({ id, name, role, ownerName }) => (
-            <Row
-              key={id}
-              chevron
-              icon="albums-outline"
-              title={name}
-              subtitle={role === 'owner' ? t('copy.yours') : ownerName}
-              onPress={() => choose(id)}
-            />
-          ))}
-        </Group>
-      )}
+      <Group>
+        {targets.map(({ id, name, role, ownerName }) => (
+          <Row
+            key={id}
+            chevron
+            icon="albums-outline"
+            title={name}
+            subtitle={role === 'owner' ? t('copy.yours') : ownerName}
+            onPress={() => choose(id)}
+          />
+        ))}
+        <Row icon="add" title={newWorkspace.label} onPress={newWorkspace.onPress} />
+      </Group>
       <FieldNote hint={t('copy.hint')} />
     </Sheet>
   );

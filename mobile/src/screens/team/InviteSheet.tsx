@@ -8,6 +8,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Button } from '../../components/controls/Button';
+import { Banner } from '../../components/feedback/Banner';
 import { errorMessage } from '../../components/feedback/errorMessage';
 import { toast } from '../../components/feedback/toast';
 import { FormTextField } from '../../components/form/TextField';
@@ -16,6 +17,7 @@ import { i18n } from '../../locales/i18n';
 import { useAccount } from '../../state/accounts/useAccount';
 import { teamKey, useOwnWorkspaces } from '../../state/team/useTeam';
 import { emailInput } from '../accounts/emailInput';
+import { useNewWorkspace } from '../workspaces/useNewWorkspace';
 import { AccessField } from './AccessField';
 
 const invitation = z.object({
@@ -41,8 +43,10 @@ export function InviteSheet({
   const { control, handleSubmit, formState, reset, setError } = useForm({
     resolver: zodResolver(invitation),
     values: { email: '', access },
+    resetOptions: { keepDirtyValues: true },
   });
   const { field, fieldState } = useController({ control, name: 'access' });
+  const newWorkspace = useNewWorkspace((id) => field.onChange({ [id]: 'editor' }));
 
   const submit = handleSubmit(async (values) => {
     try {
@@ -61,7 +65,7 @@ export function InviteSheet({
       title={t('invite.title')}
       dirty={formState.isDirty}
       onClose={onClose}
-      onClosed={() => reset()}
+      onClosed={() => reset(undefined, { keepDirtyValues: false })}
       footer={<Button label={t('invite.send')} busy={formState.isSubmitting} onPress={submit} />}
     >
       <FormTextField
@@ -80,6 +84,7 @@ export function InviteSheet({
         error={fieldState.error?.message}
         onChange={({ id }, role) => field.onChange(withRole(field.value, id, role))}
       />
+      {only && <Banner message={t('invite.seesAll')} action={newWorkspace} />}
     </Sheet>
   );
 }

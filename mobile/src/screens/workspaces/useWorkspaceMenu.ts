@@ -1,8 +1,4 @@
-import {
-  createWorkspace,
-  renameWorkspace,
-  workspaceTitle,
-} from '@glassine/core/workspaces/manageWorkspaces';
+import { renameWorkspace, workspaceTitle } from '@glassine/core/workspaces/manageWorkspaces';
 import { useTranslation } from 'react-i18next';
 import { prompt } from '../../components/sheet/ask';
 import type { MenuItem, MenuProps } from '../../services/types/views';
@@ -14,6 +10,7 @@ import {
   useWorkspaceHub,
   useWorkspaces,
 } from '../../state/workspaces/useWorkspace';
+import { useNewWorkspace } from './useNewWorkspace';
 
 export function useWorkspaceMenu(): Pick<MenuProps, 'label' | 'items'> {
   const { t } = useTranslation('workspaces');
@@ -22,36 +19,31 @@ export function useWorkspaceMenu(): Pick<MenuProps, 'label' | 'items'> {
   const current = useWorkspace();
   const switchTo = useSwitchWorkspace();
   const attempt = useAttempt();
+  const { label, onPress } = useNewWorkspace(switchTo);
 
-  async function create(name: string): Promise<void> {
-    const { id } = await createWorkspace(account, name);
-    await hub.refresh();
-    switchTo(id);
-  }
-
-  async function rename(name: string): Promise<void> {
-    await renameWorkspace(account, current, name);
-    await hub.refresh();
-  }
-
-  function asking(task: 'create' | 'rename', onSubmit: typeof create, initialValue = ''): MenuItem {
-    const title = t(`${task}.title`);
-    const question = { title, label: t('name'), confirmLabel: t(`${task}.confirm`), initialValue };
-    return {
-      label: title,
-      icon: task === 'create' ? 'add' : 'pencil-outline',
-      onSelect: () => attempt(() => prompt({ ...question, schema: workspaceTitle, onSubmit })),
-    };
-  }
+  const askToRename = (): Promise<unknown> =>
+    prompt({
+      title: t('rename.title'),
+      label: t('name'),
+      confirmLabel: t('rename.confirm'),
+      initialValue: current.name,
+      schema: workspaceTitle,
+      onSubmit: (name) => renameWorkspace(account, current, name).then(() => hub.refresh()),
+    });
+  const rename: MenuItem = {
+    label: t('rename.title'),
+    icon: 'pencil-outline',
+    onSelect: () => attempt(askToRename),
+  };
 
   const choices = useWorkspaces().map(({ id, name, role, ownerName: owner }) => ({
     label: role === 'owner' ? name : t('sharedBy', { name, owner }),
     checked: id === current.id,
     onSelect: () => switchTo(id),
   }));
-  const renaming = current.role === 'owner' ? [asking('rename', rename, current.name)] : [];
+  const renaming = current.role === 'owner' ? [rename] : [];
   return {
     label: t('switcher', { name: current.name }),
-    items: [...choices, ...renaming, asking('create', create)],
+    items: [...choices, ...renaming, { label, icon: 'add', onSelect: onPress }],
   };
 }

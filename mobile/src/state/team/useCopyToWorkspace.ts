@@ -1,8 +1,6 @@
 import type { Item } from '@glassine/core/library/item';
-import { isAtLeast } from '@glassine/core/rules/roles';
 import { createContext } from 'react';
 import { useProvided } from '../../useProvided';
-import { useWorkspaces } from '../workspaces/useWorkspace';
 
 /** Asks which workspace, then queues copies of the items, inside a new folder if one is named. */
 export type CopyToWorkspace = (items: readonly Item[], folderName?: string) => void;
@@ -12,6 +10,3 @@ export const CopyToWorkspaceContext = createContext<CopyToWorkspace | null>(null
 export function useCopyToWorkspace(): CopyToWorkspace {
   return useProvided(CopyToWorkspaceContext, 'TeamProvider');
 }
-
-export const useCanCopyToWorkspace = (): boolean =>
-  useWorkspaces().filter(({ role }) => isAtLeast(role, 'editor')).length > 1;

@@ -1,3 +1,4 @@
+import type { Item } from '@glassine/core/library/item';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../../state/useAttempt';
@@ -15,12 +16,19 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
   const attempt = useAttempt();
   const addPhotos = useAddPhotos(photos);
   const replaceByName = useReplaceByName(photos);
-  const retouchedIds = useRef<string[]>([]);
+  const retouched = useRef<Item[]>([]);
 
   // A phone cannot show the question while the picker is still leaving.
   function askToReplace(): void {
-    const ids = retouchedIds.current.splice(0);
-    if (ids.length > 0) attempt(() => replaceByName(ids));
+    const items = retouched.current.splice(0);
+    const [first] = items;
+    if (first)
+      attempt(() =>
+        replaceByName(
+          items.map(({ id }) => id),
+          first.workspaceId,
+        ),
+      );
   }
 
   return (
@@ -43,9 +51,10 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
         {...picker}
         multiple
         allowFolders
+        anyWorkspace
         visible={errand?.kind === 'replaceByName'}
         title={t('retouched.pick')}
-        onPick={(items) => (retouchedIds.current = items.map(({ id }) => id))}
+        onPick={(items) => (retouched.current = items)}
         onClosed={askToReplace}
       />
     </>

@@ -47,7 +47,7 @@ export function usePhotoActions(photos: Photos): PhotoActions {
 
   async function uploadReplacement({ id, workspaceId, parentId }: FileItem): Promise<void> {
     const newIds = await uploads.pick('photos', { workspaceId, folderId: parentId });
-    if (newIds.length > 1) await replaceByName(newIds);
+    if (newIds.length > 1) await replaceByName(newIds, workspaceId);
     else if (newIds[0]) replace(id, newIds[0]);
   }
 

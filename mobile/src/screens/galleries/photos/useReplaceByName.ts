@@ -1,32 +1,62 @@
+import { notFound } from '@glassine/core/api/errors';
+import type { Replacement } from '@glassine/core/api/galleries';
 import { matchRetouched } from '@glassine/core/galleries/matchRetouched';
 import { requireReplaceable } from '@glassine/core/galleries/replacePhotos';
 import { isFile } from '@glassine/core/library/item';
+import { copySources, planCopy, type PlannedCopy } from '@glassine/core/team/copyPlan';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';
 import { confirm } from '../../../components/sheet/ask';
+import { useUploads } from '../../../state/uploads/useUploads';
+import { useWorkspaceHub } from '../../../state/workspaces/useWorkspace';
 import type { Photos } from './usePhotos';
 
-/** Puts these files, and those in these folders, in place of the photos that they are named after. */
-export function useReplaceByName({
-  editor,
-  files,
-}: Photos): (itemIds: readonly string[]) => Promise<void> {
-  const { t } = useTranslation('galleries', { keyPrefix: 'retouched' });
+type ReplaceByName = (itemIds: readonly string[], workspaceId: string) => Promise<void>;
 
-  return async (itemIds) => {
-    const library = await editor.open.sync();
-    const offered = itemIds.flatMap((id) => [library.get(id), ...library.descendants(id)]);
-    const { pairs, unmatched } = matchRetouched(files, offered.filter(isFile));
-    const count = pairs.length;
-    if (count === 0) return toast.info(t('none'), { description: t('naming') });
+/** Puts these files, and those in these folders, in place of the photos that they are named after. */
+export function useReplaceByName({ editor, files }: Photos): ReplaceByName {
+  const { t } = useTranslation('galleries', { keyPrefix: 'retouched' });
+  const hub = useWorkspaceHub();
+  const { upload } = useUploads();
+  const { open } = editor;
+
+  /** A gallery can hold only files of its own workspace. */
+  async function copyHere(offered: PlannedCopy[], pairs: Replacement[]): Promise<Replacement[]> {
+    const wanted = new Set(pairs.map(({ newFileId }) => newFileId));
+    const copies = offered.filter(({ file }) => wanted.has(file.id));
+    const here = { workspaceId: open.workspace.id, folderId: null };
+    const ids = await upload(here, copySources(open.account, copies));
+    return matchRetouched(files, ids.map((id) => open.library.get(id)).filter(isFile)).pairs;
+  }
+
+  return async (itemIds, workspaceId) => {
+    const library = await hub.open(workspaceId)?.sync();
+    if (!library) throw notFound('workspace');
+    const offered = planCopy(
+      library,
+      itemIds.flatMap((id) => library.get(id) ?? []),
+    );
+    const { pairs, unmatched } = matchRetouched(
+      files,
+      offered.map(({ file }) => file),
+    );
+    if (pairs.length === 0) return toast.info(t('none'), { description: t('naming') });
     requireReplaceable(pairs);
 
+    const isElsewhere = workspaceId !== open.workspace.id;
     const [first] = unmatched;
-    const leftOut = first && t('unmatched', { count: unmatched.length, name: first.name });
-    const message = [t('kept'), leftOut].filter(Boolean).join('\n\n');
-    if (!(await confirm({ title: t('title', { count }), message, confirmLabel: t('confirm') })))
-      return;
-    await editor.replace(pairs);
-    toast.success(t('done', { count }));
+    const notes = [
+      t('kept'),
+      isElsewhere && t('copiedFirst', { workspace: open.workspace.name }),
+      first && t('unmatched', { count: unmatched.length, name: first.name }),
+    ];
+    const title = t('title', { count: pairs.length });
+    const message = notes.filter(Boolean).join('\n\n');
+    if (!(await confirm({ title, message, confirmLabel: t('confirm') }))) return;
+
+    const ready = isElsewhere ? await copyHere(offered, pairs) : pairs;
+    if (ready.length === 0) return toast.info(t('notCopied'));
+    await editor.replace(ready);
+    toast.success(t('done', { count: ready.length }));
   };
 }

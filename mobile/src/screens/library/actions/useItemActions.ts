@@ -7,7 +7,7 @@ import type { MenuItem } from '../../../services/types/views';
 import { useSave } from '../../../state/downloads/useSave';
 import { useNewGallery } from '../../../state/galleries/useNewGallery';
 import { useShare } from '../../../state/sharing/useShare';
-import { useCanCopyToWorkspace, useCopyToWorkspace } from '../../../state/team/useCopyToWorkspace';
+import { useCopyToWorkspace } from '../../../state/team/useCopyToWorkspace';
 import { useAttempt } from '../../../state/useAttempt';
 import { useOpenWorkspace, useWorkspace } from '../../../state/workspaces/useWorkspace';
 import { askToRename, deleteWithUndo } from './organise';
@@ -45,7 +45,6 @@ export function useItemActions(): Result {
   const { t } = useTranslation('library');
   const open = useOpenWorkspace();
   const canEdit = isAtLeast(useWorkspace().role, 'editor');
-  const canCopy = useCanCopyToWorkspace();
   const attempt = useAttempt();
   const share = useShare();
   const newGallery = useNewGallery();
@@ -66,12 +65,8 @@ export function useItemActions(): Result {
 
     function offered(names: ActionName[], items: readonly Item[]): Entry[] {
       if (!canEdit || items.length === 0) return [];
-      const conditions: Partial<Record<ActionName, boolean>> = {
-        rename: items.length === 1,
-        copyToWorkspace: canCopy,
-      };
       return names
-        .filter((name) => conditions[name] ?? true)
+        .filter((name) => name !== 'rename' || items.length === 1)
         .map((name) => ({
           label: labels[name],
           icon: ICONS[name],
@@ -89,7 +84,7 @@ export function useItemActions(): Result {
         ...offered(organising, items),
       ],
     };
-  }, [t, open, canEdit, canCopy, attempt, share, newGallery, copyToWorkspace, save]);
+  }, [t, open, canEdit, attempt, share, newGallery, copyToWorkspace, save]);
 
   return { actions, moving, stopMoving: () => move(undefined) };
 }
