@@ -4,6 +4,7 @@ import { useState } from 'preact/hooks';
 import { classes } from '../kit/classes';
 import { toast } from '../kit/toast';
 import { senderOf, useLink } from '../link/useLink';
+import { capitalised } from '../locales/capitalised';
 import { comments as copy } from '../locales/en/activityDialogs';
 import { formatDateTime } from '../locales/format';
 import { CommentForm } from './CommentForm';
@@ -46,7 +47,7 @@ export function Comment({ comment, onRestore }: Props): JSX.Element {
   return (
     <li class={classes('comment', !isOwn && 'comment-reply')}>
       <p class="detail">
-        <bdi>{isOwn ? copy.you : repliedBy || senderOf(link)}</bdi>
+        <bdi>{isOwn ? copy.you : repliedBy || capitalised(senderOf(link))}</bdi>
         {heldUpIds.value.has(commentId) ? copy.waiting : formatDateTime(createdAt)}
         {editedAt && ` · ${copy.edited}`}
       </p>

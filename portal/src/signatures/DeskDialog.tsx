@@ -83,13 +83,7 @@ export function DeskDialog({ signing, filling, pageSizes, refresh }: Props): JSX
   const onChange = (): void => open({ name: 'hand' });
   return (
     draft.hand && (
-      <FinishDialog
-        sender={sender}
-        hand={draft.hand}
-        onChange={onChange}
-        onSign={submit}
-        onClose={close}
-      />
+      <FinishDialog hand={draft.hand} onChange={onChange} onSign={submit} onClose={close} />
     )
   );
 }

@@ -13,14 +13,13 @@ import { InkPicture } from './InkPicture';
 const text = signatures.finish;
 
 interface Props {
-  sender: string;
   hand: Hand;
   onChange: () => void;
   onSign: (hand: Hand) => Promise<void>;
   onClose: () => void;
 }
 
-export function FinishDialog({ sender, hand, onChange, onSign, onClose }: Props): JSX.Element {
+export function FinishDialog({ hand, onChange, onSign, onClose }: Props): JSX.Element {
   const [consents, setConsents] = useState(false);
   const [hasTried, setTried] = useState(false);
   const signing = useAction(onSign);
@@ -40,7 +39,7 @@ export function FinishDialog({ sender, hand, onChange, onSign, onClose }: Props)
             {text.change}
           </Button>
         </div>
-        <Choice checked={consents} onChange={setConsents} detail={text.consentDetail(sender)}>
+        <Choice checked={consents} onChange={setConsents} detail={text.consentDetail}>
           {text.consent}
         </Choice>
         <p class="detail">{text.recorded}</p>

@@ -134,6 +134,7 @@ export const accounts = {
     cancelled: 'Nothing will be deleted',
   },
   settings: {
+    unnamed: 'Let them see who this is from.',
     addName: 'Add your name',
     nameTitle: 'Your name',
     nameMessage: 'Your team and your clients see it. It isn’t encrypted.',

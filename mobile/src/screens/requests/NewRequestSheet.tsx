@@ -14,6 +14,7 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { useServices } from '../../services/useServices';
 import { useRequestChange } from '../../state/requests/queries';
 import { useOpenWorkspace } from '../../state/workspaces/useWorkspace';
+import { NameBanner } from '../accounts/NameBanner';
 import { ExpiryField } from '../sharing/ExpiryField';
 import { DestinationField } from './DestinationField';
 
@@ -62,6 +63,7 @@ export function NewRequestSheet({ visible, onClose, onCreated }: Props): ReactNo
       }
     >
       <NoConnectionBanner />
+      <NameBanner />
       <FormTextField
         control={form.control}
         name="title"

@@ -9,11 +9,13 @@ import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { joinFacts } from '../../locales/format';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useAskForPush } from '../../state/notifications/useAskForPush';
 import { useCreateLink } from '../../state/sharing/useCreateLink';
 import type { Shareable } from '../../state/sharing/useShare';
 import { space } from '../../theme';
+import { NameBanner } from '../accounts/NameBanner';
 import { describeSubject } from './describeSubject';
 import { LinkFields } from './form/LinkFields';
 import { useLinkForm } from './form/useLinkForm';
@@ -64,7 +66,7 @@ export function ShareSheet({ open, subject, onClosed }: Props): ReactNode {
     <Sheet
       visible={visible}
       title={link ? t(publishes ? 'sheet.published' : 'sheet.ready') : heading}
-      subtitle={link ? name : facts}
+      subtitle={link ? name : joinFacts(facts, form.watch('allowDownload') && t('sheet.quality'))}
       leading={<TargetPicture item={item} />}
       dirty={!link && Boolean(recipients.length || typed || passcode)}
       footer={link ? <Button label={t('common:done')} onPress={close} /> : formFooter}
@@ -77,7 +79,10 @@ export function ShareSheet({ open, subject, onClosed }: Props): ReactNode {
       {link ? (
         <LinkReady subject={description} link={link} />
       ) : (
-        <LinkFields control={form.control} />
+        <>
+          <NameBanner />
+          <LinkFields control={form.control} />
+        </>
       )}
     </Sheet>
   );

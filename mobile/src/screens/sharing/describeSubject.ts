@@ -25,7 +25,7 @@ export function describeSubject(subject: Shareable, library: Library): Descripti
     return {
       name,
       heading: t(publishes ? 'sheet.publish' : 'sheet.share', { name }),
-      facts: joinFacts(i18n.t('galleries:photoCount', { count }), t('sheet.quality')),
+      facts: i18n.t('galleries:photoCount', { count }),
       item: coverOf(subject, library),
       focalPoint: subject.focalPoint,
       publishes,
@@ -45,7 +45,7 @@ export function describeSubject(subject: Shareable, library: Library): Descripti
       others.length > 0
         ? t('sheet.shareMany', { count: subject.length })
         : t('sheet.share', { name }),
-    facts: joinFacts(t('sheet.files', { count }), formatBytes(bytes), t('sheet.quality')),
+    facts: joinFacts(t('sheet.files', { count }), formatBytes(bytes)),
     item,
     publishes: false,
   };

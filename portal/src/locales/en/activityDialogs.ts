@@ -1,4 +1,5 @@
 // Apart from `activity`, so that a gallery's first screen does not wait for these.
+import { capitalised } from '../capitalised';
 import { counted, formatCount } from '../format';
 
 export const identity = {
@@ -28,7 +29,7 @@ export const comments = {
   delete: 'Delete',
   deleted: 'Comment deleted',
   undo: 'Undo',
-  replied: (studio: string) => `${studio} replied to your comment.`,
+  replied: (studio: string) => `${capitalised(studio)} replied to your comment.`,
   view: 'View',
   left: (count: number) =>
     count >= 0 ? `${counted(count, 'character')} left` : `${counted(-count, 'character')} too many`,

@@ -51,8 +51,8 @@ export const signatures = {
     title: 'Sign this document',
     change: 'Change',
     consent: 'I agree to sign electronically',
-    consentDetail: (sender: string) =>
-      `It counts as my handwritten signature, for this document only. I can ask ${sender} for paper instead, or decline.`,
+    consentDetail:
+      'It counts as my handwritten signature, for this document only. I can ask the sender for paper instead, or decline.',
     consentNeeded: 'Tick the box to agree to sign electronically.',
     recorded:
       'Your email address, IP address, browser and the time go on the certificate that everyone who signs receives.',

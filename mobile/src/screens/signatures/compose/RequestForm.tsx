@@ -22,6 +22,7 @@ import { confirmDiscard } from '../../../components/sheet/ask';
 import { Stack } from '../../../components/Stack';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useIsWide } from '../../../theme';
+import { NameBanner } from '../../accounts/NameBanner';
 import { BesideDocument } from '../BesideDocument';
 import { ChosenDocument } from './ChosenDocument';
 import { DocumentChooser } from './DocumentChooser';
@@ -114,6 +115,7 @@ export function RequestForm(props: Props): ReactNode {
       <BesideDocument
         document={<ChosenDocument document={document} onReplace={() => setDocument(undefined)} />}
       >
+        <NameBanner />
         <FormTextField control={form.control} name="title" label={t('form.name')} />
         <SignerFields
           control={form.control}
