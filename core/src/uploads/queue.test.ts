@@ -136,6 +136,25 @@ describe('stalls', () => {
     expect(server.calls).toEqual(['start film', 'part 3 film', 'complete film']);
   });
 
+  test('what an outage stalled goes on as soon as another file arrives', async () => {
+    const { queue, failing, statuses } = setUp();
+    failing('', new Trouble('connection'));
+    await addBatch(queue, photos(30));
+    await pass(7 * SECOND);
+    expect(statuses()).toContain('stalled');
+    failing('nothing', new Error());
+    await pass(30 * SECOND);
+    expect(new Set(statuses())).toEqual(new Set(['done']));
+  });
+
+  test('a file that alone keeps failing is not tried again after every other', async () => {
+    const { queue, failing, calls } = setUp();
+    failing('whole 0.jpg', new Trouble('connection'));
+    await addBatch(queue, photos(300));
+    await pass(50 * SECOND);
+    expect(calls('whole 0.jpg')).toHaveLength(6);
+  });
+
   test('30 seconds of silence is a failure', async () => {
     const { server, queue, first } = setUp();
     server.before = (call) => call.startsWith('whole') && never();

@@ -4,7 +4,7 @@ import type { Ledger } from './ledger';
 import { sendFile, type Job } from './sendFile';
 import type { Sources } from './sources';
 import type { Target } from './target';
-import { causeOf, isSignedOut, type Cause } from './trouble';
+import { causeOf, isOfLink, isSignedOut, type Cause } from './trouble';
 import { sharesRefusal, type Upload, type UploadEvent } from './upload';
 
 interface RunnerOptions extends Pick<Job, 'cipher' | 'sealPart' | 'clock' | 'pace' | 'previews'> {
@@ -28,6 +28,9 @@ export class Runner {
   readonly #options: RunnerOptions;
   readonly #runs = new Map<string, Run>();
   readonly #folders: FolderMaker;
+  /** Files that the link stalled. They go on as soon as another gets through. */
+  readonly #cutOff = new Set<string>();
+  #finished = 0;
 
   constructor(options: RunnerOptions) {
     this.#options = options;
@@ -84,17 +87,31 @@ export class Runner {
       inFlight: new Map(),
       stoodAside: false,
     };
+    const finishedBefore = this.#finished;
     this.#runs.set(upload.id, run);
     this.#apply(run, { type: 'start' });
     try {
       await sendFile(this.#jobFor(run));
-      this.#apply(run, { type: 'finish' });
+      this.#finish(run);
     } catch (error) {
       if (run.controller.signal.aborted) return;
+      // One that keeps failing while others arrive has a trouble of its own, and waits its turn.
+      const isLinkToBlame = upload.stalls === 0 || this.#finished === finishedBefore;
+      if (isLinkToBlame && isOfLink(causeOf(error))) this.#cutOff.add(upload.id);
       if (isSignedOut(error)) this.#options.onSignedOut();
       else if (isApiError(error, 'upload_stopped')) this.#apply(run, { type: 'cancel' });
       else this.#fail(this.#options.ledger.get(upload.id) ?? upload, causeOf(error));
     }
+  }
+
+  #finish(run: Run): void {
+    const { ledger } = this.#options;
+    this.#apply(run, { type: 'finish' });
+    this.#finished++;
+    for (const id of this.#cutOff) {
+      if (ledger.get(id)?.status === 'stalled') ledger.apply(id, { type: 'retry' });
+    }
+    this.#cutOff.clear();
   }
 
   /** A refusal is heard only after the bytes have gone, so files that would meet it are not sent. */

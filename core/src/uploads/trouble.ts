@@ -1,15 +1,9 @@
 import { isApiError } from '../api/errors';
 
+const LINK_CAUSES = ['no_answer', 'connection', 'intercepted'] as const;
+
 /** These may pass, so the file resumes by itself. */
-const STALL_CAUSES = [
-  'no_answer',
-  'connection',
-  'intercepted',
-  'server',
-  'server_full',
-  'offline',
-  'unreadable',
-] as const;
+const STALL_CAUSES = [...LINK_CAUSES, 'server', 'server_full', 'offline', 'unreadable'] as const;
 
 /** The server's refusals that have a message of their own. */
 const REFUSALS = [
@@ -38,6 +32,8 @@ export class Trouble extends Error {
 }
 
 export const mayPass = (cause: Cause): boolean => STALL_CAUSES.some((one) => one === cause);
+
+export const isOfLink = (cause: Cause): boolean => LINK_CAUSES.some((one) => one === cause);
 
 export const needsSource = (cause: Cause | null): boolean =>
   SOURCE_CAUSES.some((one) => one === cause);
