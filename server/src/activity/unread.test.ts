@@ -40,6 +40,23 @@ test('counts are per member, agree across devices, and spare what came after the
   expect([await unreadOf(assistant), await feedOf(assistant)]).toEqual([0, []]);
 });
 
+test('reading a selection reads its sender’s hearts, and nothing else', async () => {
+  const { url, owner, photos } = await publishShoot(server);
+  const [ana, ben] = [await arriveAs(server, url, 'Ana'), await arriveAs(server, url, 'Ben')];
+  for (const guest of [ana, ben]) await guest.heart(photos[0]);
+  await ana.comment(photos[0], 'Warmer, please');
+  await ana.select([photos[0]]);
+
+  const { id } = (await feedOf(owner)).find(({ kind }) => kind === 'selection');
+  const { mark } = await owner.api.call(readNews);
+  await owner.api.call(markRead, { body: { entryId: id, mark } });
+  const unread = (await feedOf(owner)).filter((entry) => entry.unread);
+  expect(unread.map(({ actor, kind }) => `${actor} ${kind}`).sort()).toEqual([
+    'Ana comment',
+    'Ben heart',
+  ]);
+});
+
 test('a private entry reaches only its editor and the owner', async () => {
   const { owner, gallery } = await publishShoot(server, 1);
   const { workspaceId } = gallery;

@@ -1,6 +1,19 @@
 import type { markRead, readNews, SubjectNews } from '@glassine/core/api/activity';
 import type { EndpointInput, EndpointOutput } from '@glassine/core/api/endpoint';
-import { and, count, desc, eq, gt, inArray, isNull, lte, max, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  gt,
+  inArray,
+  isNull,
+  lte,
+  max,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import {
@@ -78,6 +91,19 @@ export async function gatherNews(
   };
 }
 
+/** Whoever has reviewed a selection has seen the hearts that it was made from. */
+function readWith(db: Database, entryId: string): SQL | undefined {
+  const sender = db
+    .select({ id: entries.visitorId })
+    .from(entries)
+    .where(and(eq(entries.id, entryId), eq(entries.kind, 'selection')));
+  const hearts = db
+    .select({ id: entries.id })
+    .from(entries)
+    .where(and(inArray(entries.visitorId, sender), eq(entries.kind, 'heart')));
+  return or(eq(unread.entryId, entryId), inArray(unread.entryId, hearts));
+}
+
 export async function markAsRead(
   ctx: Context,
   userId: string,
@@ -93,7 +119,7 @@ export async function markAsRead(
       and(
         eq(unread.userId, userId),
         lte(unread.mark, mark),
-        entryId ? eq(unread.entryId, entryId) : undefined,
+        entryId ? readWith(db, entryId) : undefined,
         ofSubject ? inArray(unread.entryId, ofSubject) : undefined,
       ),
     )

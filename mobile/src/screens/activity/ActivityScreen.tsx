@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Screen } from '../../components/screen/Screen';
+import { useGalleries } from '../../state/galleries/useGalleries';
+import { useRequests } from '../../state/requests/queries';
+import { useSignatureRequests } from '../../state/signatures/requests';
 import { useOpenTab } from '../../navigation/useAppNavigation';
 import { PushBanner } from '../notifications/PushBanner';
 import { Feed } from './Feed';
@@ -13,9 +16,11 @@ export function ActivityScreen(): ReactNode {
     label: t('empty.action'),
     onPress: () => openTab('Clients', { segment: 'galleries' }),
   };
+  const lists = [useGalleries(), useRequests(), useSignatureRequests()];
   return (
     <Screen title={t('title')}>
       <Feed
+        subjects={lists.flatMap<{ id: string; title: string }>(({ data }) => data ?? [])}
         scope={{}}
         header={<PushBanner />}
         empty={

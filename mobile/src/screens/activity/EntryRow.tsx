@@ -72,24 +72,17 @@ function PlainEntry({ entry, gallery, facts, onOpen }: PartProps): ReactNode {
 }
 
 interface Props extends Pick<PartProps, 'entry' | 'gallery'> {
-  /** For a feed that mixes galleries. */
-  namesGallery: boolean;
+  /** The title of its gallery or request, in a feed that mixes them. */
+  subject: string | undefined;
 }
 
-export function EntryRow({ entry, gallery, namesGallery }: Props): ReactNode {
+export function EntryRow({ entry, gallery, subject }: Props): ReactNode {
   const open = useOpenEntry(entry, gallery);
   const when = dayjs(entry.updatedAt).isSame(Date.now(), 'day')
     ? formatAgo(entry.updatedAt)
     : formatTime(entry.updatedAt);
   const Entry = entry.kind === 'comment' ? CommentEntry : PlainEntry;
-  return (
-    <Entry
-      entry={entry}
-      gallery={gallery}
-      facts={joinFacts(when, namesGallery && gallery?.title)}
-      onOpen={open}
-    />
-  );
+  return <Entry entry={entry} gallery={gallery} facts={joinFacts(when, subject)} onOpen={open} />;
 }
 
 const styles = StyleSheet.create({

@@ -46,6 +46,8 @@ function toLines(
 
 interface Props {
   scope: FeedScope;
+  /** What the entries are about, for a feed that mixes them. */
+  subjects?: { id: string; title: string }[];
   clients?: GalleryClient[];
   /** Entries that the header shows, and that are not listed again. */
   onTop?: ActivityEntry[];
@@ -54,7 +56,7 @@ interface Props {
   empty: ReactElement;
 }
 
-export function Feed({ scope, clients, onTop, header, footer, empty }: Props): ReactNode {
+export function Feed({ scope, subjects, clients, onTop, header, footer, empty }: Props): ReactNode {
   const { t } = useTranslation('activity');
   const { subjectId } = scope;
   const feed = useFeed(scope);
@@ -94,7 +96,7 @@ export function Feed({ scope, clients, onTop, header, footer, empty }: Props): R
               key={entry.id}
               entry={entry}
               gallery={galleries?.find(({ id }) => id === entry.subjectId)}
-              namesGallery={!subjectId}
+              subject={subjects?.find(({ id }) => id === entry.subjectId)?.title}
             />
           </GroupCell>
         </>

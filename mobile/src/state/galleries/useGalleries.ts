@@ -14,11 +14,10 @@ export const GALLERY_EDITS = { mutationKey: ['galleries'] };
 
 export const arrangementKey = (galleryId: string): string[] => ['galleries', 'files', galleryId];
 
-/** The galleries of every workspace, or of the one named, last changed first. */
-export function useGalleries(workspaceId?: string): UseQueryResult<Gallery[]> {
+/** The galleries of every workspace, last changed first. */
+export function useGalleries(): UseQueryResult<Gallery[]> {
   const account = useAccount();
   const workspaces = useWorkspaces();
-  const wanted = workspaceId ? [workspaceId] : workspaces.map(({ id }) => id);
   return useQuery({
     ...acrossWorkspaces(
       GALLERY_LISTS.queryKey,
@@ -27,7 +26,6 @@ export function useGalleries(workspaceId?: string): UseQueryResult<Gallery[]> {
       ({ updatedAt }) => updatedAt,
     ),
     staleTime: 5 * SECOND,
-    select: (all) => all.filter((gallery) => wanted.includes(gallery.workspaceId)),
   });
 }
 
