@@ -42,7 +42,7 @@ export function ToastCard({
           {message}
         </Text>
         {description ? (
-          <Text variant="detail" color="muted" numberOfLines={2}>
+          <Text variant="detail" color="muted" numberOfLines={3}>
             {description}
           </Text>
         ) : null}

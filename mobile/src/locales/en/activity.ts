@@ -68,6 +68,8 @@ export const activity = {
     copied_one: 'Copied 1 file name',
     copied_other: 'Copied {{count}} file names',
     pasteHint: 'In Lightroom, filter by Text: Filename, Contains.',
+    namesakes_one: 'Lightroom will also find 1 other photo with a similar name.',
+    namesakes_other: 'Lightroom will also find {{count, number}} other photos with similar names.',
     notReady: 'The Library is still loading. Try again in a moment.',
     csv: 'Export CSV',
     newGallery: 'Make a new gallery',

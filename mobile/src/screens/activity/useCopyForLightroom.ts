@@ -1,4 +1,5 @@
 import { lightroomFilter } from '@glassine/core/activity/exports';
+import { countNamesakes } from '@glassine/core/activity/namesakes';
 import { pickedFiles } from '@glassine/core/activity/pickedPhotos';
 import { cameraNameOf } from '@glassine/core/library/item';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,12 @@ export function useCopyForLightroom(workspaceId: string): (fileIds: readonly str
     const files = pickedFiles(library, fileIds);
     const missing = fileIds.length - files.length;
     if (missing > 0 && !library.isComplete) return toast.info(t('picks.notReady'));
-    const description = missing > 0 ? t('picks.missing', { count: missing }) : t('picks.pasteHint');
+    const namesakes = countNamesakes(library, files);
+    const cautions = [
+      missing > 0 && t('picks.missing', { count: missing }),
+      namesakes > 0 && t('picks.namesakes', { count: namesakes }),
+    ];
+    const description = cautions.filter(Boolean).join(' ') || t('picks.pasteHint');
     copyText(lightroomFilter(files.map(cameraNameOf))).then(
       () => toast.success(t('picks.copied', { count: files.length }), { description }),
       toast.error,
