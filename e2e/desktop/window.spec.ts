@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 import { signUp } from '../../dev/testing/accounts';
+import { requestFiles } from '../../dev/testing/requests';
+import { newStudio } from '../../dev/testing/sharingStudio';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { button, heading } from '../support/library';
@@ -55,6 +57,20 @@ test('a sheet is a centred dialog that holds the focus, and Escape closes it', a
   await page.keyboard.press('Escape');
   await expect(heading(page, 'Discard your changes?')).toBeHidden();
   await expect(title).toHaveValue('Logos');
+});
+
+test('Tab follows a list from the top, however its rows arrived', async ({ page, server }) => {
+  const studio = await newStudio(server);
+  await openApp(page, studio.account, '/clients/requests');
+  for (const title of ['Oldest', 'Middle', 'Newest']) {
+    await requestFiles(studio, title);
+    await expect(button(page, new RegExp(title))).toBeVisible();
+  }
+  await button(page, /Newest/).focus();
+  for (const title of [/Middle/, /Oldest/]) {
+    await page.keyboard.press('Tab');
+    await expect(button(page, title)).toBeFocused();
+  }
 });
 
 test('an unknown address opens Home, and a page opened directly has a way back', async ({

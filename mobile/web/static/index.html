@@ -43,6 +43,9 @@
       textarea {
         text-rendering: inherit;
       }
+      div:has(> [data-row]) {
+        reading-flow: source-order;
+      }
       :where(:focus-visible) {
         outline: 2px solid light-dark(#1d4e89, #8dbbf0);
         outline-offset: 1px;
