@@ -4,7 +4,6 @@ import type { GalleryRow, getGalleryContents } from '@glassine/core/api/gallerie
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
 import { galleries } from '../db/schema/galleries';
 import { shares } from '../db/schema/sharing';
 import { wrappedShareColumns } from '../sharing/access';

@@ -5,7 +5,6 @@ import type { Caller } from '../accounts/authenticate';
 import { announceChange, forgetActivity } from '../activity/recordActivity';
 import { replaceInActivity } from '../activity/replaceInActivity';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
 import { galleries } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
 import { isInLibraryOf } from '../library/itemRows';

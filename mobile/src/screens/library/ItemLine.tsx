@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/rows/Row';
 import { formatDate, joinFacts } from '../../locales/format';
 import { useSummary } from '../../state/library/useLibrary';
+import { describeContents } from './describeContents';
 import { ItemPicture } from './ItemPicture';
 
 type Props = Partial<ComponentProps<typeof Row>> & { item: Item; opensViewer?: boolean };
@@ -17,7 +18,7 @@ export function ItemLine({ item, opensViewer, ...row }: Props): ReactNode {
       ? [formatBytes(item.sizeBytes), formatDate(item.createdAt)]
       : [
           t('folder'),
-          summary && t('items', { count: summary.files + summary.folders }),
+          summary && describeContents(summary),
           summary && summary.files > 0 && formatBytes(summary.sizeBytes),
         ];
   return (

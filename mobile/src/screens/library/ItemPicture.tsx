@@ -20,7 +20,7 @@ export function ItemPicture({ item, cover, opensViewer }: Props): ReactNode {
   if (!file) return <IconTile icon="folder" size={size.touch} />;
   return (
     <View style={styles.picture}>
-      <Thumbnail file={file} opensViewer={opensViewer && file === item} />
+      <Thumbnail small file={file} opensViewer={opensViewer && file === item} />
     </View>
   );
 }

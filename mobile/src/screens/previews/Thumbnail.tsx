@@ -26,6 +26,8 @@ interface Props {
   focalPoint?: { x: number; y: number };
   /** Marks the tile that the viewer grows out of and shrinks back into. */
   opensViewer?: boolean;
+  /** In a row, where a video's length has no room. */
+  small?: boolean;
   /** Without it, the thumbnail fills its parent. */
   style?: StyleProp<ViewStyle>;
 }
@@ -66,7 +68,7 @@ function Unpictured({ file }: Props): ReactNode {
   return <TypedTile file={file} />;
 }
 
-export function Thumbnail({ file, opensViewer, style, ...look }: Props): ReactNode {
+export function Thumbnail({ file, opensViewer, small, style, ...look }: Props): ReactNode {
   const styles = useStyles();
   const tile = useViewerTile(opensViewer ? file.id : undefined);
   const hasPicture = file.thumbnailBytes !== null;
@@ -77,7 +79,7 @@ export function Thumbnail({ file, opensViewer, style, ...look }: Props): ReactNo
       {hasPicture && kindOf(file) === 'video' && (
         <View aria-hidden style={styles.badge}>
           <Icon name="play" size={10} color="onPhoto" />
-          {durationSeconds ? (
+          {durationSeconds && !small ? (
             <Text variant="tab" color="onPhoto" numberOfLines={1}>
               {formatDuration(durationSeconds)}
             </Text>

@@ -5,7 +5,7 @@ import type { FileRequest } from '@glassine/core/requests/fileRequest';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GroupCell } from '../../components/content/Card';
 import { Row } from '../../components/rows/Row';
 import { Stack } from '../../components/Stack';
@@ -15,8 +15,8 @@ import { useLibrary } from '../../state/library/useLibrary';
 import { useViewer } from '../../state/viewer/useViewer';
 import { MenuButton } from '../../components/controls/Menu';
 import { useSave } from '../../state/downloads/useSave';
-import { radius, size, space } from '../../theme';
-import { Thumbnail } from '../previews/Thumbnail';
+import { size, space } from '../../theme';
+import { ItemPicture } from '../library/ItemPicture';
 
 interface Received {
   file: ReceivedFile;
@@ -79,11 +79,7 @@ export function ReceivedRow({
           <Row
             title={item.name}
             subtitle={subtitle}
-            leading={
-              <View style={styles.tile}>
-                <Thumbnail file={item} />
-              </View>
-            }
+            leading={<ItemPicture item={item} />}
             onPress={() => viewer.open({ files: sendersFiles(), fileId: item.id })}
           />
         ) : (
@@ -101,5 +97,4 @@ export function ReceivedRow({
 
 const styles = StyleSheet.create({
   heading: { minHeight: size.touch, marginTop: space.lg, marginBottom: space.xxs, gap: space.xs },
-  tile: { width: size.tile, height: size.tile, borderRadius: radius.thumbnail, overflow: 'hidden' },
 });

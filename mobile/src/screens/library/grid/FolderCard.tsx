@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import { useSummary } from '../../../state/library/useLibrary';
 import { makeStyles, radius, size, space, wash } from '../../../theme';
 import { Thumbnail } from '../../previews/Thumbnail';
+import { describeContents } from '../describeContents';
 import { ItemPicture } from '../ItemPicture';
 
 interface Props {
@@ -23,7 +24,7 @@ function FolderWords({ folder }: Props): ReactNode {
         {folder.name}
       </Text>
       <Text variant="detail" color="faint" numberOfLines={1}>
-        {summary ? t('items', { count: summary.files + summary.folders }) : t('folder')}
+        {summary ? describeContents(summary) : t('folder')}
       </Text>
     </Stack>
   );

@@ -9,6 +9,7 @@ import { Row } from '../../../components/rows/Row';
 import { Text } from '../../../components/Text';
 import { formatDate, formatDateTime, joinFacts } from '../../../locales/format';
 import { useSummary } from '../../../state/library/useLibrary';
+import { describeContents } from '../describeContents';
 import { ItemPicture } from '../ItemPicture';
 import { COLUMNS, columnStyles } from './columns';
 
@@ -26,7 +27,7 @@ export function TableRow({ item, opensViewer }: { item: Item; opensViewer?: bool
   const subtitle =
     item.kind === 'file'
       ? joinFacts(typeLabel(item.name), Boolean(width && height) && `${width} × ${height}`)
-      : joinFacts(t('folder'), summary && t('items', { count: summary.files + summary.folders }));
+      : joinFacts(t('folder'), summary && describeContents(summary));
 
   const cells = COLUMNS.map((column) => (
     <Text key={column} variant="detail" color="muted" style={columnStyles[column]}>
