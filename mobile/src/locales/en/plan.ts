@@ -55,7 +55,8 @@ export const plan = {
     title: 'Privacy',
     text: [
       'Your files, their names, your galleries, comments and brand are encrypted on your devices. We cannot read them.',
-      'We hold your email address and display name, those of the people you invite, the sizes and types of your files, and when things happened.',
+      'We hold your email address and display name, those of the people you invite, the sizes and types of your files, your devices’ names, and when things happened.',
+      'Of your clients we hold the names and addresses given, what they opened and picked, and for a signature the IP address and browser.',
       'For Pro we keep the store’s reference for your subscription and the date that it runs to. We never see your payment details.',
       'There are no adverts, analytics or trackers. Deleting your account in Settings erases what we hold.',
     ],
