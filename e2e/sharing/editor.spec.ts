@@ -7,7 +7,7 @@ import { withPreviews } from '../../dev/testing/media';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { buyPro } from '../../dev/testing/plan';
 import { publishGallery, visit } from '../../dev/testing/sharing';
-import { namesSeen, newStudio } from '../../dev/testing/sharingStudio';
+import { addFiles, namesSeen, newStudio } from '../../dev/testing/sharingStudio';
 import { uploadFiles } from '../../dev/testing/uploads';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';

@@ -5,7 +5,7 @@ import { GB } from '@glassine/core/rules/sizes';
 import type { Page } from '@playwright/test';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { requestFiles } from '../../dev/testing/requests';
-import { shareItems } from '../../dev/testing/sharing';
+import { shareItems, visit } from '../../dev/testing/sharing';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { readBack } from '../../dev/testing/uploads';
 import { openApp } from '../support/accounts';
@@ -160,9 +160,11 @@ test('a request whose key reached the server asks for a new link', async ({
   const studio = await newStudio(server);
   const { id, url } = await requestFiles(studio, 'Briefs');
   await openApp(page, studio.account, `/request/${id}`);
-  await (await anotherBrowser()).goto(url.replace('#', '%23'));
+  const client = await anotherBrowser();
+  await client.goto(url.replace('#', '%23'));
 
   await expect(page.getByText('its key reached our server')).toBeVisible();
   await button(page, 'New link').click();
   await expect(page.getByText('its key reached our server')).toBeHidden();
+  await expect(visit(server, url)).rejects.toMatchObject({ code: 'link_revoked' });
 });

@@ -6,12 +6,13 @@ import type {
   RequestRow,
 } from '@glassine/core/api/requests';
 import { requestClosed } from '@glassine/core/requests/rules';
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { forgetActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
+import { shareLinks } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { requireLiveFolder } from '../library/tree';
 import { deleteShares } from '../sharing/endShares';
@@ -108,10 +109,15 @@ export async function relinkRequest(
   if (request.status === 'expired') throw requestClosed();
   await ctx.db.transaction(async (tx) => {
     const columns = await storeKeys(ctx, tx, caller, request, keys);
-    if (!request.isLinkRevoked || (await lockRequest(tx, id)).linkId !== request.linkId) {
+    const isSound = !request.isLinkRevoked && request.exposedAt === null;
+    if (isSound || (await lockRequest(tx, id)).linkId !== request.linkId) {
       throw new ApiError(409, 'already_replaced', 'This request has a working link already.');
     }
     await tx.update(fileRequests).set(columns).where(eq(fileRequests.id, id));
+    await tx
+      .update(shareLinks)
+      .set({ revokedAt: ctx.clock.now() })
+      .where(and(eq(shareLinks.id, request.linkId), isNull(shareLinks.revokedAt)));
   });
 }
 
