@@ -28,8 +28,8 @@ test('a selection is trimmed, sent, reopened and sent again', async ({
   await giveName(client, '=Ana');
   await heartOf(client, 2).click();
   await heartOf(client, 3).click();
-  await expect(bar).toContainText('3 of 2 chosen');
-  await bar.getByRole('button', { name: 'Send selection' }).click();
+  await expect(bar).toContainText('3 chosen, 1 too many');
+  await bar.getByRole('button', { name: 'Review' }).click();
   await expect(review.getByRole('button', { name: 'Send 3 photos' })).toBeDisabled();
   await review.getByRole('checkbox', { name: 'DSC_4103.jpg' }).uncheck();
   await review.getByLabel('Note (optional)').fill(NOTE);

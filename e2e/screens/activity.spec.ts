@@ -55,7 +55,7 @@ test('a client’s hearts, comments and selection', async ({ server, page }) => 
   await page.evaluate(() => scrollTo(0, 0));
   await capture(page, 'client-hearts');
 
-  await page.getByRole('button', { name: 'Send selection' }).click();
+  await page.getByRole('button', { name: 'Review' }).click();
   await page.getByRole('checkbox', { name: 'DSC_4104.jpg' }).uncheck();
   await capture(page, 'client-review');
   await page.getByRole('checkbox', { name: 'DSC_4106.jpg' }).uncheck();

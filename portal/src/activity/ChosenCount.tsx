@@ -8,10 +8,11 @@ import { useGallery } from './useGallery';
 export function ChosenCount(): JSX.Element {
   const { selectionMax } = useGallery();
   const { chosen } = useChosen();
+  const extra = chosen.size - (selectionMax ?? Infinity);
   return (
     <>
       <strong>{formatCount(chosen.size)}</strong>
-      {activity.selection.chosen(selectionMax)}
+      {extra > 0 ? activity.selection.over(extra) : activity.selection.chosen(selectionMax)}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { lazyPart } from '../kit/lazy';
 import { activity } from '../locales/en/activity';
 import { ChosenCount } from './ChosenCount';
 import { heldUpIds, picks } from './picks';
+import { useChosen } from './useChosen';
 import { useGallery } from './useGallery';
 import './SelectionBar.css';
 
@@ -20,6 +21,7 @@ export function SelectionBar(): JSX.Element | null {
   const [isOpen, setOpen] = useState(false);
   const { hearts, selections } = picks.value;
   const sent = isLocked(selections[0]) ? selections[0] : undefined;
+  const isOver = useChosen().chosen.size > (selectionMax ?? Infinity);
   const isWaiting = sent && heldUpIds.value.has(sent.id);
   if (hearts.length === 0 && !sent && !selectionMin && !selectionMax) return null;
 
@@ -32,7 +34,7 @@ export function SelectionBar(): JSX.Element | null {
           {sent && (isWaiting ? copy.waiting : copy.sent)}
         </p>
         <Button variant={sent ? 'secondary' : 'primary'} onClick={() => setOpen(true)}>
-          {sent ? copy.view : copy.send}
+          {sent ? copy.view : copy[isOver ? 'review' : 'send']}
         </Button>
       </section>
       {isOpen && <SelectionDialog sent={sent} onClose={() => setOpen(false)} />}

@@ -40,11 +40,11 @@
     gap: 6px;
     max-width: 240px;
     min-height: var(--target);
-    color: var(--muted);
+    color: var(--accent);
     font-size: var(--type-row);
 
     &:is(:hover, :active) {
-      color: var(--accent);
+      color: var(--text);
     }
   }
 }
@@ -100,8 +100,8 @@
   }
 
   [aria-pressed='true'] {
-    background: var(--card) padding-box;
-    color: var(--accent);
+    background: var(--accent) padding-box;
+    color: var(--on-accent);
   }
 }
 

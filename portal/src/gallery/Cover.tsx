@@ -2,9 +2,11 @@ import { LONG_TITLE, themeAt } from '@glassine/core/galleries/themes';
 import { kindOf } from '@glassine/core/previews/kinds';
 import type { SharedGallery } from '@glassine/core/visitors/openLink';
 import type { JSX } from 'preact';
+import { useState } from 'preact/hooks';
 import { useCollection } from '../items/useCollection';
 import { BrandMark } from '../kit/BrandMark';
 import { classes } from '../kit/classes';
+import { useWindowEvent } from '../kit/useWindowEvent';
 import { items as text } from '../locales/en/items';
 import { joinFacts } from '../locales/format';
 import { Picture } from '../pictures/Picture';
@@ -13,6 +15,8 @@ import './Cover.css';
 export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
   const { title, cover, focalPoint, dateline, theme } = gallery;
   const { listing, files } = useCollection();
+  const [width, setWidth] = useState(innerWidth);
+  useWindowEvent('resize', () => setWidth(innerWidth));
   const allPhotos = files.value.every((file) => ['photo', 'raw'].includes(kindOf(file)));
   const count = (allPhotos ? text.photos : text.files)(listing.value.total);
   const picture = cover?.thumbnailBytes ? cover : files.value.find((file) => file.thumbnailBytes);
@@ -24,11 +28,7 @@ export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
           class="cover-picture"
           style={{ '--focal-point': `${focalPoint.x * 100}% ${focalPoint.y * 100}%` }}
         >
-          <Picture
-            file={picture}
-            box={{ width: innerWidth, height: innerHeight / 2 }}
-            sharpen="soon"
-          />
+          <Picture file={picture} box={{ width, height: innerHeight / 2 }} sharpen="soon" />
         </div>
       )}
       <div class="cover-words">

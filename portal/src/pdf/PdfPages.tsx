@@ -122,6 +122,9 @@ export function PdfPages({ bytes, label, overlay, onMeasured, onLook }: Props): 
       </div>
       {pages.length > 0 && (
         <div class="pdf-controls">
+          {pageCount > 1 && (
+            <span class="pdf-position">{text.position(current + 1, pageCount)}</span>
+          )}
           <button
             type="button"
             aria-label={text.zoomOut}
@@ -130,7 +133,7 @@ export function PdfPages({ bytes, label, overlay, onMeasured, onLook }: Props): 
           >
             −
           </button>
-          <span>{text.position(current + 1, pageCount)}</span>
+          <span>{Math.round(zoom * 100)}%</span>
           <button
             type="button"
             aria-label={text.zoomIn}

@@ -139,6 +139,11 @@
   user-select: none;
 }
 
+.pdf-position {
+  padding: 0 12px 0 16px;
+  border-right: 1px solid rgb(255 255 255 / 30%);
+}
+
 .pdf-controls button {
   width: 44px;
   height: 44px;

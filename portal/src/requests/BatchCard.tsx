@@ -37,6 +37,8 @@ export function BatchCard({ queue, thumbnailOf, snapshot, batch, sender }: Props
   const canStop = uploads.some((one) => isUnfinished(one) && one.cause !== 'request_closed');
   const phase = phaseOf(batch, snapshot.hold);
   const speed = phase === 'uploading' && snapshot.bytesPerSecond;
+  const pace =
+    speed && joinFacts(copy.speed(formatBytes(speed)), copy.left(timeLeft(tally, speed)));
 
   return (
     <section class="batch card" aria-label={copy.batch}>
@@ -60,8 +62,7 @@ export function BatchCard({ queue, thumbnailOf, snapshot, batch, sender }: Props
               <p class="detail">
                 {joinFacts(
                   copy.share(formatShare(tally.sentBytes, tally.totalBytes)),
-                  speed && copy.speed(formatBytes(speed)),
-                  speed && copy.left(timeLeft(tally, speed)),
+                  tally.sentBytes < tally.totalBytes ? pace : copy.finishing,
                 )}
               </p>
             </>

@@ -18,6 +18,8 @@ export const activity = {
     bar: 'Your selection',
     /** Follows the number chosen. */
     chosen: (most: number | null) => (most ? ` of ${formatCount(most)} chosen` : ' chosen'),
+    over: (extra: number) => ` chosen, ${formatCount(extra)} too many`,
+    review: 'Review',
     send: 'Send selection',
     sent: 'Selection sent',
     waiting: 'Waiting to send',

@@ -16,11 +16,11 @@ export function Caption({ field, caption }: FieldMark): JSX.Element {
   return <span class="placed-caption">{field.kind === 'checkbox' ? '✓' : caption}</span>;
 }
 
-/** A field of a request that has been sent. */
+/** A field of a request that has been sent. A tick in its checkbox would read as an answer. */
 export function FixedField({ mark }: { mark: FieldMark }): JSX.Element {
   return (
     <div {...lookOf(mark)} role="img">
-      <Caption {...mark} />
+      {mark.field.kind !== 'checkbox' && <Caption {...mark} />}
     </div>
   );
 }
