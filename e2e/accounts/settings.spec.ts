@@ -132,7 +132,7 @@ test('an unlocked device stops someone starting over, and can delete the account
   await other.goto(server.url);
   await signInByEmail(other, server, account.email);
   await button(other, 'I’ve lost my phrase').click();
-  await expect(heading(other, 'Your files can’t be recovered without it')).toBeVisible();
+  await expect(heading(other, 'Your files can’t be recovered without your phrase')).toBeVisible();
   await other.getByRole('checkbox').click();
   await button(other, 'Start over').click();
   await expect(other.getByText(/^Starting over on/)).toBeVisible();

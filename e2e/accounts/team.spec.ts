@@ -138,3 +138,18 @@ test('a folder is copied to another workspace under new keys', async ({ page, se
   );
   expect(bytesToText(content)).toBe('original of notes.txt');
 });
+
+test('a first invitation can be to a workspace made for it', async ({ page, server }) => {
+  const { account } = await newStudio(server);
+  await openApp(page, account, '/settings/team');
+  await button(page, 'Invite someone').click();
+  await page.getByRole('textbox', { name: 'Email' }).fill('jonas@weber.example');
+  await button(page, 'New workspace').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Retouching');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog', { name: 'New workspace' })).toBeHidden();
+  await button(page, 'Send invitation').click();
+  await expect(
+    button(page, /jonas/).getByText('Editor in Retouching', { exact: true }),
+  ).toBeVisible();
+});

@@ -17,6 +17,9 @@ test('team', async ({ page, server }) => {
   await openApp(page, owner, '/settings/team');
   await expect(button(page, 'Invite someone')).toBeVisible();
   await capture(page, 'team-empty');
+  await button(page, 'Invite someone').click();
+  await capture(page, 'team-invite-first');
+  await button(page, 'Close').click();
 
   await seedTeam(server, open);
   await inviteTeammate(

@@ -73,8 +73,8 @@ function drawWords({ page, regular, bold }: Sheet, text: KitText, top: number): 
     color: PAPER,
   });
   text.words.forEach((word, index) => {
-    const x = MARGIN + 44 + Math.floor(index / rows) * (INNER / COLUMNS - 6);
-    const y = top - 33 - (index % rows) * ROW;
+    const x = MARGIN + 44 + (index % COLUMNS) * (INNER / COLUMNS - 6);
+    const y = top - 33 - Math.floor(index / COLUMNS) * ROW;
     const number = `${index + 1}.`;
     const numberX = x - 8 - regular.widthOfTextAtSize(number, 11);
     page.drawText(number, { x: numberX, y, size: 11, font: regular, color: MUTED });

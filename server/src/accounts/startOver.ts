@@ -61,7 +61,7 @@ async function schedule(ctx: Context, tx: Database, { id, email }: User): Promis
   await enqueue(tx, sendLetter, {
     to: email,
     subject: title,
-    heading: 'Someone asked to start over',
+    heading: 'Someone asked to erase your account',
     paragraphs: [
       'They signed in with this address, but without the recovery phrase. In 7 days every file, gallery and link in the account will be deleted for good.',
       'To stop that, open Glassine on any unlocked device and choose “Keep my account”.',

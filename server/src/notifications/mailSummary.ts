@@ -67,7 +67,7 @@ export const mailSummary = defineJob<{ userId: string }>({
         rows: toLines(deeds),
         button: { label: 'See the activity', url: `${ctx.settings.publicUrl}/activity` },
         footnote:
-          'You get this because none of your devices takes notifications. You can turn it off in Settings, under Notifications.',
+          'You get this because notifications are off on all your devices. You can turn it off in Settings, under Notifications.',
       });
     }),
 });

@@ -7,13 +7,14 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { ChoiceProps } from './Chips';
 
-/** Switches between the views of one screen. */
+/** Switches between the views of one screen. With `dots`, news is marked where no count would fit. */
 export function Segments<Value>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  dots,
+}: ChoiceProps<Value> & { dots?: boolean }): ReactNode {
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
@@ -38,7 +39,7 @@ export function Segments<Value>({
               >
                 {option.label}
               </Text>
-              <Badge count={badge} />
+              {dots ? badge > 0 && <View style={styles.dot} /> : <Badge count={badge} />}
             </View>
           </Touchable>
         );
@@ -69,5 +70,6 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     borderRadius: radius.round,
   },
   chosen: { backgroundColor: colors.raised, boxShadow: shadows.raised },
+  dot: { width: 6, height: 6, borderRadius: radius.round, backgroundColor: colors.heart },
   resting: { fontWeight: '500' },
 }));

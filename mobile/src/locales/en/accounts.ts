@@ -31,7 +31,7 @@ export const accounts = {
     title: 'Your Emergency Kit',
     message: 'These 24 words unlock your files on a new device. Keep them somewhere safe.',
     warning:
-      'If you lose both your devices and these words, your files can’t be recovered. Not even by us.',
+      'If you lose these words and all your devices, your files can’t be recovered. Not even by us.',
     words: 'Recovery phrase',
     save: 'Save as PDF',
     share: 'Share',
@@ -56,7 +56,7 @@ export const accounts = {
       'Print it, or put it in a password manager. Keep it out of your email: anyone who has both your mailbox and these words can open your files.',
     lostHeading: 'If you lose it',
     lostBody:
-      'Any unlocked device can show the kit again, in Settings. Without a device or these words, nobody can recover your files. Glassine will never ask you to send them.',
+      'Any unlocked device can show the kit again, in Settings. Without a device or these words, nobody can recover your files. Glassine will never ask you to send us these words.',
   },
   guard: {
     title: 'How should this browser unlock?',
@@ -111,11 +111,11 @@ export const accounts = {
       'This phrase is from another Emergency Kit. Look for the latest one for this email address.',
   },
   startOver: {
-    title: 'Your files can’t be recovered without it',
+    title: 'Your files can’t be recovered without your phrase',
     message: 'Only your phrase and your own devices hold the key. We never had a copy.',
     otherDevice: 'Still signed in somewhere?',
     otherDeviceHint: 'Open Settings, then Emergency Kit, on that device.',
-    search: 'Search your files',
+    search: 'Search your downloads',
     searchHint: 'Look for “Glassine Emergency Kit”.',
     otherwise: 'Or start over with an empty account',
     consequence:
@@ -178,7 +178,7 @@ export const accounts = {
   deletion: {
     title: 'Delete account',
     files: 'Your files are deleted',
-    filesHint: 'Every workspace that you own ({{size}}), for good.',
+    filesHint: 'Everything in your own workspaces goes for good.',
     links: 'Your links stop working',
     linksHint: 'Galleries, file requests and signed documents go too.',
     team: 'Your team loses access',

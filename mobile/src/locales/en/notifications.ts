@@ -24,9 +24,9 @@ export const notifications = {
     signatures: 'Signatures',
     requests: 'Received files',
   },
-  heartsHint: 'One notification a client, which counts up quietly.',
+  heartsHint: 'One notification for each client, updated as they add more.',
   privacy: 'A notification says who did what. It never holds a title, a file name or a comment.',
   summary: 'Summary by email',
-  summaryHint: 'Sent only while none of your devices takes notifications.',
+  summaryHint: 'Sent only while notifications are off on all your devices.',
   thisGallery: 'Notify me about this gallery',
 } as const;

@@ -26,7 +26,7 @@ export const requests = {
     pickAction: 'Receive in {{name}}',
     sharedTitle: 'This folder is shared',
     sharedMessage: 'Anyone with its link will also see the files that arrive.',
-    expiry: 'Closes after',
+    expiry: 'Expires',
     submit: 'Create link',
     copied: 'Link copied',
   },

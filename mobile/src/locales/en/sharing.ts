@@ -83,7 +83,7 @@ export const sharing = {
     items: '{{count, number}} items',
     file: 'File',
     folder: 'Folder',
-    list: 'Selection',
+    list: 'Files',
     gallery: 'Gallery',
   },
   link: {

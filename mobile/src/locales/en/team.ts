@@ -18,6 +18,7 @@ export const team = {
     confirm: 'Confirm',
     invited: 'Invited',
     expired: 'Expired',
+    respond: 'Respond',
     waiting: 'Waiting',
     joined: 'Joined',
   },

@@ -19,6 +19,7 @@ export const uploads = {
   share: '{{part}} of {{whole}}',
   speed: '{{bytes}}/s',
   left: '{{time}} left',
+  finishing: 'Finishing…',
   toGo_one: '1 file to go',
   toGo_other: '{{count, number}} files to go',
   inFolder: 'In {{label}}',
@@ -27,7 +28,7 @@ export const uploads = {
 
   showAll: 'Show all uploads',
   seeFiles: 'See files',
-  moreTroubled: '{{count, number}} more stuck',
+  moreTroubled: '{{count, number}} more stalled',
   moreBatches_one: '1 more batch',
   moreBatches_other: '{{count}} more batches',
   retry: 'Retry',
@@ -77,8 +78,8 @@ export const uploads = {
   },
 
   findAgain: {
-    title_one: '1 file to find again',
-    title_other: '{{count, number}} files to find again',
+    title_one: '1 file was interrupted',
+    title_other: '{{count, number}} files were interrupted',
     message: 'Nothing is sent twice.',
     action: 'Choose again',
     photos: 'Choose photos',

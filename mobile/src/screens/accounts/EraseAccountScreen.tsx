@@ -1,5 +1,4 @@
 import { email as emailRule } from '@glassine/core/api/fields';
-import { formatBytes } from '@glassine/core/rules/sizes';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -20,7 +19,7 @@ import { useAfterPrompt } from './unlock/useAfterPrompt';
 export function EraseAccountScreen(): ReactNode {
   const { t } = useTranslation('accounts');
   const session = useSession();
-  const { email, plan, storageUsed } = useProfile();
+  const { email, plan } = useProfile();
   const afterPrompt = useAfterPrompt();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(
@@ -49,7 +48,7 @@ export function EraseAccountScreen(): ReactNode {
           tone="danger"
           icon="images-outline"
           title={t('deletion.files')}
-          subtitle={t('deletion.filesHint', { size: formatBytes(storageUsed) })}
+          subtitle={t('deletion.filesHint')}
         />
         <Row
           tone="danger"

@@ -53,5 +53,5 @@ export function PickedTile({
 const styles = StyleSheet.create({
   tile: { gap: space.xs, margin: space.xs, marginBottom: space.sm, borderRadius: radius.thumbnail },
   faded: { opacity: 0.4 },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { Screen } from '../../components/screen/Screen';
 import { clientsSegments } from '../../navigation/segments';
 import type { ClientsSegment } from '../../navigation/types';
 import { useOpenTab } from '../../navigation/useAppNavigation';
+import { useUnreadByPlace } from '../../navigation/useUnreadByPlace';
 import { useWorkspaces } from '../../state/workspaces/useWorkspace';
 import { useIsWide } from '../../theme';
 import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
@@ -24,8 +25,10 @@ export function ClientsFrame({ segment, create, children }: Props): ReactNode {
   const isWide = useIsWide();
   const hasOtherWorkspaces = useWorkspaces().length > 1;
   const openTab = useOpenTab();
+  const unread = useUnreadByPlace();
   const options = clientsSegments.map((value) => ({
     value,
+    badge: unread[value],
     label: t(`places.${value === 'requests' ? 'requestsShort' : value}`),
   }));
 
@@ -40,6 +43,7 @@ export function ClientsFrame({ segment, create, children }: Props): ReactNode {
       toolbar={
         !isWide && (
           <Segments
+            dots
             label={t('places.clients')}
             options={options}
             value={segment}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
 import { MenuButton } from '../../components/controls/Menu';
 import { Segments } from '../../components/controls/Segments';
 import { Screen } from '../../components/screen/Screen';
@@ -69,6 +70,7 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
               />
             )}
             {isWide && <Button small {...main} />}
+            {!isWide && !isDraft && <IconButton variant="glass" icon="share-outline" {...main} />}
             <MenuButton variant="glass" label={t('common:more')} items={commands.menu} />
           </>
         )

@@ -10,7 +10,13 @@ import { useAccount } from '../../state/accounts/useAccount';
 import { useOtherWorkspaceName } from '../../state/workspaces/useWorkspace';
 import { StagePill } from './StagePill';
 
-export function SignatureRow({ request }: { request: SignatureRequest }): ReactNode {
+interface Props {
+  request: SignatureRequest;
+  /** For a list in which many may have one title. */
+  namesSigners?: boolean;
+}
+
+export function SignatureRow({ request, namesSigners }: Props): ReactNode {
   const { t } = useTranslation('signatures');
   const { userId } = useAccount();
   const navigation = useAppNavigation();
@@ -28,7 +34,7 @@ export function SignatureRow({ request }: { request: SignatureRequest }): ReactN
     if (signed === all - 1 && awaitsCountersignature(request, userId, now))
       return t('list.yourTurn');
     if (signed > 0) return t('list.signedOf', { signed, all });
-    return viewedAt > 0 ? t('list.viewed', { when: formatAgo(viewedAt) }) : who;
+    return viewedAt > 0 && !namesSigners ? t('list.viewed', { when: formatAgo(viewedAt) }) : who;
   }
 
   const subtitle = isPending(standingAt(request, now))

@@ -47,7 +47,7 @@ export function SignaturesList(): ReactNode {
         ListEmptyComponent={query.data ? empty : <Pending query={query} />}
         renderItem={({ item, index }) => (
           <GroupCell index={index} count={requests.length}>
-            <SignatureRow request={item} />
+            <SignatureRow namesSigners request={item} />
           </GroupCell>
         )}
       />

@@ -51,8 +51,8 @@ export function TeammateRow({ teammate }: { teammate: Teammate }): ReactNode {
 }
 
 const STUDIO_PILLS = {
-  invited: { tone: 'accent', word: 'invited' },
-  accepted: { tone: 'warning', word: 'waiting' },
+  invited: { tone: 'warning', word: 'respond' },
+  accepted: { tone: 'accent', word: 'waiting' },
   member: { tone: 'success', word: 'joined' },
 } as const;
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../../components/controls/IconButton';
-import { MenuButton } from '../../../components/controls/Menu';
+import { Button, ButtonFace } from '../../../components/controls/Button';
+import { IconButton, IconFace } from '../../../components/controls/IconButton';
+import { Menu, MenuButton } from '../../../components/controls/Menu';
 import { Glass } from '../../../components/glass/Glass';
 import { Text } from '../../../components/Text';
-import { size, space } from '../../../theme';
+import { size, space, useIsWide } from '../../../theme';
 import { usePhotoActions } from './usePhotoActions';
 import type { Photos } from './usePhotos';
 
@@ -15,6 +16,7 @@ export function PhotosBar({ photos }: { photos: Photos }): ReactNode {
   const { selection, errand, files, setErrand, stopSelecting } = photos;
   const { items } = selection;
   const actions = usePhotoActions(photos);
+  const isWide = useIsWide();
   const isPlacing = errand?.kind === 'place';
   if (!selection.isActive) {
     return (
@@ -29,6 +31,9 @@ export function PhotosBar({ photos }: { photos: Photos }): ReactNode {
     );
   }
 
+  const { onSelect, ...face } = actions.place(items);
+  const place = { ...face, onPress: onSelect };
+  const section = { icon: 'list-outline', label: t('sections.moveTo') } as const;
   return (
     <Glass role="toolbar" aria-label={t('photos.selectionActions')} style={styles.bar}>
       <IconButton icon="close" label={t('common:cancel')} onPress={stopSelecting} />
@@ -37,16 +42,14 @@ export function PhotosBar({ photos }: { photos: Photos }): ReactNode {
       </Text>
       {items.length > 0 && !isPlacing && (
         <>
-          <IconButton
-            icon="move-outline"
-            label={t('photos.place')}
-            onPress={actions.place(items).onSelect}
-          />
-          <MenuButton
-            icon="albums-outline"
-            label={t('sections.moveTo')}
-            items={actions.sectionsFor(items)}
-          />
+          {isWide ? <Button small variant="plain" {...place} /> : <IconButton {...place} />}
+          <Menu label={section.label} items={actions.sectionsFor(items)}>
+            {isWide ? (
+              <ButtonFace small variant="plain" {...section} />
+            ) : (
+              <IconFace icon={section.icon} />
+            )}
+          </Menu>
           <MenuButton label={t('common:more')} items={actions.menuFor(items)} />
         </>
       )}
@@ -60,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'center',
     width: '100%',
-    maxWidth: size.wide / 2,
+    maxWidth: size.column - size.sidebar,
     minHeight: size.addButton,
     paddingHorizontal: space.sm,
   },

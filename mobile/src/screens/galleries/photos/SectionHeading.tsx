@@ -87,7 +87,7 @@ export function SectionHeading({
         <Text role="heading" aria-level={2} variant="section" numberOfLines={1} style={styles.name}>
           {name}
         </Text>
-        <Text color="faint">{files.length}</Text>
+        <Text color="faint">{t('photoCount', { count: files.length })}</Text>
       </Stack>
       {editor.canEdit && (
         <MenuButton color="muted" label={t('sections.actions', { name })} items={menu} />

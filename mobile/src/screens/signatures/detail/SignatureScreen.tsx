@@ -1,5 +1,5 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
-import { awaitsCountersignature, stageAt } from '@glassine/core/signatures/timeline';
+import { awaitsCountersignature, lacksLink, stageAt } from '@glassine/core/signatures/timeline';
 import { daysLeft, isPending, standingAt } from '@glassine/core/signing/status';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +74,14 @@ function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
 
   function footer(): ReactNode {
     if (awaitsCountersignature(request, userId, now)) {
-      return <Button label={t('countersign.title')} onPress={() => setCountersigning(true)} />;
+      const variant = request.signers.some(lacksLink) ? 'secondary' : 'primary';
+      return (
+        <Button
+          variant={variant}
+          label={t('countersign.title')}
+          onPress={() => setCountersigning(true)}
+        />
+      );
     }
     if (isOpen || stage === 'checking') return null;
     if (stage !== 'signed')

@@ -5,8 +5,9 @@ import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Glass } from '../../../components/glass/Glass';
+import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { size, space } from '../../../theme';
+import { size, space, useIsWide } from '../../../theme';
 import { DownloadTray } from '../../downloads/DownloadTray';
 import { useStage } from '../stageContext';
 
@@ -37,6 +38,23 @@ export function Controls({
   const insets = useSafeAreaInsets();
   const shown = useDerivedValue(() => withTiming(isShown ? 1 : 0, { duration: FADE_MS }));
   const fade = useAnimatedStyle(() => ({ opacity: shown.get() * presence.get() ** 3 }));
+  const isWide = useIsWide();
+  const previous = hasArrows && index > 0 && (
+    <IconButton
+      variant="glass"
+      icon="chevron-back"
+      label={t('previous')}
+      onPress={() => onStep(-1)}
+    />
+  );
+  const next = hasArrows && index < total - 1 && (
+    <IconButton
+      variant="glass"
+      icon="chevron-forward"
+      label={t('next')}
+      onPress={() => onStep(1)}
+    />
+  );
 
   // Each part fades by itself: in a browser an animated layer cannot let touches through.
   return (
@@ -53,27 +71,16 @@ export function Controls({
             </Text>
           )}
         </Glass>
-        <View style={styles.balance} />
+        <Stack row gap="xs" style={styles.balance}>
+          {!isWide && previous}
+          {!isWide && next}
+        </Stack>
       </Animated.View>
-      {hasArrows && index > 0 && (
-        <Animated.View style={[styles.arrow, styles.previous, fade]}>
-          <IconButton
-            variant="glass"
-            icon="chevron-back"
-            label={t('previous')}
-            onPress={() => onStep(-1)}
-          />
-        </Animated.View>
-      )}
-      {hasArrows && index < total - 1 && (
-        <Animated.View style={[styles.arrow, styles.next, fade]}>
-          <IconButton
-            variant="glass"
-            icon="chevron-forward"
-            label={t('next')}
-            onPress={() => onStep(1)}
-          />
-        </Animated.View>
+      {isWide && (
+        <>
+          <Animated.View style={[styles.arrow, styles.previous, fade]}>{previous}</Animated.View>
+          <Animated.View style={[styles.arrow, styles.next, fade]}>{next}</Animated.View>
+        </>
       )}
       <Animated.View style={[styles.foot, fade]}>
         <DownloadTray />
@@ -105,7 +112,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.xl,
   },
-  balance: { width: size.touch },
+  balance: { minWidth: size.touch },
   arrow: { position: 'absolute', top: '50%', marginTop: -size.touch / 2 },
   previous: { left: space.lg },
   next: { right: space.lg },
