@@ -44,7 +44,7 @@ test('uploads', async ({ page, context, server }) => {
   await capture(page, 'uploads-sheet');
 
   await page.reload();
-  await expect(tray.getByText('18 files were interrupted')).toBeVisible();
+  await expect(tray.getByText('18 files interrupted')).toBeVisible();
   await capture(page, 'uploads-find-again');
   await button(page, 'Stop batch').click();
   await button(page, 'Stop').click();

@@ -76,7 +76,7 @@ test('a second tab leaves the queue alone, and takes it over when the first is c
   expect((await warning).type()).toBe('beforeunload');
   await (await warning).accept();
 
-  await expect(uploadTray(second).getByText('1 file was interrupted')).toBeVisible();
+  await expect(uploadTray(second).getByText('1 file interrupted')).toBeVisible();
   // No sooner: Chromium sends a closing tab's part again when its connection is cut.
   letThrough();
   await chooseAgain(second, film.file);
@@ -94,7 +94,7 @@ test('a file picked twice is skipped, and picking it after a reload resumes it',
 
   page.on('dialog', (leaving) => leaving.accept());
   await page.reload();
-  await expect(uploadTray(page).getByText('1 file was interrupted')).toBeVisible();
+  await expect(uploadTray(page).getByText('1 file interrupted')).toBeVisible();
   letThrough();
   await pickFiles(page, film.file);
   await expectUploaded(page, 1);

@@ -54,7 +54,7 @@ export const galleries = {
     remove: 'Remove from gallery',
     removed_one: 'Removed from the gallery',
     removed_other: 'Removed {{count, number}} photos',
-    place: 'Move',
+    place: 'Reorder',
     placing: 'Choose the photo to move to',
     useAsCover: 'Use as cover',
     coverSet: 'Cover changed',

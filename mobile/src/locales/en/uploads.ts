@@ -78,8 +78,8 @@ export const uploads = {
   },
 
   findAgain: {
-    title_one: '1 file was interrupted',
-    title_other: '{{count, number}} files were interrupted',
+    title_one: '1 file interrupted',
+    title_other: '{{count, number}} files interrupted',
     message: 'Nothing is sent twice.',
     action: 'Choose again',
     photos: 'Choose photos',

@@ -48,7 +48,7 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
   await screen.findByLabelText('Actions for Party');
   expect(held.gallery.sections).toEqual([[rings.id, vows.id], [dance.id]]);
 
-  for (const name of ['Select', 'Vows.jpg', 'Move', 'Rings.jpg']) await press(name);
+  for (const name of ['Select', 'Vows.jpg', 'Reorder', 'Rings.jpg']) await press(name);
   await waitFor(() => expect(held.gallery.sections).toEqual([[vows.id, rings.id], [dance.id]]));
 
   await press('Design', 'tab');
