@@ -8,6 +8,7 @@ import { isFile, isFolder, type FileItem, type Item } from '../library/item';
 import { sealItem } from '../library/itemRows';
 import { mimeTypeOf } from '../previews/kinds';
 import { MAX_FOLDER_DEPTH } from '../rules/depth';
+import { avoidShared } from '../sharing/avoidShared';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { openRequests, type FileRequest } from './fileRequest';
@@ -72,7 +73,8 @@ async function inTheirFolders(open: OpenWorkspace, received: Received[]): Promis
   const room = MAX_FOLDER_DEPTH - open.library.path(topId).length;
   // Other destinations wait for the next round, which sees the folders that this one makes.
   const together = received.filter(({ item }) => item.parentId === topId);
-  const paths = together.map(({ folders }) => folders.slice(0, room));
+  const apart = await avoidShared(open, topId);
+  const paths = together.map(({ folders }) => apart(folders.slice(0, room)));
   const { folderIds, made } = await planFolders(open, topId, paths);
   const files = together.map(({ item }, index) => ({
     ...item,

@@ -5,6 +5,8 @@ import { grantItems, openShares, type Keyed, type Share } from './shares';
 
 /** `folderIds` is a folder and all those above it, by the parent ids that this device decrypted. */
 export interface Granter {
+  /** What the links lead to. */
+  targetIds: string[];
   isShared(folderIds: readonly string[]): boolean;
   /** For items that enter the folder. Any beyond what one call carries become owed. */
   grantsFor(folderIds: readonly string[], items: readonly Keyed[]): Promise<NewGrant[]>;
@@ -21,6 +23,7 @@ export async function loadGranter(
     shares.filter(({ targetIds }) => folderIds.some((id) => targetIds.includes(id)));
 
   return {
+    targetIds: shares.flatMap(({ targetIds }) => targetIds),
     isShared: (folderIds) => covering(folderIds).length > 0,
     grantsFor: (folderIds, items) => grantItems(primitives, covering(folderIds), items),
   };

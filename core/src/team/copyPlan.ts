@@ -1,8 +1,9 @@
-import type { Account } from '../accounts/account';
 import { isFile, type FileItem, type Item } from '../library/item';
 import type { Tree } from '../library/library';
+import { avoidShared } from '../sharing/avoidShared';
 import { sourceFromItem } from '../uploads/librarySource';
 import type { SourceFile } from '../uploads/source';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
 
 export interface PlannedCopy {
   file: FileItem;
@@ -23,5 +24,14 @@ export function planCopy(
   );
 }
 
-export const copySources = (account: Account, copies: readonly PlannedCopy[]): SourceFile[] =>
-  copies.map(({ file, folders }) => ({ ...sourceFromItem(account, file), folders }));
+/** What to upload at the top of the target workspace. */
+export async function copySources(
+  target: OpenWorkspace,
+  copies: readonly PlannedCopy[],
+): Promise<SourceFile[]> {
+  const apart = await avoidShared(target, null);
+  return copies.map(({ file, folders }) => ({
+    ...sourceFromItem(target.account, file),
+    folders: apart(folders),
+  }));
+}

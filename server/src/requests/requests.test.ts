@@ -108,6 +108,22 @@ test('two devices adopt at once, into the destination and its links, with names 
   ]);
 });
 
+test('a client’s folder stays out of a shared one of the same name', async () => {
+  const { studio, folder, maya } = await setUp();
+  const { url } = await shareItems(studio, [(await createFolder(studio, folder.id, 'Wedding')).id]);
+  for (const name of ['a.png', 'b.png']) {
+    await maya.send([{ ...text(name), folders: ['wedding'] }]);
+    await adoptArrivals(studio);
+  }
+  expect(await namesSeen(await visit(server, url))).toEqual([]);
+  expect(namesOf(studio.library.descendants(folder.id)).sort()).toEqual([
+    'Wedding',
+    'a.png',
+    'b.png',
+    'wedding (2)',
+  ]);
+});
+
 test('a client’s folders are made once, however many devices adopt, and stay inside the destination', async () => {
   const { studio, folder, maya } = await setUp();
   await createFolder(studio, folder.id, 'Logos');

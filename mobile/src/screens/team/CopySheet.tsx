@@ -7,9 +7,8 @@ import { FieldNote } from '../../components/form/Field';
 import { Row } from '../../components/rows/Row';
 import { Sheet } from '../../components/sheet/Sheet';
 import { joinFacts } from '../../locales/format';
-import { useAccount } from '../../state/accounts/useAccount';
 import { useUploads } from '../../state/uploads/useUploads';
-import { useEditableWorkspaces } from '../../state/workspaces/useWorkspace';
+import { useEditableWorkspaces, useWorkspaceHub } from '../../state/workspaces/useWorkspace';
 import { useNewWorkspace } from '../workspaces/useNewWorkspace';
 
 export function CopySheet({
@@ -20,7 +19,7 @@ export function CopySheet({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation('team');
-  const account = useAccount();
+  const hub = useWorkspaceHub();
   const { upload } = useUploads();
   const targets = useEditableWorkspaces().filter(({ id }) => id !== copies[0]?.file.workspaceId);
   const bytes = copies.reduce((sum, { file }) => sum + file.sizeBytes, 0);
@@ -29,7 +28,9 @@ export function CopySheet({
   const newWorkspace = useNewWorkspace(choose);
 
   function choose(workspaceId: string): void {
-    chosen.current = () => upload({ workspaceId, folderId: null }, copySources(account, copies));
+    const target = hub.open(workspaceId);
+    chosen.current = () =>
+      target && upload({ workspaceId, folderId: null }, copySources(target, copies));
     onClose();
   }
 

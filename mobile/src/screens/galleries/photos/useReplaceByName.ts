@@ -25,7 +25,7 @@ export function useReplaceByName({ editor, files }: Photos): ReplaceByName {
     const wanted = new Set(pairs.map(({ newFileId }) => newFileId));
     const copies = offered.filter(({ file }) => wanted.has(file.id));
     const here = { workspaceId: open.workspace.id, folderId: null };
-    const ids = await upload(here, copySources(open.account, copies));
+    const ids = await upload(here, copySources(open, copies));
     return matchRetouched(files, ids.map((id) => open.library.get(id)).filter(isFile)).pairs;
   }
 
