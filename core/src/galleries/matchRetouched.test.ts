@@ -35,6 +35,15 @@ test('a second round of retouching is matched by the camera’s name', () => {
   expect(matchRetouched([first], [second]).pairs).toEqual([pair(first, second)]);
 });
 
+test('a retouched photo is never replaced by what it was made from', () => {
+  const earlier = [file('DSC_41.jpg'), file('DSC_41-Edit.jpg', { cameraName: 'DSC_41.jpg' })];
+  const latest = {
+    ...file('DSC_41-Edit-2.jpg', { cameraName: 'DSC_41.jpg' }),
+    createdAt: Infinity,
+  };
+  for (const one of earlier) expect(matchRetouched([latest], [one]).pairs).toEqual([]);
+});
+
 test('doubtful files, RAWs and strangers stay out, and the gallery’s own are passed over', () => {
   const photos = ['a.jpg', 'b.jpg', 'b.jpg', 'c.jpg'].map((name) => file(name));
   const unmatched = ['a-colour.jpg', 'a-mono.jpg', 'b-Edit.jpg', 'c.NEF', 'd.jpg'].map((name) =>

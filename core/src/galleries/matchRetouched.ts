@@ -20,8 +20,12 @@ function namedLike(byStem: Map<string, FileItem[]>, stem: string): FileItem[] {
   return byStem.get(stem) ?? (shorter === stem ? [] : namedLike(byStem, shorter));
 }
 
+const wasMadeFrom = (photo: FileItem, file: FileItem): boolean =>
+  photo.record.cameraName === cameraNameOf(file) && file.createdAt < photo.createdAt;
+
 /** Two cameras can use one name, and their capture times tell them apart. */
 function couldBecome(old: FileItem, retouched: FileItem): boolean {
+  if (wasMadeFrom(old, retouched)) return false;
   const [was, is] = [cameraTime(old), cameraTime(retouched)];
   const kind = kindOf(old) === 'raw' ? 'photo' : kindOf(old);
   return kind === kindOf(retouched) && (!was || !is || was === is);

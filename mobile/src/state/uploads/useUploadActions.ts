@@ -58,6 +58,15 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
       }
     };
 
+    const pick: Uploads['pick'] = async (kind, destination) => {
+      let picked: SourceFile[] = [];
+      const fileIds = await upload(
+        destination,
+        choose(kind).then((files) => (picked = files)),
+      );
+      return { picked: picked.length, fileIds };
+    };
+
     async function findAgain(kind: PickKind): Promise<void> {
       const picked = await choose(kind);
       const unused = queue.resumeWith(picked);
@@ -70,7 +79,7 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
       queue,
       thumbnailOf,
       upload,
-      pick: (kind, destination) => upload(destination, choose(kind)),
+      pick,
       findAgain: (kind) => findAgain(kind).catch((error: unknown) => toast.error(error)),
     };
   }, [allowanceOf, ask, dispatch, hub, queue, services, thumbnailOf]);

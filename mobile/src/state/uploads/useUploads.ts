@@ -15,7 +15,7 @@ export interface Destination {
 export interface Uploads {
   queue: UploadQueue;
   /** Opens a picker, and then does as `upload`. */
-  pick(kind: PickKind, destination: Destination): Promise<string[]>;
+  pick(kind: PickKind, destination: Destination): Promise<{ picked: number; fileIds: string[] }>;
   /**
    * Checks the files, asks what needs asking and queues them. It resolves when the batch has ended,
    * with the ids of the files that are now in the Library, and shows its own errors.

@@ -46,9 +46,10 @@ export function usePhotoActions(photos: Photos): PhotoActions {
     announce(t('photos.replaced'), () => editor.replace([{ oldFileId, newFileId }]));
 
   async function uploadReplacement({ id, workspaceId, parentId }: FileItem): Promise<void> {
-    const newIds = await uploads.pick('photos', { workspaceId, folderId: parentId });
-    if (newIds.length > 1) await replaceByName(newIds, workspaceId);
-    else if (newIds[0]) replace(id, newIds[0]);
+    const { picked, fileIds } = await uploads.pick('photos', { workspaceId, folderId: parentId });
+    if (!fileIds[0]) return;
+    if (picked > 1) await replaceByName(fileIds, workspaceId);
+    else replace(id, fileIds[0]);
   }
 
   const place = (items: readonly Item[]): ViewerAction => ({

@@ -14,7 +14,7 @@ import type { Photos } from './usePhotos';
 type ReplaceByName = (itemIds: readonly string[], workspaceId: string) => Promise<void>;
 
 /** Puts these files, and those in these folders, in place of the photos that they are named after. */
-export function useReplaceByName({ editor, files }: Photos): ReplaceByName {
+export function useReplaceByName({ editor, files, query }: Photos): ReplaceByName {
   const { t } = useTranslation('galleries', { keyPrefix: 'retouched' });
   const hub = useWorkspaceHub();
   const { upload } = useUploads();
@@ -32,10 +32,11 @@ export function useReplaceByName({ editor, files }: Photos): ReplaceByName {
   return async (itemIds, workspaceId) => {
     const library = await hub.open(workspaceId)?.sync();
     if (!library) throw notFound('workspace');
+    const leftOut = new Set(query.data?.leftOutIds);
     const offered = planCopy(
       library,
       itemIds.flatMap((id) => library.get(id) ?? []),
-    );
+    ).filter(({ file }) => !leftOut.has(file.id));
     const { pairs, unmatched } = matchRetouched(
       files,
       offered.map(({ file }) => file),
