@@ -32,7 +32,8 @@ async function pageThrough(follower: Follower, from: Position): Promise<Position
     const keyring = await follower.keyringWith(Math.max(1, ...versions));
     const { items, unreadableIds } = await openRows(account.primitives, keyring, rows);
     for (const id of [...items.map((item) => item.id), ...purgedIds]) {
-      unmet.delete(id);
+      // After a restore from backup, the row to believe is older than the one held.
+      if (unmet.delete(id)) replica.confirmed.delete(id);
       unreadable.delete(id);
     }
     for (const id of unreadableIds) unreadable.add(id);

@@ -2,6 +2,8 @@ import type { Vault } from '../accounts/vault';
 import type { LiveEvent } from '../api/events';
 import { followEvents } from '../api/followEvents';
 import { deviceEvents } from '../api/workspaces';
+import { toBase64 } from '../bytes';
+import { workspaceKey } from '../crypto/workspaceKeys';
 import { wipeIndex } from '../library/indexCache';
 import { SyncedWorkspace, type Device } from '../library/syncedWorkspace';
 import { createListeners, type Listeners } from '../listeners';
@@ -13,9 +15,15 @@ import type { Workspace } from './workspace';
 
 const FACTS = ['name', 'role', 'ownerName', 'keyring'] as const;
 
+const keyOf = ({ keyring }: Workspace): string => toBase64(workspaceKey(keyring));
+
 /** Keeps what has not changed, and never goes back to a key that a removed member still holds. */
 function updated(known: Workspace | undefined, latest: Workspace): Workspace {
   if (!known || latest.keyring.keyVersion > known.keyring.keyVersion) return latest;
+  const { keyVersion } = latest.keyring;
+  // A removal that is done again after a restore from backup makes another key of the same version.
+  const isRemade = keyVersion === known.keyring.keyVersion && keyOf(latest) !== keyOf(known);
+  if (isRemade) return latest;
   const next = { ...latest, keyring: known.keyring };
   return FACTS.every((fact) => next[fact] === known[fact]) ? known : next;
 }

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { getChanges } from '@glassine/core/api/library';
 import { DAY, systemClock } from '@glassine/core/clock';
 import { createFolder } from '@glassine/core/library/createFolder';
@@ -5,6 +6,7 @@ import { moveItems } from '@glassine/core/library/moveItems';
 import { SyncedWorkspace } from '@glassine/core/library/syncedWorkspace';
 import { purgeItems, trashItems } from '@glassine/core/trash/trashItems';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { repoPath } from '../../../dev/run/environment';
 import { anotherDevice, signUp } from '../../../dev/testing/accounts';
 import { nestFolders, openWorkspace } from '../../../dev/testing/library';
 import { numberedFiles, plantFiles } from '../../../dev/testing/libraryBulk';
@@ -69,6 +71,26 @@ it('starts afresh when the tombstones that a device missed have been forgotten',
   const asking = open.account.api.call(getChanges, { params, query: { cursor } });
   await expect(asking).rejects.toMatchObject({ status: 410 });
   expect(namesOf((await away.sync()).children(null))).toEqual(['Kept']);
+});
+
+it('goes back to what a restored backup holds', async () => {
+  const open = await newStudio();
+  const { id } = await createFolder(open, null, 'Deleted since');
+  await trashItems(open, [id]);
+  await createFolder(open, null, 'Made since');
+  await open.sync();
+
+  const { pool } = server;
+  await pool.query('delete from folders where workspace_id = $1 and id <> $2', [
+    open.workspace.id,
+    id,
+  ]);
+  await pool.query(
+    'update folders set deleted_at = null, deleted_with_id = null, change_number = 1 where id = $1',
+    [id],
+  );
+  await pool.query(readFileSync(repoPath('server/afterRestore.sql'), 'utf8'));
+  expect(namesOf((await open.sync()).children(null))).toEqual(['Deleted since']);
 });
 
 it('believes no parent or ciphertext that was swapped in the database', async () => {
