@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { closeRequest } from '@glassine/core/api/requests';
 import { createFolder } from '@glassine/core/library/createFolder';
+import { createRequest } from '@glassine/core/requests/fileRequest';
 import { GB } from '@glassine/core/rules/sizes';
 import type { Page } from '@playwright/test';
 import { drawPhoto } from '../../dev/testing/pictures';
@@ -11,7 +12,7 @@ import { readBack } from '../../dev/testing/uploads';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
-import { button, heading } from '../support/library';
+import { button, choose, folderCard, heading } from '../support/library';
 import { expectAccessible } from '../support/portal';
 import { chooseWith } from '../support/uploads';
 import { onDisk, storageUsed, swallow } from '../uploads/support';
@@ -167,4 +168,18 @@ test('a request whose key reached the server asks for a new link', async ({
   await button(page, 'New link').click();
   await expect(page.getByText('its key reached our server')).toBeHidden();
   await expect(visit(server, url)).rejects.toMatchObject({ code: 'link_revoked' });
+});
+
+test('deleting a request’s destination asks first', async ({ page, server }) => {
+  const studio = await newStudio(server);
+  const { id } = await createFolder(studio, null, 'Inbox');
+  await createRequest(studio, { title: 'Briefs', folderId: id, expiresAt: null });
+  await openApp(page, studio.account, '/home');
+  await expect(button(page, /Briefs/)).toBeVisible();
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await folderCard(page, 'Inbox').click({ button: 'right' });
+  await choose(page, 'Delete');
+  await expect(page.getByText('It will close for good.')).toBeVisible();
+  await button(page, 'Delete and close').click();
+  await expect(page.getByText('Moved to Recently Deleted')).toBeVisible();
 });

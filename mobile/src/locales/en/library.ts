@@ -53,6 +53,13 @@ export const library = {
     done_one: 'Moved to {{folder}}',
     done_other: 'Moved {{count, number}} items to {{folder}}',
   },
+  closesRequests: {
+    title: 'Delete this destination?',
+    message_one: 'The file request “{{title}}” sends its files here. It will close for good.',
+    message_other:
+      '{{count}} file requests, such as “{{title}}”, send their files here. They will close for good.',
+    confirm: 'Delete and close',
+  },
   deleted_one: 'Moved to Recently Deleted',
   deleted_other: 'Moved {{count, number}} items to Recently Deleted',
   empty: {

@@ -3,12 +3,13 @@ import type { FolderItem, Item } from '@glassine/core/library/item';
 import type { Tree } from '@glassine/core/library/library';
 import { moveItems } from '@glassine/core/library/moveItems';
 import { renameItem } from '@glassine/core/library/renameItem';
+import type { FileRequest } from '@glassine/core/requests/fileRequest';
 import { fitsUnder, tooDeep } from '@glassine/core/rules/depth';
 import { itemName, withExtension } from '@glassine/core/rules/names';
 import { restoreItems, trashItems } from '@glassine/core/trash/trashItems';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { toast } from '../../../components/feedback/toast';
-import { prompt } from '../../../components/sheet/ask';
+import { confirm, prompt } from '../../../components/sheet/ask';
 import { i18n } from '../../../locales/i18n';
 import { shortened } from '../shortened';
 
@@ -73,8 +74,29 @@ export async function moveWithUndo(
   offerUndo(message, () => moveItems(open, ids, items[0]?.parentId ?? null));
 }
 
-export async function deleteWithUndo(open: OpenWorkspace, items: readonly Item[]): Promise<void> {
+/** Undo brings a folder back, but not the requests that its deletion closed. */
+async function mayClose(requests: readonly FileRequest[]): Promise<boolean> {
+  const [first] = requests;
+  if (!first) return true;
+  return confirm({
+    title: t('closesRequests.title'),
+    message: t('closesRequests.message', { count: requests.length, title: first.title }),
+    confirmLabel: t('closesRequests.confirm'),
+    destructive: true,
+  });
+}
+
+export async function deleteWithUndo(
+  open: OpenWorkspace,
+  items: readonly Item[],
+  requests: readonly FileRequest[] = [],
+): Promise<void> {
   const ids = items.map(({ id }) => id);
+  const closing = requests.filter(
+    ({ status, folderId }) =>
+      status !== 'expired' && open.library.path(folderId).some(({ id }) => ids.includes(id)),
+  );
+  if (!(await mayClose(closing))) return;
   await trashItems(open, ids);
   offerUndo(t('deleted', { count: ids.length }), () => restoreItems(open, ids));
 }

@@ -6,6 +6,7 @@ import type { IconName } from '../../../components/Icon';
 import type { MenuItem } from '../../../services/types/views';
 import { useSave } from '../../../state/downloads/useSave';
 import { useNewGallery } from '../../../state/galleries/useNewGallery';
+import { useRequests } from '../../../state/requests/queries';
 import { useShare } from '../../../state/sharing/useShare';
 import { useCopyToWorkspace } from '../../../state/team/useCopyToWorkspace';
 import { useAttempt } from '../../../state/useAttempt';
@@ -45,6 +46,7 @@ export function useItemActions(): Result {
   const { t } = useTranslation('library');
   const open = useOpenWorkspace();
   const canEdit = isAtLeast(useWorkspace().role, 'editor');
+  const { data: requests } = useRequests();
   const attempt = useAttempt();
   const share = useShare();
   const newGallery = useNewGallery();
@@ -60,7 +62,7 @@ export function useItemActions(): Result {
       rename: ([item]) => item && askToRename(open, item),
       move,
       copyToWorkspace,
-      delete: (items) => deleteWithUndo(open, items),
+      delete: (items) => deleteWithUndo(open, items, requests),
     };
 
     function offered(names: ActionName[], items: readonly Item[]): Entry[] {
@@ -84,7 +86,7 @@ export function useItemActions(): Result {
         ...offered(organising, items),
       ],
     };
-  }, [t, open, canEdit, attempt, share, newGallery, copyToWorkspace, save]);
+  }, [t, open, canEdit, requests, attempt, share, newGallery, copyToWorkspace, save]);
 
   return { actions, moving, stopMoving: () => move(undefined) };
 }
