@@ -1,6 +1,6 @@
 import {
   and,
-  arrayContains,
+  arrayOverlaps,
   eq,
   inArray,
   isNotNull,
@@ -28,7 +28,7 @@ export async function withdrawMemberLinks(
   ctx: Context,
   tx: Database,
   workspaceId: string,
-  { userId, email }: { userId: string; email: string },
+  { userId, emails }: { userId: string; emails: string[] },
 ): Promise<void> {
   const now = ctx.clock.now();
   const { id, recipients, revokedAt } = shareLinks;
@@ -46,16 +46,17 @@ export async function withdrawMemberLinks(
 
   // An empty list would mean anyone, so a link that loses its last recipient ends. A contract that
   // they were asked to sign is still theirs.
-  const others = sql`array_remove(${recipients}, ${email})`;
+  const others = emails.reduce(
+    (list, email) => sql`array_remove(${list}, ${email})`,
+    sql`${recipients}`,
+  );
   const trimmed = await tx
     .update(shareLinks)
     .set({
       recipients: others,
       revokedAt: sql`case when cardinality(${others}) = 0 then ${sql.param(now, revokedAt)}::timestamptz end`,
     })
-    .where(
-      and(isDeliveryOf(tx, workspaceId), isNull(revokedAt), arrayContains(recipients, [email])),
-    )
+    .where(and(isDeliveryOf(tx, workspaceId), isNull(revokedAt), arrayOverlaps(recipients, emails)))
     .returning({ id });
 
   await recheckVisitors(

@@ -103,6 +103,20 @@ it('keeps an editor’s countersignature for them, and their signed contract for
   expect(await readSignedPdf(owner.account, await requestOf(owner, sent))).toEqual(pdf);
 });
 
+it('cancels what a removed editor had yet to countersign, and nothing else of theirs', async () => {
+  const owner = await newStudio(server);
+  const editor = await join(owner, 'editor');
+  const sent = [
+    await requestSignatures(editor, { countersign: true }),
+    await requestSignatures(editor),
+  ];
+  await removeMember(owner.account, editor.account);
+  expect(await Promise.all(sent.map((one) => requestOf(owner, one)))).toMatchObject([
+    { status: 'cancelled' },
+    { status: 'sent' },
+  ]);
+});
+
 it('leaves a removed member the contract that they were asked to sign', async () => {
   const owner = await newStudio(server);
   const { account } = await join(owner, 'editor');

@@ -1,37 +1,64 @@
 import { ApiError } from '@glassine/core/api/errors';
+import { SENDER_SEAT } from '@glassine/core/signing/fields';
 import { isPending, PENDING_STATUSES, standingAt } from '@glassine/core/signing/status';
-import { and, eq, inArray, lte } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { forgetActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
-import { isAnyOf } from '../db/database';
-import { signatureRequests as requests } from '../db/schema/signatures';
+import { isAnyOf, type Database } from '../db/database';
+import { signatureRequests as requests, signers } from '../db/schema/signatures';
 import { files } from '../db/schema/uploads';
 import { defineJob, NIGHTLY } from '../jobs/job';
 import { deleteShares } from '../sharing/endShares';
 import { requireRole } from '../workspaces/access';
 import { ended, requirePending, requireRequest } from './access';
-import { changeRequest, signerIn, updateRequest, updateSigner } from './change';
+import { changeRequest, signerIn, updateRequest, updateSigner, type Locked } from './change';
 import { dropUnused, holdDocument } from './documents';
 import { mailSigners } from './letters';
 
 const notSigned = (): ApiError => new ApiError(409, 'not_signed', 'This hasn’t been signed yet.');
 
+async function cancel(ctx: Context, locked: Locked): Promise<void> {
+  const { tx, request, everyone } = locked;
+  await updateRequest(locked, { status: 'cancelled', cancelledAt: ctx.clock.now() });
+  // Only those who proved their address, or cancelling would be a way to mail strangers.
+  const viewers = everyone.filter(({ viewedAt }) => viewedAt !== null);
+  await mailSigners(tx, 'cancelled', request, viewers);
+}
+
 export async function cancelRequest(ctx: Context, caller: Caller, id: string): Promise<void> {
   await requireRequest(ctx.db, caller, id);
   await changeRequest(ctx, id, async (locked) => {
-    const { tx, request, everyone } = locked;
-    if (request.status === 'cancelled') return;
-    requirePending(ctx, request);
-    await updateRequest(locked, { status: 'cancelled', cancelledAt: ctx.clock.now() });
-    // Only those who proved their address, or cancelling would be a way to mail strangers.
-    await mailSigners(
-      tx,
-      'cancelled',
-      request,
-      everyone.filter(({ viewedAt }) => viewedAt !== null),
-    );
+    if (locked.request.status === 'cancelled') return;
+    requirePending(ctx, locked.request);
+    await cancel(ctx, locked);
   });
+}
+
+/** Cancels what waits for the countersignature of people who can no longer give it. */
+export async function cancelAwaiting(
+  ctx: Context,
+  tx: Database,
+  workspaceId: string,
+  senderIds: string[],
+): Promise<void> {
+  const awaiting = await tx
+    .select({ id: requests.id })
+    .from(requests)
+    .innerJoin(signers, and(eq(signers.requestId, requests.id), eq(signers.seat, SENDER_SEAT)))
+    .where(
+      and(
+        eq(requests.workspaceId, workspaceId),
+        isAnyOf(requests.createdBy, senderIds),
+        ne(signers.status, 'signed'),
+      ),
+    )
+    .orderBy(requests.id);
+  for (const { id } of awaiting) {
+    await changeRequest({ ...ctx, db: tx }, id, async (locked) => {
+      if (isPending(standingAt(locked.request, ctx.clock.now()))) await cancel(ctx, locked);
+    });
+  }
 }
 
 /** The server cannot read answers, so it takes the word of the sender's device. Statuses stay. */

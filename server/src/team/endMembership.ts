@@ -1,16 +1,28 @@
-import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { teammates } from '../db/schema/team';
 import { files } from '../db/schema/uploads';
-import { memberships } from '../db/schema/workspaces';
+import { memberships, workspaces } from '../db/schema/workspaces';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
 import { withdrawMemberLinks } from '../sharing/withdrawMemberLinks';
-import { dropFiles } from '../uploads/dropFiles';
+import { cancelAwaiting } from '../signatures/endRequest';
+import { dropUnfinished } from '../uploads/dropFiles';
 
 export const isMemberOf = (workspaceId: string): SQL | undefined =>
   and(eq(memberships.workspaceId, workspaceId), isNull(memberships.removedAt));
+
+/** The owner may know them only by the address that was invited, as when Apple hides theirs. */
+async function addressesOf(tx: Database, workspaceId: string, userId: string): Promise<string[]> {
+  const invited = await tx
+    .select({ email: teammates.email })
+    .from(teammates)
+    .innerJoin(workspaces, eq(workspaces.ownerId, teammates.ownerId))
+    .where(and(eq(workspaces.id, workspaceId), eq(teammates.memberId, userId)));
+  return [await loadUser(tx, userId), ...invited].map(({ email }) => email);
+}
 
 /** Ends everything that a member has in a workspace, whose row lock the caller holds. */
 export async function endMembership(
@@ -19,25 +31,13 @@ export async function endMembership(
   workspaceId: string,
   userId: string,
 ): Promise<void> {
-  const { email } = await loadUser(tx, userId);
+  const emails = await addressesOf(tx, workspaceId, userId);
   await tx
     .update(memberships)
     .set({ removedAt: ctx.clock.now() })
     .where(and(isMemberOf(workspaceId), eq(memberships.userId, userId)));
-  await withdrawMemberLinks(ctx, tx, workspaceId, { userId, email });
-  const unfinished = await tx
-    .select({ id: files.id })
-    .from(files)
-    .where(
-      and(
-        eq(files.workspaceId, workspaceId),
-        eq(files.uploaderId, userId),
-        isNotNull(files.lapsesAt),
-      ),
-    );
-  await dropFiles(
-    tx,
-    unfinished.map(({ id }) => id),
-  );
+  await withdrawMemberLinks(ctx, tx, workspaceId, { userId, emails });
+  await cancelAwaiting(ctx, tx, workspaceId, [userId]);
+  await dropUnfinished(tx, eq(files.workspaceId, workspaceId), eq(files.uploaderId, userId));
   await publish(tx, `user:${userId}`, ACCESS_CHANGED);
 }

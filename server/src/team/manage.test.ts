@@ -91,6 +91,19 @@ test('leaving ends access at once, and the owner’s device then rotates and rep
   expect([await finish(owner), await keyVersion()]).toEqual([[], 2]);
 });
 
+test('removal takes the address that was invited off recipient lists too', async () => {
+  const { open, owner, jonas } = await teamOfThree();
+  const email = 'jonas@studio.example';
+  await server.pool.query('update teammates set email = $1 where member_id = $2', [
+    email,
+    jonas.userId,
+  ]);
+  const [file] = await addFiles(open, ['a.jpg']);
+  const { url } = await shareItems(open, [file.id], { recipients: [email] });
+  await removeMember(owner, jonas);
+  await expect(visit(server, url)).rejects.toMatchObject({ code: 'link_revoked' });
+});
+
 test('two removals at once both take effect', async () => {
   const { owner, jonas, priya, keyVersion } = await teamOfThree();
   await Promise.all([removeMember(owner, jonas), removeMember(owner, priya)]);

@@ -44,9 +44,9 @@ export function remove(
 ): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     const teammate = await requireTeammate(tx, caller.userId, id);
+    await writeRosters(ctx, tx, caller, rosters);
     await tx.delete(teammates).where(eq(teammates.id, id));
     await announceTeam(tx, teammate);
-    await writeRosters(ctx, tx, caller, rosters);
     if ((await sharedWorkspaceIds(tx, teammate)).length > 0) throw staleTeam();
   });
 }

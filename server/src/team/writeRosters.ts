@@ -8,6 +8,7 @@ import { rosters, teammates } from '../db/schema/team';
 import { memberships, workspaceKeys, workspaces } from '../db/schema/workspaces';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
+import { cancelAwaiting } from '../signatures/endRequest';
 import { requireRole } from '../workspaces/access';
 import { beginChange, type LockedWorkspace } from '../workspaces/beginChange';
 import { endMembership, isMemberOf } from './endMembership';
@@ -81,6 +82,8 @@ async function admit(
         removedAt: null,
       },
     });
+  const viewerIds = members.flatMap(({ userId, role }) => (role === 'viewer' ? userId : []));
+  await cancelAwaiting(ctx, tx, workspaceId, viewerIds);
 }
 
 /** The caller holds the team's lock. */

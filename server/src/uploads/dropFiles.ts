@@ -1,4 +1,4 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import { isAnyOf, type Database } from '../db/database';
 import { fileObjects, files } from '../db/schema/uploads';
 import { defineJob, enqueue } from '../jobs/job';
@@ -42,5 +42,18 @@ export async function dropFiles(tx: Database, fileIds: readonly string[]): Promi
   await freeStorage(
     tx,
     await tx.delete(files).where(chosen).returning({ workspaceId, purpose, sizeBytes }),
+  );
+}
+
+export async function dropUnfinished(tx: Database, ...which: [SQL, ...SQL[]]): Promise<void> {
+  const unfinished = await tx
+    .select({ id: files.id })
+    .from(files)
+    .where(and(...which, isNotNull(files.lapsesAt)))
+    .orderBy(files.id)
+    .for('update');
+  await dropFiles(
+    tx,
+    unfinished.map(({ id }) => id),
   );
 }
