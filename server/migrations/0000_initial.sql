@@ -164,6 +164,13 @@ CREATE TABLE "gallery_items" (
 	CONSTRAINT "gallery_items_gallery_id_file_id_pk" PRIMARY KEY("gallery_id","file_id")
 );
 --> statement-breakpoint
+CREATE TABLE "replaced_files" (
+	"gallery_id" uuid NOT NULL,
+	"old_file_id" uuid NOT NULL,
+	"new_file_id" uuid NOT NULL,
+	CONSTRAINT "replaced_files_gallery_id_old_file_id_pk" PRIMARY KEY("gallery_id","old_file_id")
+);
+--> statement-breakpoint
 CREATE TABLE "folders" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -397,6 +404,7 @@ CREATE TABLE "files" (
 	"folder_id" uuid,
 	"purpose" "file_purpose" DEFAULT 'library' NOT NULL,
 	"uploader_id" uuid NOT NULL,
+	"session_id" uuid,
 	"name_enc" "bytea" NOT NULL,
 	"mime_type" text NOT NULL,
 	"size_bytes" bigint NOT NULL,
@@ -502,6 +510,7 @@ ALTER TABLE "galleries" ADD CONSTRAINT "galleries_workspace_id_workspaces_id_fk"
 ALTER TABLE "galleries" ADD CONSTRAINT "galleries_cover_file_id_files_id_fk" FOREIGN KEY ("cover_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gallery_items" ADD CONSTRAINT "gallery_items_gallery_id_galleries_id_fk" FOREIGN KEY ("gallery_id") REFERENCES "public"."galleries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gallery_items" ADD CONSTRAINT "gallery_items_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "replaced_files" ADD CONSTRAINT "replaced_files_gallery_id_galleries_id_fk" FOREIGN KEY ("gallery_id") REFERENCES "public"."galleries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

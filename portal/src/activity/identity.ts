@@ -11,7 +11,7 @@ export const nameQuestion = signal<((label: string) => void) | null>(null);
 /** Kept here too, because a name given offline has to wait with the actions. */
 let typedName: string | null = null;
 
-const nameKey = (link: OpenedLink): string => `glassine.name.${link.address.linkId}`;
+const nameKey = (link: OpenedLink): string => `glassine.name.${link.targetId}`;
 
 export function restoreIdentity(link: OpenedLink): void {
   visitor.value = link.visitor;

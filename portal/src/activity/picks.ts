@@ -38,7 +38,7 @@ export const commentCounts = computed(() => {
 });
 
 function storeFor(link: OpenedLink): OutboxStore {
-  const key = `glassine.outbox.${link.address.linkId}`;
+  const key = `glassine.outbox.${link.targetId}`;
   let written = '[]';
   return {
     read: () => JSON.parse(storage.get(key) ?? written) as Unsent[],

@@ -5,10 +5,12 @@ import { and, desc, eq, gt, inArray, isNull, lt, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { revokedSessions, sessions } from '../db/schema/accounts';
+import { files } from '../db/schema/uploads';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
 import { hashToken, newToken } from '../http/tokens';
 import { defineJob, NIGHTLY } from '../jobs/job';
+import { dropUnfinished } from '../uploads/dropFiles';
 import { SESSION_IDLE_MS, type Caller } from './authenticate';
 import { toProfile, type User } from './profile';
 
@@ -64,10 +66,12 @@ export async function revokeSessions(
 }
 
 export async function endSession(ctx: Context, caller: Caller, sessionId: string): Promise<void> {
-  const ended = await ctx.db.transaction((tx) =>
-    revokeSessions(ctx, tx, caller.userId, eq(sessions.id, sessionId)),
-  );
-  if (ended === 0) throw notFound('device');
+  await ctx.db.transaction(async (tx) => {
+    const ended = await revokeSessions(ctx, tx, caller.userId, eq(sessions.id, sessionId));
+    if (ended === 0) throw notFound('device');
+    // The device's queue is wiped, so nothing else could free their storage.
+    await dropUnfinished(tx, eq(files.sessionId, sessionId));
+  });
 }
 
 export async function devicesOf(ctx: Context, caller: Caller): Promise<Device[]> {

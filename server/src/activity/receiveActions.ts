@@ -8,6 +8,7 @@ import { publish } from '../events/publish';
 import { spend } from '../limits/rateLimit';
 import type { Visit } from '../visitors/requireVisitor';
 import { checkAction, REFUSALS } from './checkAction';
+import { followReplacements } from './followReplacements';
 import { nextRevision } from './picks';
 import { saveAction } from './saveAction';
 
@@ -50,7 +51,9 @@ export async function receiveActions(
   return ctx.db.transaction(async (tx) => {
     const revision = await nextRevision(tx, visit.visitor.id);
     const refused: Refusal[] = [];
-    for (const action of actions) refused.push(...(await applyOnce(ctx, tx, visit, action)));
+    for (const action of await followReplacements(tx, visit.targetId, actions)) {
+      refused.push(...(await applyOnce(ctx, tx, visit, action)));
+    }
     // A refusal means that their page is behind, as when a photo has been deleted.
     if (refused.length > 0) await publish(tx, `visitor:${visit.visitor.id}`, { kind: 'gallery' });
     return { revision, refused };

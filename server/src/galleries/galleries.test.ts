@@ -103,6 +103,24 @@ test('a retouched photo keeps the place, the cover, the hearts and the comments'
   expect(rows).toEqual([{ type: 'comment' }, { type: 'heart' }]);
 });
 
+test('what a client did offline reaches the photo that has taken its place since', async () => {
+  const { open, id, url, b, c } = await published();
+  const guest = await arriveAs(server, url, 'Anna');
+  const [final] = await addFiles(open, ['final.jpg']);
+  await replacePhotos(open, id, [{ oldFileId: b.id, newFileId: c.id }]);
+  await replacePhotos(open, id, [{ oldFileId: c.id, newFileId: final.id }]);
+
+  expect([await guest.comment(b.id, 'Warmer, please'), await guest.select([b.id])]).toEqual([
+    [],
+    [],
+  ]);
+  const { rows } = await server.pool.query(
+    'select coalesce(file_id, file_ids[1]) as id from client_actions where gallery_id = $1',
+    [id],
+  );
+  expect(rows).toEqual([{ id: final.id }, { id: final.id }]);
+});
+
 test('the camera’s name lasts through rounds of retouching, and another frame keeps its own', async () => {
   const { open, id, a, b, c } = await published();
   const [edit, final] = await addFiles(open, ['a-Edit.jpg', 'a_final.jpg']);

@@ -2,6 +2,7 @@ import { ApiError } from '@glassine/core/api/errors';
 import type { GalleryChange, NewGallery } from '@glassine/core/api/galleries';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
+import { rememberReplacements } from '../activity/followReplacements';
 import { announceChange, forgetActivity } from '../activity/recordActivity';
 import { replaceInActivity } from '../activity/replaceInActivity';
 import type { Context } from '../context';
@@ -92,10 +93,12 @@ export async function changeGallery(
     if (sections) await writeItems(tx, workspaceId, id, sections);
     await saveGrants(tx, workspaceId, grants);
     const present = new Set(sections?.flat());
-    for (const { oldFileId, newFileId } of replaced ?? []) {
-      if (present.has(newFileId)) await replaceInActivity(tx, id, oldFileId, newFileId);
+    const pairs = replaced?.filter(({ newFileId }) => present.has(newFileId));
+    if (pairs) {
+      for (const pair of pairs) await replaceInActivity(tx, id, pair.oldFileId, pair.newFileId);
+      await rememberReplacements(tx, id, pairs);
+      await announceChange(tx, workspaceId, id);
     }
-    if (replaced) await announceChange(tx, workspaceId, id);
     await announceToGuests(tx, id);
     await announceGalleries(tx, workspaceId);
   });

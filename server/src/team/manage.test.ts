@@ -93,10 +93,9 @@ test('leaving ends access at once, and the owner’s device then rotates and rep
 
 test('removal takes the address that was invited off recipient lists too', async () => {
   const { open, owner, jonas } = await teamOfThree();
-  const email = 'jonas@studio.example';
-  await server.pool.query('update teammates set email = $1 where member_id = $2', [
-    email,
-    jonas.userId,
+  const { email, userId } = jonas;
+  await server.pool.query(`update users set email = 'hidden@relay.example' where id = $1`, [
+    userId,
   ]);
   const [file] = await addFiles(open, ['a.jpg']);
   const { url } = await shareItems(open, [file.id], { recipients: [email] });

@@ -23,7 +23,7 @@ export const forgetTombstones = defineJob({
     for (const { workspaceId, upTo } of due) {
       await db
         .update(workspaces)
-        .set({ forgottenUpTo: upTo })
+        .set({ forgottenUpTo: sql`greatest(${workspaces.forgottenUpTo}, ${upTo})` })
         .where(eq(workspaces.id, workspaceId));
       await db
         .delete(tombstones)

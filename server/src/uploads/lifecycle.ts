@@ -49,6 +49,7 @@ export async function startUpload(
       ...upload,
       folderId: null,
       uploaderId: uploader.id,
+      sessionId: uploader.sessionId,
       objectKey: upload.id,
       status: 'uploading',
       totalParts: partCount(upload.sizeBytes),
@@ -78,7 +79,8 @@ export async function keepAlive(
   now: number,
 ): Promise<FileRow> {
   if (file.status === 'ready') return file;
-  const alive = { status: 'uploading', lapsesAt: now + uploader.patienceMs } as const;
+  const { patienceMs, sessionId = null } = uploader;
+  const alive = { status: 'uploading', lapsesAt: now + patienceMs, sessionId } as const;
   await tx.update(files).set(alive).where(eq(files.id, file.id));
   return { ...file, ...alive };
 }

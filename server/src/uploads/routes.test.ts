@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { signOut } from '@glassine/core/api/accounts';
 import * as api from '@glassine/core/api/uploads';
 import { DAY, HOUR } from '@glassine/core/clock';
 import { PART_BYTES, PART_PLAIN_BYTES, encryptedSize } from '@glassine/core/crypto/contentSizes';
@@ -11,7 +12,7 @@ import { addPictures, storeFile } from '@glassine/core/uploads/storeFile';
 import { libraryTarget } from '@glassine/core/uploads/workspaceTarget';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { signUp } from '../../../dev/testing/accounts';
+import { anotherDevice, signUp } from '../../../dev/testing/accounts';
 import { newWorkspace, openWorkspace } from '../../../dev/testing/library';
 import { buyPro } from '../../../dev/testing/plan';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
@@ -287,4 +288,12 @@ test('the storage check finds nothing after all this, and names each kind of dam
       `User ${studio.account.userId} is charged for 1 bytes but stores ${photo.sizeBytes}.`,
     ]),
   );
+});
+
+test('signing a device out frees what it had begun to upload, and no other device’s', async () => {
+  const laptop = await newStudio(server);
+  const phone = await openWorkspace(await anotherDevice(server, laptop.account));
+  await Promise.all([start(laptop, 100), start(phone, 2000)]);
+  await phone.account.api.call(signOut);
+  expect(await used(laptop)).toBe(100);
 });

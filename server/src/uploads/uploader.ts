@@ -11,6 +11,7 @@ export type FileRow = typeof files.$inferSelect;
 /** Whoever is sending a file: a member, or a client on a file request. */
 export interface Uploader {
   id: string;
+  sessionId?: string;
   /** How long their unfinished uploads may sit idle. */
   patienceMs: number;
   addsPicturesLater: boolean;
@@ -22,6 +23,7 @@ export interface Uploader {
 export function editor(caller: Caller): Uploader {
   return {
     id: caller.userId,
+    sessionId: caller.sessionId,
     patienceMs: 7 * DAY,
     addsPicturesLater: true,
     async admit(db, file) {

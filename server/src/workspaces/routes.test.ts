@@ -8,6 +8,7 @@ import {
   ensureWorkspaces,
   renameWorkspace,
 } from '@glassine/core/workspaces/manageWorkspaces';
+import { saveWorkspaces } from '@glassine/core/workspaces/savedWorkspaces';
 import { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { memoryVault, signUp } from '../../../dev/testing/accounts';
@@ -82,6 +83,15 @@ describe('keys', () => {
     );
     await hub.refresh();
     expect(hub.workspaces[0]?.keyring.keyVersion).toBe(2);
+  });
+
+  it('follow the server when a version is made again, as after a restore', async () => {
+    const { account, workspace } = await openWorkspace(await signUp(server));
+    const vault = memoryVault(account);
+    const keyring = { ...workspace.keyring, keys: new Map([[1, new Uint8Array(32)]]) };
+    await saveWorkspaces(vault, [{ ...workspace, keyring }]);
+    const { hub } = await startDevice(account, vault);
+    expect(hub.open(workspace.id)?.workspace.keyring).toEqual(workspace.keyring);
   });
 });
 

@@ -52,3 +52,16 @@ export const galleryItems = pgTable(
     index().on(table.fileId),
   ],
 );
+
+/** Which photo took another's place, for what a client did to the old one while offline. */
+export const replacedFiles = pgTable(
+  'replaced_files',
+  {
+    galleryId: uuid()
+      .notNull()
+      .references(() => galleries.id, { onDelete: 'cascade' }),
+    oldFileId: uuid().notNull(),
+    newFileId: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.galleryId, table.oldFileId] })],
+);

@@ -30,6 +30,8 @@ export const files = pgTable(
     purpose: filePurpose().notNull().default('library'),
     /** The member, or for a drop the visitor. Nobody else may send its parts. */
     uploaderId: uuid().notNull(),
+    /** The session that last sent a part. Signing it out ends an unfinished upload. */
+    sessionId: uuid(),
     nameEnc: bytea().notNull(),
     mimeType: text().notNull(),
     /** Of the plain file. */
