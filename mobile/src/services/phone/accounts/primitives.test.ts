@@ -28,3 +28,15 @@ test('a browser reads what the phone encrypts, and the phone refuses what was mo
     DecryptionError,
   );
 });
+
+test('the zeros that an old Android adds to what it decrypts are cut off', async () => {
+  const native = require('expo-crypto/build/aes/ExpoCryptoAES').default;
+  const decrypt = native.decryptAsync.bind(native);
+  const padding = jest
+    .spyOn(native, 'decryptAsync')
+    .mockImplementation(
+      async (...given) => new Uint8Array([...(await decrypt(...given)), ...new Uint8Array(16)]),
+    );
+  expect(await openVectors(primitives)).toEqual(expectedFromVectors);
+  expect(padding).toHaveBeenCalled();
+});

@@ -1,5 +1,5 @@
 import type { Bytes } from '@glassine/core/bytes';
-import type { Primitives } from '@glassine/core/crypto/primitives';
+import { NONCE_BYTES, TAG_BYTES, type Primitives } from '@glassine/core/crypto/primitives';
 import { createSodiumBoxes } from '@glassine/core/crypto/sodiumBoxes';
 import {
   aesDecryptAsync,
@@ -28,7 +28,10 @@ export const primitives: Primitives = {
   },
   async decrypt(key, ciphertext, additionalData) {
     const sealed = AESSealedData.fromCombined(ciphertext);
-    return (await aesDecryptAsync(sealed, await importKey(key), { additionalData })) as Bytes;
+    const plain = await aesDecryptAsync(sealed, await importKey(key), { additionalData });
+    // On Android 8 and earlier, expo-crypto leaves the tag's room at the end, filled with zeros.
+    const length = ciphertext.length - NONCE_BYTES - TAG_BYTES;
+    return plain.length > length ? plain.slice(0, length) : (plain as Bytes);
   },
   ...createSodiumBoxes(() => sodium.ready.then(() => sodium)),
 };

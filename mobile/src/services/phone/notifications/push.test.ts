@@ -62,6 +62,19 @@ test('gives up its token and clears what it shows, if it could ever have had one
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
+test('keeps trying to give up its token while offline, until someone signs in', async () => {
+  jest.useFakeTimers();
+  const push = createPhonePush();
+  Notifications.unregisterForNotificationsAsync.mockRejectedValue(new Error('No network'));
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'granted', granted: true });
+  await push.unregister();
+  await jest.advanceTimersByTimeAsync(90_000);
+  await push.register();
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(2);
+  jest.useRealTimers();
+});
+
 test('has no token when permission is refused', async () => {
   Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   const push = createPhonePush();

@@ -1,5 +1,8 @@
 import { pushTarget } from '@glassine/core/api/notifications';
+import { pause } from '@glassine/core/cancelling';
+import { MINUTE, systemClock } from '@glassine/core/clock';
 import { CHANNELS } from '@glassine/core/notifications/channels';
+import { ignoreFailure } from '@glassine/core/pacing';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '../../../locales/i18n';
@@ -45,7 +48,18 @@ function onReceive(listener: (push: ReceivedPush) => void): () => void {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
+/** Android needs the network for this, so it is tried until it works or someone signs in. */
+async function giveUpToken(signal: AbortSignal): Promise<void> {
+  try {
+    await Notifications.unregisterForNotificationsAsync();
+  } catch {
+    await pause(systemClock, MINUTE, signal);
+    await giveUpToken(signal);
+  }
+}
+
 export function createPhonePush(): Push {
+  let leaving: AbortController | undefined;
   Notifications.setNotificationHandler({
     async handleNotification(notification) {
       // In front, activity is a toast, which can show what the push cannot: the title and the photo.
@@ -62,6 +76,7 @@ export function createPhonePush(): Push {
   return {
     permission,
     async register() {
+      leaving?.abort();
       if (Platform.OS === 'android') await createChannels();
       // On Android even a needless request leaves the app, and each return to it registers again.
       const isAllowed =
@@ -74,7 +89,9 @@ export function createPhonePush(): Push {
     async unregister() {
       if ((await permission()) !== 'granted') return;
       await Notifications.dismissAllNotificationsAsync();
-      await Notifications.unregisterForNotificationsAsync();
+      leaving?.abort();
+      leaving = new AbortController();
+      giveUpToken(leaving.signal).catch(ignoreFailure);
     },
     onReceive,
     setBadge: async (count) => void (await Notifications.setBadgeCountAsync(count)),
