@@ -17,7 +17,7 @@ test.each([
   'DSC_41 (2).jpg',
   'DSC_41_final v2.png',
 ])('%s takes the place of DSC_41, and of no name that begins alike', (name) => {
-  const [old, retouched] = [file('DSC_41.jpg'), file(name)];
+  const [old, retouched] = [file('DSC_41.jpg'), { ...file(name), previewBytes: 7 }];
   const photos = [file('DSC_4.jpg'), old, file('DSC_410.jpg')];
   expect(matchRetouched(photos, [retouched]).pairs).toEqual([pair(old, retouched)]);
 });
@@ -42,6 +42,23 @@ test('a retouched photo is never replaced by what it was made from', () => {
     createdAt: Infinity,
   };
   for (const one of earlier) expect(matchRetouched([latest], [one]).pairs).toEqual([]);
+});
+
+test('a retoucher’s copies of the proofs are no rivals to their edits, in any round', () => {
+  const copyOf = (one: FileItem) => ({ ...one, id: `copy of ${one.id}`, createdAt: Infinity });
+  const [a, b, edit, final] = ['a.jpg', 'b.jpg', 'a-Edit.jpg', 'a-Edit-2.jpg'].map((name) =>
+    file(name),
+  );
+  const folder = [a, b].map(copyOf);
+  expect(matchRetouched([a, b], [...folder, edit])).toEqual({
+    pairs: [pair(a, edit)],
+    unmatched: [],
+  });
+
+  const shown = { ...copyOf(edit), record: { ...edit.record, cameraName: 'a.jpg' } };
+  expect(matchRetouched([shown, b], [...folder, edit, final], [a]).pairs).toEqual([
+    pair(shown, final),
+  ]);
 });
 
 test('doubtful files, RAWs and strangers stay out, and the gallery’s own are passed over', () => {

@@ -31,10 +31,18 @@ function couldBecome(old: FileItem, retouched: FileItem): boolean {
   return kind === kindOf(retouched) && (!was || !is || was === is);
 }
 
-/** Pairs files with the gallery's photos that they are named after. In doubt, it pairs neither. */
+/** Equal for a file and its copy in another workspace. Retouching changes the preview's size. */
+export const likenessOf = (file: FileItem): string =>
+  [originalNameOf(file), file.sizeBytes, file.previewBytes, cameraTime(file)].join('/');
+
+/**
+ * Pairs files with the gallery's photos that they are named after. In doubt, it pairs neither.
+ * What the gallery holds or once held is passed over, and so are copies of that.
+ */
 export function matchRetouched(
   photos: readonly FileItem[],
   offered: readonly FileItem[],
+  former: readonly FileItem[] = [],
 ): { pairs: Replacement[]; unmatched: FileItem[] } {
   const byStem = new Map<string, FileItem[]>();
   for (const photo of photos) {
@@ -42,9 +50,9 @@ export function matchRetouched(
     for (const stem of new Set(names.map(stemOf))) addTo(byStem, stem, photo);
   }
 
-  const seen = new Set(photos.map(({ id }) => id));
-  const fresh = offered.filter(
-    (file) => kindOf(file) !== 'other' && !seen.has(file.id) && seen.add(file.id),
+  const known = new Set([...photos, ...former].map(likenessOf));
+  const fresh = [...new Set(offered)].filter(
+    (file) => kindOf(file) !== 'other' && !known.has(likenessOf(file)),
   );
   const claims = new Map<string, FileItem[]>();
   for (const file of fresh) {

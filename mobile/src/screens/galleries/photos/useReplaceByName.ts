@@ -1,8 +1,9 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { Replacement } from '@glassine/core/api/galleries';
-import { matchRetouched } from '@glassine/core/galleries/matchRetouched';
+import { likenessOf, matchRetouched } from '@glassine/core/galleries/matchRetouched';
 import { requireReplaceable } from '@glassine/core/galleries/replacePhotos';
-import { isFile } from '@glassine/core/library/item';
+import { isFile, type FileItem } from '@glassine/core/library/item';
+import { groupBy } from '@glassine/core/lists';
 import { copySources, planCopy, type PlannedCopy } from '@glassine/core/team/copyPlan';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';
@@ -19,27 +20,31 @@ export function useReplaceByName({ editor, files, query }: Photos): ReplaceByNam
   const hub = useWorkspaceHub();
   const { upload } = useUploads();
   const { open } = editor;
+  const filesHere = (ids: string[]): FileItem[] => ids.map(open.library.get).filter(isFile);
 
-  /** A gallery can hold only files of its own workspace. */
+  /** A gallery can hold only files of its own workspace. An interrupted swap has left some there. */
   async function copyHere(offered: PlannedCopy[], pairs: Replacement[]): Promise<Replacement[]> {
-    const wanted = new Set(pairs.map(({ newFileId }) => newFileId));
-    const copies = offered.filter(({ file }) => wanted.has(file.id));
-    const here = { workspaceId: open.workspace.id, folderId: null };
-    const ids = await upload(here, copySources(open, copies));
-    return matchRetouched(files, ids.map((id) => open.library.get(id)).filter(isFile)).pairs;
+    const pairedIds = new Set(pairs.map(({ newFileId }) => newFileId));
+    const wanted = offered.filter(({ file }) => pairedIds.has(file.id));
+    const held = groupBy((await open.sync()).descendants(null).filter(isFile), likenessOf);
+    const earlier = wanted.flatMap(({ file }) => held.get(likenessOf(file))?.[0] ?? []);
+    const missing = wanted.filter(({ file }) => !held.has(likenessOf(file)));
+    const root = { workspaceId: open.workspace.id, folderId: null };
+    const copied = filesHere(await upload(root, copySources(open, missing)));
+    return matchRetouched(files, [...earlier, ...copied]).pairs;
   }
 
   return async (itemIds, workspaceId) => {
     const library = await hub.open(workspaceId)?.sync();
     if (!library) throw notFound('workspace');
-    const leftOut = new Set(query.data?.leftOutIds);
     const offered = planCopy(
       library,
       itemIds.flatMap((id) => library.get(id) ?? []),
-    ).filter(({ file }) => !leftOut.has(file.id));
+    );
     const { pairs, unmatched } = matchRetouched(
       files,
       offered.map(({ file }) => file),
+      filesHere(query.data?.leftOutIds ?? []),
     );
     if (pairs.length === 0) return toast.info(t('none'), { description: t('naming') });
     requireReplaceable(pairs);
