@@ -68,7 +68,7 @@ export function Picture({ file, box, onScreen = true, sharpen = 'later' }: Props
       file={file}
       urls={[thumbnail.url, preview.url]}
       cameUnseen={cameUnseen.current}
-      onUndrawn={setUndrawnUrl}
+      onUndrawn={(url) => url === thumbnail.url && setUndrawnUrl(url)}
     />
   );
 }

@@ -62,7 +62,9 @@ export function BatchCard({ queue, thumbnailOf, snapshot, batch, sender }: Props
               <p class="detail">
                 {joinFacts(
                   copy.share(formatShare(tally.sentBytes, tally.totalBytes)),
-                  tally.sentBytes < tally.totalBytes ? pace : copy.finishing,
+                  tally.sentBytes < tally.totalBytes
+                    ? pace
+                    : phase === 'uploading' && copy.finishing,
                 )}
               </p>
             </>

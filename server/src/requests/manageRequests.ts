@@ -6,16 +6,15 @@ import type {
   RequestRow,
 } from '@glassine/core/api/requests';
 import { requestClosed } from '@glassine/core/requests/rules';
-import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { forgetActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
-import { shareLinks } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { requireLiveFolder } from '../library/tree';
-import { deleteShares } from '../sharing/endShares';
+import { deleteShares, revokeLinks } from '../sharing/endShares';
 import { insertLink } from '../sharing/insertLink';
 import { insertShare } from '../sharing/insertShare';
 import { requireRole } from '../workspaces/access';
@@ -114,10 +113,7 @@ export async function relinkRequest(
       throw new ApiError(409, 'already_replaced', 'This request has a working link already.');
     }
     await tx.update(fileRequests).set(columns).where(eq(fileRequests.id, id));
-    await tx
-      .update(shareLinks)
-      .set({ revokedAt: ctx.clock.now() })
-      .where(and(eq(shareLinks.id, request.linkId), isNull(shareLinks.revokedAt)));
+    await revokeLinks(ctx, tx, [request.linkId]);
   });
 }
 

@@ -11,9 +11,10 @@ const animation = { enter: FadeIn.duration(220), exit: FadeOut.duration(180) };
 
 /** They keep off the title bar: under it on a phone, and in a wide window's free corner. */
 export function Toasts(): ReactNode {
-  const { views } = useServices();
+  const { views, device } = useServices();
   const { scheme } = useTheme();
-  const isWide = useIsWide();
+  // A tablet's keyboard would cover the corner.
+  const inCorner = useIsWide() && device === 'browser';
   const window = useWindowDimensions();
   const width = Math.min(window.width, MAX_WIDTH);
   const underTitle = Math.max(useSafeAreaInsets().top, space.md) + size.touch + space.lg;
@@ -23,9 +24,9 @@ export function Toasts(): ReactNode {
         theme={scheme}
         gap={space.sm}
         animation={animation}
-        position={isWide ? 'bottom-center' : 'top-center'}
-        offset={isWide ? space.lg : underTitle}
-        positionerStyle={{ width, left: isWide ? 0 : (window.width - width) / 2 }}
+        position={inCorner ? 'bottom-center' : 'top-center'}
+        offset={inCorner ? space.lg : underTitle}
+        positionerStyle={{ width, left: inCorner ? 0 : (window.width - width) / 2 }}
       />
     </views.TopLayer>
   );

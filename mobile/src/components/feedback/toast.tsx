@@ -8,9 +8,10 @@ import { ToastCard, type ToastOptions } from './ToastCard';
 let isDiscreet = false;
 
 function show(message: string, icon: ReactNode, options: ToastOptions = {}): void {
-  const needsTime = options.action ?? options.onPress ?? message.length > 40;
+  const words = message + (options.description ?? '');
+  const needsTime = options.action ?? options.onPress ?? words.length > 40;
   // The same words said twice replace each other.
-  const id = options.id ?? `${message}${options.description ?? ''}`;
+  const id = options.id ?? words;
   sonner.custom(
     <ToastCard message={message} leading={icon} {...options} onDone={() => sonner.dismiss(id)} />,
     {

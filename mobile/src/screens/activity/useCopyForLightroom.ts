@@ -22,8 +22,9 @@ export function useCopyForLightroom(workspaceId: string): (fileIds: readonly str
       namesakes > 0 && t('picks.namesakes', { count: namesakes }),
     ];
     const description = cautions.filter(Boolean).join(' ') || t('picks.pasteHint');
+    const tell = cautions.some(Boolean) ? toast.info : toast.success;
     copyText(lightroomFilter(files.map(cameraNameOf))).then(
-      () => toast.success(t('picks.copied', { count: files.length }), { description }),
+      () => tell(t('picks.copied', { count: files.length }), { description }),
       toast.error,
     );
   };

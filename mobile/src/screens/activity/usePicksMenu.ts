@@ -35,6 +35,7 @@ function useExportCsv({ gallery, name, picks }: ShownPicks): () => Promise<void>
   const save = useSaveDownload();
 
   return async () => {
+    if (!library.isComplete) return toast.info(t('picks.notReady'));
     const opened = await Promise.all(
       picks.comments.map((row) => withText(primitives, gallery.key, row)),
     );
@@ -77,20 +78,10 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
   const copyToWorkspace = useCopyToWorkspace();
   const mayAnswer = useMayAnswer(gallery.workspaceId);
   const library = useLibrary(gallery.workspaceId);
-  const files = pickedFiles(library, fileIds);
+  // Until the whole index is here, an entry would act on only some of the picks.
+  const files = library.isComplete ? pickedFiles(library, fileIds) : [];
   const [latest] = picks.selections;
   const title = t('picks.newTitle', { title: gallery.title, name }).slice(0, MAX_TITLE_LENGTH);
-
-  // Until the whole index is here, each entry would act on only some of the picks.
-  if (!library.isComplete) {
-    return [
-      {
-        label: t('picks.csv'),
-        icon: 'grid-outline',
-        onSelect: () => toast.info(t('picks.notReady')),
-      },
-    ];
-  }
 
   const items: MenuItem[] = [
     {

@@ -4,7 +4,6 @@ import {
   type Link,
   type LinkVisitor,
 } from '@glassine/core/api/sharing';
-import { MINUTE } from '@glassine/core/clock';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
 import { acrossWorkspaces } from '../workspaces/acrossWorkspaces';
@@ -14,22 +13,15 @@ export type SentLink = Link & { workspaceId: string };
 
 export const LINKS = { queryKey: ['links'] };
 
-/** The links of every workspace, newest first. Live events keep them fresh. */
 export function useLinks(): UseQueryResult<SentLink[]> {
   const { api } = useAccount();
   async function load({ id }: { id: string }): Promise<SentLink[]> {
     const { links } = await api.call(listLinks, { params: { id } });
     return links.map((link) => ({ ...link, workspaceId: id }));
   }
-  return useQuery({
-    ...acrossWorkspaces(
-      [...LINKS.queryKey, 'list'],
-      useWorkspaces(),
-      load,
-      (link) => link.createdAt,
-    ),
-    staleTime: MINUTE,
-  });
+  return useQuery(
+    acrossWorkspaces([...LINKS.queryKey, 'list'], useWorkspaces(), load, (link) => link.createdAt),
+  );
 }
 
 export function useLinkVisitors(id: string): UseQueryResult<LinkVisitor[]> {

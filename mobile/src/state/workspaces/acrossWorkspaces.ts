@@ -1,7 +1,8 @@
+import { MINUTE } from '@glassine/core/clock';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import { keepPreviousData, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
 
-/** A query for one list made of each workspace's, latest first. */
+/** A query for one list made of each workspace's, latest first. Live events keep it fresh. */
 export function acrossWorkspaces<Entry extends { workspaceId: string }>(
   key: QueryKey,
   workspaces: readonly Workspace[],
@@ -10,6 +11,7 @@ export function acrossWorkspaces<Entry extends { workspaceId: string }>(
 ): UseQueryOptions<Entry[]> {
   return {
     queryKey: [...key, workspaces.map(({ id, role, keyring }) => [id, role, keyring.keyVersion])],
+    staleTime: MINUTE,
     placeholderData: keepPreviousData,
     // The list from before may hold a workspace that has just been lost.
     select: (all) => all.filter((entry) => workspaces.some(({ id }) => id === entry.workspaceId)),
