@@ -2,6 +2,7 @@ import { signUp } from '../../dev/testing/accounts';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { pressBack } from '../support/history';
 import { button, heading } from '../support/library';
 import { openLibraryOf, viewer } from '../support/viewer';
 
@@ -43,22 +44,16 @@ test('Back closes a sheet before it leaves the screen, and asks about what was t
   page,
   server,
 }) => {
-  // `page.goBack` would wait for a navigation, and here there must be none.
-  async function pressBack() {
-    const devtools = await page.context().newCDPSession(page);
-    const { entries, currentIndex } = await devtools.send('Page.getNavigationHistory');
-    await devtools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
-  }
   await openApp(page, await signUp(server), '/clients');
   await page.getByRole('tab', { name: 'Requests' }).click();
   await button(page, 'New file request').first().click();
   const title = page.getByRole('textbox', { name: 'Title' });
   await title.fill('Logos');
 
-  await pressBack();
+  await pressBack(page);
   await button(page, 'Discard').click();
   await expect(title).toBeHidden();
   await expect(page).toHaveURL('/clients/requests');
-  await pressBack();
+  await pressBack(page);
   await expect(page).toHaveURL('/clients');
 });

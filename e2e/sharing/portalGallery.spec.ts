@@ -6,6 +6,7 @@ import { cameraName, drawShoot } from '../../dev/testing/portalFiles';
 import { publishGallery } from '../../dev/testing/sharing';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { expect, test } from '../support/fixtures';
+import { pressBack } from '../support/history';
 import { expectNoLeak } from '../support/leaks';
 import {
   BRAND_NAME,
@@ -106,6 +107,24 @@ test('the lightbox answers to keys, swipes, zoom and Back, and plays a slideshow
   // However it was closed, the lightbox left nothing in the history.
   await page.goBack();
   expect(page.url()).toBe('about:blank');
+});
+
+test('Back closes a dialog, and one closed by hand costs no extra step', async ({
+  page,
+  server,
+}) => {
+  const { url } = await galleryOf(server, await drawShoot(2));
+  await page.goto(url);
+  const dialog = page.getByRole('dialog');
+  for (const close of [() => page.goBack(), () => button(dialog, 'Close').click()]) {
+    await button(page, 'Download').click();
+    await expect(dialog).toBeVisible();
+    await close();
+    await expect(dialog).toBeHidden();
+    expect(page.url()).toBe(url);
+  }
+  await pressBack(page);
+  await expect(page).toHaveURL('about:blank');
 });
 
 test('a card on a dense screen sharpens, and a picture that failed to come is fetched again', async ({

@@ -1,6 +1,7 @@
 import { closeOutline } from 'ionicons/icons';
 import type { ComponentChildren, JSX } from 'preact';
-import { useId } from 'preact/hooks';
+import { useId, useLayoutEffect, useRef } from 'preact/hooks';
+import { closeOnBack } from '../link/place';
 import { common } from '../locales/en/common';
 import { classes } from './classes';
 import './Dialog.css';
@@ -26,6 +27,9 @@ export function Dialog(props: Props): JSX.Element {
   const { title, description, onClose, large, guarded, footer, children } = props;
   const ref = useModal();
   const titleId = useId();
+  const latest = useRef(onClose);
+  latest.current = onClose;
+  useLayoutEffect(() => closeOnBack(() => latest.current()), []);
 
   function dismiss(event: Event): void {
     if (event.target !== ref.current) return;

@@ -8,7 +8,7 @@ import { IconButton } from '../kit/IconButton';
 import { lazyPart } from '../kit/lazy';
 import { Toasts } from '../kit/Toasts';
 import { useModal } from '../kit/useModal';
-import { place } from '../link/place';
+import { place, rememberPlace } from '../link/place';
 import { viewer as text } from '../locales/en/viewer';
 import { Controls } from './Controls';
 import { closeLightbox, commentsShown, slideshowPlaying } from './opening';
@@ -60,7 +60,7 @@ export function Lightbox(props: LightboxProps): JSX.Element {
   useEffect(() => {
     if (!shownId) return;
     const timer = setTimeout(() => {
-      if (place.value.fileId) history.replaceState({ ...place.value, fileId: shownId }, '');
+      if (place.value.fileId) rememberPlace({ ...place.value, fileId: shownId });
     }, REMEMBER_AFTER_MS);
     return () => clearTimeout(timer);
   }, [shownId]);
