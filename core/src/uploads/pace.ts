@@ -13,6 +13,7 @@ const MOST_SLOW_READS = 8;
 
 const QUICK_SEND_MS = 8 * SECOND;
 const SLOW_SEND_MS = 20 * SECOND;
+const STANDSTILL_MS = 10 * SECOND;
 const SPEED_WINDOW_SECONDS = 8;
 
 /** How much is attempted at once. On a slow link fewer parts go together, so a cut wastes less. */
@@ -21,6 +22,7 @@ export class Pace {
   readonly #onRoom: () => void;
   #width = FIRST_LANES;
   #slowReads = 0;
+  #movedAt = 0;
   #since: number | null = null;
   readonly #bytesBySecond = new Map<number, number>();
 
@@ -54,15 +56,22 @@ export class Pace {
     this.#resize(MOST_LANES);
   }
 
+  /** Time spent with nothing to send is no standstill. */
+  wake(): void {
+    this.#movedAt = this.#clock.now();
+  }
+
   countSent(bytes: number): void {
     const now = this.#clock.now();
+    if (bytes > 0) this.#movedAt = now;
     if (this.#recentBytes() === 0) this.#since = now;
     const second = Math.floor(now / SECOND);
     this.#bytesBySecond.set(second, (this.#bytesBySecond.get(second) ?? 0) + bytes);
   }
 
-  /** Null until there is a second's worth to judge by, and again when nothing moves. */
+  /** Null until there is a second's worth to judge by, and 0 once nothing has moved for a while. */
   bytesPerSecond(): number | null {
+    if (this.#clock.now() - this.#movedAt > STANDSTILL_MS) return 0;
     const bytes = this.#recentBytes();
     const seconds = (this.#clock.now() - (this.#since ?? Infinity)) / SECOND;
     if (bytes === 0 || seconds < 1) return null;

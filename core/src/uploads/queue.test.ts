@@ -159,7 +159,10 @@ describe('stalls', () => {
     const { server, queue, first } = setUp();
     server.before = (call) => call.startsWith('whole') && never();
     await addBatch(queue, photos(1));
-    await pass(92 * SECOND);
+    await pass(5 * SECOND);
+    expect(queue.snapshot().bytesPerSecond).toBeNull();
+    await pass(87 * SECOND);
+    expect(queue.snapshot().bytesPerSecond).toBe(0);
     expect(first().status).toBe('sending');
     await pass(2 * SECOND);
     expect(first()).toMatchObject({ status: 'stalled', cause: 'no_answer' });

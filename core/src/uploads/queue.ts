@@ -235,6 +235,7 @@ export class UploadQueue {
     void Promise.resolve().then(() => {
       this.#fillIsDue = false;
       if (this.#life.signal.aborted) return;
+      if (!this.#wasBusy) this.#pace.wake();
       if (!this.#hold()) this.#runner.fill();
       const cameToRest = this.#wasBusy && !this.#runner.isBusy;
       this.#wasBusy = this.#runner.isBusy;

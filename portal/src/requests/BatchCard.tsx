@@ -36,9 +36,14 @@ export function BatchCard({ queue, thumbnailOf, snapshot, batch, sender }: Props
   const canRetryAll = uploads.filter(canRetry).length > 1;
   const canStop = uploads.some((one) => isUnfinished(one) && one.cause !== 'request_closed');
   const phase = phaseOf(batch, snapshot.hold);
-  const speed = phase === 'uploading' && snapshot.bytesPerSecond;
-  const pace =
-    speed && joinFacts(copy.speed(formatBytes(speed)), copy.left(timeLeft(tally, speed)));
+
+  function pace(speed: number | null): string | null {
+    if (speed === 0) return copy.standstill;
+    if (tally.sentBytes >= tally.totalBytes) return copy.finishing;
+    return speed === null
+      ? null
+      : joinFacts(copy.speed(formatBytes(speed)), copy.left(timeLeft(tally, speed)));
+  }
 
   return (
     <section class="batch card" aria-label={copy.batch}>
@@ -62,9 +67,7 @@ export function BatchCard({ queue, thumbnailOf, snapshot, batch, sender }: Props
               <p class="detail">
                 {joinFacts(
                   copy.share(formatShare(tally.sentBytes, tally.totalBytes)),
-                  tally.sentBytes < tally.totalBytes
-                    ? pace
-                    : phase === 'uploading' && copy.finishing,
+                  phase === 'uploading' && pace(snapshot.bytesPerSecond),
                 )}
               </p>
             </>

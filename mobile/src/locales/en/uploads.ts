@@ -19,6 +19,7 @@ export const uploads = {
   share: '{{part}} of {{whole}}',
   speed: '{{bytes}}/s',
   left: '{{time}} left',
+  standstill: 'No progress, still trying',
   finishing: 'Finishing…',
   toGo_one: '1 file to go',
   toGo_other: '{{count, number}} files to go',
@@ -42,8 +43,7 @@ export const uploads = {
   stop: {
     action: 'Stop batch',
     title: 'Stop this batch?',
-    message_one: '1 file will be cancelled. Anything already uploaded stays.',
-    message_other: '{{count, number}} files will be cancelled. Anything already uploaded stays.',
+    message: 'Files that are still to go will be cancelled. Anything already uploaded stays.',
     confirm: 'Stop',
     cancel: 'Keep uploading',
   },

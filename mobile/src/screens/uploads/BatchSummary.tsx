@@ -34,7 +34,7 @@ export function BatchSummary({ batch, onOpen }: Props): ReactNode {
   async function stop(): Promise<void> {
     const isSure = await confirm({
       title: t('stop.title'),
-      message: t('stop.message', { count: unfinished }),
+      message: t('stop.message'),
       confirmLabel: t('stop.confirm'),
       cancelLabel: t('stop.cancel'),
       destructive: true,

@@ -18,6 +18,7 @@ export function detailOf(batch: BatchView, phase: Phase, bytesPerSecond: number 
   }
   const share = t('share', formatShare(tally.sentBytes, tally.totalBytes));
   if (phase !== 'uploading') return joinFacts(share, t('toGo', { count: tally.unfinished }));
+  if (bytesPerSecond === 0) return joinFacts(share, t('standstill'));
   if (tally.sentBytes >= tally.totalBytes) return joinFacts(share, t('finishing'));
   if (!bytesPerSecond) return share;
   return joinFacts(

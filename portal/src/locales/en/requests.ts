@@ -71,6 +71,7 @@ export const requests = {
   share: ({ part, whole }: { part: string; whole: string }) => `${part} of ${whole}`,
   speed: (bytes: string) => `${bytes}/s`,
   left: (time: string) => `${time} left`,
+  standstill: 'No progress, still trying',
   finishing: 'Finishing…',
   progress: 'Upload progress',
   stop: 'Stop',
