@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DockHeightContext, useBottomMargin } from '../components/dock/dockSpace';
+import { DockHeightContext, dockHeights, useBottomMargin } from '../components/dock/dockSpace';
 import { useHeight } from '../components/screen/useHeight';
 import { DownloadTray } from '../screens/downloads/DownloadTray';
 import { PlayerBar } from '../screens/player/PlayerBar';
@@ -21,11 +21,11 @@ export function Dock({
   const isWide = useIsWide();
   const bottom = useBottomMargin() + (aboveTabBar ? size.tabBar + GAP : 0);
   const [height, measure] = useHeight();
+  const covered = bottom + (height > 0 ? height + GAP : 0);
+  useEffect(() => dockHeights.add(covered), [covered]);
   return (
     <View role="main" style={styles.area}>
-      <DockHeightContext value={bottom + (height > 0 ? height + GAP : 0)}>
-        {children}
-      </DockHeightContext>
+      <DockHeightContext value={covered}>{children}</DockHeightContext>
       <View
         onLayout={measure}
         style={[styles.dock, isWide ? styles.corner : styles.across, { bottom }]}

@@ -5,28 +5,35 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { useServices } from '../../services/useServices';
 import { size, space, useIsWide, useTheme } from '../../theme';
+import { dockHeights } from '../dock/dockSpace';
+import { useSharedList } from '../sheet/sharedList';
 
-const MAX_WIDTH = 390;
+const MAX_WIDTH = 440;
 const animation = { enter: FadeIn.duration(220), exit: FadeOut.duration(180) };
 
-/** They keep off the title bar: under it on a phone, and in a wide window's free corner. */
+/** They float above the dock, and above the add button or the footer that may be on top of it. */
 export function Toasts(): ReactNode {
-  const { views, device } = useServices();
+  const { views } = useServices();
   const { scheme } = useTheme();
-  // A tablet's keyboard would cover the corner.
-  const inCorner = useIsWide() && device === 'browser';
-  const window = useWindowDimensions();
-  const width = Math.min(window.width, MAX_WIDTH);
-  const underTitle = Math.max(useSafeAreaInsets().top, space.md) + size.touch + space.lg;
+  const insets = useSafeAreaInsets();
+  const [dockHeight] = useSharedList(dockHeights);
+  const sidebar = useIsWide() && dockHeight ? size.sidebar : 0;
+  const room = useWindowDimensions().width - sidebar;
+  const width = Math.min(room, MAX_WIDTH);
   return (
     <views.TopLayer>
       <Toaster
         theme={scheme}
         gap={space.sm}
+        offset={space.md}
         animation={animation}
-        position={inCorner ? 'bottom-center' : 'top-center'}
-        offset={inCorner ? space.lg : underTitle}
-        positionerStyle={{ width, left: inCorner ? 0 : (window.width - width) / 2 }}
+        position={dockHeight ? 'bottom-center' : 'top-center'}
+        positionerStyle={{
+          width,
+          left: sidebar + (room - width) / 2,
+          marginTop: insets.top,
+          marginBottom: (dockHeight ?? 0) + size.addButton,
+        }}
       />
     </views.TopLayer>
   );

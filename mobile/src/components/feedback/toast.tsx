@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { toast as sonner } from 'sonner-native';
 import { Icon } from '../Icon';
+import { openSheets } from '../sheet/layers';
 import { errorMessage } from './errorMessage';
 import { ToastCard, type ToastOptions } from './ToastCard';
 
@@ -12,10 +13,12 @@ function show(message: string, icon: ReactNode, options: ToastOptions = {}): voi
   const needsTime = options.action ?? options.onPress ?? words.length > 40;
   // The same words said twice replace each other.
   const id = options.id ?? words;
+  const isBottomTaken = openSheets.entries().length > 0 || Keyboard.isVisible();
   sonner.custom(
     <ToastCard message={message} leading={icon} {...options} onDone={() => sonner.dismiss(id)} />,
     {
       id,
+      position: isBottomTaken ? 'top-center' : undefined,
       duration: needsTime ? 6000 : 3000,
     },
   );

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { questions } from './ask';
-import { layers } from './layers';
+import { layers, openSheets } from './layers';
 import { QuestionDialog } from './QuestionDialog';
-import { createSharedList, useSharedList } from './sharedList';
-
-export const openSheets = createSharedList<string>();
+import { useSharedList } from './sharedList';
 
 /**
  * Shows the oldest unanswered question. The app and every sheet hold one of these and only the

@@ -4,8 +4,9 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, useIsWide } from '../../theme';
 import { confirmDiscard } from './ask';
+import { openSheets } from './layers';
 import { Overlay } from './Overlay';
-import { openSheets, Questions } from './Questions';
+import { Questions } from './Questions';
 import { SheetHeader, type SheetHeading } from './SheetHeader';
 
 interface Props extends SheetHeading {

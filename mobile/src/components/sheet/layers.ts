@@ -4,6 +4,9 @@ import { createSharedList } from './sharedList';
 /** The ids of the modals on screen, lowest first. */
 export const layers = createSharedList<string>();
 
+/** Leaves out a sheet that is on its way off the screen. */
+export const openSheets = createSharedList<string>();
+
 interface Layer {
   id?: string;
   /** It lies outside iOS's stack of modals, so what opens from it is drawn inside it. */

@@ -2,8 +2,8 @@ import { useId, useLayoutEffect, useMemo, type PropsWithChildren, type ReactNode
 import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { cancelQuestions } from '../../../components/sheet/ask';
-import { LayerContext, layers } from '../../../components/sheet/layers';
-import { openSheets, Questions } from '../../../components/sheet/Questions';
+import { LayerContext, layers, openSheets } from '../../../components/sheet/layers';
+import { Questions } from '../../../components/sheet/Questions';
 
 const IS_IOS = Platform.OS === 'ios';
 
