@@ -12,15 +12,15 @@ import { formatDateTime } from '../../locales/format';
 import { useAccount } from '../../state/accounts/useAccount';
 import { ACTIVITY_KEY } from '../../state/activity/news';
 import { useAnswer } from '../../state/activity/useAnswer';
+import type { SentLink } from '../../state/sharing/useLinks';
 import { useLiveEvent } from '../../state/workspaces/useLiveEvent';
-import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { useMayAnswer } from './useMayAnswer';
 
-export function LinkOpens({ linkId: id }: { linkId: string }): ReactNode {
+export function LinkOpens({ link: { id, workspaceId } }: { link: SentLink }): ReactNode {
   const { t } = useTranslation('activity');
   const { api } = useAccount();
   const answer = useAnswer();
-  const mayClaim = useMayAnswer(useWorkspace().id);
+  const mayClaim = useMayAnswer(workspaceId);
   const { data, refetch } = useQuery({
     queryKey: [...ACTIVITY_KEY, 'opens', id],
     queryFn: () => api.call(listLinkOpens, { params: { id } }),

@@ -7,14 +7,12 @@ import { useMarkRead } from '../../state/activity/news';
 import { TappedEntryContext } from '../../state/activity/tappedEntry';
 import { useShowSubject } from '../../state/activity/useShowSubject';
 import { useLibrary } from '../../state/library/useLibrary';
-import { useSwitchWorkspace } from '../../state/workspaces/useWorkspace';
 import { useOpenPhoto } from './useOpenPhoto';
 
 /** What pressing an entry does. It also happens by itself when the entry's push was tapped. */
 export function useOpenEntry(entry: ActivityEntry, gallery: Gallery | undefined): () => void {
   const { id, kind, workspaceId, subjectId, visitorId, fileIds, count } = entry;
   const navigation = useAppNavigation();
-  const switchWorkspace = useSwitchWorkspace();
   const showSubject = useShowSubject();
   const openPhoto = useOpenPhoto();
   const markRead = useMarkRead();
@@ -25,14 +23,13 @@ export function useOpenEntry(entry: ActivityEntry, gallery: Gallery | undefined)
     if (gallery && isOnePhoto) {
       openPhoto(gallery, { fileIds, fileId: fileIds[0], withThread: kind === 'comment' });
     } else if (gallery && visitorId) {
-      switchWorkspace(workspaceId);
       navigation.navigate('Picks', {
         id: subjectId,
         visitorId,
         show: kind === 'heart' ? 'favourites' : 'selection',
       });
     } else {
-      showSubject({ entryKind: kind, workspaceId, subjectId });
+      showSubject({ entryKind: kind, subjectId });
     }
   }
 

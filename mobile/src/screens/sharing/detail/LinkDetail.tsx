@@ -130,7 +130,7 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
           />
         </Group>
       )}
-      <LinkOpens linkId={link.id} />
+      <LinkOpens link={link} />
       {changing && (
         <LinkSettingsSheet
           link={link}
