@@ -67,6 +67,7 @@ export const galleries = {
     start: 'Swap in retouched photos',
     pick: 'Choose the retouched files',
     none: 'No photo clearly matches those files',
+    nothingNew: 'There is nothing new to swap in',
     naming: 'Start each name with its photo’s, as in DSC_4120-Edit.jpg.',
     title_one: 'Replace 1 photo?',
     title_other: 'Replace {{count, number}} photos?',
@@ -85,8 +86,8 @@ export const galleries = {
     captured: 'By capture time',
     name: 'By name',
     manual: 'By hand',
-    manualHint: 'Select photos, then choose Move',
-    dragHint: 'Drag photos into place, or select them and choose Move',
+    manualHint: 'Select photos, then choose Reorder',
+    dragHint: 'Drag photos into place, or select them and choose Reorder',
     changed: 'Order changed',
   },
   sections: {

@@ -12,6 +12,7 @@ export const sharing = {
     ready: 'Your link is ready',
     published: 'Your gallery is live',
     copied: 'Copied, and ready to paste',
+    sendPasscode: 'Send the passcode separately.',
     sendItYourself: 'Send it yourself, so that its key never passes through us.',
   },
   recipients: {
@@ -40,8 +41,7 @@ export const sharing = {
     label: 'Downloads',
     on: 'Allowed',
     off: 'Off',
-    count_one: '{{count, number}} download',
-    count_other: '{{count, number}} downloads',
+    count: '{{count, number}} downloaded',
   },
   passcode: {
     label: 'Passcode',

@@ -110,7 +110,7 @@ export const team = {
     title: 'Copy to workspace',
     files_one: '{{count}} file',
     files_other: '{{count}} files',
-    hint: 'The copies get new keys and count towards storage. People there see nothing else of this workspace.',
+    hint: 'The copies get new keys and count towards storage. People there see nothing else of this workspace, not even your client’s comments.',
     yours: 'Yours',
     nothing: 'There are no files to copy.',
   },

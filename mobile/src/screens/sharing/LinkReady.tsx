@@ -43,6 +43,7 @@ export function LinkReady({ subject: { name, item, focalPoint }, link }: Props):
           getUrl={async () => url}
         />
         <FieldNote hint={t('sheet.sendItYourself')} />
+        {settings.passcode !== null && <FieldNote hint={t('sheet.sendPasscode')} />}
       </Stack>
     </>
   );

@@ -37,7 +37,8 @@ export function LinkRow({ link }: { link: SentLink }): ReactNode {
   const { expiresAt, exposedAt } = link;
   const works = isWorking(link, Date.now());
   const lastUse = lastUseOf(link);
-  const kind = joinFacts(useOtherWorkspaceName(link.workspaceId), t(`target.${link.targetType}`));
+  const kind = t(`target.${link.targetType}`);
+  const elsewhere = useOtherWorkspaceName(link.workspaceId);
   const terms = joinFacts(
     audienceOf(link),
     works && expiresAt !== null && t('expiry.until', { date: formatDate(expiresAt) }),
@@ -74,11 +75,11 @@ export function LinkRow({ link }: { link: SentLink }): ReactNode {
       }
       onPress={() => navigation.navigate('Link', { id: link.id })}
     >
-      <Fact text={isWide ? joinFacts(kind, terms) : lastUse || terms} />
+      <Fact text={isWide ? joinFacts(elsewhere, kind, terms) : lastUse || terms} />
       {!isWide && (
         <Stack row gap="sm" style={styles.below}>
           {pill}
-          {hasRoomForKind && <Fact text={kind} />}
+          {hasRoomForKind && <Fact text={elsewhere ?? kind} />}
         </Stack>
       )}
     </Row>

@@ -17,6 +17,7 @@ import { i18n } from '../../locales/i18n';
 import { useAccount } from '../../state/accounts/useAccount';
 import { teamKey, useOwnWorkspaces } from '../../state/team/useTeam';
 import { emailInput } from '../accounts/emailInput';
+import { NameBanner } from '../accounts/NameBanner';
 import { useNewWorkspace } from '../workspaces/useNewWorkspace';
 import { AccessField } from './AccessField';
 
@@ -68,6 +69,7 @@ export function InviteSheet({
       onClosed={() => reset(undefined, { keepDirtyValues: false })}
       footer={<Button label={t('invite.send')} busy={formState.isSubmitting} onPress={submit} />}
     >
+      <NameBanner />
       <FormTextField
         {...emailInput}
         control={control}

@@ -46,6 +46,7 @@ export function useReplaceByName({ editor, files, query }: Photos): ReplaceByNam
       offered.map(({ file }) => file),
       filesHere(query.data?.leftOutIds ?? []),
     );
+    if (pairs.length + unmatched.length === 0) return toast.info(t('nothingNew'));
     if (pairs.length === 0) return toast.info(t('none'), { description: t('naming') });
     requireReplaceable(pairs);
 
