@@ -1,12 +1,11 @@
 import { cameraNameOf, isFile, type FileItem } from '../library/item';
 import type { Tree } from '../library/library';
-import { fold } from '../library/nameKeys';
+import { foldedStem } from '../library/nameKeys';
 import { cameraTime } from '../library/sortItems';
 import { groupBy } from '../lists';
 import { kindOf } from '../previews/kinds';
-import { splitName } from '../rules/splitName';
 
-const stemOf = (file: FileItem): string => fold(splitName(cameraNameOf(file))[0]);
+const stemOf = (file: FileItem): string => foldedStem(cameraNameOf(file));
 
 /** Lightroom takes a space, like a comma, for "or". */
 const wordsOf = (stem: string): string[] => stem.match(/[^\s,]+/g) ?? [];

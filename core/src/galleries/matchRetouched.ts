@@ -1,14 +1,11 @@
 import type { Replacement } from '../api/galleries';
 import { cameraNameOf, originalNameOf, type FileItem } from '../library/item';
-import { fold } from '../library/nameKeys';
+import { foldedStem } from '../library/nameKeys';
 import { cameraTime } from '../library/sortItems';
 import { remembered } from '../lists';
 import { kindOf } from '../previews/kinds';
-import { splitName } from '../rules/splitName';
 
 const LAST_WORD = /[^\p{L}\p{N}]+[\p{L}\p{N}]*$/u;
-
-const stemOf = (name: string): string => fold(splitName(name)[0]);
 
 function addTo<Key>(groups: Map<Key, FileItem[]>, key: Key, file: FileItem): void {
   remembered(groups, key, () => []).push(file);
@@ -47,7 +44,7 @@ export function matchRetouched(
   const byStem = new Map<string, FileItem[]>();
   for (const photo of photos) {
     const names = [photo.name, originalNameOf(photo), cameraNameOf(photo)];
-    for (const stem of new Set(names.map(stemOf))) addTo(byStem, stem, photo);
+    for (const stem of new Set(names.map(foldedStem))) addTo(byStem, stem, photo);
   }
 
   const known = new Set([...photos, ...former].map(likenessOf));
@@ -56,7 +53,7 @@ export function matchRetouched(
   );
   const claims = new Map<string, FileItem[]>();
   for (const file of fresh) {
-    const named = namedLike(byStem, stemOf(originalNameOf(file)));
+    const named = namedLike(byStem, foldedStem(originalNameOf(file)));
     const [old, another] = named.filter((photo) => couldBecome(photo, file));
     if (old && !another) addTo(claims, old.id, file);
   }

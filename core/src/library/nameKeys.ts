@@ -1,4 +1,5 @@
 import { remembered } from '../lists';
+import { splitName } from '../rules/splitName';
 import type { Item } from './item';
 
 /** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and invisible marks. */
@@ -35,6 +36,9 @@ export function fold(text: string): string {
     .replace(ORNAMENTS, '')
     .replace(/[^ -~]/g, (letter) => PLAIN[letter] ?? letter);
 }
+
+/** The same for a RAW file and the JPEG exported from it. */
+export const foldedStem = (name: string): string => fold(splitName(name)[0]);
 
 /** Orders IMG_2 before IMG_10 by plain comparison. `Intl.Collator` is far too slow on Hermes. */
 export const orderKey = (folded: string): string =>
