@@ -90,6 +90,15 @@ export const shareSent = (sentBytes: number, totalBytes: number): number =>
 export const percentSent = ({ sentBytes, source }: Upload): number =>
   Math.min(99, Math.floor(100 * shareSent(sentBytes, source.size)));
 
+/** The speed to show, or the word that stands in its place. */
+export function paceOf(
+  { sentBytes, totalBytes }: Tally,
+  bytesPerSecond: number | null,
+): 'standstill' | 'finishing' | number | null {
+  if (bytesPerSecond === 0) return 'standstill';
+  return sentBytes >= totalBytes ? 'finishing' : bytesPerSecond;
+}
+
 /** Rounded as a person would say it: "40 s", "5 min", "2 h 10 min". */
 export function timeLeft({ sentBytes, totalBytes }: Tally, bytesPerSecond: number): string {
   const seconds = (totalBytes - sentBytes) / bytesPerSecond;

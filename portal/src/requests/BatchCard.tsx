@@ -1,6 +1,7 @@
 import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
 import {
   inOrderOfInterest,
+  paceOf,
   phaseOf,
   shareSent,
   timeLeft,
@@ -37,12 +38,11 @@ export function BatchCard({ queue, thumbnailOf, snapshot, batch, sender }: Props
   const canStop = uploads.some((one) => isUnfinished(one) && one.cause !== 'request_closed');
   const phase = phaseOf(batch, snapshot.hold);
 
-  function pace(speed: number | null): string | null {
-    if (speed === 0) return copy.standstill;
-    if (tally.sentBytes >= tally.totalBytes) return copy.finishing;
-    return speed === null
-      ? null
-      : joinFacts(copy.speed(formatBytes(speed)), copy.left(timeLeft(tally, speed)));
+  function paceWords(): string | null {
+    const pace = paceOf(tally, snapshot.bytesPerSecond);
+    if (pace === null) return null;
+    if (typeof pace === 'string') return copy[pace];
+    return joinFacts(copy.speed(formatBytes(pace)), copy.left(timeLeft(tally, pace)));
   }
 
   return (
@@ -67,7 +67,7 @@ export function BatchCard({ queue, thumbnailOf, snapshot, batch, sender }: Props
               <p class="detail">
                 {joinFacts(
                   copy.share(formatShare(tally.sentBytes, tally.totalBytes)),
-                  phase === 'uploading' && pace(snapshot.bytesPerSecond),
+                  phase === 'uploading' && paceWords(),
                 )}
               </p>
             </>

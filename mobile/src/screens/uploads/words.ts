@@ -1,5 +1,11 @@
 import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
-import { percentSent, timeLeft, type BatchView, type Phase } from '@glassine/core/uploads/snapshot';
+import {
+  paceOf,
+  percentSent,
+  timeLeft,
+  type BatchView,
+  type Phase,
+} from '@glassine/core/uploads/snapshot';
 import type { Upload } from '@glassine/core/uploads/upload';
 import { joinFacts } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
@@ -18,14 +24,14 @@ export function detailOf(batch: BatchView, phase: Phase, bytesPerSecond: number 
   }
   const share = t('share', formatShare(tally.sentBytes, tally.totalBytes));
   if (phase !== 'uploading') return joinFacts(share, t('toGo', { count: tally.unfinished }));
-  if (bytesPerSecond === 0) return joinFacts(share, t('standstill'));
-  if (tally.sentBytes >= tally.totalBytes) return joinFacts(share, t('finishing'));
-  if (!bytesPerSecond) return share;
+  const pace = paceOf(tally, bytesPerSecond);
+  if (!pace) return share;
+  if (typeof pace === 'string') return joinFacts(share, t(pace));
   return joinFacts(
     share,
-    t('speed', { bytes: formatBytes(bytesPerSecond) }),
+    t('speed', { bytes: formatBytes(pace) }),
     // In a narrow tray it goes to the next line whole.
-    t('left', { time: timeLeft(tally, bytesPerSecond) }).replaceAll(' ', '\u00a0'),
+    t('left', { time: timeLeft(tally, pace) }).replaceAll(' ', '\u00a0'),
   );
 }
 
