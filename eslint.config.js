@@ -49,6 +49,20 @@ const runsOnPhones = {
   },
 };
 
+const deviceOnly = {
+  regex: '^(node:|react|preact|expo|@react)',
+  message: 'core runs on every device, so it is handed what it needs.',
+};
+
+/** Contracts, formats and rules stand below the areas of `core` that use them. */
+const belowTheAreas = {
+  ...importsOf('core', deviceOnly, {
+    regex: '^(\\.\\./)+(?!(api|contracts|transport|crypto|rules|\\.\\.)/)[^/]+/',
+    message: 'Move what both need down into `rules`, `crypto` or the contract.',
+  }),
+  files: ['core/src/{api,crypto,rules}/**/*.ts'],
+};
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -111,10 +125,8 @@ export default defineConfig(
     },
   },
   runsOnPhones,
-  importsOf('core', {
-    regex: '^(node:|react|preact|expo|@react)',
-    message: 'core runs on every device, so it is handed what it needs.',
-  }),
+  importsOf('core', deviceOnly),
+  belowTheAreas,
   importsOf('mobile'),
   importsOf('portal'),
   importsOf('server'),

@@ -1,5 +1,5 @@
 import { SECOND } from '@glassine/core/clock';
-import { PRO_PRODUCTS } from '@glassine/core/plan/products';
+import { PRO_PRODUCTS } from '@glassine/core/rules/products';
 import type { Billing, Purchase } from '@glassine/mobile/src/services/types/plan';
 import { sandboxPurchase } from './standIns/sandboxPurchase';
 

@@ -1,10 +1,10 @@
-import type { Endpoint } from '@glassine/core/api/endpoint';
+import type { Endpoint } from '@glassine/core/api/contracts/endpoint';
 import { areas } from '@glassine/server/areas';
 import * as z from 'zod';
 
 const INTRODUCTION = `# The API
 
-\`npm run docs:api\` writes this page from the contracts in \`core/src/api\`. A running server gives the
+\`npm run docs:api\` writes this page from the contracts in \`core/src/api/contracts\`. A running server gives the
 same contracts, with every field's type and limit, as OpenAPI 3.1 at \`/openapi.json\`.
 
 - Bodies are JSON of up to 256 kB, unless a route says otherwise. Parts and pictures are

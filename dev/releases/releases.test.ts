@@ -1,12 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { recoverAccount, unlockOnServer } from '@glassine/core/accounts/keys';
 import { withText } from '@glassine/core/activity/comments';
-import { getProfile } from '@glassine/core/api/accounts';
+import { getProfile } from '@glassine/core/api/contracts/accounts';
 import { loadBrand } from '@glassine/core/brand/brand';
 import { loadGalleries } from '@glassine/core/galleries/loadGalleries';
 import { adoptArrivals } from '@glassine/core/requests/adopt';
 import { readSignedPdf } from '@glassine/core/signatures/settle';
-import { verifySignedPdf } from '@glassine/core/signing/pdf/verifySignedPdf';
+import { verifySignedPdf } from '@glassine/core/signatures/pdf/verifySignedPdf';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { devReceipts } from '../standIns/receipts';
 import { signInLocked } from '../testing/accounts';

@@ -1,6 +1,6 @@
 import { commentBody } from '@glassine/core/activity/comments';
-import { replyToClient, resolveComment } from '@glassine/core/api/activity';
-import { logOpen } from '@glassine/core/api/clientActions';
+import { replyToClient, resolveComment } from '@glassine/core/api/contracts/activity';
+import { logOpen } from '@glassine/core/api/contracts/clientActions';
 import { newId } from '@glassine/core/crypto/random';
 import type { Account } from '@glassine/core/accounts/account';
 import type { Gallery } from '@glassine/core/galleries/gallery';

@@ -1,8 +1,8 @@
-import { closeRequest } from '@glassine/core/api/requests';
+import { closeRequest } from '@glassine/core/api/contracts/requests';
 import { DAY } from '@glassine/core/clock';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { adoptArrivals } from '@glassine/core/requests/adopt';
-import { sourceFromBytes } from '@glassine/core/uploads/source';
+import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { sharpPreviews } from '../testing/pictures';
 import { openDrop, requestFiles } from '../testing/requests';

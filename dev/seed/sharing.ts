@@ -1,5 +1,5 @@
-import { logOpen } from '@glassine/core/api/clientActions';
-import { nameVisitor, reportDownload } from '@glassine/core/api/visitors';
+import { logOpen } from '@glassine/core/api/contracts/clientActions';
+import { nameVisitor, reportDownload } from '@glassine/core/api/contracts/visitors';
 import { saveBrand } from '@glassine/core/brand/brand';
 import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
 import { isFolder } from '@glassine/core/library/item';

@@ -1,7 +1,7 @@
-import { reportViewed } from '@glassine/core/api/signing';
+import { reportViewed } from '@glassine/core/api/contracts/signing';
 import { countersign, saveHand } from '@glassine/core/signatures/countersign';
 import { layoutOf, saveTemplate } from '@glassine/core/signatures/templates';
-import { decline } from '@glassine/core/signing/signerVisit';
+import { decline } from '@glassine/core/signatures/signerVisit';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import type { Service } from '../testing/service';
 import {

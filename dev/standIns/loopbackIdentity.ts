@@ -1,5 +1,5 @@
 import formBody from '@fastify/formbody';
-import type { Provider } from '@glassine/core/api/accountsIdentity';
+import type { Provider } from '@glassine/core/api/contracts/accountsIdentity';
 import { appleProvider } from '@glassine/server/adapters/identity/apple';
 import { googleProvider } from '@glassine/server/adapters/identity/google';
 import type { IdentityProviders } from '@glassine/server/adapters/identity/identityProvider';

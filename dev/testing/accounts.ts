@@ -8,7 +8,7 @@ import {
 } from '@glassine/core/accounts/keys';
 import { readPhrase } from '@glassine/core/accounts/phrase';
 import { openVault, type Vault } from '@glassine/core/accounts/vault';
-import * as accounts from '@glassine/core/api/accounts';
+import * as accounts from '@glassine/core/api/contracts/accounts';
 import { memoryStore } from '../standIns/memoryDevice';
 import { primitives } from './primitives';
 import { apiFor, type Service } from './service';

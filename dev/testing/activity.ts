@@ -5,9 +5,9 @@ import {
   sendClientActions,
   type ClientAction,
   type Refusal,
-} from '@glassine/core/api/clientActions';
-import { registerDevice } from '@glassine/core/api/notifications';
-import { nameVisitor } from '@glassine/core/api/visitors';
+} from '@glassine/core/api/contracts/clientActions';
+import { registerDevice } from '@glassine/core/api/contracts/notifications';
+import { nameVisitor } from '@glassine/core/api/contracts/visitors';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { Service } from './service';
 import { visit } from './sharing';

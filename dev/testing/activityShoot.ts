@@ -1,4 +1,4 @@
-import { listActivity, readNews, type ActivityEntry } from '@glassine/core/api/activity';
+import { listActivity, readNews, type ActivityEntry } from '@glassine/core/api/contracts/activity';
 import type { Account } from '@glassine/core/accounts/account';
 import type { SelectionLimits } from '@glassine/core/activity/selectionRules';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';

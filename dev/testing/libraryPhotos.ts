@@ -1,4 +1,4 @@
-import { sourceFromBytes } from '@glassine/core/uploads/source';
+import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { drawPhoto, sharpPreviews } from './pictures';
 import type { TestFile } from './uploads';
 

@@ -1,5 +1,5 @@
 import { mimeTypeOf } from '@glassine/core/previews/kinds';
-import { sourceFromBytes } from '@glassine/core/uploads/source';
+import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { sharpPreviews } from './pictures';
 import type { TestFile } from './uploads';
 

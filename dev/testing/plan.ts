@@ -1,7 +1,7 @@
 import type { Account } from '@glassine/core/accounts/account';
-import { getProfile } from '@glassine/core/api/accounts';
-import { postPurchase } from '@glassine/core/api/plan';
-import { PRO_PRODUCTS } from '@glassine/core/plan/products';
+import { getProfile } from '@glassine/core/api/contracts/accounts';
+import { postPurchase } from '@glassine/core/api/contracts/plan';
+import { PRO_PRODUCTS } from '@glassine/core/rules/products';
 import type { Plan } from '@glassine/core/rules/plans';
 import { endLapsedPlans } from '@glassine/server/plan/settlePlan';
 import { sandboxPurchase } from '../standIns/sandboxPurchase';

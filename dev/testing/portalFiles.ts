@@ -1,6 +1,6 @@
 import { mimeTypeOf } from '@glassine/core/previews/kinds';
 import type { PixelSize } from '@glassine/core/previews/sizes';
-import { sourceFromBytes } from '@glassine/core/uploads/source';
+import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { drawPhoto, sharpPreviews } from './pictures';
 import type { TestFile } from './uploads';
 

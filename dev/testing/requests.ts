@@ -1,9 +1,9 @@
-import { nameVisitor } from '@glassine/core/api/visitors';
+import { nameVisitor } from '@glassine/core/api/contracts/visitors';
 import { dropTarget, openInvitation } from '@glassine/core/requests/drop';
 import { createRequest } from '@glassine/core/requests/fileRequest';
 import type { RequestDraft } from '@glassine/core/requests/rules';
-import { bufferTransfer } from '@glassine/core/uploads/axiosTransfer';
-import type { Target } from '@glassine/core/uploads/target';
+import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import type { Target } from '@glassine/core/uploads/sending/target';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { primitives } from './primitives';

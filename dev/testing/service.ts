@@ -1,5 +1,5 @@
-import { axiosTransport } from '@glassine/core/api/axiosTransport';
-import { createApi, type Api } from '@glassine/core/api/client';
+import { axiosTransport } from '@glassine/core/api/transport/axiosTransport';
+import { createApi, type Api } from '@glassine/core/api/transport/client';
 import type { Mailbox } from '../standIns/memoryMail';
 
 /**

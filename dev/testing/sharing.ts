@@ -1,11 +1,11 @@
-import type { Api } from '@glassine/core/api/client';
-import type { LinkSettings } from '@glassine/core/api/sharing';
+import type { Api } from '@glassine/core/api/transport/client';
+import type { LinkSettings } from '@glassine/core/api/contracts/sharing';
 import {
   enterPasscode,
   sendVisitorCode,
   verifyVisitorCode,
   type VisitorProfile,
-} from '@glassine/core/api/visitors';
+} from '@glassine/core/api/contracts/visitors';
 import type { GalleryOrder } from '@glassine/core/galleries/arrangement';
 import { createGallery } from '@glassine/core/galleries/editGallery';
 import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';

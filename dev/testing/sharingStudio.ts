@@ -1,4 +1,4 @@
-import { readSharedFile } from '@glassine/core/api/visitors';
+import { readSharedFile } from '@glassine/core/api/contracts/visitors';
 import { bytesToText, textToBytes, type Bytes } from '@glassine/core/bytes';
 import { decryptWhole, type Rendition } from '@glassine/core/crypto/content';
 import type { FileItem } from '@glassine/core/library/item';

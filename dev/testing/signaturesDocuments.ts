@@ -7,7 +7,8 @@ import {
   type PDFPage,
 } from '@cantoo/pdf-lib';
 import type { Bytes } from '@glassine/core/bytes';
-import { SENDER_SEAT, type Field, type FieldKind } from '@glassine/core/signing/fields';
+import type { Field, FieldKind } from '@glassine/core/signatures/formats/fields';
+import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 
 const [WIDTH, HEIGHT] = PageSizes.A4;
 const MARGIN = 64;

@@ -1,11 +1,12 @@
 import type { Bytes } from '@glassine/core/bytes';
-import { encodeAnswers, type Answers } from '@glassine/core/signing/answers';
-import type { Evidence } from '@glassine/core/signing/evidence';
-import { SENDER_SEAT, type Field } from '@glassine/core/signing/fields';
-import { hashAnswers, hashFile, hashTerms } from '@glassine/core/signing/hashes';
-import type { Ink } from '@glassine/core/signing/ink';
-import type { Statement } from '@glassine/core/signing/receipt';
-import { encodeTerms } from '@glassine/core/signing/terms';
+import { encodeAnswers, type Answers } from '@glassine/core/signatures/formats/answers';
+import type { Evidence } from '@glassine/core/signatures/formats/evidence';
+import type { Field } from '@glassine/core/signatures/formats/fields';
+import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
+import { hashAnswers, hashFile, hashTerms } from '@glassine/core/signatures/formats/hashes';
+import type { Ink } from '@glassine/core/signatures/handwriting/ink';
+import type { Statement } from '@glassine/core/signatures/formats/receipt';
+import { encodeTerms } from '@glassine/core/signatures/formats/terms';
 import { devReceipts } from '../standIns/receipts';
 
 const REQUEST_ID = '0b9c6f0e-5f0a-4c53-9d3e-2f6a1f1d7a10';

@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
-import { SCRIPT_FAMILY, traceLettering } from '@glassine/core/signing/tracing';
-import type { Letterer } from '@glassine/core/signing/writing';
+import { SCRIPT_FAMILY, traceLettering } from '@glassine/core/signatures/handwriting/tracing';
+import type { Letterer } from '@glassine/core/signatures/handwriting/writing';
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 
 const SCRIPT_FILE =

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { getRendition } from '@glassine/core/api/uploads';
+import { getRendition } from '@glassine/core/api/contracts/uploads';
 import type { Bytes } from '@glassine/core/bytes';
 import { decryptWhole, type Rendition } from '@glassine/core/crypto/content';
 import type { ItemRecord } from '@glassine/core/crypto/itemKeys';
@@ -7,10 +7,10 @@ import { newId, newKey } from '@glassine/core/crypto/random';
 import { isFile, type FileItem } from '@glassine/core/library/item';
 import { mimeTypeOf } from '@glassine/core/previews/kinds';
 import { createNamer } from '@glassine/core/rules/names';
-import { bufferTransfer } from '@glassine/core/uploads/axiosTransfer';
-import { sendAtOnce } from '@glassine/core/uploads/storeFile';
-import type { OutgoingFile, Target } from '@glassine/core/uploads/target';
-import { libraryTarget } from '@glassine/core/uploads/workspaceTarget';
+import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { sendAtOnce } from '@glassine/core/uploads/sending/storeFile';
+import type { OutgoingFile, Target } from '@glassine/core/uploads/sending/target';
+import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { primitives } from './primitives';
 

@@ -1,16 +1,16 @@
-import type { UploadState } from '@glassine/core/api/uploadsFields';
+import type { UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { pause } from '@glassine/core/cancelling';
 import { systemClock } from '@glassine/core/clock';
 import { PART_PLAIN_BYTES, partCount } from '@glassine/core/crypto/contentSizes';
 import { NO_PREVIEWS } from '@glassine/core/previews/previews';
-import type { QueueStore } from '@glassine/core/uploads/journal';
-import { UploadQueue, type QueueOptions } from '@glassine/core/uploads/queue';
-import { allUploads } from '@glassine/core/uploads/snapshot';
-import type { SourceFile } from '@glassine/core/uploads/source';
-import { HANDLES_ONLY } from '@glassine/core/uploads/sources';
-import type { OutgoingFile, Target } from '@glassine/core/uploads/target';
-import type { Payload } from '@glassine/core/uploads/transfer';
-import type { Upload } from '@glassine/core/uploads/upload';
+import type { QueueStore } from '@glassine/core/uploads/queue/savedBatches';
+import { UploadQueue, type QueueOptions } from '@glassine/core/uploads/queue/queue';
+import { allUploads } from '@glassine/core/uploads/queue/snapshot';
+import type { SourceFile } from '@glassine/core/uploads/picking/source';
+import { HANDLES_ONLY } from '@glassine/core/uploads/picking/heldSources';
+import type { OutgoingFile, Target } from '@glassine/core/uploads/sending/target';
+import type { Payload } from '@glassine/core/uploads/sending/transfer';
+import type { Upload } from '@glassine/core/uploads/queue/upload';
 import { primitives } from './primitives';
 
 export function queueFor(target: Target, options: Partial<QueueOptions> = {}): UploadQueue {

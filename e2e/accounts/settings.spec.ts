@@ -1,4 +1,4 @@
-import { getProfile } from '@glassine/core/api/accounts';
+import { getProfile } from '@glassine/core/api/contracts/accounts';
 import type { Page } from '@playwright/test';
 import { anotherDevice, phraseOf, signUp } from '../../dev/testing/accounts';
 import { arriveAs } from '../../dev/testing/activity';

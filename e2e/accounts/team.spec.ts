@@ -1,4 +1,4 @@
-import { getRendition } from '@glassine/core/api/uploads';
+import { getRendition } from '@glassine/core/api/contracts/uploads';
 import { bytesToText } from '@glassine/core/bytes';
 import { decryptWhole } from '@glassine/core/crypto/content';
 import { workspaceKey } from '@glassine/core/crypto/workspaceKeys';

@@ -1,4 +1,4 @@
-import { readOwnerMarker } from '@glassine/core/api/activity';
+import { readOwnerMarker } from '@glassine/core/api/contracts/activity';
 import { markLink } from '@glassine/core/activity/ownerMarker';
 import { feedOf, unreadOf } from '../../dev/testing/activityShoot';
 import { openApp } from '../support/accounts';

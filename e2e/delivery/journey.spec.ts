@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { updateProfile } from '@glassine/core/api/accounts';
+import { updateProfile } from '@glassine/core/api/contracts/accounts';
 import { encodeLinkSecret } from '@glassine/core/crypto/linkKeys';
 import { signUp } from '../../dev/testing/accounts';
 import { drawPhoto } from '../../dev/testing/pictures';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { readOwnPicks } from '@glassine/core/api/clientActions';
+import { readOwnPicks } from '@glassine/core/api/contracts/clientActions';
 import { isTemporary } from '@glassine/core/api/errors';
 import { expect } from '@playwright/test';
 import fc from 'fast-check';

@@ -3,9 +3,14 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import type { Bytes } from '@glassine/core/bytes';
-import { FIELD_KINDS, toPoints, type Field, type Size } from '@glassine/core/signing/fields';
-import { verifySignedPdf } from '@glassine/core/signing/pdf/verifySignedPdf';
-import { sign } from '@glassine/core/signing/signerVisit';
+import {
+  FIELD_KINDS,
+  toPoints,
+  type Field,
+  type Size,
+} from '@glassine/core/signatures/formats/fields';
+import { verifySignedPdf } from '@glassine/core/signatures/pdf/verifySignedPdf';
+import { sign } from '@glassine/core/signatures/signerVisit';
 import sharp from 'sharp';
 import { devReceipts } from '../../dev/standIns/receipts';
 import { newStudio } from '../../dev/testing/sharingStudio';

@@ -1,4 +1,4 @@
-import { requestStartOver } from '@glassine/core/api/accounts';
+import { requestStartOver } from '@glassine/core/api/contracts/accounts';
 import { anotherDevice, signUp } from '../../dev/testing/accounts';
 import { openApp } from '../support/accounts';
 import { capture } from '../support/capture';

@@ -1,5 +1,5 @@
 import { markLink } from '@glassine/core/activity/ownerMarker';
-import { readOwnerMarker } from '@glassine/core/api/activity';
+import { readOwnerMarker } from '@glassine/core/api/contracts/activity';
 import { seedActivity } from '../../dev/seed/activity';
 import { drawnPhotos } from '../../dev/seed/pictures/drawnPhotos';
 import { withPreviews } from '../../dev/testing/media';

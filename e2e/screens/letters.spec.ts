@@ -1,8 +1,8 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { proveKey } from '@glassine/core/accounts/keys';
-import { deleteAccount, requestStartOver } from '@glassine/core/api/accounts';
-import { cancelSignatureRequest, remindSigner } from '@glassine/core/api/signatures';
-import { reportViewed } from '@glassine/core/api/signing';
+import { deleteAccount, requestStartOver } from '@glassine/core/api/contracts/accounts';
+import { cancelSignatureRequest, remindSigner } from '@glassine/core/api/contracts/signatures';
+import { reportViewed } from '@glassine/core/api/contracts/signing';
 import { mailSummary } from '@glassine/server/notifications/mailSummary';
 import { createCanvas } from '@napi-rs/canvas';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';

@@ -1,9 +1,9 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { revokeLink } from '@glassine/core/api/sharing';
+import { revokeLink } from '@glassine/core/api/contracts/sharing';
 import { DAY } from '@glassine/core/clock';
 import { restyleGallery } from '@glassine/core/galleries/editGallery';
-import { LAYOUTS, THEMES } from '@glassine/core/galleries/themes';
+import { LAYOUTS, THEMES } from '@glassine/core/rules/galleryThemes';
 import { createFolder } from '@glassine/core/library/createFolder';
 import type { Page } from '@playwright/test';
 import { repoPath } from '../../dev/run/environment';

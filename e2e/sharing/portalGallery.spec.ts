@@ -1,5 +1,5 @@
 import { restyleGallery } from '@glassine/core/galleries/editGallery';
-import { LAYOUTS, THEMES } from '@glassine/core/galleries/themes';
+import { LAYOUTS, THEMES } from '@glassine/core/rules/galleryThemes';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { plantFiles } from '../../dev/testing/libraryBulk';
 import { cameraName, drawShoot } from '../../dev/testing/portalFiles';

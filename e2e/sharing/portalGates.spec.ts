@@ -1,5 +1,5 @@
-import { putGalleryPublished } from '@glassine/core/api/galleries';
-import { changeLink, revokeLink } from '@glassine/core/api/sharing';
+import { putGalleryPublished } from '@glassine/core/api/contracts/galleries';
+import { changeLink, revokeLink } from '@glassine/core/api/contracts/sharing';
 import { DAY } from '@glassine/core/clock';
 import { cameraName, drawShoot } from '../../dev/testing/portalFiles';
 import { expect, test } from '../support/fixtures';

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { closeRequest } from '@glassine/core/api/requests';
+import { closeRequest } from '@glassine/core/api/contracts/requests';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { createRequest } from '@glassine/core/requests/fileRequest';
 import { GB } from '@glassine/core/rules/sizes';

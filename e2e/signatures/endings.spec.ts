@@ -1,7 +1,7 @@
-import { submitAnswers } from '@glassine/core/api/signing';
+import { submitAnswers } from '@glassine/core/api/contracts/signing';
 import { DAY } from '@glassine/core/clock';
-import { hashTerms } from '@glassine/core/signing/hashes';
-import { sealSubmission } from '@glassine/core/signing/submission';
+import { hashTerms } from '@glassine/core/signatures/formats/hashes';
+import { sealSubmission } from '@glassine/core/signatures/formats/submission';
 import type { Page } from '@playwright/test';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import {

@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 import { toBase64 } from '@glassine/core/bytes';
-import type { FromFrame, ToFrame } from '@glassine/core/signing/frameMessages';
+import type { FromFrame, ToFrame } from '@glassine/core/signatures/frameMessages';
 import { expect, test } from '@playwright/test';
 import { repoPath } from '../../dev/run/environment';
 import { drawAgreement } from '../../dev/testing/signaturesDocuments';

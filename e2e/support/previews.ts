@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import type { Account } from '@glassine/core/accounts/account';
-import { PICTURES } from '@glassine/core/api/uploadsFields';
+import { PICTURES } from '@glassine/core/api/contracts/uploadsFields';
 import { openLibraryFile } from '@glassine/core/downloads/libraryFiles';
 import { readWhole } from '@glassine/core/downloads/streams';
 import type { FileItem } from '@glassine/core/library/item';

@@ -1,4 +1,4 @@
-import { sourceFromBytes } from '@glassine/core/uploads/source';
+import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import type { DownloadsServices } from '../src/services/types/downloads';
 import type { ServiceFactory } from '../src/services/types/general';
 

@@ -1,10 +1,10 @@
-import type { Api } from '@glassine/core/api/client';
-import type { Endpoint } from '@glassine/core/api/endpoint';
+import type { Api } from '@glassine/core/api/transport/client';
+import type { Endpoint } from '@glassine/core/api/contracts/endpoint';
 import { offline } from '@glassine/core/api/errors';
-import * as brands from '@glassine/core/api/brand';
-import * as galleries from '@glassine/core/api/galleries';
-import { getChanges } from '@glassine/core/api/library';
-import * as sharing from '@glassine/core/api/sharing';
+import * as brands from '@glassine/core/api/contracts/brand';
+import * as galleries from '@glassine/core/api/contracts/galleries';
+import { getChanges } from '@glassine/core/api/contracts/library';
+import * as sharing from '@glassine/core/api/contracts/sharing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const NO_CHANGES = { folders: [], files: [], purgedIds: [], cursor: 'saved', changeNumber: 1 };

@@ -1,4 +1,4 @@
-import { HANDLES_ONLY } from '@glassine/core/uploads/sources';
+import { HANDLES_ONLY } from '@glassine/core/uploads/picking/heldSources';
 import type { ServiceFactory } from '../src/services/types/general';
 import type { UploadsServices } from '../src/services/types/uploads';
 

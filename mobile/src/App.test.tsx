@@ -4,7 +4,7 @@ import { request } from 'node:http';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { format } from 'node:util';
-import type { HttpRequest, Transport } from '@glassine/core/api/client';
+import type { HttpRequest, Transport } from '@glassine/core/api/transport/client';
 import { bytesToText } from '@glassine/core/bytes';
 import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';

@@ -1,4 +1,4 @@
-import { checkReadiness } from '@glassine/core/api/operations';
+import { checkReadiness } from '@glassine/core/api/contracts/operations';
 import { MINUTE } from '@glassine/core/clock';
 import { afterAll, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../dev/testing/server';

@@ -1,5 +1,5 @@
-import { axiosTransport } from '@glassine/core/api/axiosTransport';
-import { createApi } from '@glassine/core/api/client';
+import { axiosTransport } from '@glassine/core/api/transport/axiosTransport';
+import { createApi } from '@glassine/core/api/transport/client';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { layoutOf, saveTemplate } from '@glassine/core/signatures/templates';
 import { afterAll, expect, test } from 'vitest';

@@ -3,8 +3,8 @@ import { memoryKeyStore, memoryStore } from '../../../dev/standIns/memoryDevice'
 import { newEmail, phraseOf, signInByCode, signUp } from '../../../dev/testing/accounts';
 import { primitives } from '../../../dev/testing/primitives';
 import { startTestServer } from '../../../dev/testing/server';
-import { getProfile, listDevices, signOutDevice } from '../api/accounts';
-import { axiosTransport } from '../api/axiosTransport';
+import { getProfile, listDevices, signOutDevice } from '../api/contracts/accounts';
+import { axiosTransport } from '../api/transport/axiosTransport';
 import { DAY } from '../clock';
 import { newKey } from '../crypto/random';
 import { DeviceSession, type OpenAccount } from './DeviceSession';

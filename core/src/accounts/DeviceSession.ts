@@ -1,6 +1,6 @@
-import * as accounts from '../api/accounts';
-import type { Profile, SignedIn } from '../api/accounts';
-import { createApi, type Api, type Transport } from '../api/client';
+import * as accounts from '../api/contracts/accounts';
+import type { Profile, SignedIn } from '../api/contracts/accounts';
+import { createApi, type Api, type Transport } from '../api/transport/client';
 import { isApiError, type ApiError } from '../api/errors';
 import { toBase64 } from '../bytes';
 import type { Primitives } from '../crypto/primitives';

@@ -1,4 +1,4 @@
-import type { Api } from '../api/client';
+import type { Api } from '../api/transport/client';
 import type { AccountKeys } from '../crypto/accountKeys';
 import type { Primitives } from '../crypto/primitives';
 

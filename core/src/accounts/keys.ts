@@ -1,4 +1,4 @@
-import { getUnlockChallenge, unlockSession, type StoredKeys } from '../api/accounts';
+import { getUnlockChallenge, unlockSession, type StoredKeys } from '../api/contracts/accounts';
 import { toBase64, type Base64, type Bytes } from '../bytes';
 import {
   answerChallenge,

@@ -1,4 +1,4 @@
-import type { ClientAction, Picks } from '../api/clientActions';
+import type { ClientAction, Picks } from '../api/contracts/clientActions';
 
 /** What the server will make of an action. Applying one that it already holds changes nothing. */
 export function applyAction(picks: Picks, action: ClientAction, at: number): Picks {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readOwnPicks } from '../api/clientActions';
+import { readOwnPicks } from '../api/contracts/clientActions';
 import { offline } from '../api/errors';
 import { applyAction } from './applyAction';
 import { NO_PICKS, Outbox } from './outbox';

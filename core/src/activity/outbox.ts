@@ -1,4 +1,4 @@
-import type { Api } from '../api/client';
+import type { Api } from '../api/transport/client';
 import {
   MAX_ACTIONS_PER_CALL,
   readOwnPicks,
@@ -6,7 +6,7 @@ import {
   type ClientAction,
   type Picks,
   type Refusal,
-} from '../api/clientActions';
+} from '../api/contracts/clientActions';
 import { SECOND, type Clock } from '../clock';
 import { applyAction } from './applyAction';
 

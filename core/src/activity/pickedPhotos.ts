@@ -1,4 +1,4 @@
-import type { CommentRow, Picks } from '../api/clientActions';
+import type { CommentRow, Picks } from '../api/contracts/clientActions';
 import { cameraNameOf, isFile, type FileItem } from '../library/item';
 import type { Library } from '../library/library';
 import type { PickedPhoto } from './exports';

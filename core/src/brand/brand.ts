@@ -1,6 +1,6 @@
 import type { Account } from '../accounts/account';
-import { getBrand, putBrand } from '../api/brand';
-import { plainLine } from '../api/fields';
+import { getBrand, putBrand } from '../api/contracts/brand';
+import { plainLine } from '../api/contracts/fields';
 import { fromBase64, toBase64, type Bytes } from '../bytes';
 import { newId } from '../crypto/random';
 import { ownBrandKey } from './brandKey';

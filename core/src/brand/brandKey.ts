@@ -1,5 +1,5 @@
 import type { Account } from '../accounts/account';
-import { getBrandKey, putBrandKey } from '../api/brand';
+import { getBrandKey, putBrandKey } from '../api/contracts/brand';
 import type { Base64, Bytes } from '../bytes';
 import { deriveKey } from '../crypto/derive';
 import { workspaceKey } from '../crypto/workspaceKeys';

@@ -1,5 +1,5 @@
 import type { Account } from '../accounts/account';
-import { getRendition } from '../api/uploads';
+import { getRendition } from '../api/contracts/uploads';
 import type { Rendition } from '../crypto/content';
 import { decryptedSize } from '../crypto/contentSizes';
 import { wholeLibrary } from '../library/arrivals';

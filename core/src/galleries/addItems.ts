@@ -1,5 +1,5 @@
 import { ApiError } from '../api/errors';
-import { MAX_GALLERY_ITEMS, MAX_SECTIONS } from '../api/galleries';
+import { MAX_GALLERY_ITEMS, MAX_SECTIONS } from '../api/contracts/galleries';
 import { isFile, isFolder, type Item } from '../library/item';
 import type { Library } from '../library/library';
 import { cameraTime, sortItems } from '../library/sortItems';

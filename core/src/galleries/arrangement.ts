@@ -1,5 +1,5 @@
-import { plainLine } from '../api/fields';
-import { MAX_GALLERY_ITEMS, type Replacement } from '../api/galleries';
+import { plainLine } from '../api/contracts/fields';
+import { MAX_GALLERY_ITEMS, type Replacement } from '../api/contracts/galleries';
 import type { Library } from '../library/library';
 import { sortItems } from '../library/sortItems';
 

@@ -1,5 +1,5 @@
 import { isApiError } from '../api/errors';
-import { patchGallery, postGallery, type Replacement } from '../api/galleries';
+import { patchGallery, postGallery, type Replacement } from '../api/contracts/galleries';
 import { newId, newKey } from '../crypto/random';
 import type { Item } from '../library/item';
 import type { Library } from '../library/library';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { plainLine } from '../api/fields';
-import type { GalleryRow, SealedContents, SealedDesign } from '../api/galleries';
+import { plainLine } from '../api/contracts/fields';
+import type { GalleryRow, SealedContents, SealedDesign } from '../api/contracts/galleries';
 import type { Bytes } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { sealedJson, wrappedKey } from '../crypto/sealed';

@@ -1,5 +1,5 @@
-import { getGallery, getGalleryContents, listGalleries } from '../api/galleries';
-import type { WrappedShare } from '../api/sharing';
+import { getGallery, getGalleryContents, listGalleries } from '../api/contracts/galleries';
+import type { WrappedShare } from '../api/contracts/sharing';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import type { Member } from '../workspaces/openWorkspace';
 import type { Arrangement } from './arrangement';

@@ -1,4 +1,4 @@
-import type { Replacement } from '../api/galleries';
+import type { Replacement } from '../api/contracts/galleries';
 import { cameraNameOf, originalNameOf, type FileItem } from '../library/item';
 import { foldedStem } from '../library/nameKeys';
 import { cameraTime } from '../library/sortItems';

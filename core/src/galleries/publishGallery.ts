@@ -1,5 +1,5 @@
-import { putGalleryPublished } from '../api/galleries';
-import { createPreviewLink, type LinkSettings } from '../api/sharing';
+import { putGalleryPublished } from '../api/contracts/galleries';
+import { createPreviewLink, type LinkSettings } from '../api/contracts/sharing';
 import { issueLink, makeLink, type MadeLink } from '../sharing/makeLink';
 import type { Target } from '../sharing/shares';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';

@@ -1,5 +1,5 @@
 import { ApiError } from '../api/errors';
-import { MAX_REPLACEMENTS, type Replacement } from '../api/galleries';
+import { MAX_REPLACEMENTS, type Replacement } from '../api/contracts/galleries';
 import { cameraNameOf, isFile } from '../library/item';
 import { updateRecords } from '../library/updateRecords';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';

@@ -1,5 +1,5 @@
-import { MAX_ITEMS_PER_CALL } from '../api/library';
-import { MAX_GRANTS_PER_CALL, type NewGrant } from '../api/sharing';
+import { MAX_ITEMS_PER_CALL } from '../api/contracts/library';
+import { MAX_GRANTS_PER_CALL, type NewGrant } from '../api/contracts/sharing';
 import { chunks, groupBy, remembered } from '../lists';
 import { createNamer } from '../rules/names';
 import { loadGranter } from '../sharing/granter';

@@ -1,4 +1,4 @@
-import { postFolders } from '../api/library';
+import { postFolders } from '../api/contracts/library';
 import { newId, newKey } from '../crypto/random';
 import { remembered } from '../lists';
 import { fitsUnder, tooDeep } from '../rules/depth';

@@ -1,7 +1,7 @@
 import type { Account } from '../accounts/account';
-import type { EndpointOutput } from '../api/endpoint';
+import type { EndpointOutput } from '../api/contracts/endpoint';
 import { isApiError } from '../api/errors';
-import { getChanges, listFolder, type ItemRows } from '../api/library';
+import { getChanges, listFolder, type ItemRows } from '../api/contracts/library';
 import type { Keyring } from '../crypto/workspaceKeys';
 import type { Position } from './indexCache';
 import { openRows } from './itemRows';

@@ -1,5 +1,5 @@
-import type { ItemRows } from '../api/library';
-import type { FileRow, FolderRow } from '../api/libraryRows';
+import type { ItemRows } from '../api/contracts/library';
+import type { FileRow, FolderRow } from '../api/contracts/libraryRows';
 import type { Base64 } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
 import { itemKey, itemRecord } from '../crypto/itemKeys';

@@ -1,5 +1,5 @@
 import type { ApiError } from '../api/errors';
-import { postMove } from '../api/library';
+import { postMove } from '../api/contracts/library';
 import { fitsUnder, intoItself, tooDeep } from '../rules/depth';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';

@@ -1,5 +1,5 @@
 import { notFound } from '../api/errors';
-import { putRecords } from '../api/library';
+import { putRecords } from '../api/contracts/library';
 import type { ItemRecord } from '../crypto/itemKeys';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { inCalls, wholeLibrary } from './arrivals';

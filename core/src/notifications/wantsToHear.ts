@@ -1,5 +1,5 @@
-import { TOPIC_OF, type ActivityKind } from '../activity/kinds';
-import type { NotificationPreferences } from '../api/notifications';
+import { TOPIC_OF, type ActivityKind } from '../rules/activityKinds';
+import type { NotificationPreferences } from '../api/contracts/notifications';
 
 /** One answer for pushes, toasts and the summary by email. */
 export function wantsToHear(

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { isCancellation } from '../cancelling';
 import { MINUTE } from '../clock';
-import { sourceFromBytes } from '../uploads/source';
+import { sourceFromBytes } from '../uploads/picking/source';
 import { createPreviews } from './createPreviews';
 import { NO_PREVIEWS, type PreviewSet, type PreviewSource } from './previews';
 

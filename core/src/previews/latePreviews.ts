@@ -6,7 +6,7 @@ import type { RemoteFile } from '../downloads/remoteFile';
 import { isFile, type FileItem } from '../library/item';
 import { updateRecords } from '../library/updateRecords';
 import { MB } from '../rules/sizes';
-import { addPictures } from '../uploads/storeFile';
+import { addPictures } from '../uploads/sending/storeFile';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { isPictured, kindOf } from './kinds';
 import type { Previews, PreviewSet, PreviewSource } from './previews';

@@ -5,7 +5,7 @@ import { drawPhoto, sharpPreviews } from '../../../dev/testing/pictures';
 import { primitives } from '../../../dev/testing/primitives';
 import { itemRecord } from '../crypto/itemKeys';
 import { newKey } from '../crypto/random';
-import { sourceFromBytes } from '../uploads/source';
+import { sourceFromBytes } from '../uploads/picking/source';
 
 const make = (name: string, ...parts: (Uint8Array | string)[]) =>
   sharpPreviews.make(

@@ -1,4 +1,4 @@
-import { listArrivals, postAdoptions, type Arrival } from '../api/requests';
+import { listArrivals, postAdoptions, type Arrival } from '../api/contracts/requests';
 import { fromBase64, type Bytes } from '../bytes';
 import { itemRecord } from '../crypto/itemKeys';
 import type { Primitives } from '../crypto/primitives';

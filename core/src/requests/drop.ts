@@ -1,13 +1,13 @@
-import * as routes from '../api/requestsDrops';
+import * as routes from '../api/contracts/requestsDrops';
 import { fromBase64, toBase64, type Bytes } from '../bytes';
 import { ApiError } from '../api/errors';
 import { itemRecord } from '../crypto/itemKeys';
 import type { Boxes } from '../crypto/primitives';
-import { createTarget, type OutgoingFile, type Target } from '../uploads/target';
-import type { Transfer } from '../uploads/transfer';
+import { createTarget, type OutgoingFile, type Target } from '../uploads/sending/target';
+import type { Transfer } from '../uploads/sending/transfer';
 import type { OpenedLink } from '../visitors/openLink';
 import { hashPublicKey, requestTitle, sealDroppedKey } from './formats';
-import { MAX_DROP_DEPTH } from './rules';
+import { MAX_DROP_DEPTH } from '../rules/fileRequests';
 
 /** A file request as its client sees it. */
 export interface Invitation {

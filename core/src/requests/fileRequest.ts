@@ -1,5 +1,5 @@
 import type { Account } from '../accounts/account';
-import * as api from '../api/requests';
+import * as api from '../api/contracts/requests';
 import { toBase64, type Base64 } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { newId, newKey } from '../crypto/random';

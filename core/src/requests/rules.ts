@@ -1,17 +1,7 @@
 import * as z from 'zod';
 import { ApiError } from '../api/errors';
-import { plainLine } from '../api/fields';
-import { GB } from '../rules/sizes';
-
-export const REQUEST_STATUSES = ['waiting', 'receiving', 'expired'] as const;
-export type RequestStatus = (typeof REQUEST_STATUSES)[number];
-
-/** What one request takes in all, so that a leaked link cannot fill a Pro account. */
-export const MAX_REQUEST_BYTES = 50 * GB;
-export const MAX_REQUEST_FILES = 5000;
-
-/** How many levels of a sender's folders are kept. Deeper files join the last of them. */
-export const MAX_DROP_DEPTH = 5;
+import { plainLine } from '../api/contracts/fields';
+import type { RequestStatus } from '../rules/fileRequests';
 
 export const requestDraft = z.object({
   title: plainLine(120).min(1, 'Enter a title.'),

@@ -1,7 +1,7 @@
 import { isBlurhashValid } from 'blurhash';
 import type { ItemRecord } from '../crypto/itemKeys';
 import { repairName, type ItemKind } from '../rules/names';
-import { MAX_DROP_DEPTH } from './rules';
+import { MAX_DROP_DEPTH } from '../rules/fileRequests';
 
 const MOST_PIXELS_A_SIDE = 1_000_000;
 const CAPTURE_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)?$/;

@@ -1,5 +1,5 @@
 import type { Account } from '../accounts/account';
-import { listFolderShares, type NewGrant } from '../api/sharing';
+import { listFolderShares, type NewGrant } from '../api/contracts/sharing';
 import type { Workspace } from '../workspaces/workspace';
 import { grantItems, openShares, type Keyed, type Share } from './shares';
 

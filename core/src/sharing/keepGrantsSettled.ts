@@ -1,6 +1,6 @@
-import type { Api } from '../api/client';
-import type { LiveEvent } from '../api/events';
-import { listOwedGrants } from '../api/sharing';
+import type { Api } from '../api/transport/client';
+import type { LiveEvent } from '../api/contracts/events';
+import { listOwedGrants } from '../api/contracts/sharing';
 import { SECOND, type Clock } from '../clock';
 import { remembered } from '../lists';
 import { paced } from '../pacing';

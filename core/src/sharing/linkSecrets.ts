@@ -1,6 +1,11 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Account } from '../accounts/account';
-import { getLinkShare, takeLinkSecret, type LinkSettings, type NewLinkKeys } from '../api/sharing';
+import {
+  getLinkShare,
+  takeLinkSecret,
+  type LinkSettings,
+  type NewLinkKeys,
+} from '../api/contracts/sharing';
 import { toBase64, type Bytes } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
 import { LINK_SECRET_BYTES, deriveLinkKeys, newLinkSecret } from '../crypto/linkKeys';

@@ -1,4 +1,4 @@
-import type { Link } from '../api/sharing';
+import type { Link } from '../api/contracts/sharing';
 
 export type LinkStatus = 'unopened' | 'opened' | 'expired' | 'revoked';
 

@@ -1,4 +1,9 @@
-import { createLink, createShare, type LinkSettings, type NewLinkKeys } from '../api/sharing';
+import {
+  createLink,
+  createShare,
+  type LinkSettings,
+  type NewLinkKeys,
+} from '../api/contracts/sharing';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { prepareLink } from './linkSecrets';

@@ -1,5 +1,5 @@
-import type { EndpointOutput } from '../api/endpoint';
-import { fillShare, listOwedGrants } from '../api/sharing';
+import type { EndpointOutput } from '../api/contracts/endpoint';
+import { fillShare, listOwedGrants } from '../api/contracts/sharing';
 import { leaveBrandKey, wrapBrandKey } from '../brand/brandKey';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { sendGrants } from './sendGrants';

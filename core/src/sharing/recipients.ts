@@ -1,4 +1,4 @@
-import { email } from '../api/fields';
+import { email } from '../api/contracts/fields';
 
 // A tab is not among them: it divides a spreadsheet's columns, where a name stands by its address.
 const SEPARATORS = /[,;\n\r、،]/;

@@ -1,5 +1,5 @@
 import { isApiError } from '../api/errors';
-import { listWithdrawnLinks, replaceLink, revokeLink } from '../api/sharing';
+import { listWithdrawnLinks, replaceLink, revokeLink } from '../api/contracts/sharing';
 import { loadContents } from '../galleries/loadGalleries';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { fetchLinkShare } from './linkSecrets';

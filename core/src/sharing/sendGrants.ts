@@ -1,6 +1,6 @@
 import type { Account } from '../accounts/account';
-import type { EndpointInput } from '../api/endpoint';
-import { fillShare } from '../api/sharing';
+import type { EndpointInput } from '../api/contracts/endpoint';
+import { fillShare } from '../api/contracts/sharing';
 import { grant } from '../crypto/shareKeys';
 import { chunks } from '../lists';
 import type { Keyed } from './shares';

@@ -4,7 +4,7 @@ import {
   type NewGrant,
   type NewShare,
   type WrappedShare,
-} from '../api/sharing';
+} from '../api/contracts/sharing';
 import { wrapBrandKey } from '../brand/brandKey';
 import type { Bytes } from '../bytes';
 import type { Cipher } from '../crypto/primitives';

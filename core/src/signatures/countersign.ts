@@ -1,8 +1,12 @@
 import type { Account } from '../accounts/account';
-import { getSavedSignature, setSavedSignature, submitCountersignature } from '../api/signatures';
-import type { Hand } from '../signing/hand';
-import { sealedHand } from '../signing/formats';
-import { sealSubmission, type Filled } from '../signing/submission';
+import {
+  getSavedSignature,
+  setSavedSignature,
+  submitCountersignature,
+} from '../api/contracts/signatures';
+import type { Hand } from './handwriting/hand';
+import { sealedHand } from './formats/sealed';
+import { sealSubmission, type Filled } from './formats/submission';
 import type { SignatureRequest } from './requests';
 
 export async function loadHand({ api, primitives, keys, userId }: Account): Promise<Hand | null> {

@@ -1,9 +1,9 @@
 import type { Account } from '../accounts/account';
-import { getRendition } from '../api/uploads';
+import { getRendition } from '../api/contracts/uploads';
 import { toBase64, type Bytes } from '../bytes';
-import { decryptDocument, PDF_TYPE, type StoredDocument } from '../signing/document';
-import { hashFile } from '../signing/hashes';
-import { storeFile } from '../uploads/storeFile';
+import { decryptDocument, PDF_TYPE, type StoredDocument } from './formats/document';
+import { hashFile } from './formats/hashes';
+import { storeFile } from '../uploads/sending/storeFile';
 import type { Workspace } from '../workspaces/workspace';
 import type { DraftDocument } from './draft';
 

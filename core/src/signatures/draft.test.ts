@@ -5,11 +5,10 @@ import { agreementFields, drawAgreement } from '../../../dev/testing/signaturesD
 import { evidenceFor } from '../../../dev/testing/signaturesEvidence';
 import { readPages } from '../../../dev/testing/signaturesText';
 import { textToBytes, type Bytes } from '../bytes';
-import { SENDER_SEAT } from '../signing/fields';
-import { MAX_DOCUMENT_BYTES } from '../signing/limits';
-import { buildSignedPdf } from '../signing/pdf/buildSignedPdf';
-import { verifySignedPdf } from '../signing/pdf/verifySignedPdf';
-import { sourceFromBytes } from '../uploads/source';
+import { MAX_DOCUMENT_BYTES, SENDER_SEAT } from '../rules/signatureLimits';
+import { buildSignedPdf } from './pdf/buildSignedPdf';
+import { verifySignedPdf } from './pdf/verifySignedPdf';
+import { sourceFromBytes } from '../uploads/picking/source';
 import { draftDetails, pickDocument, titleFrom, withoutSeat } from './draft';
 
 const pick = (bytes: Bytes) =>

@@ -1,12 +1,17 @@
 import * as z from 'zod';
-import { email, plainLine } from '../api/fields';
+import { email, plainLine } from '../api/contracts/fields';
 import type { Bytes } from '../bytes';
 import { repairName } from '../rules/names';
 import { splitName } from '../rules/splitName';
-import type { StoredDocument } from '../signing/document';
-import { SENDER_SEAT, type Field } from '../signing/fields';
-import { MAX_DOCUMENT_BYTES, MAX_SIGNERS, MAX_TITLE_LENGTH } from '../signing/limits';
-import { unsignable } from '../signing/refusals';
+import type { StoredDocument } from './formats/document';
+import type { Field } from './formats/fields';
+import {
+  MAX_DOCUMENT_BYTES,
+  MAX_SIGNERS,
+  MAX_TITLE_LENGTH,
+  SENDER_SEAT,
+} from '../rules/signatureLimits';
+import { unsignable } from './refusals';
 
 /** A PDF that has passed inspection, and is uploaded only when it is sent. */
 export interface PickedDocument extends Omit<StoredDocument, 'fileId' | 'key' | 'fileHash'> {

@@ -5,7 +5,7 @@ import {
   REQUESTS_PER_PAGE,
   type SignatureRequestRow,
   type SignerRow,
-} from '../api/signatures';
+} from '../api/contracts/signatures';
 import type { Bytes } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
 import { deriveKey } from '../crypto/derive';
@@ -13,15 +13,15 @@ import type { Cipher } from '../crypto/primitives';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { fulfilled } from '../fulfilled';
 import { openShare } from '../sharing/shares';
-import type { Evidence } from '../signing/evidence';
+import type { Evidence } from './formats/evidence';
 import {
   openEvidence,
   sealedReason,
   sealedSummary,
   sealedTerms,
   type Summary,
-} from '../signing/formats';
-import { hashTerms } from '../signing/hashes';
+} from './formats/sealed';
+import { hashTerms } from './formats/hashes';
 import type { Workspace } from '../workspaces/workspace';
 
 export interface Signer extends Omit<SignerRow, 'reasonEnc'> {

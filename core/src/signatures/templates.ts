@@ -1,10 +1,10 @@
 import type { Account } from '../accounts/account';
-import { createSignatureTemplate, listSignatureTemplates } from '../api/signatures';
+import { createSignatureTemplate, listSignatureTemplates } from '../api/contracts/signatures';
 import { newId } from '../crypto/random';
 import { workspaceKey } from '../crypto/workspaceKeys';
-import { SENDER_SEAT } from '../signing/fields';
-import { sealedLayout, type Layout } from '../signing/formats';
-import { decodeTerms } from '../signing/terms';
+import { SENDER_SEAT } from '../rules/signatureLimits';
+import { sealedLayout, type Layout } from './formats/sealed';
+import { decodeTerms } from './formats/terms';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { Workspace } from '../workspaces/workspace';
 import { loadEvidence, type SignatureRequest } from './requests';

@@ -1,5 +1,5 @@
-import { SENDER_SEAT } from '../signing/fields';
-import { isPending, standingAt, type Standing } from '../signing/status';
+import { SENDER_SEAT } from '../rules/signatureLimits';
+import { isPending, standingAt, type Standing } from '../rules/signatureStatus';
 import type { SignatureRequest, Signer } from './requests';
 
 export type StepKind =

@@ -1,8 +1,8 @@
 import { isFile, type FileItem, type Item } from '../library/item';
 import type { Tree } from '../library/library';
 import { avoidShared } from '../sharing/avoidShared';
-import { sourceFromItem } from '../uploads/librarySource';
-import type { SourceFile } from '../uploads/source';
+import { sourceFromItem } from '../uploads/picking/librarySource';
+import type { SourceFile } from '../uploads/picking/source';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 
 export interface PlannedCopy {

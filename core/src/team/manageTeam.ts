@@ -1,7 +1,7 @@
 import type { Account } from '../accounts/account';
-import { email as emailRule } from '../api/fields';
-import * as api from '../api/team';
-import type { MemberRole, Person, RosterChange } from '../api/team';
+import { email as emailRule } from '../api/contracts/fields';
+import * as api from '../api/contracts/team';
+import type { MemberRole, Person, RosterChange } from '../api/contracts/team';
 import { pinPerson } from './pins';
 import { nextRoster, type Roster, type RosterEntry } from './roster';
 import {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Account } from '../accounts/account';
-import { listStudios, type Person } from '../api/team';
+import { listStudios, type Person } from '../api/contracts/team';
 import { fromBase64, type Base64, type Bytes } from '../bytes';
 import { sealedJson } from '../crypto/sealed';
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Account } from '../accounts/account';
 import { ApiError } from '../api/errors';
-import { memberRole, type RosterChange, type RosterRow } from '../api/team';
+import { memberRole, type RosterChange, type RosterRow } from '../api/contracts/team';
 import { fromBase64, type Base64, type Bytes } from '../bytes';
 import { sealedJson } from '../crypto/sealed';
 import {

@@ -1,5 +1,5 @@
 import type { Account } from '../accounts/account';
-import { acceptInvitation, listStudios, type Person, type StudioRow } from '../api/team';
+import { acceptInvitation, listStudios, type Person, type StudioRow } from '../api/contracts/team';
 import { fromBase64 } from '../bytes';
 import { asPinned, pinPerson } from './pins';
 import { safetyWords } from './safetyWords';

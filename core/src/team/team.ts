@@ -1,7 +1,13 @@
 import * as z from 'zod';
 import type { Account } from '../accounts/account';
 import { isApiError } from '../api/errors';
-import { getTeam, memberRole, type MemberRole, type Person, type TeammateRow } from '../api/team';
+import {
+  getTeam,
+  memberRole,
+  type MemberRole,
+  type Person,
+  type TeammateRow,
+} from '../api/contracts/team';
 import { fromBase64 } from '../bytes';
 import { sealedJson } from '../crypto/sealed';
 import { loadWorkspaces } from '../workspaces/loadWorkspaces';

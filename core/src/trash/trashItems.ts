@@ -1,4 +1,4 @@
-import { postPurge, postRestore, postTrash } from '../api/trash';
+import { postPurge, postRestore, postTrash } from '../api/contracts/trash';
 import { grantsOnArrival, inCalls, nameArrivals, wholeLibrary } from '../library/arrivals';
 import { isFile, isFolder, type Item } from '../library/item';
 import { sealKey, sealRecord } from '../library/itemRows';

@@ -1,5 +1,5 @@
-import type { Api } from '../api/client';
-import { readSharedLogo, startVisit, type Opening } from '../api/visitors';
+import type { Api } from '../api/transport/client';
+import { readSharedLogo, startVisit, type Opening } from '../api/contracts/visitors';
 import {
   brandLogo,
   brandRecord,

@@ -1,11 +1,11 @@
-import type { Api } from '../api/client';
+import type { Api } from '../api/transport/client';
 import {
   MAX_PAGE_SIZE,
   listSharedItems,
   type ListingRows,
   type SharedFileRow,
   type SharedFolderRow,
-} from '../api/visitors';
+} from '../api/contracts/visitors';
 import type { Bytes } from '../bytes';
 import { itemRecord, type ItemRecord } from '../crypto/itemKeys';
 import type { Cipher } from '../crypto/primitives';

@@ -1,6 +1,6 @@
 import type { Account } from '../accounts/account';
 import { isApiError, notFound } from '../api/errors';
-import { listWorkspaces, type WorkspaceRow } from '../api/workspaces';
+import { listWorkspaces, type WorkspaceRow } from '../api/contracts/workspaces';
 import type { Bytes } from '../bytes';
 import {
   openKeyring,

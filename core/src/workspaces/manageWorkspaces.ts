@@ -1,6 +1,6 @@
 import type { Account } from '../accounts/account';
-import { plainLine } from '../api/fields';
-import { patchWorkspace, postWorkspace } from '../api/workspaces';
+import { plainLine } from '../api/contracts/fields';
+import { patchWorkspace, postWorkspace } from '../api/contracts/workspaces';
 import { newId, newKey } from '../crypto/random';
 import { boxWorkspaceKey, workspaceKey, workspaceName } from '../crypto/workspaceKeys';
 import { loadWorkspace, loadWorkspaces, withCurrentKey } from './loadWorkspaces';

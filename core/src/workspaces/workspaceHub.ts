@@ -1,7 +1,7 @@
 import type { Vault } from '../accounts/vault';
-import type { LiveEvent } from '../api/events';
-import { followEvents } from '../api/followEvents';
-import { deviceEvents } from '../api/workspaces';
+import type { LiveEvent } from '../api/contracts/events';
+import { followEvents } from '../api/transport/followEvents';
+import { deviceEvents } from '../api/contracts/workspaces';
 import { toBase64 } from '../bytes';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import { wipeIndex } from '../library/indexCache';

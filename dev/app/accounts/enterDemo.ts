@@ -1,6 +1,6 @@
 import type { DeviceSession } from '@glassine/core/accounts/DeviceSession';
 import { readPhrase } from '@glassine/core/accounts/phrase';
-import { startEmailSignIn, verifyEmailSignIn } from '@glassine/core/api/accounts';
+import { startEmailSignIn, verifyEmailSignIn } from '@glassine/core/api/contracts/accounts';
 import { ApiError } from '@glassine/core/api/errors';
 import { recoverAccountSecret } from '@glassine/core/crypto/accountKeys';
 import type { Services } from '@glassine/mobile/src/services/types/services';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { getBrandKey, putBrandKey } from '@glassine/core/api/brand';
-import * as library from '@glassine/core/api/library';
-import * as requests from '@glassine/core/api/requests';
-import * as drops from '@glassine/core/api/requestsDrops';
-import * as trash from '@glassine/core/api/trash';
-import * as uploads from '@glassine/core/api/uploads';
-import * as workspaces from '@glassine/core/api/workspaces';
+import { getBrandKey, putBrandKey } from '@glassine/core/api/contracts/brand';
+import * as library from '@glassine/core/api/contracts/library';
+import * as requests from '@glassine/core/api/contracts/requests';
+import * as drops from '@glassine/core/api/contracts/requestsDrops';
+import * as trash from '@glassine/core/api/contracts/trash';
+import * as uploads from '@glassine/core/api/contracts/uploads';
+import * as workspaces from '@glassine/core/api/contracts/workspaces';
 import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
 import { addFiles } from '../sharingStudio';
 import {

@@ -1,8 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { Api } from '@glassine/core/api/client';
-import type { Endpoint, EndpointInput } from '@glassine/core/api/endpoint';
-import type { NewLinkKeys } from '@glassine/core/api/sharing';
-import { HEADER_LENGTH_BYTES } from '@glassine/core/api/uploadsFields';
+import type { Api } from '@glassine/core/api/transport/client';
+import type { Endpoint, EndpointInput } from '@glassine/core/api/contracts/endpoint';
+import type { NewLinkKeys } from '@glassine/core/api/contracts/sharing';
+import { HEADER_LENGTH_BYTES } from '@glassine/core/api/contracts/uploadsFields';
 import { encryptedSize } from '@glassine/core/crypto/contentSizes';
 
 export const OWNER = ['owner'] as const;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import * as activity from '@glassine/core/api/activity';
-import * as actions from '@glassine/core/api/clientActions';
-import * as galleries from '@glassine/core/api/galleries';
-import * as sharing from '@glassine/core/api/sharing';
-import * as visitors from '@glassine/core/api/visitors';
+import * as activity from '@glassine/core/api/contracts/activity';
+import * as actions from '@glassine/core/api/contracts/clientActions';
+import * as galleries from '@glassine/core/api/contracts/galleries';
+import * as sharing from '@glassine/core/api/contracts/sharing';
+import * as visitors from '@glassine/core/api/contracts/visitors';
 import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
 import { newEmail } from '../accounts';
 import { addFiles } from '../sharingStudio';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { listLinkOpens } from '@glassine/core/api/activity';
-import { takeLinkSecret } from '@glassine/core/api/sharing';
-import * as signatures from '@glassine/core/api/signatures';
-import * as signing from '@glassine/core/api/signing';
-import { getRendition } from '@glassine/core/api/uploads';
+import { listLinkOpens } from '@glassine/core/api/contracts/activity';
+import { takeLinkSecret } from '@glassine/core/api/contracts/sharing';
+import * as signatures from '@glassine/core/api/contracts/signatures';
+import * as signing from '@glassine/core/api/contracts/signing';
+import { getRendition } from '@glassine/core/api/contracts/uploads';
 import { newEmail } from '../accounts';
 import { openWorkspace } from '../library';
 import { requestSignatures, settleAndRead, signAs } from '../signatures';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Account } from '@glassine/core/accounts/account';
-import type { Api } from '@glassine/core/api/client';
-import { revokeLink } from '@glassine/core/api/sharing';
-import { createFile, putPart } from '@glassine/core/api/uploads';
+import type { Api } from '@glassine/core/api/transport/client';
+import { revokeLink } from '@glassine/core/api/contracts/sharing';
+import { createFile, putPart } from '@glassine/core/api/contracts/uploads';
 import { saveBrand } from '@glassine/core/brand/brand';
 import { textToBytes } from '@glassine/core/bytes';
 import { changeRole, inviteTeammate } from '@glassine/core/team/manageTeam';

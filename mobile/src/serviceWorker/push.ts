@@ -1,4 +1,4 @@
-import type { PushMessage, PushTarget } from '@glassine/core/api/notifications';
+import type { PushMessage, PushTarget } from '@glassine/core/api/contracts/notifications';
 import { TAP_FRAGMENT } from '../services/browser/notifications/tapAddress';
 
 declare const self: ServiceWorkerGlobalScope;

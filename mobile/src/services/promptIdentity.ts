@@ -1,4 +1,4 @@
-import { APP_RETURN_PATH, APP_SCHEME } from '@glassine/core/api/accountsIdentity';
+import { APP_RETURN_PATH, APP_SCHEME } from '@glassine/core/api/contracts/accountsIdentity';
 import { AuthRequest, makeRedirectUri, ResponseType } from 'expo-auth-session';
 import type { IdentityProof } from './types/accounts';
 

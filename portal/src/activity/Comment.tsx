@@ -1,4 +1,4 @@
-import type { CommentRow } from '@glassine/core/api/clientActions';
+import type { CommentRow } from '@glassine/core/api/contracts/clientActions';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { classes } from '../kit/classes';

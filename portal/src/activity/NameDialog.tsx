@@ -1,5 +1,9 @@
-import { email as emailRule } from '@glassine/core/api/fields';
-import { sendVisitorCode, visitorLabel, type VisitorProfile } from '@glassine/core/api/visitors';
+import { email as emailRule } from '@glassine/core/api/contracts/fields';
+import {
+  sendVisitorCode,
+  visitorLabel,
+  type VisitorProfile,
+} from '@glassine/core/api/contracts/visitors';
 import { checkmarkCircleOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';

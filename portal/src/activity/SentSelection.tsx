@@ -1,4 +1,4 @@
-import type { SelectionRow } from '@glassine/core/api/clientActions';
+import type { SelectionRow } from '@glassine/core/api/contracts/clientActions';
 import type { JSX } from 'preact';
 import { Dialog } from '../kit/Dialog';
 import { activity } from '../locales/en/activity';

@@ -1,4 +1,4 @@
-import { nameVisitor, type VisitorProfile } from '@glassine/core/api/visitors';
+import { nameVisitor, type VisitorProfile } from '@glassine/core/api/contracts/visitors';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { signal } from '@preact/signals';
 import { storage } from '../platform/storage';

@@ -6,7 +6,7 @@ import {
   type OutboxStore,
   type Unsent,
 } from '@glassine/core/activity/outbox';
-import type { ClientAction, Refusal } from '@glassine/core/api/clientActions';
+import type { ClientAction, Refusal } from '@glassine/core/api/contracts/clientActions';
 import { systemClock } from '@glassine/core/clock';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { computed, signal } from '@preact/signals';

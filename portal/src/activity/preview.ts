@@ -1,5 +1,5 @@
 import { MARKER_PARAMETER, MARKER_STORAGE_KEY } from '@glassine/core/activity/ownerMarker';
-import { checkOwnerMarker } from '@glassine/core/api/clientActions';
+import { checkOwnerMarker } from '@glassine/core/api/contracts/clientActions';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { computed, signal } from '@preact/signals';
 import { storage } from '../platform/storage';

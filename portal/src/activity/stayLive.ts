@@ -1,7 +1,7 @@
 import type { Outbox } from '@glassine/core/activity/outbox';
 import { isLocked } from '@glassine/core/activity/selectionRules';
-import { followOwnPicks } from '@glassine/core/api/clientActions';
-import { followEvents } from '@glassine/core/api/followEvents';
+import { followOwnPicks } from '@glassine/core/api/contracts/clientActions';
+import { followEvents } from '@glassine/core/api/transport/followEvents';
 import { systemClock } from '@glassine/core/clock';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { toast } from '../kit/toast';

@@ -1,4 +1,4 @@
-import { logOpen } from '@glassine/core/api/clientActions';
+import { logOpen } from '@glassine/core/api/contracts/clientActions';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { marker } from './preview';
 

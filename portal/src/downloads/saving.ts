@@ -1,4 +1,4 @@
-import { reportDownload } from '@glassine/core/api/visitors';
+import { reportDownload } from '@glassine/core/api/contracts/visitors';
 import { keepScreenOn } from '@glassine/core/browser/leaving';
 import type { Download } from '@glassine/core/downloads/download';
 import type { LinkAccess } from '@glassine/core/visitors/sharedItems';

@@ -1,4 +1,4 @@
-import { readSharedFile } from '@glassine/core/api/visitors';
+import { readSharedFile } from '@glassine/core/api/contracts/visitors';
 import { decryptedSize } from '@glassine/core/crypto/contentSizes';
 import type { ArchiveFile } from '@glassine/core/downloads/archives';
 import { openRemoteFile, type RemoteFile } from '@glassine/core/downloads/remoteFile';

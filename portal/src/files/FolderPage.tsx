@@ -1,4 +1,4 @@
-import type { Layout } from '@glassine/core/galleries/themes';
+import type { Layout } from '@glassine/core/rules/galleryThemes';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import { signal } from '@preact/signals';
 import { folderOpenOutline } from 'ionicons/icons';

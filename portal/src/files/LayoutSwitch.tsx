@@ -1,4 +1,4 @@
-import type { Layout } from '@glassine/core/galleries/themes';
+import type { Layout } from '@glassine/core/rules/galleryThemes';
 import { gridOutline, imageOutline, listOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { IconButton } from '../kit/IconButton';

@@ -1,5 +1,5 @@
 import { isTemporary } from '@glassine/core/api/errors';
-import { FIRST_PAGE_SIZE } from '@glassine/core/api/visitors';
+import { FIRST_PAGE_SIZE } from '@glassine/core/api/contracts/visitors';
 import { SECOND } from '@glassine/core/clock';
 import { useCallback, useEffect, useMemo } from 'preact/hooks';
 import { createCollection, type Collection } from '../items/collection';

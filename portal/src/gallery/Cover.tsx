@@ -1,4 +1,4 @@
-import { LONG_TITLE, themeAt } from '@glassine/core/galleries/themes';
+import { LONG_TITLE, themeAt } from '@glassine/core/rules/galleryThemes';
 import { kindOf } from '@glassine/core/previews/kinds';
 import type { SharedGallery } from '@glassine/core/visitors/openLink';
 import type { JSX } from 'preact';

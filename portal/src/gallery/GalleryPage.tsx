@@ -1,4 +1,4 @@
-import { themeAt } from '@glassine/core/galleries/themes';
+import { themeAt } from '@glassine/core/rules/galleryThemes';
 import type { SharedGallery } from '@glassine/core/visitors/openLink';
 import { imageOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';

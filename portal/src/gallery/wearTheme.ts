@@ -4,7 +4,7 @@ import '@fontsource/fraunces/400.css';
 import '@fontsource/jost/400.css';
 import '@fontsource/libre-caslon-text/400.css';
 import '@fontsource/space-grotesk/500.css';
-import type { GalleryTheme } from '@glassine/core/galleries/themes';
+import type { GalleryTheme } from '@glassine/core/rules/galleryThemes';
 import './themes.css';
 
 /** Dresses the whole document, dialogs and the browser's own bars included, until undone. */

@@ -1,4 +1,4 @@
-import type { Layout } from '@glassine/core/galleries/themes';
+import type { Layout } from '@glassine/core/rules/galleryThemes';
 import { useSignal } from '@preact/signals';
 import { playOutline } from 'ionicons/icons';
 import type { ComponentChildren, JSX } from 'preact';

@@ -1,4 +1,4 @@
-import type { Layout } from '@glassine/core/galleries/themes';
+import type { Layout } from '@glassine/core/rules/galleryThemes';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import type { JSX, Ref } from 'preact';
 import { useEffect, useImperativeHandle, useMemo, useRef } from 'preact/hooks';

@@ -1,4 +1,4 @@
-import type { Layout } from '@glassine/core/galleries/themes';
+import type { Layout } from '@glassine/core/rules/galleryThemes';
 import { formatDuration } from '@glassine/core/previews/duration';
 import { kindOf } from '@glassine/core/previews/kinds';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';

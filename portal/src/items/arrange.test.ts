@@ -1,4 +1,4 @@
-import { LAYOUTS } from '@glassine/core/galleries/themes';
+import { LAYOUTS } from '@glassine/core/rules/galleryThemes';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { arrange, bottomOf, indexesBetween, type Box } from './arrange';

@@ -1,5 +1,5 @@
 import { clamp } from '@glassine/core/clamp';
-import type { Layout } from '@glassine/core/galleries/themes';
+import type { Layout } from '@glassine/core/rules/galleryThemes';
 
 /** Under a card's picture: its name and buttons. */
 export const CAPTION_HEIGHT = 48;

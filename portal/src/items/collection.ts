@@ -1,4 +1,4 @@
-import { FIRST_PAGE_SIZE } from '@glassine/core/api/visitors';
+import { FIRST_PAGE_SIZE } from '@glassine/core/api/contracts/visitors';
 import type {
   Listing,
   SharedFile,

@@ -1,9 +1,9 @@
-import type { Api } from '@glassine/core/api/client';
+import type { Api } from '@glassine/core/api/transport/client';
 import {
   sendVisitorCode,
   verifyVisitorCode,
   type VisitorProfile,
-} from '@glassine/core/api/visitors';
+} from '@glassine/core/api/contracts/visitors';
 import { CODE_LENGTH } from '@glassine/core/rules/codeLength';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';

@@ -1,6 +1,6 @@
-import type { Api } from '@glassine/core/api/client';
-import { email as emailRule } from '@glassine/core/api/fields';
-import { sendVisitorCode, type VisitorProfile } from '@glassine/core/api/visitors';
+import type { Api } from '@glassine/core/api/transport/client';
+import { email as emailRule } from '@glassine/core/api/contracts/fields';
+import { sendVisitorCode, type VisitorProfile } from '@glassine/core/api/contracts/visitors';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { Button } from '../kit/Button';

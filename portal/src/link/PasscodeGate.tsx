@@ -1,4 +1,4 @@
-import { enterPasscode, passcode as passcodeRule } from '@glassine/core/api/visitors';
+import { enterPasscode, passcode as passcodeRule } from '@glassine/core/api/contracts/visitors';
 import { lockClosedOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';

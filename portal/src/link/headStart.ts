@@ -1,6 +1,6 @@
 // Built apart and written into the page, so that the link's records and its first thumbnails are on
 // their way while the page's code still loads. It must import neither Zod nor Preact.
-import type { Opening, readSharedFile, startVisit } from '@glassine/core/api/visitors';
+import type { Opening, readSharedFile, startVisit } from '@glassine/core/api/contracts/visitors';
 import { bytesToText } from '@glassine/core/bytes';
 import { parseJson } from '@glassine/core/json';
 import { formatLinkAddress, parseLinkAddress } from '@glassine/core/sharing/linkAddress';

@@ -1,4 +1,4 @@
-import { createApi, type Api } from '@glassine/core/api/client';
+import { createApi, type Api } from '@glassine/core/api/transport/client';
 import type { ApiError } from '@glassine/core/api/errors';
 import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import { signal, type ReadonlySignal } from '@preact/signals';

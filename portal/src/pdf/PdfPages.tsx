@@ -1,6 +1,6 @@
 import type { Bytes } from '@glassine/core/bytes';
 import { clamp } from '@glassine/core/clamp';
-import type { Size, Spot } from '@glassine/core/signing/fields';
+import type { Size, Spot } from '@glassine/core/signatures/formats/fields';
 import type { PDFPageProxy } from 'pdfjs-dist';
 import type { ComponentChildren, JSX } from 'preact';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';

@@ -1,4 +1,4 @@
-import type { Box } from '@glassine/core/signing/fields';
+import type { Box } from '@glassine/core/signatures/formats/fields';
 
 const percent = (fraction: number): string => `${fraction * 100}%`;
 

@@ -1,7 +1,7 @@
-import type { Size } from '@glassine/core/signing/fields';
-import { fitLines } from '@glassine/core/signing/fitLines';
-import { SCRIPT_FAMILY, traceLettering } from '@glassine/core/signing/tracing';
-import type { Letterer } from '@glassine/core/signing/writing';
+import type { Size } from '@glassine/core/signatures/formats/fields';
+import { fitLines } from '@glassine/core/signatures/handwriting/fitLines';
+import { SCRIPT_FAMILY, traceLettering } from '@glassine/core/signatures/handwriting/tracing';
+import type { Letterer } from '@glassine/core/signatures/handwriting/writing';
 import '@fontsource/mrs-saint-delafield/400.css';
 
 function newSurface(width: number, height: number): CanvasRenderingContext2D {

@@ -1,4 +1,4 @@
-import type { Size } from '@glassine/core/signing/fields';
+import type { Size } from '@glassine/core/signatures/formats/fields';
 import type { RefObject } from 'preact';
 import { useLayoutEffect, useState } from 'preact/hooks';
 

@@ -1,5 +1,5 @@
 import { clamp } from '@glassine/core/clamp';
-import type { Point } from '@glassine/core/signing/ink';
+import type { Point } from '@glassine/core/signatures/handwriting/ink';
 import type { JSX, RefObject } from 'preact';
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';
 

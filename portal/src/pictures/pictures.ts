@@ -1,4 +1,4 @@
-import { readSharedFile } from '@glassine/core/api/visitors';
+import { readSharedFile } from '@glassine/core/api/contracts/visitors';
 import { systemClock } from '@glassine/core/clock';
 import { decryptWhole, type Rendition } from '@glassine/core/crypto/content';
 import { mimeTypeOf } from '@glassine/core/previews/kinds';

@@ -1,6 +1,6 @@
-import type { HttpRequest, Transport } from '@glassine/core/api/client';
-import { readBody } from '@glassine/core/api/readBody';
-import { untilSilent } from '@glassine/core/api/silence';
+import type { HttpRequest, Transport } from '@glassine/core/api/transport/client';
+import { readBody } from '@glassine/core/api/transport/readBody';
+import { untilSilent } from '@glassine/core/api/transport/silence';
 import { bytesToText } from '@glassine/core/bytes';
 import { readAtOnce, type Reply } from './earlyReplies';
 

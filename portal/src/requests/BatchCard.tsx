@@ -7,8 +7,8 @@ import {
   timeLeft,
   type BatchView,
   type QueueSnapshot,
-} from '@glassine/core/uploads/snapshot';
-import { isUnfinished } from '@glassine/core/uploads/upload';
+} from '@glassine/core/uploads/queue/snapshot';
+import { isUnfinished } from '@glassine/core/uploads/queue/upload';
 import { checkmark } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';

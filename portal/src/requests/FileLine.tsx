@@ -1,8 +1,8 @@
 import { formatBytes } from '@glassine/core/rules/sizes';
-import type { UploadQueue } from '@glassine/core/uploads/queue';
-import { percentSent } from '@glassine/core/uploads/snapshot';
-import { needsSource } from '@glassine/core/uploads/trouble';
-import { isTroubled, isUnfinished, type Upload } from '@glassine/core/uploads/upload';
+import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
+import { percentSent } from '@glassine/core/uploads/queue/snapshot';
+import { needsSource } from '@glassine/core/uploads/failures';
+import { isTroubled, isUnfinished, type Upload } from '@glassine/core/uploads/queue/upload';
 import { checkmarkCircle, closeOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { Button } from '../kit/Button';

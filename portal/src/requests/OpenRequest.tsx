@@ -1,10 +1,10 @@
 import type { Invitation } from '@glassine/core/requests/drop';
 import { repairName } from '@glassine/core/rules/names';
-import { isClutter } from '@glassine/core/uploads/clutter';
-import { maybePickedBefore, withoutRepeats } from '@glassine/core/uploads/reselect';
-import { allUploads } from '@glassine/core/uploads/snapshot';
-import { foldersOf, type SourceFile } from '@glassine/core/uploads/source';
-import type { Entry } from '@glassine/core/uploads/upload';
+import { isClutter } from '@glassine/core/uploads/picking/systemFiles';
+import { maybePickedBefore, withoutRepeats } from '@glassine/core/uploads/picking/pickedAgain';
+import { allUploads } from '@glassine/core/uploads/queue/snapshot';
+import { foldersOf, type SourceFile } from '@glassine/core/uploads/picking/source';
+import type { Entry } from '@glassine/core/uploads/queue/upload';
 import { lockClosedOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';

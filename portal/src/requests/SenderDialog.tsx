@@ -1,4 +1,4 @@
-import { nameVisitor, visitorLabel } from '@glassine/core/api/visitors';
+import { nameVisitor, visitorLabel } from '@glassine/core/api/contracts/visitors';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { Button } from '../kit/Button';

@@ -1,5 +1,5 @@
 import { sealedJson } from '@glassine/core/crypto/sealed';
-import type { QueueStore } from '@glassine/core/uploads/journal';
+import type { QueueStore } from '@glassine/core/uploads/queue/savedBatches';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import * as z from 'zod';
 

@@ -1,4 +1,4 @@
-import { MAX_REASON_LENGTH } from '@glassine/core/signing/limits';
+import { MAX_REASON_LENGTH } from '@glassine/core/rules/signatureLimits';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { Button } from '../kit/Button';

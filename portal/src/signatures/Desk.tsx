@@ -1,7 +1,7 @@
-import { reportViewed } from '@glassine/core/api/signing';
-import { missingFields } from '@glassine/core/signing/answers';
-import type { Size } from '@glassine/core/signing/fields';
-import type { Signing } from '@glassine/core/signing/signerVisit';
+import { reportViewed } from '@glassine/core/api/contracts/signing';
+import { missingFields } from '@glassine/core/signatures/formats/answers';
+import type { Size } from '@glassine/core/signatures/formats/fields';
+import type { Signing } from '@glassine/core/signatures/signerVisit';
 import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
 import { previewing, whenOwnerKnown } from '../activity/preview';

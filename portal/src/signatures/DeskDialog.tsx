@@ -1,8 +1,8 @@
-import { writeTexts } from '@glassine/core/signing/answers';
-import type { Hand } from '@glassine/core/signing/hand';
-import { utcOffsetAt } from '@glassine/core/signing/dates';
-import type { Size } from '@glassine/core/signing/fields';
-import { decline, sign, type Signing } from '@glassine/core/signing/signerVisit';
+import { writeTexts } from '@glassine/core/signatures/formats/answers';
+import type { Hand } from '@glassine/core/signatures/handwriting/hand';
+import { utcOffsetAt } from '@glassine/core/signatures/dates';
+import type { Size } from '@glassine/core/signatures/formats/fields';
+import { decline, sign, type Signing } from '@glassine/core/signatures/signerVisit';
 import type { JSX } from 'preact';
 import { previewing, viewingAsClient } from '../activity/preview';
 import { Button } from '../kit/Button';

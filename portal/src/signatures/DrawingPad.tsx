@@ -1,6 +1,6 @@
-import type { Size } from '@glassine/core/signing/fields';
-import type { Ink } from '@glassine/core/signing/ink';
-import { traceInk } from '@glassine/core/signing/tracing';
+import type { Size } from '@glassine/core/signatures/formats/fields';
+import type { Ink } from '@glassine/core/signatures/handwriting/ink';
+import { traceInk } from '@glassine/core/signatures/handwriting/tracing';
 import type { JSX, Ref } from 'preact';
 import { useImperativeHandle, useLayoutEffect, useRef } from 'preact/hooks';
 import SignaturePad, { type PointGroup } from 'signature_pad';

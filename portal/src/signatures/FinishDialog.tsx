@@ -1,4 +1,4 @@
-import type { Hand } from '@glassine/core/signing/hand';
+import type { Hand } from '@glassine/core/signatures/handwriting/hand';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { Button } from '../kit/Button';

@@ -1,6 +1,11 @@
-import { initialsOf, makeHand, signerName, type Hand } from '@glassine/core/signing/hand';
-import { MAX_SIGNER_NAME_LENGTH } from '@glassine/core/signing/limits';
-import { isSetInPrint, signatureFont } from '@glassine/core/signing/tracing';
+import {
+  initialsOf,
+  makeHand,
+  signerName,
+  type Hand,
+} from '@glassine/core/signatures/handwriting/hand';
+import { MAX_SIGNER_NAME_LENGTH } from '@glassine/core/rules/signatureLimits';
+import { isSetInPrint, signatureFont } from '@glassine/core/signatures/handwriting/tracing';
 import type { JSX } from 'preact';
 import { useRef, useState } from 'preact/hooks';
 import { Button } from '../kit/Button';

@@ -1,4 +1,4 @@
-import { toSvgPath, type Ink } from '@glassine/core/signing/ink';
+import { toSvgPath, type Ink } from '@glassine/core/signatures/handwriting/ink';
 import type { JSX } from 'preact';
 import './paper.css';
 

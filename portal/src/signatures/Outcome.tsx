@@ -1,11 +1,11 @@
-import { signedName } from '@glassine/core/signing/document';
+import { signedName } from '@glassine/core/signatures/formats/document';
 import {
   buildSignedCopy,
   ownStatus,
   type Progress,
   type Signing,
-} from '@glassine/core/signing/signerVisit';
-import { isPending } from '@glassine/core/signing/status';
+} from '@glassine/core/signatures/signerVisit';
+import { isPending } from '@glassine/core/rules/signatureStatus';
 import {
   alertCircleOutline,
   banOutline,

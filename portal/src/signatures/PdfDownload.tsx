@@ -1,8 +1,8 @@
 import type { Bytes } from '@glassine/core/bytes';
 import { saveFromMemory } from '@glassine/core/downloads/browser/savers';
 import { bytesDownload } from '@glassine/core/downloads/download';
-import { PDF_TYPE } from '@glassine/core/signing/document';
-import type { Signing } from '@glassine/core/signing/signerVisit';
+import { PDF_TYPE } from '@glassine/core/signatures/formats/document';
+import type { Signing } from '@glassine/core/signatures/signerVisit';
 import { downloadOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';

@@ -1,12 +1,12 @@
 import { isApiError } from '@glassine/core/api/errors';
-import { getSigning } from '@glassine/core/api/signing';
+import { getSigning } from '@glassine/core/api/contracts/signing';
 import {
   openSigning,
   ownStatus,
   type Progress,
   type Signing,
-} from '@glassine/core/signing/signerVisit';
-import { isPending } from '@glassine/core/signing/status';
+} from '@glassine/core/signatures/signerVisit';
+import { isPending } from '@glassine/core/rules/signatureStatus';
 import { banOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useCallback, useEffect, useState } from 'preact/hooks';

@@ -1,6 +1,6 @@
-import { isFilled } from '@glassine/core/signing/answers';
-import { signingDate, utcOffsetAt } from '@glassine/core/signing/dates';
-import { toPoints, type Field, type Size } from '@glassine/core/signing/fields';
+import { isFilled } from '@glassine/core/signatures/formats/answers';
+import { signingDate, utcOffsetAt } from '@glassine/core/signatures/dates';
+import { toPoints, type Field, type Size } from '@glassine/core/signatures/formats/fields';
 import { checkmark } from 'ionicons/icons';
 import type { ComponentChild, JSX } from 'preact';
 import { useLayoutEffect, useMemo, useState } from 'preact/hooks';

@@ -1,5 +1,5 @@
-import type { Field as PlacedField } from '@glassine/core/signing/fields';
-import { MAX_TEXT_LENGTH } from '@glassine/core/signing/limits';
+import type { Field as PlacedField } from '@glassine/core/signatures/formats/fields';
+import { MAX_TEXT_LENGTH } from '@glassine/core/rules/signatureLimits';
 import type { JSX } from 'preact';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';

@@ -1,6 +1,6 @@
-import { signedName } from '@glassine/core/signing/document';
-import type { Findings } from '@glassine/core/signing/evidence';
-import type { Verdict } from '@glassine/core/signing/pdf/verifySignedPdf';
+import { signedName } from '@glassine/core/signatures/formats/document';
+import type { Findings } from '@glassine/core/signatures/formats/evidence';
+import type { Verdict } from '@glassine/core/signatures/pdf/verifySignedPdf';
 import {
   closeCircleOutline,
   helpCircleOutline,

@@ -1,10 +1,10 @@
-import { createApi } from '@glassine/core/api/client';
-import { listReceiptKeys } from '@glassine/core/api/signing';
-import { MAX_DOCUMENT_BYTES } from '@glassine/core/signing/limits';
-import type { Verdict } from '@glassine/core/signing/pdf/verifySignedPdf';
+import { createApi } from '@glassine/core/api/transport/client';
+import { listReceiptKeys } from '@glassine/core/api/contracts/signing';
+import { MAX_DOCUMENT_BYTES } from '@glassine/core/rules/signatureLimits';
+import type { Verdict } from '@glassine/core/signatures/pdf/verifySignedPdf';
 import { watchDrops } from '@glassine/core/uploads/browser/drops';
 import { pickInBrowser } from '@glassine/core/uploads/browser/pickers';
-import type { SourceFile } from '@glassine/core/uploads/source';
+import type { SourceFile } from '@glassine/core/uploads/picking/source';
 import { shieldCheckmarkOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useCallback, useLayoutEffect, useState } from 'preact/hooks';
@@ -31,7 +31,7 @@ async function verify(file: SourceFile): Promise<Verdict> {
   const [bytes, { keys }, { verifySignedPdf }] = await Promise.all([
     file.read({ start: 0, end: file.size }),
     createApi({ baseUrl: location.origin, transport: fetchTransport }).call(listReceiptKeys),
-    import('@glassine/core/signing/pdf/verifySignedPdf'),
+    import('@glassine/core/signatures/pdf/verifySignedPdf'),
   ]);
   return verifySignedPdf(bytes, keys);
 }

@@ -1,5 +1,5 @@
-import { isFilled, missingFields, type Entries } from '@glassine/core/signing/answers';
-import type { Field } from '@glassine/core/signing/fields';
+import { isFilled, missingFields, type Entries } from '@glassine/core/signatures/formats/answers';
+import type { Field } from '@glassine/core/signatures/formats/fields';
 
 export const elementIdOf = (field: Field): string => `field-${field.id}`;
 

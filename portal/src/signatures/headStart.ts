@@ -1,5 +1,5 @@
-import type { Api } from '@glassine/core/api/client';
-import { fetchSealedSigning, type SealedSigning } from '@glassine/core/signing/sealedSigning';
+import type { Api } from '@glassine/core/api/transport/client';
+import { fetchSealedSigning, type SealedSigning } from '@glassine/core/signatures/sealedSigning';
 
 let ahead: Promise<SealedSigning> | undefined;
 

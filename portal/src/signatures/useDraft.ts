@@ -1,6 +1,6 @@
 import { sealedJson } from '@glassine/core/crypto/sealed';
-import { entriesSchema } from '@glassine/core/signing/answers';
-import { handSchema } from '@glassine/core/signing/hand';
+import { entriesSchema } from '@glassine/core/signatures/formats/answers';
+import { handSchema } from '@glassine/core/signatures/handwriting/hand';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { useEffect, useLayoutEffect, useState } from 'preact/hooks';
 import * as z from 'zod';

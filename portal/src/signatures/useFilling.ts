@@ -1,7 +1,7 @@
-import { missingFields, withTick } from '@glassine/core/signing/answers';
-import type { Field } from '@glassine/core/signing/fields';
-import type { Hand } from '@glassine/core/signing/hand';
-import type { Signing } from '@glassine/core/signing/signerVisit';
+import { missingFields, withTick } from '@glassine/core/signatures/formats/answers';
+import type { Field } from '@glassine/core/signatures/formats/fields';
+import type { Hand } from '@glassine/core/signatures/handwriting/hand';
+import type { Signing } from '@glassine/core/signatures/signerVisit';
 import { useState } from 'preact/hooks';
 import { nextField, showField } from './guide';
 import { useDraft, type Draft } from './useDraft';

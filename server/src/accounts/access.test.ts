@@ -1,4 +1,4 @@
-import { PROVIDERS } from '@glassine/core/api/accountsIdentity';
+import { PROVIDERS } from '@glassine/core/api/contracts/accountsIdentity';
 import { afterAll, expect, test } from 'vitest';
 import { startLoopbackIdentity } from '../../../dev/standIns/loopbackIdentity';
 import {

@@ -1,4 +1,4 @@
-import { startEmailSignIn, verifyEmailSignIn } from '@glassine/core/api/accounts';
+import { startEmailSignIn, verifyEmailSignIn } from '@glassine/core/api/contracts/accounts';
 import { MINUTE } from '@glassine/core/clock';
 import { afterAll, expect, test, vi } from 'vitest';
 import { newEmail } from '../../../dev/testing/accounts';

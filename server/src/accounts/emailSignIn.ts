@@ -1,5 +1,5 @@
-import type { SignedIn, verifyEmailSignIn } from '@glassine/core/api/accounts';
-import type { EndpointInput } from '@glassine/core/api/endpoint';
+import type { SignedIn, verifyEmailSignIn } from '@glassine/core/api/contracts/accounts';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
 import type { Context } from '../context';
 import { redeemCode, sendCode } from './emailedCodes';
 import { findOrCreateUser, linkIdentity, openLinkToken } from './identities';

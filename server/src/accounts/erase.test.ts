@@ -1,6 +1,6 @@
 import type { Account } from '@glassine/core/accounts/account';
 import { makeAccountKeys, proveKey } from '@glassine/core/accounts/keys';
-import * as accounts from '@glassine/core/api/accounts';
+import * as accounts from '@glassine/core/api/contracts/accounts';
 import { DAY } from '@glassine/core/clock';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { loadHand, saveHand } from '@glassine/core/signatures/countersign';

@@ -1,6 +1,6 @@
 import { makeAccountKeys, proveKey } from '@glassine/core/accounts/keys';
-import * as accounts from '@glassine/core/api/accounts';
-import { listWorkspaces } from '@glassine/core/api/workspaces';
+import * as accounts from '@glassine/core/api/contracts/accounts';
+import { listWorkspaces } from '@glassine/core/api/contracts/workspaces';
 import { toBase64 } from '@glassine/core/bytes';
 import { DAY } from '@glassine/core/clock';
 import { afterAll, expect, test } from 'vitest';

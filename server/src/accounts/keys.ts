@@ -1,4 +1,4 @@
-import type { Profile, StoredKeys } from '@glassine/core/api/accounts';
+import type { Profile, StoredKeys } from '@glassine/core/api/contracts/accounts';
 import { ApiError } from '@glassine/core/api/errors';
 import { fromBase64, toBase64, type Base64, type Bytes } from '@glassine/core/bytes';
 import { challengeAnswer } from '@glassine/core/crypto/accountKeys';

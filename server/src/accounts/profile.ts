@@ -1,4 +1,4 @@
-import type { Profile } from '@glassine/core/api/accounts';
+import type { Profile } from '@glassine/core/api/contracts/accounts';
 import { eq } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';

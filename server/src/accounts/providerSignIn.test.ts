@@ -1,13 +1,17 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { makeAccountKeys, proveKey, unlockOnServer } from '@glassine/core/accounts/keys';
-import { deleteAccount, putAccountKeys, verifyEmailSignIn } from '@glassine/core/api/accounts';
+import {
+  deleteAccount,
+  putAccountKeys,
+  verifyEmailSignIn,
+} from '@glassine/core/api/contracts/accounts';
 import {
   listProviders,
   PROVIDERS,
   signInWith,
   startRelay,
   type Provider,
-} from '@glassine/core/api/accountsIdentity';
+} from '@glassine/core/api/contracts/accountsIdentity';
 import { exportJWK, generateKeyPair, UnsecuredJWT, decodeJwt } from 'jose';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startLoopbackIdentity } from '../../../dev/standIns/loopbackIdentity';

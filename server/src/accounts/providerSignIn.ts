@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import type { Provider, signInWithApple } from '@glassine/core/api/accountsIdentity';
-import type { EndpointInput, EndpointOutput } from '@glassine/core/api/endpoint';
+import type { Provider, signInWithApple } from '@glassine/core/api/contracts/accountsIdentity';
+import type { EndpointInput, EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../context';
 import { identities, signInAttempts, users } from '../db/schema/accounts';

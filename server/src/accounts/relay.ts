@@ -1,12 +1,12 @@
-import { displayName } from '@glassine/core/api/accounts';
+import { displayName } from '@glassine/core/api/contracts/accounts';
 import {
   APP_RETURN_PATH,
   APP_SCHEME,
   finishRelay,
   type Provider,
   type startRelay,
-} from '@glassine/core/api/accountsIdentity';
-import type { EndpointInput } from '@glassine/core/api/endpoint';
+} from '@glassine/core/api/contracts/accountsIdentity';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
 import { ApiError, notFound } from '@glassine/core/api/errors';
 import { DAY, MINUTE } from '@glassine/core/clock';
 import { parseJson } from '@glassine/core/json';

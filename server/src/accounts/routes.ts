@@ -1,12 +1,12 @@
 import formBody from '@fastify/formbody';
-import * as api from '@glassine/core/api/accounts';
+import * as api from '@glassine/core/api/contracts/accounts';
 import {
   finishRelay,
   listProviders,
   PROVIDERS,
   signInWith,
   startRelay,
-} from '@glassine/core/api/accountsIdentity';
+} from '@glassine/core/api/contracts/accountsIdentity';
 import { MINUTE } from '@glassine/core/clock';
 import type { Area } from '../area';
 import { done } from '../http/done';

@@ -1,4 +1,4 @@
-import type { Device, DeviceLabel, SignedIn } from '@glassine/core/api/accounts';
+import type { Device, DeviceLabel, SignedIn } from '@glassine/core/api/contracts/accounts';
 import { notFound } from '@glassine/core/api/errors';
 import { DAY } from '@glassine/core/clock';
 import { and, desc, eq, gt, inArray, isNull, lt, type SQL } from 'drizzle-orm';

@@ -1,4 +1,4 @@
-import type { Profile } from '@glassine/core/api/accounts';
+import type { Profile } from '@glassine/core/api/contracts/accounts';
 import { DAY } from '@glassine/core/clock';
 import { and, eq, isNull, lte, ne, TransactionRollbackError, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';

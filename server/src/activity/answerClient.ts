@@ -1,5 +1,5 @@
-import type { replyToClient } from '@glassine/core/api/activity';
-import type { EndpointInput } from '@glassine/core/api/endpoint';
+import type { replyToClient } from '@glassine/core/api/contracts/activity';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
 import { notFound } from '@glassine/core/api/errors';
 import { and, eq } from 'drizzle-orm';
 import { loadUser } from '../accounts/profile';

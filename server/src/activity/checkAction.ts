@@ -1,5 +1,5 @@
 import { isLocked, selectionShortfall } from '@glassine/core/activity/selectionRules';
-import type { ClientAction } from '@glassine/core/api/clientActions';
+import type { ClientAction } from '@glassine/core/api/contracts/clientActions';
 import { eq } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { clientActions } from '../db/schema/activity';

@@ -1,4 +1,4 @@
-import type { GalleryClient, ThreadComment } from '@glassine/core/api/activity';
+import type { GalleryClient, ThreadComment } from '@glassine/core/api/contracts/activity';
 import { notFound } from '@glassine/core/api/errors';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf, type Database } from '../db/database';

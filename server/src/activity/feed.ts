@@ -1,5 +1,9 @@
-import { SAMPLE_SIZE, type ActivityEntry, type listActivity } from '@glassine/core/api/activity';
-import type { EndpointInput } from '@glassine/core/api/endpoint';
+import {
+  SAMPLE_SIZE,
+  type ActivityEntry,
+  type listActivity,
+} from '@glassine/core/api/contracts/activity';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
 import { and, desc, eq, gt, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import {

@@ -1,5 +1,5 @@
-import type { ClientAction } from '@glassine/core/api/clientActions';
-import type { Replacement } from '@glassine/core/api/galleries';
+import type { ClientAction } from '@glassine/core/api/contracts/clientActions';
+import type { Replacement } from '@glassine/core/api/contracts/galleries';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { isAnyOf, type Database } from '../db/database';
 import { galleryItems as items, replacedFiles as replaced } from '../db/schema/galleries';

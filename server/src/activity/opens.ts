@@ -1,5 +1,5 @@
-import type { ActivityKind } from '@glassine/core/activity/kinds';
-import type { LinkOpen } from '@glassine/core/api/activity';
+import type { ActivityKind } from '@glassine/core/rules/activityKinds';
+import type { LinkOpen } from '@glassine/core/api/contracts/activity';
 import { notFound } from '@glassine/core/api/errors';
 import { MINUTE } from '@glassine/core/clock';
 import { and, desc, eq, gt } from 'drizzle-orm';

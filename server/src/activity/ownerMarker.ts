@@ -1,4 +1,4 @@
-import { id } from '@glassine/core/api/fields';
+import { id } from '@glassine/core/api/contracts/fields';
 import { and, eq } from 'drizzle-orm';
 import { isSameSecret, keyedHash } from '../accounts/keyedHash';
 import type { Context } from '../context';

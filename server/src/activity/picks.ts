@@ -1,4 +1,4 @@
-import type { Picks } from '@glassine/core/api/clientActions';
+import type { Picks } from '@glassine/core/api/contracts/clientActions';
 import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { clientActions as actions, pickRevisions } from '../db/schema/activity';

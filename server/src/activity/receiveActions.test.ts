@@ -5,8 +5,8 @@ import {
   readClientPicks,
   reopenSelection,
   replyToClient,
-} from '@glassine/core/api/activity';
-import { readOwnPicks } from '@glassine/core/api/clientActions';
+} from '@glassine/core/api/contracts/activity';
+import { readOwnPicks } from '@glassine/core/api/contracts/clientActions';
 import { afterAll, expect, test } from 'vitest';
 import { arriveAs } from '../../../dev/testing/activity';
 import { feedOf, publishShoot, unreadOf } from '../../../dev/testing/activityShoot';

@@ -1,4 +1,4 @@
-import type { ClientAction, Refusal } from '@glassine/core/api/clientActions';
+import type { ClientAction, Refusal } from '@glassine/core/api/contracts/clientActions';
 import { MINUTE } from '@glassine/core/clock';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';

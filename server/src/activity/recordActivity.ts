@@ -1,4 +1,4 @@
-import { TOPIC_OF, type ActivityKind } from '@glassine/core/activity/kinds';
+import { TOPIC_OF, type ActivityKind } from '@glassine/core/rules/activityKinds';
 import { MINUTE } from '@glassine/core/clock';
 import { and, desc, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';

@@ -11,7 +11,7 @@ import {
   reopenSelection,
   replyToClient,
   resolveComment,
-} from '@glassine/core/api/activity';
+} from '@glassine/core/api/contracts/activity';
 import type { Area } from '../area';
 import { requireGallery } from '../galleries/access';
 import { done } from '../http/done';

@@ -1,4 +1,4 @@
-import type { ClientAction } from '@glassine/core/api/clientActions';
+import type { ClientAction } from '@glassine/core/api/contracts/clientActions';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';

@@ -6,8 +6,8 @@ import {
   markRead,
   readNews,
   readOwnerMarker,
-} from '@glassine/core/api/activity';
-import { logOpen } from '@glassine/core/api/clientActions';
+} from '@glassine/core/api/contracts/activity';
+import { logOpen } from '@glassine/core/api/contracts/clientActions';
 import { afterAll, expect, test } from 'vitest';
 import { anotherDevice, signUp } from '../../../dev/testing/accounts';
 import { arriveAs } from '../../../dev/testing/activity';

@@ -1,5 +1,5 @@
-import type { markRead, readNews, SubjectNews } from '@glassine/core/api/activity';
-import type { EndpointInput, EndpointOutput } from '@glassine/core/api/endpoint';
+import type { markRead, readNews, SubjectNews } from '@glassine/core/api/contracts/activity';
+import type { EndpointInput, EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import {
   and,
   count,

@@ -4,7 +4,7 @@ import {
   logOpen,
   readOwnPicks,
   sendClientActions,
-} from '@glassine/core/api/clientActions';
+} from '@glassine/core/api/contracts/clientActions';
 import { streamEvents } from '../events/eventStream';
 import { route, type Route } from '../http/route';
 import { requireVisitor } from '../visitors/requireVisitor';

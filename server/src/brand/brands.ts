@@ -1,4 +1,4 @@
-import type { SealedBrand, WrappedBrandKey } from '@glassine/core/api/brand';
+import type { SealedBrand, WrappedBrandKey } from '@glassine/core/api/contracts/brand';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

@@ -1,5 +1,5 @@
-import { getBrand, getBrandKey, putBrand, putBrandKey } from '@glassine/core/api/brand';
-import { readSharedLogo } from '@glassine/core/api/visitors';
+import { getBrand, getBrandKey, putBrand, putBrandKey } from '@glassine/core/api/contracts/brand';
+import { readSharedLogo } from '@glassine/core/api/contracts/visitors';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';

@@ -1,5 +1,5 @@
 import { notFound } from '@glassine/core/api/errors';
-import type { Opening } from '@glassine/core/api/visitors';
+import type { Opening } from '@glassine/core/api/contracts/visitors';
 import { and, eq, sql } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { users } from '../db/schema/accounts';

@@ -1,6 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { LiveEvent } from '@glassine/core/api/events';
+import type { LiveEvent } from '@glassine/core/api/contracts/events';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import { CHANNEL, type Topic } from './publish';

@@ -1,5 +1,5 @@
 import { PassThrough } from 'node:stream';
-import type { LiveEvent } from '@glassine/core/api/events';
+import type { LiveEvent } from '@glassine/core/api/contracts/events';
 import { SECOND } from '@glassine/core/clock';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';

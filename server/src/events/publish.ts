@@ -1,4 +1,4 @@
-import type { LiveEvent } from '@glassine/core/api/events';
+import type { LiveEvent } from '@glassine/core/api/contracts/events';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 

@@ -1,5 +1,5 @@
-import { deleteGallery, putGalleryPublished } from '@glassine/core/api/galleries';
-import { PREVIEW_LINK_MS, changeLink, listLinks } from '@glassine/core/api/sharing';
+import { deleteGallery, putGalleryPublished } from '@glassine/core/api/contracts/galleries';
+import { PREVIEW_LINK_MS, changeLink, listLinks } from '@glassine/core/api/contracts/sharing';
 import { DAY } from '@glassine/core/clock';
 import { addItems } from '@glassine/core/galleries/addItems';
 import { moveOnto, removeFiles } from '@glassine/core/galleries/arrangement';

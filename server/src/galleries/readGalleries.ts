@@ -1,6 +1,6 @@
-import type { EndpointOutput } from '@glassine/core/api/endpoint';
+import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { notFound } from '@glassine/core/api/errors';
-import type { GalleryRow, getGalleryContents } from '@glassine/core/api/galleries';
+import type { GalleryRow, getGalleryContents } from '@glassine/core/api/contracts/galleries';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

@@ -1,4 +1,4 @@
-import * as api from '@glassine/core/api/galleries';
+import * as api from '@glassine/core/api/contracts/galleries';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';

@@ -1,5 +1,5 @@
 import { ApiError } from '@glassine/core/api/errors';
-import type { GalleryChange, NewGallery } from '@glassine/core/api/galleries';
+import type { GalleryChange, NewGallery } from '@glassine/core/api/contracts/galleries';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { rememberReplacements } from '../activity/followReplacements';

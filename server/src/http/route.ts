@@ -1,4 +1,8 @@
-import type { Endpoint, EndpointInput, EndpointOutput } from '@glassine/core/api/endpoint';
+import type {
+  Endpoint,
+  EndpointInput,
+  EndpointOutput,
+} from '@glassine/core/api/contracts/endpoint';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

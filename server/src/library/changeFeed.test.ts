@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { getChanges } from '@glassine/core/api/library';
+import { getChanges } from '@glassine/core/api/contracts/library';
 import { DAY, systemClock } from '@glassine/core/clock';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { moveItems } from '@glassine/core/library/moveItems';

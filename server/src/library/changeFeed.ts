@@ -1,6 +1,6 @@
-import type { EndpointOutput } from '@glassine/core/api/endpoint';
+import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { ApiError, notFound } from '@glassine/core/api/errors';
-import type { getChanges } from '@glassine/core/api/library';
+import type { getChanges } from '@glassine/core/api/contracts/library';
 import { ascending } from '@glassine/core/lists';
 import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';

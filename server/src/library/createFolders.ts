@@ -1,5 +1,5 @@
-import type { EndpointInput } from '@glassine/core/api/endpoint';
-import type { postFolders } from '@glassine/core/api/library';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
+import type { postFolders } from '@glassine/core/api/contracts/library';
 import { HOUR } from '@glassine/core/clock';
 import { fitsUnder, tooDeep } from '@glassine/core/rules/depth';
 import { folders } from '../db/schema/library';

@@ -1,4 +1,4 @@
-import { ROWS_PER_PAGE } from '@glassine/core/api/library';
+import { ROWS_PER_PAGE } from '@glassine/core/api/contracts/library';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';

@@ -1,6 +1,6 @@
-import type { EndpointInput, EndpointOutput } from '@glassine/core/api/endpoint';
-import type { listFolder } from '@glassine/core/api/library';
-import type { FolderRow } from '@glassine/core/api/libraryRows';
+import type { EndpointInput, EndpointOutput } from '@glassine/core/api/contracts/endpoint';
+import type { listFolder } from '@glassine/core/api/contracts/library';
+import type { FolderRow } from '@glassine/core/api/contracts/libraryRows';
 import { ascending } from '@glassine/core/lists';
 import { and, eq, gt, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';

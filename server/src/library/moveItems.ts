@@ -1,5 +1,5 @@
-import type { EndpointInput } from '@glassine/core/api/endpoint';
-import type { postMove } from '@glassine/core/api/library';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
+import type { postMove } from '@glassine/core/api/contracts/library';
 import { fitsUnder, intoItself, tooDeep } from '@glassine/core/rules/depth';
 import { saveGrants } from '../sharing/grants';
 import { requireCurrentKey } from '../workspaces/beginChange';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { postFolders, postMove } from '@glassine/core/api/library';
+import { postFolders, postMove } from '@glassine/core/api/contracts/library';
 import { createFolder, ensureFolders } from '@glassine/core/library/createFolder';
 import { moveItems } from '@glassine/core/library/moveItems';
 import { renameItem } from '@glassine/core/library/renameItem';

@@ -4,7 +4,7 @@ import {
   postFolders,
   postMove,
   putRecords,
-} from '@glassine/core/api/library';
+} from '@glassine/core/api/contracts/library';
 import type { Area } from '../area';
 import { route } from '../http/route';
 import { spend } from '../limits/rateLimit';

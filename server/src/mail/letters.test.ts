@@ -1,4 +1,4 @@
-import { startEmailSignIn } from '@glassine/core/api/accounts';
+import { startEmailSignIn } from '@glassine/core/api/contracts/accounts';
 import { DAY, HOUR } from '@glassine/core/clock';
 import { inviteTeammate } from '@glassine/core/team/manageTeam';
 import { afterAll, expect, test, vi } from 'vitest';

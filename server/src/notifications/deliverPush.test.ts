@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { changePreferences } from '@glassine/core/api/notifications';
+import { changePreferences } from '@glassine/core/api/contracts/notifications';
 import { HOUR, MINUTE, SECOND } from '@glassine/core/clock';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { signUp } from '../../../dev/testing/accounts';

@@ -1,4 +1,4 @@
-import type { PushMessage } from '@glassine/core/api/notifications';
+import type { PushMessage } from '@glassine/core/api/contracts/notifications';
 import { DAY, MINUTE, SECOND } from '@glassine/core/clock';
 import { and, eq, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';

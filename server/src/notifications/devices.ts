@@ -1,5 +1,5 @@
 import { ApiError } from '@glassine/core/api/errors';
-import type { DeviceToken, PushMessage } from '@glassine/core/api/notifications';
+import type { DeviceToken, PushMessage } from '@glassine/core/api/contracts/notifications';
 import { and, eq, gt, or } from 'drizzle-orm';
 import type { PushOutcome } from '../adapters/push/pushSender';
 import type { Context } from '../context';

@@ -1,4 +1,4 @@
-import type { ActivityKind } from '@glassine/core/activity/kinds';
+import type { ActivityKind } from '@glassine/core/rules/activityKinds';
 import { MINUTE } from '@glassine/core/clock';
 import { wantsToHear } from '@glassine/core/notifications/wantsToHear';
 import { and, eq } from 'drizzle-orm';

@@ -1,4 +1,4 @@
-import type { NotificationPreferences } from '@glassine/core/api/notifications';
+import type { NotificationPreferences } from '@glassine/core/api/contracts/notifications';
 import { eq } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { notificationPreferences as table } from '../db/schema/notifications';

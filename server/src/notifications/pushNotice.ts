@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { PushMessage } from '@glassine/core/api/notifications';
+import type { PushMessage } from '@glassine/core/api/contracts/notifications';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { defineJob, enqueue } from '../jobs/job';

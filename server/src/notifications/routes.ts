@@ -4,7 +4,7 @@ import {
   readWebPushKey,
   registerDevice,
   unregisterDevice,
-} from '@glassine/core/api/notifications';
+} from '@glassine/core/api/contracts/notifications';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';

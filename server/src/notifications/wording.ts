@@ -1,4 +1,4 @@
-import type { ActivityKind } from '@glassine/core/activity/kinds';
+import type { ActivityKind } from '@glassine/core/rules/activityKinds';
 
 const several = (count: number, thing: string): string =>
   count === 1 ? `a ${thing}` : `${count.toLocaleString('en-GB')} ${thing}s`;

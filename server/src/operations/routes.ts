@@ -1,4 +1,4 @@
-import { checkHealth, checkReadiness } from '@glassine/core/api/operations';
+import { checkHealth, checkReadiness } from '@glassine/core/api/contracts/operations';
 import { ApiError } from '@glassine/core/api/errors';
 import { sql } from 'drizzle-orm';
 import type { Area } from '../area';

@@ -1,6 +1,6 @@
 import { ApiError } from '@glassine/core/api/errors';
-import { id } from '@glassine/core/api/fields';
-import type { StoreName } from '@glassine/core/plan/products';
+import { id } from '@glassine/core/api/contracts/fields';
+import type { StoreName } from '@glassine/core/rules/products';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { lockUser } from '../accounts/profile';
 import type { StoreReport } from '../adapters/stores/store';

@@ -1,6 +1,10 @@
-import { getSubscription, postPurchase, postStoreNotification } from '@glassine/core/api/plan';
+import {
+  getSubscription,
+  postPurchase,
+  postStoreNotification,
+} from '@glassine/core/api/contracts/plan';
 import { HOUR, MINUTE } from '@glassine/core/clock';
-import { PRO_PRODUCTS, type StoreName } from '@glassine/core/plan/products';
+import { PRO_PRODUCTS, type StoreName } from '@glassine/core/rules/products';
 import { unverified, type Store, type StoreReport } from '../adapters/stores/store';
 import type { Area } from '../area';
 import type { Context } from '../context';

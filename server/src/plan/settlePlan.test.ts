@@ -1,4 +1,4 @@
-import { postPurchase } from '@glassine/core/api/plan';
+import { postPurchase } from '@glassine/core/api/contracts/plan';
 import { DAY } from '@glassine/core/clock';
 import { expect, onTestFinished, test } from 'vitest';
 import { sandboxPurchase } from '../../../dev/standIns/sandboxPurchase';

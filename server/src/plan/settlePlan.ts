@@ -1,4 +1,4 @@
-import type { Standing } from '@glassine/core/api/plan';
+import type { Standing } from '@glassine/core/api/contracts/plan';
 import { desc, eq, max, sql } from 'drizzle-orm';
 import { changeUser, lockUser } from '../accounts/profile';
 import type { Context } from '../context';

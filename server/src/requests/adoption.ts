@@ -3,7 +3,7 @@ import {
   type Adoptions,
   type Arrival,
   type RequestRow,
-} from '@glassine/core/api/requests';
+} from '@glassine/core/api/contracts/requests';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

@@ -1,13 +1,9 @@
 import { ApiError, isApiError, notFound } from '@glassine/core/api/errors';
-import { wholeDropHeader, type DroppedFile } from '@glassine/core/api/requestsDrops';
-import type { UploadState } from '@glassine/core/api/uploadsFields';
+import { wholeDropHeader, type DroppedFile } from '@glassine/core/api/contracts/requestsDrops';
+import type { UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { HOUR } from '@glassine/core/clock';
-import {
-  MAX_REQUEST_BYTES,
-  MAX_REQUEST_FILES,
-  requestClosed,
-  statusAt,
-} from '@glassine/core/requests/rules';
+import { requestClosed, statusAt } from '@glassine/core/requests/rules';
+import { MAX_REQUEST_BYTES, MAX_REQUEST_FILES } from '@glassine/core/rules/fileRequests';
 import { count, eq, sum } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { recordActivity } from '../activity/recordActivity';

@@ -4,7 +4,7 @@ import type {
   ReceivedFile,
   RequestKeys,
   RequestRow,
-} from '@glassine/core/api/requests';
+} from '@glassine/core/api/contracts/requests';
 import { requestClosed } from '@glassine/core/requests/rules';
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';

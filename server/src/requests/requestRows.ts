@@ -1,5 +1,5 @@
 import { notFound } from '@glassine/core/api/errors';
-import type { RequestRow } from '@glassine/core/api/requests';
+import type { RequestRow } from '@glassine/core/api/contracts/requests';
 import { statusAt } from '@glassine/core/requests/rules';
 import { desc, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';

@@ -1,5 +1,5 @@
-import * as api from '@glassine/core/api/requests';
-import * as drops from '@glassine/core/api/requestsDrops';
+import * as api from '@glassine/core/api/contracts/requests';
+import * as drops from '@glassine/core/api/contracts/requestsDrops';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';

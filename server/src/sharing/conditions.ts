@@ -1,4 +1,4 @@
-import { DELIVERY_TYPES } from '@glassine/core/api/sharing';
+import { DELIVERY_TYPES } from '@glassine/core/api/contracts/sharing';
 import type { TargetType } from '@glassine/core/crypto/shareKeys';
 import { and, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { shareLinks, shares } from '../db/schema/sharing';

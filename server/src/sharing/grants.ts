@@ -1,4 +1,4 @@
-import type { NewGrant } from '@glassine/core/api/sharing';
+import type { NewGrant } from '@glassine/core/api/contracts/sharing';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { grants, shares } from '../db/schema/sharing';

@@ -1,5 +1,5 @@
 import { notFound } from '@glassine/core/api/errors';
-import type { NewLink, NewLinkKeys } from '@glassine/core/api/sharing';
+import type { NewLink, NewLinkKeys } from '@glassine/core/api/contracts/sharing';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

@@ -1,4 +1,4 @@
-import type { NewShare } from '@glassine/core/api/sharing';
+import type { NewShare } from '@glassine/core/api/contracts/sharing';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { shares } from '../db/schema/sharing';

@@ -1,4 +1,4 @@
-import type { Link, LinkVisitor } from '@glassine/core/api/sharing';
+import type { Link, LinkVisitor } from '@glassine/core/api/contracts/sharing';
 import { and, count, desc, eq, getTableColumns, max, not, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

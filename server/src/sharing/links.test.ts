@@ -1,6 +1,11 @@
-import { logOpen } from '@glassine/core/api/clientActions';
-import { changeLink, listLinkVisitors, listLinks, revokeLink } from '@glassine/core/api/sharing';
-import { reportDownload } from '@glassine/core/api/visitors';
+import { logOpen } from '@glassine/core/api/contracts/clientActions';
+import {
+  changeLink,
+  listLinkVisitors,
+  listLinks,
+  revokeLink,
+} from '@glassine/core/api/contracts/sharing';
+import { reportDownload } from '@glassine/core/api/contracts/visitors';
 import { DAY } from '@glassine/core/clock';
 import { DecryptionError } from '@glassine/core/crypto/DecryptionError';
 import { createFolder } from '@glassine/core/library/createFolder';

@@ -5,7 +5,7 @@ import {
   type NewLink,
   type NewLinkKeys,
   type WrappedShare,
-} from '@glassine/core/api/sharing';
+} from '@glassine/core/api/contracts/sharing';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

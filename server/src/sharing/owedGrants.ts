@@ -1,5 +1,5 @@
-import type { EndpointOutput } from '@glassine/core/api/endpoint';
-import type { listOwedGrants } from '@glassine/core/api/sharing';
+import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
+import type { listOwedGrants } from '@glassine/core/api/contracts/sharing';
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

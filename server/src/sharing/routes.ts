@@ -1,4 +1,4 @@
-import * as api from '@glassine/core/api/sharing';
+import * as api from '@glassine/core/api/contracts/sharing';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';

@@ -1,6 +1,6 @@
-import type { EndpointInput } from '@glassine/core/api/endpoint';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
 import { notFound } from '@glassine/core/api/errors';
-import type { NewShare, WrappedShare, fillShare } from '@glassine/core/api/sharing';
+import type { NewShare, WrappedShare, fillShare } from '@glassine/core/api/contracts/sharing';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

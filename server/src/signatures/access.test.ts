@@ -4,7 +4,7 @@ import {
   deleteSignatureTemplate,
   getSignatureRequest,
   listSignatureRequests,
-} from '@glassine/core/api/signatures';
+} from '@glassine/core/api/contracts/signatures';
 import { DAY } from '@glassine/core/clock';
 import { DecryptionError } from '@glassine/core/crypto/DecryptionError';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';

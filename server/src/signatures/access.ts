@@ -1,5 +1,5 @@
 import { ApiError, notFound } from '@glassine/core/api/errors';
-import { isPending, standingAt } from '@glassine/core/signing/status';
+import { isPending, standingAt } from '@glassine/core/rules/signatureStatus';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { FastifyRequest } from 'fastify';

@@ -1,17 +1,20 @@
-import { cancelSignatureRequest, flagInvalidAnswers } from '@glassine/core/api/signatures';
+import {
+  cancelSignatureRequest,
+  flagInvalidAnswers,
+} from '@glassine/core/api/contracts/signatures';
 import {
   getSigning,
   listSubmissions,
   readSigningDocument,
   reportViewed,
   submitAnswers,
-} from '@glassine/core/api/signing';
+} from '@glassine/core/api/contracts/signing';
 import { countersign } from '@glassine/core/signatures/countersign';
 import { settle } from '@glassine/core/signatures/settle';
 import { stageAt, timelineOf } from '@glassine/core/signatures/timeline';
-import { hashTerms } from '@glassine/core/signing/hashes';
-import { openReceipt } from '@glassine/core/signing/receipt';
-import { buildSignedCopy, decline, openSigning, sign } from '@glassine/core/signing/signerVisit';
+import { hashTerms } from '@glassine/core/signatures/formats/hashes';
+import { openReceipt } from '@glassine/core/signatures/formats/receipt';
+import { buildSignedCopy, decline, openSigning, sign } from '@glassine/core/signatures/signerVisit';
 import { newBrowserToken } from '@glassine/core/visitors/bearer';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { afterAll, beforeAll, expect, it } from 'vitest';

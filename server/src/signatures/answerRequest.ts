@@ -1,8 +1,13 @@
 import { ApiError, notFound } from '@glassine/core/api/errors';
-import type { NewSubmission } from '@glassine/core/api/signing';
-import { SENDER_SEAT } from '@glassine/core/signing/fields';
-import type { Receipt, Statement } from '@glassine/core/signing/receipt';
-import { isPending, mayBecome, standingAt, statusOfSigners } from '@glassine/core/signing/status';
+import type { NewSubmission } from '@glassine/core/api/contracts/signing';
+import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
+import type { Receipt, Statement } from '@glassine/core/signatures/formats/receipt';
+import {
+  isPending,
+  mayBecome,
+  standingAt,
+  statusOfSigners,
+} from '@glassine/core/rules/signatureStatus';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Caller } from '../accounts/authenticate';

@@ -1,7 +1,6 @@
-import type { NewSignatureRequest } from '@glassine/core/api/signatures';
+import type { NewSignatureRequest } from '@glassine/core/api/contracts/signatures';
 import { DAY } from '@glassine/core/clock';
-import { SENDER_SEAT } from '@glassine/core/signing/fields';
-import { TIME_TO_SIGN } from '@glassine/core/signing/limits';
+import { TIME_TO_SIGN, SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import type { Caller } from '../accounts/authenticate';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';

@@ -1,6 +1,6 @@
 import { ApiError } from '@glassine/core/api/errors';
-import { SENDER_SEAT } from '@glassine/core/signing/fields';
-import { isPending, PENDING_STATUSES, standingAt } from '@glassine/core/signing/status';
+import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
+import { isPending, PENDING_STATUSES, standingAt } from '@glassine/core/rules/signatureStatus';
 import { and, eq, inArray, lte, ne } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { forgetActivity } from '../activity/recordActivity';

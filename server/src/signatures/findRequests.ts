@@ -1,6 +1,9 @@
-import { REQUESTS_PER_PAGE, type SignatureRequestRow } from '@glassine/core/api/signatures';
-import type { SealedSubmission } from '@glassine/core/api/signing';
-import { standingAt } from '@glassine/core/signing/status';
+import {
+  REQUESTS_PER_PAGE,
+  type SignatureRequestRow,
+} from '@glassine/core/api/contracts/signatures';
+import type { SealedSubmission } from '@glassine/core/api/contracts/signing';
+import { standingAt } from '@glassine/core/rules/signatureStatus';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

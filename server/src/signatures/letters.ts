@@ -1,4 +1,4 @@
-import { SENDER_SEAT } from '@glassine/core/signing/fields';
+import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { loadUser } from '../accounts/profile';
 import type { Database } from '../db/database';
 import { enqueue } from '../jobs/job';

@@ -1,7 +1,11 @@
-import { recordHandOver, remindSigner } from '@glassine/core/api/signatures';
-import { getSigning, readSigningDocument, reportViewed } from '@glassine/core/api/signing';
+import { recordHandOver, remindSigner } from '@glassine/core/api/contracts/signatures';
+import {
+  getSigning,
+  readSigningDocument,
+  reportViewed,
+} from '@glassine/core/api/contracts/signing';
 import { DAY } from '@glassine/core/clock';
-import { buildSignedCopy, sign } from '@glassine/core/signing/signerVisit';
+import { buildSignedCopy, sign } from '@glassine/core/signatures/signerVisit';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { newEmail } from '../../../dev/testing/accounts';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';

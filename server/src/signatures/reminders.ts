@@ -5,7 +5,7 @@ import {
   PENDING_STATUSES,
   remindersDue,
   standingAt,
-} from '@glassine/core/signing/status';
+} from '@glassine/core/rules/signatureStatus';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

@@ -1,4 +1,4 @@
-import * as api from '@glassine/core/api/signatures';
+import * as api from '@glassine/core/api/contracts/signatures';
 import { eq } from 'drizzle-orm';
 import type { Area } from '../area';
 import { savedSignatures } from '../db/schema/signatures';

@@ -1,6 +1,6 @@
 import { ApiError } from '@glassine/core/api/errors';
-import * as api from '@glassine/core/api/signing';
-import { standingAt } from '@glassine/core/signing/status';
+import * as api from '@glassine/core/api/contracts/signing';
+import { standingAt } from '@glassine/core/rules/signatureStatus';
 import { eq } from 'drizzle-orm';
 import { signers } from '../db/schema/signatures';
 import { done } from '../http/done';

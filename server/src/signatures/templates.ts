@@ -1,6 +1,6 @@
 import { ApiError, notFound } from '@glassine/core/api/errors';
-import type { NewTemplate, TemplateRow } from '@glassine/core/api/signatures';
-import { MAX_TEMPLATES } from '@glassine/core/signing/limits';
+import type { NewTemplate, TemplateRow } from '@glassine/core/api/contracts/signatures';
+import { MAX_TEMPLATES } from '@glassine/core/rules/signatureLimits';
 import { desc, eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

@@ -1,6 +1,6 @@
-import type { EndpointInput } from '@glassine/core/api/endpoint';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
 import { ApiError } from '@glassine/core/api/errors';
-import { MAX_TEAMMATES, type postInvitation } from '@glassine/core/api/team';
+import { MAX_TEAMMATES, type postInvitation } from '@glassine/core/api/contracts/team';
 import { DAY } from '@glassine/core/clock';
 import { and, eq, isNull, ne } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';

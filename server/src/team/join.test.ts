@@ -1,5 +1,5 @@
 import type { Account } from '@glassine/core/accounts/account';
-import { claimInvitation, leaveStudio } from '@glassine/core/api/team';
+import { claimInvitation, leaveStudio } from '@glassine/core/api/contracts/team';
 import { toBase64 } from '@glassine/core/bytes';
 import { DAY } from '@glassine/core/clock';
 import { changeRole, confirmTeammate, inviteTeammate } from '@glassine/core/team/manageTeam';

@@ -1,5 +1,5 @@
 import { notFound } from '@glassine/core/api/errors';
-import type { StudioRow } from '@glassine/core/api/team';
+import type { StudioRow } from '@glassine/core/api/contracts/team';
 import { and, desc, eq, gt, isNotNull, isNull, ne, or, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { loadUser, type User } from '../accounts/profile';

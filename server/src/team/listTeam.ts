@@ -1,5 +1,5 @@
-import type { EndpointOutput } from '@glassine/core/api/endpoint';
-import type { getTeam, Person } from '@glassine/core/api/team';
+import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
+import type { getTeam, Person } from '@glassine/core/api/contracts/team';
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { User } from '../accounts/profile';

@@ -1,7 +1,7 @@
 import type { Account } from '@glassine/core/accounts/account';
-import { leaveStudio, putRosters, removeTeammate } from '@glassine/core/api/team';
-import { createFile, getRendition } from '@glassine/core/api/uploads';
-import { deviceEvents } from '@glassine/core/api/workspaces';
+import { leaveStudio, putRosters, removeTeammate } from '@glassine/core/api/contracts/team';
+import { createFile, getRendition } from '@glassine/core/api/contracts/uploads';
+import { deviceEvents } from '@glassine/core/api/contracts/workspaces';
 import { finishRemovals, linksToResend } from '@glassine/core/team/finishRemovals';
 import { changeRole } from '@glassine/core/team/manageTeam';
 import { nextRoster } from '@glassine/core/team/roster';

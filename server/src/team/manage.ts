@@ -1,4 +1,4 @@
-import type { RosterChange } from '@glassine/core/api/team';
+import type { RosterChange } from '@glassine/core/api/contracts/team';
 import { staleTeam } from '@glassine/core/team/roster';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';

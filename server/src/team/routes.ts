@@ -1,4 +1,4 @@
-import * as api from '@glassine/core/api/team';
+import * as api from '@glassine/core/api/contracts/team';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';

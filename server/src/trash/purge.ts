@@ -1,6 +1,6 @@
-import type { EndpointInput } from '@glassine/core/api/endpoint';
-import { MAX_ITEMS_PER_CALL } from '@glassine/core/api/library';
-import type { postPurge } from '@glassine/core/api/trash';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
+import { MAX_ITEMS_PER_CALL } from '@glassine/core/api/contracts/library';
+import type { postPurge } from '@glassine/core/api/contracts/trash';
 import { DAY } from '@glassine/core/clock';
 import { RETENTION_DAYS } from '@glassine/core/trash/retention';
 import { and, eq, lt, not, sql, type SQL } from 'drizzle-orm';

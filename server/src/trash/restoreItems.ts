@@ -1,5 +1,5 @@
-import type { EndpointInput } from '@glassine/core/api/endpoint';
-import type { postRestore } from '@glassine/core/api/trash';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
+import type { postRestore } from '@glassine/core/api/contracts/trash';
 import { planRestore } from '@glassine/core/trash/planRestore';
 import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';

@@ -1,4 +1,4 @@
-import { getProfile } from '@glassine/core/api/accounts';
+import { getProfile } from '@glassine/core/api/contracts/accounts';
 import { DAY } from '@glassine/core/clock';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { moveItems } from '@glassine/core/library/moveItems';

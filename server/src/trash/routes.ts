@@ -1,4 +1,4 @@
-import { postPurge, postRestore, postTrash } from '@glassine/core/api/trash';
+import { postPurge, postRestore, postTrash } from '@glassine/core/api/contracts/trash';
 import type { Area } from '../area';
 import { route } from '../http/route';
 import { changeTree } from '../library/changeTree';

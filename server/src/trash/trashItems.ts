@@ -1,5 +1,5 @@
-import type { EndpointInput } from '@glassine/core/api/endpoint';
-import type { postTrash } from '@glassine/core/api/trash';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
+import type { postTrash } from '@glassine/core/api/contracts/trash';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../db/database';
 import { folders } from '../db/schema/library';

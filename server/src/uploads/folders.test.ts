@@ -1,10 +1,10 @@
-import { axiosTransport } from '@glassine/core/api/axiosTransport';
-import { createApi } from '@glassine/core/api/client';
+import { axiosTransport } from '@glassine/core/api/transport/axiosTransport';
+import { createApi } from '@glassine/core/api/transport/client';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { trashItems } from '@glassine/core/trash/trashItems';
-import { bufferTransfer } from '@glassine/core/uploads/axiosTransfer';
-import { nameEntries } from '@glassine/core/uploads/intake';
-import { libraryTarget } from '@glassine/core/uploads/workspaceTarget';
+import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { nameEntries } from '@glassine/core/uploads/picking/placeFiles';
+import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { openWorkspace } from '../../../dev/testing/library';
 import { namesOf } from '../../../dev/testing/libraryItems';

@@ -1,5 +1,5 @@
 import { ApiError } from '@glassine/core/api/errors';
-import type { AbortOutcome, UploadState } from '@glassine/core/api/uploadsFields';
+import type { AbortOutcome, UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { HOUR } from '@glassine/core/clock';
 import { partCount } from '@glassine/core/crypto/contentSizes';
 import { eq } from 'drizzle-orm';

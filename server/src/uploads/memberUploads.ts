@@ -1,9 +1,13 @@
 import { notFound } from '@glassine/core/api/errors';
-import { wholeFileHeader, type FilePlacement, type NewFile } from '@glassine/core/api/uploads';
-import type { Picture, UploadState } from '@glassine/core/api/uploadsFields';
+import {
+  wholeFileHeader,
+  type FilePlacement,
+  type NewFile,
+} from '@glassine/core/api/contracts/uploads';
+import type { Picture, UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { DAY, HOUR } from '@glassine/core/clock';
 import { MB } from '@glassine/core/rules/sizes';
-import type { Allowance } from '@glassine/core/uploads/limits';
+import type { Allowance } from '@glassine/core/uploads/picking/limits';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Caller } from '../accounts/authenticate';

@@ -1,5 +1,5 @@
-import type { FilePurpose } from '@glassine/core/api/uploadsFields';
-import { overLimit } from '@glassine/core/uploads/limits';
+import type { FilePurpose } from '@glassine/core/api/contracts/uploadsFields';
+import { overLimit } from '@glassine/core/uploads/picking/limits';
 import { eq, sql } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { users } from '../db/schema/accounts';

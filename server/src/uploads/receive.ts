@@ -6,7 +6,7 @@ import {
   type PartReceipt,
   type Picture,
   type PictureSizes,
-} from '@glassine/core/api/uploadsFields';
+} from '@glassine/core/api/contracts/uploadsFields';
 import { encryptedPartSize, encryptedSize, partCount } from '@glassine/core/crypto/contentSizes';
 import type { FastifyRequest } from 'fastify';
 import type * as z from 'zod';

@@ -1,4 +1,4 @@
-import * as api from '@glassine/core/api/uploads';
+import * as api from '@glassine/core/api/contracts/uploads';
 import type { Area } from '../area';
 import { route } from '../http/route';
 import { deleteObjects } from './dropFiles';

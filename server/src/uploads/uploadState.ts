@@ -1,4 +1,4 @@
-import { PICTURES, type UploadState } from '@glassine/core/api/uploadsFields';
+import { PICTURES, type UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { fileObjects } from '../db/schema/uploads';

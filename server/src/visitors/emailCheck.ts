@@ -1,4 +1,4 @@
-import { emailedCode } from '@glassine/core/api/accounts';
+import { emailedCode } from '@glassine/core/api/contracts/accounts';
 import { HOUR } from '@glassine/core/clock';
 import { and, eq } from 'drizzle-orm';
 import { redeemCode, sendCode, type CodeScope } from '../accounts/emailedCodes';

@@ -1,4 +1,4 @@
-import type { ListingRows, SharedFileRow } from '@glassine/core/api/visitors';
+import type { ListingRows, SharedFileRow } from '@glassine/core/api/contracts/visitors';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { galleryItems } from '../db/schema/galleries';

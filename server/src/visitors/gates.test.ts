@@ -1,11 +1,11 @@
-import { changeLink, revokeLink, type LinkSettings } from '@glassine/core/api/sharing';
+import { changeLink, revokeLink, type LinkSettings } from '@glassine/core/api/contracts/sharing';
 import {
   enterPasscode,
   nameVisitor,
   readSharedFile,
   sendVisitorCode,
   verifyVisitorCode,
-} from '@glassine/core/api/visitors';
+} from '@glassine/core/api/contracts/visitors';
 import { DAY, MINUTE } from '@glassine/core/clock';
 import { newBrowserToken } from '@glassine/core/visitors/bearer';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';

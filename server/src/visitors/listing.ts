@@ -1,5 +1,9 @@
 import { notFound } from '@glassine/core/api/errors';
-import type { ListingRows, SharedFileRow, SharedFolderRow } from '@glassine/core/api/visitors';
+import type {
+  ListingRows,
+  SharedFileRow,
+  SharedFolderRow,
+} from '@glassine/core/api/contracts/visitors';
 import { and, count, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import { isAnyOf, onlyRow, type Database } from '../db/database';
 import { folders } from '../db/schema/library';

@@ -1,4 +1,4 @@
-import { FIRST_PAGE_SIZE, type Opening } from '@glassine/core/api/visitors';
+import { FIRST_PAGE_SIZE, type Opening } from '@glassine/core/api/contracts/visitors';
 import { eq } from 'drizzle-orm';
 import { senderOf } from '../brand/sharedBrand';
 import type { Context } from '../context';

@@ -7,7 +7,7 @@ import {
   sendVisitorCode,
   startVisit,
   verifyVisitorCode,
-} from '@glassine/core/api/visitors';
+} from '@glassine/core/api/contracts/visitors';
 import type { Area } from '../area';
 import { route } from '../http/route';
 import { requireArrival } from './arrival';

@@ -1,5 +1,5 @@
-import { fillShare } from '@glassine/core/api/sharing';
-import { reportDownload } from '@glassine/core/api/visitors';
+import { fillShare } from '@glassine/core/api/contracts/sharing';
+import { reportDownload } from '@glassine/core/api/contracts/visitors';
 import { DecryptionError } from '@glassine/core/crypto/DecryptionError';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { moveItems } from '@glassine/core/library/moveItems';

@@ -1,4 +1,4 @@
-import type { LiveEvent } from '@glassine/core/api/events';
+import type { LiveEvent } from '@glassine/core/api/contracts/events';
 import { eq } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Caller } from '../accounts/authenticate';

@@ -1,4 +1,4 @@
-import type { WorkspaceRow } from '@glassine/core/api/workspaces';
+import type { WorkspaceRow } from '@glassine/core/api/contracts/workspaces';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

@@ -1,6 +1,6 @@
-import type { EndpointInput } from '@glassine/core/api/endpoint';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
 import { ApiError } from '@glassine/core/api/errors';
-import type { patchWorkspace, postWorkspace } from '@glassine/core/api/workspaces';
+import type { patchWorkspace, postWorkspace } from '@glassine/core/api/contracts/workspaces';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';

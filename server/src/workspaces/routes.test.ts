@@ -1,5 +1,5 @@
 import type { Account } from '@glassine/core/accounts/account';
-import { createApi } from '@glassine/core/api/client';
+import { createApi } from '@glassine/core/api/transport/client';
 import { systemClock } from '@glassine/core/clock';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { loadWorkspaces } from '@glassine/core/workspaces/loadWorkspaces';

@@ -3,7 +3,7 @@ import {
   listWorkspaces,
   patchWorkspace,
   postWorkspace,
-} from '@glassine/core/api/workspaces';
+} from '@glassine/core/api/contracts/workspaces';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';

@@ -1,5 +1,5 @@
 import { textToBytes } from '../../bytes';
-import { sourceFromFile } from '../../uploads/source';
+import { sourceFromFile } from '../../uploads/picking/source';
 import { readExif } from '../exif';
 import { mimeTypeOf } from '../kinds';
 import { previewPhoto, toPreviewSet, type Rendered } from '../photo';

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { Account } from '../../accounts/account';
 import type { ByteStore } from '../../accounts/vault';
-import type { Picture } from '../../api/uploadsFields';
+import type { Picture } from '../../api/contracts/uploadsFields';
 import type { Bytes } from '../../bytes';
 import { pause, throwIfCancelled } from '../../cancelling';
 import type { Clock } from '../../clock';

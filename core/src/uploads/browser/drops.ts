@@ -1,4 +1,4 @@
-import { sourceFromFile, type SourceFile } from '../source';
+import { sourceFromFile, type SourceFile } from '../picking/source';
 
 type Reading<T> = (resolve: (value: T) => void, reject: (error: unknown) => void) => void;
 

@@ -1,4 +1,4 @@
-import { sourceFromFile, type SourceFile } from '../source';
+import { sourceFromFile, type SourceFile } from '../picking/source';
 
 export type PickKind = 'photos' | 'files' | 'folder';
 

@@ -2,9 +2,9 @@ import { createWorkerPool } from '../../browser/workerPool';
 import type { Bytes } from '../../bytes';
 import { createWebCipher } from '../../crypto/webCipher';
 import type { Keyed } from '../../sharing/shares';
-import { sealPart, type SealPart } from '../sealing';
-import { sourceFromFile } from '../source';
-import { Trouble, causeOf, type Cause } from '../trouble';
+import { sealPart, type SealPart } from '../sending/sealing';
+import { sourceFromFile } from '../picking/source';
+import { Trouble, causeOf, type Cause } from '../failures';
 
 interface SealingJob extends Keyed {
   file: File;

@@ -1,4 +1,4 @@
-import type { Device } from '@glassine/core/api/accounts';
+import type { Device } from '@glassine/core/api/contracts/accounts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';

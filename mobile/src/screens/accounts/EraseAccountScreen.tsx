@@ -1,4 +1,4 @@
-import { email as emailRule } from '@glassine/core/api/fields';
+import { email as emailRule } from '@glassine/core/api/contracts/fields';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';

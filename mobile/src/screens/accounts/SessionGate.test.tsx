@@ -1,7 +1,7 @@
 import { CACHED_PROFILE } from '@glassine/core/accounts/DeviceSession';
 import { openPhrase } from '@glassine/core/accounts/keys';
 import { openVault } from '@glassine/core/accounts/vault';
-import type { StoredKeys } from '@glassine/core/api/accounts';
+import type { StoredKeys } from '@glassine/core/api/contracts/accounts';
 import { MINUTE, systemClock } from '@glassine/core/clock';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Authentication from 'expo-local-authentication';

@@ -1,4 +1,4 @@
-import { cancelStartOver } from '@glassine/core/api/accounts';
+import { cancelStartOver } from '@glassine/core/api/contracts/accounts';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

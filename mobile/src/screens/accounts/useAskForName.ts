@@ -1,4 +1,4 @@
-import { displayName as nameRule, updateProfile } from '@glassine/core/api/accounts';
+import { displayName as nameRule, updateProfile } from '@glassine/core/api/contracts/accounts';
 import { useTranslation } from 'react-i18next';
 import { prompt } from '../../components/sheet/ask';
 import { useAccount } from '../../state/accounts/useAccount';

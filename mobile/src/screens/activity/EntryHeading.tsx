@@ -1,5 +1,5 @@
-import type { ActivityKind } from '@glassine/core/activity/kinds';
-import type { ActivityEntry } from '@glassine/core/api/activity';
+import type { ActivityKind } from '@glassine/core/rules/activityKinds';
+import type { ActivityEntry } from '@glassine/core/api/contracts/activity';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { ActivityEntry } from '@glassine/core/api/activity';
+import type { ActivityEntry } from '@glassine/core/api/contracts/activity';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { ActivityEntry, GalleryClient } from '@glassine/core/api/activity';
+import type { ActivityEntry, GalleryClient } from '@glassine/core/api/contracts/activity';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

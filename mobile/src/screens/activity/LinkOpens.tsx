@@ -1,4 +1,4 @@
-import { claimLinkOpen, listLinkOpens } from '@glassine/core/api/activity';
+import { claimLinkOpen, listLinkOpens } from '@glassine/core/api/contracts/activity';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

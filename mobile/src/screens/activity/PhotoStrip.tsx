@@ -1,4 +1,4 @@
-import { SAMPLE_SIZE, type ActivityEntry } from '@glassine/core/api/activity';
+import { SAMPLE_SIZE, type ActivityEntry } from '@glassine/core/api/contracts/activity';
 import type { ReactNode } from 'react';
 import { Stack } from '../../components/Stack';
 import { useIsWide } from '../../theme';

@@ -1,5 +1,5 @@
 import { compareSelections } from '@glassine/core/activity/selectionRules';
-import type { Picks, SelectionRow } from '@glassine/core/api/clientActions';
+import type { Picks, SelectionRow } from '@glassine/core/api/contracts/clientActions';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { GalleryClient } from '@glassine/core/api/activity';
+import type { GalleryClient } from '@glassine/core/api/contracts/activity';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

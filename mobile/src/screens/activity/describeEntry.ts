@@ -1,4 +1,4 @@
-import type { ActivityEntry } from '@glassine/core/api/activity';
+import type { ActivityEntry } from '@glassine/core/api/contracts/activity';
 import { i18n } from '../../locales/i18n';
 
 export const describeEntry = ({ kind, count, actor }: ActivityEntry): string =>

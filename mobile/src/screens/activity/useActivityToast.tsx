@@ -1,5 +1,5 @@
-import { listActivity } from '@glassine/core/api/activity';
-import type { PushTarget } from '@glassine/core/api/notifications';
+import { listActivity } from '@glassine/core/api/contracts/activity';
+import type { PushTarget } from '@glassine/core/api/contracts/notifications';
 import { SECOND, systemClock } from '@glassine/core/clock';
 import { wantsToHear } from '@glassine/core/notifications/wantsToHear';
 import { isFile } from '@glassine/core/library/item';

@@ -1,5 +1,5 @@
 import type { Brand } from '@glassine/core/brand/brand';
-import { THEMES } from '@glassine/core/galleries/themes';
+import { THEMES } from '@glassine/core/rules/galleryThemes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

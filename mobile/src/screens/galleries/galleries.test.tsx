@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen, waitFor } from '@testing-library/react-native';
-import { patchGallery } from '@glassine/core/api/galleries';
+import { patchGallery } from '@glassine/core/api/contracts/galleries';
 import { testFile, testFolder } from '../../../../dev/testing/libraryItems';
 import { chooseFromMenu, renderWithApp } from '../../../jest/renderWithApp';
 import { press, sharingServer } from '../../../jest/sharing';

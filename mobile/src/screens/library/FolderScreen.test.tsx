@@ -1,4 +1,4 @@
-import { createApi, type Api } from '@glassine/core/api/client';
+import { createApi, type Api } from '@glassine/core/api/transport/client';
 import { MenuView } from '@react-native-menu/menu';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { testFile, testFolder } from '../../../../dev/testing/libraryItems';

@@ -1,5 +1,5 @@
-import { TOPICS, type Topic } from '@glassine/core/activity/kinds';
-import type { NotificationPreferences } from '@glassine/core/api/notifications';
+import { TOPICS, type Topic } from '@glassine/core/rules/activityKinds';
+import type { NotificationPreferences } from '@glassine/core/api/contracts/notifications';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';

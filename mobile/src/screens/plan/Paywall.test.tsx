@@ -1,5 +1,5 @@
 import { ApiError, offline } from '@glassine/core/api/errors';
-import { postPurchase } from '@glassine/core/api/plan';
+import { postPurchase } from '@glassine/core/api/contracts/plan';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { renderWithApp } from '../../../jest/renderWithApp';

@@ -1,5 +1,5 @@
-import type { Standing } from '@glassine/core/api/plan';
-import type { StoreName } from '@glassine/core/plan/products';
+import type { Standing } from '@glassine/core/api/contracts/plan';
+import type { StoreName } from '@glassine/core/rules/products';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';

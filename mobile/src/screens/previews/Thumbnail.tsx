@@ -1,4 +1,4 @@
-import type { Picture } from '@glassine/core/api/uploadsFields';
+import type { Picture } from '@glassine/core/api/contracts/uploadsFields';
 import type { FileItem } from '@glassine/core/library/item';
 import { formatDuration } from '@glassine/core/previews/duration';
 import { kindOf } from '@glassine/core/previews/kinds';

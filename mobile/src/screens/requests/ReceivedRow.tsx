@@ -1,4 +1,4 @@
-import type { ReceivedFile } from '@glassine/core/api/requests';
+import type { ReceivedFile } from '@glassine/core/api/contracts/requests';
 import { isFile, type FileItem } from '@glassine/core/library/item';
 import { groupBy } from '@glassine/core/lists';
 import type { FileRequest } from '@glassine/core/requests/fileRequest';

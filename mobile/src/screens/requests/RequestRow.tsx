@@ -1,5 +1,5 @@
 import type { FileRequest } from '@glassine/core/requests/fileRequest';
-import type { RequestStatus } from '@glassine/core/requests/rules';
+import type { RequestStatus } from '@glassine/core/rules/fileRequests';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/content/Pill';

@@ -1,4 +1,4 @@
-import { closeRequest, deleteRequest } from '@glassine/core/api/requests';
+import { closeRequest, deleteRequest } from '@glassine/core/api/contracts/requests';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';

@@ -1,4 +1,4 @@
-import type { Link } from '@glassine/core/api/sharing';
+import type { Link } from '@glassine/core/api/contracts/sharing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../locales/format';

@@ -1,4 +1,4 @@
-import type { Link } from '@glassine/core/api/sharing';
+import type { Link } from '@glassine/core/api/contracts/sharing';
 import { formatAgo, joinFacts } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 

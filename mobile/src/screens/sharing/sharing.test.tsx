@@ -1,4 +1,4 @@
-import { createLink } from '@glassine/core/api/sharing';
+import { createLink } from '@glassine/core/api/contracts/sharing';
 import { endOfDay } from '@glassine/core/sharing/expiry';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';

@@ -1,6 +1,6 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { awaitsCountersignature, lacksLink, stageAt } from '@glassine/core/signatures/timeline';
-import { daysLeft, isPending, standingAt } from '@glassine/core/signing/status';
+import { daysLeft, isPending, standingAt } from '@glassine/core/rules/signatureStatus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/rows/Row';

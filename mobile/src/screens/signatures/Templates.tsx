@@ -1,4 +1,4 @@
-import { deleteSignatureTemplate } from '@glassine/core/api/signatures';
+import { deleteSignatureTemplate } from '@glassine/core/api/contracts/signatures';
 import type { Template } from '@glassine/core/signatures/templates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,13 +1,17 @@
-import type { Api } from '@glassine/core/api/client';
+import type { Api } from '@glassine/core/api/transport/client';
 import { offline } from '@glassine/core/api/errors';
-import { getSignatureRequest, recordHandOver, remindSigner } from '@glassine/core/api/signatures';
+import {
+  getSignatureRequest,
+  recordHandOver,
+  remindSigner,
+} from '@glassine/core/api/contracts/signatures';
 import { DAY } from '@glassine/core/clock';
 import { countersign, loadHand } from '@glassine/core/signatures/countersign';
 import { readDocument, storeDocument } from '@glassine/core/signatures/documents';
 import { loadRequests, openRequest } from '@glassine/core/signatures/requests';
 import { sendRequest } from '@glassine/core/signatures/sendRequest';
 import { layoutOf, loadTemplates } from '@glassine/core/signatures/templates';
-import { SENDER_SEAT } from '@glassine/core/signing/fields';
+import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_WORKSPACE_ID as workspaceId } from '../../../../dev/testing/libraryItems';
 import { renderWithApp } from '../../../jest/renderWithApp';

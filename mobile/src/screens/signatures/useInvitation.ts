@@ -1,4 +1,4 @@
-import { recordHandOver } from '@glassine/core/api/signatures';
+import { recordHandOver } from '@glassine/core/api/contracts/signatures';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../state/accounts/useAccount';
 import { useRefreshSignatures } from '../../state/signatures/requests';

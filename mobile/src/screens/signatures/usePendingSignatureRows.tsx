@@ -1,4 +1,4 @@
-import { isPending, standingAt } from '@glassine/core/signing/status';
+import { isPending, standingAt } from '@glassine/core/rules/signatureStatus';
 import type { ReactElement } from 'react';
 import { useSignatureRequests } from '../../state/signatures/requests';
 import { SignatureRow } from './SignatureRow';

@@ -1,4 +1,4 @@
-import { MEMBER_ROLES, type MemberRole } from '@glassine/core/api/team';
+import { MEMBER_ROLES, type MemberRole } from '@glassine/core/api/contracts/team';
 import type { TeamAccess } from '@glassine/core/team/team';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import type { ReactNode } from 'react';

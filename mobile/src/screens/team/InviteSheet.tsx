@@ -1,4 +1,4 @@
-import { email as emailRule } from '@glassine/core/api/fields';
+import { email as emailRule } from '@glassine/core/api/contracts/fields';
 import { inviteTeammate } from '@glassine/core/team/manageTeam';
 import { teamAccess, withRole, type TeamAccess } from '@glassine/core/team/team';
 import { zodResolver } from '@hookform/resolvers/zod';

@@ -1,4 +1,4 @@
-import { claimInvitation } from '@glassine/core/api/team';
+import { claimInvitation } from '@glassine/core/api/contracts/team';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/types';

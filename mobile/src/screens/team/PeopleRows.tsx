@@ -1,4 +1,4 @@
-import { MEMBER_ROLES } from '@glassine/core/api/team';
+import { MEMBER_ROLES } from '@glassine/core/api/contracts/team';
 import type { Studio } from '@glassine/core/team/studios';
 import { personName, teammateName, type TeamAccess, type Teammate } from '@glassine/core/team/team';
 import type { ReactNode } from 'react';

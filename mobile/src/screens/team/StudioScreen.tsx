@@ -1,4 +1,4 @@
-import { leaveStudio } from '@glassine/core/api/team';
+import { leaveStudio } from '@glassine/core/api/contracts/team';
 import { joinStudio, type Studio } from '@glassine/core/team/studios';
 import { personName } from '@glassine/core/team/team';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { MemberRole } from '@glassine/core/api/team';
+import type { MemberRole } from '@glassine/core/api/contracts/team';
 import { changeRole, confirmTeammate, inviteTeammate } from '@glassine/core/team/manageTeam';
 import {
   personName,

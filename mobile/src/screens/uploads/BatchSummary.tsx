@@ -1,4 +1,9 @@
-import { phaseOf, shareSent, type BatchView, type Phase } from '@glassine/core/uploads/snapshot';
+import {
+  phaseOf,
+  shareSent,
+  type BatchView,
+  type Phase,
+} from '@glassine/core/uploads/queue/snapshot';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
-import { isOverLimit } from '@glassine/core/uploads/trouble';
-import { isTroubled, type Upload } from '@glassine/core/uploads/upload';
+import { isOverLimit } from '@glassine/core/uploads/failures';
+import { isTroubled, type Upload } from '@glassine/core/uploads/queue/upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';

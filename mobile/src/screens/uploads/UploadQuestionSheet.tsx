@@ -1,6 +1,6 @@
 import { PLAN_LIMITS } from '@glassine/core/rules/plans';
 import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
-import type { Allowance } from '@glassine/core/uploads/limits';
+import type { Allowance } from '@glassine/core/uploads/picking/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Group } from '../../components/content/Card';

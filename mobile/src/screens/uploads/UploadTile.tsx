@@ -1,7 +1,7 @@
 import { isFile } from '@glassine/core/library/item';
 import { kindOf } from '@glassine/core/previews/kinds';
-import type { SourceFacts } from '@glassine/core/uploads/source';
-import type { Upload } from '@glassine/core/uploads/upload';
+import type { SourceFacts } from '@glassine/core/uploads/picking/source';
+import type { Upload } from '@glassine/core/uploads/queue/upload';
 import { Image } from 'expo-image';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
-import { createApi } from '@glassine/core/api/client';
+import { createApi } from '@glassine/core/api/transport/client';
 import { GB } from '@glassine/core/rules/sizes';
-import { sourceFromBytes } from '@glassine/core/uploads/source';
+import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import { TEST_WORKSPACE_ID } from '../../../../dev/testing/libraryItems';

@@ -1,5 +1,5 @@
 import { SECOND } from '@glassine/core/clock';
-import { phaseOf, type BatchView } from '@glassine/core/uploads/snapshot';
+import { phaseOf, type BatchView } from '@glassine/core/uploads/queue/snapshot';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet } from 'react-native';

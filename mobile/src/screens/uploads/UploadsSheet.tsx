@@ -1,5 +1,5 @@
-import { inOrderOfInterest, type BatchView } from '@glassine/core/uploads/snapshot';
-import { isUnfinished, type Upload } from '@glassine/core/uploads/upload';
+import { inOrderOfInterest, type BatchView } from '@glassine/core/uploads/queue/snapshot';
+import { isUnfinished, type Upload } from '@glassine/core/uploads/queue/upload';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

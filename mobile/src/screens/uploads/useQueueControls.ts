@@ -1,6 +1,6 @@
-import { allUploads } from '@glassine/core/uploads/snapshot';
-import { needsSource } from '@glassine/core/uploads/trouble';
-import { isTroubled, type Upload } from '@glassine/core/uploads/upload';
+import { allUploads } from '@glassine/core/uploads/queue/snapshot';
+import { needsSource } from '@glassine/core/uploads/failures';
+import { isTroubled, type Upload } from '@glassine/core/uploads/queue/upload';
 import { useAppDispatch, useAppSelector } from '../../state/store';
 import { uploadPreferencesChosen } from '../../state/uploads/slices';
 import { useUploadQueue, useUploads } from '../../state/uploads/useUploads';

@@ -5,8 +5,8 @@ import {
   timeLeft,
   type BatchView,
   type Phase,
-} from '@glassine/core/uploads/snapshot';
-import type { Upload } from '@glassine/core/uploads/upload';
+} from '@glassine/core/uploads/queue/snapshot';
+import type { Upload } from '@glassine/core/uploads/queue/upload';
 import { joinFacts } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 

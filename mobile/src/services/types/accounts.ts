@@ -1,5 +1,5 @@
 import type { KeyStore } from '@glassine/core/accounts/keyStore';
-import type { Transport } from '@glassine/core/api/client';
+import type { Transport } from '@glassine/core/api/transport/client';
 import type { Bytes } from '@glassine/core/bytes';
 import type { Primitives } from '@glassine/core/crypto/primitives';
 import type { ComponentType, PropsWithChildren } from 'react';

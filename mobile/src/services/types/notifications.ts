@@ -1,4 +1,4 @@
-import type { DeviceToken, PushTarget } from '@glassine/core/api/notifications';
+import type { DeviceToken, PushTarget } from '@glassine/core/api/contracts/notifications';
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined' | 'unavailable';
 

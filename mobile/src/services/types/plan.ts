@@ -1,5 +1,5 @@
-import type { PurchaseProof } from '@glassine/core/api/plan';
-import type { ProProduct, StoreName } from '@glassine/core/plan/products';
+import type { PurchaseProof } from '@glassine/core/api/contracts/plan';
+import type { ProProduct, StoreName } from '@glassine/core/rules/products';
 
 /** `price` is in the buyer's currency, as the store words it. */
 export type Product = ProProduct & { price: string };

@@ -1,10 +1,10 @@
 import type { DropListener } from '@glassine/core/uploads/browser/drops';
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
-import type { Claim } from '@glassine/core/uploads/queue';
-import type { SealPart } from '@glassine/core/uploads/sealing';
-import type { SourceFile } from '@glassine/core/uploads/source';
-import type { SourceAccess } from '@glassine/core/uploads/sources';
-import type { Transfer } from '@glassine/core/uploads/transfer';
+import type { Claim } from '@glassine/core/uploads/queue/queue';
+import type { SealPart } from '@glassine/core/uploads/sending/sealing';
+import type { SourceFile } from '@glassine/core/uploads/picking/source';
+import type { SourceAccess } from '@glassine/core/uploads/picking/heldSources';
+import type { Transfer } from '@glassine/core/uploads/sending/transfer';
 
 type Undo = () => void;
 

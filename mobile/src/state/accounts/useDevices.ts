@@ -1,4 +1,4 @@
-import { listDevices, signOutDevice, type Device } from '@glassine/core/api/accounts';
+import { listDevices, signOutDevice, type Device } from '@glassine/core/api/contracts/accounts';
 import {
   useMutation,
   useQuery,

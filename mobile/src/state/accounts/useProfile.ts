@@ -1,5 +1,5 @@
 import { CACHED_PROFILE } from '@glassine/core/accounts/DeviceSession';
-import { getProfile, type Profile } from '@glassine/core/api/accounts';
+import { getProfile, type Profile } from '@glassine/core/api/contracts/accounts';
 import { SECOND } from '@glassine/core/clock';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';

@@ -1,10 +1,14 @@
-import { startEmailSignIn, verifyEmailSignIn, type DeviceLabel } from '@glassine/core/api/accounts';
+import {
+  startEmailSignIn,
+  verifyEmailSignIn,
+  type DeviceLabel,
+} from '@glassine/core/api/contracts/accounts';
 import {
   listProviders,
   signInWith,
   startRelay,
   type Provider,
-} from '@glassine/core/api/accountsIdentity';
+} from '@glassine/core/api/contracts/accountsIdentity';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '../../services/useServices';
 import { useSession } from './useSession';

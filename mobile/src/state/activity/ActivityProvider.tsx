@@ -1,4 +1,4 @@
-import { pushTarget, type PushTarget } from '@glassine/core/api/notifications';
+import { pushTarget, type PushTarget } from '@glassine/core/api/contracts/notifications';
 import { ignoreFailure } from '@glassine/core/pacing';
 import {
   useEffect,

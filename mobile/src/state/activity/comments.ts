@@ -1,6 +1,10 @@
 import { commentBody, withText } from '@glassine/core/activity/comments';
-import { readPhotoThreads, replyToClient, resolveComment } from '@glassine/core/api/activity';
-import type { EndpointOutput } from '@glassine/core/api/endpoint';
+import {
+  readPhotoThreads,
+  replyToClient,
+  resolveComment,
+} from '@glassine/core/api/contracts/activity';
+import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { newId } from '@glassine/core/crypto/random';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';

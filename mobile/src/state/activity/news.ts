@@ -1,5 +1,5 @@
-import { markRead, readNews } from '@glassine/core/api/activity';
-import type { EndpointOutput } from '@glassine/core/api/endpoint';
+import { markRead, readNews } from '@glassine/core/api/contracts/activity';
+import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
 

@@ -1,5 +1,5 @@
-import { readClientPicks } from '@glassine/core/api/activity';
-import type { Picks } from '@glassine/core/api/clientActions';
+import { readClientPicks } from '@glassine/core/api/contracts/activity';
+import type { Picks } from '@glassine/core/api/contracts/clientActions';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
 import { ACTIVITY_KEY } from './news';

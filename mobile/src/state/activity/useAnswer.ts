@@ -1,4 +1,4 @@
-import type { Api } from '@glassine/core/api/client';
+import type { Api } from '@glassine/core/api/transport/client';
 import { useQueryClient } from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
 import { ACTIVITY_KEY } from './news';

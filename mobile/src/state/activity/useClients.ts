@@ -1,4 +1,4 @@
-import { listGalleryClients, type GalleryClient } from '@glassine/core/api/activity';
+import { listGalleryClients, type GalleryClient } from '@glassine/core/api/contracts/activity';
 import { createNamer } from '@glassine/core/rules/names';
 import { useQuery } from '@tanstack/react-query';
 import { i18n } from '../../locales/i18n';

@@ -1,4 +1,4 @@
-import { listActivity, type ActivityEntry } from '@glassine/core/api/activity';
+import { listActivity, type ActivityEntry } from '@glassine/core/api/contracts/activity';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
 import { ACTIVITY_KEY } from './news';

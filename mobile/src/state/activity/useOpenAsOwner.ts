@@ -1,6 +1,6 @@
 import { MARKER_STORAGE_KEY, markLink } from '@glassine/core/activity/ownerMarker';
-import { readOwnerMarker } from '@glassine/core/api/activity';
-import type { Api } from '@glassine/core/api/client';
+import { readOwnerMarker } from '@glassine/core/api/contracts/activity';
+import type { Api } from '@glassine/core/api/transport/client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { toast } from '../../components/feedback/toast';

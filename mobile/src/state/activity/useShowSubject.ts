@@ -1,5 +1,5 @@
-import { TOPIC_OF } from '@glassine/core/activity/kinds';
-import type { PushTarget } from '@glassine/core/api/notifications';
+import { TOPIC_OF } from '@glassine/core/rules/activityKinds';
+import type { PushTarget } from '@glassine/core/api/contracts/notifications';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 /** Goes to the gallery, link or request that an entry is about, in whichever workspace. */

@@ -1,5 +1,9 @@
-import { deleteGallery, putGalleryPublished, type Replacement } from '@glassine/core/api/galleries';
-import { PREVIEW_LINK_MS } from '@glassine/core/api/sharing';
+import {
+  deleteGallery,
+  putGalleryPublished,
+  type Replacement,
+} from '@glassine/core/api/contracts/galleries';
+import { PREVIEW_LINK_MS } from '@glassine/core/api/contracts/sharing';
 import type { Arrangement } from '@glassine/core/galleries/arrangement';
 import {
   rearrangeGallery,

@@ -1,4 +1,4 @@
-import { registerDevice, unregisterDevice } from '@glassine/core/api/notifications';
+import { registerDevice, unregisterDevice } from '@glassine/core/api/contracts/notifications';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { PushPermission } from '../../services/types/notifications';
 import { useServices } from '../../services/useServices';

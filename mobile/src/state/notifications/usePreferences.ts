@@ -2,7 +2,7 @@ import {
   changePreferences,
   readPreferences,
   type NotificationPreferences,
-} from '@glassine/core/api/notifications';
+} from '@glassine/core/api/contracts/notifications';
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { toast } from '../../components/feedback/toast';
 import { useAccount } from '../accounts/useAccount';

@@ -1,4 +1,4 @@
-import { getSubscription, postPurchase, type Standing } from '@glassine/core/api/plan';
+import { getSubscription, postPurchase, type Standing } from '@glassine/core/api/contracts/plan';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { Purchase } from '../../services/types/plan';

@@ -1,4 +1,4 @@
-import type { Picture } from '@glassine/core/api/uploadsFields';
+import type { Picture } from '@glassine/core/api/contracts/uploadsFields';
 import type { FileItem } from '@glassine/core/library/item';
 import type { PictureCache } from '@glassine/core/previews/cache/pictureCache';
 import { createContext } from 'react';

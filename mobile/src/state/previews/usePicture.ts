@@ -1,4 +1,4 @@
-import type { Picture } from '@glassine/core/api/uploadsFields';
+import type { Picture } from '@glassine/core/api/contracts/uploadsFields';
 import type { FileItem } from '@glassine/core/library/item';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useNetwork } from '../../services/useNetwork';

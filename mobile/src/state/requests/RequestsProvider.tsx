@@ -1,4 +1,4 @@
-import { listArrivals } from '@glassine/core/api/requests';
+import { listArrivals } from '@glassine/core/api/contracts/requests';
 import { SECOND, systemClock } from '@glassine/core/clock';
 import { paced } from '@glassine/core/pacing';
 import { adoptArrivals } from '@glassine/core/requests/adopt';

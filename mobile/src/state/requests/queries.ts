@@ -1,5 +1,5 @@
 import { notFound } from '@glassine/core/api/errors';
-import * as api from '@glassine/core/api/requests';
+import * as api from '@glassine/core/api/contracts/requests';
 import { loadRequests, openRequests, type FileRequest } from '@glassine/core/requests/fileRequest';
 import { loadGranter } from '@glassine/core/sharing/granter';
 import {

@@ -1,4 +1,4 @@
-import type { LinkSettings } from '@glassine/core/api/sharing';
+import type { LinkSettings } from '@glassine/core/api/contracts/sharing';
 import { publishWithLink } from '@glassine/core/galleries/publishGallery';
 import { makeLink, type MadeLink } from '@glassine/core/sharing/makeLink';
 import { targetOf } from '@glassine/core/sharing/targetItems';

@@ -1,4 +1,4 @@
-import { changeLink, revokeLink, type LinkSettings } from '@glassine/core/api/sharing';
+import { changeLink, revokeLink, type LinkSettings } from '@glassine/core/api/contracts/sharing';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
 import type { MadeLink } from '@glassine/core/sharing/makeLink';
 import { renewLink } from '@glassine/core/sharing/replaceLinks';

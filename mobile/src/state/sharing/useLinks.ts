@@ -3,7 +3,7 @@ import {
   listLinkVisitors,
   type Link,
   type LinkVisitor,
-} from '@glassine/core/api/sharing';
+} from '@glassine/core/api/contracts/sharing';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
 import { acrossWorkspaces } from '../workspaces/acrossWorkspaces';

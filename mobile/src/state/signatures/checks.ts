@@ -1,6 +1,6 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { settle } from '@glassine/core/signatures/settle';
-import type { Findings } from '@glassine/core/signing/evidence';
+import type { Findings } from '@glassine/core/signatures/formats/evidence';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { useAccount } from '../accounts/useAccount';

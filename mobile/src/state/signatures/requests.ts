@@ -1,5 +1,5 @@
 import { notFound } from '@glassine/core/api/errors';
-import { getSignatureRequest } from '@glassine/core/api/signatures';
+import { getSignatureRequest } from '@glassine/core/api/contracts/signatures';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import {
   loadRequests,

@@ -1,5 +1,5 @@
 import { loadHand, saveHand } from '@glassine/core/signatures/countersign';
-import type { Hand } from '@glassine/core/signing/hand';
+import type { Hand } from '@glassine/core/signatures/handwriting/hand';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
 

@@ -1,6 +1,6 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { layoutOf, loadTemplates, type Template } from '@glassine/core/signatures/templates';
-import type { Layout } from '@glassine/core/signing/formats';
+import type { Layout } from '@glassine/core/signatures/formats/sealed';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
 import { useWorkspace } from '../workspaces/useWorkspace';

@@ -1,8 +1,8 @@
 import { MAX_FOLDER_DEPTH } from '@glassine/core/rules/depth';
 import { PLAN_LIMITS } from '@glassine/core/rules/plans';
 import { formatBytes } from '@glassine/core/rules/sizes';
-import type { Allowance } from '@glassine/core/uploads/limits';
-import type { SourceFile, SourceFacts } from '@glassine/core/uploads/source';
+import type { Allowance } from '@glassine/core/uploads/picking/limits';
+import type { SourceFile, SourceFacts } from '@glassine/core/uploads/picking/source';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import type { IconName } from '../../components/Icon';
 import { i18n } from '../../locales/i18n';

@@ -1,4 +1,4 @@
-import { EMPTY_QUEUE, type QueueSnapshot } from '@glassine/core/uploads/snapshot';
+import { EMPTY_QUEUE, type QueueSnapshot } from '@glassine/core/uploads/queue/snapshot';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { signedOut } from '../accounts/sessionSlice';
 

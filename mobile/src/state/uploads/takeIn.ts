@@ -1,18 +1,18 @@
 import { wholeLibrary } from '@glassine/core/library/arrivals';
 import { compareNames } from '@glassine/core/library/sortItems';
-import { isClutter } from '@glassine/core/uploads/clutter';
+import { isClutter } from '@glassine/core/uploads/picking/systemFiles';
 import {
   findDuplicates,
   findQueued,
   findTooDeep,
   nameEntries,
-} from '@glassine/core/uploads/intake';
-import { libraryAddress } from '@glassine/core/uploads/librarySource';
-import { sortByLimits, type Allowance } from '@glassine/core/uploads/limits';
-import type { UploadQueue } from '@glassine/core/uploads/queue';
-import { withoutRepeats } from '@glassine/core/uploads/reselect';
-import type { SourceFile } from '@glassine/core/uploads/source';
-import type { Upload } from '@glassine/core/uploads/upload';
+} from '@glassine/core/uploads/picking/placeFiles';
+import { libraryAddress } from '@glassine/core/uploads/picking/librarySource';
+import { sortByLimits, type Allowance } from '@glassine/core/uploads/picking/limits';
+import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
+import { withoutRepeats } from '@glassine/core/uploads/picking/pickedAgain';
+import type { SourceFile } from '@glassine/core/uploads/picking/source';
+import type { Upload } from '@glassine/core/uploads/queue/upload';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { toast } from '../../components/feedback/toast';
 import { i18n } from '../../locales/i18n';

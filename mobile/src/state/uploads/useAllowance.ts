@@ -1,6 +1,6 @@
-import { getAllowance } from '@glassine/core/api/uploads';
+import { getAllowance } from '@glassine/core/api/contracts/uploads';
 import { SECOND, systemClock } from '@glassine/core/clock';
-import type { Allowance } from '@glassine/core/uploads/limits';
+import type { Allowance } from '@glassine/core/uploads/picking/limits';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';

@@ -1,7 +1,7 @@
-import type { UploadQueue } from '@glassine/core/uploads/queue';
-import { phaseOf } from '@glassine/core/uploads/snapshot';
-import { isOverLimit, needsSource } from '@glassine/core/uploads/trouble';
-import { isUnfinished, willMove } from '@glassine/core/uploads/upload';
+import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
+import { phaseOf } from '@glassine/core/uploads/queue/snapshot';
+import { isOverLimit, needsSource } from '@glassine/core/uploads/failures';
+import { isUnfinished, willMove } from '@glassine/core/uploads/queue/upload';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useNetwork } from '../../services/useNetwork';

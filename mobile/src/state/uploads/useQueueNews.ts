@@ -1,8 +1,8 @@
-import { followNews } from '@glassine/core/uploads/news';
-import type { UploadQueue } from '@glassine/core/uploads/queue';
-import type { BatchView } from '@glassine/core/uploads/snapshot';
-import type { SourceFacts } from '@glassine/core/uploads/source';
-import type { Cause } from '@glassine/core/uploads/trouble';
+import { followNews } from '@glassine/core/uploads/queue/batchOutcomes';
+import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
+import type { BatchView } from '@glassine/core/uploads/queue/snapshot';
+import type { SourceFacts } from '@glassine/core/uploads/picking/source';
+import type { Cause } from '@glassine/core/uploads/failures';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';

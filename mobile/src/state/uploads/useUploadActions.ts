@@ -1,8 +1,8 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
-import type { Allowance } from '@glassine/core/uploads/limits';
-import { unreservedBytes } from '@glassine/core/uploads/snapshot';
-import type { SourceFile } from '@glassine/core/uploads/source';
+import type { Allowance } from '@glassine/core/uploads/picking/limits';
+import { unreservedBytes } from '@glassine/core/uploads/queue/snapshot';
+import type { SourceFile } from '@glassine/core/uploads/picking/source';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import { useMemo } from 'react';
 import { toast } from '../../components/feedback/toast';

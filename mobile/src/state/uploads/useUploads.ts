@@ -1,8 +1,8 @@
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
-import type { UploadQueue } from '@glassine/core/uploads/queue';
-import type { ThumbnailOf } from '@glassine/core/uploads/recentThumbnails';
-import type { QueueSnapshot } from '@glassine/core/uploads/snapshot';
-import type { SourceFile } from '@glassine/core/uploads/source';
+import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
+import type { ThumbnailOf } from '@glassine/core/uploads/queue/recentThumbnails';
+import type { QueueSnapshot } from '@glassine/core/uploads/queue/snapshot';
+import type { SourceFile } from '@glassine/core/uploads/picking/source';
 import { createContext } from 'react';
 import { useProvided } from '../../useProvided';
 import { useAppSelector } from '../store';

@@ -1,4 +1,4 @@
-import type { LiveEvent } from '@glassine/core/api/events';
+import type { LiveEvent } from '@glassine/core/api/contracts/events';
 import { useEffect, useEffectEvent } from 'react';
 import { useWorkspaceHub } from './useWorkspace';
 

@@ -1,5 +1,5 @@
-import type { Phase, Tally } from '@glassine/core/uploads/snapshot';
-import type { Cause } from '@glassine/core/uploads/trouble';
+import type { Phase, Tally } from '@glassine/core/uploads/queue/snapshot';
+import type { Cause } from '@glassine/core/uploads/failures';
 import { capitalised } from '../capitalised';
 import { counted, formatCount, formatDate } from '../format';
 

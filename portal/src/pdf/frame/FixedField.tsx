@@ -1,4 +1,4 @@
-import type { FieldMark } from '@glassine/core/signing/frameMessages';
+import type { FieldMark } from '@glassine/core/signatures/frameMessages';
 import type { JSX } from 'preact';
 import { boxStyle } from '../boxStyle';
 

@@ -1,6 +1,6 @@
 import type { Bytes } from '@glassine/core/bytes';
-import type { Spot } from '@glassine/core/signing/fields';
-import type { FrameView } from '@glassine/core/signing/frameMessages';
+import type { Spot } from '@glassine/core/signatures/formats/fields';
+import type { FrameView } from '@glassine/core/signatures/frameMessages';
 import type { JSX } from 'preact';
 import { PdfPages } from '../PdfPages';
 import { Cover } from './Cover';

@@ -1,5 +1,10 @@
-import { moveBox, resizeBox, type Field, type Size } from '@glassine/core/signing/fields';
-import type { FieldMark } from '@glassine/core/signing/frameMessages';
+import {
+  moveBox,
+  resizeBox,
+  type Field,
+  type Size,
+} from '@glassine/core/signatures/formats/fields';
+import type { FieldMark } from '@glassine/core/signatures/frameMessages';
 import type { JSX } from 'preact';
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { Caption, lookOf } from './FixedField';

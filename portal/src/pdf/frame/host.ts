@@ -1,4 +1,4 @@
-import type { FromFrame, ToFrame } from '@glassine/core/signing/frameMessages';
+import type { FromFrame, ToFrame } from '@glassine/core/signatures/frameMessages';
 
 declare global {
   interface Window {

@@ -1,5 +1,5 @@
 import { fromBase64, type Bytes } from '@glassine/core/bytes';
-import type { FrameView, ToFrame } from '@glassine/core/signing/frameMessages';
+import type { FrameView, ToFrame } from '@glassine/core/signatures/frameMessages';
 import { render } from 'preact';
 import { letter } from '../letter';
 import { listenToHost, tellHost } from './host';

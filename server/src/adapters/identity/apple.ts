@@ -1,4 +1,4 @@
-import { TIMEOUT_MS } from '@glassine/core/api/client';
+import { TIMEOUT_MS } from '@glassine/core/api/transport/client';
 import { importPKCS8, SignJWT } from 'jose';
 import * as z from 'zod';
 import type { IdentityProvider } from './identityProvider';

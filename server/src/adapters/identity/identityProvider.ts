@@ -1,4 +1,4 @@
-import type { Provider } from '@glassine/core/api/accountsIdentity';
+import type { Provider } from '@glassine/core/api/contracts/accountsIdentity';
 
 export interface Identity {
   /** The provider's lasting id for this person. */

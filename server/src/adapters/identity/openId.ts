@@ -1,5 +1,5 @@
-import { displayName } from '@glassine/core/api/accounts';
-import { email } from '@glassine/core/api/fields';
+import { displayName } from '@glassine/core/api/contracts/accounts';
+import { email } from '@glassine/core/api/contracts/fields';
 import { createRemoteJWKSet, jwtVerify } from 'jose';
 import * as z from 'zod';
 import type { IdentityProvider } from './identityProvider';

@@ -1,4 +1,4 @@
-import type { PushMessage } from '@glassine/core/api/notifications';
+import type { PushMessage } from '@glassine/core/api/contracts/notifications';
 import { MINUTE } from '@glassine/core/clock';
 import apn from '@parse/node-apn';
 import {

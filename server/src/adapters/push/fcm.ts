@@ -1,4 +1,4 @@
-import type { PushMessage } from '@glassine/core/api/notifications';
+import type { PushMessage } from '@glassine/core/api/contracts/notifications';
 import { CHANNELS } from '@glassine/core/notifications/channels';
 import * as z from 'zod';
 import { createAccessTokens, type ServiceAccount } from '../google/serviceAccount';

@@ -1,4 +1,4 @@
-import type { DeviceToken, PushMessage } from '@glassine/core/api/notifications';
+import type { DeviceToken, PushMessage } from '@glassine/core/api/contracts/notifications';
 import { DAY, SECOND } from '@glassine/core/clock';
 
 export const PUSH_TIMEOUT_MS = 10 * SECOND;

@@ -4,7 +4,7 @@ import {
   receiptPublicKey,
   type Receipt,
   type Statement,
-} from '@glassine/core/signing/receipt';
+} from '@glassine/core/signatures/formats/receipt';
 import * as z from 'zod';
 
 export interface ReceiptSigner {

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Account } from '@glassine/core/accounts/account';
-import { getSubscription, postPurchase, postStoreNotification } from '@glassine/core/api/plan';
+import {
+  getSubscription,
+  postPurchase,
+  postStoreNotification,
+} from '@glassine/core/api/contracts/plan';
 import { DAY } from '@glassine/core/clock';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { signUp } from '../../../../dev/testing/accounts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Account } from '@glassine/core/accounts/account';
-import { postPurchase, postStoreNotification } from '@glassine/core/api/plan';
+import { postPurchase, postStoreNotification } from '@glassine/core/api/contracts/plan';
 import { DAY, systemClock } from '@glassine/core/clock';
 import Fastify from 'fastify';
 import { generateKeyPair, SignJWT } from 'jose';

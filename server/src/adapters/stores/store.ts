@@ -1,5 +1,5 @@
 import { ApiError } from '@glassine/core/api/errors';
-import type { StoreName } from '@glassine/core/plan/products';
+import type { StoreName } from '@glassine/core/rules/products';
 
 /** What a store has vouched for about one subscription. */
 export interface StoreReport {

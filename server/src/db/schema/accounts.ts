@@ -1,5 +1,5 @@
-import { DEVICE_KINDS } from '@glassine/core/api/accounts';
-import { PROVIDERS } from '@glassine/core/api/accountsIdentity';
+import { DEVICE_KINDS } from '@glassine/core/api/contracts/accounts';
+import { PROVIDERS } from '@glassine/core/api/contracts/accountsIdentity';
 import { PLANS } from '@glassine/core/rules/plans';
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';

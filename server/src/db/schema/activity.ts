@@ -1,4 +1,4 @@
-import { ACTIVITY_KINDS } from '@glassine/core/activity/kinds';
+import { ACTIVITY_KINDS } from '@glassine/core/rules/activityKinds';
 import { sql } from 'drizzle-orm';
 import {
   bigserial,

@@ -1,4 +1,4 @@
-import { LAYOUTS } from '@glassine/core/galleries/themes';
+import { LAYOUTS } from '@glassine/core/rules/galleryThemes';
 import { boolean, index, integer, pgEnum, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { bytea, instant } from '../columns';
 import { files } from './uploads';

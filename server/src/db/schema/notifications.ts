@@ -1,5 +1,5 @@
-import type { Topic } from '@glassine/core/activity/kinds';
-import { PUSH_PLATFORMS } from '@glassine/core/api/notifications';
+import type { Topic } from '@glassine/core/rules/activityKinds';
+import { PUSH_PLATFORMS } from '@glassine/core/api/contracts/notifications';
 import { isNotNull } from 'drizzle-orm';
 import {
   boolean,

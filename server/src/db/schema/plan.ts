@@ -1,4 +1,4 @@
-import { STORES } from '@glassine/core/plan/products';
+import { STORES } from '@glassine/core/rules/products';
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { users } from './accounts';

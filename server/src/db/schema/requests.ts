@@ -1,4 +1,4 @@
-import { REQUEST_STATUSES } from '@glassine/core/requests/rules';
+import { REQUEST_STATUSES } from '@glassine/core/rules/fileRequests';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { bytea, instant } from '../columns';

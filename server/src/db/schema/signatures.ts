@@ -1,5 +1,5 @@
-import type { Receipt } from '@glassine/core/signing/receipt';
-import { REQUEST_STATUSES, SIGNER_STATUSES } from '@glassine/core/signing/status';
+import type { Receipt } from '@glassine/core/signatures/formats/receipt';
+import { REQUEST_STATUSES, SIGNER_STATUSES } from '@glassine/core/rules/signatureStatus';
 import { sql } from 'drizzle-orm';
 import {
   boolean,

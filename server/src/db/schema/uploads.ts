@@ -1,4 +1,4 @@
-import { FILE_PURPOSES, FILE_STATUSES } from '@glassine/core/api/uploadsFields';
+import { FILE_PURPOSES, FILE_STATUSES } from '@glassine/core/api/contracts/uploadsFields';
 import { RENDITIONS } from '@glassine/core/crypto/content';
 import { sql } from 'drizzle-orm';
 import {

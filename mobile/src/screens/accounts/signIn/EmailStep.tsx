@@ -1,4 +1,4 @@
-import { startEmailSignIn } from '@glassine/core/api/accounts';
+import { startEmailSignIn } from '@glassine/core/api/contracts/accounts';
 import { ignoreFailure } from '@glassine/core/pacing';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { getProfile } from '@glassine/core/api/accounts';
+import { getProfile } from '@glassine/core/api/contracts/accounts';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

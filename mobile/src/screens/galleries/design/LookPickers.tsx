@@ -1,5 +1,5 @@
 import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
-import { LAYOUTS, THEMES, type Layout } from '@glassine/core/galleries/themes';
+import { LAYOUTS, THEMES, type Layout } from '@glassine/core/rules/galleryThemes';
 import type { FileItem } from '@glassine/core/library/item';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { areLimitsInOrder, selectionLimit } from '@glassine/core/api/galleries';
+import { areLimitsInOrder, selectionLimit } from '@glassine/core/api/contracts/galleries';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -4,7 +4,7 @@ import { Fraunces_400Regular } from '@expo-google-fonts/fraunces/400Regular';
 import { Jost_400Regular } from '@expo-google-fonts/jost/400Regular';
 import { LibreCaslonText_400Regular } from '@expo-google-fonts/libre-caslon-text/400Regular';
 import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
-import type { GalleryTheme } from '@glassine/core/galleries/themes';
+import type { GalleryTheme } from '@glassine/core/rules/galleryThemes';
 import { useFonts } from 'expo-font';
 import type { TextStyle } from 'react-native';
 

@@ -1,4 +1,4 @@
-import type { Link, LinkSettings } from '@glassine/core/api/sharing';
+import type { Link, LinkSettings } from '@glassine/core/api/contracts/sharing';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';

@@ -1,5 +1,5 @@
-import { plainLine } from '@glassine/core/api/fields';
-import { passcode } from '@glassine/core/api/visitors';
+import { plainLine } from '@glassine/core/api/contracts/fields';
+import { passcode } from '@glassine/core/api/contracts/visitors';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

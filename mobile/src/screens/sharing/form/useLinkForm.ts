@@ -1,4 +1,4 @@
-import { linkSettings } from '@glassine/core/api/sharing';
+import { linkSettings } from '@glassine/core/api/contracts/sharing';
 import { parseRecipients } from '@glassine/core/sharing/recipients';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';

@@ -2,13 +2,12 @@ import { newId } from '@glassine/core/crypto/random';
 import type { DraftDetails, DraftDocument } from '@glassine/core/signatures/draft';
 import {
   placeField,
-  SENDER_SEAT,
   type Field,
   type FieldKind,
   type Spot,
-} from '@glassine/core/signing/fields';
-import type { FromFrame } from '@glassine/core/signing/frameMessages';
-import { MAX_FIELDS } from '@glassine/core/signing/limits';
+} from '@glassine/core/signatures/formats/fields';
+import type { FromFrame } from '@glassine/core/signatures/frameMessages';
+import { MAX_FIELDS, SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';

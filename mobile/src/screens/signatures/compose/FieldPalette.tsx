@@ -1,4 +1,4 @@
-import { FIELD_KINDS, type FieldKind } from '@glassine/core/signing/fields';
+import { FIELD_KINDS, type FieldKind } from '@glassine/core/signatures/formats/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,6 @@
-import { plainLine } from '@glassine/core/api/fields';
-import { fillsItself, type Field } from '@glassine/core/signing/fields';
-import { MAX_LABEL_LENGTH } from '@glassine/core/signing/limits';
+import { plainLine } from '@glassine/core/api/contracts/fields';
+import { fillsItself, type Field } from '@glassine/core/signatures/formats/fields';
+import { MAX_LABEL_LENGTH } from '@glassine/core/rules/signatureLimits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -5,8 +5,8 @@ import {
   type DraftDetails,
   type DraftDocument,
 } from '@glassine/core/signatures/draft';
-import { SENDER_SEAT } from '@glassine/core/signing/fields';
-import type { Layout } from '@glassine/core/signing/formats';
+import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
+import type { Layout } from '@glassine/core/signatures/formats/sealed';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import type { DraftDetails } from '@glassine/core/signatures/draft';
-import { MAX_SIGNERS } from '@glassine/core/signing/limits';
+import { MAX_SIGNERS } from '@glassine/core/rules/signatureLimits';
 import type { ReactNode } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

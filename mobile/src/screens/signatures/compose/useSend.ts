@@ -2,7 +2,7 @@ import { storeDocument } from '@glassine/core/signatures/documents';
 import type { Draft, DraftDocument } from '@glassine/core/signatures/draft';
 import { sendRequest, type SentRequest } from '@glassine/core/signatures/sendRequest';
 import { saveTemplate } from '@glassine/core/signatures/templates';
-import type { StoredDocument } from '@glassine/core/signing/document';
+import type { StoredDocument } from '@glassine/core/signatures/formats/document';
 import { StackActions } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';

@@ -1,11 +1,16 @@
 import { countersign } from '@glassine/core/signatures/countersign';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
-import { missingFields, withTick, writeTexts, type Entries } from '@glassine/core/signing/answers';
-import { utcOffsetAt } from '@glassine/core/signing/dates';
-import type { Field } from '@glassine/core/signing/fields';
-import type { Hand } from '@glassine/core/signing/hand';
-import { toSvgPath } from '@glassine/core/signing/ink';
-import { MAX_TEXT_LENGTH } from '@glassine/core/signing/limits';
+import {
+  missingFields,
+  withTick,
+  writeTexts,
+  type Entries,
+} from '@glassine/core/signatures/formats/answers';
+import { utcOffsetAt } from '@glassine/core/signatures/dates';
+import type { Field } from '@glassine/core/signatures/formats/fields';
+import type { Hand } from '@glassine/core/signatures/handwriting/hand';
+import { toSvgPath } from '@glassine/core/signatures/handwriting/ink';
+import { MAX_TEXT_LENGTH } from '@glassine/core/rules/signatureLimits';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

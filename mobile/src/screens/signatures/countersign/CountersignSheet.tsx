@@ -1,5 +1,6 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
-import { fieldsOfSeat, SENDER_SEAT } from '@glassine/core/signing/fields';
+import { fieldsOfSeat } from '@glassine/core/signatures/formats/fields';
+import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pending } from '../../../components/feedback/Pending';

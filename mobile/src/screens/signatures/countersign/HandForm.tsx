@@ -1,6 +1,6 @@
-import { makeHand, signerName } from '@glassine/core/signing/hand';
-import type { Point } from '@glassine/core/signing/ink';
-import { inkFromStrokes } from '@glassine/core/signing/strokes';
+import { makeHand, signerName } from '@glassine/core/signatures/handwriting/hand';
+import type { Point } from '@glassine/core/signatures/handwriting/ink';
+import { inkFromStrokes } from '@glassine/core/signatures/handwriting/strokes';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';

@@ -1,5 +1,5 @@
-import type { Point } from '@glassine/core/signing/ink';
-import { outlineOfStroke } from '@glassine/core/signing/strokes';
+import type { Point } from '@glassine/core/signatures/handwriting/ink';
+import { outlineOfStroke } from '@glassine/core/signatures/handwriting/strokes';
 import { memo, useMemo, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,8 +1,8 @@
-import { remindSigner } from '@glassine/core/api/signatures';
+import { remindSigner } from '@glassine/core/api/contracts/signatures';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
 import type { SignatureRequest, Signer } from '@glassine/core/signatures/requests';
 import { lacksLink, timelineOf } from '@glassine/core/signatures/timeline';
-import { isPending, standingAt } from '@glassine/core/signing/status';
+import { isPending, standingAt } from '@glassine/core/rules/signatureStatus';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,11 +1,14 @@
-import { cancelSignatureRequest, deleteSignatureRequest } from '@glassine/core/api/signatures';
+import {
+  cancelSignatureRequest,
+  deleteSignatureRequest,
+} from '@glassine/core/api/contracts/signatures';
 import type { Bytes } from '@glassine/core/bytes';
 import { bytesDownload } from '@glassine/core/downloads/download';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { layoutOf, saveTemplate } from '@glassine/core/signatures/templates';
-import { PDF_TYPE, signedName } from '@glassine/core/signing/document';
-import { isPending, standingAt } from '@glassine/core/signing/status';
-import { sourceFromBytes } from '@glassine/core/uploads/source';
+import { PDF_TYPE, signedName } from '@glassine/core/signatures/formats/document';
+import { isPending, standingAt } from '@glassine/core/rules/signatureStatus';
+import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';

@@ -1,5 +1,5 @@
 import type { Bytes } from '@glassine/core/bytes';
-import type { FrameView } from '@glassine/core/signing/frameMessages';
+import type { FrameView } from '@glassine/core/signatures/frameMessages';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme';

@@ -1,5 +1,5 @@
 import type { Bytes } from '@glassine/core/bytes';
-import type { FrameView } from '@glassine/core/signing/frameMessages';
+import type { FrameView } from '@glassine/core/signatures/frameMessages';
 import { useMemo, type ReactNode } from 'react';
 import { PdfView } from './PdfView';
 

@@ -1,5 +1,5 @@
 import { toBase64, type Bytes } from '@glassine/core/bytes';
-import type { FrameView, FromFrame } from '@glassine/core/signing/frameMessages';
+import type { FrameView, FromFrame } from '@glassine/core/signatures/frameMessages';
 import { useEffect, type ReactNode } from 'react';
 import { useServices } from '../../../services/useServices';
 import { useFrame, type Send } from './useFrame';

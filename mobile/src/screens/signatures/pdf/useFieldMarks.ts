@@ -1,5 +1,6 @@
-import { SENDER_SEAT, type Field } from '@glassine/core/signing/fields';
-import type { FieldMark } from '@glassine/core/signing/frameMessages';
+import type { Field } from '@glassine/core/signatures/formats/fields';
+import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
+import type { FieldMark } from '@glassine/core/signatures/frameMessages';
 import { useTranslation } from 'react-i18next';
 import { themes } from '../../../theme';
 

@@ -1,5 +1,5 @@
-import type { Ink } from '@glassine/core/signing/ink';
-import type { Letterer, LetteringOrder } from '@glassine/core/signing/writing';
+import type { Ink } from '@glassine/core/signatures/handwriting/ink';
+import type { Letterer, LetteringOrder } from '@glassine/core/signatures/handwriting/writing';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../services/useServices';

@@ -1,4 +1,4 @@
-import { axiosTransport } from '@glassine/core/api/axiosTransport';
+import { axiosTransport } from '@glassine/core/api/transport/axiosTransport';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Modal } from 'react-native';
 import { promptIdentity } from '../../promptIdentity';

@@ -5,7 +5,7 @@ import {
 } from '@glassine/core/downloads/browser/browserDownloads';
 import { toFile } from '@glassine/core/downloads/download';
 import { mimeTypeOf } from '@glassine/core/previews/kinds';
-import { sourceFromFile } from '@glassine/core/uploads/source';
+import { sourceFromFile } from '@glassine/core/uploads/picking/source';
 import type { DownloadsServices } from '../../types/downloads';
 import type { ServiceFactory } from '../../types/general';
 import { STREAM_PREFIX } from './streamPrefix';

@@ -1,6 +1,10 @@
-import { axiosTransport } from '@glassine/core/api/axiosTransport';
-import { createApi } from '@glassine/core/api/client';
-import { pushTarget, readWebPushKey, type PushTarget } from '@glassine/core/api/notifications';
+import { axiosTransport } from '@glassine/core/api/transport/axiosTransport';
+import { createApi } from '@glassine/core/api/transport/client';
+import {
+  pushTarget,
+  readWebPushKey,
+  type PushTarget,
+} from '@glassine/core/api/contracts/notifications';
 import * as z from 'zod';
 import type { Push, ReceivedPush } from '../../types/notifications';
 import { TAP_FRAGMENT } from './tapAddress';

@@ -1,4 +1,4 @@
-import { TIMEOUT_MS } from '@glassine/core/api/client';
+import { TIMEOUT_MS } from '@glassine/core/api/transport/client';
 import { transport } from './transport';
 
 const request = { method: 'GET', url: 'https://glassine.test/1', headers: { range: 'bytes=0-2' } };

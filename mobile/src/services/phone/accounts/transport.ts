@@ -1,7 +1,7 @@
-import { axiosTransport } from '@glassine/core/api/axiosTransport';
-import type { Transport } from '@glassine/core/api/client';
-import { readBody } from '@glassine/core/api/readBody';
-import { untilSilent } from '@glassine/core/api/silence';
+import { axiosTransport } from '@glassine/core/api/transport/axiosTransport';
+import type { Transport } from '@glassine/core/api/transport/client';
+import { readBody } from '@glassine/core/api/transport/readBody';
+import { untilSilent } from '@glassine/core/api/transport/silence';
 
 export const transport: Transport = {
   text: axiosTransport.text,

@@ -1,4 +1,4 @@
-import { pushTarget } from '@glassine/core/api/notifications';
+import { pushTarget } from '@glassine/core/api/contracts/notifications';
 import { pause } from '@glassine/core/cancelling';
 import { MINUTE, systemClock } from '@glassine/core/clock';
 import { CHANNELS } from '@glassine/core/notifications/channels';

@@ -1,4 +1,4 @@
-import { PRO_PRODUCTS } from '@glassine/core/plan/products';
+import { PRO_PRODUCTS } from '@glassine/core/rules/products';
 import { AppState, Platform } from 'react-native';
 import { StoreBilling, type StorePurchase } from '../../../../modules/store-billing';
 import type { Billing, Purchase } from '../../types/plan';

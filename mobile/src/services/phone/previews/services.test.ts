@@ -1,4 +1,4 @@
-import { sourceFromBytes } from '@glassine/core/uploads/source';
+import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { EventEmitter } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';

@@ -1,6 +1,6 @@
 import { fromBase64 } from '@glassine/core/bytes';
-import type { FromFrame } from '@glassine/core/signing/frameMessages';
-import type { Letterer } from '@glassine/core/signing/writing';
+import type { FromFrame } from '@glassine/core/signatures/frameMessages';
+import type { Letterer } from '@glassine/core/signatures/handwriting/writing';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderWithApp } from '../../../../jest/renderWithApp';
 import { PdfPages } from '../../../screens/signatures/pdf/PdfPages';

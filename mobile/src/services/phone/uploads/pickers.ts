@@ -1,4 +1,4 @@
-import type { SourceFile } from '@glassine/core/uploads/source';
+import type { SourceFile } from '@glassine/core/uploads/picking/source';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';

@@ -1,6 +1,6 @@
 import { DAY } from '@glassine/core/clock';
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
-import type { SourceFile } from '@glassine/core/uploads/source';
+import type { SourceFile } from '@glassine/core/uploads/picking/source';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';

@@ -1,8 +1,12 @@
 import type { Bytes } from '@glassine/core/bytes';
 import type { Span } from '@glassine/core/crypto/contentSizes';
-import { isSameVersion, type SourceFacts, type SourceFile } from '@glassine/core/uploads/source';
-import type { SourceAccess } from '@glassine/core/uploads/sources';
-import { Trouble } from '@glassine/core/uploads/trouble';
+import {
+  isSameVersion,
+  type SourceFacts,
+  type SourceFile,
+} from '@glassine/core/uploads/picking/source';
+import type { SourceAccess } from '@glassine/core/uploads/picking/heldSources';
+import { Trouble } from '@glassine/core/uploads/failures';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 

@@ -1,6 +1,6 @@
 import type { Bytes } from '@glassine/core/bytes';
 import { DAY } from '@glassine/core/clock';
-import type { Transfer } from '@glassine/core/uploads/transfer';
+import type { Transfer } from '@glassine/core/uploads/sending/transfer';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 

@@ -1,4 +1,4 @@
-import { themeAt } from '@glassine/core/galleries/themes';
+import { themeAt } from '@glassine/core/rules/galleryThemes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { LONG_TITLE, themeAt, type GalleryTheme } from '@glassine/core/galleries/themes';
+import { LONG_TITLE, themeAt, type GalleryTheme } from '@glassine/core/rules/galleryThemes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';

@@ -1,4 +1,4 @@
-import { themeAt, type GalleryTheme, type Layout } from '@glassine/core/galleries/themes';
+import { themeAt, type GalleryTheme, type Layout } from '@glassine/core/rules/galleryThemes';
 import type { FileItem } from '@glassine/core/library/item';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { chunks } from '@glassine/core/lists';

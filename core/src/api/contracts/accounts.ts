@@ -1,0 +1,178 @@
+import * as z from 'zod';
+import { CODE_LENGTH } from '../../rules/codeLength';
+import { PLANS } from '../../rules/plans';
+import { endpoint } from './endpoint';
+import { byId, bytes, count, done, email, id, plainLine, time, wrappedKeyBytes } from './fields';
+
+/** Spaces, dashes and full-width digits make no difference. */
+export const emailedCode = z
+  .string()
+  .max(64)
+  .overwrite((text) => text.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}]/gu, ''))
+  .regex(new RegExp(`^[0-9]{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits from the email.`);
+
+export const displayName = plainLine(80);
+
+export const publicKeyBytes = z
+  .base64()
+  .length(44)
+  .regex(/^[^=]{43}=$/, 'A public key has 32 bytes.');
+
+export const DEVICE_KINDS = ['phone', 'browser'] as const;
+
+export const deviceLabel = z.object({ name: plainLine(80), kind: z.enum(DEVICE_KINDS) });
+export type DeviceLabel = z.infer<typeof deviceLabel>;
+
+const storedKeys = z.object({
+  publicKey: publicKeyBytes,
+  wrappedPrivateKey: wrappedKeyBytes,
+  wrappedPhrase: wrappedKeyBytes,
+});
+export type StoredKeys = z.infer<typeof storedKeys>;
+
+export const profile = z.object({
+  id,
+  email: z.string(),
+  displayName: z.string(),
+  /** Null until the first device has made them. */
+  keys: storedKeys.nullable(),
+  kitConfirmedAt: time.nullable(),
+  plan: z.enum(PLANS),
+  storageUsed: count,
+  /** When the account will be emptied, if someone has asked to start over. */
+  startOverAt: time.nullable(),
+});
+export type Profile = z.infer<typeof profile>;
+
+export const signedIn = z.object({ token: z.string(), profile });
+export type SignedIn = z.infer<typeof signedIn>;
+
+const keyProof = z.object({ answer: bytes(32) });
+
+const device = deviceLabel.extend({ id, createdAt: time, lastSeenAt: time, current: z.boolean() });
+export type Device = z.infer<typeof device>;
+
+export const startEmailSignIn = endpoint({
+  summary: 'Mail a sign-in code',
+  method: 'POST',
+  path: '/auth/email/start',
+  access: 'public',
+  body: z.object({ email }),
+  response: done,
+});
+
+export const verifyEmailSignIn = endpoint({
+  summary: 'Exchange a mailed code for a session',
+  method: 'POST',
+  path: '/auth/email/verify',
+  access: 'public',
+  body: z.object({
+    email,
+    code: emailedCode,
+    device: deviceLabel.optional(),
+    /** From an Apple or Google sign-in that is waiting for this proof of the address. */
+    linkToken: z.string().max(2048).optional(),
+  }),
+  response: signedIn,
+});
+
+export const signOut = endpoint({
+  summary: 'End this session',
+  method: 'DELETE',
+  path: '/auth/session',
+  access: 'session',
+  response: done,
+});
+
+export const getProfile = endpoint({
+  summary: 'Read the account',
+  method: 'GET',
+  path: '/account',
+  access: 'session',
+  response: profile,
+});
+
+export const updateProfile = endpoint({
+  summary: 'Change the display name',
+  method: 'PATCH',
+  path: '/account',
+  access: 'unlocked',
+  body: z.object({ displayName }),
+  response: profile,
+});
+
+export const deleteAccount = endpoint({
+  summary: 'Delete the account and everything that it owns',
+  method: 'POST',
+  path: '/account/deletion',
+  access: 'unlocked',
+  body: keyProof,
+  response: done,
+});
+
+export const putAccountKeys = endpoint({
+  summary: 'Store the account’s keys, once',
+  method: 'PUT',
+  path: '/account/keys',
+  access: 'session',
+  body: storedKeys,
+  response: profile,
+});
+
+export const getUnlockChallenge = endpoint({
+  summary: 'Get a challenge sealed to the account’s public key',
+  method: 'GET',
+  path: '/account/challenge',
+  access: 'session',
+  response: z.object({ challenge: wrappedKeyBytes }),
+});
+
+export const unlockSession = endpoint({
+  summary: 'Answer the challenge, so that this session reaches workspaces',
+  method: 'POST',
+  path: '/account/unlock',
+  access: 'session',
+  body: keyProof,
+  response: done,
+});
+
+export const confirmKit = endpoint({
+  summary: 'Record that the Emergency Kit was saved',
+  method: 'POST',
+  path: '/account/kit-confirmation',
+  access: 'unlocked',
+  response: profile,
+});
+
+export const requestStartOver = endpoint({
+  summary: 'Ask for the account to be emptied in seven days',
+  method: 'POST',
+  path: '/account/start-over',
+  access: 'session',
+  response: profile,
+});
+
+export const cancelStartOver = endpoint({
+  summary: 'Cancel starting over',
+  method: 'DELETE',
+  path: '/account/start-over',
+  access: 'unlocked',
+  response: profile,
+});
+
+export const listDevices = endpoint({
+  summary: 'List the signed-in devices',
+  method: 'GET',
+  path: '/account/devices',
+  access: 'unlocked',
+  response: z.object({ devices: z.array(device) }),
+});
+
+export const signOutDevice = endpoint({
+  summary: 'Sign a device out, and have it forget the account’s key',
+  method: 'DELETE',
+  path: '/account/devices/:id',
+  access: 'unlocked',
+  params: byId,
+  response: done,
+});

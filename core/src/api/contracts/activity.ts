@@ -1,0 +1,171 @@
+import * as z from 'zod';
+import { ACTIVITY_KINDS } from '../../rules/activityKinds';
+import { commentBytes, commentRow, picks } from './clientActions';
+import { endpoint } from './endpoint';
+import { byId, count, done, id, time } from './fields';
+
+/** How many photos a row shows of the many that it may stand for. */
+export const SAMPLE_SIZE = 10;
+
+const kind = z.enum(ACTIVITY_KINDS);
+
+/** A row of the feed. For a comment or a selection, its id is that comment's or selection's. */
+const entry = z.object({
+  id,
+  kind,
+  workspaceId: id,
+  /** The gallery, link, signature request or file request. */
+  subjectId: id,
+  visitorId: id.nullable(),
+  /** Empty for someone who has given no name. */
+  actor: z.string(),
+  count,
+  updatedAt: time,
+  unread: z.boolean(),
+  fileIds: z.array(id),
+  bodyEnc: z.string().nullable(),
+  resolvedAt: time.nullable(),
+});
+
+const subjectNews = z.object({
+  subjectId: id,
+  workspaceId: id,
+  unread: count,
+  latest: z.object({ kind, at: time }).nullable(),
+});
+
+const galleryClient = z.object({
+  id,
+  label: z.string(),
+  email: z.string().nullable(),
+  hearts: count,
+  selection: entry.extend({ reopenedAt: time.nullable() }).nullable(),
+});
+
+const threadComment = z.object({ ...commentRow.shape, visitorId: id, resolvedAt: time.nullable() });
+
+export type ActivityEntry = z.infer<typeof entry>;
+export type SubjectNews = z.infer<typeof subjectNews>;
+export type GalleryClient = z.infer<typeof galleryClient>;
+export type ThreadComment = z.infer<typeof threadComment>;
+
+export const listActivity = endpoint({
+  summary: 'Page through activity, newest first',
+  method: 'GET',
+  path: '/activities',
+  access: 'unlocked',
+  query: z.object({
+    entryId: id.optional(),
+    subjectId: id.optional(),
+    visitorId: id.optional(),
+    beforeAt: z.coerce.number().pipe(time).optional(),
+    beforeId: id.optional(),
+  }),
+  response: z.object({ entries: z.array(entry), more: z.boolean() }),
+});
+
+export const readNews = endpoint({
+  summary: 'Count the caller’s unread activity, with each gallery’s latest',
+  method: 'GET',
+  path: '/activities/news',
+  access: 'unlocked',
+  response: z.object({
+    subjects: z.array(subjectNews),
+    /** Names the newest unread item, so that marking as read spares what arrives after it. */
+    mark: count,
+  }),
+});
+
+export const markRead = endpoint({
+  summary: 'Mark an entry, a subject or everything as read, for the caller alone',
+  method: 'POST',
+  path: '/activities/read',
+  access: 'unlocked',
+  body: z.object({ subjectId: id.optional(), entryId: id.optional(), mark: count }),
+  response: done,
+});
+
+export const readOwnerMarker = endpoint({
+  summary: 'Get the marker that keeps the caller’s own opens out of the count',
+  method: 'GET',
+  path: '/activities/marker',
+  access: 'unlocked',
+  response: z.object({ marker: z.string() }),
+});
+
+export const listGalleryClients = endpoint({
+  summary: 'List the clients who have acted in a gallery',
+  method: 'GET',
+  path: '/galleries/:id/clients',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ clients: z.array(galleryClient) }),
+});
+
+export const readClientPicks = endpoint({
+  summary: 'Read one client’s hearts, comments and selections',
+  method: 'GET',
+  path: '/galleries/:id/clients/:visitorId',
+  access: 'unlocked',
+  params: z.object({ id, visitorId: id }),
+  response: picks,
+});
+
+export const reopenSelection = endpoint({
+  summary: 'Let a client send their selection again',
+  method: 'POST',
+  path: '/galleries/:id/selections/:selectionId/reopen',
+  access: 'unlocked',
+  params: z.object({ id, selectionId: id }),
+  response: done,
+});
+
+export const readPhotoThreads = endpoint({
+  summary: 'Read every client’s comments on a photo, and who hearted it',
+  method: 'GET',
+  path: '/galleries/:id/photos/:fileId/comments',
+  access: 'unlocked',
+  params: z.object({ id, fileId: id }),
+  response: z.object({ comments: z.array(threadComment), heartedBy: z.array(id) }),
+});
+
+export const replyToClient = endpoint({
+  summary: 'Reply to a client on a photo',
+  method: 'POST',
+  path: '/galleries/:id/comments',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({ id, visitorId: id, fileId: id, bodyEnc: commentBytes }),
+  response: done,
+});
+
+export const resolveComment = endpoint({
+  summary: 'Resolve a comment, or take that back',
+  method: 'PUT',
+  path: '/galleries/:id/comments/:commentId/resolved',
+  access: 'unlocked',
+  params: z.object({ id, commentId: id }),
+  body: z.object({ resolved: z.boolean() }),
+  response: done,
+});
+
+const linkOpen = z.object({ id, visitor: z.string(), openedAt: time, isOwnerOpen: z.boolean() });
+export type LinkOpen = z.infer<typeof linkOpen>;
+
+export const listLinkOpens = endpoint({
+  summary: 'List a link’s latest opens',
+  method: 'GET',
+  path: '/links/:id/opens',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ opens: z.array(linkOpen) }),
+});
+
+export const claimLinkOpen = endpoint({
+  summary: 'Say that an open was the studio’s own',
+  method: 'POST',
+  path: '/links/:id/opens/:openId/claim',
+  access: 'unlocked',
+  params: z.object({ id, openId: id }),
+  response: done,
+});

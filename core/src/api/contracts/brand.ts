@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import { MB } from '../../rules/sizes';
+import { endpoint } from './endpoint';
+import { byId, bytes, done, id, wrappedKeyBytes } from './fields';
+import { keyVersion } from './workspaces';
+
+export const MAX_LOGO_BYTES = 512_000;
+
+const brand = z.object({
+  nameEnc: bytes(1024),
+  logo: z.object({ id, ciphertext: bytes(MAX_LOGO_BYTES + 64) }).nullable(),
+});
+
+const brandKey = z.object({ wrappedKey: wrappedKeyBytes, keyVersion });
+
+export type SealedBrand = z.infer<typeof brand>;
+export type WrappedBrandKey = z.infer<typeof brandKey>;
+
+export const getBrand = endpoint({
+  summary: 'Read one’s own brand, on any plan',
+  method: 'GET',
+  path: '/account/brand',
+  access: 'unlocked',
+  response: z.object({ brand: brand.nullable() }),
+});
+
+export const putBrand = endpoint({
+  summary: 'Set one’s brand, which clients see while the plan is Pro',
+  method: 'PUT',
+  path: '/account/brand',
+  access: 'unlocked',
+  body: brand,
+  maxBodyBytes: MB,
+  response: done,
+});
+
+export const getBrandKey = endpoint({
+  summary: 'Read the owner’s brand key, wrapped for a workspace',
+  method: 'GET',
+  path: '/workspaces/:id/brand-key',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ brandKey: brandKey.nullable() }),
+});
+
+export const putBrandKey = endpoint({
+  summary: 'Give a workspace’s editors the brand key',
+  method: 'PUT',
+  path: '/workspaces/:id/brand-key',
+  access: 'unlocked',
+  params: byId,
+  body: brandKey,
+  response: done,
+});

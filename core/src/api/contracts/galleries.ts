@@ -1,0 +1,151 @@
+import * as z from 'zod';
+import { LAYOUTS, THEMES } from '../../rules/galleryThemes';
+import { MB } from '../../rules/sizes';
+import { endpoint } from './endpoint';
+import { byId, bytes, count, done, id, time, wrappedKeyBytes } from './fields';
+import { GRANTS_BODY_BYTES, newGrants, wrappedShare } from './sharing';
+import { keyVersion } from './workspaces';
+
+export const MAX_GALLERY_ITEMS = 20_000;
+export const MAX_REPLACEMENTS = 2000;
+export const MAX_SECTIONS = 200;
+
+const CONTENTS_BODY_BYTES = 5 * MB;
+
+export const selectionLimit = z.int().min(1).max(MAX_GALLERY_ITEMS).nullable();
+
+const design = z.object({
+  titleEnc: bytes(200_000),
+  layout: z.enum(LAYOUTS),
+  theme: count.max(THEMES.length - 1),
+  coverFileId: id.nullable(),
+  showBrand: z.boolean(),
+  selectionMin: selectionLimit,
+  selectionMax: selectionLimit,
+});
+
+export const areLimitsInOrder = (
+  limits: Pick<SealedDesign, 'selectionMin' | 'selectionMax'>,
+): boolean => (limits.selectionMin ?? 0) <= (limits.selectionMax ?? Infinity);
+
+const checkedDesign = design.refine(
+  areLimitsInOrder,
+  'The minimum can’t be more than the maximum.',
+);
+
+const wrappedGallery = { keyVersion, galleryKeyWrapped: wrappedKeyBytes };
+
+const contents = z.object({
+  ...wrappedGallery,
+  contentsEnc: bytes(2 * MB),
+  sections: z
+    .array(z.array(id).max(MAX_GALLERY_ITEMS))
+    .max(MAX_SECTIONS)
+    .refine((sections) => {
+      const ids = sections.flat();
+      return ids.length <= MAX_GALLERY_ITEMS && new Set(ids).size === ids.length;
+    }, 'A gallery holds up to 20,000 files, each once.'),
+});
+
+const gallery = z.object({
+  id,
+  workspaceId: id,
+  ...design.shape,
+  ...wrappedGallery,
+  version: count,
+  /** Files in Recently Deleted are left out of these two. */
+  itemCount: count,
+  firstPictureId: id.nullable(),
+  createdAt: time,
+  updatedAt: time,
+  publishedAt: time.nullable(),
+});
+
+const newGallery = z.object({ id, design: checkedDesign, contents });
+
+/** A retouched file that takes over another's hearts and comments. */
+const replacement = z.object({ oldFileId: id, newFileId: id });
+
+const galleryChange = z.object({
+  /** The version that the change was made to. */
+  version: z.int32(),
+  design: checkedDesign,
+  contents: contents.optional(),
+  grants: newGrants,
+  replaced: z.array(replacement).max(MAX_REPLACEMENTS).optional(),
+});
+
+export type SealedDesign = z.infer<typeof design>;
+export type SealedContents = z.infer<typeof contents>;
+export type GalleryRow = z.infer<typeof gallery>;
+export type NewGallery = z.infer<typeof newGallery>;
+export type Replacement = z.infer<typeof replacement>;
+export type GalleryChange = z.infer<typeof galleryChange>;
+
+export const listGalleries = endpoint({
+  summary: 'List a workspace’s galleries, last changed first',
+  method: 'GET',
+  path: '/workspaces/:id/galleries',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ galleries: z.array(gallery) }),
+});
+
+export const postGallery = endpoint({
+  summary: 'Create a draft gallery',
+  method: 'POST',
+  path: '/workspaces/:id/galleries',
+  access: 'unlocked',
+  params: byId,
+  body: newGallery,
+  maxBodyBytes: CONTENTS_BODY_BYTES,
+  response: done,
+});
+
+export const getGallery = endpoint({
+  summary: 'Read a gallery’s design',
+  method: 'GET',
+  path: '/galleries/:id',
+  access: 'unlocked',
+  params: byId,
+  response: gallery,
+});
+
+export const getGalleryContents = endpoint({
+  summary: 'Read a gallery with its list of files and the shares that follow it',
+  method: 'GET',
+  path: '/galleries/:id/contents',
+  access: 'unlocked',
+  params: byId,
+  response: gallery.extend({ contentsEnc: z.string(), shares: z.array(wrappedShare) }),
+});
+
+export const patchGallery = endpoint({
+  summary: 'Save a gallery’s design or files, unless someone else saved first',
+  method: 'PATCH',
+  path: '/galleries/:id',
+  access: 'unlocked',
+  params: byId,
+  body: galleryChange,
+  maxBodyBytes: CONTENTS_BODY_BYTES + GRANTS_BODY_BYTES,
+  response: done,
+});
+
+export const putGalleryPublished = endpoint({
+  summary: 'Publish or unpublish a gallery',
+  method: 'PUT',
+  path: '/galleries/:id/published',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({ published: z.boolean() }),
+  response: done,
+});
+
+export const deleteGallery = endpoint({
+  summary: 'Delete a gallery with its links and activity, keeping its files',
+  method: 'DELETE',
+  path: '/galleries/:id',
+  access: 'unlocked',
+  params: byId,
+  response: done,
+});

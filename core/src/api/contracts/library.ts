@@ -1,0 +1,94 @@
+import * as z from 'zod';
+import { MB } from '../../rules/sizes';
+import { endpoint } from './endpoint';
+import { byId, count, done, id, recordBytes, wrappedKeyBytes } from './fields';
+import { fileRow, folderRow } from './libraryRows';
+import { GRANTS_BODY_BYTES, newGrants } from './sharing';
+import { keyVersion } from './workspaces';
+
+/** Devices cut a larger selection into several calls. What is inside a folder does not count. */
+export const MAX_ITEMS_PER_CALL = 1000;
+export const ITEMS_BODY_BYTES = 9 * MB + GRANTS_BODY_BYTES;
+export const ROWS_PER_PAGE = 1000;
+
+export const someOf = <Entry extends z.ZodType>(entry: Entry): z.ZodArray<Entry> =>
+  z.array(entry).min(1).max(MAX_ITEMS_PER_CALL);
+
+const itemRows = z.object({ folders: z.array(folderRow), files: z.array(fileRow) });
+
+export type ItemRows = z.infer<typeof itemRows>;
+
+export const getChanges = endpoint({
+  summary: 'Page through what changed in a workspace since a cursor, or through all of it',
+  method: 'GET',
+  path: '/workspaces/:id/changes',
+  access: 'unlocked',
+  params: byId,
+  query: z.object({
+    cursor: z
+      .string()
+      .regex(/^\d{1,15}\.\d{1,15}\.[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/)
+      .optional(),
+  }),
+  response: itemRows.extend({
+    purgedIds: z.array(z.string()),
+    cursor: z.string(),
+    hasMore: z.boolean(),
+    /** The workspace's counter, which the device has reached once there is no more. */
+    changeNumber: count,
+  }),
+});
+
+export const listFolder = endpoint({
+  summary: 'List a folder, or the root, with the folders above it',
+  method: 'GET',
+  path: '/workspaces/:id/items',
+  access: 'unlocked',
+  params: byId,
+  query: z.object({ folderId: id.optional(), afterId: id.optional() }),
+  response: itemRows.extend({ nextAfterId: id.nullable() }),
+});
+
+export const postFolders = endpoint({
+  summary: 'Create folders, each listed after its parent',
+  method: 'POST',
+  path: '/workspaces/:id/folders',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({
+    keyVersion,
+    folders: someOf(
+      z.object({ id, parentId: id.nullable(), nameEnc: recordBytes, keyWrapped: wrappedKeyBytes }),
+    ),
+    grants: newGrants,
+  }),
+  maxBodyBytes: ITEMS_BODY_BYTES,
+  response: done,
+});
+
+export const putRecords = endpoint({
+  summary: 'Replace the encrypted records of files and folders, as when renaming one',
+  method: 'PUT',
+  path: '/workspaces/:id/records',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({ items: someOf(z.object({ id, nameEnc: recordBytes })) }),
+  maxBodyBytes: ITEMS_BODY_BYTES,
+  response: done,
+});
+
+export const postMove = endpoint({
+  summary: 'Move files and folders into a folder, or to the root',
+  method: 'POST',
+  path: '/workspaces/:id/moves',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({
+    parentId: id.nullable(),
+    keyVersion,
+    items: someOf(z.object({ id, keyWrapped: wrappedKeyBytes, nameEnc: recordBytes.optional() })),
+    grants: newGrants,
+  }),
+  maxBodyBytes: ITEMS_BODY_BYTES,
+  response: done,
+});

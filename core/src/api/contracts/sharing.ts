@@ -1,0 +1,244 @@
+import * as z from 'zod';
+import { TARGET_TYPES } from '../../crypto/shareKeys';
+import { HOUR } from '../../clock';
+import { MB } from '../../rules/sizes';
+import { endpoint } from './endpoint';
+import { byId, bytes, count, done, email, id, time, wrappedKeyBytes } from './fields';
+import { passcode } from './visitors';
+import { keyVersion } from './workspaces';
+
+/** The targets that deliver files. File requests and signatures look after their own links. */
+export const DELIVERY_TYPES = ['file', 'folder', 'list', 'gallery'] as const;
+
+export const PREVIEW_LINK_MS = HOUR;
+const MAX_RECIPIENTS = 200;
+const MAX_LIST_ITEMS = 5000;
+export const MAX_GRANTS_PER_CALL = 5000;
+
+/** What a full `newGrants` adds to a body. */
+export const GRANTS_BODY_BYTES = 2 * MB;
+
+const newGrant = z.object({ shareId: id, itemId: id, wrappedKey: wrappedKeyBytes });
+
+/** Rides along with whatever puts items into a folder. */
+export const newGrants = z.array(newGrant).max(MAX_GRANTS_PER_CALL);
+
+export const wrappedShare = z.object({
+  id,
+  shareKeyWrapped: bytes(512 + MAX_LIST_ITEMS * 40),
+  keyVersion,
+});
+
+const target = {
+  targetType: z.enum(TARGET_TYPES),
+  targetIds: z
+    .array(id)
+    .min(1)
+    .max(MAX_LIST_ITEMS, 'A link can list at most 5,000 items. Share their folder instead.'),
+};
+
+export const newShare = wrappedShare.extend({
+  ...target,
+  brandKeyWrapped: wrappedKeyBytes.nullable(),
+});
+
+const gates = {
+  recipients: z
+    .array(email)
+    .max(MAX_RECIPIENTS, `A link can have at most ${MAX_RECIPIENTS} recipients.`),
+  expiresAt: time.nullable(),
+  allowDownload: z.boolean(),
+};
+
+export const linkSettings = z.object({ ...gates, passcode: z.nullable(passcode) });
+
+const linkKeys = z.object({
+  id,
+  shareId: id,
+  accessToken: z.hex().length(64),
+  linkedShareKey: wrappedKeyBytes,
+  secretWrapped: wrappedKeyBytes,
+});
+
+export const newLink = linkKeys.extend(linkSettings.shape);
+
+const link = z.object({
+  id,
+  targetType: z.enum(DELIVERY_TYPES),
+  firstTargetId: id,
+  targetCount: count,
+  ...gates,
+  hasPasscode: z.boolean(),
+  createdAt: time,
+  exposedAt: time.nullable(),
+  revokedAt: time.nullable(),
+  replacedById: id.nullable(),
+  /** The rest counts clients only. */
+  lastOpenedAt: time.nullable(),
+  lastOpenedBy: z.string().nullable(),
+  downloadCount: count,
+});
+
+const linkVisitor = z.object({
+  id,
+  label: z.string().nullable(),
+  email: z.string().nullable(),
+  openCount: count,
+  lastOpenedAt: time,
+  downloadCount: count,
+});
+
+export type NewGrant = z.infer<typeof newGrant>;
+export type WrappedShare = z.infer<typeof wrappedShare>;
+export type NewShare = z.infer<typeof newShare>;
+export type LinkSettings = z.infer<typeof linkSettings>;
+export type NewLinkKeys = z.infer<typeof linkKeys>;
+export type NewLink = z.infer<typeof newLink>;
+export type Link = z.infer<typeof link>;
+export type LinkVisitor = z.infer<typeof linkVisitor>;
+
+export const createShare = endpoint({
+  summary: 'Store a share key for files, folders or a gallery',
+  method: 'POST',
+  path: '/workspaces/:id/shares',
+  access: 'unlocked',
+  params: byId,
+  body: newShare,
+  maxBodyBytes: MB,
+  response: done,
+});
+
+export const listFolderShares = endpoint({
+  summary: 'List the shares that an item can enter by being put in a folder',
+  method: 'GET',
+  path: '/workspaces/:id/shares',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ shares: z.array(wrappedShare) }),
+});
+
+export const listOwedGrants = endpoint({
+  summary: 'List what shares still lack: keys, places in the order, or the brand',
+  method: 'GET',
+  path: '/workspaces/:id/owed-grants',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({
+    shares: z.array(wrappedShare.extend({ itemIds: z.array(id), lacksBrand: z.boolean() })),
+    lacksBrandKey: z.boolean(),
+  }),
+});
+
+export const fillShare = endpoint({
+  summary: 'Give a share item keys, their display order, or the brand key',
+  method: 'PATCH',
+  path: '/shares/:id',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({
+    items: z
+      .array(
+        z.object({
+          itemId: id,
+          position: z.int32().min(0),
+          wrappedKey: wrappedKeyBytes.optional(),
+        }),
+      )
+      .max(MAX_GRANTS_PER_CALL),
+    brandKeyWrapped: wrappedKeyBytes.optional(),
+  }),
+  maxBodyBytes: GRANTS_BODY_BYTES,
+  response: done,
+});
+
+export const createLink = endpoint({
+  summary: 'Make a link to a share',
+  method: 'POST',
+  path: '/links',
+  access: 'unlocked',
+  body: newLink,
+  response: done,
+});
+
+export const createPreviewLink = endpoint({
+  summary: 'Make a link that shows a gallery to its editor for an hour',
+  method: 'POST',
+  path: '/preview-links',
+  access: 'unlocked',
+  body: linkKeys,
+  response: done,
+});
+
+export const listLinks = endpoint({
+  summary: 'List a workspace’s links to files, folders and galleries, newest first',
+  method: 'GET',
+  path: '/workspaces/:id/links',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ links: z.array(link) }),
+});
+
+export const listWithdrawnLinks = endpoint({
+  summary: 'List the links that a member’s removal ended and that await replacing',
+  method: 'GET',
+  path: '/workspaces/:id/withdrawn-links',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ linkIds: z.array(id) }),
+});
+
+export const getLinkShare = endpoint({
+  summary: 'Read a link’s wrapped share key, which says what its target is',
+  method: 'GET',
+  path: '/links/:id/share',
+  access: 'unlocked',
+  params: byId,
+  response: wrappedShare.extend({ linkedShareKey: wrappedKeyBytes }),
+});
+
+export const listLinkVisitors = endpoint({
+  summary: 'List the clients who opened a link',
+  method: 'GET',
+  path: '/links/:id/visitors',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ visitors: z.array(linkVisitor) }),
+});
+
+export const takeLinkSecret = endpoint({
+  summary: 'Fetch a link’s wrapped secret, recording who took it',
+  method: 'POST',
+  path: '/links/:id/secret',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ secretWrapped: wrappedKeyBytes, keyVersion }),
+});
+
+export const changeLink = endpoint({
+  summary: 'Change a link’s recipients, expiry, downloads or passcode',
+  method: 'PATCH',
+  path: '/links/:id',
+  access: 'unlocked',
+  params: byId,
+  body: linkSettings.partial(),
+  response: done,
+});
+
+export const revokeLink = endpoint({
+  summary: 'Revoke a link',
+  method: 'POST',
+  path: '/links/:id/revoke',
+  access: 'unlocked',
+  params: byId,
+  response: done,
+});
+
+export const replaceLink = endpoint({
+  summary: 'Revoke a link and make another with the same settings',
+  method: 'POST',
+  path: '/links/:id/replace',
+  access: 'unlocked',
+  params: byId,
+  body: linkKeys,
+  response: done,
+});

@@ -1,0 +1,256 @@
+import * as z from 'zod';
+import { MB } from '../../rules/sizes';
+import { MAX_SIGNERS } from '../../rules/signatureLimits';
+import { REQUEST_STATUSES, SIGNER_STATUSES } from '../../rules/signatureStatus';
+import { endpoint } from './endpoint';
+import { byId, bytes, done, email, id, time } from './fields';
+import { newLink, newShare, wrappedShare } from './sharing';
+import {
+  ANSWERS_BODY_BYTES,
+  newSubmission,
+  reasonBytes,
+  receipt,
+  sealedSubmission,
+  termsBytes,
+  seat,
+  hash,
+} from './signing';
+import { keyVersion } from './workspaces';
+
+export const REQUESTS_PER_PAGE = 200;
+
+const summaryBytes = bytes(8 * 1024);
+const bySeat = z.object({ id, seat: z.coerce.number().pipe(seat) });
+
+const signerRow = z.object({
+  seat,
+  email: z.string(),
+  /** Null for the sender, who countersigns in the app. */
+  linkId: id.nullable(),
+  status: z.enum(SIGNER_STATUSES),
+  handedOverAt: time.nullable(),
+  remindedAt: time.nullable(),
+  confirmedAt: time.nullable(),
+  exposedAt: time.nullable(),
+  viewedAt: time.nullable(),
+  /** When they signed or declined. */
+  answeredAt: time.nullable(),
+  reasonEnc: reasonBytes.nullable(),
+  isInvalid: z.boolean(),
+});
+
+const requestRow = z.object({
+  id,
+  workspaceId: id,
+  createdBy: id.nullable(),
+  share: wrappedShare,
+  summaryEnc: summaryBytes,
+  status: z.enum(REQUEST_STATUSES),
+  createdAt: time,
+  expiresAt: time,
+  signedAt: time.nullable(),
+  cancelledAt: time.nullable(),
+  invalidAt: time.nullable(),
+  signedFileId: id.nullable(),
+  signers: z.array(signerRow),
+});
+
+const newSigner = z.object({
+  email,
+  link: newLink.pick({ id: true, accessToken: true, linkedShareKey: true, secretWrapped: true }),
+});
+
+const newRequest = z.object({
+  id,
+  fileId: id,
+  documentHash: hash,
+  summaryEnc: summaryBytes,
+  termsEnc: termsBytes,
+  share: newShare.omit({ targetType: true, targetIds: true }),
+  /** In the order of their seats. */
+  signers: z
+    .array(newSigner)
+    .min(1)
+    .max(MAX_SIGNERS)
+    .refine(
+      (signers) => new Set(signers.map((signer) => signer.email)).size === signers.length,
+      'Each signer needs an address of their own.',
+    ),
+  countersign: z.boolean(),
+});
+
+const templateRow = z.object({ id, keyVersion, layoutEnc: bytes(160 * 1024) });
+const newTemplate = templateRow.extend({ fileId: id });
+const savedHand = z.object({ handEnc: bytes(MB).nullable() });
+
+export type SignerRow = z.infer<typeof signerRow>;
+export type SignatureRequestRow = z.infer<typeof requestRow>;
+export type NewSignatureRequest = z.infer<typeof newRequest>;
+export type TemplateRow = z.infer<typeof templateRow>;
+export type NewTemplate = z.infer<typeof newTemplate>;
+
+export const createSignatureRequest = endpoint({
+  summary: 'Ask for signatures on a stored PDF, with a link for each signer',
+  method: 'POST',
+  path: '/workspaces/:id/signature-requests',
+  access: 'unlocked',
+  params: byId,
+  body: newRequest,
+  maxBodyBytes: MB,
+  response: done,
+});
+
+export const listSignatureRequests = endpoint({
+  summary: 'List signature requests, newest first: all for the owner, and an editor’s own',
+  method: 'GET',
+  path: '/workspaces/:id/signature-requests',
+  access: 'unlocked',
+  params: byId,
+  query: z.object({ after: id.optional() }),
+  response: z.object({ requests: z.array(requestRow) }),
+});
+
+export const getSignatureRequest = endpoint({
+  summary: 'Read one signature request',
+  method: 'GET',
+  path: '/signature-requests/:id',
+  access: 'unlocked',
+  params: byId,
+  response: requestRow,
+});
+
+export const getSignatureEvidence = endpoint({
+  summary: 'Read a request’s encrypted terms, and the answers and receipts so far',
+  method: 'GET',
+  path: '/signature-requests/:id/evidence',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ termsEnc: termsBytes, submissions: z.array(sealedSubmission) }),
+});
+
+export const recordHandOver = endpoint({
+  summary: 'Record that a signer has been given their link, which starts their reminders',
+  method: 'POST',
+  path: '/signature-requests/:id/signers/:seat/hand-over',
+  access: 'unlocked',
+  params: bySeat,
+  response: done,
+});
+
+export const remindSigner = endpoint({
+  summary: 'Mail a signer a reminder, which holds no link',
+  method: 'POST',
+  path: '/signature-requests/:id/signers/:seat/reminder',
+  access: 'unlocked',
+  params: bySeat,
+  response: done,
+});
+
+export const submitCountersignature = endpoint({
+  summary: 'Sign one’s own request, and get the receipt',
+  method: 'POST',
+  path: '/signature-requests/:id/countersignature',
+  access: 'unlocked',
+  params: byId,
+  body: newSubmission,
+  maxBodyBytes: ANSWERS_BODY_BYTES,
+  response: receipt,
+});
+
+export const cancelSignatureRequest = endpoint({
+  summary: 'Cancel a request that is still waiting',
+  method: 'POST',
+  path: '/signature-requests/:id/cancel',
+  access: 'unlocked',
+  params: byId,
+  response: done,
+});
+
+export const flagInvalidAnswers = endpoint({
+  summary: 'Record that these signers’ answers failed the sender’s check',
+  method: 'POST',
+  path: '/signature-requests/:id/invalid',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({
+    seats: z
+      .array(seat)
+      .min(1)
+      .max(MAX_SIGNERS + 1),
+  }),
+  response: done,
+});
+
+export const setSignedFile = endpoint({
+  summary: 'Name the stored file that is the signed PDF. The first one stays',
+  method: 'PUT',
+  path: '/signature-requests/:id/signed-file',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({ fileId: id }),
+  response: done,
+});
+
+export const readSignedFile = endpoint({
+  summary: 'Download the encrypted signed PDF',
+  method: 'GET',
+  path: '/signature-requests/:id/signed-file',
+  access: 'unlocked',
+  params: byId,
+});
+
+export const deleteSignatureRequest = endpoint({
+  summary:
+    'Delete a request that has ended, with its links and files. Only the owner deletes a signed one',
+  method: 'DELETE',
+  path: '/signature-requests/:id',
+  access: 'unlocked',
+  params: byId,
+  response: done,
+});
+
+export const createSignatureTemplate = endpoint({
+  summary: 'Keep a document and its fields as a template',
+  method: 'POST',
+  path: '/workspaces/:id/signature-templates',
+  access: 'unlocked',
+  params: byId,
+  body: newTemplate,
+  response: done,
+});
+
+export const listSignatureTemplates = endpoint({
+  summary: 'List templates, newest first: all for the owner, and an editor’s own',
+  method: 'GET',
+  path: '/workspaces/:id/signature-templates',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ templates: z.array(templateRow) }),
+});
+
+export const deleteSignatureTemplate = endpoint({
+  summary: 'Delete a template',
+  method: 'DELETE',
+  path: '/signature-templates/:id',
+  access: 'unlocked',
+  params: byId,
+  response: done,
+});
+
+export const getSavedSignature = endpoint({
+  summary: 'Read one’s own encrypted signature',
+  method: 'GET',
+  path: '/account/signature',
+  access: 'unlocked',
+  response: savedHand,
+});
+
+export const setSavedSignature = endpoint({
+  summary: 'Save one’s own encrypted signature for countersigning',
+  method: 'PUT',
+  path: '/account/signature',
+  access: 'unlocked',
+  body: z.object({ handEnc: savedHand.shape.handEnc.unwrap() }),
+  maxBodyBytes: 2 * MB,
+  response: done,
+});

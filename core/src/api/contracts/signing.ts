@@ -1,0 +1,101 @@
+import * as z from 'zod';
+import { MB } from '../../rules/sizes';
+import { MAX_ANSWERS_BYTES, MAX_TERMS_BYTES, SENDER_SEAT } from '../../rules/signatureLimits';
+import { REQUEST_STATUSES, SIGNER_STATUSES } from '../../rules/signatureStatus';
+import { endpoint } from './endpoint';
+import { bytes, done, time } from './fields';
+
+export const seat = z.int().min(0).max(SENDER_SEAT);
+export const hash = z.string().regex(/^[0-9a-f]{64}$/);
+
+export const receipt = z.object({
+  statement: z.string(),
+  publicKey: z.base64(),
+  signature: z.base64(),
+});
+
+export const termsBytes = bytes(MAX_TERMS_BYTES);
+export const reasonBytes = bytes(4 * 1024);
+
+const answersBytes = bytes(MAX_ANSWERS_BYTES);
+export const ANSWERS_BODY_BYTES = 3 * MB;
+
+export const sealedSubmission = z.object({ seat, answersEnc: answersBytes, receipt });
+
+/** `documentHash` is of the terms that this device showed, which must be those that were sent. */
+export const newSubmission = z.object({
+  documentHash: hash,
+  answersHash: hash,
+  answersEnc: answersBytes,
+});
+
+const signingRow = z.object({
+  standing: z.enum([...REQUEST_STATUSES, 'invalid']),
+  expiresAt: time,
+  /** The visitor's own. */
+  seat,
+  signers: z.array(z.object({ seat, status: z.enum(SIGNER_STATUSES) })),
+  termsEnc: termsBytes,
+});
+
+export type SealedSubmission = z.infer<typeof sealedSubmission>;
+export type NewSubmission = z.infer<typeof newSubmission>;
+export type SigningRow = z.infer<typeof signingRow>;
+
+export const listReceiptKeys = endpoint({
+  summary: 'List the public keys that this service signs receipts with',
+  method: 'GET',
+  path: '/receipt-keys',
+  access: 'public',
+  response: z.object({ keys: z.array(z.base64()) }),
+});
+
+export const getSigning = endpoint({
+  summary: 'Read what the signer is asked to sign, and how far the request has come',
+  method: 'GET',
+  path: '/visit/signing',
+  access: 'link',
+  response: signingRow,
+});
+
+export const readSigningDocument = endpoint({
+  summary: 'Download the encrypted PDF that the signer is asked to sign',
+  method: 'GET',
+  path: '/visit/signing/document',
+  access: 'link',
+});
+
+export const reportViewed = endpoint({
+  summary: 'Record that the signer has seen the document',
+  method: 'POST',
+  path: '/visit/signing/view',
+  access: 'link',
+  response: done,
+});
+
+export const submitAnswers = endpoint({
+  summary: 'Sign, and get the receipt. Doing it again gives the first receipt',
+  method: 'POST',
+  path: '/visit/signing/answers',
+  access: 'link',
+  body: newSubmission,
+  maxBodyBytes: ANSWERS_BODY_BYTES,
+  response: receipt,
+});
+
+export const declineSigning = endpoint({
+  summary: 'Decline to sign, which ends the request',
+  method: 'POST',
+  path: '/visit/signing/decline',
+  access: 'link',
+  body: z.object({ reasonEnc: reasonBytes.nullable() }),
+  response: done,
+});
+
+export const listSubmissions = endpoint({
+  summary: 'Read everyone’s encrypted answers and receipts, once all have signed',
+  method: 'GET',
+  path: '/visit/signing/answers',
+  access: 'link',
+  response: z.object({ submissions: z.array(sealedSubmission) }),
+});

@@ -1,0 +1,118 @@
+import * as z from 'zod';
+import { RENDITIONS } from '../../crypto/content';
+import { PLANS } from '../../rules/plans';
+import { endpoint } from './endpoint';
+import { byId, count, id, recordBytes, wrappedKeyBytes } from './fields';
+import { newGrants } from './sharing';
+import {
+  abortOutcome,
+  fileBasics,
+  partAddress,
+  partReceipt,
+  pictureAddress,
+  pictureSizes,
+  uploadState,
+} from './uploadsFields';
+import { keyVersion } from './workspaces';
+
+const wrap = { fileKeyWrapped: wrappedKeyBytes, keyVersion };
+
+const newFile = fileBasics.extend({
+  ...wrap,
+  workspaceId: id,
+  purpose: z.enum(['library', 'signature', 'signed']),
+});
+export type NewFile = z.infer<typeof newFile>;
+
+/** Stated at the end, since the key or the folder's links may change during a long upload. */
+const filePlacement = z.object({
+  ...wrap,
+  nameEnc: recordBytes,
+  folderId: id.nullable(),
+  grants: newGrants,
+});
+export type FilePlacement = z.infer<typeof filePlacement>;
+
+export const wholeFileHeader = newFile.extend({ ...filePlacement.shape, pictures: pictureSizes });
+
+export const getAllowance = endpoint({
+  summary: 'Read how much may still be uploaded to a workspace, under its owner’s plan',
+  method: 'GET',
+  path: '/workspaces/:id/allowance',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ plan: z.enum(PLANS), storageUsed: count }),
+});
+
+export const createFile = endpoint({
+  summary: 'Start an upload and reserve its storage. Repeating it reports what is held so far',
+  method: 'POST',
+  path: '/files',
+  access: 'unlocked',
+  body: newFile,
+  response: uploadState,
+});
+
+export const putPart = endpoint({
+  summary: 'Store one encrypted part, in any order and any number of times',
+  method: 'PUT',
+  path: '/files/:id/parts/:n',
+  access: 'unlocked',
+  params: partAddress,
+  response: partReceipt,
+});
+
+export const putPicture = endpoint({
+  summary: 'Store an encrypted thumbnail or preview, during the upload or later. The first stays',
+  method: 'PUT',
+  path: '/files/:id/renditions/:rendition',
+  access: 'unlocked',
+  params: pictureAddress,
+  response: pictureAddress,
+});
+
+export const completeFile = endpoint({
+  summary: 'Finish an upload, and place the file in its folder and that folder’s links',
+  method: 'POST',
+  path: '/files/:id/complete',
+  access: 'unlocked',
+  params: byId,
+  body: filePlacement,
+  response: uploadState,
+});
+
+export const putWholeFile = endpoint({
+  summary: 'Start, send and finish a file of one part in one request, pictures included',
+  method: 'PUT',
+  path: '/files/:id',
+  access: 'unlocked',
+  params: byId,
+  response: uploadState,
+});
+
+export const stallFile = endpoint({
+  summary: 'Record that an upload has stalled, or has failed because its source is gone',
+  method: 'POST',
+  path: '/files/:id/stall',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({ status: z.enum(['stalled', 'failed']) }),
+  response: uploadState,
+});
+
+export const abortFile = endpoint({
+  summary: 'Cancel an unfinished upload for good, and free its storage',
+  method: 'DELETE',
+  path: '/files/:id',
+  access: 'unlocked',
+  params: byId,
+  response: abortOutcome,
+});
+
+export const getRendition = endpoint({
+  summary: 'Download a file’s encrypted original, preview or thumbnail, whole or by Range',
+  method: 'GET',
+  path: '/files/:id/renditions/:rendition',
+  access: 'unlocked',
+  params: z.object({ id, rendition: z.enum(RENDITIONS) }),
+});

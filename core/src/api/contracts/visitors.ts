@@ -1,0 +1,159 @@
+import * as z from 'zod/mini';
+import { RENDITIONS } from '../../crypto/content';
+import { TARGET_TYPES } from '../../crypto/shareKeys';
+import { LAYOUTS } from '../../rules/galleryThemes';
+import { endpoint } from './endpoint';
+import { count, done, email, id, plainLine, time } from './miniFields';
+
+export const FIRST_PAGE_SIZE = 24;
+export const MAX_PAGE_SIZE = 500;
+
+const sealed = z.string();
+
+/** Case and surrounding spaces make no difference, since passcodes are read out and retyped. */
+export const passcode = plainLine(64).check(z.minLength(4, 'Use at least 4 characters.'));
+
+export const visitorLabel = plainLine(60).check(z.minLength(1, 'Enter your name.'));
+
+const visitor = z.object({ id, label: z.nullable(z.string()), email: z.nullable(z.string()) });
+
+const granted = { id, nameEnc: sealed, grant: sealed };
+
+const sharedFile = z.object({
+  ...granted,
+  kind: z.literal('file'),
+  mimeType: z.string(),
+  sizeBytes: count,
+  thumbnailBytes: z.nullable(count),
+  previewBytes: z.nullable(count),
+  createdAt: time,
+});
+
+const sharedFolder = z.object({ ...granted, kind: z.literal('folder'), itemCount: count });
+
+const listing = z.object({
+  /** From the shared folder down to the listed one. Empty at the top of any other link. */
+  path: z.array(z.object(granted)),
+  total: count,
+  /** Of the files directly in this listing. */
+  totalBytes: count,
+  items: z.array(z.union([sharedFile, sharedFolder])),
+});
+
+const opening = z.object({
+  shareId: id,
+  targetType: z.enum(TARGET_TYPES),
+  targetId: id,
+  linkedShareKey: sealed,
+  allowDownload: z.boolean(),
+  expiresAt: z.nullable(time),
+  senderName: z.string(),
+  visitor,
+  brand: z.nullable(
+    z.object({ ownerId: id, wrappedKey: sealed, nameEnc: sealed, logoFileId: z.nullable(id) }),
+  ),
+  gallery: z.nullable(
+    z.object({
+      grant: sealed,
+      titleEnc: sealed,
+      layout: z.enum(LAYOUTS),
+      theme: count,
+      /** Rises with each edit. */
+      version: count,
+      cover: z.nullable(sharedFile),
+      sections: z.array(z.object({ section: count, count })),
+      selectionMin: z.nullable(count),
+      selectionMax: z.nullable(count),
+      publishedAt: z.nullable(time),
+    }),
+  ),
+  listing,
+});
+
+export type VisitorProfile = z.infer<typeof visitor>;
+export type SharedFileRow = z.infer<typeof sharedFile>;
+export type SharedFolderRow = z.infer<typeof sharedFolder>;
+export type ListingRows = z.infer<typeof listing>;
+export type Opening = z.infer<typeof opening>;
+
+export const startVisit = endpoint({
+  summary: 'Open a link: its keys, its count and its first records',
+  method: 'POST',
+  path: '/visit',
+  access: 'link',
+  body: z.object({ exposed: z.boolean() }),
+  response: opening,
+});
+
+export const enterPasscode = endpoint({
+  summary: 'Give a link’s passcode',
+  method: 'POST',
+  path: '/visit/passcode',
+  access: 'link',
+  body: z.object({ passcode: plainLine(64) }),
+  response: done,
+});
+
+export const sendVisitorCode = endpoint({
+  summary: 'Mail a visitor a 6-digit code',
+  method: 'POST',
+  path: '/visit/email/start',
+  access: 'link',
+  body: z.object({ email }),
+  response: done,
+});
+
+export const verifyVisitorCode = endpoint({
+  summary: 'Prove a visitor’s address with the code',
+  method: 'POST',
+  path: '/visit/email/verify',
+  access: 'link',
+  body: z.object({ email, code: z.string().check(z.maxLength(64)) }),
+  response: visitor,
+});
+
+export const nameVisitor = endpoint({
+  summary: 'Set the name that the studio sees for a visitor',
+  method: 'PUT',
+  path: '/visit/label',
+  access: 'link',
+  body: z.object({ label: visitorLabel }),
+  response: visitor,
+});
+
+export const listSharedItems = endpoint({
+  summary: 'Page through a link’s items, or those of a folder inside it',
+  method: 'GET',
+  path: '/visit/items',
+  access: 'link',
+  query: z.object({
+    folderId: z.optional(id),
+    offset: z.coerce.number().check(z.int(), z.gte(0), z.lte(10_000_000)),
+    limit: z.coerce.number().check(z.int(), z.gte(1), z.lte(MAX_PAGE_SIZE)),
+  }),
+  response: listing,
+});
+
+export const readSharedFile = endpoint({
+  summary: 'Read a shared file’s ciphertext, whole or by range',
+  method: 'GET',
+  path: '/visit/files/:id/:rendition',
+  access: 'link',
+  params: z.object({ id, rendition: z.enum(RENDITIONS) }),
+});
+
+export const readSharedLogo = endpoint({
+  summary: 'Read the ciphertext of the sender’s logo',
+  method: 'GET',
+  path: '/visit/logo',
+  access: 'link',
+});
+
+export const reportDownload = endpoint({
+  summary: 'Say that a client’s download has finished',
+  method: 'POST',
+  path: '/visit/downloads',
+  access: 'link',
+  body: z.object({ fileCount: z.int().check(z.gte(1), z.lte(1_000_000)) }),
+  response: done,
+});

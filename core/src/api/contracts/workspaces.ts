@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import { ROLES } from '../../rules/roles';
+import { endpoint } from './endpoint';
+import { byId, bytes, count, done, id, time, wrappedKeyBytes } from './fields';
+
+export const keyVersion = z.int().min(1).max(1_000_000);
+
+const nameEnc = bytes(1024);
+
+const workspaceRow = z.object({
+  id,
+  ownerId: id,
+  ownerName: z.string(),
+  role: z.enum(ROLES),
+  nameEnc,
+  /** The version of the key that the name is sealed under. */
+  nameKeyVersion: keyVersion,
+  keyVersion,
+  wrappedWorkspaceKey: wrappedKeyBytes,
+  /** Each earlier key under the one that replaced it, oldest first. */
+  earlierKeys: z.array(wrappedKeyBytes),
+  changeNumber: count,
+  createdAt: time,
+});
+
+export type WorkspaceRow = z.infer<typeof workspaceRow>;
+
+export const listWorkspaces = endpoint({
+  summary: 'List the workspaces that the caller belongs to, with their wrapped keys',
+  method: 'GET',
+  path: '/workspaces',
+  access: 'unlocked',
+  response: z.object({ workspaces: z.array(workspaceRow) }),
+});
+
+export const postWorkspace = endpoint({
+  summary: 'Create a workspace',
+  method: 'POST',
+  path: '/workspaces',
+  access: 'unlocked',
+  body: z.object({
+    id,
+    nameEnc,
+    wrappedWorkspaceKey: wrappedKeyBytes,
+    /** Does nothing if the caller already owns one, so that two devices make one between them. */
+    onlyIfFirst: z.boolean(),
+  }),
+  response: done,
+});
+
+export const patchWorkspace = endpoint({
+  summary: 'Rename a workspace',
+  method: 'PATCH',
+  path: '/workspaces/:id',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({ nameEnc, keyVersion }),
+  response: done,
+});
+
+export const deviceEvents = endpoint({
+  summary: 'Stream the events of the caller’s session, account and workspaces',
+  method: 'GET',
+  path: '/events',
+  access: 'unlocked',
+});

@@ -1,0 +1,65 @@
+import * as z from 'zod';
+import { plainLine } from '../../api/contracts/fields';
+import { fillsItself, toPoints, type Field, type Size } from './fields';
+import { handSchema } from '../handwriting/hand';
+import { hash } from '../../api/contracts/signing';
+import { MAX_FIELDS, MAX_TEXT_LENGTH } from '../../rules/signatureLimits';
+import { write, writingSchema, type Letterer, type Writing } from '../handwriting/writing';
+
+const WIDEST_OFFSET_MINUTES = 14 * 60;
+
+const fieldText = plainLine(MAX_TEXT_LENGTH);
+
+/** What has been filled in so far, by field id. Signing or initialling a field ticks it. */
+export const entriesSchema = z.object({
+  ticked: z.array(z.uuid()).max(MAX_FIELDS),
+  texts: z.record(z.uuid(), z.string()),
+});
+
+export type Entries = z.infer<typeof entriesSchema>;
+
+const answersSchema = handSchema.extend({
+  version: z.literal(1),
+  salt: hash,
+  consent: z.literal(true),
+  /** Turns the receipt's time into the signer's own date. */
+  utcOffsetMinutes: z.int().min(-WIDEST_OFFSET_MINUTES).max(WIDEST_OFFSET_MINUTES),
+  ticked: entriesSchema.shape.ticked,
+  texts: z.record(z.uuid(), writingSchema(MAX_TEXT_LENGTH)),
+});
+
+/** All that a signer sends back. They never send a PDF, so they cannot alter one. */
+export type Answers = z.infer<typeof answersSchema>;
+
+export const encodeAnswers = (answers: Answers): string =>
+  JSON.stringify(answersSchema.parse(answers));
+
+export const decodeAnswers = (text: string): Answers => answersSchema.parse(JSON.parse(text));
+
+export const withTick = (ticked: string[], id: string, on: boolean): string[] =>
+  ticked.filter((each) => each !== id).concat(on ? id : []);
+
+export function isFilled({ id, kind }: Field, { ticked, texts }: Entries | Answers): boolean {
+  if (kind !== 'text') return fillsItself(kind) || ticked.includes(id);
+  const entry = texts[id] ?? '';
+  return Boolean(fieldText.safeParse(typeof entry === 'string' ? entry : entry.text).data);
+}
+
+export const missingFields = (fields: Field[], entries: Entries | Answers): Field[] =>
+  fields.filter((field) => field.required && !isFilled(field, entries));
+
+/** Readies the filled text fields for the PDF. Where a page's size is known, lettering wraps. */
+export async function writeTexts(
+  letter: Letterer,
+  fields: Field[],
+  entries: Entries,
+  pageSizes: Size[] = [],
+): Promise<Answers['texts']> {
+  const texts: Record<string, Writing> = {};
+  for (const field of fields) {
+    const text = fieldText.parse(entries.texts[field.id] ?? '');
+    const page = pageSizes[field.page];
+    if (text) texts[field.id] = await write(letter, text, page && toPoints(field, page));
+  }
+  return texts;
+}

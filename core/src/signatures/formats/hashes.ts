@@ -1,0 +1,17 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { hex } from '@scure/base';
+import { textToBytes, type Bytes } from '../../bytes';
+import { labelledHash } from '../../crypto/derive';
+import type { Cipher } from '../../crypto/primitives';
+
+/** Terms and answers each hold one, so that the server cannot test guesses against their hashes. */
+export const newSalt = (cipher: Cipher): string => hex.encode(cipher.randomBytes(32));
+
+/** Plain SHA-256, which anyone can check with `sha256sum`. The server never sees it. */
+export const hashFile = (bytes: Bytes): string => hex.encode(sha256(bytes));
+
+export const hashTerms = (terms: string): string =>
+  hex.encode(labelledHash('signature terms', textToBytes(terms)));
+
+export const hashAnswers = (answers: string): string =>
+  hex.encode(labelledHash('signature answers', textToBytes(answers)));

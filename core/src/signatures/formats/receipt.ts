@@ -1,0 +1,57 @@
+import { ed25519 } from '@noble/curves/ed25519.js';
+import * as z from 'zod';
+import { time } from '../../api/contracts/fields';
+import { fromBase64, textToBytes, toBase64, type Base64, type Bytes } from '../../bytes';
+import { labelledHash } from '../../crypto/derive';
+import { hash } from '../../api/contracts/signing';
+
+const statementSchema = z.object({
+  version: z.literal(1),
+  /** The address of the service that issued it. */
+  service: z.string(),
+  requestId: z.string(),
+  senderEmail: z.string(),
+  seat: z.int(),
+  email: z.string(),
+  documentHash: hash,
+  answersHash: hash,
+  sentAt: time,
+  /** When the emailed code was accepted. Null for the sender, who signs from their account. */
+  confirmedAt: time.nullable(),
+  viewedAt: time,
+  signedAt: time,
+  ipAddress: z.string(),
+  browser: z.string(),
+});
+
+/** What the server vouches for about one signature. */
+export type Statement = z.infer<typeof statementSchema>;
+
+/** The statement stays the exact text that was signed. */
+export interface Receipt {
+  statement: string;
+  publicKey: Base64;
+  signature: Base64;
+}
+
+const digest = (statement: string): Bytes =>
+  labelledHash('signature receipt', textToBytes(statement));
+
+export const receiptPublicKey = (secretKey: Bytes): Base64 =>
+  toBase64(ed25519.getPublicKey(secretKey));
+
+export function issueReceipt(secretKey: Bytes, facts: Statement): Receipt {
+  const statement = JSON.stringify(statementSchema.parse(facts));
+  const signature = toBase64(ed25519.sign(digest(statement), secretKey));
+  return { statement, publicKey: receiptPublicKey(secretKey), signature };
+}
+
+/** Throws unless one of the trusted keys signed it. */
+export function openReceipt(receipt: Receipt, trustedKeys: Base64[]): Statement {
+  const { statement, publicKey, signature } = receipt;
+  const genuine =
+    trustedKeys.includes(publicKey) &&
+    ed25519.verify(fromBase64(signature), digest(statement), fromBase64(publicKey));
+  if (!genuine) throw new Error('No trusted key signed this receipt');
+  return statementSchema.parse(JSON.parse(statement));
+}

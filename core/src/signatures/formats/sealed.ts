@@ -1,0 +1,64 @@
+import * as z from 'zod';
+import type { SealedSubmission } from '../../api/contracts/signing';
+import type { Bytes } from '../../bytes';
+import type { Cipher } from '../../crypto/primitives';
+import { sealedJson } from '../../crypto/sealed';
+import { storedDocument } from './document';
+import type { Evidence } from './evidence';
+import { fieldSchema } from './fields';
+import { handSchema } from '../handwriting/hand';
+import { hash } from '../../api/contracts/signing';
+import { MAX_REASON_LENGTH, MAX_SIGNERS } from '../../rules/signatureLimits';
+
+const summarySchema = z.object({
+  title: z.string(),
+  document: storedDocument,
+  documentHash: hash,
+  /** By seat. A link is mailed to these, never to an address that the server names. */
+  emails: z.array(z.string()),
+});
+
+export type Summary = z.infer<typeof summarySchema>;
+
+/** Under the workspace key, bound to the request's id: the sender's record of what was sent. */
+export const sealedSummary = sealedJson('signature summary', summarySchema);
+
+// These three are under the request's share key, bound to the request's id.
+export const sealedTerms = sealedJson(
+  'signature terms',
+  z.object({ terms: z.string(), document: storedDocument }),
+);
+export const sealedAnswers = sealedJson('signature answers', z.string());
+export const sealedReason = sealedJson('decline reason', z.string().max(MAX_REASON_LENGTH));
+
+const layoutSchema = z.object({
+  title: z.string(),
+  document: storedDocument,
+  signerCount: z.int().min(1).max(MAX_SIGNERS),
+  countersign: z.boolean(),
+  fields: z.array(fieldSchema),
+});
+
+/** A document with its fields, and no addresses. */
+export type Layout = z.infer<typeof layoutSchema>;
+
+/** Under the workspace key, bound to the template's id. */
+export const sealedLayout = sealedJson('signature template', layoutSchema);
+
+/** Under the account's personal key, bound to the account's id. */
+export const sealedHand = sealedJson('saved signature', handSchema);
+
+export async function openEvidence(
+  cipher: Cipher,
+  { id, key }: { id: string; key: Bytes },
+  terms: string,
+  sealed: SealedSubmission[],
+): Promise<Evidence> {
+  const submissions = sealed.map(async ({ seat, answersEnc, receipt }) => ({
+    seat,
+    // Answers that will not decrypt are the signer's doing, and fail the check like any others.
+    answers: await sealedAnswers.open(cipher, key, id, answersEnc).catch(() => ''),
+    receipt,
+  }));
+  return { version: 1, terms, submissions: await Promise.all(submissions) };
+}

@@ -1,0 +1,30 @@
+import { ApiError } from '../../api/errors';
+import { newSubmission, type NewSubmission } from '../../api/contracts/signing';
+import type { Bytes } from '../../bytes';
+import type { Cipher } from '../../crypto/primitives';
+import { encodeAnswers, type Answers } from './answers';
+import { sealedAnswers } from './sealed';
+import { hashAnswers, newSalt } from './hashes';
+
+/** What the person gave, their consent included. */
+export type Filled = Omit<Answers, 'version' | 'salt'>;
+
+export async function sealSubmission(
+  cipher: Cipher,
+  { id, key, documentHash }: { id: string; key: Bytes; documentHash: string },
+  filled: Filled,
+): Promise<NewSubmission> {
+  const answers = encodeAnswers({ ...filled, version: 1, salt: newSalt(cipher) });
+  const answersEnc = await sealedAnswers.seal(cipher, key, id, answers);
+  const { data } = newSubmission.safeParse({
+    documentHash,
+    answersHash: hashAnswers(answers),
+    answersEnc,
+  });
+  if (data) return data;
+  throw new ApiError(
+    413,
+    'answers_too_large',
+    'That’s more than can be sent. Shorten the longest answers, or draw a simpler signature.',
+  );
+}

@@ -1,0 +1,122 @@
+import type { PDFDocument } from '@cantoo/pdf-lib';
+import { certifiedTime } from '../dates';
+import type { Findings, Signature } from '../formats/evidence';
+import type { Box } from '../formats/fields';
+import type { Statement } from '../formats/receipt';
+import type { Terms } from '../formats/terms';
+import { band, COLUMN, exactly, heading, MARGIN, rule, STYLES, UNDER_HEADING } from './addedPages';
+import { block, clipped, COLORS, inked, type Marks } from './marks';
+import { addSheet, type Faces, type Sheet, type TextStyle } from './sheet';
+
+const SIGNERS_PER_PAGE = 3;
+const ROW = 12.5;
+/** Two lines, which a browser's name for itself nearly always takes. */
+const BROWSER_ROW = 22;
+const LABEL_WIDTH = 96;
+const PADDING = 12;
+const SUMMARY_HEIGHT = 5 * ROW + 2 * PADDING;
+const SIGNER_HEIGHT = 182;
+const SIGNATURE_WIDTH = 150;
+const FOOT = 776;
+
+type Fact = [label: string, value: string, style?: TextStyle, height?: number];
+
+function factRows(sheet: Sheet, facts: Fact[], { x, y, width }: Omit<Box, 'height'>): Marks {
+  let top = y;
+  return facts.flatMap(([label, value, style = STYLES.value, height = ROW]) => {
+    const row = { y: top, height };
+    top += height;
+    return [
+      ...sheet.text(label, { ...row, x, width: LABEL_WIDTH }, STYLES.label),
+      ...sheet.text(
+        exactly(value),
+        { ...row, x: x + LABEL_WIDTH, width: width - LABEL_WIDTH },
+        style,
+      ),
+    ];
+  });
+}
+
+function summary(sheet: Sheet, terms: Terms, statement: Statement): Marks {
+  const facts: Fact[] = [
+    ['Sent by', statement.senderEmail],
+    ['Pages of original', String(terms.pageCount)],
+    ['Request', terms.requestId, STYLES.code],
+    ['Original, SHA-256', terms.fileHash, STYLES.code],
+    ['Document hash', statement.documentHash, STYLES.code],
+  ];
+  const inside = { x: MARGIN + PADDING, y: UNDER_HEADING + PADDING, width: COLUMN - 2 * PADDING };
+  return [
+    ...block(band(UNDER_HEADING, SUMMARY_HEIGHT), COLORS.paper),
+    ...factRows(sheet, facts, inside),
+  ];
+}
+
+const proofOf = ({ confirmedAt }: Statement): string =>
+  confirmedAt === null
+    ? 'By signing in to the sender’s account'
+    : `By an emailed code, ${certifiedTime(confirmedAt)}`;
+
+function signer(sheet: Sheet, { answers, statement, receipt }: Signature, top: number): Marks {
+  const facts: Fact[] = [
+    ['Address verified', proofOf(statement)],
+    ['Sent', certifiedTime(statement.sentAt)],
+    ['Viewed', certifiedTime(statement.viewedAt)],
+    ['Signed', `${certifiedTime(statement.signedAt)}, having agreed to sign electronically`],
+    ['IP address', statement.ipAddress],
+    ['Browser', statement.browser, STYLES.small, BROWSER_ROW],
+    ['Answers hash', statement.answersHash, STYLES.code],
+    ['Receipt key', receipt.publicKey, STYLES.code],
+  ];
+  const nameWidth = COLUMN - SIGNATURE_WIDTH - PADDING;
+  const room = {
+    x: MARGIN + COLUMN - SIGNATURE_WIDTH,
+    y: top + 12,
+    width: SIGNATURE_WIDTH,
+    height: 46,
+  };
+  return [
+    ...sheet.text(answers.name, band(top + 18, 18, nameWidth), STYLES.name),
+    ...sheet.text(exactly(statement.email), band(top + 36, 14, nameWidth), STYLES.value),
+    ...clipped(room, inked(answers.signature, room, COLORS.ink)),
+    ...factRows(sheet, facts, band(top + 62, 0)),
+    ...rule(top + SIGNER_HEIGHT),
+  ];
+}
+
+function foot(sheet: Sheet, { service }: Statement, page: number, pages: number): Marks {
+  const words =
+    `This PDF carries the original, each signer’s answers and their receipts. To check that ` +
+    `nothing has changed since it was signed, open ${exactly(service)}/verify and choose it there.`;
+  return [
+    ...sheet.text(words, band(FOOT, 24), STYLES.label),
+    ...sheet.text(
+      `Glassine · Certificate page ${page} of ${pages}`,
+      band(FOOT + 26, 12),
+      STYLES.label,
+    ),
+  ];
+}
+
+/** Ends the document with who signed, when, from where, and the hashes that tie it all together. */
+export function addCertificate(
+  document: PDFDocument,
+  faces: Faces,
+  { terms, signatures }: Findings,
+): void {
+  const pages = Math.ceil(signatures.length / SIGNERS_PER_PAGE);
+  signatures.forEach(({ statement }, first) => {
+    if (first % SIGNERS_PER_PAGE !== 0) return;
+    const sheet = addSheet(document, faces);
+    sheet.paint([
+      ...heading(sheet, 'Certificate of signing', terms.title),
+      ...summary(sheet, terms, statement),
+      ...signatures
+        .slice(first, first + SIGNERS_PER_PAGE)
+        .flatMap((signature, row) =>
+          signer(sheet, signature, UNDER_HEADING + SUMMARY_HEIGHT + row * SIGNER_HEIGHT),
+        ),
+      ...foot(sheet, statement, first / SIGNERS_PER_PAGE + 1, pages),
+    ]);
+  });
+}

@@ -1,9 +1,0 @@
-import type { Api } from '../api/client';
-import { getSigning, readSigningDocument, type SigningRow } from '../api/signing';
-import type { Bytes } from '../bytes';
-
-export type SealedSigning = [document: Bytes, row: SigningRow];
-
-/** Needs no key, so it can start before the link has been opened. */
-export const fetchSealedSigning = (api: Api): Promise<SealedSigning> =>
-  Promise.all([api.download(readSigningDocument, {}), api.call(getSigning)]);

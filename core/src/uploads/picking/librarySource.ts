@@ -1,0 +1,44 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import type { Account } from '../../accounts/account';
+import type { Bytes } from '../../bytes';
+import { openLibraryFile } from '../../downloads/libraryFiles';
+import { readWhole, streamFile } from '../../downloads/streams';
+import type { FileItem } from '../../library/item';
+import type { Pictures } from '../../previews/previews';
+import type { SourceFacts, SourceFile } from './source';
+
+const SCHEME = 'library:';
+
+async function picturesOf(account: Account, file: FileItem): Promise<Pictures | null> {
+  if (file.thumbnailBytes === null || file.previewBytes === null) return null;
+  return {
+    thumbnail: await readWhole(openLibraryFile(account, file, 'thumbnail')),
+    preview: await readWhole(openLibraryFile(account, file, 'preview')),
+  };
+}
+
+/** A file in one workspace, as the source of a copy in another. */
+export function sourceFromItem(account: Account, file: FileItem): SourceFile {
+  const { name, ...facts } = file.record;
+  return {
+    name: file.name,
+    mimeType: file.mimeType,
+    size: file.sizeBytes,
+    modifiedAt: file.createdAt,
+    uri: `${SCHEME}${file.workspaceId}/${file.id}`,
+    async read(range, watching) {
+      const pieces: Bytes[] = [];
+      const stream = streamFile(openLibraryFile(account, file), { ...watching, range });
+      for await (const piece of stream) pieces.push(piece);
+      return concatBytes(...pieces);
+    },
+    // A copy that arrives without pictures is given them later, like any other file.
+    previews: async () => ({ facts, pictures: await picturesOf(account, file).catch(() => null) }),
+  };
+}
+
+/** Null for a source that is on the device. */
+export function libraryAddress({ uri }: SourceFacts): { workspaceId: string; id: string } | null {
+  const [workspaceId, id] = uri?.startsWith(SCHEME) ? uri.slice(SCHEME.length).split('/') : [];
+  return workspaceId && id ? { workspaceId, id } : null;
+}

@@ -1,0 +1,36 @@
+import { ApiError } from '../../api/errors';
+import { PLAN_LIMITS, type Plan } from '../../rules/plans';
+import { formatBytes } from '../../rules/sizes';
+
+export interface Allowance {
+  plan: Plan;
+  storageUsed: number;
+}
+
+/** The refusal that one more file of this size earns, if any. */
+export function overLimit({ plan, storageUsed }: Allowance, sizeBytes: number): ApiError | null {
+  const { fileBytes, storageBytes } = PLAN_LIMITS[plan];
+  if (sizeBytes > fileBytes) {
+    return new ApiError(413, 'file_too_large', `Files can be at most ${formatBytes(fileBytes)}.`);
+  }
+  if (storageUsed + sizeBytes > storageBytes) {
+    return new ApiError(413, 'storage_full', 'There isn’t enough storage left for this file.');
+  }
+  return null;
+}
+
+/** Splits files into those that the plan has room for, taken in order, and those that it has not. */
+export function sortByLimits<File extends { size: number }>(
+  { plan, storageUsed }: Allowance,
+  files: readonly File[],
+): Record<'fitting' | 'tooLarge' | 'noRoom', File[]> {
+  const sorted = { fitting: [] as File[], tooLarge: [] as File[], noRoom: [] as File[] };
+  let used = storageUsed;
+  for (const file of files) {
+    const refusal = overLimit({ plan, storageUsed: used }, file.size);
+    if (!refusal) used += file.size;
+    if (!refusal) sorted.fitting.push(file);
+    else sorted[refusal.code === 'file_too_large' ? 'tooLarge' : 'noRoom'].push(file);
+  }
+  return sorted;
+}

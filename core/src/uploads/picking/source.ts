@@ -1,0 +1,79 @@
+import type { Bytes } from '../../bytes';
+import type { Span } from '../../crypto/contentSizes';
+import type { Watching } from '../../downloads/streams';
+import { mimeTypeOf } from '../../previews/kinds';
+import type { PreviewSet } from '../../previews/previews';
+import { comparableName, repairName } from '../../rules/names';
+import { Trouble } from '../failures';
+
+/** What is known about a file without reading it. */
+export interface SourceFacts {
+  name: string;
+  mimeType: string;
+  size: number;
+  modifiedAt: number | null;
+  /** Where the device finds the file again, such as a phone's `file://` or `content://` address. */
+  uri?: string;
+  /** The picked or dropped folders that it is inside, outermost first. */
+  folders?: string[];
+}
+
+/** A file on this device, read a range at a time. */
+export interface SourceFile extends SourceFacts {
+  /** The same bytes for a browser's decoders, which take a `Blob` where a phone's take `uri`. */
+  blob?: Blob;
+  /** A source that may take long over a part reports progress, or it is taken to have hung. */
+  read(range: Span, watching?: Watching): Promise<Bytes>;
+  /** For a file whose pictures exist already. It never rejects. */
+  previews?(): Promise<PreviewSet>;
+}
+
+export const isSameVersion = (one: SourceFacts, other: SourceFacts): boolean =>
+  one.size === other.size && one.modifiedAt === other.modifiedAt;
+
+/** Equal for one file picked twice. */
+export const versionOf = ({ size, modifiedAt, name }: SourceFacts): string =>
+  `${size}/${modifiedAt}/${comparableName(name)}`;
+
+/** The folders that a file came in, by the names that they would have in the Library. */
+export const foldersOf = ({ folders = [] }: SourceFacts): string[] =>
+  folders.map((name) => repairName(name, 'folder'));
+
+export function factsOf({
+  name,
+  mimeType,
+  size,
+  modifiedAt,
+  uri,
+  folders,
+}: SourceFacts): SourceFacts {
+  return { name, mimeType: mimeTypeOf({ name, mimeType }), size, modifiedAt, uri, folders };
+}
+
+export function sourceFromBytes(name: string, mimeType: string, bytes: Bytes): SourceFile {
+  return {
+    name,
+    mimeType,
+    size: bytes.length,
+    modifiedAt: null,
+    read: async ({ start, end }) => bytes.subarray(start, end),
+  };
+}
+
+export function sourceFromFile(file: File): SourceFile {
+  return {
+    name: file.name,
+    mimeType: file.type,
+    size: file.size,
+    modifiedAt: file.lastModified,
+    blob: file,
+    async read({ start, end }) {
+      try {
+        return new Uint8Array(await file.slice(start, end).arrayBuffer());
+      } catch (error) {
+        // A browser refuses to read a file that was altered after it was picked.
+        throw new Trouble((error as Error).name === 'NotFoundError' ? 'missing' : 'changed');
+      }
+    },
+  };
+}

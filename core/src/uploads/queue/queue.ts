@@ -1,0 +1,245 @@
+import type { Clock } from '../../clock';
+import type { Cipher } from '../../crypto/primitives';
+import { newId } from '../../crypto/random';
+import { Errands } from './followUps';
+import { Journal, type Batch, type QueueStore } from './savedBatches';
+import { Ledger } from './batches';
+import { Pace } from './concurrency';
+import { Reporter } from './throttledListeners';
+import { matchSources } from '../picking/pickedAgain';
+import { Runner } from './runner';
+import { sealPart, type SealPart } from '../sending/sealing';
+import type { Job } from '../sending/sendFile';
+import { viewOf, type Hold, type QueueSnapshot } from './snapshot';
+import type { SourceFile } from '../picking/source';
+import { Sources, type SourceAccess } from '../picking/heldSources';
+import type { Target } from '../sending/target';
+import { isUnfinished, newUpload, type Entry, type Upload } from './upload';
+
+interface Conditions {
+  online: boolean;
+  /** False on mobile data when the person chose Wi-Fi only. */
+  networkAllowed: boolean;
+  paused: boolean;
+  /** The queue clears this itself when the server says that the session has ended. */
+  signedIn: boolean;
+}
+
+/** Resolves when this queue is the only one running the batch, which it stays until `signal`. */
+export type Claim = (batchId: string, signal: AbortSignal) => Promise<void>;
+
+export interface QueueOptions {
+  cipher: Cipher;
+  /** Without it, parts are read and encrypted from the queue's own thread. */
+  sealPart?: SealPart;
+  clock: Clock;
+  previews: Job['previews'];
+  sources: SourceAccess;
+  targetFor(targetId: string): Target;
+  /** Without it, the queue lasts as long as its page. */
+  store?: QueueStore;
+  claim?: Claim;
+}
+
+export class UploadQueue {
+  readonly #options: QueueOptions;
+  readonly #journal: Journal | null;
+  readonly #ledger: Ledger;
+  readonly #sources: Sources;
+  readonly #pace: Pace;
+  readonly #runner: Runner;
+  readonly #life = new AbortController();
+  readonly #reporter: Reporter;
+  #conditions: Conditions = { online: true, networkAllowed: true, paused: false, signedIn: true };
+  #errands: Errands | null = null;
+  #fillIsDue = false;
+  #wasBusy = false;
+
+  constructor(options: QueueOptions) {
+    const onRoom = (): void => this.#fillSoon();
+    this.#options = options;
+    this.#journal = options.store ? new Journal(options.store) : null;
+    this.#ledger = new Ledger(this.#journal, (upload) => this.#follow(upload));
+    this.#sources = new Sources(options.sources);
+    this.#pace = new Pace(options.clock, onRoom);
+    this.#reporter = new Reporter(options.clock, () => this.snapshot());
+    this.#runner = new Runner({
+      ...options,
+      sealPart: options.sealPart ?? sealPart,
+      ledger: this.#ledger,
+      sources: this.#sources,
+      pace: this.#pace,
+      targetOf: this.#targetOf,
+      onRoom,
+      onSignedOut: () => this.setConditions({ signedIn: false }),
+    });
+    this.setConditions({});
+  }
+
+  /** Takes up the saved batches. One that another tab is running is taken up when that tab closes. */
+  async restore(): Promise<void> {
+    const { signal } = this.#life;
+    const takeUp = async (batchId: string): Promise<void> => {
+      await this.#options.claim?.(batchId, signal);
+      const batch = await this.#journal?.load(batchId);
+      if (batch && !signal.aborted && !this.#ledger.batches.has(batchId))
+        this.#ledger.restore(batch);
+    };
+    await Promise.allSettled(((await this.#journal?.batchIds()) ?? []).map(takeUp));
+  }
+
+  /** Resolves with the new batch's id once it is saved. */
+  async add(where: Pick<Batch, 'targetId' | 'label'>, entries: readonly Entry[]): Promise<string> {
+    const { cipher, clock, claim } = this.#options;
+    const id = newId(cipher);
+    await claim?.(id, this.#life.signal);
+    const uploads = entries.map((entry) => {
+      const upload = newUpload(cipher, id, entry);
+      this.#sources.hold(upload.id, entry.source);
+      return upload;
+    });
+    const state = { createdAt: clock.now(), stopped: false, dismissed: false };
+    this.#ledger.add({ id, ...where, ...state, uploads });
+    await this.#ledger.saved();
+    return id;
+  }
+
+  retry(uploadId: string): void {
+    this.#ledger.apply(uploadId, { type: 'retry' });
+  }
+
+  retryWith(uploadId: string, source: SourceFile): void {
+    this.#sources.hold(uploadId, source);
+    this.retry(uploadId);
+  }
+
+  retryAll(which: (upload: Upload) => boolean = () => true): void {
+    for (const { id } of this.#ledger.all().filter(which)) this.retry(id);
+  }
+
+  /** Whether the file has to be chosen again. */
+  readonly lacksSource = (upload: Upload): boolean => this.#sources.lacks(upload);
+
+  /** Resumes the uploads whose files are among these, and gives back the rest. */
+  resumeWith(picked: readonly SourceFile[]): SourceFile[] {
+    const matches = matchSources(this.#ledger.all(), picked, this.lacksSource);
+    for (const [uploadId, source] of matches) this.retryWith(uploadId, source);
+    const used = new Set(matches.values());
+    return picked.filter((source) => !used.has(source));
+  }
+
+  cancel(uploadId: string): void {
+    this.#ledger.apply(uploadId, { type: 'cancel' });
+  }
+
+  /** Nothing more is sent from the moment of the call. It resolves once the stop is saved. */
+  async stop(batchId: string): Promise<void> {
+    const batch = this.#ledger.batches.get(batchId);
+    if (!batch?.uploads.some(isUnfinished)) return;
+    this.#ledger.mark(batch, 'stopped');
+    for (const { id } of batch.uploads) this.cancel(id);
+    await this.#ledger.saved();
+  }
+
+  /** Takes a batch that has ended off the screen. */
+  dismiss(batchId: string): void {
+    const batch = this.#ledger.batches.get(batchId);
+    if (batch && !batch.uploads.some(isUnfinished)) this.#ledger.mark(batch, 'dismissed');
+  }
+
+  dismissEnded(): void {
+    for (const batchId of this.#ledger.batches.keys()) this.dismiss(batchId);
+  }
+
+  /** Resolves when the batch has nothing left to do, with the ids of the files that arrived. */
+  ended(batchId: string): Promise<string[]> {
+    const uploads = this.#ledger.batches.get(batchId)?.uploads ?? [];
+    return new Promise((resolve) => {
+      const check = (): void => {
+        if (uploads.some(isUnfinished)) return;
+        unsubscribe();
+        resolve(uploads.flatMap(({ status, fileId }) => (status === 'done' ? fileId : [])));
+      };
+      const unsubscribe = this.subscribe(check);
+      check();
+    });
+  }
+
+  setConditions(changes: Partial<Conditions>): void {
+    if (this.#life.signal.aborted) return;
+    this.#conditions = { ...this.#conditions, ...changes };
+    const { online, signedIn } = this.#conditions;
+    if (!online || !signedIn) {
+      this.#errands?.end();
+      this.#errands = null;
+    } else if (!this.#errands) {
+      this.#errands = new Errands(this.#options.clock, this.#ledger, this.#targetOf);
+      for (const upload of this.#ledger.all()) this.#errands.follow(upload);
+    }
+    if (this.#hold()) this.#runner.holdAll(!online);
+    this.#follow();
+  }
+
+  /** Sends as many parts as it may, for a system that carries them on while the app sleeps. */
+  handOver(): void {
+    this.#pace.widenFully();
+  }
+
+  snapshot(): QueueSnapshot {
+    const batches = [...this.#ledger.batches.values()]
+      .filter(({ dismissed }) => !dismissed)
+      .sort((one, other) => one.createdAt - other.createdAt)
+      .map((batch) => viewOf(batch, (id) => this.#runner.bytesInFlight(id)));
+    const bytesPerSecond = this.#runner.isBusy ? this.#pace.bytesPerSecond() : null;
+    return { batches, hold: this.#hold(), bytesPerSecond };
+  }
+
+  subscribe(listener: (snapshot: QueueSnapshot) => void): () => void {
+    return this.#reporter.subscribe(listener);
+  }
+
+  /** Stops working and leaves what is saved as it is, for the next queue to take up. */
+  close(): void {
+    this.#life.abort();
+    this.#runner.abortAll();
+    this.#errands?.end();
+    this.#reporter.close();
+  }
+
+  readonly #targetOf = ({ batchId }: Upload): Target =>
+    this.#options.targetFor(this.#ledger.batches.get(batchId)?.targetId ?? '');
+
+  #hold(): Hold | null {
+    const { signedIn, paused, online, networkAllowed } = this.#conditions;
+    if (!signedIn) return 'signedOut';
+    if (paused) return 'paused';
+    if (!online) return 'offline';
+    return networkAllowed ? null : 'wifi';
+  }
+
+  #follow(upload?: Upload): void {
+    if (this.#life.signal.aborted) return;
+    if (upload) {
+      if (upload.status !== 'sending') this.#runner.abort(upload.id);
+      this.#sources.follow(upload);
+      this.#errands?.follow(upload);
+    }
+    this.#fillSoon();
+    this.#reporter.changed();
+  }
+
+  /** After the current step, so that stopping a batch does not start its own next file. */
+  #fillSoon(): void {
+    if (this.#fillIsDue) return;
+    this.#fillIsDue = true;
+    void Promise.resolve().then(() => {
+      this.#fillIsDue = false;
+      if (this.#life.signal.aborted) return;
+      if (!this.#wasBusy) this.#pace.wake();
+      if (!this.#hold()) this.#runner.fill();
+      const cameToRest = this.#wasBusy && !this.#runner.isBusy;
+      this.#wasBusy = this.#runner.isBusy;
+      if (cameToRest) this.#reporter.reportNow();
+    });
+  }
+}

@@ -1,0 +1,202 @@
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { primitives } from '../../../../dev/testing/primitives';
+import {
+  addBatch,
+  blankSource,
+  memoryQueueStore,
+  queueFor,
+  scriptedTarget,
+  uploadsIn,
+} from '../../../../dev/testing/uploadsQueue';
+import { HOUR, MINUTE, SECOND } from '../../clock';
+import type { QueueOptions } from './queue';
+import type { SourceFile } from '../picking/source';
+import { Trouble } from '../failures';
+
+const pass = (ms: number) => vi.advanceTimersByTimeAsync(ms);
+const photos = (count: number) => Array.from({ length: count }, (_, n) => blankSource(`${n}.jpg`));
+const film = blankSource('film', 4);
+const finding = (reopen: () => Promise<SourceFile>) => ({ sources: { reopen, release: vi.fn() } });
+
+function setUp() {
+  const server = scriptedTarget();
+  const saved = new Map<string, string>();
+  const launch = (options: Partial<QueueOptions> = {}) => {
+    server.calls = [];
+    const cipher = { ...primitives, encrypt: async (_: unknown, plain: any) => [plain] };
+    const queue = queueFor(server, { cipher, store: memoryQueueStore(saved), ...options });
+    void queue.restore();
+    return queue;
+  };
+  return { server, saved, launch };
+}
+
+/** The app was closed with two of the film's four parts acknowledged. */
+async function closedMidway() {
+  const device = setUp();
+  const queue = device.launch();
+  await addBatch(queue, [film]);
+  await pass(1500);
+  queue.close();
+  return { ...device, before: uploadsIn(queue)[0]! };
+}
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+describe('after a restart', () => {
+  test('a phone finds its file again and sends the rest', async () => {
+    const { server, launch } = await closedMidway();
+    const phone = finding(async () => film);
+    launch(phone);
+    await pass(MINUTE);
+    expect(server.calls).toEqual(['start film', 'part 3 film', 'part 4 film', 'complete film']);
+    expect(phone.sources.release).toHaveBeenCalledWith(expect.objectContaining({ name: 'film' }));
+  });
+
+  test('a browser asks for the same file again, and takes no other', async () => {
+    const { server, launch } = await closedMidway();
+    const queue = launch();
+    await pass(HOUR);
+    expect(uploadsIn(queue)).toMatchObject([{ status: 'blocked', cause: 'lost' }]);
+    const other = blankSource('other', 4);
+    expect(queue.resumeWith([other, film])).toEqual([other]);
+    await pass(MINUTE);
+    expect(server.calls.slice(2)).toEqual(['part 3 film', 'part 4 film', 'complete film']);
+  });
+
+  test('a file chosen again while offline is not asked for a second time', async () => {
+    const { launch } = await closedMidway();
+    const queue = launch();
+    queue.setConditions({ online: false });
+    await pass(MINUTE);
+    expect(queue.resumeWith([film])).toEqual([]);
+    queue.setConditions({ online: true });
+    await pass(MINUTE);
+    expect(uploadsIn(queue)).toMatchObject([{ status: 'done' }]);
+  });
+
+  test('a changed file starts again under a new id and key, and the old one is removed', async () => {
+    const { server, launch, before } = await closedMidway();
+    const queue = launch(finding(async () => ({ ...film, modifiedAt: 2 })));
+    await pass(MINUTE);
+    const [after] = uploadsIn(queue);
+    expect(after).toMatchObject({ status: 'done', startedAgain: true, abandoned: false });
+    expect(after!.key).not.toBe(before.key);
+    expect([...server.files.keys()]).toEqual([after!.fileId]);
+    expect(server.calls).toContain('part 1 film');
+  });
+
+  test('a changed file whose old version a late request finishes is not stored twice', async () => {
+    const { server, launch, before } = await closedMidway();
+    server.before = (call) =>
+      call === 'abort film' && (server.files.get(before.fileId)!.status = 'ready');
+    const queue = launch(finding(async () => ({ ...film, modifiedAt: 2 })));
+    await pass(MINUTE);
+    expect(uploadsIn(queue)).toMatchObject([{ status: 'done', fileId: before.fileId }]);
+    expect(server.calls).toEqual(['start film', 'abort film']);
+  });
+
+  test('a missing file says so, on the server too', async () => {
+    const { server, launch, before } = await closedMidway();
+    const queue = launch(finding(() => Promise.reject(new Trouble('missing'))));
+    await pass(MINUTE);
+    expect(uploadsIn(queue)).toMatchObject([{ status: 'blocked', cause: 'missing' }]);
+    expect(server.files.get(before.fileId)?.status).toBe('failed');
+  });
+
+  test('a file that finished while the app was closed needs no source', async () => {
+    const { server, launch, before } = await closedMidway();
+    server.files.get(before.fileId)!.status = 'ready';
+    const queue = launch();
+    await pass(SECOND);
+    expect(uploadsIn(queue)).toMatchObject([{ status: 'done' }]);
+  });
+
+  test('a batch that another tab holds is left alone until that tab lets go', async () => {
+    const { server, launch } = await closedMidway();
+    let letGo = () => {};
+    const queue = launch({ claim: () => new Promise((resolve) => (letGo = resolve)) });
+    await pass(HOUR);
+    expect([uploadsIn(queue), server.calls]).toEqual([[], []]);
+    letGo();
+    await pass(SECOND);
+    expect(uploadsIn(queue)).toHaveLength(1);
+  });
+});
+
+describe('Stop batch', () => {
+  test('keeps what has finished, removes the rest, and leaves other batches running', async () => {
+    const { server, launch } = setUp();
+    const queue = launch();
+    const stopping = await addBatch(queue, [
+      blankSource('kept.jpg'),
+      blankSource('film', 50),
+      ...photos(98),
+    ]);
+    await pass(1500);
+    await addBatch(queue, [blankSource('other', 3)]);
+    await queue.stop(stopping);
+    await pass(HOUR);
+    expect(queue.snapshot().batches.map(({ tally }) => [tally.done, tally.cancelled])).toEqual([
+      [1, 99],
+      [1, 0],
+    ]);
+    expect([...server.files.values()].map(({ name }) => name)).toEqual(['kept.jpg', 'other']);
+  });
+
+  test('made offline, outlives a relaunch, tidies up once online and leaves nothing saved', async () => {
+    const { server, saved, launch } = setUp();
+    const queue = launch();
+    const batchId = await addBatch(queue, [blankSource('film', 50)]);
+    await pass(1500);
+    queue.setConditions({ online: false });
+    await queue.stop(batchId);
+    queue.dismiss(batchId);
+    await pass(MINUTE);
+    queue.close();
+    expect(server.files.size).toBe(1);
+
+    const next = launch(finding(async () => film));
+    await pass(HOUR);
+    expect([server.calls, server.files.size, uploadsIn(next), saved.size]).toEqual([
+      ['abort film'],
+      0,
+      [],
+      0,
+    ]);
+  });
+
+  test('holds even if only the stop itself was saved', async () => {
+    const { server, saved, launch } = setUp();
+    const store = memoryQueueStore(saved);
+    const queue = launch({ store });
+    const batchId = await addBatch(queue, photos(100));
+    await pass(2500);
+    const { setJson } = store;
+    store.setJson = vi
+      .fn()
+      .mockImplementationOnce(setJson)
+      .mockReturnValue(new Promise(() => {}));
+    void queue.stop(batchId);
+    await pass(0);
+    queue.close();
+
+    const next = launch(finding(async () => blankSource('any.jpg')));
+    await pass(HOUR);
+    expect(next.snapshot().batches).toMatchObject([
+      { stopped: true, tally: { unfinished: 0, done: server.files.size } },
+    ]);
+    expect(server.calls.filter((call) => !call.startsWith('abort'))).toEqual([]);
+  });
+});
+
+test('a device that cannot save its queue still uploads', async () => {
+  const { launch } = setUp();
+  const queue = launch({
+    store: { ...memoryQueueStore(), setJson: () => Promise.reject(new Error('full')) },
+  });
+  await addBatch(queue, [film]);
+  await pass(MINUTE);
+  expect(uploadsIn(queue)).toMatchObject([{ status: 'done' }]);
+});

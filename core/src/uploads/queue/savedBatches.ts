@@ -1,0 +1,97 @@
+import type { Vault } from '../../accounts/vault';
+import type { Upload } from './upload';
+
+const HEADS = 'uploads/1/batch/';
+const PAGES = 'uploads/1/page/';
+
+/** A change rewrites one page, so saving costs the same in a batch of any size. */
+const UPLOADS_PER_PAGE = 32;
+
+export type QueueStore = Pick<Vault, 'getJson' | 'setJson' | 'keys' | 'deleteAll'>;
+
+export interface Batch {
+  id: string;
+  /** A workspace, or a file request. */
+  targetId: string;
+  /** What people call the destination. */
+  label: string;
+  createdAt: number;
+  stopped: boolean;
+  /** Off the screen, and kept only until the server has removed its leftovers. */
+  dismissed: boolean;
+  uploads: Upload[];
+}
+
+type Head = Omit<Batch, 'uploads'> & { pages: number };
+
+const pageCount = ({ uploads }: Batch): number => Math.ceil(uploads.length / UPLOADS_PER_PAGE);
+const pageKey = (batchId: string, page: number | ''): string => `${PAGES}${batchId}/${page}`;
+
+/** Saves batches behind the queue's back: in order, one write at a time, merging repeats. */
+export class Journal {
+  readonly #store: QueueStore;
+  readonly #due = new Set<string>();
+  #last = Promise.resolve();
+
+  constructor(store: QueueStore) {
+    this.#store = store;
+  }
+
+  async batchIds(): Promise<string[]> {
+    return (await this.#store.keys(HEADS)).map((key) => key.slice(HEADS.length));
+  }
+
+  async load(batchId: string): Promise<Batch | null> {
+    const head = await this.#store.getJson<Head>(HEADS + batchId);
+    if (!head) return null;
+    const { pages, ...batch } = head;
+    const loading = Array.from({ length: pages }, (_, page) =>
+      this.#store.getJson<Upload[]>(pageKey(batchId, page)),
+    );
+    return { ...batch, uploads: (await Promise.all(loading)).flatMap((page) => page ?? []) };
+  }
+
+  saveAll(batch: Batch): void {
+    for (let page = 0; page < pageCount(batch); page++) this.saveAt(batch, page * UPLOADS_PER_PAGE);
+    this.saveHead(batch);
+  }
+
+  saveHead(batch: Batch): void {
+    const key = HEADS + batch.id;
+    this.#write(key, () => {
+      const { uploads, ...head } = batch;
+      return this.#store.setJson(key, { ...head, pages: pageCount(batch) });
+    });
+  }
+
+  saveAt(batch: Batch, index: number): void {
+    const page = Math.floor(index / UPLOADS_PER_PAGE);
+    const start = page * UPLOADS_PER_PAGE;
+    const key = pageKey(batch.id, page);
+    this.#write(key, () =>
+      this.#store.setJson(key, batch.uploads.slice(start, start + UPLOADS_PER_PAGE)),
+    );
+  }
+
+  remove(batchId: string): void {
+    this.#write(batchId, async () => {
+      await this.#store.deleteAll(HEADS + batchId);
+      await this.#store.deleteAll(pageKey(batchId, ''));
+    });
+  }
+
+  /** Resolves once every change made so far has been written. */
+  saved(): Promise<void> {
+    return this.#last;
+  }
+
+  #write(key: string, write: () => Promise<void>): void {
+    if (this.#due.has(key)) return;
+    this.#last = this.#last.then(async () => {
+      this.#due.delete(key);
+      // A device with no room to save its queue can still upload, which is how it makes room.
+      await Promise.allSettled([write()]);
+    });
+    this.#due.add(key);
+  }
+}

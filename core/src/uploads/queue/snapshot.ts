@@ -1,0 +1,111 @@
+import type { Batch } from './savedBatches';
+import { isTroubled, isUnfinished, type Upload } from './upload';
+
+/** Why nothing is being sent. */
+export type Hold = 'signedOut' | 'paused' | 'offline' | 'wifi';
+
+export interface Tally {
+  /** Not counting those cancelled, here and in `totalBytes`. */
+  files: number;
+  done: number;
+  cancelled: number;
+  /** Stalled or blocked. */
+  troubled: number;
+  /** Waiting, sending, stalled or blocked. */
+  unfinished: number;
+  sentBytes: number;
+  totalBytes: number;
+}
+
+/** Here an upload's `sentBytes` includes what is on its way. */
+export interface BatchView extends Omit<Batch, 'dismissed'> {
+  tally: Tally;
+}
+
+export interface QueueSnapshot {
+  /** Oldest first. */
+  batches: BatchView[];
+  hold: Hold | null;
+  bytesPerSecond: number | null;
+}
+
+export const EMPTY_QUEUE: QueueSnapshot = { batches: [], hold: null, bytesPerSecond: null };
+
+export function tallyOf(uploads: readonly Upload[]): Tally {
+  const kept = uploads.filter(({ status }) => status !== 'cancelled');
+  const unfinished = kept.filter(isUnfinished);
+  return {
+    files: kept.length,
+    done: kept.length - unfinished.length,
+    cancelled: uploads.length - kept.length,
+    troubled: unfinished.filter(isTroubled).length,
+    unfinished: unfinished.length,
+    sentBytes: kept.reduce((sum, { sentBytes }) => sum + sentBytes, 0),
+    totalBytes: kept.reduce((sum, { source }) => sum + source.size, 0),
+  };
+}
+
+export function viewOf(
+  { dismissed, ...batch }: Batch,
+  bytesInFlight: (uploadId: string) => number,
+): BatchView {
+  const uploads = batch.uploads.map((upload) => {
+    if (upload.status !== 'sending') return upload;
+    const sentBytes = Math.min(upload.source.size, upload.sentBytes + bytesInFlight(upload.id));
+    return { ...upload, sentBytes };
+  });
+  return { ...batch, uploads, tally: tallyOf(uploads) };
+}
+
+export type Phase = Hold | 'uploading' | 'troubled' | 'done' | 'stopped';
+
+/** The one thing to say about a batch. */
+export function phaseOf({ tally, stopped }: BatchView, hold: Hold | null): Phase {
+  if (tally.unfinished === 0) return stopped || tally.done === 0 ? 'stopped' : 'done';
+  return hold ?? (tally.troubled === tally.unfinished ? 'troubled' : 'uploading');
+}
+
+export const allUploads = ({ batches }: QueueSnapshot): Upload[] =>
+  batches.flatMap(({ uploads }) => uploads);
+
+/** Bytes queued for these targets that the server has yet to count. */
+export function unreservedBytes({ batches }: QueueSnapshot, targets: { id: string }[]): number {
+  return batches
+    .filter(({ targetId }) => targets.some(({ id }) => id === targetId))
+    .flatMap(({ uploads }) => uploads.filter((one) => one.status === 'waiting' && !one.announced))
+    .reduce((sum, { source }) => sum + source.size, 0);
+}
+
+const INTEREST = ['blocked', 'stalled', 'sending', 'waiting', 'done', 'cancelled'];
+
+/** What needs a person comes first. */
+export const inOrderOfInterest = (uploads: readonly Upload[]): Upload[] =>
+  INTEREST.flatMap((status) => uploads.filter((upload) => upload.status === status));
+
+/** From 0 to 1. */
+export const shareSent = (sentBytes: number, totalBytes: number): number =>
+  totalBytes === 0 ? 0 : sentBytes / totalBytes;
+
+/** Of a file that has yet to arrive, so never 100. */
+export const percentSent = ({ sentBytes, source }: Upload): number =>
+  Math.min(99, Math.floor(100 * shareSent(sentBytes, source.size)));
+
+/** The speed to show, or the word that stands in its place. */
+export function paceOf(
+  { sentBytes, totalBytes }: Tally,
+  bytesPerSecond: number | null,
+): 'standstill' | 'finishing' | number | null {
+  if (bytesPerSecond === 0) return 'standstill';
+  return sentBytes >= totalBytes ? 'finishing' : bytesPerSecond;
+}
+
+/** Rounded as a person would say it: "40 s", "5 min", "2 h 10 min". */
+export function timeLeft({ sentBytes, totalBytes }: Tally, bytesPerSecond: number): string {
+  const seconds = (totalBytes - sentBytes) / bytesPerSecond;
+  if (seconds <= 55) return `${Math.max(1, Math.ceil(seconds / 5)) * 5} s`;
+  const minutes = Math.round(seconds / 60);
+  if (minutes < 60) return `${minutes} min`;
+  const rounded = Math.round(minutes / 5) * 5;
+  const hours = `${Math.floor(rounded / 60)} h`;
+  return rounded % 60 === 0 ? hours : `${hours} ${rounded % 60} min`;
+}

@@ -1,0 +1,155 @@
+import { toBase64, type Base64 } from '../../bytes';
+import type { Cipher } from '../../crypto/primitives';
+import { newId, newKey } from '../../crypto/random';
+import { factsOf, type SourceFacts, type SourceFile } from '../picking/source';
+import { mayPass, type Cause } from '../failures';
+
+/** A `stalled` file resumes by itself in time. A `blocked` one needs its person to act. */
+type UploadStatus = 'waiting' | 'sending' | 'stalled' | 'blocked' | 'done' | 'cancelled';
+
+interface FileIdentity {
+  fileId: string;
+  key: Base64;
+}
+
+/** One file in the queue. It is plain data, replaced at each change. */
+export interface Upload extends FileIdentity {
+  /** Stays the same when a changed source starts again under a new `fileId`. */
+  id: string;
+  batchId: string;
+  folderId: string | null;
+  /** The folders between `folderId` and the file that have yet to be made, outermost first. */
+  newFolders?: string[];
+  name: string;
+  source: SourceFacts;
+  status: UploadStatus;
+  cause: Cause | null;
+  /** The server may have heard of `fileId`. Saved before the first request leaves. */
+  announced: boolean;
+  /** Plain bytes that the server has acknowledged. */
+  sentBytes: number;
+  /** Stalls since it last made headway. */
+  stalls: number;
+  startedAgain: boolean;
+  /** Cancelled, or its source changed, and the server has yet to say that `fileId` is removed. */
+  abandoned: boolean;
+}
+
+/** A file, named and placed, ready to be queued. */
+export interface Entry extends Pick<Upload, 'name' | 'folderId' | 'newFolders'> {
+  source: SourceFile;
+}
+
+export const newIdentity = (cipher: Cipher): FileIdentity => ({
+  fileId: newId(cipher),
+  key: toBase64(newKey(cipher)),
+});
+
+export function newUpload(cipher: Cipher, batchId: string, entry: Entry): Upload {
+  const identity = newIdentity(cipher);
+  return {
+    ...identity,
+    id: identity.fileId,
+    batchId,
+    folderId: entry.folderId,
+    newFolders: entry.newFolders,
+    name: entry.name,
+    source: factsOf(entry.source),
+    status: 'waiting',
+    cause: null,
+    announced: false,
+    sentBytes: 0,
+    stalls: 0,
+    startedAgain: false,
+    abandoned: false,
+  };
+}
+
+export type UploadEvent =
+  | { type: 'start' | 'finish' | 'hold' | 'retry' | 'relaunch' | 'abandon' | 'cancel' }
+  | { type: 'acknowledge'; sentBytes: number }
+  | { type: 'fail'; cause: Cause }
+  | { type: 'place'; folderId: string | null }
+  | { type: 'announce'; source: SourceFacts }
+  | { type: 'renew'; identity: FileIdentity }
+  | { type: 'settle'; kept: boolean };
+
+const UNFINISHED: UploadStatus[] = ['waiting', 'sending', 'stalled', 'blocked'];
+
+const ALLOWED_FROM: Record<UploadEvent['type'], UploadStatus[]> = {
+  start: ['waiting'],
+  acknowledge: ['sending'],
+  finish: ['sending'],
+  fail: ['waiting', 'sending'],
+  hold: ['sending'],
+  abandon: ['sending'],
+  renew: ['sending'],
+  announce: ['sending'],
+  retry: ['stalled', 'blocked'],
+  relaunch: ['sending', 'stalled'],
+  place: UNFINISHED,
+  cancel: UNFINISHED,
+  settle: ['cancelled'],
+};
+
+export const isUnfinished = ({ status }: Upload): boolean => UNFINISHED.includes(status);
+
+export const isTroubled = ({ status }: Upload): boolean => ALLOWED_FROM.retry.includes(status);
+
+export const awaitsFolder = (upload: Upload): boolean =>
+  isUnfinished(upload) && Boolean(upload.newFolders?.length);
+
+/** True while the file can still finish with no help. */
+export const willMove = (upload: Upload): boolean =>
+  isUnfinished(upload) && upload.status !== 'blocked';
+
+/** Whether a file that has yet to start would be refused for the same cause as another. */
+export function sharesRefusal(upload: Upload, refused: Upload, cause: Cause): boolean {
+  if (upload.status !== 'waiting' || upload.announced) return false;
+  if (cause === 'request_closed' || cause === 'no_access') return true;
+  if (cause === 'folder_gone') return upload.folderId === refused.folderId;
+  const isOutOfRoom = cause === 'storage_full' || cause === 'request_full';
+  return isOutOfRoom && upload.source.size >= refused.source.size;
+}
+
+function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
+  const done = { status: 'done', sentBytes: upload.source.size, abandoned: false } as const;
+  switch (event.type) {
+    case 'start':
+      return { status: 'sending' };
+    case 'acknowledge': {
+      const { sentBytes } = event;
+      return { sentBytes, stalls: sentBytes > upload.sentBytes ? 0 : upload.stalls };
+    }
+    case 'finish':
+      return done;
+    case 'fail': {
+      const { cause } = event;
+      return { status: mayPass(cause) ? 'stalled' : 'blocked', cause, stalls: upload.stalls + 1 };
+    }
+    case 'hold':
+    case 'retry':
+    case 'relaunch':
+      return { status: 'waiting', cause: null };
+    case 'place':
+      return { folderId: event.folderId, newFolders: undefined };
+    case 'announce':
+      return { source: event.source, announced: true };
+    case 'abandon':
+      return { abandoned: upload.announced };
+    case 'renew': {
+      const unheardOf = { announced: false, abandoned: false, sentBytes: 0 };
+      return { ...event.identity, ...unheardOf, startedAgain: true };
+    }
+    case 'cancel':
+      return { status: 'cancelled', cause: null, abandoned: upload.announced };
+    case 'settle':
+      return event.kept ? done : { abandoned: false };
+  }
+}
+
+/** The state machine. An event that a status does not allow, such as a late receipt, changes nothing. */
+export function advance(upload: Upload, event: UploadEvent): Upload {
+  if (!ALLOWED_FROM[event.type].includes(upload.status)) return upload;
+  return { ...upload, ...changesFrom(upload, event) };
+}

@@ -1,0 +1,91 @@
+import type { Account } from '../../accounts/account';
+import { offline } from '../../api/errors';
+import { untilSilent } from '../../api/transport/silence';
+import type { Bytes } from '../../bytes';
+import { partCount } from '../../crypto/contentSizes';
+import type { Cipher } from '../../crypto/primitives';
+import { newId, newKey } from '../../crypto/random';
+import type { Pictures } from '../../previews/previews';
+import { repairName } from '../../rules/names';
+import type { Workspace } from '../../workspaces/workspace';
+import { bufferTransfer } from './axiosTransfer';
+import { sealPart, sealPictures } from './sealing';
+import { sourceFromBytes } from '../picking/source';
+import type { OutgoingFile, Target } from './target';
+import type { Payload } from './transfer';
+import { Trouble } from '../failures';
+import { workspaceTarget } from './workspaceTarget';
+
+async function sendOnce(pieces: Bytes[], send: (payload: Payload) => Promise<void>): Promise<void> {
+  try {
+    await untilSilent(undefined, (signal, onProgress) => send({ pieces, signal, onProgress }));
+  } catch (error) {
+    throw error instanceof Trouble ? offline() : error;
+  }
+}
+
+async function sendPictures(
+  target: Target,
+  cipher: Cipher,
+  file: Pick<OutgoingFile, 'id' | 'key'>,
+  pictures: Partial<Pictures>,
+): Promise<void> {
+  for (const [picture, sealed] of await sealPictures(cipher, file, pictures)) {
+    await sendOnce([sealed], (payload) => target.sendPicture(file.id, picture, payload));
+  }
+}
+
+/** Sends a file from memory while someone waits, with no queue and no second try. */
+export async function sendAtOnce(
+  target: Target,
+  cipher: Cipher,
+  file: OutgoingFile,
+  { bytes, ...pictures }: { bytes: Bytes } & Partial<Pictures>,
+): Promise<void> {
+  const source = sourceFromBytes(file.record.name, file.mimeType, bytes);
+  await target.start(file);
+  try {
+    for (let part = 1; part <= partCount(bytes.length); part++) {
+      const pieces = await sealPart(cipher, file, source, part);
+      await sendOnce(pieces, (payload) => target.sendPart(file.id, part, payload));
+    }
+    await sendPictures(target, cipher, file, pictures);
+    await target.complete(file);
+  } catch (error) {
+    // If this fails too, the server's sweep frees the storage.
+    await Promise.allSettled([target.abort(file.id)]);
+    throw error;
+  }
+}
+
+interface Document {
+  name: string;
+  mimeType: string;
+  bytes: Bytes;
+  purpose: 'signature' | 'signed';
+  key?: Bytes;
+}
+
+/** Stores a file that stays out of the Library. */
+export async function storeFile(
+  account: Account,
+  workspace: Workspace,
+  { name, mimeType, bytes, purpose, key = newKey(account.primitives) }: Document,
+): Promise<OutgoingFile> {
+  const id = newId(account.primitives);
+  const record = { name: repairName(name) };
+  const file = { id, key, folderId: null, mimeType, sizeBytes: bytes.length, record };
+  const target = workspaceTarget({ account, workspace }, bufferTransfer, purpose);
+  await sendAtOnce(target, account.primitives, file, { bytes });
+  return file;
+}
+
+/** Gives pictures to a finished file that its own device could not decode. */
+export function addPictures(
+  place: { account: Account; workspace: Workspace },
+  file: Pick<OutgoingFile, 'id' | 'key'>,
+  pictures: Pictures,
+): Promise<void> {
+  const target = workspaceTarget(place, bufferTransfer, 'library');
+  return sendPictures(target, place.account.primitives, file, pictures);
+}
