@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { systemClock } from './clock';
-import { oneAtATime, paced } from './pacing';
+import { backOffMs, oneAtATime, paced } from './pacing';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -27,4 +27,11 @@ it('runs at once, and a burst of requests only once more', async () => {
   expect(work).toHaveBeenCalledTimes(1);
   await vi.runAllTimersAsync();
   expect(work).toHaveBeenCalledTimes(2);
+});
+
+test('a back-off doubles up to its limit, however long it goes on, and waits as long as was asked', () => {
+  const backOff = { firstMs: 500, longestMs: 3000 };
+  const waits = [0, 1, 2, 3, 5000].map((waitsSoFar) => backOffMs(backOff, waitsSoFar));
+  expect(waits).toEqual([500, 1000, 2000, 3000, 3000]);
+  expect([100, 9000].map((askedMs) => backOffMs(backOff, 1, askedMs))).toEqual([1000, 9000]);
 });

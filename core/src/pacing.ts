@@ -3,6 +3,20 @@ import type { Clock } from './clock';
 /** For background work whose failure is shown elsewhere, or mended by the next attempt. */
 export const ignoreFailure = (): void => undefined;
 
+export interface BackOff {
+  firstMs: number;
+  longestMs: number;
+}
+
+/** How long to wait after a failure: twice as long as the time before, and at least what was asked. */
+export function backOffMs(
+  { firstMs, longestMs }: BackOff,
+  waitsSoFar: number,
+  askedMs = 0,
+): number {
+  return Math.max(askedMs, Math.min(firstMs * 2 ** waitsSoFar, longestMs));
+}
+
 /** Never runs `work` twice at once. Callers that arrive meanwhile share one run that starts after. */
 export function oneAtATime<Result>(work: () => Promise<Result>): () => Promise<Result> {
   let last: Promise<unknown> = Promise.resolve();

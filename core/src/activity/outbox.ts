@@ -8,9 +8,10 @@ import {
   type Refusal,
 } from '../api/contracts/clientActions';
 import { SECOND, type Clock } from '../clock';
+import { backOffMs, type BackOff } from '../pacing';
 import { applyAction } from './applyAction';
 
-const LONGEST_WAIT_MS = 30 * SECOND;
+const BACK_OFF: BackOff = { firstMs: SECOND, longestMs: 30 * SECOND };
 
 export const NO_PICKS: Picks = { revision: 0, hearts: [], comments: [], selections: [] };
 
@@ -133,7 +134,7 @@ export class Outbox {
   #retryLater(error: unknown): void {
     this.#stale = true;
     this.#failure = error;
-    const waitMs = Math.min(LONGEST_WAIT_MS, SECOND * 2 ** this.#failures++);
+    const waitMs = backOffMs(BACK_OFF, this.#failures++);
     this.#cancelRetry = this.#options.clock.after(waitMs, () => void this.flush());
     this.#announce();
   }

@@ -6,9 +6,11 @@ import { SECOND, systemClock, type Clock } from '../clock';
 import { decryptSegments, type Content } from '../crypto/content';
 import { encryptedSpan, plainSpan, segmentsHolding, type Span } from '../crypto/contentSizes';
 import type { Cipher } from '../crypto/primitives';
+import { backOffMs, type BackOff } from '../pacing';
 
+const BACK_OFF: BackOff = { firstMs: SECOND / 2, longestMs: 30 * SECOND };
 /** About two minutes in all: long enough for a tunnel or a change of network. */
-const RETRY_DELAYS_MS = [0.5, 1, 2, 4, 8, 15, 30, 30, 30].map((seconds) => seconds * SECOND);
+const MAX_RETRIES = 9;
 
 /** Fetches these bytes of the ciphertext, and throws an `ApiError` if it cannot. */
 export type FetchRange = (range: Span, signal?: AbortSignal) => Promise<Bytes>;
@@ -40,9 +42,9 @@ export function openRemoteFile(options: RemoteFileOptions): RemoteFile {
         return bytes;
       } catch (error) {
         throwIfCancelled(signal);
-        const delayMs = RETRY_DELAYS_MS[attempt];
-        if (delayMs === undefined || !isApiError(error) || !isTemporary(error)) throw error;
-        await pause(clock, Math.max(delayMs, (error.retryAfterSeconds ?? 0) * SECOND), signal);
+        if (attempt === MAX_RETRIES || !isApiError(error) || !isTemporary(error)) throw error;
+        const askedMs = (error.retryAfterSeconds ?? 0) * SECOND;
+        await pause(clock, backOffMs(BACK_OFF, attempt, askedMs), signal);
       }
     }
   }

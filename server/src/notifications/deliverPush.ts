@@ -1,5 +1,6 @@
 import type { PushMessage } from '@glassine/core/api/contracts/notifications';
 import { DAY, MINUTE, SECOND } from '@glassine/core/clock';
+import { backOffMs, type BackOff } from '@glassine/core/pacing';
 import { and, eq, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { seenBy } from '../activity/audience';
@@ -22,7 +23,7 @@ import { describe } from './wording';
 export const UPDATE_GAP_MS = 10 * SECOND;
 
 // Together they keep trying for a day.
-const LONGEST_WAIT_MS = 15 * MINUTE;
+const BACK_OFF: BackOff = { firstMs: SECOND, longestMs: 15 * MINUTE };
 const MAX_FAILURES = 105;
 
 type Push = typeof pushes.$inferSelect;
@@ -71,8 +72,8 @@ function afterAttempt(
   now: number,
 ): PgUpdateSetSource<typeof pushes> {
   if (outcome?.status === 'busy' && push.failures < MAX_FAILURES) {
-    const backOffMs = Math.min(LONGEST_WAIT_MS, SECOND * 2 ** push.failures);
-    return { failures: push.failures + 1, dueAt: now + Math.max(backOffMs, outcome.waitMs ?? 0) };
+    const waitMs = backOffMs(BACK_OFF, push.failures, outcome.waitMs);
+    return { failures: push.failures + 1, dueAt: now + waitMs };
   }
   // The entry may have grown while this version was on its way.
   const nextAt = new Date(now + UPDATE_GAP_MS).toISOString();

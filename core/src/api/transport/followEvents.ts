@@ -1,10 +1,10 @@
 import { createParser } from 'eventsource-parser';
 import { SECOND, type Clock } from '../../clock';
+import { backOffMs, type BackOff } from '../../pacing';
 import { liveEvent, type LiveEvent } from '../contracts/events';
 import { untilSilent } from './silence';
 
-const FIRST_RETRY_MS = SECOND / 4;
-const LONGEST_RETRY_MS = 30 * SECOND;
+const BACK_OFF: BackOff = { firstMs: SECOND / 4, longestMs: 30 * SECOND };
 
 export interface EventSource {
   url: string;
@@ -43,18 +43,17 @@ function listen(source: EventSource, stop: AbortSignal, onHeard: () => void): Pr
 /** Follows a stream of server-sent events through every cut, until the returned function is called. */
 export function followEvents(source: EventSource): () => void {
   const stop = new AbortController();
-  let retryMs = FIRST_RETRY_MS;
+  let waits = 0;
   let cancelRetry: (() => void) | undefined;
 
   function retry(): void {
     if (stop.signal.aborted) return;
     // The spread keeps every device from returning to a restarted server at once.
-    cancelRetry = source.clock.after(retryMs * (0.5 + Math.random()), connect);
-    retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);
+    cancelRetry = source.clock.after(backOffMs(BACK_OFF, waits++) * (0.5 + Math.random()), connect);
   }
 
   function connect(): void {
-    listen(source, stop.signal, () => (retryMs = FIRST_RETRY_MS)).then(retry, retry);
+    listen(source, stop.signal, () => (waits = 0)).then(retry, retry);
   }
 
   connect();

@@ -2,17 +2,15 @@ import pLimit from 'p-limit';
 import { isTemporary } from '../../api/errors';
 import { pause, throwIfCancelled } from '../../cancelling';
 import { MINUTE, SECOND, type Clock } from '../../clock';
+import { backOffMs, type BackOff } from '../../pacing';
 import type { Ledger } from './batches';
 import type { Target } from '../sending/target';
 import { isSignedOut } from '../failures';
 import type { Upload } from './upload';
 
 const ERRANDS_AT_ONCE = 4;
-const FIRST_RESUME_MS = MINUTE;
-const LONGEST_WAIT_MS = 10 * MINUTE;
-
-const doubled = (firstMs: number, times: number): number =>
-  Math.min(firstMs * 2 ** times, LONGEST_WAIT_MS);
+const RESUME_BACK_OFF: BackOff = { firstMs: MINUTE, longestMs: 10 * MINUTE };
+const CALL_BACK_OFF: BackOff = { firstMs: 2 * SECOND, longestMs: 10 * MINUTE };
 
 /**
  * What an upload is owed once it stops sending: its leftovers removed, its stall reported, and a
@@ -67,7 +65,7 @@ export class Errands {
   #watch(upload: Upload, signal: AbortSignal): Promise<unknown> {
     const status = upload.status === 'stalled' ? 'stalled' : 'failed';
     const report = (): Promise<unknown> => this.#targetOf(upload).stall(upload.fileId, status);
-    const waitMs = doubled(FIRST_RESUME_MS, upload.cause === 'offline' ? 0 : upload.stalls - 1);
+    const waitMs = backOffMs(RESUME_BACK_OFF, upload.cause === 'offline' ? 0 : upload.stalls - 1);
     const resume = async (): Promise<void> => {
       await pause(this.#clock, waitMs, signal);
       this.#ledger.apply(upload.id, { type: 'retry' });
@@ -85,7 +83,7 @@ export class Errands {
         return await this.#limit(() => (signal.aborted ? null : call()));
       } catch (error) {
         if (!isTemporary(error) && !isSignedOut(error)) return null;
-        await pause(this.#clock, doubled(2 * SECOND, tries), signal);
+        await pause(this.#clock, backOffMs(CALL_BACK_OFF, tries), signal);
       }
     }
   }

@@ -2,10 +2,11 @@ import { TIMEOUT_MS } from '../../api/transport/client';
 import { isApiError } from '../../api/errors';
 import { pause, throwIfCancelled, unlessCancelled, within } from '../../cancelling';
 import { MINUTE, SECOND, type Clock } from '../../clock';
+import { backOffMs, type BackOff } from '../../pacing';
 import { Trouble, causeOf, isBusyStatus, mayPass, type Cause } from '../failures';
 
 const FAILURES_TO_STALL = 3;
-const LONGEST_WAIT_MS = MINUTE;
+const BACK_OFF: BackOff = { firstMs: SECOND, longestMs: MINUTE };
 
 /** A timer this late means that the device slept, not that the other end was silent. */
 const OVERSLEPT_MS = 10 * SECOND;
@@ -48,8 +49,6 @@ export async function whileHeard<T>(
   }
 }
 
-const backOffMs = (tries: number): number => Math.min(SECOND * 2 ** tries, LONGEST_WAIT_MS);
-
 /** Tries three times with back-off. A busy server is waited out, and spends none of the three. */
 export async function persist<T>(
   clock: Clock,
@@ -63,15 +62,15 @@ export async function persist<T>(
     } catch (error) {
       throwIfCancelled(signal);
       if (isApiError(error) && isBusyStatus(error.status)) {
-        const askedMs = Math.min((error.retryAfterSeconds ?? 0) * SECOND, LONGEST_WAIT_MS);
-        await pause(clock, Math.max(askedMs, backOffMs(waits++)), signal);
+        const askedMs = Math.min((error.retryAfterSeconds ?? 0) * SECOND, BACK_OFF.longestMs);
+        await pause(clock, backOffMs(BACK_OFF, waits++, askedMs), signal);
         continue;
       }
       if (!mayPass(causeOf(error))) throw error;
       // Later tries start by asking what arrived, so the first says most about the cause.
       firstFailure ??= error;
       if (++failures === FAILURES_TO_STALL) throw firstFailure;
-      await pause(clock, backOffMs(failures - 1), signal);
+      await pause(clock, backOffMs(BACK_OFF, failures - 1), signal);
     }
   }
 }
