@@ -7,11 +7,20 @@ export class DecryptionError extends Error {
   }
 }
 
+/** A later release wrote this. Nothing is known to be wrong with it, so it must be left as it is. */
+export class NewerFormatError extends Error {
+  override name = 'NewerFormatError';
+
+  constructor(purpose: string, cause?: unknown) {
+    super(`Written by a later release: ${purpose}`, { cause });
+  }
+}
+
 /** Each platform fails in its own way, and callers should see one. */
 export async function decrypting<T>(purpose: string, open: () => Promise<T>): Promise<T> {
   try {
     return await open();
   } catch (cause) {
-    throw new DecryptionError(purpose, cause);
+    throw cause instanceof NewerFormatError ? cause : new DecryptionError(purpose, cause);
   }
 }

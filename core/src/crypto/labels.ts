@@ -1,8 +1,10 @@
 import { textToBytes, type Bytes } from '../bytes';
 
-export const FORMAT_VERSION = 1;
+/** A format or a derivation. Each has a version of its own, and a bare name means version 1. */
+export type Purpose = string | { name: string; version: number };
 
 /** Names what some bytes are for and where they belong, so they are useless anywhere else. */
-export function label(purpose: string, ...place: (string | number)[]): Bytes {
-  return textToBytes(JSON.stringify(['glassine', FORMAT_VERSION, purpose, ...place]));
+export function label(purpose: Purpose, ...place: (string | number)[]): Bytes {
+  const { name, version } = typeof purpose === 'string' ? { name: purpose, version: 1 } : purpose;
+  return textToBytes(JSON.stringify(['glassine', version, name, ...place]));
 }

@@ -1,3 +1,4 @@
+import { unreadableReason } from '@glassine/core/api/contracts/unreadable';
 import { ApiError } from '@glassine/core/api/errors';
 import { i18n } from '../../locales/i18n';
 
@@ -8,5 +9,6 @@ export function isOffline(error: unknown): boolean {
 /** Words for a failure. Only the API's messages are written for people, so others are not shown. */
 export function errorMessage(error: unknown): string {
   if (isOffline(error)) return i18n.t('offline');
+  if (unreadableReason(error) === 'newer') return i18n.t('unreadable.newer.detail');
   return error instanceof ApiError ? error.message : i18n.t('failed');
 }

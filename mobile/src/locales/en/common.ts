@@ -16,6 +16,10 @@ export const common = {
   offlineDetail: 'This will load when you reconnect.',
   failed: 'Something went wrong. Try again.',
   loadFailed: 'This didn’t load',
+  unreadable: {
+    newer: { title: 'Needs a newer app', detail: 'Update Glassine to open this.' },
+    damaged: { title: 'This is damaged', detail: 'What was stored for it can’t be unlocked.' },
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
