@@ -1,13 +1,13 @@
 import type { replyToClient } from '@glassine/core/api/contracts/activity';
 import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
 import { notFound } from '@glassine/core/api/errors';
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';
 import { clientActions as actions } from '../db/schema/activity';
 import { publish } from '../events/publish';
 import { requireClient, type GalleryPlace } from './clients';
-import { nextRevision } from './picks';
+import { actionsBy, nextRevision } from './picks';
 import { announceChange } from './recordActivity';
 import { nameOf } from './saveAction';
 
@@ -21,12 +21,19 @@ export async function saveReply(
   const { displayName } = await loadUser(ctx.db, userId);
   await ctx.db.transaction(async (tx) => {
     await nextRevision(tx, client.id);
+    const linkOfThread = tx
+      .select({ linkId: actions.linkId })
+      .from(actions)
+      .where(and(actionsBy(client.id, 'comment'), eq(actions.fileId, reply.fileId)))
+      .orderBy(desc(actions.sequence))
+      .limit(1);
     await tx
       .insert(actions)
       .values({
         ...reply,
         type: 'comment',
         galleryId: gallery.id,
+        linkId: sql`${linkOfThread}`,
         clientLabel: nameOf(client),
         repliedBy: displayName,
         createdAt: ctx.clock.now(),

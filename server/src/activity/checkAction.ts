@@ -12,6 +12,9 @@ import { actionsBy, isOnShow, latestSelections } from './picks';
 const MAX_COMMENTS_PER_CLIENT = 5000;
 
 export const REFUSALS = {
+  hearts_off: 'This link doesn’t take favourites.',
+  comments_off: 'This link doesn’t take comments.',
+  selections_off: 'This link doesn’t take selections.',
   photo_gone: 'That photo is no longer in the gallery.',
   too_many_comments: 'This gallery can’t take any more of your comments.',
   selection_locked: 'Your selection has already been sent. Ask the studio to reopen it.',
@@ -20,6 +23,14 @@ export const REFUSALS = {
   selection_size:
     'The number of photos to choose has changed. Check your selection and send it again.',
 };
+
+const RIGHT_NEEDED = {
+  heart: 'hearts',
+  comment: 'comments',
+  editComment: 'comments',
+  deleteComment: 'comments',
+  selection: 'selections',
+} as const;
 
 type Problem = keyof typeof REFUSALS | null;
 
@@ -43,12 +54,14 @@ async function checkSelection(tx: Database, visit: Visit, fileIds: string[]): Pr
   return selectionShortfall(new Set(fileIds).size, onShow.size, limits) ? 'selection_size' : null;
 }
 
-/** Taking something back is always allowed. */
+/** What was said of a photo can be taken back even after the photo has gone. */
 export async function checkAction(
   tx: Database,
   visit: Visit,
   action: ClientAction,
 ): Promise<Problem> {
+  const right = RIGHT_NEEDED[action.type];
+  if (!visit.rights[right]) return `${right}_off`;
   if (action.type === 'selection') return checkSelection(tx, visit, action.fileIds);
   if (action.type === 'comment' || (action.type === 'heart' && action.on)) {
     if (!(await findSharedFile(tx, visit, action.fileId))) return 'photo_gone';

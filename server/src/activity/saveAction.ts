@@ -23,7 +23,7 @@ const ownComment = ({ visitor }: Visit, id: string): SQL | undefined =>
   and(actionsBy(visitor.id, 'comment'), eq(actions.id, id), isNull(actions.repliedBy));
 
 async function add(ctx: Context, tx: Database, visit: Visit, addition: Addition): Promise<void> {
-  const { workspaceId, targetId: galleryId, visitor } = visit;
+  const { workspaceId, targetId: galleryId, linkId, visitor } = visit;
   const entry = await recordActivity(ctx, tx, {
     id: addition.id,
     kind: addition.type,
@@ -36,6 +36,7 @@ async function add(ctx: Context, tx: Database, visit: Visit, addition: Addition)
   await tx.insert(actions).values({
     ...addition,
     galleryId,
+    linkId,
     visitorId: visitor.id,
     clientLabel: nameOf(visitor),
     entryId: entry.id,

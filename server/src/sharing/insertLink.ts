@@ -1,5 +1,6 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { NewLink, NewLinkKeys } from '@glassine/core/api/contracts/sharing';
+import { givenRights, STANDARD_RIGHTS } from '@glassine/core/rules/linkRights';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
@@ -14,7 +15,7 @@ import { hashPasscode } from './passcodes';
 
 type Gates = Pick<
   typeof shareLinks.$inferInsert,
-  'recipients' | 'expiresAt' | 'allowDownload' | 'passcodeHash' | 'isPreview'
+  'recipients' | 'expiresAt' | 'rights' | 'passcodeHash' | 'isPreview'
 >;
 
 /** A share made before the key last rotated takes no new link, since a removed member knows it. */
@@ -48,8 +49,9 @@ export async function insertLink(
   ctx: Context,
   tx: Database,
   caller: Caller,
-  { passcode, ...link }: NewLink,
+  { passcode, allowDownload, ...link }: NewLink,
 ): Promise<void> {
   const passcodeHash = passcode === null ? null : await hashPasscode(passcode);
-  await storeLink(ctx, tx, caller, { ...link, passcodeHash });
+  const rights = { ...STANDARD_RIGHTS, ...givenRights({ allowDownload, rights: link.rights }) };
+  await storeLink(ctx, tx, caller, { ...link, rights, passcodeHash });
 }

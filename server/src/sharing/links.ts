@@ -6,7 +6,8 @@ import {
   type NewLinkKeys,
   type WrappedShare,
 } from '@glassine/core/api/contracts/sharing';
-import { and, eq, isNull } from 'drizzle-orm';
+import { givenRights, STANDARD_RIGHTS } from '@glassine/core/rules/linkRights';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { onlyRow } from '../db/database';
@@ -49,7 +50,7 @@ export async function addPreviewLink(
   if (targetType !== 'gallery') throw notFound('gallery');
   await spend(ctx, NEW_LINKS, caller.userId);
   const expiresAt = ctx.clock.now() + PREVIEW_LINK_MS;
-  const gates = { recipients: [], allowDownload: true, expiresAt, isPreview: true };
+  const gates = { recipients: [], rights: STANDARD_RIGHTS, expiresAt, isPreview: true };
   await ctx.db.transaction((tx) => storeLink(ctx, tx, caller, { ...keys, ...gates }));
 }
 
@@ -85,12 +86,17 @@ export async function updateLink(
   ctx: Context,
   caller: Caller,
   linkId: string,
-  { passcode, ...gates }: Partial<LinkSettings>,
+  { passcode, recipients, expiresAt, ...given }: Partial<LinkSettings>,
 ): Promise<void> {
   const { workspaceId } = await requireDeliveryLink(ctx.db, caller, linkId);
-  requireFuture(ctx, gates.expiresAt);
-  const changes = { ...gates, passcodeHash: passcode && (await hashPasscode(passcode)) };
-  if (Object.values(changes).every((value) => value === undefined)) return;
+  requireFuture(ctx, expiresAt);
+  const changes = {
+    recipients,
+    expiresAt,
+    // Merged by the database, so that two people's changes to different rights both stand.
+    rights: sql`${shareLinks.rights} || ${JSON.stringify(givenRights(given))}::jsonb`,
+    passcodeHash: passcode && (await hashPasscode(passcode)),
+  };
   await ctx.db.transaction(async (tx) => {
     await tx.update(shareLinks).set(changes).where(eq(shareLinks.id, linkId));
     await recheckVisitors(tx, [linkId]);
@@ -114,8 +120,11 @@ export async function swapLink(
   linkId: string,
   keys: NewLinkKeys,
 ): Promise<void> {
-  const { workspaceId, recipients, expiresAt, allowDownload, passcodeHash } =
-    await requireDeliveryLink(ctx.db, caller, linkId);
+  const { workspaceId, recipients, expiresAt, rights, passcodeHash } = await requireDeliveryLink(
+    ctx.db,
+    caller,
+    linkId,
+  );
   const share = await requireShare(ctx.db, caller, keys.shareId);
   if (share.workspaceId !== workspaceId) throw notFound('share');
   await spend(ctx, NEW_LINKS, caller.userId);
@@ -125,7 +134,7 @@ export async function swapLink(
       ...keys,
       recipients,
       expiresAt,
-      allowDownload,
+      rights,
       passcodeHash,
     });
     const { rowCount } = await tx

@@ -4,10 +4,9 @@ import type { Database } from '../db/database';
 import { galleryItems } from '../db/schema/galleries';
 import { grants } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
-import { isLive } from '../library/tree';
 import { fileColumns, fileTotals, type Page } from './pages';
 import type { Visit } from './requireVisitor';
-import { grantOf } from './scope';
+import { grantOf, isShowable } from './scope';
 
 interface SectionTotals {
   section: number;
@@ -21,7 +20,7 @@ function gallerySections(db: Database, visit: Visit): Promise<SectionTotals[]> {
     .from(galleryItems)
     .innerJoin(files, eq(files.id, galleryItems.fileId))
     .innerJoin(grants, grantOf(visit, files.id))
-    .where(and(eq(galleryItems.galleryId, visit.targetId), isLive(files, visit.workspaceId)))
+    .where(and(eq(galleryItems.galleryId, visit.targetId), isShowable(visit)))
     .groupBy(galleryItems.section)
     .orderBy(galleryItems.section);
 }
@@ -38,7 +37,7 @@ export async function galleryFiles(
     .select({ ...fileColumns, kind: fileColumns.kind.as('kind') })
     .from(files)
     .innerJoin(grants, grantOf(visit, files.id))
-    .where(and(eq(files.id, galleryItems.fileId), isLive(files, visit.workspaceId)))
+    .where(and(eq(files.id, galleryItems.fileId), isShowable(visit)))
     .limit(1)
     .as('shown');
   const rows = await db

@@ -14,7 +14,7 @@ import { listGallery } from './galleryListing';
 import { fileColumns, fileTotals, type Page } from './pages';
 import { refusal } from './refusals';
 import type { Visit } from './requireVisitor';
-import { grantOf, isTarget, pathInside } from './scope';
+import { grantOf, isShowable, isTarget, pathInside } from './scope';
 
 const NOTHING: ListingRows = { path: [], total: 0, totalBytes: 0, items: [] };
 
@@ -30,7 +30,7 @@ const isAt = ({ visit, folderId }: Level, id: Column, parentId: Column): SQL =>
   folderId ? eq(parentId, folderId) : isTarget(visit, id);
 
 const filesAt = (level: Level): SQL | undefined =>
-  and(isAt(level, files.id, files.folderId), isLive(files, level.visit.workspaceId));
+  and(isAt(level, files.id, files.folderId), isShowable(level.visit));
 
 const foldersAt = (level: Level): SQL | undefined =>
   and(isAt(level, folders.id, folders.parentId), isLive(folders, level.visit.workspaceId));
@@ -40,7 +40,7 @@ function pageOfFolders(
   level: Level,
   { offset, limit }: Page,
 ): Promise<SharedFolderRow[]> {
-  const filesInside = and(eq(files.folderId, folders.id), isLive(files, level.visit.workspaceId));
+  const filesInside = and(eq(files.folderId, folders.id), isShowable(level.visit));
   const itemCount = sql`(select count(*) from ${files} where ${filesInside})
     + (select count(*) from ${folders} child where child.parent_id = ${folders.id} and child.deleted_at is null)`;
   return db

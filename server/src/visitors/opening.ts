@@ -75,6 +75,6 @@ export async function openLink(ctx: Context, arrival: Arrival, exposed: boolean)
   requirePasscode(arrival);
   const visit = passGates({ ...arrival, visitor: await ensureSession(ctx, arrival) });
   const [sender, content] = await Promise.all([senderOf(ctx.db, visit), contentOf(ctx.db, visit)]);
-  const { linkedShareKey, expiresAt } = link;
-  return { ...visit, ...sender, ...content, linkedShareKey, expiresAt };
+  const { linkedShareKey, allowDownload, expiresAt } = link;
+  return { ...visit, ...sender, ...content, linkedShareKey, allowDownload, expiresAt };
 }

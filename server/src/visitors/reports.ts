@@ -23,7 +23,7 @@ export async function saveLabel(
 
 /** The page reports a download, since only it knows that one finished and was no mere viewing. */
 export async function saveDownload(ctx: Context, visit: Visit, fileCount: number): Promise<void> {
-  if (!visit.allowDownload) throw refusal('downloads_off');
+  if (visit.rights.downloads === 'none') throw refusal('downloads_off');
   const { linkId, visitor, workspaceId } = visit;
   await spend(ctx, REPORTS, visitor.id);
   await ctx.db

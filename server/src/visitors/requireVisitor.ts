@@ -1,5 +1,6 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { TargetType } from '@glassine/core/crypto/shareKeys';
+import type { LinkRights } from '@glassine/core/rules/linkRights';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { admits, requireArrival, requirePasscode, type Arrival, type Visitor } from './arrival';
@@ -12,7 +13,7 @@ export interface Visit {
   workspaceId: string;
   targetType: TargetType;
   targetId: string;
-  allowDownload: boolean;
+  rights: LinkRights;
   isPreview: boolean;
   visitor: Visitor;
 }
@@ -24,14 +25,14 @@ export function passGates(arrival: Arrival): Visit {
     throw refusal(link.targetType === 'signature' ? 'signer_needed' : 'email_needed');
   }
   if (!visitor) throw refusal('visit_needed');
-  const { id, shareId, workspaceId, targetType, targetId, allowDownload, isPreview } = link;
+  const { id, shareId, workspaceId, targetType, targetId, rights, isPreview } = link;
   return {
     linkId: id,
     shareId,
     workspaceId,
     targetType,
     targetId,
-    allowDownload,
+    rights,
     isPreview,
     visitor,
   };

@@ -1,7 +1,10 @@
+import { hasWholeFiles, SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
 import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { folders } from '../db/schema/library';
 import { grants, shares } from '../db/schema/sharing';
+import { files } from '../db/schema/uploads';
+import { isLive } from '../library/tree';
 import type { Visit } from './requireVisitor';
 
 export const grantOf = (visit: Visit, itemId: Column): SQL | undefined =>
@@ -9,6 +12,13 @@ export const grantOf = (visit: Visit, itemId: Column): SQL | undefined =>
 
 export const isTarget = (visit: Visit, itemId: Column | SQL): SQL =>
   sql`${itemId} in (select unnest(target_ids) from ${shares} where id = ${visit.shareId})`;
+
+/** A file that is ready, not deleted, and of a type that the link has. */
+export const isShowable = ({ workspaceId, rights }: Visit): SQL | undefined =>
+  and(
+    isLive(files, workspaceId),
+    hasWholeFiles(rights) ? undefined : sql`${files.mimeType} !~ ${SHOWN_WHOLE.source}`,
+  );
 
 /** Folder ids from the shared folder down to this one. Empty when it is outside the link's target. */
 export async function pathInside(db: Database, visit: Visit, folderId: string): Promise<string[]> {

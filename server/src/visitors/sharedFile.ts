@@ -1,6 +1,6 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { Rendition } from '@glassine/core/crypto/content';
-import { needsOriginalToShow } from '@glassine/core/sharing/downloadsOff';
+import { SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
@@ -8,12 +8,11 @@ import type { Database } from '../db/database';
 import { galleryItems } from '../db/schema/galleries';
 import { grants } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
-import { isLive } from '../library/tree';
 import { DELIVERIES } from '../sharing/conditions';
 import { sendRendition } from '../uploads/sendRendition';
 import { refusal } from './refusals';
 import type { Visit } from './requireVisitor';
-import { grantOf, isTarget, pathInside } from './scope';
+import { grantOf, isShowable, isTarget, pathInside } from './scope';
 
 /** A file is served only while it is inside the link's target, granted, ready and not deleted. */
 export async function findSharedFile(
@@ -34,7 +33,7 @@ export async function findSharedFile(
     .select({ file: getTableColumns(files), named: named.mapWith(Boolean) })
     .from(files)
     .innerJoin(grants, grantOf(visit, files.id))
-    .where(and(eq(files.id, fileId), isLive(files, visit.workspaceId)));
+    .where(and(eq(files.id, fileId), isShowable(visit)));
   if (!found || found.named) return found?.file;
 
   const { folderId } = found.file;
@@ -50,7 +49,7 @@ export async function sendSharedFile(
 ): Promise<FastifyReply> {
   const file = await findSharedFile(ctx.db, visit, id);
   if (!file) throw notFound('file');
-  const mayHaveOriginal = visit.allowDownload || needsOriginalToShow(file.mimeType);
+  const mayHaveOriginal = visit.rights.downloads === 'originals' || SHOWN_WHOLE.test(file.mimeType);
   if (rendition === 'original' && !mayHaveOriginal) throw refusal('downloads_off');
   return sendRendition(ctx, reply, file, rendition);
 }

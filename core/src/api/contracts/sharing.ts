@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { TARGET_TYPES } from '../../crypto/shareKeys';
 import { HOUR } from '../../clock';
+import { linkRights, someLinkRights } from '../../rules/linkRights';
 import { MB } from '../../rules/sizes';
 import { endpoint } from './endpoint';
 import { byId, bytes, count, done, email, id, time, wrappedKeyBytes } from './fields';
@@ -47,10 +48,14 @@ const gates = {
     .array(email)
     .max(MAX_RECIPIENTS, `A link can have at most ${MAX_RECIPIENTS} recipients.`),
   expiresAt: time.nullable(),
-  allowDownload: z.boolean(),
 };
 
-export const linkSettings = z.object({ ...gates, passcode: z.nullable(passcode) });
+export const linkSettings = z.object({
+  ...gates,
+  allowDownload: z.boolean().optional(),
+  rights: z.optional(someLinkRights),
+  passcode: z.nullable(passcode),
+});
 
 const linkKeys = z.object({
   id,
@@ -68,6 +73,8 @@ const link = z.object({
   firstTargetId: id,
   targetCount: count,
   ...gates,
+  allowDownload: z.boolean(),
+  rights: linkRights,
   hasPasscode: z.boolean(),
   createdAt: time,
   exposedAt: time.nullable(),
@@ -215,7 +222,7 @@ export const takeLinkSecret = endpoint({
 });
 
 export const changeLink = endpoint({
-  summary: 'Change a link’s recipients, expiry, downloads or passcode',
+  summary: 'Change a link’s recipients, expiry, passcode or any of its rights',
   method: 'PATCH',
   path: '/links/:id',
   access: 'unlocked',

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { RENDITIONS } from '../../crypto/content';
 import { TARGET_TYPES } from '../../crypto/shareKeys';
 import { LAYOUTS } from '../../rules/galleryThemes';
+import { linkRights } from '../../rules/linkRights';
 import { endpoint } from './endpoint';
 import { count, done, email, id, plainLine, time } from './miniFields';
 
@@ -46,6 +47,7 @@ const opening = z.object({
   targetId: id,
   linkedShareKey: sealed,
   allowDownload: z.boolean(),
+  rights: linkRights,
   expiresAt: z.nullable(time),
   senderName: z.string(),
   visitor,

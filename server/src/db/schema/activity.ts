@@ -15,6 +15,7 @@ import {
 import { bytea, instant } from '../columns';
 import { users } from './accounts';
 import { galleries } from './galleries';
+import { shareLinks } from './sharing';
 import { visitors } from './visitors';
 import { workspaces } from './workspaces';
 
@@ -57,6 +58,8 @@ export const clientActions = pgTable(
     visitorId: uuid()
       .notNull()
       .references(() => visitors.id, { onDelete: 'cascade' }),
+    /** The link that it came through, or for a reply, that its comment did. Null if not known. */
+    linkId: uuid().references(() => shareLinks.id, { onDelete: 'set null' }),
     clientLabel: text().notNull(),
     type: clientActionType().notNull(),
     /** No foreign key: what was said about a photo outlives it. */
@@ -79,6 +82,7 @@ export const clientActions = pgTable(
     index().on(table.visitorId, table.type),
     index().on(table.galleryId, table.fileId),
     index().on(table.entryId, table.sequence),
+    index().on(table.linkId),
   ],
 );
 

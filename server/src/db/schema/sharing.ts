@@ -1,8 +1,11 @@
 import { TARGET_TYPES } from '@glassine/core/crypto/shareKeys';
+import type { LinkRights } from '@glassine/core/rules/linkRights';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -49,7 +52,10 @@ export const shareLinks = pgTable(
     /** Empty when anyone with the link may open it. */
     recipients: text().array().notNull(),
     expiresAt: instant(),
-    allowDownload: boolean().notNull(),
+    rights: jsonb().$type<LinkRights>().notNull(),
+    allowDownload: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`rights ->> 'downloads' = 'originals'`),
     passcodeHash: text(),
     /** A short-lived link that shows a gallery to its editor, published or not. */
     isPreview: boolean().notNull().default(false),

@@ -7,7 +7,9 @@ import { i18n } from '../../../locales/i18n';
 
 // `typed` is what has not become a chip yet, and counts all the same. `hasPasscode` with no
 // `passcode` means the link's present one, which cannot be read back.
-const settled = linkSettings.extend({ hasPasscode: z.boolean() });
+const settled = linkSettings
+  .omit({ rights: true })
+  .extend({ allowDownload: z.boolean(), hasPasscode: z.boolean() });
 
 const schema = settled
   .extend({ typed: z.string() })
