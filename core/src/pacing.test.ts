@@ -29,7 +29,7 @@ it('runs at once, and a burst of requests only once more', async () => {
   expect(work).toHaveBeenCalledTimes(2);
 });
 
-test('a back-off doubles up to its limit, however long it goes on, and waits as long as was asked', () => {
+it('doubles a back-off up to its limit, however long it goes on, and waits as long as was asked', () => {
   const backOff = { firstMs: 500, longestMs: 3000 };
   const waits = [0, 1, 2, 3, 5000].map((waitsSoFar) => backOffMs(backOff, waitsSoFar));
   expect(waits).toEqual([500, 1000, 2000, 3000, 3000]);
