@@ -15,7 +15,7 @@ export interface TestLibrary {
 }
 
 /** Never waits, and never comes back later, so that nothing outlives a test. */
-const clock: Clock = {
+export const clock: Clock = {
   now: Date.now,
   after(delayMs, action) {
     if (delayMs === 0) action();

@@ -1,3 +1,4 @@
+import { Scheduler } from '@glassine/core/background/scheduler';
 import { MenuView } from '@react-native-menu/menu';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -6,14 +7,16 @@ import type { ReactElement } from 'react';
 import type { Services } from '../src/services/types/services';
 import { OpenAccountContext } from '../src/state/accounts/useAccount';
 import { AppProviders } from '../src/state/AppProviders';
+import { SchedulerContext, type TaskName } from '../src/state/background/useScheduler';
 import { WorkspacesProvider } from '../src/state/workspaces/WorkspacesProvider';
 import { testOpenAccount } from './accounts';
-import { testHub, type TestLibrary } from './library';
+import { clock, testHub, type TestLibrary } from './library';
 import { testServices } from './services';
 
 interface Options {
   services?: Partial<Services>;
   library?: TestLibrary;
+  scheduler?: Scheduler<TaskName>;
   api?: Parameters<typeof testOpenAccount>[0];
   profile?: Parameters<typeof testOpenAccount>[1];
 }
@@ -31,15 +34,18 @@ export async function renderWithApp(subject: ReactElement, options: Options = {}
   const services = testServices(options.services);
   const openAccount = await testOpenAccount(options.api, options.profile);
   const hub = await testHub(openAccount, options.library);
+  const { scheduler = new Scheduler<TaskName>(clock, services.network.current()) } = options;
   const navigated = jest.fn();
   await mount(
     <AppProviders services={services}>
       <OpenAccountContext value={openAccount}>
         <NavigationContainer onUnhandledAction={navigated}>
           <WorkspacesProvider hub={hub}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Subject">{() => subject}</Stack.Screen>
-            </Stack.Navigator>
+            <SchedulerContext value={scheduler}>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Subject">{() => subject}</Stack.Screen>
+              </Stack.Navigator>
+            </SchedulerContext>
           </WorkspacesProvider>
         </NavigationContainer>
       </OpenAccountContext>

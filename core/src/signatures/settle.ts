@@ -23,6 +23,25 @@ export function needsCheck({
   return isLive && signedFileId === null && signers.some((signer) => signer.status === 'signed');
 }
 
+async function loadWithKeys(
+  account: Account,
+  request: SignatureRequest,
+): Promise<Parameters<typeof examine>> {
+  const [evidence, { keys }] = await Promise.all([
+    loadEvidence(account, request),
+    account.api.call(listReceiptKeys),
+  ]);
+  return [evidence, keys];
+}
+
+/** What this device makes of the answers so far. It changes nothing. */
+export async function examineRequest(
+  account: Account,
+  request: SignatureRequest,
+): Promise<Findings> {
+  return examine(...(await loadWithKeys(account, request)));
+}
+
 /**
  * The sender's check. Answers that fail it are flagged, and once everyone's have passed the signed
  * PDF is built and stored. It is safe to repeat, and to run on two devices at once.
@@ -34,10 +53,7 @@ export async function settle(
 ): Promise<Findings> {
   const { api } = account;
   const params = { id: request.id };
-  const [evidence, { keys }] = await Promise.all([
-    loadEvidence(account, request),
-    api.call(listReceiptKeys),
-  ]);
+  const [evidence, keys] = await loadWithKeys(account, request);
   const findings = examine(evidence, keys);
   if (!needsCheck(request)) return findings;
 

@@ -1,5 +1,6 @@
 import { accounts } from './en/accounts';
 import { activity } from './en/activity';
+import { background } from './en/background';
 import { brand } from './en/brand';
 import { common } from './en/common';
 import { downloads } from './en/downloads';
@@ -24,6 +25,7 @@ import { workspaces } from './en/workspaces';
 export const en = {
   accounts,
   activity,
+  background,
   brand,
   common,
   downloads,

@@ -1,12 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityProvider } from './activity/ActivityProvider';
+import { BackgroundProvider } from './background/BackgroundProvider';
 import { DownloadsProvider } from './downloads/DownloadsProvider';
 import { LibraryProvider } from './library/LibraryProvider';
-import { PlanProvider } from './plan/PlanProvider';
 import { PicturesProvider } from './previews/PicturesProvider';
-import { RequestsProvider } from './requests/RequestsProvider';
 import { SharingProvider } from './sharing/SharingProvider';
-import { SignaturesProvider } from './signatures/SignaturesProvider';
 import { TeamProvider } from './team/TeamProvider';
 import { UploadsProvider } from './uploads/UploadsProvider';
 import { ViewerProvider } from './viewer/ViewerProvider';
@@ -14,14 +12,12 @@ import { ViewerProvider } from './viewer/ViewerProvider';
 /** Outermost first: each may use the ones before it. */
 const providers = [
   LibraryProvider,
-  PlanProvider,
+  BackgroundProvider,
   PicturesProvider,
   UploadsProvider,
   TeamProvider,
   DownloadsProvider,
   SharingProvider,
-  RequestsProvider,
-  SignaturesProvider,
   ActivityProvider,
   ViewerProvider,
 ];

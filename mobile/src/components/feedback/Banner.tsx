@@ -8,12 +8,19 @@ import { Icon, type IconName } from '../Icon';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 
+export interface BannerAction {
+  label: string;
+  busy?: boolean;
+  onPress(): void;
+}
+
 interface Props {
   tone?: Tone;
   icon?: IconName;
   title?: string;
   message?: string;
-  action?: { label: string; onPress(): void };
+  action?: BannerAction;
+  otherAction?: BannerAction;
 }
 
 export function Banner({
@@ -22,6 +29,7 @@ export function Banner({
   title,
   message,
   action,
+  otherAction,
 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
@@ -40,7 +48,12 @@ export function Banner({
               </Text>
             ) : null}
           </Stack>
-          {action && <Button small variant="secondary" {...action} />}
+          {action && (
+            <Stack row wrap gap="xs">
+              <Button small variant="secondary" {...action} />
+              {otherAction && <Button small variant="plain" {...otherAction} />}
+            </Stack>
+          )}
         </Stack>
       </Stack>
     </View>

@@ -13,6 +13,7 @@ import { usePendingSignatureRows } from '../signatures/usePendingSignatureRows';
 import { HomeInvitations } from '../team/HomeInvitations';
 import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
 import { Beginnings } from './Beginnings';
+import { FailingWork } from './FailingWork';
 import { RecentPhotos } from './RecentPhotos';
 import { Waiting } from './Waiting';
 
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactNode {
     >
       <StartOverAlert />
       <NoConnectionBanner message={t('offline')} />
+      <FailingWork />
       <HomeInvitations />
       <Beginnings isWaitingOnClients={isWaiting} />
       <HomeGalleries />

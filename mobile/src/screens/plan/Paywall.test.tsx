@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { StoreBilling } from '../../../modules/store-billing';
 import { billing } from '../../services/phone/plan/billing';
-import { PlanProvider } from '../../state/plan/PlanProvider';
+import { BackgroundProvider } from '../../state/background/BackgroundProvider';
 import { Paywall } from './Paywall';
 
 jest.mock('../../../modules/store-billing', () => ({
@@ -25,9 +25,9 @@ const call = jest.fn(async () => ({ subscription: { active: true } }));
 
 async function openPaywall() {
   await renderWithApp(
-    <PlanProvider>
+    <BackgroundProvider>
       <Paywall billing={billing} />
-    </PlanProvider>,
+    </BackgroundProvider>,
     {
       services: { billing },
       api: { call } as any,

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
 import { Field } from '../../components/form/Field';
+import { SettingRow } from '../../components/rows/SettingRow';
 import { Page } from '../../components/screen/Page';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useCopyDiagnostics } from '../../state/background/useCopyDiagnostics';
 import { ProfileCard } from '../accounts/ProfileCard';
 import { SecuritySettings } from '../accounts/SecuritySettings';
 import { SignOutSettings } from '../accounts/SignOutSettings';
@@ -19,8 +21,9 @@ import { UploadSettingsRow } from '../uploads/UploadSettingsRow';
 import { AppearanceRow } from './AppearanceRow';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'background']);
   const navigation = useAppNavigation();
+  const copyDiagnostics = useCopyDiagnostics();
   return (
     <Page large title={t('title')}>
       <StartOverAlert />
@@ -43,6 +46,17 @@ export function SettingsScreen(): ReactNode {
       <Field label={t('security')}>
         <Group>
           <SecuritySettings />
+        </Group>
+      </Field>
+      <Field label={t('help')}>
+        <Group>
+          <SettingRow
+            icon="pulse-outline"
+            label={t('background:diagnostics.copy')}
+            hint={t('background:diagnostics.hint')}
+            trailing={null}
+            onPress={copyDiagnostics}
+          />
         </Group>
       </Field>
       <Group>

@@ -1,3 +1,4 @@
+import type { NetworkState } from '@glassine/core/background/scheduler';
 import type { Views } from './views';
 
 /** Bytes kept on this device and out of its backups. Callers encrypt what they put here. */
@@ -9,11 +10,7 @@ export interface LocalStorage {
   clear(): Promise<void>;
 }
 
-export interface NetworkState {
-  online: boolean;
-  /** False on mobile data. A browser that cannot tell reports true. */
-  wifi: boolean;
-}
+export type { NetworkState };
 
 export interface Network {
   /** The same object until the state changes. */

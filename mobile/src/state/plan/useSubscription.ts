@@ -1,7 +1,9 @@
 import { getSubscription, postPurchase, type Standing } from '@glassine/core/api/contracts/plan';
+import { isApiError, isTemporary } from '@glassine/core/api/errors';
+import type { Task } from '@glassine/core/background/scheduler';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import type { Purchase } from '../../services/types/plan';
+import type { Billing, Purchase } from '../../services/types/plan';
 import { useServices } from '../../services/useServices';
 import { useAccount } from '../accounts/useAccount';
 import { useProfile, useRefreshProfile } from '../accounts/useProfile';
@@ -34,4 +36,31 @@ export function useClaimPurchase(): (purchase: Purchase) => Promise<boolean> {
     },
     [api, billing, queryClient, refreshProfile],
   );
+}
+
+/** Passes on the purchases that arrive by themselves: renewals, approvals and unfinished ones. */
+export function claimPurchases(
+  billing: Billing | null,
+  claim: (purchase: Purchase) => Promise<unknown>,
+): Task<'claimPurchases'> {
+  const purchases = new Map<string, Purchase>();
+  return {
+    name: 'claimPurchases',
+    watch(ask) {
+      const stop = billing?.onEntitlementChange((purchase) => {
+        purchases.set(purchase.id, purchase);
+        ask(purchase.id);
+      });
+      return () => stop?.();
+    },
+    async run(id) {
+      const purchase = purchases.get(id);
+      try {
+        if (purchase) await claim(purchase);
+      } catch (error) {
+        // A refused one, such as another account's, stays with the store for that account.
+        if (!isApiError(error) || isTemporary(error)) throw error;
+      }
+    },
+  };
 }

@@ -3,14 +3,12 @@ import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'r
 import { ShareSheet } from '../../screens/sharing/ShareSheet';
 import { useAttempt } from '../useAttempt';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
-import { useLiveSharing } from './useLiveSharing';
 import { ShareContext, isGallery, type Shareable } from './useShare';
 
 export function SharingProvider({ children }: PropsWithChildren): ReactNode {
   const hub = useWorkspaceHub();
   const attempt = useAttempt();
   const [sharing, setSharing] = useState<{ open: OpenWorkspace; subject: Shareable }>();
-  useLiveSharing();
 
   const share = useCallback(
     (subject: Shareable) =>

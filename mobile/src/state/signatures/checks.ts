@@ -1,22 +1,15 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
-import { settle } from '@glassine/core/signatures/settle';
+import { examineRequest } from '@glassine/core/signatures/settle';
 import type { Findings } from '@glassine/core/signatures/formats/evidence';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import pLimit from 'p-limit';
 import { useAccount } from '../accounts/useAccount';
-import { useRefreshSignatures, useWorkspaceOf } from './requests';
 
-/** Building a signed PDF holds several copies of it in memory. */
-const inTurn = pLimit(1);
-
-/** The sender's check as a query, so that it runs once for each new signature, whoever asks. */
+/** Runs once for each new signature, whoever asks. Acting on it is the `checkSignatures` task. */
 export function useCheckQuery(): (request: SignatureRequest) => UseQueryOptions<Findings> {
   const account = useAccount();
-  const workspaceOf = useWorkspaceOf();
-  const refresh = useRefreshSignatures();
   return (request) => ({
     queryKey: ['signatureCheck', request.id, request.signers.map(({ answeredAt }) => answeredAt)],
-    queryFn: () => inTurn(() => settle(account, workspaceOf(request), request)).finally(refresh),
+    queryFn: () => examineRequest(account, request),
     staleTime: Infinity,
   });
 }

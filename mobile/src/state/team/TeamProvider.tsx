@@ -4,17 +4,13 @@ import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'r
 import { toast } from '../../components/feedback/toast';
 import { i18n } from '../../locales/i18n';
 import { CopySheet } from '../../screens/team/CopySheet';
-import { useLiveProfile } from '../accounts/useLiveProfile';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { useAccessNews } from './useAccessNews';
 import { CopyToWorkspaceContext, type CopyToWorkspace } from './useCopyToWorkspace';
-import { useTeamUpkeep } from './useTeamUpkeep';
 
 export function TeamProvider({ children }: PropsWithChildren): ReactNode {
   const hub = useWorkspaceHub();
   const [copies, setCopies] = useState<PlannedCopy[]>([]);
-  useLiveProfile();
-  useTeamUpkeep();
   useAccessNews();
 
   const copyToWorkspace = useCallback<CopyToWorkspace>(

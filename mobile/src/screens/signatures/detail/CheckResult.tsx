@@ -1,4 +1,5 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
+import { needsCheck } from '@glassine/core/signatures/settle';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { Banner } from '../../../components/feedback/Banner';
 import { errorMessage } from '../../../components/feedback/errorMessage';
 import { Row } from '../../../components/rows/Row';
 import { useServices } from '../../../services/useServices';
+import { useFailing, useScheduler } from '../../../state/background/useScheduler';
 import { useCheckQuery } from '../../../state/signatures/checks';
 import { useTheme } from '../../../theme';
 import { CheckSheet } from './CheckSheet';
@@ -21,6 +23,12 @@ export function CheckResult({ request }: { request: SignatureRequest }): ReactNo
   const isFlagged = request.invalidAt !== null;
   const enabled = request.status === 'signed' && !isFlagged;
   const check = useQuery({ ...useCheckQuery()(request), enabled });
+  const scheduler = useScheduler();
+  const isUnsettled = needsCheck(request);
+  const failure = useFailing().find(
+    ({ task, key }) => isUnsettled && task === 'checkSignatures' && key === request.workspaceId,
+  );
+  const error = check.error ?? failure?.error;
 
   if (isFlagged || (enabled && check.data?.isComplete === false)) {
     return (
@@ -33,20 +41,22 @@ export function CheckResult({ request }: { request: SignatureRequest }): ReactNo
     );
   }
   if (!enabled) return null;
-  if (check.error) {
-    const action = { label: t('common:tryAgain'), onPress: () => void check.refetch() };
+  if (error) {
+    const onPress = (): unknown =>
+      Promise.all([check.refetch(), scheduler.retry('checkSignatures')]);
+    const action = { label: t('common:tryAgain'), onPress };
     return (
       <Banner
         tone="warning"
         title={t('check.unfinished')}
-        message={errorMessage(check.error)}
+        message={errorMessage(error)}
         action={action}
       />
     );
   }
   return (
     <Group>
-      {check.data ? (
+      {check.data && !isUnsettled ? (
         <Row
           chevron
           icon="shield-checkmark-outline"

@@ -1,0 +1,46 @@
+export const background = {
+  /** What Home says when a task keeps failing: what is held up, and what is safe meanwhile. */
+  tasks: {
+    adoptDrops: {
+      title: 'Files from clients can’t be added to your Library',
+      detail: 'Whatever they sent is safe. Glassine keeps trying.',
+    },
+    settleGrants: {
+      title: 'Your links may be missing your newest files',
+      detail: 'Clients still see everything from before. Glassine keeps trying.',
+    },
+    checkSignatures: {
+      title: 'New signatures can’t be checked',
+      detail: 'Nobody needs to sign again. The signed PDF follows once the check is done.',
+    },
+    rotateKeys: {
+      title: 'Changes to your team can’t be finished',
+      detail: 'Anyone you removed is locked out, but their links may not be replaced yet.',
+    },
+    latePictures: {
+      title: 'Some previews couldn’t be made',
+      detail: 'The originals are safe, and clients can still download them.',
+    },
+    claimPurchases: {
+      title: 'Your purchase hasn’t reached your account',
+      detail: 'You won’t be charged again. Glassine keeps trying.',
+    },
+  },
+  server: {
+    title: 'Glassine’s server is having trouble',
+    detail: 'Nothing is lost. Files, links and signatures catch up once it’s back.',
+  },
+  see: {
+    requests: 'See requests',
+    links: 'See links',
+    signatures: 'See signatures',
+    plan: 'See your plan',
+  },
+  recovered: 'That worked',
+  stillFailing: 'That still didn’t work',
+  diagnostics: {
+    copy: 'Copy diagnostics',
+    hint: 'For reporting a problem. It holds no names, addresses or keys.',
+    copied: 'Diagnostics copied',
+  },
+} as const;

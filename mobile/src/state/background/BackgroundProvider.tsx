@@ -1,0 +1,60 @@
+import { Scheduler, type Task } from '@glassine/core/background/scheduler';
+import {
+  adoptDrops,
+  checkSignatures,
+  rotateKeys,
+  settleGrants,
+} from '@glassine/core/background/tasks';
+import { systemClock } from '@glassine/core/clock';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useServices } from '../../services/useServices';
+import { useOpenAccount } from '../accounts/useAccount';
+import { claimPurchases, useClaimPurchase } from '../plan/useSubscription';
+import { latePictures } from '../previews/useLatePictures';
+import { resendKey } from '../team/useTeam';
+import { useWorkspaceHub } from '../workspaces/useWorkspace';
+import { useLiveQueries } from './useLiveQueries';
+import { SchedulerContext, useTasks, type TaskName } from './useScheduler';
+
+function useDeviceTasks(): Task<TaskName>[] {
+  const { account, vault } = useOpenAccount();
+  const hub = useWorkspaceHub();
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const claim = useClaimPurchase();
+  return useMemo(() => {
+    const device = { account, vault, hub };
+    return [
+      adoptDrops(device),
+      settleGrants(device),
+      checkSignatures(device),
+      rotateKeys(device, () => void queryClient.invalidateQueries({ queryKey: resendKey })),
+      latePictures(device, services),
+      claimPurchases(services.billing, claim),
+    ];
+  }, [account, vault, hub, services, queryClient, claim]);
+}
+
+function Upkeep(): null {
+  useTasks(useDeviceTasks());
+  useLiveQueries();
+  return null;
+}
+
+/** What goes on while an account is unlocked, whichever screen is open. */
+export function BackgroundProvider({ children }: PropsWithChildren): ReactNode {
+  const { network } = useServices();
+  const [scheduler] = useState(() => new Scheduler<TaskName>(systemClock, network.current()));
+  useEffect(() => {
+    scheduler.setNetwork(network.current());
+    return network.subscribe((state) => scheduler.setNetwork(state));
+  }, [network, scheduler]);
+
+  return (
+    <SchedulerContext value={scheduler}>
+      <Upkeep />
+      {children}
+    </SchedulerContext>
+  );
+}
