@@ -23,6 +23,7 @@ export default defineConfig({
     { name: 'screens', testDir: 'e2e/screens', timeout: 400_000 },
     { name: 'samples', testDir: 'e2e/samples', timeout: 400_000 },
     { name: 'operations', testDir: 'e2e/operations', timeout: 400_000, dependencies: ['clone'] },
+    { name: 'record', testMatch: 'releases/record.ts', retries: 0 },
     { name: 'clone', testMatch: 'release.setup.ts', teardown: 'remove clone' },
     { name: 'remove clone', testMatch: 'release.teardown.ts' },
   ],

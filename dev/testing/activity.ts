@@ -20,8 +20,13 @@ export interface Guest extends OpenedLink {
   select(fileIds: string[], note?: string): Promise<Refusal[]>;
 }
 
-export async function arriveAs(service: Service, url: string, label: string): Promise<Guest> {
-  const link = await visit(service, url);
+export async function arriveAs(
+  service: Service,
+  url: string,
+  label: string,
+  gates?: Parameters<typeof visit>[2],
+): Promise<Guest> {
+  const link = await visit(service, url, gates);
   const { api, cipher, gallery } = link;
   if (!gallery) throw new Error('That link does not lead to a gallery');
   await api.call(nameVisitor, { body: { label } });

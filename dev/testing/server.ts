@@ -31,6 +31,8 @@ export interface TestServerOptions {
   pages?: BuiltPages;
   /** SQL that fills the database before it is migrated. */
   dump?: string;
+  /** What its clock reads at the start. By default, the real time. */
+  startsAt?: number;
 }
 
 async function jobsDone(pool: pg.Pool): Promise<void> {
@@ -54,6 +56,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     },
   });
   const clock = createMovableClock();
+  if (options.startsAt) clock.advance(options.startsAt - clock.now());
   const standIns = {
     objects: createMemoryObjects(),
     mail: createMailbox(),

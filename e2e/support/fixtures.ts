@@ -21,6 +21,8 @@ interface Fixtures {
   faults: string[];
 }
 
+export const BUILT_PAGES = { app: repoPath('dev/dist/web'), portal: repoPath('portal/dist') };
+
 export function watchForFaults(context: BrowserContext, faults: string[]) {
   context.on('weberror', (event) => faults.push(event.error().stack || String(event.error())));
   context.on('console', (message) => {
@@ -33,7 +35,7 @@ export const test = base.extend<Fixtures>({
   server: async ({ adapters }, use) => {
     const server = await startTestServer({
       adapters,
-      pages: { app: repoPath('dev/dist/web'), portal: repoPath('portal/dist') },
+      pages: BUILT_PAGES,
     });
     recordRequests(server);
     await use(server);

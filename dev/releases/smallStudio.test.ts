@@ -1,7 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { recoverAccount, unlockOnServer } from '@glassine/core/accounts/keys';
 import { withText } from '@glassine/core/activity/comments';
-import { getProfile } from '@glassine/core/api/contracts/accounts';
 import { loadBrand } from '@glassine/core/brand/brand';
 import { loadGalleries } from '@glassine/core/galleries/loadGalleries';
 import { adoptArrivals } from '@glassine/core/requests/adopt';
@@ -9,34 +6,24 @@ import { readSignedPdf } from '@glassine/core/signatures/settle';
 import { verifySignedPdf } from '@glassine/core/signatures/pdf/verifySignedPdf';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { devReceipts } from '../standIns/receipts';
-import { signInLocked } from '../testing/accounts';
 import { feedOf } from '../testing/activityShoot';
 import { openWorkspace } from '../testing/library';
-import { startTestServer } from '../testing/server';
 import { visit } from '../testing/sharing';
 import { readText } from '../testing/sharingStudio';
 import { requestOf } from '../testing/signatures';
 import { readBack } from '../testing/uploads';
+import { readRecorded, serveRecording, signInWithPhrase } from './recording';
 
-const VERSIONS = readdirSync(import.meta.dirname).filter((name) => /^\d/.test(name));
-
-describe.each(VERSIONS)('what release %s stored', (version) => {
-  const read = (name) => readFileSync(`${import.meta.dirname}/${version}/${name}`, 'utf8');
-  const login = JSON.parse(read('login.json'));
+describe('the small studio that release 1.0.0 stored', () => {
+  const login = readRecorded('1.0.0', 'login.json');
   let server, owner, open;
 
   const named = (name, folderId = null) =>
     open.library.children(folderId).find((item) => item.name === name);
 
   beforeAll(async () => {
-    server = await startTestServer({ dump: read('database.sql') });
-    for (const [key, bytes] of Object.entries(JSON.parse(read('objects.json'))))
-      server.objects.held.set(key, Buffer.from(bytes, 'base64'));
-
-    const locked = await signInLocked(server, login.email);
-    const { keys } = await locked.api.call(getProfile);
-    owner = await recoverAccount(locked, keys.wrappedPrivateKey, login.phrase);
-    await unlockOnServer(owner);
+    server = await serveRecording('1.0.0', { startsAt: Date.UTC(2027, 0, 8, 5) });
+    owner = await signInWithPhrase(server, login.email, login.phrase);
     open = await openWorkspace(owner);
   });
   afterAll(() => server.close());

@@ -1,0 +1,100 @@
+import { HOUR } from '@glassine/core/clock';
+import {
+  readRecorded,
+  releasesWith,
+  serveRecording,
+  signInWithPhrase,
+  type RecordedStudio,
+} from '../../dev/releases/recording';
+import { openWorkspace } from '../../dev/testing/library';
+import { readBack } from '../../dev/testing/uploads';
+import { BUILT_PAGES, expect, test as base } from '../support/fixtures';
+import { folderCard } from '../support/library';
+import { button, drawnWidths, tile, viewer } from '../support/portal';
+import { tab } from '../support/sharing';
+import { expectUploaded, uploadTray } from '../support/uploads';
+import { chooseAgain, partsReceived } from '../uploads/support';
+import { plantStorage, stalledFilm, TALL_WINDOW } from './support';
+
+const OWNER = 'mara@studio.example';
+
+for (const release of releasesWith('browsers.json')) {
+  const studio = readRecorded<RecordedStudio>(release, 'studio.json');
+  const browsers = readRecorded(release, 'browsers.json');
+
+  const test = base.extend({
+    server: async ({ adapters }, use) => {
+      const startsAt = studio.recordedAt + HOUR;
+      const server = await serveRecording(release, { adapters, pages: BUILT_PAGES, startsAt });
+      await use(server);
+      await server.close();
+    },
+  });
+
+  test(`the two browsers recorded in ${release} carry on where they stopped`, async ({
+    server,
+    page,
+    anotherBrowser,
+  }) => {
+    await test.step('the client is known, and their outbox is sent', async () => {
+      const client = await anotherBrowser({ viewport: TALL_WINDOW });
+      await client.clock.setSystemTime(server.clock.now());
+      await plantStorage(client, server.url, browsers.client);
+      const { pathname, hash } = new URL(studio.links.guests.url);
+      const sending = client.waitForResponse('**/visit/actions');
+      await client.goto(server.url + pathname + hash);
+      expect(await (await sending).json()).toMatchObject({ refused: [] });
+
+      await client.reload();
+      for (const name of ['IMG_1.jpg', 'The kiss.jpg'])
+        await expect(button(tile(client, name), 'Favourite')).toHaveAttribute(
+          'aria-pressed',
+          'true',
+        );
+      await expect.poll(() => drawnWidths(tile(client, 'The kiss.jpg'))).toContain(24);
+      await button(client, 'Open The rings.jpg').click();
+      await button(viewer(client), /^Comments/).click();
+      await expect(client.getByRole('log')).toContainText('Sent with no signal');
+      await expect(client.getByLabel('Add a comment')).toHaveValue('Still typing');
+    });
+
+    await test.step('the owner is still unlocked, and the upload resumes', async () => {
+      await page.clock.setSystemTime(server.clock.now());
+      await plantStorage(page, server.url, browsers.owner);
+      const parts = partsReceived(server);
+      await page.goto('/library');
+      await expect(uploadTray(page).getByText('1 file interrupted')).toBeVisible();
+      const film = await stalledFilm();
+      await chooseAgain(page, film.file);
+      await expectUploaded(page, 2);
+      expect(parts).not.toContain(2);
+
+      const owner = await signInWithPhrase(server, OWNER, studio.phrases[OWNER]);
+      const open = await openWorkspace(owner, studio.workspaceId);
+      const stored = open.library.descendants(null).find(({ name }) => name === 'Speeches.braw');
+      expect(open.library.get(stored.parentId).name).toBe('Party');
+      expect((await readBack(open, stored)).equals(film.bytes)).toBe(true);
+    });
+
+    await test.step('the saved index catches up, and loses nothing', async () => {
+      await folderCard(page, 'From clients').click();
+      await folderCard(page, 'Flowers').click();
+      await expect(button(page, /^Waiting 12\.jpg/)).toBeVisible();
+      await page.goto('/library');
+      await folderCard(page, 'Zoë’s wedding').click();
+      await folderCard(page, 'Ceremony').click();
+      await expect.poll(() => drawnWidths(button(page, /^The kiss\.jpg/))).toContain(24);
+
+      await page.goto('/clients/galleries');
+      await expect(button(page, /Album draft/)).toBeVisible();
+      await tab(page, 'Links').click();
+      await expect(page.getByText('Timeline.pdf')).toBeVisible();
+      await tab(page, 'Requests').click();
+      await expect(page.getByText('References')).toBeVisible();
+      await tab(page, 'Signatures').click();
+      await expect(page.getByText('Wedding contract')).toBeVisible();
+      await page.goto('/activity');
+      await expect(button(page, /Dara.*Sent with no signal/)).toBeVisible();
+    });
+  });
+}

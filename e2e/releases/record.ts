@@ -1,0 +1,93 @@
+// `npm run record-release` keeps what this version stores, so that later versions must open it.
+import { getProfile } from '@glassine/core/api/contracts/accounts';
+import type { Page } from '@playwright/test';
+import { fillStudio, leaveWorkUnfinished, type Studio } from '../../dev/releases/fillStudio';
+import {
+  describeLibrary,
+  RECORDING_DAY,
+  saveRecording,
+  type RecordedStudio,
+} from '../../dev/releases/recording';
+import { drawPhoto } from '../../dev/testing/pictures';
+import manifest from '../../package.json' with { type: 'json' };
+import { giveName } from '../support/activity';
+import { expect, test } from '../support/fixtures';
+import { folderCard, untilIndexSaved } from '../support/library';
+import { button, tile, viewer } from '../support/portal';
+import { enterPhrase, signInByEmail, trustBrowser } from '../support/signIn';
+import { pickFiles, uploadTray } from '../support/uploads';
+import { fileRows, onDisk, partsReceived, swallow } from '../uploads/support';
+import { allowKeyExport, readStorage, stalledFilm, TALL_WINDOW } from './support';
+
+/** A trusted browser with an index, pictures, and a batch of which one file of two has arrived. */
+async function recordOwner(page: Page, { server, open, access }: Studio) {
+  const { email } = open.account;
+  await allowKeyExport(page);
+  await page.clock.setSystemTime(server.clock.now());
+  await page.goto(server.url);
+  await signInByEmail(page, server, email);
+  await enterPhrase(page, access.phrases[email]);
+  await trustBrowser(page);
+  await page.getByRole('tab', { name: 'Clients' }).click();
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await folderCard(page, 'Zoë’s wedding').click();
+  await folderCard(page, 'Party').click();
+
+  const parts = partsReceived(server);
+  const letThrough = swallow(server, /parts\/1$/);
+  const photo = await onDisk('Cake.jpg', await drawPhoto(13, { width: 48, height: 32 }));
+  await pickFiles(page, [photo, (await stalledFilm()).file]);
+  await expect(uploadTray(page).getByText('Uploading 2 of 2')).toBeVisible();
+  await expect.poll(() => parts).toEqual([2]);
+  await page.context().setOffline(true);
+  await expect(uploadTray(page).getByText(/^Stalled/)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect.poll(() => fileRows(server)).toContainEqual({ status: 'stalled', uploadedParts: 0 });
+  await untilIndexSaved(page);
+  page.on('dialog', (leaving) => leaving.accept());
+  const storage = await readStorage(page, server.url);
+  await page.context().close();
+  letThrough();
+  return storage;
+}
+
+/** One heart has been sent. Another and a comment wait in the outbox, beside a half-typed comment. */
+async function recordClient(page: Page, { server, access }: Studio) {
+  await page.clock.setSystemTime(server.clock.now());
+  await page.goto(access.links.guests.url);
+  await button(tile(page, 'IMG_1.jpg'), 'Favourite').click();
+  await Promise.all([page.waitForResponse('**/visit/actions'), giveName(page, 'Dara')]);
+
+  await page.route('**/visit/actions', (route) => route.abort());
+  await button(tile(page, 'The kiss.jpg'), 'Favourite').click();
+  await expect(page.getByText('Saved on this device').first()).toBeVisible();
+  await button(page, 'Open The rings.jpg').click();
+  await button(viewer(page), /^Comments/).click();
+  await page.getByLabel('Add a comment').fill('Sent with no signal');
+  await button(page, 'Send').click();
+  await expect(page.getByLabel('Add a comment')).toHaveValue('');
+  await page.getByLabel('Add a comment').fill('Still typing');
+  return readStorage(page, server.url);
+}
+
+test(`record release ${manifest.version}`, async ({ server, page, anotherBrowser }) => {
+  server.clock.advance(RECORDING_DAY - server.clock.now());
+  const studio = await fillStudio(server);
+  const owner = await recordOwner(page, studio);
+  const client = await recordClient(await anotherBrowser({ viewport: TALL_WINDOW }), studio);
+  await leaveWorkUnfinished(studio);
+  await server.jobsDone();
+
+  const { open, access } = studio;
+  const recorded: RecordedStudio = {
+    ...access,
+    workspaceId: open.workspace.id,
+    storageUsed: (await open.account.api.call(getProfile)).storageUsed,
+    items: await describeLibrary(open),
+    recordedAt: server.clock.now(),
+  };
+  saveRecording(manifest.version, server, {
+    'studio.json': recorded,
+    'browsers.json': { owner, client },
+  });
+});
