@@ -5,6 +5,7 @@ import { chunks } from '@glassine/core/lists';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { createDatabase, openPool } from '@glassine/server/db/database';
 import { files } from '@glassine/server/db/schema/uploads';
+import { studioColumns } from '@glassine/server/library/itemRows';
 import { beginChange } from '@glassine/server/workspaces/beginChange';
 import type { Service } from './service';
 
@@ -18,13 +19,14 @@ async function toRow(open: OpenWorkspace, { parentId, ...record }: PlantedFile):
   const { primitives, userId } = open.account;
   const { keyring } = open.workspace;
   const item = { id: newId(primitives), key: newKey(primitives), parentId, record };
-  const { nameEnc, keyWrapped } = await sealItem(primitives, keyring, item);
+  const { nameEnc, studioEnc, keyWrapped } = await sealItem(primitives, keyring, item);
   return {
     id: item.id,
     workspaceId: keyring.workspaceId,
     folderId: parentId,
     uploaderId: userId,
     nameEnc,
+    ...studioColumns(studioEnc, keyring.keyVersion),
     fileKeyWrapped: keyWrapped,
     keyVersion: keyring.keyVersion,
     mimeType: 'image/jpeg',

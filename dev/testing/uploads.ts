@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { getRendition } from '@glassine/core/api/contracts/uploads';
 import type { Bytes } from '@glassine/core/bytes';
 import { decryptWhole, type Rendition } from '@glassine/core/crypto/content';
-import type { ItemRecord } from '@glassine/core/crypto/itemKeys';
+import type { ItemRecord, StudioRecord } from '@glassine/core/crypto/itemKeys';
 import { newId, newKey } from '@glassine/core/crypto/random';
 import { isFile, type FileItem } from '@glassine/core/library/item';
 import { mimeTypeOf } from '@glassine/core/previews/kinds';
@@ -21,6 +21,7 @@ export interface TestFile {
   thumbnail?: Uint8Array;
   preview?: Uint8Array;
   record?: Partial<ItemRecord>;
+  studio?: StudioRecord;
   /** For a file request: the folders that the client sends it in. */
   folders?: string[];
 }
@@ -49,6 +50,7 @@ export function sendFiles(
       folderId,
       newFolders: file.folders,
       record: { ...file.record, name: file.name },
+      studio: file.studio,
     };
     await sendAtOnce(target, primitives, outgoing, file as { bytes: Bytes });
     return outgoing.id;
@@ -66,7 +68,7 @@ export async function uploadFiles(
   const named = files.map((file) => ({
     ...file,
     name: freeName(file.name),
-    record: { originalName: file.name, ...file.record },
+    studio: { originalName: file.name, ...file.studio },
   }));
   const ids = await sendFiles(libraryTarget(open, bufferTransfer), named, folderId);
   const library = await open.sync();

@@ -6,9 +6,9 @@ const measure = z.optional(z.number().check(z.positive()));
 
 const recordSchema = z.object({
   name: z.string(),
-  /** The name at upload. It survives renames, so a selection can be found in a catalogue. */
+  // Release 1.0 kept these two here, and any rewrite moves them to the studio record. A dropped
+  // file, whose sender cannot seal one, carries its path in `originalName` until it is adopted.
   originalName: z.optional(z.string()),
-  /** For a retouched file, the camera's name for the photo that it replaced in a gallery. */
   cameraName: z.optional(z.string()),
   /** In pixels, once upright. */
   width: measure,
@@ -31,8 +31,23 @@ const recordSchema = z.object({
 
 export type ItemRecord = z.infer<typeof recordSchema>;
 
-/** `nameEnc`: under the item's key, bound to the item's id. */
+/** `nameEnc`: under the item's key, bound to the item's id. Whoever has a link to it reads this. */
 export const itemRecord = sealedJson('item record', recordSchema);
+
+const studioSchema = z.object({
+  /** The name at upload. It survives renames, so a selection can be found in a catalogue. */
+  originalName: z.optional(z.string()),
+  /** For a retouched file, the camera's name for the photo that it replaced in a gallery. */
+  cameraName: z.optional(z.string()),
+  /** Of the plain file. A received file has none, since its sender's word is not taken for it. */
+  contentHash: detail,
+});
+
+/** What only the studio should know about a file. */
+export type StudioRecord = z.infer<typeof studioSchema>;
+
+/** `studioEnc`: under the workspace key, which no link receives, bound to the file's id. */
+export const studioRecord = sealedJson('studio record', studioSchema);
 
 /** Under the workspace key, bound to the item's id. This parent is the one that devices trust. */
 export const itemKey = wrappedKeyWith('item key', z.object({ parentId: z.nullable(z.string()) }));

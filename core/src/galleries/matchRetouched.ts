@@ -1,5 +1,5 @@
 import type { Replacement } from '../api/contracts/galleries';
-import { cameraNameOf, originalNameOf, type FileItem } from '../library/item';
+import { cameraNameOf, originalNameOf, studioOf, type FileItem } from '../library/item';
 import { foldedStem } from '../library/nameKeys';
 import { cameraTime } from '../library/sortItems';
 import { remembered } from '../lists';
@@ -18,7 +18,7 @@ function namedLike(byStem: Map<string, FileItem[]>, stem: string): FileItem[] {
 }
 
 const wasMadeFrom = (photo: FileItem, file: FileItem): boolean =>
-  photo.record.cameraName === cameraNameOf(file) && file.createdAt < photo.createdAt;
+  studioOf(photo).cameraName === cameraNameOf(file) && file.createdAt < photo.createdAt;
 
 /** Two cameras can use one name, and their capture times tell them apart. */
 function couldBecome(old: FileItem, retouched: FileItem): boolean {

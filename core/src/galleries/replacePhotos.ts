@@ -20,12 +20,16 @@ export function requireReplaceable(pairs: readonly Replacement[]): void {
 
 /** Another frame that is put in a photo's place keeps its own name. */
 async function passOnCameraNames(open: OpenWorkspace, pairs: Replacement[]): Promise<void> {
-  const changes = pairs.flatMap(({ oldFileId, newFileId }) => {
+  const names = new Map<string, string>();
+  for (const { oldFileId, newFileId } of pairs) {
     const [old, successor] = [open.library.get(oldFileId), open.library.get(newFileId)];
-    if (!isFile(old) || !isFile(successor) || !isRetouchOf(old, successor)) return [];
-    return { id: newFileId, details: { cameraName: cameraNameOf(old) } };
-  });
-  if (changes.length > 0) await updateRecords(open, changes);
+    if (isFile(old) && isFile(successor) && isRetouchOf(old, successor)) {
+      names.set(newFileId, cameraNameOf(old));
+    }
+  }
+  await updateRecords(open, [...names.keys()], ({ id }) => ({
+    studio: { cameraName: names.get(id) },
+  }));
 }
 
 /** Each retouched file takes over its old one's place, hearts and comments, and the cover. */

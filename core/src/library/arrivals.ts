@@ -19,13 +19,13 @@ export async function inCalls<Entry>(
   for (const some of chunks(entries, MAX_ITEMS_PER_CALL)) await send(some);
 }
 
-export function withName<Named extends Item>(item: Named, name: string): Named {
+function withName<Named extends Item>(item: Named, name: string): Named {
   const record = name === item.record.name ? item.record : { ...item.record, name };
   return { ...item, name, record };
 }
 
 /** Numbers the items whose names are taken in the folders that they enter. Others keep their record. */
-export function nameArrivals(library: Library, items: readonly Item[]): Item[] {
+export function nameArrivals(library: Pick<Library, 'children'>, items: readonly Item[]): Item[] {
   const namers = new Map<string | null, ReturnType<typeof createNamer>>();
   return items.map((item) => {
     const freeName = remembered(namers, item.parentId, () =>

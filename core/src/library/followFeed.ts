@@ -29,7 +29,8 @@ async function pageThrough(follower: Follower, from: Position): Promise<Position
 
   async function apply(rows: ItemRows, purgedIds: string[] = []): Promise<void> {
     const versions = [...rows.folders, ...rows.files].map((row) => row.keyVersion);
-    const keyring = await follower.keyringWith(Math.max(1, ...versions));
+    const studioVersions = rows.files.map((row) => row.studioKeyVersion ?? 0);
+    const keyring = await follower.keyringWith(Math.max(1, ...versions, ...studioVersions));
     const { items, unreadableIds } = await openRows(account.primitives, keyring, rows);
     for (const id of [...items.map((item) => item.id), ...purgedIds]) {
       // After a restore from backup, the row to believe is older than the one held.

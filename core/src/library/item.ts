@@ -1,5 +1,5 @@
 import type { Bytes } from '../bytes';
-import type { ItemRecord } from '../crypto/itemKeys';
+import type { ItemRecord, StudioRecord } from '../crypto/itemKeys';
 
 interface ItemBase {
   id: string;
@@ -24,6 +24,8 @@ export interface FolderItem extends ItemBase {
 /** A file whose upload has finished. */
 export interface FileItem extends ItemBase {
   kind: 'file';
+  /** Missing from a file stored by release 1.0, until a device rewrites it. */
+  studio?: StudioRecord;
   mimeType: string;
   /** Of the plain file. */
   sizeBytes: number;
@@ -39,8 +41,25 @@ export const isFolder = (item: Item | undefined): item is FolderItem => item?.ki
 export const hasPicture = (item: Item): item is FileItem =>
   isFile(item) && item.thumbnailBytes !== null;
 
+export type Records = Pick<FileItem, 'record' | 'studio'>;
+
+/** True while a link to the item could read its earlier names. */
+export const showsEarlierNames = ({ record }: Records): boolean =>
+  record.originalName !== undefined || record.cameraName !== undefined;
+
+/** The two records as they are written, with earlier names in the studio's alone. */
+export function partedRecords(item: Records): Records {
+  if (!showsEarlierNames(item)) return item;
+  const { originalName, cameraName, ...record } = item.record;
+  return { record, studio: { originalName, cameraName, ...item.studio } };
+}
+
+export const studioOf = (item: Records): StudioRecord => partedRecords(item).studio ?? {};
+
 /** The name that it was uploaded with. */
-export const originalNameOf = ({ record }: Item): string => record.originalName ?? record.name;
+export const originalNameOf = (item: Records): string =>
+  studioOf(item).originalName ?? item.record.name;
 
 /** What a catalogue knows the photo by, through renames and retouching. */
-export const cameraNameOf = (item: Item): string => item.record.cameraName ?? originalNameOf(item);
+export const cameraNameOf = (item: Records): string =>
+  studioOf(item).cameraName ?? originalNameOf(item);

@@ -1,50 +1,78 @@
 import type { ItemRows } from '../api/contracts/library';
 import type { FileRow, FolderRow } from '../api/contracts/libraryRows';
+import { unreadableReason } from '../api/contracts/unreadable';
 import type { Base64 } from '../bytes';
-import { DecryptionError } from '../crypto/DecryptionError';
-import { itemKey, itemRecord } from '../crypto/itemKeys';
+import { itemKey, itemRecord, studioRecord } from '../crypto/itemKeys';
 import type { Cipher } from '../crypto/primitives';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
-import type { Item } from './item';
+import { partedRecords, type FileItem, type FolderItem, type Item, type Records } from './item';
 
-type Sealable = Pick<Item, 'id' | 'key' | 'parentId' | 'record'>;
+type Sealable = Pick<Item, 'id' | 'key' | 'parentId'> & Records;
+
+interface SealedRecords {
+  nameEnc: Base64;
+  studioEnc?: Base64;
+}
 
 export function sealKey(
   cipher: Cipher,
   keyring: Keyring,
-  { id, key, parentId }: Omit<Sealable, 'record'>,
+  item: Omit<Sealable, keyof Records>,
 ): Promise<Base64> {
-  return itemKey.seal(cipher, workspaceKey(keyring), id, { key, parentId });
+  return itemKey.seal(cipher, workspaceKey(keyring), item.id, item);
 }
 
-export function sealRecord(
+export async function sealRecords(
   cipher: Cipher,
-  { id, key, record }: Omit<Sealable, 'parentId'>,
-): Promise<Base64> {
-  return itemRecord.seal(cipher, key, id, record);
+  keyring: Keyring,
+  { id, key, ...item }: Omit<Sealable, 'parentId'>,
+): Promise<SealedRecords> {
+  const { record, studio } = partedRecords(item);
+  const [nameEnc, studioEnc] = await Promise.all([
+    itemRecord.seal(cipher, key, id, record),
+    studio && studioRecord.seal(cipher, workspaceKey(keyring), id, studio),
+  ]);
+  return { nameEnc, studioEnc };
 }
 
 export async function sealItem(
   cipher: Cipher,
   keyring: Keyring,
   item: Sealable,
-): Promise<{ nameEnc: Base64; keyWrapped: Base64 }> {
-  const [nameEnc, keyWrapped] = await Promise.all([
-    sealRecord(cipher, item),
+): Promise<SealedRecords & { keyWrapped: Base64 }> {
+  const [records, keyWrapped] = await Promise.all([
+    sealRecords(cipher, keyring, item),
     sealKey(cipher, keyring, item),
   ]);
-  return { nameEnc, keyWrapped };
+  return { ...records, keyWrapped };
 }
 
-async function openRow(cipher: Cipher, keyring: Keyring, row: FolderRow | FileRow): Promise<Item> {
+async function openFolder(cipher: Cipher, keyring: Keyring, row: FolderRow): Promise<FolderItem> {
   const { nameEnc, keyWrapped, keyVersion, ...facts } = row;
   const wrappingKey = workspaceKey(keyring, keyVersion);
-  const { key, parentId } = await itemKey.open(cipher, wrappingKey, row.id, keyWrapped);
-  const record = await itemRecord.open(cipher, key, row.id, nameEnc);
-  const opened = { workspaceId: keyring.workspaceId, parentId, key, record, name: record.name };
-  return 'mimeType' in facts
-    ? { kind: 'file', ...facts, ...opened }
-    : { kind: 'folder', ...facts, ...opened };
+  const wrapped = await itemKey.open(cipher, wrappingKey, row.id, keyWrapped);
+  const record = await itemRecord.open(cipher, wrapped.key, row.id, nameEnc);
+  const { workspaceId } = keyring;
+  return { kind: 'folder', ...facts, ...wrapped, workspaceId, record, name: record.name };
+}
+
+/** A file's row has all that a folder's has, and more. */
+async function openFile(cipher: Cipher, keyring: Keyring, row: FileRow): Promise<FileItem> {
+  const {
+    studioEnc,
+    studioKeyVersion,
+    mimeType,
+    sizeBytes,
+    thumbnailBytes,
+    previewBytes,
+    ...rest
+  } = row;
+  const studioKey = studioKeyVersion && workspaceKey(keyring, studioKeyVersion);
+  const [item, studio] = await Promise.all([
+    openFolder(cipher, keyring, rest),
+    studioEnc && studioKey ? studioRecord.open(cipher, studioKey, row.id, studioEnc) : undefined,
+  ]);
+  return { ...item, kind: 'file', studio, mimeType, sizeBytes, thumbnailBytes, previewBytes };
 }
 
 /** A row that was tampered with is set aside, so that it cannot hide the rest of the Library. */
@@ -54,10 +82,12 @@ export async function openRows(
   { folders, files }: ItemRows,
 ): Promise<{ items: Item[]; unreadableIds: string[] }> {
   const unreadableIds: string[] = [];
+  const openRow = (row: FolderRow | FileRow): Promise<Item> =>
+    'mimeType' in row ? openFile(cipher, keyring, row) : openFolder(cipher, keyring, row);
   const opened = await Promise.all(
     [...folders, ...files].map((row) =>
-      openRow(cipher, keyring, row).catch((error: unknown) => {
-        if (!(error instanceof DecryptionError)) throw error;
+      openRow(row).catch((error: unknown) => {
+        if (!unreadableReason(error)) throw error;
         unreadableIds.push(row.id);
         return [];
       }),

@@ -1,12 +1,12 @@
 import type { ApiError } from '../api/errors';
 import { postMove } from '../api/contracts/library';
 import { fitsUnder, intoItself, tooDeep } from '../rules/depth';
-import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { grantsOnArrival, inCalls, nameArrivals, wholeLibrary } from './arrivals';
 import { isFolder, type FolderItem, type Item } from './item';
-import { sealKey, sealRecord } from './itemRows';
+import { sealKey } from './itemRows';
 import type { Library } from './library';
+import { onFreshRows, sealNumbered } from './updateRecords';
 
 function heightOf(library: Library, top: FolderItem): number {
   const levels = new Map<string | null, number>([[top.id, 1]]);
@@ -45,25 +45,25 @@ export async function moveItems(
   const refusal = moveRefusal(library, moving, parentId);
   if (refusal) throw refusal;
 
-  const oldRecords = new Set(moving.map(({ record }) => record));
+  const before = new Map(moving.map((item) => [item.id, item]));
   const moved = nameArrivals(
     library,
     moving.map((item) => ({ ...item, parentId })),
   );
 
   const send = (some: Item[]): Promise<unknown> =>
-    withCurrentKey(account, open.workspace, async (workspace) => {
+    onFreshRows(open, async (workspace) => {
       const { id, keyring } = workspace;
       const { primitives } = account;
       const items = await Promise.all(
         some.map(async (item) => ({
           id: item.id,
           keyWrapped: await sealKey(primitives, keyring, item),
-          nameEnc: oldRecords.has(item.record) ? undefined : await sealRecord(primitives, item),
         })),
       );
+      const records = await sealNumbered(open, workspace, some, before);
       const grants = await grantsOnArrival(open, workspace, some, 'with contents');
-      const body = { parentId, keyVersion: keyring.keyVersion, items, grants };
+      const body = { parentId, keyVersion: keyring.keyVersion, items, records, grants };
       return account.api.call(postMove, { params: { id }, body });
     });
   await open.change({ items: moved }, () => inCalls(moved, send));

@@ -1,7 +1,7 @@
+import { notFound } from '../api/errors';
 import { createNamer, itemName } from '../rules/names';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
-import { wholeLibrary } from './arrivals';
-import { requireItem, updateRecords } from './updateRecords';
+import { updateRecords } from './updateRecords';
 
 /** Resolves with the name that the item got, which is numbered if the wanted one was taken. */
 export async function renameItem(
@@ -9,10 +9,12 @@ export async function renameItem(
   itemId: string,
   wanted: string,
 ): Promise<string> {
-  const library = await wholeLibrary(open);
-  const { parentId, kind } = requireItem(library, itemId);
-  const others = library.children(parentId).filter(({ id }) => id !== itemId);
-  const name = createNamer(others.map((other) => other.name))(itemName.parse(wanted), kind);
-  await updateRecords(open, [{ id: itemId, details: { name } }]);
-  return name;
+  const typed = itemName.parse(wanted);
+  const [renamed] = await updateRecords(open, [itemId], ({ parentId, kind, deletedAt }) => {
+    if (deletedAt !== null) return null;
+    const others = open.library.children(parentId).filter(({ id }) => id !== itemId);
+    return { record: { name: createNamer(others.map(({ name }) => name))(typed, kind) } };
+  });
+  if (!renamed) throw notFound('item');
+  return renamed.name;
 }

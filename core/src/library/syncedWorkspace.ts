@@ -11,6 +11,7 @@ import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
 import { FEED_START, followFeed, type Follower } from './followFeed';
 import { createIndexCache, type IndexCache } from './indexCache';
+import type { Item } from './item';
 import type { Library } from './library';
 import { readCachedIndex } from './readCachedIndex';
 import { Replica, type Change } from './replica';
@@ -89,6 +90,8 @@ export class SyncedWorkspace implements OpenWorkspace {
     if (hasMoved) this.#saveSoon();
     return this.library;
   });
+
+  confirmed = (id: string): Item | undefined => this.#replica.confirmed.get(id);
 
   async change(expected: Change, write: () => Promise<unknown>): Promise<void> {
     const withdraw = this.#replica.foresee(expected);

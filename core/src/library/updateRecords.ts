@@ -1,36 +1,115 @@
-import { notFound } from '../api/errors';
-import { putRecords } from '../api/contracts/library';
-import type { ItemRecord } from '../crypto/itemKeys';
+import { putRecords, type RecordSwap } from '../api/contracts/library';
+import { isApiError } from '../api/errors';
+import type { ItemRecord, StudioRecord } from '../crypto/itemKeys';
+import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
-import { inCalls, wholeLibrary } from './arrivals';
-import type { Item } from './item';
-import { sealRecord } from './itemRows';
-import type { Library } from './library';
+import type { Workspace } from '../workspaces/workspace';
+import { inCalls, nameArrivals, wholeLibrary } from './arrivals';
+import { isFile, type Item } from './item';
+import { sealRecords } from './itemRows';
 
-export function requireItem(library: Library, itemId: string): Item {
-  const item = library.get(itemId);
-  if (!item) throw notFound('item');
-  return item;
+/** A try fails only because another write succeeded, so this many devices can race for one item. */
+const MOST_TRIES = 8;
+
+/** The fields to set. The rest of each record is kept. */
+interface RecordChange {
+  record?: Partial<ItemRecord>;
+  /** For files only. */
+  studio?: StudioRecord;
 }
 
-/** Changes some of each item's record and keeps the rest. */
+/** It may be asked several times, each time about a fresher item. Null leaves the item alone. */
+type Edit = (item: Item) => RecordChange | null;
+
+function edited(item: Item | undefined, edit: Edit): Item[] {
+  const change = item && edit(item);
+  if (!change) return [];
+  const record = { ...item.record, ...change.record };
+  const studio = isFile(item) && change.studio && { studio: { ...item.studio, ...change.studio } };
+  return [{ ...item, ...studio, record, name: record.name }];
+}
+
+/** Runs a write that swaps records, and runs it again after a sync if one of its rows had changed. */
+export async function onFreshRows<Result>(
+  open: OpenWorkspace,
+  write: (workspace: Workspace) => Promise<Result>,
+): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await withCurrentKey(open.account, open.workspace, write);
+    } catch (error) {
+      if (tries === MOST_TRIES || !isApiError(error, 'item_changed')) throw error;
+      await open.sync();
+    }
+  }
+}
+
+function sealSwaps(
+  { account }: OpenWorkspace,
+  { keyring }: Workspace,
+  items: readonly Item[],
+): Promise<RecordSwap[]> {
+  return Promise.all(
+    items.map(async (item) => ({
+      id: item.id,
+      changeNumber: item.changeNumber,
+      ...(await sealRecords(account.primitives, keyring, item)),
+    })),
+  );
+}
+
+/** A folder that was made a moment ago has no confirmed row until the next sync. */
+async function awaitRows(open: OpenWorkspace, ids: readonly string[]): Promise<void> {
+  if (ids.some((id) => !open.confirmed(id))) await open.sync();
+}
+
+/**
+ * Edits items' records as the server has them, those in Recently Deleted too, so that no other
+ * device's change is undone. Gives what was saved: a purged item is passed over.
+ */
 export async function updateRecords(
   open: OpenWorkspace,
-  changes: readonly { id: string; details: Partial<ItemRecord> }[],
-): Promise<void> {
-  const { api, primitives } = open.account;
+  itemIds: readonly string[],
+  edit: Edit,
+): Promise<Item[]> {
   const library = await wholeLibrary(open);
-  const changed = changes.map(({ id, details }) => {
-    const old = requireItem(library, id);
-    const record = { ...old.record, ...details };
-    return { ...old, record, name: record.name };
-  });
+  const ids = [...new Set(itemIds)];
+  const saved: Item[] = [];
 
-  async function send(some: Item[]): Promise<unknown> {
-    const items = await Promise.all(
-      some.map(async (item) => ({ id: item.id, nameEnc: await sealRecord(primitives, item) })),
-    );
-    return api.call(putRecords, { params: { id: open.workspace.id }, body: { items } });
-  }
-  await open.change({ items: changed }, () => inCalls(changed, send));
+  const save = (some: string[]): Promise<void> =>
+    onFreshRows(open, async (workspace) => {
+      await awaitRows(open, some);
+      const changed = some.flatMap((id) => edited(open.confirmed(id), edit));
+      if (changed.length === 0) return;
+      const items = await sealSwaps(open, workspace, changed);
+      const body = { keyVersion: workspace.keyring.keyVersion, items };
+      await open.account.api.call(putRecords, { params: { id: workspace.id }, body });
+      saved.push(...changed);
+    });
+  const items = ids.flatMap((id) => edited(library.get(id), edit));
+  await open.change({ items }, () => inCalls(ids, save));
+  return saved;
+}
+
+/**
+ * The records of items that a move or a restore had to number. One that has been renamed since
+ * is named afresh from its new name.
+ */
+export async function sealNumbered(
+  open: OpenWorkspace,
+  workspace: Workspace,
+  arrivals: readonly Item[],
+  before: ReadonlyMap<string, Item>,
+): Promise<RecordSwap[]> {
+  const numbered = arrivals.filter(({ id, record }) => record !== before.get(id)?.record);
+  const ids = new Set(numbered.map(({ id }) => id));
+  await awaitRows(open, [...ids]);
+  const fresh = numbered.flatMap(({ id, parentId, name }) => {
+    const row = open.confirmed(id);
+    const isRenamed = row?.record.name !== before.get(id)?.record.name;
+    return row ? { ...row, parentId, name: isRenamed ? row.name : name } : [];
+  });
+  const children = (folderId: string | null): Item[] =>
+    open.library.children(folderId).filter(({ id }) => !ids.has(id));
+  return sealSwaps(open, workspace, nameArrivals({ children }, fresh));
 }

@@ -61,7 +61,7 @@ export function createLatePreviews(parts: LatePreviewParts): AddLatePreviews {
       const { facts, pictures } = await decode(open, file);
       if (!pictures) return vault.setJson(triedKey, true);
       // The record goes first: once the pictures are there, no device looks at this file again.
-      await updateRecords(open, [{ id: file.id, details: facts }]);
+      await updateRecords(open, [file.id], () => ({ record: facts }));
       await addPictures(open, file, pictures);
       await open.sync();
     });

@@ -53,6 +53,7 @@ async function receive(
     parentId: folderId && isFolder(library.get(folderId)) ? folderId : null,
     key,
     record,
+    studio: { originalName: record.name },
     name: record.name,
     // From the name alone: the type that the sender claimed is ignored.
     mimeType: mimeTypeOf(record),
@@ -95,9 +96,9 @@ function save(open: OpenWorkspace, items: Item[], unreadableIds: string[]): Prom
     );
     const files = await Promise.all(
       items.filter(isFile).map(async (item) => {
-        const { nameEnc, keyWrapped } = await sealItem(account.primitives, keyring, item);
+        const { keyWrapped, ...records } = await sealItem(account.primitives, keyring, item);
         const place = { id: item.id, folderId: item.parentId, mimeType: item.mimeType };
-        return { ...place, nameEnc, fileKeyWrapped: keyWrapped };
+        return { ...place, ...records, fileKeyWrapped: keyWrapped };
       }),
     );
     const grants = await grantsOnArrival(open, workspace, items, 'alone');

@@ -29,10 +29,8 @@ export function vetFolders({ originalName = '' }: ItemRecord): string[] {
 /** Whoever holds a request's link writes its records, so nothing in one is taken on trust. */
 export function vetRecord(record: ItemRecord): ItemRecord {
   const { capturedAt = '', blurhash = '', camera } = record;
-  const name = vetName(record.name, 'file');
   return {
-    name,
-    originalName: name,
+    name: vetName(record.name, 'file'),
     width: pixels(record.width),
     height: pixels(record.height),
     durationSeconds: record.durationSeconds,

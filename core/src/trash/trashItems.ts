@@ -1,9 +1,9 @@
 import { postPurge, postRestore, postTrash } from '../api/contracts/trash';
 import { grantsOnArrival, inCalls, nameArrivals, wholeLibrary } from '../library/arrivals';
 import { isFile, isFolder, type Item } from '../library/item';
-import { sealKey, sealRecord } from '../library/itemRows';
+import { sealKey } from '../library/itemRows';
 import type { DeletedItem, Library } from '../library/library';
-import { withCurrentKey } from '../workspaces/loadWorkspaces';
+import { onFreshRows, sealNumbered } from '../library/updateRecords';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { planRestore } from './planRestore';
 
@@ -59,36 +59,37 @@ export async function restoreItems(
     library,
     tops.map((item) => (atRoot.has(item.id) ? { ...item, parentId: null } : item)),
   );
-  const renamed = placed.filter(({ id, record }) => record !== before.get(id)?.record);
   const items = [...placed, ...contents].map((item) => ({
     ...item,
     deletedAt: null,
     deletedWithId: null,
   }));
 
-  await open.change({ items }, () =>
-    inCalls(placed, (some) => sendRestore(open, some, new Set(renamed))),
-  );
+  await open.change({ items }, () => inCalls(placed, (some) => sendRestore(open, some, before)));
   return placed.map((item) => ({
     item,
     displaced: item.parentId !== before.get(item.id)?.parentId,
   }));
 }
 
-function sendRestore(open: OpenWorkspace, tops: Item[], renamed: Set<Item>): Promise<unknown> {
+function sendRestore(
+  open: OpenWorkspace,
+  tops: Item[],
+  before: Map<string, Item>,
+): Promise<unknown> {
   const { account } = open;
   const { primitives } = account;
-  return withCurrentKey(account, open.workspace, async (workspace) => {
+  return onFreshRows(open, async (workspace) => {
     const { id, keyring } = workspace;
     const items = await Promise.all(
       tops.map(async (item) => ({
         id: item.id,
         rootKeyWrapped: await sealKey(primitives, keyring, { ...item, parentId: null }),
-        nameEnc: renamed.has(item) ? await sealRecord(primitives, item) : undefined,
       })),
     );
+    const records = await sealNumbered(open, workspace, tops, before);
     const grants = await grantsOnArrival(open, workspace, tops, 'with contents');
-    const body = { keyVersion: keyring.keyVersion, items, grants };
+    const body = { keyVersion: keyring.keyVersion, items, records, grants };
     return account.api.call(postRestore, { params: { id }, body });
   });
 }

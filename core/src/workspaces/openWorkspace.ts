@@ -1,5 +1,6 @@
 import type { Account } from '../accounts/account';
 import type { Clock } from '../clock';
+import type { Item } from '../library/item';
 import type { Library } from '../library/library';
 import type { Change } from '../library/replica';
 import type { Workspace } from './workspace';
@@ -12,6 +13,8 @@ export interface OpenWorkspace {
   readonly library: Library;
   /** Resolves with the whole index, holding every change committed before the call. */
   sync(): Promise<Library>;
+  /** An item as the server last gave it, deleted or not, without this device's changes since. */
+  confirmed(id: string): Item | undefined;
   /** Shows `expected` at once, runs `write` after earlier ones, and takes it back if that fails. */
   change(expected: Change, write: () => Promise<unknown>): Promise<void>;
 }

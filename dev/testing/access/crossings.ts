@@ -50,7 +50,12 @@ async function idsIn({ server, open, guest, photoId, galleryId }: Studio): Promi
   };
 }
 
-function throughLibrary(cross: Cross, { open, photos: [own = ''] }: Shoot, ids: Ids): Row[] {
+function throughLibrary(
+  cross: Cross,
+  { open, photos: [own = ''] }: Shoot,
+  ids: Ids,
+  changeNumber: number,
+): Row[] {
   const params = { id: open.workspace.id };
   const change = { keyVersion: 1, grants: [] };
   const item = { nameEnc: SEALED, keyWrapped: SEALED, rootKeyWrapped: SEALED };
@@ -66,6 +71,7 @@ function throughLibrary(cross: Cross, { open, photos: [own = ''] }: Shoot, ids: 
     { parentId: null, items: [{ ...item, id: ids.inFolder }] },
     { parentId: ids.folder, items: [{ ...item, id: own }] },
   ];
+  const swap = { ...item, id: ids.photo, changeNumber };
   const adoptions = [
     { folders: [], files: [{ ...file, id: ids.dropped }], unreadableIds: [] },
     { folders: [], files: [], unreadableIds: [ids.dropped] },
@@ -73,7 +79,7 @@ function throughLibrary(cross: Cross, { open, photos: [own = ''] }: Shoot, ids: 
   return [
     cross(postWorkspace, { body: { ...again, onlyIfFirst: false } }),
     cross(library.listFolder, { params, query: { folderId: ids.folder } }),
-    cross(library.putRecords, { params, body: { items: [{ ...item, id: ids.photo }] } }),
+    cross(library.putRecords, { params, body: { ...change, items: [swap] } }),
     ...folders.map((one) =>
       cross(library.postFolders, { params, body: { ...change, folders: [one] } }),
     ),
@@ -160,8 +166,9 @@ export async function crossings(studio: Studio): Promise<{ ids: string[]; rows: 
     ({ api }: Pick<Attempt, 'api'>): Cross =>
     (endpoint, attempt) =>
       row(endpoint, [], { ...attempt, api });
+  const photo = (await studio.open.sync()).get(ids.photo);
   const rows = [
-    ...throughLibrary(as(shoot.owner), shoot, ids),
+    ...throughLibrary(as(shoot.owner), shoot, ids, photo?.changeNumber ?? 0),
     ...(await throughSharing(as(shoot.owner), shoot, ids)),
     ...throughLink(as(client), ids),
   ];

@@ -32,6 +32,8 @@ export async function libraryRows(studio: Studio): Promise<Row[]> {
   const change = { keyVersion, grants: [] };
   const folder = { id: randomUUID(), parentId: null, nameEnc: SEALED, keyWrapped: SEALED };
   const another = { id: randomUUID(), nameEnc: SEALED, wrappedWorkspaceKey: SEALED };
+  const [{ id, changeNumber }] = await addFiles(open, ['renamed.jpg']);
+  const renamed = { id, changeNumber, nameEnc: SEALED, studioEnc: SEALED };
   const moved = [{ id: photoId, keyWrapped: SEALED }];
   const restored = [{ id: deletedId, rootKeyWrapped: SEALED }];
   return [
@@ -46,7 +48,7 @@ export async function libraryRows(studio: Studio): Promise<Row[]> {
     row(library.postFolders, EDITORS, { params, body: { ...change, folders: [folder] } }),
     row(library.putRecords, EDITORS, {
       params,
-      body: { items: [{ id: photoId, nameEnc: SEALED }] },
+      body: { keyVersion, items: [renamed] },
     }),
     row(library.postMove, EDITORS, { params, body: { ...change, parentId: null, items: moved } }),
     row(trash.postTrash, EDITORS, { params, body: { ids: [photoId] } }),

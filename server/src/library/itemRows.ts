@@ -1,4 +1,5 @@
 import { ROWS_PER_PAGE } from '@glassine/core/api/contracts/library';
+import type { Base64 } from '@glassine/core/bytes';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';
@@ -29,11 +30,20 @@ export const fileColumns = {
   createdAt: files.createdAt,
   deletedAt: files.deletedAt,
   deletedWithId: files.deletedWithId,
+  studioEnc: files.studioEnc,
+  studioKeyVersion: files.studioKeyVersion,
   mimeType: files.mimeType,
   sizeBytes: files.sizeBytes,
   thumbnailBytes: files.thumbnailBytes,
   previewBytes: files.previewBytes,
 };
+
+/** The columns of a new file's studio record, which a program need not send. */
+export const studioColumns = (
+  studioEnc: Base64 | undefined,
+  keyVersion: number,
+): Partial<typeof files.$inferSelect> =>
+  studioEnc ? { studioEnc, studioKeyVersion: keyVersion } : {};
 
 /** Each table is asked for one row more than a page, which tells whether another page follows. */
 export const ROWS_TO_ASK = ROWS_PER_PAGE + 1;

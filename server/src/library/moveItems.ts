@@ -4,12 +4,12 @@ import { fitsUnder, intoItself, tooDeep } from '@glassine/core/rules/depth';
 import { saveGrants } from '../sharing/grants';
 import { requireCurrentKey } from '../workspaces/beginChange';
 import type { TreeChange } from './changeTree';
-import { placeItems, replaceRecords } from './rewriteItems';
+import { placeItems, swapRecords } from './rewriteItems';
 import { requireLiveFolder, setDepths, subtreesOf } from './tree';
 
 export async function moveItems(
   change: TreeChange,
-  { body: { parentId, keyVersion, items, grants } }: EndpointInput<typeof postMove>,
+  { body: { parentId, keyVersion, items, records = [], grants } }: EndpointInput<typeof postMove>,
 ): Promise<void> {
   const { tx, workspace } = change;
   requireCurrentKey(workspace, keyVersion);
@@ -26,8 +26,8 @@ export async function moveItems(
   const levels = [...new Map(subtrees.map(({ id, level }) => [id, level]))];
   if (levels.some(([, level]) => !fitsUnder(parentDepth, level))) throw tooDeep();
 
+  await swapRecords(change, keyVersion, records);
   await placeItems(change, parentId, items);
   await setDepths(tx, new Map(levels.map(([id, level]) => [id, parentDepth + level])));
-  await replaceRecords(change, items);
   await saveGrants(tx, workspace.id, grants);
 }

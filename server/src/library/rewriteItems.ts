@@ -1,62 +1,92 @@
-import { notFound } from '@glassine/core/api/errors';
+import type { RecordSwap } from '@glassine/core/api/contracts/library';
+import { ApiError, notFound } from '@glassine/core/api/errors';
 import type { Base64 } from '@glassine/core/bytes';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';
+import { requireCurrentKey } from '../workspaces/beginChange';
 import type { TreeChange } from './changeTree';
+import { isLibraryFile } from './itemRows';
 import { isLive } from './tree';
 
-/** Stands for each item's own bytes in the columns given to `rewrite`. */
-const OWN_BYTES = sql`decode(given.bytes, 'base64')`;
+type Given = Partial<RecordSwap> & { id: string; keyWrapped?: Base64 };
 
-interface Columns {
+/** Stands for each item's own bytes in the columns given to `rewrite`. */
+const given = (field: keyof Given): SQL => sql`decode(given.${sql.identifier(field)}, 'base64')`;
+
+interface Rewrite {
+  where(table: typeof folders | typeof files): SQL | undefined;
   folder: PgUpdateSetSource<typeof folders>;
   file: PgUpdateSetSource<typeof files>;
 }
 
-/** Alters a mix of files and folders in two statements, and refuses unless all are in the Library. */
+/** Alters a mix of files and folders in two statements, and says whether it found them all. */
 async function rewrite(
-  { tx, workspace }: TreeChange,
-  bytesById: Map<string, Base64>,
-  columns: Columns,
-): Promise<void> {
-  if (bytesById.size === 0) return;
-  const given = sql`unnest(
-    ${sql.param([...bytesById.keys()])}::uuid[], ${sql.param([...bytesById.values()])}::text[]
-  ) as given (id, bytes)`;
-  const { changeNumber } = workspace;
+  { tx, workspace: { changeNumber } }: TreeChange,
+  items: readonly Given[],
+  { where, folder, file }: Rewrite,
+): Promise<boolean> {
+  if (items.length === 0) return true;
+  const rows = [...new Map(items.map((item) => [item.id, item])).values()];
+  const column = (field: keyof Given): SQL => sql`${sql.param(rows.map((row) => row[field]))}`;
+  const source = sql`unnest(
+    ${column('id')}::uuid[], ${column('changeNumber')}::bigint[], ${column('nameEnc')}::text[],
+    ${column('studioEnc')}::text[], ${column('keyWrapped')}::text[]
+  ) as given (id, "changeNumber", "nameEnc", "studioEnc", "keyWrapped")`;
   const inFolders = await tx
     .update(folders)
-    .set({ ...columns.folder, changeNumber })
-    .from(given)
-    .where(and(eq(folders.id, sql`given.id`), isLive(folders, workspace.id)));
+    .set({ ...folder, changeNumber })
+    .from(source)
+    .where(and(eq(folders.id, sql`given.id`), where(folders)));
   const inFiles = await tx
     .update(files)
-    .set({ ...columns.file, changeNumber })
-    .from(given)
-    .where(and(eq(files.id, sql`given.id`), isLive(files, workspace.id)));
-  if ((inFolders.rowCount ?? 0) + (inFiles.rowCount ?? 0) !== bytesById.size)
-    throw notFound('item');
+    .set({ ...file, changeNumber })
+    .from(source)
+    .where(and(eq(files.id, sql`given.id`), where(files)));
+  return (inFolders.rowCount ?? 0) + (inFiles.rowCount ?? 0) === rows.length;
 }
 
-export function placeItems(
+export async function placeItems(
   change: TreeChange,
   parentId: string | null,
   items: { id: string; keyWrapped: Base64 }[],
 ): Promise<void> {
-  const { keyVersion } = change.workspace;
-  return rewrite(change, new Map(items.map(({ id, keyWrapped }) => [id, keyWrapped])), {
-    folder: { parentId, folderKeyWrapped: OWN_BYTES, keyVersion },
-    file: { folderId: parentId, fileKeyWrapped: OWN_BYTES, keyVersion },
+  const { id, keyVersion } = change.workspace;
+  const foundAll = await rewrite(change, items, {
+    where: (table) => isLive(table, id),
+    folder: { parentId, folderKeyWrapped: given('keyWrapped'), keyVersion },
+    file: { folderId: parentId, fileKeyWrapped: given('keyWrapped'), keyVersion },
   });
+  if (!foundAll) throw notFound('item');
 }
 
-/** Items without a new record are left as they are. */
-export function replaceRecords(
+/**
+ * Replaces all of the records or none, in Recently Deleted too. It compares change numbers, so it
+ * comes before anything else in its change that alters the same rows.
+ */
+export async function swapRecords(
   change: TreeChange,
-  items: { id: string; nameEnc?: Base64 }[],
+  keyVersion: number,
+  swaps: readonly RecordSwap[],
 ): Promise<void> {
-  const records = new Map(items.flatMap(({ id, nameEnc }) => (nameEnc ? [[id, nameEnc]] : [])));
-  return rewrite(change, records, { folder: { nameEnc: OWN_BYTES }, file: { nameEnc: OWN_BYTES } });
+  requireCurrentKey(change.workspace, keyVersion);
+  const nameEnc = given('nameEnc');
+  const foundAll = await rewrite(change, swaps, {
+    where: (table) =>
+      and(
+        eq(table.workspaceId, change.workspace.id),
+        eq(table.changeNumber, sql`given."changeNumber"`),
+        table === files ? isLibraryFile : undefined,
+      ),
+    folder: { nameEnc },
+    file: {
+      nameEnc,
+      studioEnc: sql`coalesce(${given('studioEnc')}, ${files.studioEnc})`,
+      studioKeyVersion: sql`case
+        when given."studioEnc" is null then ${files.studioKeyVersion} else ${keyVersion}
+      end`,
+    },
+  });
+  if (!foundAll) throw new ApiError(409, 'item_changed', 'This item has just changed. Try again.');
 }

@@ -126,8 +126,6 @@ it('renames, keeping the camera’s name and numbering a taken one', async () =>
   expect(await renameItem(open, photo!.id, 'dsc_1.JPG')).toBe('dsc_1.JPG');
   expect(await renameItem(open, photo!.id, 'cover.jpg')).toBe('cover (2).jpg');
   const { library } = await openWorkspace(open.account);
-  expect(library.get(photo!.id)?.record).toEqual({
-    name: 'cover (2).jpg',
-    originalName: 'DSC_1.jpg',
-  });
+  expect(library.get(photo!.id)?.record).toEqual({ name: 'cover (2).jpg' });
+  expect(library.get(photo!.id)).toMatchObject({ studio: { originalName: 'DSC_1.jpg' } });
 });

@@ -13,7 +13,7 @@ import { changeTree } from './changeTree';
 import { NEW_FOLDERS, createFolders } from './createFolders';
 import { folderListing } from './listFolder';
 import { moveItems } from './moveItems';
-import { replaceRecords } from './rewriteItems';
+import { swapRecords } from './rewriteItems';
 
 export const libraryArea: Area = {
   routes: [
@@ -29,7 +29,7 @@ export const libraryArea: Area = {
     }),
     route(
       putRecords,
-      changeTree('editor', (change, { body }) => replaceRecords(change, body.items)),
+      changeTree('editor', (change, { body }) => swapRecords(change, body.keyVersion, body.items)),
     ),
     route(postMove, changeTree('editor', moveItems)),
   ],

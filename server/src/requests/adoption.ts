@@ -11,6 +11,7 @@ import { isAnyOf, type Database } from '../db/database';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
 import { files } from '../db/schema/uploads';
 import { NEW_FOLDERS, createFolders } from '../library/createFolders';
+import { studioColumns } from '../library/itemRows';
 import { requireLiveFolder } from '../library/tree';
 import { spend } from '../limits/rateLimit';
 import { saveGrants } from '../sharing/grants';
@@ -90,10 +91,12 @@ export async function adopt(
     for (const folderId of new Set(adopted.map((file) => file.folderId))) {
       await requireLiveFolder(tx, workspaceId, folderId);
     }
-    for (const { id, ...sealed } of adopted) {
+    const { changeNumber } = workspace;
+    for (const { id, studioEnc, ...sealed } of adopted) {
+      const studio = studioColumns(studioEnc, keyVersion);
       await tx
         .update(files)
-        .set({ ...sealed, keyVersion, purpose: 'library', changeNumber: workspace.changeNumber })
+        .set({ ...sealed, ...studio, keyVersion, purpose: 'library', changeNumber })
         .where(eq(files.id, id));
     }
     await saveGrants(tx, workspaceId, grants);

@@ -5,7 +5,7 @@ import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';
 import { announceChangedFiles } from '../galleries/announce';
 import type { TreeChange } from '../library/changeTree';
-import { placeItems, replaceRecords } from '../library/rewriteItems';
+import { placeItems, swapRecords } from '../library/rewriteItems';
 import { liveDepths, setDepths, wasDeletedWith } from '../library/tree';
 import { saveGrants } from '../sharing/grants';
 import { requireCurrentKey } from '../workspaces/beginChange';
@@ -40,6 +40,10 @@ export async function restoreItems(
     depths.get(id),
   );
 
+  const topIds = new Set(tops.map(({ id }) => id));
+  const records = body.records?.filter(({ id }) => topIds.has(id)) ?? [];
+  await swapRecords(change, body.keyVersion, records);
+
   await tx
     .update(folders)
     .set(restored)
@@ -50,13 +54,10 @@ export async function restoreItems(
     .where(wasDeletedWith(files, workspace.id, ids));
   await setDepths(tx, plan.folderDepths);
 
-  const topIds = new Set(tops.map(({ id }) => id));
-  const items = body.items.filter(({ id }) => topIds.has(id));
-  const atRoot = items
-    .filter(({ id }) => plan.atRoot.has(id))
+  const atRoot = body.items
+    .filter(({ id }) => topIds.has(id) && plan.atRoot.has(id))
     .map(({ id, rootKeyWrapped }) => ({ id, keyWrapped: rootKeyWrapped }));
   await placeItems(change, null, atRoot);
-  await replaceRecords(change, items);
   await saveGrants(tx, workspace.id, body.grants);
   await announceChangedFiles(tx, workspace);
 }

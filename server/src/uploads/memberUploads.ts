@@ -16,6 +16,7 @@ import { onlyRow } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { files } from '../db/schema/uploads';
 import { workspaces } from '../db/schema/workspaces';
+import { studioColumns } from '../library/itemRows';
 import { requireLiveFolder } from '../library/tree';
 import { spend, type RateLimit } from '../limits/rateLimit';
 import { saveGrants } from '../sharing/grants';
@@ -70,7 +71,7 @@ export async function finishFile(
   ctx: Context,
   caller: Caller,
   fileId: string,
-  { nameEnc, folderId, fileKeyWrapped, keyVersion, grants }: FilePlacement,
+  { nameEnc, studioEnc, folderId, fileKeyWrapped, keyVersion, grants }: FilePlacement,
 ): Promise<UploadState> {
   const { workspaceId } = await findFile(ctx, fileId);
   return ctx.db.transaction(async (tx) => {
@@ -83,7 +84,8 @@ export async function finishFile(
     await saveGrants(tx, workspaceId, itsGrants);
     const { changeNumber } = workspace;
     const placed = { nameEnc, folderId, fileKeyWrapped, keyVersion, changeNumber };
-    return stateOf(tx, await markReady(tx, file, placed));
+    const studio = studioColumns(studioEnc, keyVersion);
+    return stateOf(tx, await markReady(tx, file, { ...placed, ...studio }));
   });
 }
 

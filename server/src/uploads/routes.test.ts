@@ -4,6 +4,7 @@ import * as api from '@glassine/core/api/contracts/uploads';
 import { DAY, HOUR } from '@glassine/core/clock';
 import { PART_BYTES, PART_PLAIN_BYTES, encryptedSize } from '@glassine/core/crypto/contentSizes';
 import { createFolder } from '@glassine/core/library/createFolder';
+import { updateRecords } from '@glassine/core/library/updateRecords';
 import { GB } from '@glassine/core/rules/sizes';
 import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
 import { sourceFromItem } from '@glassine/core/uploads/picking/librarySource';
@@ -200,13 +201,17 @@ test('a file enters its folder’s links in the request that uploads it', async 
   expect(await namesSeen(await visit(server, url))).toEqual(['empty.txt']);
 });
 
-test('a copy in another workspace has the same bytes and pictures under a new key', async () => {
+test('a copy in another workspace has the same bytes, pictures and records under a new key', async () => {
   const studio = await newStudio(server);
-  const [photo] = await addFiles(studio, ['a.jpg']);
+  const [uploaded] = await addFiles(studio, ['a.jpg']);
+  const change = { record: { name: 'Kiss.jpg' }, studio: { cameraName: 'c', contentHash: 'h' } };
+  const [photo] = await updateRecords(studio, [uploaded.id], () => change);
   const other = await newWorkspace(studio.account, 'Retouching');
   const { id } = await throughQueue(other, sourceFromItem(studio.account, photo));
   const copy = (await other.sync()).get(id)!;
   expect(copy.key).not.toEqual(photo.key);
+  expect(copy.record).toEqual(change.record);
+  expect(copy.studio).toEqual({ originalName: 'a.jpg', ...change.studio });
   expect(`${await readBack(other, copy)}, ${await readBack(other, copy, 'preview')}`).toBe(
     'original of a.jpg, preview of a.jpg',
   );

@@ -18,6 +18,21 @@ const itemRows = z.object({ folders: z.array(folderRow), files: z.array(fileRow)
 
 export type ItemRows = z.infer<typeof itemRows>;
 
+/** An item's new records. They are refused with `item_changed` unless its row is still that one. */
+const recordSwap = z.object({
+  id,
+  /** Of the row that they were made from. */
+  changeNumber: count,
+  nameEnc: recordBytes,
+  /** Under the call's key version. Left out, a file keeps the one that it has. */
+  studioEnc: recordBytes.optional(),
+});
+
+export type RecordSwap = z.infer<typeof recordSwap>;
+
+/** For the items whose names are taken where they arrive. */
+export const numberedRecords = z.array(recordSwap).max(MAX_ITEMS_PER_CALL).optional();
+
 export const getChanges = endpoint({
   summary: 'Page through what changed in a workspace since a cursor, or through all of it',
   method: 'GET',
@@ -67,12 +82,12 @@ export const postFolders = endpoint({
 });
 
 export const putRecords = endpoint({
-  summary: 'Replace the encrypted records of files and folders, as when renaming one',
+  summary: 'Replace encrypted records, as when renaming, unless their rows have changed',
   method: 'PUT',
   path: '/workspaces/:id/records',
   access: 'unlocked',
   params: byId,
-  body: z.object({ items: someOf(z.object({ id, nameEnc: recordBytes })) }),
+  body: z.object({ keyVersion, items: someOf(recordSwap) }),
   maxBodyBytes: ITEMS_BODY_BYTES,
   response: done,
 });
@@ -86,7 +101,8 @@ export const postMove = endpoint({
   body: z.object({
     parentId: id.nullable(),
     keyVersion,
-    items: someOf(z.object({ id, keyWrapped: wrappedKeyBytes, nameEnc: recordBytes.optional() })),
+    items: someOf(z.object({ id, keyWrapped: wrappedKeyBytes })),
+    records: numberedRecords,
     grants: newGrants,
   }),
   maxBodyBytes: ITEMS_BODY_BYTES,

@@ -16,6 +16,8 @@ const itemRow = z.object({
 export const folderRow = itemRow;
 
 export const fileRow = itemRow.extend({
+  studioEnc: z.string().nullable(),
+  studioKeyVersion: count.nullable(),
   mimeType: z.string(),
   sizeBytes: count,
   thumbnailBytes: count.nullable(),

@@ -66,6 +66,7 @@ const adoptions = z.object({
         id,
         folderId: id.nullable(),
         nameEnc: recordBytes,
+        studioEnc: recordBytes.optional(),
         fileKeyWrapped: wrappedKeyBytes,
         mimeType,
       }),

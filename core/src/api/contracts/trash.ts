@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint';
-import { byId, done, id, recordBytes, wrappedKeyBytes } from './fields';
-import { ITEMS_BODY_BYTES, someOf } from './library';
+import { byId, done, id, wrappedKeyBytes } from './fields';
+import { ITEMS_BODY_BYTES, numberedRecords, someOf } from './library';
 import { newGrants } from './sharing';
 import { keyVersion } from './workspaces';
 
@@ -30,9 +30,9 @@ export const postRestore = endpoint({
         id,
         /** Kept if the item lands in the root, since its wrapped key names its parent. */
         rootKeyWrapped: wrappedKeyBytes,
-        nameEnc: recordBytes.optional(),
       }),
     ),
+    records: numberedRecords,
     grants: newGrants,
   }),
   maxBodyBytes: ITEMS_BODY_BYTES,

@@ -28,6 +28,7 @@ export type NewFile = z.infer<typeof newFile>;
 const filePlacement = z.object({
   ...wrap,
   nameEnc: recordBytes,
+  studioEnc: recordBytes.optional(),
   folderId: id.nullable(),
   grants: newGrants,
 });

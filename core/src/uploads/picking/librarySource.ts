@@ -3,7 +3,7 @@ import type { Account } from '../../accounts/account';
 import type { Bytes } from '../../bytes';
 import { openLibraryFile } from '../../downloads/libraryFiles';
 import { readWhole, streamFile } from '../../downloads/streams';
-import type { FileItem } from '../../library/item';
+import { partedRecords, type FileItem } from '../../library/item';
 import type { Pictures } from '../../previews/previews';
 import type { SourceFacts, SourceFile } from './source';
 
@@ -19,13 +19,15 @@ async function picturesOf(account: Account, file: FileItem): Promise<Pictures | 
 
 /** A file in one workspace, as the source of a copy in another. */
 export function sourceFromItem(account: Account, file: FileItem): SourceFile {
-  const { name, ...facts } = file.record;
+  const { record, studio } = partedRecords(file);
+  const { name, ...facts } = record;
   return {
     name: file.name,
     mimeType: file.mimeType,
     size: file.sizeBytes,
     modifiedAt: file.createdAt,
     uri: `${SCHEME}${file.workspaceId}/${file.id}`,
+    studio,
     async read(range, watching) {
       const pieces: Bytes[] = [];
       const stream = streamFile(openLibraryFile(account, file), { ...watching, range });

@@ -1,5 +1,6 @@
 import type { Bytes } from '../../bytes';
 import type { Span } from '../../crypto/contentSizes';
+import type { StudioRecord } from '../../crypto/itemKeys';
 import type { Watching } from '../../downloads/streams';
 import { mimeTypeOf } from '../../previews/kinds';
 import type { PreviewSet } from '../../previews/previews';
@@ -26,6 +27,8 @@ export interface SourceFile extends SourceFacts {
   read(range: Span, watching?: Watching): Promise<Bytes>;
   /** For a file whose pictures exist already. It never rejects. */
   previews?(): Promise<PreviewSet>;
+  /** What the studio already knows about it, as for a copy from another workspace. */
+  studio?: StudioRecord;
 }
 
 export const isSameVersion = (one: SourceFacts, other: SourceFacts): boolean =>

@@ -2,6 +2,7 @@ import { fromBase64, type Bytes } from '../../bytes';
 import { pause, throwIfCancelled, unlessCancelled, within } from '../../cancelling';
 import { SECOND } from '../../clock';
 import { partCount } from '../../crypto/contentSizes';
+import type { StudioRecord } from '../../crypto/itemKeys';
 import type { Cipher } from '../../crypto/primitives';
 import { NO_PREVIEWS, type PreviewSet } from '../../previews/previews';
 import { repairName } from '../../rules/names';
@@ -30,7 +31,8 @@ export interface Job extends Line {
   stepAside(): void;
 }
 
-function outgoing({ fileId, key, folderId, newFolders, name, source }: Upload): OutgoingFile {
+function outgoing(upload: Upload, studio?: StudioRecord): OutgoingFile {
+  const { fileId, key, folderId, newFolders, name, source } = upload;
   return {
     id: fileId,
     key: fromBase64(key),
@@ -38,7 +40,8 @@ function outgoing({ fileId, key, folderId, newFolders, name, source }: Upload): 
     newFolders,
     mimeType: source.mimeType,
     sizeBytes: source.size,
-    record: { name, originalName: repairName(source.name) },
+    record: { name },
+    studio: { ...studio, originalName: studio?.originalName ?? repairName(source.name) },
   };
 }
 
@@ -151,7 +154,7 @@ export async function sendFile(job: Job): Promise<void> {
     await record({ type: 'renew', identity: newIdentity(job.cipher) });
   }
   await persist(job.clock, job.signal, job.makeFolder);
-  const file = outgoing(await record({ type: 'announce', source: factsOf(source) }));
+  const file = outgoing(await record({ type: 'announce', source: factsOf(source) }), source.studio);
   throwIfCancelled(job.signal);
   const courier = file.id === before.fileId ? resumed : new Courier(job, file);
   await sendContent(job, courier, file, source);

@@ -12,7 +12,7 @@ import {
 } from '../../api/contracts/uploadsFields';
 import { textToBytes, type Bytes } from '../../bytes';
 import { throwIfCancelled } from '../../cancelling';
-import type { ItemRecord } from '../../crypto/itemKeys';
+import type { ItemRecord, StudioRecord } from '../../crypto/itemKeys';
 import type { Payload, Transfer } from './transfer';
 import { Trouble, isBusyStatus } from '../failures';
 
@@ -25,6 +25,8 @@ export interface OutgoingFile {
   mimeType: string;
   sizeBytes: number;
   record: ItemRecord;
+  /** Kept as it is when the file completes. A file request leaves it out. */
+  studio?: StudioRecord;
 }
 
 /** Where files go: a workspace, or a file request. Every call may be repeated. */

@@ -27,13 +27,13 @@ export function workspaceTarget(
     file: OutgoingFile,
     { keyring }: Workspace,
   ): Promise<routes.NewFile & routes.FilePlacement> {
-    const { id, key, folderId, mimeType, sizeBytes, record } = file;
+    const { id, key, folderId, mimeType, sizeBytes, record, studio } = file;
     const { workspaceId, keyVersion } = keyring;
-    const [{ nameEnc, keyWrapped }, grants] = await Promise.all([
-      sealItem(account.primitives, keyring, { id, key, parentId: folderId, record }),
+    const [{ keyWrapped, ...records }, grants] = await Promise.all([
+      sealItem(account.primitives, keyring, { id, key, parentId: folderId, record, studio }),
       grantsFor(file),
     ]);
-    const sealed = { nameEnc, fileKeyWrapped: keyWrapped, keyVersion, grants };
+    const sealed = { ...records, fileKeyWrapped: keyWrapped, keyVersion, grants };
     return { id, workspaceId, folderId, purpose, mimeType, sizeBytes, ...sealed };
   }
 

@@ -33,6 +33,9 @@ export const files = pgTable(
     /** The session that last sent a part. Signing it out ends an unfinished upload. */
     sessionId: uuid(),
     nameEnc: bytea().notNull(),
+    /** The record that no link receives, and the version of the workspace key that seals it. */
+    studioEnc: bytea(),
+    studioKeyVersion: integer(),
     mimeType: text().notNull(),
     /** Of the plain file. */
     sizeBytes: int64().notNull(),

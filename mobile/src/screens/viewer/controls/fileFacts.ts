@@ -1,5 +1,5 @@
 import type { ItemRecord } from '@glassine/core/crypto/itemKeys';
-import type { FileItem } from '@glassine/core/library/item';
+import { originalNameOf, type FileItem } from '@glassine/core/library/item';
 import { formatDuration } from '@glassine/core/previews/duration';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { TFunction } from 'i18next';
@@ -35,8 +35,10 @@ function exposure(t: Words, camera: ItemRecord['camera'] = {}): string {
 type Fact = [label: string, value: string | undefined];
 
 /** The info panel's rows, in groups, leaving out whatever the file does not say. */
-export function fileFacts(t: Words, { name, record, sizeBytes, createdAt }: FileItem): Fact[][] {
-  const { originalName, durationSeconds, capturedAt, camera } = record;
+export function fileFacts(t: Words, file: FileItem): Fact[][] {
+  const { name, record, sizeBytes, createdAt } = file;
+  const originalName = originalNameOf(file);
+  const { durationSeconds, capturedAt, camera } = record;
   const aboutFile: Fact[] = [
     [t('info.name'), name],
     [t('info.originalName'), originalName === name ? undefined : originalName],
