@@ -11,7 +11,7 @@ import { createVisit } from './link/visit';
 const SPINNER_AFTER_MS = 250;
 
 async function start(root: HTMLElement): Promise<void> {
-  const visit = window.arrival && createVisit(window.arrival);
+  const visit = window.linkAccess && createVisit(window.linkAccess);
   const patience = new Promise((resolve) => setTimeout(resolve, SPINNER_AFTER_MS));
   await Promise.race([visit?.reopen(), patience]);
   render(<App visit={visit} />, root);

@@ -2,7 +2,7 @@ import type { Account } from '../accounts/account';
 import { getRendition } from '../api/contracts/uploads';
 import type { Rendition } from '../crypto/content';
 import { decryptedSize } from '../crypto/contentSizes';
-import { wholeLibrary } from '../library/arrivals';
+import { wholeLibrary } from '../library/placeItems';
 import { isFile, type FileItem, type Item } from '../library/item';
 import type { Library } from '../library/library';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';

@@ -5,7 +5,7 @@ import { fitsUnder, tooDeep } from '../rules/depth';
 import { comparableName, createNamer, itemName, repairName } from '../rules/names';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
-import { grantsOnArrival, inCalls, wholeLibrary } from './arrivals';
+import { grantsForPlaced, inCalls, wholeLibrary } from './placeItems';
 import { isFolder, type FolderItem } from './item';
 import { sealItem } from './itemRows';
 
@@ -38,7 +38,7 @@ function save(open: OpenWorkspace, items: FolderItem[]): Promise<void> {
           ...(await sealItem(account.primitives, keyring, folder)),
         })),
       );
-      const grants = await grantsOnArrival(open, workspace, some, 'alone');
+      const grants = await grantsForPlaced(open, workspace, some, 'alone');
       const body = { keyVersion: keyring.keyVersion, folders, grants };
       return account.api.call(postFolders, { params: { id }, body });
     });

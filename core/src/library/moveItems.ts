@@ -2,7 +2,7 @@ import type { ApiError } from '../api/errors';
 import { postMove } from '../api/contracts/library';
 import { fitsUnder, intoItself, tooDeep } from '../rules/depth';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
-import { grantsOnArrival, inCalls, nameArrivals, wholeLibrary } from './arrivals';
+import { grantsForPlaced, inCalls, withFreeNames, wholeLibrary } from './placeItems';
 import { isFolder, type FolderItem, type Item } from './item';
 import { sealKey } from './itemRows';
 import type { Library } from './library';
@@ -46,7 +46,7 @@ export async function moveItems(
   if (refusal) throw refusal;
 
   const before = new Map(moving.map((item) => [item.id, item]));
-  const moved = nameArrivals(
+  const moved = withFreeNames(
     library,
     moving.map((item) => ({ ...item, parentId })),
   );
@@ -62,7 +62,7 @@ export async function moveItems(
         })),
       );
       const records = await sealNumbered(open, workspace, some, before);
-      const grants = await grantsOnArrival(open, workspace, some, 'with contents');
+      const grants = await grantsForPlaced(open, workspace, some, 'with contents');
       const body = { parentId, keyVersion: keyring.keyVersion, items, records, grants };
       return account.api.call(postMove, { params: { id }, body });
     });

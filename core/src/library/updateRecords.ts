@@ -4,7 +4,7 @@ import type { ItemRecord, StudioRecord } from '../crypto/itemKeys';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
-import { inCalls, nameArrivals, wholeLibrary } from './arrivals';
+import { inCalls, withFreeNames, wholeLibrary } from './placeItems';
 import { isFile, type Item } from './item';
 import { sealRecords } from './itemRows';
 
@@ -111,5 +111,5 @@ export async function sealNumbered(
   });
   const children = (folderId: string | null): Item[] =>
     open.library.children(folderId).filter(({ id }) => !ids.has(id));
-  return sealSwaps(open, workspace, nameArrivals({ children }, fresh));
+  return sealSwaps(open, workspace, withFreeNames({ children }, fresh));
 }

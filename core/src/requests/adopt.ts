@@ -2,7 +2,7 @@ import { listArrivals, postAdoptions, type Arrival } from '../api/contracts/requ
 import { fromBase64, type Bytes } from '../bytes';
 import { itemRecord } from '../crypto/itemKeys';
 import type { Primitives } from '../crypto/primitives';
-import { grantsOnArrival, nameArrivals } from '../library/arrivals';
+import { grantsForPlaced, withFreeNames } from '../library/placeItems';
 import { planFolders } from '../library/createFolder';
 import { isFile, isFolder, type FileItem, type Item } from '../library/item';
 import { sealItem } from '../library/itemRows';
@@ -81,7 +81,7 @@ async function inTheirFolders(open: OpenWorkspace, received: Received[]): Promis
     ...item,
     parentId: folderIds[index] ?? null,
   }));
-  return [...made, ...nameArrivals(open.library, files)];
+  return [...made, ...withFreeNames(open.library, files)];
 }
 
 function save(open: OpenWorkspace, items: Item[], unreadableIds: string[]): Promise<unknown> {
@@ -101,7 +101,7 @@ function save(open: OpenWorkspace, items: Item[], unreadableIds: string[]): Prom
         return { ...place, ...records, fileKeyWrapped: keyWrapped };
       }),
     );
-    const grants = await grantsOnArrival(open, workspace, items, 'alone');
+    const grants = await grantsForPlaced(open, workspace, items, 'alone');
     const body = { keyVersion: keyring.keyVersion, folders, files, unreadableIds, grants };
     return account.api.call(postAdoptions, { params: { id }, body });
   });

@@ -1,4 +1,4 @@
-import { wholeLibrary } from '../library/arrivals';
+import { wholeLibrary } from '../library/placeItems';
 import { createNamer, repairName } from '../rules/names';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { loadGranter } from './granter';

@@ -1,5 +1,5 @@
 import { postPurge, postRestore, postTrash } from '../api/contracts/trash';
-import { grantsOnArrival, inCalls, nameArrivals, wholeLibrary } from '../library/arrivals';
+import { grantsForPlaced, inCalls, withFreeNames, wholeLibrary } from '../library/placeItems';
 import { isFile, isFolder, type Item } from '../library/item';
 import { sealKey } from '../library/itemRows';
 import type { DeletedItem, Library } from '../library/library';
@@ -55,7 +55,7 @@ export async function restoreItems(
     { folders: [...tops, ...contents].filter(isFolder), files: tops.filter(isFile) },
     (folderId) => library.path(folderId).length || undefined,
   );
-  const placed = nameArrivals(
+  const placed = withFreeNames(
     library,
     tops.map((item) => (atRoot.has(item.id) ? { ...item, parentId: null } : item)),
   );
@@ -88,7 +88,7 @@ function sendRestore(
       })),
     );
     const records = await sealNumbered(open, workspace, tops, before);
-    const grants = await grantsOnArrival(open, workspace, tops, 'with contents');
+    const grants = await grantsForPlaced(open, workspace, tops, 'with contents');
     const body = { keyVersion: keyring.keyVersion, items, records, grants };
     return account.api.call(postRestore, { params: { id }, body });
   });

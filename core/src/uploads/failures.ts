@@ -21,8 +21,8 @@ export type Cause =
   (typeof STALL_CAUSES | typeof REFUSALS | typeof SOURCE_CAUSES)[number] | 'no_access' | 'refused';
 
 /** Why a file cannot go on, in terms that the tray can explain. */
-export class Trouble extends Error {
-  override name = 'Trouble';
+export class UploadError extends Error {
+  override name = 'UploadError';
   override readonly cause: Cause;
 
   constructor(cause: Cause) {
@@ -31,9 +31,10 @@ export class Trouble extends Error {
   }
 }
 
-export const mayPass = (cause: Cause): boolean => STALL_CAUSES.some((one) => one === cause);
+export const isTemporaryCause = (cause: Cause): boolean =>
+  STALL_CAUSES.some((one) => one === cause);
 
-export const isOfLink = (cause: Cause): boolean => LINK_CAUSES.some((one) => one === cause);
+export const isNetworkCause = (cause: Cause): boolean => LINK_CAUSES.some((one) => one === cause);
 
 export const needsSource = (cause: Cause | null): boolean =>
   SOURCE_CAUSES.some((one) => one === cause);
@@ -46,7 +47,7 @@ export const isSignedOut = (error: unknown): boolean => isApiError(error) && err
 export const isBusyStatus = (status: number): boolean => status === 429 || status === 503;
 
 export function causeOf(error: unknown): Cause {
-  if (error instanceof Trouble) return error.cause;
+  if (error instanceof UploadError) return error.cause;
   if (!isApiError(error)) return 'unreadable';
   if (error.status === 0) return 'connection';
   if (error.code === 'server_full') return 'server_full';

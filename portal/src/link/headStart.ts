@@ -8,7 +8,7 @@ import { newBrowserToken, visitorBearer, withLinkKeys } from '@glassine/core/vis
 import { cipher } from '../platform/cipher';
 import { createEarlyReplies } from '../platform/earlyReplies';
 import { storage } from '../platform/storage';
-import type { Arrival } from './arrival';
+import type { LinkAccess } from './linkAccess';
 
 const BROWSER_TOKEN = 'glassine.visitor';
 const VISIT_PATH: typeof startVisit.path = '/visit';
@@ -30,7 +30,7 @@ function firstThumbnails({ gallery, listing }: Partial<Opening>): string[] {
   return [...ids].map((id) => FILE_PATH.replace(':id', id).replace(':rendition', 'thumbnail'));
 }
 
-async function askAhead({ address, bearer, earlyReplies }: Arrival): Promise<void> {
+async function askAhead({ address, bearer, earlyReplies }: LinkAccess): Promise<void> {
   const headers = { authorization: `Bearer ${bearer}` };
   // This waits on the reply before the page does, so the page finds its pictures asked for.
   const { body } = await earlyReplies.ask(VISIT_PATH, {
@@ -42,7 +42,7 @@ async function askAhead({ address, bearer, earlyReplies }: Arrival): Promise<voi
   for (const path of firstThumbnails(opening)) void earlyReplies.ask(path, { headers });
 }
 
-function arrive(): Arrival | undefined {
+function readLinkAccess(): LinkAccess | undefined {
   const parsed = parseLinkAddress(location.href);
   // With its `%23` mended, a reload does not send the secret to the server again.
   if (parsed?.exposed) history.replaceState(null, '', formatLinkAddress(location.origin, parsed));
@@ -52,6 +52,6 @@ function arrive(): Arrival | undefined {
   return { address, bearer, earlyReplies: createEarlyReplies() };
 }
 
-window.arrival = arrive();
+window.linkAccess = readLinkAccess();
 // The page takes the same reply, and explains a failure.
-if (window.arrival) askAhead(window.arrival).catch(() => null);
+if (window.linkAccess) askAhead(window.linkAccess).catch(() => null);

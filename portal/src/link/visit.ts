@@ -4,7 +4,7 @@ import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import { signal, type ReadonlySignal } from '@preact/signals';
 import { cipher } from '../platform/cipher';
 import { fetchTransport } from '../platform/fetchTransport';
-import type { Arrival } from './arrival';
+import type { LinkAccess } from './linkAccess';
 import { showBrand } from './showBrand';
 
 /** The refusals that close a link which was open. */
@@ -20,7 +20,7 @@ export interface Visit {
 
 export const visitState = signal<Visit['state']['value']>({});
 
-export function createVisit({ address, bearer }: Arrival): Visit {
+export function createVisit({ address, bearer }: LinkAccess): Visit {
   function onRefusal(refusal: ApiError): void {
     if (visitState.peek().link && CLOSED_GATE.test(refusal.code)) visitState.value = { refusal };
   }

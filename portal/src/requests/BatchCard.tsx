@@ -1,7 +1,7 @@
 import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
 import {
   inOrderOfInterest,
-  paceOf,
+  speedOf,
   phaseOf,
   shareSent,
   timeLeft,
@@ -39,10 +39,10 @@ export function BatchCard({ queue, thumbnailOf, snapshot, batch, sender }: Props
   const phase = phaseOf(batch, snapshot.hold);
 
   function paceWords(): string | null {
-    const pace = paceOf(tally, snapshot.bytesPerSecond);
-    if (pace === null) return null;
-    if (typeof pace === 'string') return copy[pace];
-    return joinFacts(copy.speed(formatBytes(pace)), copy.left(timeLeft(tally, pace)));
+    const speed = speedOf(tally, snapshot.bytesPerSecond);
+    if (speed === null) return null;
+    if (typeof speed === 'string') return copy[speed];
+    return joinFacts(copy.speed(formatBytes(speed)), copy.left(timeLeft(tally, speed)));
   }
 
   return (

@@ -2,7 +2,7 @@ import { formatBytes } from '@glassine/core/rules/sizes';
 import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
 import { percentSent } from '@glassine/core/uploads/queue/snapshot';
 import { needsSource } from '@glassine/core/uploads/failures';
-import { isTroubled, isUnfinished, type Upload } from '@glassine/core/uploads/queue/upload';
+import { hasFailed, isUnfinished, type Upload } from '@glassine/core/uploads/queue/upload';
 import { checkmarkCircle, closeOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { Button } from '../kit/Button';
@@ -28,7 +28,7 @@ function statusOf(upload: Upload): string {
 }
 
 export const canRetry = (upload: Upload): boolean =>
-  isTroubled(upload) && !needsSource(upload.cause) && upload.cause !== 'request_closed';
+  hasFailed(upload) && !needsSource(upload.cause) && upload.cause !== 'request_closed';
 
 interface Props {
   queue: UploadQueue;

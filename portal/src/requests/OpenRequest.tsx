@@ -1,9 +1,8 @@
 import type { Invitation } from '@glassine/core/requests/drop';
 import { repairName } from '@glassine/core/rules/names';
-import { isClutter } from '@glassine/core/uploads/picking/systemFiles';
+import { isSystemFile, foldersOf, type SourceFile } from '@glassine/core/uploads/picking/source';
 import { maybePickedBefore, withoutRepeats } from '@glassine/core/uploads/picking/pickedAgain';
 import { allUploads } from '@glassine/core/uploads/queue/snapshot';
-import { foldersOf, type SourceFile } from '@glassine/core/uploads/picking/source';
 import type { Entry } from '@glassine/core/uploads/queue/upload';
 import { lockClosedOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
@@ -53,7 +52,7 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
   }
 
   function take(picked: SourceFile[]): void {
-    const files = picked.filter((file) => !isClutter(file));
+    const files = picked.filter((file) => !isSystemFile(file));
     if (picked.length === 0) return;
     if (files.length === 0) toast(copy.nothing);
     else if (previewing.value) toast(copy.previewing);

@@ -9,7 +9,7 @@ import { UploadQueue } from '@glassine/core/uploads/queue/queue';
 import { keepingThumbnails, type ThumbnailOf } from '@glassine/core/uploads/queue/recentThumbnails';
 import { EMPTY_QUEUE, allUploads, type QueueSnapshot } from '@glassine/core/uploads/queue/snapshot';
 import { HANDLES_ONLY } from '@glassine/core/uploads/picking/heldSources';
-import { willMove } from '@glassine/core/uploads/queue/upload';
+import { canFinishUnaided } from '@glassine/core/uploads/queue/upload';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import sodium from 'libsodium-wrappers';
 import { useEffect, useState } from 'preact/hooks';
@@ -57,7 +57,7 @@ export function useDropQueue(link: OpenedLink, invitation: Invitation): [DropQue
   useWindowEvent('online', () => queue.setConditions({ online: true }));
   useWindowEvent('offline', () => queue.setConditions({ online: false }));
 
-  const isBusy = allUploads(snapshot).some(willMove);
+  const isBusy = allUploads(snapshot).some(canFinishUnaided);
   useEffect(() => (isBusy ? keepScreenOn(window) : undefined), [isBusy]);
   useEffect(() => (isBusy ? warnBeforeLeaving(window) : undefined), [isBusy]);
   return [drop, snapshot];

@@ -4,7 +4,7 @@ import { createWebCipher } from '../../crypto/webCipher';
 import type { Keyed } from '../../sharing/shares';
 import { sealPart, type SealPart } from '../sending/sealing';
 import { sourceFromFile } from '../picking/source';
-import { Trouble, causeOf, type Cause } from '../failures';
+import { UploadError, causeOf, type Cause } from '../failures';
 
 interface SealingJob extends Keyed {
   file: File;
@@ -27,7 +27,7 @@ export function sealInWorkers(startWorker: () => Worker): SealPart {
     if (!(source.blob instanceof File))
       return sealPart(cipher, { id, key }, source, part, watching);
     const reply = await run({ id, key, file: source.blob, part }, watching?.signal);
-    if (typeof reply === 'string') throw new Trouble(reply);
+    if (typeof reply === 'string') throw new UploadError(reply);
     return reply;
   };
 }

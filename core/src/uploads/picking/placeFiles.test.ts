@@ -4,12 +4,11 @@ import { primitives } from '../../../../dev/testing/primitives';
 import { blankSource } from '../../../../dev/testing/uploadsQueue';
 import type { Item } from '../../library/item';
 import { GB } from '../../rules/sizes';
-import { isClutter } from './systemFiles';
+import { isSystemFile, type SourceFile } from './source';
 import { findDuplicates, findQueued, findTooDeep, nameEntries } from './placeFiles';
 import { sortByLimits } from './limits';
 import { matchSources as matchLacking, maybePickedBefore, withoutRepeats } from './pickedAgain';
 import { timeLeft, type Tally } from '../queue/snapshot';
-import type { SourceFile } from './source';
 import { newUpload, type Upload } from '../queue/upload';
 
 function picked(path: string, facts: Partial<SourceFile> = {}): SourceFile {
@@ -36,7 +35,7 @@ test.each([
   ['Day 1/IMG_1.jpg', false],
   ['.htaccess', false],
   ['.private/IMG_1.jpg', false],
-])('%s is clutter: %s', (path, expected) => expect(isClutter(picked(path))).toBe(expected));
+])('%s is clutter: %s', (path, expected) => expect(isSystemFile(picked(path))).toBe(expected));
 
 test('a tree is too deep when it would pass ten levels from where it lands', () => {
   const top = testFolder('Shoots');

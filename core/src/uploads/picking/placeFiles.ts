@@ -89,15 +89,15 @@ export function findQueued(
   files: readonly SourceFile[],
   queued: readonly Upload[],
 ): { file: SourceFile; upload: Upload }[] {
-  const journeyOf = (place: Place, source: SourceFacts): string =>
+  const keyOf = (place: Place, source: SourceFacts): string =>
     `${addressOf(library, place)}/${versionOf(source)}`;
   const underWay = new Map(
     queued
       .filter((upload) => isUnfinished(upload) && upload.source.modifiedAt !== null)
-      .map((upload) => [journeyOf(upload, upload.source), upload]),
+      .map((upload) => [keyOf(upload, upload.source), upload]),
   );
   return files.flatMap((file) => {
-    const upload = underWay.get(journeyOf({ folderId, newFolders: foldersOf(file) }, file));
+    const upload = underWay.get(keyOf({ folderId, newFolders: foldersOf(file) }, file));
     return upload ? { file, upload } : [];
   });
 }
@@ -110,14 +110,18 @@ export function nameEntries(
   queued: readonly Upload[],
 ): Entry[] {
   const named = createDirectory(library);
-  const onTheirWay = groupBy(queued.filter(isUnfinished), (upload) => addressOf(library, upload));
+  const queuedByFolder = groupBy(queued.filter(isUnfinished), (upload) =>
+    addressOf(library, upload),
+  );
   const namers = new Map<string, (name: string) => string>();
   return files.map((source) => {
     const place = placeOf(named, folderId, source);
     const address = addressOf(library, place);
     const namer = remembered(namers, address, () => {
       const there = place.newFolders ? [] : library.children(place.folderId);
-      return createNamer([...there, ...(onTheirWay.get(address) ?? [])].map(({ name }) => name));
+      return createNamer(
+        [...there, ...(queuedByFolder.get(address) ?? [])].map(({ name }) => name),
+      );
     });
     return { ...place, source, name: namer(repairName(source.name)) };
   });

@@ -5,7 +5,7 @@ import type { Watching } from '../../downloads/streams';
 import { mimeTypeOf } from '../../previews/kinds';
 import type { PreviewSet } from '../../previews/previews';
 import { comparableName, repairName } from '../../rules/names';
-import { Trouble } from '../failures';
+import { UploadError } from '../failures';
 
 /** What is known about a file without reading it. */
 export interface SourceFacts {
@@ -75,8 +75,19 @@ export function sourceFromFile(file: File): SourceFile {
         return new Uint8Array(await file.slice(start, end).arrayBuffer());
       } catch (error) {
         // A browser refuses to read a file that was altered after it was picked.
-        throw new Trouble((error as Error).name === 'NotFoundError' ? 'missing' : 'changed');
+        throw new UploadError((error as Error).name === 'NotFoundError' ? 'missing' : 'changed');
       }
     },
   };
+}
+
+const SYSTEM_FILES = /^(\.DS_Store|\._.*|Thumbs\.db|ehthumbs\.db|desktop\.ini|Icon\r)$/i;
+const SYSTEM_FOLDERS = /^(__MACOSX|\$RECYCLE\.BIN|System Volume Information|@eaDir)$/i;
+
+const isHidden = (name: string): boolean => name.startsWith('.');
+
+/** What systems leave in folders. A hidden file or folder that was chosen by hand is kept. */
+export function isSystemFile({ name, folders = [] }: SourceFile): boolean {
+  const inside = folders.length > 0 ? [...folders.slice(1), name] : [];
+  return SYSTEM_FILES.test(name) || inside.some((one) => isHidden(one) || SYSTEM_FOLDERS.test(one));
 }

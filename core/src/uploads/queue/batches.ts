@@ -1,15 +1,15 @@
-import type { Batch, Journal } from './savedBatches';
+import type { Batch, SavedBatches } from './savedBatches';
 import { advance, type Upload, type UploadEvent } from './upload';
 
-/** The batches in memory. Every change passes through here, and on to the journal. */
-export class Ledger {
-  readonly batches = new Map<string, Batch>();
+/** The batches in memory. Every change passes through here, and is then saved. */
+export class Batches {
+  readonly byId = new Map<string, Batch>();
   readonly #places = new Map<string, { batch: Batch; index: number }>();
-  readonly #journal: Journal | null;
+  readonly #saved: SavedBatches | null;
   readonly #onChange: (upload?: Upload) => void;
 
-  constructor(journal: Journal | null, onChange: (upload?: Upload) => void) {
-    this.#journal = journal;
+  constructor(saved: SavedBatches | null, onChange: (upload?: Upload) => void) {
+    this.#saved = saved;
     this.#onChange = onChange;
   }
 
@@ -19,11 +19,11 @@ export class Ledger {
   }
 
   all(): Upload[] {
-    return [...this.batches.values()].flatMap(({ uploads }) => uploads);
+    return [...this.byId.values()].flatMap(({ uploads }) => uploads);
   }
 
   add(batch: Batch): void {
-    this.#journal?.saveAll(batch);
+    this.#saved?.saveAll(batch);
     this.#enter(batch);
   }
 
@@ -33,7 +33,7 @@ export class Ledger {
     const restored = { ...batch, uploads: batch.uploads.map((upload) => advance(upload, event)) };
     this.#enter(restored);
     restored.uploads.forEach((upload) => this.#onChange(upload));
-    this.#forgetIfSpent(restored);
+    this.#removeIfEnded(restored);
   }
 
   apply(uploadId: string, event: UploadEvent): void {
@@ -43,32 +43,32 @@ export class Ledger {
     const after = advance(before, event);
     if (after === before) return;
     place.batch.uploads[place.index] = after;
-    this.#journal?.saveAt(place.batch, place.index);
+    this.#saved?.saveAt(place.batch, place.index);
     this.#onChange(after);
-    this.#forgetIfSpent(place.batch);
+    this.#removeIfEnded(place.batch);
   }
 
   mark(batch: Batch, flag: 'stopped' | 'dismissed'): void {
     batch[flag] = true;
-    this.#journal?.saveHead(batch);
+    this.#saved?.saveHead(batch);
     this.#onChange();
-    this.#forgetIfSpent(batch);
+    this.#removeIfEnded(batch);
   }
 
   async saved(): Promise<void> {
-    await this.#journal?.saved();
+    await this.#saved?.saved();
   }
 
   #enter(batch: Batch): void {
-    this.batches.set(batch.id, batch);
+    this.byId.set(batch.id, batch);
     batch.uploads.forEach(({ id }, index) => this.#places.set(id, { batch, index }));
     this.#onChange();
   }
 
-  #forgetIfSpent(batch: Batch): void {
+  #removeIfEnded(batch: Batch): void {
     if (!batch.dismissed || batch.uploads.some(({ abandoned }) => abandoned)) return;
-    this.batches.delete(batch.id);
+    this.byId.delete(batch.id);
     for (const { id } of batch.uploads) this.#places.delete(id);
-    this.#journal?.remove(batch.id);
+    this.#saved?.remove(batch.id);
   }
 }

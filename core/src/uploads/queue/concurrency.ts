@@ -1,11 +1,11 @@
 import { clamp } from '../../clamp';
 import { SECOND, type Clock } from '../../clock';
-import { Slots } from './slots';
+import { cancellation } from '../../cancelling';
 
-const MOST_LANES = 4;
-const FIRST_LANES = 2;
+const MOST_PARTS_IN_FLIGHT = 4;
+const FIRST_PARTS_IN_FLIGHT = 2;
 
-/** Parts kept encrypted and ready, so that a lane never waits for one. */
+/** Parts kept encrypted and ready, so that sending never waits for one. */
 const PARTS_AHEAD = 2;
 
 /** Each keeps its buffer while another file takes its place, so there is a most. */
@@ -16,24 +16,19 @@ const SLOW_SEND_MS = 20 * SECOND;
 const STANDSTILL_MS = 10 * SECOND;
 const SPEED_WINDOW_SECONDS = 8;
 
-/** How much is attempted at once. On a slow link fewer parts go together, so a cut wastes less. */
-export class Pace {
-  readonly #clock: Clock;
+/** How much is sent at once. On a slow network fewer parts go together, so a cut wastes less. */
+export class Concurrency {
   readonly #onRoom: () => void;
-  #width = FIRST_LANES;
+  #width = FIRST_PARTS_IN_FLIGHT;
   #slowReads = 0;
-  #movedAt = 0;
-  #since: number | null = null;
-  readonly #bytesBySecond = new Map<number, number>();
 
   /** One for each part in flight. */
-  readonly lanes = new Slots(() => this.#width);
+  readonly partsInFlight = new Slots(() => this.#width);
   /** One for each part in memory, which is what keeps memory flat. */
-  readonly buffers = new Slots(() => this.filesAtOnce);
+  readonly partsInMemory = new Slots(() => this.filesAtOnce);
 
-  constructor(clock: Clock, onRoom: () => void) {
+  constructor(onRoom: () => void) {
     this.#onRoom = onRoom;
-    this.#clock = clock;
   }
 
   get filesAtOnce(): number {
@@ -41,7 +36,7 @@ export class Pace {
   }
 
   /** Makes room for one more file until the returned function is called. */
-  excuseSlowRead(): () => void {
+  allowExtraFile(): () => void {
     this.#slowReads++;
     this.#resize(this.#width);
     return () => this.#slowReads--;
@@ -53,11 +48,30 @@ export class Pace {
   }
 
   widenFully(): void {
-    this.#resize(MOST_LANES);
+    this.#resize(MOST_PARTS_IN_FLIGHT);
+  }
+
+  #resize(width: number): void {
+    this.#width = clamp(width, 1, MOST_PARTS_IN_FLIGHT);
+    this.partsInFlight.refill();
+    this.partsInMemory.refill();
+    this.#onRoom();
+  }
+}
+
+/** How fast bytes have left over the last few seconds. */
+export class SpeedMeter {
+  readonly #clock: Clock;
+  #movedAt = 0;
+  #since: number | null = null;
+  readonly #bytesBySecond = new Map<number, number>();
+
+  constructor(clock: Clock) {
+    this.#clock = clock;
   }
 
   /** Time spent with nothing to send is no standstill. */
-  wake(): void {
+  restart(): void {
     this.#movedAt = this.#clock.now();
   }
 
@@ -88,11 +102,50 @@ export class Pace {
     }
     return sum;
   }
+}
 
-  #resize(width: number): void {
-    this.#width = clamp(width, 1, MOST_LANES);
-    this.lanes.refill();
-    this.buffers.refill();
-    this.#onRoom();
+/** A fair semaphore whose size may change, and whose waiters may give up. */
+export class Slots {
+  readonly #size: () => number;
+  readonly #waiting = new Set<() => void>();
+  #taken = 0;
+
+  constructor(size: () => number) {
+    this.#size = size;
+  }
+
+  /** Resolves with the function that gives the slot back. */
+  take(signal: AbortSignal): Promise<() => void> {
+    return new Promise((resolve, reject) => {
+      const giveUp = (): void => {
+        this.#waiting.delete(admit);
+        reject(cancellation());
+      };
+      const admit = (): void => {
+        signal.removeEventListener('abort', giveUp);
+        resolve(() => {
+          this.#taken--;
+          this.refill();
+        });
+      };
+      if (signal.aborted) return giveUp();
+      signal.addEventListener('abort', giveUp);
+      this.#waiting.add(admit);
+      this.refill();
+    });
+  }
+
+  async use<T>(signal: AbortSignal, work: () => Promise<T>): Promise<T> {
+    const release = await this.take(signal);
+    return work().finally(release);
+  }
+
+  refill(): void {
+    for (const admit of this.#waiting) {
+      if (this.#taken >= this.#size()) return;
+      this.#waiting.delete(admit);
+      this.#taken++;
+      admit();
+    }
   }
 }

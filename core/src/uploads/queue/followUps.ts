@@ -3,30 +3,30 @@ import { isTemporary } from '../../api/errors';
 import { pause, throwIfCancelled } from '../../cancelling';
 import { MINUTE, SECOND, type Clock } from '../../clock';
 import { backOffMs, type BackOff } from '../../pacing';
-import type { Ledger } from './batches';
+import type { Batches } from './batches';
 import type { Target } from '../sending/target';
 import { isSignedOut } from '../failures';
 import type { Upload } from './upload';
 
-const ERRANDS_AT_ONCE = 4;
+const CALLS_AT_ONCE = 4;
 const RESUME_BACK_OFF: BackOff = { firstMs: MINUTE, longestMs: 10 * MINUTE };
 const CALL_BACK_OFF: BackOff = { firstMs: 2 * SECOND, longestMs: 10 * MINUTE };
 
 /**
- * What an upload is owed once it stops sending: its leftovers removed, its stall reported, and a
- * resume in time. All of it follows from the upload's state, so it is taken up again after a
- * restart. One `Errands` lasts for one spell online.
+ * What is done after an upload stops sending: its parts are removed, its stall is reported, and it
+ * is retried later. All of it follows from the upload's state, so it is taken up again after a
+ * restart. One instance lasts until the device goes offline or is signed out.
  */
-export class Errands {
+export class FollowUps {
   readonly #clock: Clock;
-  readonly #ledger: Ledger;
+  readonly #batches: Batches;
   readonly #targetOf: (upload: Upload) => Target;
-  readonly #limit = pLimit(ERRANDS_AT_ONCE);
+  readonly #limit = pLimit(CALLS_AT_ONCE);
   readonly #running = new Map<string, AbortController>();
 
-  constructor(clock: Clock, ledger: Ledger, targetOf: (upload: Upload) => Target) {
+  constructor(clock: Clock, batches: Batches, targetOf: (upload: Upload) => Target) {
     this.#clock = clock;
-    this.#ledger = ledger;
+    this.#batches = batches;
     this.#targetOf = targetOf;
   }
 
@@ -47,19 +47,21 @@ export class Errands {
     for (const controller of this.#running.values()) controller.abort();
   }
 
-  #begin(name: string, errand: (signal: AbortSignal) => Promise<unknown>): void {
+  #begin(name: string, task: (signal: AbortSignal) => Promise<unknown>): void {
     if (this.#running.has(name)) return;
     const controller = new AbortController();
     this.#running.set(name, controller);
-    // An errand rejects only when it is called off.
-    void Promise.allSettled([errand(controller.signal)]);
+    // A task rejects only when it is aborted.
+    void Promise.allSettled([task(controller.signal)]);
   }
 
   async #remove(upload: Upload, signal: AbortSignal): Promise<void> {
-    await this.#ledger.saved();
-    const reply = await this.#tell(signal, () => this.#targetOf(upload).abort(upload.fileId));
+    await this.#batches.saved();
+    const reply = await this.#callUntilAnswered(signal, () =>
+      this.#targetOf(upload).abort(upload.fileId),
+    );
     throwIfCancelled(signal);
-    this.#ledger.apply(upload.id, { type: 'settle', kept: reply?.outcome === 'kept' });
+    this.#batches.apply(upload.id, { type: 'settle', kept: reply?.outcome === 'kept' });
   }
 
   #watch(upload: Upload, signal: AbortSignal): Promise<unknown> {
@@ -68,16 +70,16 @@ export class Errands {
     const waitMs = backOffMs(RESUME_BACK_OFF, upload.cause === 'offline' ? 0 : upload.stalls - 1);
     const resume = async (): Promise<void> => {
       await pause(this.#clock, waitMs, signal);
-      this.#ledger.apply(upload.id, { type: 'retry' });
+      this.#batches.apply(upload.id, { type: 'retry' });
     };
     return Promise.all([
-      upload.announced && this.#tell(signal, report),
+      upload.announced && this.#callUntilAnswered(signal, report),
       status === 'stalled' && resume(),
     ]);
   }
 
   /** Repeats a call until it is answered. A refusal is an answer: the server's sweep does the rest. */
-  async #tell<T>(signal: AbortSignal, call: () => Promise<T>): Promise<T | null> {
+  async #callUntilAnswered<T>(signal: AbortSignal, call: () => Promise<T>): Promise<T | null> {
     for (let tries = 0; ; tries++) {
       try {
         return await this.#limit(() => (signal.aborted ? null : call()));

@@ -12,9 +12,9 @@ import { pause } from '../../cancelling';
 import { HOUR, MINUTE, SECOND, systemClock } from '../../clock';
 import { PART_BYTES, PART_PLAIN_BYTES } from '../../crypto/contentSizes';
 import { NO_PREVIEWS } from '../../previews/previews';
-import { followNews } from './batchOutcomes';
+import { watchOutcomes } from './snapshot';
 import type { QueueOptions } from './queue';
-import { Trouble } from '../failures';
+import { UploadError } from '../failures';
 
 const pass = (ms: number) => vi.advanceTimersByTimeAsync(ms);
 const never = () => new Promise<never>(() => undefined);
@@ -37,8 +37,8 @@ function setUp(options: Partial<QueueOptions> = {}) {
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-describe('pace', () => {
-  function watchLanes(server: ReturnType<typeof scriptedTarget>, stepMs: number) {
+describe('concurrency', () => {
+  function watchPartsInFlight(server: ReturnType<typeof scriptedTarget>, stepMs: number) {
     const widths: number[] = [];
     let inFlight = 0;
     server.before = async (_call, payload) => {
@@ -55,7 +55,7 @@ describe('pace', () => {
 
   test('a quick link carries four parts at once, and memory holds six whatever the batch', async () => {
     const { server, queue, statuses } = setUp();
-    const widths = watchLanes(server, 100);
+    const widths = watchPartsInFlight(server, 100);
     const acknowledged = () =>
       [...server.files.values()].reduce((sum, { parts }) => sum + parts.size, 0);
     const inMemory: number[] = [];
@@ -72,7 +72,7 @@ describe('pace', () => {
 
   test('a slow link narrows to one part, and a part may outlast the timeout', async () => {
     const { server, queue, statuses, calls } = setUp();
-    const widths = watchLanes(server, 25 * SECOND);
+    const widths = watchPartsInFlight(server, 25 * SECOND);
     await addBatch(queue, [blankSource('film', 6)]);
     await pass(HOUR);
     expect(statuses()).toEqual(['done']);
@@ -82,7 +82,7 @@ describe('pace', () => {
 
   test('listeners hear four times a second at most, with the speed', async () => {
     const { server, queue } = setUp();
-    watchLanes(server, 10);
+    watchPartsInFlight(server, 10);
     const listener = vi.fn();
     queue.subscribe(listener);
     await addBatch(queue, [blankSource('film', 200)]);
@@ -122,7 +122,7 @@ describe('pace', () => {
 describe('stalls', () => {
   test('three failures stall a file, on the server too, and Retry sends only the rest', async () => {
     const { server, queue, first, calls, failing, statuses } = setUp();
-    failing('part 3', new Trouble('connection'));
+    failing('part 3', new UploadError('connection'));
     await addBatch(queue, [blankSource('film', 4), ...photos(2)]);
     await pass(20 * SECOND);
     expect(statuses()).toEqual(['stalled', 'done', 'done']);
@@ -138,7 +138,7 @@ describe('stalls', () => {
 
   test('what an outage stalled goes on as soon as another file arrives', async () => {
     const { queue, failing, statuses } = setUp();
-    failing('', new Trouble('connection'));
+    failing('', new UploadError('connection'));
     await addBatch(queue, photos(30));
     await pass(7 * SECOND);
     expect(statuses()).toContain('stalled');
@@ -149,7 +149,7 @@ describe('stalls', () => {
 
   test('a file that alone keeps failing is not tried again after every other', async () => {
     const { queue, failing, calls } = setUp();
-    failing('whole 0.jpg', new Trouble('connection'));
+    failing('whole 0.jpg', new UploadError('connection'));
     await addBatch(queue, photos(300));
     await pass(50 * SECOND);
     expect(calls('whole 0.jpg')).toHaveLength(6);
@@ -178,11 +178,11 @@ describe('stalls', () => {
     expect([first().status, calls('')]).toEqual(['done', ['whole 0.jpg']]);
   });
 
-  test('left alone, a stalled file resumes after a minute and then two, and is news once', async () => {
+  test('left alone, a stalled file resumes after a minute and then two, and is reported once', async () => {
     const { queue, calls, failing } = setUp();
     const tell = vi.fn();
-    queue.subscribe(followNews(tell));
-    failing('whole', new Trouble('server'));
+    queue.subscribe(watchOutcomes(tell));
+    failing('whole', new UploadError('server'));
     await addBatch(queue, photos(1));
     const triesAfter = async (ms: number) => (await pass(ms), calls('whole').length);
     expect(await triesAfter(62 * SECOND)).toBe(3);
@@ -191,7 +191,7 @@ describe('stalls', () => {
     expect(await triesAfter(5 * SECOND)).toBe(9);
     failing('nothing', new Error());
     await pass(5 * MINUTE);
-    expect(tell.mock.calls.map(([news]) => news)).toEqual(['troubled', 'done']);
+    expect(tell.mock.calls.map(([outcome]) => outcome)).toEqual(['failed', 'done']);
   });
 
   test.each([429, 503])('%i is waited out, however long it lasts', async (status) => {

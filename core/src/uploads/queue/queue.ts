@@ -1,18 +1,18 @@
 import type { Clock } from '../../clock';
 import type { Cipher } from '../../crypto/primitives';
 import { newId } from '../../crypto/random';
-import { Errands } from './followUps';
-import { Journal, type Batch, type QueueStore } from './savedBatches';
-import { Ledger } from './batches';
-import { Pace } from './concurrency';
-import { Reporter } from './throttledListeners';
+import { FollowUps } from './followUps';
+import { SavedBatches, type Batch, type QueueStore } from './savedBatches';
+import { Batches } from './batches';
+import { Concurrency, SpeedMeter } from './concurrency';
+import { ThrottledListeners } from './throttledListeners';
 import { matchSources } from '../picking/pickedAgain';
 import { Runner } from './runner';
 import { sealPart, type SealPart } from '../sending/sealing';
 import type { Job } from '../sending/sendFile';
 import { viewOf, type Hold, type QueueSnapshot } from './snapshot';
 import type { SourceFile } from '../picking/source';
-import { Sources, type SourceAccess } from '../picking/heldSources';
+import { HeldSources, type SourceAccess } from '../picking/heldSources';
 import type { Target } from '../sending/target';
 import { isUnfinished, newUpload, type Entry, type Upload } from './upload';
 
@@ -43,32 +43,35 @@ export interface QueueOptions {
 
 export class UploadQueue {
   readonly #options: QueueOptions;
-  readonly #journal: Journal | null;
-  readonly #ledger: Ledger;
-  readonly #sources: Sources;
-  readonly #pace: Pace;
+  readonly #saved: SavedBatches | null;
+  readonly #batches: Batches;
+  readonly #sources: HeldSources;
+  readonly #concurrency: Concurrency;
+  readonly #speed: SpeedMeter;
   readonly #runner: Runner;
   readonly #life = new AbortController();
-  readonly #reporter: Reporter;
+  readonly #listeners: ThrottledListeners;
   #conditions: Conditions = { online: true, networkAllowed: true, paused: false, signedIn: true };
-  #errands: Errands | null = null;
+  #followUps: FollowUps | null = null;
   #fillIsDue = false;
   #wasBusy = false;
 
   constructor(options: QueueOptions) {
     const onRoom = (): void => this.#fillSoon();
     this.#options = options;
-    this.#journal = options.store ? new Journal(options.store) : null;
-    this.#ledger = new Ledger(this.#journal, (upload) => this.#follow(upload));
-    this.#sources = new Sources(options.sources);
-    this.#pace = new Pace(options.clock, onRoom);
-    this.#reporter = new Reporter(options.clock, () => this.snapshot());
+    this.#saved = options.store ? new SavedBatches(options.store) : null;
+    this.#batches = new Batches(this.#saved, (upload) => this.#follow(upload));
+    this.#sources = new HeldSources(options.sources);
+    this.#concurrency = new Concurrency(onRoom);
+    this.#speed = new SpeedMeter(options.clock);
+    this.#listeners = new ThrottledListeners(options.clock, () => this.snapshot());
     this.#runner = new Runner({
       ...options,
       sealPart: options.sealPart ?? sealPart,
-      ledger: this.#ledger,
+      batches: this.#batches,
       sources: this.#sources,
-      pace: this.#pace,
+      concurrency: this.#concurrency,
+      speed: this.#speed,
       targetOf: this.#targetOf,
       onRoom,
       onSignedOut: () => this.setConditions({ signedIn: false }),
@@ -81,11 +84,11 @@ export class UploadQueue {
     const { signal } = this.#life;
     const takeUp = async (batchId: string): Promise<void> => {
       await this.#options.claim?.(batchId, signal);
-      const batch = await this.#journal?.load(batchId);
-      if (batch && !signal.aborted && !this.#ledger.batches.has(batchId))
-        this.#ledger.restore(batch);
+      const batch = await this.#saved?.load(batchId);
+      if (batch && !signal.aborted && !this.#batches.byId.has(batchId))
+        this.#batches.restore(batch);
     };
-    await Promise.allSettled(((await this.#journal?.batchIds()) ?? []).map(takeUp));
+    await Promise.allSettled(((await this.#saved?.batchIds()) ?? []).map(takeUp));
   }
 
   /** Resolves with the new batch's id once it is saved. */
@@ -99,13 +102,13 @@ export class UploadQueue {
       return upload;
     });
     const state = { createdAt: clock.now(), stopped: false, dismissed: false };
-    this.#ledger.add({ id, ...where, ...state, uploads });
-    await this.#ledger.saved();
+    this.#batches.add({ id, ...where, ...state, uploads });
+    await this.#batches.saved();
     return id;
   }
 
   retry(uploadId: string): void {
-    this.#ledger.apply(uploadId, { type: 'retry' });
+    this.#batches.apply(uploadId, { type: 'retry' });
   }
 
   retryWith(uploadId: string, source: SourceFile): void {
@@ -114,7 +117,7 @@ export class UploadQueue {
   }
 
   retryAll(which: (upload: Upload) => boolean = () => true): void {
-    for (const { id } of this.#ledger.all().filter(which)) this.retry(id);
+    for (const { id } of this.#batches.all().filter(which)) this.retry(id);
   }
 
   /** Whether the file has to be chosen again. */
@@ -122,38 +125,38 @@ export class UploadQueue {
 
   /** Resumes the uploads whose files are among these, and gives back the rest. */
   resumeWith(picked: readonly SourceFile[]): SourceFile[] {
-    const matches = matchSources(this.#ledger.all(), picked, this.lacksSource);
+    const matches = matchSources(this.#batches.all(), picked, this.lacksSource);
     for (const [uploadId, source] of matches) this.retryWith(uploadId, source);
     const used = new Set(matches.values());
     return picked.filter((source) => !used.has(source));
   }
 
   cancel(uploadId: string): void {
-    this.#ledger.apply(uploadId, { type: 'cancel' });
+    this.#batches.apply(uploadId, { type: 'cancel' });
   }
 
   /** Nothing more is sent from the moment of the call. It resolves once the stop is saved. */
   async stop(batchId: string): Promise<void> {
-    const batch = this.#ledger.batches.get(batchId);
+    const batch = this.#batches.byId.get(batchId);
     if (!batch?.uploads.some(isUnfinished)) return;
-    this.#ledger.mark(batch, 'stopped');
+    this.#batches.mark(batch, 'stopped');
     for (const { id } of batch.uploads) this.cancel(id);
-    await this.#ledger.saved();
+    await this.#batches.saved();
   }
 
   /** Takes a batch that has ended off the screen. */
   dismiss(batchId: string): void {
-    const batch = this.#ledger.batches.get(batchId);
-    if (batch && !batch.uploads.some(isUnfinished)) this.#ledger.mark(batch, 'dismissed');
+    const batch = this.#batches.byId.get(batchId);
+    if (batch && !batch.uploads.some(isUnfinished)) this.#batches.mark(batch, 'dismissed');
   }
 
   dismissEnded(): void {
-    for (const batchId of this.#ledger.batches.keys()) this.dismiss(batchId);
+    for (const batchId of this.#batches.byId.keys()) this.dismiss(batchId);
   }
 
   /** Resolves when the batch has nothing left to do, with the ids of the files that arrived. */
   ended(batchId: string): Promise<string[]> {
-    const uploads = this.#ledger.batches.get(batchId)?.uploads ?? [];
+    const uploads = this.#batches.byId.get(batchId)?.uploads ?? [];
     return new Promise((resolve) => {
       const check = (): void => {
         if (uploads.some(isUnfinished)) return;
@@ -170,11 +173,11 @@ export class UploadQueue {
     this.#conditions = { ...this.#conditions, ...changes };
     const { online, signedIn } = this.#conditions;
     if (!online || !signedIn) {
-      this.#errands?.end();
-      this.#errands = null;
-    } else if (!this.#errands) {
-      this.#errands = new Errands(this.#options.clock, this.#ledger, this.#targetOf);
-      for (const upload of this.#ledger.all()) this.#errands.follow(upload);
+      this.#followUps?.end();
+      this.#followUps = null;
+    } else if (!this.#followUps) {
+      this.#followUps = new FollowUps(this.#options.clock, this.#batches, this.#targetOf);
+      for (const upload of this.#batches.all()) this.#followUps.follow(upload);
     }
     if (this.#hold()) this.#runner.holdAll(!online);
     this.#follow();
@@ -182,32 +185,32 @@ export class UploadQueue {
 
   /** Sends as many parts as it may, for a system that carries them on while the app sleeps. */
   handOver(): void {
-    this.#pace.widenFully();
+    this.#concurrency.widenFully();
   }
 
   snapshot(): QueueSnapshot {
-    const batches = [...this.#ledger.batches.values()]
+    const batches = [...this.#batches.byId.values()]
       .filter(({ dismissed }) => !dismissed)
       .sort((one, other) => one.createdAt - other.createdAt)
       .map((batch) => viewOf(batch, (id) => this.#runner.bytesInFlight(id)));
-    const bytesPerSecond = this.#runner.isBusy ? this.#pace.bytesPerSecond() : null;
+    const bytesPerSecond = this.#runner.isBusy ? this.#speed.bytesPerSecond() : null;
     return { batches, hold: this.#hold(), bytesPerSecond };
   }
 
   subscribe(listener: (snapshot: QueueSnapshot) => void): () => void {
-    return this.#reporter.subscribe(listener);
+    return this.#listeners.subscribe(listener);
   }
 
   /** Stops working and leaves what is saved as it is, for the next queue to take up. */
   close(): void {
     this.#life.abort();
     this.#runner.abortAll();
-    this.#errands?.end();
-    this.#reporter.close();
+    this.#followUps?.end();
+    this.#listeners.close();
   }
 
   readonly #targetOf = ({ batchId }: Upload): Target =>
-    this.#options.targetFor(this.#ledger.batches.get(batchId)?.targetId ?? '');
+    this.#options.targetFor(this.#batches.byId.get(batchId)?.targetId ?? '');
 
   #hold(): Hold | null {
     const { signedIn, paused, online, networkAllowed } = this.#conditions;
@@ -222,10 +225,10 @@ export class UploadQueue {
     if (upload) {
       if (upload.status !== 'sending') this.#runner.abort(upload.id);
       this.#sources.follow(upload);
-      this.#errands?.follow(upload);
+      this.#followUps?.follow(upload);
     }
     this.#fillSoon();
-    this.#reporter.changed();
+    this.#listeners.changed();
   }
 
   /** After the current step, so that stopping a batch does not start its own next file. */
@@ -235,11 +238,11 @@ export class UploadQueue {
     void Promise.resolve().then(() => {
       this.#fillIsDue = false;
       if (this.#life.signal.aborted) return;
-      if (!this.#wasBusy) this.#pace.wake();
+      if (!this.#wasBusy) this.#speed.restart();
       if (!this.#hold()) this.#runner.fill();
       const cameToRest = this.#wasBusy && !this.#runner.isBusy;
       this.#wasBusy = this.#runner.isBusy;
-      if (cameToRest) this.#reporter.reportNow();
+      if (cameToRest) this.#listeners.reportNow();
     });
   }
 }

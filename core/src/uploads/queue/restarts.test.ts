@@ -11,7 +11,7 @@ import {
 import { HOUR, MINUTE, SECOND } from '../../clock';
 import type { QueueOptions } from './queue';
 import type { SourceFile } from '../picking/source';
-import { Trouble } from '../failures';
+import { UploadError } from '../failures';
 
 const pass = (ms: number) => vi.advanceTimersByTimeAsync(ms);
 const photos = (count: number) => Array.from({ length: count }, (_, n) => blankSource(`${n}.jpg`));
@@ -99,7 +99,7 @@ describe('after a restart', () => {
 
   test('a missing file says so, on the server too', async () => {
     const { server, launch, before } = await closedMidway();
-    const queue = launch(finding(() => Promise.reject(new Trouble('missing'))));
+    const queue = launch(finding(() => Promise.reject(new UploadError('missing'))));
     await pass(MINUTE);
     expect(uploadsIn(queue)).toMatchObject([{ status: 'blocked', cause: 'missing' }]);
     expect(server.files.get(before.fileId)?.status).toBe('failed');

@@ -1,15 +1,21 @@
 import { isApiError } from '../../api/errors';
-import { FolderMaker } from './folderMaker';
-import type { Ledger } from './batches';
+import type { Batches } from './batches';
 import { sendFile, type Job } from '../sending/sendFile';
-import type { Sources } from '../picking/heldSources';
+import type { HeldSources } from '../picking/heldSources';
 import type { Target } from '../sending/target';
-import { causeOf, isOfLink, isSignedOut, type Cause } from '../failures';
+import { causeOf, isNetworkCause, isSignedOut, type Cause } from '../failures';
 import { sharesRefusal, type Upload, type UploadEvent } from './upload';
+import { remembered } from '../../lists';
+import { awaitsFolder } from './upload';
 
-interface RunnerOptions extends Pick<Job, 'cipher' | 'sealPart' | 'clock' | 'pace' | 'previews'> {
-  ledger: Ledger;
-  sources: Sources;
+type SharedByJobs = Pick<
+  Job,
+  'cipher' | 'sealPart' | 'clock' | 'concurrency' | 'speed' | 'previews'
+>;
+
+interface RunnerOptions extends SharedByJobs {
+  batches: Batches;
+  sources: HeldSources;
   targetOf(upload: Upload): Target;
   /** There may be room to start another file. */
   onRoom(): void;
@@ -20,7 +26,7 @@ interface Run {
   upload: Upload;
   controller: AbortController;
   inFlight: Map<number, number>;
-  stoodAside: boolean;
+  hasFreedSlot: boolean;
 }
 
 /** Starts waiting files as room allows, and turns how each run ends into an event. */
@@ -28,13 +34,13 @@ export class Runner {
   readonly #options: RunnerOptions;
   readonly #runs = new Map<string, Run>();
   readonly #folders: FolderMaker;
-  /** Files that the link stalled. They go on as soon as another gets through. */
+  /** Files that the network stalled. They go on as soon as another gets through. */
   readonly #cutOff = new Set<string>();
   #finished = 0;
 
   constructor(options: RunnerOptions) {
     this.#options = options;
-    this.#folders = new FolderMaker(options.ledger);
+    this.#folders = new FolderMaker(options.batches);
   }
 
   get isBusy(): boolean {
@@ -61,21 +67,21 @@ export class Runner {
 
   /** Puts every running file back to wait. One that the network cut off midway shows Retry instead. */
   holdAll(cutOff: boolean): void {
-    const { ledger } = this.#options;
+    const { batches } = this.#options;
     for (const [id, { inFlight }] of this.#runs) {
-      const midway = inFlight.size > 0 || Boolean(ledger.get(id)?.sentBytes);
-      ledger.apply(id, cutOff && midway ? { type: 'fail', cause: 'offline' } : { type: 'hold' });
+      const midway = inFlight.size > 0 || Boolean(batches.get(id)?.sentBytes);
+      batches.apply(id, cutOff && midway ? { type: 'fail', cause: 'offline' } : { type: 'hold' });
     }
   }
 
   /** From the batch with the fewest files under way, so a small batch is not stuck behind a large one. */
   #next(): Upload | undefined {
-    const { ledger, pace } = this.#options;
-    const active = [...this.#runs.values()].filter(({ stoodAside }) => !stoodAside);
-    if (active.length >= pace.filesAtOnce) return undefined;
+    const { batches, concurrency } = this.#options;
+    const active = [...this.#runs.values()].filter(({ hasFreedSlot }) => !hasFreedSlot);
+    if (active.length >= concurrency.filesAtOnce) return undefined;
     const load = ({ batchId }: Upload): number =>
       active.filter(({ upload }) => upload.batchId === batchId).length;
-    return [...ledger.batches.values()]
+    return [...batches.byId.values()]
       .flatMap(({ uploads }) => uploads.find(({ status }) => status === 'waiting') ?? [])
       .sort((one, other) => load(one) - load(other))[0];
   }
@@ -85,7 +91,7 @@ export class Runner {
       upload,
       controller: new AbortController(),
       inFlight: new Map(),
-      stoodAside: false,
+      hasFreedSlot: false,
     };
     const finishedBefore = this.#finished;
     this.#runs.set(upload.id, run);
@@ -95,48 +101,44 @@ export class Runner {
       this.#finish(run);
     } catch (error) {
       if (run.controller.signal.aborted) return;
-      // One that keeps failing while others arrive has a trouble of its own, and waits its turn.
-      const isLinkToBlame = upload.stalls === 0 || this.#finished === finishedBefore;
-      if (isLinkToBlame && isOfLink(causeOf(error))) this.#cutOff.add(upload.id);
+      // One that keeps failing while others arrive has a fault of its own, and waits for its timer.
+      const isNetworkToBlame = upload.stalls === 0 || this.#finished === finishedBefore;
+      if (isNetworkToBlame && isNetworkCause(causeOf(error))) this.#cutOff.add(upload.id);
       if (isSignedOut(error)) this.#options.onSignedOut();
       else if (isApiError(error, 'upload_stopped')) this.#apply(run, { type: 'cancel' });
-      else this.#fail(this.#options.ledger.get(upload.id) ?? upload, causeOf(error));
+      else this.#fail(this.#options.batches.get(upload.id) ?? upload, causeOf(error));
     }
   }
 
   #finish(run: Run): void {
-    const { ledger } = this.#options;
+    const { batches } = this.#options;
     this.#apply(run, { type: 'finish' });
     this.#finished++;
     for (const id of this.#cutOff) {
-      if (ledger.get(id)?.status === 'stalled') ledger.apply(id, { type: 'retry' });
+      if (batches.get(id)?.status === 'stalled') batches.apply(id, { type: 'retry' });
     }
     this.#cutOff.clear();
   }
 
   /** A refusal is heard only after the bytes have gone, so files that would meet it are not sent. */
   #fail(upload: Upload, cause: Cause): void {
-    const { ledger } = this.#options;
-    const batch = ledger.batches.get(upload.batchId)?.uploads ?? [];
+    const { batches } = this.#options;
+    const batch = batches.byId.get(upload.batchId)?.uploads ?? [];
     const alike = batch.filter((other) => sharesRefusal(other, upload, cause));
-    for (const { id } of [upload, ...alike]) ledger.apply(id, { type: 'fail', cause });
+    for (const { id } of [upload, ...alike]) batches.apply(id, { type: 'fail', cause });
   }
 
   /** A run that was aborted has no say: its file may be running again already. */
   #apply({ upload, controller }: Run, event: UploadEvent): void {
-    if (!controller.signal.aborted) this.#options.ledger.apply(upload.id, event);
+    if (!controller.signal.aborted) this.#options.batches.apply(upload.id, event);
   }
 
   #jobFor(run: Run): Job {
-    const { cipher, sealPart, clock, pace, previews, sources, targetOf, onRoom } = this.#options;
+    const { sources, targetOf, onRoom } = this.#options;
     const { upload, inFlight } = run;
     const target = targetOf(upload);
     return {
-      cipher,
-      sealPart,
-      clock,
-      pace,
-      previews,
+      ...this.#options,
       upload,
       inFlight,
       target,
@@ -145,17 +147,51 @@ export class Runner {
       openSource: () => sources.open(upload),
       makeFolder: () => this.#folders.makeFor(upload.id, target),
       record: (event) => this.#record(run, event),
-      stepAside() {
-        run.stoodAside = true;
+      freeSlot() {
+        run.hasFreedSlot = true;
         onRoom();
       },
     };
   }
 
   async #record(run: Run, event: UploadEvent): Promise<Upload> {
-    const { ledger } = this.#options;
+    const { batches } = this.#options;
     this.#apply(run, event);
-    await ledger.saved();
-    return ledger.get(run.upload.id) ?? run.upload;
+    await batches.saved();
+    return batches.get(run.upload.id) ?? run.upload;
+  }
+}
+
+/**
+ * Makes a batch's folders when the first file that needs one has its turn, so that a tree can be
+ * queued offline. They are made together: one that is renamed or moved later still gets its files.
+ */
+export class FolderMaker {
+  readonly #batches: Batches;
+  readonly #underWay = new Map<string, Promise<void>>();
+
+  constructor(batches: Batches) {
+    this.#batches = batches;
+  }
+
+  async makeFor(uploadId: string, { makeFolders }: Target): Promise<void> {
+    const upload = this.#batches.get(uploadId);
+    if (!makeFolders || !upload || !awaitsFolder(upload)) return;
+    const { batchId, folderId: topId } = upload;
+    const key = `${batchId}/${topId}`;
+
+    const makeAll = async (): Promise<void> => {
+      const alike = (this.#batches.byId.get(batchId)?.uploads ?? []).filter(
+        (other) => other.folderId === topId && awaitsFolder(other),
+      );
+      const paths = alike.map(({ newFolders = [] }) => newFolders);
+      const folderIds = await makeFolders(topId, paths);
+      alike.forEach(({ id }, index) =>
+        this.#batches.apply(id, { type: 'place', folderId: folderIds[index] ?? topId }),
+      );
+    };
+    await remembered(this.#underWay, key, () =>
+      makeAll().finally(() => this.#underWay.delete(key)),
+    );
   }
 }

@@ -27,8 +27,8 @@ type Head = Omit<Batch, 'uploads'> & { pages: number };
 const pageCount = ({ uploads }: Batch): number => Math.ceil(uploads.length / UPLOADS_PER_PAGE);
 const pageKey = (batchId: string, page: number | ''): string => `${PAGES}${batchId}/${page}`;
 
-/** Saves batches behind the queue's back: in order, one write at a time, merging repeats. */
-export class Journal {
+/** Saves batches in the background: in order, one write at a time, merging repeats. */
+export class SavedBatches {
   readonly #store: QueueStore;
   readonly #due = new Set<string>();
   #last = Promise.resolve();

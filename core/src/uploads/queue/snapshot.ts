@@ -1,5 +1,6 @@
 import type { Batch } from './savedBatches';
-import { isTroubled, isUnfinished, type Upload } from './upload';
+import { hasFailed, isUnfinished, type Upload } from './upload';
+import { isOverLimit } from '../failures';
 
 /** Why nothing is being sent. */
 export type Hold = 'signedOut' | 'paused' | 'offline' | 'wifi';
@@ -10,7 +11,7 @@ export interface Tally {
   done: number;
   cancelled: number;
   /** Stalled or blocked. */
-  troubled: number;
+  failed: number;
   /** Waiting, sending, stalled or blocked. */
   unfinished: number;
   sentBytes: number;
@@ -38,7 +39,7 @@ export function tallyOf(uploads: readonly Upload[]): Tally {
     files: kept.length,
     done: kept.length - unfinished.length,
     cancelled: uploads.length - kept.length,
-    troubled: unfinished.filter(isTroubled).length,
+    failed: unfinished.filter(hasFailed).length,
     unfinished: unfinished.length,
     sentBytes: kept.reduce((sum, { sentBytes }) => sum + sentBytes, 0),
     totalBytes: kept.reduce((sum, { source }) => sum + source.size, 0),
@@ -57,12 +58,12 @@ export function viewOf(
   return { ...batch, uploads, tally: tallyOf(uploads) };
 }
 
-export type Phase = Hold | 'uploading' | 'troubled' | 'done' | 'stopped';
+export type Phase = Hold | 'uploading' | 'failed' | 'done' | 'stopped';
 
 /** The one thing to say about a batch. */
 export function phaseOf({ tally, stopped }: BatchView, hold: Hold | null): Phase {
   if (tally.unfinished === 0) return stopped || tally.done === 0 ? 'stopped' : 'done';
-  return hold ?? (tally.troubled === tally.unfinished ? 'troubled' : 'uploading');
+  return hold ?? (tally.failed === tally.unfinished ? 'failed' : 'uploading');
 }
 
 export const allUploads = ({ batches }: QueueSnapshot): Upload[] =>
@@ -91,7 +92,7 @@ export const percentSent = ({ sentBytes, source }: Upload): number =>
   Math.min(99, Math.floor(100 * shareSent(sentBytes, source.size)));
 
 /** The speed to show, or the word that stands in its place. */
-export function paceOf(
+export function speedOf(
   { sentBytes, totalBytes }: Tally,
   bytesPerSecond: number | null,
 ): 'standstill' | 'finishing' | number | null {
@@ -108,4 +109,31 @@ export function timeLeft({ sentBytes, totalBytes }: Tally, bytesPerSecond: numbe
   const rounded = Math.round(minutes / 5) * 5;
   const hours = `${Math.floor(rounded / 60)} h`;
   return rounded % 60 === 0 ? hours : `${hours} ${rounded % 60} min`;
+}
+
+type Outcome = 'done' | 'failed' | 'overLimit';
+
+function outcomesOf(batch: BatchView): Outcome[] {
+  const phase = phaseOf(batch, null);
+  const ended: Outcome[] = phase === 'done' || phase === 'failed' ? [phase] : [];
+  return batch.uploads.some(({ cause }) => isOverLimit(cause)) ? [...ended, 'overLimit'] : ended;
+}
+
+/**
+ * Turns snapshots into things worth telling a person. A batch that keeps resuming and stalling
+ * through the night is reported again only once another of its files has arrived.
+ */
+export function watchOutcomes(
+  tell: (news: Outcome, batch: BatchView) => void,
+): (snapshot: QueueSnapshot) => void {
+  const told = new Set<string>();
+  return ({ batches }) => {
+    for (const batch of batches) {
+      for (const outcome of outcomesOf(batch)) {
+        const key = [batch.id, outcome, outcome === 'failed' && batch.tally.done].join();
+        if (!told.has(key)) tell(outcome, batch);
+        told.add(key);
+      }
+    }
+  };
 }

@@ -10,12 +10,12 @@ const isMoving = ({ batches }: QueueSnapshot): boolean =>
   batches.some(({ uploads }) => uploads.some(({ status }) => status === 'sending'));
 
 /** Tells listeners of a change at once, and then four times a second at most. */
-export class Reporter {
+export class ThrottledListeners {
   readonly #clock: Clock;
   readonly #snapshot: () => QueueSnapshot;
   readonly #listeners = createListeners<QueueSnapshot>();
   #stopTimer: (() => void) | null = null;
-  #hasNews = false;
+  #hasChanged = false;
 
   constructor(clock: Clock, snapshot: () => QueueSnapshot) {
     this.#clock = clock;
@@ -27,7 +27,7 @@ export class Reporter {
   }
 
   changed(): void {
-    this.#hasNews = true;
+    this.#hasChanged = true;
     this.#stopTimer ??= this.#clock.after(0, () => this.#report());
   }
 
@@ -43,9 +43,9 @@ export class Reporter {
 
   #report(): void {
     this.#stopTimer = null;
-    if (!this.#hasNews) return;
+    if (!this.#hasChanged) return;
     const snapshot = this.#snapshot();
-    this.#hasNews = isMoving(snapshot);
+    this.#hasChanged = isMoving(snapshot);
     this.#stopTimer = this.#clock.after(REPORT_EVERY_MS, () => this.#report());
     this.#listeners.tell(snapshot);
   }

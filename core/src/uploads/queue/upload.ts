@@ -2,7 +2,7 @@ import { toBase64, type Base64 } from '../../bytes';
 import type { Cipher } from '../../crypto/primitives';
 import { newId, newKey } from '../../crypto/random';
 import { factsOf, type SourceFacts, type SourceFile } from '../picking/source';
-import { mayPass, type Cause } from '../failures';
+import { isTemporaryCause, type Cause } from '../failures';
 
 /** A `stalled` file resumes by itself in time. A `blocked` one needs its person to act. */
 type UploadStatus = 'waiting' | 'sending' | 'stalled' | 'blocked' | 'done' | 'cancelled';
@@ -94,13 +94,13 @@ const ALLOWED_FROM: Record<UploadEvent['type'], UploadStatus[]> = {
 
 export const isUnfinished = ({ status }: Upload): boolean => UNFINISHED.includes(status);
 
-export const isTroubled = ({ status }: Upload): boolean => ALLOWED_FROM.retry.includes(status);
+export const hasFailed = ({ status }: Upload): boolean => ALLOWED_FROM.retry.includes(status);
 
 export const awaitsFolder = (upload: Upload): boolean =>
   isUnfinished(upload) && Boolean(upload.newFolders?.length);
 
 /** True while the file can still finish with no help. */
-export const willMove = (upload: Upload): boolean =>
+export const canFinishUnaided = (upload: Upload): boolean =>
   isUnfinished(upload) && upload.status !== 'blocked';
 
 /** Whether a file that has yet to start would be refused for the same cause as another. */
@@ -125,7 +125,11 @@ function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
       return done;
     case 'fail': {
       const { cause } = event;
-      return { status: mayPass(cause) ? 'stalled' : 'blocked', cause, stalls: upload.stalls + 1 };
+      return {
+        status: isTemporaryCause(cause) ? 'stalled' : 'blocked',
+        cause,
+        stalls: upload.stalls + 1,
+      };
     }
     case 'hold':
     case 'retry':

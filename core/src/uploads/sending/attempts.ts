@@ -3,7 +3,7 @@ import { isApiError } from '../../api/errors';
 import { pause, throwIfCancelled, unlessCancelled, within } from '../../cancelling';
 import { MINUTE, SECOND, type Clock } from '../../clock';
 import { backOffMs, type BackOff } from '../../pacing';
-import { Trouble, causeOf, isBusyStatus, mayPass, type Cause } from '../failures';
+import { UploadError, causeOf, isBusyStatus, isTemporaryCause, type Cause } from '../failures';
 
 const FAILURES_TO_STALL = 3;
 const BACK_OFF: BackOff = { firstMs: SECOND, longestMs: MINUTE };
@@ -42,7 +42,7 @@ export async function whileHeard<T>(
   try {
     return await unlessCancelled(work(controller.signal, heard), controller.signal);
   } catch (error) {
-    throw controller.signal.aborted && !outer.aborted ? new Trouble(cause) : error;
+    throw controller.signal.aborted && !outer.aborted ? new UploadError(cause) : error;
   } finally {
     stopTimer();
     controller.abort();
@@ -50,7 +50,7 @@ export async function whileHeard<T>(
 }
 
 /** Tries three times with back-off. A busy server is waited out, and spends none of the three. */
-export async function persist<T>(
+export async function withRetries<T>(
   clock: Clock,
   signal: AbortSignal,
   attempt: (failedBefore: boolean) => Promise<T>,
@@ -66,7 +66,7 @@ export async function persist<T>(
         await pause(clock, backOffMs(BACK_OFF, waits++, askedMs), signal);
         continue;
       }
-      if (!mayPass(causeOf(error))) throw error;
+      if (!isTemporaryCause(causeOf(error))) throw error;
       // Later tries start by asking what arrived, so the first says most about the cause.
       firstFailure ??= error;
       if (++failures === FAILURES_TO_STALL) throw firstFailure;

@@ -1,15 +1,16 @@
 import type { AbortOutcome, Picture, UploadState } from '../../api/contracts/uploadsFields';
 import type { Bytes } from '../../bytes';
 import type { Clock } from '../../clock';
-import type { Pace } from '../queue/concurrency';
-import { persist, whileHeard } from './attempts';
+import type { Concurrency, SpeedMeter } from '../queue/concurrency';
+import { withRetries, whileHeard } from './attempts';
 import { plainPartSize, type SealedPictures } from './sealing';
 import type { OutgoingFile, Target } from './target';
 import type { Payload } from './transfer';
 
-export interface Line {
+export interface SendContext {
   clock: Clock;
-  pace: Pace;
+  concurrency: Concurrency;
+  speed: SpeedMeter;
   target: Target;
   signal: AbortSignal;
   /** The bytes of each part that are on their way but not yet acknowledged. */
@@ -17,15 +18,15 @@ export interface Line {
   onAcknowledged(sentBytes: number): void;
 }
 
-/** Carries one file's pieces to the server, and keeps count of what the server holds. */
-export class Courier {
-  readonly #line: Line;
+/** Sends one file's parts and pictures, and keeps count of which the server has. */
+export class PartSender {
+  readonly #context: SendContext;
   readonly #file: OutgoingFile;
   readonly #held = new Set<number | Picture | 'ready'>();
   #started = false;
 
-  constructor(line: Line, file: OutgoingFile) {
-    this.#line = line;
+  constructor(context: SendContext, file: OutgoingFile) {
+    this.#context = context;
     this.#file = file;
   }
 
@@ -34,25 +35,26 @@ export class Courier {
   }
 
   async start(): Promise<void> {
-    if (!this.#started) await persist(this.#line.clock, this.#line.signal, () => this.#ask());
+    if (!this.#started)
+      await withRetries(this.#context.clock, this.#context.signal, () => this.#fetchState());
   }
 
   /** Removes the file, unless a request that was still on its way has finished it. */
   withdraw(): Promise<AbortOutcome> {
-    const { clock, signal, target } = this.#line;
-    return persist(clock, signal, () => this.#call(() => target.abort(this.#file.id)));
+    const { clock, signal, target } = this.#context;
+    return withRetries(clock, signal, () => this.#call(() => target.abort(this.#file.id)));
   }
 
   sendPart(part: number, pieces: Bytes[]): Promise<void> {
-    const { target } = this.#line;
-    return this.#deliver(part, () =>
+    const { target } = this.#context;
+    return this.#sendUnlessHeld(part, () =>
       this.#transmit(part, pieces, (payload) => target.sendPart(this.#file.id, part, payload)),
     );
   }
 
   sendPicture(picture: Picture, sealed: Bytes): Promise<void> {
-    const { target } = this.#line;
-    return this.#deliver(picture, () =>
+    const { target } = this.#context;
+    return this.#sendUnlessHeld(picture, () =>
       this.#transmit(null, [sealed], (payload) =>
         target.sendPicture(this.#file.id, picture, payload),
       ),
@@ -60,15 +62,15 @@ export class Courier {
   }
 
   complete(file: OutgoingFile): Promise<void> {
-    return this.#deliver('ready', () => this.#complete(file));
+    return this.#sendUnlessHeld('ready', () => this.#complete(file));
   }
 
   sendWhole(file: OutgoingFile, part: Bytes[], pictures: SealedPictures): Promise<void> {
     const sizeOf = (picture: Picture): number => pictures.get(picture)?.length ?? 0;
     const sizes = { thumbnail: sizeOf('thumbnail'), preview: sizeOf('preview') };
     const send = (payload: Payload): Promise<unknown> =>
-      this.#line.target.sendWhole(file, sizes, payload);
-    return this.#deliver('ready', () =>
+      this.#context.target.sendWhole(file, sizes, payload);
+    return this.#sendUnlessHeld('ready', () =>
       this.holds(1)
         ? this.#complete(file)
         : this.#transmit(1, [...part, ...pictures.values()], send),
@@ -76,9 +78,12 @@ export class Courier {
   }
 
   /** After a failure it first asks what arrived: a lost receipt is no reason to send 16 MB again. */
-  async #deliver(piece: number | Picture | 'ready', send: () => Promise<unknown>): Promise<void> {
-    await persist(this.#line.clock, this.#line.signal, async (failedBefore) => {
-      if (failedBefore) await this.#ask();
+  async #sendUnlessHeld(
+    piece: number | Picture | 'ready',
+    send: () => Promise<unknown>,
+  ): Promise<void> {
+    await withRetries(this.#context.clock, this.#context.signal, async (failedBefore) => {
+      if (failedBefore) await this.#fetchState();
       if (!this.holds(piece)) await send();
     });
     this.#held.add(piece);
@@ -86,18 +91,18 @@ export class Courier {
   }
 
   #complete(file: OutgoingFile): Promise<unknown> {
-    return this.#call((signal) => this.#line.target.complete(file, signal));
+    return this.#call((signal) => this.#context.target.complete(file, signal));
   }
 
   #call<T>(call: (signal: AbortSignal, heard: () => void) => Promise<T>): Promise<T> {
-    return whileHeard(this.#line.clock, this.#line.signal, 'no_answer', call);
+    return whileHeard(this.#context.clock, this.#context.signal, 'no_answer', call);
   }
 
-  async #ask(): Promise<void> {
-    this.#learn(await this.#call((signal) => this.#line.target.start(this.#file, signal)));
+  async #fetchState(): Promise<void> {
+    this.#noteState(await this.#call((signal) => this.#context.target.start(this.#file, signal)));
   }
 
-  #learn({ status, uploadedParts, laterParts, pictures }: UploadState): void {
+  #noteState({ status, uploadedParts, laterParts, pictures }: UploadState): void {
     this.#started = true;
     for (let part = 1; part <= uploadedParts; part++) this.#held.add(part);
     for (const piece of [...laterParts, ...pictures]) this.#held.add(piece);
@@ -110,7 +115,7 @@ export class Courier {
     for (const piece of this.#held) {
       if (typeof piece === 'number') sentBytes += plainPartSize(this.#file.sizeBytes, piece);
     }
-    this.#line.onAcknowledged(sentBytes);
+    this.#context.onAcknowledged(sentBytes);
   }
 
   #transmit(
@@ -118,7 +123,7 @@ export class Courier {
     pieces: Bytes[],
     send: (payload: Payload) => Promise<unknown>,
   ): Promise<void> {
-    const { clock, pace, inFlight } = this.#line;
+    const { clock, concurrency, speed, inFlight } = this.#context;
     let counted = 0;
 
     // Only the original's bytes count, as they do in what is left, or the time left would run short.
@@ -126,11 +131,11 @@ export class Courier {
       counted = sentBytes;
       if (part === null) return;
       const ofPart = Math.min(sentBytes, plainPartSize(this.#file.sizeBytes, part));
-      pace.countSent(Math.max(0, ofPart - (inFlight.get(part) ?? 0)));
+      speed.countSent(Math.max(0, ofPart - (inFlight.get(part) ?? 0)));
       inFlight.set(part, ofPart);
     };
 
-    return pace.lanes.use(this.#line.signal, async () => {
+    return concurrency.partsInFlight.use(this.#context.signal, async () => {
       const startedAt = clock.now();
       count(0);
       try {
@@ -143,7 +148,7 @@ export class Courier {
           };
           return send({ pieces, signal, onProgress });
         });
-        if (part !== null) pace.sendTook(clock.now() - startedAt);
+        if (part !== null) concurrency.sendTook(clock.now() - startedAt);
       } finally {
         if (part !== null) inFlight.delete(part);
       }

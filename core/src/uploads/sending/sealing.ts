@@ -7,7 +7,7 @@ import type { Watching } from '../../downloads/streams';
 import type { Pictures } from '../../previews/previews';
 import type { Keyed } from '../../sharing/shares';
 import type { SourceFile } from '../picking/source';
-import { Trouble } from '../failures';
+import { UploadError } from '../failures';
 
 export type SealedPictures = ReadonlyMap<Picture, Bytes>;
 
@@ -28,7 +28,7 @@ export async function sealPart(
 ): Promise<Bytes[]> {
   const { size } = source;
   const plain = await source.read(spanOfPart(size, part), watching);
-  if (plain.length !== plainPartSize(size, part)) throw new Trouble('changed');
+  if (plain.length !== plainPartSize(size, part)) throw new UploadError('changed');
   const content = { fileId: id, rendition: 'original', key, plainSize: size } as const;
   return encryptSegments(cipher, content, segmentsOfPart(size, part), plain);
 }

@@ -6,17 +6,17 @@ import type { StudioRecord } from '../../crypto/itemKeys';
 import type { Cipher } from '../../crypto/primitives';
 import { NO_PREVIEWS, type PreviewSet } from '../../previews/previews';
 import { repairName } from '../../rules/names';
-import { Courier, type Line } from './partSender';
-import { persist, whileHeard } from './attempts';
+import { PartSender, type SendContext } from './partSender';
+import { withRetries, whileHeard } from './attempts';
 import { sealPictures, type SealPart, type SealedPictures } from './sealing';
 import { factsOf, isSameVersion, type SourceFile } from '../picking/source';
 import type { OutgoingFile } from './target';
 import { newIdentity, type Upload, type UploadEvent } from '../queue/upload';
 
 /** How long a file waits for a read or a decode before it lets the next file go ahead. */
-const DAWDLE_MS = 3 * SECOND;
+const SLOW_STEP_MS = 3 * SECOND;
 
-export interface Job extends Line {
+export interface Job extends SendContext {
   cipher: Cipher;
   sealPart: SealPart;
   previews: { make(source: SourceFile, signal: AbortSignal): Promise<PreviewSet> };
@@ -28,7 +28,7 @@ export interface Job extends Line {
   /** Resolves once the change is saved, with the upload as it then is. */
   record(event: UploadEvent): Promise<Upload>;
   /** The file no longer counts towards how many are worked on at once. */
-  stepAside(): void;
+  freeSlot(): void;
 }
 
 function outgoing(upload: Upload, studio?: StudioRecord): OutgoingFile {
@@ -45,23 +45,26 @@ function outgoing(upload: Upload, studio?: StudioRecord): OutgoingFile {
   };
 }
 
-/** A slow read stands aside, and one that hangs stalls the file. */
+/** A slow read lets another file start, and one that hangs stalls the file. */
 function fromDevice<T>(
   job: Job,
   read: (signal: AbortSignal, heard: () => void) => Promise<T>,
 ): Promise<T> {
-  let endExcuse = (): void => undefined;
-  const stopTimer = job.clock.after(DAWDLE_MS, () => (endExcuse = job.pace.excuseSlowRead()));
+  let endExtraFile = (): void => undefined;
+  const stopTimer = job.clock.after(
+    SLOW_STEP_MS,
+    () => (endExtraFile = job.concurrency.allowExtraFile()),
+  );
   return whileHeard(job.clock, job.signal, 'unreadable', read).finally(() => {
     stopTimer();
-    endExcuse();
+    endExtraFile();
   });
 }
 
 /** Parts are sealed in order as room allows, one being read while the last is being encrypted. */
 function sendParts(
   job: Job,
-  courier: Courier,
+  sender: PartSender,
   parts: number[],
   seal: (part: number) => Promise<Bytes[]>,
 ): Promise<unknown> {
@@ -70,9 +73,9 @@ function sendParts(
       const sending: Promise<void>[] = [];
       let previous: Promise<Bytes[]> | undefined;
       for (const part of parts) {
-        const release = await job.pace.buffers.take(job.signal);
+        const release = await job.concurrency.partsInMemory.take(job.signal);
         const sealing = seal(part);
-        const sent = sealing.then((pieces) => courier.sendPart(part, pieces));
+        const sent = sealing.then((pieces) => sender.sendPart(part, pieces));
         sending.push(sent.catch(reject).finally(release));
         await previous;
         previous = sealing;
@@ -85,7 +88,7 @@ function sendParts(
 
 function ifSoon<T>(job: Job, work: Promise<T>): Promise<T | void> {
   const timer = within(job.signal);
-  return Promise.race([work, pause(job.clock, DAWDLE_MS, timer.signal)]).finally(() =>
+  return Promise.race([work, pause(job.clock, SLOW_STEP_MS, timer.signal)]).finally(() =>
     timer.abort(),
   );
 }
@@ -101,7 +104,7 @@ async function withPreviews(
 
 async function sendContent(
   job: Job,
-  courier: Courier,
+  sender: PartSender,
   file: OutgoingFile,
   source: SourceFile,
 ): Promise<void> {
@@ -115,25 +118,25 @@ async function sendContent(
   );
   const parts = Array.from({ length: partCount(source.size) }, (_, index) => index + 1);
 
-  const made = parts.length === 1 && !courier.holds(1) && (await ifSoon(job, making));
+  const made = parts.length === 1 && !sender.holds(1) && (await ifSoon(job, making));
   if (made) {
     const [described, pictures] = await withPreviews(job, file, made);
-    return job.pace.buffers.use(signal, async () =>
-      courier.sendWhole(described, await seal(1), pictures),
+    return job.concurrency.partsInMemory.use(signal, async () =>
+      sender.sendWhole(described, await seal(1), pictures),
     );
   }
 
-  await courier.start();
-  const missing = parts.filter((part) => !courier.holds(part));
-  await sendParts(job, courier, missing, seal);
-  job.stepAside();
+  await sender.start();
+  const missing = parts.filter((part) => !sender.holds(part));
+  await sendParts(job, sender, missing, seal);
+  job.freeSlot();
   const [described, pictures] = await withPreviews(
     job,
     file,
     await unlessCancelled(making, signal),
   );
-  for (const [picture, sealed] of pictures) await courier.sendPicture(picture, sealed);
-  await courier.complete(described);
+  for (const [picture, sealed] of pictures) await sender.sendPicture(picture, sealed);
+  await sender.complete(described);
 }
 
 /** Takes one file from wherever it had got to until it is ready, or throws what stopped it. */
@@ -142,7 +145,7 @@ export async function sendFile(job: Job): Promise<void> {
   const record = (event: UploadEvent): Promise<Upload> => fromDevice(job, () => job.record(event));
 
   // Asked before the source is, since a file may have finished while the app was closed.
-  const resumed = new Courier(job, outgoing(before));
+  const resumed = new PartSender(job, outgoing(before));
   if (before.announced && !before.abandoned) await resumed.start();
   if (resumed.holds('ready')) return;
 
@@ -153,9 +156,9 @@ export async function sendFile(job: Job): Promise<void> {
     if (abandoned && (await resumed.withdraw()).outcome === 'kept') return;
     await record({ type: 'renew', identity: newIdentity(job.cipher) });
   }
-  await persist(job.clock, job.signal, job.makeFolder);
+  await withRetries(job.clock, job.signal, job.makeFolder);
   const file = outgoing(await record({ type: 'announce', source: factsOf(source) }), source.studio);
   throwIfCancelled(job.signal);
-  const courier = file.id === before.fileId ? resumed : new Courier(job, file);
-  await sendContent(job, courier, file, source);
+  const sender = file.id === before.fileId ? resumed : new PartSender(job, file);
+  await sendContent(job, sender, file, source);
 }

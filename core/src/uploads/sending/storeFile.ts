@@ -13,14 +13,14 @@ import { sealPart, sealPictures } from './sealing';
 import { sourceFromBytes } from '../picking/source';
 import type { OutgoingFile, Target } from './target';
 import type { Payload } from './transfer';
-import { Trouble } from '../failures';
+import { UploadError } from '../failures';
 import { workspaceTarget } from './workspaceTarget';
 
 async function sendOnce(pieces: Bytes[], send: (payload: Payload) => Promise<void>): Promise<void> {
   try {
     await untilSilent(undefined, (signal, onProgress) => send({ pieces, signal, onProgress }));
   } catch (error) {
-    throw error instanceof Trouble ? offline() : error;
+    throw error instanceof UploadError ? offline() : error;
   }
 }
 

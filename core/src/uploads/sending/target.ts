@@ -14,7 +14,7 @@ import { textToBytes, type Bytes } from '../../bytes';
 import { throwIfCancelled } from '../../cancelling';
 import type { ItemRecord, StudioRecord } from '../../crypto/itemKeys';
 import type { Payload, Transfer } from './transfer';
-import { Trouble, isBusyStatus } from '../failures';
+import { UploadError, isBusyStatus } from '../failures';
 
 export interface OutgoingFile {
   id: string;
@@ -76,7 +76,7 @@ function framed(header: object): Bytes[] {
 
 /** An upload that was swept while it sat idle is started afresh by the next attempt. */
 function unlessSwept(error: unknown): never {
-  throw isApiError(error, 'not_found') ? new Trouble('server') : error;
+  throw isApiError(error, 'not_found') ? new UploadError('server') : error;
 }
 
 function readReceipt<E extends Endpoint>(
@@ -88,7 +88,7 @@ function readReceipt<E extends Endpoint>(
   } catch (error) {
     if (!isApiError(error, 'offline')) return unlessSwept(error);
     if (isBusyStatus(reply.status)) throw new ApiError(reply.status, 'busy', 'The server is busy.');
-    throw new Trouble(reply.status >= 500 && reply.status !== 511 ? 'server' : 'intercepted');
+    throw new UploadError(reply.status >= 500 && reply.status !== 511 ? 'server' : 'intercepted');
   }
 }
 
@@ -103,11 +103,11 @@ export function createTarget({ api, transfer, routes, describe }: TargetOptions)
     throwIfCancelled(payload.signal);
     const headers = { ...api.headers(), 'content-type': 'application/octet-stream' };
     const reply = await transfer({ ...payload, url, headers }).catch((error: unknown) => {
-      throw error instanceof Trouble ? error : new Trouble('connection');
+      throw error instanceof UploadError ? error : new UploadError('connection');
     });
     const receipt = readReceipt(endpoint, reply) as Record<string, unknown>;
     const isOurs = Object.entries(expected).every(([field, value]) => receipt[field] === value);
-    if (!isOurs) throw new Trouble('intercepted');
+    if (!isOurs) throw new UploadError('intercepted');
   }
 
   const complete = (id: string, body: object, signal?: AbortSignal): Promise<unknown> =>

@@ -11,6 +11,3 @@ export interface Payload {
 export type Transfer = (
   request: Payload & { url: string; headers: Record<string, string> },
 ) => Promise<{ status: number; body: string }>;
-
-export const lengthOf = (pieces: Bytes[]): number =>
-  pieces.reduce((sum, piece) => sum + piece.length, 0);

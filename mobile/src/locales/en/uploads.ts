@@ -7,7 +7,7 @@ export const uploads = {
 
   phase: {
     uploading: 'Uploading {{current, number}} of {{files, number}}',
-    troubled: '{{done, number}} of {{files, number}} uploaded',
+    failed: '{{done, number}} of {{files, number}} uploaded',
     paused: 'Paused',
     offline: "You're offline",
     wifi: 'Waiting for Wi-Fi',
@@ -29,7 +29,7 @@ export const uploads = {
 
   showAll: 'Show all uploads',
   seeFiles: 'See files',
-  moreTroubled: '{{count, number}} more stalled',
+  moreFailed: '{{count, number}} more stalled',
   moreBatches_one: '1 more batch',
   moreBatches_other: '{{count}} more batches',
   retry: 'Retry',
@@ -94,7 +94,7 @@ export const uploads = {
       body_one: '1 file is in your Library.',
       body_other: '{{count, number}} files are in your Library.',
     },
-    troubled: {
+    failed: {
       title: 'Upload stalled',
       body_one: '1 file hasn’t arrived. Open Glassine to retry.',
       body_other: '{{count, number}} files haven’t arrived. Open Glassine to retry.',

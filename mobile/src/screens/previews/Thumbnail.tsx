@@ -32,7 +32,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-function Arrival({ askedAt, ...image }: TileImageProps & { askedAt: number }): ReactNode {
+function FadingImage({ askedAt, ...image }: TileImageProps & { askedAt: number }): ReactNode {
   const { views } = useServices();
   const [wasAwaited] = useState(() => Date.now() - askedAt > SEEN_AFTER_MS);
   return <views.TileImage {...image} fadeMs={wasAwaited ? FADE_MS : undefined} />;
@@ -52,7 +52,7 @@ function Photo({ file, rendition = 'thumbnail', focalPoint }: Props): ReactNode 
     <>
       {hash ? <views.Blurhash hash={hash} /> : null}
       {url ? (
-        <Arrival
+        <FadingImage
           url={url}
           position={position}
           askedAt={askedAt}

@@ -19,7 +19,7 @@ import { useUploadQueue, useUploads } from '../../state/uploads/useUploads';
 import { radius, size, space, type Tone } from '../../theme';
 import { detailOf, headlineOf } from './words';
 
-const BAR_TONES: Partial<Record<Phase, Tone>> = { uploading: 'accent', troubled: 'warning' };
+const BAR_TONES: Partial<Record<Phase, Tone>> = { uploading: 'accent', failed: 'warning' };
 
 interface Props {
   batch: BatchView;

@@ -1,5 +1,5 @@
 import { isOverLimit } from '@glassine/core/uploads/failures';
-import { isTroubled, type Upload } from '@glassine/core/uploads/queue/upload';
+import { hasFailed, type Upload } from '@glassine/core/uploads/queue/upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
@@ -41,7 +41,7 @@ export function UploadLine({ children, ...props }: Props): ReactNode {
           {statusOf(props.upload)}
         </Text>
       </Stack>
-      {isTroubled(props.upload) && props.upload.cause !== 'lost' && <WayOn {...props} />}
+      {hasFailed(props.upload) && props.upload.cause !== 'lost' && <WayOn {...props} />}
       {children}
     </Stack>
   );

@@ -57,7 +57,7 @@ function Tray({ batch, onOpen }: { batch: BatchView; onOpen(): void }): ReactNod
   const { stuck, unreachable, paused, choose, retryAll } = useQueueControls();
   const otherBatches = batches.filter(({ id, tally }) => id !== batch.id && tally.unfinished > 0);
   const more = joinFacts(
-    stuck.length > STUCK_SHOWN && t('moreTroubled', { count: stuck.length - STUCK_SHOWN }),
+    stuck.length > STUCK_SHOWN && t('moreFailed', { count: stuck.length - STUCK_SHOWN }),
     otherBatches.length > 0 && t('moreBatches', { count: otherBatches.length }),
   );
 

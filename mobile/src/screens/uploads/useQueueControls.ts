@@ -1,6 +1,6 @@
 import { allUploads } from '@glassine/core/uploads/queue/snapshot';
 import { needsSource } from '@glassine/core/uploads/failures';
-import { isTroubled, type Upload } from '@glassine/core/uploads/queue/upload';
+import { hasFailed, type Upload } from '@glassine/core/uploads/queue/upload';
 import { useAppDispatch, useAppSelector } from '../../state/store';
 import { uploadPreferencesChosen } from '../../state/uploads/slices';
 import { useUploadQueue, useUploads } from '../../state/uploads/useUploads';
@@ -21,7 +21,7 @@ interface QueueControls {
   retryAll(): void;
 }
 
-const isStuck = (upload: Upload): boolean => isTroubled(upload) && upload.cause !== 'lost';
+const isStuck = (upload: Upload): boolean => hasFailed(upload) && upload.cause !== 'lost';
 
 /** What the tray and its sheet both offer for the queue as a whole. */
 export function useQueueControls(): QueueControls {

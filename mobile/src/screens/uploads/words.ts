@@ -1,6 +1,6 @@
 import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
 import {
-  paceOf,
+  speedOf,
   percentSent,
   timeLeft,
   type BatchView,
@@ -24,14 +24,14 @@ export function detailOf(batch: BatchView, phase: Phase, bytesPerSecond: number 
   }
   const share = t('share', formatShare(tally.sentBytes, tally.totalBytes));
   if (phase !== 'uploading') return joinFacts(share, t('toGo', { count: tally.unfinished }));
-  const pace = paceOf(tally, bytesPerSecond);
-  if (!pace) return share;
-  if (typeof pace === 'string') return joinFacts(share, t(pace));
+  const speed = speedOf(tally, bytesPerSecond);
+  if (!speed) return share;
+  if (typeof speed === 'string') return joinFacts(share, t(speed));
   return joinFacts(
     share,
-    t('speed', { bytes: formatBytes(pace) }),
+    t('speed', { bytes: formatBytes(speed) }),
     // In a narrow tray it goes to the next line whole.
-    t('left', { time: timeLeft(tally, pace) }).replaceAll(' ', '\u00a0'),
+    t('left', { time: timeLeft(tally, speed) }).replaceAll(' ', '\u00a0'),
   );
 }
 

@@ -9,7 +9,7 @@ import { createDeviceQueue, type DeviceQueue } from './deviceQueue';
 import type { Ask } from './questions';
 import { queueChanged } from './slices';
 import { useKeepGoing, useQueueConditions } from './useQueueConditions';
-import { useQueueNews } from './useQueueNews';
+import { useBatchOutcomes } from './useBatchOutcomes';
 import { useUploadActions } from './useUploadActions';
 import { UploadsContext } from './useUploads';
 
@@ -45,7 +45,7 @@ function RunningQueue({ device, children }: PropsWithChildren<{ device: DeviceQu
   // After the conditions, so that a paused queue never wakes up sending.
   useEffect(() => void queue.restore(), [queue]);
   useKeepGoing(queue);
-  useQueueNews(queue, ask);
+  useBatchOutcomes(queue, ask);
 
   return (
     <UploadsContext value={useUploadActions(device, ask)}>

@@ -10,7 +10,7 @@ import { keepingThumbnails } from '@glassine/core/uploads/queue/recentThumbnails
 import type { SourceAccess } from '@glassine/core/uploads/picking/heldSources';
 import type { Target } from '@glassine/core/uploads/sending/target';
 import type { Transfer } from '@glassine/core/uploads/sending/transfer';
-import { Trouble } from '@glassine/core/uploads/failures';
+import { UploadError } from '@glassine/core/uploads/failures';
 import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import type { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
 import type { Services } from '../../services/types/services';
@@ -35,7 +35,7 @@ function withLibraryFiles(device: SourceAccess, hub: WorkspaceHub): SourceAccess
       if (!address) return device.reopen(facts);
       const open = hub.open(address.workspaceId);
       const item = open?.library.get(address.id) ?? (await open?.sync())?.get(address.id);
-      if (!open || !isFile(item)) throw new Trouble('missing');
+      if (!open || !isFile(item)) throw new UploadError('missing');
       return sourceFromItem(open.account, item);
     },
   };

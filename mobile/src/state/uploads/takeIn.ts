@@ -1,6 +1,6 @@
-import { wholeLibrary } from '@glassine/core/library/arrivals';
+import { wholeLibrary } from '@glassine/core/library/placeItems';
 import { compareNames } from '@glassine/core/library/sortItems';
-import { isClutter } from '@glassine/core/uploads/picking/systemFiles';
+import { isSystemFile, type SourceFile } from '@glassine/core/uploads/picking/source';
 import {
   findDuplicates,
   findQueued,
@@ -11,7 +11,6 @@ import { libraryAddress } from '@glassine/core/uploads/picking/librarySource';
 import { sortByLimits, type Allowance } from '@glassine/core/uploads/picking/limits';
 import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
 import { withoutRepeats } from '@glassine/core/uploads/picking/pickedAgain';
-import type { SourceFile } from '@glassine/core/uploads/picking/source';
 import type { Upload } from '@glassine/core/uploads/queue/upload';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { toast } from '../../components/feedback/toast';
@@ -42,9 +41,9 @@ const labelOf = ({ open, folderId }: Intake): string =>
   open.library.path(folderId).at(-1)?.name ?? open.workspace.name;
 
 /** Whatever is copied from a Library was wanted once already. */
-const isUnwanted = (file: SourceFile): boolean => isClutter(file) && !libraryAddress(file);
+const isUnwanted = (file: SourceFile): boolean => isSystemFile(file) && !libraryAddress(file);
 
-const dropClutter: Check = async (_intake, files) => {
+const dropSystemFiles: Check = async (_intake, files) => {
   const wanted = files.filter((file) => !isUnwanted(file));
   return wanted.sort((one, other) => compareNames(pathOf(one), pathOf(other)));
 };
@@ -114,7 +113,7 @@ export async function takeIn(intake: Intake, picked: SourceFile[]): Promise<stri
   try {
     if (picked.every(isUnwanted)) toast.info(i18n.t('uploads:nothingToUpload'));
     let files = fresh;
-    for (const check of [dropClutter, checkDepth, checkDuplicates, checkLimits]) {
+    for (const check of [dropSystemFiles, checkDepth, checkDuplicates, checkLimits]) {
       files = await check(intake, files);
       if (files.length === 0) return null;
     }

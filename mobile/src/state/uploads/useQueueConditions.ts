@@ -1,7 +1,7 @@
 import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
 import { phaseOf } from '@glassine/core/uploads/queue/snapshot';
 import { isOverLimit, needsSource } from '@glassine/core/uploads/failures';
-import { isUnfinished, willMove } from '@glassine/core/uploads/queue/upload';
+import { isUnfinished, canFinishUnaided } from '@glassine/core/uploads/queue/upload';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useNetwork } from '../../services/useNetwork';
@@ -16,7 +16,9 @@ const selectUploading = ({ uploadQueue: { batches, hold } }: RootState): boolean
 
 /** Files that will move again by themselves count, so that a night's upload outlasts a stall. */
 const selectBusy = ({ uploadQueue: { batches, hold } }: RootState): boolean =>
-  hold !== 'paused' && hold !== 'wifi' && batches.some(({ uploads }) => uploads.some(willMove));
+  hold !== 'paused' &&
+  hold !== 'wifi' &&
+  batches.some(({ uploads }) => uploads.some(canFinishUnaided));
 
 const selectHoldsFiles = ({ uploadQueue: { batches } }: RootState): boolean =>
   batches.some(({ uploads }) =>

@@ -6,7 +6,7 @@ import {
   type SourceFile,
 } from '@glassine/core/uploads/picking/source';
 import type { SourceAccess } from '@glassine/core/uploads/picking/heldSources';
-import { Trouble } from '@glassine/core/uploads/failures';
+import { UploadError } from '@glassine/core/uploads/failures';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
@@ -24,9 +24,9 @@ function currentFacts(file: File, { name, mimeType }: Named): SourceFacts {
     if (exists) return { name, mimeType, uri, size, modifiedAt };
   } catch {
     // Android withdraws its permission to read a picked document when the app restarts.
-    throw new Trouble('lost');
+    throw new UploadError('lost');
   }
-  throw new Trouble('missing');
+  throw new UploadError('missing');
 }
 
 /** Android's garbage collector can close a document's handle at any time, so none is kept. */
@@ -47,7 +47,7 @@ async function readRange(file: File, { start, end }: Span): Promise<Bytes> {
   const bytes = new Uint8Array(end - start);
   for (let filled = 0; filled < bytes.length;) {
     const step = readStep(file, start + filled, Math.min(READ_STEP_BYTES, bytes.length - filled));
-    if (step.length === 0) throw new Trouble('changed');
+    if (step.length === 0) throw new UploadError('changed');
     bytes.set(step, filled);
     filled += step.length;
     // Not a timer: Android stops those while the app is out of sight.
@@ -61,7 +61,7 @@ export function openSource(file: File, named: Named): SourceFile {
   return {
     ...facts,
     async read(range) {
-      if (!isSameVersion(currentFacts(file, named), facts)) throw new Trouble('changed');
+      if (!isSameVersion(currentFacts(file, named), facts)) throw new UploadError('changed');
       return readRange(file, range);
     },
   };
@@ -85,7 +85,7 @@ function keptCopy(uri = ''): File | null {
 
 export const phoneSources: SourceAccess = {
   async reopen(facts) {
-    if (!facts.uri) throw new Trouble('lost');
+    if (!facts.uri) throw new UploadError('lost');
     return openSource(keptCopy(facts.uri) ?? new File(facts.uri), facts);
   },
   release({ uri }) {

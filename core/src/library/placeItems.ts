@@ -25,7 +25,7 @@ function withName<Named extends Item>(item: Named, name: string): Named {
 }
 
 /** Numbers the items whose names are taken in the folders that they enter. Others keep their record. */
-export function nameArrivals(library: Pick<Library, 'children'>, items: readonly Item[]): Item[] {
+export function withFreeNames(library: Pick<Library, 'children'>, items: readonly Item[]): Item[] {
   const namers = new Map<string | null, ReturnType<typeof createNamer>>();
   return items.map((item) => {
     const freeName = remembered(namers, item.parentId, () =>
@@ -36,7 +36,7 @@ export function nameArrivals(library: Pick<Library, 'children'>, items: readonly
 }
 
 /** The grants that items owe to links on the folders above them, once the index shows them there. */
-export async function grantsOnArrival(
+export async function grantsForPlaced(
   open: OpenWorkspace,
   workspace: Workspace,
   items: readonly Item[],

@@ -2,7 +2,7 @@ import type { KeyedAddress } from '@glassine/core/visitors/bearer';
 import type { EarlyReplies } from '../platform/earlyReplies';
 
 /** What the head start leaves for the page. */
-export interface Arrival {
+export interface LinkAccess {
   address: KeyedAddress;
   bearer: string;
   earlyReplies: EarlyReplies;
@@ -11,6 +11,6 @@ export interface Arrival {
 declare global {
   interface Window {
     /** Empty when the address is no link that this browser could open. */
-    arrival?: Arrival;
+    linkAccess?: LinkAccess;
   }
 }

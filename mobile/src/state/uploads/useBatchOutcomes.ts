@@ -1,6 +1,5 @@
-import { followNews } from '@glassine/core/uploads/queue/batchOutcomes';
+import { watchOutcomes, type BatchView } from '@glassine/core/uploads/queue/snapshot';
 import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
-import type { BatchView } from '@glassine/core/uploads/queue/snapshot';
 import type { SourceFacts } from '@glassine/core/uploads/picking/source';
 import type { Cause } from '@glassine/core/uploads/failures';
 import { useEffect, useEffectEvent } from 'react';
@@ -13,7 +12,7 @@ import { overLimitQuestion, type Ask } from './questions';
 import { useAllowance } from './useAllowance';
 
 /** Says when a batch ends or stalls out of sight, and when the server finds it over a limit. */
-export function useQueueNews(queue: UploadQueue, ask: Ask): void {
+export function useBatchOutcomes(queue: UploadQueue, ask: Ask): void {
   const { t } = useTranslation('uploads');
   const { uploader, haptic } = useServices();
   const hub = useWorkspaceHub();
@@ -21,8 +20,8 @@ export function useQueueNews(queue: UploadQueue, ask: Ask): void {
   const refreshProfile = useRefreshProfile();
 
   // A lock screen may show these, so they hold counts and no names.
-  const onRest = useEffectEvent((phase: 'done' | 'troubled', { tally }: BatchView) => {
-    const count = phase === 'done' ? tally.done : tally.troubled;
+  const onRest = useEffectEvent((phase: 'done' | 'failed', { tally }: BatchView) => {
+    const count = phase === 'done' ? tally.done : tally.failed;
     const notify = (): Promise<void> =>
       uploader.notify(t(`news.${phase}.title`), t(`news.${phase}.body`, { count }));
     const isInSight = AppState.currentState === 'active';
@@ -43,8 +42,9 @@ export function useQueueNews(queue: UploadQueue, ask: Ask): void {
   useEffect(
     () =>
       queue.subscribe(
-        followNews(
-          (news, batch) => void (news === 'overLimit' ? onOverLimit(batch) : onRest(news, batch)),
+        watchOutcomes(
+          (outcome, batch) =>
+            void (outcome === 'overLimit' ? onOverLimit(batch) : onRest(outcome, batch)),
         ),
       ),
     [queue],
