@@ -1,3 +1,5 @@
+const { version } = require('../package.json');
+
 const APP_ID = process.env.APP_ID ?? 'app.glassine';
 const server = process.env.SERVER_URL ? new URL(process.env.SERVER_URL) : undefined;
 
@@ -12,7 +14,7 @@ const savePhotosPermission = 'Glassine saves the photos that you download to you
 module.exports = {
   name: 'Glassine',
   slug: 'glassine',
-  version: '1.0.0',
+  version,
   scheme: 'glassine',
   icon: here('assets/icon.png'),
   userInterfaceStyle: 'automatic',
