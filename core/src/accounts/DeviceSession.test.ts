@@ -9,6 +9,7 @@ import { DAY } from '../clock';
 import { newKey } from '../crypto/random';
 import { DeviceSession, type OpenAccount } from './DeviceSession';
 import { UnlockError, type Guard } from './keyStore';
+import { parseSavedSession } from './savedSession';
 import { STARTING } from './sessionState';
 
 const server = await startTestServer();
@@ -190,6 +191,20 @@ test('a lapsed session keeps the key and the queue for the same person', async (
   await phone.session.unlock();
   expect(await phone.open.vault.getJson('queue')).toEqual(['DSC_0001.NEF']);
   expect((await phone.open.account.api.call(listDevices)).devices).toHaveLength(1);
+});
+
+test('a saved session that this release cannot read wipes nothing', async () => {
+  const phone = await unlockedPhone();
+  const { account, vault } = phone.open;
+  await vault.setJson('queue', ['DSC_0001.NEF']);
+  const later = { ...(await phone.keyStore.loadSession()), status: 'from a later release' };
+  await phone.keyStore.saveSession(parseSavedSession(JSON.stringify(later)));
+
+  await phone.restart();
+  await phone.signIn(account.email);
+  await phone.session.unlock();
+
+  expect(await phone.open.vault.getJson('queue')).toEqual(['DSC_0001.NEF']);
 });
 
 test('someone else who signs in after a lapse inherits nothing', async () => {

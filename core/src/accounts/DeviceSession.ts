@@ -203,7 +203,9 @@ export class DeviceSession {
     if (this.#state.running) return this.#advance(this.#opened());
     const vault = openVault(account, this.#device.storage);
     const isReady = this.#saved?.status === 'ready';
-    const cached = isReady ? await vault.getJson<Profile>(CACHED_PROFILE) : undefined;
+    const cached = isReady
+      ? await vault.getJson<Profile>(CACHED_PROFILE).catch(() => undefined)
+      : undefined;
     const profile = cached ?? (await account.api.call(accounts.getProfile));
     if (profile.keys?.publicKey !== toBase64(account.keys.pair.publicKey)) {
       return this.#change({ stage: 'locked', guard: null });

@@ -16,6 +16,14 @@ const savedSession = z.object({
 
 export type SavedSession = z.infer<typeof savedSession>;
 
-/** Null for anything but a whole session, so that damaged storage leads to Welcome. */
-export const parseSavedSession = (text: string | null): SavedSession | null =>
-  savedSession.safeParse(parseJson(text ?? '')).data ?? null;
+const itsOwner = savedSession.pick({ userId: true });
+
+/** One that is damaged, or a later release's, counts as lapsed, which keeps that person's uploads. */
+export function parseSavedSession(text: string | null): SavedSession | null {
+  const stored = parseJson(text ?? '');
+  const owner = itsOwner.safeParse(stored).data;
+  if (!owner) return null;
+  return (
+    savedSession.safeParse(stored).data ?? { ...owner, token: '', email: '', status: 'lapsed' }
+  );
+}

@@ -3,6 +3,7 @@ import { memoryStore } from '../../../dev/standIns/memoryDevice';
 import { primitives } from '../../../dev/testing/primitives';
 import { apiFor } from '../../../dev/testing/service';
 import { bytesToText } from '../bytes';
+import { DecryptionError } from '../crypto/DecryptionError';
 import { newKey } from '../crypto/random';
 import { withSecret } from './keys';
 import { openVault } from './vault';
@@ -25,12 +26,13 @@ test('keeps values encrypted, and deletes them by prefix', async () => {
   expect(await vault.keys('')).toEqual(['queue']);
 });
 
-test('an entry that was moved, or is another account’s, counts as missing', async () => {
+test('an entry that was moved, or is another account’s, does not open', async () => {
   const { held, vault } = await newVault();
   await vault.setJson('a', 1);
   held.set('vault/b', held.get('vault/a'));
-  expect(await vault.get('b')).toBeUndefined();
-  expect(await (await newVault(held)).vault.get('a')).toBeUndefined();
+  await expect(vault.get('b')).rejects.toThrow(DecryptionError);
+  await expect((await newVault(held)).vault.get('a')).rejects.toThrow(DecryptionError);
+  expect(await vault.get('never written')).toBeUndefined();
 });
 
 test('drops a write that was under way when it closed', async () => {

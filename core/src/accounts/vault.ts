@@ -16,7 +16,7 @@ export interface ByteStore {
 
 /**
  * What one account keeps on one device. Values are encrypted, but keys are not: build them from
- * ids. An entry that cannot be read counts as missing.
+ * ids. An entry that cannot be read throws, so that nobody takes it for missing and writes over it.
  */
 export interface Vault extends ByteStore {
   /** The caller vouches for the type, so put a version in the key when the shape may change. */
@@ -34,7 +34,7 @@ export function openVault({ primitives, keys, userId }: Account, store: ByteStor
   const vault: Vault = {
     async get(key) {
       const sealed = await store.get(PREFIX + key);
-      return sealed && entry.open(primitives, vaultKey, key, sealed).catch(() => undefined);
+      return sealed && entry.open(primitives, vaultKey, key, sealed);
     },
     async set(key, value) {
       const sealed = await entry.seal(primitives, vaultKey, key, value);

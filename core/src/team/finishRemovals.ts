@@ -1,5 +1,6 @@
 import type { Account } from '../accounts/account';
 import type { Vault } from '../accounts/vault';
+import { fulfilled } from '../fulfilled';
 import { renewWithdrawnRequests } from '../requests/fileRequest';
 import { replaceWithdrawnLinks } from '../sharing/replaceLinks';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
@@ -13,15 +14,20 @@ export interface LinkToResend {
   url: string;
 }
 
-export const linksToResend = async (vault: Vault): Promise<LinkToResend[]> =>
-  (await vault.getJson<LinkToResend[]>(TO_RESEND)) ?? [];
+export async function linksToResend(vault: Vault): Promise<LinkToResend[]> {
+  const keys = (await vault.keys(TO_RESEND)).sort();
+  const lists = await fulfilled(keys.map((key) => vault.getJson<LinkToResend[]>(key)));
+  return lists.flatMap((links) => links ?? []);
+}
 
-export const forgetLinksToResend = (vault: Vault): Promise<void> => vault.delete(TO_RESEND);
+export const forgetLinksToResend = (vault: Vault): Promise<void> => vault.deleteAll(TO_RESEND);
 
 async function replaceLinks(open: OpenWorkspace, vault: Vault): Promise<void> {
-  // One at a time, since the server stops listing a link as soon as it is replaced.
-  const keep = async (link: LinkToResend): Promise<void> =>
-    vault.setJson(TO_RESEND, [...(await linksToResend(vault)), link]);
+  // Each is saved at once, since the server stops listing a link as soon as it is replaced.
+  async function keep(link: LinkToResend): Promise<void> {
+    const place = String((await vault.keys(TO_RESEND)).length).padStart(6, '0');
+    await vault.setJson(`${TO_RESEND}/${place}`, [link]);
+  }
   await open.sync();
   await replaceWithdrawnLinks(open, keep);
   await renewWithdrawnRequests(open, keep);
@@ -40,7 +46,8 @@ export async function finishRemovals(
   if (owesRotation(team)) team = await rotateAfterLeavers(account).then(() => loadTeam(account));
   for (const { workspaceId, keyVersion } of team.rosters.map(({ keyring }) => keyring)) {
     const finishedUpTo = `team/finishedUpTo/${workspaceId}`;
-    if (keyVersion <= ((await vault.getJson<number>(finishedUpTo)) ?? 1)) continue;
+    const finished = await vault.getJson<number>(finishedUpTo).catch(() => undefined);
+    if (keyVersion <= (finished ?? 1)) continue;
     const open = await reopen(workspaceId);
     if (open) await replaceLinks(open, vault);
     await vault.setJson(finishedUpTo, keyVersion);

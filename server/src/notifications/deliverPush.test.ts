@@ -141,6 +141,18 @@ test('being removed or signed out ends pushes, even those already waiting', asyn
   expect([await pushesTo(memberToken, HOUR), await pushesTo(token)]).toEqual([[], []]);
 });
 
+test('a server started without its push credentials forgets no device', async () => {
+  const { ana, token, photos } = await shootWithGuest();
+  const senders = { ...server.ctx.push };
+  Object.assign(server.ctx.push, { apns: undefined, fcm: undefined });
+  await ana.heart(photos[0]);
+  expect(await pushesTo(token)).toEqual([]);
+
+  Object.assign(server.ctx.push, senders);
+  await ana.comment(photos[0], 'Warmer');
+  expect(await pushesTo(token)).toMatchObject([{ body: 'Ana commented on a photo' }]);
+});
+
 test('a dead token is dropped, and its owner gets one summary by email', async () => {
   const { url, token, owner, photos } = await shootWithGuest();
   const guest = await arriveAs(server, url, '<img src=x>');

@@ -40,7 +40,8 @@ export async function forgetDevice(db: Database, sessionId: string): Promise<voi
   await db.delete(pushDevices).where(eq(pushDevices.sessionId, sessionId));
 }
 
-export function findDevices(
+/** Leaves out, and keeps, those on a platform whose credentials this server lacks for now. */
+export async function findDevices(
   ctx: Context,
   db: Database,
   of: { userIds: string[] } | { sessionId: string },
@@ -48,11 +49,12 @@ export function findDevices(
   const { sessionId, platform, token } = pushDevices;
   const wanted =
     'userIds' in of ? isAnyOf(sessions.userId, of.userIds) : eq(sessions.id, of.sessionId);
-  return db
+  const devices = await db
     .select({ sessionId, platform, token, userId: sessions.userId })
     .from(pushDevices)
     .innerJoin(sessions, eq(sessions.id, sessionId))
     .where(and(wanted, gt(sessions.expiresAt, ctx.clock.now())));
+  return devices.filter((device) => ctx.push[device.platform]);
 }
 
 /** Sends one push, logs a failure, and drops a token that is dead. */
@@ -66,7 +68,8 @@ export async function sendToDevice(
   const outcome: PushOutcome = (await ctx.push[platform]
     ?.send(token, message)
     .catch((error: unknown) => ({ status: 'busy', reason: String(error) }) as const)) ?? {
-    status: 'gone',
+    status: 'refused',
+    reason: 'No credentials',
   };
   if (outcome.status === 'gone') await db.delete(pushDevices).where(eq(pushDevices.token, token));
   else if (outcome.status !== 'sent') ctx.log.warn({ platform, ...outcome }, 'push not sent');
