@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { emailedCodes } from '../db/schema/accounts';
 import { defineJob, NIGHTLY } from '../jobs/job';
-import { spend } from '../limits/rateLimit';
+import { spendOn, type Use } from '../limits/rateLimit';
 import { composeMail, type Letter } from '../mail/letter';
 import { isSameSecret, keyedHash } from './keyedHash';
 
@@ -46,22 +46,13 @@ function locked(remainingMs: number): ApiError {
   return new ApiError(429, 'code_locked', text, Math.ceil(remainingMs / SECOND));
 }
 
-/** Mails a fresh code in this letter. Any earlier code of the scope stops working. */
-export async function sendCode(
-  ctx: Context,
-  scope: CodeScope,
-  letter: Omit<Letter, 'to' | 'code'>,
-): Promise<void> {
-  const { email, purpose } = scope;
-  const now = ctx.clock.now();
-  const [earlier] = await ctx.db.select().from(emailedCodes).where(rowOf(scope));
-  if (earlier?.lockedUntil && earlier.lockedUntil > now) throw locked(earlier.lockedUntil - now);
-  await spend(ctx, PER_SCOPE, `${nameOf(scope)}:${email}`);
-  for (const limit of PER_MAILBOX) await spend(ctx, limit, `${purpose}:${email}`);
+type CodeLetter = Omit<Letter, 'to' | 'code'>;
 
+async function mailFreshCode(ctx: Context, scope: CodeScope, letter: CodeLetter): Promise<void> {
+  const { email } = scope;
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   // Failures carry over, or asking again would buy five more guesses.
-  const fresh = { codeHash: hashCode(ctx, scope, code), expiresAt: now + VALID_MS };
+  const fresh = { codeHash: hashCode(ctx, scope, code), expiresAt: ctx.clock.now() + VALID_MS };
   await ctx.db
     .insert(emailedCodes)
     .values({ scope: nameOf(scope), email, ...fresh })
@@ -75,6 +66,19 @@ export async function sendCode(
       'The code wasn’t sent. Check the address and try again.',
     );
   });
+}
+
+/** Mails a fresh code in this letter. Any earlier code of the scope stops working. */
+export async function sendCode(ctx: Context, scope: CodeScope, letter: CodeLetter): Promise<void> {
+  const { email, purpose } = scope;
+  const now = ctx.clock.now();
+  const [earlier] = await ctx.db.select().from(emailedCodes).where(rowOf(scope));
+  if (earlier?.lockedUntil && earlier.lockedUntil > now) throw locked(earlier.lockedUntil - now);
+  const uses: Use[] = [
+    [PER_SCOPE, `${nameOf(scope)}:${email}`],
+    ...PER_MAILBOX.map((limit): Use => [limit, `${purpose}:${email}`]),
+  ];
+  await spendOn(ctx, uses, () => mailFreshCode(ctx, scope, letter));
 }
 
 /** Returns its refusal, since throwing would roll the count of failures back. */

@@ -1,7 +1,7 @@
 import { isApiError } from '@glassine/core/api/errors';
 import { DAY } from '@glassine/core/clock';
 import { defineJob } from '../jobs/job';
-import { spend } from '../limits/rateLimit';
+import { spendOn, type Use } from '../limits/rateLimit';
 import { composeMail, type Letter } from './letter';
 
 /** Counted by kind, so that a flood of one kind cannot crowd out a warning. */
@@ -11,16 +11,12 @@ const PER_MAILBOX = { name: 'lettersOfOneKind', most: 40, perMs: DAY };
 export const sendLetter = defineJob<Letter>({
   name: 'sendLetter',
   async run(ctx, letter) {
-    const counter = `${letter.heading}:${letter.to}`;
+    const uses: Use[] = [[PER_MAILBOX, `${letter.heading}:${letter.to}`]];
     try {
-      await spend(ctx, PER_MAILBOX, counter);
+      await spendOn(ctx, uses, () => ctx.mail.send(composeMail(letter)));
     } catch (error) {
       if (!isApiError(error, 'rate_limited')) throw error;
-      return ctx.log.warn({ heading: letter.heading }, 'a letter to a flooded mailbox was dropped');
+      ctx.log.warn({ heading: letter.heading }, 'a letter to a flooded mailbox was dropped');
     }
-    await ctx.mail.send(composeMail(letter)).catch(async (error: unknown) => {
-      await spend(ctx, PER_MAILBOX, counter, -1);
-      throw error;
-    });
   },
 });

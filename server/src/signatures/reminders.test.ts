@@ -73,6 +73,23 @@ it('sends no reminder until the link has been handed over, and one a day when as
   expect(await remindersTo(sent.emails[0])).toHaveLength(2);
 });
 
+it('counts only the reminders that were sent against an address’s ten a day', async () => {
+  const studio = await newStudio(server);
+  const emails = [newEmail()];
+  const outcomes = [];
+  for (let count = 0; count < 11; count++) {
+    const params = { id: (await requestSignatures(studio, { emails })).id, seat: 0 };
+    const press = () =>
+      studio.account.api.call(remindSigner, { params }).then(() => 'sent', ({ code }) => code);
+    outcomes.push([await press(), await press()]);
+  }
+  expect(outcomes).toEqual([
+    ...Array(10).fill(['sent', 'reminded_recently']),
+    ['rate_limited', 'rate_limited'],
+  ]);
+  expect(await remindersTo(emails[0])).toHaveLength(10);
+});
+
 it('reminds a signer who has opened the document, even if no hand-over was recorded', async () => {
   const studio = await newStudio(server);
   const sent = await requestSignatures(studio, { handedOver: false });

@@ -12,8 +12,8 @@ import type { Context } from '../context';
 import { signatureRequests as requests, signers } from '../db/schema/signatures';
 import { defineJob } from '../jobs/job';
 import { spend, type RateLimit } from '../limits/rateLimit';
-import { hadLinkAt, requirePending, requireRequest } from './access';
-import { changeRequest, signerIn, updateSigner } from './change';
+import { hadLinkAt, requirePending, requireRequest, type Signer } from './access';
+import { changeRequest, signerIn, updateSigner, type Locked } from './change';
 import { mailSigners } from './letters';
 
 /** However many requests name an address, its mailbox is not flooded. */
@@ -43,16 +43,19 @@ export async function noteHandOver(
   });
 }
 
+async function remind(ctx: Context, { tx, request }: Locked, signer: Signer): Promise<void> {
+  // In the transaction, so that only a reminder that is sent counts.
+  await spend({ ...ctx, db: tx }, PER_ADDRESS, signer.email);
+  await updateSigner(tx, signer, { remindedAt: ctx.clock.now() });
+  await mailSigners(tx, 'reminder', request, [signer]);
+}
+
 export async function remindNow(
   ctx: Context,
   caller: Caller,
   { id, seat }: SeatAddress,
 ): Promise<void> {
   await requireRequest(ctx.db, caller, id);
-  const isThem = and(eq(signers.requestId, id), eq(signers.seat, seat));
-  const [addressee] = await ctx.db.select({ email: signers.email }).from(signers).where(isThem);
-  if (addressee) await spend(ctx, PER_ADDRESS, addressee.email);
-
   await changeRequest(ctx, id, async (locked) => {
     const signer = signerIn(locked, seat);
     const now = ctx.clock.now();
@@ -73,8 +76,7 @@ export async function remindNow(
         'They’ve just had a reminder. You can send another tomorrow.',
       );
     }
-    await updateSigner(locked.tx, signer, { remindedAt: now });
-    await mailSigners(locked.tx, 'reminder', locked.request, [signer]);
+    await remind(ctx, locked, signer);
   });
 }
 
@@ -86,8 +88,8 @@ async function remindIfDue(ctx: Context, { id, seat }: SeatAddress): Promise<voi
     const due = remindersDue(hadLinkAt(signer), now);
     const isWaiting = isPending(standingAt(locked.request, now)) && isPending(signer.status);
     if (!isWaiting || due <= signer.remindersSent) return;
-    await updateSigner(locked.tx, signer, { remindersSent: due, remindedAt: now });
-    await mailSigners(locked.tx, 'reminder', locked.request, [signer]);
+    await updateSigner(locked.tx, signer, { remindersSent: due });
+    await remind(ctx, locked, signer);
   });
 }
 
@@ -112,7 +114,6 @@ export const remindSigners = defineJob({
     for (const { id, signer } of waiting) {
       if (remindersDue(hadLinkAt(signer), now) <= signer.remindersSent) continue;
       try {
-        await spend(ctx, PER_ADDRESS, signer.email);
         await remindIfDue(ctx, { id, seat: signer.seat });
       } catch (error) {
         // The address has had its fill, or the request has just been deleted. Neither stops the rest.

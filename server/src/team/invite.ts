@@ -11,7 +11,7 @@ import { users } from '../db/schema/accounts';
 import { teammates } from '../db/schema/team';
 import { hashToken, newToken } from '../http/tokens';
 import { enqueue } from '../jobs/job';
-import { spend } from '../limits/rateLimit';
+import { spendOn } from '../limits/rateLimit';
 import type { Letter } from '../mail/letter';
 import { sendLetter } from '../mail/sendLetter';
 import { announceTeam, lockTeam } from './teamLock';
@@ -62,17 +62,10 @@ async function requireRoomFor(
   }
 }
 
-/** The answer is the same whether or not the address has an account. */
-export async function invite(
-  ctx: Context,
-  { userId: ownerId }: Caller,
-  { email, sealedOffer }: EndpointInput<typeof postInvitation>['body'],
-): Promise<void> {
-  const owner = await loadUser(ctx.db, ownerId);
-  if (email === owner.email) throw new ApiError(422, 'own_address', 'That’s your own address.');
-  await spend(ctx, PER_OWNER, ownerId);
-  await spend(ctx, PER_ADDRESS, `${ownerId}:${email}`);
-  await spend(ctx, PER_MAILBOX, email);
+type Invitation = EndpointInput<typeof postInvitation>['body'];
+
+async function storeAndMail(ctx: Context, owner: User, { email, sealedOffer }: Invitation): Promise<void> {
+  const ownerId = owner.id;
   const now = ctx.clock.now();
   const token = newToken();
   const offer = {
@@ -98,4 +91,16 @@ export async function invite(
     await enqueue(tx, sendLetter, invitation(ctx, owner, email, token));
     await announceTeam(tx, { ownerId, memberId: invitee?.id ?? null });
   });
+}
+
+/** The answer is the same whether or not the address has an account. */
+export async function invite(ctx: Context, { userId }: Caller, invited: Invitation): Promise<void> {
+  const { email } = invited;
+  const owner = await loadUser(ctx.db, userId);
+  if (email === owner.email) throw new ApiError(422, 'own_address', 'That’s your own address.');
+  await spendOn(
+    ctx,
+    [[PER_OWNER, userId], [PER_ADDRESS, `${userId}:${email}`], [PER_MAILBOX, email]],
+    () => storeAndMail(ctx, owner, invited),
+  );
 }
