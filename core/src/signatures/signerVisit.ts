@@ -1,10 +1,12 @@
 import {
   declineSigning,
+  getSigning,
   listReceiptKeys,
   listSubmissions,
   submitAnswers,
   type SigningRow,
 } from '../api/contracts/signing';
+import { ApiError, isApiError } from '../api/errors';
 import type { Bytes } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
 import type { OpenedLink } from '../visitors/openLink';
@@ -14,7 +16,7 @@ import { openEvidence, sealedReason, sealedTerms } from './formats/sealed';
 import { hashFile, hashTerms } from './formats/hashes';
 import type { Receipt } from './formats/receipt';
 import { fetchSealedSigning, type SealedSigning } from './sealedSigning';
-import type { SignerStatus } from '../rules/signatureStatus';
+import { isPending, type SignerStatus } from '../rules/signatureStatus';
 import { sealSubmission, type Filled } from './formats/submission';
 import { decodeTerms, type Terms } from './formats/terms';
 
@@ -79,7 +81,54 @@ export async function decline({ link }: Signing, reason: string): Promise<void> 
   const { api, cipher, shareKey, targetId } = link;
   const text = reason.trim();
   const reasonEnc = text ? await sealedReason.seal(cipher, shareKey, targetId, text) : null;
-  await api.call(declineSigning, { body: { reasonEnc } });
+  const { reasonEnc: kept } = await api.call(declineSigning, { body: { reasonEnc } });
+  if ((kept ? await sealedReason.open(cipher, shareKey, targetId, kept) : '') !== text) {
+    throw new ApiError(409, 'already_declined', 'You’ve already declined to sign this document.');
+  }
+}
+
+/** A call of `sign` or `decline`. */
+export type Answer = () => Promise<unknown>;
+
+export interface PageProgress extends Progress {
+  /** The signer has signed or declined since this page opened, but not as they did on it. */
+  answeredElsewhere?: boolean;
+}
+
+export interface AnswerTracker {
+  send(answer: Answer): Promise<void>;
+  readProgress(): Promise<PageProgress>;
+}
+
+/** Keeps a page from taking the signer's answer in another browser for its own success. */
+export function trackAnswer({ link, progress: atFirst }: Signing): AnswerTracker {
+  let lastSent: Answer | undefined;
+  let answeredElsewhere = isPending(ownStatus(atFirst)) ? undefined : false;
+
+  /** Its reply may have been lost. Once the seat has answered, sending it again changes nothing. */
+  async function wasAccepted(answer: Answer): Promise<boolean> {
+    try {
+      await answer();
+      return true;
+    } catch (error) {
+      if (isApiError(error) && error.status === 409) return false;
+      throw error;
+    }
+  }
+
+  return {
+    async send(answer) {
+      lastSent = answer;
+      await answer();
+      answeredElsewhere = false;
+    },
+    async readProgress() {
+      const progress = await link.api.call(getSigning);
+      if (isPending(ownStatus(progress))) return progress;
+      answeredElsewhere ??= !(lastSent && (await wasAccepted(lastSent)));
+      return { ...progress, answeredElsewhere };
+    },
+  };
 }
 
 /** The signer's own copy, built here: the same bytes as the sender's. */

@@ -1,7 +1,7 @@
 import { reportViewed } from '@glassine/core/api/contracts/signing';
 import { missingFields } from '@glassine/core/signatures/formats/answers';
 import type { Size } from '@glassine/core/signatures/formats/fields';
-import type { Signing } from '@glassine/core/signatures/signerVisit';
+import type { Answer, Signing } from '@glassine/core/signatures/signerVisit';
 import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
 import { previewing, whenOwnerKnown } from '../activity/preview';
@@ -36,11 +36,11 @@ function wayOn({ due, next, current }: Filling): string {
 
 interface Props {
   signing: Signing;
-  refresh: () => Promise<void>;
+  send: (answer: Answer) => Promise<void>;
 }
 
 /** The document with this signer's fields on it, and the bar that leads through them. */
-export function Desk({ signing, refresh }: Props): JSX.Element {
+export function Desk({ signing, send }: Props): JSX.Element {
   const { link, terms, fields, progress } = signing;
   const filling = useFilling(signing);
   const [pageSizes, setPageSizes] = useState<Size[]>([]);
@@ -83,7 +83,7 @@ export function Desk({ signing, refresh }: Props): JSX.Element {
         </Button>
         <Button onClick={filling.goOn}>{wayOn(filling)}</Button>
       </footer>
-      <DeskDialog signing={signing} filling={filling} pageSizes={pageSizes} refresh={refresh} />
+      <DeskDialog signing={signing} filling={filling} pageSizes={pageSizes} send={send} />
     </div>
   );
 }

@@ -2,7 +2,7 @@ import { writeTexts } from '@glassine/core/signatures/formats/answers';
 import type { Hand } from '@glassine/core/signatures/handwriting/hand';
 import { utcOffsetAt } from '@glassine/core/signatures/dates';
 import type { Size } from '@glassine/core/signatures/formats/fields';
-import { decline, sign, type Signing } from '@glassine/core/signatures/signerVisit';
+import { decline, sign, type Answer, type Signing } from '@glassine/core/signatures/signerVisit';
 import type { JSX } from 'preact';
 import { previewing, viewingAsClient } from '../activity/preview';
 import { Button } from '../kit/Button';
@@ -20,8 +20,7 @@ interface Props {
   signing: Signing;
   filling: Filling;
   pageSizes: Size[];
-  /** Also run after a refusal, since the request may have ended meanwhile. */
-  refresh: () => Promise<void>;
+  send: (answer: Answer) => Promise<void>;
 }
 
 function PreviewDialog({ onClose }: { onClose: () => void }): JSX.Element {
@@ -34,7 +33,7 @@ function PreviewDialog({ onClose }: { onClose: () => void }): JSX.Element {
   return <Dialog title={title} description={body} onClose={onClose} footer={footer} />;
 }
 
-export function DeskDialog({ signing, filling, pageSizes, refresh }: Props): JSX.Element | null {
+export function DeskDialog({ signing, filling, pageSizes, send }: Props): JSX.Element | null {
   const { draft, change, step, open } = filling;
   const sender = senderOf(signing.link);
   const close = (): void => open(null);
@@ -42,13 +41,9 @@ export function DeskDialog({ signing, filling, pageSizes, refresh }: Props): JSX
   async function submit(hand: Hand): Promise<void> {
     const texts = await writeTexts(letter, signing.fields, draft, pageSizes);
     const utcOffsetMinutes = utcOffsetAt(Date.now());
-    await sign(signing, {
-      ...hand,
-      ticked: draft.ticked,
-      texts,
-      utcOffsetMinutes,
-      consent: true,
-    }).finally(refresh);
+    await send(() =>
+      sign(signing, { ...hand, ticked: draft.ticked, texts, utcOffsetMinutes, consent: true }),
+    );
   }
 
   if (!step) return null;
@@ -77,7 +72,7 @@ export function DeskDialog({ signing, filling, pageSizes, refresh }: Props): JSX
   }
   if (previewing.value) return <PreviewDialog onClose={close} />;
   if (step.name === 'decline') {
-    const onDecline = (reason: string): Promise<void> => decline(signing, reason).finally(refresh);
+    const onDecline = (reason: string): Promise<void> => send(() => decline(signing, reason));
     return <DeclineDialog sender={sender} onDecline={onDecline} onClose={close} />;
   }
   const onChange = (): void => open({ name: 'hand' });

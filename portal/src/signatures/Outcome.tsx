@@ -2,7 +2,7 @@ import { signedName } from '@glassine/core/signatures/formats/document';
 import {
   buildSignedCopy,
   ownStatus,
-  type Progress,
+  type PageProgress,
   type Signing,
 } from '@glassine/core/signatures/signerVisit';
 import { isPending } from '@glassine/core/rules/signatureStatus';
@@ -16,6 +16,7 @@ import {
 import type { JSX } from 'preact';
 import { useEffect } from 'preact/hooks';
 import { MessagePage } from '../kit/MessagePage';
+import { Notice } from '../kit/Notice';
 import type { Tone } from '../kit/tone';
 import { senderOf } from '../link/useLink';
 import { signatures } from '../locales/en/signatures';
@@ -26,7 +27,7 @@ const text = signatures.outcome;
 
 interface Props {
   signing: Signing;
-  progress: Progress;
+  progress: PageProgress;
 }
 
 function describe({ signing, progress }: Props): {
@@ -68,9 +69,13 @@ export function Outcome(props: Props): JSX.Element {
   const { signing, progress } = props;
   const isComplete = progress.standing === 'signed';
   useEffect(() => forgetDraft(signing.link), [signing.link]);
+  const earlier = progress.answeredElsewhere
+    ? text[ownStatus(progress) === 'signed' ? 'alreadySigned' : 'alreadyDeclined']
+    : undefined;
 
   return (
-    <MessagePage {...describe(props)}>
+    <MessagePage {...describe(props)} {...(earlier && { title: earlier.title, tone: 'muted' })}>
+      {earlier && <Notice tone="warning">{earlier.notice}</Notice>}
       {isComplete && (
         <PdfDownload
           look="primary"

@@ -1,9 +1,10 @@
 import { isApiError } from '@glassine/core/api/errors';
-import { getSigning } from '@glassine/core/api/contracts/signing';
 import {
   openSigning,
   ownStatus,
-  type Progress,
+  trackAnswer,
+  type Answer,
+  type PageProgress,
   type Signing,
 } from '@glassine/core/signatures/signerVisit';
 import { isPending } from '@glassine/core/rules/signatureStatus';
@@ -31,19 +32,22 @@ function Withdrawn(): JSX.Element {
 }
 
 function OpenedRequest({ signing }: { signing: Signing }): JSX.Element {
-  const [progress, setProgress] = useState<Progress | 'withdrawn'>(signing.progress);
+  const [progress, setProgress] = useState<PageProgress | 'withdrawn'>(signing.progress);
+  const [tracker] = useState(() => trackAnswer(signing));
   const refresh = (): Promise<void> =>
-    signing.link.api.call(getSigning).then(setProgress, (error: unknown) => {
+    tracker.readProgress().then(setProgress, (error: unknown) => {
       if (!isWithdrawal(error)) throw error;
       setProgress('withdrawn');
     });
+  // Also after a refusal, since the request may have ended meanwhile.
+  const send = (answer: Answer): Promise<void> => tracker.send(answer).finally(refresh);
   // Others may have signed, declined or cancelled while this tab was in the background.
   useWindowEvent('focus', () => void refresh().catch(() => null));
 
   if (progress === 'withdrawn') return <Withdrawn />;
   const maySign = isPending(progress.standing) && isPending(ownStatus(progress));
   return maySign ? (
-    <Desk signing={signing} refresh={refresh} />
+    <Desk signing={signing} send={send} />
   ) : (
     <Outcome signing={signing} progress={progress} />
   );

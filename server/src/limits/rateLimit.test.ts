@@ -10,13 +10,23 @@ import { spendOn } from './rateLimit';
 const server = await startTestServer();
 afterAll(() => server.close());
 
-const outcome = (work: Promise<unknown>) => work.then(() => 'ok', ({ code }) => code);
+const outcome = (work: Promise<unknown>) =>
+  work.then(
+    () => 'ok',
+    ({ code }) => code,
+  );
 const allowance = (most: number) => ({ name: crypto.randomUUID(), most, perMs: MINUTE });
 
 test('what one allowance refuses uses none of it, or of another', async () => {
   const [large, small] = [allowance(10), allowance(4)];
   const use = (cost: number, ...limits) =>
-    outcome(spendOn(server.ctx, limits.map((limit) => [limit, 'ana', cost]), async () => null));
+    outcome(
+      spendOn(
+        server.ctx,
+        limits.map((limit) => [limit, 'ana', cost]),
+        async () => null,
+      ),
+    );
   expect(await use(5, large, small)).toBe('rate_limited');
   expect(await use(4, large, small)).toBe('ok');
   expect(await use(6, large)).toBe('ok');
@@ -37,7 +47,8 @@ test('work that fails after its period has ended adds nothing to the next one', 
 
 test('codes that could not be mailed lock nobody out', async () => {
   const scope = { purpose: 'signIn', email: newEmail() };
-  const send = () => outcome(sendCode(server.ctx, scope, { subject: '', heading: '', paragraphs: [] }));
+  const send = () =>
+    outcome(sendCode(server.ctx, scope, { subject: '', heading: '', paragraphs: [] }));
   const outage = vi.spyOn(server.mail, 'send').mockRejectedValue(new Error('421'));
   for (let count = 0; count < 12; count++) expect(await send()).toBe('mail_failed');
   outage.mockRestore();

@@ -9,15 +9,22 @@ import {
   reportViewed,
   submitAnswers,
 } from '@glassine/core/api/contracts/signing';
+import { offline } from '@glassine/core/api/errors';
 import { countersign } from '@glassine/core/signatures/countersign';
 import { settle } from '@glassine/core/signatures/settle';
 import { stageAt, timelineOf } from '@glassine/core/signatures/timeline';
 import { hashTerms } from '@glassine/core/signatures/formats/hashes';
 import { openReceipt } from '@glassine/core/signatures/formats/receipt';
-import { buildSignedCopy, decline, openSigning, sign } from '@glassine/core/signatures/signerVisit';
+import {
+  buildSignedCopy,
+  decline,
+  openSigning,
+  sign,
+  trackAnswer,
+} from '@glassine/core/signatures/signerVisit';
 import { newBrowserToken } from '@glassine/core/visitors/bearer';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { newEmail } from '../../../dev/testing/accounts';
 import { primitives } from '../../../dev/testing/primitives';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
@@ -91,6 +98,52 @@ it('makes one signature and one notification of submits that race', async () => 
   expect(await activityOf(sent)).toEqual(['signatureSigned']);
 });
 
+it('takes the same answers again from any browser, and refuses others as already signed', async () => {
+  const sent = await requestSignatures(studio, { fields: agreementFields(), countersign: true });
+  const [first, second] = [await openAsSigner(server, sent), await openAsSigner(server, sent)];
+  const filled = await fillIn(first.fields, 'Ana');
+  const receipt = await sign(first, filled);
+  expect(await sign(second, { ...filled, ticked: filled.ticked.toReversed() })).toEqual(receipt);
+  const refusal = { code: 'already_signed' };
+  await expect(sign(second, { ...filled, ticked: filled.ticked.slice(1) })).rejects.toMatchObject(
+    refusal,
+  );
+
+  const request = await requestOf(studio, sent);
+  const signOwn = async (name: string) =>
+    countersign(studio.account, request, await fillIn([], name));
+  await signOwn('Mara');
+  await signOwn('Mara');
+  await expect(signOwn('Mara Lindqvist')).rejects.toMatchObject(refusal);
+});
+
+it('tells each of a signer’s pages whether the answer on record is its own, through lost replies', async () => {
+  const sent = await requestSignatures(studio);
+  const signing = await openAsSigner(server, sent);
+  const [winner, loser, decliner, idle] = [1, 2, 3, 4].map(() => trackAnswer(signing));
+  const losingFirstReply = async (page, name: string) => {
+    const filled = await fillIn([], name);
+    const answer = vi.fn(() => sign(signing, filled));
+    answer.mockImplementationOnce(() =>
+      sign(signing, filled).finally(() => Promise.reject(offline())),
+    );
+    await expect(page.send(answer)).rejects.toMatchObject({ code: 'offline' });
+  };
+  await losingFirstReply(winner, 'Ana');
+  await losingFirstReply(loser, 'Anna');
+  await expect(decliner.send(() => decline(signing, ''))).rejects.toMatchObject({ status: 409 });
+
+  const pages = await Promise.all(
+    [winner, loser, decliner, idle].map((page) => page.readProgress()),
+  );
+  expect(pages.map(({ answeredElsewhere }) => answeredElsewhere)).toEqual([
+    false,
+    true,
+    true,
+    true,
+  ]);
+});
+
 it('keeps one signed PDF when two devices build it at once', async () => {
   const own = await newStudio(server);
   const sent = await requestSignatures(own);
@@ -128,7 +181,10 @@ it('ends for everyone at one decline, and keeps the reason encrypted', async () 
     await openAsSigner(server, sent, 1),
   ];
   await decline(first, 'The fee is wrong');
-  await decline(first, 'Said twice');
+  await decline(await openAsSigner(server, sent, 0), ' The fee is wrong ');
+  for (const other of ['Said twice', '']) {
+    await expect(decline(first, other)).rejects.toMatchObject({ code: 'already_declined' });
+  }
 
   await expect(sign(second, await fillIn([], 'Ben'))).rejects.toMatchObject({
     code: 'signature_declined',

@@ -63,6 +63,16 @@ const whereFrom = ({ ip, headers }: FastifyRequest): Pick<Statement, 'ipAddress'
   browser: (headers['user-agent'] || 'Not given').slice(0, LONGEST_BROWSER),
 });
 
+/** Only a repeat, as after a lost reply, is given the earlier receipt. */
+function requireSameAnswers(earlier: Receipt, answersHash: string): Receipt {
+  if ((JSON.parse(earlier.statement) as Statement).answersHash === answersHash) return earlier;
+  throw new ApiError(
+    409,
+    'already_signed',
+    'You’ve already signed this document. Those answers stand, and these weren’t used.',
+  );
+}
+
 function sign(ctx: Context, witnessed: Witnessed, submission: NewSubmission): Promise<Receipt> {
   const { requestId, seat } = witnessed;
   const { documentHash, answersHash, answersEnc } = submission;
@@ -73,7 +83,7 @@ function sign(ctx: Context, witnessed: Witnessed, submission: NewSubmission): Pr
       .select({ receipt: submissions.receipt })
       .from(submissions)
       .where(and(eq(submissions.requestId, requestId), eq(submissions.seat, seat)));
-    if (earlier) return earlier.receipt;
+    if (earlier) return requireSameAnswers(earlier.receipt, answersHash);
     if (documentHash !== request.documentHash) {
       throw new ApiError(
         409,
@@ -141,19 +151,21 @@ export async function takeView(ctx: Context, http: FastifyRequest): Promise<void
   });
 }
 
+/** Gives the reason on record, since only the signer's device can tell whether it is the same. */
 export async function takeDecline(
   ctx: Context,
   http: FastifyRequest,
   reasonEnc: string | null,
-): Promise<void> {
+): Promise<string | null> {
   const {
     signer: { requestId, seat },
   } = await requireSigner(ctx, http);
-  await changeRequest(ctx, requestId, async (locked) => {
+  return changeRequest(ctx, requestId, async (locked) => {
     const signer = signerIn(locked, seat);
-    if (signer.status === 'declined') return;
+    if (signer.status === 'declined') return signer.reasonEnc;
     const answeredAt = ctx.clock.now();
     const viewedAt = signer.viewedAt ?? answeredAt;
     await advance(ctx, locked, signer, { status: 'declined', viewedAt, answeredAt, reasonEnc });
+    return reasonEnc;
   });
 }

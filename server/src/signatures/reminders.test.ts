@@ -80,7 +80,10 @@ it('counts only the reminders that were sent against an address’s ten a day', 
   for (let count = 0; count < 11; count++) {
     const params = { id: (await requestSignatures(studio, { emails })).id, seat: 0 };
     const press = () =>
-      studio.account.api.call(remindSigner, { params }).then(() => 'sent', ({ code }) => code);
+      studio.account.api.call(remindSigner, { params }).then(
+        () => 'sent',
+        ({ code }) => code,
+      );
     outcomes.push([await press(), await press()]);
   }
   expect(outcomes).toEqual([

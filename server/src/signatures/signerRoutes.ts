@@ -31,9 +31,9 @@ export const signerRoutes = [
   }),
   route(api.reportViewed, (ctx, { request }) => takeView(ctx, request).then(done)),
   route(api.submitAnswers, (ctx, { request, body }) => takeSignature(ctx, request, body)),
-  route(api.declineSigning, (ctx, { request, body }) =>
-    takeDecline(ctx, request, body.reasonEnc).then(done),
-  ),
+  route(api.declineSigning, async (ctx, { request, body }) => ({
+    reasonEnc: await takeDecline(ctx, request, body.reasonEnc),
+  })),
   route(api.listSubmissions, async (ctx, call) => {
     const { request } = await requireSigner(ctx, call.request);
     if (request.status !== 'signed') {

@@ -64,7 +64,11 @@ async function requireRoomFor(
 
 type Invitation = EndpointInput<typeof postInvitation>['body'];
 
-async function storeAndMail(ctx: Context, owner: User, { email, sealedOffer }: Invitation): Promise<void> {
+async function storeAndMail(
+  ctx: Context,
+  owner: User,
+  { email, sealedOffer }: Invitation,
+): Promise<void> {
   const ownerId = owner.id;
   const now = ctx.clock.now();
   const token = newToken();
@@ -100,7 +104,11 @@ export async function invite(ctx: Context, { userId }: Caller, invited: Invitati
   if (email === owner.email) throw new ApiError(422, 'own_address', 'That’s your own address.');
   await spendOn(
     ctx,
-    [[PER_OWNER, userId], [PER_ADDRESS, `${userId}:${email}`], [PER_MAILBOX, email]],
+    [
+      [PER_OWNER, userId],
+      [PER_ADDRESS, `${userId}:${email}`],
+      [PER_MAILBOX, email],
+    ],
     () => storeAndMail(ctx, owner, invited),
   );
 }

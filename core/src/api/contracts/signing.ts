@@ -29,6 +29,8 @@ export const newSubmission = z.object({
   answersEnc: answersBytes,
 });
 
+const declineReason = z.object({ reasonEnc: reasonBytes.nullable() });
+
 const signingRow = z.object({
   standing: z.enum([...REQUEST_STATUSES, 'invalid']),
   expiresAt: time,
@@ -74,7 +76,8 @@ export const reportViewed = endpoint({
 });
 
 export const submitAnswers = endpoint({
-  summary: 'Sign, and get the receipt. Doing it again gives the first receipt',
+  summary:
+    'Sign, and get the receipt. The same answers again give the same receipt; others are refused',
   method: 'POST',
   path: '/visit/signing/answers',
   access: 'link',
@@ -84,12 +87,13 @@ export const submitAnswers = endpoint({
 });
 
 export const declineSigning = endpoint({
-  summary: 'Decline to sign, which ends the request',
+  summary:
+    'Decline to sign, which ends the request. Gives the reason on record: the first one stays',
   method: 'POST',
   path: '/visit/signing/decline',
   access: 'link',
-  body: z.object({ reasonEnc: reasonBytes.nullable() }),
-  response: done,
+  body: declineReason,
+  response: declineReason,
 });
 
 export const listSubmissions = endpoint({

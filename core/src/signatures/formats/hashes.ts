@@ -1,11 +1,15 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { hex } from '@scure/base';
 import { textToBytes, type Bytes } from '../../bytes';
-import { labelledHash } from '../../crypto/derive';
+import { deriveKey, labelledHash } from '../../crypto/derive';
 import type { Cipher } from '../../crypto/primitives';
 
 /** Terms and answers each hold one, so that the server cannot test guesses against their hashes. */
 export const newSalt = (cipher: Cipher): string => hex.encode(cipher.randomBytes(32));
+
+/** Secret but not random, so that the server can tell a repeat from other answers by their hash. */
+export const answersSalt = (shareKey: Bytes, requestId: string): string =>
+  hex.encode(deriveKey(shareKey, 'signature answers salt', requestId));
 
 /** Plain SHA-256, which anyone can check with `sha256sum`. The server never sees it. */
 export const hashFile = (bytes: Bytes): string => hex.encode(sha256(bytes));

@@ -4,7 +4,7 @@ import type { Bytes } from '../../bytes';
 import type { Cipher } from '../../crypto/primitives';
 import { encodeAnswers, type Answers } from './answers';
 import { sealedAnswers } from './sealed';
-import { hashAnswers, newSalt } from './hashes';
+import { answersSalt, hashAnswers } from './hashes';
 
 /** What the person gave, their consent included. */
 export type Filled = Omit<Answers, 'version' | 'salt'>;
@@ -14,7 +14,8 @@ export async function sealSubmission(
   { id, key, documentHash }: { id: string; key: Bytes; documentHash: string },
   filled: Filled,
 ): Promise<NewSubmission> {
-  const answers = encodeAnswers({ ...filled, version: 1, salt: newSalt(cipher) });
+  const ticked = [...filled.ticked].sort();
+  const answers = encodeAnswers({ ...filled, ticked, version: 1, salt: answersSalt(key, id) });
   const answersEnc = await sealedAnswers.seal(cipher, key, id, answers);
   const { data } = newSubmission.safeParse({
     documentHash,

@@ -85,6 +85,16 @@ export const signatures = {
       title: 'You declined to sign',
       body: (sender: string) => `${capitalised(sender)} has been told.`,
     },
+    alreadySigned: {
+      title: 'Already signed',
+      notice:
+        'You had already signed, perhaps in another browser. Those answers stand, and nothing from this page was used.',
+    },
+    alreadyDeclined: {
+      title: 'Already declined',
+      notice:
+        'You had already declined, perhaps in another browser. Nothing from this page was used.',
+    },
     declinedByAnother: {
       title: 'This request has ended',
       body: 'Another signer declined, so it can’t be completed.',
