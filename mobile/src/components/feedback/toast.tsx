@@ -2,18 +2,19 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { toast as sonner } from 'sonner-native';
 import { Icon } from '../Icon';
+import { isLocked } from '../lock';
 import { openSheets } from '../sheet/layers';
 import { errorMessage } from './errorMessage';
 import { ToastCard, type ToastOptions } from './ToastCard';
 
-let isDiscreet = false;
+const errorsWhileLocked: (() => void)[] = [];
 
 function show(message: string, icon: ReactNode, options: ToastOptions = {}): void {
   const words = message + (options.description ?? '');
   const needsTime = options.action ?? options.onPress ?? words.length > 40;
   // The same words said twice replace each other.
   const id = options.id ?? words;
-  const isBottomTaken = openSheets.entries().length > 0 || Keyboard.isVisible();
+  const isBottomTaken = isLocked() || openSheets.entries().length > 0 || Keyboard.isVisible();
   sonner.custom(
     <ToastCard message={message} leading={icon} {...options} onDone={() => sonner.dismiss(id)} />,
     {
@@ -25,24 +26,31 @@ function show(message: string, icon: ReactNode, options: ToastOptions = {}): voi
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+function showError(cause: unknown, options?: ToastOptions): void {
+  const message = typeof cause === 'string' ? cause : errorMessage(cause);
+  show(message, <Icon name="alert-circle" color="danger" />, options);
+}
+
+/** Toasts are drawn above the lock screen, and may hold names and photos, so none shows there. */
 export const toast = {
   success(message: string, options?: ToastOptions): void {
-    if (!isDiscreet) show(message, <Icon name="checkmark-circle" color="success" />, options);
+    if (!isLocked()) show(message, <Icon name="checkmark-circle" color="success" />, options);
   },
   info(message: string, options?: ToastOptions): void {
-    if (!isDiscreet) show(message, <Icon name="information-circle" color="accent" />, options);
+    if (!isLocked()) show(message, <Icon name="information-circle" color="accent" />, options);
   },
   /** Takes the words to show, or whatever was thrown. */
   error(cause: unknown, options?: ToastOptions): void {
-    const message = typeof cause === 'string' ? cause : errorMessage(cause);
-    show(message, <Icon name="alert-circle" color="danger" />, isDiscreet ? {} : options);
+    if (isLocked()) errorsWhileLocked.push(() => showError(cause, options));
+    else showError(cause, options);
   },
-  /** Shows only bare errors until it is undone, since other toasts hold names and photos. */
-  beDiscreet(): () => void {
-    isDiscreet = true;
+  /** For a failure of the lock screen's own. */
+  errorOnLock: (cause: unknown): void => showError(cause),
+  dismissAll(): void {
+    errorsWhileLocked.length = 0;
     sonner.dismiss();
-    return () => {
-      isDiscreet = false;
-    };
+  },
+  showErrorsWhileLocked(): void {
+    for (const showOne of errorsWhileLocked.splice(0)) showOne();
   },
 };

@@ -1,4 +1,4 @@
-import { memo, use, useEffect, useEffectEvent, useId, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, useId, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -21,6 +21,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../services/useServices';
 import { makeStyles, radius, space, spring } from '../../theme';
 import { Toasts } from '../feedback/Toasts';
+import { Concealable, useIsLocked } from '../lock';
 import { LayerContext, layers } from './layers';
 import { SwitcherVeil } from './SwitcherVeil';
 import { LEAVE_MS, usePresence } from './usePresence';
@@ -101,24 +102,12 @@ function useBrowserBack(layerId: string, { visible, onDismiss }: Props): void {
 /** A panel over a scrim that keeps clear of the keyboard, and answers Escape and Back. */
 export function Overlay(props: Props): ReactNode {
   const ownId = useId();
-  const layer = useMemo(() => ({ id: props.id ?? ownId }), [props.id, ownId]);
-  const { drawsInline } = use(LayerContext);
-  const present = usePresence(layer.id, props.visible, props.onClosed);
-  useBrowserBack(layer.id, props);
+  const id = props.id ?? ownId;
+  const locked = useIsLocked();
+  const present = usePresence(id, props.visible, props.onClosed);
+  useBrowserBack(id, { ...props, visible: props.visible && !locked });
   if (!present) return null;
 
-  const stage = (
-    <LayerContext value={layer}>
-      <Stage {...props} />
-    </LayerContext>
-  );
-  if (drawsInline) {
-    return (
-      <View aria-modal style={StyleSheet.absoluteFill}>
-        {stage}
-      </View>
-    );
-  }
   return (
     <Modal
       transparent
@@ -128,7 +117,11 @@ export function Overlay(props: Props): ReactNode {
       aria-label={props.label}
       onRequestClose={props.onDismiss}
     >
-      {stage}
+      <LayerContext value={id}>
+        <Concealable isConcealed={locked}>
+          <Stage {...props} />
+        </Concealable>
+      </LayerContext>
     </Modal>
   );
 }

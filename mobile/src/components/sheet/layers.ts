@@ -7,11 +7,5 @@ export const layers = createSharedList<string>();
 /** Leaves out a sheet that is on its way off the screen. */
 export const openSheets = createSharedList<string>();
 
-interface Layer {
-  id?: string;
-  /** It lies outside iOS's stack of modals, so what opens from it is drawn inside it. */
-  drawsInline?: boolean;
-}
-
-/** The layer that a component is in. The screens themselves are in none. */
-export const LayerContext = createContext<Layer>({});
+/** The id of the layer that a component is in. The screens themselves are in none. */
+export const LayerContext = createContext<string | undefined>(undefined);

@@ -1,5 +1,6 @@
 import { use, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
+import { isLocked, useIsLocked } from '../lock';
 import { LayerContext, layers } from './layers';
 import { createSharedList, useSharedList } from './sharedList';
 
@@ -10,18 +11,19 @@ const DISMISS_MS = 100;
 
 const leaving = createSharedList<string>();
 
-/** iOS presents a modal only from the topmost one, and Android would draw it over the lock screen. */
+/** A new modal would be drawn over the lock screen, and iOS presents one only from the topmost. */
 function mayOpenFrom(layerId: string | undefined): boolean {
-  if (leaving.entries().length > 0) return false;
+  if (isLocked() || leaving.entries().length > 0) return false;
   return Platform.OS === 'web' || layers.entries().at(-1) === layerId;
 }
 
 /** Whether a modal is on screen. It waits for its turn to come, and stays while it animates away. */
 export function usePresence(id: string, visible: boolean, onClosed?: () => void): boolean {
-  const parentId = use(LayerContext).id;
+  const parentId = use(LayerContext);
   const [phase, setPhase] = useState<'away' | 'present' | 'dismissed'>('away');
   const onScreen = useSharedList(layers);
   const othersLeaving = useSharedList(leaving);
+  const locked = useIsLocked();
   const withdraw = useRef<() => void>(undefined);
   const closed = useEffectEvent(() => onClosed?.());
 
@@ -29,7 +31,7 @@ export function usePresence(id: string, visible: boolean, onClosed?: () => void)
     if (!visible || layers.entries().includes(id) || !mayOpenFrom(parentId)) return;
     withdraw.current = layers.add(id);
     setPhase('present');
-  }, [id, parentId, visible, onScreen, othersLeaving]);
+  }, [id, parentId, visible, onScreen, othersLeaving, locked]);
   useEffect(() => () => withdraw.current?.(), []);
 
   const isLeaving = phase === 'dismissed' || (phase === 'present' && !visible);

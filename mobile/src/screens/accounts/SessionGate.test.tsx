@@ -6,10 +6,13 @@ import { MINUTE, systemClock } from '@glassine/core/clock';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Authentication from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AppState, Platform, Text, type AppStateStatus } from 'react-native';
 import { testOpenAccount } from '../../../jest/accounts';
 import { testServices } from '../../../jest/services';
+import { toast } from '../../components/feedback/toast';
+import { confirm } from '../../components/sheet/ask';
+import { Sheet } from '../../components/sheet/Sheet';
 import { Cover } from '../../services/phone/accounts/Cover';
 import { keyStore } from '../../services/phone/accounts/keyStore';
 import { blockScreenshots, hideInAppSwitcher } from '../../services/phone/accounts/privacy';
@@ -150,6 +153,35 @@ test('locks after time in the background, and a cancelled prompt does not loop',
   prompt.mockResolvedValue({ success: true });
   await press(UNLOCK);
   expect(await screen.findByText('Photos')).toBeVisible();
+});
+
+test('sheets, questions and errors wait behind the lock, and show once it has gone', async () => {
+  let openSheet = () => {};
+  function Photos() {
+    const [isOpen, setOpen] = useState(false);
+    openSheet = () => setOpen(true);
+    return (
+      <Sheet visible title="Share Ana.jpg" onClose={jest.fn()}>
+        <Sheet visible={isOpen} title="No room for Ben.jpg" onClose={jest.fn()} />
+      </Sheet>
+    );
+  }
+  await coldStart({ app: <Photos /> });
+  await screen.findByText('Share Ana.jpg');
+  prompt.mockResolvedValue({ success: false, error: 'user_cancel' });
+  leaveFor(16, 'background');
+  await act(async () => {
+    openSheet();
+    void confirm({ title: 'Delete Ben.jpg?', confirmLabel: 'Delete' });
+    toast.error('Ben.jpg was not saved');
+  });
+  expect(screen.queryAllByText(/Ana/).length).toBe(0);
+  expect(screen.queryAllByText(/Ben/, { includeHiddenElements: true }).length).toBe(0);
+
+  prompt.mockResolvedValue({ success: true });
+  await press(UNLOCK);
+  for (const words of [/Ana/, /No room/, /Delete Ben/, /not saved/])
+    await screen.findAllByText(words);
 });
 
 test('the kit shows again only after a prompt, and blocks screenshots only while it shows', async () => {

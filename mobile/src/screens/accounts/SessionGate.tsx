@@ -1,6 +1,8 @@
 import { offline } from '@glassine/core/api/errors';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { toast } from '../../components/feedback/toast';
+import { Concealable, locks } from '../../components/lock';
+import { cancelQuestions } from '../../components/sheet/ask';
 import { useServices } from '../../services/useServices';
 import { OpenAccountContext } from '../../state/accounts/useAccount';
 import { useAutoLock } from '../../state/accounts/useAutoLock';
@@ -26,6 +28,27 @@ const STEPS = {
   unlocked: null,
 };
 
+/** The app runs on behind the lock screen. What it has to say waits, and ends with its account. */
+function useLockedOverlays(running: boolean, isCovered: boolean): void {
+  useLayoutEffect(() => {
+    if (!isCovered) return undefined;
+    toast.dismissAll();
+    return locks.add('session');
+  }, [isCovered]);
+
+  useEffect(() => {
+    if (running && !isCovered) toast.showErrorsWhileLocked();
+  }, [running, isCovered]);
+
+  useLayoutEffect(() => {
+    if (!running) return undefined;
+    return () => {
+      toast.dismissAll();
+      cancelQuestions();
+    };
+  }, [running]);
+}
+
 /** Shows its children to an unlocked account, and the way there to everyone else. */
 export function SessionGate({ children }: PropsWithChildren): ReactNode {
   const { Cover } = useServices();
@@ -33,23 +56,15 @@ export function SessionGate({ children }: PropsWithChildren): ReactNode {
   const { stage, running } = useSessionState();
   useAutoLock(session);
   const step = STEPS[stage];
+  const isCovered = running && step !== null;
+  useLockedOverlays(running, isCovered);
 
   return (
     <SessionContext value={session}>
       <OpenAccountContext value={session.open}>
-        {running && (
-          <View
-            collapsable={false}
-            aria-hidden={step !== null}
-            style={[styles.app, step !== null && styles.hidden]}
-          >
-            {children}
-          </View>
-        )}
-        {running && step ? <Cover>{step}</Cover> : step}
+        {running && <Concealable isConcealed={isCovered}>{children}</Concealable>}
+        {isCovered ? <Cover>{step}</Cover> : step}
       </OpenAccountContext>
     </SessionContext>
   );
 }
-
-const styles = StyleSheet.create({ app: { flex: 1 }, hidden: { opacity: 0 } });

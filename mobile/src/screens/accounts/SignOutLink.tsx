@@ -8,6 +8,6 @@ export function SignOutLink(): ReactNode {
   const { t } = useTranslation('accounts');
   const { running } = useSessionState();
   const signOut = useSignOut();
-  // Its question would open beneath the cover of a running app.
+  // Its question, like any other, would wait until a running app is unlocked.
   return running ? null : <TextButton label={t('signOut.action')} onPress={signOut} />;
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Glass } from '../../components/glass/Glass';
+import { useIsLocked } from '../../components/lock';
 import { useServices } from '../../services/useServices';
-import { useSessionState } from '../../state/accounts/useSession';
 import { useUploads, type Destination } from '../../state/uploads/useUploads';
 import { makeStyles, radius, space } from '../../theme';
 
@@ -24,7 +24,7 @@ export function DropZone({
   const [isOver, setOver] = useState(false);
   const { workspaceId, folderId } = destination;
   // The lock screen covers this one without taking its focus.
-  const isUnlocked = useSessionState().stage === 'unlocked';
+  const isUnlocked = !useIsLocked();
 
   useFocusEffect(
     useCallback(

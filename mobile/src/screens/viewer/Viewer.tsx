@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import type { GalleryRef } from 'react-native-awesome-gallery';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useIsLocked } from '../../components/lock';
 import { useCover } from '../../navigation/useCover';
 import type { ViewerAction, Viewing } from '../../state/viewer/useViewer';
 import { makeStyles, useIsWide } from '../../theme';
@@ -47,6 +48,8 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
   const [hasControls, setHasControls] = useState(true);
   // A video that was tapped plays at once. One that is swiped to waits to be asked.
   const [playingId, setPlayingId] = useState<string | null>(fileId);
+  // In full screen or picture in picture, it would play on above the lock screen.
+  if (useIsLocked() && playingId) setPlayingId(null);
   const file = files[index];
   const fade = useAnimatedStyle(() => ({ opacity: presence.get() }));
 

@@ -3,7 +3,6 @@ import { watchAbsence } from '@glassine/core/accounts/lockPolicy';
 import { systemClock } from '@glassine/core/clock';
 import { useEffect } from 'react';
 import { AppState, Keyboard } from 'react-native';
-import { toast } from '../../components/feedback/toast';
 import { useServices } from '../../services/useServices';
 import { useAppSelector } from '../store';
 import { useSessionState } from './useSession';
@@ -22,10 +21,6 @@ export function useAutoLock(session: DeviceSession): void {
     const subscription = AppState.addEventListener('change', follow);
     return () => subscription.remove();
   }, [session, stage, settings.delay]);
-
-  // The app runs on behind the lock screen, and its toasts are drawn above that.
-  const isCovered = running && stage !== 'unlocked';
-  useEffect(() => (isCovered ? toast.beDiscreet() : undefined), [isCovered]);
 
   const hidden = running && settings.hideInAppSwitcher;
   useEffect(() => (hidden ? hideInAppSwitcher() : undefined), [hidden, hideInAppSwitcher]);

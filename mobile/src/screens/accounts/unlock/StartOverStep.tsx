@@ -24,7 +24,7 @@ function StartOverOffer(): ReactNode {
   });
   const request = useMutation({
     mutationFn: () => session.startOver(),
-    onError: (error) => toast.error(error),
+    onError: toast.errorOnLock,
   });
   const due = (request.data ?? known.data)?.startOverAt;
 

@@ -10,7 +10,7 @@ export function useAfterPrompt(): UseMutationResult<unknown, Error, () => unknow
     mutationFn: (action) => session.checkPresence().then(action),
     onError(error) {
       const message = unlockMessage(error);
-      if (message) toast.error(message);
+      if (message) toast.errorOnLock(message);
     },
   });
 }

@@ -1,5 +1,6 @@
 import { useRef, useState, type MouseEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLocked } from '../../../components/lock';
 import { Touchable } from '../../../components/Touchable';
 import { radius } from '../../../theme';
 import type { MenuProps } from '../../types/views';
@@ -9,6 +10,7 @@ import type { Box } from './placeMenu';
 export function Menu({ label, items, trigger = 'press', style, children }: MenuProps): ReactNode {
   const button = useRef<View & HTMLElement>(null);
   const [anchor, setAnchor] = useState<Box>();
+  if (useIsLocked() && anchor) setAnchor(undefined);
 
   const rightClick = {
     onContextMenu(event: MouseEvent): void {

@@ -2,6 +2,7 @@ import { MenuView, type MenuAction, type MenuComponentRef } from '@react-native-
 import { createContext, use, useRef, type ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import type { IconName } from '../../../components/Icon';
+import { useIsLocked } from '../../../components/lock';
 import { useTheme, type Colors } from '../../../theme';
 import type { MenuItem, MenuProps } from '../../types/views';
 
@@ -46,6 +47,7 @@ export function Menu({ label, items, trigger = 'press', style, children }: MenuP
   const { colors, scheme } = useTheme();
   const menu = useRef<MenuComponentRef>(null);
   const areTouchesTaken = use(TouchesTakenContext);
+  const locked = useIsLocked();
 
   function face(): ReactNode {
     if (trigger === 'context') {
@@ -63,6 +65,8 @@ export function Menu({ label, items, trigger = 'press', style, children }: MenuP
 
   return (
     <MenuView
+      // The system's menu cannot be told to close, but goes with the view that opened it.
+      key={String(locked)}
       ref={menu}
       style={style}
       themeVariant={scheme}
