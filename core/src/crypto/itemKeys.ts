@@ -49,5 +49,8 @@ export type StudioRecord = z.infer<typeof studioSchema>;
 /** `studioEnc`: under the workspace key, which no link receives, bound to the file's id. */
 export const studioRecord = sealedJson('studio record', studioSchema);
 
-/** Under the workspace key, bound to the item's id. This parent is the one that devices trust. */
-export const itemKey = wrappedKeyWith('item key', z.object({ parentId: z.nullable(z.string()) }));
+/** Under the workspace key, bound to the item's id. Devices trust this parent and this hold. */
+export const itemKey = wrappedKeyWith(
+  'item key',
+  z.object({ parentId: z.nullable(z.string()), isHeld: z.optional(z.boolean()) }),
+);

@@ -45,7 +45,8 @@ function save(open: OpenWorkspace, items: FolderItem[]): Promise<void> {
   return open.change({ items }, () => inCalls(items, send));
 }
 
-export async function createFolder(
+/** A new folder with a free name, not yet saved. */
+export async function planFolder(
   open: OpenWorkspace,
   parentId: string | null,
   name: string,
@@ -53,7 +54,15 @@ export async function createFolder(
   const library = await wholeLibrary(open);
   if (!fitsUnder(library.path(parentId).length)) throw tooDeep();
   const freeName = createNamer(library.children(parentId).map((item) => item.name));
-  const folder = newFolder(open, parentId, freeName(itemName.parse(name), 'folder'));
+  return newFolder(open, parentId, freeName(itemName.parse(name), 'folder'));
+}
+
+export async function createFolder(
+  open: OpenWorkspace,
+  parentId: string | null,
+  name: string,
+): Promise<FolderItem> {
+  const folder = await planFolder(open, parentId, name);
   await save(open, [folder]);
   return folder;
 }

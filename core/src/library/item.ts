@@ -6,6 +6,8 @@ interface ItemBase {
   workspaceId: string;
   /** From inside the wrapped key, so a server cannot alter it. Null at the workspace's root. */
   parentId: string | null;
+  /** A client sent it, and no link shows it until the studio releases it. */
+  isHeld?: boolean;
   key: Bytes;
   record: ItemRecord;
   /** What to show and export: `record.name`, numbered if a race left two alike in one folder. */

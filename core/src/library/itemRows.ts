@@ -53,7 +53,9 @@ async function openFolder(cipher: Cipher, keyring: Keyring, row: FolderRow): Pro
   const wrapped = await itemKey.open(cipher, wrappingKey, row.id, keyWrapped);
   const record = await itemRecord.open(cipher, wrapped.key, row.id, nameEnc);
   const { workspaceId } = keyring;
-  return { kind: 'folder', ...facts, ...wrapped, workspaceId, record, name: record.name };
+  // The server can add a hold, as it did for what release 1.0 received, but it cannot lift one.
+  const isHeld = wrapped.isHeld || row.isHeld || undefined;
+  return { kind: 'folder', ...facts, ...wrapped, isHeld, workspaceId, record, name: record.name };
 }
 
 /** A file's row has all that a folder's has, and more. */

@@ -19,6 +19,7 @@ export const folderColumns = {
   createdAt: folders.createdAt,
   deletedAt: folders.deletedAt,
   deletedWithId: folders.deletedWithId,
+  isHeld: folders.isHeld,
 };
 
 export const fileColumns = {
@@ -30,6 +31,7 @@ export const fileColumns = {
   createdAt: files.createdAt,
   deletedAt: files.deletedAt,
   deletedWithId: files.deletedWithId,
+  isHeld: files.isHeld,
   studioEnc: files.studioEnc,
   studioKeyVersion: files.studioKeyVersion,
   mimeType: files.mimeType,

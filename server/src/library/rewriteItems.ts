@@ -61,6 +61,25 @@ export async function placeItems(
   if (!foundAll) throw notFound('item');
 }
 
+const itemChanged = (): ApiError =>
+  new ApiError(409, 'item_changed', 'This item has just changed. Try again.');
+
+/** A wrapped key also names its parent, so one made before another device's move is refused. */
+export async function releaseHeld(
+  change: TreeChange,
+  keyVersion: number,
+  items: readonly { id: string; changeNumber: number; keyWrapped: Base64 }[],
+): Promise<void> {
+  requireCurrentKey(change.workspace, keyVersion);
+  const foundAll = await rewrite(change, items, {
+    where: (table) =>
+      and(isLive(table, change.workspace.id), eq(table.changeNumber, sql`given."changeNumber"`)),
+    folder: { isHeld: false, folderKeyWrapped: given('keyWrapped'), keyVersion },
+    file: { isHeld: false, fileKeyWrapped: given('keyWrapped'), keyVersion },
+  });
+  if (!foundAll) throw itemChanged();
+}
+
 /**
  * Replaces all of the records or none, in Recently Deleted too. It compares change numbers, so it
  * comes before anything else in its change that alters the same rows.
@@ -88,5 +107,5 @@ export async function swapRecords(
       end`,
     },
   });
-  if (!foundAll) throw new ApiError(409, 'item_changed', 'This item has just changed. Try again.');
+  if (!foundAll) throw itemChanged();
 }

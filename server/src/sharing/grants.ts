@@ -1,9 +1,14 @@
 import type { NewGrant } from '@glassine/core/api/contracts/sharing';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { folders } from '../db/schema/library';
 import { grants, shares } from '../db/schema/sharing';
+import { files } from '../db/schema/uploads';
 
-/** Grants for a share that has gone, or is another workspace's, are dropped. */
+/**
+ * Drops the grants for a share that has gone or is another workspace's, and those for a held item
+ * that the share does not itself name.
+ */
 export async function saveGrants(
   tx: Database,
   workspaceId: string,
@@ -20,6 +25,11 @@ export async function saveGrants(
       ${sql.param(list.map((grant) => grant.position ?? null))}::integer[]
     ) as given (share_id, item_id, key, place)
     join ${shares} on ${shares.id} = share_id and ${shares.workspaceId} = ${workspaceId}
+    where item_id = any(${shares.targetIds}) or not coalesce(
+      (select is_held from ${files} where ${files.id} = item_id),
+      (select is_held from ${folders} where ${folders.id} = item_id),
+      false
+    )
     on conflict (share_id, item_id)
     do update set wrapped_key = excluded.wrapped_key, position = excluded.position`);
 }

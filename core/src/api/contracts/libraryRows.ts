@@ -11,6 +11,7 @@ const itemRow = z.object({
   createdAt: time,
   deletedAt: time.nullable(),
   deletedWithId: z.string().nullable(),
+  isHeld: z.boolean(),
 });
 
 export const folderRow = itemRow;

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   index,
   integer,
@@ -28,6 +29,8 @@ export const folders = pgTable(
     deletedAt: instant(),
     /** The item whose deletion took this one along: itself, or a folder above it. */
     deletedWithId: uuid(),
+    /** It came through a file request, and the studio has not released it to links. */
+    isHeld: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.workspaceId, table.changeNumber, table.id),

@@ -47,6 +47,8 @@ export const droppedFiles = pgTable(
     /** Null while it is being uploaded. */
     receivedAt: instant(),
     isAdopted: boolean().notNull().default(false),
+    /** A device tried to adopt it and could not open it. */
+    isUnreadable: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.requestId, table.receivedAt),
