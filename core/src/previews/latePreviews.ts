@@ -5,6 +5,7 @@ import { openLibraryFile } from '../downloads/libraryFiles';
 import type { RemoteFile } from '../downloads/remoteFile';
 import { isFile, type FileItem } from '../library/item';
 import { updateRecords } from '../library/updateRecords';
+import { ignoreFailure } from '../pacing';
 import { MB } from '../rules/sizes';
 import { addPictures } from '../uploads/sending/storeFile';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
@@ -56,7 +57,7 @@ export function createLatePreviews(parts: LatePreviewParts): AddLatePreviews {
       if (signal?.aborted || open.workspace.role === 'viewer') return;
       if (!isFile(file) || !lacksPictures(file) || !isAffordable(file)) return;
       const triedKey = `pictures/undecodable/${file.id}`;
-      if (await vault.getJson(triedKey)) return;
+      if (await vault.getJson(triedKey).catch(ignoreFailure)) return;
 
       const { facts, pictures } = await decode(open, file);
       if (!pictures) return vault.setJson(triedKey, true);

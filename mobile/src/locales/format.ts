@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import { i18n } from './i18n';
 
+export { isolated, joinFacts } from '@glassine/core/joinFacts';
+
 type Moment = string | number | Date;
 
 /** "21 Jan", with the year when it is not this one. */
@@ -38,15 +40,6 @@ export function formatAgo(moment: Moment, now: Moment = Date.now()): string {
   if (days === 0) return i18n.t('time.hoursAgo', { count: Math.floor(minutes / 60) });
   if (days === 1) return i18n.t('time.dayAgo');
   return days < 7 ? i18n.t('time.daysAgo', { count: days }) : formatDate(moment, now);
-}
-
-/** Keeps a right-to-left name from changing places with what stands beside it. */
-export const isolated = (text: string): string =>
-  /[\u0590-\u08ff]/.test(text) ? `\u2068${text}\u2069` : text;
-
-/** Joins the facts that are present with middle dots. */
-export function joinFacts(...facts: (string | false | null | undefined)[]): string {
-  return facts.flatMap((fact) => (fact ? isolated(fact) : [])).join(' · ');
 }
 
 /** The spoken name of a control that wears an unread badge. */

@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'preact/hooks';
 import { useAsync } from '../kit/useAsync';
-import { RETRY_MS } from '../pictures/pictureStore';
+import { RETRY_MS } from '../pictures/pictures';
 import { whenPainted } from '../pictures/whenPainted';
 import type { Collection } from './collection';
 

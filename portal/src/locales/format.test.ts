@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { formatCount, formatDate } from './format';
+import { formatCount, formatDate, joinFacts } from './format';
 
 it('writes counts and dates as Intl does', () => {
   fc.assert(
@@ -12,4 +12,8 @@ it('writes counts and dates as Intl does', () => {
     }),
     { seed: 1 },
   );
+});
+
+it('joins the facts that are known, and keeps a right-to-left one in its place', () => {
+  expect(joinFacts('חתונה', 0, '', null, '12 photos')).toBe('\u2068חתונה\u2069 · 12 photos');
 });

@@ -1,3 +1,5 @@
+export { joinFacts } from '@glassine/core/joinFacts';
+
 const LOCALE = 'en-GB';
 
 // Counts and dates are on the first screen, where starting Intl costs a phone a tenth of a second.
@@ -22,7 +24,3 @@ export function formatDate(time: number): string {
 /** "4 Jan 2027, 14:05", where the visitor is. */
 export const formatDateTime = (time: number): string =>
   new Date(time).toLocaleString(LOCALE, { dateStyle: 'medium', timeStyle: 'short' });
-
-/** "12.1 MB · 6000 × 4000", leaving out what is not known. */
-export const joinFacts = (...facts: (string | 0 | false | null | undefined)[]): string =>
-  facts.filter(Boolean).join(' · ');

@@ -1,3 +1,4 @@
+import type { Urgency } from '@glassine/core/previews/cache/pictureStore';
 import type { PixelSize } from '@glassine/core/previews/sizes';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import type { JSX } from 'preact';
@@ -5,7 +6,6 @@ import { useRef, useState } from 'preact/hooks';
 import { classes } from '../kit/classes';
 import { meanColour, outgrowsThumbnail, sizeOf } from './measures';
 import './Picture.css';
-import type { Urgency } from './pictureStore';
 import { TypedTile } from './TypedTile';
 import { usePicture } from './usePicture';
 

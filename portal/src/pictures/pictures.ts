@@ -1,12 +1,21 @@
 import { readSharedFile } from '@glassine/core/api/contracts/visitors';
-import { systemClock } from '@glassine/core/clock';
+import { SECOND, systemClock } from '@glassine/core/clock';
 import { decryptWhole, type Rendition } from '@glassine/core/crypto/content';
+import { blobUrl } from '@glassine/core/downloads/browser/blobUrl';
+import { createPictureStore, type PictureSource } from '@glassine/core/previews/cache/pictureStore';
 import { mimeTypeOf } from '@glassine/core/previews/kinds';
 import { PICTURE_TYPE } from '@glassine/core/previews/sizes';
+import { MB } from '@glassine/core/rules/sizes';
 import type { LinkAccess, SharedFile } from '@glassine/core/visitors/sharedItems';
-import { createPictureStore, type PictureSource } from './pictureStore';
 
-export const pictures = createPictureStore(systemClock);
+export const RETRY_MS = 4 * SECOND;
+
+export const pictures = createPictureStore({
+  clock: systemClock,
+  keptBytes: 40 * MB,
+  lanes: { now: 12, soon: 4, later: 2 },
+  backOff: { firstMs: SECOND, longestMs: RETRY_MS },
+});
 
 export const pictureKey = (file: SharedFile, rendition: Rendition): string =>
   `${file.id}/${rendition}`;
@@ -23,9 +32,8 @@ export function pictureSource(
     async load(signal) {
       const sealed = await api.download(readSharedFile, { params: { id, rendition }, signal });
       const bytes = await decryptWhole(cipher, { fileId: id, rendition, key }, sealed);
-      return new Blob([bytes], {
-        type: rendition === 'original' ? mimeTypeOf(file) : PICTURE_TYPE,
-      });
+      const type = rendition === 'original' ? mimeTypeOf(file) : PICTURE_TYPE;
+      return { ...blobUrl(new Blob([bytes], { type })), sizeBytes: bytes.length };
     },
   };
 }

@@ -1,9 +1,9 @@
 import type { Rendition } from '@glassine/core/crypto/content';
+import type { PictureState, Urgency } from '@glassine/core/previews/cache/pictureStore';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import { useLayoutEffect, useState } from 'preact/hooks';
 import { useLink } from '../link/useLink';
 import { pictureKey, pictures, pictureSource } from './pictures';
-import type { PictureState, Urgency } from './pictureStore';
 
 /** One rendition of a file, for as long as it is given an urgency. */
 export function usePicture(

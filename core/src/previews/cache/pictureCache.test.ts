@@ -12,6 +12,9 @@ import { createPictureCache } from './pictureCache';
 const server = await startTestServer();
 afterAll(() => server.close());
 
+const show = (cache, file) =>
+  new Promise((resolve) => cache.hold(file, () => resolve(cache.peek(file))));
+
 test('a picture is fetched once, kept encrypted for the next start, and forgotten with its workspace', async () => {
   const account = await signUp(server);
   const picture = textToBytes('a private picture');
@@ -29,12 +32,12 @@ test('a picture is fetched once, kept encrypted for the next start, and forgotte
     });
 
   const first = start();
-  await Promise.all([first.take(file!).url, first.take(file!).url]);
+  await Promise.all([show(first, file), show(first, file)]);
   await expect.poll(() => disk.size).toBe(1);
   expect(Buffer.concat([...disk.values()]).includes('private')).toBe(false);
 
   const second = start();
-  expect(await second.take(file!).url).toBe('a private picture');
+  expect(await show(second, file)).toBe('a private picture');
   expect(download).toHaveBeenCalledTimes(1);
 
   await second.forget(file!.workspaceId);

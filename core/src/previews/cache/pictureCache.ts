@@ -1,25 +1,30 @@
 import pLimit from 'p-limit';
 import type { Account } from '../../accounts/account';
 import type { ByteStore } from '../../accounts/vault';
+import { getRendition } from '../../api/contracts/uploads';
 import type { Picture } from '../../api/contracts/uploadsFields';
+import { offline } from '../../api/errors';
 import type { Bytes } from '../../bytes';
 import { pause, throwIfCancelled } from '../../cancelling';
-import type { Clock } from '../../clock';
+import { SECOND, type Clock } from '../../clock';
+import { decryptWhole } from '../../crypto/content';
 import type { LocalUrl } from '../../downloads/download';
-import { openLibraryFile } from '../../downloads/libraryFiles';
 import type { FileItem } from '../../library/item';
 import { MB } from '../../rules/sizes';
-import { createLeases, type Lease } from './leases';
+import { createPictureStore } from './pictureStore';
 import { openShelf } from './shelf';
 
 const LIMITS = {
-  thumbnail: { maxBytes: 300 * MB, idleInMemory: 300, fetchesAtOnce: 6 },
-  preview: { maxBytes: 200 * MB, idleInMemory: 12, fetchesAtOnce: 3 },
+  thumbnail: { maxBytes: 300 * MB, keptBytes: 12 * MB, fetchesAtOnce: 6 },
+  preview: { maxBytes: 200 * MB, keptBytes: 10 * MB, fetchesAtOnce: 3 },
 };
+const BACK_OFF = { firstMs: SECOND / 2, longestMs: 30 * SECOND };
 
 export interface PictureCache {
+  /** The picture's address, if it is ready now. */
   peek(file: FileItem): string | undefined;
-  take(file: FileItem): Lease;
+  /** Loads the picture and keeps it until the returned function is called. */
+  hold(file: FileItem, onChange: () => void): () => void;
   /** Removes a workspace's pictures from memory and from the device. */
   forget(workspaceId: string): Promise<void>;
   /** Lets go of everything decrypted. */
@@ -40,31 +45,47 @@ export function createPictureCache(
   picture: Picture,
   { account, vault, clock, toUrl }: PictureCacheParts,
 ): PictureCache {
-  const { maxBytes, idleInMemory, fetchesAtOnce } = LIMITS[picture];
+  const { maxBytes, keptBytes, fetchesAtOnce } = LIMITS[picture];
   const shelf = openShelf({ store: vault, prefix: `pictures/${picture}/`, maxBytes, clock });
-  const leases = createLeases(idleInMemory);
+  // Only fetches take turns, so that a slow connection holds up nothing that is on the device.
+  const store = createPictureStore({ clock, keptBytes, lanes: {}, backOff: BACK_OFF });
   const limit = pLimit(fetchesAtOnce);
 
+  async function download(file: FileItem, signal: AbortSignal): Promise<Bytes> {
+    throwIfCancelled(signal);
+    const { id, key } = file;
+    const params = { id, rendition: picture };
+    const sealed = await account.api.download(getRendition, { params, signal });
+    // Any other length is a cut connection or a hotel's login page.
+    if (sealed.length !== file[`${picture}Bytes`]) throw offline();
+    return decryptWhole(account.primitives, { fileId: id, rendition: picture, key }, sealed);
+  }
+
   // A full or failing disk costs only the offline copy, never the picture on screen.
-  async function load(file: FileItem, signal: AbortSignal): Promise<Bytes> {
+  async function read(file: FileItem, signal: AbortSignal): Promise<Bytes> {
     // Lets the screen draw the tiles before their requests take the thread.
     await pause(clock, 0, signal);
     const kept = await shelf.get(nameOf(file)).catch(() => undefined);
     if (kept) return kept;
-    const remote = openLibraryFile(account, file, picture);
-    const bytes = await limit(() => remote.read({ start: 0, end: remote.size }, signal));
+    const bytes = await limit(() => download(file, signal));
     throwIfCancelled(signal);
     shelf.put(nameOf(file), bytes).catch(() => undefined);
     return bytes;
   }
 
   return {
-    peek: (file) => leases.peek(nameOf(file)),
-    take: (file) => leases.take(nameOf(file), async (signal) => toUrl(await load(file, signal))),
+    peek: (file) => store.peek(nameOf(file)).url,
+    hold(file, onChange) {
+      async function load(signal: AbortSignal): Promise<LocalUrl & { sizeBytes: number }> {
+        const bytes = await read(file, signal);
+        return { ...toUrl(bytes), sizeBytes: bytes.length };
+      }
+      return store.hold({ key: nameOf(file), small: false, load }, { urgency: 'now', onChange });
+    },
     forget(workspaceId) {
-      leases.dropAll(workspaceId);
+      store.forgetAll(workspaceId);
       return shelf.removeAll(workspaceId);
     },
-    close: () => leases.dropAll(''),
+    close: () => store.forgetAll(''),
   };
 }

@@ -8,25 +8,23 @@ import { PicturesContext } from './picturesContext';
 export function usePicture(file: FileItem, picture: Picture): string | undefined {
   const pictures = use(PicturesContext);
   const { online } = useNetwork();
-  const [loaded, setLoaded] = useState<{ fileId: string; url: string }>();
+  const [loaded, setLoaded] = useState<{ fileId: string; url?: string }>();
   const fileId = file.id;
   const cache = file[`${picture}Bytes`] === null ? undefined : pictures?.caches[picture];
   const url = cache?.peek(file) ?? (loaded?.fileId === fileId ? loaded.url : undefined);
 
-  const load = useEffectEvent(() => {
-    const lease = cache?.take(file);
-    let isWanted = !url;
-    // The placeholder stays if it fails, and reconnecting tries again.
-    lease?.url
-      .then((ready) => isWanted && setLoaded({ fileId, url: ready }))
-      .catch(() => undefined);
+  const hold = useEffectEvent(() => {
+    const show = (): void => setLoaded({ fileId, url: cache?.peek(file) });
+    const release = cache?.hold(file, show);
+    // Another view may have finished loading it since this one rendered.
+    if (cache?.peek(file) !== url) show();
     return () => {
-      isWanted = false;
-      lease?.release();
+      release?.();
       setLoaded(undefined);
     };
   });
-  useEffect(() => load(), [cache, fileId, online]);
+  // Holding it afresh on reconnecting cuts short the wait after a failure.
+  useEffect(() => hold(), [cache, fileId, online]);
 
   return url;
 }

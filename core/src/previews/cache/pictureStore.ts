@@ -1,19 +1,19 @@
-import { isTemporary } from '@glassine/core/api/errors';
-import { SECOND, type Clock } from '@glassine/core/clock';
-import { MB } from '@glassine/core/rules/sizes';
+import { isTemporary } from '../../api/errors';
+import type { Clock } from '../../clock';
+import type { LocalUrl } from '../../downloads/download';
+import { backOffMs, type BackOff } from '../../pacing';
 
-export const KEPT_BYTES = 40 * MB;
-export const RETRY_MS = 4 * SECOND;
+/** Each waits until those before it have finished. */
+const URGENCIES = ['now', 'soon', 'later'] as const;
+export type Urgency = (typeof URGENCIES)[number];
 
-/** How many may load at once. Each urgency waits until those above it have finished. */
-const LANES = { now: 12, soon: 4, later: 2 };
-export type Urgency = keyof typeof LANES;
+type Loaded = LocalUrl & { sizeBytes: number };
 
 export interface PictureSource {
   key: string;
   /** Small pictures finish even when nobody waits for them, as stopping costs a connection. */
   small: boolean;
-  load(signal: AbortSignal): Promise<Blob>;
+  load(signal: AbortSignal): Promise<Loaded>;
 }
 
 export interface PictureState {
@@ -29,8 +29,10 @@ interface Holder {
 interface Entry extends PictureState {
   source: PictureSource;
   holders: Set<Holder>;
-  bytes: number;
   loading?: AbortController;
+  loaded?: Loaded;
+  failures: number;
+  stopRetry?: () => void;
 }
 
 export interface PictureStore {
@@ -39,10 +41,22 @@ export interface PictureStore {
   hold(source: PictureSource, holder: Holder): () => void;
   /** Resolves once nothing that is on screen is still on its way. */
   whenShown(): Promise<void>;
+  /** Lets go of these pictures, even those that are held. */
+  forgetAll(keyPrefix: string): void;
 }
 
-/** Decrypted pictures as object addresses: what is on screen first, in bounded memory. */
-export function createPictureStore(clock: Clock): PictureStore {
+interface PictureStoreOptions {
+  clock: Clock;
+  /** How much is kept of pictures that nobody holds, for scrolling back. */
+  keptBytes: number;
+  /** How many may load at once. An urgency that is left out has no limit. */
+  lanes: Partial<Record<Urgency, number>>;
+  backOff: BackOff;
+}
+
+/** Shares each decrypted picture among its views: what is on screen first, in bounded memory. */
+export function createPictureStore(options: PictureStoreOptions): PictureStore {
+  const { clock, keptBytes, lanes, backOff } = options;
   const entries = new Map<string, Entry>();
   const unfinished = new Set<Entry>();
   /** Loaded but no longer held, oldest first. */
@@ -56,7 +70,7 @@ export function createPictureStore(clock: Clock): PictureStore {
 
   // Deferred, so that letting go and holding again within one render changes nothing.
   function schedule(): void {
-    if (!isScheduled) queueMicrotask(advance);
+    if (!isScheduled) void Promise.resolve().then(advance);
     isScheduled = true;
   }
 
@@ -64,12 +78,12 @@ export function createPictureStore(clock: Clock): PictureStore {
     isScheduled = false;
     forgetUnwanted();
     if (wanted('now').length === 0) awaitingShown.splice(0).forEach((resolve) => resolve());
-    const urgency = (Object.keys(LANES) as Urgency[]).find((one) => wanted(one).length > 0);
+    const urgency = URGENCIES.find((one) => wanted(one).length > 0);
     if (!urgency) return;
     const queue = wanted(urgency);
     const abandoned = [...unfinished].filter(({ holders }) => holders.size === 0);
     const waiting = queue.filter(({ loading }) => !loading);
-    const free = LANES[urgency] - abandoned.length - (queue.length - waiting.length);
+    const free = (lanes[urgency] ?? Infinity) - abandoned.length - (queue.length - waiting.length);
     for (const entry of waiting.slice(0, Math.max(0, free))) void load(entry);
   }
 
@@ -78,41 +92,49 @@ export function createPictureStore(clock: Clock): PictureStore {
       if (entry.holders.size === 0 && !(entry.loading && entry.source.small)) forget(entry);
     }
     for (const entry of spare) {
-      if (spareBytes <= KEPT_BYTES) break;
+      if (spareBytes <= keptBytes) break;
       forget(entry);
     }
+  }
+
+  function takeFromSpare(entry: Entry): void {
+    if (spare.delete(entry)) spareBytes -= entry.loaded?.sizeBytes ?? 0;
   }
 
   function forget(entry: Entry): void {
     entries.delete(entry.source.key);
     unfinished.delete(entry);
-    if (spare.delete(entry)) spareBytes -= entry.bytes;
+    takeFromSpare(entry);
+    entry.holders.clear();
     entry.loading?.abort();
-    if (entry.url) URL.revokeObjectURL(entry.url);
+    entry.stopRetry?.();
+    entry.loaded?.release();
   }
 
   function setAsideIfUnheld(entry: Entry): void {
-    if (entry.holders.size > 0 || unfinished.has(entry)) return;
-    if (!entry.url) return forget(entry);
+    if (entry.holders.size > 0 || unfinished.has(entry) || spare.has(entry)) return;
+    if (!entry.loaded) return forget(entry);
     spare.add(entry);
-    spareBytes += entry.bytes;
+    spareBytes += entry.loaded.sizeBytes;
   }
 
-  function retry(entry: Entry): void {
-    if (entry.holders.size > 0) unfinished.add(entry);
-    schedule();
+  function retryLater(entry: Entry): void {
+    entry.stopRetry = clock.after(backOffMs(backOff, entry.failures++), () => {
+      unfinished.add(entry);
+      schedule();
+    });
   }
 
   async function load(entry: Entry): Promise<void> {
     const { signal } = (entry.loading = new AbortController());
     try {
-      const blob = await entry.source.load(signal);
-      signal.throwIfAborted();
-      Object.assign(entry, { url: URL.createObjectURL(blob), bytes: blob.size, error: undefined });
+      const loaded = await entry.source.load(signal);
+      if (signal.aborted) return loaded.release();
+      Object.assign(entry, { loaded, url: loaded.url, error: undefined });
     } catch (error) {
       if (signal.aborted) return;
       entry.error = error;
-      if (isTemporary(error)) clock.after(RETRY_MS, () => retry(entry));
+      if (isTemporary(error)) retryLater(entry);
     }
     entry.loading = undefined;
     unfinished.delete(entry);
@@ -122,7 +144,7 @@ export function createPictureStore(clock: Clock): PictureStore {
   }
 
   function add(source: PictureSource): Entry {
-    const entry = { source, holders: new Set<Holder>(), bytes: 0 };
+    const entry = { source, holders: new Set<Holder>(), failures: 0 };
     entries.set(source.key, entry);
     unfinished.add(entry);
     return entry;
@@ -133,17 +155,19 @@ export function createPictureStore(clock: Clock): PictureStore {
     hold(source, holder) {
       const entry = entries.get(source.key) ?? add(source);
       entry.holders.add(holder);
-      if (spare.delete(entry)) spareBytes -= entry.bytes;
+      takeFromSpare(entry);
       schedule();
       return () => {
-        entry.holders.delete(holder);
-        setAsideIfUnheld(entry);
+        if (entry.holders.delete(holder)) setAsideIfUnheld(entry);
         schedule();
       };
     },
     whenShown() {
       schedule();
       return new Promise((resolve) => awaitingShown.push(resolve));
+    },
+    forgetAll(keyPrefix) {
+      for (const [key, entry] of entries) if (key.startsWith(keyPrefix)) forget(entry);
     },
   };
 }

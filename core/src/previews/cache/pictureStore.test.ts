@@ -1,8 +1,12 @@
 import { resolveObjectURL } from 'node:buffer';
-import { notFound, offline } from '@glassine/core/api/errors';
-import { systemClock } from '@glassine/core/clock';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { createPictureStore, KEPT_BYTES, RETRY_MS, type Urgency } from './pictureStore';
+import { notFound, offline } from '../../api/errors';
+import { systemClock } from '../../clock';
+import { blobUrl } from '../../downloads/browser/blobUrl';
+import { createPictureStore, type Urgency } from './pictureStore';
+
+const KEPT_BYTES = 40;
+const RETRY_MS = 1000;
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -10,7 +14,12 @@ afterEach(() => void vi.useRealTimers());
 const settle = () => vi.advanceTimersByTimeAsync(0);
 
 function setUp() {
-  const store = createPictureStore(systemClock);
+  const store = createPictureStore({
+    clock: systemClock,
+    keptBytes: KEPT_BYTES,
+    lanes: { now: 2 },
+    backOff: { firstMs: RETRY_MS, longestMs: RETRY_MS },
+  });
   const asked: string[] = [];
   const loads = new Map<
     string,
@@ -22,7 +31,7 @@ function setUp() {
       new Promise<Blob>((answer) => {
         asked.push(key);
         loads.set(key, { signal, answer });
-      });
+      }).then((blob) => ({ ...blobUrl(blob), sizeBytes: blob.size }));
     const release = store.hold({ key, small, load }, { urgency, onChange() {} });
     await settle();
     return release;
@@ -85,6 +94,24 @@ describe('the picture store', () => {
     }
     await settle();
     expect(urls.map((url) => Boolean(resolveObjectURL(url)))).toEqual([true, false, true, true]);
+  });
+
+  it('shares one address until its last holder lets go, or until it is told to forget it', async () => {
+    const { store, asked, hold, finish } = setUp();
+    const [first, second] = [await hold('a'), await hold('a')];
+    await finish('a', 2 * KEPT_BYTES);
+    const { url } = store.peek('a');
+    first();
+    await settle();
+    expect([asked, Boolean(resolveObjectURL(url))]).toEqual([['a'], true]);
+
+    store.forgetAll('a');
+    expect(resolveObjectURL(url)).toBeUndefined();
+    await hold('a');
+    await finish('a');
+    second();
+    await settle();
+    expect(resolveObjectURL(store.peek('a').url)).toBeDefined();
   });
 
   it('tries again after losing the connection, but not after a refusal', async () => {
