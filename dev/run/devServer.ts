@@ -1,4 +1,5 @@
 import { systemClock } from '@glassine/core/clock';
+import { OLDEST_APP_VERSION } from '@glassine/core/version';
 import { createSmtpMailer } from '@glassine/server/adapters/mail/smtpMailer';
 import { createDiskObjects } from '@glassine/server/adapters/objects/diskObjects';
 import { buildServer } from '@glassine/server/buildServer';
@@ -46,6 +47,7 @@ export async function buildDevServer(
     publicUrl: url,
     secret: 'a secret that only developers use',
     trustedProxies: 0,
+    oldestAppVersion: OLDEST_APP_VERSION,
   };
   const { app } = await buildServer(adapters, settings, createLogger('warn'));
   serveMailPage(app, sink.mailbox);

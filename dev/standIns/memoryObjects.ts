@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import {
+  LostObjectError,
   StoreFullError,
   requireSize,
   type ObjectStore,
@@ -24,7 +25,7 @@ export function createMemoryObjects(): MemoryObjects {
     },
     async get(key, range) {
       const bytes = held.get(key);
-      if (!bytes) throw new Error(`No object at ${key}`);
+      if (!bytes || bytes.length < (range?.end ?? 0)) throw new LostObjectError(key);
       return Readable.from(bytes.subarray(range?.start, range?.end), { objectMode: false });
     },
     async delete(keys) {

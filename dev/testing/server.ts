@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { OLDEST_APP_VERSION } from '@glassine/core/version';
 import { buildServer, type Server } from '@glassine/server/buildServer';
 import type { Adapters, Settings } from '@glassine/server/context';
 import { openPool } from '@glassine/server/db/database';
@@ -70,6 +71,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     publicUrl: '',
     secret: 'a secret that only tests use',
     trustedProxies: 0,
+    oldestAppVersion: OLDEST_APP_VERSION,
   };
   const server = await buildServer(
     { database: pool, ...standIns, ...options.adapters },

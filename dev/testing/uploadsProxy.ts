@@ -7,8 +7,17 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const MIDWAY_BYTES = 1024 * 1024;
 const SLOW_BYTES_PER_MS = 12_000;
 
+/** What the proxy says by itself, without asking the server. */
+interface OwnAnswer {
+  status: number;
+  body: string;
+}
+
+const LOGIN_PAGE: OwnAnswer = { status: 200, body: '<h1>Welcome to Hotel Wi-Fi</h1>' };
+
 /** A function runs once the request is part-way through, and the request then carries on. */
-export type Fault = 'freeze' | 'reset' | 'slow' | 'lose reply' | 'login page' | (() => unknown);
+export type Fault =
+  'freeze' | 'reset' | 'slow' | 'lose reply' | 'login page' | OwnAnswer | (() => unknown);
 
 export interface FaultyProxy {
   url: string;
@@ -40,9 +49,10 @@ export async function startFaultyProxy(upstream: string): Promise<FaultyProxy> {
     const line = `${method} ${url.replace(/[\da-f-]{36}/, ':id')}`;
     proxy.requests.push(line);
     const fault = proxy.faultFor(line);
-    if (fault === 'login page') {
+    if (fault === 'login page' || typeof fault === 'object') {
+      const { status, body } = fault === 'login page' ? LOGIN_PAGE : fault;
       await once(incoming.resume(), 'end');
-      return outgoing.setHeader('content-type', 'text/html').end('<h1>Welcome to Hotel Wi-Fi</h1>');
+      return outgoing.writeHead(status, { 'content-type': 'text/html' }).end(body);
     }
     const forwarded = request(proxy.upstream + url, { method, headers, agent: false });
     const [[reply]] = await Promise.all([

@@ -69,7 +69,8 @@ test('a link that is cut, mangled, unreachable, unpublished, expired or revoked 
 
   await page.context().route('**/visit', (route) => route.abort(), { times: 1 });
   await page.reload();
-  await shows("You're offline");
+  await shows('This link did not open');
+  await expect(page.getByText('The server isn’t answering')).toBeVisible();
 
   await setPublished(false);
   await button(page, 'Try again').click();

@@ -1,8 +1,15 @@
 import { checkReadiness } from '@glassine/core/api/contracts/operations';
 import { MINUTE } from '@glassine/core/clock';
+import { openLibraryFile } from '@glassine/core/downloads/libraryFiles';
+import { readWhole } from '@glassine/core/downloads/streams';
+import { parseJson } from '@glassine/core/json';
+import { VERSION } from '@glassine/core/version';
 import { afterAll, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../dev/testing/server';
 import { apiFor } from '../../dev/testing/service';
+import { newStudio } from '../../dev/testing/sharingStudio';
+import { uploadFiles } from '../../dev/testing/uploads';
+import { routes } from './areas';
 import { publish } from './events/publish';
 import { enqueue } from './jobs/job';
 import { spend } from './limits/rateLimit';
@@ -23,6 +30,27 @@ test.each([
   expect(response.status).toBe(status);
   expect(await response.json()).toEqual({ code, message: expect.any(String) });
   expect(server.logLines.join()).not.toContain('secretInThePath');
+});
+
+const NO_ID = '00000000-0000-4000-8000-000000000000';
+
+async function codesFor(version) {
+  const replies = routes.map(({ endpoint: { method, path } }) =>
+    server.app.inject({
+      method,
+      url: path.replace(/:\w+/g, NO_ID),
+      headers: version ? { 'glassine-version': version } : {},
+    }),
+  );
+  return new Set((await Promise.all(replies)).map((reply) => parseJson(reply.body)?.code));
+}
+
+test('every route refuses an app that is too old, before it asks who is calling', async () => {
+  expect(await codesFor('1.99.0')).toEqual(new Set(['app_too_old']));
+});
+
+test.each([VERSION, '10.0.0', undefined])('no route refuses the version %s', async (version) => {
+  expect(await codesFor(version)).not.toContain('app_too_old');
 });
 
 test('runs a job only if its transaction commits', async () => {
@@ -61,4 +89,18 @@ test('events flow again after the database cuts the connection', async () => {
   await publish(server.ctx.db, 'user:1', { kind: 'ours' });
   await vi.waitUntil(() => listener.onEvent.mock.calls.length > 0, { timeout: 20_000 });
   expect(listener.onEvent.mock.calls).toEqual([[{ kind: 'ours' }]]);
+});
+
+test('an object that was cut short or lost is reported at once', async () => {
+  const open = await newStudio(server);
+  const [file] = await uploadFiles(open, [{ name: 'a.bin', bytes: new Uint8Array(1000) }]);
+  const [[key, bytes]] = server.objects.held;
+  const read = () => readWhole(openLibraryFile(open.account, file));
+  vi.spyOn(console, 'error').mockImplementation(() => undefined);
+
+  server.objects.held.set(key, bytes.subarray(0, 500));
+  await expect(read()).rejects.toMatchObject({ code: 'damaged' });
+  server.objects.held.delete(key);
+  await expect(read()).rejects.toMatchObject({ code: 'damaged' });
+  expect(server.logLines.join()).toContain(key);
 });

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { OLDEST_APP_VERSION } from '@glassine/core/version';
 import * as z from 'zod';
 import { identityEnvironment } from './adapters/identity/environment';
 import { objectsEnvironment } from './adapters/objects/environment';
@@ -77,5 +78,6 @@ export function settingsFrom(config: Config): Settings {
     publicUrl: config.PUBLIC_URL,
     secret: config.SERVER_SECRET,
     trustedProxies: config.TRUSTED_PROXIES,
+    oldestAppVersion: OLDEST_APP_VERSION,
   };
 }

@@ -29,6 +29,8 @@ export interface Settings {
   secret: string;
   /** How many proxies stand in front, whose `X-Forwarded-For` is believed. */
   trustedProxies: number;
+  /** An app that sends an earlier version is refused. */
+  oldestAppVersion: string;
 }
 
 /** The first argument of every use case and job. */

@@ -26,12 +26,35 @@ export function isApiError(error: unknown, code?: string): error is ApiError {
   return error instanceof ApiError && (code === undefined || error.code === code);
 }
 
-/** True when the same request may well succeed a little later. */
+export const isAppTooOld = (error: unknown): boolean => isApiError(error, 'app_too_old');
+
+/** True when the same request may well succeed later, if only after an update, so it is kept. */
 export function isTemporary(error: unknown): boolean {
-  return isApiError(error) && (error.status === 0 || error.status === 429 || error.status >= 500);
+  if (!isApiError(error) || error.code === 'damaged') return false;
+  return error.status === 0 || error.status === 429 || error.status >= 500 || isAppTooOld(error);
 }
 
-export const offline = (): ApiError => new ApiError(0, 'offline', "You're offline");
+/** The ways in which a call can fail without our server having refused it. */
+const TRANSPORT_FAILURES = {
+  offline: [0, "You're offline"],
+  unreachable: [0, 'The server isn’t answering. Check your connection, or try again shortly.'],
+  unavailable: [0, 'The server is unavailable just now. Try again in a few minutes.'],
+  intercepted: [0, 'This Wi-Fi wants you to sign in to it first.'],
+  blocked: [0, 'Something on the way to the server blocked this. Try another network.'],
+  bad_reply: [0, 'The server’s reply couldn’t be read. Try again.'],
+  cut_short: [0, 'Only part of the file arrived. Try again.'],
+  busy: [429, 'The server is busy. Try again shortly.'],
+  proxy_limit: [413, 'The server isn’t set up to take this much at once. Tell whoever runs it.'],
+} as const;
+
+export type TransportFailure = keyof typeof TRANSPORT_FAILURES;
+
+export function transportFailure(code: TransportFailure): ApiError {
+  const [status, message] = TRANSPORT_FAILURES[code];
+  return new ApiError(status, code, message);
+}
+
+export const offline = (): ApiError => transportFailure('offline');
 
 /** Also the answer for what belongs to someone else, so that its existence is not confirmed. */
 export const notFound = (what: string): ApiError =>

@@ -14,7 +14,7 @@ export async function saveInTurn(
   downloads: readonly Download[],
   save: Saver,
   clock: Clock,
-  { signal, onProgress }: Watching,
+  { onProgress, ...watching }: Watching,
 ): Promise<void> {
   let savedBytes = 0;
   let reportedAt = -Infinity;
@@ -26,7 +26,7 @@ export async function saveInTurn(
   }
 
   for (const download of downloads) {
-    await save(download, { signal, onProgress: report });
+    await save(download, { ...watching, onProgress: report });
     savedBytes += download.size;
   }
 }

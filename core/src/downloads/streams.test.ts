@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { serveFile } from '../../../dev/testing/downloads';
-import { ApiError, notFound, offline } from '../api/errors';
+import { ApiError, notFound, offline, transportFailure } from '../api/errors';
 import { isCancellation } from '../cancelling';
 import { SEGMENT_PLAIN_BYTES } from '../crypto/contentSizes';
 import { DecryptionError } from '../crypto/DecryptionError';
@@ -47,6 +47,16 @@ test('only the range that failed is fetched again', async () => {
   expect(plain.equals(await readWhole(file))).toBe(true);
   expect(requests.map(({ start }) => start / 2 ** 21)).toEqual([0, 1, 2, 1, 1, 1]);
   expect(waitsMs).toEqual([500, 1000, 20_000]);
+});
+
+test('a fault that outlasts one try is named while it is waited out', async () => {
+  const { file } = await serveFile(plain.subarray(0, 100), (answer, number) => {
+    if (number <= 2) throw transportFailure('unavailable');
+    return number === 3 ? answer.subarray(1) : answer;
+  });
+  const faults = [];
+  await readWhole(file, { onFault: (error) => faults.push(error?.code ?? null) });
+  expect(faults).toEqual(['unavailable', 'cut_short', null]);
 });
 
 test('a refusal ends it at once, and a lasting outage in the end', async () => {

@@ -15,6 +15,8 @@ export interface Watching {
   signal?: AbortSignal;
   /** Plain bytes handed over so far. */
   onProgress?: (doneBytes: number) => void;
+  /** Why the bytes are not coming, while that is waited out, and null once they come again. */
+  onFault?: (error: unknown) => void;
 }
 
 /** Cuts on segment boundaries. An empty file has one piece, so its one segment is checked too. */
@@ -33,7 +35,7 @@ export function* piecesOf(
 /** Yields each piece in order, with a few more on their way. The first has the link to itself. */
 export async function* readPieces(
   pieces: Iterable<Piece>,
-  { signal, onProgress }: Watching = {},
+  { signal, onProgress, onFault }: Watching = {},
 ): AsyncGenerator<Bytes, void> {
   const controller = within(signal);
   const waiting = pieces[Symbol.iterator]();
@@ -43,7 +45,7 @@ export async function* readPieces(
     while (ahead.length < count) {
       const next = waiting.next();
       if (next.done) return;
-      const reading = next.value.file.read(next.value.range, controller.signal);
+      const reading = next.value.file.read(next.value.range, controller.signal, onFault);
       // Its failure is thrown when its turn comes.
       reading.catch(() => undefined);
       ahead.push(reading);

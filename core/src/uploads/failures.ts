@@ -1,9 +1,17 @@
 import { isApiError } from '../api/errors';
 
-const LINK_CAUSES = ['no_answer', 'connection', 'intercepted'] as const;
+const LINK_CAUSES = ['no_answer', 'connection', 'intercepted', 'blocked'] as const;
 
 /** These may pass, so the file resumes by itself. */
-const STALL_CAUSES = [...LINK_CAUSES, 'server', 'server_full', 'offline', 'unreadable'] as const;
+const STALL_CAUSES = [
+  ...LINK_CAUSES,
+  'server',
+  'server_full',
+  'unavailable',
+  'bad_reply',
+  'offline',
+  'unreadable',
+] as const;
 
 /** The server's refusals that have a message of their own. */
 const REFUSALS = [
@@ -12,6 +20,7 @@ const REFUSALS = [
   'folder_gone',
   'request_closed',
   'request_full',
+  'proxy_limit',
 ] as const;
 
 /** The file has to be found again. `lost` is a browser's handle that did not survive a reload. */
@@ -44,14 +53,18 @@ export const isOverLimit = (cause: Cause | null): cause is 'storage_full' | 'fil
 
 export const isSignedOut = (error: unknown): boolean => isApiError(error) && error.status === 401;
 
-export const isBusyStatus = (status: number): boolean => status === 429 || status === 503;
+const CAUSE_OF_CODE: Record<string, Cause> = {
+  offline: 'connection',
+  unreachable: 'no_answer',
+  incomplete: 'server',
+};
 
 export function causeOf(error: unknown): Cause {
   if (error instanceof UploadError) return error.cause;
   if (!isApiError(error)) return 'unreadable';
-  if (error.status === 0) return 'connection';
-  if (error.code === 'server_full') return 'server_full';
-  if (error.status >= 500 || error.code === 'incomplete') return 'server';
-  const refusal = REFUSALS.find((code) => code === error.code);
-  return refusal ?? ([403, 404, 410].includes(error.status) ? 'no_access' : 'refused');
+  const { code, status } = error;
+  const named = CAUSE_OF_CODE[code] ?? [...STALL_CAUSES, ...REFUSALS].find((one) => one === code);
+  if (named) return named;
+  if (status >= 500) return 'server';
+  return [403, 404, 410].includes(status) ? 'no_access' : 'refused';
 }

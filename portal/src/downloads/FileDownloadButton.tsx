@@ -31,7 +31,8 @@ function transferOf(link: LinkAccess, file: SharedFile): Transfer {
 }
 
 async function runAndTell(transfer: Transfer): Promise<void> {
-  const stage = await transfer.run();
+  const stopTelling = transfer.fault.subscribe((fault) => fault && toast(describeError(fault)));
+  const stage = await transfer.run().finally(stopTelling);
   const { name } = transfer.download;
   if (stage.name === 'saved') toast(text.saved(name));
   if (stage.name !== 'failed') return;

@@ -23,6 +23,7 @@ export function TransferRow(props: {
 }): JSX.Element {
   const { name, size } = props.transfer.download;
   const [stage, progress] = [props.transfer.stage.value, props.transfer.progress.value];
+  const fault = props.transfer.fault.value;
   const isRunning = stage.name === 'running';
   const { icon, tone } = LOOKS[stage.name];
   return (
@@ -40,6 +41,12 @@ export function TransferRow(props: {
         {props.children}
       </div>
       {isRunning && <ProgressBar label={name} value={progress} />}
+      {Boolean(fault) && (
+        <Notice tone="warning">
+          <p>{describeError(fault)}</p>
+          <p class="detail">{text.stillTrying}</p>
+        </Notice>
+      )}
       {stage.name === 'failed' && (
         <Notice tone="danger">
           <p>{describeError(stage.error)}</p>

@@ -14,6 +14,8 @@ export interface Transfer {
   stage: ReadonlySignal<Stage>;
   /** From 0 to 1. */
   progress: ReadonlySignal<number>;
+  /** Why a running transfer stands still, while it keeps trying. */
+  fault: ReadonlySignal<unknown>;
   run(): Promise<Stage>;
   cancel(): void;
 }
@@ -24,6 +26,7 @@ export function createTransfer(
 ): Transfer {
   const stage = signal<Stage>({ name: 'waiting' });
   const progress = signal(0);
+  const fault = signal<unknown>(null);
   let controller: AbortController | undefined;
 
   function onProgress(doneBytes: number): void {
@@ -36,13 +39,15 @@ export function createTransfer(
     progress.value = 0;
     stage.value = { name: 'running' };
     try {
-      await save(download, { signal: controller.signal, onProgress });
+      const onFault = (error: unknown): void => void (fault.value = error);
+      await save(download, { signal: controller.signal, onProgress, onFault });
       stage.value = { name: 'saved' };
     } catch (error) {
       stage.value = isCancellation(error) ? { name: 'waiting' } : { name: 'failed', error };
     }
+    fault.value = null;
     return stage.value;
   }
 
-  return { download, stage, progress, run, cancel: () => controller?.abort() };
+  return { download, stage, progress, fault, run, cancel: () => controller?.abort() };
 }

@@ -18,6 +18,8 @@ function preloadable<Props>(load: Load<Props>, component: FunctionComponent<Prop
 // Browsers remember that a module failed to load, so only a fresh page can try again.
 const reload = (): void => location.reload();
 
+const failure = (): string => (navigator.onLine ? common.notLoadedTitle : common.offlineTitle);
+
 /** A page whose code is fetched when it is first shown. */
 export function lazyPage<Props extends object>(load: Load<Props>): Lazy<Props> {
   return preloadable(load, function LazyPage(props): JSX.Element {
@@ -25,7 +27,7 @@ export function lazyPage<Props extends object>(load: Load<Props>): Lazy<Props> {
     if (Loaded) return <Loaded {...props} />;
     if (!error) return <LoadingPage />;
     return (
-      <MessagePage icon={refreshOutline} title={common.offlineTitle} body={common.offlineBody}>
+      <MessagePage icon={refreshOutline} title={failure()} body={common.offlineBody}>
         <Button wide onClick={reload}>
           {common.tryAgain}
         </Button>
@@ -40,7 +42,7 @@ export function lazyPart<Props extends object>(load: Load<Props>): Lazy<Props> {
     try {
       return await load();
     } catch {
-      toast(common.offlineTitle, { action: { label: common.tryAgain, run: reload } });
+      toast(failure(), { action: { label: common.tryAgain, run: reload } });
       return null;
     }
   }

@@ -4,6 +4,7 @@ import type { Opening, readSharedFile, startVisit } from '@glassine/core/api/con
 import { bytesToText } from '@glassine/core/bytes';
 import { parseJson } from '@glassine/core/json';
 import { formatLinkAddress, parseLinkAddress } from '@glassine/core/sharing/linkAddress';
+import { VERSION, VERSION_HEADER } from '@glassine/core/version';
 import { newBrowserToken, visitorBearer, withLinkKeys } from '@glassine/core/visitors/bearer';
 import { cipher } from '../platform/cipher';
 import { createEarlyReplies } from '../platform/earlyReplies';
@@ -31,7 +32,7 @@ function firstThumbnails({ gallery, listing }: Partial<Opening>): string[] {
 }
 
 async function askAhead({ address, bearer, earlyReplies }: LinkAccess): Promise<void> {
-  const headers = { authorization: `Bearer ${bearer}` };
+  const headers = { authorization: `Bearer ${bearer}`, [VERSION_HEADER]: VERSION };
   // This waits on the reply before the page does, so the page finds its pictures asked for.
   const { body } = await earlyReplies.ask(VISIT_PATH, {
     method: 'POST',

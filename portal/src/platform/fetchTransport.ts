@@ -24,6 +24,7 @@ const bytes = ({ url, ...request }: HttpRequest): Promise<Reply> =>
 /** The app uses axios, which alone would take a quarter of this page's script budget. */
 export const fetchTransport: Transport = {
   bytes,
+  isOnline: () => navigator.onLine,
   async text(request) {
     const { status, body } = await bytes(request);
     return { status, body: bytesToText(body) };

@@ -14,6 +14,7 @@ import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import sodium from 'libsodium-wrappers';
 import { useEffect, useState } from 'preact/hooks';
 import { useWindowEvent } from '../kit/useWindowEvent';
+import { leaveOldRelease } from '../link/outOfDate';
 import { tabStore } from './tabStore';
 
 const boxes = createSodiumBoxes(() => sodium.ready.then(() => sodium));
@@ -60,5 +61,7 @@ export function useDropQueue(link: OpenedLink, invitation: Invitation): [DropQue
   const isBusy = allUploads(snapshot).some(canFinishUnaided);
   useEffect(() => (isBusy ? keepScreenOn(window) : undefined), [isBusy]);
   useEffect(() => (isBusy ? warnBeforeLeaving(window) : undefined), [isBusy]);
+  const isTooOld = snapshot.hold === 'appTooOld';
+  useEffect(() => (isTooOld ? leaveOldRelease() : undefined), [isTooOld]);
   return [drop, snapshot];
 }

@@ -36,6 +36,16 @@
   animation: fade-in 0.3s 1s backwards;
 }
 
+.viewer-fault {
+  width: min(320px, 100% - 32px);
+  flex-direction: column;
+  gap: 12px;
+  padding: 20px;
+  text-align: center;
+  pointer-events: auto;
+  animation-delay: 0s;
+}
+
 .viewer-waiting {
   width: 160px;
   text-align: center;

@@ -1,10 +1,14 @@
 import { ApiError } from '@glassine/core/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { LostObjectError } from '../adapters/objects/objectStore';
 
 function toApiError(error: FastifyError): ApiError {
   const status = error.statusCode ?? 500;
   if (error instanceof ApiError) return error;
+  if (error instanceof LostObjectError) {
+    return new ApiError(500, 'damaged', 'The server’s copy of this file is incomplete.');
+  }
   if (hasZodFastifySchemaValidationErrors(error)) {
     const [issue] = error.validation;
     const field = issue?.instancePath.slice(1);

@@ -3,6 +3,8 @@ import type {
   EndpointInput,
   EndpointOutput,
 } from '@glassine/core/api/contracts/endpoint';
+import { ApiError } from '@glassine/core/api/errors';
+import { VERSION_HEADER } from '@glassine/core/version';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
@@ -32,6 +34,16 @@ function schemaOf({ summary, access, params, query, body, response }: Endpoint):
   };
 }
 
+const versionOrder = new Intl.Collator('en', { numeric: true });
+
+/** A program that sends no version is not one of our apps, and is served as the reference says. */
+function refuseOldApp({ settings }: Context, { headers }: FastifyRequest): void {
+  const version = headers[VERSION_HEADER];
+  if (version && versionOrder.compare(String(version), settings.oldestAppVersion) < 0) {
+    throw new ApiError(426, 'app_too_old', 'Update Glassine, or reload its page, to carry on.');
+  }
+}
+
 /** Joins a contract to its handler. Fields that the contract does not name are left out of a reply. */
 export function route<E extends Endpoint>(endpoint: E, handle: Handler<E>): Route {
   const { access } = endpoint;
@@ -47,6 +59,7 @@ export function route<E extends Endpoint>(endpoint: E, handle: Handler<E>): Rout
         // Before the body is read, so that a stranger is refused cheaply.
         async onRequest(request, reply) {
           void reply.header('cache-control', 'no-store');
+          refuseOldApp(ctx, request);
           if (access === 'session' || access === 'unlocked') {
             callers.set(request, await authenticate(ctx, request, access));
           }

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { axiosTransport } from '@glassine/core/api/transport/axiosTransport';
 import { createApi } from '@glassine/core/api/transport/client';
 import { getAllowance } from '@glassine/core/api/contracts/uploads';
-import { SECOND, systemClock, type Clock } from '@glassine/core/clock';
+import { MINUTE, SECOND, systemClock, type Clock } from '@glassine/core/clock';
 import { PART_PLAIN_BYTES } from '@glassine/core/crypto/contentSizes';
 import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
 import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
@@ -130,6 +130,44 @@ test.each([FIRST_PART, 'POST /files/:id/complete'])(
     expect(rig.timesSent(line)).toBe(1);
   },
 );
+
+const WHOLE_FILE = 'PUT /files/:id';
+const note = sourceFromBytes('note.txt', '', filmBytes.subarray(0, 100));
+
+test.each([
+  [502, 'stalled', 'unavailable'],
+  [503, 'stalled', 'unavailable'],
+  [200, 'stalled', 'bad_reply'],
+  [403, 'stalled', 'blocked'],
+  [413, 'blocked', 'proxy_limit'],
+])('a proxy’s own %i leaves a file %s, as %s', async (answer, status, cause) => {
+  const rig = await setUp();
+  rig.proxy.faultFor = () => ({ status: answer, body: 'Not ours' });
+  await addBatch(rig.queue, [note]);
+  await rig.reaches({ status, cause });
+  rig.proxy.faultFor = () => false;
+  if (status === 'stalled') {
+    rig.time.advance(10 * MINUTE);
+  } else {
+    expect(rig.timesSent(WHOLE_FILE)).toBe(1);
+    rig.queue.retryAll();
+  }
+  await rig.reaches({ status: 'done' });
+});
+
+test('an app that is too old holds its queue, and fails none of it', async () => {
+  const rig = await setUp();
+  const { settings } = server.ctx;
+  const { oldestAppVersion } = settings;
+  onTestFinished(() => void Object.assign(settings, { oldestAppVersion }));
+  settings.oldestAppVersion = '999.0.0';
+  await addBatch(rig.queue, [note]);
+  await eventually(() => expect(rig.queue.snapshot().hold).toBe('appTooOld'));
+  await addBatch(rig.queue, [film]);
+  rig.time.advance(10 * MINUTE);
+  expect(uploadsIn(rig.queue)).toMatchObject(Array(2).fill({ status: 'waiting', cause: null }));
+  expect(rig.proxy.requests).toEqual([WHOLE_FILE]);
+});
 
 test('a login page’s 200 is no receipt', async () => {
   const rig = await setUp();

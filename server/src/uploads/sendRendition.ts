@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { requestedRange } from '@glassine/core/api/byteRange';
 import { ApiError, notFound } from '@glassine/core/api/errors';
 import type { Rendition } from '@glassine/core/crypto/content';
 import { PART_BYTES, encryptedSize, type Span } from '@glassine/core/crypto/contentSizes';
@@ -14,16 +15,6 @@ type Sendable = Pick<
 type StoredPart = typeof fileObjects.$inferSelect;
 
 const partAt = (offset: number): number => Math.floor(offset / PART_BYTES) + 1;
-
-/** Null for no range, and for a form that we do not serve, which HTTP lets a server ignore. */
-function requestedRange(header: string | undefined, size: number): Span | null {
-  const [, first, last] = /^bytes=(\d*)-(\d*)$/.exec(header ?? '') ?? [];
-  if (!first && !last) return null;
-  const start = first ? Number(first) : Math.max(0, size - Number(last));
-  const end = first && last ? Math.min(Number(last) + 1, size) : size;
-  if (start >= end) throw new ApiError(416, 'bad_range', 'That range is outside the file.');
-  return { start, end };
-}
 
 function openPart(ctx: Context, object: StoredPart, span: Span): Promise<Readable> {
   const offset = (object.part - 1) * PART_BYTES;
@@ -47,6 +38,7 @@ export async function sendRendition(
   const size = rendition === 'original' ? encryptedSize(file.sizeBytes) : file[`${rendition}Bytes`];
   if (size === null) throw notFound(rendition);
   const range = requestedRange(reply.request.headers.range, size);
+  if (range === 'outside') throw new ApiError(416, 'bad_range', 'That range is outside the file.');
   const span = range ?? { start: 0, end: size };
 
   const parts = await ctx.db

@@ -1,9 +1,11 @@
 import { bytesToText, type Bytes } from '../../bytes';
 import { SECOND } from '../../clock';
 import type { Span } from '../../crypto/contentSizes';
+import { NewerFormatError } from '../../crypto/DecryptionError';
 import { parseJson } from '../../json';
+import { VERSION, VERSION_HEADER } from '../../version';
 import type { Endpoint, EndpointInput, EndpointOutput } from '../contracts/endpoint';
-import { ApiError, errorBody, offline } from '../errors';
+import { ApiError, errorBody, transportFailure, type TransportFailure } from '../errors';
 import { done } from '../contracts/miniFields';
 
 /** A JSON call may take this long in all. A transfer of bytes may be silent for this long. */
@@ -21,6 +23,8 @@ export interface HttpRequest {
 export interface Transport {
   text(request: HttpRequest): Promise<{ status: number; body: string }>;
   bytes(request: HttpRequest): Promise<{ status: number; body: Bytes }>;
+  /** Whether the device has a network. Without this, a call that gets no answer is `offline`. */
+  isOnline?(): boolean;
 }
 
 type Input<E extends Endpoint> = EndpointInput<E> & { signal?: AbortSignal };
@@ -33,6 +37,8 @@ export interface Api {
   /** With `headers`, for transfers and event streams that the platform sends itself. */
   url<E extends Endpoint>(endpoint: E, input: Omit<EndpointInput<E>, 'body'>): string;
   headers(): Record<string, string>;
+  /** The error for such a transfer that got no answer. */
+  noAnswer(): ApiError;
 }
 
 export interface ApiOptions {
@@ -61,11 +67,25 @@ function pathOf(endpoint: Endpoint, { params = {}, query = {} }: AnyInput): stri
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
 
-/** An answer that is not ours, such as a hotel's login page, means that we were not reached. */
-export function refusalFrom(status: number, text: string): ApiError {
-  const { data } = errorBody.safeParse(parseJson(text));
-  return data ? new ApiError(status, data.code, data.message, data.retryAfterSeconds) : offline();
+const isWebPage = (text: string): boolean =>
+  /^\s*<(!doctype|\?xml|html|head|meta|script|body|title|h1>|!-- )/i.test(text);
+
+/** What an answer that is not ours says about whoever sent it: a proxy, a firewall or a hotel. */
+function failureOf(status: number): TransportFailure {
+  if (status < 400 || status === 511) return 'intercepted';
+  if (status >= 500 || status === 404 || status === 408) return 'unavailable';
+  if (status === 413) return 'proxy_limit';
+  return status === 429 ? 'busy' : 'blocked';
 }
+
+function refusalFrom(status: number, text: string): ApiError {
+  const { data } = errorBody.safeParse(parseJson(text));
+  if (!data) return transportFailure(failureOf(status));
+  return new ApiError(status, data.code, data.message, data.retryAfterSeconds);
+}
+
+/** Each of these is how Zod reports a well-formed value that is outside the set that we know. */
+const UNKNOWN_VALUE_ISSUES = ['invalid_value', 'too_big'];
 
 /** Checks a reply against its contract, and throws the `ApiError` that it amounts to otherwise. */
 export function readReply<E extends Endpoint>(
@@ -79,14 +99,25 @@ export function readReply<E extends Endpoint>(
     throw refusal;
   }
   const parsed = endpoint.response?.safeParse(parseJson(reply.body));
-  if (!parsed?.success) throw offline();
-  return parsed.data as EndpointOutput<E>;
+  if (parsed?.success) return parsed.data as EndpointOutput<E>;
+  if (parsed?.error.issues.every(({ code }) => UNKNOWN_VALUE_ISSUES.includes(code))) {
+    throw new NewerFormatError('reply', parsed.error);
+  }
+  throw transportFailure(isWebPage(reply.body) ? 'intercepted' : 'bad_reply');
+}
+
+function readBytes({ status, body }: { status: number; body: Bytes }): Bytes {
+  if (status >= 300) throw refusalFrom(status, bytesToText(body));
+  // A random nonce could spell a tag, but ciphertext is never printable throughout.
+  const start = String.fromCharCode(...body.subarray(0, 40));
+  if (isWebPage(start) && /^[\s -~]+$/.test(start)) throw transportFailure('intercepted');
+  return body;
 }
 
 export function createApi({ baseUrl, transport, token, onRefusal }: ApiOptions): Api {
   function headers(): Record<string, string> {
     const bearer = token?.();
-    return bearer ? { authorization: `Bearer ${bearer}` } : {};
+    return { [VERSION_HEADER]: VERSION, ...(bearer && { authorization: `Bearer ${bearer}` }) };
   }
 
   function toRequest(endpoint: Endpoint, input: AnyInput): HttpRequest {
@@ -101,13 +132,21 @@ export function createApi({ baseUrl, transport, token, onRefusal }: ApiOptions):
     return request;
   }
 
-  async function send<T>(request: HttpRequest, exchange: () => Promise<T>): Promise<T> {
+  const noAnswer = (): ApiError =>
+    transportFailure(transport.isOnline?.() ? 'unreachable' : 'offline');
+
+  async function send<Reply, Value>(
+    request: HttpRequest,
+    exchange: (request: HttpRequest) => Promise<Reply>,
+    read: (reply: Reply) => Value,
+  ): Promise<Value> {
     try {
-      return await exchange();
-    } catch (cause) {
-      if (request.signal?.aborted) throw cause;
-      const error = cause instanceof ApiError ? cause : offline();
-      onRefusal?.(error);
+      const reply = await exchange(request).catch((cause: unknown) => {
+        throw request.signal?.aborted || cause instanceof ApiError ? cause : noAnswer();
+      });
+      return read(reply);
+    } catch (error) {
+      if (error instanceof ApiError && !request.signal?.aborted) onRefusal?.(error);
       throw error;
     }
   }
@@ -115,18 +154,13 @@ export function createApi({ baseUrl, transport, token, onRefusal }: ApiOptions):
   return {
     baseUrl,
     headers,
+    noAnswer,
     url: (endpoint, input) => baseUrl + pathOf(endpoint, input as AnyInput),
-    call(endpoint, ...[input]) {
-      const request = toRequest(endpoint, (input ?? {}) as AnyInput);
-      return send(request, async () => readReply(endpoint, await transport.text(request)));
-    },
-    download(endpoint, input) {
-      const request = toRequest(endpoint, input as AnyInput);
-      return send(request, async () => {
-        const { status, body } = await transport.bytes(request);
-        if (status >= 300) throw refusalFrom(status, bytesToText(body));
-        return body;
-      });
-    },
+    call: (endpoint, ...[input]) =>
+      send(toRequest(endpoint, (input ?? {}) as AnyInput), transport.text, (reply) =>
+        readReply(endpoint, reply),
+      ),
+    download: (endpoint, input) =>
+      send(toRequest(endpoint, input as AnyInput), transport.bytes, readBytes),
   };
 }

@@ -1,3 +1,4 @@
+import { isCancellation } from '../../cancelling';
 import { MB } from '../../rules/sizes';
 import { fileDownload, toFile, type Download, type LocalUrl } from '../download';
 import type { RemoteFile } from '../remoteFile';
@@ -67,7 +68,12 @@ export function createBrowserDownloads(window: BrowserWindow, prefix: string): B
         return blobUrl(await toFile(fileDownload({ name: 'media', mimeType }, file), watching));
       }
       const url = newPath();
-      offers.set(url, (range, signal) => rangeAnswer(file, mimeType, range, signal));
+      const onFault = watching?.onFault;
+      offers.set(url, (range, signal) => ({
+        ...rangeAnswer(file, mimeType, range, { signal, onFault }),
+        // A media element would report any failure as a format that it cannot play.
+        onFailure: (error) => !isCancellation(error) && onFault?.(error),
+      }));
       return { url, release: () => offers.delete(url) };
     },
   };

@@ -10,7 +10,12 @@ test.each([
   ['bytes=49999999990-60000000000', 206, 'bytes 49999999990-49999999999/50000000000'],
   ['bytes=-10', 206, 'bytes 49999999990-49999999999/50000000000'],
   ['bytes=50000000000-', 416, 'bytes */50000000000'],
+  ['bytes=-60000000000', 200, undefined],
+  ['bytes=-0', 416, 'bytes */50000000000'],
+  ['bytes=0-1,5-6', 200, undefined],
+  ['pages=0-1', 200, undefined],
+  ['bytes=x-', 200, undefined],
 ])('a player that asks for %s gets %i', (range, status, contentRange) => {
-  const { head } = rangeAnswer(file, 'video/mp4', range, new AbortController().signal);
+  const { head } = rangeAnswer(file, 'video/mp4', range, {});
   expect([head.status, head.headers['content-range']]).toEqual([status, contentRange]);
 });

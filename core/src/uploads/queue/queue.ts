@@ -23,6 +23,8 @@ interface Conditions {
   paused: boolean;
   /** The queue clears this itself when the server says that the session has ended. */
   signedIn: boolean;
+  /** The server refuses this release. The queue is kept as it is, for the next one. */
+  appTooOld?: boolean;
 }
 
 /** Resolves when this queue is the only one running the batch, which it stays until `signal`. */
@@ -75,6 +77,7 @@ export class UploadQueue {
       targetOf: this.#targetOf,
       onRoom,
       onSignedOut: () => this.setConditions({ signedIn: false }),
+      onAppTooOld: () => this.setConditions({ appTooOld: true }),
     });
     this.setConditions({});
   }
@@ -171,8 +174,8 @@ export class UploadQueue {
   setConditions(changes: Partial<Conditions>): void {
     if (this.#life.signal.aborted) return;
     this.#conditions = { ...this.#conditions, ...changes };
-    const { online, signedIn } = this.#conditions;
-    if (!online || !signedIn) {
+    const { online, signedIn, appTooOld } = this.#conditions;
+    if (!online || !signedIn || appTooOld) {
       this.#followUps?.end();
       this.#followUps = null;
     } else if (!this.#followUps) {
@@ -213,7 +216,8 @@ export class UploadQueue {
     this.#options.targetFor(this.#batches.byId.get(batchId)?.targetId ?? '');
 
   #hold(): Hold | null {
-    const { signedIn, paused, online, networkAllowed } = this.#conditions;
+    const { appTooOld, signedIn, paused, online, networkAllowed } = this.#conditions;
+    if (appTooOld) return 'appTooOld';
     if (!signedIn) return 'signedOut';
     if (paused) return 'paused';
     if (!online) return 'offline';

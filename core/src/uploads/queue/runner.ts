@@ -1,4 +1,4 @@
-import { isApiError } from '../../api/errors';
+import { isApiError, isAppTooOld } from '../../api/errors';
 import type { Batches } from './batches';
 import { sendFile, type Job } from '../sending/sendFile';
 import type { HeldSources } from '../picking/heldSources';
@@ -20,6 +20,7 @@ interface RunnerOptions extends SharedByJobs {
   /** There may be room to start another file. */
   onRoom(): void;
   onSignedOut(): void;
+  onAppTooOld(): void;
 }
 
 interface Run {
@@ -105,6 +106,7 @@ export class Runner {
       const isNetworkToBlame = upload.stalls === 0 || this.#finished === finishedBefore;
       if (isNetworkToBlame && isNetworkCause(causeOf(error))) this.#cutOff.add(upload.id);
       if (isSignedOut(error)) this.#options.onSignedOut();
+      else if (isAppTooOld(error)) this.#options.onAppTooOld();
       else if (isApiError(error, 'upload_stopped')) this.#apply(run, { type: 'cancel' });
       else this.#fail(this.#options.batches.get(upload.id) ?? upload, causeOf(error));
     }

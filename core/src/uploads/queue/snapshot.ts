@@ -3,7 +3,7 @@ import { hasFailed, isUnfinished, type Upload } from './upload';
 import { isOverLimit } from '../failures';
 
 /** Why nothing is being sent. */
-export type Hold = 'signedOut' | 'paused' | 'offline' | 'wifi';
+export type Hold = 'appTooOld' | 'signedOut' | 'paused' | 'offline' | 'wifi';
 
 export interface Tally {
   /** Not counting those cancelled, here and in `totalBytes`. */

@@ -1,6 +1,6 @@
 import type { Account } from '../../accounts/account';
-import { offline } from '../../api/errors';
-import { untilSilent } from '../../api/transport/silence';
+import { transportFailure } from '../../api/errors';
+import { SilenceError, untilSilent } from '../../api/transport/silence';
 import type { Bytes } from '../../bytes';
 import { partCount } from '../../crypto/contentSizes';
 import type { Cipher } from '../../crypto/primitives';
@@ -20,7 +20,8 @@ async function sendOnce(pieces: Bytes[], send: (payload: Payload) => Promise<voi
   try {
     await untilSilent(undefined, (signal, onProgress) => send({ pieces, signal, onProgress }));
   } catch (error) {
-    throw error instanceof UploadError ? offline() : error;
+    if (error instanceof SilenceError) throw transportFailure('unreachable');
+    throw error instanceof UploadError ? transportFailure('unavailable') : error;
   }
 }
 

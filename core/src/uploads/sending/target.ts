@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 import { readReply, type Api } from '../../api/transport/client';
 import type { Endpoint, EndpointOutput } from '../../api/contracts/endpoint';
-import { ApiError, isApiError } from '../../api/errors';
+import { isApiError, transportFailure } from '../../api/errors';
 import type * as files from '../../api/contracts/uploads';
 import {
   HEADER_LENGTH_BYTES,
@@ -14,7 +14,7 @@ import { textToBytes, type Bytes } from '../../bytes';
 import { throwIfCancelled } from '../../cancelling';
 import type { ItemRecord, StudioRecord } from '../../crypto/itemKeys';
 import type { Payload, Transfer } from './transfer';
-import { UploadError, isBusyStatus } from '../failures';
+import { UploadError } from '../failures';
 
 export interface OutgoingFile {
   id: string;
@@ -86,9 +86,7 @@ function readReceipt<E extends Endpoint>(
   try {
     return readReply(endpoint, reply);
   } catch (error) {
-    if (!isApiError(error, 'offline')) return unlessSwept(error);
-    if (isBusyStatus(reply.status)) throw new ApiError(reply.status, 'busy', 'The server is busy.');
-    throw new UploadError(reply.status >= 500 && reply.status !== 511 ? 'server' : 'intercepted');
+    return unlessSwept(error);
   }
 }
 
@@ -103,11 +101,11 @@ export function createTarget({ api, transfer, routes, describe }: TargetOptions)
     throwIfCancelled(payload.signal);
     const headers = { ...api.headers(), 'content-type': 'application/octet-stream' };
     const reply = await transfer({ ...payload, url, headers }).catch((error: unknown) => {
-      throw error instanceof UploadError ? error : new UploadError('connection');
+      throw error instanceof UploadError ? error : api.noAnswer();
     });
     const receipt = readReceipt(endpoint, reply) as Record<string, unknown>;
     const isOurs = Object.entries(expected).every(([field, value]) => receipt[field] === value);
-    if (!isOurs) throw new UploadError('intercepted');
+    if (!isOurs) throw transportFailure('bad_reply');
   }
 
   const complete = (id: string, body: object, signal?: AbortSignal): Promise<unknown> =>

@@ -9,6 +9,7 @@ import {
   startRelay,
   type Provider,
 } from '@glassine/core/api/contracts/accountsIdentity';
+import { isApiError, offline } from '@glassine/core/api/errors';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '../../services/useServices';
 import { useSession } from './useSession';
@@ -17,6 +18,11 @@ import { useSession } from './useSession';
 export interface AwaitedCode {
   email: string;
   linkToken?: string;
+}
+
+/** Someone who has yet to sign in is told the same, whichever end of the line is down. */
+function unreachableAsOffline(error: unknown): never {
+  throw isApiError(error, 'unreachable') ? offline() : error;
 }
 
 function useDeviceLabel(): DeviceLabel {
@@ -37,7 +43,8 @@ export function useProviders(): Provider[] {
 export function useSendCode(): UseMutationResult<unknown, Error, string> {
   const session = useSession();
   return useMutation({
-    mutationFn: (email) => session.api().call(startEmailSignIn, { body: { email } }),
+    mutationFn: (email) =>
+      session.api().call(startEmailSignIn, { body: { email } }).catch(unreachableAsOffline),
   });
 }
 
@@ -47,7 +54,8 @@ export function useVerifyCode(awaited: AwaitedCode): UseMutationResult<void, Err
   return useMutation({
     async mutationFn(code) {
       const body = { ...awaited, code, device };
-      await session.signIn(await session.api().call(verifyEmailSignIn, { body }));
+      const verified = session.api().call(verifyEmailSignIn, { body });
+      await session.signIn(await verified.catch(unreachableAsOffline));
     },
   });
 }
@@ -64,7 +72,10 @@ export function useProviderSignIn(
         serverUrl + startRelay.path.replace(':provider', provider),
       );
       if (!proof) return;
-      const answer = await session.api().call(signInWith[provider], { body: { ...proof, device } });
+      const answer = await session
+        .api()
+        .call(signInWith[provider], { body: { ...proof, device } })
+        .catch(unreachableAsOffline);
       if ('token' in answer) await session.signIn(answer);
       else onCodeNeeded(answer);
     },

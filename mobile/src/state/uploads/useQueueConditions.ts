@@ -18,6 +18,7 @@ const selectUploading = ({ uploadQueue: { batches, hold } }: RootState): boolean
 const selectBusy = ({ uploadQueue: { batches, hold } }: RootState): boolean =>
   hold !== 'paused' &&
   hold !== 'wifi' &&
+  hold !== 'appTooOld' &&
   batches.some(({ uploads }) => uploads.some(canFinishUnaided));
 
 const selectHoldsFiles = ({ uploadQueue: { batches } }: RootState): boolean =>
@@ -44,12 +45,14 @@ export function useQueueConditions(queue: UploadQueue): void {
     if (allEnded) dispatch(uploadPreferencesChosen({ paused: false }));
   }, [allEnded, dispatch]);
 
-  // Parts bypass the API client, so an ordinary call is what tells the app that its session ended.
-  const isSignedOut = useAppSelector((state) => state.uploadQueue.hold === 'signedOut');
+  // Parts bypass the API client, so an ordinary call is what tells the app that it is refused.
+  const isRefused = useAppSelector(
+    ({ uploadQueue: { hold } }) => hold === 'signedOut' || hold === 'appTooOld',
+  );
   const refreshProfile = useRefreshProfile();
   useEffect(() => {
-    if (isSignedOut) void Promise.allSettled([refreshProfile()]);
-  }, [isSignedOut, refreshProfile]);
+    if (isRefused) void Promise.allSettled([refreshProfile()]);
+  }, [isRefused, refreshProfile]);
   useLiveEvent('connected', () => queue.setConditions({ signedIn: true }));
 
   const { plan } = useProfile();

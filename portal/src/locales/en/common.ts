@@ -12,6 +12,9 @@ export const common = {
   deliveredWith: 'Delivered with Glassine',
   offlineTitle: "You're offline",
   offlineBody: 'Check your connection, then try again.',
+  notLoadedTitle: 'Part of this page did not load',
+  reload: 'Reload',
+  outOfDate: 'This page is out of date. Reload it to carry on.',
   damaged: 'This could not be unlocked. It may have been damaged, so ask the sender about it.',
   unexpected: 'Something went wrong. Please try again.',
 };

@@ -15,6 +15,7 @@ export const downloads = {
   cancel: 'Cancel download',
   keepBrowsing: 'Keep browsing',
   progress: ({ part, whole }: { part: string; whole: string }) => `${part} of ${whole}`,
+  stillTrying: 'The download will carry on by itself.',
   incomplete: 'Any part that was saved is incomplete, so delete it.',
   stages: {
     waiting: { title: 'Download cancelled' },

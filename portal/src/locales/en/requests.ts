@@ -6,9 +6,13 @@ import { counted, formatCount, formatDate } from '../format';
 const CHOOSE_AGAIN = 'Choose it again to carry on';
 
 const causes: Record<Cause, string> = {
-  no_answer: 'no answer',
+  no_answer: 'no answer from the server',
   connection: 'connection lost',
   intercepted: 'this Wi-Fi wants a sign-in',
+  blocked: 'blocked on the way to the server',
+  unavailable: 'the server is unavailable',
+  bad_reply: 'the server’s reply couldn’t be read',
+  proxy_limit: 'The server isn’t set up to take uploads this large',
   server: 'trouble on our side',
   server_full: 'trouble on our side',
   offline: 'went offline',
@@ -33,6 +37,8 @@ function headline(phase: Phase, { done, files, cancelled }: Tally): string {
       return `${counted(done, 'file')} sent`;
     case 'stopped':
       return `Stopped. ${formatCount(done)} uploaded, ${formatCount(cancelled)} cancelled.`;
+    case 'appTooOld':
+      return 'Reload this page to carry on';
     case 'offline':
       return "You're offline";
     default:

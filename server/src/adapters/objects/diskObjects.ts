@@ -3,7 +3,7 @@ import { mkdir, open, opendir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { StoreFullError, requireSize, type ObjectStore } from './objectStore';
+import { LostObjectError, StoreFullError, requireSize, type ObjectStore } from './objectStore';
 
 const BUFFER_BYTES = 512 * 1024;
 const SHARD_LENGTH = 2;
@@ -52,7 +52,13 @@ export function createDiskObjects(root: string): ObjectStore {
       }
     },
     async get(key, range) {
-      const handle = await open(fileOf(key));
+      const handle = await open(fileOf(key)).catch((error: unknown) => {
+        throw codeOf(error) === 'ENOENT' ? new LostObjectError(key) : error;
+      });
+      if (range && (await handle.stat()).size < range.end) {
+        await handle.close();
+        throw new LostObjectError(key);
+      }
       const span = range && { start: range.start, end: range.end - 1 };
       return handle.createReadStream({ ...span, highWaterMark: BUFFER_BYTES });
     },

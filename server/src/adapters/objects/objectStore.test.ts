@@ -8,7 +8,7 @@ import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { createMemoryObjects } from '../../../../dev/standIns/memoryObjects';
 import { createDiskObjects } from './diskObjects';
 import { objectsEnvironment } from './environment';
-import { StoreFullError, type ObjectStore } from './objectStore';
+import { LostObjectError, StoreFullError, type ObjectStore } from './objectStore';
 import { createS3Client, createS3Objects } from './s3Objects';
 
 type Opened = { store: ObjectStore; remove?(): Promise<unknown> };
@@ -91,7 +91,12 @@ describe.each(Object.entries(stores))('the %s store', (_name, open) => {
   });
 
   test('fails at once for a key that holds nothing', async () => {
-    await expect(store.get('file.none')).rejects.toThrow();
+    await expect(store.get('file.none')).rejects.toThrow(LostObjectError);
+  });
+
+  test.each([0, 10])('fails at once for a range from %i that passes the end', async (start) => {
+    await put('file.one', randomBytes(10));
+    await expect(store.get('file.one', { start, end: 11 })).rejects.toThrow(LostObjectError);
   });
 
   test('lists and deletes more objects than fit in one page', async () => {

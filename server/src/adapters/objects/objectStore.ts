@@ -5,6 +5,7 @@ import type { Span } from '@glassine/core/crypto/contentSizes';
 export interface ObjectStore {
   /** Resolves once exactly `size` bytes are durable, and leaves nothing otherwise. Keys are not reused. */
   put(key: string, body: Readable, size: number): Promise<void>;
+  /** Throws a `LostObjectError` if there is no such object, or it ends before the range does. */
   get(key: string, range?: Span): Promise<Readable>;
   /** Keys that hold nothing are passed over. */
   delete(keys: string[]): Promise<void>;
@@ -16,6 +17,14 @@ export class StoreFullError extends Error {
 
   constructor(cause?: unknown) {
     super('The object store has no space left', { cause });
+  }
+}
+
+export class LostObjectError extends Error {
+  override name = 'LostObjectError';
+
+  constructor(key: string) {
+    super(`The object ${key} is missing or cut short`);
   }
 }
 

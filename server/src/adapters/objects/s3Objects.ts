@@ -8,7 +8,7 @@ import {
   paginateListObjectsV2,
 } from '@aws-sdk/client-s3';
 import { MINUTE, SECOND } from '@glassine/core/clock';
-import { StoreFullError, requireSize, type ObjectStore } from './objectStore';
+import { LostObjectError, StoreFullError, requireSize, type ObjectStore } from './objectStore';
 
 const KEYS_PER_DELETE = 1000;
 
@@ -58,6 +58,9 @@ async function* exactly(size: number, body: Readable): AsyncGenerator<Buffer> {
 const isFull = (error: unknown): boolean =>
   error instanceof S3ServiceException && error.$metadata.httpStatusCode === 507;
 
+const isLost = (error: unknown): boolean =>
+  error instanceof S3ServiceException && ['NoSuchKey', 'InvalidRange'].includes(error.name);
+
 export function createS3Objects(settings: S3Settings): ObjectStore {
   const client = createS3Client(settings);
   const Bucket = settings.bucket;
@@ -78,8 +81,17 @@ export function createS3Objects(settings: S3Settings): ObjectStore {
     },
     async get(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end - 1}`;
-      const { Body } = await client.send(new GetObjectCommand({ Bucket, Key, Range }));
-      return Body as Readable;
+      const { Body, ContentLength = Infinity } = await client
+        .send(new GetObjectCommand({ Bucket, Key, Range }))
+        .catch((error: unknown) => {
+          throw isLost(error) ? new LostObjectError(Key) : error;
+        });
+      const body = Body as Readable;
+      if (range && ContentLength < range.end - range.start) {
+        body.destroy();
+        throw new LostObjectError(Key);
+      }
+      return body;
     },
     async delete(keys) {
       for (let start = 0; start < keys.length; start += KEYS_PER_DELETE) {

@@ -11,12 +11,12 @@ import { primitives } from './primitives';
 
 const nothingToUndo = (): void => undefined;
 
-export const accountsServices: ServiceFactory<AccountsServices> = () => {
+export const accountsServices: ServiceFactory<AccountsServices> = ({ network }) => {
   // In the sign-in pop-up, this hands the answer to the window that opened it.
   maybeCompleteAuthSession();
   return {
     primitives,
-    transport: axiosTransport,
+    transport: { ...axiosTransport, isOnline: () => network.current().online },
     keyStore: createKeyStore(),
     deviceName: nameBrowser(navigator.userAgent),
     promptIdentity,

@@ -9,12 +9,12 @@ import { primitives } from './primitives';
 import { blockScreenshots, hideInAppSwitcher } from './privacy';
 import { transport } from './transport';
 
-export const accountsServices: ServiceFactory<AccountsServices> = () => {
+export const accountsServices: ServiceFactory<AccountsServices> = ({ network }) => {
   // The last run may have been ended while it was sharing a kit.
   removeKitFiles();
   return {
     primitives,
-    transport,
+    transport: { ...transport, isOnline: () => network.current().online },
     keyStore,
     deviceName: modelName ?? '',
     promptIdentity,
