@@ -3,7 +3,7 @@ import type { EndpointInput } from '../api/contracts/endpoint';
 import { fillShare } from '../api/contracts/sharing';
 import { grant } from '../crypto/shareKeys';
 import { chunks } from '../lists';
-import type { Keyed } from './shares';
+import { mayGrant, type Share } from './shares';
 import type { Siblings } from './targetItems';
 
 /** The device seals one batch while the server stores the one before. */
@@ -14,11 +14,12 @@ type Placed = EndpointInput<typeof fillShare>['body']['items'][number];
 /** Sends the keys that a share lacks, and a new place for each of their siblings. */
 export async function sendGrants(
   { api, primitives }: Account,
-  share: Keyed,
+  share: Share,
   inside: readonly Siblings[],
   lacks: (itemId: string) => boolean = () => true,
 ): Promise<void> {
   const placed = inside
+    .map((siblings) => siblings.filter((item) => mayGrant(share, item)))
     .filter((siblings) => siblings.some(({ id }) => lacks(id)))
     .flatMap((siblings) => siblings.map(({ id, key }, position) => ({ id, key, position })));
 

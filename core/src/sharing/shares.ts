@@ -25,7 +25,12 @@ export interface Share extends Target {
 export interface Keyed {
   id: string;
   key: Bytes;
+  isHeld?: boolean;
 }
+
+/** A held item's key goes only to a link that was made for that very item. */
+export const mayGrant = ({ targetIds }: Target, { id, isHeld }: Keyed): boolean =>
+  !isHeld || targetIds.includes(id);
 
 /** Makes a fresh share key. `row` is what the server stores. */
 export async function prepareShare(
@@ -69,12 +74,13 @@ export async function openShares(
 /** Each item's key for each share, as many as one call carries. The rest become owed. */
 export function grantItems(
   cipher: Cipher,
-  shares: readonly Keyed[],
+  shares: readonly Share[],
   items: readonly Keyed[],
 ): Promise<NewGrant[]> {
   return Promise.all(
     shares
       .flatMap((share) => items.map((item) => ({ share, item })))
+      .filter(({ share, item }) => mayGrant(share, item))
       .slice(0, MAX_GRANTS_PER_CALL)
       .map(async ({ share, item }) => ({
         shareId: share.id,

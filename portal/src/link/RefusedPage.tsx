@@ -4,6 +4,7 @@ import {
   cloudOfflineOutline,
   eyeOffOutline,
   fileTrayOutline,
+  lockClosedOutline,
   timeOutline,
   unlinkOutline,
 } from 'ionicons/icons';
@@ -33,6 +34,7 @@ const EXPLANATIONS: Record<string, Explanation> = {
   link_unknown: { icon: unlinkOutline, ...text.unknown },
   link_empty: { icon: fileTrayOutline, ...text.empty },
   link_unpublished: { icon: eyeOffOutline, ...text.unpublished },
+  request_closed: { icon: lockClosedOutline, ...text.closed },
 };
 
 function explain(refusal: unknown): Explanation {

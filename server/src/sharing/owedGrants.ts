@@ -27,21 +27,21 @@ async function owedItems(
     with recursive named as (
       select id as share_id, unnest(target_ids) as id from ${shares} where ${isOpen}
     ), tree as (
-      select share_id, named.id from named join ${folders} on ${folders.id} = named.id and ${liveFolder}
+      select share_id, named.id, false as held from named join ${folders} on ${folders.id} = named.id and ${liveFolder}
       union
-      select share_id, ${folders.id} from tree join ${folders} on ${folders.parentId} = tree.id and ${liveFolder}
+      select share_id, ${folders.id}, ${folders.isHeld} from tree join ${folders} on ${folders.parentId} = tree.id and ${liveFolder}
     ), inside as (
-      select share_id, id, true as ordered from tree
+      select share_id, id, true as ordered from tree where not held
       union all
       select share_id, ${files.id}, true from tree join ${files} on ${files.folderId} = tree.id and ${liveFile}
-        and ${files.folderId} = any(array(select id from tree))
+        and ${files.folderId} = any(array(select id from tree)) and not ${files.isHeld}
       union all
       select share_id, named.id, true from named join ${files} on ${files.id} = named.id and ${liveFile}
         and ${files.id} = any(array(select id from named))
       union all
       select share_id, ${files.id}, false from named
       join ${galleryItems} on ${galleryItems.galleryId} = named.id
-      join ${files} on ${files.id} = ${galleryItems.fileId} and ${liveFile}
+      join ${files} on ${files.id} = ${galleryItems.fileId} and ${liveFile} and not ${files.isHeld}
     )
     select inside.share_id as "shareId", array_agg(inside.id) as "itemIds"
     from inside left join ${grants} on ${grants.shareId} = inside.share_id and item_id = inside.id

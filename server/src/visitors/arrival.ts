@@ -1,6 +1,9 @@
+import type { ApiError } from '@glassine/core/api/errors';
+import { requestClosed } from '@glassine/core/requests/rules';
 import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import { deletedLinks } from '../db/schema/deletedLinks';
 import { galleries } from '../db/schema/galleries';
 import { shareLinks, shares } from '../db/schema/sharing';
 import { visitorSessions, visitors } from '../db/schema/visitors';
@@ -32,6 +35,15 @@ export const visitorColumns = {
 
 const BEARER = /^([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\.([\da-f]{64})\.([\da-f]{64})$/;
 
+async function whyMissing({ db }: Context, accessToken: string): Promise<ApiError> {
+  const [deleted] = await db
+    .select()
+    .from(deletedLinks)
+    .where(eq(deletedLinks.tokenHash, hashToken(accessToken)));
+  if (!deleted) return refusal('link_unknown');
+  return deleted.targetType === 'request' ? requestClosed() : refusal('link_empty');
+}
+
 /** One query, since it runs for every thumbnail. */
 export async function requireArrival(ctx: Context, request: FastifyRequest): Promise<Arrival> {
   const [, linkId, accessToken, browserToken] = BEARER.exec(bearerToken(request)) ?? [];
@@ -56,7 +68,7 @@ export async function requireArrival(ctx: Context, request: FastifyRequest): Pro
     )
     .leftJoin(visitors, eq(visitors.id, visitorSessions.visitorId))
     .where(and(eq(shareLinks.id, linkId), eq(shareLinks.tokenHash, hashToken(accessToken))));
-  if (!found) throw refusal('link_unknown');
+  if (!found) throw await whyMissing(ctx, accessToken);
 
   const { publishedAt, ...arrival } = found;
   const { revokedAt, expiresAt, targetType, isPreview } = arrival.link;

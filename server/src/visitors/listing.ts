@@ -14,7 +14,7 @@ import { listGallery } from './galleryListing';
 import { fileColumns, fileTotals, type Page } from './pages';
 import { refusal } from './refusals';
 import type { Visit } from './requireVisitor';
-import { grantOf, isShowable, isTarget, pathInside } from './scope';
+import { grantOf, isReleasedTo, isShowable, isTarget, pathInside } from './scope';
 
 const NOTHING: ListingRows = { path: [], total: 0, totalBytes: 0, items: [] };
 
@@ -33,7 +33,11 @@ const filesAt = (level: Level): SQL | undefined =>
   and(isAt(level, files.id, files.folderId), isShowable(level.visit));
 
 const foldersAt = (level: Level): SQL | undefined =>
-  and(isAt(level, folders.id, folders.parentId), isLive(folders, level.visit.workspaceId));
+  and(
+    isAt(level, folders.id, folders.parentId),
+    isLive(folders, level.visit.workspaceId),
+    isReleasedTo(level.visit, folders),
+  );
 
 function pageOfFolders(
   db: Database,
@@ -42,7 +46,8 @@ function pageOfFolders(
 ): Promise<SharedFolderRow[]> {
   const filesInside = and(eq(files.folderId, folders.id), isShowable(level.visit));
   const itemCount = sql`(select count(*) from ${files} where ${filesInside})
-    + (select count(*) from ${folders} child where child.parent_id = ${folders.id} and child.deleted_at is null)`;
+    + (select count(*) from ${folders} child
+      where child.parent_id = ${folders.id} and child.deleted_at is null and not child.is_held)`;
   return db
     .select({
       ...folderColumns,

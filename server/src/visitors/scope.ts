@@ -1,5 +1,5 @@
 import { hasWholeFiles, SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
-import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, not, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { folders } from '../db/schema/library';
 import { grants, shares } from '../db/schema/sharing';
@@ -13,11 +13,16 @@ export const grantOf = (visit: Visit, itemId: Column): SQL | undefined =>
 export const isTarget = (visit: Visit, itemId: Column | SQL): SQL =>
   sql`${itemId} in (select unnest(target_ids) from ${shares} where id = ${visit.shareId})`;
 
-/** A file that is ready, not deleted, and of a type that the link has. */
-export const isShowable = ({ workspaceId, rights }: Visit): SQL | undefined =>
+/** A held item shows only through a link that was made for that very item. */
+export const isReleasedTo = (visit: Visit, table: typeof files | typeof folders): SQL | undefined =>
+  or(not(table.isHeld), isTarget(visit, table.id));
+
+/** A file that is ready, neither deleted nor held, and of a type that the link has. */
+export const isShowable = (visit: Visit): SQL | undefined =>
   and(
-    isLive(files, workspaceId),
-    hasWholeFiles(rights) ? undefined : sql`${files.mimeType} !~ ${SHOWN_WHOLE.source}`,
+    isLive(files, visit.workspaceId),
+    isReleasedTo(visit, files),
+    hasWholeFiles(visit.rights) ? undefined : sql`${files.mimeType} !~ ${SHOWN_WHOLE.source}`,
   );
 
 /** Folder ids from the shared folder down to this one. Empty when it is outside the link's target. */

@@ -55,6 +55,10 @@ export const link = {
     title: 'There is nothing here now',
     body: 'What this link led to has been removed. Ask the person who sent it.',
   },
+  closed: {
+    title: 'This request is closed.',
+    body: 'If you still have files to send, ask the person who sent it for a new link.',
+  },
   askSender: 'If you were not expecting this, ask the person who sent the link.',
   failed: 'This link did not open',
 };
