@@ -39,6 +39,7 @@ import { drawPhoto, exifTime } from '../testing/pictures';
 import { buyPro } from '../testing/plan';
 import { primitives } from '../testing/primitives';
 import { openDrop, requestFiles } from '../testing/requests';
+import { newsOf } from '../testing/rows';
 import type { TestServer } from '../testing/server';
 import { draftGallery, publishGallery, shareItems } from '../testing/sharing';
 import { requestSignatures, signAs } from '../testing/signatures';
@@ -190,7 +191,7 @@ async function publishProofs(studio: Studio): Promise<Gallery> {
   const ana = { passcode: 'confetti', email: 'ana@example.com' };
   const family = await link('family', { passcode: ana.passcode, recipients: [ana.email] });
   await chooseAsAna(studio, gallery, await arrive(studio, family.url, 'Ana', ana));
-  await api.call(activity.markRead, { body: { mark: (await api.call(activity.readNews)).mark } });
+  await api.call(activity.markRead, { body: { mark: (await newsOf(open.account)).mark } });
 
   const ben = { passcode: 'peonies', email: 'ben@example.com' };
   const planners = await link('planners', {

@@ -21,7 +21,10 @@ import { fetchLinkUrl, OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets
 import { loadHand } from '@glassine/core/signatures/countersign';
 import { readDocument } from '@glassine/core/signatures/documents';
 import { verifySignedPdf } from '@glassine/core/signatures/pdf/verifySignedPdf';
-import { loadRequests as loadSignatureRequests } from '@glassine/core/signatures/requests';
+import {
+  loadReason,
+  loadRequests as loadSignatureRequests,
+} from '@glassine/core/signatures/requests';
 import { readSignedPdf } from '@glassine/core/signatures/settle';
 import { loadTemplates } from '@glassine/core/signatures/templates';
 import { loadTeam } from '@glassine/core/team/team';
@@ -381,10 +384,13 @@ describe.each(releasesWith('studio.json'))('the studio recorded in %s', (release
 
     test('signature requests, the signed PDF, the template and the saved signature', async () => {
       const requests = await signatureRequests(open);
+      const declined = requests['Location agreement'];
+      expect(await loadReason(owner, declined, declined.signers[0].reasonEnc)).toBe(
+        'We close on the 14th. Could it say the 12th?',
+      );
       expect(requests).toMatchObject({
         'Location agreement': {
           status: 'declined',
-          signers: [{ reason: 'We close on the 14th. Could it say the 12th?' }],
         },
         'Model release': { status: 'signed' },
         'Portrait agreement': { status: 'viewed' },

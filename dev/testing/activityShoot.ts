@@ -1,7 +1,8 @@
-import { listActivity, readNews, type ActivityEntry } from '@glassine/core/api/contracts/activity';
+import { listActivity, type ActivityEntry } from '@glassine/core/api/contracts/activity';
 import type { Account } from '@glassine/core/accounts/account';
 import type { SelectionLimits } from '@glassine/core/activity/selectionRules';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { newsOf } from './rows';
 import type { Service } from './service';
 import { publishGallery } from './sharing';
 import { addFiles, newStudio } from './sharingStudio';
@@ -35,5 +36,5 @@ export async function publishShoot(
 export const feedOf = async ({ api }: Account): Promise<ActivityEntry[]> =>
   (await api.call(listActivity, { query: {} })).entries;
 
-export const unreadOf = async ({ api }: Account): Promise<number> =>
-  (await api.call(readNews)).subjects.reduce((sum, { unread }) => sum + unread, 0);
+export const unreadOf = async (account: Account): Promise<number> =>
+  (await newsOf(account)).subjects.reduce((sum, { unread }) => sum + unread, 0);

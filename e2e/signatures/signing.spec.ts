@@ -1,5 +1,5 @@
 import { fromBase64 } from '@glassine/core/bytes';
-import { loadRequests } from '@glassine/core/signatures/requests';
+import { loadRequests, loadShareKey } from '@glassine/core/signatures/requests';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { requestOf, requestSignatures, settleAndRead, signAs } from '../../dev/testing/signatures';
 import {
@@ -89,7 +89,7 @@ test('acceptance 3: a release is sent, signed and verified unseen by the server,
   const request = (await loadRequests(studio.account, studio.workspace))[0]!;
   await server.jobsDone();
   await expectNoLeak(server, [
-    request.key,
+    await loadShareKey(studio.account, request),
     request.signedFileKey,
     fromBase64(request.document.key),
     request.document.fileHash,

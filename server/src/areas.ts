@@ -9,6 +9,7 @@ import { planArea } from './plan/routes';
 import { requestsArea } from './requests/routes';
 import { sharingArea } from './sharing/routes';
 import { signaturesArea } from './signatures/routes';
+import { syncArea } from './sync/routes';
 import { teamArea } from './team/routes';
 import { trashArea } from './trash/routes';
 import { uploadsArea } from './uploads/routes';
@@ -22,6 +23,7 @@ export const areas: Record<string, Area> = {
   plan: planArea,
   workspaces: workspacesArea,
   library: libraryArea,
+  sync: syncArea,
   trash: trashArea,
   uploads: uploadsArea,
   requests: requestsArea,

@@ -1,4 +1,5 @@
 import { getGallery, getGalleryContents, listGalleries } from '../api/contracts/galleries';
+import { allPages } from '../api/contracts/paging';
 import type { WrappedShare } from '../api/contracts/sharing';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import type { Member } from '../workspaces/openWorkspace';
@@ -6,7 +7,9 @@ import type { Arrangement } from './arrangement';
 import { galleryContents, openGalleryRow, type Gallery } from './gallery';
 
 export async function loadGalleries({ account, workspace }: Member): Promise<Gallery[]> {
-  const { galleries } = await account.api.call(listGalleries, { params: { id: workspace.id } });
+  const galleries = await allPages('galleries', (query) =>
+    account.api.call(listGalleries, { params: { id: workspace.id }, query }),
+  );
   return Promise.all(
     galleries.map((row) => openGalleryRow(account.primitives, workspace.keyring, row)),
   );

@@ -1,4 +1,5 @@
-import { FOLDERS, filesIn, type IndexCache, type Page, type Position } from './indexCache';
+import type { Page } from '../sync/pagedCache';
+import { FOLDERS, filesIn, type IndexCache, type Position } from './indexCache';
 import type { Replica } from './replica';
 
 interface Reader {

@@ -1,9 +1,10 @@
 import type { Account } from '../accounts/account';
+import { allPages } from '../api/contracts/paging';
 import * as api from '../api/contracts/requests';
 import { toBase64, type Base64 } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { newId, newKey } from '../crypto/random';
-import { workspaceKey } from '../crypto/workspaceKeys';
+import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { fulfilled } from '../fulfilled';
 import { OPEN_TO_ANYONE, prepareLink } from '../sharing/linkSecrets';
 import { prepareShare } from '../sharing/shares';
@@ -22,9 +23,9 @@ export interface FileRequest extends Omit<
   seeds: Base64[];
 }
 
-async function openRow(
+export async function openRequestRow(
   cipher: Cipher,
-  { keyring }: Workspace,
+  keyring: Keyring,
   row: api.RequestRow,
 ): Promise<FileRequest> {
   const { titleEnc, secretsEnc, keyVersion, ...facts } = row;
@@ -40,12 +41,15 @@ export async function openRequests(
 ): Promise<FileRequest[]> {
   const isBehind = rows.some(({ keyVersion }) => keyVersion > workspace.keyring.keyVersion);
   const current = isBehind ? await loadWorkspace(account, workspace.id) : workspace;
-  return fulfilled(rows.map((row) => openRow(account.primitives, current, row)));
+  return fulfilled(rows.map((row) => openRequestRow(account.primitives, current.keyring, row)));
 }
 
 export async function loadRequests(open: Member): Promise<FileRequest[]> {
   const params = { id: open.workspace.id };
-  return openRequests(open, (await open.account.api.call(api.listRequests, { params })).requests);
+  const rows = await allPages('requests', (query) =>
+    open.account.api.call(api.listRequests, { params, query }),
+  );
+  return openRequests(open, rows);
 }
 
 type Contents = Pick<FileRequest, 'id' | 'title' | 'folderId' | 'seeds'>;

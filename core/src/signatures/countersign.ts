@@ -7,7 +7,7 @@ import {
 import type { Hand } from './handwriting/hand';
 import { sealedHand } from './formats/sealed';
 import { sealSubmission, type Filled } from './formats/submission';
-import type { SignatureRequest } from './requests';
+import { loadShareKey, type SignatureRequest } from './requests';
 
 export async function loadHand({ api, primitives, keys, userId }: Account): Promise<Hand | null> {
   const { handEnc } = await api.call(getSavedSignature);
@@ -23,10 +23,11 @@ export async function saveHand(
 }
 
 export async function countersign(
-  { api, primitives }: Account,
+  account: Account,
   request: SignatureRequest,
   filled: Filled,
 ): Promise<void> {
-  const body = await sealSubmission(primitives, request, filled);
-  await api.call(submitCountersignature, { params: { id: request.id }, body });
+  const key = await loadShareKey(account, request);
+  const body = await sealSubmission(account.primitives, { ...request, key }, filled);
+  await account.api.call(submitCountersignature, { params: { id: request.id }, body });
 }

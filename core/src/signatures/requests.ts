@@ -1,18 +1,19 @@
 import type { Account } from '../accounts/account';
+import { allPages } from '../api/contracts/paging';
 import {
   getSignatureEvidence,
+  getSignatureRequest,
   listSignatureRequests,
-  REQUESTS_PER_PAGE,
   type SignatureRequestRow,
   type SignerRow,
 } from '../api/contracts/signatures';
-import type { Bytes } from '../bytes';
+import type { Base64, Bytes } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
 import { deriveKey } from '../crypto/derive';
 import type { Cipher } from '../crypto/primitives';
+import { shareKey } from '../crypto/shareKeys';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { fulfilled } from '../fulfilled';
-import { openShare } from '../sharing/shares';
 import type { Evidence } from './formats/evidence';
 import {
   openEvidence,
@@ -24,44 +25,56 @@ import {
 import { hashTerms } from './formats/hashes';
 import type { Workspace } from '../workspaces/workspace';
 
-export interface Signer extends Omit<SignerRow, 'reasonEnc'> {
-  /** Why they declined, if they said. */
-  reason: string;
-}
+export type Signer = SignerRow;
 
 export interface SignatureRequest
-  extends Summary, Omit<SignatureRequestRow, 'share' | 'summaryEnc' | 'signers'> {
-  /** The share key, which the signers hold too. */
-  key: Bytes;
+  extends Summary, Omit<SignatureRequestRow, 'keyVersion' | 'summaryEnc'> {
+  /** The version of the workspace key that it was sent under. */
+  membersKey: Bytes;
   /** Known to members only, so that no signer can forge the stored copy. */
   signedFileKey: Bytes;
-  signers: Signer[];
 }
 
 export async function openRequest(
   cipher: Cipher,
   keyring: Keyring,
-  { share, summaryEnc, ...row }: SignatureRequestRow,
+  { keyVersion, summaryEnc, ...row }: SignatureRequestRow,
 ): Promise<SignatureRequest> {
-  const { key, targetType, targetIds } = await openShare(cipher, keyring, share);
-  // The sender's signature is sealed under this key, so the server must not swap in another link's.
-  if (targetType !== 'signature' || targetIds[0] !== row.id) throw new DecryptionError('share key');
-  const membersKey = workspaceKey(keyring, share.keyVersion);
+  const membersKey = workspaceKey(keyring, keyVersion);
   const summary = await sealedSummary.open(cipher, membersKey, row.id, summaryEnc);
-  const signers = row.signers.map(async ({ reasonEnc, ...signer }) => {
+  const signers = row.signers.map((signer) => {
     const invited = summary.emails[signer.seat];
-    return {
-      ...signer,
-      email: invited ?? signer.email,
-      linkId: invited ? signer.linkId : null,
-      // A signer wrote this, so it may be anything.
-      reason: reasonEnc
-        ? await sealedReason.open(cipher, key, row.id, reasonEnc).catch(() => '')
-        : '',
-    };
+    return { ...signer, email: invited ?? signer.email, linkId: invited ? signer.linkId : null };
   });
   const signedFileKey = deriveKey(membersKey, 'signed pdf', row.id);
-  return { ...row, ...summary, key, signedFileKey, signers: await Promise.all(signers) };
+  return { ...row, ...summary, membersKey, signedFileKey, signers };
+}
+
+/** The key that the signers hold too. It is in no list, and is fetched when it is needed. */
+export async function loadShareKey(
+  { api, primitives }: Account,
+  { id, membersKey }: SignatureRequest,
+): Promise<Bytes> {
+  const { share } = await api.call(getSignatureRequest, { params: { id } });
+  const { key, targetType, targetIds } = await shareKey.open(
+    primitives,
+    membersKey,
+    share.id,
+    share.shareKeyWrapped,
+  );
+  // The sender's signature is sealed under this key, so the server must not swap in another link's.
+  if (targetType !== 'signature' || targetIds[0] !== id) throw new DecryptionError('share key');
+  return key;
+}
+
+/** Why a signer declined. They wrote it, so it may be anything: empty if it cannot be read. */
+export async function loadReason(
+  account: Account,
+  request: SignatureRequest,
+  reasonEnc: Base64,
+): Promise<string> {
+  const key = await loadShareKey(account, request);
+  return sealedReason.open(account.primitives, key, request.id, reasonEnc).catch(() => '');
 }
 
 /** Newest first. One that cannot be opened is left out, so that it does not hide the others. */
@@ -69,27 +82,22 @@ export async function loadRequests(
   { api, primitives }: Account,
   { id, keyring }: Workspace,
 ): Promise<SignatureRequest[]> {
-  const rows: SignatureRequestRow[] = [];
-  for (let isFull = true; isFull;) {
-    const { requests } = await api.call(listSignatureRequests, {
-      params: { id },
-      query: { after: rows.at(-1)?.id },
-    });
-    rows.push(...requests);
-    isFull = requests.length === REQUESTS_PER_PAGE;
-  }
+  const rows = await allPages('requests', (query) =>
+    api.call(listSignatureRequests, { params: { id }, query }),
+  );
   return fulfilled(rows.map((row) => openRequest(primitives, keyring, row)));
 }
 
 /** The terms that this workspace sent, with the answers so far. */
-export async function loadEvidence(
-  { api, primitives }: Account,
-  request: SignatureRequest,
-): Promise<Evidence> {
-  const { id, key, documentHash } = request;
-  const { termsEnc, submissions } = await api.call(getSignatureEvidence, { params: { id } });
+export async function loadEvidence(account: Account, request: SignatureRequest): Promise<Evidence> {
+  const { api, primitives } = account;
+  const { id, documentHash } = request;
+  const [key, { termsEnc, submissions }] = await Promise.all([
+    loadShareKey(account, request),
+    api.call(getSignatureEvidence, { params: { id } }),
+  ]);
   const { terms } = await sealedTerms.open(primitives, key, id, termsEnc);
   // Signers hold the key that the terms are under, but not the one that guards this hash.
   if (hashTerms(terms) !== documentHash) throw new DecryptionError('signature terms');
-  return openEvidence(primitives, request, terms, submissions);
+  return openEvidence(primitives, { id, key }, terms, submissions);
 }

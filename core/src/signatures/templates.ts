@@ -1,7 +1,13 @@
 import type { Account } from '../accounts/account';
-import { createSignatureTemplate, listSignatureTemplates } from '../api/contracts/signatures';
+import { allPages } from '../api/contracts/paging';
+import {
+  createSignatureTemplate,
+  listSignatureTemplates,
+  type TemplateRow,
+} from '../api/contracts/signatures';
+import type { Cipher } from '../crypto/primitives';
 import { newId } from '../crypto/random';
-import { workspaceKey } from '../crypto/workspaceKeys';
+import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { SENDER_SEAT } from '../rules/signatureLimits';
 import { sealedLayout, type Layout } from './formats/sealed';
 import { decodeTerms } from './formats/terms';
@@ -27,17 +33,23 @@ export async function saveTemplate(
   });
 }
 
+export async function openTemplate(
+  cipher: Cipher,
+  keyring: Keyring,
+  { id, keyVersion, layoutEnc }: TemplateRow,
+): Promise<Template> {
+  const key = workspaceKey(keyring, keyVersion);
+  return { id, ...(await sealedLayout.open(cipher, key, id, layoutEnc)) };
+}
+
 export async function loadTemplates(
   { api, primitives }: Account,
-  workspace: Workspace,
+  { id, keyring }: Workspace,
 ): Promise<Template[]> {
-  const { templates } = await api.call(listSignatureTemplates, { params: { id: workspace.id } });
-  return Promise.all(
-    templates.map(async ({ id, keyVersion, layoutEnc }) => {
-      const key = workspaceKey(workspace.keyring, keyVersion);
-      return { id, ...(await sealedLayout.open(primitives, key, id, layoutEnc)) };
-    }),
+  const rows = await allPages('templates', (query) =>
+    api.call(listSignatureTemplates, { params: { id }, query }),
   );
+  return Promise.all(rows.map((row) => openTemplate(primitives, keyring, row)));
 }
 
 /** A sent request's document and fields, to send again or to keep. */

@@ -9,11 +9,17 @@ import { SyncedWorkspace, type Device } from '../library/syncedWorkspace';
 import { createListeners, type Listeners } from '../listeners';
 import { remembered } from '../lists';
 import { ignoreFailure, oneAtATime } from '../pacing';
+import { toList, type RowList } from '../sync/rowIndex';
+import type { OpenedRow, RowKind } from '../sync/rowKinds';
+import { SyncedRows, wipeRows } from '../sync/syncedRows';
 import { ensureWorkspaces } from './manageWorkspaces';
 import { readSavedWorkspaces, saveWorkspaces } from './savedWorkspaces';
 import type { Workspace } from './workspace';
 
 const FACTS = ['name', 'role', 'ownerName', 'keyring'] as const;
+
+const isSameList = (some: readonly unknown[], others: readonly unknown[]): boolean =>
+  some.length === others.length && some.every((one, index) => one === others[index]);
 
 const keyOf = ({ keyring }: Workspace): string => toBase64(workspaceKey(keyring));
 
@@ -28,6 +34,19 @@ function updated(known: Workspace | undefined, latest: Workspace): Workspace {
   return FACTS.every((fact) => next[fact] === known[fact]) ? known : next;
 }
 
+/** One kind's rows from every workspace, newest first. */
+export interface StudioList<Row> extends RowList<Row> {
+  /** As far as the workspace that is furthest behind, once any has something to show. */
+  loaded: SyncedRows['loaded'];
+  /** Why a workspace's last sync failed, or null. */
+  error: unknown;
+}
+
+function loadedOf(sources: SyncedRows[]): SyncedRows['loaded'] {
+  if (sources.every(({ loaded }) => loaded === 'nothing')) return 'nothing';
+  return sources.every(({ loaded }) => loaded === 'all') ? 'all' : 'newest';
+}
+
 /** An account's workspaces on one device, and the one event stream that keeps them up to date. */
 export class WorkspaceHub {
   /** Empty until the cache or the server has answered. */
@@ -38,6 +57,8 @@ export class WorkspaceHub {
   readonly #device: Device & { vault: Vault };
   readonly #firstName: string;
   readonly #opened = new Map<string, SyncedWorkspace>();
+  readonly #rows = new Map<string, SyncedRows>();
+  readonly #lists = new Map<RowKind, { from: unknown[]; list: StudioList<unknown> }>();
   readonly #removedIds = new Set<string>();
   readonly #changes = createListeners();
   readonly #removals = createListeners<string>();
@@ -83,13 +104,55 @@ export class WorkspaceHub {
     });
   };
 
+  /** Starts loading the workspace's galleries, links and the like, without its files. */
+  rows = (workspaceId: string): SyncedRows | undefined => {
+    const workspace = this.workspaces.find(({ id }) => id === workspaceId);
+    if (!workspace) return undefined;
+    return remembered(this.#rows, workspaceId, () => {
+      const rows = new SyncedRows(this.#device, workspace);
+      rows.subscribe((kinds) => {
+        this.#changes.tell();
+        for (const kind of kinds) this.#events.get(kind)?.tell({ kind, workspaceId });
+      });
+      rows.syncSoon();
+      return rows;
+    });
+  };
+
+  everyWorkspacesRows(): SyncedRows[] {
+    return this.workspaces.flatMap(({ id }) => this.rows(id) ?? []);
+  }
+
+  /** Resolves once every change committed before the call is in the lists. */
+  syncRows = async (): Promise<void> => {
+    await Promise.all(this.everyWorkspacesRows().map((rows) => rows.sync()));
+  };
+
+  /** The same object until it changes, which `subscribe` tells of. */
+  list<Kind extends RowKind>(kind: Kind): StudioList<OpenedRow<Kind>> {
+    const sources = this.everyWorkspacesRows();
+    const snapshots = sources.map((rows) => rows.snapshot(kind));
+    const loaded = loadedOf(sources);
+    const error = sources.find((rows) => rows.error)?.error ?? null;
+    const from = [...snapshots, loaded, error];
+    let known = this.#lists.get(kind);
+    if (!known || !isSameList(known.from, from)) {
+      known = { from, list: { ...toList(snapshots), loaded, error } };
+      this.#lists.set(kind, known);
+    }
+    return known.list as StudioList<OpenedRow<Kind>>;
+  }
+
   /** A listener that comes late is told of the removals that it missed. */
   onRemoved = (listener: (workspaceId: string) => void): (() => void) => {
     for (const id of this.#removedIds) listener(id);
     return this.#removals.add(listener);
   };
 
-  /** Beside the server's kinds there is `connected`, after which events may have been missed. */
+  /**
+   * Beside the server's kinds there is `connected`, after which events may have been missed, and
+   * each kind of row, once a change to such rows has reached this device.
+   */
   onEvent(kind: string, listener: (event: LiveEvent) => void): () => void {
     return remembered(this.#events, kind, createListeners<LiveEvent>).add(listener);
   }
@@ -112,6 +175,10 @@ export class WorkspaceHub {
     const { kind, workspaceId, changeNumber } = event;
     const isRetry = kind === 'heartbeat' && this.error !== null;
     if (kind === 'library') this.#opened.get(String(workspaceId))?.hear(Number(changeNumber));
+    if (kind === 'rows') this.rows(String(workspaceId))?.syncSoon();
+    for (const rows of this.#rows.values()) {
+      if (kind === 'connected' || (kind === 'heartbeat' && rows.error)) rows.syncSoon();
+    }
     if (isRetry || ['connected', 'access', 'workspace'].includes(kind)) {
       this.refresh().catch(ignoreFailure);
     }
@@ -119,13 +186,12 @@ export class WorkspaceHub {
   }
 
   #show(workspaces: readonly Workspace[], error: unknown = null): void {
-    const old = this.workspaces;
-    const isSame = old.length === workspaces.length && old.every((one, i) => one === workspaces[i]);
-    if (!isSame) this.workspaces = workspaces;
+    if (!isSameList(this.workspaces, workspaces)) this.workspaces = workspaces;
     this.error = error;
     for (const workspace of workspaces) {
-      const opened = this.#opened.get(workspace.id);
-      if (opened) opened.workspace = updated(opened.workspace, workspace);
+      for (const held of [this.#opened.get(workspace.id), this.#rows.get(workspace.id)]) {
+        if (held) held.workspace = updated(held.workspace, workspace);
+      }
       this.#removedIds.delete(workspace.id);
     }
     this.#changes.tell();
@@ -134,8 +200,11 @@ export class WorkspaceHub {
   async #wipe(id: string): Promise<void> {
     this.#removedIds.add(id);
     this.#removals.tell(id);
-    await this.#opened.get(id)?.close();
-    this.#opened.delete(id);
+    for (const held of [this.#opened, this.#rows]) {
+      await held.get(id)?.close();
+      held.delete(id);
+    }
     await wipeIndex(this.#device.vault, id);
+    await wipeRows(this.#device.vault, id);
   }
 }

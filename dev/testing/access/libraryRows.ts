@@ -104,7 +104,7 @@ export function requestRows({ workspaceId, keyVersion, begunBy }: Studio): Row[]
   const withdrawn = { id: begunBy('removed member').fileRequestId };
   return [
     row(requests.postRequest, EDITORS, { params: workspace, body: fresh }),
-    row(requests.listRequests, EDITORS, { params: workspace }),
+    row(requests.listRequests, EDITORS, { params: workspace, query: {} }),
     row(requests.listArrivals, EDITORS, { params: workspace }),
     row(requests.postAdoptions, EDITORS, { params: workspace, body: adoptions }),
     row(requests.getRequest, EDITORS, { params }),

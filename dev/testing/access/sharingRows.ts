@@ -3,6 +3,7 @@ import * as activity from '@glassine/core/api/contracts/activity';
 import * as actions from '@glassine/core/api/contracts/clientActions';
 import * as galleries from '@glassine/core/api/contracts/galleries';
 import * as sharing from '@glassine/core/api/contracts/sharing';
+import { getRowChanges } from '@glassine/core/api/contracts/sync';
 import * as visitors from '@glassine/core/api/contracts/visitors';
 import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
 import { newEmail } from '../accounts';
@@ -40,7 +41,7 @@ export function linkRows({ workspaceId, keyVersion, photoId, linkId, guest }: St
     row(sharing.fillShare, EDITORS, { params: { id: guest.shareId }, body: { items } }),
     row(sharing.listFolderShares, EDITORS, { params: workspace }),
     row(sharing.listOwedGrants, EDITORS, { params: workspace }),
-    row(sharing.listLinks, MEMBERS, { params: workspace }),
+    row(sharing.listLinks, MEMBERS, { params: workspace, query: {} }),
     row(sharing.listWithdrawnLinks, OWNER, { params: workspace }),
     row(sharing.createLink, EDITORS, { body: { ...keys, ...OPEN_TO_ANYONE } }),
     row(sharing.createPreviewLink, EDITORS, { body: keys }),
@@ -62,7 +63,7 @@ export async function galleryRows(studio: Studio): Promise<Row[]> {
   const fresh = { id: randomUUID(), design, contents: { ...sealed, sections: [[photoId]] } };
   const change = { version: design.version, design, grants: [] };
   return [
-    row(galleries.listGalleries, MEMBERS, { params: workspace }),
+    row(galleries.listGalleries, MEMBERS, { params: workspace, query: {} }),
     row(galleries.getGallery, MEMBERS, { params }),
     row(galleries.getGalleryContents, MEMBERS, { params }),
     row(galleries.postGallery, EDITORS, { params: workspace, body: fresh }),
@@ -83,7 +84,7 @@ export async function activityRows(studio: Studio): Promise<Row[]> {
   const reply = { id: randomUUID(), visitorId, fileId, bodyEnc: SEALED };
   return [
     row(activity.listActivity, UNLOCKED, { query: { subjectId: id } }),
-    row(activity.readNews, UNLOCKED),
+    row(getRowChanges, MEMBERS, { params: { id: studio.workspaceId }, query: {} }),
     row(activity.markRead, UNLOCKED, { body: { subjectId: id, mark: 1000 } }),
     row(activity.readOwnerMarker, UNLOCKED),
     row(activity.listGalleryClients, MEMBERS, { params: { id } }),

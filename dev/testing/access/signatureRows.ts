@@ -130,7 +130,7 @@ export async function newSignatureRows(studio: Studio): Promise<Row[]> {
     row(signatures.createSignatureRequest, EDITORS, { params, body: request }),
     row(signatures.listSignatureRequests, EDITORS, { params, query: {} }),
     row(signatures.createSignatureTemplate, EDITORS, { params, body: template }),
-    row(signatures.listSignatureTemplates, EDITORS, { params }),
+    row(signatures.listSignatureTemplates, EDITORS, { params, query: {} }),
     row(signatures.deleteSignatureTemplate, OWNER, { about: 'the owner’s', params: kept }),
     row(signatures.getSavedSignature, UNLOCKED),
     row(signatures.setSavedSignature, UNLOCKED, { body: { handEnc: SEALED } }),

@@ -10,10 +10,13 @@ export interface Snapshot {
 export async function takeSnapshot({ pool, objects, jobsDone }: TestServer): Promise<Snapshot> {
   await jobsDone();
   const held = [...objects.held];
-  const { rows } = await pool.query<{ name: string }>(
-    `select quote_ident(tablename) as name from pg_tables where schemaname = 'public'`,
+  const { rows } = await pool.query<{ name: string; columns: string }>(
+    `select quote_ident(table_name) as name, string_agg(quote_ident(column_name), ', ') as columns
+     from information_schema.columns
+     where table_schema = 'public' and is_generated = 'NEVER' group by table_name`,
   );
-  const tables = rows.map(({ name }) => name);
+  const writable = new Map(rows.map(({ name, columns }) => [name, columns]));
+  const tables = [...writable.keys()];
   const copies = tables.map((name) => `create table saved.${name} as table ${name}`);
   await pool.query(['create schema saved', ...copies].join(';'));
 
@@ -21,7 +24,10 @@ export async function takeSnapshot({ pool, objects, jobsDone }: TestServer): Pro
   const together = (change: (name: string) => string): string =>
     `with ${tables.map((name, index) => `step${index} as (${change(name)})`).join()} select`;
   const emptying = together((name) => `delete from ${name}`);
-  const filling = together((name) => `insert into ${name} table saved.${name}`);
+  const filling = together(
+    (name) =>
+      `insert into ${name} (${writable.get(name)}) select ${writable.get(name)} from saved.${name}`,
+  );
   const contents = (name: string): string =>
     `array(select t::text from ${name} t where t::text ~ $1 order by 1)`;
   const comparing = tables

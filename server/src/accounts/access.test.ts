@@ -1,4 +1,5 @@
 import { PROVIDERS } from '@glassine/core/api/contracts/accountsIdentity';
+import { getRowChanges } from '@glassine/core/api/contracts/sync';
 import { afterAll, expect, test } from 'vitest';
 import { startLoopbackIdentity } from '../../../dev/standIns/loopbackIdentity';
 import {
@@ -49,7 +50,33 @@ for (const rowsOf of [
   table.push(...(await rowsOf(studio)));
 }
 const crossing = await crossings(studio);
+const devices = await Promise.all(MEMBERS.map((who) => followRows(who)));
 const snapshot = await takeSnapshot(server);
+
+/** The rows that a member's device holds once it has followed the feed. None if it is refused. */
+async function followRows(who: Who, from = { cursor: undefined, rows: {} }) {
+  const params = { id: studio.workspaceId };
+  const { cursor, rows, removed } = await studio.apis[who]
+    .call(getRowChanges, { params, query: { cursor: from.cursor } })
+    .catch((error) => (REFUSALS.includes(error.status) ? {} : Promise.reject(error)));
+  if (!cursor) return undefined;
+  const held = { ...from.rows };
+  for (const row of rows) held[`${row.kind} ${row.id}`] = row;
+  for (const { kind, id } of removed) delete held[`${kind} ${id}`];
+  return { who, cursor, rows: held, removed };
+}
+
+/** A write that changes a row without calling `announce` leaves devices out of date for good. */
+async function expectDevicesToFollow() {
+  for (const device of devices) {
+    const followed = await followRows(device.who, device);
+    if (!followed) continue;
+    const fresh = await followRows(device.who);
+    expect.soft(followed.rows, `what the ${device.who}’s device holds`).toEqual(fresh.rows);
+    const hidden = hiddenFrom(device.who);
+    expect.soft(followed.removed.filter(({ id }) => hidden.includes(id))).toEqual([]);
+  }
+}
 
 const nameOf = ({ endpoint }: Pick<Row, 'endpoint'>) => `${endpoint.method} ${endpoint.path}`;
 
@@ -112,7 +139,9 @@ test.each(titled)('%s', async (_title, row) => {
   expect.soft(await snapshot.changedTables(), 'changed by a refused call').toEqual([]);
   for (const who of row.allowed) {
     await expectOutcome(who, 'allowed');
-    if (row.endpoint.method !== 'GET') await snapshot.restore();
+    if (row.endpoint.method === 'GET') continue;
+    if (who === row.allowed[0]) await expectDevicesToFollow();
+    await snapshot.restore();
   }
   if (row.endpoint.method === 'GET') await snapshot.restore();
 });

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { identities, users } from '../db/schema/accounts';
 import { brands } from '../db/schema/brand';
-import { savedSignatures } from '../db/schema/signatures';
+import { savedSignatures, signatureRequests } from '../db/schema/signatures';
 import { teammates } from '../db/schema/team';
 import { files } from '../db/schema/uploads';
 import { workspaces } from '../db/schema/workspaces';
@@ -12,6 +12,7 @@ import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
 import { enqueue } from '../jobs/job';
 import { sendLetter } from '../mail/sendLetter';
+import { announceSignatures } from '../signatures/change';
 import { depart } from '../team/leave';
 import { announceTeam, lockTeam } from '../team/teamLock';
 import { dropFiles } from '../uploads/dropFiles';
@@ -74,6 +75,7 @@ export async function deleteUser(ctx: Context, caller: Caller, answer: Base64): 
     const linked = await tx.delete(identities).where(eq(identities.userId, id)).returning();
     for (const { provider, refreshToken } of linked)
       await enqueue(tx, revokeGrant, { provider, refreshToken });
+    await announceSignatures(tx, eq(signatureRequests.createdBy, id));
     await tx.delete(users).where(eq(users.id, id));
     await enqueue(tx, sendLetter, {
       to: email,

@@ -4,11 +4,11 @@ import { notFound } from '@glassine/core/api/errors';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';
-import { clientActions as actions } from '../db/schema/activity';
+import { activityEntries, clientActions as actions } from '../db/schema/activity';
 import { publish } from '../events/publish';
 import { requireClient, type GalleryPlace } from './clients';
 import { actionsBy, nextRevision } from './picks';
-import { announceChange } from './recordActivity';
+import { announceChange, announceEntries } from './recordActivity';
 import { nameOf } from './saveAction';
 
 export async function saveReply(
@@ -57,6 +57,7 @@ export async function stampAction(
   await ctx.db.transaction(async (tx) => {
     await nextRevision(tx, action.visitorId);
     await tx.update(actions).set(stamp).where(isIt);
+    await announceEntries(tx, eq(activityEntries.id, id));
     await announceChange(tx, gallery.workspaceId, gallery.id);
   });
 }

@@ -13,6 +13,7 @@ import {
 } from '../db/schema/activity';
 import { visitors } from '../db/schema/visitors';
 import { memberships } from '../db/schema/workspaces';
+import type { RowSource } from '../sync/rowSource';
 import { seenBy } from './audience';
 
 const PAGE_SIZE = 50;
@@ -62,6 +63,13 @@ export function findEntries(
     .orderBy(desc(entries.updatedAt), desc(entries.id))
     .limit(limit);
 }
+
+export const entryRows: RowSource<'entries'> = {
+  kind: 'entries',
+  order: { by: { column: entries.updatedAt, of: (row) => row.updatedAt }, id: entries.id },
+  find: ({ db }, { userId, workspaceId }, { where, limit }) =>
+    findEntries(db, userId, and(eq(entries.workspaceId, workspaceId), where), limit),
+};
 
 type Query = EndpointInput<typeof listActivity>['query'];
 

@@ -7,10 +7,10 @@ import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { activityEntries } from '../db/schema/activity';
 import { linkOpens, visitors } from '../db/schema/visitors';
-import { announceLinks } from '../sharing/announce';
+import { announceLink } from '../sharing/announce';
 import type { Visit } from '../visitors/requireVisitor';
 import { isOwnVisit } from './ownerMarker';
-import { announceChange, recordActivity } from './recordActivity';
+import { announceEntries, recordActivity } from './recordActivity';
 import { nameOf } from './saveAction';
 
 /** Reloading within this time is the same open. */
@@ -39,7 +39,7 @@ export async function saveOpen(ctx: Context, visit: Visit, marker: string | null
   await ctx.db.transaction(async (tx) => {
     const open = { linkId, visitorId: visitor.id, openedAt, isOwnerOpen };
     const { id } = onlyRow(await tx.insert(linkOpens).values(open).returning());
-    await announceLinks(tx, workspaceId);
+    await announceLink(tx, linkId);
     const kind = FEED_KIND[visit.targetType];
     if (isOwnerOpen || !kind) return;
     const subjectId = kind === 'galleryOpened' ? visit.targetId : linkId;
@@ -65,23 +65,15 @@ export async function findOpens(db: Database, linkId: string): Promise<LinkOpen[
   return rows.map(({ open, visitor }) => ({ ...open, visitor: nameOf(visitor) }));
 }
 
-export async function claimOpen(
-  db: Database,
-  link: { id: string; workspaceId: string },
-  openId: string,
-): Promise<void> {
-  const { workspaceId } = link;
+export async function claimOpen(db: Database, link: { id: string }, openId: string): Promise<void> {
   await db.transaction(async (tx) => {
     const { rowCount } = await tx
       .update(linkOpens)
       .set({ isOwnerOpen: true })
       .where(and(eq(linkOpens.id, openId), eq(linkOpens.linkId, link.id)));
     if (!rowCount) throw notFound('open');
-    const [entry] = await tx
-      .delete(activityEntries)
-      .where(eq(activityEntries.id, openId))
-      .returning();
-    if (entry) await announceChange(tx, workspaceId, entry.subjectId);
-    await announceLinks(tx, workspaceId);
+    await announceEntries(tx, eq(activityEntries.id, openId));
+    await tx.delete(activityEntries).where(eq(activityEntries.id, openId));
+    await announceLink(tx, link.id);
   });
 }

@@ -1,6 +1,6 @@
 import { TOPIC_OF, type ActivityKind } from '@glassine/core/rules/activityKinds';
 import { MINUTE } from '@glassine/core/clock';
-import { and, desc, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { activityEntries as entries, unreadActivity } from '../db/schema/activity';
@@ -8,6 +8,7 @@ import { memberships } from '../db/schema/workspaces';
 import { takeTurn } from '../db/takeTurn';
 import { publish } from '../events/publish';
 import { notifyMembers } from '../notifications/notifyMembers';
+import { announce } from '../sync/changeLog';
 import { maySeeEntry } from './audience';
 
 /** One person's run of these is one entry and one notification, until they pause this long. */
@@ -63,6 +64,26 @@ async function saveEntry(tx: Database, happening: Happening, now: number): Promi
   return run ?? onlyRow(await tx.insert(entries).values(fresh).returning());
 }
 
+type EntryAddress = Pick<Entry, 'id' | 'workspaceId' | 'subjectId' | 'privateTo'>;
+
+async function announceWithNews(tx: Database, changed: EntryAddress[]): Promise<void> {
+  await announce(tx, 'entries', changed);
+  await announce(
+    tx,
+    'news',
+    changed.map((entry) => ({ ...entry, id: entry.subjectId })),
+  );
+}
+
+/** Announces entries, and their subjects' news. For entries that are being deleted, call it first. */
+export async function announceEntries(tx: Database, which: SQL | undefined): Promise<void> {
+  const { id, workspaceId, subjectId, privateTo } = entries;
+  await announceWithNews(
+    tx,
+    await tx.select({ id, workspaceId, subjectId, privateTo }).from(entries).where(which),
+  );
+}
+
 /** Writes the feed, the unread marks and the notifications in the caller's transaction. */
 export async function recordActivity(
   ctx: Context,
@@ -85,6 +106,7 @@ export async function recordActivity(
     await tx.insert(unreadActivity).values(marks).onConflictDoNothing();
     await notifyMembers(ctx, tx, entry, userIds);
   }
+  await announceWithNews(tx, [entry]);
   for (const userId of userIds) {
     await publish(tx, `user:${userId}`, {
       kind: 'activity',
@@ -97,7 +119,7 @@ export async function recordActivity(
   return entry;
 }
 
-/** Tells members that something already in the feed was changed or taken back. */
+/** Tells members that a subject's picks or threads were changed, which devices fetch on demand. */
 export function announceChange(
   tx: Database,
   workspaceId: string,
@@ -112,8 +134,7 @@ export async function forgetActivity(
   workspaceId: string,
   subjectId: string,
 ): Promise<void> {
-  await tx
-    .delete(entries)
-    .where(and(eq(entries.workspaceId, workspaceId), eq(entries.subjectId, subjectId)));
-  await announceChange(tx, workspaceId, subjectId);
+  const ofSubject = and(eq(entries.workspaceId, workspaceId), eq(entries.subjectId, subjectId));
+  await announceEntries(tx, ofSubject);
+  await tx.delete(entries).where(ofSubject);
 }

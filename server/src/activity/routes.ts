@@ -5,7 +5,6 @@ import {
   listLinkOpens,
   markRead,
   readClientPicks,
-  readNews,
   readOwnerMarker,
   readPhotoThreads,
   reopenSelection,
@@ -23,13 +22,12 @@ import { readFeed } from './feed';
 import { claimOpen, findOpens } from './opens';
 import { markerFor } from './ownerMarker';
 import { readPicks } from './picks';
-import { gatherNews, markAsRead } from './unread';
+import { markAsRead } from './unread';
 import { visitorRoutes } from './visitorRoutes';
 
 // These cross workspaces, so their queries join the caller's memberships.
 const feedRoutes = [
   route(listActivity, (ctx, { caller, query }) => readFeed(ctx.db, caller.userId, query)),
-  route(readNews, (ctx, { caller }) => gatherNews(ctx.db, caller.userId)),
   route(markRead, (ctx, { caller, body }) => markAsRead(ctx, caller.userId, body).then(done)),
 ];
 

@@ -9,7 +9,7 @@ import {
 } from '../db/schema/activity';
 import type { Visit } from '../visitors/requireVisitor';
 import { actionsBy } from './picks';
-import { announceChange, recordActivity } from './recordActivity';
+import { announceChange, announceEntries, recordActivity } from './recordActivity';
 
 type Addition = Pick<typeof actions.$inferInsert, 'id' | 'type' | 'fileId' | 'fileIds' | 'bodyEnc'>;
 
@@ -56,6 +56,7 @@ export async function withdraw(tx: Database, which: SQL | undefined): Promise<vo
     await tx
       .delete(unreadActivity)
       .where(and(eq(unreadActivity.entryId, entryId), eq(unreadActivity.itemId, id)));
+    await announceEntries(tx, eq(entries.id, entryId));
   }
 }
 
@@ -82,6 +83,10 @@ export async function saveAction(
         .update(actions)
         .set({ bodyEnc: action.bodyEnc, editedAt: ctx.clock.now(), resolvedAt: null })
         .where(ownComment(visit, action.commentId));
+      await announceEntries(
+        tx,
+        and(eq(entries.id, action.commentId), eq(entries.visitorId, visit.visitor.id)),
+      );
       break;
     case 'deleteComment':
       await withdraw(tx, ownComment(visit, action.commentId));

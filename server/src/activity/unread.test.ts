@@ -4,7 +4,6 @@ import {
   listActivity,
   listLinkOpens,
   markRead,
-  readNews,
   readOwnerMarker,
 } from '@glassine/core/api/contracts/activity';
 import { logOpen } from '@glassine/core/api/contracts/clientActions';
@@ -12,6 +11,7 @@ import { afterAll, expect, test } from 'vitest';
 import { anotherDevice, signUp } from '../../../dev/testing/accounts';
 import { arriveAs } from '../../../dev/testing/activity';
 import { feedOf, publishShoot, unreadOf } from '../../../dev/testing/activityShoot';
+import { newsOf } from '../../../dev/testing/rows';
 import { startTestServer } from '../../../dev/testing/server';
 import { addMember, removeMember } from '../../../dev/testing/team';
 import { recordActivity } from './recordActivity';
@@ -25,15 +25,15 @@ test('counts are per member, agree across devices, and spare what came after the
   await addMember(owner, assistant, { [gallery.workspaceId]: 'viewer' });
   const ana = await arriveAs(server, url, 'Ana');
   await ana.heart(photos[0]);
-  const { mark, subjects } = await assistant.api.call(readNews);
+  const { mark, subjects } = await newsOf(assistant);
   expect(subjects).toMatchObject([
-    { subjectId: gallery.id, unread: 1, latest: { kind: 'heart', at: expect.any(Number) } },
+    { id: gallery.id, unread: 1, latest: { kind: 'heart', at: expect.any(Number) } },
   ]);
   await ana.heart(photos[1]);
 
   await assistant.api.call(markRead, { body: { subjectId: gallery.id, mark } });
   expect([await unreadOf(assistant), await unreadOf(owner)]).toEqual([1, 2]);
-  await owner.api.call(markRead, { body: await owner.api.call(readNews) });
+  await owner.api.call(markRead, { body: await newsOf(owner) });
   expect(await unreadOf(await anotherDevice(server, owner))).toBe(0);
 
   await removeMember(owner, assistant);
@@ -48,7 +48,7 @@ test('reading a selection reads its sender’s hearts, and nothing else', async 
   await ana.select([photos[0]]);
 
   const { id } = (await feedOf(owner)).find(({ kind }) => kind === 'selection');
-  const { mark } = await owner.api.call(readNews);
+  const { mark } = await newsOf(owner);
   await owner.api.call(markRead, { body: { entryId: id, mark } });
   const unread = (await feedOf(owner)).filter((entry) => entry.unread);
   expect(unread.map(({ actor, kind }) => `${actor} ${kind}`).sort()).toEqual([

@@ -1,95 +1,81 @@
-import type { markRead, readNews, SubjectNews } from '@glassine/core/api/contracts/activity';
-import type { EndpointInput, EndpointOutput } from '@glassine/core/api/contracts/endpoint';
-import {
-  and,
-  count,
-  desc,
-  eq,
-  gt,
-  inArray,
-  isNull,
-  lte,
-  max,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import type { markRead, SubjectNews } from '@glassine/core/api/contracts/activity';
+import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
+import { and, count, desc, eq, gt, inArray, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { isAnyOf, type Database } from '../db/database';
+import { isAnyOf, onlyRow, type Database } from '../db/database';
+import type { Slice } from '../db/paging';
 import {
   activityEntries as entries,
   clientActions,
   unreadActivity as unread,
 } from '../db/schema/activity';
-import { galleries } from '../db/schema/galleries';
 import { memberships } from '../db/schema/workspaces';
 import { publish } from '../events/publish';
-import { isMembershipOf } from '../workspaces/access';
+import type { Reader, RowSource } from '../sync/rowSource';
 import { seenBy } from './audience';
+import { announceEntries } from './recordActivity';
 
-type UnreadCount = Omit<SubjectNews, 'latest'> & { mark: number | null };
-
-export function countUnread(db: Database, userId: string): Promise<UnreadCount[]> {
-  return db
-    .select({
-      subjectId: entries.subjectId,
-      workspaceId: entries.workspaceId,
-      unread: count(),
-      mark: max(unread.mark),
-    })
+/** Across the member's workspaces, for the badge on the app's icon. */
+export async function countUnread(db: Database, userId: string): Promise<number> {
+  const counted = await db
+    .select({ unread: count() })
     .from(unread)
     .innerJoin(entries, eq(entries.id, unread.entryId))
     .innerJoin(memberships, seenBy(userId))
-    .where(eq(unread.userId, userId))
-    .groupBy(entries.subjectId, entries.workspaceId);
+    .where(eq(unread.userId, userId));
+  return onlyRow(counted).unread;
 }
 
-function latestInGalleries(db: Database, userId: string): Promise<Omit<SubjectNews, 'unread'>[]> {
-  const latest = db
-    .select({ kind: entries.kind, at: entries.updatedAt })
+function findNews(
+  { db }: Context,
+  { userId, workspaceId }: Reader,
+  slice: Slice,
+): Promise<SubjectNews[]> {
+  const subjects = db
+    .selectDistinct({ id: entries.subjectId })
     .from(entries)
-    .where(
-      and(
-        eq(entries.subjectId, galleries.id),
-        eq(entries.workspaceId, galleries.workspaceId),
-        gt(entries.count, 0),
-      ),
-    )
-    .orderBy(desc(entries.updatedAt))
+    .where(and(eq(entries.workspaceId, workspaceId), slice.where))
+    .orderBy(...slice.orderBy)
+    .as('subjects');
+  const ofSubject = and(eq(entries.subjectId, subjects.id), eq(entries.workspaceId, workspaceId));
+  const latest = db
+    .select({ workspaceId: entries.workspaceId, kind: entries.kind, at: entries.updatedAt })
+    .from(entries)
+    .innerJoin(memberships, seenBy(userId))
+    // A link's own row says when it was opened.
+    .where(and(ofSubject, gt(entries.count, 0), ne(entries.kind, 'linkOpened')))
+    .orderBy(desc(entries.updatedAt), desc(entries.id))
     .limit(1)
     .as('latest');
+  const unseen = db
+    .select({
+      unread: count().as('unread'),
+      mark: sql`coalesce(max(${unread.mark}), 0)`.mapWith(Number).as('mark'),
+    })
+    .from(unread)
+    .innerJoin(entries, eq(entries.id, unread.entryId))
+    .where(and(ofSubject, eq(unread.userId, userId)))
+    .as('unseen');
   return db
     .select({
-      subjectId: galleries.id,
-      workspaceId: galleries.workspaceId,
+      id: subjects.id,
+      workspaceId: latest.workspaceId,
+      unread: unseen.unread,
+      mark: unseen.mark,
       latest: { kind: latest.kind, at: latest.at },
     })
-    .from(memberships)
-    .innerJoin(galleries, eq(galleries.workspaceId, memberships.workspaceId))
+    .from(subjects)
     .innerJoinLateral(latest, sql`true`)
-    .where(isMembershipOf(userId));
+    .innerJoinLateral(unseen, sql`true`)
+    .orderBy(desc(subjects.id))
+    .limit(slice.limit);
 }
 
-export async function gatherNews(
-  db: Database,
-  userId: string,
-): Promise<EndpointOutput<typeof readNews>> {
-  const [counts, latest] = await Promise.all([
-    countUnread(db, userId),
-    latestInGalleries(db, userId),
-  ]);
-  const subjects = new Map(latest.map((news) => [news.subjectId, { ...news, unread: 0 }]));
-  for (const counted of counts) {
-    subjects.set(counted.subjectId, {
-      ...counted,
-      latest: subjects.get(counted.subjectId)?.latest ?? null,
-    });
-  }
-  return {
-    subjects: [...subjects.values()],
-    mark: Math.max(0, ...counts.map(({ mark }) => mark ?? 0)),
-  };
-}
+export const newsRows: RowSource<'news'> = {
+  kind: 'news',
+  order: { id: entries.subjectId },
+  find: findNews,
+};
 
 /** Whoever has reviewed a selection has seen the hearts that it was made from. */
 function readWith(db: Database, entryId: string): SQL | undefined {
@@ -113,17 +99,20 @@ export async function markAsRead(
   const ofSubject =
     subjectId &&
     db.select({ id: entries.id }).from(entries).where(eq(entries.subjectId, subjectId));
-  const read = await db
-    .delete(unread)
-    .where(
-      and(
-        eq(unread.userId, userId),
-        lte(unread.mark, mark),
-        entryId ? readWith(db, entryId) : undefined,
-        ofSubject ? inArray(unread.entryId, ofSubject) : undefined,
-      ),
-    )
-    .returning({ id: unread.itemId });
+  const isRead = and(
+    eq(unread.userId, userId),
+    lte(unread.mark, mark),
+    entryId ? readWith(db, entryId) : undefined,
+    ofSubject ? inArray(unread.entryId, ofSubject) : undefined,
+  );
+  const read = await db.transaction(async (tx) => {
+    const gone = await tx
+      .delete(unread)
+      .where(isRead)
+      .returning({ id: unread.itemId, entryId: unread.entryId });
+    await announceEntries(tx, isAnyOf(entries.id, [...new Set(gone.map((item) => item.entryId))]));
+    return gone;
+  });
   if (read.length === 0) return;
   await publish(db, `user:${userId}`, { kind: 'activity' });
   // Apart from the delete, which locks in the opposite order to a client taking a heart back.

@@ -3,10 +3,8 @@ import type { Database } from '../db/database';
 import { galleryItems } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
 import { publish } from '../events/publish';
+import { announce } from '../sync/changeLog';
 import type { LockedWorkspace } from '../workspaces/beginChange';
-
-export const announceGalleries = (tx: Database, workspaceId: string): Promise<void> =>
-  publish(tx, `workspace:${workspaceId}`, { kind: 'galleries', workspaceId });
 
 export const announceToGuests = (tx: Database, galleryId: string): Promise<void> =>
   publish(tx, `gallery:${galleryId}`, { kind: 'gallery' });
@@ -22,5 +20,9 @@ export async function announceChangedFiles(
     .innerJoin(galleryItems, eq(galleryItems.fileId, files.id))
     .where(and(eq(files.workspaceId, id), eq(files.changeNumber, changeNumber)));
   for (const { galleryId } of affected) await announceToGuests(tx, galleryId);
-  if (affected.length > 0) await announceGalleries(tx, id);
+  await announce(
+    tx,
+    'galleries',
+    affected.map(({ galleryId }) => ({ workspaceId: id, id: galleryId })),
+  );
 }

@@ -1,14 +1,14 @@
 import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { notFound } from '@glassine/core/api/errors';
 import type { GalleryRow, getGalleryContents } from '@glassine/core/api/contracts/galleries';
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { galleries } from '../db/schema/galleries';
 import { shares } from '../db/schema/sharing';
 import { wrappedShareColumns } from '../sharing/access';
 import { hasWorkingLink, ofTarget } from '../sharing/conditions';
-import { requireRole } from '../workspaces/access';
+import type { RowSource } from '../sync/rowSource';
 import { requireGallery } from './access';
 
 const { contentsEnc, ...designColumns } = getTableColumns(galleries);
@@ -24,18 +24,17 @@ const columns = {
   )`,
 };
 
-export async function workspaceGalleries(
-  ctx: Context,
-  caller: Caller,
-  workspaceId: string,
-): Promise<GalleryRow[]> {
-  await requireRole(ctx.db, caller, workspaceId, 'viewer');
-  return ctx.db
-    .select(columns)
-    .from(galleries)
-    .where(eq(galleries.workspaceId, workspaceId))
-    .orderBy(desc(galleries.updatedAt), galleries.id);
-}
+export const galleryRows: RowSource<'galleries'> = {
+  kind: 'galleries',
+  order: { by: { column: galleries.updatedAt, of: (row) => row.updatedAt }, id: galleries.id },
+  find: ({ db }, { workspaceId }, { where, orderBy, limit }) =>
+    db
+      .select(columns)
+      .from(galleries)
+      .where(and(eq(galleries.workspaceId, workspaceId), where))
+      .orderBy(...orderBy)
+      .limit(limit),
+};
 
 export async function readGallery(
   ctx: Context,

@@ -2,14 +2,16 @@ import * as api from '@glassine/core/api/contracts/galleries';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';
-import { readContents, readGallery, workspaceGalleries } from './readGalleries';
+import { listRows } from '../sync/rowSource';
+import { galleryRows, readContents, readGallery } from './readGalleries';
 import { changeGallery, createGallery, removeGallery, setPublished } from './writeGalleries';
 
 export const galleriesArea: Area = {
   routes: [
-    route(api.listGalleries, async (ctx, { caller, params }) => ({
-      galleries: await workspaceGalleries(ctx, caller, params.id),
-    })),
+    route(api.listGalleries, async (ctx, call) => {
+      const { rows, next } = await listRows(ctx, galleryRows, call);
+      return { galleries: rows, next };
+    }),
     route(api.postGallery, (ctx, { caller, params, body }) =>
       createGallery(ctx, caller, params.id, body).then(done),
     ),

@@ -3,19 +3,21 @@ import type { GalleryChange, NewGallery } from '@glassine/core/api/contracts/gal
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { rememberReplacements } from '../activity/followReplacements';
-import { announceChange, forgetActivity } from '../activity/recordActivity';
+import { announceChange, announceEntries, forgetActivity } from '../activity/recordActivity';
 import { replaceInActivity } from '../activity/replaceInActivity';
 import type { Context } from '../context';
+import { activityEntries } from '../db/schema/activity';
 import { galleries } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
 import { isInLibraryOf } from '../library/itemRows';
 import { deleteShares, recheckTarget } from '../sharing/endShares';
 import { saveGrants } from '../sharing/grants';
+import { announce } from '../sync/changeLog';
 import { requireRole } from '../workspaces/access';
 import { idTaken } from '../workspaces/beginChange';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
 import { requireGallery } from './access';
-import { announceGalleries, announceToGuests } from './announce';
+import { announceToGuests } from './announce';
 import { writeItems } from './items';
 
 const MOST_GALLERIES = 2000;
@@ -58,7 +60,7 @@ export async function createGallery(
       .onConflictDoNothing();
     if (!rowCount) throw idTaken();
     await writeItems(tx, workspaceId, id, sections);
-    await announceGalleries(tx, workspaceId);
+    await announce(tx, 'galleries', { workspaceId, id });
   });
 }
 
@@ -97,10 +99,11 @@ export async function changeGallery(
     if (pairs) {
       for (const pair of pairs) await replaceInActivity(tx, id, pair.oldFileId, pair.newFileId);
       await rememberReplacements(tx, id, pairs);
+      await announceEntries(tx, eq(activityEntries.subjectId, id));
       await announceChange(tx, workspaceId, id);
     }
     await announceToGuests(tx, id);
-    await announceGalleries(tx, workspaceId);
+    await announce(tx, 'galleries', { workspaceId, id });
   });
 }
 
@@ -120,7 +123,7 @@ export async function setPublished(
       .set({ publishedAt: published ? since : null, updatedAt })
       .where(eq(galleries.id, id));
     if (!published) await recheckTarget(tx, workspaceId, id);
-    await announceGalleries(tx, workspaceId);
+    await announce(tx, 'galleries', { workspaceId, id });
   });
 }
 
@@ -130,6 +133,6 @@ export async function removeGallery(ctx: Context, caller: Caller, id: string): P
     await tx.delete(galleries).where(eq(galleries.id, id));
     await forgetActivity(tx, workspaceId, id);
     await deleteShares(tx, workspaceId, id);
-    await announceGalleries(tx, workspaceId);
+    await announce(tx, 'galleries', { workspaceId, id });
   });
 }

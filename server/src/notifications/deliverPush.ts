@@ -50,7 +50,7 @@ async function composePush(
     ...describe({ kind, count, actor: found.actor }),
     tag: entryId,
     silent: sentAt !== null,
-    badge: (await countUnread(tx, userId)).reduce((sum, { unread }) => sum + unread, 0),
+    badge: await countUnread(tx, userId),
     target: { entryId, entryKind: kind, workspaceId, subjectId },
   };
 }

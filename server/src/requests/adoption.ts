@@ -15,10 +15,11 @@ import { studioColumns } from '../library/itemRows';
 import { requireLiveFolder } from '../library/tree';
 import { spend } from '../limits/rateLimit';
 import { saveGrants } from '../sharing/grants';
+import { announce } from '../sync/changeLog';
 import { dropFiles } from '../uploads/dropFiles';
 import { requireRole } from '../workspaces/access';
 import { beginChange, requireCurrentKey } from '../workspaces/beginChange';
-import { announceRequests, findRequests } from './requestRows';
+import { findRequests } from './requestRows';
 
 export async function arrivalsIn(
   ctx: Context,
@@ -42,7 +43,7 @@ export async function arrivalsIn(
   const requestIds = arrivals.map((arrival) => arrival.requestId);
   return {
     files: arrivals,
-    requests: await findRequests(ctx, isAnyOf(fileRequests.id, requestIds)),
+    requests: await findRequests(ctx, requestIds),
   };
 }
 
@@ -100,14 +101,19 @@ export async function adopt(
         .where(eq(files.id, id));
     }
     await saveGrants(tx, workspaceId, grants);
-    await tx
+    const requests = await tx
       .update(droppedFiles)
       .set({ isAdopted: true })
-      .where(isAnyOf(droppedFiles.fileId, [...waiting]));
+      .where(isAnyOf(droppedFiles.fileId, [...waiting]))
+      .returning({ id: droppedFiles.requestId });
     await dropFiles(
       tx,
       unreadableIds.filter((id) => waiting.has(id)),
     );
-    await announceRequests(tx, workspaceId);
+    await announce(
+      tx,
+      'requests',
+      requests.map(({ id }) => ({ workspaceId, id })),
+    );
   });
 }

@@ -2,8 +2,8 @@ import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
+import { announce } from '../sync/changeLog';
 import { dropFiles } from '../uploads/dropFiles';
-import { announceRequests } from './requestRows';
 
 /** Uploads that were under way can no longer finish, so their storage is freed at once. */
 export async function closeRequests(ctx: Context, tx: Database, which: SQL): Promise<void> {
@@ -14,7 +14,7 @@ export async function closeRequests(ctx: Context, tx: Database, which: SQL): Pro
     .where(and(which, ne(fileRequests.status, 'expired')))
     .returning({ id: fileRequests.id, workspaceId: fileRequests.workspaceId });
 
-  for (const { id, workspaceId } of closed) {
+  for (const { id } of closed) {
     const unfinished = await tx
       .select({ fileId: droppedFiles.fileId })
       .from(droppedFiles)
@@ -23,8 +23,8 @@ export async function closeRequests(ctx: Context, tx: Database, which: SQL): Pro
       tx,
       unfinished.map(({ fileId }) => fileId),
     );
-    await announceRequests(tx, workspaceId);
   }
+  await announce(tx, 'requests', closed);
 }
 
 /** Deleting a destination closes its requests. */

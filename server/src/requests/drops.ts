@@ -12,12 +12,13 @@ import { onlyRow, type Database } from '../db/database';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
 import { files } from '../db/schema/uploads';
 import { spend, type RateLimit } from '../limits/rateLimit';
+import { announce } from '../sync/changeLog';
 import { markReady, startUpload } from '../uploads/lifecycle';
 import { receiveWholeFile } from '../uploads/receive';
 import { lockUpload, type FileRow, type Uploader } from '../uploads/uploader';
 import { stateOf } from '../uploads/uploadState';
 import { requireVisitor } from '../visitors/requireVisitor';
-import { announceRequests, lockRequest, type StoredRequest } from './requestRows';
+import { lockRequest, type StoredRequest } from './requestRows';
 
 const NEW_DROPS: RateLimit = { name: 'newDrop', most: 20_000, perMs: HOUR };
 
@@ -152,7 +153,7 @@ export function finishDrop(
       .set({ status: 'receiving', receivedCount: receivedCount + 1 })
       .where(eq(fileRequests.id, sender.requestId));
     await tell(ctx, tx, sender, 'filesReceived');
-    await announceRequests(tx, sender.workspaceId);
+    await announce(tx, 'requests', { workspaceId: sender.workspaceId, id: sender.requestId });
     return stateOf(tx, ready);
   });
 }

@@ -17,10 +17,11 @@ import { requireLiveFolder } from '../library/tree';
 import { deleteShares, revokeLinks } from '../sharing/endShares';
 import { insertLink } from '../sharing/insertLink';
 import { insertShare } from '../sharing/insertShare';
+import { announce } from '../sync/changeLog';
 import { requireRole } from '../workspaces/access';
 import { idTaken } from '../workspaces/beginChange';
 import { closeRequests } from './closeRequests';
-import { announceRequests, findRequests, lockRequest, type StoredRequest } from './requestRows';
+import { findRequests, lockRequest, type StoredRequest } from './requestRows';
 
 const MAX_REQUESTS = 1000;
 
@@ -28,7 +29,7 @@ type KeyColumns = Omit<RequestKeys, 'share' | 'link'> &
   Pick<StoredRequest, 'keyVersion' | 'linkId'>;
 
 async function requireRequest(ctx: Context, caller: Caller, id: string): Promise<RequestRow> {
-  const [request] = await findRequests(ctx, eq(fileRequests.id, id));
+  const [request] = await findRequests(ctx, [id]);
   if (!request) throw notFound('request');
   await requireRole(ctx.db, caller, request.workspaceId, 'editor');
   return request;
@@ -43,7 +44,7 @@ async function storeKeys(
 ): Promise<KeyColumns> {
   await insertShare(ctx, tx, workspaceId, { ...share, targetType: 'request', targetIds: [id] });
   await insertLink(ctx, tx, caller, { ...link, shareId: share.id });
-  await announceRequests(tx, workspaceId);
+  await announce(tx, 'requests', { workspaceId, id });
   return { ...sealed, keyVersion: share.keyVersion, linkId: link.id };
 }
 
@@ -73,11 +74,6 @@ export async function makeRequest(
       .onConflictDoNothing();
     if (!rowCount) throw idTaken();
   });
-}
-
-export async function requestsOf(ctx: Context, caller: Caller, id: string): Promise<RequestRow[]> {
-  await requireRole(ctx.db, caller, id, 'editor');
-  return findRequests(ctx, eq(fileRequests.workspaceId, id));
 }
 
 export async function readRequest(
@@ -134,6 +130,6 @@ export async function removeRequest(ctx: Context, caller: Caller, id: string): P
     await tx.delete(fileRequests).where(eq(fileRequests.id, id));
     await forgetActivity(tx, workspaceId, id);
     await deleteShares(tx, workspaceId, id);
-    await announceRequests(tx, workspaceId);
+    await announce(tx, 'requests', { workspaceId, id });
   });
 }

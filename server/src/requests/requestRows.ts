@@ -1,16 +1,17 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { RequestRow } from '@glassine/core/api/contracts/requests';
 import { statusAt } from '@glassine/core/requests/rules';
-import { desc, eq, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { sliceOfIds, type Slice } from '../db/paging';
 import { fileRequests } from '../db/schema/requests';
 import { shareLinks } from '../db/schema/sharing';
-import { publish } from '../events/publish';
+import type { RowSource } from '../sync/rowSource';
 
 export type StoredRequest = typeof fileRequests.$inferSelect;
 
-export async function findRequests(ctx: Context, which: SQL): Promise<RequestRow[]> {
+async function findSlice(ctx: Context, { where, orderBy, limit }: Slice): Promise<RequestRow[]> {
   const rows = await ctx.db
     .select({
       request: fileRequests,
@@ -19,8 +20,9 @@ export async function findRequests(ctx: Context, which: SQL): Promise<RequestRow
     })
     .from(fileRequests)
     .innerJoin(shareLinks, eq(shareLinks.id, fileRequests.linkId))
-    .where(which)
-    .orderBy(desc(fileRequests.createdAt));
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
   return rows.map(({ request, revokedAt, exposedAt }) => ({
     ...request,
     exposedAt,
@@ -28,6 +30,22 @@ export async function findRequests(ctx: Context, which: SQL): Promise<RequestRow
     isLinkRevoked: revokedAt !== null,
   }));
 }
+
+export const requestRows: RowSource<'requests'> = {
+  kind: 'requests',
+  order: {
+    by: { column: fileRequests.createdAt, of: (row) => row.createdAt },
+    id: fileRequests.id,
+  },
+  find: (ctx, { workspaceId }, slice) =>
+    findSlice(ctx, {
+      ...slice,
+      where: and(eq(fileRequests.workspaceId, workspaceId), slice.where),
+    }),
+};
+
+export const findRequests = (ctx: Context, ids: string[]): Promise<RequestRow[]> =>
+  findSlice(ctx, sliceOfIds(requestRows.order, ids));
 
 /** Taken after the workspace's lock, if at all, and before any file's. */
 export async function lockRequest(tx: Database, id: string): Promise<StoredRequest> {
@@ -38,8 +56,4 @@ export async function lockRequest(tx: Database, id: string): Promise<StoredReque
     .for('no key update');
   if (!request) throw notFound('request');
   return request;
-}
-
-export function announceRequests(tx: Database, workspaceId: string): Promise<void> {
-  return publish(tx, `workspace:${workspaceId}`, { kind: 'requests', workspaceId });
 }

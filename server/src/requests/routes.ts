@@ -3,6 +3,7 @@ import * as drops from '@glassine/core/api/contracts/requestsDrops';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';
+import { listRows } from '../sync/rowSource';
 import { abortUpload, stallUpload } from '../uploads/lifecycle';
 import { receivePart, receivePicture } from '../uploads/receive';
 import { adopt, arrivalsIn } from './adoption';
@@ -20,16 +21,17 @@ import {
   readRequest,
   relinkRequest,
   removeRequest,
-  requestsOf,
 } from './manageRequests';
+import { requestRows } from './requestRows';
 
 const memberRoutes = [
   route(api.postRequest, (ctx, { caller, params, body }) =>
     makeRequest(ctx, caller, params.id, body).then(done),
   ),
-  route(api.listRequests, async (ctx, { caller, params }) => ({
-    requests: await requestsOf(ctx, caller, params.id),
-  })),
+  route(api.listRequests, async (ctx, call) => {
+    const { rows, next } = await listRows(ctx, requestRows, call);
+    return { requests: rows, next };
+  }),
   route(api.getRequest, (ctx, { caller, params }) => readRequest(ctx, caller, params.id)),
   route(api.putRequestLink, (ctx, { caller, params, body }) =>
     relinkRequest(ctx, caller, params.id, body).then(done),

@@ -16,6 +16,7 @@ export async function revokeLinks(
     .set({ revokedAt: ctx.clock.now() })
     .where(and(isAnyOf(shareLinks.id, linkIds), isNull(shareLinks.revokedAt)));
   await recheckVisitors(tx, linkIds);
+  await announceLinks(tx, isAnyOf(shareLinks.id, linkIds));
 }
 
 export async function recheckTarget(
@@ -41,9 +42,9 @@ export async function deleteShares(
   targetId: string,
 ): Promise<void> {
   await recheckTarget(tx, workspaceId, targetId);
+  await announceLinks(tx, ofTarget(workspaceId, targetId));
   await tx.delete(shares).where(ofTarget(workspaceId, targetId));
   await tx
     .delete(visitors)
     .where(and(eq(visitors.workspaceId, workspaceId), eq(visitors.targetId, targetId)));
-  await announceLinks(tx, workspaceId);
 }

@@ -10,7 +10,7 @@ import { hashToken } from '../http/tokens';
 import { requireRole } from '../workspaces/access';
 import { idTaken } from '../workspaces/beginChange';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
-import { announceLinks } from './announce';
+import { announceLink } from './announce';
 import { hashPasscode } from './passcodes';
 
 type Gates = Pick<
@@ -38,11 +38,17 @@ export async function storeLink(
   const tokenHash = hashToken(accessToken);
   const { rowCount } = await tx
     .insert(shareLinks)
-    .values({ ...link, tokenHash, createdBy: userId, createdAt: now })
+    .values({
+      ...link,
+      workspaceId: share.workspaceId,
+      tokenHash,
+      createdBy: userId,
+      createdAt: now,
+    })
     .onConflictDoNothing();
   if (!rowCount) throw idTaken();
   await tx.insert(linkHolders).values({ linkId: link.id, userId, takenAt: now });
-  await announceLinks(tx, share.workspaceId);
+  await announceLink(tx, link.id);
 }
 
 export async function insertLink(

@@ -2,13 +2,13 @@ import type { Link, LinkVisitor } from '@glassine/core/api/contracts/sharing';
 import { and, count, desc, eq, getTableColumns, max, not, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
+import type { Slice } from '../db/paging';
 import { shareLinks, shares } from '../db/schema/sharing';
 import { linkDownloads, linkOpens, visitors } from '../db/schema/visitors';
-import { requireRole } from '../workspaces/access';
+import type { Reader, RowSource } from '../sync/rowSource';
 import { requireLink } from './access';
 import { isDelivery } from './conditions';
 
-const MOST_LINKS = 2000;
 const MOST_VISITORS = 500;
 
 const isClientOpen = not(linkOpens.isOwnerOpen);
@@ -26,12 +26,7 @@ function downloadCount(only: SQL | undefined): SQL<number> {
   )`.mapWith(Number);
 }
 
-export async function workspaceLinks(
-  ctx: Context,
-  caller: Caller,
-  workspaceId: string,
-): Promise<Link[]> {
-  await requireRole(ctx.db, caller, workspaceId, 'viewer');
+function findLinks(ctx: Context, { workspaceId }: Reader, slice: Slice): Promise<Link[]> {
   const lastOpen = ctx.db
     .select({ openedAt: linkOpens.openedAt, visitorId: linkOpens.visitorId })
     .from(linkOpens)
@@ -54,10 +49,23 @@ export async function workspaceLinks(
     .innerJoin(shares, eq(shares.id, shareLinks.shareId))
     .leftJoinLateral(lastOpen, sql`true`)
     .leftJoin(visitors, eq(visitors.id, lastOpen.visitorId))
-    .where(and(eq(shares.workspaceId, workspaceId), isDelivery, not(shareLinks.isPreview)))
-    .orderBy(desc(shareLinks.createdAt), shareLinks.id)
-    .limit(MOST_LINKS);
+    .where(
+      and(
+        eq(shareLinks.workspaceId, workspaceId),
+        isDelivery,
+        not(shareLinks.isPreview),
+        slice.where,
+      ),
+    )
+    .orderBy(...slice.orderBy)
+    .limit(slice.limit);
 }
+
+export const linkRows: RowSource<'links'> = {
+  kind: 'links',
+  order: { by: { column: shareLinks.createdAt, of: (row) => row.createdAt }, id: shareLinks.id },
+  find: findLinks,
+};
 
 export async function linkVisitors(
   ctx: Context,

@@ -22,7 +22,7 @@ import {
   wrappedShareColumns,
   type LinkRow,
 } from './access';
-import { announceLinks, recheckVisitors } from './announce';
+import { announceLink, recheckVisitors } from './announce';
 import { revokeLinks } from './endShares';
 import { insertLink, storeLink } from './insertLink';
 import { NEW_LINKS } from './limits';
@@ -88,7 +88,7 @@ export async function updateLink(
   linkId: string,
   { passcode, recipients, expiresAt, ...given }: Partial<LinkSettings>,
 ): Promise<void> {
-  const { workspaceId } = await requireDeliveryLink(ctx.db, caller, linkId);
+  await requireDeliveryLink(ctx.db, caller, linkId);
   requireFuture(ctx, expiresAt);
   const changes = {
     recipients,
@@ -100,16 +100,15 @@ export async function updateLink(
   await ctx.db.transaction(async (tx) => {
     await tx.update(shareLinks).set(changes).where(eq(shareLinks.id, linkId));
     await recheckVisitors(tx, [linkId]);
-    await announceLinks(tx, workspaceId);
+    await announceLink(tx, linkId);
   });
 }
 
 export async function endLink(ctx: Context, caller: Caller, linkId: string): Promise<void> {
-  const { workspaceId } = await requireDeliveryLink(ctx.db, caller, linkId);
+  await requireDeliveryLink(ctx.db, caller, linkId);
   await ctx.db.transaction(async (tx) => {
     await tx.update(shareLinks).set({ withdrawnAt: null }).where(eq(shareLinks.id, linkId));
     await revokeLinks(ctx, tx, [linkId]);
-    await announceLinks(tx, workspaceId);
   });
 }
 

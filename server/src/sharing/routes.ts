@@ -2,7 +2,8 @@ import * as api from '@glassine/core/api/contracts/sharing';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';
-import { linkVisitors, workspaceLinks } from './linkLists';
+import { listRows } from '../sync/rowSource';
+import { linkRows, linkVisitors } from './linkLists';
 import {
   addLink,
   addPreviewLink,
@@ -33,9 +34,10 @@ export const sharingArea: Area = {
     route(api.createPreviewLink, (ctx, { caller, body }) =>
       addPreviewLink(ctx, caller, body).then(done),
     ),
-    route(api.listLinks, async (ctx, { caller, params }) => ({
-      links: await workspaceLinks(ctx, caller, params.id),
-    })),
+    route(api.listLinks, async (ctx, call) => {
+      const { rows, next } = await listRows(ctx, linkRows, call);
+      return { links: rows, next };
+    }),
     route(api.listWithdrawnLinks, async (ctx, { caller, params }) => ({
       linkIds: await withdrawnLinkIds(ctx, caller, params.id),
     })),

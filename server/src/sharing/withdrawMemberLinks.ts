@@ -11,7 +11,7 @@ import {
 } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
+import { isAnyOf, type Database } from '../db/database';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { requireRole } from '../workspaces/access';
 import { announceLinks, recheckVisitors } from './announce';
@@ -59,11 +59,9 @@ export async function withdrawMemberLinks(
     .where(and(isDeliveryOf(tx, workspaceId), isNull(revokedAt), arrayOverlaps(recipients, emails)))
     .returning({ id });
 
-  await recheckVisitors(
-    tx,
-    [...withdrawn, ...trimmed].map((link) => link.id),
-  );
-  await announceLinks(tx, workspaceId);
+  const changedIds = [...withdrawn, ...trimmed].map((link) => link.id);
+  await recheckVisitors(tx, changedIds);
+  await announceLinks(tx, isAnyOf(id, changedIds));
 }
 
 /** The links that a removal ended and that the owner's device has yet to replace. */

@@ -10,7 +10,12 @@ import { DecryptionError } from '@glassine/core/crypto/DecryptionError';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
 import { countersign, loadHand, saveHand } from '@glassine/core/signatures/countersign';
 import { readDocument } from '@glassine/core/signatures/documents';
-import { loadEvidence, loadRequests, openRequest } from '@glassine/core/signatures/requests';
+import {
+  loadEvidence,
+  loadRequests,
+  loadShareKey,
+  openRequest,
+} from '@glassine/core/signatures/requests';
 import { readSignedPdf } from '@glassine/core/signatures/settle';
 import { layoutOf, loadTemplates, saveTemplate } from '@glassine/core/signatures/templates';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
@@ -75,7 +80,8 @@ it('shows the owner every request, an editor their own and a viewer none', async
   ]);
   for (const attempt of attempts) expect(attempt).toMatchObject({ reason: { status: 404 } });
 
-  const nextPage = { params: { id: owner.workspace.id }, query: { after: editors.id } };
+  const after = `${(await requestOf(editor, editors)).createdAt}.${editors.id}`;
+  const nextPage = { params: { id: owner.workspace.id }, query: { after } };
   expect(await owner.account.api.call(listSignatureRequests, nextPage)).toMatchObject({
     requests: [{ id: owners.id }],
   });
@@ -164,9 +170,9 @@ it('does not open a request that comes with another link’s key', async () => {
   const newRow = async () =>
     api.call(getSignatureRequest, { params: { id: (await requestSignatures(studio)).id } });
   const swapped = { ...(await newRow()), share: (await newRow()).share };
-  await expect(openRequest(primitives, studio.workspace.keyring, swapped)).rejects.toThrow(
-    DecryptionError,
-  );
+  const request = await openRequest(primitives, studio.workspace.keyring, swapped);
+  const deceived = { ...studio.account, api: { ...api, call: async () => swapped } };
+  await expect(loadShareKey(deceived, request)).rejects.toThrow(DecryptionError);
 });
 
 it('saves one signature for each account', async () => {

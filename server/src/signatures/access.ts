@@ -7,6 +7,7 @@ import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { signatureRequests as requests, signers } from '../db/schema/signatures';
+import type { Reader } from '../sync/rowSource';
 import { requireVisitor } from '../visitors/requireVisitor';
 import { requireRole } from '../workspaces/access';
 
@@ -50,14 +51,11 @@ export async function requireOwn(
 }
 
 /** The same rule, as the condition of a list. */
-export async function ownRows(
-  db: Database,
-  caller: Caller,
-  workspaceId: string,
+export function ownRows(
+  { userId, workspaceId, role }: Reader,
   table: { workspaceId: PgColumn; createdBy: PgColumn },
-): Promise<SQL | undefined> {
-  const role = await requireRole(db, caller, workspaceId, 'editor');
-  const isOwn = role === 'owner' ? undefined : eq(table.createdBy, caller.userId);
+): SQL | undefined {
+  const isOwn = role === 'owner' ? undefined : eq(table.createdBy, userId);
   return and(eq(table.workspaceId, workspaceId), isOwn);
 }
 

@@ -3,7 +3,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { signatureRequests as requests, signers } from '../db/schema/signatures';
-import { publish } from '../events/publish';
+import { announce, forItsMaker } from '../sync/changeLog';
 import type { RequestRow, Signer } from './access';
 
 export interface Locked {
@@ -12,9 +12,11 @@ export interface Locked {
   everyone: Signer[];
 }
 
-/** It names no request, since not every member may know of each one. */
-export const announceSignatures = (tx: Database, workspaceId: string): Promise<void> =>
-  publish(tx, `workspace:${workspaceId}`, { kind: 'signatures', workspaceId });
+export async function announceSignatures(tx: Database, which: SQL): Promise<void> {
+  const { id, workspaceId, createdBy } = requests;
+  const changed = await tx.select({ id, workspaceId, createdBy }).from(requests).where(which);
+  await announce(tx, 'signatures', changed.map(forItsMaker));
+}
 
 /** Every change to a request or its signers runs under the request's row lock, one at a time. */
 export function changeRequest<T>(
@@ -27,7 +29,7 @@ export function changeRequest<T>(
     if (!request) throw notFound('signature request');
     const everyone = await tx.select().from(signers).where(eq(signers.requestId, id));
     const result = await change({ tx, request, everyone });
-    await announceSignatures(tx, request.workspaceId);
+    await announce(tx, 'signatures', forItsMaker(request));
     return result;
   });
 }

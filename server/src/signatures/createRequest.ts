@@ -8,9 +8,9 @@ import { signatureRequests, signers } from '../db/schema/signatures';
 import { spend, type RateLimit } from '../limits/rateLimit';
 import { insertLink } from '../sharing/insertLink';
 import { insertShare } from '../sharing/insertShare';
+import { announce } from '../sync/changeLog';
 import { requireRole } from '../workspaces/access';
 import { idTaken } from '../workspaces/beginChange';
-import { announceSignatures } from './change';
 import { holdDocument } from './documents';
 
 const NEW_REQUESTS: RateLimit = {
@@ -68,6 +68,6 @@ export async function createRequest(
     if (countersign) {
       await tx.insert(signers).values({ requestId, seat: SENDER_SEAT, email: senderEmail });
     }
-    await announceSignatures(tx, workspaceId);
+    await announce(tx, 'signatures', { workspaceId, id: requestId, privateTo: caller.userId });
   });
 }

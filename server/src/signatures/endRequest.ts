@@ -10,6 +10,7 @@ import { signatureRequests as requests, signers } from '../db/schema/signatures'
 import { files } from '../db/schema/uploads';
 import { defineJob, NIGHTLY } from '../jobs/job';
 import { deleteShares } from '../sharing/endShares';
+import { announce, forItsMaker } from '../sync/changeLog';
 import { requireRole } from '../workspaces/access';
 import { ended, requirePending, requireRequest } from './access';
 import { changeRequest, signerIn, updateRequest, updateSigner, type Locked } from './change';
@@ -116,11 +117,14 @@ export async function deleteRequest(ctx: Context, caller: Caller, id: string): P
 export const expireSignatureRequests = defineJob({
   name: 'expireSignatureRequests',
   schedule: NIGHTLY,
-  run: (ctx) =>
-    ctx.db
-      .update(requests)
-      .set({ status: 'expired' })
-      .where(
-        and(inArray(requests.status, PENDING_STATUSES), lte(requests.expiresAt, ctx.clock.now())),
-      ),
+  run: ({ db, clock }) =>
+    db.transaction(async (tx) => {
+      const { id, workspaceId, createdBy, status, expiresAt } = requests;
+      const expired = await tx
+        .update(requests)
+        .set({ status: 'expired' })
+        .where(and(inArray(status, PENDING_STATUSES), lte(expiresAt, clock.now())))
+        .returning({ id, workspaceId, createdBy });
+      await announce(tx, 'signatures', expired.map(forItsMaker));
+    }),
 });

@@ -1,17 +1,18 @@
-import {
-  REQUESTS_PER_PAGE,
-  type SignatureRequestRow,
-} from '@glassine/core/api/contracts/signatures';
+import type { WrappedShare } from '@glassine/core/api/contracts/sharing';
+import type { SignatureRequestRow } from '@glassine/core/api/contracts/signatures';
 import type { SealedSubmission } from '@glassine/core/api/contracts/signing';
+import { notFound } from '@glassine/core/api/errors';
 import { standingAt } from '@glassine/core/rules/signatureStatus';
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
-import { isAnyOf, onlyRow, type Database } from '../db/database';
+import { isAnyOf, type Database } from '../db/database';
+import { sliceOfIds, type Slice } from '../db/paging';
 import { shareLinks, shares } from '../db/schema/sharing';
 import { signatureRequests as requests, signers, submissions } from '../db/schema/signatures';
 import { visitors } from '../db/schema/visitors';
 import { wrappedShareColumns } from '../sharing/access';
+import type { RowSource } from '../sync/rowSource';
 import { ownRows, requireRequest } from './access';
 
 const isThatSigner = and(
@@ -20,15 +21,18 @@ const isThatSigner = and(
   eq(visitors.email, signers.email),
 );
 
-async function findRequests(ctx: Context, which: SQL | undefined): Promise<SignatureRequestRow[]> {
+async function findRequests(
+  ctx: Context,
+  { where, orderBy, limit }: Slice,
+): Promise<SignatureRequestRow[]> {
   const { termsEnc, ...columns } = getTableColumns(requests);
   const rows = await ctx.db
-    .select({ ...columns, share: wrappedShareColumns })
+    .select({ ...columns, keyVersion: shares.keyVersion })
     .from(requests)
     .innerJoin(shares, eq(shares.id, requests.shareId))
-    .where(which)
-    .orderBy(desc(requests.createdAt), desc(requests.id))
-    .limit(REQUESTS_PER_PAGE);
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
   const everyone = await ctx.db
     .select({
       ...getTableColumns(signers),
@@ -54,26 +58,25 @@ async function findRequests(ctx: Context, which: SQL | undefined): Promise<Signa
   }));
 }
 
-export async function listRequests(
-  ctx: Context,
-  caller: Caller,
-  workspaceId: string,
-  after: string | undefined,
-): Promise<SignatureRequestRow[]> {
-  const isOwn = await ownRows(ctx.db, caller, workspaceId, requests);
-  if (!after) return findRequests(ctx, isOwn);
-  const { createdAt, id } = requests;
-  const last = ctx.db.select({ createdAt, id }).from(requests).where(eq(id, after));
-  return findRequests(ctx, and(isOwn, sql`(${createdAt}, ${id}) < ${last}`));
-}
+export const signatureRows: RowSource<'signatures'> = {
+  kind: 'signatures',
+  order: { by: { column: requests.createdAt, of: (row) => row.createdAt }, id: requests.id },
+  find: (ctx, reader, slice) =>
+    findRequests(ctx, { ...slice, where: and(ownRows(reader, requests), slice.where) }),
+};
 
 export async function readRequest(
   ctx: Context,
   caller: Caller,
   id: string,
-): Promise<SignatureRequestRow> {
-  await requireRequest(ctx.db, caller, id);
-  return onlyRow(await findRequests(ctx, eq(requests.id, id)));
+): Promise<SignatureRequestRow & { share: WrappedShare }> {
+  const { shareId } = await requireRequest(ctx.db, caller, id);
+  const [[request], [share]] = await Promise.all([
+    findRequests(ctx, sliceOfIds(signatureRows.order, [id])),
+    ctx.db.select(wrappedShareColumns).from(shares).where(eq(shares.id, shareId)),
+  ]);
+  if (!request || !share) throw notFound('signature request');
+  return { ...request, share };
 }
 
 export const findSubmissions = (db: Database, requestId: string): Promise<SealedSubmission[]> =>

@@ -4,6 +4,7 @@ import type { Area } from '../area';
 import { savedSignatures } from '../db/schema/signatures';
 import { done } from '../http/done';
 import { route } from '../http/route';
+import { listRows } from '../sync/rowSource';
 import { requireRequest } from './access';
 import { takeCountersignature } from './answerRequest';
 import { createRequest } from './createRequest';
@@ -15,18 +16,19 @@ import {
   flagInvalid,
   keepSignedFile,
 } from './endRequest';
-import { findSubmissions, listRequests, readRequest } from './findRequests';
+import { findSubmissions, readRequest, signatureRows } from './findRequests';
 import { noteHandOver, remindNow, remindSigners } from './reminders';
 import { signerRoutes } from './signerRoutes';
-import { createTemplate, deleteTemplate, listTemplates } from './templates';
+import { createTemplate, deleteTemplate, templateRows } from './templates';
 
 const requestRoutes = [
   route(api.createSignatureRequest, (ctx, { caller, params, body }) =>
     createRequest(ctx, caller, params.id, body).then(done),
   ),
-  route(api.listSignatureRequests, async (ctx, { caller, params, query }) => ({
-    requests: await listRequests(ctx, caller, params.id, query.after),
-  })),
+  route(api.listSignatureRequests, async (ctx, call) => {
+    const { rows, next } = await listRows(ctx, signatureRows, call);
+    return { requests: rows, next };
+  }),
   route(api.getSignatureRequest, (ctx, { caller, params }) => readRequest(ctx, caller, params.id)),
   route(api.getSignatureEvidence, async (ctx, { caller, params }) => {
     const { id, termsEnc } = await requireRequest(ctx.db, caller, params.id);
@@ -61,9 +63,10 @@ const templateRoutes = [
   route(api.createSignatureTemplate, (ctx, { caller, params, body }) =>
     createTemplate(ctx, caller, params.id, body).then(done),
   ),
-  route(api.listSignatureTemplates, async (ctx, { caller, params }) => ({
-    templates: await listTemplates(ctx, caller, params.id),
-  })),
+  route(api.listSignatureTemplates, async (ctx, call) => {
+    const { rows, next } = await listRows(ctx, templateRows, call);
+    return { templates: rows, next };
+  }),
   route(api.deleteSignatureTemplate, (ctx, { caller, params }) =>
     deleteTemplate(ctx, caller, params.id).then(done),
   ),

@@ -1,16 +1,17 @@
 import { ApiError, notFound } from '@glassine/core/api/errors';
-import type { NewTemplate, TemplateRow } from '@glassine/core/api/contracts/signatures';
+import type { NewTemplate } from '@glassine/core/api/contracts/signatures';
 import { MAX_TEMPLATES } from '@glassine/core/rules/signatureLimits';
-import { desc, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { signatureTemplates as templates } from '../db/schema/signatures';
 import { files } from '../db/schema/uploads';
+import { announce, forItsMaker } from '../sync/changeLog';
+import type { RowSource } from '../sync/rowSource';
 import { requireRole } from '../workspaces/access';
 import { idTaken } from '../workspaces/beginChange';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
 import { ownRows, requireOwn } from './access';
-import { announceSignatures } from './change';
 import { dropUnused, holdDocument } from './documents';
 
 export async function createTemplate(
@@ -33,18 +34,21 @@ export async function createTemplate(
     const row = { ...template, workspaceId, createdBy: caller.userId, createdAt: ctx.clock.now() };
     const { rowCount } = await tx.insert(templates).values(row).onConflictDoNothing();
     if (!rowCount) throw idTaken();
-    await announceSignatures(tx, workspaceId);
+    await announce(tx, 'templates', forItsMaker(row));
   });
 }
 
-export async function listTemplates(
-  ctx: Context,
-  caller: Caller,
-  workspaceId: string,
-): Promise<TemplateRow[]> {
-  const isOwn = await ownRows(ctx.db, caller, workspaceId, templates);
-  return ctx.db.select().from(templates).where(isOwn).orderBy(desc(templates.createdAt));
-}
+export const templateRows: RowSource<'templates'> = {
+  kind: 'templates',
+  order: { by: { column: templates.createdAt, of: (row) => row.createdAt }, id: templates.id },
+  find: ({ db }, reader, { where, orderBy, limit }) =>
+    db
+      .select()
+      .from(templates)
+      .where(and(ownRows(reader, templates), where))
+      .orderBy(...orderBy)
+      .limit(limit),
+};
 
 export async function deleteTemplate(ctx: Context, caller: Caller, id: string): Promise<void> {
   const [template] = await ctx.db.select().from(templates).where(eq(templates.id, id));
@@ -53,6 +57,6 @@ export async function deleteTemplate(ctx: Context, caller: Caller, id: string): 
   await ctx.db.transaction(async (tx) => {
     await tx.delete(templates).where(eq(templates.id, id));
     await dropUnused(tx, eq(files.id, template.fileId));
-    await announceSignatures(tx, template.workspaceId);
+    await announce(tx, 'templates', forItsMaker(template));
   });
 }

@@ -5,7 +5,7 @@ import { workspaces } from '../db/schema/workspaces';
 import { NIGHTLY, defineJob } from '../jobs/job';
 
 /** A device that stays away for longer loads its workspaces again. */
-const TOMBSTONE_DAYS = 90;
+export const TOMBSTONE_DAYS = 90;
 
 export const forgetTombstones = defineJob({
   name: 'forgetTombstones',

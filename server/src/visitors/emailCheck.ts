@@ -12,6 +12,7 @@ import { publish } from '../events/publish';
 import { spend } from '../limits/rateLimit';
 import { admits, requirePasscode, visitorColumns, type Arrival, type Visitor } from './arrival';
 import { refusal } from './refusals';
+import { announceVisitor } from './reports';
 import { ensureSession, isSessionOf, knownVisitor } from './sessions';
 
 const PER_LINK = { name: 'visitorCodesPerLink', most: 600, perMs: HOUR };
@@ -111,6 +112,7 @@ export async function proveAddress(
       .where(eq(visitors.id, current.id))
       .for('update');
     const visitor = await identify(tx, arrival, current, email, ctx.clock.now());
+    await announceVisitor(tx, visitor.id);
     if (visitor.id !== current.id) await publish(tx, `visitor:${current.id}`, ACCESS_CHANGED);
     return visitor;
   });

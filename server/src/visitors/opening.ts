@@ -5,10 +5,8 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { galleries, galleryItems } from '../db/schema/galleries';
 import { grants, shareLinks } from '../db/schema/sharing';
-import { announceRequests } from '../requests/requestRows';
 import type { LinkRow } from '../sharing/access';
-import { announceLinks } from '../sharing/announce';
-import { announceSignatures } from '../signatures/change';
+import { announceLink } from '../sharing/announce';
 import { requirePasscode, type Arrival } from './arrival';
 import { galleryFiles, listGallery } from './galleryListing';
 import { listItems } from './listing';
@@ -23,13 +21,13 @@ const FIRST_PAGE = { offset: 0, limit: FIRST_PAGE_SIZE };
 
 async function flagExposed(ctx: Context, link: LinkRow): Promise<void> {
   if (link.exposedAt !== null) return;
-  await ctx.db
-    .update(shareLinks)
-    .set({ exposedAt: ctx.clock.now() })
-    .where(eq(shareLinks.id, link.id));
-  for (const announce of [announceLinks, announceRequests, announceSignatures]) {
-    await announce(ctx.db, link.workspaceId);
-  }
+  await ctx.db.transaction(async (tx) => {
+    await tx
+      .update(shareLinks)
+      .set({ exposedAt: ctx.clock.now() })
+      .where(eq(shareLinks.id, link.id));
+    await announceLink(tx, link.id);
+  });
 }
 
 async function galleryContent(db: Database, visit: Visit): Promise<Content> {

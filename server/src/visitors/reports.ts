@@ -1,33 +1,50 @@
 import { HOUR } from '@glassine/core/clock';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
+import { announceEntries } from '../activity/recordActivity';
 import type { Context } from '../context';
-import { linkDownloads, visitors } from '../db/schema/visitors';
+import type { Database } from '../db/database';
+import { activityEntries } from '../db/schema/activity';
+import { shareLinks } from '../db/schema/sharing';
+import { linkDownloads, linkOpens, visitorSessions, visitors } from '../db/schema/visitors';
 import { spend } from '../limits/rateLimit';
-import { announceLinks } from '../sharing/announce';
+import { announceLink, announceLinks } from '../sharing/announce';
 import type { Visitor } from './arrival';
 import { refusal } from './refusals';
 import type { Visit } from './requireVisitor';
 
 const REPORTS = { name: 'visitorReports', most: 2000, perMs: HOUR };
 
-export async function saveLabel(
-  ctx: Context,
-  { visitor, workspaceId }: Visit,
-  label: string,
-): Promise<Visitor> {
+/** Announces the rows that give this visitor's name or address. */
+export async function announceVisitor(tx: Database, visitorId: string): Promise<void> {
+  const used = tx
+    .select({ id: visitorSessions.linkId })
+    .from(visitorSessions)
+    .where(eq(visitorSessions.visitorId, visitorId))
+    .union(
+      tx.select({ id: linkOpens.linkId }).from(linkOpens).where(eq(linkOpens.visitorId, visitorId)),
+    );
+  await announceLinks(tx, inArray(shareLinks.id, used));
+  await announceEntries(tx, eq(activityEntries.visitorId, visitorId));
+}
+
+export async function saveLabel(ctx: Context, { visitor }: Visit, label: string): Promise<Visitor> {
   await spend(ctx, REPORTS, visitor.id);
-  await ctx.db.update(visitors).set({ label }).where(eq(visitors.id, visitor.id));
-  await announceLinks(ctx.db, workspaceId);
+  await ctx.db.transaction(async (tx) => {
+    await tx.update(visitors).set({ label }).where(eq(visitors.id, visitor.id));
+    await announceVisitor(tx, visitor.id);
+  });
   return { ...visitor, label };
 }
 
 /** The page reports a download, since only it knows that one finished and was no mere viewing. */
 export async function saveDownload(ctx: Context, visit: Visit, fileCount: number): Promise<void> {
   if (visit.rights.downloads === 'none') throw refusal('downloads_off');
-  const { linkId, visitor, workspaceId } = visit;
+  const { linkId, visitor } = visit;
   await spend(ctx, REPORTS, visitor.id);
-  await ctx.db
-    .insert(linkDownloads)
-    .values({ linkId, visitorId: visitor.id, fileCount, downloadedAt: ctx.clock.now() });
-  await announceLinks(ctx.db, workspaceId);
+  await ctx.db.transaction(async (tx) => {
+    await tx
+      .insert(linkDownloads)
+      .values({ linkId, visitorId: visitor.id, fileCount, downloadedAt: ctx.clock.now() });
+    await announceLink(tx, linkId);
+  });
 }

@@ -10,7 +10,7 @@ export const SAMPLE_SIZE = 10;
 const kind = z.enum(ACTIVITY_KINDS);
 
 /** A row of the feed. For a comment or a selection, its id is that comment's or selection's. */
-const entry = z.object({
+export const activityEntry = z.object({
   id,
   kind,
   workspaceId: id,
@@ -27,11 +27,14 @@ const entry = z.object({
   resolvedAt: time.nullable(),
 });
 
-const subjectNews = z.object({
-  subjectId: id,
+/** Its id is that of the gallery, signature request or file request. */
+export const subjectNews = z.object({
+  id,
   workspaceId: id,
   unread: count,
-  latest: z.object({ kind, at: time }).nullable(),
+  /** Names the newest unread item, so that marking as read spares what arrives after it. */
+  mark: count,
+  latest: z.object({ kind, at: time }),
 });
 
 const galleryClient = z.object({
@@ -39,12 +42,12 @@ const galleryClient = z.object({
   label: z.string(),
   email: z.string().nullable(),
   hearts: count,
-  selection: entry.extend({ reopenedAt: time.nullable() }).nullable(),
+  selection: activityEntry.extend({ reopenedAt: time.nullable() }).nullable(),
 });
 
 const threadComment = z.object({ ...commentRow.shape, visitorId: id, resolvedAt: time.nullable() });
 
-export type ActivityEntry = z.infer<typeof entry>;
+export type ActivityEntry = z.infer<typeof activityEntry>;
 export type SubjectNews = z.infer<typeof subjectNews>;
 export type GalleryClient = z.infer<typeof galleryClient>;
 export type ThreadComment = z.infer<typeof threadComment>;
@@ -61,19 +64,7 @@ export const listActivity = endpoint({
     beforeAt: z.coerce.number().pipe(time).optional(),
     beforeId: id.optional(),
   }),
-  response: z.object({ entries: z.array(entry), more: z.boolean() }),
-});
-
-export const readNews = endpoint({
-  summary: 'Count the caller’s unread activity, with each gallery’s latest',
-  method: 'GET',
-  path: '/activities/news',
-  access: 'unlocked',
-  response: z.object({
-    subjects: z.array(subjectNews),
-    /** Names the newest unread item, so that marking as read spares what arrives after it. */
-    mark: count,
-  }),
+  response: z.object({ entries: z.array(activityEntry), more: z.boolean() }),
 });
 
 export const markRead = endpoint({

@@ -3,6 +3,7 @@ import { LAYOUTS, THEMES } from '../../rules/galleryThemes';
 import { MB } from '../../rules/sizes';
 import { endpoint } from './endpoint';
 import { byId, bytes, count, done, id, time, wrappedKeyBytes } from './fields';
+import { next, pageQuery } from './paging';
 import { GRANTS_BODY_BYTES, newGrants, wrappedShare } from './sharing';
 import { keyVersion } from './workspaces';
 
@@ -47,7 +48,7 @@ const contents = z.object({
     }, 'A gallery holds up to 20,000 files, each once.'),
 });
 
-const gallery = z.object({
+export const galleryRow = z.object({
   id,
   workspaceId: id,
   ...design.shape,
@@ -77,7 +78,7 @@ const galleryChange = z.object({
 
 export type SealedDesign = z.infer<typeof design>;
 export type SealedContents = z.infer<typeof contents>;
-export type GalleryRow = z.infer<typeof gallery>;
+export type GalleryRow = z.infer<typeof galleryRow>;
 export type NewGallery = z.infer<typeof newGallery>;
 export type Replacement = z.infer<typeof replacement>;
 export type GalleryChange = z.infer<typeof galleryChange>;
@@ -88,7 +89,8 @@ export const listGalleries = endpoint({
   path: '/workspaces/:id/galleries',
   access: 'unlocked',
   params: byId,
-  response: z.object({ galleries: z.array(gallery) }),
+  query: pageQuery,
+  response: z.object({ galleries: z.array(galleryRow), next }),
 });
 
 export const postGallery = endpoint({
@@ -108,7 +110,7 @@ export const getGallery = endpoint({
   path: '/galleries/:id',
   access: 'unlocked',
   params: byId,
-  response: gallery,
+  response: galleryRow,
 });
 
 export const getGalleryContents = endpoint({
@@ -117,7 +119,7 @@ export const getGalleryContents = endpoint({
   path: '/galleries/:id/contents',
   access: 'unlocked',
   params: byId,
-  response: gallery.extend({ contentsEnc: z.string(), shares: z.array(wrappedShare) }),
+  response: galleryRow.extend({ contentsEnc: z.string(), shares: z.array(wrappedShare) }),
 });
 
 export const patchGallery = endpoint({

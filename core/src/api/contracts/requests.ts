@@ -3,6 +3,7 @@ import { MAX_DROP_DEPTH, REQUEST_STATUSES } from '../../rules/fileRequests';
 import { endpoint } from './endpoint';
 import { byId, bytes, count, done, id, recordBytes, time, wrappedKeyBytes } from './fields';
 import { ITEMS_BODY_BYTES, postFolders } from './library';
+import { next, pageQuery } from './paging';
 import { newGrants, newLink, newShare } from './sharing';
 import { mimeType } from './uploadsFields';
 import { keyVersion } from './workspaces';
@@ -21,7 +22,7 @@ const requestKeys = z.object({
 
 const newRequest = requestKeys.extend({ id, folderId: id.nullable(), expiresAt: time.nullable() });
 
-const requestRow = z.object({
+export const requestRow = z.object({
   id,
   workspaceId: id,
   titleEnc: z.string(),
@@ -100,7 +101,8 @@ export const listRequests = endpoint({
   path: '/workspaces/:id/requests',
   access: 'unlocked',
   params: byId,
-  response: z.object({ requests: z.array(requestRow) }),
+  query: pageQuery,
+  response: z.object({ requests: z.array(requestRow), next }),
 });
 
 export const getRequest = endpoint({

@@ -5,6 +5,7 @@ import { linkRights, someLinkRights } from '../../rules/linkRights';
 import { MB } from '../../rules/sizes';
 import { endpoint } from './endpoint';
 import { byId, bytes, count, done, email, id, time, wrappedKeyBytes } from './fields';
+import { next, pageQuery } from './paging';
 import { passcode } from './visitors';
 import { keyVersion } from './workspaces';
 
@@ -67,7 +68,7 @@ const linkKeys = z.object({
 
 export const newLink = linkKeys.extend(linkSettings.shape);
 
-const link = z.object({
+export const linkRow = z.object({
   id,
   targetType: z.enum(DELIVERY_TYPES),
   firstTargetId: id,
@@ -101,7 +102,7 @@ export type NewShare = z.infer<typeof newShare>;
 export type LinkSettings = z.infer<typeof linkSettings>;
 export type NewLinkKeys = z.infer<typeof linkKeys>;
 export type NewLink = z.infer<typeof newLink>;
-export type Link = z.infer<typeof link>;
+export type Link = z.infer<typeof linkRow>;
 export type LinkVisitor = z.infer<typeof linkVisitor>;
 
 export const createShare = endpoint({
@@ -182,7 +183,8 @@ export const listLinks = endpoint({
   path: '/workspaces/:id/links',
   access: 'unlocked',
   params: byId,
-  response: z.object({ links: z.array(link) }),
+  query: pageQuery,
+  response: z.object({ links: z.array(linkRow), next }),
 });
 
 export const listWithdrawnLinks = endpoint({

@@ -4,6 +4,7 @@ import { MAX_SIGNERS } from '../../rules/signatureLimits';
 import { REQUEST_STATUSES, SIGNER_STATUSES } from '../../rules/signatureStatus';
 import { endpoint } from './endpoint';
 import { byId, bytes, done, email, id, time } from './fields';
+import { next, pageQuery } from './paging';
 import { newLink, newShare, wrappedShare } from './sharing';
 import {
   ANSWERS_BODY_BYTES,
@@ -16,8 +17,6 @@ import {
   hash,
 } from './signing';
 import { keyVersion } from './workspaces';
-
-export const REQUESTS_PER_PAGE = 200;
 
 const summaryBytes = bytes(8 * 1024);
 const bySeat = z.object({ id, seat: z.coerce.number().pipe(seat) });
@@ -39,11 +38,11 @@ const signerRow = z.object({
   isInvalid: z.boolean(),
 });
 
-const requestRow = z.object({
+export const signatureRequestRow = z.object({
   id,
   workspaceId: id,
   createdBy: id.nullable(),
-  share: wrappedShare,
+  keyVersion,
   summaryEnc: summaryBytes,
   status: z.enum(REQUEST_STATUSES),
   createdAt: time,
@@ -79,12 +78,13 @@ const newRequest = z.object({
   countersign: z.boolean(),
 });
 
-const templateRow = z.object({ id, keyVersion, layoutEnc: bytes(160 * 1024) });
-const newTemplate = templateRow.extend({ fileId: id });
+const sealedTemplate = z.object({ id, keyVersion, layoutEnc: bytes(160 * 1024) });
+export const templateRow = sealedTemplate.extend({ createdAt: time });
+const newTemplate = sealedTemplate.extend({ fileId: id });
 const savedHand = z.object({ handEnc: bytes(MB).nullable() });
 
 export type SignerRow = z.infer<typeof signerRow>;
-export type SignatureRequestRow = z.infer<typeof requestRow>;
+export type SignatureRequestRow = z.infer<typeof signatureRequestRow>;
 export type NewSignatureRequest = z.infer<typeof newRequest>;
 export type TemplateRow = z.infer<typeof templateRow>;
 export type NewTemplate = z.infer<typeof newTemplate>;
@@ -106,17 +106,17 @@ export const listSignatureRequests = endpoint({
   path: '/workspaces/:id/signature-requests',
   access: 'unlocked',
   params: byId,
-  query: z.object({ after: id.optional() }),
-  response: z.object({ requests: z.array(requestRow) }),
+  query: pageQuery,
+  response: z.object({ requests: z.array(signatureRequestRow), next }),
 });
 
 export const getSignatureRequest = endpoint({
-  summary: 'Read one signature request',
+  summary: 'Read one signature request, with its wrapped share key',
   method: 'GET',
   path: '/signature-requests/:id',
   access: 'unlocked',
   params: byId,
-  response: requestRow,
+  response: signatureRequestRow.extend({ share: wrappedShare }),
 });
 
 export const getSignatureEvidence = endpoint({
@@ -225,7 +225,8 @@ export const listSignatureTemplates = endpoint({
   path: '/workspaces/:id/signature-templates',
   access: 'unlocked',
   params: byId,
-  response: z.object({ templates: z.array(templateRow) }),
+  query: pageQuery,
+  response: z.object({ templates: z.array(templateRow), next }),
 });
 
 export const deleteSignatureTemplate = endpoint({

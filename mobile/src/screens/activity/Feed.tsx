@@ -8,10 +8,11 @@ import { Pending } from '../../components/feedback/Pending';
 import { toast } from '../../components/feedback/toast';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { formatDay } from '../../locales/format';
-import { useMarkRead, useNews } from '../../state/activity/news';
+import { useMarkRead } from '../../state/activity/news';
 import { clientName } from '../../state/activity/useClients';
 import { useFeed, type FeedScope } from '../../state/activity/useFeed';
 import { useGalleries } from '../../state/galleries/useGalleries';
+import { useRows } from '../../state/workspaces/useRows';
 import { space } from '../../theme';
 import { EntryRow } from './EntryRow';
 
@@ -66,8 +67,8 @@ export function Feed({ scope, subjects, clients, onTop, header, footer, empty }:
     () => toLines(feed.data ?? [], clients ?? [], onTop ?? []),
     [feed.data, clients, onTop],
   );
-  const hasUnread = useNews(({ subjects }) =>
-    subjects.some((news) => news.unread > 0 && (!subjectId || news.subjectId === subjectId)),
+  const hasUnread = useRows('news').data?.some(
+    ({ id, unread }) => unread > 0 && (!subjectId || id === subjectId),
   );
   const markAll = {
     label: t('markAllRead'),

@@ -15,7 +15,7 @@ import { onSignOut } from '../accounts/wipes';
 import { useDeviceRegistration } from '../notifications/pushPermission';
 import { usePreferences } from '../notifications/usePreferences';
 import { useLiveEvent } from '../workspaces/useLiveEvent';
-import { useNews } from './news';
+import { useRows } from '../workspaces/useRows';
 import { TappedEntryContext } from './tappedEntry';
 import { useLiveActivity } from './useLiveActivity';
 import { useShowSubject } from './useShowSubject';
@@ -28,7 +28,7 @@ onSignOut(({ push }) => push.unregister());
 function useIconBadge(): void {
   const { push } = useServices();
   const unread = useUnreadTotal();
-  const isKnown = useNews(() => true);
+  const isKnown = useRows('news').isComplete;
   useEffect(() => {
     if (isKnown) push.setBadge(unread).catch(ignoreFailure);
   }, [push, isKnown, unread]);

@@ -1,3 +1,4 @@
+import { allPages } from '@glassine/core/api/contracts/paging';
 import {
   listLinks,
   listLinkVisitors,
@@ -16,7 +17,9 @@ export const LINKS = { queryKey: ['links'] };
 export function useLinks(): UseQueryResult<SentLink[]> {
   const { api } = useAccount();
   async function load({ id }: { id: string }): Promise<SentLink[]> {
-    const { links } = await api.call(listLinks, { params: { id } });
+    const links = await allPages('links', (query) =>
+      api.call(listLinks, { params: { id }, query }),
+    );
     return links.map((link) => ({ ...link, workspaceId: id }));
   }
   return useQuery(

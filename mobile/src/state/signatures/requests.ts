@@ -2,12 +2,14 @@ import { notFound } from '@glassine/core/api/errors';
 import { getSignatureRequest } from '@glassine/core/api/contracts/signatures';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import {
+  loadReason,
   loadRequests,
   openRequest,
   type SignatureRequest,
+  type Signer,
 } from '@glassine/core/signatures/requests';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
 import { acrossWorkspaces } from '../workspaces/acrossWorkspaces';
 import { useEditableWorkspaces, useWorkspaceHub } from '../workspaces/useWorkspace';
@@ -48,6 +50,16 @@ export function useSignatureRequest(id: string): UseQueryResult<SignatureRequest
       return openRequest(primitives, workspaceOf(row).keyring, row);
     },
   });
+}
+
+/** Why they declined, if they said. */
+export function useReason(request: SignatureRequest, { reasonEnc }: Signer): string | undefined {
+  const account = useAccount();
+  return useQuery({
+    queryKey: ['declineReason', request.id, reasonEnc],
+    queryFn: reasonEnc ? () => loadReason(account, request, reasonEnc) : skipToken,
+    staleTime: Infinity,
+  }).data;
 }
 
 export function useRefreshSignatures(): () => Promise<void> {

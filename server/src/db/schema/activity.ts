@@ -41,6 +41,7 @@ export const activityEntries = pgTable(
   },
   (table) => [
     index().on(table.workspaceId, table.updatedAt, table.id),
+    index().on(table.workspaceId, table.subjectId),
     index().on(table.subjectId, table.updatedAt, table.id),
     index().on(table.visitorId, table.updatedAt),
   ],

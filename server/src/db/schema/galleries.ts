@@ -31,7 +31,10 @@ export const galleries = pgTable(
     updatedAt: instant().notNull(),
     publishedAt: instant(),
   },
-  (table) => [index().on(table.workspaceId), index().on(table.coverFileId)],
+  (table) => [
+    index().on(table.workspaceId, table.updatedAt, table.id),
+    index().on(table.coverFileId),
+  ],
 );
 
 export const galleryItems = pgTable(

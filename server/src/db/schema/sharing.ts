@@ -45,6 +45,8 @@ export const shareLinks = pgTable(
     shareId: uuid()
       .notNull()
       .references(() => shares.id, { onDelete: 'cascade' }),
+    /** Its share's, repeated here so that a workspace's links can be read in order. */
+    workspaceId: uuid().notNull(),
     tokenHash: text().notNull(),
     linkedShareKey: bytea().notNull(),
     /** Under the same version of the workspace key as its share. */
@@ -68,7 +70,11 @@ export const shareLinks = pgTable(
     withdrawnAt: instant(),
     replacedById: uuid(),
   },
-  (table) => [index().on(table.shareId), index().on(table.createdBy)],
+  (table) => [
+    index().on(table.workspaceId, table.createdAt, table.id),
+    index().on(table.shareId),
+    index().on(table.createdBy),
+  ],
 );
 
 /** Who has held a link's secret: its maker, and each member who copied it. */

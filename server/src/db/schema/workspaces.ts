@@ -18,6 +18,8 @@ export const workspaces = pgTable(
     changeNumber: int64().notNull().default(0),
     /** Tombstones up to this change are gone, so a device that is further behind starts afresh. */
     forgottenUpTo: int64().notNull().default(0),
+    /** The same for `row_changes`. */
+    rowsForgottenUpTo: int64().notNull().default(0),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.ownerId)],

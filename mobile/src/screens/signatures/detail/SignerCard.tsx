@@ -15,7 +15,11 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../state/accounts/useAccount';
 import { useSignedName } from '../../../state/signatures/checks';
-import { useRefreshSignatures, useWorkspaceOf } from '../../../state/signatures/requests';
+import {
+  useReason,
+  useRefreshSignatures,
+  useWorkspaceOf,
+} from '../../../state/signatures/requests';
 import { HandOver } from '../../sharing/HandOver';
 import { useInvitation } from '../useInvitation';
 import { Timeline } from './Timeline';
@@ -94,7 +98,8 @@ function Chasing({ request, signer, linkId }: Props & { linkId: string }): React
 export function SignerCard({ request, signer, named }: Props & { named: boolean }): ReactNode {
   const { t } = useTranslation('signatures');
   const { userId } = useAccount();
-  const { email, linkId, reason } = signer;
+  const { email, linkId } = signer;
+  const reason = useReason(request, signer);
   const signedName = useSignedName(request, signer.seat);
   const now = Date.now();
   const name = linkId === null && request.createdBy === userId ? t('you') : email;
