@@ -21,6 +21,7 @@ module.exports = {
   extra: { serverUrl: server?.origin },
   ios: {
     bundleIdentifier: APP_ID,
+    appStoreUrl: process.env.APP_STORE_URL,
     supportsTablet: true,
     associatedDomains: server && [`applinks:${server.host}`],
     config: { usesNonExemptEncryption: true },

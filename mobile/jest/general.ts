@@ -21,6 +21,7 @@ export function generalServices(): GeneralServices {
     serverUrl: 'https://glassine.test',
     storage: memoryStorage(),
     network: createNetwork((report) => report({ online: true, wifi: true })),
+    updater: { update: spy(), claimUnasked: () => false },
     copyText: spy(),
     shareText: jest.fn(async () => true),
     composeMail: jest.fn(async () => true),

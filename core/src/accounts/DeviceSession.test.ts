@@ -83,7 +83,7 @@ test('keeps its new key when the answer to storing it is lost', async () => {
     return request.method === 'PUT' ? Promise.reject(new Error('cut off')) : reply;
   });
   await browser.signIn();
-  expect(browser.state.stage).toBe('offline');
+  expect(browser.state).toMatchObject({ stage: 'failed', failure: { code: 'offline' } });
   await browser.restart();
   expect(browser.state.stage).toBe('kit');
 });

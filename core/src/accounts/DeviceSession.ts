@@ -72,7 +72,8 @@ export class DeviceSession {
       await (saved ? this.#findKey(saved) : this.#leave(null));
     } catch (error) {
       if (this.#state.stage !== 'starting') return;
-      this.#change({ stage: isApiError(error, 'offline') ? 'offline' : 'failed' });
+      const failure = isApiError(error) ? { ...error, message: error.message } : null;
+      this.#change({ stage: 'failed', failure });
     }
   }
 
@@ -230,6 +231,7 @@ export class DeviceSession {
   }
 
   async #refused(token: string | undefined, { code }: ApiError): Promise<void> {
+    if (code === 'app_too_old' && !this.#state.appTooOld) this.#change({ appTooOld: true });
     if (code !== 'signed_out' && code !== 'revoked') return;
     const stored = await this.#device.keyStore.loadSession();
     if (!this.#saved || token !== this.#saved.token) return;

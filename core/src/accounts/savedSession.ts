@@ -4,7 +4,8 @@ import { parseJson } from '../json';
 /** Where a device keeps its session: the keychain on a phone, `localStorage` in a browser. */
 export const SAVED_SESSION_KEY = 'glassine.session';
 
-const savedSession = z.object({
+// Loose, since a tab of an earlier release rewrites what a later one saved.
+const savedSession = z.looseObject({
   token: z.string(),
   userId: z.string(),
   email: z.string(),
@@ -16,7 +17,7 @@ const savedSession = z.object({
 
 export type SavedSession = z.infer<typeof savedSession>;
 
-const itsOwner = savedSession.pick({ userId: true });
+const itsOwner = z.object({ userId: savedSession.shape.userId });
 
 /** One that is damaged, or a later release's, counts as lapsed, which keeps that person's uploads. */
 export function parseSavedSession(text: string | null): SavedSession | null {

@@ -1,8 +1,9 @@
+import type { ApiError } from '../api/errors';
 import type { Guard } from './keyStore';
 
 /** What the screens know of the session. It holds no key or token. */
 export interface SessionState {
-  stage: 'starting' | 'offline' | 'failed' | 'signedOut' | 'locked' | 'kit' | 'guard' | 'unlocked';
+  stage: 'starting' | 'failed' | 'signedOut' | 'locked' | 'kit' | 'guard' | 'unlocked';
   email: string;
   /** Null when the key is missing on this device. */
   guard: Guard | null;
@@ -10,6 +11,10 @@ export interface SessionState {
   running: boolean;
   /** Why a session ended without being asked to. */
   notice: 'revoked' | 'lapsed' | null;
+  /** Why a start failed, where there are words for it. */
+  failure: Pick<ApiError, 'status' | 'code' | 'message'> | null;
+  /** The server has refused this release. Only an update clears it. */
+  appTooOld?: true;
 }
 
 export const STARTING: SessionState = {
@@ -18,4 +23,5 @@ export const STARTING: SessionState = {
   guard: null,
   running: false,
   notice: null,
+  failure: null,
 };

@@ -9,7 +9,6 @@ const FORM_IN_DIALOG =
 
 interface Page extends EventTarget {
   document: { querySelectorAll(selector: string): ArrayLike<object> };
-  location: { reload(): void };
   sessionStorage: { getItem(key: string): string | null; setItem(key: string, to: string): void };
 }
 

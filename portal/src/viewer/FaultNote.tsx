@@ -4,7 +4,7 @@ import { describeError } from '../kit/describeError';
 import { common } from '../locales/en/common';
 
 /** Says, over whatever is already on show, why the rest has not come. */
-export function FaultNote({ fault, retry }: { fault: unknown; retry: () => void }): JSX.Element {
+export function FaultNote({ fault, retry }: { fault: unknown; retry?: () => void }): JSX.Element {
   return (
     <div class="viewer-status viewer-fault glass" role="alert">
       <p>{describeError(fault)}</p>

@@ -3,12 +3,12 @@ import { MB } from '@glassine/core/rules/sizes';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import type { JSX } from 'preact';
-import { describeError } from '../kit/describeError';
 import { Spinner } from '../kit/Spinner';
 import { useLink } from '../link/useLink';
 import { common } from '../locales/en/common';
 import { Layers } from '../pictures/Picture';
 import { usePicture } from '../pictures/usePicture';
+import { FaultNote } from './FaultNote';
 import './viewer.css';
 
 const MAX_ORIGINAL_BYTES = 40 * MB;
@@ -34,15 +34,19 @@ export function PhotoView({ file, active, zoomed }: Props): JSX.Element {
   const thumbnail = usePicture(file, 'thumbnail', urgency);
   const preview = usePicture(file, 'preview', urgency);
   const original = usePicture(file, 'original', wantsOriginal ? 'soon' : null);
+  const isLoading = !preview.url && !preview.error;
 
   return (
     <>
-      <div class="viewer-photo" role="img" aria-label={file.name} aria-busy={!preview.url}>
+      <div class="viewer-photo" role="img" aria-label={file.name} aria-busy={isLoading}>
         <Layers file={file} urls={[thumbnail.url, preview.url, original.url]} />
       </div>
-      {active && !preview.url && (
+      {active && Boolean(preview.error) && (
+        <FaultNote fault={preview.error} retry={preview.retry} />
+      )}
+      {active && isLoading && (
         <p class="viewer-status glass">
-          {preview.error ? describeError(preview.error) : <Spinner label={common.loading} />}
+          <Spinner label={common.loading} />
         </p>
       )}
     </>

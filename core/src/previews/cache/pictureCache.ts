@@ -3,7 +3,7 @@ import type { Account } from '../../accounts/account';
 import type { ByteStore } from '../../accounts/vault';
 import { getRendition } from '../../api/contracts/uploads';
 import type { Picture } from '../../api/contracts/uploadsFields';
-import { offline } from '../../api/errors';
+import { transportFailure } from '../../api/errors';
 import type { Bytes } from '../../bytes';
 import { pause, throwIfCancelled } from '../../cancelling';
 import { SECOND, type Clock } from '../../clock';
@@ -11,7 +11,7 @@ import { decryptWhole } from '../../crypto/content';
 import type { LocalUrl } from '../../downloads/download';
 import type { FileItem } from '../../library/item';
 import { MB } from '../../rules/sizes';
-import { createPictureStore } from './pictureStore';
+import { createPictureStore, type PictureState } from './pictureStore';
 import { openShelf } from './shelf';
 
 const LIMITS = {
@@ -23,6 +23,7 @@ const BACK_OFF = { firstMs: SECOND / 2, longestMs: 30 * SECOND };
 export interface PictureCache {
   /** The picture's address, if it is ready now. */
   peek(file: FileItem): string | undefined;
+  stateOf(file: FileItem): PictureState;
   /** Loads the picture and keeps it until the returned function is called. */
   hold(file: FileItem, onChange: () => void): () => void;
   /** Removes a workspace's pictures from memory and from the device. */
@@ -56,8 +57,7 @@ export function createPictureCache(
     const { id, key } = file;
     const params = { id, rendition: picture };
     const sealed = await account.api.download(getRendition, { params, signal });
-    // Any other length is a cut connection or a hotel's login page.
-    if (sealed.length !== file[`${picture}Bytes`]) throw offline();
+    if (sealed.length !== file[`${picture}Bytes`]) throw transportFailure('cut_short');
     return decryptWhole(account.primitives, { fileId: id, rendition: picture, key }, sealed);
   }
 
@@ -75,6 +75,7 @@ export function createPictureCache(
 
   return {
     peek: (file) => store.peek(nameOf(file)).url,
+    stateOf: (file) => store.peek(nameOf(file)),
     hold(file, onChange) {
       async function load(signal: AbortSignal): Promise<LocalUrl & { sizeBytes: number }> {
         const bytes = await read(file, signal);

@@ -19,6 +19,8 @@ export interface PictureSource {
 export interface PictureState {
   url?: string;
   error?: unknown;
+  /** Given with an error. It tries again at once. */
+  retry?: () => void;
 }
 
 interface Holder {
@@ -125,6 +127,15 @@ export function createPictureStore(options: PictureStoreOptions): PictureStore {
     });
   }
 
+  function retryNow(entry: Entry): void {
+    if (entry.holders.size === 0 || entry.loaded) return;
+    entry.stopRetry?.();
+    entry.error = undefined;
+    unfinished.add(entry);
+    entry.holders.forEach((holder) => holder.onChange());
+    schedule();
+  }
+
   async function load(entry: Entry): Promise<void> {
     const { signal } = (entry.loading = new AbortController());
     try {
@@ -133,7 +144,7 @@ export function createPictureStore(options: PictureStoreOptions): PictureStore {
       Object.assign(entry, { loaded, url: loaded.url, error: undefined });
     } catch (error) {
       if (signal.aborted) return;
-      entry.error = error;
+      Object.assign(entry, { error, retry: () => retryNow(entry) });
       if (isTemporary(error)) retryLater(entry);
     }
     entry.loading = undefined;

@@ -9,6 +9,7 @@ export function isOffline(error: unknown): boolean {
 /** Words for a failure. Only the API's messages are written for people, so others are not shown. */
 export function errorMessage(error: unknown): string {
   if (isOffline(error)) return i18n.t('offline');
-  if (unreadableReason(error) === 'newer') return i18n.t('unreadable.newer.detail');
+  const reason = unreadableReason(error);
+  if (reason) return i18n.t(`unreadable.${reason}.detail`);
   return error instanceof ApiError ? error.message : i18n.t('failed');
 }

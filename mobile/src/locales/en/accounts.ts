@@ -190,4 +190,22 @@ export const accounts = {
     action: 'Delete my account',
     done: 'Your account has been deleted',
   },
+  update: {
+    title: 'Update Glassine',
+    phone: {
+      message: 'This version is too old to reach your studio. Your files are safe.',
+      kept: 'Uploading carries on after the update.',
+      action: 'Get the update',
+    },
+    browser: {
+      message:
+        'This page is out of date. Your files are safe, but reloading clears any form that is open.',
+      kept: 'After reloading, choose the files again to carry on. Nothing is sent twice.',
+      action: 'Reload',
+    },
+    kept_one: '1 upload is kept',
+    kept_other: '{{count, number}} uploads are kept',
+    later: 'Not now',
+    noStore: 'The store didn’t open. Open it yourself, and look for Glassine.',
+  },
 } as const;

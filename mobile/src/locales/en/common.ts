@@ -12,13 +12,14 @@ export const common = {
   seeAll: 'See all',
   tryAgain: 'Try again',
   undo: 'Undo',
+  update: 'Update',
   offline: "You're offline",
   offlineDetail: 'This will load when you reconnect.',
   failed: 'Something went wrong. Try again.',
   loadFailed: 'This didn’t load',
   unreadable: {
     newer: { title: 'Needs a newer app', detail: 'Update Glassine to open this.' },
-    damaged: { title: 'This is damaged', detail: 'What was stored for it can’t be unlocked.' },
+    damaged: { title: 'Can’t be opened', detail: 'The stored copy is damaged.' },
   },
   discard: {
     title: 'Discard your changes?',

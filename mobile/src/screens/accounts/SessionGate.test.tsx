@@ -1,13 +1,13 @@
 import { CACHED_PROFILE } from '@glassine/core/accounts/DeviceSession';
 import { openPhrase } from '@glassine/core/accounts/keys';
 import { openVault } from '@glassine/core/accounts/vault';
-import type { StoredKeys } from '@glassine/core/api/contracts/accounts';
+import { getProfile, type StoredKeys } from '@glassine/core/api/contracts/accounts';
 import { MINUTE, systemClock } from '@glassine/core/clock';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Authentication from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import { useState, type ReactNode } from 'react';
-import { AppState, Platform, Text, type AppStateStatus } from 'react-native';
+import { AppState, Linking, Platform, Text, type AppStateStatus } from 'react-native';
 import { testOpenAccount } from '../../../jest/accounts';
 import { testServices } from '../../../jest/services';
 import { toast } from '../../components/feedback/toast';
@@ -16,11 +16,24 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { Cover } from '../../services/phone/accounts/Cover';
 import { keyStore } from '../../services/phone/accounts/keyStore';
 import { blockScreenshots, hideInAppSwitcher } from '../../services/phone/accounts/privacy';
+import { generalServices } from '../../services/phone/general/services';
+import { useAccount } from '../../state/accounts/useAccount';
 import { AppProviders } from '../../state/AppProviders';
 import { SessionGate } from './SessionGate';
 import { EmergencyKitScreen } from './kit/EmergencyKitScreen';
 import { LockScreen } from './LockScreen';
 
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    expoConfig: {
+      ios: { appStoreUrl: 'https://apps.apple.com/app/id1' },
+      android: { package: 'app.glassine' },
+    },
+  },
+}));
+jest.mock('../../services/phone/general/storage');
 jest.mock('expo-local-authentication');
 jest.mock('expo-screen-capture');
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
@@ -52,8 +65,18 @@ beforeEach(() => {
 });
 
 /** Starts a phone that was set up earlier, with no network. */
-async function coldStart({ app = (<Text>Photos</Text>) as ReactNode, hasKey = true } = {}) {
-  const services = testServices({ keyStore, Cover, blockScreenshots, hideInAppSwitcher });
+async function coldStart({
+  app = (<Text>Photos</Text>) as ReactNode,
+  hasKey = true,
+  ...others
+} = {}) {
+  const services = testServices({
+    keyStore,
+    Cover,
+    blockScreenshots,
+    hideInAppSwitcher,
+    ...others,
+  });
   const { account, profile } = await testOpenAccount();
   const keys = profile.keys as StoredKeys;
   await keyStore.saveSession({
@@ -206,4 +229,27 @@ test('weakening the lock takes a prompt', async () => {
   expect(toggle).toBeChecked();
   await act(async () => fireEvent.press(toggle));
   await screen.findByRole('switch', { checked: false });
+});
+
+test('an app that is too old leads to its store, and keeps what was on screen', async () => {
+  function Caller() {
+    const { api } = useAccount();
+    return <Text onPress={() => api.call(getProfile).catch(() => null)}>Photos</Text>;
+  }
+  const text = async () => ({ status: 426, body: '{"code":"app_too_old","message":"Update."}' });
+  const { updater } = generalServices('https://glassine.test');
+  await coldStart({ app: <Caller />, transport: { text }, updater });
+  fireEvent.press(await screen.findByText('Photos'));
+
+  await screen.findByRole('heading', { name: 'Update Glassine' });
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Get the update' })));
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    Platform.OS === 'ios'
+      ? 'https://apps.apple.com/app/id1'
+      : 'https://play.google.com/store/apps/details?id=app.glassine',
+  );
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Not now', disabled: false }));
+  expect(await screen.findByText('Photos')).toBeOnTheScreen();
+  expect(await keyStore.loadSession()).toMatchObject({ status: 'ready' });
 });

@@ -1,4 +1,3 @@
-import { offline } from '@glassine/core/api/errors';
 import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { toast } from '../../components/feedback/toast';
 import { Concealable, locks } from '../../components/lock';
@@ -16,10 +15,10 @@ import { SignInSteps } from './signIn/SignInSteps';
 import { GuardStep } from './unlock/GuardStep';
 import { InterruptedStep } from './unlock/InterruptedStep';
 import { LockedSteps } from './unlock/LockedSteps';
+import { useUpdateStep } from './UpdateStep';
 
 const STEPS = {
   starting: null,
-  offline: <InterruptedStep error={offline()} />,
   failed: <InterruptedStep />,
   signedOut: <SignInSteps />,
   locked: <LockedSteps />,
@@ -55,7 +54,7 @@ export function SessionGate({ children }: PropsWithChildren): ReactNode {
   const session = useStartedSession();
   const { stage, running } = useSessionState();
   useAutoLock(session);
-  const step = STEPS[stage];
+  const step = useUpdateStep() ?? STEPS[stage];
   const isCovered = running && step !== null;
   useLockedOverlays(running, isCovered);
 

@@ -1,6 +1,7 @@
 import { formatShare } from '@glassine/core/rules/sizes';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { errorMessage } from '../../components/feedback/errorMessage';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -9,7 +10,7 @@ import { FloatingBar } from '../player/FloatingBar';
 
 export function DownloadTray(): ReactNode {
   const { t } = useTranslation('downloads');
-  return use(DownloadJobsContext).map(({ id, title, doneBytes, totalBytes, cancel }) => (
+  return use(DownloadJobsContext).map(({ id, title, doneBytes, totalBytes, fault, cancel }) => (
     <FloatingBar
       key={id}
       label={t('label')}
@@ -25,6 +26,11 @@ export function DownloadTray(): ReactNode {
           {t('share', formatShare(doneBytes, totalBytes))}
         </Text>
       </Stack>
+      {Boolean(fault) && (
+        <Text role="status" variant="detail" color="warning">
+          {errorMessage(fault)}
+        </Text>
+      )}
     </FloatingBar>
   ));
 }

@@ -2,6 +2,7 @@ import { isApiError } from '@glassine/core/api/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/feedback/Banner';
+import { errorMessage } from '../../components/feedback/errorMessage';
 import { toast } from '../../components/feedback/toast';
 import { useScreenLayout } from '../../components/screen/screenLayout';
 import { Stack } from '../../components/Stack';
@@ -31,7 +32,7 @@ export function LibraryNotices(): ReactNode {
         />
       )}
       {!isOffline && Boolean(error) && (
-        <Banner tone="warning" message={t('stale')} action={retry} />
+        <Banner tone="warning" message={`${t('stale')} ${errorMessage(error)}`} action={retry} />
       )}
       {unreadable > 0 && (
         <Banner

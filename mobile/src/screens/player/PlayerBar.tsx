@@ -1,3 +1,4 @@
+import { isTemporary } from '@glassine/core/api/errors';
 import { isFile, type FileItem } from '@glassine/core/library/item';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { errorMessage } from '../../components/feedback/errorMessage';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Text } from '../../components/Text';
-import { usePlayable } from '../../state/downloads/useFileContent';
+import { usePlayable, type Loading } from '../../state/downloads/useFileContent';
 import { useItem } from '../../state/library/useLibrary';
 import { playerClosed, playingSet } from '../../state/player/playerSlice';
 import { usePlayback } from '../../state/player/usePlayback';
@@ -36,18 +37,37 @@ function Bar({ file, control, children }: BarProps): ReactNode {
   );
 }
 
-function Playing({ file, url }: { file: FileItem; url: string }): ReactNode {
+type TrackProps = Loading<unknown> & { file: FileItem };
+
+function Reason({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Text variant="detail" color="muted">
+      {children}
+    </Text>
+  );
+}
+
+function Stopped({ file, error, retry }: TrackProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Bar file={file} control={<IconButton icon="refresh" label={t('tryAgain')} onPress={retry} />}>
+      <Reason>{errorMessage(error)}</Reason>
+    </Bar>
+  );
+}
+
+function Playing({ url, ...track }: TrackProps & { url: string }): ReactNode {
+  const { file, error } = track;
   const { t } = useTranslation('player');
   const dispatch = useAppDispatch();
   const isPlaying = useAppSelector((state) => state.player.isPlaying);
   const { hasFailed, ...position } = usePlayback(url);
 
+  if (error && (hasFailed || !isTemporary(error))) return <Stopped {...track} />;
   if (hasFailed) {
     return (
       <Bar file={file} control={<SaveButton file={file} />}>
-        <Text variant="detail" color="muted">
-          {t('cannotPlay')}
-        </Text>
+        <Reason>{t('cannotPlay')}</Reason>
       </Bar>
     );
   }
@@ -55,27 +75,16 @@ function Playing({ file, url }: { file: FileItem; url: string }): ReactNode {
   const toggle = (): unknown => dispatch(playingSet(!isPlaying));
   return (
     <Bar file={file} control={<IconButton icon={verb} label={t(verb)} onPress={toggle} />}>
-      <Scrubber {...position} />
+      {error ? <Reason>{errorMessage(error)}</Reason> : <Scrubber {...position} />}
     </Bar>
   );
 }
 
 function Track({ file }: { file: FileItem }): ReactNode {
   const { t } = useTranslation();
-  const { value, error, progress, retry } = usePlayable(file);
-  if (value) return <Playing file={file} url={value.url} />;
-  if (error) {
-    return (
-      <Bar
-        file={file}
-        control={<IconButton icon="refresh" label={t('tryAgain')} onPress={retry} />}
-      >
-        <Text variant="detail" color="muted">
-          {errorMessage(error)}
-        </Text>
-      </Bar>
-    );
-  }
+  const { value, progress, ...failure } = usePlayable(file);
+  if (value) return <Playing {...failure} file={file} url={value.url} />;
+  if (failure.error) return <Stopped {...failure} file={file} />;
   return (
     <Bar file={file}>
       <ProgressBar label={t('loading')} value={progress} />

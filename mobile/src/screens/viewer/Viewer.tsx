@@ -17,6 +17,7 @@ import { makeStyles, useIsWide } from '../../theme';
 import { ActionBar } from './controls/ActionBar';
 import { Controls } from './controls/Controls';
 import { DockedPanel } from './controls/DockedPanel';
+import { PreviewFault } from './controls/FaultBanner';
 import { usePanels } from './controls/usePanels';
 import { AT_REST, zoomAbout, type Point } from './geometry';
 import { Pager } from './Pager';
@@ -151,6 +152,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
               {isFilmShowing && phase === 'open' && (
                 <PlayingVideo file={file} onStop={() => setPlayingId(null)} />
               )}
+              {presentation === 'photo' && phase === 'open' && <PreviewFault file={file} />}
               <Controls
                 name={file.name}
                 index={index}

@@ -26,12 +26,20 @@ export interface MailDraft {
 
 export type Haptic = 'light' | 'medium' | 'selection' | 'success' | 'error';
 
+export interface Updater {
+  /** Opens the app's page in its store, or reloads a browser with the server's release. */
+  update(): Promise<void>;
+  /** True, once, if updating now needs no question because it would lose nothing. */
+  claimUnasked(): boolean;
+}
+
 export interface GeneralServices {
   device: 'phone' | 'browser';
   /** The origin of the API and of clients' links, with no trailing slash. */
   serverUrl: string;
   storage: LocalStorage;
   network: Network;
+  updater: Updater;
   copyText(text: string): Promise<void>;
   /** Opens the system's share sheet, and gives false if that is cancelled. Null where there is none. */
   shareText: ((text: string) => Promise<boolean>) | null;

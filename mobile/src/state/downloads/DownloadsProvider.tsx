@@ -23,8 +23,8 @@ export function DownloadsProvider({ children }: PropsWithChildren): ReactNode {
       const id = ++lastId.current;
       const controller = new AbortController();
       const cancel = (): void => controller.abort();
-      const onProgress = (doneBytes: number): void =>
-        setJobs((all) => all.map((job) => (job.id === id ? { ...job, doneBytes } : job)));
+      const update = (changes: Partial<DownloadJob>): void =>
+        setJobs((all) => all.map((job) => (job.id === id ? { ...job, ...changes } : job)));
 
       running.add(controller);
       setJobs((all) => [
@@ -32,7 +32,11 @@ export function DownloadsProvider({ children }: PropsWithChildren): ReactNode {
         { id, title, doneBytes: 0, totalBytes: totalSize(downloads), cancel },
       ]);
       try {
-        await saveInTurn(downloads, save, systemClock, { signal: controller.signal, onProgress });
+        await saveInTurn(downloads, save, systemClock, {
+          signal: controller.signal,
+          onProgress: (doneBytes) => update({ doneBytes }),
+          onFault: (fault) => update({ fault }),
+        });
       } finally {
         running.delete(controller);
         setJobs((all) => all.filter((job) => job.id !== id));

@@ -7,6 +7,8 @@ export interface DownloadJob {
   title: string;
   doneBytes: number;
   totalBytes: number;
+  /** Why it stands still, while it keeps trying. */
+  fault?: unknown;
   cancel(): void;
 }
 

@@ -11,6 +11,7 @@ import { useAccount } from '../accounts/useAccount';
 
 export interface Loading<Value> {
   value?: Value;
+  /** Also set while a failure is being waited out, and beside the value of a stream that stopped. */
   error?: unknown;
   /** From 0 to 1, once the first bytes have come. */
   progress?: number;
@@ -33,8 +34,11 @@ function useContent<Value>(
       const progress = Math.floor((100 * doneBytes) / Math.max(1, file.sizeBytes)) / 100;
       setState((last) => (last.progress === progress ? last : { progress }));
     }
+    function onFault(error: unknown): void {
+      if (!signal.aborted) setState((last) => ({ ...last, error }));
+    }
     try {
-      const value = await load({ signal, onProgress });
+      const value = await load({ signal, onProgress, onFault });
       if (signal.aborted) return release?.(value);
       signal.addEventListener('abort', () => release?.(value));
       setState({ value });

@@ -1,16 +1,22 @@
 import type { Picture } from '@glassine/core/api/contracts/uploadsFields';
 import type { FileItem } from '@glassine/core/library/item';
+import type { PictureCache } from '@glassine/core/previews/cache/pictureCache';
+import type { PictureState } from '@glassine/core/previews/cache/pictureStore';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useNetwork } from '../../services/useNetwork';
 import { PicturesContext } from './picturesContext';
 
+function useCache(file: FileItem, picture: Picture): PictureCache | undefined {
+  const pictures = use(PicturesContext);
+  return file[`${picture}Bytes`] === null ? undefined : pictures?.caches[picture];
+}
+
 /** The address of a file's thumbnail or preview, once it is ready. */
 export function usePicture(file: FileItem, picture: Picture): string | undefined {
-  const pictures = use(PicturesContext);
   const { online } = useNetwork();
   const [loaded, setLoaded] = useState<{ fileId: string; url?: string }>();
   const fileId = file.id;
-  const cache = file[`${picture}Bytes`] === null ? undefined : pictures?.caches[picture];
+  const cache = useCache(file, picture);
   const url = cache?.peek(file) ?? (loaded?.fileId === fileId ? loaded.url : undefined);
 
   const hold = useEffectEvent(() => {
@@ -27,4 +33,12 @@ export function usePicture(file: FileItem, picture: Picture): string | undefined
   useEffect(() => hold(), [cache, fileId, online]);
 
   return url;
+}
+
+/** Why the picture has not come, if it has failed, and a way to try again. */
+export function usePictureFailure(file: FileItem, picture: Picture): Omit<PictureState, 'url'> {
+  // Holding it renders this again at each change.
+  usePicture(file, picture);
+  const { error, retry } = useCache(file, picture)?.stateOf(file) ?? {};
+  return { error, retry };
 }

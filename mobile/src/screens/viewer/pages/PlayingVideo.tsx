@@ -1,13 +1,15 @@
+import { isTemporary } from '@glassine/core/api/errors';
 import type { FileItem } from '@glassine/core/library/item';
 import { useEvent } from 'expo';
 import { VideoView, useVideoPlayer } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { usePlayable } from '../../../state/downloads/useFileContent';
+import { usePlayable, type Loading } from '../../../state/downloads/useFileContent';
 import { playingSet } from '../../../state/player/playerSlice';
 import { useAppDispatch } from '../../../state/store';
 import { makeStyles } from '../../../theme';
+import { FaultBanner } from '../controls/FaultBanner';
 import { useControlInsets } from '../controls/useControlInsets';
 import { layoutOf } from '../presentation';
 import { useStage } from '../stageContext';
@@ -21,7 +23,12 @@ function Fading({ style, children }: ViewProps): ReactNode {
   return <Animated.View style={[style, fade]}>{children}</Animated.View>;
 }
 
-function Film({ file, url }: { file: FileItem; url: string }): ReactNode {
+interface FilmProps extends Loading<unknown> {
+  file: FileItem;
+  url: string;
+}
+
+function Film({ file, url, error, retry }: FilmProps): ReactNode {
   const dispatch = useAppDispatch();
   const { size } = useStage();
   const { top, bottom } = useControlInsets();
@@ -36,12 +43,24 @@ function Film({ file, url }: { file: FileItem; url: string }): ReactNode {
     player.play();
   }, [player, hasLoaded, dispatch]);
 
+  // A fault that may pass leaves the film in its place, with what it has buffered.
+  if (error && (status === 'error' || !isTemporary(error))) {
+    return <Opening error={error} retry={retry} />;
+  }
   if (status === 'error') return <SaveInstead file={file} reason="cannotPlay" />;
   const { fitted } = layoutOf(file, { width: size.width, height: size.height - top - bottom });
   return (
-    <Fading>
-      <VideoView player={player} playsInline fullscreenOptions={{ enable: true }} style={fitted} />
-    </Fading>
+    <>
+      <Fading>
+        <VideoView
+          player={player}
+          playsInline
+          fullscreenOptions={{ enable: true }}
+          style={fitted}
+        />
+      </Fading>
+      <FaultBanner error={error} retry={retry} />
+    </>
   );
 }
 
@@ -54,7 +73,7 @@ export function PlayingVideo({ file, onStop }: { file: FileItem; onStop(): void 
       <Fading style={[StyleSheet.absoluteFill, styles.curtain]} />
       <View style={[StyleSheet.absoluteFill, styles.centred]}>
         {playable.value ? (
-          <Film file={file} url={playable.value.url} />
+          <Film {...playable} file={file} url={playable.value.url} />
         ) : (
           <Opening {...playable} onCancel={onStop} />
         )}

@@ -1,3 +1,4 @@
+import { claimUnaskedReload } from '@glassine/core/browser/reloading';
 import { isCancellation } from '@glassine/core/cancelling';
 import { mailtoUrl } from '../../mailto';
 import { createNetwork } from '../../network';
@@ -5,6 +6,7 @@ import type { GeneralServices, NetworkState } from '../../types/general';
 import { Blurhash } from './Blurhash';
 import { DatePicker } from './DatePicker';
 import { Menu } from './Menu';
+import { reloadWithNewRelease } from './page';
 import { createStorage } from './storage';
 import { takeBack } from './takeBack';
 import { TileImage } from './TileImage';
@@ -38,6 +40,7 @@ export function generalServices(serverUrl: string): GeneralServices {
     serverUrl,
     storage: createStorage(),
     network: createNetwork(watchNetwork),
+    updater: { update: reloadWithNewRelease, claimUnasked: () => claimUnaskedReload(window) },
     copyText: (text) => navigator.clipboard.writeText(text),
     shareText: 'share' in navigator ? shareText : null,
     async composeMail(draft) {

@@ -1,9 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import { setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
 import * as MailComposer from 'expo-mail-composer';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Appearance, Linking, Share } from 'react-native';
+import { Appearance, Linking, Platform, Share } from 'react-native';
 import { mailtoUrl } from '../../mailto';
 import { createNetwork } from '../../network';
 import type { GeneralServices, MailDraft } from '../../types/general';
@@ -22,6 +23,15 @@ async function composeMail(draft: MailDraft): Promise<boolean> {
   return status !== MailComposer.MailComposerStatus.CANCELLED;
 }
 
+async function openStore(): Promise<void> {
+  const { ios, android } = Constants.expoConfig ?? {};
+  await Linking.openURL(
+    Platform.OS === 'ios'
+      ? (ios?.appStoreUrl ?? 'itms-apps://apps.apple.com')
+      : `https://play.google.com/store/apps/details?id=${android?.package}`,
+  );
+}
+
 export function generalServices(serverUrl: string): GeneralServices {
   return {
     device: 'phone',
@@ -37,6 +47,7 @@ export function generalServices(serverUrl: string): GeneralServices {
         }),
       );
     }),
+    updater: { update: openStore, claimUnasked: () => false },
     copyText: async (text) => void (await setStringAsync(text)),
     shareText: async (message) => (await Share.share({ message })).action === Share.sharedAction,
     composeMail,
