@@ -2,6 +2,7 @@ import type { UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { pause } from '@glassine/core/cancelling';
 import { systemClock } from '@glassine/core/clock';
 import { PART_PLAIN_BYTES, partCount } from '@glassine/core/crypto/contentSizes';
+import type { Cipher } from '@glassine/core/crypto/primitives';
 import { NO_PREVIEWS } from '@glassine/core/previews/previews';
 import type { QueueStore } from '@glassine/core/uploads/queue/savedBatches';
 import { UploadQueue, type QueueOptions } from '@glassine/core/uploads/queue/queue';
@@ -12,6 +13,13 @@ import type { OutgoingFile, Target } from '@glassine/core/uploads/sending/target
 import type { Payload } from '@glassine/core/uploads/sending/transfer';
 import type { Upload } from '@glassine/core/uploads/queue/upload';
 import { primitives } from './primitives';
+
+/** Answers at once, as fake timers need. Its hash tells parts apart by their first bytes. */
+export const instantCipher: Cipher = {
+  ...primitives,
+  encrypt: async (_key, plain) => [plain],
+  sha256: async (plain) => plain.slice(0, 32),
+};
 
 export function queueFor(target: Target, options: Partial<QueueOptions> = {}): UploadQueue {
   return new UploadQueue({
@@ -59,6 +67,7 @@ export function blankSource(name: string, parts?: number): SourceFile {
 interface HeldFile extends Pick<UploadState, 'status' | 'totalParts'> {
   name: string;
   parts: Set<number>;
+  contentHash?: string;
 }
 
 export interface ScriptedTarget extends Target {
@@ -102,11 +111,11 @@ export function scriptedTarget(): ScriptedTarget {
     sendPicture: (id, picture, payload) => hear(picture, files.get(id)?.name, payload),
     async complete(file) {
       await hear('complete', file.record.name);
-      hold(file).status = 'ready';
+      Object.assign(hold(file), { status: 'ready', contentHash: file.studio?.contentHash });
     },
     async sendWhole(file, _pictures, payload) {
       await hear('whole', file.record.name, payload);
-      hold(file).status = 'ready';
+      Object.assign(hold(file), { status: 'ready', contentHash: file.studio?.contentHash });
     },
     async stall(id, status) {
       await hear(status, files.get(id)?.name);

@@ -4,12 +4,13 @@ export const KEY_BYTES = 32;
 export const NONCE_BYTES = 12;
 export const TAG_BYTES = 16;
 
-/** AES-256-GCM. A ciphertext is a random nonce, the encrypted bytes and the tag. */
+/** AES-256-GCM and SHA-256, both native. A ciphertext is a random nonce, the encrypted bytes and the tag. */
 export interface Cipher {
   randomBytes(length: number): Bytes;
   /** Gives the ciphertext in pieces, since joining them would copy every byte of an upload. */
   encrypt(key: Bytes, plaintext: Bytes, associatedData: Bytes): Promise<Bytes[]>;
   decrypt(key: Bytes, ciphertext: Bytes, associatedData: Bytes): Promise<Bytes>;
+  sha256(bytes: Bytes): Promise<Bytes>;
 }
 
 export interface KeyPair {

@@ -29,5 +29,6 @@ export function createWebCipher(crypto: Crypto): Cipher {
       const body = ciphertext.subarray(NONCE_BYTES);
       return new Uint8Array(await crypto.subtle.decrypt(mode, await importKey(key), body));
     },
+    sha256: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)),
   };
 }

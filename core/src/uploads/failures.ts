@@ -1,17 +1,18 @@
 import { isApiError } from '../api/errors';
 
-const LINK_CAUSES = ['no_answer', 'connection', 'intercepted', 'blocked'] as const;
-
-/** These may pass, so the file resumes by itself. */
-const STALL_CAUSES = [
-  ...LINK_CAUSES,
-  'server',
-  'server_full',
+/** These befall every file alike, so one that gets through shows that they are over. */
+const OUTAGE_CAUSES = [
+  'no_answer',
+  'connection',
+  'intercepted',
+  'blocked',
   'unavailable',
   'bad_reply',
   'offline',
-  'unreadable',
 ] as const;
+
+/** These may pass, so the file resumes by itself. */
+const STALL_CAUSES = [...OUTAGE_CAUSES, 'server', 'server_full', 'unreadable'] as const;
 
 /** The server's refusals that have a message of their own. */
 const REFUSALS = [
@@ -43,7 +44,7 @@ export class UploadError extends Error {
 export const isTemporaryCause = (cause: Cause): boolean =>
   STALL_CAUSES.some((one) => one === cause);
 
-export const isNetworkCause = (cause: Cause): boolean => LINK_CAUSES.some((one) => one === cause);
+export const isOutage = (cause: Cause): boolean => OUTAGE_CAUSES.some((one) => one === cause);
 
 export const needsSource = (cause: Cause | null): boolean =>
   SOURCE_CAUSES.some((one) => one === cause);

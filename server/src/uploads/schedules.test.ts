@@ -1,4 +1,4 @@
-import { createCipheriv, randomBytes } from 'node:crypto';
+import { createCipheriv, createHash, randomBytes } from 'node:crypto';
 import { setImmediate as settle } from 'node:timers/promises';
 import { createApi } from '@glassine/core/api/transport/client';
 import { fromBase64, type Bytes } from '@glassine/core/bytes';
@@ -45,6 +45,7 @@ const cipher = {
     const gcm = createCipheriv('aes-256-gcm', key, nonce).setAAD(label);
     return [nonce, gcm.update(plaintext), gcm.final(), gcm.getAuthTag()];
   },
+  sha256: async (bytes: Bytes) => createHash('sha256').update(bytes).digest(),
 };
 
 const NOISE = randomBytes(3 * PART);
@@ -131,7 +132,9 @@ function createDevice({ account, workspace }: OpenWorkspace) {
     const { size, version } = disk.get(name)!;
     return {
       ...sourceFromBytes(name, '', NOISE.subarray(version, version + size)),
-      modifiedAt: version,
+      // Every other edit keeps the file's date, so that only its bytes tell.
+      modifiedAt: Math.floor(version / 2),
+      uri: String(version),
     };
   };
   const sources = { reopen: async ({ name }: { name: string }) => open(name), release: () => {} };
@@ -167,10 +170,15 @@ async function play(studio: OpenWorkspace, { batches, steps }: Schedule) {
     return queue.restore();
   };
   const uploadAt = (which: number) => uploadsIn(queue)[which % disk.size]!;
+  function acceptChanged() {
+    const changed = uploadsIn(queue).filter(({ cause }) => cause === 'changed');
+    for (const { id, name } of changed) queue.replaceSource(id, open(name));
+    return changed.length > 0;
+  }
   const events: Record<(typeof EVENTS)[number], (which: number) => unknown> = {
     wait: (which) => clock.advance(which * 7 * SECOND),
     restart,
-    retry: () => queue.retryAll(),
+    retry: () => (acceptChanged(), queue.retryAll()),
     stop(which) {
       const { batchId } = uploadAt(which);
       for (const upload of uploadsIn(queue))
@@ -189,9 +197,10 @@ async function play(studio: OpenWorkspace, { batches, steps }: Schedule) {
     await (what in events ? events[what as 'wait'](which) : network.decide(what as Fate, which));
   }
 
-  // From here the network is sound and nobody touches anything.
+  // From here the network is sound, and the person only agrees to send the files that have changed.
   queue.setConditions({ online: true, paused: false });
-  for (await settle(); network.waiting.length > 0 || clock.skipAhead(); await settle()) {
+  const hasMore = () => network.waiting.length > 0 || acceptChanged() || clock.skipAhead();
+  for (await settle(); hasMore(); await settle()) {
     await network.decide('arrive', network.waiting.length - 1);
   }
   queue.close();
@@ -223,9 +232,8 @@ async function expectToAddUp(studio: OpenWorkspace, schedule: Schedule) {
       { fileId, rendition: 'original', key: fromBase64(key) },
       sealed,
     );
-    expect(NOISE.subarray(source.modifiedAt!, source.modifiedAt! + source.size).equals(plain)).toBe(
-      true,
-    );
+    const version = Number(source.uri);
+    expect(NOISE.subarray(version, version + source.size).equals(plain)).toBe(true);
     expected.bytes += source.size;
     expected.files += 1;
   }

@@ -1,3 +1,4 @@
+import { remembered } from '../../lists';
 import type { SourceFacts, SourceFile } from './source';
 import { UploadError, needsSource } from '../failures';
 import { isUnfinished, type Upload } from '../queue/upload';
@@ -16,17 +17,25 @@ export const HANDLES_ONLY: SourceAccess = {
   release: () => undefined,
 };
 
+export interface HeldSource {
+  source: SourceFile;
+  /** A person said that it takes the place of the upload's file, even if it differs. */
+  isReplacement?: boolean;
+  /** The upload's hashed parts are known to be this source's, so a retry need not read them again. */
+  isChecked?: boolean;
+}
+
 /** The files that the queue can read without reopening them. */
 export class HeldSources {
   readonly #access: SourceAccess;
-  readonly #held = new Map<string, SourceFile>();
+  readonly #held = new Map<string, HeldSource>();
 
   constructor(access: SourceAccess) {
     this.#access = access;
   }
 
-  hold(uploadId: string, source: SourceFile): void {
-    this.#held.set(uploadId, source);
+  hold(uploadId: string, held: HeldSource): void {
+    this.#held.set(uploadId, held);
   }
 
   /** Known before the file's turn comes: one with no address is lost along with its handle. */
@@ -35,12 +44,20 @@ export class HeldSources {
     return isLost || needsSource(upload.cause);
   }
 
-  async open({ id, source }: Upload): Promise<SourceFile> {
-    return this.#held.get(id) ?? this.#access.reopen(source);
+  async open({ id, source: facts }: Upload): Promise<HeldSource> {
+    const held = this.#held.get(id) ?? { source: await this.#access.reopen(facts) };
+    return remembered(this.#held, id, () => held);
+  }
+
+  /** Lets go of the picked files that no upload has taken. */
+  releaseUnheld(picked: readonly SourceFile[]): void {
+    const held = new Set([...this.#held.values()].map(({ source }) => source));
+    for (const source of picked) if (!held.has(source)) this.#access.release(source);
   }
 
   follow(upload: Upload): void {
-    if (!isUnfinished(upload)) this.#access.release(upload.source);
+    const source = this.#held.get(upload.id)?.source ?? upload.source;
+    if (!isUnfinished(upload)) this.#access.release(source);
     if (!isUnfinished(upload) || needsSource(upload.cause)) this.#held.delete(upload.id);
   }
 }

@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { primitives } from '../../../../dev/testing/primitives';
 import {
   addBatch,
   blankSource,
+  instantCipher,
   queueFor,
   scriptedTarget,
   uploadsIn,
@@ -23,7 +23,7 @@ const photos = (count: number) => Array.from({ length: count }, (_, n) => blankS
 function setUp(options: Partial<QueueOptions> = {}) {
   const server = scriptedTarget();
   const queue = queueFor(server, {
-    cipher: { ...primitives, encrypt: async (_, plain) => [plain] },
+    cipher: instantCipher,
     ...options,
   });
   const statuses = () => uploadsIn(queue).map(({ status }) => status);
@@ -228,7 +228,7 @@ describe('stalls', () => {
 });
 
 describe('holds', () => {
-  test('offline, a file cut off midway shows Retry and the rest wait at no cost', async () => {
+  test('offline, a file cut off midway shows Retry, and goes on once another gets through', async () => {
     const { server, queue, statuses, first } = setUp();
     await addBatch(queue, [blankSource('film', 20)]);
     await pass(2500);
@@ -243,9 +243,11 @@ describe('holds', () => {
     ]);
 
     queue.setConditions({ online: true });
-    await pass(2 * SECOND);
-    expect(statuses()).toEqual(['stalled', 'done', 'done']);
-    await pass(70 * SECOND);
+    await pass(SECOND / 2);
+    expect(statuses()).toEqual(['stalled', 'sending', 'sending']);
+    await pass(SECOND);
+    expect(statuses()).toEqual(['sending', 'done', 'done']);
+    await pass(10 * SECOND);
     expect(first().status).toBe('done');
     expect(server.calls).not.toContain('part 1 film');
   });

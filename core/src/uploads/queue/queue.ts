@@ -1,4 +1,7 @@
+import { throwIfCancelled } from '../../cancelling';
 import type { Clock } from '../../clock';
+import { contentHashOf } from '../../crypto/contentHash';
+import { partCount } from '../../crypto/contentSizes';
 import type { Cipher } from '../../crypto/primitives';
 import { newId } from '../../crypto/random';
 import { FollowUps } from './followUps';
@@ -8,7 +11,7 @@ import { Concurrency, SpeedMeter } from './concurrency';
 import { ThrottledListeners } from './throttledListeners';
 import { matchSources } from '../picking/pickedAgain';
 import { Runner } from './runner';
-import { sealPart, type SealPart } from '../sending/sealing';
+import { hashFirstParts, sealPart, type SealPart } from '../sending/sealing';
 import type { Job } from '../sending/sendFile';
 import { viewOf, type Hold, type QueueSnapshot } from './snapshot';
 import type { SourceFile } from '../picking/source';
@@ -101,7 +104,7 @@ export class UploadQueue {
     await claim?.(id, this.#life.signal);
     const uploads = entries.map((entry) => {
       const upload = newUpload(cipher, id, entry);
-      this.#sources.hold(upload.id, entry.source);
+      this.#sources.hold(upload.id, { source: entry.source });
       return upload;
     });
     const state = { createdAt: clock.now(), stopped: false, dismissed: false };
@@ -115,8 +118,32 @@ export class UploadQueue {
   }
 
   retryWith(uploadId: string, source: SourceFile): void {
-    this.#sources.hold(uploadId, source);
+    this.#sources.hold(uploadId, { source });
     this.retry(uploadId);
+  }
+
+  /** Only on a person's word. What was sent is kept if it is this file's, and removed if not. */
+  replaceSource(uploadId: string, source: SourceFile): void {
+    this.#sources.hold(uploadId, { source, isReplacement: true });
+    this.retry(uploadId);
+  }
+
+  releaseUnheld(picked: readonly SourceFile[]): void {
+    this.#sources.releaseUnheld(picked);
+  }
+
+  /** Reads a whole file, as an upload would, for the hash that the upload would store. */
+  async contentHashOf(source: SourceFile, signal?: AbortSignal): Promise<string> {
+    const { cipher, sealPart: read = sealPart } = this.#options;
+    const hashed = await hashFirstParts(partCount(source.size), (part) => {
+      throwIfCancelled(signal);
+      return read(cipher, null, source, part, { signal });
+    });
+    return contentHashOf(hashed);
+  }
+
+  async sourceOf(upload: Upload): Promise<SourceFile> {
+    return (await this.#sources.open(upload)).source;
   }
 
   retryAll(which: (upload: Upload) => boolean = () => true): void {
@@ -129,7 +156,7 @@ export class UploadQueue {
   /** Resumes the uploads whose files are among these, and gives back the rest. */
   resumeWith(picked: readonly SourceFile[]): SourceFile[] {
     const matches = matchSources(this.#batches.all(), picked, this.lacksSource);
-    for (const [uploadId, source] of matches) this.retryWith(uploadId, source);
+    for (const [uploadId, source] of matches) this.replaceSource(uploadId, source);
     const used = new Set(matches.values());
     return picked.filter((source) => !used.has(source));
   }

@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { primitives } from '../../../../dev/testing/primitives';
 import {
   addBatch,
   blankSource,
+  instantCipher,
   memoryQueueStore,
   queueFor,
   scriptedTarget,
@@ -16,6 +16,12 @@ import { UploadError } from '../failures';
 const pass = (ms: number) => vi.advanceTimersByTimeAsync(ms);
 const photos = (count: number) => Array.from({ length: count }, (_, n) => blankSource(`${n}.jpg`));
 const film = blankSource('film', 4);
+/** Another card's film, with the same name, size and date, which differs from its second part on. */
+const lookalike: SourceFile = {
+  ...film,
+  read: async (span) =>
+    span.start > 0 ? new Uint8Array(span.end - span.start).fill(7, 0, 1) : film.read(span),
+};
 const finding = (reopen: () => Promise<SourceFile>) => ({ sources: { reopen, release: vi.fn() } });
 
 function setUp() {
@@ -23,8 +29,11 @@ function setUp() {
   const saved = new Map<string, string>();
   const launch = (options: Partial<QueueOptions> = {}) => {
     server.calls = [];
-    const cipher = { ...primitives, encrypt: async (_: unknown, plain: any) => [plain] };
-    const queue = queueFor(server, { cipher, store: memoryQueueStore(saved), ...options });
+    const queue = queueFor(server, {
+      cipher: instantCipher,
+      store: memoryQueueStore(saved),
+      ...options,
+    });
     void queue.restore();
     return queue;
   };
@@ -76,25 +85,61 @@ describe('after a restart', () => {
     expect(uploadsIn(queue)).toMatchObject([{ status: 'done' }]);
   });
 
-  test('a changed file starts again under a new id and key, and the old one is removed', async () => {
+  test.each([
+    ['another date', { ...film, modifiedAt: 2 }],
+    ['other bytes alone', lookalike],
+  ])('a file with %s at the same address is not taken unasked', async (_, other) => {
+    const { server, launch } = await closedMidway();
+    const queue = launch(finding(async () => other));
+    await pass(HOUR);
+    expect(uploadsIn(queue)).toMatchObject([{ status: 'blocked', cause: 'changed' }]);
+    expect(server.calls).toEqual(['start film']);
+  });
+
+  test('a replacement starts again under a new id and key, and the old parts are removed', async () => {
     const { server, launch, before } = await closedMidway();
-    const queue = launch(finding(async () => ({ ...film, modifiedAt: 2 })));
+    const queue = launch();
+    await pass(SECOND);
+    queue.replaceSource(before.id, lookalike);
     await pass(MINUTE);
     const [after] = uploadsIn(queue);
     expect(after).toMatchObject({ status: 'done', startedAgain: true, abandoned: false });
     expect(after!.key).not.toBe(before.key);
     expect([...server.files.keys()]).toEqual([after!.fileId]);
     expect(server.calls).toContain('part 1 film');
+    expect(server.files.get(after!.fileId)?.contentHash).toBe(await queue.contentHashOf(lookalike));
   });
 
-  test('a changed file whose old version a late request finishes is not stored twice', async () => {
+  test('a replacement that is only a copy keeps what was sent, and the whole file’s hash', async () => {
+    const { server, launch, before } = await closedMidway();
+    const queue = launch();
+    await pass(SECOND);
+    queue.replaceSource(before.id, { ...film, modifiedAt: 2 });
+    await pass(MINUTE);
+    expect(server.calls.slice(2)).toEqual(['part 3 film', 'part 4 film', 'complete film']);
+    expect(server.files.get(before.fileId)?.contentHash).toBe(await queue.contentHashOf(film));
+    expect(await queue.contentHashOf(film)).not.toBe(await queue.contentHashOf(lookalike));
+  });
+
+  test('an upload saved without hashes, as 1.0 did, resumes and gets the whole file’s', async () => {
+    const { server, saved, launch, before } = await closedMidway();
+    for (const [key, json] of saved) saved.set(key, json.replace(/,"hashed":{.*?}/, ''));
+    const queue = launch(finding(async () => film));
+    await pass(MINUTE);
+    expect(server.calls).toEqual(['start film', 'part 3 film', 'part 4 film', 'complete film']);
+    expect(server.files.get(before.fileId)?.contentHash).toBe(await queue.contentHashOf(film));
+  });
+
+  test('a replaced file whose old version a late request finishes is not stored twice', async () => {
     const { server, launch, before } = await closedMidway();
     server.before = (call) =>
       call === 'abort film' && (server.files.get(before.fileId)!.status = 'ready');
-    const queue = launch(finding(async () => ({ ...film, modifiedAt: 2 })));
+    const queue = launch();
+    await pass(SECOND);
+    queue.replaceSource(before.id, lookalike);
     await pass(MINUTE);
     expect(uploadsIn(queue)).toMatchObject([{ status: 'done', fileId: before.fileId }]);
-    expect(server.calls).toEqual(['start film', 'abort film']);
+    expect(server.calls.slice(1)).toEqual(['start film', 'abort film']);
   });
 
   test('a missing file says so, on the server too', async () => {
@@ -139,10 +184,14 @@ describe('Stop batch', () => {
     await queue.stop(stopping);
     await pass(HOUR);
     expect(queue.snapshot().batches.map(({ tally }) => [tally.done, tally.cancelled])).toEqual([
-      [1, 99],
+      [2, 98],
       [1, 0],
     ]);
-    expect([...server.files.values()].map(({ name }) => name)).toEqual(['kept.jpg', 'other']);
+    expect([...server.files.values()].map(({ name }) => name)).toEqual([
+      'kept.jpg',
+      '0.jpg',
+      'other',
+    ]);
   });
 
   test('made offline, outlives a relaunch, tidies up once online and leaves nothing saved', async () => {

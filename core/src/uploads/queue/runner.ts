@@ -1,12 +1,11 @@
 import { isApiError, isAppTooOld } from '../../api/errors';
+import { remembered } from '../../lists';
 import type { Batches } from './batches';
 import { sendFile, type Job } from '../sending/sendFile';
 import type { HeldSources } from '../picking/heldSources';
 import type { Target } from '../sending/target';
-import { causeOf, isNetworkCause, isSignedOut, type Cause } from '../failures';
-import { sharesRefusal, type Upload, type UploadEvent } from './upload';
-import { remembered } from '../../lists';
-import { awaitsFolder } from './upload';
+import { causeOf, isOutage, isSignedOut, type Cause } from '../failures';
+import { awaitsFolder, sharesRefusal, type Upload, type UploadEvent } from './upload';
 
 type SharedByJobs = Pick<
   Job,
@@ -35,9 +34,9 @@ export class Runner {
   readonly #options: RunnerOptions;
   readonly #runs = new Map<string, Run>();
   readonly #folders: FolderMaker;
-  /** Files that the network stalled. They go on as soon as another gets through. */
+  /** Files that an outage stalled. They go on as soon as any part of another gets through. */
   readonly #cutOff = new Set<string>();
-  #finished = 0;
+  #receipts = 0;
 
   constructor(options: RunnerOptions) {
     this.#options = options;
@@ -71,6 +70,7 @@ export class Runner {
     const { batches } = this.#options;
     for (const [id, { inFlight }] of this.#runs) {
       const midway = inFlight.size > 0 || Boolean(batches.get(id)?.sentBytes);
+      if (cutOff && midway) this.#cutOff.add(id);
       batches.apply(id, cutOff && midway ? { type: 'fail', cause: 'offline' } : { type: 'hold' });
     }
   }
@@ -94,17 +94,18 @@ export class Runner {
       inFlight: new Map(),
       hasFreedSlot: false,
     };
-    const finishedBefore = this.#finished;
+    const receiptsBefore = this.#receipts;
     this.#runs.set(upload.id, run);
     this.#apply(run, { type: 'start' });
     try {
       await sendFile(this.#jobFor(run));
-      this.#finish(run);
+      this.#apply(run, { type: 'finish' });
+      this.#resumeCutOff();
     } catch (error) {
       if (run.controller.signal.aborted) return;
       // One that keeps failing while others arrive has a fault of its own, and waits for its timer.
-      const isNetworkToBlame = upload.stalls === 0 || this.#finished === finishedBefore;
-      if (isNetworkToBlame && isNetworkCause(causeOf(error))) this.#cutOff.add(upload.id);
+      const isOutageToBlame = upload.stalls === 0 || this.#receipts === receiptsBefore;
+      if (isOutageToBlame && isOutage(causeOf(error))) this.#cutOff.add(upload.id);
       if (isSignedOut(error)) this.#options.onSignedOut();
       else if (isAppTooOld(error)) this.#options.onAppTooOld();
       else if (isApiError(error, 'upload_stopped')) this.#apply(run, { type: 'cancel' });
@@ -112,10 +113,15 @@ export class Runner {
     }
   }
 
-  #finish(run: Run): void {
+  #acknowledge(run: Run, sentBytes: number): void {
+    const before = this.#options.batches.get(run.upload.id)?.sentBytes ?? 0;
+    this.#apply(run, { type: 'acknowledge', sentBytes });
+    if (sentBytes > before && !run.controller.signal.aborted) this.#resumeCutOff();
+  }
+
+  #resumeCutOff(): void {
     const { batches } = this.#options;
-    this.#apply(run, { type: 'finish' });
-    this.#finished++;
+    this.#receipts++;
     for (const id of this.#cutOff) {
       if (batches.get(id)?.status === 'stalled') batches.apply(id, { type: 'retry' });
     }
@@ -145,7 +151,7 @@ export class Runner {
       inFlight,
       target,
       signal: run.controller.signal,
-      onAcknowledged: (sentBytes) => this.#apply(run, { type: 'acknowledge', sentBytes }),
+      onAcknowledged: (sentBytes) => this.#acknowledge(run, sentBytes),
       openSource: () => sources.open(upload),
       makeFolder: () => this.#folders.makeFor(upload.id, target),
       record: (event) => this.#record(run, event),

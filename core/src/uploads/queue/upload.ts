@@ -1,4 +1,5 @@
 import { toBase64, type Base64 } from '../../bytes';
+import type { HashedParts } from '../../crypto/contentHash';
 import type { Cipher } from '../../crypto/primitives';
 import { newId, newKey } from '../../crypto/random';
 import { factsOf, type SourceFacts, type SourceFile } from '../picking/source';
@@ -26,6 +27,8 @@ export interface Upload extends FileIdentity {
   cause: Cause | null;
   /** The server may have heard of `fileId`. Saved before the first request leaves. */
   announced: boolean;
+  /** Covers each part that has been read for sending. Saved before that part leaves. */
+  hashed?: HashedParts;
   /** Plain bytes that the server has acknowledged. */
   sentBytes: number;
   /** Stalls since it last made headway. */
@@ -71,6 +74,7 @@ export type UploadEvent =
   | { type: 'fail'; cause: Cause }
   | { type: 'place'; folderId: string | null }
   | { type: 'announce'; source: SourceFacts }
+  | { type: 'hash'; hashed: HashedParts }
   | { type: 'renew'; identity: FileIdentity }
   | { type: 'settle'; kept: boolean };
 
@@ -85,6 +89,7 @@ const ALLOWED_FROM: Record<UploadEvent['type'], UploadStatus[]> = {
   abandon: ['sending'],
   renew: ['sending'],
   announce: ['sending'],
+  hash: ['sending'],
   retry: ['stalled', 'blocked'],
   relaunch: ['sending', 'stalled'],
   place: UNFINISHED,
@@ -139,10 +144,12 @@ function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
       return { folderId: event.folderId, newFolders: undefined };
     case 'announce':
       return { source: event.source, announced: true };
+    case 'hash':
+      return { hashed: event.hashed };
     case 'abandon':
       return { abandoned: upload.announced };
     case 'renew': {
-      const unheardOf = { announced: false, abandoned: false, sentBytes: 0 };
+      const unheardOf = { announced: false, abandoned: false, sentBytes: 0, hashed: undefined };
       return { ...event.identity, ...unheardOf, startedAgain: true };
     }
     case 'cancel':

@@ -1,14 +1,29 @@
 import { fromBase64, type Bytes } from '../../bytes';
 import { pause, throwIfCancelled, unlessCancelled, within } from '../../cancelling';
 import { SECOND } from '../../clock';
+import {
+  NOTHING_HASHED,
+  contentHashOf,
+  withNextPart,
+  type HashedParts,
+} from '../../crypto/contentHash';
 import { partCount } from '../../crypto/contentSizes';
 import type { StudioRecord } from '../../crypto/itemKeys';
 import type { Cipher } from '../../crypto/primitives';
 import { NO_PREVIEWS, type PreviewSet } from '../../previews/previews';
 import { repairName } from '../../rules/names';
+import type { Keyed } from '../../sharing/shares';
 import { PartSender, type SendContext } from './partSender';
 import { withRetries, whileHeard } from './attempts';
-import { sealPictures, type SealPart, type SealedPictures } from './sealing';
+import {
+  hashFirstParts,
+  sealPictures,
+  type SealPart,
+  type SealedPart,
+  type SealedPictures,
+} from './sealing';
+import { UploadError } from '../failures';
+import type { HeldSource } from '../picking/heldSources';
 import { factsOf, isSameVersion, type SourceFile } from '../picking/source';
 import type { OutgoingFile } from './target';
 import { newIdentity, type Upload, type UploadEvent } from '../queue/upload';
@@ -22,7 +37,7 @@ export interface Job extends SendContext {
   previews: { make(source: SourceFile, signal: AbortSignal): Promise<PreviewSet> };
   /** As it was before this run began. */
   upload: Upload;
-  openSource(): Promise<SourceFile>;
+  openSource(): Promise<HeldSource>;
   /** Resolves once the folder that the file is bound for exists. */
   makeFolder(): Promise<void>;
   /** Resolves once the change is saved, with the upload as it then is. */
@@ -59,6 +74,60 @@ function fromDevice<T>(
     stopTimer();
     endExtraFile();
   });
+}
+
+const partsOf = ({ size }: SourceFile): number[] =>
+  Array.from({ length: partCount(size) }, (_, index) => index + 1);
+
+const record = (job: Job, event: UploadEvent): Promise<Upload> =>
+  fromDevice(job, () => job.record(event));
+
+function readPart(
+  job: Job,
+  sealAs: Keyed | null,
+  source: SourceFile,
+  part: number,
+): Promise<SealedPart> {
+  return fromDevice(job, (signal, onProgress) =>
+    job.sealPart(job.cipher, sealAs, source, part, { signal, onProgress }),
+  );
+}
+
+interface Sealer {
+  /** To be called in the parts' order. */
+  seal(part: number): Promise<Bytes[]>;
+  /** For when the last part has been sealed. */
+  withHash(file: OutgoingFile): OutgoingFile;
+}
+
+function createSealer(job: Job, file: Keyed, source: SourceFile, from: HashedParts): Sealer {
+  let hashed = from;
+  let previous: Promise<unknown> = Promise.resolve();
+
+  async function sealAfter(earlier: Promise<unknown>, part: number): Promise<Bytes[]> {
+    const [{ pieces, hash }] = await Promise.all([readPart(job, file, source, part), earlier]);
+    if (part <= hashed.parts) return pieces;
+    hashed = withNextPart(hashed, hash);
+    const event = { type: 'hash', hashed } as const;
+    // A file of one part cannot be spliced, so it does not wait for the save.
+    if (partCount(source.size) === 1) void job.record(event);
+    else await record(job, event);
+    return pieces;
+  }
+
+  return {
+    seal(part) {
+      const sealing = sealAfter(previous, part);
+      // Without the pieces, which would otherwise outlive their place in memory.
+      previous = sealing.then(() => undefined);
+      previous.catch(() => undefined);
+      return sealing;
+    },
+    withHash: (described) => ({
+      ...described,
+      studio: { ...described.studio, contentHash: contentHashOf(hashed) },
+    }),
+  };
 }
 
 /** Parts are sealed in order as room allows, one being read while the last is being encrypted. */
@@ -107,28 +176,28 @@ async function sendContent(
   sender: PartSender,
   file: OutgoingFile,
   source: SourceFile,
+  hashed = NOTHING_HASHED,
 ): Promise<void> {
   const { signal } = job;
-  const seal = (part: number): Promise<Bytes[]> =>
-    fromDevice(job, (signal, onProgress) =>
-      job.sealPart(job.cipher, file, source, part, { signal, onProgress }),
-    );
+  const { seal, withHash } = createSealer(job, file, source, hashed);
   const making = (source.previews?.() ?? job.previews.make(source, signal)).catch(
     () => NO_PREVIEWS,
   );
-  const parts = Array.from({ length: partCount(source.size) }, (_, index) => index + 1);
+  const parts = partsOf(source);
 
   const made = parts.length === 1 && !sender.holds(1) && (await ifSoon(job, making));
   if (made) {
     const [described, pictures] = await withPreviews(job, file, made);
-    return job.concurrency.partsInMemory.use(signal, async () =>
-      sender.sendWhole(described, await seal(1), pictures),
-    );
+    return job.concurrency.partsInMemory.use(signal, async () => {
+      const pieces = await seal(1);
+      await sender.sendWhole(withHash(described), pieces, pictures);
+    });
   }
 
   await sender.start();
-  const missing = parts.filter((part) => !sender.holds(part));
-  await sendParts(job, sender, missing, seal);
+  // A part that release 1.0 sent is read for its hash, and is not sent again.
+  const needed = parts.filter((part) => !sender.holds(part) || part > hashed.parts);
+  await sendParts(job, sender, needed, seal);
   job.freeSlot();
   const [described, pictures] = await withPreviews(
     job,
@@ -136,29 +205,52 @@ async function sendContent(
     await unlessCancelled(making, signal),
   );
   for (const [picture, sealed] of pictures) await sender.sendPicture(picture, sealed);
-  await sender.complete(described);
+  await sender.complete(withHash(described));
+}
+
+/** Whether this source has the bytes that were sent before. A name, size and date do not prove it. */
+async function continues(job: Job, sender: PartSender, held: HeldSource): Promise<boolean> {
+  const { source } = held;
+  const { hashed = NOTHING_HASHED, source: earlier } = job.upload;
+  if (held.isChecked) return true;
+  if (!isSameVersion(source, earlier)) {
+    const hasUnhashed = partsOf(source).some((part) => part > hashed.parts && sender.holds(part));
+    if (!held.isReplacement || source.size !== earlier.size || hasUnhashed) return false;
+  }
+  const { chain } = await hashFirstParts(hashed.parts, (part) => {
+    // Nothing is sent meanwhile, which is no standstill.
+    job.speed.restart();
+    return readPart(job, null, source, part);
+  });
+  return chain === hashed.chain;
 }
 
 /** Takes one file from wherever it had got to until it is ready, or throws what stopped it. */
 export async function sendFile(job: Job): Promise<void> {
   const before = job.upload;
-  const record = (event: UploadEvent): Promise<Upload> => fromDevice(job, () => job.record(event));
 
   // Asked before the source is, since a file may have finished while the app was closed.
   const resumed = new PartSender(job, outgoing(before));
   if (before.announced && !before.abandoned) await resumed.start();
   if (resumed.holds('ready')) return;
 
-  const source = await fromDevice(job, job.openSource);
-  if (before.abandoned || !isSameVersion(source, before.source)) {
+  const held = await fromDevice(job, job.openSource);
+  const { source } = held;
+  const isSame = await continues(job, resumed, held);
+  if (!isSame && !held.isReplacement) throw new UploadError('changed');
+  if (!isSame || before.abandoned) {
     // The old version goes first, or a late request could finish it beside the new one.
-    const { abandoned } = await record({ type: 'abandon' });
+    const { abandoned } = await record(job, { type: 'abandon' });
     if (abandoned && (await resumed.withdraw()).outcome === 'kept') return;
-    await record({ type: 'renew', identity: newIdentity(job.cipher) });
+    await record(job, { type: 'renew', identity: newIdentity(job.cipher) });
   }
-  await withRetries(job.clock, job.signal, job.makeFolder);
-  const file = outgoing(await record({ type: 'announce', source: factsOf(source) }), source.studio);
   throwIfCancelled(job.signal);
+  held.isChecked = true;
+
+  await withRetries(job.clock, job.signal, job.makeFolder);
+  const announced = await record(job, { type: 'announce', source: factsOf(source) });
+  throwIfCancelled(job.signal);
+  const file = outgoing(announced, source.studio);
   const sender = file.id === before.fileId ? resumed : new PartSender(job, file);
-  await sendContent(job, sender, file, source);
+  await sendContent(job, sender, file, source, announced.hashed);
 }

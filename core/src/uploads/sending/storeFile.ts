@@ -47,7 +47,7 @@ export async function sendAtOnce(
   await target.start(file);
   try {
     for (let part = 1; part <= partCount(bytes.length); part++) {
-      const pieces = await sealPart(cipher, file, source, part);
+      const { pieces } = await sealPart(cipher, file, source, part);
       await sendOnce(pieces, (payload) => target.sendPart(file.id, part, payload));
     }
     await sendPictures(target, cipher, file, pictures);

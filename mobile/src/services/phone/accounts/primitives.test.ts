@@ -12,6 +12,8 @@ jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () =>
 );
 jest.mock('expo-crypto/build/ExpoCrypto', () => ({
   getRandomValues: (bytes: Uint8Array<ArrayBuffer>) => crypto.getRandomValues(bytes),
+  digest: (algorithm: string, output: Uint8Array, data: Uint8Array) =>
+    output.set(require('node:crypto').createHash(algorithm).update(data).digest()),
 }));
 jest.mock('react-native-libsodium', () => jest.requireActual('libsodium-wrappers'));
 
@@ -27,6 +29,12 @@ test('a browser reads what the phone encrypts, and the phone refuses what was mo
   await expect(decryptWhole(primitives, { ...content, fileId: 'b' }, sealed)).rejects.toThrow(
     DecryptionError,
   );
+});
+
+test('a phone and a browser give the same bytes the same hash', async () => {
+  const bytes = textToBytes('the Dolomites').subarray(4);
+  const inBrowser = await createWebCipher(crypto).sha256(bytes);
+  expect([...(await primitives.sha256(bytes))]).toEqual([...inBrowser]);
 });
 
 test('the zeros that an old Android adds to what it decrypts are cut off', async () => {

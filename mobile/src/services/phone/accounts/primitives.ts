@@ -6,6 +6,8 @@ import {
   aesEncryptAsync,
   AESEncryptionKey,
   AESSealedData,
+  CryptoDigestAlgorithm,
+  digest,
   getRandomValues,
 } from 'expo-crypto';
 import sodium from 'react-native-libsodium';
@@ -33,5 +35,6 @@ export const primitives: Primitives = {
     const length = ciphertext.length - NONCE_BYTES - TAG_BYTES;
     return plain.length > length ? plain.slice(0, length) : (plain as Bytes);
   },
+  sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)),
   ...createSodiumBoxes(() => sodium.ready.then(() => sodium)),
 };
