@@ -44,6 +44,13 @@ export function difference<Value>(
   return { left, arrived: after.slice(stayed) };
 }
 
+/** The values that are in only one of the two lists. */
+export function notInBoth<Value>(some: readonly Value[], others: readonly Value[]): Value[] {
+  const unmatched = new Set(some);
+  const added = others.filter((value) => !unmatched.delete(value));
+  return [...unmatched, ...added];
+}
+
 /** Joins two lists that are each in order. */
 export function merged<Value>(
   some: readonly Value[],

@@ -1,3 +1,4 @@
+import { getRowChanges } from '@glassine/core/api/contracts/sync';
 import type { Api } from '@glassine/core/api/transport/client';
 import type { Endpoint } from '@glassine/core/api/contracts/endpoint';
 import { offline } from '@glassine/core/api/errors';
@@ -5,10 +6,33 @@ import * as brands from '@glassine/core/api/contracts/brand';
 import * as galleries from '@glassine/core/api/contracts/galleries';
 import { getChanges } from '@glassine/core/api/contracts/library';
 import * as sharing from '@glassine/core/api/contracts/sharing';
+import { givenRights, STANDARD_RIGHTS } from '@glassine/core/rules/linkRights';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const NO_CHANGES = { folders: [], files: [], purgedIds: [], cursor: 'saved', changeNumber: 1 };
-const UNUSED = { exposedAt: null, revokedAt: null, lastOpenedAt: null, downloadCount: 0 };
+const UNUSED = {
+  exposedAt: null,
+  revokedAt: null,
+  replacedById: null,
+  lastOpenedAt: null,
+  lastOpenedBy: null,
+  downloadCount: 0,
+};
+const NEW_GALLERY = {
+  version: 1,
+  firstPictureId: null,
+  createdAt: 1,
+  updatedAt: 1,
+  publishedAt: null,
+};
+
+/** A page of the change feed with these rows, each kind's newest first. */
+export function rowChanges(byKind: Record<string, { id: string }[]>) {
+  const rows = Object.entries(byKind).flatMap(([kind, list]) =>
+    list.map((row, index) => ({ kind, id: row.id, at: list.length - index, row })),
+  );
+  return { rows, removed: [], leftOutUpTo: {}, cursor: 'saved', hasMore: false };
+}
 
 /** Keeps one brand, gallery and link as the device sent them, and is offline for anything else. */
 export function sharingServer() {
@@ -22,26 +46,35 @@ export function sharingServer() {
   function saveLink({ passcode, ...link }: any) {
     const { targetType, targetIds } = held.share;
     const target = { targetType, firstTargetId: targetIds[0], targetCount: targetIds.length };
-    held.link = { ...UNUSED, ...link, ...target, hasPasscode: passcode !== null, createdAt: 1 };
+    held.link = {
+      ...UNUSED,
+      ...link,
+      ...target,
+      rights: { ...STANDARD_RIGHTS, ...givenRights(link) },
+      hasPasscode: passcode !== null,
+      createdAt: 1,
+    };
   }
 
   const routes = new Map<Endpoint, (input: any) => unknown>([
     [getChanges, () => NO_CHANGES],
+    [
+      getRowChanges,
+      () => rowChanges({ links: [held.link ?? []].flat(), galleries: [held.gallery ?? []].flat() }),
+    ],
     [brands.getBrand, () => ({ brand: held.brand })],
     [brands.putBrand, ({ body }) => (held.brand = body)],
     [sharing.createShare, ({ body }) => (held.share = body)],
     [sharing.fillShare, ({ body }) => (held.grants = body.items)],
     [sharing.createLink, ({ body }) => saveLink(body)],
-    [sharing.listLinks, () => ({ links: held.link ? [held.link] : [] })],
     [sharing.takeLinkSecret, () => ({ ...held.link, keyVersion: held.share.keyVersion })],
     [sharing.revokeLink, () => (held.link.revokedAt = Date.now())],
-    [galleries.listGalleries, () => ({ galleries: held.gallery ? [held.gallery] : [] })],
     [galleries.getGallery, () => held.gallery],
     [galleries.getGalleryContents, () => ({ ...held.gallery, shares: [] })],
     [galleries.patchGallery, ({ body }) => saveGallery(body)],
     [
       galleries.postGallery,
-      ({ params, body }) => saveGallery({ ...body, workspaceId: params.id, publishedAt: null }),
+      ({ params, body }) => saveGallery({ ...NEW_GALLERY, ...body, workspaceId: params.id }),
     ],
     [
       galleries.putGalleryPublished,

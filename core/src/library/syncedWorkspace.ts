@@ -6,6 +6,7 @@ import { newId } from '../crypto/random';
 import type { Keyring } from '../crypto/workspaceKeys';
 import { createListeners } from '../listeners';
 import { ignoreFailure, oneAtATime, paced } from '../pacing';
+import { SyncedRows } from '../sync/syncedRows';
 import { loadWorkspace } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
@@ -31,6 +32,7 @@ export interface Device {
 export class SyncedWorkspace implements OpenWorkspace {
   readonly account: Account;
   readonly clock: Clock;
+  readonly rows: SyncedRows;
   workspace: Workspace;
   library: Library;
 
@@ -47,7 +49,9 @@ export class SyncedWorkspace implements OpenWorkspace {
   #saving: Promise<unknown> = Promise.resolve();
   #position = FEED_START;
 
-  constructor({ account, clock, vault }: Device, workspace: Workspace) {
+  constructor(device: Device, workspace: Workspace, rows = new SyncedRows(device, workspace)) {
+    const { account, clock, vault } = device;
+    this.rows = rows;
     this.account = account;
     this.clock = clock;
     this.workspace = workspace;

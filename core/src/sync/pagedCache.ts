@@ -30,7 +30,7 @@ export interface PageFormat<Entry> {
 
 export interface PagedCache<Entry, Position> {
   readManifest(): Promise<Manifest<Position> | undefined>;
-  /** Undefined when the page has been lost. */
+  /** Undefined when the page has been lost or damaged. */
   readPage(page: Page): Promise<Entry[] | undefined>;
   save(entries: { values(): Iterable<Entry> }, position: Position): Promise<void>;
 }
@@ -64,7 +64,7 @@ export function createPagedCache<Entry, Position>(
     readManifest: () => vault.getJson<Manifest<Position>>(prefix + MANIFEST),
 
     async readPage(page) {
-      const bytes = await vault.get(prefix + page.id);
+      const bytes = await vault.get(prefix + page.id).catch(() => undefined);
       const entries = bytes && format.decode(bytes, page.count);
       if (entries) held.set(page, entries);
       return entries;

@@ -14,8 +14,16 @@ export interface Timed<Value> {
   value: Value;
 }
 
+/** Holds the place of a row that is damaged, or that a later release wrote. */
+export type UnreadableFeedRow = Unreadable<{
+  id: string;
+  workspaceId: string;
+  at: number;
+  sent: unknown;
+}>;
+
 /** What the server sent is kept whole, so that a later release can read what this one cannot. */
-export interface HeldRow extends Timed<{ id: string } | Unreadable> {
+export interface HeldRow extends Timed<{ id: string } | UnreadableFeedRow> {
   sent: FeedRow;
 }
 
@@ -23,7 +31,7 @@ export interface HeldRow extends Timed<{ id: string } | Unreadable> {
 export interface RowList<Row> {
   rows: readonly Row[];
   /** The same, with those that cannot be read in their places. */
-  all: readonly (Row | Unreadable)[];
+  all: readonly (Row | UnreadableFeedRow)[];
   /** Rows from this time back are only on the server. Null when the device has them all. */
   leftOutUpTo: number | null;
 }
@@ -38,11 +46,12 @@ export async function openRows(
     const declared = isRowKind(kind) ? declarationOf(kind) : undefined;
     const understood = declared?.row.safeParse(row).data;
     if (!declared || !understood) throw new NewerFormatError(kind);
-    return { ...(await declared.open(cipher, keyring, understood)), workspaceId };
+    return declared.open(cipher, keyring, understood);
   });
   return values.map((value, index) => {
     const sent = rows[index] as FeedRow;
-    return { sent, at: sent.at, value };
+    const place = isUnreadable(value) && { at: sent.at, sent: sent.row };
+    return { sent, at: sent.at, value: { ...value, ...place, workspaceId } };
   });
 }
 
@@ -64,7 +73,7 @@ export function toList<Kind extends RowKind>(
     .flatMap(({ timed }) => timed)
     .filter(({ at }) => at > cutOff)
     .sort(newestFirst)
-    .map(({ value }) => value) as (OpenedRow<Kind> | Unreadable)[];
+    .map(({ value }) => value) as (OpenedRow<Kind> | UnreadableFeedRow)[];
   const rows = all.filter(isReadable) as OpenedRow<Kind>[];
   return { rows, all, leftOutUpTo: cutOff < 0 ? null : cutOff };
 }
@@ -85,6 +94,10 @@ export class RowIndex {
   get<Kind extends RowKind>(kind: Kind, id: string): OpenedRow<Kind> | undefined {
     const value = this.#held.get(kind)?.get(id)?.value;
     return value && isReadable(value) ? (value as OpenedRow<Kind>) : undefined;
+  }
+
+  has(id: string): boolean {
+    return [...this.#held.values()].some((rows) => rows.has(id));
   }
 
   /** The same object until a row of this kind changes. */

@@ -97,6 +97,10 @@ export class SyncedRows {
     return this.#maySee(kind) ? this.#index.get(kind, id) : undefined;
   }
 
+  has(id: string): boolean {
+    return this.#index.has(id);
+  }
+
   snapshot(kind: RowKind): KindSnapshot {
     return this.#maySee(kind) ? this.#index.snapshot(kind) : NO_ROWS;
   }

@@ -3,6 +3,7 @@ import type { Clock } from '../clock';
 import type { Item } from '../library/item';
 import type { Library } from '../library/library';
 import type { Change } from '../library/replica';
+import type { SyncedRows } from '../sync/syncedRows';
 import type { Workspace } from './workspace';
 
 /** A workspace with its index, kept up to date on this device. Its properties are always the latest. */
@@ -11,6 +12,8 @@ export interface OpenWorkspace {
   readonly clock: Clock;
   readonly workspace: Workspace;
   readonly library: Library;
+  /** Its galleries, links and the like, which sync apart from its files. */
+  readonly rows: SyncedRows;
   /** Resolves with the whole index, holding every change committed before the call. */
   sync(): Promise<Library>;
   /** An item as the server last gave it, deleted or not, without this device's changes since. */

@@ -3,18 +3,22 @@ import type { LiveEvent } from '../api/contracts/events';
 import { followEvents } from '../api/transport/followEvents';
 import { deviceEvents } from '../api/contracts/workspaces';
 import { toBase64 } from '../bytes';
+import { SECOND } from '../clock';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import { wipeIndex } from '../library/indexCache';
 import { SyncedWorkspace, type Device } from '../library/syncedWorkspace';
 import { createListeners, type Listeners } from '../listeners';
 import { remembered } from '../lists';
-import { ignoreFailure, oneAtATime } from '../pacing';
+import { ignoreFailure, oneAtATime, paced } from '../pacing';
 import { toList, type RowList } from '../sync/rowIndex';
 import type { OpenedRow, RowKind } from '../sync/rowKinds';
+import { forgetReplies } from '../sync/savedReplies';
 import { SyncedRows, wipeRows } from '../sync/syncedRows';
 import { ensureWorkspaces } from './manageWorkspaces';
 import { readSavedWorkspaces, saveWorkspaces } from './savedWorkspaces';
 import type { Workspace } from './workspace';
+
+const SWEEP_GAP_MS = 2 * SECOND;
 
 const FACTS = ['name', 'role', 'ownerName', 'keyring'] as const;
 
@@ -64,11 +68,13 @@ export class WorkspaceHub {
   readonly #removals = createListeners<string>();
   readonly #events = new Map<string, Listeners<LiveEvent>>();
   readonly #cacheRead: Promise<void>;
+  readonly #sweepSoon: () => void;
 
   /** An account that owns no workspace is given one called `firstName`. */
   constructor(device: Device & { vault: Vault }, firstName: string) {
     this.#device = device;
     this.#firstName = firstName;
+    this.#sweepSoon = paced(device.clock, SWEEP_GAP_MS, () => this.#sweepReplies());
     this.#cacheRead = readSavedWorkspaces(device.vault).then(
       (saved) => this.#show(saved),
       ignoreFailure,
@@ -98,7 +104,7 @@ export class WorkspaceHub {
     const workspace = this.workspaces.find((one) => one.id === id);
     if (!workspace) return undefined;
     return remembered(this.#opened, id, () => {
-      const opened = new SyncedWorkspace(this.#device, workspace);
+      const opened = new SyncedWorkspace(this.#device, workspace, this.rows(id));
       opened.hear(Infinity);
       return opened;
     });
@@ -112,6 +118,7 @@ export class WorkspaceHub {
       const rows = new SyncedRows(this.#device, workspace);
       rows.subscribe((kinds) => {
         this.#changes.tell();
+        if (kinds.length > 0 && loadedOf(this.everyWorkspacesRows()) === 'all') this.#sweepSoon();
         for (const kind of kinds) this.#events.get(kind)?.tell({ kind, workspaceId });
       });
       rows.syncSoon();
@@ -206,5 +213,13 @@ export class WorkspaceHub {
     }
     await wipeIndex(this.#device.vault, id);
     await wipeRows(this.#device.vault, id);
+    await this.#sweepReplies();
+  }
+
+  /** What was saved of a gallery, link or request goes when it is deleted or out of reach. */
+  #sweepReplies(): Promise<void> {
+    const { vault, account } = this.#device;
+    const held = [...this.#rows.values()];
+    return forgetReplies(vault, (id) => id === account.userId || held.some((rows) => rows.has(id)));
   }
 }

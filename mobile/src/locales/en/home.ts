@@ -1,6 +1,6 @@
 export const home = {
   title: 'Home',
-  offline: 'Your Library still opens, and uploads will wait.',
+  offline: 'Your Library and lists still open, and uploads will wait.',
   waiting: 'Waiting on clients',
   more: {
     signatures: '{{more, number}} more signature requests',

@@ -1,4 +1,6 @@
 import type { ActivityEntry, GalleryClient } from '@glassine/core/api/contracts/activity';
+import { isReadable } from '@glassine/core/api/contracts/unreadable';
+import { groupBy } from '@glassine/core/lists';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,43 +8,42 @@ import { GroupCell } from '../../components/content/Card';
 import { Section } from '../../components/content/Section';
 import { Pending } from '../../components/feedback/Pending';
 import { toast } from '../../components/feedback/toast';
+import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { formatDay } from '../../locales/format';
 import { useMarkRead } from '../../state/activity/news';
 import { clientName } from '../../state/activity/useClients';
-import { useFeed, type FeedScope } from '../../state/activity/useFeed';
+import { useFeed, type FeedEntry, type FeedScope } from '../../state/activity/useFeed';
 import { useGalleries } from '../../state/galleries/useGalleries';
 import { useRows } from '../../state/workspaces/useRows';
 import { space } from '../../theme';
 import { EntryRow } from './EntryRow';
 
 interface Line {
-  entry: ActivityEntry;
-  day: string;
+  entry: FeedEntry;
+  /** When its day began. */
+  day: number;
   index: number;
   count: number;
 }
 
-function groupByDay(entries: ActivityEntry[]): Line[] {
-  const days = new Map<string, ActivityEntry[]>();
-  for (const entry of entries) {
-    const day = formatDay(entry.updatedAt);
-    if (!days.get(day)?.push(entry)) days.set(day, [entry]);
-  }
+const timeOf = (entry: FeedEntry): number => (isReadable(entry) ? entry.updatedAt : entry.at);
+
+function groupByDay(entries: FeedEntry[]): Line[] {
+  const days = groupBy(entries, (entry) => new Date(timeOf(entry)).setHours(0, 0, 0, 0));
   return [...days].flatMap(([day, group]) =>
     group.map((entry, index) => ({ entry, day, index, count: group.length })),
   );
 }
 
-function toLines(
-  entries: ActivityEntry[],
-  clients: GalleryClient[],
-  onTop: ActivityEntry[],
-): Line[] {
+function toLines(entries: FeedEntry[], clients: GalleryClient[], onTop: ActivityEntry[]): Line[] {
   const rest = entries.filter((entry) => !onTop.some(({ id }) => id === entry.id));
-  return groupByDay(
-    rest.map((entry) => ({ ...entry, actor: clientName(clients, entry.visitorId, entry.actor) })),
-  );
+  const names = new Map(clients.map(({ id, label }) => [id, label]));
+  const named = (entry: ActivityEntry): ActivityEntry => ({
+    ...entry,
+    actor: names.get(entry.visitorId ?? '') ?? clientName([], null, entry.actor),
+  });
+  return groupByDay(rest.map((entry) => (isReadable(entry) ? named(entry) : entry)));
 }
 
 interface Props {
@@ -79,9 +80,9 @@ export function Feed({ scope, subjects, clients, onTop, header, footer, empty }:
     <ScreenList
       data={lines}
       keyExtractor={({ entry }) => entry.id}
-      getItemType={({ entry }) => entry.kind}
+      getItemType={({ entry }) => (isReadable(entry) ? entry.kind : entry.unreadable)}
       onRefresh={feed.refetch}
-      onEndReached={() => void (feed.hasNextPage && feed.fetchNextPage({ cancelRefetch: false }))}
+      onEndReached={feed.loadMore}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={feed.data ? empty : <Pending query={feed} />}
@@ -89,16 +90,23 @@ export function Feed({ scope, subjects, clients, onTop, header, footer, empty }:
         <>
           {index === 0 && (
             <View style={styles.day}>
-              <Section title={day} action={position === 0 && hasUnread ? markAll : undefined} />
+              <Section
+                title={formatDay(day)}
+                action={position === 0 && hasUnread ? markAll : undefined}
+              />
             </View>
           )}
           <GroupCell index={index} count={count}>
-            <EntryRow
-              key={entry.id}
-              entry={entry}
-              gallery={galleries?.find(({ id }) => id === entry.subjectId)}
-              subject={subjects?.find(({ id }) => id === entry.subjectId)?.title}
-            />
+            {isReadable(entry) ? (
+              <EntryRow
+                key={entry.id}
+                entry={entry}
+                gallery={galleries?.find(({ id }) => id === entry.subjectId)}
+                subject={subjects?.find(({ id }) => id === entry.subjectId)?.title}
+              />
+            ) : (
+              <UnreadableRow reason={entry.unreadable} />
+            )}
           </GroupCell>
         </>
       )}

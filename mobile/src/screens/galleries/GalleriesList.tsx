@@ -1,19 +1,22 @@
+import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { chunks } from '@glassine/core/lists';
 import { isAtLeast } from '@glassine/core/rules/roles';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Group } from '../../components/content/Card';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
 import { Skeleton } from '../../components/feedback/Skeleton';
+import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { useScreenLayout } from '../../components/screen/screenLayout';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { Stack } from '../../components/Stack';
 import { useGalleries } from '../../state/galleries/useGalleries';
 import { useNewGallery } from '../../state/galleries/useNewGallery';
 import { useAttempt } from '../../state/useAttempt';
+import type { Rows } from '../../state/workspaces/useRows';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { radius, space } from '../../theme';
 import { ClientsFrame } from '../clients/ClientsFrame';
@@ -22,7 +25,7 @@ import { cardColumns } from './cardColumns';
 import { GalleryCard } from './GalleryCard';
 
 interface Props {
-  query: UseQueryResult<Gallery[]>;
+  query: Rows<Gallery>;
   create?: { label: string; onPress(): void };
 }
 
@@ -43,15 +46,21 @@ function Cards({ query, create }: Props): ReactNode {
   );
   return (
     <ScreenList
-      data={chunks(query.data ?? [], columns)}
+      data={chunks(query.all, columns)}
       renderItem={({ item: row }) => (
         <Stack row gap="lg" style={styles.row}>
-          {row.map((gallery, column) => (
-            <GalleryCard key={column} gallery={gallery} style={card} />
-          ))}
+          {row.map((gallery, column) =>
+            isReadable(gallery) ? (
+              <GalleryCard key={column} gallery={gallery} style={card} />
+            ) : (
+              <Group key={column} style={[card, styles.unreadable]}>
+                <UnreadableRow reason={gallery.unreadable} />
+              </Group>
+            ),
+          )}
         </Stack>
       )}
-      onRefresh={() => query.refetch({ throwOnError: true })}
+      onRefresh={query.refetch}
       ListEmptyComponent={
         query.data ? (
           <EmptyState
@@ -79,7 +88,7 @@ export function GalleriesList(): ReactNode {
     : undefined;
 
   return (
-    <ClientsFrame segment="galleries" create={query.data?.length ? create : undefined}>
+    <ClientsFrame segment="galleries" create={query.all.length > 0 ? create : undefined}>
       <Cards query={query} create={create} />
       <ItemPickerSheet
         multiple
@@ -95,5 +104,6 @@ export function GalleriesList(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingBottom: space.lg },
+  unreadable: { alignSelf: 'stretch', justifyContent: 'center' },
   skeleton: { aspectRatio: 4 / 3, borderRadius: radius.card },
 });

@@ -61,7 +61,5 @@ export function LinksTab({ open, gallery, onCreate }: Props): ReactNode {
     );
   }
 
-  return (
-    <ScreenScroll onRefresh={() => query.refetch({ throwOnError: true })}>{content()}</ScreenScroll>
-  );
+  return <ScreenScroll onRefresh={query.refetch}>{content()}</ScreenScroll>;
 }

@@ -7,7 +7,6 @@ import { confirm, prompt } from '../../components/sheet/ask';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { MenuItem } from '../../services/types/views';
 import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
-import { useLinks } from '../../state/sharing/useLinks';
 import { useShare } from '../../state/sharing/useShare';
 import { useAttempt } from '../../state/useAttempt';
 import type { Photos } from './photos/usePhotos';
@@ -30,14 +29,13 @@ export function useGalleryCommands(
   const attempt = useAttempt();
   const openShareSheet = useShare();
   const openAsOwner = useOpenAsOwner();
-  const { refetch: fetchLinks } = useLinks();
   const previewing = useMutation({ mutationFn: editor.previewUrl });
 
   const share = (): void => openShareSheet(gallery);
   const preview = (): void => attempt(() => previewing.mutateAsync().then(openAsOwner));
 
   async function publish(): Promise<void> {
-    const { data: links = [] } = await fetchLinks({ throwOnError: true });
+    const links = await editor.open.rows.fetch('links');
     if (!links.some((link) => link.firstTargetId === gallery.id && isWorking(link, Date.now())))
       return share();
     await editor.setPublished(true);

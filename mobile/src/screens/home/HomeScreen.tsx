@@ -1,9 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Group } from '../../components/content/Card';
 import { NoConnectionBanner } from '../../components/feedback/Banner';
+import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { Page } from '../../components/screen/Page';
-import { useWorkspaces } from '../../state/workspaces/useWorkspace';
+import { useHasUnknownKinds } from '../../state/workspaces/useRows';
+import { useWorkspaceHub, useWorkspaces } from '../../state/workspaces/useWorkspace';
 import { useIsWide } from '../../theme';
 import { StartOverAlert } from '../accounts/StartOverAlert';
 import { ActivityBell } from '../activity/ActivityBell';
@@ -20,6 +23,8 @@ import { Waiting } from './Waiting';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const queryClient = useQueryClient();
+  const hub = useWorkspaceHub();
+  const hasUnknownKinds = useHasUnknownKinds();
   const isWide = useIsWide();
   const hasOtherWorkspaces = useWorkspaces().length > 1;
   const signatures = usePendingSignatureRows();
@@ -32,11 +37,16 @@ export function HomeScreen(): ReactNode {
       title={t('title')}
       eyebrow={hasOtherWorkspaces && !isWide && <WorkspaceSwitcher />}
       actions={<ActivityBell />}
-      onRefresh={() => queryClient.invalidateQueries()}
+      onRefresh={() => Promise.all([hub.syncRows(), queryClient.invalidateQueries()])}
     >
       <StartOverAlert />
       <NoConnectionBanner message={t('offline')} />
       <FailingWork />
+      {hasUnknownKinds && (
+        <Group>
+          <UnreadableRow reason="newer" />
+        </Group>
+      )}
       <HomeInvitations />
       <Beginnings isWaitingOnClients={isWaiting} />
       <HomeGalleries />

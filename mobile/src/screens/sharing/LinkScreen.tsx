@@ -1,10 +1,11 @@
+import { isApiError } from '@glassine/core/api/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
 import { Page } from '../../components/screen/Page';
 import type { ScreenProps } from '../../navigation/types';
-import { useLinks } from '../../state/sharing/useLinks';
+import { useScreenRow } from '../../state/workspaces/useRows';
 import { useWorkspaceHub } from '../../state/workspaces/useWorkspace';
 import { LinkDetail } from './detail/LinkDetail';
 import type { SharingParams } from './routes';
@@ -12,19 +13,19 @@ import type { SharingParams } from './routes';
 export function LinkScreen({ route }: ScreenProps<SharingParams['Link']>): ReactNode {
   const { t } = useTranslation('sharing');
   const hub = useWorkspaceHub();
-  const query = useLinks();
-  const link = query.data?.find(({ id }) => id === route.params.id);
+  const query = useScreenRow('links', route.params.id, 'link');
+  const link = query.data;
   const open = link && hub.open(link.workspaceId);
 
   function content(): ReactNode {
     if (link && open) return <LinkDetail key={link.id} open={open} link={link} />;
-    if (query.data && !query.isFetching)
+    if (isApiError(query.error, 'not_found'))
       return <EmptyState icon="unlink-outline" tone="muted" title={t('link.gone')} />;
     return <Pending query={query} />;
   }
 
   return (
-    <Page title={t('link.title')} onRefresh={() => query.refetch({ throwOnError: true })}>
+    <Page title={t('link.title')} onRefresh={() => query.refetch()}>
       {content()}
     </Page>
   );

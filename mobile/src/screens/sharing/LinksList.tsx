@@ -1,9 +1,11 @@
+import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupCell } from '../../components/content/Card';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
+import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { useLinks } from '../../state/sharing/useLinks';
 import { useShare } from '../../state/sharing/useShare';
@@ -23,7 +25,7 @@ export function LinksList(): ReactNode {
   const [asked, setFilter] = useState<Filter>('all');
   const all = query.data ?? [];
   const filter = all.some((link) => passes(link, asked)) ? asked : 'all';
-  const links = all.filter((link) => passes(link, filter));
+  const links = filter === 'all' ? query.all : all.filter((link) => passes(link, filter));
   const create = isAtLeast(useWorkspace().role, 'editor')
     ? { label: t('create'), onPress: () => attempt(() => setPicking(true)) }
     : undefined;
@@ -35,10 +37,14 @@ export function LinksList(): ReactNode {
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <GroupCell index={index} count={links.length}>
-            <LinkRow link={item} />
+            {isReadable(item) ? (
+              <LinkRow link={item} />
+            ) : (
+              <UnreadableRow reason={item.unreadable} />
+            )}
           </GroupCell>
         )}
-        onRefresh={() => query.refetch({ throwOnError: true })}
+        onRefresh={query.refetch}
         ListHeaderComponent={<LinkFilter links={all} value={filter} onChange={setFilter} />}
         ListEmptyComponent={
           query.data ? (

@@ -1,6 +1,11 @@
 import { listActivity, type ActivityEntry } from '@glassine/core/api/contracts/activity';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { isReadable } from '@glassine/core/api/contracts/unreadable';
+import type { UnreadableFeedRow } from '@glassine/core/sync/rowIndex';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 import { useAccount } from '../accounts/useAccount';
+import { useRows } from '../workspaces/useRows';
+import { useSavedRead } from '../workspaces/useSavedRead';
 import { ACTIVITY_KEY } from './news';
 
 export interface FeedScope {
@@ -8,18 +13,66 @@ export interface FeedScope {
   visitorId?: string;
 }
 
-const FROM_THE_NEWEST: { beforeAt?: number; beforeId?: string } = {};
+export type FeedEntry = ActivityEntry | UnreadableFeedRow;
 
-export function useFeed(scope: FeedScope): UseInfiniteQueryResult<ActivityEntry[]> {
-  const { api } = useAccount();
-  return useInfiniteQuery({
-    queryKey: [...ACTIVITY_KEY, 'feed', scope],
-    queryFn: ({ pageParam }) => api.call(listActivity, { query: { ...scope, ...pageParam } }),
-    initialPageParam: FROM_THE_NEWEST,
+interface Feed {
+  data: FeedEntry[] | undefined;
+  error: unknown;
+  refetch(): Promise<unknown>;
+  loadMore(): void;
+}
+
+/** With fewer than this on the device, older entries are fetched without waiting for a scroll. */
+const A_SCREENFUL = 20;
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+
+function isIn({ subjectId, visitorId }: FeedScope, entry: FeedEntry): boolean {
+  const facts = isReadable(entry) ? entry : (Object(entry.sent) as FeedScope);
+  return (
+    (!subjectId || facts.subjectId === subjectId) && (!visitorId || facts.visitorId === visitorId)
+  );
+}
+
+/** The newest entries come from the device's index, and older ones in pages from the server. */
+export function useFeed({ subjectId, visitorId }: FeedScope): Feed {
+  const account = useAccount();
+  const savedRead = useSavedRead();
+  const { all, leftOutUpTo, isComplete, error, refetch } = useRows('entries');
+  const [isAtEnd, setAtEnd] = useState(false);
+  const recent = useMemo(
+    () => all.filter((entry) => isIn({ subjectId, visitorId }, entry)),
+    [all, subjectId, visitorId],
+  );
+
+  const fromTheIndex = { beforeAt: (leftOutUpTo ?? 0) + 1, beforeId: FIRST_ID };
+  const older = useInfiniteQuery({
+    queryKey: [...ACTIVITY_KEY, subjectId, 'older', visitorId, leftOutUpTo],
+    enabled: leftOutUpTo !== null && isComplete && (isAtEnd || recent.length < A_SCREENFUL),
+    initialPageParam: fromTheIndex,
+    queryFn(context) {
+      const query = { subjectId, visitorId, ...context.pageParam };
+      const read = ({ api } = account) => api.call(listActivity, { query });
+      const isFirstOfSubject = subjectId && !visitorId && query.beforeId === FIRST_ID;
+      return isFirstOfSubject ? savedRead(context, { subjectId, name: 'activity', read }) : read();
+    },
     getNextPageParam({ entries, more }) {
       const last = entries.at(-1);
       return more && last ? { beforeAt: last.updatedAt, beforeId: last.id } : null;
     },
-    select: ({ pages }) => pages.flatMap(({ entries }) => entries),
   });
+
+  const data = useMemo(
+    () => [...recent, ...(older.data?.pages.flatMap(({ entries }) => entries) ?? [])],
+    [recent, older.data],
+  );
+  const isKnown = data.length > 0 || (isComplete && (leftOutUpTo === null || older.isSuccess));
+  return {
+    data: isKnown ? data : undefined,
+    error: error ?? older.error,
+    refetch: () => Promise.all([refetch(), older.isEnabled && older.refetch()]),
+    loadMore() {
+      setAtEnd(true);
+      if (older.hasNextPage) void older.fetchNextPage({ cancelRefetch: false });
+    },
+  };
 }

@@ -1,32 +1,52 @@
 import { SECOND, systemClock } from '@glassine/core/clock';
+import { groupBy } from '@glassine/core/lists';
 import { paced } from '@glassine/core/pacing';
+import type { OpenedRow, RowKind } from '@glassine/core/sync/rowKinds';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useRefreshProfile } from '../accounts/useProfile';
-import { refreshGalleries } from '../galleries/useGalleries';
+import { refreshArrangement } from '../galleries/useGalleries';
 import { REQUESTS } from '../requests/queries';
-import { LINKS } from '../sharing/useLinks';
 import { useRefreshSignatures } from '../signatures/requests';
 import { teamKey } from '../team/useTeam';
-import { useLiveEvent } from '../workspaces/useLiveEvent';
+import { useChangedRows, useLiveEvent } from '../workspaces/useLiveEvent';
 
 function useRefreshAfter(kind: string, refresh: () => unknown): void {
   useLiveEvent(kind, refresh);
   useLiveEvent('connected', refresh);
 }
 
+/** A query whose key starts with a kind and an id follows that row, as far as `stampOf` looks. */
+function useRefreshWithRow<Kind extends RowKind>(
+  kind: Kind,
+  refresh: (id: string) => Promise<unknown>,
+  stampOf: (row: OpenedRow<Kind>) => unknown = (row) => row,
+): void {
+  const client = useQueryClient();
+  // Guests open a link, and send files, by the hundred.
+  useChangedRows(kind, SECOND, (changed) => {
+    const byId = groupBy(changed, ({ id }) => id);
+    const held = new Set(client.getQueriesData({ queryKey: [kind] }).map(([[, id]]) => String(id)));
+    const isStale = (id: string): boolean => new Set(byId.get(id)?.map(stampOf)).size > 1;
+    return Promise.all([...held].filter(isStale).map(refresh));
+  });
+}
+
 /** Fetches a query again when the server says that it changed, or may have said so unheard. */
 export function useLiveQueries(): void {
   const client = useQueryClient();
-  // Guests open a link, and send files, by the hundred.
   const [refresh] = useState(() => ({
-    links: paced(systemClock, SECOND, () => client.invalidateQueries(LINKS)),
     requests: paced(systemClock, SECOND, () => client.invalidateQueries({ queryKey: [REQUESTS] })),
   }));
-  useRefreshAfter('links', refresh.links);
+  useRefreshWithRow('links', (id) => client.invalidateQueries({ queryKey: ['links', id] }));
   useRefreshAfter('requests', refresh.requests);
-  useRefreshAfter('galleries', () => refreshGalleries(client));
+  useRefreshWithRow(
+    'galleries',
+    (id) => refreshArrangement(client, id),
+    ({ version }) => version,
+  );
   useRefreshAfter('signatures', useRefreshSignatures());
+  useRefreshAfter('templates', useRefreshSignatures());
   useRefreshAfter('team', () => client.invalidateQueries({ queryKey: teamKey }));
   useRefreshAfter('profile', useRefreshProfile());
 }

@@ -17,13 +17,7 @@ import { isAtLeast } from '@glassine/core/rules/roles';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import {
-  GALLERIES,
-  GALLERY_EDITS,
-  GALLERY_LISTS,
-  arrangementKey,
-  refreshGalleries,
-} from './useGalleries';
+import { arrangementKey, refreshArrangement } from './useGalleries';
 
 export interface GalleryEditor {
   open: OpenWorkspace;
@@ -48,32 +42,30 @@ type EditQueue = <Result>(edit: Edit<Result>) => Promise<Result>;
 /** Edits show at once, are saved one after another, and are taken back if refused. */
 function useEditQueue(galleryId: string): EditQueue {
   const queryClient = useQueryClient();
+  const queryKey = arrangementKey(galleryId);
   return useMutation({
-    ...GALLERY_EDITS,
+    mutationKey: queryKey,
     scope: { id: galleryId },
     mutationFn: (edit: Edit) => edit.save(),
     async onMutate(edit) {
-      await queryClient.cancelQueries(GALLERIES);
-      const before = queryClient.getQueriesData(GALLERIES);
+      await queryClient.cancelQueries({ queryKey });
+      const before = queryClient.getQueryData(queryKey);
       edit.show?.();
       return before;
     },
-    onError: (_error, _edit, before) =>
-      before?.forEach(([key, data]) => queryClient.setQueryData(key, data)),
-    onSettled: () => void refreshGalleries(queryClient, 1),
+    onError: (_error, _edit, before) => queryClient.setQueryData(queryKey, before),
+    onSettled: () => void refreshArrangement(queryClient, galleryId, 1),
   }).mutateAsync as EditQueue;
 }
 
 export function useGalleryEditor(open: OpenWorkspace, id: string): GalleryEditor {
   const queryClient = useQueryClient();
-  const queue = useEditQueue(id);
+  const inTurn = useEditQueue(id);
   const canEdit = isAtLeast(open.workspace.role, 'editor');
 
   return useMemo(() => {
-    const showDesign = (change: Partial<Gallery>): unknown =>
-      queryClient.setQueriesData<Gallery[]>(GALLERY_LISTS, (all) =>
-        all?.map((gallery) => (gallery.id === id ? { ...gallery, ...change } : gallery)),
-      );
+    const queue = <Result>(edit: Edit<Result>, fields: Partial<Gallery> = {}): Promise<Result> =>
+      open.rows.change({ kind: 'galleries', id, fields }, () => inTurn(edit));
     const showFiles = (change: Rearrange): unknown =>
       queryClient.setQueryData<Arrangement>(
         arrangementKey(id),
@@ -85,8 +77,7 @@ export function useGalleryEditor(open: OpenWorkspace, id: string): GalleryEditor
     return {
       open,
       canEdit,
-      restyle: (change) =>
-        queue({ show: () => showDesign(change), save: () => restyleGallery(open, id, change) }),
+      restyle: (change) => queue({ save: () => restyleGallery(open, id, change) }, change),
       rearrange: (change) =>
         queue({ show: () => showFiles(change), save: () => rearrangeGallery(open, id, change) }),
       replace: (pairs) =>
@@ -95,10 +86,10 @@ export function useGalleryEditor(open: OpenWorkspace, id: string): GalleryEditor
           save: () => replacePhotos(open, id, pairs),
         }),
       setPublished: (published) =>
-        queue({
-          show: () => showDesign({ publishedAt: published ? open.clock.now() : null }),
-          save: () => api.call(putGalleryPublished, { params, body: { published } }),
-        }),
+        queue(
+          { save: () => api.call(putGalleryPublished, { params, body: { published } }) },
+          { publishedAt: published ? open.clock.now() : null },
+        ),
       remove: () => queue({ save: () => api.call(deleteGallery, { params }) }),
       async previewUrl() {
         const link = queryClient.fetchQuery({
@@ -111,5 +102,5 @@ export function useGalleryEditor(open: OpenWorkspace, id: string): GalleryEditor
         return url;
       },
     };
-  }, [canEdit, id, open, queryClient, queue]);
+  }, [canEdit, id, open, queryClient, inTurn]);
 }

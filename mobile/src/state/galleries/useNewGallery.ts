@@ -2,14 +2,13 @@ import { createGallery } from '@glassine/core/galleries/editGallery';
 import { galleryTitle } from '@glassine/core/galleries/gallery';
 import { isFolder, type Item } from '@glassine/core/library/item';
 import { StackActions } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { prompt } from '../../components/sheet/ask';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAttempt } from '../useAttempt';
+import { useRefreshRows } from '../workspaces/useRows';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
-import { GALLERIES } from './useGalleries';
 
 /** Gives the function that asks for a title, makes a draft of these items and opens it. */
 export function useNewGallery(): (items: readonly Item[], title?: string) => void {
@@ -17,7 +16,7 @@ export function useNewGallery(): (items: readonly Item[], title?: string) => voi
   const hub = useWorkspaceHub();
   const attempt = useAttempt();
   const navigation = useAppNavigation();
-  const queryClient = useQueryClient();
+  const refresh = useRefreshRows();
 
   return useCallback(
     (items, suggested) => {
@@ -34,12 +33,12 @@ export function useNewGallery(): (items: readonly Item[], title?: string) => voi
           confirmLabel: t('create.confirm'),
           async onSubmit(title) {
             const { id } = await createGallery(open, { title }, items);
-            await queryClient.invalidateQueries(GALLERIES);
+            await refresh();
             navigation.dispatch(StackActions.push('Gallery', { id }));
           },
         }),
       );
     },
-    [attempt, hub, navigation, queryClient, t],
+    [attempt, hub, navigation, refresh, t],
   );
 }

@@ -3,10 +3,9 @@ import { publishWithLink } from '@glassine/core/galleries/publishGallery';
 import { makeLink, type MadeLink } from '@glassine/core/sharing/makeLink';
 import { targetOf } from '@glassine/core/sharing/targetItems';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '../../services/useServices';
-import { GALLERIES } from '../galleries/useGalleries';
-import { LINKS } from './useLinks';
+import { useRefreshRows } from '../workspaces/useRows';
 import { isGallery, type Shareable } from './useShare';
 
 export interface ReadyLink extends MadeLink {
@@ -19,7 +18,7 @@ export function useCreateLink(
   open: OpenWorkspace,
   subject: Shareable,
 ): UseMutationResult<ReadyLink, Error, LinkSettings> {
-  const queryClient = useQueryClient();
+  const refresh = useRefreshRows();
   const { copyText, haptic } = useServices();
   return useMutation({
     async mutationFn(settings) {
@@ -31,7 +30,7 @@ export function useCreateLink(
     },
     onSuccess() {
       haptic('success');
-      for (const queries of [LINKS, GALLERIES]) void queryClient.invalidateQueries(queries);
+      void refresh();
     },
   });
 }

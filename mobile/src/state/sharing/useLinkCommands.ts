@@ -4,7 +4,7 @@ import type { MadeLink } from '@glassine/core/sharing/makeLink';
 import { renewLink } from '@glassine/core/sharing/replaceLinks';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useQueryClient } from '@tanstack/react-query';
-import { LINKS } from './useLinks';
+import { useRefreshRows } from '../workspaces/useRows';
 
 export interface LinkCommands {
   getUrl(): Promise<string>;
@@ -16,7 +16,7 @@ export interface LinkCommands {
 export function useLinkCommands(open: OpenWorkspace, id: string, targetId: string): LinkCommands {
   const queryClient = useQueryClient();
   const { account } = open;
-  const refresh = (): Promise<void> => queryClient.invalidateQueries(LINKS);
+  const refresh = useRefreshRows();
   return {
     getUrl: () =>
       queryClient.fetchQuery({

@@ -2,8 +2,8 @@ import { coverOf } from '@glassine/core/galleries/cover';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { Item } from '@glassine/core/library/item';
 import { useTranslation } from 'react-i18next';
-import { useGalleries } from '../galleries/useGalleries';
 import { useLibrary } from '../library/useLibrary';
+import { useRow } from '../workspaces/useRows';
 import type { SentLink } from './useLinks';
 
 export interface LinkTarget {
@@ -21,7 +21,7 @@ export function useLinkTarget({
 }: SentLink): LinkTarget {
   const { t } = useTranslation('sharing');
   const library = useLibrary(workspaceId);
-  const gallery = useGalleries().data?.find(({ id }) => id === firstTargetId);
+  const gallery = useRow('galleries', firstTargetId);
   if (targetType === 'gallery') {
     return {
       title: gallery?.title ?? t('target.gallery'),
