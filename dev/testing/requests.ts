@@ -1,4 +1,5 @@
 import { nameVisitor } from '@glassine/core/api/contracts/visitors';
+import { newKey } from '@glassine/core/crypto/random';
 import { dropTarget, openInvitation } from '@glassine/core/requests/drop';
 import { createRequest } from '@glassine/core/requests/fileRequest';
 import type { RequestDraft } from '@glassine/core/requests/rules';
@@ -24,12 +25,22 @@ interface Sender {
   target: Target;
   /** Gives the files' ids. */
   send(files: TestFile[]): Promise<string[]>;
+  /** Seals them to a key that nobody has. */
+  sendUnreadable(files: TestFile[]): Promise<string[]>;
 }
 
 /** A client who has opened a request's link and given their name. */
 export async function openDrop(service: Service, url: string, label: string): Promise<Sender> {
   const link = await visit(service, url);
   await link.api.call(nameVisitor, { body: { label } });
-  const target = dropTarget(link, await openInvitation(link), primitives, bufferTransfer);
-  return { link, target, send: (files) => sendFiles(target, files) };
+  const invitation = await openInvitation(link);
+  const target = dropTarget(link, invitation, primitives, bufferTransfer);
+  const { publicKey } = await primitives.keyPairFromSeed(newKey(primitives));
+  const astray = dropTarget(link, { ...invitation, publicKey }, primitives, bufferTransfer);
+  return {
+    link,
+    target,
+    send: (files) => sendFiles(target, files),
+    sendUnreadable: (files) => sendFiles(astray, files),
+  };
 }

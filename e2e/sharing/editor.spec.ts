@@ -151,7 +151,7 @@ test('edits reach the same link, until the gallery is unpublished or deleted', a
   await button(page, 'More').click();
   await choose(page, 'Delete gallery');
   await button(page, 'Delete gallery').click();
-  await clientSees('link_unknown');
+  await clientSees('link_empty');
   await expect(heading(page, 'Home')).toBeVisible();
 });
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { createManualClock } from '../../../dev/testing/uploadsClock';
-import { ApiError, offline } from '../api/errors';
+import { ApiError, offline, transportFailure } from '../api/errors';
 import { HOUR, MINUTE, SECOND } from '../clock';
 import { Scheduler, tryEach, type Task } from './scheduler';
 
@@ -50,7 +50,7 @@ test('a failure backs off, shows once it has lasted, and goes with the first suc
   expect(scheduler.failing).toMatchObject([{ task: 'task', key: 'a', count: 5 }]);
 
   work.mockResolvedValue(undefined);
-  await scheduler.retry('task');
+  expect(await scheduler.retry('task')).toBe(true);
   expect(scheduler.failing).toEqual([]);
   expect(changed).toHaveBeenCalledTimes(2);
   expect(scheduler.log).toHaveLength(5);
@@ -62,7 +62,7 @@ test('being offline is no failure, whether or not the device knows that it is', 
   await pass(MINUTE);
   expect(work).not.toHaveBeenCalled();
 
-  work.mockRejectedValue(offline());
+  work.mockRejectedValue(transportFailure('unreachable'));
   scheduler.setNetwork(MOBILE);
   await pass(5 * MINUTE);
   expect([scheduler.failing, scheduler.log]).toEqual([[], []]);
@@ -104,7 +104,7 @@ test('costly work that keeps failing waits for a person', async () => {
   scheduler.ask('task');
   expect(work).toHaveBeenCalledTimes(5);
 
-  await scheduler.retry('task');
+  expect(await scheduler.retry('task')).toBe(false);
   await pass(10 * MINUTE);
   expect(work).toHaveBeenCalledTimes(6);
   expect(scheduler.failing).toHaveLength(1);

@@ -65,7 +65,7 @@ interface Job<Name extends string> {
   /** Set for as long as it rests. */
   stopRest?: () => void;
   stopBackOff?: () => void;
-  afterNextRun: (() => void)[];
+  afterNextRun: ((hasSucceeded: boolean) => void)[];
 }
 
 interface Added<Name extends string> {
@@ -83,6 +83,10 @@ const isLasting = (failure: Failure | undefined): boolean =>
   failure !== undefined &&
   failure.count >= LASTING.failures &&
   failure.lastAt - failure.firstAt >= LASTING.forMs;
+
+/** A weak signal and a hotel's Wi-Fi count too, though the device believes that it is online. */
+const isOffline = (error: unknown): boolean =>
+  ['offline', 'unreachable', 'intercepted'].some((code) => isApiError(error, code));
 
 const isWanted = ({ asks }: Job<string>): boolean => [...asks].some((signal) => !signal?.aborted);
 
@@ -124,24 +128,26 @@ export class Scheduler<Name extends string = string> {
   ask(name: Name, key = '', signal?: AbortSignal): void {
     const added = this.#added.get(name);
     if (!added) return;
-    const job = remembered(added.jobs, key, () => newJob<Name>(key));
-    job.asks.add(signal);
+    jobOf(added, key).asks.add(signal);
     this.#startNext(added);
   }
 
-  /** A person's "Try again". Resolves once each of the task's failing keys has had another run. */
-  async retry(name: Name): Promise<void> {
+  /** A person's "Try again", for one key or all that have failed. Says whether they now succeed. */
+  async retry(name: Name, key?: string): Promise<boolean> {
     const added = this.#added.get(name);
-    if (!added) return;
-    const failed = [...added.jobs.values()].filter(({ failure }) => failure);
-    const runs = failed.map((job) => {
+    if (!added) return false;
+    const jobs =
+      key === undefined
+        ? [...added.jobs.values()].filter(({ failure }) => failure)
+        : [jobOf(added, key)];
+    const runs = jobs.map((job) => {
       stopTimers(job);
       job.waits = 0;
       job.asks.add(undefined);
-      return new Promise<void>((resolve) => job.afterNextRun.push(resolve));
+      return new Promise<boolean>((resolve) => job.afterNextRun.push(resolve));
     });
     this.#startNext(added);
-    await Promise.all(runs);
+    return (await Promise.all(runs)).every(Boolean);
   }
 
   setNetwork(network: NetworkState): void {
@@ -194,7 +200,7 @@ export class Scheduler<Name extends string = string> {
     else {
       job.afterNextRun.splice(0, waiting.length);
       this.#record(added, job, outcome);
-      for (const resolve of waiting) resolve();
+      for (const resolve of waiting) resolve(outcome === 'done');
     }
     this.#startNext(added);
   }
@@ -213,7 +219,7 @@ export class Scheduler<Name extends string = string> {
       if (isApiError(error)) askedMs = (error.retryAfterSeconds ?? 0) * SECOND;
       const waitMs = backOffMs(BACK_OFF, job.waits++, askedMs);
       job.stopBackOff = this.#clock.after(waitMs, () => this.ask(name, job.key));
-      if (!isApiError(error, 'offline')) {
+      if (!isOffline(error)) {
         const { count = 0, firstAt = now } = before ?? {};
         job.failure = { task: name, key: job.key, error, count: count + 1, firstAt, lastAt: now };
         this.log = [...this.log, job.failure].slice(-LOGGED_FAILURES);
@@ -239,8 +245,13 @@ export class Scheduler<Name extends string = string> {
   }
 }
 
-function newJob<Name extends string>(key: string): Job<Name> {
-  return { key, asks: new Set(), waits: 0, afterNextRun: [] };
+function jobOf<Name extends string>({ jobs }: Added<Name>, key: string): Job<Name> {
+  return remembered(jobs, key, () => ({
+    key,
+    asks: new Set<undefined>(),
+    waits: 0,
+    afterNextRun: [],
+  }));
 }
 
 function stopTimers(job: Job<string>): void {

@@ -1,15 +1,16 @@
 import type { Account } from '../accounts/account';
 import type { Vault } from '../accounts/vault';
 import type { LiveEvent } from '../api/contracts/events';
-import { listArrivals } from '../api/contracts/requests';
+import { listArrivals, type ArrivalsQuery } from '../api/contracts/requests';
 import { listOwedGrants } from '../api/contracts/sharing';
 import { SECOND } from '../clock';
-import { adoptArrivals } from '../requests/adopt';
+import { adoptArrivals, retryUnreadable } from '../requests/adopt';
 import { isAtLeast } from '../rules/roles';
 import { settleOwedGrants } from '../sharing/owedGrants';
 import { loadRequests } from '../signatures/requests';
 import { needsCheck, settle } from '../signatures/settle';
 import { finishRemovals } from '../team/finishRemovals';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
 import type { WorkspaceHub } from '../workspaces/workspaceHub';
 import { tryEach, type Ask, type Task } from './scheduler';
@@ -72,17 +73,33 @@ export function inEachWorkspace<Name extends string>(
   };
 }
 
-export const adoptDrops = ({ account, hub }: TaskDevice): Task<'adoptDrops'> =>
-  inEachWorkspace(hub, {
+/** Opening a workspace loads its whole index, so that waits until there is something to do. */
+const whenAny =
+  (
+    { account, hub }: TaskDevice,
+    query: ArrivalsQuery,
+    work: (open: OpenWorkspace) => Promise<void>,
+  ) =>
+  async ({ id }: Workspace): Promise<void> => {
+    const { files } = await account.api.call(listArrivals, { params: { id }, query });
+    const open = files.length > 0 && hub.open(id);
+    if (open) await work(open);
+  };
+
+export const adoptDrops = (device: TaskDevice): Task<'adoptDrops'> =>
+  inEachWorkspace(device.hub, {
     name: 'adoptDrops',
     events: ['requests'],
     restMs: SECOND,
-    async run({ id }) {
-      // Opening a workspace loads its whole index, so that waits until there is something to do.
-      const { files } = await account.api.call(listArrivals, { params: { id } });
-      const open = files.length > 0 && hub.open(id);
-      if (open) await adoptArrivals(open);
-    },
+    run: whenAny(device, { which: 'new' }, adoptArrivals),
+  });
+
+export const retryDrops = (device: TaskDevice): Task<'retryDrops'> =>
+  inEachWorkspace(device.hub, {
+    name: 'retryDrops',
+    events: ['requests'],
+    restMs: 10 * SECOND,
+    run: whenAny(device, { which: 'unreadable' }, retryUnreadable),
   });
 
 export const settleGrants = ({ account, hub }: TaskDevice): Task<'settleGrants'> =>

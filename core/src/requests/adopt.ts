@@ -1,8 +1,14 @@
-import { listArrivals, postAdoptions, type Arrival } from '../api/contracts/requests';
+import {
+  listArrivals,
+  postAdoptions,
+  type Arrival,
+  type ArrivalsQuery,
+} from '../api/contracts/requests';
 import { fromBase64, type Bytes } from '../bytes';
+import { DecryptionError } from '../crypto/DecryptionError';
 import { itemRecord } from '../crypto/itemKeys';
 import type { Primitives } from '../crypto/primitives';
-import { grantsForPlaced, withFreeNames } from '../library/placeItems';
+import { withFreeNames } from '../library/placeItems';
 import { planFolders } from '../library/createFolder';
 import { isFile, isFolder, type FileItem, type Item } from '../library/item';
 import { sealItem } from '../library/itemRows';
@@ -25,25 +31,25 @@ async function openKey(
   primitives: Primitives,
   { seeds }: FileRequest,
   { id, requestId, sealedKey }: Arrival,
-): Promise<Bytes | null> {
+): Promise<Bytes> {
   for (const seed of seeds) {
     const pair = await primitives.keyPairFromSeed(fromBase64(seed));
     const address = { requestId, fileId: id };
     const key = await openDroppedKey(primitives, pair, address, sealedKey).catch(() => null);
     if (key) return key;
   }
-  return null;
+  throw new DecryptionError('dropped key');
 }
 
 async function receive(
   { account: { primitives }, library }: OpenWorkspace,
-  request: FileRequest,
+  request: FileRequest | undefined,
   arrival: Arrival,
-): Promise<Received | null> {
+): Promise<Received> {
+  if (!request) throw new DecryptionError('request secrets');
   const { id, nameEnc } = arrival;
   const key = await openKey(primitives, request, arrival);
-  if (!key) return null;
-  const sent = await itemRecord.open(primitives, key, id, nameEnc).catch(() => ({ name: '' }));
+  const sent = await itemRecord.open(primitives, key, id, nameEnc);
   const record = vetRecord(sent);
   const { folderId, workspaceId } = request;
   const item: FileItem = {
@@ -51,6 +57,7 @@ async function receive(
     id,
     workspaceId,
     parentId: folderId && isFolder(library.get(folderId)) ? folderId : null,
+    isHeld: true,
     key,
     record,
     studio: { originalName: record.name },
@@ -81,7 +88,10 @@ async function inTheirFolders(open: OpenWorkspace, received: Received[]): Promis
     ...item,
     parentId: folderIds[index] ?? null,
   }));
-  return [...made, ...withFreeNames(open.library, files)];
+  return [
+    ...made.map((folder) => ({ ...folder, isHeld: true })),
+    ...withFreeNames(open.library, files),
+  ];
 }
 
 function save(open: OpenWorkspace, items: Item[], unreadableIds: string[]): Promise<unknown> {
@@ -101,34 +111,60 @@ function save(open: OpenWorkspace, items: Item[], unreadableIds: string[]): Prom
         return { ...place, ...records, fileKeyWrapped: keyWrapped };
       }),
     );
-    const grants = await grantsForPlaced(open, workspace, items, 'alone');
-    const body = { keyVersion: keyring.keyVersion, folders, files, unreadableIds, grants };
+    const body = { keyVersion: keyring.keyVersion, folders, files, unreadableIds };
     return account.api.call(postAdoptions, { params: { id }, body });
   });
 }
 
-/** Says whether it found anything to do. */
-async function adoptSome(open: OpenWorkspace): Promise<boolean> {
-  const arrived = await open.account.api.call(listArrivals, { params: { id: open.workspace.id } });
-  const requests = await openRequests(open, arrived.requests);
-  if (requests.length === 0) return false;
-  await open.sync();
-
-  const received: Received[] = [];
-  const unreadableIds: string[] = [];
-  // Oldest first, so that two devices at work together always offer a file in common.
-  for (const arrival of arrived.files) {
-    const request = requests.find(({ id }) => id === arrival.requestId);
-    const opened = request && (await receive(open, request, arrival));
-    if (opened) received.push(opened);
-    else if (request) unreadableIds.push(arrival.id);
-  }
-  const items = await inTheirFolders(open, received);
-  await open.change({ items: items.filter(isFolder) }, () => save(open, items, unreadableIds));
-  return true;
+interface Opened {
+  received: Received[];
+  /** What went wrong may be the file, or only this device at this moment. */
+  unreadable: { id: string; error: unknown }[];
 }
 
-/** Moves every received file into the Library. Any number of devices may do so at once. */
+async function openArrivals(open: OpenWorkspace, query: ArrivalsQuery): Promise<Opened | null> {
+  const params = { id: open.workspace.id };
+  const arrived = await open.account.api.call(listArrivals, { params, query });
+  if (arrived.files.length === 0) return null;
+  const [requests] = await Promise.all([openRequests(open, arrived.requests), open.sync()]);
+
+  const opened: Opened = { received: [], unreadable: [] };
+  // In the server's order, so that two devices at work together always offer a file in common.
+  for (const arrival of arrived.files) {
+    const request = requests.find(({ id }) => id === arrival.requestId);
+    try {
+      opened.received.push(await receive(open, request, arrival));
+    } catch (error) {
+      opened.unreadable.push({ id: arrival.id, error });
+    }
+  }
+  return opened;
+}
+
+async function adopt(open: OpenWorkspace, { received, unreadable }: Opened): Promise<void> {
+  const unreadableIds = unreadable.map(({ id }) => id);
+  await save(open, await inTheirFolders(open, received), unreadableIds);
+  await open.sync();
+}
+
+/**
+ * Moves newly received files into the Library, held back from links, and sets aside any that do
+ * not open. Any number of devices may do so at once.
+ */
 export async function adoptArrivals(open: OpenWorkspace): Promise<void> {
-  while (await adoptSome(open)) await open.sync();
+  for (let opened; (opened = await openArrivals(open, { which: 'new' }));)
+    await adopt(open, opened);
+}
+
+/** Adopts those of the files set aside that open now, and then throws if any still do not. */
+export async function retryUnreadable(open: OpenWorkspace): Promise<void> {
+  let last: Opened['unreadable'][number] | undefined;
+  for (
+    let opened;
+    (opened = await openArrivals(open, { which: 'unreadable', afterId: last?.id }));
+  ) {
+    if (opened.received.length > 0) await adopt(open, opened);
+    else last = opened.unreadable.at(-1);
+  }
+  if (last) throw last.error;
 }

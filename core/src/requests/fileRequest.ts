@@ -6,13 +6,16 @@ import type { Cipher } from '../crypto/primitives';
 import { newId, newKey } from '../crypto/random';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { fulfilled } from '../fulfilled';
+import { planFolder } from '../library/createFolder';
+import { sealItem } from '../library/itemRows';
+import { repairName } from '../rules/names';
 import { OPEN_TO_ANYONE, prepareLink } from '../sharing/linkSecrets';
 import { prepareShare } from '../sharing/shares';
 import { loadWorkspace, withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { Member, OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
 import { hashPublicKey, requestSecrets, requestTitle } from './formats';
-import { requestDraft, type RequestDraft } from './rules';
+import { OWN_FOLDER, requestDraft, type RequestDraft } from './rules';
 
 export interface FileRequest extends Omit<
   api.RequestRow,
@@ -78,14 +81,23 @@ async function freshKeys(
 }
 
 export async function createRequest(
-  { account, workspace }: OpenWorkspace,
+  open: OpenWorkspace,
   draft: RequestDraft,
 ): Promise<{ id: string; url: string }> {
-  const { title, folderId, expiresAt } = requestDraft.parse(draft);
+  const { account } = open;
+  const { title, folderId: chosen, expiresAt } = requestDraft.parse(draft);
   const id = newId(account.primitives);
-  return withCurrentKey(account, workspace, async (current) => {
+  const folder =
+    chosen === OWN_FOLDER ? await planFolder(open, null, repairName(title, 'folder')) : undefined;
+  const folderId = folder?.id ?? chosen;
+  return withCurrentKey(account, open.workspace, async (current) => {
     const { url, keys } = await freshKeys(account, current, { id, title, folderId, seeds: [] });
-    const body = { ...keys, id, folderId, expiresAt };
+    const newFolder = folder && {
+      id: folder.id,
+      parentId: folder.parentId,
+      ...(await sealItem(account.primitives, current.keyring, folder)),
+    };
+    const body = { ...keys, id, folderId, newFolder, expiresAt };
     await account.api.call(api.postRequest, { params: { id: current.id }, body });
     return { id, url };
   });

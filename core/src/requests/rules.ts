@@ -3,6 +3,9 @@ import { ApiError } from '../api/errors';
 import { plainLine } from '../api/contracts/fields';
 import type { RequestStatus } from '../rules/fileRequests';
 
+/** As a draft's destination: a new folder at the top of the Library, named after the request. */
+export const OWN_FOLDER = 'own';
+
 export const requestDraft = z.object({
   title: plainLine(120).min(1, 'Enter a title.'),
   folderId: z.string().nullable(),

@@ -4,7 +4,7 @@ import { sendClientActions } from '@glassine/core/api/contracts/clientActions';
 import type { Endpoint } from '@glassine/core/api/contracts/endpoint';
 import * as galleries from '@glassine/core/api/contracts/galleries';
 import * as library from '@glassine/core/api/contracts/library';
-import { postAdoptions } from '@glassine/core/api/contracts/requests';
+import { postAdoptions, postRelease } from '@glassine/core/api/contracts/requests';
 import * as sharing from '@glassine/core/api/contracts/sharing';
 import { createSignatureTemplate } from '@glassine/core/api/contracts/signatures';
 import * as trash from '@glassine/core/api/contracts/trash';
@@ -80,6 +80,7 @@ function throughLibrary(
     cross(postWorkspace, { body: { ...again, onlyIfFirst: false } }),
     cross(library.listFolder, { params, query: { folderId: ids.folder } }),
     cross(library.putRecords, { params, body: { ...change, items: [swap] } }),
+    cross(postRelease, { params, body: { ...change, items: [swap] } }),
     ...folders.map((one) =>
       cross(library.postFolders, { params, body: { ...change, folders: [one] } }),
     ),

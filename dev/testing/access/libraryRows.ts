@@ -51,6 +51,10 @@ export async function libraryRows(studio: Studio): Promise<Row[]> {
       body: { keyVersion, items: [renamed] },
     }),
     row(library.postMove, EDITORS, { params, body: { ...change, parentId: null, items: moved } }),
+    row(requests.postRelease, EDITORS, {
+      params,
+      body: { keyVersion, items: [{ id, changeNumber, keyWrapped: SEALED }] },
+    }),
     row(trash.postTrash, EDITORS, { params, body: { ids: [photoId] } }),
     row(trash.postRestore, EDITORS, { params, body: { ...change, items: restored } }),
     row(trash.postPurge, OWNER, { params, body: { ids: [deletedId] } }),
@@ -100,13 +104,14 @@ export function requestRows({ workspaceId, keyVersion, begunBy }: Studio): Row[]
     link: { ...linkKeys(shareId), ...OPEN_TO_ANYONE },
   };
   const fresh = { ...keys, id, folderId: null, expiresAt: null };
-  const adoptions = { keyVersion, folders: [], files: [], unreadableIds: [], grants: [] };
+  const adoptions = { keyVersion, folders: [], files: [], unreadableIds: [] };
   const withdrawn = { id: begunBy('removed member').fileRequestId };
   return [
     row(requests.postRequest, EDITORS, { params: workspace, body: fresh }),
     row(requests.listRequests, EDITORS, { params: workspace, query: {} }),
-    row(requests.listArrivals, EDITORS, { params: workspace }),
+    row(requests.listArrivals, EDITORS, { params: workspace, query: { which: 'new' } }),
     row(requests.postAdoptions, EDITORS, { params: workspace, body: adoptions }),
+    row(requests.discardUnreadable, EDITORS, { params, body: { fileIds: [] } }),
     row(requests.getRequest, EDITORS, { params }),
     row(requests.closeRequest, EDITORS, { params }),
     row(requests.deleteRequest, EDITORS, { params }),

@@ -38,7 +38,7 @@ async function busyStudio() {
     await server.jobsDone();
     expect(server.objects.held.size).toBe(objectsBefore);
     expect(await loadWorkspaces(member)).toEqual([]);
-    await expect(visit(server, url)).rejects.toMatchObject({ code: 'link_unknown' });
+    await expect(visit(server, url)).rejects.toMatchObject({ code: 'link_empty' });
     await expect(open.account.api.call(accounts.getProfile)).rejects.toMatchObject({
       code: 'revoked',
     });

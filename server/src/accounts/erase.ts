@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { identities, users } from '../db/schema/accounts';
 import { brands } from '../db/schema/brand';
+import { shares } from '../db/schema/sharing';
 import { savedSignatures, signatureRequests } from '../db/schema/signatures';
 import { teammates } from '../db/schema/team';
 import { files } from '../db/schema/uploads';
@@ -13,6 +14,7 @@ import { publish } from '../events/publish';
 import { enqueue } from '../jobs/job';
 import { sendLetter } from '../mail/sendLetter';
 import { announceSignatures } from '../signatures/change';
+import { recordDeletedLinks } from '../sharing/endShares';
 import { depart } from '../team/leave';
 import { announceTeam, lockTeam } from '../team/teamLock';
 import { dropFiles } from '../uploads/dropFiles';
@@ -54,6 +56,7 @@ async function dropWorkspaces(tx: Database, userId: string): Promise<void> {
     tx,
     held.map(({ id }) => id),
   );
+  await recordDeletedLinks(tx, isAnyOf(shares.workspaceId, ids));
   await tx.delete(workspaces).where(owned);
 }
 

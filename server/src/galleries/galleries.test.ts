@@ -172,7 +172,7 @@ test('unpublishing pauses the link, and deleting ends it and keeps the photos', 
   expect(await readText(link, a)).toBe('original of a.jpg');
 
   await api.call(deleteGallery, { params: { id } });
-  await expect(readText(link, a)).rejects.toMatchObject({ code: 'link_unknown' });
+  await expect(readText(link, a)).rejects.toMatchObject({ code: 'link_empty' });
   expect((await open.sync()).children(null)).toHaveLength(3);
 });
 

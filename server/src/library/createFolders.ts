@@ -18,7 +18,7 @@ export const NEW_FOLDERS: RateLimit = {
 
 export async function createFolders(
   { ctx, tx, workspace }: TreeChange,
-  { body }: EndpointInput<typeof postFolders>,
+  { body, isHeld }: Pick<EndpointInput<typeof postFolders>, 'body'> & { isHeld?: boolean },
 ): Promise<void> {
   requireCurrentKey(workspace, body.keyVersion);
   const { id: workspaceId, keyVersion, changeNumber } = workspace;
@@ -35,7 +35,7 @@ export async function createFolders(
     const depth = parentDepth + 1;
     depths.set(folder.id, depth);
     const facts = { workspaceId, keyVersion, depth, changeNumber, createdAt: ctx.clock.now() };
-    return { ...folder, ...facts, folderKeyWrapped: keyWrapped };
+    return { ...folder, ...facts, isHeld, folderKeyWrapped: keyWrapped };
   });
 
   const { rowCount } = await tx.insert(folders).values(rows).onConflictDoNothing();

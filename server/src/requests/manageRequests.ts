@@ -1,4 +1,4 @@
-import { ApiError, notFound } from '@glassine/core/api/errors';
+import { ApiError } from '@glassine/core/api/errors';
 import type {
   NewRequest,
   ReceivedFile,
@@ -13,27 +13,21 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
 import { files } from '../db/schema/uploads';
+import { createFolders } from '../library/createFolders';
 import { requireLiveFolder } from '../library/tree';
 import { deleteShares, revokeLinks } from '../sharing/endShares';
 import { insertLink } from '../sharing/insertLink';
 import { insertShare } from '../sharing/insertShare';
 import { announce } from '../sync/changeLog';
 import { requireRole } from '../workspaces/access';
-import { idTaken } from '../workspaces/beginChange';
+import { beginChange, idTaken } from '../workspaces/beginChange';
 import { closeRequests } from './closeRequests';
-import { findRequests, lockRequest, type StoredRequest } from './requestRows';
+import { lockRequest, requireRequest, type StoredRequest } from './requestRows';
 
 const MAX_REQUESTS = 1000;
 
 type KeyColumns = Omit<RequestKeys, 'share' | 'link'> &
   Pick<StoredRequest, 'keyVersion' | 'linkId'>;
-
-async function requireRequest(ctx: Context, caller: Caller, id: string): Promise<RequestRow> {
-  const [request] = await findRequests(ctx, [id]);
-  if (!request) throw notFound('request');
-  await requireRole(ctx.db, caller, request.workspaceId, 'editor');
-  return request;
-}
 
 async function storeKeys(
   ctx: Context,
@@ -52,7 +46,7 @@ export async function makeRequest(
   ctx: Context,
   caller: Caller,
   workspaceId: string,
-  { id, folderId, expiresAt, ...keys }: NewRequest,
+  { id, folderId, newFolder, expiresAt, ...keys }: NewRequest,
 ): Promise<void> {
   await requireRole(ctx.db, caller, workspaceId, 'editor');
   const createdAt = ctx.clock.now();
@@ -60,6 +54,10 @@ export async function makeRequest(
     throw new ApiError(422, 'invalid', 'Choose a closing date that hasn’t passed.');
   }
   await ctx.db.transaction(async (tx) => {
+    if (newFolder) {
+      const body = { keyVersion: keys.share.keyVersion, folders: [newFolder], grants: [] };
+      await createFolders({ ctx, tx, workspace: await beginChange(tx, workspaceId) }, { body });
+    }
     const columns = await storeKeys(ctx, tx, caller, { id, workspaceId }, keys);
     await requireLiveFolder(tx, workspaceId, folderId);
     if (
@@ -82,11 +80,11 @@ export async function readRequest(
   id: string,
 ): Promise<{ request: RequestRow; files: ReceivedFile[] }> {
   const request = await requireRequest(ctx, caller, id);
-  const { sender, receivedAt } = droppedFiles;
+  const { sender, receivedAt, isUnreadable } = droppedFiles;
   const isDeleted = isNotNull(files.deletedAt);
   const { uploaderId: senderId, sizeBytes } = files;
   const received = await ctx.db
-    .select({ id: files.id, senderId, sizeBytes, sender, receivedAt, isDeleted })
+    .select({ id: files.id, senderId, sizeBytes, sender, receivedAt, isDeleted, isUnreadable })
     .from(droppedFiles)
     .innerJoin(files, eq(files.id, droppedFiles.fileId))
     .where(and(eq(droppedFiles.requestId, id), isNotNull(receivedAt)))
@@ -119,7 +117,11 @@ export async function endRequest(ctx: Context, caller: Caller, id: string): Prom
 }
 
 export async function removeRequest(ctx: Context, caller: Caller, id: string): Promise<void> {
-  const { workspaceId } = await requireRequest(ctx, caller, id);
+  const { workspaceId, unreadableCount } = await requireRequest(ctx, caller, id);
+  if (unreadableCount > 0) {
+    const message = 'This request has files that won’t open yet. Delete those first.';
+    throw new ApiError(409, 'has_unreadable', message);
+  }
   await ctx.db.transaction(async (tx) => {
     await closeRequests(ctx, tx, eq(fileRequests.id, id));
     // The request holds the only key to these.

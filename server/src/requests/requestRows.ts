@@ -1,13 +1,15 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { RequestRow } from '@glassine/core/api/contracts/requests';
 import { statusAt } from '@glassine/core/requests/rules';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { sliceOfIds, type Slice } from '../db/paging';
-import { fileRequests } from '../db/schema/requests';
+import { droppedFiles, fileRequests } from '../db/schema/requests';
 import { shareLinks } from '../db/schema/sharing';
 import type { RowSource } from '../sync/rowSource';
+import { requireRole } from '../workspaces/access';
 
 export type StoredRequest = typeof fileRequests.$inferSelect;
 
@@ -17,15 +19,23 @@ async function findSlice(ctx: Context, { where, orderBy, limit }: Slice): Promis
       request: fileRequests,
       revokedAt: shareLinks.revokedAt,
       exposedAt: shareLinks.exposedAt,
+      unreadableCount: ctx.db.$count(
+        droppedFiles,
+        and(
+          eq(droppedFiles.requestId, fileRequests.id),
+          not(droppedFiles.isAdopted),
+          droppedFiles.isUnreadable,
+        ),
+      ),
     })
     .from(fileRequests)
     .innerJoin(shareLinks, eq(shareLinks.id, fileRequests.linkId))
     .where(where)
     .orderBy(...orderBy)
     .limit(limit);
-  return rows.map(({ request, revokedAt, exposedAt }) => ({
+  return rows.map(({ request, revokedAt, ...facts }) => ({
     ...request,
-    exposedAt,
+    ...facts,
     status: statusAt(request, ctx.clock.now()),
     isLinkRevoked: revokedAt !== null,
   }));
@@ -46,6 +56,17 @@ export const requestRows: RowSource<'requests'> = {
 
 export const findRequests = (ctx: Context, ids: string[]): Promise<RequestRow[]> =>
   findSlice(ctx, sliceOfIds(requestRows.order, ids));
+
+export async function requireRequest(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+): Promise<RequestRow> {
+  const [request] = await findRequests(ctx, [id]);
+  if (!request) throw notFound('request');
+  await requireRole(ctx.db, caller, request.workspaceId, 'editor');
+  return request;
+}
 
 /** Taken after the workspace's lock, if at all, and before any file's. */
 export async function lockRequest(tx: Database, id: string): Promise<StoredRequest> {

@@ -3,14 +3,15 @@ import * as api from '@glassine/core/api/contracts/requests';
 import { getAllowance, getRendition } from '@glassine/core/api/contracts/uploads';
 import { readSharedFile } from '@glassine/core/api/contracts/visitors';
 import { HOUR, MINUTE } from '@glassine/core/clock';
+import { itemRecord } from '@glassine/core/crypto/itemKeys';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { isFile, isFolder } from '@glassine/core/library/item';
-import { adoptArrivals } from '@glassine/core/requests/adopt';
-import { dropTarget, openInvitation } from '@glassine/core/requests/drop';
+import { adoptArrivals, retryUnreadable } from '@glassine/core/requests/adopt';
+import { openInvitation } from '@glassine/core/requests/drop';
 import { loadRequests, renewWithdrawnRequests } from '@glassine/core/requests/fileRequest';
+import { OWN_FOLDER } from '@glassine/core/requests/rules';
 import { GB } from '@glassine/core/rules/sizes';
 import { trashItems } from '@glassine/core/trash/trashItems';
-import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { signUp } from '../../../dev/testing/accounts';
@@ -75,22 +76,33 @@ test('a request waits until its first upload completes, and tells the owner once
   expect(files.map(({ sender }) => sender)).toEqual(['Maya', 'Maya', 'Maya']);
 });
 
-test('a request whose call a browser repeats is made once, and its link works', async () => {
+test('a request whose call a browser repeats is made once, with one folder, and its link works', async () => {
   const studio = await newStudio(server);
   const { call } = studio.account.api;
   vi.spyOn(studio.account.api, 'call').mockImplementation(async (...args) => {
     if (args[0] === api.postRequest) await call(...args);
     return call(...args);
   });
-  const { url } = await requestFiles(studio, 'Briefs');
-  expect(await loadRequests(studio)).toHaveLength(1);
+  const { url } = await requestFiles(studio, 'Briefs', { folderId: OWN_FOLDER });
+  const [folder, ...others] = (await studio.sync()).children(null);
+  expect([folder!.name, others]).toEqual(['Briefs', []]);
+  expect(await loadRequests(studio)).toMatchObject([{ folderId: folder!.id }]);
   expect(await openInvitation(await visit(server, url))).toMatchObject({ title: 'Briefs' });
 });
 
-test('two devices adopt at once, into the destination and its links, with names made safe', async () => {
+test('a request’s own folder is always a new one, whatever its title', async () => {
+  const studio = await newStudio(server);
+  await createFolder(studio, null, 'Before-after');
+  await requestFiles(studio, 'before/after', { folderId: OWN_FOLDER });
+  expect(namesOf((await studio.sync()).children(null)).sort()).toEqual([
+    'Before-after',
+    'before-after (2)',
+  ]);
+});
+
+test('two devices adopt at once, into the destination, with names made safe', async () => {
   const { studio, folder, maya } = await setUp();
   await addFiles(studio, ['logo.png'], folder.id);
-  const shared = await shareItems(studio, [folder.id]);
   const [logoId, pageId] = await maya.send([
     text('logo.png'),
     { ...text('../x\u202egpj.html'), mimeType: 'image/jpeg' },
@@ -101,7 +113,7 @@ test('two devices adopt at once, into the destination and its links, with names 
   const library = await studio.sync();
   expect(`${await readBack(studio, library.get(logoId!)!)}`).toBe('inside logo.png');
   expect(library.get(pageId!)).toMatchObject({ mimeType: 'application/octet-stream' });
-  expect((await namesSeen(await visit(server, shared.url))).sort()).toEqual([
+  expect(namesOf(library.children(folder.id)).sort()).toEqual([
     '..-xgpj.html',
     'logo (2).png',
     'logo.png',
@@ -191,6 +203,15 @@ test('closing refuses an upload that is under way, and frees its storage', async
   expect([(await listed()).status, await used(studio)]).toEqual(['expired', 0]);
 });
 
+test('a deleted request is closed, to a client who is sending and to one who comes later', async () => {
+  const { studio, url, maya, params } = await setUp();
+  const file = outgoingFile('a.psd', 100);
+  await maya.target.start(file);
+  await studio.account.api.call(api.deleteRequest, { params });
+  await expect(maya.target.sendPart(file.id, 1, part())).rejects.toMatchObject(CLOSED);
+  await expect(visit(server, url)).rejects.toMatchObject(CLOSED);
+});
+
 test('a request expires on time with no job, and idle drops lapse after an hour', async () => {
   const { studio, maya, listed } = await setUp(server.clock.now() + 2 * HOUR);
   await maya.target.start(outgoingFile('a.psd', 100));
@@ -243,25 +264,59 @@ test('a server that swaps the public key or the destination gains nothing', asyn
   expect(namesOf(studio.library.children(folder.id))).toEqual(['a.png']);
 });
 
-test('a file that nobody can open is discarded, and holds up no other', async () => {
-  const { studio, folder, maya } = await setUp();
-  const { publicKey } = await primitives.keyPairFromSeed(randomBytes(32));
-  const astray = dropTarget(
-    maya.link,
-    { ...(await openInvitation(maya.link)), publicKey },
-    primitives,
-    bufferTransfer,
-  );
-  const file = outgoingFile('junk', 100);
-  await astray.start(file);
-  await astray.sendPart(file.id, 1, part());
-  await astray.complete(file);
-  await maya.send([text('a.png')]);
+test('a file that nobody can open is kept, holds up no other, and only a person deletes it', async () => {
+  const { studio, folder, maya, listed, params } = await setUp();
+  const { call } = studio.account.api;
+  const [junkId] = await maya.sendUnreadable([text('junk.png')]);
+  const [goodId] = await maya.send([text('a.png')]);
+
   await adoptArrivals(studio);
+  await expect(retryUnreadable(studio)).rejects.toThrow('dropped key');
   expect([namesOf(studio.library.children(folder.id)), await used(studio)]).toEqual([
     ['a.png'],
-    12,
+    27,
   ]);
+  expect(await listed()).toMatchObject({ unreadableCount: 1 });
+  const { files } = await call(api.getRequest, { params });
+  expect(files.filter((file) => file.isUnreadable)).toMatchObject([{ id: junkId, sender: 'Maya' }]);
+  await expect(call(api.deleteRequest, { params })).rejects.toMatchObject({
+    code: 'has_unreadable',
+  });
+
+  const [untriedId] = await maya.send([text('b.png')]);
+  await call(api.discardUnreadable, { params, body: { fileIds: [junkId!, goodId!, untriedId!] } });
+  expect([(await listed()).unreadableCount, await used(studio)]).toEqual([0, 24]);
+});
+
+test.each(['key', 'record'])(
+  'a passing failure to open a file’s %s loses nothing',
+  async (what) => {
+    const { studio, folder, maya, listed } = await setUp();
+    await maya.send([text('a.png')]);
+    const opening =
+      what === 'key' ? vi.spyOn(primitives, 'openAnonymousBox') : vi.spyOn(itemRecord, 'open');
+    opening.mockRejectedValueOnce(new RangeError('Out of memory'));
+
+    await adoptArrivals(studio);
+    expect(studio.library.children(folder.id)).toEqual([]);
+    await retryUnreadable(studio);
+
+    const [file] = studio.library.children(folder.id);
+    expect([file!.name, `${await readBack(studio, file!)}`]).toEqual(['a.png', 'inside a.png']);
+    expect(await listed()).toMatchObject({ unreadableCount: 0 });
+  },
+);
+
+test('more unreadable files than one call lists hold up neither new files nor a retry', async () => {
+  const { studio, folder, maya } = await setUp();
+  await maya.sendUnreadable(Array.from({ length: api.ADOPTIONS_PER_CALL + 1 }, () => text('junk')));
+  await maya.send([text('a.png')]);
+  await adoptArrivals(studio);
+  expect(namesOf(studio.library.children(folder.id))).toEqual(['a.png']);
+
+  const opening = vi.spyOn(primitives, 'openAnonymousBox').mockClear();
+  await expect(retryUnreadable(studio)).rejects.toThrow();
+  expect(opening).toHaveBeenCalledTimes(api.ADOPTIONS_PER_CALL + 1);
 });
 
 test('removing the member who made a request gives it a new link and key, and loses no file', async () => {

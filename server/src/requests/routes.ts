@@ -3,10 +3,12 @@ import * as drops from '@glassine/core/api/contracts/requestsDrops';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';
+import { changeTree } from '../library/changeTree';
+import { releaseHeld } from '../library/rewriteItems';
 import { listRows } from '../sync/rowSource';
 import { abortUpload, stallUpload } from '../uploads/lifecycle';
 import { receivePart, receivePicture } from '../uploads/receive';
-import { adopt, arrivalsIn } from './adoption';
+import { adopt, arrivalsIn, discard } from './adoption';
 import {
   beginDrop,
   finishDrop,
@@ -42,9 +44,18 @@ const memberRoutes = [
   route(api.deleteRequest, (ctx, { caller, params }) =>
     removeRequest(ctx, caller, params.id).then(done),
   ),
-  route(api.listArrivals, (ctx, { caller, params }) => arrivalsIn(ctx, caller, params.id)),
+  route(api.listArrivals, (ctx, { caller, params, query }) =>
+    arrivalsIn(ctx, caller, params.id, query),
+  ),
   route(api.postAdoptions, (ctx, { caller, params, body }) =>
     adopt(ctx, caller, params.id, body).then(done),
+  ),
+  route(
+    api.postRelease,
+    changeTree('editor', (change, { body }) => releaseHeld(change, body.keyVersion, body.items)),
+  ),
+  route(api.discardUnreadable, (ctx, { caller, params, body }) =>
+    discard(ctx, caller, params.id, body.fileIds).then(done),
   ),
 ];
 

@@ -1,7 +1,7 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
-import { shareLinks, shares } from '../db/schema/sharing';
+import { deletedLinks, shareLinks, shares } from '../db/schema/sharing';
 import { visitors } from '../db/schema/visitors';
 import { announceLinks, recheckVisitors } from './announce';
 import { ofTarget } from './conditions';
@@ -35,6 +35,19 @@ export async function recheckTarget(
   );
 }
 
+/** Call it before deleting these shares, so that their links say what happened. */
+export async function recordDeletedLinks(
+  tx: Database,
+  whichShares: SQL | undefined,
+): Promise<void> {
+  const links = tx
+    .select({ tokenHash: shareLinks.tokenHash, targetType: shares.targetType })
+    .from(shareLinks)
+    .innerJoin(shares, eq(shares.id, shareLinks.shareId))
+    .where(whichShares);
+  await tx.insert(deletedLinks).select(links).onConflictDoNothing();
+}
+
 /** Removes a target's shares with their links, grants and visitors. */
 export async function deleteShares(
   tx: Database,
@@ -43,6 +56,7 @@ export async function deleteShares(
 ): Promise<void> {
   await recheckTarget(tx, workspaceId, targetId);
   await announceLinks(tx, ofTarget(workspaceId, targetId));
+  await recordDeletedLinks(tx, ofTarget(workspaceId, targetId));
   await tx.delete(shares).where(ofTarget(workspaceId, targetId));
   await tx
     .delete(visitors)

@@ -1,10 +1,10 @@
 import * as z from 'zod';
-import { MAX_DROP_DEPTH, REQUEST_STATUSES } from '../../rules/fileRequests';
+import { MAX_DROP_DEPTH, MAX_REQUEST_FILES, REQUEST_STATUSES } from '../../rules/fileRequests';
 import { endpoint } from './endpoint';
 import { byId, bytes, count, done, id, recordBytes, time, wrappedKeyBytes } from './fields';
-import { ITEMS_BODY_BYTES, postFolders } from './library';
+import { ITEMS_BODY_BYTES, postFolders, someOf } from './library';
 import { next, pageQuery } from './paging';
-import { newGrants, newLink, newShare } from './sharing';
+import { newLink, newShare } from './sharing';
 import { mimeType } from './uploadsFields';
 import { keyVersion } from './workspaces';
 
@@ -20,7 +20,15 @@ const requestKeys = z.object({
   link: newLink,
 });
 
-const newRequest = requestKeys.extend({ id, folderId: id.nullable(), expiresAt: time.nullable() });
+const newFolder = postFolders.body.shape.folders.element;
+
+const newRequest = requestKeys.extend({
+  id,
+  folderId: id.nullable(),
+  /** The destination, if it is to be made along with the request. */
+  newFolder: newFolder.optional(),
+  expiresAt: time.nullable(),
+});
 
 export const requestRow = z.object({
   id,
@@ -32,6 +40,8 @@ export const requestRow = z.object({
   /** For a request that was closed by hand, when that was. */
   expiresAt: time.nullable(),
   receivedCount: count,
+  /** How many of those no device has been able to open. */
+  unreadableCount: count,
   createdAt: time,
   linkId: id,
   /** A link is revoked when a member who held it is removed. */
@@ -46,6 +56,7 @@ const receivedFile = z.object({
   sizeBytes: count,
   receivedAt: time,
   isDeleted: z.boolean(),
+  isUnreadable: z.boolean(),
 });
 
 const arrival = z.object({
@@ -57,10 +68,12 @@ const arrival = z.object({
   createdAt: time,
 });
 
+const arrivalsQuery = z.object({ which: z.enum(['new', 'unreadable']), afterId: id.optional() });
+
 const adoptions = z.object({
   keyVersion,
   /** The folders that the files came in and that are not there yet, each after its parent. */
-  folders: z.array(postFolders.body.shape.folders.element).max(ADOPTIONS_PER_CALL * MAX_DROP_DEPTH),
+  folders: z.array(newFolder).max(ADOPTIONS_PER_CALL * MAX_DROP_DEPTH),
   files: z
     .array(
       z.object({
@@ -73,9 +86,8 @@ const adoptions = z.object({
       }),
     )
     .max(ADOPTIONS_PER_CALL),
-  /** Files whose keys open for nobody. */
+  /** Files that this device could not open. They are kept, and set aside. */
   unreadableIds: z.array(id).max(ADOPTIONS_PER_CALL),
-  grants: newGrants,
 });
 
 export type RequestKeys = z.infer<typeof requestKeys>;
@@ -83,6 +95,7 @@ export type NewRequest = z.infer<typeof newRequest>;
 export type RequestRow = z.infer<typeof requestRow>;
 export type ReceivedFile = z.infer<typeof receivedFile>;
 export type Arrival = z.infer<typeof arrival>;
+export type ArrivalsQuery = z.infer<typeof arrivalsQuery>;
 export type Adoptions = z.infer<typeof adoptions>;
 
 export const postRequest = endpoint({
@@ -143,21 +156,47 @@ export const deleteRequest = endpoint({
 });
 
 export const listArrivals = endpoint({
-  summary: 'List received files that no device has adopted yet, with their requests',
+  summary: 'Page through received files that no device has adopted, with their requests',
   method: 'GET',
   path: '/workspaces/:id/arrivals',
   access: 'unlocked',
   params: byId,
+  query: arrivalsQuery,
   response: z.object({ files: z.array(arrival), requests: z.array(requestRow) }),
 });
 
 export const postAdoptions = endpoint({
-  summary: 'Move received files into the Library, under the workspace key',
+  summary: 'Move received files into the Library, held back from links',
   method: 'POST',
   path: '/workspaces/:id/adoptions',
   access: 'unlocked',
   params: byId,
   body: adoptions,
+  maxBodyBytes: ITEMS_BODY_BYTES,
+  response: done,
+});
+
+export const postRelease = endpoint({
+  summary: 'Let links show received files and folders, unless their rows have changed',
+  method: 'POST',
+  path: '/workspaces/:id/release',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({
+    keyVersion,
+    items: someOf(z.object({ id, changeNumber: count, keyWrapped: wrappedKeyBytes })),
+  }),
+  maxBodyBytes: ITEMS_BODY_BYTES,
+  response: done,
+});
+
+export const discardUnreadable = endpoint({
+  summary: 'Delete for good those of these received files that no device can open',
+  method: 'POST',
+  path: '/requests/:id/discard',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({ fileIds: z.array(id).max(MAX_REQUEST_FILES) }),
   maxBodyBytes: ITEMS_BODY_BYTES,
   response: done,
 });

@@ -5,6 +5,10 @@ export const background = {
       title: 'Files from clients can’t be added to your Library',
       detail: 'Whatever they sent is safe. Glassine keeps trying.',
     },
+    retryDrops: {
+      title: 'Something that a client sent won’t open',
+      detail: 'It’s being kept, and Glassine keeps trying. Its request shows who sent it.',
+    },
     settleGrants: {
       title: 'Your links may be missing your newest files',
       detail: 'Clients still see everything from before. Glassine keeps trying.',

@@ -16,6 +16,7 @@ type Subject = TaskName | 'server';
 /** Where the things that a task holds up are listed. */
 const SEGMENTS: Partial<Record<Subject, 'requests' | 'links' | 'signatures'>> = {
   adoptDrops: 'requests',
+  retryDrops: 'requests',
   settleGrants: 'links',
   checkSignatures: 'signatures',
 };
@@ -49,10 +50,9 @@ function Notice({
   const wayOn = useWayOn(subject, error);
   const retry = useMutation({
     async mutationFn(tasks: TaskName[]) {
-      await Promise.all(tasks.map((task) => scheduler.retry(task)));
-      const isMended = !scheduler.failing.some(({ task }) => tasks.includes(task));
+      const successes = await Promise.all(tasks.map((task) => scheduler.retry(task)));
       const action = { label: t('diagnostics.copy'), onPress: copyDiagnostics };
-      if (isMended) toast.success(t('recovered'));
+      if (successes.every(Boolean)) toast.success(t('recovered'));
       else toast.error(t('stillFailing'), { action });
     },
   });

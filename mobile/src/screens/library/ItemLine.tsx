@@ -11,7 +11,7 @@ import { ItemPicture } from './ItemPicture';
 type Props = Partial<ComponentProps<typeof Row>> & { item: Item; opensViewer?: boolean };
 
 export function ItemLine({ item, opensViewer, ...row }: Props): ReactNode {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'requests']);
   const summary = useSummary(item);
   const facts =
     item.kind === 'file'
@@ -24,7 +24,7 @@ export function ItemLine({ item, opensViewer, ...row }: Props): ReactNode {
   return (
     <Row
       title={item.name}
-      subtitle={joinFacts(...facts)}
+      subtitle={joinFacts(...facts, item.isHeld && t('requests:held.mark'))}
       leading={<ItemPicture item={item} opensViewer={opensViewer} />}
       {...row}
     />

@@ -1,30 +1,37 @@
+import { OWN_FOLDER } from '@glassine/core/requests/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
 import { Banner } from '../../components/feedback/Banner';
 import { Field } from '../../components/form/Field';
 import { Row } from '../../components/rows/Row';
+import { SettingRow } from '../../components/rows/SettingRow';
 import { useLibrary } from '../../state/library/useLibrary';
-import { useIsFolderShared } from '../../state/requests/queries';
-import { useWorkspace } from '../../state/workspaces/useWorkspace';
+import { useIsFolderShared } from '../../state/requests/held';
+import { useOpenWorkspace } from '../../state/workspaces/useWorkspace';
 import { FolderPickerSheet } from '../library/FolderPickerSheet';
 
 interface Props {
+  /** The request's, which names a folder of its own. */
+  title: string;
   folderId: string | null;
   onChange(folderId: string | null): void;
 }
 
-export function DestinationField({ folderId, onChange }: Props): ReactNode {
+export function DestinationField({ title, folderId, onChange }: Props): ReactNode {
   const { t } = useTranslation(['requests', 'common']);
   const [isPicking, setPicking] = useState(false);
-  const isShared = useIsFolderShared(folderId);
-  const folders = useLibrary().path(folderId);
-  const above = [
-    useWorkspace().name,
-    t('common:places.library'),
-    ...folders.map((folder) => folder.name),
-  ];
+  const open = useOpenWorkspace();
+  const isOwn = folderId === OWN_FOLDER;
+  const chosenId = isOwn ? null : folderId;
+  const isShared = useIsFolderShared(open, chosenId);
+  const folders = useLibrary().path(chosenId);
+  const names = isOwn
+    ? [title.trim() || t('form.ownFolder')]
+    : folders.map((folder) => folder.name);
+  const above = [open.workspace.name, t('common:places.library'), ...names];
   const name = above.pop() ?? '';
+  const place = above.join(' › ');
 
   return (
     <>
@@ -34,16 +41,23 @@ export function DestinationField({ folderId, onChange }: Props): ReactNode {
             chevron
             icon="folder-outline"
             title={name}
-            subtitle={above.join(' › ')}
+            subtitle={isOwn ? t('form.ownFolderIn', { place }) : place}
             aria-label={t('form.changeDestination', { name })}
             onPress={() => setPicking(true)}
           />
+          {!isOwn && (
+            <SettingRow
+              icon="add"
+              label={t('form.useOwnFolder')}
+              trailing={null}
+              onPress={() => onChange(OWN_FOLDER)}
+            />
+          )}
         </Group>
       </Field>
       {isShared && (
         <Banner
-          tone="warning"
-          icon="link-outline"
+          icon="eye-off-outline"
           title={t('form.sharedTitle')}
           message={t('form.sharedMessage')}
         />
@@ -53,7 +67,7 @@ export function DestinationField({ folderId, onChange }: Props): ReactNode {
         onClose={() => setPicking(false)}
         title={t('form.pickTitle')}
         actionLabel={(folderName) => t('form.pickAction', { name: folderName })}
-        initialFolderId={folderId}
+        initialFolderId={chosenId}
         onPick={onChange}
       />
     </>

@@ -1,6 +1,6 @@
 import { ignoreFailure } from '@glassine/core/pacing';
 import { createRequest } from '@glassine/core/requests/fileRequest';
-import { requestDraft, type RequestDraft } from '@glassine/core/requests/rules';
+import { OWN_FOLDER, requestDraft, type RequestDraft } from '@glassine/core/requests/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -18,7 +18,7 @@ import { NameBanner } from '../accounts/NameBanner';
 import { ExpiryField } from '../sharing/ExpiryField';
 import { DestinationField } from './DestinationField';
 
-const BLANK: RequestDraft = { title: '', folderId: null, expiresAt: null };
+const BLANK: RequestDraft = { title: '', folderId: OWN_FOLDER, expiresAt: null };
 
 interface Props {
   visible: boolean;
@@ -76,7 +76,11 @@ export function NewRequestSheet({ visible, onClose, onCreated }: Props): ReactNo
         control={form.control}
         name="folderId"
         render={({ field }) => (
-          <DestinationField folderId={field.value} onChange={field.onChange} />
+          <DestinationField
+            title={form.watch('title')}
+            folderId={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <Controller

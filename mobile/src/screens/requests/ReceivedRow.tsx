@@ -2,6 +2,7 @@ import type { ReceivedFile } from '@glassine/core/api/contracts/requests';
 import { isFile, type FileItem } from '@glassine/core/library/item';
 import { groupBy } from '@glassine/core/lists';
 import type { FileRequest } from '@glassine/core/requests/fileRequest';
+import { onlyHeld } from '@glassine/core/requests/held';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,9 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatAgo, joinFacts } from '../../locales/format';
 import { useLibrary } from '../../state/library/useLibrary';
+import { askToRelease } from '../../state/requests/held';
+import { useAttempt } from '../../state/useAttempt';
+import { useWorkspaceHub } from '../../state/workspaces/useWorkspace';
 import { useViewer } from '../../state/viewer/useViewer';
 import { MenuButton } from '../../components/controls/Menu';
 import { useSave } from '../../state/downloads/useSave';
@@ -31,6 +35,28 @@ export function bySender(files: ReceivedFile[]): Received[] {
   );
 }
 
+const ABSENCES = {
+  arriving: { icon: 'hourglass-outline', tone: 'muted' },
+  removed: { icon: 'trash-outline', tone: 'muted' },
+  unreadable: { icon: 'alert-circle-outline', tone: 'warning' },
+} as const;
+
+function SenderMenu({ sender, files }: { sender: string; files: FileItem[] }): ReactNode {
+  const { t } = useTranslation('requests');
+  const saveChoices = useSave();
+  const attempt = useAttempt();
+  const open = useWorkspaceHub().open(files[0]?.workspaceId ?? '');
+  if (!open) return null;
+  const held = onlyHeld(files);
+  const release = {
+    label: t('held.release'),
+    icon: 'eye-outline' as const,
+    onSelect: () => attempt(() => askToRelease(open, held)),
+  };
+  const items = [...saveChoices(files), ...(held.length > 0 ? [release] : [])];
+  return <MenuButton label={t('detail.actionsFor', { sender })} items={items} />;
+}
+
 /** One received file. A sender's first also carries their heading. */
 export function ReceivedRow({
   file,
@@ -41,7 +67,6 @@ export function ReceivedRow({
   const { t } = useTranslation('requests');
   const library = useLibrary(request.workspaceId);
   const viewer = useViewer();
-  const saveChoices = useSave();
   const item = library.get(file.id);
   const sender = file.sender ?? t('detail.someone');
   const folder = library.path(item?.parentId ?? null).at(-1);
@@ -49,9 +74,10 @@ export function ReceivedRow({
     formatBytes(file.sizeBytes),
     formatAgo(file.receivedAt),
     folder?.id !== request.folderId && folder?.name,
+    item?.isHeld && t('held.mark'),
   );
   const sendersFiles = (): FileItem[] => group.map(({ id }) => library.get(id)).filter(isFile);
-  const savable = index === 0 ? sendersFiles() : [];
+  const absence = file.isUnreadable ? 'unreadable' : file.isDeleted ? 'removed' : 'arriving';
 
   return (
     <>
@@ -65,13 +91,7 @@ export function ReceivedRow({
           <Text variant="detail" color="faint">
             {t('files', { count: group.length })}
           </Text>
-          {savable.length > 0 && (
-            <MenuButton
-              icon="arrow-down-circle-outline"
-              label={t('detail.saveAll', { sender })}
-              items={saveChoices(savable)}
-            />
-          )}
+          <SenderMenu sender={sender} files={sendersFiles()} />
         </Stack>
       )}
       <GroupCell index={index} count={group.length}>
@@ -83,12 +103,7 @@ export function ReceivedRow({
             onPress={() => viewer.open({ files: sendersFiles(), fileId: item.id })}
           />
         ) : (
-          <Row
-            icon={file.isDeleted ? 'trash-outline' : 'hourglass-outline'}
-            tone="muted"
-            title={t(file.isDeleted ? 'detail.removed' : 'detail.arriving')}
-            subtitle={subtitle}
-          />
+          <Row {...ABSENCES[absence]} title={t(`detail.${absence}`)} subtitle={subtitle} />
         )}
       </GroupCell>
     </>

@@ -1,3 +1,4 @@
+import type { ReceivedFile } from '@glassine/core/api/contracts/requests';
 import { renewRequestLink, type FileRequest } from '@glassine/core/requests/fileRequest';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
@@ -13,7 +14,9 @@ import { useLibrary } from '../../state/library/useLibrary';
 import { useRequestChange } from '../../state/requests/queries';
 import { useSwitchWorkspace, useWorkspaceHub } from '../../state/workspaces/useWorkspace';
 import { HandOver } from '../sharing/HandOver';
+import { FolderHeldNotice } from './HeldNotice';
 import { RequestRow } from './RequestRow';
+import { UnreadableNotice } from './UnreadableNotice';
 
 const urlOf = (
   { account, workspace }: OpenWorkspace,
@@ -23,9 +26,11 @@ const urlOf = (
 /** A request's status, its link and its destination. The children are more rows. */
 export function RequestOverview({
   request,
+  files,
   children,
 }: {
   request: FileRequest;
+  files: ReceivedFile[];
   children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation(['requests', 'common']);
@@ -49,6 +54,8 @@ export function RequestOverview({
       <Group>
         <RequestRow request={request} />
       </Group>
+      <UnreadableNotice request={request} files={files} />
+      {open && <FolderHeldNotice open={open} folderId={request.folderId} />}
       {live && trouble && (
         <Banner
           tone="warning"

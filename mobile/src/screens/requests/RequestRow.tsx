@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/content/Pill';
 import { Row } from '../../components/rows/Row';
+import { Text } from '../../components/Text';
 import { formatDate, joinFacts } from '../../locales/format';
 import { useOtherWorkspaceName } from '../../state/workspaces/useWorkspace';
 import type { Tone } from '../../theme';
@@ -22,7 +23,7 @@ export function RequestRow({
   onPress?(): void;
 }): ReactNode {
   const { t } = useTranslation('requests');
-  const { title, status, receivedCount: count, expiresAt } = request;
+  const { title, status, receivedCount: count, expiresAt, unreadableCount } = request;
   const elsewhere = useOtherWorkspaceName(request.workspaceId);
   const isOpen = status !== 'expired';
   return (
@@ -37,6 +38,12 @@ export function RequestRow({
       )}
       trailing={<Pill label={t(`status.${status}`)} tone={TONES[status]} />}
       onPress={onPress}
-    />
+    >
+      {onPress && unreadableCount > 0 && (
+        <Text variant="detail" color="warning">
+          {t('unreadable.title', { count: unreadableCount })}
+        </Text>
+      )}
+    </Row>
   );
 }

@@ -40,7 +40,7 @@ export function RequestScreen({ route }: ScreenProps<{ id: string }>): ReactNode
         onRefresh={() => query.refetch()}
         renderItem={({ item }) => <ReceivedRow {...item} request={request} />}
         ListHeaderComponent={
-          <RequestOverview request={request}>
+          <RequestOverview request={request} files={files}>
             <EndRow id={id} ending={isOpen ? 'close' : 'remove'} />
           </RequestOverview>
         }

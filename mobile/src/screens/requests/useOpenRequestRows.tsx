@@ -8,7 +8,7 @@ export function useOpenRequestRows(): ReactElement[] {
   const navigation = useAppNavigation();
   const { data: requests = [] } = useRequests();
   return requests
-    .filter(({ status }) => status !== 'expired')
+    .filter(({ status, unreadableCount }) => status !== 'expired' || unreadableCount > 0)
     .map((request) => (
       <RequestRow
         key={request.id}

@@ -16,6 +16,7 @@ import { useCreateLink } from '../../state/sharing/useCreateLink';
 import type { Shareable } from '../../state/sharing/useShare';
 import { space } from '../../theme';
 import { NameBanner } from '../accounts/NameBanner';
+import { LinkHeldNotice } from '../requests/HeldNotice';
 import { describeSubject } from './describeSubject';
 import { LinkFields } from './form/LinkFields';
 import { useLinkForm } from './form/useLinkForm';
@@ -81,6 +82,7 @@ export function ShareSheet({ open, subject, onClosed }: Props): ReactNode {
       ) : (
         <>
           <NameBanner />
+          <LinkHeldNotice open={open} subject={subject} />
           <LinkFields control={form.control} />
         </>
       )}

@@ -2,6 +2,7 @@ import { Scheduler, type Task } from '@glassine/core/background/scheduler';
 import {
   adoptDrops,
   checkSignatures,
+  retryDrops,
   rotateKeys,
   settleGrants,
 } from '@glassine/core/background/tasks';
@@ -27,6 +28,7 @@ function useDeviceTasks(): Task<TaskName>[] {
     const device = { account, vault, hub };
     return [
       adoptDrops(device),
+      retryDrops(device),
       settleGrants(device),
       checkSignatures(device),
       rotateKeys(device, () => void queryClient.invalidateQueries({ queryKey: resendKey })),

@@ -1,7 +1,6 @@
 import { notFound } from '@glassine/core/api/errors';
 import * as api from '@glassine/core/api/contracts/requests';
 import { loadRequests, openRequests, type FileRequest } from '@glassine/core/requests/fileRequest';
-import { loadGranter } from '@glassine/core/sharing/granter';
 import {
   useMutation,
   useQuery,
@@ -11,9 +10,8 @@ import {
 } from '@tanstack/react-query';
 import { toast } from '../../components/feedback/toast';
 import { useAccount } from '../accounts/useAccount';
-import { useLibrary } from '../library/useLibrary';
 import { acrossWorkspaces } from '../workspaces/acrossWorkspaces';
-import { useEditableWorkspaces, useWorkspace, useWorkspaceHub } from '../workspaces/useWorkspace';
+import { useEditableWorkspaces, useWorkspaceHub } from '../workspaces/useWorkspace';
 
 export const REQUESTS = 'requests';
 
@@ -59,16 +57,4 @@ export function useRequestChange<Result, Input = void>(
     onSuccess: () => void client.invalidateQueries({ queryKey: [REQUESTS] }),
     onError: (error) => toast.error(error),
   });
-}
-
-export function useIsFolderShared(folderId: string | null): boolean {
-  const account = useAccount();
-  const workspace = useWorkspace();
-  const path = useLibrary().path(folderId);
-  const { data: granter } = useQuery({
-    queryKey: ['folderShares', workspace.id],
-    queryFn: () => loadGranter(account, workspace),
-    enabled: folderId !== null,
-  });
-  return granter?.isShared(path.map(({ id }) => id)) ?? false;
 }

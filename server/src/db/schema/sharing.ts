@@ -77,6 +77,12 @@ export const shareLinks = pgTable(
   ],
 );
 
+/** All that is left of a link whose target was deleted: enough to tell its holder so. */
+export const deletedLinks = pgTable('deleted_links', {
+  tokenHash: text().primaryKey(),
+  targetType: targetType().notNull(),
+});
+
 /** Who has held a link's secret: its maker, and each member who copied it. */
 export const linkHolders = pgTable(
   'link_holders',

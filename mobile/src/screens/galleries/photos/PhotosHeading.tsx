@@ -1,4 +1,5 @@
 import { ORDERS, orderBy } from '@glassine/core/galleries/arrangement';
+import { onlyHeld } from '@glassine/core/requests/held';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonFace, pillTarget } from '../../../components/controls/Button';
@@ -10,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { useServices } from '../../../services/useServices';
 import { space } from '../../../theme';
 import { selectionOf } from '../../library/selection';
+import { HeldNotice } from '../../requests/HeldNotice';
 import type { Photos } from './usePhotos';
 
 export function PhotosHeading({
@@ -36,30 +38,29 @@ export function PhotosHeading({
     },
   }));
   const orderLabel = t(`order.${current}`);
+  const padding = { paddingHorizontal: side, paddingTop: space.xs, paddingBottom: space.md };
 
   return (
-    <Stack
-      row
-      wrap
-      gap="sm"
-      style={{ paddingHorizontal: side, paddingTop: space.xs, paddingBottom: space.md }}
-    >
-      <Text color="muted" style={{ flexGrow: 1 }}>
-        {t('photoCount', { count: files.length })}
-      </Text>
-      {editor.canEdit && (
-        <Stack row gap="sm">
-          <Menu label={t('order.label', { order: orderLabel })} items={orders} style={pillTarget}>
-            <ButtonFace small variant="secondary" icon="swap-vertical" label={orderLabel} />
-          </Menu>
-          <Button
-            small
-            variant="secondary"
-            label={t(selection.isActive ? 'photos.selectAll' : 'photos.select')}
-            onPress={() => selection.set(selectionOf(selection.isActive ? files : []))}
-          />
-        </Stack>
-      )}
-    </Stack>
+    <>
+      <HeldNotice open={editor.open} held={onlyHeld(files)} style={padding} />
+      <Stack row wrap gap="sm" style={padding}>
+        <Text color="muted" style={{ flexGrow: 1 }}>
+          {t('photoCount', { count: files.length })}
+        </Text>
+        {editor.canEdit && (
+          <Stack row gap="sm">
+            <Menu label={t('order.label', { order: orderLabel })} items={orders} style={pillTarget}>
+              <ButtonFace small variant="secondary" icon="swap-vertical" label={orderLabel} />
+            </Menu>
+            <Button
+              small
+              variant="secondary"
+              label={t(selection.isActive ? 'photos.selectAll' : 'photos.select')}
+              onPress={() => selection.set(selectionOf(selection.isActive ? files : []))}
+            />
+          </Stack>
+        )}
+      </Stack>
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Item } from '@glassine/core/library/item';
+import { heldBelow, onlyHeld } from '@glassine/core/requests/held';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import type { IconName } from '../../../components/Icon';
 import type { MenuItem } from '../../../services/types/views';
 import { useSave } from '../../../state/downloads/useSave';
 import { useNewGallery } from '../../../state/galleries/useNewGallery';
+import { askToRelease } from '../../../state/requests/held';
 import { useRequests } from '../../../state/requests/queries';
 import { useShare } from '../../../state/sharing/useShare';
 import { useCopyToWorkspace } from '../../../state/team/useCopyToWorkspace';
@@ -16,6 +18,7 @@ import { askToRename, deleteWithUndo } from './organise';
 const ICONS = {
   share: 'share-outline',
   newGallery: 'images-outline',
+  release: 'eye-outline',
   rename: 'pencil-outline',
   move: 'folder-outline',
   copyToWorkspace: 'copy-outline',
@@ -43,7 +46,7 @@ const soleFolderName = ([first, second]: Item[]): string | undefined =>
   first?.kind === 'folder' && !second ? first.name : undefined;
 
 export function useItemActions(): Result {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'requests']);
   const open = useOpenWorkspace();
   const canEdit = isAtLeast(useWorkspace().role, 'editor');
   const { data: requests } = useRequests();
@@ -55,10 +58,15 @@ export function useItemActions(): Result {
   const [moving, move] = useState<readonly Item[]>();
 
   const actions = useMemo((): ItemActions => {
-    const labels = t('actions', { returnObjects: true });
+    const labels = {
+      ...t('actions', { returnObjects: true }),
+      release: t('requests:held.release'),
+    };
     const tasks: Record<ActionName, (items: Item[]) => unknown> = {
       share,
       newGallery: (items) => newGallery(items, soleFolderName(items)),
+      release: (items) =>
+        askToRelease(open, [...onlyHeld(items), ...heldBelow(open.library, onlyHeld(items))]),
       rename: ([item]) => item && askToRename(open, item),
       move,
       copyToWorkspace,
@@ -69,6 +77,7 @@ export function useItemActions(): Result {
       if (!canEdit || items.length === 0) return [];
       return names
         .filter((name) => name !== 'rename' || items.length === 1)
+        .filter((name) => name !== 'release' || items.some(({ isHeld }) => isHeld))
         .map((name) => ({
           label: labels[name],
           icon: ICONS[name],
@@ -81,7 +90,7 @@ export function useItemActions(): Result {
       canEdit,
       offered,
       menuFor: (items, organising = ['rename', 'move', 'copyToWorkspace', 'delete']) => [
-        ...offered(['share', 'newGallery'], items),
+        ...offered(['share', 'newGallery', 'release'], items),
         ...(items.length > 0 ? save(items) : []),
         ...offered(organising, items),
       ],

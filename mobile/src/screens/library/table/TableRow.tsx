@@ -14,7 +14,7 @@ import { ItemPicture } from '../ItemPicture';
 import { COLUMNS, columnStyles } from './columns';
 
 export function TableRow({ item, opensViewer }: { item: Item; opensViewer?: boolean }): ReactNode {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'requests']);
   const summary = useSummary(item);
   const { width, height } = item.record;
   const capturedAt = cameraTime(item);
@@ -37,7 +37,7 @@ export function TableRow({ item, opensViewer }: { item: Item; opensViewer?: bool
   return (
     <Row
       title={item.name}
-      subtitle={subtitle}
+      subtitle={joinFacts(subtitle, item.isHeld && t('requests:held.mark'))}
       leading={<ItemPicture item={item} opensViewer={opensViewer} />}
       trailing={
         <>

@@ -16,6 +16,7 @@ import type { SentLink } from '../../../state/sharing/useLinks';
 import { useLinkTarget } from '../../../state/sharing/useLinkTarget';
 import { useAttempt } from '../../../state/useAttempt';
 import { LinkOpens } from '../../activity/LinkOpens';
+import { LinkHeldNotice } from '../../requests/HeldNotice';
 import { SendLink } from '../SendLink';
 import { LinkHeading } from './LinkHeading';
 import { LinkNotice } from './LinkNotice';
@@ -63,6 +64,7 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
   const [changing, setChanging] = useState(false);
   const canEdit = isAtLeast(open.workspace.role, 'editor');
   const canSend = canEdit && isWorking(link, open.clock.now());
+  const subject = target.gallery ?? (target.item && link.targetCount === 1 ? [target.item] : []);
   useReadActivity(link.id);
 
   const change = (): void => attempt(() => setChanging(true));
@@ -102,6 +104,7 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
         target={target}
         remedies={canEdit ? { change, replace } : undefined}
       />
+      {canSend && <LinkHeldNotice open={open} subject={subject} />}
       {canSend && <SendLink title={target.title} link={link} getUrl={commands.getUrl} />}
       <LinkVisitors linkId={link.id} />
       <Section
