@@ -18,7 +18,9 @@ async function synced(account: Account, workspace: Workspace): Promise<OpenWorks
 /** A workspace as a fresh device has it. Without an id, the account's first, made if need be. */
 export async function openWorkspace(account: Account, id?: string): Promise<OpenWorkspace> {
   if (id) return synced(account, await loadWorkspace(account, id));
-  const first = (await ensureWorkspaces(account, 'My studio')).find(({ role }) => role === 'owner');
+  const first = (await ensureWorkspaces(account, 'My studio')).workspaces.find(
+    ({ role }) => role === 'owner',
+  );
   if (!first) throw notFound('workspace');
   return synced(account, first);
 }

@@ -1,10 +1,13 @@
 import type { Account } from '@glassine/core/accounts/account';
+import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import { confirmTeammate, inviteTeammate, removeTeammate } from '@glassine/core/team/manageTeam';
 import { joinStudio, loadStudios, type Studio } from '@glassine/core/team/studios';
 import { loadTeam, type Joined, type TeamAccess } from '@glassine/core/team/team';
 
 export async function studioOf(member: Account, owner: Account): Promise<Studio> {
-  const studio = (await loadStudios(member)).find((one) => one.owner.userId === owner.userId);
+  const studio = (await loadStudios(member))
+    .filter(isReadable)
+    .find((one) => one.owner.userId === owner.userId);
   if (!studio) throw new Error(`${member.email} has no invitation from ${owner.email}`);
   return studio;
 }

@@ -26,6 +26,15 @@ export function isApiError(error: unknown, code?: string): error is ApiError {
   return error instanceof ApiError && (code === undefined || error.code === code);
 }
 
+export const APP_TOO_OLD_STATUS = 426;
+
+export const appTooOld = (): ApiError =>
+  new ApiError(
+    APP_TOO_OLD_STATUS,
+    'app_too_old',
+    'Update Glassine, or reload its page, to carry on.',
+  );
+
 export const isAppTooOld = (error: unknown): boolean => isApiError(error, 'app_too_old');
 
 /** True when the same request may well succeed later, if only after an update, so it is kept. */

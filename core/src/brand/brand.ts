@@ -2,7 +2,9 @@ import type { Account } from '../accounts/account';
 import { getBrand, putBrand } from '../api/contracts/brand';
 import { plainLine } from '../api/contracts/fields';
 import { fromBase64, toBase64, type Bytes } from '../bytes';
+import { DecryptionError } from '../crypto/DecryptionError';
 import { newId } from '../crypto/random';
+import { unknownFieldsOf } from '../crypto/unknownFields';
 import { ownBrandKey } from './brandKey';
 import { brandLogo, brandRecord, type LogoTone, type LogoType } from './formats';
 
@@ -31,11 +33,29 @@ export async function loadBrand(account: Account): Promise<Brand> {
   return { name, logo: { mimeType: logoType, bytes, tone: logoTone } };
 }
 
+/** What a later release added to the stored record. One that is damaged is simply replaced. */
+async function storedUnknownFields(account: Account): Promise<object> {
+  const { api, primitives: cipher, userId } = account;
+  const { brand } = await api.call(getBrand);
+  try {
+    const key = ownBrandKey(account);
+    return unknownFieldsOf(brand && (await brandRecord.open(cipher, key, userId, brand.nameEnc)));
+  } catch (error) {
+    if (error instanceof DecryptionError) return {};
+    throw error;
+  }
+}
+
 export async function saveBrand(account: Account, { name, logo }: Brand): Promise<void> {
   const { api, primitives: cipher, userId } = account;
   const key = ownBrandKey(account);
   const id = newId(cipher);
-  const record = { name: brandName.parse(name), logoType: logo?.mimeType, logoTone: logo?.tone };
+  const record = {
+    ...(await storedUnknownFields(account)),
+    name: brandName.parse(name),
+    logoType: logo?.mimeType,
+    logoTone: logo?.tone,
+  };
   await api.call(putBrand, {
     body: {
       nameEnc: await brandRecord.seal(cipher, key, userId, record),

@@ -21,8 +21,9 @@ interface Edit {
   rotatesAll?: boolean;
 }
 
-const isInTeam = ({ teammates }: Team, { userId }: RosterEntry): boolean =>
-  teammates.some((one) => one.status === 'member' && one.person.userId === userId);
+const isInTeam = ({ teammates, needNewerApp }: Team, { userId }: RosterEntry): boolean =>
+  teammates.some((one) => one.status === 'member' && one.person.userId === userId) ||
+  needNewerApp.some((row) => row.memberKeyPin !== null && row.member?.userId === userId);
 
 /** True when someone has left, and a key that they hold is still the current one. */
 export const owesRotation = (team: Team): boolean =>
@@ -35,7 +36,10 @@ function membersAfter(team: Team, { keyring, members }: Roster, edit?: Edit): Ro
   const current = members.find(({ userId }) => userId === edit?.person.userId);
   const role = edit?.roleIn(keyring.workspaceId, current?.role);
   if (!edit || !role) return others;
-  return [...others, { userId: edit.person.userId, publicKey: edit.person.publicKey, role }];
+  return [
+    ...others,
+    { ...current, userId: edit.person.userId, publicKey: edit.person.publicKey, role },
+  ];
 }
 
 /** The rosters that an edit changes. Whoever has left the team is dropped along the way. */

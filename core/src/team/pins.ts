@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { Account } from '../accounts/account';
 import { listStudios, type Person } from '../api/contracts/team';
+import { openUnlessNewer } from '../api/contracts/unreadable';
 import { fromBase64, type Base64, type Bytes } from '../bytes';
 import { sealedJson } from '../crypto/sealed';
 
@@ -21,13 +22,17 @@ export async function asPinned(
   return { ...person, ...(await pinnedKey.open(primitives, keys.personalKey, person.userId, pin)) };
 }
 
+type PinnedKey = Bytes | 'newer';
+
 /** The public keys of the owners whose teams this account has joined, by user id. */
-export async function loadPinnedKeys(account: Account): Promise<ReadonlyMap<string, Bytes>> {
+export async function loadPinnedKeys(account: Account): Promise<ReadonlyMap<string, PinnedKey>> {
   const { studios } = await account.api.call(listStudios);
-  const owners = await Promise.all(
-    studios
-      .filter(({ ownerKeyPin }) => ownerKeyPin !== null)
-      .map(({ owner, ownerKeyPin }) => asPinned(account, owner, ownerKeyPin)),
+  const { opened, newer } = await openUnlessNewer(
+    studios.filter(({ ownerKeyPin }) => ownerKeyPin !== null),
+    ({ owner, ownerKeyPin }) => asPinned(account, owner, ownerKeyPin),
   );
-  return new Map(owners.map(({ userId, publicKey }) => [userId, fromBase64(publicKey)]));
+  return new Map<string, PinnedKey>([
+    ...opened.map(({ userId, publicKey }) => [userId, fromBase64(publicKey)] as const),
+    ...newer.map(({ owner }) => [owner.userId, 'newer'] as const),
+  ]);
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Account } from '../accounts/account';
 import { ApiError } from '../api/errors';
 import { memberRole, type RosterChange, type RosterRow } from '../api/contracts/team';
+import { orUnknown } from '../api/contracts/unreadable';
 import { fromBase64, type Base64, type Bytes } from '../bytes';
 import { sealedJson } from '../crypto/sealed';
 import {
@@ -11,7 +12,8 @@ import {
   type Keyring,
 } from '../crypto/workspaceKeys';
 
-const entry = z.object({ userId: z.string(), publicKey: z.string(), role: memberRole });
+// Someone with a later release's role keeps it, and their keys, when the others change.
+const entry = z.object({ userId: z.string(), publicKey: z.string(), role: orUnknown(memberRole) });
 export type RosterEntry = z.infer<typeof entry>;
 
 /** Under the owner's personal key. */
@@ -42,7 +44,7 @@ export async function openRoster(
   if (!row) return { keyring, version: 0, members: [] };
   const { primitives, keys } = account;
   const place = placeOf(keyring.workspaceId, row.version);
-  const { keyVersion, members } = await sealedRoster.open(
+  const { keyVersion, ...opened } = await sealedRoster.open(
     primitives,
     keys.personalKey,
     place,
@@ -50,7 +52,7 @@ export async function openRoster(
   );
   // Every removal rotates, so a roster from before one cannot be passed off as current.
   if (keyVersion !== keyring.keyVersion) throw staleTeam();
-  return { keyring, version: row.version, members };
+  return { ...opened, keyring, version: row.version };
 }
 
 export async function nextRoster(
@@ -80,7 +82,7 @@ export async function nextRoster(
       primitives,
       keys.personalKey,
       placeOf(workspaceId, version),
-      { keyVersion, members: next.members },
+      { ...old, keyVersion, members: next.members },
     ),
     rotation: rotated && {
       previousKeyWrapped: rotated.previousKeyWrapped,

@@ -1,5 +1,6 @@
 import type { Account } from '../accounts/account';
 import { acceptInvitation, listStudios, type Person, type StudioRow } from '../api/contracts/team';
+import { openEach, type Unreadable } from '../api/contracts/unreadable';
 import { fromBase64 } from '../bytes';
 import { asPinned, pinPerson } from './pins';
 import { safetyWords } from './safetyWords';
@@ -18,15 +19,13 @@ function statusOf({ ownerKeyPin, confirmed }: StudioRow): Studio['status'] {
   return confirmed ? 'member' : 'accepted';
 }
 
-export async function loadStudios(account: Account): Promise<Studio[]> {
+export async function loadStudios(account: Account): Promise<(Studio | Unreadable)[]> {
   const { studios } = await account.api.call(listStudios);
-  return Promise.all(
-    studios.map(async (row) => {
-      const owner = await asPinned(account, row.owner, row.ownerKeyPin);
-      const words = safetyWords(fromBase64(owner.publicKey), account.keys.pair.publicKey);
-      return { id: row.id, owner, status: statusOf(row), safetyWords: words };
-    }),
-  );
+  return openEach(studios, ['id'], async (row) => {
+    const owner = await asPinned(account, row.owner, row.ownerKeyPin);
+    const words = safetyWords(fromBase64(owner.publicKey), account.keys.pair.publicKey);
+    return { id: row.id, owner, status: statusOf(row), safetyWords: words };
+  });
 }
 
 export async function joinStudio(account: Account, { id, owner }: Studio): Promise<void> {

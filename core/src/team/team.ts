@@ -8,9 +8,11 @@ import {
   type Person,
   type TeammateRow,
 } from '../api/contracts/team';
+import { openUnlessNewer } from '../api/contracts/unreadable';
 import { fromBase64 } from '../bytes';
+import { NewerFormatError } from '../crypto/DecryptionError';
 import { sealedJson } from '../crypto/sealed';
-import { loadWorkspaces } from '../workspaces/loadWorkspaces';
+import { loadOwnWorkspaces } from '../workspaces/loadWorkspaces';
 import { asPinned } from './pins';
 import { openRoster, type Roster } from './roster';
 import { safetyWords } from './safetyWords';
@@ -41,6 +43,8 @@ export type Teammate = Invited | Joined;
 
 export interface Team {
   teammates: Teammate[];
+  /** Those with a role or a format of a later release. Other changes leave them as they are. */
+  needNewerApp: TeammateRow[];
   rosters: Roster[];
 }
 
@@ -73,11 +77,13 @@ export async function retryIfStale<T>(
 }
 
 function accessOf(rosters: Roster[], userId: string): TeamAccess {
-  return Object.fromEntries(
+  const access = Object.fromEntries(
     rosters.flatMap(({ keyring, members }) =>
       members.filter((one) => one.userId === userId).map(({ role }) => [keyring.workspaceId, role]),
     ),
   );
+  if (!teamAccess.safeParse(access).success) throw new NewerFormatError('role');
+  return access;
 }
 
 async function openTeammate(
@@ -106,21 +112,20 @@ export function loadTeam(account: Account): Promise<Team> {
   return retryIfStale(async () => {
     const rows = await account.api.call(getTeam);
     const worksAlone = rows.teammates.length === 0 && rows.rosters.length === 0;
-    const workspaces = worksAlone ? [] : await loadWorkspaces(account);
+    const workspaces = worksAlone ? [] : await loadOwnWorkspaces(account);
     const rosters = await Promise.all(
-      workspaces
-        .filter(({ ownerId }) => ownerId === account.userId)
-        .map(({ id, keyring }) =>
-          openRoster(
-            account,
-            keyring,
-            rows.rosters.find((row) => row.workspaceId === id),
-          ),
+      workspaces.map(({ id, keyring }) =>
+        openRoster(
+          account,
+          keyring,
+          rows.rosters.find((row) => row.workspaceId === id),
         ),
+      ),
     );
-    const teammates = await Promise.all(
-      rows.teammates.map((row) => openTeammate(account, rosters, row)),
+    const { opened: teammates, newer: needNewerApp } = await openUnlessNewer(
+      rows.teammates,
+      (row) => openTeammate(account, rosters, row),
     );
-    return { teammates, rosters };
+    return { teammates, needNewerApp, rosters };
   });
 }

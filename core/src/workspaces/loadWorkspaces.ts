@@ -1,7 +1,9 @@
 import type { Account } from '../accounts/account';
 import { isApiError, notFound } from '../api/errors';
+import { openUnlessNewer } from '../api/contracts/unreadable';
 import { listWorkspaces, type WorkspaceRow } from '../api/contracts/workspaces';
 import type { Bytes } from '../bytes';
+import { NewerFormatError } from '../crypto/DecryptionError';
 import {
   openKeyring,
   openWorkspaceKey,
@@ -26,24 +28,47 @@ async function openRow(
   return { id, name, role, ownerId, ownerName, keyring, createdAt };
 }
 
-/** Oldest first. Another owner's workspace opens only with the key that was pinned for them. */
-export async function loadWorkspaces(account: Account): Promise<Workspace[]> {
+export interface WorkspaceList {
+  /** Oldest first. */
+  workspaces: Workspace[];
+  /** Those with a role or a format of a later release. */
+  needNewerApp: Pick<WorkspaceRow, 'id' | 'ownerId'>[];
+}
+
+/** Another owner's workspace opens only with the key that was pinned for them. */
+export async function loadWorkspaceList(account: Account): Promise<WorkspaceList> {
   const { workspaces: rows } = await account.api.call(listWorkspaces);
-  const isOwn = ({ ownerId }: WorkspaceRow): boolean => ownerId === account.userId;
+  const isOwn = ({ ownerId }: { ownerId: string }): boolean => ownerId === account.userId;
   const pinned = rows.every(isOwn) ? undefined : await loadPinnedKeys(account);
-  const opened = await Promise.all(
-    rows.map(async (row) => {
-      if (isOwn(row)) return openRow(account, row, account.keys.pair.publicKey);
-      const ownerPublicKey = pinned?.get(row.ownerId);
+  const { opened, newer } = await openUnlessNewer(rows, async (row) => {
+    if (isOwn(row)) return openRow(account, row, account.keys.pair.publicKey);
+    const ownerPublicKey = pinned?.get(row.ownerId);
+    if (ownerPublicKey === 'newer') throw new NewerFormatError('pinned key');
+    if (!ownerPublicKey) return [];
+    return openRow(account, row, ownerPublicKey).catch((error: unknown) => {
+      if (error instanceof NewerFormatError) throw error;
       // What another owner sealed badly must not lock this account out of its own workspaces.
-      return ownerPublicKey ? openRow(account, row, ownerPublicKey).catch(() => []) : [];
-    }),
-  );
-  return opened.flat();
+      return [];
+    });
+  });
+  return { workspaces: opened.flat(), needNewerApp: newer };
+}
+
+export const loadWorkspaces = async (account: Account): Promise<Workspace[]> =>
+  (await loadWorkspaceList(account)).workspaces;
+
+/** All of them or none, since a removal from the team must change the key of each. */
+export async function loadOwnWorkspaces(account: Account): Promise<Workspace[]> {
+  const isOwn = ({ ownerId }: { ownerId: string }): boolean => ownerId === account.userId;
+  const { workspaces, needNewerApp } = await loadWorkspaceList(account);
+  if (needNewerApp.some(isOwn)) throw new NewerFormatError('workspace');
+  return workspaces.filter(isOwn);
 }
 
 export async function loadWorkspace(account: Account, id: string): Promise<Workspace> {
-  const workspace = (await loadWorkspaces(account)).find((one) => one.id === id);
+  const { workspaces, needNewerApp } = await loadWorkspaceList(account);
+  if (needNewerApp.some((one) => one.id === id)) throw new NewerFormatError('workspace');
+  const workspace = workspaces.find((one) => one.id === id);
   if (!workspace) throw notFound('workspace');
   return workspace;
 }

@@ -3,7 +3,12 @@ import { plainLine } from '../api/contracts/fields';
 import { patchWorkspace, postWorkspace } from '../api/contracts/workspaces';
 import { newId, newKey } from '../crypto/random';
 import { boxWorkspaceKey, workspaceKey, workspaceName } from '../crypto/workspaceKeys';
-import { loadWorkspace, loadWorkspaces, withCurrentKey } from './loadWorkspaces';
+import {
+  loadWorkspace,
+  loadWorkspaceList,
+  withCurrentKey,
+  type WorkspaceList,
+} from './loadWorkspaces';
 import type { Workspace } from './workspace';
 
 export const workspaceTitle = plainLine(80).min(1, 'Enter a name.');
@@ -30,11 +35,14 @@ export async function createWorkspace(account: Account, name: string): Promise<W
 }
 
 /** The account's workspaces, after making one called `firstName` if it owns none. */
-export async function ensureWorkspaces(account: Account, firstName: string): Promise<Workspace[]> {
-  const workspaces = await loadWorkspaces(account);
-  if (workspaces.some(({ role }) => role === 'owner')) return workspaces;
+export async function ensureWorkspaces(
+  account: Account,
+  firstName: string,
+): Promise<WorkspaceList> {
+  const list = await loadWorkspaceList(account);
+  if (list.workspaces.some(({ role }) => role === 'owner')) return list;
   await sendNew(account, firstName, true);
-  return loadWorkspaces(account);
+  return loadWorkspaceList(account);
 }
 
 export async function renameWorkspace(

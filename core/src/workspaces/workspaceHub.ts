@@ -4,6 +4,7 @@ import { followEvents } from '../api/transport/followEvents';
 import { deviceEvents } from '../api/contracts/workspaces';
 import { toBase64 } from '../bytes';
 import { SECOND } from '../clock';
+import { NewerFormatError } from '../crypto/DecryptionError';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import { wipeIndex } from '../library/indexCache';
 import { SyncedWorkspace, type Device } from '../library/syncedWorkspace';
@@ -55,6 +56,8 @@ function loadedOf(sources: SyncedRows[]): SyncedRows['loaded'] {
 export class WorkspaceHub {
   /** Empty until the cache or the server has answered. */
   workspaces: readonly Workspace[] = [];
+  /** How many more there are that only a later release can open. */
+  newerCount = 0;
   /** Why the last refresh failed, or null. */
   error: unknown = null;
 
@@ -88,8 +91,18 @@ export class WorkspaceHub {
     await this.#cacheRead;
     const known = new Map(this.workspaces.map((workspace) => [workspace.id, workspace]));
     try {
-      const latest = await ensureWorkspaces(this.#device.account, this.#firstName);
-      this.#show(latest.map((workspace) => updated(known.get(workspace.id), workspace)));
+      const { workspaces, needNewerApp } = await ensureWorkspaces(
+        this.#device.account,
+        this.#firstName,
+      );
+      const shown = [
+        ...workspaces.map((workspace) => updated(known.get(workspace.id), workspace)),
+        // These stay as they were last read, or their index and their uploads would be wiped.
+        ...needNewerApp.flatMap(({ id }) => known.get(id) ?? []),
+      ];
+      if (shown.length === 0 && needNewerApp.length > 0) throw new NewerFormatError('workspace');
+      this.newerCount = needNewerApp.filter(({ id }) => !known.has(id)).length;
+      this.#show(shown);
     } catch (error) {
       this.#show(this.workspaces, error);
       throw error;

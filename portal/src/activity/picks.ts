@@ -7,9 +7,11 @@ import {
   type Unsent,
 } from '@glassine/core/activity/outbox';
 import type { ClientAction, Refusal } from '@glassine/core/api/contracts/clientActions';
+import { isApiError, isAppTooOld } from '@glassine/core/api/errors';
 import { systemClock } from '@glassine/core/clock';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { computed, signal } from '@preact/signals';
+import { describeError } from '../kit/describeError';
 import { toast } from '../kit/toast';
 import { activity } from '../locales/en/activity';
 import { storage } from '../platform/storage';
@@ -52,7 +54,10 @@ function storeFor(link: OpenedLink): OutboxStore {
 function show(next: OutboxState): void {
   const wasHeldUp = heldUpIds.value.size > 0;
   state.value = next;
-  if (!wasHeldUp && heldUpIds.value.size > 0) toast(activity.unsent);
+  // A page that is out of date has said so already, with a way to reload.
+  if (wasHeldUp || heldUpIds.value.size === 0 || isAppTooOld(next.failure)) return;
+  const isOffline = isApiError(next.failure, 'offline');
+  toast(isOffline ? activity.unsent : activity.heldUp(describeError(next.failure)));
 }
 
 export function openOutbox(link: OpenedLink): Outbox {

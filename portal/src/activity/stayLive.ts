@@ -1,11 +1,13 @@
 import type { Outbox } from '@glassine/core/activity/outbox';
 import { isLocked } from '@glassine/core/activity/selectionRules';
 import { followOwnPicks } from '@glassine/core/api/contracts/clientActions';
+import { APP_TOO_OLD_STATUS } from '@glassine/core/api/errors';
 import { followEvents } from '@glassine/core/api/transport/followEvents';
 import { systemClock } from '@glassine/core/clock';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { toast } from '../kit/toast';
 import { openLightbox } from '../lightbox/opening';
+import { leaveOldRelease } from '../link/outOfDate';
 import { place } from '../link/place';
 import { senderOf } from '../link/useLink';
 import { comments, selection } from '../locales/en/activityDialogs';
@@ -30,6 +32,7 @@ function followWhileVisible(link: OpenedLink, outbox: Outbox, signal: AbortSigna
       url: api.url(followOwnPicks, {}),
       headers: api.headers,
       clock: systemClock,
+      onRefusal: (status) => status === APP_TOO_OLD_STATUS && leaveOldRelease(),
       onOpen() {
         void outbox.flush();
         catchUp();

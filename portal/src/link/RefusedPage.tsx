@@ -1,4 +1,5 @@
-import { isApiError, isTemporary } from '@glassine/core/api/errors';
+import { isApiError, isAppTooOld, isTemporary } from '@glassine/core/api/errors';
+import { NewerFormatError } from '@glassine/core/crypto/DecryptionError';
 import {
   alertCircleOutline,
   cloudOfflineOutline,
@@ -47,7 +48,8 @@ function explain(refusal: unknown): Explanation {
 }
 
 export function RefusedPage({ visit, refusal }: { visit: Visit; refusal: unknown }): JSX.Element {
-  const retry = useAction(visit.reopen);
+  const needsNewPage = isAppTooOld(refusal) || refusal instanceof NewerFormatError;
+  const retry = useAction(async () => (needsNewPage ? location.reload() : visit.reopen()));
   useWindowEvent('online', () => retry.run());
   if (isApiError(refusal, 'passcode_needed')) return <PasscodeGate visit={visit} />;
   if (isApiError(refusal, 'email_needed')) return <EmailGate visit={visit} {...text.recipient} />;

@@ -1,10 +1,11 @@
 import { createApi, type Api } from '@glassine/core/api/transport/client';
-import type { ApiError } from '@glassine/core/api/errors';
+import { isAppTooOld, type ApiError } from '@glassine/core/api/errors';
 import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import { signal, type ReadonlySignal } from '@preact/signals';
 import { cipher } from '../platform/cipher';
 import { fetchTransport } from '../platform/fetchTransport';
 import type { LinkAccess } from './linkAccess';
+import { leaveOldRelease } from './outOfDate';
 import { showBrand } from './showBrand';
 
 /** The refusals that close a link which was open. */
@@ -22,6 +23,7 @@ export const visitState = signal<Visit['state']['value']>({});
 
 export function createVisit({ address, bearer }: LinkAccess): Visit {
   function onRefusal(refusal: ApiError): void {
+    if (isAppTooOld(refusal)) leaveOldRelease();
     if (visitState.peek().link && CLOSED_GATE.test(refusal.code)) visitState.value = { refusal };
   }
 

@@ -3,7 +3,7 @@ import type {
   EndpointInput,
   EndpointOutput,
 } from '@glassine/core/api/contracts/endpoint';
-import { ApiError } from '@glassine/core/api/errors';
+import { appTooOld } from '@glassine/core/api/errors';
 import { VERSION_HEADER } from '@glassine/core/version';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Caller } from '../accounts/authenticate';
@@ -40,7 +40,7 @@ const versionOrder = new Intl.Collator('en', { numeric: true });
 function refuseOldApp({ settings }: Context, { headers }: FastifyRequest): void {
   const version = headers[VERSION_HEADER];
   if (version && versionOrder.compare(String(version), settings.oldestAppVersion) < 0) {
-    throw new ApiError(426, 'app_too_old', 'Update Glassine, or reload its page, to carry on.');
+    throw appTooOld();
   }
 }
 

@@ -49,7 +49,14 @@ export type SignedIn = z.infer<typeof signedIn>;
 
 const keyProof = z.object({ answer: bytes(32) });
 
-const device = deviceLabel.extend({ id, createdAt: time, lastSeenAt: time, current: z.boolean() });
+const device = deviceLabel.extend({
+  id,
+  // A later release's kind of device must still be there to sign out.
+  kind: z.enum(DEVICE_KINDS).catch('browser'),
+  createdAt: time,
+  lastSeenAt: time,
+  current: z.boolean(),
+});
 export type Device = z.infer<typeof device>;
 
 export const startEmailSignIn = endpoint({

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { deviceLabel, signedIn } from './accounts';
 import { endpoint } from './endpoint';
+import { orUnknown } from './unreadable';
 
 export const PROVIDERS = ['apple', 'google'] as const;
 export type Provider = (typeof PROVIDERS)[number];
@@ -22,7 +23,7 @@ export const listProviders = endpoint({
   method: 'GET',
   path: '/auth/providers',
   access: 'public',
-  response: z.object({ providers: z.array(z.enum(PROVIDERS)) }),
+  response: z.object({ providers: z.array(orUnknown(z.enum(PROVIDERS))) }),
 });
 
 export const startRelay = endpoint({

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { ACTIVITY_KINDS, TOPICS } from '../../rules/activityKinds';
 import { endpoint } from './endpoint';
 import { done, id } from './fields';
+import { orUnknown } from './unreadable';
 
 export const PUSH_PLATFORMS = ['apns', 'fcm', 'web'] as const;
 
@@ -16,6 +17,8 @@ const preferences = z.object({
   mutedGalleryIds: z.array(id).max(5000),
   emailSummary: z.boolean(),
 });
+
+const storedPreferences = preferences.extend({ mutedTopics: z.array(orUnknown(z.enum(TOPICS))) });
 
 /** Where a tap leads. Ids only: no push holds a title, a file name or a comment. */
 export const pushTarget = z.object({
@@ -70,7 +73,7 @@ export const readPreferences = endpoint({
   method: 'GET',
   path: '/notifications/preferences',
   access: 'unlocked',
-  response: preferences,
+  response: storedPreferences,
 });
 
 export const changePreferences = endpoint({
@@ -79,5 +82,5 @@ export const changePreferences = endpoint({
   path: '/notifications/preferences',
   access: 'unlocked',
   body: preferences.partial(),
-  response: preferences,
+  response: storedPreferences,
 });

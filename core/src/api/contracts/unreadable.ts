@@ -70,3 +70,30 @@ export function openEach<Row extends object, Key extends keyof Row, Opened>(
     }),
   );
 }
+
+/** For rows that hold keys, where tampering must stop everything. Only newer ones are set aside. */
+export async function openUnlessNewer<Row extends object, Opened>(
+  rows: readonly Row[],
+  open: (row: Readable<Row>) => Promise<Opened>,
+): Promise<{ opened: Opened[]; newer: Row[] }> {
+  const results = await Promise.all(
+    rows.map(async (row): Promise<Opened[]> => {
+      try {
+        return isReadable(row) ? [await open(row)] : [];
+      } catch (error) {
+        if (error instanceof NewerFormatError) return [];
+        throw error;
+      }
+    }),
+  );
+  return { opened: results.flat(), newer: rows.filter((_, at) => results[at]?.length === 0) };
+}
+
+/**
+ * For a list in a reply that is only searched for known values. An unknown one stays in it as it
+ * came, so that it is still there when the list is sent back.
+ */
+/* @__NO_SIDE_EFFECTS__ */
+export function orUnknown<Value>(known: z.core.$ZodType<Value>): z.ZodMiniType<Value> {
+  return z.catch(known, (refused) => refused?.value as Value);
+}

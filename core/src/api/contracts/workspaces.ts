@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { ROLES } from '../../rules/roles';
 import { endpoint } from './endpoint';
 import { byId, bytes, count, done, id, time, wrappedKeyBytes } from './fields';
+import { orUnreadable } from './unreadable';
 
 export const keyVersion = z.int().min(1).max(1_000_000);
 
@@ -30,7 +31,7 @@ export const listWorkspaces = endpoint({
   method: 'GET',
   path: '/workspaces',
   access: 'unlocked',
-  response: z.object({ workspaces: z.array(workspaceRow) }),
+  response: z.object({ workspaces: z.array(orUnreadable(workspaceRow, ['id', 'ownerId'])) }),
 });
 
 export const postWorkspace = endpoint({

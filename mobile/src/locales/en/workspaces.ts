@@ -1,6 +1,8 @@
 export const workspaces = {
   firstName: 'My studio',
   switcher: 'Workspace: {{name}}',
+  needNewerApp_one: '1 more needs a newer app',
+  needNewerApp_other: '{{count}} more need a newer app',
   sharedBy: '{{name}} · {{owner}}',
   name: 'Name',
   create: {

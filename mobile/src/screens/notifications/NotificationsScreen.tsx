@@ -25,7 +25,7 @@ function Switches({ mutedTopics, emailSummary }: NotificationPreferences): React
   const change = useChangePreferences();
   const setTopic = (topic: Topic, on: boolean): void =>
     change({
-      mutedTopics: TOPICS.filter((other) => (other === topic ? !on : mutedTopics.includes(other))),
+      mutedTopics: mutedTopics.filter((other) => other !== topic).concat(on ? [] : topic),
     });
 
   return (

@@ -7,9 +7,10 @@ import { Section } from '../../components/content/Section';
 import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
+import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { Page } from '../../components/screen/Page';
 import { Stack } from '../../components/Stack';
-import { useStudios, useTeammates } from '../../state/team/useTeam';
+import { useStudios, useTeammates, useUnreadablePeople } from '../../state/team/useTeam';
 import { useIsWide } from '../../theme';
 import { InviteSheet } from './InviteSheet';
 import { LinksToResend } from './LinksToResend';
@@ -51,9 +52,10 @@ export function TeamScreen(): ReactNode {
   const isWide = useIsWide();
   const teammates = useTeammates();
   const studios = useStudios();
+  const unreadable = useUnreadablePeople();
   const [inviting, setInviting] = useState(false);
   const invite = { label: t('invite.action'), onPress: () => setInviting(true) };
-  const isEmpty = teammates.data?.length === 0;
+  const isEmpty = teammates.data?.length === 0 && unreadable.length === 0;
 
   return (
     <Page
@@ -68,6 +70,13 @@ export function TeamScreen(): ReactNode {
       <LinksToResend />
       {teammates.data ? <Teammates teammates={teammates.data} /> : <Pending query={teammates} />}
       <Studios studios={studios.data ?? []} />
+      {unreadable.length > 0 && (
+        <Group>
+          {unreadable.map((one) => (
+            <UnreadableRow key={one.id} reason={one.unreadable} />
+          ))}
+        </Group>
+      )}
       {isEmpty && (
         <Stack>
           <EmptyState

@@ -1,5 +1,7 @@
 import { renameWorkspace, workspaceTitle } from '@glassine/core/workspaces/manageWorkspaces';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUpdate } from '../../components/feedback/useUpdate';
 import { prompt } from '../../components/sheet/ask';
 import type { MenuItem, MenuProps } from '../../services/types/views';
 import { useAttempt } from '../../state/useAttempt';
@@ -41,9 +43,16 @@ export function useWorkspaceMenu(): Pick<MenuProps, 'label' | 'items'> {
     checked: id === current.id,
     onSelect: () => switchTo(id),
   }));
+  const count = useSyncExternalStore(hub.subscribe, () => hub.newerCount);
+  const update: MenuItem = {
+    label: t('needNewerApp', { count }),
+    icon: 'arrow-up-circle-outline',
+    onSelect: useUpdate(),
+  };
+  const updating = count > 0 ? [update] : [];
   const renaming = current.role === 'owner' ? [rename] : [];
   return {
     label: t('switcher', { name: current.name }),
-    items: [...choices, ...renaming, { label, icon: 'add', onSelect: onPress }],
+    items: [...choices, ...updating, ...renaming, { label, icon: 'add', onSelect: onPress }],
   };
 }

@@ -4,6 +4,7 @@ import {
   type DeviceLabel,
 } from '@glassine/core/api/contracts/accounts';
 import {
+  PROVIDERS,
   listProviders,
   signInWith,
   startRelay,
@@ -37,7 +38,7 @@ export function useProviders(): Provider[] {
     queryFn: () => session.api().call(listProviders),
     meta: { public: true },
   });
-  return data?.providers ?? [];
+  return PROVIDERS.filter((provider) => data?.providers.includes(provider));
 }
 
 export function useSendCode(): UseMutationResult<unknown, Error, string> {

@@ -50,7 +50,10 @@ export function ActivityProvider({ children }: PropsWithChildren): ReactNode {
   );
   useEffect(() => push.onReceive((received) => onPush(received)), [push]);
   // The event stream is quicker than a push, and needs no permission.
-  useLiveEvent('activity', (event) => event.entryId && announce(pushTarget.parse(event)));
+  useLiveEvent('activity', (event) => {
+    const target = pushTarget.safeParse(event).data;
+    if (target) announce(target);
+  });
 
   const { refetch } = usePreferences();
   useLiveEvent('notificationPreferences', () => refetch());

@@ -1,7 +1,8 @@
+import { isReadable, isUnreadable, type Unreadable } from '@glassine/core/api/contracts/unreadable';
 import type { Account } from '@glassine/core/accounts/account';
 import { linksToResend, type LinkToResend } from '@glassine/core/team/finishRemovals';
 import { loadStudios, type Studio } from '@glassine/core/team/studios';
-import { loadTeam, type Teammate } from '@glassine/core/team/team';
+import { loadTeam, type Team, type Teammate } from '@glassine/core/team/team';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import {
   useMutation,
@@ -17,17 +18,37 @@ import { useWorkspaces } from '../workspaces/useWorkspace';
 export const teamKey = ['team'];
 export const resendKey = [...teamKey, 'toResend'];
 
-export function useTeammates(): UseQueryResult<Teammate[]> {
+function useTeamQuery<Part>(select: (team: Team) => Part): UseQueryResult<Part> {
   const account = useAccount();
   return useQuery({
     queryKey: [...teamKey, 'teammates'],
-    queryFn: async () => (await loadTeam(account)).teammates,
+    queryFn: () => loadTeam(account),
+    select,
   });
 }
 
-export function useStudios(): UseQueryResult<Studio[]> {
+function useStudiosQuery<Part>(
+  select: (all: (Studio | Unreadable)[]) => Part,
+): UseQueryResult<Part> {
   const account = useAccount();
-  return useQuery({ queryKey: [...teamKey, 'studios'], queryFn: () => loadStudios(account) });
+  return useQuery({
+    queryKey: [...teamKey, 'studios'],
+    queryFn: () => loadStudios(account),
+    select,
+  });
+}
+
+export const useTeammates = (): UseQueryResult<Teammate[]> =>
+  useTeamQuery(({ teammates }) => teammates);
+
+export const useStudios = (): UseQueryResult<Studio[]> =>
+  useStudiosQuery((all) => all.filter(isReadable));
+
+/** The teammates and studios that those two leave out. */
+export function useUnreadablePeople(): Unreadable[] {
+  const { data: teammates = [] } = useTeamQuery(({ needNewerApp }) => needNewerApp);
+  const { data: studios = [] } = useStudiosQuery((all) => all.filter(isUnreadable));
+  return [...teammates.map(({ id }): Unreadable => ({ id, unreadable: 'newer' })), ...studios];
 }
 
 export function useLinksToResend(): LinkToResend[] {

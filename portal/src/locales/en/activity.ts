@@ -26,4 +26,5 @@ export const activity = {
     view: 'View',
   },
   unsent: 'Saved on this device. It will be sent when you’re back online.',
+  heldUp: (cause: string) => `Saved on this device, to send later. ${cause}`,
 };

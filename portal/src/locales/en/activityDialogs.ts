@@ -51,7 +51,7 @@ export const selection = {
   final: 'Once sent, only the photographer can reopen it.',
   sentBody: (count: number, date: string) =>
     `${counted(count, 'photo')}, sent on ${date}. To change them, ask the photographer to reopen your selection.`,
-  waitingBody: 'It is saved on this device, and goes as soon as you’re back online.',
+  waitingBody: 'It is saved on this device, and goes as soon as the server can be reached.',
 };
 
 export const preview = {
