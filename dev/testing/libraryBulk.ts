@@ -4,7 +4,7 @@ import { sealItem } from '@glassine/core/library/itemRows';
 import { chunks } from '@glassine/core/lists';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { createDatabase, openPool } from '@glassine/server/db/database';
-import { files } from '@glassine/server/db/schema/uploads';
+import { fileObjects, files } from '@glassine/server/db/schema/uploads';
 import { studioColumns } from '@glassine/server/library/itemRows';
 import { beginChange } from '@glassine/server/workspaces/beginChange';
 import type { Service } from './service';
@@ -34,11 +34,20 @@ async function toRow(open: OpenWorkspace, { parentId, ...record }: PlantedFile):
     objectKey: item.id,
     status: 'ready',
     totalParts: 1,
-    // It then shows its placeholder, as any photo does until its thumbnail arrives.
-    thumbnailBytes: record.blurhash ? 40_000 : null,
     createdAt: open.clock.now(),
   };
 }
+
+/** Listed, but with no first part to serve, so it shows its placeholder as if still on its way. */
+const thumbnailOf = ({ id, createdAt }: Row): typeof fileObjects.$inferInsert => ({
+  key: `${id}.thumbnail`,
+  fileId: id,
+  rendition: 'thumbnail',
+  part: 0,
+  sizeBytes: 40_000,
+  committed: true,
+  createdAt,
+});
 
 /** Writes properly encrypted rows with no content, for more files than there is time to upload. */
 export async function plantFiles(
@@ -53,10 +62,12 @@ export async function plantFiles(
       await createDatabase(pool).transaction(async (tx) => {
         const { changeNumber } = await beginChange(tx, open.workspace.id);
         await tx.insert(files).values(rows.map((row) => ({ ...row, changeNumber })));
+        const pictured = rows.filter((_, index) => some[index]?.blurhash);
+        if (pictured.length > 0) await tx.insert(fileObjects).values(pictured.map(thumbnailOf));
       });
     }
     // As autovacuum would have done by the time that so many files had been uploaded.
-    await pool.query('analyze files');
+    await pool.query('analyze files, file_objects');
   } finally {
     await pool.end();
   }

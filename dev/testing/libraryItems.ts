@@ -1,3 +1,4 @@
+import type { StoredPictures } from '@glassine/core/crypto/renditions';
 import type { FileItem, FolderItem, Item } from '@glassine/core/library/item';
 import { ItemTree } from '@glassine/core/library/itemTree';
 
@@ -24,14 +25,19 @@ export function testFolder(name: string, facts: Partial<FolderItem> = {}): Folde
   };
 }
 
+/** First revisions of these encrypted sizes. */
+export const testPictures = (thumbnail = 900, preview = 9000): StoredPictures => ({
+  thumbnail: { revision: 1, sizeBytes: thumbnail },
+  preview: { revision: 1, sizeBytes: preview },
+});
+
 export function testFile(name: string, facts: Partial<FileItem> = {}): FileItem {
-  const pictures = { thumbnailBytes: null, previewBytes: null };
   return {
     ...testFolder(name),
     kind: 'file',
     mimeType: '',
     sizeBytes: 1000,
-    ...pictures,
+    pictures: {},
     ...facts,
   };
 }

@@ -6,6 +6,7 @@ import type { ItemRecord, StudioRecord } from '@glassine/core/crypto/itemKeys';
 import { newId, newKey } from '@glassine/core/crypto/random';
 import { isFile, type FileItem } from '@glassine/core/library/item';
 import { mimeTypeOf } from '@glassine/core/previews/kinds';
+import type { PictureVariants } from '@glassine/core/previews/previews';
 import { createNamer } from '@glassine/core/rules/names';
 import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
 import { sendAtOnce } from '@glassine/core/uploads/sending/storeFile';
@@ -20,6 +21,7 @@ export interface TestFile {
   mimeType?: string;
   thumbnail?: Uint8Array;
   preview?: Uint8Array;
+  otherPictures?: Record<string, Uint8Array>;
   record?: Partial<ItemRecord>;
   studio?: StudioRecord;
   /** For a file request: the folders that the client sends it in. */
@@ -52,7 +54,14 @@ export function sendFiles(
       record: { ...file.record, name: file.name },
       studio: file.studio,
     };
-    await sendAtOnce(target, primitives, outgoing, file as { bytes: Bytes });
+    const pictures = { thumbnail: file.thumbnail, preview: file.preview, ...file.otherPictures };
+    await sendAtOnce(
+      target,
+      primitives,
+      outgoing,
+      file.bytes as Bytes,
+      pictures as PictureVariants,
+    );
     return outgoing.id;
   }
   return Readable.from(files).map(send, { concurrency: 4 }).toArray();

@@ -228,7 +228,10 @@ test('a file that came without pictures gets them from the first editor to see i
   ]);
   await expect(button(page, 'Clip.webm')).toContainText('0:08');
   expect((await open.sync()).children(null)).toMatchObject([
-    { thumbnailBytes: expect.any(Number), record: { width: 480, height: 270, durationSeconds: 8 } },
+    {
+      pictures: { thumbnail: { revision: 1 } },
+      record: { width: 480, height: 270, durationSeconds: 8 },
+    },
   ]);
 });
 

@@ -25,7 +25,7 @@ test('every sample JPEG reaches the client with its name and its SHA-256', async
   const received: typeof sent = {};
   for (const item of items) {
     received[item.name] = sha256(await readBytes(link, item));
-    expect(item, item.name).toMatchObject({ previewBytes: expect.any(Number) });
+    expect(item, item.name).toMatchObject({ pictures: { preview: { revision: 1 } } });
   }
   expect(received).toEqual(sent);
 

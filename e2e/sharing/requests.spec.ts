@@ -61,7 +61,10 @@ test('acceptance 7: a request goes from waiting to receiving when a client uploa
   await expect(button(page, /Terrace at dusk\.jpg/)).toBeVisible();
   await expectAccessible(page);
   const [received] = (await studio.sync()).children(folder.id);
-  expect(received).toMatchObject({ thumbnailBytes: expect.any(Number), record: { width: 900 } });
+  expect(received).toMatchObject({
+    pictures: { thumbnail: { revision: 1 } },
+    record: { width: 900 },
+  });
   expect((await readBack(studio, received!)).equals(photo)).toBe(true);
   await expectNoLeak(server, [
     'Logos and moodboard',

@@ -31,8 +31,8 @@ const difference = (a: Buffer, b: Buffer) =>
 export async function expectFaithful(account: Account, item: FileItem, original: Buffer) {
   const { name, record } = item;
   expect.soft(original.equals(await readWhole(openLibraryFile(account, item))), name).toBe(true);
-  expect.soft(item.previewBytes, `${name} has pictures`).not.toBeNull();
-  if (item.previewBytes === null) return;
+  expect.soft(item.pictures.preview, `${name} has pictures`).toBeDefined();
+  if (!item.pictures.preview) return;
 
   const sharpReadsIt = kindOf(item) === 'photo' && item.mimeType !== 'image/heic';
   const expected = sharpReadsIt && (await patchesOf(original));

@@ -13,8 +13,8 @@ import { decrypting } from './DecryptionError';
 import { label } from './labels';
 import type { Cipher } from './primitives';
 
-export const RENDITIONS = ['original', 'preview', 'thumbnail'] as const;
-export type Rendition = (typeof RENDITIONS)[number];
+/** "original", or a picture's variant and revision as `renditionName` writes them. */
+export type Rendition = string;
 
 export interface ContentKey {
   fileId: string;

@@ -1,7 +1,6 @@
 import type { Account } from '../accounts/account';
 import { getRendition } from '../api/contracts/uploads';
-import type { Rendition } from '../crypto/content';
-import { decryptedSize } from '../crypto/contentSizes';
+import { contentOf } from '../crypto/renditions';
 import { wholeLibrary } from '../library/placeItems';
 import { isFile, type FileItem, type Item } from '../library/item';
 import type { Library } from '../library/library';
@@ -13,15 +12,14 @@ import { openRemoteFile, type RemoteFile } from './remoteFile';
 export function openLibraryFile(
   { api, primitives }: Account,
   file: FileItem,
-  rendition: Rendition = 'original',
+  variant = 'original',
 ): RemoteFile {
-  const plainSize =
-    rendition === 'original' ? file.sizeBytes : decryptedSize(file[`${rendition}Bytes`] ?? 0);
+  const content = contentOf(file, variant);
+  const params = { id: file.id, rendition: content.rendition };
   return openRemoteFile({
     cipher: primitives,
-    content: { fileId: file.id, rendition, key: file.key, plainSize },
-    fetchRange: (range, signal) =>
-      api.download(getRendition, { params: { id: file.id, rendition }, range, signal }),
+    content,
+    fetchRange: (range, signal) => api.download(getRendition, { params, range, signal }),
   });
 }
 

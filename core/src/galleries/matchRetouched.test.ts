@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { testFile } from '../../../dev/testing/libraryItems';
+import { testFile, testPictures } from '../../../dev/testing/libraryItems';
 import type { FileItem } from '../library/item';
 import { matchRetouched } from './matchRetouched';
 
@@ -17,7 +17,7 @@ test.each([
   'DSC_41 (2).jpg',
   'DSC_41_final v2.png',
 ])('%s takes the place of DSC_41, and of no name that begins alike', (name) => {
-  const [old, retouched] = [file('DSC_41.jpg'), { ...file(name), previewBytes: 7 }];
+  const [old, retouched] = [file('DSC_41.jpg'), { ...file(name), pictures: testPictures() }];
   const photos = [file('DSC_4.jpg'), old, file('DSC_410.jpg')];
   expect(matchRetouched(photos, [retouched]).pairs).toEqual([pair(old, retouched)]);
 });

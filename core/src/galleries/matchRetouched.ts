@@ -30,7 +30,9 @@ function couldBecome(old: FileItem, retouched: FileItem): boolean {
 
 /** Equal for a file and its copy in another workspace. Retouching changes the preview's size. */
 export const likenessOf = (file: FileItem): string =>
-  [originalNameOf(file), file.sizeBytes, file.previewBytes, cameraTime(file)].join('/');
+  [originalNameOf(file), file.sizeBytes, file.pictures.preview?.sizeBytes, cameraTime(file)].join(
+    '/',
+  );
 
 /**
  * Pairs files with the gallery's photos that they are named after. In doubt, it pairs neither.

@@ -1,6 +1,16 @@
+import { PICTURES } from '../api/contracts/uploadsFields';
 import { bytesToText, textToBytes, type Bytes } from '../bytes';
 import { KEY_BYTES } from '../crypto/primitives';
-import type { Item } from './item';
+import type { FileItem, Item } from './item';
+
+/** Release 1.0 saved two sizes in place of `pictures`. */
+function upgradeFile(file: FileItem & { thumbnailBytes?: number; previewBytes?: number }): void {
+  file.pictures = {};
+  for (const variant of PICTURES) {
+    const sizeBytes = file[`${variant}Bytes`];
+    if (sizeBytes) file.pictures[variant] = { revision: 1, sizeBytes };
+  }
+}
 
 /** The items' keys side by side, then the rest of them as JSON. */
 export function encodePage(items: readonly Item[]): Bytes {
@@ -15,6 +25,7 @@ export function decodePage(page: Bytes, count: number): Item[] {
   const items = JSON.parse(bytesToText(page.subarray(count * KEY_BYTES))) as Item[];
   items.forEach((item, index) => {
     item.key = page.slice(index * KEY_BYTES, (index + 1) * KEY_BYTES);
+    if (item.kind === 'file' && !item.pictures) upgradeFile(item);
   });
   return items;
 }

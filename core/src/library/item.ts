@@ -1,5 +1,6 @@
 import type { Bytes } from '../bytes';
 import type { ItemRecord, StudioRecord } from '../crypto/itemKeys';
+import type { StoredPictures } from '../crypto/renditions';
 
 interface ItemBase {
   id: string;
@@ -31,9 +32,7 @@ export interface FileItem extends ItemBase {
   mimeType: string;
   /** Of the plain file. */
   sizeBytes: number;
-  /** Encrypted sizes, or null for a file with no picture. */
-  thumbnailBytes: number | null;
-  previewBytes: number | null;
+  pictures: StoredPictures;
 }
 
 export type Item = FolderItem | FileItem;
@@ -41,7 +40,7 @@ export type Item = FolderItem | FileItem;
 export const isFile = (item: Item | undefined): item is FileItem => item?.kind === 'file';
 export const isFolder = (item: Item | undefined): item is FolderItem => item?.kind === 'folder';
 export const hasPicture = (item: Item): item is FileItem =>
-  isFile(item) && item.thumbnailBytes !== null;
+  isFile(item) && item.pictures.thumbnail !== undefined;
 
 export type Records = Pick<FileItem, 'record' | 'studio'>;
 

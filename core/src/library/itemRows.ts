@@ -60,21 +60,13 @@ async function openFolder(cipher: Cipher, keyring: Keyring, row: FolderRow): Pro
 
 /** A file's row has all that a folder's has, and more. */
 async function openFile(cipher: Cipher, keyring: Keyring, row: FileRow): Promise<FileItem> {
-  const {
-    studioEnc,
-    studioKeyVersion,
-    mimeType,
-    sizeBytes,
-    thumbnailBytes,
-    previewBytes,
-    ...rest
-  } = row;
+  const { studioEnc, studioKeyVersion, mimeType, sizeBytes, pictures, ...rest } = row;
   const studioKey = studioKeyVersion && workspaceKey(keyring, studioKeyVersion);
   const [item, studio] = await Promise.all([
     openFolder(cipher, keyring, rest),
     studioEnc && studioKey ? studioRecord.open(cipher, studioKey, row.id, studioEnc) : undefined,
   ]);
-  return { ...item, kind: 'file', studio, mimeType, sizeBytes, thumbnailBytes, previewBytes };
+  return { ...item, kind: 'file', studio, mimeType, sizeBytes, pictures };
 }
 
 /** A row that was tampered with is set aside, so that it cannot hide the rest of the Library. */

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { namesOf, testFile, testFolder, treeOf } from '../../../dev/testing/libraryItems';
+import {
+  namesOf,
+  testFile,
+  testFolder,
+  testPictures,
+  treeOf,
+} from '../../../dev/testing/libraryItems';
 import type { Item } from './item';
 
 it('numbers names that collide by id, in whatever order they arrive', () => {
@@ -35,7 +41,7 @@ it('keeps the identity of what a change did not touch', () => {
 it('lists a deleted folder once, with its contents', () => {
   const folder = testFolder('Shoot');
   const gone = { deletedAt: 5, deletedWithId: folder.id };
-  const photo = testFile('a.jpg', { parentId: folder.id, thumbnailBytes: 1, ...gone });
+  const photo = testFile('a.jpg', { parentId: folder.id, pictures: testPictures(), ...gone });
   const tree = treeOf([{ ...folder, ...gone }, photo]);
   expect(tree.deleted()).toMatchObject([{ item: { name: 'Shoot' }, contents: [photo], files: 1 }]);
   expect([tree.get(photo.id), tree.children(null), tree.recentPhotos()]).toEqual([
@@ -57,7 +63,7 @@ it('survives folders that name each other as parent', () => {
 it('answers after any changes as a tree built afresh would', () => {
   const pool = [
     ...['a', 'b', 'c', 'd'].map((name) => testFolder(name)),
-    ...['x', 'x', 'y', 'z'].map((name) => testFile(name, { thumbnailBytes: 1 })),
+    ...['x', 'x', 'y', 'z'].map((name) => testFile(name, { pictures: testPictures() })),
   ];
   const folderIds = [null, ...pool.slice(0, 4).map(({ id }) => id)];
   const fate = fc.constantFrom('live', 'live', 'live', 'deleted', 'purged');

@@ -32,8 +32,7 @@ test('a device that cannot decode a file tries once, and the next one supplies i
   await Promise.all([able(open, file!.id), able(open, file!.id)]);
   expect(release).toHaveBeenCalledTimes(2);
   expect((await openWorkspace(open.account)).library.get(file!.id)).toMatchObject({
-    thumbnailBytes: expect.any(Number),
-    previewBytes: expect.any(Number),
+    pictures: { thumbnail: { revision: 1 }, preview: { revision: 1 } },
     record: { name: 'IMG_1.jpg', width: 900, height: 600 },
   });
 });

@@ -7,7 +7,7 @@ import { isFile, type FileItem } from '../library/item';
 import { updateRecords } from '../library/updateRecords';
 import { ignoreFailure } from '../pacing';
 import { MB } from '../rules/sizes';
-import { addPictures } from '../uploads/sending/storeFile';
+import { savePictures } from '../uploads/sending/storeFile';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { isPictured, kindOf } from './kinds';
 import type { Previews, PreviewSet, PreviewSource } from './previews';
@@ -26,7 +26,7 @@ interface LatePreviewParts {
 }
 
 export const lacksPictures = (file: FileItem): boolean =>
-  (file.thumbnailBytes === null || file.previewBytes === null) &&
+  !(file.pictures.thumbnail && file.pictures.preview) &&
   file.sizeBytes > 0 &&
   file.deletedAt === null &&
   isPictured(kindOf(file));
@@ -63,7 +63,7 @@ export function createLatePreviews(parts: LatePreviewParts): AddLatePreviews {
       if (!pictures) return vault.setJson(triedKey, true);
       // The record goes first: once the pictures are there, no device looks at this file again.
       await updateRecords(open, [file.id], () => ({ record: facts }));
-      await addPictures(open, file, pictures);
+      await savePictures(open, file, pictures);
       await open.sync();
     });
 }

@@ -24,10 +24,13 @@ export interface Pictures {
   preview: Bytes;
 }
 
+/** Plain bytes, by variant. */
+export type PictureVariants = Partial<Record<string, Bytes>>;
+
 export interface PreviewSet {
   facts: MediaFacts;
   /** Null for a file that has no picture, or that this device cannot decode. */
-  pictures: Pictures | null;
+  pictures: (Pictures & PictureVariants) | null;
 }
 
 export interface Previews {

@@ -65,8 +65,7 @@ async function receive(
     // From the name alone: the type that the sender claimed is ignored.
     mimeType: mimeTypeOf(record),
     sizeBytes: arrival.sizeBytes,
-    thumbnailBytes: null,
-    previewBytes: null,
+    pictures: {},
     createdAt: arrival.createdAt,
     deletedAt: null,
     deletedWithId: null,

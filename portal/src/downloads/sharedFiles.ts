@@ -1,5 +1,5 @@
 import { readSharedFile } from '@glassine/core/api/contracts/visitors';
-import { decryptedSize } from '@glassine/core/crypto/contentSizes';
+import { contentOf } from '@glassine/core/crypto/renditions';
 import type { ArchiveFile } from '@glassine/core/downloads/archives';
 import { openRemoteFile, type RemoteFile } from '@glassine/core/downloads/remoteFile';
 import { splitName } from '@glassine/core/rules/splitName';
@@ -18,15 +18,15 @@ export interface PlacedFile {
 
 export function openShared(
   { api, cipher }: LinkAccess,
-  { id, key, sizeBytes, previewBytes }: SharedFile,
-  rendition: 'original' | 'preview' = 'original',
+  file: SharedFile,
+  variant: 'original' | 'preview' = 'original',
 ): RemoteFile {
-  const plainSize = rendition === 'original' ? sizeBytes : decryptedSize(previewBytes ?? 0);
+  const content = contentOf(file, variant);
+  const params = { id: file.id, rendition: content.rendition };
   return openRemoteFile({
     cipher,
-    content: { fileId: id, rendition, key, plainSize },
-    fetchRange: (range, signal) =>
-      api.download(readSharedFile, { params: { id, rendition }, range, signal }),
+    content,
+    fetchRange: (range, signal) => api.download(readSharedFile, { params, range, signal }),
   });
 }
 

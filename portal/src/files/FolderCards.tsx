@@ -21,7 +21,7 @@ function FirstPicture({ folderId }: { folderId: string }): JSX.Element | null {
   const { value: inside } = useAsync(
     useCallback((signal) => pagesOf(link, folderId, signal)(GLANCE), [link, folderId]),
   );
-  const first = inside?.items.find((item) => item.kind === 'file' && item.thumbnailBytes);
+  const first = inside?.items.find((item) => item.kind === 'file' && item.pictures.thumbnail);
   return first?.kind === 'file' ? <Picture file={first} /> : null;
 }
 

@@ -41,7 +41,7 @@ function Folder({ folderId }: { folderId: string | undefined }): JSX.Element {
   const trail = [{ name: topName }, ...below];
   const name = below.at(-1)?.name ?? topName;
   const [suited] = useState<Layout>(() => {
-    const pictured = files.value.filter((file) => file.thumbnailBytes);
+    const pictured = files.value.filter((file) => file.pictures.thumbnail);
     return pictured.length * 2 >= files.value.length ? 'grid' : 'list';
   });
   const layout = chosenLayout.value ?? suited;

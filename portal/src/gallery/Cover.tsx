@@ -19,7 +19,9 @@ export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
   useWindowEvent('resize', () => setWidth(innerWidth));
   const allPhotos = files.value.every((file) => ['photo', 'raw'].includes(kindOf(file)));
   const count = (allPhotos ? text.photos : text.files)(listing.value.total);
-  const picture = cover?.thumbnailBytes ? cover : files.value.find((file) => file.thumbnailBytes);
+  const picture = cover?.pictures.thumbnail
+    ? cover
+    : files.value.find((file) => file.pictures.thumbnail);
 
   return (
     <header class={classes('cover', picture && `cover-${themeAt(theme).cover}`)}>

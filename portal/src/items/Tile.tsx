@@ -45,7 +45,7 @@ function TileContent({ file, box, layout, onScreen, Actions }: Props): JSX.Eleme
             box={layout === 'list' ? undefined : pictureBoxes[layout]}
             onScreen={onScreen}
           />
-          {kindOf(file) === 'video' && file.thumbnailBytes && (
+          {kindOf(file) === 'video' && file.pictures.thumbnail && (
             <span class="tile-duration">
               <Icon icon={play} size={11} />
               {file.durationSeconds && formatDuration(file.durationSeconds)}

@@ -2,6 +2,7 @@
 // their way while the page's code still loads. It must import neither Zod nor Preact.
 import type { Opening, readSharedFile, startVisit } from '@glassine/core/api/contracts/visitors';
 import { bytesToText } from '@glassine/core/bytes';
+import { currentRendition } from '@glassine/core/crypto/renditions';
 import { parseJson } from '@glassine/core/json';
 import { formatLinkAddress, parseLinkAddress } from '@glassine/core/sharing/linkAddress';
 import { VERSION, VERSION_HEADER } from '@glassine/core/version';
@@ -27,8 +28,12 @@ function browserToken(): string {
 function firstThumbnails({ gallery, listing }: Partial<Opening>): string[] {
   const files = listing?.items.filter((item) => item.kind === 'file') ?? [];
   const first = [gallery?.cover, ...files.slice(0, FIRST_THUMBNAILS[gallery?.layout ?? 'grid'])];
-  const ids = new Set(first.flatMap((file) => (file?.thumbnailBytes ? file.id : [])));
-  return [...ids].map((id) => FILE_PATH.replace(':id', id).replace(':rendition', 'thumbnail'));
+  const paths = first.flatMap((file) =>
+    file?.pictures.thumbnail
+      ? FILE_PATH.replace(':id', file.id).replace(':rendition', currentRendition(file, 'thumbnail'))
+      : [],
+  );
+  return [...new Set(paths)];
 }
 
 async function askAhead({ address, bearer, earlyReplies }: LinkAccess): Promise<void> {

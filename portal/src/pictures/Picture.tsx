@@ -53,15 +53,16 @@ interface Props {
 export function Picture({ file, box, onScreen = true, sharpen = 'later' }: Props): JSX.Element {
   const wasOnScreen = useRef(false);
   wasOnScreen.current ||= onScreen;
-  const isSoft = box && file.previewBytes && outgrowsThumbnail(sizeOf(file), box, devicePixelRatio);
+  const isSoft =
+    box && file.pictures.preview && outgrowsThumbnail(sizeOf(file), box, devicePixelRatio);
   const urgency = onScreen ? 'now' : 'soon';
-  const thumbnail = usePicture(file, 'thumbnail', file.thumbnailBytes ? urgency : null);
+  const thumbnail = usePicture(file, 'thumbnail', file.pictures.thumbnail ? urgency : null);
   const preview = usePicture(file, 'preview', isSoft && wasOnScreen.current ? sharpen : null);
   const cameUnseen = useRef<boolean>();
   if (thumbnail.url) cameUnseen.current ??= !onScreen;
   const [undrawnUrl, setUndrawnUrl] = useState<string | null>(null);
 
-  if (!file.thumbnailBytes || thumbnail.error || thumbnail.url === undrawnUrl)
+  if (!file.pictures.thumbnail || thumbnail.error || thumbnail.url === undrawnUrl)
     return <TypedTile file={file} />;
   return (
     <Layers

@@ -1,6 +1,8 @@
+import type { Picture } from '@glassine/core/api/contracts/uploadsFields';
 import { readSharedFile } from '@glassine/core/api/contracts/visitors';
 import { SECOND, systemClock } from '@glassine/core/clock';
-import { decryptWhole, type Rendition } from '@glassine/core/crypto/content';
+import { decryptWhole } from '@glassine/core/crypto/content';
+import { currentRendition } from '@glassine/core/crypto/renditions';
 import { blobUrl } from '@glassine/core/downloads/browser/blobUrl';
 import { createPictureStore, type PictureSource } from '@glassine/core/previews/cache/pictureStore';
 import { mimeTypeOf } from '@glassine/core/previews/kinds';
@@ -17,22 +19,25 @@ export const pictures = createPictureStore({
   backOff: { firstMs: SECOND, longestMs: RETRY_MS },
 });
 
-export const pictureKey = (file: SharedFile, rendition: Rendition): string =>
-  `${file.id}/${rendition}`;
+export type Variant = Picture | 'original';
+
+export const pictureKey = (file: SharedFile, variant: Variant): string =>
+  `${file.id}/${currentRendition(file, variant)}`;
 
 export function pictureSource(
   { api, cipher }: LinkAccess,
   file: SharedFile,
-  rendition: Rendition,
+  variant: Variant,
 ): PictureSource {
   const { id, key } = file;
+  const rendition = currentRendition(file, variant);
   return {
-    key: pictureKey(file, rendition),
-    small: rendition === 'thumbnail',
+    key: pictureKey(file, variant),
+    small: variant === 'thumbnail',
     async load(signal) {
       const sealed = await api.download(readSharedFile, { params: { id, rendition }, signal });
       const bytes = await decryptWhole(cipher, { fileId: id, rendition, key }, sealed);
-      const type = rendition === 'original' ? mimeTypeOf(file) : PICTURE_TYPE;
+      const type = variant === 'original' ? mimeTypeOf(file) : PICTURE_TYPE;
       return { ...blobUrl(new Blob([bytes], { type })), sizeBytes: bytes.length };
     },
   };

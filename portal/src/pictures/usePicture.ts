@@ -1,14 +1,13 @@
-import type { Rendition } from '@glassine/core/crypto/content';
 import type { PictureState, Urgency } from '@glassine/core/previews/cache/pictureStore';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import { useLayoutEffect, useState } from 'preact/hooks';
 import { useLink } from '../link/useLink';
-import { pictureKey, pictures, pictureSource } from './pictures';
+import { pictureKey, pictures, pictureSource, type Variant } from './pictures';
 
 /** One rendition of a file, for as long as it is given an urgency. */
 export function usePicture(
   file: SharedFile,
-  rendition: Rendition,
+  variant: Variant,
   urgency: Urgency | null,
 ): PictureState {
   const link = useLink();
@@ -18,8 +17,8 @@ export function usePicture(
   useLayoutEffect(() => {
     if (!urgency) return;
     const onChange = (): void => setChanges((count) => count + 1);
-    return pictures.hold(pictureSource(link, file, rendition), { urgency, onChange });
-  }, [link, file, rendition, urgency]);
+    return pictures.hold(pictureSource(link, file, variant), { urgency, onChange });
+  }, [link, file, variant, urgency]);
 
-  return urgency ? pictures.peek(pictureKey(file, rendition)) : {};
+  return urgency ? pictures.peek(pictureKey(file, variant)) : {};
 }

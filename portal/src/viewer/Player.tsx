@@ -36,7 +36,7 @@ async function playableUrl(
 
 export function Player({ file }: { file: SharedFile }): JSX.Element {
   const link = useLink();
-  const poster = usePicture(file, 'preview', file.previewBytes ? 'now' : null);
+  const poster = usePicture(file, 'preview', file.pictures.preview ? 'now' : null);
   const [mediaError, setMediaError] = useState<MediaError | null>(null);
   // Why the bytes are not coming, which the browser's own error cannot tell from a bad format.
   const [fault, setFault] = useState<unknown>(null);

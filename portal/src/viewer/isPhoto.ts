@@ -3,4 +3,4 @@ import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 
 /** A still picture that has a preview to show. */
 export const isPhoto = (file: SharedFile): boolean =>
-  Boolean(file.previewBytes) && ['photo', 'raw'].includes(kindOf(file));
+  Boolean(file.pictures.preview) && ['photo', 'raw'].includes(kindOf(file));

@@ -9,6 +9,7 @@ import { shares } from '../db/schema/sharing';
 import { wrappedShareColumns } from '../sharing/access';
 import { hasWorkingLink, ofTarget } from '../sharing/conditions';
 import type { RowSource } from '../sync/rowSource';
+import { hasPicture } from '../uploads/pictures';
 import { requireGallery } from './access';
 
 const { contentsEnc, ...designColumns } = getTableColumns(galleries);
@@ -20,7 +21,7 @@ const columns = {
   ...designColumns,
   itemCount: sql`(select count(*) ${shownFiles})`.mapWith(Number),
   firstPictureId: sql<string | null>`(
-    select file_id ${shownFiles} and thumbnail_bytes is not null order by position limit 1
+    select file_id ${shownFiles} and ${hasPicture('thumbnail')} order by position limit 1
   )`,
 };
 

@@ -3,6 +3,7 @@ import type { Base64 } from '@glassine/core/bytes';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';
+import { picturesColumn } from '../uploads/pictures';
 
 export const isLibraryFile = and(eq(files.status, 'ready'), eq(files.purpose, 'library'));
 
@@ -36,8 +37,7 @@ export const fileColumns = {
   studioKeyVersion: files.studioKeyVersion,
   mimeType: files.mimeType,
   sizeBytes: files.sizeBytes,
-  thumbnailBytes: files.thumbnailBytes,
-  previewBytes: files.previewBytes,
+  pictures: picturesColumn(),
 };
 
 /** The columns of a new file's studio record, which a program need not send. */

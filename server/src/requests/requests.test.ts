@@ -188,8 +188,7 @@ test('a sender can add nothing to a file once it has arrived', async () => {
   const [id = ''] = await maya.send([text('a.png')]);
   await adoptArrivals(studio);
   await expect(maya.target.sendPicture(id, 'preview', part())).rejects.toThrow();
-  const { rows } = await server.pool.query('select preview_bytes from files where id = $1', [id]);
-  expect(rows).toEqual([{ preview_bytes: null }]);
+  expect((await studio.sync()).get(id).pictures).toEqual({});
 });
 
 test('closing refuses an upload that is under way, and frees its storage', async () => {

@@ -1,24 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@glassine/core/api/errors';
-import { and, eq, inArray, notExists } from 'drizzle-orm';
+import { and, eq, inArray, lt, notExists } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { StoreFullError } from '../adapters/objects/objectStore';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { fileObjects, files } from '../db/schema/uploads';
+import { announceChangedFiles } from '../galleries/announce';
+import { beginChange } from '../workspaces/beginChange';
+import { lockWorkspace } from '../workspaces/workspaceLock';
 import { discardObjects } from './dropFiles';
+import { pictureChanged, readPictures, requireFewVariants } from './pictures';
 import type { RawBody } from './rawBody';
 import { lockUpload, type FileRow, type Uploader } from './uploader';
 import { laterPartsOf } from './uploadState';
 
 type StoredObject = typeof fileObjects.$inferSelect;
-export type Slot = Pick<StoredObject, 'rendition' | 'part' | 'sizeBytes'>;
+export type Slot = Pick<StoredObject, 'rendition' | 'revision' | 'part' | 'sizeBytes'>;
 
 /** The objects that one request is about to write, in the order of its body. */
 export interface Attempt {
   fileId: string;
+  workspaceId: string;
   objects: StoredObject[];
 }
+
+const isPicture = ({ rendition }: Slot): boolean => rendition !== 'original';
 
 const among = ({ objects }: Attempt): ReturnType<typeof inArray> =>
   inArray(
@@ -38,7 +45,8 @@ export async function openAttempt(
     fileId: file.id,
     createdAt: now,
   }));
-  return { fileId: file.id, objects: await tx.insert(fileObjects).values(rows).returning() };
+  const objects = await tx.insert(fileObjects).values(rows).returning();
+  return { fileId: file.id, workspaceId: file.workspaceId, objects };
 }
 
 /** Spares what is committed: a commit can succeed even though its answer was lost. */
@@ -63,21 +71,57 @@ function fillEmptySlots(tx: Database, attempt: Attempt): Promise<StoredObject[]>
     .returning();
 }
 
-async function commit(tx: Database, uploader: Uploader, attempt: Attempt): Promise<FileRow> {
-  const file = await lockUpload(tx, uploader, attempt.fileId);
+/** A later revision takes the place of a lower one, and is refused by any other. */
+async function fillSlots(tx: Database, attempt: Attempt): Promise<StoredObject[]> {
+  const replacements = attempt.objects.filter(({ revision }) => revision > 1);
+  for (const { rendition, revision } of replacements) {
+    const isOutdated = and(
+      eq(fileObjects.fileId, attempt.fileId),
+      eq(fileObjects.rendition, rendition),
+      eq(fileObjects.committed, true),
+      lt(fileObjects.revision, revision),
+    );
+    await discardObjects(tx, isOutdated);
+  }
   const kept = await fillEmptySlots(tx, attempt);
-  if (kept.length < attempt.objects.length) await discardUncommitted(tx, attempt);
+  if (kept.length < attempt.objects.length) {
+    if (replacements.length > 0) throw pictureChanged();
+    await discardUncommitted(tx, attempt);
+  }
+  return kept;
+}
 
-  const { uploadedParts, thumbnailBytes, previewBytes } = file;
-  const held = { uploadedParts, thumbnailBytes, previewBytes };
+async function countParts(tx: Database, file: FileRow): Promise<FileRow> {
+  let { uploadedParts } = file;
   for (const part of await laterPartsOf(tx, file)) {
-    if (part === held.uploadedParts + 1) held.uploadedParts = part;
+    if (part === uploadedParts + 1) uploadedParts = part;
   }
-  for (const { rendition, sizeBytes } of kept) {
-    if (rendition !== 'original') held[`${rendition}Bytes`] = sizeBytes;
+  await tx.update(files).set({ uploadedParts }).where(eq(files.id, file.id));
+  return { ...file, uploadedParts };
+}
+
+async function announcePictures(tx: Database, file: FileRow): Promise<void> {
+  const workspace = await beginChange(tx, file.workspaceId);
+  await tx.update(files).set({ changeNumber: workspace.changeNumber }).where(eq(files.id, file.id));
+  await announceChangedFiles(tx, workspace);
+}
+
+async function commit(tx: Database, uploader: Uploader, attempt: Attempt): Promise<FileRow> {
+  // A finished file's pictures change in the feed at the same moment, and the feed's lock comes first.
+  const mayBeLate = uploader.addsPicturesLater && attempt.objects.every(isPicture);
+  if (mayBeLate) await lockWorkspace(tx, attempt.workspaceId);
+  const file = await lockUpload(tx, uploader, attempt.fileId);
+  if (file.status === 'ready' && !mayBeLate) {
+    await discardUncommitted(tx, attempt);
+    return file;
   }
-  await tx.update(files).set(held).where(eq(files.id, file.id));
-  return { ...file, ...held };
+
+  const kept = await fillSlots(tx, attempt);
+  if (kept.some(isPicture)) {
+    requireFewVariants(await readPictures(tx, file.id));
+    if (file.status === 'ready') await announcePictures(tx, file);
+  }
+  return kept.every(isPicture) ? file : countParts(tx, file);
 }
 
 /** Streams the body to the store, holding no connection or lock meanwhile, and then commits. */

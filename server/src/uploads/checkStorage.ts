@@ -1,5 +1,5 @@
 import { encryptedSize } from '@glassine/core/crypto/contentSizes';
-import { and, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import type { ObjectStore } from '../adapters/objects/objectStore';
 import type { Database } from '../db/database';
 import { users } from '../db/schema/accounts';
@@ -56,23 +56,19 @@ async function checkObjects(
   for (const stray of unclaimed.keys()) report.differences.push(`Object ${stray} has no row.`);
 }
 
-const bytesHeldAs = (rendition: string): SQL<number> =>
-  sql`coalesce(sum(${fileObjects.sizeBytes}) filter (where ${fileObjects.rendition} = ${rendition}), 0)`.mapWith(
-    Number,
-  );
-
 async function checkFiles(db: Database, report: StorageReport): Promise<void> {
-  const { id, sizeBytes, thumbnailBytes, previewBytes } = files;
-  const held = {
-    original: bytesHeldAs('original'),
-    thumbnail: bytesHeldAs('thumbnail'),
-    preview: bytesHeldAs('preview'),
-  };
+  const { id, sizeBytes } = files;
+  const heldBytes = sql`coalesce(sum(${fileObjects.sizeBytes}), 0)`.mapWith(Number);
+  const isItsPart = and(
+    eq(fileObjects.fileId, id),
+    eq(fileObjects.rendition, 'original'),
+    eq(fileObjects.committed, true),
+  );
   const rows = inPages(FIRST_ID, (after) =>
     db
-      .select({ id, sizeBytes, thumbnailBytes, previewBytes, ...held })
+      .select({ id, sizeBytes, heldBytes })
       .from(files)
-      .leftJoin(fileObjects, and(eq(fileObjects.fileId, id), eq(fileObjects.committed, true)))
+      .leftJoin(fileObjects, isItsPart)
       .where(and(gt(id, after), eq(files.status, 'ready')))
       .groupBy(id)
       .orderBy(id)
@@ -80,10 +76,7 @@ async function checkFiles(db: Database, report: StorageReport): Promise<void> {
   );
   for await (const file of rows) {
     report.files++;
-    const isWhole =
-      file.original === encryptedSize(file.sizeBytes) &&
-      file.thumbnail === (file.thumbnailBytes ?? 0) &&
-      file.preview === (file.previewBytes ?? 0);
+    const isWhole = file.heldBytes === encryptedSize(file.sizeBytes);
     if (!isWhole) report.differences.push(`File ${file.id} is ready but lacks some of its parts.`);
   }
 }

@@ -4,7 +4,7 @@ import {
   type FilePlacement,
   type NewFile,
 } from '@glassine/core/api/contracts/uploads';
-import type { Picture, UploadState } from '@glassine/core/api/contracts/uploadsFields';
+import type { UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { DAY, HOUR } from '@glassine/core/clock';
 import { MB } from '@glassine/core/rules/sizes';
 import type { Allowance } from '@glassine/core/uploads/picking/limits';
@@ -23,7 +23,7 @@ import { saveGrants } from '../sharing/grants';
 import { requireRole } from '../workspaces/access';
 import { beginChange, requireCurrentKey } from '../workspaces/beginChange';
 import { markReady, startUpload } from './lifecycle';
-import { receivePicture, receiveWholeFile } from './receive';
+import { receiveWholeFile } from './receive';
 import { editor, lockUpload, type FileRow } from './uploader';
 import { stateOf } from './uploadState';
 
@@ -106,20 +106,6 @@ export async function takeWholeFile(
     },
   });
   return finishFile(ctx, caller, id, header);
-}
-
-export async function takePicture(
-  ctx: Context,
-  caller: Caller,
-  request: FastifyRequest,
-  address: { id: string; rendition: Picture },
-): Promise<void> {
-  const file = await receivePicture(ctx, editor(caller), request, address);
-  if (file.status !== 'ready') return;
-  await ctx.db.transaction(async (tx) => {
-    const { changeNumber } = await beginChange(tx, file.workspaceId);
-    await tx.update(files).set({ changeNumber }).where(eq(files.id, file.id));
-  });
 }
 
 /** Contracts are for the owner and whoever stored them; drops are for the editors who adopt them. */

@@ -1,13 +1,14 @@
 import { ApiError, notFound } from '@glassine/core/api/errors';
 import {
   HEADER_LENGTH_BYTES,
-  MAX_PICTURE_BYTES,
+  maxPictureBytes,
   PICTURES,
   type PartReceipt,
-  type Picture,
   type PictureSizes,
 } from '@glassine/core/api/contracts/uploadsFields';
+import type { Rendition } from '@glassine/core/crypto/content';
 import { encryptedPartSize, encryptedSize, partCount } from '@glassine/core/crypto/contentSizes';
+import { parseRendition } from '@glassine/core/crypto/renditions';
 import type { FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { Context } from '../context';
@@ -45,24 +46,34 @@ export async function receivePart(
   const { uploadedParts } = await receiveObject(ctx, uploader, request, id, (file, sizeBytes) => {
     if (part > file.totalParts) throw new ApiError(400, 'invalid', `There is no part ${part}.`);
     if (sizeBytes !== encryptedPartSize(file.sizeBytes, part)) throw wrongLength();
-    return { rendition: 'original', part, sizeBytes };
+    return { rendition: 'original', revision: 1, part, sizeBytes };
   });
   return { id, part, uploadedParts };
+}
+
+function pictureSlot(uploader: Uploader, rendition: Rendition, sizeBytes: number): Slot {
+  const { variant, revision } = parseRendition(rendition);
+  // Links are served by variant, so which others a file has is for the studio alone to decide.
+  const mayAdd = uploader.addsPicturesLater || PICTURES.some((picture) => picture === rendition);
+  if (variant === 'original' || !mayAdd) {
+    throw new ApiError(400, 'invalid', 'That kind of picture can’t be sent here.');
+  }
+  if (sizeBytes <= encryptedSize(0)) throw wrongLength();
+  if (sizeBytes > maxPictureBytes(variant)) {
+    throw new ApiError(413, 'body_too_large', 'That picture is too large.');
+  }
+  return { rendition: variant, revision, part: 1, sizeBytes };
 }
 
 export function receivePicture(
   ctx: Context,
   uploader: Uploader,
   request: FastifyRequest,
-  { id, rendition }: { id: string; rendition: Picture },
+  { id, rendition }: { id: string; rendition: Rendition },
 ): Promise<FileRow> {
   return receiveObject(ctx, uploader, request, id, (file, sizeBytes) => {
     if (file.status === 'ready' && !uploader.addsPicturesLater) throw notFound('upload');
-    if (sizeBytes <= encryptedSize(0)) throw wrongLength();
-    if (sizeBytes > MAX_PICTURE_BYTES[rendition]) {
-      throw new ApiError(413, 'body_too_large', `That ${rendition} is too large.`);
-    }
-    return { rendition, part: 1, sizeBytes };
+    return pictureSlot(uploader, rendition, sizeBytes);
   });
 }
 
@@ -85,12 +96,13 @@ interface WholeFileHeader {
   pictures: PictureSizes;
 }
 
-function slotsOf({ sizeBytes, pictures }: WholeFileHeader): Slot[] {
+function slotsOf(uploader: Uploader, { sizeBytes, pictures }: WholeFileHeader): Slot[] {
   if (partCount(sizeBytes) > 1) throw new ApiError(400, 'invalid', 'Send this file in parts.');
+  const inOrder = Object.entries({ thumbnail: 0, preview: 0, ...pictures });
   return [
-    { rendition: 'original' as const, part: 1, sizeBytes: encryptedSize(sizeBytes) },
-    ...PICTURES.map((rendition) => ({ rendition, part: 1, sizeBytes: pictures[rendition] })),
-  ].filter((slot) => slot.sizeBytes > 0);
+    { rendition: 'original', revision: 1, part: 1, sizeBytes: encryptedSize(sizeBytes) },
+    ...inOrder.flatMap(([variant, size]) => (size > 0 ? pictureSlot(uploader, variant, size) : [])),
+  ];
 }
 
 interface WholeFile<Header> {
@@ -109,7 +121,7 @@ export function receiveWholeFile<Header extends WholeFileHeader>(
   return withRawBody(request, async (body) => {
     const header = await readHeader(body, schema);
     if (header.id !== id) throw new ApiError(400, 'invalid', 'The address names another file.');
-    const slots = slotsOf(header);
+    const slots = slotsOf(uploader, header);
     if (slots.reduce((sum, slot) => sum + slot.sizeBytes, 0) !== body.remaining)
       throw wrongLength();
     const attempt = await ctx.db.transaction(async (tx) => {

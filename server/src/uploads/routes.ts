@@ -3,15 +3,8 @@ import type { Area } from '../area';
 import { route } from '../http/route';
 import { deleteObjects } from './dropFiles';
 import { abortUpload, stallUpload } from './lifecycle';
-import {
-  beginFile,
-  finishFile,
-  readAllowance,
-  readableFile,
-  takePicture,
-  takeWholeFile,
-} from './memberUploads';
-import { receivePart } from './receive';
+import { beginFile, finishFile, readAllowance, readableFile, takeWholeFile } from './memberUploads';
+import { receivePart, receivePicture } from './receive';
 import { sendRendition } from './sendRendition';
 import { sweepUploads } from './sweep';
 import { editor } from './uploader';
@@ -24,7 +17,7 @@ export const uploadsArea: Area = {
       receivePart(ctx, editor(caller), request, params),
     ),
     route(api.putPicture, async (ctx, { caller, request, params }) => {
-      await takePicture(ctx, caller, request, params);
+      await receivePicture(ctx, editor(caller), request, params);
       return params;
     }),
     route(api.completeFile, (ctx, { caller, params, body }) =>

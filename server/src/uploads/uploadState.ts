@@ -1,7 +1,8 @@
-import { PICTURES, type UploadState } from '@glassine/core/api/contracts/uploadsFields';
+import type { UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { fileObjects } from '../db/schema/uploads';
+import { readPictures } from './pictures';
 import type { FileRow } from './uploader';
 
 /** The parts held beyond the file's unbroken run, in order. */
@@ -24,7 +25,7 @@ export async function laterPartsOf(db: Database, file: FileRow): Promise<number[
 
 export async function stateOf(db: Database, file: FileRow): Promise<UploadState> {
   const { id, status, totalParts, uploadedParts } = file;
-  const pictures = PICTURES.filter((picture) => file[`${picture}Bytes`] !== null);
+  const pictures = Object.keys(await readPictures(db, id));
   const laterParts = await laterPartsOf(db, file);
   return { id, status, totalParts, uploadedParts, laterParts, pictures };
 }

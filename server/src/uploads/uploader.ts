@@ -14,6 +14,7 @@ export interface Uploader {
   sessionId?: string;
   /** How long their unfinished uploads may sit idle. */
   patienceMs: number;
+  /** Whether they may do more than send a new file's thumbnail and preview. */
   addsPicturesLater: boolean;
   /** Throws unless they may write to the file. It is asked again once the bytes have arrived. */
   admit(db: Database, file: FileRow): Promise<void>;

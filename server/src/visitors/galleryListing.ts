@@ -34,7 +34,7 @@ export async function galleryFiles(
   // Lateral, so that reading stops at the page's end. Left to choose, PostgreSQL takes a new
   // share to have few grants, and joins every one before it sorts.
   const shown = db
-    .select({ ...fileColumns, kind: fileColumns.kind.as('kind') })
+    .select(fileColumns(visit))
     .from(files)
     .innerJoin(grants, grantOf(visit, files.id))
     .where(and(eq(files.id, galleryItems.fileId), isShowable(visit)))

@@ -68,7 +68,7 @@ function pageOfFiles(
   { offset, limit }: Page,
 ): Promise<SharedFileRow[]> {
   return db
-    .select(fileColumns)
+    .select(fileColumns(level.visit))
     .from(files)
     .innerJoin(grants, grantOf(level.visit, files.id))
     .where(filesAt(level))

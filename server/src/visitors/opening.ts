@@ -58,7 +58,7 @@ async function galleryContent(db: Database, visit: Visit): Promise<Content> {
     : [];
   const firstPicture = listing.items
     .filter((item) => item.kind === 'file')
-    .find((file) => file.previewBytes !== null);
+    .find((file) => file.pictures.preview !== undefined);
   return { gallery: { ...design, sections, cover: chosen ?? firstPicture ?? null }, listing };
 }
 

@@ -1,3 +1,4 @@
+import { PICTURES } from '@glassine/core/api/contracts/uploadsFields';
 import { hasWholeFiles, SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
 import { and, eq, not, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
@@ -24,6 +25,9 @@ export const isShowable = (visit: Visit): SQL | undefined =>
     isReleasedTo(visit, files),
     hasWholeFiles(visit.rights) ? undefined : sql`${files.mimeType} !~ ${SHOWN_WHOLE.source}`,
   );
+
+/** The only variants of a file's pictures that the link may list or fetch. */
+export const variantsFor = (_visit: Visit): readonly string[] => PICTURES;
 
 /** Folder ids from the shared folder down to this one. Empty when it is outside the link's target. */
 export async function pathInside(db: Database, visit: Visit, folderId: string): Promise<string[]> {

@@ -1,5 +1,6 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { Rendition } from '@glassine/core/crypto/content';
+import { parseRendition } from '@glassine/core/crypto/renditions';
 import { SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
@@ -12,7 +13,7 @@ import { DELIVERIES } from '../sharing/conditions';
 import { sendRendition } from '../uploads/sendRendition';
 import { refusal } from './refusals';
 import type { Visit } from './requireVisitor';
-import { grantOf, isShowable, isTarget, pathInside } from './scope';
+import { grantOf, isShowable, isTarget, pathInside, variantsFor } from './scope';
 
 /** A file is served only while it is inside the link's target, granted, ready and not deleted. */
 export async function findSharedFile(
@@ -51,5 +52,7 @@ export async function sendSharedFile(
   if (!file) throw notFound('file');
   const mayHaveOriginal = visit.rights.downloads === 'originals' || SHOWN_WHOLE.test(file.mimeType);
   if (rendition === 'original' && !mayHaveOriginal) throw refusal('downloads_off');
+  const { variant } = parseRendition(rendition);
+  if (rendition !== 'original' && !variantsFor(visit).includes(variant)) throw notFound('picture');
   return sendRendition(ctx, reply, file, rendition);
 }

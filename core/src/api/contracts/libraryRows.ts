@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { count, time } from './fields';
+import { storedPictures } from './pictureFields';
 
 // These rows come by the ten thousand and decrypting them proves them, so their checks are light.
 const itemRow = z.object({
@@ -21,8 +22,7 @@ export const fileRow = itemRow.extend({
   studioKeyVersion: count.nullable(),
   mimeType: z.string(),
   sizeBytes: count,
-  thumbnailBytes: count.nullable(),
-  previewBytes: count.nullable(),
+  pictures: storedPictures,
 });
 
 export type FolderRow = z.infer<typeof folderRow>;

@@ -1,15 +1,14 @@
 import * as z from 'zod';
-import { RENDITIONS } from '../../crypto/content';
 import { PLANS } from '../../rules/plans';
 import { endpoint } from './endpoint';
 import { byId, count, id, recordBytes, wrappedKeyBytes } from './fields';
+import { renditionAddress } from './pictureFields';
 import { newGrants } from './sharing';
 import {
   abortOutcome,
   fileBasics,
   partAddress,
   partReceipt,
-  pictureAddress,
   pictureSizes,
   uploadState,
 } from './uploadsFields';
@@ -64,12 +63,13 @@ export const putPart = endpoint({
 });
 
 export const putPicture = endpoint({
-  summary: 'Store an encrypted thumbnail or preview, during the upload or later. The first stays',
+  summary:
+    'Store an encrypted picture, during the upload or later. It replaces only a lower revision',
   method: 'PUT',
   path: '/files/:id/renditions/:rendition',
   access: 'unlocked',
-  params: pictureAddress,
-  response: pictureAddress,
+  params: renditionAddress,
+  response: renditionAddress,
 });
 
 export const completeFile = endpoint({
@@ -111,9 +111,9 @@ export const abortFile = endpoint({
 });
 
 export const getRendition = endpoint({
-  summary: 'Download a file’s encrypted original, preview or thumbnail, whole or by Range',
+  summary: 'Download a file’s encrypted original or one of its pictures, whole or by Range',
   method: 'GET',
   path: '/files/:id/renditions/:rendition',
   access: 'unlocked',
-  params: z.object({ id, rendition: z.enum(RENDITIONS) }),
+  params: renditionAddress,
 });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { count, id, recordBytes } from './fields';
+import { variant } from './pictureFields';
 
 export const FILE_STATUSES = ['uploading', 'stalled', 'ready', 'failed'] as const;
 
@@ -10,14 +11,15 @@ export const FILE_STATUSES = ['uploading', 'stalled', 'ready', 'failed'] as cons
 export const FILE_PURPOSES = ['library', 'drop', 'signature', 'signed'] as const;
 export type FilePurpose = (typeof FILE_PURPOSES)[number];
 
+/** The variants that a device makes for each photo and video. */
 export const PICTURES = ['thumbnail', 'preview'] as const;
 export type Picture = (typeof PICTURES)[number];
 
-/** Of ciphertext. Pictures do not count towards storage, so they are capped. */
-export const MAX_PICTURE_BYTES: Record<Picture, number> = {
-  thumbnail: 512 * 1024,
-  preview: 4 * 1024 * 1024,
-};
+export const MAX_VARIANTS = 8;
+
+/** Of ciphertext. */
+export const maxPictureBytes = (variant: string): number =>
+  variant === 'thumbnail' ? 512 * 1024 : 4 * 1024 * 1024;
 
 export const mimeType = z
   .string()
@@ -30,15 +32,16 @@ export const fileBasics = z.object({ id, nameEnc: recordBytes, mimeType, sizeByt
 /** A file sent in one request starts with the length of its JSON header, big-endian. */
 export const HEADER_LENGTH_BYTES = 4;
 
-/** The encrypted lengths of the pictures that follow a file sent in one request, or 0. */
-export const pictureSizes = z.object({
-  thumbnail: count.max(MAX_PICTURE_BYTES.thumbnail),
-  preview: count.max(MAX_PICTURE_BYTES.preview),
-});
+/**
+ * The encrypted lengths of the pictures that follow a file sent in one request, by variant. The
+ * thumbnail's bytes come first, then the preview's, then the others' in the order given here.
+ */
+export const pictureSizes = z
+  .record(variant, count)
+  .refine((sizes) => Object.keys(sizes).length <= MAX_VARIANTS);
 export type PictureSizes = z.infer<typeof pictureSizes>;
 
 export const partAddress = z.object({ id, n: z.coerce.number().int().min(1).max(10_000) });
-export const pictureAddress = z.object({ id, rendition: z.enum(PICTURES) });
 
 export const uploadState = z.object({
   id,
@@ -48,7 +51,8 @@ export const uploadState = z.object({
   uploadedParts: count,
   /** Parts held beyond that run. */
   laterParts: z.array(count),
-  pictures: z.array(z.enum(PICTURES)),
+  /** The variants that are held. */
+  pictures: z.array(z.string()),
 });
 export type UploadState = z.infer<typeof uploadState>;
 

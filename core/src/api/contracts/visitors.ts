@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
-import { RENDITIONS } from '../../crypto/content';
 import { TARGET_TYPES } from '../../crypto/shareKeys';
 import { LAYOUTS } from '../../rules/galleryThemes';
 import { linkRights } from '../../rules/linkRights';
 import { endpoint } from './endpoint';
 import { count, done, email, id, plainLine, time } from './miniFields';
+import { renditionAddress, storedPictures } from './pictureFields';
 
 export const FIRST_PAGE_SIZE = 24;
 export const MAX_PAGE_SIZE = 500;
@@ -25,8 +25,8 @@ const sharedFile = z.object({
   kind: z.literal('file'),
   mimeType: z.string(),
   sizeBytes: count,
-  thumbnailBytes: z.nullable(count),
-  previewBytes: z.nullable(count),
+  /** Only the variants that this link is served. */
+  pictures: storedPictures,
   createdAt: time,
 });
 
@@ -141,7 +141,7 @@ export const readSharedFile = endpoint({
   method: 'GET',
   path: '/visit/files/:id/:rendition',
   access: 'link',
-  params: z.object({ id, rendition: z.enum(RENDITIONS) }),
+  params: renditionAddress,
 });
 
 export const readSharedLogo = endpoint({

@@ -7,6 +7,7 @@ import { uploadFiles } from '../../../../dev/testing/uploads';
 import { openVault } from '../../accounts/vault';
 import { bytesToText, textToBytes, type Bytes } from '../../bytes';
 import { systemClock } from '../../clock';
+import { savePictures } from '../../uploads/sending/storeFile';
 import { createPictureCache } from './pictureCache';
 
 const server = await startTestServer();
@@ -15,10 +16,11 @@ afterAll(() => server.close());
 const show = (cache, file) =>
   new Promise((resolve) => cache.hold(file, () => resolve(cache.peek(file))));
 
-test('a picture is fetched once, kept encrypted for the next start, and forgotten with its workspace', async () => {
+async function setUp() {
   const account = await signUp(server);
   const picture = textToBytes('a private picture');
-  const [file] = await uploadFiles(await openWorkspace(account), [
+  const open = await openWorkspace(account);
+  const [file] = await uploadFiles(open, [
     { name: 'a.jpg', bytes: picture, thumbnail: picture, preview: picture },
   ]);
   const download = vi.spyOn(account.api, 'download');
@@ -30,7 +32,11 @@ test('a picture is fetched once, kept encrypted for the next start, and forgotte
       clock: systemClock,
       toUrl: (bytes) => ({ url: bytesToText(bytes), release() {} }),
     });
+  return { open, file, download, disk, start };
+}
 
+test('a picture is fetched once, kept encrypted for the next start, and forgotten with its workspace', async () => {
+  const { file, download, disk, start } = await setUp();
   const first = start();
   await Promise.all([show(first, file), show(first, file)]);
   await expect.poll(() => disk.size).toBe(1);
@@ -42,4 +48,18 @@ test('a picture is fetched once, kept encrypted for the next start, and forgotte
 
   await second.forget(file!.workspaceId);
   expect([disk.size, second.peek(file!)]).toEqual([0, undefined]);
+});
+
+test('a replaced picture takes the old one’s place, in memory and on the device', async () => {
+  const { open, file, download, disk, start } = await setUp();
+  const cache = start();
+  await show(cache, file);
+  await savePictures(open, file, { thumbnail: textToBytes('a changed picture') });
+  const replaced = (await open.sync()).get(file.id);
+
+  expect(cache.peek(replaced)).toBeUndefined();
+  expect(await show(cache, replaced)).toBe('a changed picture');
+  await expect.poll(() => [...disk.keys()]).toEqual([expect.stringContaining(`${file.id}.2`)]);
+  expect(await show(start(), replaced)).toBe('a changed picture');
+  expect(download).toHaveBeenCalledTimes(2);
 });

@@ -8,6 +8,8 @@ import type { Bytes } from '../../bytes';
 import { pause, throwIfCancelled } from '../../cancelling';
 import { SECOND, type Clock } from '../../clock';
 import { decryptWhole } from '../../crypto/content';
+import { decryptedSize } from '../../crypto/contentSizes';
+import { contentOf, renditionName } from '../../crypto/renditions';
 import type { LocalUrl } from '../../downloads/download';
 import type { FileItem } from '../../library/item';
 import { MB } from '../../rules/sizes';
@@ -39,7 +41,7 @@ interface PictureCacheParts {
   toUrl: (jpeg: Bytes) => LocalUrl;
 }
 
-const nameOf = (file: FileItem): string => `${file.workspaceId}/${file.id}`;
+const prefixOf = (file: FileItem): string => `${file.workspaceId}/${file.id}`;
 
 /** Looks in memory, then on the device, then on the server. */
 export function createPictureCache(
@@ -52,13 +54,22 @@ export function createPictureCache(
   const store = createPictureStore({ clock, keptBytes, lanes: {}, backOff: BACK_OFF });
   const limit = pLimit(fetchesAtOnce);
 
+  const nameOf = (file: FileItem): string =>
+    renditionName(prefixOf(file), file.pictures[picture]?.revision);
+
+  async function keep(file: FileItem, bytes: Bytes): Promise<void> {
+    const isReplacement = nameOf(file) !== prefixOf(file);
+    if (isReplacement) await shelf.removeAll(prefixOf(file));
+    await shelf.put(nameOf(file), bytes);
+  }
+
   async function download(file: FileItem, signal: AbortSignal): Promise<Bytes> {
     throwIfCancelled(signal);
-    const { id, key } = file;
-    const params = { id, rendition: picture };
+    const content = contentOf(file, picture);
+    const params = { id: file.id, rendition: content.rendition };
     const sealed = await account.api.download(getRendition, { params, signal });
-    if (sealed.length !== file[`${picture}Bytes`]) throw transportFailure('cut_short');
-    return decryptWhole(account.primitives, { fileId: id, rendition: picture, key }, sealed);
+    if (decryptedSize(sealed.length) !== content.plainSize) throw transportFailure('cut_short');
+    return decryptWhole(account.primitives, content, sealed);
   }
 
   // A full or failing disk costs only the offline copy, never the picture on screen.
@@ -66,10 +77,11 @@ export function createPictureCache(
     // Lets the screen draw the tiles before their requests take the thread.
     await pause(clock, 0, signal);
     const kept = await shelf.get(nameOf(file)).catch(() => undefined);
-    if (kept) return kept;
+    // After a restore from backup, a revision can be made a second time, and differently.
+    if (kept?.length === contentOf(file, picture).plainSize) return kept;
     const bytes = await limit(() => download(file, signal));
     throwIfCancelled(signal);
-    shelf.put(nameOf(file), bytes).catch(() => undefined);
+    keep(file, bytes).catch(() => undefined);
     return bytes;
   }
 

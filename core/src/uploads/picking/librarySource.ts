@@ -4,17 +4,19 @@ import type { Bytes } from '../../bytes';
 import { openLibraryFile } from '../../downloads/libraryFiles';
 import { readWhole, streamFile } from '../../downloads/streams';
 import { partedRecords, type FileItem } from '../../library/item';
-import type { Pictures } from '../../previews/previews';
+import type { PictureVariants, PreviewSet } from '../../previews/previews';
 import type { SourceFacts, SourceFile } from './source';
 
 const SCHEME = 'library:';
 
-async function picturesOf(account: Account, file: FileItem): Promise<Pictures | null> {
-  if (file.thumbnailBytes === null || file.previewBytes === null) return null;
-  return {
-    thumbnail: await readWhole(openLibraryFile(account, file, 'thumbnail')),
-    preview: await readWhole(openLibraryFile(account, file, 'preview')),
-  };
+/** Every variant, whether or not this release knows it. */
+async function picturesOf(account: Account, file: FileItem): Promise<PreviewSet['pictures']> {
+  const pictures: PictureVariants = {};
+  for (const variant of Object.keys(file.pictures)) {
+    pictures[variant] = await readWhole(openLibraryFile(account, file, variant));
+  }
+  const { thumbnail, preview } = pictures;
+  return thumbnail && preview ? { ...pictures, thumbnail, preview } : null;
 }
 
 /** A file in one workspace, as the source of a copy in another. */

@@ -1,6 +1,7 @@
-import type { AbortOutcome, Picture, UploadState } from '../../api/contracts/uploadsFields';
+import type { AbortOutcome, UploadState } from '../../api/contracts/uploadsFields';
 import type { Bytes } from '../../bytes';
 import type { Clock } from '../../clock';
+import type { Rendition } from '../../crypto/content';
 import type { Concurrency, SpeedMeter } from '../queue/concurrency';
 import { withRetries, whileHeard } from './attempts';
 import { plainPartSize, type SealedPictures } from './sealing';
@@ -18,11 +19,13 @@ export interface SendContext {
   onAcknowledged(sentBytes: number): void;
 }
 
+type Piece = number | `picture ${Rendition}` | 'ready';
+
 /** Sends one file's parts and pictures, and keeps count of which the server has. */
 export class PartSender {
   readonly #context: SendContext;
   readonly #file: OutgoingFile;
-  readonly #held = new Set<number | Picture | 'ready'>();
+  readonly #held = new Set<Piece>();
   #started = false;
 
   constructor(context: SendContext, file: OutgoingFile) {
@@ -30,7 +33,7 @@ export class PartSender {
     this.#file = file;
   }
 
-  holds(piece: number | Picture | 'ready'): boolean {
+  holds(piece: Piece): boolean {
     return this.#held.has(piece);
   }
 
@@ -52,9 +55,9 @@ export class PartSender {
     );
   }
 
-  sendPicture(picture: Picture, sealed: Bytes): Promise<void> {
+  sendPicture(picture: Rendition, sealed: Bytes): Promise<void> {
     const { target } = this.#context;
-    return this.#sendUnlessHeld(picture, () =>
+    return this.#sendUnlessHeld(`picture ${picture}`, () =>
       this.#transmit(null, [sealed], (payload) =>
         target.sendPicture(this.#file.id, picture, payload),
       ),
@@ -66,8 +69,7 @@ export class PartSender {
   }
 
   sendWhole(file: OutgoingFile, part: Bytes[], pictures: SealedPictures): Promise<void> {
-    const sizeOf = (picture: Picture): number => pictures.get(picture)?.length ?? 0;
-    const sizes = { thumbnail: sizeOf('thumbnail'), preview: sizeOf('preview') };
+    const sizes = Object.fromEntries([...pictures].map(([name, { length }]) => [name, length]));
     const send = (payload: Payload): Promise<unknown> =>
       this.#context.target.sendWhole(file, sizes, payload);
     return this.#sendUnlessHeld('ready', () =>
@@ -78,10 +80,7 @@ export class PartSender {
   }
 
   /** After a failure it first asks what arrived: a lost receipt is no reason to send 16 MB again. */
-  async #sendUnlessHeld(
-    piece: number | Picture | 'ready',
-    send: () => Promise<unknown>,
-  ): Promise<void> {
+  async #sendUnlessHeld(piece: Piece, send: () => Promise<unknown>): Promise<void> {
     await withRetries(this.#context.clock, this.#context.signal, async (failedBefore) => {
       if (failedBefore) await this.#fetchState();
       if (!this.holds(piece)) await send();
@@ -105,7 +104,8 @@ export class PartSender {
   #noteState({ status, uploadedParts, laterParts, pictures }: UploadState): void {
     this.#started = true;
     for (let part = 1; part <= uploadedParts; part++) this.#held.add(part);
-    for (const piece of [...laterParts, ...pictures]) this.#held.add(piece);
+    for (const part of laterParts) this.#held.add(part);
+    for (const picture of pictures) this.#held.add(`picture ${picture}`);
     if (status === 'ready') this.#held.add('ready');
     this.#report();
   }

@@ -1,16 +1,17 @@
-import { MAX_PICTURE_BYTES, PICTURES, type Picture } from '../../api/contracts/uploadsFields';
+import { maxPictureBytes, PICTURES } from '../../api/contracts/uploadsFields';
 import type { Bytes } from '../../bytes';
-import { encryptSegments, encryptWhole } from '../../crypto/content';
+import { encryptSegments, encryptWhole, type Rendition } from '../../crypto/content';
 import { NOTHING_HASHED, withNextPart, type HashedParts } from '../../crypto/contentHash';
 import { encryptedSize, plainSpan, segmentsOfPart, type Span } from '../../crypto/contentSizes';
 import type { Cipher } from '../../crypto/primitives';
+import { renditionName, type StoredPictures } from '../../crypto/renditions';
 import type { Watching } from '../../downloads/streams';
-import type { Pictures } from '../../previews/previews';
+import type { PictureVariants } from '../../previews/previews';
 import type { Keyed } from '../../sharing/shares';
 import type { SourceFile } from '../picking/source';
 import { UploadError } from '../failures';
 
-export type SealedPictures = ReadonlyMap<Picture, Bytes>;
+export type SealedPictures = ReadonlyMap<Rendition, Bytes>;
 
 const spanOfPart = (size: number, part: number): Span =>
   plainSpan(size, segmentsOfPart(size, part));
@@ -58,16 +59,21 @@ export async function hashFirstParts(
   return hashed;
 }
 
-/** A picture over its cap is left out rather than allowed to fail the file. */
+/**
+ * Seals each picture as the revision after the `held` one, in the order in which they are sent.
+ * One that is over its cap is left out rather than allowed to fail the file.
+ */
 export async function sealPictures(
   cipher: Cipher,
   { id, key }: Keyed,
-  pictures: Partial<Pictures> | null,
+  pictures: PictureVariants | null,
+  held: StoredPictures = {},
 ): Promise<SealedPictures> {
-  const sealed = new Map<Picture, Bytes>();
-  for (const rendition of PICTURES) {
-    const bytes = pictures?.[rendition];
-    if (!bytes?.length || encryptedSize(bytes.length) > MAX_PICTURE_BYTES[rendition]) continue;
+  const sealed = new Map<Rendition, Bytes>();
+  for (const variant of new Set([...PICTURES, ...Object.keys(pictures ?? {})])) {
+    const bytes = pictures?.[variant];
+    if (!bytes?.length || encryptedSize(bytes.length) > maxPictureBytes(variant)) continue;
+    const rendition = renditionName(variant, (held[variant]?.revision ?? 0) + 1);
     sealed.set(rendition, await encryptWhole(cipher, { fileId: id, rendition, key }, bytes));
   }
   return sealed;

@@ -1,15 +1,16 @@
 import type { Account } from '../../accounts/account';
-import { transportFailure } from '../../api/errors';
+import { isApiError, transportFailure } from '../../api/errors';
 import { SilenceError, untilSilent } from '../../api/transport/silence';
 import type { Bytes } from '../../bytes';
 import { partCount } from '../../crypto/contentSizes';
 import type { Cipher } from '../../crypto/primitives';
 import { newId, newKey } from '../../crypto/random';
-import type { Pictures } from '../../previews/previews';
+import type { FileItem } from '../../library/item';
+import type { PictureVariants } from '../../previews/previews';
 import { repairName } from '../../rules/names';
 import type { Workspace } from '../../workspaces/workspace';
 import { bufferTransfer } from './axiosTransfer';
-import { sealPart, sealPictures } from './sealing';
+import { sealPart, sealPictures, type SealedPictures } from './sealing';
 import { sourceFromBytes } from '../picking/source';
 import type { OutgoingFile, Target } from './target';
 import type { Payload } from './transfer';
@@ -27,12 +28,11 @@ async function sendOnce(pieces: Bytes[], send: (payload: Payload) => Promise<voi
 
 async function sendPictures(
   target: Target,
-  cipher: Cipher,
-  file: Pick<OutgoingFile, 'id' | 'key'>,
-  pictures: Partial<Pictures>,
+  fileId: string,
+  pictures: SealedPictures,
 ): Promise<void> {
-  for (const [picture, sealed] of await sealPictures(cipher, file, pictures)) {
-    await sendOnce([sealed], (payload) => target.sendPicture(file.id, picture, payload));
+  for (const [picture, sealed] of pictures) {
+    await sendOnce([sealed], (payload) => target.sendPicture(fileId, picture, payload));
   }
 }
 
@@ -41,7 +41,8 @@ export async function sendAtOnce(
   target: Target,
   cipher: Cipher,
   file: OutgoingFile,
-  { bytes, ...pictures }: { bytes: Bytes } & Partial<Pictures>,
+  bytes: Bytes,
+  pictures: PictureVariants = {},
 ): Promise<void> {
   const source = sourceFromBytes(file.record.name, file.mimeType, bytes);
   await target.start(file);
@@ -50,7 +51,7 @@ export async function sendAtOnce(
       const { pieces } = await sealPart(cipher, file, source, part);
       await sendOnce(pieces, (payload) => target.sendPart(file.id, part, payload));
     }
-    await sendPictures(target, cipher, file, pictures);
+    await sendPictures(target, file.id, await sealPictures(cipher, file, pictures));
     await target.complete(file);
   } catch (error) {
     // If this fails too, the server's sweep frees the storage.
@@ -77,16 +78,25 @@ export async function storeFile(
   const record = { name: repairName(name) };
   const file = { id, key, folderId: null, mimeType, sizeBytes: bytes.length, record };
   const target = workspaceTarget({ account, workspace }, bufferTransfer, purpose);
-  await sendAtOnce(target, account.primitives, file, { bytes });
+  await sendAtOnce(target, account.primitives, file, bytes);
   return file;
 }
 
-/** Gives pictures to a finished file that its own device could not decode. */
-export function addPictures(
+/**
+ * Adds pictures to a finished file, each in place of the revision that `file` shows. Gives false,
+ * and saves no more of them, once one has been replaced meanwhile: sync, and decide again.
+ */
+export async function savePictures(
   place: { account: Account; workspace: Workspace },
-  file: Pick<OutgoingFile, 'id' | 'key'>,
-  pictures: Pictures,
-): Promise<void> {
-  const target = workspaceTarget(place, bufferTransfer, 'library');
-  return sendPictures(target, place.account.primitives, file, pictures);
+  file: Pick<FileItem, 'id' | 'key' | 'pictures'>,
+  pictures: PictureVariants,
+): Promise<boolean> {
+  const sealed = await sealPictures(place.account.primitives, file, pictures, file.pictures);
+  try {
+    await sendPictures(workspaceTarget(place, bufferTransfer, 'library'), file.id, sealed);
+    return true;
+  } catch (error) {
+    if (isApiError(error, 'picture_changed')) return false;
+    throw error;
+  }
 }

@@ -6,12 +6,12 @@ import type * as files from '../../api/contracts/uploads';
 import {
   HEADER_LENGTH_BYTES,
   type AbortOutcome,
-  type Picture,
   type PictureSizes,
   type UploadState,
 } from '../../api/contracts/uploadsFields';
 import { textToBytes, type Bytes } from '../../bytes';
 import { throwIfCancelled } from '../../cancelling';
+import type { Rendition } from '../../crypto/content';
 import type { ItemRecord, StudioRecord } from '../../crypto/itemKeys';
 import type { Payload, Transfer } from './transfer';
 import { UploadError } from '../failures';
@@ -34,7 +34,7 @@ export interface Target {
   /** Reserves storage for the file, or reports what is held of it already. */
   start(file: OutgoingFile, signal?: AbortSignal): Promise<UploadState>;
   sendPart(fileId: string, part: number, payload: Payload): Promise<void>;
-  sendPicture(fileId: string, picture: Picture, payload: Payload): Promise<void>;
+  sendPicture(fileId: string, picture: Rendition, payload: Payload): Promise<void>;
   complete(file: OutgoingFile, signal?: AbortSignal): Promise<unknown>;
   /** All of the above in one request. The payload is the only part, then the pictures. */
   sendWhole(file: OutgoingFile, pictures: PictureSizes, payload: Payload): Promise<unknown>;

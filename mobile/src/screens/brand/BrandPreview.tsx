@@ -20,7 +20,7 @@ export function BrandPreview({ brand: { name, logo } }: { brand: Brand }): React
   const face = useTitleFace()(THEMES[0]);
   const photos = useLibrary()
     .recentPhotos()
-    .filter(({ previewBytes }) => previewBytes !== null);
+    .filter(({ pictures }) => pictures.preview);
   const photo = photos.find(({ record: { width = 0, height = 0 } }) => width > height) ?? photos[0];
   const brand = { name: name.trim() || (logo ? '' : t('placeholder')), logo };
   return (

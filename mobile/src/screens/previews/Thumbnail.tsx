@@ -71,7 +71,7 @@ function Unpictured({ file }: Props): ReactNode {
 export function Thumbnail({ file, opensViewer, small, style, ...look }: Props): ReactNode {
   const styles = useStyles();
   const tile = useViewerTile(opensViewer ? file.id : undefined);
-  const hasPicture = file.thumbnailBytes !== null;
+  const hasPicture = file.pictures.thumbnail !== undefined;
   const { durationSeconds } = file.record;
   return (
     <View ref={tile} collapsable={false} style={[styles.frame, style ?? StyleSheet.absoluteFill]}>

@@ -15,7 +15,7 @@ interface Props {
 export function TargetCover({ item, focalPoint }: Props): ReactNode {
   const isWide = useIsWide();
   const { covers = [] } = useSummary(item) ?? {};
-  const pictures = isFile(item) && item.previewBytes !== null ? [item] : covers;
+  const pictures = isFile(item) && item.pictures.preview !== undefined ? [item] : covers;
   if (pictures.length === 0) return null;
   return (
     <View style={[styles.strip, isWide && styles.tall]}>

@@ -39,7 +39,7 @@ export const UploadTile = memo(function UploadTile({
         style={styles.tile}
       />
     );
-  if (!isFile(item) || item.thumbnailBytes === null) return <KindTile source={source} />;
+  if (!isFile(item) || !item.pictures.thumbnail) return <KindTile source={source} />;
   return (
     <View style={styles.tile}>
       <Thumbnail file={item} />

@@ -9,8 +9,10 @@ import { toast } from '../../components/feedback/toast';
 import { ViewerPage } from './ViewerPage';
 
 const photo = testFile('IMG_1.HEIC', {
-  thumbnailBytes: 900,
-  previewBytes: 9000,
+  pictures: {
+    thumbnail: { revision: 1, sizeBytes: 900 },
+    preview: { revision: 1, sizeBytes: 9000 },
+  },
   record: { name: 'IMG_1.HEIC', width: 4032, height: 3024, camera: { model: 'iPhone 17' } },
 });
 

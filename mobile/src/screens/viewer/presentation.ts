@@ -17,7 +17,9 @@ export function presentationOf(file: FileItem): Presentation {
   if (kind === 'other' || file.sizeBytes === 0) return 'noPreview';
   if (kind === 'video' || kind === 'audio') return kind;
   if (kind === 'pdf' || kind === 'svg') return file.sizeBytes > MAX_BYTES[kind] ? 'tooLarge' : kind;
-  return file.previewBytes !== null || canDrawOriginal(file, 'browser') ? 'photo' : 'noPreview';
+  return file.pictures.preview !== undefined || canDrawOriginal(file, 'browser')
+    ? 'photo'
+    : 'noPreview';
 }
 
 /** Otherwise the preview is as sharp as the photo gets, as with RAW. */
@@ -31,7 +33,7 @@ export const canZoom = (file: FileItem): boolean => ['photo', 'svg'].includes(pr
 
 /** Whether the page is the same picture as the file's tile, and so can turn into it. */
 export const matchesTile = (file: FileItem): boolean =>
-  file.thumbnailBytes !== null && Boolean(file.record.width && file.record.height);
+  file.pictures.thumbnail !== undefined && Boolean(file.record.width && file.record.height);
 
 export const layoutOf = (file: FileItem, stage: PixelSize): Layout =>
   layOut(matchesTile(file) ? file.record : {}, stage);

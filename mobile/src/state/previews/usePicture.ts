@@ -1,4 +1,5 @@
 import type { Picture } from '@glassine/core/api/contracts/uploadsFields';
+import { currentRendition } from '@glassine/core/crypto/renditions';
 import type { FileItem } from '@glassine/core/library/item';
 import type { PictureCache } from '@glassine/core/previews/cache/pictureCache';
 import type { PictureState } from '@glassine/core/previews/cache/pictureStore';
@@ -8,19 +9,19 @@ import { PicturesContext } from './picturesContext';
 
 function useCache(file: FileItem, picture: Picture): PictureCache | undefined {
   const pictures = use(PicturesContext);
-  return file[`${picture}Bytes`] === null ? undefined : pictures?.caches[picture];
+  return file.pictures[picture] && pictures?.caches[picture];
 }
 
 /** The address of a file's thumbnail or preview, once it is ready. */
 export function usePicture(file: FileItem, picture: Picture): string | undefined {
   const { online } = useNetwork();
-  const [loaded, setLoaded] = useState<{ fileId: string; url?: string }>();
-  const fileId = file.id;
+  const [loaded, setLoaded] = useState<{ name: string; url?: string }>();
+  const name = `${file.id}/${currentRendition(file, picture)}`;
   const cache = useCache(file, picture);
-  const url = cache?.peek(file) ?? (loaded?.fileId === fileId ? loaded.url : undefined);
+  const url = cache?.peek(file) ?? (loaded?.name === name ? loaded.url : undefined);
 
   const hold = useEffectEvent(() => {
-    const show = (): void => setLoaded({ fileId, url: cache?.peek(file) });
+    const show = (): void => setLoaded({ name, url: cache?.peek(file) });
     const release = cache?.hold(file, show);
     // Another view may have finished loading it since this one rendered.
     if (cache?.peek(file) !== url) show();
@@ -30,7 +31,7 @@ export function usePicture(file: FileItem, picture: Picture): string | undefined
     };
   });
   // Holding it afresh on reconnecting cuts short the wait after a failure.
-  useEffect(() => hold(), [cache, fileId, online]);
+  useEffect(() => hold(), [cache, name, online]);
 
   return url;
 }

@@ -1,5 +1,4 @@
 import { FILE_PURPOSES, FILE_STATUSES } from '@glassine/core/api/contracts/uploadsFields';
-import { RENDITIONS } from '@glassine/core/crypto/content';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -17,7 +16,6 @@ import { workspaces } from './workspaces';
 
 export const fileStatus = pgEnum('file_status', FILE_STATUSES);
 export const filePurpose = pgEnum('file_purpose', FILE_PURPOSES);
-export const rendition = pgEnum('rendition', RENDITIONS);
 
 export const files = pgTable(
   'files',
@@ -47,9 +45,6 @@ export const files = pgTable(
     status: fileStatus().notNull(),
     uploadedParts: integer().notNull().default(0),
     totalParts: integer().notNull(),
-    /** Encrypted sizes, or null for a file with no picture. */
-    thumbnailBytes: integer(),
-    previewBytes: integer(),
     /** 0 until the file is ready. */
     changeNumber: int64().notNull(),
     createdAt: instant().notNull(),
@@ -86,7 +81,9 @@ export const fileObjects = pgTable(
     key: text().primaryKey(),
     /** Null while the object waits to be deleted. */
     fileId: uuid().references(() => files.id, { onDelete: 'set null' }),
-    rendition: rendition().notNull(),
+    /** `original`, or a picture's variant. The committed rows with a variant are a file's pictures. */
+    rendition: text().notNull(),
+    revision: integer().notNull().default(1),
     part: integer().notNull(),
     sizeBytes: integer().notNull(),
     committed: boolean().notNull().default(false),
@@ -97,6 +94,10 @@ export const fileObjects = pgTable(
     uniqueIndex()
       .on(table.fileId, table.rendition, table.part)
       .where(sql`${table.committed}`),
+    // So that listing a film does not read its thousands of parts.
+    index('file_objects_pictures')
+      .on(table.fileId)
+      .where(sql`${table.committed} and ${table.rendition} <> 'original'`),
     index()
       .on(table.createdAt)
       .where(sql`not ${table.committed}`),

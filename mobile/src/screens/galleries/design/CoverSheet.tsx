@@ -33,7 +33,7 @@ export function CoverSheet({ files, onSave, onClosed, ...initial }: Props): Reac
   const rows = useMemo(
     () =>
       gridRows(
-        files.filter(({ previewBytes }) => previewBytes !== null),
+        files.filter(({ pictures }) => pictures.preview),
         'grid',
         grid,
       ),

@@ -82,7 +82,7 @@ export function usePhotoActions(photos: Photos): PhotoActions {
         ),
     };
     return [
-      ...(file.previewBytes === null ? [] : [cover]),
+      ...(file.pictures.preview ? [cover] : []),
       {
         label: t('photos.replace'),
         icon: 'swap-horizontal-outline',

@@ -16,7 +16,7 @@ interface Props {
 /** A file with no picture always shows its name, since nothing else tells it from the next. */
 export function FileTile({ file, showsName, selected, opensViewer }: Props): ReactNode {
   const styles = useStyles();
-  const hasPicture = file.thumbnailBytes !== null;
+  const hasPicture = file.pictures.thumbnail !== undefined;
   return (
     <View style={[styles.tile, useIsWide() && styles.rounded, selected && styles.selected]}>
       <Thumbnail file={file} opensViewer={opensViewer} />

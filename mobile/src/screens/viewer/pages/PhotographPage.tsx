@@ -54,7 +54,7 @@ export function PhotographPage({
   const [wantsOriginal, setWantsOriginal] = useState(mimeTypeOf(file) === 'image/gif');
   if (isCurrent && isZoomed && !wantsOriginal) setWantsOriginal(true);
 
-  if (file.previewBytes === null) return isCurrent && <OriginalAlone file={file} />;
+  if (!file.pictures.preview) return isCurrent && <OriginalAlone file={file} />;
   return (
     <View accessible role="img" aria-label={file.name} style={StyleSheet.absoluteFill}>
       <Pictures file={file} />

@@ -1,0 +1,45 @@
+import { MAX_VARIANTS } from '@glassine/core/api/contracts/uploadsFields';
+import { ApiError } from '@glassine/core/api/errors';
+import type { StoredPictures } from '@glassine/core/crypto/renditions';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { onlyRow, type Database } from '../db/database';
+import { files } from '../db/schema/uploads';
+
+export const pictureChanged = (): ApiError =>
+  new ApiError(409, 'picture_changed', 'This picture has just been replaced.');
+
+const pictureRows = sql`from file_objects picture
+  where picture.file_id = files.id and picture.committed and picture.rendition <> 'original'`;
+
+/** For a query on `files`: each row's pictures, or only those of these variants. */
+export function picturesColumn(variants?: readonly string[]): SQL<StoredPictures> {
+  const isWanted = variants && sql`and picture.rendition = any(${sql.param(variants)}::text[])`;
+  return sql`(
+    select coalesce(json_object_agg(
+      picture.rendition,
+      json_build_object('revision', picture.revision, 'sizeBytes', picture.size_bytes)
+    ), '{}') ${pictureRows} ${isWanted}
+  )`;
+}
+
+/** For a query on `files`. */
+export const hasPicture = (variant: string): SQL =>
+  sql`exists (select ${pictureRows} and picture.rendition = ${variant})`;
+
+export function readPictures(db: Database, fileId: string): Promise<StoredPictures> {
+  return db
+    .select({ pictures: picturesColumn() })
+    .from(files)
+    .where(eq(files.id, fileId))
+    .then((rows) => onlyRow(rows).pictures);
+}
+
+export function requireFewVariants(pictures: StoredPictures): void {
+  if (Object.keys(pictures).length > MAX_VARIANTS) {
+    throw new ApiError(
+      422,
+      'too_many_pictures',
+      `A file can have at most ${MAX_VARIANTS} pictures.`,
+    );
+  }
+}
