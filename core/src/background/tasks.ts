@@ -7,7 +7,6 @@ import { SECOND } from '../clock';
 import { adoptArrivals, retryUnreadable } from '../requests/adopt';
 import { isAtLeast } from '../rules/roles';
 import { settleOwedGrants } from '../sharing/owedGrants';
-import { loadRequests } from '../signatures/requests';
 import { needsCheck, settle } from '../signatures/settle';
 import { finishRemovals } from '../team/finishRemovals';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
@@ -108,7 +107,7 @@ export const settleGrants = ({ account, hub }: TaskDevice): Task<'settleGrants'>
     events: ['library', 'links', 'galleries'],
     restMs: 5 * SECOND,
     async run({ id, role }) {
-      const owed = await account.api.call(listOwedGrants, { params: { id } });
+      const owed = await account.api.call(listOwedGrants, { params: { id }, query: {} });
       const hasWork = owed.shares.length > 0 || (owed.lacksBrandKey && role === 'owner');
       const open = hasWork && hub.open(id);
       if (open) await settleOwedGrants(open, owed);
@@ -120,7 +119,7 @@ export const checkSignatures = ({ account, hub }: TaskDevice): Task<'checkSignat
     name: 'checkSignatures',
     events: ['signatures'],
     async run(workspace) {
-      const requests = await loadRequests(account, workspace);
+      const requests = (await hub.rows(workspace.id)?.fetch('signatures')) ?? [];
       await tryEach(requests.filter(needsCheck), (request) => settle(account, workspace, request));
     },
   });

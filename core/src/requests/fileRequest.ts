@@ -15,7 +15,7 @@ import { loadWorkspace, withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { Member, OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
 import { hashPublicKey, requestSecrets, requestTitle } from './formats';
-import { OWN_FOLDER, requestDraft, type RequestDraft } from './rules';
+import { OWN_FOLDER, requestDraft, statusAt, type RequestDraft } from './rules';
 
 export interface FileRequest extends Omit<
   api.RequestRow,
@@ -120,8 +120,8 @@ export async function renewWithdrawnRequests(
   open: OpenWorkspace,
   keep: (link: { title: string; url: string }) => unknown,
 ): Promise<void> {
-  const withdrawn = (await loadRequests(open)).filter(
-    ({ isLinkRevoked, status }) => isLinkRevoked && status !== 'expired',
+  const withdrawn = (await open.rows.fetch('requests')).filter(
+    (request) => request.isLinkRevoked && statusAt(request, open.clock.now()) !== 'expired',
   );
   for (const request of withdrawn) {
     await keep({ title: request.title, url: await renewRequestLink(open, request) });

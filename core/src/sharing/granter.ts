@@ -1,4 +1,5 @@
 import type { Account } from '../accounts/account';
+import { allPages } from '../api/contracts/paging';
 import { listFolderShares, type NewGrant } from '../api/contracts/sharing';
 import type { Workspace } from '../workspaces/workspace';
 import { grantItems, openShares, type Keyed, type Share } from './shares';
@@ -17,8 +18,9 @@ export async function loadGranter(
   { api, primitives }: Account,
   { keyring }: Workspace,
 ): Promise<Granter> {
-  const reply = await api.call(listFolderShares, { params: { id: keyring.workspaceId } });
-  const shares = await openShares(primitives, keyring, reply.shares);
+  const params = { id: keyring.workspaceId };
+  const rows = await allPages('shares', (query) => api.call(listFolderShares, { params, query }));
+  const shares = await openShares(primitives, keyring, rows);
   const covering = (folderIds: readonly string[]): Share[] =>
     shares.filter(({ targetIds }) => folderIds.some((id) => targetIds.includes(id)));
 

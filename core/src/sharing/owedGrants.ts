@@ -12,8 +12,9 @@ export async function settleOwedGrants(
   known?: EndpointOutput<typeof listOwedGrants>,
 ): Promise<void> {
   const { account } = open;
-  const owed =
-    known ?? (await account.api.call(listOwedGrants, { params: { id: open.workspace.id } }));
+  const fetchPage = (after?: string): Promise<EndpointOutput<typeof listOwedGrants>> =>
+    account.api.call(listOwedGrants, { params: { id: open.workspace.id }, query: { after } });
+  const owed = known ?? (await fetchPage());
   if (owed.shares.length > 0) await open.sync();
   const { workspace } = open;
 
@@ -32,4 +33,5 @@ export async function settleOwedGrants(
   }
   if (owed.lacksBrandKey && workspace.ownerId === account.userId)
     await leaveBrandKey(account, workspace);
+  if (owed.next) await settleOwedGrants(open, await fetchPage(owed.next));
 }

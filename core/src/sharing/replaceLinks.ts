@@ -1,3 +1,4 @@
+import { allPages } from '../api/contracts/paging';
 import { isApiError } from '../api/errors';
 import { listWithdrawnLinks, replaceLink, revokeLink } from '../api/contracts/sharing';
 import { loadContents } from '../galleries/loadGalleries';
@@ -37,7 +38,9 @@ export async function replaceWithdrawnLinks(
   keep: (link: FreshLink) => unknown,
 ): Promise<void> {
   const { api } = open.account;
-  const { linkIds } = await api.call(listWithdrawnLinks, { params: { id: open.workspace.id } });
+  const linkIds = await allPages('linkIds', (query) =>
+    api.call(listWithdrawnLinks, { params: { id: open.workspace.id }, query }),
+  );
   for (const id of linkIds) {
     try {
       await keep(await renewLink(open, id));

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Account } from '../accounts/account';
+import { allPages } from '../api/contracts/paging';
 import { listStudios, type Person } from '../api/contracts/team';
 import { openUnlessNewer } from '../api/contracts/unreadable';
 import { fromBase64, type Base64, type Bytes } from '../bytes';
@@ -26,7 +27,7 @@ type PinnedKey = Bytes | 'newer';
 
 /** The public keys of the owners whose teams this account has joined, by user id. */
 export async function loadPinnedKeys(account: Account): Promise<ReadonlyMap<string, PinnedKey>> {
-  const { studios } = await account.api.call(listStudios);
+  const studios = await allPages('studios', (query) => account.api.call(listStudios, { query }));
   const { opened, newer } = await openUnlessNewer(
     studios.filter(({ ownerKeyPin }) => ownerKeyPin !== null),
     ({ owner, ownerKeyPin }) => asPinned(account, owner, ownerKeyPin),

@@ -1,4 +1,5 @@
 import type { Account } from '../accounts/account';
+import { allPages } from '../api/contracts/paging';
 import { acceptInvitation, listStudios, type Person, type StudioRow } from '../api/contracts/team';
 import { openEach, type Unreadable } from '../api/contracts/unreadable';
 import { fromBase64 } from '../bytes';
@@ -20,7 +21,7 @@ function statusOf({ ownerKeyPin, confirmed }: StudioRow): Studio['status'] {
 }
 
 export async function loadStudios(account: Account): Promise<(Studio | Unreadable)[]> {
-  const { studios } = await account.api.call(listStudios);
+  const studios = await allPages('studios', (query) => account.api.call(listStudios, { query }));
   return openEach(studios, ['id'], async (row) => {
     const owner = await asPinned(account, row.owner, row.ownerKeyPin);
     const words = safetyWords(fromBase64(owner.publicKey), account.keys.pair.publicKey);

@@ -74,7 +74,7 @@ export async function publicRows({ server, apis }: Studio): Promise<Row[]> {
 export async function accountRows({ accounts: { owner } }: Studio): Promise<Row[]> {
   const proof = await proveKey(owner);
   const keys = (await owner.api.call(accounts.getProfile)).keys as accounts.StoredKeys;
-  const { devices } = await owner.api.call(accounts.listDevices);
+  const { devices } = await owner.api.call(accounts.listDevices, { query: {} });
   const purchase = sandboxPurchase(PRO_PRODUCTS[0].id, owner.userId);
   return [
     row(accounts.getProfile, SIGNED_IN),
@@ -91,7 +91,7 @@ export async function accountRows({ accounts: { owner } }: Studio): Promise<Row[
     row(accounts.updateProfile, UNLOCKED, { body: { displayName: 'Mara' } }),
     row(accounts.confirmKit, UNLOCKED),
     row(accounts.cancelStartOver, UNLOCKED),
-    row(accounts.listDevices, UNLOCKED),
+    row(accounts.listDevices, UNLOCKED, { query: {} }),
     row(plan.getSubscription, UNLOCKED),
     row(plan.postPurchase, OWNER, { body: purchase, refusal: 'purchase_taken' }),
     row(getBrand, UNLOCKED),
@@ -114,7 +114,7 @@ export async function teamRows({ server, accounts: people }: Studio): Promise<Ro
   const token = String(invitation?.text.match(/token=(\S+)/)?.[1]);
   return [
     row(team.getTeam, UNLOCKED),
-    row(team.listStudios, UNLOCKED),
+    row(team.listStudios, UNLOCKED, { query: {} }),
     row(team.postInvitation, UNLOCKED, { body: { email: newEmail(), sealedOffer: SEALED } }),
     row(team.confirmTeammate, OWNER, {
       params: candidate,

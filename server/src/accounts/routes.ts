@@ -87,7 +87,7 @@ export const accountsArea: Area = {
     route(api.cancelStartOver, (ctx, { caller }) =>
       changeUser(ctx.db, caller.userId, { startOverAt: null }),
     ),
-    route(api.listDevices, async (ctx, { caller }) => ({ devices: await devicesOf(ctx, caller) })),
+    route(api.listDevices, (ctx, { caller, query }) => devicesOf(ctx, caller, query.after)),
     route(api.signOutDevice, (ctx, { caller, params }) =>
       endSession(ctx, caller, params.id).then(done),
     ),

@@ -1,9 +1,15 @@
-import type { Device, DeviceLabel, SignedIn } from '@glassine/core/api/contracts/accounts';
+import {
+  thisDeviceThenLatest,
+  type Device,
+  type DeviceLabel,
+  type SignedIn,
+} from '@glassine/core/api/contracts/accounts';
 import { notFound } from '@glassine/core/api/errors';
 import { DAY } from '@glassine/core/clock';
 import { and, desc, eq, gt, inArray, isNull, lt, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { LONG_PAGE, readPage } from '../db/paging';
 import { revokedSessions, sessions } from '../db/schema/accounts';
 import { files } from '../db/schema/uploads';
 import { ACCESS_CHANGED } from '../events/eventStream';
@@ -74,13 +80,24 @@ export async function endSession(ctx: Context, caller: Caller, sessionId: string
   });
 }
 
-export async function devicesOf(ctx: Context, caller: Caller): Promise<Device[]> {
-  const rows = await ctx.db
-    .select()
-    .from(sessions)
-    .where(and(eq(sessions.userId, caller.userId), gt(sessions.expiresAt, ctx.clock.now())))
-    .orderBy(desc(eq(sessions.id, caller.sessionId)), desc(sessions.expiresAt));
-  return rows.map((row) => ({
+export async function devicesOf(
+  ctx: Context,
+  caller: Caller,
+  after: string | undefined,
+): Promise<{ devices: Device[]; next: string | null }> {
+  const isSignedIn = and(
+    eq(sessions.userId, caller.userId),
+    gt(sessions.expiresAt, ctx.clock.now()),
+  );
+  const { rows, next } = await readPage({ id: sessions.id }, { after, size: LONG_PAGE }, (slice) =>
+    ctx.db
+      .select()
+      .from(sessions)
+      .where(and(isSignedIn, slice.where))
+      .orderBy(...slice.orderBy)
+      .limit(slice.limit),
+  );
+  const devices = rows.map((row) => ({
     id: row.id,
     name: row.deviceName,
     kind: row.deviceKind,
@@ -88,6 +105,7 @@ export async function devicesOf(ctx: Context, caller: Caller): Promise<Device[]>
     lastSeenAt: row.expiresAt - SESSION_IDLE_MS,
     current: row.id === caller.sessionId,
   }));
+  return { devices: devices.sort(thisDeviceThenLatest), next };
 }
 
 export const forgetOldSessions = defineJob({

@@ -6,11 +6,12 @@ import type {
   RequestRow,
 } from '@glassine/core/api/contracts/requests';
 import { requestClosed } from '@glassine/core/requests/rules';
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { forgetActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { LONG_PAGE, readPage } from '../db/paging';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
 import { files } from '../db/schema/uploads';
 import { createFolders } from '../library/createFolders';
@@ -78,18 +79,33 @@ export async function readRequest(
   ctx: Context,
   caller: Caller,
   id: string,
-): Promise<{ request: RequestRow; files: ReceivedFile[] }> {
+  after: string | undefined,
+): Promise<{ request: RequestRow; files: ReceivedFile[]; next: string | null }> {
   const request = await requireRequest(ctx, caller, id);
   const { sender, receivedAt, isUnreadable } = droppedFiles;
   const isDeleted = isNotNull(files.deletedAt);
   const { uploaderId: senderId, sizeBytes } = files;
-  const received = await ctx.db
-    .select({ id: files.id, senderId, sizeBytes, sender, receivedAt, isDeleted, isUnreadable })
-    .from(droppedFiles)
-    .innerJoin(files, eq(files.id, droppedFiles.fileId))
-    .where(and(eq(droppedFiles.requestId, id), isNotNull(receivedAt)))
-    .orderBy(desc(receivedAt));
-  return { request, files: received as ReceivedFile[] };
+  const { rows, next } = await readPage<ReceivedFile>(
+    { by: { column: receivedAt, of: (file) => file.receivedAt }, id: droppedFiles.fileId },
+    { after, size: LONG_PAGE },
+    ({ where, orderBy, limit }) =>
+      ctx.db
+        .select({
+          id: files.id,
+          senderId,
+          sizeBytes,
+          sender,
+          receivedAt: sql`${receivedAt}`.mapWith(receivedAt),
+          isDeleted: isDeleted.mapWith(Boolean),
+          isUnreadable,
+        })
+        .from(droppedFiles)
+        .innerJoin(files, eq(files.id, droppedFiles.fileId))
+        .where(and(eq(droppedFiles.requestId, id), isNotNull(receivedAt), where))
+        .orderBy(...orderBy)
+        .limit(limit),
+  );
+  return { request, files: rows, next };
 }
 
 export async function relinkRequest(

@@ -34,7 +34,9 @@ const memberRoutes = [
     const { rows, next } = await listRows(ctx, requestRows, call);
     return { requests: rows, next };
   }),
-  route(api.getRequest, (ctx, { caller, params }) => readRequest(ctx, caller, params.id)),
+  route(api.getRequest, (ctx, { caller, params, query }) =>
+    readRequest(ctx, caller, params.id, query.after),
+  ),
   route(api.putRequestLink, (ctx, { caller, params, body }) =>
     relinkRequest(ctx, caller, params.id, body).then(done),
   ),

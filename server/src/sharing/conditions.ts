@@ -20,3 +20,11 @@ const isWorking = (now: number): Condition => and(isNull(shareLinks.revokedAt), 
 /** Only such a share is given new keys. If an expired link is extended, they become owed. */
 export const hasWorkingLink = (now: number): SQL =>
   sql`exists (select from ${shareLinks} where ${and(eq(shareLinks.shareId, shares.id), isWorking(now))})`;
+
+/** A query for the ids of the shares that have one of these as a target. `ids` is a query too. */
+export const sharesNaming = (workspaceId: string, ids: SQL): SQL => sql`(
+  with named as (${ids})
+  select id from ${shares} where workspace_id = ${workspaceId} and target_id = any(array(table named))
+  union
+  select id from ${shares}, unnest(target_ids) as listed
+  where workspace_id = ${workspaceId} and target_type = 'list' and listed in (table named))`;

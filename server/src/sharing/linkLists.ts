@@ -1,15 +1,14 @@
 import type { Link, LinkVisitor } from '@glassine/core/api/contracts/sharing';
-import { and, count, desc, eq, getTableColumns, max, not, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
-import type { Slice } from '../db/paging';
+import type { Database } from '../db/database';
+import { SHORT_PAGE, readPage, type Slice } from '../db/paging';
 import { shareLinks, shares } from '../db/schema/sharing';
 import { linkDownloads, linkOpens, visitors } from '../db/schema/visitors';
 import type { Reader, RowSource } from '../sync/rowSource';
 import { requireLink } from './access';
 import { isDelivery } from './conditions';
-
-const MOST_VISITORS = 500;
 
 const isClientOpen = not(linkOpens.isOwnerOpen);
 
@@ -67,28 +66,41 @@ export const linkRows: RowSource<'links'> = {
   find: findLinks,
 };
 
-export async function linkVisitors(
-  ctx: Context,
-  caller: Caller,
-  linkId: string,
-): Promise<LinkVisitor[]> {
-  await requireLink(ctx.db, caller, linkId, 'viewer');
-  const lastOpenedAt = sql`${max(linkOpens.openedAt)}`.mapWith(linkOpens.openedAt);
-  return ctx.db
+/** Each visitor is found by their latest open, so that a page costs the same however many came. */
+function findVisitors(db: Database, linkId: string, slice: Slice): Promise<LinkVisitor[]> {
+  const theirOpens = sql`from ${linkOpens} other
+    where other.visitor_id = ${linkOpens.visitorId} and other.link_id = ${linkId} and not other.is_owner_open`;
+  const isLatest = sql`not exists (
+    select ${theirOpens} and (other.opened_at, other.id) > (${linkOpens.openedAt}, ${linkOpens.id}))`;
+  return db
     .select({
       id: visitors.id,
       label: visitors.label,
       email: visitors.email,
-      openCount: count(),
-      lastOpenedAt,
+      openCount: sql`(select count(*) ${theirOpens})`.mapWith(Number),
+      lastOpenedAt: linkOpens.openedAt,
       downloadCount: downloadCount(
         and(eq(linkDownloads.linkId, linkId), eq(linkDownloads.visitorId, visitors.id)),
       ),
     })
     .from(linkOpens)
     .innerJoin(visitors, eq(visitors.id, linkOpens.visitorId))
-    .where(and(eq(linkOpens.linkId, linkId), isClientOpen))
-    .groupBy(visitors.id)
-    .orderBy(desc(lastOpenedAt))
-    .limit(MOST_VISITORS);
+    .where(and(eq(linkOpens.linkId, linkId), isClientOpen, isLatest, slice.where))
+    .orderBy(...slice.orderBy)
+    .limit(slice.limit);
+}
+
+export async function linkVisitors(
+  { db }: Context,
+  caller: Caller,
+  linkId: string,
+  after: string | undefined,
+): Promise<{ visitors: LinkVisitor[]; next: string | null }> {
+  await requireLink(db, caller, linkId, 'viewer');
+  const { rows, next } = await readPage<LinkVisitor>(
+    { by: { column: linkOpens.openedAt, of: (row) => row.lastOpenedAt }, id: linkOpens.visitorId },
+    { after, size: SHORT_PAGE },
+    (slice) => findVisitors(db, linkId, slice),
+  );
+  return { visitors: rows, next };
 }

@@ -1,4 +1,5 @@
 import { logOpen } from '@glassine/core/api/contracts/clientActions';
+import { allPages } from '@glassine/core/api/contracts/paging';
 import {
   changeLink,
   listLinkVisitors,
@@ -41,6 +42,26 @@ async function join({ account, workspace }: OpenWorkspace, role: 'editor' | 'vie
   await addMember(account, member, { [workspace.id]: role });
   return openWorkspace(member, workspace.id);
 }
+
+test('a link lists all of 600 visitors once, by their latest open', async () => {
+  const { open, a } = await studio();
+  const { linkId } = await shareItems(open, [a.id]);
+  await server.pool.query(
+    `with crowd as (
+       insert into visitors (workspace_id, target_id, label, created_at)
+       select $1, $2, n, now() from generate_series(1, 600) n returning id, label::int as n
+     )
+     insert into link_opens (link_id, visitor_id, opened_at, is_owner_open)
+     select $3, id, to_timestamp(at), false from crowd, unnest(array[600 - n, 1000 + n]) at`,
+    [open.workspace.id, a.id, linkId],
+  );
+  const listed = await allPages('visitors', (query) =>
+    open.account.api.call(listLinkVisitors, { params: { id: linkId }, query }),
+  );
+  expect(listed.map(({ label, openCount }) => [Number(label), openCount])).toEqual(
+    Array.from({ length: 600 }, (_, index) => [600 - index, 2]),
+  );
+});
 
 test('a link says who opened it and what they downloaded, and fetching alone counts for nothing', async () => {
   const { open, a, links } = await studio();

@@ -1,18 +1,24 @@
 import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import type { listOwedGrants } from '@glassine/core/api/contracts/sharing';
+import { notFound } from '@glassine/core/api/errors';
+import type { RowKind } from '@glassine/core/sync/rowKinds';
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
+import { SHORT_PAGE, readPage } from '../db/paging';
 import { workspaceBrandKeys } from '../db/schema/brand';
 import { galleryItems } from '../db/schema/galleries';
 import { folders } from '../db/schema/library';
-import { grants, shares } from '../db/schema/sharing';
+import { grants, shareLinks, shares } from '../db/schema/sharing';
+import { rowChanges, settledGrants } from '../db/schema/sync';
 import { files } from '../db/schema/uploads';
+import { workspaces } from '../db/schema/workspaces';
 import { isLive } from '../library/tree';
+import { catchUpLog } from '../sync/changeLog';
 import { requireRole } from '../workspaces/access';
 import { wrappedShareColumns } from './access';
-import { hasWorkingLink, isDelivery } from './conditions';
+import { hasWorkingLink, isDelivery, sharesNaming } from './conditions';
 
 /** By share: the items inside its target that have no key, or in a folder, no place yet. */
 async function owedItems(
@@ -50,10 +56,64 @@ async function owedItems(
   return new Map(rows.map(({ shareId, itemIds }) => [shareId, itemIds]));
 }
 
+type Settled = typeof settledGrants.$inferSelect;
+
+/** The shares whose link, gallery or contents have changed since then. No other can be owed a key. */
+function hasChangedSince({ workspaceId, changeNumber, rowNumber }: Settled): SQL {
+  const changedRows = (kind: RowKind): SQL => sql`select row_id from ${rowChanges}
+    where workspace_id = ${workspaceId} and number > ${rowNumber} and kind = ${kind}`;
+  const isChanged = sql`workspace_id = ${workspaceId} and change_number > ${changeNumber}`;
+  const targets = sql`
+    with recursive changed as (
+      select id, folder_id as parent_id from ${files} where ${isChanged}
+      union
+      select id, parent_id from ${folders} where ${isChanged}
+      union
+      select parent_id, (select above.parent_id from ${folders} above where above.id = changed.parent_id)
+      from changed where parent_id is not null
+    )
+    select id from changed
+    union select gallery_id from ${galleryItems} where file_id = any(array(select id from changed))
+    union ${changedRows('galleries')}`;
+  return sql`${shares.id} = any(array(
+    ${sharesNaming(workspaceId, targets)}
+    union select share_id from ${shareLinks} where ${shareLinks.id} = any(array(${changedRows('links')}))))`;
+}
+
+/** Devices ask after every change, so only what changed since nothing was owed is looked at. */
+async function newlyOwedItems(
+  ctx: Context,
+  workspaceId: string,
+  isOpen: SQL | undefined,
+): Promise<Map<string, string[]>> {
+  const { db } = ctx;
+  const { latest: rowNumber, forgottenUpTo } = await catchUpLog(ctx, workspaceId);
+  const [known] = await db
+    .select({ changeNumber: workspaces.changeNumber, settled: settledGrants })
+    .from(workspaces)
+    .leftJoin(settledGrants, eq(settledGrants.workspaceId, workspaces.id))
+    .where(eq(workspaces.id, workspaceId));
+  if (!known) throw notFound('workspace');
+  const { changeNumber, settled } = known;
+  const mayBeOwed =
+    settled && settled.rowNumber >= forgottenUpTo ? hasChangedSince(settled) : undefined;
+
+  const owed = await owedItems(db, workspaceId, and(isOpen, mayBeOwed));
+  if (owed.size === 0) {
+    const reached = { changeNumber, rowNumber };
+    await db
+      .insert(settledGrants)
+      .values({ workspaceId, ...reached })
+      .onConflictDoUpdate({ target: settledGrants.workspaceId, set: reached });
+  }
+  return owed;
+}
+
 export async function owedGrants(
   ctx: Context,
   caller: Caller,
   workspaceId: string,
+  after: string | undefined,
 ): Promise<EndpointOutput<typeof listOwedGrants>> {
   await requireRole(ctx.db, caller, workspaceId, 'editor');
   const isOpen = and(
@@ -61,12 +121,16 @@ export async function owedGrants(
     isDelivery,
     hasWorkingLink(ctx.clock.now()),
   );
-  const owed = await owedItems(ctx.db, workspaceId, isOpen);
+  const owed = await newlyOwedItems(ctx, workspaceId, isOpen);
   const lacksBrand = isNull(shares.brandKeyWrapped).mapWith(Boolean);
-  const rows = await ctx.db
-    .select({ ...wrappedShareColumns, lacksBrand })
-    .from(shares)
-    .where(and(isOpen, or(lacksBrand, isAnyOf(shares.id, [...owed.keys()]))));
+  const { rows, next } = await readPage({ id: shares.id }, { after, size: SHORT_PAGE }, (slice) =>
+    ctx.db
+      .select({ ...wrappedShareColumns, lacksBrand })
+      .from(shares)
+      .where(and(isOpen, or(lacksBrand, isAnyOf(shares.id, [...owed.keys()])), slice.where))
+      .orderBy(...slice.orderBy)
+      .limit(slice.limit),
+  );
   const brandKeys = await ctx.db.$count(
     workspaceBrandKeys,
     eq(workspaceBrandKeys.workspaceId, workspaceId),
@@ -74,5 +138,6 @@ export async function owedGrants(
   return {
     shares: rows.map((share) => ({ ...share, itemIds: owed.get(share.id) ?? [] })),
     lacksBrandKey: brandKeys === 0,
+    next,
   };
 }

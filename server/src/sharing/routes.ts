@@ -16,7 +16,7 @@ import {
 import { owedGrants } from './owedGrants';
 import { addShare, addToShare, folderShares } from './shares';
 import { sweepShares } from './sweep';
-import { withdrawnLinkIds } from './withdrawMemberLinks';
+import { withdrawnLinks } from './withdrawMemberLinks';
 
 export const sharingArea: Area = {
   routes: [
@@ -26,10 +26,12 @@ export const sharingArea: Area = {
     route(api.fillShare, (ctx, { caller, params, body }) =>
       addToShare(ctx, caller, params.id, body).then(done),
     ),
-    route(api.listFolderShares, async (ctx, { caller, params }) => ({
-      shares: await folderShares(ctx, caller, params.id),
-    })),
-    route(api.listOwedGrants, (ctx, { caller, params }) => owedGrants(ctx, caller, params.id)),
+    route(api.listFolderShares, (ctx, { caller, params, query }) =>
+      folderShares(ctx, caller, params.id, query.after),
+    ),
+    route(api.listOwedGrants, (ctx, { caller, params, query }) =>
+      owedGrants(ctx, caller, params.id, query.after),
+    ),
     route(api.createLink, (ctx, { caller, body }) => addLink(ctx, caller, body).then(done)),
     route(api.createPreviewLink, (ctx, { caller, body }) =>
       addPreviewLink(ctx, caller, body).then(done),
@@ -38,12 +40,12 @@ export const sharingArea: Area = {
       const { rows, next } = await listRows(ctx, linkRows, call);
       return { links: rows, next };
     }),
-    route(api.listWithdrawnLinks, async (ctx, { caller, params }) => ({
-      linkIds: await withdrawnLinkIds(ctx, caller, params.id),
-    })),
-    route(api.listLinkVisitors, async (ctx, { caller, params }) => ({
-      visitors: await linkVisitors(ctx, caller, params.id),
-    })),
+    route(api.listWithdrawnLinks, (ctx, { caller, params, query }) =>
+      withdrawnLinks(ctx, caller, params.id, query.after),
+    ),
+    route(api.listLinkVisitors, (ctx, { caller, params, query }) =>
+      linkVisitors(ctx, caller, params.id, query.after),
+    ),
     route(api.takeLinkSecret, (ctx, { caller, params }) => handOutSecret(ctx, caller, params.id)),
     route(api.getLinkShare, (ctx, { caller, params }) => shareOfLink(ctx, caller, params.id)),
     route(api.changeLink, (ctx, { caller, params, body }) =>

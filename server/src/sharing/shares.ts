@@ -5,6 +5,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
+import { LONG_PAGE, readPage } from '../db/paging';
 import { galleries } from '../db/schema/galleries';
 import { folders } from '../db/schema/library';
 import { shares } from '../db/schema/sharing';
@@ -80,16 +81,21 @@ export async function folderShares(
   ctx: Context,
   caller: Caller,
   workspaceId: string,
-): Promise<WrappedShare[]> {
+  after: string | undefined,
+): Promise<{ shares: WrappedShare[]; next: string | null }> {
   await requireRole(ctx.db, caller, workspaceId, 'editor');
-  return ctx.db
-    .select(wrappedShareColumns)
-    .from(shares)
-    .where(
-      and(
-        eq(shares.workspaceId, workspaceId),
-        inArray(shares.targetType, ['folder', 'list']),
-        hasWorkingLink(ctx.clock.now()),
-      ),
-    );
+  const isListed = and(
+    eq(shares.workspaceId, workspaceId),
+    inArray(shares.targetType, ['folder', 'list']),
+    hasWorkingLink(ctx.clock.now()),
+  );
+  const { rows, next } = await readPage({ id: shares.id }, { after, size: LONG_PAGE }, (slice) =>
+    ctx.db
+      .select(wrappedShareColumns)
+      .from(shares)
+      .where(and(isListed, slice.where))
+      .orderBy(...slice.orderBy)
+      .limit(slice.limit),
+  );
+  return { shares: rows, next };
 }

@@ -12,6 +12,7 @@ import {
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
+import { LONG_PAGE, readPage } from '../db/paging';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { requireRole } from '../workspaces/access';
 import { announceLinks, recheckVisitors } from './announce';
@@ -65,24 +66,31 @@ export async function withdrawMemberLinks(
 }
 
 /** The links that a removal ended and that the owner's device has yet to replace. */
-export async function withdrawnLinkIds(
+export async function withdrawnLinks(
   ctx: Context,
   caller: Caller,
   workspaceId: string,
-): Promise<string[]> {
+  after: string | undefined,
+): Promise<{ linkIds: string[]; next: string | null }> {
   await requireRole(ctx.db, caller, workspaceId, 'owner');
-  const rows = await ctx.db
-    .select({ id: shareLinks.id })
-    .from(shareLinks)
-    .where(
-      and(
-        isDeliveryOf(ctx.db, workspaceId),
-        isNotNull(shareLinks.withdrawnAt),
-        isNull(shareLinks.replacedById),
-        not(shareLinks.isPreview),
-        hasNotExpired(ctx.clock.now()),
-      ),
-    )
-    .orderBy(shareLinks.createdAt);
-  return rows.map((link) => link.id);
+  const awaitsReplacing = and(
+    isDeliveryOf(ctx.db, workspaceId),
+    isNotNull(shareLinks.withdrawnAt),
+    isNull(shareLinks.replacedById),
+    not(shareLinks.isPreview),
+    hasNotExpired(ctx.clock.now()),
+  );
+  const { id, createdAt } = shareLinks;
+  const { rows, next } = await readPage<{ id: string; createdAt: number }>(
+    { by: { column: createdAt, of: (link) => link.createdAt }, id, oldestFirst: true },
+    { after, size: LONG_PAGE },
+    ({ where, orderBy, limit }) =>
+      ctx.db
+        .select({ id, createdAt })
+        .from(shareLinks)
+        .where(and(eq(shareLinks.workspaceId, workspaceId), awaitsReplacing, where))
+        .orderBy(...orderBy)
+        .limit(limit),
+  );
+  return { linkIds: rows.map((link) => link.id), next };
 }

@@ -1,10 +1,11 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { StudioRow } from '@glassine/core/api/contracts/team';
-import { and, desc, eq, gt, isNotNull, isNull, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNotNull, isNull, ne, or, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { loadUser, type User } from '../accounts/profile';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { LONG_PAGE, readPage } from '../db/paging';
 import { users } from '../db/schema/accounts';
 import { teammates } from '../db/schema/team';
 import { hashToken } from '../http/tokens';
@@ -13,8 +14,6 @@ import { sendLetter } from '../mail/sendLetter';
 import { alreadyInTeam } from './invite';
 import { toPerson } from './listTeam';
 import { announceTeam, lockTeam, type Teammate } from './teamLock';
-
-const MOST_STUDIOS = 200;
 
 /** The teams that this account is in, and the live invitations to it. */
 export const concerns = (ctx: Context, user: User): SQL | undefined =>
@@ -35,20 +34,31 @@ export async function lockInvitation(tx: Database, which: SQL | undefined): Prom
   return teammate;
 }
 
-export async function studiosOf(ctx: Context, caller: Caller): Promise<StudioRow[]> {
-  const rows = await ctx.db
-    .select({ teammate: teammates, owner: users })
-    .from(teammates)
-    .innerJoin(users, eq(users.id, teammates.ownerId))
-    .where(concerns(ctx, await loadUser(ctx.db, caller.userId)))
-    .orderBy(isNull(teammates.ownerKeyPin), desc(teammates.createdAt))
-    .limit(MOST_STUDIOS);
-  return rows.map(({ teammate: { id, ownerKeyPin, memberKeyPin }, owner }) => ({
+export async function studiosOf(
+  ctx: Context,
+  caller: Caller,
+  after: string | undefined,
+): Promise<{ studios: StudioRow[]; next: string | null }> {
+  const isTheirs = concerns(ctx, await loadUser(ctx.db, caller.userId));
+  const { rows, next } = await readPage<Teammate & { owner: User }>(
+    { by: { column: teammates.createdAt, of: (row) => row.createdAt }, id: teammates.id },
+    { after, size: LONG_PAGE },
+    ({ where, orderBy, limit }) =>
+      ctx.db
+        .select({ ...getTableColumns(teammates), owner: users })
+        .from(teammates)
+        .innerJoin(users, eq(users.id, teammates.ownerId))
+        .where(and(isTheirs, where))
+        .orderBy(...orderBy)
+        .limit(limit),
+  );
+  const studios = rows.map(({ id, ownerKeyPin, memberKeyPin, owner }) => ({
     id,
     owner: toPerson(owner),
     ownerKeyPin,
     confirmed: memberKeyPin !== null,
   }));
+  return { studios, next };
 }
 
 async function take(

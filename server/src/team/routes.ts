@@ -21,7 +21,7 @@ export const teamArea: Area = {
     route(api.putRosters, (ctx, { caller, body }) =>
       changeRosters(ctx, caller, body.rosters).then(done),
     ),
-    route(api.listStudios, async (ctx, { caller }) => ({ studios: await studiosOf(ctx, caller) })),
+    route(api.listStudios, (ctx, { caller, query }) => studiosOf(ctx, caller, query.after)),
     route(api.claimInvitation, (ctx, { caller, body }) => claim(ctx, caller, body.token)),
     route(api.acceptInvitation, (ctx, { caller, params, body }) =>
       accept(ctx, caller, params.id, body.ownerKeyPin).then(done),

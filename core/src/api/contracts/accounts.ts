@@ -3,6 +3,7 @@ import { CODE_LENGTH } from '../../rules/codeLength';
 import { PLANS } from '../../rules/plans';
 import { endpoint } from './endpoint';
 import { byId, bytes, count, done, email, id, plainLine, time, wrappedKeyBytes } from './fields';
+import { next, pageQuery } from './paging';
 
 /** Spaces, dashes and full-width digits make no difference. */
 export const emailedCode = z
@@ -167,12 +168,16 @@ export const cancelStartOver = endpoint({
   response: profile,
 });
 
+export const thisDeviceThenLatest = (a: Device, b: Device): number =>
+  Number(b.current) - Number(a.current) || b.lastSeenAt - a.lastSeenAt;
+
 export const listDevices = endpoint({
   summary: 'List the signed-in devices',
   method: 'GET',
   path: '/account/devices',
   access: 'unlocked',
-  response: z.object({ devices: z.array(device) }),
+  query: pageQuery,
+  response: z.object({ devices: z.array(device), next }),
 });
 
 export const signOutDevice = endpoint({

@@ -124,7 +124,8 @@ export const getRequest = endpoint({
   path: '/requests/:id',
   access: 'unlocked',
   params: byId,
-  response: z.object({ request: requestRow, files: z.array(receivedFile) }),
+  query: pageQuery,
+  response: z.object({ request: requestRow, files: z.array(receivedFile), next }),
 });
 
 export const putRequestLink = endpoint({

@@ -122,7 +122,8 @@ export const listFolderShares = endpoint({
   path: '/workspaces/:id/shares',
   access: 'unlocked',
   params: byId,
-  response: z.object({ shares: z.array(wrappedShare) }),
+  query: pageQuery,
+  response: z.object({ shares: z.array(wrappedShare), next }),
 });
 
 export const listOwedGrants = endpoint({
@@ -131,9 +132,11 @@ export const listOwedGrants = endpoint({
   path: '/workspaces/:id/owed-grants',
   access: 'unlocked',
   params: byId,
+  query: pageQuery,
   response: z.object({
     shares: z.array(wrappedShare.extend({ itemIds: z.array(id), lacksBrand: z.boolean() })),
     lacksBrandKey: z.boolean(),
+    next,
   }),
 });
 
@@ -193,7 +196,8 @@ export const listWithdrawnLinks = endpoint({
   path: '/workspaces/:id/withdrawn-links',
   access: 'unlocked',
   params: byId,
-  response: z.object({ linkIds: z.array(id) }),
+  query: pageQuery,
+  response: z.object({ linkIds: z.array(id), next }),
 });
 
 export const getLinkShare = endpoint({
@@ -206,12 +210,13 @@ export const getLinkShare = endpoint({
 });
 
 export const listLinkVisitors = endpoint({
-  summary: 'List the clients who opened a link',
+  summary: 'List the clients who opened a link, latest first',
   method: 'GET',
   path: '/links/:id/visitors',
   access: 'unlocked',
   params: byId,
-  response: z.object({ visitors: z.array(linkVisitor) }),
+  query: pageQuery,
+  response: z.object({ visitors: z.array(linkVisitor), next }),
 });
 
 export const takeLinkSecret = endpoint({

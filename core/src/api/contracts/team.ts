@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { publicKeyBytes } from './accounts';
 import { endpoint } from './endpoint';
 import { byId, bytes, done, email, id, time, wrappedKeyBytes } from './fields';
+import { next, pageQuery } from './paging';
 import { keyVersion } from './workspaces';
 
 export const MAX_TEAMMATES = 50;
@@ -122,7 +123,8 @@ export const listStudios = endpoint({
   method: 'GET',
   path: '/studios',
   access: 'unlocked',
-  response: z.object({ studios: z.array(studioRow) }),
+  query: pageQuery,
+  response: z.object({ studios: z.array(studioRow), next }),
 });
 
 export const claimInvitation = endpoint({

@@ -10,6 +10,7 @@ export const common = {
   more: 'More',
   save: 'Save',
   seeAll: 'See all',
+  showMore: 'Show more',
   tryAgain: 'Try again',
   undo: 'Undo',
   update: 'Update',

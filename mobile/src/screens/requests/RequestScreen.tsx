@@ -1,4 +1,5 @@
 import { closeRequest, deleteRequest } from '@glassine/core/api/contracts/requests';
+import type { FileRequest } from '@glassine/core/requests/fileRequest';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -12,7 +13,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { useOpenTab } from '../../navigation/useAppNavigation';
 import { useAccount } from '../../state/accounts/useAccount';
 import { useReadActivity } from '../../state/activity/useReadActivity';
-import { useRequest, useRequestChange } from '../../state/requests/queries';
+import { useReceivedFiles, useRequest, useRequestChange } from '../../state/requests/queries';
+import { useRefreshRows } from '../../state/workspaces/useRows';
 import { ReceivedRow, bySender } from './ReceivedRow';
 import { RequestOverview } from './RequestOverview';
 
@@ -22,14 +24,19 @@ export function RequestScreen({ route }: ScreenProps<{ id: string }>): ReactNode
   const query = useRequest(id);
   useReadActivity(id);
 
-  if (!query.data) {
-    return (
-      <Page title={t('fallbackTitle')}>
-        <Pending query={query} />
-      </Page>
-    );
-  }
-  const { request, files } = query.data;
+  if (query.data) return <RequestDetail key={id} request={query.data} />;
+  return (
+    <Page title={t('fallbackTitle')}>
+      <Pending query={query} />
+    </Page>
+  );
+}
+
+function RequestDetail({ request }: { request: FileRequest }): ReactNode {
+  const { t } = useTranslation('requests');
+  const refresh = useRefreshRows();
+  const query = useReceivedFiles(request);
+  const files = query.data ?? [];
   const isOpen = request.status !== 'expired';
   return (
     <Screen title={t('fallbackTitle')}>
@@ -37,20 +44,24 @@ export function RequestScreen({ route }: ScreenProps<{ id: string }>): ReactNode
         data={bySender(files)}
         keyExtractor={({ file }) => file.id}
         getItemType={({ index }) => (index === 0 ? 'first' : 'other')}
-        onRefresh={() => query.refetch()}
+        onRefresh={() => Promise.all([refresh(), query.refetch()])}
         renderItem={({ item }) => <ReceivedRow {...item} request={request} />}
         ListHeaderComponent={
           <RequestOverview request={request} files={files}>
-            <EndRow id={id} ending={isOpen ? 'close' : 'remove'} />
+            <EndRow id={request.id} ending={isOpen ? 'close' : 'remove'} />
           </RequestOverview>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="file-tray-outline"
-            tone="muted"
-            title={t(isOpen ? 'detail.nothingTitle' : 'detail.nothingClosedTitle')}
-            message={t(isOpen ? 'detail.nothingMessage' : 'detail.closedMessage')}
-          />
+          !query.data && request.receivedCount > 0 ? (
+            <Pending query={query} />
+          ) : (
+            <EmptyState
+              icon="file-tray-outline"
+              tone="muted"
+              title={t(isOpen ? 'detail.nothingTitle' : 'detail.nothingClosedTitle')}
+              message={t(isOpen ? 'detail.nothingMessage' : 'detail.closedMessage')}
+            />
+          )
         }
       />
     </Screen>

@@ -1,9 +1,11 @@
+import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupCell } from '../../components/content/Card';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
+import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRequests } from '../../state/requests/queries';
@@ -18,7 +20,7 @@ export function RequestsList(): ReactNode {
   const workspace = useWorkspace();
   const query = useRequests();
   const [isCreating, setCreating] = useState(false);
-  const requests = query.data ?? [];
+  const requests = query.all;
   const canEdit = isAtLeast(workspace.role, 'editor');
   const create = { label: t('create'), onPress: () => setCreating(true) };
   const open = (id: string): void => navigation.navigate('FileRequest', { id });
@@ -43,11 +45,15 @@ export function RequestsList(): ReactNode {
       <ScreenList
         data={requests}
         keyExtractor={({ id }) => id}
-        onRefresh={() => query.refetch()}
+        onRefresh={query.refetch}
         ListEmptyComponent={whenEmpty()}
         renderItem={({ item, index }) => (
           <GroupCell index={index} count={requests.length}>
-            <RequestRow request={item} onPress={() => open(item.id)} />
+            {isReadable(item) ? (
+              <RequestRow request={item} onPress={() => open(item.id)} />
+            ) : (
+              <UnreadableRow reason={item.unreadable} />
+            )}
           </GroupCell>
         )}
       />

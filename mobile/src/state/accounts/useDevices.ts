@@ -1,4 +1,11 @@
-import { listDevices, signOutDevice, type Device } from '@glassine/core/api/contracts/accounts';
+import type { Account } from '@glassine/core/accounts/account';
+import {
+  listDevices,
+  signOutDevice,
+  thisDeviceThenLatest,
+  type Device,
+} from '@glassine/core/api/contracts/accounts';
+import { allPages } from '@glassine/core/api/contracts/paging';
 import {
   useMutation,
   useQuery,
@@ -6,13 +13,23 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useSavedRead } from '../workspaces/useSavedRead';
 import { useAccount } from './useAccount';
 
 const queryKey = ['devices'];
 
+async function read({ api }: Account): Promise<Device[]> {
+  const devices = await allPages('devices', (query) => api.call(listDevices, { query }));
+  return devices.sort(thisDeviceThenLatest);
+}
+
 export function useDevices(): UseQueryResult<Device[]> {
-  const { api } = useAccount();
-  return useQuery({ queryKey, queryFn: async () => (await api.call(listDevices)).devices });
+  const { userId: subjectId } = useAccount();
+  const savedRead = useSavedRead();
+  return useQuery({
+    queryKey,
+    queryFn: (query) => savedRead(query, { subjectId, name: 'devices', read }),
+  });
 }
 
 export function useSignOutDevice(): UseMutationResult<unknown, Error, string> {

@@ -1,12 +1,9 @@
-import { SECOND, systemClock } from '@glassine/core/clock';
+import { SECOND } from '@glassine/core/clock';
 import { groupBy } from '@glassine/core/lists';
-import { paced } from '@glassine/core/pacing';
 import type { OpenedRow, RowKind } from '@glassine/core/sync/rowKinds';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useRefreshProfile } from '../accounts/useProfile';
 import { refreshArrangement } from '../galleries/useGalleries';
-import { REQUESTS } from '../requests/queries';
 import { useRefreshSignatures } from '../signatures/requests';
 import { teamKey } from '../team/useTeam';
 import { useChangedRows, useLiveEvent } from '../workspaces/useLiveEvent';
@@ -35,11 +32,12 @@ function useRefreshWithRow<Kind extends RowKind>(
 /** Fetches a query again when the server says that it changed, or may have said so unheard. */
 export function useLiveQueries(): void {
   const client = useQueryClient();
-  const [refresh] = useState(() => ({
-    requests: paced(systemClock, SECOND, () => client.invalidateQueries({ queryKey: [REQUESTS] })),
-  }));
   useRefreshWithRow('links', (id) => client.invalidateQueries({ queryKey: ['links', id] }));
-  useRefreshAfter('requests', refresh.requests);
+  useRefreshWithRow(
+    'requests',
+    (id) => client.invalidateQueries({ queryKey: ['requests', id] }),
+    ({ receivedCount, unreadableCount }) => `${receivedCount} ${unreadableCount}`,
+  );
   useRefreshWithRow(
     'galleries',
     (id) => refreshArrangement(client, id),

@@ -3,19 +3,16 @@ import {
   type Link,
   type LinkVisitor,
 } from '@glassine/core/api/contracts/sharing';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useAccount } from '../accounts/useAccount';
 import { useRows, type Rows } from '../workspaces/useRows';
+import { usePagedList, type PagedList } from '../workspaces/useSavedRead';
 
 export type SentLink = Link & { workspaceId: string };
 
 export const useLinks = (): Rows<SentLink> => useRows('links');
 
-export function useLinkVisitors(id: string): UseQueryResult<LinkVisitor[]> {
-  const { api } = useAccount();
-  return useQuery({
-    queryKey: ['links', id, 'visitors'],
-    queryFn: async ({ signal }) =>
-      (await api.call(listLinkVisitors, { params: { id }, signal })).visitors,
+export function useLinkVisitors(id: string): PagedList<LinkVisitor> {
+  return usePagedList(['links', id, 'visitors'], async (api, query) => {
+    const { visitors, next } = await api.call(listLinkVisitors, { params: { id }, query });
+    return { rows: visitors, next };
   });
 }

@@ -13,16 +13,18 @@ import {
 } from '@tanstack/react-query';
 import { toast } from '../../components/feedback/toast';
 import { useAccount, useVault } from '../accounts/useAccount';
+import { useSavedRead } from '../workspaces/useSavedRead';
 import { useWorkspaces } from '../workspaces/useWorkspace';
 
 export const teamKey = ['team'];
 export const resendKey = [...teamKey, 'toResend'];
 
 function useTeamQuery<Part>(select: (team: Team) => Part): UseQueryResult<Part> {
-  const account = useAccount();
+  const { userId: subjectId } = useAccount();
+  const savedRead = useSavedRead();
   return useQuery({
     queryKey: [...teamKey, 'teammates'],
-    queryFn: () => loadTeam(account),
+    queryFn: (query) => savedRead(query, { subjectId, name: 'team', read: loadTeam }),
     select,
   });
 }
@@ -30,10 +32,11 @@ function useTeamQuery<Part>(select: (team: Team) => Part): UseQueryResult<Part> 
 function useStudiosQuery<Part>(
   select: (all: (Studio | Unreadable)[]) => Part,
 ): UseQueryResult<Part> {
-  const account = useAccount();
+  const { userId: subjectId } = useAccount();
+  const savedRead = useSavedRead();
   return useQuery({
     queryKey: [...teamKey, 'studios'],
-    queryFn: () => loadStudios(account),
+    queryFn: (query) => savedRead(query, { subjectId, name: 'studios', read: loadStudios }),
     select,
   });
 }

@@ -35,7 +35,13 @@ export const shares = pgTable(
     brandKeyWrapped: bytea(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.workspaceId, table.targetType), index().on(table.targetId)],
+  (table) => [
+    index().on(table.workspaceId, table.targetType),
+    index().on(table.targetId),
+    index()
+      .on(table.workspaceId)
+      .where(sql`${table.brandKeyWrapped} is null`),
+  ],
 );
 
 export const shareLinks = pgTable(

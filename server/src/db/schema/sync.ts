@@ -1,5 +1,5 @@
 import { bigserial, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../columns';
+import { instant, int64 } from '../columns';
 import { workspaces } from './workspaces';
 
 const changedRow = {
@@ -27,3 +27,12 @@ export const rowChanges = pgTable(
     index().on(table.numberedAt),
   ],
 );
+
+/** How far the two feeds had come when a workspace's shares were last found to lack no key. */
+export const settledGrants = pgTable('settled_grants', {
+  workspaceId: uuid()
+    .primaryKey()
+    .references(() => workspaces.id, { onDelete: 'cascade' }),
+  changeNumber: int64().notNull(),
+  rowNumber: int64().notNull(),
+});
