@@ -1,7 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { memoryStore } from '../../../dev/standIns/memoryDevice';
 import { primitives } from '../../../dev/testing/primitives';
 import { apiFor } from '../../../dev/testing/service';
+import { addBatch, blankSource, queueFor, scriptedTarget, uploadsIn } from '../../../dev/testing/uploadsQueue';
 import { bytesToText } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
 import { newKey } from '../crypto/random';
@@ -33,6 +34,25 @@ test('an entry that was moved, or is another account’s, does not open', async 
   await expect(vault.get('b')).rejects.toThrow(DecryptionError);
   await expect((await newVault(held)).vault.get('a')).rejects.toThrow(DecryptionError);
   expect(await vault.get('never written')).toBeUndefined();
+});
+
+test('a saved batch whose files cannot be read at one launch is whole at the next', async () => {
+  const { held, vault } = await newVault();
+  async function launch() {
+    const queue = queueFor(scriptedTarget(), { store: vault });
+    queue.setConditions({ online: false });
+    await queue.restore();
+    onTestFinished(() => queue.close());
+    return queue;
+  }
+  await addBatch(await launch(), [blankSource('a.jpg'), blankSource('b.jpg')]);
+  const [key, page] = [...held].find(([name]) => name.includes('/page/'))!;
+
+  held.set(key, page.slice(0, -1));
+  expect((await launch()).snapshot().batches).toEqual([]);
+
+  held.set(key, page);
+  expect(uploadsIn(await launch())).toHaveLength(2);
 });
 
 test('drops a write that was under way when it closed', async () => {

@@ -48,6 +48,8 @@ export class SyncedWorkspace implements OpenWorkspace {
   #cache: IndexCache | undefined;
   #saving: Promise<unknown> = Promise.resolve();
   #position = FEED_START;
+  /** What did not open in an earlier launch may open now, so the feed is read again, once. */
+  #rereads = false;
 
   constructor(device: Device, workspace: Workspace, rows = new SyncedRows(device, workspace)) {
     const { account, clock, vault } = device;
@@ -77,10 +79,11 @@ export class SyncedWorkspace implements OpenWorkspace {
 
   sync = oneAtATime(async (): Promise<Library> => {
     await this.#cacheRead;
-    const from = this.#position;
+    const from = this.#rereads ? FEED_START : this.#position;
     const foreseen = [...this.#untilNextSync];
     try {
       this.#position = await followFeed(this.#follower, from);
+      this.#rereads = false;
     } catch (error) {
       this.#announce(error);
       throw error;
@@ -169,6 +172,7 @@ export class SyncedWorkspace implements OpenWorkspace {
     const position = cache && (await readCachedIndex({ ...this.#follower, cache }));
     if (!position) return;
     this.#position = position;
+    this.#rereads = position.unreadableIds.length > 0;
     this.#announce();
   }
 

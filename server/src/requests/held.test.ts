@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { fillShare, listOwedGrants } from '@glassine/core/api/contracts/sharing';
 import { grant } from '@glassine/core/crypto/shareKeys';
 import { addItems } from '@glassine/core/galleries/addItems';
@@ -9,7 +10,8 @@ import { heldBelow, releaseItems, sharedFoldersAbove } from '@glassine/core/requ
 import { settleOwedGrants } from '@glassine/core/sharing/owedGrants';
 import { restoreItems, trashItems } from '@glassine/core/trash/trashItems';
 import { listItems } from '@glassine/core/visitors/sharedItems';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { repoPath } from '../../../dev/run/environment';
 import { openWorkspace } from '../../../dev/testing/library';
 import { namesOf } from '../../../dev/testing/libraryItems';
 import { primitives } from '../../../dev/testing/primitives';
@@ -140,4 +142,20 @@ test('a server that lifts the hold by itself gets no key, even after a move and 
   await settleOwedGrants(await openWorkspace(studio.account));
 
   expect(await grantsOf(all)).toBe(0);
+});
+
+test.each([
+  ['a working link served stays served', 'revoked_at is null', false],
+  ['only revoked links had is held', 'revoked_at is not null', true],
+])('a file received by release 1.0 that %s', async (_, whichLinks, isHeld) => {
+  const dump = `${readFileSync(repoPath('dev/releases/1.0.0-full/database.sql'), 'utf8')};
+    insert into public.grants (share_id, item_id, wrapped_key)
+    select distinct share_id, file_id, ''::bytea from public.share_links, public.dropped_files
+    where is_adopted and ${whichLinks}`;
+  const upgraded = await startTestServer({ dump });
+  onTestFinished(() => upgraded.close());
+  const { rows } = await upgraded.pool.query(
+    'select is_held from files left join dropped_files on file_id = id where is_adopted or is_held',
+  );
+  expect(rows).toEqual([{ is_held: isHeld }]);
 });

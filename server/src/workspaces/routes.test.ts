@@ -1,6 +1,8 @@
 import type { Account } from '@glassine/core/accounts/account';
 import { createApi } from '@glassine/core/api/transport/client';
 import { systemClock } from '@glassine/core/clock';
+import { DecryptionError } from '@glassine/core/crypto/DecryptionError';
+import { itemRecord } from '@glassine/core/crypto/itemKeys';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { loadWorkspaces } from '@glassine/core/workspaces/loadWorkspaces';
 import {
@@ -128,6 +130,20 @@ describe('a device', () => {
     await expect(cached.sync()).rejects.toThrow("You're offline");
     await expect(createFolder(cached, null, 'Never made')).rejects.toThrow("You're offline");
     expect(namesOf(cached.library.children(null))).toEqual(['Dolomites']);
+  });
+
+  it('reads again, at its next launch, a row that it could not open', async () => {
+    const open = await openWorkspace(await signUp(server));
+    await createFolder(open, null, 'Dolomites');
+    await open.sync();
+    const { hub, vault } = await startDevice(open.account);
+    vi.spyOn(itemRecord, 'open').mockRejectedValueOnce(new DecryptionError('item record'));
+    expect((await hub.open(open.workspace.id)!.sync()).unreadable).toBe(1);
+    await eventually(() => vault.keys(`library/${open.workspace.id}/manifest`)).not.toEqual([]);
+
+    const next = await startDevice(open.account, vault);
+    const library = await next.hub.open(open.workspace.id)!.sync();
+    expect([namesOf(library.children(null)), library.unreadable]).toEqual([['Dolomites'], 0]);
   });
 
   it('wipes a workspace that its account is removed from', async () => {
