@@ -39,7 +39,7 @@ test('acceptance 7: a request goes from waiting to receiving when a client uploa
   await button(page, 'Create link').click();
   await expect(page.getByText('Enter a title.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Title' }).fill('Logos and moodboard');
-  await button(page, 'Destination: Library').click();
+  await button(page, 'Destination: Logos and moodboard').click();
   await button(page, /^Autumn menu/).click();
   await button(page, 'Receive in Autumn menu').click();
   await expect(page.getByText('This folder is shared')).toBeVisible();

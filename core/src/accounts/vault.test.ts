@@ -2,7 +2,13 @@ import { expect, onTestFinished, test } from 'vitest';
 import { memoryStore } from '../../../dev/standIns/memoryDevice';
 import { primitives } from '../../../dev/testing/primitives';
 import { apiFor } from '../../../dev/testing/service';
-import { addBatch, blankSource, queueFor, scriptedTarget, uploadsIn } from '../../../dev/testing/uploadsQueue';
+import {
+  addBatch,
+  blankSource,
+  queueFor,
+  scriptedTarget,
+  uploadsIn,
+} from '../../../dev/testing/uploadsQueue';
 import { bytesToText } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
 import { newKey } from '../crypto/random';

@@ -4,13 +4,14 @@ import { openWorkspace } from '../../../dev/testing/library';
 import { drawPhoto, sharpPreviews } from '../../../dev/testing/pictures';
 import { startTestServer } from '../../../dev/testing/server';
 import { uploadFiles } from '../../../dev/testing/uploads';
+import { DAY } from '../clock';
 import { createLatePreviews } from './latePreviews';
 import { NO_PREVIEWS, type Previews } from './previews';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
-test('a device that cannot decode a file tries once, and the next one supplies its pictures', async () => {
+test('a device that cannot decode a file tries once a week, and the next one supplies its pictures', async () => {
   const open = await openWorkspace(await signUp(server));
   const [file] = await uploadFiles(open, [{ name: 'IMG_1.jpg', bytes: await drawPhoto(1) }]);
   const release = vi.fn();
@@ -29,8 +30,14 @@ test('a device that cannot decode a file tries once, and the next one supplies i
   await able({ library: open.library, workspace: { role: 'viewer' } } as typeof open, file!.id);
   expect(release).toHaveBeenCalledTimes(1);
 
-  await Promise.all([able(open, file!.id), able(open, file!.id)]);
+  const { account, library, workspace } = open;
+  const clock = { ...open.clock, now: () => open.clock.now() + 8 * DAY };
+  await unable({ account, library, workspace, clock } as typeof open, file!.id);
   expect(release).toHaveBeenCalledTimes(2);
+
+  await able(open, file!.id);
+  await able(open, file!.id);
+  expect(release).toHaveBeenCalledTimes(3);
   expect((await openWorkspace(open.account)).library.get(file!.id)).toMatchObject({
     pictures: { thumbnail: { revision: 1 }, preview: { revision: 1 } },
     record: { name: 'IMG_1.jpg', width: 900, height: 600 },

@@ -1,5 +1,5 @@
-import pLimit from 'p-limit';
 import type { Vault } from '../accounts/vault';
+import { DAY } from '../clock';
 import type { LocalUrl } from '../downloads/download';
 import { openLibraryFile } from '../downloads/libraryFiles';
 import type { RemoteFile } from '../downloads/remoteFile';
@@ -14,6 +14,9 @@ import type { Previews, PreviewSet, PreviewSource } from './previews';
 
 /** The most that a device fetches, unasked, to make one file's pictures. */
 const MAX_FETCH_BYTES = 250 * MB;
+
+/** A decode also fails for want of time, memory or a connection, so no failure is final. */
+const TRY_AGAIN_AFTER_MS = 7 * DAY;
 
 export type LocalSource = PreviewSource & Pick<LocalUrl, 'release'>;
 
@@ -31,17 +34,11 @@ export const lacksPictures = (file: FileItem): boolean =>
   file.deletedAt === null &&
   isPictured(kindOf(file));
 
-/** Skips its turn if `signal` has aborted by then, as when the tile has scrolled away. */
-export type AddLatePreviews = (
-  open: OpenWorkspace,
-  fileId: string,
-  signal?: AbortSignal,
-) => Promise<void>;
+type AddLatePreviews = (open: OpenWorkspace, fileId: string) => Promise<void>;
 
-/** Gives pictures to files whose own device could not decode them, one file at a time. */
+/** Gives pictures to files whose own device could not decode them. */
 export function createLatePreviews(parts: LatePreviewParts): AddLatePreviews {
   const { previews, vault } = parts;
-  const limit = pLimit(1);
 
   const isAffordable = (file: FileItem): boolean =>
     file.sizeBytes <= MAX_FETCH_BYTES || (kindOf(file) === 'video' && parts.playsRanges());
@@ -51,19 +48,19 @@ export function createLatePreviews(parts: LatePreviewParts): AddLatePreviews {
     return previews.make(source).finally(() => source.release());
   }
 
-  return (open, fileId, signal) =>
-    limit(async () => {
-      const file = open.library.get(fileId);
-      if (signal?.aborted || open.workspace.role === 'viewer') return;
-      if (!isFile(file) || !lacksPictures(file) || !isAffordable(file)) return;
-      const triedKey = `pictures/undecodable/${file.id}`;
-      if (await vault.getJson(triedKey).catch(ignoreFailure)) return;
+  return async (open, fileId) => {
+    const file = open.library.get(fileId);
+    if (open.workspace.role === 'viewer') return;
+    if (!isFile(file) || !lacksPictures(file) || !isAffordable(file)) return;
+    const triedKey = `pictures/undecodable/${file.id}`;
+    const triedAt = Number(await vault.getJson(triedKey).catch(ignoreFailure));
+    if (open.clock.now() < triedAt + TRY_AGAIN_AFTER_MS) return;
 
-      const { facts, pictures } = await decode(open, file);
-      if (!pictures) return vault.setJson(triedKey, true);
-      // The record goes first: once the pictures are there, no device looks at this file again.
-      await updateRecords(open, [file.id], () => ({ record: facts }));
-      await savePictures(open, file, pictures);
-      await open.sync();
-    });
+    const { facts, pictures } = await decode(open, file);
+    if (!pictures) return vault.setJson(triedKey, open.clock.now());
+    // The record goes first: once the pictures are there, no device looks at this file again.
+    await updateRecords(open, [file.id], () => ({ record: facts }));
+    await savePictures(open, file, pictures);
+    await open.sync();
+  };
 }

@@ -33,6 +33,8 @@ export interface WorkspaceList {
   workspaces: Workspace[];
   /** Those with a role or a format of a later release. */
   needNewerApp: Pick<WorkspaceRow, 'id' | 'ownerId'>[];
+  /** All that the server lists and that did not open, for that or any other reason. */
+  unopenedIds: string[];
 }
 
 /** Another owner's workspace opens only with the key that was pinned for them. */
@@ -51,7 +53,11 @@ export async function loadWorkspaceList(account: Account): Promise<WorkspaceList
       return [];
     });
   });
-  return { workspaces: opened.flat(), needNewerApp: newer };
+  const workspaces = opened.flat();
+  const unopenedIds = rows
+    .map(({ id }) => id)
+    .filter((id) => !workspaces.some((one) => one.id === id));
+  return { workspaces, needNewerApp: newer, unopenedIds };
 }
 
 export const loadWorkspaces = async (account: Account): Promise<Workspace[]> =>

@@ -91,14 +91,14 @@ export class WorkspaceHub {
     await this.#cacheRead;
     const known = new Map(this.workspaces.map((workspace) => [workspace.id, workspace]));
     try {
-      const { workspaces, needNewerApp } = await ensureWorkspaces(
+      const { workspaces, needNewerApp, unopenedIds } = await ensureWorkspaces(
         this.#device.account,
         this.#firstName,
       );
       const shown = [
         ...workspaces.map((workspace) => updated(known.get(workspace.id), workspace)),
         // These stay as they were last read, or their index and their uploads would be wiped.
-        ...needNewerApp.flatMap(({ id }) => known.get(id) ?? []),
+        ...unopenedIds.flatMap((id) => known.get(id) ?? []),
       ];
       if (shown.length === 0 && needNewerApp.length > 0) throw new NewerFormatError('workspace');
       this.newerCount = needNewerApp.filter(({ id }) => !known.has(id)).length;

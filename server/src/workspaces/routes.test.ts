@@ -146,6 +146,21 @@ describe('a device', () => {
     expect([namesOf(library.children(null)), library.unreadable]).toEqual([['Dolomites'], 0]);
   });
 
+  it('does not take a workspace that will not open for one that it has lost', async () => {
+    const { member, id } = await studioWithEditor();
+    const { hub } = await startDevice(member);
+    const removed = vi.fn();
+    hub.onRemoved(removed);
+
+    await server.pool.query(
+      `update memberships set wrapped_workspace_key = wrapped_workspace_key || 'x' where user_id = $1 and workspace_id = $2`,
+      [member.userId, id],
+    );
+    await hub.refresh();
+
+    expect([hub.open(id)?.workspace.role, removed.mock.calls]).toEqual(['editor', []]);
+  });
+
   it('wipes a workspace that its account is removed from', async () => {
     const { owner, member, id } = await studioWithEditor();
     const { hub, vault } = await startDevice(member);

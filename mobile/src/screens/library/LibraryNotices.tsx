@@ -1,6 +1,8 @@
 import { isApiError } from '@glassine/core/api/errors';
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
 import { Banner } from '../../components/feedback/Banner';
 import { errorMessage } from '../../components/feedback/errorMessage';
 import { toast } from '../../components/feedback/toast';
@@ -9,12 +11,14 @@ import { Stack } from '../../components/Stack';
 import { useNetwork } from '../../services/useNetwork';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useRefreshLibrary } from '../../state/library/useRefreshLibrary';
+import { useOpenWorkspace } from '../../state/workspaces/useWorkspace';
 import { space } from '../../theme';
+import { FolderHeldNotice } from '../requests/HeldNotice';
+import type { FolderParams } from './routes';
 
 /** Says when what is shown may not be all that there is. */
-export function LibraryNotices(): ReactNode {
+function SyncNotices({ style }: { style: ViewStyle }): ReactNode {
   const { t } = useTranslation(['library', 'common']);
-  const { side } = useScreenLayout();
   const { error, unreadable } = useLibrary();
   const refresh = useRefreshLibrary();
   const isOffline = !useNetwork().online || isApiError(error, 'offline');
@@ -22,7 +26,7 @@ export function LibraryNotices(): ReactNode {
 
   const retry = { label: t('common:tryAgain'), onPress: () => refresh().catch(toast.error) };
   return (
-    <Stack gap="sm" style={{ paddingHorizontal: side, paddingBottom: space.md }}>
+    <Stack gap="sm" style={style}>
       {isOffline && (
         <Banner
           tone="muted"
@@ -42,5 +46,16 @@ export function LibraryNotices(): ReactNode {
         />
       )}
     </Stack>
+  );
+}
+
+export function LibraryNotices(): ReactNode {
+  const folderId = (useRoute().params as FolderParams)?.folderId ?? null;
+  const style = { paddingHorizontal: useScreenLayout().side, paddingBottom: space.md };
+  return (
+    <>
+      <SyncNotices style={style} />
+      <FolderHeldNotice open={useOpenWorkspace()} folderId={folderId} style={style} />
+    </>
   );
 }

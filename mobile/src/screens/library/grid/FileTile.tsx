@@ -1,7 +1,9 @@
 import type { FileItem } from '@glassine/core/library/item';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { i18n } from '../../../locales/i18n';
 import { makeStyles, radius, space, useIsWide } from '../../../theme';
 import { Thumbnail } from '../../previews/Thumbnail';
 
@@ -20,6 +22,11 @@ export function FileTile({ file, showsName, selected, opensViewer }: Props): Rea
   return (
     <View style={[styles.tile, useIsWide() && styles.rounded, selected && styles.selected]}>
       <Thumbnail file={file} opensViewer={opensViewer} />
+      {file.isHeld && (
+        <View role="img" aria-label={i18n.t('requests:held.mark')} style={styles.held}>
+          <Icon name="eye-off" size={space.md} color="onPhoto" />
+        </View>
+      )}
       {(showsName || !hasPicture) && (
         <View style={[styles.caption, hasPicture && styles.overPhoto]}>
           <Text variant="pill" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -36,5 +43,13 @@ const useStyles = makeStyles(({ colors }) => ({
   rounded: { borderRadius: space.xs },
   selected: { borderRadius: radius.thumbnail, transform: [{ scale: 0.86 }] },
   caption: { position: 'absolute', left: 0, right: 0, bottom: 0, padding: space.sm },
+  held: {
+    position: 'absolute',
+    top: space.xs,
+    left: space.xs,
+    padding: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.scrim,
+  },
   overPhoto: { backgroundColor: colors.glass },
 }));
