@@ -33,17 +33,10 @@ export async function loadBrand(account: Account): Promise<Brand> {
   return { name, logo: { mimeType: logoType, bytes, tone: logoTone } };
 }
 
-/** What a later release added to the stored record. One that is damaged is simply replaced. */
-async function storedUnknownFields(account: Account): Promise<object> {
+async function loadRecord(account: Account): Promise<object | null> {
   const { api, primitives: cipher, userId } = account;
   const { brand } = await api.call(getBrand);
-  try {
-    const key = ownBrandKey(account);
-    return unknownFieldsOf(brand && (await brandRecord.open(cipher, key, userId, brand.nameEnc)));
-  } catch (error) {
-    if (error instanceof DecryptionError) return {};
-    throw error;
-  }
+  return brand && brandRecord.open(cipher, ownBrandKey(account), userId, brand.nameEnc);
 }
 
 export async function saveBrand(account: Account, { name, logo }: Brand): Promise<void> {
@@ -51,7 +44,7 @@ export async function saveBrand(account: Account, { name, logo }: Brand): Promis
   const key = ownBrandKey(account);
   const id = newId(cipher);
   const record = {
-    ...(await storedUnknownFields(account)),
+    ...(await unknownFieldsOfStored(loadRecord(account))),
     name: brandName.parse(name),
     logoType: logo?.mimeType,
     logoTone: logo?.tone,

@@ -2,6 +2,7 @@
 // Each opened object that had such fields holds them in one extra property, named after its format.
 // Spreading the object or saving it as JSON keeps them, and they return only to that same format,
 // so what was sealed for the studio cannot slip into a value that clients read.
+import { DecryptionError } from './DecryptionError';
 
 const PREFIX = 'unknown fields of ';
 
@@ -55,4 +56,12 @@ export function unknownFieldsOf(opened: object | null | undefined): object {
   return Object.fromEntries(
     Object.entries(opened ?? {}).filter(([name]) => name.startsWith(PREFIX)),
   );
+}
+
+/** The same for a value that is about to be replaced whole. One that is damaged has none. */
+export function unknownFieldsOfStored(opening: Promise<object | null>): Promise<object> {
+  return opening.then(unknownFieldsOf, (error: unknown) => {
+    if (error instanceof DecryptionError) return {};
+    throw error;
+  });
 }

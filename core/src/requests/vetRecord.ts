@@ -26,7 +26,7 @@ export function vetFolders({ originalName = '' }: ItemRecord): string[] {
     .slice(0, MAX_DROP_DEPTH);
 }
 
-/** Whoever holds a request's link writes its records, so nothing in one is taken on trust. */
+/** Whoever holds a request's link writes its records, so only what is checked here is kept. */
 export function vetRecord(record: ItemRecord): ItemRecord {
   const { capturedAt = '', blurhash = '', camera } = record;
   return {
@@ -36,6 +36,7 @@ export function vetRecord(record: ItemRecord): ItemRecord {
     durationSeconds: record.durationSeconds,
     capturedAt: CAPTURE_TIME.test(capturedAt) && Date.parse(capturedAt) ? capturedAt : undefined,
     blurhash: /^[!-~]+$/.test(blurhash) && isBlurhashValid(blurhash).result ? blurhash : undefined,
-    camera: camera && { ...camera, model: shortLine(camera.model), lens: shortLine(camera.lens) },
+    camera: camera && {
+ model: shortLine(camera.model), lens: shortLine(camera.lens), focalLengthMm: camera.focalLengthMm, aperture: camera.aperture, exposureSeconds: camera.exposureSeconds, iso: camera.iso },
   };
 }

@@ -4,6 +4,7 @@ import {
   setSavedSignature,
   submitCountersignature,
 } from '../api/contracts/signatures';
+import { unknownFieldsOfStored } from '../crypto/unknownFields';
 import type { Hand } from './handwriting/hand';
 import { sealedHand } from './formats/sealed';
 import { sealSubmission, type Filled } from './formats/submission';
@@ -15,10 +16,10 @@ export async function loadHand({ api, primitives, keys, userId }: Account): Prom
 }
 
 export async function saveHand(
-  { api, primitives, keys, userId }: Account,
-  hand: Hand,
-): Promise<void> {
-  const handEnc = await sealedHand.seal(primitives, keys.personalKey, userId, hand);
+account: Account, hand: Hand): Promise<void> {
+  const { api, primitives, keys, userId } = account;
+  const kept = { ...(await unknownFieldsOfStored(loadHand(account))), ...hand };
+  const handEnc = await sealedHand.seal(primitives, keys.personalKey, userId, kept);
   await api.call(setSavedSignature, { body: { handEnc } });
 }
 

@@ -62,7 +62,7 @@ export function RefusedPage({ visit, refusal }: { visit: Visit; refusal: unknown
         busy={retry.busy}
         onClick={() => retry.run()}
       >
-        {common.tryAgain}
+        {needsNewPage ? common.reload : common.tryAgain}
       </Button>
     </MessagePage>
   );

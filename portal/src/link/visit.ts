@@ -23,8 +23,9 @@ export const visitState = signal<Visit['state']['value']>({});
 
 export function createVisit({ address, bearer }: LinkAccess): Visit {
   function onRefusal(refusal: ApiError): void {
+    if (!visitState.peek().link) return;
     if (isAppTooOld(refusal)) leaveOldRelease();
-    if (visitState.peek().link && CLOSED_GATE.test(refusal.code)) visitState.value = { refusal };
+    if (CLOSED_GATE.test(refusal.code)) visitState.value = { refusal };
   }
 
   const api = createApi({
