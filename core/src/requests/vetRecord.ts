@@ -37,6 +37,12 @@ export function vetRecord(record: ItemRecord): ItemRecord {
     capturedAt: CAPTURE_TIME.test(capturedAt) && Date.parse(capturedAt) ? capturedAt : undefined,
     blurhash: /^[!-~]+$/.test(blurhash) && isBlurhashValid(blurhash).result ? blurhash : undefined,
     camera: camera && {
- model: shortLine(camera.model), lens: shortLine(camera.lens), focalLengthMm: camera.focalLengthMm, aperture: camera.aperture, exposureSeconds: camera.exposureSeconds, iso: camera.iso },
+      model: shortLine(camera.model),
+      lens: shortLine(camera.lens),
+      focalLengthMm: camera.focalLengthMm,
+      aperture: camera.aperture,
+      exposureSeconds: camera.exposureSeconds,
+      iso: camera.iso,
+    },
   };
 }

@@ -15,8 +15,7 @@ export async function loadHand({ api, primitives, keys, userId }: Account): Prom
   return handEnc ? sealedHand.open(primitives, keys.personalKey, userId, handEnc) : null;
 }
 
-export async function saveHand(
-account: Account, hand: Hand): Promise<void> {
+export async function saveHand(account: Account, hand: Hand): Promise<void> {
   const { api, primitives, keys, userId } = account;
   const kept = { ...(await unknownFieldsOfStored(loadHand(account))), ...hand };
   const handEnc = await sealedHand.seal(primitives, keys.personalKey, userId, kept);

@@ -83,7 +83,7 @@ function Playing({ url, ...track }: TrackProps & { url: string }): ReactNode {
 function Track({ file }: { file: FileItem }): ReactNode {
   const { t } = useTranslation();
   const { value, progress, ...failure } = usePlayable(file);
-  if (value) return <Playing {...failure} file={file} url={value.url} />;
+  if (value) return <Playing key={value.url} {...failure} file={file} url={value.url} />;
   if (failure.error) return <Stopped {...failure} file={file} />;
   return (
     <Bar file={file}>

@@ -73,7 +73,7 @@ export function PlayingVideo({ file, onStop }: { file: FileItem; onStop(): void 
       <Fading style={[StyleSheet.absoluteFill, styles.curtain]} />
       <View style={[StyleSheet.absoluteFill, styles.centred]}>
         {playable.value ? (
-          <Film {...playable} file={file} url={playable.value.url} />
+          <Film key={playable.value.url} {...playable} file={file} url={playable.value.url} />
         ) : (
           <Opening {...playable} onCancel={onStop} />
         )}
