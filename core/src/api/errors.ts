@@ -43,16 +43,16 @@ export function isTemporary(error: unknown): boolean {
   return error.status === 0 || error.status === 429 || error.status >= 500 || isAppTooOld(error);
 }
 
-/** The ways in which a call can fail without our server having refused it. */
+/** How a call fails without our server refusing it. The words also show during automatic retries. */
 const TRANSPORT_FAILURES = {
   offline: [0, "You're offline"],
-  unreachable: [0, 'The server isn’t answering. Check your connection, or try again shortly.'],
-  unavailable: [0, 'The server is unavailable just now. Try again in a few minutes.'],
+  unreachable: [0, 'The server isn’t answering. It may be down, or your connection may be poor.'],
+  unavailable: [0, 'The server is unavailable just now.'],
   intercepted: [0, 'This Wi-Fi wants you to sign in to it first.'],
   blocked: [0, 'Something on the way to the server blocked this. Try another network.'],
-  bad_reply: [0, 'The server’s reply couldn’t be read. Try again.'],
-  cut_short: [0, 'Only part of the file arrived. Try again.'],
-  busy: [429, 'The server is busy. Try again shortly.'],
+  bad_reply: [0, 'The server’s reply couldn’t be read.'],
+  cut_short: [0, 'Only part of the file arrived.'],
+  busy: [429, 'The server is busy just now.'],
   proxy_limit: [413, 'The server isn’t set up to take this much at once. Tell whoever runs it.'],
 } as const;
 

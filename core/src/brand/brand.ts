@@ -2,9 +2,8 @@ import type { Account } from '../accounts/account';
 import { getBrand, putBrand } from '../api/contracts/brand';
 import { plainLine } from '../api/contracts/fields';
 import { fromBase64, toBase64, type Bytes } from '../bytes';
-import { DecryptionError } from '../crypto/DecryptionError';
 import { newId } from '../crypto/random';
-import { unknownFieldsOf } from '../crypto/unknownFields';
+import { unknownFieldsOfStored } from '../crypto/unknownFields';
 import { ownBrandKey } from './brandKey';
 import { brandLogo, brandRecord, type LogoTone, type LogoType } from './formats';
 

@@ -3,6 +3,7 @@ import type { EndpointOutput } from '../api/contracts/endpoint';
 import { isApiError } from '../api/errors';
 import { getChanges, listFolder, type ItemRows } from '../api/contracts/library';
 import type { Keyring } from '../crypto/workspaceKeys';
+import { VERSION } from '../version';
 import type { Position } from './indexCache';
 import { openRows } from './itemRows';
 import type { Replica } from './replica';
@@ -24,6 +25,7 @@ async function pageThrough(follower: Follower, from: Position): Promise<Position
   const { account, replica, wanted } = follower;
   const params = { id: follower.workspaceId };
   const unreadable = new Set(from.unreadableIds);
+  const newer = new Set(from.newerIds);
   // A sync from the start meets no old tombstones: whatever it does not meet at all is gone.
   const unmet = new Set(from.cursor ? [] : replica.confirmed.keys());
 
@@ -31,14 +33,16 @@ async function pageThrough(follower: Follower, from: Position): Promise<Position
     const versions = [...rows.folders, ...rows.files].map((row) => row.keyVersion);
     const studioVersions = rows.files.map((row) => row.studioKeyVersion ?? 0);
     const keyring = await follower.keyringWith(Math.max(1, ...versions, ...studioVersions));
-    const { items, unreadableIds } = await openRows(account.primitives, keyring, rows);
-    for (const id of [...items.map((item) => item.id), ...purgedIds]) {
+    const { items, setAside } = await openRows(account.primitives, keyring, rows);
+    const goneIds = [...purgedIds, ...setAside.map(({ id }) => id)];
+    for (const id of [...items.map((item) => item.id), ...goneIds]) {
       // After a restore from backup, the row to believe is older than the one held.
       if (unmet.delete(id)) replica.confirmed.delete(id);
       unreadable.delete(id);
+      newer.delete(id);
     }
-    for (const id of unreadableIds) unreadable.add(id);
-    replica.apply({ items, purgedIds: [...purgedIds, ...unreadableIds] });
+    for (const row of setAside) (row.unreadable === 'newer' ? newer : unreadable).add(row.id);
+    replica.apply({ items, purgedIds: goneIds });
   }
 
   async function loadAhead(folderId: string | null, afterId?: string): Promise<void> {
@@ -59,7 +63,13 @@ async function pageThrough(follower: Follower, from: Position): Promise<Position
   }
   await apply(page, page.purgedIds);
   replica.apply({ items: [], purgedIds: [...unmet] });
-  return { cursor: page.cursor, changeNumber: page.changeNumber, unreadableIds: [...unreadable] };
+  return {
+    cursor: page.cursor,
+    changeNumber: page.changeNumber,
+    unreadableIds: [...unreadable],
+    newerIds: [...newer],
+    readBy: VERSION,
+  };
 }
 
 export const FEED_START: Position = { cursor: undefined, changeNumber: -1, unreadableIds: [] };
@@ -67,7 +77,8 @@ export const FEED_START: Position = { cursor: undefined, changeNumber: -1, unrea
 /** Brings a replica level with the server, from the start if its cursor has grown too old. */
 export async function followFeed(follower: Follower, from: Position): Promise<Position> {
   try {
-    return await pageThrough(follower, from);
+    // Another release may have set aside rows or fields that this one can read.
+    return await pageThrough(follower, from.readBy === VERSION ? from : FEED_START);
   } catch (error) {
     if (!isApiError(error, 'cursor_expired')) throw error;
     return pageThrough(follower, FEED_START);

@@ -11,6 +11,10 @@ export interface Position {
   cursor: string | undefined;
   changeNumber: number;
   unreadableIds: string[];
+  /** Rows that a later release wrote. Release 1.0 saved neither this nor the next. */
+  newerIds?: string[];
+  /** The release that read the feed. */
+  readBy?: string;
 }
 
 export type IndexCache = PagedCache<Item, Position>;

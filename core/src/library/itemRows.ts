@@ -1,6 +1,6 @@
 import type { ItemRows } from '../api/contracts/library';
 import type { FileRow, FolderRow } from '../api/contracts/libraryRows';
-import { unreadableReason } from '../api/contracts/unreadable';
+import { isReadable, isUnreadable, openEach, type Unreadable } from '../api/contracts/unreadable';
 import type { Base64 } from '../bytes';
 import { itemKey, itemRecord, studioRecord } from '../crypto/itemKeys';
 import type { Cipher } from '../crypto/primitives';
@@ -69,23 +69,17 @@ async function openFile(cipher: Cipher, keyring: Keyring, row: FileRow): Promise
   return { ...item, kind: 'file', studio, mimeType, sizeBytes, pictures };
 }
 
-/** A row that was tampered with is set aside, so that it cannot hide the rest of the Library. */
+/** A row that is newer or damaged is set aside, so that it cannot hide the rest of the Library. */
 export async function openRows(
   cipher: Cipher,
   keyring: Keyring,
   { folders, files }: ItemRows,
-): Promise<{ items: Item[]; unreadableIds: string[] }> {
-  const unreadableIds: string[] = [];
-  const openRow = (row: FolderRow | FileRow): Promise<Item> =>
-    'mimeType' in row ? openFile(cipher, keyring, row) : openFolder(cipher, keyring, row);
-  const opened = await Promise.all(
-    [...folders, ...files].map((row) =>
-      openRow(row).catch((error: unknown) => {
-        if (!unreadableReason(error)) throw error;
-        unreadableIds.push(row.id);
-        return [];
-      }),
-    ),
+): Promise<{ items: Item[]; setAside: Unreadable[] }> {
+  const opened = await openEach(
+    [...folders, ...files],
+    ['id'],
+    (row: FolderRow | FileRow): Promise<Item> =>
+      'mimeType' in row ? openFile(cipher, keyring, row) : openFolder(cipher, keyring, row),
   );
-  return { items: opened.flat(), unreadableIds };
+  return { items: opened.filter(isReadable), setAside: opened.filter(isUnreadable) };
 }

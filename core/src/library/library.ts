@@ -44,6 +44,8 @@ export interface Library extends Tree {
   hasLoaded(folderId: string | null): boolean;
   /** How many rows failed to decrypt and are left out. */
   readonly unreadable: number;
+  /** How many are left out because they need a newer app. */
+  readonly newer: number;
   /** Why the last sync failed, or null. */
   readonly error: unknown;
 }

@@ -92,7 +92,8 @@ export class SyncedWorkspace implements OpenWorkspace {
       this.#untilNextSync.delete(withdraw);
       withdraw();
     }
-    const hasMoved = this.#position.cursor !== from.cursor;
+    const { cursor, readBy } = this.#position;
+    const hasMoved = cursor !== from.cursor || readBy !== from.readBy;
     if (hasMoved || foreseen.length > 0 || this.library.error) this.#announce(null);
     if (hasMoved) this.#saveSoon();
     return this.library;
@@ -141,6 +142,7 @@ export class SyncedWorkspace implements OpenWorkspace {
       isComplete,
       hasLoaded: (folderId) => isComplete || this.#loaded.has(folderId),
       unreadable: this.#position.unreadableIds.length,
+      newer: this.#position.newerIds?.length ?? 0,
       error,
     };
   }

@@ -60,7 +60,7 @@ type Contents = Pick<FileRequest, 'id' | 'title' | 'folderId' | 'seeds'>;
 async function freshKeys(
   account: Account,
   workspace: Workspace,
-  { id, title, folderId, seeds }: Contents,
+  { id, title, ...held }: Contents,
 ): Promise<{ url: string; keys: api.RequestKeys }> {
   const { primitives } = account;
   const seed = newKey(primitives);
@@ -68,7 +68,7 @@ async function freshKeys(
   const made = await prepareShare(account, workspace, { targetType: 'request', targetIds: [id] });
   const link = await prepareLink(account, workspace, made.share, hashPublicKey(publicKey));
   const key = workspaceKey(workspace.keyring);
-  const secrets = { folderId, seeds: [toBase64(seed), ...seeds] };
+  const secrets = { ...held, seeds: [toBase64(seed), ...held.seeds] };
   const keys = {
     titleEnc: await requestTitle.seal(primitives, key, id, title),
     clientTitleEnc: await requestTitle.seal(primitives, made.share.key, id, title),

@@ -37,7 +37,8 @@
 }
 
 .viewer-fault {
-  width: min(320px, 100% - 32px);
+  /* Clear of the lightbox's arrows. */
+  width: min(320px, 100vw - 136px);
   flex-direction: column;
   gap: 12px;
   padding: 20px;
