@@ -75,6 +75,22 @@ test('a cancelled request cannot be signed, even from a page that was already op
   await expect(button(signer, 'Download the original')).toBeVisible();
 });
 
+test('a signer’s second browser is told that it is already signed', async ({ page, server, anotherBrowser }) => {
+  const sent = await requestSignatures(await newStudio(server));
+  const other = await anotherBrowser();
+  for (const [browser, name] of [[page, 'Ana Ruiz'], [other, 'Ana R.']] as const) {
+    await openSignerLink(browser, server, sent.urls[0], sent.emails[0]);
+    await button(browser, 'Sign').click();
+    await typeSignature(browser, name);
+  }
+  await page.route('**/visit/signing/answers', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await consentAndSign(page);
+  await expect(page.getByRole('heading', { name: 'Signed', exact: true })).toBeVisible();
+  await consentAndSign(other);
+  await expect(other.getByRole('heading', { name: 'Already signed' })).toBeVisible();
+  await expect(other.getByText('nothing from this page was used')).toBeVisible();
+});
+
 test('a request expires after 30 days, and can be sent again', async ({
   page,
   server,

@@ -1,9 +1,10 @@
 import { PDFBool, PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { examineRequest } from '@glassine/core/signatures/settle';
 import { newStudio } from '../../dev/testing/sharingStudio';
-import { requestSignatures } from '../../dev/testing/signatures';
+import { requestOf, requestSignatures } from '../../dev/testing/signatures';
 import { agreementFields, drawAgreement } from '../../dev/testing/signaturesDocuments';
 import { expect, test } from '../support/fixtures';
-import { button, openSignerLink } from '../support/signatures';
+import { button, consentAndSign, firstPage, openSignerLink, typeSignature } from '../support/signatures';
 
 test('a signer who starts at once reaches the last page, and keeps their place when the phone turns', async ({
   page,
@@ -48,4 +49,45 @@ test('a signer sees what a form was filled in with, even in a box too short for 
 
   await openSignerLink(page, server, sent.urls[0], sent.emails[0]);
   await expect(page.getByText('Fee: 1,200')).toHaveCSS('color', 'rgb(0, 0, 0)');
+});
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true, viewport: { width: 390, height: 844 } });
+
+  test('the nearest checkbox takes a tap, and the signer reads their answers before signing', async ({ page, server }) => {
+    const [box] = agreementFields();
+    // As on a form's lines: 20 points tall and 16 apart, so that they overlap.
+    const fields = ['Agree to privacy policy', 'Other', undefined].map((label, line) => ({
+      ...box!,
+      id: crypto.randomUUID(),
+      label,
+      y: box!.y + (line * 16) / 842,
+      height: 20 / 842,
+    }));
+    const studio = await newStudio(server);
+    const sent = await requestSignatures(studio, { fields });
+    await openSignerLink(page, server, sent.urls[0], sent.emails[0]);
+    await expect(page.getByText('Agree to privacy policy')).toBeVisible();
+    const boxes = firstPage(page).getByRole('checkbox');
+    const ticks = () => boxes.evaluateAll((all) => all.map((each) => each.ariaChecked === 'true'));
+    const { x, y, width, height } = (await boxes.first().boundingBox())!;
+
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+    await expect.poll(ticks).toEqual([true, false, false]);
+    await page.touchscreen.tap(x + width + 8, y + height / 2);
+    await expect.poll(ticks).toEqual([false, false, false]);
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await expect.poll(ticks).toEqual([true, false, false]);
+    await expect(page.getByLabel('Signing')).toContainText('Agree to privacy policy');
+
+    for (const step of ['Next field', 'Next field', 'Sign']) await button(page, step).click();
+    await typeSignature(page, 'Ana Ruiz');
+    const answers = page.getByRole('region', { name: 'Your answers' });
+    await expect(answers.getByRole('term')).toHaveText(['Agree to privacy policy', 'Other', 'Checkbox 3 on page 1']);
+    await expect(answers.getByRole('definition')).toHaveText(['Ticked', 'Not ticked', 'Not ticked']);
+    await consentAndSign(page);
+    await expect(page.getByRole('heading', { name: 'Signed', exact: true })).toBeVisible();
+    const { signatures } = await examineRequest(studio.account, await requestOf(studio, sent));
+    expect(signatures[0]?.answers.ticked).toEqual([fields[0]!.id]);
+  });
 });

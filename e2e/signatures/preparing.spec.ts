@@ -125,3 +125,35 @@ test('a field starts on a short first page, is dragged to the next, and shows th
     await button(page, step).click();
   await expect(second.getByRole('img', { name })).toBeVisible();
 });
+
+test('on a phone a new checkbox is moved, not resized, and the nearer of two takes the finger', async ({ page, server }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openApp(page, (await newStudio(server)).account, '/new-signature');
+  await choosePdf(page, 'Release.pdf', await drawAgreement());
+  await page.getByRole('button', { name: 'Place fields' }).click();
+  const boxes = page.frameLocator('iframe').getByRole('button', { name: 'Checkbox' });
+  async function drag(field: Locator, by: Point) {
+    const { x, y, width, height } = (await field.boundingBox())!;
+    const from = { x: x + 0.7 * width, y: y + 0.7 * height };
+    await touch(page, [from, { x: from.x + by.x, y: from.y + by.y }]);
+    await expect.poll(() => field.boundingBox()).toEqual({
+      x: expect.closeTo(x + by.x, 0),
+      y: expect.closeTo(y + by.y, 0),
+      width: expect.closeTo(width, 0),
+      height: expect.closeTo(height, 0),
+    });
+  }
+
+  await button(page, 'Add field: Checkbox').click();
+  await drag(boxes.first(), { x: 0, y: -16 });
+  await button(page, 'Add field: Checkbox').click();
+  await expect(boxes.nth(1)).toHaveAttribute('aria-pressed', 'true');
+  const second = await boxes.nth(1).boundingBox();
+  await drag(boxes.first(), { x: -60, y: -80 });
+  expect(await boxes.nth(1).boundingBox()).toEqual(second);
+
+  const handle = (await boxes.first().locator('.placed-corner').boundingBox())!;
+  const grip = { x: handle.x + 8, y: handle.y + 8 };
+  await touch(page, [grip, { x: grip.x + 30, y: grip.y + 30 }]);
+  await expect.poll(async () => (await boxes.first().boundingBox())!.width).toBeCloseTo(second!.width + 30, 0);
+});

@@ -2,7 +2,7 @@ import type { Bytes } from '@glassine/core/bytes';
 import { clamp } from '@glassine/core/clamp';
 import type { Size, Spot } from '@glassine/core/signatures/formats/fields';
 import type { PDFPageProxy } from 'pdfjs-dist';
-import type { ComponentChildren, JSX } from 'preact';
+import { Fragment, type ComponentChildren, type JSX } from 'preact';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { pdf as text } from '../locales/en/pdf';
 import { PdfPage } from './PdfPage';
@@ -21,6 +21,8 @@ interface Props {
   label: string;
   /** What lies on a page, given its number from 0 and its size in points. */
   overlay?: (page: number, size: Size) => ComponentChildren;
+  /** What follows a page, at reading size whatever the zoom. */
+  below?: (page: number) => ComponentChildren;
   /** Told each page's size in points. */
   onMeasured?: (sizes: Size[]) => void;
   /** Told which spot is in the middle of the view. */
@@ -67,7 +69,7 @@ function returnTo(scroller: HTMLElement, spot: Spot): void {
 }
 
 /** The one view of a PDF's pages, for the portal and, in a frame, the app. It fills its parent. */
-export function PdfPages({ bytes, label, overlay, onMeasured, onLook }: Props): JSX.Element {
+export function PdfPages({ bytes, label, overlay, below, onMeasured, onLook }: Props): JSX.Element {
   const scroller = useRef<HTMLDivElement>(null);
   const { pages, pageCount, problem, loadRest } = usePdf(bytes);
   const { zoom, zoomBy, gestures } = useZoom(scroller);
@@ -114,9 +116,12 @@ export function PdfPages({ bytes, label, overlay, onMeasured, onLook }: Props): 
           )}
           {width > 0 &&
             pages.map((page, index) => (
-              <PdfPage key={index} page={page} width={width} scroller={scroller} onDrawn={loadRest}>
+<Fragment key={index}>
+              <PdfPage page={page} width={width} scroller={scroller} onDrawn={loadRest}>
                 {overlay?.(index, sizeOf(page))}
               </PdfPage>
+{below && <div class="pdf-below" style={{ width: `${Math.min(width, room)}px` }}>{below(index)}</div>}
+</Fragment>
             ))}
         </div>
       </div>

@@ -118,6 +118,24 @@
   white-space: nowrap;
 }
 
+.pdf-touch-area {
+  position: absolute;
+  cursor: pointer;
+}
+
+.pdf-touch-area::before {
+  content: '';
+  position: absolute;
+  inset: min(0px, calc(50% - 22px));
+}
+
+/* It stays in view when a zoomed page is scrolled sideways. */
+.pdf-below {
+  position: sticky;
+  left: 12px;
+}
+
+.pdf-below:empty,
 .hiddenCanvasElement {
   display: none;
 }

@@ -7,6 +7,7 @@
 .desk-header,
 .desk-bar {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 0 8px;
   padding-inline: max(16px, 50% - 410px);
@@ -14,7 +15,6 @@
 }
 
 .desk-header {
-  flex-wrap: wrap;
   padding-block: max(10px, env(safe-area-inset-top)) 10px;
   border-bottom: 1px solid var(--hairline);
 
@@ -43,6 +43,11 @@
 .desk-bar {
   padding-block: 12px max(12px, env(safe-area-inset-bottom));
   border-top: 1px solid var(--hairline);
+
+  .checkbox-labels {
+    flex-basis: 100%;
+    margin-block: -8px 4px;
+  }
 
   p {
     flex: 1;

@@ -1,6 +1,6 @@
 import { reportViewed } from '@glassine/core/api/contracts/signing';
 import { missingFields } from '@glassine/core/signatures/formats/answers';
-import type { Size } from '@glassine/core/signatures/formats/fields';
+import type { Field, Size } from '@glassine/core/signatures/formats/fields';
 import type { Answer, Signing } from '@glassine/core/signatures/signerVisit';
 import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
@@ -11,10 +11,11 @@ import { useDocumentTitle } from '../kit/useDocumentTitle';
 import { senderOf } from '../link/useLink';
 import { signatures as text } from '../locales/en/signatures';
 import { PdfPages } from '../pdf/PdfPages';
+import { CheckboxLabels } from './AnswersInWords';
 import './Desk.css';
 import { DeskDialog } from './DeskDialog';
 import { OriginalDownload } from './PdfDownload';
-import { SignerField } from './SignerField';
+import { SignerFields } from './SignerField';
 import { useFilling, type Filling } from './useFilling';
 
 /** Getting here took a code from the signer's mailbox, so a mail scanner never does. */
@@ -47,6 +48,7 @@ export function Desk({ signing, send }: Props): JSX.Element {
   useDocumentTitle(terms.title.text);
   useViewReport(signing);
 
+  const onPage = (page: number): Field[] => fields.filter((field) => field.page === page);
   const left = missingFields(fields, filling.draft).length;
   const whenNoneLeft = filling.current || filling.draft.hand ? text.bar.ready : text.bar.read;
 
@@ -67,16 +69,12 @@ export function Desk({ signing, send }: Props): JSX.Element {
           bytes={signing.original}
           label={terms.title.text}
           onMeasured={setPageSizes}
-          overlay={(page, size) =>
-            fields
-              .filter((field) => field.page === page)
-              .map((field) => (
-                <SignerField key={field.id} field={field} pageSize={size} filling={filling} />
-              ))
-          }
+          overlay={(page, size) => <SignerFields fields={onPage(page)} pageSize={size} filling={filling} />}
+          below={(page) => <CheckboxLabels fields={onPage(page)} filling={filling} />}
         />
       </main>
       <footer class="desk-bar" aria-label={text.bar.label}>
+        {filling.current && <CheckboxLabels fields={[filling.current]} filling={filling} />}
         <p role="status">{left > 0 ? text.bar.left(left) : whenNoneLeft}</p>
         <Button variant="plain" onClick={() => filling.open({ name: 'decline' })}>
           {text.bar.decline}

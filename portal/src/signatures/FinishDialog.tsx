@@ -1,3 +1,5 @@
+import type { Entries } from '@glassine/core/signatures/formats/answers';
+import type { Field } from '@glassine/core/signatures/formats/fields';
 import type { Hand } from '@glassine/core/signatures/handwriting/hand';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
@@ -8,18 +10,21 @@ import { Form } from '../kit/Form';
 import { Notice } from '../kit/Notice';
 import { useAction } from '../kit/useAction';
 import { signatures } from '../locales/en/signatures';
+import { AnswerList } from './AnswersInWords';
 import { InkPicture } from './InkPicture';
 
 const text = signatures.finish;
 
 interface Props {
   hand: Hand;
+  fields: Field[];
+  entries: Entries;
   onChange: () => void;
   onSign: (hand: Hand) => Promise<void>;
   onClose: () => void;
 }
 
-export function FinishDialog({ hand, onChange, onSign, onClose }: Props): JSX.Element {
+export function FinishDialog({ hand, fields, entries, onChange, onSign, onClose }: Props): JSX.Element {
   const [consents, setConsents] = useState(false);
   const [hasTried, setTried] = useState(false);
   const signing = useAction(onSign);
@@ -33,6 +38,7 @@ export function FinishDialog({ hand, onChange, onSign, onClose }: Props): JSX.El
   return (
     <Dialog guarded title={text.title} onClose={onClose}>
       <Form onSubmit={submit}>
+        <AnswerList fields={fields} entries={entries} />
         <div class="sign-paper sign-sample">
           <InkPicture ink={hand.signature} label={signatures.verify.signatureOf(hand.name.text)} />
           <Button variant="plain" onClick={onChange}>

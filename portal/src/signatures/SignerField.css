@@ -26,13 +26,6 @@
     height: 100% !important;
   }
 
-  /* A thumb's reach around a field, however small it is drawn. */
-  &::before {
-    content: '';
-    position: absolute;
-    inset: min(0px, 50% - 14px);
-  }
-
   &:active {
     opacity: 0.7;
   }
@@ -42,6 +35,14 @@
     z-index: 1;
     box-shadow: 0 0 0 6px rgb(240 176 74 / 75%);
   }
+}
+
+.sign-fields .pdf-touch-area {
+  touch-action: manipulation;
+}
+
+.sign-field-date {
+  pointer-events: none;
 }
 
 .sign-field-optional {

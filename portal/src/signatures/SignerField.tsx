@@ -9,6 +9,7 @@ import { Icon } from '../kit/Icon';
 import { signatures as text } from '../locales/en/signatures';
 import { boxStyle } from '../pdf/boxStyle';
 import { fittingPoints } from '../pdf/letter';
+import { nearestTarget, TouchAreas } from '../pdf/touchAreas';
 import { elementIdOf, showField } from './guide';
 import { InkPicture } from './InkPicture';
 import './SignerField.css';
@@ -41,7 +42,7 @@ interface Props {
   filling: Filling;
 }
 
-export function SignerField({ field, pageSize, filling }: Props): JSX.Element {
+function SignerField({ field, pageSize, filling }: Props): JSX.Element {
   const { kind, required } = field;
   const answer = answerIn(field, filling.draft);
   const isWords = typeof answer === 'string';
@@ -78,7 +79,8 @@ export function SignerField({ field, pageSize, filling }: Props): JSX.Element {
       aria-checked={kind === 'checkbox' ? Boolean(answer) : undefined}
       aria-pressed={kind === 'signature' || kind === 'initials' ? Boolean(answer) : undefined}
       aria-current={field === filling.current}
-      onClick={() => filling.press(field)}
+      data-field={field.id}
+      title={kind === 'checkbox' ? field.label : undefined}
     >
       {isWords || (!answer && kind !== 'checkbox') ? (
         <span dir="auto">{answer ?? prompt}</span>
@@ -86,5 +88,27 @@ export function SignerField({ field, pageSize, filling }: Props): JSX.Element {
         answer
       )}
     </button>
+  );
+}
+
+/** One page's fields. */
+export function SignerFields({ fields, ...props }: Omit<Props, 'field'> & { fields: Field[] }): JSX.Element {
+  const pressable = fields.filter(({ kind }) => kind !== 'date');
+
+  function onClick(event: JSX.TargetedMouseEvent<HTMLElement>): void {
+    // A click from a keyboard or a screen reader has no place on the page.
+    const target = event.detail === 0 ? (event.target as Element).closest('button') : nearestTarget(event);
+    const field = pressable.find(({ id }) => id === target?.dataset.field);
+    target?.focus({ preventScroll: true });
+    if (field) props.filling.press(field);
+  }
+
+  return (
+    <div class="sign-fields" onClick={onClick}>
+      <TouchAreas fields={pressable} />
+      {fields.map((field) => (
+        <SignerField key={field.id} field={field} {...props} />
+      ))}
+    </div>
   );
 }

@@ -48,6 +48,34 @@ export function isFilled({ id, kind }: Field, { ticked, texts }: Entries | Answe
 export const missingFields = (fields: Field[], entries: Entries | Answers): Field[] =>
   fields.filter((field) => field.required && !isFilled(field, entries));
 
+export interface ListedAnswer {
+  field: Field;
+  /** Its place among its page's fields of that kind, from 1, for naming one that has no label. */
+  number: number;
+  state: 'typed' | 'ticked' | 'unticked' | 'signed' | 'empty';
+  /** What was typed, as the PDF will have it. */
+  text: string;
+}
+
+function stateOf(field: Field, entries: Entries): ListedAnswer['state'] {
+  const hasAnswer = isFilled(field, entries);
+  if (field.kind === 'checkbox') return hasAnswer ? 'ticked' : 'unticked';
+  if (!hasAnswer) return 'empty';
+  return field.kind === 'text' ? 'typed' : 'signed';
+}
+
+/** Everything that was the signer's to decide, for them to read over before they sign. */
+export function listAnswers(fields: Field[], entries: Entries): ListedAnswer[] {
+  const isChoice = ({ kind, required }: Field): boolean =>
+    kind === 'text' || kind === 'checkbox' || (!fillsItself(kind) && !required);
+  return fields.filter(isChoice).map((field) => ({
+    field,
+    number: fields.filter(({ kind, page }) => kind === field.kind && page === field.page).indexOf(field) + 1,
+    state: stateOf(field, entries),
+    text: fieldText.safeParse(entries.texts[field.id]).data ?? '',
+  }));
+}
+
 /** Readies the filled text fields for the PDF. Where a page's size is known, lettering wraps. */
 export async function writeTexts(
   letter: Letterer,

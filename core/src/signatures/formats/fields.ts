@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { seat } from '../../api/contracts/signing';
 import { clamp } from '../../clamp';
 import { MAX_LABEL_LENGTH, MAX_PAGES } from '../../rules/signatureLimits';
+import type { Point } from '../handwriting/ink';
 
 export const FIELD_KINDS = ['signature', 'initials', 'name', 'date', 'text', 'checkbox'] as const;
 export type FieldKind = (typeof FIELD_KINDS)[number];
@@ -75,6 +76,17 @@ export function resizeBox<B extends Box>(box: B, wider: number, taller: number, 
 
 export const overlap = (a: Box, b: Box): boolean =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+
+/** The box whose edge is nearest to a point or, of those that hold it, whose middle is. */
+export function nearestBox<B extends Box>(boxes: B[], point: Point): B | undefined {
+  const distances = boxes.map((box) => {
+    const across = Math.abs(point.x - box.x - box.width / 2);
+    const down = Math.abs(point.y - box.y - box.height / 2);
+    const toEdge = Math.hypot(Math.max(across - box.width / 2, 0), Math.max(down - box.height / 2, 0));
+    return { box, toEdge, toMiddle: Math.hypot(across, down) };
+  });
+  return distances.sort((a, b) => a.toEdge - b.toEdge || a.toMiddle - b.toMiddle)[0]?.box;
+}
 
 /** A new field around the spot, or under the fields that are already there. */
 export function placeField(

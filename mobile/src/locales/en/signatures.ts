@@ -165,6 +165,14 @@ export const signatures = {
     verify: 'Check a signed PDF',
     verifyHint: 'Anyone can check a copy of the signed PDF.',
   },
+  answers: {
+    title: 'Your answers',
+    unlabelled: '{{kind}} {{number}} on page {{page}}',
+    ticked: 'Ticked',
+    unticked: 'Not ticked',
+    signed: 'Signed',
+    empty: 'Left empty',
+  },
   countersign: {
     title: 'Countersign',
     yours: 'Your signature',

@@ -47,6 +47,11 @@ export const signatures = {
     nothingDrawn: 'Draw your signature, or choose Type.',
     use: 'Use this signature',
   },
+  answers: {
+    title: 'Your answers',
+    unlabelled: (kind: string, number: number, page: number) => `${kind} ${number} on page ${page}`,
+    states: { ticked: 'Ticked', unticked: 'Not ticked', signed: 'Signed', empty: 'Left empty' },
+  },
   finish: {
     title: 'Sign this document',
     change: 'Change',

@@ -6,7 +6,7 @@ import { PdfPages } from '../PdfPages';
 import { Cover } from './Cover';
 import { FixedField } from './FixedField';
 import { tellHost } from './host';
-import { PlacedField } from './PlacedField';
+import { PlacedFields } from './PlacedFields';
 
 const tellSpot = (spot: Spot): void => tellHost({ type: 'looking', spot });
 
@@ -23,20 +23,13 @@ export function Frame({ bytes, view }: { bytes: Bytes | undefined; view: FrameVi
         label={label}
         onLook={editable ? tellSpot : undefined}
         overlay={(page, pageSize) =>
-          marks
-            ?.filter(({ field }) => field.page === page)
-            .map((mark) =>
-              editable ? (
-                <PlacedField
-                  key={mark.field.id}
-                  mark={mark}
-                  pageSize={pageSize}
-                  selected={mark.field.id === selectedId}
-                />
-              ) : (
-                <FixedField key={mark.field.id} mark={mark} />
-              ),
-            )
+          editable && marks ? (
+            <PlacedFields marks={marks} page={page} pageSize={pageSize} selectedId={selectedId} />
+          ) : (
+            marks
+              ?.filter(({ field }) => field.page === page)
+              .map((mark) => <FixedField key={mark.field.id} mark={mark} />)
+          )
         }
       />
     </div>

@@ -33,7 +33,7 @@ body {
   user-select: none;
 }
 
-button.placed {
+.placed-fields :is(.placed, .pdf-touch-area) {
   cursor: move;
   touch-action: none;
 }
@@ -44,14 +44,6 @@ button.placed {
 
 .placed[aria-pressed='true'] {
   z-index: 1;
-  outline: 3px solid color-mix(in srgb, currentColor 28%, transparent);
-}
-
-/* A thumb's reach around a field, however small it is drawn. */
-.placed::before {
-  content: '';
-  position: absolute;
-  inset: min(0px, calc(50% - 16px));
 }
 
 .placed-caption {
@@ -61,24 +53,33 @@ button.placed {
   text-overflow: ellipsis;
 }
 
-.placed-corner {
+/* It stands off from a narrow field, which keeps the handle away from a finger that means to move it. */
+.placed-ring {
   position: absolute;
-  top: calc(100% - 8px);
-  left: calc(100% - 8px);
-  width: 44px;
-  height: 44px;
-  cursor: nwse-resize;
+  inset: 0;
+  /* A margin's percentage is of the width on all four sides. */
+  margin: min(-1.5px, calc(50% - 20px));
+  border-radius: inherit;
+  outline: 3px solid color-mix(in srgb, currentColor 28%, transparent);
+  pointer-events: none;
 }
 
-.placed-corner::after {
-  content: '';
+.placed-corner {
   position: absolute;
-  top: 2px;
-  left: 2px;
+  top: calc(100% - 6px);
+  left: calc(100% - 6px);
   width: 12px;
   height: 12px;
   border: 2px solid #fff;
   border-radius: 50%;
   background: currentColor;
   box-shadow: 0 1px 3px rgb(0 0 0 / 35%);
+  cursor: nwse-resize;
+  pointer-events: auto;
+}
+
+.placed-corner::before {
+  content: '';
+  position: absolute;
+  inset: -4px -28px -28px -4px;
 }

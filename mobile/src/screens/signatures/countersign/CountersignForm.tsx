@@ -1,10 +1,12 @@
 import { countersign } from '@glassine/core/signatures/countersign';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import {
+  listAnswers,
   missingFields,
   withTick,
   writeTexts,
   type Entries,
+  type ListedAnswer,
 } from '@glassine/core/signatures/formats/answers';
 import { utcOffsetAt } from '@glassine/core/signatures/dates';
 import type { Field } from '@glassine/core/signatures/formats/fields';
@@ -23,6 +25,7 @@ import { errorMessage } from '../../../components/feedback/errorMessage';
 import { FieldNote } from '../../../components/form/Field';
 import { TextField } from '../../../components/form/TextField';
 import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import { useAccount } from '../../../state/accounts/useAccount';
 import { useRefreshSignatures } from '../../../state/signatures/requests';
 import { useTheme } from '../../../theme';
@@ -35,6 +38,9 @@ interface Props {
   hand: Hand;
   /** The sender's own. */
   fields: Field[];
+  /** Undefined until something is filled in. */
+  entries: Entries | undefined;
+  onEntries(entries: Entries): void;
   onChangeHand(): void;
   onSigned(): void;
 }
@@ -47,10 +53,32 @@ const signedEverywhere = (fields: Field[]): Entries => ({
   texts: {},
 });
 
+type NamedAnswer = ListedAnswer & { label: string };
+
+function AnswerList({ answers }: { answers: NamedAnswer[] }): ReactNode {
+  const { t } = useTranslation('signatures', { keyPrefix: 'answers' });
+  return (
+    <Card>
+      <Stack gap="sm" role="region" aria-label={t('title')}>
+        <Text variant="label" color="faint">
+          {t('title')}
+        </Text>
+        {answers.map(({ field, label, state, text }) => (
+          <Text key={field.id} color="muted">
+            {label}: <Text variant="rowTitle">{state === 'typed' ? text : t(state)}</Text>
+          </Text>
+        ))}
+      </Stack>
+    </Card>
+  );
+}
+
 export function CountersignForm({
   request,
   hand,
   fields,
+  entries = signedEverywhere(fields),
+  onEntries,
   onChangeHand,
   onSigned,
 }: Props): ReactNode {
@@ -58,10 +86,14 @@ export function CountersignForm({
   const { colors } = useTheme();
   const account = useAccount();
   const { letter, workshop } = useLetterer();
-  const [entries, setEntries] = useState(() => signedEverywhere(fields));
   const [consents, setConsents] = useState(false);
   const [hasTried, setTried] = useState(false);
   const missing = missingFields(fields, entries);
+  const answers = listAnswers(fields, entries).map((answer): NamedAnswer => {
+    const { label, kind, page } = answer.field;
+    const place = { kind: t(`kinds.${kind}`), number: answer.number, page: page + 1 };
+    return { ...answer, label: label || t('answers.unlabelled', place) };
+  });
 
   const signing = useMutation({
     async mutationFn() {
@@ -84,13 +116,12 @@ export function CountersignForm({
     if (missing.length === 0) signing.mutate();
   }
 
-  function question(field: Field): ReactNode {
+  function question({ field, label }: NamedAnswer): ReactNode {
     const { id, kind } = field;
-    const label = field.label || t(`kinds.${kind}`);
     const error = hasTried && missing.includes(field) ? t('countersign.needed') : undefined;
     if (kind === 'text') {
       const onChangeText = (text: string): void =>
-        setEntries({ ...entries, texts: { ...entries.texts, [id]: text } });
+        onEntries({ ...entries, texts: { ...entries.texts, [id]: text } });
       return (
         <TextField
           key={id}
@@ -108,7 +139,7 @@ export function CountersignForm({
           <Checkbox
             label={label}
             value={entries.ticked.includes(id)}
-            onChange={(on) => setEntries({ ...entries, ticked: withTick(entries.ticked, id, on) })}
+            onChange={(on) => onEntries({ ...entries, ticked: withTick(entries.ticked, id, on) })}
           />
           <FieldNote error={error} />
         </Stack>
@@ -134,7 +165,8 @@ export function CountersignForm({
           <TextButton label={t('countersign.change')} onPress={onChangeHand} />
         </Stack>
       </Card>
-      {fields.map(question)}
+      {answers.map(question)}
+      {answers.length > 0 && <AnswerList answers={answers} />}
       <Checkbox label={t('countersign.consent')} value={consents} onChange={setConsents} />
       <FieldNote error={signing.error ? errorMessage(signing.error) : undefined} />
       <Button

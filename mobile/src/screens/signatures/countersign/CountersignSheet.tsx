@@ -1,4 +1,5 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
+import type { Entries } from '@glassine/core/signatures/formats/answers';
 import { fieldsOfSeat } from '@glassine/core/signatures/formats/fields';
 import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { useState, type ReactNode } from 'react';
@@ -15,7 +16,12 @@ interface Props {
   onClose(): void;
 }
 
-function Steps({ request, onClose }: Props): ReactNode {
+interface StepsProps extends Props {
+  entries: Entries | undefined;
+  onEntries(entries: Entries): void;
+}
+
+function Steps({ request, onClose, ...filled }: StepsProps): ReactNode {
   const saved = useSavedHand();
   const layout = useLayout(request);
   const [isChanging, setChanging] = useState(false);
@@ -29,6 +35,7 @@ function Steps({ request, onClose }: Props): ReactNode {
       request={request}
       hand={saved.data}
       fields={fieldsOfSeat(layout.data.fields, SENDER_SEAT)}
+      {...filled}
       onChangeHand={() => setChanging(true)}
       onSigned={onClose}
     />
@@ -37,6 +44,8 @@ function Steps({ request, onClose }: Props): ReactNode {
 
 export function CountersignSheet({ visible, ...props }: Props & { visible: boolean }): ReactNode {
   const { t } = useTranslation('signatures');
+  // Held here, so that changing the signature or closing the sheet loses no answer.
+  const [entries, setEntries] = useState<Entries>();
   return (
     <Sheet
       visible={visible}
@@ -44,7 +53,7 @@ export function CountersignSheet({ visible, ...props }: Props & { visible: boole
       title={t('countersign.title')}
       subtitle={props.request.title}
     >
-      <Steps {...props} />
+      <Steps {...props} entries={entries} onEntries={setEntries} />
     </Sheet>
   );
 }

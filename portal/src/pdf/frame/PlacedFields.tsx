@@ -7,6 +7,7 @@ import {
 import type { FieldMark } from '@glassine/core/signatures/frameMessages';
 import type { JSX } from 'preact';
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { nearestTarget, TouchAreas } from '../touchAreas';
 import { Caption, lookOf } from './FixedField';
 import { tellHost } from './host';
 
@@ -20,10 +21,21 @@ const ARROWS: Record<string, [right: number, down: number]> = {
 };
 
 interface Props {
-  mark: FieldMark;
+  marks: FieldMark[];
+  page: number;
   pageSize: Size;
-  selected: boolean;
+  selectedId?: string | null;
 }
+
+/** What the pointer took hold of, and where. */
+interface Grip {
+  field: Field;
+  resizing: boolean;
+  x: number;
+  y: number;
+}
+
+const select = (id: string): void => tellHost({ type: 'selected', id });
 
 /** The field as it would lie on another page, if the pointer has carried it onto one. */
 function onOtherPage(
@@ -43,33 +55,39 @@ function onOtherPage(
   return { ...field, page, y, height };
 }
 
-/** A field that is dragged to move it, and by its corner to resize it. Arrows and Shift do the same. */
-export function PlacedField({ mark, pageSize, selected }: Props): JSX.Element {
-  const grip = useRef<{ x: number; y: number; resizing: boolean }>();
+/** One page's fields, dragged to move them and by a corner to resize them. Arrows and Shift do the same. */
+export function PlacedFields({ marks, page, pageSize, selectedId }: Props): JSX.Element {
+  const grip = useRef<Grip>();
   // Shown from the first move until the app sends the field back, so that it never jumps.
   const [dragged, setDragged] = useState<Field>();
   useLayoutEffect(() => {
     if (!grip.current) setDragged(undefined);
-  }, [mark]);
+  }, [marks]);
+  const shown = marks
+    .filter(({ field }) => field.page === page)
+    .map((mark) => (mark.field.id === dragged?.id ? { ...mark, field: dragged } : mark));
+  const fields = shown.map(({ field }) => field);
 
   const adjust = (field: Field, resizing: boolean, right: number, down: number): Field =>
     resizing ? resizeBox(field, right, down, pageSize) : moveBox(field, right, down);
-  const select = (): void => tellHost({ type: 'selected', id: mark.field.id });
 
   function onPointerDown(event: JSX.TargetedPointerEvent<HTMLElement>): void {
-    const resizing = event.target instanceof Element && event.target.matches('.placed-corner');
-    grip.current = { x: event.clientX, y: event.clientY, resizing };
-    event.currentTarget.setPointerCapture(event.pointerId);
-    select();
+    const target = nearestTarget(event);
+    const field = fields.find(({ id }) => id === target?.dataset.field);
+    if (!target || !field || !event.isPrimary) return;
+    const resizing = target.matches('.placed-corner');
+    grip.current = { field, resizing, x: event.clientX, y: event.clientY };
+    target.setPointerCapture(event.pointerId);
+    target.closest('button')?.focus({ preventScroll: true });
+    select(field.id);
   }
 
   function onPointerMove(event: JSX.TargetedPointerEvent<HTMLElement>): void {
     const sheet = event.currentTarget.parentElement;
-    if (!grip.current || !sheet) return;
-    const right = (event.clientX - grip.current.x) / sheet.clientWidth;
-    const down = (event.clientY - grip.current.y) / sheet.clientHeight;
-    const { field } = mark;
-    const { resizing } = grip.current;
+    if (!grip.current || !sheet || !event.isPrimary) return;
+    const { field, resizing, x, y } = grip.current;
+    const right = (event.clientX - x) / sheet.clientWidth;
+    const down = (event.clientY - y) / sheet.clientHeight;
     const adjusted = adjust(field, resizing, right, down);
     setDragged(
       !resizing && onOtherPage(field, event) ? { ...adjusted, y: field.y + down } : adjusted,
@@ -77,43 +95,58 @@ export function PlacedField({ mark, pageSize, selected }: Props): JSX.Element {
   }
 
   function letGo(event: JSX.TargetedPointerEvent<HTMLElement>): void {
-    const wasMoving = grip.current?.resizing === false;
+    const held = grip.current;
     grip.current = undefined;
-    if (!dragged) return;
+    if (!held || dragged?.id !== held.field.id) return;
     const dropped =
-      (wasMoving && event.type === 'pointerup' && onOtherPage(dragged, event)) || dragged;
+      (!held.resizing && event.type === 'pointerup' && onOtherPage(dragged, event)) || dragged;
     tellHost({ type: 'changed', field: moveBox(dropped, 0, 0) });
   }
 
-  function onKeyDown(event: KeyboardEvent): void {
+  function onKeyDown(event: KeyboardEvent, focused: Field): void {
     if (event.key === 'Delete' || event.key === 'Backspace') {
-      tellHost({ type: 'removed', id: mark.field.id });
+      tellHost({ type: 'removed', id: focused.id });
     }
     const arrow = ARROWS[event.key];
     if (!arrow) return;
     event.preventDefault();
     const right = (arrow[0] * KEY_STEP_POINTS) / pageSize.width;
     const down = (arrow[1] * KEY_STEP_POINTS) / pageSize.height;
-    const field = adjust(dragged ?? mark.field, event.shiftKey, right, down);
+    const field = adjust(focused, event.shiftKey, right, down);
     setDragged(field);
     tellHost({ type: 'changed', field });
   }
 
   return (
-    <button
-      type="button"
-      {...lookOf({ ...mark, field: dragged ?? mark.field })}
-      aria-pressed={selected}
-      onFocus={select}
+    <div
+      class="placed-fields"
       onClick={(event) => event.stopPropagation()}
-      onKeyDown={onKeyDown}
+      // The browser would move the focus to what was hit, which may not be the nearest.
+      onMouseDown={(event) => event.preventDefault()}
       onPointerDown={onPointerDown}
       onPointerMove={onPointerMove}
       onPointerUp={letGo}
       onPointerCancel={letGo}
     >
-      <Caption {...mark} />
-      {selected && <span class="placed-corner" />}
-    </button>
+      <TouchAreas fields={fields} />
+      {shown.map((mark) => (
+        <button
+          key={mark.field.id}
+          type="button"
+          {...lookOf(mark)}
+          data-field={mark.field.id}
+          aria-pressed={mark.field.id === selectedId}
+          onFocus={() => select(mark.field.id)}
+          onKeyDown={(event) => onKeyDown(event, mark.field)}
+        >
+          <Caption {...mark} />
+          {mark.field.id === selectedId && (
+            <span class="placed-ring">
+              <span class="placed-corner" data-field={mark.field.id} />
+            </span>
+          )}
+        </button>
+      ))}
+    </div>
   );
 }

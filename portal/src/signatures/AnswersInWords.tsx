@@ -1,0 +1,55 @@
+import { listAnswers, type Entries } from '@glassine/core/signatures/formats/answers';
+import type { Field } from '@glassine/core/signatures/formats/fields';
+import { checkbox, squareOutline } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { classes } from '../kit/classes';
+import { Icon } from '../kit/Icon';
+import { signatures as text } from '../locales/en/signatures';
+import './AnswersInWords.css';
+import type { Filling } from './useFilling';
+
+/**
+ * The labelled checkboxes among these fields, at full size. Drawn on the page, a label would hide
+ * part of the document. Keyboards and screen readers use the box on the page, which has its label.
+ */
+export function CheckboxLabels({ fields, filling }: { fields: Field[]; filling: Filling }): JSX.Element | null {
+  const labelled = fields.filter(({ kind, label }) => kind === 'checkbox' && label);
+  if (labelled.length === 0) return null;
+  return (
+    <div class="checkbox-labels" aria-hidden="true">
+      {labelled.map((field) => (
+        <div
+          key={field.id}
+          class={classes('checkbox-label', field === filling.current && 'checkbox-label-current')}
+          onClick={() => filling.press(field)}
+        >
+          <Icon icon={filling.draft.ticked.includes(field.id) ? checkbox : squareOutline} />
+          <bdi>{field.label}</bdi>
+        </div>
+      ))}
+    </div>
+  );
+}
+
+export function AnswerList({ fields, entries }: { fields: Field[]; entries: Entries }): JSX.Element | null {
+  const { title, unlabelled, states } = text.answers;
+  const answers = listAnswers(fields, entries);
+  if (answers.length === 0) return null;
+  return (
+    <section class="answer-list" aria-label={title}>
+      <h3 class="detail">{title}</h3>
+      <dl>
+        {answers.map(({ field, number, state, text: typed }) => (
+          <div key={field.id}>
+            <dt>
+              <bdi>{field.label || unlabelled(text.kinds[field.kind], number, field.page + 1)}</bdi>
+            </dt>
+            <dd class={classes((state === 'empty' || state === 'unticked') && 'muted')}>
+              <bdi>{state === 'typed' ? typed : states[state]}</bdi>
+            </dd>
+          </div>
+        ))}
+      </dl>
+    </section>
+  );
+}
