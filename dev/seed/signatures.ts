@@ -30,7 +30,7 @@ async function seedSignedRelease(service: Service, studio: OpenWorkspace): Promi
   await saveHand(account, filled);
   await countersign(account, request, filled);
   await settleAndRead(studio, sent);
-  await saveTemplate(account, workspace, await layoutOf(account, request));
+  await saveTemplate(account, workspace, await layoutOf(account, request), 'Model release');
 }
 
 /** A declined request, a signed one with its template, and one that waits, which it returns. */

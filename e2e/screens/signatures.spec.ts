@@ -1,9 +1,17 @@
 import { loadRequests } from '@glassine/core/signatures/requests';
+import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
+import { countersign, saveHand } from '@glassine/core/signatures/countersign';
 import { seedSignatures } from '../../dev/seed/signatures';
 import { signUp } from '../../dev/testing/accounts';
 import { openWorkspace } from '../../dev/testing/library';
 import type { Service } from '../../dev/testing/service';
-import { requestSignatures } from '../../dev/testing/signatures';
+import {
+  fillIn,
+  requestOf,
+  requestSignatures,
+  settleAndRead,
+  signAs,
+} from '../../dev/testing/signatures';
 import {
   agreementFields,
   drawAgreement,
@@ -21,6 +29,7 @@ import {
   openSignerLink,
   scribble,
   standing,
+  typeSignature,
 } from '../support/signatures';
 
 const marasStudio = async (service: Service) =>
@@ -121,4 +130,70 @@ test('signing and verifying in the portal', async ({ page, server }) => {
   await choosePdf(page, name, await withEditedPage(bytes), 'Check another PDF');
   await expect(page.getByText('This PDF has been changed')).toBeVisible();
   await capture(page, 'portal-verify-changed');
+});
+
+test('a kept draft, small fields and the answers in words', async ({ page, server }) => {
+  const studio = await marasStudio(server);
+  await openApp(page, studio.account, '/new-signature');
+  await choosePdf(page, 'Model release.pdf', await drawAgreement());
+  await page.getByRole('textbox', { name: 'Signer’s email' }).fill('noor@example.com');
+  await page.getByRole('switch', { name: 'Keep as a template' }).click();
+  await page.getByRole('button', { name: 'Place fields' }).click();
+  for (const kind of ['Signature', 'Checkbox']) await button(page, `Add field: ${kind}`).click();
+  await capture(page, 'signatures-checkbox');
+  await page.goto('/clients/signatures');
+  const draft = page.getByRole('button', { name: 'noor@example.com' });
+  await expect(draft).toBeVisible();
+  await capture(page, 'signatures-drafts');
+  await draft.click();
+  await expect(button(page, 'Start again')).toBeVisible();
+  await capture(page, 'signatures-kept-draft');
+
+  const [box, ...others] = agreementFields();
+  const asked = (seat: number) => [
+    { ...box!, seat, id: crypto.randomUUID() },
+    {
+      ...box!,
+      seat,
+      id: crypto.randomUUID(),
+      y: box!.y + 0.025,
+      label: 'I would like a print of my favourite picture',
+    },
+    { ...box!, seat, id: crypto.randomUUID(), kind: 'text', x: 0.65, width: 0.25, label: 'Agency' },
+  ];
+  const sent = await requestSignatures(studio, {
+    countersign: true,
+    fields: [...asked(0), ...others, ...asked(SENDER_SEAT)],
+  });
+  await saveHand(studio.account, await fillIn([], 'Mara Lindqvist'));
+  await page.goto(`/signature/${sent.id}`);
+  await button(page, 'Countersign').click();
+  await page.getByRole('checkbox', { name: 'The studio may tag me' }).click();
+  await capture(page, 'signatures-own-answers');
+
+  await openSignerLink(page, server, sent.urls[0], sent.emails[0]);
+  await button(page, 'Decline').click();
+  await button(page, 'Carry on as the signer').click();
+  await button(page, 'Close').click();
+  await page.getByRole('checkbox', { name: 'The studio may tag me' }).click();
+  await capture(page, 'portal-sign-checkboxes');
+  await button(page, 'Signature').click();
+  await typeSignature(page, 'Noor Haddad');
+  await button(page, 'Sign').click();
+  await capture(page, 'portal-sign-answers');
+  await signAs(server, sent, 'Noor');
+  await consentAndSign(page);
+  await expect(page.getByRole('heading', { name: 'Already signed' })).toBeVisible();
+  await capture(page, 'portal-sign-already');
+
+  await countersign(studio.account, await requestOf(studio, sent), await fillIn([], 'Mara'));
+  const signed = await settleAndRead(studio, sent);
+  await page.route('**/receipt-keys', (route) => route.fulfill({ json: { keys: [] } }));
+  await page.goto('/verify');
+  await choosePdf(page, 'Model release (signed).pdf', signed);
+  await expect(page.getByText('This PDF can’t be checked yet')).toBeVisible();
+  await capture(page, 'portal-verify-unchecked');
+  await page.goto(`/signature/${sent.id}`);
+  await expect(page.getByText('Can’t be checked yet')).toBeVisible();
+  await capture(page, 'signatures-unchecked');
 });

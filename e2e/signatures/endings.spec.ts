@@ -75,15 +75,24 @@ test('a cancelled request cannot be signed, even from a page that was already op
   await expect(button(signer, 'Download the original')).toBeVisible();
 });
 
-test('a signer’s second browser is told that it is already signed', async ({ page, server, anotherBrowser }) => {
+test('a signer’s second browser is told that it is already signed', async ({
+  page,
+  server,
+  anotherBrowser,
+}) => {
   const sent = await requestSignatures(await newStudio(server));
   const other = await anotherBrowser();
-  for (const [browser, name] of [[page, 'Ana Ruiz'], [other, 'Ana R.']] as const) {
+  for (const [browser, name] of [
+    [page, 'Ana Ruiz'],
+    [other, 'Ana R.'],
+  ] as const) {
     await openSignerLink(browser, server, sent.urls[0], sent.emails[0]);
     await button(browser, 'Sign').click();
     await typeSignature(browser, name);
   }
-  await page.route('**/visit/signing/answers', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/visit/signing/answers', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await consentAndSign(page);
   await expect(page.getByRole('heading', { name: 'Signed', exact: true })).toBeVisible();
   await consentAndSign(other);

@@ -4,7 +4,13 @@ import { newStudio } from '../../dev/testing/sharingStudio';
 import { requestOf, requestSignatures } from '../../dev/testing/signatures';
 import { agreementFields, drawAgreement } from '../../dev/testing/signaturesDocuments';
 import { expect, test } from '../support/fixtures';
-import { button, consentAndSign, firstPage, openSignerLink, typeSignature } from '../support/signatures';
+import {
+  button,
+  consentAndSign,
+  firstPage,
+  openSignerLink,
+  typeSignature,
+} from '../support/signatures';
 
 test('a signer who starts at once reaches the last page, and keeps their place when the phone turns', async ({
   page,
@@ -54,7 +60,10 @@ test('a signer sees what a form was filled in with, even in a box too short for 
 test.describe('by touch', () => {
   test.use({ hasTouch: true, viewport: { width: 390, height: 844 } });
 
-  test('the nearest checkbox takes a tap, and the signer reads their answers before signing', async ({ page, server }) => {
+  test('the nearest checkbox takes a tap, and the signer reads their answers before signing', async ({
+    page,
+    server,
+  }) => {
     const [box] = agreementFields();
     // As on a form's lines: 20 points tall and 16 apart, so that they overlap.
     const fields = ['Agree to privacy policy', 'Other', undefined].map((label, line) => ({
@@ -83,8 +92,16 @@ test.describe('by touch', () => {
     for (const step of ['Next field', 'Next field', 'Sign']) await button(page, step).click();
     await typeSignature(page, 'Ana Ruiz');
     const answers = page.getByRole('region', { name: 'Your answers' });
-    await expect(answers.getByRole('term')).toHaveText(['Agree to privacy policy', 'Other', 'Checkbox 3 on page 1']);
-    await expect(answers.getByRole('definition')).toHaveText(['Ticked', 'Not ticked', 'Not ticked']);
+    await expect(answers.getByRole('term')).toHaveText([
+      'Agree to privacy policy',
+      'Other',
+      'Checkbox 3 on page 1',
+    ]);
+    await expect(answers.getByRole('definition')).toHaveText([
+      'Ticked',
+      'Not ticked',
+      'Not ticked',
+    ]);
     await consentAndSign(page);
     await expect(page.getByRole('heading', { name: 'Signed', exact: true })).toBeVisible();
     const { signatures } = await examineRequest(studio.account, await requestOf(studio, sent));

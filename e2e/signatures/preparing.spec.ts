@@ -3,6 +3,8 @@ import { newStudio } from '../../dev/testing/sharingStudio';
 import { drawAgreement } from '../../dev/testing/signaturesDocuments';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { pressBack } from '../support/history';
+import { storedKeys } from '../support/library';
 import {
   button,
   choosePdf,
@@ -126,7 +128,10 @@ test('a field starts on a short first page, is dragged to the next, and shows th
   await expect(second.getByRole('img', { name })).toBeVisible();
 });
 
-test('on a phone a new checkbox is moved, not resized, and the nearer of two takes the finger', async ({ page, server }) => {
+test('on a phone a new checkbox is moved, not resized, and the nearer of two takes the finger', async ({
+  page,
+  server,
+}) => {
   await page.setViewportSize({ width: 390, height: 844 });
   await openApp(page, (await newStudio(server)).account, '/new-signature');
   await choosePdf(page, 'Release.pdf', await drawAgreement());
@@ -136,12 +141,14 @@ test('on a phone a new checkbox is moved, not resized, and the nearer of two tak
     const { x, y, width, height } = (await field.boundingBox())!;
     const from = { x: x + 0.7 * width, y: y + 0.7 * height };
     await touch(page, [from, { x: from.x + by.x, y: from.y + by.y }]);
-    await expect.poll(() => field.boundingBox()).toEqual({
-      x: expect.closeTo(x + by.x, 0),
-      y: expect.closeTo(y + by.y, 0),
-      width: expect.closeTo(width, 0),
-      height: expect.closeTo(height, 0),
-    });
+    await expect
+      .poll(() => field.boundingBox())
+      .toEqual({
+        x: expect.closeTo(x + by.x, 0),
+        y: expect.closeTo(y + by.y, 0),
+        width: expect.closeTo(width, 0),
+        height: expect.closeTo(height, 0),
+      });
   }
 
   await button(page, 'Add field: Checkbox').click();
@@ -155,5 +162,68 @@ test('on a phone a new checkbox is moved, not resized, and the nearer of two tak
   const handle = (await boxes.first().locator('.placed-corner').boundingBox())!;
   const grip = { x: handle.x + 8, y: handle.y + 8 };
   await touch(page, [grip, { x: grip.x + 30, y: grip.y + 30 }]);
-  await expect.poll(async () => (await boxes.first().boundingBox())!.width).toBeCloseTo(second!.width + 30, 0);
+  await expect
+    .poll(async () => (await boxes.first().boundingBox())!.width)
+    .toBeCloseTo(second!.width + 30, 0);
+});
+
+test('a request in preparation keeps its PDF, title and fields through a reload and a new PDF', async ({
+  page,
+  server,
+}) => {
+  await openApp(page, (await newStudio(server)).account, '/clients/signatures');
+  await button(page, 'Request a signature').click();
+  await choosePdf(page, 'Contract.pdf', await drawAgreement('Contract', 2));
+  const title = page.getByRole('textbox', { name: 'Title' });
+  const signToo = page.getByRole('switch', { name: 'I’ll sign too' });
+  const place = page.getByRole('button', { name: 'Place fields' });
+  const frame = page.frameLocator('iframe');
+  await title.fill('Ana and Ben');
+  await page.getByRole('textbox', { name: 'Signer’s email' }).fill('ana@example.com');
+  await signToo.click();
+  await place.click();
+  await page.getByRole('radio', { name: 'You' }).click();
+  await button(page, 'Add field: Signature').click();
+  await button(page, 'Done').click();
+  await signToo.click();
+  await place.click();
+  await frame.getByRole('group', { name: 'Page 2' }).evaluate((sheet) => sheet.scrollIntoView());
+  await expect(frame.getByText('2 of 2')).toBeVisible();
+  await button(page, 'Add field: Initials').click();
+  await button(page, 'Done').click();
+  await title.fill('Ana and Ben’s wedding');
+
+  const otherTab = await page.context().newPage();
+  await expect(async () => {
+    await otherTab.goto('/clients/signatures');
+    await expect(otherTab.getByRole('button', { name: 'Ana and Ben’s wedding' })).toBeVisible();
+  }).toPass();
+  await otherTab.close();
+  await page.reload();
+  await expect(title).toHaveValue('Ana and Ben’s wedding');
+  await signToo.click();
+  await expect(place).toContainText('2 fields');
+  await place.click();
+  await expect(button(frame, 'Signature, You')).toBeVisible();
+  await pressBack(page);
+  await expect(title).toBeVisible();
+  await expect(page).toHaveURL('/new-signature');
+  await pressBack(page);
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL('/new-signature');
+
+  for (const [answer, left] of [
+    ['Cancel', '2 fields'],
+    ['Replace', '1 field'],
+  ]) {
+    await button(page, 'Replace').click();
+    await choosePdf(page, 'Shorter.pdf', await drawAgreement());
+    await button(page.getByRole('dialog', { name: 'Remove 1 field?' }), answer).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(place).toContainText(left);
+    await expect(title).toHaveValue('Ana and Ben’s wedding');
+  }
+  await button(page, 'Use a link or QR code').click();
+  await expect(standing(page, 'Not sent')).toBeVisible();
+  await expect.poll(async () => (await storedKeys(page)).join()).not.toContain('signatureDrafts');
 });

@@ -120,6 +120,7 @@ test('two signers fill in their own fields, the owner countersigns, and the temp
   await emailOf(2).fill('ben@example.com');
   await page.getByRole('switch', { name: 'I’ll sign too' }).click();
   await page.getByRole('switch', { name: 'Keep as a template' }).click();
+  await page.getByRole('textbox', { name: 'Template name' }).fill('Booking terms');
 
   await page.getByRole('button', { name: 'Place fields' }).click();
   await button(page, 'Add field: Text').click();
@@ -165,7 +166,8 @@ test('two signers fill in their own fields, the owner countersigns, and the temp
   expect(certificate).toMatch(/王安娜.*Ben Okafor.*Mara Lindqvist/);
 
   await page.goto('/clients/signatures');
-  await button(page, 'Use the template Wedding').click();
+  await button(page, 'Use the template Booking terms').click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Booking terms');
   await expect(page.getByRole('button', { name: 'Place fields' })).toContainText('3 fields');
   await emailOf(1).fill('cy@example.com');
   await emailOf(2).fill('di@example.com');
@@ -174,7 +176,7 @@ test('two signers fill in their own fields, the owner countersigns, and the temp
   await cy.getByRole('button', { name: /QR/ }).click();
   await expect(button(cy, 'Remind')).toBeVisible();
   await expect(cy.getByRole('img', { name: /QR/ })).toBeVisible();
-  await expectNoLeak(server, ['Home address', '北京市朝阳区', 'Ben Okafor']);
+  await expectNoLeak(server, ['Home address', 'Booking terms', '北京市朝阳区', 'Ben Okafor']);
 });
 
 test('a signer is led through the fields by keyboard alone, and a reload keeps them', async ({

@@ -35,7 +35,7 @@ test('whatever is made by a call that arrives twice is made once, and reported a
     await publishGallery(open, { title: 'Proofs', itemIds: [photo.id] }),
   ];
   const request = await requestOf(open, await requestSignatures(open));
-  await saveTemplate(owner, open.workspace, await layoutOf(owner, request));
+  await saveTemplate(owner, open.workspace, await layoutOf(owner, request), 'Release');
 
   for (const { url } of links) expect(await namesSeen(await visit(server, url))).toEqual(['a.jpg']);
   for (const table of [

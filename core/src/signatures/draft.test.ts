@@ -9,7 +9,7 @@ import { MAX_DOCUMENT_BYTES, SENDER_SEAT } from '../rules/signatureLimits';
 import { buildSignedPdf } from './pdf/buildSignedPdf';
 import { verifySignedPdf } from './pdf/verifySignedPdf';
 import { sourceFromBytes } from '../uploads/picking/source';
-import { draftDetails, pickDocument, titleFrom, withoutSeat } from './draft';
+import { draftDetails, pickDocument, titleFrom, titleWith, withoutSeat } from './draft';
 
 const pick = (bytes: Bytes) =>
   pickDocument('Release.pdf', sourceFromBytes('Release.pdf', '', bytes));
@@ -105,6 +105,16 @@ describe('picking a document', () => {
 
 it('suggests a title from the file’s name', () => {
   expect(titleFrom('Model_release v1.2.PDF')).toBe('Model release v1.2');
+});
+
+it('follows a replaced file’s name only while the title is the suggested one', () => {
+  const [first, second] = ['Draft_1.pdf', 'Final.pdf'].map((name) => ({
+    name,
+    bytes: new Uint8Array(),
+  }));
+  expect(titleWith(second, 'Draft 1', first)).toBe('Final');
+  expect(titleWith(second, 'Ana and Ben', first)).toBe('Ana and Ben');
+  expect(titleWith(second, 'Release', { name: 'Release.pdf', fileId: 'stored' })).toBe('Release');
 });
 
 it('refuses one address twice, however it is typed', () => {

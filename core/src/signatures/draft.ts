@@ -5,6 +5,7 @@ import { repairName } from '../rules/names';
 import { splitName } from '../rules/splitName';
 import type { StoredDocument } from './formats/document';
 import type { Field } from './formats/fields';
+import type { Layout } from './formats/sealed';
 import {
   MAX_DOCUMENT_BYTES,
   MAX_SIGNERS,
@@ -43,6 +44,35 @@ export const draftDetails = z.object({
 
 export type DraftDetails = z.infer<typeof draftDetails>;
 
+export const templateName = plainLine(MAX_TITLE_LENGTH).min(1, 'Enter a name for the template.');
+
+/** The template's name is null unless the request is also to be kept as one. */
+export const requestForm = draftDetails.extend({ templateName: templateName.nullable() });
+
+export type RequestFormValues = z.infer<typeof requestForm>;
+
+/** All that the form holds. */
+export interface FormContents {
+  /** As they were typed, so not always valid. */
+  values: RequestFormValues;
+  document?: DraftDocument;
+  /** With the sender's own, even while they are not signing. */
+  fields: Field[];
+}
+
+export const startFrom = (layout?: Layout, emails: string[] = []): FormContents => ({
+  document: layout?.document,
+  fields: layout?.fields ?? [],
+  values: {
+    title: layout?.title ?? '',
+    countersign: layout?.countersign ?? false,
+    signers: Array.from({ length: layout?.signerCount ?? 1 }, (_, seat) => ({
+      email: emails[seat] ?? '',
+    })),
+    templateName: null,
+  },
+});
+
 export interface Draft extends DraftDetails {
   document: StoredDocument;
   fields: Field[];
@@ -69,6 +99,12 @@ export function titleFrom(fileName: string): string {
     .slice(0, MAX_TITLE_LENGTH)
     .replace(/[\ud800-\udbff]$/, '')
     .trim();
+}
+
+/** The title once `chosen` is the document. One that was not just made from a file's name stays. */
+export function titleWith(chosen: PickedDocument, title: string, replaced?: DraftDocument): string {
+  const wasSuggested = replaced && 'bytes' in replaced && title === titleFrom(replaced.name);
+  return wasSuggested || !title.trim() ? titleFrom(chosen.name) : title;
 }
 
 /** The fields that are left when a signer goes. Those after them move up a seat. */

@@ -5,6 +5,7 @@ import { workspaceKey } from '../crypto/workspaceKeys';
 import { prepareLink } from '../sharing/linkSecrets';
 import { prepareShare } from '../sharing/shares';
 import { SENDER_SEAT } from '../rules/signatureLimits';
+import { documentName } from './formats/document';
 import { sealedSummary, sealedTerms } from './formats/sealed';
 import { hashTerms, newSalt } from './formats/hashes';
 import { encodeTerms } from './formats/terms';
@@ -27,7 +28,9 @@ export async function sendRequest(
 ): Promise<SentRequest> {
   const cipher = account.primitives;
   const { title, signers, countersign } = draftDetails.parse(draft);
-  const { document, fields } = draft;
+  const { fields } = draft;
+  // The file's own name may be that of the first client whom it was sent to.
+  const document = { ...draft.document, name: documentName(title) };
   const id = newId(cipher);
   const emails = signers.map(({ email }) => email);
   const terms = encodeTerms({

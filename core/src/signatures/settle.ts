@@ -1,25 +1,30 @@
 import type { Account } from '../accounts/account';
 import { notFound } from '../api/errors';
-import { flagInvalidAnswers, readSignedFile, setSignedFile } from '../api/contracts/signatures';
+import {
+  flagInvalidAnswers,
+  readSignedFile,
+  setSignedFile,
+  withdrawInvalidFlag,
+} from '../api/contracts/signatures';
 import { listReceiptKeys } from '../api/contracts/signing';
 import type { Bytes } from '../bytes';
 import { decryptWhole } from '../crypto/content';
 import { PDF_TYPE, signedName } from './formats/document';
-import { examine, type Findings } from './formats/evidence';
+import { examine, uncheckable, type Findings } from './formats/evidence';
 import { isPending } from '../rules/signatureStatus';
 import { storeFile } from '../uploads/sending/storeFile';
 import type { Workspace } from '../workspaces/workspace';
 import { readDocument } from './documents';
 import { loadEvidence, type SignatureRequest } from './requests';
 
-/** Someone has signed, and no device of the sender's has yet stored the PDF or refused the answers. */
+/** Someone has signed, and no device of the sender's has stored the PDF. Invalid is never final. */
 export function needsCheck({
   status,
   signers,
   signedFileId,
   invalidAt,
 }: SignatureRequest): boolean {
-  const isLive = (status === 'signed' || isPending(status)) && invalidAt === null;
+  const isLive = status === 'signed' || isPending(status) || invalidAt !== null;
   return isLive && signedFileId === null && signers.some((signer) => signer.status === 'signed');
 }
 
@@ -34,17 +39,23 @@ async function loadWithKeys(
   return [evidence, keys];
 }
 
-/** What this device makes of the answers so far. It changes nothing. */
+function requireVerdict(findings: Findings): Findings {
+  if (findings.obstacle && findings.invalidSeats.length === 0) throw uncheckable(findings.obstacle);
+  return findings;
+}
+
+/** What this device makes of the answers so far. It changes nothing, and throws if it can't tell. */
 export async function examineRequest(
   account: Account,
   request: SignatureRequest,
 ): Promise<Findings> {
-  return examine(...(await loadWithKeys(account, request)));
+  return requireVerdict(examine(...(await loadWithKeys(account, request))));
 }
 
 /**
  * The sender's check. Answers that fail it are flagged, and once everyone's have passed the signed
- * PDF is built and stored. It is safe to repeat, and to run on two devices at once.
+ * PDF is built and stored. It throws while it can't tell. It is safe to repeat, and to run on two
+ * devices at once.
  */
 export async function settle(
   account: Account,
@@ -57,9 +68,14 @@ export async function settle(
   const findings = examine(evidence, keys);
   if (!needsCheck(request)) return findings;
 
-  if (findings.invalidSeats.length > 0) {
-    await api.call(flagInvalidAnswers, { params, body: { seats: findings.invalidSeats } });
-  } else if (findings.isComplete) {
+  const { invalidSeats: seats, obstacle } = findings;
+  const isFlagged = request.invalidAt !== null;
+  if (seats.length > 0 && !isFlagged)
+    await api.call(flagInvalidAnswers, { params, body: { seats } });
+  // A device that cannot read the answers must not overrule one that could.
+  if (seats.length === 0 && isFlagged && obstacle !== 'newerVersion')
+    await api.call(withdrawInvalidFlag, { params });
+  if (findings.isComplete) {
     const { buildSignedPdf } = await import('../pdfTools');
     const file = await storeFile(account, workspace, {
       name: signedName(request.title),
@@ -70,7 +86,7 @@ export async function settle(
     });
     await api.call(setSignedFile, { params, body: { fileId: file.id } });
   }
-  return findings;
+  return requireVerdict(findings);
 }
 
 export async function readSignedPdf(

@@ -9,25 +9,38 @@ import type { Cipher } from '../crypto/primitives';
 import { newId } from '../crypto/random';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { SENDER_SEAT } from '../rules/signatureLimits';
-import { sealedLayout, type Layout } from './formats/sealed';
+import { sealedTemplate, type Layout } from './formats/sealed';
+import { templateName } from './draft';
+import { documentName } from './formats/document';
 import { decodeTerms } from './formats/terms';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { Workspace } from '../workspaces/workspace';
 import { loadEvidence, type SignatureRequest } from './requests';
 
+/** Its `title` is what a new request starts with, and may be empty. */
 export interface Template extends Layout {
   id: string;
+  name: string;
 }
 
 export async function saveTemplate(
   account: Account,
   workspace: Workspace,
   layout: Layout,
+  typedName: string,
 ): Promise<void> {
   const { api, primitives } = account;
   const id = newId(primitives);
+  const name = templateName.parse(typedName);
+  // The request's title and its file's name may both name its signer, so neither is kept.
+  const template = {
+    ...layout,
+    name,
+    title: name,
+    document: { ...layout.document, name: documentName(name) },
+  };
   await withCurrentKey(account, workspace, async ({ keyring }) => {
-    const layoutEnc = await sealedLayout.seal(primitives, workspaceKey(keyring), id, layout);
+    const layoutEnc = await sealedTemplate.seal(primitives, workspaceKey(keyring), id, template);
     const body = { id, fileId: layout.document.fileId, keyVersion: keyring.keyVersion, layoutEnc };
     return api.call(createSignatureTemplate, { params: { id: workspace.id }, body });
   });
@@ -39,7 +52,8 @@ export async function openTemplate(
   { id, keyVersion, layoutEnc }: TemplateRow,
 ): Promise<Template> {
   const key = workspaceKey(keyring, keyVersion);
-  return { id, ...(await sealedLayout.open(cipher, key, id, layoutEnc)) };
+  const stored = await sealedTemplate.open(cipher, key, id, layoutEnc);
+  return { ...stored, id, name: stored.name ?? stored.title, title: stored.name ?? '' };
 }
 
 export async function loadTemplates(

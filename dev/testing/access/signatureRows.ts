@@ -100,6 +100,7 @@ export async function endedSignatureRows(studio: Studio): Promise<Row[]> {
   const { signedFileId: fileId } = await storedRequest(studio, settled);
   return [
     row(signatures.flagInvalidAnswers, EDITORS, { params: unchecked, body: { seats: [0] } }),
+    row(signatures.withdrawInvalidFlag, EDITORS, { params: unchecked }),
     row(signatures.setSignedFile, EDITORS, { params: settled, body: { fileId } }),
     row(signatures.readSignedFile, EDITORS, { params: settled }),
     row(signatures.deleteSignatureRequest, EDITORS, { about: 'cancelled', params: cancelled }),

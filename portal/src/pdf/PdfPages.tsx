@@ -116,12 +116,16 @@ export function PdfPages({ bytes, label, overlay, below, onMeasured, onLook }: P
           )}
           {width > 0 &&
             pages.map((page, index) => (
-<Fragment key={index}>
-              <PdfPage page={page} width={width} scroller={scroller} onDrawn={loadRest}>
-                {overlay?.(index, sizeOf(page))}
-              </PdfPage>
-{below && <div class="pdf-below" style={{ width: `${Math.min(width, room)}px` }}>{below(index)}</div>}
-</Fragment>
+              <Fragment key={index}>
+                <PdfPage page={page} width={width} scroller={scroller} onDrawn={loadRest}>
+                  {overlay?.(index, sizeOf(page))}
+                </PdfPage>
+                {below && (
+                  <div class="pdf-below" style={{ width: `${Math.min(width, room)}px` }}>
+                    {below(index)}
+                  </div>
+                )}
+              </Fragment>
             ))}
         </div>
       </div>

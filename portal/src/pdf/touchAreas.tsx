@@ -17,7 +17,9 @@ export function TouchAreas({ fields }: { fields: Field[] }): JSX.Element {
  * What a press was aimed at, of the elements with a `data-field` inside its listener. Touch areas
  * overlap, and fields may, so the element that was hit says only that something is within reach.
  */
-export function nearestTarget(event: MouseEvent & { currentTarget: HTMLElement }): HTMLElement | undefined {
+export function nearestTarget(
+  event: MouseEvent & { currentTarget: HTMLElement },
+): HTMLElement | undefined {
   const targets = event.currentTarget.querySelectorAll<HTMLElement>('[data-field]');
   const boxes = Array.from(targets, (element) => {
     const { x, y, width, height } = element.getBoundingClientRect();

@@ -12,7 +12,13 @@ import type { Filling } from './useFilling';
  * The labelled checkboxes among these fields, at full size. Drawn on the page, a label would hide
  * part of the document. Keyboards and screen readers use the box on the page, which has its label.
  */
-export function CheckboxLabels({ fields, filling }: { fields: Field[]; filling: Filling }): JSX.Element | null {
+export function CheckboxLabels({
+  fields,
+  filling,
+}: {
+  fields: Field[];
+  filling: Filling;
+}): JSX.Element | null {
   const labelled = fields.filter(({ kind, label }) => kind === 'checkbox' && label);
   if (labelled.length === 0) return null;
   return (
@@ -31,7 +37,13 @@ export function CheckboxLabels({ fields, filling }: { fields: Field[]; filling: 
   );
 }
 
-export function AnswerList({ fields, entries }: { fields: Field[]; entries: Entries }): JSX.Element | null {
+export function AnswerList({
+  fields,
+  entries,
+}: {
+  fields: Field[];
+  entries: Entries;
+}): JSX.Element | null {
   const { title, unlabelled, states } = text.answers;
   const answers = listAnswers(fields, entries);
   if (answers.length === 0) return null;

@@ -69,7 +69,9 @@ export function Desk({ signing, send }: Props): JSX.Element {
           bytes={signing.original}
           label={terms.title.text}
           onMeasured={setPageSizes}
-          overlay={(page, size) => <SignerFields fields={onPage(page)} pageSize={size} filling={filling} />}
+          overlay={(page, size) => (
+            <SignerFields fields={onPage(page)} pageSize={size} filling={filling} />
+          )}
           below={(page) => <CheckboxLabels fields={onPage(page)} filling={filling} />}
         />
       </main>

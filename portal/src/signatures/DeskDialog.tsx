@@ -78,7 +78,14 @@ export function DeskDialog({ signing, filling, pageSizes, send }: Props): JSX.El
   const onChange = (): void => open({ name: 'hand' });
   return (
     draft.hand && (
-      <FinishDialog hand={draft.hand} fields={signing.fields} entries={draft} onChange={onChange} onSign={submit} onClose={close} />
+      <FinishDialog
+        hand={draft.hand}
+        fields={signing.fields}
+        entries={draft}
+        onChange={onChange}
+        onSign={submit}
+        onClose={close}
+      />
     )
   );
 }

@@ -24,7 +24,14 @@ interface Props {
   onClose: () => void;
 }
 
-export function FinishDialog({ hand, fields, entries, onChange, onSign, onClose }: Props): JSX.Element {
+export function FinishDialog({
+  hand,
+  fields,
+  entries,
+  onChange,
+  onSign,
+  onClose,
+}: Props): JSX.Element {
   const [consents, setConsents] = useState(false);
   const [hasTried, setTried] = useState(false);
   const signing = useAction(onSign);

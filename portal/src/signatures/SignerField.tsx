@@ -92,12 +92,16 @@ function SignerField({ field, pageSize, filling }: Props): JSX.Element {
 }
 
 /** One page's fields. */
-export function SignerFields({ fields, ...props }: Omit<Props, 'field'> & { fields: Field[] }): JSX.Element {
+export function SignerFields({
+  fields,
+  ...props
+}: Omit<Props, 'field'> & { fields: Field[] }): JSX.Element {
   const pressable = fields.filter(({ kind }) => kind !== 'date');
 
   function onClick(event: JSX.TargetedMouseEvent<HTMLElement>): void {
     // A click from a keyboard or a screen reader has no place on the page.
-    const target = event.detail === 0 ? (event.target as Element).closest('button') : nearestTarget(event);
+    const target =
+      event.detail === 0 ? (event.target as Element).closest('button') : nearestTarget(event);
     const field = pressable.find(({ id }) => id === target?.dataset.field);
     target?.focus({ preventScroll: true });
     if (field) props.filling.press(field);

@@ -4,10 +4,12 @@ import type { Verdict } from '@glassine/core/signatures/pdf/verifySignedPdf';
 import {
   closeCircleOutline,
   helpCircleOutline,
+  hourglassOutline,
   shieldCheckmarkOutline,
   warningOutline,
 } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { Button } from '../kit/Button';
 import { Message } from '../kit/MessagePage';
 import { signatures } from '../locales/en/signatures';
 import { joinFacts } from '../locales/format';
@@ -20,6 +22,7 @@ const LOOKS = {
   genuine: { icon: shieldCheckmarkOutline, tone: 'success' },
   altered: { icon: warningOutline, tone: 'danger' },
   unproven: { icon: closeCircleOutline, tone: 'danger' },
+  unchecked: { icon: hourglassOutline, tone: 'warning' },
   unsigned: { icon: helpCircleOutline, tone: 'muted' },
 } as const;
 
@@ -55,14 +58,20 @@ function Signers({ terms, signatures: signed }: Findings): JSX.Element {
 export function VerdictCard({
   fileName,
   verdict,
+  onRetry,
 }: {
   fileName: string;
   verdict: Verdict;
+  onRetry: () => void;
 }): JSX.Element {
+  const words =
+    verdict.outcome === 'unchecked'
+      ? { title: text.unchecked.title, body: text.unchecked[verdict.cause] }
+      : text[verdict.outcome];
   return (
     <>
       <div class="verify-verdict card" role="status">
-        <Message as="h1" {...LOOKS[verdict.outcome]} {...text[verdict.outcome]}>
+        <Message as="h1" {...LOOKS[verdict.outcome]} {...words}>
           <p class="detail" dir="auto">
             {fileName}
           </p>
@@ -73,6 +82,11 @@ export function VerdictCard({
               name={signedName(verdict.findings.terms.title.text)}
               make={() => verdict.asSigned}
             />
+          )}
+          {verdict.outcome === 'unchecked' && (
+            <Button variant="secondary" onClick={onRetry}>
+              {text.again}
+            </Button>
           )}
         </Message>
       </div>

@@ -39,7 +39,11 @@ async function verify(file: SourceFile): Promise<Verdict> {
 export function VerifyPage(): JSX.Element {
   const [file, setFile] = useState<SourceFile>();
   const [isOver, setOver] = useState(false);
-  const { value: verdict, error } = useAsync(useCallback(async () => file && verify(file), [file]));
+  const {
+    value: verdict,
+    error,
+    retry,
+  } = useAsync(useCallback(async () => file && verify(file), [file]));
 
   const take = useCallback(
     (files: Promise<SourceFile[]>) => void files.then(([first]) => first && setFile(first)),
@@ -53,7 +57,7 @@ export function VerifyPage(): JSX.Element {
     <Page title={text.title}>
       {file && verdict ? (
         <>
-          <VerdictCard fileName={file.name} verdict={verdict} />
+          <VerdictCard fileName={file.name} verdict={verdict} onRetry={retry} />
           <Button variant="plain" onClick={choose}>
             {text.another}
           </Button>

@@ -61,7 +61,7 @@ it('shows the owner every request, an editor their own and a viewer none', async
   const owners = await requestOf(owner, await requestSignatures(owner, { title: 'Lease' }));
   const editors = await requestSignatures(editor, { title: 'Release' });
   const layout = await layoutOf(owner.account, owners);
-  await saveTemplate(owner.account, owner.workspace, layout);
+  await saveTemplate(owner.account, owner.workspace, layout, 'Model release');
 
   expect(await titlesFor(owner)).toEqual(['Release', 'Lease']);
   expect(await titlesFor(editor)).toEqual(['Release']);
@@ -75,7 +75,7 @@ it('shows the owner every request, an editor their own and a viewer none', async
     readDocument(editor.account, owners.document),
     readDocument(viewer.account, owners.document),
     fetchLinkUrl(editor.account, editor.workspace, owners.signers[0]!.linkId!, owners.id),
-    saveTemplate(editor.account, editor.workspace, layout),
+    saveTemplate(editor.account, editor.workspace, layout, 'Model release'),
     editor.account.api.call(cancelSignatureRequest, { params: { id: owners.id } }),
   ]);
   for (const attempt of attempts) expect(attempt).toMatchObject({ reason: { status: 404 } });
@@ -145,7 +145,7 @@ it('keeps a document for as long as a request or a template uses it', async () =
   const fields = agreementFields();
   const request = await requestOf(studio, await requestSignatures(studio, { fields }));
   const params = { id: request.id };
-  await saveTemplate(account, workspace, await layoutOf(account, request));
+  await saveTemplate(account, workspace, await layoutOf(account, request), 'Model release');
   await storePdf(studio, 'Never sent.pdf', await drawAgreement());
   server.clock.advance(1.1 * DAY);
   await sweepUnsentDocuments.run(server.ctx);

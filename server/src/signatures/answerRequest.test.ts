@@ -11,10 +11,11 @@ import {
 } from '@glassine/core/api/contracts/signing';
 import { offline } from '@glassine/core/api/errors';
 import { countersign } from '@glassine/core/signatures/countersign';
+import { loadReason } from '@glassine/core/signatures/requests';
 import { settle } from '@glassine/core/signatures/settle';
 import { stageAt, timelineOf } from '@glassine/core/signatures/timeline';
 import { hashTerms } from '@glassine/core/signatures/formats/hashes';
-import { openReceipt } from '@glassine/core/signatures/formats/receipt';
+import { isSignedByItsKey } from '@glassine/core/signatures/formats/receipt';
 import {
   buildSignedCopy,
   decline,
@@ -68,7 +69,11 @@ it('goes from sent through viewed to signed, and gives both sides the same PDF',
   expect(await stageOf(sent)).toBe('viewed');
 
   const receipt = await sign(signing, await fillIn(signing.fields, 'Ana Ruiz'));
-  expect(openReceipt(receipt, server.ctx.receipts.publicKeys)).toMatchObject({
+  expect([isSignedByItsKey(receipt), receipt.publicKey]).toEqual([
+    true,
+    server.ctx.receipts.publicKeys[0],
+  ]);
+  expect(JSON.parse(receipt.statement)).toMatchObject({
     requestId: sent.id,
     email: sent.emails[0],
     senderEmail: studio.account.email,
@@ -189,10 +194,11 @@ it('ends for everyone at one decline, and keeps the reason encrypted', async () 
   await expect(sign(second, await fillIn([], 'Ben'))).rejects.toMatchObject({
     code: 'signature_declined',
   });
-  expect(await requestOf(studio, sent)).toMatchObject({
-    status: 'declined',
-    signers: [{ reason: 'The fee is wrong' }, { status: 'sent' }],
-  });
+  const request = await requestOf(studio, sent);
+  expect(request).toMatchObject({ status: 'declined', signers: [{}, { status: 'sent' }] });
+  expect(await loadReason(studio.account, request, request.signers[0]!.reasonEnc!)).toBe(
+    'The fee is wrong',
+  );
   expect(await activityOf(sent)).toEqual(['signatureDeclined']);
 });
 

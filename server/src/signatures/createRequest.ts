@@ -4,8 +4,9 @@ import { TIME_TO_SIGN, SENDER_SEAT } from '@glassine/core/rules/signatureLimits'
 import type { Caller } from '../accounts/authenticate';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';
+import type { Database } from '../db/database';
 import { signatureRequests, signers } from '../db/schema/signatures';
-import { spend, type RateLimit } from '../limits/rateLimit';
+import { spendOn, type RateLimit } from '../limits/rateLimit';
 import { insertLink } from '../sharing/insertLink';
 import { insertShare } from '../sharing/insertShare';
 import { announce } from '../sync/changeLog';
@@ -30,12 +31,11 @@ export async function createRequest(
   { share, signers: invited, countersign, ...request }: NewSignatureRequest,
 ): Promise<void> {
   await requireRole(ctx.db, caller, workspaceId, 'editor');
-  await spend(ctx, NEW_REQUESTS, caller.userId);
   const { email: senderEmail } = await loadUser(ctx.db, caller.userId);
   const { id: requestId, fileId } = request;
   const createdAt = ctx.clock.now();
 
-  await ctx.db.transaction(async (tx) => {
+  async function insert(tx: Database): Promise<void> {
     await insertShare(ctx, tx, workspaceId, {
       ...share,
       targetType: 'signature',
@@ -69,5 +69,6 @@ export async function createRequest(
       await tx.insert(signers).values({ requestId, seat: SENDER_SEAT, email: senderEmail });
     }
     await announce(tx, 'signatures', { workspaceId, id: requestId, privateTo: caller.userId });
-  });
+  }
+  await spendOn(ctx, [[NEW_REQUESTS, caller.userId]], () => ctx.db.transaction(insert));
 }

@@ -83,6 +83,15 @@ export async function flagInvalid(
   });
 }
 
+/** The request goes on from where it was flagged, unless its time has run out since. */
+export async function withdrawFlag(ctx: Context, caller: Caller, id: string): Promise<void> {
+  await requireRequest(ctx.db, caller, id);
+  await changeRequest(ctx, id, async (locked) => {
+    await locked.tx.update(signers).set({ isInvalid: false }).where(eq(signers.requestId, id));
+    await updateRequest(locked, { invalidAt: null });
+  });
+}
+
 /** Two devices may build the PDF at once. Theirs are the same bytes, so the second is dropped. */
 export async function keepSignedFile(
   ctx: Context,

@@ -15,6 +15,7 @@ import {
   expireSignatureRequests,
   flagInvalid,
   keepSignedFile,
+  withdrawFlag,
 } from './endRequest';
 import { findSubmissions, readRequest, signatureRows } from './findRequests';
 import { noteHandOver, remindNow, remindSigners } from './reminders';
@@ -46,6 +47,9 @@ const requestRoutes = [
   ),
   route(api.flagInvalidAnswers, (ctx, { caller, params, body }) =>
     flagInvalid(ctx, caller, params.id, body.seats).then(done),
+  ),
+  route(api.withdrawInvalidFlag, (ctx, { caller, params }) =>
+    withdrawFlag(ctx, caller, params.id).then(done),
   ),
   route(api.setSignedFile, (ctx, { caller, params, body }) =>
     keepSignedFile(ctx, caller, params.id, body.fileId).then(done),

@@ -70,7 +70,12 @@ async function studioWithOneOfEach() {
   const { open } = shoot;
   await requestFiles(open, 'References');
   const request = await requestOf(open, await requestSignatures(open, { title: 'Lease' }));
-  await saveTemplate(open.account, open.workspace, await layoutOf(open.account, request));
+  await saveTemplate(
+    open.account,
+    open.workspace,
+    await layoutOf(open.account, request),
+    'Model release',
+  );
   const guest = await arriveAs(server, shoot.url, 'Ana');
   await guest.heart(shoot.photos[0]);
   return { ...shoot, guest, request };

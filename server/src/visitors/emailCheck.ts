@@ -9,7 +9,7 @@ import { linkDownloads, linkOpens, visitorSessions, visitors } from '../db/schem
 import { takeTurn } from '../db/takeTurn';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
-import { spend } from '../limits/rateLimit';
+import { spend, spendOn } from '../limits/rateLimit';
 import { admits, requirePasscode, visitorColumns, type Arrival, type Visitor } from './arrival';
 import { refusal } from './refusals';
 import { announceVisitor } from './reports';
@@ -42,8 +42,7 @@ export async function mailVisitorCode(
 ): Promise<void> {
   await spend(ctx, PER_ADDRESS, arrival.ip);
   const scope = await codeScope(ctx, arrival, email);
-  await spend(ctx, PER_LINK, arrival.link.id);
-  await sendCode(ctx, scope, LETTER);
+  await spendOn(ctx, [[PER_LINK, arrival.link.id]], () => sendCode(ctx, scope, LETTER));
 }
 
 async function mergeVisitor(tx: Database, from: Visitor, into: Visitor): Promise<Visitor> {

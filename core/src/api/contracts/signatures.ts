@@ -181,6 +181,15 @@ export const flagInvalidAnswers = endpoint({
   response: done,
 });
 
+export const withdrawInvalidFlag = endpoint({
+  summary: 'Record that a later check found nothing wrong with the answers',
+  method: 'DELETE',
+  path: '/signature-requests/:id/invalid',
+  access: 'unlocked',
+  params: byId,
+  response: done,
+});
+
 export const setSignedFile = endpoint({
   summary: 'Name the stored file that is the signed PDF. The first one stays',
   method: 'PUT',

@@ -18,7 +18,7 @@ export const entriesSchema = z.object({
 
 export type Entries = z.infer<typeof entriesSchema>;
 
-const answersSchema = handSchema.extend({
+export const answersSchema = handSchema.extend({
   version: z.literal(1),
   salt: hash,
   consent: z.literal(true),
@@ -33,8 +33,6 @@ export type Answers = z.infer<typeof answersSchema>;
 
 export const encodeAnswers = (answers: Answers): string =>
   JSON.stringify(answersSchema.parse(answers));
-
-export const decodeAnswers = (text: string): Answers => answersSchema.parse(JSON.parse(text));
 
 export const withTick = (ticked: string[], id: string, on: boolean): string[] =>
   ticked.filter((each) => each !== id).concat(on ? id : []);
@@ -70,7 +68,9 @@ export function listAnswers(fields: Field[], entries: Entries): ListedAnswer[] {
     kind === 'text' || kind === 'checkbox' || (!fillsItself(kind) && !required);
   return fields.filter(isChoice).map((field) => ({
     field,
-    number: fields.filter(({ kind, page }) => kind === field.kind && page === field.page).indexOf(field) + 1,
+    number:
+      fields.filter(({ kind, page }) => kind === field.kind && page === field.page).indexOf(field) +
+      1,
     state: stateOf(field, entries),
     text: fieldText.safeParse(entries.texts[field.id]).data ?? '',
   }));

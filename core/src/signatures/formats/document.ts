@@ -29,4 +29,6 @@ export function decryptDocument(
   return decryptWhole(cipher, { fileId, rendition: 'original', key: fromBase64(key) }, encrypted);
 }
 
+export const documentName = (title: string): string => repairName(`${title}.pdf`);
+
 export const signedName = (title: string): string => repairName(`${title} (signed).pdf`);

@@ -53,7 +53,10 @@ it('finds the box nearest to a point, however they overlap or differ in size', (
   const upper = { x: 0, y: 0, width: 12, height: 12 };
   const lower = { ...upper, y: 9 };
   const line = { x: 20, y: 0, width: 200, height: 12 };
-  for (const boxes of [[upper, lower, line], [line, lower, upper]]) {
+  for (const boxes of [
+    [upper, lower, line],
+    [line, lower, upper],
+  ]) {
     expect(nearestBox(boxes, { x: 6, y: 10 })).toBe(upper);
     expect(nearestBox(boxes, { x: 6, y: 11 })).toBe(lower);
     expect(nearestBox(boxes, { x: 15, y: 4 })).toBe(upper);

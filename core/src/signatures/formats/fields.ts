@@ -82,7 +82,10 @@ export function nearestBox<B extends Box>(boxes: B[], point: Point): B | undefin
   const distances = boxes.map((box) => {
     const across = Math.abs(point.x - box.x - box.width / 2);
     const down = Math.abs(point.y - box.y - box.height / 2);
-    const toEdge = Math.hypot(Math.max(across - box.width / 2, 0), Math.max(down - box.height / 2, 0));
+    const toEdge = Math.hypot(
+      Math.max(across - box.width / 2, 0),
+      Math.max(down - box.height / 2, 0),
+    );
     return { box, toEdge, toMiddle: Math.hypot(across, down) };
   });
   return distances.sort((a, b) => a.toEdge - b.toEdge || a.toMiddle - b.toMiddle)[0]?.box;

@@ -5,7 +5,7 @@ import { fromBase64, textToBytes, toBase64, type Base64, type Bytes } from '../.
 import { labelledHash } from '../../crypto/derive';
 import { hash } from '../../api/contracts/signing';
 
-const statementSchema = z.object({
+export const statementSchema = z.object({
   version: z.literal(1),
   /** The address of the service that issued it. */
   service: z.string(),
@@ -46,12 +46,11 @@ export function issueReceipt(secretKey: Bytes, facts: Statement): Receipt {
   return { statement, publicKey: receiptPublicKey(secretKey), signature };
 }
 
-/** Throws unless one of the trusted keys signed it. */
-export function openReceipt(receipt: Receipt, trustedKeys: Base64[]): Statement {
-  const { statement, publicKey, signature } = receipt;
-  const genuine =
-    trustedKeys.includes(publicKey) &&
-    ed25519.verify(fromBase64(signature), digest(statement), fromBase64(publicKey));
-  if (!genuine) throw new Error('No trusted key signed this receipt');
-  return statementSchema.parse(JSON.parse(statement));
-}
+const BASE64_OF_32_BYTES = /^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/;
+const BASE64_OF_64_BYTES = /^[A-Za-z0-9+/]{85}[AQgw]==$/;
+
+/** Whether the key that it names signed it. That proves nothing unless the key is trusted. */
+export const isSignedByItsKey = ({ statement, publicKey, signature }: Receipt): boolean =>
+  BASE64_OF_32_BYTES.test(publicKey) &&
+  BASE64_OF_64_BYTES.test(signature) &&
+  ed25519.verify(fromBase64(signature), digest(statement), fromBase64(publicKey));

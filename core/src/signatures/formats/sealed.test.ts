@@ -5,9 +5,9 @@ import type { SealedFormat } from '../../crypto/sealed';
 import {
   sealedAnswers,
   sealedHand,
-  sealedLayout,
   sealedReason,
   sealedSummary,
+  sealedTemplate,
   sealedTerms,
 } from './sealed';
 import vectors from './sealed.vectors.json';
@@ -36,7 +36,7 @@ const CASES: [keyof typeof vectors, SealedFormat<unknown>, unknown][] = [
   ['reason', sealedReason, 'No'],
   [
     'layout',
-    sealedLayout,
+    sealedTemplate,
     { title: 'A', document, signerCount: 1, countersign: false, fields: [] },
   ],
   ['hand', sealedHand, { name: { text: 'A' }, signature: cornerInk(), initials: cornerInk() }],

@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import type { SealedSubmission } from '../../api/contracts/signing';
-import type { Bytes } from '../../bytes';
+import type { Base64, Bytes } from '../../bytes';
+import { NewerFormatError } from '../../crypto/DecryptionError';
 import type { Cipher } from '../../crypto/primitives';
 import { sealedJson } from '../../crypto/sealed';
 import { storedDocument } from './document';
-import type { Evidence } from './evidence';
+import { uncheckable, type Evidence } from './evidence';
 import { fieldSchema } from './fields';
 import { handSchema } from '../handwriting/hand';
 import { hash } from '../../api/contracts/signing';
@@ -42,11 +43,37 @@ const layoutSchema = z.object({
 /** A document with its fields, and no addresses. */
 export type Layout = z.infer<typeof layoutSchema>;
 
-/** Under the workspace key, bound to the template's id. */
-export const sealedLayout = sealedJson('signature template', layoutSchema);
+/**
+ * Under the workspace key, bound to the template's id. Release 1.0 stored no name, and as the title
+ * that of the first request, which may name its signer.
+ */
+export const sealedTemplate = sealedJson(
+  'signature template',
+  layoutSchema.extend({ name: z.string().optional() }),
+);
 
 /** Under the account's personal key, bound to the account's id. */
 export const sealedHand = sealedJson('saved signature', handSchema);
+
+/**
+ * Answers that will not decrypt are the signer's doing, and come back empty to fail the check. A
+ * device's own trouble looks the same, so they must fail again once its cipher is seen to work.
+ */
+async function openAnswers(
+  cipher: Cipher,
+  key: Bytes,
+  id: string,
+  sealed: Base64,
+): Promise<string> {
+  const open = (value: Base64): Promise<string> => sealedAnswers.open(cipher, key, id, value);
+  try {
+    return await open(sealed);
+  } catch (error) {
+    if (error instanceof NewerFormatError) throw uncheckable('newerVersion');
+    await open(await sealedAnswers.seal(cipher, key, id, sealed));
+    return open(sealed).catch(() => '');
+  }
+}
 
 export async function openEvidence(
   cipher: Cipher,
@@ -56,8 +83,7 @@ export async function openEvidence(
 ): Promise<Evidence> {
   const submissions = sealed.map(async ({ seat, answersEnc, receipt }) => ({
     seat,
-    // Answers that will not decrypt are the signer's doing, and fail the check like any others.
-    answers: await sealedAnswers.open(cipher, key, id, answersEnc).catch(() => ''),
+    answers: await openAnswers(cipher, key, id, answersEnc),
     receipt,
   }));
   return { version: 1, terms, submissions: await Promise.all(submissions) };

@@ -4,7 +4,7 @@ import { seat, hash } from '../../api/contracts/signing';
 import { MAX_FIELDS, MAX_PAGES, MAX_TITLE_LENGTH } from '../../rules/signatureLimits';
 import { writingSchema } from '../handwriting/writing';
 
-const termsSchema = z
+export const termsSchema = z
   .object({
     version: z.literal(1),
     requestId: z.uuid(),

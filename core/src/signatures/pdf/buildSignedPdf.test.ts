@@ -14,7 +14,7 @@ import { SENDER_SEAT } from '../../rules/signatureLimits';
 import { hashFile } from '../formats/hashes';
 import { needsLettering } from '../handwriting/writing';
 import { annotationsOf } from './annotations';
-import { ORIGINAL_ATTACHMENT } from './attachments';
+import { EVIDENCE_ATTACHMENT, ORIGINAL_ATTACHMENT } from './attachments';
 import { buildSignedPdf } from './buildSignedPdf';
 import { verifySignedPdf } from './verifySignedPdf';
 
@@ -241,7 +241,47 @@ describe('verification', () => {
     expect(await verifySignedPdf((await forged.save()) as Bytes, keys)).toEqual({
       outcome: 'unproven',
     });
-    expect(await verifySignedPdf(signed, [])).toEqual({ outcome: 'unproven' });
+  });
+
+  it('reaches no verdict on an unknown key, a newer version or a failure of its own', async () => {
+    const original = await drawAgreement();
+    const evidence = evidenceFor(original);
+    const signed = await buildSignedPdf(original, evidence, keys);
+    expect(await verifySignedPdf(signed, [])).toEqual({
+      outcome: 'unchecked',
+      cause: 'unknownKey',
+    });
+
+    const newer = '{"version":2}';
+    const [first] = evidence.submissions;
+    for (const change of [
+      { version: 2 },
+      { terms: newer },
+      { submissions: [{ ...first, receipt: { ...first.receipt, statement: newer } }] },
+    ]) {
+      const later = await PDFDocument.load(signed);
+      later.detach(EVIDENCE_ATTACHMENT);
+      await later.attach(
+        textToBytes(JSON.stringify({ ...evidence, ...change })),
+        EVIDENCE_ATTACHMENT,
+      );
+      expect(await verifySignedPdf(await later.save(), keys)).toEqual({
+        outcome: 'unchecked',
+        cause: 'newerVersion',
+      });
+    }
+
+    for (const [owner, step] of [
+      [PDFDocument, 'load'],
+      [PDFDocument.prototype, 'save'],
+    ]) {
+      vi.spyOn(owner, step).mockRejectedValueOnce(new RangeError('Out of memory'));
+      expect(await verifySignedPdf(signed, keys)).toEqual({
+        outcome: 'unchecked',
+        cause: 'unfinished',
+      });
+    }
+    expect(await verifySignedPdf(signed, keys)).toMatchObject({ outcome: 'genuine' });
   });
 
   it('finds no signatures in other files', async () => {

@@ -1,7 +1,7 @@
 import { ParseSpeeds } from '@cantoo/pdf-lib';
 import { ApiError } from '../../api/errors';
 import { textToBytes, type Base64, type Bytes } from '../../bytes';
-import { evidenceSchema, examine, type Evidence } from '../formats/evidence';
+import { evidenceSchema, examine, uncheckable, type Evidence } from '../formats/evidence';
 import { hashFile } from '../formats/hashes';
 import { attachInputs } from './attachments';
 import { addCertificate } from './certificate';
@@ -27,6 +27,7 @@ export async function buildSignedPdf(
   trustedKeys: Base64[],
 ): Promise<Bytes> {
   const findings = examine(evidence, trustedKeys);
+  if (findings.obstacle) throw uncheckable(findings.obstacle);
   if (!findings.isComplete || findings.terms.fileHash !== hashFile(original)) {
     throw new ApiError(
       422,

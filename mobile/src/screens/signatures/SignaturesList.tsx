@@ -13,8 +13,8 @@ import {
 import { useAttempt } from '../../state/useAttempt';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { ClientsFrame } from '../clients/ClientsFrame';
+import { DraftsAndTemplates } from './DraftsAndTemplates';
 import { SignatureRow } from './SignatureRow';
-import { Templates } from './Templates';
 
 export function SignaturesList(): ReactNode {
   const { t } = useTranslation('signatures', { keyPrefix: 'list' });
@@ -43,7 +43,7 @@ export function SignaturesList(): ReactNode {
         data={requests}
         keyExtractor={({ id }) => id}
         onRefresh={refresh}
-        ListHeaderComponent={<Templates aboveRequests={requests.length > 0} />}
+        ListHeaderComponent={<DraftsAndTemplates aboveRequests={requests.length > 0} />}
         ListEmptyComponent={query.data ? empty : <Pending query={query} />}
         renderItem={({ item, index }) => (
           <GroupCell index={index} count={requests.length}>

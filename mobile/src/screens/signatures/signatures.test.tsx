@@ -7,6 +7,7 @@ import {
 } from '@glassine/core/api/contracts/signatures';
 import { DAY } from '@glassine/core/clock';
 import { countersign, loadHand } from '@glassine/core/signatures/countersign';
+import { startFrom } from '@glassine/core/signatures/draft';
 import { readDocument, storeDocument } from '@glassine/core/signatures/documents';
 import { loadRequests, openRequest } from '@glassine/core/signatures/requests';
 import { sendRequest } from '@glassine/core/signatures/sendRequest';
@@ -123,10 +124,13 @@ describe('the list', () => {
 
 describe('sending', () => {
   async function showForm(services = {}) {
-    const shown = await renderWithApp(<RequestForm workspaceId={workspaceId} layout={layout} />, {
-      ...options,
-      services,
-    });
+    const shown = await renderWithApp(
+      <RequestForm source={{ workspaceId }} start={startFrom(layout)} />,
+      {
+        ...options,
+        services,
+      },
+    );
     fireEvent.changeText(screen.getByLabelText('Signer’s email'), ' Ana@Example.com ');
     return shown;
   }
@@ -224,7 +228,9 @@ describe('a request’s screen', () => {
     await press('I agree to sign electronically', 'checkbox');
     await press('Sign document');
     expect(screen.getByText('Fill this in to sign.')).toBeOnTheScreen();
+    expect(screen.getByText('Fee: Left empty')).toBeOnTheScreen();
     fireEvent.changeText(screen.getByLabelText('Fee'), ' £400 ');
+    expect(screen.getByText('Fee: £400')).toBeOnTheScreen();
     await press('Sign document');
     await waitFor(() => expect(countersign).toHaveBeenCalledTimes(1));
     expect(jest.mocked(countersign).mock.lastCall?.[2]).toMatchObject({

@@ -1,16 +1,22 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { examineRequest } from '@glassine/core/signatures/settle';
 import type { Findings } from '@glassine/core/signatures/formats/evidence';
-import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useAccount } from '../accounts/useAccount';
 
 /** Runs once for each new signature, whoever asks. Acting on it is the `checkSignatures` task. */
 export function useCheckQuery(): (request: SignatureRequest) => UseQueryOptions<Findings> {
   const account = useAccount();
   return (request) => ({
-    queryKey: ['signatureCheck', request.id, request.signers.map(({ answeredAt }) => answeredAt)],
+    queryKey: [
+      'signatureCheck',
+      request.id,
+      request.signedFileId,
+      request.signers.map(({ answeredAt }) => answeredAt),
+    ],
     queryFn: () => examineRequest(account, request),
     staleTime: Infinity,
+    placeholderData: keepPreviousData,
   });
 }
 

@@ -136,8 +136,18 @@ export const signatures = {
     },
     unproven: {
       title: 'These signatures don’t hold',
-      body: 'They don’t match the document inside this PDF, or they were not made at this address.',
+      body: 'They don’t match the document inside this PDF, or they have been altered.',
     },
+    unchecked: {
+      title: 'This PDF can’t be checked yet',
+      unknownKey:
+        'This server doesn’t know the key that vouches for its signatures. Check it where it was signed, or ask the sender, before you rely on it.',
+      newerVersion:
+        'It was made with a newer version of Glassine. Reload this page, or check it where it was signed, before you rely on it.',
+      unfinished:
+        'The check didn’t finish, so nothing is known either way. Try again, or use another device or another copy of the file.',
+    },
+    again: 'Check again',
     unsigned: {
       title: 'No signatures were found',
       body: 'This file was not signed with Glassine, or lost its signatures when it was printed or exported again.',

@@ -1,8 +1,11 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { startFrom } from '@glassine/core/signatures/draft';
+import { draftId, type DraftSource } from '@glassine/core/signatures/savedDrafts';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pending } from '../../../components/feedback/Pending';
 import { Page } from '../../../components/screen/Page';
 import type { ScreenProps } from '../../../navigation/types';
+import { useSavedDraft } from '../../../state/signatures/drafts';
 import { useSignatureRequest } from '../../../state/signatures/requests';
 import { useLayout, useTemplates } from '../../../state/signatures/templates';
 import { useWorkspace } from '../../../state/workspaces/useWorkspace';
@@ -22,33 +25,43 @@ function FromRequest({ id }: { id: string }): ReactNode {
   const request = useSignatureRequest(id);
   const layout = useLayout(request.data);
   if (!request.data || !layout.data) return <Loading query={request.data ? layout : request} />;
+  const { workspaceId, emails } = request.data;
   return (
-    <RequestForm
-      workspaceId={request.data.workspaceId}
-      layout={layout.data}
-      emails={request.data.emails}
-    />
+    <RequestForm source={{ workspaceId, requestId: id }} start={startFrom(layout.data, emails)} />
   );
 }
 
-function FromTemplate({ id, workspaceId }: { id: string; workspaceId: string }): ReactNode {
+function FromTemplate({ source }: { source: DraftSource }): ReactNode {
   const templates = useTemplates();
   if (!templates.data) return <Loading query={templates} />;
-  return (
-    <RequestForm
-      workspaceId={workspaceId}
-      layout={templates.data.find((template) => template.id === id)}
-    />
-  );
+  const template = templates.data.find(({ id }) => id === source.templateId);
+  return <RequestForm source={source} start={startFrom(template)} />;
+}
+
+function SavedOrNew({ source }: { source: DraftSource }): ReactNode {
+  const query = useSavedDraft(source);
+  const saved = query.data;
+  const [startsAgain, setStartsAgain] = useState(false);
+  if (saved === undefined) return <Loading query={query} />;
+  if (saved && !startsAgain) {
+    return (
+      <RequestForm
+        key="saved"
+        source={saved.source}
+        start={saved}
+        onStartAgain={() => setStartsAgain(true)}
+      />
+    );
+  }
+  if (source.requestId) return <FromRequest id={source.requestId} />;
+  if (source.templateId) return <FromTemplate source={source} />;
+  return <RequestForm source={source} start={startFrom()} />;
 }
 
 export function NewSignatureScreen({
   route,
 }: ScreenProps<SignaturesParams['NewSignature']>): ReactNode {
   const { templateId, requestId } = route.params ?? {};
-  const { id: workspaceId } = useWorkspace();
-  if (requestId) return <FromRequest id={requestId} />;
-  if (templateId)
-    return <FromTemplate key={workspaceId} id={templateId} workspaceId={workspaceId} />;
-  return <RequestForm workspaceId={workspaceId} />;
+  const source = { workspaceId: useWorkspace().id, templateId, requestId };
+  return <SavedOrNew key={source.workspaceId + draftId(source)} source={source} />;
 }

@@ -1,26 +1,31 @@
 import {
-  draftDetails,
-  titleFrom,
+  requestForm,
+  titleWith,
   withoutSeat,
-  type DraftDetails,
-  type DraftDocument,
+  type FormContents,
+  type PickedDocument,
 } from '@glassine/core/signatures/draft';
 import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
-import type { Layout } from '@glassine/core/signatures/formats/sealed';
+import { forgetDraft, type DraftSource } from '@glassine/core/signatures/savedDrafts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { CommonActions, usePreventRemove } from '@react-navigation/native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../../components/content/Card';
 import { Button } from '../../../components/controls/Button';
+import { Banner } from '../../../components/feedback/Banner';
+import { toast } from '../../../components/feedback/toast';
 import { FormTextField } from '../../../components/form/TextField';
 import { SettingRow } from '../../../components/rows/SettingRow';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
 import { Page } from '../../../components/screen/Page';
-import { confirmDiscard } from '../../../components/sheet/ask';
+import { confirm, confirmDiscard } from '../../../components/sheet/ask';
 import { Stack } from '../../../components/Stack';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useCover } from '../../../navigation/useCover';
+import { useVault } from '../../../state/accounts/useAccount';
+import { useDraftSaving } from '../../../state/signatures/drafts';
 import { useIsWide } from '../../../theme';
 import { NameBanner } from '../../accounts/NameBanner';
 import { BesideDocument } from '../BesideDocument';
@@ -32,73 +37,111 @@ import { useSend } from './useSend';
 import { WhatFollows } from './WhatFollows';
 
 interface Props {
-  workspaceId: string;
-  layout?: Layout;
-  emails?: string[];
+  source: DraftSource;
+  start: FormContents;
+  /** Given when the form starts from a saved draft. */
+  onStartAgain?(): void;
 }
 
-const detailsFrom = ({ layout, emails }: Props): DraftDetails => ({
-  title: layout?.title ?? '',
-  countersign: layout?.countersign ?? false,
-  signers: Array.from({ length: layout?.signerCount ?? 1 }, (_, seat) => ({
-    email: emails?.[seat] ?? '',
-  })),
-});
+/** Shown in place of the form, with an entry of its own in a browser's history. */
+function Step({ onLeave, children }: PropsWithChildren<{ onLeave(): void }>): ReactNode {
+  useCover({ onBack: onLeave, onLeft: onLeave });
+  return children;
+}
 
-export function RequestForm(props: Props): ReactNode {
+export function RequestForm({ source, onStartAgain, ...props }: Props): ReactNode {
   const { t } = useTranslation('signatures');
-  const { layout, workspaceId } = props;
   const navigation = useAppNavigation();
+  const vault = useVault();
   const isWide = useIsWide();
-  const form = useForm({ resolver: zodResolver(draftDetails), defaultValues: detailsFrom(props) });
-  const [document, setDocument] = useState<DraftDocument | undefined>(layout?.document);
-  const [placed, setPlaced] = useState(layout?.fields ?? []);
-  const [asTemplate, setAsTemplate] = useState(false);
-  const [isPlacing, setPlacing] = useState(false);
-  const { sending, workshop } = useSend(workspaceId);
+  const [start] = useState(props.start);
+  const form = useForm({ resolver: zodResolver(requestForm), defaultValues: start.values });
+  const [document, setDocument] = useState(start.document);
+  const [placed, setPlaced] = useState(start.fields);
+  const [step, setStep] = useState<'replacing' | 'placing' | null>(null);
+  const { sending, isSent, workshop } = useSend(source.workspaceId);
 
-  const countersign = form.watch('countersign');
+  const values = form.watch();
+  const { countersign, templateName } = values;
   const fields = countersign ? placed : withoutSeat(placed, SENDER_SEAT);
   const isChanged =
-    form.formState.isDirty ||
-    document !== layout?.document ||
-    (layout !== undefined && placed !== layout.fields);
+    form.formState.isDirty || document !== start.document || placed !== start.fields;
+  const isUnsent = (isChanged || onStartAgain !== undefined) && !isSent;
+  const cannotSave = useDraftSaving(
+    source,
+    isUnsent && document ? { values, document, fields: placed } : null,
+  );
+  const showForm = (): void => setStep(null);
 
-  usePreventRemove(isPlacing || (isChanged && !sending.isSuccess), ({ data }) => {
-    if (isPlacing) setPlacing(false);
-    else void confirmDiscard().then((discards) => discards && navigation.dispatch(data.action));
-  });
-
-  function choose(chosen: DraftDocument): void {
-    setDocument(chosen);
-    setPlaced(placed.filter(({ page }) => page < chosen.pageCount));
-    if (!form.getFieldState('title').isTouched) form.setValue('title', titleFrom(chosen.name));
+  async function discards(): Promise<boolean> {
+    if (!(await confirmDiscard())) return false;
+    await forgetDraft(vault, source).catch(toast.error);
+    return true;
   }
 
+  usePreventRemove(step !== null || isUnsent, async ({ data }) => {
+    if (step) showForm();
+    else if (await discards()) navigation.dispatch(data.action);
+    // After a reload, React Navigation cannot undo a browser's Back. This puts the address right.
+    else navigation.dispatch(CommonActions.setParams({}));
+  });
+
+  async function choose(chosen: PickedDocument): Promise<void> {
+    const kept = placed.filter(({ page }) => page < chosen.pageCount);
+    const count = placed.length - kept.length;
+    const agrees =
+      count === 0 ||
+      (await confirm({
+        title: t('form.dropFields', { count }),
+        message: t('form.dropFieldsDetail', { count: chosen.pageCount }),
+        confirmLabel: t('form.replace'),
+        destructive: true,
+      }));
+    showForm();
+    if (!agrees) return;
+    form.setValue('title', titleWith(chosen, form.getValues('title'), document));
+    setDocument(chosen);
+    setPlaced(kept);
+    if (kept.length > 0) toast.info(t('form.fieldsKept'));
+  }
+
+  const chooser = (
+    <DocumentChooser workspaceId={source.workspaceId} onChoose={(chosen) => void choose(chosen)} />
+  );
   if (!document) {
     return (
       <Page title={t('form.title')}>
-        <DocumentChooser workspaceId={workspaceId} onChoose={choose} />
+        {chooser}
         <WhatFollows />
       </Page>
     );
   }
-  if (isPlacing) {
+  if (step === 'replacing') {
     return (
-      <FieldEditor
-        document={document}
-        details={form.getValues()}
-        fields={fields}
-        onChange={setPlaced}
-        onDone={() => setPlacing(false)}
-      />
+      <Step onLeave={showForm}>
+        <Page title={t('form.replaceTitle')} onBack={showForm}>
+          {chooser}
+        </Page>
+      </Step>
+    );
+  }
+  if (step === 'placing') {
+    const hidden = placed.filter((field) => !fields.includes(field));
+    return (
+      <Step onLeave={showForm}>
+        <FieldEditor
+          document={document}
+          details={values}
+          fields={fields}
+          onChange={(shown) => setPlaced([...shown, ...hidden])}
+          onDone={showForm}
+        />
+      </Step>
     );
   }
 
   const send = (byMail: boolean) => (): void =>
-    void form.handleSubmit((details) =>
-      sending.mutate({ ...details, document, fields, asTemplate, byMail }),
-    )();
+    void form.handleSubmit((details) => sending.mutate({ ...details, document, fields, byMail }))();
   const footer = [true, false].map((byMail) => (
     <Button
       key={String(byMail)}
@@ -112,8 +155,19 @@ export function RequestForm(props: Props): ReactNode {
 
   return (
     <Page title={t('form.title')} footer={!isWide && footer}>
+      {onStartAgain && (
+        <Banner
+          icon="time-outline"
+          message={t('drafts.restored')}
+          action={{
+            label: t('drafts.startAgain'),
+            onPress: async () => (await discards()) && onStartAgain(),
+          }}
+        />
+      )}
+      {cannotSave && <Banner tone="warning" icon="warning-outline" message={t('drafts.unsaved')} />}
       <BesideDocument
-        document={<ChosenDocument document={document} onReplace={() => setDocument(undefined)} />}
+        document={<ChosenDocument document={document} onReplace={() => setStep('replacing')} />}
       >
         <NameBanner />
         <FormTextField control={form.control} name="title" label={t('form.name')} />
@@ -127,7 +181,7 @@ export function RequestForm(props: Props): ReactNode {
             label={t('form.place')}
             hint={fields.length === 0 ? t('form.placeHint') : undefined}
             value={fields.length > 0 ? t('fields.count', { count: fields.length }) : undefined}
-            onPress={() => setPlacing(true)}
+            onPress={() => setStep('placing')}
           />
           <SwitchRow
             icon="create-outline"
@@ -139,10 +193,20 @@ export function RequestForm(props: Props): ReactNode {
             icon="copy-outline"
             label={t('templates.keep')}
             hint={t('templates.keepHint')}
-            value={asTemplate}
-            onChange={setAsTemplate}
+            value={templateName !== null}
+            onChange={(on) => form.setValue('templateName', on ? '' : null, { shouldDirty: true })}
           />
         </Group>
+        {templateName !== null && (
+          <FormTextField
+            control={form.control}
+            name="templateName"
+            autoFocus={start.values.templateName === null}
+            label={t('templates.name')}
+            placeholder={t('templates.nameExample')}
+            hint={t('templates.nameHint')}
+          />
+        )}
         {isWide && <Stack gap="xxs">{footer}</Stack>}
       </BesideDocument>
       {workshop}

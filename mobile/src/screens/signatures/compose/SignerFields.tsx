@@ -1,4 +1,4 @@
-import type { DraftDetails } from '@glassine/core/signatures/draft';
+import type { RequestFormValues } from '@glassine/core/signatures/draft';
 import { MAX_SIGNERS } from '@glassine/core/rules/signatureLimits';
 import type { ReactNode } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
@@ -10,7 +10,7 @@ import { FormTextField } from '../../../components/form/TextField';
 import { Stack } from '../../../components/Stack';
 
 interface Props {
-  control: Control<DraftDetails>;
+  control: Control<RequestFormValues>;
   onRemove(seat: number): void;
 }
 

@@ -16,13 +16,15 @@ import { useInvitation } from '../useInvitation';
 
 interface Order extends Omit<Draft, 'document'> {
   document: DraftDocument;
-  asTemplate: boolean;
+  templateName: string | null;
   byMail: boolean;
 }
 
 interface Sender {
   /** Gives the new request's id, and moves on to its screen. */
   sending: UseMutationResult<string, Error, Order>;
+  /** True as soon as the request exists, while the mail may still be being written. */
+  isSent: boolean;
   workshop: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function useSend(workspaceId: string): Sender {
   const refresh = useRefreshSignatures();
   const invitation = useInvitation();
   const { letter, workshop } = useLetterer();
+  const [isSent, setSent] = useState(false);
   // So that trying again does not upload the document again.
   const [uploaded] = useState(() => new WeakMap<DraftDocument, StoredDocument>());
 
@@ -58,11 +61,13 @@ export function useSend(workspaceId: string): Sender {
         uploaded.get(order.document) ?? (await storeDocument(account, workspace, order.document));
       uploaded.set(order.document, document);
       const sent = await sendRequest(account, workspace, { ...order, document }, letter);
+      setSent(true);
       haptic('success');
       // The request exists by now, and both of these can be done again from its screen.
       const layout = { ...order, document, signerCount: order.signers.length };
       if (order.byMail) await mailFirstSigner(order, sent).catch(toast.error);
-      if (order.asTemplate) await saveTemplate(account, workspace, layout).catch(toast.error);
+      if (order.templateName)
+        await saveTemplate(account, workspace, layout, order.templateName).catch(toast.error);
       return sent.id;
     },
     onSuccess: () => void refresh(),
@@ -75,5 +80,5 @@ export function useSend(workspaceId: string): Sender {
     if (id) navigation.dispatch(StackActions.replace('Signature', { id }));
   }, [id, navigation]);
 
-  return { sending, workshop };
+  return { sending, isSent, workshop };
 }

@@ -14,23 +14,22 @@ import { useCheckQuery } from '../../../state/signatures/checks';
 import { useTheme } from '../../../theme';
 import { CheckSheet } from './CheckSheet';
 
-/** How this device's own check of a completed request came out. */
+/** How this device's own check of the signatures came out. */
 export function CheckResult({ request }: { request: SignatureRequest }): ReactNode {
   const { t } = useTranslation(['signatures', 'common']);
   const { device } = useServices();
   const { colors } = useTheme();
   const [isExplaining, setExplaining] = useState(false);
-  const isFlagged = request.invalidAt !== null;
-  const enabled = request.status === 'signed' && !isFlagged;
+  const isUnsettled = needsCheck(request);
+  const enabled = request.status === 'signed' || isUnsettled;
   const check = useQuery({ ...useCheckQuery()(request), enabled });
   const scheduler = useScheduler();
-  const isUnsettled = needsCheck(request);
   const failure = useFailing().find(
     ({ task, key }) => isUnsettled && task === 'checkSignatures' && key === request.workspaceId,
   );
   const error = check.error ?? failure?.error;
 
-  if (isFlagged || (enabled && check.data?.isComplete === false)) {
+  if (check.data ? check.data.invalidSeats.length > 0 : request.invalidAt !== null) {
     return (
       <Banner
         tone="danger"
@@ -54,6 +53,7 @@ export function CheckResult({ request }: { request: SignatureRequest }): ReactNo
       />
     );
   }
+  if (request.status !== 'signed') return null;
   return (
     <Group>
       {check.data && !isUnsettled ? (

@@ -4,6 +4,7 @@ import {
 } from '@glassine/core/api/contracts/signatures';
 import type { Bytes } from '@glassine/core/bytes';
 import { bytesDownload } from '@glassine/core/downloads/download';
+import { templateName } from '@glassine/core/signatures/draft';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { layoutOf, saveTemplate } from '@glassine/core/signatures/templates';
 import { PDF_TYPE, signedName } from '@glassine/core/signatures/formats/document';
@@ -13,7 +14,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';
 import type { IconName } from '../../../components/Icon';
-import { confirm } from '../../../components/sheet/ask';
+import { confirm, prompt } from '../../../components/sheet/ask';
 import { useAppNavigation, useOpenTab } from '../../../navigation/useAppNavigation';
 import type { MenuItem } from '../../../services/types/views';
 import { useAccount } from '../../../state/accounts/useAccount';
@@ -54,6 +55,8 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
   const save = (): void =>
     saveDownload(readPdf().then((bytes) => [bytesDownload({ name, mimeType: PDF_TYPE }, bytes)]));
 
+  const sendAgain = (): void => navigation.navigate('NewSignature', { requestId: id });
+
   const agrees = (to: 'cancel' | 'remove'): Promise<boolean> =>
     confirm({
       title: t(`detail.${to}Title`),
@@ -72,7 +75,17 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
   }
 
   async function keepAsTemplate(): Promise<void> {
-    await saveTemplate(account, workspaceOf(request), await layoutOf(account, request));
+    const layout = await layoutOf(account, request);
+    const kept = await prompt({
+      title: t('templates.keep'),
+      message: t('templates.nameHint'),
+      label: t('templates.name'),
+      input: { placeholder: t('templates.nameExample') },
+      schema: templateName,
+      confirmLabel: t('templates.save'),
+      onSubmit: (typed) => saveTemplate(account, workspaceOf(request), layout, typed),
+    });
+    if (kept === null) return;
     toast.success(t('templates.kept'));
     await refresh();
   }
@@ -98,6 +111,10 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
   const menu = [
     item(t(signedFileId ? 'detail.save' : 'detail.saveOriginal'), 'download-outline', save),
     signedFileId !== null && item(t('detail.addToLibrary'), 'folder-outline', addToLibrary),
+    // The way on from signatures that can never be checked.
+    standing === 'signed' &&
+      signedFileId === null &&
+      item(t('detail.sendAgain'), 'paper-plane-outline', sendAgain),
     item(t('templates.keep'), 'copy-outline', keepAsTemplate),
     isPending(standing) && item(t('detail.cancel'), 'close-circle-outline', cancel, true),
     mayDelete && item(t('detail.remove'), 'trash-outline', remove, true),
@@ -105,7 +122,7 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
 
   return {
     read: () => navigation.navigate('SignaturePdf', { id }),
-    sendAgain: () => navigation.navigate('NewSignature', { requestId: id }),
+    sendAgain,
     save,
     refresh,
     menu,

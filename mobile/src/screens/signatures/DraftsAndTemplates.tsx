@@ -1,4 +1,5 @@
 import { deleteSignatureTemplate } from '@glassine/core/api/contracts/signatures';
+import { draftId, type ListedDraft } from '@glassine/core/signatures/savedDrafts';
 import type { Template } from '@glassine/core/signatures/templates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +13,14 @@ import { Stack } from '../../components/Stack';
 import { joinFacts } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAccount } from '../../state/accounts/useAccount';
+import { useDrafts } from '../../state/signatures/drafts';
 import { useRefreshSignatures } from '../../state/signatures/requests';
 import { useTemplates } from '../../state/signatures/templates';
 import { useAttempt } from '../../state/useAttempt';
 import { space } from '../../theme';
 
 function TemplateRow({
-  template: { id, title, document, fields },
+  template: { id, name, document, fields },
 }: {
   template: Template;
 }): ReactNode {
@@ -40,16 +42,16 @@ function TemplateRow({
     <Row
       icon="copy-outline"
       tone="muted"
-      title={title}
+      title={name}
       subtitle={joinFacts(
         t('pages', { count: document.pageCount }),
         fields.length > 0 && t('fields.count', { count: fields.length }),
       )}
-      aria-label={t('templates.use', { title })}
+      aria-label={t('templates.use', { name })}
       onPress={() => attempt(() => navigation.navigate('NewSignature', { templateId: id }))}
       action={
         <MenuButton
-          label={t('templates.menu', { title })}
+          label={t('templates.menu', { name })}
           items={[
             {
               label: t('templates.remove'),
@@ -64,19 +66,46 @@ function TemplateRow({
   );
 }
 
-export function Templates({ aboveRequests }: { aboveRequests: boolean }): ReactNode {
+function DraftRow({ source, values, document }: ListedDraft): ReactNode {
+  const navigation = useAppNavigation();
+  const { workspaceId, ...params } = source;
+  return (
+    <Row
+      chevron
+      icon="time-outline"
+      tone="muted"
+      title={values.title.trim() || document.name}
+      subtitle={joinFacts(...values.signers.map(({ email }) => email))}
+      onPress={() => navigation.navigate('NewSignature', params)}
+    />
+  );
+}
+
+export function DraftsAndTemplates({ aboveRequests }: { aboveRequests: boolean }): ReactNode {
   const { t } = useTranslation('signatures');
   const { data: templates = [] } = useTemplates();
-  if (templates.length === 0) return null;
+  const drafts = useDrafts();
+  if (templates.length + drafts.length === 0) return null;
   return (
     <Stack gap="xl" style={styles.templates}>
-      <Section title={t('templates.title')}>
-        <Group>
-          {templates.map((template) => (
-            <TemplateRow key={template.id} template={template} />
-          ))}
-        </Group>
-      </Section>
+      {drafts.length > 0 && (
+        <Section title={t('drafts.title')}>
+          <Group>
+            {drafts.map((draft) => (
+              <DraftRow key={draftId(draft.source)} {...draft} />
+            ))}
+          </Group>
+        </Section>
+      )}
+      {templates.length > 0 && (
+        <Section title={t('templates.title')}>
+          <Group>
+            {templates.map((template) => (
+              <TemplateRow key={template.id} template={template} />
+            ))}
+          </Group>
+        </Section>
+      )}
       {aboveRequests && <Section title={t('list.requests')} />}
     </Stack>
   );
