@@ -4,7 +4,7 @@ import { common } from '../locales/en/common';
 
 const reload = (): void => location.reload();
 
-/** Part of the first script, since a server that refuses this release no longer has its other files. */
+/** Part of the first script, since a server that refuses this release may lack its other files. */
 export function leaveOldRelease(): void {
   if (claimUnaskedReload(window)) reload();
   else toast(common.outOfDate, { action: { label: common.reload, run: reload } });
