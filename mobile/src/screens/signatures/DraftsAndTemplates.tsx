@@ -1,4 +1,5 @@
 import { deleteSignatureTemplate } from '@glassine/core/api/contracts/signatures';
+import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import { draftId, type ListedDraft } from '@glassine/core/signatures/savedDrafts';
 import type { Template } from '@glassine/core/signatures/templates';
 import type { ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { Group } from '../../components/content/Card';
 import { Section } from '../../components/content/Section';
 import { MenuButton } from '../../components/controls/Menu';
 import { Row } from '../../components/rows/Row';
+import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { confirm } from '../../components/sheet/ask';
 import { Stack } from '../../components/Stack';
 import { joinFacts } from '../../locales/format';
@@ -83,7 +85,7 @@ function DraftRow({ source, values, document }: ListedDraft): ReactNode {
 
 export function DraftsAndTemplates({ aboveRequests }: { aboveRequests: boolean }): ReactNode {
   const { t } = useTranslation('signatures');
-  const { data: templates = [] } = useTemplates();
+  const templates = useTemplates().all;
   const drafts = useDrafts();
   if (templates.length + drafts.length === 0) return null;
   return (
@@ -100,9 +102,13 @@ export function DraftsAndTemplates({ aboveRequests }: { aboveRequests: boolean }
       {templates.length > 0 && (
         <Section title={t('templates.title')}>
           <Group>
-            {templates.map((template) => (
-              <TemplateRow key={template.id} template={template} />
-            ))}
+            {templates.map((template) =>
+              isReadable(template) ? (
+                <TemplateRow key={template.id} template={template} />
+              ) : (
+                <UnreadableRow key={template.id} reason={template.unreadable} />
+              ),
+            )}
           </Group>
         </Section>
       )}

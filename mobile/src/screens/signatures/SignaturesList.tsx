@@ -1,15 +1,13 @@
+import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupCell } from '../../components/content/Card';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
+import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import {
-  maySign,
-  useRefreshSignatures,
-  useSignatureRequests,
-} from '../../state/signatures/requests';
+import { maySign, useSignatureRequests } from '../../state/signatures/requests';
 import { useAttempt } from '../../state/useAttempt';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { ClientsFrame } from '../clients/ClientsFrame';
@@ -21,8 +19,7 @@ export function SignaturesList(): ReactNode {
   const navigation = useAppNavigation();
   const attempt = useAttempt();
   const query = useSignatureRequests();
-  const refresh = useRefreshSignatures();
-  const requests = query.data ?? [];
+  const requests = query.all;
 
   const start = (): void => attempt(() => navigation.navigate('NewSignature'));
   const create = maySign(useWorkspace()) ? { label: t('create'), onPress: start } : undefined;
@@ -42,12 +39,16 @@ export function SignaturesList(): ReactNode {
       <ScreenList
         data={requests}
         keyExtractor={({ id }) => id}
-        onRefresh={refresh}
+        onRefresh={query.refetch}
         ListHeaderComponent={<DraftsAndTemplates aboveRequests={requests.length > 0} />}
         ListEmptyComponent={query.data ? empty : <Pending query={query} />}
         renderItem={({ item, index }) => (
           <GroupCell index={index} count={requests.length}>
-            <SignatureRow namesSigners request={item} />
+            {isReadable(item) ? (
+              <SignatureRow namesSigners request={item} />
+            ) : (
+              <UnreadableRow reason={item.unreadable} />
+            )}
           </GroupCell>
         )}
       />

@@ -1,21 +1,23 @@
+import { getRowChanges } from '@glassine/core/api/contracts/sync';
 import type { Api } from '@glassine/core/api/transport/client';
 import { offline } from '@glassine/core/api/errors';
 import {
-  getSignatureRequest,
   recordHandOver,
   remindSigner,
+  signatureRequestRow,
 } from '@glassine/core/api/contracts/signatures';
 import { DAY } from '@glassine/core/clock';
 import { countersign, loadHand } from '@glassine/core/signatures/countersign';
 import { startFrom } from '@glassine/core/signatures/draft';
 import { readDocument, storeDocument } from '@glassine/core/signatures/documents';
-import { loadRequests, openRequest } from '@glassine/core/signatures/requests';
+import { openRequest } from '@glassine/core/signatures/requests';
 import { sendRequest } from '@glassine/core/signatures/sendRequest';
-import { layoutOf, loadTemplates } from '@glassine/core/signatures/templates';
+import { layoutOf } from '@glassine/core/signatures/templates';
 import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_WORKSPACE_ID as workspaceId } from '../../../../dev/testing/libraryItems';
 import { renderWithApp } from '../../../jest/renderWithApp';
+import { rowChanges } from '../../../jest/sharing';
 import { toast } from '../../components/feedback/toast';
 import { RequestForm } from './compose/RequestForm';
 import { SignatureScreen } from './detail/SignatureScreen';
@@ -74,8 +76,10 @@ const requestWith = (facts = {}) => ({
   ...facts,
 });
 
+let listed: { id: string }[] = [];
 const call = jest.fn(async (endpoint: unknown) => {
-  const known: unknown[] = [getSignatureRequest, recordHandOver, remindSigner];
+  if (endpoint === getRowChanges) return rowChanges({ signatures: listed });
+  const known: unknown[] = [recordHandOver, remindSigner];
   if (!known.includes(endpoint)) throw offline();
   return { workspaceId };
 });
@@ -89,7 +93,9 @@ async function press(name: string | RegExp, role = 'button') {
 
 beforeEach(() => {
   call.mockClear();
-  gives(loadTemplates, []);
+  // The feed carries requests as they are once opened.
+  jest.spyOn(signatureRequestRow, 'safeParse').mockImplementation((data) => ({ data }) as never);
+  jest.mocked(openRequest).mockImplementation(async (_cipher, _keyring, row) => row as never);
   gives(readDocument, Uint8Array.of(1));
   gives(storeDocument, document);
   gives(sendRequest, { id: 'request', urls: [LINK] });
@@ -106,10 +112,7 @@ describe('the list', () => {
       Signed: { status: 'signed', signedFileId: 'signed' },
       Invalid: { status: 'signed', invalidAt: 1 },
     };
-    gives(
-      loadRequests,
-      Object.entries(stages).map(([id, facts]) => requestWith({ id, ...facts })),
-    );
+    listed = Object.entries(stages).map(([id, facts]) => requestWith({ id, ...facts }));
     await renderWithApp(<SignaturesList />, options);
     const pills = await screen.findAllByText(new RegExp(`^(${Object.keys(stages).join('|')})$`));
     expect(pills.map(({ props }) => props.children)).toEqual(Object.keys(stages));
@@ -182,7 +185,7 @@ describe('sending', () => {
 
 describe('a request’s screen', () => {
   function showRequest(facts = {}) {
-    gives(openRequest, requestWith(facts));
+    listed = [requestWith(facts)];
     return renderWithApp(<SignatureScreen route={{ params: { id: 'request' } }} />, options);
   }
 

@@ -4,7 +4,6 @@ import type { OpenedRow, RowKind } from '@glassine/core/sync/rowKinds';
 import { useQueryClient } from '@tanstack/react-query';
 import { useRefreshProfile } from '../accounts/useProfile';
 import { refreshArrangement } from '../galleries/useGalleries';
-import { useRefreshSignatures } from '../signatures/requests';
 import { teamKey } from '../team/useTeam';
 import { useChangedRows, useLiveEvent } from '../workspaces/useLiveEvent';
 
@@ -43,8 +42,6 @@ export function useLiveQueries(): void {
     (id) => refreshArrangement(client, id),
     ({ version }) => version,
   );
-  useRefreshAfter('signatures', useRefreshSignatures());
-  useRefreshAfter('templates', useRefreshSignatures());
   useRefreshAfter('team', () => client.invalidateQueries({ queryKey: teamKey }));
   useRefreshAfter('profile', useRefreshProfile());
 }

@@ -1,35 +1,24 @@
 import { notFound } from '@glassine/core/api/errors';
-import { getSignatureRequest } from '@glassine/core/api/contracts/signatures';
 import { isAtLeast } from '@glassine/core/rules/roles';
-import {
-  loadReason,
-  loadRequests,
-  openRequest,
-  type SignatureRequest,
-  type Signer,
-} from '@glassine/core/signatures/requests';
+import { loadReason, type SignatureRequest, type Signer } from '@glassine/core/signatures/requests';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
-import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useAccount } from '../accounts/useAccount';
-import { acrossWorkspaces } from '../workspaces/acrossWorkspaces';
-import { useEditableWorkspaces, useWorkspaceHub } from '../workspaces/useWorkspace';
-
-/** Every query under this key is fetched again when the server says that signatures changed. */
-export const SIGNATURES = 'signatures';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import {
+  useRefreshRows,
+  useRows,
+  useScreenRow,
+  type Rows,
+  type ScreenRow,
+} from '../workspaces/useRows';
+import { useSavedRead } from '../workspaces/useSavedRead';
+import { useWorkspaceHub } from '../workspaces/useWorkspace';
 
 export const maySign = ({ role }: Workspace): boolean => isAtLeast(role, 'editor');
 
-export function useSignatureRequests(): UseQueryResult<SignatureRequest[]> {
-  const account = useAccount();
-  return useQuery(
-    acrossWorkspaces(
-      [SIGNATURES, 'list'],
-      useEditableWorkspaces(),
-      (workspace) => loadRequests(account, workspace),
-      ({ createdAt }) => createdAt,
-    ),
-  );
-}
+export const useSignatureRequests = (): Rows<SignatureRequest> => useRows('signatures');
+
+export const useSignatureRequest = (id: string): ScreenRow<SignatureRequest> =>
+  useScreenRow('signatures', id, 'signature request');
 
 export function useWorkspaceOf(): (request: { workspaceId: string }) => Workspace {
   const hub = useWorkspaceHub();
@@ -40,29 +29,21 @@ export function useWorkspaceOf(): (request: { workspaceId: string }) => Workspac
   };
 }
 
-export function useSignatureRequest(id: string): UseQueryResult<SignatureRequest> {
-  const { api, primitives } = useAccount();
-  const workspaceOf = useWorkspaceOf();
-  return useQuery({
-    queryKey: [SIGNATURES, 'request', id],
-    async queryFn() {
-      const row = await api.call(getSignatureRequest, { params: { id } });
-      return openRequest(primitives, workspaceOf(row).keyring, row);
-    },
-  });
-}
-
 /** Why they declined, if they said. */
 export function useReason(request: SignatureRequest, { reasonEnc }: Signer): string | undefined {
-  const account = useAccount();
+  const savedRead = useSavedRead();
   return useQuery({
     queryKey: ['declineReason', request.id, reasonEnc],
-    queryFn: reasonEnc ? () => loadReason(account, request, reasonEnc) : skipToken,
+    queryFn: reasonEnc
+      ? (query) =>
+          savedRead(query, {
+            subjectId: request.id,
+            name: 'reason',
+            read: (account) => loadReason(account, request, reasonEnc),
+          })
+      : skipToken,
     staleTime: Infinity,
   }).data;
 }
 
-export function useRefreshSignatures(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: [SIGNATURES] });
-}
+export const useRefreshSignatures = useRefreshRows;

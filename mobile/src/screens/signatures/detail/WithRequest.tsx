@@ -1,4 +1,3 @@
-import { isApiError } from '@glassine/core/api/errors';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +14,7 @@ interface Props {
 export function WithRequest({ id, screen: Loaded }: Props): ReactNode {
   const { t } = useTranslation('signatures');
   const query = useSignatureRequest(id);
-  if (query.data && !isApiError(query.error, 'not_found'))
-    return <Loaded key={id} request={query.data} />;
+  if (query.data) return <Loaded key={id} request={query.data} />;
   return (
     <Page title={t('detail.title')}>
       <Pending query={query} />
