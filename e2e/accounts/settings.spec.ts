@@ -1,4 +1,5 @@
 import { getProfile } from '@glassine/core/api/contracts/accounts';
+import { GB } from '@glassine/core/rules/sizes';
 import type { Page } from '@playwright/test';
 import { anotherDevice, phraseOf, signUp } from '../../dev/testing/accounts';
 import { arriveAs } from '../../dev/testing/activity';
@@ -13,6 +14,8 @@ import {
   signInByEmail,
   trustBrowser,
 } from '../support/signIn';
+import { pickFiles, uploadTray } from '../support/uploads';
+import { onDisk } from '../uploads/support';
 
 const inDialog = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true });
@@ -88,6 +91,33 @@ test('news from a client stays off the lock screen', async ({ page, server }) =>
   await expect(byPhrase).toBeVisible();
   await (await arriveAs(server, url, 'Ben')).heart(photos[0]);
   await expect(page.getByText('Ben hearted a photo')).toBeVisible();
+});
+
+test('the quota sheet waits behind the lock screen', async ({ page, context, server }) => {
+  const account = await signUp(server);
+  await openApp(page, account, '/settings/lock');
+  const byPhrase = page.getByRole('radio', { name: /Ask for my phrase/ });
+  await byPhrase.click();
+  await expect(byPhrase).toBeChecked();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await expect(button(page, 'Add')).toBeVisible();
+  await context.setOffline(true);
+  await pickFiles(page, await onDisk('Boudoir.txt', 'private'));
+  await expect(uploadTray(page).getByText(/1 file to go/)).toBeVisible();
+  await server.pool.query('update users set storage_used = $1', [5 * GB]);
+
+  await leaveForAWhile(page);
+  const asked = page.waitForEvent('requestfinished', (call) => call.url().endsWith('/allowance'));
+  await context.setOffline(false);
+  await asked;
+  await page.getByRole('textbox', { name: 'Recovery phrase' }).click();
+  expect(await page.getByText('Not enough storage', { exact: true }).count()).toBe(0);
+
+  await enterPhrase(page, (await phraseOf(account)).join(' '));
+  await expect(page.getByRole('dialog', { name: 'Not enough storage' })).toContainText(
+    'Boudoir.txt',
+  );
 });
 
 test('signing another device out wipes it, and so does signing out here', async ({

@@ -1,14 +1,26 @@
-import { rm } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { GB } from '@glassine/core/rules/sizes';
+import { purgeItems, trashItems } from '@glassine/core/trash/trashItems';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { buyPro } from '../../dev/testing/plan';
-import { readBack } from '../../dev/testing/uploads';
+import { requestFiles } from '../../dev/testing/requests';
+import { newStudio } from '../../dev/testing/sharingStudio';
+import { readBack, uploadFiles } from '../../dev/testing/uploads';
+import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
-import { button, folderCard } from '../support/library';
-import { expectUploaded, pickFiles, uploadTray } from '../support/uploads';
-import { chooseAgain, dragOnto, fileRows, onDisk, openLibrary, sparseFile } from './support';
+import { button, folderCard, heading } from '../support/library';
+import { chooseWith, expectUploaded, pickFiles, uploadTray } from '../support/uploads';
+import {
+  chooseAgain,
+  dragOnto,
+  fileRows,
+  interruptDrop,
+  onDisk,
+  openLibrary,
+  sparseFile,
+} from './support';
 
 test('acceptance 10: on Free, a 3 GB file is blocked with an upgrade prompt', async ({
   page,
@@ -20,7 +32,7 @@ test('acceptance 10: on Free, a 3 GB file is blocked with an upgrade prompt', as
   await expect(prompt.getByText(/up to 2 GB.*500 GB.*50 GB/)).toBeVisible();
   await prompt.getByRole('button', { name: 'Upgrade to Pro' }).click();
   await expect(page).toHaveURL(/plan$/);
-  await expect(uploadTray(page)).toBeHidden();
+  await expect(uploadTray(page).getByText('Too large for this plan')).toBeVisible();
   expect(await fileRows(server)).toEqual([]);
 });
 
@@ -44,6 +56,37 @@ test('files queue offline, the server’s 413 leads to the same prompt, and Pro 
   await expectUploaded(page, 1);
 });
 
+test('picked files go on by themselves once Recently Deleted is emptied', async ({
+  page,
+  server,
+}) => {
+  const studio = await newStudio(server);
+  const [old] = await uploadFiles(studio, [{ name: 'Old.txt', bytes: Buffer.from('ten bytes.') }]);
+  await trashItems(studio, [old!.id]);
+  await server.pool.query('update users set storage_used = $1', [5 * GB]);
+  await openApp(page, studio.account, '/library');
+
+  await pickFiles(page, await onDisk('New.txt', 'ten bytes.'));
+  await button(page, 'Open Recently Deleted').click();
+  await expect(page).toHaveURL(/deleted$/);
+  await expect(uploadTray(page).getByText('Waiting for room')).toBeVisible();
+  await purgeItems(studio, [old!.id]);
+  await expectUploaded(page, 1);
+});
+
+test('the drop page asks before a namesake takes an interrupted file’s place', async ({
+  page,
+  server,
+}) => {
+  const { url } = await requestFiles(await newStudio(server), 'Briefs');
+  await interruptDrop(page, server, url);
+  await chooseWith(button(page, 'Choose files'), await onDisk('Second card/IMG_1.txt', 'card two'));
+  await expect(page.getByRole('dialog', { name: 'Is this the same file?' })).toBeVisible();
+  await button(page, 'Send as a new file').click();
+  await expect(heading(page, '1 file sent')).toBeVisible();
+  await expect(page.getByText(/reloaded with 1 file still to send/)).toBeVisible();
+});
+
 test('files that change or go while they wait say which, and the changed one can be chosen again', async ({
   page,
   context,
@@ -62,6 +105,7 @@ test('files that change or go while they wait say which, and the changed one can
   await expect(tray.getByRole('group', { name: 'Gone.txt' })).toContainText('moved or deleted');
 
   await chooseAgain(page, edited);
+  await button(page, 'Upload in its place').click();
   await expect(tray.getByText('1 of 2 uploaded')).toBeVisible();
   const [file] = (await studio.sync()).children(null);
   expect(String(await readBack(studio, file!))).toBe('final version');
@@ -83,7 +127,7 @@ test('uploads bypass the service worker, under which they would stop at 2 GB', a
   ]);
 });
 
-test('a folder queued offline keeps its tree and loses its clutter, and dropping it again skips what is there', async ({
+test('a folder queued offline keeps its tree and loses its system files, and dropping it again skips what is there', async ({
   page,
   context,
   server,
@@ -106,6 +150,7 @@ test('a folder queued offline keeps its tree and loses its clutter, and dropping
 
   await onDisk('Hallstatt/Day two/Boathouse.jpg', await drawPhoto(2));
   await onDisk('Hallstatt/Empty.txt', '');
+  await mkdir(path.join(folder, 'Selects'));
   const drop = await dragOnto(page, folder);
   await expect(page.getByText('Drop to upload')).toBeVisible();
   await drop();
@@ -117,6 +162,7 @@ test('a folder queued offline keeps its tree and loses its clutter, and dropping
   await expectUploaded(page, 2);
 
   const library = await studio.sync();
+  expect(library.descendants(null).map(({ name }) => name)).toContain('Selects');
   const files = library.descendants(null).filter((item) => item.kind === 'file');
   const byPath = new Map(
     files.map((file) => [

@@ -59,6 +59,23 @@ export function swallow({ app: { server } }: TestServer, line: RegExp, spared = 
   };
 }
 
+/** Leaves a drop page that has reloaded with `IMG_1.txt` still to send. */
+export async function interruptDrop(page: Page, server: TestServer, url: string) {
+  await page.goto(url);
+  const letThrough = swallow(server, /^PUT \/visit\/drops/);
+  const sending = page.waitForRequest(
+    (request) => request.method() === 'PUT' && request.url().includes('/drops'),
+  );
+  await chooseWith(button(page, 'Choose files'), await onDisk('IMG_1.txt', 'card one'));
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Noah');
+  await button(page, 'Send 1 file').click();
+  await sending;
+  page.on('dialog', (leaving) => leaving.accept());
+  await page.reload();
+  await page.getByText(/reloaded with 1 file still to send/).waitFor();
+  letThrough();
+}
+
 /** The numbers of the parts that the server acknowledges, as it does. */
 export function partsReceived({ app }: TestServer) {
   const parts: number[] = [];

@@ -4,7 +4,7 @@ import type { UploadsServices } from '../src/services/types/uploads';
 
 export const uploadsServices: ServiceFactory<UploadsServices> = () => ({
   uploader: {
-    pick: jest.fn(async () => []),
+    pick: jest.fn(async () => ({ files: [] })),
     sources: HANDLES_ONLY,
     transfer: jest.fn(() => Promise.reject(new Error('No server'))),
     sendsWhileAsleep: false,

@@ -1,14 +1,21 @@
 import type { Invitation } from '@glassine/core/requests/drop';
 import { repairName } from '@glassine/core/rules/names';
 import { isSystemFile, foldersOf, type SourceFile } from '@glassine/core/uploads/picking/source';
-import { maybePickedBefore, withoutRepeats } from '@glassine/core/uploads/picking/pickedAgain';
-import { allUploads } from '@glassine/core/uploads/queue/snapshot';
+import {
+  filesOf,
+  replaceWith,
+  sortDropped,
+  type Pair,
+} from '@glassine/core/uploads/picking/pickedAgain';
+import { allUploads, batchesByInterest } from '@glassine/core/uploads/queue/snapshot';
 import type { Entry } from '@glassine/core/uploads/queue/upload';
 import { lockClosedOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { previewing } from '../activity/preview';
+import { Button } from '../kit/Button';
 import { describeError } from '../kit/describeError';
+import { Dialog } from '../kit/Dialog';
 import { Message } from '../kit/MessagePage';
 import { Notice } from '../kit/Notice';
 import { Page } from '../kit/Page';
@@ -34,21 +41,27 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
   const { queue } = drop;
   const [isNamed, setNamed] = useState(link.visitor.label !== null);
   const [awaitingName, setAwaitingName] = useState<SourceFile[]>([]);
+  const [namesakes, setNamesakes] = useState<Pair[]>([]);
   const { title, expiresAt } = invitation;
   const sender = senderOf(link);
   const causes = new Set(allUploads(snapshot).map(({ cause }) => cause));
   const lost = allUploads(snapshot).filter(({ cause }) => cause === 'lost').length;
 
-  function send(files: SourceFile[]): void {
-    const known = allUploads(queue.snapshot());
-    const familiar = new Set(maybePickedBefore(known, files));
-    const others = [
-      ...queue.resumeWith([...familiar]),
-      ...files.filter((one) => !familiar.has(one)),
-    ];
-    const entries = withoutRepeats(known, others).map(entryOf);
-    if (entries.length > 0) void queue.add({ targetId: link.targetId, label: title }, entries);
-    else if (others.length === files.length) toast(copy.repeated(files.length));
+  function add(files: SourceFile[]): void {
+    void queue.add({ targetId: link.targetId, label: title }, files.map(entryOf));
+  }
+
+  async function send(files: SourceFile[]): Promise<void> {
+    const sorted = await sortDropped(queue, files);
+    setNamesakes((earlier) => [...earlier, ...sorted.namesakes]);
+    if (sorted.fresh.length > 0) add(sorted.fresh);
+    else if (sorted.retried + sorted.namesakes.length === 0) toast(copy.repeated(files.length));
+  }
+
+  function settleNamesakes(answer: 'add' | 'replace'): void {
+    if (answer === 'add') add(filesOf(namesakes));
+    else replaceWith(queue, namesakes);
+    setNamesakes([]);
   }
 
   function take(picked: SourceFile[]): void {
@@ -56,13 +69,13 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
     if (picked.length === 0) return;
     if (files.length === 0) toast(copy.nothing);
     else if (previewing.value) toast(copy.previewing);
-    else if (isNamed) send(files);
+    else if (isNamed) void send(files);
     else setAwaitingName((earlier) => [...earlier, ...files]);
   }
 
   function onNamed(): void {
     setNamed(true);
-    send(awaitingName);
+    void send(awaitingName);
     setAwaitingName([]);
   }
 
@@ -92,9 +105,23 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
         <Notice tone="warning">{copy.interrupted(lost)}</Notice>
       )}
       {causes.has('storage_full') && <Notice tone="warning">{copy.noRoom(sender)}</Notice>}
-      {[...snapshot.batches].reverse().map((batch) => (
+      {batchesByInterest(snapshot.batches).map((batch) => (
         <BatchCard key={batch.id} {...drop} snapshot={snapshot} batch={batch} sender={sender} />
       ))}
+      {namesakes[0] && (
+        <Dialog
+          title={copy.namesakes.title(namesakes.length)}
+          description={copy.namesakes.body(namesakes[0].file.name, namesakes.length)}
+          onClose={() => setNamesakes([])}
+        >
+          <Button wide variant="primary" onClick={() => settleNamesakes('add')}>
+            {copy.namesakes.add(namesakes.length)}
+          </Button>
+          <Button wide variant="secondary" onClick={() => settleNamesakes('replace')}>
+            {copy.namesakes.replace(namesakes.length)}
+          </Button>
+        </Dialog>
+      )}
       {awaitingName.length > 0 && (
         <SenderDialog
           count={awaitingName.length}

@@ -3,6 +3,7 @@ import { systemClock } from '@glassine/core/clock';
 import { createSodiumBoxes } from '@glassine/core/crypto/sodiumBoxes';
 import { createBrowserPreviews } from '@glassine/core/previews/browser/browserPreviews';
 import { dropTarget, type Invitation } from '@glassine/core/requests/drop';
+import { waitForRoom } from '@glassine/core/requests/waitForRoom';
 import { blobTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
 import { sealInWorkers } from '@glassine/core/uploads/browser/workerSealing';
 import { UploadQueue } from '@glassine/core/uploads/queue/queue';
@@ -54,6 +55,7 @@ export function useDropQueue(link: OpenedLink, invitation: Invitation): [DropQue
     void Promise.allSettled([queue.restore()]);
     return () => queue.close();
   }, [queue]);
+  useEffect(() => waitForRoom(queue, systemClock), [queue]);
 
   useWindowEvent('online', () => queue.setConditions({ online: true }));
   useWindowEvent('offline', () => queue.setConditions({ online: false }));

@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import { route } from '../http/route';
 import { spend, type RateLimit } from '../limits/rateLimit';
 import { findHolder, heldByAnother, recordReport } from './recordReport';
-import { endLapsedPlans, readStanding } from './settlePlan';
+import { endLapsedPlans, readStanding, settledStanding } from './settlePlan';
 
 const PURCHASES: RateLimit = { name: 'purchases', most: 120, perMs: HOUR };
 const NOTIFICATIONS: RateLimit = { name: 'storeNotifications', most: 3000, perMs: MINUTE };
@@ -28,9 +28,7 @@ const isPaidPro = ({ productId, activeUntil }: StoreReport): boolean =>
 
 export const planArea: Area = {
   routes: [
-    route(getSubscription, (ctx, { caller }) =>
-      readStanding(ctx.db, caller.userId, ctx.clock.now()),
-    ),
+    route(getSubscription, (ctx, { caller }) => settledStanding(ctx, caller.userId)),
 
     route(postPurchase, async (ctx, { caller: { userId }, body: { store, proof } }) => {
       await spend(ctx, PURCHASES, userId);

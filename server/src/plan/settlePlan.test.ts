@@ -1,4 +1,4 @@
-import { postPurchase } from '@glassine/core/api/contracts/plan';
+import { getSubscription, postPurchase } from '@glassine/core/api/contracts/plan';
 import { DAY } from '@glassine/core/clock';
 import { expect, onTestFinished, test } from 'vitest';
 import { sandboxPurchase } from '../../../dev/standIns/sandboxPurchase';
@@ -25,6 +25,17 @@ test('Pro ends with its period, with no word from the store', async () => {
 
   expect(await plansAfter(29)).toEqual(['pro', 'pro']);
   expect(await plansAfter(2)).toEqual(['free', 'pro']);
+});
+
+test('whoever reads that Pro has ended is on Free, before the hourly job has run', async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.close());
+  const account = await signUp(server);
+  await buyPro(account);
+  await server.pool.query(`update subscriptions set active_until = 'epoch'`);
+
+  expect((await account.api.call(getSubscription)).subscription?.active).toBe(false);
+  expect(await planOf(account)).toBe('free');
 });
 
 test('production refuses the fake purchase when it has no store set up', async () => {

@@ -27,11 +27,26 @@ export async function settlePlan(tx: Database, userId: string, now: number): Pro
   await changeUser(tx, userId, { plan: subscription?.active ? 'pro' : 'free' });
 }
 
+async function endLapsedPlan({ db, clock }: Context, userId: string): Promise<void> {
+  await db.transaction(async (tx) => {
+    const { plan } = await lockUser(tx, userId);
+    if (plan === 'pro') await settlePlan(tx, userId, clock.now());
+  });
+}
+
+/** Whoever is told that Pro has ended is on Free from then, without waiting for the hourly job. */
+export async function settledStanding(ctx: Context, userId: string): Promise<Standing> {
+  const standing = await readStanding(ctx.db, userId, ctx.clock.now());
+  if (standing.subscription?.active === false) await endLapsedPlan(ctx, userId);
+  return standing;
+}
+
 /** Ends Pro on time even when the store's notification never comes. */
 export const endLapsedPlans = defineJob({
   name: 'endLapsedPlans',
   schedule: '41 * * * *',
-  async run({ db, clock }: Context) {
+  async run(ctx: Context) {
+    const { db, clock } = ctx;
     const lapsed = await db
       .select({ id: users.id })
       .from(subscriptions)
@@ -39,11 +54,6 @@ export const endLapsedPlans = defineJob({
       .where(eq(users.plan, 'pro'))
       .groupBy(users.id)
       .having(sql`${max(subscriptions.activeUntil)} <= ${new Date(clock.now())}`);
-    for (const { id } of lapsed) {
-      await db.transaction(async (tx) => {
-        await lockUser(tx, id);
-        await settlePlan(tx, id, clock.now());
-      });
-    }
+    for (const { id } of lapsed) await endLapsedPlan(ctx, id);
   },
 });

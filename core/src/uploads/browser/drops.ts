@@ -1,4 +1,4 @@
-import { sourceFromFile, type SourceFile } from '../picking/source';
+import { pickedFolder, sourceFromFile, type Picked, type SourceFile } from '../picking/source';
 
 type Reading<T> = (resolve: (value: T) => void, reject: (error: unknown) => void) => void;
 
@@ -17,29 +17,30 @@ type Drag = Event & { dataTransfer?: { types: string[]; items: ArrayLike<Dragged
 
 export interface DropListener {
   onHover(isOver: boolean): void;
-  onDrop(files: Promise<SourceFile[]>): void;
+  onDrop(files: Promise<SourceFile[]>, emptyFolders: Promise<string[][]>): void;
 }
 
-async function filesIn(entry: Entry, folders: string[]): Promise<SourceFile[]> {
+async function readEntry(entry: Entry, folders: string[]): Promise<Picked> {
   const reader = entry.createReader?.();
   if (!reader) {
     const file = await new Promise<File>((...callbacks) => entry.file?.(...callbacks));
-    return [{ ...sourceFromFile(file), folders }];
+    return { files: [{ ...sourceFromFile(file), folders }] };
   }
-  const files: SourceFile[][] = [];
+  const path = [...folders, entry.name];
+  const inside: Picked[] = [];
   // A reader gives a hundred entries at a time, and an empty list at the end.
   for (;;) {
     const some = await new Promise<Entry[]>((...callbacks) => reader.readEntries(...callbacks));
-    if (some.length === 0) return files.flat();
-    files.push(...(await Promise.all(some.map((one) => filesIn(one, [...folders, entry.name])))));
+    if (some.length === 0) return pickedFolder(path, inside);
+    inside.push(...(await Promise.all(some.map((one) => readEntry(one, path)))));
   }
 }
 
-async function filesOf(item: DraggedItem): Promise<SourceFile[]> {
+async function readItem(item: DraggedItem): Promise<Picked> {
   const entry = item.webkitGetAsEntry();
-  if (entry?.createReader) return filesIn(entry, []);
+  if (entry?.createReader) return readEntry(entry, []);
   const file = item.getAsFile();
-  return file ? [sourceFromFile(file)] : [];
+  return { files: file ? [sourceFromFile(file)] : [] };
 }
 
 /** Takes files and folders dropped anywhere on the window, until the returned function is called. */
@@ -63,7 +64,12 @@ export function watchDrops(window: EventTarget, { onHover, onDrop }: DropListene
   on('drop', (items) => {
     depth = 0;
     onHover(false);
-    onDrop(Promise.all(Array.from(items, filesOf)).then((lists) => lists.flat()));
+    const dropped = Promise.all(Array.from(items, readItem)).then((all) => pickedFolder([], all));
+    onDrop(
+      dropped.then(({ files }) => files),
+      // A failure is reported once, through the files.
+      dropped.then(({ emptyFolders }) => emptyFolders).catch(() => []),
+    );
   });
   return () => watching.abort();
 }

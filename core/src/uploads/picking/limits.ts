@@ -5,7 +5,17 @@ import { formatBytes } from '../../rules/sizes';
 export interface Allowance {
   plan: Plan;
   storageUsed: number;
+  /** On a device, what it has queued that the server has yet to count. */
+  queuedBytes?: number;
 }
+
+export type SortedByLimits<File> = Record<'fitting' | 'tooLarge' | 'noRoom', File[]>;
+
+export const fitsSomePlan = ({ size }: { size: number }): boolean =>
+  size <= PLAN_LIMITS.pro.fileBytes;
+
+export const bytesLeft = ({ plan, storageUsed, queuedBytes = 0 }: Allowance): number =>
+  Math.max(0, PLAN_LIMITS[plan].storageBytes - storageUsed - queuedBytes);
 
 /** The refusal that one more file of this size earns, if any. */
 export function overLimit({ plan, storageUsed }: Allowance, sizeBytes: number): ApiError | null {
@@ -21,11 +31,11 @@ export function overLimit({ plan, storageUsed }: Allowance, sizeBytes: number): 
 
 /** Splits files into those that the plan has room for, taken in order, and those that it has not. */
 export function sortByLimits<File extends { size: number }>(
-  { plan, storageUsed }: Allowance,
+  { plan, storageUsed, queuedBytes = 0 }: Allowance,
   files: readonly File[],
-): Record<'fitting' | 'tooLarge' | 'noRoom', File[]> {
-  const sorted = { fitting: [] as File[], tooLarge: [] as File[], noRoom: [] as File[] };
-  let used = storageUsed;
+): SortedByLimits<File> {
+  const sorted: SortedByLimits<File> = { fitting: [], tooLarge: [], noRoom: [] };
+  let used = storageUsed + queuedBytes;
   for (const file of files) {
     const refusal = overLimit({ plan, storageUsed: used }, file.size);
     if (!refusal) used += file.size;

@@ -1,21 +1,20 @@
-import { isFile, isFolder, originalNameOf, type Item } from '../../library/item';
+import { isFile, isFolder, originalNameOf, type FileItem, type Item } from '../../library/item';
 import type { Tree } from '../../library/library';
 import { groupBy, remembered } from '../../lists';
-import type { Previews } from '../../previews/previews';
 import { fitsUnder } from '../../rules/depth';
 import { comparableName, createNamer, repairName } from '../../rules/names';
-import { foldersOf, versionOf, type SourceFacts, type SourceFile } from './source';
-import { isUnfinished, type Entry, type Upload } from '../queue/upload';
+import { foldersOf, type SourceFacts, type SourceFile } from './source';
+import { isUnfinished, type Placement, type Upload } from '../queue/upload';
 
 type Place = Pick<Upload, 'folderId' | 'newFolders'>;
 type Directory = (folderId: string | null, name: string) => Item[];
 
 /** The files whose folders would not fit below the destination. */
-export function findTooDeep(
+export function findTooDeep<File extends SourceFacts>(
   library: Tree,
   folderId: string | null,
-  files: readonly SourceFile[],
-): SourceFile[] {
+  files: readonly File[],
+): File[] {
   const depth = library.path(folderId).length;
   return files.filter(({ folders = [] }) => !fitsUnder(depth, folders.length));
 }
@@ -39,7 +38,7 @@ function createDirectory(library: Tree): Directory {
 }
 
 /** Follows a picked file's folders down from the destination, as far as they exist. */
-function placeOf(named: Directory, topId: string | null, file: SourceFile): Place {
+function placeOf(named: Directory, topId: string | null, file: SourceFacts): Place {
   const path = foldersOf(file);
   let folderId = topId;
   for (const [level, name] of path.entries()) {
@@ -50,65 +49,51 @@ function placeOf(named: Directory, topId: string | null, file: SourceFile): Plac
   return { folderId };
 }
 
-/** Picked files that their folder holds already, by name, size and capture time, and their ids there. */
-export async function findDuplicates(
+/** For each picked file that may be in its folder already, the files that it may be a copy of. */
+export function findSameNameAndSize(
   library: Tree,
   folderId: string | null,
   files: readonly SourceFile[],
-  previews: Pick<Previews, 'captureTime'>,
-): Promise<Map<SourceFile, string>> {
+): Map<SourceFile, FileItem[]> {
   const named = createDirectory(library);
-
-  async function twinOf(file: SourceFile): Promise<Item | undefined> {
+  const found = new Map<SourceFile, FileItem[]>();
+  for (const file of files) {
     const place = placeOf(named, folderId, file);
-    if (place.newFolders) return undefined;
-    const alike = named(place.folderId, repairName(file.name))
-      .filter(isFile)
-      .filter(({ sizeBytes }) => sizeBytes === file.size);
-    if (alike.length === 0) return undefined;
-    const capturedAt = file.previews
-      ? (await file.previews()).facts.capturedAt
-      : await previews.captureTime(file);
-    return alike.find(({ record }) => record.capturedAt === capturedAt);
+    const there = place.newFolders ? [] : named(place.folderId, repairName(file.name));
+    const alike = there.filter(isFile).filter(({ sizeBytes }) => sizeBytes === file.size);
+    if (alike.length > 0) found.set(file, alike);
   }
-
-  const pairs = await Promise.all(files.map(async (file) => ({ file, twin: await twinOf(file) })));
-  return new Map(pairs.flatMap(({ file, twin }) => (twin ? [[file, twin.id]] : [])));
+  return found;
 }
 
 /** The same for one folder before and after it is made. */
 function addressOf(library: Tree, { folderId, newFolders = [] }: Place): string {
-  const above = library.path(folderId).map(({ name }) => name);
+  // A deleted folder has no path, and must not pass for the root.
+  const isGone = folderId !== null && !library.get(folderId);
+  const above = isGone ? ['', folderId] : library.path(folderId).map(({ name }) => name);
   return [...above, ...newFolders].map(comparableName).join('/');
 }
 
-/** Pairs picked files with the unfinished uploads that are taking them to the same folder. */
-export function findQueued(
+/** Equal for an upload and a file picked for `folderId`, if both go to one folder under one name. */
+export function destinationsIn(
   library: Tree,
   folderId: string | null,
-  files: readonly SourceFile[],
-  queued: readonly Upload[],
-): { file: SourceFile; upload: Upload }[] {
-  const keyOf = (place: Place, source: SourceFacts): string =>
-    `${addressOf(library, place)}/${versionOf(source)}`;
-  const underWay = new Map(
-    queued
-      .filter((upload) => isUnfinished(upload) && upload.source.modifiedAt !== null)
-      .map((upload) => [keyOf(upload, upload.source), upload]),
-  );
-  return files.flatMap((file) => {
-    const upload = underWay.get(keyOf({ folderId, newFolders: foldersOf(file) }, file));
-    return upload ? { file, upload } : [];
-  });
+): { ofUpload(upload: Upload): string; ofFile(file: SourceFacts): string } {
+  const pathTo = (place: Place, { name }: SourceFacts): string =>
+    `${addressOf(library, place)}/${comparableName(name)}`;
+  return {
+    ofUpload: (upload) => pathTo(upload, upload.source),
+    ofFile: (file) => pathTo({ folderId, newFolders: foldersOf(file) }, file),
+  };
 }
 
 /** Places each file, under a name that nothing in its folder has, nor anything on its way there. */
-export function nameEntries(
+export function nameEntries<File extends SourceFacts>(
   library: Tree,
   folderId: string | null,
-  files: readonly SourceFile[],
+  files: readonly File[],
   queued: readonly Upload[],
-): Entry[] {
+): (Placement & { source: File })[] {
   const named = createDirectory(library);
   const queuedByFolder = groupBy(queued.filter(isUnfinished), (upload) =>
     addressOf(library, upload),

@@ -31,6 +31,12 @@ export interface SourceFile extends SourceFacts {
   studio?: StudioRecord;
 }
 
+export interface Picked {
+  files: SourceFile[];
+  /** The paths of the picked folders that hold no file, where the platform tells of them. */
+  emptyFolders?: string[][];
+}
+
 export const isSameVersion = (one: SourceFacts, other: SourceFacts): boolean =>
   one.size === other.size && one.modifiedAt === other.modifiedAt;
 
@@ -86,8 +92,18 @@ const SYSTEM_FOLDERS = /^(__MACOSX|\$RECYCLE\.BIN|System Volume Information|@eaD
 
 const isHidden = (name: string): boolean => name.startsWith('.');
 
-/** What systems leave in folders. A hidden file or folder that was chosen by hand is kept. */
-export function isSystemFile({ name, folders = [] }: SourceFile): boolean {
-  const inside = folders.length > 0 ? [...folders.slice(1), name] : [];
-  return SYSTEM_FILES.test(name) || inside.some((one) => isHidden(one) || SYSTEM_FOLDERS.test(one));
+/** The first name of a path was chosen by hand, and is kept whatever it is. */
+export const isInSystemFolder = (path: readonly string[]): boolean =>
+  path.slice(1).some((name) => isHidden(name) || SYSTEM_FOLDERS.test(name));
+
+/** What systems leave in folders. */
+export const isSystemFile = ({ name, folders = [] }: SourceFacts): boolean =>
+  SYSTEM_FILES.test(name) || isInSystemFolder([...folders, name]);
+
+/** Joins what a folder's entries hold. One with nothing but a `.DS_Store` in it is empty. */
+export function pickedFolder(path: string[], entries: readonly Picked[]): Required<Picked> {
+  const files = entries.flatMap((entry) => entry.files);
+  const emptyFolders = entries.flatMap((entry) => entry.emptyFolders ?? []);
+  const isEmpty = path.length > 0 && files.every(isSystemFile);
+  return { files, emptyFolders: isEmpty ? [path, ...emptyFolders] : emptyFolders };
 }

@@ -48,8 +48,9 @@ export class Batches {
     this.#removeIfEnded(place.batch);
   }
 
-  mark(batch: Batch, flag: 'stopped' | 'dismissed'): void {
-    batch[flag] = true;
+  change(batch: Batch, changes: Partial<Omit<Batch, 'id' | 'uploads'>>): void {
+    if (!this.byId.has(batch.id)) return;
+    Object.assign(batch, changes);
     this.#saved?.saveHead(batch);
     this.#onChange();
     this.#removeIfEnded(batch);

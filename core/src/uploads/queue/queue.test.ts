@@ -12,6 +12,8 @@ import { pause } from '../../cancelling';
 import { HOUR, MINUTE, SECOND, systemClock } from '../../clock';
 import { PART_BYTES, PART_PLAIN_BYTES } from '../../crypto/contentSizes';
 import { NO_PREVIEWS } from '../../previews/previews';
+import { waitForRoom } from '../../requests/waitForRoom';
+import { sortDropped } from '../picking/pickedAgain';
 import { watchOutcomes } from './snapshot';
 import type { QueueOptions } from './queue';
 import { UploadError } from '../failures';
@@ -224,6 +226,33 @@ describe('stalls', () => {
     await pass(HOUR);
     expect(statuses()).toEqual([...Array(500).fill('blocked'), status]);
     expect(calls('whole').length).toBeLessThan(8);
+  });
+});
+
+describe('on the drop page', () => {
+  test('picking a stalled file again retries it', async () => {
+    const { queue, statuses, failing } = setUp();
+    failing('whole 1.jpg', new UploadError('server'));
+    await addBatch(queue, photos(2));
+    await pass(10 * SECOND);
+    failing('nothing', new Error());
+    expect(await sortDropped(queue, photos(2))).toEqual({ fresh: [], namesakes: [], retried: 1 });
+    await pass(2 * SECOND);
+    expect(statuses()).toEqual(['done', 'done']);
+  });
+
+  test('files go on once the studio has room, and none is sent in vain meanwhile', async () => {
+    const { server, queue, statuses, failing, calls } = setUp();
+    waitForRoom(queue, systemClock);
+    failing('', new ApiError(413, 'storage_full', 'Full'));
+    await addBatch(queue, photos(20));
+    await pass(10 * SECOND);
+    server.calls = [];
+    await pass(HOUR);
+    expect([calls('whole'), calls('start').length]).toEqual([[], 13]);
+    failing('nothing', new Error());
+    await pass(6 * MINUTE);
+    expect(new Set(statuses())).toEqual(new Set(['done']));
   });
 });
 

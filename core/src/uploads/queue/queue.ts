@@ -9,15 +9,14 @@ import { SavedBatches, type Batch, type QueueStore } from './savedBatches';
 import { Batches } from './batches';
 import { Concurrency, SpeedMeter } from './concurrency';
 import { ThrottledListeners } from './throttledListeners';
-import { matchSources } from '../picking/pickedAgain';
 import { Runner } from './runner';
 import { hashFirstParts, sealPart, type SealPart } from '../sending/sealing';
 import type { Job } from '../sending/sendFile';
 import { viewOf, type Hold, type QueueSnapshot } from './snapshot';
-import type { SourceFile } from '../picking/source';
+import { isSameVersion, type SourceFile } from '../picking/source';
 import { HeldSources, type SourceAccess } from '../picking/heldSources';
 import type { Target } from '../sending/target';
-import { isUnfinished, newUpload, type Entry, type Upload } from './upload';
+import { isUnfinished, newUpload, type Entry, type Placement, type Upload } from './upload';
 
 interface Conditions {
   online: boolean;
@@ -98,7 +97,10 @@ export class UploadQueue {
   }
 
   /** Resolves with the new batch's id once it is saved. */
-  async add(where: Pick<Batch, 'targetId' | 'label'>, entries: readonly Entry[]): Promise<string> {
+  async add(
+    where: Pick<Batch, 'targetId' | 'label' | 'emptyFolders'>,
+    entries: readonly Entry[],
+  ): Promise<string> {
     const { cipher, clock, claim } = this.#options;
     const id = newId(cipher);
     await claim?.(id, this.#life.signal);
@@ -117,8 +119,16 @@ export class UploadQueue {
     this.#batches.apply(uploadId, { type: 'retry' });
   }
 
+  /** Takes an upload's own file, picked again. A copy of it is no better than the source in hand. */
+  holdSource(uploadId: string, source: SourceFile): void {
+    const upload = this.#batches.get(uploadId);
+    if (!upload || !isUnfinished(upload)) return;
+    const isCopy = source.uri !== upload.source.uri || !isSameVersion(source, upload.source);
+    if (!isCopy || this.lacksSource(upload)) this.#sources.hold(uploadId, { source });
+  }
+
   retryWith(uploadId: string, source: SourceFile): void {
-    this.#sources.hold(uploadId, { source });
+    this.holdSource(uploadId, source);
     this.retry(uploadId);
   }
 
@@ -153,12 +163,17 @@ export class UploadQueue {
   /** Whether the file has to be chosen again. */
   readonly lacksSource = (upload: Upload): boolean => this.#sources.lacks(upload);
 
-  /** Resumes the uploads whose files are among these, and gives back the rest. */
-  resumeWith(picked: readonly SourceFile[]): SourceFile[] {
-    const matches = matchSources(this.#batches.all(), picked, this.lacksSource);
-    for (const [uploadId, source] of matches) this.replaceSource(uploadId, source);
-    const used = new Set(matches.values());
-    return picked.filter((source) => !used.has(source));
+  /** Gives blocked files new places below one folder. The bytes that they have sent are kept. */
+  redirect(
+    moves: ReadonlyMap<string, Placement>,
+    top: { folderId: string | null; label: string },
+  ): void {
+    for (const batch of this.#batches.byId.values()) {
+      if (!batch.uploads.some(({ id }) => moves.has(id))) continue;
+      const emptyFolders = batch.emptyFolders && { ...batch.emptyFolders, folderId: top.folderId };
+      this.#batches.change(batch, { label: top.label, emptyFolders });
+    }
+    for (const [uploadId, to] of moves) this.#batches.apply(uploadId, { type: 'redirect', to });
   }
 
   cancel(uploadId: string): void {
@@ -169,7 +184,7 @@ export class UploadQueue {
   async stop(batchId: string): Promise<void> {
     const batch = this.#batches.byId.get(batchId);
     if (!batch?.uploads.some(isUnfinished)) return;
-    this.#batches.mark(batch, 'stopped');
+    this.#batches.change(batch, { stopped: true });
     for (const { id } of batch.uploads) this.cancel(id);
     await this.#batches.saved();
   }
@@ -177,7 +192,8 @@ export class UploadQueue {
   /** Takes a batch that has ended off the screen. */
   dismiss(batchId: string): void {
     const batch = this.#batches.byId.get(batchId);
-    if (batch && !batch.uploads.some(isUnfinished)) this.#batches.mark(batch, 'dismissed');
+    if (batch && !batch.uploads.some(isUnfinished))
+      this.#batches.change(batch, { dismissed: true });
   }
 
   dismissEnded(): void {

@@ -1,4 +1,4 @@
-import { isApiError, isAppTooOld } from '../../api/errors';
+import { isApiError, isAppTooOld, isTemporary } from '../../api/errors';
 import { remembered } from '../../lists';
 import type { Batches } from './batches';
 import { sendFile, type Job } from '../sending/sendFile';
@@ -174,7 +174,7 @@ export class Runner {
  * Makes a batch's folders when the first file that needs one has its turn, so that a tree can be
  * queued offline. They are made together: one that is renamed or moved later still gets its files.
  */
-export class FolderMaker {
+class FolderMaker {
   readonly #batches: Batches;
   readonly #underWay = new Map<string, Promise<void>>();
 
@@ -184,22 +184,33 @@ export class FolderMaker {
 
   async makeFor(uploadId: string, { makeFolders }: Target): Promise<void> {
     const upload = this.#batches.get(uploadId);
-    if (!makeFolders || !upload || !awaitsFolder(upload)) return;
-    const { batchId, folderId: topId } = upload;
-    const key = `${batchId}/${topId}`;
+    const batch = upload && this.#batches.byId.get(upload.batchId);
+    if (!makeFolders || !batch) return;
+    const { folderId: topId } = upload;
+    const { emptyFolders } = batch;
 
-    const makeAll = async (): Promise<void> => {
-      const alike = (this.#batches.byId.get(batchId)?.uploads ?? []).filter(
-        (other) => other.folderId === topId && awaitsFolder(other),
-      );
-      const paths = alike.map(({ newFolders = [] }) => newFolders);
-      const folderIds = await makeFolders(topId, paths);
-      alike.forEach(({ id }, index) =>
-        this.#batches.apply(id, { type: 'place', folderId: folderIds[index] ?? topId }),
-      );
-    };
-    await remembered(this.#underWay, key, () =>
-      makeAll().finally(() => this.#underWay.delete(key)),
-    );
+    if (awaitsFolder(upload)) {
+      await this.#once(`${batch.id}/${topId}`, async () => {
+        const alike = batch.uploads.filter((one) => one.folderId === topId && awaitsFolder(one));
+        const paths = alike.map(({ newFolders = [] }) => newFolders);
+        const folderIds = await makeFolders(topId, paths);
+        alike.forEach(({ id }, index) =>
+          this.#batches.apply(id, { type: 'place', folderId: folderIds[index] ?? topId }),
+        );
+      });
+    }
+    if (emptyFolders) {
+      await this.#once(batch.id, async () => {
+        await makeFolders(emptyFolders.folderId, emptyFolders.paths);
+        this.#batches.change(batch, { emptyFolders: undefined });
+      }).catch((error: unknown) => {
+        // A refusal of these is no reason to hold back a file whose own folder is there.
+        if (isTemporary(error) || isSignedOut(error)) throw error;
+      });
+    }
+  }
+
+  #once(key: string, make: () => Promise<void>): Promise<void> {
+    return remembered(this.#underWay, key, () => make().finally(() => this.#underWay.delete(key)));
   }
 }

@@ -15,6 +15,8 @@ export interface Batch {
   targetId: string;
   /** What people call the destination. */
   label: string;
+  /** Picked folders that no file would make, until they have been made. */
+  emptyFolders?: { folderId: string | null; paths: string[][] };
   createdAt: number;
   stopped: boolean;
   /** Off the screen, and kept only until the server has removed its leftovers. */

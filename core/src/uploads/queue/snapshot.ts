@@ -69,6 +69,17 @@ export function phaseOf({ tally, stopped }: BatchView, hold: Hold | null): Phase
 export const allUploads = ({ batches }: QueueSnapshot): Upload[] =>
   batches.flatMap(({ uploads }) => uploads);
 
+export const uploadsTo = ({ batches }: QueueSnapshot, targetId: string): Upload[] =>
+  batches.flatMap((batch) => (batch.targetId === targetId ? batch.uploads : []));
+
+const PHASES_BY_INTEREST: Phase[] = ['uploading', 'failed', 'stopped', 'done'];
+
+/** A batch that has ended never comes before one that has not. Otherwise the newest is first. */
+export const batchesByInterest = (batches: readonly BatchView[]): BatchView[] =>
+  PHASES_BY_INTEREST.flatMap((phase) =>
+    batches.filter((batch) => phaseOf(batch, null) === phase).reverse(),
+  );
+
 /** Bytes queued for these targets that the server has yet to count. */
 export function unreservedBytes({ batches }: QueueSnapshot, targets: { id: string }[]): number {
   return batches
@@ -116,7 +127,9 @@ type Outcome = 'done' | 'failed' | 'overLimit';
 function outcomesOf(batch: BatchView): Outcome[] {
   const phase = phaseOf(batch, null);
   const ended: Outcome[] = phase === 'done' || phase === 'failed' ? [phase] : [];
-  return batch.uploads.some(({ cause }) => isOverLimit(cause)) ? [...ended, 'overLimit'] : ended;
+  // One that was blocked before the server heard of it has been asked about already.
+  const isRefused = batch.uploads.some(({ cause, announced }) => announced && isOverLimit(cause));
+  return isRefused ? [...ended, 'overLimit'] : ended;
 }
 
 /**

@@ -5,7 +5,7 @@ import { newId, newKey } from '../../crypto/random';
 import { factsOf, type SourceFacts, type SourceFile } from '../picking/source';
 import { isTemporaryCause, type Cause } from '../failures';
 
-/** A `stalled` file resumes by itself in time. A `blocked` one needs its person to act. */
+/** A `stalled` file resumes by itself in time. A `blocked` one needs something to change. */
 type UploadStatus = 'waiting' | 'sending' | 'stalled' | 'blocked' | 'done' | 'cancelled';
 
 interface FileIdentity {
@@ -38,9 +38,13 @@ export interface Upload extends FileIdentity {
   abandoned: boolean;
 }
 
+export type Placement = Pick<Upload, 'name' | 'folderId' | 'newFolders'>;
+
 /** A file, named and placed, ready to be queued. */
-export interface Entry extends Pick<Upload, 'name' | 'folderId' | 'newFolders'> {
+export interface Entry extends Placement {
   source: SourceFile;
+  /** Blocks it from the start. */
+  cause?: Cause | null;
 }
 
 export const newIdentity = (cipher: Cipher): FileIdentity => ({
@@ -58,8 +62,8 @@ export function newUpload(cipher: Cipher, batchId: string, entry: Entry): Upload
     newFolders: entry.newFolders,
     name: entry.name,
     source: factsOf(entry.source),
-    status: 'waiting',
-    cause: null,
+    status: entry.cause ? 'blocked' : 'waiting',
+    cause: entry.cause ?? null,
     announced: false,
     sentBytes: 0,
     stalls: 0,
@@ -73,6 +77,7 @@ export type UploadEvent =
   | { type: 'acknowledge'; sentBytes: number }
   | { type: 'fail'; cause: Cause }
   | { type: 'place'; folderId: string | null }
+  | { type: 'redirect'; to: Placement }
   | { type: 'announce'; source: SourceFacts }
   | { type: 'hash'; hashed: HashedParts }
   | { type: 'renew'; identity: FileIdentity }
@@ -93,6 +98,7 @@ const ALLOWED_FROM: Record<UploadEvent['type'], UploadStatus[]> = {
   retry: ['stalled', 'blocked'],
   relaunch: ['sending', 'stalled'],
   place: UNFINISHED,
+  redirect: ['blocked'],
   cancel: UNFINISHED,
   settle: ['cancelled'],
 };
@@ -142,6 +148,8 @@ function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
       return { status: 'waiting', cause: null };
     case 'place':
       return { folderId: event.folderId, newFolders: undefined };
+    case 'redirect':
+      return { newFolders: undefined, ...event.to, status: 'waiting', cause: null };
     case 'announce':
       return { source: event.source, announced: true };
     case 'hash':

@@ -25,6 +25,10 @@ export const background = {
       title: 'Some previews couldn’t be made',
       detail: 'The originals are safe, and clients can still download them.',
     },
+    resumeUploads: {
+      title: 'Uploads that are waiting can’t be started',
+      detail: 'They stay in the queue. Glassine keeps trying.',
+    },
     claimPurchases: {
       title: 'Your purchase hasn’t reached your account',
       detail: 'You won’t be charged again. Glassine keeps trying.',

@@ -3,6 +3,9 @@ export const uploads = {
   pick: { photos: 'Upload photos', files: 'Upload files', folder: 'Upload a folder' },
   drop: { title: 'Drop to upload', message: 'Files and folders go into {{name}}, encrypted.' },
   waitingForPicker: 'Waiting for the files that you choose…',
+  comparing: 'Checking for duplicates',
+  compared: '{{done, number}} of {{total, number}}',
+  stopComparing: 'Stop checking',
   nothingToUpload: 'There are no files to upload there.',
 
   phase: {
@@ -30,7 +33,7 @@ export const uploads = {
 
   showAll: 'Show all uploads',
   seeFiles: 'See files',
-  moreFailed: '{{count, number}} more stalled',
+  moreFailed: '{{count, number}} more held up',
   moreBatches_one: '1 more batch',
   moreBatches_other: '{{count}} more batches',
   retry: 'Retry',
@@ -73,9 +76,9 @@ export const uploads = {
     missing: 'The file was moved or deleted',
     changed: 'The file changed after you chose it',
     lost: 'Choose this file again to carry on',
-    storage_full: 'Not enough storage left',
+    storage_full: 'Not enough storage left. Waiting for room',
     file_too_large: 'Too large for this plan',
-    folder_gone: 'Its folder was deleted. Restore it, then retry',
+    folder_gone: 'Its folder was deleted',
     no_access: 'You can no longer upload here',
     request_closed: 'This request is closed.',
     request_full: 'This request can’t take more files',
@@ -90,6 +93,30 @@ export const uploads = {
     photos: 'Choose photos',
     files: 'Choose files',
     folder: 'Choose a folder',
+  },
+  chooseFolder: {
+    title_one: '1 file needs a folder',
+    title_other: '{{count, number}} files need a folder',
+    restorable: 'Restore the deleted one, or choose another.',
+    purged: 'The one that you chose was deleted for good.',
+    action: 'Choose folder',
+    sheet: 'Choose another folder',
+    confirm: 'Upload to {{folder}}',
+  },
+  namesakes: {
+    title_one: 'Is this the same file?',
+    title_other: 'Are these the same files?',
+    message_one:
+      'It has the name of an interrupted file, but doesn’t match it. It may be from another card or shoot.',
+    message_other:
+      'They have the names of interrupted files, but don’t match them. They may be from another card or shoot.',
+    detail: 'Before: {{before}}\nNow: {{now}}',
+    skip_one: 'Leave it out',
+    skip_other: 'Leave them out',
+    keepBoth_one: 'Upload as a new file',
+    keepBoth_other: 'Upload as new files',
+    replace_one: 'Upload in its place',
+    replace_other: 'Upload in their place',
   },
   noMatch: 'None of those is a file that this upload is waiting for.',
 
@@ -122,30 +149,58 @@ export const uploads = {
       title_one: 'This file is too large',
       title_other: '{{count, number}} files are too large',
       message: 'This plan takes files up to {{most}}.',
+      also_one: 'One of them is also over this plan’s limit of {{most}} a file.',
+      also_other: '{{count, number}} of them are also over this plan’s limit of {{most}} a file.',
     },
     noRoom: {
       title: 'Not enough storage',
       message_one: 'This file needs {{needed}}, and {{left}} is left.',
-      message_other: 'These files need {{needed}}, and {{left}} is left.',
+      message_other: 'These {{count, number}} files need {{needed}}, and {{left}} is left.',
+      afterQueued_one: 'This file needs {{needed}}, and your other uploads leave {{left}}.',
+      afterQueued_other:
+        'These {{count, number}} files need {{needed}}, and your other uploads leave {{left}}.',
+      short: 'That’s {{short}} too little.',
     },
     wayOut: {
       pro: 'Pro gives you {{proStorage}} of storage and files up to {{proFile}}.',
       owner: 'Ask {{owner}}, who owns this workspace, about the plan.',
-      tooLarge: 'Export it in smaller pieces.',
-      noRoom: 'Emptying Recently Deleted frees its space at once.',
+      split: 'Export anything over {{proFile}} in smaller pieces.',
+      trash: 'Emptying Recently Deleted would free {{size}}.',
     },
+    waiting_one: 'This one waits, and goes on by itself once it fits.',
+    waiting_other: 'These {{count, number}} wait, and go on by themselves once they fit.',
     upgrade: 'Upgrade to Pro',
+    uploadFitting_one: 'Upload the one that fits',
+    uploadFitting_other: 'Upload the {{count, number}} that fit',
+    openTrash: 'Open Recently Deleted',
+    wait: 'Wait for room',
   },
   tooDeep: {
     title: 'This folder is too deep',
     message:
       'Folders can be at most {{most}} levels deep. {{path}} would go past that from here. Upload it to a higher folder.',
   },
-  duplicates: {
-    title_one: '1 file is already here',
-    title_other: '{{count, number}} files are already here',
-    message_one: '{{folder}} has a file with the same name, size and capture time.',
-    message_other: '{{folder}} has files with the same names, sizes and capture times.',
+  twins: {
+    equal: {
+      title_one: '1 file is already here',
+      title_other: '{{count, number}} files are already here',
+      message_one: '{{folder}} has an exact copy of it.',
+      message_other: '{{folder}} has exact copies of them.',
+    },
+    unsure: {
+      title_one: '1 file may be here already',
+      title_other: '{{count, number}} files may be here already',
+      message_one:
+        '{{folder}} has a file with the same name and size. The two weren’t compared, so yours may be a newer edit.',
+      message_other:
+        '{{folder}} has files with the same names and sizes. They weren’t compared, so yours may be newer edits.',
+    },
+    underWay: {
+      title_one: '1 file is already uploading',
+      title_other: '{{count, number}} files are already uploading',
+      message_one: 'It’s on its way to {{folder}}.',
+      message_other: 'They’re on their way to {{folder}}.',
+    },
     skip_one: 'Skip it',
     skip_other: 'Skip them',
     keepBoth: 'Keep both',

@@ -31,7 +31,8 @@ export function DropZone({
       () =>
         uploader.watchDrops?.({
           onHover: (isHeld) => setOver(isHeld && isUnlocked),
-          onDrop: (files) => void (isUnlocked && upload({ workspaceId, folderId }, files)),
+          onDrop: (...dropped) =>
+            void (isUnlocked && upload({ workspaceId, folderId }, ...dropped)),
         }),
       [folderId, isUnlocked, upload, uploader, workspaceId],
     ),

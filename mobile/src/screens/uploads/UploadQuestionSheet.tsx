@@ -12,13 +12,14 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import type { Answer, UploadQuestion } from '../../state/uploads/questions';
+import type { UploadQuestion } from '../../state/uploads/questions';
+import { useSwitchWorkspace } from '../../state/workspaces/useWorkspace';
 import { KindTile, UploadTile } from './UploadTile';
 
 const FILES_SHOWN = 3;
 
 export interface Asked extends UploadQuestion {
-  answer(answer: Answer | null): void;
+  answer(answer: string | null): void;
 }
 
 /** The answer is given once the sheet has gone, because iOS opens no picker over a closing sheet. */
@@ -31,13 +32,18 @@ export function UploadQuestionSheet({
 }): ReactNode {
   const { t } = useTranslation(['uploads', 'common']);
   const navigation = useAppNavigation();
-  const [reply, setReply] = useState<{ to: Asked; answer: Answer | null }>();
-  const { icon, tone, title, message, files, twins, allowance } = asked;
-  const choices = Object.entries(asked.choices).filter(([, label]) => label) as [Answer, string][];
-  const choose = (answer: Answer | null): void => setReply({ to: asked, answer });
+  const switchWorkspace = useSwitchWorkspace();
+  const [reply, setReply] = useState<{ to: Asked; answer: string | null }>();
+  const { icon, tone, title, message, files, filesNote, details, twins, allowance } = asked;
+  const choices = Object.entries(asked.choices).filter(([, label]) => label) as [string, string][];
+  const choose = (answer: string | null): void => setReply({ to: asked, answer });
 
   function finish(): void {
     if (reply?.answer === 'upgrade') navigation.navigate('Plan');
+    if (reply?.answer === 'trash' && asked.trashWorkspaceId) {
+      switchWorkspace(asked.trashWorkspaceId);
+      navigation.navigate('Trash');
+    }
     asked.answer(reply?.answer ?? null);
     onGone();
   }
@@ -70,6 +76,11 @@ export function UploadQuestionSheet({
       {allowance && <StorageCard {...allowance} />}
       {files.length > 0 && (
         <Stack gap="sm">
+          {filesNote && (
+            <Text variant="detail" color="muted">
+              {filesNote}
+            </Text>
+          )}
           <Group>
             {files.slice(0, FILES_SHOWN).map((file, index) => (
               <Row
@@ -86,7 +97,7 @@ export function UploadQuestionSheet({
                   )
                 }
                 title={file.name}
-                subtitle={formatBytes(file.size)}
+                subtitle={details?.[index] ?? formatBytes(file.size)}
               />
             ))}
           </Group>

@@ -1,9 +1,10 @@
 import { createApi } from '@glassine/core/api/transport/client';
 import { GB } from '@glassine/core/rules/sizes';
-import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
+import { UploadError } from '@glassine/core/uploads/failures';
+import { sourceFromBytes, type SourceFile } from '@glassine/core/uploads/picking/source';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
-import { TEST_WORKSPACE_ID } from '../../../../dev/testing/libraryItems';
+import { TEST_WORKSPACE_ID, testFile } from '../../../../dev/testing/libraryItems';
 import { chooseFromMenu, renderWithApp } from '../../../jest/renderWithApp';
 import { uploadsServices } from '../../../jest/uploads';
 import { MenuButton } from '../../components/controls/Menu';
@@ -37,7 +38,7 @@ function AddButton() {
 }
 
 /** A phone whose transfers stay on their way until the test lets them arrive. */
-async function setUp() {
+async function setUp(items: ReturnType<typeof testFile>[] = []) {
   const onTheWay: { signal: AbortSignal; arrive(): void }[] = [];
   const uploader = jest.mocked({
     ...uploadsServices({} as never).uploader,
@@ -66,7 +67,7 @@ async function setUp() {
       <PickerWait />
       <UploadTray />
     </UploadsProvider>,
-    { services: { uploader, network }, api },
+    { services: { uploader, network }, api, library: { items } },
   );
   return {
     ...{ ...app, uploader, onTheWay },
@@ -74,8 +75,10 @@ async function setUp() {
     untilSending: (count: number) => waitFor(() => expect(onTheWay).toHaveLength(count)),
     arrive: (count: number) =>
       act(async () => onTheWay.splice(0, count).forEach((one) => one.arrive())),
-    pick(files: Awaited<ReturnType<typeof uploader.pick>>) {
-      uploader.pick.mockResolvedValueOnce(files);
+    pick(files: SourceFile[] | Promise<SourceFile[]> | 'denied') {
+      uploader.pick.mockImplementationOnce(async () =>
+        files === 'denied' ? files : { files: await files },
+      );
       return chooseFromMenu('Upload photos');
     },
   };
@@ -157,7 +160,7 @@ test('denied photo access offers Settings and the file picker', async () => {
   await waitFor(() => expect(phone.services.openSettings).toHaveBeenCalled());
 
   await phone.pick('denied');
-  phone.uploader.pick.mockResolvedValueOnce(photos(1));
+  phone.uploader.pick.mockResolvedValueOnce({ files: photos(1) });
   await answer('Choose files');
   await screen.findByText('Uploading 1 of 1');
   expect(phone.uploader.pick).toHaveBeenLastCalledWith('files');
@@ -174,10 +177,44 @@ test('acceptance 10: on Free, a 3 GB file is blocked before any of it is read', 
   expect(film.read).not.toHaveBeenCalled();
 });
 
+test('6 GB on Free gives the true figures, the file limit, what fits and Recently Deleted', async () => {
+  const old = testFile('Old.mov', { sizeBytes: GB / 2, deletedAt: Date.now() });
+  const phone = await setUp([{ ...old, deletedWithId: old.id }]);
+  const films = photos(4).map((film) => ({ ...film, size: 1.5 * GB }));
+  await phone.pick(films);
+  await screen.findByText(/^These 4 files need 6 GB, and 5 GB is left\..*would free 500 MB/);
+  await screen.findByRole('button', { name: 'Upload the 3 that fit' });
+  await press('Close');
+  await waitFor(() => expect(screen.queryAllByText('Not enough storage').length).toBe(0));
+
+  await phone.connect({ online: false, wifi: false });
+  await phone.pick([...films, { ...films[0]!, name: 'Long.mov', size: 3 * GB }]);
+  await screen.findByText(/need 9 GB.*One of them is also over this plan’s limit of 2 GB a file/);
+  await answer('Open Recently Deleted');
+  await screen.findByText('Not enough storage left. Waiting for room');
+  expect(phone.navigated.mock.calls).toMatchObject([[{ payload: { name: 'Trash' } }]]);
+});
+
+test('Choose again asks before it takes a namesake', async () => {
+  const phone = await setUp();
+  const [photo, namesake] = [photos(1)[0]!, { ...photos(1)[0]!, modifiedAt: 2 }];
+  await phone.pick([{ ...photo, read: () => Promise.reject(new UploadError('missing')) }]);
+  async function chooseAgain(reply: string) {
+    await screen.findByText('1 file interrupted');
+    phone.uploader.pick.mockResolvedValueOnce({ files: [namesake] });
+    await chooseFromMenu('Choose photos');
+    await answer(reply);
+  }
+  await chooseAgain('Leave it out');
+  expect(phone.uploader.transfer).not.toHaveBeenCalled();
+  await chooseAgain('Upload in its place');
+  await phone.untilSending(1);
+});
+
 test('the wait for a picker to copy its files is shown', async () => {
   const { pick } = await setUp();
   let finish: (files: []) => void;
-  await pick(new Promise((resolve) => (finish = resolve)) as never);
+  await pick(new Promise((resolve) => (finish = resolve)));
   const notices = () => screen.queryAllByText('Waiting for the files that you choose…').length;
   expect(notices()).toBe(1);
   await act(async () => finish([]));

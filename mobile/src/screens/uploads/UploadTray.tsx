@@ -1,5 +1,5 @@
 import { SECOND } from '@glassine/core/clock';
-import { phaseOf, type BatchView } from '@glassine/core/uploads/queue/snapshot';
+import { batchesByInterest, phaseOf, type BatchView } from '@glassine/core/uploads/queue/snapshot';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import { joinFacts } from '../../locales/format';
 import { useUploadQueue, useUploads } from '../../state/uploads/useUploads';
 import { radius, space } from '../../theme';
 import { BatchSummary } from './BatchSummary';
+import { ChooseFolder } from './ChooseFolder';
 import { FindAgain } from './FindAgain';
 import { UploadLine } from './UploadLine';
 import { UploadsSheet } from './UploadsSheet';
@@ -27,8 +28,7 @@ export function UploadTray(): ReactNode {
     batches.length,
   );
 
-  const open = batches.filter((batch) => phaseOf(batch, null) !== 'done');
-  const shown = open.at(-1) ?? batches.at(-1);
+  const [shown] = batchesByInterest(batches);
   return (
     <>
       {shown && <Tray batch={shown} onOpen={() => setOpen(true)} />}
@@ -37,7 +37,7 @@ export function UploadTray(): ReactNode {
   );
 }
 
-/** Good news leaves by itself, once someone has had the chance to see it. */
+/** A finished batch leaves by itself, once someone has had the chance to see it. */
 function useClearWhenDone(allDone: boolean, batchCount: number): void {
   const { queue } = useUploads();
   useEffect(() => {
@@ -54,7 +54,7 @@ function useClearWhenDone(allDone: boolean, batchCount: number): void {
 function Tray({ batch, onOpen }: { batch: BatchView; onOpen(): void }): ReactNode {
   const { t } = useTranslation('uploads');
   const { batches } = useUploadQueue();
-  const { stuck, unreachable, paused, choose, retryAll } = useQueueControls();
+  const { stuck, unreachable, withoutFolder, paused, choose, retryAll } = useQueueControls();
   const otherBatches = batches.filter(({ id, tally }) => id !== batch.id && tally.unfinished > 0);
   const more = joinFacts(
     stuck.length > STUCK_SHOWN && t('moreFailed', { count: stuck.length - STUCK_SHOWN }),
@@ -64,11 +64,12 @@ function Tray({ batch, onOpen }: { batch: BatchView; onOpen(): void }): ReactNod
   return (
     <Glass role="region" aria-label={t('title')} radius={radius.tray} style={styles.tray}>
       <BatchSummary batch={batch} onOpen={onOpen} />
-      {stuck.length + unreachable > 0 && <Divider />}
+      {stuck.length + unreachable + withoutFolder.length > 0 && <Divider />}
       {stuck.slice(0, STUCK_SHOWN).map((placed) => (
         <UploadLine key={placed.upload.id} {...placed} />
       ))}
       {unreachable > 0 && <FindAgain count={unreachable} />}
+      {withoutFolder.length > 0 && <ChooseFolder withoutFolder={withoutFolder} />}
       {(Boolean(more) || paused) && (
         <>
           <Divider />

@@ -1,4 +1,8 @@
-import { inOrderOfInterest, type BatchView } from '@glassine/core/uploads/queue/snapshot';
+import {
+  batchesByInterest,
+  inOrderOfInterest,
+  type BatchView,
+} from '@glassine/core/uploads/queue/snapshot';
 import { isUnfinished, type Upload } from '@glassine/core/uploads/queue/upload';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +20,7 @@ import { formatAgo, joinFacts } from '../../locales/format';
 import { useUploadQueue, useUploads } from '../../state/uploads/useUploads';
 import { space } from '../../theme';
 import { BatchSummary } from './BatchSummary';
+import { ChooseFolder } from './ChooseFolder';
 import { FindAgain } from './FindAgain';
 import { UploadLine } from './UploadLine';
 import { useQueueControls, type PlacedUpload } from './useQueueControls';
@@ -56,7 +61,7 @@ function Batches({ onLeave }: { onLeave(): void }): ReactNode {
   const { batches } = useUploadQueue();
   return (
     <List
-      data={[...batches].reverse().flatMap(rowsOf)}
+      data={batchesByInterest(batches).flatMap(rowsOf)}
       keyExtractor={({ batch, upload }) => (upload ?? batch).id}
       getItemType={({ upload }) => (upload ? 'file' : 'batch')}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -85,7 +90,8 @@ function Batches({ onLeave }: { onLeave(): void }): ReactNode {
 function Controls(): ReactNode {
   const { t } = useTranslation('uploads');
   const { batches } = useUploadQueue();
-  const { stuck, unreachable, paused, wifiOnly, choose, retryAll } = useQueueControls();
+  const { stuck, unreachable, withoutFolder, paused, wifiOnly, choose, retryAll } =
+    useQueueControls();
   return (
     <Stack>
       {batches.some(({ tally }) => tally.unfinished > 0) && (
@@ -113,6 +119,11 @@ function Controls(): ReactNode {
       {unreachable > 0 && (
         <Card>
           <FindAgain count={unreachable} />
+        </Card>
+      )}
+      {withoutFolder.length > 0 && (
+        <Card>
+          <ChooseFolder withoutFolder={withoutFolder} />
         </Card>
       )}
       <Group>

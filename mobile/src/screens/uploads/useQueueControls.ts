@@ -15,13 +15,16 @@ interface QueueControls {
   stuck: PlacedUpload[];
   /** How many files have to be chosen again. */
   unreachable: number;
+  /** The files whose folder was deleted. */
+  withoutFolder: PlacedUpload[];
   paused: boolean;
   wifiOnly: boolean;
   choose(preferences: { paused?: boolean; wifiOnly?: boolean }): void;
   retryAll(): void;
 }
 
-const isStuck = (upload: Upload): boolean => hasFailed(upload) && upload.cause !== 'lost';
+const isStuck = (upload: Upload): boolean =>
+  hasFailed(upload) && upload.cause !== 'lost' && upload.cause !== 'folder_gone';
 
 /** What the tray and its sheet both offer for the queue as a whole. */
 export function useQueueControls(): QueueControls {
@@ -29,10 +32,13 @@ export function useQueueControls(): QueueControls {
   const { queue } = useUploads();
   const snapshot = useUploadQueue();
   const { paused, wifiOnly } = useAppSelector((state) => state.uploadPreferences);
+  const placed = (which: (upload: Upload) => boolean): PlacedUpload[] =>
+    snapshot.batches.flatMap(({ uploads, targetId }) =>
+      uploads.filter(which).map((upload) => ({ upload, workspaceId: targetId })),
+    );
   return {
-    stuck: snapshot.batches.flatMap(({ uploads, targetId }) =>
-      uploads.filter(isStuck).map((upload) => ({ upload, workspaceId: targetId })),
-    ),
+    stuck: placed(isStuck),
+    withoutFolder: placed(({ cause }) => cause === 'folder_gone'),
     unreachable: allUploads(snapshot).filter(({ cause }) => needsSource(cause)).length,
     paused,
     wifiOnly,

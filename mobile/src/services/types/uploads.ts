@@ -2,7 +2,7 @@ import type { DropListener } from '@glassine/core/uploads/browser/drops';
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
 import type { Claim } from '@glassine/core/uploads/queue/queue';
 import type { SealPart } from '@glassine/core/uploads/sending/sealing';
-import type { SourceFile } from '@glassine/core/uploads/picking/source';
+import type { Picked } from '@glassine/core/uploads/picking/source';
 import type { SourceAccess } from '@glassine/core/uploads/picking/heldSources';
 import type { Transfer } from '@glassine/core/uploads/sending/transfer';
 
@@ -10,7 +10,7 @@ type Undo = () => void;
 
 interface Uploader {
   /** Empty when the person cancels, and `denied` when the system refuses access to photos. */
-  pick(kind: PickKind): Promise<SourceFile[] | 'denied'>;
+  pick(kind: PickKind): Promise<Picked | 'denied'>;
   sources: SourceAccess;
   transfer: Transfer;
   /** True where the system carries on with parts in flight while the app is suspended. */

@@ -13,10 +13,19 @@ const KEY = 'subscription';
 export function useSubscription(): Standing['subscription'] | undefined {
   const { api } = useAccount();
   const { plan } = useProfile();
-  return useQuery({
+  const refreshProfile = useRefreshProfile();
+  const agrees = ({ subscription }: Standing): boolean =>
+    !subscription || subscription.active === (plan === 'pro');
+  const { data } = useQuery({
     queryKey: [KEY, plan],
-    queryFn: ({ signal }) => api.call(getSubscription, { signal }),
-  }).data?.subscription;
+    async queryFn({ signal }) {
+      const standing = await api.call(getSubscription, { signal });
+      if (!agrees(standing)) await refreshProfile();
+      return standing;
+    },
+  });
+  // The two are fetched apart, and a screen must not say both "Pro ended" and "Pro".
+  return data && agrees(data) ? data.subscription : undefined;
 }
 
 /** Hands a purchase to the server, and only then lets the store forget it. True if Pro is on. */

@@ -1,8 +1,18 @@
-import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { systemClock } from '@glassine/core/clock';
+import { resumeUploads } from '@glassine/core/uploads/queue/resumeBlocked';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { UploadQuestionSheet, type Asked } from '../../screens/uploads/UploadQuestionSheet';
 import { useServices } from '../../services/useServices';
 import { useAccount, useVault } from '../accounts/useAccount';
 import { onSignOut } from '../accounts/wipes';
+import { useTasks } from '../background/useScheduler';
 import { useAppDispatch } from '../store';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { createDeviceQueue, type DeviceQueue } from './deviceQueue';
@@ -35,9 +45,11 @@ export function UploadsProvider({ children }: PropsWithChildren): ReactNode {
 
 function RunningQueue({ device, children }: PropsWithChildren<{ device: DeviceQueue }>): ReactNode {
   const { queue } = device;
+  const hub = useWorkspaceHub();
   const [asked, setAsked] = useState<Asked[]>([]);
   const ask = useCallback<Ask>(
-    (question) => new Promise((answer) => setAsked((all) => [...all, { ...question, answer }])),
+    (question) =>
+      new Promise((answer) => setAsked((all) => [...all, { ...question, answer } as Asked])),
     [],
   );
 
@@ -45,6 +57,7 @@ function RunningQueue({ device, children }: PropsWithChildren<{ device: DeviceQu
   // After the conditions, so that a paused queue never wakes up sending.
   useEffect(() => void queue.restore(), [queue]);
   useKeepGoing(queue);
+  useTasks(useMemo(() => [resumeUploads({ queue, hub }, systemClock)], [hub, queue]));
   useBatchOutcomes(queue, ask);
 
   return (

@@ -1,16 +1,23 @@
 import { MAX_FOLDER_DEPTH } from '@glassine/core/rules/depth';
 import { PLAN_LIMITS } from '@glassine/core/rules/plans';
 import { formatBytes } from '@glassine/core/rules/sizes';
-import type { Allowance } from '@glassine/core/uploads/picking/limits';
+import {
+  bytesLeft,
+  fitsSomePlan,
+  type Allowance,
+  type SortedByLimits,
+} from '@glassine/core/uploads/picking/limits';
+import type { Pair } from '@glassine/core/uploads/picking/pickedAgain';
+import type { Sameness } from '@glassine/core/uploads/picking/queuePicked';
 import type { SourceFile, SourceFacts } from '@glassine/core/uploads/picking/source';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
+import type { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
 import type { IconName } from '../../components/Icon';
+import { formatDateTime, joinFacts } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 import type { Tone } from '../../theme';
 
 const t = i18n.getFixedT(null, 'uploads');
-
-export type Answer = 'upgrade' | 'rest' | 'all' | 'files' | 'settings';
 
 /** Where picked files are already, which is where their pictures come from. */
 interface Twins {
@@ -18,59 +25,117 @@ interface Twins {
   fileIds: ReadonlyMap<SourceFacts, string>;
 }
 
-export interface UploadQuestion {
+export interface UploadQuestion<Answer extends string = string> {
   icon: IconName;
   tone: Tone;
   title: string;
   message: string;
   /** The files that it is about. */
   files: readonly SourceFacts[];
+  filesNote?: string;
+  /** For each file, in place of its size. */
+  details?: readonly string[];
   twins?: Twins;
   allowance?: Allowance;
+  /** Whose Recently Deleted the answer `trash` opens. */
+  trashWorkspaceId?: string;
   /** The first is the main one. Closing the sheet answers null. */
   choices: Partial<Record<Answer, string | false>>;
 }
 
-export type Ask = (question: UploadQuestion) => Promise<Answer | null>;
+export type Ask = <Answer extends string>(
+  question: UploadQuestion<Answer>,
+) => Promise<Answer | null>;
 
 export const canUpgrade = ({ role }: Workspace, { plan }: Pick<Allowance, 'plan'>): boolean =>
   role === 'owner' && plan === 'free';
 
+const sum = (sizes: readonly number[]): number => sizes.reduce((total, size) => total + size, 0);
+
+/** Of the workspaces that share this one's storage, the one whose Recently Deleted holds most. */
+function fullestTrash(
+  hub: WorkspaceHub,
+  { ownerId }: Workspace,
+): { id: string; bytes: number } | undefined {
+  const bytesIn = (id: string): number =>
+    sum(
+      hub
+        .open(id)
+        ?.library.deleted()
+        .map(({ sizeBytes }) => sizeBytes) ?? [],
+    );
+  return hub.workspaces
+    .filter((workspace) => workspace.ownerId === ownerId)
+    .map(({ id }) => ({ id, bytes: bytesIn(id) }))
+    .filter(({ bytes }) => bytes > 0)
+    .sort((one, other) => other.bytes - one.bytes)[0];
+}
+
+interface OverLimit {
+  hub: WorkspaceHub;
+  workspace: Workspace;
+  allowance: Allowance;
+  files: SortedByLimits<SourceFacts>;
+  /** The server refused them, so they wait whatever the answer. */
+  areQueued?: boolean;
+}
+
+function describeLimit({ allowance, files }: OverLimit): string[] {
+  const { fitting, tooLarge, noRoom } = files;
+  const most = formatBytes(PLAN_LIMITS[allowance.plan].fileBytes);
+  if (noRoom.length === 0) return [t('limit.tooLarge.message', { most })];
+  const all = [...fitting, ...tooLarge, ...noRoom];
+  const [neededBytes, leftBytes] = [sum(all.map(({ size }) => size)), bytesLeft(allowance)];
+  const [needed, left] = [formatBytes(neededBytes), formatBytes(leftBytes)];
+  const wording = allowance.queuedBytes ? 'afterQueued' : 'message';
+  return [
+    t(`limit.noRoom.${wording}`, { count: all.length, needed, left }),
+    // Rounded, the two would read as if the files fitted.
+    needed === left ? t('limit.noRoom.short', { short: formatBytes(neededBytes - leftBytes) }) : '',
+    tooLarge.length > 0 ? t('limit.tooLarge.also', { count: tooLarge.length, most }) : '',
+  ];
+}
+
 export function overLimitQuestion(
-  workspace: Workspace,
-  allowance: Allowance,
-  { tooLarge, noRoom, fitting }: Record<'tooLarge' | 'noRoom' | 'fitting', readonly SourceFacts[]>,
-): UploadQuestion {
+  over: OverLimit,
+): UploadQuestion<'upgrade' | 'rest' | 'trash' | 'wait'> {
+  const { hub, workspace, allowance, areQueued } = over;
+  const { fitting, tooLarge, noRoom } = over.files;
   const files = [...tooLarge, ...noRoom];
-  const { fileBytes, storageBytes } = PLAN_LIMITS[allowance.plan];
   const problem = noRoom.length > 0 ? 'noRoom' : 'tooLarge';
-  const upgradable = canUpgrade(workspace, allowance);
-  const ownWayOut = upgradable ? 'pro' : problem;
-  const words = {
-    count: files.length,
-    most: formatBytes(fileBytes),
-    needed: formatBytes(files.reduce((sum, { size }) => sum + size, 0)),
-    left: formatBytes(Math.max(0, storageBytes - allowance.storageUsed)),
-    proStorage: formatBytes(PLAN_LIMITS.pro.storageBytes),
-    proFile: formatBytes(PLAN_LIMITS.pro.fileBytes),
-    owner: workspace.ownerName,
+  const isOwner = workspace.role === 'owner';
+  const couldFit = files.some(fitsSomePlan);
+  const upgradable = couldFit && canUpgrade(workspace, allowance);
+  const trash = problem === 'noRoom' ? fullestTrash(hub, workspace) : undefined;
+  const { storageBytes, fileBytes } = PLAN_LIMITS.pro;
+  const pro = { proStorage: formatBytes(storageBytes), proFile: formatBytes(fileBytes) };
+  const sentences = [
+    ...describeLimit(over),
+    trash && t('limit.wayOut.trash', { size: formatBytes(trash.bytes) }),
+    upgradable && t('limit.wayOut.pro', pro),
+    couldFit && !isOwner && t('limit.wayOut.owner', { owner: workspace.ownerName }),
+    !files.every(fitsSomePlan) && t('limit.wayOut.split', pro),
+  ];
+  const ways = {
+    upgrade: upgradable && t('limit.upgrade'),
+    rest: !areQueued && fitting.length > 0 && t('limit.uploadFitting', { count: fitting.length }),
+    trash: isOwner && trash !== undefined && t('limit.openTrash'),
   };
-  const wayOut = t(`limit.wayOut.${workspace.role === 'owner' ? ownWayOut : 'owner'}`, words);
+  const mayWait = !areQueued && couldFit && !Object.values(ways).some(Boolean);
   return {
     icon: upgradable ? 'sparkles-outline' : 'server-outline',
     tone: upgradable ? 'accent' : 'warning',
-    title: t(`limit.${problem}.title`, words),
-    message: `${t(`limit.${problem}.message`, words)} ${wayOut}`,
+    title: t(`limit.${problem}.title`, { count: files.length }),
+    message: sentences.filter(Boolean).join(' '),
     files,
+    filesNote: couldFit ? t('limit.waiting', { count: files.length }) : undefined,
     allowance: problem === 'noRoom' ? allowance : undefined,
-    choices: {
-      upgrade: upgradable && t('limit.upgrade'),
-      rest: fitting.length > 0 && t('uploadTheRest', { count: fitting.length }),
-    },
+    trashWorkspaceId: trash?.id,
+    choices: { ...ways, wait: mayWait && t('limit.wait') },
   };
 }
 
-export function tooDeepQuestion(files: SourceFile[], others: number): UploadQuestion {
+export function tooDeepQuestion(files: SourceFile[], others: number): UploadQuestion<'rest'> {
   const path = files[0]?.folders?.join(' › ') ?? '';
   return {
     icon: 'folder-outline',
@@ -82,20 +147,51 @@ export function tooDeepQuestion(files: SourceFile[], others: number): UploadQues
   };
 }
 
-export function duplicatesQuestion(twins: Twins, folder: string): UploadQuestion {
+export function twinsQuestion(
+  how: Sameness,
+  twins: Twins,
+  folder: string,
+): UploadQuestion<'skip' | 'keepBoth'> {
   const count = twins.fileIds.size;
+  const [skip, keepBoth] = [t('twins.skip', { count }), t('twins.keepBoth')];
   return {
     icon: 'copy-outline',
     tone: 'accent',
-    title: t('duplicates.title', { count }),
-    message: t('duplicates.message', { count, folder }),
+    title: t(`twins.${how}.title`, { count }),
+    message: t(`twins.${how}.message`, { count, folder }),
     files: [...twins.fileIds.keys()],
     twins,
-    choices: { rest: t('duplicates.skip', { count }), all: t('duplicates.keepBoth') },
+    // Skipping a file that may differ could lose it.
+    choices: how === 'unsure' ? { keepBoth, skip } : { skip, keepBoth },
   };
 }
 
-export function photosDeniedQuestion(): UploadQuestion {
+const sizeAndDate = ({ size, modifiedAt }: SourceFacts): string =>
+  joinFacts(formatBytes(size), modifiedAt !== null && formatDateTime(modifiedAt));
+
+/** `otherwise` is the main answer, which leaves the interrupted upload waiting for its own file. */
+export function namesakesQuestion<Otherwise extends 'skip' | 'keepBoth'>(
+  pairs: readonly Pair[],
+  otherwise: Otherwise,
+): UploadQuestion<Otherwise | 'replace'> {
+  const count = pairs.length;
+  const choices: UploadQuestion<Otherwise | 'replace'>['choices'] = {};
+  choices[otherwise] = t(otherwise === 'skip' ? 'namesakes.skip' : 'namesakes.keepBoth', { count });
+  choices.replace = t('namesakes.replace', { count });
+  return {
+    icon: 'help-circle-outline',
+    tone: 'warning',
+    title: t('namesakes.title', { count }),
+    message: t('namesakes.message', { count }),
+    files: pairs.map(({ file }) => file),
+    details: pairs.map(({ upload, file }) =>
+      t('namesakes.detail', { before: sizeAndDate(upload.source), now: sizeAndDate(file) }),
+    ),
+    choices,
+  };
+}
+
+export function photosDeniedQuestion(): UploadQuestion<'files' | 'settings'> {
   return {
     icon: 'images-outline',
     tone: 'warning',

@@ -1,7 +1,7 @@
-import { watchOutcomes, type BatchView } from '@glassine/core/uploads/queue/snapshot';
+import { uploadsTo, watchOutcomes, type BatchView } from '@glassine/core/uploads/queue/snapshot';
 import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
-import type { SourceFacts } from '@glassine/core/uploads/picking/source';
-import type { Cause } from '@glassine/core/uploads/failures';
+import { sortByLimits } from '@glassine/core/uploads/picking/limits';
+import { isOverLimit } from '@glassine/core/uploads/failures';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -29,14 +29,18 @@ export function useBatchOutcomes(queue: UploadQueue, ask: Ask): void {
     void Promise.allSettled([refreshProfile(), isInSight || notify()]);
   });
 
-  const onOverLimit = useEffectEvent(async ({ targetId, uploads }: BatchView) => {
+  const onOverLimit = useEffectEvent(async ({ targetId }: BatchView) => {
     const workspace = hub.open(targetId)?.workspace;
     const allowance = workspace && (await allowanceOf(workspace));
     if (!workspace || !allowance) return;
-    const refused = (cause: Cause): SourceFacts[] =>
-      uploads.filter((upload) => upload.cause === cause).map(({ source }) => source);
-    const files = { tooLarge: refused('file_too_large'), noRoom: refused('storage_full') };
-    await ask(overLimitQuestion(workspace, allowance, { ...files, fitting: [] }));
+    // Read now, since the files that were on their way have been refused meanwhile.
+    const refused = uploadsTo(queue.snapshot(), targetId).filter(({ cause }) => isOverLimit(cause));
+    const files = sortByLimits(
+      allowance,
+      refused.map(({ source }) => source),
+    );
+    if (files.fitting.length === refused.length) return;
+    await ask(overLimitQuestion({ hub, workspace, allowance, files, areQueued: true }));
   });
 
   useEffect(

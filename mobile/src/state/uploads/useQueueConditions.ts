@@ -1,12 +1,12 @@
 import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
 import { phaseOf } from '@glassine/core/uploads/queue/snapshot';
-import { isOverLimit, needsSource } from '@glassine/core/uploads/failures';
+import { needsSource } from '@glassine/core/uploads/failures';
 import { isUnfinished, canFinishUnaided } from '@glassine/core/uploads/queue/upload';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useNetwork } from '../../services/useNetwork';
 import { useServices } from '../../services/useServices';
-import { useProfile, useRefreshProfile } from '../accounts/useProfile';
+import { useRefreshProfile } from '../accounts/useProfile';
 import { useAppDispatch, useAppSelector, type RootState } from '../store';
 import { useLiveEvent } from '../workspaces/useLiveEvent';
 import { uploadPreferencesChosen } from './slices';
@@ -29,7 +29,7 @@ const selectHoldsFiles = ({ uploadQueue: { batches } }: RootState): boolean =>
 const selectAllEnded = ({ uploadQueue: { batches } }: RootState): boolean =>
   batches.length > 0 && batches.every(({ tally }) => tally.unfinished === 0);
 
-/** Tells the queue about the network, the session, the plan and the person's preferences. */
+/** Tells the queue about the network, the session and the person's preferences. */
 export function useQueueConditions(queue: UploadQueue): void {
   const dispatch = useAppDispatch();
   const { online, wifi } = useNetwork();
@@ -54,11 +54,6 @@ export function useQueueConditions(queue: UploadQueue): void {
     if (isRefused) void Promise.allSettled([refreshProfile()]);
   }, [isRefused, refreshProfile]);
   useLiveEvent('connected', () => queue.setConditions({ signedIn: true }));
-
-  const { plan } = useProfile();
-  useEffect(() => {
-    if (plan === 'pro') queue.retryAll(({ cause }) => isOverLimit(cause));
-  }, [plan, queue]);
 }
 
 /** Keeps the device working for as long as the queue is. */

@@ -1,9 +1,11 @@
 import { notFound } from '@glassine/core/api/errors';
+import { ensureFolders } from '@glassine/core/library/createFolder';
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
-import type { Allowance } from '@glassine/core/uploads/picking/limits';
-import { unreservedBytes } from '@glassine/core/uploads/queue/snapshot';
-import type { SourceFile } from '@glassine/core/uploads/picking/source';
-import type { Workspace } from '@glassine/core/workspaces/workspace';
+import { replaceWith, resumeInterrupted } from '@glassine/core/uploads/picking/pickedAgain';
+import { labelOf, queuePicked, type Picking } from '@glassine/core/uploads/picking/queuePicked';
+import type { Picked } from '@glassine/core/uploads/picking/source';
+import { withQueued } from '@glassine/core/uploads/queue/resumeBlocked';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useMemo } from 'react';
 import { toast } from '../../components/feedback/toast';
 import { i18n } from '../../locales/i18n';
@@ -11,11 +13,25 @@ import { useServices } from '../../services/useServices';
 import { useAppDispatch } from '../store';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import type { DeviceQueue } from './deviceQueue';
-import { photosDeniedQuestion, type Ask } from './questions';
+import {
+  namesakesQuestion,
+  overLimitQuestion,
+  photosDeniedQuestion,
+  tooDeepQuestion,
+  twinsQuestion,
+  type Ask,
+} from './questions';
 import { pickingSet } from './slices';
-import { takeIn } from './takeIn';
 import { useAllowance } from './useAllowance';
-import type { Uploads } from './useUploads';
+import { comparisons, type Destination, type Uploads } from './useUploads';
+
+function showComparing(): Picking['onComparing'] {
+  let remove: (() => void) | undefined;
+  return (progress) => {
+    remove?.();
+    remove = progress ? comparisons.add(progress) : undefined;
+  };
+}
 
 export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask): Uploads {
   const services = useServices();
@@ -24,34 +40,69 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
   const dispatch = useAppDispatch();
 
   return useMemo(() => {
-    async function choose(kind: PickKind): Promise<SourceFile[]> {
+    async function choose(kind: PickKind): Promise<Picked> {
       dispatch(pickingSet(true));
       const picked = await services.uploader.pick(kind).finally(() => dispatch(pickingSet(false)));
       if (picked !== 'denied') return picked;
       const answer = await ask(photosDeniedQuestion());
       if (answer === 'settings') await services.openSettings?.();
-      return answer === 'files' ? choose('files') : [];
+      return answer === 'files' ? choose('files') : { files: [] };
     }
 
-    async function roomAfterQueue(workspace: Workspace): Promise<Allowance | undefined> {
-      const allowance = await allowanceOf(workspace);
-      const sameOwner = hub.workspaces.filter(({ ownerId }) => ownerId === workspace.ownerId);
-      const queued = unreservedBytes(queue.snapshot(), sameOwner);
-      return allowance && { ...allowance, storageUsed: allowance.storageUsed + queued };
+    function pickingFor(open: OpenWorkspace, folderId: string | null): Picking {
+      const { workspace } = open;
+      return {
+        queue,
+        open,
+        folderId,
+        previews: services.previews,
+        onComparing: showComparing(),
+        async allowance() {
+          const allowance = await allowanceOf(workspace);
+          return allowance && withQueued({ queue, hub }, workspace, allowance);
+        },
+        ask: {
+          namesakes: (pairs) => ask(namesakesQuestion(pairs, 'keepBoth')),
+          tooDeep: (files, others) => ask(tooDeepQuestion(files, others)),
+          twins: (how, fileIds) =>
+            ask(
+              twinsQuestion(
+                how,
+                { workspaceId: workspace.id, fileIds },
+                labelOf({ open, folderId }),
+              ),
+            ),
+          overLimit: (allowance, files) =>
+            ask(overLimitQuestion({ hub, workspace, allowance, files })),
+        },
+      };
     }
 
-    const upload: Uploads['upload'] = async ({ workspaceId, folderId }, picking) => {
+    async function uploadPicked(
+      { workspaceId, folderId }: Destination,
+      picked: Picked,
+    ): Promise<string[]> {
+      if (picked.files.length === 0 && !picked.emptyFolders?.length) return [];
+      const open = hub.open(workspaceId);
+      if (!open) throw notFound('workspace');
+      const outcome = await queuePicked(pickingFor(open, folderId), picked);
+      if (outcome === 'nothingThere') toast.info(i18n.t('uploads:nothingToUpload'));
+      if (outcome === 'nothingThere' || outcome === null) return [];
+      if ('folders' in outcome) {
+        if (outcome.folders.length > 0) await ensureFolders(open, folderId, outcome.folders);
+        return [];
+      }
+      const fileIds = await queue.ended(outcome.batchId);
+      await Promise.allSettled([open.sync()]);
+      return fileIds;
+    }
+
+    const upload: Uploads['upload'] = async (destination, files, emptyFolders) => {
       try {
-        const picked = await picking;
-        if (picked.length === 0) return [];
-        const open = hub.open(workspaceId);
-        if (!open) throw notFound('workspace');
-        const allowance = roomAfterQueue(open.workspace);
-        const batchId = await takeIn({ services, queue, open, folderId, allowance, ask }, picked);
-        if (!batchId) return [];
-        const fileIds = await queue.ended(batchId);
-        await Promise.allSettled([open.sync()]);
-        return fileIds;
+        return await uploadPicked(destination, {
+          files: await files,
+          emptyFolders: await emptyFolders,
+        });
       } catch (error) {
         toast.error(error);
         return [];
@@ -59,20 +110,20 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
     };
 
     const pick: Uploads['pick'] = async (kind, destination) => {
-      let picked: SourceFile[] = [];
-      const fileIds = await upload(
-        destination,
-        choose(kind).then((files) => (picked = files)),
-      );
-      return { picked: picked.length, fileIds };
+      const picked = await choose(kind).catch(toast.error);
+      const { files = [], emptyFolders } = picked ?? {};
+      return { picked: files.length, fileIds: await upload(destination, files, emptyFolders) };
     };
 
     async function findAgain(kind: PickKind): Promise<void> {
-      const picked = await choose(kind);
-      const unused = queue.resumeWith(picked);
-      unused.forEach(services.uploader.sources.release);
-      if (picked.length > 0 && unused.length === picked.length)
+      const { files } = await choose(kind);
+      const { resumed, namesakes } = resumeInterrupted(queue, files);
+      const answer = namesakes.length > 0 && (await ask(namesakesQuestion(namesakes, 'skip')));
+      if (answer === 'replace') replaceWith(queue, namesakes);
+      queue.releaseUnheld(files);
+      if (files.length > 0 && resumed.length + namesakes.length === 0) {
         toast.info(i18n.t('uploads:noMatch'));
+      }
     }
 
     return {

@@ -1,9 +1,11 @@
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
+import type { Comparing } from '@glassine/core/uploads/picking/duplicates';
 import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
 import type { ThumbnailOf } from '@glassine/core/uploads/queue/recentThumbnails';
 import type { QueueSnapshot } from '@glassine/core/uploads/queue/snapshot';
 import type { SourceFile } from '@glassine/core/uploads/picking/source';
 import { createContext } from 'react';
+import { createSharedList } from '../../components/sheet/sharedList';
 import { useProvided } from '../../useProvided';
 import { useAppSelector } from '../store';
 
@@ -20,11 +22,18 @@ export interface Uploads {
    * Checks the files, asks what needs asking and queues them. It resolves when the batch has ended,
    * with the ids of the files that are now in the Library, and shows its own errors.
    */
-  upload(destination: Destination, files: SourceFile[] | Promise<SourceFile[]>): Promise<string[]>;
+  upload(
+    destination: Destination,
+    files: SourceFile[] | Promise<SourceFile[]>,
+    emptyFolders?: string[][] | Promise<string[][]>,
+  ): Promise<string[]>;
   /** Opens a picker for the files that the queue can no longer reach. */
   findAgain(kind: PickKind): Promise<void>;
   thumbnailOf: ThumbnailOf;
 }
+
+/** The picks whose files are being compared with the Library's. */
+export const comparisons = createSharedList<Comparing>();
 
 export const UploadsContext = createContext<Uploads | null>(null);
 

@@ -62,9 +62,19 @@ export const requests = {
   repeated: (count: number) => `You’ve already added ${count === 1 ? 'that file' : 'those files'}.`,
   interrupted: (count: number) =>
     `This page reloaded with ${counted(count, 'file')} still to send. Choose the same files or folder again, and only what’s missing is sent.`,
+  namesakes: {
+    title: (count: number) =>
+      count === 1 ? 'Is this the same file?' : 'Are these the same files?',
+    body: (name: string, count: number) =>
+      count === 1
+        ? `${name} has the name of a file that was interrupted, but doesn’t match it.`
+        : `${name} and ${formatCount(count - 1)} more have the names of files that were interrupted, but don’t match them.`,
+    add: (count: number) => (count === 1 ? 'Send as a new file' : 'Send as new files'),
+    replace: (count: number) => (count === 1 ? 'Send in its place' : 'Send in their place'),
+  },
   previewing: 'You’re previewing. Turn on “View as client” to send files.',
   noRoom: (sender: string) =>
-    `Sorry, ${sender} has no room for more files just now. We’ve let them know, so please try again later.`,
+    `Sorry, ${sender} has no room for more files just now. We’ve let them know. Keep this page open, and your files go on once there is.`,
   name: {
     title: 'Who are these from?',
     body: (sender: string) => `${capitalised(sender)} will see this name beside your files.`,

@@ -4,7 +4,7 @@ import { kindOf } from '@glassine/core/previews/kinds';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import { pickDocument, type PickedDocument } from '@glassine/core/signatures/draft';
 import { MAX_DOCUMENT_BYTES } from '@glassine/core/rules/signatureLimits';
-import type { SourceFile } from '@glassine/core/uploads/picking/source';
+import type { Picked, SourceFile } from '@glassine/core/uploads/picking/source';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
@@ -39,16 +39,17 @@ export function DocumentChooser({ workspaceId, onChoose }: Props): ReactNode {
     gcTime: 0,
   });
 
-  async function take(picking: Promise<SourceFile[] | 'denied'>): Promise<void> {
+  async function take(picking: Promise<Picked | 'denied'>): Promise<void> {
     const picked = await picking;
-    const files = picked === 'denied' ? [] : picked;
+    const files = picked === 'denied' ? [] : picked.files;
     const [file] = files;
     const release = (): void => files.forEach((each) => uploader.sources.release(each));
     if (file) reading.mutate(() => pickDocument(file.name, file).finally(release));
   }
 
   const onDrop = useEffectEvent(
-    (files: Promise<SourceFile[]>) => void take(files).catch(toast.error),
+    (dropped: Promise<SourceFile[]>) =>
+      void take(dropped.then((files) => ({ files }))).catch(toast.error),
   );
   useEffect(() => {
     if (isFocused)

@@ -26,7 +26,10 @@ async function notify(title: string, body: string): Promise<void> {
 
 export const uploadsServices: ServiceFactory<UploadsServices> = () => ({
   uploader: {
-    pick: (kind) => pickInBrowser(document.body, document.createElement('input'), kind),
+    // `showDirectoryPicker` would tell of empty folders, but silently leaves out files with some names.
+    pick: async (kind) => ({
+      files: await pickInBrowser(document.body, document.createElement('input'), kind),
+    }),
     sources: HANDLES_ONLY,
     transfer: blobTransfer,
     sendsWhileAsleep: false,

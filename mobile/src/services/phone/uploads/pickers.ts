@@ -1,4 +1,4 @@
-import type { SourceFile } from '@glassine/core/uploads/picking/source';
+import { pickedFolder, type Picked } from '@glassine/core/uploads/picking/source';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
@@ -11,7 +11,7 @@ async function askForUntouchedFiles(): Promise<void> {
   await PermissionsAndroid.request('android.permission.ACCESS_MEDIA_LOCATION');
 }
 
-async function photos(): Promise<SourceFile[] | 'denied'> {
+async function photos(): Promise<Picked | 'denied'> {
   if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return 'denied';
   // Each default here would hand over something other than the original.
   const { assets } = await ImagePicker.launchImageLibraryAsync({
@@ -24,49 +24,52 @@ async function photos(): Promise<SourceFile[] | 'denied'> {
     videoExportPreset: ImagePicker.VideoExportPreset.Passthrough,
     shouldDownloadFromNetwork: true,
   });
-  return Promise.all(
+  const picked = await Promise.all(
     (assets ?? []).map(async ({ uri, fileName, mimeType = '' }) => {
       const file = uri.startsWith(Paths.cache.uri) ? await keepCopy(uri) : new File(uri);
       return openSource(file, { name: fileName ?? Paths.basename(uri), mimeType });
     }),
   );
+  return { files: picked };
 }
 
-async function files(): Promise<SourceFile[]> {
+async function files(): Promise<Picked> {
   await askForUntouchedFiles();
   // Copying waits for the limit check. iOS hands over a copy of its own regardless.
   const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
-  return Promise.all(
+  const picked = await Promise.all(
     (assets ?? []).map(async ({ uri, name, mimeType = '' }) =>
       openSource(Platform.OS === 'ios' ? await keepCopy(uri) : new File(uri), { name, mimeType }),
     ),
   );
+  return { files: picked };
 }
 
 /** Outside Android's own storage, as in Downloads or a cloud drive, an address ends in an id. */
 const HIDES_NAMES = /^content:\/\/(?!com\.android\.externalstorage\.)/;
 
-function filesIn(directory: Directory, folders: string[]): SourceFile[] {
+function readFolder(directory: Directory, folders: string[]): Picked {
   const entries = directory.list();
   const names = HIDES_NAMES.test(directory.uri) ? directory.info().files : undefined;
-  return entries.flatMap((entry, index) => {
+  const inside = entries.map((entry, index) => {
     const name = (names?.length === entries.length && names[index]) || entry.name;
     return entry instanceof Directory
-      ? filesIn(entry, [...folders, name])
-      : { ...openSource(entry, { name, mimeType: '' }), folders };
+      ? readFolder(entry, [...folders, name])
+      : { files: [{ ...openSource(entry, { name, mimeType: '' }), folders }] };
   });
+  return pickedFolder(folders, inside);
 }
 
 /** The only picker that reads in place on iOS, which matters for a 40 GB film. */
-async function folder(): Promise<SourceFile[]> {
+async function folder(): Promise<Picked> {
   await askForUntouchedFiles();
   try {
     const picked = await Directory.pickDirectoryAsync();
     // Android puts the volume before a top folder's name, as in "primary:Shoots".
     const name = Platform.OS === 'android' ? picked.name.replace(/^[\w-]+:/, '') : picked.name;
-    return filesIn(picked, [name]);
+    return readFolder(picked, [name]);
   } catch (error) {
-    if (/_CANCELLED$/.test((error as { code?: string }).code ?? '')) return [];
+    if (/_CANCELLED$/.test((error as { code?: string }).code ?? '')) return { files: [] };
     throw error;
   }
 }

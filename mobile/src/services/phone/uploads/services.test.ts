@@ -1,6 +1,6 @@
 import { DAY } from '@glassine/core/clock';
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
-import type { SourceFile } from '@glassine/core/uploads/picking/source';
+import type { Picked, SourceFile } from '@glassine/core/uploads/picking/source';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
@@ -30,7 +30,7 @@ jest.mock('expo-notifications', () => ({
 const { uploader } = uploadsServices({} as never);
 const isIos = Platform.OS === 'ios';
 const askAndroid = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
-const pick = (kind: PickKind) => uploader.pick(kind) as Promise<SourceFile[]>;
+const pick = async (kind: PickKind) => ((await uploader.pick(kind)) as Picked).files;
 const answer = (call: unknown, value: object) => (call as jest.Mock).mockResolvedValueOnce(value);
 const textOf = async (source: SourceFile, start = 0, end = source.size) =>
   Buffer.from(await source.read({ start, end })).toString();
@@ -101,6 +101,18 @@ describe('pickers', () => {
     ]);
     files.forEach(uploader.sources.release);
     expect(raw.exists).toBe(true);
+  });
+
+  test('a folder keeps its empty folders, and one with only a system file is empty', async () => {
+    write(Paths.document, 'Gosau/RAW/1.nef', 'raw');
+    write(Paths.document, 'Gosau/Selects/.DS_Store', '');
+    new Directory(Paths.document, 'Gosau/RAW/Rejects').create();
+    answer(jest.spyOn(Directory, 'pickDirectoryAsync'), new Directory(Paths.document, 'Gosau'));
+    const { emptyFolders } = (await uploader.pick('folder')) as Picked;
+    expect(emptyFolders!.map((path) => path.join('/')).sort()).toEqual([
+      'Gosau/RAW/Rejects',
+      'Gosau/Selects',
+    ]);
   });
 
   test('files in a folder whose addresses are ids keep their real names', async () => {

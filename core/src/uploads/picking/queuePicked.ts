@@ -1,0 +1,191 @@
+import { wholeLibrary } from '../../library/placeItems';
+import { compareNames } from '../../library/sortItems';
+import { fitsUnder } from '../../rules/depth';
+import type { OpenWorkspace } from '../../workspaces/openWorkspace';
+import type { UploadQueue } from '../queue/queue';
+import { uploadsTo } from '../queue/snapshot';
+import type { Upload } from '../queue/upload';
+import { compareContents, type Comparer } from './duplicates';
+import { libraryAddress } from './librarySource';
+import { fitsSomePlan, sortByLimits, type Allowance, type SortedByLimits } from './limits';
+import {
+  filesOf,
+  isPickedAgain,
+  matchSources,
+  pathOf,
+  replaceWith,
+  retryPickedAgain,
+  without,
+  withoutRepeats,
+  type Pair,
+} from './pickedAgain';
+import { destinationsIn, findSameNameAndSize, findTooDeep, nameEntries } from './placeFiles';
+import { isInSystemFolder, isSystemFile, type Picked, type SourceFile } from './source';
+
+export type Sameness = 'equal' | 'unsure' | 'underWay';
+
+/** What a person may be asked. Null is a closed sheet, after which nothing more is queued. */
+export interface PickQuestions {
+  namesakes(pairs: Pair[]): Promise<'replace' | 'keepBoth' | null>;
+  tooDeep(files: SourceFile[], others: number): Promise<'rest' | null>;
+  /** With the id of the file that each is a twin of. */
+  twins(how: Sameness, fileIds: Map<SourceFile, string>): Promise<'skip' | 'keepBoth' | null>;
+  /** Any answer queues them all, and those that do not fit wait for room. */
+  overLimit(allowance: Allowance, files: SortedByLimits<SourceFile>): Promise<unknown>;
+}
+
+interface Place {
+  queue: UploadQueue;
+  open: OpenWorkspace;
+  folderId: string | null;
+}
+
+export interface Picking extends Place, Comparer {
+  /** Unknown when offline in someone else's workspace, which leaves the check to the server. */
+  allowance(): Promise<Allowance | undefined>;
+  ask: PickQuestions;
+}
+
+type Check = (picking: Picking, files: SourceFile[]) => Promise<SourceFile[] | null>;
+
+export const labelOf = ({ open, folderId }: Omit<Place, 'queue'>): string =>
+  open.library.path(folderId).at(-1)?.name ?? open.workspace.name;
+
+const queuedHere = ({ open, queue }: Place): Upload[] =>
+  uploadsTo(queue.snapshot(), open.workspace.id);
+
+/** Whatever is copied from a Library was wanted once already. */
+const isWanted = (file: SourceFile): boolean =>
+  !isSystemFile(file) || libraryAddress(file) !== null;
+
+/** Sends uploads whose folder was deleted to another, each below the folders that it was picked in. */
+export function redirect(place: Place, uploads: readonly Upload[]): void {
+  const { queue, open, folderId } = place;
+  const moving = new Set(uploads.map(({ id }) => id));
+  const others = queuedHere(place).filter(({ id }) => !moving.has(id));
+  const sources = uploads.map(({ id, source }) => ({ ...source, uploadId: id }));
+  const entries = nameEntries(open.library, folderId, sources, others);
+  const moves = entries.map(({ source, ...entry }) => [source.uploadId, entry] as const);
+  queue.redirect(new Map(moves), { folderId, label: labelOf(place) });
+}
+
+/** A file that was refused for its folder, picked again, goes where it was picked for. */
+function redirectPickedAgain(picking: Picking, files: SourceFile[]): Pair[] {
+  const withoutFolder = queuedHere(picking).filter(({ cause }) => cause === 'folder_gone');
+  const pairs = matchSources(withoutFolder, files, () => true).filter(isPickedAgain);
+  for (const { upload, file } of pairs) picking.queue.holdSource(upload.id, file);
+  redirect(
+    picking,
+    pairs.map(({ upload, file }) => ({ ...upload, source: file })),
+  );
+  return pairs;
+}
+
+async function askAboutTwins(
+  { ask }: Picking,
+  files: SourceFile[] | null,
+  how: Sameness,
+  fileIds: Map<SourceFile, string>,
+): Promise<SourceFile[] | null> {
+  if (!files || fileIds.size === 0) return files;
+  const answer = await ask.twins(how, fileIds);
+  return answer && (answer === 'skip' ? without(files, fileIds.keys()) : files);
+}
+
+const checkDepth: Check = async ({ open, folderId, ask }, files) => {
+  const deep = findTooDeep(open.library, folderId, files);
+  if (deep.length === 0) return files;
+  const rest = without(files, deep);
+  return (await ask.tooDeep(deep, rest.length)) && rest;
+};
+
+/** After a stall or a reload, people tend to pick the same files again rather than press Retry. */
+const checkQueue: Check = async (picking, picked) => {
+  const { queue, open, folderId, ask } = picking;
+  const redirected = redirectPickedAgain(picking, picked);
+  const rest = without(picked, filesOf(redirected));
+  const destinations = destinationsIn(open.library, folderId);
+  const found = await retryPickedAgain(queue, queuedHere(picking), rest, destinations);
+
+  const answer = found.namesakes.length > 0 ? await ask.namesakes(found.namesakes) : 'keepBoth';
+  if (!answer) return null;
+  const replaced = answer === 'replace' ? found.namesakes : [];
+  replaceWith(queue, replaced);
+
+  // The other files of a batch that has just been resumed need no question.
+  const resumed = [...redirected, ...found.retried, ...replaced];
+  const batchIds = new Set(resumed.map(({ upload }) => upload.batchId));
+  const delivered = queuedHere(picking).filter(
+    ({ batchId, fileId }) => batchIds.has(batchId) && open.library.get(fileId),
+  );
+  const alongside = found.underWay.filter(({ upload }) => batchIds.has(upload.batchId));
+  const files = withoutRepeats(delivered, without(rest, filesOf([...resumed, ...alongside])));
+  const repeated = found.underWay.filter(({ upload }) => !batchIds.has(upload.batchId));
+  const fileIds = new Map(repeated.map(({ file, upload }) => [file, upload.fileId]));
+  return askAboutTwins(picking, files, 'underWay', fileIds);
+};
+
+const checkDuplicates: Check = async (picking, files) => {
+  const candidates = findSameNameAndSize(picking.open.library, picking.folderId, files);
+  const { equal, unsure } = await compareContents(picking, candidates);
+  const rest = await askAboutTwins(picking, files, 'equal', equal);
+  return askAboutTwins(picking, rest, 'unsure', unsure);
+};
+
+/** Why each file that does not fit is blocked from the start. */
+async function checkLimits(
+  picking: Picking,
+  files: SourceFile[],
+): Promise<Map<SourceFile, Upload['cause']> | null> {
+  const allowance = files.length > 0 && (await picking.allowance());
+  if (!allowance) return new Map();
+  const sorted = sortByLimits(allowance, files);
+  const causes = new Map<SourceFile, Upload['cause']>();
+  for (const file of sorted.tooLarge) causes.set(file, 'file_too_large');
+  for (const file of sorted.noRoom) causes.set(file, 'storage_full');
+  return causes.size === 0 || (await picking.ask.overLimit(allowance, sorted)) ? causes : null;
+}
+
+/** A batch, or only folders to make. Null if a question ended it. */
+type Outcome = { batchId: string } | { folders: string[][] } | 'nothingThere' | null;
+
+async function checkAndQueue(picking: Picking, picked: Picked): Promise<Outcome> {
+  const { queue, open, folderId } = picking;
+  const depth = open.library.path(folderId).length;
+  const paths = (picked.emptyFolders ?? []).filter(
+    (path) => !isInSystemFolder(path) && fitsUnder(depth, path.length),
+  );
+  let files: SourceFile[] | null = picked.files.filter(isWanted);
+  if (files.length + paths.length === 0) return 'nothingThere';
+
+  const pathsOfFiles = new Map(files.map((file) => [file, pathOf(file)]));
+  files.sort((one, other) =>
+    compareNames(pathsOfFiles.get(one) ?? '', pathsOfFiles.get(other) ?? ''),
+  );
+  for (const check of [checkDepth, checkQueue, checkDuplicates]) {
+    files = files && (await check(picking, files));
+  }
+  const causes = files && (await checkLimits(picking, files));
+  if (!files || !causes) return null;
+
+  const possible = files.filter((file) => !causes.has(file) || fitsSomePlan(file));
+  if (possible.length === 0) return { folders: paths };
+  const entries = nameEntries(open.library, folderId, possible, queuedHere(picking));
+  queue.dismissEnded();
+  const batchId = await queue.add(
+    {
+      targetId: open.workspace.id,
+      label: labelOf(picking),
+      emptyFolders: paths.length > 0 ? { folderId, paths } : undefined,
+    },
+    entries.map((entry) => ({ ...entry, cause: causes.get(entry.source) })),
+  );
+  return { batchId };
+}
+
+/** Asks what needs asking, and queues the rest as one batch. Nothing is encrypted before then. */
+export async function queuePicked(picking: Picking, picked: Picked): Promise<Outcome> {
+  // Offline, names and depths are judged from as much of the index as this device has.
+  await Promise.allSettled([wholeLibrary(picking.open)]);
+  return checkAndQueue(picking, picked).finally(() => picking.queue.releaseUnheld(picked.files));
+}
