@@ -98,10 +98,10 @@ export async function updateRecords(
 export async function sealNumbered(
   open: OpenWorkspace,
   workspace: Workspace,
-  arrivals: readonly Item[],
+  placed: readonly Item[],
   before: ReadonlyMap<string, Item>,
 ): Promise<RecordSwap[]> {
-  const numbered = arrivals.filter(({ id, record }) => record !== before.get(id)?.record);
+  const numbered = placed.filter(({ id, record }) => record !== before.get(id)?.record);
   const ids = new Set(numbered.map(({ id }) => id));
   await awaitRows(open, [...ids]);
   const fresh = numbered.flatMap(({ id, parentId, name }) => {

@@ -1,5 +1,4 @@
-import { watchDrops } from '@glassine/core/uploads/browser/drops';
-import { pickInBrowser, type PickKind } from '@glassine/core/uploads/browser/pickers';
+import { watchDrops, pickInBrowser, type PickKind } from '@glassine/core/uploads/browser/pickers';
 import type { SourceFile } from '@glassine/core/uploads/picking/source';
 import { cloudUploadOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';

@@ -10,7 +10,13 @@ import { takeTurn } from '../db/takeTurn';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
 import { spend, spendOn } from '../limits/rateLimit';
-import { admits, requirePasscode, visitorColumns, type Arrival, type Visitor } from './arrival';
+import {
+  admits,
+  requirePasscode,
+  visitorColumns,
+  type LinkHolder,
+  type Visitor,
+} from './linkHolder';
 import { refusal } from './refusals';
 import { announceVisitor } from './reports';
 import { ensureSession, isSessionOf, knownVisitor } from './sessions';
@@ -26,9 +32,9 @@ const LETTER = {
   footnote: 'If you didn’t ask for a code, you can ignore this email.',
 };
 
-async function codeScope(ctx: Context, arrival: Arrival, email: string): Promise<CodeScope> {
-  const { link, ip } = arrival;
-  requirePasscode(arrival);
+async function codeScope(ctx: Context, holder: LinkHolder, email: string): Promise<CodeScope> {
+  const { link, ip } = holder;
+  requirePasscode(holder);
   if (admits(link, email)) return { purpose: 'visitor', id: link.id, email };
   // Someone with several addresses needs to be told. The limit keeps the list from being guessed.
   await spend(ctx, STRANGERS, `${link.id}:${ip}`);
@@ -37,12 +43,12 @@ async function codeScope(ctx: Context, arrival: Arrival, email: string): Promise
 
 export async function mailVisitorCode(
   ctx: Context,
-  arrival: Arrival,
+  holder: LinkHolder,
   email: string,
 ): Promise<void> {
-  await spend(ctx, PER_ADDRESS, arrival.ip);
-  const scope = await codeScope(ctx, arrival, email);
-  await spendOn(ctx, [[PER_LINK, arrival.link.id]], () => sendCode(ctx, scope, LETTER));
+  await spend(ctx, PER_ADDRESS, holder.ip);
+  const scope = await codeScope(ctx, holder, email);
+  await spendOn(ctx, [[PER_LINK, holder.link.id]], () => sendCode(ctx, scope, LETTER));
 }
 
 async function mergeVisitor(tx: Database, from: Visitor, into: Visitor): Promise<Visitor> {
@@ -59,12 +65,12 @@ async function mergeVisitor(tx: Database, from: Visitor, into: Visitor): Promise
 /** What a browser did with no address joins that address. Two proved addresses stay two people. */
 async function identify(
   tx: Database,
-  arrival: Arrival,
+  holder: LinkHolder,
   current: Visitor,
   email: string,
   now: number,
 ): Promise<Visitor> {
-  const { workspaceId, targetId } = arrival.link;
+  const { workspaceId, targetId } = holder.link;
   const [earlier] = await tx
     .select(visitorColumns)
     .from(visitors)
@@ -85,32 +91,32 @@ async function identify(
   const newcomer = { workspaceId, targetId, ...proof, createdAt: now };
   const other =
     earlier ?? onlyRow(await tx.insert(visitors).values(newcomer).returning(visitorColumns));
-  await tx.update(visitorSessions).set({ visitorId: other.id }).where(isSessionOf(arrival));
+  await tx.update(visitorSessions).set({ visitorId: other.id }).where(isSessionOf(holder));
   return other;
 }
 
 export async function proveAddress(
   ctx: Context,
-  arrival: Arrival,
+  holder: LinkHolder,
   { email, code }: { email: string; code: string },
 ): Promise<Visitor> {
-  requirePasscode(arrival);
-  const before = await ensureSession(ctx, arrival);
+  requirePasscode(holder);
+  const before = await ensureSession(ctx, holder);
   await redeemCode(
     ctx,
-    { purpose: 'visitor', id: arrival.link.id, email },
+    { purpose: 'visitor', id: holder.link.id, email },
     emailedCode.safeParse(code).data ?? code,
   );
   return ctx.db.transaction(async (tx) => {
-    await takeTurn(tx, `visitors of ${arrival.link.targetId}`);
-    const current = (await knownVisitor(tx, arrival)) ?? before;
+    await takeTurn(tx, `visitors of ${holder.link.targetId}`);
+    const current = (await knownVisitor(tx, holder)) ?? before;
     // Waits for this visitor's writes in flight, so that a merge carries them along.
     await tx
       .select({ id: visitors.id })
       .from(visitors)
       .where(eq(visitors.id, current.id))
       .for('update');
-    const visitor = await identify(tx, arrival, current, email, ctx.clock.now());
+    const visitor = await identify(tx, holder, current, email, ctx.clock.now());
     await announceVisitor(tx, visitor.id);
     if (visitor.id !== current.id) await publish(tx, `visitor:${current.id}`, ACCESS_CHANGED);
     return visitor;

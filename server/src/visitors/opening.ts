@@ -7,7 +7,7 @@ import { galleries, galleryItems } from '../db/schema/galleries';
 import { grants, shareLinks } from '../db/schema/sharing';
 import type { LinkRow } from '../sharing/access';
 import { announceLink } from '../sharing/announce';
-import { requirePasscode, type Arrival } from './arrival';
+import { requirePasscode, type LinkHolder } from './linkHolder';
 import { galleryFiles, listGallery } from './galleryListing';
 import { listItems } from './listing';
 import { refusal } from './refusals';
@@ -67,11 +67,15 @@ async function contentOf(db: Database, visit: Visit): Promise<Content> {
   return { gallery: null, listing: await listItems(db, visit, FIRST_PAGE) };
 }
 
-export async function openLink(ctx: Context, arrival: Arrival, exposed: boolean): Promise<Opening> {
-  const { link } = arrival;
+export async function openLink(
+  ctx: Context,
+  holder: LinkHolder,
+  exposed: boolean,
+): Promise<Opening> {
+  const { link } = holder;
   if (exposed) await flagExposed(ctx, link);
-  requirePasscode(arrival);
-  const visit = passGates({ ...arrival, visitor: await ensureSession(ctx, arrival) });
+  requirePasscode(holder);
+  const visit = passGates({ ...holder, visitor: await ensureSession(ctx, holder) });
   const [sender, content] = await Promise.all([senderOf(ctx.db, visit), contentOf(ctx.db, visit)]);
   const { linkedShareKey, allowDownload, expiresAt } = link;
   return { ...visit, ...sender, ...content, linkedShareKey, allowDownload, expiresAt };

@@ -4,7 +4,7 @@ import { visitorSessions } from '../db/schema/visitors';
 import { hashToken } from '../http/tokens';
 import { spend } from '../limits/rateLimit';
 import { matchesPasscode } from '../sharing/passcodes';
-import type { Arrival } from './arrival';
+import type { LinkHolder } from './linkHolder';
 import { refusal } from './refusals';
 import { ensureSession, isSessionOf } from './sessions';
 
@@ -16,7 +16,7 @@ const PER_PASSCODE = { name: 'passcodesPerLink', most: 1000, perMs: DAY, message
 /** Only wrong guesses count, so a whole wedding on one wifi gets in. A new passcode starts afresh. */
 async function countWrongGuesses(
   ctx: Context,
-  { sessionHash, ip }: Arrival,
+  { sessionHash, ip }: LinkHolder,
   passcodeHash: string,
   wrong: number,
 ): Promise<void> {
@@ -28,17 +28,17 @@ async function countWrongGuesses(
 
 export async function checkPasscode(
   ctx: Context,
-  arrival: Arrival,
+  holder: LinkHolder,
   passcode: string,
 ): Promise<void> {
-  const { passcodeHash } = arrival.link;
-  if (passcodeHash === null || passcodeHash === arrival.givenPasscodeHash) return;
-  await ensureSession(ctx, arrival);
+  const { passcodeHash } = holder.link;
+  if (passcodeHash === null || passcodeHash === holder.givenPasscodeHash) return;
+  await ensureSession(ctx, holder);
 
-  await countWrongGuesses(ctx, arrival, passcodeHash, 0);
+  await countWrongGuesses(ctx, holder, passcodeHash, 0);
   const isRight = await matchesPasscode(passcode, passcodeHash);
   // Checked again for a right guess too, or a burst sent together would all be judged.
-  await countWrongGuesses(ctx, arrival, passcodeHash, isRight ? 0 : 1);
+  await countWrongGuesses(ctx, holder, passcodeHash, isRight ? 0 : 1);
   if (!isRight) throw refusal('wrong_passcode');
-  await ctx.db.update(visitorSessions).set({ passcodeHash }).where(isSessionOf(arrival));
+  await ctx.db.update(visitorSessions).set({ passcodeHash }).where(isSessionOf(holder));
 }

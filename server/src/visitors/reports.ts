@@ -8,7 +8,7 @@ import { shareLinks } from '../db/schema/sharing';
 import { linkDownloads, linkOpens, visitorSessions, visitors } from '../db/schema/visitors';
 import { spend } from '../limits/rateLimit';
 import { announceLink, announceLinks } from '../sharing/announce';
-import type { Visitor } from './arrival';
+import type { Visitor } from './linkHolder';
 import { refusal } from './refusals';
 import type { Visit } from './requireVisitor';
 

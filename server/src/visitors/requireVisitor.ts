@@ -3,7 +3,13 @@ import type { TargetType } from '@glassine/core/crypto/shareKeys';
 import type { LinkRights } from '@glassine/core/rules/linkRights';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { admits, requireArrival, requirePasscode, type Arrival, type Visitor } from './arrival';
+import {
+  admits,
+  requireLinkHolder,
+  requirePasscode,
+  type LinkHolder,
+  type Visitor,
+} from './linkHolder';
 import { refusal } from './refusals';
 
 /** A visitor who has passed every gate of a link. */
@@ -18,9 +24,9 @@ export interface Visit {
   visitor: Visitor;
 }
 
-export function passGates(arrival: Arrival): Visit {
-  const { link, visitor } = arrival;
-  requirePasscode(arrival);
+export function passGates(holder: LinkHolder): Visit {
+  const { link, visitor } = holder;
+  requirePasscode(holder);
   if (!admits(link, visitor?.email)) {
     throw refusal(link.targetType === 'signature' ? 'signer_needed' : 'email_needed');
   }
@@ -44,7 +50,7 @@ export async function requireVisitor(
   request: FastifyRequest,
   targetType?: TargetType,
 ): Promise<Visit> {
-  const visit = passGates(await requireArrival(ctx, request));
+  const visit = passGates(await requireLinkHolder(ctx, request));
   if (targetType && visit.targetType !== targetType) throw notFound(targetType);
   return visit;
 }

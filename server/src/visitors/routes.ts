@@ -10,7 +10,7 @@ import {
 } from '@glassine/core/api/contracts/visitors';
 import type { Area } from '../area';
 import { route } from '../http/route';
-import { requireArrival } from './arrival';
+import { requireLinkHolder } from './linkHolder';
 import { mailVisitorCode, proveAddress } from './emailCheck';
 import { listItems } from './listing';
 import { openLink } from './opening';
@@ -22,18 +22,18 @@ import { sendSharedFile } from './sharedFile';
 export const visitorsArea: Area = {
   routes: [
     route(startVisit, async (ctx, { request, body }) =>
-      openLink(ctx, await requireArrival(ctx, request), body.exposed),
+      openLink(ctx, await requireLinkHolder(ctx, request), body.exposed),
     ),
     route(enterPasscode, async (ctx, { request, body }) => {
-      await checkPasscode(ctx, await requireArrival(ctx, request), body.passcode);
+      await checkPasscode(ctx, await requireLinkHolder(ctx, request), body.passcode);
       return {};
     }),
     route(sendVisitorCode, async (ctx, { request, body }) => {
-      await mailVisitorCode(ctx, await requireArrival(ctx, request), body.email);
+      await mailVisitorCode(ctx, await requireLinkHolder(ctx, request), body.email);
       return {};
     }),
     route(verifyVisitorCode, async (ctx, { request, body }) =>
-      proveAddress(ctx, await requireArrival(ctx, request), body),
+      proveAddress(ctx, await requireLinkHolder(ctx, request), body),
     ),
     route(nameVisitor, async (ctx, { request, body }) =>
       saveLabel(ctx, await requireVisitor(ctx, request), body.label),

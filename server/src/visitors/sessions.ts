@@ -5,17 +5,17 @@ import { onlyRow, type Database } from '../db/database';
 import { visitorSessions, visitors } from '../db/schema/visitors';
 import { takeTurn } from '../db/takeTurn';
 import { spend } from '../limits/rateLimit';
-import { visitorColumns, type Arrival, type Visitor } from './arrival';
+import { visitorColumns, type LinkHolder, type Visitor } from './linkHolder';
 
 const NEW_SESSIONS = { name: 'visitorSessions', most: 1000, perMs: HOUR };
 
-export const isSessionOf = ({ sessionHash, link }: Arrival): SQL | undefined =>
+export const isSessionOf = ({ sessionHash, link }: LinkHolder): SQL | undefined =>
   and(eq(visitorSessions.tokenHash, sessionHash), eq(visitorSessions.linkId, link.id));
 
 /** Who this browser is on this link, or failing that on another link to the same target. */
 export async function knownVisitor(
   db: Database,
-  { sessionHash, link }: Arrival,
+  { sessionHash, link }: LinkHolder,
 ): Promise<Visitor | undefined> {
   const [visitor] = await db
     .select(visitorColumns)
@@ -28,9 +28,9 @@ export async function knownVisitor(
 }
 
 /** Gives a browser its session on a link. A session alone passes no gate. */
-export async function ensureSession(ctx: Context, arrival: Arrival): Promise<Visitor> {
-  if (arrival.visitor) return arrival.visitor;
-  const { link, sessionHash, ip } = arrival;
+export async function ensureSession(ctx: Context, holder: LinkHolder): Promise<Visitor> {
+  if (holder.visitor) return holder.visitor;
+  const { link, sessionHash, ip } = holder;
   const { workspaceId, targetId } = link;
   const createdAt = ctx.clock.now();
   await spend(ctx, NEW_SESSIONS, `${link.id}:${ip}`);
@@ -38,7 +38,7 @@ export async function ensureSession(ctx: Context, arrival: Arrival): Promise<Vis
   return ctx.db.transaction(async (tx) => {
     await takeTurn(tx, sessionHash);
     const visitor =
-      (await knownVisitor(tx, arrival)) ??
+      (await knownVisitor(tx, holder)) ??
       onlyRow(
         await tx
           .insert(visitors)

@@ -1,5 +1,4 @@
-import type { DropListener } from '@glassine/core/uploads/browser/drops';
-import type { PickKind } from '@glassine/core/uploads/browser/pickers';
+import type { DropListener, PickKind } from '@glassine/core/uploads/browser/pickers';
 import type { Claim } from '@glassine/core/uploads/queue/queue';
 import type { SealPart } from '@glassine/core/uploads/sending/sealing';
 import type { Picked } from '@glassine/core/uploads/picking/source';

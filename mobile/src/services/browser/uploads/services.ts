@@ -1,7 +1,6 @@
 import { keepScreenOn, warnBeforeLeaving } from '@glassine/core/browser/leaving';
 import { blobTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
-import { watchDrops } from '@glassine/core/uploads/browser/drops';
-import { pickInBrowser } from '@glassine/core/uploads/browser/pickers';
+import { watchDrops, pickInBrowser } from '@glassine/core/uploads/browser/pickers';
 import { sealInWorkers } from '@glassine/core/uploads/browser/workerSealing';
 import { HANDLES_ONLY } from '@glassine/core/uploads/picking/heldSources';
 import type { ServiceFactory } from '../../types/general';

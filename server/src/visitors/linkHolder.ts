@@ -16,7 +16,7 @@ export type Visitor = Pick<
 >;
 
 /** Someone who holds a working link, and may not have passed its gates yet. */
-export interface Arrival {
+export interface LinkHolder {
   link: LinkRow;
   /** Differs by target, so that stored sessions do not tie one browser's visits together. */
   sessionHash: string;
@@ -44,7 +44,10 @@ async function whyMissing({ db }: Context, accessToken: string): Promise<ApiErro
 }
 
 /** One query, since it runs for every thumbnail. */
-export async function requireArrival(ctx: Context, request: FastifyRequest): Promise<Arrival> {
+export async function requireLinkHolder(
+  ctx: Context,
+  request: FastifyRequest,
+): Promise<LinkHolder> {
   const [, linkId, accessToken, browserToken] = BEARER.exec(bearerToken(request)) ?? [];
   if (!linkId || !accessToken || !browserToken) throw refusal('link_unknown');
 
@@ -69,16 +72,16 @@ export async function requireArrival(ctx: Context, request: FastifyRequest): Pro
     .where(and(eq(shareLinks.id, linkId), eq(shareLinks.tokenHash, hashToken(accessToken))));
   if (!found) throw await whyMissing(ctx, accessToken);
 
-  const { publishedAt, ...arrival } = found;
-  const { revokedAt, expiresAt, targetType, isPreview } = arrival.link;
+  const { publishedAt, ...holder } = found;
+  const { revokedAt, expiresAt, targetType, isPreview } = holder.link;
   if (revokedAt !== null) throw refusal('link_revoked');
   if (expiresAt !== null && expiresAt <= ctx.clock.now()) throw refusal('link_expired');
   if (targetType === 'gallery' && publishedAt === null && !isPreview)
     throw refusal('link_unpublished');
-  return { ...arrival, ip: request.ip };
+  return { ...holder, ip: request.ip };
 }
 
-export function requirePasscode({ link, givenPasscodeHash }: Arrival): void {
+export function requirePasscode({ link, givenPasscodeHash }: LinkHolder): void {
   if (link.passcodeHash !== null && link.passcodeHash !== givenPasscodeHash) {
     throw refusal('passcode_needed');
   }
