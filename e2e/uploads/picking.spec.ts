@@ -185,5 +185,6 @@ test('a folder queued offline keeps its tree and loses its system files, and dro
     photo.subarray(5000, 5032),
     preview.subarray(3000, 3032),
     first.key,
+    first.studio!.contentHash!.slice(2),
   ]);
 });

@@ -1,4 +1,4 @@
-import { isFile, type FileItem, type Item } from '../library/item';
+import { isFile, isFolder, type FileItem, type Item } from '../library/item';
 import type { Tree } from '../library/library';
 import { avoidShared } from '../sharing/avoidShared';
 import { sourceFromItem } from '../uploads/picking/librarySource';
@@ -22,6 +22,18 @@ export function planCopy(
       ? { file: item, folders }
       : planCopy(tree, tree.children(item.id), [...folders, item.name]),
   );
+}
+
+/** The paths of the folders in the items that hold nothing, which no file's copy would make. */
+export function emptyFoldersIn(
+  tree: Pick<Tree, 'children'>,
+  items: readonly Item[],
+  above: string[] = [],
+): string[][] {
+  return items.filter(isFolder).flatMap(({ id, name }) => {
+    const [path, inside] = [[...above, name], tree.children(id)];
+    return inside.length === 0 ? [path] : emptyFoldersIn(tree, inside, path);
+  });
 }
 
 /** What to upload at the top of the target workspace. */

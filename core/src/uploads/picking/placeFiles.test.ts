@@ -4,6 +4,7 @@ import { primitives } from '../../../../dev/testing/primitives';
 import { blankSource } from '../../../../dev/testing/uploadsQueue';
 import type { Item } from '../../library/item';
 import { GB } from '../../rules/sizes';
+import { emptyFoldersIn } from '../../team/copyPlan';
 import { isSystemFile, type SourceFile } from './source';
 import { destinationsIn, findSameNameAndSize, findTooDeep, nameEntries } from './placeFiles';
 import { sortByLimits } from './limits';
@@ -81,6 +82,15 @@ test('a file goes where an upload does only in the same folder, and a deleted on
   const files = [file, picked('a.jpg')];
   expect(goingWith(libraryOf(day), files, upload)).toEqual([file]);
   expect(goingWith(libraryOf(), files, upload)).toEqual([]);
+});
+
+test('a copy for another workspace lists its empty folders', () => {
+  const shoot = testFolder('Shoot');
+  const inside = [
+    testFolder('Selects', { parentId: shoot.id }),
+    testFile('a.jpg', { parentId: shoot.id }),
+  ];
+  expect(emptyFoldersIn(libraryOf(shoot, ...inside), [shoot])).toEqual([['Shoot', 'Selects']]);
 });
 
 test('names avoid the folder, the queue and each other', () => {

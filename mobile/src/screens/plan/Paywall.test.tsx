@@ -1,12 +1,15 @@
 import { ApiError, offline } from '@glassine/core/api/errors';
-import { postPurchase } from '@glassine/core/api/contracts/plan';
+import { getProfile } from '@glassine/core/api/contracts/accounts';
+import { getSubscription, postPurchase } from '@glassine/core/api/contracts/plan';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { testOpenAccount } from '../../../jest/accounts';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { StoreBilling } from '../../../modules/store-billing';
 import { billing } from '../../services/phone/plan/billing';
 import { BackgroundProvider } from '../../state/background/BackgroundProvider';
 import { Paywall } from './Paywall';
+import { PlanScreen } from './PlanScreen';
 
 jest.mock('../../../modules/store-billing', () => ({
   StoreBilling: {
@@ -53,6 +56,26 @@ test('buys the chosen period at the store’s price, bound to the account', asyn
     'c0a8f3a2-7d1e-4b58-9a3c-2f6e1d4b7a90',
   );
   expect(call).toHaveBeenCalledWith(postPurchase, { body: { store, proof: 'signed' } });
+});
+
+test('just after a lapse, Plan says that Pro ended, shows Free and offers Pro again', async () => {
+  const { profile } = await testOpenAccount();
+  let plan = 'pro';
+  async function answer(endpoint: unknown) {
+    if (endpoint === getProfile) return { ...profile, plan };
+    if (endpoint !== getSubscription) throw offline();
+    plan = 'free';
+    return { subscription: { store, active: false, activeUntil: Date.now(), renews: false } };
+  }
+  await renderWithApp(<PlanScreen />, {
+    services: { billing },
+    api: { call: answer } as any,
+    profile: { plan: 'pro' },
+  });
+
+  await screen.findByText(/Pro ended/);
+  expect(screen.getByText('Free')).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Subscribe' });
 });
 
 test.each([

@@ -1,8 +1,11 @@
 import { formatBytes } from '@glassine/core/rules/sizes';
+import { avoidShared } from '@glassine/core/sharing/avoidShared';
 import { copySources, type PlannedCopy } from '@glassine/core/team/copyPlan';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
+import { toast } from '../../components/feedback/toast';
 import { FieldNote } from '../../components/form/Field';
 import { Row } from '../../components/rows/Row';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -13,9 +16,11 @@ import { useNewWorkspace } from '../workspaces/useNewWorkspace';
 
 export function CopySheet({
   copies,
+  emptyFolders,
   onClose,
 }: {
   copies: PlannedCopy[];
+  emptyFolders: string[][];
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation('team');
@@ -27,10 +32,18 @@ export function CopySheet({
   const chosen = useRef<() => unknown>(undefined);
   const newWorkspace = useNewWorkspace(choose);
 
+  async function copyTo(target: OpenWorkspace): Promise<void> {
+    const folders = emptyFolders.map(await avoidShared(target, null));
+    await upload(
+      { workspaceId: target.workspace.id, folderId: null },
+      copySources(target, copies),
+      folders,
+    );
+  }
+
   function choose(workspaceId: string): void {
     const target = hub.open(workspaceId);
-    chosen.current = () =>
-      target && upload({ workspaceId, folderId: null }, copySources(target, copies));
+    chosen.current = () => target && copyTo(target).catch(toast.error);
     onClose();
   }
 

@@ -1,5 +1,5 @@
 import { repairName } from '@glassine/core/rules/names';
-import { planCopy, type PlannedCopy } from '@glassine/core/team/copyPlan';
+import { emptyFoldersIn, planCopy, type PlannedCopy } from '@glassine/core/team/copyPlan';
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { toast } from '../../components/feedback/toast';
 import { i18n } from '../../locales/i18n';
@@ -11,6 +11,7 @@ import { CopyToWorkspaceContext, type CopyToWorkspace } from './useCopyToWorkspa
 export function TeamProvider({ children }: PropsWithChildren): ReactNode {
   const hub = useWorkspaceHub();
   const [copies, setCopies] = useState<PlannedCopy[]>([]);
+  const [emptyFolders, setEmptyFolders] = useState<string[][]>([]);
   useAccessNews();
 
   const copyToWorkspace = useCallback<CopyToWorkspace>(
@@ -20,13 +21,11 @@ export function TeamProvider({ children }: PropsWithChildren): ReactNode {
         .open(items[0]?.workspaceId ?? '')
         ?.sync()
         .then((library) => {
-          const planned = planCopy(
-            library,
-            items,
-            folderName ? [repairName(folderName, 'folder')] : [],
-          );
+          const above = folderName ? [repairName(folderName, 'folder')] : [];
+          const planned = planCopy(library, items, above);
           if (planned.length === 0) toast.info(i18n.t('team:copy.nothing'));
           setCopies(planned);
+          setEmptyFolders(emptyFoldersIn(library, items, above));
         }, toast.error);
     },
     [hub],
@@ -35,7 +34,7 @@ export function TeamProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <CopyToWorkspaceContext value={copyToWorkspace}>
       {children}
-      <CopySheet copies={copies} onClose={() => setCopies([])} />
+      <CopySheet copies={copies} emptyFolders={emptyFolders} onClose={() => setCopies([])} />
     </CopyToWorkspaceContext>
   );
 }

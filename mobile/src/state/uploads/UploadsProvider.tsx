@@ -21,7 +21,7 @@ import { queueChanged } from './slices';
 import { useKeepGoing, useQueueConditions } from './useQueueConditions';
 import { useBatchOutcomes } from './useBatchOutcomes';
 import { useUploadActions } from './useUploadActions';
-import { UploadsContext } from './useUploads';
+import { comparisons, UploadsContext } from './useUploads';
 
 onSignOut(({ uploader }) => uploader.wipe?.());
 
@@ -37,7 +37,10 @@ export function UploadsProvider({ children }: PropsWithChildren): ReactNode {
     const made = createDeviceQueue(services, account, vault, hub);
     made.queue.subscribe((snapshot) => dispatch(queueChanged(snapshot)));
     setDevice(made);
-    return () => made.queue.close();
+    return () => {
+      made.queue.close();
+      for (const { stop } of comparisons.entries()) stop();
+    };
   }, [account, dispatch, hub, services, vault]);
 
   return device && <RunningQueue device={device}>{children}</RunningQueue>;
