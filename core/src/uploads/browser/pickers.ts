@@ -8,9 +8,16 @@ interface FileInput extends Pick<EventTarget, 'addEventListener'> {
   remove(): void;
 }
 
-// Systems leave HEIC and RAW files out of `image/*`, and Safari converts HEIC unless it is named.
-const PHOTO_TYPES =
-  'image/*,video/*,image/heic,image/heif,.heic,.heif,.hif,.dng,.cr2,.cr3,.nef,.nrw,.arw,.raf,.orf,.rw2,.pef';
+// Apple's systems count HEIC and RAW files as `image/*`, and the others need them named.
+const PHOTO_TYPES = 'image/*,video/*,.dng,.cr2,.cr3,.nef,.nrw,.arw,.raf,.orf,.rw2,.pef';
+const HEIC_TYPES = 'image/heic,image/heif,.heic,.heif,.hif';
+
+/**
+ * Safari on a Mac converts each photo whose type is not named into the first named type that it
+ * can write, even one named by its extension. So HEIC is named only to engines known to be others.
+ */
+const photoTypes = (): string =>
+  /(Chrome|Firefox)\//.test(navigator.userAgent) ? `${PHOTO_TYPES},${HEIC_TYPES}` : PHOTO_TYPES;
 
 function toPicked(file: File): SourceFile {
   return { ...sourceFromFile(file), folders: file.webkitRelativePath.split('/').slice(0, -1) };
@@ -26,7 +33,7 @@ export function pickInBrowser<Input extends FileInput>(
     type: 'file',
     hidden: true,
     multiple: true,
-    accept: kind === 'photos' ? PHOTO_TYPES : '',
+    accept: kind === 'photos' ? photoTypes() : '',
     webkitdirectory: kind === 'folder',
   });
   return new Promise((resolve) => {
