@@ -1,7 +1,9 @@
 import { isFile } from '@glassine/core/library/item';
 import sharp from 'sharp';
+import { makeFilm } from '../../dev/testing/film';
 import { shareItems } from '../../dev/testing/sharing';
 import { addFiles } from '../../dev/testing/sharingStudio';
+import { readBack } from '../../dev/testing/uploads';
 import { expect, test } from '../support/fixtures';
 import { expectFaithful } from '../support/previews';
 import { expectUploaded, pickFiles } from '../support/uploads';
@@ -62,6 +64,37 @@ test('each format and orientation gets upright pictures in true colour', async (
     expect.soft(item.record, name).toMatchObject((await sharp(buffer).metadata()).autoOrient);
     await expectFaithful(open.account, item, buffer);
   }
+});
+
+test('a video’s frame is waited for, and an empty one is never stored', async ({
+  page,
+  server,
+}) => {
+  // As WebKit may: the first tries draw nothing. For the longer film, none ever draws anything.
+  await page.addInitScript(() => {
+    const { drawImage } = OffscreenCanvasRenderingContext2D.prototype;
+    let tries = 0;
+    OffscreenCanvasRenderingContext2D.prototype.drawImage = function (source, ...place) {
+      const isEmpty = source instanceof HTMLVideoElement && (source.duration > 5 || ++tries < 3);
+      if (!isEmpty) drawImage.call(this, source, ...place);
+    };
+  });
+  const { open } = await openLibraryOf(page, server, []);
+  await pickFiles(page, [
+    { name: 'Late.webm', mimeType: 'video/webm', buffer: await makeFilm(4) },
+    { name: 'Never.webm', mimeType: 'video/webm', buffer: await makeFilm(8) },
+  ]);
+  await expectUploaded(page, 2);
+
+  const files = (await open.sync()).children(null);
+  const previewOf = (name: string) =>
+    readBack(
+      open,
+      files.find((file) => file.name === name)!,
+      'preview',
+    );
+  expect((await sharp(await previewOf('Late.webm')).stats()).entropy).toBeGreaterThan(3);
+  await expect(previewOf('Never.webm')).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('a thumbnail that cannot be drawn gives way to the file’s type, for owner and client', async ({

@@ -1,10 +1,13 @@
 import { createWorkerPool, type RunInWorker } from '../../browser/workerPool';
-import { unlessCancelled } from '../../cancelling';
+import { pause, unlessCancelled } from '../../cancelling';
+import { systemClock } from '../../clock';
 import { blobUrl } from '../../downloads/browser/blobUrl';
 import { createPreviews } from '../createPreviews';
-import type { Previews, PreviewSet, PreviewSource } from '../previews';
+import { NO_PREVIEWS, type Previews, type PreviewSet, type PreviewSource } from '../previews';
 import { posterSecond, withDuration } from '../video';
 import type { PreviewJob } from './messages';
+
+const FRAME_WAITS_MS = [50, 100, 200, 400, 800, 1600];
 
 interface VideoElement extends EventTarget {
   src: string;
@@ -36,10 +39,25 @@ function once(video: VideoElement, event: string, signal: AbortSignal): Promise<
 }
 
 /** Drawing applies the video's rotation, which a bitmap taken straight from it may lose. */
-function currentFrame(video: VideoElement): ImageBitmap {
+function currentFrame(video: VideoElement): ImageBitmap | null {
   const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
-  canvas.getContext('2d')?.drawImage(video as unknown as CanvasImageSource, 0, 0);
-  return canvas.transferToImageBitmap();
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  context?.drawImage(video as unknown as CanvasImageSource, 0, 0);
+  const isDrawn = context?.getImageData(0, 0, canvas.width, canvas.height).data.some(Boolean);
+  return isDrawn ? canvas.transferToImageBitmap() : null;
+}
+
+/** WebKit can end a seek before it has the frame, and until then draws nothing. */
+async function frameOnceDecoded(
+  video: VideoElement,
+  signal: AbortSignal,
+): Promise<ImageBitmap | null> {
+  for (const waitMs of FRAME_WAITS_MS) {
+    const frame = currentFrame(video);
+    if (frame) return frame;
+    await pause(systemClock, waitMs, signal);
+  }
+  return currentFrame(video);
 }
 
 /** Workers have no `<video>`, so the page takes the frame and a worker does the rest. */
@@ -55,8 +73,8 @@ async function previewVideo(
     await once(video, 'loadedmetadata', signal);
     video.currentTime = posterSecond(video.duration);
     await once(video, 'seeked', signal);
-    const frame = currentFrame(video);
-    const set = await run({ task: 'frame', frame }, signal, [frame]);
+    const frame = await frameOnceDecoded(video, signal);
+    const set = frame ? await run({ task: 'frame', frame }, signal, [frame]) : NO_PREVIEWS;
     return withDuration(set, video.duration);
   } finally {
     video.removeAttribute('src');
