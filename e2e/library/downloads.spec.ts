@@ -52,6 +52,7 @@ test('a download that is cancelled or damaged never looks complete', async ({ pa
   await interfere(page, () => undefined);
   const cancelled = await download(page, 'Rushes.bin');
   await page.getByRole('button', { name: 'Cancel download' }).click();
+  await expect(page.getByText('is incomplete, so delete it')).toBeVisible();
   expect(await cancelled.failure()).not.toBeNull();
 
   const held: Route[] = [];

@@ -86,6 +86,7 @@ test('a streamed ZIP can be cancelled, never looks complete when damaged, and re
   await button(page, 'Downloading, 18%').click();
   await button(page, 'Cancel download').click();
   await expect(heading(page, 'Download cancelled')).toBeVisible();
+  await expect(page.getByText('is incomplete, so delete it')).toBeVisible();
   expect(await cancelled.failure()).not.toBeNull();
 
   const damaged = await beginBy('Try again');

@@ -4,7 +4,8 @@ import { SEGMENT_PLAIN_BYTES, type Span } from '../crypto/contentSizes';
 import type { RemoteFile } from './remoteFile';
 
 const PIECE_BYTES = 2 * SEGMENT_PLAIN_BYTES;
-const MAX_PIECES_AHEAD = 5;
+const PIECES_AHEAD = 5;
+const PLAYER_PIECES_AHEAD = 2;
 
 export interface Piece {
   file: RemoteFile;
@@ -17,16 +18,19 @@ export interface Watching {
   onProgress?: (doneBytes: number) => void;
   /** Why the bytes are not coming, while that is waited out, and null once they come again. */
   onFault?: (error: unknown) => void;
+  /** A browser has begun to write the file. If it stops short now, what was written may stay. */
+  onFileBegun?: () => void;
 }
 
 /** Cuts on segment boundaries. An empty file has one piece, so its one segment is checked too. */
 export function* piecesOf(
   file: RemoteFile,
   range: Span = { start: 0, end: file.size },
+  pieceBytes = PIECE_BYTES,
 ): Generator<Piece> {
   let { start } = range;
   do {
-    const end = Math.min(range.end, start - (start % SEGMENT_PLAIN_BYTES) + PIECE_BYTES);
+    const end = Math.min(range.end, start - (start % SEGMENT_PLAIN_BYTES) + pieceBytes);
     yield { file, range: { start, end } };
     start = end;
   } while (start < range.end);
@@ -36,6 +40,7 @@ export function* piecesOf(
 export async function* readPieces(
   pieces: Iterable<Piece>,
   { signal, onProgress, onFault }: Watching = {},
+  piecesAhead = PIECES_AHEAD,
 ): AsyncGenerator<Bytes, void> {
   const controller = within(signal);
   const waiting = pieces[Symbol.iterator]();
@@ -58,7 +63,7 @@ export async function* readPieces(
     for (let reading = ahead.shift(); reading; reading = ahead.shift()) {
       const bytes = await reading;
       throwIfCancelled(signal);
-      request(MAX_PIECES_AHEAD);
+      request(piecesAhead);
       doneBytes += bytes.length;
       onProgress?.(doneBytes);
       yield bytes;
@@ -74,6 +79,15 @@ export function streamFile(
   { range, ...watching }: Watching & { range?: Span } = {},
 ): AsyncGenerator<Bytes, void> {
   return readPieces(piecesOf(file, range), watching);
+}
+
+/** A player asks for the rest of a file and hangs up once it has enough, so little is fetched ahead. */
+export function streamToPlayer(
+  file: RemoteFile,
+  range: Span,
+  watching: Watching,
+): AsyncGenerator<Bytes, void> {
+  return readPieces(piecesOf(file, range, SEGMENT_PLAIN_BYTES), watching, PLAYER_PIECES_AHEAD);
 }
 
 /** For what has to be in memory to be shown, such as a photo or a PDF. */

@@ -35,9 +35,11 @@ async function runAndTell(transfer: Transfer): Promise<void> {
   const stage = await transfer.run().finally(stopTelling);
   const { name } = transfer.download;
   if (stage.name === 'saved') toast(text.saved(name));
+  if (stage.name === 'waiting' && stage.leftPart) toast(`${text.cancelled} ${text.incomplete}`);
   if (stage.name !== 'failed') return;
   const action = { label: common.tryAgain, run: () => void runAndTell(transfer) };
-  toast(text.notSaved(name, describeError(stage.error)), { action });
+  const notSaved = text.notSaved(name, describeError(stage.error));
+  toast(stage.leftPart ? `${notSaved} ${text.incomplete}` : notSaved, { action });
 }
 
 interface Props {

@@ -50,7 +50,12 @@ export function TransferRow(props: {
       {stage.name === 'failed' && (
         <Notice tone="danger">
           <p>{describeError(stage.error)}</p>
-          <p class="detail">{text.incomplete}</p>
+          {stage.leftPart && <p class="detail">{text.incomplete}</p>}
+        </Notice>
+      )}
+      {stage.name === 'waiting' && stage.leftPart && (
+        <Notice tone="warning">
+          <p>{text.incomplete}</p>
         </Notice>
       )}
     </div>

@@ -6,7 +6,10 @@ import { signal, type ReadonlySignal } from '@preact/signals';
 /** Progress is drawn in this many steps, however many pieces arrive. */
 const STEPS = 500;
 
-type Stage = { name: 'waiting' | 'running' | 'saved' } | { name: 'failed'; error: unknown };
+type Stage = ({ name: 'waiting' | 'running' | 'saved' } | { name: 'failed'; error: unknown }) & {
+  /** It stopped short, and Safari and Firefox keep what they had written. */
+  leftPart?: boolean;
+};
 
 /** One file on its way to the visitor's disk. It is `saved` only after its last byte. */
 export interface Transfer {
@@ -38,12 +41,16 @@ export function createTransfer(
     controller = new AbortController();
     progress.value = 0;
     stage.value = { name: 'running' };
+    let leftPart = false;
     try {
       const onFault = (error: unknown): void => void (fault.value = error);
-      await save(download, { signal: controller.signal, onProgress, onFault });
+      const onFileBegun = (): void => void (leftPart = true);
+      await save(download, { signal: controller.signal, onProgress, onFault, onFileBegun });
       stage.value = { name: 'saved' };
     } catch (error) {
-      stage.value = isCancellation(error) ? { name: 'waiting' } : { name: 'failed', error };
+      stage.value = isCancellation(error)
+        ? { name: 'waiting', leftPart }
+        : { name: 'failed', error, leftPart };
     }
     fault.value = null;
     return stage.value;

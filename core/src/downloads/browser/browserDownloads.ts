@@ -41,6 +41,7 @@ export function createBrowserDownloads(window: BrowserWindow, prefix: string): B
         offer: (answer) =>
           offers.set(path, () => {
             offers.delete(path);
+            watching.onFileBegun?.();
             return answer;
           }),
       });

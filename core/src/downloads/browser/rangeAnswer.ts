@@ -1,13 +1,12 @@
 import { requestedRange } from '../../api/byteRange';
-import { SEGMENT_PLAIN_BYTES } from '../../crypto/contentSizes';
 import type { RemoteFile } from '../remoteFile';
-import { streamFile, type Watching } from '../streams';
+import { streamToPlayer, type Watching } from '../streams';
 import type { StreamAnswer } from './offerStreams';
 
-/** Players ask for "the rest of the file", and ask again when they are given less. */
-const MAX_ANSWER_BYTES = 6 * SEGMENT_PLAIN_BYTES;
-
-/** Answers a media element as a web server would, decrypting only what it asks for. */
+/**
+ * Answers a media element as a web server would, decrypting only as fast as it reads. The range is
+ * never shortened, since WebKit would take its end for the end of the file.
+ */
 export function rangeAnswer(
   file: RemoteFile,
   mimeType: string,
@@ -18,19 +17,18 @@ export function rangeAnswer(
   const asked = requestedRange(header, file.size);
   if (!asked) {
     const head = { status: 200, headers: { ...headers, 'content-length': String(file.size) } };
-    return { head, body: streamFile(file, watching) };
+    return { head, body: streamToPlayer(file, { start: 0, end: file.size }, watching) };
   }
   if (asked === 'outside') {
     return { head: { status: 416, headers: { 'content-range': `bytes */${file.size}` } } };
   }
 
-  const { start } = asked;
-  const end = Math.min(asked.end, start - (start % SEGMENT_PLAIN_BYTES) + MAX_ANSWER_BYTES);
+  const { start, end } = asked;
   const ranged = {
     ...headers,
     'content-length': String(end - start),
     'content-range': `bytes ${start}-${end - 1}/${file.size}`,
   };
-  const body = streamFile(file, { ...watching, range: { start, end } });
+  const body = streamToPlayer(file, asked, watching);
   return { head: { status: 206, headers: ranged }, body };
 }

@@ -48,7 +48,7 @@ function attachmentHead({ name, size }: Download): StreamAnswer['head'] {
   const headers = {
     'content-type': ATTACHMENT_TYPE,
     'content-disposition': `attachment; filename*=UTF-8''${encodedName}`,
-    // With the length known, the browser marks a download that stops short as failed.
+    // With the length known, Chromium marks a download that stops short as failed.
     'content-length': String(size),
   };
   return { status: 200, headers };

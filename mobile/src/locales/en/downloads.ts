@@ -6,6 +6,8 @@ export const downloads = {
   files_other: '{{count}} files',
   share: '{{part}} of {{whole}}',
   cancel: 'Cancel download',
+  cancelled: 'Download cancelled',
+  incomplete: 'Any part that was saved is incomplete, so delete it.',
   nothing: 'There are no files here to save.',
   failed: 'The download didn’t finish. {{reason}}',
   noRoom: 'There isn’t enough free space on this phone.',

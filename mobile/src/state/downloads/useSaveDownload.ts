@@ -18,6 +18,9 @@ export function useSaveDownload(): SaveDownload {
 
   return useCallback<SaveDownload>(
     (wanted, destination = device === 'phone' ? 'files' : 'browser') => {
+      let leftPart = false;
+      const onFileBegun = (): void => void (leftPart = true);
+
       async function save(): Promise<void> {
         const all = [await wanted].flat();
         const [first] = all;
@@ -31,12 +34,18 @@ export function useSaveDownload(): SaveDownload {
           return toast.info(t('photosDenied'), { action });
         }
         const title = all.length === 1 ? first.name : t('files', { count: all.length });
-        await startJob(title, all, saver);
+        await startJob(title, all, async (download, watching) => {
+          await saver(download, { ...watching, onFileBegun });
+          leftPart = false;
+        });
         toast.success(t(`done.${destination}`), { description: title });
       }
 
       save().catch((error: unknown) => {
-        if (!isCancellation(error)) toast.error(t('failed', { reason: errorMessage(error) }));
+        const description = leftPart ? t('incomplete') : undefined;
+        if (!isCancellation(error))
+          toast.error(t('failed', { reason: errorMessage(error) }), { description });
+        else if (leftPart) toast.info(t('cancelled'), { description });
       });
     },
     [t, device, downloads, openSettings, startJob],

@@ -13,6 +13,7 @@ export const downloads = {
   },
   start: 'Download ZIP',
   cancel: 'Cancel download',
+  cancelled: 'Download cancelled.',
   keepBrowsing: 'Keep browsing',
   progress: ({ part, whole }: { part: string; whole: string }) => `${part} of ${whole}`,
   stillTrying: 'The download will carry on by itself.',
