@@ -26,6 +26,7 @@ export const accountsServices: ServiceFactory<AccountsServices> = () => ({
   primitives,
   transport,
   keyStore: memoryKeyStore(['faceId']),
+  askToKeepKey: null,
   deviceName: 'Test phone',
   promptIdentity: jest.fn(async () => null),
   kitOutlets: { save: jest.fn(), share: jest.fn() },

@@ -140,6 +140,17 @@ export const accounts = {
     nameMessage: 'Your team and your clients see it. It isn’t encrypted.',
     nameLabel: 'Name',
   },
+  keyRisk: {
+    title: 'You may need your recovery phrase again',
+    unused: 'This browser can erase your key after a week without a visit.',
+    spaceIsShort: 'This browser can erase your key if it runs short of space.',
+    keepKit: 'Keep your Emergency Kit to hand.',
+    homeScreen: 'To prevent that, tap Share, then Add to Home Screen, and unlock Glassine there.',
+    dock: 'To prevent that, choose Add to Dock in Safari’s File menu, and unlock Glassine there.',
+    installing: 'Installing Glassine prevents that.',
+    install: 'Install',
+    seen: 'Got it',
+  },
   lock: {
     title: 'Lock',
     method: 'Unlock with',

@@ -12,6 +12,7 @@ import { useServices } from '../../services/useServices';
 import { lockChanged, type LockSettings } from '../../state/accounts/lockSlice';
 import { useSessionState } from '../../state/accounts/useSession';
 import { useAppDispatch, useAppSelector } from '../../state/store';
+import { KeyRiskBanner } from './KeyRiskBanner';
 import { GuardChoices } from './unlock/GuardChoices';
 import { useAfterPrompt } from './unlock/useAfterPrompt';
 
@@ -37,6 +38,7 @@ export function LockScreen(): ReactNode {
           <GuardChoices />
         </Field>
       )}
+      <KeyRiskBanner />
       {device === 'phone' && guard === 'trusted' && (
         <Banner tone="warning" icon="lock-open-outline" message={t('lock.noPasscode')} />
       )}

@@ -8,6 +8,7 @@ import { Page } from '../../components/screen/Page';
 import { useHasUnknownKinds } from '../../state/workspaces/useRows';
 import { useWorkspaceHub, useWorkspaces } from '../../state/workspaces/useWorkspace';
 import { useIsWide } from '../../theme';
+import { KeyRiskBanner } from '../accounts/KeyRiskBanner';
 import { StartOverAlert } from '../accounts/StartOverAlert';
 import { ActivityBell } from '../activity/ActivityBell';
 import { HomeGalleries } from '../galleries/HomeGalleries';
@@ -47,6 +48,7 @@ export function HomeScreen(): ReactNode {
           <UnreadableRow reason="newer" />
         </Group>
       )}
+      <KeyRiskBanner onHome />
       <HomeInvitations />
       <Beginnings isWaitingOnClients={isWaiting} />
       <HomeGalleries />

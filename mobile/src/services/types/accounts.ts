@@ -12,10 +12,19 @@ export interface IdentityProof {
   verifier: string;
 }
 
+/** A browser has not promised to keep what the app stores, and the key is part of that. */
+export interface KeyRisk {
+  erasedWhen: 'unused' | 'spaceIsShort';
+  /** An installed app keeps its key. Chromium installs from a button, and Safari from its menus. */
+  install: (() => Promise<void>) | 'homeScreen' | 'dock' | null;
+}
+
 export interface AccountsServices {
   primitives: Primitives;
   transport: Transport;
   keyStore: KeyStore;
+  /** Gives null if the browser agrees. Null itself on a phone, whose keychain needs no asking. */
+  askToKeepKey: (() => Promise<KeyRisk | null>) | null;
   /** How this device is listed among the signed-in ones. */
   deviceName: string;
   /** Shows Apple's or Google's sign-in page. Null when the person backs out. */

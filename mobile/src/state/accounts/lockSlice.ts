@@ -5,6 +5,8 @@ import { signedOut } from './sessionSlice';
 export interface LockSettings {
   delay: LockDelay;
   hideInAppSwitcher: boolean;
+  /** Home has said that this browser may erase the key. */
+  keyRiskSeen?: boolean;
 }
 
 const initialState: LockSettings = { delay: 'quarterHour', hideInAppSwitcher: true };

@@ -5,6 +5,7 @@ import { promptIdentity } from '../../promptIdentity';
 import type { AccountsServices } from '../../types/accounts';
 import type { ServiceFactory } from '../../types/general';
 import { nameBrowser } from './deviceName';
+import { createAskToKeepKey } from './keepKey';
 import { createKeyStore } from './keyStore';
 import { createKitOutlets } from './kitOutlets';
 import { primitives } from './primitives';
@@ -18,6 +19,7 @@ export const accountsServices: ServiceFactory<AccountsServices> = ({ network }) 
     primitives,
     transport: { ...axiosTransport, isOnline: () => network.current().online },
     keyStore: createKeyStore(),
+    askToKeepKey: createAskToKeepKey(),
     deviceName: nameBrowser(navigator.userAgent),
     promptIdentity,
     kitOutlets: createKitOutlets(),

@@ -16,6 +16,7 @@ export const accountsServices: ServiceFactory<AccountsServices> = ({ network }) 
     primitives,
     transport: { ...transport, isOnline: () => network.current().online },
     keyStore,
+    askToKeepKey: null,
     deviceName: modelName ?? '',
     promptIdentity,
     kitOutlets,
