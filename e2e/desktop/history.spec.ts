@@ -51,9 +51,35 @@ test('Back closes a sheet before it leaves the screen, and asks about what was t
   await title.fill('Logos');
 
   await pressBack(page);
+  await expect(button(page, 'Discard')).toBeVisible();
+  await pressBack(page);
+  await expect(button(page, 'Discard')).toBeHidden();
+  await expect(title).toHaveValue('Logos');
+
+  await pressBack(page);
   await button(page, 'Discard').click();
   await expect(title).toBeHidden();
   await expect(page).toHaveURL('/clients/requests');
   await pressBack(page);
   await expect(page).toHaveURL('/clients');
+});
+
+test('Forward, and Back out of the app, ask about what was typed too', async ({ page, server }) => {
+  await openApp(page, await signUp(server), '/clients/requests');
+  await page.getByRole('tab', { name: 'Links' }).click();
+  await page.goBack();
+  await button(page, 'New file request').first().click();
+  const title = page.getByRole('textbox', { name: 'Title' });
+  await title.fill('Logos');
+
+  await page.goForward();
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL('/clients/requests');
+  const [leaving] = await Promise.all([
+    page.waitForEvent('dialog'),
+    page.evaluate(() => history.back()),
+  ]);
+  expect(leaving.type()).toBe('beforeunload');
+  await leaving.dismiss();
+  await expect(title).toHaveValue('Logos');
 });

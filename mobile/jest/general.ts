@@ -22,7 +22,7 @@ export function generalServices(): GeneralServices {
     storage: memoryStorage(),
     network: createNetwork((report) => report({ online: true, wifi: true })),
     updater: { update: spy(), claimUnasked: () => false },
-    copyText: spy(),
+    copyText: jest.fn(async (text) => void (await text)),
     shareText: jest.fn(async () => true),
     composeMail: jest.fn(async () => true),
     openUrl: spy(),

@@ -34,6 +34,8 @@ interface Props {
   placement: 'bottom' | 'center';
   /** How far a finger has pulled the panel down. */
   pull?: SharedValue<number>;
+  /** It holds something typed, which leaving would lose. */
+  dirty?: boolean;
   onDismiss(): void;
   onClosed?(): void;
   style?: StyleProp<ViewStyle>;
@@ -93,10 +95,13 @@ function Stage({ visible, placement, pull, onDismiss, style, children }: Props):
   );
 }
 
-function useBrowserBack(layerId: string, { visible, onDismiss }: Props): void {
+function useBrowserBack(layerId: string, { visible, dirty = false, onDismiss }: Props): void {
   const { takeBack } = useServices();
   const onBack = useEffectEvent(() => layers.entries().at(-1) === layerId && onDismiss());
-  useEffect(() => (visible ? takeBack?.(() => onBack()) : undefined), [takeBack, visible]);
+  useEffect(
+    () => (visible ? takeBack?.(() => onBack(), { dirty }) : undefined),
+    [takeBack, visible, dirty],
+  );
 }
 
 /** A panel over a scrim that keeps clear of the keyboard, and answers Escape and Back. */

@@ -50,6 +50,7 @@ export function Sheet({
       visible={visible}
       placement={isWide ? 'center' : 'bottom'}
       pull={pull}
+      dirty={dirty}
       onDismiss={dismiss}
       onClosed={onClosed}
       style={[fill ? styles.tall : styles.fitted, !isWide && { paddingBottom: insets.bottom }]}

@@ -62,7 +62,7 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
   await press('Publish');
   await press('Publish and create link');
   await screen.findByText('Your gallery is live');
-  expect(services.copyText).toHaveBeenCalledWith(expect.stringContaining(`/s/${held.link.id}#`));
+  expect(await jest.mocked(services.copyText).mock.lastCall![0]).toContain(`/s/${held.link.id}#`);
   expect(everythingSent()).not.toMatch(/Wedding|"Party"/);
 
   await press('Done');

@@ -33,15 +33,16 @@ export function NewRequestSheet({ visible, onClose, onCreated }: Props): ReactNo
   const form = useForm({ resolver: zodResolver(requestDraft), defaultValues: BLANK });
   const creating = useRequestChange((draft: RequestDraft) => createRequest(open, draft));
 
-  function finish({ id, url }: { id: string; url: string }): void {
-    // A browser may refuse to copy so long after the tap. The next screen has the button.
-    copyText(url).then(() => toast.success(t('form.copied')), ignoreFailure);
+  function finish({ id }: { id: string }): void {
     onClose();
     onCreated(id);
   }
 
   const submit = form.handleSubmit((draft) => {
-    if (!creating.isPending) creating.mutate(draft, { onSuccess: finish });
+    if (creating.isPending) return;
+    const url = creating.mutateAsync(draft, { onSuccess: finish }).then((made) => made.url);
+    // A failure to create it has its own toast, and the next screen has a button to copy it.
+    copyText(url).then(() => toast.success(t('form.copied')), ignoreFailure);
   });
 
   return (

@@ -22,9 +22,7 @@ export function CopyLinkButton({ open, linkId, targetId, title, disabled }: Prop
   if (!isAtLeast(open.workspace.role, 'editor')) return null;
 
   const copy = (): unknown =>
-    getUrl()
-      .then(copyText)
-      .then(() => toast.success(t('copied')), toast.error);
+    copyText(getUrl()).then(() => toast.success(t('copied')), toast.error);
   return (
     <IconButton
       icon="copy-outline"

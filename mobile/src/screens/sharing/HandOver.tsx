@@ -56,11 +56,10 @@ export function HandOver({
   const { copyText, composeMail, shareText } = useServices();
   const [shownUrl, showUrl] = useState<string>();
 
-  const by = (way: (url: string) => unknown) => () =>
-    void getUrl()
-      .then(way)
-      .then((went) => went !== false && onHandedOver?.(), toast.error);
-  const copy = by((url) => copyText(url).then(() => toast.success(t('copied'))));
+  const report = (handing: Promise<unknown>): void =>
+    void handing.then((went) => went !== false && onHandedOver?.(), toast.error);
+  const by = (way: (url: string) => unknown) => () => report(getUrl().then(way));
+  const copy = (): void => report(copyText(getUrl()).then(() => toast.success(t('copied'))));
   const mail = by((url) => composeMail({ to: [...recipients], subject, body: message(url) }));
 
   return (

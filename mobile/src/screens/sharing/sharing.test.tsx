@@ -56,7 +56,8 @@ test('a folder goes to pasted recipients by the phone’s mail, and is copied ag
   await press('Create link');
 
   await screen.findByText('Copied, and ready to paste');
-  const [url] = jest.mocked(services.copyText).mock.lastCall!;
+  const lastCopied = () => jest.mocked(services.copyText).mock.lastCall![0];
+  const url = await lastCopied();
   expect(held.link).toMatchObject({ recipients, allowDownload: false, expiresAt: endOfDay(+day) });
   expect(held.grants.map(({ itemId }: any) => itemId)).toEqual([folder.id, inside.id]);
   expect(everythingSent()).not.toContain(url.split('#')[1]);
@@ -68,7 +69,8 @@ test('a folder goes to pasted recipients by the phone’s mail, and is copied ag
 
   await press('Done');
   await press('Copy the link to Day 2');
-  await waitFor(() => expect(services.copyText).toHaveBeenNthCalledWith(2, url));
+  expect(services.copyText).toHaveBeenCalledTimes(2);
+  await waitFor(async () => expect(await lastCopied()).toBe(url));
   await press(/Not opened by client/);
   await press('Revoke link');
   await press('Revoke');
@@ -77,7 +79,8 @@ test('a folder goes to pasted recipients by the phone’s mail, and is copied ag
 });
 
 test('a failure keeps what was typed, and a refused clipboard is not called copied', async () => {
-  const copyText = () => Promise.reject(new Error('Refused'));
+  const copyText = (text: unknown) =>
+    Promise.resolve(text).then(() => Promise.reject(new Error('Refused')));
   const { held, routes } = await shareFolder({ copyText });
   await type('Who can open it', 'marco@example');
   await press('Create link');

@@ -33,6 +33,8 @@ export interface Updater {
   claimUnasked(): boolean;
 }
 
+export type TakeBack = (onBack: () => void, form: { dirty: boolean }) => () => void;
+
 export interface GeneralServices {
   device: 'phone' | 'browser';
   /** The origin of the API and of clients' links, with no trailing slash. */
@@ -40,7 +42,8 @@ export interface GeneralServices {
   storage: LocalStorage;
   network: Network;
   updater: Updater;
-  copyText(text: string): Promise<void>;
+  /** Call it inside the press, as Safari requires, with a promise if the text has yet to come. */
+  copyText(text: string | Promise<string>): Promise<void>;
   /** Opens the system's share sheet, and gives false if that is cancelled. Null where there is none. */
   shareText: ((text: string) => Promise<boolean>) | null;
   /** False when the platform says that the person cancelled. */
@@ -50,7 +53,7 @@ export interface GeneralServices {
   /** Opens this app's page in the system's Settings. Null in a browser. */
   openSettings: (() => Promise<void>) | null;
   /** Takes the browser's Back button until it is undone. Null on a phone, where modals take it. */
-  takeBack: ((onBack: () => void) => () => void) | null;
+  takeBack: TakeBack | null;
   haptic(kind: Haptic): void;
   /** Matches what the system draws (menus, pickers, scroll bars, the window) to the app. */
   applyAppearance(choice: 'system' | 'light' | 'dark', pageColor: string): void;

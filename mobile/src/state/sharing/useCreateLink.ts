@@ -10,7 +10,7 @@ import { isGallery, type Shareable } from './useShare';
 
 export interface ReadyLink extends MadeLink {
   settings: LinkSettings;
-  /** A browser may refuse the clipboard so long after the press. */
+  /** A browser may refuse the clipboard. */
   copied: boolean;
 }
 
@@ -22,11 +22,11 @@ export function useCreateLink(
   const { copyText, haptic } = useServices();
   return useMutation({
     async mutationFn(settings) {
-      const link = isGallery(subject)
-        ? await publishWithLink(open, subject.id, settings)
-        : await makeLink(open, targetOf(open.library, subject), settings);
-      const [copying] = await Promise.allSettled([copyText(link.url)]);
-      return { ...link, settings, copied: copying.status === 'fulfilled' };
+      const making = isGallery(subject)
+        ? publishWithLink(open, subject.id, settings)
+        : makeLink(open, targetOf(open.library, subject), settings);
+      const [copying] = await Promise.allSettled([copyText(making.then(({ url }) => url))]);
+      return { ...(await making), settings, copied: copying.status === 'fulfilled' };
     },
     onSuccess() {
       haptic('success');

@@ -8,7 +8,7 @@ import { DatePicker } from './DatePicker';
 import { Menu } from './Menu';
 import { reloadWithNewRelease } from './page';
 import { createStorage } from './storage';
-import { takeBack } from './takeBack';
+import { createTakeBack } from './takeBack';
 import { TileImage } from './TileImage';
 import { TopLayer } from './TopLayer';
 import { WebView } from './WebView';
@@ -22,6 +22,14 @@ function watchNetwork(report: (state: NetworkState) => void): void {
   addEventListener('offline', read);
   connection?.addEventListener('change', read);
   read();
+}
+
+async function copyText(text: string | Promise<string>): Promise<void> {
+  // Firefox has had it only since version 127, and allows a late write.
+  if (!window.ClipboardItem) return navigator.clipboard.writeText(await text);
+  const blob = Promise.resolve(text).then((words) => new Blob([words], { type: 'text/plain' }));
+  // If the text does not come, its own failure says why, and the clipboard's does not.
+  await Promise.all([blob, navigator.clipboard.write([new ClipboardItem({ 'text/plain': blob })])]);
 }
 
 async function shareText(text: string): Promise<boolean> {
@@ -41,7 +49,7 @@ export function generalServices(serverUrl: string): GeneralServices {
     storage: createStorage(),
     network: createNetwork(watchNetwork),
     updater: { update: reloadWithNewRelease, claimUnasked: () => claimUnaskedReload(window) },
-    copyText: (text) => navigator.clipboard.writeText(text),
+    copyText,
     shareText: 'share' in navigator ? shareText : null,
     async composeMail(draft) {
       // Long after a press, as after a slow upload, the browser would block the window.
@@ -51,7 +59,7 @@ export function generalServices(serverUrl: string): GeneralServices {
     },
     openUrl: async (url) => void open(url, '_blank', 'noopener'),
     openSettings: null,
-    takeBack,
+    takeBack: createTakeBack(),
     haptic: () => undefined,
     applyAppearance(choice, pageColor) {
       const { style } = document.documentElement;

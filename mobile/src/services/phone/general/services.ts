@@ -48,7 +48,7 @@ export function generalServices(serverUrl: string): GeneralServices {
       );
     }),
     updater: { update: openStore, claimUnasked: () => false },
-    copyText: async (text) => void (await setStringAsync(text)),
+    copyText: async (text) => void (await setStringAsync(await text)),
     shareText: async (message) => (await Share.share({ message })).action === Share.sharedAction,
     composeMail,
     openUrl: async (url) => void (await openBrowserAsync(url)),
