@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './dev/testing/chromium';
 
-export default defineConfig({
+export default defineConfig<object, { engine: string }>({
   testDir: 'e2e',
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -19,10 +19,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'product', testIgnore: /e2e.(screens|samples|operations)./ },
+    { name: 'product', testIgnore: /e2e.(screens|samples|operations|engines)./ },
     { name: 'screens', testDir: 'e2e/screens', timeout: 400_000 },
     { name: 'samples', testDir: 'e2e/samples', timeout: 400_000 },
     { name: 'operations', testDir: 'e2e/operations', timeout: 400_000, dependencies: ['clone'] },
+    { name: 'webkit', testDir: 'e2e/engines', use: { engine: 'webkit' } },
+    { name: 'firefox', testDir: 'e2e/engines', use: { engine: 'firefox' } },
     { name: 'record', testMatch: 'releases/record.ts', retries: 0 },
     { name: 'clone', testMatch: 'release.setup.ts', teardown: 'remove clone' },
     { name: 'remove clone', testMatch: 'release.teardown.ts' },

@@ -1,0 +1,41 @@
+/** One step of a search. A name is a whole string, or the source of a regular expression. */
+export interface Query {
+  by: 'role' | 'label' | 'text';
+  role?: string;
+  name?: string | { pattern: string };
+}
+
+/** Runs in every page before its own scripts, beside Testing Library. It can import nothing. */
+export function prepareForDriver() {
+  const report = (fault) =>
+    fetch(`/health?${new URLSearchParams({ fault })}`, { keepalive: true }).catch(() => null);
+  const describe = (error) => `${error}\n${error?.stack ?? ''}`.slice(0, 1000);
+  addEventListener('error', ({ error }) => error && report(describe(error)));
+  addEventListener('unhandledrejection', ({ reason }) => report(describe(reason)));
+  addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI }) =>
+    report(`Content Security Policy: ${violatedDirective} blocked ${blockedURI}`),
+  );
+
+  // No driver can answer the system's file picker, but each can fill in the input behind it.
+  const { click } = HTMLInputElement.prototype;
+  HTMLInputElement.prototype.click = function () {
+    if (this.type === 'file') window.openPicker = this;
+    else click.call(this);
+  };
+
+  function findInside(container: HTMLElement, { by, role, name }: Query): HTMLElement[] {
+    const matcher = typeof name === 'object' ? new RegExp(name.pattern) : name;
+    if (by === 'label') return TestingLibraryDom.queryAllByLabelText(container, matcher);
+    if (by === 'text') return TestingLibraryDom.queryAllByText(container, matcher);
+    return TestingLibraryDom.queryAllByRole(container, role, { name: matcher });
+  }
+
+  const isShown = (element: HTMLElement) =>
+    element.checkVisibility({ visibilityProperty: true }) && !element.closest('[inert]');
+
+  /** The last match, since whatever opens over a page comes after it. */
+  window.findShown = (queries: string) =>
+    JSON.parse(queries)
+      .reduce((all, query) => all.flatMap((one) => findInside(one, query)), [document.body])
+      .findLast(isShown) ?? null;
+}
