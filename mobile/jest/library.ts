@@ -5,6 +5,7 @@ import type { Item } from '@glassine/core/library/item';
 import { newId, newKey } from '@glassine/core/crypto/random';
 import { ignoreFailure } from '@glassine/core/pacing';
 import type { Role } from '@glassine/core/rules/roles';
+import { VERSION } from '@glassine/core/version';
 import { saveWorkspaces } from '@glassine/core/workspaces/savedWorkspaces';
 import { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
 import { TEST_WORKSPACE_ID as id } from '../../dev/testing/libraryItems';
@@ -33,7 +34,7 @@ export async function testHub({ account, vault }: OpenAccount, library: TestLibr
   ]);
   await createIndexCache(vault, id, () => newId(primitives)).save(
     new Map(items.map((item) => [item.id, item])),
-    { cursor: 'saved', changeNumber: 1, unreadableIds: [] },
+    { cursor: 'saved', changeNumber: 1, unreadableIds: [], readBy: VERSION },
   );
 
   const hub = new WorkspaceHub({ account, vault, clock }, 'My studio');
