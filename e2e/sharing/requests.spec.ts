@@ -184,5 +184,5 @@ test('deleting a request’s destination asks first', async ({ page, server }) =
   await choose(page, 'Delete');
   await expect(page.getByText('It will close for good.')).toBeVisible();
   await button(page, 'Delete and close').click();
-  await expect(page.getByText('Moved to Recently Deleted')).toBeVisible();
+  await expect(page.getByText(/^Moved “.+” to Recently Deleted/)).toBeVisible();
 });

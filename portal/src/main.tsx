@@ -2,6 +2,7 @@ import './platform/configureZod';
 import '@fontsource-variable/inter/wght.css';
 import './kit/tokens.css';
 import './kit/base.css';
+import { guardDoubleClicks } from '@glassine/core/browser/doubleClicks';
 import { render } from 'preact';
 import { App } from './App';
 import { followHistory } from './link/place';
@@ -20,3 +21,4 @@ async function start(root: HTMLElement): Promise<void> {
 const root = document.getElementById('root');
 if (root) void start(root);
 followHistory();
+guardDoubleClicks(window);

@@ -1,8 +1,9 @@
 import type { ApiError } from '../api/errors';
 import { postMove } from '../api/contracts/library';
+import { groupBy } from '../lists';
 import { fitsUnder, intoItself, tooDeep } from '../rules/depth';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
-import { grantsForPlaced, inCalls, withFreeNames, wholeLibrary } from './placeItems';
+import { grantsForPlaced, inCalls, withFreeNames, withName, wholeLibrary } from './placeItems';
 import { isFolder, type FolderItem, type Item } from './item';
 import { sealKey } from './itemRows';
 import type { Library } from './library';
@@ -32,11 +33,18 @@ export function moveRefusal(
   return fits ? null : tooDeep();
 }
 
+/** An item as it was, and the name that it has after a move: numbered, if its own was taken. */
+export interface Moved {
+  before: Item;
+  name: string;
+}
+
 export async function moveItems(
   open: OpenWorkspace,
   itemIds: readonly string[],
   parentId: string | null,
-): Promise<void> {
+  wantedName = (item: Item): string => item.name,
+): Promise<Moved[]> {
   const { account } = open;
   const library = await wholeLibrary(open);
   const moving = [...new Set(itemIds)]
@@ -48,7 +56,7 @@ export async function moveItems(
   const before = new Map(moving.map((item) => [item.id, item]));
   const moved = withFreeNames(
     library,
-    moving.map((item) => ({ ...item, parentId })),
+    moving.map((item) => withName({ ...item, parentId }, wantedName(item))),
   );
 
   const send = (some: Item[]): Promise<unknown> =>
@@ -67,4 +75,22 @@ export async function moveItems(
       return account.api.call(postMove, { params: { id }, body });
     });
   await open.change({ items: moved }, () => inCalls(moved, send));
+  return moving.map((item, index) => ({ before: item, name: moved[index]?.name ?? item.name }));
+}
+
+/** Puts items back under their earlier names, unless someone has renamed them since. */
+export async function undoMove(open: OpenWorkspace, moved: readonly Moved[]): Promise<void> {
+  const byId = new Map(moved.map((move) => [move.before.id, move]));
+  function earlierName({ id, name }: Item): string {
+    const move = byId.get(id);
+    return move?.name === name ? move.before.name : name;
+  }
+  for (const [parentId, some] of groupBy(moved, ({ before }) => before.parentId)) {
+    await moveItems(
+      open,
+      some.map(({ before }) => before.id),
+      parentId,
+      earlierName,
+    );
+  }
 }

@@ -19,7 +19,7 @@ export async function inCalls<Entry>(
   for (const some of chunks(entries, MAX_ITEMS_PER_CALL)) await send(some);
 }
 
-function withName<Named extends Item>(item: Named, name: string): Named {
+export function withName<Named extends Item>(item: Named, name: string): Named {
   const record = name === item.record.name ? item.record : { ...item.record, name };
   return { ...item, name, record };
 }

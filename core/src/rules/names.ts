@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { kindOf } from '../previews/kinds';
 import { splitName } from './splitName';
 
 export const MAX_NAME_LENGTH = 255;
@@ -30,10 +31,16 @@ export const comparableName = (name: string): string => name.normalize('NFC').to
 const join = (stem: string, ending: string): string =>
   [...stem].slice(0, MAX_NAME_LENGTH - lengthOf(ending)).join('') + ending;
 
-/** Someone who types "Cover" over "IMG_1.jpg" still wants a file that opens. */
+/** Someone who types "Cover" or "St.Ives" over "IMG_1.jpg" still wants a file that opens. */
 export function withExtension(typed: string, oldName: string): string {
-  const [, extension] = splitName(oldName);
-  const hasItsOwn = /\.(?=\d*[a-z])[a-z\d]{1,5}$/i.test(typed) || typed.endsWith(extension);
+  const [oldStem, extension] = splitName(oldName);
+  const [stem, ending] = splitName(typed);
+  const [oldKind, kind] = [kindOf({ name: oldName }), kindOf({ name: typed })];
+  // Where neither ending is one that we know, only changing nothing else shows that it is meant.
+  const suitsUnknown = kind !== 'other' || (ending !== '' && stem === oldStem);
+  const hasItsOwn =
+    comparableName(typed).endsWith(comparableName(extension)) ||
+    (oldKind === 'other' ? suitsUnknown : kind === oldKind);
   return hasItsOwn ? typed : join(typed, extension);
 }
 

@@ -1,5 +1,7 @@
+import { isDoubleTap, type Tap } from '@glassine/core/rules/doubleTap';
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   type GestureResponderEvent,
   type PressableProps,
@@ -19,6 +21,19 @@ interface Props extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
 }
 
+let lastTap: (Tap & { control: unknown; label?: string }) | undefined;
+
+/** Whether this is the second tap of two, on something that the first put under the finger. */
+function isStrayTap(event: Partial<GestureResponderEvent> = {}, label?: string): boolean {
+  // Browsers have `guardDoubleClicks`, and a screen reader's press has no place.
+  if (Platform.OS === 'web' || !event.nativeEvent?.pageX) return false;
+  const { pageX: x, pageY: y, timestamp: at } = event.nativeEvent;
+  const first = lastTap;
+  lastTap = { x, y, at, label, control: event.currentTarget };
+  if (!first || !isDoubleTap(first, lastTap)) return false;
+  return first.control !== lastTap.control || first.label !== label;
+}
+
 /** The base of every control. */
 export function Touchable({
   feedback = 'dim',
@@ -32,6 +47,7 @@ export function Touchable({
   const styles = useStyles();
 
   function press(event: GestureResponderEvent): void {
+    if (isStrayTap(event, props['aria-label'])) return;
     if (haptic) services.haptic(haptic);
     onPress?.(event);
   }

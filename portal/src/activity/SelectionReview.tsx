@@ -50,6 +50,7 @@ function Candidate({ fileId, checked, onToggle }: CandidateProps): JSX.Element {
       </span>
       <IconButton
         class="selection-enlarge"
+        data-file-id={fileId}
         icon={expandOutline}
         label={copy.enlarge(name)}
         onClick={enlarge}

@@ -35,7 +35,7 @@ function FolderCard({ folder: { id, name, itemCount } }: { folder: SharedFolder 
         <Icon icon={folderIcon} size={22} />
         {wasSeen.current && itemCount > 0 && <FirstPicture folderId={id} />}
       </span>
-      <bdi class="ellipsis">{name}</bdi>
+      <bdi class="wrapping">{name}</bdi>
       <span class="detail">{items.items(itemCount)}</span>
     </button>
   );

@@ -9,7 +9,7 @@ export function FolderPath({ trail }: { trail: { id?: string; name: string }[] }
     <nav class="folder-path" aria-label={text.path}>
       {trail.map(({ id, name }) => (
         <button key={id} type="button" onClick={() => openFolder(id)}>
-          <bdi class="ellipsis">{name}</bdi>
+          <bdi class="two-lines">{name}</bdi>
           <Icon icon={chevronForwardOutline} size={14} />
         </button>
       ))}

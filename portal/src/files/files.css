@@ -38,10 +38,11 @@
     display: flex;
     align-items: center;
     gap: 6px;
-    max-width: 240px;
+    max-width: 100%;
     min-height: var(--target);
     color: var(--accent);
     font-size: var(--type-row);
+    text-align: start;
 
     &:is(:hover, :active) {
       color: var(--text);

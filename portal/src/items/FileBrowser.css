@@ -60,7 +60,7 @@
   button {
     flex: none;
     min-width: var(--target);
-    max-width: 240px;
+    max-width: min(360px, 80vw);
     min-height: var(--target);
     padding-inline: 10px;
     outline-offset: -4px;

@@ -12,11 +12,13 @@
   gap: 20px;
   padding: 12px var(--gutter) 0;
   font-size: calc(clamp(1.5rem, 2.6vw, 2rem) * var(--title-scale));
-  line-height: 1.4;
+  line-height: 1.2;
+  text-align: center;
 
   &::before,
   &::after {
-    flex: 0 0 clamp(24px, 5vw, 56px);
+    flex: 1;
+    max-width: clamp(24px, 5vw, 56px);
     border-top: 1px solid var(--outline);
     content: '';
   }

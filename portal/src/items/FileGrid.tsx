@@ -87,7 +87,7 @@ export function FileGrid(props: Props): JSX.Element {
     if (!name || !box) return [];
     const node = (
       <h2 key={`section ${index}`} class="grid-heading title" style={{ ...box }}>
-        <bdi class="ellipsis">{name}</bdi>
+        <bdi class="wrapping">{name}</bdi>
       </h2>
     );
     return { top: box.top, node };

@@ -27,11 +27,10 @@ export function SectionLinks({ sections, current: { value }, onPick }: Props): J
             <button
               key={index}
               type="button"
-              class="ellipsis"
               aria-current={index === value}
               onClick={() => onPick(index)}
             >
-              {name}
+              <bdi class="two-lines">{name}</bdi>
             </button>
           ),
       )}

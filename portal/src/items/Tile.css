@@ -73,7 +73,8 @@
 }
 
 .grid-grid .typed-tile-name {
-  display: block;
+  display: -webkit-box;
+  text-align: center;
 }
 
 .grid-cards {
@@ -120,6 +121,18 @@
 
   .tile-actions {
     inset: 0 -8px 0 auto;
+  }
+
+  @media (width < 360px) {
+    .tile-name {
+      font-size: var(--type-detail);
+      word-break: break-all;
+      -webkit-line-clamp: 3;
+    }
+
+    .tile-caption .detail {
+      -webkit-line-clamp: 1;
+    }
   }
 
   @media (width >= 640px) {

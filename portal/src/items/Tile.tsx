@@ -54,8 +54,8 @@ function TileContent({ file, box, layout, onScreen, Actions }: Props): JSX.Eleme
         </span>
         {layout !== 'grid' && (
           <span class="tile-caption">
-            <bdi class="tile-name ellipsis">{file.name}</bdi>
-            {layout === 'list' && <span class="detail ellipsis">{fileFacts(file)}</span>}
+            <bdi class="tile-name two-lines">{file.name}</bdi>
+            {layout === 'list' && <span class="detail two-lines">{fileFacts(file)}</span>}
           </span>
         )}
       </button>

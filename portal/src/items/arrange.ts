@@ -4,6 +4,7 @@ import type { Layout } from '@glassine/core/rules/galleryThemes';
 /** Under a card's picture: its name and buttons. */
 export const CAPTION_HEIGHT = 48;
 const NARROW_WIDTH = 600;
+const HEADING_SIDES = 72;
 const CARD_WIDTH = 330;
 const LEAST_TILE_WIDTH = 44;
 /** A row that would have to grow by more than this to fill the width is left short. */
@@ -105,6 +106,14 @@ const listRows: Placer = (aspects, width) => {
 
 const PLACERS: Record<Layout, Placer> = { grid: justifiedRows, cards: cardColumns, list: listRows };
 
+/** An estimate, since headings far down are not drawn. A heading's margins can take one line more. */
+function furtherLinesHeight(name: string, width: number): number {
+  const fontSize = width < NARROW_WIDTH ? 24 : 32;
+  const ems = sum([...name].map((letter) => (/[\p{Ll}\p{N}\p{P} ]/u.test(letter) ? 0.55 : 1)));
+  const lines = Math.ceil((ems * fontSize) / Math.max(width - HEADING_SIDES, fontSize));
+  return (lines - 1) * 1.5 * fontSize;
+}
+
 /** The last section takes whatever the others leave. */
 export function arrange(
   layout: Layout,
@@ -119,7 +128,7 @@ export function arrange(
 
   for (const run of runs) {
     const unnamedHeight = run === runs[0] ? 0 : headingHeight / 2;
-    const height = run.name ? headingHeight : unnamedHeight;
+    const height = run.name ? headingHeight + furtherLinesHeight(run.name, width) : unnamedHeight;
     const heading = { left: 0, top: arrangement.height, width, height };
     headings.push(heading);
     arrangement.height = bottomOf(heading);

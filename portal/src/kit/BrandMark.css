@@ -2,14 +2,17 @@
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 14px;
+  flex-wrap: wrap;
+  gap: 8px 14px;
   min-width: 0;
   max-width: 100%;
   min-height: 40px;
   font-size: var(--type-detail);
   font-weight: 500;
   letter-spacing: 0.24em;
+  text-align: center;
   text-transform: uppercase;
+  text-wrap: balance;
 
   img {
     flex: none;

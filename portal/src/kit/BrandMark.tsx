@@ -8,7 +8,7 @@ export function BrandMark(): JSX.Element | null {
   return (
     <div class="brand">
       {logo && <img src={logo.url} alt="" data-tone={logo.tone} />}
-      <span class="ellipsis" dir="auto">
+      <span class="wrapping" dir="auto">
         {name}
       </span>
     </div>

@@ -109,11 +109,19 @@ html:has(dialog[open]) {
   text-transform: uppercase;
 }
 
-.ellipsis {
+.wrapping,
+.two-lines {
   min-width: 0;
+  overflow-wrap: anywhere;
+}
+
+/* For a name in a place whose height is fixed. */
+.two-lines {
+  display: -webkit-box;
   overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  line-height: 1.3;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .stack {

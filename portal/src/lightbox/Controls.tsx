@@ -109,7 +109,7 @@ export function Controls(props: Props): JSX.Element {
       )}
       <div class="lightbox-bar lightbox-bottom">
         <div class="lightbox-caption">
-          <bdi class="ellipsis">{file.name}</bdi>
+          <bdi class="two-lines">{file.name}</bdi>
           {isCounting && (
             <p>
               <ChosenCount />

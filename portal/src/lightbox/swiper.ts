@@ -33,6 +33,7 @@ export interface Swiper {
 }
 
 export const tileOf = (fileId: string | undefined): HTMLElement | null =>
+  document.querySelector(`dialog[open] [data-file-id="${fileId}"]`) ??
   document.querySelector(`[data-file-id="${fileId}"]`);
 
 function slideData(file: SharedFile | undefined, options: SwiperOptions): SlideData {

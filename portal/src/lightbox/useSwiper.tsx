@@ -57,7 +57,9 @@ export function useSwiper(
       onDismiss: closeLightbox,
       onGone() {
         stage.current?.closest('dialog')?.close();
-        tileOf(files.value[opened.index.value]?.id)?.focus({ preventScroll: true });
+        const tile = tileOf(files.value[opened.index.value]?.id);
+        // The page has followed the lightbox, but a dialog's grid has not.
+        tile?.focus({ preventScroll: !tile.closest('dialog') });
         onPresence(false);
       },
     });

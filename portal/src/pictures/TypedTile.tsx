@@ -21,7 +21,7 @@ export function TypedTile({ file }: { file: Typed }): JSX.Element {
     <span class="picture typed-tile" aria-hidden="true">
       <Icon icon={iconOf(file)} size={26} />
       <span class="typed-tile-type">{typeLabel(file.name)}</span>
-      <span class="typed-tile-name ellipsis">{file.name}</span>
+      <span class="typed-tile-name two-lines">{file.name}</span>
     </span>
   );
 }

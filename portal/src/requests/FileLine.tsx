@@ -48,7 +48,7 @@ export function FileLine({ queue, upload, thumbnail }: Props): JSX.Element {
         </div>
       )}
       <div class="batch-words">
-        <p class="ellipsis">{name}</p>
+        <p>{name}</p>
         <p class="detail">{statusOf(upload)}</p>
       </div>
       {canRetry(upload) && (

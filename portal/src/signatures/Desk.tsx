@@ -57,7 +57,7 @@ export function Desk({ signing, send }: Props): JSX.Element {
       <header class="desk-header">
         <BrandMark />
         <div class="desk-title">
-          <h1 class="ellipsis" dir="auto">
+          <h1 class="two-lines" dir="auto">
             {terms.title.text}
           </h1>
           <p class="detail">{text.from(senderOf(link), progress.expiresAt)}</p>

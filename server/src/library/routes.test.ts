@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { postFolders, postMove } from '@glassine/core/api/contracts/library';
 import { createFolder, ensureFolders } from '@glassine/core/library/createFolder';
-import { moveItems } from '@glassine/core/library/moveItems';
+import { moveItems, undoMove } from '@glassine/core/library/moveItems';
 import { renameItem } from '@glassine/core/library/renameItem';
 import { trashItems } from '@glassine/core/trash/trashItems';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -75,6 +75,24 @@ describe('moving', () => {
       'Final/Day',
       'Final/Day/RAW',
       'Final/a.jpg',
+    ]);
+  });
+
+  it('is undone with the names that the items had, unless they were renamed since', async () => {
+    const open = await newStudio();
+    const { id } = await createFolder(open, null, 'Best');
+    await uploadFiles(open, [file('a.jpg'), file('b.jpg')], id);
+    const [a, b] = await uploadFiles(open, [file('a.jpg'), file('b.jpg')]);
+    await open.sync();
+    const moved = await moveItems(open, [a!.id, b!.id], id);
+    await renameItem(open, b!.id, 'Cover.jpg');
+    await undoMove(open, moved);
+    expect((await pathsOnServer(open)).sort()).toEqual([
+      'Best',
+      'Best/a.jpg',
+      'Best/b.jpg',
+      'Cover.jpg',
+      'a.jpg',
     ]);
   });
 

@@ -37,11 +37,9 @@ export function Row({
     <RowFrame {...frame}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Stack grow gap="xxs">
-        <Text variant="rowTitle" numberOfLines={1}>
-          {title}
-        </Text>
+        <Text variant="rowTitle">{title}</Text>
         {subtitle ? (
-          <Text variant="detail" color={subtitleColor} numberOfLines={2}>
+          <Text variant="detail" color={subtitleColor} numberOfLines={3}>
             {subtitle}
           </Text>
         ) : null}

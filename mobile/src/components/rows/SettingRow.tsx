@@ -44,7 +44,7 @@ export function SettingRow({
         ) : null}
       </Stack>
       {value ? (
-        <Text variant="body" color="faint" numberOfLines={1} style={styles.value}>
+        <Text variant="body" color="faint" align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}

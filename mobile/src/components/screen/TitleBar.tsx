@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { size, space, useIsWide } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Stack } from '../Stack';
@@ -18,12 +18,18 @@ export interface TitleBarProps {
   onBack?(): void;
 }
 
-/** About as many letters of a large title as fit beside a phone's actions. */
-const FITS_LARGE = 12;
+/** The bar never scrolls away, so even the longest name must leave room for the screen. */
+const MOST_LINES = 4;
+/** A title of more letters is set a size smaller on a phone. */
+const VERY_LONG = 30;
+const ACTIONS_WIDTH = 186;
+const LARGE_LETTER_WIDTH = 16;
 
 export function TitleBar({ title, large, eyebrow, actions, onBack }: TitleBarProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const { width } = useWindowDimensions();
+  const isVeryLong = !isWide && title.length > VERY_LONG;
   // The screens before Unlock have no navigator.
   const navigation = use(NavigationContext);
   const goBack = onBack ?? (large ? undefined : navigation?.goBack);
@@ -32,7 +38,7 @@ export function TitleBar({ title, large, eyebrow, actions, onBack }: TitleBarPro
   );
 
   if (large || isWide) {
-    const isLong = !isWide && title.length > FITS_LARGE;
+    const isLong = !isWide && title.length * LARGE_LETTER_WIDTH > width - ACTIONS_WIDTH;
     return (
       <Stack row style={styles.bar}>
         {back}
@@ -42,8 +48,8 @@ export function TitleBar({ title, large, eyebrow, actions, onBack }: TitleBarPro
             <Text
               role="heading"
               aria-level={1}
-              variant={isLong ? 'section' : 'title'}
-              numberOfLines={isLong ? 2 : 1}
+              variant={isVeryLong ? 'headline' : isLong ? 'section' : 'title'}
+              numberOfLines={MOST_LINES}
               maxFontSizeMultiplier={1.3}
               style={styles.fitted}
             >
@@ -65,9 +71,9 @@ export function TitleBar({ title, large, eyebrow, actions, onBack }: TitleBarPro
           <Text
             role="heading"
             aria-level={1}
-            variant="headline"
+            variant={isVeryLong ? 'rowTitle' : 'headline'}
             align="center"
-            numberOfLines={1}
+            numberOfLines={MOST_LINES}
             maxFontSizeMultiplier={1.3}
           >
             {title}

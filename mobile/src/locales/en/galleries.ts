@@ -52,7 +52,7 @@ export const galleries = {
     emptyTitle: 'No photos yet',
     emptyMessage: 'Add a whole folder, and its subfolders become sections.',
     remove: 'Remove from gallery',
-    removed_one: 'Removed from the gallery',
+    removed_one: 'Removed “{{name}}” from the gallery',
     removed_other: 'Removed {{count, number}} photos',
     place: 'Reorder',
     placing: 'Choose the photo to move to',

@@ -50,7 +50,7 @@ export const library = {
     title_other: 'Move {{count, number}} items',
     confirm: 'Move to {{folder}}',
     alreadyHere: 'Choose another folder.',
-    done_one: 'Moved to {{folder}}',
+    done_one: 'Moved “{{name}}” to {{folder}}',
     done_other: 'Moved {{count, number}} items to {{folder}}',
   },
   closesRequests: {
@@ -60,7 +60,7 @@ export const library = {
       '{{count}} file requests, such as “{{title}}”, send their files here. They will close for good.',
     confirm: 'Delete and close',
   },
-  deleted_one: 'Moved to Recently Deleted',
+  deleted_one: 'Moved “{{name}}” to Recently Deleted',
   deleted_other: 'Moved {{count, number}} items to Recently Deleted',
   empty: {
     root: 'Your Library is empty',

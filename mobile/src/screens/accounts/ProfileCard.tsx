@@ -19,12 +19,10 @@ export function ProfileCard(): ReactNode {
       <RowFrame onPress={rename}>
         <Avatar large name={displayName || email} />
         <Stack grow gap="xxs">
-          <Text variant="headline" color={displayName ? 'text' : 'accent'} numberOfLines={1}>
+          <Text variant="headline" color={displayName ? 'text' : 'accent'}>
             {displayName || t('settings.addName')}
           </Text>
-          <Text color="faint" numberOfLines={1}>
-            {email}
-          </Text>
+          <Text color="faint">{email}</Text>
         </Stack>
         <Icon name="create-outline" size={20} color="faint" />
       </RowFrame>

@@ -34,7 +34,7 @@ function CommentEntry({ entry, gallery, facts, onOpen }: PartProps): ReactNode {
   const quote = text === null ? t('comments.unreadable') : `“${text ?? '…'}”`;
   return (
     <>
-      <Touchable feedback="tint" onPress={onOpen} style={[styles.body, styles.beforeActions]}>
+      <Touchable feedback="tint" onPress={onOpen} style={styles.body}>
         <EntryHeading
           entry={entry}
           detail={quote}
@@ -87,7 +87,6 @@ export function EntryRow({ entry, gallery, subject }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   body: { gap: space.sm, padding: space.md, outlineOffset: -space.xs },
-  beforeActions: { paddingBottom: space.xs },
   indented: { marginLeft: size.touch + space.md },
   actions: { paddingHorizontal: space.md, paddingBottom: space.md },
   facts: { flex: 1 },

@@ -36,7 +36,7 @@ export function PickedTile({
         <Photo opensViewer workspaceId={workspaceId} fileId={fileId} />
       </View>
       <Stack row gap="xs">
-        <Text variant="detail" color="muted" numberOfLines={1} style={styles.name}>
+        <Text variant="detail" color="muted" numberOfLines={3} style={styles.name}>
           {file?.name}
         </Text>
         {hasComments && <Icon name="chatbubble" size={14} color="accent" />}

@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { formatDateTime } from '../../locales/format';
 import { useCommentText } from '../../state/activity/comments';
 import { useLibrary } from '../../state/library/useLibrary';
+import { useViewerList } from '../../state/viewer/tiles';
 import { space, useIsWide } from '../../theme';
 import { describeSize } from './describeEntry';
 import { PickedTile, type Picked } from './PickedTile';
@@ -90,16 +91,19 @@ export function PicksGrid({ gallery, picks, selection }: Props): ReactNode {
   const { t } = useTranslation('activity');
   const { side } = useScreenLayout();
   const openPhoto = useOpenPhoto();
+  const { list, showRow } = useViewerList<Picked>();
   const tiles = useMemo(() => toTiles(picks, selection), [picks, selection]);
   const open = ({ fileId, hasComments }: Picked): void =>
     openPhoto(gallery, {
       fileIds: tiles.map((tile) => tile.fileId),
       fileId,
       withThread: hasComments,
+      onShow: showRow,
     });
 
   return (
     <ScreenList
+      ref={list}
       data={tiles}
       numColumns={useIsWide() ? 5 : 3}
       keyExtractor={({ fileId }) => fileId}

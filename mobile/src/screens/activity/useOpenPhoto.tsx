@@ -10,6 +10,8 @@ interface Opening {
   fileIds: readonly string[];
   fileId: string | undefined;
   withThread?: boolean;
+  /** Told the place, among those given, of each photo that the viewer turns to. */
+  onShow?(index: number): void;
 }
 
 /** Opens a gallery's photo in the viewer, with what clients said about it. */
@@ -18,13 +20,14 @@ export function useOpenPhoto(): (gallery: Gallery, opening: Opening) => void {
   const hub = useWorkspaceHub();
   const viewer = useViewer();
 
-  return (gallery, { fileIds, fileId, withThread }) => {
+  return (gallery, { fileIds, fileId, withThread, onShow }) => {
     const library = hub.open(gallery.workspaceId)?.library;
     const files = fileIds.map((id) => library?.get(id)).filter(isFile);
     if (!fileId || !files.some(({ id }) => id === fileId)) return toast.info(t('photoGone'));
     viewer.open({
       files,
       fileId,
+      onShow: (shownId) => onShow?.(fileIds.indexOf(shownId)),
       panel: {
         label: t('comments.title'),
         icon: 'chatbubble-outline',

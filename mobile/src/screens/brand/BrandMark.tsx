@@ -41,7 +41,7 @@ export function BrandMark({ brand: { name, logo }, ground }: Props): ReactNode {
       {name ? (
         <Text
           variant="label"
-          numberOfLines={1}
+          align={uri ? 'left' : 'center'}
           allowFontScaling={false}
           style={[styles.name, { color: ground.text }]}
         >

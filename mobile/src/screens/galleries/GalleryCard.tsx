@@ -42,9 +42,7 @@ export function GalleryCard({
       style={[styles.card, style]}
     >
       <Stack gap="xxs" style={styles.words}>
-        <Text variant="rowTitle" numberOfLines={1}>
-          {title}
-        </Text>
+        <Text variant="rowTitle">{title}</Text>
         <Text variant="detail" color="faint" numberOfLines={1}>
           {joinFacts(elsewhere, status)}
         </Text>

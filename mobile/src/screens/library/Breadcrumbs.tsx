@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { makeStyles, radius, size, space, wash } from '../../theme';
 import { folderMark } from './desktop/desktopMarks';
 import { lineTarget } from './lineTarget';
-import { shortened } from './shortened';
+import { cutShort } from './shortened';
 
 /** Crumbs shrink in proportion, so one very long name would squeeze the others to nothing. */
 const CRUMB_CHARACTERS = 24;
@@ -38,7 +38,7 @@ export function Breadcrumbs({ path, endsHere = true, most = 2, litId, onOpen }: 
   const crumb = (id: string | null, name: string): ReactNode =>
     id === hereId ? (
       <Text variant="label" numberOfLines={1} style={styles.here}>
-        {shortened(name, CRUMB_CHARACTERS)}
+        {cutShort(name, CRUMB_CHARACTERS)}
       </Text>
     ) : (
       <Touchable onPress={() => onOpen(id)} style={[lineTarget, styles.link]} {...folderMark(id)}>
@@ -48,7 +48,7 @@ export function Breadcrumbs({ path, endsHere = true, most = 2, litId, onOpen }: 
           numberOfLines={1}
           style={[styles.name, id === litId && styles.lit]}
         >
-          {shortened(name, CRUMB_CHARACTERS)}
+          {cutShort(name, CRUMB_CHARACTERS)}
         </Text>
       </Touchable>
     );

@@ -10,7 +10,7 @@ import { useFolderKeys } from './desktop/useFolderKeys';
 import { useScrollWhileDragging, type Drag } from './desktop/useItemDrag';
 import { FolderPlaceholder } from './FolderPlaceholder';
 import type { CellState } from './grid/cellControls';
-import { gridRows, measureGrid, type GridRow } from './grid/gridRows';
+import { gridRows, measureGrid, needRoomyCards, type GridRow } from './grid/gridRows';
 import { GridRowView, rowKey, rowShape } from './grid/GridRowView';
 import { useBringIntoView } from './grid/useBringIntoView';
 import { LibraryNotices } from './LibraryNotices';
@@ -29,7 +29,11 @@ export function FolderContents({ folder, revealId, drag }: Props): ReactNode {
   const { width, side } = useScreenLayout();
   const isWide = useIsWide();
   const layout = useAppSelector((state) => state.libraryView.layout);
-  const grid = useMemo(() => measureGrid(width, side, isWide), [width, side, isWide]);
+  const isRoomy = useMemo(() => needRoomyCards(items ?? []), [items]);
+  const grid = useMemo(
+    () => measureGrid(width, side, isWide, isRoomy),
+    [width, side, isWide, isRoomy],
+  );
   const rows = useMemo(() => gridRows(items ?? [], layout, grid), [items, layout, grid]);
   const selectionMenu = useMemo(() => actions.menuFor(selection.items), [actions, selection.items]);
 

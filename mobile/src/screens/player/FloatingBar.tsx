@@ -22,7 +22,7 @@ export function FloatingBar({ label, icon, title, control, close, children }: Pr
     <Glass role="region" aria-label={label} radius={radius.tray} style={styles.bar}>
       <IconTile icon={icon} />
       <Stack grow gap="xxs" style={styles.middle}>
-        <Text variant="rowTitle" numberOfLines={1}>
+        <Text variant="rowTitle" numberOfLines={2}>
           {title}
         </Text>
         {children}

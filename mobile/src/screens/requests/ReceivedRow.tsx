@@ -22,7 +22,7 @@ import { useSave } from '../../state/downloads/useSave';
 import { size, space } from '../../theme';
 import { ItemPicture } from '../library/ItemPicture';
 
-interface Received {
+export interface Received {
   file: ReceivedFile;
   /** Everything from the same sender, and this file's place in it. */
   group: ReceivedFile[];
@@ -63,7 +63,8 @@ export function ReceivedRow({
   group,
   index,
   request,
-}: Received & { request: FileRequest }): ReactNode {
+  onShow,
+}: Received & { request: FileRequest; onShow(fileId: string): void }): ReactNode {
   const { t } = useTranslation('requests');
   const library = useLibrary(request.workspaceId);
   const viewer = useViewer();
@@ -84,7 +85,7 @@ export function ReceivedRow({
       {index === 0 && (
         <Stack row style={styles.heading}>
           <Stack grow gap="xxs">
-            <Text role="heading" aria-level={2} variant="section" numberOfLines={1}>
+            <Text role="heading" aria-level={2} variant="section">
               {t('detail.from', { sender })}
             </Text>
           </Stack>
@@ -99,8 +100,8 @@ export function ReceivedRow({
           <Row
             title={item.name}
             subtitle={subtitle}
-            leading={<ItemPicture item={item} />}
-            onPress={() => viewer.open({ files: sendersFiles(), fileId: item.id })}
+            leading={<ItemPicture opensViewer item={item} />}
+            onPress={() => viewer.open({ files: sendersFiles(), fileId: item.id, onShow })}
           />
         ) : (
           <Row {...ABSENCES[absence]} title={t(`detail.${absence}`)} subtitle={subtitle} />

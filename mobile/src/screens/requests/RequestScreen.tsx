@@ -15,7 +15,8 @@ import { useAccount } from '../../state/accounts/useAccount';
 import { useReadActivity } from '../../state/activity/useReadActivity';
 import { useReceivedFiles, useRequest, useRequestChange } from '../../state/requests/queries';
 import { useRefreshRows } from '../../state/workspaces/useRows';
-import { ReceivedRow, bySender } from './ReceivedRow';
+import { useViewerList } from '../../state/viewer/tiles';
+import { ReceivedRow, bySender, type Received } from './ReceivedRow';
 import { RequestOverview } from './RequestOverview';
 
 export function RequestScreen({ route }: ScreenProps<{ id: string }>): ReactNode {
@@ -37,15 +38,20 @@ function RequestDetail({ request }: { request: FileRequest }): ReactNode {
   const refresh = useRefreshRows();
   const query = useReceivedFiles(request);
   const files = query.data ?? [];
+  const { list, showRow } = useViewerList<Received>();
+  const rows = bySender(files);
+  const onShow = (fileId: string): void =>
+    showRow(rows.findIndex(({ file }) => file.id === fileId));
   const isOpen = request.status !== 'expired';
   return (
     <Screen title={t('fallbackTitle')}>
       <ScreenList
-        data={bySender(files)}
+        ref={list}
+        data={rows}
         keyExtractor={({ file }) => file.id}
         getItemType={({ index }) => (index === 0 ? 'first' : 'other')}
         onRefresh={() => Promise.all([refresh(), query.refetch()])}
-        renderItem={({ item }) => <ReceivedRow {...item} request={request} />}
+        renderItem={({ item }) => <ReceivedRow {...item} request={request} onShow={onShow} />}
         ListHeaderComponent={
           <RequestOverview request={request} files={files}>
             <EndRow id={request.id} ending={isOpen ? 'close' : 'remove'} />

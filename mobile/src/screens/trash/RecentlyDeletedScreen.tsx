@@ -1,5 +1,6 @@
 import { RETENTION_DAYS } from '@glassine/core/trash/retention';
-import type { ReactNode } from 'react';
+import { originsOfDeleted } from '@glassine/core/trash/origins';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GroupCell } from '../../components/content/Card';
@@ -27,6 +28,7 @@ export function RecentlyDeletedScreen(): ReactNode {
   const hasOtherWorkspaces = useWorkspaces().length > 1;
   const library = useLibrary();
   const deleted = library.isComplete ? library.deleted() : [];
+  const origins = useMemo(() => originsOfDeleted(library), [library]);
   const actions = useTrashActions();
   const { restore, purge } = actions;
 
@@ -81,7 +83,7 @@ export function RecentlyDeletedScreen(): ReactNode {
         ListEmptyComponent={library.isComplete ? nothing : <LibraryPending />}
         renderItem={({ item, index }) => (
           <GroupCell index={index} count={deleted.length}>
-            <DeletedRow deleted={item} {...actions} />
+            <DeletedRow deleted={item} origin={origins.get(item.item.id)} {...actions} />
           </GroupCell>
         )}
       />

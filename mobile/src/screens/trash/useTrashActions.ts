@@ -39,7 +39,7 @@ export function useTrashActions(): TrashActions {
     if (!item) return;
     const displaced = restored.filter((one) => one.displaced).length;
     const folder = folderName(open.library, item.parentId);
-    toast.success(t('restored', { count: restored.length, folder }), {
+    toast.success(t('restored', { count: restored.length, name: shortened(item.name), folder }), {
       description: displaced > 0 ? t('displaced', { count: displaced }) : undefined,
       action: restored.length === 1 ? { label: t('show'), onPress: () => show(item) } : undefined,
     });

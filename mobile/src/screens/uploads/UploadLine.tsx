@@ -34,9 +34,7 @@ export function UploadLine({ children, ...props }: Props): ReactNode {
     <Stack row role="group" aria-label={name}>
       <UploadTile source={source} fileId={fileId} status={status} workspaceId={props.workspaceId} />
       <Stack grow gap="xxs">
-        <Text numberOfLines={1} ellipsizeMode="middle">
-          {name}
-        </Text>
+        <Text numberOfLines={3}>{name}</Text>
         <Text variant="detail" color={STATUS_COLORS[status] ?? 'faint'}>
           {statusOf(props.upload)}
         </Text>

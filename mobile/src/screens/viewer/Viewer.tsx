@@ -12,6 +12,7 @@ import type { GalleryRef } from 'react-native-awesome-gallery';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useIsLocked } from '../../components/lock';
 import { useCover } from '../../navigation/useCover';
+import { tilesOf } from '../../state/viewer/tiles';
 import type { ViewerAction, Viewing } from '../../state/viewer/useViewer';
 import { makeStyles, useIsWide } from '../../theme';
 import { ActionBar } from './controls/ActionBar';
@@ -104,6 +105,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
     close: () => (panel ? panels.toggle(panel) : close()),
     step,
     zoom,
+    shownTiles: () => tilesOf(file?.id),
     remove: () => actions.find((action) => action.keepsOpen && action.destructive)?.onSelect(),
   });
   useCover({ onBack: close, onLeft: onClosed });

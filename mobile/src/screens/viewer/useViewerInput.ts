@@ -9,6 +9,7 @@ export function useViewerInput(commands: ViewerCommands): void {
     () =>
       watchViewerInput({
         close: () => latest().close(),
+        shownTiles: () => latest().shownTiles(),
         remove: () => latest().remove(),
         step: (by) => latest().step(by),
         zoom: (factor, point) => latest().zoom(factor, point),

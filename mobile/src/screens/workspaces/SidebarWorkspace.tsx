@@ -12,7 +12,7 @@ export function SidebarWorkspace(): ReactNode {
   return (
     <Menu {...useWorkspaceMenu()}>
       <Stack row gap="sm" style={styles.face}>
-        <Text variant="headline" numberOfLines={1} style={styles.name}>
+        <Text variant="headline" numberOfLines={3} style={styles.name}>
           {useWorkspace().name}
         </Text>
         <Icon name="chevron-down" size={space.lg} />

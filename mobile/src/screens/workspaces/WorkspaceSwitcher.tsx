@@ -14,7 +14,7 @@ export function WorkspaceSwitcher(): ReactNode {
   return (
     <Menu {...useWorkspaceMenu()} style={[lineTarget, styles.fitted]}>
       <Stack row gap="xs">
-        <Text variant="label" color="accent" numberOfLines={1} style={styles.name}>
+        <Text variant="label" color="accent" numberOfLines={2} style={styles.name}>
           {useWorkspace().name}
         </Text>
         <Icon name="chevron-down" size={space.md} color="accent" />

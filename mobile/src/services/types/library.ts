@@ -5,6 +5,8 @@ export interface KeyPress {
   command: boolean;
   /** The item that has the focus. */
   itemId: string | undefined;
+  /** False when that item only inherited the focus, as a list reused the cell of another. */
+  isItemChosen: boolean;
 }
 
 export interface DragPoint {

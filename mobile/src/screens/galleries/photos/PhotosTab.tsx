@@ -1,11 +1,11 @@
 import type { Item } from '@glassine/core/library/item';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Pending } from '../../../components/feedback/Pending';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
 import { ScreenList } from '../../../components/screen/ScreenList';
+import { useViewerList } from '../../../state/viewer/tiles';
 import { useIsWide } from '../../../theme';
 import { DragBadge } from '../../library/desktop/DragBadge';
 import { useItemDrag, useScrollWhileDragging } from '../../library/desktop/useItemDrag';
@@ -51,7 +51,7 @@ export function PhotosTab({ photos }: { photos: Photos }): ReactNode {
   const { editor, sections, files, selection, errand, query } = photos;
   const { width, side } = useScreenLayout();
   const isWide = useIsWide();
-  const list = useRef<FlashListRef<Line>>(null);
+  const { list, showRow } = useViewerList<Line>();
   const grid = useMemo(() => measureGrid(width, side, isWide), [width, side, isWide]);
   const lines = useMemo(
     () => sections.flatMap((section) => linesOf(section, grid)),
@@ -72,7 +72,7 @@ export function PhotosTab({ photos }: { photos: Photos }): ReactNode {
     const index = lines.findIndex(
       (line) => line.shape !== 'heading' && line.items.some(({ id }) => id === fileId),
     );
-    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    showRow(index);
   });
   const stateOf = ({ id }: Item): CellState => ({
     selected: selection.isActive ? selection.has(id) : undefined,

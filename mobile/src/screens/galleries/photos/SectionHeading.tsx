@@ -15,6 +15,7 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { MenuItem } from '../../../services/types/views';
 import { size, space } from '../../../theme';
+import { countAndName } from '../../library/shortened';
 import type { Photos, ShownSection } from './usePhotos';
 
 export function SectionHeading({
@@ -72,7 +73,7 @@ export function SectionHeading({
               now,
               files.map(({ id }) => id),
             ),
-          t('photos.removed', { count: files.length }),
+          t('photos.removed', countAndName(files)),
         ),
     },
   ];
@@ -83,8 +84,8 @@ export function SectionHeading({
       gap="sm"
       style={[styles.heading, { paddingLeft: side, paddingRight: side - space.sm }]}
     >
-      <Stack row grow gap="sm" style={styles.words}>
-        <Text role="heading" aria-level={2} variant="section" numberOfLines={1} style={styles.name}>
+      <Stack row wrap grow gap="sm" style={styles.words}>
+        <Text role="heading" aria-level={2} variant="section" style={styles.name}>
           {name}
         </Text>
         <Text color="faint">{t('photoCount', { count: files.length })}</Text>
@@ -98,6 +99,6 @@ export function SectionHeading({
 
 const styles = StyleSheet.create({
   heading: { minHeight: size.row, paddingTop: space.sm },
-  words: { alignItems: 'baseline' },
+  words: { alignItems: 'baseline', rowGap: 0, paddingVertical: space.sm },
   name: { flexShrink: 1 },
 });

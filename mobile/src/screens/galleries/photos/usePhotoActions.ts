@@ -15,6 +15,7 @@ import { useUploads } from '../../../state/uploads/useUploads';
 import { useAttempt } from '../../../state/useAttempt';
 import type { ViewerAction } from '../../../state/viewer/useViewer';
 import { selectionOf } from '../../library/selection';
+import { countAndName } from '../../library/shortened';
 import type { Photos } from './usePhotos';
 import { useReplaceByName } from './useReplaceByName';
 
@@ -69,7 +70,7 @@ export function usePhotoActions(photos: Photos): PhotoActions {
     icon: 'remove-circle-outline',
     destructive: true,
     onSelect: () =>
-      change((now) => removeFiles(now, idsOf(items)), t('photos.removed', { count: items.length })),
+      change((now) => removeFiles(now, idsOf(items)), t('photos.removed', countAndName(items))),
   });
 
   function forOne(file: FileItem): ViewerAction[] {

@@ -1,7 +1,7 @@
 import { createFolder } from '@glassine/core/library/createFolder';
 import type { FolderItem, Item } from '@glassine/core/library/item';
 import type { Tree } from '@glassine/core/library/library';
-import { moveItems } from '@glassine/core/library/moveItems';
+import { moveItems, undoMove } from '@glassine/core/library/moveItems';
 import { renameItem } from '@glassine/core/library/renameItem';
 import type { FileRequest } from '@glassine/core/requests/fileRequest';
 import { fitsUnder, tooDeep } from '@glassine/core/rules/depth';
@@ -11,7 +11,7 @@ import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { toast } from '../../../components/feedback/toast';
 import { confirm, prompt } from '../../../components/sheet/ask';
 import { i18n } from '../../../locales/i18n';
-import { shortened } from '../shortened';
+import { countAndName, shortened } from '../shortened';
 
 const t = i18n.getFixedT(null, 'library');
 
@@ -62,16 +62,18 @@ export async function askToRename(open: OpenWorkspace, item: Item): Promise<void
   });
 }
 
-/** The items are from one folder. */
 export async function moveWithUndo(
   open: OpenWorkspace,
   items: readonly Item[],
   folderId: string | null,
 ): Promise<void> {
   const ids = items.map(({ id }) => id);
-  await moveItems(open, ids, folderId);
-  const message = t('move.done', { count: ids.length, folder: folderName(open.library, folderId) });
-  offerUndo(message, () => moveItems(open, ids, items[0]?.parentId ?? null));
+  const moved = await moveItems(open, ids, folderId);
+  const message = t('move.done', {
+    ...countAndName(items),
+    folder: folderName(open.library, folderId),
+  });
+  offerUndo(message, () => undoMove(open, moved));
 }
 
 /** Undo brings a folder back, but not the requests that its deletion closed. */
@@ -98,5 +100,5 @@ export async function deleteWithUndo(
   );
   if (!(await mayClose(closing))) return;
   await trashItems(open, ids);
-  offerUndo(t('deleted', { count: ids.length }), () => restoreItems(open, ids));
+  offerUndo(t('deleted', countAndName(items)), () => restoreItems(open, ids));
 }

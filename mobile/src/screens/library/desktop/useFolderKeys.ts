@@ -38,7 +38,7 @@ export function useFolderKeys(
   const onKey = useEffectEvent((press: KeyPress): boolean => {
     const chosen = selection.isActive
       ? selection.items
-      : items.filter(({ id }) => id === press.itemId);
+      : items.filter(({ id }) => press.isItemChosen && id === press.itemId);
     const remove = actions.offered(['delete'], chosen)[0]?.onSelect;
     const shortcuts: Record<string, (() => void) | undefined> = {
       'command+a': () => selection.set(selectionOf(items)),

@@ -29,7 +29,7 @@ export function FileTile({ file, showsName, selected, opensViewer }: Props): Rea
       )}
       {(showsName || !hasPicture) && (
         <View style={[styles.caption, hasPicture && styles.overPhoto]}>
-          <Text variant="pill" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="pill" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {file.name}
           </Text>
         </View>

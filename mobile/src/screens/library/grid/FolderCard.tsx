@@ -20,10 +20,10 @@ function FolderWords({ folder }: Props): ReactNode {
   const summary = useSummary(folder);
   return (
     <Stack grow gap="xxs">
-      <Text variant="rowTitle" numberOfLines={1}>
+      <Text variant="rowTitle" numberOfLines={6}>
         {folder.name}
       </Text>
-      <Text variant="detail" color="faint" numberOfLines={1}>
+      <Text variant="detail" color="faint" numberOfLines={2}>
         {summary ? describeContents(summary) : t('folder')}
       </Text>
     </Stack>
@@ -61,9 +61,19 @@ export function FolderCover({ folder }: Props): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  card: { padding: space.sm, borderRadius: radius.field, backgroundColor: colors.card },
+  card: {
+    flexGrow: 1,
+    padding: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: colors.card,
+  },
   besideMark: { paddingRight: size.touch - space.xs },
-  cover: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.card },
+  cover: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
   picture: { aspectRatio: 3 / 2, backgroundColor: wash(colors.accent) },
   words: { padding: space.md },
 }));

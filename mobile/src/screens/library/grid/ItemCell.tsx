@@ -70,6 +70,7 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
         // Tiles that scroll under a resting pointer are entered, but it does not move in them.
         onPointerMove={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
         onPointerLeave={() => setHovered(false)}
+        style={styles.asTallAsRow}
         {...itemMark.around(item)}
       >
         <Touchable
@@ -79,7 +80,7 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
           feedback={shape === 'line' ? 'tint' : 'dim'}
           haptic={isSelecting ? 'selection' : undefined}
           onPress={(event) => controls.onPress(item, heldKeys(event))}
-          style={[styles[shape], selected && isTile && styles.behindSelected]}
+          style={[styles.asTallAsRow, styles[shape], selected && isTile && styles.behindSelected]}
           {...itemMark.on(item)}
           {...(menu.length > 0 && yieldsToMenu)}
         >
@@ -111,6 +112,7 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   cell: { flex: 1 },
+  asTallAsRow: { flexGrow: 1 },
   card: { borderRadius: radius.field },
   cover: { borderRadius: radius.card },
   tile: { borderRadius: space.xs },

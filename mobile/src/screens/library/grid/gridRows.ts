@@ -25,14 +25,28 @@ export type Grid = Record<CellShape, Track>;
 
 const NARROW = { card: 160, tile: 130 };
 const WIDE = { card: 220, tile: 164 };
+const ROOMY_CARD = 300;
+const LETTERS_ON_A_CARD = 11;
+
+export const needRoomyCards = (items: readonly Item[]): boolean =>
+  items.some((item) => isFolder(item) && item.name.length > LETTERS_ON_A_CARD);
 
 /** On a phone the photos run from edge to edge, and in a wide window they keep its gutter. */
-export function measureGrid(width: number, side: number, isWide: boolean): Grid {
+export function measureGrid(
+  width: number,
+  side: number,
+  isWide: boolean,
+  roomyCards = false,
+): Grid {
   const aim = isWide ? WIDE : NARROW;
   const tileSide = isWide ? side : 0;
   const cards = Math.floor((width - 2 * side) / aim.card);
   return {
-    card: { columns: Math.max(1, cards), gap: space.md, side },
+    card: {
+      columns: Math.max(1, roomyCards ? Math.floor((width - 2 * side) / ROOMY_CARD) : cards),
+      gap: space.md,
+      side,
+    },
     cover: { columns: Math.max(2, cards), gap: isWide ? space.lg : space.md, side },
     tile: {
       columns: Math.max(3, Math.round((width - 2 * tileSide) / aim.tile)),

@@ -23,7 +23,7 @@ function Recipient({ address, onRemove }: { address: string; onRemove(): void })
       style={styles.target}
     >
       <View style={styles.chip}>
-        <Text variant="control" color="accent" numberOfLines={1} style={styles.address}>
+        <Text variant="control" color="accent" style={styles.address}>
           {address}
         </Text>
         <Icon name="close" size={space.lg} color="accent" />

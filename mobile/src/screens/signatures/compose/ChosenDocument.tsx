@@ -30,7 +30,7 @@ export function ChosenDocument({
     <Stack>
       <PdfCover bytes={bytes} label={name} height={height} />
       <Stack row center gap="sm">
-        <Text variant="detail" color="faint" numberOfLines={1} style={styles.facts}>
+        <Text variant="detail" color="faint" numberOfLines={3} style={styles.facts}>
           {joinFacts(t('pages', { count: pageCount }), formatBytes(sizeBytes), name)}
         </Text>
         <TextButton small label={t('form.replace')} onPress={onReplace} />

@@ -25,7 +25,7 @@ export function SignerFields({ control, onRemove }: Props): ReactNode {
   }
 
   return (
-    <Stack gap="sm">
+    <Stack>
       <Stack>
         {signers.map(({ id }, seat) => (
           <FormTextField

@@ -110,11 +110,9 @@ export function SignerCard({ request, signer, named }: Props & { named: boolean 
     <Card role="group" aria-label={name}>
       {named && (
         <Stack gap="xxs">
-          <Text variant="rowTitle" numberOfLines={1}>
-            {signedName ?? name}
-          </Text>
+          <Text variant="rowTitle">{signedName ?? name}</Text>
           {signedName ? (
-            <Text variant="detail" color="faint" numberOfLines={1}>
+            <Text variant="detail" color="faint">
               {name}
             </Text>
           ) : null}

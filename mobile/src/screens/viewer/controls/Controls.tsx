@@ -62,7 +62,7 @@ export function Controls({
       <Animated.View style={[styles.row, fade]}>
         <IconButton variant="glass" icon="close" label={t('close')} onPress={close} />
         <Glass aria-live="polite" style={styles.title}>
-          <Text role="heading" variant="control" numberOfLines={1}>
+          <Text role="heading" variant="control" align="center" numberOfLines={2}>
             {name}
           </Text>
           {total > 1 && (

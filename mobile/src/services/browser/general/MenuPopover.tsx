@@ -54,7 +54,7 @@ function Item({ item, onClose }: { item: MenuItem; onClose(): void }): ReactNode
       style={styles.item}
     >
       {item.icon && <Icon name={item.icon} size={18} color={color} />}
-      <Text color={color} numberOfLines={1} style={styles.label}>
+      <Text color={color} numberOfLines={3} style={styles.label}>
         {item.label}
       </Text>
       {item.checked && <Icon name="checkmark" size={18} color="accent" />}

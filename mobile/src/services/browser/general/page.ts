@@ -1,3 +1,4 @@
+import { guardDoubleClicks } from '@glassine/core/browser/doubleClicks';
 import latinExtended from '@fontsource-variable/inter/files/inter-latin-ext-opsz-normal.woff2';
 import latin from '@fontsource-variable/inter/files/inter-latin-opsz-normal.woff2';
 import { pause } from '@glassine/core/cancelling';
@@ -13,6 +14,7 @@ function addInter(url: string, unicodeRange: string): void {
 
 /** Gives the page what a phone has built in. */
 export function preparePage(): void {
+  guardDoubleClicks(window);
   addInter(latinExtended, 'U+100-2FF, U+1E00-1EFF, U+20A0-20C0');
   addInter(latin, 'U+0-FF, U+131, U+152-153, U+2000-206F, U+20AC, U+2122, U+2212');
   // Private windows may refuse a service worker. The app then lacks only its offline start.

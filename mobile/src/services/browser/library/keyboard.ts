@@ -7,15 +7,29 @@ const isTaken = ({ target, defaultPrevented, altKey }: KeyboardEvent): boolean =
   (target instanceof Element && target.matches('input, textarea, [role="slider"]')) ||
   document.querySelector('[role="dialog"], [role="menu"]') !== null;
 
+let chosenId: string | undefined;
+
 export function onKey(handler: (press: KeyPress) => boolean): () => void {
   function listener(event: KeyboardEvent): void {
     if (isTaken(event)) return;
     const { key, shiftKey: shift, metaKey, ctrlKey, target } = event;
-    const press = { key, shift, command: metaKey || ctrlKey, itemId: markAt(target, 'item') };
+    const itemId = markAt(target, 'item');
+    const press = {
+      key,
+      shift,
+      command: metaKey || ctrlKey,
+      itemId,
+      isItemChosen: itemId === chosenId,
+    };
     if (handler(press)) event.preventDefault();
   }
-  document.addEventListener('keydown', listener);
-  return () => document.removeEventListener('keydown', listener);
+  const listening = new AbortController();
+  const { signal } = listening;
+  document.addEventListener('keydown', listener, { signal });
+  document.addEventListener('focusin', ({ target }) => (chosenId = markAt(target, 'item')), {
+    signal,
+  });
+  return () => listening.abort();
 }
 
 export function focusItem(itemId: string): boolean {
@@ -23,5 +37,6 @@ export function focusItem(itemId: string): boolean {
   for (const element of document.querySelectorAll<HTMLElement>(`[data-item="${itemId}"]`)) {
     element.focus({ preventScroll: true });
   }
+  chosenId = itemId;
   return markAt(document.activeElement, 'item') === itemId;
 }

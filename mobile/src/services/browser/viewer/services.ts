@@ -26,6 +26,23 @@ function isForItsTarget({ target, key }: KeyboardEvent): boolean {
   return isField || target instanceof HTMLVideoElement;
 }
 
+/** A screen may show one file twice, so the tile that is nearest to the opener is taken. */
+function nearestTo(opener: Element | null, tiles: Element[]): Element | undefined {
+  if (!opener) return tiles[0];
+  return tiles.find((tile) => opener.contains(tile)) ?? nearestTo(opener.parentElement, tiles);
+}
+
+/** To the file that was viewed last, and never to another file, which Delete would then act on. */
+function returnFocus(opener: Element | null, tiles: unknown[]): void {
+  const tile = nearestTo(
+    opener,
+    tiles.filter((view) => view instanceof Element),
+  );
+  const target =
+    tile?.closest('button, [role=button]') ?? (opener?.matches('[data-item]') ? null : opener);
+  if (target instanceof HTMLElement) target.focus({ preventScroll: true });
+}
+
 function watchViewerInput(commands: ViewerCommands): () => void {
   const opener = document.activeElement;
   const controller = new AbortController();
@@ -48,7 +65,7 @@ function watchViewerInput(commands: ViewerCommands): () => void {
   return () => {
     controller.abort();
     // The screens behind take focus again only once the viewer has gone.
-    queueMicrotask(() => opener instanceof HTMLElement && opener.focus({ preventScroll: true }));
+    queueMicrotask(() => returnFocus(opener, commands.shownTiles()));
   };
 }
 
