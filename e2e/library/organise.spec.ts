@@ -32,7 +32,7 @@ test('acceptance 2: a folder at depth 10 takes no new folder', async ({ page, se
 
 test('acceptance 4: the purge takes an item deleted 31 days ago', async ({ page, server }) => {
   const open = await openWorkspace(await signUp(server));
-  const [old, recent] = await uploadFiles(open, [file('old.psd', 700), file('recent.psd', 300)]);
+  const [old, recent] = await uploadFiles(open, [file('old.psd', 7000), file('recent.psd', 3000)]);
   const used = async () => (await open.account.api.call(getProfile)).storageUsed;
   server.clock.advance(-31 * DAY);
   await trashItems(open, [old!.id]);
@@ -41,12 +41,12 @@ test('acceptance 4: the purge takes an item deleted 31 days ago', async ({ page,
 
   await openApp(page, open.account, '/settings/deleted');
   await expect(page.getByText('Goes tonight · 700 B')).toBeVisible();
-  expect(await used()).toBe(1000);
+  expect(await used()).toBe(10_000);
 
   await purgeExpired.run(server.ctx);
   await expect(page.getByText('old.psd')).toBeHidden();
   await expect(page.getByText('30 days left · 300 B')).toBeVisible();
-  expect(await used()).toBe(300);
+  expect(await used()).toBe(3000);
 
   await button(page, 'All items').click();
   await choose(page, 'Empty');

@@ -74,7 +74,7 @@ test('a file that will not open is kept and shown until the owner deletes it, an
     await page.clock.fastForward(10_000);
     await expect(page.getByText('Something that a client sent')).toBeVisible({ timeout: 500 });
   }).toPass();
-  expect(await storageUsed(server)).toBe(10);
+  expect(await storageUsed(server)).toBe(1000);
   await button(page, 'Try again').click();
   await button(page, 'Copy diagnostics').click();
   await expect.poll(() => copied(page)).toMatch(/retryDrops #\d+: DecryptionError/);

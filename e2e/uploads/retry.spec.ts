@@ -145,13 +145,13 @@ test('Stop batch works offline, keeps what arrived, and never comes back', async
   await tray.getByRole('button', { name: 'Stop batch' }).click();
   await button(page, 'Stop').click();
   await expect(tray.getByText('Stopped. 3 uploaded, 18 cancelled.')).toBeVisible();
-  expect(await storageUsed(server)).toBe(film.bytes.length + 30);
+  expect(await storageUsed(server)).toBe(film.bytes.length + 3000);
 
   await page.goto('about:blank');
   await context.setOffline(false);
   await page.goto('/library');
   await expect(tray.getByText('Stopped. 3 uploaded, 18 cancelled.')).toBeVisible();
-  await expect.poll(() => storageUsed(server)).toBe(30);
+  await expect.poll(() => storageUsed(server)).toBe(3000);
   await expect.poll(() => server.objects.held.size).toBe(3);
   await button(page, 'Dismiss').click();
   await expect(tray).toBeHidden();

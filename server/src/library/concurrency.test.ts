@@ -89,7 +89,7 @@ async function soundRows(workspaceId: string): Promise<Row[]> {
 
 async function expectStorageAddsUp() {
   const { rows } = await server.pool.query(
-    `select (select sum(storage_used) from users) - coalesce(sum(size_bytes), 0) as gap from files`,
+    `select (select sum(storage_used) from users) - coalesce(sum(greatest(size_bytes, 1000)), 0) as gap from files`,
   );
   expect(Number(rows[0].gap)).toBe(0);
 }

@@ -1,8 +1,14 @@
 import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
 import type { postFolders } from '@glassine/core/api/contracts/library';
+import { ApiError } from '@glassine/core/api/errors';
 import { HOUR } from '@glassine/core/clock';
 import { fitsUnder, tooDeep } from '@glassine/core/rules/depth';
+import { mostFolders } from '@glassine/core/rules/storageCharge';
+import { and, eq, inArray, not } from 'drizzle-orm';
+import { onlyRow, type Database } from '../db/database';
+import { users } from '../db/schema/accounts';
 import { folders } from '../db/schema/library';
+import { workspaces } from '../db/schema/workspaces';
 import type { RateLimit } from '../limits/rateLimit';
 import { saveGrants } from '../sharing/grants';
 import { idTaken, requireCurrentKey } from '../workspaces/beginChange';
@@ -15,6 +21,23 @@ export const NEW_FOLDERS: RateLimit = {
   perMs: HOUR,
   message: 'That is too many new folders at once. Try again in an hour.',
 };
+
+/**
+ * Counts the folders in all of the owner's workspaces, those in Recently Deleted too. Held ones are
+ * bounded by the files that clients sent in them, and must not use up the studio's own allowance.
+ */
+async function requireFewEnough(tx: Database, ownerId: string): Promise<void> {
+  const owned = tx.select({ id: workspaces.id }).from(workspaces).where(eq(workspaces.ownerId, ownerId));
+  const { storageUsed } = await tx.select().from(users).where(eq(users.id, ownerId)).then(onlyRow);
+  const isCounted = and(inArray(folders.workspaceId, owned), not(folders.isHeld));
+  if ((await tx.$count(folders, isCounted)) > mostFolders(storageUsed)) {
+    throw new ApiError(
+      422,
+      'too_many_folders',
+      'This account has too many folders. Delete some, then empty Recently Deleted.',
+    );
+  }
+}
 
 export async function createFolders(
   { ctx, tx, workspace }: TreeChange,
@@ -40,5 +63,6 @@ export async function createFolders(
 
   const { rowCount } = await tx.insert(folders).values(rows).onConflictDoNothing();
   if (rowCount !== rows.length) throw idTaken();
+  if (!isHeld) await requireFewEnough(tx, workspace.ownerId);
   await saveGrants(tx, workspaceId, body.grants);
 }

@@ -5,6 +5,8 @@ import {
   type ArrivalsQuery,
   type RequestRow,
 } from '@glassine/core/api/contracts/requests';
+import { ApiError } from '@glassine/core/api/errors';
+import { MAX_DROP_DEPTH } from '@glassine/core/rules/fileRequests';
 import { and, eq, gt, isNotNull, not } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
@@ -94,6 +96,9 @@ export async function adopt(
     const waiting = await stillWaiting(tx, workspaceId, named);
     if (named.some((id) => !waiting.has(id))) return;
 
+    if (folders.length > new Set(adoptedIds).size * MAX_DROP_DEPTH) {
+      throw new ApiError(400, 'invalid', 'These files came in fewer folders than that.');
+    }
     if (folders.length > 0) {
       const body = { keyVersion, folders, grants: [] };
       await createFolders({ ctx, tx, workspace }, { body, isHeld: true });

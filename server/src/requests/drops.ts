@@ -80,7 +80,7 @@ function tell(
 
 async function requireRoom(tx: Database, requestId: string): Promise<void> {
   const held = await tx
-    .select({ files: count(), bytes: sum(files.sizeBytes).mapWith(Number) })
+    .select({ files: count(), bytes: sum(files.chargedBytes).mapWith(Number) })
     .from(droppedFiles)
     .innerJoin(files, eq(files.id, droppedFiles.fileId))
     .where(eq(droppedFiles.requestId, requestId))

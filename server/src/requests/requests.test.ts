@@ -273,7 +273,7 @@ test('a file that nobody can open is kept, holds up no other, and only a person 
   await expect(retryUnreadable(studio)).rejects.toThrow('dropped key');
   expect([namesOf(studio.library.children(folder.id)), await used(studio)]).toEqual([
     ['a.png'],
-    27,
+    2000,
   ]);
   expect(await listed()).toMatchObject({ unreadableCount: 1 });
   const { files } = await call(api.getRequest, { params });
@@ -284,7 +284,7 @@ test('a file that nobody can open is kept, holds up no other, and only a person 
 
   const [untriedId] = await maya.send([text('b.png')]);
   await call(api.discardUnreadable, { params, body: { fileIds: [junkId!, goodId!, untriedId!] } });
-  expect([(await listed()).unreadableCount, await used(studio)]).toEqual([0, 24]);
+  expect([(await listed()).unreadableCount, await used(studio)]).toEqual([0, 2000]);
 });
 
 test.each(['key', 'record'])(

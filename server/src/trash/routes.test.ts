@@ -16,7 +16,7 @@ let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-const file = (name: string) => ({ name, bytes: new Uint8Array(100) });
+const file = (name: string) => ({ name, bytes: new Uint8Array(1500) });
 
 async function studioWithShoot() {
   const open = await openWorkspace(await signUp(server));
@@ -94,7 +94,7 @@ describe('purging', () => {
     const { open, shoot, a } = await studioWithShoot();
     const used = async () => (await open.account.api.call(getProfile)).storageUsed;
     await trashItems(open, [shoot.id]);
-    expect([await used(), await objectsOf(a.id)]).toEqual([200, 1]);
+    expect([await used(), await objectsOf(a.id)]).toEqual([3000, 1]);
     await purgeItems(open, [shoot.id]);
     expect([await used(), await objectsOf(a.id)]).toEqual([0, 0]);
   });

@@ -11,6 +11,7 @@ import { beginChange } from '../workspaces/beginChange';
 import { lockWorkspace } from '../workspaces/workspaceLock';
 import { discardObjects } from './dropFiles';
 import { pictureChanged, readPictures, requireFewVariants } from './pictures';
+import { chargePictures } from './quota';
 import type { RawBody } from './rawBody';
 import { lockUpload, type FileRow, type Uploader } from './uploader';
 import { laterPartsOf } from './uploadState';
@@ -118,7 +119,9 @@ async function commit(tx: Database, uploader: Uploader, attempt: Attempt): Promi
 
   const kept = await fillSlots(tx, attempt);
   if (kept.some(isPicture)) {
-    requireFewVariants(await readPictures(tx, file.id));
+    const pictures = await readPictures(tx, file.id);
+    requireFewVariants(pictures);
+    await chargePictures(tx, file, pictures);
     if (file.status === 'ready') await announcePictures(tx, file);
   }
   return kept.every(isPicture) ? file : countParts(tx, file);

@@ -82,12 +82,12 @@ async function checkFiles(db: Database, report: StorageReport): Promise<void> {
 }
 
 async function checkQuota(db: Database, report: StorageReport): Promise<void> {
-  const actual = sql`coalesce(sum(${files.sizeBytes}), 0)`.mapWith(Number);
+  const actual = sql`coalesce(sum(${files.chargedBytes}), 0)`.mapWith(Number);
   const wrong = await db
     .select({ id: users.id, recorded: users.storageUsed, actual })
     .from(users)
     .leftJoin(workspaces, eq(workspaces.ownerId, users.id))
-    .leftJoin(files, and(eq(files.workspaceId, workspaces.id), ne(files.purpose, 'signed')))
+    .leftJoin(files, eq(files.workspaceId, workspaces.id))
     .groupBy(users.id)
     .having(ne(users.storageUsed, actual));
   for (const { id, recorded, actual } of wrong) {

@@ -38,10 +38,10 @@ export async function dropFiles(tx: Database, fileIds: readonly string[]): Promi
   await tx.select({ id: files.id }).from(files).where(chosen).orderBy(files.id).for('update');
   const held = and(isAnyOf(fileObjects.fileId, fileIds), eq(fileObjects.committed, true));
   await discardObjects(tx, held);
-  const { workspaceId, purpose, sizeBytes } = files;
+  const { workspaceId, chargedBytes } = files;
   await freeStorage(
     tx,
-    await tx.delete(files).where(chosen).returning({ workspaceId, purpose, sizeBytes }),
+    await tx.delete(files).where(chosen).returning({ workspaceId, chargedBytes }),
   );
 }
 

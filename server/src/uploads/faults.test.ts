@@ -268,7 +268,7 @@ test('Stop on 1,500 queued files sends no further create or part', async () => {
   const transfer = vi.fn(bufferTransfer);
   const rig = await setUp(transfer);
   const photos = Array.from({ length: 1500 }, (_, n) =>
-    sourceFromBytes(`${n}.jpg`, '', randomBytes(100)),
+    sourceFromBytes(`${n}.jpg`, '', randomBytes(1000)),
   );
   const batchId = await addBatch(rig.queue, photos);
   await eventually(() => expect(rig.proxy.requests.length).toBeGreaterThan(20));
@@ -282,7 +282,7 @@ test('Stop on 1,500 queued files sends no further create or part', async () => {
   const { done, cancelled } = rig.queue.snapshot().batches[0]!.tally;
   expect([(await rig.open.sync()).children(null).length, await rig.storageUsed()]).toEqual([
     done,
-    done * 100,
+    done * 1000,
   ]);
   expect([done + cancelled, transfer.mock.calls.length, rig.timesSent('POST /files')]).toEqual([
     1500,

@@ -9,7 +9,7 @@ import { files, stoppedUploads } from '../db/schema/uploads';
 import { takeTurn } from '../db/takeTurn';
 import { spend, type RateLimit } from '../limits/rateLimit';
 import { dropFiles } from './dropFiles';
-import { reserveStorage } from './quota';
+import { firstCharge, reserveStorage } from './quota';
 import { lockFile, lockUpload, type FileRow, type Uploader } from './uploader';
 import { stateOf } from './uploadState';
 
@@ -47,6 +47,7 @@ export async function startUpload(
     .insert(files)
     .values({
       ...upload,
+      chargedBytes: await firstCharge(tx, upload),
       folderId: null,
       uploaderId: uploader.id,
       sessionId: uploader.sessionId,
@@ -60,7 +61,7 @@ export async function startUpload(
     .onConflictDoNothing()
     .returning();
   if (created) {
-    await reserveStorage(tx, created);
+    await reserveStorage(tx, created.workspaceId, created.chargedBytes);
     return { file: created, isNew: true };
   }
 

@@ -5,8 +5,7 @@ import {
   type NewFile,
 } from '@glassine/core/api/contracts/uploads';
 import type { UploadState } from '@glassine/core/api/contracts/uploadsFields';
-import { DAY, HOUR } from '@glassine/core/clock';
-import { MB } from '@glassine/core/rules/sizes';
+import { HOUR } from '@glassine/core/clock';
 import type { Allowance } from '@glassine/core/uploads/picking/limits';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
@@ -29,9 +28,6 @@ import { stateOf } from './uploadState';
 
 const NEW_FILES: RateLimit = { name: 'newFile', most: 50_000, perMs: HOUR };
 
-/** Signed PDFs are outside the quota, so this is what bounds them. */
-const SIGNED_MEGABYTES: RateLimit = { name: 'signedMegabytes', most: 2000, perMs: DAY };
-
 async function findFile(ctx: Context, fileId: string): Promise<FileRow> {
   const [file] = await ctx.db.select().from(files).where(eq(files.id, fileId));
   if (!file) throw notFound('file');
@@ -51,10 +47,6 @@ export async function readAllowance(ctx: Context, caller: Caller, id: string): P
 export async function beginFile(ctx: Context, caller: Caller, body: NewFile): Promise<UploadState> {
   await requireRole(ctx.db, caller, body.workspaceId, 'editor');
   await spend(ctx, NEW_FILES, caller.userId);
-  if (body.purpose === 'signed') {
-    const megabytes = Math.min(Math.ceil(body.sizeBytes / MB), SIGNED_MEGABYTES.most + 1);
-    await spend(ctx, SIGNED_MEGABYTES, caller.userId, megabytes);
-  }
   return ctx.db.transaction(async (tx) => {
     const [workspace] = await tx
       .select()

@@ -117,12 +117,12 @@ test('what does not fit waits unsent, and goes on as space is freed and after an
       bytes,
       open.account.userId,
     ]);
-  await use(5 * GB - 4);
+  await use(5 * GB - 1000);
   ask.overLimit.mockResolvedValue('rest');
   expect(await pick(['1', '2', '3'].map((name) => onCard(name, 'lake')))).toEqual(['1']);
   expect([await lookForRoom(), causes()]).toEqual([['1'], [null, 'storage_full', 'storage_full']]);
 
-  await use(-4);
+  await use(-1000);
   expect(await lookForRoom()).toEqual(['1', '2']);
   await buyPro(open.account);
   expect(await lookForRoom()).toEqual(['1', '2', '3']);

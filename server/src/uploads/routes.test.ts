@@ -6,6 +6,7 @@ import { PART_BYTES, PART_PLAIN_BYTES, encryptedSize } from '@glassine/core/cryp
 import { createFolder } from '@glassine/core/library/createFolder';
 import { updateRecords } from '@glassine/core/library/updateRecords';
 import { GB } from '@glassine/core/rules/sizes';
+import { chargeFor } from '@glassine/core/rules/storageCharge';
 import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
 import { sourceFromItem } from '@glassine/core/uploads/picking/librarySource';
 import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
@@ -160,7 +161,7 @@ test('when Stop races complete, the file is either kept whole or wholly gone', a
   }
   expect([(await studio.sync()).children(null).length, await used(studio)]).toEqual([
     kept,
-    kept * 100,
+    kept * chargeFor(100),
   ]);
 });
 
@@ -182,7 +183,7 @@ test('nobody else can write to an upload, take its id or stop it', async () => {
     await expect(target.abort(file.id)).rejects.toMatchObject({ status: 404 });
   }
   await expect(start(await join(studio, 'viewer'), 1)).rejects.toMatchObject({ status: 403 });
-  expect(await used(studio)).toBe(100);
+  expect(await used(studio)).toBe(chargeFor(100));
 });
 
 test('after a rotation the device rewraps the key and sends no content again', async () => {
@@ -221,7 +222,7 @@ test('a copy in another workspace has the same bytes, pictures and records under
   );
 });
 
-test('contracts stay out of the Library and other editors’ reach, and signed ones are free', async () => {
+test('contracts stay out of the Library and other editors’ reach', async () => {
   const studio = await newStudio(server);
   const store = (purpose: 'signature' | 'signed') =>
     storeFile(studio.account, studio.workspace, {
@@ -232,7 +233,7 @@ test('contracts stay out of the Library and other editors’ reach, and signed o
     });
   const contract = await store('signature');
   await store('signed');
-  expect([(await studio.sync()).children(null), await used(studio)]).toEqual([[], 5]);
+  expect([(await studio.sync()).children(null), await used(studio)]).toEqual([[], 2 * chargeFor(5)]);
   expect(`${await readBack(studio, contract)}`).toBe('terms');
   await expect(readBack(await join(studio, 'editor'), contract)).rejects.toMatchObject({
     status: 404,
@@ -284,7 +285,7 @@ test('the storage check finds nothing after all this, and names each kind of dam
       `Object ${cut} has 3 bytes, not ${photo.pictures.thumbnail.sizeBytes}.`,
       `Object ${orphan} has no row.`,
       `File ${photo.id} is ready but lacks some of its parts.`,
-      `User ${studio.account.userId} is charged for 1 bytes but stores ${photo.sizeBytes}.`,
+      `User ${studio.account.userId} is charged for 1 bytes but stores ${chargeFor(photo.sizeBytes)}.`,
     ]),
   );
 });
@@ -292,7 +293,7 @@ test('the storage check finds nothing after all this, and names each kind of dam
 test('signing a device out frees what it had begun to upload, and no other device’s', async () => {
   const laptop = await newStudio(server);
   const phone = await openWorkspace(await anotherDevice(server, laptop.account));
-  await Promise.all([start(laptop, 100), start(phone, 2000)]);
+  await Promise.all([start(laptop, 1500), start(phone, 2000)]);
   await phone.account.api.call(signOut);
-  expect(await used(laptop)).toBe(100);
+  expect(await used(laptop)).toBe(1500);
 });

@@ -234,7 +234,7 @@ async function expectToAddUp(studio: OpenWorkspace, schedule: Schedule) {
     );
     const version = Number(source.uri);
     expect(NOISE.subarray(version, version + source.size).equals(plain)).toBe(true);
-    expected.bytes += source.size;
+    expected.bytes += Math.max(source.size, 1000);
     expected.files += 1;
   }
   expect(await holdings()).toEqual(expected);

@@ -1,6 +1,7 @@
 import { ApiError } from '../../api/errors';
 import { PLAN_LIMITS, type Plan } from '../../rules/plans';
 import { formatBytes } from '../../rules/sizes';
+import { chargeFor } from '../../rules/storageCharge';
 
 export interface Allowance {
   plan: Plan;
@@ -37,8 +38,9 @@ export function sortByLimits<File extends { size: number }>(
   const sorted: SortedByLimits<File> = { fitting: [], tooLarge: [], noRoom: [] };
   let used = storageUsed + queuedBytes;
   for (const file of files) {
-    const refusal = overLimit({ plan, storageUsed: used }, file.size);
-    if (!refusal) used += file.size;
+    const charge = chargeFor(file.size);
+    const refusal = overLimit({ plan, storageUsed: used }, charge);
+    if (!refusal) used += charge;
     if (!refusal) sorted.fitting.push(file);
     else sorted[refusal.code === 'file_too_large' ? 'tooLarge' : 'noRoom'].push(file);
   }

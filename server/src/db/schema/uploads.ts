@@ -37,6 +37,8 @@ export const files = pgTable(
     mimeType: text().notNull(),
     /** Of the plain file. */
     sizeBytes: int64().notNull(),
+    /** Its share of the owner's `storageUsed`. */
+    chargedBytes: int64().notNull().default(0),
     /** The prefix of this file's objects in the store. */
     objectKey: text().notNull(),
     fileKeyWrapped: bytea().notNull(),
@@ -59,6 +61,9 @@ export const files = pgTable(
   (table) => [
     index().on(table.workspaceId, table.changeNumber, table.id),
     index().on(table.folderId, table.workspaceId),
+    index('files_without_studio_record')
+      .on(table.workspaceId, table.id)
+      .where(sql`${table.studioEnc} is null`),
     index()
       .on(table.createdAt)
       .where(sql`${table.purpose} in ('signature', 'signed')`),
