@@ -1,4 +1,4 @@
-import type { ItemRecord } from '@glassine/core/crypto/itemKeys';
+import type { UnpartedRecord } from '@glassine/core/crypto/itemKeys';
 import { newId, newKey } from '@glassine/core/crypto/random';
 import { sealItem } from '@glassine/core/library/itemRows';
 import { chunks } from '@glassine/core/lists';
@@ -9,7 +9,7 @@ import { studioColumns } from '@glassine/server/library/itemRows';
 import { beginChange } from '@glassine/server/workspaces/beginChange';
 import type { Service } from './service';
 
-export interface PlantedFile extends ItemRecord {
+export interface PlantedFile extends UnpartedRecord {
   parentId: string | null;
 }
 
@@ -18,7 +18,7 @@ type Row = Omit<typeof files.$inferInsert, 'changeNumber'>;
 async function toRow(open: OpenWorkspace, { parentId, ...record }: PlantedFile): Promise<Row> {
   const { primitives, userId } = open.account;
   const { keyring } = open.workspace;
-  const item = { id: newId(primitives), key: newKey(primitives), parentId, record };
+  const item = { id: newId(primitives), key: newKey(primitives), parentId, record, studio: {} };
   const { nameEnc, studioEnc, keyWrapped } = await sealItem(primitives, keyring, item);
   return {
     id: item.id,

@@ -4,17 +4,12 @@ import { sealedJson, wrappedKeyWith } from './sealed';
 const detail = z.optional(z.string().check(z.maxLength(200)));
 const measure = z.optional(z.number().check(z.positive()));
 
-const recordSchema = z.object({
-  name: z.string(),
-  // Release 1.0 kept these two here, and any rewrite moves them to the studio record. A dropped
-  // file, whose sender cannot seal one, carries its path in `originalName` until it is adopted.
+/** These belong in the studio record. */
+const studioFacts = {
+  /** The name at upload. It survives renames, so a selection can be found in a catalogue. */
   originalName: z.optional(z.string()),
+  /** For a retouched file, the camera's name for the photo that it replaced in a gallery. */
   cameraName: z.optional(z.string()),
-  /** In pixels, once upright. */
-  width: measure,
-  height: measure,
-  /** The camera's clock, `2027-01-04T09:12:30`, with its offset from UTC if it recorded one. */
-  capturedAt: detail,
   camera: z.optional(
     z.object({
       model: detail,
@@ -25,20 +20,34 @@ const recordSchema = z.object({
       iso: measure,
     }),
   ),
+};
+
+const recordSchema = z.object({
+  name: z.string(),
+  /** In pixels, once upright. */
+  width: measure,
+  height: measure,
+  /** The camera's clock, `2027-01-04T09:12:30`, with its offset from UTC if it recorded one. */
+  capturedAt: detail,
   durationSeconds: measure,
   blurhash: detail,
+  ...studioFacts,
 });
 
-export type ItemRecord = z.infer<typeof recordSchema>;
+/**
+ * A record with the studio's facts still in it: one from release 1.0, or from a file request's
+ * sender, who has no workspace key and puts the file's path in `originalName`.
+ */
+export type UnpartedRecord = z.infer<typeof recordSchema>;
 
-/** `nameEnc`: under the item's key, bound to the item's id. Whoever has a link to it reads this. */
+/** What whoever has a link to the item can read. */
+export type ItemRecord = Omit<UnpartedRecord, keyof typeof studioFacts>;
+
+/** `nameEnc`: under the item's key, bound to the item's id. */
 export const itemRecord = sealedJson('item record', recordSchema);
 
 const studioSchema = z.object({
-  /** The name at upload. It survives renames, so a selection can be found in a catalogue. */
-  originalName: z.optional(z.string()),
-  /** For a retouched file, the camera's name for the photo that it replaced in a gallery. */
-  cameraName: z.optional(z.string()),
+  ...studioFacts,
   /** Of the plain file. A received file has none, since its sender's word is not taken for it. */
   contentHash: detail,
 });

@@ -1,5 +1,5 @@
 import type { Bytes } from '../bytes';
-import type { ItemRecord, StudioRecord } from '../crypto/itemKeys';
+import type { ItemRecord, StudioRecord, UnpartedRecord } from '../crypto/itemKeys';
 import type { StoredPictures } from '../crypto/renditions';
 
 interface ItemBase {
@@ -44,15 +44,12 @@ export const hasPicture = (item: Item): item is FileItem =>
 
 export type Records = Pick<FileItem, 'record' | 'studio'>;
 
-/** True while a link to the item could read its earlier names. */
-export const showsEarlierNames = ({ record }: Records): boolean =>
-  record.originalName !== undefined || record.cameraName !== undefined;
-
-/** The two records as they are written, with earlier names in the studio's alone. */
+/** The two records as they are written, with earlier names and the camera in the studio's alone. */
 export function partedRecords(item: Records): Records {
-  if (!showsEarlierNames(item)) return item;
-  const { originalName, cameraName, ...record } = item.record;
-  return { record, studio: { originalName, cameraName, ...item.studio } };
+  const unparted: UnpartedRecord = item.record;
+  if (!(unparted.originalName || unparted.cameraName || unparted.camera)) return item;
+  const { originalName, cameraName, camera, ...record } = unparted;
+  return { record, studio: { originalName, cameraName, camera, ...item.studio } };
 }
 
 export const studioOf = (item: Records): StudioRecord => partedRecords(item).studio ?? {};

@@ -1,6 +1,6 @@
 import type { Bytes } from '../bytes';
 import type { Span } from '../crypto/contentSizes';
-import type { ItemRecord } from '../crypto/itemKeys';
+import type { UnpartedRecord } from '../crypto/itemKeys';
 import type { Typed } from './kinds';
 
 export interface PreviewSource extends Typed {
@@ -12,9 +12,9 @@ export interface PreviewSource extends Typed {
   uri?: string;
 }
 
-/** The part of an item's record that comes from looking inside the file. */
+/** The part of a file's records that comes from looking inside the file. */
 export type MediaFacts = Pick<
-  ItemRecord,
+  UnpartedRecord,
   'width' | 'height' | 'capturedAt' | 'camera' | 'durationSeconds' | 'blurhash'
 >;
 

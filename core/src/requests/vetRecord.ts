@@ -1,5 +1,5 @@
 import { isBlurhashValid } from 'blurhash';
-import type { ItemRecord } from '../crypto/itemKeys';
+import type { UnpartedRecord } from '../crypto/itemKeys';
 import { repairName, type ItemKind } from '../rules/names';
 import { MAX_DROP_DEPTH } from '../rules/fileRequests';
 
@@ -18,7 +18,7 @@ const vetName = (name: string, kind: ItemKind): string =>
   repairName(name.replace(DIRECTION_MARKS, '').replace(/\p{Cs}/gu, ''), kind);
 
 /** The folders that a received file was sent in, outermost first. */
-export function vetFolders({ originalName = '' }: ItemRecord): string[] {
+export function vetFolders({ originalName = '' }: UnpartedRecord): string[] {
   const folders = originalName.split('/').slice(0, -1);
   return folders
     .map((name) => vetName(name, 'folder'))
@@ -27,7 +27,7 @@ export function vetFolders({ originalName = '' }: ItemRecord): string[] {
 }
 
 /** Whoever holds a request's link writes its records, so only what is checked here is kept. */
-export function vetRecord(record: ItemRecord): ItemRecord {
+export function vetRecord(record: UnpartedRecord): UnpartedRecord {
   const { capturedAt = '', blurhash = '', camera } = record;
   return {
     name: vetName(record.name, 'file'),

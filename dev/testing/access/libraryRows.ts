@@ -50,6 +50,7 @@ export async function libraryRows(studio: Studio): Promise<Row[]> {
       params,
       body: { keyVersion, items: [renamed] },
     }),
+    row(library.listOwedRecords, EDITORS, { params, query: {} }),
     row(library.postMove, EDITORS, { params, body: { ...change, parentId: null, items: moved } }),
     row(requests.postRelease, EDITORS, {
       params,

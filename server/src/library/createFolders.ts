@@ -27,7 +27,10 @@ export const NEW_FOLDERS: RateLimit = {
  * bounded by the files that clients sent in them, and must not use up the studio's own allowance.
  */
 async function requireFewEnough(tx: Database, ownerId: string): Promise<void> {
-  const owned = tx.select({ id: workspaces.id }).from(workspaces).where(eq(workspaces.ownerId, ownerId));
+  const owned = tx
+    .select({ id: workspaces.id })
+    .from(workspaces)
+    .where(eq(workspaces.ownerId, ownerId));
   const { storageUsed } = await tx.select().from(users).where(eq(users.id, ownerId)).then(onlyRow);
   const isCounted = and(inArray(folders.workspaceId, owned), not(folders.isHeld));
   if ((await tx.$count(folders, isCounted)) > mostFolders(storageUsed)) {

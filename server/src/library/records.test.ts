@@ -11,8 +11,10 @@ import { signUp } from '../../../dev/testing/accounts';
 import { openWorkspace, pathsOnServer } from '../../../dev/testing/library';
 import { openDrop, requestFiles } from '../../../dev/testing/requests';
 import { startTestServer } from '../../../dev/testing/server';
+import { shareItems, visit } from '../../../dev/testing/sharing';
 import { addFiles, newStudio } from '../../../dev/testing/sharingStudio';
 import { addMember, removeMember } from '../../../dev/testing/team';
+import { uploadFiles } from '../../../dev/testing/uploads';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -117,6 +119,22 @@ it('renames a folder that was made a moment ago', async () => {
 });
 
 describe('a studio record', () => {
+  it('keeps the name at upload and the camera from a link', async () => {
+    const open = await newStudio(server);
+    const record = { width: 9, camera: { model: 'Z 8' } };
+    const [{ id }] = await uploadFiles(open, [
+      { name: 'Awful pose.jpg', bytes: new Uint8Array(9), record },
+    ]);
+    await renameItem(open, id, 'Portrait.jpg');
+    const { listing } = await visit(server, (await shareItems(open, [id])).url);
+    expect(listing.items).toMatchObject([{ name: 'Portrait.jpg', width: 9 }]);
+    expect(JSON.stringify(listing)).not.toMatch(/Awful|Z 8/);
+    expect((await stored(open, id)).studio).toEqual({
+      originalName: 'Awful pose.jpg',
+      camera: record.camera,
+    });
+  });
+
   it('is written under the new key once a member is removed, by a device with the old', async () => {
     const open = await newStudio(server);
     const [{ id }, untouched] = await addFiles(open, ['a.jpg', 'b.jpg']);

@@ -1,6 +1,7 @@
 import {
   getChanges,
   listFolder,
+  listOwedRecords,
   postFolders,
   postMove,
   putRecords,
@@ -13,6 +14,7 @@ import { changeTree } from './changeTree';
 import { NEW_FOLDERS, createFolders } from './createFolders';
 import { folderListing } from './listFolder';
 import { moveItems } from './moveItems';
+import { owedRecords } from './owedRecords';
 import { swapRecords } from './rewriteItems';
 
 export const libraryArea: Area = {
@@ -30,6 +32,9 @@ export const libraryArea: Area = {
     route(
       putRecords,
       changeTree('editor', (change, { body }) => swapRecords(change, body.keyVersion, body.items)),
+    ),
+    route(listOwedRecords, (ctx, { caller, params, query }) =>
+      owedRecords(ctx, caller, params.id, query.after),
     ),
     route(postMove, changeTree('editor', moveItems)),
   ],

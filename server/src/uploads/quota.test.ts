@@ -32,14 +32,18 @@ const used = async ({ account, workspace: { id } }) =>
   (await account.api.call(getAllowance, { params: { id } })).storageUsed;
 
 const leaveRoom = ({ account }, bytes: number) =>
-  server.pool.query('update users set storage_used = $2 where id = $1', [account.userId, 5 * GB - bytes]);
+  server.pool.query('update users set storage_used = $2 where id = $1', [
+    account.userId,
+    5 * GB - bytes,
+  ]);
 
 async function bytesInStore() {
   await server.jobsDone();
   return [...server.objects.held.values()].reduce((sum, { length }) => sum + length, 0);
 }
 
-const dropInto = async (studio) => openDrop(server, (await requestFiles(studio, 'Files')).url, 'Cleo');
+const dropInto = async (studio) =>
+  openDrop(server, (await requestFiles(studio, 'Files')).url, 'Cleo');
 
 const inParts = (target) => sendFiles(target, [{ ...empty, preview }]);
 
@@ -53,17 +57,20 @@ describe.each([
   ['a member', async (studio) => libraryTarget(studio, bufferTransfer)],
   ['a client on a file request', async (studio) => (await dropInto(studio)).target],
 ])('an empty file from %s', (_who, targetFor) => {
-  test.each([inParts, inOneRequest])('pays for a large preview, or is refused (%#)', async (send) => {
-    const studio = await newStudio(server);
-    const target = await targetFor(studio);
-    await send(target);
-    expect(await used(studio)).toBe(1000 + encryptedSize(preview.length) - 12_000);
+  test.each([inParts, inOneRequest])(
+    'pays for a large preview, or is refused (%#)',
+    async (send) => {
+      const studio = await newStudio(server);
+      const target = await targetFor(studio);
+      await send(target);
+      expect(await used(studio)).toBe(1000 + encryptedSize(preview.length) - 12_000);
 
-    await leaveRoom(studio, MB);
-    const before = await bytesInStore();
-    await expect(send(target)).rejects.toMatchObject(FULL);
-    expect(await bytesInStore()).toBe(before);
-  });
+      await leaveRoom(studio, MB);
+      const before = await bytesInStore();
+      await expect(send(target)).rejects.toMatchObject(FULL);
+      expect(await bytesInStore()).toBe(before);
+    },
+  );
 
   test('pays for its records, so a full account takes none', async () => {
     const studio = await newStudio(server);
@@ -95,28 +102,40 @@ test.each([
   ['jpeg', 1200, 60],
   ['jpeg', 480, 60],
   ['webp', 1200, 75],
-])('a %s of %i px has a clean and a marked pair free, in a full account', async (format, width, quality) => {
-  const studio = await newStudio(server);
-  const drawn = await drawPhoto(3, { width, height: (width * 2) / 3 });
-  const bytes = await sharp(drawn).toFormat(format, { quality }).toBuffer();
-  const photo = await withPreviews({ name: `a.${format}`, bytes });
-  await leaveRoom(studio, bytes.length);
-  const [file] = await uploadFiles(studio, [photo]);
-  await savePictures(studio, file, { 'marked-thumbnail': photo.thumbnail, 'marked-preview': photo.preview });
-  expect(Object.keys((await studio.sync()).get(file.id).pictures)).toHaveLength(4);
-  expect(await used(studio)).toBe(5 * GB);
-});
+])(
+  'a %s of %i px has a clean and a marked pair free, in a full account',
+  async (format, width, quality) => {
+    const studio = await newStudio(server);
+    const drawn = await drawPhoto(3, { width, height: (width * 2) / 3 });
+    const bytes = await sharp(drawn).toFormat(format, { quality }).toBuffer();
+    const photo = await withPreviews({ name: `a.${format}`, bytes });
+    await leaveRoom(studio, bytes.length);
+    const [file] = await uploadFiles(studio, [photo]);
+    await savePictures(studio, file, {
+      'marked-thumbnail': photo.thumbnail,
+      'marked-preview': photo.preview,
+    });
+    expect(Object.keys((await studio.sync()).get(file.id).pictures)).toHaveLength(4);
+    expect(await used(studio)).toBe(5 * GB);
+  },
+);
 
 test('a file and its pictures never take more than thirteen times their charge', () => {
   const sizes = fc.oneof(fc.nat(2000), fc.nat(40 * MB));
-  const isBounded = (size: number, pictures: number) => size + pictures <= 13 * chargeFor(size, pictures);
+  const isBounded = (size: number, pictures: number) =>
+    size + pictures <= 13 * chargeFor(size, pictures);
   fc.assert(fc.property(sizes, sizes, isBounded), { seed: 1 });
 });
 
 test('a signed PDF is free, and a file that only claims to be one is not', async () => {
   const studio = await newStudio(server);
   const claim = (bytes) =>
-    storeFile(studio.account, studio.workspace, { name: 'a.pdf', mimeType: 'application/pdf', bytes, purpose: 'signed' });
+    storeFile(studio.account, studio.workspace, {
+      name: 'a.pdf',
+      mimeType: 'application/pdf',
+      bytes,
+      purpose: 'signed',
+    });
   const requested = await requestSignatures(studio);
   await leaveRoom(studio, 0);
   await expect(claim(empty.bytes)).rejects.toMatchObject(FULL);
@@ -136,7 +155,9 @@ test('folders are bounded by the storage used, and hold up no received file', as
      select gen_random_uuid(), $1, '', '', 1, 1, 0, now() from generate_series(1, 10000)`,
     [studio.workspace.id],
   );
-  await expect(createFolder(studio, null, 'More')).rejects.toMatchObject({ code: 'too_many_folders' });
+  await expect(createFolder(studio, null, 'More')).rejects.toMatchObject({
+    code: 'too_many_folders',
+  });
   const [id] = await sender.send([{ ...empty, folders: ['Logos'] }]);
   await adoptArrivals(studio);
 

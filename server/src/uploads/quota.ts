@@ -59,7 +59,11 @@ export async function firstCharge(
 }
 
 /** Adds first and checks after, under the owner's row lock, so parallel uploads cannot overrun. */
-export async function reserveStorage(tx: Database, workspaceId: string, bytes: number): Promise<void> {
+export async function reserveStorage(
+  tx: Database,
+  workspaceId: string,
+  bytes: number,
+): Promise<void> {
   if (bytes === 0) return;
   const { plan, storageUsed } = await addToOwner(tx, workspaceId, bytes);
   const refusal = bytes > 0 && overLimit({ plan, storageUsed: storageUsed - bytes }, bytes);

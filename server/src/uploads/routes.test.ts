@@ -233,7 +233,10 @@ test('contracts stay out of the Library and other editors’ reach', async () =>
     });
   const contract = await store('signature');
   await store('signed');
-  expect([(await studio.sync()).children(null), await used(studio)]).toEqual([[], 2 * chargeFor(5)]);
+  expect([(await studio.sync()).children(null), await used(studio)]).toEqual([
+    [],
+    2 * chargeFor(5),
+  ]);
   expect(`${await readBack(studio, contract)}`).toBe('terms');
   await expect(readBack(await join(studio, 'editor'), contract)).rejects.toMatchObject({
     status: 404,

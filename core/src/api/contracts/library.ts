@@ -3,6 +3,7 @@ import { MB } from '../../rules/sizes';
 import { endpoint } from './endpoint';
 import { byId, count, done, id, recordBytes, wrappedKeyBytes } from './fields';
 import { fileRow, folderRow } from './libraryRows';
+import { next, pageQuery } from './paging';
 import { GRANTS_BODY_BYTES, newGrants } from './sharing';
 import { keyVersion } from './workspaces';
 
@@ -90,6 +91,16 @@ export const putRecords = endpoint({
   body: z.object({ keyVersion, items: someOf(recordSwap) }),
   maxBodyBytes: ITEMS_BODY_BYTES,
   response: done,
+});
+
+export const listOwedRecords = endpoint({
+  summary: 'List the files that have no studio record yet, those in Recently Deleted too',
+  method: 'GET',
+  path: '/workspaces/:id/owed-records',
+  access: 'unlocked',
+  params: byId,
+  query: pageQuery,
+  response: z.object({ fileIds: z.array(id), next }),
 });
 
 export const postMove = endpoint({

@@ -13,6 +13,11 @@ export const background = {
       title: 'Your links may be missing your newest files',
       detail: 'Clients still see everything from before. Glassine keeps trying.',
     },
+    partRecords: {
+      title: 'Your older files can’t be brought up to date',
+      detail:
+        'They all still open, but their links may reveal earlier names. Glassine keeps trying.',
+    },
     checkSignatures: {
       title: 'New signatures can’t be checked',
       detail: 'Nobody needs to sign again. The signed PDF follows once the check is done.',

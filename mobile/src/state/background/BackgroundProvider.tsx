@@ -7,6 +7,7 @@ import {
   settleGrants,
 } from '@glassine/core/background/tasks';
 import { systemClock } from '@glassine/core/clock';
+import { partRecords } from '@glassine/core/library/partRecords';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useServices } from '../../services/useServices';
@@ -30,6 +31,7 @@ function useDeviceTasks(): Task<TaskName>[] {
       adoptDrops(device),
       retryDrops(device),
       settleGrants(device),
+      partRecords(device),
       checkSignatures(device),
       rotateKeys(device, () => void queryClient.invalidateQueries({ queryKey: resendKey })),
       latePictures(device, services),

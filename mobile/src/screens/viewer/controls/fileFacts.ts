@@ -1,5 +1,5 @@
-import type { ItemRecord } from '@glassine/core/crypto/itemKeys';
-import { originalNameOf, type FileItem } from '@glassine/core/library/item';
+import type { ItemRecord, StudioRecord } from '@glassine/core/crypto/itemKeys';
+import { originalNameOf, studioOf, type FileItem } from '@glassine/core/library/item';
 import { formatDuration } from '@glassine/core/previews/duration';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { TFunction } from 'i18next';
@@ -22,7 +22,7 @@ function dimensions(t: Words, { width, height }: ItemRecord): string | undefined
   );
 }
 
-function exposure(t: Words, camera: ItemRecord['camera'] = {}): string {
+function exposure(t: Words, camera: StudioRecord['camera'] = {}): string {
   const { focalLengthMm, aperture, exposureSeconds, iso } = camera;
   return joinFacts(
     focalLengthMm !== undefined && t('info.millimetres', { amount: tenths(focalLengthMm) }),
@@ -38,7 +38,8 @@ type Fact = [label: string, value: string | undefined];
 export function fileFacts(t: Words, file: FileItem): Fact[][] {
   const { name, record, sizeBytes, createdAt } = file;
   const originalName = originalNameOf(file);
-  const { durationSeconds, capturedAt, camera } = record;
+  const { durationSeconds, capturedAt } = record;
+  const { camera } = studioOf(file);
   const aboutFile: Fact[] = [
     [t('info.name'), name],
     [t('info.originalName'), originalName === name ? undefined : originalName],
