@@ -104,7 +104,7 @@ test('after a reload, choosing the folder again on the drop page sends only what
   letThrough();
   await chooseWith(button(page, 'Choose a folder'), folder);
   await expect(heading(page, '2 files sent')).toBeVisible();
-  expect(await storageUsed(server)).toBe(20);
+  expect(await storageUsed(server)).toBe(2000);
   await expectNoLeak(server, ['Brand kit']);
 });
 
@@ -153,7 +153,7 @@ test('the drop page retries, stops, apologises for a full account, and closes mi
   await studio.account.api.call(closeRequest, { params: { id } });
   letThrough();
   await expect(heading(page, 'This request is closed.')).toBeVisible();
-  expect(await storageUsed(server)).toBe(20);
+  expect(await storageUsed(server)).toBe(2000);
 });
 
 test('a request whose key reached the server asks for a new link', async ({

@@ -58,9 +58,13 @@ function sealSwaps(
   );
 }
 
-/** A folder that was made a moment ago has no confirmed row until the next sync. */
+/**
+ * Syncs first for a folder that was made a moment ago and has no confirmed row yet, and for a file
+ * whose studio record may be missing only from an index that release 1.0 saved.
+ */
 async function awaitRows(open: OpenWorkspace, ids: readonly string[]): Promise<void> {
-  if (ids.some((id) => !open.confirmed(id))) await open.sync();
+  const rows = ids.map((id) => open.confirmed(id));
+  if (rows.some((row) => !row || (isFile(row) && !row.studio))) await open.sync();
 }
 
 /**
