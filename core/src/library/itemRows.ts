@@ -7,7 +7,7 @@ import type { Cipher } from '../crypto/primitives';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { partedRecords, type FileItem, type FolderItem, type Item, type Records } from './item';
 
-type Sealable = Pick<Item, 'id' | 'key' | 'parentId'> & Records;
+type Sealable = Pick<Item, 'id' | 'key' | 'parentId' | 'isHeld'> & Records;
 
 interface SealedRecords {
   nameEnc: Base64;

@@ -9,16 +9,20 @@ import { adoptArrivals } from '@glassine/core/requests/adopt';
 import { heldBelow, releaseItems, sharedFoldersAbove } from '@glassine/core/requests/held';
 import { settleOwedGrants } from '@glassine/core/sharing/owedGrants';
 import { restoreItems, trashItems } from '@glassine/core/trash/trashItems';
+import { sourceFromItem } from '@glassine/core/uploads/picking/librarySource';
+import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import { listItems } from '@glassine/core/visitors/sharedItems';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { repoPath } from '../../../dev/run/environment';
-import { openWorkspace } from '../../../dev/testing/library';
+import { newWorkspace, openWorkspace } from '../../../dev/testing/library';
 import { namesOf } from '../../../dev/testing/libraryItems';
 import { primitives } from '../../../dev/testing/primitives';
 import { openDrop, requestFiles } from '../../../dev/testing/requests';
 import { startTestServer } from '../../../dev/testing/server';
 import { publishGallery, shareItems, visit } from '../../../dev/testing/sharing';
 import { addFiles, newStudio, readText } from '../../../dev/testing/sharingStudio';
+import { addBatch, queueFor, uploadsIn } from '../../../dev/testing/uploadsQueue';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -106,6 +110,20 @@ test('a link made for one received file shows it, and no other link does', async
   await settleOwedGrants(studio);
   expect(await readText(await visit(server, url), passport)).toBe('inside passport.jpg');
   expect(await seenThrough(folder)).toEqual(['ours.jpg']);
+});
+
+test('a copy in another workspace is held too', async () => {
+  const { studio, receive } = await setUp();
+  const { passport } = await receive();
+  const other = await newWorkspace(studio.account, 'Retouching');
+  const queue = queueFor(libraryTarget(other, bufferTransfer));
+  await addBatch(queue, [sourceFromItem(studio.account, passport)]);
+  await expect.poll(() => uploadsIn(queue)[0]!.status, { timeout: 20_000 }).toBe('done');
+
+  const [copy] = (await other.sync()).children(null);
+  const gallery = await publishGallery(other, { title: 'Copies', itemIds: [copy!.id] });
+  const { rows } = await server.pool.query('select is_held from files where id = $1', [copy!.id]);
+  expect([await seenThrough(gallery), rows]).toEqual([[], [{ is_held: true }]]);
 });
 
 test('the server neither stores nor honours a grant for a held file', async () => {

@@ -10,6 +10,7 @@ import { galleries } from '../db/schema/galleries';
 import { folders } from '../db/schema/library';
 import { shares } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
+import { announceToGuests } from '../galleries/announce';
 import { isLive } from '../library/tree';
 import { spend } from '../limits/rateLimit';
 import { requireRole } from '../workspaces/access';
@@ -59,7 +60,7 @@ export async function addToShare(
   shareId: string,
   { items, brandKeyWrapped }: EndpointInput<typeof fillShare>['body'],
 ): Promise<void> {
-  const { workspaceId } = await requireShare(ctx.db, caller, shareId);
+  const { workspaceId, targetType, targetId } = await requireShare(ctx.db, caller, shareId);
   const granted = items.flatMap(({ wrappedKey, ...item }) =>
     wrappedKey ? { ...item, shareId, wrappedKey } : [],
   );
@@ -74,6 +75,8 @@ export async function addToShare(
       shareId,
       items.filter(({ wrappedKey }) => !wrappedKey),
     );
+    // Keys that were owed, as for a released file, add photos to a gallery that nobody has edited.
+    if (targetType === 'gallery' && granted.length > 0) await announceToGuests(tx, targetId);
   });
 }
 

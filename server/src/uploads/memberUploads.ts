@@ -63,7 +63,7 @@ export async function finishFile(
   ctx: Context,
   caller: Caller,
   fileId: string,
-  { nameEnc, studioEnc, folderId, fileKeyWrapped, keyVersion, grants }: FilePlacement,
+  { nameEnc, studioEnc, folderId, fileKeyWrapped, keyVersion, isHeld, grants }: FilePlacement,
 ): Promise<UploadState> {
   const { workspaceId } = await findFile(ctx, fileId);
   return ctx.db.transaction(async (tx) => {
@@ -75,7 +75,7 @@ export async function finishFile(
     const itsGrants = grants.filter(({ itemId }) => itemId === fileId);
     await saveGrants(tx, workspaceId, itsGrants);
     const { changeNumber } = workspace;
-    const placed = { nameEnc, folderId, fileKeyWrapped, keyVersion, changeNumber };
+    const placed = { nameEnc, folderId, fileKeyWrapped, keyVersion, isHeld, changeNumber };
     const studio = studioColumns(studioEnc, keyVersion);
     return stateOf(tx, await markReady(tx, file, { ...placed, ...studio }));
   });

@@ -29,6 +29,7 @@ const filePlacement = z.object({
   nameEnc: recordBytes,
   studioEnc: recordBytes.optional(),
   folderId: id.nullable(),
+  isHeld: z.boolean().optional(),
   grants: newGrants,
 });
 export type FilePlacement = z.infer<typeof filePlacement>;

@@ -30,6 +30,7 @@ export function sourceFromItem(account: Account, file: FileItem): SourceFile {
     modifiedAt: file.createdAt,
     uri: `${SCHEME}${file.workspaceId}/${file.id}`,
     studio,
+    isHeld: file.isHeld,
     async read(range, watching) {
       const pieces: Bytes[] = [];
       const stream = streamFile(openLibraryFile(account, file), { ...watching, range });

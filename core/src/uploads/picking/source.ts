@@ -29,6 +29,8 @@ export interface SourceFile extends SourceFacts {
   previews?(): Promise<PreviewSet>;
   /** What the studio already knows about it, as for a copy from another workspace. */
   studio?: StudioRecord;
+  /** The copy of a received file is held back from links, as that file is. */
+  isHeld?: boolean;
 }
 
 export interface Picked {

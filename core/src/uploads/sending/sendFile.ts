@@ -250,7 +250,7 @@ export async function sendFile(job: Job): Promise<void> {
   await withRetries(job.clock, job.signal, job.makeFolder);
   const announced = await record(job, { type: 'announce', source: factsOf(source) });
   throwIfCancelled(job.signal);
-  const file = outgoing(announced, source.studio);
+  const file = { ...outgoing(announced, source.studio), isHeld: source.isHeld };
   const sender = file.id === before.fileId ? resumed : new PartSender(job, file);
   await sendContent(job, sender, file, source, announced.hashed);
 }

@@ -27,6 +27,7 @@ export interface OutgoingFile {
   record: ItemRecord;
   /** Kept as it is when the file completes. A file request leaves it out. */
   studio?: StudioRecord;
+  isHeld?: boolean;
 }
 
 /** Where files go: a workspace, or a file request. Every call may be repeated. */

@@ -27,14 +27,21 @@ export function workspaceTarget(
     file: OutgoingFile,
     { keyring }: Workspace,
   ): Promise<routes.NewFile & routes.FilePlacement> {
-    const { id, key, folderId, mimeType, sizeBytes, record, studio } = file;
+    const { id, key, folderId, mimeType, sizeBytes, record, studio, isHeld } = file;
     const { workspaceId, keyVersion } = keyring;
     const [{ keyWrapped, ...records }, grants] = await Promise.all([
-      sealItem(account.primitives, keyring, { id, key, parentId: folderId, record, studio }),
+      sealItem(account.primitives, keyring, {
+        id,
+        key,
+        parentId: folderId,
+        isHeld,
+        record,
+        studio,
+      }),
       grantsFor(file),
     ]);
     const sealed = { ...records, fileKeyWrapped: keyWrapped, keyVersion, grants };
-    return { id, workspaceId, folderId, purpose, mimeType, sizeBytes, ...sealed };
+    return { id, workspaceId, folderId, purpose, mimeType, sizeBytes, isHeld, ...sealed };
   }
 
   return createTarget({

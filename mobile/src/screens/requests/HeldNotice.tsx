@@ -39,16 +39,21 @@ export function HeldNotice({ open, held, style }: Props & { held: readonly Item[
   );
 }
 
+interface FolderProps extends Props {
+  folderId: string | null;
+  /** One request's files, so that its screen never shows another request's in links. */
+  among?: readonly { id: string }[];
+}
+
 /** Silent unless a link leads to the folder, since only then is anything being left out. */
-export function FolderHeldNotice({
-  folderId,
-  ...props
-}: Props & { folderId: string | null }): ReactNode {
+export function FolderHeldNotice({ folderId, among, ...props }: FolderProps): ReactNode {
   const library = useLibrary(props.open.workspace.id);
-  const held = useMemo(
-    () => heldBelow(library, library.path(folderId).slice(-1)),
-    [library, folderId],
-  );
+  const held = useMemo(() => {
+    const ids = among && new Set(among.map(({ id }) => id));
+    return heldBelow(library, library.path(folderId).slice(-1)).filter(
+      ({ id }) => !ids || ids.has(id),
+    );
+  }, [library, folderId, among]);
   const isAsked = held.length > 0 && mayRelease(props.open);
   const isShared = useIsFolderShared(props.open, isAsked ? folderId : null);
   return isShared && <HeldNotice {...props} held={held} />;

@@ -55,7 +55,7 @@ export function RequestOverview({
         <RequestRow request={request} />
       </Group>
       <UnreadableNotice request={request} files={files} />
-      {open && <FolderHeldNotice open={open} folderId={request.folderId} />}
+      {open && <FolderHeldNotice open={open} folderId={request.folderId} among={files} />}
       {live && trouble && (
         <Banner
           tone="warning"

@@ -1,4 +1,4 @@
-import Constants from 'expo-constants';
+import { VERSION } from '@glassine/core/version';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
@@ -63,7 +63,7 @@ export function SettingsScreen(): ReactNode {
         <SignOutSettings />
       </Group>
       <Text variant="detail" color="faint" align="center">
-        {t('version', { version: Constants.expoConfig?.version ?? '' })}
+        {t('version', { version: VERSION })}
       </Text>
     </Page>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { joinFacts } from '../../../locales/format';
 import { useSummary } from '../../../state/library/useLibrary';
 import { makeStyles, radius, size, space, wash } from '../../../theme';
 import { Thumbnail } from '../../previews/Thumbnail';
@@ -16,7 +17,7 @@ interface Props {
 }
 
 function FolderWords({ folder }: Props): ReactNode {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'requests']);
   const summary = useSummary(folder);
   return (
     <Stack grow gap="xxs">
@@ -24,7 +25,10 @@ function FolderWords({ folder }: Props): ReactNode {
         {folder.name}
       </Text>
       <Text variant="detail" color="faint" numberOfLines={2}>
-        {summary ? describeContents(summary) : t('folder')}
+        {joinFacts(
+          summary ? describeContents(summary) : t('folder'),
+          folder.isHeld && t('requests:held.mark'),
+        )}
       </Text>
     </Stack>
   );
