@@ -1,6 +1,7 @@
 import { createFolder } from '@glassine/core/library/createFolder';
 import type { Locator, Page } from '@playwright/test';
 import { pathsOnServer } from '../../dev/testing/library';
+import { openDrop, requestFiles } from '../../dev/testing/requests';
 import { shareItems } from '../../dev/testing/sharing';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { uploadFiles } from '../../dev/testing/uploads';
@@ -59,6 +60,31 @@ test('the focus returns to the photo last viewed, and Delete names it', async ({
     'DSC_4102.jpg',
     'DSC_4105.jpg',
   ]);
+});
+
+test('a long list follows the viewer, so that there is a row to return to', async ({
+  page,
+  server,
+}) => {
+  const open = await newStudio(server);
+  const { url } = await requestFiles(open, 'References');
+  const files = Array.from({ length: 24 }, (_, n) => ({
+    name: `Note ${n}.txt`,
+    bytes: Uint8Array.of(n),
+  }));
+  await (await openDrop(server, url, 'Ana')).send(files);
+  await openApp(page, open.account, '/clients/requests');
+  await expect
+    .poll(async () => (await pathsOnServer(open)).filter((path) => path.includes('Note')))
+    .toHaveLength(24);
+  await page.reload();
+  await button(page, /^References/).click();
+  await button(page, /Note \d+/)
+    .first()
+    .click();
+  await turnAndClose(page, 23, 24);
+  await page.keyboard.press('Enter');
+  await expect(viewer(page)).toContainText('24 of 24');
 });
 
 test('a client’s focus returns to the photo last viewed, in the gallery and in their selection', async ({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { comparableName, createNamer, itemName, repairName, withExtension } from './names';
+import { comparableName, createNamer, itemName, repairName } from './names';
 
 const refusalOf = (name: string) => itemName.safeParse(name).error?.issues[0]?.message;
 
@@ -18,27 +18,6 @@ describe('a typed name', () => {
       expect(itemName.parse(name)).toBe(name);
     },
   );
-
-  it.each([
-    ['Cover', 'Cover.jpg'],
-    ['Cover v1.2', 'Cover v1.2.jpg'],
-    ['Mr. Smith', 'Mr. Smith.jpg'],
-    ['Cover.JPEG', 'Cover.JPEG'],
-    ['St.Ives', 'St.Ives.jpg'],
-    ['Duxford.RAF', 'Duxford.RAF.jpg'],
-    ['IMG_1.final', 'IMG_1.final.jpg'],
-  ])('renames IMG_1.jpg, typed as %s, to %s', (typed, name) => {
-    expect(withExtension(typed, 'IMG_1.jpg')).toBe(name);
-  });
-
-  it.each([
-    ['Layers.psd', 'St.Ives', 'St.Ives.psd'],
-    ['Layers.psd', 'Cover.PSD', 'Cover.PSD'],
-    ['notes.txt', 'notes.md', 'notes.md'],
-    ['St.Ives', 'St.Ives.jpg', 'St.Ives.jpg'],
-  ])('renames %s, typed as %s, to %s', (oldName, typed, name) => {
-    expect(withExtension(typed, oldName)).toBe(name);
-  });
 });
 
 describe('duplicates', () => {

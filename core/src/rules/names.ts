@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { kindOf } from '../previews/kinds';
 import { splitName } from './splitName';
 
 export const MAX_NAME_LENGTH = 255;
@@ -28,25 +27,13 @@ export const itemName = z
 /** Two names collide when these are equal. */
 export const comparableName = (name: string): string => name.normalize('NFC').toLowerCase();
 
-const join = (stem: string, ending: string): string =>
+/** Cuts the stem, if it must, to keep the ending. */
+export const joinName = (stem: string, ending: string): string =>
   [...stem].slice(0, MAX_NAME_LENGTH - lengthOf(ending)).join('') + ending;
-
-/** Someone who types "Cover" or "St.Ives" over "IMG_1.jpg" still wants a file that opens. */
-export function withExtension(typed: string, oldName: string): string {
-  const [oldStem, extension] = splitName(oldName);
-  const [stem, ending] = splitName(typed);
-  const [oldKind, kind] = [kindOf({ name: oldName }), kindOf({ name: typed })];
-  // Where neither ending is one that we know, only changing nothing else shows that it is meant.
-  const suitsUnknown = kind !== 'other' || (ending !== '' && stem === oldStem);
-  const hasItsOwn =
-    comparableName(typed).endsWith(comparableName(extension)) ||
-    (oldKind === 'other' ? suitsUnknown : kind === oldKind);
-  return hasItsOwn ? typed : join(typed, extension);
-}
 
 /** Makes a valid name from one that nobody typed here, such as a picked or received file's. */
 export function repairName(name: string, kind: ItemKind = 'file'): string {
-  return join(...splitName(tidy(name.replaceAll('/', '-')) || 'Untitled', kind)).trim();
+  return joinName(...splitName(tidy(name.replaceAll('/', '-')) || 'Untitled', kind)).trim();
 }
 
 /** Hands out names that collide with none in `taken`, nor with each other: "a.jpg", "a (2).jpg". */
@@ -61,7 +48,7 @@ export function createNamer(taken: Iterable<string>): (name: string, kind?: Item
     let number = lastNumber.get(series) ?? 1;
     let candidate = name;
     while (used.has(comparableName(candidate)))
-      candidate = join(stem, ` (${++number})${extension}`);
+      candidate = joinName(stem, ` (${++number})${extension}`);
     lastNumber.set(series, number);
     used.add(comparableName(candidate));
     return candidate;
