@@ -144,7 +144,7 @@ async function chooseAsAna({ open }: Studio, gallery: Gallery, ana: Guest): Prom
   const bodyEnc = await commentBody.seal(primitives, gallery.key, id, 'Of course, by Friday.');
   await open.account.api.call(activity.replyToClient, {
     params: { id: gallery.id },
-    body: { id, bodyEnc, fileId, visitorId: ana.visitor.id },
+    body: { id, bodyEnc, photoId: fileId, visitorId: ana.visitor.id },
   });
   await open.account.api.call(activity.resolveComment, {
     params: { id: gallery.id, commentId },

@@ -88,13 +88,20 @@ describe.each(releasesWith('studio.json'))('the studio recorded in %s', (release
   const comeBack = (link, name) =>
     arriveAs(server, urlOf(link), name, { browserToken: recorded.browserTokens[name] });
 
-  async function inWords({ hearts, comments, selections }, { key }) {
+  async function inWords({ hearts, comments, selections }, { id, key }) {
+    const { photoIds: swapped = {} } = (await loadContents(open, id)).arrangement;
+    const fileOf = (photoId) =>
+      Object.keys(swapped).find((file) => swapped[file] === photoId) ?? photoId;
     const texts = (rows) => Promise.all(rows.map((row) => withText(primitives, key, row)));
     return {
-      hearts: namesOf(hearts),
-      comments: (await texts(comments)).map((one) => [nameOf(one.fileId), one.text, one.repliedBy]),
-      selections: (await texts(selections)).map(({ fileIds, text, reopenedAt }) => ({
-        photos: namesOf(fileIds),
+      hearts: namesOf(hearts.map(fileOf)),
+      comments: (await texts(comments)).map((one) => [
+        nameOf(fileOf(one.photoId)),
+        one.text,
+        one.repliedBy,
+      ]),
+      selections: (await texts(selections)).map(({ photoIds, text, reopenedAt }) => ({
+        photos: namesOf(photoIds.map(fileOf)),
         text,
         locked: !reopenedAt,
       })),

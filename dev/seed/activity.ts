@@ -34,7 +34,7 @@ async function settleComment(
   );
   await api.call(replyToClient, {
     params: { id: gallery.id },
-    body: { id, bodyEnc, fileId, visitorId: guest.visitor.id },
+    body: { id, bodyEnc, photoId: fileId, visitorId: guest.visitor.id },
   });
   await api.call(resolveComment, {
     params: { id: gallery.id, commentId },

@@ -15,9 +15,9 @@ import { visit } from './sharing';
 /** A named client in a gallery. Each call answers with what the server refused. */
 export interface Guest extends OpenedLink {
   send(...actions: ClientAction[]): Promise<Refusal[]>;
-  heart(fileId: string, on?: boolean): Promise<Refusal[]>;
-  comment(fileId: string, text: string, id?: string): Promise<Refusal[]>;
-  select(fileIds: string[], note?: string): Promise<Refusal[]>;
+  heart(photoId: string, on?: boolean): Promise<Refusal[]>;
+  comment(photoId: string, text: string, id?: string): Promise<Refusal[]>;
+  select(photoIds: string[], note?: string): Promise<Refusal[]>;
 }
 
 export async function arriveAs(
@@ -38,12 +38,12 @@ export async function arriveAs(
   return {
     ...link,
     send,
-    heart: (fileId, on = true) => send({ id: randomUUID(), type: 'heart', fileId, on }),
-    comment: async (fileId, text, id = randomUUID()) =>
-      send({ id, type: 'comment', fileId, bodyEnc: await seal(id, text) }),
-    async select(fileIds, note) {
+    heart: (photoId, on = true) => send({ id: randomUUID(), type: 'heart', photoId, on }),
+    comment: async (photoId, text, id = randomUUID()) =>
+      send({ id, type: 'comment', photoId, bodyEnc: await seal(id, text) }),
+    async select(photoIds, note) {
       const id = randomUUID();
-      return send({ id, type: 'selection', fileIds, bodyEnc: note ? await seal(id, note) : null });
+      return send({ id, type: 'selection', photoIds, bodyEnc: note ? await seal(id, note) : null });
     },
   };
 }

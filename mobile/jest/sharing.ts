@@ -40,7 +40,9 @@ export function sharingServer() {
 
   function saveGallery({ design, contents, ...row }: any) {
     held.gallery = { ...held.gallery, ...row, ...design, ...contents };
-    return Object.assign(held.gallery, { itemCount: held.gallery.sections.flat().length });
+    return Object.assign(held.gallery, {
+      itemCount: held.gallery.sections.flatMap(({ fileIds }: any) => fileIds).length,
+    });
   }
 
   function saveLink({ passcode, ...link }: any) {

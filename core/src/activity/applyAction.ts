@@ -1,17 +1,24 @@
-import type { ClientAction, Picks } from '../api/contracts/clientActions';
+import type { ClientAction, PhotoAction, Picks } from '../api/contracts/clientActions';
+
+/** An action that names files, as one on their photos. */
+export function onPhotos(action: ClientAction, photoOf: (fileId: string) => string): PhotoAction {
+  if ('fileId' in action) return { ...action, photoId: photoOf(action.fileId) };
+  return 'fileIds' in action ? { ...action, photoIds: action.fileIds.map(photoOf) } : action;
+}
 
 /** What the server will make of an action. Applying one that it already holds changes nothing. */
-export function applyAction(picks: Picks, action: ClientAction, at: number): Picks {
+export function applyAction(picks: Picks, given: ClientAction, at: number): Picks {
+  const action = onPhotos(given, (fileId) => fileId);
   const { hearts, comments, selections } = picks;
   switch (action.type) {
     case 'heart': {
-      const others = hearts.filter((fileId) => fileId !== action.fileId);
-      return { ...picks, hearts: action.on ? [...others, action.fileId] : others };
+      const others = hearts.filter((photoId) => photoId !== action.photoId);
+      return { ...picks, hearts: action.on ? [...others, action.photoId] : others };
     }
     case 'comment': {
-      const { id, fileId, bodyEnc } = action;
+      const { id, photoId, bodyEnc } = action;
       if (comments.some((comment) => comment.id === id)) return picks;
-      const comment = { id, fileId, bodyEnc, repliedBy: null, createdAt: at, editedAt: null };
+      const comment = { id, photoId, bodyEnc, repliedBy: null, createdAt: at, editedAt: null };
       return { ...picks, comments: [...comments, comment] };
     }
     case 'editComment': {
@@ -24,9 +31,9 @@ export function applyAction(picks: Picks, action: ClientAction, at: number): Pic
     case 'deleteComment':
       return { ...picks, comments: comments.filter(({ id }) => id !== action.commentId) };
     case 'selection': {
-      const { id, fileIds, bodyEnc } = action;
+      const { id, photoIds, bodyEnc } = action;
       if (selections.some((selection) => selection.id === id)) return picks;
-      const selection = { id, fileIds, bodyEnc, createdAt: at, reopenedAt: null };
+      const selection = { id, photoIds, bodyEnc, createdAt: at, reopenedAt: null };
       return { ...picks, selections: [selection, ...selections.slice(0, 1)] };
     }
   }

@@ -1,9 +1,21 @@
-import type { CommentRow, Picks } from '../api/contracts/clientActions';
+import type { ClientPicks } from '../api/contracts/activity';
+import type { CommentRow } from '../api/contracts/clientActions';
 import { cameraNameOf, isFile, type FileItem } from '../library/item';
 import type { Library } from '../library/library';
 import type { PickedPhoto } from './exports';
 
 type Files = Pick<Library, 'get'>;
+
+/** A gallery's photo, with the file that it has now. */
+export interface GalleryPhoto {
+  photoId: string;
+  fileId: string;
+}
+
+export const withFile = ({ fileIds }: ClientPicks, photoId: string): GalleryPhoto => ({
+  photoId,
+  fileId: fileIds[photoId] ?? photoId,
+});
 
 /** Those deleted since are left out. */
 export const pickedFiles = (library: Files, fileIds: readonly string[]): FileItem[] =>
@@ -12,13 +24,15 @@ export const pickedFiles = (library: Files, fileIds: readonly string[]): FileIte
 /** A row for every photo that a client selected, hearted or commented on, in that order. */
 export function tabulatePicks(
   library: Files,
-  { hearts, selections }: Picks,
-  comments: (Pick<CommentRow, 'fileId'> & PickedPhoto['comments'][number])[],
+  picks: ClientPicks,
+  comments: (Pick<CommentRow, 'photoId'> & PickedPhoto['comments'][number])[],
 ): PickedPhoto[] {
-  const selected = new Set(selections[0]?.fileIds);
-  const hearted = new Set(hearts);
+  const fileOf = (photoId: string): string => withFile(picks, photoId).fileId;
+  const selected = new Set(picks.selections[0]?.photoIds.map(fileOf));
+  const hearted = new Set(picks.hearts.map(fileOf));
   const threads = new Map<string, PickedPhoto['comments']>();
-  for (const { fileId, author, text } of comments) {
+  for (const { photoId, author, text } of comments) {
+    const fileId = fileOf(photoId);
     threads.set(fileId, [...(threads.get(fileId) ?? []), { author, text }]);
   }
   const fileIds = [...new Set([...selected, ...hearted, ...threads.keys()])];

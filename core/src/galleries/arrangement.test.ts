@@ -10,6 +10,7 @@ import {
   moveOnto,
   moveToSection,
   orderBy,
+  photoIdOf,
   removeFiles,
   renameSection,
   restore,
@@ -142,4 +143,54 @@ test('no run of moves loses or doubles a file, or breaks the sections', () => {
     expect(result.sections.every(({ fileIds }) => fileIds.length > 0)).toBe(true);
   });
   fc.assert(staysWhole, { seed: 7, numRuns: 500 });
+});
+
+test('a section keeps its id through a rename and its Undo, and one that joins another takes that one’s', () => {
+  const saved = { ...whole, sections: whole.sections.map((one, at) => ({ ...one, id: `s${at}` })) };
+  const idsOf = ({ sections }) => sections.map(({ id, name }) => `${id} ${name}`);
+  const renamed = renameSection(saved, 'Day 2', 'Sunday');
+  expect(idsOf(renamed)[1]).toBe('s1 Sunday');
+  const added = moveToSection(
+    addItems(renamed, library, [retouched]),
+    library,
+    [retouched.id],
+    'Sunday',
+  );
+  expect(idsOf(restore(added, saved))).toEqual(idsOf(saved));
+  expect(idsOf(renameSection(saved, 'Day 2', 'Day 10'))).toEqual([
+    's0 ',
+    's3 Day 10',
+    's2 Day 2 · Party',
+  ]);
+});
+
+test('through any swaps, removals, additions and undos, a photo keeps its id and shares it with none', () => {
+  const file = fc.constantFrom(a, b, c, retouched, sidecar);
+  const steps = fc.array(fc.tuple(fc.constantFrom('swap', 'remove', 'add', 'undo'), file, file), {
+    maxLength: 30,
+    size: 'max',
+  });
+  const keepsIds = fc.property(steps, (all) => {
+    let [earlier, now] = [whole, whole];
+    for (const [kind, one, other] of all) {
+      const before = now;
+      const present = fileIdsOf(before);
+      if (kind === 'swap' && (!present.includes(one.id) || present.includes(other.id))) continue;
+      if (kind === 'remove') earlier = before;
+      now = {
+        swap: () => swapFiles(before, library, [{ oldFileId: one.id, newFileId: other.id }]),
+        remove: () => removeFiles(before, [one.id]),
+        add: () => addItems(before, library, [one]),
+        undo: () => restore(before, earlier),
+      }[kind]();
+
+      const photoIds = fileIdsOf(now).map((id) => photoIdOf(now, id));
+      expect(new Set(photoIds).size).toBe(photoIds.length);
+      for (const id of present) {
+        const holder = kind === 'swap' && id === one.id ? other.id : id;
+        expect(photoIdOf(now, holder)).toBe(photoIdOf(before, id));
+      }
+    }
+  });
+  fc.assert(keepsIds, { seed: 7, numRuns: 300 });
 });

@@ -1,5 +1,8 @@
+import { NIL, v5 } from 'uuid';
 import { plainLine } from '../api/contracts/fields';
-import { MAX_GALLERY_ITEMS, type Replacement } from '../api/contracts/galleries';
+import { MAX_GALLERY_ITEMS } from '../api/contracts/galleries';
+import { ApiError } from '../api/errors';
+import type { Base64 } from '../bytes';
 import type { Library } from '../library/library';
 import { sortItems } from '../library/sortItems';
 
@@ -13,6 +16,8 @@ export const sectionName = plainLine(MAX_SECTION_NAME_LENGTH).min(1, 'Enter a na
 export const NO_SECTION = '';
 
 export interface Section {
+  /** Given when it is first saved. It lasts through renames. */
+  id?: string;
   name: string;
   fileIds: string[];
 }
@@ -23,6 +28,15 @@ export interface Arrangement {
   sections: Section[];
   /** The files last removed or replaced, which adding their folder again passes over. */
   leftOutIds: string[];
+  /** Photos' ids, by their files', where the two differ. A photo is named after its first file. */
+  photoIds?: Record<string, string>;
+  /** The sections' keys derive from it. Release 1.0 stored none. */
+  sectionSecret?: Base64;
+}
+
+export interface Replacement {
+  oldFileId: string;
+  newFileId: string;
 }
 
 type Index = Pick<Library, 'get'>;
@@ -32,20 +46,55 @@ export const EMPTY_ARRANGEMENT: Arrangement = { order: 'captured', sections: [],
 export const fileIdsOf = ({ sections }: Arrangement): string[] =>
   sections.flatMap(({ fileIds }) => fileIds);
 
-/** Restores the rules above. Where a file appears twice, its first place stands. */
-function withSections({ order, leftOutIds }: Arrangement, sections: Section[]): Arrangement {
-  const byName = new Map<string, string[]>([[NO_SECTION, []]]);
-  const placed = new Set<string>();
-  for (const { name, fileIds } of sections) {
-    const fresh = fileIds.filter((id) => !placed.has(id) && placed.add(id));
-    byName.set(name, (byName.get(name) ?? []).concat(fresh));
+export const photoIdOf = ({ photoIds }: Arrangement, fileId: string): string =>
+  photoIds?.[fileId] ?? fileId;
+
+/** Gives the function that finds what became of a file of `earlier`: itself, unless it was swapped. */
+export function successorsIn(
+  arrangement: Arrangement,
+  earlier: Arrangement,
+): (fileId: string) => string {
+  const entries = Object.entries(arrangement.photoIds ?? {});
+  const fileOfPhoto = new Map(entries.map(([fileId, photoId]) => [photoId, fileId]));
+  return (fileId) => fileOfPhoto.get(photoIdOf(earlier, fileId)) ?? fileId;
+}
+
+/**
+ * A removed file keeps its photo's id, so that its hearts return with it. A replaced file that is
+ * added back is a new photo, since its successor has its id.
+ */
+function withPhotoIds(arrangement: Arrangement): Arrangement {
+  const placed = fileIdsOf(arrangement);
+  const known = new Set([...placed, ...arrangement.leftOutIds]);
+  const photoIds = Object.fromEntries(
+    Object.entries(arrangement.photoIds ?? {}).filter(
+      ([fileId, photoId]) => known.has(fileId) && photoId !== fileId,
+    ),
+  );
+  const taken = new Set(Object.values(photoIds));
+  for (const fileId of placed.filter((id) => taken.has(id) && !photoIds[id])) {
+    let photoId = fileId;
+    while (taken.has(photoId)) photoId = v5(photoId, NIL);
+    photoIds[fileId] = photoId;
   }
-  const merged = Array.from(byName, ([name, fileIds]) => ({ name, fileIds }));
-  return {
-    order,
-    sections: merged.filter(({ fileIds }) => fileIds.length > 0),
-    leftOutIds: leftOutIds.filter((id) => !placed.has(id)).slice(-MAX_GALLERY_ITEMS),
-  };
+  return { ...arrangement, photoIds };
+}
+
+/** Restores the rules above. Where a file or a section appears twice, the first stands. */
+function withSections(arrangement: Arrangement, sections: Section[]): Arrangement {
+  const byName = new Map<string, Section>([[NO_SECTION, { name: NO_SECTION, fileIds: [] }]]);
+  const placed = new Set<string>();
+  for (const section of sections) {
+    const first = byName.get(section.name);
+    const fresh = section.fileIds.filter((id) => !placed.has(id) && placed.add(id));
+    const fileIds = (first?.fileIds ?? []).concat(fresh);
+    byName.set(section.name, { ...section, ...first, fileIds });
+  }
+  return withPhotoIds({
+    ...arrangement,
+    sections: [...byName.values()].filter(({ fileIds }) => fileIds.length > 0),
+    leftOutIds: arrangement.leftOutIds.filter((id) => !placed.has(id)).slice(-MAX_GALLERY_ITEMS),
+  });
 }
 
 const leavingOut = (arrangement: Arrangement, ids: Iterable<string>): Arrangement => ({
@@ -54,7 +103,7 @@ const leavingOut = (arrangement: Arrangement, ids: Iterable<string>): Arrangemen
 });
 
 const mapFiles = (sections: Section[], change: (section: Section) => string[]): Section[] =>
-  sections.map((section) => ({ name: section.name, fileIds: change(section) }));
+  sections.map((section) => ({ ...section, fileIds: change(section) }));
 
 export function without(sections: Section[], ids: readonly string[]): Section[] {
   const gone = new Set(ids);
@@ -97,9 +146,16 @@ export function addSections(
 export const removeFiles = (arrangement: Arrangement, ids: readonly string[]): Arrangement =>
   withSections(leavingOut(arrangement, ids), without(arrangement.sections, ids));
 
-/** Undoes a change by going back to `earlier`, keeping any file that has been added since. */
-export const restore = (arrangement: Arrangement, earlier: Arrangement): Arrangement =>
-  withSections(earlier, [...earlier.sections, ...arrangement.sections]);
+/** Undoes a change by going back to `earlier`, keeping any file added or swapped in since. */
+export function restore(arrangement: Arrangement, earlier: Arrangement): Arrangement {
+  const successorOf = successorsIn(arrangement, earlier);
+  const earlierName = ({ id, name }: Section): string =>
+    earlier.sections.find((section) => id && section.id === id)?.name ?? name;
+  return withSections({ ...arrangement, order: earlier.order }, [
+    ...mapFiles(earlier.sections, ({ fileIds }) => fileIds.map(successorOf)),
+    ...arrangement.sections.map((section) => ({ ...section, name: earlierName(section) })),
+  ]);
+}
 
 export function moveToSection(
   arrangement: Arrangement,
@@ -127,7 +183,10 @@ export function moveOnto(
   return { ...withSections(arrangement, sections), order: 'manual' };
 }
 
-/** Each new file takes its old one's place. If sorting would move one, the order becomes manual. */
+export const alreadyInGallery = (): ApiError =>
+  new ApiError(409, 'already_in_gallery', 'That photo is already in this gallery. Choose another.');
+
+/** Each new file becomes its old one's photo. If sorting would move one, the order becomes manual. */
 export function swapFiles(
   arrangement: Arrangement,
   library: Index,
@@ -136,25 +195,33 @@ export function swapFiles(
   const present = new Set(fileIdsOf(arrangement));
   const successors = new Map(
     pairs
-      .filter(({ oldFileId, newFileId }) => oldFileId !== newFileId && present.has(oldFileId))
+      .filter(({ oldFileId }) => present.has(oldFileId))
       .map(({ oldFileId, newFileId }) => [oldFileId, newFileId]),
   );
-  const newIds = new Set(successors.values());
+  const newIds = new Set<string>();
+  const photoIds = { ...arrangement.photoIds };
+  for (const [oldFileId, newFileId] of successors) {
+    if (present.has(newFileId) || newIds.has(newFileId)) throw alreadyInGallery();
+    newIds.add(newFileId);
+    photoIds[newFileId] = photoIdOf(arrangement, oldFileId);
+    delete photoIds[oldFileId];
+  }
   const swapped = withSections(
-    leavingOut(arrangement, successors.keys()),
-    mapFiles(without(arrangement.sections, [...newIds]), ({ fileIds }) =>
-      fileIds.map((id) => successors.get(id) ?? id),
-    ),
+    { ...leavingOut(arrangement, successors.keys()), photoIds },
+    mapFiles(arrangement.sections, ({ fileIds }) => fileIds.map((id) => successors.get(id) ?? id)),
   );
   const sorted = fileIdsOf(orderBy(swapped, library, swapped.order));
   const staysPut = fileIdsOf(swapped).every((id, place) => !newIds.has(id) || sorted[place] === id);
   return staysPut ? swapped : { ...swapped, order: 'manual' };
 }
 
-/** Taking another section's name merges the two, and `NO_SECTION` removes the heading. */
+/** Taking another section's name joins that one, and `NO_SECTION` removes the heading. */
 export function renameSection(arrangement: Arrangement, from: string, to: string): Arrangement {
+  const joined = arrangement.sections.find(({ name }) => name === to);
   const renamed = arrangement.sections.map((section) =>
-    section.name === from ? { ...section, name: to } : section,
+    section.name === from
+      ? { ...(joined ?? section), name: to, fileIds: section.fileIds }
+      : section,
   );
   return withSections(arrangement, renamed);
 }

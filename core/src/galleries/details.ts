@@ -10,7 +10,8 @@ const detailsSchema = z.object({
   note: z.string(),
   /** The point of the cover that stays in view, from its top left. */
   focalPoint: z.object({ x: fraction, y: fraction }),
-  sectionNames: z.array(z.string()),
+  /** Only in a gallery that is still as release 1.0 stored it. */
+  sectionNames: z.optional(z.array(z.string())),
 });
 
 export type GalleryDetails = z.infer<typeof detailsSchema>;
@@ -18,3 +19,6 @@ export type FocalPoint = GalleryDetails['focalPoint'];
 
 /** `titleEnc`: under the gallery's key, bound to the gallery's id. */
 export const galleryDetails = sealedJson('gallery details', detailsSchema);
+
+/** A section's `nameEnc`: under the section's key, bound to the section's id. */
+export const sectionDetails = sealedJson('section details', z.object({ name: z.string() }));

@@ -1,18 +1,19 @@
 import { isApiError } from '../api/errors';
-import { patchGallery, postGallery, type Replacement } from '../api/contracts/galleries';
+import { patchGallery, postGallery, type GalleryChange } from '../api/contracts/galleries';
+import { MAX_GRANTS_PER_CALL, type NewGrant } from '../api/contracts/sharing';
 import { newId, newKey } from '../crypto/random';
 import type { Item } from '../library/item';
 import type { Library } from '../library/library';
-import { grantItems, openShares } from '../sharing/shares';
+import { grantItems, openShares, type Keyed } from '../sharing/shares';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
-import type { OpenWorkspace } from '../workspaces/openWorkspace';
-import type { Workspace } from '../workspaces/workspace';
+import type { Member, OpenWorkspace } from '../workspaces/openWorkspace';
 import { addItems, requireWithinLimits } from './addItems';
-import { EMPTY_ARRANGEMENT, fileIdsOf, type Arrangement } from './arrangement';
+import { EMPTY_ARRANGEMENT, fileIdsOf, successorsIn, type Arrangement } from './arrangement';
 import { CENTRE } from './cover';
 import { dayOfShoot } from './dateline';
 import { sealContents, sealDesign, type Gallery, type GalleryDesign } from './gallery';
-import { loadContents, loadGallery } from './loadGalleries';
+import { loadContents, loadGallery, type GalleryContents } from './loadGalleries';
+import { keyedSections, readyToSave } from './sections';
 
 const MOST_TRIES = 5;
 
@@ -28,8 +29,6 @@ const DEFAULT_DESIGN: Omit<GalleryDesign, 'title'> = {
 };
 
 export type Rearrange = (arrangement: Arrangement, library: Library) => Arrangement;
-
-const namesOf = ({ sections }: Arrangement): string[] => sections.map(({ name }) => name);
 
 /** Each try starts from the gallery as it now is, so two editors' changes both stand. */
 async function untilSaved<T>(save: () => Promise<T>, triesLeft = MOST_TRIES): Promise<T> {
@@ -48,17 +47,14 @@ export async function createGallery(
   order = EMPTY_ARRANGEMENT.order,
 ): Promise<Gallery> {
   const { api, primitives: cipher } = open.account;
-  const arrangement = addItems({ ...EMPTY_ARRANGEMENT, order }, await open.sync(), items);
+  const arrangement = readyToSave(
+    cipher,
+    addItems({ ...EMPTY_ARRANGEMENT, order }, await open.sync(), items),
+  );
   requireWithinLimits(arrangement);
   const identity = { id: newId(cipher), key: newKey(cipher) };
   const dateline = dayOfShoot(fileIdsOf(arrangement).flatMap((id) => open.library.get(id) ?? []));
-  const draft = {
-    ...DEFAULT_DESIGN,
-    dateline,
-    ...design,
-    ...identity,
-    sectionNames: namesOf(arrangement),
-  };
+  const draft = { ...DEFAULT_DESIGN, dateline, ...design, ...identity };
 
   return withCurrentKey(open.account, open.workspace, async (workspace) => {
     const { id, keyring } = workspace;
@@ -88,49 +84,64 @@ export function restyleGallery(
   });
 }
 
-/** The cover follows its replacement, and lapses when its file leaves the gallery. */
-function coverAfter(
-  gallery: Gallery,
-  arrangement: Arrangement,
-  replaced?: Replacement[],
-): Partial<GalleryDesign> {
-  const coverFileId =
-    replaced?.find(({ oldFileId }) => oldFileId === gallery.coverFileId)?.newFileId ??
-    gallery.coverFileId;
+/** The cover stays with its photo, and lapses when that leaves the gallery. */
+function coverAfter(stored: GalleryContents, arrangement: Arrangement): Partial<GalleryDesign> {
+  const before = stored.gallery.coverFileId;
+  const coverFileId = before && successorsIn(arrangement, stored.arrangement)(before);
   const remains = coverFileId !== null && fileIdsOf(arrangement).includes(coverFileId);
   return remains ? { coverFileId } : { coverFileId: null, focalPoint: CENTRE };
 }
 
-async function saveArrangement(
-  { account, library }: OpenWorkspace,
-  workspace: Workspace,
-  id: string,
-  rearrange: Rearrange,
-  replaced?: Replacement[],
-): Promise<Arrangement> {
-  const cipher = account.primitives;
-  const { gallery, ...stored } = await loadContents({ account, workspace }, id);
-  const arrangement = rearrange(stored.arrangement, library);
-  requireWithinLimits(arrangement);
-
-  const before = new Set(fileIdsOf(stored.arrangement));
-  const added = fileIdsOf(arrangement)
-    .filter((fileId) => !before.has(fileId))
-    .flatMap((fileId) => library.get(fileId) ?? []);
-  const shares = await openShares(cipher, workspace.keyring, stored.shares);
-  const ownShares = shares.filter(
-    ({ targetType, targetIds }) => targetType === 'gallery' && targetIds.includes(id),
+/** A link to chosen sections gets no new section's key. */
+async function grantsFor(
+  { account: { primitives: cipher }, workspace }: Member,
+  stored: GalleryContents,
+  arrangement: Arrangement,
+  addedFiles: readonly Keyed[],
+): Promise<NewGrant[]> {
+  const shares = (await openShares(cipher, workspace.keyring, stored.shares)).filter(
+    ({ targetType, targetIds }) => targetType === 'gallery' && targetIds[0] === stored.gallery.id,
   );
-  const cover = coverAfter(gallery, arrangement, replaced);
-  const body = {
+  const whole = shares.filter(({ id }) =>
+    stored.shares.some((row) => row.id === id && row.hasAllSections),
+  );
+  const before = new Set(keyedSections(stored.arrangement).map(({ id }) => id));
+  const addedSections = keyedSections(arrangement).filter(({ id }) => !before.has(id));
+  return [
+    ...(await grantItems(cipher, whole, addedSections)),
+    ...(await grantItems(cipher, shares, addedFiles)),
+  ].slice(0, MAX_GRANTS_PER_CALL);
+}
+
+async function sealChange(
+  member: Member,
+  stored: GalleryContents,
+  changed: Arrangement,
+  addedFiles: readonly Keyed[],
+): Promise<GalleryChange> {
+  const cipher = member.account.primitives;
+  const { gallery } = stored;
+  const arrangement = readyToSave(cipher, changed);
+  const cover = coverAfter(stored, arrangement);
+  return {
     version: gallery.version,
-    design: await sealDesign(cipher, { ...gallery, ...cover, sectionNames: namesOf(arrangement) }),
-    contents: await sealContents(cipher, workspace.keyring, gallery, arrangement),
-    grants: await grantItems(cipher, ownShares, added),
-    replaced,
+    design: await sealDesign(cipher, { ...gallery, ...cover, sectionNames: undefined }),
+    contents: await sealContents(cipher, member.workspace.keyring, gallery, arrangement),
+    grants: await grantsFor(member, stored, arrangement, addedFiles),
   };
-  await account.api.call(patchGallery, { params: { id }, body });
-  return stored.arrangement;
+}
+
+function withLatestContents<T>(
+  open: Member,
+  id: string,
+  save: (member: Member, stored: GalleryContents) => Promise<T>,
+): Promise<T> {
+  return untilSaved(() =>
+    withCurrentKey(open.account, open.workspace, async (workspace) => {
+      const member = { account: open.account, workspace };
+      return save(member, await loadContents(member, id));
+    }),
+  );
 }
 
 /** Changes a gallery's files, and gives what they were. Its links get new keys in the same call. */
@@ -138,12 +149,29 @@ export async function rearrangeGallery(
   open: OpenWorkspace,
   id: string,
   rearrange: Rearrange,
-  replaced?: Replacement[],
 ): Promise<Arrangement> {
   await open.sync();
-  return untilSaved(() =>
-    withCurrentKey(open.account, open.workspace, (workspace) =>
-      saveArrangement(open, workspace, id, rearrange, replaced),
-    ),
-  );
+  return withLatestContents(open, id, async (member, stored) => {
+    const arrangement = rearrange(stored.arrangement, open.library);
+    requireWithinLimits(arrangement);
+    const before = new Set(fileIdsOf(stored.arrangement));
+    const added = fileIdsOf(arrangement)
+      .filter((fileId) => !before.has(fileId))
+      .flatMap((fileId) => open.library.get(fileId) ?? []);
+    const body = await sealChange(member, stored, arrangement, added);
+    await open.account.api.call(patchGallery, { params: { id }, body });
+    return stored.arrangement;
+  });
+}
+
+/** True of a gallery whose sections' names are still in its title, where release 1.0 put them. */
+export const needsUpgrade = (gallery: Gallery): boolean => gallery.sectionNames !== undefined;
+
+/** Moves each section's name under a key of its own. Any change to the files does so too. */
+export function upgradeGallery(open: Member, id: string): Promise<void> {
+  return withLatestContents(open, id, async (member, stored) => {
+    if (!needsUpgrade(stored.gallery)) return;
+    const body = { ...(await sealChange(member, stored, stored.arrangement, [])), isUpgrade: true };
+    await open.account.api.call(patchGallery, { params: { id }, body });
+  });
 }

@@ -7,6 +7,7 @@ import { sealedJson, wrappedKey } from '../crypto/sealed';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { ORDERS, type Arrangement } from './arrangement';
 import { galleryDetails, type GalleryDetails } from './details';
+import { sealSections } from './sections';
 
 export const MAX_TITLE_LENGTH = 120;
 export const galleryTitle = plainLine(MAX_TITLE_LENGTH).min(1, 'Enter a title.');
@@ -27,8 +28,12 @@ export const galleryContents = sealedJson<Arrangement>(
   'gallery contents',
   z.object({
     order: z.enum(ORDERS),
-    sections: z.array(z.object({ name: z.string(), fileIds: z.array(z.string()) })),
+    sections: z.array(
+      z.object({ id: z.string().optional(), name: z.string(), fileIds: z.array(z.string()) }),
+    ),
     leftOutIds: z.array(z.string()).default([]),
+    photoIds: z.record(z.string(), z.string()).optional(),
+    sectionSecret: z.string().optional(),
   }),
 );
 
@@ -65,6 +70,7 @@ export async function sealContents(
     keyVersion: keyring.keyVersion,
     galleryKeyWrapped: await galleryKey.seal(cipher, workspaceKey(keyring), id, key),
     contentsEnc: await galleryContents.seal(cipher, workspaceKey(keyring), id, arrangement),
-    sections: arrangement.sections.map(({ fileIds }) => fileIds),
+    sections: await sealSections(cipher, arrangement),
+    photoIds: arrangement.photoIds ?? {},
   };
 }

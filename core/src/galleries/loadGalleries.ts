@@ -5,6 +5,13 @@ import { workspaceKey } from '../crypto/workspaceKeys';
 import type { Member } from '../workspaces/openWorkspace';
 import type { Arrangement } from './arrangement';
 import { galleryContents, openGalleryRow, type Gallery } from './gallery';
+import { withStoredSectionIds } from './sections';
+
+export interface GalleryContents {
+  gallery: Gallery;
+  arrangement: Arrangement;
+  shares: (WrappedShare & { hasAllSections: boolean })[];
+}
 
 export async function loadGalleries({ account, workspace }: Member): Promise<Gallery[]> {
   const galleries = await allPages('galleries', (query) =>
@@ -23,12 +30,15 @@ export async function loadGallery({ account, workspace }: Member, id: string): P
 export async function loadContents(
   { account: { api, primitives }, workspace: { keyring } }: Member,
   id: string,
-): Promise<{ gallery: Gallery; arrangement: Arrangement; shares: WrappedShare[] }> {
+): Promise<GalleryContents> {
   const { contentsEnc, shares, ...row } = await api.call(getGalleryContents, { params: { id } });
   const key = workspaceKey(keyring, row.keyVersion);
   return {
     gallery: await openGalleryRow(primitives, keyring, { ...row, id }),
-    arrangement: await galleryContents.open(primitives, key, id, contentsEnc),
+    arrangement: withStoredSectionIds(
+      id,
+      await galleryContents.open(primitives, key, id, contentsEnc),
+    ),
     shares,
   };
 }

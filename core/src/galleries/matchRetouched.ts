@@ -1,9 +1,9 @@
-import type { Replacement } from '../api/contracts/galleries';
 import { cameraNameOf, originalNameOf, studioOf, type FileItem } from '../library/item';
 import { foldedStem } from '../library/nameKeys';
 import { cameraTime } from '../library/sortItems';
 import { remembered } from '../lists';
 import { kindOf } from '../previews/kinds';
+import type { Replacement } from './arrangement';
 
 const LAST_WORD = /[^\p{L}\p{N}]+[\p{L}\p{N}]*$/u;
 

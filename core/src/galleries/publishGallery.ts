@@ -3,6 +3,7 @@ import { createPreviewLink, type LinkSettings } from '../api/contracts/sharing';
 import { issueLink, makeLink, type MadeLink } from '../sharing/makeLink';
 import type { Target } from '../sharing/shares';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import { upgradeGallery } from './editGallery';
 
 const galleryTarget = (id: string): Target => ({ targetType: 'gallery', targetIds: [id] });
 
@@ -12,6 +13,7 @@ export async function publishWithLink(
   id: string,
   settings: LinkSettings,
 ): Promise<MadeLink> {
+  if (settings.rights?.sectionIds) await upgradeGallery(open, id);
   const link = await makeLink(open, galleryTarget(id), settings);
   await open.account.api.call(putGalleryPublished, { params: { id }, body: { published: true } });
   return link;

@@ -1,11 +1,12 @@
 import { ApiError } from '../api/errors';
-import { MAX_REPLACEMENTS, type Replacement } from '../api/contracts/galleries';
 import { cameraNameOf, isFile } from '../library/item';
 import { updateRecords } from '../library/updateRecords';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
-import { swapFiles } from './arrangement';
+import { fileIdsOf, swapFiles, type Replacement } from './arrangement';
 import { rearrangeGallery, type Rearrange } from './editGallery';
 import { isRetouchOf } from './matchRetouched';
+
+const MAX_REPLACEMENTS = 2000;
 
 export const replacing =
   (pairs: Replacement[]): Rearrange =>
@@ -41,5 +42,9 @@ export async function replacePhotos(
   requireReplaceable(pairs);
   // The names go first, since they are true whether or not the gallery then changes.
   await passOnCameraNames(open, pairs);
-  await rearrangeGallery(open, id, replacing(pairs), pairs);
+  const held = new Set(fileIdsOf(await rearrangeGallery(open, id, replacing(pairs))));
+  // With the new file there already, this was a repeat.
+  if (!pairs.some(({ oldFileId, newFileId }) => held.has(oldFileId) || held.has(newFileId))) {
+    throw new ApiError(409, 'photo_gone', 'That photo is no longer in the gallery.');
+  }
 }

@@ -1,10 +1,16 @@
 import * as z from 'zod/mini';
 
+const MAX_CHOSEN_SECTIONS = 1000;
+
 /**
  * What a link's holders may see and do. A right that is added must be optional, with its absence
  * meaning no, so that no link made before it gains it.
  */
 export const linkRights = z.object({
+  /** The gallery's sections that it shows, or null for all, those added later included. */
+  sectionIds: z.nullable(
+    z.array(z.uuid().check(z.lowercase())).check(z.maxLength(MAX_CHOSEN_SECTIONS)),
+  ),
   downloads: z.enum(['originals', 'web', 'none']),
   /** Whether a link without originals still has the files that can only be shown whole. */
   wholeFiles: z.boolean(),
@@ -19,6 +25,7 @@ export type LinkRights = z.infer<typeof linkRights>;
 
 /** What a link has unless it is made with others. It is what links had before they had rights. */
 export const STANDARD_RIGHTS: LinkRights = {
+  sectionIds: null,
   downloads: 'originals',
   wholeFiles: true,
   hearts: true,

@@ -98,5 +98,5 @@ export async function fetchLinkShare(
   const { linkKey } = deriveLinkKeys(id, secret);
   const linked = await linkedShareKey.open(cipher, linkKey, id, row.linkedShareKey);
   if (toBase64(linked) !== toBase64(share.key)) throw new DecryptionError('linked share key');
-  return share;
+  return { ...share, sectionIds: row.rights.sectionIds };
 }

@@ -30,7 +30,7 @@ export async function issueLink(
   return withCurrentKey(account, open.workspace, async (workspace) => {
     const { share, row } = await prepareShare(account, workspace, target);
     await account.api.call(createShare, { params: { id: workspace.id }, body: row });
-    await sendGrants(account, share, await itemsInside({ account, workspace, library }, share));
+    await sendGrants(account, share, await itemsInside({ account, workspace, library }, target));
     const link = await prepareLink(account, workspace, share);
     await store(link.row);
     return { linkId: link.row.id, url: link.url };
@@ -42,7 +42,7 @@ export function makeLink(
   target: Target,
   settings: LinkSettings,
 ): Promise<MadeLink> {
-  return issueLink(open, target, (keys) =>
+  return issueLink(open, { ...target, sectionIds: settings.rights?.sectionIds }, (keys) =>
     open.account.api.call(createLink, { body: { ...keys, ...settings } }),
   );
 }

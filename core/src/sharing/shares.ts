@@ -14,7 +14,10 @@ import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { fulfilled } from '../fulfilled';
 import type { Workspace } from '../workspaces/workspace';
 
-export type Target = Pick<NewShare, 'targetType' | 'targetIds'>;
+export interface Target extends Pick<NewShare, 'targetType' | 'targetIds'> {
+  /** For a link to part of a gallery, the only sections whose names it may open. */
+  sectionIds?: string[] | null;
+}
 
 /** A share as this device made or decrypted it, so its target can be trusted. */
 export interface Share extends Target {

@@ -1,5 +1,6 @@
 import { fileIdsOf } from '../galleries/arrangement';
 import { loadContents } from '../galleries/loadGalleries';
+import { keyedSections } from '../galleries/sections';
 import { isFolder, type Item } from '../library/item';
 import type { Library } from '../library/library';
 import { sortItems } from '../library/sortItems';
@@ -35,7 +36,7 @@ function treeOf(library: Library, targetIds: readonly string[]): Siblings[] {
 /** All that is inside a target, going only by parent ids and lists that this device decrypted. */
 export async function itemsInside(
   open: Pick<OpenWorkspace, 'account' | 'workspace' | 'library'>,
-  { targetType, targetIds }: Target,
+  { targetType, targetIds, sectionIds }: Target,
 ): Promise<Siblings[]> {
   const [firstId] = targetIds;
   if (!firstId || targetType === 'request' || targetType === 'signature') return [];
@@ -44,5 +45,6 @@ export async function itemsInside(
   // A gallery keeps its own order, so none of its items has siblings to be placed among.
   const { gallery, arrangement } = await loadContents(open, firstId);
   const files = fileIdsOf(arrangement).flatMap((id) => open.library.get(id) ?? []);
-  return [gallery, ...files].map((item) => [item]);
+  const sections = keyedSections(arrangement).filter(({ id }) => sectionIds?.includes(id) ?? true);
+  return [gallery, ...sections, ...files].map((item) => [item]);
 }

@@ -1,5 +1,10 @@
 import type { Api } from '../api/transport/client';
-import { readSharedLogo, startVisit, type Opening } from '../api/contracts/visitors';
+import {
+  readSharedLogo,
+  startVisit,
+  type Opening,
+  type SharedSectionRow,
+} from '../api/contracts/visitors';
 import {
   brandLogo,
   brandRecord,
@@ -10,7 +15,7 @@ import {
 import type { Bytes } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { grant, linkedShareKey } from '../crypto/shareKeys';
-import { galleryDetails, type GalleryDetails } from '../galleries/details';
+import { galleryDetails, sectionDetails, type GalleryDetails } from '../galleries/details';
 import type { KeyedAddress } from './bearer';
 import {
   openGranted,
@@ -31,7 +36,7 @@ export interface SharedGallery
   key: Bytes;
   cover: SharedFile | null;
   /** Consecutive runs of the listing. A name is empty for photos outside any section. */
-  sections: { name: string; count: number }[];
+  sections: { id: string; name: string; count: number }[];
 }
 
 export interface SharedBrand {
@@ -47,6 +52,16 @@ export interface OpenedLink
   listing: Listing;
 }
 
+/** Undefined until an editor's device has given the link this section's key. */
+async function openSectionName(
+  { cipher, shareKey }: LinkAccess,
+  { id, nameEnc, grant: wrappedKey }: SharedSectionRow,
+): Promise<string | undefined> {
+  if (!nameEnc || !wrappedKey) return undefined;
+  const key = await grant.open(cipher, shareKey, id, wrappedKey);
+  return (await sectionDetails.open(cipher, key, id, nameEnc)).name;
+}
+
 async function openGallery(
   access: LinkAccess,
   id: string,
@@ -55,13 +70,18 @@ async function openGallery(
   const { grant: wrappedKey, titleEnc, cover, sections, ...design } = row;
   const key = await grant.open(access.cipher, access.shareKey, id, wrappedKey);
   const { sectionNames, ...details } = await galleryDetails.open(access.cipher, key, id, titleEnc);
+  const named = sections.map(async (section) => ({
+    id: section.id,
+    count: section.count,
+    name: (await openSectionName(access, section)) ?? sectionNames?.[section.nameIndex ?? -1] ?? '',
+  }));
   return {
     ...design,
     ...details,
     id,
     key,
+    sections: await Promise.all(named),
     cover: cover && (await openGranted(access, cover)),
-    sections: sections.map(({ section, count }) => ({ name: sectionNames[section] ?? '', count })),
   };
 }
 

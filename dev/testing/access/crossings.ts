@@ -108,17 +108,18 @@ async function throughSharing(cross: Cross, shoot: Shoot, ids: Ids): Promise<Row
   const fresh = { id: randomUUID(), keyVersion: 1 };
   const share = { ...fresh, shareKeyWrapped: SEALED, brandKeyWrapped: null };
   const targets = { file: ids.photo, list: ids.photo, folder: ids.folder, gallery: ids.gallery };
-  const contents = { ...design, contentsEnc: SEALED, sections: [[ids.photo]] };
+  const sections = [{ id: randomUUID(), nameEnc: SEALED, fileIds: [ids.photo] }];
+  const contents = { ...design, contentsEnc: SEALED, sections, photoIds: {} };
   const change = { version: design.version, design, grants: [] };
   const changes = [
     { contents },
     { design: { ...design, coverFileId: ids.photo } },
-    { replaced: [{ oldFileId: ids.photo, newFileId: String(shoot.photos[0]) }] },
+    { contents: { ...contents, photoIds: { [ids.photo]: String(shoot.photos[0]) } } },
   ];
   const items = [{ itemId: ids.photo, position: 0, wrappedKey: SEALED }];
   // A share takes a key for any id. The client's calls show that one for a stranger's opens nothing.
   await api.call(sharing.fillShare, { params: own, body: { items } });
-  const reply = { ...fresh, visitorId: ids.visitor, fileId: ids.photo, bodyEnc: SEALED };
+  const reply = { ...fresh, visitorId: ids.visitor, photoId: ids.photo, bodyEnc: SEALED };
   const template = { ...fresh, layoutEnc: SEALED, fileId: ids.contract };
   return [
     ...sharing.DELIVERY_TYPES.map((targetType) =>
@@ -131,7 +132,7 @@ async function throughSharing(cross: Cross, shoot: Shoot, ids: Ids): Promise<Row
     cross(galleries.postGallery, { params: workspace, body: { ...fresh, design, contents } }),
     ...changes.map((one) => cross(galleries.patchGallery, { params, body: { ...change, ...one } })),
     cross(activity.readClientPicks, { params: { ...params, visitorId: ids.visitor } }),
-    cross(activity.readPhotoThreads, { params: { ...params, fileId: ids.photo } }),
+    cross(activity.readPhotoThreads, { params: { ...params, photoId: ids.photo } }),
     cross(activity.replyToClient, { params, body: reply }),
     cross(activity.reopenSelection, { params: { ...params, selectionId: ids.selection } }),
     cross(activity.resolveComment, {
@@ -151,7 +152,8 @@ function throughLink(cross: Cross, ids: Ids): Row[] {
     cross(readSharedFile, { params: { id: ids.photo, rendition: 'original' } }),
     ...[
       { id, type: 'heart' as const, fileId: ids.photo, on: true },
-      { id, type: 'selection' as const, fileIds: [ids.photo], bodyEnc: null },
+      { id, type: 'heart' as const, photoId: ids.photo, on: true },
+      { id, type: 'selection' as const, photoIds: [ids.photo], bodyEnc: null },
       { id, type: 'editComment' as const, commentId: ids.comment, bodyEnc: SEALED },
       { id, type: 'deleteComment' as const, commentId: ids.comment },
     ].map((action) => cross(sendClientActions, { body: { actions: [action] } })),

@@ -60,7 +60,8 @@ export async function galleryRows(studio: Studio): Promise<Row[]> {
   const params = { id: galleryId };
   const design = await apis.owner.call(galleries.getGallery, { params });
   const sealed = { keyVersion, galleryKeyWrapped: SEALED, contentsEnc: SEALED };
-  const fresh = { id: randomUUID(), design, contents: { ...sealed, sections: [[photoId]] } };
+  const sections = [{ id: randomUUID(), nameEnc: SEALED, fileIds: [photoId] }];
+  const fresh = { id: randomUUID(), design, contents: { ...sealed, sections, photoIds: {} } };
   const change = { version: design.version, design, grants: [] };
   return [
     row(galleries.listGalleries, MEMBERS, { params: workspace, query: {} }),
@@ -74,14 +75,14 @@ export async function galleryRows(studio: Studio): Promise<Row[]> {
 }
 
 export async function activityRows(studio: Studio): Promise<Row[]> {
-  const { apis, guest, galleryId: id, photoId: fileId } = studio;
+  const { apis, guest, galleryId: id, photoId } = studio;
   const link = { id: studio.linkId };
   const [visitorId, commentId, selectionId] = [guest.visitor.id, randomUUID(), randomUUID()];
-  await guest.comment(fileId, 'Warmer, please', commentId);
-  await guest.send({ id: selectionId, type: 'selection', fileIds: [fileId], bodyEnc: null });
+  await guest.comment(photoId, 'Warmer, please', commentId);
+  await guest.send({ id: selectionId, type: 'selection', photoIds: [photoId], bodyEnc: null });
   await guest.api.call(actions.logOpen, { body: { marker: null } });
   const { opens } = await apis.owner.call(activity.listLinkOpens, { params: link });
-  const reply = { id: randomUUID(), visitorId, fileId, bodyEnc: SEALED };
+  const reply = { id: randomUUID(), visitorId, photoId, bodyEnc: SEALED };
   return [
     row(activity.listActivity, UNLOCKED, { query: { subjectId: id } }),
     row(getRowChanges, MEMBERS, { params: { id: studio.workspaceId }, query: {} }),
@@ -89,7 +90,7 @@ export async function activityRows(studio: Studio): Promise<Row[]> {
     row(activity.readOwnerMarker, UNLOCKED),
     row(activity.listGalleryClients, MEMBERS, { params: { id } }),
     row(activity.readClientPicks, MEMBERS, { params: { id, visitorId } }),
-    row(activity.readPhotoThreads, MEMBERS, { params: { id, fileId } }),
+    row(activity.readPhotoThreads, MEMBERS, { params: { id, photoId } }),
     row(activity.listLinkOpens, MEMBERS, { params: link }),
     row(activity.replyToClient, EDITORS, { params: { id }, body: reply }),
     row(activity.resolveComment, EDITORS, { params: { id, commentId }, body: { resolved: true } }),
@@ -104,7 +105,7 @@ export async function visitorRows(studio: Studio): Promise<Row[]> {
   const [signerEmail = ''] = begunBy('owner').signatures.emails;
   const email = newEmail();
   await guest.api.call(visitors.sendVisitorCode, { body: { email } });
-  const heart = { id: randomUUID(), type: 'heart', fileId: photoId, on: true } as const;
+  const heart = { id: randomUUID(), type: 'heart', photoId, on: true } as const;
   return [
     row(visitors.startVisit, VISITORS, { body: { exposed: false } }),
     row(visitors.enterPasscode, [...VISITORS, 'visitor without the passcode'], {

@@ -8,14 +8,17 @@ import { commentCounts } from './picks';
 import './PhotoButtons.css';
 
 interface Props {
-  fileId: string;
+  photoId: string;
   variant: 'tile' | 'inline' | 'lightbox';
   expanded?: boolean;
   onClick: () => void;
 }
 
-export function CommentButton({ fileId, variant, expanded, onClick }: Props): JSX.Element | null {
-  const count = useMemo(() => computed(() => commentCounts.value.get(fileId) ?? 0), [fileId]).value;
+export function CommentButton({ photoId, variant, expanded, onClick }: Props): JSX.Element | null {
+  const count = useMemo(
+    () => computed(() => commentCounts.value.get(photoId) ?? 0),
+    [photoId],
+  ).value;
   if (variant === 'tile' && count === 0) return null;
   return (
     <IconButton

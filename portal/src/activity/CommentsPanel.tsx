@@ -6,13 +6,13 @@ import { act, picks } from './picks';
 import { useSealText } from './useGallery';
 import './CommentsPanel.css';
 
-export function CommentsPanel({ fileId }: { fileId: string }): JSX.Element {
+export function CommentsPanel({ photoId }: { photoId: string }): JSX.Element {
   const sealText = useSealText();
-  const thread = picks.value.comments.filter((comment) => comment.fileId === fileId);
+  const thread = picks.value.comments.filter((comment) => comment.photoId === photoId);
 
   async function send(text: string): Promise<void> {
     const id = crypto.randomUUID();
-    await act({ id, type: 'comment', fileId, bodyEnc: await sealText(id, text) });
+    await act({ id, type: 'comment', photoId, bodyEnc: await sealText(id, text) });
   }
 
   return (
@@ -29,7 +29,7 @@ export function CommentsPanel({ fileId }: { fileId: string }): JSX.Element {
         )}
       </div>
       <div class="comment-composer">
-        <CommentForm draftKey={fileId} onSend={send} />
+        <CommentForm draftKey={photoId} onSend={send} />
       </div>
     </>
   );

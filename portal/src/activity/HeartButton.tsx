@@ -9,20 +9,20 @@ import { favouriteIds } from './shownIds';
 import './PhotoButtons.css';
 
 interface Props {
-  fileId: string;
+  photoId: string;
   variant: 'tile' | 'inline' | 'lightbox';
 }
 
-export function HeartButton({ fileId, variant }: Props): JSX.Element {
+export function HeartButton({ photoId, variant }: Props): JSX.Element {
   // Its own signal, so that one heart redraws one button.
-  const isOn = useMemo(() => computed(() => favouriteIds.value.has(fileId)), [fileId]).value;
+  const isOn = useMemo(() => computed(() => favouriteIds.value.has(photoId)), [photoId]).value;
   return (
     <IconButton
       class={`photo-button photo-button-${variant} heart-button`}
       icon={isOn ? heart : heartOutline}
       label={activity.heart}
       aria-pressed={isOn}
-      onClick={() => void act({ id: crypto.randomUUID(), type: 'heart', fileId, on: !isOn })}
+      onClick={() => void act({ id: crypto.randomUUID(), type: 'heart', photoId, on: !isOn })}
     />
   );
 }

@@ -22,18 +22,18 @@ import { useDraft } from './useDraft';
 import { useGallery, useSealText } from './useGallery';
 
 interface CandidateProps {
-  fileId: string;
+  photoId: string;
   checked: boolean;
-  onToggle: (fileId: string) => void;
+  onToggle: (photoId: string) => void;
 }
 
-function Candidate({ fileId, checked, onToggle }: CandidateProps): JSX.Element {
-  const name = useCollection().byId.value.get(fileId)?.name ?? '';
+function Candidate({ photoId, checked, onToggle }: CandidateProps): JSX.Element {
+  const name = useCollection().byPhotoId.value.get(photoId)?.name ?? '';
 
   function enlarge(): void {
     // So that a swipe leads to the next favourite.
     chooseFilter('favourites');
-    openLightbox(fileId);
+    openLightbox(photoId);
   }
 
   return (
@@ -42,15 +42,15 @@ function Candidate({ fileId, checked, onToggle }: CandidateProps): JSX.Element {
         type="checkbox"
         aria-label={name}
         checked={checked}
-        onChange={() => onToggle(fileId)}
+        onChange={() => onToggle(photoId)}
       />
-      <Thumbnail fileId={fileId} />
+      <Thumbnail photoId={photoId} />
       <span class="selection-tick">
         <Icon icon={checkmark} size={16} />
       </span>
       <IconButton
         class="selection-enlarge"
-        data-file-id={fileId}
+        data-photo-id={photoId}
         icon={expandOutline}
         label={copy.enlarge(name)}
         onClick={enlarge}
@@ -70,14 +70,14 @@ export function SelectionReview({ onClose }: { onClose: () => void }): JSX.Eleme
   const [note, setNote] = useDraft(gallery.id);
   const { hearts, selections } = picks.value;
   const { chosen, toggle } = useChosen();
-  const fileIds = [...chosen];
-  const shortfall = selectionShortfall(fileIds.length, useLink().listing.total, gallery);
-  const changes = selections[0] && compareSelections(selections[0].fileIds, fileIds);
+  const photoIds = [...chosen];
+  const shortfall = selectionShortfall(photoIds.length, useLink().listing.total, gallery);
+  const changes = selections[0] && compareSelections(selections[0].photoIds, photoIds);
 
   const send = useAction(async () => {
     const id = crypto.randomUUID();
     const bodyEnc = note.trim() ? await sealText(id, commentText.parse(note)) : null;
-    await act({ id, type: 'selection', fileIds, bodyEnc });
+    await act({ id, type: 'selection', photoIds, bodyEnc });
   });
 
   const footer = (
@@ -91,7 +91,7 @@ export function SelectionReview({ onClose }: { onClose: () => void }): JSX.Eleme
         </Button>
       ) : (
         <Button wide disabled={shortfall < 0} busy={send.busy} onClick={send.run}>
-          {copy.confirm(fileIds.length)}
+          {copy.confirm(photoIds.length)}
         </Button>
       )}
     </div>
@@ -112,8 +112,13 @@ export function SelectionReview({ onClose }: { onClose: () => void }): JSX.Eleme
         <TextArea label={copy.note} rows={2} value={note} onValue={setNote} error={send.error} />
       )}
       <div class="selection-grid">
-        {hearts.map((fileId) => (
-          <Candidate key={fileId} fileId={fileId} checked={chosen.has(fileId)} onToggle={toggle} />
+        {hearts.map((photoId) => (
+          <Candidate
+            key={photoId}
+            photoId={photoId}
+            checked={chosen.has(photoId)}
+            onToggle={toggle}
+          />
         ))}
       </div>
     </Dialog>

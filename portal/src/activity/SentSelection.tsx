@@ -15,7 +15,7 @@ export function SentSelection({
   selection: SelectionRow;
   onClose: () => void;
 }): JSX.Element {
-  const { id, fileIds, createdAt } = selection;
+  const { id, photoIds, createdAt } = selection;
   const note = useText(selection);
   const isWaiting = heldUpIds.value.has(id);
   return (
@@ -23,7 +23,7 @@ export function SentSelection({
       large
       title={isWaiting ? activity.selection.waiting : activity.selection.sent}
       description={
-        isWaiting ? copy.waitingBody : copy.sentBody(fileIds.length, formatDate(createdAt))
+        isWaiting ? copy.waitingBody : copy.sentBody(photoIds.length, formatDate(createdAt))
       }
       onClose={onClose}
     >
@@ -33,9 +33,9 @@ export function SentSelection({
         </blockquote>
       )}
       <div class="selection-grid">
-        {fileIds.map((fileId) => (
-          <div key={fileId} class="selection-photo">
-            <Thumbnail fileId={fileId} />
+        {photoIds.map((photoId) => (
+          <div key={photoId} class="selection-photo">
+            <Thumbnail photoId={photoId} />
           </div>
         ))}
       </div>

@@ -35,7 +35,8 @@ export const heldUpIds = computed(() => {
 
 export const commentCounts = computed(() => {
   const counts = new Map<string, number>();
-  for (const { fileId } of picks.value.comments) counts.set(fileId, (counts.get(fileId) ?? 0) + 1);
+  for (const { photoId } of picks.value.comments)
+    counts.set(photoId, (counts.get(photoId) ?? 0) + 1);
   return counts;
 });
 

@@ -7,7 +7,7 @@ export const filter = signal<Filter>('all');
 
 export const favouriteIds = computed<ReadonlySet<string>>(() => new Set(picks.value.hearts));
 
-/** The files that the chosen filter lets through, or null for all of them. */
+/** The photos that the chosen filter lets through, or null for all of them. */
 export const shownIds = signal<ReadonlySet<string> | null>(null);
 
 /** Takes a snapshot, so that a photo stays under the finger that has just taken its heart back. */

@@ -14,9 +14,9 @@ import { comments, selection } from '../locales/en/activityDialogs';
 import { followEdits } from './followEdits';
 import { picks } from './picks';
 
-function announceReply(link: OpenedLink, fileId: string): void {
-  const view = { label: comments.view, run: () => openLightbox(fileId, { comments: true }) };
-  toast(comments.replied(senderOf(link)), place.value.fileId ? {} : { action: view });
+function announceReply(link: OpenedLink, photoId: string): void {
+  const view = { label: comments.view, run: () => openLightbox(photoId, { comments: true }) };
+  toast(comments.replied(senderOf(link)), place.value.photoId ? {} : { action: view });
 }
 
 /** A hidden tab gives its connection back: browsers allow only six to one host. */
@@ -37,10 +37,10 @@ function followWhileVisible(link: OpenedLink, outbox: Outbox, signal: AbortSigna
         void outbox.flush();
         catchUp();
       },
-      onEvent({ kind, revision, fileId }) {
+      onEvent({ kind, revision, photoId }) {
         if (kind === 'picks') outbox.heard(Number(revision));
         else if (kind === 'gallery') catchUp();
-        else if (kind === 'reply') announceReply(link, String(fileId));
+        else if (kind === 'reply') announceReply(link, String(photoId));
         else void outbox.reload();
       },
     });

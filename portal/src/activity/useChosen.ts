@@ -9,7 +9,7 @@ type Ids = ReadonlySet<string>;
 interface Chosen {
   /** The favourites, less those unticked in the review. */
   chosen: Ids;
-  toggle(fileId: string): void;
+  toggle(photoId: string): void;
 }
 
 let unticked: Signal<Ids> | undefined;
@@ -33,10 +33,10 @@ export function useChosen(): Chosen {
   const { id } = useGallery();
   const leftOut = (unticked ??= restoreUnticked(id));
   return {
-    chosen: new Set(picks.value.hearts.filter((fileId) => !leftOut.value.has(fileId))),
-    toggle(fileId) {
+    chosen: new Set(picks.value.hearts.filter((photoId) => !leftOut.value.has(photoId))),
+    toggle(photoId) {
       const next = new Set(leftOut.value);
-      if (!next.delete(fileId)) next.add(fileId);
+      if (!next.delete(photoId)) next.add(photoId);
       leftOut.value = next;
     },
   };

@@ -77,11 +77,11 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
 
   const ids = {
     favourites: props.favouriteIds?.value,
-    selection: new Set(picks.value.selections[0]?.fileIds),
+    selection: new Set(picks.value.selections[0]?.photoIds),
   };
   const scopes = SCOPES.filter((option) => option === 'everything' || ids[option]?.size);
   const filesIn = (option: Scope): PlacedFile[] =>
-    all?.filter(({ file }) => option === 'everything' || ids[option]?.has(file.id)) ?? [];
+    all?.filter(({ file }) => option === 'everything' || ids[option]?.has(file.photoId)) ?? [];
   const picked = filesIn(scope);
   const offered = {
     original: archiveFiles(link, picked, 'original'),

@@ -27,8 +27,8 @@ function Print({ file }: { file: SharedFile }): JSX.Element {
         class="file-print"
         style={{ '--aspect': width / height, maxWidth: width }}
         aria-label={items.open(file.name)}
-        data-file-id={file.id}
-        onClick={() => openLightbox(file.id)}
+        data-photo-id={file.photoId}
+        onClick={() => openLightbox(file.photoId)}
       >
         <PhotoView file={file} active zoomed={false} />
       </button>

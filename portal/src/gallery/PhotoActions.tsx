@@ -3,23 +3,23 @@ import { HeartButton } from '../activity/HeartButton';
 import type { FileActions } from '../items/Tile';
 import { commentsShown, openLightbox } from '../lightbox/opening';
 
-export const PhotoActions: FileActions = ({ file: { id }, variant }) => {
+export const PhotoActions: FileActions = ({ file: { photoId }, variant }) => {
   const inLightbox = variant === 'lightbox';
 
   function showComments(): void {
     if (inLightbox) commentsShown.value = !commentsShown.value;
-    else openLightbox(id, { comments: true });
+    else openLightbox(photoId, { comments: true });
   }
 
   return (
     <>
       <CommentButton
-        fileId={id}
+        photoId={photoId}
         variant={variant}
         expanded={inLightbox ? commentsShown.value : undefined}
         onClick={showComments}
       />
-      <HeartButton fileId={id} variant={variant} />
+      <HeartButton photoId={photoId} variant={variant} />
     </>
   );
 };

@@ -21,7 +21,7 @@ const NO_SECTIONS: Section[] = [];
 interface Props {
   layout: Layout;
   sections?: Section[];
-  /** Shows only these files, without sections. */
+  /** Shows only these photos, without sections. */
   only?: ReadonlySet<string> | null;
   Actions?: FileActions;
   /** The two ends of the toolbar. */
@@ -43,7 +43,10 @@ export function FileBrowser(props: Props): JSX.Element {
   useRemainingPages(collection);
 
   const all = collection.files.value;
-  const files = useMemo(() => (only ? all.filter(({ id }) => only.has(id)) : all), [all, only]);
+  const files = useMemo(
+    () => (only ? all.filter(({ photoId }) => only.has(photoId)) : all),
+    [all, only],
+  );
   const { total, items } = collection.listing.value;
   const awaited = total - items.length;
   const count = only ? Math.min(only.size, files.length + awaited) : files.length + awaited;
@@ -78,7 +81,7 @@ export function FileBrowser(props: Props): JSX.Element {
               class="slideshow-button"
               icon={playOutline}
               label={text.slideshow}
-              onClick={() => openLightbox(firstPhoto.id, { slideshow: true })}
+              onClick={() => openLightbox(firstPhoto.photoId, { slideshow: true })}
             />
           )}
           {props.end}
@@ -97,7 +100,7 @@ export function FileBrowser(props: Props): JSX.Element {
         lists={[files, all]}
         count={count}
         Actions={Actions}
-        onShow={(fileId) => grid.current?.showFile(fileId)}
+        onShow={(photoId) => grid.current?.showFile(photoId)}
       />
     </div>
   );

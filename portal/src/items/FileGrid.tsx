@@ -20,7 +20,7 @@ async function reachOncePainted(): Promise<[behind: number, ahead: number]> {
 export interface GridHandle {
   showSection(index: number): void;
   /** Scrolls only if the file's tile is not wholly in view. */
-  showFile(fileId: string): void;
+  showFile(photoId: string): void;
 }
 
 interface Props {
@@ -57,8 +57,8 @@ export function FileGrid(props: Props): JSX.Element {
     const offset = (): number => ref.current?.getBoundingClientRect().y ?? 0;
     return {
       showSection: (index) => scrollBy(0, offset() + (headings[index]?.top ?? 0) - getInset()),
-      showFile(fileId) {
-        const box = boxes[files.findIndex(({ id }) => id === fileId)];
+      showFile(photoId) {
+        const box = boxes[files.findIndex((file) => file.photoId === photoId)];
         if (!box) return;
         const y = offset() + box.top;
         const isHidden = y + box.height / 2 < getInset() || y + box.height / 2 > innerHeight;

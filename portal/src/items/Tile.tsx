@@ -36,8 +36,8 @@ function TileContent({ file, box, layout, onScreen, Actions }: Props): JSX.Eleme
         type="button"
         class="tile-open"
         aria-label={text.open(file.name)}
-        data-file-id={file.id}
-        onClick={() => openLightbox(file.id)}
+        data-photo-id={file.photoId}
+        onClick={() => openLightbox(file.photoId)}
       >
         <span class="tile-picture">
           <Picture

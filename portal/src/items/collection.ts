@@ -14,7 +14,7 @@ export interface Collection {
   listing: ReadonlySignal<Listing>;
   files: ReadonlySignal<SharedFile[]>;
   folders: ReadonlySignal<SharedFolder[]>;
-  byId: ReadonlySignal<Map<string, SharedItem>>;
+  byPhotoId: ReadonlySignal<Map<string, SharedFile>>;
   isComplete: ReadonlySignal<boolean>;
   loadAll(): Promise<void>;
   /** Asks for the first few items, and reads everything again only if something has changed. */
@@ -53,6 +53,7 @@ export function createCollection(
 ): Collection {
   const listing = signal(firstPage);
   const items = computed(() => present(listing.value.items));
+  const files = computed(() => items.value.filter((item) => item.kind === 'file'));
   const isComplete = computed(() => items.value.length >= listing.value.total);
   const show = (next: Listing): void => void (listing.value = next);
   let lastTask = Promise.resolve();
@@ -62,9 +63,9 @@ export function createCollection(
   return {
     listing,
     isComplete,
-    files: computed(() => items.value.filter((item) => item.kind === 'file')),
+    files,
     folders: computed(() => items.value.filter((item) => item.kind === 'folder')),
-    byId: computed(() => indexById(items.value)),
+    byPhotoId: computed(() => new Map(files.value.map((file) => [file.photoId, file]))),
     loadAll: inTurn(async () => {
       if (!isComplete.value) show(await readToEnd(readPage, listing.value, show));
     }),

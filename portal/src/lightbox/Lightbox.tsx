@@ -27,13 +27,13 @@ export interface LightboxProps {
   /** More than `files` holds while records are still arriving. */
   count: number;
   /** Where it opens. Taking this away closes it. */
-  fileId: string | undefined;
+  photoId: string | undefined;
   Actions?: FileActions;
-  onShow?: (fileId: string) => void;
+  onShow?: (photoId: string) => void;
   onPresence: (present: boolean) => void;
 }
 
-function Comments({ fileId }: { fileId: string }): JSX.Element {
+function Comments({ photoId }: { photoId: string }): JSX.Element {
   return (
     <aside class="lightbox-comments" aria-label={text.comments}>
       <div class="lightbox-comments-header">
@@ -44,7 +44,7 @@ function Comments({ fileId }: { fileId: string }): JSX.Element {
           onClick={() => (commentsShown.value = false)}
         />
       </div>
-      <CommentsPanel key={fileId} fileId={fileId} />
+      <CommentsPanel key={photoId} photoId={photoId} />
     </aside>
   );
 }
@@ -54,13 +54,13 @@ export function Lightbox(props: LightboxProps): JSX.Element {
   const stage = useRef<HTMLDivElement>(null);
   const { swiper, files } = useSwiper(stage, props);
   const file = swiper && files[swiper.index.value];
-  const shownId = props.fileId && file?.id;
+  const shownId = props.photoId && file?.photoId;
 
   // So that a reload comes back to this photograph.
   useEffect(() => {
     if (!shownId) return;
     const timer = setTimeout(() => {
-      if (place.value.fileId) rememberPlace({ ...place.value, fileId: shownId });
+      if (place.value.photoId) rememberPlace({ ...place.value, photoId: shownId });
     }, REMEMBER_AFTER_MS);
     return () => clearTimeout(timer);
   }, [shownId]);
@@ -89,7 +89,9 @@ export function Lightbox(props: LightboxProps): JSX.Element {
           />
         )}
       </div>
-      {commentsShown.value && props.fileId && <Comments fileId={file?.id ?? props.fileId} />}
+      {commentsShown.value && props.photoId && (
+        <Comments photoId={file?.photoId ?? props.photoId} />
+      )}
       <Toasts />
     </dialog>
   );

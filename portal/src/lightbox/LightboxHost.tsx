@@ -15,10 +15,10 @@ interface Props extends Pick<LightboxProps, 'count' | 'Actions' | 'onShow'> {
 
 /** Mounts the lightbox when the history names a file, and keeps it until it has shrunk away. */
 export function LightboxHost({ lists, ...rest }: Props): JSX.Element | null {
-  const { fileId } = place.value;
+  const { photoId } = place.value;
   const [isPresent, setPresent] = useState(false);
   const [openings, setOpenings] = useState(0);
-  const files = lists.find((list) => fileId && list.some(({ id }) => id === fileId));
+  const files = lists.find((list) => photoId && list.some((file) => file.photoId === photoId));
 
   useEffect(() => void whenPainted().then(Lightbox.preload), []);
 
@@ -33,7 +33,7 @@ export function LightboxHost({ lists, ...rest }: Props): JSX.Element | null {
       key={openings}
       {...rest}
       files={files ?? []}
-      fileId={fileId}
+      photoId={photoId}
       onPresence={onPresence}
     />
   );

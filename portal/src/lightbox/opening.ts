@@ -9,17 +9,17 @@ interface Opening {
   slideshow?: boolean;
 }
 
-export function openLightbox(fileId: string, { comments, slideshow }: Opening = {}): void {
-  if (place.value.fileId) return;
+export function openLightbox(photoId: string, { comments, slideshow }: Opening = {}): void {
+  if (place.value.photoId) return;
   commentsShown.value = comments ?? false;
   slideshowPlaying.value = slideshow ?? false;
-  goTo({ ...place.value, fileId });
+  goTo({ ...place.value, photoId });
 }
 
 /** The same as the browser's Back button. */
 export function closeLightbox(): void {
-  const { fileId, ...beneath } = place.value;
-  if (!fileId) return;
+  const { photoId, ...beneath } = place.value;
+  if (!photoId) return;
   place.value = beneath;
   history.back();
 }

@@ -32,9 +32,9 @@ export interface Swiper {
   close(): void;
 }
 
-export const tileOf = (fileId: string | undefined): HTMLElement | null =>
-  document.querySelector(`dialog[open] [data-file-id="${fileId}"]`) ??
-  document.querySelector(`[data-file-id="${fileId}"]`);
+export const tileOf = (photoId: string | undefined): HTMLElement | null =>
+  document.querySelector(`dialog[open] [data-photo-id="${photoId}"]`) ??
+  document.querySelector(`[data-photo-id="${photoId}"]`);
 
 function slideData(file: SharedFile | undefined, options: SwiperOptions): SlideData {
   if (!file || !isPhoto(file)) return { type: 'file' };
@@ -75,7 +75,7 @@ function supplySlides(pswp: PhotoSwipe, options: SwiperOptions, swiper: Swiper):
   pswp.addFilter('useContentPlaceholder', (_, { type }) => type === 'photo');
   pswp.addFilter(
     'thumbEl',
-    (_, __, index) => tileOf(fileAt(index)?.id)?.querySelector('.picture') as HTMLElement,
+    (_, __, index) => tileOf(fileAt(index)?.photoId)?.querySelector('.picture') as HTMLElement,
   );
 
   const drawn = new Set<HTMLElement>();

@@ -43,11 +43,11 @@ export function useSwiper(
 
   useLayoutEffect(() => {
     if (!stage.current) return;
-    const { fileId, onPresence } = latest.current;
+    const { photoId, onPresence } = latest.current;
     const opened = openSwiper({
       stage: stage.current,
       files,
-      index: files.value.findIndex(({ id }) => id === fileId),
+      index: files.value.findIndex((file) => file.photoId === photoId),
       hasFullSize: (file) => canShowOriginal(link, file),
       renderSlide: (file, own) => (
         <LinkProvider value={link}>
@@ -57,7 +57,7 @@ export function useSwiper(
       onDismiss: closeLightbox,
       onGone() {
         stage.current?.closest('dialog')?.close();
-        const tile = tileOf(files.value[opened.index.value]?.id);
+        const tile = tileOf(files.value[opened.index.value]?.photoId);
         // The page has followed the lightbox, but a dialog's grid has not.
         tile?.focus({ preventScroll: !tile.closest('dialog') });
         onPresence(false);
@@ -69,14 +69,14 @@ export function useSwiper(
   }, [stage, files, link]);
 
   useLayoutEffect(() => {
-    if (!props.fileId) swiper?.close();
-  }, [swiper, props.fileId]);
+    if (!props.photoId) swiper?.close();
+  }, [swiper, props.photoId]);
 
   // The page follows behind, so that there is a tile to shrink back into.
-  const shownId = swiper && files.value[swiper.index.value]?.id;
+  const shownId = swiper && files.value[swiper.index.value]?.photoId;
   const hasMoved = useRef(false);
   useEffect(() => {
-    hasMoved.current ||= Boolean(shownId) && shownId !== latest.current.fileId;
+    hasMoved.current ||= Boolean(shownId) && shownId !== latest.current.photoId;
     if (shownId && hasMoved.current) latest.current.onShow?.(shownId);
   }, [shownId]);
 

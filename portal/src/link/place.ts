@@ -3,8 +3,8 @@ import { signal } from '@preact/signals';
 /** Where the visitor is inside a link. It lives in the history, since the fragment holds the key. */
 export interface Place {
   folderId?: string;
-  /** The file that is open in the lightbox. */
-  fileId?: string;
+  /** The photo or file that is open in the lightbox. */
+  photoId?: string;
 }
 
 /** A spare entry repeats the one before it, so that Back can close a dialog and stay on the page. */
@@ -16,7 +16,7 @@ export const place = signal(stored().place);
 let spareAt = stored().isSpare && location.href;
 const dialogs = new Set<{ close(): void; inLightbox: boolean }>();
 
-const inLightbox = (): boolean => stored().place.fileId !== undefined;
+const inLightbox = (): boolean => stored().place.photoId !== undefined;
 
 /** A dialog can also lie beneath the lightbox, as the review of a selection does. */
 const dialogsInFront = (): { close(): void }[] =>

@@ -9,7 +9,7 @@ import { publish } from '../events/publish';
 import { requireClient, type GalleryPlace } from './clients';
 import { actionsBy, nextRevision } from './picks';
 import { announceChange, announceEntries } from './recordActivity';
-import { nameOf } from './saveAction';
+import { fileOfPhoto, nameOf } from './saveAction';
 
 export async function saveReply(
   ctx: Context,
@@ -24,7 +24,7 @@ export async function saveReply(
     const linkOfThread = tx
       .select({ linkId: actions.linkId })
       .from(actions)
-      .where(and(actionsBy(client.id, 'comment'), eq(actions.fileId, reply.fileId)))
+      .where(and(actionsBy(client.id, 'comment'), eq(actions.photoId, reply.photoId)))
       .orderBy(desc(actions.sequence))
       .limit(1);
     await tx
@@ -33,13 +33,14 @@ export async function saveReply(
         ...reply,
         type: 'comment',
         galleryId: gallery.id,
+        fileId: fileOfPhoto(gallery.id, reply.photoId),
         linkId: sql`${linkOfThread}`,
         clientLabel: nameOf(client),
         repliedBy: displayName,
         createdAt: ctx.clock.now(),
       })
       .onConflictDoNothing();
-    await publish(tx, `visitor:${client.id}`, { kind: 'reply', fileId: reply.fileId });
+    await publish(tx, `visitor:${client.id}`, { kind: 'reply', photoId: reply.photoId });
     await announceChange(tx, gallery.workspaceId, gallery.id);
   });
 }

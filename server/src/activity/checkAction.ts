@@ -1,13 +1,12 @@
 import { isLocked, selectionShortfall } from '@glassine/core/activity/selectionRules';
-import type { ClientAction } from '@glassine/core/api/contracts/clientActions';
+import type { PhotoAction } from '@glassine/core/api/contracts/clientActions';
 import { eq } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { clientActions } from '../db/schema/activity';
 import { galleries, galleryItems } from '../db/schema/galleries';
-import { files } from '../db/schema/uploads';
+import { photosInView } from '../visitors/galleryListing';
 import type { Visit } from '../visitors/requireVisitor';
-import { findSharedFile } from '../visitors/sharedFile';
-import { actionsBy, isOnShow, latestSelections } from './picks';
+import { actionsBy, latestSelections } from './picks';
 
 const MAX_COMMENTS_PER_CLIENT = 5000;
 
@@ -34,37 +33,33 @@ const RIGHT_NEEDED = {
 
 type Problem = keyof typeof REFUSALS | null;
 
-async function checkSelection(tx: Database, visit: Visit, fileIds: string[]): Promise<Problem> {
+async function checkSelection(tx: Database, visit: Visit, photoIds: string[]): Promise<Problem> {
   const [latest] = await latestSelections(tx, visit.visitor.id);
   if (isLocked(latest)) return 'selection_locked';
 
-  const photos = await tx
-    .select({ id: files.id })
-    .from(galleryItems)
-    .innerJoin(files, isOnShow)
-    .where(eq(galleryItems.galleryId, visit.targetId));
-  const onShow = new Set(photos.map(({ id }) => id));
-  if (!fileIds.every((id) => onShow.has(id))) return 'selection_outdated';
+  const onShow = await photosInView(tx, visit);
+  if (!photoIds.every((id) => onShow.has(id))) return 'selection_outdated';
 
   const limits = await tx
     .select({ selectionMin: galleries.selectionMin, selectionMax: galleries.selectionMax })
     .from(galleries)
     .where(eq(galleries.id, visit.targetId))
     .then(onlyRow);
-  return selectionShortfall(new Set(fileIds).size, onShow.size, limits) ? 'selection_size' : null;
+  return selectionShortfall(new Set(photoIds).size, onShow.size, limits) ? 'selection_size' : null;
 }
 
 /** What was said of a photo can be taken back even after the photo has gone. */
 export async function checkAction(
   tx: Database,
   visit: Visit,
-  action: ClientAction,
+  action: PhotoAction,
 ): Promise<Problem> {
   const right = RIGHT_NEEDED[action.type];
   if (!visit.rights[right]) return `${right}_off`;
-  if (action.type === 'selection') return checkSelection(tx, visit, action.fileIds);
+  if (action.type === 'selection') return checkSelection(tx, visit, action.photoIds);
   if (action.type === 'comment' || (action.type === 'heart' && action.on)) {
-    if (!(await findSharedFile(tx, visit, action.fileId))) return 'photo_gone';
+    const found = await photosInView(tx, visit, eq(galleryItems.id, action.photoId));
+    if (found.size === 0) return 'photo_gone';
   }
   if (action.type === 'comment') {
     const written = await tx.$count(clientActions, actionsBy(visit.visitor.id, 'comment'));

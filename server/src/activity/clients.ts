@@ -66,9 +66,9 @@ export async function findClients(
 export async function readThreads(
   db: Database,
   galleryId: string,
-  fileId: string,
+  photoId: string,
 ): Promise<{ comments: ThreadComment[]; heartedBy: string[] }> {
-  const onPhoto = and(eq(actions.galleryId, galleryId), eq(actions.fileId, fileId));
+  const onPhoto = and(eq(actions.galleryId, galleryId), eq(actions.photoId, photoId));
   const { visitorId, resolvedAt } = actions;
   const [comments, hearts] = await Promise.all([
     db

@@ -11,6 +11,7 @@ import {
   clientActions as actions,
   unreadActivity,
 } from '../db/schema/activity';
+import { galleryItems } from '../db/schema/galleries';
 import { visitors } from '../db/schema/visitors';
 import { memberships } from '../db/schema/workspaces';
 import type { RowSource } from '../sync/rowSource';
@@ -21,12 +22,25 @@ const PAGE_SIZE = 50;
 /** People open a link before they give a name, so the name of today wins. */
 export const actorName = sql<string>`coalesce(${visitors.label}, nullif(${entries.actor}, ''), ${visitors.email}, '')`;
 
-const sampleOfPhotos = sql<string[]>`coalesce(
-  (${actions.fileIds})[1:${SAMPLE_SIZE}],
-  array(
-    select own.file_id from ${actions} own where own.entry_id = ${entries.id}
+/** The first of a selection, or the latest of a run of hearts. */
+const sample = sql`(
+  select * from unnest((${actions.photoIds})[1:${SAMPLE_SIZE}], (${actions.fileIds})[1:${SAMPLE_SIZE}])
+    with ordinality
+  union all (
+    select own.photo_id, own.file_id, -own.sequence from ${actions} own
+    where own.entry_id = ${entries.id} and own.photo_id is not null
     order by own.sequence desc limit ${SAMPLE_SIZE}
-  ))`;
+  )
+) as sample (photo_id, file_id, place)`;
+
+const sampleOfPhotos = sql<string[]>`array(select sample.photo_id from ${sample} order by place)`;
+
+const sampleOfFiles = sql<string[]>`array(
+  select coalesce(
+    (select item.file_id from ${galleryItems} item
+      where item.gallery_id = ${entries.subjectId} and item.id = sample.photo_id),
+    sample.file_id)
+  from ${sample} order by place)`;
 
 const isUnreadBy = (userId: string): SQL<boolean> => sql`exists (
   select from ${unreadActivity}
@@ -50,7 +64,8 @@ export function findEntries(
       count: entries.count,
       updatedAt: entries.updatedAt,
       unread: isUnreadBy(userId),
-      fileIds: sampleOfPhotos,
+      photoIds: sampleOfPhotos,
+      fileIds: sampleOfFiles,
       bodyEnc: actions.bodyEnc,
       resolvedAt: actions.resolvedAt,
       reopenedAt: actions.reopenedAt,

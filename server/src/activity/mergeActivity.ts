@@ -10,12 +10,12 @@ export async function mergeActivity(tx: Database, fromId: string, intoId: string
   for (const visitorId of [fromId, intoId].sort()) await nextRevision(tx, visitorId);
 
   const alreadyHearted = tx
-    .select({ fileId: clientActions.fileId })
+    .select({ photoId: clientActions.photoId })
     .from(clientActions)
     .where(actionsBy(intoId, 'heart'));
   await withdraw(
     tx,
-    and(actionsBy(fromId, 'heart'), inArray(clientActions.fileId, alreadyHearted)),
+    and(actionsBy(fromId, 'heart'), inArray(clientActions.photoId, alreadyHearted)),
   );
 
   await tx

@@ -1,26 +1,30 @@
+import type { ClientPicks } from '@glassine/core/api/contracts/activity';
 import type { Picks } from '@glassine/core/api/contracts/clientActions';
-import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { clientActions as actions, pickRevisions } from '../db/schema/activity';
 import { galleryItems } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
 import { publish } from '../events/publish';
+import { isLive } from '../library/tree';
+import type { Visit } from '../visitors/requireVisitor';
+import { isInView, isShowable } from '../visitors/scope';
 
 export const actionsBy = (
   visitorId: string,
   type: typeof actions.$inferSelect.type,
 ): SQL | undefined => and(eq(actions.visitorId, visitorId), eq(actions.type, type));
 
-/** Joins a gallery's items to the files that a client can see. */
-export const isOnShow: SQL | undefined = and(
-  eq(files.id, galleryItems.fileId),
-  eq(files.status, 'ready'),
-  isNull(files.deletedAt),
+const isItsPhoto = and(
+  eq(galleryItems.galleryId, actions.galleryId),
+  eq(galleryItems.id, actions.photoId),
 );
+
+const isItsFile = eq(files.id, galleryItems.fileId);
 
 export const commentColumns = {
   id: actions.id,
-  fileId: sql<string>`${actions.fileId}`,
+  photoId: sql<string>`${actions.photoId}`,
   bodyEnc: sql<string>`${actions.bodyEnc}`.mapWith(actions.bodyEnc),
   repliedBy: actions.repliedBy,
   createdAt: actions.createdAt,
@@ -47,19 +51,24 @@ export async function currentRevision(db: Database, visitorId: string): Promise<
   return row?.revision ?? 0;
 }
 
-/** A heart on a deleted photo is kept but left out, and returns when the photo is restored. */
-async function heartsOnShow(db: Database, visitorId: string): Promise<string[]> {
+/** A heart on a photo that is not `shown` is kept but left out, and returns when the photo does. */
+async function heartsOn(db: Database, visitorId: string, shown?: SQL): Promise<string[]> {
   const rows = await db
-    .select({ id: files.id })
+    .select({ id: galleryItems.id })
     .from(actions)
-    .innerJoin(
-      galleryItems,
-      and(eq(galleryItems.galleryId, actions.galleryId), eq(galleryItems.fileId, actions.fileId)),
-    )
-    .innerJoin(files, isOnShow)
-    .where(actionsBy(visitorId, 'heart'))
+    .innerJoin(galleryItems, isItsPhoto)
+    .innerJoin(files, isItsFile)
+    .where(and(actionsBy(visitorId, 'heart'), shown))
     .orderBy(galleryItems.position);
   return rows.map(({ id }) => id);
+}
+
+function commentsBy(db: Database, visitorId: string, only?: SQL): Promise<Picks['comments']> {
+  return db
+    .select(commentColumns)
+    .from(actions)
+    .where(and(actionsBy(visitorId, 'comment'), only))
+    .orderBy(actions.sequence);
 }
 
 export async function latestSelections(
@@ -72,21 +81,71 @@ export async function latestSelections(
     .where(actionsBy(visitorId, 'selection'))
     .orderBy(desc(actions.sequence))
     .limit(2);
-  return rows.map((row) => ({ ...row, fileIds: row.fileIds ?? [] }));
+  return rows.map((row) => ({ ...row, photoIds: row.photoIds ?? [] }));
 }
 
-export async function readPicks(db: Database, visitorId: string): Promise<Picks> {
+/** A photo that has left the gallery stays in a selection. One that this link is denied does not. */
+async function selectionsThrough(db: Database, visit: Visit): Promise<Picks['selections']> {
+  const selections = await latestSelections(db, visit.visitor.id);
+  if (selections.length === 0) return [];
+  const inGallery = and(
+    eq(galleryItems.galleryId, visit.targetId),
+    isLive(files, visit.workspaceId),
+  );
+  const rows = await db
+    .select({ id: galleryItems.id })
+    .from(galleryItems)
+    .innerJoin(files, isItsFile)
+    .where(and(inGallery, sql`not ${and(isInView(visit), isShowable(visit))}`));
+  const denied = new Set(rows.map(({ id }) => id));
+  return selections.map((selection) => ({
+    ...selection,
+    photoIds: selection.photoIds.filter((id) => !denied.has(id)),
+  }));
+}
+
+/** A visitor is the same through every link, and each shows only what its own rights allow. */
+export async function picksThrough(db: Database, visit: Visit): Promise<Picks> {
+  const { visitor, rights } = visit;
   // Read first, so that a change made meanwhile shows as a newer revision and is fetched.
-  const revision = await currentRevision(db, visitorId);
+  const revision = await currentRevision(db, visitor.id);
   if (revision === 0) return { revision, hearts: [], comments: [], selections: [] };
+  const shown = and(isInView(visit), isShowable(visit));
+  const isOnShownPhoto = sql`exists (
+    select from ${galleryItems} join ${files} on ${isItsFile} where ${and(isItsPhoto, shown)})`;
   const [hearts, comments, selections] = await Promise.all([
-    heartsOnShow(db, visitorId),
-    db
-      .select(commentColumns)
-      .from(actions)
-      .where(actionsBy(visitorId, 'comment'))
-      .orderBy(actions.sequence),
-    latestSelections(db, visitorId),
+    rights.hearts ? heartsOn(db, visitor.id, shown) : [],
+    rights.comments ? commentsBy(db, visitor.id, isOnShownPhoto) : [],
+    rights.selections ? selectionsThrough(db, visit) : [],
   ]);
   return { revision, hearts, comments, selections };
+}
+
+/** For a photo that has left the gallery, the file that it had when the client last acted on it. */
+async function swappedFiles(db: Database, visitorId: string): Promise<ClientPicks['fileIds']> {
+  const { rows } = await db.execute<{ photoId: string; fileId: string }>(sql`
+    select named.photo_id as "photoId", coalesce(item.file_id, named.file_id) as "fileId"
+    from ${actions} action
+    cross join unnest(action.photo_id || action.photo_ids, action.file_id || action.file_ids)
+      as named (photo_id, file_id)
+    left join ${galleryItems} item on item.gallery_id = action.gallery_id and item.id = named.photo_id
+    where visitor_id = ${visitorId} and coalesce(item.file_id, named.file_id) <> named.photo_id
+    order by sequence`);
+  return Object.fromEntries(rows.map(({ photoId, fileId }) => [photoId, fileId]));
+}
+
+/** What the studio sees of one client, through whichever links they came. */
+export async function picksOfClient(
+  db: Database,
+  workspaceId: string,
+  visitorId: string,
+): Promise<ClientPicks> {
+  const revision = await currentRevision(db, visitorId);
+  const [hearts, comments, selections, fileIds] = await Promise.all([
+    heartsOn(db, visitorId, isLive(files, workspaceId)),
+    commentsBy(db, visitorId),
+    latestSelections(db, visitorId),
+    swappedFiles(db, visitorId),
+  ]);
+  return { revision, hearts, comments, selections, fileIds };
 }

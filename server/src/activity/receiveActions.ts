@@ -1,14 +1,19 @@
-import type { ClientAction, Refusal } from '@glassine/core/api/contracts/clientActions';
+import { onPhotos } from '@glassine/core/activity/applyAction';
+import type {
+  ClientAction,
+  PhotoAction,
+  Refusal,
+} from '@glassine/core/api/contracts/clientActions';
 import { MINUTE } from '@glassine/core/clock';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
+import { isAnyOf, type Database } from '../db/database';
 import { appliedActions } from '../db/schema/activity';
+import { galleryItems as items, replacedFiles as replaced } from '../db/schema/galleries';
 import { publish } from '../events/publish';
 import { spend } from '../limits/rateLimit';
 import type { Visit } from '../visitors/requireVisitor';
 import { checkAction, REFUSALS } from './checkAction';
-import { followReplacements } from './followReplacements';
 import { nextRevision } from './picks';
 import { saveAction } from './saveAction';
 
@@ -17,11 +22,33 @@ const PER_CLIENT = { name: 'clientActions', most: 3000, perMs: 10 * MINUTE };
 // Each of these sounds on a phone, and anyone with the link can become a new client at will.
 const LOUD_PER_LINK = { name: 'loudActions', most: 2000, perMs: 10 * MINUTE };
 
+/** A file stands for the photo that has it now, or failing that, the one that it was swapped out of. */
+async function findPhotos(
+  tx: Database,
+  galleryId: string,
+  actions: ClientAction[],
+): Promise<PhotoAction[]> {
+  const fileIds = actions.flatMap((action) =>
+    'fileId' in action ? action.fileId : 'fileIds' in action ? action.fileIds : [],
+  );
+  const former = tx
+    .select({ fileId: replaced.oldFileId, photoId: replaced.newFileId })
+    .from(replaced)
+    .where(and(eq(replaced.galleryId, galleryId), isAnyOf(replaced.oldFileId, fileIds)));
+  const current = tx
+    .select({ fileId: items.fileId, photoId: items.id })
+    .from(items)
+    .where(and(eq(items.galleryId, galleryId), isAnyOf(items.fileId, fileIds)));
+  const rows = fileIds.length > 0 ? [...(await former), ...(await current)] : [];
+  const photoIds = new Map(rows.map(({ fileId, photoId }) => [fileId, photoId]));
+  return actions.map((action) => onPhotos(action, (fileId) => photoIds.get(fileId) ?? fileId));
+}
+
 async function applyOnce(
   ctx: Context,
   tx: Database,
   visit: Visit,
-  action: ClientAction,
+  action: PhotoAction,
 ): Promise<Refusal[]> {
   const receipt = { galleryId: visit.targetId, id: action.id };
   const { rowCount } = await tx.insert(appliedActions).values(receipt).onConflictDoNothing();
@@ -51,7 +78,7 @@ export async function receiveActions(
   return ctx.db.transaction(async (tx) => {
     const revision = await nextRevision(tx, visit.visitor.id);
     const refused: Refusal[] = [];
-    for (const action of await followReplacements(tx, visit.targetId, actions)) {
+    for (const action of await findPhotos(tx, visit.targetId, actions)) {
       refused.push(...(await applyOnce(ctx, tx, visit, action)));
     }
     // A refusal means that their page is behind, as when a photo has been deleted.

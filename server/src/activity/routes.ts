@@ -21,7 +21,7 @@ import { findClients, readThreads, requireClient } from './clients';
 import { readFeed } from './feed';
 import { claimOpen, findOpens } from './opens';
 import { markerFor } from './ownerMarker';
-import { readPicks } from './picks';
+import { picksOfClient } from './picks';
 import { markAsRead } from './unread';
 import { visitorRoutes } from './visitorRoutes';
 
@@ -39,11 +39,11 @@ const galleryRoutes = [
   route(readClientPicks, async (ctx, { caller, params: { id, visitorId } }) => {
     const workspaceId = await requireGallery(ctx.db, caller, id, 'viewer');
     await requireClient(ctx.db, { id, workspaceId }, visitorId);
-    return readPicks(ctx.db, visitorId);
+    return picksOfClient(ctx.db, workspaceId, visitorId);
   }),
-  route(readPhotoThreads, async (ctx, { caller, params: { id, fileId } }) => {
+  route(readPhotoThreads, async (ctx, { caller, params: { id, photoId } }) => {
     await requireGallery(ctx.db, caller, id, 'viewer');
-    return readThreads(ctx.db, id, fileId);
+    return readThreads(ctx.db, id, photoId);
   }),
   route(replyToClient, async (ctx, { caller, params: { id }, body }) => {
     const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');

@@ -1,4 +1,4 @@
-import type { ClientAction } from '@glassine/core/api/contracts/clientActions';
+import type { PhotoAction } from '@glassine/core/api/contracts/clientActions';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -7,27 +7,39 @@ import {
   clientActions as actions,
   unreadActivity,
 } from '../db/schema/activity';
+import { galleryItems } from '../db/schema/galleries';
 import type { Visit } from '../visitors/requireVisitor';
 import { actionsBy } from './picks';
 import { announceChange, announceEntries, recordActivity } from './recordActivity';
 
-type Addition = Pick<typeof actions.$inferInsert, 'id' | 'type' | 'fileId' | 'fileIds' | 'bodyEnc'>;
+type Addition = Pick<
+  typeof actions.$inferInsert,
+  'id' | 'type' | 'photoId' | 'photoIds' | 'bodyEnc'
+>;
 
 export const nameOf = ({ label, email }: { label: string | null; email: string | null }): string =>
   label ?? email ?? '';
 
-const heartOn = ({ visitor }: Visit, fileId: string): SQL | undefined =>
-  and(actionsBy(visitor.id, 'heart'), eq(actions.fileId, fileId));
+const heartOn = ({ visitor }: Visit, photoId: string): SQL | undefined =>
+  and(actionsBy(visitor.id, 'heart'), eq(actions.photoId, photoId));
 
 const ownComment = ({ visitor }: Visit, id: string): SQL | undefined =>
   and(actionsBy(visitor.id, 'comment'), eq(actions.id, id), isNull(actions.repliedBy));
+
+export const fileOfPhoto = (galleryId: string, photoId: string | SQL): SQL =>
+  sql`(select file_id from ${galleryItems} where gallery_id = ${galleryId} and id = ${photoId})`;
+
+const filesOfPhotos = (galleryId: string, photoIds: string[]): SQL => sql`array(
+  select ${fileOfPhoto(galleryId, sql`photo_id`)}
+  from unnest(${sql.param(photoIds)}::uuid[]) with ordinality as chosen (photo_id, place)
+  order by place)`;
 
 async function add(ctx: Context, tx: Database, visit: Visit, addition: Addition): Promise<void> {
   const { workspaceId, targetId: galleryId, linkId, visitor } = visit;
   const entry = await recordActivity(ctx, tx, {
     id: addition.id,
     kind: addition.type,
-    count: addition.fileIds?.length,
+    count: addition.photoIds?.length,
     workspaceId,
     subjectId: galleryId,
     visitorId: visitor.id,
@@ -35,6 +47,8 @@ async function add(ctx: Context, tx: Database, visit: Visit, addition: Addition)
   });
   await tx.insert(actions).values({
     ...addition,
+    fileId: addition.photoId && fileOfPhoto(galleryId, addition.photoId),
+    fileIds: addition.photoIds && filesOfPhotos(galleryId, addition.photoIds),
     galleryId,
     linkId,
     visitorId: visitor.id,
@@ -64,16 +78,16 @@ export async function saveAction(
   ctx: Context,
   tx: Database,
   visit: Visit,
-  action: ClientAction,
+  action: PhotoAction,
 ): Promise<void> {
   switch (action.type) {
     case 'comment':
       return add(ctx, tx, visit, action);
     case 'selection':
-      return add(ctx, tx, visit, { ...action, fileIds: [...new Set(action.fileIds)] });
+      return add(ctx, tx, visit, { ...action, photoIds: [...new Set(action.photoIds)] });
     case 'heart': {
       const { on, ...heart } = action;
-      const existing = heartOn(visit, heart.fileId);
+      const existing = heartOn(visit, heart.photoId);
       if (on) return (await tx.$count(actions, existing)) ? undefined : add(ctx, tx, visit, heart);
       await withdraw(tx, existing);
       break;

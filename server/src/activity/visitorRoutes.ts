@@ -10,14 +10,13 @@ import { route, type Route } from '../http/route';
 import { requireVisitor } from '../visitors/requireVisitor';
 import { saveOpen } from './opens';
 import { isOwnVisit } from './ownerMarker';
-import { currentRevision, readPicks } from './picks';
+import { currentRevision, picksThrough } from './picks';
 import { receiveActions } from './receiveActions';
 
 export const visitorRoutes: Route[] = [
-  route(readOwnPicks, async (ctx, { request }) => {
-    const { visitor } = await requireVisitor(ctx, request, 'gallery');
-    return readPicks(ctx.db, visitor.id);
-  }),
+  route(readOwnPicks, async (ctx, { request }) =>
+    picksThrough(ctx.db, await requireVisitor(ctx, request, 'gallery')),
+  ),
   route(sendClientActions, async (ctx, { request, body }) =>
     receiveActions(ctx, await requireVisitor(ctx, request, 'gallery'), body.actions),
   ),

@@ -1,5 +1,8 @@
-import { and, eq } from 'drizzle-orm';
-import type { Database } from '../db/database';
+import { and, arrayOverlaps, eq, inArray, or } from 'drizzle-orm';
+import type { GalleryPlace } from '../activity/clients';
+import { announceChange, announceEntries } from '../activity/recordActivity';
+import { isAnyOf, type Database } from '../db/database';
+import { activityEntries, clientActions as actions } from '../db/schema/activity';
 import { galleryItems } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
 import { publish } from '../events/publish';
@@ -25,4 +28,22 @@ export async function announceChangedFiles(
     'galleries',
     affected.map(({ galleryId }) => ({ workspaceId: id, id: galleryId })),
   );
+}
+
+/** The studio's activity shows each photo's present file. */
+export async function announceSwaps(
+  tx: Database,
+  { id, workspaceId }: GalleryPlace,
+  photoIds: string[],
+): Promise<void> {
+  const namesOne = or(
+    isAnyOf(actions.photoId, photoIds),
+    arrayOverlaps(actions.photoIds, photoIds),
+  );
+  const entryIds = tx
+    .select({ id: actions.entryId })
+    .from(actions)
+    .where(and(eq(actions.galleryId, id), namesOne));
+  await announceEntries(tx, inArray(activityEntries.id, entryIds));
+  await announceChange(tx, workspaceId, id);
 }

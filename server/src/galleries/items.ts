@@ -1,28 +1,77 @@
-import { and, eq, not, sql } from 'drizzle-orm';
+import type { SealedContents } from '@glassine/core/api/contracts/galleries';
+import { ApiError } from '@glassine/core/api/errors';
+import { alreadyInGallery } from '@glassine/core/galleries/arrangement';
+import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, type Database } from '../db/database';
-import { galleryItems } from '../db/schema/galleries';
+import { galleries, galleryItems, gallerySections } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
 import { isInLibraryOf } from '../library/itemRows';
 
-/** Makes the rows match the device's list, touching only those that differ. Purged files are skipped. */
+type Lists = Pick<SealedContents, 'sections' | 'photoIds'>;
+
+async function writeSections(tx: Database, galleryId: string, { sections }: Lists): Promise<void> {
+  await tx.delete(gallerySections).where(eq(gallerySections.galleryId, galleryId));
+  const rows = sections.map(({ id, nameEnc }, position) => ({ galleryId, id, position, nameEnc }));
+  if (rows.length > 0) await tx.insert(gallerySections).values(rows);
+}
+
+/** The photos that are given another file. None may be given another photo's. */
+async function findSwaps(tx: Database, galleryId: string, given: SQL): Promise<string[]> {
+  const heldWhere = async (condition: SQL): Promise<string[]> => {
+    const { rows } = await tx.execute<{ id: string }>(sql`
+      select item.id from ${galleryItems} item, ${given} where gallery_id = ${galleryId} and ${condition}`);
+    return rows.map(({ id }) => id);
+  };
+  const sharingAFile = await heldWhere(sql`item.file_id = given.file_id and item.id <> given.id`);
+  if (sharingAFile.length > 0) throw alreadyInGallery();
+  return heldWhere(sql`item.id = given.id and item.file_id <> given.file_id`);
+}
+
+/** Makes the rows match the device's lists, touching only photos that differ. Purged files are skipped. */
 export async function writeItems(
   tx: Database,
   workspaceId: string,
   galleryId: string,
-  sections: string[][],
-): Promise<void> {
-  const fileIds = sections.flat();
-  const sectionOfEach = sections.flatMap((ids, section) => ids.map(() => section));
+  lists: Lists,
+): Promise<{ swappedIds: string[] }> {
+  const fileIds = lists.sections.flatMap((section) => section.fileIds);
+  const photoIds = fileIds.map((fileId) => lists.photoIds[fileId] ?? fileId);
+  const sectionIds = lists.sections.flatMap((section) => section.fileIds.map(() => section.id));
+  const given = sql`unnest(
+    ${sql.param(photoIds)}::uuid[], ${sql.param(fileIds)}::uuid[], ${sql.param(sectionIds)}::uuid[]
+  ) with ordinality as given (id, file_id, section_id, place)`;
+
+  const swappedIds = await findSwaps(tx, galleryId, given);
+  await writeSections(tx, galleryId, lists);
   await tx
     .delete(galleryItems)
-    .where(and(eq(galleryItems.galleryId, galleryId), not(isAnyOf(galleryItems.fileId, fileIds))));
+    .where(and(eq(galleryItems.galleryId, galleryId), not(isAnyOf(galleryItems.id, photoIds))));
   await tx.execute(sql`
-    insert into ${galleryItems} as item (gallery_id, file_id, section, position)
-    select ${galleryId}, file_id, section, place
-    from unnest(${sql.param(fileIds)}::uuid[], ${sql.param(sectionOfEach)}::integer[])
-      with ordinality as given (file_id, section, place)
+    insert into ${galleryItems} as item (gallery_id, id, file_id, section_id, position)
+    select ${galleryId}, given.id, file_id, section_id, place from ${given}
     join ${files} on ${files.id} = file_id and ${isInLibraryOf(workspaceId)}
-    on conflict (gallery_id, file_id)
-    do update set section = excluded.section, position = excluded.position
-    where (item.section, item.position) <> (excluded.section, excluded.position)`);
+    on conflict (gallery_id, id) do update
+    set file_id = excluded.file_id, section_id = excluded.section_id, position = excluded.position
+    where (item.file_id, item.section_id, item.position)
+      <> (excluded.file_id, excluded.section_id, excluded.position)`);
+  return { swappedIds };
+}
+
+/** The cover is the photo that has this file now, or none if no photo does. */
+export async function writeCover(
+  tx: Database,
+  galleryId: string,
+  fileId: string | null,
+): Promise<void> {
+  const coverPhotoId = sql`(
+    select item.id from ${galleryItems} item where gallery_id = ${galleryId} and file_id = ${fileId})`;
+  await tx.update(galleries).set({ coverPhotoId }).where(eq(galleries.id, galleryId));
+}
+
+/** Until a device has upgraded a gallery, every link to it can read every section's name. */
+export async function requireSealedNames(db: Database, galleryId: string): Promise<void> {
+  const isUnsealed = and(eq(gallerySections.galleryId, galleryId), isNull(gallerySections.nameEnc));
+  if ((await db.$count(gallerySections, isUnsealed)) > 0) {
+    throw new ApiError(409, 'gallery_outdated', 'This gallery is still being updated. Try again.');
+  }
 }

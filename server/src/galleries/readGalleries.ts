@@ -5,9 +5,9 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { galleries } from '../db/schema/galleries';
-import { shares } from '../db/schema/sharing';
+import { shareLinks, shares } from '../db/schema/sharing';
 import { wrappedShareColumns } from '../sharing/access';
-import { hasWorkingLink, ofTarget } from '../sharing/conditions';
+import { hasAllSections, isWorking, ofTarget } from '../sharing/conditions';
 import type { RowSource } from '../sync/rowSource';
 import { hasPicture } from '../uploads/pictures';
 import { requireGallery } from './access';
@@ -19,6 +19,10 @@ const shownFiles = sql`from gallery_items join files on files.id = file_id
 
 const columns = {
   ...designColumns,
+  coverFileId: sql<string | null>`(
+    select file_id from gallery_items item
+    where gallery_id = galleries.id and item.id = galleries.cover_photo_id
+  )`,
   itemCount: sql`(select count(*) ${shownFiles})`.mapWith(Number),
   firstPictureId: sql<string | null>`(
     select file_id ${shownFiles} and ${hasPicture('thumbnail')} order by position limit 1
@@ -60,9 +64,10 @@ export async function readContents(
       .from(galleries)
       .where(eq(galleries.id, galleryId)),
     ctx.db
-      .select(wrappedShareColumns)
+      .select({ ...wrappedShareColumns, hasAllSections })
       .from(shares)
-      .where(and(ofTarget(workspaceId, galleryId), hasWorkingLink(ctx.clock.now()))),
+      .innerJoin(shareLinks, eq(shareLinks.shareId, shares.id))
+      .where(and(ofTarget(workspaceId, galleryId), isWorking(ctx.clock.now()))),
   ]);
   if (!row) throw notFound('gallery');
   return { ...row, shares: following };

@@ -1,15 +1,10 @@
 import { ApiError } from '@glassine/core/api/errors';
 import type { GalleryChange, NewGallery } from '@glassine/core/api/contracts/galleries';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
-import { rememberReplacements } from '../activity/followReplacements';
-import { announceChange, announceEntries, forgetActivity } from '../activity/recordActivity';
-import { replaceInActivity } from '../activity/replaceInActivity';
+import { forgetActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
-import { activityEntries } from '../db/schema/activity';
 import { galleries } from '../db/schema/galleries';
-import { files } from '../db/schema/uploads';
-import { isInLibraryOf } from '../library/itemRows';
 import { deleteShares, recheckTarget } from '../sharing/endShares';
 import { saveGrants } from '../sharing/grants';
 import { announce } from '../sync/changeLog';
@@ -17,23 +12,19 @@ import { requireRole } from '../workspaces/access';
 import { idTaken } from '../workspaces/beginChange';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
 import { requireGallery } from './access';
-import { announceToGuests } from './announce';
-import { writeItems } from './items';
+import { announceSwaps, announceToGuests } from './announce';
+import { writeCover, writeItems } from './items';
 
 const MOST_GALLERIES = 2000;
-
-/** Null for a cover that has been purged, or was never this workspace's. */
-const existingCover = (workspaceId: string, fileId: string | null): SQL =>
-  sql`(select ${files.id} from ${files} where ${files.id} = ${fileId} and ${isInLibraryOf(workspaceId)})`;
 
 export async function createGallery(
   ctx: Context,
   caller: Caller,
   workspaceId: string,
-  { id, design, contents }: NewGallery,
+  { id, design: { coverFileId, ...design }, contents }: NewGallery,
 ): Promise<void> {
   await requireRole(ctx.db, caller, workspaceId, 'editor');
-  const { sections, ...sealed } = contents;
+  const { sections, photoIds, ...sealed } = contents;
   const now = ctx.clock.now();
   await ctx.db.transaction(async (tx) => {
     await holdCurrentKey(tx, workspaceId, sealed.keyVersion);
@@ -44,7 +35,6 @@ export async function createGallery(
         'A workspace can have at most 2,000 galleries.',
       );
     }
-    const coverFileId = existingCover(workspaceId, design.coverFileId);
     const { rowCount } = await tx
       .insert(galleries)
       .values({
@@ -52,14 +42,14 @@ export async function createGallery(
         ...sealed,
         id,
         workspaceId,
-        coverFileId,
         version: 1,
         createdAt: now,
         updatedAt: now,
       })
       .onConflictDoNothing();
     if (!rowCount) throw idTaken();
-    await writeItems(tx, workspaceId, id, sections);
+    await writeItems(tx, workspaceId, id, { sections, photoIds });
+    await writeCover(tx, id, coverFileId);
     await announce(tx, 'galleries', { workspaceId, id });
   });
 }
@@ -68,21 +58,21 @@ export async function changeGallery(
   ctx: Context,
   caller: Caller,
   id: string,
-  { version, design, contents, grants, replaced }: GalleryChange,
+  { version, design: { coverFileId, ...design }, contents, grants, isUpgrade }: GalleryChange,
 ): Promise<void> {
   const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');
-  const { sections, ...sealed } = contents ?? {};
+  const { keyVersion, galleryKeyWrapped, contentsEnc } = contents ?? {};
   await ctx.db.transaction(async (tx) => {
     if (contents) await holdCurrentKey(tx, workspaceId, contents.keyVersion);
-    const coverFileId = existingCover(workspaceId, design.coverFileId);
     const { rowCount } = await tx
       .update(galleries)
       .set({
         ...design,
-        ...sealed,
-        coverFileId,
+        keyVersion,
+        galleryKeyWrapped,
+        contentsEnc,
         version: sql`${galleries.version} + 1`,
-        updatedAt: ctx.clock.now(),
+        updatedAt: isUpgrade ? undefined : ctx.clock.now(),
       })
       .where(and(eq(galleries.id, id), eq(galleries.version, version)));
     if (!rowCount)
@@ -92,16 +82,11 @@ export async function changeGallery(
         'Someone else is editing this gallery. Try again.',
       );
 
-    if (sections) await writeItems(tx, workspaceId, id, sections);
+    const written = contents && (await writeItems(tx, workspaceId, id, contents));
+    await writeCover(tx, id, coverFileId);
     await saveGrants(tx, workspaceId, grants);
-    const present = new Set(sections?.flat());
-    const pairs = replaced?.filter(({ newFileId }) => present.has(newFileId));
-    if (pairs) {
-      for (const pair of pairs) await replaceInActivity(tx, id, pair.oldFileId, pair.newFileId);
-      await rememberReplacements(tx, id, pairs);
-      await announceEntries(tx, eq(activityEntries.subjectId, id));
-      await announceChange(tx, workspaceId, id);
-    }
+    if (written?.swappedIds.length)
+      await announceSwaps(tx, { id, workspaceId }, written.swappedIds);
     await announceToGuests(tx, id);
     await announce(tx, 'galleries', { workspaceId, id });
   });

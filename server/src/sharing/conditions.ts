@@ -15,7 +15,10 @@ export const ofTarget = (workspaceId: string, targetId: string): Condition =>
 export const hasNotExpired = (now: number): Condition =>
   or(isNull(shareLinks.expiresAt), gt(shareLinks.expiresAt, now));
 
-const isWorking = (now: number): Condition => and(isNull(shareLinks.revokedAt), hasNotExpired(now));
+export const hasAllSections = sql<boolean>`${shareLinks.rights} ->> 'sectionIds' is null`;
+
+export const isWorking = (now: number): Condition =>
+  and(isNull(shareLinks.revokedAt), hasNotExpired(now));
 
 /** Only such a share is given new keys. If an expired link is extended, they become owed. */
 export const hasWorkingLink = (now: number): SQL =>

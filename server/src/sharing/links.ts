@@ -12,6 +12,7 @@ import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { onlyRow } from '../db/database';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
+import { requireSealedNames } from '../galleries/items';
 import { spend } from '../limits/rateLimit';
 import { requireRole } from '../workspaces/access';
 import { lockWorkspace } from '../workspaces/workspaceLock';
@@ -35,7 +36,8 @@ function requireFuture(ctx: Context, expiresAt: number | null | undefined): void
 }
 
 export async function addLink(ctx: Context, caller: Caller, link: NewLink): Promise<void> {
-  await requireShare(ctx.db, caller, link.shareId);
+  const { targetId } = await requireShare(ctx.db, caller, link.shareId);
+  if (link.rights?.sectionIds) await requireSealedNames(ctx.db, targetId);
   requireFuture(ctx, link.expiresAt);
   await spend(ctx, NEW_LINKS, caller.userId);
   await ctx.db.transaction((tx) => insertLink(ctx, tx, caller, link));
@@ -76,10 +78,10 @@ export async function shareOfLink(
   ctx: Context,
   caller: Caller,
   linkId: string,
-): Promise<WrappedShare & { linkedShareKey: string }> {
-  const { shareId, linkedShareKey } = await requireDeliveryLink(ctx.db, caller, linkId);
+): Promise<WrappedShare & Pick<LinkRow, 'linkedShareKey' | 'rights'>> {
+  const { shareId, linkedShareKey, rights } = await requireDeliveryLink(ctx.db, caller, linkId);
   const rows = await ctx.db.select(wrappedShareColumns).from(shares).where(eq(shares.id, shareId));
-  return { ...onlyRow(rows), linkedShareKey };
+  return { ...onlyRow(rows), linkedShareKey, rights };
 }
 
 export async function updateLink(
@@ -88,7 +90,8 @@ export async function updateLink(
   linkId: string,
   { passcode, recipients, expiresAt, ...given }: Partial<LinkSettings>,
 ): Promise<void> {
-  await requireDeliveryLink(ctx.db, caller, linkId);
+  const { targetId } = await requireDeliveryLink(ctx.db, caller, linkId);
+  if (given.rights?.sectionIds) await requireSealedNames(ctx.db, targetId);
   requireFuture(ctx, expiresAt);
   const changes = {
     recipients,

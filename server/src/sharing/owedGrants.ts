@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { SHORT_PAGE, readPage } from '../db/paging';
 import { workspaceBrandKeys } from '../db/schema/brand';
-import { galleryItems } from '../db/schema/galleries';
+import { galleryItems, gallerySections } from '../db/schema/galleries';
 import { folders } from '../db/schema/library';
 import { grants, shareLinks, shares } from '../db/schema/sharing';
 import { rowChanges, settledGrants } from '../db/schema/sync';
@@ -18,7 +18,7 @@ import { isLive } from '../library/tree';
 import { catchUpLog } from '../sync/changeLog';
 import { requireRole } from '../workspaces/access';
 import { wrappedShareColumns } from './access';
-import { hasWorkingLink, isDelivery, sharesNaming } from './conditions';
+import { hasAllSections, hasWorkingLink, isDelivery, sharesNaming } from './conditions';
 
 /** By share: the items inside its target that have no key, or in a folder, no place yet. */
 async function owedItems(
@@ -48,6 +48,11 @@ async function owedItems(
       select share_id, ${files.id}, false from named
       join ${galleryItems} on ${galleryItems.galleryId} = named.id
       join ${files} on ${files.id} = ${galleryItems.fileId} and ${liveFile} and not ${files.isHeld}
+      union all
+      select named.share_id, section.id, false from named
+      join ${gallerySections} section on section.gallery_id = named.id and section.name_enc is not null
+      join ${shareLinks} on ${shareLinks.shareId} = named.share_id
+        and (${hasAllSections} or ${shareLinks.rights} -> 'sectionIds' ? section.id::text)
     )
     select inside.share_id as "shareId", array_agg(inside.id) as "itemIds"
     from inside left join ${grants} on ${grants.shareId} = inside.share_id and item_id = inside.id

@@ -1,6 +1,6 @@
 import { DAY } from '@glassine/core/clock';
 import { and, eq, lt, notExists } from 'drizzle-orm';
-import { galleries } from '../db/schema/galleries';
+import { galleries, gallerySections } from '../db/schema/galleries';
 import { folders } from '../db/schema/library';
 import { grants, shareLinks, shares } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
@@ -22,7 +22,7 @@ export const sweepShares = defineJob({
       .delete(shares)
       .where(and(isDelivery, lt(shares.createdAt, yesterday), notExists(links)));
 
-    const isGone = [files, folders, galleries].map((table) =>
+    const isGone = [files, folders, galleries, gallerySections].map((table) =>
       notExists(db.select({ id: table.id }).from(table).where(eq(table.id, grants.itemId))),
     );
     await db.delete(grants).where(and(...isGone));

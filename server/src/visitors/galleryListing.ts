@@ -1,28 +1,59 @@
-import type { ListingRows, SharedFileRow } from '@glassine/core/api/contracts/visitors';
+import type {
+  ListingRows,
+  SharedFileRow,
+  SharedSectionRow,
+} from '@glassine/core/api/contracts/visitors';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { galleryItems } from '../db/schema/galleries';
+import { galleryItems, gallerySections as sections } from '../db/schema/galleries';
 import { grants } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { fileColumns, fileTotals, type Page } from './pages';
 import type { Visit } from './requireVisitor';
-import { grantOf, isShowable } from './scope';
+import { grantOf, isInView, isShowable } from './scope';
 
-interface SectionTotals {
-  section: number;
-  count: number;
-  bytes: number;
-}
+type SectionTotals = SharedSectionRow & { bytes: number };
 
-function gallerySections(db: Database, visit: Visit): Promise<SectionTotals[]> {
-  return db
-    .select({ section: galleryItems.section, ...fileTotals })
+async function sectionsInView(db: Database, visit: Visit): Promise<SectionTotals[]> {
+  const totals = db
+    .select({
+      sectionId: galleryItems.sectionId,
+      count: fileTotals.count.as('count'),
+      bytes: fileTotals.bytes.as('bytes'),
+    })
     .from(galleryItems)
     .innerJoin(files, eq(files.id, galleryItems.fileId))
     .innerJoin(grants, grantOf(visit, files.id))
-    .where(and(eq(galleryItems.galleryId, visit.targetId), isShowable(visit)))
-    .groupBy(galleryItems.section)
-    .orderBy(galleryItems.section);
+    .where(and(isInView(visit), isShowable(visit)))
+    .groupBy(galleryItems.sectionId)
+    .as('totals');
+  return db
+    .select({
+      id: sections.id,
+      nameEnc: sections.nameEnc,
+      grant: grants.wrappedKey,
+      nameIndex: sql<
+        number | null
+      >`case when ${sections.nameEnc} is null then ${sections.position} end`,
+      count: totals.count,
+      bytes: totals.bytes,
+    })
+    .from(sections)
+    .innerJoin(totals, eq(totals.sectionId, sections.id))
+    .leftJoin(grants, grantOf(visit, sections.id))
+    .where(eq(sections.galleryId, visit.targetId))
+    .orderBy(sections.position);
+}
+
+/** The ids of the photos that the link lists, or of those among them that match `only`. */
+export async function photosInView(db: Database, visit: Visit, only?: SQL): Promise<Set<string>> {
+  const rows = await db
+    .select({ id: galleryItems.id })
+    .from(galleryItems)
+    .innerJoin(files, eq(files.id, galleryItems.fileId))
+    .innerJoin(grants, grantOf(visit, files.id))
+    .where(and(isInView(visit), isShowable(visit), only));
+  return new Set(rows.map(({ id }) => id));
 }
 
 export async function galleryFiles(
@@ -44,11 +75,11 @@ export async function galleryFiles(
     .select()
     .from(galleryItems)
     .innerJoinLateral(shown, sql`true`)
-    .where(and(eq(galleryItems.galleryId, visit.targetId), only))
+    .where(and(isInView(visit), only))
     .orderBy(galleryItems.position)
     .offset(offset)
     .limit(limit);
-  return rows.map((row) => row.shown);
+  return rows.map((row) => ({ ...row.shown, photoId: row.gallery_items.id }));
 }
 
 export async function listGallery(
@@ -56,15 +87,15 @@ export async function listGallery(
   visit: Visit,
   page: Page,
 ): Promise<ListingRows & { sections: SectionTotals[] }> {
-  const [sections, items] = await Promise.all([
-    gallerySections(db, visit),
+  const [shown, items] = await Promise.all([
+    sectionsInView(db, visit),
     galleryFiles(db, visit, page),
   ]);
   return {
     path: [],
-    total: sections.reduce((sum, { count }) => sum + count, 0),
-    totalBytes: sections.reduce((sum, { bytes }) => sum + bytes, 0),
+    total: shown.reduce((sum, { count }) => sum + count, 0),
+    totalBytes: shown.reduce((sum, { bytes }) => sum + bytes, 0),
     items,
-    sections,
+    sections: shown,
   };
 }

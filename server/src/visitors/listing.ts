@@ -68,7 +68,7 @@ function pageOfFiles(
   { offset, limit }: Page,
 ): Promise<SharedFileRow[]> {
   return db
-    .select(fileColumns(level.visit))
+    .select({ ...fileColumns(level.visit), photoId: files.id })
     .from(files)
     .innerJoin(grants, grantOf(level.visit, files.id))
     .where(filesAt(level))

@@ -31,7 +31,7 @@ async function flagExposed(ctx: Context, link: LinkRow): Promise<void> {
 }
 
 async function galleryContent(db: Database, visit: Visit): Promise<Content> {
-  const { titleEnc, layout, theme, coverFileId, selectionMin, selectionMax, publishedAt } =
+  const { titleEnc, layout, theme, coverPhotoId, selectionMin, selectionMax, publishedAt } =
     galleries;
   const [[design], { sections, ...listing }] = await Promise.all([
     db
@@ -41,7 +41,7 @@ async function galleryContent(db: Database, visit: Visit): Promise<Content> {
         titleEnc,
         layout,
         theme,
-        coverFileId,
+        coverPhotoId,
         selectionMin,
         selectionMax,
         publishedAt,
@@ -53,8 +53,8 @@ async function galleryContent(db: Database, visit: Visit): Promise<Content> {
   ]);
   if (!design) throw refusal('link_empty');
 
-  const [chosen] = design.coverFileId
-    ? await galleryFiles(db, visit, FIRST_PAGE, eq(galleryItems.fileId, design.coverFileId))
+  const [chosen] = design.coverPhotoId
+    ? await galleryFiles(db, visit, FIRST_PAGE, eq(galleryItems.id, design.coverPhotoId))
     : [];
   const firstPicture = listing.items
     .filter((item) => item.kind === 'file')

@@ -80,7 +80,7 @@ test('an action records its link, and a reply that of its comment', async () => 
   await ben.comment(photos[0], 'Warmer?');
   await owner.api.call(replyToClient, {
     params: { id: gallery.id },
-    body: { id: randomUUID(), bodyEnc: 'AAAA', visitorId: ben.visitor.id, fileId: photos[0] },
+    body: { id: randomUUID(), bodyEnc: 'AAAA', visitorId: ben.visitor.id, photoId: photos[0] },
   });
 
   const { rows } = await server.pool.query(

@@ -1,7 +1,8 @@
 import { PICTURES } from '@glassine/core/api/contracts/uploadsFields';
 import { hasWholeFiles, SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
 import { and, eq, not, or, sql, type Column, type SQL } from 'drizzle-orm';
-import type { Database } from '../db/database';
+import { isAnyOf, type Database } from '../db/database';
+import { galleryItems } from '../db/schema/galleries';
 import { folders } from '../db/schema/library';
 import { grants, shares } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
@@ -28,6 +29,13 @@ export const isShowable = (visit: Visit): SQL | undefined =>
 
 /** The only variants of a file's pictures that the link may list or fetch. */
 export const variantsFor = (_visit: Visit): readonly string[] => PICTURES;
+
+/** A photo that the link's gallery shows through it. Every list, count, action and byte asks this. */
+export const isInView = ({ targetId, rights: { sectionIds } }: Visit): SQL | undefined =>
+  and(
+    eq(galleryItems.galleryId, targetId),
+    sectionIds ? isAnyOf(galleryItems.sectionId, sectionIds) : undefined,
+  );
 
 /** Folder ids from the shared folder down to this one. Empty when it is outside the link's target. */
 export async function pathInside(db: Database, visit: Visit, folderId: string): Promise<string[]> {

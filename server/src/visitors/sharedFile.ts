@@ -13,20 +13,17 @@ import { DELIVERIES } from '../sharing/conditions';
 import { sendRendition } from '../uploads/sendRendition';
 import { refusal } from './refusals';
 import type { Visit } from './requireVisitor';
-import { grantOf, isShowable, isTarget, pathInside, variantsFor } from './scope';
+import { grantOf, isInView, isShowable, isTarget, pathInside, variantsFor } from './scope';
 
 /** A file is served only while it is inside the link's target, granted, ready and not deleted. */
-export async function findSharedFile(
+async function findSharedFile(
   db: Database,
   visit: Visit,
   fileId: string,
 ): Promise<typeof files.$inferSelect | undefined> {
   if (!DELIVERIES.includes(visit.targetType)) return undefined;
   const isGallery = visit.targetType === 'gallery';
-  const inGallery = and(
-    eq(galleryItems.galleryId, visit.targetId),
-    eq(galleryItems.fileId, fileId),
-  );
+  const inGallery = and(isInView(visit), eq(galleryItems.fileId, fileId));
   const named = isGallery
     ? sql`exists (select from ${galleryItems} where ${inGallery})`
     : isTarget(visit, files.id);

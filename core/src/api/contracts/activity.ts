@@ -22,6 +22,8 @@ export const activityEntry = z.object({
   count,
   updatedAt: time,
   unread: z.boolean(),
+  photoIds: z.array(id),
+  /** The file of each of those photos. */
   fileIds: z.array(id),
   bodyEnc: z.string().nullable(),
   resolvedAt: time.nullable(),
@@ -47,6 +49,13 @@ const galleryClient = z.object({
 
 const threadComment = z.object({ ...commentRow.shape, visitorId: id, resolvedAt: time.nullable() });
 
+const clientPicks = z.object({
+  ...picks.shape,
+  /** Each photo's file, by the photo's id. A photo that is not named here has its file's id. */
+  fileIds: z.record(id, id),
+});
+
+export type ClientPicks = z.infer<typeof clientPicks>;
 export type ActivityEntry = z.infer<typeof activityEntry>;
 export type SubjectNews = z.infer<typeof subjectNews>;
 export type GalleryClient = z.infer<typeof galleryClient>;
@@ -99,7 +108,7 @@ export const readClientPicks = endpoint({
   path: '/galleries/:id/clients/:visitorId',
   access: 'unlocked',
   params: z.object({ id, visitorId: id }),
-  response: picks,
+  response: clientPicks,
 });
 
 export const reopenSelection = endpoint({
@@ -114,9 +123,9 @@ export const reopenSelection = endpoint({
 export const readPhotoThreads = endpoint({
   summary: 'Read every client’s comments on a photo, and who hearted it',
   method: 'GET',
-  path: '/galleries/:id/photos/:fileId/comments',
+  path: '/galleries/:id/photos/:photoId/comments',
   access: 'unlocked',
-  params: z.object({ id, fileId: id }),
+  params: z.object({ id, photoId: id }),
   response: z.object({ comments: z.array(threadComment), heartedBy: z.array(id) }),
 });
 
@@ -126,7 +135,7 @@ export const replyToClient = endpoint({
   path: '/galleries/:id/comments',
   access: 'unlocked',
   params: byId,
-  body: z.object({ id, visitorId: id, fileId: id, bodyEnc: commentBytes }),
+  body: z.object({ id, visitorId: id, photoId: id, bodyEnc: commentBytes }),
   response: done,
 });
 

@@ -8,22 +8,31 @@ const MAX_SELECTED = 20_000;
 /** Room for 2,000 characters of any script. */
 export const commentBytes = bytes(12_100);
 
-const clientAction = z.discriminatedUnion('type', [
-  z.object({ id, type: z.literal('heart'), fileId: id, on: z.boolean() }),
-  z.object({ id, type: z.literal('comment'), fileId: id, bodyEnc: commentBytes }),
+const chosenIds = z.array(id).check(z.minLength(1), z.maxLength(MAX_SELECTED));
+
+const heart = { id, type: z.literal('heart'), on: z.boolean() };
+const comment = { id, type: z.literal('comment'), bodyEnc: commentBytes };
+const selection = { id, type: z.literal('selection'), bodyEnc: z.nullable(commentBytes) };
+
+const photoAction = z.discriminatedUnion('type', [
+  z.object({ ...heart, photoId: id }),
+  z.object({ ...comment, photoId: id }),
+  z.object({ ...selection, photoIds: chosenIds }),
   z.object({ id, type: z.literal('editComment'), commentId: id, bodyEnc: commentBytes }),
   z.object({ id, type: z.literal('deleteComment'), commentId: id }),
-  z.object({
-    id,
-    type: z.literal('selection'),
-    fileIds: z.array(id).check(z.minLength(1), z.maxLength(MAX_SELECTED)),
-    bodyEnc: z.nullable(commentBytes),
-  }),
+]);
+
+/** An action may name a photo by its file instead, as those that release 1.0 left in browsers do. */
+const clientAction = z.union([
+  photoAction,
+  z.object({ ...heart, fileId: id }),
+  z.object({ ...comment, fileId: id }),
+  z.object({ ...selection, fileIds: chosenIds }),
 ]);
 
 export const commentRow = z.object({
   id,
-  fileId: id,
+  photoId: id,
   bodyEnc: z.string(),
   /** The member who replied, or null for the client's own comment. */
   repliedBy: z.nullable(z.string()),
@@ -33,7 +42,7 @@ export const commentRow = z.object({
 
 export const selectionRow = z.object({
   id,
-  fileIds: z.array(id),
+  photoIds: z.array(id),
   bodyEnc: z.nullable(z.string()),
   createdAt: time,
   reopenedAt: z.nullable(time),
@@ -43,6 +52,7 @@ export const selectionRow = z.object({
 export const picks = z.object({
   /** Rises by one with each call that changes the picks, from any browser or from the studio. */
   revision: count,
+  /** The ids of the photos. */
   hearts: z.array(id),
   comments: z.array(commentRow),
   /** The newest, then the one before it. */
@@ -52,6 +62,7 @@ export const picks = z.object({
 const refusal = z.object({ id, code: z.string(), message: z.string() });
 
 export type ClientAction = z.infer<typeof clientAction>;
+export type PhotoAction = z.infer<typeof photoAction>;
 export type CommentRow = z.infer<typeof commentRow>;
 export type SelectionRow = z.infer<typeof selectionRow>;
 export type Picks = z.infer<typeof picks>;

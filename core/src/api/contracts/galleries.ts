@@ -8,10 +8,9 @@ import { GRANTS_BODY_BYTES, newGrants, wrappedShare } from './sharing';
 import { keyVersion } from './workspaces';
 
 export const MAX_GALLERY_ITEMS = 20_000;
-export const MAX_REPLACEMENTS = 2000;
 export const MAX_SECTIONS = 200;
 
-const CONTENTS_BODY_BYTES = 5 * MB;
+const CONTENTS_BODY_BYTES = 10 * MB;
 
 export const selectionLimit = z.int().min(1).max(MAX_GALLERY_ITEMS).nullable();
 
@@ -19,6 +18,7 @@ const design = z.object({
   titleEnc: bytes(200_000),
   layout: z.enum(LAYOUTS),
   theme: count.max(THEMES.length - 1),
+  /** The file that the cover's photo has now. */
   coverFileId: id.nullable(),
   showBrand: z.boolean(),
   selectionMin: selectionLimit,
@@ -36,17 +36,24 @@ const checkedDesign = design.refine(
 
 const wrappedGallery = { keyVersion, galleryKeyWrapped: wrappedKeyBytes };
 
-const contents = z.object({
-  ...wrappedGallery,
-  contentsEnc: bytes(2 * MB),
-  sections: z
-    .array(z.array(id).max(MAX_GALLERY_ITEMS))
-    .max(MAX_SECTIONS)
-    .refine((sections) => {
-      const ids = sections.flat();
-      return ids.length <= MAX_GALLERY_ITEMS && new Set(ids).size === ids.length;
-    }, 'A gallery holds up to 20,000 files, each once.'),
-});
+const areDistinct = (ids: string[]): boolean => new Set(ids).size === ids.length;
+
+const contents = z
+  .object({
+    ...wrappedGallery,
+    contentsEnc: bytes(5 * MB),
+    sections: z
+      .array(z.object({ id, nameEnc: bytes(2048), fileIds: z.array(id).max(MAX_GALLERY_ITEMS) }))
+      .max(MAX_SECTIONS),
+    /** Each photo's id, by its file's. A photo that is not named here has its file's id. */
+    photoIds: z.record(id, id),
+  })
+  .refine(({ sections, photoIds }) => {
+    const fileIds = sections.flatMap((section) => section.fileIds);
+    const photos = fileIds.map((fileId) => photoIds[fileId] ?? fileId);
+    const lists = [fileIds, photos, sections.map((section) => section.id)];
+    return fileIds.length <= MAX_GALLERY_ITEMS && lists.every(areDistinct);
+  }, 'A gallery holds up to 20,000 files, each once.');
 
 export const galleryRow = z.object({
   id,
@@ -64,23 +71,20 @@ export const galleryRow = z.object({
 
 const newGallery = z.object({ id, design: checkedDesign, contents });
 
-/** A retouched file that takes over another's hearts and comments. */
-const replacement = z.object({ oldFileId: id, newFileId: id });
-
 const galleryChange = z.object({
   /** The version that the change was made to. */
   version: z.int32(),
   design: checkedDesign,
   contents: contents.optional(),
   grants: newGrants,
-  replaced: z.array(replacement).max(MAX_REPLACEMENTS).optional(),
+  /** Nobody edited it: a device is only bringing it to today's format. */
+  isUpgrade: z.boolean().optional(),
 });
 
 export type SealedDesign = z.infer<typeof design>;
 export type SealedContents = z.infer<typeof contents>;
 export type GalleryRow = z.infer<typeof galleryRow>;
 export type NewGallery = z.infer<typeof newGallery>;
-export type Replacement = z.infer<typeof replacement>;
 export type GalleryChange = z.infer<typeof galleryChange>;
 
 export const listGalleries = endpoint({
@@ -119,7 +123,10 @@ export const getGalleryContents = endpoint({
   path: '/galleries/:id/contents',
   access: 'unlocked',
   params: byId,
-  response: galleryRow.extend({ contentsEnc: z.string(), shares: z.array(wrappedShare) }),
+  response: galleryRow.extend({
+    contentsEnc: z.string(),
+    shares: z.array(wrappedShare.extend({ hasAllSections: z.boolean() })),
+  }),
 });
 
 export const patchGallery = endpoint({

@@ -206,7 +206,7 @@ export const getLinkShare = endpoint({
   path: '/links/:id/share',
   access: 'unlocked',
   params: byId,
-  response: wrappedShare.extend({ linkedShareKey: wrappedKeyBytes }),
+  response: wrappedShare.extend({ linkedShareKey: wrappedKeyBytes, rights: linkRights }),
 });
 
 export const listLinkVisitors = endpoint({

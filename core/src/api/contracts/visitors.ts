@@ -23,6 +23,8 @@ const granted = { id, nameEnc: sealed, grant: sealed };
 const sharedFile = z.object({
   ...granted,
   kind: z.literal('file'),
+  /** In a gallery it lasts through swaps. Elsewhere it is the file's id. */
+  photoId: id,
   mimeType: z.string(),
   sizeBytes: count,
   /** Only the variants that this link is served. */
@@ -39,6 +41,15 @@ const listing = z.object({
   /** Of the files directly in this listing. */
   totalBytes: count,
   items: z.array(z.union([sharedFile, sharedFolder])),
+});
+
+const section = z.object({
+  id,
+  count,
+  nameEnc: z.nullable(sealed),
+  grant: z.nullable(sealed),
+  /** In a gallery that is still as release 1.0 stored it, which of the title's names is this one's. */
+  nameIndex: z.nullable(count),
 });
 
 const opening = z.object({
@@ -63,7 +74,7 @@ const opening = z.object({
       /** Rises with each edit. */
       version: count,
       cover: z.nullable(sharedFile),
-      sections: z.array(z.object({ section: count, count })),
+      sections: z.array(section),
       selectionMin: z.nullable(count),
       selectionMax: z.nullable(count),
       publishedAt: z.nullable(time),
@@ -75,6 +86,7 @@ const opening = z.object({
 export type VisitorProfile = z.infer<typeof visitor>;
 export type SharedFileRow = z.infer<typeof sharedFile>;
 export type SharedFolderRow = z.infer<typeof sharedFolder>;
+export type SharedSectionRow = z.infer<typeof section>;
 export type ListingRows = z.infer<typeof listing>;
 export type Opening = z.infer<typeof opening>;
 

@@ -57,11 +57,17 @@ function Comment({
 }
 
 /** One thread for each client, since none of them sees another's. */
-export function PhotoThreads({ gallery, fileId }: { gallery: Gallery; fileId: string }): ReactNode {
+export function PhotoThreads({
+  gallery,
+  photoId,
+}: {
+  gallery: Gallery;
+  photoId: string;
+}): ReactNode {
   const { t } = useTranslation('activity');
   const styles = useStyles();
   const clients = useClients(gallery.id);
-  const threads = useThreads(gallery.id, fileId);
+  const threads = useThreads(gallery.id, photoId);
   const mayAnswer = useMayAnswer(gallery.workspaceId);
   if (!threads.data) return <Pending query={threads} />;
 
@@ -94,7 +100,7 @@ export function PhotoThreads({ gallery, fileId }: { gallery: Gallery; fileId: st
             <ReplyForm
               gallery={gallery}
               visitorId={visitorId}
-              fileId={fileId}
+              photoId={photoId}
               name={nameOf(visitorId)}
             />
           )}

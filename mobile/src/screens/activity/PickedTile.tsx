@@ -1,3 +1,4 @@
+import type { GalleryPhoto } from '@glassine/core/activity/pickedPhotos';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +10,7 @@ import { useItem } from '../../state/library/useLibrary';
 import { radius, space } from '../../theme';
 import { Photo } from './Photo';
 
-export interface Picked {
-  fileId: string;
+export interface Picked extends GalleryPhoto {
   change?: 'added' | 'removed';
   hasComments: boolean;
 }

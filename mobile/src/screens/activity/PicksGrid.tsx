@@ -1,5 +1,7 @@
+import { withFile } from '@glassine/core/activity/pickedPhotos';
 import { compareSelections } from '@glassine/core/activity/selectionRules';
-import type { Picks, SelectionRow } from '@glassine/core/api/contracts/clientActions';
+import type { ClientPicks } from '@glassine/core/api/contracts/activity';
+import type { SelectionRow } from '@glassine/core/api/contracts/clientActions';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,25 +24,28 @@ import { useOpenPhoto } from './useOpenPhoto';
 
 interface Props {
   gallery: Gallery;
-  picks: Picks;
+  picks: ClientPicks;
   /** Without one, the grid shows the favourites. */
   selection: SelectionRow | undefined;
 }
 
-function toTiles(picks: Picks, selection: SelectionRow | undefined): Picked[] {
-  const commented = new Set(picks.comments.map(({ fileId }) => fileId));
-  const tile = (fileId: string, change?: Picked['change']): Picked => ({
-    fileId,
+function toTiles(picks: ClientPicks, selection: SelectionRow | undefined): Picked[] {
+  const commented = new Set(picks.comments.map(({ photoId }) => photoId));
+  const tile = (photoId: string, change?: Picked['change']): Picked => ({
+    ...withFile(picks, photoId),
     change,
-    hasComments: commented.has(fileId),
+    hasComments: commented.has(photoId),
   });
-  if (!selection) return picks.hearts.map((fileId) => tile(fileId));
+  if (!selection) return picks.hearts.map((photoId) => tile(photoId));
 
-  const changes = compareSelections((picks.selections[1] ?? selection).fileIds, selection.fileIds);
+  const changes = compareSelections(
+    (picks.selections[1] ?? selection).photoIds,
+    selection.photoIds,
+  );
   const added = new Set(changes.added);
   return [
-    ...selection.fileIds.map((fileId) => tile(fileId, added.has(fileId) ? 'added' : undefined)),
-    ...changes.removed.map((fileId) => tile(fileId, 'removed')),
+    ...selection.photoIds.map((photoId) => tile(photoId, added.has(photoId) ? 'added' : undefined)),
+    ...changes.removed.map((photoId) => tile(photoId, 'removed')),
   ];
 }
 
@@ -53,14 +58,16 @@ function SelectionSummary({
   const library = useLibrary(gallery.workspaceId);
   const note = useCommentText(gallery, selection);
   const changes =
-    picks.selections[1] && compareSelections(picks.selections[1].fileIds, selection.fileIds);
-  const missing = selection.fileIds.filter((id) => library.get(id)?.deletedAt !== null).length;
+    picks.selections[1] && compareSelections(picks.selections[1].photoIds, selection.photoIds);
+  const missing = selection.photoIds.filter(
+    (id) => library.get(withFile(picks, id).fileId)?.deletedAt !== null,
+  ).length;
   return (
     <Stack style={styles.summary}>
       <Card>
         <Stack gap="xxs">
           <Text variant="headline">
-            {describeSize(selection.fileIds.length, gallery.selectionMax)}
+            {describeSize(selection.photoIds.length, gallery.selectionMax)}
           </Text>
           <Text variant="detail" color="faint">
             {t('picks.sent', { when: formatDateTime(selection.createdAt) })}
@@ -93,20 +100,15 @@ export function PicksGrid({ gallery, picks, selection }: Props): ReactNode {
   const openPhoto = useOpenPhoto();
   const { list, showRow } = useViewerList<Picked>();
   const tiles = useMemo(() => toTiles(picks, selection), [picks, selection]);
-  const open = ({ fileId, hasComments }: Picked): void =>
-    openPhoto(gallery, {
-      fileIds: tiles.map((tile) => tile.fileId),
-      fileId,
-      withThread: hasComments,
-      onShow: showRow,
-    });
+  const open = ({ photoId, hasComments }: Picked): void =>
+    openPhoto(gallery, { photos: tiles, photoId, withThread: hasComments, onShow: showRow });
 
   return (
     <ScreenList
       ref={list}
       data={tiles}
       numColumns={useIsWide() ? 5 : 3}
-      keyExtractor={({ fileId }) => fileId}
+      keyExtractor={({ photoId }) => photoId}
       contentContainerStyle={{ paddingHorizontal: side - space.xs }}
       ListHeaderComponent={
         selection && <SelectionSummary gallery={gallery} picks={picks} selection={selection} />

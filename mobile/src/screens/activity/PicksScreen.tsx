@@ -1,3 +1,4 @@
+import { withFile } from '@glassine/core/activity/pickedPhotos';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
@@ -27,7 +28,7 @@ function ClientPicks({
   const { gallery, picks, name } = client;
   const [show, setShow] = useState(first);
   const selection = show === 'selection' ? picks.selections[0] : undefined;
-  const fileIds = selection?.fileIds ?? picks.hearts;
+  const fileIds = (selection?.photoIds ?? picks.hearts).map((id) => withFile(picks, id).fileId);
   const menu = usePicksMenu({ ...client, fileIds });
   const copy = useCopyForLightroom(gallery.workspaceId);
   const options = SHOWS.map((value) => ({ value, label: t(`picks.${value}`) }));

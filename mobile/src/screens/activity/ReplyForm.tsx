@@ -22,14 +22,14 @@ onSignOut(() => drafts.clear());
 interface Props {
   gallery: Gallery;
   visitorId: string;
-  fileId: string;
+  photoId: string;
   name: string;
 }
 
-export function ReplyForm({ gallery, visitorId, fileId, name }: Props): ReactNode {
+export function ReplyForm({ gallery, visitorId, photoId, name }: Props): ReactNode {
   const { t } = useTranslation('activity');
-  const reply = useReply(gallery, { visitorId, fileId });
-  const draftKey = visitorId + fileId;
+  const reply = useReply(gallery, { visitorId, photoId });
+  const draftKey = visitorId + photoId;
   const { control, handleSubmit, reset, setError, getValues, formState } = useForm({
     resolver,
     defaultValues: { text: drafts.get(draftKey) ?? '' },

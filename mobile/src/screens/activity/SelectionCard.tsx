@@ -1,3 +1,4 @@
+import { withFile } from '@glassine/core/activity/pickedPhotos';
 import type { GalleryClient } from '@glassine/core/api/contracts/activity';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { ReactNode } from 'react';
@@ -29,9 +30,10 @@ export function SelectionCard({ gallery, selection }: Props): ReactNode {
   const note = useCommentText(gallery, selection);
   const copy = useCopyForLightroom(gallery.workspaceId);
   // Loaded ahead, because Safari lets a page copy only straight from a press.
-  const whole = usePicks(gallery.id, selection.visitorId).data?.selections.find(
-    ({ id }) => id === selection.id,
-  );
+  const { data: picks } = usePicks(gallery.id, selection.visitorId);
+  const fileIds = picks?.selections
+    .find(({ id }) => id === selection.id)
+    ?.photoIds.map((id) => withFile(picks, id).fileId);
 
   return (
     <Card style={styles.card}>
@@ -57,8 +59,8 @@ export function SelectionCard({ gallery, selection }: Props): ReactNode {
           small
           variant="secondary"
           label={t('picks.lightroom')}
-          disabled={!whole}
-          onPress={() => copy(whole?.fileIds ?? [])}
+          disabled={!fileIds}
+          onPress={() => copy(fileIds ?? [])}
           style={styles.button}
         />
       </Stack>

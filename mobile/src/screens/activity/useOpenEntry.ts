@@ -11,7 +11,7 @@ import { useOpenPhoto } from './useOpenPhoto';
 
 /** What pressing an entry does. It also happens by itself when the entry's push was tapped. */
 export function useOpenEntry(entry: ActivityEntry, gallery: Gallery | undefined): () => void {
-  const { id, kind, workspaceId, subjectId, visitorId, fileIds, count } = entry;
+  const { id, kind, workspaceId, subjectId, visitorId, photoIds, fileIds, count } = entry;
   const navigation = useAppNavigation();
   const showSubject = useShowSubject();
   const openPhoto = useOpenPhoto();
@@ -21,7 +21,12 @@ export function useOpenEntry(entry: ActivityEntry, gallery: Gallery | undefined)
     if (entry.unread) markRead({ entryId: id }).catch(ignoreFailure);
     const isOnePhoto = kind === 'comment' || (kind === 'heart' && count === 1);
     if (gallery && isOnePhoto) {
-      openPhoto(gallery, { fileIds, fileId: fileIds[0], withThread: kind === 'comment' });
+      const [[photoId = ''], [fileId = '']] = [photoIds, fileIds];
+      openPhoto(gallery, {
+        photos: [{ photoId, fileId }],
+        photoId,
+        withThread: kind === 'comment',
+      });
     } else if (gallery && visitorId) {
       navigation.navigate('Picks', {
         id: subjectId,

@@ -1,5 +1,5 @@
+import { pickedFiles, type GalleryPhoto } from '@glassine/core/activity/pickedPhotos';
 import type { Gallery } from '@glassine/core/galleries/gallery';
-import { isFile } from '@glassine/core/library/item';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/feedback/toast';
 import { useViewer } from '../../state/viewer/useViewer';
@@ -7,8 +7,8 @@ import { useWorkspaceHub } from '../../state/workspaces/useWorkspace';
 import { PhotoThreads } from './PhotoThreads';
 
 interface Opening {
-  fileIds: readonly string[];
-  fileId: string | undefined;
+  photos: readonly GalleryPhoto[];
+  photoId: string;
   withThread?: boolean;
   /** Told the place, among those given, of each photo that the viewer turns to. */
   onShow?(index: number): void;
@@ -20,19 +20,23 @@ export function useOpenPhoto(): (gallery: Gallery, opening: Opening) => void {
   const hub = useWorkspaceHub();
   const viewer = useViewer();
 
-  return (gallery, { fileIds, fileId, withThread, onShow }) => {
+  return (gallery, { photos, photoId, withThread, onShow }) => {
     const library = hub.open(gallery.workspaceId)?.library;
-    const files = fileIds.map((id) => library?.get(id)).filter(isFile);
+    const photoIds = new Map(photos.map((photo) => [photo.fileId, photo.photoId]));
+    const files = library ? pickedFiles(library, [...photoIds.keys()]) : [];
+    const fileId = photos.find((photo) => photo.photoId === photoId)?.fileId;
     if (!fileId || !files.some(({ id }) => id === fileId)) return toast.info(t('photoGone'));
     viewer.open({
       files,
       fileId,
-      onShow: (shownId) => onShow?.(fileIds.indexOf(shownId)),
+      onShow: (shownId) => onShow?.(photos.findIndex((photo) => photo.fileId === shownId)),
       panel: {
         label: t('comments.title'),
         icon: 'chatbubble-outline',
         initiallyOpen: withThread,
-        render: (file) => <PhotoThreads key={file.id} gallery={gallery} fileId={file.id} />,
+        render: ({ id }) => (
+          <PhotoThreads key={id} gallery={gallery} photoId={photoIds.get(id) ?? id} />
+        ),
       },
     });
   };

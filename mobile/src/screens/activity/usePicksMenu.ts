@@ -2,8 +2,7 @@ import { withText } from '@glassine/core/activity/comments';
 import { picksCsv } from '@glassine/core/activity/exports';
 import { pickedFiles, tabulatePicks } from '@glassine/core/activity/pickedPhotos';
 import { isLocked } from '@glassine/core/activity/selectionRules';
-import { reopenSelection } from '@glassine/core/api/contracts/activity';
-import type { Picks } from '@glassine/core/api/contracts/clientActions';
+import { reopenSelection, type ClientPicks } from '@glassine/core/api/contracts/activity';
 import { textToBytes } from '@glassine/core/bytes';
 import { bytesDownload } from '@glassine/core/downloads/download';
 import { MAX_TITLE_LENGTH, type Gallery } from '@glassine/core/galleries/gallery';
@@ -23,7 +22,7 @@ import { useMayAnswer } from './useMayAnswer';
 export interface ShownPicks {
   gallery: Gallery;
   name: string;
-  picks: Picks;
+  picks: ClientPicks;
   /** The selection or the favourites, whichever is on show. */
   fileIds: readonly string[];
 }
@@ -39,8 +38,8 @@ function useExportCsv({ gallery, name, picks }: ShownPicks): () => Promise<void>
     const opened = await Promise.all(
       picks.comments.map((row) => withText(primitives, gallery.key, row)),
     );
-    const comments = opened.map(({ fileId, repliedBy, text }) => ({
-      fileId,
+    const comments = opened.map(({ photoId, repliedBy, text }) => ({
+      photoId,
       author: repliedBy === null ? name : repliedBy || t('studio'),
       text: text ?? t('comments.unreadable'),
     }));

@@ -26,6 +26,7 @@ const miniature = (theme: string, layout: string) =>
 
 test('a folder becomes a gallery, which is ordered by hand, designed and published', async () => {
   const { api, held, routes, everythingSent } = sharingServer();
+  const filesBySection = () => held.gallery.sections.map(({ fileIds }) => fileIds);
   const told = jest.spyOn(toast, 'success').mockImplementation(() => undefined);
   const refused = jest.spyOn(toast, 'error').mockImplementation(() => undefined);
   const { services } = await renderWithApp(
@@ -46,10 +47,10 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
   await press('Choose 1 item');
   await press('Create gallery');
   await screen.findByLabelText('Actions for Party');
-  expect(held.gallery.sections).toEqual([[rings.id, vows.id], [dance.id]]);
+  expect(filesBySection()).toEqual([[rings.id, vows.id], [dance.id]]);
 
   for (const name of ['Select', 'Vows.jpg', 'Reorder', 'Rings.jpg']) await press(name);
-  await waitFor(() => expect(held.gallery.sections).toEqual([[vows.id, rings.id], [dance.id]]));
+  await waitFor(() => expect(filesBySection()).toEqual([[vows.id, rings.id], [dance.id]]));
 
   await press('Design', 'tab');
   await press('Cyanotype', 'radio');

@@ -29,18 +29,18 @@ export function useCommentText(
 
 export function useThreads(
   galleryId: string,
-  fileId: string,
+  photoId: string,
 ): UseQueryResult<EndpointOutput<typeof readPhotoThreads>> {
   const { api } = useAccount();
   return useQuery({
-    queryKey: [...ACTIVITY_KEY, 'threads', galleryId, fileId],
-    queryFn: () => api.call(readPhotoThreads, { params: { id: galleryId, fileId } }),
+    queryKey: [...ACTIVITY_KEY, 'threads', galleryId, photoId],
+    queryFn: () => api.call(readPhotoThreads, { params: { id: galleryId, photoId } }),
   });
 }
 
 export function useReply(
   gallery: Gallery,
-  thread: { visitorId: string; fileId: string },
+  thread: { visitorId: string; photoId: string },
 ): (text: string) => Promise<void> {
   const { primitives } = useAccount();
   const answer = useAnswer();

@@ -1,10 +1,6 @@
-import {
-  deleteGallery,
-  putGalleryPublished,
-  type Replacement,
-} from '@glassine/core/api/contracts/galleries';
+import { deleteGallery, putGalleryPublished } from '@glassine/core/api/contracts/galleries';
 import { PREVIEW_LINK_MS } from '@glassine/core/api/contracts/sharing';
-import type { Arrangement } from '@glassine/core/galleries/arrangement';
+import type { Arrangement, Replacement } from '@glassine/core/galleries/arrangement';
 import {
   rearrangeGallery,
   restyleGallery,

@@ -63,10 +63,13 @@ export const clientActions = pgTable(
     linkId: uuid().references(() => shareLinks.id, { onDelete: 'set null' }),
     clientLabel: text().notNull(),
     type: clientActionType().notNull(),
-    /** No foreign key: what was said about a photo outlives it. */
+    /** No foreign key: what was said about a photo outlives it. A selection has the list. */
+    photoId: uuid(),
+    photoIds: uuid().array(),
+    /** The files that those photos had at the time. */
     fileId: uuid(),
-    bodyEnc: bytea(),
     fileIds: uuid().array(),
+    bodyEnc: bytea(),
     entryId: uuid(),
     repliedBy: text(),
     createdAt: instant().notNull(),
@@ -78,10 +81,10 @@ export const clientActions = pgTable(
   },
   (table) => [
     uniqueIndex('one_heart')
-      .on(table.visitorId, table.fileId)
+      .on(table.visitorId, table.photoId)
       .where(sql`${table.type} = 'heart'`),
     index().on(table.visitorId, table.type),
-    index().on(table.galleryId, table.fileId),
+    index().on(table.galleryId, table.photoId),
     index().on(table.entryId, table.sequence),
     index().on(table.linkId),
   ],

@@ -1,5 +1,14 @@
 import { LAYOUTS } from '@glassine/core/rules/galleryThemes';
-import { boolean, index, integer, pgEnum, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { bytea, instant } from '../columns';
 import { files } from './uploads';
 import { workspaces } from './workspaces';
@@ -17,11 +26,11 @@ export const galleries = pgTable(
     /** The list of files that devices trust. `gallery_items` is the server's copy. */
     contentsEnc: bytea().notNull(),
     keyVersion: integer().notNull(),
-    /** With the note, the sections' names and the cover's focal point. */
+    /** With the note and the cover's focal point. */
     titleEnc: bytea().notNull(),
     layout: galleryLayout().notNull(),
     theme: integer().notNull(),
-    coverFileId: uuid().references(() => files.id, { onDelete: 'set null' }),
+    coverPhotoId: uuid(),
     showBrand: boolean().notNull(),
     selectionMin: integer(),
     selectionMax: integer(),
@@ -31,32 +40,45 @@ export const galleries = pgTable(
     updatedAt: instant().notNull(),
     publishedAt: instant(),
   },
-  (table) => [
-    index().on(table.workspaceId, table.updatedAt, table.id),
-    index().on(table.coverFileId),
-  ],
+  (table) => [index().on(table.workspaceId, table.updatedAt, table.id)],
 );
 
+export const gallerySections = pgTable(
+  'gallery_sections',
+  {
+    galleryId: uuid()
+      .notNull()
+      .references(() => galleries.id, { onDelete: 'cascade' }),
+    id: uuid().notNull(),
+    position: integer().notNull(),
+    /** Null while the name is still in the gallery's title, where release 1.0 put it. */
+    nameEnc: bytea(),
+  },
+  (table) => [primaryKey({ columns: [table.galleryId, table.id] })],
+);
+
+/** A gallery's photos. A swap changes a row's file, and nothing else. */
 export const galleryItems = pgTable(
   'gallery_items',
   {
     galleryId: uuid()
       .notNull()
       .references(() => galleries.id, { onDelete: 'cascade' }),
+    id: uuid().notNull(),
     fileId: uuid()
       .notNull()
       .references(() => files.id, { onDelete: 'cascade' }),
-    section: integer().notNull(),
+    sectionId: uuid().notNull(),
     position: integer().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.galleryId, table.fileId] }),
+    primaryKey({ columns: [table.galleryId, table.id] }),
     index().on(table.galleryId, table.position),
-    index().on(table.fileId),
+    uniqueIndex().on(table.fileId, table.galleryId),
   ],
 );
 
-/** Which photo took another's place, for what a client did to the old one while offline. */
+/** Release 1.0's swaps, for actions that still wait in a browser. The new file's id is the photo's. */
 export const replacedFiles = pgTable(
   'replaced_files',
   {

@@ -1,5 +1,5 @@
 import { notFound } from '@glassine/core/api/errors';
-import type { Replacement } from '@glassine/core/api/contracts/galleries';
+import type { Replacement } from '@glassine/core/galleries/arrangement';
 import { likenessOf, matchRetouched } from '@glassine/core/galleries/matchRetouched';
 import { requireReplaceable } from '@glassine/core/galleries/replacePhotos';
 import { isFile, type FileItem } from '@glassine/core/library/item';

@@ -1,0 +1,46 @@
+import type { SealedContents } from '../api/contracts/galleries';
+import { fromBase64, toBase64, type Bytes } from '../bytes';
+import { deriveKey } from '../crypto/derive';
+import type { Cipher } from '../crypto/primitives';
+import { newId, newKey } from '../crypto/random';
+import type { Arrangement, Section } from './arrangement';
+import { sectionDetails } from './details';
+
+const withIds = (arrangement: Arrangement, idAt: (index: number) => string): Arrangement => ({
+  ...arrangement,
+  sections: arrangement.sections.map((one, index) => ({ ...one, id: one.id ?? idAt(index) })),
+});
+
+/** Release 1.0 stored no ids. The server's migration gave its sections these same ones. */
+export const withStoredSectionIds = (galleryId: string, arrangement: Arrangement): Arrangement =>
+  withIds(arrangement, (index) => galleryId.slice(0, -12) + String(index).padStart(12, '0'));
+
+/** Gives new sections their ids, and a gallery that has none its secret. */
+export const readyToSave = (cipher: Cipher, arrangement: Arrangement): Arrangement => ({
+  ...withIds(arrangement, () => newId(cipher)),
+  sectionSecret: arrangement.sectionSecret ?? toBase64(newKey(cipher)),
+});
+
+/** Each saved section with its key. The gallery's key yields none, so a link opens only those granted. */
+export function keyedSections({
+  sections,
+  sectionSecret,
+}: Arrangement): (Required<Section> & { key: Bytes })[] {
+  if (!sectionSecret) return [];
+  const secret = fromBase64(sectionSecret);
+  return sections.flatMap(({ id, ...section }) =>
+    id ? { ...section, id, key: deriveKey(secret, 'section key', id) } : [],
+  );
+}
+
+export const sealSections = (
+  cipher: Cipher,
+  arrangement: Arrangement,
+): Promise<SealedContents['sections']> =>
+  Promise.all(
+    keyedSections(arrangement).map(async ({ id, key, name, fileIds }) => ({
+      id,
+      nameEnc: await sectionDetails.seal(cipher, key, id, { name }),
+      fileIds,
+    })),
+  );

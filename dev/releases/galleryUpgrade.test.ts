@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { readOwnPicks } from '@glassine/core/api/contracts/clientActions';
+import { changeLink } from '@glassine/core/api/contracts/sharing';
+import { HOUR } from '@glassine/core/clock';
+import { needsUpgrade, restyleGallery, upgradeGallery } from '@glassine/core/galleries/editGallery';
+import { loadContents } from '@glassine/core/galleries/loadGalleries';
+import { afterAll, expect, test } from 'vitest';
+import { arriveAs } from '../testing/activity';
+import { openWorkspace } from '../testing/library';
+import { visit } from '../testing/sharing';
+import { readRecorded, serveRecording, signInWithPhrase } from './recording';
+
+const recorded = readRecorded('1.0.0-full', 'studio.json');
+const server = await serveRecording('1.0.0-full', { startsAt: recorded.recordedAt + HOUR });
+afterAll(() => server.close());
+
+const { linkId, url: recordedUrl } = recorded.links.guests;
+const url = recordedUrl.replace(new URL(recordedUrl).origin, server.url);
+const idOf = (name) => recorded.items.find(({ record }) => record.name === name).id;
+
+test('a 1.0 link has exactly the rights that it had, and its actions name it', async () => {
+  expect((await visit(server, url)).rights).toEqual({
+    sectionIds: null,
+    downloads: 'none',
+    wholeFiles: true,
+    hearts: true,
+    comments: true,
+    selections: true,
+  });
+  const { rows } = await server.pool.query(
+    `select distinct link_id from client_actions where client_label = 'Ana'`,
+  );
+  expect(rows).toEqual([{ link_id: recorded.links.family.linkId }]);
+});
+
+test('a heart that has waited since before a 1.0 swap reaches the photo', async () => {
+  const guest = await arriveAs(server, url, 'Gus');
+  await guest.send({ id: randomUUID(), type: 'heart', fileId: idOf('IMG_3.jpg'), on: true });
+  expect((await guest.api.call(readOwnPicks)).hearts).toEqual([idOf('The kiss.jpg')]);
+});
+
+test('a device moves the sections’ names out of the title, and clients see no difference', async () => {
+  const email = 'mara@studio.example';
+  const owner = await signInWithPhrase(server, email, recorded.phrases[email]);
+  const open = await openWorkspace(owner, recorded.workspaceId);
+  const { id, sections, cover } = (await visit(server, url)).gallery;
+  expect(sections.map(({ name }) => name)).toEqual(['', 'Ceremony', 'Party']);
+  const limitLink = () =>
+    owner.api.call(changeLink, {
+      params: { id: linkId },
+      body: { rights: { sectionIds: [sections[2].id] } },
+    });
+
+  await restyleGallery(open, id, { note: 'Enjoy' });
+  expect((await visit(server, url)).gallery.sections).toEqual(sections);
+  await expect(limitLink()).rejects.toMatchObject({ code: 'gallery_outdated' });
+
+  const { gallery: before } = await loadContents(open, id);
+  server.clock.advance(HOUR);
+  await Promise.all([upgradeGallery(open, id), upgradeGallery(open, id)]);
+  const { gallery: after } = await loadContents(open, id);
+  expect([before, after].map(needsUpgrade)).toEqual([true, false]);
+  expect(after).toMatchObject({ updatedAt: before.updatedAt, version: before.version + 1 });
+  expect((await visit(server, url)).gallery).toMatchObject({ sections, cover });
+
+  await limitLink();
+  expect((await visit(server, url)).gallery.sections).toEqual([sections[2]]);
+});
