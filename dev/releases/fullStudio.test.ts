@@ -29,7 +29,7 @@ import { readSignedPdf } from '@glassine/core/signatures/settle';
 import { loadTemplates } from '@glassine/core/signatures/templates';
 import { loadTeam } from '@glassine/core/team/team';
 import { restoreItems } from '@glassine/core/trash/trashItems';
-import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
 import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import { loadWorkspaces } from '@glassine/core/workspaces/loadWorkspaces';
 import sharp from 'sharp';

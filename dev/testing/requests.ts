@@ -3,7 +3,7 @@ import { newKey } from '@glassine/core/crypto/random';
 import { dropTarget, openInvitation } from '@glassine/core/requests/drop';
 import { createRequest } from '@glassine/core/requests/fileRequest';
 import type { RequestDraft } from '@glassine/core/requests/rules';
-import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
 import type { Target } from '@glassine/core/uploads/sending/target';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';

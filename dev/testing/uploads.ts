@@ -8,7 +8,7 @@ import { isFile, type FileItem } from '@glassine/core/library/item';
 import { mimeTypeOf } from '@glassine/core/previews/kinds';
 import type { PictureVariants } from '@glassine/core/previews/previews';
 import { createNamer } from '@glassine/core/rules/names';
-import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
 import { sendAtOnce } from '@glassine/core/uploads/sending/storeFile';
 import type { OutgoingFile, Target } from '@glassine/core/uploads/sending/target';
 import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';

@@ -4,7 +4,7 @@ import { createSodiumBoxes } from '@glassine/core/crypto/sodiumBoxes';
 import { createBrowserPreviews } from '@glassine/core/previews/browser/browserPreviews';
 import { dropTarget, type Invitation } from '@glassine/core/requests/drop';
 import { waitForRoom } from '@glassine/core/requests/waitForRoom';
-import { blobTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { blobTransfer } from '@glassine/core/uploads/sending/transfer';
 import { sealInWorkers } from '@glassine/core/uploads/browser/workerSealing';
 import { UploadQueue } from '@glassine/core/uploads/queue/queue';
 import { keepingThumbnails, type ThumbnailOf } from '@glassine/core/uploads/queue/recentThumbnails';

@@ -10,7 +10,7 @@ import { heldBelow, releaseItems, sharedFoldersAbove } from '@glassine/core/requ
 import { settleOwedGrants } from '@glassine/core/sharing/owedGrants';
 import { restoreItems, trashItems } from '@glassine/core/trash/trashItems';
 import { sourceFromItem } from '@glassine/core/uploads/picking/librarySource';
-import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
 import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import { listItems } from '@glassine/core/visitors/sharedItems';
 import { afterAll, expect, onTestFinished, test } from 'vitest';

@@ -2,7 +2,7 @@ import { axiosTransport } from '@glassine/core/api/transport/axiosTransport';
 import { createApi } from '@glassine/core/api/transport/client';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { trashItems } from '@glassine/core/trash/trashItems';
-import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
 import { nameEntries } from '@glassine/core/uploads/picking/placeFiles';
 import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';

@@ -8,7 +8,7 @@ import { queuePicked, redirect } from '@glassine/core/uploads/picking/queuePicke
 import { sourceFromBytes, type SourceFile } from '@glassine/core/uploads/picking/source';
 import { resumeUploads } from '@glassine/core/uploads/queue/resumeBlocked';
 import { canFinishUnaided } from '@glassine/core/uploads/queue/upload';
-import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
 import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { pathsOnServer } from '../../../dev/testing/library';

@@ -7,7 +7,7 @@ import { currentRendition } from '@glassine/core/crypto/renditions';
 import { renameItem } from '@glassine/core/library/renameItem';
 import { purgeItems, trashItems } from '@glassine/core/trash/trashItems';
 import { sourceFromItem } from '@glassine/core/uploads/picking/librarySource';
-import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
 import { savePictures } from '@glassine/core/uploads/sending/storeFile';
 import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import { afterAll, expect, test } from 'vitest';

@@ -7,7 +7,7 @@ import { adoptArrivals } from '@glassine/core/requests/adopt';
 import { GB, MB } from '@glassine/core/rules/sizes';
 import { chargeFor } from '@glassine/core/rules/storageCharge';
 import { purgeItems, trashItems } from '@glassine/core/trash/trashItems';
-import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
 import { savePictures, storeFile } from '@glassine/core/uploads/sending/storeFile';
 import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import fc from 'fast-check';

@@ -7,7 +7,7 @@ import { createFolder } from '@glassine/core/library/createFolder';
 import { updateRecords } from '@glassine/core/library/updateRecords';
 import { GB } from '@glassine/core/rules/sizes';
 import { chargeFor } from '@glassine/core/rules/storageCharge';
-import { bufferTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
 import { sourceFromItem } from '@glassine/core/uploads/picking/librarySource';
 import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { storeFile } from '@glassine/core/uploads/sending/storeFile';

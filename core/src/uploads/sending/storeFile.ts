@@ -9,11 +9,10 @@ import type { FileItem } from '../../library/item';
 import type { PictureVariants } from '../../previews/previews';
 import { repairName } from '../../rules/names';
 import type { Workspace } from '../../workspaces/workspace';
-import { bufferTransfer } from './axiosTransfer';
+import { bufferTransfer, type Payload } from './transfer';
 import { sealPart, sealPictures, type SealedPictures } from './sealing';
 import { sourceFromBytes } from '../picking/source';
 import type { OutgoingFile, Target } from './target';
-import type { Payload } from './transfer';
 import { UploadError } from '../failures';
 import { workspaceTarget } from './workspaceTarget';
 

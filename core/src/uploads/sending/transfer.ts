@@ -1,3 +1,5 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import axios from 'axios';
 import type { Bytes } from '../../bytes';
 
 /** Ciphertext on its way out. The pieces are left apart to save a copy. */
@@ -11,3 +13,25 @@ export interface Payload {
 export type Transfer = (
   request: Payload & { url: string; headers: Record<string, string> },
 ) => Promise<{ status: number; body: string }>;
+
+function transferAs(toBody: (pieces: Bytes[]) => Blob | ArrayBuffer): Transfer {
+  return async ({ url, headers, pieces, signal, onProgress }) => {
+    const { status, data } = await axios.put<string>(url, toBody(pieces), {
+      headers,
+      signal,
+      maxRedirects: 0,
+      responseType: 'text',
+      transformRequest: [],
+      transformResponse: [],
+      validateStatus: null,
+      onUploadProgress: ({ loaded }) => onProgress(loaded),
+    });
+    return { status, body: data };
+  };
+}
+
+/** The fast way in a browser, which streams a `Blob` from outside the page's process. */
+export const blobTransfer = transferAs((pieces) => new Blob(pieces));
+
+/** Works on every device. React Native cannot make a `Blob` from bytes. */
+export const bufferTransfer = transferAs((pieces) => concatBytes(...pieces).buffer);

@@ -1,5 +1,5 @@
 import { keepScreenOn, warnBeforeLeaving } from '@glassine/core/browser/leaving';
-import { blobTransfer } from '@glassine/core/uploads/sending/axiosTransfer';
+import { blobTransfer } from '@glassine/core/uploads/sending/transfer';
 import { watchDrops, pickInBrowser } from '@glassine/core/uploads/browser/pickers';
 import { sealInWorkers } from '@glassine/core/uploads/browser/workerSealing';
 import { HANDLES_ONLY } from '@glassine/core/uploads/picking/heldSources';
