@@ -31,8 +31,9 @@ async function copyPagesForDriver(folder: string): Promise<BuiltPages> {
       html.replace('<script', '<script src="/driver.js"></script>$&'),
     );
   }
-  const library = '@testing-library/dom/dist/@testing-library/dom.umd.min.js';
-  const source = await readFile(createRequire(import.meta.url).resolve(library), 'utf8');
+  const require = createRequire(import.meta.url);
+  const library = require.resolve('@testing-library/dom/dist/@testing-library/dom.umd.min.js');
+  const source = await readFile(library, 'utf8');
   await writeFile(`${pages.app}/driver.js`, `${source}\n;(${prepareForDriver})();`);
   return pages;
 }
