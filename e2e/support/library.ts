@@ -49,4 +49,4 @@ export const storedKeys = (page: Page) =>
 export const untilIndexSaved = (page: Page, timeout?: number) =>
   expect
     .poll(async () => (await storedKeys(page)).join(), { timeout, intervals: [100] })
-    .toContain('manifest');
+    .toMatch(/library\/[\w-]+\/manifest/);

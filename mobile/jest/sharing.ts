@@ -11,6 +11,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const NO_CHANGES = { folders: [], files: [], purgedIds: [], cursor: 'saved', changeNumber: 1 };
 const UNUSED = {
+  isEnded: false,
+  keptName: null,
   exposedAt: null,
   revokedAt: null,
   replacedById: null,

@@ -11,6 +11,7 @@ import type { Keyring } from '../crypto/workspaceKeys';
 import { openGalleryRow } from '../galleries/gallery';
 import { openRequestRow } from '../requests/fileRequest';
 import type { Role } from '../rules/roles';
+import { openLinkRow } from '../sharing/linkStatus';
 import { openRequest } from '../signatures/requests';
 import { openTemplate } from '../signatures/templates';
 
@@ -31,7 +32,7 @@ const asSent = <Row>(_cipher: Cipher, _keyring: Keyring, row: Row): Row => row;
 
 export const ROW_KINDS = {
   galleries: kind({ row: galleryRow, role: 'viewer', open: openGalleryRow }),
-  links: kind({ row: linkRow, role: 'viewer', open: asSent }),
+  links: kind({ row: linkRow, role: 'viewer', open: openLinkRow }),
   requests: kind({ row: requestRow, role: 'editor', open: openRequestRow }),
   signatures: kind({ row: signatureRequestRow, role: 'editor', open: openRequest }),
   templates: kind({ row: templateRow, role: 'editor', open: openTemplate }),

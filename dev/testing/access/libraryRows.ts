@@ -56,6 +56,7 @@ export async function libraryRows(studio: Studio): Promise<Row[]> {
       params,
       body: { keyVersion, items: [{ id, changeNumber, keyWrapped: SEALED }] },
     }),
+    row(trash.postLosses, EDITORS, { params, body: { action: 'delete', ids: [photoId] } }),
     row(trash.postTrash, EDITORS, { params, body: { ids: [photoId] } }),
     row(trash.postRestore, EDITORS, { params, body: { ...change, items: restored } }),
     row(trash.postPurge, OWNER, { params, body: { ids: [deletedId] } }),

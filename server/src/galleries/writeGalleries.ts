@@ -5,6 +5,9 @@ import type { Caller } from '../accounts/authenticate';
 import { forgetActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
 import { galleries } from '../db/schema/galleries';
+import { shares } from '../db/schema/sharing';
+import { announceLinks } from '../sharing/announce';
+import { ofTarget } from '../sharing/conditions';
 import { deleteShares, recheckTarget } from '../sharing/endShares';
 import { saveGrants } from '../sharing/grants';
 import { announce } from '../sync/changeLog';
@@ -87,6 +90,8 @@ export async function changeGallery(
     await saveGrants(tx, workspaceId, grants);
     if (written?.swappedIds.length)
       await announceSwaps(tx, { id, workspaceId }, written.swappedIds);
+    // A link that deletions ended works again once its gallery has photos.
+    if (contents) await announceLinks(tx, and(ofTarget(workspaceId, id), shares.hasLostItems));
     await announceToGuests(tx, id);
     await announce(tx, 'galleries', { workspaceId, id });
   });

@@ -1,7 +1,10 @@
 import { DELIVERY_TYPES } from '@glassine/core/api/contracts/sharing';
 import type { TargetType } from '@glassine/core/crypto/shareKeys';
-import { and, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { galleryItems } from '../db/schema/galleries';
+import { folders } from '../db/schema/library';
 import { shareLinks, shares } from '../db/schema/sharing';
+import { files } from '../db/schema/uploads';
 
 type Condition = SQL | undefined;
 
@@ -31,3 +34,19 @@ export const sharesNaming = (workspaceId: string, ids: SQL): SQL => sql`(
   union
   select id from ${shares}, unnest(target_ids) as listed
   where workspace_id = ${workspaceId} and target_type = 'list' and listed in (table named))`;
+
+/** A query for the ids of those of a share's files and folders that are not deleted. */
+export const liveTargets = sql`
+  select id from ${files} where id = any(${shares}.target_ids) and deleted_at is null
+  union all
+  select id from ${folders} where id = any(${shares}.target_ids) and deleted_at is null`;
+
+/** A query for a gallery's files that are not deleted. More conditions can follow it. */
+export const liveFilesOf = (galleryId: Column): SQL => sql`
+  select from ${galleryItems} join ${files} on ${files.id} = ${galleryItems.fileId}
+  where ${galleryItems.galleryId} = ${galleryId} and ${files.deletedAt} is null`;
+
+/** The offset keeps the planner from reading every gallery's files at once, for a page of links. */
+export const hasEnded = sql<boolean>`case when ${shares.targetType} = 'gallery'
+  then ${shares.hasLostItems} and not exists (${liveFilesOf(shares.targetId)} offset 0)
+  else not exists (${liveTargets}) end`;

@@ -8,7 +8,7 @@ import { shareLinks, shares } from '../db/schema/sharing';
 import { linkDownloads, linkOpens, visitors } from '../db/schema/visitors';
 import type { Reader, RowSource } from '../sync/rowSource';
 import { requireLink } from './access';
-import { isDelivery } from './conditions';
+import { hasEnded, isDelivery } from './conditions';
 
 const isClientOpen = not(linkOpens.isOwnerOpen);
 
@@ -40,6 +40,8 @@ function findLinks(ctx: Context, { workspaceId }: Reader, slice: Slice): Promise
       firstTargetId: sql<string>`${shares.targetIds}[1]`,
       targetCount: sql<number>`cardinality(${shares.targetIds})`,
       hasPasscode: sql<boolean>`${shareLinks.passcodeHash} is not null`,
+      isEnded: hasEnded,
+      keptName: shares.keptName,
       lastOpenedAt: lastOpen.openedAt,
       lastOpenedBy: sql<string | null>`coalesce(${visitors.label}, ${visitors.email})`,
       downloadCount: downloadCount(eq(linkDownloads.linkId, shareLinks.id)),

@@ -47,6 +47,7 @@ async function owedItems(
       union all
       select share_id, ${files.id}, false from named
       join ${galleryItems} on ${galleryItems.galleryId} = named.id
+        and ${galleryItems.galleryId} = any(array(select id from named))
       join ${files} on ${files.id} = ${galleryItems.fileId} and ${liveFile} and not ${files.isHeld}
       union all
       select named.share_id, section.id, false from named
@@ -56,6 +57,7 @@ async function owedItems(
     )
     select inside.share_id as "shareId", array_agg(inside.id) as "itemIds"
     from inside left join ${grants} on ${grants.shareId} = inside.share_id and item_id = inside.id
+      and ${grants.shareId} = any(array(select share_id from named))
     where item_id is null or (ordered and position is null)
     group by inside.share_id`);
   return new Map(rows.map(({ shareId, itemIds }) => [shareId, itemIds]));
@@ -64,7 +66,10 @@ async function owedItems(
 type Settled = typeof settledGrants.$inferSelect;
 
 /** The shares whose link, gallery or contents have changed since then. No other can be owed a key. */
-function hasChangedSince({ workspaceId, changeNumber, rowNumber }: Settled): SQL {
+async function sharesChangedSince(
+  db: Database,
+  { workspaceId, changeNumber, rowNumber }: Settled,
+): Promise<string[]> {
   const changedRows = (kind: RowKind): SQL => sql`select row_id from ${rowChanges}
     where workspace_id = ${workspaceId} and number > ${rowNumber} and kind = ${kind}`;
   const isChanged = sql`workspace_id = ${workspaceId} and change_number > ${changeNumber}`;
@@ -80,9 +85,10 @@ function hasChangedSince({ workspaceId, changeNumber, rowNumber }: Settled): SQL
     select id from changed
     union select gallery_id from ${galleryItems} where file_id = any(array(select id from changed))
     union ${changedRows('galleries')}`;
-  return sql`${shares.id} = any(array(
+  const { rows } = await db.execute<{ id: string }>(sql`
     ${sharesNaming(workspaceId, targets)}
-    union select share_id from ${shareLinks} where ${shareLinks.id} = any(array(${changedRows('links')}))))`;
+    union select share_id from ${shareLinks} where id = any(array(${changedRows('links')}))`);
+  return rows.map(({ id }) => id);
 }
 
 /** Devices ask after every change, so only what changed since nothing was owed is looked at. */
@@ -100,8 +106,8 @@ async function newlyOwedItems(
     .where(eq(workspaces.id, workspaceId));
   if (!known) throw notFound('workspace');
   const { changeNumber, settled } = known;
-  const mayBeOwed =
-    settled && settled.rowNumber >= forgottenUpTo ? hasChangedSince(settled) : undefined;
+  const isInLog = settled && settled.rowNumber >= forgottenUpTo;
+  const mayBeOwed = isInLog ? isAnyOf(shares.id, await sharesChangedSince(db, settled)) : undefined;
 
   const owed = await owedItems(db, workspaceId, and(isOpen, mayBeOwed));
   if (owed.size === 0) {

@@ -9,6 +9,7 @@ import { placeItems, swapRecords } from '../library/rewriteItems';
 import { liveDepths, setDepths, wasDeletedWith } from '../library/tree';
 import { saveGrants } from '../sharing/grants';
 import { requireCurrentKey } from '../workspaces/beginChange';
+import { followInLinks } from './followInLinks';
 
 /** Items that someone else has restored or purged meanwhile are passed over. */
 export async function restoreItems(
@@ -60,4 +61,5 @@ export async function restoreItems(
   await placeItems(change, null, atRoot);
   await saveGrants(tx, workspace.id, body.grants);
   await announceChangedFiles(tx, workspace);
+  await followInLinks(tx, workspace);
 }

@@ -8,6 +8,7 @@ import { announceChangedFiles } from '../galleries/announce';
 import type { TreeChange } from '../library/changeTree';
 import { isLive, subtreesOf } from '../library/tree';
 import { closeRequestsInto } from '../requests/closeRequests';
+import { followInLinks } from './followInLinks';
 
 /** Ids that are deleted already are passed over, so two people may delete the same thing. */
 export async function trashItems(
@@ -41,4 +42,5 @@ export async function trashItems(
     .where(and(isAnyOf(files.id, ids), isLive(files, workspace.id)));
   await closeRequestsInto(ctx, tx, folderIds);
   await announceChangedFiles(tx, workspace);
+  await followInLinks(tx, workspace);
 }

@@ -81,6 +81,10 @@ export const linkRow = z.object({
   exposedAt: time.nullable(),
   revokedAt: time.nullable(),
   replacedById: id.nullable(),
+  /** All that it led to has been deleted. It works again if any of that is restored. */
+  isEnded: z.boolean(),
+  /** Its first item's record and key, once that item has been deleted. */
+  keptName: z.object({ nameEnc: z.string(), keyWrapped: z.string(), keyVersion }).nullable(),
   /** The rest counts clients only. */
   lastOpenedAt: time.nullable(),
   lastOpenedBy: z.string().nullable(),

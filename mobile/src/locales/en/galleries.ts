@@ -4,6 +4,7 @@ export const galleries = {
   photoCount_one: '{{count, number}} photo',
   photoCount_other: '{{count, number}} photos',
   draft: 'Draft',
+  ended: 'Ended',
   unread: '{{count}} new',
   gone: 'This gallery is no longer available',
   emptyTitle: 'No galleries yet',
@@ -38,6 +39,8 @@ export const galleries = {
     deleted: 'Gallery deleted',
   },
   photos: {
+    endedTitle: 'This gallery has ended',
+    endedMessage: 'Its photos were deleted. Restore them or add others, and its links work again.',
     add: 'Add photos',
     added_one: 'Added 1 photo',
     added_other: 'Added {{count, number}} photos',

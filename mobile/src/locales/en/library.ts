@@ -53,12 +53,12 @@ export const library = {
     done_one: 'Moved “{{name}}” to {{folder}}',
     done_other: 'Moved {{count, number}} items to {{folder}}',
   },
-  closesRequests: {
-    title: 'Delete this destination?',
-    message_one: 'The file request “{{title}}” sends its files here. It will close for good.',
-    message_other:
-      '{{count}} file requests, such as “{{title}}”, send their files here. They will close for good.',
-    confirm: 'Delete and close',
+  askFirst: {
+    delete_one: 'Delete “{{name}}”?',
+    delete_other: 'Delete {{count, number}} items?',
+    move_one: 'Move “{{name}}”?',
+    move_other: 'Move {{count, number}} items?',
+    deleteAndClose: 'Delete and close',
   },
   deleted_one: 'Moved “{{name}}” to Recently Deleted',
   deleted_other: 'Moved {{count, number}} items to Recently Deleted',

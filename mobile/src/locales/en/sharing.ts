@@ -67,6 +67,7 @@ export const sharing = {
   status: {
     unopened: 'Not opened by client',
     opened: 'Opened by client',
+    ended: 'Ended',
     expired: 'Expired',
     revoked: 'Revoked',
   },
@@ -85,6 +86,29 @@ export const sharing = {
     folder: 'Folder',
     list: 'Files',
     gallery: 'Gallery',
+  },
+  losses: {
+    galleryEnds: 'The gallery “{{name}}” will be empty.',
+    gallery_one: 'The gallery “{{name}}” will lose 1 photo.',
+    gallery_other: 'The gallery “{{name}}” will lose {{count, number}} photos.',
+    linkEnds_one: 'The link to “{{name}}” will stop working.',
+    linkEnds_other: '{{count, number}} links to “{{name}}” will stop working.',
+    link_one: 'People with a link to “{{name}}” will lose 1 file.',
+    link_other: 'People with a link to “{{name}}” will lose {{count, number}} files.',
+    more_one: '1 more gallery or link is affected.',
+    more_other: '{{count, number}} more galleries and links are affected.',
+    requests_one: 'The file request “{{name}}” sends its files here. It will close for good.',
+    requests_other:
+      '{{count}} file requests, such as “{{name}}”, send their files here. They will close for good.',
+  },
+  lostForGood: {
+    galleryEnds: 'The gallery “{{name}}” will stay empty.',
+    gallery_one: '1 photo will never return to the gallery “{{name}}”.',
+    gallery_other: '{{count, number}} photos will never return to the gallery “{{name}}”.',
+    linkEnds_one: 'The link to “{{name}}” will never work again.',
+    linkEnds_other: '{{count, number}} links to “{{name}}” will never work again.',
+    link_one: '1 file will never return to the link to “{{name}}”.',
+    link_other: '{{count, number}} files will never return to the link to “{{name}}”.',
   },
   link: {
     title: 'Link',
@@ -115,6 +139,8 @@ export const sharing = {
     seeReplacement: 'See the new link',
     exposedTitle: 'Replace this link',
     exposed: 'An app altered it on the way, so its key reached our server. We didn’t keep it.',
+    ended: 'What this link led to has been deleted.',
+    seeDeleted: 'Recently Deleted',
     paused: 'This link is paused until the gallery is published again.',
   },
 } as const;

@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { formatAgo, joinFacts } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useGalleryNews } from '../../state/activity/useGalleryNews';
+import { useHasEnded } from '../../state/galleries/useGalleries';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useOtherWorkspaceName } from '../../state/workspaces/useWorkspace';
 import { makeStyles, radius, space } from '../../theme';
@@ -30,6 +31,7 @@ export function GalleryCard({
   const navigation = useAppNavigation();
   const { id, title, itemCount, publishedAt, focalPoint } = gallery;
   const { unread, line } = useGalleryNews(id);
+  const hasEnded = useHasEnded(gallery);
   const cover = coverOf(gallery, useLibrary(gallery.workspaceId));
   const elsewhere = useOtherWorkspaceName(gallery.workspaceId);
   const photos = t('photoCount', { count: itemCount });
@@ -55,6 +57,7 @@ export function GalleryCard({
         )}
         <Stack row gap="xs" style={styles.pills}>
           {publishedAt === null && <Pill label={t('draft')} />}
+          {hasEnded && <Pill label={t('ended')} />}
           {unread > 0 && <Pill tone="news" label={t('unread', { count: unread })} />}
         </Stack>
       </Stack>

@@ -10,6 +10,7 @@ import { Segments } from '../../components/controls/Segments';
 import { Screen } from '../../components/screen/Screen';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useGalleryNews } from '../../state/activity/useGalleryNews';
+import { useHasEnded } from '../../state/galleries/useGalleries';
 import { useGalleryEditor } from '../../state/galleries/useGalleryEditor';
 import { size, useIsWide } from '../../theme';
 import { GalleryActivity } from '../activity/GalleryActivity';
@@ -37,6 +38,7 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
   const editor = useGalleryEditor(open, gallery.id);
   const photos = usePhotos(editor, gallery.id);
   const commands = useGalleryCommands(photos, gallery);
+  const hasEnded = useHasEnded(gallery);
   const { unread } = useGalleryNews(gallery.id);
 
   const tabs = TABS.filter((one) => editor.canEdit || one !== 'design');
@@ -69,8 +71,10 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
                 onPress={commands.preview}
               />
             )}
-            {isWide && <Button small {...main} />}
-            {!isWide && !isDraft && <IconButton variant="glass" icon="share-outline" {...main} />}
+            {isWide && !hasEnded && <Button small {...main} />}
+            {!isWide && !isDraft && !hasEnded && (
+              <IconButton variant="glass" icon="share-outline" {...main} />
+            )}
             <MenuButton variant="glass" label={t('common:more')} items={commands.menu} />
           </>
         )
@@ -88,7 +92,7 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
       floating={tab === 'photos' && editor.canEdit && <PhotosBar photos={photos} />}
       footer={isDraft && editor.canEdit && !isWide && !isSelecting && <Button {...main} />}
     >
-      {tab === 'photos' && <PhotosTab photos={photos} />}
+      {tab === 'photos' && <PhotosTab photos={photos} hasEnded={hasEnded} />}
       {tab === 'design' && (
         <DesignTab editor={editor} gallery={gallery} files={photos.files} commands={commands} />
       )}

@@ -41,8 +41,10 @@ it('shows a deletion at once, and takes it back with the reason when it fails', 
   const refused = jest.spyOn(toast, 'error').mockImplementation(() => undefined);
   let cutOff!: (error: Error) => void;
   const answer = new Promise<never>((_, reject) => (cutOff = reject));
-  const send = ({ url }: { url: string }) =>
-    url.endsWith('/trash') ? answer : Promise.reject(new Error('No network'));
+  async function send({ url }: { url: string }): Promise<any> {
+    if (url.endsWith('/losses')) return { status: 200, body: '{"losses":[],"total":0}' };
+    return url.endsWith('/trash') ? answer : Promise.reject(new Error('No network'));
+  }
   await show(shoot.id, 'owner', createApi({ baseUrl: '', transport: { text: send, bytes: send } }));
   expect(menuEntries()).toEqual(expect.arrayContaining(['New folder', 'Share', 'Rename', 'Move']));
 

@@ -1,5 +1,5 @@
 import type { Link } from '@glassine/core/api/contracts/sharing';
-import { linkStatus } from '@glassine/core/sharing/linkStatus';
+import { isWorking, linkStatus } from '@glassine/core/sharing/linkStatus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +10,8 @@ const FILTERS = ['all', 'unopened', 'opened', 'ended'] as const;
 export type Filter = (typeof FILTERS)[number];
 
 export function passes(link: Link, filter: Filter): boolean {
-  const status = linkStatus(link, Date.now());
-  if (filter === 'ended') return status === 'expired' || status === 'revoked';
-  return filter === 'all' || filter === status;
+  if (filter === 'ended') return !isWorking(link, Date.now());
+  return filter === 'all' || filter === linkStatus(link, Date.now());
 }
 
 interface Props {

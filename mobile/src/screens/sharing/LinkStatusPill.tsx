@@ -8,6 +8,7 @@ import type { Tone } from '../../theme';
 const TONES: Record<LinkStatus, Tone> = {
   unopened: 'accent',
   opened: 'success',
+  ended: 'muted',
   expired: 'muted',
   revoked: 'muted',
 };

@@ -16,9 +16,9 @@ import { joinFacts } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAccount } from '../../state/accounts/useAccount';
 import { useDrafts } from '../../state/signatures/drafts';
-import { useRefreshSignatures } from '../../state/signatures/requests';
 import { useTemplates } from '../../state/signatures/templates';
 import { useAttempt } from '../../state/useAttempt';
+import { useRefreshRows } from '../../state/workspaces/useRows';
 import { space } from '../../theme';
 
 function TemplateRow({
@@ -30,7 +30,7 @@ function TemplateRow({
   const { api } = useAccount();
   const navigation = useAppNavigation();
   const attempt = useAttempt();
-  const refresh = useRefreshSignatures();
+  const refresh = useRefreshRows();
 
   async function remove(): Promise<void> {
     const question = { title: t('templates.removeTitle'), message: t('templates.removeMessage') };

@@ -1,7 +1,7 @@
 import { recordHandOver } from '@glassine/core/api/contracts/signatures';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../state/accounts/useAccount';
-import { useRefreshSignatures } from '../../state/signatures/requests';
+import { useRefreshRows } from '../../state/workspaces/useRows';
 
 interface Invitation {
   subject(title: string): string;
@@ -13,7 +13,7 @@ interface Invitation {
 export function useInvitation(): Invitation {
   const { t } = useTranslation('signatures');
   const { api } = useAccount();
-  const refresh = useRefreshSignatures();
+  const refresh = useRefreshRows();
   return {
     subject: (title) => t('mail.subject', { title }),
     message: (title, url) => t('mail.body', { title, url }),

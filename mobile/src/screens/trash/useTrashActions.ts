@@ -1,6 +1,7 @@
 import type { DeletedItem } from '@glassine/core/library/library';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import { formatBytes } from '@glassine/core/rules/sizes';
+import { lossesFrom } from '@glassine/core/trash/losses';
 import { purgeItems, restoreItems } from '@glassine/core/trash/trashItems';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/feedback/toast';
@@ -11,6 +12,7 @@ import { useOpenWorkspace, useWorkspace } from '../../state/workspaces/useWorksp
 import { folderName } from '../library/actions/organise';
 import { shortened } from '../library/shortened';
 import { useShowInLibrary } from '../library/useShowInLibrary';
+import { describeLosses } from '../sharing/describeLosses';
 
 type Action = (deleted: readonly DeletedItem[]) => void;
 
@@ -47,9 +49,14 @@ export function useTrashActions(): TrashActions {
 
   async function purge(deleted: readonly DeletedItem[]): Promise<void> {
     const name = shortened(deleted[0]?.item.name ?? '');
+    const losses = await lossesFrom(open, { action: 'purge', ids: idsOf(deleted) });
+    const sentences = [
+      t('confirm.message', { size: sizeOf(deleted) }),
+      ...describeLosses(open, losses, 'lostForGood'),
+    ];
     const isSure = await confirm({
       title: t('confirm.title', { count: deleted.length, name }),
-      message: t('confirm.message', { size: sizeOf(deleted) }),
+      message: sentences.join('\n\n'),
       confirmLabel: t('deleteNow'),
       destructive: true,
     });

@@ -12,7 +12,8 @@ export function useMarkRead(): (what: { subjectId?: string; entryId?: string }) 
   const hub = useWorkspaceHub();
   return useCallback(
     async (what) => {
-      const mark = hub.list('news').rows.reduce((most, news) => Math.max(most, news.mark), 0);
+      const known = hub.list('news').rows.filter(({ id }) => id === (what.subjectId ?? id));
+      const mark = known.reduce((most, news) => Math.max(most, news.mark), 0);
       await api.call(markRead, { body: { ...what, mark } });
       await hub.syncRows();
     },

@@ -2,7 +2,7 @@ import { listActivity, type ActivityEntry } from '@glassine/core/api/contracts/a
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import type { UnreadableFeedRow } from '@glassine/core/sync/rowIndex';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useAccount } from '../accounts/useAccount';
 import { useRows } from '../workspaces/useRows';
 import { useSavedRead } from '../workspaces/useSavedRead';
@@ -37,7 +37,8 @@ function isIn({ subjectId, visitorId }: FeedScope, entry: FeedEntry): boolean {
 export function useFeed({ subjectId, visitorId }: FeedScope): Feed {
   const account = useAccount();
   const savedRead = useSavedRead();
-  const { all, leftOutUpTo, isComplete, error, refetch } = useRows('entries');
+  // A crowd changes the list many times a second, which must not hold up a tap or a scroll.
+  const { all, leftOutUpTo, isComplete, error, refetch } = useDeferredValue(useRows('entries'));
   const [isAtEnd, setAtEnd] = useState(false);
   const recent = useMemo(
     () => all.filter((entry) => isIn({ subjectId, visitorId }, entry)),

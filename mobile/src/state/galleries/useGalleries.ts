@@ -3,13 +3,27 @@ import type { Gallery } from '@glassine/core/galleries/gallery';
 import { loadContents } from '@glassine/core/galleries/loadGalleries';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { useRows, type Rows } from '../workspaces/useRows';
 import { useSavedRead } from '../workspaces/useSavedRead';
+import { useWorkspaceHub } from '../workspaces/useWorkspace';
 
 export const arrangementKey = (galleryId: string): string[] => ['galleries', galleryId];
 
 /** The galleries of every workspace, last changed first. */
 export const useGalleries = (): Rows<Gallery> => useRows('galleries');
+
+/** Deleting files has emptied a gallery that clients were sent. */
+export function useHasEnded({ id, itemCount, publishedAt }: Gallery): boolean {
+  const hub = useWorkspaceHub();
+  return useSyncExternalStore(
+    hub.subscribe,
+    () =>
+      itemCount === 0 &&
+      publishedAt !== null &&
+      hub.list('links').rows.some((link) => link.isEnded && link.firstTargetId === id),
+  );
+}
 
 export function useArrangement(
   open: OpenWorkspace,

@@ -18,6 +18,7 @@ export function useLinkTarget({
   targetType,
   firstTargetId,
   targetCount,
+  deletedName,
 }: SentLink): LinkTarget {
   const { t } = useTranslation('sharing');
   const library = useLibrary(workspaceId);
@@ -31,11 +32,12 @@ export function useLinkTarget({
   }
 
   const item = library.get(firstTargetId);
+  const name = item?.name ?? deletedName;
   if (targetCount === 1) {
-    return { title: item?.name ?? t(`target.${library.isComplete ? 'gone' : targetType}`), item };
+    return { title: name ?? t(`target.${library.isComplete ? 'gone' : targetType}`), item };
   }
-  const title = item
-    ? t('target.andMore', { name: item.name, count: targetCount - 1 })
+  const title = name
+    ? t('target.andMore', { name, count: targetCount - 1 })
     : t('target.items', { count: targetCount });
   return { title, item };
 }

@@ -1,12 +1,9 @@
-import {
-  listLinkVisitors,
-  type Link,
-  type LinkVisitor,
-} from '@glassine/core/api/contracts/sharing';
+import { listLinkVisitors, type LinkVisitor } from '@glassine/core/api/contracts/sharing';
+import type { OpenedRow } from '@glassine/core/sync/rowKinds';
 import { useRows, type Rows } from '../workspaces/useRows';
 import { usePagedList, type PagedList } from '../workspaces/useSavedRead';
 
-export type SentLink = Link & { workspaceId: string };
+export type SentLink = OpenedRow<'links'>;
 
 export const useLinks = (): Rows<SentLink> => useRows('links');
 

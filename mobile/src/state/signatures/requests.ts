@@ -3,13 +3,7 @@ import { isAtLeast } from '@glassine/core/rules/roles';
 import { loadReason, type SignatureRequest, type Signer } from '@glassine/core/signatures/requests';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import {
-  useRefreshRows,
-  useRows,
-  useScreenRow,
-  type Rows,
-  type ScreenRow,
-} from '../workspaces/useRows';
+import { useRows, useScreenRow, type Rows, type ScreenRow } from '../workspaces/useRows';
 import { useSavedRead } from '../workspaces/useSavedRead';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 
@@ -45,5 +39,3 @@ export function useReason(request: SignatureRequest, { reasonEnc }: Signer): str
     staleTime: Infinity,
   }).data;
 }
-
-export const useRefreshSignatures = useRefreshRows;

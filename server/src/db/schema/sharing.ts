@@ -1,3 +1,4 @@
+import type { Link } from '@glassine/core/api/contracts/sharing';
 import { TARGET_TYPES } from '@glassine/core/crypto/shareKeys';
 import type { LinkRights } from '@glassine/core/rules/linkRights';
 import { sql } from 'drizzle-orm';
@@ -33,6 +34,10 @@ export const shares = pgTable(
     shareKeyWrapped: bytea().notNull(),
     keyVersion: integer().notNull(),
     brandKeyWrapped: bytea(),
+    /** Tells a gallery that deletions emptied from one that has had no photos yet. */
+    hasLostItems: boolean().notNull().default(false),
+    /** Ciphertext that names the first target after it has been purged. */
+    keptName: jsonb().$type<Link['keptName']>(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -80,6 +85,9 @@ export const shareLinks = pgTable(
     index().on(table.workspaceId, table.createdAt, table.id),
     index().on(table.shareId),
     index().on(table.createdBy),
+    index()
+      .on(table.workspaceId)
+      .where(sql`${table.withdrawnAt} is not null`),
   ],
 );
 

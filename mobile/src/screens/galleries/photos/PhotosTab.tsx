@@ -30,9 +30,11 @@ function linesOf(section: ShownSection, grid: Grid): Line[] {
 function Placeholder({
   photos: { editor, query, isLoaded, setErrand },
   grid,
+  hasEnded,
 }: {
   photos: Photos;
   grid: Grid;
+  hasEnded: boolean;
 }): ReactNode {
   const { t } = useTranslation('galleries', { keyPrefix: 'photos' });
   if (!isLoaded)
@@ -41,13 +43,16 @@ function Placeholder({
   return (
     <EmptyState
       icon="images-outline"
-      title={t('emptyTitle')}
-      {...(editor.canEdit && { message: t('emptyMessage'), action: add })}
+      title={t(hasEnded ? 'endedTitle' : 'emptyTitle')}
+      {...(editor.canEdit && {
+        message: t(hasEnded ? 'endedMessage' : 'emptyMessage'),
+        action: add,
+      })}
     />
   );
 }
 
-export function PhotosTab({ photos }: { photos: Photos }): ReactNode {
+export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: boolean }): ReactNode {
   const { editor, sections, files, selection, errand, query } = photos;
   const { width, side } = useScreenLayout();
   const isWide = useIsWide();
@@ -97,7 +102,7 @@ export function PhotosTab({ photos }: { photos: Photos }): ReactNode {
         }
         onRefresh={() => query.refetch({ throwOnError: true })}
         ListHeaderComponent={<PhotosHeading photos={photos} />}
-        ListEmptyComponent={<Placeholder photos={photos} grid={grid} />}
+        ListEmptyComponent={<Placeholder photos={photos} grid={grid} hasEnded={hasEnded} />}
       />
       {drag && <DragBadge drag={drag} />}
     </>

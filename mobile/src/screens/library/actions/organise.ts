@@ -3,14 +3,15 @@ import type { FolderItem, Item } from '@glassine/core/library/item';
 import type { Tree } from '@glassine/core/library/library';
 import { moveItems, undoMove } from '@glassine/core/library/moveItems';
 import { renameItem, withExtension } from '@glassine/core/library/renameItem';
-import type { FileRequest } from '@glassine/core/requests/fileRequest';
 import { fitsUnder, tooDeep } from '@glassine/core/rules/depth';
 import { itemName } from '@glassine/core/rules/names';
+import { lossesFrom } from '@glassine/core/trash/losses';
 import { restoreItems, trashItems } from '@glassine/core/trash/trashItems';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { toast } from '../../../components/feedback/toast';
 import { confirm, prompt } from '../../../components/sheet/ask';
 import { i18n } from '../../../locales/i18n';
+import { describeLosses } from '../../sharing/describeLosses';
 import { countAndName, shortened } from '../shortened';
 
 const t = i18n.getFixedT(null, 'library');
@@ -62,12 +63,31 @@ export async function askToRename(open: OpenWorkspace, item: Item): Promise<void
   });
 }
 
+/** Asks only when clients would lose something. They see it go at once, which Undo cannot take back. */
+async function mayTakeFromClients(
+  open: OpenWorkspace,
+  items: readonly Item[],
+  action: 'delete' | 'move',
+  parentId?: string | null,
+): Promise<boolean> {
+  const losses = await lossesFrom(open, { action, parentId, ids: items.map(({ id }) => id) });
+  const sentences = describeLosses(open, losses);
+  if (sentences.length === 0) return true;
+  return confirm({
+    title: t(`askFirst.${action}`, countAndName(items)),
+    message: sentences.join('\n\n'),
+    confirmLabel: t(losses.closing.length > 0 ? 'askFirst.deleteAndClose' : `actions.${action}`),
+    destructive: action === 'delete',
+  });
+}
+
 export async function moveWithUndo(
   open: OpenWorkspace,
   items: readonly Item[],
   folderId: string | null,
 ): Promise<void> {
   const ids = items.map(({ id }) => id);
+  if (!(await mayTakeFromClients(open, items, 'move', folderId))) return;
   const moved = await moveItems(open, ids, folderId);
   const message = t('move.done', {
     ...countAndName(items),
@@ -76,29 +96,9 @@ export async function moveWithUndo(
   offerUndo(message, () => undoMove(open, moved));
 }
 
-/** Undo brings a folder back, but not the requests that its deletion closed. */
-async function mayClose(requests: readonly FileRequest[]): Promise<boolean> {
-  const [first] = requests;
-  if (!first) return true;
-  return confirm({
-    title: t('closesRequests.title'),
-    message: t('closesRequests.message', { count: requests.length, title: first.title }),
-    confirmLabel: t('closesRequests.confirm'),
-    destructive: true,
-  });
-}
-
-export async function deleteWithUndo(
-  open: OpenWorkspace,
-  items: readonly Item[],
-  requests: readonly FileRequest[] = [],
-): Promise<void> {
+export async function deleteWithUndo(open: OpenWorkspace, items: readonly Item[]): Promise<void> {
   const ids = items.map(({ id }) => id);
-  const closing = requests.filter(
-    ({ status, folderId }) =>
-      status !== 'expired' && open.library.path(folderId).some(({ id }) => ids.includes(id)),
-  );
-  if (!(await mayClose(closing))) return;
+  if (!(await mayTakeFromClients(open, items, 'delete'))) return;
   await trashItems(open, ids);
   offerUndo(t('deleted', countAndName(items)), () => restoreItems(open, ids));
 }

@@ -8,7 +8,6 @@ import type { MenuItem } from '../../../services/types/views';
 import { useSave } from '../../../state/downloads/useSave';
 import { useNewGallery } from '../../../state/galleries/useNewGallery';
 import { askToRelease } from '../../../state/requests/held';
-import { useRequests } from '../../../state/requests/queries';
 import { useShare } from '../../../state/sharing/useShare';
 import { useCopyToWorkspace } from '../../../state/team/useCopyToWorkspace';
 import { useAttempt } from '../../../state/useAttempt';
@@ -49,7 +48,6 @@ export function useItemActions(): Result {
   const { t } = useTranslation(['library', 'requests']);
   const open = useOpenWorkspace();
   const canEdit = isAtLeast(useWorkspace().role, 'editor');
-  const { data: requests } = useRequests();
   const attempt = useAttempt();
   const share = useShare();
   const newGallery = useNewGallery();
@@ -70,7 +68,7 @@ export function useItemActions(): Result {
       rename: ([item]) => item && askToRename(open, item),
       move,
       copyToWorkspace,
-      delete: (items) => deleteWithUndo(open, items, requests),
+      delete: (items) => deleteWithUndo(open, items),
     };
 
     function offered(names: ActionName[], items: readonly Item[]): Entry[] {
@@ -95,7 +93,7 @@ export function useItemActions(): Result {
         ...offered(organising, items),
       ],
     };
-  }, [t, open, canEdit, requests, attempt, share, newGallery, copyToWorkspace, save]);
+  }, [t, open, canEdit, attempt, share, newGallery, copyToWorkspace, save]);
 
   return { actions, moving, stopMoving: () => move(undefined) };
 }

@@ -65,6 +65,8 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
   const canEdit = isAtLeast(open.workspace.role, 'editor');
   const canSend = canEdit && isWorking(link, open.clock.now());
   const subject = target.gallery ?? (target.item && link.targetCount === 1 ? [target.item] : []);
+  // Restoring its files would bring an ended link back.
+  const canRevoke = canEdit && isWorking({ ...link, isEnded: false }, open.clock.now());
   useReadActivity(link.id);
 
   const change = (): void => attempt(() => setChanging(true));
@@ -110,21 +112,23 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
       <Section
         title={t('settings')}
         action={
-          canEdit && link.revokedAt === null
+          canEdit && link.revokedAt === null && !link.isEnded
             ? { label: t('change'), 'aria-label': t('changeTitle'), onPress: change }
             : undefined
         }
       >
         <Settings link={link} />
       </Section>
-      {canSend && (
+      {canRevoke && (
         <Group>
-          <SettingRow
-            icon="refresh-outline"
-            label={t('replace')}
-            trailing={null}
-            onPress={replace}
-          />
+          {canSend && (
+            <SettingRow
+              icon="refresh-outline"
+              label={t('replace')}
+              trailing={null}
+              onPress={replace}
+            />
+          )}
           <SettingRow
             destructive
             icon="close-circle-outline"

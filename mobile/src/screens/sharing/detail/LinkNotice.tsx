@@ -35,6 +35,7 @@ export function LinkNotice({ link, target, remedies }: Props): ReactNode {
       />
     );
   }
+  if (link.isEnded) return <Banner tone="muted" icon="trash-outline" message={t('ended')} />;
   if (expiresAt !== null && expiresAt <= Date.now()) {
     const action = remedies && { label: t('extend'), onPress: remedies.change };
     return (

@@ -10,7 +10,8 @@ import { toast } from '../../../components/feedback/toast';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/useServices';
 import { useAccount } from '../../../state/accounts/useAccount';
-import { useRefreshSignatures, useWorkspaceOf } from '../../../state/signatures/requests';
+import { useWorkspaceOf } from '../../../state/signatures/requests';
+import { useRefreshRows } from '../../../state/workspaces/useRows';
 import { useLetterer } from '../pdf/useLetterer';
 import { useInvitation } from '../useInvitation';
 
@@ -33,7 +34,7 @@ export function useSend(workspaceId: string): Sender {
   const { composeMail, haptic } = useServices();
   const navigation = useAppNavigation();
   const workspaceOf = useWorkspaceOf();
-  const refresh = useRefreshSignatures();
+  const refresh = useRefreshRows();
   const invitation = useInvitation();
   const { letter, workshop } = useLetterer();
   const [isSent, setSent] = useState(false);

@@ -27,7 +27,7 @@ import { TextField } from '../../../components/form/TextField';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../state/accounts/useAccount';
-import { useRefreshSignatures } from '../../../state/signatures/requests';
+import { useRefreshRows } from '../../../state/workspaces/useRows';
 import { useTheme } from '../../../theme';
 import { useLetterer } from '../pdf/useLetterer';
 
@@ -108,7 +108,7 @@ export function CountersignForm({
       });
     },
     onSuccess: onSigned,
-    onSettled: useRefreshSignatures(),
+    onSettled: useRefreshRows(),
   });
 
   function submit(): void {

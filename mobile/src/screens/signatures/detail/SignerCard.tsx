@@ -15,11 +15,8 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../state/accounts/useAccount';
 import { useSignedName } from '../../../state/signatures/checks';
-import {
-  useReason,
-  useRefreshSignatures,
-  useWorkspaceOf,
-} from '../../../state/signatures/requests';
+import { useReason, useWorkspaceOf } from '../../../state/signatures/requests';
+import { useRefreshRows } from '../../../state/workspaces/useRows';
 import { HandOver } from '../../sharing/HandOver';
 import { useInvitation } from '../useInvitation';
 import { Timeline } from './Timeline';
@@ -43,7 +40,7 @@ function Chasing({ request, signer, linkId }: Props & { linkId: string }): React
     mutationFn: () => account.api.call(remindSigner, { params: { id, seat: signer.seat } }),
     onSuccess: () => toast.success(t('signer.reminded'), { description: signer.email }),
     onError: (error) => toast.error(error),
-    onSettled: useRefreshSignatures(),
+    onSettled: useRefreshRows(),
   });
 
   return (

@@ -20,9 +20,10 @@ import type { MenuItem } from '../../../services/types/views';
 import { useAccount } from '../../../state/accounts/useAccount';
 import { useSaveDownload } from '../../../state/downloads/useSaveDownload';
 import { latestPdfQuery } from '../../../state/signatures/documents';
-import { useRefreshSignatures, useWorkspaceOf } from '../../../state/signatures/requests';
+import { useWorkspaceOf } from '../../../state/signatures/requests';
 import { useUploads } from '../../../state/uploads/useUploads';
 import { useAttempt } from '../../../state/useAttempt';
+import { useRefreshRows } from '../../../state/workspaces/useRows';
 import { useWorkspaces } from '../../../state/workspaces/useWorkspace';
 
 interface RequestActions {
@@ -40,7 +41,7 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
   const attempt = useAttempt();
-  const refresh = useRefreshSignatures();
+  const refresh = useRefreshRows();
   const workspaceOf = useWorkspaceOf();
   const saveDownload = useSaveDownload();
   const { upload } = useUploads();
