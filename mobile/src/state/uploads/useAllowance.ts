@@ -8,7 +8,7 @@ import { useAccount } from '../accounts/useAccount';
 import { useProfile } from '../accounts/useProfile';
 
 /** On a poor link, files are queued on the last known figures rather than kept waiting. */
-const PATIENCE_MS = 3 * SECOND;
+const LONGEST_WAIT_MS = 3 * SECOND;
 
 /** Gives the function that finds out how much room a workspace's owner has left. */
 export function useAllowance(): (workspace: Workspace) => Promise<Allowance | undefined> {
@@ -20,7 +20,7 @@ export function useAllowance(): (workspace: Workspace) => Promise<Allowance | un
     async ({ id, role }) => {
       const queryKey = ['allowance', id];
       const controller = new AbortController();
-      const stopTimer = systemClock.after(PATIENCE_MS, () => controller.abort());
+      const stopTimer = systemClock.after(LONGEST_WAIT_MS, () => controller.abort());
       const queryFn = (): Promise<Allowance> =>
         api.call(getAllowance, { params: { id }, signal: controller.signal });
       try {
