@@ -1,4 +1,5 @@
 import { listActivity, type ActivityEntry } from '@glassine/core/api/contracts/activity';
+import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import type { Account } from '@glassine/core/accounts/account';
 import type { SelectionLimits } from '@glassine/core/activity/selectionRules';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
@@ -34,7 +35,7 @@ export async function publishShoot(
 }
 
 export const feedOf = async ({ api }: Account): Promise<ActivityEntry[]> =>
-  (await api.call(listActivity, { query: {} })).entries;
+  (await api.call(listActivity, { query: {} })).entries.filter(isReadable);
 
 export const unreadOf = async (account: Account): Promise<number> =>
   (await newsOf(account)).subjects.reduce((sum, { unread }) => sum + unread, 0);

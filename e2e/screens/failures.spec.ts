@@ -1,5 +1,6 @@
 import { drawnPhotos } from '../../dev/seed/pictures/drawnPhotos';
 import { synthesiseTune, withPreviews } from '../../dev/testing/media';
+import { draftGallery } from '../../dev/testing/sharing';
 import { capture } from '../support/capture';
 import { answerInstead, refuseThisRelease, UNAVAILABLE } from '../support/failures';
 import { expect, test } from '../support/fixtures';
@@ -39,4 +40,27 @@ test('a failure in a client’s lightbox', async ({ page, server }) => {
   await tile(page, PHOTO).getByRole('button').first().click();
   await expect(viewer(page)).toContainText(UNAVAILABLE);
   await capture(page, 'portal-fault');
+});
+
+test('what needs a newer app', async ({ page, server }) => {
+  const photos = await Promise.all((await drawnPhotos('mountainsDayOne')).map(withPreviews));
+  const { studio, url, itemIds } = await galleryOf(server, photos);
+  const draft = await draftGallery(studio, { title: 'Later', itemIds });
+  for (const [table, column, id] of [
+    ['files', 'name_enc', itemIds[1]],
+    ['galleries', 'title_enc', draft.id],
+  ]) {
+    const raiseVersion = `update ${table} set ${column} = set_byte(${column}, 0, 9) where id = $1`;
+    await server.pool.query(raiseVersion, [id]);
+  }
+
+  await page.goto(url);
+  await button(page, /^Needs a newer page/).scrollIntoViewIfNeeded();
+  await capture(page, 'portal-newer');
+  await openApp(page, studio.account, '/library');
+  await expect(page.getByText('1 item needs a newer app.')).toBeVisible();
+  await capture(page, 'library-newer');
+  await page.getByRole('tab', { name: /^Clients/ }).click();
+  await expect(page.getByText('Update Glassine to open this.')).toBeVisible();
+  await capture(page, 'galleries-newer');
 });

@@ -24,3 +24,10 @@ export async function decrypting<T>(purpose: string, open: () => Promise<T>): Pr
     throw cause instanceof NewerFormatError ? cause : new DecryptionError(purpose, cause);
   }
 }
+
+export function nullIfNewer<T>(opening: Promise<T>): Promise<T | null> {
+  return opening.catch((error: unknown) => {
+    if (error instanceof NewerFormatError) return null;
+    throw error;
+  });
+}

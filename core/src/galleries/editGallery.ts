@@ -76,7 +76,8 @@ export function restyleGallery(
   const { api, primitives: cipher } = open.account;
   return untilSaved(async () => {
     const gallery = await loadGallery(open, id);
-    const design = await sealDesign(cipher, { ...gallery, ...change });
+    const focalPoint = { ...gallery.focalPoint, ...change.focalPoint };
+    const design = await sealDesign(cipher, { ...gallery, ...change, focalPoint });
     await api.call(patchGallery, {
       params: { id },
       body: { version: gallery.version, design, grants: [] },

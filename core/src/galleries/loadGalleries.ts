@@ -5,7 +5,7 @@ import { workspaceKey } from '../crypto/workspaceKeys';
 import type { Member } from '../workspaces/openWorkspace';
 import type { Arrangement } from './arrangement';
 import { galleryContents, openGalleryRow, type Gallery } from './gallery';
-import { withStoredSectionIds } from './sections';
+import { withStoredSectionIds, withUnknownDetails } from './sections';
 
 export interface GalleryContents {
   gallery: Gallery;
@@ -31,14 +31,14 @@ export async function loadContents(
   { account: { api, primitives }, workspace: { keyring } }: Member,
   id: string,
 ): Promise<GalleryContents> {
-  const { contentsEnc, shares, ...row } = await api.call(getGalleryContents, { params: { id } });
+  const { contentsEnc, sections, shares, ...row } = await api.call(getGalleryContents, {
+    params: { id },
+  });
   const key = workspaceKey(keyring, row.keyVersion);
+  const stored = await galleryContents.open(primitives, key, id, contentsEnc);
   return {
     gallery: await openGalleryRow(primitives, keyring, { ...row, id }),
-    arrangement: withStoredSectionIds(
-      id,
-      await galleryContents.open(primitives, key, id, contentsEnc),
-    ),
+    arrangement: await withUnknownDetails(primitives, withStoredSectionIds(id, stored), sections),
     shares,
   };
 }

@@ -1,8 +1,9 @@
 import type { SealedContents } from '../api/contracts/galleries';
-import { fromBase64, toBase64, type Bytes } from '../bytes';
+import { fromBase64, toBase64, type Base64, type Bytes } from '../bytes';
 import { deriveKey } from '../crypto/derive';
 import type { Cipher } from '../crypto/primitives';
 import { newId, newKey } from '../crypto/random';
+import { unknownFieldsOfStored } from '../crypto/unknownFields';
 import type { Arrangement, Section } from './arrangement';
 import { sectionDetails } from './details';
 
@@ -33,14 +34,29 @@ export function keyedSections({
   );
 }
 
+/** A section's details are sealed afresh at every save, so it has to carry what a later release added. */
+export async function withUnknownDetails(
+  cipher: Cipher,
+  arrangement: Arrangement,
+  stored: readonly { id: string; nameEnc: Base64 | null }[],
+): Promise<Arrangement> {
+  if (!arrangement.sectionSecret) return arrangement;
+  const sealed = new Map(stored.map(({ id, nameEnc }) => [id, nameEnc]));
+  const sections = keyedSections(arrangement).map(async ({ key, ...section }) => {
+    const opening = sectionDetails.open(cipher, key, section.id, sealed.get(section.id) ?? '');
+    return { ...(await unknownFieldsOfStored(opening)), ...section };
+  });
+  return { ...arrangement, sections: await Promise.all(sections) };
+}
+
 export const sealSections = (
   cipher: Cipher,
   arrangement: Arrangement,
 ): Promise<SealedContents['sections']> =>
   Promise.all(
-    keyedSections(arrangement).map(async ({ id, key, name, fileIds }) => ({
+    keyedSections(arrangement).map(async ({ id, key, fileIds, ...details }) => ({
       id,
-      nameEnc: await sectionDetails.seal(cipher, key, id, { name }),
+      nameEnc: await sectionDetails.seal(cipher, key, id, details),
       fileIds,
     })),
   );

@@ -4,6 +4,7 @@ import {
   type Arrival,
   type ArrivalsQuery,
 } from '../api/contracts/requests';
+import { isReadable } from '../api/contracts/unreadable';
 import { fromBase64, type Bytes } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
 import { itemRecord } from '../crypto/itemKeys';
@@ -125,7 +126,10 @@ async function openArrivals(open: OpenWorkspace, query: ArrivalsQuery): Promise<
   const params = { id: open.workspace.id };
   const arrived = await open.account.api.call(listArrivals, { params, query });
   if (arrived.files.length === 0) return null;
-  const [requests] = await Promise.all([openRequests(open, arrived.requests), open.sync()]);
+  const [requests] = await Promise.all([
+    openRequests(open, arrived.requests.filter(isReadable)),
+    open.sync(),
+  ]);
 
   const opened: Opened = { received: [], unreadable: [] };
   // In the server's order, so that two devices at work together always offer a file in common.

@@ -13,6 +13,7 @@ import {
   type LogoType,
 } from '../brand/formats';
 import type { Bytes } from '../bytes';
+import { nullIfNewer } from '../crypto/DecryptionError';
 import type { Cipher } from '../crypto/primitives';
 import { grant, linkedShareKey } from '../crypto/shareKeys';
 import { galleryDetails, sectionDetails, type GalleryDetails } from '../galleries/details';
@@ -73,7 +74,10 @@ async function openGallery(
   const named = sections.map(async (section) => ({
     id: section.id,
     count: section.count,
-    name: (await openSectionName(access, section)) ?? sectionNames?.[section.nameIndex ?? -1] ?? '',
+    name:
+      (await nullIfNewer(openSectionName(access, section))) ??
+      sectionNames?.[section.nameIndex ?? -1] ??
+      '',
   }));
   return {
     ...design,
@@ -81,7 +85,7 @@ async function openGallery(
     id,
     key,
     sections: await Promise.all(named),
-    cover: cover && (await openGranted(access, cover)),
+    cover: cover && (await nullIfNewer(openGranted(access, cover))),
   };
 }
 
@@ -115,7 +119,7 @@ export async function openLink(
     shareKey: await linkedShareKey.open(cipher, linkKey, linkId, wrapped),
   };
   const [brand, gallery, listing] = await Promise.all([
-    opening.brand && openBrand(access, opening.shareId, opening.brand),
+    opening.brand && nullIfNewer(openBrand(access, opening.shareId, opening.brand)),
     opening.gallery && openGallery(access, opening.targetId, opening.gallery),
     openListing(access, opening.listing),
   ]);

@@ -6,7 +6,9 @@ import {
   type SharedFileRow,
   type SharedFolderRow,
 } from '../api/contracts/visitors';
+import { isReadable } from '../api/contracts/unreadable';
 import type { Bytes } from '../bytes';
+import { nullIfNewer } from '../crypto/DecryptionError';
 import { itemRecord, type ItemRecord } from '../crypto/itemKeys';
 import type { Cipher } from '../crypto/primitives';
 import { grant as grantFormat } from '../crypto/shareKeys';
@@ -14,7 +16,10 @@ import { grant as grantFormat } from '../crypto/shareKeys';
 type Granted = ListingRows['path'][number];
 type Opened<Row> = Omit<Row, 'nameEnc' | 'grant'> & ItemRecord & { key: Bytes };
 
-export type SharedFile = Opened<SharedFileRow>;
+export type SharedFile = Opened<SharedFileRow> & {
+  /** It only holds the place of what a later release wrote, and has no name, key or content. */
+  needsNewerPage?: true;
+};
 export type SharedFolder = Opened<SharedFolderRow>;
 export type SharedItem = SharedFile | SharedFolder;
 
@@ -40,10 +45,32 @@ export async function openGranted<Row extends Granted>(
   return { ...facts, ...(await itemRecord.open(cipher, key, row.id, nameEnc)), key };
 }
 
+/** Sections and pages count by position, so an item that cannot be read is not simply left out. */
+const placeholderFor = (row: ListingRows['items'][number]): SharedFile => ({
+  id: row.id,
+  photoId: 'photoId' in row ? row.photoId : row.id,
+  kind: 'file',
+  needsNewerPage: true,
+  name: '',
+  mimeType: '',
+  sizeBytes: 0,
+  pictures: {},
+  createdAt: 0,
+  key: new Uint8Array(),
+});
+
+async function openItem(
+  access: LinkAccess,
+  row: ListingRows['items'][number],
+): Promise<SharedItem> {
+  const opened = isReadable(row) ? await nullIfNewer(openGranted(access, row)) : null;
+  return (opened as SharedItem | null) ?? placeholderFor(row);
+}
+
 export async function openListing(access: LinkAccess, rows: ListingRows): Promise<Listing> {
   const [path, items] = await Promise.all([
     Promise.all(rows.path.map((row) => openGranted(access, row))),
-    Promise.all(rows.items.map((row) => openGranted(access, row) as Promise<SharedItem>)),
+    Promise.all(rows.items.map((row) => openItem(access, row))),
   ]);
   return { ...rows, path, items };
 }

@@ -77,7 +77,7 @@ function Trigger(props: Props & { transfer: Transfer; onStart: () => void }): JS
 export function FileDownloadButton(props: Props): JSX.Element | null {
   const link = useLink();
   const [sheet, setSheet] = useState<'browser' | 'photos' | null>(null);
-  if (!link.allowDownload) return null;
+  if (!link.allowDownload || props.file.needsNewerPage) return null;
   const transfer = transferOf(link, props.file);
   const close = (): void => setSheet(null);
 

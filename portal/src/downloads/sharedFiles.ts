@@ -7,6 +7,8 @@ import type { LinkAccess, SharedFile, SharedItem } from '@glassine/core/visitors
 import { readToEnd } from '../items/collection';
 import { numbered } from '../items/numbered';
 import { pagesOf } from '../items/useCollection';
+import { toast } from '../kit/toast';
+import { downloads as text } from '../locales/en/downloads';
 import { isPhoto } from '../viewer/isPhoto';
 
 export type Quality = 'original' | 'web';
@@ -40,7 +42,8 @@ export async function gatherFiles(
   const found: PlacedFile[][] = [];
   for (const item of items) {
     if (item.kind === 'file') {
-      found.push([{ folders, file: item }]);
+      if (item.needsNewerPage) toast(text.leftOut);
+      else found.push([{ folders, file: item }]);
     } else {
       const readPage = pagesOf(link, item.id, signal);
       const inside = await readToEnd(readPage, await readPage({ offset: 0 }));

@@ -2,11 +2,12 @@ import type { Layout } from '@glassine/core/rules/galleryThemes';
 import { formatDuration } from '@glassine/core/previews/duration';
 import { kindOf } from '@glassine/core/previews/kinds';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
-import { play } from 'ionicons/icons';
+import { play, refreshOutline } from 'ionicons/icons';
 import type { ComponentType, JSX } from 'preact';
 import { useMemo } from 'preact/hooks';
 import { Icon } from '../kit/Icon';
 import { openLightbox } from '../lightbox/opening';
+import { reload } from '../link/outOfDate';
 import { items as text } from '../locales/en/items';
 import { Picture } from '../pictures/Picture';
 import { CAPTION_HEIGHT, type Box } from './arrange';
@@ -68,10 +69,31 @@ function TileContent({ file, box, layout, onScreen, Actions }: Props): JSX.Eleme
   );
 }
 
+function NewerTile({ box, layout }: Pick<Props, 'box' | 'layout'>): JSX.Element {
+  return (
+    <div class="tile" style={{ ...box }}>
+      <button type="button" class="tile-open" aria-label={text.newer} onClick={reload}>
+        <span class="tile-picture">
+          <span class="picture typed-tile">
+            <Icon icon={refreshOutline} size={26} />
+            <span class="typed-tile-name two-lines">{text.newer}</span>
+          </span>
+        </span>
+        {layout !== 'grid' && <span class="tile-caption">{text.newer}</span>}
+      </button>
+    </div>
+  );
+}
+
 /** Draws again only when a prop changes, so that scrolling touches just the tiles at the edges. */
 export function Tile({ file, box, layout, onScreen, Actions }: Props): JSX.Element {
   return useMemo(
-    () => <TileContent {...{ file, box, layout, onScreen, Actions }} />,
+    () =>
+      file.needsNewerPage ? (
+        <NewerTile {...{ box, layout }} />
+      ) : (
+        <TileContent {...{ file, box, layout, onScreen, Actions }} />
+      ),
     [file, box, layout, onScreen, Actions],
   );
 }

@@ -26,7 +26,7 @@ function browserToken(): string {
 }
 
 function firstThumbnails({ gallery, listing }: Partial<Opening>): string[] {
-  const files = listing?.items.filter((item) => item.kind === 'file') ?? [];
+  const files = listing?.items.filter((item) => 'pictures' in item) ?? [];
   const first = [gallery?.cover, ...files.slice(0, FIRST_THUMBNAILS[gallery?.layout ?? 'grid'])];
   const paths = first.flatMap((file) =>
     file?.pictures.thumbnail

@@ -2,7 +2,7 @@ import { claimUnaskedReload } from '@glassine/core/browser/reloading';
 import { toast } from '../kit/toast';
 import { common } from '../locales/en/common';
 
-const reload = (): void => location.reload();
+export const reload = (): void => location.reload();
 
 /** Part of the first script, since a server that refuses this release may lack its other files. */
 export function leaveOldRelease(): void {

@@ -3,12 +3,17 @@ import { readWhole } from '@glassine/core/downloads/streams';
 import { kindOf } from '@glassine/core/previews/kinds';
 import { MB } from '@glassine/core/rules/sizes';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
+import { refreshOutline } from 'ionicons/icons';
 import type { ComponentType, JSX } from 'preact';
 import { useCallback, useMemo } from 'preact/hooks';
 import { openShared } from '../downloads/sharedFiles';
+import { Button } from '../kit/Button';
 import { lazyPart } from '../kit/lazy';
+import { Message } from '../kit/MessagePage';
 import { useAsync } from '../kit/useAsync';
+import { reload } from '../link/outOfDate';
 import { useLink } from '../link/useLink';
+import { common } from '../locales/en/common';
 import { viewer as text } from '../locales/en/viewer';
 import { Player } from './Player';
 import { Awaited, Unshown } from './Unshown';
@@ -56,6 +61,13 @@ export function FileView({
   file: SharedFile;
   active: boolean;
 }): JSX.Element | null {
+  if (file.needsNewerPage) {
+    return (
+      <Message icon={refreshOutline} title={text.failed} body={common.outOfDate}>
+        <Button onClick={reload}>{common.reload}</Button>
+      </Message>
+    );
+  }
   const kind = kindOf(file);
   if (kind === 'video' || kind === 'audio') return active ? <Player file={file} /> : null;
   if (kind !== 'svg' && kind !== 'pdf') return <Unshown file={file} reason={text.noPreview} />;

@@ -4,7 +4,7 @@ import type { GalleryRow, getGalleryContents } from '@glassine/core/api/contract
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
-import { galleries } from '../db/schema/galleries';
+import { galleries, gallerySections } from '../db/schema/galleries';
 import { shareLinks, shares } from '../db/schema/sharing';
 import { wrappedShareColumns } from '../sharing/access';
 import { hasAllSections, isWorking, ofTarget } from '../sharing/conditions';
@@ -58,7 +58,7 @@ export async function readContents(
   galleryId: string,
 ): Promise<EndpointOutput<typeof getGalleryContents>> {
   const workspaceId = await requireGallery(ctx.db, caller, galleryId, 'viewer');
-  const [[row], following] = await Promise.all([
+  const [[row], following, sections] = await Promise.all([
     ctx.db
       .select({ ...columns, contentsEnc })
       .from(galleries)
@@ -68,7 +68,11 @@ export async function readContents(
       .from(shares)
       .innerJoin(shareLinks, eq(shareLinks.shareId, shares.id))
       .where(and(ofTarget(workspaceId, galleryId), isWorking(ctx.clock.now()))),
+    ctx.db
+      .select({ id: gallerySections.id, nameEnc: gallerySections.nameEnc })
+      .from(gallerySections)
+      .where(eq(gallerySections.galleryId, galleryId)),
   ]);
   if (!row) throw notFound('gallery');
-  return { ...row, shares: following };
+  return { ...row, sections, shares: following };
 }

@@ -57,7 +57,7 @@ async function galleryContent(db: Database, visit: Visit): Promise<Content> {
     ? await galleryFiles(db, visit, FIRST_PAGE, eq(galleryItems.id, design.coverPhotoId))
     : [];
   const firstPicture = listing.items
-    .filter((item) => item.kind === 'file')
+    .filter((item) => 'pictures' in item)
     .find((file) => file.pictures.preview !== undefined);
   return { gallery: { ...design, sections, cover: chosen ?? firstPicture ?? null }, listing };
 }

@@ -3,6 +3,7 @@ import { ACTIVITY_KINDS } from '../../rules/activityKinds';
 import { commentBytes, commentRow, picks } from './clientActions';
 import { endpoint } from './endpoint';
 import { byId, count, done, id, time } from './fields';
+import { orUnreadable } from './unreadable';
 
 /** How many photos a row shows of the many that it may stand for. */
 export const SAMPLE_SIZE = 10;
@@ -73,7 +74,10 @@ export const listActivity = endpoint({
     beforeAt: z.coerce.number().pipe(time).optional(),
     beforeId: id.optional(),
   }),
-  response: z.object({ entries: z.array(activityEntry), more: z.boolean() }),
+  response: z.object({
+    entries: z.array(orUnreadable(activityEntry, ['id', 'workspaceId', 'updatedAt'])),
+    more: z.boolean(),
+  }),
 });
 
 export const markRead = endpoint({

@@ -125,6 +125,7 @@ export const getGalleryContents = endpoint({
   params: byId,
   response: galleryRow.extend({
     contentsEnc: z.string(),
+    sections: z.array(z.object({ id, nameEnc: z.string().nullable() })),
     shares: z.array(wrappedShare.extend({ hasAllSections: z.boolean() })),
   }),
 });

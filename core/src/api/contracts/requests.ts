@@ -5,6 +5,7 @@ import { byId, bytes, count, done, id, recordBytes, time, wrappedKeyBytes } from
 import { ITEMS_BODY_BYTES, postFolders, someOf } from './library';
 import { next, pageQuery } from './paging';
 import { newLink, newShare } from './sharing';
+import { orUnreadable } from './unreadable';
 import { mimeType } from './uploadsFields';
 import { keyVersion } from './workspaces';
 
@@ -163,7 +164,10 @@ export const listArrivals = endpoint({
   access: 'unlocked',
   params: byId,
   query: arrivalsQuery,
-  response: z.object({ files: z.array(arrival), requests: z.array(requestRow) }),
+  response: z.object({
+    files: z.array(arrival),
+    requests: z.array(orUnreadable(requestRow, ['id'])),
+  }),
 });
 
 export const postAdoptions = endpoint({

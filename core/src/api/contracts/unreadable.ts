@@ -1,6 +1,6 @@
 // One row that this release cannot read must not hide the rest of its list.
 import * as z from 'zod/mini';
-import { DecryptionError, NewerFormatError } from '../../crypto/DecryptionError';
+import { DecryptionError, NewerFormatError, nullIfNewer } from '../../crypto/DecryptionError';
 
 /** `newer` needs a newer app. `damaged` failed to decrypt. */
 export type UnreadableReason = 'newer' | 'damaged';
@@ -77,16 +77,12 @@ export async function openUnlessNewer<Row extends object, Opened>(
   open: (row: Readable<Row>) => Promise<Opened>,
 ): Promise<{ opened: Opened[]; newer: Row[] }> {
   const results = await Promise.all(
-    rows.map(async (row): Promise<Opened[]> => {
-      try {
-        return isReadable(row) ? [await open(row)] : [];
-      } catch (error) {
-        if (error instanceof NewerFormatError) return [];
-        throw error;
-      }
-    }),
+    rows.map(async (row) => (isReadable(row) ? nullIfNewer(open(row)) : null)),
   );
-  return { opened: results.flat(), newer: rows.filter((_, at) => results[at]?.length === 0) };
+  return {
+    opened: results.filter((opened) => opened !== null),
+    newer: rows.filter((_, at) => results[at] === null),
+  };
 }
 
 /**

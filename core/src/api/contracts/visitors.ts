@@ -5,6 +5,7 @@ import { linkRights } from '../../rules/linkRights';
 import { endpoint } from './endpoint';
 import { count, done, email, id, plainLine, time } from './miniFields';
 import { renditionAddress, storedPictures } from './pictureFields';
+import { orUnreadable } from './unreadable';
 
 export const FIRST_PAGE_SIZE = 24;
 export const MAX_PAGE_SIZE = 500;
@@ -40,7 +41,7 @@ const listing = z.object({
   total: count,
   /** Of the files directly in this listing. */
   totalBytes: count,
-  items: z.array(z.union([sharedFile, sharedFolder])),
+  items: z.array(orUnreadable(z.union([sharedFile, sharedFolder]), ['id'])),
 });
 
 const section = z.object({
@@ -69,7 +70,8 @@ const opening = z.object({
     z.object({
       grant: sealed,
       titleEnc: sealed,
-      layout: z.enum(LAYOUTS),
+      // With a later release's layout or theme, the photos still show in one of ours.
+      layout: z.catch(z.enum(LAYOUTS), 'grid'),
       theme: count,
       /** Rises with each edit. */
       version: count,

@@ -1,5 +1,6 @@
 import { listActivity } from '@glassine/core/api/contracts/activity';
 import type { PushTarget } from '@glassine/core/api/contracts/notifications';
+import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import { SECOND, systemClock } from '@glassine/core/clock';
 import { wantsToHear } from '@glassine/core/notifications/wantsToHear';
 import { isFile } from '@glassine/core/library/item';
@@ -43,7 +44,8 @@ export function useActivityToast(
 
   async function show(target: PushTarget): Promise<void> {
     const open = hub.open(target.workspaceId);
-    const [entry] = (await api.call(listActivity, { query: { entryId: target.entryId } })).entries;
+    const { entries } = await api.call(listActivity, { query: { entryId: target.entryId } });
+    const entry = entries.find(isReadable);
     if (!open || !entry || announced.get(entry.id) === entry.updatedAt) return;
     announced.set(entry.id, entry.updatedAt);
 

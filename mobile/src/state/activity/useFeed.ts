@@ -63,7 +63,12 @@ export function useFeed({ subjectId, visitorId }: FeedScope): Feed {
   });
 
   const data = useMemo(
-    () => [...recent, ...(older.data?.pages.flatMap(({ entries }) => entries) ?? [])],
+    () => [
+      ...recent,
+      ...(older.data?.pages.flatMap(({ entries }) => entries) ?? []).map((entry): FeedEntry =>
+        isReadable(entry) ? entry : { ...entry, at: entry.updatedAt, sent: null },
+      ),
+    ],
     [recent, older.data],
   );
   const isKnown = data.length > 0 || (isComplete && (leftOutUpTo === null || older.isSuccess));

@@ -16,6 +16,7 @@ export const downloads = {
   cancelled: 'Download cancelled.',
   keepBrowsing: 'Keep browsing',
   progress: ({ part, whole }: { part: string; whole: string }) => `${part} of ${whole}`,
+  leftOut: 'Some files need a newer page, so they are not in this download.',
   stillTrying: 'The download will carry on by itself.',
   incomplete: 'Any part that was saved is incomplete, so delete it.',
   stages: {

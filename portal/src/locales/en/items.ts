@@ -2,6 +2,7 @@ import { counted, formatDate } from '../format';
 
 export const items = {
   open: (name: string) => `Open ${name}`,
+  newer: 'Needs a newer page. Try reloading.',
   sections: 'Sections',
   slideshow: 'Slideshow',
   download: 'Download',
