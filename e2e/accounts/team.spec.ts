@@ -153,3 +153,21 @@ test('a first invitation can be to a workspace made for it', async ({ page, serv
     button(page, /jonas/).getByText('Editor in Retouching', { exact: true }),
   ).toBeVisible();
 });
+
+test('the studio’s “My studio” is told from a teammate’s own', async ({ page, server }) => {
+  const owner = await signUp(server, 'mara@studio.example', 'Mara');
+  const member = await signUp(server);
+  const studio = await newWorkspace(owner, 'My studio');
+  const [file] = await addFiles(studio, ['call-sheet.txt']);
+  await shareItems(studio, [file.id]);
+  await openApp(page, member, '/clients/links');
+  await expect(page.getByText('No links yet')).toBeVisible();
+
+  await addMember(owner, member, { [studio.workspace.id]: 'editor' });
+
+  await expect(page.getByText('You can now edit “My studio · Mara”')).toBeVisible();
+  await expect(button(page, /^call-sheet.txt.*My studio · Mara/)).toBeVisible();
+  await button(page, 'Workspace: My studio').press('Enter');
+  await choose(page, 'My studio · Mara');
+  await expect(button(page, 'Workspace: My studio · Mara')).toBeVisible();
+});

@@ -163,8 +163,8 @@ export class SyncedWorkspace implements OpenWorkspace {
 
   async #keyringWith(keyVersion: number): Promise<Keyring> {
     if (keyVersion > this.workspace.keyring.keyVersion) {
-      const latest = await loadWorkspace(this.account, this.workspace.id);
-      if (latest.keyring.keyVersion >= keyVersion) this.workspace = latest;
+      const { keyring } = await loadWorkspace(this.account, this.workspace.id);
+      if (keyring.keyVersion >= keyVersion) this.workspace = { ...this.workspace, keyring };
     }
     return this.workspace.keyring;
   }

@@ -17,7 +17,7 @@ import { forgetReplies } from '../sync/savedReplies';
 import { SyncedRows, wipeRows } from '../sync/syncedRows';
 import { ensureWorkspaces } from './manageWorkspaces';
 import { readSavedWorkspaces, saveWorkspaces } from './savedWorkspaces';
-import type { Workspace } from './workspace';
+import { withDistinctNames, type Workspace } from './workspace';
 
 const SWEEP_GAP_MS = 2 * SECOND;
 
@@ -96,7 +96,7 @@ export class WorkspaceHub {
         this.#firstName,
       );
       const shown = [
-        ...workspaces.map((workspace) => updated(known.get(workspace.id), workspace)),
+        ...withDistinctNames(workspaces, this.#firstName).map((workspace) => updated(known.get(workspace.id), workspace)),
         // These stay as they were last read, or their index and their uploads would be wiped.
         ...unopenedIds.flatMap((id) => known.get(id) ?? []),
       ];

@@ -3,7 +3,6 @@ export const workspaces = {
   switcher: 'Workspace: {{name}}',
   needNewerApp_one: '1 more needs a newer app',
   needNewerApp_other: '{{count}} more need a newer app',
-  sharedBy: '{{name}} · {{owner}}',
   name: 'Name',
   create: {
     title: 'New workspace',

@@ -1,4 +1,5 @@
 import { renameWorkspace, workspaceTitle } from '@glassine/core/workspaces/manageWorkspaces';
+import { nameWithOwner } from '@glassine/core/workspaces/workspace';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdate } from '../../components/feedback/useUpdate';
@@ -38,10 +39,10 @@ export function useWorkspaceMenu(): Pick<MenuProps, 'label' | 'items'> {
     onSelect: () => attempt(askToRename),
   };
 
-  const choices = useWorkspaces().map(({ id, name, role, ownerName: owner }) => ({
-    label: role === 'owner' ? name : t('sharedBy', { name, owner }),
-    checked: id === current.id,
-    onSelect: () => switchTo(id),
+  const choices = useWorkspaces().map((workspace) => ({
+    label: nameWithOwner(workspace),
+    checked: workspace.id === current.id,
+    onSelect: () => switchTo(workspace.id),
   }));
   const count = useSyncExternalStore(hub.subscribe, () => hub.newerCount);
   const update: MenuItem = {
