@@ -28,6 +28,7 @@ export function generalServices(): GeneralServices {
     openUrl: spy(),
     openSettings: spy(),
     takeBack: null,
+    warnBeforeLeaving: null,
     haptic: jest.fn(),
     applyAppearance: jest.fn(),
     views,

@@ -96,7 +96,9 @@ export class WorkspaceHub {
         this.#firstName,
       );
       const shown = [
-        ...withDistinctNames(workspaces, this.#firstName).map((workspace) => updated(known.get(workspace.id), workspace)),
+        ...withDistinctNames(workspaces, this.#firstName).map((workspace) =>
+          updated(known.get(workspace.id), workspace),
+        ),
         // These stay as they were last read, or their index and their uploads would be wiped.
         ...unopenedIds.flatMap((id) => known.get(id) ?? []),
       ];

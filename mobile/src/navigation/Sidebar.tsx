@@ -13,6 +13,7 @@ import { StorageMeter } from '../screens/plan/StorageMeter';
 import { SidebarWorkspace } from '../screens/workspaces/SidebarWorkspace';
 import { makeStyles, radius, size, space } from '../theme';
 import { moveTo, type Place } from './places';
+import { leavePage } from './unsavedWork';
 import { useAppNavigation } from './useAppNavigation';
 import { useUnreadByPlace } from './useUnreadByPlace';
 
@@ -34,7 +35,7 @@ export function Sidebar({ current, isOnTabs }: { current: Place; isOnTabs: boole
         aria-label={withUnread(label, badge)}
         aria-selected={chosen}
         feedback={chosen ? 'dim' : 'tint'}
-        onPress={() => navigation.dispatch(moveTo(place, isOnTabs))}
+        onPress={() => leavePage(() => navigation.dispatch(moveTo(place, isOnTabs)))}
         style={[styles.entry, chosen && styles.chosen]}
       >
         <Icon name={icon} size={20} color={color} />
@@ -83,7 +84,11 @@ export function Sidebar({ current, isOnTabs }: { current: Place; isOnTabs: boole
           </View>
         </Stack>
       </ScrollView>
-      <Touchable feedback="tint" onPress={() => navigation.navigate('Plan')} style={styles.storage}>
+      <Touchable
+        feedback="tint"
+        onPress={() => leavePage(() => navigation.navigate('Plan'))}
+        style={styles.storage}
+      >
         <StorageMeter compact />
       </Touchable>
     </View>

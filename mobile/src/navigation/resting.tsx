@@ -2,6 +2,7 @@ import { usePreventRemoveContext, type NavigationState } from '@react-navigation
 import {
   createContext,
   use,
+  useReducer,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -25,8 +26,16 @@ export function RestWhenCovered({
   return <RestingContext value={isCovered && !hasUnsavedWork}>{children}</RestingContext>;
 }
 
+/** Starts the screen afresh. */
+export const RemountContext = createContext((): void => undefined);
+
 function UnlessResting({ children }: PropsWithChildren): ReactNode {
-  return use(RestingContext) ? null : children;
+  const [mounts, remount] = useReducer((count: number) => count + 1, 0);
+  return use(RestingContext) ? null : (
+    <RemountContext key={mounts} value={remount}>
+      {children}
+    </RemountContext>
+  );
 }
 
 /** The layout of a screen. A navigator must not have it, since it would forget its state. */

@@ -18,6 +18,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLeaveWarning } from '../../navigation/unsavedWork';
 import { useServices } from '../../services/useServices';
 import { makeStyles, radius, space, spring } from '../../theme';
 import { Toasts } from '../feedback/Toasts';
@@ -95,13 +96,10 @@ function Stage({ visible, placement, pull, onDismiss, style, children }: Props):
   );
 }
 
-function useBrowserBack(layerId: string, { visible, dirty = false, onDismiss }: Props): void {
+function useBrowserBack(layerId: string, { visible, onDismiss }: Props): void {
   const { takeBack } = useServices();
   const onBack = useEffectEvent(() => layers.entries().at(-1) === layerId && onDismiss());
-  useEffect(
-    () => (visible ? takeBack?.(() => onBack(), { dirty }) : undefined),
-    [takeBack, visible, dirty],
-  );
+  useEffect(() => (visible ? takeBack?.(() => onBack()) : undefined), [takeBack, visible]);
 }
 
 /** A panel over a scrim that keeps clear of the keyboard, and answers Escape and Back. */
@@ -111,6 +109,7 @@ export function Overlay(props: Props): ReactNode {
   const locked = useIsLocked();
   const present = usePresence(id, props.visible, props.onClosed);
   useBrowserBack(id, { ...props, visible: props.visible && !locked });
+  useLeaveWarning(props.visible && props.dirty === true);
   if (!present) return null;
 
   return (

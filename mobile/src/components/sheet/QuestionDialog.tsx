@@ -32,13 +32,19 @@ export function QuestionDialog({ question }: { question: Question }): ReactNode 
     }
   });
   const isOpen = answer === undefined;
+  // A stray tap beside the dialog may cost a name, but not a paragraph.
+  const dismiss = (): void =>
+    entry?.input?.multiline && formState.isDirty
+      ? setError('text', { message: t('discard.chooseFirst') })
+      : cancel();
 
   return (
     <Overlay
       label={title}
       visible={isOpen}
       placement="center"
-      onDismiss={cancel}
+      dirty={formState.isDirty}
+      onDismiss={dismiss}
       onClosed={() => question.answer(answer ?? null)}
       style={styles.dialog}
     >

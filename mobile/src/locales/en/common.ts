@@ -28,6 +28,7 @@ export const common = {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
     confirm: 'Discard',
+    chooseFirst: 'Save this, or press Cancel to discard it.',
     cancel: 'Keep editing',
   },
   time: {

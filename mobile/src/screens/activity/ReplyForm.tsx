@@ -10,6 +10,7 @@ import { Button } from '../../components/controls/Button';
 import { errorMessage } from '../../components/feedback/errorMessage';
 import { FormTextField } from '../../components/form/TextField';
 import { Stack } from '../../components/Stack';
+import { useLeaveWarning } from '../../navigation/unsavedWork';
 import { onSignOut } from '../../state/accounts/wipes';
 import { useReply } from '../../state/activity/comments';
 
@@ -30,11 +31,12 @@ export function ReplyForm({ gallery, visitorId, photoId, name }: Props): ReactNo
   const { t } = useTranslation('activity');
   const reply = useReply(gallery, { visitorId, photoId });
   const draftKey = visitorId + photoId;
-  const { control, handleSubmit, reset, setError, getValues, formState } = useForm({
+  const { control, handleSubmit, reset, setError, getValues, watch, formState } = useForm({
     resolver,
     defaultValues: { text: drafts.get(draftKey) ?? '' },
   });
   useEffect(() => () => void drafts.set(draftKey, getValues('text')), [draftKey, getValues]);
+  useLeaveWarning(watch('text') !== '');
 
   const send = handleSubmit(({ text }) =>
     reply(text).then(

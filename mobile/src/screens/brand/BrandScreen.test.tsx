@@ -1,6 +1,6 @@
 import { toBase64 } from '@glassine/core/bytes';
 import UPNG from '@pdf-lib/upng';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { press, sharingServer, type } from '../../../jest/sharing';
 import { toast } from '../../components/feedback/toast';
@@ -43,4 +43,33 @@ test('a name and a logo are saved encrypted, on Free too', async () => {
   expect(held.brand.logo.ciphertext.length).toBeGreaterThan(mockPng.length);
   expect(everythingSent()).not.toContain('Northlight');
   expect(everythingSent()).not.toContain(mockPng);
+});
+
+test.each([
+  ['waits for a logo that is still being read', true],
+  ['saves nothing, and does not say so, if that logo cannot be read', false],
+])('Save %s', async (_, isReadable) => {
+  const { api, held } = sharingServer();
+  const told = jest.spyOn(toast, 'success').mockImplementation(() => undefined);
+  const warned = jest.spyOn(toast, 'error').mockImplementation(() => undefined);
+  told.mockClear();
+  let finish = (): void => undefined;
+  const finished = new Promise<void>((resolve) => (finish = resolve));
+  const image = { saveAsync: async () => ({ base64: mockPng }) };
+  mockResize.mockReturnValueOnce({
+    renderAsync: () => finished.then(() => (isReadable ? image : Promise.reject(new Error()))),
+  });
+  await renderWithApp(<BrandScreen />, { api });
+  await type('Studio name', 'Northlight Studio');
+  await press('Choose a logo');
+  await press('Save');
+  expect(held.brand).toBeNull();
+
+  await act(async () => finish());
+
+  await waitFor(() => expect(isReadable ? told : warned).toHaveBeenCalled());
+  expect(told).toHaveBeenCalledTimes(isReadable ? 1 : 0);
+  expect(held.brand).toEqual(
+    isReadable ? expect.objectContaining({ logo: expect.anything() }) : null,
+  );
 });

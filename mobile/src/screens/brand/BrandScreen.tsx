@@ -1,9 +1,9 @@
 import { brandName, type Brand } from '@glassine/core/brand/brand';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import * as z from 'zod';
 import { Group } from '../../components/content/Card';
 import { Button } from '../../components/controls/Button';
@@ -14,7 +14,7 @@ import { Field } from '../../components/form/Field';
 import { FormTextField } from '../../components/form/TextField';
 import { SettingRow } from '../../components/rows/SettingRow';
 import { Page } from '../../components/screen/Page';
-import { confirmDiscard } from '../../components/sheet/ask';
+import { useUnsavedWork } from '../../navigation/unsavedWork';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useProfile } from '../../state/accounts/useProfile';
 import { useBrand, useSaveBrand } from '../../state/brand/useBrand';
@@ -23,32 +23,71 @@ import { pickLogo } from './pickLogo';
 
 const schema = z.object({ name: brandName });
 
+/** Null is no logo, and undefined the one that is saved. */
+type NewLogo = Brand['logo'] | undefined;
+
+interface LogoChoice {
+  newLogo: NewLogo;
+  /** Set from the press until the picture has been read. It gives what `newLogo` then is. */
+  reading: Promise<NewLogo | 'unreadable'> | undefined;
+  choose(): void;
+  remove(): void;
+  /** Forgets this choice, unless another has been made since. */
+  markSaved(logo: NewLogo): void;
+}
+
+function useLogoChoice(): LogoChoice {
+  const { t } = useTranslation('brand');
+  const [newLogo, setLogo] = useState<NewLogo>();
+  const [reading, setReading] = useState<LogoChoice['reading']>();
+  const latest = useRef(reading);
+
+  function choose(): void {
+    const read = pickLogo().then(
+      (picked) => picked ?? newLogo,
+      () => 'unreadable' as const,
+    );
+    latest.current = read;
+    setReading(read);
+    void read.then((logo) => {
+      if (latest.current !== read) return;
+      setReading(undefined);
+      if (logo === 'unreadable') toast.error(t('unreadableLogo'));
+      else setLogo(logo);
+    });
+  }
+
+  return {
+    newLogo,
+    reading,
+    choose,
+    remove: () => setLogo(null),
+    markSaved: (logo) => setLogo((present) => (present === logo ? undefined : present)),
+  };
+}
+
 function BrandForm({ saved }: { saved: Brand }): ReactNode {
   const { t } = useTranslation(['brand', 'common']);
   const navigation = useAppNavigation();
   const { plan } = useProfile();
-  const { mutateAsync, isPending } = useSaveBrand();
+  const { mutateAsync } = useSaveBrand();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { name: saved.name } });
-  const [newLogo, setLogo] = useState<Brand['logo']>();
+  const { newLogo, reading, choose, remove, markSaved } = useLogoChoice();
   const logo = newLogo === undefined ? saved.logo : newLogo;
-  const isDirty = form.formState.isDirty || newLogo !== undefined;
-
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
+  const isDirty = form.formState.isDirty || newLogo !== undefined || reading !== undefined;
+  useUnsavedWork(isDirty);
 
   async function save({ name }: z.output<typeof schema>): Promise<void> {
-    await mutateAsync({ name, logo });
+    const typed = form.getValues('name');
+    const chosen = await (reading ?? newLogo);
+    if (chosen === 'unreadable') return;
+    await mutateAsync({ name, logo: chosen === undefined ? saved.logo : chosen });
+    const typedSince = form.getValues('name');
     form.reset({ name });
-    setLogo(undefined);
+    if (typedSince !== typed) form.setValue('name', typedSince, { shouldDirty: true });
+    markSaved(chosen);
     toast.success(t('saved'));
   }
-
-  const chooseLogo = (): Promise<void> =>
-    pickLogo().then(
-      (picked) => setLogo(picked ?? newLogo),
-      () => toast.error(t('unreadableLogo')),
-    );
 
   return (
     <Page
@@ -56,7 +95,7 @@ function BrandForm({ saved }: { saved: Brand }): ReactNode {
       footer={
         <Button
           label={t('common:save')}
-          busy={isPending}
+          busy={form.formState.isSubmitting}
           disabled={!isDirty}
           onPress={() => form.handleSubmit(save)().catch(toast.error)}
         />
@@ -84,15 +123,11 @@ function BrandForm({ saved }: { saved: Brand }): ReactNode {
           <SettingRow
             icon="image-outline"
             label={t(logo ? 'changeLogo' : 'chooseLogo')}
-            onPress={chooseLogo}
+            trailing={reading && <ActivityIndicator aria-hidden />}
+            onPress={choose}
           />
-          {logo && (
-            <SettingRow
-              destructive
-              icon="trash-outline"
-              label={t('removeLogo')}
-              onPress={() => setLogo(null)}
-            />
+          {logo && !reading && (
+            <SettingRow destructive icon="trash-outline" label={t('removeLogo')} onPress={remove} />
           )}
         </Group>
       </Field>

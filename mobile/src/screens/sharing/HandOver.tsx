@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/feedback/Banner';
 import { toast } from '../../components/feedback/toast';
 import { Icon, type IconName } from '../../components/Icon';
 import { QrCode } from '../../components/QrCode';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { MailTooLongError } from '../../services/mailto';
 import { useServices } from '../../services/useServices';
 import { makeStyles, radius, size, space } from '../../theme';
 
@@ -55,18 +57,33 @@ export function HandOver({
   const { t } = useTranslation('sharing', { keyPrefix: 'handOver' });
   const { copyText, composeMail, shareText } = useServices();
   const [shownUrl, showUrl] = useState<string>();
+  const [hasTooMany, setTooMany] = useState(false);
 
   const report = (handing: Promise<unknown>): void =>
     void handing.then((went) => went !== false && onHandedOver?.(), toast.error);
   const by = (way: (url: string) => unknown) => () => report(getUrl().then(way));
   const copy = (): void => report(copyText(getUrl()).then(() => toast.success(t('copied'))));
-  const mail = by((url) => composeMail({ to: [...recipients], subject, body: message(url) }));
+  const copyAddresses = (): unknown =>
+    copyText(recipients.join(', ')).then(() => toast.success(t('addressesCopied')), toast.error);
+
+  const mailTo = ([...addresses]: readonly string[]): (() => void) =>
+    by(async (url) => {
+      // Recipients must not learn each other's addresses.
+      const heading = addresses.length > 1 ? { to: [], bcc: addresses } : { to: addresses };
+      try {
+        return await composeMail({ ...heading, subject, body: message(url) });
+      } catch (error) {
+        if (!(error instanceof MailTooLongError)) throw error;
+        setTooMany(true);
+        return false;
+      }
+    });
 
   return (
     <Stack>
       <Stack row wrap gap="sm">
         <Way icon="copy-outline" label={t('copy')} onPress={copy} />
-        <Way icon="mail-outline" label={t('mail')} onPress={mail} />
+        <Way icon="mail-outline" label={t('mail')} onPress={mailTo(recipients)} />
         {shareText && (
           <Way
             icon="share-outline"
@@ -88,6 +105,15 @@ export function HandOver({
           />
         )}
       </Stack>
+      {hasTooMany && (
+        <Banner
+          icon="mail-outline"
+          title={t('tooManyTitle', { count: recipients.length })}
+          message={t('tooMany')}
+          action={{ label: t('copyAddresses'), onPress: copyAddresses }}
+          otherAction={{ label: t('openMail'), onPress: mailTo([]) }}
+        />
+      )}
       {shownUrl ? <QrCode value={shownUrl} label={t('qrLabel')} /> : null}
     </Stack>
   );

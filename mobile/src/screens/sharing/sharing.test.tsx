@@ -1,4 +1,4 @@
-import { createLink } from '@glassine/core/api/contracts/sharing';
+import { changeLink, createLink } from '@glassine/core/api/contracts/sharing';
 import { endOfDay } from '@glassine/core/sharing/expiry';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -8,6 +8,7 @@ import { testFile, testFolder } from '../../../../dev/testing/libraryItems';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { press, sharingServer, type } from '../../../jest/sharing';
 import { toast } from '../../components/feedback/toast';
+import { mailtoUrl } from '../../services/mailto';
 import type { Services } from '../../services/types/services';
 import { SharingProvider } from '../../state/sharing/SharingProvider';
 import { LinkScreen } from './LinkScreen';
@@ -65,7 +66,12 @@ test('a folder goes to pasted recipients by the phone’s mail, and is copied ag
   await press('Share');
   const body = expect.stringContaining(url);
   await waitFor(() => expect(services.shareText).toHaveBeenCalledWith(body));
-  expect(services.composeMail).toHaveBeenCalledWith({ to: recipients, subject: 'Day 2', body });
+  expect(services.composeMail).toHaveBeenCalledWith({
+    to: [],
+    bcc: recipients,
+    subject: 'Day 2',
+    body,
+  });
 
   await press('Done');
   await press('Copy the link to Day 2');
@@ -97,4 +103,51 @@ test('a failure keeps what was typed, and a refused clipboard is not called copi
   await screen.findByText('Your link is ready');
   expect(held.link.recipients).toEqual(['marco@example.com']);
   expect(screen.queryByText('Copied, and ready to paste')).toBeNull();
+});
+
+test('addresses that no `mailto:` can hold are copied, and the email opens without them', async () => {
+  const opened: string[] = [];
+  const { services } = await shareFolder({
+    composeMail: async (draft) => opened.push(mailtoUrl(draft)) > 0,
+  });
+  const guests = Array.from({ length: 100 }, (_, index) => `guest${index}@wedding.example`);
+  await type('Who can open it', guests.join('\n'));
+  await press('Create link');
+  await press('Email');
+  await screen.findByText('100 addresses are too many to fill in for you');
+
+  await press('Copy addresses');
+  await press('Open email');
+
+  expect(services.copyText).toHaveBeenLastCalledWith(guests.join(', '));
+  expect(opened).toEqual([expect.stringMatching(/^mailto:\?subject=Day%202&body=.*glassine.test/)]);
+});
+
+test.each([
+  ['Allow downloads', 'switch', { allowDownload: false }],
+  ['Remove passcode', 'button', { passcode: null }],
+])('Done keeps a link’s passcode, and “%s” changes nothing else', async (name, role, change) => {
+  const { routes } = await shareFolder();
+  const changes: unknown[] = [];
+  routes.set(changeLink, ({ body }) => changes.push(body));
+  const closed = (title: string) =>
+    waitFor(() => expect(screen.queryAllByText(title).length).toBe(0));
+  await press(/^Passcode/);
+  await type('Passcode', 'Tre Cime');
+  await press('Done');
+  await closed('Ask for a passcode');
+  await press('Create link');
+  await screen.findByText('Your link is ready');
+  await press('Done');
+  await press(/Not opened by client/);
+
+  await press('Change settings');
+  await press(/^Passcode/);
+  await screen.findByText('Change the passcode');
+  await press('Done');
+  await closed('Change the passcode');
+  await press(name, role);
+  await press('Save');
+
+  await waitFor(() => expect(changes).toEqual([change]));
 });

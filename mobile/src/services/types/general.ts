@@ -20,6 +20,7 @@ export interface Network {
 
 export interface MailDraft {
   to: string[];
+  bcc?: string[];
   subject: string;
   body: string;
 }
@@ -33,7 +34,7 @@ export interface Updater {
   claimUnasked(): boolean;
 }
 
-export type TakeBack = (onBack: () => void, form: { dirty: boolean }) => () => void;
+export type TakeBack = (onBack: () => void) => () => void;
 
 export interface GeneralServices {
   device: 'phone' | 'browser';
@@ -46,7 +47,7 @@ export interface GeneralServices {
   copyText(text: string | Promise<string>): Promise<void>;
   /** Opens the system's share sheet, and gives false if that is cancelled. Null where there is none. */
   shareText: ((text: string) => Promise<boolean>) | null;
-  /** False when the platform says that the person cancelled. */
+  /** False when the platform says that the person cancelled. It may throw `MailTooLongError`. */
   composeMail(draft: MailDraft): Promise<boolean>;
   /** Opens a web page over the app, or in a new tab. */
   openUrl(url: string): Promise<void>;
@@ -54,6 +55,8 @@ export interface GeneralServices {
   openSettings: (() => Promise<void>) | null;
   /** Takes the browser's Back button until it is undone. Null on a phone, where modals take it. */
   takeBack: TakeBack | null;
+  /** Has the browser ask before the tab is closed or reloaded, until undone. Null on a phone. */
+  warnBeforeLeaving: (() => () => void) | null;
   haptic(kind: Haptic): void;
   /** Matches what the system draws (menus, pickers, scroll bars, the window) to the app. */
   applyAppearance(choice: 'system' | 'light' | 'dark', pageColor: string): void;

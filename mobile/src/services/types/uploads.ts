@@ -22,7 +22,6 @@ interface Uploader {
   /** The rest are a browser's, which has workers, tabs and a desktop to drag from. */
   sealPart?: SealPart;
   claim?: Claim;
-  warnBeforeLeaving?(): Undo;
   watchDrops?(listener: DropListener): Undo;
 }
 

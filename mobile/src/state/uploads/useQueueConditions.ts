@@ -5,6 +5,7 @@ import { isUnfinished, canFinishUnaided } from '@glassine/core/uploads/queue/upl
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useNetwork } from '../../services/useNetwork';
+import { useLeaveWarning } from '../../navigation/unsavedWork';
 import { useServices } from '../../services/useServices';
 import { useRefreshProfile } from '../accounts/useProfile';
 import { useAppDispatch, useAppSelector, type RootState } from '../store';
@@ -63,11 +64,7 @@ export function useKeepGoing(queue: UploadQueue): void {
   const isBusy = useAppSelector(selectBusy);
   useEffect(() => (isBusy ? uploader.keepAwake() : undefined), [isBusy, uploader]);
 
-  const holdsFiles = useAppSelector(selectHoldsFiles);
-  useEffect(
-    () => (holdsFiles ? uploader.warnBeforeLeaving?.() : undefined),
-    [holdsFiles, uploader],
-  );
+  useLeaveWarning(useAppSelector(selectHoldsFiles));
 
   const isUploading = useAppSelector(selectUploading);
   useEffect(() => {

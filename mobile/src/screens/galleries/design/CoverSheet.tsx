@@ -44,6 +44,9 @@ export function CoverSheet({ files, onSave, onClosed, ...initial }: Props): Reac
     [],
   );
 
+  const { x, y } = initial.focalPoint;
+  const isChanged = cover.id !== initial.cover.id || focalPoint.x !== x || focalPoint.y !== y;
+
   function save(): void {
     onSave({ coverFileId: cover.id, focalPoint });
     setVisible(false);
@@ -54,6 +57,7 @@ export function CoverSheet({ files, onSave, onClosed, ...initial }: Props): Reac
       fill
       visible={visible}
       title={t('design.cover')}
+      dirty={isChanged}
       footer={<Button label={t('cover.save')} onPress={save} />}
       onClose={() => setVisible(false)}
       onClosed={onClosed}

@@ -8,7 +8,7 @@ import { FieldNote } from '../../../components/form/Field';
 import { Sheet } from '../../../components/sheet/Sheet';
 import type { LinkTarget } from '../../../state/sharing/useLinkTarget';
 import { LinkFields } from '../form/LinkFields';
-import { useLinkForm, type LinkFormValues } from '../form/useLinkForm';
+import { changedSettings, useLinkForm, type LinkFormValues } from '../form/useLinkForm';
 import { TargetPicture } from '../TargetPicture';
 
 interface Props {
@@ -21,11 +21,14 @@ interface Props {
 export function LinkSettingsSheet({ link, target, onSave, onClosed }: Props): ReactNode {
   const { t } = useTranslation(['sharing', 'common']);
   const [visible, setVisible] = useState(true);
-  const { control, formState, handleSubmit, setError } = useLinkForm(link);
+  const [before] = useState(link);
+  const { control, formState, handleSubmit, setError } = useLinkForm(before);
 
-  async function save({ hasPasscode, passcode, ...settings }: LinkFormValues): Promise<void> {
+  async function save(values: LinkFormValues): Promise<void> {
+    const changes = changedSettings(before, values);
+    if (Object.keys(changes).length === 0) return setVisible(false);
     try {
-      await onSave({ ...settings, passcode: hasPasscode ? (passcode ?? undefined) : null });
+      await onSave(changes);
       setVisible(false);
       toast.success(t('link.changed'));
     } catch (error) {

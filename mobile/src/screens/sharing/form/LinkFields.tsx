@@ -16,33 +16,45 @@ const passcodeOrNone = plainLine(Infinity).superRefine((text, context) => {
   if (issue) context.addIssue(issue.message);
 });
 
-function PasscodeRow({ control }: { control: LinkFormControl }): ReactNode {
+function PasscodeRows({ control }: { control: LinkFormControl }): ReactNode {
   const { t } = useTranslation(['sharing', 'common']);
   const code = useController({ control, name: 'passcode' }).field;
-  const hasCode = useController({ control, name: 'hasPasscode' }).field;
+  const keepsPresent = useController({ control, name: 'hasPasscode' }).field;
 
   const ask = (): unknown =>
     prompt({
-      title: t('passcode.title'),
-      message: t('passcode.message'),
+      title: t(keepsPresent.value ? 'passcode.changeTitle' : 'passcode.title'),
+      message: t(keepsPresent.value ? 'passcode.changeMessage' : 'passcode.message'),
       label: t('passcode.label'),
       initialValue: code.value ?? '',
       schema: passcodeOrNone,
       input: { autoCapitalize: 'none', autoCorrect: false },
       confirmLabel: t('common:done'),
-      onSubmit(text) {
-        code.onChange(text || null);
-        hasCode.onChange(text !== '');
-      },
+      onSubmit: (text) => code.onChange(text || null),
     });
 
+  function remove(): void {
+    code.onChange(null);
+    keepsPresent.onChange(false);
+  }
+
   return (
-    <SettingRow
-      icon="keypad-outline"
-      label={t('passcode.label')}
-      value={code.value ?? t(hasCode.value ? 'passcode.set' : 'passcode.none')}
-      onPress={ask}
-    />
+    <>
+      <SettingRow
+        icon="keypad-outline"
+        label={t('passcode.label')}
+        value={code.value ?? t(keepsPresent.value ? 'passcode.set' : 'passcode.none')}
+        onPress={ask}
+      />
+      {keepsPresent.value && (
+        <SettingRow
+          destructive
+          icon="lock-open-outline"
+          label={t('passcode.remove')}
+          onPress={remove}
+        />
+      )}
+    </>
   );
 }
 
@@ -62,7 +74,7 @@ export function LinkFields({ control }: { control: LinkFormControl }): ReactNode
           value={downloads.value}
           onChange={downloads.onChange}
         />
-        <PasscodeRow control={control} />
+        <PasscodeRows control={control} />
       </Group>
     </>
   );

@@ -1,4 +1,4 @@
-import { linkSettings } from '@glassine/core/api/contracts/sharing';
+import { linkSettings, type LinkSettings } from '@glassine/core/api/contracts/sharing';
 import { parseRecipients } from '@glassine/core/sharing/recipients';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
@@ -42,4 +42,17 @@ export function useLinkForm(
     resolver: zodResolver(schema),
     defaultValues: { recipients, expiresAt, allowDownload, hasPasscode, passcode: null, typed: '' },
   });
+}
+
+/** Only what the person changed, so that saving undoes nothing that a teammate has changed since. */
+export function changedSettings(
+  before: Omit<LinkFormValues, 'passcode'>,
+  { recipients, expiresAt, allowDownload, hasPasscode, passcode }: LinkFormValues,
+): Partial<LinkSettings> {
+  return {
+    ...(recipients.join() !== before.recipients.join() && { recipients }),
+    ...(expiresAt !== before.expiresAt && { expiresAt }),
+    ...(allowDownload !== before.allowDownload && { allowDownload }),
+    ...((passcode !== null || hasPasscode !== before.hasPasscode) && { passcode }),
+  };
 }

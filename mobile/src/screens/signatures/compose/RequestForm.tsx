@@ -8,7 +8,6 @@ import {
 import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { forgetDraft, type DraftSource } from '@glassine/core/signatures/savedDrafts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { CommonActions, usePreventRemove } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +21,7 @@ import { SwitchRow } from '../../../components/rows/SwitchRow';
 import { Page } from '../../../components/screen/Page';
 import { confirm, confirmDiscard } from '../../../components/sheet/ask';
 import { Stack } from '../../../components/Stack';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useUnsavedWork } from '../../../navigation/unsavedWork';
 import { useCover } from '../../../navigation/useCover';
 import { useVault } from '../../../state/accounts/useAccount';
 import { useDraftSaving } from '../../../state/signatures/drafts';
@@ -51,7 +50,6 @@ function Step({ onLeave, children }: PropsWithChildren<{ onLeave(): void }>): Re
 
 export function RequestForm({ source, onStartAgain, ...props }: Props): ReactNode {
   const { t } = useTranslation('signatures');
-  const navigation = useAppNavigation();
   const vault = useVault();
   const isWide = useIsWide();
   const [start] = useState(props.start);
@@ -72,18 +70,11 @@ export function RequestForm({ source, onStartAgain, ...props }: Props): ReactNod
     isUnsent && document ? { values, document, fields: placed } : null,
   );
   const showForm = (): void => setStep(null);
-
-  async function discards(): Promise<boolean> {
-    if (!(await confirmDiscard())) return false;
-    await forgetDraft(vault, source).catch(toast.error);
-    return true;
-  }
-
-  usePreventRemove(step !== null || isUnsent, async ({ data }) => {
-    if (step) showForm();
-    else if (await discards()) navigation.dispatch(data.action);
-    // After a reload, React Navigation cannot undo a browser's Back. This puts the address right.
-    else navigation.dispatch(CommonActions.setParams({}));
+  const forget = (): Promise<unknown> => forgetDraft(vault, source).catch(toast.error);
+  useUnsavedWork(isUnsent, {
+    onDiscard: forget,
+    survivesReload: !cannotSave,
+    onBack: step ? showForm : undefined,
   });
 
   async function choose(chosen: PickedDocument): Promise<void> {
@@ -161,7 +152,7 @@ export function RequestForm({ source, onStartAgain, ...props }: Props): ReactNod
           message={t('drafts.restored')}
           action={{
             label: t('drafts.startAgain'),
-            onPress: async () => (await discards()) && onStartAgain(),
+            onPress: async () => (await confirmDiscard()) && forget().then(onStartAgain),
           }}
         />
       )}

@@ -1,11 +1,13 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import type { Entries } from '@glassine/core/signatures/formats/answers';
 import { fieldsOfSeat } from '@glassine/core/signatures/formats/fields';
+import type { Point } from '@glassine/core/signatures/handwriting/ink';
 import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
-import { useState, type ReactNode } from 'react';
+import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pending } from '../../../components/feedback/Pending';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useUnsavedWork } from '../../../navigation/unsavedWork';
 import { useSavedHand } from '../../../state/signatures/savedHand';
 import { useLayout } from '../../../state/signatures/templates';
 import { CountersignForm } from './CountersignForm';
@@ -19,17 +21,31 @@ interface Props {
 interface StepsProps extends Props {
   entries: Entries | undefined;
   onEntries(entries: Entries): void;
+  strokes: Point[][];
+  onStrokes: Dispatch<SetStateAction<Point[][]>>;
 }
 
-function Steps({ request, onClose, ...filled }: StepsProps): ReactNode {
+function Steps({ request, onClose, strokes, onStrokes, ...filled }: StepsProps): ReactNode {
   const saved = useSavedHand();
   const layout = useLayout(request);
   const [isChanging, setChanging] = useState(false);
 
+  function showForm(): void {
+    onStrokes([]);
+    setChanging(false);
+  }
+
   if (saved.data === undefined) return <Pending query={saved} />;
   if (!layout.data) return <Pending query={layout} />;
   if (!saved.data || isChanging)
-    return <HandForm name={saved.data?.name.text} onSaved={() => setChanging(false)} />;
+    return (
+      <HandForm
+        name={saved.data?.name.text}
+        strokes={strokes}
+        onStrokes={onStrokes}
+        onSaved={showForm}
+      />
+    );
   return (
     <CountersignForm
       request={request}
@@ -46,6 +62,14 @@ export function CountersignSheet({ visible, ...props }: Props & { visible: boole
   const { t } = useTranslation('signatures');
   // Held here, so that changing the signature or closing the sheet loses no answer.
   const [entries, setEntries] = useState<Entries>();
+  const [strokes, setStrokes] = useState<Point[][]>([]);
+  useUnsavedWork(entries !== undefined || strokes.length > 0);
+
+  function finish(): void {
+    setEntries(undefined);
+    props.onClose();
+  }
+
   return (
     <Sheet
       visible={visible}
@@ -53,7 +77,14 @@ export function CountersignSheet({ visible, ...props }: Props & { visible: boole
       title={t('countersign.title')}
       subtitle={props.request.title}
     >
-      <Steps {...props} entries={entries} onEntries={setEntries} />
+      <Steps
+        request={props.request}
+        entries={entries}
+        onEntries={setEntries}
+        strokes={strokes}
+        onStrokes={setStrokes}
+        onClose={finish}
+      />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { makeHand, signerName } from '@glassine/core/signatures/handwriting/hand
 import type { Point } from '@glassine/core/signatures/handwriting/ink';
 import { inkFromStrokes } from '@glassine/core/signatures/handwriting/strokes';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -19,14 +19,15 @@ import { SignaturePad } from './SignaturePad';
 const METHODS = ['draw', 'type'] as const;
 const resolver = zodResolver(z.object({ name: signerName }));
 
-/** Makes the signature that this person countersigns with, and saves it. */
-export function HandForm({
-  name,
-  onSaved,
-}: {
+interface Props {
   name: string | undefined;
+  strokes: Point[][];
+  onStrokes: Dispatch<SetStateAction<Point[][]>>;
   onSaved(): void;
-}): ReactNode {
+}
+
+/** Makes the signature that this person countersigns with, and saves it. */
+export function HandForm({ name, strokes, onStrokes, onSaved }: Props): ReactNode {
   const { t } = useTranslation('signatures', { keyPrefix: 'countersign' });
   const { displayName } = useProfile();
   const saveHand = useSaveHand();
@@ -36,7 +37,6 @@ export function HandForm({
     defaultValues: { name: name ?? displayName },
   });
   const [method, setMethod] = useState<(typeof METHODS)[number]>('draw');
-  const [strokes, setStrokes] = useState<Point[][]>([]);
 
   const save = handleSubmit(async (typed) => {
     const drawn = method === 'draw' ? inkFromStrokes(strokes) : undefined;
@@ -55,7 +55,7 @@ export function HandForm({
         value={method}
         onChange={setMethod}
       />
-      {method === 'draw' && <SignaturePad strokes={strokes} onChange={setStrokes} />}
+      {method === 'draw' && <SignaturePad strokes={strokes} onChange={onStrokes} />}
       <FieldNote
         hint={t(method === 'draw' ? 'saveHint' : 'typed')}
         error={formState.errors.root?.message}

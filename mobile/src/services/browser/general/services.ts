@@ -1,3 +1,4 @@
+import { warnBeforeLeaving } from '@glassine/core/browser/leaving';
 import { claimUnaskedReload } from '@glassine/core/browser/reloading';
 import { isCancellation } from '@glassine/core/cancelling';
 import { mailtoUrl } from '../../mailto';
@@ -52,14 +53,16 @@ export function generalServices(serverUrl: string): GeneralServices {
     copyText,
     shareText: 'share' in navigator ? shareText : null,
     async composeMail(draft) {
+      const url = mailtoUrl(draft);
       // Long after a press, as after a slow upload, the browser would block the window.
       if (!navigator.userActivation.isActive) return false;
-      open(mailtoUrl(draft), '_blank', 'noopener');
+      open(url, '_blank', 'noopener');
       return true;
     },
     openUrl: async (url) => void open(url, '_blank', 'noopener'),
     openSettings: null,
     takeBack: createTakeBack(),
+    warnBeforeLeaving: () => warnBeforeLeaving(window),
     haptic: () => undefined,
     applyAppearance(choice, pageColor) {
       const { style } = document.documentElement;

@@ -1,4 +1,3 @@
-import { warnBeforeLeaving } from '@glassine/core/browser/leaving';
 import type { TakeBack } from '../../types/general';
 
 const currentStep = (): number | undefined => (history.state as { step?: number } | null)?.step;
@@ -37,13 +36,8 @@ export function createTakeBack(): TakeBack {
   }
   addEventListener('popstate', onStep);
 
-  return (onBack, { dirty }) => {
+  return (onBack) => {
     takers.add(onBack);
-    // From the app's first entry, Back leads to another site, and that cannot be undone.
-    const stopWarning = dirty ? warnBeforeLeaving(window) : undefined;
-    return () => {
-      takers.delete(onBack);
-      stopWarning?.();
-    };
+    return () => void takers.delete(onBack);
   };
 }

@@ -1,4 +1,4 @@
-import { keepScreenOn, warnBeforeLeaving } from '@glassine/core/browser/leaving';
+import { keepScreenOn } from '@glassine/core/browser/leaving';
 import { blobTransfer } from '@glassine/core/uploads/sending/transfer';
 import { watchDrops, pickInBrowser } from '@glassine/core/uploads/browser/pickers';
 import { sealInWorkers } from '@glassine/core/uploads/browser/workerSealing';
@@ -36,7 +36,6 @@ export const uploadsServices: ServiceFactory<UploadsServices> = () => ({
     notify,
     sealPart: sealInWorkers(() => new Worker('/workers/sealing.js', { type: 'module' })),
     claim,
-    warnBeforeLeaving: () => warnBeforeLeaving(window),
     watchDrops: (listener) => watchDrops(window, listener),
   },
 });

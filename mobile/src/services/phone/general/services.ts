@@ -18,8 +18,8 @@ async function composeMail(draft: MailDraft): Promise<boolean> {
     await Linking.openURL(mailtoUrl(draft));
     return true;
   }
-  const { to: recipients, subject, body } = draft;
-  const { status } = await MailComposer.composeAsync({ recipients, subject, body });
+  const { to: recipients, bcc: bccRecipients, ...words } = draft;
+  const { status } = await MailComposer.composeAsync({ recipients, bccRecipients, ...words });
   return status !== MailComposer.MailComposerStatus.CANCELLED;
 }
 
@@ -54,6 +54,7 @@ export function generalServices(serverUrl: string): GeneralServices {
     openUrl: async (url) => void (await openBrowserAsync(url)),
     openSettings: () => Linking.openSettings(),
     takeBack: null,
+    warnBeforeLeaving: null,
     haptic,
     applyAppearance(choice, pageColor) {
       Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
