@@ -1,6 +1,7 @@
 import { drawnPhotos } from '../../dev/seed/pictures/drawnPhotos';
 import { synthesiseTune, withPreviews } from '../../dev/testing/media';
 import { draftGallery } from '../../dev/testing/sharing';
+import { openApp } from '../support/accounts';
 import { capture } from '../support/capture';
 import { answerInstead, refuseThisRelease, UNAVAILABLE } from '../support/failures';
 import { expect, test } from '../support/fixtures';
