@@ -54,7 +54,10 @@ function Cards({ query, create }: Props): ReactNode {
               <GalleryCard key={column} gallery={gallery} style={card} />
             ) : (
               <Group key={column} style={[card, styles.unreadable]}>
-                <UnreadableRow reason={gallery.unreadable} />
+                {/* The inner group clips the row's divider away. */}
+                <Group>
+                  <UnreadableRow reason={gallery.unreadable} />
+                </Group>
               </Group>
             ),
           )}

@@ -27,7 +27,7 @@ export interface MailDraft {
 
 export type Haptic = 'light' | 'medium' | 'selection' | 'success' | 'error';
 
-export interface Updater {
+interface Updater {
   /** Opens the app's page in its store, or reloads a browser with the server's release. */
   update(): Promise<void>;
   /** True, once, if updating now needs no question because it would lose nothing. */
