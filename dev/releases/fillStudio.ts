@@ -159,7 +159,7 @@ async function chooseAsBen({ open }: Studio, gallery: Gallery, ben: Guest): Prom
   for (const id of chosen) await ben.heart(id);
   await ben.comment(idOf(open, 'IMG_4.jpg'), '空をもっと暖かく');
   await ben.select(chosen);
-  for (const { id: selectionId } of (await ben.api.call(readOwnPicks)).selections) {
+  for (const { id: selectionId } of (await ben.api.call(readOwnPicks, { query: {} })).selections) {
     const params = { id: gallery.id, selectionId };
     await open.account.api.call(activity.reopenSelection, { params });
   }

@@ -10,23 +10,18 @@ import { fromBase64 } from '@glassine/core/bytes';
 import { DAY, HOUR } from '@glassine/core/clock';
 import { addItems } from '@glassine/core/galleries/addItems';
 import { rearrangeGallery, restyleGallery } from '@glassine/core/galleries/editGallery';
-import { loadContents, loadGalleries } from '@glassine/core/galleries/loadGalleries';
+import { loadContents } from '@glassine/core/galleries/loadGalleries';
 import { publishWithLink } from '@glassine/core/galleries/publishGallery';
 import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
 import { cameraNameOf, originalNameOf } from '@glassine/core/library/item';
 import { renameItem } from '@glassine/core/library/renameItem';
 import { adoptArrivals } from '@glassine/core/requests/adopt';
-import { loadRequests as loadFileRequests } from '@glassine/core/requests/fileRequest';
 import { fetchLinkUrl, OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
 import { loadHand } from '@glassine/core/signatures/countersign';
 import { readDocument } from '@glassine/core/signatures/documents';
 import { verifySignedPdf } from '@glassine/core/signatures/pdf/verifySignedPdf';
-import {
-  loadReason,
-  loadRequests as loadSignatureRequests,
-} from '@glassine/core/signatures/requests';
+import { loadReason } from '@glassine/core/signatures/requests';
 import { readSignedPdf } from '@glassine/core/signatures/settle';
-import { loadTemplates } from '@glassine/core/signatures/templates';
 import { loadTeam } from '@glassine/core/team/team';
 import { restoreItems } from '@glassine/core/trash/trashItems';
 import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
@@ -40,6 +35,7 @@ import { feedOf, unreadOf } from '../testing/activityShoot';
 import { openWorkspace, pathsOnServer } from '../testing/library';
 import { primitives } from '../testing/primitives';
 import { openDrop } from '../testing/requests';
+import { rowsOf } from '../testing/rows';
 import { visit } from '../testing/sharing';
 import { addFiles, namesSeen, readBytes } from '../testing/sharingStudio';
 import { settleAndRead, signAs } from '../testing/signatures';
@@ -80,9 +76,9 @@ describe.each(releasesWith('studio.json'))('the studio recorded in %s', (release
   const here = (url) => url.replace(new URL(url).origin, server.url);
   const urlOf = (link) => here(recorded.links[link].url);
   const signIn = (email) => signInWithPhrase(server, email, recorded.phrases[email]);
-  const galleries = async () => keyedBy('title', await loadGalleries(open));
+  const galleries = async () => keyedBy('title', await rowsOf(open, 'galleries'));
   const signatureRequests = async ({ account, workspace }) =>
-    keyedBy('title', await loadSignatureRequests(account, workspace));
+    keyedBy('title', await rowsOf({ account, workspace }, 'signatures'));
 
   /** In the browser that they used then, which has passed the link's gates. */
   const comeBack = (link, name) =>
@@ -194,7 +190,7 @@ describe.each(releasesWith('studio.json'))('the studio recorded in %s', (release
       expect(await loadWorkspaces(member)).toMatchObject([{ id: recorded.workspaceId }]);
       const theirs = await openWorkspace(member, recorded.workspaceId);
       expect(await describeLibrary(theirs)).toMatchObject(recorded.items);
-      expect(await loadGalleries(theirs)).toHaveLength(3);
+      expect(await rowsOf(theirs, 'galleries')).toHaveLength(3);
       expect(Object.keys(await signatureRequests(theirs))).toEqual(['Venue permit']);
       expect(await loadWorkspaces(await signIn('lena@studio.example'))).toEqual([]);
     });
@@ -412,7 +408,7 @@ describe.each(releasesWith('studio.json'))('the studio recorded in %s', (release
       });
       await expectGenuine(await readSignedPdf(owner, requests['Model release']));
 
-      const [template] = await loadTemplates(owner, open.workspace);
+      const [template] = await rowsOf(open, 'templates');
       expect(template.fields.map(({ kind }) => kind).sort()).toEqual([
         'checkbox',
         'date',
@@ -425,7 +421,7 @@ describe.each(releasesWith('studio.json'))('the studio recorded in %s', (release
     });
 
     test('the file request lists what it received', async () => {
-      const [request] = await loadFileRequests(open);
+      const [request] = await rowsOf(open, 'requests');
       expect(request).toMatchObject({
         title: 'References',
         status: 'receiving',

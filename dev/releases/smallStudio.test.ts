@@ -1,6 +1,5 @@
 import { withText } from '@glassine/core/activity/comments';
 import { loadBrand } from '@glassine/core/brand/brand';
-import { loadGalleries } from '@glassine/core/galleries/loadGalleries';
 import { adoptArrivals } from '@glassine/core/requests/adopt';
 import { readSignedPdf } from '@glassine/core/signatures/settle';
 import { verifySignedPdf } from '@glassine/core/signatures/pdf/verifySignedPdf';
@@ -8,6 +7,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { devReceipts } from '../standIns/receipts';
 import { feedOf } from '../testing/activityShoot';
 import { openWorkspace } from '../testing/library';
+import { rowsOf } from '../testing/rows';
 import { visit } from '../testing/sharing';
 import { readText } from '../testing/sharingStudio';
 import { requestOf } from '../testing/signatures';
@@ -41,7 +41,7 @@ describe('the small studio that release 1.0.0 stored', () => {
   });
 
   test('the gallery, its comment and the brand can be read', async () => {
-    const [gallery] = await loadGalleries(open);
+    const [gallery] = await rowsOf(open, 'galleries');
     const comment = (await feedOf(owner)).find(({ kind }) => kind === 'comment');
     expect(gallery.title).toBe('Proofs');
     expect((await withText(owner.primitives, gallery.key, comment)).text).toBe('A little warmer?');

@@ -1,9 +1,9 @@
-import { loadRequests } from '@glassine/core/signatures/requests';
 import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { countersign, saveHand } from '@glassine/core/signatures/countersign';
 import { seedSignatures } from '../../dev/seed/signatures';
 import { signUp } from '../../dev/testing/accounts';
 import { openWorkspace } from '../../dev/testing/library';
+import { rowsOf } from '../../dev/testing/rows';
 import type { Service } from '../../dev/testing/service';
 import {
   fillIn,
@@ -45,7 +45,7 @@ test('signature requests in the app', async ({ page, server }) => {
 
   await page.goto('/health');
   await seedSignatures(server, studio);
-  for (const { id, status } of await loadRequests(studio.account, studio.workspace)) {
+  for (const { id, status } of await rowsOf(studio, 'signatures')) {
     await page.goto(`/signature/${id}`);
     await drawn();
     await capture(page, `signatures-${status}`);

@@ -1,5 +1,6 @@
 import { fromBase64 } from '@glassine/core/bytes';
-import { loadRequests, loadShareKey } from '@glassine/core/signatures/requests';
+import { loadShareKey } from '@glassine/core/signatures/requests';
+import { rowsOf } from '../../dev/testing/rows';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { requestOf, requestSignatures, settleAndRead, signAs } from '../../dev/testing/signatures';
 import {
@@ -86,7 +87,7 @@ test('acceptance 3: a release is sent, signed and verified unseen by the server,
 
   await expectAccessible(signer);
 
-  const request = (await loadRequests(studio.account, studio.workspace))[0]!;
+  const request = (await rowsOf(studio, 'signatures'))[0]!;
   await server.jobsDone();
   await expectNoLeak(server, [
     await loadShareKey(studio.account, request),

@@ -1,3 +1,4 @@
+import { wholeReply } from '../api/contracts/paging';
 import type { Api } from '../api/transport/client';
 import {
   MAX_ACTIONS_PER_CALL,
@@ -128,7 +129,9 @@ export class Outbox {
   async #read(): Promise<void> {
     this.#stale = false;
     this.#heardRevision = 0;
-    this.#confirmed = await this.#options.api.call(readOwnPicks);
+    this.#confirmed = await wholeReply('comments', (query) =>
+      this.#options.api.call(readOwnPicks, { query }),
+    );
   }
 
   #retryLater(error: unknown): void {

@@ -1,5 +1,4 @@
-import { getGallery, getGalleryContents, listGalleries } from '../api/contracts/galleries';
-import { allPages } from '../api/contracts/paging';
+import { getGallery, getGalleryContents } from '../api/contracts/galleries';
 import type { WrappedShare } from '../api/contracts/sharing';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import type { Member } from '../workspaces/openWorkspace';
@@ -11,15 +10,6 @@ export interface GalleryContents {
   gallery: Gallery;
   arrangement: Arrangement;
   shares: (WrappedShare & { hasAllSections: boolean })[];
-}
-
-export async function loadGalleries({ account, workspace }: Member): Promise<Gallery[]> {
-  const galleries = await allPages('galleries', (query) =>
-    account.api.call(listGalleries, { params: { id: workspace.id }, query }),
-  );
-  return Promise.all(
-    galleries.map((row) => openGalleryRow(account.primitives, workspace.keyring, row)),
-  );
 }
 
 export async function loadGallery({ account, workspace }: Member, id: string): Promise<Gallery> {

@@ -1,5 +1,4 @@
 import type { Account } from '../accounts/account';
-import { allPages } from '../api/contracts/paging';
 import * as api from '../api/contracts/requests';
 import { toBase64, type Base64 } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
@@ -45,14 +44,6 @@ export async function openRequests(
   const isBehind = rows.some(({ keyVersion }) => keyVersion > workspace.keyring.keyVersion);
   const current = isBehind ? await loadWorkspace(account, workspace.id) : workspace;
   return fulfilled(rows.map((row) => openRequestRow(account.primitives, current.keyring, row)));
-}
-
-export async function loadRequests(open: Member): Promise<FileRequest[]> {
-  const params = { id: open.workspace.id };
-  const rows = await allPages('requests', (query) =>
-    open.account.api.call(api.listRequests, { params, query }),
-  );
-  return openRequests(open, rows);
 }
 
 type Contents = Pick<FileRequest, 'id' | 'title' | 'folderId' | 'seeds'>;

@@ -1,9 +1,7 @@
 import type { Account } from '../accounts/account';
-import { allPages } from '../api/contracts/paging';
 import {
   getSignatureEvidence,
   getSignatureRequest,
-  listSignatureRequests,
   type SignatureRequestRow,
   type SignerRow,
 } from '../api/contracts/signatures';
@@ -13,7 +11,6 @@ import { deriveKey } from '../crypto/derive';
 import type { Cipher } from '../crypto/primitives';
 import { shareKey } from '../crypto/shareKeys';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
-import { fulfilled } from '../fulfilled';
 import type { Evidence } from './formats/evidence';
 import {
   openEvidence,
@@ -23,7 +20,6 @@ import {
   type Summary,
 } from './formats/sealed';
 import { hashTerms } from './formats/hashes';
-import type { Workspace } from '../workspaces/workspace';
 
 export type Signer = SignerRow;
 
@@ -75,17 +71,6 @@ export async function loadReason(
 ): Promise<string> {
   const key = await loadShareKey(account, request);
   return sealedReason.open(account.primitives, key, request.id, reasonEnc).catch(() => '');
-}
-
-/** Newest first. One that cannot be opened is left out, so that it does not hide the others. */
-export async function loadRequests(
-  { api, primitives }: Account,
-  { id, keyring }: Workspace,
-): Promise<SignatureRequest[]> {
-  const rows = await allPages('requests', (query) =>
-    api.call(listSignatureRequests, { params: { id }, query }),
-  );
-  return fulfilled(rows.map((row) => openRequest(primitives, keyring, row)));
 }
 
 /** The terms that this workspace sent, with the answers so far. */

@@ -1,10 +1,5 @@
 import type { Account } from '../accounts/account';
-import { allPages } from '../api/contracts/paging';
-import {
-  createSignatureTemplate,
-  listSignatureTemplates,
-  type TemplateRow,
-} from '../api/contracts/signatures';
+import { createSignatureTemplate, type TemplateRow } from '../api/contracts/signatures';
 import type { Cipher } from '../crypto/primitives';
 import { newId } from '../crypto/random';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
@@ -54,16 +49,6 @@ export async function openTemplate(
   const key = workspaceKey(keyring, keyVersion);
   const stored = await sealedTemplate.open(cipher, key, id, layoutEnc);
   return { ...stored, id, name: stored.name ?? stored.title, title: stored.name ?? '' };
-}
-
-export async function loadTemplates(
-  { api, primitives }: Account,
-  { id, keyring }: Workspace,
-): Promise<Template[]> {
-  const rows = await allPages('templates', (query) =>
-    api.call(listSignatureTemplates, { params: { id }, query }),
-  );
-  return Promise.all(rows.map((row) => openTemplate(primitives, keyring, row)));
 }
 
 /** A sent request's document and fields, to send again or to keep. */

@@ -131,8 +131,8 @@ async function throughSharing(cross: Cross, shoot: Shoot, ids: Ids): Promise<Row
     cross(sharing.replaceLink, { params: link, body: linkKeys(ids.share) }),
     cross(galleries.postGallery, { params: workspace, body: { ...fresh, design, contents } }),
     ...changes.map((one) => cross(galleries.patchGallery, { params, body: { ...change, ...one } })),
-    cross(activity.readClientPicks, { params: { ...params, visitorId: ids.visitor } }),
-    cross(activity.readPhotoThreads, { params: { ...params, photoId: ids.photo } }),
+    cross(activity.readClientPicks, { params: { ...params, visitorId: ids.visitor }, query: {} }),
+    cross(activity.readPhotoThreads, { params: { ...params, photoId: ids.photo }, query: {} }),
     cross(activity.replyToClient, { params, body: reply }),
     cross(activity.reopenSelection, { params: { ...params, selectionId: ids.selection } }),
     cross(activity.resolveComment, {

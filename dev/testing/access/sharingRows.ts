@@ -81,17 +81,17 @@ export async function activityRows(studio: Studio): Promise<Row[]> {
   await guest.comment(photoId, 'Warmer, please', commentId);
   await guest.send({ id: selectionId, type: 'selection', photoIds: [photoId], bodyEnc: null });
   await guest.api.call(actions.logOpen, { body: { marker: null } });
-  const { opens } = await apis.owner.call(activity.listLinkOpens, { params: link });
+  const { opens } = await apis.owner.call(activity.listLinkOpens, { params: link, query: {} });
   const reply = { id: randomUUID(), visitorId, photoId, bodyEnc: SEALED };
   return [
     row(activity.listActivity, UNLOCKED, { query: { subjectId: id } }),
     row(getRowChanges, MEMBERS, { params: { id: studio.workspaceId }, query: {} }),
     row(activity.markRead, UNLOCKED, { body: { subjectId: id, mark: 1000 } }),
     row(activity.readOwnerMarker, UNLOCKED),
-    row(activity.listGalleryClients, MEMBERS, { params: { id } }),
-    row(activity.readClientPicks, MEMBERS, { params: { id, visitorId } }),
-    row(activity.readPhotoThreads, MEMBERS, { params: { id, photoId } }),
-    row(activity.listLinkOpens, MEMBERS, { params: link }),
+    row(activity.listGalleryClients, MEMBERS, { params: { id }, query: {} }),
+    row(activity.readClientPicks, MEMBERS, { params: { id, visitorId }, query: {} }),
+    row(activity.readPhotoThreads, MEMBERS, { params: { id, photoId }, query: {} }),
+    row(activity.listLinkOpens, MEMBERS, { params: link, query: {} }),
     row(activity.replyToClient, EDITORS, { params: { id }, body: reply }),
     row(activity.resolveComment, EDITORS, { params: { id, commentId }, body: { resolved: true } }),
     row(activity.reopenSelection, EDITORS, { params: { id, selectionId } }),
@@ -124,7 +124,7 @@ export async function visitorRows(studio: Studio): Promise<Row[]> {
     row(visitors.reportDownload, [...GUEST, 'signer'], { body: { fileCount: 1 } }),
     row(actions.checkOwnerMarker, VISITORS, { body: { marker: null } }),
     row(actions.logOpen, VISITORS, { body: { marker: null } }),
-    row(actions.readOwnPicks, GUEST),
+    row(actions.readOwnPicks, GUEST, { query: {} }),
     row(actions.followOwnPicks, GUEST),
     row(actions.sendClientActions, GUEST, { body: { actions: [heart] } }),
   ];

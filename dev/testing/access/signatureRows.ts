@@ -73,7 +73,7 @@ export async function waitingSignatureRows(studio: Studio): Promise<Row[]> {
     }),
     row(getRendition, OWNER, { about, params: { id: stored.fileId, rendition: 'original' } }),
     row(takeLinkSecret, OWNER, { about, params: link }),
-    row(listLinkOpens, OWNER, { about, params: link }),
+    row(listLinkOpens, OWNER, { about, params: link, query: {} }),
     row(signing.listReceiptKeys, EVERYONE),
     row(signing.getSigning, SIGNER),
     row(signing.readSigningDocument, SIGNER),

@@ -1,11 +1,17 @@
-import type { GalleryClient, ThreadComment } from '@glassine/core/api/contracts/activity';
+import {
+  MOST_NAMED_HEARTS,
+  type GalleryClient,
+  type readPhotoThreads,
+} from '@glassine/core/api/contracts/activity';
+import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { notFound } from '@glassine/core/api/errors';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf, type Database } from '../db/database';
+import { LONG_PAGE, readPage } from '../db/paging';
 import { activityEntries, clientActions as actions } from '../db/schema/activity';
 import { visitors } from '../db/schema/visitors';
 import { findEntries } from './feed';
-import { commentColumns } from './picks';
+import { readComments } from './picks';
 import { nameOf } from './saveAction';
 
 export interface GalleryPlace {
@@ -32,54 +38,73 @@ export async function requireClient(
   return visitor;
 }
 
+type Counted = Omit<GalleryClient, 'label' | 'selection'> & {
+  label: string | null;
+  selectionId: string | null;
+};
+
 /** In the order that they first came, so that two of one name keep their numbers. */
 export async function findClients(
   db: Database,
   userId: string,
   galleryId: string,
-): Promise<GalleryClient[]> {
-  const clients = await db
-    .select({
-      id: visitors.id,
-      label: visitors.label,
-      email: visitors.email,
-      hearts: sql`count(*) filter (where ${actions.type} = 'heart')`.mapWith(Number),
-      selectionId: sql<string | null>`(array_agg(${actions.id} order by ${actions.sequence} desc)
+  query: { after?: string; ids?: string },
+): Promise<{ clients: GalleryClient[]; next: string | null }> {
+  const isAsked = query.ids ? isAnyOf(visitors.id, query.ids.split(',')) : undefined;
+  const order = {
+    by: { column: visitors.createdAt, of: (row: { createdAt: number }) => row.createdAt },
+    id: visitors.id,
+    oldestFirst: true,
+  };
+  const { rows, next } = await readPage<Counted>(order, { ...query, size: LONG_PAGE }, (slice) =>
+    db
+      .select({
+        id: visitors.id,
+        label: visitors.label,
+        email: visitors.email,
+        createdAt: visitors.createdAt,
+        hearts: sql`count(*) filter (where ${actions.type} = 'heart')`.mapWith(Number),
+        selectionId: sql<string | null>`(array_agg(${actions.id} order by ${actions.sequence} desc)
         filter (where ${actions.type} = 'selection'))[1]`,
-    })
-    .from(actions)
-    .innerJoin(visitors, eq(visitors.id, actions.visitorId))
-    .where(eq(actions.galleryId, galleryId))
-    .groupBy(visitors.id)
-    .orderBy(visitors.createdAt, visitors.id);
+      })
+      .from(actions)
+      .innerJoin(visitors, eq(visitors.id, actions.visitorId))
+      .where(and(eq(actions.galleryId, galleryId), isAsked, slice.where))
+      .groupBy(visitors.id)
+      .orderBy(...slice.orderBy)
+      .limit(slice.limit),
+  );
 
-  const ids = clients.flatMap(({ selectionId }) => selectionId ?? []);
+  const ids = rows.flatMap(({ selectionId }) => selectionId ?? []);
   const entries = await findEntries(db, userId, isAnyOf(activityEntries.id, ids), ids.length);
   const selections = new Map(entries.map((entry) => [entry.visitorId, entry]));
-  return clients.map((client) => ({
+  const clients = rows.map((client) => ({
     ...client,
     label: nameOf(client),
     selection: selections.get(client.id) ?? null,
   }));
+  return { clients, next };
 }
 
 export async function readThreads(
   db: Database,
   galleryId: string,
   photoId: string,
-): Promise<{ comments: ThreadComment[]; heartedBy: string[] }> {
+  after: string | undefined,
+): Promise<EndpointOutput<typeof readPhotoThreads>> {
   const onPhoto = and(eq(actions.galleryId, galleryId), eq(actions.photoId, photoId));
-  const { visitorId, resolvedAt } = actions;
-  const [comments, hearts] = await Promise.all([
+  const [comments, first] = await Promise.all([
+    readComments(db, onPhoto, after),
     db
-      .select({ ...commentColumns, visitorId, resolvedAt })
+      .select({ visitorId: actions.visitorId, of: sql`count(*) over ()`.mapWith(Number) })
       .from(actions)
-      .where(and(onPhoto, eq(actions.type, 'comment')))
-      .orderBy(actions.sequence),
-    db
-      .select({ visitorId })
-      .from(actions)
-      .where(and(onPhoto, eq(actions.type, 'heart'))),
+      .where(and(onPhoto, eq(actions.type, 'heart')))
+      .orderBy(actions.sequence)
+      .limit(MOST_NAMED_HEARTS),
   ]);
-  return { comments, heartedBy: hearts.map((heart) => heart.visitorId) };
+  return {
+    ...comments,
+    heartedBy: first.map((heart) => heart.visitorId),
+    hearts: first[0]?.of ?? 0,
+  };
 }

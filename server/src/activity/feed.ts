@@ -4,8 +4,9 @@ import {
   type listActivity,
 } from '@glassine/core/api/contracts/activity';
 import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
-import { and, desc, eq, gt, lt, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { SHORT_PAGE, readPage, type Slice } from '../db/paging';
 import {
   activityEntries as entries,
   clientActions as actions,
@@ -15,9 +16,7 @@ import { galleryItems } from '../db/schema/galleries';
 import { visitors } from '../db/schema/visitors';
 import { memberships } from '../db/schema/workspaces';
 import type { RowSource } from '../sync/rowSource';
-import { seenBy } from './audience';
-
-const PAGE_SIZE = 50;
+import { maySeeEntry, seenBy } from './audience';
 
 /** People open a link before they give a name, so the name of today wins. */
 export const actorName = sql<string>`coalesce(${visitors.label}, nullif(${entries.actor}, ''), ${visitors.email}, '')`;
@@ -88,26 +87,28 @@ export const entryRows: RowSource<'entries'> = {
 
 type Query = EndpointInput<typeof listActivity>['query'];
 
-function olderThan({ beforeAt, beforeId }: Query): SQL | undefined {
-  if (beforeAt === undefined || !beforeId) return undefined;
-  return and(
-    lte(entries.updatedAt, beforeAt),
-    or(lt(entries.updatedAt, beforeAt), lt(entries.id, beforeId)),
-  );
-}
+/** No index runs across workspaces, so each one's newest are found first. */
+const isAmongNewest = (userId: string, { where, orderBy, limit }: Slice): SQL => sql`
+  ${entries.id} = any(array(
+    select newest.id from ${memberships}, lateral (
+      select ${entries.id} from ${entries} where ${and(maySeeEntry, gt(entries.count, 0), where)}
+      order by ${sql.join(orderBy, sql`, `)} limit ${limit}
+    ) newest
+    where ${memberships.userId} = ${userId}))`;
 
 export async function readFeed(
   db: Database,
   userId: string,
-  query: Query,
-): Promise<{ entries: ActivityEntry[]; more: boolean }> {
-  const { entryId, subjectId, visitorId } = query;
-  const matching = and(
+  { entryId, subjectId, visitorId, after }: Query,
+): Promise<{ entries: ActivityEntry[]; next: string | null }> {
+  const scope = and(
     entryId ? eq(entries.id, entryId) : undefined,
     subjectId ? eq(entries.subjectId, subjectId) : undefined,
     visitorId ? eq(entries.visitorId, visitorId) : undefined,
-    olderThan(query),
   );
-  const found = await findEntries(db, userId, matching, PAGE_SIZE + 1);
-  return { entries: found.slice(0, PAGE_SIZE), more: found.length > PAGE_SIZE };
+  const { rows, next } = await readPage(entryRows.order, { after, size: SHORT_PAGE }, (slice) => {
+    const matching = scope ? and(scope, slice.where) : isAmongNewest(userId, slice);
+    return findEntries(db, userId, matching, slice.limit);
+  });
+  return { entries: rows, next };
 }

@@ -2,9 +2,10 @@ import type { ActivityKind } from '@glassine/core/rules/activityKinds';
 import type { LinkOpen } from '@glassine/core/api/contracts/activity';
 import { notFound } from '@glassine/core/api/errors';
 import { MINUTE } from '@glassine/core/clock';
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
+import { SHORT_PAGE, readPage } from '../db/paging';
 import { activityEntries } from '../db/schema/activity';
 import { linkOpens, visitors } from '../db/schema/visitors';
 import { announceLink } from '../sharing/announce';
@@ -15,7 +16,6 @@ import { nameOf } from './saveAction';
 
 /** Reloading within this time is the same open. */
 const SAME_OPEN_MS = 30 * MINUTE;
-const LISTED_OPENS = 100;
 
 // File and signature requests report what matters about them in their own words.
 const FEED_KIND: Partial<Record<Visit['targetType'], ActivityKind>> = {
@@ -54,15 +54,26 @@ export async function saveOpen(ctx: Context, visit: Visit, marker: string | null
   });
 }
 
-export async function findOpens(db: Database, linkId: string): Promise<LinkOpen[]> {
-  const rows = await db
-    .select({ open: linkOpens, visitor: visitors })
-    .from(linkOpens)
-    .innerJoin(visitors, eq(visitors.id, linkOpens.visitorId))
-    .where(eq(linkOpens.linkId, linkId))
-    .orderBy(desc(linkOpens.openedAt))
-    .limit(LISTED_OPENS);
-  return rows.map(({ open, visitor }) => ({ ...open, visitor: nameOf(visitor) }));
+export async function findOpens(
+  db: Database,
+  linkId: string,
+  after: string | undefined,
+): Promise<{ opens: LinkOpen[]; next: string | null }> {
+  const { id, openedAt, isOwnerOpen } = linkOpens;
+  const visitor = sql<string>`coalesce(${visitors.label}, ${visitors.email}, '')`;
+  const { rows, next } = await readPage<LinkOpen>(
+    { by: { column: openedAt, of: (open) => open.openedAt }, id },
+    { after, size: SHORT_PAGE },
+    ({ where, orderBy, limit }) =>
+      db
+        .select({ id, openedAt, isOwnerOpen, visitor })
+        .from(linkOpens)
+        .innerJoin(visitors, eq(visitors.id, linkOpens.visitorId))
+        .where(and(eq(linkOpens.linkId, linkId), where))
+        .orderBy(...orderBy)
+        .limit(limit),
+  );
+  return { opens: rows, next };
 }
 
 export async function claimOpen(db: Database, link: { id: string }, openId: string): Promise<void> {

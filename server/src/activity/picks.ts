@@ -1,7 +1,8 @@
-import type { ClientPicks } from '@glassine/core/api/contracts/activity';
+import type { ClientPicks, ThreadComment } from '@glassine/core/api/contracts/activity';
 import type { Picks } from '@glassine/core/api/contracts/clientActions';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
+import { LONG_PAGE, readPage } from '../db/paging';
 import { clientActions as actions, pickRevisions } from '../db/schema/activity';
 import { galleryItems } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
@@ -22,7 +23,10 @@ const isItsPhoto = and(
 
 const isItsFile = eq(files.id, galleryItems.fileId);
 
-export const commentColumns = {
+const commentColumns = {
+  sequence: actions.sequence,
+  visitorId: actions.visitorId,
+  resolvedAt: actions.resolvedAt,
   id: actions.id,
   photoId: sql<string>`${actions.photoId}`,
   bodyEnc: sql<string>`${actions.bodyEnc}`.mapWith(actions.bodyEnc),
@@ -63,12 +67,32 @@ async function heartsOn(db: Database, visitorId: string, shown?: SQL): Promise<s
   return rows.map(({ id }) => id);
 }
 
-function commentsBy(db: Database, visitorId: string, only?: SQL): Promise<Picks['comments']> {
-  return db
-    .select(commentColumns)
-    .from(actions)
-    .where(and(actionsBy(visitorId, 'comment'), only))
-    .orderBy(actions.sequence);
+type Paged<Reply> = Reply & { next: string | null };
+
+const NO_COMMENTS = { comments: [], next: null };
+
+/** A page of the comments that match, oldest first. */
+export async function readComments(
+  db: Database,
+  matching: SQL | undefined,
+  after: string | undefined,
+): Promise<Paged<{ comments: ThreadComment[] }>> {
+  const { rows, next } = await readPage<ThreadComment & { sequence: number }>(
+    {
+      by: { column: actions.sequence, of: (row) => row.sequence },
+      id: actions.id,
+      oldestFirst: true,
+    },
+    { after, size: LONG_PAGE },
+    ({ where, orderBy, limit }) =>
+      db
+        .select(commentColumns)
+        .from(actions)
+        .where(and(eq(actions.type, 'comment'), matching, where))
+        .orderBy(...orderBy)
+        .limit(limit),
+  );
+  return { comments: rows, next };
 }
 
 export async function latestSelections(
@@ -105,20 +129,26 @@ async function selectionsThrough(db: Database, visit: Visit): Promise<Picks['sel
 }
 
 /** A visitor is the same through every link, and each shows only what its own rights allow. */
-export async function picksThrough(db: Database, visit: Visit): Promise<Picks> {
+export async function picksThrough(
+  db: Database,
+  visit: Visit,
+  after: string | undefined,
+): Promise<Paged<Picks>> {
   const { visitor, rights } = visit;
   // Read first, so that a change made meanwhile shows as a newer revision and is fetched.
   const revision = await currentRevision(db, visitor.id);
-  if (revision === 0) return { revision, hearts: [], comments: [], selections: [] };
+  if (revision === 0) return { revision, hearts: [], selections: [], ...NO_COMMENTS };
   const shown = and(isInView(visit), isShowable(visit));
   const isOnShownPhoto = sql`exists (
     select from ${galleryItems} join ${files} on ${isItsFile} where ${and(isItsPhoto, shown)})`;
   const [hearts, comments, selections] = await Promise.all([
     rights.hearts ? heartsOn(db, visitor.id, shown) : [],
-    rights.comments ? commentsBy(db, visitor.id, isOnShownPhoto) : [],
+    rights.comments
+      ? readComments(db, and(eq(actions.visitorId, visitor.id), isOnShownPhoto), after)
+      : NO_COMMENTS,
     rights.selections ? selectionsThrough(db, visit) : [],
   ]);
-  return { revision, hearts, comments, selections };
+  return { revision, hearts, ...comments, selections };
 }
 
 /** For a photo that has left the gallery, the file that it had when the client last acted on it. */
@@ -139,13 +169,14 @@ export async function picksOfClient(
   db: Database,
   workspaceId: string,
   visitorId: string,
-): Promise<ClientPicks> {
+  after: string | undefined,
+): Promise<Paged<ClientPicks>> {
   const revision = await currentRevision(db, visitorId);
   const [hearts, comments, selections, fileIds] = await Promise.all([
     heartsOn(db, visitorId, isLive(files, workspaceId)),
-    commentsBy(db, visitorId),
+    readComments(db, eq(actions.visitorId, visitorId), after),
     latestSelections(db, visitorId),
     swappedFiles(db, visitorId),
   ]);
-  return { revision, hearts, comments, selections, fileIds };
+  return { revision, hearts, ...comments, selections, fileIds };
 }

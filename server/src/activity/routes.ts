@@ -32,18 +32,18 @@ const feedRoutes = [
 ];
 
 const galleryRoutes = [
-  route(listGalleryClients, async (ctx, { caller, params: { id } }) => {
+  route(listGalleryClients, async (ctx, { caller, params: { id }, query }) => {
     await requireGallery(ctx.db, caller, id, 'viewer');
-    return { clients: await findClients(ctx.db, caller.userId, id) };
+    return findClients(ctx.db, caller.userId, id, query);
   }),
-  route(readClientPicks, async (ctx, { caller, params: { id, visitorId } }) => {
+  route(readClientPicks, async (ctx, { caller, params: { id, visitorId }, query }) => {
     const workspaceId = await requireGallery(ctx.db, caller, id, 'viewer');
     await requireClient(ctx.db, { id, workspaceId }, visitorId);
-    return picksOfClient(ctx.db, workspaceId, visitorId);
+    return picksOfClient(ctx.db, workspaceId, visitorId, query.after);
   }),
-  route(readPhotoThreads, async (ctx, { caller, params: { id, photoId } }) => {
+  route(readPhotoThreads, async (ctx, { caller, params: { id, photoId }, query }) => {
     await requireGallery(ctx.db, caller, id, 'viewer');
-    return readThreads(ctx.db, id, photoId);
+    return readThreads(ctx.db, id, photoId, query.after);
   }),
   route(replyToClient, async (ctx, { caller, params: { id }, body }) => {
     const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');
@@ -66,9 +66,9 @@ const galleryRoutes = [
 
 const openRoutes = [
   route(readOwnerMarker, async (ctx, { caller }) => ({ marker: markerFor(ctx, caller.userId) })),
-  route(listLinkOpens, async (ctx, { caller, params: { id } }) => {
+  route(listLinkOpens, async (ctx, { caller, params: { id }, query }) => {
     await requireLink(ctx.db, caller, id, 'viewer');
-    return { opens: await findOpens(ctx.db, id) };
+    return findOpens(ctx.db, id, query.after);
   }),
   route(claimLinkOpen, async (ctx, { caller, params: { id, openId } }) => {
     await claimOpen(ctx.db, await requireLink(ctx.db, caller, id, 'editor'), openId);

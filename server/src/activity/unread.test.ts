@@ -86,9 +86,8 @@ test('pages of the feed miss and repeat nothing', async () => {
     );
   }
   const first = await owner.api.call(listActivity, { query: {} });
-  const { id: beforeId, updatedAt: beforeAt } = first.entries.at(-1);
-  const second = await owner.api.call(listActivity, { query: { beforeId, beforeAt } });
-  expect([first.more, second.more]).toEqual([true, false]);
+  const second = await owner.api.call(listActivity, { query: { after: first.next } });
+  expect([first.next, second.next]).toEqual([expect.any(String), null]);
   expect([...first.entries, ...second.entries].map(({ id }) => id).sort()).toEqual(ids.sort());
 });
 

@@ -14,8 +14,8 @@ import { currentRevision, picksThrough } from './picks';
 import { receiveActions } from './receiveActions';
 
 export const visitorRoutes: Route[] = [
-  route(readOwnPicks, async (ctx, { request }) =>
-    picksThrough(ctx.db, await requireVisitor(ctx, request, 'gallery')),
+  route(readOwnPicks, async (ctx, { request, query }) =>
+    picksThrough(ctx.db, await requireVisitor(ctx, request, 'gallery'), query.after),
   ),
   route(sendClientActions, async (ctx, { request, body }) =>
     receiveActions(ctx, await requireVisitor(ctx, request, 'gallery'), body.actions),

@@ -4,7 +4,6 @@ import { DAY } from '@glassine/core/clock';
 import { addItems } from '@glassine/core/galleries/addItems';
 import { moveOnto, removeFiles } from '@glassine/core/galleries/arrangement';
 import { rearrangeGallery, restyleGallery } from '@glassine/core/galleries/editGallery';
-import { loadGalleries } from '@glassine/core/galleries/loadGalleries';
 import { makePreviewLink } from '@glassine/core/galleries/publishGallery';
 import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
 import { createFolder } from '@glassine/core/library/createFolder';
@@ -15,6 +14,7 @@ import { listItems } from '@glassine/core/visitors/sharedItems';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openWorkspace } from '../../../dev/testing/library';
 import { numberedFiles, plantFiles } from '../../../dev/testing/libraryBulk';
+import { rowsOf } from '../../../dev/testing/rows';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { draftGallery, publishGallery, visit } from '../../../dev/testing/sharing';
 import { addFiles, namesSeen, newStudio, readText } from '../../../dev/testing/sharingStudio';
@@ -106,7 +106,7 @@ test('a deleted photo leaves at once and returns to its place, and a purged one 
   await purgeItems(open, [b.id]);
   await add(c);
   expect(await namesSeen(link)).toEqual(['c.jpg']);
-  expect(await loadGalleries(open)).toMatchObject([
+  expect(await rowsOf(open, 'galleries')).toMatchObject([
     { itemCount: 1, firstPictureId: c.id, coverFileId: null },
   ]);
 

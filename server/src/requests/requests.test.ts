@@ -8,7 +8,7 @@ import { createFolder } from '@glassine/core/library/createFolder';
 import { isFile, isFolder } from '@glassine/core/library/item';
 import { adoptArrivals, retryUnreadable } from '@glassine/core/requests/adopt';
 import { openInvitation } from '@glassine/core/requests/drop';
-import { loadRequests, renewWithdrawnRequests } from '@glassine/core/requests/fileRequest';
+import { renewWithdrawnRequests } from '@glassine/core/requests/fileRequest';
 import { OWN_FOLDER } from '@glassine/core/requests/rules';
 import { GB } from '@glassine/core/rules/sizes';
 import { trashItems } from '@glassine/core/trash/trashItems';
@@ -20,6 +20,7 @@ import { namesOf } from '../../../dev/testing/libraryItems';
 import { buyPro } from '../../../dev/testing/plan';
 import { primitives } from '../../../dev/testing/primitives';
 import { openDrop, requestFiles } from '../../../dev/testing/requests';
+import { rowsOf } from '../../../dev/testing/rows';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { shareItems, visit } from '../../../dev/testing/sharing';
 import { addFiles, namesSeen, newStudio } from '../../../dev/testing/sharingStudio';
@@ -56,7 +57,7 @@ async function setUp(expiresAt: number | null = null) {
     expiresAt,
   });
   const maya = await openDrop(server, url, 'Maya');
-  const listed = async () => (await loadRequests(studio))[0]!;
+  const listed = async () => (await rowsOf(studio, 'requests'))[0]!;
   return { studio, folder, id, url, maya, listed, params: { id } };
 }
 
@@ -86,7 +87,7 @@ test('a request whose call a browser repeats is made once, with one folder, and 
   const { url } = await requestFiles(studio, 'Briefs', { folderId: OWN_FOLDER });
   const [folder, ...others] = (await studio.sync()).children(null);
   expect([folder!.name, others]).toEqual(['Briefs', []]);
-  expect(await loadRequests(studio)).toMatchObject([{ folderId: folder!.id }]);
+  expect(await rowsOf(studio, 'requests')).toMatchObject([{ folderId: folder!.id }]);
   expect(await openInvitation(await visit(server, url))).toMatchObject({ title: 'Briefs' });
 });
 
@@ -333,5 +334,5 @@ test('removing the member who made a request gives it a new link and key, and lo
   await (await openDrop(server, fresh!.url, 'Maya')).send([text('after.pdf')]);
   await adoptArrivals(studio);
   expect(namesOf(studio.library.children(null)).sort()).toEqual(['after.pdf', 'before.pdf']);
-  expect((await loadRequests(studio))[0]!.seeds).toHaveLength(2);
+  expect((await rowsOf(studio, 'requests'))[0]!.seeds).toHaveLength(2);
 });

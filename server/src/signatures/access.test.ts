@@ -10,18 +10,14 @@ import { DecryptionError } from '@glassine/core/crypto/DecryptionError';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
 import { countersign, loadHand, saveHand } from '@glassine/core/signatures/countersign';
 import { readDocument } from '@glassine/core/signatures/documents';
-import {
-  loadEvidence,
-  loadRequests,
-  loadShareKey,
-  openRequest,
-} from '@glassine/core/signatures/requests';
+import { loadEvidence, loadShareKey, openRequest } from '@glassine/core/signatures/requests';
 import { readSignedPdf } from '@glassine/core/signatures/settle';
-import { layoutOf, loadTemplates, saveTemplate } from '@glassine/core/signatures/templates';
+import { layoutOf, saveTemplate } from '@glassine/core/signatures/templates';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { signUp } from '../../../dev/testing/accounts';
 import { openWorkspace } from '../../../dev/testing/library';
+import { rowsOf } from '../../../dev/testing/rows';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { newStudio } from '../../../dev/testing/sharingStudio';
 import {
@@ -50,7 +46,7 @@ async function join(owner: OpenWorkspace, role: 'editor' | 'viewer') {
 }
 
 const titlesFor = async ({ account, workspace }: OpenWorkspace) =>
-  (await loadRequests(account, workspace)).map(({ title }) => title);
+  (await rowsOf({ account, workspace }, 'signatures')).map(({ title }) => title);
 
 const fileCount = async ({ workspace }: OpenWorkspace) =>
   (await server.pool.query('select from files where workspace_id = $1', [workspace.id])).rowCount;
@@ -66,7 +62,7 @@ it('shows the owner every request, an editor their own and a viewer none', async
   expect(await titlesFor(owner)).toEqual(['Release', 'Lease']);
   expect(await titlesFor(editor)).toEqual(['Release']);
   await expect(titlesFor(viewer)).rejects.toMatchObject({ status: 403 });
-  expect(await loadTemplates(editor.account, editor.workspace)).toEqual([]);
+  expect(await rowsOf(editor, 'templates')).toEqual([]);
   expect((await viewer.sync()).children(null)).toEqual([]);
 
   const attempts = await Promise.allSettled([
@@ -156,7 +152,7 @@ it('keeps a document for as long as a request or a template uses it', async () =
   });
   await account.api.call(cancelSignatureRequest, { params });
   await account.api.call(deleteSignatureRequest, { params });
-  const [template] = await loadTemplates(account, workspace);
+  const [template] = await rowsOf({ account, workspace }, 'templates');
   expect(template?.fields).toEqual(fields);
   expect(await readDocument(account, template!.document)).toEqual(await drawAgreement());
 

@@ -3,10 +3,14 @@ import { ACTIVITY_KINDS } from '../../rules/activityKinds';
 import { commentBytes, commentRow, picks } from './clientActions';
 import { endpoint } from './endpoint';
 import { byId, count, done, id, time } from './fields';
+import { after, next, pageQuery } from './paging';
 import { orUnreadable } from './unreadable';
 
 /** How many photos a row shows of the many that it may stand for. */
 export const SAMPLE_SIZE = 10;
+
+export const MOST_CLIENTS_BY_ID = 100;
+export const MOST_NAMED_HEARTS = 20;
 
 const kind = z.enum(ACTIVITY_KINDS);
 
@@ -44,6 +48,8 @@ const galleryClient = z.object({
   id,
   label: z.string(),
   email: z.string().nullable(),
+  /** When they first came. */
+  createdAt: time,
   hearts: count,
   selection: activityEntry.extend({ reopenedAt: time.nullable() }).nullable(),
 });
@@ -71,12 +77,11 @@ export const listActivity = endpoint({
     entryId: id.optional(),
     subjectId: id.optional(),
     visitorId: id.optional(),
-    beforeAt: z.coerce.number().pipe(time).optional(),
-    beforeId: id.optional(),
+    after,
   }),
   response: z.object({
     entries: z.array(orUnreadable(activityEntry, ['id', 'workspaceId', 'updatedAt'])),
-    more: z.boolean(),
+    next,
   }),
 });
 
@@ -103,7 +108,16 @@ export const listGalleryClients = endpoint({
   path: '/galleries/:id/clients',
   access: 'unlocked',
   params: byId,
-  response: z.object({ clients: z.array(galleryClient) }),
+  query: z.object({
+    after,
+    /** Only these, separated by commas. */
+    ids: z
+      .string()
+      .max(MOST_CLIENTS_BY_ID * 37)
+      .refine((ids) => ids.split(',').every((one) => id.safeParse(one).success))
+      .optional(),
+  }),
+  response: z.object({ clients: z.array(galleryClient), next }),
 });
 
 export const readClientPicks = endpoint({
@@ -112,7 +126,9 @@ export const readClientPicks = endpoint({
   path: '/galleries/:id/clients/:visitorId',
   access: 'unlocked',
   params: z.object({ id, visitorId: id }),
-  response: clientPicks,
+  query: pageQuery,
+  /** Its comments come in pages. */
+  response: clientPicks.extend({ next }),
 });
 
 export const reopenSelection = endpoint({
@@ -130,7 +146,14 @@ export const readPhotoThreads = endpoint({
   path: '/galleries/:id/photos/:photoId/comments',
   access: 'unlocked',
   params: z.object({ id, photoId: id }),
-  response: z.object({ comments: z.array(threadComment), heartedBy: z.array(id) }),
+  query: pageQuery,
+  response: z.object({
+    comments: z.array(threadComment),
+    next,
+    /** The first few of `hearts` clients. */
+    heartedBy: z.array(id).max(MOST_NAMED_HEARTS),
+    hearts: count,
+  }),
 });
 
 export const replyToClient = endpoint({
@@ -157,12 +180,13 @@ const linkOpen = z.object({ id, visitor: z.string(), openedAt: time, isOwnerOpen
 export type LinkOpen = z.infer<typeof linkOpen>;
 
 export const listLinkOpens = endpoint({
-  summary: 'List a link’s latest opens',
+  summary: 'List a link’s opens, latest first',
   method: 'GET',
   path: '/links/:id/opens',
   access: 'unlocked',
   params: byId,
-  response: z.object({ opens: z.array(linkOpen) }),
+  query: pageQuery,
+  response: z.object({ opens: z.array(linkOpen), next }),
 });
 
 export const claimLinkOpen = endpoint({

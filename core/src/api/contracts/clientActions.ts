@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { endpoint } from './endpoint';
 import { bytes, count, done, id, time } from './miniFields';
+import { next, pageQuery } from './paging';
 
 export const MAX_ACTIONS_PER_CALL = 25;
 const MAX_SELECTED = 20_000;
@@ -73,7 +74,9 @@ export const readOwnPicks = endpoint({
   method: 'GET',
   path: '/visit/picks',
   access: 'link',
-  response: picks,
+  query: pageQuery,
+  /** Its comments come in pages. */
+  response: z.object({ ...picks.shape, next }),
 });
 
 export const sendClientActions = endpoint({

@@ -7,23 +7,31 @@ export const after = z.optional(
 
 export const pageQuery = z.object({ after });
 
+/** The `after` that starts a list, newest first, with the rows of this time. */
+export const startingAt = (time: number): string =>
+  `${time + 1}.00000000-0000-0000-0000-000000000000`;
+
 /** Null on the last page. */
 export const next = z.nullable(z.string());
 
-/** Follows a list to its end, and gives the rows that each page holds under `name`. */
-export async function allPages<
-  Name extends string,
-  Page extends Record<Name, unknown[]> & { next: string | null },
->(
+type Paged<Name extends string> = Record<Name, unknown[]> & { next: string | null };
+type FetchPage<Page> = (query: { after?: string }) => Promise<Page>;
+
+/** The first reply, with the list under `name` followed to its end. */
+export async function wholeReply<Name extends string, Page extends Paged<Name>>(
   name: Name,
-  fetchPage: (query: { after?: string }) => Promise<Page>,
-): Promise<Page[Name][number][]> {
-  const rows: Page[Name][number][] = [];
-  let from: string | undefined;
-  do {
-    const page = await fetchPage({ after: from });
-    rows.push(...page[name]);
-    from = page.next ?? undefined;
-  } while (from);
-  return rows;
+  fetchPage: FetchPage<Page>,
+): Promise<Page> {
+  const first = await fetchPage({});
+  if (!first.next) return first;
+  const rows = [...first[name]];
+  for (let page = first; page.next; rows.push(...page[name])) {
+    page = await fetchPage({ after: page.next });
+  }
+  return { ...first, [name]: rows, next: null };
 }
+
+export const allPages = async <Name extends string, Page extends Paged<Name>>(
+  name: Name,
+  fetchPage: FetchPage<Page>,
+): Promise<Page[Name]> => (await wholeReply(name, fetchPage))[name];

@@ -39,7 +39,9 @@ export const activity = {
   comments: {
     title: 'Comments',
     none: 'No comments on this photo.',
-    heartedBy: 'Hearted by {{names}}',
+    heartedBy_zero: 'Hearted by {{names}}',
+    heartedBy_one: 'Hearted by {{names}} and 1 other',
+    heartedBy_other: 'Hearted by {{names}} and {{count, number}} others',
     unreadable: 'This comment can’t be read.',
     edited: 'edited',
     reply: 'Reply',

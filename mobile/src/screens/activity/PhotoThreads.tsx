@@ -71,7 +71,7 @@ export function PhotoThreads({
   const mayAnswer = useMayAnswer(gallery.workspaceId);
   if (!threads.data) return <Pending query={threads} />;
 
-  const { comments, heartedBy } = threads.data;
+  const { comments, heartedBy, hearts } = threads.data;
   const nameOf = (visitorId: string): string => clientName(clients, visitorId);
   return (
     <Stack gap="lg">
@@ -79,7 +79,10 @@ export function PhotoThreads({
         <Stack row gap="sm">
           <Icon name="heart" size={16} color="heart" />
           <Text color="muted" style={styles.shrink}>
-            {t('comments.heartedBy', { names: heartedBy.map(nameOf).join(', ') })}
+            {t('comments.heartedBy', {
+              names: heartedBy.map(nameOf).join(', '),
+              count: hearts - heartedBy.length,
+            })}
           </Text>
         </Stack>
       )}

@@ -5,12 +5,14 @@ import {
   resolveComment,
 } from '@glassine/core/api/contracts/activity';
 import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
+import { wholeReply } from '@glassine/core/api/contracts/paging';
 import { newId } from '@glassine/core/crypto/random';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { toast } from '../../components/feedback/toast';
 import { useAccount } from '../accounts/useAccount';
+import { useSavedRead } from '../workspaces/useSavedRead';
 import { ACTIVITY_KEY } from './news';
 import { useAnswer } from './useAnswer';
 
@@ -31,10 +33,17 @@ export function useThreads(
   galleryId: string,
   photoId: string,
 ): UseQueryResult<EndpointOutput<typeof readPhotoThreads>> {
-  const { api } = useAccount();
+  const savedRead = useSavedRead();
+  const params = { id: galleryId, photoId };
   return useQuery({
-    queryKey: [...ACTIVITY_KEY, 'threads', galleryId, photoId],
-    queryFn: () => api.call(readPhotoThreads, { params: { id: galleryId, photoId } }),
+    queryKey: [...ACTIVITY_KEY, galleryId, 'threads', photoId],
+    queryFn: (context) =>
+      savedRead(context, {
+        subjectId: galleryId,
+        name: `threads-${photoId}`,
+        read: ({ api }) =>
+          wholeReply('comments', (query) => api.call(readPhotoThreads, { params, query })),
+      }),
   });
 }
 

@@ -1,14 +1,21 @@
-import { listGalleryClients, type GalleryClient } from '@glassine/core/api/contracts/activity';
+import {
+  MOST_CLIENTS_BY_ID,
+  listGalleryClients,
+  type GalleryClient,
+} from '@glassine/core/api/contracts/activity';
+import { allPages } from '@glassine/core/api/contracts/paging';
+import type { Api } from '@glassine/core/api/transport/client';
+import { ascending } from '@glassine/core/lists';
 import { createNamer } from '@glassine/core/rules/names';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryClient } from '@tanstack/react-query';
 import { i18n } from '../../locales/i18n';
-import { useAccount } from '../accounts/useAccount';
+import { useSavedRead } from '../workspaces/useSavedRead';
 import { ACTIVITY_KEY } from './news';
 
 const NOBODY: GalleryClient[] = [];
 
 /** Two people of one name read as "Anna" and "Anna (2)". */
-function tellApart({ clients }: { clients: GalleryClient[] }): GalleryClient[] {
+function tellApart(clients: GalleryClient[]): GalleryClient[] {
   const unique = createNamer([]);
   return clients.map((client) => ({
     ...client,
@@ -16,14 +23,47 @@ function tellApart({ clients }: { clients: GalleryClient[] }): GalleryClient[] {
   }));
 }
 
+const clientsKey = (galleryId: string): string[] => [...ACTIVITY_KEY, galleryId, 'clients'];
+
 export function useClients(galleryId: string): GalleryClient[] {
-  const { api } = useAccount();
+  const savedRead = useSavedRead();
+  const params = { id: galleryId };
   const { data } = useQuery({
-    queryKey: [...ACTIVITY_KEY, 'clients', galleryId],
-    queryFn: () => api.call(listGalleryClients, { params: { id: galleryId } }),
+    queryKey: clientsKey(galleryId),
+    queryFn: (context) =>
+      savedRead(context, {
+        subjectId: galleryId,
+        name: 'clients',
+        read: ({ api }) =>
+          allPages('clients', (query) => api.call(listGalleryClients, { params, query })),
+      }),
     select: tellApart,
   });
   return data ?? NOBODY;
+}
+
+/** Fetches only these of a gallery's clients again, since a wedding has thousands. */
+export async function refreshClients(
+  client: QueryClient,
+  api: Api,
+  galleryId: string,
+  ids: string[],
+): Promise<void> {
+  const queryKey = clientsKey(galleryId);
+  const shown = client.getQueryCache().find({ queryKey, type: 'active', fetchStatus: 'idle' });
+  if (shown?.state.status !== 'success' || ids.length > MOST_CLIENTS_BY_ID) {
+    return client.invalidateQueries({ queryKey });
+  }
+  const query = { ids: ids.join() };
+  const { clients: fresh } = await api.call(listGalleryClients, {
+    params: { id: galleryId },
+    query,
+  });
+  client.setQueryData<GalleryClient[]>(queryKey, (known = []) =>
+    [...known.filter(({ id }) => !ids.includes(id)), ...fresh].sort(
+      (a, b) => a.createdAt - b.createdAt || ascending(a.id, b.id),
+    ),
+  );
 }
 
 export const clientName = (

@@ -1,4 +1,5 @@
 import { listActivity, type ActivityEntry } from '@glassine/core/api/contracts/activity';
+import { startingAt } from '@glassine/core/api/contracts/paging';
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import type { UnreadableFeedRow } from '@glassine/core/sync/rowIndex';
 import { useInfiniteQuery } from '@tanstack/react-query';
@@ -24,7 +25,6 @@ interface Feed {
 
 /** With fewer than this on the device, older entries are fetched without waiting for a scroll. */
 const A_SCREENFUL = 20;
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 function isIn({ subjectId, visitorId }: FeedScope, entry: FeedEntry): boolean {
   const facts = isReadable(entry) ? entry : (Object(entry.sent) as FeedScope);
@@ -45,21 +45,18 @@ export function useFeed({ subjectId, visitorId }: FeedScope): Feed {
     [all, subjectId, visitorId],
   );
 
-  const fromTheIndex = { beforeAt: (leftOutUpTo ?? 0) + 1, beforeId: FIRST_ID };
+  const fromTheIndex = startingAt(leftOutUpTo ?? 0);
   const older = useInfiniteQuery({
     queryKey: [...ACTIVITY_KEY, subjectId, 'older', visitorId, leftOutUpTo],
     enabled: leftOutUpTo !== null && isComplete && (isAtEnd || recent.length < A_SCREENFUL),
     initialPageParam: fromTheIndex,
     queryFn(context) {
-      const query = { subjectId, visitorId, ...context.pageParam };
+      const query = { subjectId, visitorId, after: context.pageParam };
       const read = ({ api } = account) => api.call(listActivity, { query });
-      const isFirstOfSubject = subjectId && !visitorId && query.beforeId === FIRST_ID;
+      const isFirstOfSubject = subjectId && !visitorId && query.after === fromTheIndex;
       return isFirstOfSubject ? savedRead(context, { subjectId, name: 'activity', read }) : read();
     },
-    getNextPageParam({ entries, more }) {
-      const last = entries.at(-1);
-      return more && last ? { beforeAt: last.updatedAt, beforeId: last.id } : null;
-    },
+    getNextPageParam: ({ next }) => next,
   });
 
   const data = useMemo(
