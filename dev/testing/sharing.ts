@@ -48,7 +48,7 @@ export async function draftGallery(
   open: OpenWorkspace,
   { itemIds, order = 'manual', ...design }: Omit<GalleryOptions, 'link'>,
 ): Promise<Gallery> {
-  return createGallery(open, design, await itemsById(open, itemIds), order);
+  return createGallery(open, design, await itemsById(open, itemIds), { order });
 }
 
 export async function publishGallery(

@@ -1,11 +1,8 @@
 import { base58, hex } from '@scure/base';
 import type { Bytes } from '../bytes';
 import { deriveKey } from './derive';
-import type { Cipher } from './primitives';
 
 export const LINK_SECRET_BYTES = 20;
-
-export const newLinkSecret = (cipher: Cipher): Bytes => cipher.randomBytes(LINK_SECRET_BYTES);
 
 /** Letters and digits only, which messengers keep whole. */
 export const encodeLinkSecret = (secret: Bytes): string => base58.encode(secret);

@@ -1,7 +1,7 @@
 import { isApiError } from '../api/errors';
 import { patchGallery, postGallery, type GalleryChange } from '../api/contracts/galleries';
 import { MAX_GRANTS_PER_CALL, type NewGrant } from '../api/contracts/sharing';
-import { newId, newKey } from '../crypto/random';
+import { idFrom, keyFrom, newSeed } from '../crypto/formSeed';
 import type { Item } from '../library/item';
 import type { Library } from '../library/library';
 import { grantItems, openShares, type Keyed } from '../sharing/shares';
@@ -44,7 +44,7 @@ export async function createGallery(
   open: OpenWorkspace,
   design: Pick<GalleryDesign, 'title'> & Partial<GalleryDesign>,
   items: readonly Item[],
-  order = EMPTY_ARRANGEMENT.order,
+  { order = EMPTY_ARRANGEMENT.order, seed = newSeed(open.account.primitives) } = {},
 ): Promise<Gallery> {
   const { api, primitives: cipher } = open.account;
   const arrangement = readyToSave(
@@ -52,9 +52,15 @@ export async function createGallery(
     addItems({ ...EMPTY_ARRANGEMENT, order }, await open.sync(), items),
   );
   requireWithinLimits(arrangement);
-  const identity = { id: newId(cipher), key: newKey(cipher) };
+  const identity = { id: idFrom(seed, 'gallery'), key: keyFrom(seed, 'gallery') };
   const dateline = dayOfShoot(fileIdsOf(arrangement).flatMap((id) => open.library.get(id) ?? []));
   const draft = { ...DEFAULT_DESIGN, dateline, ...design, ...identity };
+
+  async function bringUpToDate(): Promise<void> {
+    const stored = await loadGallery(open, draft.id);
+    const isEdited = JSON.stringify({ ...stored, ...design }) !== JSON.stringify(stored);
+    if (isEdited) await restyleGallery(open, draft.id, design);
+  }
 
   return withCurrentKey(open.account, open.workspace, async (workspace) => {
     const { id, keyring } = workspace;
@@ -63,7 +69,7 @@ export async function createGallery(
       design: await sealDesign(cipher, draft),
       contents: await sealContents(cipher, keyring, draft, arrangement),
     };
-    await api.call(postGallery, { params: { id }, body });
+    await api.call(postGallery, { params: { id }, body, ifTaken: bringUpToDate });
     return loadGallery({ account: open.account, workspace }, draft.id);
   });
 }

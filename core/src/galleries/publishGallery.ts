@@ -1,5 +1,6 @@
 import { putGalleryPublished } from '../api/contracts/galleries';
 import { createPreviewLink, type LinkSettings } from '../api/contracts/sharing';
+import type { FormSeed } from '../crypto/formSeed';
 import { issueLink, makeLink, type MadeLink } from '../sharing/makeLink';
 import type { Target } from '../sharing/shares';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
@@ -12,9 +13,10 @@ export async function publishWithLink(
   open: OpenWorkspace,
   id: string,
   settings: LinkSettings,
+  seed?: FormSeed,
 ): Promise<MadeLink> {
   if (settings.rights?.sectionIds) await upgradeGallery(open, id);
-  const link = await makeLink(open, galleryTarget(id), settings);
+  const link = await makeLink(open, galleryTarget(id), settings, seed);
   await open.account.api.call(putGalleryPublished, { params: { id }, body: { published: true } });
   return link;
 }

@@ -1,13 +1,18 @@
 import { postFolders } from '../api/contracts/library';
+import { idFrom, keyFrom, newSeed, type FormSeed } from '../crypto/formSeed';
 import { newId, newKey } from '../crypto/random';
 import { remembered } from '../lists';
 import { fitsUnder, tooDeep } from '../rules/depth';
 import { comparableName, createNamer, itemName, repairName } from '../rules/names';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
-import { grantsForPlaced, inCalls, wholeLibrary } from './placeItems';
+import { grantsForPlaced, inCalls, wholeLibrary, withName } from './placeItems';
 import { isFolder, type FolderItem } from './item';
 import { sealItem } from './itemRows';
+import { renameItem } from './renameItem';
+
+/** The id of the folder that this form makes. */
+export const folderIdFrom = (seed: FormSeed): string => idFrom(seed, 'folder');
 
 function newFolder(open: OpenWorkspace, parentId: string | null, name: string): FolderItem {
   const { primitives } = open.account;
@@ -26,7 +31,7 @@ function newFolder(open: OpenWorkspace, parentId: string | null, name: string): 
   };
 }
 
-function save(open: OpenWorkspace, items: FolderItem[]): Promise<void> {
+function save(open: OpenWorkspace, items: FolderItem[], ifTaken?: () => void): Promise<void> {
   const { account } = open;
   const send = (some: FolderItem[]): Promise<unknown> =>
     withCurrentKey(account, open.workspace, async (workspace) => {
@@ -40,7 +45,7 @@ function save(open: OpenWorkspace, items: FolderItem[]): Promise<void> {
       );
       const grants = await grantsForPlaced(open, workspace, some, 'alone');
       const body = { keyVersion: keyring.keyVersion, folders, grants };
-      return account.api.call(postFolders, { params: { id }, body });
+      return account.api.call(postFolders, { params: { id }, body, ifTaken });
     });
   return open.change({ items }, () => inCalls(items, send));
 }
@@ -50,21 +55,27 @@ export async function planFolder(
   open: OpenWorkspace,
   parentId: string | null,
   name: string,
+  seed: FormSeed,
 ): Promise<FolderItem> {
   const library = await wholeLibrary(open);
   if (!fitsUnder(library.path(parentId).length)) throw tooDeep();
-  const freeName = createNamer(library.children(parentId).map((item) => item.name));
-  return newFolder(open, parentId, freeName(itemName.parse(name), 'folder'));
+  const id = folderIdFrom(seed);
+  const others = library.children(parentId).filter((item) => item.id !== id);
+  const freeName = createNamer(others.map((item) => item.name))(itemName.parse(name), 'folder');
+  return { ...newFolder(open, parentId, freeName), id, key: keyFrom(seed, 'folder') };
 }
 
 export async function createFolder(
   open: OpenWorkspace,
   parentId: string | null,
   name: string,
+  seed = newSeed(open.account.primitives),
 ): Promise<FolderItem> {
-  const folder = await planFolder(open, parentId, name);
-  await save(open, [folder]);
-  return folder;
+  const folder = await planFolder(open, parentId, name, seed);
+  let isNew = true;
+  await save(open, [folder], () => (isNew = false));
+  if (isNew || (await open.sync()).get(folder.id)?.name === folder.name) return folder;
+  return withName(folder, await renameItem(open, folder.id, name));
 }
 
 /** Gives the folder at the end of each path of names, and those that would have to be made. */

@@ -1,15 +1,18 @@
 import type { Account } from '../accounts/account';
 import * as api from '../api/contracts/requests';
+import { isApiError, notFound } from '../api/errors';
 import { toBase64, type Base64 } from '../bytes';
+import { idFrom, keyFrom, newSeed, nextSeed, seedFrom, type FormSeed } from '../crypto/formSeed';
 import type { Cipher } from '../crypto/primitives';
-import { newId, newKey } from '../crypto/random';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { fulfilled } from '../fulfilled';
-import { planFolder } from '../library/createFolder';
+import { folderIdFrom, planFolder } from '../library/createFolder';
 import { sealItem } from '../library/itemRows';
+import { renameItem } from '../library/renameItem';
 import { repairName } from '../rules/names';
 import { OPEN_TO_ANYONE, prepareLink } from '../sharing/linkSecrets';
 import { prepareShare } from '../sharing/shares';
+import { purgeItems, trashItems } from '../trash/trashItems';
 import { loadWorkspace, withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { Member, OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
@@ -52,14 +55,22 @@ async function freshKeys(
   account: Account,
   workspace: Workspace,
   { id, title, ...held }: Contents,
+  formSeed: FormSeed,
 ): Promise<{ url: string; keys: api.RequestKeys }> {
   const { primitives } = account;
-  const seed = newKey(primitives);
-  const { publicKey } = await primitives.keyPairFromSeed(seed);
-  const made = await prepareShare(account, workspace, { targetType: 'request', targetIds: [id] });
-  const link = await prepareLink(account, workspace, made.share, hashPublicKey(publicKey));
+  // A member who was removed between two presses may know the first one's private key.
+  const seed = seedFrom(formSeed, workspace.keyring.keyVersion);
+  const pairSeed = keyFrom(seed, 'key pair');
+  const { publicKey } = await primitives.keyPairFromSeed(pairSeed);
+  const made = await prepareShare(
+    account,
+    workspace,
+    { targetType: 'request', targetIds: [id] },
+    seed,
+  );
+  const link = await prepareLink(account, workspace, made.share, seed, hashPublicKey(publicKey));
   const key = workspaceKey(workspace.keyring);
-  const secrets = { ...held, seeds: [toBase64(seed), ...held.seeds] };
+  const secrets = { ...held, seeds: [toBase64(pairSeed), ...held.seeds] };
   const keys = {
     titleEnc: await requestTitle.seal(primitives, key, id, title),
     clientTitleEnc: await requestTitle.seal(primitives, made.share.key, id, title),
@@ -71,26 +82,59 @@ async function freshKeys(
   return { url: link.url, keys };
 }
 
+/** An earlier press made the request a folder of its own, and a later one chose another. */
+async function removeIfEmpty(open: OpenWorkspace, folderId: string): Promise<void> {
+  if (open.library.children(folderId).length > 0) return;
+  await trashItems(open, [folderId]);
+  const deletion = (await open.sync()).deleted().find(({ item }) => item.id === folderId);
+  if (deletion?.contents.length === 0) await purgeItems(open, [folderId]);
+}
+
 export async function createRequest(
   open: OpenWorkspace,
   draft: RequestDraft,
+  seed = newSeed(open.account.primitives),
 ): Promise<{ id: string; url: string }> {
   const { account } = open;
   const { title, folderId: chosen, expiresAt } = requestDraft.parse(draft);
-  const id = newId(account.primitives);
-  const folder =
-    chosen === OWN_FOLDER ? await planFolder(open, null, repairName(title, 'folder')) : undefined;
+  const id = idFrom(seed, 'request');
+  const params = { id: open.workspace.id };
+  const name = repairName(title, 'folder');
+  const folder = chosen === OWN_FOLDER ? await planFolder(open, null, name, seed) : undefined;
   const folderId = folder?.id ?? chosen;
+
+  async function replaceEarlier(body: api.NewRequest): Promise<void> {
+    const own = (await open.sync()).get(folderIdFrom(seed));
+    const newFolder = own ? undefined : body.newFolder;
+    // Only the folder's id can be taken now, and then it is in Recently Deleted.
+    const ifTaken = (): Promise<never> => Promise.reject(notFound('folder'));
+    await account.api.call(api.postRequest, {
+      params,
+      body: { ...body, newFolder, replace: true },
+      ifTaken,
+    });
+    if (own && folder) await renameItem(open, own.id, name);
+    else if (own && own.id !== folderId) await removeIfEmpty(open, own.id);
+  }
+
   return withCurrentKey(account, open.workspace, async (current) => {
-    const { url, keys } = await freshKeys(account, current, { id, title, folderId, seeds: [] });
+    const { url, keys } = await freshKeys(
+      account,
+      current,
+      { id, title, folderId, seeds: [] },
+      seed,
+    );
     const newFolder = folder && {
       id: folder.id,
       parentId: folder.parentId,
       ...(await sealItem(account.primitives, current.keyring, folder)),
     };
     const body = { ...keys, id, folderId, newFolder, expiresAt };
-    await account.api.call(api.postRequest, { params: { id: current.id }, body });
+    await account.api.call(api.postRequest, { params, body, ifTaken: () => replaceEarlier(body) });
     return { id, url };
+  }).catch((error: unknown) => {
+    if (!isApiError(error, 'already_used')) throw error;
+    return createRequest(open, draft, nextSeed(seed));
   });
 }
 
@@ -98,9 +142,15 @@ export async function createRequest(
 export function renewRequestLink(
   { account, workspace }: OpenWorkspace,
   request: FileRequest,
+  seed = newSeed(account.primitives),
 ): Promise<string> {
   return withCurrentKey(account, workspace, async (current) => {
-    const { url, keys } = await freshKeys(account, current, request);
+    const { url, keys } = await freshKeys(
+      account,
+      current,
+      request,
+      seedFrom(seed, request.linkId),
+    );
     await account.api.call(api.putRequestLink, { params: { id: request.id }, body: keys });
     return url;
   });

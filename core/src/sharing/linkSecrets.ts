@@ -8,8 +8,8 @@ import {
 } from '../api/contracts/sharing';
 import { toBase64, type Bytes } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
-import { LINK_SECRET_BYTES, deriveLinkKeys, newLinkSecret } from '../crypto/linkKeys';
-import { newId } from '../crypto/random';
+import { idFrom, keyFrom, type FormSeed } from '../crypto/formSeed';
+import { LINK_SECRET_BYTES, deriveLinkKeys } from '../crypto/linkKeys';
 import { linkedShareKey, storedLinkSecret } from '../crypto/shareKeys';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import type { Workspace } from '../workspaces/workspace';
@@ -32,10 +32,11 @@ export async function prepareLink(
   { api, primitives: cipher }: Account,
   { keyring }: Workspace,
   share: Share,
+  seed: FormSeed,
   keyHash: Bytes = new Uint8Array(),
 ): Promise<{ url: string; row: NewLinkKeys }> {
-  const id = newId(cipher);
-  const secret = newLinkSecret(cipher);
+  const id = idFrom(seed, 'link');
+  const secret = keyFrom(seed, 'link').slice(0, LINK_SECRET_BYTES);
   const { accessToken, linkKey } = deriveLinkKeys(id, secret);
   const fragment = concatBytes(secret, keyHash);
   const place = placeOf(id, share.targetIds[0]);

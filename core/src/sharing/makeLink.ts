@@ -1,9 +1,12 @@
 import {
+  changeLink,
   createLink,
   createShare,
   type LinkSettings,
   type NewLinkKeys,
 } from '../api/contracts/sharing';
+import { newSeed, nextSeed, seedFrom } from '../crypto/formSeed';
+import { givenRights, STANDARD_RIGHTS } from '../rules/linkRights';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { prepareLink } from './linkSecrets';
@@ -24,25 +27,41 @@ export async function issueLink(
   open: OpenWorkspace,
   target: Target,
   store: (keys: NewLinkKeys) => Promise<unknown>,
+  formSeed = newSeed(open.account.primitives),
 ): Promise<MadeLink> {
   const { account } = open;
+  // A link's target never changes, so another target must be another link.
+  const seed = seedFrom(formSeed, target.targetType, [...target.targetIds].sort().join());
   const library = await open.sync();
   return withCurrentKey(account, open.workspace, async (workspace) => {
-    const { share, row } = await prepareShare(account, workspace, target);
+    const { share, row } = await prepareShare(account, workspace, target, seed);
     await account.api.call(createShare, { params: { id: workspace.id }, body: row });
     await sendGrants(account, share, await itemsInside({ account, workspace, library }, target));
-    const link = await prepareLink(account, workspace, share);
+    const link = await prepareLink(account, workspace, share, seed);
     await store(link.row);
     return { linkId: link.row.id, url: link.url };
   });
 }
 
-export function makeLink(
+export async function makeLink(
   open: OpenWorkspace,
   target: Target,
   settings: LinkSettings,
+  seed = newSeed(open.account.primitives),
 ): Promise<MadeLink> {
-  return issueLink(open, { ...target, sectionIds: settings.rights?.sectionIds }, (keys) =>
-    open.account.api.call(createLink, { body: { ...keys, ...settings } }),
-  );
+  const { api } = open.account;
+  let isRevoked = false;
+
+  async function bringUpToDate(id: string): Promise<void> {
+    const rights = { ...STANDARD_RIGHTS, ...givenRights(settings) };
+    await api.call(changeLink, { params: { id }, body: { ...settings, rights } });
+    await open.rows.sync();
+    isRevoked = Boolean(open.rows.get('links', id)?.revokedAt);
+  }
+
+  const store = (keys: NewLinkKeys): Promise<unknown> =>
+    api.call(createLink, { body: { ...keys, ...settings }, ifTaken: () => bringUpToDate(keys.id) });
+  const sectionIds = settings.rights?.sectionIds;
+  const link = await issueLink(open, { ...target, sectionIds }, store, seed);
+  return isRevoked ? makeLink(open, target, settings, nextSeed(seed)) : link;
 }

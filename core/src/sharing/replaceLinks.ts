@@ -1,6 +1,7 @@
 import { allPages } from '../api/contracts/paging';
 import { isApiError } from '../api/errors';
 import { listWithdrawnLinks, replaceLink, revokeLink } from '../api/contracts/sharing';
+import { newSeed, seedFrom } from '../crypto/formSeed';
 import { loadContents } from '../galleries/loadGalleries';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { fetchLinkShare } from './linkSecrets';
@@ -23,11 +24,15 @@ export async function renewLink(
   open: OpenWorkspace,
   id: string,
   shownTargetId?: string,
+  seed = newSeed(open.account.primitives),
 ): Promise<FreshLink> {
   const { api } = open.account;
   const target = await fetchLinkShare(open.account, open.workspace, id, shownTargetId);
-  const link = await issueLink(open, target, (body) =>
-    api.call(replaceLink, { params: { id }, body }),
+  const link = await issueLink(
+    open,
+    target,
+    (body) => api.call(replaceLink, { params: { id }, body }),
+    seedFrom(seed, id),
   );
   return { ...link, title: await titleOf(open, target) };
 }

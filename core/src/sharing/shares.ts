@@ -7,8 +7,8 @@ import {
 } from '../api/contracts/sharing';
 import { wrapBrandKey } from '../brand/brandKey';
 import type { Bytes } from '../bytes';
+import { idFrom, keyFrom, type FormSeed } from '../crypto/formSeed';
 import type { Cipher } from '../crypto/primitives';
-import { newId, newKey } from '../crypto/random';
 import { grant, shareKey } from '../crypto/shareKeys';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { fulfilled } from '../fulfilled';
@@ -35,17 +35,18 @@ export interface Keyed {
 export const mayGrant = ({ targetIds }: Target, { id, isHeld }: Keyed): boolean =>
   !isHeld || targetIds.includes(id);
 
-/** Makes a fresh share key. `row` is what the server stores. */
+/** Makes a share key, and another once the workspace's has changed. `row` is what the server stores. */
 export async function prepareShare(
   account: Account,
   workspace: Workspace,
   { targetType, targetIds }: Target,
+  seed: FormSeed,
 ): Promise<{ share: Share; row: NewShare }> {
   const cipher = account.primitives;
-  const id = newId(cipher);
-  const key = newKey(cipher);
-  const target = { targetType, targetIds };
   const { keyring } = workspace;
+  const id = idFrom(seed, 'share', keyring.keyVersion);
+  const key = keyFrom(seed, 'share', keyring.keyVersion);
+  const target = { targetType, targetIds };
   const row = {
     id,
     ...target,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { email, plainLine } from '../api/contracts/fields';
 import type { Bytes } from '../bytes';
+import type { FormSeed } from '../crypto/formSeed';
 import { repairName } from '../rules/names';
 import { splitName } from '../rules/splitName';
 import type { StoredDocument } from './formats/document';
@@ -58,6 +59,8 @@ export interface FormContents {
   document?: DraftDocument;
   /** With the sender's own, even while they are not signing. */
   fields: Field[];
+  /** Saved with a draft, so that Send after a reload is still the same request. */
+  seed?: FormSeed;
 }
 
 export const startFrom = (layout?: Layout, emails: string[] = []): FormContents => ({

@@ -4,7 +4,7 @@ import type { Vault } from '../accounts/vault';
 import type { Bytes } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { newId } from '../crypto/random';
-import type { FormContents, PickedDocument } from './draft';
+import type { DraftDocument, FormContents, PickedDocument } from './draft';
 import type { StoredDocument } from './formats/document';
 
 /** What a draft was started from: a template, an earlier request or nothing. Each has one draft. */
@@ -14,7 +14,8 @@ export interface DraftSource {
   requestId?: string;
 }
 
-export interface SavedDraft extends Required<FormContents> {
+export interface SavedDraft extends FormContents {
+  document: DraftDocument;
   source: DraftSource;
 }
 

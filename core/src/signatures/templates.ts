@@ -1,7 +1,7 @@
 import type { Account } from '../accounts/account';
 import { createSignatureTemplate, type TemplateRow } from '../api/contracts/signatures';
+import { idFrom, newSeed } from '../crypto/formSeed';
 import type { Cipher } from '../crypto/primitives';
-import { newId } from '../crypto/random';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
 import { SENDER_SEAT } from '../rules/signatureLimits';
 import { sealedTemplate, type Layout } from './formats/sealed';
@@ -23,9 +23,10 @@ export async function saveTemplate(
   workspace: Workspace,
   layout: Layout,
   typedName: string,
+  seed = newSeed(account.primitives),
 ): Promise<void> {
   const { api, primitives } = account;
-  const id = newId(primitives);
+  const id = idFrom(seed, 'template');
   const name = templateName.parse(typedName);
   // The request's title and its file's name may both name its signer, so neither is kept.
   const template = {
@@ -37,7 +38,13 @@ export async function saveTemplate(
   await withCurrentKey(account, workspace, async ({ keyring }) => {
     const layoutEnc = await sealedTemplate.seal(primitives, workspaceKey(keyring), id, template);
     const body = { id, fileId: layout.document.fileId, keyVersion: keyring.keyVersion, layoutEnc };
-    return api.call(createSignatureTemplate, { params: { id: workspace.id }, body });
+    const params = { id: workspace.id };
+    return api.call(createSignatureTemplate, {
+      params,
+      body,
+      ifTaken: () =>
+        api.call(createSignatureTemplate, { params, body: { ...body, replace: true } }),
+    });
   });
 }
 

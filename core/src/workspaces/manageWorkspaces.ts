@@ -1,7 +1,7 @@
 import type { Account } from '../accounts/account';
 import { plainLine } from '../api/contracts/fields';
 import { patchWorkspace, postWorkspace } from '../api/contracts/workspaces';
-import { newId, newKey } from '../crypto/random';
+import { idFrom, keyFrom, newSeed, type FormSeed } from '../crypto/formSeed';
 import { boxWorkspaceKey, workspaceKey, workspaceName } from '../crypto/workspaceKeys';
 import {
   loadWorkspace,
@@ -13,10 +13,15 @@ import type { Workspace } from './workspace';
 
 export const workspaceTitle = plainLine(80).min(1, 'Enter a name.');
 
-async function sendNew(account: Account, name: string, onlyIfFirst: boolean): Promise<string> {
+async function sendNew(
+  account: Account,
+  name: string,
+  onlyIfFirst: boolean,
+  seed = newSeed(account.primitives),
+): Promise<string> {
   const { primitives, keys, userId } = account;
-  const id = newId(primitives);
-  const key = newKey(primitives);
+  const id = idFrom(seed, 'workspace');
+  const key = keyFrom(seed, 'workspace');
   const nameEnc = await workspaceName.seal(primitives, key, id, workspaceTitle.parse(name));
   const wrappedWorkspaceKey = await boxWorkspaceKey(
     primitives,
@@ -26,12 +31,17 @@ async function sendNew(account: Account, name: string, onlyIfFirst: boolean): Pr
   );
   await account.api.call(postWorkspace, {
     body: { id, nameEnc, wrappedWorkspaceKey, onlyIfFirst },
+    ifTaken: async () => renameWorkspace(account, await loadWorkspace(account, id), name),
   });
   return id;
 }
 
-export async function createWorkspace(account: Account, name: string): Promise<Workspace> {
-  return loadWorkspace(account, await sendNew(account, name, false));
+export async function createWorkspace(
+  account: Account,
+  name: string,
+  seed?: FormSeed,
+): Promise<Workspace> {
+  return loadWorkspace(account, await sendNew(account, name, false, seed));
 }
 
 /** The account's workspaces, after making one called `firstName` if it owns none. */

@@ -17,21 +17,29 @@ interface Props extends Omit<PressableProps, 'style'> {
   /** Buttons and pictures dim; rows and bare icons take a tint behind them. */
   feedback?: 'dim' | 'tint';
   haptic?: Haptic;
+  /** A double press counts as one. */
+  once?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
 
 let lastTap: (Tap & { control: unknown; label?: string }) | undefined;
 
-/** Whether this is the second tap of two, on something that the first put under the finger. */
-function isStrayTap(event: Partial<GestureResponderEvent> = {}, label?: string): boolean {
-  // Browsers have `guardDoubleClicks`, and a screen reader's press has no place.
-  if (Platform.OS === 'web' || !event.nativeEvent?.pageX) return false;
+/** Whether this is the second tap of two, on a `once` control or one that the first put there. */
+function isStrayTap(
+  event: Partial<GestureResponderEvent> = {},
+  once: boolean,
+  label?: string,
+): boolean {
+  // A key's or a screen reader's press has no place.
+  if (!event.nativeEvent?.pageX) return false;
+  // Browsers count the clicks, and `guardDoubleClicks` sees to the rest.
+  if (Platform.OS === 'web') return once && 'detail' in event && Number(event.detail) > 1;
   const { pageX: x, pageY: y, timestamp: at } = event.nativeEvent;
   const first = lastTap;
   lastTap = { x, y, at, label, control: event.currentTarget };
   if (!first || !isDoubleTap(first, lastTap)) return false;
-  return first.control !== lastTap.control || first.label !== label;
+  return once || first.control !== lastTap.control || first.label !== label;
 }
 
 /** The base of every control. */
@@ -39,6 +47,7 @@ export function Touchable({
   feedback = 'dim',
   role = 'button',
   haptic,
+  once = false,
   style,
   onPress,
   ...props
@@ -47,7 +56,7 @@ export function Touchable({
   const styles = useStyles();
 
   function press(event: GestureResponderEvent): void {
-    if (isStrayTap(event, props['aria-label'])) return;
+    if (isStrayTap(event, once, props['aria-label'])) return;
     if (haptic) services.haptic(haptic);
     onPress?.(event);
   }

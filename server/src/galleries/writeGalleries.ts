@@ -1,6 +1,6 @@
 import { ApiError } from '@glassine/core/api/errors';
 import type { GalleryChange, NewGallery } from '@glassine/core/api/contracts/galleries';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { forgetActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
@@ -31,7 +31,8 @@ export async function createGallery(
   const now = ctx.clock.now();
   await ctx.db.transaction(async (tx) => {
     await holdCurrentKey(tx, workspaceId, sealed.keyVersion);
-    if ((await tx.$count(galleries, eq(galleries.workspaceId, workspaceId))) >= MOST_GALLERIES) {
+    const others = and(eq(galleries.workspaceId, workspaceId), ne(galleries.id, id));
+    if ((await tx.$count(galleries, others)) >= MOST_GALLERIES) {
       throw new ApiError(
         422,
         'too_many_galleries',

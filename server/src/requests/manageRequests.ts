@@ -5,7 +5,7 @@ import type {
   RequestKeys,
   RequestRow,
 } from '@glassine/core/api/contracts/requests';
-import { requestClosed } from '@glassine/core/requests/rules';
+import { requestClosed, statusAt } from '@glassine/core/requests/rules';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { forgetActivity } from '../activity/recordActivity';
@@ -21,7 +21,8 @@ import { insertLink } from '../sharing/insertLink';
 import { insertShare } from '../sharing/insertShare';
 import { announce } from '../sync/changeLog';
 import { requireRole } from '../workspaces/access';
-import { beginChange, idTaken } from '../workspaces/beginChange';
+import { alreadyUsed, beginChange, idTaken } from '../workspaces/beginChange';
+import { lockWorkspace } from '../workspaces/workspaceLock';
 import { closeRequests } from './closeRequests';
 import { lockRequest, requireRequest, type StoredRequest } from './requestRows';
 
@@ -43,11 +44,34 @@ async function storeKeys(
   return { ...sealed, keyVersion: share.keyVersion, linkId: link.id };
 }
 
+async function deleteRows(tx: Database, workspaceId: string, id: string): Promise<void> {
+  await tx.delete(fileRequests).where(eq(fileRequests.id, id));
+  await forgetActivity(tx, workspaceId, id);
+  await deleteShares(tx, workspaceId, id);
+  await announce(tx, 'requests', { workspaceId, id });
+}
+
+async function deleteUnused(
+  ctx: Context,
+  tx: Database,
+  workspaceId: string,
+  id: string,
+): Promise<void> {
+  await lockWorkspace(tx, workspaceId);
+  const isIt = and(eq(fileRequests.id, id), eq(fileRequests.workspaceId, workspaceId));
+  const [earlier] = await tx.select().from(fileRequests).where(isIt).for('update');
+  if (!earlier) return;
+  const isClosed = statusAt(earlier, ctx.clock.now()) === 'expired';
+  if (isClosed || (await tx.$count(droppedFiles, eq(droppedFiles.requestId, id))))
+    throw alreadyUsed();
+  await deleteRows(tx, workspaceId, id);
+}
+
 export async function makeRequest(
   ctx: Context,
   caller: Caller,
   workspaceId: string,
-  { id, folderId, newFolder, expiresAt, ...keys }: NewRequest,
+  { id, folderId, newFolder, expiresAt, replace, ...keys }: NewRequest,
 ): Promise<void> {
   await requireRole(ctx.db, caller, workspaceId, 'editor');
   const createdAt = ctx.clock.now();
@@ -55,6 +79,7 @@ export async function makeRequest(
     throw new ApiError(422, 'invalid', 'Choose a closing date that hasn’t passed.');
   }
   await ctx.db.transaction(async (tx) => {
+    if (replace) await deleteUnused(ctx, tx, workspaceId, id);
     if (newFolder) {
       const body = { keyVersion: keys.share.keyVersion, folders: [newFolder], grants: [] };
       await createFolders({ ctx, tx, workspace: await beginChange(tx, workspaceId) }, { body });
@@ -145,9 +170,6 @@ export async function removeRequest(ctx: Context, caller: Caller, id: string): P
     if (await tx.$count(droppedFiles, unadopted)) {
       throw new ApiError(409, 'still_arriving', 'Files are still arriving. Try again in a moment.');
     }
-    await tx.delete(fileRequests).where(eq(fileRequests.id, id));
-    await forgetActivity(tx, workspaceId, id);
-    await deleteShares(tx, workspaceId, id);
-    await announce(tx, 'requests', { workspaceId, id });
+    await deleteRows(tx, workspaceId, id);
   });
 }

@@ -1,18 +1,24 @@
 import type { NewSignatureRequest } from '@glassine/core/api/contracts/signatures';
 import { DAY } from '@glassine/core/clock';
 import { TIME_TO_SIGN, SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
+import { isPending, standingAt } from '@glassine/core/rules/signatureStatus';
+import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { signatureRequests, signers } from '../db/schema/signatures';
+import { files } from '../db/schema/uploads';
 import { spendOn, type RateLimit } from '../limits/rateLimit';
+import { deleteShares } from '../sharing/endShares';
 import { insertLink } from '../sharing/insertLink';
 import { insertShare } from '../sharing/insertShare';
 import { announce } from '../sync/changeLog';
 import { requireRole } from '../workspaces/access';
-import { idTaken } from '../workspaces/beginChange';
-import { holdDocument } from './documents';
+import { alreadyUsed, idTaken } from '../workspaces/beginChange';
+import { lockWorkspace } from '../workspaces/workspaceLock';
+import { hadLinkAt, type RequestRow } from './access';
+import { dropUnused, holdDocument } from './documents';
 
 const NEW_REQUESTS: RateLimit = {
   name: 'signatureRequests',
@@ -24,11 +30,22 @@ const NEW_REQUESTS: RateLimit = {
 /** The link never expires by itself, so that a signer can come back for their copy. */
 const LINK_SETTINGS = { expiresAt: null, allowDownload: true, passcode: null };
 
+/** Terms that a signer may have seen are never changed. */
+async function deleteUnused(ctx: Context, tx: Database, request: RequestRow): Promise<void> {
+  const everyone = await tx.select().from(signers).where(eq(signers.requestId, request.id));
+  const isUsed = everyone.some(
+    (signer) => hadLinkAt(signer) !== null || signer.answeredAt !== null,
+  );
+  if (isUsed || !isPending(standingAt(request, ctx.clock.now()))) throw alreadyUsed();
+  await tx.delete(signatureRequests).where(eq(signatureRequests.id, request.id));
+  await deleteShares(tx, request.workspaceId, request.id);
+}
+
 export async function createRequest(
   ctx: Context,
   caller: Caller,
   workspaceId: string,
-  { share, signers: invited, countersign, ...request }: NewSignatureRequest,
+  { share, signers: invited, countersign, replace, ...request }: NewSignatureRequest,
 ): Promise<void> {
   await requireRole(ctx.db, caller, workspaceId, 'editor');
   const { email: senderEmail } = await loadUser(ctx.db, caller.userId);
@@ -70,5 +87,26 @@ export async function createRequest(
     }
     await announce(tx, 'signatures', { workspaceId, id: requestId, privateTo: caller.userId });
   }
-  await spendOn(ctx, [[NEW_REQUESTS, caller.userId]], () => ctx.db.transaction(insert));
+
+  async function replaceEarlier(tx: Database): Promise<void> {
+    await lockWorkspace(tx, workspaceId);
+    const isIt = and(
+      eq(signatureRequests.id, requestId),
+      eq(signatureRequests.workspaceId, workspaceId),
+      eq(signatureRequests.createdBy, caller.userId),
+    );
+    const [earlier] = await tx.select().from(signatureRequests).where(isIt).for('update');
+    if (!earlier) return insert(tx);
+    // The hash covers the title, the document, the signers and the fields.
+    const standing = standingAt(earlier, createdAt);
+    const stands = isPending(standing) || standing === 'signed';
+    if (stands && earlier.documentHash === request.documentHash) return;
+    await deleteUnused(ctx, tx, earlier);
+    await insert(tx);
+    await dropUnused(tx, eq(files.id, earlier.fileId));
+  }
+
+  await spendOn(ctx, [[NEW_REQUESTS, caller.userId]], () =>
+    ctx.db.transaction(replace ? replaceEarlier : insert),
+  );
 }

@@ -18,22 +18,27 @@ export async function createTemplate(
   ctx: Context,
   caller: Caller,
   workspaceId: string,
-  template: NewTemplate,
+  { replace, ...template }: NewTemplate,
 ): Promise<void> {
   await requireRole(ctx.db, caller, workspaceId, 'editor');
   await ctx.db.transaction(async (tx) => {
     await holdCurrentKey(tx, workspaceId, template.keyVersion);
     await holdDocument(tx, caller, { workspaceId, fileId: template.fileId, purpose: 'signature' });
-    if ((await tx.$count(templates, eq(templates.workspaceId, workspaceId))) >= MAX_TEMPLATES) {
+    const isHere = eq(templates.workspaceId, workspaceId);
+    if (replace)
+      await tx
+        .delete(templates)
+        .where(and(isHere, eq(templates.id, template.id), eq(templates.createdBy, caller.userId)));
+    const row = { ...template, workspaceId, createdBy: caller.userId, createdAt: ctx.clock.now() };
+    const { rowCount } = await tx.insert(templates).values(row).onConflictDoNothing();
+    if (!rowCount) throw idTaken();
+    if ((await tx.$count(templates, isHere)) > MAX_TEMPLATES) {
       throw new ApiError(
         422,
         'too_many_templates',
         `A workspace can keep ${MAX_TEMPLATES} templates. Delete one first.`,
       );
     }
-    const row = { ...template, workspaceId, createdBy: caller.userId, createdAt: ctx.clock.now() };
-    const { rowCount } = await tx.insert(templates).values(row).onConflictDoNothing();
-    if (!rowCount) throw idTaken();
     await announce(tx, 'templates', forItsMaker(row));
   });
 }

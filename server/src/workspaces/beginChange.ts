@@ -29,5 +29,10 @@ export function requireCurrentKey(workspace: LockedWorkspace, keyVersion: number
   }
 }
 
+/** A create with `replace` found something that is too late to replace. The device makes another. */
+export const alreadyUsed = (): ApiError =>
+  new ApiError(409, 'already_used', 'This is in use already, so it can’t be changed.');
+
+/** A create must answer a repeat with this, and before any limit that the first call used up. */
 export const idTaken = (): ApiError =>
   new ApiError(409, 'id_taken', 'That didn’t save. Try again.');

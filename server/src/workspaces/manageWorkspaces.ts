@@ -25,7 +25,8 @@ export function createWorkspace(
       .select({ id: workspaces.id })
       .from(workspaces)
       .where(eq(workspaces.ownerId, userId));
-    if (owned.some((one) => onlyIfFirst || one.id === id)) return;
+    if (onlyIfFirst && owned.length > 0) return;
+    if (owned.some((one) => one.id === id)) throw idTaken();
     if (owned.length >= MAX_OWNED_WORKSPACES) {
       const message = `An account can have at most ${MAX_OWNED_WORKSPACES} workspaces.`;
       throw new ApiError(422, 'too_many_workspaces', message);

@@ -18,4 +18,7 @@ export const wrappedKeyBytes = bytes(512);
 /** Room for a 255-character name in any script, and the rest of an item's record. */
 export const recordBytes = bytes(6 * 1024);
 
+/** In a create: replaces what an earlier call made under this id, or fails with `already_used`. */
+export const replace = z.boolean().optional();
+
 export const byId = z.object({ id });

@@ -1,7 +1,17 @@
 import * as z from 'zod';
 import { MAX_DROP_DEPTH, MAX_REQUEST_FILES, REQUEST_STATUSES } from '../../rules/fileRequests';
 import { endpoint } from './endpoint';
-import { byId, bytes, count, done, id, recordBytes, time, wrappedKeyBytes } from './fields';
+import {
+  byId,
+  bytes,
+  count,
+  done,
+  id,
+  recordBytes,
+  replace,
+  time,
+  wrappedKeyBytes,
+} from './fields';
 import { ITEMS_BODY_BYTES, postFolders, someOf } from './library';
 import { next, pageQuery } from './paging';
 import { newLink, newShare } from './sharing';
@@ -29,6 +39,7 @@ const newRequest = requestKeys.extend({
   /** The destination, if it is to be made along with the request. */
   newFolder: newFolder.optional(),
   expiresAt: time.nullable(),
+  replace,
 });
 
 export const requestRow = z.object({

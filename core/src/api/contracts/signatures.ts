@@ -3,7 +3,7 @@ import { MB } from '../../rules/sizes';
 import { MAX_SIGNERS } from '../../rules/signatureLimits';
 import { REQUEST_STATUSES, SIGNER_STATUSES } from '../../rules/signatureStatus';
 import { endpoint } from './endpoint';
-import { byId, bytes, done, email, id, time } from './fields';
+import { byId, bytes, done, email, id, replace, time } from './fields';
 import { next, pageQuery } from './paging';
 import { newLink, newShare, wrappedShare } from './sharing';
 import {
@@ -76,11 +76,12 @@ const newRequest = z.object({
       'Each signer needs an address of their own.',
     ),
   countersign: z.boolean(),
+  replace,
 });
 
 const sealedTemplate = z.object({ id, keyVersion, layoutEnc: bytes(160 * 1024) });
 export const templateRow = sealedTemplate.extend({ createdAt: time });
-const newTemplate = sealedTemplate.extend({ fileId: id });
+const newTemplate = sealedTemplate.extend({ fileId: id, replace });
 const savedHand = z.object({ handEnc: bytes(MB).nullable() });
 
 export type SignerRow = z.infer<typeof signerRow>;

@@ -5,7 +5,13 @@ import { NewerFormatError } from '../../crypto/DecryptionError';
 import { parseJson } from '../../json';
 import { VERSION, VERSION_HEADER } from '../../version';
 import type { Endpoint, EndpointInput, EndpointOutput } from '../contracts/endpoint';
-import { ApiError, errorBody, transportFailure, type TransportFailure } from '../errors';
+import {
+  ApiError,
+  errorBody,
+  isApiError,
+  transportFailure,
+  type TransportFailure,
+} from '../errors';
 import { done } from '../contracts/miniFields';
 
 /** A JSON call may take this long in all. A transfer of bytes may be silent for this long. */
@@ -27,7 +33,16 @@ export interface Transport {
   isOnline?(): boolean;
 }
 
-type Input<E extends Endpoint> = EndpointInput<E> & { signal?: AbortSignal };
+interface CallOptions {
+  signal?: AbortSignal;
+  /**
+   * A create whose id is taken has arrived before, and counts as done. This then runs, to bring
+   * what the earlier call made up to date with what the form holds now.
+   */
+  ifTaken?(): unknown;
+}
+
+type Input<E extends Endpoint> = EndpointInput<E> & CallOptions;
 type Arguments<E extends Endpoint> = object extends Input<E> ? [Input<E>?] : [Input<E>];
 
 export interface Api {
@@ -49,11 +64,10 @@ export interface ApiOptions {
   onRefusal?: (error: ApiError) => void;
 }
 
-interface AnyInput {
+interface AnyInput extends CallOptions {
   params?: Record<string, string | number>;
   query?: Record<string, string | number | boolean | null | undefined>;
   body?: unknown;
-  signal?: AbortSignal;
   range?: Span;
 }
 
@@ -92,12 +106,7 @@ export function readReply<E extends Endpoint>(
   endpoint: E,
   reply: { status: number; body: string },
 ): EndpointOutput<E> {
-  if (reply.status >= 300) {
-    const refusal = refusalFrom(reply.status, reply.body);
-    // A fresh id is taken only if a browser sent the call twice over a dropped connection.
-    if (refusal.code === 'id_taken' && endpoint.response === done) return {} as EndpointOutput<E>;
-    throw refusal;
-  }
+  if (reply.status >= 300) throw refusalFrom(reply.status, reply.body);
   const parsed = endpoint.response?.safeParse(parseJson(reply.body));
   if (parsed?.success) return parsed.data as EndpointOutput<E>;
   if (parsed?.error.issues.every(({ code }) => UNKNOWN_VALUE_ISSUES.includes(code))) {
@@ -151,15 +160,27 @@ export function createApi({ baseUrl, transport, token, onRefusal }: ApiOptions):
     }
   }
 
+  async function call<E extends Endpoint>(
+    endpoint: E,
+    input: AnyInput,
+  ): Promise<EndpointOutput<E>> {
+    try {
+      return await send(toRequest(endpoint, input), transport.text, (reply) =>
+        readReply(endpoint, reply),
+      );
+    } catch (error) {
+      if (!isApiError(error, 'id_taken') || endpoint.response !== done) throw error;
+      await input.ifTaken?.();
+      return {} as EndpointOutput<E>;
+    }
+  }
+
   return {
     baseUrl,
     headers,
     noAnswer,
     url: (endpoint, input) => baseUrl + pathOf(endpoint, input as AnyInput),
-    call: (endpoint, ...[input]) =>
-      send(toRequest(endpoint, (input ?? {}) as AnyInput), transport.text, (reply) =>
-        readReply(endpoint, reply),
-      ),
+    call: (endpoint, ...[input]) => call(endpoint, (input ?? {}) as AnyInput),
     download: (endpoint, input) =>
       send(toRequest(endpoint, input as AnyInput), transport.bytes, readBytes),
   };

@@ -2,10 +2,10 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { hex } from '@scure/base';
 import { textToBytes, type Bytes } from '../../bytes';
 import { deriveKey, labelledHash } from '../../crypto/derive';
-import type { Cipher } from '../../crypto/primitives';
+import { keyFrom, type FormSeed } from '../../crypto/formSeed';
 
 /** Terms and answers each hold one, so that the server cannot test guesses against their hashes. */
-export const newSalt = (cipher: Cipher): string => hex.encode(cipher.randomBytes(32));
+export const termsSalt = (seed: FormSeed): string => hex.encode(keyFrom(seed, 'terms salt'));
 
 /** Secret but not random, so that the server can tell a repeat from other answers by their hash. */
 export const answersSalt = (shareKey: Bytes, requestId: string): string =>

@@ -3,8 +3,8 @@ import { isApiError, transportFailure } from '../../api/errors';
 import { SilenceError, untilSilent } from '../../api/transport/silence';
 import type { Bytes } from '../../bytes';
 import { partCount } from '../../crypto/contentSizes';
+import { idFrom, keyFrom, newSeed, nextSeed } from '../../crypto/formSeed';
 import type { Cipher } from '../../crypto/primitives';
-import { newId, newKey } from '../../crypto/random';
 import type { FileItem } from '../../library/item';
 import type { PictureVariants } from '../../previews/previews';
 import { repairName } from '../../rules/names';
@@ -44,7 +44,7 @@ export async function sendAtOnce(
   pictures: PictureVariants = {},
 ): Promise<void> {
   const source = sourceFromBytes(file.record.name, file.mimeType, bytes);
-  await target.start(file);
+  if ((await target.start(file)).status === 'ready') return;
   try {
     for (let part = 1; part <= partCount(bytes.length); part++) {
       const { pieces } = await sealPart(cipher, file, source, part);
@@ -67,18 +67,26 @@ interface Document {
   key?: Bytes;
 }
 
-/** Stores a file that stays out of the Library. */
+/** Stores a file that stays out of the Library. A seed must be used for the same bytes only. */
 export async function storeFile(
   account: Account,
   workspace: Workspace,
-  { name, mimeType, bytes, purpose, key = newKey(account.primitives) }: Document,
+  document: Document,
+  seed = newSeed(account.primitives),
 ): Promise<OutgoingFile> {
-  const id = newId(account.primitives);
+  const { name, mimeType, bytes, purpose, key = keyFrom(seed, 'file') } = document;
+  const id = idFrom(seed, 'file');
   const record = { name: repairName(name) };
   const file = { id, key, folderId: null, mimeType, sizeBytes: bytes.length, record };
   const target = workspaceTarget({ account, workspace }, bufferTransfer, purpose);
-  await sendAtOnce(target, account.primitives, file, bytes);
-  return file;
+  try {
+    await sendAtOnce(target, account.primitives, file, bytes);
+    return file;
+  } catch (error) {
+    // An earlier press failed part-way and gave its storage back, which ends that id for good.
+    if (!isApiError(error, 'upload_stopped')) throw error;
+    return storeFile(account, workspace, document, nextSeed(seed));
+  }
 }
 
 /**

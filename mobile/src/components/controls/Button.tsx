@@ -66,6 +66,7 @@ export function Button({
 }: Props): ReactNode {
   return (
     <Touchable
+      once
       aria-label={name}
       aria-busy={face.busy}
       disabled={disabled || face.busy}

@@ -15,7 +15,7 @@ interface Props {
 /** Accent text that takes the room of a line, and the presses of a full-size button. */
 export function TextButton({ label, onPress, small, ...props }: Props): ReactNode {
   return (
-    <Touchable onPress={() => onPress()} style={styles.target} {...props}>
+    <Touchable once onPress={() => onPress()} style={styles.target} {...props}>
       <Text variant={small ? 'label' : 'row'} color="accent">
         {label}
       </Text>

@@ -8,6 +8,7 @@ import { space } from '../../theme';
 import { Button } from '../controls/Button';
 import { errorMessage } from '../feedback/errorMessage';
 import { FormTextField } from '../form/TextField';
+import { useSubmit } from '../form/useSubmit';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import type { Question } from './ask';
@@ -23,14 +24,11 @@ export function QuestionDialog({ question }: { question: Question }): ReactNode 
   });
 
   const cancel = (): void => setAnswer((given) => given ?? null);
-  const submit = handleSubmit(async ({ text }) => {
-    try {
-      await entry?.onSubmit?.(text);
-      setAnswer(text);
-    } catch (error) {
-      setError('text', { message: errorMessage(error) });
-    }
+  const sending = useSubmit(async (text: string, seed) => entry?.onSubmit?.(text, seed), {
+    onSuccess: (_, text) => setAnswer(text),
+    onError: (error) => setError('text', { message: errorMessage(error) }),
   });
+  const submit = handleSubmit(({ text }) => sending.submit(text));
   const isOpen = answer === undefined;
   // A stray tap beside the dialog may cost a name, but not a paragraph.
   const dismiss = (): void =>
@@ -67,7 +65,7 @@ export function QuestionDialog({ question }: { question: Question }): ReactNode 
             autoFocus
             selectTextOnFocus
             enterKeyHint="done"
-            onSubmitEditing={isOpen && !formState.isSubmitting ? () => submit() : undefined}
+            onSubmitEditing={isOpen ? () => submit() : undefined}
             {...entry.input}
           />
         )}
@@ -81,7 +79,7 @@ export function QuestionDialog({ question }: { question: Question }): ReactNode 
           <Button
             variant={question.destructive ? 'danger' : 'primary'}
             label={question.confirmLabel}
-            busy={entry && formState.isSubmitting}
+            busy={entry && sending.isPending}
             onPress={submit}
             style={styles.button}
           />

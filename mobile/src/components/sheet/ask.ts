@@ -1,3 +1,4 @@
+import type { FormSeed } from '@glassine/core/crypto/formSeed';
 import type { TextInputProps } from 'react-native';
 import type { ZodType } from 'zod';
 import { i18n } from '../../locales/i18n';
@@ -18,7 +19,7 @@ interface Entry {
   schema?: ZodType<string, string>;
   input?: Omit<TextInputProps, 'style'>;
   /** Runs with the dialog still open. If it throws, the error shows there and the text is kept. */
-  onSubmit?(value: string): unknown;
+  onSubmit?(value: string, seed: FormSeed): unknown;
 }
 
 export interface Question extends Confirmation {

@@ -26,7 +26,7 @@ export function HeldNotice({ open, held, style }: Props & { held: readonly Item[
   const { t } = useTranslation('requests', { keyPrefix: 'held' });
   const releasing = useRequestChange(() => askToRelease(open, held));
   if (held.length === 0) return null;
-  const action = { label: t('release'), busy: releasing.isPending, onPress: releasing.mutate };
+  const action = { label: t('release'), busy: releasing.isPending, onPress: releasing.submit };
   return (
     <View style={style}>
       <Banner

@@ -10,9 +10,10 @@ import { Button } from '../../components/controls/Button';
 import { NoConnectionBanner } from '../../components/feedback/Banner';
 import { toast } from '../../components/feedback/toast';
 import { FormTextField } from '../../components/form/TextField';
+import { useSubmit } from '../../components/form/useSubmit';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useServices } from '../../services/useServices';
-import { useRequestChange } from '../../state/requests/queries';
+import { useRefreshRows } from '../../state/workspaces/useRows';
 import { useOpenWorkspace } from '../../state/workspaces/useWorkspace';
 import { NameBanner } from '../accounts/NameBanner';
 import { ExpiryField } from '../sharing/ExpiryField';
@@ -31,25 +32,33 @@ export function NewRequestSheet({ visible, onClose, onCreated }: Props): ReactNo
   const { copyText } = useServices();
   const open = useOpenWorkspace();
   const form = useForm({ resolver: zodResolver(requestDraft), defaultValues: BLANK });
-  const creating = useRequestChange((draft: RequestDraft) => createRequest(open, draft));
+  const refresh = useRefreshRows();
+  const creating = useSubmit(
+    async (draft: RequestDraft, seed) => {
+      const making = createRequest(open, draft, seed);
+      // A failure to create it has its own toast, and the next screen has a button to copy it.
+      copyText(making.then(({ url }) => url)).then(
+        () => toast.success(t('form.copied')),
+        ignoreFailure,
+      );
+      const { id } = await making;
+      void refresh();
+      onClose();
+      onCreated(id);
+    },
+    { onError: toast.error },
+  );
 
-  function finish({ id }: { id: string }): void {
-    onClose();
-    onCreated(id);
+  function clear(): void {
+    form.reset();
+    creating.reset();
   }
-
-  const submit = form.handleSubmit((draft) => {
-    if (creating.isPending) return;
-    const url = creating.mutateAsync(draft, { onSuccess: finish }).then((made) => made.url);
-    // A failure to create it has its own toast, and the next screen has a button to copy it.
-    copyText(url).then(() => toast.success(t('form.copied')), ignoreFailure);
-  });
 
   return (
     <Sheet
       visible={visible}
       onClose={onClose}
-      onClosed={() => form.reset()}
+      onClosed={clear}
       dirty={form.formState.isDirty}
       title={t('create')}
       subtitle={t('form.subtitle')}
@@ -59,7 +68,7 @@ export function NewRequestSheet({ visible, onClose, onCreated }: Props): ReactNo
           label={t('form.submit')}
           icon="link-outline"
           busy={creating.isPending}
-          onPress={submit}
+          onPress={form.handleSubmit(creating.submit)}
         />
       }
     >

@@ -40,7 +40,9 @@ export function RequestOverview({
   const switchWorkspace = useSwitchWorkspace();
   const openTab = useOpenTab();
   const openAsOwner = useOpenAsOwner();
-  const renewing = useRequestChange((from: OpenWorkspace) => renewRequestLink(from, request));
+  const renewing = useRequestChange((from: OpenWorkspace, seed) =>
+    renewRequestLink(from, request, seed),
+  );
   const trouble = isLinkRevoked ? 'revoked' : request.exposedAt !== null && 'exposed';
   const live = status === 'expired' ? undefined : open;
 
@@ -61,7 +63,7 @@ export function RequestOverview({
           tone="warning"
           title={t(`detail.${trouble}Title`)}
           message={t(`detail.${trouble}Message`)}
-          action={{ label: t('detail.renew'), onPress: () => renewing.mutate(live) }}
+          action={{ label: t('detail.renew'), onPress: () => renewing.submit(live) }}
         />
       )}
       {live && !isLinkRevoked && (

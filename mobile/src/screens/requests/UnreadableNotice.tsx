@@ -46,12 +46,12 @@ export function UnreadableNotice({ request, files }: Props): ReactNode {
       action={{
         label: t('common:tryAgain'),
         busy: retrying.isPending,
-        onPress: () => attempt(() => retrying.mutate()),
+        onPress: () => attempt(() => retrying.submit()),
       }}
       otherAction={{
         label: t('unreadable.delete', { count }),
         busy: deleting.isPending,
-        onPress: () => attempt(() => deleting.mutate()),
+        onPress: () => attempt(() => deleting.submit()),
       }}
     />
   );

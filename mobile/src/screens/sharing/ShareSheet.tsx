@@ -40,7 +40,7 @@ export function ShareSheet({ open, subject, onClosed }: Props): ReactNode {
   const expiresAt = endOfDay(open.clock.now(), DEFAULT_DAYS);
   const form = useLinkForm({ recipients: [], expiresAt, allowDownload: true, hasPasscode: false });
   const [recipients, typed, passcode] = form.watch(['recipients', 'typed', 'passcode']);
-  const { data: link, error, isPending, mutate } = useCreateLink(open, subject);
+  const { data: link, error, isPending, submit } = useCreateLink(open, subject);
   const close = (): void => setVisible(false);
 
   const formFooter = (
@@ -58,7 +58,7 @@ export function ShareSheet({ open, subject, onClosed }: Props): ReactNode {
       <Button
         label={t(publishes ? 'sheet.createAndPublish' : 'sheet.create')}
         busy={isPending}
-        onPress={form.handleSubmit(({ hasPasscode, ...settings }) => mutate(settings))}
+        onPress={form.handleSubmit(({ hasPasscode, ...settings }) => submit(settings))}
       />
     </>
   );

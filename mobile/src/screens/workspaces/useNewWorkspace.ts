@@ -19,8 +19,8 @@ export function useNewWorkspace(onMade?: (id: string) => void): { label: string;
       label: t('name'),
       confirmLabel: t('create.confirm'),
       schema: workspaceTitle,
-      async onSubmit(name) {
-        id ??= (await createWorkspace(account, name)).id;
+      async onSubmit(name, seed) {
+        id = (await createWorkspace(account, name, seed)).id;
         await hub.refresh();
       },
     });

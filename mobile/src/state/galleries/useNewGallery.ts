@@ -31,8 +31,8 @@ export function useNewGallery(): (items: readonly Item[], title?: string) => voi
           initialValue: suggested ?? folder?.name,
           schema: galleryTitle,
           confirmLabel: t('create.confirm'),
-          async onSubmit(title) {
-            const { id } = await createGallery(open, { title }, items);
+          async onSubmit(title, seed) {
+            const { id } = await createGallery(open, { title }, items, { seed });
             await refresh();
             navigation.dispatch(StackActions.push('Gallery', { id }));
           },

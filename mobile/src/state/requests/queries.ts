@@ -1,16 +1,13 @@
 import { allPages } from '@glassine/core/api/contracts/paging';
 import { getRequest, type ReceivedFile } from '@glassine/core/api/contracts/requests';
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
+import type { FormSeed } from '@glassine/core/crypto/formSeed';
 import type { FileRequest } from '@glassine/core/requests/fileRequest';
 import { statusAt } from '@glassine/core/requests/rules';
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { toast } from '../../components/feedback/toast';
+import { useSubmit, type Submission } from '../../components/form/useSubmit';
 import { useAccount } from '../accounts/useAccount';
 import {
   useRefreshRows,
@@ -88,11 +85,11 @@ export function useReceivedFiles(request: FileRequest): UseQueryResult<ReceivedF
 
 /** A change to requests, after which they are synced. A failure shows as a toast. */
 export function useRequestChange<Result, Input = void>(
-  change: (input: Input) => Promise<Result>,
-): UseMutationResult<Result, Error, Input> {
+  change: (input: Input, seed: FormSeed) => Promise<Result>,
+): Submission<Input, Result> {
   const refresh = useRefreshRows();
-  return useMutation({
-    mutationFn: change,
+  return useSubmit(change, {
+    resetOnSuccess: true,
     onSuccess: () => void refresh(),
     onError: (error) => toast.error(error),
   });

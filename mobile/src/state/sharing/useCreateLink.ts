@@ -3,7 +3,7 @@ import { publishWithLink } from '@glassine/core/galleries/publishGallery';
 import { makeLink, type MadeLink } from '@glassine/core/sharing/makeLink';
 import { targetOf } from '@glassine/core/sharing/targetItems';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useSubmit, type Submission } from '../../components/form/useSubmit';
 import { useServices } from '../../services/useServices';
 import { useRefreshRows } from '../workspaces/useRows';
 import { isGallery, type Shareable } from './useShare';
@@ -17,20 +17,17 @@ export interface ReadyLink extends MadeLink {
 export function useCreateLink(
   open: OpenWorkspace,
   subject: Shareable,
-): UseMutationResult<ReadyLink, Error, LinkSettings> {
+): Submission<LinkSettings, ReadyLink> {
   const refresh = useRefreshRows();
   const { copyText, haptic } = useServices();
-  return useMutation({
-    async mutationFn(settings) {
-      const making = isGallery(subject)
-        ? publishWithLink(open, subject.id, settings)
-        : makeLink(open, targetOf(open.library, subject), settings);
-      const [copying] = await Promise.allSettled([copyText(making.then(({ url }) => url))]);
-      return { ...(await making), settings, copied: copying.status === 'fulfilled' };
-    },
-    onSuccess() {
-      haptic('success');
-      void refresh();
-    },
+  return useSubmit(async (settings: LinkSettings, seed) => {
+    const making = isGallery(subject)
+      ? publishWithLink(open, subject.id, settings, seed)
+      : makeLink(open, targetOf(open.library, subject), settings, seed);
+    const [copying] = await Promise.allSettled([copyText(making.then(({ url }) => url))]);
+    const link = await making;
+    haptic('success');
+    void refresh();
+    return { ...link, settings, copied: copying.status === 'fulfilled' };
   });
 }

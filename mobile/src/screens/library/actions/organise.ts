@@ -40,8 +40,8 @@ export async function askForNewFolder(
     label: t('name'),
     confirmLabel: t('newFolder.confirm'),
     schema: itemName,
-    async onSubmit(name) {
-      folder = await createFolder(open, parentId, name);
+    async onSubmit(name, seed) {
+      folder = await createFolder(open, parentId, name, seed);
       noteNumbering(name, folder.name);
     },
   });

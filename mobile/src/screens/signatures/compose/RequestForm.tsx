@@ -57,7 +57,7 @@ export function RequestForm({ source, onStartAgain, ...props }: Props): ReactNod
   const [document, setDocument] = useState(start.document);
   const [placed, setPlaced] = useState(start.fields);
   const [step, setStep] = useState<'replacing' | 'placing' | null>(null);
-  const { sending, isSent, workshop } = useSend(source.workspaceId);
+  const { sending, isSent, workshop } = useSend(source.workspaceId, start.seed);
 
   const values = form.watch();
   const { countersign, templateName } = values;
@@ -67,7 +67,7 @@ export function RequestForm({ source, onStartAgain, ...props }: Props): ReactNod
   const isUnsent = (isChanged || onStartAgain !== undefined) && !isSent;
   const cannotSave = useDraftSaving(
     source,
-    isUnsent && document ? { values, document, fields: placed } : null,
+    isUnsent && document ? { values, document, fields: placed, seed: sending.seed } : null,
   );
   const showForm = (): void => setStep(null);
   const forget = (): Promise<unknown> => forgetDraft(vault, source).catch(toast.error);
@@ -132,14 +132,14 @@ export function RequestForm({ source, onStartAgain, ...props }: Props): ReactNod
   }
 
   const send = (byMail: boolean) => (): void =>
-    void form.handleSubmit((details) => sending.mutate({ ...details, document, fields, byMail }))();
+    void form.handleSubmit((details) => sending.submit({ ...details, document, fields, byMail }))();
   const footer = [true, false].map((byMail) => (
     <Button
       key={String(byMail)}
       label={t(byMail ? 'form.send' : 'form.otherWays')}
       variant={byMail ? 'primary' : 'plain'}
       disabled={sending.isPending}
-      busy={sending.isPending && sending.variables.byMail === byMail}
+      busy={sending.isPending && sending.variables?.byMail === byMail}
       onPress={send(byMail)}
     />
   ));

@@ -1,12 +1,12 @@
+import type { FormSeed } from '@glassine/core/crypto/formSeed';
 import { storeDocument } from '@glassine/core/signatures/documents';
 import type { Draft, DraftDocument } from '@glassine/core/signatures/draft';
 import { sendRequest, type SentRequest } from '@glassine/core/signatures/sendRequest';
 import { saveTemplate } from '@glassine/core/signatures/templates';
-import type { StoredDocument } from '@glassine/core/signatures/formats/document';
 import { StackActions } from '@react-navigation/native';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { toast } from '../../../components/feedback/toast';
+import { useSubmit, type Submission } from '../../../components/form/useSubmit';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/useServices';
 import { useAccount } from '../../../state/accounts/useAccount';
@@ -23,13 +23,13 @@ interface Order extends Omit<Draft, 'document'> {
 
 interface Sender {
   /** Gives the new request's id, and moves on to its screen. */
-  sending: UseMutationResult<string, Error, Order>;
+  sending: Submission<Order, string>;
   /** True as soon as the request exists, while the mail may still be being written. */
   isSent: boolean;
   workshop: ReactNode;
 }
 
-export function useSend(workspaceId: string): Sender {
+export function useSend(workspaceId: string, savedSeed?: FormSeed): Sender {
   const account = useAccount();
   const { composeMail, haptic } = useServices();
   const navigation = useAppNavigation();
@@ -38,8 +38,6 @@ export function useSend(workspaceId: string): Sender {
   const invitation = useInvitation();
   const { letter, workshop } = useLetterer();
   const [isSent, setSent] = useState(false);
-  // So that trying again does not upload the document again.
-  const [uploaded] = useState(() => new WeakMap<DraftDocument, StoredDocument>());
 
   /** A browser opens one composer at a time, so other signers are mailed from the next screen. */
   async function mailFirstSigner(
@@ -55,25 +53,22 @@ export function useSend(workspaceId: string): Sender {
     if (await composeMail(mail)) await invitation.handedOver(id, 0);
   }
 
-  const sending = useMutation({
-    async mutationFn(order: Order) {
-      const workspace = workspaceOf({ workspaceId });
-      const document =
-        uploaded.get(order.document) ?? (await storeDocument(account, workspace, order.document));
-      uploaded.set(order.document, document);
-      const sent = await sendRequest(account, workspace, { ...order, document }, letter);
-      setSent(true);
-      haptic('success');
-      // The request exists by now, and both of these can be done again from its screen.
-      const layout = { ...order, document, signerCount: order.signers.length };
-      if (order.byMail) await mailFirstSigner(order, sent).catch(toast.error);
-      if (order.templateName)
-        await saveTemplate(account, workspace, layout, order.templateName).catch(toast.error);
-      return sent.id;
-    },
-    onSuccess: () => void refresh(),
-    onError: (error) => toast.error(error),
-  });
+  async function send(order: Order, seed: FormSeed): Promise<string> {
+    const workspace = workspaceOf({ workspaceId });
+    const document = await storeDocument(account, workspace, order.document, seed);
+    const sent = await sendRequest(account, workspace, { ...order, document }, letter, seed);
+    setSent(true);
+    haptic('success');
+    // The request exists by now, and both of these can be done again from its screen.
+    const layout = { ...order, document, signerCount: order.signers.length };
+    if (order.byMail) await mailFirstSigner(order, sent).catch(toast.error);
+    if (order.templateName)
+      await saveTemplate(account, workspace, layout, order.templateName, seed).catch(toast.error);
+    void refresh();
+    return sent.id;
+  }
+
+  const sending = useSubmit(send, { seed: savedSeed, onError: toast.error });
 
   // In an effect, so that the form has stopped guarding its draft by then.
   const id = sending.data;

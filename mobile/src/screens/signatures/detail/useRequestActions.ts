@@ -84,7 +84,7 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
       input: { placeholder: t('templates.nameExample') },
       schema: templateName,
       confirmLabel: t('templates.save'),
-      onSubmit: (typed) => saveTemplate(account, workspaceOf(request), layout, typed),
+      onSubmit: (typed, seed) => saveTemplate(account, workspaceOf(request), layout, typed, seed),
     });
     if (kept === null) return;
     toast.success(t('templates.kept'));
