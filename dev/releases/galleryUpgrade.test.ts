@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readOwnPicks } from '@glassine/core/api/contracts/clientActions';
 import { changeLink } from '@glassine/core/api/contracts/sharing';
+import { upgradeGalleries } from '@glassine/core/background/tasks';
 import { HOUR } from '@glassine/core/clock';
-import { needsUpgrade, restyleGallery, upgradeGallery } from '@glassine/core/galleries/editGallery';
+import { needsUpgrade, restyleGallery } from '@glassine/core/galleries/editGallery';
 import { loadContents } from '@glassine/core/galleries/loadGalleries';
 import { afterAll, expect, test } from 'vitest';
 import { arriveAs } from '../testing/activity';
@@ -57,7 +58,11 @@ test('a device moves the sections’ names out of the title, and clients see no 
 
   const { gallery: before } = await loadContents(open, id);
   server.clock.advance(HOUR);
-  await Promise.all([upgradeGallery(open, id), upgradeGallery(open, id)]);
+  const hub = { workspaces: [open.workspace], rows: () => open.rows };
+  const onOneDevice = () =>
+    upgradeGalleries({ account: owner, hub }).run(open.workspace.id, new AbortController().signal);
+  await Promise.all([onOneDevice(), onOneDevice()]);
+  expect((await open.rows.fetch('galleries')).map(needsUpgrade)).toEqual([false, false, false]);
   const { gallery: after } = await loadContents(open, id);
   expect([before, after].map(needsUpgrade)).toEqual([true, false]);
   expect(after).toMatchObject({ updatedAt: before.updatedAt, version: before.version + 1 });

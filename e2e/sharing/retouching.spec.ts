@@ -1,4 +1,5 @@
 import { createFolder } from '@glassine/core/library/createFolder';
+import { renameItem } from '@glassine/core/library/renameItem';
 import { restoreItems, trashItems } from '@glassine/core/trash/trashItems';
 import { loadWorkspaces } from '@glassine/core/workspaces/loadWorkspaces';
 import { openWorkspace } from '../../dev/testing/library';
@@ -10,8 +11,8 @@ import { openApp } from '../support/accounts';
 import { giveName } from '../support/activity';
 import { expect, test } from '../support/fixtures';
 import { choose } from '../support/library';
-import { button, downloadBy, galleryOf, sha256, tile, zipHashes } from '../support/portal';
-import { expectUploaded } from '../support/uploads';
+import { button, downloadBy, drawnWidths, galleryOf, sha256, tile, zipHashes } from '../support/portal';
+import { chooseWith, expectUploaded } from '../support/uploads';
 
 test('a folder of retouched photos reaches the client’s open page, and the ZIP of their selection', async ({
   server,
@@ -41,8 +42,7 @@ test('a folder of retouched photos reaches the client’s open page, and the ZIP
   await choose(page, 'Swap in retouched photos');
   await page.getByRole('checkbox', { name: 'Finals' }).click();
   await button(page, 'Choose 1 item').click();
-  await expect(page.getByText('Replace 2 photos?')).toBeVisible();
-  await button(page, 'Replace').click();
+  await button(page, 'Replace 2 photos').click();
 
   await expect(button(tile(client, edits[1]!.name), 'Favourite')).toHaveAttribute(
     'aria-pressed',
@@ -79,9 +79,58 @@ test('photos go to a new workspace for a retoucher, and are swapped in from ther
   await page.getByRole('radio', { name: 'Retouching' }).click();
   await button(page, edit.name).click();
   await button(page, 'Choose 1 item').click();
-  await button(page, 'Replace').click();
+  await button(page, 'Replace 1 photo').click();
   await expect(page.getByText('Replaced 1 photo')).toBeVisible();
   expect(await namesSeen(await visit(server, url))).toEqual([edit.name]);
+});
+
+test('a swap shows its pairs as pictures, passes over a new frame, and lets a pair be left out', async ({
+  server,
+  page,
+}) => {
+  const [drawn] = await drawShoot(1);
+  const named = (...names) => names.map((name) => ({ ...drawn, name }));
+  const { studio, gallery, url } = await galleryOf(server, named('Shoot.jpg', 'Shoot-2.jpg', 'Shoot-3.jpg'));
+  const finals = await createFolder(studio, null, 'Finals');
+  await uploadFiles(studio, named('Shoot-9.jpg', 'Shoot-2-Edit.jpg', 'Shoot-3-Edit.jpg'), finals.id);
+
+  await openApp(page, studio.account, `/gallery/${gallery.id}`);
+  await button(page, 'More').click();
+  await choose(page, 'Swap in retouched photos');
+  await page.getByRole('checkbox', { name: 'Finals' }).click();
+  await button(page, 'Choose 1 item').click();
+  await expect(page.getByText('“Shoot-9.jpg” has no clear match')).toBeVisible();
+  const pair = page.getByRole('checkbox', { name: 'Replace Shoot-3.jpg with Shoot-3-Edit.jpg' });
+  await expect.poll(async () => (await drawnWidths(pair)).filter(Boolean)).toHaveLength(2);
+  await pair.click();
+  await button(page, 'Replace 1 photo').click();
+  await expect(page.getByText('Replaced 1 photo')).toBeVisible();
+  expect(await namesSeen(await visit(server, url))).toEqual(['Shoot.jpg', 'Shoot-2-Edit.jpg', 'Shoot-3.jpg']);
+});
+
+test('a photo in the gallery replaces no other, and an upload of the same name keeps that name', async ({
+  server,
+  page,
+}) => {
+  const [first, second, edit] = await drawShoot(3);
+  const { studio, gallery, url } = await galleryOf(server, [first, second]);
+  const link = await visit(server, url);
+  await openApp(page, studio.account, `/gallery/${gallery.id}`);
+  await button(page, first.name).click({ button: 'right' });
+  await choose(page, 'Replace from Library');
+  await button(page.getByRole('dialog'), second.name).click();
+  await expect(page.getByText('That photo is already in this gallery')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await button(page, first.name).click({ button: 'right' });
+  const picked = { name: first.name, mimeType: 'image/jpeg', buffer: Buffer.from(edit.bytes) };
+  await chooseWith(page.getByRole('menuitem', { name: 'Upload a replacement' }), picked);
+  const shown = async () => (await visit(server, url)).listing.items[0];
+  await expect.poll(shown).toMatchObject({ name: first.name, sizeBytes: edit.bytes.length });
+
+  await studio.sync();
+  await renameItem(studio, (await shown()).id, 'Take (3).jpg');
+  expect(await namesSeen(link)).toEqual(['Take (3).jpg', second.name]);
 });
 
 test('a photo that is deleted leaves the client’s open page, and returns when it is restored', async ({

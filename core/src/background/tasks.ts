@@ -4,6 +4,7 @@ import type { LiveEvent } from '../api/contracts/events';
 import { listArrivals, type ArrivalsQuery } from '../api/contracts/requests';
 import { listOwedGrants } from '../api/contracts/sharing';
 import { SECOND } from '../clock';
+import { needsUpgrade, upgradeGallery } from '../galleries/editGallery';
 import { adoptArrivals, retryUnreadable } from '../requests/adopt';
 import { isAtLeast } from '../rules/roles';
 import { settleOwedGrants } from '../sharing/owedGrants';
@@ -111,6 +112,18 @@ export const settleGrants = ({ account, hub }: TaskDevice): Task<'settleGrants'>
       const hasWork = owed.shares.length > 0 || (owed.lacksBrandKey && role === 'owner');
       const open = hasWork && hub.open(id);
       if (open) await settleOwedGrants(open, owed);
+    },
+  });
+
+export const upgradeGalleries = ({ account, hub }: TaskDevice): Task<'upgradeGalleries'> =>
+  inEachWorkspace(hub, {
+    name: 'upgradeGalleries',
+    events: [],
+    async run(workspace, signal) {
+      const galleries = (await hub.rows(workspace.id)?.fetch('galleries')) ?? [];
+      await tryEach(galleries.filter(needsUpgrade), async ({ id }) => {
+        if (!signal.aborted) await upgradeGallery({ account, workspace }, id);
+      });
     },
   });
 

@@ -24,6 +24,8 @@ const studioFacts = {
 
 const recordSchema = z.object({
   name: z.string(),
+  /** Its " (2)" only tells it from the file that it replaced, so galleries leave that out. */
+  hidesNumber: z.optional(z.boolean()),
   /** In pixels, once upright. */
   width: measure,
   height: measure,

@@ -14,13 +14,31 @@ test.each([
   'DSC_41.jpg',
   'dsc_41.TIF',
   'DSC_41-Edit-2.jpg',
-  'DSC_41 (2).jpg',
   'DSC_41_final v2.png',
 ])('%s takes the place of DSC_41, and of no name that begins alike', (name) => {
   const [old, retouched] = [file('DSC_41.jpg'), { ...file(name), pictures: testPictures() }];
   const photos = [file('DSC_4.jpg'), old, file('DSC_410.jpg')];
   expect(matchRetouched(photos, [retouched]).pairs).toEqual([pair(old, retouched)]);
 });
+
+test.each(['Shoot-9.jpg', 'Shoot 9.jpg', 'shoot_009.jpg', 'Shoot (9).jpg', 'Shoot-9-Edit.jpg'])(
+  '%s is another frame than Shoot.jpg, even in the same second',
+  (name) => {
+    for (const record of [{}, takenAt('09:00')]) {
+      const [first, second, frame] = ['Shoot.jpg', 'Shoot-2.jpg', name].map((one) => file(one, record));
+      expect(matchRetouched([first, second], [frame])).toEqual({ pairs: [], unmatched: [frame] });
+    }
+  },
+);
+
+test.each(['DSC_41-2.jpg', 'DSC_41 (2).jpg'])(
+  '%s is a second export of DSC_41 only if their capture times say so',
+  (name) => {
+    const [old, again] = ['DSC_41.jpg', name].map((one) => file(one, takenAt('09:00')));
+    expect(matchRetouched([old], [again]).pairs).toEqual([pair(old, again)]);
+    expect(matchRetouched([file('DSC_41.jpg')], [file(name)]).pairs).toEqual([]);
+  },
+);
 
 test('two cameras with one name are told apart by capture time, even after a rename', () => {
   const first = file('IMG_1.jpg', takenAt('09:00'));

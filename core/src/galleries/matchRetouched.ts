@@ -6,15 +6,28 @@ import { kindOf } from '../previews/kinds';
 import type { Replacement } from './arrangement';
 
 const LAST_WORD = /[^\p{L}\p{N}]+[\p{L}\p{N}]*$/u;
+const STARTS_WITH_NUMBER = /^\P{L}*\p{N}/u;
+const ENDS_WITH_NUMBER = /\p{N}$/u;
 
 function addTo<Key>(groups: Map<Key, FileItem[]>, key: Key, file: FileItem): void {
   remembered(groups, key, () => []).push(file);
 }
 
-/** "dsc_41-edit-2" is tried whole, then as "dsc_41-edit", then as "dsc_41". */
-function namedLike(byStem: Map<string, FileItem[]>, stem: string): FileItem[] {
-  const shorter = stem.replace(LAST_WORD, '');
-  return byStem.get(stem) ?? (shorter === stem ? [] : namedLike(byStem, shorter));
+/**
+ * "dsc_41-edit-2" is tried whole, then as "dsc_41-edit", then as "dsc_41". A number after a photo's
+ * name makes another frame, as "shoot-9" is to "shoot". It counts exports, as in "dsc_41-2", only
+ * where the name has its frame's number already and the capture times agree.
+ */
+function namedLike(byStem: Map<string, FileItem[]>, file: FileItem): FileItem[] {
+  const whole = foldedStem(originalNameOf(file));
+  const time = cameraTime(file);
+  for (let stem = whole; ; stem = stem.replace(LAST_WORD, '')) {
+    const isSameFrame = (photo: FileItem): boolean =>
+      !STARTS_WITH_NUMBER.test(whole.slice(stem.length)) ||
+      (ENDS_WITH_NUMBER.test(stem) && time !== undefined && cameraTime(photo) === time);
+    const named = byStem.get(stem)?.filter(isSameFrame) ?? [];
+    if (named.length > 0 || !LAST_WORD.test(stem)) return named;
+  }
 }
 
 const wasMadeFrom = (photo: FileItem, file: FileItem): boolean =>
@@ -55,7 +68,7 @@ export function matchRetouched(
   );
   const claims = new Map<string, FileItem[]>();
   for (const file of fresh) {
-    const named = namedLike(byStem, foldedStem(originalNameOf(file)));
+    const named = namedLike(byStem, file);
     const [old, another] = named.filter((photo) => couldBecome(photo, file));
     if (old && !another) addTo(claims, old.id, file);
   }

@@ -1,6 +1,7 @@
 import { ApiError } from '../api/errors';
-import { cameraNameOf, isFile } from '../library/item';
+import { cameraNameOf, isFile, originalNameOf } from '../library/item';
 import { updateRecords } from '../library/updateRecords';
+import { withoutNumber } from '../rules/splitName';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { fileIdsOf, swapFiles, type Replacement } from './arrangement';
 import { rearrangeGallery, type Rearrange } from './editGallery';
@@ -19,18 +20,18 @@ export function requireReplaceable(pairs: readonly Replacement[]): void {
   }
 }
 
-/** Another frame that is put in a photo's place keeps its own name. */
-async function passOnCameraNames(open: OpenWorkspace, pairs: Replacement[]): Promise<void> {
-  const names = new Map<string, string>();
-  for (const { oldFileId, newFileId } of pairs) {
-    const [old, successor] = [open.library.get(oldFileId), open.library.get(newFileId)];
-    if (isFile(old) && isFile(successor) && isRetouchOf(old, successor)) {
-      names.set(newFileId, cameraNameOf(old));
-    }
-  }
-  await updateRecords(open, [...names.keys()], ({ id }) => ({
-    studio: { cameraName: names.get(id) },
-  }));
+/** Another frame that is put in a photo's place keeps its own camera name. */
+async function nameSuccessors(open: OpenWorkspace, pairs: Replacement[]): Promise<void> {
+  const oldIds = new Map(pairs.map(({ oldFileId, newFileId }) => [newFileId, oldFileId]));
+  await updateRecords(open, [...oldIds.keys()], (file) => {
+    const old = open.library.get(oldIds.get(file.id) ?? '');
+    if (!isFile(old) || !isFile(file)) return null;
+    const [given, wanted] = [file.record.name, originalNameOf(file)];
+    const wasNumbered = given !== wanted && withoutNumber(given) === wanted;
+    const record = wasNumbered ? { hidesNumber: true } : undefined;
+    const studio = isRetouchOf(old, file) ? { cameraName: cameraNameOf(old) } : undefined;
+    return record || studio ? { record, studio } : null;
+  });
 }
 
 /** Each retouched file takes over its old one's place, hearts and comments, and the cover. */
@@ -41,7 +42,7 @@ export async function replacePhotos(
 ): Promise<void> {
   requireReplaceable(pairs);
   // The names go first, since they are true whether or not the gallery then changes.
-  await passOnCameraNames(open, pairs);
+  await nameSuccessors(open, pairs);
   const held = new Set(fileIdsOf(await rearrangeGallery(open, id, replacing(pairs))));
   // With the new file there already, this was a repeat.
   if (!pairs.some(({ oldFileId, newFileId }) => held.has(oldFileId) || held.has(newFileId))) {

@@ -28,7 +28,8 @@ export async function renameItem(
   const [renamed] = await updateRecords(open, [itemId], ({ parentId, kind, deletedAt }) => {
     if (deletedAt !== null) return null;
     const others = open.library.children(parentId).filter(({ id }) => id !== itemId);
-    return { record: { name: createNamer(others.map(({ name }) => name))(typed, kind) } };
+    const name = createNamer(others.map((other) => other.name))(typed, kind);
+    return { record: { name, hidesNumber: undefined } };
   });
   if (!renamed) throw notFound('item');
   return renamed.name;

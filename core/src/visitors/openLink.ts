@@ -116,6 +116,7 @@ export async function openLink(
   const access = {
     api,
     cipher,
+    targetType: opening.targetType,
     shareKey: await linkedShareKey.open(cipher, linkKey, linkId, wrapped),
   };
   const [brand, gallery, listing] = await Promise.all([

@@ -11,7 +11,8 @@ import type { Bytes } from '../bytes';
 import { nullIfNewer } from '../crypto/DecryptionError';
 import { itemRecord, type ItemRecord } from '../crypto/itemKeys';
 import type { Cipher } from '../crypto/primitives';
-import { grant as grantFormat } from '../crypto/shareKeys';
+import { grant as grantFormat, type TargetType } from '../crypto/shareKeys';
+import { withoutNumber } from '../rules/splitName';
 
 type Granted = ListingRows['path'][number];
 type Opened<Row> = Omit<Row, 'nameEnc' | 'grant'> & ItemRecord & { key: Bytes };
@@ -34,15 +35,18 @@ export interface LinkAccess {
   api: Api;
   cipher: Cipher;
   shareKey: Bytes;
+  targetType: TargetType;
 }
 
 export async function openGranted<Row extends Granted>(
-  { cipher, shareKey }: LinkAccess,
+  { cipher, shareKey, targetType }: LinkAccess,
   row: Row,
 ): Promise<Opened<Row>> {
   const { nameEnc, grant, ...facts } = row;
   const key = await grantFormat.open(cipher, shareKey, row.id, grant);
-  return { ...facts, ...(await itemRecord.open(cipher, key, row.id, nameEnc)), key };
+  const record = await itemRecord.open(cipher, key, row.id, nameEnc);
+  const hidesNumber = record.hidesNumber && targetType === 'gallery';
+  return { ...facts, ...record, name: hidesNumber ? withoutNumber(record.name) : record.name, key };
 }
 
 /** Sections and pages count by position, so an item that cannot be read is not simply left out. */

@@ -12,6 +12,16 @@ interface Props {
   disabled?: boolean;
 }
 
+/** The box alone, for a row that is itself the control. */
+export function CheckboxFace({ value }: Pick<Props, 'value'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, value && styles.ticked]}>
+      {value && <Icon name="checkmark" size={18} color="onAccent" />}
+    </View>
+  );
+}
+
 export function Checkbox({ label, value, onChange, disabled }: Props): ReactNode {
   const styles = useStyles();
   return (
@@ -24,9 +34,7 @@ export function Checkbox({ label, value, onChange, disabled }: Props): ReactNode
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={[styles.box, value && styles.ticked]}>
-        {value && <Icon name="checkmark" size={18} color="onAccent" />}
-      </View>
+      <CheckboxFace value={value} />
       <Text variant="body" style={styles.label}>
         {label}
       </Text>

@@ -18,6 +18,10 @@ export const background = {
       detail:
         'They all still open, but their links may reveal earlier names. Glassine keeps trying.',
     },
+    upgradeGalleries: {
+      title: 'Some older galleries can’t be updated',
+      detail: 'Clients see them as before. Glassine keeps trying.',
+    },
     checkSignatures: {
       title: 'New signatures can’t be checked',
       detail: 'Nobody needs to sign again. The signed PDF follows once the check is done.',

@@ -19,7 +19,8 @@ const photo = (name: string, parentId: string) =>
   testFile(name, { parentId, mimeType: 'image/jpeg' });
 const [rings, vows] = [photo('Rings.jpg', shoot.id), photo('Vows.jpg', shoot.id)];
 const dance = photo('Dance.jpg', party.id);
-const items = [shoot, party, rings, vows, dance, testFile('Vows.xmp', { parentId: shoot.id })];
+const edits = ['Rings-Edit.jpg', 'Vows-Edit.jpg'].map((name) => testFile(name));
+const items = [...edits, shoot, party, rings, vows, dance, testFile('Vows.xmp', { parentId: shoot.id })];
 
 const miniature = (theme: string, layout: string) =>
   screen.findByLabelText(`The gallery in the ${theme} theme, as ${layout}`);
@@ -51,6 +52,12 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
 
   for (const name of ['Select', 'Vows.jpg', 'Reorder', 'Rings.jpg']) await press(name);
   await waitFor(() => expect(filesBySection()).toEqual([[vows.id, rings.id], [dance.id]]));
+
+  await chooseFromMenu('Swap in retouched photos');
+  for (const name of ['Rings-Edit.jpg', 'Vows-Edit.jpg', 'Choose 2 items']) await press(name);
+  await press('Replace Vows.jpg with Vows-Edit.jpg', 'checkbox');
+  await press('Replace 1 photo');
+  await waitFor(() => expect(held.gallery.photoIds).toEqual({ [edits[0].id]: rings.id }));
 
   await press('Design', 'tab');
   await press('Cyanotype', 'radio');

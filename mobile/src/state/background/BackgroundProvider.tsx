@@ -5,6 +5,7 @@ import {
   retryDrops,
   rotateKeys,
   settleGrants,
+  upgradeGalleries,
 } from '@glassine/core/background/tasks';
 import { systemClock } from '@glassine/core/clock';
 import { partRecords } from '@glassine/core/library/partRecords';
@@ -31,6 +32,7 @@ function useDeviceTasks(): Task<TaskName>[] {
       adoptDrops(device),
       retryDrops(device),
       settleGrants(device),
+      upgradeGalleries(device),
       partRecords(device),
       checkSignatures(device),
       rotateKeys(device, () => void queryClient.invalidateQueries({ queryKey: resendKey })),

@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../../state/useAttempt';
 import { ItemPickerSheet } from '../../library/ItemPickerSheet';
+import { SwapSheet } from './SwapSheet';
 import { useAddPhotos } from './useAddPhotos';
 import { usePhotoActions } from './usePhotoActions';
 import type { Photos } from './usePhotos';
@@ -18,7 +19,7 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
   const replaceByName = useReplaceByName(photos);
   const retouched = useRef<Item[]>([]);
 
-  // A phone cannot show the question while the picker is still leaving.
+  // A phone cannot show the pairs while the picker is still leaving.
   function askToReplace(): void {
     const items = retouched.current.splice(0);
     const [first] = items;
@@ -57,6 +58,7 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
         onPick={(items) => (retouched.current = items)}
         onClosed={askToReplace}
       />
+      {errand?.kind === 'reviewSwap' && <SwapSheet photos={photos} swap={errand.swap} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { restore, type Arrangement } from '@glassine/core/galleries/arrangement';
 import type { Rearrange } from '@glassine/core/galleries/editGallery';
 import { isFile, type FileItem } from '@glassine/core/library/item';
+import type { PlannedCopy } from '@glassine/core/team/copyPlan';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +17,21 @@ export interface ShownSection {
   files: FileItem[];
 }
 
+/** A photo, and the file that is offered for its place. */
+export interface SwapPair {
+  old: FileItem;
+  offered: PlannedCopy;
+}
+
+export interface ProposedSwap {
+  pairs: SwapPair[];
+  unmatched: FileItem[];
+  /** The files are in another workspace. */
+  needsCopying: boolean;
+}
+
 /** What the editor is waiting for a choice about. */
-type Errand = { kind: 'add' | 'place' | 'replaceByName' } | { kind: 'replace'; file: FileItem };
+type Errand = { kind: 'add' | 'place' | 'replaceByName' } | { kind: 'replace'; file: FileItem } | { kind: 'reviewSwap'; swap: ProposedSwap };
 
 /** The state of the Photos tab, which its grid, its bar and its pickers share. */
 export interface Photos {

@@ -4,64 +4,70 @@ import { likenessOf, matchRetouched } from '@glassine/core/galleries/matchRetouc
 import { requireReplaceable } from '@glassine/core/galleries/replacePhotos';
 import { isFile, type FileItem } from '@glassine/core/library/item';
 import { groupBy } from '@glassine/core/lists';
-import { copySources, planCopy, type PlannedCopy } from '@glassine/core/team/copyPlan';
+import { copySources, planCopy } from '@glassine/core/team/copyPlan';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';
-import { confirm } from '../../../components/sheet/ask';
 import { useUploads } from '../../../state/uploads/useUploads';
 import { useWorkspaceHub } from '../../../state/workspaces/useWorkspace';
-import type { Photos } from './usePhotos';
+import type { Photos, ProposedSwap, SwapPair } from './usePhotos';
 
 type ReplaceByName = (itemIds: readonly string[], workspaceId: string) => Promise<void>;
 
-/** Puts these files, and those in these folders, in place of the photos that they are named after. */
-export function useReplaceByName({ editor, files, query }: Photos): ReplaceByName {
+/** Offers these files, and those in these folders, for the photos that they are named after. */
+export function useReplaceByName({ editor, files, query, setErrand }: Photos): ReplaceByName {
   const { t } = useTranslation('galleries', { keyPrefix: 'retouched' });
   const hub = useWorkspaceHub();
-  const { upload } = useUploads();
   const { open } = editor;
-  const filesHere = (ids: string[]): FileItem[] => ids.map(open.library.get).filter(isFile);
-
-  /** A gallery can hold only files of its own workspace. An interrupted swap has left some there. */
-  async function copyHere(offered: PlannedCopy[], pairs: Replacement[]): Promise<Replacement[]> {
-    const pairedIds = new Set(pairs.map(({ newFileId }) => newFileId));
-    const wanted = offered.filter(({ file }) => pairedIds.has(file.id));
-    const held = groupBy((await open.sync()).descendants(null).filter(isFile), likenessOf);
-    const earlier = wanted.flatMap(({ file }) => held.get(likenessOf(file))?.[0] ?? []);
-    const missing = wanted.filter(({ file }) => !held.has(likenessOf(file)));
-    const root = { workspaceId: open.workspace.id, folderId: null };
-    const copied = filesHere(await upload(root, copySources(open, missing)));
-    return matchRetouched(files, [...earlier, ...copied]).pairs;
-  }
 
   return async (itemIds, workspaceId) => {
     const library = await hub.open(workspaceId)?.sync();
     if (!library) throw notFound('workspace');
-    const offered = planCopy(
-      library,
-      itemIds.flatMap((id) => library.get(id) ?? []),
-    );
-    const { pairs, unmatched } = matchRetouched(
+    const picked = itemIds.flatMap((id) => library.get(id) ?? []);
+    const offers = new Map(planCopy(library, picked).map((offer) => [offer.file.id, offer]));
+    const { pairs: matches, unmatched } = matchRetouched(
       files,
-      offered.map(({ file }) => file),
-      filesHere(query.data?.leftOutIds ?? []),
+      Array.from(offers.values(), ({ file }) => file),
+      query.data?.leftOutIds.map(open.library.get).filter(isFile),
     );
-    if (pairs.length + unmatched.length === 0) return toast.info(t('nothingNew'));
-    if (pairs.length === 0) return toast.info(t('none'), { description: t('naming') });
-    requireReplaceable(pairs);
+    if (matches.length + unmatched.length === 0) return toast.info(t('nothingNew'));
+    if (matches.length === 0) return toast.info(t('none'), { description: t('naming') });
+    requireReplaceable(matches);
 
-    const isElsewhere = workspaceId !== open.workspace.id;
-    const [first] = unmatched;
-    const notes = [
-      t('kept'),
-      isElsewhere && t('copiedFirst', { workspace: open.workspace.name }),
-      first && t('unmatched', { count: unmatched.length, name: first.name }),
-    ];
-    const title = t('title', { count: pairs.length });
-    const message = notes.filter(Boolean).join('\n\n');
-    if (!(await confirm({ title, message, confirmLabel: t('confirm') }))) return;
+    const newIds = new Map(matches.map(({ oldFileId, newFileId }) => [oldFileId, newFileId]));
+    const pairs = files.flatMap((old) => {
+      const offered = offers.get(newIds.get(old.id) ?? '');
+      return offered ? { old, offered } : [];
+    });
+    const needsCopying = workspaceId !== open.workspace.id;
+    setErrand({ kind: 'reviewSwap', swap: { pairs, unmatched, needsCopying } });
+  };
+}
 
-    const ready = isElsewhere ? await copyHere(offered, pairs) : pairs;
+export function useSwap({ editor }: Photos): (swap: ProposedSwap) => Promise<void> {
+  const { t } = useTranslation('galleries', { keyPrefix: 'retouched' });
+  const { upload } = useUploads();
+  const { open } = editor;
+  const filesByLikeness = async (): Promise<Map<string, FileItem[]>> =>
+    groupBy((await open.sync()).descendants(null).filter(isFile), likenessOf);
+
+  /** A gallery can hold only files of its own workspace. An interrupted swap has left some there. */
+  async function copyHere(pairs: SwapPair[]): Promise<Replacement[]> {
+    const before = await filesByLikeness();
+    const missing = pairs
+      .map(({ offered }) => offered)
+      .filter(({ file }) => !before.has(likenessOf(file)));
+    await upload({ workspaceId: open.workspace.id, folderId: null }, copySources(open, missing));
+    const after = await filesByLikeness();
+    return pairs.flatMap(({ old, offered }) => {
+      const [copy] = after.get(likenessOf(offered.file)) ?? [];
+      return copy ? { oldFileId: old.id, newFileId: copy.id } : [];
+    });
+  }
+
+  return async ({ pairs, needsCopying }) => {
+    const ready = needsCopying
+      ? await copyHere(pairs)
+      : pairs.map(({ old, offered }) => ({ oldFileId: old.id, newFileId: offered.file.id }));
     if (ready.length === 0) return toast.info(t('notCopied'));
     await editor.replace(ready);
     toast.success(t('done', { count: ready.length }));
