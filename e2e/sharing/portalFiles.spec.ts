@@ -1,4 +1,3 @@
-import { MINUTE } from '@glassine/core/clock';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { moveItems } from '@glassine/core/library/moveItems';
 import { drawShoot, silentWav } from '../../dev/testing/portalFiles';
@@ -33,7 +32,6 @@ test('a shared folder can be browsed, stays live, and downloads with its tree', 
   const [leaving] = await uploadFiles(studio, [brief], top.id);
   await uploadFiles(studio, [credits], inner.id);
 
-  await page.clock.install();
   await page.goto((await shareItems(studio, [top.id])).url);
   await button(page, /Día 2/).click();
   await expect(tile(page, credits.name)).toBeVisible();
@@ -47,7 +45,6 @@ test('a shared folder can be browsed, stays live, and downloads with its tree', 
 
   await uploadFiles(studio, [late], top.id);
   await moveItems(studio, [leaving!.id], null);
-  await page.clock.fastForward(MINUTE);
   await expect(tile(page, late.name)).toBeVisible();
   await expect(tile(page, brief.name)).toBeHidden();
 

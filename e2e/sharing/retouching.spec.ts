@@ -11,7 +11,15 @@ import { openApp } from '../support/accounts';
 import { giveName } from '../support/activity';
 import { expect, test } from '../support/fixtures';
 import { choose } from '../support/library';
-import { button, downloadBy, drawnWidths, galleryOf, sha256, tile, zipHashes } from '../support/portal';
+import {
+  button,
+  downloadBy,
+  drawnWidths,
+  galleryOf,
+  sha256,
+  tile,
+  zipHashes,
+} from '../support/portal';
 import { chooseWith, expectUploaded } from '../support/uploads';
 
 test('a folder of retouched photos reaches the client’s open page, and the ZIP of their selection', async ({
@@ -90,9 +98,16 @@ test('a swap shows its pairs as pictures, passes over a new frame, and lets a pa
 }) => {
   const [drawn] = await drawShoot(1);
   const named = (...names) => names.map((name) => ({ ...drawn, name }));
-  const { studio, gallery, url } = await galleryOf(server, named('Shoot.jpg', 'Shoot-2.jpg', 'Shoot-3.jpg'));
+  const { studio, gallery, url } = await galleryOf(
+    server,
+    named('Shoot.jpg', 'Shoot-2.jpg', 'Shoot-3.jpg'),
+  );
   const finals = await createFolder(studio, null, 'Finals');
-  await uploadFiles(studio, named('Shoot-9.jpg', 'Shoot-2-Edit.jpg', 'Shoot-3-Edit.jpg'), finals.id);
+  await uploadFiles(
+    studio,
+    named('Shoot-9.jpg', 'Shoot-2-Edit.jpg', 'Shoot-3-Edit.jpg'),
+    finals.id,
+  );
 
   await openApp(page, studio.account, `/gallery/${gallery.id}`);
   await button(page, 'More').click();
@@ -105,7 +120,11 @@ test('a swap shows its pairs as pictures, passes over a new frame, and lets a pa
   await pair.click();
   await button(page, 'Replace 1 photo').click();
   await expect(page.getByText('Replaced 1 photo')).toBeVisible();
-  expect(await namesSeen(await visit(server, url))).toEqual(['Shoot.jpg', 'Shoot-2-Edit.jpg', 'Shoot-3.jpg']);
+  expect(await namesSeen(await visit(server, url))).toEqual([
+    'Shoot.jpg',
+    'Shoot-2-Edit.jpg',
+    'Shoot-3.jpg',
+  ]);
 });
 
 test('a photo in the gallery replaces no other, and an upload of the same name keeps that name', async ({

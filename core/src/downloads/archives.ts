@@ -10,6 +10,8 @@ import { piecesOf, readPieces, type Piece, type Watching } from './streams';
 const MAX_ENTRIES = 65_000;
 
 export interface ArchiveFile {
+  /** What `planAgain` knows it by. */
+  id?: string;
   /** The names of the folders above it, outermost first. */
   folders: readonly string[];
   name: string;
@@ -17,7 +19,14 @@ export interface ArchiveFile {
   modifiedAt?: number;
 }
 
+export interface Archive extends Download {
+  fileCount: number;
+  /** The same ZIP from a newer list of all the files, without those of its own that have gone. */
+  planAgain(files: readonly ArchiveFile[]): Archive;
+}
+
 interface Entry {
+  id?: string;
   name: string;
   size: number;
   lastModified?: number;
@@ -72,6 +81,34 @@ function split(entries: Entry[], maxBytes: number): Entry[][] {
   return groups;
 }
 
+function entriesOf(files: readonly ArchiveFile[]): Entry[] {
+  const pathOf = createPathMaker();
+  return files.map(({ id, folders, name, file, modifiedAt }) => ({
+    id,
+    name: pathOf(folders, name),
+    size: file.size,
+    lastModified: modifiedAt,
+    file,
+  }));
+}
+
+function archiveOf(name: string, entries: Entry[]): Archive {
+  return {
+    name,
+    mimeType: 'application/zip',
+    size: Number(predictLength(entries)),
+    fileCount: entries.length,
+    stream: (watching) => streamZip(entries, watching),
+    planAgain(files) {
+      const ids = new Set(entries.map(({ id }) => id));
+      return archiveOf(
+        name,
+        entriesOf(files).filter(({ id }) => ids.has(id)),
+      );
+    },
+  };
+}
+
 /**
  * One ZIP64, or numbered ones whose files come to at most `maxBytes` each. A file larger than
  * that gets a ZIP to itself. Unpacked in one place, they rebuild the tree.
@@ -80,20 +117,9 @@ export function planArchives(
   title: string,
   files: readonly ArchiveFile[],
   maxBytes = Infinity,
-): Download[] {
-  const pathOf = createPathMaker();
-  const entries = files.map(({ folders, name, file, modifiedAt }) => ({
-    name: pathOf(folders, name),
-    size: file.size,
-    lastModified: modifiedAt,
-    file,
-  }));
+): Archive[] {
   const stem = safeName([...title].slice(0, 55).join(''), 'folder');
-
-  return split(entries, maxBytes).map((group, index, { length }) => ({
-    name: length === 1 ? `${stem}.zip` : `${stem} (${index + 1} of ${length}).zip`,
-    mimeType: 'application/zip',
-    size: Number(predictLength(group)),
-    stream: (watching) => streamZip(group, watching),
-  }));
+  return split(entriesOf(files), maxBytes).map((group, index, { length }) =>
+    archiveOf(length === 1 ? `${stem}.zip` : `${stem} (${index + 1} of ${length}).zip`, group),
+  );
 }

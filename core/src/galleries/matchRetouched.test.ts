@@ -10,22 +10,22 @@ const pair = (old: FileItem, retouched: FileItem) => ({
   newFileId: retouched.id,
 });
 
-test.each([
-  'DSC_41.jpg',
-  'dsc_41.TIF',
-  'DSC_41-Edit-2.jpg',
-  'DSC_41_final v2.png',
-])('%s takes the place of DSC_41, and of no name that begins alike', (name) => {
-  const [old, retouched] = [file('DSC_41.jpg'), { ...file(name), pictures: testPictures() }];
-  const photos = [file('DSC_4.jpg'), old, file('DSC_410.jpg')];
-  expect(matchRetouched(photos, [retouched]).pairs).toEqual([pair(old, retouched)]);
-});
+test.each(['DSC_41.jpg', 'dsc_41.TIF', 'DSC_41-Edit-2.jpg', 'DSC_41_final v2.png'])(
+  '%s takes the place of DSC_41, and of no name that begins alike',
+  (name) => {
+    const [old, retouched] = [file('DSC_41.jpg'), { ...file(name), pictures: testPictures() }];
+    const photos = [file('DSC_4.jpg'), old, file('DSC_410.jpg')];
+    expect(matchRetouched(photos, [retouched]).pairs).toEqual([pair(old, retouched)]);
+  },
+);
 
 test.each(['Shoot-9.jpg', 'Shoot 9.jpg', 'shoot_009.jpg', 'Shoot (9).jpg', 'Shoot-9-Edit.jpg'])(
   '%s is another frame than Shoot.jpg, even in the same second',
   (name) => {
     for (const record of [{}, takenAt('09:00')]) {
-      const [first, second, frame] = ['Shoot.jpg', 'Shoot-2.jpg', name].map((one) => file(one, record));
+      const [first, second, frame] = ['Shoot.jpg', 'Shoot-2.jpg', name].map((one) =>
+        file(one, record),
+      );
       expect(matchRetouched([first, second], [frame])).toEqual({ pairs: [], unmatched: [frame] });
     }
   },

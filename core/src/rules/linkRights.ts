@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { ApiError } from '../api/errors';
 
 const MAX_CHOSEN_SECTIONS = 1000;
 
@@ -48,3 +49,9 @@ export function givenRights(settings: {
   if (allowDownload === undefined) return { ...rights };
   return { downloads: allowDownload ? 'originals' : 'none', ...rights };
 }
+
+export const mayDownload = ({ downloads }: LinkRights, size: 'original' | 'web'): boolean =>
+  downloads === 'originals' || downloads === size;
+
+export const downloadsOff = (): ApiError =>
+  new ApiError(403, 'downloads_off', 'The sender has turned downloads off.');

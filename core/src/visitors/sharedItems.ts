@@ -24,7 +24,7 @@ export type SharedFile = Opened<SharedFileRow> & {
 export type SharedFolder = Opened<SharedFolderRow>;
 export type SharedItem = SharedFile | SharedFolder;
 
-export interface Listing extends Pick<ListingRows, 'total' | 'totalBytes'> {
+export interface Listing extends Pick<ListingRows, 'total' | 'totalBytes' | 'edition'> {
   path: { id: string; name: string }[];
   /** Folders first, then files, in the order that the sender's device wrote. */
   items: SharedItem[];

@@ -125,7 +125,7 @@ export async function visitorRows(studio: Studio): Promise<Row[]> {
     row(actions.checkOwnerMarker, VISITORS, { body: { marker: null } }),
     row(actions.logOpen, VISITORS, { body: { marker: null } }),
     row(actions.readOwnPicks, GUEST, { query: {} }),
-    row(actions.followOwnPicks, GUEST),
+    row(actions.followOwnPicks, VISITORS),
     row(actions.sendClientActions, GUEST, { body: { actions: [heart] } }),
   ];
 }

@@ -2,6 +2,7 @@ import type { ComponentChildren, JSX } from 'preact';
 import { useLayoutEffect, useState } from 'preact/hooks';
 import { lazyPart } from '../kit/lazy';
 import { useLink } from '../link/useLink';
+import { linkEvents } from '../link/visit';
 import { whenPainted } from '../pictures/whenPainted';
 import { nameQuestion } from './identity';
 import { openOutbox } from './picks';
@@ -18,13 +19,17 @@ const loadTheRest = (): Promise<typeof import('./stayLive')> =>
   ]).then(([live]) => live);
 
 export function ActivityProvider({ children }: { children: ComponentChildren }): JSX.Element {
-  // The outbox and the stream carry on through the gallery's edits, each of which is a new link.
+  // The outbox carries on through the gallery's edits, each of which is a new link.
   const [link] = useState(useLink());
 
   useLayoutEffect(() => {
     const outbox = openOutbox(link);
     const mounted = new AbortController();
     addEventListener('online', () => void outbox.flush(), { signal: mounted.signal });
+    const stopListening = linkEvents.add(({ kind, revision }) => {
+      if (kind === 'picks') outbox.heard(Number(revision));
+    });
+    mounted.signal.addEventListener('abort', stopListening);
     whenPainted()
       .then(loadTheRest)
       .then(

@@ -16,6 +16,7 @@ const FILTERS: Filter[] = ['all', 'favourites', 'comments'];
 
 export function FilterTabs(): JSX.Element {
   const link = useLink();
+  const offered = { all: true, favourites: link.rights.hearts, comments: link.rights.comments };
   const counts = {
     all: 0,
     favourites: favouriteIds.value.size,
@@ -30,7 +31,7 @@ export function FilterTabs(): JSX.Element {
   return (
     <div class="filter-tabs">
       <div role="group" aria-label={activity.filters.label}>
-        {FILTERS.map((name) => (
+        {FILTERS.filter((name) => offered[name]).map((name) => (
           <button
             key={name}
             type="button"

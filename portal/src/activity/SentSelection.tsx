@@ -1,6 +1,8 @@
 import type { SelectionRow } from '@glassine/core/api/contracts/clientActions';
 import type { JSX } from 'preact';
+import { useCollection } from '../items/useCollection';
 import { Dialog } from '../kit/Dialog';
+import { Notice } from '../kit/Notice';
 import { activity } from '../locales/en/activity';
 import { selection as copy } from '../locales/en/activityDialogs';
 import { formatDate } from '../locales/format';
@@ -18,6 +20,8 @@ export function SentSelection({
   const { id, photoIds, createdAt } = selection;
   const note = useText(selection);
   const isWaiting = heldUpIds.value.has(id);
+  const { byPhotoId, isComplete } = useCollection();
+  const present = photoIds.filter((photoId) => !isComplete.value || byPhotoId.value.has(photoId));
   return (
     <Dialog
       large
@@ -32,8 +36,11 @@ export function SentSelection({
           {note}
         </blockquote>
       )}
+      {present.length < photoIds.length && (
+        <Notice>{copy.gone(photoIds.length - present.length)}</Notice>
+      )}
       <div class="selection-grid">
-        {photoIds.map((photoId) => (
+        {present.map((photoId) => (
           <div key={photoId} class="selection-photo">
             <Thumbnail photoId={photoId} />
           </div>

@@ -13,6 +13,7 @@ import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { computed, signal } from '@preact/signals';
 import { describeError } from '../kit/describeError';
 import { toast } from '../kit/toast';
+import { visitState } from '../link/visit';
 import { activity } from '../locales/en/activity';
 import { storage } from '../platform/storage';
 import { introduce, restoreIdentity } from './identity';
@@ -25,7 +26,20 @@ const rehearsal = signal(NO_PICKS);
 
 let outbox: Outbox | undefined;
 
-export const picks = computed(() => (previewing.value ? rehearsal.value : state.value.picks));
+/** Null until the whole gallery is known, as it is after any edit. */
+const photosOnShow = computed(() => {
+  const { items = [], total = Infinity } = visitState.value.link?.listing ?? {};
+  const photoIds = items.flatMap((item) => (item.kind === 'file' ? item.photoId : []));
+  return items.length < total ? null : new Set(photoIds);
+});
+
+/** The server leaves out what is on a removed photo. So does this, for what it has yet to see. */
+export const picks = computed(() => {
+  const all = previewing.value ? rehearsal.value : state.value.picks;
+  const isOnShow = (photoId: string): boolean => photosOnShow.value?.has(photoId) ?? true;
+  const comments = all.comments.filter(({ photoId }) => isOnShow(photoId));
+  return { ...all, hearts: all.hearts.filter(isOnShow), comments };
+});
 
 /** Actions that have met a failure and are waiting for another try. */
 export const heldUpIds = computed(() => {

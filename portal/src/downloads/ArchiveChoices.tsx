@@ -1,5 +1,8 @@
-import { planArchives, type ArchiveFile } from '@glassine/core/downloads/archives';
+import { ApiError } from '@glassine/core/api/errors';
+import { planArchives, type Archive, type ArchiveFile } from '@glassine/core/downloads/archives';
 import { MAX_BLOB_BYTES } from '@glassine/core/downloads/browser/browserDownloads';
+import type { Watching } from '@glassine/core/downloads/streams';
+import { mayDownload } from '@glassine/core/rules/linkRights';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { JSX } from 'preact';
@@ -13,6 +16,7 @@ import { describeError } from '../kit/describeError';
 import { Dialog } from '../kit/Dialog';
 import { Notice } from '../kit/Notice';
 import { useAsync } from '../kit/useAsync';
+import { place } from '../link/place';
 import { useLink } from '../link/useLink';
 import { common } from '../locales/en/common';
 import { downloads as text } from '../locales/en/downloads';
@@ -22,40 +26,55 @@ import { archiveJob } from './archiveJob';
 import { browserDownloads, streamingSettled } from './browserDownloads';
 import type { ArchiveSource } from './DownloadAllButton';
 import './downloads.css';
-import { countDownload, transferToDisk } from './saving';
-import { archiveFiles, gatherFiles, type PlacedFile, type Quality } from './sharedFiles';
+import { countDownload, saveToDisk } from './saving';
+import {
+  archiveFiles,
+  placeFiles,
+  placeFilesAfresh,
+  type PlacedFile,
+  type Quality,
+} from './sharedFiles';
+import { createTransfer, type Planned } from './transfer';
 
+const QUALITIES = ['original', 'web'] as const;
 const SCOPES = ['everything', 'favourites', 'selection'] as const;
 type Scope = (typeof SCOPES)[number];
 
-/** A gallery's sections become the ZIP's folders. */
 async function gather(
   link: OpenedLink,
   collection: Collection,
   signal: AbortSignal,
 ): Promise<PlacedFile[]> {
   await Promise.all([collection.loadAll(), streamingSettled]);
-  const files = await gatherFiles(
-    link,
-    [...collection.files.value, ...collection.folders.value],
-    signal,
-  );
-  const sectionOf = link.gallery?.sections.flatMap(({ name, count }) =>
-    Array<string>(count).fill(name),
-  );
-  return files.map((placed, index) => {
-    const section = sectionOf?.[index];
-    return section ? { ...placed, folders: [section] } : placed;
-  });
+  return placeFiles(link, [...collection.files.value, ...collection.folders.value], signal);
 }
 
-function start(link: OpenedLink, name: string, files: ArchiveFile[]): void {
-  const maxBytes = browserDownloads.canStream() ? undefined : MAX_BLOB_BYTES;
-  const unsaved = new Set(planArchives(name, files, maxBytes));
-  const parts = [...unsaved].map((archive) =>
-    transferToDisk(archive, () => {
-      if (unsaved.delete(archive) && unsaved.size === 0) countDownload(link, files.length);
-    }),
+function start(link: OpenedLink, name: string, quality: Quality, files: ArchiveFile[]): void {
+  const { folderId } = place.value;
+  const archives = planArchives(
+    name,
+    files,
+    browserDownloads.canStream() ? undefined : MAX_BLOB_BYTES,
+  );
+  const savedCounts = new Map<string, number>();
+
+  async function save(archive: Archive, watching: Watching): Promise<void> {
+    await saveToDisk(archive, quality, watching);
+    if (savedCounts.has(archive.name)) return;
+    savedCounts.set(archive.name, archive.fileCount);
+    const fileCount = [...savedCounts.values()].reduce((sum, count) => sum + count);
+    if (savedCounts.size === archives.length) countDownload(link, fileCount);
+  }
+
+  async function planAgain(first: Archive, signal: AbortSignal): Promise<Archive & Planned> {
+    const now = await placeFilesAfresh(link, folderId, signal);
+    const archive = first.planAgain(archiveFiles(link, now, quality));
+    if (archive.fileCount === 0) throw new ApiError(404, 'nothing_left', text.nothingLeft);
+    return { ...archive, leftOut: first.fileCount - archive.fileCount };
+  }
+
+  const parts = archives.map((one) =>
+    createTransfer(one, save, (signal) => planAgain(one, signal)),
   );
   archiveJob.value = parts;
   if (parts.length === 1) void parts[0]?.run();
@@ -68,12 +87,22 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
   const link = useLink();
   const collection = useCollection();
   const [scope, setScope] = useState<Scope>('everything');
-  const [quality, setQuality] = useState<Quality>('original');
+  const [preferred, setQuality] = useState<Quality>('original');
+  const qualities = QUALITIES.filter((option) => mayDownload(link.rights, option));
+  const quality = qualities.includes(preferred) ? preferred : 'web';
   const {
     value: all,
     error,
     retry,
   } = useAsync(useCallback((signal) => gather(link, collection, signal), [link, collection]));
+
+  // A folder's collection changes in place.
+  const { edition } = collection.listing.value;
+  const [gathered, setGathered] = useState(edition);
+  if (edition !== gathered) {
+    setGathered(edition);
+    retry();
+  }
 
   const ids = {
     favourites: props.favouriteIds?.value,
@@ -98,7 +127,7 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
       wide
       busy={!all}
       disabled={all && offered[quality].length === 0}
-      onClick={() => start(link, name, offered[quality])}
+      onClick={() => start(link, name, quality, offered[quality])}
     >
       {text.start}
     </Button>
@@ -122,7 +151,7 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
         </div>
       )}
       <div class="download-choices" role="radiogroup" aria-label={text.quality}>
-        {(['original', 'web'] as const).map((option) => (
+        {qualities.map((option) => (
           <Choice
             key={option}
             name="quality"

@@ -3,7 +3,7 @@ import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { common } from '../locales/en/common';
 import { downloads as text } from '../locales/en/downloads';
-import type { Transfer } from './transfer';
+import { isFinal, type Transfer } from './transfer';
 import { TransferRow } from './TransferRow';
 
 export function ArchiveProgress(props: { transfer: Transfer; onClose: () => void }): JSX.Element {
@@ -12,7 +12,7 @@ export function ArchiveProgress(props: { transfer: Transfer; onClose: () => void
   const again = { label: common.tryAgain, run: () => void transfer.run() };
   const action = {
     waiting: again,
-    failed: again,
+    failed: isFinal(transfer.stage.value) ? { label: common.done, run: onClose } : again,
     running: { label: text.keepBrowsing, run: onClose },
     saved: { label: common.done, run: onClose },
   }[stage];
@@ -45,7 +45,7 @@ export function ArchiveParts(props: { parts: Transfer[]; onClose: () => void }):
         <TransferRow key={part.download.name} transfer={part}>
           <Button
             variant="secondary"
-            disabled={running && running !== part}
+            disabled={(running && running !== part) || isFinal(part.stage.value)}
             onClick={running ? part.cancel : () => void part.run()}
           >
             {text.partActions[part.stage.value.name]}

@@ -19,10 +19,8 @@ export interface ArchiveSource {
 }
 
 /** Downloads the collection, and shows the progress of a ZIP that is being made. */
-export function DownloadAllButton(
-  props: ArchiveSource & { prominent?: boolean },
-): JSX.Element | null {
-  const { allowDownload } = useLink();
+export function DownloadAllButton(props: ArchiveSource & { prominent?: boolean }): JSX.Element {
+  const { rights } = useLink();
   const { total } = useCollection().listing.value;
   const [isOpen, setOpen] = useState(false);
   const open = (): void => setOpen(true);
@@ -56,10 +54,12 @@ export function DownloadAllButton(
     );
   }
 
-  if (!allowDownload || total === 0) return null;
+  // A ZIP that has begun keeps its dialog, to say why it ended.
+  const isOffered = rights.downloads !== 'none' && total > 0;
+  if (isOpen && !isOffered && !archiveJob.value) setOpen(false);
   return (
     <>
-      {button()}
+      {isOffered && button()}
       {isOpen && <ArchiveDialog {...props} onClose={() => setOpen(false)} />}
     </>
   );

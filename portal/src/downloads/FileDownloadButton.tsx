@@ -1,4 +1,8 @@
+import { isApiError } from '@glassine/core/api/errors';
 import { fileDownload } from '@glassine/core/downloads/download';
+import { remembered } from '@glassine/core/lists';
+import { PICTURE_TYPE } from '@glassine/core/previews/sizes';
+import { mayDownload } from '@glassine/core/rules/linkRights';
 import type { LinkAccess, SharedFile } from '@glassine/core/visitors/sharedItems';
 import { downloadOutline, stop } from 'ionicons/icons';
 import type { JSX } from 'preact';
@@ -12,22 +16,31 @@ import { useLink } from '../link/useLink';
 import { common } from '../locales/en/common';
 import { downloads as text } from '../locales/en/downloads';
 import { items } from '../locales/en/items';
+import { isPhoto } from '../viewer/isPhoto';
 import './downloads.css';
 import { needsBrowser, OpenInBrowser } from './OpenInBrowser';
 import { canSaveToPhotos, SaveToPhotos } from './SaveToPhotos';
-import { countDownload, transferToDisk } from './saving';
-import { openShared } from './sharedFiles';
-import type { Transfer } from './transfer';
+import { countDownload, saveToDisk } from './saving';
+import { openShared, webName, type Quality } from './sharedFiles';
+import { createTransfer, isFinal, type Transfer } from './transfer';
 
-// Kept apart from the button, so that a download outlives a swipe or a scroll.
-const transfers = new WeakMap<SharedFile, Transfer>();
+// Kept apart from the button, so that a download outlives a swipe, a scroll or a change to the list.
+const transfers = new Map<string, Transfer>();
 
-function transferOf(link: LinkAccess, file: SharedFile): Transfer {
-  const transfer =
-    transfers.get(file) ??
-    transferToDisk(fileDownload(file, openShared(link, file)), () => countDownload(link, 1));
-  transfers.set(file, transfer);
-  return transfer;
+function transferOf(link: LinkAccess, file: SharedFile, quality: Quality): Transfer {
+  return remembered(transfers, [file.id, file.name, quality].join('/'), () => {
+    const download =
+      quality === 'web'
+        ? fileDownload(
+            { name: webName(file), mimeType: PICTURE_TYPE },
+            openShared(link, file, 'preview'),
+          )
+        : fileDownload(file, openShared(link, file));
+    return createTransfer(download, async (_, watching) => {
+      await saveToDisk(download, quality, watching);
+      countDownload(link, 1);
+    });
+  });
 }
 
 async function runAndTell(transfer: Transfer): Promise<void> {
@@ -37,9 +50,10 @@ async function runAndTell(transfer: Transfer): Promise<void> {
   if (stage.name === 'saved') toast(text.saved(name));
   if (stage.name === 'waiting' && stage.leftPart) toast(`${text.cancelled} ${text.incomplete}`);
   if (stage.name !== 'failed') return;
+  const isHopeless = isFinal(stage) || isApiError(stage.error, 'not_found');
   const action = { label: common.tryAgain, run: () => void runAndTell(transfer) };
   const notSaved = text.notSaved(name, describeError(stage.error));
-  toast(stage.leftPart ? `${notSaved} ${text.incomplete}` : notSaved, { action });
+  toast(stage.leftPart ? `${notSaved} ${text.incomplete}` : notSaved, isHopeless ? {} : { action });
 }
 
 interface Props {
@@ -47,7 +61,9 @@ interface Props {
   prominent?: boolean;
 }
 
-function Trigger(props: Props & { transfer: Transfer; onStart: () => void }): JSX.Element {
+function Trigger(
+  props: Props & { transfer: Transfer; quality: Quality; onStart: () => void },
+): JSX.Element {
   const { stage, progress, cancel } = props.transfer;
   const isRunning = stage.value.name === 'running';
   const percent = `${Math.floor(progress.value * 100)}%`;
@@ -62,7 +78,7 @@ function Trigger(props: Props & { transfer: Transfer; onStart: () => void }): JS
       </Button>
     );
   }
-  if (!isRunning) return <IconButton {...shared} label={text.one} />;
+  if (!isRunning) return <IconButton {...shared} label={text.one[props.quality]} />;
   return (
     <IconButton
       {...shared}
@@ -73,12 +89,13 @@ function Trigger(props: Props & { transfer: Transfer; onStart: () => void }): JS
   );
 }
 
-/** Saves one original, in the way that suits the device. */
+/** Saves one file at the best size that the link allows, in the way that suits the device. */
 export function FileDownloadButton(props: Props): JSX.Element | null {
   const link = useLink();
   const [sheet, setSheet] = useState<'browser' | 'photos' | null>(null);
-  if (!link.allowDownload || props.file.needsNewerPage) return null;
-  const transfer = transferOf(link, props.file);
+  const quality = mayDownload(link.rights, 'original') || !isPhoto(props.file) ? 'original' : 'web';
+  if (!mayDownload(link.rights, quality) || props.file.needsNewerPage) return null;
+  const transfer = transferOf(link, props.file, quality);
   const close = (): void => setSheet(null);
 
   function download(): void {
@@ -95,7 +112,7 @@ export function FileDownloadButton(props: Props): JSX.Element | null {
 
   return (
     <>
-      <Trigger {...props} transfer={transfer} onStart={start} />
+      <Trigger {...props} transfer={transfer} quality={quality} onStart={start} />
       {sheet === 'browser' && <OpenInBrowser onClose={close} onStay={start} />}
       {sheet === 'photos' && (
         <SaveToPhotos

@@ -21,7 +21,7 @@ export function TransferRow(props: {
   transfer: Transfer;
   children?: ComponentChildren;
 }): JSX.Element {
-  const { name, size } = props.transfer.download;
+  const { name, size, leftOut = 0 } = props.transfer.download;
   const [stage, progress] = [props.transfer.stage.value, props.transfer.progress.value];
   const fault = props.transfer.fault.value;
   const isRunning = stage.name === 'running';
@@ -47,6 +47,7 @@ export function TransferRow(props: {
           <p class="detail">{text.stillTrying}</p>
         </Notice>
       )}
+      {leftOut > 0 && <Notice>{text.someGone(leftOut)}</Notice>}
       {stage.name === 'failed' && (
         <Notice tone="danger">
           <p>{describeError(stage.error)}</p>

@@ -1,10 +1,14 @@
 import { reportDownload } from '@glassine/core/api/contracts/visitors';
 import { keepScreenOn } from '@glassine/core/browser/leaving';
+import { within } from '@glassine/core/cancelling';
 import type { Download } from '@glassine/core/downloads/download';
+import type { Watching } from '@glassine/core/downloads/streams';
+import { downloadsOff, mayDownload } from '@glassine/core/rules/linkRights';
 import type { LinkAccess } from '@glassine/core/visitors/sharedItems';
 import { previewing } from '../activity/preview';
+import { runningDownloads, visitState } from '../link/visit';
 import { browserDownloads, streamingSettled } from './browserDownloads';
-import { createTransfer, type Transfer } from './transfer';
+import type { Quality } from './sharedFiles';
 
 /** Tells the sender. The visitor has their files either way, so a failure is not theirs to hear. */
 export function countDownload({ api }: LinkAccess, fileCount: number): void {
@@ -12,10 +16,29 @@ export function countDownload({ api }: LinkAccess, fileCount: number): void {
   api.call(reportDownload, { body: { fileCount } }).catch(() => null);
 }
 
-export function transferToDisk(download: Download, onSaved: () => void): Transfer {
-  return createTransfer(download, async (_, watching) => {
-    await streamingSettled;
-    await browserDownloads.save(download, watching).finally(keepScreenOn(window));
-    onSaved();
+/** Ends as soon as the link stops allowing this size. The server cannot tell previews saved from seen. */
+export async function saveToDisk(
+  download: Download,
+  quality: Quality,
+  watching: Watching,
+): Promise<void> {
+  await streamingSettled;
+  const controller = within(watching.signal);
+  let isRefused = false;
+  const stopWatching = visitState.subscribe(({ link }) => {
+    isRefused ||= link !== undefined && !mayDownload(link.rights, quality);
+    if (isRefused) controller.abort();
   });
+  const letScreenSleep = keepScreenOn(window);
+  runningDownloads.value++;
+  try {
+    controller.signal.throwIfAborted();
+    await browserDownloads.save(download, { ...watching, signal: controller.signal });
+  } catch (error) {
+    throw isRefused ? downloadsOff() : error;
+  } finally {
+    runningDownloads.value--;
+    letScreenSleep();
+    stopWatching();
+  }
 }

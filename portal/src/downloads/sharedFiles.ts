@@ -3,6 +3,7 @@ import { contentOf } from '@glassine/core/crypto/renditions';
 import type { ArchiveFile } from '@glassine/core/downloads/archives';
 import { openRemoteFile, type RemoteFile } from '@glassine/core/downloads/remoteFile';
 import { splitName } from '@glassine/core/rules/splitName';
+import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import type { LinkAccess, SharedFile, SharedItem } from '@glassine/core/visitors/sharedItems';
 import { readToEnd } from '../items/collection';
 import { numbered } from '../items/numbered';
@@ -32,8 +33,18 @@ export function openShared(
   });
 }
 
+async function itemsIn(
+  link: LinkAccess,
+  folderId: string | undefined,
+  signal: AbortSignal,
+): Promise<SharedItem[]> {
+  const readPage = pagesOf(link, folderId, signal);
+  const { items } = await readToEnd(readPage, await readPage({ offset: 0 }));
+  return link.targetType === 'gallery' ? items : numbered(items);
+}
+
 /** Every file among these items and inside their folders. */
-export async function gatherFiles(
+async function gatherFiles(
   link: LinkAccess,
   items: SharedItem[],
   signal: AbortSignal,
@@ -45,13 +56,40 @@ export async function gatherFiles(
       if (item.needsNewerPage) toast(text.leftOut);
       else found.push([{ folders, file: item }]);
     } else {
-      const readPage = pagesOf(link, item.id, signal);
-      const inside = await readToEnd(readPage, await readPage({ offset: 0 }));
-      found.push(await gatherFiles(link, numbered(inside.items), signal, [...folders, item.name]));
+      const inside = await itemsIn(link, item.id, signal);
+      found.push(await gatherFiles(link, inside, signal, [...folders, item.name]));
     }
   }
   return found.flat();
 }
+
+/** A gallery's sections become the ZIP's folders. */
+export async function placeFiles(
+  link: OpenedLink,
+  items: SharedItem[],
+  signal: AbortSignal,
+): Promise<PlacedFile[]> {
+  const files = await gatherFiles(link, items, signal);
+  const sectionOf = link.gallery?.sections.flatMap(({ name, count }) =>
+    Array<string>(count).fill(name),
+  );
+  return files.map((placed, index) => {
+    const section = sectionOf?.[index];
+    return section ? { ...placed, folders: [section] } : placed;
+  });
+}
+
+/** Asks the server, since the page may not have heard of a change yet. */
+export async function placeFilesAfresh(
+  { api, cipher, address }: OpenedLink,
+  folderId: string | undefined,
+  signal: AbortSignal,
+): Promise<PlacedFile[]> {
+  const link = await openLink(api, cipher, address);
+  return placeFiles(link, await itemsIn(link, folderId, signal), signal);
+}
+
+export const webName = (file: SharedFile): string => `${splitName(file.name)[0]}.jpg`;
 
 /** Web size is each photograph's preview. Other files have no such size, and are left out. */
 export function archiveFiles(
@@ -63,8 +101,9 @@ export function archiveFiles(
   return files
     .filter(({ file }) => !isWeb || isPhoto(file))
     .map(({ folders, file }) => ({
+      id: file.photoId,
       folders,
-      name: isWeb ? `${splitName(file.name)[0]}.jpg` : file.name,
+      name: isWeb ? webName(file) : file.name,
       file: openShared(link, file, isWeb ? 'preview' : 'original'),
       modifiedAt: file.createdAt,
     }));

@@ -1,3 +1,4 @@
+import { isApiError } from '@glassine/core/api/errors';
 import { isCancellation } from '@glassine/core/cancelling';
 import type { Download } from '@glassine/core/downloads/download';
 import type { Watching } from '@glassine/core/downloads/streams';
@@ -11,9 +12,19 @@ type Stage = ({ name: 'waiting' | 'running' | 'saved' } | { name: 'failed'; erro
   leftPart?: boolean;
 };
 
+export interface Planned extends Download {
+  /** How many of the files first asked for have since gone. */
+  leftOut?: number;
+}
+
+/** Whether running it again could not help. */
+export const isFinal = (stage: Stage): boolean =>
+  stage.name === 'failed' &&
+  ['downloads_off', 'nothing_left'].some((code) => isApiError(stage.error, code));
+
 /** One file on its way to the visitor's disk. It is `saved` only after its last byte. */
 export interface Transfer {
-  download: Download;
+  readonly download: Planned;
   stage: ReadonlySignal<Stage>;
   /** From 0 to 1. */
   progress: ReadonlySignal<number>;
@@ -23,21 +34,25 @@ export interface Transfer {
   cancel(): void;
 }
 
-export function createTransfer(
-  download: Download,
-  save: (download: Download, watching: Watching) => Promise<void>,
+/** `planAgain` comes before each run but the first. */
+export function createTransfer<Plan extends Planned>(
+  first: Plan,
+  save: (download: Plan, watching: Watching) => Promise<void>,
+  planAgain?: (signal: AbortSignal) => Promise<Plan>,
 ): Transfer {
+  const plan = signal(first);
   const stage = signal<Stage>({ name: 'waiting' });
   const progress = signal(0);
   const fault = signal<unknown>(null);
   let controller: AbortController | undefined;
 
   function onProgress(doneBytes: number): void {
-    progress.value = Math.floor((doneBytes / (download.size || 1)) * STEPS) / STEPS;
+    progress.value = Math.floor((doneBytes / (plan.value.size || 1)) * STEPS) / STEPS;
   }
 
   async function run(): Promise<Stage> {
     if (stage.value.name === 'running') return stage.value;
+    const hasRun = controller !== undefined;
     controller = new AbortController();
     progress.value = 0;
     stage.value = { name: 'running' };
@@ -45,7 +60,8 @@ export function createTransfer(
     try {
       const onFault = (error: unknown): void => void (fault.value = error);
       const onFileBegun = (): void => void (leftPart = true);
-      await save(download, { signal: controller.signal, onProgress, onFault, onFileBegun });
+      if (hasRun && planAgain) plan.value = await planAgain(controller.signal);
+      await save(plan.value, { signal: controller.signal, onProgress, onFault, onFileBegun });
       stage.value = { name: 'saved' };
     } catch (error) {
       stage.value = isCancellation(error)
@@ -56,5 +72,14 @@ export function createTransfer(
     return stage.value;
   }
 
-  return { download, stage, progress, fault, run, cancel: () => controller?.abort() };
+  return {
+    get download() {
+      return plan.value;
+    },
+    stage,
+    progress,
+    fault,
+    run,
+    cancel: () => controller?.abort(),
+  };
 }

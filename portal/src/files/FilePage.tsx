@@ -1,7 +1,7 @@
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import { fileTrayOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { useMemo } from 'preact/hooks';
+import { useMemo, useState } from 'preact/hooks';
 import { FileDownloadButton } from '../downloads/FileDownloadButton';
 import { fileFacts } from '../items/fileFacts';
 import { MessagePage } from '../kit/MessagePage';
@@ -32,7 +32,17 @@ function Print({ file }: { file: SharedFile }): JSX.Element {
       >
         <PhotoView file={file} active zoomed={false} />
       </button>
-      <LightboxHost lists={lists} count={1} />
+      <LightboxHost lists={lists} count={1} isComplete />
+    </div>
+  );
+}
+
+function Stage(props: { file: SharedFile }): JSX.Element {
+  // A file's bytes never change, so a change to the link must not start it again.
+  const [file] = useState(props.file);
+  return (
+    <div class="file-stage viewer">
+      <FileView file={file} active />
     </div>
   );
 }
@@ -46,13 +56,7 @@ export function FilePage(): JSX.Element {
     <Page title={file.name} width="wide">
       <div class="file-page">
         <FilesHeader title={file.name} facts={fileFacts(file)} />
-        {isPhoto(file) ? (
-          <Print file={file} />
-        ) : (
-          <div class="file-stage viewer">
-            <FileView file={file} active />
-          </div>
-        )}
+        {isPhoto(file) ? <Print file={file} /> : <Stage file={file} />}
         <FileDownloadButton file={file} prominent />
       </div>
     </Page>

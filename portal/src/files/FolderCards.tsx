@@ -7,7 +7,7 @@ import { Icon } from '../kit/Icon';
 import { toneStyle } from '../kit/tone';
 import { useAsync } from '../kit/useAsync';
 import { useInView } from '../kit/useInView';
-import { useLink } from '../link/useLink';
+import { useLinkAccess } from '../link/useLink';
 import { files as text } from '../locales/en/files';
 import { items } from '../locales/en/items';
 import { Picture } from '../pictures/Picture';
@@ -17,7 +17,7 @@ import { openFolder } from './openFolder';
 const GLANCE = { offset: 0, limit: 8 };
 
 function FirstPicture({ folderId }: { folderId: string }): JSX.Element | null {
-  const link = useLink();
+  const link = useLinkAccess();
   const { value: inside } = useAsync(
     useCallback((signal) => pagesOf(link, folderId, signal)(GLANCE), [link, folderId]),
   );

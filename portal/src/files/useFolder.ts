@@ -1,14 +1,15 @@
 import { isTemporary } from '@glassine/core/api/errors';
 import { FIRST_PAGE_SIZE } from '@glassine/core/api/contracts/visitors';
-import { SECOND } from '@glassine/core/clock';
-import { useCallback, useEffect, useMemo } from 'preact/hooks';
+import { useCallback, useEffect, useState } from 'preact/hooks';
 import { createCollection, type Collection } from '../items/collection';
 import { numbered } from '../items/numbered';
 import { pagesOf } from '../items/useCollection';
 import { useAsync } from '../kit/useAsync';
 import { useLink } from '../link/useLink';
+import { linkEvents } from '../link/visit';
 
-const CHECK_EVERY_MS = 20 * SECOND;
+/** Undefined for the top of the link. */
+type FolderId = string | undefined;
 
 interface Folder {
   collection: Collection | undefined;
@@ -17,15 +18,15 @@ interface Folder {
 }
 
 /** A folder of the link, kept up to date while it is looked at. One seen before shows at once. */
-export function useFolder(folderId: string | undefined): Folder {
-  const link = useLink();
-  const seen = useMemo(
+export function useFolder(folderId: FolderId): Folder {
+  const [link] = useState(useLink());
+  const [seen] = useState(
     () =>
-      new Map([
-        [undefined as string | undefined, createCollection(pagesOf(link), link.listing, numbered)],
+      new Map<FolderId, Collection>([
+        [undefined, createCollection(pagesOf(link), link.listing, numbered)],
       ]),
-    [link],
   );
+  const [unchecked] = useState(() => new Set<FolderId>());
 
   const { error, retry } = useAsync(
     useCallback(async () => {
@@ -39,20 +40,19 @@ export function useFolder(folderId: string | undefined): Folder {
 
   useEffect(() => {
     function check(): void {
-      if (document.hidden) return;
-      collection?.refresh().catch((refusal: unknown) => {
-        if (isTemporary(refusal)) return;
+      if (!collection || !unchecked.delete(folderId)) return;
+      collection.refresh().catch((refusal: unknown) => {
+        if (isTemporary(refusal)) return void unchecked.add(folderId);
         seen.delete(folderId);
         retry();
       });
     }
-    const timer = setInterval(check, CHECK_EVERY_MS);
-    document.addEventListener('visibilitychange', check);
-    return () => {
-      clearInterval(timer);
-      document.removeEventListener('visibilitychange', check);
-    };
-  }, [collection, seen, folderId, retry]);
+    check();
+    return linkEvents.add(({ kind }) => {
+      if (kind === 'caughtUp') for (const id of [folderId, ...seen.keys()]) unchecked.add(id);
+      check();
+    });
+  }, [collection, seen, unchecked, folderId, retry]);
 
   return { collection, error, retry };
 }

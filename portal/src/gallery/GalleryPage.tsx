@@ -70,7 +70,7 @@ export function GalleryPage(): JSX.Element | null {
             )}
             <Photos gallery={gallery} />
             {expiresAt && <p class="gallery-expiry detail">{text.availableUntil(expiresAt)}</p>}
-            <SelectionBar />
+            {link.rights.selections && <SelectionBar />}
           </main>
           <PageFooter />
         </div>

@@ -2,8 +2,10 @@ import { CommentButton } from '../activity/CommentButton';
 import { HeartButton } from '../activity/HeartButton';
 import type { FileActions } from '../items/Tile';
 import { commentsShown, openLightbox } from '../lightbox/opening';
+import { useLink } from '../link/useLink';
 
 export const PhotoActions: FileActions = ({ file: { photoId }, variant }) => {
+  const { rights } = useLink();
   const inLightbox = variant === 'lightbox';
 
   function showComments(): void {
@@ -13,13 +15,15 @@ export const PhotoActions: FileActions = ({ file: { photoId }, variant }) => {
 
   return (
     <>
-      <CommentButton
-        photoId={photoId}
-        variant={variant}
-        expanded={inLightbox ? commentsShown.value : undefined}
-        onClick={showComments}
-      />
-      <HeartButton photoId={photoId} variant={variant} />
+      {rights.comments && (
+        <CommentButton
+          photoId={photoId}
+          variant={variant}
+          expanded={inLightbox ? commentsShown.value : undefined}
+          onClick={showComments}
+        />
+      )}
+      {rights.hearts && <HeartButton photoId={photoId} variant={variant} />}
     </>
   );
 };

@@ -99,6 +99,7 @@ export function FileBrowser(props: Props): JSX.Element {
       <LightboxHost
         lists={[files, all]}
         count={count}
+        isComplete={collection.isComplete.value}
         Actions={Actions}
         onShow={(photoId) => grid.current?.showFile(photoId)}
       />

@@ -9,6 +9,7 @@ function serve(count: number) {
     path: [],
     total: ids.length,
     totalBytes: ids.length,
+    edition: ids.join(),
     items: ids
       .slice(offset, offset + limit)
       .map((id) => ({ id, name: id, kind: 'file' }) as SharedItem),

@@ -35,15 +35,22 @@ export async function readToEnd(
     const page = await readPage({ offset });
     if (page.items.length === 0) break;
     offset += page.items.length;
-    listing = { ...page, items: [...indexById([...listing.items, ...page.items]).values()] };
+    listing = {
+      ...page,
+      edition: start.edition,
+      items: [...indexById([...listing.items, ...page.items]).values()],
+    };
     onGrowth?.(listing);
   }
   return { ...listing, total: listing.items.length };
 }
 
-function fingerprint({ total, totalBytes, path, items }: Listing): string {
-  const named = [...path, ...items.slice(0, FIRST_PAGE_SIZE)].map(({ id, name }) => id + name);
-  return [total, totalBytes, ...named].join('/');
+/** The first page is enough to tell whether a listing has changed. */
+export function fingerprint({ edition, path, items }: Listing): string {
+  const counts = items
+    .slice(0, FIRST_PAGE_SIZE)
+    .map((item) => item.kind === 'folder' && item.itemCount);
+  return [edition, ...path.map(({ id, name }) => id + name), ...counts].join('/');
 }
 
 export function createCollection(

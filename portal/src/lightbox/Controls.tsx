@@ -63,8 +63,9 @@ export function Controls(props: Props): JSX.Element {
     swiper.isZoomed.value,
     slideshowPlaying.value,
   ];
+  const { gallery, rights } = useLink();
   const isCounting =
-    Boolean(useLink().gallery?.selectionMax) && !isLocked(picks.value.selections[0]);
+    rights.selections && Boolean(gallery?.selectionMax) && !isLocked(picks.value.selections[0]);
   useKeys(props);
   useSlideshow(swiper, files, file);
 

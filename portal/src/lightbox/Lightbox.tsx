@@ -9,6 +9,7 @@ import { lazyPart } from '../kit/lazy';
 import { Toasts } from '../kit/Toasts';
 import { useModal } from '../kit/useModal';
 import { place, rememberPlace } from '../link/place';
+import { useLink } from '../link/useLink';
 import { viewer as text } from '../locales/en/viewer';
 import { Controls } from './Controls';
 import { closeLightbox, commentsShown, slideshowPlaying } from './opening';
@@ -50,6 +51,7 @@ function Comments({ photoId }: { photoId: string }): JSX.Element {
 }
 
 export function Lightbox(props: LightboxProps): JSX.Element {
+  const { rights } = useLink();
   const dialog = useModal();
   const stage = useRef<HTMLDivElement>(null);
   const { swiper, files } = useSwiper(stage, props);
@@ -89,7 +91,7 @@ export function Lightbox(props: LightboxProps): JSX.Element {
           />
         )}
       </div>
-      {commentsShown.value && props.photoId && (
+      {rights.comments && commentsShown.value && props.photoId && (
         <Comments photoId={file?.photoId ?? props.photoId} />
       )}
       <Toasts />

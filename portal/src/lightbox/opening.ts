@@ -1,6 +1,10 @@
 import { signal } from '@preact/signals';
-import { goTo, place } from '../link/place';
+import { toast } from '../kit/toast';
+import { goTo, place, rememberPlace } from '../link/place';
+import { items as text } from '../locales/en/items';
 
+/** Which of the page's lists the lightbox moves through, from its opening until it has shrunk away. */
+export const openList = signal<number | null>(null);
 export const commentsShown = signal(false);
 export const slideshowPlaying = signal(false);
 
@@ -10,10 +14,14 @@ interface Opening {
 }
 
 export function openLightbox(photoId: string, { comments, slideshow }: Opening = {}): void {
-  if (place.value.photoId) return;
+  if (openList.value !== null) return;
   commentsShown.value = comments ?? false;
   slideshowPlaying.value = slideshow ?? false;
-  goTo({ ...place.value, photoId });
+  const next = { ...place.value, photoId };
+  if (!place.value.photoId) return goTo(next);
+  // The history names a photo that has not been found yet, and this one takes its entry.
+  rememberPlace(next);
+  place.value = next;
 }
 
 /** The same as the browser's Back button. */
@@ -22,4 +30,9 @@ export function closeLightbox(): void {
   if (!photoId) return;
   place.value = beneath;
   history.back();
+}
+
+export function leaveRemovedPhoto(): void {
+  closeLightbox();
+  toast(text.gone);
 }

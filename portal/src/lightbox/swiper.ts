@@ -1,6 +1,6 @@
 import { fitWithin, PREVIEW } from '@glassine/core/previews/sizes';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
-import { signal, type ReadonlySignal } from '@preact/signals';
+import { batch, signal, type ReadonlySignal } from '@preact/signals';
 import PhotoSwipe, { type SlideData } from 'photoswipe';
 import 'photoswipe/style.css';
 import { render, type JSX } from 'preact';
@@ -14,7 +14,7 @@ const BAR_HEIGHT = 64;
 
 interface SwiperOptions {
   stage: HTMLElement;
-  files: ReadonlySignal<SharedFile[]>;
+  files: SharedFile[];
   index: number;
   /** Whether zooming can go on past the preview, into the original. */
   hasFullSize(file: SharedFile): boolean;
@@ -24,8 +24,11 @@ interface SwiperOptions {
 }
 
 export interface Swiper {
+  files: ReadonlySignal<SharedFile[]>;
   index: ReadonlySignal<number>;
   isZoomed: ReadonlySignal<boolean>;
+  /** Takes another list, and stays on the same photo. A list that lacks the photo is ignored. */
+  setFiles(files: SharedFile[]): void;
   goTo(index: number): void;
   step(by: number): void;
   toggleZoom(): void;
@@ -35,6 +38,8 @@ export interface Swiper {
 export const tileOf = (photoId: string | undefined): HTMLElement | null =>
   document.querySelector(`dialog[open] [data-photo-id="${photoId}"]`) ??
   document.querySelector(`[data-photo-id="${photoId}"]`);
+
+const lookOf = (file: SharedFile | undefined): string => JSON.stringify([file?.id, file?.pictures]);
 
 function slideData(file: SharedFile | undefined, options: SwiperOptions): SlideData {
   if (!file || !isPhoto(file)) return { type: 'file' };
@@ -66,10 +71,17 @@ function createPhotoSwipe({ stage, index }: SwiperOptions): PhotoSwipe {
   });
 }
 
-/** Slides are decrypted as they are needed, so Preact draws them where PhotoSwipe would load one. */
-function supplySlides(pswp: PhotoSwipe, options: SwiperOptions, swiper: Swiper): void {
-  const fileAt = (index: number): SharedFile | undefined => options.files.peek()[index];
-  pswp.addFilter('numItems', () => options.files.peek().length);
+/**
+ * Slides are decrypted as they are needed, so Preact draws them where PhotoSwipe would load one.
+ * Gives the function that redraws those whose files differ from an earlier list's.
+ */
+function supplySlides(
+  pswp: PhotoSwipe,
+  options: SwiperOptions,
+  swiper: Swiper,
+): (before: SharedFile[]) => void {
+  const fileAt = (index: number): SharedFile | undefined => swiper.files.peek()[index];
+  pswp.addFilter('numItems', () => swiper.files.peek().length);
   pswp.addFilter('itemData', (_, index) => slideData(fileAt(index), options));
   pswp.addFilter('isContentZoomable', (_, { type }) => type === 'photo');
   pswp.addFilter('useContentPlaceholder', (_, { type }) => type === 'photo');
@@ -78,7 +90,7 @@ function supplySlides(pswp: PhotoSwipe, options: SwiperOptions, swiper: Swiper):
     (_, __, index) => tileOf(fileAt(index)?.photoId)?.querySelector('.picture') as HTMLElement,
   );
 
-  const drawn = new Set<HTMLElement>();
+  const drawn = new Map<HTMLElement, number>();
   function erase(element: HTMLElement | undefined): void {
     if (element && drawn.delete(element)) render(null, element);
   }
@@ -91,16 +103,25 @@ function supplySlides(pswp: PhotoSwipe, options: SwiperOptions, swiper: Swiper):
     content.element.className = content.type === 'photo' ? 'pswp__img' : 'viewer';
     // PhotoSwipe cancels every wheel turn that reaches it, which would stop a PDF scrolling.
     if (content.type === 'file') content.element.onwheel = (turn) => turn.stopPropagation();
-    drawn.add(content.element);
+    drawn.set(content.element, content.index);
     render(options.renderSlide(file, swiper), content.element);
   });
   pswp.on('contentDestroy', ({ content }) => erase(content.element));
-  pswp.on('destroy', () => drawn.forEach(erase));
+  pswp.on('destroy', () => [...drawn.keys()].forEach(erase));
+
+  return (before) => {
+    const differs = (index: number): boolean => lookOf(before[index]) !== lookOf(fileAt(index));
+    const neighbours = [pswp.currIndex - 1, pswp.currIndex + 1];
+    const stale = new Set([...drawn.values(), ...neighbours].filter(differs));
+    drawn.forEach((index, element) => stale.has(index) && erase(element));
+    stale.forEach((index) => pswp.refreshSlideContent(index));
+  };
 }
 
 /** The gestures and the motion of the lightbox: swiping, zooming, and growing out of a tile. */
 export function openSwiper(options: SwiperOptions): Swiper {
   const pswp = createPhotoSwipe(options);
+  const files = signal(options.files);
   const index = signal(options.index);
   const isZoomed = signal(false);
 
@@ -109,14 +130,25 @@ export function openSwiper(options: SwiperOptions): Swiper {
   const whenGrown = (action: () => void): void =>
     void grown.then(() => pswp.isDestroying || action());
   const swiper: Swiper = {
+    files,
     index,
     isZoomed,
+    setFiles: (next) => whenGrown(() => batch(() => setFiles(next))),
     goTo: (next) => whenGrown(() => pswp.goTo(next)),
     step: (by) => whenGrown(() => pswp.goTo(pswp.potentialIndex + by)),
     toggleZoom: () => whenGrown(() => pswp.toggleZoom()),
     close: () => whenGrown(() => (options.stage.isConnected ? pswp.close() : pswp.destroy())),
   };
-  supplySlides(pswp, options, swiper);
+  const redraw = supplySlides(pswp, options, swiper);
+
+  function setFiles(next: SharedFile[]): void {
+    const before = files.peek();
+    const at = next.findIndex(({ photoId }) => photoId === before[pswp.currIndex]?.photoId);
+    if (at < 0) return;
+    files.value = next;
+    if (at !== pswp.currIndex) pswp.goTo(at);
+    redraw(before);
+  }
 
   function follow(): void {
     const slide = pswp.currSlide;
@@ -136,16 +168,9 @@ export function openSwiper(options: SwiperOptions): Swiper {
 
   const resizes = new ResizeObserver(() => whenGrown(() => pswp.updateSize()));
   resizes.observe(options.stage);
-  let known = options.files.peek().length;
-  const stopWatchingFiles = options.files.subscribe(({ length }) => {
-    const firstNew = known;
-    if (length > known) whenGrown(() => pswp.refreshSlideContent(firstNew));
-    known = length;
-  });
   pswp.on('close', options.onDismiss);
   pswp.on('destroy', () => {
     resizes.disconnect();
-    stopWatchingFiles();
     options.onGone();
   });
 

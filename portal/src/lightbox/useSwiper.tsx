@@ -1,3 +1,4 @@
+import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import { useSignal, type ReadonlySignal } from '@preact/signals';
 import type { JSX, RefObject } from 'preact';
@@ -7,57 +8,72 @@ import { FileView } from '../viewer/FileView';
 import { isPhoto } from '../viewer/isPhoto';
 import { canShowOriginal, PhotoView } from '../viewer/PhotoView';
 import type { LightboxProps } from './Lightbox';
-import { closeLightbox } from './opening';
+import { closeLightbox, leaveRemovedPhoto } from './opening';
 import { openSwiper, tileOf, type Swiper } from './swiper';
 
 interface SlideProps {
+  link: ReadonlySignal<OpenedLink>;
   file: SharedFile;
-  files: ReadonlySignal<SharedFile[]>;
   swiper: Swiper;
 }
 
-function Slide({ file, files, swiper }: SlideProps): JSX.Element {
-  const active = files.value[swiper.index.value]?.id === file.id;
-  if (!isPhoto(file)) return <FileView file={file} active={active} />;
-  return <PhotoView file={file} active={active} zoomed={active && swiper.isZoomed.value} />;
+const shownBy = (swiper: Swiper | undefined): SharedFile | undefined =>
+  swiper?.files.value[swiper.index.value];
+
+function Slide({ link, file, swiper }: SlideProps): JSX.Element {
+  const active = shownBy(swiper)?.id === file.id;
+  return (
+    <LinkProvider value={link.value}>
+      {isPhoto(file) ? (
+        <PhotoView file={file} active={active} zoomed={active && swiper.isZoomed.value} />
+      ) : (
+        <FileView file={file} active={active} />
+      )}
+    </LinkProvider>
+  );
+}
+
+/** Gives the swiper later pages and the sender's changes. */
+function useLatestFiles(swiper: Swiper | undefined, { files, photoId }: LightboxProps): void {
+  const [index, isZoomed] = [swiper?.index.value, swiper?.isZoomed.value];
+  useEffect(() => {
+    const shown = shownBy(swiper);
+    if (!swiper || !shown || !photoId || files === swiper.files.value) return;
+    const next = files.findIndex((file) => file.photoId === shown.photoId);
+    // A slide that changes place is drawn afresh, which would end its zoom or its playing.
+    const mustWait =
+      (isZoomed || !isPhoto(shown)) && next !== index && files[next]?.id === shown.id;
+    if (next < 0) leaveRemovedPhoto();
+    else if (!mustWait) swiper.setFiles(files);
+  }, [swiper, files, photoId, index, isZoomed]);
 }
 
 export function useSwiper(
   stage: RefObject<HTMLElement>,
   props: LightboxProps,
 ): { swiper: Swiper | undefined; files: SharedFile[] } {
-  // An edit to the gallery makes a new link, and must not open the lightbox afresh.
-  const [link] = useState(useLink());
+  // Slides are drawn outside the page's tree, so they follow the link through a signal.
+  const pageLink = useLink();
+  const link = useSignal(pageLink);
+  useEffect(() => void (link.value = pageLink), [link, pageLink]);
   const latest = useRef(props);
   latest.current = props;
   const [swiper, setSwiper] = useState<Swiper>();
-  const files = useSignal(props.files);
-
-  // It takes later pages, but no other change: taking back a heart must not pull a slide away.
-  useEffect(() => {
-    const isLonger = props.files.length > files.value.length;
-    if (isLonger && files.value.every(({ id }, index) => props.files[index]?.id === id)) {
-      files.value = props.files;
-    }
-  }, [files, props.files]);
+  useLatestFiles(swiper, props);
 
   useLayoutEffect(() => {
     if (!stage.current) return;
-    const { photoId, onPresence } = latest.current;
+    const { files, photoId, onPresence } = latest.current;
     const opened = openSwiper({
       stage: stage.current,
       files,
-      index: files.value.findIndex((file) => file.photoId === photoId),
-      hasFullSize: (file) => canShowOriginal(link, file),
-      renderSlide: (file, own) => (
-        <LinkProvider value={link}>
-          <Slide file={file} files={files} swiper={own} />
-        </LinkProvider>
-      ),
+      index: files.findIndex((file) => file.photoId === photoId),
+      hasFullSize: (file) => canShowOriginal(link.peek(), file),
+      renderSlide: (file, own) => <Slide link={link} file={file} swiper={own} />,
       onDismiss: closeLightbox,
       onGone() {
         stage.current?.closest('dialog')?.close();
-        const tile = tileOf(files.value[opened.index.value]?.photoId);
+        const tile = tileOf(shownBy(opened)?.photoId);
         // The page has followed the lightbox, but a dialog's grid has not.
         tile?.focus({ preventScroll: !tile.closest('dialog') });
         onPresence(false);
@@ -66,19 +82,19 @@ export function useSwiper(
     setSwiper(opened);
     onPresence(true);
     return opened.close;
-  }, [stage, files, link]);
+  }, [stage, link]);
 
   useLayoutEffect(() => {
     if (!props.photoId) swiper?.close();
   }, [swiper, props.photoId]);
 
   // The page follows behind, so that there is a tile to shrink back into.
-  const shownId = swiper && files.value[swiper.index.value]?.photoId;
+  const shownId = shownBy(swiper)?.photoId;
   const hasMoved = useRef(false);
   useEffect(() => {
     hasMoved.current ||= Boolean(shownId) && shownId !== latest.current.photoId;
     if (shownId && hasMoved.current) latest.current.onShow?.(shownId);
   }, [shownId]);
 
-  return { swiper, files: files.value };
+  return { swiper, files: swiper?.files.value ?? props.files };
 }

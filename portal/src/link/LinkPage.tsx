@@ -1,11 +1,13 @@
 import { isApiError } from '@glassine/core/api/errors';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { ComponentType, JSX } from 'preact';
+import { useEffect, useState } from 'preact/hooks';
 import { VisitWatcher } from '../activity/VisitWatcher';
 import { GalleryPage } from '../gallery/GalleryPage';
 import { lazyPage } from '../kit/lazy';
 import { LoadingPage } from '../kit/MessagePage';
-import { LinkProvider } from './useLink';
+import { whenPainted } from '../pictures/whenPainted';
+import { LinkProvider, useLink } from './useLink';
 import type { Visit } from './visit';
 
 const RefusedPage = lazyPage(async () => (await import('./RefusedPage')).RefusedPage);
@@ -22,6 +24,22 @@ const PAGES: Record<OpenedLink['targetType'], ComponentType> = {
   signature: SignPage,
 };
 
+function Follower(): null {
+  const [link] = useState(useLink());
+  useEffect(() => {
+    const mounted = new AbortController();
+    whenPainted()
+      .then(() => import('./followLink'))
+      .then(
+        ({ followLink }) => followLink(link, mounted.signal),
+        // The page still works, and shows the sender's changes after a reload.
+        () => undefined,
+      );
+    return () => mounted.abort();
+  }, [link]);
+  return null;
+}
+
 export function LinkPage({ visit }: { visit: Visit }): JSX.Element {
   const { link, refusal } = visit.state.value;
   // The signing page is heavy, and there is time to fetch it while the signer finds their code.
@@ -32,6 +50,7 @@ export function LinkPage({ visit }: { visit: Visit }): JSX.Element {
   return (
     <LinkProvider value={link}>
       <VisitWatcher />
+      <Follower />
       <Target />
     </LinkProvider>
   );

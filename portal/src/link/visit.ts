@@ -1,5 +1,7 @@
 import { createApi, type Api } from '@glassine/core/api/transport/client';
 import { isAppTooOld, type ApiError } from '@glassine/core/api/errors';
+import type { LiveEvent } from '@glassine/core/api/contracts/events';
+import { createListeners } from '@glassine/core/listeners';
 import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import { signal, type ReadonlySignal } from '@preact/signals';
 import { cipher } from '../platform/cipher';
@@ -20,6 +22,11 @@ export interface Visit {
 }
 
 export const visitState = signal<Visit['state']['value']>({});
+
+/** What the server says on the link's stream, and `caughtUp` once the link has been read again. */
+export const linkEvents = createListeners<LiveEvent>();
+
+export const runningDownloads = signal(0);
 
 export function createVisit({ address, bearer }: LinkAccess): Visit {
   function onRefusal(refusal: ApiError): void {

@@ -12,7 +12,7 @@ import { lazyPart } from '../kit/lazy';
 import { Message } from '../kit/MessagePage';
 import { useAsync } from '../kit/useAsync';
 import { reload } from '../link/outOfDate';
-import { useLink } from '../link/useLink';
+import { useLinkAccess } from '../link/useLink';
 import { common } from '../locales/en/common';
 import { viewer as text } from '../locales/en/viewer';
 import { Player } from './Player';
@@ -46,7 +46,7 @@ const DOCUMENTS = {
 };
 
 function InMemory({ file, View }: { file: SharedFile; View: ComponentType<Content> }): JSX.Element {
-  const link = useLink();
+  const link = useLinkAccess();
   const { value: bytes, ...awaited } = useAsync(
     useCallback((signal) => readWhole(openShared(link, file), { signal }), [link, file]),
   );

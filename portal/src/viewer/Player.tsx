@@ -8,7 +8,7 @@ import { browserDownloads, streamingSettled } from '../downloads/browserDownload
 import { openShared } from '../downloads/sharedFiles';
 import { Message } from '../kit/MessagePage';
 import { useAsync } from '../kit/useAsync';
-import { useLink } from '../link/useLink';
+import { useLinkAccess } from '../link/useLink';
 import { viewer as text } from '../locales/en/viewer';
 import { iconOf } from '../pictures/TypedTile';
 import { usePicture } from '../pictures/usePicture';
@@ -35,7 +35,7 @@ async function playableUrl(
 }
 
 export function Player({ file }: { file: SharedFile }): JSX.Element {
-  const link = useLink();
+  const link = useLinkAccess();
   const poster = usePicture(file, 'preview', file.pictures.preview ? 'now' : null);
   const [mediaError, setMediaError] = useState<MediaError | null>(null);
   // Why the bytes are not coming, which the browser's own error cannot tell from a bad format.

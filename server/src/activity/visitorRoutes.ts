@@ -6,6 +6,7 @@ import {
   sendClientActions,
 } from '@glassine/core/api/contracts/clientActions';
 import { streamEvents } from '../events/eventStream';
+import type { Topic } from '../events/publish';
 import { route, type Route } from '../http/route';
 import { requireVisitor } from '../visitors/requireVisitor';
 import { saveOpen } from './opens';
@@ -21,10 +22,12 @@ export const visitorRoutes: Route[] = [
     receiveActions(ctx, await requireVisitor(ctx, request, 'gallery'), body.actions),
   ),
   route(followOwnPicks, async (ctx, { request, reply }) => {
-    const { visitor, targetId } = await requireVisitor(ctx, request, 'gallery');
-    return streamEvents(ctx, reply, [`visitor:${visitor.id}`, `gallery:${targetId}`], async () => {
+    const { visitor, shareId, targetType, targetId } = await requireVisitor(ctx, request);
+    const topics: Topic[] = [`visitor:${visitor.id}`, `share:${shareId}`];
+    if (targetType === 'gallery') topics.push(`gallery:${targetId}`);
+    return streamEvents(ctx, reply, topics, async () => {
       // A link can expire while its stream is open.
-      await requireVisitor(ctx, request, 'gallery');
+      await requireVisitor(ctx, request);
       return [{ kind: 'picks', revision: await currentRevision(ctx.db, visitor.id) }];
     });
   }),

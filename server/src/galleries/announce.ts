@@ -12,7 +12,7 @@ import type { LockedWorkspace } from '../workspaces/beginChange';
 export const announceToGuests = (tx: Database, galleryId: string): Promise<void> =>
   publish(tx, `gallery:${galleryId}`, { kind: 'gallery' });
 
-/** Tells those who are looking at a gallery that this change deleted or restored files in it. */
+/** A gallery's count and first picture follow the files that this change altered. */
 export async function announceChangedFiles(
   tx: Database,
   { id, changeNumber }: LockedWorkspace,
@@ -22,7 +22,6 @@ export async function announceChangedFiles(
     .from(files)
     .innerJoin(galleryItems, eq(galleryItems.fileId, files.id))
     .where(and(eq(files.workspaceId, id), eq(files.changeNumber, changeNumber)));
-  for (const { galleryId } of affected) await announceToGuests(tx, galleryId);
   await announce(
     tx,
     'galleries',

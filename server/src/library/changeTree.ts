@@ -2,6 +2,7 @@ import type { Role } from '@glassine/core/rules/roles';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { announceToLinks } from '../sharing/grants';
 import { requireRole } from '../workspaces/access';
 import { beginChange, type LockedWorkspace } from '../workspaces/beginChange';
 
@@ -23,6 +24,7 @@ export function changeTree<Input>(
     await ctx.db.transaction(async (tx) => {
       const workspace = await beginChange(tx, call.params.id);
       await change({ ctx, tx, workspace }, call);
+      await announceToLinks(tx, workspace);
     });
     return {};
   };

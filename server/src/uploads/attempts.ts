@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { fileObjects, files } from '../db/schema/uploads';
 import { announceChangedFiles } from '../galleries/announce';
+import { announceToLinks } from '../sharing/grants';
 import { beginChange } from '../workspaces/beginChange';
 import { lockWorkspace } from '../workspaces/workspaceLock';
 import { discardObjects } from './dropFiles';
@@ -105,6 +106,7 @@ async function announcePictures(tx: Database, file: FileRow): Promise<void> {
   const workspace = await beginChange(tx, file.workspaceId);
   await tx.update(files).set({ changeNumber: workspace.changeNumber }).where(eq(files.id, file.id));
   await announceChangedFiles(tx, workspace);
+  await announceToLinks(tx, workspace);
 }
 
 async function commit(tx: Database, uploader: Uploader, attempt: Attempt): Promise<FileRow> {

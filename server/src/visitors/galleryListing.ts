@@ -12,7 +12,7 @@ import { fileColumns, fileTotals, type Page } from './pages';
 import type { Visit } from './requireVisitor';
 import { grantOf, isInView, isShowable } from './scope';
 
-type SectionTotals = SharedSectionRow & { bytes: number };
+type SectionTotals = SharedSectionRow & { bytes: number; edition: string };
 
 async function sectionsInView(db: Database, visit: Visit): Promise<SectionTotals[]> {
   const totals = db
@@ -20,6 +20,7 @@ async function sectionsInView(db: Database, visit: Visit): Promise<SectionTotals
       sectionId: galleryItems.sectionId,
       count: fileTotals.count.as('count'),
       bytes: fileTotals.bytes.as('bytes'),
+      edition: fileTotals.edition.as('edition'),
     })
     .from(galleryItems)
     .innerJoin(files, eq(files.id, galleryItems.fileId))
@@ -37,6 +38,7 @@ async function sectionsInView(db: Database, visit: Visit): Promise<SectionTotals
       >`case when ${sections.nameEnc} is null then ${sections.position} end`,
       count: totals.count,
       bytes: totals.bytes,
+      edition: totals.edition,
     })
     .from(sections)
     .innerJoin(totals, eq(totals.sectionId, sections.id))
@@ -95,6 +97,7 @@ export async function listGallery(
     path: [],
     total: shown.reduce((sum, { count }) => sum + count, 0),
     totalBytes: shown.reduce((sum, { bytes }) => sum + bytes, 0),
+    edition: String(shown.reduce((sum, { edition }) => sum + BigInt(edition), 0n)),
     items,
     sections: shown,
   };

@@ -11,12 +11,12 @@ import { grants } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { isLive } from '../library/tree';
 import { listGallery } from './galleryListing';
-import { fileColumns, fileTotals, type Page } from './pages';
+import { editionOf, fileColumns, fileTotals, type Page } from './pages';
 import { refusal } from './refusals';
 import type { Visit } from './requireVisitor';
 import { grantOf, isReleasedTo, isShowable, isTarget, pathInside } from './scope';
 
-const NOTHING: ListingRows = { path: [], total: 0, totalBytes: 0, items: [] };
+const NOTHING: ListingRows = { path: [], total: 0, totalBytes: 0, edition: '', items: [] };
 
 const folderColumns = { id: folders.id, nameEnc: folders.nameEnc, grant: grants.wrappedKey };
 
@@ -86,7 +86,7 @@ async function listLevel(
   const [folderRows, allFolders, allFiles] = await Promise.all([
     pageOfFolders(db, level, page),
     db
-      .select({ count: count() })
+      .select({ count: count(), edition: editionOf(folders) })
       .from(folders)
       .innerJoin(grants, grantOf(visit, folders.id))
       .where(foldersAt(level))
@@ -105,6 +105,7 @@ async function listLevel(
   return {
     total: allFolders.count + allFiles.count,
     totalBytes: allFiles.bytes,
+    edition: allFolders.edition + allFiles.edition,
     items: [...folderRows, ...fileRows],
   };
 }

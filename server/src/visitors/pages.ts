@@ -1,5 +1,6 @@
 import type { StoredPictures } from '@glassine/core/crypto/renditions';
 import { count, sql, type SQL } from 'drizzle-orm';
+import type { folders } from '../db/schema/library';
 import { grants } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { picturesColumn } from '../uploads/pictures';
@@ -28,7 +29,12 @@ export const fileColumns = (visit: Visit): FileColumns => ({
   pictures: picturesColumn(variantsFor(visit)).as('pictures'),
 });
 
+/** Hashed, since the change numbers themselves would tell a visitor how busy the studio is. */
+export const editionOf = ({ id, changeNumber }: typeof files | typeof folders): SQL<string> =>
+  sql`coalesce(sum(uuid_hash_extended(${id}, ${changeNumber})), 0)::text`;
+
 export const fileTotals = {
   count: count(),
+  edition: editionOf(files),
   bytes: sql`coalesce(sum(${files.sizeBytes}), 0)`.mapWith(Number),
 };

@@ -12,7 +12,6 @@ const REFUSALS = {
   signer_needed: [401, 'Confirm your email address to open this document.'],
   not_recipient: [403, 'This link wasn’t sent to that address.'],
   visit_needed: [401, 'Open the link again to carry on.'],
-  downloads_off: [403, 'The sender has turned downloads off.'],
 } as const;
 
 export function refusal(code: keyof typeof REFUSALS): ApiError {

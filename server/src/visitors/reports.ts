@@ -1,4 +1,5 @@
 import { HOUR } from '@glassine/core/clock';
+import { downloadsOff, mayDownload } from '@glassine/core/rules/linkRights';
 import { eq, inArray } from 'drizzle-orm';
 import { announceEntries } from '../activity/recordActivity';
 import type { Context } from '../context';
@@ -9,7 +10,6 @@ import { linkDownloads, linkOpens, visitorSessions, visitors } from '../db/schem
 import { spend } from '../limits/rateLimit';
 import { announceLink, announceLinks } from '../sharing/announce';
 import type { Visitor } from './linkHolder';
-import { refusal } from './refusals';
 import type { Visit } from './requireVisitor';
 
 const REPORTS = { name: 'visitorReports', most: 2000, perMs: HOUR };
@@ -38,7 +38,7 @@ export async function saveLabel(ctx: Context, { visitor }: Visit, label: string)
 
 /** The page reports a download, since only it knows that one finished and was no mere viewing. */
 export async function saveDownload(ctx: Context, visit: Visit, fileCount: number): Promise<void> {
-  if (visit.rights.downloads === 'none') throw refusal('downloads_off');
+  if (!mayDownload(visit.rights, 'web')) throw downloadsOff();
   const { linkId, visitor } = visit;
   await spend(ctx, REPORTS, visitor.id);
   await ctx.db.transaction(async (tx) => {

@@ -1,7 +1,7 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { Rendition } from '@glassine/core/crypto/content';
 import { parseRendition } from '@glassine/core/crypto/renditions';
-import { SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
+import { downloadsOff, mayDownload, SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
@@ -11,7 +11,6 @@ import { grants } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { DELIVERIES } from '../sharing/conditions';
 import { sendRendition } from '../uploads/sendRendition';
-import { refusal } from './refusals';
 import type { Visit } from './requireVisitor';
 import { grantOf, isInView, isShowable, isTarget, pathInside, variantsFor } from './scope';
 
@@ -47,8 +46,8 @@ export async function sendSharedFile(
 ): Promise<FastifyReply> {
   const file = await findSharedFile(ctx.db, visit, id);
   if (!file) throw notFound('file');
-  const mayHaveOriginal = visit.rights.downloads === 'originals' || SHOWN_WHOLE.test(file.mimeType);
-  if (rendition === 'original' && !mayHaveOriginal) throw refusal('downloads_off');
+  const mayHaveOriginal = mayDownload(visit.rights, 'original') || SHOWN_WHOLE.test(file.mimeType);
+  if (rendition === 'original' && !mayHaveOriginal) throw downloadsOff();
   const { variant } = parseRendition(rendition);
   if (rendition !== 'original' && !variantsFor(visit).includes(variant)) throw notFound('picture');
   return sendRendition(ctx, reply, file, rendition);

@@ -92,7 +92,7 @@ export const sendClientActions = endpoint({
 });
 
 export const followOwnPicks = endpoint({
-  summary: 'Stream changes to a visitor’s picks, replies to them, and edits to the gallery',
+  summary: 'Stream changes to a link, to what it holds and to the visitor’s picks',
   method: 'GET',
   path: '/visit/events',
   access: 'link',

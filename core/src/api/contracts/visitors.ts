@@ -41,6 +41,8 @@ const listing = z.object({
   total: count,
   /** Of the files directly in this listing. */
   totalBytes: count,
+  /** Differs once an item on any page has come, gone or changed. */
+  edition: z.string(),
   items: z.array(orUnreadable(z.union([sharedFile, sharedFolder]), ['id'])),
 });
 

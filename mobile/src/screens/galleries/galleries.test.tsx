@@ -20,7 +20,15 @@ const photo = (name: string, parentId: string) =>
 const [rings, vows] = [photo('Rings.jpg', shoot.id), photo('Vows.jpg', shoot.id)];
 const dance = photo('Dance.jpg', party.id);
 const edits = ['Rings-Edit.jpg', 'Vows-Edit.jpg'].map((name) => testFile(name));
-const items = [...edits, shoot, party, rings, vows, dance, testFile('Vows.xmp', { parentId: shoot.id })];
+const items = [
+  ...edits,
+  shoot,
+  party,
+  rings,
+  vows,
+  dance,
+  testFile('Vows.xmp', { parentId: shoot.id }),
+];
 
 const miniature = (theme: string, layout: string) =>
   screen.findByLabelText(`The gallery in the ${theme} theme, as ${layout}`);

@@ -51,6 +51,8 @@ export const selection = {
   final: 'Once sent, only the photographer can reopen it.',
   sentBody: (count: number, date: string) =>
     `${counted(count, 'photo')}, sent on ${date}. To change them, ask the photographer to reopen your selection.`,
+  gone: (count: number) =>
+    `${counted(count, 'photo')} that you chose ${count === 1 ? 'is' : 'are'} no longer in the gallery.`,
   waitingBody: 'It is saved on this device, and goes as soon as the server can be reached.',
 };
 

@@ -1,5 +1,7 @@
+import { counted } from '../format';
+
 export const downloads = {
-  one: 'Download original',
+  one: { original: 'Download original', web: 'Download web size' },
   saved: (name: string) => `Downloaded ${name}`,
   notSaved: (name: string, cause: string) => `${name} was not downloaded. ${cause}`,
   scope: 'What to download',
@@ -19,6 +21,9 @@ export const downloads = {
   leftOut: 'Some files need a newer page, so they are not in this download.',
   stillTrying: 'The download will carry on by itself.',
   incomplete: 'Any part that was saved is incomplete, so delete it.',
+  someGone: (count: number) =>
+    `The sender has removed ${counted(count, 'file')}, so this ZIP has the rest.`,
+  nothingLeft: 'The sender has removed these files.',
   stages: {
     waiting: { title: 'Download cancelled' },
     running: { title: 'Downloading', description: 'Keep this page open until it has finished.' },

@@ -4,6 +4,7 @@ export const items = {
   open: (name: string) => `Open ${name}`,
   newer: 'Needs a newer page. Try reloading.',
   sections: 'Sections',
+  gone: 'The sender has removed what you were looking at.',
   slideshow: 'Slideshow',
   download: 'Download',
   downloading: (percent: number) => `Downloading, ${percent}%`,

@@ -124,5 +124,5 @@ export const grants = pgTable(
     /** Its place in its folder, or null until a device has sorted it in. */
     position: integer(),
   },
-  (table) => [primaryKey({ columns: [table.shareId, table.itemId] })],
+  (table) => [primaryKey({ columns: [table.shareId, table.itemId] }), index().on(table.itemId)],
 );

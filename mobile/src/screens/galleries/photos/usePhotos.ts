@@ -31,7 +31,10 @@ export interface ProposedSwap {
 }
 
 /** What the editor is waiting for a choice about. */
-type Errand = { kind: 'add' | 'place' | 'replaceByName' } | { kind: 'replace'; file: FileItem } | { kind: 'reviewSwap'; swap: ProposedSwap };
+type Errand =
+  | { kind: 'add' | 'place' | 'replaceByName' }
+  | { kind: 'replace'; file: FileItem }
+  | { kind: 'reviewSwap'; swap: ProposedSwap };
 
 /** The state of the Photos tab, which its grid, its bar and its pickers share. */
 export interface Photos {
