@@ -3,11 +3,18 @@ import { ApiError } from '../api/errors';
 
 const MAX_CHOSEN_SECTIONS = 1000;
 
+export const AUDIENCES = ['client', 'guests', 'proofs', 'review'] as const;
+export type Audience = (typeof AUDIENCES)[number];
+
+const addedRight = z.optional(z.boolean());
+
 /**
  * What a link's holders may see and do. A right that is added must be optional, with its absence
  * meaning no, so that no link made before it gains it.
  */
 export const linkRights = z.object({
+  /** Whom the owner said it is for. Only `guests` has an effect: they never see what is hidden. */
+  audience: z.optional(z.enum(AUDIENCES)),
   /** The gallery's sections that it shows, or null for all, those added later included. */
   sectionIds: z.nullable(
     z.array(z.uuid().check(z.lowercase())).check(z.maxLength(MAX_CHOSEN_SECTIONS)),
@@ -18,6 +25,14 @@ export const linkRights = z.object({
   hearts: z.boolean(),
   comments: z.boolean(),
   selections: z.boolean(),
+  /** Whether its holders can hide photos and sections from guests. */
+  hiding: addedRight,
+  /** Whether it is served only watermarked pictures. */
+  watermark: addedRight,
+  /** Whether everyone on it sees each other's comments. */
+  sharedComments: addedRight,
+  approval: addedRight,
+  earlierVersions: addedRight,
 });
 
 export const someLinkRights = z.partial(linkRights);
@@ -33,6 +48,56 @@ export const STANDARD_RIGHTS: LinkRights = {
   comments: true,
   selections: true,
 };
+
+const VIEWING_ONLY = {
+  sectionIds: null,
+  downloads: 'none',
+  wholeFiles: false,
+  hearts: false,
+  comments: false,
+  selections: false,
+  hiding: false,
+  watermark: false,
+  sharedComments: false,
+  approval: false,
+  earlierVersions: false,
+} as const;
+
+const CHOOSING = { ...VIEWING_ONLY, hearts: true, comments: true, selections: true };
+
+/** Each names every right, so that changing a link's audience leaves nothing of the one before. */
+export const RIGHTS_OF: Record<Audience, Required<LinkRights>> = {
+  client: { ...CHOOSING, audience: 'client', downloads: 'originals', hiding: true },
+  guests: { ...VIEWING_ONLY, audience: 'guests', downloads: 'web', hearts: true },
+  proofs: { ...CHOOSING, audience: 'proofs', watermark: true },
+  review: {
+    ...VIEWING_ONLY,
+    audience: 'review',
+    comments: true,
+    sharedComments: true,
+    approval: true,
+    earlierVersions: true,
+  },
+};
+
+export const isForGuests = ({ audience }: Pick<LinkRights, 'audience'>): boolean =>
+  audience === 'guests';
+
+export type Permission =
+  | 'hearts'
+  | 'comments'
+  | 'selections'
+  | 'hiding'
+  | 'sharedComments'
+  | 'approval'
+  | 'earlierVersions';
+
+/** What a link's holders may do. The server, the portal and the app all ask this. */
+export function may(rights: LinkRights, permission: Permission): boolean {
+  if (isForGuests(rights) && permission !== 'hearts') return false;
+  if (permission === 'sharedComments' && !rights.comments) return false;
+  return rights[permission] === true;
+}
 
 /** The types that cannot be seen without their bytes. PostgreSQL reads the pattern too. */
 export const SHOWN_WHOLE = /^(video\/|audio\/|application\/pdf$|image\/svg\+xml$)/;

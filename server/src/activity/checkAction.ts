@@ -1,5 +1,6 @@
 import { isLocked, selectionShortfall } from '@glassine/core/activity/selectionRules';
 import type { PhotoAction } from '@glassine/core/api/contracts/clientActions';
+import { may } from '@glassine/core/rules/linkRights';
 import { eq } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { clientActions } from '../db/schema/activity';
@@ -55,7 +56,7 @@ export async function checkAction(
   action: PhotoAction,
 ): Promise<Problem> {
   const right = RIGHT_NEEDED[action.type];
-  if (!visit.rights[right]) return `${right}_off`;
+  if (!may(visit.rights, right)) return `${right}_off`;
   if (action.type === 'selection') return checkSelection(tx, visit, action.photoIds);
   if (action.type === 'comment' || (action.type === 'heart' && action.on)) {
     const found = await photosInView(tx, visit, eq(galleryItems.id, action.photoId));

@@ -1,5 +1,6 @@
 import type { ClientPicks, ThreadComment } from '@glassine/core/api/contracts/activity';
 import type { Picks } from '@glassine/core/api/contracts/clientActions';
+import { may } from '@glassine/core/rules/linkRights';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { LONG_PAGE, readPage } from '../db/paging';
@@ -9,7 +10,7 @@ import { files } from '../db/schema/uploads';
 import { publish } from '../events/publish';
 import { isLive } from '../library/tree';
 import type { Visit } from '../visitors/requireVisitor';
-import { isInView, isShowable } from '../visitors/scope';
+import { isInView } from '../visitors/scope';
 
 export const actionsBy = (
   visitorId: string,
@@ -120,7 +121,7 @@ async function selectionsThrough(db: Database, visit: Visit): Promise<Picks['sel
     .select({ id: galleryItems.id })
     .from(galleryItems)
     .innerJoin(files, isItsFile)
-    .where(and(inGallery, sql`not ${and(isInView(visit), isShowable(visit))}`));
+    .where(and(inGallery, sql`not ${isInView(visit)}`));
   const denied = new Set(rows.map(({ id }) => id));
   return selections.map((selection) => ({
     ...selection,
@@ -138,15 +139,15 @@ export async function picksThrough(
   // Read first, so that a change made meanwhile shows as a newer revision and is fetched.
   const revision = await currentRevision(db, visitor.id);
   if (revision === 0) return { revision, hearts: [], selections: [], ...NO_COMMENTS };
-  const shown = and(isInView(visit), isShowable(visit));
+  const shown = isInView(visit);
   const isOnShownPhoto = sql`exists (
     select from ${galleryItems} join ${files} on ${isItsFile} where ${and(isItsPhoto, shown)})`;
   const [hearts, comments, selections] = await Promise.all([
-    rights.hearts ? heartsOn(db, visitor.id, shown) : [],
-    rights.comments
+    may(rights, 'hearts') ? heartsOn(db, visitor.id, shown) : [],
+    may(rights, 'comments')
       ? readComments(db, and(eq(actions.visitorId, visitor.id), isOnShownPhoto), after)
       : NO_COMMENTS,
-    rights.selections ? selectionsThrough(db, visit) : [],
+    may(rights, 'selections') ? selectionsThrough(db, visit) : [],
   ]);
   return { revision, hearts, ...comments, selections };
 }

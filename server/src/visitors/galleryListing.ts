@@ -10,7 +10,7 @@ import { grants } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { fileColumns, fileTotals, type Page } from './pages';
 import type { Visit } from './requireVisitor';
-import { grantOf, isInView, isShowable } from './scope';
+import { grantOf, isInView } from './scope';
 
 type SectionTotals = SharedSectionRow & { bytes: number; edition: string };
 
@@ -25,7 +25,7 @@ async function sectionsInView(db: Database, visit: Visit): Promise<SectionTotals
     .from(galleryItems)
     .innerJoin(files, eq(files.id, galleryItems.fileId))
     .innerJoin(grants, grantOf(visit, files.id))
-    .where(and(isInView(visit), isShowable(visit)))
+    .where(isInView(visit))
     .groupBy(galleryItems.sectionId)
     .as('totals');
   return db
@@ -54,7 +54,7 @@ export async function photosInView(db: Database, visit: Visit, only?: SQL): Prom
     .from(galleryItems)
     .innerJoin(files, eq(files.id, galleryItems.fileId))
     .innerJoin(grants, grantOf(visit, files.id))
-    .where(and(isInView(visit), isShowable(visit), only));
+    .where(and(isInView(visit), only));
   return new Set(rows.map(({ id }) => id));
 }
 
@@ -70,14 +70,14 @@ export async function galleryFiles(
     .select(fileColumns(visit))
     .from(files)
     .innerJoin(grants, grantOf(visit, files.id))
-    .where(and(eq(files.id, galleryItems.fileId), isShowable(visit)))
+    .where(and(eq(files.id, galleryItems.fileId), isInView(visit)))
     .limit(1)
     .as('shown');
   const rows = await db
     .select()
     .from(galleryItems)
     .innerJoinLateral(shown, sql`true`)
-    .where(and(isInView(visit), only))
+    .where(and(eq(galleryItems.galleryId, visit.targetId), only))
     .orderBy(galleryItems.position)
     .offset(offset)
     .limit(limit);

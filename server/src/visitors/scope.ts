@@ -30,12 +30,18 @@ export const isShowable = (visit: Visit): SQL | undefined =>
 /** The only variants of a file's pictures that the link may list or fetch. */
 export const variantsFor = (_visit: Visit): readonly string[] => PICTURES;
 
-/** A photo that the link's gallery shows through it. Every list, count, action and byte asks this. */
-export const isInView = ({ targetId, rights: { sectionIds } }: Visit): SQL | undefined =>
-  and(
-    eq(galleryItems.galleryId, targetId),
+/**
+ * The photos that a link sees, as a condition on `gallery_items` joined to `files`. Every list,
+ * count, cover, action and byte asks this.
+ */
+export function isInView(visit: Visit): SQL | undefined {
+  const { sectionIds } = visit.rights;
+  return and(
+    eq(galleryItems.galleryId, visit.targetId),
     sectionIds ? isAnyOf(galleryItems.sectionId, sectionIds) : undefined,
+    isShowable(visit),
   );
+}
 
 /** Folder ids from the shared folder down to this one. Empty when it is outside the link's target. */
 export async function pathInside(db: Database, visit: Visit, folderId: string): Promise<string[]> {
