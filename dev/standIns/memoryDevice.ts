@@ -15,12 +15,15 @@ export function memoryStore(held = new Map<string, Bytes>()): ByteStore {
 /** A key store whose prompts always pass. */
 export function memoryKeyStore(guards: [Guard, ...Guard[]]): KeyStore {
   const entries = new Map<string, { guard: Guard; secret: Bytes | null }>();
+  const texts = new Map<string, string | null>();
   let saved: SavedSession | null = null;
   return {
     loadSession: async () => saved,
     async saveSession(session) {
       saved = session;
     },
+    loadText: async (key) => texts.get(key) ?? null,
+    saveText: async (key, text) => void texts.set(key, text),
     guards: async () => guards,
     guardOf: async (userId) => entries.get(userId)?.guard ?? null,
     async save({ userId }, secret, guard) {

@@ -1,8 +1,16 @@
 import type { Account } from '@glassine/core/accounts/account';
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
+import {
+  finishRemovals,
+  linksToResend,
+  type LinkToResend,
+} from '@glassine/core/team/finishRemovals';
 import { confirmTeammate, inviteTeammate, removeTeammate } from '@glassine/core/team/manageTeam';
+import { decisionOn, linksHeldBy } from '@glassine/core/team/memberLinks';
 import { joinStudio, loadStudios, type Studio } from '@glassine/core/team/studios';
 import { loadTeam, type Joined, type TeamAccess } from '@glassine/core/team/team';
+import { memoryVault } from './accounts';
+import { openWorkspace } from './library';
 
 export async function studioOf(member: Account, owner: Account): Promise<Studio> {
   const studio = (await loadStudios(member))
@@ -39,7 +47,16 @@ export async function addMember(
   await confirmTeammate(owner, await addCandidate(owner, member, access));
 }
 
-/** Rotates the key of each workspace that they were in. */
+/** Rotates the key of each workspace that they were in, and keeps none of their links. */
 export async function removeMember(owner: Account, member: Account): Promise<void> {
-  await removeTeammate(owner, await teammateOf(owner, member));
+  const teammate = await teammateOf(owner, member);
+  const decisions = (await linksHeldBy(owner, teammate)).map((link) => decisionOn(link));
+  await removeTeammate(owner, teammate, decisions);
+}
+
+/** What a fresh device of the owner's does after someone has gone, and the links that it makes. */
+export async function replaceLinks(owner: Account): Promise<LinkToResend[]> {
+  const vault = memoryVault(owner);
+  await finishRemovals(owner, vault, (id) => openWorkspace(owner, id));
+  return linksToResend(vault);
 }

@@ -1,15 +1,18 @@
+import { leaveStudio } from '@glassine/core/api/contracts/team';
 import { getRendition } from '@glassine/core/api/contracts/uploads';
 import { bytesToText } from '@glassine/core/bytes';
 import { decryptWhole } from '@glassine/core/crypto/content';
 import { workspaceKey } from '@glassine/core/crypto/workspaceKeys';
 import { createFolder } from '@glassine/core/library/createFolder';
+import { inviteTeammate } from '@glassine/core/team/manageTeam';
+import { loadStudios } from '@glassine/core/team/studios';
 import { loadWorkspace } from '@glassine/core/workspaces/loadWorkspaces';
 import type { Page } from '@playwright/test';
 import { signUp } from '../../dev/testing/accounts';
 import { newWorkspace, openWorkspace } from '../../dev/testing/library';
 import { shareItems, visit } from '../../dev/testing/sharing';
 import { addFiles, namesSeen, newStudio } from '../../dev/testing/sharingStudio';
-import { addMember } from '../../dev/testing/team';
+import { addMember, studioOf } from '../../dev/testing/team';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
@@ -170,4 +173,60 @@ test('the studio’s “My studio” is told from a teammate’s own', async ({ 
   await button(page, 'Workspace: My studio').press('Enter');
   await choose(page, 'My studio · Mara');
   await expect(button(page, 'Workspace: My studio · Mara')).toBeVisible();
+});
+
+test('the owner reviews the links of someone made a viewer, and again when they leave', async ({
+  page,
+  server,
+}) => {
+  const [client, second] = ['anna@example.com', 'jonas@elsewhere.example'];
+  const owner = await signUp(server);
+  const member = await signUp(server, 'jonas@studio.example', 'Jonas Weber');
+  const open = await newWorkspace(owner, 'Weddings');
+  const [proofs, prices] = await addFiles(open, ['proofs.txt', 'prices.txt']);
+  await addMember(owner, member, { [open.workspace.id]: 'editor' });
+  const theirs = await openWorkspace(member, open.workspace.id);
+  const replaced = await shareItems(theirs, [proofs.id], { recipients: [client, second] });
+  const kept = await shareItems(theirs, [prices.id]);
+  const card = (name: string) => page.getByRole('article').filter({ hasText: name });
+
+  await openApp(page, owner, '/settings/team');
+  await button(page, /Jonas Weber/).click();
+  await button(page, 'Weddings, Editor').click();
+  await choose(page, 'Viewer');
+  await card('proofs.txt').getByRole('checkbox', { name: second }).click();
+  await card('prices.txt').getByRole('radio', { name: 'Keep' }).click();
+  await button(page, 'Make viewer').click();
+  await expect(button(page, 'Weddings, Viewer')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, /^proofs.txt\s*anna@example.com$/).click();
+  await expect(button(page, 'Email')).toBeVisible();
+  await expect(visit(server, replaced.url)).rejects.toMatchObject({ code: 'link_revoked' });
+  expect(await namesSeen(await visit(server, kept.url))).toEqual(['prices.txt']);
+
+  await page.goto('/home');
+  await member.api.call(leaveStudio, { params: { id: (await studioOf(member, owner)).id } });
+  await button(page, 'Review').click();
+  await expect(card('prices.txt')).toContainText('Anyone with the link');
+  await button(page, 'Confirm').click();
+  await expect(page.getByText('2 links to send again')).toBeVisible();
+  await expect(page.getByText('1 link to review')).toBeHidden();
+});
+
+test('an invitation opened in another account is taken only by Accept', async ({
+  page,
+  server,
+}) => {
+  const [owner, invited, other] = await Promise.all([1, 2, 3].map(() => signUp(server)));
+  await inviteTeammate(owner, invited.email, {});
+  await server.jobsDone();
+  const { text } = server.mail.received.find(({ subject }) => subject.includes('invited'));
+
+  await openApp(page, other, /\/join\S+/.exec(text)[0]);
+  await expect(page.getByText(`This was sent to ${invited.email}`)).toBeVisible();
+  expect(await loadStudios(invited)).toHaveLength(1);
+
+  await button(page, 'Accept invitation').click();
+  await expect(button(page, 'Leave team')).toBeVisible();
+  expect(await loadStudios(invited)).toEqual([]);
 });

@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { readPhrase } from '@glassine/core/accounts/phrase';
+import { signUp } from '../../dev/testing/accounts';
 import { readPages } from '../../dev/testing/signaturesText';
+import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
 import { button, heading } from '../support/library';
@@ -130,4 +132,27 @@ test('a passkey that cannot hold a key is refused, and the phrase serves instead
   await page.reload();
   await enterPhrase(page, words.join(' '));
   await expect(heading(page, 'Home')).toBeVisible();
+});
+
+test('a sign-out made offline reaches the server later, and a reload keeps the code step', async ({
+  page,
+  context,
+  server,
+}) => {
+  const sessionCount = async () => (await server.pool.query('select from sessions')).rowCount;
+  await openApp(page, await signUp(server, EMAIL), '/settings');
+  await button(page, 'Sign out').click();
+  await context.setOffline(true);
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(button(page, 'Continue with email')).toBeVisible();
+  expect(await sessionCount()).toBe(1);
+  await context.setOffline(false);
+  await expect.poll(sessionCount).toBe(0);
+
+  await askForCode(page, EMAIL);
+  await expect(heading(page, 'Check your email')).toBeVisible();
+  await page.reload();
+  await enterCode(page, server, EMAIL);
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Continue with email')).toBeVisible();
 });

@@ -3,8 +3,10 @@ import { inviteTeammate } from '@glassine/core/team/manageTeam';
 import { seedTeam } from '../../dev/seed/team';
 import { signUp } from '../../dev/testing/accounts';
 import { newWorkspace, openWorkspace } from '../../dev/testing/library';
+import { requestFiles } from '../../dev/testing/requests';
 import { shareItems } from '../../dev/testing/sharing';
 import { addFiles } from '../../dev/testing/sharingStudio';
+import { requestSignatures } from '../../dev/testing/signatures';
 import { addMember } from '../../dev/testing/team';
 import { openApp } from '../support/accounts';
 import { capture } from '../support/capture';
@@ -47,7 +49,14 @@ test('copying to a workspace, and the links that a removal replaces', async ({ p
   const selects = await createFolder(open, null, 'Selects');
   await addFiles(open, ['Brief.txt', 'Notes.txt'], selects.id);
   await addMember(owner, member, { [open.workspace.id]: 'editor' });
-  await shareItems(await openWorkspace(member, open.workspace.id), [selects.id]);
+  const theirs = await openWorkspace(member, open.workspace.id);
+  await requestSignatures(theirs, { emails: ['amara@okonkwo.example'] });
+  server.clock.advance(1);
+  await requestFiles(theirs, 'Logos and moodboard');
+  server.clock.advance(1);
+  await shareItems(theirs, [selects.id], {
+    recipients: ['anna@rossi.example', 'jw.private@mail.example'],
+  });
 
   await openApp(page, owner, '/library');
   await folderCard(page, 'Selects').click({ button: 'right' });
@@ -56,7 +65,19 @@ test('copying to a workspace, and the links that a removal replaces', async ({ p
   await page.goto('/settings/team');
   await button(page, /Jonas Weber/).click();
   await button(page, 'Remove from team').click();
+  await page.getByRole('checkbox', { name: 'jw.private@mail.example' }).click();
+  await capture(page, 'team-review-links');
   await button(page, 'Remove').click();
   await expect(button(page, 'Copy the link to Selects')).toBeVisible();
   await capture(page, 'team-links-to-resend');
+});
+
+test('an invitation that went to another address', async ({ page, server }) => {
+  const owner = await signUp(server, 'mara@lindqvist.studio', 'Mara Lindqvist');
+  await inviteTeammate(owner, 'jonas@weber.example', {});
+  await server.jobsDone();
+  const { text } = server.mail.received.find(({ subject }) => subject.includes('invited'));
+  await openApp(page, await signUp(server, 'k2x9@relay.example'), /\/join\S+/.exec(text)[0]);
+  await expect(button(page, 'Accept invitation')).toBeVisible();
+  await capture(page, 'team-invitation-elsewhere');
 });

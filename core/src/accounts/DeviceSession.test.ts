@@ -1,9 +1,12 @@
 import { afterAll, expect, test, vi } from 'vitest';
+import { SEALED, SMALL_FILE } from '../../../dev/testing/access/row';
 import { memoryKeyStore, memoryStore } from '../../../dev/standIns/memoryDevice';
 import { newEmail, phraseOf, signInByCode, signUp } from '../../../dev/testing/accounts';
+import { openWorkspace } from '../../../dev/testing/library';
 import { primitives } from '../../../dev/testing/primitives';
 import { startTestServer } from '../../../dev/testing/server';
 import { getProfile, listDevices, signOutDevice } from '../api/contracts/accounts';
+import { createFile } from '../api/contracts/uploads';
 import { axiosTransport } from '../api/transport/axiosTransport';
 import { DAY } from '../clock';
 import { newKey } from '../crypto/random';
@@ -160,6 +163,33 @@ test('signing out wipes the device and ends the session', async () => {
   await expect
     .poll(() => api.call(getProfile).catch(({ status }) => status), { timeout: 20_000 })
     .toBe(401);
+});
+
+test('signing out offline keeps no token, and ends the session and its uploads at the next contact', async () => {
+  const phone = await unlockedPhone();
+  const { account } = phone.open;
+  // As a session from release 1.0 is.
+  await server.pool.query('update sessions set sign_out_hash = null');
+  const { workspace } = await openWorkspace(account);
+  const file = { ...SMALL_FILE, id: crypto.randomUUID(), fileKeyWrapped: SEALED, keyVersion: 1 };
+  await account.api.call(createFile, {
+    body: { ...file, workspaceId: workspace.id, purpose: 'library' },
+  });
+  const { token } = await phone.keyStore.loadSession();
+  const saving = vi.spyOn(phone.keyStore, 'saveText');
+
+  phone.text.mockRejectedValue(new Error('No network'));
+  await phone.session.signOut();
+  await expect(phone.session.sendingSignOuts.run()).rejects.toThrow();
+  phone.text.mockImplementation(axiosTransport.text);
+  expect((await account.api.call(getProfile)).storageUsed).toBeGreaterThan(0);
+  await phone.restart();
+  await phone.session.sendingSignOuts.run();
+
+  await expect(account.api.call(getProfile)).rejects.toMatchObject({ code: 'revoked' });
+  expect((await signInByCode(server, account.email)).profile.storageUsed).toBe(0);
+  expect(JSON.stringify(saving.mock.calls)).not.toContain(token);
+  expect(saving).toHaveBeenLastCalledWith(expect.any(String), null);
 });
 
 test('a device that was signed out from another forgets its key at its next contact', async () => {

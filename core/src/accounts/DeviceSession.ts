@@ -2,8 +2,11 @@ import * as accounts from '../api/contracts/accounts';
 import type { Profile, SignedIn } from '../api/contracts/accounts';
 import { createApi, type Api, type Transport } from '../api/transport/client';
 import { isApiError, type ApiError } from '../api/errors';
+import type { Task } from '../background/scheduler';
 import { toBase64 } from '../bytes';
 import type { Primitives } from '../crypto/primitives';
+import { createListeners } from '../listeners';
+import { ignoreFailure } from '../pacing';
 import type { Account } from './account';
 import {
   makeAccountKeys,
@@ -16,6 +19,7 @@ import {
 import { isPrompt, type Guard, type KeyStore } from './keyStore';
 import type { SavedSession } from './savedSession';
 import { STARTING, type SessionState } from './sessionState';
+import { queueSignOut, sendSignOuts } from './signOuts';
 import { openVault, type ByteStore, type Vault } from './vault';
 
 export const CACHED_PROFILE = 'profile';
@@ -45,6 +49,17 @@ export class DeviceSession {
   #saved: SavedSession | null = null;
   #open: OpenAccount | null = null;
   #wiping: Promise<unknown> = Promise.resolve();
+  #signOuts = createListeners();
+
+  /** Ends the sessions that the server did not hear end. It must run whoever is signed in, or nobody. */
+  readonly sendingSignOuts: Task = {
+    name: 'sendSignOuts',
+    run: () => sendSignOuts(this.#device.keyStore, this.api()),
+    watch: (ask) => {
+      ask();
+      return this.#signOuts.add(() => ask());
+    },
+  };
 
   constructor(device: SessionDevice) {
     this.#device = device;
@@ -124,9 +139,13 @@ export class DeviceSession {
   }
 
   async signOut(): Promise<void> {
-    // The device lets go whether or not the server hears of it.
-    void Promise.allSettled([this.api().call(accounts.signOut)]);
-    await this.#leave(null);
+    const [api, token] = [this.api(), this.#saved?.token];
+    const queueing = token && queueSignOut(this.#device.keyStore, token).catch(ignoreFailure);
+    // The device lets go without waiting for the server.
+    void Promise.allSettled([queueing, api.call(accounts.signOut)]).then(() =>
+      this.#signOuts.tell(),
+    );
+    await Promise.all([queueing, this.#leave(null)]);
   }
 
   /** An account that never held anything starts over at once. Any other gets a date. */

@@ -38,6 +38,9 @@ export type KeyOwner = Pick<SavedSession, 'userId' | 'email'>;
 export interface KeyStore {
   loadSession(): Promise<SavedSession | null>;
   saveSession(session: SavedSession | null): Promise<void>;
+  /** A short text that is needed while nobody is signed in, and that no wipe removes. */
+  loadText(key: string): Promise<string | null>;
+  saveText(key: string, text: string | null): Promise<void>;
   /** What this device can offer, best first. With only one, nobody is asked. */
   guards(): Promise<[Guard, ...Guard[]]>;
   guardOf(userId: string): Promise<Guard | null>;

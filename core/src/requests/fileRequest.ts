@@ -17,7 +17,7 @@ import { loadWorkspace, withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { Member, OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
 import { hashPublicKey, requestSecrets, requestTitle } from './formats';
-import { OWN_FOLDER, requestDraft, statusAt, type RequestDraft } from './rules';
+import { OWN_FOLDER, requestDraft, type RequestDraft } from './rules';
 
 export interface FileRequest extends Omit<
   api.RequestRow,
@@ -154,17 +154,4 @@ export function renewRequestLink(
     await account.api.call(api.putRequestLink, { params: { id: request.id }, body: keys });
     return url;
   });
-}
-
-/** After a member's removal: the open requests whose new links have to be sent again. */
-export async function renewWithdrawnRequests(
-  open: OpenWorkspace,
-  keep: (link: { title: string; url: string }) => unknown,
-): Promise<void> {
-  const withdrawn = (await open.rows.fetch('requests')).filter(
-    (request) => request.isLinkRevoked && statusAt(request, open.clock.now()) !== 'expired',
-  );
-  for (const request of withdrawn) {
-    await keep({ title: request.title, url: await renewRequestLink(open, request) });
-  }
 }

@@ -1,6 +1,4 @@
-import { allPages } from '../api/contracts/paging';
-import { isApiError } from '../api/errors';
-import { listWithdrawnLinks, replaceLink, revokeLink } from '../api/contracts/sharing';
+import { replaceLink } from '../api/contracts/sharing';
 import { newSeed, seedFrom } from '../crypto/formSeed';
 import { loadContents } from '../galleries/loadGalleries';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
@@ -35,24 +33,4 @@ export async function renewLink(
     seedFrom(seed, id),
   );
   return { ...link, title: await titleOf(open, target) };
-}
-
-/** After a removal: a fresh link for each that it ended, for the owner to send again. */
-export async function replaceWithdrawnLinks(
-  open: OpenWorkspace,
-  keep: (link: FreshLink) => unknown,
-): Promise<void> {
-  const { api } = open.account;
-  const linkIds = await allPages('linkIds', (query) =>
-    api.call(listWithdrawnLinks, { params: { id: open.workspace.id }, query }),
-  );
-  for (const id of linkIds) {
-    try {
-      await keep(await renewLink(open, id));
-    } catch (error) {
-      // Its target has been deleted, so there is nothing to send again.
-      if (isApiError(error, 'not_found')) await api.call(revokeLink, { params: { id } });
-      else if (!isApiError(error, 'already_replaced')) throw error;
-    }
-  }
 }

@@ -1,10 +1,15 @@
 import type { Account } from '../accounts/account';
 import type { Vault } from '../accounts/vault';
+import type { MemberLink } from '../api/contracts/team';
+import { isApiError } from '../api/errors';
+import { tryEach } from '../background/scheduler';
 import { fulfilled } from '../fulfilled';
-import { renewWithdrawnRequests } from '../requests/fileRequest';
-import { replaceWithdrawnLinks } from '../sharing/replaceLinks';
+import { groupBy } from '../lists';
+import { renewRequestLink } from '../requests/fileRequest';
+import { renewLink } from '../sharing/replaceLinks';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { owesRotation, rotateAfterLeavers } from './manageTeam';
+import { linksToReplace } from './memberLinks';
 import { loadTeam } from './team';
 
 const TO_RESEND = 'team/toResend';
@@ -12,6 +17,9 @@ const TO_RESEND = 'team/toResend';
 export interface LinkToResend {
   title: string;
   url: string;
+  /** A file request's link has neither. */
+  linkId?: string;
+  recipients?: string[];
 }
 
 export async function linksToResend(vault: Vault): Promise<LinkToResend[]> {
@@ -22,34 +30,44 @@ export async function linksToResend(vault: Vault): Promise<LinkToResend[]> {
 
 export const forgetLinksToResend = (vault: Vault): Promise<void> => vault.deleteAll(TO_RESEND);
 
-async function replaceLinks(open: OpenWorkspace, vault: Vault): Promise<void> {
-  // Each is saved at once, since the server stops listing a link as soon as it is replaced.
-  async function keep(link: LinkToResend): Promise<void> {
-    const place = String((await vault.keys(TO_RESEND)).length).padStart(6, '0');
-    await vault.setJson(`${TO_RESEND}/${place}`, [link]);
+async function replace(open: OpenWorkspace, link: MemberLink): Promise<LinkToResend | undefined> {
+  const { id, targetType, firstTargetId, recipients } = link;
+  try {
+    if (targetType !== 'request')
+      return { ...(await renewLink(open, id, firstTargetId)), recipients };
+    const request = (await open.rows.fetch('requests')).find((one) => one.id === firstTargetId);
+    return request && { title: request.title, url: await renewRequestLink(open, request) };
+  } catch (error) {
+    // Another of the owner's devices was first.
+    if (isApiError(error, 'already_replaced')) return undefined;
+    throw error;
   }
-  await open.sync();
-  await replaceWithdrawnLinks(open, keep);
-  await renewWithdrawnRequests(open, keep);
+}
+
+async function saveToResend(vault: Vault, link: LinkToResend): Promise<void> {
+  const place = String((await vault.keys(TO_RESEND)).length).padStart(6, '0');
+  await vault.setJson(`${TO_RESEND}/${place}`, [link]);
 }
 
 /**
  * What only the owner's device can do once someone has gone: rotate the keys that a leaver held,
- * and replace the links that were ended. `reopen` gives a workspace with its latest key.
+ * and replace the links that were not kept. `reopen` gives a workspace with its latest key.
  */
 export async function finishRemovals(
   account: Account,
   vault: Vault,
   reopen: (workspaceId: string) => Promise<OpenWorkspace | undefined>,
 ): Promise<void> {
-  let team = await loadTeam(account);
-  if (owesRotation(team)) team = await rotateAfterLeavers(account).then(() => loadTeam(account));
-  for (const { workspaceId, keyVersion } of team.rosters.map(({ keyring }) => keyring)) {
-    const finishedUpTo = `team/finishedUpTo/${workspaceId}`;
-    const finished = await vault.getJson<number>(finishedUpTo).catch(() => undefined);
-    if (keyVersion <= (finished ?? 1)) continue;
+  const team = await loadTeam(account);
+  if (team.rosters.length === 0) return;
+  if (owesRotation(team)) await rotateAfterLeavers(account);
+  const byWorkspace = groupBy(await linksToReplace(account), (link) => link.workspaceId);
+  await tryEach(byWorkspace, async ([workspaceId, links]) => {
     const open = await reopen(workspaceId);
-    if (open) await replaceLinks(open, vault);
-    await vault.setJson(finishedUpTo, keyVersion);
-  }
+    // Each is saved at once, since the server stops listing a link as soon as it is replaced.
+    await tryEach(links, async (link) => {
+      const fresh = open && (await replace(open, link));
+      if (fresh) await saveToResend(vault, fresh);
+    });
+  });
 }

@@ -1,7 +1,7 @@
 import type { Account } from '../accounts/account';
 import { email as emailRule } from '../api/contracts/fields';
 import * as api from '../api/contracts/team';
-import type { MemberRole, Person, RosterChange } from '../api/contracts/team';
+import type { LinkDecision, MemberRole, Person, RosterChange } from '../api/contracts/team';
 import { pinPerson } from './pins';
 import { nextRoster, type Roster, type RosterEntry } from './roster';
 import {
@@ -68,9 +68,9 @@ async function rewrite(
   await retryIfStale(async () => send(await planRosters(account, await loadTeam(account), edit)));
 }
 
-function putRosters(account: Account, edit?: Edit): Promise<void> {
+function putRosters(account: Account, edit?: Edit, decisions?: LinkDecision[]): Promise<void> {
   return rewrite(account, edit, (rosters) =>
-    account.api.call(api.putRosters, { body: { rosters } }),
+    account.api.call(api.putRosters, { body: { rosters, decisions } }),
   );
 }
 
@@ -95,28 +95,34 @@ export async function confirmTeammate(account: Account, teammate: Joined): Promi
   );
 }
 
-/** A null role takes them out of the workspace, and rotates its key. */
+/**
+ * A null role takes them out of the workspace, and rotates its key. If they can no longer edit,
+ * their links stop, and those that `decisions` leaves out wait for the owner's review.
+ */
 export function changeRole(
   account: Account,
   person: Person,
   workspaceId: string,
   role: MemberRole | null,
+  decisions?: LinkDecision[],
 ): Promise<void> {
-  return putRosters(account, {
-    person,
-    roleIn: (id, current) => (id === workspaceId ? role : current),
-  });
+  const roleIn: Edit['roleIn'] = (id, current) => (id === workspaceId ? role : current);
+  return putRosters(account, { person, roleIn }, decisions);
 }
 
 export const rotateAfterLeavers = (account: Account): Promise<void> => putRosters(account);
 
-export function removeTeammate(account: Account, teammate: Teammate): Promise<void> {
+export function removeTeammate(
+  account: Account,
+  teammate: Teammate,
+  decisions?: LinkDecision[],
+): Promise<void> {
   const params = { id: teammate.id };
   const edit =
     teammate.status === 'invited'
       ? undefined
       : { person: teammate.person, roleIn: () => null, rotatesAll: true };
   return rewrite(account, edit, (rosters) =>
-    account.api.call(api.removeTeammate, { params, body: { rosters } }),
+    account.api.call(api.removeTeammate, { params, body: { rosters, decisions } }),
   );
 }

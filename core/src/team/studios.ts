@@ -1,6 +1,12 @@
 import type { Account } from '../accounts/account';
 import { allPages } from '../api/contracts/paging';
-import { acceptInvitation, listStudios, type Person, type StudioRow } from '../api/contracts/team';
+import {
+  acceptInvitation,
+  findInvitation,
+  listStudios,
+  type Person,
+  type StudioRow,
+} from '../api/contracts/team';
 import { openEach, type Unreadable } from '../api/contracts/unreadable';
 import { fromBase64 } from '../bytes';
 import { asPinned, pinPerson } from './pins';
@@ -13,6 +19,8 @@ export interface Studio {
   owner: Person;
   status: Teammate['status'];
   safetyWords: string[];
+  /** Set when it was reached by its email's link. */
+  mailed?: { token: string; sentTo: string };
 }
 
 function statusOf({ ownerKeyPin, confirmed }: StudioRow): Studio['status'] {
@@ -20,16 +28,24 @@ function statusOf({ ownerKeyPin, confirmed }: StudioRow): Studio['status'] {
   return confirmed ? 'member' : 'accepted';
 }
 
-export async function loadStudios(account: Account): Promise<(Studio | Unreadable)[]> {
-  const studios = await allPages('studios', (query) => account.api.call(listStudios, { query }));
-  return openEach(studios, ['id'], async (row) => {
-    const owner = await asPinned(account, row.owner, row.ownerKeyPin);
-    const words = safetyWords(fromBase64(owner.publicKey), account.keys.pair.publicKey);
-    return { id: row.id, owner, status: statusOf(row), safetyWords: words };
-  });
+async function openStudio(account: Account, row: StudioRow): Promise<Studio> {
+  const owner = await asPinned(account, row.owner, row.ownerKeyPin);
+  const words = safetyWords(fromBase64(owner.publicKey), account.keys.pair.publicKey);
+  return { id: row.id, owner, status: statusOf(row), safetyWords: words };
 }
 
-export async function joinStudio(account: Account, { id, owner }: Studio): Promise<void> {
-  const ownerKeyPin = await pinPerson(account, owner);
-  await account.api.call(acceptInvitation, { params: { id }, body: { ownerKeyPin } });
+export async function loadStudios(account: Account): Promise<(Studio | Unreadable)[]> {
+  const studios = await allPages('studios', (query) => account.api.call(listStudios, { query }));
+  return openEach(studios, ['id'], (row) => openStudio(account, row));
+}
+
+/** Takes nothing: the invitation stays open to others until `joinStudio`. */
+export async function loadInvitation(account: Account, token: string): Promise<Studio> {
+  const row = await account.api.call(findInvitation, { body: { token } });
+  return { ...(await openStudio(account, row)), mailed: { token, sentTo: row.sentTo } };
+}
+
+export async function joinStudio(account: Account, { id, owner, mailed }: Studio): Promise<void> {
+  const body = { ownerKeyPin: await pinPerson(account, owner), token: mailed?.token };
+  await account.api.call(acceptInvitation, { params: { id }, body });
 }

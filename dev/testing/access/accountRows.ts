@@ -8,6 +8,7 @@ import { checkHealth, checkReadiness } from '@glassine/core/api/contracts/operat
 import * as plan from '@glassine/core/api/contracts/plan';
 import * as team from '@glassine/core/api/contracts/team';
 import { PRO_PRODUCTS } from '@glassine/core/rules/products';
+import { decisionOn, linksToReview } from '@glassine/core/team/memberLinks';
 import { nextRoster } from '@glassine/core/team/roster';
 import { loadTeam } from '@glassine/core/team/team';
 import type { LoopbackIdentity } from '../../standIns/loopbackIdentity';
@@ -59,6 +60,7 @@ export async function publicRows({ server, apis }: Studio): Promise<Row[]> {
     row(checkReadiness, EVERYONE),
     row(identity.listProviders, EVERYONE),
     row(notifications.readWebPushKey, EVERYONE),
+    row(accounts.finishSignOut, EVERYONE, { body: { proof: newHex() } }),
     row(accounts.startEmailSignIn, EVERYONE, { body: { email } }),
     row(accounts.verifyEmailSignIn, EVERYONE, { body: { email, code } }),
     row(plan.postStoreNotification, [], {
@@ -109,6 +111,7 @@ export async function teamRows({ server, accounts: people }: Studio): Promise<Ro
   const rosters = await Promise.all(
     (await loadTeam(owner)).rosters.map((old) => nextRoster(owner, old, { ...old, rotate: true })),
   );
+  const decisions = (await linksToReview(owner)).map((link) => decisionOn(link, { keep: true }));
   await server.jobsDone();
   const invitation = server.mail.received.find(({ to }) => to === invitee.email);
   const token = String(invitation?.text.match(/token=(\S+)/)?.[1]);
@@ -121,11 +124,19 @@ export async function teamRows({ server, accounts: people }: Studio): Promise<Ro
       body: { memberKeyPin: SEALED, rosters: [] },
     }),
     row(team.removeTeammate, OWNER, { params: candidate, body: { rosters: [] } }),
+    row(team.listMemberLinks, UNLOCKED, { query: { memberId: editor.userId } }),
+    row(team.decideLinks, OWNER, { body: { decisions } }),
     row(team.putRosters, OWNER, { body: { rosters } }),
-    row(team.claimInvitation, OUTSIDERS, { body: { token }, refusal: 'already_in_team' }),
+    row(team.findInvitation, OUTSIDERS, { body: { token }, refusal: 'already_in_team' }),
     row(team.acceptInvitation, ['invitee'], {
       params: { id: (await studioOf(invitee, owner)).id },
       body: { ownerKeyPin: SEALED },
+    }),
+    row(team.acceptInvitation, OUTSIDERS, {
+      about: 'by its token',
+      params: { id: (await studioOf(invitee, owner)).id },
+      body: { ownerKeyPin: SEALED, token },
+      refusal: 'already_in_team',
     }),
     row(team.leaveStudio, ['editor'], { params: { id: (await studioOf(editor, owner)).id } }),
   ];

@@ -42,7 +42,6 @@ export function linkRows({ workspaceId, keyVersion, photoId, linkId, guest }: St
     row(sharing.listFolderShares, EDITORS, { params: workspace, query: {} }),
     row(sharing.listOwedGrants, EDITORS, { params: workspace, query: {} }),
     row(sharing.listLinks, MEMBERS, { params: workspace, query: {} }),
-    row(sharing.listWithdrawnLinks, OWNER, { params: workspace, query: {} }),
     row(sharing.createLink, EDITORS, { body: { ...keys, ...OPEN_TO_ANYONE } }),
     row(sharing.createPreviewLink, EDITORS, { body: keys }),
     row(sharing.getLinkShare, EDITORS, { params }),

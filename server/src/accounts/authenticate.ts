@@ -1,3 +1,4 @@
+import { signOutProof } from '@glassine/core/accounts/signOuts';
 import { ApiError } from '@glassine/core/api/errors';
 import { DAY, MINUTE } from '@glassine/core/clock';
 import { and, eq, gt } from 'drizzle-orm';
@@ -24,7 +25,8 @@ export async function authenticate(
   needed: 'session' | 'unlocked',
 ): Promise<Caller> {
   const now = ctx.clock.now();
-  const tokenHash = hashToken(bearerToken(request));
+  const token = bearerToken(request);
+  const tokenHash = hashToken(token);
   const [session] = await ctx.db
     .select()
     .from(sessions)
@@ -37,8 +39,12 @@ export async function authenticate(
     throw new ApiError(403, 'locked', 'Unlock Glassine to carry on.');
   }
   const expiresAt = now + SESSION_IDLE_MS;
-  if (expiresAt - session.expiresAt > RENEW_EVERY_MS) {
-    await ctx.db.update(sessions).set({ expiresAt }).where(eq(sessions.id, session.id));
+  if (expiresAt - session.expiresAt > RENEW_EVERY_MS || session.signOutHash === null) {
+    const signOutHash = hashToken(signOutProof(token));
+    await ctx.db
+      .update(sessions)
+      .set({ expiresAt, signOutHash })
+      .where(eq(sessions.id, session.id));
   }
   return { userId: session.userId, sessionId: session.id };
 }

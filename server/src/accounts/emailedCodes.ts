@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { ApiError } from '@glassine/core/api/errors';
 import { toBase64 } from '@glassine/core/bytes';
 import { DAY, HOUR, MINUTE, SECOND } from '@glassine/core/clock';
+import { CODE_VALID_MS } from '@glassine/core/rules/awaitedCode';
 import { CODE_LENGTH } from '@glassine/core/rules/codeLength';
 import { and, eq, lt, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
@@ -12,7 +13,6 @@ import { spendOn, type Use } from '../limits/rateLimit';
 import { composeMail, type Letter } from '../mail/letter';
 import { isSameSecret, keyedHash } from './keyedHash';
 
-const VALID_MS = 10 * MINUTE;
 const LOCK_MS = 15 * MINUTE;
 const MOST_FAILURES = 5;
 
@@ -52,7 +52,10 @@ async function mailFreshCode(ctx: Context, scope: CodeScope, letter: CodeLetter)
   const { email } = scope;
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   // Failures carry over, or asking again would buy five more guesses.
-  const fresh = { codeHash: hashCode(ctx, scope, code), expiresAt: ctx.clock.now() + VALID_MS };
+  const fresh = {
+    codeHash: hashCode(ctx, scope, code),
+    expiresAt: ctx.clock.now() + CODE_VALID_MS,
+  };
   await ctx.db
     .insert(emailedCodes)
     .values({ scope: nameOf(scope), email, ...fresh })

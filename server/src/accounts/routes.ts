@@ -20,7 +20,7 @@ import { sealChallenge, storeKeys, unlock } from './keys';
 import { changeUser, loadUser, toProfile } from './profile';
 import { signInWithProvider } from './providerSignIn';
 import { beginAttempt, forgetOldAttempts, relayAnswer } from './relay';
-import { devicesOf, endSession, forgetOldSessions } from './sessions';
+import { devicesOf, endSession, endSessionByProof, forgetOldSessions } from './sessions';
 import { askToStartOver, startOverWhenDue } from './startOver';
 
 const PER_IP = { name: 'signInCalls', most: 600, perMs: 10 * MINUTE };
@@ -67,6 +67,10 @@ const signInRoutes = [
 export const accountsArea: Area = {
   routes: [
     ...signInRoutes,
+    route(api.finishSignOut, async (ctx, { request, body }) => {
+      await spend(ctx, PER_IP, request.ip);
+      return endSessionByProof(ctx, body.proof).then(done);
+    }),
     route(api.signOut, (ctx, { caller }) => endSession(ctx, caller, caller.sessionId).then(done)),
     route(api.getProfile, (ctx, { caller }) => loadUser(ctx.db, caller.userId).then(toProfile)),
     route(api.updateProfile, (ctx, { caller, body }) => changeUser(ctx.db, caller.userId, body)),

@@ -1,3 +1,4 @@
+import { signOutProof } from '@glassine/core/accounts/signOuts';
 import {
   thisDeviceThenLatest,
   type Device,
@@ -45,6 +46,7 @@ export async function startSession(
   await ctx.db.insert(sessions).values({
     userId: user.id,
     tokenHash: hashToken(token),
+    signOutHash: hashToken(signOutProof(token)),
     deviceName: device?.name,
     deviceKind: device?.kind,
     createdAt: now,
@@ -71,13 +73,26 @@ export async function revokeSessions(
   return ended.length;
 }
 
-export async function endSession(ctx: Context, caller: Caller, sessionId: string): Promise<void> {
-  await ctx.db.transaction(async (tx) => {
-    const ended = await revokeSessions(ctx, tx, caller.userId, eq(sessions.id, sessionId));
-    if (ended === 0) throw notFound('device');
+/** False if it had ended already. */
+function signOut(ctx: Context, userId: string, sessionId: string): Promise<boolean> {
+  return ctx.db.transaction(async (tx) => {
+    const ended = await revokeSessions(ctx, tx, userId, eq(sessions.id, sessionId));
     // The device's queue is wiped, so nothing else could free their storage.
-    await dropUnfinished(tx, eq(files.sessionId, sessionId));
+    if (ended > 0) await dropUnfinished(tx, eq(files.sessionId, sessionId));
+    return ended > 0;
   });
+}
+
+export async function endSession(ctx: Context, caller: Caller, sessionId: string): Promise<void> {
+  if (!(await signOut(ctx, caller.userId, sessionId))) throw notFound('device');
+}
+
+export async function endSessionByProof(ctx: Context, proof: string): Promise<void> {
+  const [session] = await ctx.db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.signOutHash, hashToken(proof)));
+  if (session) await signOut(ctx, session.userId, session.id);
 }
 
 export async function devicesOf(

@@ -8,7 +8,6 @@ import { createFolder } from '@glassine/core/library/createFolder';
 import { isFile, isFolder } from '@glassine/core/library/item';
 import { adoptArrivals, retryUnreadable } from '@glassine/core/requests/adopt';
 import { openInvitation } from '@glassine/core/requests/drop';
-import { renewWithdrawnRequests } from '@glassine/core/requests/fileRequest';
 import { OWN_FOLDER } from '@glassine/core/requests/rules';
 import { GB } from '@glassine/core/rules/sizes';
 import { trashItems } from '@glassine/core/trash/trashItems';
@@ -24,7 +23,7 @@ import { rowsOf } from '../../../dev/testing/rows';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { shareItems, visit } from '../../../dev/testing/sharing';
 import { addFiles, namesSeen, newStudio } from '../../../dev/testing/sharingStudio';
-import { addMember, removeMember } from '../../../dev/testing/team';
+import { addMember, removeMember, replaceLinks } from '../../../dev/testing/team';
 import { outgoingFile, readBack } from '../../../dev/testing/uploads';
 import { sweepUploads } from '../uploads/sweep';
 
@@ -328,8 +327,7 @@ test('removing the member who made a request gives it a new link and key, and lo
   await removeMember(account, assistant);
 
   const studio = await openWorkspace(account);
-  let fresh;
-  await renewWithdrawnRequests(studio, (link) => (fresh = link));
+  const [fresh] = await replaceLinks(account);
   await expect(openDrop(server, old.url, 'Maya')).rejects.toMatchObject({ code: 'link_revoked' });
   await (await openDrop(server, fresh!.url, 'Maya')).send([text('after.pdf')]);
   await adoptArrivals(studio);

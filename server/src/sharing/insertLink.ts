@@ -8,15 +8,26 @@ import type { Database } from '../db/database';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { hashToken } from '../http/tokens';
 import { requireRole } from '../workspaces/access';
-import { idTaken } from '../workspaces/beginChange';
-import { holdCurrentKey } from '../workspaces/workspaceLock';
+import { idTaken, requireCurrentKey, type LockedWorkspace } from '../workspaces/beginChange';
+import { lockWorkspace } from '../workspaces/workspaceLock';
 import { announceLink } from './announce';
 import { hashPasscode } from './passcodes';
 
 type Gates = Pick<
   typeof shareLinks.$inferInsert,
-  'recipients' | 'expiresAt' | 'rights' | 'passcodeHash' | 'isPreview'
+  'recipients' | 'recipientsAddedBy' | 'expiresAt' | 'rights' | 'passcodeHash' | 'isPreview'
 >;
+
+/** Takes the lock that a removal takes, so that it either sees what follows or has ended access. */
+export async function lockAsEditor(
+  tx: Database,
+  caller: Caller,
+  workspaceId: string,
+): Promise<LockedWorkspace> {
+  const workspace = await lockWorkspace(tx, workspaceId);
+  await requireRole(tx, caller, workspaceId, 'editor');
+  return workspace;
+}
 
 /** A share made before the key last rotated takes no new link, since a removed member knows it. */
 export async function storeLink(
@@ -30,8 +41,7 @@ export async function storeLink(
     .from(shares)
     .where(eq(shares.id, link.shareId));
   if (!share) throw notFound('share');
-  await requireRole(tx, caller, share.workspaceId, 'editor');
-  await holdCurrentKey(tx, share.workspaceId, share.keyVersion);
+  requireCurrentKey(await lockAsEditor(tx, caller, share.workspaceId), share.keyVersion);
 
   const { userId } = caller;
   const now = ctx.clock.now();
@@ -59,5 +69,6 @@ export async function insertLink(
 ): Promise<void> {
   const passcodeHash = passcode === null ? null : await hashPasscode(passcode);
   const rights = { ...STANDARD_RIGHTS, ...givenRights({ allowDownload, rights: link.rights }) };
-  await storeLink(ctx, tx, caller, { ...link, rights, passcodeHash });
+  const recipientsAddedBy = Object.fromEntries(link.recipients.map((one) => [one, caller.userId]));
+  await storeLink(ctx, tx, caller, { ...link, recipientsAddedBy, rights, passcodeHash });
 }

@@ -10,12 +10,10 @@ import { givenRights, STANDARD_RIGHTS } from '@glassine/core/rules/linkRights';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
-import { onlyRow } from '../db/database';
+import { onlyRow, type Database } from '../db/database';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { requireSealedNames } from '../galleries/items';
 import { spend } from '../limits/rateLimit';
-import { requireRole } from '../workspaces/access';
-import { lockWorkspace } from '../workspaces/workspaceLock';
 import {
   requireDeliveryLink,
   requireLink,
@@ -25,7 +23,7 @@ import {
 } from './access';
 import { announceLink, recheckVisitors } from './announce';
 import { revokeLinks } from './endShares';
-import { insertLink, storeLink } from './insertLink';
+import { insertLink, lockAsEditor, storeLink } from './insertLink';
 import { NEW_LINKS } from './limits';
 import { hashPasscode } from './passcodes';
 
@@ -56,22 +54,29 @@ export async function addPreviewLink(
   await ctx.db.transaction((tx) => storeLink(ctx, tx, caller, { ...keys, ...gates }));
 }
 
+/** Records that the caller has had a hand in the link, and reads it again under the lock. */
+async function holdLink(
+  ctx: Context,
+  tx: Database,
+  caller: Caller,
+  link: LinkRow,
+): Promise<LinkRow> {
+  await lockAsEditor(tx, caller, link.workspaceId);
+  const current = await requireLink(tx, caller, link.id, 'editor');
+  await tx
+    .insert(linkHolders)
+    .values({ linkId: link.id, userId: caller.userId, takenAt: ctx.clock.now() })
+    .onConflictDoNothing();
+  return current;
+}
+
 export async function handOutSecret(
   ctx: Context,
   caller: Caller,
   linkId: string,
 ): Promise<LinkRow> {
   const link = await requireLink(ctx.db, caller, linkId, 'editor');
-  await ctx.db.transaction(async (tx) => {
-    // Under the lock that a removal takes, so that it either sees this record or has ended access.
-    await lockWorkspace(tx, link.workspaceId);
-    await requireRole(tx, caller, link.workspaceId, 'editor');
-    await tx
-      .insert(linkHolders)
-      .values({ linkId, userId: caller.userId, takenAt: ctx.clock.now() })
-      .onConflictDoNothing();
-  });
-  return link;
+  return ctx.db.transaction((tx) => holdLink(ctx, tx, caller, link));
 }
 
 export async function shareOfLink(
@@ -90,8 +95,8 @@ export async function updateLink(
   linkId: string,
   { passcode, recipients, expiresAt, ...given }: Partial<LinkSettings>,
 ): Promise<void> {
-  const { targetId } = await requireDeliveryLink(ctx.db, caller, linkId);
-  if (given.rights?.sectionIds) await requireSealedNames(ctx.db, targetId);
+  const link = await requireDeliveryLink(ctx.db, caller, linkId);
+  if (given.rights?.sectionIds) await requireSealedNames(ctx.db, link.targetId);
   requireFuture(ctx, expiresAt);
   const changes = {
     recipients,
@@ -101,7 +106,15 @@ export async function updateLink(
     passcodeHash: passcode && (await hashPasscode(passcode)),
   };
   await ctx.db.transaction(async (tx) => {
-    await tx.update(shareLinks).set(changes).where(eq(shareLinks.id, linkId));
+    const before = await holdLink(ctx, tx, caller, link);
+    const adderOf = (address: string): string | undefined =>
+      before.recipients.includes(address) ? before.recipientsAddedBy[address] : caller.userId;
+    const recipientsAddedBy =
+      recipients && Object.fromEntries(recipients.map((address) => [address, adderOf(address)]));
+    await tx
+      .update(shareLinks)
+      .set({ ...changes, recipientsAddedBy })
+      .where(eq(shareLinks.id, linkId));
     await recheckVisitors(tx, [linkId]);
     await announceLink(tx, linkId);
   });
@@ -122,19 +135,26 @@ export async function swapLink(
   linkId: string,
   keys: NewLinkKeys,
 ): Promise<void> {
-  const { workspaceId, recipients, expiresAt, rights, passcodeHash } = await requireDeliveryLink(
-    ctx.db,
-    caller,
-    linkId,
-  );
+  const { workspaceId } = await requireDeliveryLink(ctx.db, caller, linkId);
   const share = await requireShare(ctx.db, caller, keys.shareId);
   if (share.workspaceId !== workspaceId) throw notFound('share');
   await spend(ctx, NEW_LINKS, caller.userId);
 
   await ctx.db.transaction(async (tx) => {
+    await lockAsEditor(tx, caller, workspaceId);
+    const old = await requireDeliveryLink(tx, caller, linkId);
+    if (old.withdrawnAt !== null && !old.isReplacementApproved && old.replacedById === null) {
+      throw new ApiError(409, 'needs_review', 'The owner has to review this link first, in Team.');
+    }
+    if (old.revokedAt !== null && old.withdrawnAt === null && old.replacedById === null) {
+      // It may have lost its last recipient, and its replacement would then be open to anyone.
+      throw notFound('link');
+    }
+    const { recipients, recipientsAddedBy, expiresAt, rights, passcodeHash } = old;
     await storeLink(ctx, tx, caller, {
       ...keys,
       recipients,
+      recipientsAddedBy,
       expiresAt,
       rights,
       passcodeHash,

@@ -16,7 +16,6 @@ import {
 import { owedGrants } from './owedGrants';
 import { addShare, addToShare, folderShares } from './shares';
 import { sweepShares } from './sweep';
-import { withdrawnLinks } from './withdrawMemberLinks';
 
 export const sharingArea: Area = {
   routes: [
@@ -40,9 +39,6 @@ export const sharingArea: Area = {
       const { rows, next } = await listRows(ctx, linkRows, call);
       return { links: rows, next };
     }),
-    route(api.listWithdrawnLinks, (ctx, { caller, params, query }) =>
-      withdrawnLinks(ctx, caller, params.id, query.after),
-    ),
     route(api.listLinkVisitors, (ctx, { caller, params, query }) =>
       linkVisitors(ctx, caller, params.id, query.after),
     ),

@@ -7,7 +7,7 @@ import { files } from '../db/schema/uploads';
 import { memberships, workspaces } from '../db/schema/workspaces';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
-import { withdrawMemberLinks } from '../sharing/withdrawMemberLinks';
+import { removeRecipients, withdrawMemberLinks } from '../sharing/withdrawMemberLinks';
 import { cancelAwaiting } from '../signatures/endRequest';
 import { dropUnfinished } from '../uploads/dropFiles';
 
@@ -36,7 +36,8 @@ export async function endMembership(
     .update(memberships)
     .set({ removedAt: ctx.clock.now() })
     .where(and(isMemberOf(workspaceId), eq(memberships.userId, userId)));
-  await withdrawMemberLinks(ctx, tx, workspaceId, { userId, emails });
+  await removeRecipients(ctx, tx, workspaceId, emails);
+  await withdrawMemberLinks(ctx, tx, workspaceId, userId);
   await cancelAwaiting(ctx, tx, workspaceId, [userId]);
   await dropUnfinished(tx, eq(files.workspaceId, workspaceId), eq(files.uploaderId, userId));
   await publish(tx, `user:${userId}`, ACCESS_CHANGED);

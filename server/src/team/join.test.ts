@@ -1,9 +1,9 @@
 import type { Account } from '@glassine/core/accounts/account';
-import { claimInvitation, leaveStudio } from '@glassine/core/api/contracts/team';
+import { leaveStudio } from '@glassine/core/api/contracts/team';
 import { toBase64 } from '@glassine/core/bytes';
 import { DAY } from '@glassine/core/clock';
 import { changeRole, confirmTeammate, inviteTeammate } from '@glassine/core/team/manageTeam';
-import { joinStudio, loadStudios } from '@glassine/core/team/studios';
+import { joinStudio, loadInvitation, loadStudios } from '@glassine/core/team/studios';
 import { loadTeam } from '@glassine/core/team/team';
 import { loadWorkspaces } from '@glassine/core/workspaces/loadWorkspaces';
 import { afterAll, expect, test } from 'vitest';
@@ -51,16 +51,22 @@ test('someone with no account joins, and sees the offered workspace only once co
   expect((await openWorkspace(member, workspace.id)).library.get(file.id)?.name).toBe('cover.jpg');
 });
 
-test('the mailed token lets one account with another address take the invitation', async () => {
-  const [owner, hidden, late] = await Promise.all([signUp(server), signUp(server), signUp(server)]);
-  const email = newEmail();
-  await inviteTeammate(owner, email, {});
-  const body = { token: await tokenMailedTo(email) };
-  await expect(owner.api.call(claimInvitation, { body })).rejects.toMatchObject({ status: 409 });
-  await hidden.api.call(claimInvitation, { body });
-  await expect(late.api.call(claimInvitation, { body })).rejects.toMatchObject({ status: 404 });
-  await joinStudio(hidden, await studioOf(hidden, owner));
+test('the mailed link takes nothing until one account, of any address, accepts', async () => {
+  const [owner, invited, other, hidden] = await Promise.all([1, 2, 3, 4].map(() => signUp(server)));
+  await inviteTeammate(owner, invited.email, {});
+  const token = await tokenMailedTo(invited.email);
+  const GONE = { status: 404 };
+  await expect(loadInvitation(owner, token)).rejects.toMatchObject({ status: 409 });
+
+  const seen = await loadInvitation(other, token);
+  expect(await loadStudios(other)).toEqual([]);
+  expect(await loadStudios(invited)).toMatchObject([{ status: 'invited' }]);
+  await expect(joinStudio(other, { ...seen, mailed: undefined })).rejects.toMatchObject(GONE);
+
+  await joinStudio(hidden, await loadInvitation(hidden, token));
   expect((await teammateOf(owner, hidden)).person.email).toBe(hidden.email);
+  await expect(joinStudio(other, seen)).rejects.toMatchObject(GONE);
+  await expect(loadInvitation(other, token)).rejects.toMatchObject(GONE);
 });
 
 test('an invitation expires after fourteen days, can be sent again, and can be declined', async () => {

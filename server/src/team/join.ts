@@ -34,6 +34,18 @@ export async function lockInvitation(tx: Database, which: SQL | undefined): Prom
   return teammate;
 }
 
+const toStudio = ({
+  id,
+  ownerKeyPin,
+  memberKeyPin,
+  owner,
+}: Teammate & { owner: User }): StudioRow => ({
+  id,
+  owner: toPerson(owner),
+  ownerKeyPin,
+  confirmed: memberKeyPin !== null,
+});
+
 export async function studiosOf(
   ctx: Context,
   caller: Caller,
@@ -52,58 +64,64 @@ export async function studiosOf(
         .orderBy(...orderBy)
         .limit(limit),
   );
-  const studios = rows.map(({ id, ownerKeyPin, memberKeyPin, owner }) => ({
-    id,
-    owner: toPerson(owner),
-    ownerKeyPin,
-    confirmed: memberKeyPin !== null,
-  }));
-  return { studios, next };
+  return { studios: rows.map(toStudio), next };
 }
 
-async function take(
-  tx: Database,
+async function requireNotInTeam(
+  db: Database,
   { id, ownerId }: Teammate,
   memberId: string,
-  ownerKeyPin?: string,
 ): Promise<void> {
   const twice = and(
     eq(teammates.memberId, memberId),
     eq(teammates.ownerId, ownerId),
     ne(teammates.id, id),
   );
-  if (ownerId === memberId || (await tx.$count(teammates, twice))) throw alreadyInTeam();
-  await tx.update(teammates).set({ memberId, ownerKeyPin }).where(eq(teammates.id, id));
-  await announceTeam(tx, { ownerId, memberId });
+  if (ownerId === memberId || (await db.$count(teammates, twice))) throw alreadyInTeam();
 }
 
-/** For someone whose account has another address, as with Apple's hidden ones. */
-export function claim(ctx: Context, { userId }: Caller, token: string): Promise<{ id: string }> {
-  return ctx.db.transaction(async (tx) => {
-    const teammate = await lockInvitation(
-      tx,
-      and(
-        eq(teammates.tokenHash, hashToken(token)),
-        gt(teammates.expiresAt, ctx.clock.now()),
-        or(isNull(teammates.memberId), eq(teammates.memberId, userId)),
-      ),
-    );
-    await take(tx, teammate, userId);
-    return { id: teammate.id };
-  });
+/** The mailed token stands in for the invited address, which Apple may have hidden. */
+const isOpenedBy = (ctx: Context, token: string, userId: string): SQL | undefined =>
+  and(
+    eq(teammates.tokenHash, hashToken(token)),
+    or(
+      and(isNull(teammates.memberId), gt(teammates.expiresAt, ctx.clock.now())),
+      eq(teammates.memberId, userId),
+    ),
+  );
+
+export async function invitationOf(
+  ctx: Context,
+  { userId }: Caller,
+  token: string,
+): Promise<StudioRow & { sentTo: string }> {
+  const [teammate] = await ctx.db
+    .select()
+    .from(teammates)
+    .where(isOpenedBy(ctx, token, userId));
+  if (!teammate) throw notFound('invitation');
+  await requireNotInTeam(ctx.db, teammate, userId);
+  const owner = await loadUser(ctx.db, teammate.ownerId);
+  return { ...toStudio({ ...teammate, owner }), sentTo: teammate.email };
 }
 
 export function accept(
   ctx: Context,
   caller: Caller,
   id: string,
-  ownerKeyPin: string,
+  { ownerKeyPin, token }: { ownerKeyPin: string; token?: string },
 ): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     const member = await loadUser(tx, caller.userId);
-    const teammate = await lockInvitation(tx, and(eq(teammates.id, id), concerns(ctx, member)));
+    const isTheirs = token ? isOpenedBy(ctx, token, member.id) : concerns(ctx, member);
+    const teammate = await lockInvitation(tx, and(eq(teammates.id, id), isTheirs));
     if (teammate.ownerKeyPin !== null) return;
-    await take(tx, teammate, member.id, ownerKeyPin);
+    await requireNotInTeam(tx, teammate, member.id);
+    await tx
+      .update(teammates)
+      .set({ memberId: member.id, ownerKeyPin })
+      .where(eq(teammates.id, id));
+    await announceTeam(tx, { ownerId: teammate.ownerId, memberId: member.id });
     await enqueue(tx, sendLetter, {
       to: (await loadUser(tx, teammate.ownerId)).email,
       subject: `${member.displayName || member.email} accepted your invitation`,

@@ -9,6 +9,7 @@ import { isMembershipOf } from '../workspaces/access';
 import { beginChange } from '../workspaces/beginChange';
 import { endMembership } from './endMembership';
 import { concerns, lockInvitation } from './join';
+import { askForReview } from './memberLinks';
 import { announceTeam, type Teammate } from './teamLock';
 
 export async function sharedWorkspaceIds(
@@ -41,6 +42,7 @@ export async function depart(
       .set({ rotationOwed: true })
       .where(eq(rosters.workspaceId, workspaceId));
   }
+  if (workspaceIds.length > 0) await askForReview(ctx, tx, teammate.ownerId, userId);
   await tx.delete(teammates).where(eq(teammates.id, teammate.id));
   await announceTeam(tx, { ownerId: teammate.ownerId, memberId: userId });
 }

@@ -8,6 +8,7 @@ import { rosters, teammates } from '../db/schema/team';
 import { memberships, workspaceKeys, workspaces } from '../db/schema/workspaces';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
+import { withdrawMemberLinks } from '../sharing/withdrawMemberLinks';
 import { cancelAwaiting } from '../signatures/endRequest';
 import { requireRole } from '../workspaces/access';
 import { beginChange, type LockedWorkspace } from '../workspaces/beginChange';
@@ -18,11 +19,11 @@ async function checkChange(
   tx: Database,
   workspace: LockedWorkspace,
   change: RosterChange,
-): Promise<{ dropped: string[]; added: string[] }> {
+): Promise<{ dropped: string[]; added: string[]; demoted: string[] }> {
   const listed = change.members.map(({ userId }) => userId);
   const [roster] = await tx.select().from(rosters).where(eq(rosters.workspaceId, workspace.id));
   const current = await tx
-    .select({ userId: memberships.userId })
+    .select({ userId: memberships.userId, role: memberships.role })
     .from(memberships)
     .where(and(isMemberOf(workspace.id), ne(memberships.role, 'owner')));
   const confirmed = await tx.$count(
@@ -43,7 +44,11 @@ async function checkChange(
   ) {
     throw staleTeam();
   }
-  return { dropped, added: listed.filter((id) => !current.some(({ userId }) => userId === id)) };
+  const roleBefore = new Map(current.map(({ userId, role }) => [userId, role]));
+  const demoted = change.members.flatMap(({ userId, role }) =>
+    role === 'viewer' && roleBefore.get(userId) === 'editor' ? userId : [],
+  );
+  return { dropped, added: listed.filter((id) => !roleBefore.has(id)), demoted };
 }
 
 async function rotate(
@@ -100,8 +105,9 @@ export async function writeRosters(
   }
   for (const [workspace, change] of locked) {
     const { workspaceId, version, sealedRoster } = change;
-    const { dropped, added } = await checkChange(tx, workspace, change);
+    const { dropped, added, demoted } = await checkChange(tx, workspace, change);
     for (const userId of dropped) await endMembership(ctx, tx, workspaceId, userId);
+    for (const userId of demoted) await withdrawMemberLinks(ctx, tx, workspaceId, userId);
     for (const userId of added) await publish(tx, `user:${userId}`, ACCESS_CHANGED);
     await rotate(ctx, tx, change);
     await admit(ctx, tx, change);

@@ -92,6 +92,15 @@ export const signOut = endpoint({
   response: done,
 });
 
+export const finishSignOut = endpoint({
+  summary: 'End a session whose device signed out offline, by a hash of its token',
+  method: 'POST',
+  path: '/auth/sign-outs',
+  access: 'public',
+  body: z.object({ proof: z.hex().length(64) }),
+  response: done,
+});
+
 export const getProfile = endpoint({
   summary: 'Read the account',
   method: 'GET',

@@ -194,16 +194,6 @@ export const listLinks = endpoint({
   response: z.object({ links: z.array(linkRow), next }),
 });
 
-export const listWithdrawnLinks = endpoint({
-  summary: 'List the links that a member’s removal ended and that await replacing',
-  method: 'GET',
-  path: '/workspaces/:id/withdrawn-links',
-  access: 'unlocked',
-  params: byId,
-  query: pageQuery,
-  response: z.object({ linkIds: z.array(id), next }),
-});
-
 export const getLinkShare = endpoint({
   summary: 'Read a link’s wrapped share key, which says what its target is',
   method: 'GET',

@@ -1,12 +1,14 @@
 import * as z from 'zod';
+import { TARGET_TYPES } from '../../crypto/shareKeys';
 import { publicKeyBytes } from './accounts';
 import { endpoint } from './endpoint';
-import { byId, bytes, done, email, id, time, wrappedKeyBytes } from './fields';
+import { byId, bytes, count, done, email, id, time, wrappedKeyBytes } from './fields';
 import { next, pageQuery } from './paging';
 import { keyVersion } from './workspaces';
 
 export const MAX_TEAMMATES = 50;
 const MAX_WORKSPACES = 100;
+const MAX_DECISIONS = 10_000;
 const ROSTERS_BODY_BYTES = 4 * 1024 * 1024;
 
 export const MEMBER_ROLES = ['editor', 'viewer'] as const;
@@ -15,6 +17,7 @@ export type MemberRole = z.infer<typeof memberRole>;
 
 const sealedList = bytes(16 * 1024);
 const pin = bytes(2048);
+const token = z.string().max(128);
 
 const person = z.object({
   userId: id,
@@ -60,6 +63,36 @@ export type RosterChange = z.infer<typeof rosterChange>;
 
 const withRosters = z.object({ rosters: z.array(rosterChange).max(MAX_WORKSPACES) });
 
+/** A link that a member made, changed or copied, or that has an address which they added. */
+const memberLink = z.object({
+  id,
+  workspaceId: id,
+  targetType: z.enum(TARGET_TYPES),
+  firstTargetId: id,
+  targetCount: count,
+  recipients: z.array(z.string()),
+  addedByThem: z.array(z.string()),
+  isMadeByThem: z.boolean(),
+  /** The owner has seen it, and one of their devices has yet to replace it. */
+  isReplacementApproved: z.boolean(),
+  createdAt: time,
+});
+export type MemberLink = z.infer<typeof memberLink>;
+
+const linkDecision = z.object({
+  id,
+  keep: z.boolean(),
+  /** The recipients that the owner saw. If anyone else can open the link, it stays undecided. */
+  shown: z.array(email),
+  /** Those of them who come off it. */
+  dropped: z.array(email),
+});
+export type LinkDecision = z.infer<typeof linkDecision>;
+
+const decisions = z.array(linkDecision).max(MAX_DECISIONS);
+const teamChange = withRosters.extend({ decisions: decisions.optional() });
+export type TeamChange = z.infer<typeof teamChange>;
+
 const studioRow = z.object({
   id,
   owner: person,
@@ -103,7 +136,7 @@ export const removeTeammate = endpoint({
   path: '/team/members/:id/removal',
   access: 'unlocked',
   params: byId,
-  body: withRosters,
+  body: teamChange,
   maxBodyBytes: ROSTERS_BODY_BYTES,
   response: done,
 });
@@ -113,7 +146,26 @@ export const putRosters = endpoint({
   method: 'PUT',
   path: '/team/rosters',
   access: 'unlocked',
-  body: withRosters,
+  body: teamChange,
+  maxBodyBytes: ROSTERS_BODY_BYTES,
+  response: done,
+});
+
+export const listMemberLinks = endpoint({
+  summary: 'List a member’s working links or, with no member, those that a departure has stopped',
+  method: 'GET',
+  path: '/team/links',
+  access: 'unlocked',
+  query: z.object({ ...pageQuery.shape, memberId: id.optional() }),
+  response: z.object({ links: z.array(memberLink), next }),
+});
+
+export const decideLinks = endpoint({
+  summary: 'Keep stopped links, or approve their replacement',
+  method: 'POST',
+  path: '/team/links/decisions',
+  access: 'unlocked',
+  body: z.object({ decisions }),
   maxBodyBytes: ROSTERS_BODY_BYTES,
   response: done,
 });
@@ -127,22 +179,23 @@ export const listStudios = endpoint({
   response: z.object({ studios: z.array(studioRow), next }),
 });
 
-export const claimInvitation = endpoint({
-  summary: 'Take an invitation by its token, whichever address it went to',
+export const findInvitation = endpoint({
+  summary: 'Read an invitation by its token, whichever address it went to, and leave it open',
   method: 'POST',
   path: '/studios/claims',
   access: 'unlocked',
-  body: z.object({ token: z.string().max(128) }),
-  response: byId,
+  body: z.object({ token }),
+  response: studioRow.extend({ sentTo: z.string() }),
 });
 
 export const acceptInvitation = endpoint({
-  summary: 'Accept an invitation and pin its owner’s key',
+  summary:
+    'Accept an invitation, with its token if it went to another address, and pin its owner’s key',
   method: 'POST',
   path: '/studios/:id/acceptance',
   access: 'unlocked',
   params: byId,
-  body: z.object({ ownerKeyPin: pin }),
+  body: z.object({ ownerKeyPin: pin, token: token.optional() }),
   response: done,
 });
 

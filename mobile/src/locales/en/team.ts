@@ -66,10 +66,47 @@ export const team = {
   removal: {
     action: 'Remove from team',
     title: 'Remove {{name}}?',
-    message:
-      'They lose access at once. Open links that they made or copied are replaced, so you may have some to send again.',
+    message: 'They lose access at once.',
+    review:
+      'They lose access at once. Each link that they had a hand in is replaced, for you to send again, unless you keep it. Untick any address that you don’t know.',
     confirm: 'Remove',
     done: '{{name}} has been removed',
+  },
+  demotion: {
+    title: 'Make {{name}} a viewer in {{workspace}}?',
+    review:
+      'Viewers can’t send links. Each one that they had a hand in is replaced, for you to send again, unless you keep it. Untick any address that you don’t know.',
+    confirm: 'Make viewer',
+  },
+  stopped: {
+    count_one: '{{count}} link to review',
+    count_other: '{{count, number}} links to review',
+    why: 'Your team has changed. Clients may be shut out until you decide.',
+    action: 'Review',
+    title: 'Review links',
+    review:
+      'Someone who no longer edits here had a hand in these. Each is replaced, for you to send again, unless you keep it. Untick any address that you don’t know.',
+    confirm: 'Confirm',
+  },
+  review: {
+    count_one: '{{count}} link',
+    count_other: '{{count, number}} links',
+    keepAll: 'Keep all',
+    replaceAll: 'Replace all',
+    request: 'File request',
+    signature: 'Signature request',
+    made: 'They made it on {{date}}',
+    touched: 'They changed or copied it',
+    anyone: 'Anyone with the link',
+    signers: 'Opens only for {{addresses}}',
+    addedByThem: 'Addresses that they added',
+    recipients: 'Who can open it',
+    outcome: 'What happens to it',
+    replace: 'Replace',
+    keep: 'Keep',
+    cancelRequest: 'Cancel request',
+    nobodyLeft: 'Nobody is left, so this link ends.',
+    stillTheirs: 'They can still use it, like anyone who has it.',
   },
   gone: { title: 'No longer here', message: 'This invitation or membership has ended.' },
   studio: {
@@ -77,6 +114,9 @@ export const team = {
     invitedHint: 'Accept, then compare your safety words with theirs.',
     accepted: 'Waiting for {{name}} to confirm',
     acceptedHint: 'Read these words to them, in person or on a call.',
+    sentTo: 'This was sent to {{sentTo}}',
+    sentToHint:
+      'You’re signed in as {{email}}. Accept only if this is the account that should join.',
     accept: 'Accept invitation',
     decline: 'Decline',
     leave: 'Leave team',
@@ -101,7 +141,7 @@ export const team = {
   },
   links: {
     title: 'Send these again',
-    hint: 'Someone who has left your team held these links, so each has a new address.',
+    hint: 'These links were replaced when your team changed, and the old ones no longer work.',
     copy: 'Copy',
     copyNamed: 'Copy the link to {{title}}',
     copied: 'Link copied',

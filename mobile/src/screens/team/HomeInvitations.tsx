@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/feedback/Banner';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLinksToResend, useStudios, useTeammates } from '../../state/team/useTeam';
+import { LinksToReview } from './LinksToReview';
 
 /** Whatever a team is waiting for this person to do. */
 export function HomeInvitations(): ReactNode {
@@ -39,6 +40,7 @@ export function HomeInvitations(): ReactNode {
           }}
         />
       ))}
+      <LinksToReview />
       {links.length > 0 && (
         <Banner
           tone="warning"

@@ -1,23 +1,29 @@
-import { claimInvitation } from '@glassine/core/api/contracts/team';
+import { isApiError } from '@glassine/core/api/errors';
+import { loadInvitation } from '@glassine/core/team/studios';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/types';
 import { useAccount } from '../../state/accounts/useAccount';
+import { teamKey } from '../../state/team/useTeam';
 import { AbsentPersonPage } from './PersonPage';
-import { StudioScreen } from './StudioScreen';
+import { StudioPage } from './StudioScreen';
+
+function nullIfEnded(error: unknown): null {
+  if (isApiError(error, 'not_found')) return null;
+  throw error;
+}
 
 /** Where an invitation's email leads. */
 export function JoinScreen({ route }: ScreenProps<{ token?: string } | undefined>): ReactNode {
-  const { api } = useAccount();
+  const account = useAccount();
   const token = route.params?.token ?? '';
-  const claim = useQuery({
-    queryKey: ['invitation', token],
-    queryFn: () => api.call(claimInvitation, { body: { token } }),
-    staleTime: Infinity,
+  const invitation = useQuery({
+    queryKey: [...teamKey, 'invitation', token],
+    queryFn: () => loadInvitation(account, token).catch(nullIfEnded),
   });
-  return claim.data ? (
-    <StudioScreen route={{ params: claim.data }} />
+  return invitation.data ? (
+    <StudioPage studio={invitation.data} />
   ) : (
-    <AbsentPersonPage query={claim} />
+    <AbsentPersonPage query={invitation} />
   );
 }

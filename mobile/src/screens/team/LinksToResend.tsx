@@ -7,6 +7,7 @@ import { Button } from '../../components/controls/Button';
 import { toast } from '../../components/feedback/toast';
 import { FieldNote } from '../../components/form/Field';
 import { Row } from '../../components/rows/Row';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { useVault } from '../../state/accounts/useAccount';
 import { useLinksToResend, useTeamChange } from '../../state/team/useTeam';
@@ -14,6 +15,7 @@ import { useLinksToResend, useTeamChange } from '../../state/team/useTeam';
 export function LinksToResend(): ReactNode {
   const { t } = useTranslation(['team', 'common']);
   const { copyText } = useServices();
+  const { navigate } = useAppNavigation();
   const vault = useVault();
   const links = useLinksToResend();
   const change = useTeamChange();
@@ -30,12 +32,14 @@ export function LinksToResend(): ReactNode {
       }}
     >
       <Group>
-        {links.map(({ title, url }) => (
+        {links.map(({ title, url, linkId, recipients }) => (
           <Row
             key={url}
             icon="link-outline"
             tone="warning"
             title={title}
+            subtitle={recipients?.join(', ')}
+            onPress={linkId ? () => navigate('Link', { id: linkId }) : undefined}
             action={
               <Button
                 small

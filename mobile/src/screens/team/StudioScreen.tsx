@@ -8,12 +8,13 @@ import { Banner } from '../../components/feedback/Banner';
 import { confirm } from '../../components/sheet/ask';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation, useOpenTab } from '../../navigation/useAppNavigation';
+import { useAccount } from '../../state/accounts/useAccount';
 import { useStudios, useTeamChange } from '../../state/team/useTeam';
 import { useSwitchWorkspace, useWorkspaces } from '../../state/workspaces/useWorkspace';
 import { AccessField } from './AccessField';
 import { AbsentPersonPage, PersonPage, SafetyWords } from './PersonPage';
 
-function StudioActions({ studio }: { studio: Studio }): ReactNode {
+function StudioActions({ studio, mayLeave }: { studio: Studio; mayLeave: boolean }): ReactNode {
   const { t } = useTranslation('team');
   const { goBack } = useAppNavigation();
   const joining = useTeamChange();
@@ -40,12 +41,14 @@ function StudioActions({ studio }: { studio: Studio }): ReactNode {
           onPress={() => joining.mutate((account) => joinStudio(account, studio))}
         />
       )}
-      <Button
-        variant="dangerPlain"
-        label={t(isInvited ? 'studio.decline' : 'studio.leave')}
-        busy={leaving.isPending}
-        onPress={leave}
-      />
+      {mayLeave && (
+        <Button
+          variant="dangerPlain"
+          label={t(isInvited ? 'studio.decline' : 'studio.leave')}
+          busy={leaving.isPending}
+          onPress={leave}
+        />
+      )}
     </>
   );
 }
@@ -66,12 +69,13 @@ function Granted({ ownerId }: { ownerId: string }): ReactNode {
   return <AccessField workspaces={workspaces} access={access} onOpen={open} />;
 }
 
-export function StudioScreen({ route }: ScreenProps<{ id: string }>): ReactNode {
+export function StudioPage({ studio }: { studio: Studio }): ReactNode {
   const { t } = useTranslation('team');
-  const studios = useStudios();
-  const studio = studios.data?.find(({ id }) => id === route.params.id);
-  if (!studio) return <AbsentPersonPage query={studios} />;
-  const { owner, status, safetyWords } = studio;
+  const { email } = useAccount();
+  const { owner, status, safetyWords, mailed } = studio;
+  const sentTo = mailed?.sentTo ?? email;
+  // Such an invitation may be someone else's, and so is not this account's to decline.
+  const wentElsewhere = status === 'invited' && sentTo !== email;
   const name = personName(owner);
 
   return (
@@ -79,7 +83,7 @@ export function StudioScreen({ route }: ScreenProps<{ id: string }>): ReactNode 
       title={t(status === 'member' ? 'title' : 'invitation')}
       name={name}
       email={owner.email}
-      footer={<StudioActions studio={studio} />}
+      footer={<StudioActions studio={studio} mayLeave={!wentElsewhere} />}
     >
       {status === 'member' ? (
         <Granted ownerId={owner.userId} />
@@ -90,7 +94,21 @@ export function StudioScreen({ route }: ScreenProps<{ id: string }>): ReactNode 
           message={t(`studio.${status}Hint`)}
         />
       )}
+      {wentElsewhere && (
+        <Banner
+          tone="warning"
+          icon="mail-outline"
+          title={t('studio.sentTo', { sentTo })}
+          message={t('studio.sentToHint', { email })}
+        />
+      )}
       <SafetyWords words={safetyWords} hint={t('words.reference', { name })} />
     </PersonPage>
   );
+}
+
+export function StudioScreen({ route }: ScreenProps<{ id: string }>): ReactNode {
+  const studios = useStudios();
+  const studio = studios.data?.find(({ id }) => id === route.params.id);
+  return studio ? <StudioPage studio={studio} /> : <AbsentPersonPage query={studios} />;
 }

@@ -14,6 +14,7 @@ import { useStudios, useTeammates, useUnreadablePeople } from '../../state/team/
 import { useIsWide } from '../../theme';
 import { InviteSheet } from './InviteSheet';
 import { LinksToResend } from './LinksToResend';
+import { LinksToReview } from './LinksToReview';
 import { StudioRow, TeammateRow } from './PeopleRows';
 
 const ORDER = ['accepted', 'member', 'invited'] as const;
@@ -67,6 +68,7 @@ export function TeamScreen(): ReactNode {
       }
       onRefresh={() => Promise.all([teammates.refetch(), studios.refetch()])}
     >
+      <LinksToReview />
       <LinksToResend />
       {teammates.data ? <Teammates teammates={teammates.data} /> : <Pending query={teammates} />}
       <Studios studios={studios.data ?? []} />

@@ -1,5 +1,6 @@
 import type { MemberRole } from '@glassine/core/api/contracts/team';
 import { changeRole, confirmTeammate, inviteTeammate } from '@glassine/core/team/manageTeam';
+import { linksHeldBy, type Loss } from '@glassine/core/team/memberLinks';
 import {
   personName,
   withRole,
@@ -8,6 +9,7 @@ import {
   type TeamAccess,
 } from '@glassine/core/team/team';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
@@ -16,15 +18,17 @@ import { toast } from '../../components/feedback/toast';
 import { confirm } from '../../components/sheet/ask';
 import { formatDate } from '../../locales/format';
 import type { ScreenProps } from '../../navigation/types';
+import { useAccount } from '../../state/accounts/useAccount';
 import { useOwnWorkspaces, useTeamChange, useTeammates } from '../../state/team/useTeam';
 import { AccessField } from './AccessField';
+import { LinkReviewSheet, type LinkReview } from './LinkReviewSheet';
 import { AbsentPersonPage, PersonPage, SafetyWords } from './PersonPage';
-import { useRemoval } from './useRemoval';
+import { useRemove, useWithdrawal } from './useRemoval';
 
 function InvitedPage({ teammate }: { teammate: Invited }): ReactNode {
   const { t } = useTranslation('team');
   const change = useTeamChange();
-  const removal = useRemoval(teammate);
+  const withdrawal = useWithdrawal(teammate);
   const { email, access, expired, expiresAt } = teammate;
   const resend = (): void =>
     change.mutate((account) =>
@@ -33,7 +37,7 @@ function InvitedPage({ teammate }: { teammate: Invited }): ReactNode {
   const footer = (
     <>
       <Button label={t('invite.resend')} busy={change.isPending} onPress={resend} />
-      <Button variant="dangerPlain" label={t('withdrawal.action')} {...removal} />
+      <Button variant="dangerPlain" label={t('withdrawal.action')} {...withdrawal} />
     </>
   );
 
@@ -54,7 +58,7 @@ function InvitedPage({ teammate }: { teammate: Invited }): ReactNode {
 function CandidatePage({ teammate }: { teammate: Joined }): ReactNode {
   const { t } = useTranslation('team');
   const change = useTeamChange();
-  const removal = useRemoval(teammate);
+  const withdrawal = useWithdrawal(teammate);
   const name = personName(teammate.person);
   const [access, setAccess] = useState(teammate.access);
   const admit = (): void =>
@@ -71,7 +75,7 @@ function CandidatePage({ teammate }: { teammate: Joined }): ReactNode {
         busy={change.isPending}
         onPress={admit}
       />
-      <Button variant="dangerPlain" label={t('words.refuse')} {...removal} />
+      <Button variant="dangerPlain" label={t('words.refuse')} {...withdrawal} />
     </>
   );
 
@@ -89,22 +93,43 @@ function CandidatePage({ teammate }: { teammate: Joined }): ReactNode {
 
 function MemberPage({ teammate }: { teammate: Joined }): ReactNode {
   const { t } = useTranslation('team');
+  const owner = useAccount();
   const change = useTeamChange();
-  const removal = useRemoval(teammate);
-  const [hoped, setHoped] = useState<TeamAccess>({});
-  const access = change.isPending ? hoped : teammate.access;
+  const remove = useRemove(teammate);
+  const [hoped, setHoped] = useState<TeamAccess>();
+  const [review, setReview] = useState<LinkReview>();
+  const access = (change.isPending && hoped) || teammate.access;
   const name = personName(teammate.person);
 
-  async function setRole(workspace: Workspace, role: MemberRole | null): Promise<void> {
-    const question = {
-      title: t('access.withdrawTitle', { name, workspace: workspace.name }),
-      message: t('removal.message'),
-      confirmLabel: t('removal.confirm'),
-      destructive: true,
-    };
-    if (role === null && !(await confirm(question))) return;
-    setHoped(withRole(access, workspace.id, role));
-    change.mutate((account) => changeRole(account, teammate.person, workspace.id, role));
+  /** Shows the links that the loss would stop. With none, only losing access needs a question. */
+  const takeAway = useMutation({
+    mutationFn: (asked: Loss & Pick<LinkReview, 'title' | 'onConfirm'>) =>
+      linksHeldBy(owner, teammate, asked),
+    onError: (error) => toast.error(error),
+    async onSuccess(links, { title, onConfirm, staysViewer }) {
+      const words = staysViewer ? 'demotion' : 'removal';
+      const question = { title, confirmLabel: t(`${words}.confirm`), destructive: !staysViewer };
+      if (links.length > 0) {
+        setReview({ ...question, message: t(`${words}.review`), links, onConfirm });
+      } else if (staysViewer || (await confirm({ ...question, message: t('removal.message') }))) {
+        change.mutate((account) => onConfirm(account, []));
+      }
+    },
+  });
+
+  function setRole({ id, name: workspace }: Workspace, role: MemberRole | null): void {
+    const onConfirm: LinkReview['onConfirm'] = (account, decisions) =>
+      changeRole(account, teammate.person, id, role, decisions);
+    const staysViewer = role === 'viewer' && access[id] === 'editor';
+    setHoped(withRole(access, id, role));
+    if (role !== null && !staysViewer) return change.mutate((account) => onConfirm(account, []));
+    const title = t(staysViewer ? 'demotion.title' : 'access.withdrawTitle', { name, workspace });
+    takeAway.mutate({ workspaceId: id, staysViewer, title, onConfirm });
+  }
+
+  function removeFromTeam(): void {
+    setHoped(undefined);
+    takeAway.mutate({ title: t('removal.title', { name }), onConfirm: remove });
   }
 
   return (
@@ -112,10 +137,18 @@ function MemberPage({ teammate }: { teammate: Joined }): ReactNode {
       title={t('member')}
       name={name}
       email={teammate.person.email}
-      footer={<Button variant="dangerPlain" label={t('removal.action')} {...removal} />}
+      footer={
+        <Button
+          variant="dangerPlain"
+          label={t('removal.action')}
+          busy={!hoped && (takeAway.isPending || change.isPending)}
+          onPress={removeFromTeam}
+        />
+      }
     >
       <AccessField workspaces={useOwnWorkspaces()} access={access} onChange={setRole} />
       <SafetyWords words={teammate.safetyWords} hint={t('words.reference', { name })} />
+      {review && <LinkReviewSheet review={review} onClosed={() => setReview(undefined)} />}
     </PersonPage>
   );
 }

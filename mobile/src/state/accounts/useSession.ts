@@ -4,6 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useState } from 'react';
 import { useServices } from '../../services/useServices';
 import { useProvided } from '../../useProvided';
+import { useNewScheduler } from '../background/useScheduler';
 import { useAppDispatch, useAppSelector } from '../store';
 import { sessionChanged, signedOut } from './sessionSlice';
 import { wipeDevice } from './wipes';
@@ -31,6 +32,8 @@ export function useStartedSession(): DeviceSession {
       }),
   );
   useEffect(() => void session.start(), [session]);
+  const scheduler = useNewScheduler();
+  useEffect(() => scheduler.add(session.sendingSignOuts), [scheduler, session]);
 
   // In an effect, because by then the app has unmounted and cannot fill the stores again.
   const { stage } = useSessionState();

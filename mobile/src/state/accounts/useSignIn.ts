@@ -11,14 +11,39 @@ import {
   type Provider,
 } from '@glassine/core/api/contracts/accountsIdentity';
 import { isApiError, offline } from '@glassine/core/api/errors';
+import { ignoreFailure } from '@glassine/core/pacing';
+import {
+  formatAwaitedCode,
+  parseAwaitedCode,
+  type AwaitedCode,
+} from '@glassine/core/rules/awaitedCode';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../services/useServices';
 import { useSession } from './useSession';
 
-/** An address that has been mailed a code, perhaps to finish an Apple or Google sign-in. */
-export interface AwaitedCode {
-  email: string;
-  linkToken?: string;
+const AWAITED_CODE = 'glassine.awaitedCode';
+
+/** The code that was awaited before a reload or a restart. Undefined until that is known. */
+export function useEarlierCode(): AwaitedCode | null | undefined {
+  const { keyStore } = useServices();
+  const [earlier, setEarlier] = useState<AwaitedCode | null>();
+  useEffect(() => {
+    keyStore.loadText(AWAITED_CODE).then(
+      (text) => setEarlier(parseAwaitedCode(text, Date.now())),
+      () => setEarlier(null),
+    );
+  }, [keyStore]);
+  return earlier;
+}
+
+/** Call it when a code has just been mailed, and with null when none is awaited any more. */
+export function useRememberCode(): (awaited: AwaitedCode | null) => void {
+  const { keyStore } = useServices();
+  return (awaited) =>
+    void keyStore
+      .saveText(AWAITED_CODE, awaited && formatAwaitedCode(awaited, Date.now()))
+      .catch(ignoreFailure);
 }
 
 /** Someone who has yet to sign in is told the same, whichever end of the line is down. */
@@ -52,11 +77,14 @@ export function useSendCode(): UseMutationResult<unknown, Error, string> {
 export function useVerifyCode(awaited: AwaitedCode): UseMutationResult<void, Error, string> {
   const session = useSession();
   const device = useDeviceLabel();
+  const rememberCode = useRememberCode();
   return useMutation({
     async mutationFn(code) {
       const body = { ...awaited, code, device };
       const verified = session.api().call(verifyEmailSignIn, { body });
-      await session.signIn(await verified.catch(unreachableAsOffline));
+      const signedIn = await verified.catch(unreachableAsOffline);
+      rememberCode(null);
+      await session.signIn(signedIn);
     },
   });
 }

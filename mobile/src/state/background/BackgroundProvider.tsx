@@ -1,4 +1,4 @@
-import { Scheduler, type Task } from '@glassine/core/background/scheduler';
+import type { Task } from '@glassine/core/background/scheduler';
 import {
   adoptDrops,
   checkSignatures,
@@ -7,10 +7,9 @@ import {
   settleGrants,
   upgradeGalleries,
 } from '@glassine/core/background/tasks';
-import { systemClock } from '@glassine/core/clock';
 import { partRecords } from '@glassine/core/library/partRecords';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useServices } from '../../services/useServices';
 import { useOpenAccount } from '../accounts/useAccount';
 import { claimPurchases, useClaimPurchase } from '../plan/useSubscription';
@@ -18,7 +17,7 @@ import { latePictures } from '../previews/useLatePictures';
 import { resendKey } from '../team/useTeam';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { useLiveQueries } from './useLiveQueries';
-import { SchedulerContext, useTasks, type TaskName } from './useScheduler';
+import { SchedulerContext, useNewScheduler, useTasks, type TaskName } from './useScheduler';
 
 function useDeviceTasks(): Task<TaskName>[] {
   const { account, vault } = useOpenAccount();
@@ -50,13 +49,7 @@ function Upkeep(): null {
 
 /** What goes on while an account is unlocked, whichever screen is open. */
 export function BackgroundProvider({ children }: PropsWithChildren): ReactNode {
-  const { network } = useServices();
-  const [scheduler] = useState(() => new Scheduler<TaskName>(systemClock, network.current()));
-  useEffect(() => {
-    scheduler.setNetwork(network.current());
-    return network.subscribe((state) => scheduler.setNetwork(state));
-  }, [network, scheduler]);
-
+  const scheduler = useNewScheduler<TaskName>();
   return (
     <SchedulerContext value={scheduler}>
       <Upkeep />

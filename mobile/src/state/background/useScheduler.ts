@@ -1,6 +1,8 @@
-import type { Failure, Scheduler, Task } from '@glassine/core/background/scheduler';
-import { createContext, useEffect, useSyncExternalStore } from 'react';
+import { Scheduler, type Failure, type Task } from '@glassine/core/background/scheduler';
+import { systemClock } from '@glassine/core/clock';
+import { createContext, useEffect, useState, useSyncExternalStore } from 'react';
 import type { background } from '../../locales/en/background';
+import { useServices } from '../../services/useServices';
 import { useProvided } from '../../useProvided';
 
 /** A task exists only once it has words for Home to show when it keeps failing. */
@@ -23,4 +25,15 @@ export function useTasks(tasks: readonly Task<TaskName>[]): void {
     const removers = tasks.map((task) => scheduler.add(task));
     return () => removers.forEach((remove) => remove());
   }, [scheduler, tasks]);
+}
+
+/** A scheduler of the caller's own, which follows the device's connection. */
+export function useNewScheduler<Name extends string>(): Scheduler<Name> {
+  const { network } = useServices();
+  const [scheduler] = useState(() => new Scheduler<Name>(systemClock, network.current()));
+  useEffect(() => {
+    scheduler.setNetwork(network.current());
+    return network.subscribe((state) => scheduler.setNetwork(state));
+  }, [network, scheduler]);
+  return scheduler;
 }

@@ -13,13 +13,16 @@ export interface LinkTarget {
   gallery?: Gallery;
 }
 
+type Targeted = Pick<SentLink, 'workspaceId' | 'targetType' | 'firstTargetId' | 'targetCount'> &
+  Partial<Pick<SentLink, 'deletedName'>>;
+
 export function useLinkTarget({
   workspaceId,
   targetType,
   firstTargetId,
   targetCount,
   deletedName,
-}: SentLink): LinkTarget {
+}: Targeted): LinkTarget {
   const { t } = useTranslation('sharing');
   const library = useLibrary(workspaceId);
   const gallery = useRow('galleries', firstTargetId);

@@ -1,6 +1,8 @@
+import type { MemberLink } from '@glassine/core/api/contracts/team';
 import { isReadable, isUnreadable, type Unreadable } from '@glassine/core/api/contracts/unreadable';
 import type { Account } from '@glassine/core/accounts/account';
 import { linksToResend, type LinkToResend } from '@glassine/core/team/finishRemovals';
+import { linksToReview } from '@glassine/core/team/memberLinks';
 import { loadStudios, type Studio } from '@glassine/core/team/studios';
 import { loadTeam, type Team, type Teammate } from '@glassine/core/team/team';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
@@ -57,6 +59,17 @@ export function useUnreadablePeople(): Unreadable[] {
 export function useLinksToResend(): LinkToResend[] {
   const vault = useVault();
   return useQuery({ queryKey: resendKey, queryFn: () => linksToResend(vault) }).data ?? [];
+}
+
+export function useLinksToReview(): MemberLink[] {
+  const account = useAccount();
+  const { data: hasHadTeam = false } = useTeamQuery(({ rosters }) => rosters.length > 0);
+  const { data: links = [] } = useQuery({
+    queryKey: [...teamKey, 'toReview'],
+    queryFn: () => linksToReview(account),
+    enabled: hasHadTeam,
+  });
+  return links;
 }
 
 export const useOwnWorkspaces = (): Workspace[] =>

@@ -35,6 +35,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     tokenHash: text().notNull().unique(),
+    /** Of its `signOutProof`. A session from release 1.0 gains it when it is next used. */
+    signOutHash: text().unique(),
     deviceName: text().notNull().default(''),
     deviceKind: deviceKind().notNull().default('browser'),
     unlockedAt: instant(),

@@ -64,6 +64,8 @@ export const shareLinks = pgTable(
     secretWrapped: bytea().notNull(),
     /** Empty when anyone with the link may open it. */
     recipients: text().array().notNull(),
+    /** The id of the user who added each address. Release 1.0 did not record it. */
+    recipientsAddedBy: jsonb().$type<Partial<Record<string, string>>>().notNull().default({}),
     expiresAt: instant(),
     rights: jsonb().$type<LinkRights>().notNull(),
     allowDownload: boolean()
@@ -77,8 +79,9 @@ export const shareLinks = pgTable(
     /** When a mangled address carried the secret to the server. */
     exposedAt: instant(),
     revokedAt: instant(),
-    /** Set when it was revoked because a member who held it was removed. */
+    /** Set when a member who held it lost the right to, and cleared if the owner keeps it. */
     withdrawnAt: instant(),
+    isReplacementApproved: boolean().notNull().default(false),
     replacedById: uuid(),
   },
   (table) => [
@@ -97,7 +100,7 @@ export const deletedLinks = pgTable('deleted_links', {
   targetType: targetType().notNull(),
 });
 
-/** Who has held a link's secret: its maker, and each member who copied it. */
+/** Each member who made, copied or changed a link. */
 export const linkHolders = pgTable(
   'link_holders',
   {

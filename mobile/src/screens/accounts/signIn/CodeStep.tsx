@@ -1,11 +1,12 @@
 import { isApiError, isTemporary } from '@glassine/core/api/errors';
+import type { AwaitedCode } from '@glassine/core/rules/awaitedCode';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { errorMessage } from '../../../components/feedback/errorMessage';
 import { toast } from '../../../components/feedback/toast';
 import { CodeInput } from '../../../components/form/CodeInput';
-import { useSendCode, useVerifyCode, type AwaitedCode } from '../../../state/accounts/useSignIn';
+import { useRememberCode, useSendCode, useVerifyCode } from '../../../state/accounts/useSignIn';
 import { GateStep } from '../GateStep';
 
 const mayRetry = (error: unknown): boolean =>
@@ -14,6 +15,7 @@ const mayRetry = (error: unknown): boolean =>
 export function CodeStep({ awaited, onBack }: { awaited: AwaitedCode; onBack(): void }): ReactNode {
   const { t } = useTranslation(['accounts', 'common']);
   const [code, setCode] = useState('');
+  const rememberCode = useRememberCode();
   const verify = useVerifyCode(awaited);
   const sendCode = useSendCode();
 
@@ -25,7 +27,10 @@ export function CodeStep({ awaited, onBack }: { awaited: AwaitedCode; onBack(): 
     verify.reset();
     setCode('');
     sendCode.mutate(awaited.email, {
-      onSuccess: () => toast.success(t('code.resent')),
+      onSuccess() {
+        rememberCode(awaited);
+        toast.success(t('code.resent'));
+      },
       onError: (error) => toast.error(error),
     });
   }

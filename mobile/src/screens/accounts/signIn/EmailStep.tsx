@@ -1,5 +1,6 @@
 import { startEmailSignIn } from '@glassine/core/api/contracts/accounts';
 import { ignoreFailure } from '@glassine/core/pacing';
+import type { AwaitedCode } from '@glassine/core/rules/awaitedCode';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { errorMessage } from '../../../components/feedback/errorMessage';
 import { FormTextField } from '../../../components/form/TextField';
-import { useSendCode, type AwaitedCode } from '../../../state/accounts/useSignIn';
+import { useSendCode } from '../../../state/accounts/useSignIn';
 import { emailInput } from '../emailInput';
 import { GateStep } from '../GateStep';
 

@@ -1,16 +1,24 @@
+import type { AwaitedCode } from '@glassine/core/rules/awaitedCode';
 import { useState, type ReactNode } from 'react';
-import type { AwaitedCode } from '../../../state/accounts/useSignIn';
+import { useEarlierCode, useRememberCode } from '../../../state/accounts/useSignIn';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { WelcomeStep } from './WelcomeStep';
 
-export function SignInSteps(): ReactNode {
-  const [step, setStep] = useState<'welcome' | 'email' | 'code'>('welcome');
-  const [awaited, setAwaited] = useState<AwaitedCode>({ email: '' });
+function Steps({ earlier }: { earlier: AwaitedCode | null }): ReactNode {
+  const rememberCode = useRememberCode();
+  const [step, setStep] = useState<'welcome' | 'email' | 'code'>(earlier ? 'code' : 'welcome');
+  const [awaited, setAwaited] = useState<AwaitedCode>(earlier ?? { email: '' });
 
   function awaitCode(next: AwaitedCode): void {
+    rememberCode(next);
     setAwaited(next);
     setStep('code');
+  }
+
+  function leaveCode(): void {
+    rememberCode(null);
+    setStep(awaited.linkToken ? 'welcome' : 'email');
   }
 
   switch (step) {
@@ -25,11 +33,11 @@ export function SignInSteps(): ReactNode {
         />
       );
     case 'code':
-      return (
-        <CodeStep
-          awaited={awaited}
-          onBack={() => setStep(awaited.linkToken ? 'welcome' : 'email')}
-        />
-      );
+      return <CodeStep awaited={awaited} onBack={leaveCode} />;
   }
+}
+
+export function SignInSteps(): ReactNode {
+  const earlier = useEarlierCode();
+  return earlier !== undefined && <Steps earlier={earlier} />;
 }

@@ -1,3 +1,4 @@
+import type { AwaitedCode } from '@glassine/core/rules/awaitedCode';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,11 +11,7 @@ import { Text } from '../../../components/Text';
 import { useNetwork } from '../../../services/useNetwork';
 import { useServices } from '../../../services/useServices';
 import { useSessionState } from '../../../state/accounts/useSession';
-import {
-  useProviders,
-  useProviderSignIn,
-  type AwaitedCode,
-} from '../../../state/accounts/useSignIn';
+import { useProviders, useProviderSignIn } from '../../../state/accounts/useSignIn';
 import { space } from '../../../theme';
 import { GateFrame } from '../GateFrame';
 

@@ -30,15 +30,19 @@ async function wrappingKey(lock: Lock, userId: string): Promise<Bytes> {
   );
 }
 
+async function saveText(key: string, text: string | null): Promise<void> {
+  if (text === null) localStorage.removeItem(key);
+  else localStorage.setItem(key, text);
+}
+
 export function createKeyStore(): KeyStore {
   // Apart from the caches, which are cleared when a session lapses.
   const store = createStore('glassine-keys', 'keys');
   return {
     loadSession: async () => parseSavedSession(localStorage.getItem(SAVED_SESSION_KEY)),
-    async saveSession(session) {
-      if (session) localStorage.setItem(SAVED_SESSION_KEY, JSON.stringify(session));
-      else localStorage.removeItem(SAVED_SESSION_KEY);
-    },
+    saveSession: (session) => saveText(SAVED_SESSION_KEY, session && JSON.stringify(session)),
+    loadText: async (key) => localStorage.getItem(key),
+    saveText,
     guards: async () =>
       (await canUsePasskeys()) ? ['passkey', 'trusted', 'phrase'] : ['trusted', 'phrase'],
     guardOf: async (userId) => (await get<Entry>(userId, store))?.guard ?? null,

@@ -46,12 +46,14 @@ async function prompt(withPasscode: boolean): Promise<void> {
   if (!result.success) throw new UnlockError(REFUSALS[result.error] ?? 'notRecognised');
 }
 
+const saveText = (key: string, text: string | null): Promise<void> =>
+  text === null ? SecureStore.deleteItemAsync(key) : SecureStore.setItemAsync(key, text, KEYCHAIN);
+
 export const keyStore: KeyStore = {
   loadSession: () => SecureStore.getItemAsync(SAVED_SESSION_KEY).then(parseSavedSession),
-  saveSession: (session) =>
-    session
-      ? SecureStore.setItemAsync(SAVED_SESSION_KEY, JSON.stringify(session), KEYCHAIN)
-      : SecureStore.deleteItemAsync(SAVED_SESSION_KEY),
+  saveSession: (session) => saveText(SAVED_SESSION_KEY, session && JSON.stringify(session)),
+  loadText: (key) => SecureStore.getItemAsync(key),
+  saveText,
   guards: async () => [await deviceGuard()],
   async guardOf(userId) {
     return (await SecureStore.getItemAsync(entryOf(userId))) ? deviceGuard() : null;
