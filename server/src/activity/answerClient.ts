@@ -27,7 +27,7 @@ export async function saveReply(
       .where(and(actionsBy(client.id, 'comment'), eq(actions.photoId, reply.photoId)))
       .orderBy(desc(actions.sequence))
       .limit(1);
-    await tx
+    const { rowCount } = await tx
       .insert(actions)
       .values({
         ...reply,
@@ -40,7 +40,17 @@ export async function saveReply(
         createdAt: ctx.clock.now(),
       })
       .onConflictDoNothing();
-    await publish(tx, `visitor:${client.id}`, { kind: 'reply', photoId: reply.photoId });
+    if (rowCount) {
+      await publish(tx, `visitor:${client.id}`, { kind: 'reply', photoId: reply.photoId });
+    } else {
+      // Sent again after a lost answer, perhaps reworded.
+      const isIt = and(
+        eq(actions.id, reply.id),
+        actionsBy(client.id, 'comment'),
+        eq(actions.repliedBy, displayName),
+      );
+      await tx.update(actions).set({ bodyEnc: reply.bodyEnc }).where(isIt);
+    }
     await announceChange(tx, gallery.workspaceId, gallery.id);
   });
 }

@@ -3,6 +3,8 @@ import type { LiveEvent } from '@glassine/core/api/contracts/events';
 import { SECOND } from '@glassine/core/clock';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
+import { bearerToken } from '../http/tokens';
+import { holdStream, whenClosed } from '../limits/openCalls';
 import type { Topic } from './publish';
 
 const HEARTBEAT_MS = 20 * SECOND;
@@ -18,6 +20,7 @@ export function streamEvents(
   topics: Topic[],
   heartbeat: () => Promise<LiveEvent[]>,
 ): FastifyReply {
+  whenClosed(reply, holdStream(bearerToken(reply.request), reply.request.ip));
   const stream = new PassThrough();
   const end = (): void => void stream.end();
 

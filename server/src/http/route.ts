@@ -8,6 +8,9 @@ import { VERSION_HEADER } from '@glassine/core/version';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
+import { holdBody } from '../limits/openCalls';
+import { requireLinkHolder } from '../visitors/linkHolder';
+import { passGates } from '../visitors/requireVisitor';
 
 type Call<E extends Endpoint> = EndpointInput<E> & {
   caller: E['access'] extends 'session' | 'unlocked' ? Caller : undefined;
@@ -44,6 +47,20 @@ function refuseOldApp({ settings }: Context, { headers }: FastifyRequest): void 
   }
 }
 
+/**
+ * Gives the link's id. A large body must also have passed the link's gates. The handler checks
+ * again for itself, since the link may be revoked while the body arrives.
+ */
+async function admitLinkBody(
+  ctx: Context,
+  request: FastifyRequest,
+  endpoint: Endpoint,
+): Promise<string> {
+  const holder = await requireLinkHolder(ctx, request);
+  if (endpoint.maxBodyBytes) passGates(holder);
+  return holder.link.id;
+}
+
 /** Joins a contract to its handler. Fields that the contract does not name are left out of a reply. */
 export function route<E extends Endpoint>(endpoint: E, handle: Handler<E>): Route {
   const { access } = endpoint;
@@ -63,6 +80,10 @@ export function route<E extends Endpoint>(endpoint: E, handle: Handler<E>): Rout
           if (access === 'session' || access === 'unlocked') {
             callers.set(request, await authenticate(ctx, request, access));
           }
+          if (endpoint.method === 'GET') return;
+          const linkId =
+            access === 'link' ? await admitLinkBody(ctx, request, endpoint) : undefined;
+          holdBody(reply, linkId ?? callers.get(request)?.userId ?? request.ip);
         },
         handler(request, reply) {
           const { params, query, body } = request;

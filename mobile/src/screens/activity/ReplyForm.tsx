@@ -1,7 +1,8 @@
 import { commentText } from '@glassine/core/activity/comments';
+import type { FormSeed } from '@glassine/core/crypto/formSeed';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +10,7 @@ import * as z from 'zod';
 import { Button } from '../../components/controls/Button';
 import { errorMessage } from '../../components/feedback/errorMessage';
 import { FormTextField } from '../../components/form/TextField';
+import { useSubmit } from '../../components/form/useSubmit';
 import { Stack } from '../../components/Stack';
 import { useLeaveWarning } from '../../navigation/unsavedWork';
 import { onSignOut } from '../../state/accounts/wipes';
@@ -17,7 +19,7 @@ import { useReply } from '../../state/activity/comments';
 const resolver = zodResolver(z.object({ text: commentText }));
 
 /** A reply half written survives a swipe to the next photo. */
-const drafts = new Map<string, string>();
+const drafts = new Map<string, { text: string; seed: FormSeed }>();
 onSignOut(() => drafts.clear());
 
 interface Props {
@@ -31,19 +33,30 @@ export function ReplyForm({ gallery, visitorId, photoId, name }: Props): ReactNo
   const { t } = useTranslation('activity');
   const reply = useReply(gallery, { visitorId, photoId });
   const draftKey = visitorId + photoId;
-  const { control, handleSubmit, reset, setError, getValues, watch, formState } = useForm({
+  const draft = drafts.get(draftKey);
+  const { control, handleSubmit, reset, setError, watch } = useForm({
     resolver,
-    defaultValues: { text: drafts.get(draftKey) ?? '' },
+    defaultValues: { text: draft?.text ?? '' },
   });
-  useEffect(() => () => void drafts.set(draftKey, getValues('text')), [draftKey, getValues]);
-  useLeaveWarning(watch('text') !== '');
+  const sending = useSubmit(reply, {
+    seed: draft?.seed,
+    resetOnSuccess: true,
+    onSuccess() {
+      drafts.delete(draftKey);
+      reset({ text: '' });
+    },
+    onError: (error) => setError('text', { message: errorMessage(error) }),
+  });
 
-  const send = handleSubmit(({ text }) =>
-    reply(text).then(
-      () => reset({ text: '' }),
-      (error: unknown) => setError('text', { message: errorMessage(error) }),
-    ),
-  );
+  const [text, { seed, error }] = [watch('text'), sending];
+  useLeaveWarning(text !== '');
+  const startAfresh = useEffectEvent(sending.reset);
+  useEffect(() => {
+    if (text) return void drafts.set(draftKey, { text, seed });
+    drafts.delete(draftKey);
+    // The one that seemed to fail may have arrived, and what is typed next must not replace it.
+    if (error) startAfresh();
+  }, [draftKey, text, seed, error]);
 
   return (
     <Stack gap="sm">
@@ -56,8 +69,8 @@ export function ReplyForm({ gallery, visitorId, photoId, name }: Props): ReactNo
       <Button
         small
         label={t('comments.send')}
-        busy={formState.isSubmitting}
-        onPress={() => void send()}
+        busy={sending.isPending}
+        onPress={handleSubmit((values) => sending.submit(values.text))}
         style={styles.send}
       />
     </Stack>

@@ -6,10 +6,9 @@ import {
 } from '@glassine/core/api/contracts/activity';
 import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { wholeReply } from '@glassine/core/api/contracts/paging';
-import { newId } from '@glassine/core/crypto/random';
+import { idFrom, type FormSeed } from '@glassine/core/crypto/formSeed';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { toast } from '../../components/feedback/toast';
 import { useAccount } from '../accounts/useAccount';
 import { useSavedRead } from '../workspaces/useSavedRead';
@@ -50,22 +49,17 @@ export function useThreads(
 export function useReply(
   gallery: Gallery,
   thread: { visitorId: string; photoId: string },
-): (text: string) => Promise<void> {
+): (text: string, seed: FormSeed) => Promise<void> {
   const { primitives } = useAccount();
   const answer = useAnswer();
-  // The same words sent again after a lost answer keep their id, and so arrive once.
-  const unconfirmed = useRef<{ id: string; text: string }>(undefined);
-
-  return async (text) => {
-    const id = unconfirmed.current?.text === text ? unconfirmed.current.id : newId(primitives);
-    unconfirmed.current = { id, text };
+  return async (text, seed) => {
+    const id = idFrom(seed, 'reply');
     const body = {
       ...thread,
       id,
       bodyEnc: await commentBody.seal(primitives, gallery.key, id, text),
     };
     await answer((api) => api.call(replyToClient, { params: { id: gallery.id }, body }));
-    unconfirmed.current = undefined;
   };
 }
 

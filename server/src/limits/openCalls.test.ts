@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { followOwnPicks, sendClientActions } from '@glassine/core/api/contracts/clientActions';
+import { deviceEvents } from '@glassine/core/api/contracts/workspaces';
+import { afterAll, afterEach, expect, test } from 'vitest';
+import { arriveAs } from '../../../dev/testing/activity';
+import { publishShoot } from '../../../dev/testing/activityShoot';
+import { startTestServer } from '../../../dev/testing/server';
+import { shareItems, visitorApi } from '../../../dev/testing/sharing';
+import { routes } from '../areas';
+import {
+  BODY_BYTES_AT_ONCE,
+  holdStream,
+  STREAMS_PER_LINK_AND_ADDRESS,
+  STREAMS_PER_TOKEN,
+} from './openCalls';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+const shoot = await publishShoot(server);
+
+const calls = [];
+const hangUp = () => calls.splice(0).forEach((call) => call.destroy());
+afterEach(hangUp);
+
+/** Sends the headers and nothing more, and gives the status if the server answers all the same. */
+function begin({ method, path }, headers, bodyBytes) {
+  const ofBody = bodyBytes && { 'content-type': 'application/json', 'content-length': bodyBytes };
+  const url = server.url + path.replace(/:\w+/g, randomUUID());
+  const call = request(url, { method, agent: false, headers: { ...headers, ...ofBody } });
+  calls.push(call);
+  call.flushHeaders();
+  return once(call, 'response').then(
+    ([reply]) => reply.statusCode,
+    () => 'cut',
+  );
+}
+
+const times = (length, make) => Array.from({ length }, make);
+
+test('every link route refuses a stranger before it has their body', async () => {
+  const withBodies = routes
+    .map(({ endpoint }) => endpoint)
+    .filter(({ access, method }) => access === 'link' && method !== 'GET');
+  expect(withBodies).toContain(sendClientActions);
+  for (const endpoint of withBodies)
+    expect(await begin(endpoint, {}, 1000), endpoint.path).toBe(404);
+});
+
+test('a large body is refused to someone who has the link but not its passcode', async () => {
+  const { url } = await shareItems(shoot.open, shoot.photos, { passcode: 'tulip' });
+  expect(await begin(sendClientActions, visitorApi(server, url).headers(), 1e6)).toBe(401);
+});
+
+test('a guest’s unfinished posts are capped, and hold up nobody’s heart', async () => {
+  const [ana, ben] = [
+    await arriveAs(server, shoot.url, 'Ana'),
+    await arriveAs(server, shoot.url, 'Ben'),
+  ];
+  const posts = times(BODY_BYTES_AT_ONCE / 2e6 + 1, () =>
+    begin(sendClientActions, ana.api.headers(), 2e6),
+  );
+  expect(await Promise.race(posts)).toBe(429);
+  expect(await ben.heart(shoot.photos[0])).toEqual([]);
+
+  hangUp();
+  await expect.poll(() => ben.select(times(1000, () => shoot.photos[0]))).toEqual([]);
+});
+
+test('a device or a visitor has only so many streams, and gets one back when it ends', async () => {
+  const [ana, ben] = [
+    await arriveAs(server, shoot.url, 'Ana'),
+    await arriveAs(server, shoot.url, 'Ben'),
+  ];
+  for (const [endpoint, { api }] of [
+    [deviceEvents, shoot.owner],
+    [followOwnPicks, ana],
+  ]) {
+    const listen = () => begin(endpoint, api.headers());
+    expect(new Set(await Promise.all(times(STREAMS_PER_TOKEN, listen)))).toEqual(new Set([200]));
+    expect(await listen()).toBe(429);
+    expect(await begin(followOwnPicks, ben.api.headers())).toBe(200);
+    hangUp();
+    await expect.poll(listen).toBe(200);
+  }
+});
+
+test('2,000 guests on one Wi-Fi can have two tabs each, and no one address can fill a link', () => {
+  const linkId = randomUUID();
+  const guests = times(2000, () => `${linkId}.access.${randomUUID()}`);
+  const releases = [...guests, ...guests].map((token) => holdStream(token, '192.0.2.1'));
+  expect(releases).toHaveLength(STREAMS_PER_LINK_AND_ADDRESS);
+  expect(() => holdStream(guests[0], '192.0.2.1')).toThrow('Too much');
+  holdStream(guests[0], '192.0.2.2')();
+  releases.forEach((release) => release());
+});
