@@ -23,5 +23,10 @@ const VERSION_PREFIX = '1:';
 /** Equal for two files only if their bytes are, once all the parts are in. */
 export const contentHashOf = ({ chain }: HashedParts): string => VERSION_PREFIX + chain;
 
+export const hashedWhole = (contentHash: string, parts: number): HashedParts => ({
+  parts,
+  chain: contentHash.slice(VERSION_PREFIX.length),
+});
+
 /** False for a hash that a later release made in another way, which says nothing here. */
 export const isContentHash = (text = ''): boolean => text.startsWith(VERSION_PREFIX);

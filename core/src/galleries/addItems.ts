@@ -20,27 +20,30 @@ type Tree = Pick<Library, 'get' | 'children' | 'descendants'>;
 const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
 
 /** "Getting ready" comes before "Ceremony". Folders that are numbered, or undated, keep their order. */
-function asShot(library: Tree, folders: Item[]): Item[] {
+export function asShot<Folder extends { name: string }>(
+  folders: readonly Folder[],
+  captureTimesIn: (folder: Folder) => string[],
+): readonly Folder[] {
   const dated = folders.map((folder) => ({
     folder,
-    start:
-      library
-        .descendants(folder.id)
-        .flatMap((item) => cameraTime(item) ?? [])
-        .sort()[0] ?? '',
+    start: captureTimesIn(folder).sort()[0] ?? '',
   }));
   if (dated.some(({ folder, start }) => !start || /^\d/.test(folder.name))) return folders;
   return dated.sort((a, b) => ascending(a.start, b.start)).map(({ folder }) => folder);
 }
 
+export const sectionNameOf = (folderNames: readonly string[]): string =>
+  [...folderNames.join(' · ')].slice(-MAX_SECTION_NAME_LENGTH).join('');
+
 /** Sidecars, catalogues and whatever else a page cannot show are left out. */
 function folderSections(library: Tree, folderId: string, names: string[]): Section[] {
   const children = sortItems(library.children(folderId), { by: 'name', descending: false });
   const shown = children.filter((item) => isFile(item) && kindOf(item) !== 'other');
-  const name = [...names.join(' · ')].slice(-MAX_SECTION_NAME_LENGTH).join('');
+  const captureTimesIn = ({ id }: Item): string[] =>
+    library.descendants(id).flatMap((item) => cameraTime(item) ?? []);
   return [
-    { name, fileIds: idsOf(shown) },
-    ...asShot(library, children.filter(isFolder)).flatMap((folder) =>
+    { name: sectionNameOf(names), fileIds: idsOf(shown) },
+    ...asShot(children.filter(isFolder), captureTimesIn).flatMap((folder) =>
       folderSections(library, folder.id, [...names, folder.name]),
     ),
   ];

@@ -1,3 +1,4 @@
+import type { OriginalHolder } from '../api/contracts/libraryRows';
 import type { Bytes } from '../bytes';
 import type { ItemRecord, StudioRecord, UnpartedRecord } from '../crypto/itemKeys';
 import type { StoredPictures } from '../crypto/renditions';
@@ -24,7 +25,7 @@ export interface FolderItem extends ItemBase {
   kind: 'folder';
 }
 
-/** A file whose upload has finished. */
+/** A file whose upload has finished, or a photo whose pictures have. */
 export interface FileItem extends ItemBase {
   kind: 'file';
   /** Missing from a file stored by release 1.0, until a device rewrites it. */
@@ -33,6 +34,8 @@ export interface FileItem extends ItemBase {
   /** Of the plain file. */
   sizeBytes: number;
   pictures: StoredPictures;
+  /** Set until the original has arrived. */
+  originalOn?: OriginalHolder;
 }
 
 export type Item = FolderItem | FileItem;
@@ -41,6 +44,8 @@ export const isFile = (item: Item | undefined): item is FileItem => item?.kind =
 export const isFolder = (item: Item | undefined): item is FolderItem => item?.kind === 'folder';
 export const hasPicture = (item: Item): item is FileItem =>
   isFile(item) && item.pictures.thumbnail !== undefined;
+export const awaitsOriginal = (item: Item | undefined): boolean =>
+  isFile(item) && item.originalOn !== undefined;
 
 export type Records = Pick<FileItem, 'record' | 'studio'>;
 

@@ -60,13 +60,14 @@ async function openFolder(cipher: Cipher, keyring: Keyring, row: FolderRow): Pro
 
 /** A file's row has all that a folder's has, and more. */
 async function openFile(cipher: Cipher, keyring: Keyring, row: FileRow): Promise<FileItem> {
-  const { studioEnc, studioKeyVersion, mimeType, sizeBytes, pictures, ...rest } = row;
+  const { studioEnc, studioKeyVersion, mimeType, sizeBytes, pictures, originalOn, ...rest } = row;
   const studioKey = studioKeyVersion && workspaceKey(keyring, studioKeyVersion);
   const [item, studio] = await Promise.all([
     openFolder(cipher, keyring, rest),
     studioEnc && studioKey ? studioRecord.open(cipher, studioKey, row.id, studioEnc) : undefined,
   ]);
-  return { ...item, kind: 'file', studio, mimeType, sizeBytes, pictures };
+  const stored = { mimeType, sizeBytes, pictures, ...(originalOn && { originalOn }) };
+  return { ...item, kind: 'file', studio, ...stored };
 }
 
 /** A row that is newer or damaged is set aside, so that it cannot hide the rest of the Library. */

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { throwIfCancelled, unlessCancelled, within } from '../cancelling';
 import { SECOND, systemClock, type Clock } from '../clock';
-import { kindOf } from './kinds';
+import { isStill, kindOf } from './kinds';
 import { NO_PREVIEWS, type Previews, type PreviewSet, type PreviewSource } from './previews';
 
 /** Each decode holds a whole bitmap: 180 MB for a 45-megapixel photo. */
@@ -16,8 +16,6 @@ export interface Decoders {
   video: Decode<PreviewSet>;
   captureTime: Decode<string | undefined>;
 }
-
-const isStill = (source: PreviewSource): boolean => ['photo', 'raw'].includes(kindOf(source));
 
 export function createPreviews(decoders: Decoders, clock: Clock = systemClock): Previews {
   const limit = pLimit(DECODES_AT_ONCE);

@@ -88,6 +88,8 @@ export const mimeTypeOf = (file: Typed): string => formatOf(file).mimeType;
 export const isPictured = (kind: MediaKind): boolean =>
   kind === 'photo' || kind === 'raw' || kind === 'video';
 
+export const isStill = (file: Typed): boolean => ['photo', 'raw'].includes(kindOf(file));
+
 /** What a typed tile says, such as "PSD". Empty when the name has no short extension. */
 export function typeLabel(name: string): string {
   const extension = splitName(name)[1].slice(1);

@@ -12,7 +12,13 @@ const OUTAGE_CAUSES = [
 ] as const;
 
 /** These may pass, so the file resumes by itself. */
-const STALL_CAUSES = [...OUTAGE_CAUSES, 'server', 'server_full', 'unreadable'] as const;
+const STALL_CAUSES = [
+  ...OUTAGE_CAUSES,
+  'server',
+  'server_full',
+  'unreadable',
+  'original_awaited',
+] as const;
 
 /** The server's refusals that have a message of their own. */
 const REFUSALS = [

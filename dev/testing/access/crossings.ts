@@ -15,7 +15,16 @@ import { createFolder } from '@glassine/core/library/createFolder';
 import { arriveAs } from '../activity';
 import { publishShoot, type Shoot } from '../activityShoot';
 import { addFiles } from '../sharingStudio';
-import { linkKeys, row, SEALED, SMALL_FILE, wholeFile, type Attempt, type Row } from './row';
+import {
+  linkKeys,
+  row,
+  SEALED,
+  SMALL_FILE,
+  picturesFirst,
+  wholeFile,
+  type Attempt,
+  type Row,
+} from './row';
 import type { Studio } from './studio';
 
 const THINGS = {
@@ -95,6 +104,11 @@ function throughLibrary(
     ...[{ folderId: ids.folder }, { grants }].map((place) =>
       cross(uploads.putWholeFile, { params: upload, rawBody: wholeFile({ ...upload, ...place }) }),
     ),
+    ...[{ folderId: ids.folder }, { grants }, { id: ids.photo }].map((place) => {
+      const photo = { ...upload, id: randomUUID(), ...place };
+      return cross(uploads.putPicturesFirst, { params: photo, rawBody: picturesFirst(photo) });
+    }),
+    cross(uploads.countPicked, { params, body: { fileIds: [ids.photo] } }),
     ...adoptions.map((some) => cross(postAdoptions, { params, body: { ...change, ...some } })),
   ];
 }

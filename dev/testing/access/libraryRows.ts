@@ -18,6 +18,7 @@ import {
   SMALL_FILE,
   SMALL_PART,
   UNLOCKED,
+  picturesFirst,
   wholeFile,
   type Row,
   type Who,
@@ -77,6 +78,14 @@ export function uploadRows({ workspaceId, keyVersion, photoId, begunBy }: Studio
     row(uploads.putWholeFile, EDITORS, {
       params: { id },
       rawBody: wholeFile({ ...file, ...placement }),
+    }),
+    row(uploads.putPicturesFirst, EDITORS, {
+      params: { id },
+      rawBody: picturesFirst({ ...file, ...placement }),
+    }),
+    row(uploads.countPicked, EDITORS, {
+      params: { id: workspaceId },
+      body: { fileIds: [photoId] },
     }),
     row(uploads.putPart, EDITORS, (who) => ({ params: { ...own(who), n: 1 }, rawBody })),
     row(uploads.putPart, ['editor'], { about, params: { ...own('editor'), n: 1 }, rawBody }),

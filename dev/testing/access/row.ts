@@ -67,10 +67,15 @@ export const linkKeys = (shareId: string): NewLinkKeys => ({
 export const SMALL_FILE = { nameEnc: SEALED, mimeType: 'image/jpeg', sizeBytes: 100 };
 export const SMALL_PART = randomBytes(encryptedSize(SMALL_FILE.sizeBytes));
 
-export function wholeFile(header: object): Buffer {
+export function wholeFile(header: object, pieces: Uint8Array[] = [SMALL_PART]): Buffer {
   const pictures = { thumbnail: 0, preview: 0 };
   const json = Buffer.from(JSON.stringify({ ...SMALL_FILE, pictures, ...header }));
   const length = Buffer.alloc(HEADER_LENGTH_BYTES);
   length.writeUInt32BE(json.length);
-  return Buffer.concat([length, json, SMALL_PART]);
+  return Buffer.concat([length, json, ...pieces]);
+}
+
+export function picturesFirst(header: object): Buffer {
+  const pictures = { thumbnail: SMALL_PART.length, preview: SMALL_PART.length };
+  return wholeFile({ ...header, pictures }, [SMALL_PART, SMALL_PART]);
 }

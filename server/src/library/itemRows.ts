@@ -1,11 +1,15 @@
 import { ROWS_PER_PAGE } from '@glassine/core/api/contracts/library';
 import type { Base64 } from '@glassine/core/bytes';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
 import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';
 import { picturesColumn } from '../uploads/pictures';
 
-export const isLibraryFile = and(eq(files.status, 'ready'), eq(files.purpose, 'library'));
+/** A photo counts from when its pictures show, which may be before its original has arrived. */
+export const isLibraryFile = and(
+  or(eq(files.status, 'ready'), isNotNull(files.originalOn)),
+  eq(files.purpose, 'library'),
+);
 
 /** Recently Deleted counts too. */
 export const isInLibraryOf = (workspaceId: string): SQL | undefined =>
@@ -38,6 +42,7 @@ export const fileColumns = {
   mimeType: files.mimeType,
   sizeBytes: files.sizeBytes,
   pictures: picturesColumn(),
+  originalOn: files.originalOn,
 };
 
 /** The columns of a new file's studio record, which a program need not send. */

@@ -14,7 +14,7 @@ import { discardObjects } from './dropFiles';
 import { pictureChanged, readPictures, requireFewVariants } from './pictures';
 import { chargePictures } from './quota';
 import type { RawBody } from './rawBody';
-import { lockUpload, type FileRow, type Uploader } from './uploader';
+import { isReadyOrShowing, lockUpload, type FileRow, type Uploader } from './uploader';
 import { laterPartsOf } from './uploadState';
 
 type StoredObject = typeof fileObjects.$inferSelect;
@@ -124,7 +124,7 @@ async function commit(tx: Database, uploader: Uploader, attempt: Attempt): Promi
     const pictures = await readPictures(tx, file.id);
     requireFewVariants(pictures);
     await chargePictures(tx, file, pictures);
-    if (file.status === 'ready') await announcePictures(tx, file);
+    if (mayBeLate && isReadyOrShowing(file)) await announcePictures(tx, file);
   }
   return kept.every(isPicture) ? file : countParts(tx, file);
 }

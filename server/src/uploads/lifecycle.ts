@@ -8,8 +8,10 @@ import type { Database } from '../db/database';
 import { files, stoppedUploads } from '../db/schema/uploads';
 import { takeTurn } from '../db/takeTurn';
 import { spend, type RateLimit } from '../limits/rateLimit';
+import { lockWorkspace } from '../workspaces/workspaceLock';
 import { dropFiles } from './dropFiles';
 import { firstCharge, reserveStorage } from './quota';
+import { removeFromView } from './showingPhotos';
 import { lockFile, lockUpload, type FileRow, type Uploader } from './uploader';
 import { stateOf } from './uploadState';
 
@@ -25,7 +27,7 @@ type NewUpload = Pick<
   | 'sizeBytes'
   | 'fileKeyWrapped'
   | 'keyVersion'
->;
+> & { isShowing?: boolean };
 
 /** Orders a start and a stop of one file, which may have no row to lock yet. */
 async function lockId(tx: Database, fileId: string): Promise<void> {
@@ -40,7 +42,8 @@ export async function startUpload(
   now: number,
 ): Promise<{ file: FileRow; isNew: boolean }> {
   await lockId(tx, upload.id);
-  if (await tx.$count(stoppedUploads, eq(stoppedUploads.fileId, upload.id))) {
+  const wasDeleted = upload.isShowing && !(await lockFile(tx, upload.id));
+  if (wasDeleted || (await tx.$count(stoppedUploads, eq(stoppedUploads.fileId, upload.id)))) {
     throw new ApiError(410, 'upload_stopped', 'This upload was stopped.');
   }
   const [created] = await tx
@@ -81,7 +84,9 @@ export async function keepAlive(
 ): Promise<FileRow> {
   if (file.status === 'ready') return file;
   const { patienceMs, sessionId = null } = uploader;
-  const alive = { status: 'uploading', lapsesAt: now + patienceMs, sessionId } as const;
+  // A photo that is showing waits for its original however long that takes.
+  const lease = file.originalOn ? {} : { lapsesAt: now + patienceMs, sessionId };
+  const alive = { status: 'uploading', ...lease } as const;
   await tx.update(files).set(alive).where(eq(files.id, file.id));
   return { ...file, ...alive };
 }
@@ -95,7 +100,7 @@ export async function markReady(
   if (file.uploadedParts < file.totalParts) {
     throw new ApiError(409, 'incomplete', `Part ${file.uploadedParts + 1} hasn’t arrived yet.`);
   }
-  const ready = { ...final, status: 'ready', lapsesAt: null } as const;
+  const ready = { ...final, status: 'ready', lapsesAt: null, originalOn: null } as const;
   await tx.update(files).set(ready).where(eq(files.id, file.id));
   return { ...file, ...ready };
 }
@@ -114,7 +119,15 @@ export function stallUpload(
   });
 }
 
-/** Asks only who started the upload: giving storage back is allowed after access has ended. */
+/** A photo may come to show at any moment. Removing it then takes the feed's lock, which comes first. */
+async function lockToRemove(tx: Database, id: string): Promise<FileRow | undefined> {
+  await lockId(tx, id);
+  const [file] = await tx.select().from(files).where(eq(files.id, id));
+  if (file?.purpose === 'library') await lockWorkspace(tx, file.workspaceId);
+  return lockFile(tx, id);
+}
+
+/** Whoever started an upload may give its storage back after their access has ended, unless it shows. */
 export async function abortUpload(
   ctx: Context,
   uploader: Uploader,
@@ -122,12 +135,13 @@ export async function abortUpload(
 ): Promise<AbortOutcome> {
   await spend(ctx, ABORTS, uploader.id);
   return ctx.db.transaction(async (tx) => {
-    await lockId(tx, id);
-    const file = await lockFile(tx, id);
-    if (file && file.uploaderId !== uploader.id) await uploader.admit(tx, file);
+    const file = await lockToRemove(tx, id);
+    if (file && (file.uploaderId !== uploader.id || file.originalOn))
+      await uploader.admit(tx, file);
     if (file?.status === 'ready') return { id, outcome: 'kept' };
     const stop = { fileId: id, stoppedAt: ctx.clock.now() };
     await tx.insert(stoppedUploads).values(stop).onConflictDoNothing();
+    if (file?.originalOn) await removeFromView(tx, file, stop.stoppedAt);
     if (file) await dropFiles(tx, [id]);
     return { id, outcome: 'removed' };
   });

@@ -4,26 +4,27 @@ import {
   type FilePlacement,
   type NewFile,
 } from '@glassine/core/api/contracts/uploads';
-import type { UploadState } from '@glassine/core/api/contracts/uploadsFields';
+import { PICTURES, type UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { HOUR } from '@glassine/core/clock';
 import type { Allowance } from '@glassine/core/uploads/picking/limits';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
-import { onlyRow } from '../db/database';
+import { onlyRow, type Database } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { files } from '../db/schema/uploads';
 import { workspaces } from '../db/schema/workspaces';
 import { studioColumns } from '../library/itemRows';
 import { requireLiveFolder } from '../library/tree';
 import { spend, type RateLimit } from '../limits/rateLimit';
-import { saveGrants } from '../sharing/grants';
+import { announceToLinks, saveGrants } from '../sharing/grants';
 import { requireRole } from '../workspaces/access';
-import { beginChange, requireCurrentKey } from '../workspaces/beginChange';
+import { beginChange, requireCurrentKey, type LockedWorkspace } from '../workspaces/beginChange';
 import { markReady, startUpload } from './lifecycle';
 import { receiveWholeFile } from './receive';
-import { editor, lockUpload, type FileRow } from './uploader';
+import { heldBy, takeOver } from './showingPhotos';
+import { editor, isReadyOrShowing, lockUpload, type FileRow } from './uploader';
 import { stateOf } from './uploadState';
 
 const NEW_FILES: RateLimit = { name: 'newFile', most: 50_000, perMs: HOUR };
@@ -47,37 +48,77 @@ export async function readAllowance(ctx: Context, caller: Caller, id: string): P
 export async function beginFile(ctx: Context, caller: Caller, body: NewFile): Promise<UploadState> {
   await requireRole(ctx.db, caller, body.workspaceId, 'editor');
   await spend(ctx, NEW_FILES, caller.userId);
-  return ctx.db.transaction(async (tx) => {
+  const { file, state } = await ctx.db.transaction(async (tx) => {
     const [workspace] = await tx
       .select()
       .from(workspaces)
       .where(eq(workspaces.id, body.workspaceId));
     if (!workspace) throw notFound('workspace');
-    const { file, isNew } = await startUpload(tx, editor(caller), body, ctx.clock.now());
-    if (isNew) requireCurrentKey(workspace, body.keyVersion);
-    return stateOf(tx, file);
+    const started = await startUpload(tx, editor(caller), body, ctx.clock.now());
+    if (started.isNew) requireCurrentKey(workspace, body.keyVersion);
+    return { ...started, state: await stateOf(tx, started.file) };
   });
+  if (file.originalOn && file.sessionId !== caller.sessionId) await takeOver(ctx, caller, file);
+  return state;
+}
+
+/** Gives the file's key to its folder's links, and gives the columns that put it in the Library. */
+async function place(
+  tx: Database,
+  workspace: LockedWorkspace,
+  fileId: string,
+  { nameEnc, studioEnc, folderId, fileKeyWrapped, keyVersion, isHeld, grants }: FilePlacement,
+): Promise<Partial<FileRow>> {
+  requireCurrentKey(workspace, keyVersion);
+  await requireLiveFolder(tx, workspace.id, folderId);
+  const itsGrants = grants.filter(({ itemId }) => itemId === fileId);
+  await saveGrants(tx, workspace.id, itsGrants);
+  const { changeNumber } = workspace;
+  const placed = { nameEnc, folderId, fileKeyWrapped, keyVersion, isHeld, changeNumber };
+  return { ...placed, ...studioColumns(studioEnc, keyVersion) };
 }
 
 export async function finishFile(
   ctx: Context,
   caller: Caller,
   fileId: string,
-  { nameEnc, studioEnc, folderId, fileKeyWrapped, keyVersion, isHeld, grants }: FilePlacement,
+  placement: FilePlacement,
 ): Promise<UploadState> {
   const { workspaceId } = await findFile(ctx, fileId);
   return ctx.db.transaction(async (tx) => {
     const workspace = await beginChange(tx, workspaceId);
     const file = await lockUpload(tx, editor(caller), fileId);
     if (file.status === 'ready') return stateOf(tx, file);
-    requireCurrentKey(workspace, keyVersion);
-    await requireLiveFolder(tx, workspaceId, folderId);
-    const itsGrants = grants.filter(({ itemId }) => itemId === fileId);
-    await saveGrants(tx, workspaceId, itsGrants);
-    const { changeNumber } = workspace;
-    const placed = { nameEnc, folderId, fileKeyWrapped, keyVersion, isHeld, changeNumber };
-    const studio = studioColumns(studioEnc, keyVersion);
-    return stateOf(tx, await markReady(tx, file, { ...placed, ...studio }));
+    if (!file.originalOn) {
+      return stateOf(tx, await markReady(tx, file, await place(tx, workspace, fileId, placement)));
+    }
+    // It may have been renamed, moved or deleted since its pictures came, and that stands.
+    const ready = await markReady(tx, file, { changeNumber: workspace.changeNumber });
+    await announceToLinks(tx, workspace);
+    return stateOf(tx, ready);
+  });
+}
+
+const libraryFileHeader = wholeFileHeader.refine(({ purpose }) => purpose === 'library');
+
+const picturesHeader = libraryFileHeader.refine(({ pictures }) =>
+  PICTURES.every((variant) => pictures[variant]),
+);
+
+async function receiveInOneRequest(
+  ctx: Context,
+  caller: Caller,
+  request: FastifyRequest,
+  body: { id: string; picturesOnly?: boolean },
+): Promise<NewFile & FilePlacement> {
+  await spend(ctx, NEW_FILES, caller.userId);
+  return receiveWholeFile(ctx, editor(caller), request, {
+    ...body,
+    schema: body.picturesOnly ? picturesHeader : libraryFileHeader,
+    async start(tx, upload) {
+      await requireRole(tx, caller, upload.workspaceId, 'editor');
+      return (await startUpload(tx, editor(caller), upload, ctx.clock.now())).file;
+    },
   });
 }
 
@@ -88,16 +129,26 @@ export async function takeWholeFile(
   request: FastifyRequest,
   id: string,
 ): Promise<UploadState> {
-  await spend(ctx, NEW_FILES, caller.userId);
-  const header = await receiveWholeFile(ctx, editor(caller), request, {
-    id,
-    schema: wholeFileHeader.refine(({ purpose }) => purpose === 'library'),
-    async start(tx, upload) {
-      await requireRole(tx, caller, upload.workspaceId, 'editor');
-      return (await startUpload(tx, editor(caller), upload, ctx.clock.now())).file;
-    },
+  return finishFile(ctx, caller, id, await receiveInOneRequest(ctx, caller, request, { id }));
+}
+
+/** The original's storage is reserved first, so a photo that shows always has room to finish. */
+export async function takePicturesFirst(
+  ctx: Context,
+  caller: Caller,
+  request: FastifyRequest,
+  id: string,
+): Promise<UploadState> {
+  const header = await receiveInOneRequest(ctx, caller, request, { id, picturesOnly: true });
+  return ctx.db.transaction(async (tx) => {
+    const workspace = await beginChange(tx, header.workspaceId);
+    const file = await lockUpload(tx, editor(caller), id);
+    if (isReadyOrShowing(file)) return stateOf(tx, file);
+    const placed = await place(tx, workspace, id, header);
+    const showing = { ...placed, ...(await heldBy(tx, caller)), lapsesAt: null };
+    await tx.update(files).set(showing).where(eq(files.id, id));
+    return stateOf(tx, { ...file, ...showing });
   });
-  return finishFile(ctx, caller, id, header);
 }
 
 /** Contracts are for the owner and whoever stored them; drops are for the editors who adopt them. */
@@ -107,6 +158,6 @@ export async function readableFile(ctx: Context, caller: Caller, fileId: string)
   const isForEditor = file.purpose === 'drop' || file.uploaderId === caller.userId;
   const allowed =
     file.purpose === 'library' || role === 'owner' || (role === 'editor' && isForEditor);
-  if (file.status !== 'ready' || !allowed) throw notFound('file');
+  if (!isReadyOrShowing(file) || !allowed) throw notFound('file');
   return file;
 }

@@ -96,18 +96,21 @@ interface WholeFileHeader {
   pictures: PictureSizes;
 }
 
-function slotsOf(uploader: Uploader, { sizeBytes, pictures }: WholeFileHeader): Slot[] {
+function onlyPartSlot({ sizeBytes }: WholeFileHeader): Slot {
   if (partCount(sizeBytes) > 1) throw new ApiError(400, 'invalid', 'Send this file in parts.');
-  const inOrder = Object.entries({ thumbnail: 0, preview: 0, ...pictures });
-  return [
-    { rendition: 'original', revision: 1, part: 1, sizeBytes: encryptedSize(sizeBytes) },
-    ...inOrder.flatMap(([variant, size]) => (size > 0 ? pictureSlot(uploader, variant, size) : [])),
-  ];
+  return { rendition: 'original', revision: 1, part: 1, sizeBytes: encryptedSize(sizeBytes) };
 }
+
+const pictureSlots = (uploader: Uploader, { pictures }: WholeFileHeader): Slot[] =>
+  Object.entries({ thumbnail: 0, preview: 0, ...pictures }).flatMap(([variant, size]) =>
+    size > 0 ? pictureSlot(uploader, variant, size) : [],
+  );
 
 interface WholeFile<Header> {
   id: string;
   schema: z.ZodType<Header>;
+  /** The body has no part, since the original follows later. */
+  picturesOnly?: boolean;
   start(tx: Database, header: Header): Promise<FileRow>;
 }
 
@@ -116,12 +119,15 @@ export function receiveWholeFile<Header extends WholeFileHeader>(
   ctx: Context,
   uploader: Uploader,
   request: FastifyRequest,
-  { id, schema, start }: WholeFile<Header>,
+  { id, schema, picturesOnly, start }: WholeFile<Header>,
 ): Promise<Header> {
   return withRawBody(request, async (body) => {
     const header = await readHeader(body, schema);
     if (header.id !== id) throw new ApiError(400, 'invalid', 'The address names another file.');
-    const slots = slotsOf(uploader, header);
+    const slots = [
+      ...(picturesOnly ? [] : [onlyPartSlot(header)]),
+      ...pictureSlots(uploader, header),
+    ];
     if (slots.reduce((sum, slot) => sum + slot.sizeBytes, 0) !== body.remaining)
       throw wrongLength();
     const attempt = await ctx.db.transaction(async (tx) => {

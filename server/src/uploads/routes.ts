@@ -3,9 +3,17 @@ import type { Area } from '../area';
 import { route } from '../http/route';
 import { deleteObjects } from './dropFiles';
 import { abortUpload, stallUpload } from './lifecycle';
-import { beginFile, finishFile, readAllowance, readableFile, takeWholeFile } from './memberUploads';
+import {
+  beginFile,
+  finishFile,
+  readAllowance,
+  readableFile,
+  takePicturesFirst,
+  takeWholeFile,
+} from './memberUploads';
 import { receivePart, receivePicture } from './receive';
 import { sendRendition } from './sendRendition';
+import { countPickedPhotos } from './showingPhotos';
 import { sweepUploads } from './sweep';
 import { editor } from './uploader';
 
@@ -25,6 +33,12 @@ export const uploadsArea: Area = {
     ),
     route(api.putWholeFile, (ctx, { caller, request, params }) =>
       takeWholeFile(ctx, caller, request, params.id),
+    ),
+    route(api.putPicturesFirst, (ctx, { caller, request, params }) =>
+      takePicturesFirst(ctx, caller, request, params.id),
+    ),
+    route(api.countPicked, (ctx, { caller, params, body }) =>
+      countPickedPhotos(ctx, caller, params.id, body.fileIds),
     ),
     route(api.stallFile, (ctx, { caller, params, body }) =>
       stallUpload(ctx, editor(caller), params.id, body.status),

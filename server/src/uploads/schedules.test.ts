@@ -7,7 +7,12 @@ import { decryptWhole } from '@glassine/core/crypto/content';
 import { SEGMENT_PLAIN_BYTES as PART } from '@glassine/core/crypto/contentSizes';
 import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
 import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
-import { isUnfinished } from '@glassine/core/uploads/queue/upload';
+import {
+  awaitsPlacing,
+  hasWorkLeft,
+  isUnfinished,
+  type Upload,
+} from '@glassine/core/uploads/queue/upload';
 import { workspaceTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import fc from 'fast-check';
@@ -17,7 +22,7 @@ import { primitives } from '../../../dev/testing/primitives';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { newStudio } from '../../../dev/testing/sharingStudio';
 import { createManualClock } from '../../../dev/testing/uploadsClock';
-import { addBatch, memoryQueueStore, queueFor, uploadsIn } from '../../../dev/testing/uploadsQueue';
+import { memoryQueueStore, queueFor, uploadsIn } from '../../../dev/testing/uploadsQueue';
 import { checkStorage } from './checkStorage';
 
 // One segment to a part in place of sixteen, on both sides, or this would move 30 GB.
@@ -61,8 +66,12 @@ const step = fc.tuple(
   fc.constantFrom(...FATES, ...FATES, ...EVENTS, ...Array<Fate>(4).fill('arrive')),
   fc.nat(11),
 );
+const batch = fc.record({
+  sizes: fc.array(size, { minLength: 1, maxLength: 2 }),
+  picturesFirst: fc.boolean(),
+});
 const schedule = fc.record({
-  batches: fc.array(fc.array(size, { minLength: 1, maxLength: 2 }), { minLength: 1, maxLength: 2 }),
+  batches: fc.array(batch, { minLength: 1, maxLength: 2 }),
   steps: fc.array(step, { minLength: 4, maxLength: 24, size: 'max' }),
 });
 type Schedule = typeof schedule extends fc.Arbitrary<infer Value> ? Value : never;
@@ -138,12 +147,19 @@ function createDevice({ account, workspace }: OpenWorkspace) {
     };
   };
   const sources = { reopen: async ({ name }: { name: string }) => open(name), release: () => {} };
+  const pictures = { thumbnail: NOISE.subarray(0, 50), preview: NOISE.subarray(0, 200) };
+  const previews = {
+    make: async ({ name }: { name: string }) => ({
+      facts: {},
+      pictures: name.endsWith('.jpg') ? pictures : null,
+    }),
+  };
   return {
     network,
     clock,
     disk,
     open,
-    launch: () => queueFor(target, { cipher, clock, store, sources }),
+    launch: () => queueFor(target, { cipher, clock, store, sources, previews }),
   };
 }
 
@@ -151,15 +167,25 @@ async function play(studio: OpenWorkspace, { batches, steps }: Schedule) {
   const { network, clock, disk, open, launch } = createDevice(studio);
   const conditions = { online: true, paused: false };
   const spared = new Set<string>();
+  const superseded = new Map<string, Upload>();
   let queue: UploadQueue = launch();
 
-  for (const sizes of batches) {
+  for (const { sizes, picturesFirst } of batches) {
     const names = sizes.map((size) => {
-      const name = `${disk.size}.bin`;
+      const name = `${disk.size}.${picturesFirst ? 'jpg' : 'bin'}`;
       disk.set(name, { size, version: 100 * disk.size });
       return name;
     });
-    await addBatch(queue, names.map(open));
+    const gallery = picturesFirst ? { id: 'gallery', sections: [] } : undefined;
+    await queue.add(
+      { targetId: 'studio', label: 'Studio', gallery },
+      names.map((name) => ({
+        name,
+        source: open(name),
+        folderId: null,
+        galleryPlace: gallery && {},
+      })),
+    );
   }
   for (const { id } of uploadsIn(queue)) spared.add(id);
 
@@ -173,10 +199,17 @@ async function play(studio: OpenWorkspace, { batches, steps }: Schedule) {
   function acceptChanged() {
     const changed = uploadsIn(queue).filter(({ cause }) => cause === 'changed');
     for (const { id, name } of changed) queue.replaceSource(id, open(name));
+    for (const upload of changed)
+      if (upload.stage === 'original') superseded.set(upload.fileId, upload);
     return changed.length > 0;
   }
+  function place() {
+    const due = uploadsIn(queue).filter(awaitsPlacing);
+    queue.markPlaced(due);
+    return due.length > 0;
+  }
   const events: Record<(typeof EVENTS)[number], (which: number) => unknown> = {
-    wait: (which) => clock.advance(which * 7 * SECOND),
+    wait: (which) => (place(), clock.advance(which * 7 * SECOND)),
     restart,
     retry: () => (acceptChanged(), queue.retryAll()),
     stop(which) {
@@ -199,7 +232,8 @@ async function play(studio: OpenWorkspace, { batches, steps }: Schedule) {
 
   // From here the network is sound, and the person only agrees to send the files that have changed.
   queue.setConditions({ online: true, paused: false });
-  const hasMore = () => network.waiting.length > 0 || acceptChanged() || clock.skipAhead();
+  const hasMore = () =>
+    network.waiting.length > 0 || acceptChanged() || place() || clock.skipAhead();
   for (await settle(); hasMore(); await settle()) {
     await network.decide('arrive', network.waiting.length - 1);
   }
@@ -209,7 +243,17 @@ async function play(studio: OpenWorkspace, { batches, steps }: Schedule) {
   expect(network.sentAgain).toEqual([]);
   expect(uploads.filter(isUnfinished)).toEqual([]);
   expect(uploads.filter(({ id, status }) => spared.has(id) && status !== 'done')).toEqual([]);
-  return uploads.filter(({ status }) => status === 'done');
+  expect(uploads.filter(hasWorkLeft)).toEqual([]);
+
+  // A late request may have finished a photo whose source was replaced, and then both are kept.
+  for (const { fileId } of uploads) superseded.delete(fileId);
+  const { rows } = await server.pool.query('select id from files where id = any($1)', [
+    [...superseded.keys()],
+  ]);
+  return [
+    ...uploads.filter(({ status }) => status === 'done'),
+    ...rows.map(({ id }) => superseded.get(id)!),
+  ];
 }
 
 async function expectToAddUp(studio: OpenWorkspace, schedule: Schedule) {
@@ -240,7 +284,7 @@ async function expectToAddUp(studio: OpenWorkspace, schedule: Schedule) {
   expect(await holdings()).toEqual(expected);
 }
 
-test('in 1,000 schedules of faults, restarts, retries and stops, each file ends whole or wholly gone', async () => {
+test('in 1,000 schedules of faults, restarts, retries and stops, with pictures first or not, each file ends whole or wholly gone', async () => {
   const seeds = [1, 2, 3, 4];
   await Promise.all(
     seeds.map(async (seed) => {

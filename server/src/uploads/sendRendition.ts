@@ -10,7 +10,7 @@ import type { Context } from '../context';
 import { fileObjects, type files } from '../db/schema/uploads';
 import { pictureChanged } from './pictures';
 
-type Sendable = Pick<typeof files.$inferSelect, 'id' | 'sizeBytes'>;
+type Sendable = Pick<typeof files.$inferSelect, 'id' | 'sizeBytes' | 'originalOn'>;
 type StoredPart = typeof fileObjects.$inferSelect;
 
 const partAt = (offset: number): number => Math.floor(offset / PART_BYTES) + 1;
@@ -51,13 +51,16 @@ async function findParts(
   return parts;
 }
 
-/** Streams ciphertext, honouring `Range`. The caller has checked that the file is ready and allowed. */
+/** Streams ciphertext, honouring `Range`. The caller has checked that the file is allowed. */
 export async function sendRendition(
   ctx: Context,
   reply: FastifyReply,
   file: Sendable,
   rendition: Rendition,
 ): Promise<FastifyReply> {
+  if (rendition === 'original' && file.originalOn) {
+    throw new ApiError(409, 'original_awaited', 'This photo’s original is still on its way.');
+  }
   // A picture is one part, and only its row knows its size.
   const [picture] =
     rendition === 'original' ? [] : await findParts(ctx, file.id, rendition, { start: 0, end: 1 });

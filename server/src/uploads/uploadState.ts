@@ -27,5 +27,6 @@ export async function stateOf(db: Database, file: FileRow): Promise<UploadState>
   const { id, status, totalParts, uploadedParts } = file;
   const pictures = Object.keys(await readPictures(db, id));
   const laterParts = await laterPartsOf(db, file);
-  return { id, status, totalParts, uploadedParts, laterParts, pictures };
+  const isShowing = file.originalOn ? true : undefined;
+  return { id, status, totalParts, uploadedParts, laterParts, pictures, isShowing };
 }

@@ -8,6 +8,9 @@ import { requireRole } from '../workspaces/access';
 
 export type FileRow = typeof files.$inferSelect;
 
+export const isReadyOrShowing = ({ status, originalOn }: FileRow): boolean =>
+  status === 'ready' || originalOn !== null;
+
 /** Whoever is sending a file: a member, or a client on a file request. */
 export interface Uploader {
   id: string;
@@ -29,7 +32,7 @@ export function editor(caller: Caller): Uploader {
     addsPicturesLater: true,
     async admit(db, file) {
       await requireRole(db, caller, file.workspaceId, 'editor');
-      const inLibrary = file.status === 'ready' && file.purpose === 'library';
+      const inLibrary = isReadyOrShowing(file) && file.purpose === 'library';
       if (!inLibrary && file.uploaderId !== caller.userId) throw notFound('file');
     },
   };

@@ -17,13 +17,18 @@ const itemRow = z.object({
 
 export const folderRow = itemRow;
 
+const holder = z.object({ deviceName: z.string(), personName: z.string() });
+
 export const fileRow = itemRow.extend({
   studioEnc: z.string().nullable(),
   studioKeyVersion: count.nullable(),
   mimeType: z.string(),
   sizeBytes: count,
   pictures: storedPictures,
+  /** The device that has yet to send the original, of a photo whose pictures went first. */
+  originalOn: holder.nullish(),
 });
 
+export type OriginalHolder = z.infer<typeof holder>;
 export type FolderRow = z.infer<typeof folderRow>;
 export type FileRow = z.infer<typeof fileRow>;

@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { PLANS } from '../../rules/plans';
+import { MB } from '../../rules/sizes';
 import { endpoint } from './endpoint';
 import { byId, count, id, recordBytes, wrappedKeyBytes } from './fields';
+import { MAX_GALLERY_ITEMS } from './galleries';
 import { renditionAddress } from './pictureFields';
 import { newGrants } from './sharing';
 import {
@@ -20,6 +22,8 @@ const newFile = fileBasics.extend({
   ...wrap,
   workspaceId: id,
   purpose: z.enum(['library', 'signature', 'signed']),
+  /** Its pictures went first. If it has been deleted since, it is refused rather than made again. */
+  isShowing: z.boolean().optional(),
 });
 export type NewFile = z.infer<typeof newFile>;
 
@@ -90,6 +94,26 @@ export const putWholeFile = endpoint({
   access: 'unlocked',
   params: byId,
   response: uploadState,
+});
+
+export const putPicturesFirst = endpoint({
+  summary: 'Start a photo, send its pictures and place it in the Library, ahead of its original',
+  method: 'PUT',
+  path: '/files/:id/pictures',
+  access: 'unlocked',
+  params: byId,
+  response: uploadState,
+});
+
+export const countPicked = endpoint({
+  summary: 'Count those of these files that await their originals and that a client has picked',
+  method: 'POST',
+  path: '/workspaces/:id/picked-files',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({ fileIds: z.array(id).max(MAX_GALLERY_ITEMS) }),
+  maxBodyBytes: MB,
+  response: z.object({ picked: count }),
 });
 
 export const stallFile = endpoint({

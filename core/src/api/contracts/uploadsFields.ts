@@ -53,6 +53,8 @@ export const uploadState = z.object({
   laterParts: z.array(count),
   /** The variants that are held. */
   pictures: z.array(z.string()),
+  /** It is in the Library by its pictures, and its original is still to come. */
+  isShowing: z.boolean().optional(),
 });
 export type UploadState = z.infer<typeof uploadState>;
 

@@ -4,7 +4,9 @@ import { fitsUnder } from '../../rules/depth';
 import type { OpenWorkspace } from '../../workspaces/openWorkspace';
 import type { UploadQueue } from '../queue/queue';
 import { uploadsTo } from '../queue/snapshot';
-import type { Upload } from '../queue/upload';
+import type { GalleryBinding } from '../queue/savedBatches';
+import type { GalleryPlace, Upload } from '../queue/upload';
+import { queueAwaited } from './awaitedOriginals';
 import { compareContents, type Comparer } from './duplicates';
 import { libraryAddress } from './librarySource';
 import { fitsSomePlan, sortByLimits, type Allowance, type SortedByLimits } from './limits';
@@ -58,6 +60,14 @@ const queuedHere = ({ open, queue }: Place): Upload[] =>
 const isWanted = (file: SourceFile): boolean =>
   !isSystemFile(file) || libraryAddress(file) !== null;
 
+export function wantedInOrder(picked: readonly SourceFile[]): SourceFile[] {
+  return picked
+    .filter(isWanted)
+    .map((file) => ({ file, path: pathOf(file) }))
+    .sort((one, other) => compareNames(one.path, other.path))
+    .map(({ file }) => file);
+}
+
 /** Sends uploads whose folder was deleted to another, each below the folders that it was picked in. */
 export function redirect(place: Place, uploads: readonly Upload[]): void {
   const { queue, open, folderId } = place;
@@ -81,7 +91,7 @@ function redirectPickedAgain(picking: Picking, files: SourceFile[]): Pair[] {
   return pairs;
 }
 
-async function askAboutTwins(
+export async function askAboutTwins(
   { ask }: Picking,
   files: SourceFile[] | null,
   how: Sameness,
@@ -125,62 +135,80 @@ const checkQueue: Check = async (picking, picked) => {
   return askAboutTwins(picking, files, 'underWay', fileIds);
 };
 
+/** Leaves out the files that are too deep, and those that the queue has already. */
+export const checkPlace: Check = async (picking, picked) => {
+  const files = await checkDepth(picking, picked);
+  return files && checkQueue(picking, files);
+};
+
 const checkDuplicates: Check = async (picking, files) => {
   const candidates = findSameNameAndSize(picking.open.library, picking.folderId, files);
   const { equal, unsure } = await compareContents(picking, candidates);
-  const rest = await askAboutTwins(picking, files, 'equal', equal);
+  const finishing = await queueAwaited(picking, equal);
+  for (const file of finishing) equal.delete(file);
+  const rest = await askAboutTwins(picking, without(files, finishing), 'equal', equal);
   return askAboutTwins(picking, rest, 'unsure', unsure);
 };
 
-/** Why each file that does not fit is blocked from the start. */
-async function checkLimits(
-  picking: Picking,
-  files: SourceFile[],
-): Promise<Map<SourceFile, Upload['cause']> | null> {
+/** The files to queue, each with the cause that blocks it from the start, if one does. */
+type Admitted = Map<SourceFile, Upload['cause']>;
+
+export async function checkLimits(picking: Picking, files: SourceFile[]): Promise<Admitted | null> {
+  const admitted: Admitted = new Map(files.map((file) => [file, null]));
   const allowance = files.length > 0 && (await picking.allowance());
-  if (!allowance) return new Map();
+  if (!allowance) return admitted;
   const sorted = sortByLimits(allowance, files);
-  const causes = new Map<SourceFile, Upload['cause']>();
-  for (const file of sorted.tooLarge) causes.set(file, 'file_too_large');
-  for (const file of sorted.noRoom) causes.set(file, 'storage_full');
-  return causes.size === 0 || (await picking.ask.overLimit(allowance, sorted)) ? causes : null;
+  if (sorted.fitting.length === files.length) return admitted;
+  for (const file of sorted.noRoom) admitted.set(file, 'storage_full');
+  for (const file of sorted.tooLarge) {
+    if (fitsSomePlan(file)) admitted.set(file, 'file_too_large');
+    else admitted.delete(file);
+  }
+  return (await picking.ask.overLimit(allowance, sorted)) ? admitted : null;
+}
+
+interface BatchExtras {
+  emptyFolders?: string[][];
+  gallery?: GalleryBinding;
+  galleryPlaces?: ReadonlyMap<SourceFile, GalleryPlace>;
+  label?: string;
+}
+
+export function queueAdmitted(
+  place: Place,
+  admitted: Admitted,
+  { emptyFolders: paths = [], gallery, galleryPlaces, label = labelOf(place) }: BatchExtras,
+): Promise<string> {
+  const { queue, open, folderId } = place;
+  const entries = nameEntries(open.library, folderId, [...admitted.keys()], queuedHere(place));
+  const emptyFolders = paths.length > 0 ? { folderId, paths } : undefined;
+  queue.dismissEnded();
+  return queue.add(
+    { targetId: open.workspace.id, label, emptyFolders, gallery },
+    entries.map((entry) => ({
+      ...entry,
+      cause: admitted.get(entry.source),
+      galleryPlace: galleryPlaces?.get(entry.source),
+    })),
+  );
 }
 
 /** A batch, or only folders to make. Null if a question ended it. */
 type Outcome = { batchId: string } | { folders: string[][] } | 'nothingThere' | null;
 
 async function checkAndQueue(picking: Picking, picked: Picked): Promise<Outcome> {
-  const { queue, open, folderId } = picking;
-  const depth = open.library.path(folderId).length;
-  const paths = (picked.emptyFolders ?? []).filter(
+  const depth = picking.open.library.path(picking.folderId).length;
+  const emptyFolders = (picked.emptyFolders ?? []).filter(
     (path) => !isInSystemFolder(path) && fitsUnder(depth, path.length),
   );
-  let files: SourceFile[] | null = picked.files.filter(isWanted);
-  if (files.length + paths.length === 0) return 'nothingThere';
+  let files: SourceFile[] | null = wantedInOrder(picked.files);
+  if (files.length + emptyFolders.length === 0) return 'nothingThere';
 
-  const pathsOfFiles = new Map(files.map((file) => [file, pathOf(file)]));
-  files.sort((one, other) =>
-    compareNames(pathsOfFiles.get(one) ?? '', pathsOfFiles.get(other) ?? ''),
-  );
-  for (const check of [checkDepth, checkQueue, checkDuplicates]) {
-    files = files && (await check(picking, files));
-  }
-  const causes = files && (await checkLimits(picking, files));
-  if (!files || !causes) return null;
-
-  const possible = files.filter((file) => !causes.has(file) || fitsSomePlan(file));
-  if (possible.length === 0) return { folders: paths };
-  const entries = nameEntries(open.library, folderId, possible, queuedHere(picking));
-  queue.dismissEnded();
-  const batchId = await queue.add(
-    {
-      targetId: open.workspace.id,
-      label: labelOf(picking),
-      emptyFolders: paths.length > 0 ? { folderId, paths } : undefined,
-    },
-    entries.map((entry) => ({ ...entry, cause: causes.get(entry.source) })),
-  );
-  return { batchId };
+  for (const check of [checkPlace, checkDuplicates]) files = files && (await check(picking, files));
+  const admitted = files && (await checkLimits(picking, files));
+  if (!admitted) return null;
+  if (admitted.size === 0) return { folders: emptyFolders };
+  return { batchId: await queueAdmitted(picking, admitted, { emptyFolders }) };
 }
 
 /** Asks what needs asking, and queues the rest as one batch. Nothing is encrypted before then. */

@@ -1,5 +1,5 @@
 import type { Batch, SavedBatches } from './savedBatches';
-import { advance, type Upload, type UploadEvent } from './upload';
+import { advance, hasWorkLeft, type Upload, type UploadEvent } from './upload';
 
 /** The batches in memory. Every change passes through here, and is then saved. */
 export class Batches {
@@ -67,7 +67,7 @@ export class Batches {
   }
 
   #removeIfEnded(batch: Batch): void {
-    if (!batch.dismissed || batch.uploads.some(({ abandoned }) => abandoned)) return;
+    if (!batch.dismissed || batch.uploads.some(hasWorkLeft)) return;
     this.byId.delete(batch.id);
     for (const { id } of batch.uploads) this.#places.delete(id);
     this.#saved?.remove(batch.id);

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import type { AbortOutcome } from '../../api/contracts/uploadsFields';
 import { isTemporary } from '../../api/errors';
 import { pause, throwIfCancelled } from '../../cancelling';
 import { MINUTE, SECOND, type Clock } from '../../clock';
@@ -34,6 +35,13 @@ export class FollowUps {
     if (upload.status === 'cancelled' && upload.abandoned) {
       this.#begin(`remove ${upload.id}`, (signal) => this.#remove(upload, signal));
     }
+    const { supersededId, status, isPlaced } = upload;
+    if (supersededId && (status === 'cancelled' || (status === 'done' && isPlaced))) {
+      this.#begin(`supersede ${upload.id}`, async (signal) => {
+        await this.#abort(upload, supersededId, signal);
+        this.#batches.apply(upload.id, { type: 'removeSuperseded' });
+      });
+    }
     const name = `watch ${upload.id}`;
     if (upload.status === 'stalled' || upload.cause === 'missing') {
       this.#begin(name, (signal) => this.#watch(upload, signal));
@@ -55,12 +63,15 @@ export class FollowUps {
     void Promise.allSettled([task(controller.signal)]);
   }
 
-  async #remove(upload: Upload, signal: AbortSignal): Promise<void> {
+  async #abort(upload: Upload, fileId: string, signal: AbortSignal): Promise<AbortOutcome | null> {
     await this.#batches.saved();
-    const reply = await this.#callUntilAnswered(signal, () =>
-      this.#targetOf(upload).abort(upload.fileId),
-    );
+    const reply = await this.#callUntilAnswered(signal, () => this.#targetOf(upload).abort(fileId));
     throwIfCancelled(signal);
+    return reply;
+  }
+
+  async #remove(upload: Upload, signal: AbortSignal): Promise<void> {
+    const reply = await this.#abort(upload, upload.fileId, signal);
     this.#batches.apply(upload.id, { type: 'settle', kept: reply?.outcome === 'kept' });
   }
 

@@ -11,7 +11,7 @@ import { Concurrency, SpeedMeter } from './concurrency';
 import { ThrottledListeners } from './throttledListeners';
 import { Runner } from './runner';
 import { hashFirstParts, sealPart, type SealPart } from '../sending/sealing';
-import type { Job } from '../sending/sendFile';
+import type { Job } from '../sending/job';
 import { viewOf, type Hold, type QueueSnapshot } from './snapshot';
 import { isSameVersion, type SourceFile } from '../picking/source';
 import { HeldSources, type SourceAccess } from '../picking/heldSources';
@@ -98,7 +98,7 @@ export class UploadQueue {
 
   /** Resolves with the new batch's id once it is saved. */
   async add(
-    where: Pick<Batch, 'targetId' | 'label' | 'emptyFolders'>,
+    where: Pick<Batch, 'targetId' | 'label' | 'emptyFolders' | 'gallery'>,
     entries: readonly Entry[],
   ): Promise<string> {
     const { cipher, clock, claim } = this.#options;
@@ -176,6 +176,19 @@ export class UploadQueue {
     for (const [uploadId, to] of moves) this.#batches.apply(uploadId, { type: 'redirect', to });
   }
 
+  /** Oldest first, and those that have been dismissed too. */
+  galleryBatches(): Batch[] {
+    return this.#oldestFirst().filter(({ gallery }) => gallery);
+  }
+
+  markPlaced(uploads: readonly Upload[]): void {
+    for (const { id, fileId } of uploads) {
+      // One that has started again meanwhile is another file, which is still to be placed.
+      if (this.#batches.get(id)?.fileId === fileId)
+        this.#batches.apply(id, { type: 'placeInGallery' });
+    }
+  }
+
   cancel(uploadId: string): void {
     this.#batches.apply(uploadId, { type: 'cancel' });
   }
@@ -235,9 +248,8 @@ export class UploadQueue {
   }
 
   snapshot(): QueueSnapshot {
-    const batches = [...this.#batches.byId.values()]
+    const batches = this.#oldestFirst()
       .filter(({ dismissed }) => !dismissed)
-      .sort((one, other) => one.createdAt - other.createdAt)
       .map((batch) => viewOf(batch, (id) => this.#runner.bytesInFlight(id)));
     const bytesPerSecond = this.#runner.isBusy ? this.#speed.bytesPerSecond() : null;
     return { batches, hold: this.#hold(), bytesPerSecond };
@@ -257,6 +269,10 @@ export class UploadQueue {
 
   readonly #targetOf = ({ batchId }: Upload): Target =>
     this.#options.targetFor(this.#batches.byId.get(batchId)?.targetId ?? '');
+
+  #oldestFirst(): Batch[] {
+    return [...this.#batches.byId.values()].sort((one, other) => one.createdAt - other.createdAt);
+  }
 
   #hold(): Hold | null {
     const { appTooOld, signedIn, paused, online, networkAllowed } = this.#conditions;

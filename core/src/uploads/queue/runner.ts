@@ -1,7 +1,10 @@
 import { isApiError, isAppTooOld, isTemporary } from '../../api/errors';
 import { remembered } from '../../lists';
 import type { Batches } from './batches';
-import { sendFile, type Job } from '../sending/sendFile';
+import { MOST_SPARE_PARTS, PHOTOS_AT_ONCE, PicturePriority } from './picturePriority';
+import type { Batch } from './savedBatches';
+import type { Job } from '../sending/job';
+import { sendFile } from '../sending/sendFile';
 import type { HeldSources } from '../picking/heldSources';
 import type { Target } from '../sending/target';
 import { causeOf, isOutage, isSignedOut, type Cause } from '../failures';
@@ -29,11 +32,14 @@ interface Run {
   hasFreedSlot: boolean;
 }
 
+const sendsPictures = ({ stage }: Upload): boolean => stage === 'pictures';
+
 /** Starts waiting files as room allows, and turns how each run ends into an event. */
 export class Runner {
   readonly #options: RunnerOptions;
   readonly #runs = new Map<string, Run>();
   readonly #folders: FolderMaker;
+  readonly #priority: PicturePriority;
   /** Files that an outage stalled. They go on as soon as any part of another gets through. */
   readonly #cutOff = new Set<string>();
   #receipts = 0;
@@ -41,6 +47,7 @@ export class Runner {
   constructor(options: RunnerOptions) {
     this.#options = options;
     this.#folders = new FolderMaker(options.batches);
+    this.#priority = new PicturePriority(options.clock);
   }
 
   get isBusy(): boolean {
@@ -53,7 +60,15 @@ export class Runner {
   }
 
   fill(): void {
-    for (let next = this.#next(); next; next = this.#next()) void this.#run(next);
+    this.#start(sendsPictures, PHOTOS_AT_ONCE);
+    const hasPictures = [...this.#runs.values()].some(({ upload }) => sendsPictures(upload));
+    this.#priority.setHasPictures(hasPictures);
+    // Originals that wait for the pictures must leave places for the files of other batches.
+    this.#start(
+      (upload) => !sendsPictures(upload),
+      this.#options.concurrency.filesAtOnce,
+      ({ gallery }) => (gallery && hasPictures ? MOST_SPARE_PARTS : Infinity),
+    );
   }
 
   abort(uploadId: string): void {
@@ -76,15 +91,26 @@ export class Runner {
   }
 
   /** From the batch with the fewest files under way, so a small batch is not stuck behind a large one. */
-  #next(): Upload | undefined {
-    const { batches, concurrency } = this.#options;
-    const active = [...this.#runs.values()].filter(({ hasFreedSlot }) => !hasFreedSlot);
-    if (active.length >= concurrency.filesAtOnce) return undefined;
-    const load = ({ batchId }: Upload): number =>
-      active.filter(({ upload }) => upload.batchId === batchId).length;
-    return [...batches.byId.values()]
-      .flatMap(({ uploads }) => uploads.find(({ status }) => status === 'waiting') ?? [])
-      .sort((one, other) => load(one) - load(other))[0];
+  #start(
+    which: (upload: Upload) => boolean,
+    most: number,
+    mostFrom: (batch: Batch) => number = () => Infinity,
+  ): void {
+    const active = [...this.#runs.values()]
+      .filter(({ upload, hasFreedSlot }) => !hasFreedSlot && which(upload))
+      .map(({ upload }) => upload);
+    const load = (id: string): number => active.filter(({ batchId }) => batchId === id).length;
+    while (active.length < most) {
+      const [next] = [...this.#options.batches.byId.values()]
+        .filter((batch) => load(batch.id) < mostFrom(batch))
+        .flatMap(
+          ({ uploads }) => uploads.find((one) => one.status === 'waiting' && which(one)) ?? [],
+        )
+        .sort((one, other) => load(one.batchId) - load(other.batchId));
+      if (!next) return;
+      active.push(next);
+      void this.#run(next);
+    }
   }
 
   async #run(upload: Upload): Promise<void> {
@@ -98,8 +124,7 @@ export class Runner {
     this.#runs.set(upload.id, run);
     this.#apply(run, { type: 'start' });
     try {
-      await sendFile(this.#jobFor(run));
-      this.#apply(run, { type: 'finish' });
+      this.#apply(run, { type: await sendFile(this.#jobFor(run)) });
       this.#resumeCutOff();
     } catch (error) {
       if (run.controller.signal.aborted) return;
@@ -142,7 +167,7 @@ export class Runner {
   }
 
   #jobFor(run: Run): Job {
-    const { sources, targetOf, onRoom } = this.#options;
+    const { batches, sources, targetOf, onRoom } = this.#options;
     const { upload, inFlight } = run;
     const target = targetOf(upload);
     return {
@@ -150,6 +175,8 @@ export class Runner {
       upload,
       inFlight,
       target,
+      priority: this.#priority,
+      yieldsToPictures: batches.byId.get(upload.batchId)?.gallery !== undefined,
       signal: run.controller.signal,
       onAcknowledged: (sentBytes) => this.#acknowledge(run, sentBytes),
       openSource: () => sources.open(upload),

@@ -9,6 +9,12 @@ const UPLOADS_PER_PAGE = 32;
 
 export type QueueStore = Pick<Vault, 'getJson' | 'setJson' | 'keys' | 'deleteAll'>;
 
+export interface GalleryBinding {
+  id: string;
+  /** Those that its files are bound for, in order. One that the gallery lacks is made from this. */
+  sections: { id: string; name: string }[];
+}
+
 export interface Batch {
   id: string;
   /** A workspace, or a file request. */
@@ -17,9 +23,10 @@ export interface Batch {
   label: string;
   /** Picked folders that no file would make, until they have been made. */
   emptyFolders?: { folderId: string | null; paths: string[][] };
+  gallery?: GalleryBinding;
   createdAt: number;
   stopped: boolean;
-  /** Off the screen, and kept only until the server has removed its leftovers. */
+  /** Off the screen, and kept only until its leftovers are removed and its files are placed. */
   dismissed: boolean;
   uploads: Upload[];
 }

@@ -21,6 +21,8 @@ export interface Tally {
 /** Here an upload's `sentBytes` includes what is on its way. */
 export interface BatchView extends Omit<Batch, 'dismissed'> {
   tally: Tally;
+  /** Of the photos whose pictures go first, if it has any: how many a client can see by now. */
+  photos?: { total: number; shown: number };
 }
 
 export interface QueueSnapshot {
@@ -46,6 +48,12 @@ export function tallyOf(uploads: readonly Upload[]): Tally {
   };
 }
 
+function photosOf(uploads: readonly Upload[]): BatchView['photos'] {
+  const photos = uploads.filter(({ stage, status }) => stage && status !== 'cancelled');
+  const shown = photos.filter(({ galleryPlace, isPlaced }) => isPlaced || !galleryPlace);
+  return photos.length > 0 ? { total: photos.length, shown: shown.length } : undefined;
+}
+
 export function viewOf(
   { dismissed, ...batch }: Batch,
   bytesInFlight: (uploadId: string) => number,
@@ -55,7 +63,7 @@ export function viewOf(
     const sentBytes = Math.min(upload.source.size, upload.sentBytes + bytesInFlight(upload.id));
     return { ...upload, sentBytes };
   });
-  return { ...batch, uploads, tally: tallyOf(uploads) };
+  return { ...batch, uploads, tally: tallyOf(uploads), photos: photosOf(uploads) };
 }
 
 export type Phase = Hold | 'uploading' | 'failed' | 'done' | 'stopped';

@@ -2,6 +2,7 @@ import { toBase64, type Base64 } from '../../bytes';
 import type { HashedParts } from '../../crypto/contentHash';
 import type { Cipher } from '../../crypto/primitives';
 import { newId, newKey } from '../../crypto/random';
+import { isStill } from '../../previews/kinds';
 import { factsOf, type SourceFacts, type SourceFile } from '../picking/source';
 import { isTemporaryCause, type Cause } from '../failures';
 
@@ -11,6 +12,14 @@ type UploadStatus = 'waiting' | 'sending' | 'stalled' | 'blocked' | 'done' | 'ca
 interface FileIdentity {
   fileId: string;
   key: Base64;
+}
+
+/** Where a file goes in its batch's gallery. With none of these, it goes in no section. */
+export interface GalleryPlace {
+  sectionId?: string;
+  byCaptureTime?: boolean;
+  /** The id of the photo whose new version it is. */
+  versionOf?: string;
 }
 
 /** One file in the queue. It is plain data, replaced at each change. */
@@ -36,6 +45,13 @@ export interface Upload extends FileIdentity {
   startedAgain: boolean;
   /** Cancelled, or its source changed, and the server has yet to say that `fileId` is removed. */
   abandoned: boolean;
+  /** For a photo whose pictures go first. It is in the Library from when this becomes `original`. */
+  stage?: 'pictures' | 'original';
+  galleryPlace?: GalleryPlace;
+  /** The gallery has been given it, or is not to have it after all. */
+  isPlaced?: boolean;
+  /** The showing photo whose source this one replaced. It is removed once this has taken its place. */
+  supersededId?: string;
 }
 
 export type Placement = Pick<Upload, 'name' | 'folderId' | 'newFolders'>;
@@ -45,12 +61,23 @@ export interface Entry extends Placement {
   source: SourceFile;
   /** Blocks it from the start. */
   cause?: Cause | null;
+  galleryPlace?: GalleryPlace;
+  /** For the original of a photo that is showing already. */
+  finishes?: FileIdentity & { hashed: HashedParts };
 }
 
 export const newIdentity = (cipher: Cipher): FileIdentity => ({
   fileId: newId(cipher),
   key: toBase64(newKey(cipher)),
 });
+
+/** A new version shows only once it is whole, and so does what needs its original to be seen. */
+function firstStage({ finishes, galleryPlace, source }: Entry): Partial<Upload> {
+  if (finishes) return { ...finishes, stage: 'original', announced: true };
+  if (!galleryPlace) return {};
+  const goesFirst = !galleryPlace.versionOf && isStill(source);
+  return { galleryPlace, stage: goesFirst ? 'pictures' : undefined };
+}
 
 export function newUpload(cipher: Cipher, batchId: string, entry: Entry): Upload {
   const identity = newIdentity(cipher);
@@ -69,11 +96,13 @@ export function newUpload(cipher: Cipher, batchId: string, entry: Entry): Upload
     stalls: 0,
     startedAgain: false,
     abandoned: false,
+    ...firstStage(entry),
   };
 }
 
 export type UploadEvent =
   | { type: 'start' | 'finish' | 'hold' | 'retry' | 'relaunch' | 'abandon' | 'cancel' }
+  | { type: 'show' | 'skipPictures' | 'placeInGallery' | 'removeSuperseded' }
   | { type: 'acknowledge'; sentBytes: number }
   | { type: 'fail'; cause: Cause }
   | { type: 'place'; folderId: string | null }
@@ -89,6 +118,10 @@ const ALLOWED_FROM: Record<UploadEvent['type'], UploadStatus[]> = {
   start: ['waiting'],
   acknowledge: ['sending'],
   finish: ['sending'],
+  show: ['sending'],
+  skipPictures: ['sending'],
+  placeInGallery: [...UNFINISHED, 'done', 'cancelled'],
+  removeSuperseded: ['done', 'cancelled'],
   fail: ['waiting', 'sending'],
   hold: ['sending'],
   abandon: ['sending'],
@@ -110,6 +143,21 @@ export const hasFailed = ({ status }: Upload): boolean => ALLOWED_FROM.retry.inc
 export const awaitsFolder = (upload: Upload): boolean =>
   isUnfinished(upload) && Boolean(upload.newFolders?.length);
 
+/** People can see the photo, and its original has yet to arrive. */
+export const isShowing = (upload: Upload): boolean =>
+  isUnfinished(upload) && (upload.stage === 'original' || upload.supersededId !== undefined);
+
+/** It is in the Library, and has yet to be put in its gallery. */
+export function awaitsPlacing(upload: Upload): boolean {
+  const { galleryPlace, isPlaced, status, stage } = upload;
+  if (!galleryPlace || isPlaced) return false;
+  return status === 'done' || (stage === 'original' && isUnfinished(upload));
+}
+
+/** The server still has to be told something about it, so its batch is kept. */
+export const hasWorkLeft = (upload: Upload): boolean =>
+  upload.abandoned || awaitsPlacing(upload) || upload.supersededId !== undefined;
+
 /** True while the file can still finish with no help. */
 export const canFinishUnaided = (upload: Upload): boolean =>
   isUnfinished(upload) && upload.status !== 'blocked';
@@ -123,6 +171,14 @@ export function sharesRefusal(upload: Upload, refused: Upload, cause: Cause): bo
   return isOutOfRoom && upload.source.size >= refused.source.size;
 }
 
+/** A photo that is showing may have hearts, so a different file follows it as its new version. */
+function asNewVersion({ stage, galleryPlace, fileId }: Upload): Partial<Upload> {
+  if (stage !== 'original') return {};
+  if (!galleryPlace) return { stage: undefined };
+  const version = { ...galleryPlace, versionOf: fileId };
+  return { stage: undefined, galleryPlace: version, isPlaced: false, supersededId: fileId };
+}
+
 function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
   const done = { status: 'done', sentBytes: upload.source.size, abandoned: false } as const;
   switch (event.type) {
@@ -134,6 +190,14 @@ function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
     }
     case 'finish':
       return done;
+    case 'show':
+      return { status: 'waiting', stage: 'original', stalls: 0 };
+    case 'skipPictures':
+      return { status: 'waiting', stage: undefined };
+    case 'placeInGallery':
+      return { isPlaced: true };
+    case 'removeSuperseded':
+      return { supersededId: undefined };
     case 'fail': {
       const { cause } = event;
       return {
@@ -158,7 +222,7 @@ function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
       return { abandoned: upload.announced };
     case 'renew': {
       const unheardOf = { announced: false, abandoned: false, sentBytes: 0, hashed: undefined };
-      return { ...event.identity, ...unheardOf, startedAgain: true };
+      return { ...event.identity, ...unheardOf, ...asNewVersion(upload), startedAgain: true };
     }
     case 'cancel':
       return { status: 'cancelled', cause: null, abandoned: upload.announced };

@@ -1,8 +1,10 @@
-import type { AbortOutcome, UploadState } from '../../api/contracts/uploadsFields';
+import type { AbortOutcome, PictureSizes, UploadState } from '../../api/contracts/uploadsFields';
 import type { Bytes } from '../../bytes';
 import type { Clock } from '../../clock';
 import type { Rendition } from '../../crypto/content';
 import type { Concurrency, SpeedMeter } from '../queue/concurrency';
+import type { PicturePriority } from '../queue/picturePriority';
+import { UploadError } from '../failures';
 import { withRetries, whileHeard } from './attempts';
 import { plainPartSize, type SealedPictures } from './sealing';
 import type { OutgoingFile, Target } from './target';
@@ -11,6 +13,7 @@ import type { Payload } from './transfer';
 export interface SendContext {
   clock: Clock;
   concurrency: Concurrency;
+  priority: PicturePriority;
   speed: SpeedMeter;
   target: Target;
   signal: AbortSignal;
@@ -19,7 +22,12 @@ export interface SendContext {
   onAcknowledged(sentBytes: number): void;
 }
 
-type Piece = number | `picture ${Rendition}` | 'ready';
+type Piece = number | `picture ${Rendition}` | 'showing' | 'ready';
+
+type Send = (payload: Payload) => Promise<unknown>;
+
+const sizesOf = (pictures: SealedPictures): PictureSizes =>
+  Object.fromEntries([...pictures].map(([name, { length }]) => [name, length]));
 
 /** Sends one file's parts and pictures, and keeps count of which the server has. */
 export class PartSender {
@@ -69,14 +77,24 @@ export class PartSender {
   }
 
   sendWhole(file: OutgoingFile, part: Bytes[], pictures: SealedPictures): Promise<void> {
-    const sizes = Object.fromEntries([...pictures].map(([name, { length }]) => [name, length]));
-    const send = (payload: Payload): Promise<unknown> =>
-      this.#context.target.sendWhole(file, sizes, payload);
+    const send: Send = (payload) =>
+      this.#context.target.sendWhole(file, sizesOf(pictures), payload);
     return this.#sendUnlessHeld('ready', () =>
       this.holds(1)
         ? this.#complete(file)
         : this.#transmit(1, [...part, ...pictures.values()], send),
     );
+  }
+
+  sendPicturesFirst(file: OutgoingFile, pictures: SealedPictures): Promise<void> {
+    const { target, priority, speed, signal } = this.#context;
+    const { sendPicturesFirst } = target;
+    if (!sendPicturesFirst) throw new UploadError('refused');
+    const send: Send = (payload) => sendPicturesFirst(file, sizesOf(pictures), payload);
+    // These count towards the speed, since for a while they may be all that is sent.
+    const transfer = (): Promise<void> =>
+      this.#transfer([...pictures.values()], send, (_sentBytes, more) => speed.countSent(more));
+    return this.#sendUnlessHeld('showing', () => priority.sendPictures(signal, transfer));
   }
 
   /** After a failure it first asks what arrived: a lost receipt is no reason to send 16 MB again. */
@@ -101,11 +119,12 @@ export class PartSender {
     this.#noteState(await this.#call((signal) => this.#context.target.start(this.#file, signal)));
   }
 
-  #noteState({ status, uploadedParts, laterParts, pictures }: UploadState): void {
+  #noteState({ status, uploadedParts, laterParts, pictures, isShowing }: UploadState): void {
     this.#started = true;
     for (let part = 1; part <= uploadedParts; part++) this.#held.add(part);
     for (const part of laterParts) this.#held.add(part);
     for (const picture of pictures) this.#held.add(`picture ${picture}`);
+    if (isShowing) this.#held.add('showing');
     if (status === 'ready') this.#held.add('ready');
     this.#report();
   }
@@ -118,17 +137,29 @@ export class PartSender {
     this.#context.onAcknowledged(sentBytes);
   }
 
-  #transmit(
-    part: number | null,
+  async #transfer(
     pieces: Bytes[],
-    send: (payload: Payload) => Promise<unknown>,
+    send: Send,
+    count: (sentBytes: number, more: number) => void,
   ): Promise<void> {
-    const { clock, concurrency, speed, inFlight } = this.#context;
     let counted = 0;
+    await this.#call((signal, heard) => {
+      const onProgress = (sentBytes: number): void => {
+        // Throttled progress events can trail the end of the transfer.
+        if (signal.aborted || sentBytes === counted) return;
+        heard();
+        count(sentBytes, Math.max(0, sentBytes - counted));
+        counted = sentBytes;
+      };
+      return send({ pieces, signal, onProgress });
+    });
+  }
+
+  #transmit(part: number | null, pieces: Bytes[], send: Send): Promise<void> {
+    const { clock, concurrency, speed, inFlight } = this.#context;
 
     // Only the original's bytes count, as they do in what is left, or the time left would run short.
     const count = (sentBytes: number): void => {
-      counted = sentBytes;
       if (part === null) return;
       const ofPart = Math.min(sentBytes, plainPartSize(this.#file.sizeBytes, part));
       speed.countSent(Math.max(0, ofPart - (inFlight.get(part) ?? 0)));
@@ -139,15 +170,7 @@ export class PartSender {
       const startedAt = clock.now();
       count(0);
       try {
-        await this.#call((signal, heard) => {
-          const onProgress = (sentBytes: number): void => {
-            // Throttled progress events can trail the end of the transfer.
-            if (signal.aborted || sentBytes === counted) return;
-            heard();
-            count(sentBytes);
-          };
-          return send({ pieces, signal, onProgress });
-        });
+        await this.#transfer(pieces, send, count);
         if (part !== null) concurrency.sendTook(clock.now() - startedAt);
       } finally {
         if (part !== null) inFlight.delete(part);

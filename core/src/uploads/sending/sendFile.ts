@@ -1,6 +1,5 @@
 import { fromBase64, type Bytes } from '../../bytes';
 import { pause, throwIfCancelled, unlessCancelled, within } from '../../cancelling';
-import { SECOND } from '../../clock';
 import {
   NOTHING_HASHED,
   contentHashOf,
@@ -9,41 +8,39 @@ import {
 } from '../../crypto/contentHash';
 import { partCount } from '../../crypto/contentSizes';
 import type { StudioRecord } from '../../crypto/itemKeys';
-import type { Cipher } from '../../crypto/primitives';
-import { NO_PREVIEWS, type PreviewSet } from '../../previews/previews';
 import { repairName } from '../../rules/names';
 import type { Keyed } from '../../sharing/shares';
-import { PartSender, type SendContext } from './partSender';
-import { withRetries, whileHeard } from './attempts';
-import {
-  hashFirstParts,
-  sealPictures,
-  type SealPart,
-  type SealedPart,
-  type SealedPictures,
-} from './sealing';
-import { UploadError } from '../failures';
+import { UploadError, causeOf } from '../failures';
 import type { HeldSource } from '../picking/heldSources';
 import { factsOf, isSameVersion, type SourceFile } from '../picking/source';
+import { newIdentity, type Upload } from '../queue/upload';
+import { withRetries } from './attempts';
+import {
+  SLOW_STEP_MS,
+  fromDevice,
+  makePreviews,
+  partsOf,
+  readPart,
+  record,
+  sendParts,
+  takeRoom,
+  withPreviews,
+  type Job,
+} from './job';
+import { PartSender } from './partSender';
+import { preparePictures, sendOriginal } from './picturesFirst';
+import { hashFirstParts } from './sealing';
 import type { OutgoingFile } from './target';
-import { newIdentity, type Upload, type UploadEvent } from '../queue/upload';
 
-/** How long a file waits for a read or a decode before it lets the next file go ahead. */
-const SLOW_STEP_MS = 3 * SECOND;
+/** The event that ends a run. After any but `finish`, the file waits for another. */
+type Ending = 'finish' | 'show' | 'skipPictures';
 
-export interface Job extends SendContext {
-  cipher: Cipher;
-  sealPart: SealPart;
-  previews: { make(source: SourceFile, signal: AbortSignal): Promise<PreviewSet> };
-  /** As it was before this run began. */
-  upload: Upload;
-  openSource(): Promise<HeldSource>;
-  /** Resolves once the folder that the file is bound for exists. */
-  makeFolder(): Promise<void>;
-  /** Resolves once the change is saved, with the upload as it then is. */
-  record(event: UploadEvent): Promise<Upload>;
-  /** The file no longer counts towards how many are worked on at once. */
-  freeSlot(): void;
+/** A file whose source has been checked and whose id has been saved, so that it may be sent. */
+interface Announced {
+  sender: PartSender;
+  file: OutgoingFile;
+  source: SourceFile;
+  hashed?: HashedParts;
 }
 
 function outgoing(upload: Upload, studio?: StudioRecord): OutgoingFile {
@@ -55,42 +52,10 @@ function outgoing(upload: Upload, studio?: StudioRecord): OutgoingFile {
     newFolders,
     mimeType: source.mimeType,
     sizeBytes: source.size,
+    isShowing: upload.stage === 'original' || undefined,
     record: { name },
     studio: { ...studio, originalName: studio?.originalName ?? repairName(source.name) },
   };
-}
-
-/** A slow read lets another file start, and one that hangs stalls the file. */
-function fromDevice<T>(
-  job: Job,
-  read: (signal: AbortSignal, heard: () => void) => Promise<T>,
-): Promise<T> {
-  let endExtraFile = (): void => undefined;
-  const stopTimer = job.clock.after(
-    SLOW_STEP_MS,
-    () => (endExtraFile = job.concurrency.allowExtraFile()),
-  );
-  return whileHeard(job.clock, job.signal, 'unreadable', read).finally(() => {
-    stopTimer();
-    endExtraFile();
-  });
-}
-
-const partsOf = ({ size }: SourceFile): number[] =>
-  Array.from({ length: partCount(size) }, (_, index) => index + 1);
-
-const record = (job: Job, event: UploadEvent): Promise<Upload> =>
-  fromDevice(job, () => job.record(event));
-
-function readPart(
-  job: Job,
-  sealAs: Keyed | null,
-  source: SourceFile,
-  part: number,
-): Promise<SealedPart> {
-  return fromDevice(job, (signal, onProgress) =>
-    job.sealPart(job.cipher, sealAs, source, part, { signal, onProgress }),
-  );
 }
 
 interface Sealer {
@@ -130,31 +95,6 @@ function createSealer(job: Job, file: Keyed, source: SourceFile, from: HashedPar
   };
 }
 
-/** Parts are sealed in order as room allows, one being read while the last is being encrypted. */
-function sendParts(
-  job: Job,
-  sender: PartSender,
-  parts: number[],
-  seal: (part: number) => Promise<Bytes[]>,
-): Promise<unknown> {
-  return new Promise((resolve, reject) => {
-    async function feed(): Promise<unknown> {
-      const sending: Promise<void>[] = [];
-      let previous: Promise<Bytes[]> | undefined;
-      for (const part of parts) {
-        const release = await job.concurrency.partsInMemory.take(job.signal);
-        const sealing = seal(part);
-        const sent = sealing.then((pieces) => sender.sendPart(part, pieces));
-        sending.push(sent.catch(reject).finally(release));
-        await previous;
-        previous = sealing;
-      }
-      return Promise.all(sending);
-    }
-    feed().then(resolve, reject);
-  });
-}
-
 function ifSoon<T>(job: Job, work: Promise<T>): Promise<T | void> {
   const timer = within(job.signal);
   return Promise.race([work, pause(job.clock, SLOW_STEP_MS, timer.signal)]).finally(() =>
@@ -162,36 +102,22 @@ function ifSoon<T>(job: Job, work: Promise<T>): Promise<T | void> {
   );
 }
 
-async function withPreviews(
-  { cipher }: Job,
-  file: OutgoingFile,
-  { facts, pictures }: PreviewSet,
-): Promise<[OutgoingFile, SealedPictures]> {
-  const described = { ...file, record: { ...file.record, ...facts } };
-  return [described, await sealPictures(cipher, file, pictures)];
-}
-
 async function sendContent(
   job: Job,
-  sender: PartSender,
-  file: OutgoingFile,
-  source: SourceFile,
-  hashed = NOTHING_HASHED,
+  { sender, file, source, hashed = NOTHING_HASHED }: Announced,
 ): Promise<void> {
   const { signal } = job;
   const { seal, withHash } = createSealer(job, file, source, hashed);
-  const making = (source.previews?.() ?? job.previews.make(source, signal)).catch(
-    () => NO_PREVIEWS,
-  );
+  const making = makePreviews(job, source);
   const parts = partsOf(source);
 
   const made = parts.length === 1 && !sender.holds(1) && (await ifSoon(job, making));
   if (made) {
     const [described, pictures] = await withPreviews(job, file, made);
-    return job.concurrency.partsInMemory.use(signal, async () => {
-      const pieces = await seal(1);
-      await sender.sendWhole(withHash(described), pieces, pictures);
-    });
+    const release = await takeRoom(job);
+    return seal(1)
+      .then((pieces) => sender.sendWhole(withHash(described), pieces, pictures))
+      .finally(release);
   }
 
   await sender.start();
@@ -225,25 +151,11 @@ async function continues(job: Job, sender: PartSender, held: HeldSource): Promis
   return chain === hashed.chain;
 }
 
-/** Takes one file from wherever it had got to until it is ready, or throws what stopped it. */
-export async function sendFile(job: Job): Promise<void> {
-  const before = job.upload;
+const renew = (job: Job): Promise<Upload> =>
+  record(job, { type: 'renew', identity: newIdentity(job.cipher) });
 
-  // Asked before the source is, since a file may have finished while the app was closed.
-  const resumed = new PartSender(job, outgoing(before));
-  if (before.announced && !before.abandoned) await resumed.start();
-  if (resumed.holds('ready')) return;
-
-  const held = await fromDevice(job, job.openSource);
+async function announce(job: Job, resumed: PartSender, held: HeldSource): Promise<Announced> {
   const { source } = held;
-  const isSame = await continues(job, resumed, held);
-  if (!isSame && !held.isReplacement) throw new UploadError('changed');
-  if (!isSame || before.abandoned) {
-    // The old version goes first, or a late request could finish it beside the new one.
-    const { abandoned } = await record(job, { type: 'abandon' });
-    if (abandoned && (await resumed.withdraw()).outcome === 'kept') return;
-    await record(job, { type: 'renew', identity: newIdentity(job.cipher) });
-  }
   throwIfCancelled(job.signal);
   held.isChecked = true;
 
@@ -251,6 +163,61 @@ export async function sendFile(job: Job): Promise<void> {
   const announced = await record(job, { type: 'announce', source: factsOf(source) });
   throwIfCancelled(job.signal);
   const file = { ...outgoing(announced, source.studio), isHeld: source.isHeld };
-  const sender = file.id === before.fileId ? resumed : new PartSender(job, file);
-  await sendContent(job, sender, file, source, announced.hashed);
+  const sender = file.id === job.upload.fileId ? resumed : new PartSender(job, file);
+  return { sender, file, source, hashed: announced.hashed };
+}
+
+/** Null if the file that a new source was to replace turns out to have arrived whole. */
+async function checkAndAnnounce(job: Job, resumed: PartSender): Promise<Announced | null> {
+  const held = await fromDevice(job, job.openSource);
+  const isSame = await continues(job, resumed, held);
+  if (!isSame && !held.isReplacement) throw new UploadError('changed');
+  if (!isSame || job.upload.abandoned) {
+    // The old version goes first, or a late request could finish it beside the new one.
+    const { abandoned } = await record(job, { type: 'abandon' });
+    if (abandoned && (await resumed.withdraw()).outcome === 'kept') return null;
+    await renew(job);
+  }
+  return announce(job, resumed, held);
+}
+
+async function showPhoto(job: Job, resumed: PartSender): Promise<Ending> {
+  if (resumed.holds('showing')) return 'show';
+  const prepared = await job.priority.preparing.use(job.signal, async () => {
+    const announced = await checkAndAnnounce(job, resumed);
+    if (!announced) return null;
+    const { sender, file, source, hashed } = announced;
+    return { sender, pictured: await preparePictures(job, file, source, hashed) };
+  });
+  if (!prepared) return 'finish';
+  if (!prepared.pictured) return 'skipPictures';
+  await prepared.sender.sendPicturesFirst(...prepared.pictured);
+  return 'show';
+}
+
+/** A different file, if a person has agreed to it, is sent whole while the photo goes on showing. */
+async function finishPhoto(job: Job, resumed: PartSender): Promise<void> {
+  const held = await fromDevice(job, job.openSource);
+  try {
+    await sendOriginal(job, resumed, outgoing(job.upload), held.source);
+  } catch (error) {
+    if (!held.isReplacement || causeOf(error) !== 'changed') throw error;
+    await renew(job);
+    await sendContent(job, await announce(job, resumed, held));
+  }
+}
+
+/** Takes one file from wherever it had got to through its next stage, or throws what stopped it. */
+export async function sendFile(job: Job): Promise<Ending> {
+  const { announced, abandoned, stage } = job.upload;
+
+  // Asked before the source is, since a file may have finished while the app was closed.
+  const resumed = new PartSender(job, outgoing(job.upload));
+  if (announced && !abandoned) await resumed.start();
+  if (resumed.holds('ready')) return 'finish';
+
+  if (stage === 'pictures') return showPhoto(job, resumed);
+  if (stage === 'original') await finishPhoto(job, resumed);
+  else await checkAndAnnounce(job, resumed).then((file) => file && sendContent(job, file));
+  return 'finish';
 }

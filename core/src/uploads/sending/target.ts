@@ -28,6 +28,8 @@ export interface OutgoingFile {
   /** Kept as it is when the file completes. A file request leaves it out. */
   studio?: StudioRecord;
   isHeld?: boolean;
+  /** It is in the Library already, by its pictures, so only its original is taken. */
+  isShowing?: boolean;
 }
 
 /** Where files go: a workspace, or a file request. Every call may be repeated. */
@@ -39,6 +41,8 @@ export interface Target {
   complete(file: OutgoingFile, signal?: AbortSignal): Promise<unknown>;
   /** All of the above in one request. The payload is the only part, then the pictures. */
   sendWhole(file: OutgoingFile, pictures: PictureSizes, payload: Payload): Promise<unknown>;
+  /** Reserves the photo's storage and shows it, in one request. The payload is its pictures. */
+  sendPicturesFirst?: Target['sendWhole'];
   stall(fileId: string, status: 'stalled' | 'failed'): Promise<unknown>;
   abort(fileId: string): Promise<AbortOutcome>;
   /** Gives the folder at the end of each path of names, and makes those that are not there yet. */
@@ -56,6 +60,7 @@ interface Routes {
   putPart: Like<typeof files.putPart>;
   putPicture: Like<typeof files.putPicture>;
   putWholeFile: Like<typeof files.putWholeFile>;
+  putPicturesFirst?: typeof files.putPicturesFirst;
   stallFile: Like<typeof files.stallFile>;
   abortFile: Like<typeof files.abortFile>;
 }
@@ -111,6 +116,7 @@ export function createTarget({ api, transfer, routes, describe }: TargetOptions)
 
   const complete = (id: string, body: object, signal?: AbortSignal): Promise<unknown> =>
     api.call(routes.completeFile, { params: { id }, body, signal }).catch(unlessSwept);
+  const { putPicturesFirst } = routes;
 
   return {
     start: (file, signal) =>
@@ -135,6 +141,15 @@ export function createTarget({ api, transfer, routes, describe }: TargetOptions)
         return put(routes.putWholeFile, url, { ...payload, pieces }, { id, status: 'ready' });
       });
     },
+    sendPicturesFirst:
+      putPicturesFirst &&
+      ((file, pictures, payload) =>
+        describe(file, (description) => {
+          const params = { id: file.id };
+          const url = api.url(putPicturesFirst, { params });
+          const pieces = [...framed({ ...description, pictures }), ...payload.pieces];
+          return put(putPicturesFirst, url, { ...payload, pieces }, params);
+        })),
     stall: (id, status) => api.call(routes.stallFile, { params: { id }, body: { status } }),
     abort: (id) => api.call(routes.abortFile, { params: { id } }),
   };

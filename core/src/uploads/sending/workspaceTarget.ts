@@ -27,7 +27,7 @@ export function workspaceTarget(
     file: OutgoingFile,
     { keyring }: Workspace,
   ): Promise<routes.NewFile & routes.FilePlacement> {
-    const { id, key, folderId, mimeType, sizeBytes, record, studio, isHeld } = file;
+    const { id, key, folderId, mimeType, sizeBytes, record, studio, isHeld, isShowing } = file;
     const { workspaceId, keyVersion } = keyring;
     const [{ keyWrapped, ...records }, grants] = await Promise.all([
       sealItem(account.primitives, keyring, {
@@ -38,10 +38,20 @@ export function workspaceTarget(
         record,
         studio,
       }),
-      grantsFor(file),
+      isShowing ? [] : grantsFor(file),
     ]);
     const sealed = { ...records, fileKeyWrapped: keyWrapped, keyVersion, grants };
-    return { id, workspaceId, folderId, purpose, mimeType, sizeBytes, isHeld, ...sealed };
+    return {
+      id,
+      workspaceId,
+      folderId,
+      purpose,
+      mimeType,
+      sizeBytes,
+      isHeld,
+      isShowing,
+      ...sealed,
+    };
   }
 
   return createTarget({

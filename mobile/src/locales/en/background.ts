@@ -34,6 +34,10 @@ export const background = {
       title: 'Some previews couldn’t be made',
       detail: 'The originals are safe, and clients can still download them.',
     },
+    placeUploads: {
+      title: 'Uploads aren’t reaching their gallery',
+      detail: 'They’re in your Library, but clients can’t see them yet.',
+    },
     resumeUploads: {
       title: 'Uploads that are waiting can’t be started',
       detail: 'They stay in the queue. Glassine keeps trying.',

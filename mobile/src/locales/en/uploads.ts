@@ -71,6 +71,7 @@ export const uploads = {
     proxy_limit: 'The server isn’t set up to take uploads this large',
     server: 'trouble on our side',
     server_full: 'our server is out of space',
+    original_awaited: 'its original is still on its way',
     offline: 'went offline',
     unreadable: 'couldn’t read the file',
     missing: 'The file was moved or deleted',

@@ -1,4 +1,5 @@
 import { systemClock } from '@glassine/core/clock';
+import { placeUploads } from '@glassine/core/uploads/galleries/placeUploads';
 import { resumeUploads } from '@glassine/core/uploads/queue/resumeBlocked';
 import {
   useCallback,
@@ -60,7 +61,12 @@ function RunningQueue({ device, children }: PropsWithChildren<{ device: DeviceQu
   // After the conditions, so that a paused queue never wakes up sending.
   useEffect(() => void queue.restore(), [queue]);
   useKeepGoing(queue);
-  useTasks(useMemo(() => [resumeUploads({ queue, hub }, systemClock)], [hub, queue]));
+  useTasks(
+    useMemo(
+      () => [resumeUploads({ queue, hub }, systemClock), placeUploads(queue, hub)],
+      [hub, queue],
+    ),
+  );
   useBatchOutcomes(queue, ask);
 
   return (

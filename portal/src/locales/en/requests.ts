@@ -15,6 +15,7 @@ const causes: Record<Cause, string> = {
   proxy_limit: 'The server isn’t set up to take uploads this large',
   server: 'trouble on our side',
   server_full: 'trouble on our side',
+  original_awaited: 'couldn’t read the file',
   offline: 'went offline',
   unreadable: 'couldn’t read the file',
   missing: `Moved or deleted. ${CHOOSE_AGAIN}`,

@@ -1,9 +1,11 @@
+import type { OriginalHolder } from '@glassine/core/api/contracts/libraryRows';
 import { FILE_PURPOSES, FILE_STATUSES } from '@glassine/core/api/contracts/uploadsFields';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -26,7 +28,7 @@ export const files = pgTable(
       .references(() => workspaces.id),
     folderId: uuid().references(() => folders.id),
     purpose: filePurpose().notNull().default('library'),
-    /** The member, or for a drop the visitor. Nobody else may send its parts. */
+    /** The member, or for a drop the visitor. Until it is in the Library, only they send its parts. */
     uploaderId: uuid().notNull(),
     /** The session that last sent a part. Signing it out ends an unfinished upload. */
     sessionId: uuid(),
@@ -47,10 +49,12 @@ export const files = pgTable(
     status: fileStatus().notNull(),
     uploadedParts: integer().notNull().default(0),
     totalParts: integer().notNull(),
-    /** 0 until the file is ready. */
+    /** Set while a photo is in the Library by its pictures alone. */
+    originalOn: jsonb().$type<OriginalHolder>(),
+    /** 0 until the file is in the Library. */
     changeNumber: int64().notNull(),
     createdAt: instant().notNull(),
-    /** When the sweep may remove an upload that has gone quiet. Null once it is ready. */
+    /** When the sweep may remove an upload that has gone quiet. Null once it is ready or showing. */
     lapsesAt: instant(),
     deletedAt: instant(),
     /** The item whose deletion took this one along: itself, or a folder above it. */

@@ -1,0 +1,292 @@
+import { isApiError } from '../../api/errors';
+import { requireWithinLimits } from '../../galleries/addItems';
+import {
+  EMPTY_ARRANGEMENT,
+  fileIdsOf,
+  photoIdOf,
+  type Arrangement,
+} from '../../galleries/arrangement';
+import { dayOfShoot } from '../../galleries/dateline';
+import { createGallery } from '../../galleries/editGallery';
+import { loadContents } from '../../galleries/loadGalleries';
+import { ensureFolders } from '../../library/createFolder';
+import { wholeLibrary } from '../../library/placeItems';
+import { isStill, kindOf } from '../../previews/kinds';
+import { queueAwaited } from '../picking/awaitedOriginals';
+import { compareContents } from '../picking/duplicates';
+import { without } from '../picking/pickedAgain';
+import { findSameNameAndSize } from '../picking/placeFiles';
+import {
+  askAboutTwins,
+  checkLimits,
+  checkPlace,
+  queueAdmitted,
+  wantedInOrder,
+  type PickQuestions,
+  type Picking,
+} from '../picking/queuePicked';
+import { versionOf, type SourceFile } from '../picking/source';
+import type { GalleryBinding } from '../queue/savedBatches';
+import { awaitsPlacing, isUnfinished, type GalleryPlace, type Upload } from '../queue/upload';
+import { addToGallery } from './placeUploads';
+import {
+  asItems,
+  filesAmong,
+  findNewVersions,
+  findPossibleCopies,
+  planSections,
+  type NewVersion,
+} from './planPlaces';
+import { findShootFolder } from './shootFolder';
+
+/** How many photos are read for a new gallery's date. */
+const DATED_BY = 5;
+
+/** As with the other questions, null is a closed sheet, after which nothing more is queued. */
+interface GalleryQuestions extends PickQuestions {
+  /** Answers with those that are to be new versions. The others become new photos. */
+  versions(found: NewVersion[]): Promise<NewVersion[] | null>;
+  /** About files that came in no folder, when the gallery has sections. */
+  loose(files: SourceFile[]): Promise<'byCaptureTime' | 'noSection' | null>;
+}
+
+export interface GalleryPicking extends Omit<Picking, 'folderId'> {
+  ask: GalleryQuestions;
+}
+
+export interface GalleryDestination {
+  /** Left out, a gallery is made. */
+  id?: string;
+  title: string;
+  /** As the device last saw it, which lets files be queued offline. */
+  arrangement?: Arrangement;
+  /** Takes all the new photos, whichever folders they came in. */
+  sectionId?: string;
+  /** The picked folder stands for the whole gallery, and is no new section of it. */
+  isWholeShoot?: boolean;
+  /** Files that are known to be new versions, with their photos' present files. Nothing is asked. */
+  versions?: ReadonlyMap<SourceFile, string>;
+}
+
+export interface GalleryOutcome {
+  /** Missing if there was nothing to make a gallery of. */
+  galleryId?: string;
+  /** Missing if nothing new had to be sent. */
+  batchId?: string;
+  /** How many files the gallery has, or once had, whole and exactly as they are. */
+  unchanged: number;
+}
+
+/** A pick, with each file as it will lie in the Library. */
+interface GalleryPick extends GalleryPicking, Omit<Picking, 'ask'> {
+  to: GalleryDestination;
+  arrangement: Arrangement;
+  /** The shoot's folder, if that has yet to be made. */
+  newName?: string;
+  /** Each file's folders below the shoot's. */
+  paths: Map<SourceFile, string[]>;
+  versions: Map<SourceFile, string>;
+}
+
+const isForPage = (file: SourceFile): boolean => kindOf(file) !== 'other';
+
+function boundFor({ queue }: GalleryPicking, galleryId: string | undefined): Upload[] {
+  const batches = queue.galleryBatches().filter(({ gallery }) => gallery?.id === galleryId);
+  const uploads = batches.flatMap((batch) => batch.uploads);
+  return uploads.filter((upload) => isUnfinished(upload) || awaitsPlacing(upload));
+}
+
+/** A shoot that is dropped again, as after a reload, carries on into the gallery that it began. */
+async function findBegun(
+  { queue, open }: GalleryPicking,
+  files: readonly SourceFile[],
+): Promise<GalleryDestination | undefined> {
+  const picked = new Set(files.map(versionOf));
+  const id = queue.galleryBatches().find(({ targetId, uploads }) => {
+    const left = uploads.filter(isUnfinished);
+    const isAllHere = left.every(({ source }) => picked.has(versionOf(source)));
+    return targetId === open.workspace.id && left.length > 0 && isAllHere;
+  })?.gallery?.id;
+  if (!id) return undefined;
+  try {
+    const { gallery, arrangement } = await loadContents(open, id);
+    return { id, title: gallery.title, arrangement };
+  } catch (error) {
+    if (isApiError(error, 'not_found')) return undefined;
+    throw error;
+  }
+}
+
+async function layOut(
+  picking: GalleryPicking,
+  asked: GalleryDestination,
+  files: readonly SourceFile[],
+): Promise<GalleryPick> {
+  const { open } = picking;
+  const to = asked.id ? asked : ((await findBegun(picking, files)) ?? asked);
+  const arrangement =
+    to.arrangement ?? (to.id ? (await loadContents(open, to.id)).arrangement : EMPTY_ARRANGEMENT);
+  const { folderId, newName, pathOf } = findShootFolder(open.library, files, {
+    ...to,
+    sectionNames: arrangement.sections.map(({ name }) => name),
+    folderIds: [
+      ...filesAmong(open.library, fileIdsOf(arrangement)).map(({ parentId }) => parentId),
+      ...boundFor(picking, to.id).flatMap((upload) => upload.folderId ?? []),
+    ],
+  });
+  const pick: GalleryPick = {
+    ...picking,
+    ...{ to, arrangement, folderId, newName },
+    paths: new Map(),
+    versions: new Map(),
+  };
+  for (const picked of files) {
+    const path = pathOf(picked);
+    const file = { ...picked, folders: newName ? [newName, ...path] : path };
+    const replaced = to.versions?.get(picked);
+    pick.paths.set(file, path);
+    if (replaced) pick.versions.set(file, replaced);
+  }
+  return pick;
+}
+
+/** Finds the files that the Library has already. They are not sent again, and need no question. */
+async function findCopies(
+  pick: GalleryPick,
+  files: SourceFile[],
+): Promise<{ copies: Map<SourceFile, string>; fresh: SourceFile[] | null }> {
+  const { library } = pick.open;
+  const { arrangement, folderId } = pick;
+  const known = filesAmong(library, [...fileIdsOf(arrangement), ...arrangement.leftOutIds]);
+  const candidates = findSameNameAndSize(library, folderId, files);
+  for (const [file, photos] of findPossibleCopies(known, files)) {
+    candidates.set(file, [...new Set([...photos, ...(candidates.get(file) ?? [])])]);
+  }
+  const { equal, unsure } = await compareContents(pick, candidates);
+  const fresh = await askAboutTwins(pick, without(files, equal.keys()), 'unsure', unsure);
+  return { copies: equal, fresh };
+}
+
+interface Plan {
+  places: Map<SourceFile, GalleryPlace>;
+  sections: GalleryBinding['sections'];
+}
+
+async function planVersions(
+  pick: GalleryPick,
+  fresh: SourceFile[],
+): Promise<Plan['places'] | null> {
+  const { arrangement, versions } = pick;
+  const taken = new Set(versions.values());
+  const free = fileIdsOf(arrangement).filter((id) => !taken.has(id));
+  const photos = filesAmong(pick.open.library, free);
+  const found = await findNewVersions(pick, photos, without(fresh, versions.keys()));
+  const agreed = found.length > 0 ? await pick.ask.versions(found) : [];
+  if (!agreed) return null;
+  const pairs = [...versions, ...agreed.map(({ file, photo }) => [file, photo.id] as const)];
+  return new Map(pairs.map(([file, id]) => [file, { versionOf: photoIdOf(arrangement, id) }]));
+}
+
+async function planNewPhotos(pick: GalleryPick, files: SourceFile[]): Promise<Plan | null> {
+  const { arrangement, open, to } = pick;
+  const all = (place: GalleryPlace): Plan['places'] => new Map(files.map((one) => [one, place]));
+  const { id, name = '' } = arrangement.sections.find((one) => one.id === to.sectionId) ?? {};
+  if (id) return { places: all({ sectionId: id }), sections: [{ id, name }] };
+
+  const paths = new Map(files.map((file) => [file, pick.paths.get(file) ?? []]));
+  const loose = files.filter((file) => paths.get(file)?.length === 0);
+  const hasSections = arrangement.sections.some(
+    (section) => section.name && filesAmong(open.library, section.fileIds).length > 0,
+  );
+  const answer = hasSections && loose.some(isStill) ? await pick.ask.loose(loose) : 'noSection';
+  if (!answer) return null;
+
+  const places = all(answer === 'byCaptureTime' ? { byCaptureTime: true } : {});
+  const planned = await planSections(pick, arrangement, pick.folderId, paths);
+  for (const section of planned) {
+    for (const file of section.files) places.set(file, { sectionId: section.id });
+  }
+  return { places, sections: planned.map(({ files: _files, ...section }) => section) };
+}
+
+function requireRoom(arrangement: Arrangement, { places, sections }: Plan): void {
+  const fileIds = [...fileIdsOf(arrangement), ...[...places.keys()].map(({ name }) => name)];
+  const names = new Set([...arrangement.sections, ...sections].map(({ name }) => name));
+  const [first = '', ...others] = names;
+  const all = [{ name: first, fileIds }, ...others.map((name) => ({ name, fileIds: [] }))];
+  requireWithinLimits({ ...arrangement, sections: all });
+}
+
+async function makeGallery(pick: GalleryPick, files: readonly SourceFile[]): Promise<string> {
+  const { open, to, newName } = pick;
+  const stills = files.filter(isStill);
+  const spread = stills.filter((_, index) => index % Math.ceil(stills.length / DATED_BY) === 0);
+  const [sample] = await Promise.all([
+    asItems(pick, spread),
+    newName && ensureFolders(open, null, [[newName]]),
+  ]);
+  return (await createGallery(open, { title: to.title, dateline: dayOfShoot(sample) }, [])).id;
+}
+
+/** A version that is still on its way must not, by arriving last, take the place of a later one. */
+function passOverEarlierVersions(pick: GalleryPick, versions: Plan['places']): void {
+  const photoIds = new Set([...versions.values()].map((place) => place.versionOf));
+  const isOutdated = ({ galleryPlace }: Upload): boolean => photoIds.has(galleryPlace?.versionOf);
+  pick.queue.markPlaced(boundFor(pick, pick.to.id).filter(isOutdated));
+}
+
+async function checkAndQueue(pick: GalleryPick): Promise<GalleryOutcome | null> {
+  const { open, to, arrangement } = pick;
+  const files = await checkPlace(pick, [...pick.paths.keys()]);
+  const { copies, fresh } = files ? await findCopies(pick, files) : {};
+  const admitted = fresh && (await checkLimits(pick, fresh));
+  if (!copies || !admitted) return null;
+
+  const known = new Set([...fileIdsOf(arrangement), ...arrangement.leftOutIds]);
+  const fromLibrary = new Map([...copies].filter(([, fileId]) => !known.has(fileId)));
+  const versions = await planVersions(pick, [...admitted.keys()]);
+  const isNew = (file: SourceFile): boolean =>
+    isForPage(file) && (fromLibrary.has(file) || (admitted.has(file) && !versions?.has(file)));
+  const added = [...pick.paths.keys()].filter(isNew);
+  const plan = versions && (await planNewPhotos(pick, added));
+  if (!versions || !plan) return null;
+  requireRoom(arrangement, plan);
+
+  const finishing = await queueAwaited(pick, copies);
+  const unchanged = without([...copies.keys()], [...fromLibrary.keys(), ...finishing]).length;
+  const onlyFinishes = finishing.length > 0 && admitted.size === 0;
+  if (!to.id && (added.length === 0 || onlyFinishes)) return { unchanged };
+
+  const gallery = { id: to.id ?? (await makeGallery(pick, added)), sections: plan.sections };
+  const galleryPlaces = new Map([...plan.places, ...versions]);
+  passOverEarlierVersions(pick, new Map([...versions].filter(([file]) => admitted.has(file))));
+  const extras = { gallery, galleryPlaces, label: to.title };
+  const batchId = admitted.size > 0 ? await queueAdmitted(pick, admitted, extras) : undefined;
+
+  const there = [...fromLibrary].filter(([file]) => plan.places.has(file));
+  const placed = there.map(([file, fileId]) => ({ fileId, galleryPlace: plan.places.get(file) }));
+  await addToGallery(open, gallery, placed);
+  return { galleryId: gallery.id, batchId, unchanged };
+}
+
+/**
+ * Makes picked files a gallery's new photos and new versions, as one batch whose pictures go first.
+ * It is safe to repeat with the same files. Null if a question ended it, and then nothing is made.
+ */
+export async function queueForGallery(
+  picking: GalleryPicking,
+  to: GalleryDestination,
+  picked: readonly SourceFile[],
+): Promise<GalleryOutcome | 'nothingThere' | null> {
+  const files = wantedInOrder(picked);
+  let laidOut = files;
+  try {
+    if (!files.some(isForPage)) return 'nothingThere';
+    await Promise.allSettled([wholeLibrary(picking.open)]);
+    const pick = await layOut(picking, to, files);
+    laidOut = [...pick.paths.keys()];
+    return await checkAndQueue(pick);
+  } finally {
+    picking.queue.releaseUnheld([...without(picked, files), ...laidOut]);
+  }
+}

@@ -1,0 +1,1 @@
+ALTER TABLE "files" ADD COLUMN "original_on" jsonb;
