@@ -1,3 +1,4 @@
+import { deleteRequest } from '@glassine/core/api/contracts/requests';
 import { changeLink, revokeLink } from '@glassine/core/api/contracts/sharing';
 import { removeFiles } from '@glassine/core/galleries/arrangement';
 import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
@@ -6,6 +7,7 @@ import { createFolder } from '@glassine/core/library/createFolder';
 import { renameItem } from '@glassine/core/library/renameItem';
 import { trashItems } from '@glassine/core/trash/trashItems';
 import { drawPhoto } from '../../dev/testing/pictures';
+import { requestFiles } from '../../dev/testing/requests';
 import { publishGallery, shareItems } from '../../dev/testing/sharing';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { uploadFiles } from '../../dev/testing/uploads';
@@ -187,4 +189,13 @@ test('a gallery’s page drops what its link no longer allows, and closes when i
   await revoke();
   await expect(tile(page, 'a.jpg')).toBeHidden();
   await expect(button(page, 'Try again')).toBeVisible();
+});
+
+test('an open drop page closes when its link ends', async ({ server, page }) => {
+  const studio = await newStudio(server);
+  const { id, url } = await requestFiles(studio, 'Logos');
+  await page.goto(url);
+  await expect(heading(page, 'Logos')).toBeVisible();
+  await studio.account.api.call(deleteRequest, { params: { id } });
+  await expect(page.getByRole('heading', { name: 'This request is closed' })).toBeVisible();
 });

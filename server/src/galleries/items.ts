@@ -1,7 +1,7 @@
 import type { SealedContents } from '@glassine/core/api/contracts/galleries';
 import { ApiError } from '@glassine/core/api/errors';
 import { alreadyInGallery } from '@glassine/core/galleries/arrangement';
-import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, not, sql } from 'drizzle-orm';
 import { isAnyOf, type Database } from '../db/database';
 import { galleries, galleryItems, gallerySections } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
@@ -16,15 +16,21 @@ async function writeSections(tx: Database, galleryId: string, { sections }: List
 }
 
 /** The photos that are given another file. None may be given another photo's. */
-async function findSwaps(tx: Database, galleryId: string, given: SQL): Promise<string[]> {
-  const heldWhere = async (condition: SQL): Promise<string[]> => {
-    const { rows } = await tx.execute<{ id: string }>(sql`
-      select item.id from ${galleryItems} item, ${given} where gallery_id = ${galleryId} and ${condition}`);
-    return rows.map(({ id }) => id);
-  };
-  const sharingAFile = await heldWhere(sql`item.file_id = given.file_id and item.id <> given.id`);
-  if (sharingAFile.length > 0) throw alreadyInGallery();
-  return heldWhere(sql`item.id = given.id and item.file_id <> given.file_id`);
+async function findSwaps(
+  tx: Database,
+  galleryId: string,
+  photoIds: string[],
+  fileIds: string[],
+): Promise<string[]> {
+  const fileOf = new Map(photoIds.map((id, index) => [id, fileIds[index]]));
+  const held = await tx
+    .select({ id: galleryItems.id, fileId: galleryItems.fileId })
+    .from(galleryItems)
+    .where(eq(galleryItems.galleryId, galleryId));
+  const parted = held.filter(({ id, fileId }) => fileOf.get(id) !== fileId);
+  const listed = new Set(fileIds);
+  if (parted.some(({ fileId }) => listed.has(fileId))) throw alreadyInGallery();
+  return parted.map(({ id }) => id).filter((id) => fileOf.has(id));
 }
 
 /** Makes the rows match the device's lists, touching only photos that differ. Purged files are skipped. */
@@ -41,7 +47,7 @@ export async function writeItems(
     ${sql.param(photoIds)}::uuid[], ${sql.param(fileIds)}::uuid[], ${sql.param(sectionIds)}::uuid[]
   ) with ordinality as given (id, file_id, section_id, place)`;
 
-  const swappedIds = await findSwaps(tx, galleryId, given);
+  const swappedIds = await findSwaps(tx, galleryId, photoIds, fileIds);
   await writeSections(tx, galleryId, lists);
   await tx
     .delete(galleryItems)
