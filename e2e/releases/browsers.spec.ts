@@ -96,5 +96,10 @@ for (const release of releasesWith('browsers.json')) {
       await page.goto('/activity');
       await expect(button(page, /Dara.*Sent with no signal/)).toBeVisible();
     });
+
+    await test.step('every file has been given its studio record, unasked', async () => {
+      const left = `select from files where purpose = 'library' and status = 'ready' and studio_enc is null`;
+      await expect.poll(async () => (await server.pool.query(left)).rowCount).toBe(0);
+    });
   });
 }

@@ -21,7 +21,7 @@ import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { shareItems, visit } from '../../../dev/testing/sharing';
 import { addFiles, namesSeen, newStudio } from '../../../dev/testing/sharingStudio';
 import { addMember, removeMember } from '../../../dev/testing/team';
-import { outgoingFile, readBack, uploadFiles } from '../../../dev/testing/uploads';
+import { outgoingFile, readBack } from '../../../dev/testing/uploads';
 import { queueFor } from '../../../dev/testing/uploadsQueue';
 import { checkStorage } from './checkStorage';
 import { sweepUploads } from './sweep';
