@@ -3,7 +3,10 @@ import { deriveLinkKeys, type LinkKeys } from '../crypto/linkKeys';
 import type { Cipher } from '../crypto/primitives';
 import type { LinkAddress } from '../sharing/linkAddress';
 
-export type KeyedAddress = LinkAddress & LinkKeys;
+export interface KeyedAddress extends LinkAddress, LinkKeys {
+  /** What the app left in this browser, if it belongs to a studio. */
+  marker?: string | null;
+}
 
 export const withLinkKeys = (address: LinkAddress): KeyedAddress => ({
   ...address,

@@ -111,8 +111,10 @@ export async function openLink(
   cipher: Cipher,
   address: KeyedAddress,
 ): Promise<OpenedLink> {
-  const { linkId, linkKey, exposed = false } = address;
-  const { linkedShareKey: wrapped, ...opening } = await api.call(startVisit, { body: { exposed } });
+  const { linkId, linkKey, exposed = false, marker } = address;
+  const { linkedShareKey: wrapped, ...opening } = await api.call(startVisit, {
+    body: { exposed, marker },
+  });
   const access = {
     api,
     cipher,

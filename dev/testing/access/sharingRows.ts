@@ -121,7 +121,6 @@ export async function visitorRows(studio: Studio): Promise<Row[]> {
     }),
     row(visitors.readSharedLogo, VISITORS),
     row(visitors.reportDownload, [...GUEST, 'signer'], { body: { fileCount: 1 } }),
-    row(actions.checkOwnerMarker, VISITORS, { body: { marker: null } }),
     row(actions.logOpen, VISITORS, { body: { marker: null } }),
     row(actions.readOwnPicks, GUEST, { query: {} }),
     row(actions.followOwnPicks, VISITORS),

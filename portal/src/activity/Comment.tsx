@@ -26,12 +26,12 @@ export function Comment({ comment, onRestore }: Props): JSX.Element {
 
   async function save(edited: string): Promise<void> {
     const bodyEnc = await sealText(commentId, edited);
-    await act({ id: crypto.randomUUID(), type: 'editComment', commentId, bodyEnc });
+    act({ id: crypto.randomUUID(), type: 'editComment', commentId, bodyEnc });
     setEditing(false);
   }
 
   function remove(): void {
-    void act({ id: crypto.randomUUID(), type: 'deleteComment', commentId });
+    act({ id: crypto.randomUUID(), type: 'deleteComment', commentId });
     if (text)
       toast(copy.deleted, { action: { label: copy.undo, run: () => void onRestore(text) } });
   }

@@ -12,7 +12,7 @@ export function CommentsPanel({ photoId }: { photoId: string }): JSX.Element {
 
   async function send(text: string): Promise<void> {
     const id = crypto.randomUUID();
-    await act({ id, type: 'comment', photoId, bodyEnc: await sealText(id, text) });
+    act({ id, type: 'comment', photoId, bodyEnc: await sealText(id, text) });
   }
 
   return (

@@ -22,7 +22,7 @@ export function HeartButton({ photoId, variant }: Props): JSX.Element {
       icon={isOn ? heart : heartOutline}
       label={activity.heart}
       aria-pressed={isOn}
-      onClick={() => void act({ id: crypto.randomUUID(), type: 'heart', photoId, on: !isOn })}
+      onClick={() => act({ id: crypto.randomUUID(), type: 'heart', photoId, on: !isOn })}
     />
   );
 }

@@ -1,9 +1,5 @@
 import { email as emailRule } from '@glassine/core/api/contracts/fields';
-import {
-  sendVisitorCode,
-  visitorLabel,
-  type VisitorProfile,
-} from '@glassine/core/api/contracts/visitors';
+import { visitorLabel, type VisitorProfile } from '@glassine/core/api/contracts/visitors';
 import { checkmarkCircleOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
@@ -14,6 +10,7 @@ import { Form } from '../kit/Form';
 import { Notice } from '../kit/Notice';
 import { toast } from '../kit/toast';
 import { useAction } from '../kit/useAction';
+import { addressAwaitingCode, mailCode, stopAwaitingCode } from '../link/awaitedCode';
 import { CodeCheck } from '../link/CodeCheck';
 import { useLink } from '../link/useLink';
 import { identity as copy } from '../locales/en/activityDialogs';
@@ -21,6 +18,7 @@ import { knownName, nameQuestion, visitor } from './identity';
 import { reloadPicks } from './picks';
 
 function close(): void {
+  stopAwaitingCode();
   nameQuestion.value?.('');
   nameQuestion.value = null;
 }
@@ -37,7 +35,7 @@ export function NameDialog(): JSX.Element {
   const [name, setName] = useState(knownName);
   const [nameError, setNameError] = useState<string>();
   const [typedEmail, setTypedEmail] = useState('');
-  const [codeSentTo, setCodeSentTo] = useState<string | null>(null);
+  const [codeSentTo, setCodeSentTo] = useState(addressAwaitingCode);
 
   const save = useAction(async () => {
     const label = visitorLabel.safeParse(name);
@@ -46,7 +44,7 @@ export function NameDialog(): JSX.Element {
     nameQuestion.value?.(label.data);
     if (!typedEmail.trim()) return close();
     const email = emailRule.parse(typedEmail);
-    await api.call(sendVisitorCode, { body: { email } });
+    await mailCode(api, email);
     setCodeSentTo(email);
   });
 

@@ -77,7 +77,7 @@ export function SelectionReview({ onClose }: { onClose: () => void }): JSX.Eleme
   const send = useAction(async () => {
     const id = crypto.randomUUID();
     const bodyEnc = note.trim() ? await sealText(id, commentText.parse(note)) : null;
-    await act({ id, type: 'selection', photoIds, bodyEnc });
+    act({ id, type: 'selection', photoIds, bodyEnc });
   });
 
   const footer = (

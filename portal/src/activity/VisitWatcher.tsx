@@ -1,17 +1,14 @@
 import type { JSX } from 'preact';
-import { useLayoutEffect } from 'preact/hooks';
+import { useLayoutEffect, useState } from 'preact/hooks';
 import { lazyPart } from '../kit/lazy';
 import { useLink } from '../link/useLink';
-import { isOwner, recogniseOwner } from './preview';
 import { watchForOpen } from './watchForOpen';
 
 const PreviewBar = lazyPart(async () => (await import('./PreviewBar')).PreviewBar);
 
 export function VisitWatcher(): JSX.Element | null {
-  const link = useLink();
-  useLayoutEffect(() => {
-    void recogniseOwner(link);
-    return watchForOpen(link);
-  }, [link]);
-  return isOwner.value ? <PreviewBar /> : null;
+  // One open lasts through the sender's edits, each of which is a new link.
+  const [link] = useState(useLink());
+  useLayoutEffect(() => watchForOpen(link), [link]);
+  return link.isOwner ? <PreviewBar /> : null;
 }

@@ -1,6 +1,7 @@
 import { nameVisitor, type VisitorProfile } from '@glassine/core/api/contracts/visitors';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { signal } from '@preact/signals';
+import { addressAwaitingCode } from '../link/awaitedCode';
 import { storage } from '../platform/storage';
 
 export const visitor = signal<Omit<VisitorProfile, 'id'>>({ label: null, email: null });
@@ -16,6 +17,8 @@ const nameKey = (link: OpenedLink): string => `glassine.name.${link.targetId}`;
 export function restoreIdentity(link: OpenedLink): void {
   visitor.value = link.visitor;
   typedName = storage.get(nameKey(link));
+  // The page was reloaded with the dialog on its second step.
+  if (!link.visitor.email && addressAwaitingCode()) void askForName(link);
 }
 
 export const knownName = (): string => typedName || visitor.value.label || '';

@@ -17,7 +17,7 @@ import { visitState } from '../link/visit';
 import { activity } from '../locales/en/activity';
 import { storage } from '../platform/storage';
 import { introduce, restoreIdentity } from './identity';
-import { previewing, whenOwnerKnown } from './preview';
+import { previewing } from './preview';
 
 const state = signal<OutboxState>({ picks: NO_PICKS, unsent: [], failure: undefined });
 
@@ -91,8 +91,7 @@ export function openOutbox(link: OpenedLink): Outbox {
 
 export const reloadPicks = async (): Promise<void> => outbox?.reload();
 
-export async function act(action: ClientAction): Promise<void> {
-  await whenOwnerKnown();
+export function act(action: ClientAction): void {
   if (previewing.value) rehearsal.value = applyAction(rehearsal.value, action, Date.now());
   else outbox?.add(action);
 }

@@ -1,12 +1,9 @@
 import type { Api } from '@glassine/core/api/transport/client';
-import {
-  sendVisitorCode,
-  verifyVisitorCode,
-  type VisitorProfile,
-} from '@glassine/core/api/contracts/visitors';
+import { verifyVisitorCode, type VisitorProfile } from '@glassine/core/api/contracts/visitors';
 import { CODE_LENGTH } from '@glassine/core/rules/codeLength';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
+import { noteGatePassed } from '../activity/watchForOpen';
 import { Button } from '../kit/Button';
 import { CodeInput } from '../kit/CodeInput';
 import { Form } from '../kit/Form';
@@ -14,6 +11,7 @@ import { toast } from '../kit/toast';
 import { useAction } from '../kit/useAction';
 import { common } from '../locales/en/common';
 import { link } from '../locales/en/link';
+import { mailCode, stopAwaitingCode } from './awaitedCode';
 
 const text = link.code;
 
@@ -29,14 +27,22 @@ export function CodeCheck({ api, email, onProved, onBack }: Props): JSX.Element 
   const [typed, setTyped] = useState('');
   const verify = useAction(async (code: string): Promise<void> => {
     resend.clearError();
-    await onProved(await api.call(verifyVisitorCode, { body: { email, code } }));
+    const visitor = await api.call(verifyVisitorCode, { body: { email, code } });
+    stopAwaitingCode();
+    noteGatePassed();
+    await onProved(visitor);
   });
   const resend = useAction(async (): Promise<void> => {
     verify.clearError();
-    await api.call(sendVisitorCode, { body: { email } });
+    await mailCode(api, email);
     setTyped('');
     toast(text.resent);
   });
+
+  function changeAddress(): void {
+    stopAwaitingCode();
+    onBack();
+  }
 
   return (
     <Form onSubmit={() => verify.run(typed)}>
@@ -56,7 +62,7 @@ export function CodeCheck({ api, email, onProved, onBack }: Props): JSX.Element 
         <Button variant="plain" busy={resend.busy} onClick={() => resend.run()}>
           {text.resend}
         </Button>
-        <Button variant="plain" onClick={onBack}>
+        <Button variant="plain" onClick={changeAddress}>
           {text.changeAddress}
         </Button>
       </div>

@@ -1,6 +1,6 @@
 import type { Api } from '@glassine/core/api/transport/client';
 import { email as emailRule } from '@glassine/core/api/contracts/fields';
-import { sendVisitorCode, type VisitorProfile } from '@glassine/core/api/contracts/visitors';
+import type { VisitorProfile } from '@glassine/core/api/contracts/visitors';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { Button } from '../kit/Button';
@@ -8,6 +8,7 @@ import { Field } from '../kit/Field';
 import { Form } from '../kit/Form';
 import { useAction } from '../kit/useAction';
 import { link } from '../locales/en/link';
+import { addressAwaitingCode, mailCode } from './awaitedCode';
 import { CodeCheck } from './CodeCheck';
 
 interface Props {
@@ -17,11 +18,11 @@ interface Props {
 
 /** Asks for an address, mails it a code and takes that code. */
 export function EmailCheck(props: Props): JSX.Element {
-  const [typed, setTyped] = useState('');
-  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [sentTo, setSentTo] = useState(addressAwaitingCode);
+  const [typed, setTyped] = useState(sentTo ?? '');
   const send = useAction(async () => {
     const email = emailRule.parse(typed);
-    await props.api.call(sendVisitorCode, { body: { email } });
+    await mailCode(props.api, email);
     setSentTo(email);
   });
 

@@ -2,6 +2,7 @@ import { enterPasscode, passcode as passcodeRule } from '@glassine/core/api/cont
 import { lockClosedOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
+import { noteGatePassed } from '../activity/watchForOpen';
 import { Button } from '../kit/Button';
 import { Field } from '../kit/Field';
 import { Form } from '../kit/Form';
@@ -16,6 +17,7 @@ export function PasscodeGate({ visit }: { visit: Visit }): JSX.Element {
   const [typed, setTyped] = useState('');
   const open = useAction(async () => {
     await visit.api.call(enterPasscode, { body: { passcode: passcodeRule.parse(typed) } });
+    noteGatePassed();
     await visit.reopen();
   });
 

@@ -1,5 +1,6 @@
 // Built apart and written into the page, so that the link's records and its first thumbnails are on
 // their way while the page's code still loads. It must import neither Zod nor Preact.
+import { MARKER_PARAMETER, MARKER_STORAGE_KEY } from '@glassine/core/activity/ownerMarker';
 import type { Opening, readSharedFile, startVisit } from '@glassine/core/api/contracts/visitors';
 import { bytesToText } from '@glassine/core/bytes';
 import { currentRendition } from '@glassine/core/crypto/renditions';
@@ -25,6 +26,17 @@ function browserToken(): string {
   return token;
 }
 
+/** Takes the marker out of the address, so that copying the address does not pass it on. */
+function takeMarker(): string | null {
+  const address = new URL(location.href);
+  const given = address.searchParams.get(MARKER_PARAMETER);
+  if (!given) return storage.get(MARKER_STORAGE_KEY);
+  storage.set(MARKER_STORAGE_KEY, given);
+  address.searchParams.delete(MARKER_PARAMETER);
+  history.replaceState(history.state, '', address);
+  return given;
+}
+
 function firstThumbnails({ gallery, listing }: Partial<Opening>): string[] {
   const files = listing?.items.filter((item) => 'pictures' in item) ?? [];
   const first = [gallery?.cover, ...files.slice(0, FIRST_THUMBNAILS[gallery?.layout ?? 'grid'])];
@@ -42,7 +54,7 @@ async function askAhead({ address, bearer, earlyReplies }: LinkAccess): Promise<
   const { body } = await earlyReplies.ask(VISIT_PATH, {
     method: 'POST',
     headers: { ...headers, 'content-type': 'application/json' },
-    body: JSON.stringify({ exposed: address.exposed ?? false }),
+    body: JSON.stringify({ exposed: address.exposed ?? false, marker: address.marker }),
   });
   const opening: Partial<Opening> = parseJson(bytesToText(body)) ?? {};
   for (const path of firstThumbnails(opening)) void earlyReplies.ask(path, { headers });
@@ -50,10 +62,11 @@ async function askAhead({ address, bearer, earlyReplies }: LinkAccess): Promise<
 
 function readLinkAccess(): LinkAccess | undefined {
   const parsed = parseLinkAddress(location.href);
+  const marker = takeMarker();
   // With its `%23` mended, a reload does not send the secret to the server again.
   if (parsed?.exposed) history.replaceState(null, '', formatLinkAddress(location.origin, parsed));
   if (!parsed || !isSecureContext) return undefined;
-  const address = withLinkKeys(parsed);
+  const address = { ...withLinkKeys(parsed), marker };
   const bearer = visitorBearer(address, browserToken());
   return { address, bearer, earlyReplies: createEarlyReplies() };
 }

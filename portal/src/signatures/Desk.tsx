@@ -4,7 +4,7 @@ import type { Field, Size } from '@glassine/core/signatures/formats/fields';
 import type { Answer, Signing } from '@glassine/core/signatures/signerVisit';
 import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
-import { previewing, whenOwnerKnown } from '../activity/preview';
+import { previewing } from '../activity/preview';
 import { BrandMark } from '../kit/BrandMark';
 import { Button } from '../kit/Button';
 import { useDocumentTitle } from '../kit/useDocumentTitle';
@@ -23,9 +23,7 @@ function useViewReport({ link }: Signing): void {
   const isPreview = previewing.value;
   useEffect(() => {
     // If this is lost, signing or declining records the view.
-    whenOwnerKnown()
-      .then(() => (previewing.value ? null : link.api.call(reportViewed)))
-      .catch(() => null);
+    if (!isPreview) link.api.call(reportViewed).catch(() => null);
   }, [link, isPreview]);
 }
 

@@ -1,5 +1,4 @@
 import {
-  checkOwnerMarker,
   followOwnPicks,
   logOpen,
   readOwnPicks,
@@ -10,7 +9,6 @@ import type { Topic } from '../events/publish';
 import { route, type Route } from '../http/route';
 import { requireVisitor } from '../visitors/requireVisitor';
 import { saveOpen } from './opens';
-import { isOwnVisit } from './ownerMarker';
 import { currentRevision, picksThrough } from './picks';
 import { receiveActions } from './receiveActions';
 
@@ -31,9 +29,6 @@ export const visitorRoutes: Route[] = [
       return [{ kind: 'picks', revision: await currentRevision(ctx.db, visitor.id) }];
     });
   }),
-  route(checkOwnerMarker, async (ctx, { request, body }) => ({
-    isOwner: await isOwnVisit(ctx, await requireVisitor(ctx, request), body.marker),
-  })),
   route(logOpen, async (ctx, { request, body }) => {
     await saveOpen(ctx, await requireVisitor(ctx, request), body.marker);
     return {};

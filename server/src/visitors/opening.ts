@@ -1,5 +1,6 @@
 import { FIRST_PAGE_SIZE, type Opening } from '@glassine/core/api/contracts/visitors';
 import { eq } from 'drizzle-orm';
+import { isOwnVisit } from '../activity/ownerMarker';
 import { senderOf } from '../brand/sharedBrand';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -70,13 +71,17 @@ async function contentOf(db: Database, visit: Visit): Promise<Content> {
 export async function openLink(
   ctx: Context,
   holder: LinkHolder,
-  exposed: boolean,
+  { exposed, marker = null }: { exposed: boolean; marker?: string | null },
 ): Promise<Opening> {
   const { link } = holder;
   if (exposed) await flagExposed(ctx, link);
   requirePasscode(holder);
   const visit = passGates({ ...holder, visitor: await ensureSession(ctx, holder) });
-  const [sender, content] = await Promise.all([senderOf(ctx.db, visit), contentOf(ctx.db, visit)]);
+  const [sender, content, isOwner] = await Promise.all([
+    senderOf(ctx.db, visit),
+    contentOf(ctx.db, visit),
+    isOwnVisit(ctx, visit, marker),
+  ]);
   const { linkedShareKey, allowDownload, expiresAt } = link;
-  return { ...visit, ...sender, ...content, linkedShareKey, allowDownload, expiresAt };
+  return { ...visit, ...sender, ...content, isOwner, linkedShareKey, allowDownload, expiresAt };
 }

@@ -22,7 +22,7 @@ import { sendSharedFile } from './sharedFile';
 export const visitorsArea: Area = {
   routes: [
     route(startVisit, async (ctx, { request, body }) =>
-      openLink(ctx, await requireLinkHolder(ctx, request), body.exposed),
+      openLink(ctx, await requireLinkHolder(ctx, request), body),
     ),
     route(enterPasscode, async (ctx, { request, body }) => {
       await checkPasscode(ctx, await requireLinkHolder(ctx, request), body.passcode);

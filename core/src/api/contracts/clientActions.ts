@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { endpoint } from './endpoint';
 import { bytes, count, done, id, time } from './miniFields';
+import { ownerMarker } from './visitors';
 import { next, pageQuery } from './paging';
 
 export const MAX_ACTIONS_PER_CALL = 25;
@@ -98,22 +99,11 @@ export const followOwnPicks = endpoint({
   access: 'link',
 });
 
-const withMarker = z.object({ marker: z.nullable(z.string().check(z.maxLength(200))) });
-
-export const checkOwnerMarker = endpoint({
-  summary: 'Ask whether this browser belongs to the studio that sent the link',
-  method: 'POST',
-  path: '/visit/marker',
-  access: 'link',
-  body: withMarker,
-  response: z.object({ isOwner: z.boolean() }),
-});
-
 export const logOpen = endpoint({
-  summary: 'Say that a person has touched the decrypted page',
+  summary: 'Say that a person is looking at the decrypted page',
   method: 'POST',
   path: '/visit/opens',
   access: 'link',
-  body: withMarker,
+  body: z.object({ marker: ownerMarker }),
   response: done,
 });

@@ -17,6 +17,9 @@ export const passcode = plainLine(64).check(z.minLength(4, 'Use at least 4 chara
 
 export const visitorLabel = plainLine(60).check(z.minLength(1, 'Enter your name.'));
 
+/** A browser may hold anything under this name, and that must not keep a link from opening. */
+export const ownerMarker = z.nullable(z.string());
+
 const visitor = z.object({ id, label: z.nullable(z.string()), email: z.nullable(z.string()) });
 
 const granted = { id, nameEnc: sealed, grant: sealed };
@@ -65,6 +68,8 @@ const opening = z.object({
   expiresAt: z.nullable(time),
   senderName: z.string(),
   visitor,
+  /** The marker is that of the studio which sent the link. */
+  isOwner: z.boolean(),
   brand: z.nullable(
     z.object({ ownerId: id, wrappedKey: sealed, nameEnc: sealed, logoFileId: z.nullable(id) }),
   ),
@@ -99,7 +104,7 @@ export const startVisit = endpoint({
   method: 'POST',
   path: '/visit',
   access: 'link',
-  body: z.object({ exposed: z.boolean() }),
+  body: z.object({ exposed: z.boolean(), marker: z.optional(ownerMarker) }),
   response: opening,
 });
 

@@ -1,5 +1,6 @@
 import { MARKER_STORAGE_KEY, markLink } from '@glassine/core/activity/ownerMarker';
 import { readOwnerMarker } from '@glassine/core/api/contracts/activity';
+import { isApiError, isTemporary } from '@glassine/core/api/errors';
 import type { Api } from '@glassine/core/api/transport/client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
@@ -26,6 +27,8 @@ export function useOpenAsOwner(): (url: string) => void {
     queryKey: ['ownerMarker'],
     queryFn: () => fetchMarker(api),
     staleTime: Infinity,
+    // Until it comes, this browser counts as a client's. Reconnecting fetches it too.
+    retry: (_, error) => isTemporary(error) && !isApiError(error, 'offline'),
   });
   const open = async (url: string): Promise<void> =>
     openUrl(markLink(url, marker ?? (await fetchMarker(api))));
