@@ -1,5 +1,5 @@
 import { ApiError } from '../api/errors';
-import { MAX_GALLERY_ITEMS, MAX_SECTIONS } from '../api/contracts/galleries';
+import { MAX_GALLERY_ITEMS, MAX_SECTIONS } from '../rules/galleryLimits';
 import { isFile, isFolder, type Item } from '../library/item';
 import type { Library } from '../library/library';
 import { cameraTime, sortItems } from '../library/sortItems';

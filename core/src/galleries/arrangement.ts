@@ -1,6 +1,6 @@
 import { NIL, v5 } from 'uuid';
 import { plainLine } from '../api/contracts/fields';
-import { MAX_GALLERY_ITEMS } from '../api/contracts/galleries';
+import { MAX_GALLERY_ITEMS } from '../rules/galleryLimits';
 import { ApiError } from '../api/errors';
 import type { Base64 } from '../bytes';
 import type { Library } from '../library/library';

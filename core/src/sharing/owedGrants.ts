@@ -1,5 +1,5 @@
 import type { EndpointOutput } from '../api/contracts/endpoint';
-import { fillShare, listOwedGrants } from '../api/contracts/sharing';
+import { fillShare, listOwedGrants, MOST_OWED_IDS } from '../api/contracts/sharing';
 import { leaveBrandKey, wrapBrandKey } from '../brand/brandKey';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { sendGrants } from './sendGrants';
@@ -22,8 +22,8 @@ export async function settleOwedGrants(
     const [share] = await openShares(account.primitives, workspace.keyring, [row]);
     if (!share) continue;
     const lacking = new Set(row.itemIds);
-    if (lacking.size > 0)
-      await sendGrants(account, share, await itemsInside(open, share), (id) => lacking.has(id));
+    const lacks = (id: string): boolean => lacking.has(id) || row.itemIds.length === MOST_OWED_IDS;
+    if (lacking.size > 0) await sendGrants(account, share, await itemsInside(open, share), lacks);
     const brandKeyWrapped = row.lacksBrand && (await wrapBrandKey(account, workspace, share));
     if (brandKeyWrapped)
       await account.api.call(fillShare, {

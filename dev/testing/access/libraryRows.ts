@@ -38,7 +38,7 @@ export async function libraryRows(studio: Studio): Promise<Row[]> {
   const moved = [{ id: photoId, keyWrapped: SEALED }];
   const restored = [{ id: deletedId, rootKeyWrapped: SEALED }];
   return [
-    row(workspaces.listWorkspaces, UNLOCKED),
+    row(workspaces.listWorkspaces, UNLOCKED, { query: {} }),
     row(workspaces.deviceEvents, UNLOCKED),
     row(workspaces.postWorkspace, UNLOCKED, { body: { ...another, onlyIfFirst: false } }),
     row(workspaces.patchWorkspace, OWNER, { params, body: { nameEnc: SEALED, keyVersion } }),

@@ -1,10 +1,11 @@
+import { PAGE_BYTES, PAGE_ROWS } from '@glassine/core/api/contracts/paging';
 import { asc, desc, sql, type Column, type SQL } from 'drizzle-orm';
 import { isAnyOf } from './database';
 
 /** A list that a person scrolls through. */
 export const SHORT_PAGE = 50;
 /** A list that a device needs the whole of. */
-export const LONG_PAGE = 200;
+export const LONG_PAGE = PAGE_ROWS;
 
 /** A list's order: by a time or a counter if it has one, then by id. */
 export interface Order<Row> {
@@ -35,16 +36,32 @@ function isPast<Row>({ by, id, oldestFirst }: Order<Row>, place: string): SQL {
   return sql`(${by.column}, ${id}) ${beyond} (${sql.param(Number(value), by.column)}, ${lastId})`;
 }
 
+interface ByteLimit<Row> {
+  mostBytes?: number;
+  /** For rows that grow after they are read. */
+  bytesOf?(row: Row): number;
+}
+
+const jsonBytes = (row: unknown): number => Buffer.byteLength(JSON.stringify(row)) + 1;
+
+/** Always at least one, so that a list moves on. */
+export function firstThatFit<Row>(
+  rows: Row[],
+  { mostBytes = PAGE_BYTES, bytesOf = jsonBytes }: ByteLimit<Row> = {},
+): Row[] {
+  let total = 0;
+  const over = rows.findIndex((row) => (total += bytesOf(row)) > mostBytes);
+  return over < 0 ? rows : rows.slice(0, Math.max(over, 1));
+}
+
 /** A place names no row, so a list goes on past one that has been deleted meanwhile. */
 export async function readPage<Row extends { id: string }>(
   order: Order<NoInfer<Row>>,
-  { after, size }: { after?: string; size: number },
+  { after, size, ...byteLimit }: { after?: string; size: number } & ByteLimit<NoInfer<Row>>,
   find: (slice: Slice) => Promise<Row[]>,
 ): Promise<{ rows: Row[]; next: string | null }> {
   const found = await find(sliceOf(order, after ? isPast(order, after) : undefined, size + 1));
-  const last = found.length > size ? found[size - 1] : undefined;
-  return {
-    rows: found.slice(0, size),
-    next: last ? `${order.by?.of(last) ?? 0}.${last.id}` : null,
-  };
+  const rows = firstThatFit(found.slice(0, size), byteLimit);
+  const last = found.length > rows.length ? rows.at(-1) : undefined;
+  return { rows, next: last ? `${order.by?.of(last) ?? 0}.${last.id}` : null };
 }

@@ -4,6 +4,7 @@ import type { GalleryRow, getGalleryContents } from '@glassine/core/api/contract
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
+import { firstThatFit, SHORT_PAGE } from '../db/paging';
 import { galleries, gallerySections } from '../db/schema/galleries';
 import { shareLinks, shares } from '../db/schema/sharing';
 import { wrappedShareColumns } from '../sharing/access';
@@ -67,12 +68,13 @@ export async function readContents(
       .select({ ...wrappedShareColumns, hasAllSections })
       .from(shares)
       .innerJoin(shareLinks, eq(shareLinks.shareId, shares.id))
-      .where(and(ofTarget(workspaceId, galleryId), isWorking(ctx.clock.now()))),
+      .where(and(ofTarget(workspaceId, galleryId), isWorking(ctx.clock.now())))
+      .limit(SHORT_PAGE),
     ctx.db
       .select({ id: gallerySections.id, nameEnc: gallerySections.nameEnc })
       .from(gallerySections)
       .where(eq(gallerySections.galleryId, galleryId)),
   ]);
   if (!row) throw notFound('gallery');
-  return { ...row, sections, shares: following };
+  return { ...row, sections, shares: firstThatFit(following) };
 }

@@ -1,6 +1,7 @@
 import { ROWS_PER_PAGE } from '@glassine/core/api/contracts/library';
 import type { Base64 } from '@glassine/core/bytes';
 import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
+import { firstThatFit } from '../db/paging';
 import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';
 import { picturesColumn } from '../uploads/pictures';
@@ -60,6 +61,7 @@ export function cutPage<Row>(
   rows: Row[],
   compare: (a: Row, b: Row) => number,
 ): { last: Row | undefined; isOnPage: (row: Row) => boolean } {
-  const last = rows.length > ROWS_PER_PAGE ? rows.toSorted(compare)[ROWS_PER_PAGE - 1] : undefined;
+  const page = firstThatFit(rows.toSorted(compare).slice(0, ROWS_PER_PAGE));
+  const last = page.length < rows.length ? page.at(-1) : undefined;
   return { last, isOnPage: (row) => last === undefined || compare(row, last) <= 0 };
 }

@@ -1,5 +1,5 @@
 import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
-import type { listOwedGrants } from '@glassine/core/api/contracts/sharing';
+import { MOST_OWED_IDS, type listOwedGrants } from '@glassine/core/api/contracts/sharing';
 import { notFound } from '@glassine/core/api/errors';
 import type { RowKind } from '@glassine/core/sync/rowKinds';
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
@@ -55,7 +55,7 @@ async function owedItems(
       join ${shareLinks} on ${shareLinks.shareId} = named.share_id
         and (${hasAllSections} or ${shareLinks.rights} -> 'sectionIds' ? section.id::text)
     )
-    select inside.share_id as "shareId", array_agg(inside.id) as "itemIds"
+    select inside.share_id as "shareId", (array_agg(inside.id))[1:${MOST_OWED_IDS}] as "itemIds"
     from inside left join ${grants} on ${grants.shareId} = inside.share_id and item_id = inside.id
       and ${grants.shareId} = any(array(select share_id from named))
     where item_id is null or (ordered and position is null)
@@ -140,15 +140,12 @@ export async function owedGrants(
       .from(shares)
       .where(and(isOpen, or(lacksBrand, isAnyOf(shares.id, [...owed.keys()])), slice.where))
       .orderBy(...slice.orderBy)
-      .limit(slice.limit),
+      .limit(slice.limit)
+      .then((found) => found.map((share) => ({ ...share, itemIds: owed.get(share.id) ?? [] }))),
   );
   const brandKeys = await ctx.db.$count(
     workspaceBrandKeys,
     eq(workspaceBrandKeys.workspaceId, workspaceId),
   );
-  return {
-    shares: rows.map((share) => ({ ...share, itemIds: owed.get(share.id) ?? [] })),
-    lacksBrandKey: brandKeys === 0,
-    next,
-  };
+  return { shares: rows, lacksBrandKey: brandKeys === 0, next };
 }

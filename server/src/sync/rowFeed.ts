@@ -1,6 +1,10 @@
 import { createHash } from 'node:crypto';
 import { after } from '@glassine/core/api/contracts/paging';
-import type { FeedRow, RowChanges } from '@glassine/core/api/contracts/sync';
+import {
+  FIRST_SYNC_PAGE_BYTES,
+  type FeedRow,
+  type RowChanges,
+} from '@glassine/core/api/contracts/sync';
 import { ApiError } from '@glassine/core/api/errors';
 import { parseJson } from '@glassine/core/json';
 import { isAtLeast } from '@glassine/core/rules/roles';
@@ -11,7 +15,7 @@ import type { Caller } from '../accounts/authenticate';
 import { entryRows } from '../activity/feed';
 import { newsRows } from '../activity/unread';
 import type { Context } from '../context';
-import { readPage, sliceOfIds } from '../db/paging';
+import { firstThatFit, LONG_PAGE, readPage, sliceOfIds } from '../db/paging';
 import { rowChanges } from '../db/schema/sync';
 import { galleryRows } from '../galleries/readGalleries';
 import { requestRows } from '../requests/requestRows';
@@ -34,7 +38,7 @@ const rowSources: { [Kind in RowKind]: RowSource<Kind> } = {
 
 /** A first sync takes this many of every kind in each call, so that all lists fill from the top. */
 const LISTED_OF_EACH_KIND = 100;
-const CHANGES_PER_PAGE = 200;
+const BYTES_OF_EACH_KIND = FIRST_SYNC_PAGE_BYTES / Object.keys(rowSources).length;
 
 /** A release that adds a kind or a field changes this, and devices then fetch their rows afresh. */
 const ROW_SHAPES = createHash('sha256')
@@ -97,8 +101,10 @@ async function listFurther(
     const { kind, order } = source;
     const place = from[kind];
     if (!place) continue;
-    const page = await readPage(order, { after: place.after, size: LISTED_OF_EACH_KIND }, (slice) =>
-      source.find(ctx, reader, slice),
+    const page = await readPage(
+      order,
+      { after: place.after, size: LISTED_OF_EACH_KIND, mostBytes: BYTES_OF_EACH_KIND },
+      (slice) => source.find(ctx, reader, slice),
     );
     rows.push(...page.rows.map((row) => toFeedRow(source, row)));
     if (!page.next) continue;
@@ -136,22 +142,27 @@ async function changesBetween(
       ),
     )
     .orderBy(rowChanges.number)
-    .limit(CHANGES_PER_PAGE);
+    .limit(LONG_PAGE);
 
-  const rows: FeedRow[] = [];
-  const removed: RowChanges['removed'] = [];
+  const found = new Map<string, FeedRow>();
   for (const source of sources) {
     const { kind, order } = source;
     const ids = new Set(changes.flatMap((change) => (change.kind === kind ? change.rowId : [])));
     if (ids.size === 0) continue;
     const slice = sliceOfIds(order, [...ids]);
     for (const row of await source.find(ctx, reader, slice)) {
-      rows.push(toFeedRow(source, row));
-      ids.delete(row.id);
+      found.set(kind + row.id, toFeedRow(source, row));
     }
-    for (const id of ids) removed.push({ kind, id });
   }
-  return { rows, removed, reached: changes[CHANGES_PER_PAGE - 1]?.number ?? upTo };
+  const page = firstThatFit(
+    changes.map(({ kind, rowId: id, number }) => ({ kind, id, number, row: found.get(kind + id) })),
+  );
+  const isAll = page.length === changes.length && changes.length < LONG_PAGE;
+  return {
+    rows: [...found.values()].filter((row) => page.some((change) => change.row === row)),
+    removed: page.flatMap(({ kind, id, row }) => (row ? [] : { kind, id })),
+    reached: (isAll ? null : page.at(-1)?.number) ?? upTo,
+  };
 }
 
 /** Without a cursor it lists every row, and then goes on to what has changed since it began. */

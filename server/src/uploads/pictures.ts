@@ -1,4 +1,4 @@
-import { MAX_VARIANTS } from '@glassine/core/api/contracts/uploadsFields';
+import { MAX_VARIANTS } from '@glassine/core/api/contracts/pictureFields';
 import { ApiError } from '@glassine/core/api/errors';
 import type { StoredPictures } from '@glassine/core/crypto/renditions';
 import { eq, sql, type SQL } from 'drizzle-orm';

@@ -1,40 +1,63 @@
+import { MAX_KEY_BYTES } from '@glassine/core/api/contracts/miniFields';
 import type { WorkspaceRow } from '@glassine/core/api/contracts/workspaces';
-import { eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { isAnyOf } from '../db/database';
+import { LONG_PAGE, readPage } from '../db/paging';
 import { users } from '../db/schema/accounts';
 import { memberships, workspaceKeys, workspaces } from '../db/schema/workspaces';
 import { isMembershipOf } from './access';
 
-export async function workspacesOf({ db }: Context, caller: Caller): Promise<WorkspaceRow[]> {
-  const rows = await db
-    .select({
-      workspace: workspaces,
-      member: memberships,
-      owner: { name: users.displayName, email: users.email },
-    })
-    .from(memberships)
-    .innerJoin(workspaces, eq(workspaces.id, memberships.workspaceId))
-    .innerJoin(users, eq(users.id, workspaces.ownerId))
-    .where(isMembershipOf(caller.userId))
+type Joined = Omit<WorkspaceRow, 'earlierKeys'> & { ownerEmail: string; addedAt: number };
+
+/** A row's earlier keys are read only once it is known to be on the page. */
+const bytesOf = (row: Joined): number =>
+  JSON.stringify(row).length + row.keyVersion * 2 * MAX_KEY_BYTES;
+
+export async function workspacesOf(
+  { db }: Context,
+  caller: Caller,
+  after: string | undefined,
+): Promise<{ workspaces: WorkspaceRow[]; next: string | null }> {
+  const { role, wrappedWorkspaceKey, keyVersion, addedAt } = memberships;
+  const { rows, next } = await readPage<Joined>(
     // A device opens the first, which must not change when its owner joins an older studio.
-    .orderBy(memberships.addedAt, workspaces.createdAt, workspaces.id);
-  const ids = rows.map(({ workspace }) => workspace.id);
+    { by: { column: addedAt, of: (row) => row.addedAt }, id: workspaces.id, oldestFirst: true },
+    { after, size: LONG_PAGE, bytesOf },
+    ({ where, orderBy, limit }) =>
+      db
+        .select({
+          ...getTableColumns(workspaces),
+          role,
+          wrappedWorkspaceKey,
+          keyVersion,
+          addedAt,
+          ownerName: users.displayName,
+          ownerEmail: users.email,
+        })
+        .from(memberships)
+        .innerJoin(workspaces, eq(workspaces.id, memberships.workspaceId))
+        .innerJoin(users, eq(users.id, workspaces.ownerId))
+        .where(and(isMembershipOf(caller.userId), where))
+        .orderBy(...orderBy)
+        .limit(limit),
+  );
+  const ids = rows.map(({ id }) => id);
   const keys = await db
     .select()
     .from(workspaceKeys)
     .where(isAnyOf(workspaceKeys.workspaceId, ids))
     .orderBy(workspaceKeys.version);
 
-  return rows.map(({ workspace, member: { role, wrappedWorkspaceKey, keyVersion }, owner }) => ({
-    ...workspace,
-    ownerName: owner.name || owner.email,
-    role,
-    wrappedWorkspaceKey,
-    keyVersion,
-    earlierKeys: keys
-      .filter((key) => key.workspaceId === workspace.id && key.version <= keyVersion)
-      .flatMap((key) => key.previousKeyWrapped ?? []),
-  }));
+  const listed = rows
+    .toSorted((a, b) => a.addedAt - b.addedAt || a.createdAt - b.createdAt)
+    .map((row) => ({
+      ...row,
+      ownerName: row.ownerName || row.ownerEmail,
+      earlierKeys: keys
+        .filter((key) => key.workspaceId === row.id && key.version <= row.keyVersion)
+        .flatMap((key) => key.previousKeyWrapped ?? []),
+    }));
+  return { workspaces: listed, next };
 }

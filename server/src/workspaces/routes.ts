@@ -13,9 +13,7 @@ import { createWorkspace, renameWorkspace } from './manageWorkspaces';
 
 export const workspacesArea: Area = {
   routes: [
-    route(listWorkspaces, async (ctx, { caller }) => ({
-      workspaces: await workspacesOf(ctx, caller),
-    })),
+    route(listWorkspaces, (ctx, { caller, query }) => workspacesOf(ctx, caller, query.after)),
     route(postWorkspace, (ctx, { caller, body }) => createWorkspace(ctx, caller, body).then(done)),
     route(patchWorkspace, (ctx, { caller, params, body }) =>
       renameWorkspace(ctx, caller, params.id, body).then(done),

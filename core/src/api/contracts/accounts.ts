@@ -2,8 +2,19 @@ import * as z from 'zod';
 import { CODE_LENGTH } from '../../rules/codeLength';
 import { PLANS } from '../../rules/plans';
 import { endpoint } from './endpoint';
-import { byId, bytes, count, done, email, id, plainLine, time, wrappedKeyBytes } from './fields';
-import { next, pageQuery } from './paging';
+import {
+  byId,
+  bytes,
+  count,
+  done,
+  email,
+  id,
+  plainLine,
+  shortText,
+  time,
+  wrappedKeyBytes,
+} from './fields';
+import { next, pageOf, pageQuery } from './paging';
 
 /** Spaces, dashes and full-width digits make no difference. */
 export const emailedCode = z
@@ -33,8 +44,8 @@ export type StoredKeys = z.infer<typeof storedKeys>;
 
 export const profile = z.object({
   id,
-  email: z.string(),
-  displayName: z.string(),
+  email: shortText,
+  displayName: shortText,
   /** Null until the first device has made them. */
   keys: storedKeys.nullable(),
   kitConfirmedAt: time.nullable(),
@@ -45,7 +56,7 @@ export const profile = z.object({
 });
 export type Profile = z.infer<typeof profile>;
 
-export const signedIn = z.object({ token: z.string(), profile });
+export const signedIn = z.object({ token: shortText, profile });
 export type SignedIn = z.infer<typeof signedIn>;
 
 const keyProof = z.object({ answer: bytes(32) });
@@ -186,7 +197,7 @@ export const listDevices = endpoint({
   path: '/account/devices',
   access: 'unlocked',
   query: pageQuery,
-  response: z.object({ devices: z.array(device), next }),
+  response: z.object({ devices: pageOf(device), next }),
 });
 
 export const signOutDevice = endpoint({

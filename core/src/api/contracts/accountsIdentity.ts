@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { deviceLabel, signedIn } from './accounts';
 import { endpoint } from './endpoint';
+import { shortText } from './fields';
 import { orUnknown } from './unreadable';
 
 export const PROVIDERS = ['apple', 'google'] as const;
@@ -23,7 +24,7 @@ export const listProviders = endpoint({
   method: 'GET',
   path: '/auth/providers',
   access: 'public',
-  response: z.object({ providers: z.array(orUnknown(z.enum(PROVIDERS))) }),
+  response: z.object({ providers: z.array(orUnknown(z.enum(PROVIDERS))).max(100) }),
 });
 
 export const startRelay = endpoint({
@@ -60,7 +61,7 @@ const withIdToken = {
   access: 'public',
   body: z.object({ idToken, verifier: urlSafe(128), device: deviceLabel.optional() }),
   /** The second form asks for the code that has just been mailed to `email`. */
-  response: z.union([signedIn, z.object({ email: z.string(), linkToken: z.string() })]),
+  response: z.union([signedIn, z.object({ email: shortText, linkToken: z.string().max(2048) })]),
 } as const;
 
 export const signInWithApple = endpoint({

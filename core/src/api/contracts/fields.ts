@@ -6,17 +6,21 @@ export const id = new z.ZodUUID(mini.id.def);
 export const time = new z.ZodNumberFormat(mini.time.def);
 export const count = new z.ZodNumberFormat(mini.count.def);
 export const email = new z.ZodString(mini.email.def);
-export const { done } = mini;
+export const shortText = new z.ZodString(mini.shortText.def);
+export const { done, recordOf } = mini;
 
 export const bytes = (maxBytes: number): z.ZodBase64 => new z.ZodBase64(mini.bytes(maxBytes).def);
+
+export const ciphertext = (maxBytes: number): z.ZodString =>
+  new z.ZodString(mini.ciphertext(maxBytes).def);
 
 export const plainLine = (maxLength: number): z.ZodString =>
   new z.ZodString(mini.plainLine(maxLength).def);
 
-export const wrappedKeyBytes = bytes(512);
-
-/** Room for a 255-character name in any script, and the rest of an item's record. */
-export const recordBytes = bytes(6 * 1024);
+export const wrappedKeyBytes = bytes(mini.MAX_KEY_BYTES);
+export const recordBytes = bytes(mini.MAX_RECORD_BYTES);
+export const storedKey = ciphertext(mini.MAX_KEY_BYTES);
+export const storedRecord = ciphertext(mini.MAX_RECORD_BYTES);
 
 /** In a create: replaces what an earlier call made under this id, or fails with `already_used`. */
 export const replace = z.boolean().optional();

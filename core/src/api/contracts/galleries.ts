@@ -1,21 +1,31 @@
 import * as z from 'zod';
+import { MAX_DETAILS_BYTES, MAX_GALLERY_ITEMS, MAX_SECTIONS } from '../../rules/galleryLimits';
 import { LAYOUTS, THEMES } from '../../rules/galleryThemes';
 import { MB } from '../../rules/sizes';
 import { endpoint } from './endpoint';
-import { byId, bytes, count, done, id, time, wrappedKeyBytes } from './fields';
-import { next, pageQuery } from './paging';
+import {
+  byId,
+  bytes,
+  ciphertext,
+  count,
+  done,
+  id,
+  recordOf,
+  storedRecord,
+  time,
+  wrappedKeyBytes,
+} from './fields';
+import { next, pageOf, pageQuery } from './paging';
 import { GRANTS_BODY_BYTES, newGrants, wrappedShare } from './sharing';
 import { keyVersion } from './workspaces';
 
-export const MAX_GALLERY_ITEMS = 20_000;
-export const MAX_SECTIONS = 200;
-
+const MAX_CONTENTS_BYTES = 5 * MB;
 const CONTENTS_BODY_BYTES = 10 * MB;
 
 export const selectionLimit = z.int().min(1).max(MAX_GALLERY_ITEMS).nullable();
 
 const design = z.object({
-  titleEnc: bytes(200_000),
+  titleEnc: bytes(MAX_DETAILS_BYTES),
   layout: z.enum(LAYOUTS),
   theme: count.max(THEMES.length - 1),
   /** The file that the cover's photo has now. */
@@ -41,12 +51,12 @@ const areDistinct = (ids: string[]): boolean => new Set(ids).size === ids.length
 const contents = z
   .object({
     ...wrappedGallery,
-    contentsEnc: bytes(5 * MB),
+    contentsEnc: bytes(MAX_CONTENTS_BYTES),
     sections: z
       .array(z.object({ id, nameEnc: bytes(2048), fileIds: z.array(id).max(MAX_GALLERY_ITEMS) }))
       .max(MAX_SECTIONS),
     /** Each photo's id, by its file's. A photo that is not named here has its file's id. */
-    photoIds: z.record(id, id),
+    photoIds: recordOf(id, id, MAX_GALLERY_ITEMS),
   })
   .refine(({ sections, photoIds }) => {
     const fileIds = sections.flatMap((section) => section.fileIds);
@@ -94,7 +104,7 @@ export const listGalleries = endpoint({
   access: 'unlocked',
   params: byId,
   query: pageQuery,
-  response: z.object({ galleries: z.array(galleryRow), next }),
+  response: z.object({ galleries: pageOf(galleryRow), next }),
 });
 
 export const postGallery = endpoint({
@@ -124,9 +134,10 @@ export const getGalleryContents = endpoint({
   access: 'unlocked',
   params: byId,
   response: galleryRow.extend({
-    contentsEnc: z.string(),
-    sections: z.array(z.object({ id, nameEnc: z.string().nullable() })),
-    shares: z.array(wrappedShare.extend({ hasAllSections: z.boolean() })),
+    contentsEnc: ciphertext(MAX_CONTENTS_BYTES),
+    sections: z.array(z.object({ id, nameEnc: storedRecord.nullable() })).max(MAX_SECTIONS),
+    /** Any that do not fit get their keys later, as owed. */
+    shares: pageOf(wrappedShare.extend({ hasAllSections: z.boolean() })),
   }),
 });
 

@@ -1,9 +1,10 @@
 import * as z from 'zod';
+import { MAX_FOLDER_DEPTH } from '../../rules/depth';
 import { MB } from '../../rules/sizes';
 import { endpoint } from './endpoint';
-import { byId, count, done, id, recordBytes, wrappedKeyBytes } from './fields';
+import { byId, count, done, id, recordBytes, shortText, wrappedKeyBytes } from './fields';
 import { fileRow, folderRow } from './libraryRows';
-import { next, pageQuery } from './paging';
+import { next, pageOf, pageQuery } from './paging';
 import { GRANTS_BODY_BYTES, newGrants } from './sharing';
 import { keyVersion } from './workspaces';
 
@@ -15,7 +16,10 @@ export const ROWS_PER_PAGE = 1000;
 export const someOf = <Entry extends z.ZodType>(entry: Entry): z.ZodArray<Entry> =>
   z.array(entry).min(1).max(MAX_ITEMS_PER_CALL);
 
-const itemRows = z.object({ folders: z.array(folderRow), files: z.array(fileRow) });
+const itemRows = z.object({
+  folders: pageOf(folderRow, ROWS_PER_PAGE + MAX_FOLDER_DEPTH),
+  files: pageOf(fileRow, ROWS_PER_PAGE),
+});
 
 export type ItemRows = z.infer<typeof itemRows>;
 
@@ -47,8 +51,8 @@ export const getChanges = endpoint({
       .optional(),
   }),
   response: itemRows.extend({
-    purgedIds: z.array(z.string()),
-    cursor: z.string(),
+    purgedIds: z.array(shortText).max(ROWS_PER_PAGE),
+    cursor: shortText,
     hasMore: z.boolean(),
     /** The workspace's counter, which the device has reached once there is no more. */
     changeNumber: count,
@@ -100,7 +104,7 @@ export const listOwedRecords = endpoint({
   access: 'unlocked',
   params: byId,
   query: pageQuery,
-  response: z.object({ fileIds: z.array(id), next }),
+  response: z.object({ fileIds: pageOf(id, ROWS_PER_PAGE), next }),
 });
 
 export const postMove = endpoint({

@@ -1,28 +1,28 @@
 import * as z from 'zod';
-import { count, time } from './fields';
+import { count, shortText, storedKey, storedRecord, time } from './fields';
 import { storedPictures } from './pictureFields';
 
 // These rows come by the ten thousand and decrypting them proves them, so their checks are light.
 const itemRow = z.object({
-  id: z.string(),
-  nameEnc: z.string(),
-  keyWrapped: z.string(),
+  id: shortText,
+  nameEnc: storedRecord,
+  keyWrapped: storedKey,
   keyVersion: count,
   changeNumber: count,
   createdAt: time,
   deletedAt: time.nullable(),
-  deletedWithId: z.string().nullable(),
+  deletedWithId: shortText.nullable(),
   isHeld: z.boolean(),
 });
 
 export const folderRow = itemRow;
 
-const holder = z.object({ deviceName: z.string(), personName: z.string() });
+const holder = z.object({ deviceName: shortText, personName: shortText });
 
 export const fileRow = itemRow.extend({
-  studioEnc: z.string().nullable(),
+  studioEnc: storedRecord.nullable(),
   studioKeyVersion: count.nullable(),
-  mimeType: z.string(),
+  mimeType: shortText,
   sizeBytes: count,
   pictures: storedPictures,
   /** The device that has yet to send the original, of a photo whose pictures went first. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ACTIVITY_KINDS, TOPICS } from '../../rules/activityKinds';
 import { endpoint } from './endpoint';
-import { done, id } from './fields';
+import { done, id, shortText } from './fields';
 import { orUnknown } from './unreadable';
 
 export const PUSH_PLATFORMS = ['apns', 'fcm', 'web'] as const;
@@ -18,7 +18,9 @@ const preferences = z.object({
   emailSummary: z.boolean(),
 });
 
-const storedPreferences = preferences.extend({ mutedTopics: z.array(orUnknown(z.enum(TOPICS))) });
+const storedPreferences = preferences.extend({
+  mutedTopics: z.array(orUnknown(z.enum(TOPICS))).max(100),
+});
 
 /** Where a tap leads. Ids only: no push holds a title, a file name or a comment. */
 export const pushTarget = z.object({
@@ -65,7 +67,7 @@ export const readWebPushKey = endpoint({
   method: 'GET',
   path: '/notifications/web-key',
   access: 'public',
-  response: z.object({ publicKey: z.string() }),
+  response: z.object({ publicKey: shortText }),
 });
 
 export const readPreferences = endpoint({

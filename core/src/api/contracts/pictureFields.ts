@@ -1,6 +1,8 @@
 // In Zod Mini, since the portal's first script has them.
 import * as z from 'zod/mini';
-import { count, id } from './miniFields';
+import { count, id, recordOf, shortText } from './miniFields';
+
+export const MAX_VARIANTS = 8;
 
 const VARIANT = '[a-z][a-z0-9-]{0,31}';
 const LATER_REVISION = '[.]([2-9]|[1-9][0-9]{1,8})';
@@ -15,4 +17,8 @@ export const renditionAddress = z.object({
   rendition: whole(`${VARIANT}(${LATER_REVISION})?`),
 });
 
-export const storedPictures = z.record(z.string(), z.object({ revision: count, sizeBytes: count }));
+export const storedPictures = recordOf(
+  shortText,
+  z.object({ revision: count, sizeBytes: count }),
+  MAX_VARIANTS,
+);

@@ -9,11 +9,14 @@ import {
   id,
   recordBytes,
   replace,
+  shortText,
+  storedKey,
+  storedRecord,
   time,
   wrappedKeyBytes,
 } from './fields';
 import { ITEMS_BODY_BYTES, postFolders, someOf } from './library';
-import { next, pageQuery } from './paging';
+import { next, pageOf, pageQuery } from './paging';
 import { newLink, newShare } from './sharing';
 import { orUnreadable } from './unreadable';
 import { mimeType } from './uploadsFields';
@@ -45,8 +48,7 @@ const newRequest = requestKeys.extend({
 export const requestRow = z.object({
   id,
   workspaceId: id,
-  titleEnc: z.string(),
-  secretsEnc: z.string(),
+  ...requestKeys.pick({ titleEnc: true, secretsEnc: true }).shape,
   keyVersion,
   status: z.enum(REQUEST_STATUSES),
   /** For a request that was closed by hand, when that was. */
@@ -64,7 +66,7 @@ export const requestRow = z.object({
 const receivedFile = z.object({
   id,
   senderId: id,
-  sender: z.string().nullable(),
+  sender: shortText.nullable(),
   sizeBytes: count,
   receivedAt: time,
   isDeleted: z.boolean(),
@@ -74,8 +76,8 @@ const receivedFile = z.object({
 const arrival = z.object({
   id,
   requestId: id,
-  nameEnc: z.string(),
-  sealedKey: z.string(),
+  nameEnc: storedRecord,
+  sealedKey: storedKey,
   sizeBytes: count,
   createdAt: time,
 });
@@ -127,7 +129,7 @@ export const listRequests = endpoint({
   access: 'unlocked',
   params: byId,
   query: pageQuery,
-  response: z.object({ requests: z.array(requestRow), next }),
+  response: z.object({ requests: pageOf(requestRow), next }),
 });
 
 export const getRequest = endpoint({
@@ -137,7 +139,7 @@ export const getRequest = endpoint({
   access: 'unlocked',
   params: byId,
   query: pageQuery,
-  response: z.object({ request: requestRow, files: z.array(receivedFile), next }),
+  response: z.object({ request: requestRow, files: pageOf(receivedFile), next }),
 });
 
 export const putRequestLink = endpoint({
@@ -176,8 +178,8 @@ export const listArrivals = endpoint({
   params: byId,
   query: arrivalsQuery,
   response: z.object({
-    files: z.array(arrival),
-    requests: z.array(orUnreadable(requestRow, ['id'])),
+    files: z.array(arrival).max(ADOPTIONS_PER_CALL),
+    requests: z.array(orUnreadable(requestRow, ['id'])).max(ADOPTIONS_PER_CALL),
   }),
 });
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint, type Endpoint } from './endpoint';
-import { time, wrappedKeyBytes } from './fields';
+import { shortText, storedRecord, time, wrappedKeyBytes } from './fields';
 import * as member from './uploads';
 import { fileBasics, pictureSizes } from './uploadsFields';
 
@@ -26,7 +26,7 @@ export const getInvitation = endpoint({
   method: 'GET',
   path: '/visit/request',
   access: 'link',
-  response: z.object({ titleEnc: z.string(), publicKey: z.string(), expiresAt: time.nullable() }),
+  response: z.object({ titleEnc: storedRecord, publicKey: shortText, expiresAt: time.nullable() }),
 });
 
 export const createFile = forClients({ ...member.createFile, body: droppedFile });

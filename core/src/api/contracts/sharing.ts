@@ -4,8 +4,20 @@ import { HOUR } from '../../clock';
 import { linkRights, someLinkRights } from '../../rules/linkRights';
 import { MB } from '../../rules/sizes';
 import { endpoint } from './endpoint';
-import { byId, bytes, count, done, email, id, time, wrappedKeyBytes } from './fields';
-import { next, pageQuery } from './paging';
+import {
+  byId,
+  bytes,
+  count,
+  done,
+  email,
+  id,
+  shortText,
+  storedKey,
+  storedRecord,
+  time,
+  wrappedKeyBytes,
+} from './fields';
+import { next, pageOf, pageQuery } from './paging';
 import { passcode } from './visitors';
 import { keyVersion } from './workspaces';
 
@@ -13,9 +25,11 @@ import { keyVersion } from './workspaces';
 export const DELIVERY_TYPES = ['file', 'folder', 'list', 'gallery'] as const;
 
 export const PREVIEW_LINK_MS = HOUR;
-const MAX_RECIPIENTS = 200;
+export const MAX_RECIPIENTS = 200;
 const MAX_LIST_ITEMS = 5000;
 export const MAX_GRANTS_PER_CALL = 5000;
+/** More than a gallery holds. A folder that is owed this many may be owed more. */
+export const MOST_OWED_IDS = 25_000;
 
 /** What a full `newGrants` adds to a body. */
 export const GRANTS_BODY_BYTES = 2 * MB;
@@ -84,17 +98,17 @@ export const linkRow = z.object({
   /** All that it led to has been deleted. It works again if any of that is restored. */
   isEnded: z.boolean(),
   /** Its first item's record and key, once that item has been deleted. */
-  keptName: z.object({ nameEnc: z.string(), keyWrapped: z.string(), keyVersion }).nullable(),
+  keptName: z.object({ nameEnc: storedRecord, keyWrapped: storedKey, keyVersion }).nullable(),
   /** The rest counts clients only. */
   lastOpenedAt: time.nullable(),
-  lastOpenedBy: z.string().nullable(),
+  lastOpenedBy: shortText.nullable(),
   downloadCount: count,
 });
 
 const linkVisitor = z.object({
   id,
-  label: z.string().nullable(),
-  email: z.string().nullable(),
+  label: shortText.nullable(),
+  email: shortText.nullable(),
   openCount: count,
   lastOpenedAt: time,
   downloadCount: count,
@@ -127,7 +141,7 @@ export const listFolderShares = endpoint({
   access: 'unlocked',
   params: byId,
   query: pageQuery,
-  response: z.object({ shares: z.array(wrappedShare), next }),
+  response: z.object({ shares: pageOf(wrappedShare), next }),
 });
 
 export const listOwedGrants = endpoint({
@@ -138,7 +152,9 @@ export const listOwedGrants = endpoint({
   params: byId,
   query: pageQuery,
   response: z.object({
-    shares: z.array(wrappedShare.extend({ itemIds: z.array(id), lacksBrand: z.boolean() })),
+    shares: pageOf(
+      wrappedShare.extend({ itemIds: z.array(id).max(MOST_OWED_IDS), lacksBrand: z.boolean() }),
+    ),
     lacksBrandKey: z.boolean(),
     next,
   }),
@@ -191,7 +207,7 @@ export const listLinks = endpoint({
   access: 'unlocked',
   params: byId,
   query: pageQuery,
-  response: z.object({ links: z.array(linkRow), next }),
+  response: z.object({ links: pageOf(linkRow), next }),
 });
 
 export const getLinkShare = endpoint({
@@ -210,7 +226,7 @@ export const listLinkVisitors = endpoint({
   access: 'unlocked',
   params: byId,
   query: pageQuery,
-  response: z.object({ visitors: z.array(linkVisitor), next }),
+  response: z.object({ visitors: pageOf(linkVisitor), next }),
 });
 
 export const takeLinkSecret = endpoint({

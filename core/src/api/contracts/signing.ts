@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { MB } from '../../rules/sizes';
-import { MAX_ANSWERS_BYTES, MAX_TERMS_BYTES, SENDER_SEAT } from '../../rules/signatureLimits';
+import {
+  MAX_ANSWERS_BYTES,
+  MAX_SIGNERS,
+  MAX_TERMS_BYTES,
+  SENDER_SEAT,
+} from '../../rules/signatureLimits';
 import { REQUEST_STATUSES, SIGNER_STATUSES } from '../../rules/signatureStatus';
 import { endpoint } from './endpoint';
 import { bytes, done, time } from './fields';
@@ -9,9 +14,9 @@ export const seat = z.int().min(0).max(SENDER_SEAT);
 export const hash = z.string().regex(/^[0-9a-f]{64}$/);
 
 export const receipt = z.object({
-  statement: z.string(),
-  publicKey: z.base64(),
-  signature: z.base64(),
+  statement: z.string().max(40_000),
+  publicKey: bytes(512),
+  signature: bytes(512),
 });
 
 export const termsBytes = bytes(MAX_TERMS_BYTES);
@@ -36,7 +41,7 @@ const signingRow = z.object({
   expiresAt: time,
   /** The visitor's own. */
   seat,
-  signers: z.array(z.object({ seat, status: z.enum(SIGNER_STATUSES) })),
+  signers: z.array(z.object({ seat, status: z.enum(SIGNER_STATUSES) })).max(MAX_SIGNERS + 1),
   termsEnc: termsBytes,
 });
 
@@ -49,7 +54,7 @@ export const listReceiptKeys = endpoint({
   method: 'GET',
   path: '/receipt-keys',
   access: 'public',
-  response: z.object({ keys: z.array(z.base64()) }),
+  response: z.object({ keys: z.array(bytes(512)).max(1000) }),
 });
 
 export const getSigning = endpoint({
@@ -101,5 +106,5 @@ export const listSubmissions = endpoint({
   method: 'GET',
   path: '/visit/signing/answers',
   access: 'link',
-  response: z.object({ submissions: z.array(sealedSubmission) }),
+  response: z.object({ submissions: z.array(sealedSubmission).max(MAX_SIGNERS + 1) }),
 });

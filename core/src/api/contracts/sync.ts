@@ -1,9 +1,15 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint';
-import { byId, time } from './fields';
+import { byId, recordOf, shortText, time } from './fields';
+import { PAGE_BYTES, PAGE_ROWS, pageOf } from './paging';
+
+/** Shared among the kinds. */
+export const FIRST_SYNC_PAGE_BYTES = 3 * PAGE_BYTES;
+
+const cursor = z.string().max(4000);
 
 // Kinds and rows are not checked here, so that a device keeps the ones that it cannot read yet.
-const rowAddress = z.object({ kind: z.string(), id: z.string() });
+const rowAddress = z.object({ kind: shortText, id: shortText });
 
 const feedRow = rowAddress.extend({
   /** Orders its list. */
@@ -13,11 +19,11 @@ const feedRow = rowAddress.extend({
 });
 
 const rowChanges = z.object({
-  rows: z.array(feedRow),
-  removed: z.array(rowAddress),
+  rows: pageOf(feedRow, 5000, FIRST_SYNC_PAGE_BYTES + PAGE_BYTES),
+  removed: z.array(rowAddress).max(PAGE_ROWS),
   /** For a kind of which devices hold only the newest: the time from which back they are left out. */
-  leftOutUpTo: z.record(z.string(), time),
-  cursor: z.string(),
+  leftOutUpTo: recordOf(shortText, time, 100),
+  cursor,
   hasMore: z.boolean(),
 });
 
@@ -32,6 +38,6 @@ export const getRowChanges = endpoint({
   path: '/workspaces/:id/changes/rows',
   access: 'unlocked',
   params: byId,
-  query: z.object({ cursor: z.string().max(4000).optional() }),
+  query: z.object({ cursor: cursor.optional() }),
   response: rowChanges,
 });

@@ -2,8 +2,9 @@ import * as z from 'zod';
 import { TARGET_TYPES } from '../../crypto/shareKeys';
 import { publicKeyBytes } from './accounts';
 import { endpoint } from './endpoint';
-import { byId, bytes, count, done, email, id, time, wrappedKeyBytes } from './fields';
-import { next, pageQuery } from './paging';
+import { byId, bytes, count, done, email, id, shortText, time, wrappedKeyBytes } from './fields';
+import { next, pageOf, pageQuery } from './paging';
+import { MAX_RECIPIENTS } from './sharing';
 import { keyVersion } from './workspaces';
 
 export const MAX_TEAMMATES = 50;
@@ -21,8 +22,8 @@ const token = z.string().max(128);
 
 const person = z.object({
   userId: id,
-  email: z.string(),
-  displayName: z.string(),
+  email: shortText,
+  displayName: shortText,
   publicKey: publicKeyBytes,
 });
 export type Person = z.infer<typeof person>;
@@ -30,7 +31,7 @@ export type Person = z.infer<typeof person>;
 const teammateRow = z.object({
   id,
   /** Where the invitation went. The account that takes it may have another address. */
-  email: z.string(),
+  email: shortText,
   sealedOffer: sealedList,
   /** Set once they have accepted. */
   member: person.nullable(),
@@ -70,8 +71,8 @@ const memberLink = z.object({
   targetType: z.enum(TARGET_TYPES),
   firstTargetId: id,
   targetCount: count,
-  recipients: z.array(z.string()),
-  addedByThem: z.array(z.string()),
+  recipients: z.array(shortText).max(MAX_RECIPIENTS),
+  addedByThem: z.array(shortText).max(MAX_RECIPIENTS),
   isMadeByThem: z.boolean(),
   /** The owner has seen it, and one of their devices has yet to replace it. */
   isReplacementApproved: z.boolean(),
@@ -83,9 +84,9 @@ const linkDecision = z.object({
   id,
   keep: z.boolean(),
   /** The recipients that the owner saw. If anyone else can open the link, it stays undecided. */
-  shown: z.array(email),
+  shown: z.array(email).max(MAX_RECIPIENTS),
   /** Those of them who come off it. */
-  dropped: z.array(email),
+  dropped: z.array(email).max(MAX_RECIPIENTS),
 });
 export type LinkDecision = z.infer<typeof linkDecision>;
 
@@ -107,7 +108,10 @@ export const getTeam = endpoint({
   method: 'GET',
   path: '/team',
   access: 'unlocked',
-  response: z.object({ teammates: z.array(teammateRow), rosters: z.array(rosterRow) }),
+  response: z.object({
+    teammates: z.array(teammateRow).max(MAX_TEAMMATES),
+    rosters: z.array(rosterRow).max(MAX_WORKSPACES),
+  }),
 });
 
 export const postInvitation = endpoint({
@@ -157,7 +161,7 @@ export const listMemberLinks = endpoint({
   path: '/team/links',
   access: 'unlocked',
   query: z.object({ ...pageQuery.shape, memberId: id.optional() }),
-  response: z.object({ links: z.array(memberLink), next }),
+  response: z.object({ links: pageOf(memberLink), next }),
 });
 
 export const decideLinks = endpoint({
@@ -176,7 +180,7 @@ export const listStudios = endpoint({
   path: '/studios',
   access: 'unlocked',
   query: pageQuery,
-  response: z.object({ studios: z.array(studioRow), next }),
+  response: z.object({ studios: pageOf(studioRow), next }),
 });
 
 export const findInvitation = endpoint({
@@ -185,7 +189,7 @@ export const findInvitation = endpoint({
   path: '/studios/claims',
   access: 'unlocked',
   body: z.object({ token }),
-  response: studioRow.extend({ sentTo: z.string() }),
+  response: studioRow.extend({ sentTo: shortText }),
 });
 
 export const acceptInvitation = endpoint({

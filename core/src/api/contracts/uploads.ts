@@ -1,9 +1,9 @@
 import * as z from 'zod';
+import { MAX_GALLERY_ITEMS } from '../../rules/galleryLimits';
 import { PLANS } from '../../rules/plans';
 import { MB } from '../../rules/sizes';
 import { endpoint } from './endpoint';
 import { byId, count, id, recordBytes, wrappedKeyBytes } from './fields';
-import { MAX_GALLERY_ITEMS } from './galleries';
 import { renditionAddress } from './pictureFields';
 import { newGrants } from './sharing';
 import {

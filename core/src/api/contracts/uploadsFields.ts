@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { count, id, recordBytes } from './fields';
-import { variant } from './pictureFields';
+import { ciphertext, count, id, recordBytes, recordOf, shortText } from './fields';
+import { MAX_VARIANTS, variant } from './pictureFields';
 
 export const FILE_STATUSES = ['uploading', 'stalled', 'ready', 'failed'] as const;
 
@@ -15,7 +15,7 @@ export type FilePurpose = (typeof FILE_PURPOSES)[number];
 export const PICTURES = ['thumbnail', 'preview'] as const;
 export type Picture = (typeof PICTURES)[number];
 
-export const MAX_VARIANTS = 8;
+const MAX_PARTS = 10_000;
 
 /** Of ciphertext. */
 export const maxPictureBytes = (variant: string): number =>
@@ -36,12 +36,10 @@ export const HEADER_LENGTH_BYTES = 4;
  * The encrypted lengths of the pictures that follow a file sent in one request, by variant. The
  * thumbnail's bytes come first, then the preview's, then the others' in the order given here.
  */
-export const pictureSizes = z
-  .record(variant, count)
-  .refine((sizes) => Object.keys(sizes).length <= MAX_VARIANTS);
+export const pictureSizes = recordOf(variant, count, MAX_VARIANTS);
 export type PictureSizes = z.infer<typeof pictureSizes>;
 
-export const partAddress = z.object({ id, n: z.coerce.number().int().min(1).max(10_000) });
+export const partAddress = z.object({ id, n: z.coerce.number().int().min(1).max(MAX_PARTS) });
 
 export const uploadState = z.object({
   id,
@@ -50,9 +48,9 @@ export const uploadState = z.object({
   /** The unbroken run from the first part. */
   uploadedParts: count,
   /** Parts held beyond that run. */
-  laterParts: z.array(count),
+  laterParts: z.array(count).max(MAX_PARTS),
   /** The variants that are held. */
-  pictures: z.array(z.string()),
+  pictures: z.array(shortText).max(MAX_VARIANTS),
   /** It is in the Library by its pictures, and its original is still to come. */
   isShowing: z.boolean().optional(),
 });

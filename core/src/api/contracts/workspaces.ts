@@ -1,17 +1,21 @@
 import * as z from 'zod';
 import { ROLES } from '../../rules/roles';
 import { endpoint } from './endpoint';
-import { byId, bytes, count, done, id, time, wrappedKeyBytes } from './fields';
+import { byId, bytes, count, done, id, shortText, time, wrappedKeyBytes } from './fields';
+import { next, pageOf, pageQuery } from './paging';
 import { orUnreadable } from './unreadable';
 
-export const keyVersion = z.int().min(1).max(1_000_000);
+/** Each removal from a workspace adds one. */
+const MAX_KEY_VERSION = 10_000;
+
+export const keyVersion = z.int().min(1).max(MAX_KEY_VERSION);
 
 const nameEnc = bytes(1024);
 
 const workspaceRow = z.object({
   id,
   ownerId: id,
-  ownerName: z.string(),
+  ownerName: shortText,
   role: z.enum(ROLES),
   nameEnc,
   /** The version of the key that the name is sealed under. */
@@ -19,7 +23,7 @@ const workspaceRow = z.object({
   keyVersion,
   wrappedWorkspaceKey: wrappedKeyBytes,
   /** Each earlier key under the one that replaced it, oldest first. */
-  earlierKeys: z.array(wrappedKeyBytes),
+  earlierKeys: z.array(wrappedKeyBytes).max(MAX_KEY_VERSION),
   changeNumber: count,
   createdAt: time,
 });
@@ -31,7 +35,8 @@ export const listWorkspaces = endpoint({
   method: 'GET',
   path: '/workspaces',
   access: 'unlocked',
-  response: z.object({ workspaces: z.array(orUnreadable(workspaceRow, ['id', 'ownerId'])) }),
+  query: pageQuery,
+  response: z.object({ workspaces: pageOf(orUnreadable(workspaceRow, ['id', 'ownerId'])), next }),
 });
 
 export const postWorkspace = endpoint({
