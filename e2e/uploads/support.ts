@@ -95,13 +95,12 @@ export const storageUsed = async ({ pool }: TestServer) =>
   Number((await pool.query('select sum(storage_used) from users')).rows[0].sum);
 
 /** Holds a file or folder from the desktop over the window. The returned function lets go of it. */
-export async function dragOnto(page: Page, file: string) {
+export async function dragOnto(page: Page, file: string, at = { x: 300, y: 400 }) {
   const devtools = await page.context().newCDPSession(page);
   const drag = (type: 'dragEnter' | 'dragOver' | 'drop') =>
     devtools.send('Input.dispatchDragEvent', {
       type,
-      x: 300,
-      y: 400,
+      ...at,
       data: { items: [], files: [file], dragOperationsMask: 1 },
     });
   await drag('dragEnter');

@@ -1,8 +1,9 @@
 import type { Account } from '../accounts/account';
 import { getRendition } from '../api/contracts/uploads';
+import { ApiError } from '../api/errors';
 import { contentOf } from '../crypto/renditions';
 import { wholeLibrary } from '../library/placeItems';
-import { isFile, type FileItem, type Item } from '../library/item';
+import { awaitsOriginal, isFile, type FileItem, type Item } from '../library/item';
 import type { Library } from '../library/library';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { planArchives, type ArchiveFile } from './archives';
@@ -25,6 +26,18 @@ export function openLibraryFile(
 
 export const originalOf = (account: Account, file: FileItem): Download =>
   fileDownload(file, openLibraryFile(account, file));
+
+/** Refuses at the start a download that would otherwise stop short at the first such photo. */
+export function requireOriginals(library: Library, items: readonly Item[]): void {
+  const files = items.flatMap((item) => (isFile(item) ? item : library.descendants(item.id)));
+  const { length } = files.filter(awaitsOriginal);
+  if (length === 0) return;
+  const awaited =
+    length === 1
+      ? '1 original is still on its way.'
+      : `${length.toLocaleString('en')} originals are still on their way.`;
+  throw new ApiError(409, 'original_awaited', awaited);
+}
 
 function archiveFilesOf(
   account: Account,

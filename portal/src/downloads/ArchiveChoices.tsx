@@ -40,19 +40,33 @@ const QUALITIES = ['original', 'web'] as const;
 const SCOPES = ['everything', 'favourites', 'selection'] as const;
 type Scope = (typeof SCOPES)[number];
 
+const hasOriginal = ({ file }: PlacedFile): boolean => !file.awaitsOriginal;
+
 async function gather(
   link: OpenedLink,
   collection: Collection,
   signal: AbortSignal,
 ): Promise<PlacedFile[]> {
   await Promise.all([collection.loadAll(), streamingSettled]);
-  return placeFiles(link, [...collection.files.value, ...collection.folders.value], signal);
+  const files = await placeFiles(
+    link,
+    [...collection.files.value, ...collection.folders.value],
+    signal,
+  );
+  // An open page does not hear of each original as it arrives.
+  return files.every(hasOriginal) ? files : placeFilesAfresh(link, place.value.folderId, signal);
 }
 
-function start(link: OpenedLink, name: string, quality: Quality, files: ArchiveFile[]): void {
+function start(
+  link: OpenedLink,
+  name: string,
+  quality: Quality,
+  files: ArchiveFile[],
+  awaited: number,
+): void {
   const { folderId } = place.value;
   const archives = planArchives(
-    name,
+    awaited > 0 ? text.partName(name, files.length, files.length + awaited) : name,
     files,
     browserDownloads.canStream() ? undefined : MAX_BLOB_BYTES,
   );
@@ -70,11 +84,13 @@ function start(link: OpenedLink, name: string, quality: Quality, files: ArchiveF
     const now = await placeFilesAfresh(link, folderId, signal);
     const archive = first.planAgain(archiveFiles(link, now, quality));
     if (archive.fileCount === 0) throw new ApiError(404, 'nothing_left', text.nothingLeft);
-    return { ...archive, leftOut: first.fileCount - archive.fileCount };
+    return { ...archive, awaited, leftOut: first.fileCount - archive.fileCount };
   }
 
   const parts = archives.map((one) =>
-    createTransfer(one, save, (signal) => planAgain(one, signal)),
+    createTransfer<Archive & Planned>({ ...one, awaited }, save, (signal) =>
+      planAgain(one, signal),
+    ),
   );
   archiveJob.value = parts;
   if (parts.length === 1) void parts[0]?.run();
@@ -113,9 +129,10 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
     all?.filter(({ file }) => option === 'everything' || ids[option]?.has(file.photoId)) ?? [];
   const picked = filesIn(scope);
   const offered = {
-    original: archiveFiles(link, picked, 'original'),
+    original: archiveFiles(link, picked.filter(hasOriginal), 'original'),
     web: archiveFiles(link, picked, 'web'),
   };
+  const awaited = quality === 'original' ? picked.length - offered.original.length : 0;
   const name = text.archiveName(props.name, scope, quality === 'web');
 
   const action = error ? (
@@ -127,9 +144,11 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
       wide
       busy={!all}
       disabled={all && offered[quality].length === 0}
-      onClick={() => start(link, name, quality, offered[quality])}
+      onClick={() => start(link, name, quality, offered[quality], awaited)}
     >
-      {text.start}
+      {awaited > 0 && awaited < picked.length
+        ? text.startPart(offered.original.length)
+        : text.start}
     </Button>
   );
 
@@ -156,17 +175,24 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
             key={option}
             name="quality"
             checked={quality === option}
-            disabled={all && offered[option].length === 0}
+            disabled={all && option === 'web' && offered.web.length === 0}
             onChange={() => setQuality(option)}
             detail={joinFacts(
               sizeOf(offered[option]),
-              offered[option].length < picked.length ? text.photosOnly : text[option].use,
+              option === 'web' && offered.web.length < picked.length
+                ? text.photosOnly
+                : text[option].use,
             )}
           >
             {text[option].label}
           </Choice>
         ))}
       </div>
+      {awaited > 0 && (
+        <Notice tone="warning">
+          {text.awaited(awaited)} {text.comeBack}
+        </Notice>
+      )}
       {Boolean(error) && <Notice tone="danger">{describeError(error)}</Notice>}
     </Dialog>
   );

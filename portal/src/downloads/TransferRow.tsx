@@ -21,7 +21,7 @@ export function TransferRow(props: {
   transfer: Transfer;
   children?: ComponentChildren;
 }): JSX.Element {
-  const { name, size, leftOut = 0 } = props.transfer.download;
+  const { name, size, leftOut = 0, awaited = 0 } = props.transfer.download;
   const [stage, progress] = [props.transfer.stage.value, props.transfer.progress.value];
   const fault = props.transfer.fault.value;
   const isRunning = stage.name === 'running';
@@ -45,6 +45,11 @@ export function TransferRow(props: {
         <Notice tone="warning">
           <p>{describeError(fault)}</p>
           <p class="detail">{text.stillTrying}</p>
+        </Notice>
+      )}
+      {awaited > 0 && (
+        <Notice tone="warning">
+          {text.awaited(awaited)} {text.notWhole}
         </Notice>
       )}
       {leftOut > 0 && <Notice>{text.someGone(leftOut)}</Notice>}

@@ -23,7 +23,7 @@ import { requireRole } from '../workspaces/access';
 import { beginChange, requireCurrentKey, type LockedWorkspace } from '../workspaces/beginChange';
 import { markReady, startUpload } from './lifecycle';
 import { receiveWholeFile } from './receive';
-import { heldBy, takeOver } from './showingPhotos';
+import { hasShowingNeighbours, heldBy, takeOver } from './showingPhotos';
 import { editor, isReadyOrShowing, lockUpload, type FileRow } from './uploader';
 import { stateOf } from './uploadState';
 
@@ -94,7 +94,8 @@ export async function finishFile(
     }
     // It may have been renamed, moved or deleted since its pictures came, and that stands.
     const ready = await markReady(tx, file, { changeNumber: workspace.changeNumber });
-    await announceToLinks(tx, workspace);
+    // Each announcement costs every open page the whole list, and a download asks afresh anyway.
+    if (!(await hasShowingNeighbours(tx, file))) await announceToLinks(tx, workspace);
     return stateOf(tx, ready);
   });
 }

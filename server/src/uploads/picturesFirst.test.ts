@@ -102,7 +102,7 @@ test('Stop takes showing photos out of the gallery and the Library, having count
   await guest.heart(fileIds[0]!);
   await guest.select(fileIds.slice(0, 2));
   const asked = { params: { id: owner.workspace.id }, body: { fileIds } };
-  expect(await owner.account.api.call(countPicked, asked)).toEqual({ picked: 2 });
+  expect(await owner.account.api.call(countPicked, asked)).toEqual({ awaited: 3, picked: 2 });
 
   await device.queue.stop(batchId);
   await settled();

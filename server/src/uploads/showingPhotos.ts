@@ -1,5 +1,7 @@
 // A photo is showing from when its pictures are in the Library until its original has arrived.
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
+import type { countPicked } from '@glassine/core/api/contracts/uploads';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { isAnyOf, onlyRow, type Database } from '../db/database';
@@ -40,6 +42,15 @@ export function takeOver(ctx: Context, caller: Caller, file: FileRow): Promise<v
   });
 }
 
+export async function hasShowingNeighbours(
+  tx: Database,
+  { workspaceId, folderId }: FileRow,
+): Promise<boolean> {
+  const inFolder = folderId ? eq(files.folderId, folderId) : isNull(files.folderId);
+  const showing = and(inFolder, isLive(files, workspaceId), isNotNull(files.originalOn));
+  return (await tx.select({ id: files.id }).from(files).where(showing).limit(1)).length > 0;
+}
+
 /** Tells devices, galleries and links that the photo is gone. The caller then drops its row. */
 export async function removeFromView(tx: Database, file: FileRow, now: number): Promise<void> {
   const { id, workspaceId } = file;
@@ -52,20 +63,24 @@ export async function removeFromView(tx: Database, file: FileRow, now: number): 
   await tx.insert(tombstones).values({ workspaceId, changeNumber, id, createdAt: now });
 }
 
+type Counts = EndpointOutput<typeof countPicked>;
+
 /** A heart counts, and so does a place in a selection. */
 export async function countPickedPhotos(
   { db }: Context,
   caller: Caller,
   workspaceId: string,
   fileIds: string[],
-): Promise<{ picked: number }> {
+): Promise<Counts> {
   await requireRole(db, caller, workspaceId, 'editor');
-  const { rows } = await db.execute<{ picked: number }>(sql`
+  const { rows } = await db.execute<Counts>(sql`
     with showing as (
-      select item.* from ${galleryItems} item join ${files} on ${files.id} = item.file_id
+      select ${files.id} as file_id, item.gallery_id, item.id
+      from ${files} left join ${galleryItems} item on item.file_id = ${files.id}
       where ${and(isAnyOf(files.id, fileIds), isLive(files, workspaceId), isNotNull(files.originalOn))}
     )
-    select count(distinct file_id)::int as picked from showing where (gallery_id, id) in (
+    select (select count(distinct file_id)::int from showing) as awaited, count(distinct file_id)::int as picked
+    from showing where (gallery_id, id) in (
       select gallery_id, unnest(coalesce(photo_ids, array[photo_id])) from ${clientActions}
       where type in ('heart', 'selection') and gallery_id in (select gallery_id from showing))`);
   return onlyRow(rows);

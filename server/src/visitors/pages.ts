@@ -20,6 +20,7 @@ const sameForEveryLink = {
   mimeType: files.mimeType,
   sizeBytes: files.sizeBytes,
   createdAt: files.createdAt,
+  awaitsOriginal: sql<boolean>`${files.originalOn} is not null`.as('awaits_original'),
 };
 
 type FileColumns = typeof sameForEveryLink & { pictures: SQL.Aliased<StoredPictures> };

@@ -106,14 +106,15 @@ export const putPicturesFirst = endpoint({
 });
 
 export const countPicked = endpoint({
-  summary: 'Count those of these files that await their originals and that a client has picked',
+  summary:
+    'Count those of these files that await their originals, and how many of them clients picked',
   method: 'POST',
   path: '/workspaces/:id/picked-files',
   access: 'unlocked',
   params: byId,
   body: z.object({ fileIds: z.array(id).max(MAX_GALLERY_ITEMS) }),
   maxBodyBytes: MB,
-  response: z.object({ picked: count }),
+  response: z.object({ awaited: count, picked: count }),
 });
 
 export const stallFile = endpoint({

@@ -33,6 +33,8 @@ const sharedFile = z.object({
   sizeBytes: count,
   /** Only the variants that this link is served. */
   pictures: storedPictures,
+  /** Its pictures went first, and its original is still on its way. */
+  awaitsOriginal: z.optional(z.boolean()),
   createdAt: time,
 });
 

@@ -64,8 +64,14 @@ interface DraggedItem {
 
 type Drag = Event & { dataTransfer?: { types: string[]; items: ArrayLike<DraggedItem> } | null };
 
+interface Marked {
+  closest?(selector: string): { dataset: { drop?: string } } | null;
+}
+
 export interface DropListener {
   onHover(isOver: boolean): void;
+  /** Called before the other two, with the nearest `data-drop` at or above what the pointer is on. */
+  onAim?(mark: string | undefined): void;
   onDrop(files: Promise<SourceFile[]>, emptyFolders: Promise<string[][]>): void;
 }
 
@@ -93,7 +99,10 @@ async function readItem(item: DraggedItem): Promise<Picked> {
 }
 
 /** Takes files and folders dropped anywhere on the window, until the returned function is called. */
-export function watchDrops(window: EventTarget, { onHover, onDrop }: DropListener): () => void {
+export function watchDrops(
+  window: EventTarget,
+  { onHover, onAim, onDrop }: DropListener,
+): () => void {
   const watching = new AbortController();
   // Each element that the pointer crosses sends its own enter and leave.
   let depth = 0;
@@ -102,6 +111,7 @@ export function watchDrops(window: EventTarget, { onHover, onDrop }: DropListene
     const listener = (event: Drag): void => {
       if (!event.dataTransfer?.types.includes('Files')) return;
       event.preventDefault();
+      onAim?.((event.target as Marked | null)?.closest?.('[data-drop]')?.dataset.drop);
       handle(event.dataTransfer.items);
     };
     window.addEventListener(type, listener, { signal: watching.signal });

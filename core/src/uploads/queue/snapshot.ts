@@ -80,6 +80,12 @@ export const allUploads = ({ batches }: QueueSnapshot): Upload[] =>
 export const uploadsTo = ({ batches }: QueueSnapshot, targetId: string): Upload[] =>
   batches.flatMap((batch) => (batch.targetId === targetId ? batch.uploads : []));
 
+const isOnItsWay = ({ galleryPlace, isPlaced, status }: Upload): boolean =>
+  galleryPlace !== undefined && !isPlaced && status !== 'cancelled';
+
+export const hasFilesFor = ({ batches }: QueueSnapshot, galleryId: string): boolean =>
+  batches.some(({ gallery, uploads }) => gallery?.id === galleryId && uploads.some(isOnItsWay));
+
 const PHASES_BY_INTEREST: Phase[] = ['uploading', 'failed', 'stopped', 'done'];
 
 /** A batch that has ended never comes before one that has not. Otherwise the newest is first. */

@@ -13,6 +13,7 @@ export const galleries = {
     action: 'New gallery',
     pick: 'Choose photos or a folder',
     confirm: 'Create gallery',
+    drop: 'A folder becomes a new gallery, and its subfolders become sections.',
   },
   tabs: {
     label: 'Gallery',
@@ -52,6 +53,8 @@ export const galleries = {
     selected: '{{count, number}} selected',
     selectAll: 'Select all',
     selectionActions: 'Selected photos',
+    fillingTitle: 'Photos are on their way',
+    fillingMessage: 'You can design and publish the gallery meanwhile.',
     emptyTitle: 'No photos yet',
     emptyMessage: 'Add a whole folder, and its subfolders become sections.',
     remove: 'Remove from gallery',

@@ -1,12 +1,64 @@
 export const uploads = {
   title: 'Uploads',
   pick: { photos: 'Upload photos', files: 'Upload files', folder: 'Upload a folder' },
-  drop: { title: 'Drop to upload', message: 'Files and folders go into {{name}}, encrypted.' },
+  drop: {
+    title: 'Drop to upload',
+    message: 'Files and folders go into {{name}}, encrypted.',
+    addTo: 'Drop to add to {{name}}',
+  },
   waitingForPicker: 'Waiting for the files that you choose…',
   comparing: 'Checking for duplicates',
   compared: '{{done, number}} of {{total, number}}',
   stopComparing: 'Stop checking',
   nothingToUpload: 'There are no files to upload there.',
+  nothingForGallery: 'There’s nothing there that a gallery can show.',
+  unchanged_one: '1 file was uploaded before, and hasn’t changed.',
+  unchanged_other: '{{count, number}} files were uploaded before, and haven’t changed.',
+
+  gallery: {
+    preparing_one: 'Preparing gallery · {{shown}} of 1 photo',
+    preparing_other: 'Preparing gallery · {{shown, number}} of {{count, number}} photos',
+    ready: 'Gallery ready',
+    originals_one: '{{done}} of 1 original uploaded',
+    originals_other: '{{done, number}} of {{count, number}} originals uploaded',
+    allOriginals_one: 'Original uploaded',
+    allOriginals_other: 'All {{count, number}} originals uploaded',
+    toGo_one: '1 original to go',
+    toGo_other: '{{count, number}} originals to go',
+  },
+  awaited: {
+    mark: 'Original not uploaded yet',
+    title_one: '1 original isn’t uploaded yet',
+    title_other: '{{count, number}} originals aren’t uploaded yet',
+    message_one: 'It’s still on {{devices}}. Keep that file until it has arrived.',
+    message_other: 'They’re still on {{devices}}. Keep those files until they have arrived.',
+    holder: '{{person}}’s {{device}}',
+    unnamedDevice: 'another device',
+    finish: 'Upload from here',
+    where: 'If this device has the very same files, it can send them. Their names don’t matter.',
+    noMatch: 'None of those is an original that a photo is waiting for.',
+  },
+  versions: {
+    title_one: '1 file matches a photo here',
+    title_other: '{{count, number}} files match photos here',
+    message_one:
+      'A new version takes its photo’s place once uploaded, with its hearts and comments.',
+    message_other:
+      'New versions take their photos’ places once uploaded, with their hearts and comments.',
+    detail: 'Matches {{name}}',
+    accept_one: 'Upload as a new version',
+    accept_other: 'Upload as new versions',
+    decline_one: 'Add as a new photo',
+    decline_other: 'Add as new photos',
+  },
+  loose: {
+    title_one: 'Put this file in a section?',
+    title_other: 'Put these {{count, number}} files in sections?',
+    message_one: 'It can join the section with the photos that were taken nearest to it.',
+    message_other: 'Each can join the section with the photos that were taken nearest to it.',
+    byCaptureTime: 'Place by capture time',
+    noSection: 'Add without a section',
+  },
 
   phase: {
     uploading: 'Uploading {{current, number}} of {{files, number}}',
@@ -48,12 +100,20 @@ export const uploads = {
     action: 'Stop batch',
     title: 'Stop this batch?',
     message: 'Files that are still to go will be cancelled. Anything already uploaded stays.',
+    fileTitle: 'Stop uploading this photo?',
+    leaving_one: '1 photo will leave the gallery, because its original hasn’t arrived.',
+    leaving_other:
+      '{{count, number}} photos will leave the gallery, because their originals haven’t arrived.',
+    picked: 'That includes {{count, number}} that clients have picked.',
+    nonePicked: 'No client’s picks are affected.',
+    picksUnknown: 'Clients’ picks couldn’t be checked just now.',
     confirm: 'Stop',
     cancel: 'Keep uploading',
   },
 
   status: {
     waiting: 'Waiting',
+    showing: 'Original waiting',
     sending: '{{percent}}% of {{size}}',
     startedAgain: 'changed, so started again',
     stalled: 'Stalled',
@@ -126,6 +186,11 @@ export const uploads = {
       title: 'Upload finished',
       body_one: '1 file is in your Library.',
       body_other: '{{count, number}} files are in your Library.',
+    },
+    originals: {
+      title: 'The last original has arrived',
+      body_one: 'It’s safe in your Library.',
+      body_other: 'All {{count, number}} are safe in your Library.',
     },
     failed: {
       title: 'Upload stalled',

@@ -13,6 +13,7 @@ export const viewer = {
   info: {
     title: 'Info',
     name: 'Name',
+    originalOn: 'Original still on',
     originalName: 'Uploaded as',
     size: 'Size',
     pixels: 'Dimensions',

@@ -14,15 +14,17 @@ import { useScreenLayout } from '../../components/screen/screenLayout';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { Stack } from '../../components/Stack';
 import { useGalleries } from '../../state/galleries/useGalleries';
+import { useUploadNewGallery } from '../../state/galleries/useGalleryUpload';
 import { useNewGallery } from '../../state/galleries/useNewGallery';
 import { useAttempt } from '../../state/useAttempt';
 import type { Rows } from '../../state/workspaces/useRows';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { radius, space } from '../../theme';
 import { ClientsFrame } from '../clients/ClientsFrame';
-import { ItemPickerSheet } from '../library/ItemPickerSheet';
+import { DropZone } from '../uploads/DropZone';
 import { cardColumns } from './cardColumns';
 import { GalleryCard } from './GalleryCard';
+import { AddPhotosSheet } from './photos/AddPhotosSheet';
 
 interface Props {
   query: Rows<Gallery>;
@@ -84,6 +86,7 @@ export function GalleriesList(): ReactNode {
   const { t } = useTranslation('galleries', { keyPrefix: 'create' });
   const query = useGalleries();
   const newGallery = useNewGallery();
+  const upload = useUploadNewGallery();
   const attempt = useAttempt();
   const [picking, setPicking] = useState(false);
   const create = isAtLeast(useWorkspace().role, 'editor')
@@ -93,14 +96,21 @@ export function GalleriesList(): ReactNode {
   return (
     <ClientsFrame segment="galleries" create={query.all.length > 0 ? create : undefined}>
       <Cards query={query} create={create} />
-      <ItemPickerSheet
-        multiple
-        allowFolders
+      <AddPhotosSheet
         visible={picking}
-        title={t('pick')}
         onPick={(items) => newGallery(items)}
+        onUpload={upload}
         onClose={() => setPicking(false)}
       />
+      {create && (
+        <DropZone
+          message={t('drop')}
+          onDrop={(files) => {
+            setPicking(false);
+            attempt(() => upload(files));
+          }}
+        />
+      )}
     </ClientsFrame>
   );
 }

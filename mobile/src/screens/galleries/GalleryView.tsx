@@ -16,6 +16,7 @@ import { size, useIsWide } from '../../theme';
 import { GalleryActivity } from '../activity/GalleryActivity';
 import { DesignTab } from './design/DesignTab';
 import { LinksTab } from './LinksTab';
+import { GalleryDropZone } from './photos/GalleryDropZone';
 import { PhotoPickers } from './photos/PhotoPickers';
 import { PhotosBar } from './photos/PhotosBar';
 import { PhotosTab } from './photos/PhotosTab';
@@ -36,7 +37,7 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const editor = useGalleryEditor(open, gallery.id);
-  const photos = usePhotos(editor, gallery.id);
+  const photos = usePhotos(editor, gallery);
   const commands = useGalleryCommands(photos, gallery);
   const hasEnded = useHasEnded(gallery);
   const { unread } = useGalleryNews(gallery.id);
@@ -105,6 +106,7 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
         />
       )}
       <PhotoPickers photos={photos} />
+      {editor.canEdit && <GalleryDropZone photos={photos} title={gallery.title} />}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useFolderItems } from '../../state/library/useFolderItems';
 import { useAppSelector } from '../../state/store';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { useIsWide } from '../../theme';
-import { DropZone } from '../uploads/DropZone';
+import { FolderDropZone } from '../uploads/DropZone';
 import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
 import { MoveSheet } from './actions/MoveSheet';
 import { useItemActions } from './actions/useItemActions';
@@ -80,7 +80,9 @@ export function FolderView({ folderId, revealId }: Props): ReactNode {
       {...whileSelecting}
     >
       <FolderContents folder={folder} revealId={revealId} drag={drag} />
-      {canAdd && <DropZone destination={{ workspaceId: workspace.id, folderId }} name={name} />}
+      {canAdd && (
+        <FolderDropZone destination={{ workspaceId: workspace.id, folderId }} name={name} />
+      )}
       {drag && <DragBadge drag={drag} />}
       {moving && <MoveSheet items={moving} onClosed={stopMoving} />}
     </Screen>

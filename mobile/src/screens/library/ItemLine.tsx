@@ -1,4 +1,4 @@
-import type { Item } from '@glassine/core/library/item';
+import { awaitsOriginal, type Item } from '@glassine/core/library/item';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { ItemPicture } from './ItemPicture';
 type Props = Partial<ComponentProps<typeof Row>> & { item: Item; opensViewer?: boolean };
 
 export function ItemLine({ item, opensViewer, ...row }: Props): ReactNode {
-  const { t } = useTranslation(['library', 'requests']);
+  const { t } = useTranslation(['library', 'requests', 'uploads']);
   const summary = useSummary(item);
   const facts =
     item.kind === 'file'
@@ -24,7 +24,11 @@ export function ItemLine({ item, opensViewer, ...row }: Props): ReactNode {
   return (
     <Row
       title={item.name}
-      subtitle={joinFacts(...facts, item.isHeld && t('requests:held.mark'))}
+      subtitle={joinFacts(
+        ...facts,
+        item.isHeld && t('requests:held.mark'),
+        awaitsOriginal(item) && t('uploads:awaited.mark'),
+      )}
       leading={<ItemPicture item={item} opensViewer={opensViewer} />}
       {...row}
     />

@@ -29,6 +29,8 @@ interface Props {
   allowFolders?: boolean;
   accept?(file: FileItem): boolean;
   onPick(items: Item[]): void;
+  /** Shown above the Library. */
+  children?: ReactNode;
 }
 
 /** Picks from the Library. What is ticked stays ticked from one folder to the next. */
@@ -100,6 +102,7 @@ export function ItemPickerSheet(props: Props): ReactNode {
 
   return (
     <Sheet fill visible={visible} title={title} footer={footer} onClose={onClose} onClosed={reset}>
+      {props.children}
       {props.anyWorkspace && workspaces.length > 1 && (
         <View style={styles.workspaces}>
           <Chips

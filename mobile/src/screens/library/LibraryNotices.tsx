@@ -15,6 +15,7 @@ import { useRefreshLibrary } from '../../state/library/useRefreshLibrary';
 import { useOpenWorkspace } from '../../state/workspaces/useWorkspace';
 import { space } from '../../theme';
 import { FolderHeldNotice } from '../requests/HeldNotice';
+import { FolderAwaitedNotice } from '../uploads/AwaitedNotice';
 import type { FolderParams } from './routes';
 
 /** Says when what is shown may not be all that there is. */
@@ -60,11 +61,13 @@ function SyncNotices({ style }: { style: ViewStyle }): ReactNode {
 
 export function LibraryNotices(): ReactNode {
   const folderId = (useRoute().params as FolderParams)?.folderId ?? null;
+  const open = useOpenWorkspace();
   const style = { paddingHorizontal: useScreenLayout().side, paddingBottom: space.md };
   return (
     <>
       <SyncNotices style={style} />
-      <FolderHeldNotice open={useOpenWorkspace()} folderId={folderId} style={style} />
+      <FolderAwaitedNotice open={open} folderId={folderId} style={style} />
+      <FolderHeldNotice open={open} folderId={folderId} style={style} />
     </>
   );
 }

@@ -11,12 +11,13 @@ import { IconTile } from '../../components/content/IconTile';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
-import { confirm } from '../../components/sheet/ask';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useGalleries } from '../../state/galleries/useGalleries';
 import { useUploadQueue, useUploads } from '../../state/uploads/useUploads';
 import { radius, size, space, type Tone } from '../../theme';
+import { useAskToStop } from './useAskToStop';
 import { detailOf, headlineOf } from './words';
 
 const BAR_TONES: Partial<Record<Phase, Tone>> = { uploading: 'accent', failed: 'warning' };
@@ -33,18 +34,13 @@ export function BatchSummary({ batch, onOpen }: Props): ReactNode {
   const { hold, bytesPerSecond } = useUploadQueue();
   const phase = phaseOf(batch, hold);
   const { unfinished, sentBytes, totalBytes } = batch.tally;
-  const headline = headlineOf(batch, phase);
+  const { isCounting, isSure } = useAskToStop(batch.targetId);
+  const hasGallery = useGalleries().all.some(({ id }) => id === batch.gallery?.id);
+  const headline = headlineOf(batch, phase, hasGallery);
   const detail = detailOf(batch, phase, bytesPerSecond);
 
   async function stop(): Promise<void> {
-    const isSure = await confirm({
-      title: t('stop.title'),
-      message: t('stop.message'),
-      confirmLabel: t('stop.confirm'),
-      cancelLabel: t('stop.cancel'),
-      destructive: true,
-    });
-    if (isSure) await queue.stop(batch.id);
+    if (await isSure('batch', batch.uploads)) await queue.stop(batch.id);
   }
 
   return (
@@ -81,7 +77,13 @@ export function BatchSummary({ batch, onOpen }: Props): ReactNode {
         )}
       </View>
       {unfinished > 0 ? (
-        <Button small variant="secondary" label={t('stop.action')} onPress={stop} />
+        <Button
+          small
+          variant="secondary"
+          label={t('stop.action')}
+          busy={isCounting}
+          onPress={stop}
+        />
       ) : (
         <IconButton
           icon="close"

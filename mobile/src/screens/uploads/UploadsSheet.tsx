@@ -3,7 +3,7 @@ import {
   inOrderOfInterest,
   type BatchView,
 } from '@glassine/core/uploads/queue/snapshot';
-import { isUnfinished, type Upload } from '@glassine/core/uploads/queue/upload';
+import { isShowing, isUnfinished, type Upload } from '@glassine/core/uploads/queue/upload';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +23,7 @@ import { BatchSummary } from './BatchSummary';
 import { ChooseFolder } from './ChooseFolder';
 import { FindAgain } from './FindAgain';
 import { UploadLine } from './UploadLine';
+import { useAskToStop } from './useAskToStop';
 import { useQueueControls, type PlacedUpload } from './useQueueControls';
 
 /** A batch's summary, or one of its files. `index` counts within the batch's card. */
@@ -166,6 +167,12 @@ const FileRow = memo(function FileRow(props: PlacedUpload & { onLeave(): void })
   const { t } = useTranslation('uploads');
   const { queue } = useUploads();
   const { id, name, status } = props.upload;
+  const { isCounting, isSure } = useAskToStop(props.workspaceId);
+
+  async function cancel(): Promise<void> {
+    if (!isShowing(props.upload) || (await isSure('file', [props.upload]))) queue.cancel(id);
+  }
+
   return (
     <View style={styles.file}>
       <UploadLine {...props}>
@@ -176,7 +183,8 @@ const FileRow = memo(function FileRow(props: PlacedUpload & { onLeave(): void })
               icon="close"
               color="faint"
               label={t('cancelFile', { name })}
-              onPress={() => queue.cancel(id)}
+              disabled={isCounting}
+              onPress={cancel}
             />
           )}
         </View>

@@ -1,3 +1,4 @@
+import type { FileItem } from '@glassine/core/library/item';
 import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
 import {
   speedOf,
@@ -6,13 +7,34 @@ import {
   type BatchView,
   type Phase,
 } from '@glassine/core/uploads/queue/snapshot';
-import type { Upload } from '@glassine/core/uploads/queue/upload';
+import { isShowing, type Upload } from '@glassine/core/uploads/queue/upload';
 import { joinFacts } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 
 const t = i18n.getFixedT(null, 'uploads');
 
-export function headlineOf({ tally }: BatchView, phase: Phase): string {
+export function holderOf({ originalOn }: FileItem): string | undefined {
+  if (!originalOn) return undefined;
+  const device = originalOn.deviceName || t('awaited.unnamedDevice');
+  const person = originalOn.personName;
+  return person ? t('awaited.holder', { person, device }) : device;
+}
+
+/** For a batch whose pictures go first, where a photo that shows is not yet a file that is safe. */
+function originalsHeadline({ tally, photos }: BatchView, hasGallery: boolean): string | undefined {
+  if (!photos) return undefined;
+  if (photos.shown < photos.total)
+    return t('gallery.preparing', { ...photos, count: photos.total });
+  const words = { done: tally.done, count: tally.files };
+  const originals = t(tally.unfinished > 0 ? 'gallery.originals' : 'gallery.allOriginals', words);
+  return joinFacts(hasGallery && t('gallery.ready'), originals);
+}
+
+export function headlineOf(batch: BatchView, phase: Phase, hasGallery: boolean): string {
+  const { tally } = batch;
+  const isGoing = phase === 'uploading' || phase === 'failed' || phase === 'done';
+  const aboutOriginals = isGoing && originalsHeadline(batch, hasGallery);
+  if (aboutOriginals) return aboutOriginals;
   const current = Math.min(tally.done + 1, tally.files);
   return t(`phase.${phase}`, { ...tally, current, count: tally.done });
 }
@@ -23,7 +45,8 @@ export function detailOf(batch: BatchView, phase: Phase, bytesPerSecond: number 
     return tally.done > 0 ? joinFacts(t('inFolder', { label }), formatBytes(tally.totalBytes)) : '';
   }
   const share = t('share', formatShare(tally.sentBytes, tally.totalBytes));
-  if (phase !== 'uploading') return joinFacts(share, t('toGo', { count: tally.unfinished }));
+  if (phase !== 'uploading')
+    return joinFacts(share, t(batch.photos ? 'gallery.toGo' : 'toGo', { count: tally.unfinished }));
   const speed = speedOf(tally, bytesPerSecond);
   if (!speed) return share;
   if (typeof speed === 'string') return joinFacts(share, t(speed));
@@ -45,6 +68,8 @@ export function statusOf(upload: Upload): string {
       return joinFacts(t(words.percent > 0 ? 'status.stalledAt' : 'status.stalled', words), cause);
     case 'sending':
       return joinFacts(t('status.sending', words), upload.startedAgain && t('status.startedAgain'));
+    case 'waiting':
+      return joinFacts(t(isShowing(upload) ? 'status.showing' : 'status.waiting'), words.size);
     default:
       return joinFacts(t(`status.${upload.status}`), words.size);
   }

@@ -1,6 +1,6 @@
 import { notFound, offline } from '@glassine/core/api/errors';
 import type { Download } from '@glassine/core/downloads/download';
-import { archivesOf, originalOf } from '@glassine/core/downloads/libraryFiles';
+import { archivesOf, originalOf, requireOriginals } from '@glassine/core/downloads/libraryFiles';
 import { isFile, type Item } from '@glassine/core/library/item';
 import { isPictured, kindOf } from '@glassine/core/previews/kinds';
 import { useCallback } from 'react';
@@ -35,6 +35,7 @@ export function useSave(): (items: readonly Item[]) => MenuItem[] {
         if (!first) return [];
         const open = hub.open(first.workspaceId);
         if (!open) throw notFound('workspace');
+        requireOriginals(open.library, items);
         return items.every(isFile) && (items.length === 1 || destination === 'photos')
           ? items.map((file) => originalOf(open.account, file))
           : archivesOf(open, items, downloads.maxArchiveBytes());

@@ -7,6 +7,8 @@ import {
   type Allowance,
   type SortedByLimits,
 } from '@glassine/core/uploads/picking/limits';
+import type { PickKind } from '@glassine/core/uploads/browser/pickers';
+import type { NewVersion } from '@glassine/core/uploads/galleries/planPlaces';
 import type { Pair } from '@glassine/core/uploads/picking/pickedAgain';
 import type { Sameness } from '@glassine/core/uploads/picking/queuePicked';
 import type { SourceFile, SourceFacts } from '@glassine/core/uploads/picking/source';
@@ -188,6 +190,53 @@ export function namesakesQuestion<Otherwise extends 'skip' | 'keepBoth'>(
       t('namesakes.detail', { before: sizeAndDate(upload.source), now: sizeAndDate(file) }),
     ),
     choices,
+  };
+}
+
+export function versionsQuestion(
+  found: readonly NewVersion[],
+  workspaceId: string,
+): UploadQuestion<'versions' | 'newPhotos'> {
+  const count = found.length;
+  return {
+    icon: 'swap-horizontal-outline',
+    tone: 'accent',
+    title: t('versions.title', { count }),
+    message: t('versions.message', { count }),
+    files: found.map(({ file }) => file),
+    details: found.map(({ photo }) => t('versions.detail', { name: photo.name })),
+    twins: { workspaceId, fileIds: new Map(found.map(({ file, photo }) => [file, photo.id])) },
+    choices: {
+      versions: t('versions.accept', { count }),
+      newPhotos: t('versions.decline', { count }),
+    },
+  };
+}
+
+export function looseQuestion(files: SourceFile[]): UploadQuestion<'byCaptureTime' | 'noSection'> {
+  const count = files.length;
+  return {
+    icon: 'time-outline',
+    tone: 'accent',
+    title: t('loose.title', { count }),
+    message: t('loose.message', { count }),
+    files,
+    choices: { byCaptureTime: t('loose.byCaptureTime'), noSection: t('loose.noSection') },
+  };
+}
+
+export function whereOriginalsQuestion(): UploadQuestion<PickKind> {
+  return {
+    icon: 'cloud-upload-outline',
+    tone: 'accent',
+    title: t('awaited.finish'),
+    message: t('awaited.where'),
+    files: [],
+    choices: {
+      folder: t('findAgain.folder'),
+      files: t('findAgain.files'),
+      photos: t('findAgain.photos'),
+    },
   };
 }
 

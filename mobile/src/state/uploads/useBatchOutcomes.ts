@@ -20,13 +20,16 @@ export function useBatchOutcomes(queue: UploadQueue, ask: Ask): void {
   const refreshProfile = useRefreshProfile();
 
   // A lock screen may show these, so they hold counts and no names.
-  const onRest = useEffectEvent((phase: 'done' | 'failed', { tally }: BatchView) => {
+  const onRest = useEffectEvent((phase: 'done' | 'failed', { tally, photos }: BatchView) => {
+    const news = photos && phase === 'done' ? 'originals' : phase;
     const count = phase === 'done' ? tally.done : tally.failed;
     const notify = (): Promise<void> =>
-      uploader.notify(t(`news.${phase}.title`), t(`news.${phase}.body`, { count }));
+      uploader.notify(t(`news.${news}.title`), t(`news.${news}.body`, { count }));
     const isInSight = AppState.currentState === 'active';
     if (isInSight) haptic(phase === 'done' ? 'success' : 'error');
-    void Promise.allSettled([refreshProfile(), isInSight || notify()]);
+    // A card may be wiped on the word that the originals are safe, so that word is always left behind.
+    const isNotified = !isInSight || news === 'originals';
+    void Promise.allSettled([refreshProfile(), isNotified && notify()]);
   });
 
   const onOverLimit = useEffectEvent(async ({ targetId }: BatchView) => {

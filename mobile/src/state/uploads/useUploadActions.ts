@@ -1,6 +1,7 @@
 import { notFound } from '@glassine/core/api/errors';
 import { ensureFolders } from '@glassine/core/library/createFolder';
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
+import type { GalleryPicking } from '@glassine/core/uploads/galleries/queueForGallery';
 import { replaceWith, resumeInterrupted } from '@glassine/core/uploads/picking/pickedAgain';
 import { labelOf, queuePicked, type Picking } from '@glassine/core/uploads/picking/queuePicked';
 import type { Picked } from '@glassine/core/uploads/picking/source';
@@ -14,11 +15,13 @@ import { useAppDispatch } from '../store';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import type { DeviceQueue } from './deviceQueue';
 import {
+  looseQuestion,
   namesakesQuestion,
   overLimitQuestion,
   photosDeniedQuestion,
   tooDeepQuestion,
   twinsQuestion,
+  versionsQuestion,
   type Ask,
 } from './questions';
 import { pickingSet } from './slices';
@@ -49,12 +52,11 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
       return answer === 'files' ? choose('files') : { files: [] };
     }
 
-    function pickingFor(open: OpenWorkspace, folderId: string | null): Picking {
+    function pickingFor(open: OpenWorkspace, destinationName: string): GalleryPicking {
       const { workspace } = open;
       return {
         queue,
         open,
-        folderId,
         previews: services.previews,
         onComparing: showComparing(),
         async allowance() {
@@ -65,15 +67,14 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
           namesakes: (pairs) => ask(namesakesQuestion(pairs, 'keepBoth')),
           tooDeep: (files, others) => ask(tooDeepQuestion(files, others)),
           twins: (how, fileIds) =>
-            ask(
-              twinsQuestion(
-                how,
-                { workspaceId: workspace.id, fileIds },
-                labelOf({ open, folderId }),
-              ),
-            ),
+            ask(twinsQuestion(how, { workspaceId: workspace.id, fileIds }, destinationName)),
           overLimit: (allowance, files) =>
             ask(overLimitQuestion({ hub, workspace, allowance, files })),
+          async versions(found) {
+            const answer = await ask(versionsQuestion(found, workspace.id));
+            return answer && (answer === 'versions' ? found : []);
+          },
+          loose: (files) => ask(looseQuestion(files)),
         },
       };
     }
@@ -85,7 +86,8 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
       if (picked.files.length === 0 && !picked.emptyFolders?.length) return [];
       const open = hub.open(workspaceId);
       if (!open) throw notFound('workspace');
-      const outcome = await queuePicked(pickingFor(open, folderId), picked);
+      const picking = { ...pickingFor(open, labelOf({ open, folderId })), folderId };
+      const outcome = await queuePicked(picking, picked);
       if (outcome === 'nothingThere') toast.info(i18n.t('uploads:nothingToUpload'));
       if (outcome === 'nothingThere' || outcome === null) return [];
       if ('folders' in outcome) {
@@ -129,6 +131,9 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
     return {
       queue,
       thumbnailOf,
+      ask,
+      choose,
+      pickingFor,
       upload,
       pick,
       findAgain: (kind) => findAgain(kind).catch((error: unknown) => toast.error(error)),

@@ -3,11 +3,14 @@ import type { Comparing } from '@glassine/core/uploads/picking/duplicates';
 import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
 import type { ThumbnailOf } from '@glassine/core/uploads/queue/recentThumbnails';
 import type { QueueSnapshot } from '@glassine/core/uploads/queue/snapshot';
-import type { SourceFile } from '@glassine/core/uploads/picking/source';
+import type { Picked, SourceFile } from '@glassine/core/uploads/picking/source';
+import type { GalleryPicking } from '@glassine/core/uploads/galleries/queueForGallery';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { createContext } from 'react';
 import { createSharedList } from '../../components/sheet/sharedList';
 import { useProvided } from '../../useProvided';
 import { useAppSelector } from '../store';
+import type { Ask } from './questions';
 
 export interface Destination {
   workspaceId: string;
@@ -16,6 +19,11 @@ export interface Destination {
 
 export interface Uploads {
   queue: UploadQueue;
+  ask: Ask;
+  /** Opens a picker. Hand its files to the queue, or to `queue.releaseUnheld`. */
+  choose(kind: PickKind): Promise<Picked>;
+  /** What `core` needs to check picked files and to ask about them. */
+  pickingFor(open: OpenWorkspace, destinationName: string): GalleryPicking;
   /** Opens a picker, and then does as `upload`. */
   pick(kind: PickKind, destination: Destination): Promise<{ picked: number; fileIds: string[] }>;
   /**

@@ -1,4 +1,4 @@
-import { counted } from '../format';
+import { counted, formatCount } from '../format';
 
 export const downloads = {
   one: { original: 'Download original', web: 'Download web size' },
@@ -14,6 +14,12 @@ export const downloads = {
     return [title, scope !== 'everything' && scope, web && 'web size'].filter(Boolean).join(' - ');
   },
   start: 'Download ZIP',
+  startPart: (count: number) => `Download the ${formatCount(count)} ready now`,
+  partName: (name: string, count: number, total: number) => `${count} of ${total} - ${name}`,
+  awaited: (count: number) =>
+    `${counted(count, 'original')} ${count === 1 ? 'is still on its' : 'are still on their'} way.`,
+  comeBack: 'Come back later for everything, or choose web size now.',
+  notWhole: 'This ZIP has only the others.',
   cancel: 'Cancel download',
   cancelled: 'Download cancelled.',
   keepBrowsing: 'Keep browsing',

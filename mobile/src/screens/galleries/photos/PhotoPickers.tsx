@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../../state/useAttempt';
 import { ItemPickerSheet } from '../../library/ItemPickerSheet';
 import { SwapSheet } from './SwapSheet';
+import { AddPhotosSheet } from './AddPhotosSheet';
 import { useAddPhotos } from './useAddPhotos';
 import { usePhotoActions } from './usePhotoActions';
 import type { Photos } from './usePhotos';
@@ -34,13 +35,11 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
 
   return (
     <>
-      <ItemPickerSheet
+      <AddPhotosSheet
         {...picker}
-        multiple
-        allowFolders
         visible={errand?.kind === 'add'}
-        title={t('create.pick')}
         onPick={addPhotos}
+        onUpload={photos.upload}
       />
       <ItemPickerSheet
         {...picker}

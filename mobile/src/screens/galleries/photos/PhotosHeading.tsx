@@ -12,6 +12,7 @@ import { useServices } from '../../../services/useServices';
 import { space } from '../../../theme';
 import { selectionOf } from '../../library/selection';
 import { HeldNotice } from '../../requests/HeldNotice';
+import { AwaitedNotice } from '../../uploads/AwaitedNotice';
 import type { Photos } from './usePhotos';
 
 export function PhotosHeading({
@@ -42,6 +43,7 @@ export function PhotosHeading({
 
   return (
     <>
+      <AwaitedNotice open={editor.open} items={files} style={padding} />
       <HeldNotice open={editor.open} held={onlyHeld(files)} style={padding} />
       <Stack row wrap gap="sm" style={padding}>
         <Text color="muted" style={{ flexGrow: 1 }}>

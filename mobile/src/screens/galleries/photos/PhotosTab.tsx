@@ -1,6 +1,7 @@
 import type { Item } from '@glassine/core/library/item';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Pending } from '../../../components/feedback/Pending';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
@@ -13,22 +14,27 @@ import type { CellState } from '../../library/grid/cellControls';
 import { gridRows, measureGrid, type Grid, type GridRow } from '../../library/grid/gridRows';
 import { GridRowView } from '../../library/grid/GridRowView';
 import { GridSkeleton } from '../../library/grid/GridSkeleton';
+import { dropMark } from '../../uploads/DropZone';
 import { PhotosHeading } from './PhotosHeading';
 import { SectionHeading } from './SectionHeading';
 import { usePhotoActions } from './usePhotoActions';
 import { usePhotoControls } from './usePhotoControls';
 import type { Photos, ShownSection } from './usePhotos';
 
-type Line = GridRow | { key: string; shape: 'heading'; section: ShownSection };
+type Line = (GridRow | { key: string; shape: 'heading' }) & { section: ShownSection };
 
 function linesOf(section: ShownSection, grid: Grid): Line[] {
   const { name, files } = section;
-  const rows = gridRows(files, 'grid', grid).map((row) => ({ ...row, key: `${row.key} ${name}` }));
+  const rows = gridRows(files, 'grid', grid).map((row) => ({
+    ...row,
+    section,
+    key: `${row.key} ${name}`,
+  }));
   return name ? [{ key: `heading ${name}`, shape: 'heading', section }, ...rows] : rows;
 }
 
 function Placeholder({
-  photos: { editor, query, isLoaded, setErrand },
+  photos: { editor, query, isLoaded, isFilling, setErrand },
   grid,
   hasEnded,
 }: {
@@ -39,6 +45,14 @@ function Placeholder({
   const { t } = useTranslation('galleries', { keyPrefix: 'photos' });
   if (!isLoaded)
     return query.error ? <Pending query={query} /> : <GridSkeleton track={grid.tile} />;
+  if (isFilling)
+    return (
+      <EmptyState
+        icon="cloud-upload-outline"
+        title={t('fillingTitle')}
+        message={t('fillingMessage')}
+      />
+    );
   const add = { label: t('add'), onPress: () => setErrand({ kind: 'add' }) };
   return (
     <EmptyState
@@ -93,13 +107,15 @@ export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: bool
         data={lines}
         keyExtractor={({ key }) => key}
         getItemType={({ shape }) => shape}
-        renderItem={({ item: line }) =>
-          line.shape === 'heading' ? (
-            <SectionHeading photos={photos} section={line.section} />
-          ) : (
-            <GridRowView row={line} grid={grid} controls={controls} stateOf={stateOf} />
-          )
-        }
+        renderItem={({ item: line }) => (
+          <View {...dropMark(line.section.name)}>
+            {line.shape === 'heading' ? (
+              <SectionHeading photos={photos} section={line.section} />
+            ) : (
+              <GridRowView row={line} grid={grid} controls={controls} stateOf={stateOf} />
+            )}
+          </View>
+        )}
         onRefresh={() => query.refetch({ throwOnError: true })}
         ListHeaderComponent={<PhotosHeading photos={photos} />}
         ListEmptyComponent={<Placeholder photos={photos} grid={grid} hasEnded={hasEnded} />}

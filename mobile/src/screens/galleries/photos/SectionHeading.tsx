@@ -14,19 +14,22 @@ import { prompt } from '../../../components/sheet/ask';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { MenuItem } from '../../../services/types/views';
+import { useUploads } from '../../../state/uploads/useUploads';
 import { size, space } from '../../../theme';
 import { countAndName } from '../../library/shortened';
+import { PICKERS } from '../../uploads/useUploadMenu';
 import type { Photos, ShownSection } from './usePhotos';
 
 export function SectionHeading({
-  photos: { editor, sections, change },
+  photos: { editor, sections, change, upload },
   section: { name, files },
 }: {
   photos: Photos;
   section: ShownSection;
 }): ReactNode {
-  const { t } = useTranslation(['galleries', 'common']);
+  const { t } = useTranslation(['galleries', 'common', 'uploads']);
   const { side } = useScreenLayout();
+  const { choose } = useUploads();
   const names = sections.map((section) => section.name).filter(Boolean);
 
   const rename = (to: string): void => change((now) => renameSection(now, name, to));
@@ -39,6 +42,15 @@ export function SectionHeading({
     confirmLabel: t('common:save'),
   };
   const menu: MenuItem[] = [
+    ...PICKERS.map(({ kind, icon }) => ({
+      label: t(`uploads:pick.${kind}`),
+      icon,
+      onSelect: () =>
+        upload(
+          choose(kind).then((picked) => picked.files),
+          name,
+        ),
+    })),
     {
       label: t('sections.rename'),
       icon: 'pencil-outline',

@@ -1,5 +1,8 @@
 import { restore, type Arrangement } from '@glassine/core/galleries/arrangement';
 import type { Rearrange } from '@glassine/core/galleries/editGallery';
+import type { Gallery } from '@glassine/core/galleries/gallery';
+import type { SourceFile } from '@glassine/core/uploads/picking/source';
+import { hasFilesFor } from '@glassine/core/uploads/queue/snapshot';
 import { isFile, type FileItem } from '@glassine/core/library/item';
 import type { PlannedCopy } from '@glassine/core/team/copyPlan';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -8,6 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';
 import { useArrangement } from '../../../state/galleries/useGalleries';
 import type { GalleryEditor } from '../../../state/galleries/useGalleryEditor';
+import { useUploadToGallery } from '../../../state/galleries/useGalleryUpload';
+import { useAppSelector } from '../../../state/store';
 import { useLibrary } from '../../../state/library/useLibrary';
 import { useAttempt } from '../../../state/useAttempt';
 import { useSelection, type FolderSelection } from '../../library/useSelection';
@@ -47,15 +52,20 @@ export interface Photos {
   errand: Errand | null;
   setErrand(errand: Errand | null): void;
   stopSelecting(): void;
+  /** Files are on their way to it from this device. */
+  isFilling: boolean;
+  upload(files: Promise<SourceFile[]>, sectionName?: string): void;
   /** With a message, it is announced with Undo. */
   change(rearrange: Rearrange, message?: string): void;
 }
 
-export function usePhotos(editor: GalleryEditor, galleryId: string): Photos {
+export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const library = useLibrary(editor.open.workspace.id);
-  const query = useArrangement(editor.open, galleryId);
+  const query = useArrangement(editor.open, gallery.id);
+  const uploadTo = useUploadToGallery(editor.open, gallery);
+  const isFilling = useAppSelector(({ uploadQueue }) => hasFilesFor(uploadQueue, gallery.id));
   const { data: arrangement } = query;
   const [errand, setErrand] = useState<Errand | null>(null);
 
@@ -95,6 +105,9 @@ export function usePhotos(editor: GalleryEditor, galleryId: string): Photos {
     errand,
     setErrand,
     stopSelecting,
+    isFilling,
+    upload: (picked, name) =>
+      uploadTo(picked, arrangement?.sections.find((one) => name && one.name === name)?.id),
     change,
   };
 }

@@ -1,7 +1,7 @@
 import type { FileItem } from '@glassine/core/library/item';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
+import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { i18n } from '../../../locales/i18n';
 import { makeStyles, radius, space, useIsWide } from '../../../theme';
@@ -15,6 +15,15 @@ interface Props {
   opensViewer?: boolean;
 }
 
+function Mark({ icon, label }: { icon: IconName; label: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="img" aria-label={label} style={styles.mark}>
+      <Icon name={icon} size={space.md} color="onPhoto" />
+    </View>
+  );
+}
+
 /** A file with no picture always shows its name, since nothing else tells it from the next. */
 export function FileTile({ file, showsName, selected, opensViewer }: Props): ReactNode {
   const styles = useStyles();
@@ -22,11 +31,8 @@ export function FileTile({ file, showsName, selected, opensViewer }: Props): Rea
   return (
     <View style={[styles.tile, useIsWide() && styles.rounded, selected && styles.selected]}>
       <Thumbnail file={file} opensViewer={opensViewer} />
-      {file.isHeld && (
-        <View role="img" aria-label={i18n.t('requests:held.mark')} style={styles.held}>
-          <Icon name="eye-off" size={space.md} color="onPhoto" />
-        </View>
-      )}
+      {file.isHeld && <Mark icon="eye-off" label={i18n.t('requests:held.mark')} />}
+      {file.originalOn && <Mark icon="cloud-upload" label={i18n.t('uploads:awaited.mark')} />}
       {(showsName || !hasPicture) && (
         <View style={[styles.caption, hasPicture && styles.overPhoto]}>
           <Text variant="pill" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
@@ -43,7 +49,7 @@ const useStyles = makeStyles(({ colors }) => ({
   rounded: { borderRadius: space.xs },
   selected: { borderRadius: radius.thumbnail, transform: [{ scale: 0.86 }] },
   caption: { position: 'absolute', left: 0, right: 0, bottom: 0, padding: space.sm },
-  held: {
+  mark: {
     position: 'absolute',
     top: space.xs,
     left: space.xs,

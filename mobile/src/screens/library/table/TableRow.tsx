@@ -1,4 +1,4 @@
-import type { Item } from '@glassine/core/library/item';
+import { awaitsOriginal, type Item } from '@glassine/core/library/item';
 import { cameraTime } from '@glassine/core/library/sortItems';
 import { typeLabel } from '@glassine/core/previews/kinds';
 import { formatBytes } from '@glassine/core/rules/sizes';
@@ -14,7 +14,7 @@ import { ItemPicture } from '../ItemPicture';
 import { COLUMNS, columnStyles } from './columns';
 
 export function TableRow({ item, opensViewer }: { item: Item; opensViewer?: boolean }): ReactNode {
-  const { t } = useTranslation(['library', 'requests']);
+  const { t } = useTranslation(['library', 'requests', 'uploads']);
   const summary = useSummary(item);
   const { width, height } = item.record;
   const capturedAt = cameraTime(item);
@@ -37,7 +37,11 @@ export function TableRow({ item, opensViewer }: { item: Item; opensViewer?: bool
   return (
     <Row
       title={item.name}
-      subtitle={joinFacts(subtitle, item.isHeld && t('requests:held.mark'))}
+      subtitle={joinFacts(
+        subtitle,
+        item.isHeld && t('requests:held.mark'),
+        awaitsOriginal(item) && t('uploads:awaited.mark'),
+      )}
       leading={<ItemPicture item={item} opensViewer={opensViewer} />}
       trailing={
         <>

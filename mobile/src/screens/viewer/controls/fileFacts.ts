@@ -4,6 +4,7 @@ import { formatDuration } from '@glassine/core/previews/duration';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { TFunction } from 'i18next';
 import { formatDateTime, joinFacts } from '../../../locales/format';
+import { holderOf } from '../../uploads/words';
 
 type Words = TFunction<'viewer'>;
 
@@ -44,6 +45,7 @@ export function fileFacts(t: Words, file: FileItem): Fact[][] {
     [t('info.name'), name],
     [t('info.originalName'), originalName === name ? undefined : originalName],
     [t('info.size'), formatBytes(sizeBytes)],
+    [t('info.originalOn'), holderOf(file)],
     [t('info.pixels'), dimensions(t, record)],
     [t('info.length'), durationSeconds ? formatDuration(durationSeconds) : undefined],
     [t('info.added'), formatDateTime(createdAt)],

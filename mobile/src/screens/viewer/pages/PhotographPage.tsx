@@ -58,7 +58,9 @@ export function PhotographPage({
   return (
     <View accessible role="img" aria-label={file.name} style={StyleSheet.absoluteFill}>
       <Pictures file={file} />
-      {isCurrent && wantsOriginal && canDrawOriginal(file, device) && <Sharpened file={file} />}
+      {isCurrent && wantsOriginal && !file.originalOn && canDrawOriginal(file, device) && (
+        <Sharpened file={file} />
+      )}
     </View>
   );
 }

@@ -1,0 +1,65 @@
+import type { Item } from '@glassine/core/library/item';
+import type { PickKind } from '@glassine/core/uploads/browser/pickers';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { Stack } from '../../../components/Stack';
+import type { UploadToGallery } from '../../../state/galleries/useGalleryUpload';
+import { useUploads } from '../../../state/uploads/useUploads';
+import { space } from '../../../theme';
+import { ItemPickerSheet } from '../../library/ItemPickerSheet';
+import { PICKERS } from '../../uploads/useUploadMenu';
+
+interface Props {
+  visible: boolean;
+  workspaceId?: string;
+  onClose(): void;
+  onPick(items: Item[]): void;
+  onUpload: UploadToGallery;
+}
+
+/** Offers a gallery this device's photos, and the Library's. */
+export function AddPhotosSheet({ onUpload, ...sheet }: Props): ReactNode {
+  const { t } = useTranslation(['galleries', 'uploads']);
+  const { choose } = useUploads();
+  const asked = useRef<PickKind | null>(null);
+
+  // iOS opens no picker over a sheet that is closing.
+  function openPicker(): void {
+    if (asked.current) onUpload(choose(asked.current).then(({ files }) => files));
+    asked.current = null;
+  }
+
+  return (
+    <ItemPickerSheet
+      {...sheet}
+      multiple
+      allowFolders
+      title={t('create.pick')}
+      onClosed={openPicker}
+    >
+      <Stack row wrap gap="sm" style={styles.pickers}>
+        {PICKERS.map(({ kind, icon }) => (
+          <Button
+            key={kind}
+            small
+            variant="secondary"
+            icon={icon}
+            label={t(`uploads:pick.${kind}`)}
+            style={styles.picker}
+            onPress={() => {
+              asked.current = kind;
+              sheet.onClose();
+            }}
+          />
+        ))}
+      </Stack>
+    </ItemPickerSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pickers: { paddingHorizontal: space.lg, paddingVertical: space.xs, rowGap: 0 },
+  picker: { flexGrow: 1 },
+});
