@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import * as accounts from '@glassine/core/api/contracts/accounts';
 import { postGallery, putGalleryPublished } from '@glassine/core/api/contracts/galleries';
 import { postFolders } from '@glassine/core/api/contracts/library';
-import { postRequest } from '@glassine/core/api/contracts/requests';
+import { postRequest, putRequestLink } from '@glassine/core/api/contracts/requests';
 import * as sharing from '@glassine/core/api/contracts/sharing';
 import * as signatures from '@glassine/core/api/contracts/signatures';
+import { postInvitation } from '@glassine/core/api/contracts/team';
 import { completeFile, createFile } from '@glassine/core/api/contracts/uploads';
 import { postWorkspace } from '@glassine/core/api/contracts/workspaces';
 import { createGallery } from '@glassine/core/galleries/editGallery';
@@ -16,15 +19,19 @@ import { renewLink } from '@glassine/core/sharing/replaceLinks';
 import { storeDocument } from '@glassine/core/signatures/documents';
 import { sendRequest } from '@glassine/core/signatures/sendRequest';
 import { layoutOf, saveTemplate } from '@glassine/core/signatures/templates';
+import { finishRemovals, linksToResend } from '@glassine/core/team/finishRemovals';
+import { inviteTeammate } from '@glassine/core/team/manageTeam';
+import { loadTeam } from '@glassine/core/team/team';
 import { loadWorkspaces } from '@glassine/core/workspaces/loadWorkspaces';
 import { createWorkspace } from '@glassine/core/workspaces/manageWorkspaces';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { newEmail, signUp } from '../../dev/testing/accounts';
+import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { memoryVault, newEmail, signUp } from '../../dev/testing/accounts';
 import { newWorkspace, openWorkspace, pathsOnServer } from '../../dev/testing/library';
 import { pressAndLoseReply } from '../../dev/testing/lostReplies';
-import { openDrop } from '../../dev/testing/requests';
+import { openDrop, requestFiles } from '../../dev/testing/requests';
 import { rowsOf } from '../../dev/testing/rows';
 import { startTestServer } from '../../dev/testing/server';
+import { apiFor } from '../../dev/testing/service';
 import { draftGallery, shareItems, visit } from '../../dev/testing/sharing';
 import { addFiles, namesSeen } from '../../dev/testing/sharingStudio';
 import { openAsSigner, requestOf, requestSignatures } from '../../dev/testing/signatures';
@@ -71,6 +78,57 @@ test('a workspace, a gallery and a template take the name last typed', async () 
     await lose(signatures.createSignatureTemplate, (seed) => keep('Lease', seed)),
   );
   expect(await rowsOf(open, 'templates')).toMatchObject([{ name: 'Release' }]);
+});
+
+const mailsTo = (address) => server.mail.received.filter(({ to }) => to === address);
+
+test('an invitation is mailed once, and goes to the address and workspaces last entered', async () => {
+  const [mistyped, email] = [newEmail(), newEmail()];
+  const access = (role) => ({ [open.workspace.id]: role });
+  const seed = await lose(postInvitation, (seed) =>
+    inviteTeammate(owner, mistyped, access('editor'), seed),
+  );
+  await Promise.all([1, 2].map(() => inviteTeammate(owner, email, access('editor'), seed)));
+  await inviteTeammate(owner, email, access('viewer'), seed);
+  expect((await loadTeam(owner)).teammates).toMatchObject([{ email, access: access('viewer') }]);
+  await server.jobsDone();
+  expect(mailsTo(email)).toHaveLength(1);
+});
+
+describe('a code', () => {
+  const api = apiFor(server);
+  const send = (body) => api.call(accounts.startEmailSignIn, { body });
+  const verify = (body) =>
+    api.call(accounts.verifyEmailSignIn, {
+      body: { code: server.mail.codeFor(body.email), ...body },
+    });
+
+  test('is mailed once for each form, unless mailing it failed or it is getting old', async () => {
+    const body = { email: newEmail(), formId: randomUUID() };
+    vi.spyOn(server.mail, 'send').mockRejectedValueOnce(new Error('SMTP is down'));
+    await expect(send(body)).rejects.toMatchObject({ code: 'mail_failed' });
+    await Promise.all([send(body), send(body)]);
+    for (let press = 0; press < 12; press++) await send(body);
+    expect(mailsTo(body.email)).toHaveLength(1);
+    server.clock.advance(6 * 60_000);
+    await send(body);
+    await send({ ...body, formId: randomUUID() });
+    expect(mailsTo(body.email)).toHaveLength(3);
+  });
+
+  test('can be given again only by the form that used it, and makes one session', async () => {
+    const body = { email: newEmail(), formId: randomUUID() };
+    await send({ email: body.email });
+    const [first, second] = [await verify(body), await verify(body)];
+    await expect(apiFor(server, first.token).call(accounts.getProfile)).rejects.toMatchObject({
+      status: 401,
+    });
+    for (const formId of [undefined, randomUUID()]) {
+      await expect(verify({ ...body, formId })).rejects.toMatchObject({ code: 'code_expired' });
+    }
+    await apiFor(server, second.token).call(accounts.signOut);
+    await expect(verify(body)).rejects.toMatchObject({ code: 'code_expired' });
+  });
 });
 
 describe('a link', () => {
@@ -135,6 +193,26 @@ describe('a link', () => {
     expect(await count('share_links')).toBe(2);
   });
 });
+
+test.each([sharing.replaceLink, putRequestLink])(
+  'the owner is given a removed member’s replaced links although the reply to $path was lost',
+  async (endpoint) => {
+    const [member, vault] = [await signUp(server), memoryVault(owner)];
+    await addMember(owner, member, { [open.workspace.id]: 'editor' });
+    const theirs = await openWorkspace(member, open.workspace.id);
+    await shareItems(theirs, [(await addFiles(theirs, ['a.jpg']))[0].id]);
+    await requestFiles(theirs, 'Logos');
+    await removeMember(owner, member);
+
+    const finish = () => finishRemovals(owner, vault, (id) => openWorkspace(owner, id));
+    await lose(endpoint, finish);
+    await finish();
+    const links = await linksToResend(vault);
+    expect(links.map(({ title }) => title).sort()).toEqual(['Logos', 'a.jpg']);
+    for (const { url } of links) await visit(server, url);
+    expect(await count('share_links')).toBe(4);
+  },
+);
 
 describe('a file request', () => {
   const ask = (seed, draft) =>

@@ -3,6 +3,7 @@ import type { Vault } from '../accounts/vault';
 import type { MemberLink } from '../api/contracts/team';
 import { isApiError } from '../api/errors';
 import { tryEach } from '../background/scheduler';
+import { newSeed, type FormSeed } from '../crypto/formSeed';
 import { fulfilled } from '../fulfilled';
 import { groupBy } from '../lists';
 import { renewRequestLink } from '../requests/fileRequest';
@@ -13,6 +14,7 @@ import { linksToReplace } from './memberLinks';
 import { loadTeam } from './team';
 
 const TO_RESEND = 'team/toResend';
+const REPLACING = 'team/replacing/';
 
 export interface LinkToResend {
   title: string;
@@ -30,16 +32,29 @@ export async function linksToResend(vault: Vault): Promise<LinkToResend[]> {
 
 export const forgetLinksToResend = (vault: Vault): Promise<void> => vault.deleteAll(TO_RESEND);
 
-async function replace(open: OpenWorkspace, link: MemberLink): Promise<LinkToResend | undefined> {
+interface Replacement {
+  link: MemberLink;
+  seed: FormSeed;
+}
+
+async function replace(
+  open: OpenWorkspace,
+  { link, seed }: Replacement,
+): Promise<LinkToResend | undefined> {
   const { id, targetType, firstTargetId, recipients } = link;
   try {
     if (targetType !== 'request')
-      return { ...(await renewLink(open, id, firstTargetId)), recipients };
+      return { ...(await renewLink(open, id, firstTargetId, seed)), recipients };
     const request = (await open.rows.fetch('requests')).find((one) => one.id === firstTargetId);
-    return request && { title: request.title, url: await renewRequestLink(open, request) };
+    return (
+      request && {
+        title: request.title,
+        url: await renewRequestLink(open, { ...request, linkId: id }, seed),
+      }
+    );
   } catch (error) {
-    // Another of the owner's devices was first.
-    if (isApiError(error, 'already_replaced')) return undefined;
+    // Another of the owner's devices was first, or what the link led to has been deleted.
+    if (isApiError(error, 'already_replaced') || isApiError(error, 'not_found')) return undefined;
     throw error;
   }
 }
@@ -47,6 +62,15 @@ async function replace(open: OpenWorkspace, link: MemberLink): Promise<LinkToRes
 async function saveToResend(vault: Vault, link: LinkToResend): Promise<void> {
   const place = String((await vault.keys(TO_RESEND)).length).padStart(6, '0');
   await vault.setJson(`${TO_RESEND}/${place}`, [link]);
+}
+
+async function isReplaced({ rows }: OpenWorkspace, link: MemberLink): Promise<boolean> {
+  await rows.sync();
+  const successor =
+    link.targetType === 'request'
+      ? rows.get('requests', link.firstTargetId)?.linkId
+      : rows.get('links', link.id)?.replacedById;
+  return (successor ?? link.id) !== link.id;
 }
 
 /**
@@ -61,13 +85,23 @@ export async function finishRemovals(
   const team = await loadTeam(account);
   if (team.rosters.length === 0) return;
   if (owesRotation(team)) await rotateAfterLeavers(account);
+  // The server no longer lists a link whose replacement it stored, even if its reply was lost.
+  await tryEach(await vault.keys(REPLACING), async (key) => {
+    const begun = await vault.getJson<Replacement>(key);
+    const open = begun && (await reopen(begun.link.workspaceId));
+    const fresh = open && (await isReplaced(open, begun.link)) && (await replace(open, begun));
+    if (fresh) await saveToResend(vault, fresh);
+    await vault.delete(key);
+  });
   const byWorkspace = groupBy(await linksToReplace(account), (link) => link.workspaceId);
   await tryEach(byWorkspace, async ([workspaceId, links]) => {
     const open = await reopen(workspaceId);
-    // Each is saved at once, since the server stops listing a link as soon as it is replaced.
     await tryEach(links, async (link) => {
-      const fresh = open && (await replace(open, link));
+      const replacement = { link, seed: newSeed(account.primitives) };
+      await vault.setJson(REPLACING + link.id, replacement);
+      const fresh = open && (await replace(open, replacement));
       if (fresh) await saveToResend(vault, fresh);
+      await vault.delete(REPLACING + link.id);
     });
   });
 }

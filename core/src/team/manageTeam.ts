@@ -2,6 +2,7 @@ import type { Account } from '../accounts/account';
 import { email as emailRule } from '../api/contracts/fields';
 import * as api from '../api/contracts/team';
 import type { LinkDecision, MemberRole, Person, RosterChange } from '../api/contracts/team';
+import { idFrom, newSeed } from '../crypto/formSeed';
 import { pinPerson } from './pins';
 import { nextRoster, type Roster, type RosterEntry } from './roster';
 import {
@@ -78,10 +79,13 @@ export async function inviteTeammate(
   account: Account,
   address: string,
   access: TeamAccess,
+  seed = newSeed(account.primitives),
 ): Promise<void> {
   const email = emailRule.parse(address);
   const offer = await sealedOffer.seal(account.primitives, account.keys.personalKey, email, access);
-  await account.api.call(api.postInvitation, { body: { email, sealedOffer: offer } });
+  await account.api.call(api.postInvitation, {
+    body: { email, sealedOffer: offer, formId: idFrom(seed, 'form') },
+  });
 }
 
 /** Pins the key whose words the owner has just compared, and grants what was offered. */

@@ -37,14 +37,14 @@ export function NameDialog(): JSX.Element {
   const [typedEmail, setTypedEmail] = useState('');
   const [codeSentTo, setCodeSentTo] = useState(addressAwaitingCode);
 
-  const save = useAction(async () => {
+  const save = useAction(async (): Promise<void> => {
     const label = visitorLabel.safeParse(name);
     setNameError(label.error?.issues[0]?.message);
     if (!label.success) return;
     nameQuestion.value?.(label.data);
     if (!typedEmail.trim()) return close();
     const email = emailRule.parse(typedEmail);
-    await mailCode(api, email);
+    await mailCode(api, email, save.formId);
     setCodeSentTo(email);
   });
 

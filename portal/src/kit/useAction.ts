@@ -7,6 +7,8 @@ interface Action<Input extends unknown[]> {
   busy: boolean;
   error: string | null;
   clearError: () => void;
+  /** Stays the same until a run works, so that the server can tell a repeat. Use it as a new row's id. */
+  formId: string;
 }
 
 /** The busy and failed states of something that a button or a form starts. */
@@ -14,6 +16,7 @@ export function useAction<Input extends unknown[]>(
   action: (...input: Input) => Promise<unknown>,
 ): Action<Input> {
   const running = useRef(false);
+  const [formId, setFormId] = useState(() => crypto.randomUUID());
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<string | null>(null);
 
@@ -23,6 +26,7 @@ export function useAction<Input extends unknown[]>(
     setError(null);
     try {
       await action(...input);
+      setFormId(crypto.randomUUID());
     } catch (cause) {
       setError(describeError(cause));
     }
@@ -34,6 +38,7 @@ export function useAction<Input extends unknown[]>(
     run(...input) {
       if (!running.current) void attempt(input);
     },
+    formId,
     busy,
     error,
     clearError: () => setError(null),

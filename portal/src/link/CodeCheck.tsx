@@ -27,14 +27,16 @@ export function CodeCheck({ api, email, onProved, onBack }: Props): JSX.Element 
   const [typed, setTyped] = useState('');
   const verify = useAction(async (code: string): Promise<void> => {
     resend.clearError();
-    const visitor = await api.call(verifyVisitorCode, { body: { email, code } });
+    const visitor = await api.call(verifyVisitorCode, {
+      body: { email, code, formId: verify.formId },
+    });
     stopAwaitingCode();
     noteGatePassed();
     await onProved(visitor);
   });
   const resend = useAction(async (): Promise<void> => {
     verify.clearError();
-    await mailCode(api, email);
+    await mailCode(api, email, resend.formId);
     setTyped('');
     toast(text.resent);
   });

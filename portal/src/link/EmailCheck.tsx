@@ -20,9 +20,9 @@ interface Props {
 export function EmailCheck(props: Props): JSX.Element {
   const [sentTo, setSentTo] = useState(addressAwaitingCode);
   const [typed, setTyped] = useState(sentTo ?? '');
-  const send = useAction(async () => {
+  const send = useAction(async (): Promise<void> => {
     const email = emailRule.parse(typed);
-    await mailCode(props.api, email);
+    await mailCode(props.api, email, send.formId);
     setSentTo(email);
   });
 

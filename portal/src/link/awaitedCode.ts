@@ -5,8 +5,8 @@ import { storage } from '../platform/storage';
 
 const storageKey = (): string => `glassine.awaitedCode.${window.linkAccess?.address.linkId}`;
 
-export async function mailCode(api: Api, email: string): Promise<void> {
-  await api.call(sendVisitorCode, { body: { email } });
+export async function mailCode(api: Api, email: string, formId: string): Promise<void> {
+  await api.call(sendVisitorCode, { body: { email, formId } });
   storage.set(storageKey(), formatAwaitedCode({ email }, Date.now()));
 }
 

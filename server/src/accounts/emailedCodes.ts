@@ -4,7 +4,7 @@ import { toBase64 } from '@glassine/core/bytes';
 import { DAY, HOUR, MINUTE, SECOND } from '@glassine/core/clock';
 import { CODE_VALID_MS } from '@glassine/core/rules/awaitedCode';
 import { CODE_LENGTH } from '@glassine/core/rules/codeLength';
-import { and, eq, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { emailedCodes } from '../db/schema/accounts';
@@ -29,6 +29,8 @@ export interface CodeScope {
   /** What the code opens, such as a link. */
   id?: string;
   email: string;
+  /** Tells a repeat of a call, to send the code or to use it, from a new one. */
+  formId?: string;
 }
 
 const nameOf = ({ purpose, id = '' }: CodeScope): string => `${purpose}:${id}`;
@@ -46,6 +48,15 @@ function locked(remainingMs: number): ApiError {
   return new ApiError(429, 'code_locked', text, Math.ceil(remainingMs / SECOND));
 }
 
+export const codeExpired = (): ApiError =>
+  new ApiError(401, 'code_expired', 'That code has expired. Ask for a new one.');
+
+/** This form has had a code mailed already, and there is still time to use it. */
+function isRepeat(ctx: Context, { formId }: CodeScope): SQL {
+  const hasTimeLeft = gt(emailedCodes.expiresAt, ctx.clock.now() + CODE_VALID_MS / 2);
+  return sql`(${emailedCodes.formId} = ${formId ?? null} and ${hasTimeLeft}) is true`;
+}
+
 type CodeLetter = Omit<Letter, 'to' | 'code'>;
 
 async function mailFreshCode(ctx: Context, scope: CodeScope, letter: CodeLetter): Promise<void> {
@@ -55,13 +66,21 @@ async function mailFreshCode(ctx: Context, scope: CodeScope, letter: CodeLetter)
   const fresh = {
     codeHash: hashCode(ctx, scope, code),
     expiresAt: ctx.clock.now() + CODE_VALID_MS,
+    formId: scope.formId ?? null,
+    usedBy: null,
   };
-  await ctx.db
+  const { rowCount } = await ctx.db
     .insert(emailedCodes)
     .values({ scope: nameOf(scope), email, ...fresh })
-    .onConflictDoUpdate({ target: [emailedCodes.scope, emailedCodes.email], set: fresh });
+    .onConflictDoUpdate({
+      target: [emailedCodes.scope, emailedCodes.email],
+      set: fresh,
+      setWhere: sql`not (${isRepeat(ctx, scope)})`,
+    });
+  if (!rowCount) return;
 
-  await ctx.mail.send(composeMail({ ...letter, to: email, code })).catch((error: unknown) => {
+  await ctx.mail.send(composeMail({ ...letter, to: email, code })).catch(async (error: unknown) => {
+    await ctx.db.update(emailedCodes).set({ formId: null }).where(rowOf(scope));
     ctx.log.warn({ err: error }, 'a code could not be mailed');
     throw new ApiError(
       424,
@@ -77,11 +96,17 @@ export async function sendCode(ctx: Context, scope: CodeScope, letter: CodeLette
   const now = ctx.clock.now();
   const [earlier] = await ctx.db.select().from(emailedCodes).where(rowOf(scope));
   if (earlier?.lockedUntil && earlier.lockedUntil > now) throw locked(earlier.lockedUntil - now);
+  if (await ctx.db.$count(emailedCodes, and(rowOf(scope), isRepeat(ctx, scope)))) return;
   const uses: Use[] = [
     [PER_SCOPE, `${nameOf(scope)}:${email}`],
     ...PER_MAILBOX.map((limit): Use => [limit, `${purpose}:${email}`]),
   ];
   await spendOn(ctx, uses, () => mailFreshCode(ctx, scope, letter));
+}
+
+interface Redeemed {
+  /** By the same form, whose reply was lost. */
+  wasUsed: boolean;
 }
 
 /** Returns its refusal, since throwing would roll the count of failures back. */
@@ -90,16 +115,18 @@ async function judgeGuess(
   tx: Database,
   scope: CodeScope,
   code: string,
-): Promise<ApiError | null> {
+): Promise<ApiError | Redeemed> {
   const now = ctx.clock.now();
   const [row] = await tx.select().from(emailedCodes).where(rowOf(scope)).for('update');
   if (row?.lockedUntil && row.lockedUntil > now) return locked(row.lockedUntil - now);
-  if (!row?.codeHash || row.expiresAt <= now) {
-    return new ApiError(401, 'code_expired', 'That code has expired. Ask for a new one.');
-  }
+  const usedBy = scope.formId && hashCode(ctx, scope, scope.formId);
+  if (!row?.codeHash || row.expiresAt <= now || (row.usedBy && row.usedBy !== usedBy))
+    return codeExpired();
   if (isSameSecret(row.codeHash, hashCode(ctx, scope, code))) {
-    await tx.delete(emailedCodes).where(rowOf(scope));
-    return null;
+    if (usedBy)
+      await tx.update(emailedCodes).set({ usedBy, formId: null, failures: 0 }).where(rowOf(scope));
+    else await tx.delete(emailedCodes).where(rowOf(scope));
+    return { wasUsed: row.usedBy !== null };
   }
   const failures = row.failures + 1;
   const isLast = failures === MOST_FAILURES;
@@ -112,9 +139,10 @@ async function judgeGuess(
 }
 
 /** Spends the code, or throws: 401 when it is wrong or old, 429 while the address is locked. */
-export async function redeemCode(ctx: Context, scope: CodeScope, code: string): Promise<void> {
-  const refusal = await ctx.db.transaction((tx) => judgeGuess(ctx, tx, scope, code));
-  if (refusal) throw refusal;
+export async function redeemCode(ctx: Context, scope: CodeScope, code: string): Promise<Redeemed> {
+  const verdict = await ctx.db.transaction((tx) => judgeGuess(ctx, tx, scope, code));
+  if (verdict instanceof ApiError) throw verdict;
+  return verdict;
 }
 
 export const forgetOldCodes = defineJob({

@@ -38,7 +38,7 @@ const takingForms = ({ endpoint, register }: Route): Route => ({
 const signInRoutes = [
   route(api.startEmailSignIn, async (ctx, { request, body }) => {
     await spend(ctx, PER_IP, request.ip);
-    return mailSignInCode(ctx, body.email).then(done);
+    return mailSignInCode(ctx, body.email, body.formId).then(done);
   }),
   route(api.verifyEmailSignIn, async (ctx, { request, body }) => {
     await spend(ctx, PER_IP, request.ip);

@@ -39,11 +39,13 @@ export async function startSession(
   ctx: Context,
   user: User,
   device: DeviceLabel | undefined,
+  id?: string,
 ): Promise<SignedIn> {
   const now = ctx.clock.now();
   const token = newToken();
   await makeRoom(ctx.db, user.id);
   await ctx.db.insert(sessions).values({
+    id,
     userId: user.id,
     tokenHash: hashToken(token),
     signOutHash: hashToken(signOutProof(token)),
@@ -53,6 +55,14 @@ export async function startSession(
     expiresAt: now + SESSION_IDLE_MS,
   });
   return { token, profile: toProfile(user) };
+}
+
+/** For a session whose token never reached its device. False if it has been unlocked or ended. */
+export async function dropUnusedSession(db: Database, id: string): Promise<boolean> {
+  const { rowCount } = await db
+    .delete(sessions)
+    .where(and(eq(sessions.id, id), isNull(sessions.unlockedAt)));
+  return Boolean(rowCount);
 }
 
 /** Ends the sessions and their event streams, and returns how many there were. */

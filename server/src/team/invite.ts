@@ -2,7 +2,7 @@ import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
 import { ApiError } from '@glassine/core/api/errors';
 import { MAX_TEAMMATES, type postInvitation } from '@glassine/core/api/contracts/team';
 import { DAY } from '@glassine/core/clock';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { loadUser, type User } from '../accounts/profile';
 import type { Context } from '../context';
@@ -64,16 +64,46 @@ async function requireRoomFor(
 
 type Invitation = EndpointInput<typeof postInvitation>['body'];
 
-async function storeAndMail(
-  ctx: Context,
-  owner: User,
-  { email, sealedOffer }: Invitation,
-): Promise<void> {
+const sentBy = (ownerId: string, formId: string): SQL | undefined =>
+  and(eq(teammates.ownerId, ownerId), eq(teammates.formId, formId));
+
+/** True if this form has invited this address already. What is on offer may have been edited since. */
+async function amendRepeat(
+  db: Database,
+  ownerId: string,
+  { email, sealedOffer, formId }: Invitation,
+): Promise<boolean> {
+  if (!formId) return false;
+  const { rowCount } = await db
+    .update(teammates)
+    .set({ sealedOffer })
+    .where(and(sentBy(ownerId, formId), eq(teammates.email, email)));
+  if (rowCount) await announceTeam(db, { ownerId, memberId: null });
+  return Boolean(rowCount);
+}
+
+/** This form first invited an address that has since been corrected. */
+async function withdrawMistyped(tx: Database, ownerId: string, formId: string): Promise<void> {
+  const [gone] = await tx
+    .delete(teammates)
+    .where(and(sentBy(ownerId, formId), isNull(teammates.memberKeyPin)))
+    .returning();
+  if (!gone) return;
+  const [invitee] = await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.email, gone.email));
+  await announceTeam(tx, { ownerId, memberId: gone.memberId ?? invitee?.id ?? null });
+}
+
+async function storeAndMail(ctx: Context, owner: User, invited: Invitation): Promise<void> {
+  const { email, sealedOffer, formId = null } = invited;
   const ownerId = owner.id;
   const now = ctx.clock.now();
   const token = newToken();
   const offer = {
     sealedOffer,
+    formId,
     tokenHash: hashToken(token),
     memberId: null,
     expiresAt: now + VALID_MS,
@@ -81,6 +111,8 @@ async function storeAndMail(
 
   await ctx.db.transaction(async (tx) => {
     await lockTeam(tx, ownerId);
+    if (await amendRepeat(tx, ownerId, invited)) return;
+    if (formId) await withdrawMistyped(tx, ownerId, formId);
     const [invitee] = await tx.select({ id: users.id }).from(users).where(eq(users.email, email));
     await requireRoomFor(tx, ownerId, email, invitee?.id);
     const { rowCount } = await tx
@@ -102,6 +134,8 @@ export async function invite(ctx: Context, { userId }: Caller, invited: Invitati
   const { email } = invited;
   const owner = await loadUser(ctx.db, userId);
   if (email === owner.email) throw new ApiError(422, 'own_address', 'That’s your own address.');
+  // Asked before as well as under the lock, so that a repeat uses none of the allowances.
+  if (await amendRepeat(ctx.db, userId, invited)) return;
   await spendOn(
     ctx,
     [

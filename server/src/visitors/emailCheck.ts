@@ -44,11 +44,13 @@ async function codeScope(ctx: Context, holder: LinkHolder, email: string): Promi
 export async function mailVisitorCode(
   ctx: Context,
   holder: LinkHolder,
-  email: string,
+  { email, formId }: { email: string; formId?: string },
 ): Promise<void> {
   await spend(ctx, PER_ADDRESS, holder.ip);
   const scope = await codeScope(ctx, holder, email);
-  await spendOn(ctx, [[PER_LINK, holder.link.id]], () => sendCode(ctx, scope, LETTER));
+  await spendOn(ctx, [[PER_LINK, holder.link.id]], () =>
+    sendCode(ctx, { ...scope, formId }, LETTER),
+  );
 }
 
 async function mergeVisitor(tx: Database, from: Visitor, into: Visitor): Promise<Visitor> {
@@ -98,13 +100,13 @@ async function identify(
 export async function proveAddress(
   ctx: Context,
   holder: LinkHolder,
-  { email, code }: { email: string; code: string },
+  { email, code, formId }: { email: string; code: string; formId?: string },
 ): Promise<Visitor> {
   requirePasscode(holder);
   const before = await ensureSession(ctx, holder);
   await redeemCode(
     ctx,
-    { purpose: 'visitor', id: holder.link.id, email },
+    { purpose: 'visitor', id: holder.link.id, email, formId },
     emailedCode.safeParse(code).data ?? code,
   );
   return ctx.db.transaction(async (tx) => {

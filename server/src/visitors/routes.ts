@@ -29,7 +29,7 @@ export const visitorsArea: Area = {
       return {};
     }),
     route(sendVisitorCode, async (ctx, { request, body }) => {
-      await mailVisitorCode(ctx, await requireLinkHolder(ctx, request), body.email);
+      await mailVisitorCode(ctx, await requireLinkHolder(ctx, request), body);
       return {};
     }),
     route(verifyVisitorCode, async (ctx, { request, body }) =>

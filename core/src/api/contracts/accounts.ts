@@ -8,6 +8,7 @@ import {
   count,
   done,
   email,
+  formId,
   id,
   plainLine,
   shortText,
@@ -76,7 +77,7 @@ export const startEmailSignIn = endpoint({
   method: 'POST',
   path: '/auth/email/start',
   access: 'public',
-  body: z.object({ email }),
+  body: z.object({ email, formId }),
   response: done,
 });
 
@@ -88,6 +89,8 @@ export const verifyEmailSignIn = endpoint({
   body: z.object({
     email,
     code: emailedCode,
+    /** Secret. It lets this form, and no other, give the code again if the reply is lost. */
+    formId,
     device: deviceLabel.optional(),
     /** From an Apple or Google sign-in that is waiting for this proof of the address. */
     linkToken: z.string().max(2048).optional(),

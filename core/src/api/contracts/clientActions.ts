@@ -1,16 +1,19 @@
 import * as z from 'zod/mini';
+import { MAX_GALLERY_ITEMS } from '../../rules/galleryLimits';
 import { endpoint } from './endpoint';
-import { bytes, count, done, id, time } from './miniFields';
+import { bytes, ciphertext, count, done, id, shortText, time } from './miniFields';
 import { ownerMarker } from './visitors';
-import { next, pageQuery } from './paging';
+import { next, pageOf, pageQuery } from './paging';
 
 export const MAX_ACTIONS_PER_CALL = 25;
-const MAX_SELECTED = 20_000;
 
 /** Room for 2,000 characters of any script. */
-export const commentBytes = bytes(12_100);
+const MAX_COMMENT_BYTES = 12_100;
+export const commentBytes = bytes(MAX_COMMENT_BYTES);
+const storedComment = ciphertext(MAX_COMMENT_BYTES);
 
-const chosenIds = z.array(id).check(z.minLength(1), z.maxLength(MAX_SELECTED));
+const photoIds = z.array(id).check(z.maxLength(MAX_GALLERY_ITEMS));
+const chosenIds = photoIds.check(z.minLength(1));
 
 const heart = { id, type: z.literal('heart'), on: z.boolean() };
 const comment = { id, type: z.literal('comment'), bodyEnc: commentBytes };
@@ -35,17 +38,17 @@ const clientAction = z.union([
 export const commentRow = z.object({
   id,
   photoId: id,
-  bodyEnc: z.string(),
+  bodyEnc: storedComment,
   /** The member who replied, or null for the client's own comment. */
-  repliedBy: z.nullable(z.string()),
+  repliedBy: z.nullable(shortText),
   createdAt: time,
   editedAt: z.nullable(time),
 });
 
 export const selectionRow = z.object({
   id,
-  photoIds: z.array(id),
-  bodyEnc: z.nullable(z.string()),
+  photoIds,
+  bodyEnc: z.nullable(storedComment),
   createdAt: time,
   reopenedAt: z.nullable(time),
 });
@@ -55,13 +58,13 @@ export const picks = z.object({
   /** Rises by one with each call that changes the picks, from any browser or from the studio. */
   revision: count,
   /** The ids of the photos. */
-  hearts: z.array(id),
-  comments: z.array(commentRow),
+  hearts: photoIds,
+  comments: pageOf(commentRow),
   /** The newest, then the one before it. */
-  selections: z.array(selectionRow),
+  selections: z.array(selectionRow).check(z.maxLength(2)),
 });
 
-const refusal = z.object({ id, code: z.string(), message: z.string() });
+const refusal = z.object({ id, code: shortText, message: shortText });
 
 export type ClientAction = z.infer<typeof clientAction>;
 export type PhotoAction = z.infer<typeof photoAction>;
@@ -89,7 +92,10 @@ export const sendClientActions = endpoint({
     actions: z.array(clientAction).check(z.minLength(1), z.maxLength(MAX_ACTIONS_PER_CALL)),
   }),
   maxBodyBytes: 2 * 1024 * 1024,
-  response: z.object({ revision: count, refused: z.array(refusal) }),
+  response: z.object({
+    revision: count,
+    refused: z.array(refusal).check(z.maxLength(MAX_ACTIONS_PER_CALL)),
+  }),
 });
 
 export const followOwnPicks = endpoint({

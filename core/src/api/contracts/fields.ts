@@ -7,7 +7,7 @@ export const time = new z.ZodNumberFormat(mini.time.def);
 export const count = new z.ZodNumberFormat(mini.count.def);
 export const email = new z.ZodString(mini.email.def);
 export const shortText = new z.ZodString(mini.shortText.def);
-export const { done, recordOf } = mini;
+export const { done, formId, recordOf } = mini;
 
 export const bytes = (maxBytes: number): z.ZodBase64 => new z.ZodBase64(mini.bytes(maxBytes).def);
 

@@ -4,6 +4,9 @@ import * as z from 'zod/mini';
 /** Lower case only: PostgreSQL would fold any other, and ciphertext is bound to the exact id. */
 export const id = z.uuid().check(z.lowercase());
 
+/** The same at every press of one form, so that a call which mails does so once. */
+export const formId = z.optional(id);
+
 /** Milliseconds since 1970, up to the year 9999. */
 export const time = z.int().check(z.gte(0), z.lte(253_402_300_799_999));
 

@@ -2,7 +2,18 @@ import * as z from 'zod';
 import { TARGET_TYPES } from '../../crypto/shareKeys';
 import { publicKeyBytes } from './accounts';
 import { endpoint } from './endpoint';
-import { byId, bytes, count, done, email, id, shortText, time, wrappedKeyBytes } from './fields';
+import {
+  byId,
+  bytes,
+  count,
+  done,
+  email,
+  formId,
+  id,
+  shortText,
+  time,
+  wrappedKeyBytes,
+} from './fields';
 import { next, pageOf, pageQuery } from './paging';
 import { MAX_RECIPIENTS } from './sharing';
 import { keyVersion } from './workspaces';
@@ -119,7 +130,7 @@ export const postInvitation = endpoint({
   method: 'POST',
   path: '/team/invitations',
   access: 'unlocked',
-  body: z.object({ email, sealedOffer: sealedList }),
+  body: z.object({ email, sealedOffer: sealedList, formId }),
   response: done,
 });
 

@@ -1,16 +1,28 @@
 import * as z from 'zod/mini';
 import { TARGET_TYPES } from '../../crypto/shareKeys';
+import { MAX_FOLDER_DEPTH } from '../../rules/depth';
+import { MAX_DETAILS_BYTES, MAX_SECTIONS } from '../../rules/galleryLimits';
 import { LAYOUTS } from '../../rules/galleryThemes';
 import { linkRights } from '../../rules/linkRights';
 import { endpoint } from './endpoint';
-import { count, done, email, id, plainLine, time } from './miniFields';
+import {
+  ciphertext,
+  count,
+  done,
+  email,
+  formId,
+  id,
+  plainLine,
+  shortText,
+  storedKey,
+  storedRecord,
+  time,
+} from './miniFields';
 import { renditionAddress, storedPictures } from './pictureFields';
 import { orUnreadable } from './unreadable';
 
 export const FIRST_PAGE_SIZE = 24;
 export const MAX_PAGE_SIZE = 500;
-
-const sealed = z.string();
 
 /** Case and surrounding spaces make no difference, since passcodes are read out and retyped. */
 export const passcode = plainLine(64).check(z.minLength(4, 'Use at least 4 characters.'));
@@ -18,18 +30,18 @@ export const passcode = plainLine(64).check(z.minLength(4, 'Use at least 4 chara
 export const visitorLabel = plainLine(60).check(z.minLength(1, 'Enter your name.'));
 
 /** A browser may hold anything under this name, and that must not keep a link from opening. */
-export const ownerMarker = z.nullable(z.string());
+export const ownerMarker = z.nullable(shortText);
 
-const visitor = z.object({ id, label: z.nullable(z.string()), email: z.nullable(z.string()) });
+const visitor = z.object({ id, label: z.nullable(shortText), email: z.nullable(shortText) });
 
-const granted = { id, nameEnc: sealed, grant: sealed };
+const granted = { id, nameEnc: storedRecord, grant: storedKey };
 
 const sharedFile = z.object({
   ...granted,
   kind: z.literal('file'),
   /** In a gallery it lasts through swaps. Elsewhere it is the file's id. */
   photoId: id,
-  mimeType: z.string(),
+  mimeType: shortText,
   sizeBytes: count,
   /** Only the variants that this link is served. */
   pictures: storedPictures,
@@ -42,20 +54,22 @@ const sharedFolder = z.object({ ...granted, kind: z.literal('folder'), itemCount
 
 const listing = z.object({
   /** From the shared folder down to the listed one. Empty at the top of any other link. */
-  path: z.array(z.object(granted)),
+  path: z.array(z.object(granted)).check(z.maxLength(MAX_FOLDER_DEPTH)),
   total: count,
   /** Of the files directly in this listing. */
   totalBytes: count,
   /** Differs once an item on any page has come, gone or changed. */
-  edition: z.string(),
-  items: z.array(orUnreadable(z.union([sharedFile, sharedFolder]), ['id'])),
+  edition: shortText,
+  items: z
+    .array(orUnreadable(z.union([sharedFile, sharedFolder]), ['id']))
+    .check(z.maxLength(MAX_PAGE_SIZE)),
 });
 
 const section = z.object({
   id,
   count,
-  nameEnc: z.nullable(sealed),
-  grant: z.nullable(sealed),
+  nameEnc: z.nullable(storedRecord),
+  grant: z.nullable(storedKey),
   /** In a gallery that is still as release 1.0 stored it, which of the title's names is this one's. */
   nameIndex: z.nullable(count),
 });
@@ -64,28 +78,33 @@ const opening = z.object({
   shareId: id,
   targetType: z.enum(TARGET_TYPES),
   targetId: id,
-  linkedShareKey: sealed,
+  linkedShareKey: storedKey,
   allowDownload: z.boolean(),
   rights: linkRights,
   expiresAt: z.nullable(time),
-  senderName: z.string(),
+  senderName: shortText,
   visitor,
   /** The marker is that of the studio which sent the link. */
   isOwner: z.boolean(),
   brand: z.nullable(
-    z.object({ ownerId: id, wrappedKey: sealed, nameEnc: sealed, logoFileId: z.nullable(id) }),
+    z.object({
+      ownerId: id,
+      wrappedKey: storedKey,
+      nameEnc: storedRecord,
+      logoFileId: z.nullable(id),
+    }),
   ),
   gallery: z.nullable(
     z.object({
-      grant: sealed,
-      titleEnc: sealed,
+      grant: storedKey,
+      titleEnc: ciphertext(MAX_DETAILS_BYTES),
       // With a later release's layout or theme, the photos still show in one of ours.
       layout: z.catch(z.enum(LAYOUTS), 'grid'),
       theme: count,
       /** Rises with each edit. */
       version: count,
       cover: z.nullable(sharedFile),
-      sections: z.array(section),
+      sections: z.array(section).check(z.maxLength(MAX_SECTIONS)),
       selectionMin: z.nullable(count),
       selectionMax: z.nullable(count),
       publishedAt: z.nullable(time),
@@ -124,7 +143,7 @@ export const sendVisitorCode = endpoint({
   method: 'POST',
   path: '/visit/email/start',
   access: 'link',
-  body: z.object({ email }),
+  body: z.object({ email, formId }),
   response: done,
 });
 
@@ -133,7 +152,7 @@ export const verifyVisitorCode = endpoint({
   method: 'POST',
   path: '/visit/email/verify',
   access: 'link',
-  body: z.object({ email, code: z.string().check(z.maxLength(64)) }),
+  body: z.object({ email, code: z.string().check(z.maxLength(64)), formId }),
   response: visitor,
 });
 

@@ -12,6 +12,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { errorMessage } from '../../components/feedback/errorMessage';
 import { toast } from '../../components/feedback/toast';
 import { FormTextField } from '../../components/form/TextField';
+import { useSubmit } from '../../components/form/useSubmit';
 import { Sheet } from '../../components/sheet/Sheet';
 import { i18n } from '../../locales/i18n';
 import { useAccount } from '../../state/accounts/useAccount';
@@ -49,16 +50,21 @@ export function InviteSheet({
   const { field, fieldState } = useController({ control, name: 'access' });
   const newWorkspace = useNewWorkspace((id) => field.onChange({ [id]: 'editor' }));
 
-  const submit = handleSubmit(async (values) => {
-    try {
-      await inviteTeammate(account, values.email, values.access);
-    } catch (error) {
-      return setError('email', { message: errorMessage(error) });
-    }
-    await queryClient.invalidateQueries({ queryKey: teamKey });
-    toast.success(t('invite.sent', { email: values.email }));
-    onClose();
-  });
+  const sending = useSubmit(
+    async (values: z.output<typeof invitation>, seed) => {
+      await inviteTeammate(account, values.email, values.access, seed);
+      await queryClient.invalidateQueries({ queryKey: teamKey });
+      toast.success(t('invite.sent', { email: values.email }));
+      onClose();
+    },
+    { onError: (error) => setError('email', { message: errorMessage(error) }) },
+  );
+  const submit = handleSubmit(sending.submit);
+
+  function clear(): void {
+    reset(undefined, { keepDirtyValues: false });
+    sending.reset();
+  }
 
   return (
     <Sheet
@@ -66,8 +72,8 @@ export function InviteSheet({
       title={t('invite.title')}
       dirty={formState.isDirty}
       onClose={onClose}
-      onClosed={() => reset(undefined, { keepDirtyValues: false })}
-      footer={<Button label={t('invite.send')} busy={formState.isSubmitting} onPress={submit} />}
+      onClosed={clear}
+      footer={<Button label={t('invite.send')} busy={sending.isPending} onPress={submit} />}
     >
       <NameBanner />
       <FormTextField

@@ -15,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { toast } from '../../components/feedback/toast';
+import { useSubmit } from '../../components/form/useSubmit';
 import { confirm } from '../../components/sheet/ask';
 import { formatDate } from '../../locales/format';
 import type { ScreenProps } from '../../navigation/types';
@@ -27,16 +28,17 @@ import { useRemove, useWithdrawal } from './useRemoval';
 
 function InvitedPage({ teammate }: { teammate: Invited }): ReactNode {
   const { t } = useTranslation('team');
-  const change = useTeamChange();
+  const account = useAccount();
   const withdrawal = useWithdrawal(teammate);
   const { email, access, expired, expiresAt } = teammate;
-  const resend = (): void =>
-    change.mutate((account) =>
-      inviteTeammate(account, email, access).then(() => toast.success(t('invite.sent', { email }))),
-    );
+  const resend = useSubmit((_: void, seed) => inviteTeammate(account, email, access, seed), {
+    resetOnSuccess: true,
+    onSuccess: () => toast.success(t('invite.sent', { email })),
+    onError: toast.error,
+  });
   const footer = (
     <>
-      <Button label={t('invite.resend')} busy={change.isPending} onPress={resend} />
+      <Button label={t('invite.resend')} busy={resend.isPending} onPress={resend.submit} />
       <Button variant="dangerPlain" label={t('withdrawal.action')} {...withdrawal} />
     </>
   );

@@ -11,6 +11,7 @@ import {
   type Provider,
 } from '@glassine/core/api/contracts/accountsIdentity';
 import { isApiError, offline } from '@glassine/core/api/errors';
+import { idFrom, type FormSeed } from '@glassine/core/crypto/formSeed';
 import { ignoreFailure } from '@glassine/core/pacing';
 import {
   formatAwaitedCode,
@@ -66,27 +67,28 @@ export function useProviders(): Provider[] {
   return PROVIDERS.filter((provider) => data?.providers.includes(provider));
 }
 
-export function useSendCode(): UseMutationResult<unknown, Error, string> {
+export function useSendCode(): (email: string, seed: FormSeed) => Promise<unknown> {
   const session = useSession();
-  return useMutation({
-    mutationFn: (email) =>
-      session.api().call(startEmailSignIn, { body: { email } }).catch(unreachableAsOffline),
-  });
+  return (email, seed) =>
+    session
+      .api()
+      .call(startEmailSignIn, { body: { email, formId: idFrom(seed, 'form') } })
+      .catch(unreachableAsOffline);
 }
 
-export function useVerifyCode(awaited: AwaitedCode): UseMutationResult<void, Error, string> {
+export function useVerifyCode(
+  awaited: AwaitedCode,
+): (code: string, seed: FormSeed) => Promise<void> {
   const session = useSession();
   const device = useDeviceLabel();
   const rememberCode = useRememberCode();
-  return useMutation({
-    async mutationFn(code) {
-      const body = { ...awaited, code, device };
-      const verified = session.api().call(verifyEmailSignIn, { body });
-      const signedIn = await verified.catch(unreachableAsOffline);
-      rememberCode(null);
-      await session.signIn(signedIn);
-    },
-  });
+  return async (code, seed) => {
+    const body = { ...awaited, code, device, formId: idFrom(seed, 'form') };
+    const verified = session.api().call(verifyEmailSignIn, { body });
+    const signedIn = await verified.catch(unreachableAsOffline);
+    rememberCode(null);
+    await session.signIn(signedIn);
+  };
 }
 
 export function useProviderSignIn(

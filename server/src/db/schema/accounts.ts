@@ -64,6 +64,10 @@ export const emailedCodes = pgTable(
     expiresAt: instant().notNull(),
     failures: integer().notNull().default(0),
     lockedUntil: instant(),
+    /** The form that asked for it. */
+    formId: uuid(),
+    /** A hash of the id of the form that has used it. */
+    usedBy: text(),
   },
   (table) => [primaryKey({ columns: [table.scope, table.email] }), index().on(table.expiresAt)],
 );

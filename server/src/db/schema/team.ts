@@ -13,6 +13,8 @@ export const teammates = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     email: text().notNull(),
     tokenHash: text().notNull().unique(),
+    /** The form that last sent the invitation. */
+    formId: uuid(),
     /** The workspaces and roles on offer, which only the owner can read or write. */
     sealedOffer: bytea().notNull(),
     memberId: uuid().references(() => users.id, { onDelete: 'cascade' }),

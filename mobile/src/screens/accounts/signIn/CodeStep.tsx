@@ -6,6 +6,7 @@ import { Button } from '../../../components/controls/Button';
 import { errorMessage } from '../../../components/feedback/errorMessage';
 import { toast } from '../../../components/feedback/toast';
 import { CodeInput } from '../../../components/form/CodeInput';
+import { useSubmit } from '../../../components/form/useSubmit';
 import { useRememberCode, useSendCode, useVerifyCode } from '../../../state/accounts/useSignIn';
 import { GateStep } from '../GateStep';
 
@@ -16,23 +17,22 @@ export function CodeStep({ awaited, onBack }: { awaited: AwaitedCode; onBack(): 
   const { t } = useTranslation(['accounts', 'common']);
   const [code, setCode] = useState('');
   const rememberCode = useRememberCode();
-  const verify = useVerifyCode(awaited);
-  const sendCode = useSendCode();
-
-  function check(typed: string): void {
-    verify.mutate(typed, { onError: (error) => setCode(mayRetry(error) ? typed : '') });
-  }
+  const verify = useSubmit(useVerifyCode(awaited), {
+    onError: (error) => mayRetry(error) || setCode(''),
+  });
+  const sendCode = useSubmit(useSendCode(), {
+    resetOnSuccess: true,
+    onSuccess() {
+      rememberCode(awaited);
+      toast.success(t('code.resent'));
+    },
+    onError: toast.error,
+  });
 
   function resend(): void {
     verify.reset();
     setCode('');
-    sendCode.mutate(awaited.email, {
-      onSuccess() {
-        rememberCode(awaited);
-        toast.success(t('code.resent'));
-      },
-      onError: (error) => toast.error(error),
-    });
+    void sendCode.submit(awaited.email);
   }
 
   return (
@@ -45,12 +45,12 @@ export function CodeStep({ awaited, onBack }: { awaited: AwaitedCode; onBack(): 
         label={t('code.label')}
         value={code}
         onChange={setCode}
-        onComplete={check}
+        onComplete={verify.submit}
         hint={verify.isPending ? t('code.checking') : undefined}
         error={verify.error ? errorMessage(verify.error) : undefined}
       />
       {mayRetry(verify.error) && code === verify.variables && (
-        <Button label={t('common:tryAgain')} onPress={() => check(code)} />
+        <Button label={t('common:tryAgain')} onPress={() => verify.submit(code)} />
       )}
       <Button variant="plain" label={t('code.resend')} busy={sendCode.isPending} onPress={resend} />
     </GateStep>

@@ -1,5 +1,4 @@
 import { startEmailSignIn } from '@glassine/core/api/contracts/accounts';
-import { ignoreFailure } from '@glassine/core/pacing';
 import type { AwaitedCode } from '@glassine/core/rules/awaitedCode';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { errorMessage } from '../../../components/feedback/errorMessage';
 import { FormTextField } from '../../../components/form/TextField';
+import { useSubmit } from '../../../components/form/useSubmit';
 import { useSendCode } from '../../../state/accounts/useSignIn';
 import { emailInput } from '../emailInput';
 import { GateStep } from '../GateStep';
@@ -20,16 +20,12 @@ interface Props {
 
 export function EmailStep({ initialEmail, onSent, onBack }: Props): ReactNode {
   const { t } = useTranslation('accounts');
-  const sendCode = useSendCode();
-  const { control, handleSubmit, formState } = useForm({
+  const sendCode = useSubmit(useSendCode(), { onSuccess: (_, email) => onSent({ email }) });
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(startEmailSignIn.body),
     defaultValues: { email: initialEmail },
   });
-  const send = handleSubmit(({ email }) =>
-    sendCode.mutateAsync(email).then(() => onSent({ email }), ignoreFailure),
-  );
-  // The form knows of a press before the mutation does, and a second code would void the first.
-  const submit = (): unknown => formState.isSubmitting || send();
+  const submit = handleSubmit(({ email }) => sendCode.submit(email));
 
   return (
     <GateStep title={t('email.title')} message={t('email.message')} onBack={onBack}>
@@ -43,9 +39,9 @@ export function EmailStep({ initialEmail, onSent, onBack }: Props): ReactNode {
         autoFocus
         autoComplete="email"
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={() => void submit()}
       />
-      <Button label={t('email.send')} busy={formState.isSubmitting} onPress={submit} />
+      <Button label={t('email.send')} busy={sendCode.isPending} onPress={submit} />
     </GateStep>
   );
 }
