@@ -13,6 +13,7 @@ const NO_CHANGES = { folders: [], files: [], purgedIds: [], cursor: 'saved', cha
 const UNUSED = {
   isEnded: false,
   keptName: null,
+  guestLinkId: null,
   exposedAt: null,
   revokedAt: null,
   replacedById: null,

@@ -1,5 +1,6 @@
 import { accountsArea } from './accounts/routes';
 import { activityArea } from './activity/routes';
+import { audiencesArea } from './audiences/routes';
 import { brandArea } from './brand/routes';
 import { galleriesArea } from './galleries/routes';
 import { libraryArea } from './library/routes';
@@ -30,6 +31,7 @@ export const areas: Record<string, Area> = {
   sharing: sharingArea,
   galleries: galleriesArea,
   visitors: visitorsArea,
+  audiences: audiencesArea,
   brand: brandArea,
   signatures: signaturesArea,
   activity: activityArea,

@@ -16,5 +16,8 @@ export const grant = wrappedKey('grant');
 /** The share key under a link key, bound to the link's id. */
 export const linkedShareKey = wrappedKey('linked share key');
 
+/** A guests' link's secret under the share key of a client's link, bound to the guests' link. */
+export const guestLinkSecret = wrappedKey('guest link secret');
+
 /** Under the workspace key, bound to the link and its target, so that editors can copy it again. */
 export const storedLinkSecret = wrappedKey('link secret');

@@ -13,12 +13,14 @@ export const ACTIVITY_KINDS = [
   'signatureDeclined',
   'filesReceived',
   'dropRefused',
+  'guestHearts',
 ] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
 /** A kind with no topic is only listed: it is never unread and tells nobody. */
 export const TOPIC_OF: Record<ActivityKind, Topic | null> = {
   heart: 'hearts',
+  guestHearts: 'hearts',
   comment: 'comments',
   selection: 'selections',
   galleryOpened: null,

@@ -83,6 +83,14 @@ export const RIGHTS_OF: Record<Audience, Required<LinkRights>> = {
 export const isForGuests = ({ audience }: Pick<LinkRights, 'audience'>): boolean =>
   audience === 'guests';
 
+/** Such a link must not be able to read the names of the sections that it does not see. */
+export const mayLackSections = (rights: Partial<LinkRights> = {}): boolean =>
+  Boolean(rights.sectionIds) || isForGuests(rights);
+
+/** Whether a link's page may hand out another link. Proofs must not lead to clean pictures. */
+export const mayHandOut = (rights: LinkRights, other: LinkRights): boolean =>
+  !isForGuests(rights) && isForGuests(other) && (!rights.watermark || other.watermark === true);
+
 export type Permission =
   | 'hearts'
   | 'comments'

@@ -52,7 +52,7 @@ export async function prepareLink(
   };
 }
 
-async function fetchAddress(
+export async function fetchAddress(
   { api, primitives }: Account,
   { keyring }: Workspace,
   linkId: string,

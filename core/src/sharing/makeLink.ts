@@ -10,9 +10,12 @@ import { givenRights, STANDARD_RIGHTS } from '../rules/linkRights';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { prepareLink } from './linkSecrets';
+import { sealLinkName } from './linkStatus';
 import { sendGrants } from './sendGrants';
-import { prepareShare, type Target } from './shares';
+import { prepareShare, type Share, type Target } from './shares';
 import { itemsInside } from './targetItems';
+
+export type NamedSettings = LinkSettings & { name?: string };
 
 export interface MadeLink {
   linkId: string;
@@ -25,8 +28,8 @@ export interface MadeLink {
  */
 export async function issueLink(
   open: OpenWorkspace,
-  target: Target,
-  store: (keys: NewLinkKeys) => Promise<unknown>,
+  { name, ...target }: Target & { name?: string },
+  store: (keys: NewLinkKeys, share: Share) => Promise<unknown>,
   formSeed = newSeed(open.account.primitives),
 ): Promise<MadeLink> {
   const { account } = open;
@@ -38,7 +41,8 @@ export async function issueLink(
     await account.api.call(createShare, { params: { id: workspace.id }, body: row });
     await sendGrants(account, share, await itemsInside({ account, workspace, library }, target));
     const link = await prepareLink(account, workspace, share, seed);
-    await store(link.row);
+    const sealedName = await sealLinkName(account.primitives, workspace.keyring, link.row.id, name);
+    await store({ ...link.row, sealedName }, share);
     return { linkId: link.row.id, url: link.url };
   });
 }
@@ -46,22 +50,22 @@ export async function issueLink(
 export async function makeLink(
   open: OpenWorkspace,
   target: Target,
-  settings: LinkSettings,
+  { name, ...settings }: NamedSettings,
   seed = newSeed(open.account.primitives),
 ): Promise<MadeLink> {
   const { api } = open.account;
   let isRevoked = false;
 
-  async function bringUpToDate(id: string): Promise<void> {
+  async function bringUpToDate({ id, sealedName }: NewLinkKeys): Promise<void> {
     const rights = { ...STANDARD_RIGHTS, ...givenRights(settings) };
-    await api.call(changeLink, { params: { id }, body: { ...settings, rights } });
+    await api.call(changeLink, { params: { id }, body: { ...settings, rights, sealedName } });
     await open.rows.sync();
     isRevoked = Boolean(open.rows.get('links', id)?.revokedAt);
   }
 
   const store = (keys: NewLinkKeys): Promise<unknown> =>
-    api.call(createLink, { body: { ...keys, ...settings }, ifTaken: () => bringUpToDate(keys.id) });
+    api.call(createLink, { body: { ...keys, ...settings }, ifTaken: () => bringUpToDate(keys) });
   const sectionIds = settings.rights?.sectionIds;
-  const link = await issueLink(open, { ...target, sectionIds }, store, seed);
-  return isRevoked ? makeLink(open, target, settings, nextSeed(seed)) : link;
+  const link = await issueLink(open, { ...target, sectionIds, name }, store, seed);
+  return isRevoked ? makeLink(open, target, { ...settings, name }, nextSeed(seed)) : link;
 }

@@ -8,6 +8,7 @@ import {
   publicRows,
   teamRows,
 } from '../../../dev/testing/access/accountRows';
+import { audienceRows } from '../../../dev/testing/access/audienceRows';
 import { crossings } from '../../../dev/testing/access/crossings';
 import {
   dropRows,
@@ -44,7 +45,7 @@ for (const provider of PROVIDERS) table.push(...(await providerRows(studio, loop
 for (const rowsOf of [
   [publicRows, accountRows, teamRows],
   [libraryRows, uploadRows, requestRows, dropRows],
-  [linkRows, galleryRows, activityRows, visitorRows],
+  [linkRows, galleryRows, activityRows, visitorRows, audienceRows],
   [newSignatureRows, waitingSignatureRows, endedSignatureRows],
 ].flat()) {
   table.push(...(await rowsOf(studio)));

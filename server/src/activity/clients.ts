@@ -5,7 +5,7 @@ import {
 } from '@glassine/core/api/contracts/activity';
 import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { notFound } from '@glassine/core/api/errors';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { isAnyOf, type Database } from '../db/database';
 import { LONG_PAGE, readPage } from '../db/paging';
 import { activityEntries, clientActions as actions } from '../db/schema/activity';
@@ -43,7 +43,7 @@ type Counted = Omit<GalleryClient, 'label' | 'selection'> & {
   selectionId: string | null;
 };
 
-/** In the order that they first came, so that two of one name keep their numbers. */
+/** In the order that they first came, so that two of one name keep their numbers. Guests are none. */
 export async function findClients(
   db: Database,
   userId: string,
@@ -51,6 +51,10 @@ export async function findClients(
   query: { after?: string; ids?: string },
 ): Promise<{ clients: GalleryClient[]; next: string | null }> {
   const isAsked = query.ids ? isAnyOf(visitors.id, query.ids.split(',')) : undefined;
+  const asClients = db
+    .select({ id: actions.visitorId })
+    .from(actions)
+    .where(and(eq(actions.galleryId, galleryId), not(actions.isGuest)));
   const order = {
     by: { column: visitors.createdAt, of: (row: { createdAt: number }) => row.createdAt },
     id: visitors.id,
@@ -69,7 +73,7 @@ export async function findClients(
       })
       .from(actions)
       .innerJoin(visitors, eq(visitors.id, actions.visitorId))
-      .where(and(eq(actions.galleryId, galleryId), isAsked, slice.where))
+      .where(and(inArray(visitors.id, asClients), isAsked, slice.where))
       .groupBy(visitors.id)
       .orderBy(...slice.orderBy)
       .limit(slice.limit),
@@ -96,15 +100,19 @@ export async function readThreads(
   const [comments, first] = await Promise.all([
     readComments(db, onPhoto, after),
     db
-      .select({ visitorId: actions.visitorId, of: sql`count(*) over ()`.mapWith(Number) })
+      .select({
+        visitorId: actions.visitorId,
+        isGuest: actions.isGuest,
+        of: sql`count(*) over ()`.mapWith(Number),
+      })
       .from(actions)
       .where(and(onPhoto, eq(actions.type, 'heart')))
-      .orderBy(actions.sequence)
+      .orderBy(actions.isGuest, actions.sequence)
       .limit(MOST_NAMED_HEARTS),
   ]);
   return {
     ...comments,
-    heartedBy: first.map((heart) => heart.visitorId),
+    heartedBy: first.filter((heart) => !heart.isGuest).map((heart) => heart.visitorId),
     hearts: first[0]?.of ?? 0,
   };
 }

@@ -1,4 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
+import { recountFor } from '../audiences/guestHearts';
+import { mergeHiders } from '../audiences/hiding';
 import type { Database } from '../db/database';
 import { activityEntries, clientActions } from '../db/schema/activity';
 import { actionsBy, nextRevision } from './picks';
@@ -28,4 +30,6 @@ export async function mergeActivity(tx: Database, fromId: string, intoId: string
     .where(eq(activityEntries.visitorId, fromId))
     .returning();
   if (moved) await announceChange(tx, moved.workspaceId, moved.subjectId);
+  await mergeHiders(tx, fromId, intoId);
+  await recountFor(tx, intoId);
 }

@@ -2,6 +2,7 @@ import type { ActivityKind } from '@glassine/core/rules/activityKinds';
 import type { LinkOpen } from '@glassine/core/api/contracts/activity';
 import { notFound } from '@glassine/core/api/errors';
 import { MINUTE } from '@glassine/core/clock';
+import { isForGuests } from '@glassine/core/rules/linkRights';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
@@ -41,7 +42,8 @@ export async function saveOpen(ctx: Context, visit: Visit, marker: string | null
     const { id } = onlyRow(await tx.insert(linkOpens).values(open).returning());
     await announceLink(tx, linkId);
     const kind = FEED_KIND[visit.targetType];
-    if (isOwnerOpen || !kind) return;
+    // A crowd's opens would bury the feed. The link's own screen lists them.
+    if (isOwnerOpen || !kind || isForGuests(visit.rights)) return;
     const subjectId = kind === 'galleryOpened' ? visit.targetId : linkId;
     await recordActivity(ctx, tx, {
       id,
@@ -49,6 +51,7 @@ export async function saveOpen(ctx: Context, visit: Visit, marker: string | null
       workspaceId,
       subjectId,
       visitorId: visitor.id,
+      linkId,
       actor: nameOf(visitor),
     });
   });

@@ -5,7 +5,9 @@ import type {
   Refusal,
 } from '@glassine/core/api/contracts/clientActions';
 import { MINUTE } from '@glassine/core/clock';
+import { isForGuests } from '@glassine/core/rules/linkRights';
 import { and, eq } from 'drizzle-orm';
+import { askToCount } from '../audiences/guestHearts';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { appliedActions } from '../db/schema/activity';
@@ -83,6 +85,7 @@ export async function receiveActions(
     }
     // A refusal means that their page is behind, as when a photo has been deleted.
     if (refused.length > 0) await publish(tx, `visitor:${visit.visitor.id}`, { kind: 'gallery' });
+    if (isForGuests(visit.rights)) await askToCount(ctx, tx, visit.linkId);
     return { revision, refused };
   });
 }

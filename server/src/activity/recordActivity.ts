@@ -24,6 +24,7 @@ export interface Happening {
   actor: string;
   count?: number;
   visitorId?: string | null;
+  linkId?: string;
   privateTo?: string | null;
   /** The action or open behind it. It counts as unread by itself, and names a new entry. */
   id?: string;
@@ -34,7 +35,7 @@ async function extendRun(
   happening: Happening,
   now: number,
 ): Promise<Entry | undefined> {
-  const { kind, subjectId, visitorId, count = 1 } = happening;
+  const { kind, subjectId, visitorId, linkId, count = 1 } = happening;
   // Files finish side by side, and each would otherwise start a run of its own.
   await takeTurn(tx, subjectId + visitorId);
   const run = tx
@@ -44,6 +45,7 @@ async function extendRun(
       and(
         visitorId ? eq(entries.visitorId, visitorId) : isNull(entries.visitorId),
         eq(entries.subjectId, subjectId),
+        linkId ? eq(entries.linkId, linkId) : undefined,
         eq(entries.kind, kind),
         gt(entries.updatedAt, now - RUN_GAP_MS),
       ),
@@ -84,13 +86,13 @@ export async function announceEntries(tx: Database, which: SQL | undefined): Pro
   );
 }
 
-/** Writes the feed, the unread marks and the notifications in the caller's transaction. */
-export async function recordActivity(
+/** Marks an entry's new items unread for each member who may see it, and notifies them. */
+export async function tellMembers(
   ctx: Context,
   tx: Database,
-  happening: Happening,
-): Promise<Entry> {
-  const entry = await saveEntry(tx, happening, ctx.clock.now());
+  entry: Entry,
+  itemIds: string[],
+): Promise<void> {
   const { id: entryId, kind: entryKind, workspaceId, subjectId } = entry;
   const members = await tx
     .select({ userId: memberships.userId })
@@ -101,9 +103,11 @@ export async function recordActivity(
   const userIds = members.map(({ userId }) => userId);
 
   if (TOPIC_OF[entryKind] && userIds.length > 0) {
-    const itemId = happening.id ?? entryId;
-    const marks = userIds.map((userId) => ({ userId, itemId, entryId }));
-    await tx.insert(unreadActivity).values(marks).onConflictDoNothing();
+    await tx.execute(sql`
+      insert into ${unreadActivity} (user_id, item_id, entry_id)
+      select user_id, item_id, ${entryId}
+      from unnest(${sql.param(userIds)}::uuid[]) user_id, unnest(${sql.param(itemIds)}::uuid[]) item_id
+      on conflict do nothing`);
     await notifyMembers(ctx, tx, entry, userIds);
   }
   await announceWithNews(tx, [entry]);
@@ -116,6 +120,16 @@ export async function recordActivity(
       subjectId,
     });
   }
+}
+
+/** Writes the feed, the unread marks and the notifications in the caller's transaction. */
+export async function recordActivity(
+  ctx: Context,
+  tx: Database,
+  happening: Happening,
+): Promise<Entry> {
+  const entry = await saveEntry(tx, happening, ctx.clock.now());
+  await tellMembers(ctx, tx, entry, [happening.id ?? entry.id]);
   return entry;
 }
 

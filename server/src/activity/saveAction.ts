@@ -1,4 +1,5 @@
 import type { PhotoAction } from '@glassine/core/api/contracts/clientActions';
+import { isForGuests } from '@glassine/core/rules/linkRights';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -36,15 +37,18 @@ const filesOfPhotos = (galleryId: string, photoIds: string[]): SQL => sql`array(
 
 async function add(ctx: Context, tx: Database, visit: Visit, addition: Addition): Promise<void> {
   const { workspaceId, targetId: galleryId, linkId, visitor } = visit;
-  const entry = await recordActivity(ctx, tx, {
+  const isGuest = isForGuests(visit.rights);
+  const happening = {
     id: addition.id,
     kind: addition.type,
     count: addition.photoIds?.length,
     workspaceId,
     subjectId: galleryId,
     visitorId: visitor.id,
+    linkId,
     actor: nameOf(visitor),
-  });
+  };
+  const entry = isGuest ? undefined : await recordActivity(ctx, tx, happening);
   await tx.insert(actions).values({
     ...addition,
     fileId: addition.photoId && fileOfPhoto(galleryId, addition.photoId),
@@ -53,23 +57,25 @@ async function add(ctx: Context, tx: Database, visit: Visit, addition: Addition)
     linkId,
     visitorId: visitor.id,
     clientLabel: nameOf(visitor),
-    entryId: entry.id,
-    createdAt: entry.updatedAt,
+    isGuest,
+    entryId: entry?.id,
+    createdAt: entry?.updatedAt ?? ctx.clock.now(),
   });
 }
 
 /** Deletes hearts or comments, with their share of the feed and of the unread counts. */
 export async function withdraw(tx: Database, which: SQL | undefined): Promise<void> {
-  for (const { id, entryId } of await tx.delete(actions).where(which).returning()) {
+  for (const { id, entryId, isGuest } of await tx.delete(actions).where(which).returning()) {
     if (!entryId) continue;
+    await tx
+      .delete(unreadActivity)
+      .where(and(eq(unreadActivity.entryId, entryId), eq(unreadActivity.itemId, id)));
+    if (isGuest) continue;
     // An empty entry stays, hidden, so that hearting again does not sound again.
     await tx
       .update(entries)
       .set({ count: sql`${entries.count} - 1` })
       .where(eq(entries.id, entryId));
-    await tx
-      .delete(unreadActivity)
-      .where(and(eq(unreadActivity.entryId, entryId), eq(unreadActivity.itemId, id)));
     await announceEntries(tx, eq(entries.id, entryId));
   }
 }

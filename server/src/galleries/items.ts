@@ -2,6 +2,7 @@ import type { SealedContents } from '@glassine/core/api/contracts/galleries';
 import { ApiError } from '@glassine/core/api/errors';
 import { alreadyInGallery } from '@glassine/core/galleries/arrangement';
 import { and, eq, isNull, not, sql } from 'drizzle-orm';
+import { keepHidden } from '../audiences/hiding';
 import { isAnyOf, type Database } from '../db/database';
 import { galleries, galleryItems, gallerySections } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
@@ -48,6 +49,7 @@ export async function writeItems(
   ) with ordinality as given (id, file_id, section_id, place)`;
 
   const swappedIds = await findSwaps(tx, galleryId, photoIds, fileIds);
+  await keepHidden(tx, galleryId, given);
   await writeSections(tx, galleryId, lists);
   await tx
     .delete(galleryItems)

@@ -45,9 +45,9 @@ async function composePush(
     .leftJoin(visitors, eq(visitors.id, entries.visitorId))
     .where(and(eq(entries.id, entryId), gt(entries.count, 0)));
   if (!found) return null;
-  const { kind, count, workspaceId, subjectId } = found.entry;
+  const { kind, workspaceId, subjectId } = found.entry;
   return {
-    ...describe({ kind, count, actor: found.actor }),
+    ...describe({ ...found.entry, actor: found.actor }),
     tag: entryId,
     silent: sentAt !== null,
     badge: await countUnread(tx, userId),

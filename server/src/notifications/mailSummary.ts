@@ -23,6 +23,7 @@ interface Deed {
   visitorId: string | null;
   actor: string;
   count: number;
+  people: number;
 }
 
 /** What is still unread and has been in no summary. Taking it marks it as mailed. */

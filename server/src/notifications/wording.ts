@@ -5,6 +5,7 @@ const several = (count: number, thing: string): string =>
 
 const WORDING: Record<ActivityKind, [title: string, deed: (count: number) => string]> = {
   heart: ['New favourites', (count) => `hearted ${several(count, 'photo')}`],
+  guestHearts: ['Guests’ favourites', (count) => `hearted ${several(count, 'photo')}`],
   comment: [
     'New comment',
     (count) => (count === 1 ? 'commented on a photo' : `left ${several(count, 'comment')}`),
@@ -30,11 +31,14 @@ export function describe({
   kind,
   actor,
   count,
+  people,
 }: {
   kind: ActivityKind;
   actor: string;
   count: number;
+  people: number;
 }): { title: string; body: string } {
   const [title, deed] = WORDING[kind];
-  return { title, body: `${actor || 'A client'} ${deed(count)}` };
+  const guests = people === 1 ? 'A guest' : several(people, 'guest');
+  return { title, body: `${kind === 'guestHearts' ? guests : actor || 'A client'} ${deed(count)}` };
 }

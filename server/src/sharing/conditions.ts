@@ -1,6 +1,18 @@
 import { DELIVERY_TYPES } from '@glassine/core/api/contracts/sharing';
 import type { TargetType } from '@glassine/core/crypto/shareKeys';
-import { and, eq, gt, inArray, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  or,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
+import { guestLinks } from '../db/schema/audiences';
 import { galleryItems } from '../db/schema/galleries';
 import { folders } from '../db/schema/library';
 import { shareLinks, shares } from '../db/schema/sharing';
@@ -22,6 +34,9 @@ export const hasAllSections = sql<boolean>`${shareLinks.rights} ->> 'sectionIds'
 
 export const isWorking = (now: number): Condition =>
   and(isNull(shareLinks.revokedAt), hasNotExpired(now));
+
+export const isAttachedTo = (linkId: string | Column): Condition =>
+  and(eq(guestLinks.linkId, linkId), isNotNull(guestLinks.secretEnc));
 
 /** Only such a share is given new keys. If an expired link is extended, they become owed. */
 export const hasWorkingLink = (now: number): SQL =>

@@ -4,11 +4,12 @@ import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { SHORT_PAGE, readPage, type Slice } from '../db/paging';
+import { guestLinks } from '../db/schema/audiences';
 import { shareLinks, shares } from '../db/schema/sharing';
 import { linkDownloads, linkOpens, visitors } from '../db/schema/visitors';
 import type { Reader, RowSource } from '../sync/rowSource';
 import { requireLink } from './access';
-import { hasEnded, isDelivery } from './conditions';
+import { hasEnded, isAttachedTo, isDelivery } from './conditions';
 
 const isClientOpen = not(linkOpens.isOwnerOpen);
 
@@ -40,6 +41,8 @@ function findLinks(ctx: Context, { workspaceId }: Reader, slice: Slice): Promise
       firstTargetId: sql<string>`${shares.targetIds}[1]`,
       targetCount: sql<number>`cardinality(${shares.targetIds})`,
       hasPasscode: sql<boolean>`${shareLinks.passcodeHash} is not null`,
+      guestLinkId: sql<string | null>`(
+        select ${guestLinks.guestLinkId} from ${guestLinks} where ${isAttachedTo(shareLinks.id)})`,
       isEnded: hasEnded,
       keptName: shares.keptName,
       lastOpenedAt: lastOpen.openedAt,

@@ -1,19 +1,21 @@
 import { ApiError, notFound } from '@glassine/core/api/errors';
 import {
   PREVIEW_LINK_MS,
-  type LinkSettings,
+  type LinkChange,
   type NewLink,
   type NewLinkKeys,
   type WrappedShare,
 } from '@glassine/core/api/contracts/sharing';
-import { givenRights, STANDARD_RIGHTS } from '@glassine/core/rules/linkRights';
+import { givenRights, mayLackSections, RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
+import { guestLinks } from '../db/schema/audiences';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { requireSealedNames } from '../galleries/items';
 import { spend } from '../limits/rateLimit';
+import { holdCurrentKey } from '../workspaces/workspaceLock';
 import {
   requireDeliveryLink,
   requireLink,
@@ -22,6 +24,7 @@ import {
   type LinkRow,
 } from './access';
 import { announceLink, recheckVisitors } from './announce';
+import { isAttachedTo } from './conditions';
 import { revokeLinks } from './endShares';
 import { insertLink, lockAsEditor, storeLink } from './insertLink';
 import { NEW_LINKS } from './limits';
@@ -35,7 +38,7 @@ function requireFuture(ctx: Context, expiresAt: number | null | undefined): void
 
 export async function addLink(ctx: Context, caller: Caller, link: NewLink): Promise<void> {
   const { targetId } = await requireShare(ctx.db, caller, link.shareId);
-  if (link.rights?.sectionIds) await requireSealedNames(ctx.db, targetId);
+  if (mayLackSections(link.rights)) await requireSealedNames(ctx.db, targetId);
   requireFuture(ctx, link.expiresAt);
   await spend(ctx, NEW_LINKS, caller.userId);
   await ctx.db.transaction((tx) => insertLink(ctx, tx, caller, link));
@@ -44,18 +47,28 @@ export async function addLink(ctx: Context, caller: Caller, link: NewLink): Prom
 export async function addPreviewLink(
   ctx: Context,
   caller: Caller,
-  keys: NewLinkKeys,
+  keys: NewLinkKeys & { previewedId?: string },
 ): Promise<void> {
-  const { targetType } = await requireShare(ctx.db, caller, keys.shareId);
+  const { targetType, targetId, workspaceId } = await requireShare(ctx.db, caller, keys.shareId);
   if (targetType !== 'gallery') throw notFound('gallery');
+  const model = keys.previewedId
+    ? await requireDeliveryLink(ctx.db, caller, keys.previewedId)
+    : null;
+  if (model && (model.targetId !== targetId || model.workspaceId !== workspaceId))
+    throw notFound('link');
   await spend(ctx, NEW_LINKS, caller.userId);
   const expiresAt = ctx.clock.now() + PREVIEW_LINK_MS;
-  const gates = { recipients: [], rights: STANDARD_RIGHTS, expiresAt, isPreview: true };
+  const gates = {
+    recipients: [],
+    rights: model?.rights ?? RIGHTS_OF.client,
+    expiresAt,
+    isPreview: true,
+  };
   await ctx.db.transaction((tx) => storeLink(ctx, tx, caller, { ...keys, ...gates }));
 }
 
 /** Records that the caller has had a hand in the link, and reads it again under the lock. */
-async function holdLink(
+export async function holdLink(
   ctx: Context,
   tx: Database,
   caller: Caller,
@@ -93,12 +106,13 @@ export async function updateLink(
   ctx: Context,
   caller: Caller,
   linkId: string,
-  { passcode, recipients, expiresAt, ...given }: Partial<LinkSettings>,
+  { passcode, recipients, expiresAt, sealedName, ...given }: LinkChange,
 ): Promise<void> {
   const link = await requireDeliveryLink(ctx.db, caller, linkId);
-  if (given.rights?.sectionIds) await requireSealedNames(ctx.db, link.targetId);
+  if (mayLackSections(given.rights)) await requireSealedNames(ctx.db, link.targetId);
   requireFuture(ctx, expiresAt);
   const changes = {
+    sealedName,
     recipients,
     expiresAt,
     // Merged by the database, so that two people's changes to different rights both stand.
@@ -107,6 +121,7 @@ export async function updateLink(
   };
   await ctx.db.transaction(async (tx) => {
     const before = await holdLink(ctx, tx, caller, link);
+    if (sealedName) await holdCurrentKey(tx, link.workspaceId, sealedName.keyVersion);
     const adderOf = (address: string): string | undefined =>
       before.recipients.includes(address) ? before.recipientsAddedBy[address] : caller.userId;
     const recipientsAddedBy =
@@ -120,11 +135,19 @@ export async function updateLink(
   });
 }
 
+/** Whoever had a link has its guests' link too. To spare that one, detach it first. */
+async function withGuestLink(tx: Database, { id, revokedAt }: LinkRow): Promise<string[]> {
+  // After a member's removal the owner decides on each of the two by itself.
+  if (revokedAt !== null) return [id];
+  const attached = await tx.select().from(guestLinks).where(isAttachedTo(id));
+  return [id, ...attached.map(({ guestLinkId }) => guestLinkId)];
+}
+
 export async function endLink(ctx: Context, caller: Caller, linkId: string): Promise<void> {
-  await requireDeliveryLink(ctx.db, caller, linkId);
+  const link = await requireDeliveryLink(ctx.db, caller, linkId);
   await ctx.db.transaction(async (tx) => {
     await tx.update(shareLinks).set({ withdrawnAt: null }).where(eq(shareLinks.id, linkId));
-    await revokeLinks(ctx, tx, [linkId]);
+    await revokeLinks(ctx, tx, await withGuestLink(tx, link));
   });
 }
 
@@ -165,6 +188,6 @@ export async function swapLink(
       .where(and(eq(shareLinks.id, linkId), isNull(shareLinks.replacedById)));
     if (!rowCount)
       throw new ApiError(409, 'already_replaced', 'This link has already been replaced.');
-    await revokeLinks(ctx, tx, [linkId]);
+    await revokeLinks(ctx, tx, await withGuestLink(tx, old));
   });
 }

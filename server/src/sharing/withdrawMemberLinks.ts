@@ -1,6 +1,7 @@
 import { and, arrayOverlaps, eq, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
+import { guestLinks } from '../db/schema/audiences';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { announceLinks, recheckVisitors } from './announce';
 import { isDelivery } from './conditions';
@@ -8,9 +9,16 @@ import { revokeLinks } from './endShares';
 
 const { id, recipients, revokedAt } = shareLinks;
 
-/** An address counts too, since it passes to a replacement that they may never have touched. */
+const takenBy = (userId: string): SQL =>
+  sql`select link_id from ${linkHolders} where user_id = ${userId}`;
+
+/**
+ * A link's page hands out its guests' link. An address counts too, since it passes to a replacement
+ * that they may never have touched.
+ */
 export const isHeldBy = (userId: string): SQL => sql`(
-  ${id} in (select ${linkHolders.linkId} from ${linkHolders} where ${linkHolders.userId} = ${userId})
+  ${id} in (${takenBy(userId)})
+  or ${id} in (select guest_link_id from ${guestLinks} where link_id in (${takenBy(userId)}))
   or ${userId} in (select value from jsonb_each_text(${shareLinks.recipientsAddedBy})))`;
 
 /**

@@ -68,6 +68,13 @@ async function contentOf(db: Database, visit: Visit): Promise<Content> {
   return { gallery: null, listing: await listItems(db, visit, FIRST_PAGE) };
 }
 
+/** A preview shows the date of the link that it stands in for. */
+async function expiryOf(db: Database, { expiresAt, previewedId }: LinkRow): Promise<number | null> {
+  if (!previewedId) return expiresAt;
+  const [previewed] = await db.select().from(shareLinks).where(eq(shareLinks.id, previewedId));
+  return previewed?.expiresAt ?? null;
+}
+
 export async function openLink(
   ctx: Context,
   holder: LinkHolder,
@@ -77,11 +84,12 @@ export async function openLink(
   if (exposed) await flagExposed(ctx, link);
   requirePasscode(holder);
   const visit = passGates({ ...holder, visitor: await ensureSession(ctx, holder) });
-  const [sender, content, isOwner] = await Promise.all([
+  const [sender, content, isOwner, expiresAt] = await Promise.all([
     senderOf(ctx.db, visit),
     contentOf(ctx.db, visit),
     isOwnVisit(ctx, visit, marker),
+    expiryOf(ctx.db, link),
   ]);
-  const { linkedShareKey, allowDownload, expiresAt } = link;
+  const { linkedShareKey, allowDownload } = link;
   return { ...visit, ...sender, ...content, isOwner, linkedShareKey, allowDownload, expiresAt };
 }

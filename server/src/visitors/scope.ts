@@ -1,7 +1,8 @@
 import { PICTURES } from '@glassine/core/api/contracts/uploadsFields';
-import { hasWholeFiles, SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
+import { hasWholeFiles, isForGuests, SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
 import { and, eq, not, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { isAnyOf, type Database } from '../db/database';
+import { hiddenItems } from '../db/schema/audiences';
 import { galleryItems } from '../db/schema/galleries';
 import { folders } from '../db/schema/library';
 import { grants, shares } from '../db/schema/sharing';
@@ -30,6 +31,9 @@ export const isShowable = (visit: Visit): SQL | undefined =>
 /** The only variants of a file's pictures that the link may list or fetch. */
 export const variantsFor = (_visit: Visit): readonly string[] => PICTURES;
 
+const isNotHidden = ({ targetId }: Visit, itemId: Column): SQL => sql`not exists (
+  select from ${hiddenItems} hidden where hidden.gallery_id = ${targetId} and hidden.item_id = ${itemId})`;
+
 /**
  * The photos that a link sees, as a condition on `gallery_items` joined to `files`. Every list,
  * count, cover, action and byte asks this.
@@ -39,6 +43,9 @@ export function isInView(visit: Visit): SQL | undefined {
   return and(
     eq(galleryItems.galleryId, visit.targetId),
     sectionIds ? isAnyOf(galleryItems.sectionId, sectionIds) : undefined,
+    isForGuests(visit.rights)
+      ? and(isNotHidden(visit, galleryItems.id), isNotHidden(visit, galleryItems.sectionId))
+      : undefined,
     isShowable(visit),
   );
 }

@@ -3,6 +3,7 @@ import { ACTIVITY_KINDS } from '../../rules/activityKinds';
 import { commentBytes, commentRow, picks } from './clientActions';
 import { endpoint } from './endpoint';
 import { byId, count, done, id, time } from './fields';
+import { MAX_GALLERY_ITEMS } from '../../rules/galleryLimits';
 import { after, next, pageQuery } from './paging';
 import { orUnreadable } from './unreadable';
 
@@ -22,9 +23,13 @@ export const activityEntry = z.object({
   /** The gallery, link, signature request or file request. */
   subjectId: id,
   visitorId: id.nullable(),
+  /** The link that it came through, if that is known. */
+  linkId: id.nullable(),
   /** Empty for someone who has given no name. */
   actor: z.string(),
   count,
+  /** How many guests it stands for. Otherwise one. */
+  people: count,
   updatedAt: time,
   unread: z.boolean(),
   photoIds: z.array(id),
@@ -120,6 +125,17 @@ export const listGalleryClients = endpoint({
   response: z.object({ clients: z.array(galleryClient), next }),
 });
 
+export const listGuestFavourites = endpoint({
+  summary: 'List the photos that a link’s guests hearted, the most hearted first',
+  method: 'GET',
+  path: '/links/:id/favourites',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({
+    photos: z.array(z.object({ photoId: id, fileId: id, hearts: count })).max(MAX_GALLERY_ITEMS),
+  }),
+});
+
 export const readClientPicks = endpoint({
   summary: 'Read one client’s hearts, comments and selections',
   method: 'GET',
@@ -150,7 +166,7 @@ export const readPhotoThreads = endpoint({
   response: z.object({
     comments: z.array(threadComment),
     next,
-    /** The first few of `hearts` clients. */
+    /** The first few of `hearts` people, leaving out guests. */
     heartedBy: z.array(id).max(MOST_NAMED_HEARTS),
     hearts: count,
   }),

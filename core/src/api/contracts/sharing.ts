@@ -72,12 +72,17 @@ export const linkSettings = z.object({
   passcode: z.nullable(passcode),
 });
 
+const sealedName = z.object({ nameEnc: bytes(1024), keyVersion }).nullable();
+
+const linkChange = linkSettings.extend({ sealedName }).partial();
+
 const linkKeys = z.object({
   id,
   shareId: id,
   accessToken: z.hex().length(64),
   linkedShareKey: wrappedKeyBytes,
   secretWrapped: wrappedKeyBytes,
+  sealedName: sealedName.optional(),
 });
 
 export const newLink = linkKeys.extend(linkSettings.shape);
@@ -87,6 +92,7 @@ export const linkRow = z.object({
   targetType: z.enum(DELIVERY_TYPES),
   firstTargetId: id,
   targetCount: count,
+  sealedName,
   ...gates,
   allowDownload: z.boolean(),
   rights: linkRights,
@@ -95,6 +101,8 @@ export const linkRow = z.object({
   exposedAt: time.nullable(),
   revokedAt: time.nullable(),
   replacedById: id.nullable(),
+  /** The guests' link that its page hands out. */
+  guestLinkId: id.nullable(),
   /** All that it led to has been deleted. It works again if any of that is restored. */
   isEnded: z.boolean(),
   /** Its first item's record and key, once that item has been deleted. */
@@ -118,6 +126,7 @@ export type NewGrant = z.infer<typeof newGrant>;
 export type WrappedShare = z.infer<typeof wrappedShare>;
 export type NewShare = z.infer<typeof newShare>;
 export type LinkSettings = z.infer<typeof linkSettings>;
+export type LinkChange = z.infer<typeof linkChange>;
 export type NewLinkKeys = z.infer<typeof linkKeys>;
 export type NewLink = z.infer<typeof newLink>;
 export type Link = z.infer<typeof linkRow>;
@@ -192,11 +201,11 @@ export const createLink = endpoint({
 });
 
 export const createPreviewLink = endpoint({
-  summary: 'Make a link that shows a gallery to its editor for an hour',
+  summary: 'Make a link that shows a gallery to its editor for an hour, as another link would',
   method: 'POST',
   path: '/preview-links',
   access: 'unlocked',
-  body: linkKeys,
+  body: linkKeys.extend({ previewedId: id.optional() }),
   response: done,
 });
 
@@ -239,17 +248,17 @@ export const takeLinkSecret = endpoint({
 });
 
 export const changeLink = endpoint({
-  summary: 'Change a link’s recipients, expiry, passcode or any of its rights',
+  summary: 'Change a link’s name, recipients, expiry, passcode or any of its rights',
   method: 'PATCH',
   path: '/links/:id',
   access: 'unlocked',
   params: byId,
-  body: linkSettings.partial(),
+  body: linkChange,
   response: done,
 });
 
 export const revokeLink = endpoint({
-  summary: 'Revoke a link',
+  summary: 'Revoke a link, and the guests’ link attached to it',
   method: 'POST',
   path: '/links/:id/revoke',
   access: 'unlocked',

@@ -16,6 +16,8 @@ export const activity = {
   did: {
     heart_one: '{{actor}} hearted a photo',
     heart_other: '{{actor}} hearted {{count}} photos',
+    guestHearts_one: '{{guests}} hearted a photo',
+    guestHearts_other: '{{guests}} hearted {{count, number}} photos',
     comment: '{{actor}} commented',
     selection: '{{actor}} sent a selection',
     galleryOpened: '{{actor}} opened the gallery',
@@ -26,6 +28,16 @@ export const activity = {
     filesReceived_one: '{{actor}} sent a file',
     filesReceived_other: '{{actor}} sent {{count}} files',
     dropRefused: '{{actor}} couldn’t send files: no room left',
+  },
+  guests: {
+    title: 'Guests',
+    some_one: 'A guest',
+    some_other: '{{count, number}} guests',
+    favourites: 'Guests’ favourites',
+    hearts_one: '1 heart',
+    hearts_other: '{{count, number}} hearts',
+    hearted_one: 'Hearted by a guest',
+    hearted_other: 'Hearted by {{count, number}} guests',
   },
   latest: {
     heart: 'Hearted {{when}}',

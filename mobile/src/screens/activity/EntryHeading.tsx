@@ -13,6 +13,7 @@ import { Photo } from './Photo';
 
 const MARKS: Record<Exclude<ActivityKind, 'comment'>, { icon: IconName; tone: Tone }> = {
   heart: { icon: 'heart', tone: 'heart' },
+  guestHearts: { icon: 'people', tone: 'heart' },
   selection: { icon: 'checkmark-done-outline', tone: 'accent' },
   galleryOpened: { icon: 'eye-outline', tone: 'accent' },
   linkOpened: { icon: 'link-outline', tone: 'accent' },

@@ -5,6 +5,7 @@ import { SECOND, systemClock } from '@glassine/core/clock';
 import { wantsToHear } from '@glassine/core/notifications/wantsToHear';
 import { isFile } from '@glassine/core/library/item';
 import { ignoreFailure, paced } from '@glassine/core/pacing';
+import { TOPIC_OF } from '@glassine/core/rules/activityKinds';
 import { use, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { toast } from '../../components/feedback/toast';
@@ -51,7 +52,7 @@ export function useActivityToast(
 
     const photo = open.library.get(entry.fileIds[0] ?? '');
     toast.info(describeEntry(entry), {
-      id: entry.kind === 'heart' ? 'hearts' : entry.id,
+      id: TOPIC_OF[entry.kind] === 'hearts' ? 'hearts' : entry.id,
       description: galleries.find(({ id }) => id === entry.subjectId)?.title,
       onPress: () => onPress(target),
       ...(isFile(photo) && {
@@ -67,7 +68,7 @@ export function useActivityToast(
 
   return (target) => {
     if (preferences && !wantsToHear(preferences, { ...target, kind: target.entryKind })) return;
-    if (target.entryKind === 'heart') paceHearts(() => show(target));
+    if (TOPIC_OF[target.entryKind] === 'hearts') paceHearts(() => show(target));
     else show(target).catch(ignoreFailure);
   };
 }

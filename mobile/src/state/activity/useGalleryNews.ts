@@ -6,7 +6,8 @@ export function useGalleryNews(galleryId: string): { unread: number; line: strin
   const { t } = useTranslation('activity');
   const news = useRow('news', galleryId);
   if (!news) return { unread: 0, line: null };
-  const { kind, at } = news.latest;
+  const { at } = news.latest;
+  const kind = news.latest.kind === 'guestHearts' ? 'heart' : news.latest.kind;
   const wording = kind === 'heart' || kind === 'comment' || kind === 'selection' ? kind : 'opened';
   return { unread: news.unread, line: t(`latest.${wording}`, { when: formatAgo(at) }) };
 }

@@ -1,7 +1,9 @@
-import { changeLink, revokeLink, type LinkSettings } from '@glassine/core/api/contracts/sharing';
+import { revokeLink } from '@glassine/core/api/contracts/sharing';
 import { newSeed } from '@glassine/core/crypto/formSeed';
+import { editLink } from '@glassine/core/sharing/editLink';
+import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
-import type { MadeLink } from '@glassine/core/sharing/makeLink';
+import type { MadeLink, NamedSettings } from '@glassine/core/sharing/makeLink';
 import { renewLink } from '@glassine/core/sharing/replaceLinks';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useQueryClient } from '@tanstack/react-query';
@@ -10,9 +12,10 @@ import { useRefreshRows } from '../workspaces/useRows';
 
 export interface LinkCommands {
   getUrl(): Promise<string>;
-  change(settings: Partial<LinkSettings>): Promise<unknown>;
-  revoke(): Promise<unknown>;
-  replace(): Promise<MadeLink>;
+  change(settings: Partial<NamedSettings>): Promise<unknown>;
+  attach(guestLinkId: string | null): Promise<unknown>;
+  revoke(keepsGuestLink?: boolean): Promise<unknown>;
+  replace(keepsGuestLink?: boolean): Promise<MadeLink>;
 }
 
 export function useLinkCommands(open: OpenWorkspace, id: string, targetId: string): LinkCommands {
@@ -27,8 +30,13 @@ export function useLinkCommands(open: OpenWorkspace, id: string, targetId: strin
         queryFn: () => fetchLinkUrl(account, open.workspace, id, targetId),
         staleTime: Infinity,
       }),
-    change: (body) => account.api.call(changeLink, { params: { id }, body }).then(refresh),
-    revoke: () => account.api.call(revokeLink, { params: { id } }).then(refresh),
-    replace: () => renewLink(open, id, targetId, seed).finally(refresh),
+    change: (settings) => editLink(open, id, targetId, settings).then(refresh),
+    attach: (guestLinkId) => attachGuestLink(open, targetId, id, guestLinkId).then(refresh),
+    async revoke(keepsGuestLink) {
+      if (keepsGuestLink) await attachGuestLink(open, targetId, id, null);
+      await account.api.call(revokeLink, { params: { id } }).then(refresh);
+    },
+    replace: (keepsGuestLink) =>
+      renewLink(open, id, targetId, seed, { keepsGuestLink }).finally(refresh),
   };
 }

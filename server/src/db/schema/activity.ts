@@ -33,8 +33,11 @@ export const activityEntries = pgTable(
     kind: activityKind().notNull(),
     subjectId: uuid().notNull(),
     visitorId: uuid().references(() => visitors.id, { onDelete: 'cascade' }),
+    linkId: uuid().references(() => shareLinks.id, { onDelete: 'set null' }),
     actor: text().notNull(),
     count: integer().notNull(),
+    /** More than one only in the entry that all of a link's guests share. */
+    people: integer().notNull().default(1),
     /** When set, only this member and the workspace's owner see the entry. */
     privateTo: uuid(),
     updatedAt: instant().notNull(),
@@ -44,6 +47,7 @@ export const activityEntries = pgTable(
     index().on(table.workspaceId, table.subjectId),
     index().on(table.subjectId, table.updatedAt, table.id),
     index().on(table.visitorId, table.updatedAt),
+    index().on(table.linkId, table.kind),
   ],
 );
 
@@ -70,6 +74,8 @@ export const clientActions = pgTable(
     fileId: uuid(),
     fileIds: uuid().array(),
     bodyEnc: bytea(),
+    /** Whether its link was for guests at the time. A job gives such a heart its entry. */
+    isGuest: boolean().notNull().default(false),
     entryId: uuid(),
     repliedBy: text(),
     createdAt: instant().notNull(),
@@ -87,6 +93,12 @@ export const clientActions = pgTable(
     index().on(table.galleryId, table.photoId),
     index().on(table.entryId, table.sequence),
     index().on(table.linkId),
+    index('uncounted_guest_hearts')
+      .on(table.linkId)
+      .where(sql`${table.isGuest} and ${table.entryId} is null`),
+    index('clients_of_gallery')
+      .on(table.galleryId, table.visitorId)
+      .where(sql`not ${table.isGuest}`),
   ],
 );
 

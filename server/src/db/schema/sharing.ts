@@ -62,6 +62,7 @@ export const shareLinks = pgTable(
     linkedShareKey: bytea().notNull(),
     /** Under the same version of the workspace key as its share. */
     secretWrapped: bytea().notNull(),
+    sealedName: jsonb().$type<Link['sealedName']>(),
     /** Empty when anyone with the link may open it. */
     recipients: text().array().notNull(),
     /** The id of the user who added each address. Release 1.0 did not record it. */
@@ -74,6 +75,8 @@ export const shareLinks = pgTable(
     passcodeHash: text(),
     /** A short-lived link that shows a gallery to its editor, published or not. */
     isPreview: boolean().notNull().default(false),
+    /** The link that a preview stands in for. */
+    previewedId: uuid(),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     createdAt: instant().notNull(),
     /** When a mangled address carried the secret to the server. */

@@ -1,0 +1,30 @@
+import { listGuestFavourites } from '@glassine/core/api/contracts/activity';
+import * as audiences from '@glassine/core/api/contracts/audiences';
+import { changeLink } from '@glassine/core/api/contracts/sharing';
+import { linkFor } from '../audiences';
+import { EDITORS, MEMBERS, row, SEALED, type Row } from './row';
+import type { Studio } from './studio';
+
+const CLIENT = ['gallery visitor'] as const;
+
+export async function audienceRows({
+  open,
+  apis,
+  galleryId,
+  linkId,
+  photoId,
+}: Studio): Promise<Row[]> {
+  const [gallery, link] = [{ id: galleryId }, { id: linkId }];
+  await apis.owner.call(changeLink, { params: link, body: { rights: { hiding: true } } });
+  const guestLink = { id: (await linkFor(open, galleryId, 'guests')).linkId, secretEnc: SEALED };
+  const body = { ids: [photoId], hidden: true };
+  return [
+    row(audiences.listHidden, MEMBERS, { params: gallery }),
+    row(audiences.putHidden, EDITORS, { params: gallery, body }),
+    row(audiences.readHiddenAsClient, CLIENT),
+    row(audiences.putHiddenAsClient, CLIENT, { body }),
+    row(audiences.putGuestLink, EDITORS, { params: link, body: { guestLink } }),
+    row(audiences.readGuestLink, CLIENT),
+    row(listGuestFavourites, MEMBERS, { params: link }),
+  ];
+}
