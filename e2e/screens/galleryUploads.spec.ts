@@ -19,7 +19,7 @@ test('uploading into a gallery', async ({ page, browser, server }) => {
   });
   await openApp(page, device, '/clients/galleries');
   let spared = 5;
-  await page.route(/\/files\/[^/]+$/, (route) => spared-- > 0 && route.continue());
+  await page.route(/\/files\/[\da-f-]{36}$/, (route) => spared-- > 0 && route.continue());
   await button(page, 'New gallery').click();
   await capture(page, 'gallery-upload-new');
   await chooseWith(button(page, 'Upload a folder'), await shootOnDisk('Anna and Ben', 6));

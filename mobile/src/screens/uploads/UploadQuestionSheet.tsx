@@ -3,6 +3,7 @@ import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
 import type { Allowance } from '@glassine/core/uploads/picking/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Card, Group } from '../../components/content/Card';
 import { IconTile } from '../../components/content/IconTile';
 import { Button } from '../../components/controls/Button';
@@ -36,7 +37,11 @@ export function UploadQuestionSheet({
   const [reply, setReply] = useState<{ to: Asked; answer: string | null }>();
   const { icon, tone, title, message, files, filesNote, details, twins, allowance } = asked;
   const choices = Object.entries(asked.choices).filter(([, label]) => label) as [string, string][];
-  const choose = (answer: string | null): void => setReply({ to: asked, answer });
+
+  function choose(answer: string | null): void {
+    if (asked.opensPicker && Platform.OS === 'web') asked.answer(answer);
+    setReply({ to: asked, answer });
+  }
 
   function finish(): void {
     if (reply?.answer === 'upgrade') navigation.navigate('Plan');

@@ -41,6 +41,8 @@ export interface UploadQuestion<Answer extends string = string> {
   allowance?: Allowance;
   /** Whose Recently Deleted the answer `trash` opens. */
   trashWorkspaceId?: string;
+  /** An answer leads to the system's picker, which Safari opens only within the press. */
+  opensPicker?: boolean;
   /** The first is the main one. Closing the sheet answers null. */
   choices: Partial<Record<Answer, string | false>>;
 }
@@ -231,6 +233,7 @@ export function whereOriginalsQuestion(): UploadQuestion<PickKind> {
     tone: 'accent',
     title: t('awaited.finish'),
     message: t('awaited.where'),
+    opensPicker: true,
     files: [],
     choices: {
       folder: t('findAgain.folder'),

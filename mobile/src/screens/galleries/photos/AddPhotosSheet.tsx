@@ -2,7 +2,7 @@ import type { Item } from '@glassine/core/library/item';
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Stack } from '../../../components/Stack';
 import type { UploadToGallery } from '../../../state/galleries/useGalleryUpload';
@@ -25,10 +25,16 @@ export function AddPhotosSheet({ onUpload, ...sheet }: Props): ReactNode {
   const { choose } = useUploads();
   const asked = useRef<PickKind | null>(null);
 
-  // iOS opens no picker over a sheet that is closing.
   function openPicker(): void {
     if (asked.current) onUpload(choose(asked.current).then(({ files }) => files));
     asked.current = null;
+  }
+
+  // Safari opens a picker only within the press, and an iOS app none over a sheet that is closing.
+  function askFor(kind: PickKind): void {
+    asked.current = kind;
+    if (Platform.OS === 'web') openPicker();
+    sheet.onClose();
   }
 
   return (
@@ -48,10 +54,7 @@ export function AddPhotosSheet({ onUpload, ...sheet }: Props): ReactNode {
             icon={icon}
             label={t(`uploads:pick.${kind}`)}
             style={styles.picker}
-            onPress={() => {
-              asked.current = kind;
-              sheet.onClose();
-            }}
+            onPress={() => askFor(kind)}
           />
         ))}
       </Stack>
@@ -60,6 +63,6 @@ export function AddPhotosSheet({ onUpload, ...sheet }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pickers: { paddingHorizontal: space.lg, paddingVertical: space.xs, rowGap: 0 },
+  pickers: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   picker: { flexGrow: 1 },
 });
