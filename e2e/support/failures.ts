@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../../dev/testing/server';
 
-const BAD_GATEWAY = { status: 502, body: '<html><body>Bad gateway</body></html>' };
+export const BAD_GATEWAY = { status: 502, body: '<html><body>Bad gateway</body></html>' };
 export const UNAVAILABLE = 'The server is unavailable just now';
 export const INCOMPLETE = 'The server’s copy of this file is incomplete.';
 

@@ -44,6 +44,8 @@ export const toast = {
     if (isLocked()) errorsWhileLocked.push(() => showError(cause, options));
     else showError(cause, options);
   },
+  /** For an error that is no longer true. */
+  dismissError: (cause: unknown): void => void sonner.dismiss(errorMessage(cause)),
   /** For a failure of the lock screen's own. */
   errorOnLock: (cause: unknown): void => showError(cause),
   dismissAll(): void {

@@ -3,6 +3,7 @@ import { ignoreFailure } from '@glassine/core/pacing';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useServices } from '../../services/useServices';
+import { toast } from '../feedback/toast';
 
 interface Options<Input, Result> {
   onSuccess?(result: Result, input: Input): unknown;
@@ -33,14 +34,17 @@ export function useSubmit<Result, Input = void>(
   const [seed, setSeed] = useState(() => saved ?? newSeed(primitives));
   // A ref, because a second press can come before the first has rendered.
   const pressedWith = useRef<FormSeed>(undefined);
+  const failures = useRef<Error[]>([]);
   const { data, error, isPending, variables, ...mutation } = useMutation({
     mutationFn: (input: Input) => action(input, seed),
     onSuccess(result, input) {
+      failures.current.splice(0).forEach(toast.dismissError);
       if (resetOnSuccess) setSeed(newSeed(primitives));
       return onSuccess?.(result, input);
     },
     onError(failure) {
       pressedWith.current = undefined;
+      failures.current.push(failure);
       return onError?.(failure);
     },
     // What was typed may be a passcode.

@@ -1,0 +1,83 @@
+import type { Endpoint } from '@glassine/core/api/contracts/endpoint';
+import { expect, type Page, type Route } from '@playwright/test';
+import { BAD_GATEWAY, UNAVAILABLE } from './failures';
+import { button } from './library';
+
+export interface Form<Studio> {
+  name: string;
+  /** Whose browser it is in. */
+  by: 'owner' | 'newcomer' | 'client';
+  /** Opens the form and fills in all but `field`. Left out when the row before leads to it. */
+  open?(page: Page, studio: Studio): Promise<unknown>;
+  /** A field's label, what is typed first, and what it is corrected to after the lost reply. */
+  field?: [label: string, first: string, last?: string];
+  /** Any other change after the lost reply. */
+  edit?(page: Page): Promise<unknown>;
+  /** The name of its button. */
+  press: string | RegExp;
+  /** For a button that is behind a question, or gives way to another once the reply is lost. */
+  beforeEachPress?(page: Page): Promise<unknown>;
+  lastPress?: string;
+  /** The call that makes the thing. */
+  call: Endpoint;
+  /** It is pressed once, and tries again by itself. Only the outbox says why at the first failure. */
+  sentBy?: 'outbox' | 'upload queue';
+  /** Checks that there is one, that it has what was last entered, and that its link works. */
+  expectOne(page: Page, studio: Studio): Promise<unknown>;
+}
+
+export const textbox = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+
+/** Moves within the app as Back and Forward do, which saves loading it again. */
+export const goTo = (page: Page, path: string) =>
+  page.evaluate((to) => {
+    history.pushState({}, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+
+/** Answers the call with a 502, then lets it arrive and loses the reply. Gives the faults still to come. */
+async function spoil(page: Page, { method, path }: Endpoint) {
+  const faults = [
+    (route: Route) => route.fulfill(BAD_GATEWAY),
+    (route: Route) => route.fetch().then(() => route.abort()),
+  ];
+  await page.route(new RegExp(`//[^/]+${path.replace(/:\w+/g, '[^/]+')}$`), (route) => {
+    const fault = route.request().method() === method && faults.shift();
+    return fault ? fault(route) : route.fallback();
+  });
+  return faults;
+}
+
+/** A 502, a lost reply, an edit and a last try. Every press is a double click. */
+export async function putThroughFaults<Studio>(page: Page, form: Form<Studio>, studio: Studio) {
+  const [label, first = '', last = first] = form.field ?? [];
+  const unavailable = page.getByText(UNAVAILABLE).filter({ visible: true });
+  const unanswered = page
+    .getByText(/The server isn’t answering|You're offline/)
+    .filter({ visible: true });
+
+  async function press(name = form.press) {
+    if (name === form.press) await form.beforeEachPress?.(page);
+    await button(page, name).last().dblclick();
+  }
+
+  await form.open?.(page, studio);
+  if (label) await textbox(page, label).fill(first);
+  const faults = await spoil(page, form.call);
+  await expect(unavailable.or(unanswered)).toHaveCount(0);
+
+  await press();
+  if (form.sentBy !== 'upload queue') await expect(unavailable.first()).toBeVisible();
+  if (!form.sentBy) {
+    if (label) await expect(textbox(page, label)).toHaveValue(first);
+    await press();
+    await expect(unanswered.first()).toBeVisible();
+    await form.edit?.(page);
+    if (label) await textbox(page, label).fill(last);
+    await press(form.lastPress);
+  }
+  await expect.poll(() => faults.length).toBe(0);
+  await form.expectOne(page, studio);
+  await page.unrouteAll();
+}
