@@ -1,4 +1,5 @@
 import { followOwnPicks } from '@glassine/core/api/contracts/clientActions';
+import { isApiError } from '@glassine/core/api/errors';
 import { followEvents } from '@glassine/core/api/transport/followEvents';
 import { SECOND, systemClock } from '@glassine/core/clock';
 import { paced } from '@glassine/core/pacing';
@@ -46,7 +47,9 @@ function streamOf(first: OpenedLink, stopped: AbortSignal): () => () => void {
       if (listsItems) shown = await readAgain(shown, stopped);
       else await openLink(api, cipher, address);
       linkEvents.tell({ kind: 'caughtUp' });
-    } catch {
+    } catch (refusal) {
+      // An upload's refusal with this code leaves the page open. The link's own means it was deleted.
+      if (isApiError(refusal, 'request_closed')) visitState.value = { refusal };
       // The next heartbeat tries again.
       hasFailed = true;
     }

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen, waitFor } from '@testing-library/react-native';
 import { patchGallery } from '@glassine/core/api/contracts/galleries';
+import { putRecords } from '@glassine/core/api/contracts/library';
 import { testFile, testFolder } from '../../../../dev/testing/libraryItems';
 import { chooseFromMenu, renderWithApp } from '../../../jest/renderWithApp';
 import { press, sharingServer } from '../../../jest/sharing';
@@ -61,6 +62,7 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
   for (const name of ['Select', 'Vows.jpg', 'Reorder', 'Rings.jpg']) await press(name);
   await waitFor(() => expect(filesBySection()).toEqual([[vows.id, rings.id], [dance.id]]));
 
+  routes.set(putRecords, () => ({}));
   await chooseFromMenu('Swap in retouched photos');
   for (const name of ['Rings-Edit.jpg', 'Vows-Edit.jpg', 'Choose 2 items']) await press(name);
   await press('Replace Vows.jpg with Vows-Edit.jpg', 'checkbox');
