@@ -83,6 +83,26 @@ export const RIGHTS_OF: Record<Audience, Required<LinkRights>> = {
 export const isForGuests = ({ audience }: Pick<LinkRights, 'audience'>): boolean =>
   audience === 'guests';
 
+/** A link that was made before there were audiences is a client's. */
+export const audienceOf = ({ audience = 'client' }: LinkRights): Audience => audience;
+
+/** Making a link one for guests never shows them more sections than it had. */
+export const forAudience = ({ sectionIds }: LinkRights, audience: Audience): LinkRights => ({
+  ...RIGHTS_OF[audience],
+  ...(audience === 'guests' && { sectionIds }),
+});
+
+/** What switching downloads on gives. An original cannot be watermarked. */
+export const usualDownloads = (rights: LinkRights): LinkRights['downloads'] =>
+  isForGuests(rights) || rights.watermark ? 'web' : 'originals';
+
+export function changedRights(before: LinkRights, after: LinkRights): Partial<LinkRights> {
+  if (before.audience !== after.audience) return after;
+  const isChanged = ([name, value]: [string, unknown]): boolean =>
+    JSON.stringify(value) !== JSON.stringify(before[name as keyof LinkRights]);
+  return Object.fromEntries(Object.entries(after).filter(isChanged));
+}
+
 /** Such a link must not be able to read the names of the sections that it does not see. */
 export const mayLackSections = (rights: Partial<LinkRights> = {}): boolean =>
   Boolean(rights.sectionIds) || isForGuests(rights);

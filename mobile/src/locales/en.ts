@@ -1,5 +1,6 @@
 import { accounts } from './en/accounts';
 import { activity } from './en/activity';
+import { audiences } from './en/audiences';
 import { background } from './en/background';
 import { brand } from './en/brand';
 import { common } from './en/common';
@@ -25,6 +26,7 @@ import { workspaces } from './en/workspaces';
 export const en = {
   accounts,
   activity,
+  audiences,
   background,
   brand,
   common,

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import * as z from 'zod';
 import { space } from '../../theme';
 import { Button } from '../controls/Button';
+import { Checkbox } from '../controls/Checkbox';
 import { errorMessage } from '../feedback/errorMessage';
 import { FormTextField } from '../form/TextField';
 import { useSubmit } from '../form/useSubmit';
@@ -16,7 +17,8 @@ import { Overlay } from './Overlay';
 
 export function QuestionDialog({ question }: { question: Question }): ReactNode {
   const { t } = useTranslation();
-  const { title, message, entry } = question;
+  const { title, message, entry, option } = question;
+  const [ticked, tick] = useState(true);
   const [answer, setAnswer] = useState<string | null>();
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { text: entry?.initialValue ?? '' },
@@ -57,6 +59,16 @@ export function QuestionDialog({ question }: { question: Question }): ReactNode 
           </Text>
           {message ? <Text color="muted">{message}</Text> : null}
         </Stack>
+        {option && (
+          <Checkbox
+            label={option.label}
+            value={ticked}
+            onChange={(value) => {
+              tick(value);
+              option.onChange(value);
+            }}
+          />
+        )}
         {entry && (
           <FormTextField
             control={control}

@@ -10,6 +10,8 @@ interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** A box that starts ticked. */
+  option?: { label: string; onChange(ticked: boolean): void };
 }
 
 interface Entry {

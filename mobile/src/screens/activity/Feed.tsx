@@ -21,8 +21,8 @@ import { EntryRow } from './EntryRow';
 
 interface Line {
   entry: FeedEntry;
-  /** When its day began. */
-  day: number;
+  /** When its day began, or null for a gallery's guests. */
+  day: number | null;
   index: number;
   count: number;
 }
@@ -36,14 +36,29 @@ function groupByDay(entries: FeedEntry[]): Line[] {
   );
 }
 
-function toLines(entries: FeedEntry[], clients: GalleryClient[], onTop: ActivityEntry[]): Line[] {
+const isOfGuests = (entry: FeedEntry): boolean => isReadable(entry) && entry.kind === 'guestHearts';
+
+/** A crowd is always the latest news, and would otherwise stand above the clients for good. */
+function withGuestsLast(entries: FeedEntry[]): Line[] {
+  const guests = entries.filter(isOfGuests);
+  return [
+    ...groupByDay(entries.filter((entry) => !isOfGuests(entry))),
+    ...guests.map((entry, index) => ({ entry, day: null, index, count: guests.length })),
+  ];
+}
+
+function toList(
+  entries: FeedEntry[],
+  clients: GalleryClient[],
+  onTop: ActivityEntry[],
+): FeedEntry[] {
   const rest = entries.filter((entry) => !onTop.some(({ id }) => id === entry.id));
   const names = new Map(clients.map(({ id, label }) => [id, label]));
   const named = (entry: ActivityEntry): ActivityEntry => ({
     ...entry,
     actor: names.get(entry.visitorId ?? '') ?? clientName([], null, entry.actor),
   });
-  return groupByDay(rest.map((entry) => (isReadable(entry) ? named(entry) : entry)));
+  return rest.map((entry) => (isReadable(entry) ? named(entry) : entry));
 }
 
 interface Props {
@@ -65,8 +80,11 @@ export function Feed({ scope, subjects, clients, onTop, header, footer, empty }:
   const { data: galleries } = useGalleries();
   const markRead = useMarkRead();
   const lines = useMemo(
-    () => toLines(feed.data ?? [], clients ?? [], onTop ?? []),
-    [feed.data, clients, onTop],
+    () =>
+      (subjectId ? withGuestsLast : groupByDay)(
+        toList(feed.data ?? [], clients ?? [], onTop ?? []),
+      ),
+    [feed.data, clients, onTop, subjectId],
   );
   const hasUnread = useRows('news').data?.some(
     ({ id, unread }) => unread > 0 && (!subjectId || id === subjectId),
@@ -91,7 +109,7 @@ export function Feed({ scope, subjects, clients, onTop, header, footer, empty }:
           {index === 0 && (
             <View style={styles.day}>
               <Section
-                title={formatDay(day)}
+                title={day === null ? t('guests.title') : formatDay(day)}
                 action={position === 0 && hasUnread ? markAll : undefined}
               />
             </View>

@@ -17,6 +17,7 @@ export interface Picked extends GalleryPhoto {
 
 interface Props extends Picked {
   workspaceId: string;
+  note?: string;
   onPress(): void;
 }
 
@@ -25,6 +26,7 @@ export function PickedTile({
   fileId,
   change,
   hasComments,
+  note,
   onPress,
 }: Props): ReactNode {
   const { t } = useTranslation('activity');
@@ -41,6 +43,11 @@ export function PickedTile({
         </Text>
         {hasComments && <Icon name="chatbubble" size={14} color="accent" />}
       </Stack>
+      {note ? (
+        <Text variant="label" color="heart">
+          {note}
+        </Text>
+      ) : null}
       {status && (
         <Text variant="label" color={status === 'added' ? 'success' : 'danger'}>
           {t(`picks.${status}`)}

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { formatAgo, joinFacts } from '../../locales/format';
 import { useCommentText } from '../../state/activity/comments';
 import { usePicks } from '../../state/activity/picks';
+import { useRow } from '../../state/workspaces/useRows';
 import { space } from '../../theme';
 import { describeSize } from './describeEntry';
 import { EntryHeading } from './EntryHeading';
@@ -28,6 +29,7 @@ export function SelectionCard({ gallery, selection }: Props): ReactNode {
   const { t } = useTranslation('activity');
   const review = useOpenEntry(selection, gallery);
   const note = useCommentText(gallery, selection);
+  const link = useRow('links', selection.linkId ?? '');
   const copy = useCopyForLightroom(gallery.workspaceId);
   // Loaded ahead, because Safari lets a page copy only straight from a press.
   const { data: picks } = usePicks(gallery.id, selection.visitorId);
@@ -42,6 +44,7 @@ export function SelectionCard({ gallery, selection }: Props): ReactNode {
         detail={joinFacts(
           describeSize(selection.count, gallery.selectionMax),
           formatAgo(selection.updatedAt),
+          link?.name,
         )}
         status={
           selection.reopenedAt !== null && <Pill tone="warning" label={t('picks.reopened')} />

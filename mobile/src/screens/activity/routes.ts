@@ -1,13 +1,16 @@
 import type { Routes } from '../../navigation/types';
 import { ActivityScreen } from './ActivityScreen';
+import { GuestFavouritesScreen } from './GuestFavouritesScreen';
 import { PicksScreen } from './PicksScreen';
 
 export type ActivityParams = {
   Activity: undefined;
+  GuestFavourites: { id: string };
   Picks: { id: string; visitorId: string; show?: 'selection' | 'favourites' };
 };
 
 export const activityRoutes: Routes<ActivityParams> = {
   Activity: { screen: ActivityScreen, path: 'activity' },
+  GuestFavourites: { screen: GuestFavouritesScreen, path: 'link/:id/favourites' },
   Picks: { screen: PicksScreen, path: 'gallery/:id/client/:visitorId' },
 };

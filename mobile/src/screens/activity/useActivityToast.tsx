@@ -9,6 +9,7 @@ import { TOPIC_OF } from '@glassine/core/rules/activityKinds';
 import { use, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { toast } from '../../components/feedback/toast';
+import { joinFacts } from '../../locales/format';
 import { useAccount } from '../../state/accounts/useAccount';
 import { useGalleries } from '../../state/galleries/useGalleries';
 import { usePreferences } from '../../state/notifications/usePreferences';
@@ -53,7 +54,11 @@ export function useActivityToast(
     const photo = open.library.get(entry.fileIds[0] ?? '');
     toast.info(describeEntry(entry), {
       id: TOPIC_OF[entry.kind] === 'hearts' ? 'hearts' : entry.id,
-      description: galleries.find(({ id }) => id === entry.subjectId)?.title,
+      description:
+        joinFacts(
+          galleries.find(({ id }) => id === entry.subjectId)?.title,
+          open.rows.get('links', entry.linkId ?? '')?.name,
+        ) || undefined,
       onPress: () => onPress(target),
       ...(isFile(photo) && {
         // Toasts are drawn above the providers of an unlocked account.

@@ -27,6 +27,8 @@ export function useOpenEntry(entry: ActivityEntry, gallery: Gallery | undefined)
         photoId,
         withThread: kind === 'comment',
       });
+    } else if (kind === 'guestHearts' && entry.linkId) {
+      navigation.navigate('GuestFavourites', { id: entry.linkId });
     } else if (gallery && visitorId) {
       navigation.navigate('Picks', {
         id: subjectId,

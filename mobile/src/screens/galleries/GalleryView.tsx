@@ -3,9 +3,9 @@ import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/controls/Button';
+import { Button, ButtonFace, pillTarget } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
-import { MenuButton } from '../../components/controls/Menu';
+import { Menu, MenuButton } from '../../components/controls/Menu';
 import { Segments } from '../../components/controls/Segments';
 import { Screen } from '../../components/screen/Screen';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -33,7 +33,7 @@ interface Props {
 }
 
 export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
-  const { t } = useTranslation(['galleries', 'common']);
+  const { t } = useTranslation(['galleries', 'common', 'audiences']);
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const editor = useGalleryEditor(open, gallery.id);
@@ -54,6 +54,7 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
     label: t(isDraft ? 'actions.publish' : 'actions.share'),
     onPress: isDraft ? commands.publish : commands.share,
   };
+  const asksWhose = commands.previewAs.length > 1 && !commands.isOpeningPreview;
   const isSelecting = tab === 'photos' && photos.selection.isActive;
 
   return (
@@ -63,13 +64,18 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
       actions={
         editor.canEdit && (
           <>
-            {isWide && (
+            {isWide && asksWhose && (
+              <Menu label={t('audiences:previewAs')} items={commands.previewAs} style={pillTarget}>
+                <ButtonFace small variant="secondary" label={t('audiences:previewAs')} />
+              </Menu>
+            )}
+            {isWide && !asksWhose && (
               <Button
                 small
                 variant="secondary"
                 label={t('actions.preview')}
                 busy={commands.isOpeningPreview}
-                onPress={commands.preview}
+                onPress={commands.previewAs[0]?.onSelect ?? commands.preview}
               />
             )}
             {isWide && !hasEnded && <Button small {...main} />}

@@ -44,7 +44,7 @@ export function LinksTab({ open, gallery, onCreate }: Props): ReactNode {
       <>
         <Group>
           {links.map((link) => (
-            <LinkRow key={link.id} link={link} />
+            <LinkRow key={link.id} link={link} inGallery />
           ))}
         </Group>
         {only && onCreate && <SendAgain key={only.id} open={open} gallery={gallery} link={only} />}

@@ -7,14 +7,18 @@ import { confirm, prompt } from '../../components/sheet/ask';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { MenuItem } from '../../services/types/views';
 import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
+import { useLinks } from '../../state/sharing/useLinks';
 import { useShare } from '../../state/sharing/useShare';
 import { useAttempt } from '../../state/useAttempt';
+import { linkLabel } from '../sharing/describeRights';
 import type { Photos } from './photos/usePhotos';
 
 export interface GalleryCommands {
   publish(): void;
   share(): void;
   preview(): void;
+  /** One for each of its working links. */
+  previewAs: MenuItem[];
   rename(): void;
   isOpeningPreview: boolean;
   menu: MenuItem[];
@@ -24,7 +28,7 @@ export function useGalleryCommands(
   { editor, setErrand }: Photos,
   gallery: Gallery,
 ): GalleryCommands {
-  const { t } = useTranslation(['galleries', 'common']);
+  const { t } = useTranslation(['galleries', 'common', 'audiences']);
   const navigation = useAppNavigation();
   const attempt = useAttempt();
   const openShareSheet = useShare();
@@ -32,7 +36,14 @@ export function useGalleryCommands(
   const previewing = useMutation({ mutationFn: editor.previewUrl });
 
   const share = (): void => openShareSheet(gallery);
-  const preview = (): void => attempt(() => previewing.mutateAsync().then(openAsOwner));
+  const preview = (): void => attempt(() => previewing.mutateAsync(undefined).then(openAsOwner));
+  const previewAs = (useLinks().data ?? [])
+    .filter((link) => link.firstTargetId === gallery.id && isWorking(link, editor.open.clock.now()))
+    .map((link): MenuItem => ({
+      label: t('audiences:previewAsLink', { name: linkLabel(link) }),
+      icon: 'eye-outline',
+      onSelect: () => attempt(() => previewing.mutateAsync(link).then(openAsOwner)),
+    }));
 
   async function publish(): Promise<void> {
     const links = await editor.open.rows.fetch('links');
@@ -77,8 +88,13 @@ export function useGalleryCommands(
     { label: t('actions.share'), icon: 'share-outline', onSelect: share },
     { label: t('actions.unpublish'), icon: 'eye-off-outline', onSelect: () => attempt(unpublish) },
   ];
+  const plainPreview: MenuItem = {
+    label: t('actions.preview'),
+    icon: 'eye-outline',
+    onSelect: preview,
+  };
   const menu: MenuItem[] = [
-    { label: t('actions.preview'), icon: 'eye-outline', onSelect: preview },
+    ...(previewAs.length > 0 ? previewAs : [plainPreview]),
     { label: t('actions.rename'), icon: 'pencil-outline', onSelect: rename },
     {
       label: t('retouched.start'),
@@ -98,6 +114,7 @@ export function useGalleryCommands(
     publish: () => attempt(publish),
     share,
     preview,
+    previewAs,
     rename,
     menu,
     isOpeningPreview: previewing.isPending,

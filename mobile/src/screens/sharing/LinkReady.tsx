@@ -1,3 +1,4 @@
+import { isForGuests } from '@glassine/core/rules/linkRights';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Group } from '../../components/content/Card';
@@ -7,6 +8,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { ReadyLink } from '../../state/sharing/useCreateLink';
 import type { Description } from './describeSubject';
+import { TableCardsRow } from './detail/AudienceRows';
 import { SendLink } from './SendLink';
 import { TargetCover } from './TargetCover';
 
@@ -45,6 +47,11 @@ export function LinkReady({ subject: { name, item, focalPoint }, link }: Props):
         <FieldNote hint={t('sheet.sendItYourself')} />
         {settings.passcode !== null && <FieldNote hint={t('sheet.sendPasscode')} />}
       </Stack>
+      {isForGuests(settings.rights ?? {}) && (
+        <Group>
+          <TableCardsRow getUrl={async () => url} />
+        </Group>
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { audienceOf } from '@glassine/core/rules/linkRights';
 import { isWorking } from '@glassine/core/sharing/linkStatus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,8 @@ import { useLinkTarget } from '../../state/sharing/useLinkTarget';
 import { useOtherWorkspaceName, useWorkspaceHub } from '../../state/workspaces/useWorkspace';
 import { space, useIsWide } from '../../theme';
 import { CopyLinkButton } from './CopyLinkButton';
-import { audienceOf, lastUseOf } from './linkFacts';
+import { AUDIENCE_ICONS, linkLabel } from './describeRights';
+import { lastUseOf, recipientsOf } from './linkFacts';
 import { LinkStatusPill } from './LinkStatusPill';
 import { TargetPicture } from './TargetPicture';
 
@@ -27,20 +29,30 @@ function Fact({ text }: { text: string }): ReactNode {
   );
 }
 
-export function LinkRow({ link }: { link: SentLink }): ReactNode {
-  const { t } = useTranslation('sharing');
+interface Props {
+  link: SentLink;
+  /** Among one gallery's links, which the gallery's title would not tell apart. */
+  inGallery?: boolean;
+}
+
+export function LinkRow({ link, inGallery }: Props): ReactNode {
+  const { t } = useTranslation(['sharing', 'audiences']);
   const navigation = useAppNavigation();
   const open = useWorkspaceHub().open(link.workspaceId);
   const hasRoomForKind = useWindowDimensions().width >= ROOMY_WIDTH;
   const isWide = useIsWide();
-  const { title, item } = useLinkTarget(link);
+  const target = useLinkTarget(link);
+  const audience = audienceOf(link.rights);
+  const title = inGallery ? linkLabel(link) : target.title;
   const { expiresAt, exposedAt } = link;
   const works = isWorking(link, Date.now());
   const lastUse = lastUseOf(link);
-  const kind = t(`target.${link.targetType}`);
+  const kind = inGallery
+    ? link.name && t(`audiences:name.${audience}`)
+    : linkLabel(link) || t(`target.${link.targetType}`);
   const elsewhere = useOtherWorkspaceName(link.workspaceId);
   const terms = joinFacts(
-    audienceOf(link),
+    recipientsOf(link),
     works && expiresAt !== null && t('expiry.until', { date: formatDate(expiresAt) }),
   );
   const pill =
@@ -53,7 +65,8 @@ export function LinkRow({ link }: { link: SentLink }): ReactNode {
   return (
     <Row
       title={title}
-      leading={<TargetPicture item={item} />}
+      icon={inGallery ? AUDIENCE_ICONS[audience] : undefined}
+      leading={<TargetPicture item={target.item} />}
       trailing={
         isWide && (
           <Stack row style={styles.beside}>
@@ -77,9 +90,9 @@ export function LinkRow({ link }: { link: SentLink }): ReactNode {
     >
       <Fact text={isWide ? joinFacts(elsewhere, kind, terms) : lastUse || terms} />
       {!isWide && (
-        <Stack row gap="sm" style={styles.below}>
+        <Stack row wrap gap="sm" style={styles.below}>
           {pill}
-          {hasRoomForKind && <Fact text={elsewhere ?? kind} />}
+          {(hasRoomForKind || link.name !== '') && <Fact text={joinFacts(kind, elsewhere)} />}
         </Stack>
       )}
     </Row>

@@ -1,3 +1,4 @@
+import { RIGHTS_OF, STANDARD_RIGHTS, type LinkRights } from '@glassine/core/rules/linkRights';
 import { endOfDay } from '@glassine/core/sharing/expiry';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useState, type ReactNode } from 'react';
@@ -13,7 +14,7 @@ import { joinFacts } from '../../locales/format';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useAskForPush } from '../../state/notifications/useAskForPush';
 import { useCreateLink } from '../../state/sharing/useCreateLink';
-import type { Shareable } from '../../state/sharing/useShare';
+import { isGallery, type Shareable } from '../../state/sharing/useShare';
 import { space } from '../../theme';
 import { NameBanner } from '../accounts/NameBanner';
 import { LinkHeldNotice } from '../requests/HeldNotice';
@@ -28,19 +29,39 @@ const DEFAULT_DAYS = 30;
 interface Props {
   open: OpenWorkspace;
   subject: Shareable;
+  clientLinkId?: string;
   onClosed(): void;
 }
 
-export function ShareSheet({ open, subject, onClosed }: Props): ReactNode {
+function firstRights({ open, subject, clientLinkId = '' }: Props): LinkRights {
+  if (!isGallery(subject)) return STANDARD_RIGHTS;
+  const client = open.rows.get('links', clientLinkId);
+  return client ? { ...RIGHTS_OF.guests, watermark: client.rights.watermark } : RIGHTS_OF.client;
+}
+
+export function ShareSheet(props: Props): ReactNode {
+  const { open, subject, clientLinkId, onClosed } = props;
   const { t } = useTranslation(['sharing', 'common']);
   const [visible, setVisible] = useState(true);
   const askForPush = useAskForPush();
   const description = describeSubject(subject, useLibrary(open.workspace.id));
   const { name, heading, facts, item, publishes } = description;
   const expiresAt = endOfDay(open.clock.now(), DEFAULT_DAYS);
-  const form = useLinkForm({ recipients: [], expiresAt, allowDownload: true, hasPasscode: false });
-  const [recipients, typed, passcode] = form.watch(['recipients', 'typed', 'passcode']);
-  const { data: link, error, isPending, submit } = useCreateLink(open, subject);
+  const form = useLinkForm({
+    name: '',
+    recipients: [],
+    expiresAt,
+    rights: firstRights(props),
+    hasPasscode: false,
+  });
+  const [recipients, rights, ...typed] = form.watch([
+    'recipients',
+    'rights',
+    'name',
+    'typed',
+    'passcode',
+  ]);
+  const { data: link, error, isPending, submit } = useCreateLink(open, subject, clientLinkId);
   const close = (): void => setVisible(false);
 
   const formFooter = (
@@ -67,9 +88,11 @@ export function ShareSheet({ open, subject, onClosed }: Props): ReactNode {
     <Sheet
       visible={visible}
       title={link ? t(publishes ? 'sheet.published' : 'sheet.ready') : heading}
-      subtitle={link ? name : joinFacts(facts, form.watch('allowDownload') && t('sheet.quality'))}
+      subtitle={
+        link ? name : joinFacts(facts, rights.downloads === 'originals' && t('sheet.quality'))
+      }
       leading={<TargetPicture item={item} />}
-      dirty={!link && Boolean(recipients.length || typed || passcode)}
+      dirty={!link && [recipients.length, rights.sectionIds, ...typed].some(Boolean)}
       footer={link ? <Button label={t('common:done')} onPress={close} /> : formFooter}
       onClose={close}
       onClosed={() => {
@@ -83,7 +106,11 @@ export function ShareSheet({ open, subject, onClosed }: Props): ReactNode {
         <>
           <NameBanner />
           <LinkHeldNotice open={open} subject={subject} />
-          <LinkFields control={form.control} />
+          <LinkFields
+            control={form.control}
+            open={open}
+            gallery={isGallery(subject) ? subject : undefined}
+          />
         </>
       )}
     </Sheet>

@@ -2,7 +2,7 @@ import type { Link } from '@glassine/core/api/contracts/sharing';
 import { formatAgo, joinFacts } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 
-export function audienceOf({ recipients }: Link): string {
+export function recipientsOf({ recipients }: Link): string {
   const [first = i18n.t('sharing:recipients.anyone'), second] = recipients;
   return second ? i18n.t('sharing:recipients.several', { count: recipients.length }) : first;
 }

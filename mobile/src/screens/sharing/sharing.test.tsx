@@ -59,7 +59,7 @@ test('a folder goes to pasted recipients by the phone’s mail, and is copied ag
   await screen.findByText('Copied, and ready to paste');
   const lastCopied = () => jest.mocked(services.copyText).mock.lastCall![0];
   const url = await lastCopied();
-  expect(held.link).toMatchObject({ recipients, allowDownload: false, expiresAt: endOfDay(+day) });
+  expect(held.link).toMatchObject({ recipients, rights: { downloads: 'none' }, expiresAt: endOfDay(+day) });
   expect(held.grants.map(({ itemId }: any) => itemId)).toEqual([folder.id, inside.id]);
   expect(everythingSent()).not.toContain(url.split('#')[1]);
   await press('Email');
@@ -124,7 +124,7 @@ test('addresses that no `mailto:` can hold are copied, and the email opens witho
 });
 
 test.each([
-  ['Allow downloads', 'switch', { allowDownload: false }],
+  ['Allow downloads', 'switch', { rights: { downloads: 'none' } }],
   ['Remove passcode', 'button', { passcode: null }],
 ])('Done keeps a link’s passcode, and “%s” changes nothing else', async (name, role, change) => {
   const { routes } = await shareFolder();

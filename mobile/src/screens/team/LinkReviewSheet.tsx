@@ -26,6 +26,7 @@ import { useTeamChange } from '../../state/team/useTeam';
 import { useRow } from '../../state/workspaces/useRows';
 import { useOtherWorkspaceName } from '../../state/workspaces/useWorkspace';
 import { space } from '../../theme';
+import { linkLabel } from '../sharing/describeRights';
 import { TargetPicture } from '../sharing/TargetPicture';
 
 /** With more links than this, only those in view are drawn. */
@@ -54,7 +55,14 @@ function DeliveryRow({
   facts: string;
 }): ReactNode {
   const { title, item } = useLinkTarget(link);
-  return <Row title={title} subtitle={facts} leading={<TargetPicture item={item} />} />;
+  const row = useRow('links', link.id);
+  return (
+    <Row
+      title={title}
+      subtitle={joinFacts(row && linkLabel(row), facts)}
+      leading={<TargetPicture item={item} />}
+    />
+  );
 }
 
 function TargetRow({ link }: { link: MemberLink }): ReactNode {

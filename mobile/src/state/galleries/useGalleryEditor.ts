@@ -1,5 +1,5 @@
 import { deleteGallery, putGalleryPublished } from '@glassine/core/api/contracts/galleries';
-import { PREVIEW_LINK_MS } from '@glassine/core/api/contracts/sharing';
+import type { Link } from '@glassine/core/api/contracts/sharing';
 import type { Arrangement, Replacement } from '@glassine/core/galleries/arrangement';
 import {
   rearrangeGallery,
@@ -7,12 +7,12 @@ import {
   type Rearrange,
 } from '@glassine/core/galleries/editGallery';
 import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
-import { makePreviewLink } from '@glassine/core/galleries/publishGallery';
 import { replacePhotos, replacing } from '@glassine/core/galleries/replacePhotos';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { usePreviewLink } from '../sharing/usePreviewLink';
 import { arrangementKey, refreshArrangement } from './useGalleries';
 
 export interface GalleryEditor {
@@ -25,7 +25,7 @@ export interface GalleryEditor {
   setPublished(published: boolean): Promise<unknown>;
   remove(): Promise<unknown>;
   /** The address of the real page, once every edit so far is saved. */
-  previewUrl(): Promise<string>;
+  previewUrl(like?: Link): Promise<string>;
 }
 
 interface Edit<Result = unknown> {
@@ -57,6 +57,7 @@ function useEditQueue(galleryId: string): EditQueue {
 export function useGalleryEditor(open: OpenWorkspace, id: string): GalleryEditor {
   const queryClient = useQueryClient();
   const inTurn = useEditQueue(id);
+  const previewLink = usePreviewLink(open, id);
   const canEdit = isAtLeast(open.workspace.role, 'editor');
 
   return useMemo(() => {
@@ -87,16 +88,11 @@ export function useGalleryEditor(open: OpenWorkspace, id: string): GalleryEditor
           { publishedAt: published ? open.clock.now() : null },
         ),
       remove: () => queue({ save: () => api.call(deleteGallery, { params }) }),
-      async previewUrl() {
-        const link = queryClient.fetchQuery({
-          queryKey: ['previewLink', id],
-          queryFn: () => makePreviewLink(open, id),
-          staleTime: PREVIEW_LINK_MS / 2,
-          gcTime: PREVIEW_LINK_MS / 2,
-        });
-        const [{ url }] = await Promise.all([link, queue({ save: () => link })]);
+      async previewUrl(like) {
+        const link = previewLink(like);
+        const [url] = await Promise.all([link, queue({ save: () => link })]);
         return url;
       },
     };
-  }, [canEdit, id, open, queryClient, inTurn]);
+  }, [canEdit, id, open, queryClient, inTurn, previewLink]);
 }

@@ -8,14 +8,18 @@ import { ShareContext, isGallery, type Shareable } from './useShare';
 export function SharingProvider({ children }: PropsWithChildren): ReactNode {
   const hub = useWorkspaceHub();
   const attempt = useAttempt();
-  const [sharing, setSharing] = useState<{ open: OpenWorkspace; subject: Shareable }>();
+  const [sharing, setSharing] = useState<{
+    open: OpenWorkspace;
+    subject: Shareable;
+    clientLinkId?: string;
+  }>();
 
   const share = useCallback(
-    (subject: Shareable) =>
+    (subject: Shareable, clientLinkId?: string) =>
       attempt(() => {
         const [first] = isGallery(subject) ? [subject] : subject;
         const open = first && hub.open(first.workspaceId);
-        if (open) setSharing({ open, subject });
+        if (open) setSharing({ open, subject, clientLinkId });
       }),
     [attempt, hub],
   );

@@ -8,9 +8,12 @@ export type Shareable = readonly Item[] | Gallery;
 
 export const isGallery = (subject: Shareable): subject is Gallery => 'title' in subject;
 
-export const ShareContext = createContext<((subject: Shareable) => void) | null>(null);
+/** With `clientLinkId`, the sheet starts on Guests and attaches its link to that one. */
+type Share = (subject: Shareable, clientLinkId?: string) => void;
+
+export const ShareContext = createContext<Share | null>(null);
 
 /** Gives the function that opens the share sheet. */
-export function useShare(): (subject: Shareable) => void {
+export function useShare(): Share {
   return useProvided(ShareContext, 'SharingProvider');
 }

@@ -11,7 +11,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** One of three to a row, ringed when chosen. */
+/** One of up to three to a row, ringed when chosen. */
 export function Option({ chosen, onChoose, ground, children }: Props): ReactNode {
   const styles = useStyles();
   return (
@@ -40,6 +40,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   chosen: { borderColor: colors.accent },
   face: {
+    flexGrow: 1,
     minHeight: size.button,
     justifyContent: 'center',
     overflow: 'hidden',

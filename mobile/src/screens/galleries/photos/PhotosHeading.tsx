@@ -13,13 +13,11 @@ import { space } from '../../../theme';
 import { selectionOf } from '../../library/selection';
 import { HeldNotice } from '../../requests/HeldNotice';
 import { AwaitedNotice } from '../../uploads/AwaitedNotice';
+import { HiddenButton } from './HiddenButton';
 import type { Photos } from './usePhotos';
 
-export function PhotosHeading({
-  photos: { editor, query, files, selection, change },
-}: {
-  photos: Photos;
-}): ReactNode {
+export function PhotosHeading({ photos }: { photos: Photos }): ReactNode {
+  const { editor, query, files, selection, change } = photos;
   const { t } = useTranslation('galleries');
   const { side } = useScreenLayout();
   const { desktop } = useServices();
@@ -49,6 +47,7 @@ export function PhotosHeading({
         <Text color="muted" style={{ flexGrow: 1 }}>
           {t('photoCount', { count: files.length })}
         </Text>
+        <HiddenButton photos={photos} />
         {editor.canEdit && (
           <Stack row gap="sm">
             <Menu label={t('order.label', { order: orderLabel })} items={orders} style={pillTarget}>

@@ -96,6 +96,7 @@ export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: bool
   const stateOf = ({ id }: Item): CellState => ({
     selected: selection.isActive ? selection.has(id) : undefined,
     menu: selection.has(id) ? selectionMenu : undefined,
+    isHidden: photos.hiding.fileIds.has(id),
     lit: id === drag?.targetId,
   });
 

@@ -8,6 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Pill } from '../../../components/content/Pill';
 import { MenuButton } from '../../../components/controls/Menu';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
 import { prompt } from '../../../components/sheet/ask';
@@ -21,13 +22,13 @@ import { PICKERS } from '../../uploads/useUploadMenu';
 import type { Photos, ShownSection } from './usePhotos';
 
 export function SectionHeading({
-  photos: { editor, sections, change, upload },
-  section: { name, files },
+  photos: { editor, sections, hiding, change, upload },
+  section: { id: sectionId, name, files },
 }: {
   photos: Photos;
   section: ShownSection;
 }): ReactNode {
-  const { t } = useTranslation(['galleries', 'common', 'uploads']);
+  const { t } = useTranslation(['galleries', 'common', 'uploads', 'audiences']);
   const { side } = useScreenLayout();
   const { choose } = useUploads();
   const names = sections.map((section) => section.name).filter(Boolean);
@@ -56,6 +57,7 @@ export function SectionHeading({
       icon: 'pencil-outline',
       onSelect: () => void prompt({ ...askName, onSubmit: rename }),
     },
+    ...(sectionId ? [hiding.toggle([{ id: sectionId, name }])] : []),
     {
       label: t('sections.up'),
       icon: 'arrow-up-outline',
@@ -101,6 +103,7 @@ export function SectionHeading({
           {name}
         </Text>
         <Text color="faint">{t('photoCount', { count: files.length })}</Text>
+        {hiding.by.has(sectionId) && <Pill tone="muted" label={t('audiences:hidden.title')} />}
       </Stack>
       {editor.canEdit && (
         <MenuButton color="muted" label={t('sections.actions', { name })} items={menu} />

@@ -32,7 +32,7 @@ interface PhotoActions {
 const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
 
 export function usePhotoActions(photos: Photos): PhotoActions {
-  const { editor, sections, selection, setErrand, stopSelecting, change } = photos;
+  const { editor, sections, selection, hiding, setErrand, stopSelecting, change } = photos;
   const { t } = useTranslation(['galleries', 'common']);
   const attempt = useAttempt();
   const uploads = useUploads();
@@ -122,7 +122,12 @@ export function usePhotoActions(photos: Photos): PhotoActions {
 
   function menuFor(items: readonly Item[]): ViewerAction[] {
     const [first, second] = items;
-    return [...(isFile(first) && !second ? forOne(first) : []), place(items), remove(items)];
+    return [
+      ...(isFile(first) && !second ? forOne(first) : []),
+      hiding.toggle(items.map(hiding.asPhoto)),
+      place(items),
+      remove(items),
+    ];
   }
 
   return { place, putAt, menuFor, sectionsFor, replace };

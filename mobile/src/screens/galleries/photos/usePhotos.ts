@@ -16,8 +16,11 @@ import { useAppSelector } from '../../../state/store';
 import { useLibrary } from '../../../state/library/useLibrary';
 import { useAttempt } from '../../../state/useAttempt';
 import { useSelection, type FolderSelection } from '../../library/useSelection';
+import { useHiding, type Hiding } from './useHiding';
 
 export interface ShownSection {
+  /** Empty until a new section has been saved. */
+  id: string;
   name: string;
   files: FileItem[];
 }
@@ -49,6 +52,7 @@ export interface Photos {
   sections: ShownSection[];
   files: FileItem[];
   selection: FolderSelection;
+  hiding: Hiding;
   errand: Errand | null;
   setErrand(errand: Errand | null): void;
   stopSelecting(): void;
@@ -72,7 +76,8 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
   const sections = useMemo(
     () =>
       (arrangement?.sections ?? [])
-        .map(({ name, fileIds }) => ({
+        .map(({ id = '', name, fileIds }) => ({
+          id,
           name,
           files: fileIds.map((id) => library.get(id)).filter(isFile),
         }))
@@ -84,6 +89,7 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
   if (errand?.kind === 'place' && !selection.isActive) setErrand(null);
 
   const stopSelecting = (): void => selection.set(null);
+  const hiding = useHiding(gallery.id, arrangement, stopSelecting);
 
   function change(rearrange: Rearrange, message?: string): void {
     stopSelecting();
@@ -102,6 +108,7 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
     sections,
     files,
     selection,
+    hiding,
     errand,
     setErrand,
     stopSelecting,

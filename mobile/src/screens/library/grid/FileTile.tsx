@@ -13,6 +13,7 @@ interface Props {
   /** It steps back from its edges. A tint would falsify the photograph's colours. */
   selected?: boolean;
   opensViewer?: boolean;
+  isHidden?: boolean;
 }
 
 function Mark({ icon, label }: { icon: IconName; label: string }): ReactNode {
@@ -25,14 +26,20 @@ function Mark({ icon, label }: { icon: IconName; label: string }): ReactNode {
 }
 
 /** A file with no picture always shows its name, since nothing else tells it from the next. */
-export function FileTile({ file, showsName, selected, opensViewer }: Props): ReactNode {
+export function FileTile({ file, showsName, selected, opensViewer, isHidden }: Props): ReactNode {
   const styles = useStyles();
+  const isMarked = Boolean(isHidden || file.isHeld || file.originalOn);
   const hasPicture = file.pictures.thumbnail !== undefined;
   return (
     <View style={[styles.tile, useIsWide() && styles.rounded, selected && styles.selected]}>
       <Thumbnail file={file} opensViewer={opensViewer} />
-      {file.isHeld && <Mark icon="eye-off" label={i18n.t('requests:held.mark')} />}
-      {file.originalOn && <Mark icon="cloud-upload" label={i18n.t('uploads:awaited.mark')} />}
+      {isMarked && (
+        <View style={styles.marks}>
+          {isHidden && <Mark icon="eye-off" label={i18n.t('audiences:hidden.title')} />}
+          {file.isHeld && <Mark icon="eye-off" label={i18n.t('requests:held.mark')} />}
+          {file.originalOn && <Mark icon="cloud-upload" label={i18n.t('uploads:awaited.mark')} />}
+        </View>
+      )}
       {(showsName || !hasPicture) && (
         <View style={[styles.caption, hasPicture && styles.overPhoto]}>
           <Text variant="pill" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
@@ -49,10 +56,14 @@ const useStyles = makeStyles(({ colors }) => ({
   rounded: { borderRadius: space.xs },
   selected: { borderRadius: radius.thumbnail, transform: [{ scale: 0.86 }] },
   caption: { position: 'absolute', left: 0, right: 0, bottom: 0, padding: space.sm },
-  mark: {
+  marks: {
     position: 'absolute',
     top: space.xs,
     left: space.xs,
+    flexDirection: 'row',
+    gap: space.xs,
+  },
+  mark: {
     padding: space.xs,
     borderRadius: radius.round,
     backgroundColor: colors.scrim,

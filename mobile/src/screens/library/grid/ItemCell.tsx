@@ -60,7 +60,13 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
     if (item.kind === 'folder')
       return <FolderCard folder={item} hasMark={isSelecting || hovered} />;
     return (
-      <FileTile file={item} opensViewer={opensViewer} showsName={hovered} selected={selected} />
+      <FileTile
+        file={item}
+        opensViewer={opensViewer}
+        showsName={hovered}
+        selected={selected}
+        isHidden={props.isHidden}
+      />
     );
   }
 

@@ -23,6 +23,8 @@ export interface CellState {
   checksApart?: boolean;
   /** Just found by a search, or about to be dropped into. */
   lit?: boolean;
+  /** From a gallery's guests. */
+  isHidden?: boolean;
   /** In place of the item's own menu. */
   menu?: MenuItem[];
 }

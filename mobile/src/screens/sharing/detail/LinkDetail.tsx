@@ -1,3 +1,4 @@
+import { audienceOf } from '@glassine/core/rules/linkRights';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import { isWorking } from '@glassine/core/sharing/linkStatus';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
@@ -9,26 +10,48 @@ import { toast } from '../../../components/feedback/toast';
 import { SettingRow } from '../../../components/rows/SettingRow';
 import { confirm } from '../../../components/sheet/ask';
 import { formatDate } from '../../../locales/format';
+import { i18n } from '../../../locales/i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useReadActivity } from '../../../state/activity/useReadActivity';
 import { useLinkCommands } from '../../../state/sharing/useLinkCommands';
 import type { SentLink } from '../../../state/sharing/useLinks';
 import { useLinkTarget } from '../../../state/sharing/useLinkTarget';
 import { useAttempt } from '../../../state/useAttempt';
+import { useRow } from '../../../state/workspaces/useRows';
 import { LinkOpens } from '../../activity/LinkOpens';
 import { LinkHeldNotice } from '../../requests/HeldNotice';
+import { AUDIENCE_ICONS, describeDeeds, describeSight, linkLabel } from '../describeRights';
 import { SendLink } from '../SendLink';
+import { AudienceRows } from './AudienceRows';
 import { LinkHeading } from './LinkHeading';
 import { LinkNotice } from './LinkNotice';
 import { LinkSettingsSheet } from './LinkSettingsSheet';
 import { LinkVisitors } from './LinkVisitors';
 
+function Rights({ link: { rights } }: { link: SentLink }): ReactNode {
+  const { t } = useTranslation('audiences');
+  const audience = audienceOf(rights);
+  return (
+    <Group>
+      <SettingRow icon={AUDIENCE_ICONS[audience]} label={t('for')} value={t(`name.${audience}`)} />
+      <SettingRow icon="images-outline" label={t('sees.label')} hint={describeSight(rights)} />
+      <SettingRow icon="hand-left-outline" label={t('does.label')} hint={describeDeeds(rights)} />
+    </Group>
+  );
+}
+
+const DOWNLOAD_WORDS = {
+  originals: 'downloads.on',
+  web: 'audiences:downloads.web',
+  none: 'downloads.off',
+} as const;
+
 function Settings({
-  link: { recipients, expiresAt, allowDownload, hasPasscode },
+  link: { recipients, expiresAt, rights, hasPasscode },
 }: {
   link: SentLink;
 }): ReactNode {
-  const { t } = useTranslation('sharing');
+  const { t } = useTranslation(['sharing', 'audiences']);
   return (
     <Group>
       <SettingRow
@@ -44,7 +67,7 @@ function Settings({
       <SettingRow
         icon="download-outline"
         label={t('downloads.label')}
-        value={t(allowDownload ? 'downloads.on' : 'downloads.off')}
+        value={t(DOWNLOAD_WORDS[rights.downloads])}
       />
       <SettingRow
         icon="keypad-outline"
@@ -55,12 +78,35 @@ function Settings({
   );
 }
 
+/** Null if the person cancels. */
+async function askToEnd(
+  way: 'revoke' | 'replace',
+  guestLink: SentLink | undefined,
+): Promise<{ keepsGuestLink: boolean } | null> {
+  let keepsGuestLink = false;
+  const isSure = await confirm({
+    title: i18n.t(`sharing:link.${way}Title`),
+    message: i18n.t(`sharing:link.${way}Message`),
+    confirmLabel: i18n.t(`sharing:link.${way}Confirm`),
+    destructive: way === 'revoke',
+    ...(guestLink?.revokedAt === null && {
+      option: {
+        label: i18n.t(`audiences:guestLink.${way}Too`, { name: linkLabel(guestLink) }),
+        onChange: (ticked) => (keepsGuestLink = !ticked),
+      },
+    }),
+  });
+  return isSure ? { keepsGuestLink } : null;
+}
+
 export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink }): ReactNode {
   const { t } = useTranslation('sharing', { keyPrefix: 'link' });
   const navigation = useAppNavigation();
   const attempt = useAttempt();
   const commands = useLinkCommands(open, link.id, link.firstTargetId);
   const target = useLinkTarget(link);
+  const { gallery } = target;
+  const guestLink = useRow('links', link.guestLinkId ?? '');
   const [changing, setChanging] = useState(false);
   const canEdit = isAtLeast(open.workspace.role, 'editor');
   const canSend = canEdit && isWorking(link, open.clock.now());
@@ -73,28 +119,18 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
 
   const replace = (): void =>
     attempt(async () => {
-      if (
-        !(await confirm({
-          title: t('replaceTitle'),
-          message: t('replaceMessage'),
-          confirmLabel: t('replaceConfirm'),
-        }))
-      )
-        return;
-      const { linkId } = await commands.replace();
+      const answer = await askToEnd('replace', guestLink);
+      if (!answer) return;
+      const { linkId } = await commands.replace(answer.keepsGuestLink);
       navigation.navigate('Link', { id: linkId });
       toast.success(t('replaced'));
     });
 
   const revoke = (): void =>
     attempt(async () => {
-      const question = {
-        title: t('revokeTitle'),
-        message: t('revokeMessage'),
-        confirmLabel: t('revokeConfirm'),
-      };
-      if (!(await confirm({ ...question, destructive: true }))) return;
-      await commands.revoke();
+      const answer = await askToEnd('revoke', guestLink);
+      if (!answer) return;
+      await commands.revoke(answer.keepsGuestLink);
       toast.success(t('revoked'));
     });
 
@@ -108,6 +144,9 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
       />
       {canSend && <LinkHeldNotice open={open} subject={subject} />}
       {canSend && <SendLink title={target.title} link={link} getUrl={commands.getUrl} />}
+      {canSend && gallery && (
+        <AudienceRows open={open} gallery={gallery} link={link} commands={commands} />
+      )}
       <LinkVisitors linkId={link.id} />
       <Section
         title={t('settings')}
@@ -117,6 +156,7 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
             : undefined
         }
       >
+        {gallery && <Rights link={link} />}
         <Settings link={link} />
       </Section>
       {canRevoke && (
@@ -140,6 +180,7 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
       <LinkOpens link={link} />
       {changing && (
         <LinkSettingsSheet
+          open={open}
           link={link}
           target={target}
           onSave={commands.change}

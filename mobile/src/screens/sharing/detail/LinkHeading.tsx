@@ -10,6 +10,7 @@ import type { SentLink } from '../../../state/sharing/useLinks';
 import type { LinkTarget } from '../../../state/sharing/useLinkTarget';
 import { space } from '../../../theme';
 import { useShowInLibrary } from '../../library/useShowInLibrary';
+import { linkLabel } from '../describeRights';
 import { LinkStatusPill } from '../LinkStatusPill';
 import { TargetCover } from '../TargetCover';
 
@@ -34,7 +35,7 @@ export function LinkHeading({
       <Row
         title={title}
         subtitle={joinFacts(
-          t(`target.${link.targetType}`),
+          linkLabel(link) || t(`target.${link.targetType}`),
           t('link.created', { date: formatDate(link.createdAt) }),
         )}
         chevron={Boolean(openTarget)}

@@ -1,4 +1,6 @@
-import type { Link, LinkSettings } from '@glassine/core/api/contracts/sharing';
+import type { NamedLink } from '@glassine/core/sharing/linkStatus';
+import type { NamedSettings } from '@glassine/core/sharing/makeLink';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
@@ -8,17 +10,19 @@ import { FieldNote } from '../../../components/form/Field';
 import { Sheet } from '../../../components/sheet/Sheet';
 import type { LinkTarget } from '../../../state/sharing/useLinkTarget';
 import { LinkFields } from '../form/LinkFields';
+import { NameField } from '../form/RightsFields';
 import { changedSettings, useLinkForm, type LinkFormValues } from '../form/useLinkForm';
 import { TargetPicture } from '../TargetPicture';
 
 interface Props {
-  link: Link;
+  open: OpenWorkspace;
+  link: NamedLink;
   target: LinkTarget;
-  onSave(settings: Partial<LinkSettings>): Promise<unknown>;
+  onSave(settings: Partial<NamedSettings>): Promise<unknown>;
   onClosed(): void;
 }
 
-export function LinkSettingsSheet({ link, target, onSave, onClosed }: Props): ReactNode {
+export function LinkSettingsSheet({ open, link, target, onSave, onClosed }: Props): ReactNode {
   const { t } = useTranslation(['sharing', 'common']);
   const [visible, setVisible] = useState(true);
   const [before] = useState(link);
@@ -56,7 +60,8 @@ export function LinkSettingsSheet({ link, target, onSave, onClosed }: Props): Re
       onClose={() => setVisible(false)}
       onClosed={onClosed}
     >
-      <LinkFields control={control} />
+      {!target.gallery && <NameField control={control} />}
+      <LinkFields control={control} open={open} gallery={target.gallery} />
     </Sheet>
   );
 }

@@ -1,5 +1,8 @@
 import { plainLine } from '@glassine/core/api/contracts/fields';
 import { passcode } from '@glassine/core/api/contracts/visitors';
+import type { Gallery } from '@glassine/core/galleries/gallery';
+import { usualDownloads } from '@glassine/core/rules/linkRights';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +11,7 @@ import { SettingRow } from '../../../components/rows/SettingRow';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
 import { prompt } from '../../../components/sheet/ask';
 import { ExpiryField } from '../ExpiryField';
+import { AudienceField } from './AudienceField';
 import { RecipientsField } from './RecipientsField';
 import type { LinkFormControl } from './useLinkForm';
 
@@ -58,21 +62,32 @@ function PasscodeRows({ control }: { control: LinkFormControl }): ReactNode {
   );
 }
 
-export function LinkFields({ control }: { control: LinkFormControl }): ReactNode {
+interface Props {
+  control: LinkFormControl;
+  open: OpenWorkspace;
+  /** Only a gallery's link has an audience. */
+  gallery: Gallery | undefined;
+}
+
+export function LinkFields({ control, open, gallery }: Props): ReactNode {
   const { t } = useTranslation('sharing');
   const expiry = useController({ control, name: 'expiresAt' }).field;
-  const downloads = useController({ control, name: 'allowDownload' }).field;
+  const { value: rights, onChange } = useController({ control, name: 'rights' }).field;
+  const mayDownload = rights.downloads !== 'none';
   return (
     <>
+      {gallery && <AudienceField control={control} open={open} gallery={gallery} />}
       <RecipientsField control={control} />
       <ExpiryField label={t('expiry.label')} value={expiry.value} onChange={expiry.onChange} />
       <Group>
         <SwitchRow
           icon="download-outline"
           label={t('downloads.allow')}
-          hint={downloads.value ? undefined : t('downloads.offHint')}
-          value={downloads.value}
-          onChange={downloads.onChange}
+          hint={mayDownload || !rights.wholeFiles ? undefined : t('downloads.offHint')}
+          value={mayDownload}
+          onChange={(on) =>
+            onChange({ ...rights, downloads: on ? usualDownloads(rights) : 'none' })
+          }
         />
         <PasscodeRows control={control} />
       </Group>

@@ -1,4 +1,8 @@
-import { linkSettings, type LinkSettings } from '@glassine/core/api/contracts/sharing';
+import { plainLine } from '@glassine/core/api/contracts/fields';
+import { linkSettings } from '@glassine/core/api/contracts/sharing';
+import { changedRights, linkRights } from '@glassine/core/rules/linkRights';
+import { MAX_LINK_NAME_LENGTH } from '@glassine/core/sharing/linkStatus';
+import type { NamedSettings } from '@glassine/core/sharing/makeLink';
 import { parseRecipients } from '@glassine/core/sharing/recipients';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
@@ -8,8 +12,8 @@ import { i18n } from '../../../locales/i18n';
 // `typed` is what has not become a chip yet, and counts all the same. `hasPasscode` with no
 // `passcode` means the link's present one, which cannot be read back.
 const settled = linkSettings
-  .omit({ rights: true })
-  .extend({ allowDownload: z.boolean(), hasPasscode: z.boolean() });
+  .omit({ allowDownload: true })
+  .extend({ name: plainLine(MAX_LINK_NAME_LENGTH), rights: linkRights, hasPasscode: z.boolean() });
 
 const schema = settled
   .extend({ typed: z.string() })
@@ -37,22 +41,24 @@ export type LinkFormControl = Control<Entered, unknown, LinkFormValues>;
 export function useLinkForm(
   initial: Omit<LinkFormValues, 'passcode'>,
 ): UseFormReturn<Entered, unknown, LinkFormValues> {
-  const { recipients, expiresAt, allowDownload, hasPasscode } = initial;
+  const { name, recipients, expiresAt, rights, hasPasscode } = initial;
   return useForm({
     resolver: zodResolver(schema),
-    defaultValues: { recipients, expiresAt, allowDownload, hasPasscode, passcode: null, typed: '' },
+    defaultValues: { name, recipients, expiresAt, rights, hasPasscode, passcode: null, typed: '' },
   });
 }
 
 /** Only what the person changed, so that saving undoes nothing that a teammate has changed since. */
 export function changedSettings(
   before: Omit<LinkFormValues, 'passcode'>,
-  { recipients, expiresAt, allowDownload, hasPasscode, passcode }: LinkFormValues,
-): Partial<LinkSettings> {
+  { name, recipients, expiresAt, hasPasscode, passcode, ...after }: LinkFormValues,
+): Partial<NamedSettings> {
+  const rights = changedRights(before.rights, after.rights);
   return {
+    ...(name !== before.name && { name }),
     ...(recipients.join() !== before.recipients.join() && { recipients }),
     ...(expiresAt !== before.expiresAt && { expiresAt }),
-    ...(allowDownload !== before.allowDownload && { allowDownload }),
+    ...(Object.keys(rights).length > 0 && { rights }),
     ...((passcode !== null || hasPasscode !== before.hasPasscode) && { passcode }),
   };
 }
