@@ -1,11 +1,11 @@
-import { chatbubbleOutline, heartOutline } from 'ionicons/icons';
+import { chatbubbleOutline, eyeOffOutline, heartOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { Button } from '../kit/Button';
 import { Message } from '../kit/MessagePage';
 import { activity } from '../locales/en/activity';
 import { chooseFilter, filter } from './shownIds';
 
-const ICONS = { favourites: heartOutline, comments: chatbubbleOutline };
+const ICONS = { favourites: heartOutline, comments: chatbubbleOutline, hidden: eyeOffOutline };
 
 export function EmptyFilter(): JSX.Element | null {
   const chosen = filter.value;

@@ -1,5 +1,8 @@
+import { may } from '@glassine/core/rules/linkRights';
 import { personCircleOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { useEffect } from 'preact/hooks';
+import { hiddenPhotoIds } from '../audiences/hiddenPhotos';
 import { IconButton } from '../kit/IconButton';
 import { describeError } from '../kit/describeError';
 import { toast } from '../kit/toast';
@@ -12,16 +15,26 @@ import { previewing } from './preview';
 import { chooseFilter, favouriteIds, filter, type Filter } from './shownIds';
 import './FilterTabs.css';
 
-const FILTERS: Filter[] = ['all', 'favourites', 'comments'];
+const FILTERS: Filter[] = ['all', 'favourites', 'comments', 'hidden'];
 
 export function FilterTabs(): JSX.Element {
   const link = useLink();
-  const offered = { all: true, favourites: link.rights.hearts, comments: link.rights.comments };
   const counts = {
     all: 0,
     favourites: favouriteIds.value.size,
     comments: commentCounts.value.size,
+    hidden: hiddenPhotoIds.value.size,
   };
+  const offered = {
+    all: true,
+    favourites: may(link.rights, 'hearts'),
+    comments: may(link.rights, 'comments'),
+    hidden: may(link.rights, 'hiding') && (counts.hidden > 0 || filter.value === 'hidden'),
+  };
+  const isWithdrawn = !offered[filter.value];
+  useEffect(() => {
+    if (isWithdrawn) chooseFilter('all');
+  }, [isWithdrawn]);
 
   async function changeName(): Promise<void> {
     await askForName(link);

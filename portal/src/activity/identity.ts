@@ -1,4 +1,5 @@
 import { nameVisitor, type VisitorProfile } from '@glassine/core/api/contracts/visitors';
+import { isForGuests } from '@glassine/core/rules/linkRights';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { signal } from '@preact/signals';
 import { addressAwaitingCode } from '../link/awaitedCode';
@@ -42,8 +43,9 @@ export async function sendName(link: OpenedLink): Promise<void> {
   storage.remove(nameKey(link));
 }
 
-/** Asks for a name once, at the first action. */
+/** Asks for a name once, at the first action. Guests are only counted, and so are not asked. */
 export async function introduce(link: OpenedLink): Promise<void> {
-  if (!visitor.value.label && typedName === null) await askForName(link);
+  if (!visitor.value.label && typedName === null && !isForGuests(link.rights))
+    await askForName(link);
   await sendName(link);
 }

@@ -9,6 +9,7 @@ import {
 import type { ClientAction, Refusal } from '@glassine/core/api/contracts/clientActions';
 import { isApiError, isAppTooOld } from '@glassine/core/api/errors';
 import { systemClock } from '@glassine/core/clock';
+import { may } from '@glassine/core/rules/linkRights';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { computed, signal } from '@preact/signals';
 import { describeError } from '../kit/describeError';
@@ -54,8 +55,17 @@ export const commentCounts = computed(() => {
   return counts;
 });
 
-function storeFor(link: OpenedLink): OutboxStore {
-  const key = `glassine.outbox.${link.targetId}`;
+/**
+ * A gallery's full links share one outbox, so that a replacement sends what the old link could not.
+ * Any other link keeps its own, or it would lose their actions, or make a private comment shared.
+ */
+function storeFor({ rights, targetId, address }: OpenedLink): OutboxStore {
+  const isFull =
+    (['hearts', 'comments', 'selections'] as const).every((one) => may(rights, one)) &&
+    !may(rights, 'sharedComments');
+  const ownKey = `glassine.outbox.${address.linkId}`;
+  const key =
+    isFull && (storage.get(ownKey) ?? '[]') === '[]' ? `glassine.outbox.${targetId}` : ownKey;
   let written = '[]';
   return {
     read: () => JSON.parse(storage.get(key) ?? written) as Unsent[],

@@ -1,7 +1,8 @@
 import { computed, signal } from '@preact/signals';
+import { hiddenPhotoIds } from '../audiences/hiddenPhotos';
 import { commentCounts, picks } from './picks';
 
-export type Filter = 'all' | 'favourites' | 'comments';
+export type Filter = 'all' | 'favourites' | 'comments' | 'hidden';
 
 export const filter = signal<Filter>('all');
 
@@ -16,6 +17,7 @@ export function chooseFilter(chosen: Filter): void {
     all: null,
     favourites: favouriteIds.value,
     comments: new Set(commentCounts.value.keys()),
+    hidden: hiddenPhotoIds.value,
   };
   filter.value = chosen;
   shownIds.value = ids[chosen];

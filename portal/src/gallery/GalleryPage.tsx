@@ -1,4 +1,5 @@
 import { themeAt } from '@glassine/core/rules/galleryThemes';
+import { isForGuests, may } from '@glassine/core/rules/linkRights';
 import type { SharedGallery } from '@glassine/core/visitors/openLink';
 import { imageOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
@@ -7,6 +8,7 @@ import { ActivityProvider } from '../activity/ActivityProvider';
 import { EmptyFilter } from '../activity/EmptyFilter';
 import { FilterTabs } from '../activity/FilterTabs';
 import { favouriteIds, shownIds } from '../activity/shownIds';
+import { hideButtons } from '../audiences/hiddenPhotos';
 import { DownloadAllButton } from '../downloads/DownloadAllButton';
 import { createCollection } from '../items/collection';
 import { FileBrowser } from '../items/FileBrowser';
@@ -28,6 +30,11 @@ const SelectionBar = lazyPart(async () => {
   return (await import('../activity/SelectionBar')).SelectionBar;
 });
 
+const GuestTools = lazyPart(async () => {
+  await whenPainted();
+  return (await import('../audiences/GuestTools')).GuestTools;
+});
+
 /** Comes first on the page, so that the theme is on before the grid is measured. */
 function Dress({ gallery: { theme, title } }: { gallery: SharedGallery }): null {
   useLayoutEffect(() => wearTheme(themeAt(theme)), [theme]);
@@ -37,14 +44,21 @@ function Dress({ gallery: { theme, title } }: { gallery: SharedGallery }): null 
 
 function Photos({ gallery }: { gallery: SharedGallery }): JSX.Element {
   const only = shownIds.value;
+  const { rights } = useLink();
   return (
     <FileBrowser
       layout={gallery.layout}
       sections={gallery.sections}
       only={only}
       Actions={PhotoActions}
+      SectionAction={hideButtons.value?.ForSection}
       start={<FilterTabs />}
-      end={<DownloadAllButton name={gallery.title} favouriteIds={favouriteIds} />}
+      end={
+        <>
+          {!isForGuests(rights) && <GuestTools />}
+          <DownloadAllButton name={gallery.title} favouriteIds={favouriteIds} />
+        </>
+      }
       empty={only ? <EmptyFilter /> : <Message icon={imageOutline} {...text.emptyGallery} />}
     />
   );
@@ -70,7 +84,7 @@ export function GalleryPage(): JSX.Element | null {
             )}
             <Photos gallery={gallery} />
             {expiresAt && <p class="gallery-expiry detail">{text.availableUntil(expiresAt)}</p>}
-            {link.rights.selections && <SelectionBar />}
+            {may(link.rights, 'selections') && <SelectionBar />}
           </main>
           <PageFooter />
         </div>

@@ -1,10 +1,14 @@
+import { may } from '@glassine/core/rules/linkRights';
 import { CommentButton } from '../activity/CommentButton';
 import { HeartButton } from '../activity/HeartButton';
+import { hideButtons } from '../audiences/hiddenPhotos';
 import type { FileActions } from '../items/Tile';
 import { commentsShown, openLightbox } from '../lightbox/opening';
 import { useLink } from '../link/useLink';
 
-export const PhotoActions: FileActions = ({ file: { photoId }, variant }) => {
+export const PhotoActions: FileActions = ({ file, variant }) => {
+  const { photoId } = file;
+  const HideButton = hideButtons.value?.ForPhoto;
   const { rights } = useLink();
   const inLightbox = variant === 'lightbox';
 
@@ -15,7 +19,8 @@ export const PhotoActions: FileActions = ({ file: { photoId }, variant }) => {
 
   return (
     <>
-      {rights.comments && (
+      {HideButton && <HideButton file={file} variant={variant} />}
+      {may(rights, 'comments') && (
         <CommentButton
           photoId={photoId}
           variant={variant}
@@ -23,7 +28,7 @@ export const PhotoActions: FileActions = ({ file: { photoId }, variant }) => {
           onClick={showComments}
         />
       )}
-      {rights.hearts && <HeartButton photoId={photoId} variant={variant} />}
+      {may(rights, 'hearts') && <HeartButton photoId={photoId} variant={variant} />}
     </>
   );
 };

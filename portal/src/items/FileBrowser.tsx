@@ -1,7 +1,7 @@
 import type { Layout } from '@glassine/core/rules/galleryThemes';
 import { useSignal } from '@preact/signals';
 import { playOutline } from 'ionicons/icons';
-import type { ComponentChildren, JSX } from 'preact';
+import type { ComponentChildren, ComponentType, JSX } from 'preact';
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'preact/hooks';
 import { LightboxHost } from '../lightbox/LightboxHost';
 import { openLightbox } from '../lightbox/opening';
@@ -24,6 +24,8 @@ interface Props {
   /** Shows only these photos, without sections. */
   only?: ReadonlySet<string> | null;
   Actions?: FileActions;
+  /** Beside each section's name. */
+  SectionAction?: ComponentType<{ section: Section }>;
   /** The two ends of the toolbar. */
   start: ComponentChildren;
   end: ComponentChildren;
@@ -34,7 +36,7 @@ interface Props {
 
 /** The collection's files under a sticky toolbar, with the lightbox that opens from them. */
 export function FileBrowser(props: Props): JSX.Element {
-  const { layout, only, Actions } = props;
+  const { layout, only, Actions, SectionAction } = props;
   const collection = useCollection();
   const root = useRef<HTMLDivElement>(null);
   const toolbar = useRef<HTMLDivElement>(null);
@@ -93,7 +95,7 @@ export function FileBrowser(props: Props): JSX.Element {
         <FileGrid
           key={isFiltered}
           handle={grid}
-          {...{ layout, files, count, sections, Actions, getInset, onSection }}
+          {...{ layout, files, count, sections, Actions, SectionAction, getInset, onSection }}
         />
       </div>
       <LightboxHost

@@ -1,6 +1,6 @@
 import type { Layout } from '@glassine/core/rules/galleryThemes';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
-import type { JSX, Ref } from 'preact';
+import type { ComponentType, JSX, Ref } from 'preact';
 import { useEffect, useImperativeHandle, useMemo, useRef } from 'preact/hooks';
 import { useAsync } from '../kit/useAsync';
 import { sizeOf } from '../pictures/measures';
@@ -30,6 +30,7 @@ interface Props {
   count: number;
   sections: Section[];
   Actions?: FileActions;
+  SectionAction?: ComponentType<{ section: Section }>;
   handle: Ref<GridHandle>;
   /** The height of what sticks to the top of the window. */
   getInset: () => number;
@@ -43,7 +44,8 @@ function aspectOf(file: SharedFile | undefined): number {
 
 /** Has the height of all its files, and draws only those near the window. */
 export function FileGrid(props: Props): JSX.Element {
-  const { layout, files, count, sections, Actions, handle, getInset, onSection } = props;
+  const { layout, files, count, sections, Actions, SectionAction, handle, getInset, onSection } =
+    props;
   const ref = useRef<HTMLDivElement>(null);
   const { width, top, bottom } = useFrame(ref);
   const { boxes, headings, height } = useMemo(() => {
@@ -83,11 +85,17 @@ export function FileGrid(props: Props): JSX.Element {
     return { top: box.top, node };
   });
   const titles = indexesBetween(headings, top - behind, bottom + ahead).flatMap((index) => {
-    const [name, box] = [sections[index]?.name, headings[index]];
-    if (!name || !box) return [];
+    const [named, box] = [sections[index], headings[index]];
+    if (!named?.name || !box) return [];
     const node = (
-      <h2 key={`section ${index}`} class="grid-heading title" style={{ ...box }}>
-        <bdi class="wrapping">{name}</bdi>
+      <h2
+        key={`section ${index}`}
+        class="grid-heading title"
+        aria-label={named.name}
+        style={{ ...box }}
+      >
+        <bdi class="wrapping">{named.name}</bdi>
+        {SectionAction && <SectionAction section={named} />}
       </h2>
     );
     return { top: box.top, node };

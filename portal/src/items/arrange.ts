@@ -18,6 +18,7 @@ export interface Box {
 }
 
 export interface Section {
+  id?: string;
   /** Empty for a run without a heading. */
   name: string;
   count: number;

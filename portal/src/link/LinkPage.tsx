@@ -1,4 +1,6 @@
 import { isApiError } from '@glassine/core/api/errors';
+import { isForGuests } from '@glassine/core/rules/linkRights';
+import { asksForTableCards } from '@glassine/core/sharing/tableCards';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { ComponentType, JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
@@ -12,6 +14,7 @@ import type { Visit } from './visit';
 
 const RefusedPage = lazyPage(async () => (await import('./RefusedPage')).RefusedPage);
 const FolderPage = lazyPage(async () => (await import('../files/FolderPage')).FolderPage);
+const TableCards = lazyPage(async () => (await import('../audiences/TableCards')).TableCards);
 const SignPage = lazyPage(async () => (await import('../signatures/SignPage')).SignPage);
 
 // Most links are galleries, so that page comes with the first script and saves a round trip.
@@ -46,7 +49,8 @@ export function LinkPage({ visit }: { visit: Visit }): JSX.Element {
   if (isApiError(refusal, 'signer_needed')) SignPage.preload();
   if (refusal) return <RefusedPage visit={visit} refusal={refusal} />;
   if (!link) return <LoadingPage />;
-  const Target = PAGES[link.targetType];
+  const showsCards = link.gallery && isForGuests(link.rights) && asksForTableCards(location.href);
+  const Target = showsCards ? TableCards : PAGES[link.targetType];
   return (
     <LinkProvider value={link}>
       <VisitWatcher />

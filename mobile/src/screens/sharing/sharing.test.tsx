@@ -59,7 +59,11 @@ test('a folder goes to pasted recipients by the phone’s mail, and is copied ag
   await screen.findByText('Copied, and ready to paste');
   const lastCopied = () => jest.mocked(services.copyText).mock.lastCall![0];
   const url = await lastCopied();
-  expect(held.link).toMatchObject({ recipients, rights: { downloads: 'none' }, expiresAt: endOfDay(+day) });
+  expect(held.link).toMatchObject({
+    recipients,
+    rights: { downloads: 'none' },
+    expiresAt: endOfDay(+day),
+  });
   expect(held.grants.map(({ itemId }: any) => itemId)).toEqual([folder.id, inside.id]);
   expect(everythingSent()).not.toContain(url.split('#')[1]);
   await press('Email');

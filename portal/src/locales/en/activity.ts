@@ -2,10 +2,17 @@ import { formatCount } from '../format';
 
 export const activity = {
   heart: 'Favourite',
-  filters: { label: 'Show', all: 'All', favourites: 'Favourites', comments: 'Comments' },
+  filters: {
+    label: 'Show',
+    all: 'All',
+    favourites: 'Favourites',
+    comments: 'Comments',
+    hidden: 'Hidden',
+  },
   empty: {
     favourites: { title: 'No favourites yet', body: 'Tap the heart on the photos that you love.' },
     comments: { title: 'No comments yet', body: 'Open a photo to leave a note on it.' },
+    hidden: { title: 'Nothing is hidden', body: 'Open a photo to hide it from guests.' },
     showAll: 'Show all photos',
   },
   identity: {

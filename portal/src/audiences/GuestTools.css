@@ -1,0 +1,75 @@
+/* A tile contains its layout, so this is fixed to the tile's corner. */
+.hide-button.photo-button-tile {
+  position: fixed;
+  inset: 2px auto auto 2px;
+}
+
+.icon-button.hide-button.photo-button-tile[aria-pressed='true'] .icon {
+  /* The disc is white under every theme. */
+  color: #201d1a;
+}
+
+.icon-button.hide-button.photo-button-lightbox[aria-pressed='true'] {
+  background: #fff;
+  color: #201d1a;
+}
+
+.tile:has(.hide-button:not(.hide-button-quiet)) .tile-caption {
+  padding-inline-end: calc(3 * var(--target));
+}
+
+@media (hover: hover) {
+  .tile:has(.hide-button) .tile-caption {
+    padding-inline-end: calc(3 * var(--target));
+  }
+
+  .tile:not(:hover) .hide-button:not([aria-pressed='true'], :focus-visible),
+  .grid-heading:not(:hover) .hide-section:not([aria-pressed='true'], :focus-visible) {
+    opacity: 0;
+  }
+}
+
+@media (hover: none) {
+  .tile .hide-button-quiet {
+    display: none;
+  }
+}
+
+.grid-heading:has(.hide-section) {
+  padding-inline: calc(var(--target) + 8px);
+}
+
+.icon-button.hide-section {
+  position: absolute;
+  inset-inline-end: 4px;
+  color: var(--muted);
+
+  &[aria-pressed='true'] {
+    background: var(--text);
+    color: var(--page);
+  }
+}
+
+.guest-link {
+  display: grid;
+  justify-items: center;
+  gap: 12px;
+  text-align: center;
+
+  .qr-code {
+    width: 220px;
+    max-width: 100%;
+    border-radius: var(--radius-button);
+  }
+
+  p {
+    overflow-wrap: anywhere;
+    user-select: all;
+  }
+}
+
+@media (width < 480px) {
+  .toolbar:has(.share-button) .slideshow-button {
+    display: none;
+  }
+}

@@ -1,0 +1,46 @@
+import { eyeOff, eyeOffOutline } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import type { Section } from '../items/arrange';
+import type { FileActions } from '../items/Tile';
+import { classes } from '../kit/classes';
+import { IconButton } from '../kit/IconButton';
+import { toast } from '../kit/toast';
+import { useLink } from '../link/useLink';
+import { hiding as text } from '../locales/en/audiences';
+import { hiddenPhotoIds } from './hiddenPhotos';
+import { guestLink, hiddenItems, toggleHidden } from './hiding';
+
+/** Until there is a sign of guests, the buttons stay out of the way of the photos. */
+const quietness = (): string | false =>
+  !guestLink.value && hiddenItems.value.size === 0 && 'hide-button-quiet';
+
+export const ForPhoto: FileActions = ({ file: { photoId }, variant }) => {
+  const link = useLink();
+  const isHidden = hiddenPhotoIds.value.has(photoId);
+  const isWithSection = isHidden && !hiddenItems.value.has(photoId);
+  return (
+    <IconButton
+      class={classes(`photo-button photo-button-${variant} hide-button`, quietness())}
+      icon={isHidden ? eyeOff : eyeOffOutline}
+      label={text.photo}
+      title={isHidden ? text.badge : text.photo}
+      aria-pressed={isHidden}
+      onClick={() => (isWithSection ? toast(text.withSection) : void toggleHidden(link, photoId))}
+    />
+  );
+};
+
+export function ForSection({ section: { id = '', name } }: { section: Section }): JSX.Element {
+  const link = useLink();
+  const isHidden = hiddenItems.value.has(id);
+  return (
+    <IconButton
+      class="hide-section"
+      icon={isHidden ? eyeOff : eyeOffOutline}
+      label={text.section(name)}
+      title={isHidden ? text.badge : text.section(name)}
+      aria-pressed={isHidden}
+      onClick={() => void toggleHidden(link, id)}
+    />
+  );
+}

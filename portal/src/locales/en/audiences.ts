@@ -1,0 +1,28 @@
+export const hiding = {
+  photo: 'Hide from guests',
+  section: (name: string) => `Hide ${name} from guests`,
+  badge: 'Hidden from guests',
+  hidden: 'Hidden from guests. You still see it.',
+  shown: 'Guests can see it again.',
+  notYours: 'Only the studio, or whoever hid it, can show it again.',
+  withSection: 'Its whole section is hidden. Show the section first.',
+};
+
+export const guestLink = {
+  share: 'Share with guests',
+  about:
+    'Guests get a page of their own, without the photos that you hide. Send them this link rather than yours.',
+  code: 'QR code of the guests’ link',
+  passcode: 'Guests will be asked for a passcode, which the studio can give you.',
+  copy: 'Copy link',
+  copied: 'Link copied',
+  notCopied: 'The link could not be copied. Select it and copy it yourself.',
+  send: 'Share',
+};
+
+export const tableCards = {
+  title: 'Table cards',
+  about: 'Four print on one page. Cut along the lines.',
+  print: 'Print',
+  invitation: 'Scan to see the photos',
+};
