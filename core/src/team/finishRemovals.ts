@@ -19,15 +19,18 @@ const REPLACING = 'team/replacing/';
 export interface LinkToResend {
   title: string;
   url: string;
-  /** A file request's link has neither. */
   linkId?: string;
   recipients?: string[];
+  /** A file request's link has this in place of those two. */
+  requestId?: string;
 }
 
 export async function linksToResend(vault: Vault): Promise<LinkToResend[]> {
   const keys = (await vault.keys(TO_RESEND)).sort();
   const lists = await fulfilled(keys.map((key) => vault.getJson<LinkToResend[]>(key)));
-  return lists.flatMap((links) => links ?? []);
+  const links = lists.flatMap((list) => list ?? []);
+  // Only a request's latest link works.
+  return [...new Map(links.map((link) => [link.requestId ?? link.url, link])).values()];
 }
 
 export const forgetLinksToResend = (vault: Vault): Promise<void> => vault.deleteAll(TO_RESEND);
@@ -49,6 +52,7 @@ async function replace(
     return (
       request && {
         title: request.title,
+        requestId: request.id,
         url: await renewRequestLink(open, { ...request, linkId: id }, seed),
       }
     );

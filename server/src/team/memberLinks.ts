@@ -55,6 +55,19 @@ const isInStudioOf = (db: Database, ownerId: string): SQL =>
 
 type Listed = LinkRow & Pick<MemberLink, 'firstTargetId' | 'targetCount'> & { editorIds: string[] };
 
+const mayEdit = and(
+  eq(memberships.workspaceId, shares.workspaceId),
+  isNull(memberships.removedAt),
+  ne(memberships.role, 'viewer'),
+);
+
+const listedColumns = {
+  ...linkColumns,
+  firstTargetId: sql<string>`${shares.targetIds}[1]`,
+  targetCount: sql<number>`cardinality(${shares.targetIds})`,
+  editorIds: sql<string[]>`array(select user_id::text from ${memberships} where ${mayEdit})`,
+};
+
 function toMemberLink(link: Listed, memberId: string | undefined): MemberLink {
   // Once they have gone, perhaps with their account, they are whoever cannot edit there now.
   const isThem = (userId: string | null | undefined): boolean =>
@@ -72,24 +85,12 @@ export async function memberLinks(
   { memberId, after }: { memberId?: string; after?: string },
 ): Promise<{ links: MemberLink[]; next: string | null }> {
   const which = memberId ? and(isNull(shareLinks.revokedAt), isHeldBy(memberId)) : isWithdrawn;
-  const mayEdit = and(
-    eq(memberships.workspaceId, shares.workspaceId),
-    isNull(memberships.removedAt),
-    ne(memberships.role, 'viewer'),
-  );
   const { rows, next } = await readPage<Listed>(
     { by: { column: shareLinks.createdAt, of: (link) => link.createdAt }, id: shareLinks.id },
     { after, size: LONG_PAGE },
     ({ where, orderBy, limit }) =>
       db
-        .select({
-          ...linkColumns,
-          firstTargetId: sql<string>`${shares.targetIds}[1]`,
-          targetCount: sql<number>`cardinality(${shares.targetIds})`,
-          editorIds: sql<
-            string[]
-          >`array(select ${memberships.userId}::text from ${memberships} where ${mayEdit})`,
-        })
+        .select(listedColumns)
         .from(shareLinks)
         .innerJoin(shares, ofItsShare)
         .where(and(isInStudioOf(db, userId), which, leadsSomewhere(clock.now()), where))
@@ -99,9 +100,9 @@ export async function memberLinks(
   return { links: rows.map((link) => toMemberLink(link, memberId)), next };
 }
 
-function undecidedLinks({ clock }: Context, tx: Database, which: SQL): Promise<LinkRow[]> {
+function undecidedLinks({ clock }: Context, tx: Database, which: SQL): Promise<Listed[]> {
   return tx
-    .select(linkColumns)
+    .select(listedColumns)
     .from(shareLinks)
     .innerJoin(shares, ofItsShare)
     .where(and(which, isUndecided, leadsSomewhere(clock.now())));
@@ -113,14 +114,19 @@ const wasShown = ({ recipients }: LinkRow, { shown }: LinkDecision): boolean =>
     ? shown.length === 0
     : recipients.every((address) => shown.includes(address));
 
-function outcomeOf(link: LinkRow, { keep, dropped }: LinkDecision): Partial<LinkRow> {
+function outcomeOf(link: Listed, { keep, dropped }: LinkDecision): Partial<LinkRow> {
   const recipients = link.recipients.filter((address) => !dropped.includes(address));
   // A signer's link was never stopped. One with nobody left stays so, or it would admit anyone.
   const hasNobody = link.recipients.length > 0 && recipients.length === 0;
   if (link.targetType === 'signature' || hasNobody) return { withdrawnAt: null };
-  return keep
-    ? { recipients, revokedAt: null, withdrawnAt: null }
-    : { recipients, isReplacementApproved: true };
+  if (keep) return { recipients, revokedAt: null, withdrawnAt: null };
+  // The owner has vouched for the addresses that stay, so the replacement is not the member's.
+  const recipientsAddedBy = Object.fromEntries(
+    Object.entries(link.recipientsAddedBy).filter(([, userId = '']) =>
+      link.editorIds.includes(userId),
+    ),
+  );
+  return { recipients, recipientsAddedBy, isReplacementApproved: true };
 }
 
 /** In a removal's own transaction, a link that is kept never stops. The caller holds the team's lock. */

@@ -15,6 +15,7 @@ import {
 } from '@tanstack/react-query';
 import { toast } from '../../components/feedback/toast';
 import { useAccount, useVault } from '../accounts/useAccount';
+import { useRows } from '../workspaces/useRows';
 import { useSavedRead } from '../workspaces/useSavedRead';
 import { useWorkspaces } from '../workspaces/useWorkspace';
 
@@ -56,9 +57,17 @@ export function useUnreadablePeople(): Unreadable[] {
   return [...teammates.map(({ id }): Unreadable => ({ id, unreadable: 'newer' })), ...studios];
 }
 
+/** It leaves out any that has been revoked or replaced since. */
 export function useLinksToResend(): LinkToResend[] {
   const vault = useVault();
-  return useQuery({ queryKey: resendKey, queryFn: () => linksToResend(vault) }).data ?? [];
+  const { data: links = [] } = useRows('links');
+  const { data: saved = [] } = useQuery({
+    queryKey: resendKey,
+    queryFn: () => linksToResend(vault),
+  });
+  return saved.filter(
+    ({ linkId }) => !links.some(({ id, revokedAt }) => id === linkId && revokedAt !== null),
+  );
 }
 
 export function useLinksToReview(): MemberLink[] {
