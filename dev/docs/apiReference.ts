@@ -12,6 +12,7 @@ same contracts, with every field's type and limit, as OpenAPI 3.1 at \`/openapi.
 - Bytes in JSON are base64, and times are milliseconds since 1970.
 - Devices make the ids, which are UUIDs. A field that ends in \`Enc\` or \`Wrapped\` is
   [ciphertext](encryption.md).
+- A create that is repeated gets 409 \`id_taken\`. A call that mails does so once for each \`formId\`.
 - A list comes in pages. Give its \`next\` as \`after\` until it is null.
 - A refusal is \`{code, message}\`, and its message is fit to show. A 429 adds \`retryAfterSeconds\`.
   What belongs to someone else is a 404.

@@ -1,4 +1,4 @@
-import { deleteGallery } from '@glassine/core/api/contracts/galleries';
+import { deleteGallery, postGallery } from '@glassine/core/api/contracts/galleries';
 import { removeFiles, renameSection } from '@glassine/core/galleries/arrangement';
 import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
 import { loadContents } from '@glassine/core/galleries/loadGalleries';
@@ -10,6 +10,8 @@ import {
 import { hasWorkLeft } from '@glassine/core/uploads/queue/upload';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { pathsOnServer } from '../../../dev/testing/library';
+import { pressAndLoseReply } from '../../../dev/testing/lostReplies';
+import { rowsOf } from '../../../dev/testing/rows';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { newStudio } from '../../../dev/testing/sharingStudio';
 import { galleryDevice, photoAt } from '../../../dev/testing/uploadsGallery';
@@ -68,6 +70,24 @@ test('another shoot of the same name gets a folder of its own, and the same shoo
   const again = (await queueForGallery(device, { title: 'Wedding' }, SHOOT)) as GalleryOutcome;
   expect(again.batchId).toBeUndefined();
   expect(await sections(again.galleryId)).toEqual(await sections());
+});
+
+test('a folder picked again after a lost reply makes one gallery, which no later shoot joins', async () => {
+  const open = await newStudio(server);
+  const device = deviceOf(open);
+  const pick = (seed, name = 'a.jpg') =>
+    queueForGallery(device, { title: 'Wedding', seed }, [photoAt(`Wedding/${name}`)]);
+  const seed = await pressAndLoseReply(open.account.api, postGallery, pick);
+  await pick(seed);
+  await pick(seed, 'other.jpg');
+  await device.sendOriginals();
+  expect(await rowsOf(open, 'galleries')).toMatchObject([{ itemCount: 1 }, { itemCount: 1 }]);
+  expect(await pathsOnServer(open)).toEqual([
+    'Wedding',
+    'Wedding (2)',
+    'Wedding (2)/other.jpg',
+    'Wedding/a.jpg',
+  ]);
 });
 
 test('the folder dropped again adds its new files, follows renames and leaves removed photos out', async () => {

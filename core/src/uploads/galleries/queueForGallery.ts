@@ -1,4 +1,5 @@
 import { isApiError } from '../../api/errors';
+import { idFrom, nextSeed, type FormSeed } from '../../crypto/formSeed';
 import { requireWithinLimits } from '../../galleries/addItems';
 import {
   EMPTY_ARRANGEMENT,
@@ -9,8 +10,10 @@ import {
 import { dayOfShoot } from '../../galleries/dateline';
 import { createGallery } from '../../galleries/editGallery';
 import { loadContents } from '../../galleries/loadGalleries';
-import { ensureFolders } from '../../library/createFolder';
+import { createFolder, folderIdFrom } from '../../library/createFolder';
+import type { Tree } from '../../library/library';
 import { wholeLibrary } from '../../library/placeItems';
+import { loadGranter } from '../../sharing/granter';
 import { isStill, kindOf } from '../../previews/kinds';
 import { queueAwaited } from '../picking/awaitedOriginals';
 import { compareContents } from '../picking/duplicates';
@@ -58,6 +61,8 @@ export interface GalleryDestination {
   /** Left out, a gallery is made. */
   id?: string;
   title: string;
+  /** The same at each try, so that one after a failure takes over the empty gallery that it left. */
+  seed?: FormSeed;
   /** As the device last saw it, which lets files be queued offline. */
   arrangement?: Arrangement;
   /** Takes all the new photos, whichever folders they came in. */
@@ -117,16 +122,43 @@ async function findBegun(
   }
 }
 
+/** What an earlier try made may have been put to use since, and must not get another shoot's photos. */
+async function unusedSeed(picking: GalleryPicking, seed: FormSeed): Promise<FormSeed> {
+  const { open } = picking;
+  await Promise.all([open.sync(), open.rows.sync()]);
+  const folder = open.confirmed(folderIdFrom(seed));
+  const gallery = open.rows.get('galleries', idFrom(seed, 'gallery'));
+  const isFolderUsed =
+    folder &&
+    (folder.deletedAt !== null ||
+      folder.parentId !== null ||
+      open.library.children(folder.id).length > 0 ||
+      (await loadGranter(open.account, open.workspace)).isShared([folder.id]));
+  const isGalleryUsed =
+    gallery &&
+    (gallery.itemCount > 0 ||
+      gallery.publishedAt !== null ||
+      boundFor(picking, gallery.id).length > 0);
+  return isFolderUsed || isGalleryUsed ? unusedSeed(picking, nextSeed(seed)) : seed;
+}
+
 async function layOut(
   picking: GalleryPicking,
   asked: GalleryDestination,
   files: readonly SourceFile[],
 ): Promise<GalleryPick> {
   const { open } = picking;
-  const to = asked.id ? asked : ((await findBegun(picking, files)) ?? asked);
+  const found = asked.id ? asked : await findBegun(picking, files);
+  const seed = !found && asked.seed ? await unusedSeed(picking, asked.seed) : undefined;
+  const to = found ?? { ...asked, seed };
+  const leftOverId = seed && folderIdFrom(seed);
+  const library: Tree = {
+    ...open.library,
+    children: (id) => open.library.children(id).filter((item) => item.id !== leftOverId),
+  };
   const arrangement =
     to.arrangement ?? (to.id ? (await loadContents(open, to.id)).arrangement : EMPTY_ARRANGEMENT);
-  const { folderId, newName, pathOf } = findShootFolder(open.library, files, {
+  const { folderId, newName, pathOf } = findShootFolder(library, files, {
     ...to,
     sectionNames: arrangement.sections.map(({ name }) => name),
     folderIds: [
@@ -223,9 +255,10 @@ async function makeGallery(pick: GalleryPick, files: readonly SourceFile[]): Pro
   const spread = stills.filter((_, index) => index % Math.ceil(stills.length / DATED_BY) === 0);
   const [sample] = await Promise.all([
     asItems(pick, spread),
-    newName && ensureFolders(open, null, [[newName]]),
+    newName && createFolder(open, null, newName, to.seed),
   ]);
-  return (await createGallery(open, { title: to.title, dateline: dayOfShoot(sample) }, [])).id;
+  const design = { title: to.title, dateline: dayOfShoot(sample) };
+  return (await createGallery(open, design, [], { seed: to.seed })).id;
 }
 
 /** A version that is still on its way must not, by arriving last, take the place of a later one. */

@@ -1,3 +1,4 @@
+import { newSeed, seedFrom } from '@glassine/core/crypto/formSeed';
 import { MAX_TITLE_LENGTH, galleryTitle, type Gallery } from '@glassine/core/galleries/gallery';
 import type { Arrangement } from '@glassine/core/galleries/arrangement';
 import {
@@ -9,6 +10,7 @@ import type { SourceFile } from '@glassine/core/uploads/picking/source';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { StackActions } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 import { toast } from '../../components/feedback/toast';
 import { prompt } from '../../components/sheet/ask';
 import { i18n } from '../../locales/i18n';
@@ -52,13 +54,14 @@ export function useUploadToGallery(open: OpenWorkspace, { id, title }: Gallery):
 }
 
 /** A folder names its gallery, so only loose photos need a question. */
-async function titleFor(files: SourceFile[]): Promise<string | null> {
+async function titleFor(files: SourceFile[], initialValue?: string): Promise<string | null> {
   const named = galleryTitle.safeParse(pickedFolderName(files)?.slice(0, MAX_TITLE_LENGTH));
   if (named.success) return named.data;
   const t = i18n.getFixedT(null, 'galleries');
   return prompt({
     title: t('create.action'),
     label: t('design.title'),
+    initialValue,
     schema: galleryTitle,
     confirmLabel: t('create.confirm'),
   });
@@ -70,10 +73,20 @@ export function useUploadNewGallery(): UploadToGallery {
   const uploads = useUploads();
   const navigation = useAppNavigation();
   const refresh = useRefreshRows();
+  const [seed, setSeed] = useState(() => newSeed(open.account.primitives));
+  const unsavedTitle = useRef<string>(undefined);
   return whenPicked(async (files) => {
-    const title = await titleFor(files);
+    const title = await titleFor(files, unsavedTitle.current);
     if (title === null) return uploads.queue.releaseUnheld(files);
-    const id = await upload(uploads, open, { title }, files);
+    unsavedTitle.current = title;
+    const id = await upload(
+      uploads,
+      open,
+      { title, seed: seedFrom(seed, open.workspace.id) },
+      files,
+    );
+    unsavedTitle.current = undefined;
+    setSeed(newSeed(open.account.primitives));
     if (!id) return;
     await refresh();
     navigation.dispatch(StackActions.push('Gallery', { id }));
