@@ -8,6 +8,7 @@ import { notificationsArea } from './notifications/routes';
 import { operationsArea } from './operations/routes';
 import { planArea } from './plan/routes';
 import { requestsArea } from './requests/routes';
+import { reviewArea } from './review/routes';
 import { sharingArea } from './sharing/routes';
 import { signaturesArea } from './signatures/routes';
 import { syncArea } from './sync/routes';
@@ -35,6 +36,7 @@ export const areas: Record<string, Area> = {
   brand: brandArea,
   signatures: signaturesArea,
   activity: activityArea,
+  review: reviewArea,
   notifications: notificationsArea,
   operations: operationsArea,
 };

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Base64, Bytes } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { sealedJson } from '../crypto/sealed';
+import { markSchema, type Mark } from '../review/marks';
 
 export const MAX_COMMENT_LENGTH = 2000;
 
@@ -15,16 +16,48 @@ export const commentText = z
   .min(1, 'Write something first.')
   .refine((text) => commentLength(text) <= MAX_COMMENT_LENGTH, 'Use at most 2,000 characters.');
 
-/** Under the gallery's key, bound to the id of the comment or selection. */
-export const commentBody = sealedJson('comment', commentText);
+/** Under the gallery's key, bound to the id of the comment or selection. Unmarked, it is just text. */
+export const commentBody = sealedJson(
+  'comment',
+  z.union([commentText, z.object({ text: commentText, mark: z.optional(markSchema) })]),
+);
+
+export const bodyOf = (text: string, mark?: Mark | null): string | { text: string; mark: Mark } =>
+  mark ? { text, mark } : text;
+
+interface Sealed {
+  id: string;
+  bodyEnc: Base64 | null;
+}
+
+export type WithText<Row> = Row & { text: string | null; mark?: Mark };
 
 /** A client can send any bytes, and one bad comment must not hide the rest: it reads as null. */
-export async function withText<Row extends { id: string; bodyEnc: Base64 | null }>(
+async function openBody(
+  cipher: Cipher,
+  galleryKey: Bytes,
+  { id, bodyEnc }: Sealed,
+): Promise<WithText<object>> {
+  const body =
+    bodyEnc && (await commentBody.open(cipher, galleryKey, id, bodyEnc).catch(() => null));
+  return body && typeof body === 'object' ? body : { text: body || null };
+}
+
+export async function withText<Row extends Sealed>(
   cipher: Cipher,
   galleryKey: Bytes,
   row: Row,
-): Promise<Row & { text: string | null }> {
-  if (!row.bodyEnc) return { ...row, text: null };
-  const text = await commentBody.open(cipher, galleryKey, row.id, row.bodyEnc).catch(() => null);
-  return { ...row, text };
+): Promise<WithText<Row>> {
+  return { ...row, ...(await openBody(cipher, galleryKey, row)) };
+}
+
+/** Seals a comment with other words, and all else as it was. */
+export async function reworded(
+  cipher: Cipher,
+  galleryKey: Bytes,
+  row: Sealed,
+  text: string,
+): Promise<Base64> {
+  const body = { ...(await openBody(cipher, galleryKey, row)), text };
+  return commentBody.seal(cipher, galleryKey, row.id, Object.keys(body).length > 1 ? body : text);
 }

@@ -156,6 +156,7 @@ export async function rearrangeGallery(
   open: OpenWorkspace,
   id: string,
   rearrange: Rearrange,
+  { isUndo }: Pick<GalleryChange, 'isUndo'> = {},
 ): Promise<Arrangement> {
   await open.sync();
   return withLatestContents(open, id, async (member, stored) => {
@@ -165,7 +166,7 @@ export async function rearrangeGallery(
     const added = fileIdsOf(arrangement)
       .filter((fileId) => !before.has(fileId))
       .flatMap((fileId) => open.library.get(fileId) ?? []);
-    const body = await sealChange(member, stored, arrangement, added);
+    const body = { ...(await sealChange(member, stored, arrangement, added)), isUndo };
     await open.account.api.call(patchGallery, { params: { id }, body });
     return stored.arrangement;
   });

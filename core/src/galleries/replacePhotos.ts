@@ -3,7 +3,14 @@ import { cameraNameOf, isFile, originalNameOf } from '../library/item';
 import { updateRecords } from '../library/updateRecords';
 import { withoutNumber } from '../rules/splitName';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
-import { fileIdsOf, swapFiles, type Replacement } from './arrangement';
+import {
+  fileIdsOf,
+  orderBy,
+  swapFiles,
+  type Arrangement,
+  type GalleryOrder,
+  type Replacement,
+} from './arrangement';
 import { rearrangeGallery, type Rearrange } from './editGallery';
 import { isRetouchOf } from './matchRetouched';
 
@@ -34,18 +41,69 @@ async function nameSuccessors(open: OpenWorkspace, pairs: Replacement[]): Promis
   });
 }
 
-/** Each retouched file takes over its old one's place, hearts and comments, and the cover. */
-export async function replacePhotos(
+async function swap(
   open: OpenWorkspace,
   id: string,
   pairs: Replacement[],
-): Promise<void> {
-  requireReplaceable(pairs);
-  // The names go first, since they are true whether or not the gallery then changes.
-  await nameSuccessors(open, pairs);
-  const held = new Set(fileIdsOf(await rearrangeGallery(open, id, replacing(pairs))));
+  rearrange: Rearrange,
+  isUndo?: boolean,
+): Promise<Arrangement> {
+  const before = await rearrangeGallery(open, id, rearrange, { isUndo });
+  const held = new Set(fileIdsOf(before));
   // With the new file there already, this was a repeat.
   if (!pairs.some(({ oldFileId, newFileId }) => held.has(oldFileId) || held.has(newFileId))) {
     throw new ApiError(409, 'photo_gone', 'That photo is no longer in the gallery.');
   }
+  return before;
+}
+
+/** Each new file becomes the next version of its old one's photo. Gives the gallery as it was. */
+export async function replacePhotos(
+  open: OpenWorkspace,
+  id: string,
+  pairs: Replacement[],
+): Promise<Arrangement> {
+  requireReplaceable(pairs);
+  // The names go first, since they are true whether or not the gallery then changes.
+  await nameSuccessors(open, pairs);
+  return swap(open, id, pairs, replacing(pairs));
+}
+
+/** Makes a photo's earlier file current again. The one that it replaces stays a version. */
+export const makeCurrent = (
+  open: OpenWorkspace,
+  id: string,
+  pair: Replacement,
+): Promise<Arrangement> => swap(open, id, [pair], goingBack([pair]));
+
+const goingBack =
+  (pairs: Replacement[]): Rearrange =>
+  (arrangement, library) => {
+    if (pairs.every(({ newFileId }) => library.get(newFileId)))
+      return swapFiles(arrangement, library, pairs);
+    throw new ApiError(
+      409,
+      'version_deleted',
+      'The earlier version has been deleted from the Library.',
+    );
+  };
+
+/** Takes swaps back as if they were never made, with the order too if they had made it manual. */
+export function undoSwaps(
+  open: OpenWorkspace,
+  id: string,
+  made: Replacement[],
+  earlierOrder?: GalleryOrder,
+): Promise<Arrangement> {
+  const pairs = made.map((pair) => ({ oldFileId: pair.newFileId, newFileId: pair.oldFileId }));
+  const withdrawn = new Set(made.map(({ newFileId }) => newFileId));
+  const undo: Rearrange = (arrangement, library) => {
+    const back = goingBack(pairs)(arrangement, library);
+    const sorted = orderBy(back, library, earlierOrder ?? back.order);
+    return {
+      ...(fileIdsOf(sorted).join() === fileIdsOf(back).join() ? sorted : back),
+      leftOutIds: back.leftOutIds.filter((fileId) => !withdrawn.has(fileId)),
+    };
+  };
+  return swap(open, id, pairs, undo, true);
 }

@@ -1,5 +1,12 @@
 /** What a member can switch notifications on and off for. */
-export const TOPICS = ['hearts', 'comments', 'selections', 'signatures', 'requests'] as const;
+export const TOPICS = [
+  'hearts',
+  'comments',
+  'selections',
+  'approvals',
+  'signatures',
+  'requests',
+] as const;
 export type Topic = (typeof TOPICS)[number];
 
 export const ACTIVITY_KINDS = [
@@ -14,6 +21,9 @@ export const ACTIVITY_KINDS = [
   'filesReceived',
   'dropRefused',
   'guestHearts',
+  'commentEdited',
+  'approval',
+  'changeRequest',
 ] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
@@ -22,7 +32,10 @@ export const TOPIC_OF: Record<ActivityKind, Topic | null> = {
   heart: 'hearts',
   guestHearts: 'hearts',
   comment: 'comments',
+  commentEdited: 'comments',
   selection: 'selections',
+  approval: 'approvals',
+  changeRequest: 'approvals',
   galleryOpened: null,
   linkOpened: null,
   signatureViewed: 'signatures',
@@ -31,3 +44,6 @@ export const TOPIC_OF: Record<ActivityKind, Topic | null> = {
   filesReceived: 'requests',
   dropRefused: 'requests',
 };
+
+export const isComment = (kind: ActivityKind): kind is 'comment' | 'commentEdited' =>
+  TOPIC_OF[kind] === 'comments';

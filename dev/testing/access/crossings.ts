@@ -1,3 +1,5 @@
+import * as review from '@glassine/core/api/contracts/review';
+import { listSharedVersions, markSeen } from '@glassine/core/api/contracts/reviewVisits';
 import { randomUUID } from 'node:crypto';
 import * as activity from '@glassine/core/api/contracts/activity';
 import { sendClientActions } from '@glassine/core/api/contracts/clientActions';
@@ -31,6 +33,7 @@ const THINGS = {
   deleted: 'files where deleted_at is not null',
   dropped: `files where purpose = 'drop' and status = 'ready'`,
   contract: `files where purpose = 'signature'`,
+  link: 'share_links',
   comment: `client_actions where type = 'comment'`,
   selection: `client_actions where type = 'selection'`,
   open: 'link_opens',
@@ -148,6 +151,14 @@ async function throughSharing(cross: Cross, shoot: Shoot, ids: Ids): Promise<Row
     cross(activity.readClientPicks, { params: { ...params, visitorId: ids.visitor }, query: {} }),
     cross(activity.readPhotoThreads, { params: { ...params, photoId: ids.photo }, query: {} }),
     cross(activity.replyToClient, { params, body: reply }),
+    cross(activity.replyToClient, { params, body: { ...reply, visitorId: undefined } }),
+    cross(activity.replyToClient, {
+      params,
+      body: { ...reply, visitorId: undefined, sharedOn: ids.link },
+    }),
+    cross(review.listPhotoVersions, { params: { ...params, photoId: ids.photo }, query: {} }),
+    cross(review.listVerdicts, { params, query: { photoId: ids.photo } }),
+    cross(review.listPhotoTallies, { params, query: { ids: ids.photo } }),
     cross(activity.reopenSelection, { params: { ...params, selectionId: ids.selection } }),
     cross(activity.resolveComment, {
       params: { ...params, commentId: ids.comment },
@@ -163,6 +174,8 @@ function throughLink(cross: Cross, ids: Ids): Row[] {
   return [
     cross(listSharedItems, { query: { folderId: ids.folder, offset: 0, limit: 10 } }),
     cross(listSharedItems, { query: { offset: 0, limit: 10 } }),
+    cross(listSharedVersions, { params: { photoId: ids.photo }, query: {} }),
+    cross(markSeen, { body: { ids: [ids.comment] } }),
     cross(readSharedFile, { params: { id: ids.photo, rendition: 'original' } }),
     ...[
       { id, type: 'heart' as const, fileId: ids.photo, on: true },

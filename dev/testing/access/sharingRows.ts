@@ -1,3 +1,5 @@
+import * as review from '@glassine/core/api/contracts/review';
+import * as reviewVisits from '@glassine/core/api/contracts/reviewVisits';
 import { randomUUID } from 'node:crypto';
 import * as activity from '@glassine/core/api/contracts/activity';
 import * as actions from '@glassine/core/api/contracts/clientActions';
@@ -90,6 +92,10 @@ export async function activityRows(studio: Studio): Promise<Row[]> {
     row(activity.listGalleryClients, MEMBERS, { params: { id }, query: {} }),
     row(activity.readClientPicks, MEMBERS, { params: { id, visitorId }, query: {} }),
     row(activity.readPhotoThreads, MEMBERS, { params: { id, photoId }, query: {} }),
+    row(review.listPhotoTallies, MEMBERS, { params: { id }, query: {} }),
+    row(review.listVerdicts, MEMBERS, { params: { id }, query: {} }),
+    row(review.listOpenNotes, MEMBERS, { params: { id }, query: {} }),
+    row(review.listPhotoVersions, MEMBERS, { params: { id, photoId }, query: {} }),
     row(activity.listLinkOpens, MEMBERS, { params: link, query: {} }),
     row(activity.replyToClient, EDITORS, { params: { id }, body: reply }),
     row(activity.resolveComment, EDITORS, { params: { id, commentId }, body: { resolved: true } }),
@@ -123,6 +129,10 @@ export async function visitorRows(studio: Studio): Promise<Row[]> {
     row(visitors.reportDownload, [...GUEST, 'signer'], { body: { fileCount: 1 } }),
     row(actions.logOpen, VISITORS, { body: { marker: null } }),
     row(actions.readOwnPicks, GUEST, { query: {} }),
+    row(reviewVisits.listSharedVerdicts, GUEST, { query: {} }),
+    row(reviewVisits.listSharedVersions, GUEST, { params: { photoId }, query: {} }),
+    row(reviewVisits.listUnseenSwaps, GUEST),
+    row(reviewVisits.markSeen, GUEST, { body: { ids: [randomUUID()] } }),
     row(actions.followOwnPicks, VISITORS),
     row(actions.sendClientActions, GUEST, { body: { actions: [heart] } }),
   ];

@@ -1,57 +1,95 @@
 import type { replyToClient } from '@glassine/core/api/contracts/activity';
 import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
-import { notFound } from '@glassine/core/api/errors';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { ApiError, notFound } from '@glassine/core/api/errors';
+import { sharesComments } from '@glassine/core/review/threads';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';
+import type { Database } from '../db/database';
 import { activityEntries, clientActions as actions } from '../db/schema/activity';
-import { publish } from '../events/publish';
+import { galleryItems } from '../db/schema/galleries';
+import { shareLinks, shares } from '../db/schema/sharing';
+import { announceTallies } from '../review/tallies';
+import { announceToThread } from '../review/threads';
+import { ofTarget } from '../sharing/conditions';
 import { requireClient, type GalleryPlace } from './clients';
 import { actionsBy, nextRevision } from './picks';
 import { announceChange, announceEntries } from './recordActivity';
-import { fileOfPhoto, nameOf } from './saveAction';
+import { fileOfVersion, nameOf } from './saveAction';
+
+type Reply = EndpointInput<typeof replyToClient>['body'];
+
+async function requireSharedThread(db: Database, gallery: GalleryPlace, id: string): Promise<void> {
+  const [link] = await db
+    .select({ rights: shareLinks.rights, revokedAt: shareLinks.revokedAt })
+    .from(shareLinks)
+    .innerJoin(shares, eq(shares.id, shareLinks.shareId))
+    .where(and(eq(shareLinks.id, id), ofTarget(gallery.workspaceId, gallery.id)));
+  if (!link) throw notFound('link');
+  if (!sharesComments(link))
+    throw new ApiError(409, 'thread_closed', 'That link no longer shares its comments.');
+}
+
+/** A reply answers the last client to have written in its thread. */
+async function answered(
+  db: Database,
+  gallery: GalleryPlace,
+  { photoId, visitorId, sharedOn }: Reply,
+): Promise<Pick<typeof actions.$inferInsert, 'visitorId' | 'linkId' | 'clientLabel'>> {
+  const lastWhere = (inThread: SQL): Promise<(typeof actions.$inferSelect)[]> =>
+    db
+      .select()
+      .from(actions)
+      .where(and(inThread, eq(actions.type, 'comment'), eq(actions.photoId, photoId)))
+      .orderBy(desc(actions.sequence))
+      .limit(1);
+
+  if (sharedOn) {
+    await requireSharedThread(db, gallery, sharedOn);
+    const [last] = await lastWhere(eq(actions.sharedOn, sharedOn));
+    return { visitorId: last?.visitorId, linkId: sharedOn, clientLabel: last?.clientLabel ?? '' };
+  }
+  if (!visitorId) return { clientLabel: '' };
+  const client = await requireClient(db, gallery, visitorId);
+  const [last] = await lastWhere(eq(actions.visitorId, visitorId));
+  return { visitorId, linkId: last?.linkId, clientLabel: nameOf(client) };
+}
 
 export async function saveReply(
   ctx: Context,
   gallery: GalleryPlace,
   userId: string,
-  reply: EndpointInput<typeof replyToClient>['body'],
+  reply: Reply,
 ): Promise<void> {
-  const client = await requireClient(ctx.db, gallery, reply.visitorId);
-  const { displayName } = await loadUser(ctx.db, userId);
+  const { photoId, sharedOn, bodyEnc } = reply;
+  const client = await answered(ctx.db, gallery, reply);
+  const isInGallery = and(eq(galleryItems.galleryId, gallery.id), eq(galleryItems.id, photoId));
+  if (!client.visitorId && (await ctx.db.$count(galleryItems, isInGallery)) === 0)
+    throw notFound('photo');
+  const { displayName: repliedBy } = await loadUser(ctx.db, userId);
+
   await ctx.db.transaction(async (tx) => {
-    await nextRevision(tx, client.id);
-    const linkOfThread = tx
-      .select({ linkId: actions.linkId })
-      .from(actions)
-      .where(and(actionsBy(client.id, 'comment'), eq(actions.photoId, reply.photoId)))
-      .orderBy(desc(actions.sequence))
-      .limit(1);
-    const { rowCount } = await tx
+    if (client.visitorId) await nextRevision(tx, client.visitorId);
+    await tx
       .insert(actions)
       .values({
         ...reply,
+        ...client,
         type: 'comment',
         galleryId: gallery.id,
-        fileId: fileOfPhoto(gallery.id, reply.photoId),
-        linkId: sql`${linkOfThread}`,
-        clientLabel: nameOf(client),
-        repliedBy: displayName,
+        fileId: fileOfVersion(gallery.id, photoId, reply.versionId),
+        repliedBy,
         createdAt: ctx.clock.now(),
       })
-      .onConflictDoNothing();
-    if (rowCount) {
-      await publish(tx, `visitor:${client.id}`, { kind: 'reply', photoId: reply.photoId });
-    } else {
       // Sent again after a lost answer, perhaps reworded.
-      const isIt = and(
-        eq(actions.id, reply.id),
-        actionsBy(client.id, 'comment'),
-        eq(actions.repliedBy, displayName),
-      );
-      await tx.update(actions).set({ bodyEnc: reply.bodyEnc }).where(isIt);
-    }
+      .onConflictDoUpdate({
+        target: actions.id,
+        set: { bodyEnc },
+        setWhere: and(eq(actions.galleryId, gallery.id), eq(actions.repliedBy, repliedBy)),
+      });
+    if (sharedOn) await announceToThread(tx, sharedOn);
     await announceChange(tx, gallery.workspaceId, gallery.id);
+    await announceTallies(tx, gallery, [photoId]);
   });
 }
 
@@ -63,12 +101,13 @@ export async function stampAction(
   stamp: { resolvedAt: number | null } | { reopenedAt: number },
 ): Promise<void> {
   const isIt = and(eq(actions.id, id), eq(actions.type, type), eq(actions.galleryId, gallery.id));
-  const [action] = await ctx.db.select({ visitorId: actions.visitorId }).from(actions).where(isIt);
+  const [action] = await ctx.db.select().from(actions).where(isIt);
   if (!action) throw notFound(type);
   await ctx.db.transaction(async (tx) => {
-    await nextRevision(tx, action.visitorId);
+    if (action.visitorId) await nextRevision(tx, action.visitorId);
     await tx.update(actions).set(stamp).where(isIt);
     await announceEntries(tx, eq(activityEntries.id, id));
+    await announceTallies(tx, gallery, action.photoId ? [action.photoId] : undefined);
     await announceChange(tx, gallery.workspaceId, gallery.id);
   });
 }

@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { clientActions } from '../db/schema/activity';
 import { galleries, galleryItems } from '../db/schema/galleries';
+import { canRestoreComment } from '../review/changeComment';
 import { photosInView } from '../visitors/galleryListing';
 import type { Visit } from '../visitors/requireVisitor';
 import { actionsBy, latestSelections } from './picks';
@@ -15,6 +16,9 @@ export const REFUSALS = {
   hearts_off: 'This link doesn’t take favourites.',
   comments_off: 'This link doesn’t take comments.',
   selections_off: 'This link doesn’t take selections.',
+  approval_off: 'This link doesn’t take approvals.',
+  version_outdated: 'That photo has a new version. Have another look at it.',
+  comment_gone: 'That comment can no longer be brought back.',
   photo_gone: 'That photo is no longer in the gallery.',
   too_many_comments: 'This gallery can’t take any more of your comments.',
   selection_locked: 'Your selection has already been sent. Ask the studio to reopen it.',
@@ -29,6 +33,8 @@ const RIGHT_NEEDED = {
   comment: 'comments',
   editComment: 'comments',
   deleteComment: 'comments',
+  restoreComment: 'comments',
+  verdict: 'approval',
   selection: 'selections',
 } as const;
 
@@ -58,9 +64,19 @@ export async function checkAction(
   const right = RIGHT_NEEDED[action.type];
   if (!may(visit.rights, right)) return `${right}_off`;
   if (action.type === 'selection') return checkSelection(tx, visit, action.photoIds);
-  if (action.type === 'comment' || (action.type === 'heart' && action.on)) {
+  if (action.type === 'restoreComment')
+    return (await canRestoreComment(tx, visit, action.comment.id)) ? null : 'comment_gone';
+  if (
+    action.type === 'comment' ||
+    action.type === 'verdict' ||
+    (action.type === 'heart' && action.on)
+  ) {
     const found = await photosInView(tx, visit, eq(galleryItems.id, action.photoId));
     if (found.size === 0) return 'photo_gone';
+  }
+  if (action.type === 'verdict') {
+    const current = await photosInView(tx, visit, eq(galleryItems.fileId, action.versionId));
+    if (!current.has(action.photoId)) return 'version_outdated';
   }
   if (action.type === 'comment') {
     const written = await tx.$count(clientActions, actionsBy(visit.visitor.id, 'comment'));

@@ -112,7 +112,7 @@ export async function readThreads(
   ]);
   return {
     ...comments,
-    heartedBy: first.filter((heart) => !heart.isGuest).map((heart) => heart.visitorId),
+    heartedBy: first.filter((heart) => !heart.isGuest).flatMap((heart) => heart.visitorId ?? []),
     hearts: first[0]?.of ?? 0,
   };
 }

@@ -3,9 +3,11 @@ import { recountFor } from '../audiences/guestHearts';
 import { mergeHiders } from '../audiences/hiding';
 import type { Database } from '../db/database';
 import { activityEntries, clientActions } from '../db/schema/activity';
+import { mergeSeen } from '../review/seen';
+import { announceTallies } from '../review/tallies';
+import { isOverruled } from '../review/verdicts';
 import { actionsBy, nextRevision } from './picks';
-import { announceChange } from './recordActivity';
-import { withdraw } from './saveAction';
+import { announceChange, withdraw } from './recordActivity';
 
 /** Two visitors proved the same address, so what the first did becomes the second's. */
 export async function mergeActivity(tx: Database, fromId: string, intoId: string): Promise<void> {
@@ -29,7 +31,12 @@ export async function mergeActivity(tx: Database, fromId: string, intoId: string
     .set({ visitorId: intoId })
     .where(eq(activityEntries.visitorId, fromId))
     .returning();
-  if (moved) await announceChange(tx, moved.workspaceId, moved.subjectId);
+  await withdraw(tx, and(eq(clientActions.visitorId, intoId), isOverruled));
+  await mergeSeen(tx, fromId, intoId);
+  if (moved) {
+    await announceChange(tx, moved.workspaceId, moved.subjectId);
+    await announceTallies(tx, { ...moved, id: moved.subjectId });
+  }
   await mergeHiders(tx, fromId, intoId);
   await recountFor(tx, intoId);
 }

@@ -9,6 +9,9 @@ import { galleryItems } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
 import { publish } from '../events/publish';
 import { isLive } from '../library/tree';
+import { isUnreadBy } from '../review/seen';
+import { authorFor, isReadThrough } from '../review/threads';
+import { versionNumber } from '../review/versions';
 import type { Visit } from '../visitors/requireVisitor';
 import { isInView } from '../visitors/scope';
 
@@ -25,6 +28,10 @@ const isItsPhoto = and(
 const isItsFile = eq(files.id, galleryItems.fileId);
 
 const commentColumns = {
+  sharedOn: actions.sharedOn,
+  isShared: sql<boolean>`${actions.sharedOn} is not null`,
+  versionId: actions.fileId,
+  version: versionNumber(actions.galleryId, actions.photoId, actions.fileId),
   sequence: actions.sequence,
   visitorId: actions.visitorId,
   resolvedAt: actions.resolvedAt,
@@ -72,11 +79,12 @@ type Paged<Reply> = Reply & { next: string | null };
 
 const NO_COMMENTS = { comments: [], next: null };
 
-/** A page of the comments that match, oldest first. */
+/** A page of the comments that match, oldest first, for the studio or for one client. */
 export async function readComments(
   db: Database,
   matching: SQL | undefined,
   after: string | undefined,
+  readerId?: string,
 ): Promise<Paged<{ comments: ThreadComment[] }>> {
   const { rows, next } = await readPage<ThreadComment & { sequence: number }>(
     {
@@ -87,7 +95,11 @@ export async function readComments(
     { after, size: LONG_PAGE },
     ({ where, orderBy, limit }) =>
       db
-        .select(commentColumns)
+        .select({
+          ...commentColumns,
+          author: readerId ? authorFor(readerId) : sql<null>`null`,
+          isUnread: readerId ? isUnreadBy(readerId) : sql<boolean>`false`,
+        })
         .from(actions)
         .where(and(eq(actions.type, 'comment'), matching, where))
         .orderBy(...orderBy)
@@ -138,14 +150,13 @@ export async function picksThrough(
   const { visitor, rights } = visit;
   // Read first, so that a change made meanwhile shows as a newer revision and is fetched.
   const revision = await currentRevision(db, visitor.id);
-  if (revision === 0) return { revision, hearts: [], selections: [], ...NO_COMMENTS };
+  if (revision === 0 && !may(rights, 'sharedComments'))
+    return { revision, hearts: [], selections: [], ...NO_COMMENTS };
   const shown = isInView(visit);
-  const isOnShownPhoto = sql`exists (
-    select from ${galleryItems} join ${files} on ${isItsFile} where ${and(isItsPhoto, shown)})`;
   const [hearts, comments, selections] = await Promise.all([
     may(rights, 'hearts') ? heartsOn(db, visitor.id, shown) : [],
     may(rights, 'comments')
-      ? readComments(db, and(eq(actions.visitorId, visitor.id), isOnShownPhoto), after)
+      ? readComments(db, isReadThrough(visit), after, visitor.id)
       : NO_COMMENTS,
     may(rights, 'selections') ? selectionsThrough(db, visit) : [],
   ]);

@@ -5,7 +5,7 @@ import type {
   Refusal,
 } from '@glassine/core/api/contracts/clientActions';
 import { MINUTE } from '@glassine/core/clock';
-import { isForGuests } from '@glassine/core/rules/linkRights';
+import { isForGuests, may } from '@glassine/core/rules/linkRights';
 import { and, eq } from 'drizzle-orm';
 import { askToCount } from '../audiences/guestHearts';
 import type { Context } from '../context';
@@ -14,6 +14,8 @@ import { appliedActions } from '../db/schema/activity';
 import { galleryItems as items, replacedFiles as replaced } from '../db/schema/galleries';
 import { publish } from '../events/publish';
 import { spend } from '../limits/rateLimit';
+import { announceTallies } from '../review/tallies';
+import { announceToThread, linkOf } from '../review/threads';
 import type { Visit } from '../visitors/requireVisitor';
 import { checkAction, REFUSALS } from './checkAction';
 import { nextRevision } from './picks';
@@ -23,6 +25,19 @@ const PER_CLIENT = { name: 'clientActions', most: 3000, perMs: 10 * MINUTE };
 
 // Each of these sounds on a phone, and anyone with the link can become a new client at will.
 const LOUD_PER_LINK = { name: 'loudActions', most: 2000, perMs: 10 * MINUTE };
+
+const isLoud = (action: ClientAction): boolean =>
+  action.type === 'verdict'
+    ? action.verdict === 'changeRequest'
+    : ['comment', 'editComment', 'selection'].includes(action.type);
+
+async function announceToOthers(tx: Database, visit: Visit, actions: PhotoAction[]): Promise<void> {
+  const photoIds = actions.flatMap((action) => ('photoId' in action ? action.photoId : []));
+  const gallery = { id: visit.targetId, workspaceId: visit.workspaceId };
+  await announceTallies(tx, gallery, photoIds.length === actions.length ? photoIds : undefined);
+  if (may(visit.rights, 'sharedComments') && actions.some(({ type }) => type !== 'heart'))
+    await announceToThread(tx, linkOf(visit));
+}
 
 /** A file stands for the photo that has it now, or failing that, the one that it was swapped out of. */
 async function findPhotos(
@@ -73,16 +88,16 @@ export async function receiveActions(
   visit: Visit,
   actions: ClientAction[],
 ): Promise<{ revision: number; refused: Refusal[] }> {
-  const loud = actions.filter(({ type }) => type === 'comment' || type === 'selection').length;
+  const loud = actions.filter(isLoud).length;
   await spend(ctx, PER_CLIENT, visit.visitor.id, actions.length);
   if (loud > 0) await spend(ctx, LOUD_PER_LINK, visit.linkId, loud);
 
   return ctx.db.transaction(async (tx) => {
     const revision = await nextRevision(tx, visit.visitor.id);
     const refused: Refusal[] = [];
-    for (const action of await findPhotos(tx, visit.targetId, actions)) {
-      refused.push(...(await applyOnce(ctx, tx, visit, action)));
-    }
+    const found = await findPhotos(tx, visit.targetId, actions);
+    for (const action of found) refused.push(...(await applyOnce(ctx, tx, visit, action)));
+    if (refused.length < found.length) await announceToOthers(tx, visit, found);
     // A refusal means that their page is behind, as when a photo has been deleted.
     if (refused.length > 0) await publish(tx, `visitor:${visit.visitor.id}`, { kind: 'gallery' });
     if (isForGuests(visit.rights)) await askToCount(ctx, tx, visit.linkId);

@@ -3,7 +3,11 @@ import { MINUTE } from '@glassine/core/clock';
 import { and, desc, eq, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
-import { activityEntries as entries, unreadActivity } from '../db/schema/activity';
+import {
+  activityEntries as entries,
+  clientActions as actions,
+  unreadActivity,
+} from '../db/schema/activity';
 import { memberships } from '../db/schema/workspaces';
 import { takeTurn } from '../db/takeTurn';
 import { publish } from '../events/publish';
@@ -12,7 +16,7 @@ import { announce } from '../sync/changeLog';
 import { maySeeEntry } from './audience';
 
 /** One person's run of these is one entry and one notification, until they pause this long. */
-const RUN_KINDS: ActivityKind[] = ['heart', 'filesReceived', 'dropRefused'];
+const RUN_KINDS: ActivityKind[] = ['heart', 'approval', 'filesReceived', 'dropRefused'];
 const RUN_GAP_MS = 30 * MINUTE;
 
 export type Entry = typeof entries.$inferSelect;
@@ -26,6 +30,8 @@ export interface Happening {
   visitorId?: string | null;
   linkId?: string;
   privateTo?: string | null;
+  /** It joins no run that had paused by this time. */
+  runsFrom?: number;
   /** The action or open behind it. It counts as unread by itself, and names a new entry. */
   id?: string;
 }
@@ -35,7 +41,7 @@ async function extendRun(
   happening: Happening,
   now: number,
 ): Promise<Entry | undefined> {
-  const { kind, subjectId, visitorId, linkId, count = 1 } = happening;
+  const { kind, subjectId, visitorId, linkId, count = 1, runsFrom = 0 } = happening;
   // Files finish side by side, and each would otherwise start a run of its own.
   await takeTurn(tx, subjectId + visitorId);
   const run = tx
@@ -47,7 +53,7 @@ async function extendRun(
         eq(entries.subjectId, subjectId),
         linkId ? eq(entries.linkId, linkId) : undefined,
         eq(entries.kind, kind),
-        gt(entries.updatedAt, now - RUN_GAP_MS),
+        gt(entries.updatedAt, Math.max(now - RUN_GAP_MS, runsFrom)),
       ),
     )
     .orderBy(desc(entries.updatedAt))
@@ -92,6 +98,7 @@ export async function tellMembers(
   tx: Database,
   entry: Entry,
   itemIds: string[],
+  exceptUserIds: string[] = [],
 ): Promise<void> {
   const { id: entryId, kind: entryKind, workspaceId, subjectId } = entry;
   const members = await tx
@@ -100,7 +107,7 @@ export async function tellMembers(
     .innerJoin(memberships, maySeeEntry)
     .where(eq(entries.id, entryId))
     .orderBy(memberships.userId);
-  const userIds = members.map(({ userId }) => userId);
+  const userIds = members.map(({ userId }) => userId).filter((id) => !exceptUserIds.includes(id));
 
   if (TOPIC_OF[entryKind] && userIds.length > 0) {
     await tx.execute(sql`
@@ -108,7 +115,7 @@ export async function tellMembers(
       select user_id, item_id, ${entryId}
       from unnest(${sql.param(userIds)}::uuid[]) user_id, unnest(${sql.param(itemIds)}::uuid[]) item_id
       on conflict do nothing`);
-    await notifyMembers(ctx, tx, entry, userIds);
+    await notifyMembers(ctx, tx, entry, { userIds, itemIds });
   }
   await announceWithNews(tx, [entry]);
   for (const userId of userIds) {
@@ -131,6 +138,23 @@ export async function recordActivity(
   const entry = await saveEntry(tx, happening, ctx.clock.now());
   await tellMembers(ctx, tx, entry, [happening.id ?? entry.id]);
   return entry;
+}
+
+/** Deletes hearts, comments or verdicts, with their share of the feed and of the unread counts. */
+export async function withdraw(tx: Database, which: SQL | undefined): Promise<void> {
+  for (const { id, entryId, isGuest } of await tx.delete(actions).where(which).returning()) {
+    if (!entryId) continue;
+    await tx
+      .delete(unreadActivity)
+      .where(and(eq(unreadActivity.entryId, entryId), eq(unreadActivity.itemId, id)));
+    if (isGuest) continue;
+    // An empty entry stays, hidden, so that hearting again does not sound again.
+    await tx
+      .update(entries)
+      .set({ count: sql`${entries.count} - 1` })
+      .where(eq(entries.id, entryId));
+    await announceEntries(tx, eq(entries.id, entryId));
+  }
 }
 
 /** Tells members that a subject's picks or threads were changed, which devices fetch on demand. */

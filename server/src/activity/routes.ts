@@ -54,6 +54,8 @@ const galleryRoutes = [
     const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');
     const resolvedAt = body.resolved ? ctx.clock.now() : null;
     await stampAction(ctx, { id, workspaceId }, { id: commentId, type: 'comment' }, { resolvedAt });
+    if (body.resolved)
+      await markAsRead(ctx, caller.userId, { entryId: commentId, mark: Number.MAX_SAFE_INTEGER });
     return {};
   }),
   route(reopenSelection, async (ctx, { caller, params: { id, selectionId } }) => {

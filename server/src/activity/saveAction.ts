@@ -1,22 +1,22 @@
 import type { PhotoAction } from '@glassine/core/api/contracts/clientActions';
-import { isForGuests } from '@glassine/core/rules/linkRights';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { isForGuests, may } from '@glassine/core/rules/linkRights';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import {
-  activityEntries as entries,
-  clientActions as actions,
-  unreadActivity,
-} from '../db/schema/activity';
+import { clientActions as actions } from '../db/schema/activity';
 import { galleryItems } from '../db/schema/galleries';
+import { photoVersions } from '../db/schema/review';
+import { deleteComment, editComment, restoreComment } from '../review/changeComment';
+import { isReadThrough, linkOf } from '../review/threads';
+import { isVerdict, lastSwapAt } from '../review/verdicts';
 import type { Visit } from '../visitors/requireVisitor';
 import { actionsBy } from './picks';
-import { announceChange, announceEntries, recordActivity } from './recordActivity';
+import { announceChange, recordActivity, withdraw } from './recordActivity';
 
 type Addition = Pick<
   typeof actions.$inferInsert,
   'id' | 'type' | 'photoId' | 'photoIds' | 'bodyEnc'
->;
+> & { versionId?: string; isShared?: boolean; roundBegan?: number };
 
 export const nameOf = ({ label, email }: { label: string | null; email: string | null }): string =>
   label ?? email ?? '';
@@ -24,11 +24,18 @@ export const nameOf = ({ label, email }: { label: string | null; email: string |
 const heartOn = ({ visitor }: Visit, photoId: string): SQL | undefined =>
   and(actionsBy(visitor.id, 'heart'), eq(actions.photoId, photoId));
 
-const ownComment = ({ visitor }: Visit, id: string): SQL | undefined =>
-  and(actionsBy(visitor.id, 'comment'), eq(actions.id, id), isNull(actions.repliedBy));
-
-export const fileOfPhoto = (galleryId: string, photoId: string | SQL): SQL =>
+const fileOfPhoto = (galleryId: string, photoId: string | SQL): SQL =>
   sql`(select file_id from ${galleryItems} where gallery_id = ${galleryId} and id = ${photoId})`;
+
+/** The file that was named, if this photo ever had it, and otherwise the one that it has now. */
+export const fileOfVersion = (
+  galleryId: string,
+  photoId: string,
+  versionId?: string,
+): SQL => sql`coalesce(
+  (select file_id from ${photoVersions}
+    where gallery_id = ${galleryId} and photo_id = ${photoId} and file_id = ${versionId ?? null}),
+  ${fileOfPhoto(galleryId, photoId)})`;
 
 const filesOfPhotos = (galleryId: string, photoIds: string[]): SQL => sql`array(
   select ${fileOfPhoto(galleryId, sql`photo_id`)}
@@ -47,15 +54,17 @@ async function add(ctx: Context, tx: Database, visit: Visit, addition: Addition)
     visitorId: visitor.id,
     linkId,
     actor: nameOf(visitor),
+    runsFrom: addition.roundBegan,
   };
   const entry = isGuest ? undefined : await recordActivity(ctx, tx, happening);
   await tx.insert(actions).values({
     ...addition,
-    fileId: addition.photoId && fileOfPhoto(galleryId, addition.photoId),
+    fileId: addition.photoId && fileOfVersion(galleryId, addition.photoId, addition.versionId),
     fileIds: addition.photoIds && filesOfPhotos(galleryId, addition.photoIds),
     galleryId,
     linkId,
     visitorId: visitor.id,
+    sharedOn: addition.isShared && may(visit.rights, 'sharedComments') ? linkOf(visit) : null,
     clientLabel: nameOf(visitor),
     isGuest,
     entryId: entry?.id,
@@ -63,21 +72,20 @@ async function add(ctx: Context, tx: Database, visit: Visit, addition: Addition)
   });
 }
 
-/** Deletes hearts or comments, with their share of the feed and of the unread counts. */
-export async function withdraw(tx: Database, which: SQL | undefined): Promise<void> {
-  for (const { id, entryId, isGuest } of await tx.delete(actions).where(which).returning()) {
-    if (!entryId) continue;
-    await tx
-      .delete(unreadActivity)
-      .where(and(eq(unreadActivity.entryId, entryId), eq(unreadActivity.itemId, id)));
-    if (isGuest) continue;
-    // An empty entry stays, hidden, so that hearting again does not sound again.
-    await tx
-      .update(entries)
-      .set({ count: sql`${entries.count} - 1` })
-      .where(eq(entries.id, entryId));
-    await announceEntries(tx, eq(entries.id, entryId));
-  }
+async function giveVerdict(
+  ctx: Context,
+  tx: Database,
+  visit: Visit,
+  { id, photoId, versionId, verdict }: Extract<PhotoAction, { type: 'verdict' }>,
+): Promise<void> {
+  const onVersion = and(eq(actions.photoId, photoId), eq(actions.fileId, versionId));
+  const earlier = and(eq(actions.visitorId, visit.visitor.id), isVerdict, onVersion);
+  const isSame = verdict && and(earlier, eq(actions.type, verdict), isReadThrough(visit));
+  if (isSame && (await tx.$count(actions, isSame)) > 0) return;
+  await withdraw(tx, earlier);
+  if (!verdict) return;
+  const roundBegan = await lastSwapAt(tx, visit.targetId, photoId);
+  await add(ctx, tx, visit, { id, type: verdict, photoId, versionId, isShared: true, roundBegan });
 }
 
 export async function saveAction(
@@ -99,17 +107,16 @@ export async function saveAction(
       break;
     }
     case 'editComment':
-      await tx
-        .update(actions)
-        .set({ bodyEnc: action.bodyEnc, editedAt: ctx.clock.now(), resolvedAt: null })
-        .where(ownComment(visit, action.commentId));
-      await announceEntries(
-        tx,
-        and(eq(entries.id, action.commentId), eq(entries.visitorId, visit.visitor.id)),
-      );
+      await editComment(ctx, tx, visit, action);
       break;
     case 'deleteComment':
-      await withdraw(tx, ownComment(visit, action.commentId));
+      await deleteComment(ctx, tx, visit, action.commentId);
+      break;
+    case 'restoreComment':
+      await restoreComment(tx, visit, action.comment.id);
+      break;
+    case 'verdict':
+      await giveVerdict(ctx, tx, visit, action);
   }
   await announceChange(tx, visit.workspaceId, visit.targetId);
 }

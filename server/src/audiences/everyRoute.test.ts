@@ -1,3 +1,5 @@
+import * as review from '@glassine/core/api/contracts/reviewVisits';
+import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
 import { randomUUID } from 'node:crypto';
 import * as audiences from '@glassine/core/api/contracts/audiences';
 import * as actions from '@glassine/core/api/contracts/clientActions';
@@ -20,7 +22,7 @@ const server = await startTestServer();
 afterAll(() => server.close());
 
 const { open, id, client, guests, photos } = await publishWedding(server);
-const { robe, kiss, rings } = photos;
+const { robe, kiss, rings, dance } = photos;
 const [film] = await addFiles(open, ['film.mp4']);
 await rearrangeGallery(open, id, (now, library) => addItems(now, library, [film]));
 const hiding = { ids: [kiss.id], hidden: true };
@@ -37,6 +39,9 @@ const urls = {
 const browserToken = newBrowserToken(primitives);
 const links = {};
 for (const name of AUDIENCES) links[name] = await visit(server, urls[name].url, { browserToken });
+
+const [retouched] = await addFiles(open, ['dance.png']);
+await replacePhotos(open, id, [{ oldFileId: dance.id, newFileId: retouched.id }]);
 
 const OK = 'ok';
 const everyone = (outcome) => AUDIENCES.map(() => outcome);
@@ -99,6 +104,12 @@ const TABLE = [
   ['own hearts', calling(actions.readOwnPicks, undefined, (picks) => picks.hearts.length), [2, 1, 2, 0]],
   ['own comments', calling(actions.readOwnPicks, undefined, (picks) => picks.comments.length > 0), [true, false, true, true]],
   ['own selections', calling(actions.readOwnPicks, undefined, (picks) => picks.selections.length), [1, 0, 1, 0]],
+  ['an approval', acting({ type: 'verdict', photoId: rings.id, versionId: rings.id, verdict: 'approval' }), ['approval_off', 'approval_off', 'approval_off', OK]],
+  ['approvals', calling(review.listSharedVerdicts, undefined, (reply) => reply.verdicts.length), [0, 0, 0, 1]],
+  ['versions', calling(review.listSharedVersions, { params: { photoId: dance.id } }, (reply) => reply.versions.length), [0, 0, 0, 2]],
+  ['an earlier version', reading(dance, 'preview'), [MISSING, MISSING, MISSING, OK]],
+  ['new versions', calling(review.listUnseenSwaps, undefined, (reply) => reply.swaps.length), [1, 0, 1, 1]],
+  ['having seen one', calling(review.markSeen, { body: { ids: [randomUUID()] } }), everyone(OK)],
   ['what is hidden', calling(audiences.readHiddenAsClient, undefined, names), ['kiss', 'hiding_off', 'hiding_off', 'hiding_off']],
   ['hiding', calling(audiences.putHiddenAsClient, { body: hiding }), [OK, 'hiding_off', 'hiding_off', 'hiding_off']],
   ['the guests’ link', calling(audiences.readGuestLink, undefined, (reply) => reply.guestLink !== null), [true, false, false, false]],

@@ -6,6 +6,7 @@ import { activityEntries, clientActions as actions } from '../db/schema/activity
 import { galleryItems } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
 import { publish } from '../events/publish';
+import { announceTallies } from '../review/tallies';
 import { announce } from '../sync/changeLog';
 import type { LockedWorkspace } from '../workspaces/beginChange';
 
@@ -45,4 +46,5 @@ export async function announceSwaps(
     .where(and(eq(actions.galleryId, id), namesOne));
   await announceEntries(tx, inArray(activityEntries.id, entryIds));
   await announceChange(tx, workspaceId, id);
+  await announceTallies(tx, { id, workspaceId });
 }

@@ -7,6 +7,7 @@ import { isAnyOf, type Database } from '../db/database';
 import { galleries, galleryItems, gallerySections } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
 import { isInLibraryOf } from '../library/itemRows';
+import type { Swap } from '../review/versions';
 
 type Lists = Pick<SealedContents, 'sections' | 'photoIds'>;
 
@@ -22,7 +23,7 @@ async function findSwaps(
   galleryId: string,
   photoIds: string[],
   fileIds: string[],
-): Promise<string[]> {
+): Promise<Swap[]> {
   const fileOf = new Map(photoIds.map((id, index) => [id, fileIds[index]]));
   const held = await tx
     .select({ id: galleryItems.id, fileId: galleryItems.fileId })
@@ -31,7 +32,7 @@ async function findSwaps(
   const parted = held.filter(({ id, fileId }) => fileOf.get(id) !== fileId);
   const listed = new Set(fileIds);
   if (parted.some(({ fileId }) => listed.has(fileId))) throw alreadyInGallery();
-  return parted.map(({ id }) => id).filter((id) => fileOf.has(id));
+  return parted.filter(({ id }) => fileOf.has(id));
 }
 
 /** Makes the rows match the device's lists, touching only photos that differ. Purged files are skipped. */
@@ -40,7 +41,7 @@ export async function writeItems(
   workspaceId: string,
   galleryId: string,
   lists: Lists,
-): Promise<{ swappedIds: string[] }> {
+): Promise<{ swaps: Swap[] }> {
   const fileIds = lists.sections.flatMap((section) => section.fileIds);
   const photoIds = fileIds.map((fileId) => lists.photoIds[fileId] ?? fileId);
   const sectionIds = lists.sections.flatMap((section) => section.fileIds.map(() => section.id));
@@ -48,7 +49,7 @@ export async function writeItems(
     ${sql.param(photoIds)}::uuid[], ${sql.param(fileIds)}::uuid[], ${sql.param(sectionIds)}::uuid[]
   ) with ordinality as given (id, file_id, section_id, place)`;
 
-  const swappedIds = await findSwaps(tx, galleryId, photoIds, fileIds);
+  const swaps = await findSwaps(tx, galleryId, photoIds, fileIds);
   await keepHidden(tx, galleryId, given);
   await writeSections(tx, galleryId, lists);
   await tx
@@ -62,7 +63,7 @@ export async function writeItems(
     set file_id = excluded.file_id, section_id = excluded.section_id, position = excluded.position
     where (item.file_id, item.section_id, item.position)
       <> (excluded.file_id, excluded.section_id, excluded.position)`);
-  return { swappedIds };
+  return { swaps };
 }
 
 /** The cover is the photo that has this file now, or none if no photo does. */

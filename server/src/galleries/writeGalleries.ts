@@ -6,6 +6,7 @@ import { forgetActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
 import { galleries } from '../db/schema/galleries';
 import { shares } from '../db/schema/sharing';
+import { recordSwaps } from '../review/versions';
 import { announceLinks } from '../sharing/announce';
 import { ofTarget } from '../sharing/conditions';
 import { deleteShares, recheckTarget } from '../sharing/endShares';
@@ -62,7 +63,14 @@ export async function changeGallery(
   ctx: Context,
   caller: Caller,
   id: string,
-  { version, design: { coverFileId, ...design }, contents, grants, isUpgrade }: GalleryChange,
+  {
+    version,
+    design: { coverFileId, ...design },
+    contents,
+    grants,
+    isUpgrade,
+    isUndo,
+  }: GalleryChange,
 ): Promise<void> {
   const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');
   const { keyVersion, galleryKeyWrapped, contentsEnc } = contents ?? {};
@@ -89,8 +97,14 @@ export async function changeGallery(
     const written = contents && (await writeItems(tx, workspaceId, id, contents));
     await writeCover(tx, id, coverFileId);
     await saveGrants(tx, workspaceId, grants);
-    if (written?.swappedIds.length)
-      await announceSwaps(tx, { id, workspaceId }, written.swappedIds);
+    if (written?.swaps.length) {
+      await recordSwaps(tx, id, written.swaps, { now: ctx.clock.now(), isUndo });
+      await announceSwaps(
+        tx,
+        { id, workspaceId },
+        written.swaps.map((swap) => swap.id),
+      );
+    }
     // A link that deletions ended works again once its gallery has photos.
     if (contents) await announceLinks(tx, and(ofTarget(workspaceId, id), shares.hasLostItems));
     await announceToGuests(tx, id);

@@ -1,3 +1,4 @@
+import { groupBy } from '@glassine/core/lists';
 import type { ActivityKind } from '@glassine/core/rules/activityKinds';
 import { MINUTE } from '@glassine/core/clock';
 import { wantsToHear } from '@glassine/core/notifications/wantsToHear';
@@ -16,6 +17,16 @@ import { describe } from './wording';
 const GATHER_MS = 15 * MINUTE;
 const MAX_LINES = 12;
 
+/** Each of these has an unread mark of its own, and one person's add up to one line. */
+const UNREAD_SINGLY: ActivityKind[] = [
+  'heart',
+  'guestHearts',
+  'comment',
+  'commentEdited',
+  'approval',
+  'changeRequest',
+];
+
 interface Deed {
   id: string;
   kind: ActivityKind;
@@ -33,15 +44,32 @@ async function takeUnmailed(tx: Database, userId: string): Promise<Deed[]> {
     .set({ mailed: true })
     .where(and(eq(unread.userId, userId), eq(unread.mailed, false)))
     .returning({ entryId: unread.entryId });
-  const ids = [...new Set(taken.map(({ entryId }) => entryId))];
-  return findEntries(tx, userId, isAnyOf(activityEntries.id, ids), ids.length);
+  const items = groupBy(taken, ({ entryId }) => entryId);
+  const isTaken = isAnyOf(activityEntries.id, [...items.keys()]);
+  return (await findEntries(tx, userId, isTaken, items.size)).map((deed) =>
+    UNREAD_SINGLY.includes(deed.kind) ? { ...deed, count: items.get(deed.id)?.length ?? 0 } : deed,
+  );
+}
+
+/** For what is muted as it happens, which unmuting must not bring into a later summary. */
+export async function keepOutOfSummary(
+  tx: Database,
+  userId: string,
+  entryId: string,
+  itemIds: string[],
+): Promise<void> {
+  const ofEntry = and(eq(unread.userId, userId), eq(unread.entryId, entryId));
+  await tx
+    .update(unread)
+    .set({ mailed: true })
+    .where(and(ofEntry, isAnyOf(unread.itemId, itemIds)));
 }
 
 function toLines(deeds: Deed[]): string[] {
   const merged = new Map<string, Deed>();
   for (const deed of deeds) {
     const key =
-      deed.kind === 'comment' || deed.kind === 'heart' ? deed.kind + deed.visitorId : deed.id;
+      deed.visitorId && UNREAD_SINGLY.includes(deed.kind) ? deed.kind + deed.visitorId : deed.id;
     merged.set(key, { ...deed, count: deed.count + (merged.get(key)?.count ?? 0) });
   }
   const lines = [...merged.values()].map((deed) => `${describe(deed).body}.`);

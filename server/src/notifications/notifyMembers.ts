@@ -7,7 +7,7 @@ import { isAnyOf, type Database } from '../db/database';
 import { notificationPreferences, pushes } from '../db/schema/notifications';
 import { schedulePush, UPDATE_GAP_MS } from './deliverPush';
 import { findDevices, type Device } from './devices';
-import { scheduleSummary } from './mailSummary';
+import { keepOutOfSummary, scheduleSummary } from './mailSummary';
 import { DEFAULT_PREFERENCES } from './preferences';
 
 async function owePushes(
@@ -36,7 +36,7 @@ export async function notifyMembers(
   ctx: Context,
   tx: Database,
   entry: Entry,
-  userIds: string[],
+  { userIds, itemIds }: { userIds: string[]; itemIds: string[] },
 ): Promise<void> {
   const saved = await tx
     .select()
@@ -45,9 +45,9 @@ export async function notifyMembers(
   const devices = await findDevices(ctx, tx, { userIds });
   for (const userId of userIds) {
     const preferences = saved.find((row) => row.userId === userId) ?? DEFAULT_PREFERENCES;
-    if (!wantsToHear(preferences, entry)) continue;
     const theirs = devices.filter((device) => device.userId === userId);
-    if (theirs.length > 0) await owePushes(ctx, tx, entry.id, theirs);
+    if (!wantsToHear(preferences, entry)) await keepOutOfSummary(tx, userId, entry.id, itemIds);
+    else if (theirs.length > 0) await owePushes(ctx, tx, entry.id, theirs);
     else if (preferences.emailSummary) await scheduleSummary(tx, userId);
   }
 }

@@ -10,6 +10,9 @@ const WORDING: Record<ActivityKind, [title: string, deed: (count: number) => str
     'New comment',
     (count) => (count === 1 ? 'commented on a photo' : `left ${several(count, 'comment')}`),
   ],
+  commentEdited: ['Comment edited', (count) => `edited ${several(count, 'comment')}`],
+  approval: ['Approved', (count) => `approved ${several(count, 'photo')}`],
+  changeRequest: ['Changes needed', (count) => `asked for changes to ${several(count, 'photo')}`],
   selection: [
     'Selection received',
     (count) => `sent a selection of ${count === 1 ? 'one photo' : several(count, 'photo')}`,

@@ -15,6 +15,7 @@ import { guestLinks } from '../db/schema/audiences';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { requireSealedNames } from '../galleries/items';
 import { spend } from '../limits/rateLimit';
+import { moveThread } from '../review/threads';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
 import {
   requireDeliveryLink,
@@ -188,6 +189,7 @@ export async function swapLink(
       .where(and(eq(shareLinks.id, linkId), isNull(shareLinks.replacedById)));
     if (!rowCount)
       throw new ApiError(409, 'already_replaced', 'This link has already been replaced.');
+    await moveThread(tx, linkId, keys.id);
     await revokeLinks(ctx, tx, await withGuestLink(tx, old));
   });
 }

@@ -2,13 +2,14 @@ import { notFound } from '@glassine/core/api/errors';
 import type { Rendition } from '@glassine/core/crypto/content';
 import { parseRendition } from '@glassine/core/crypto/renditions';
 import { downloadsOff, mayDownload, SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { galleryItems } from '../db/schema/galleries';
 import { grants } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
+import { isVersionInView } from '../review/versions';
 import { DELIVERIES } from '../sharing/conditions';
 import { sendRendition } from '../uploads/sendRendition';
 import type { Visit } from './requireVisitor';
@@ -19,12 +20,15 @@ async function findSharedFile(
   db: Database,
   visit: Visit,
   fileId: string,
+  rendition: Rendition,
 ): Promise<typeof files.$inferSelect | undefined> {
   if (!DELIVERIES.includes(visit.targetType)) return undefined;
   const isGallery = visit.targetType === 'gallery';
   const inGallery = and(isInView(visit), eq(galleryItems.fileId, fileId));
+  const isCurrent = sql`exists (select from ${galleryItems} where ${inGallery})`;
+  // An earlier version is there to be compared, which takes only its pictures.
   const named = isGallery
-    ? sql`exists (select from ${galleryItems} where ${inGallery})`
+    ? sql`${or(isCurrent, rendition === 'original' ? undefined : isVersionInView(visit))}`
     : isTarget(visit, files.id);
   const [found] = await db
     .select({ file: getTableColumns(files), named: named.mapWith(Boolean) })
@@ -44,7 +48,7 @@ export async function sendSharedFile(
   { id, rendition }: { id: string; rendition: Rendition },
   reply: FastifyReply,
 ): Promise<FastifyReply> {
-  const file = await findSharedFile(ctx.db, visit, id);
+  const file = await findSharedFile(ctx.db, visit, id, rendition);
   if (!file) throw notFound('file');
   const mayHaveOriginal = mayDownload(visit.rights, 'original') || SHOWN_WHOLE.test(file.mimeType);
   if (rendition === 'original' && !mayHaveOriginal) throw downloadsOff();

@@ -10,8 +10,15 @@ import { orUnreadable } from './unreadable';
 /** How many photos a row shows of the many that it may stand for. */
 export const SAMPLE_SIZE = 10;
 
-export const MOST_CLIENTS_BY_ID = 100;
+export const MOST_BY_ID = 100;
 export const MOST_NAMED_HEARTS = 20;
+
+/** In a query: only these, separated by commas. */
+export const someIds = z
+  .string()
+  .max(MOST_BY_ID * 37)
+  .refine((ids) => ids.split(',').every((one) => id.safeParse(one).success))
+  .optional();
 
 const kind = z.enum(ACTIVITY_KINDS);
 
@@ -59,7 +66,15 @@ const galleryClient = z.object({
   selection: activityEntry.extend({ reopenedAt: time.nullable() }).nullable(),
 });
 
-const threadComment = z.object({ ...commentRow.shape, visitorId: id, resolvedAt: time.nullable() });
+/** With neither a client nor a link, it is a note of the studio's own. */
+export const threadComment = z.object({
+  ...commentRow.shape,
+  /** Who wrote it, or whom it answers. */
+  visitorId: id.nullable(),
+  /** The link whose holders all read it. */
+  sharedOn: id.nullable(),
+  resolvedAt: time.nullable(),
+});
 
 const clientPicks = z.object({
   ...picks.shape,
@@ -115,12 +130,7 @@ export const listGalleryClients = endpoint({
   params: byId,
   query: z.object({
     after,
-    /** Only these, separated by commas. */
-    ids: z
-      .string()
-      .max(MOST_CLIENTS_BY_ID * 37)
-      .refine((ids) => ids.split(',').every((one) => id.safeParse(one).success))
-      .optional(),
+    ids: someIds,
   }),
   response: z.object({ clients: z.array(galleryClient), next }),
 });
@@ -173,12 +183,24 @@ export const readPhotoThreads = endpoint({
 });
 
 export const replyToClient = endpoint({
-  summary: 'Reply to a client on a photo',
+  summary: 'Write on a photo, to one client, to everyone on a link, or to the studio alone',
   method: 'POST',
   path: '/galleries/:id/comments',
   access: 'unlocked',
   params: byId,
-  body: z.object({ id, visitorId: id, photoId: id, bodyEnc: commentBytes }),
+  body: z
+    .object({
+      id,
+      photoId: id,
+      versionId: id.optional(),
+      visitorId: id.optional(),
+      sharedOn: id.optional(),
+      bodyEnc: commentBytes,
+    })
+    .refine(
+      ({ visitorId, sharedOn }) => !visitorId || !sharedOn,
+      'Name a client or a link, not both.',
+    ),
   response: done,
 });
 

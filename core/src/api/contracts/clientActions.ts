@@ -7,13 +7,33 @@ import { next, pageOf, pageQuery } from './paging';
 
 export const MAX_ACTIONS_PER_CALL = 25;
 
-/** Room for 2,000 characters of any script. */
-const MAX_COMMENT_BYTES = 12_100;
+/** Room for 2,000 characters of any script, and a stroke. */
+const MAX_COMMENT_BYTES = 15_000;
 export const commentBytes = bytes(MAX_COMMENT_BYTES);
 const storedComment = ciphertext(MAX_COMMENT_BYTES);
 
 const photoIds = z.array(id).check(z.maxLength(MAX_GALLERY_ITEMS));
 const chosenIds = photoIds.check(z.minLength(1));
+
+export const VERDICTS = ['approval', 'changeRequest'] as const;
+export const verdict = z.enum(VERDICTS);
+
+export const commentRow = z.object({
+  id,
+  photoId: id,
+  bodyEnc: storedComment,
+  /** The member who replied, or null for a client's comment. */
+  repliedBy: z.nullable(shortText),
+  createdAt: time,
+  editedAt: z.nullable(time),
+  /** The file that it was made on, and that version's number unless its swap was undone. */
+  versionId: z.nullable(id),
+  version: z.nullable(count),
+  isShared: z.boolean(),
+  /** For a visitor: the name, perhaps empty, of the other client who wrote it. */
+  author: z.nullable(shortText),
+  isUnread: z.boolean(),
+});
 
 const heart = { id, type: z.literal('heart'), on: z.boolean() };
 const comment = { id, type: z.literal('comment'), bodyEnc: commentBytes };
@@ -21,10 +41,26 @@ const selection = { id, type: z.literal('selection'), bodyEnc: z.nullable(commen
 
 const photoAction = z.discriminatedUnion('type', [
   z.object({ ...heart, photoId: id }),
-  z.object({ ...comment, photoId: id }),
+  z.object({
+    ...comment,
+    photoId: id,
+    /** The file that the client was looking at. By default, the photo's present one. */
+    versionId: z.optional(id),
+    /** The page said that everyone on the link would read it. Without this it is private. */
+    isShared: z.optional(z.boolean()),
+  }),
   z.object({ ...selection, photoIds: chosenIds }),
   z.object({ id, type: z.literal('editComment'), commentId: id, bodyEnc: commentBytes }),
   z.object({ id, type: z.literal('deleteComment'), commentId: id }),
+  /** The page shows this copy meanwhile. The server brings back its own. */
+  z.object({ id, type: z.literal('restoreComment'), comment: commentRow }),
+  z.object({
+    id,
+    type: z.literal('verdict'),
+    photoId: id,
+    versionId: id,
+    verdict: z.nullable(verdict),
+  }),
 ]);
 
 /** An action may name a photo by its file instead, as those that release 1.0 left in browsers do. */
@@ -34,16 +70,6 @@ const clientAction = z.union([
   z.object({ ...comment, fileId: id }),
   z.object({ ...selection, fileIds: chosenIds }),
 ]);
-
-export const commentRow = z.object({
-  id,
-  photoId: id,
-  bodyEnc: storedComment,
-  /** The member who replied, or null for the client's own comment. */
-  repliedBy: z.nullable(shortText),
-  createdAt: time,
-  editedAt: z.nullable(time),
-});
 
 export const selectionRow = z.object({
   id,
@@ -66,6 +92,7 @@ export const picks = z.object({
 
 const refusal = z.object({ id, code: shortText, message: shortText });
 
+export type Verdict = z.infer<typeof verdict>;
 export type ClientAction = z.infer<typeof clientAction>;
 export type PhotoAction = z.infer<typeof photoAction>;
 export type CommentRow = z.infer<typeof commentRow>;

@@ -89,6 +89,8 @@ const galleryChange = z.object({
   grants: newGrants,
   /** Nobody edited it: a device is only bringing it to today's format. */
   isUpgrade: z.boolean().optional(),
+  /** Its swaps take earlier ones back, so the files that leave are versions no more. */
+  isUndo: z.boolean().optional(),
 });
 
 export type SealedDesign = z.infer<typeof design>;

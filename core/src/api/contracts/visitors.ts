@@ -36,7 +36,7 @@ const visitor = z.object({ id, label: z.nullable(shortText), email: z.nullable(s
 
 const granted = { id, nameEnc: storedRecord, grant: storedKey };
 
-const sharedFile = z.object({
+export const sharedFile = z.object({
   ...granted,
   kind: z.literal('file'),
   /** In a gallery it lasts through swaps. Elsewhere it is the file's id. */

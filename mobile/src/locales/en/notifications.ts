@@ -21,6 +21,7 @@ export const notifications = {
     hearts: 'Hearts',
     comments: 'Comments',
     selections: 'Selections',
+    approvals: 'Approvals',
     signatures: 'Signatures',
     requests: 'Received files',
   },

@@ -1,4 +1,4 @@
-import type { ActivityKind } from '@glassine/core/rules/activityKinds';
+import { isComment, type ActivityKind } from '@glassine/core/rules/activityKinds';
 import type { ActivityEntry } from '@glassine/core/api/contracts/activity';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +11,15 @@ import { makeStyles, radius, size, space, type Tone } from '../../theme';
 import { describeEntry } from './describeEntry';
 import { Photo } from './Photo';
 
-const MARKS: Record<Exclude<ActivityKind, 'comment'>, { icon: IconName; tone: Tone }> = {
+const MARKS: Record<
+  Exclude<ActivityKind, 'comment' | 'commentEdited'>,
+  { icon: IconName; tone: Tone }
+> = {
   heart: { icon: 'heart', tone: 'heart' },
   guestHearts: { icon: 'people', tone: 'heart' },
   selection: { icon: 'checkmark-done-outline', tone: 'accent' },
+  approval: { icon: 'checkmark-circle-outline', tone: 'success' },
+  changeRequest: { icon: 'brush-outline', tone: 'warning' },
   galleryOpened: { icon: 'eye-outline', tone: 'accent' },
   linkOpened: { icon: 'link-outline', tone: 'accent' },
   signatureViewed: { icon: 'document-text-outline', tone: 'warning' },
@@ -35,7 +40,7 @@ export function EntryHeading({ entry, detail, status }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Stack row>
-      {entry.kind === 'comment' ? (
+      {isComment(entry.kind) ? (
         <Photo
           opensViewer
           workspaceId={entry.workspaceId}

@@ -1,5 +1,6 @@
 import type { ActivityEntry } from '@glassine/core/api/contracts/activity';
 import type { Gallery } from '@glassine/core/galleries/gallery';
+import { isComment } from '@glassine/core/rules/activityKinds';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -81,7 +82,7 @@ export function EntryRow({ entry, gallery, subject }: Props): ReactNode {
   const when = dayjs(entry.updatedAt).isSame(Date.now(), 'day')
     ? formatAgo(entry.updatedAt)
     : formatTime(entry.updatedAt);
-  const Entry = entry.kind === 'comment' ? CommentEntry : PlainEntry;
+  const Entry = isComment(entry.kind) ? CommentEntry : PlainEntry;
   return <Entry entry={entry} gallery={gallery} facts={joinFacts(when, subject)} onOpen={open} />;
 }
 

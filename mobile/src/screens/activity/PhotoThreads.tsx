@@ -87,7 +87,7 @@ export function PhotoThreads({
         </Stack>
       )}
       {comments.length === 0 && <Text color="muted">{t('comments.none')}</Text>}
-      {[...new Set(comments.map(({ visitorId }) => visitorId))].map((visitorId) => (
+      {[...new Set(comments.flatMap(({ visitorId }) => visitorId ?? []))].map((visitorId) => (
         <Stack key={visitorId} gap="sm">
           {comments
             .filter((comment) => comment.visitorId === visitorId)

@@ -16,6 +16,7 @@ const ICONS: Record<Topic, IconName> = {
   hearts: 'heart-outline',
   comments: 'chatbubble-outline',
   selections: 'checkmark-done-outline',
+  approvals: 'checkmark-circle-outline',
   signatures: 'create-outline',
   requests: 'download-outline',
 };

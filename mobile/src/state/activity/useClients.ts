@@ -1,5 +1,5 @@
 import {
-  MOST_CLIENTS_BY_ID,
+  MOST_BY_ID,
   listGalleryClients,
   type GalleryClient,
 } from '@glassine/core/api/contracts/activity';
@@ -51,7 +51,7 @@ export async function refreshClients(
 ): Promise<void> {
   const queryKey = clientsKey(galleryId);
   const shown = client.getQueryCache().find({ queryKey, type: 'active', fetchStatus: 'idle' });
-  if (shown?.state.status !== 'success' || ids.length > MOST_CLIENTS_BY_ID) {
+  if (shown?.state.status !== 'success' || ids.length > MOST_BY_ID) {
     return client.invalidateQueries({ queryKey });
   }
   const query = { ids: ids.join() };

@@ -1,3 +1,4 @@
+import { VERDICTS } from '@glassine/core/api/contracts/clientActions';
 import { ACTIVITY_KINDS } from '@glassine/core/rules/activityKinds';
 import { sql } from 'drizzle-orm';
 import {
@@ -20,7 +21,12 @@ import { visitors } from './visitors';
 import { workspaces } from './workspaces';
 
 export const activityKind = pgEnum('activity_kind', ACTIVITY_KINDS);
-export const clientActionType = pgEnum('client_action_type', ['heart', 'comment', 'selection']);
+export const clientActionType = pgEnum('client_action_type', [
+  'heart',
+  'comment',
+  'selection',
+  ...VERDICTS,
+]);
 
 /** The feed. A run of hearts or of received files is one entry, whose count grows. */
 export const activityEntries = pgTable(
@@ -59,12 +65,12 @@ export const clientActions = pgTable(
     galleryId: uuid()
       .notNull()
       .references(() => galleries.id, { onDelete: 'cascade' }),
-    /** For a reply, the client whom it answers. */
-    visitorId: uuid()
-      .notNull()
-      .references(() => visitors.id, { onDelete: 'cascade' }),
+    /** For a reply, the client whom it answers, if any. */
+    visitorId: uuid().references(() => visitors.id, { onDelete: 'cascade' }),
     /** The link that it came through, or for a reply, that its comment did. Null if not known. */
     linkId: uuid().references(() => shareLinks.id, { onDelete: 'set null' }),
+    /** The link whose holders all read it. Null for what was written in private. */
+    sharedOn: uuid().references(() => shareLinks.id, { onDelete: 'set null' }),
     clientLabel: text().notNull(),
     type: clientActionType().notNull(),
     /** No foreign key: what was said about a photo outlives it. A selection has the list. */
@@ -93,6 +99,9 @@ export const clientActions = pgTable(
     index().on(table.galleryId, table.photoId),
     index().on(table.entryId, table.sequence),
     index().on(table.linkId),
+    index()
+      .on(table.sharedOn)
+      .where(sql`${table.sharedOn} is not null`),
     index('uncounted_guest_hearts')
       .on(table.linkId)
       .where(sql`${table.isGuest} and ${table.entryId} is null`),

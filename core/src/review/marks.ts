@@ -1,0 +1,103 @@
+import * as z from 'zod/mini';
+
+/** A picture's width and height in a mark's units, so that it holds its place at any size. */
+export const MARK_SCALE = 10_000;
+const MOST_POINTS = 200;
+/** A press that strays less than this is a pin. */
+const PIN_SLOP_PX = 8;
+
+const coordinate = z.int().check(z.gte(0), z.lte(MARK_SCALE));
+
+/** A pin, and with more than one point a stroke that starts at it. */
+export const markSchema = z
+  .array(z.tuple([coordinate, coordinate]))
+  .check(z.minLength(1), z.maxLength(MOST_POINTS));
+
+export type Mark = z.infer<typeof markSchema>;
+export type MarkPoint = Mark[number];
+
+export const MIDDLE: MarkPoint = [MARK_SCALE / 2, MARK_SCALE / 2];
+
+interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+const onPicture = (value: number): number => Math.min(MARK_SCALE, Math.max(0, Math.round(value)));
+
+/** The place under a pointer, of a picture that is drawn in this box. */
+export const pointIn = (box: Box, x: number, y: number): MarkPoint => [
+  onPicture(((x - box.x) / box.width) * MARK_SCALE),
+  onPicture(((y - box.y) / box.height) * MARK_SCALE),
+];
+
+export function thinned(path: readonly MarkPoint[]): Mark {
+  const step = Math.ceil(path.length / (MOST_POINTS - 1));
+  return path.filter((_, index) => index % step === 0 || index === path.length - 1);
+}
+
+/** What a pointer's path means, on a picture of this size on screen: a pin or a stroke. */
+export function markFrom(path: readonly MarkPoint[], size: Omit<Box, 'x' | 'y'>): Mark {
+  const [[startX, startY] = MIDDLE] = path;
+  const strays = ([x, y]: MarkPoint): boolean =>
+    Math.hypot((x - startX) * size.width, (y - startY) * size.height) / MARK_SCALE > PIN_SLOP_PX;
+  return path.some(strays) ? thinned(path) : [[startX, startY]];
+}
+
+const ARROWS: Partial<Record<string, MarkPoint>> = {
+  ArrowLeft: [-1, 0],
+  ArrowRight: [1, 0],
+  ArrowUp: [0, -1],
+  ArrowDown: [0, 1],
+};
+
+/** An arrow key moves a mark, and with Shift draws on from its end. Null for any other key. */
+export function markAfterKey(mark: Mark, key: string, isDrawing: boolean): Mark | null {
+  const arrow = ARROWS[key];
+  if (!arrow) return null;
+  const moved = mark.map(([x, y]): MarkPoint => [
+    onPicture(x + (arrow[0] * MARK_SCALE) / 50),
+    onPicture(y + (arrow[1] * MARK_SCALE) / 50),
+  ]);
+  return isDrawing ? thinned([...mark, ...moved.slice(-1)]) : moved;
+}
+
+type Percent = `${number}%`;
+
+/** Where its pin goes, as a style. */
+export function pinPlace([[x, y] = MIDDLE]: Mark): { left: Percent; top: Percent } {
+  return { left: `${(x * 100) / MARK_SCALE}%`, top: `${(y * 100) / MARK_SCALE}%` };
+}
+
+export interface Pin {
+  /** Its comment's. */
+  id: string;
+  number: number;
+  mark: Mark;
+}
+
+interface Note {
+  id: string;
+  mark?: Mark;
+  versionId: string | null;
+  isShared: boolean;
+}
+
+/** One version's pins. Shared ones count first, so that "pin 2" is the same to all who read them. */
+export const pinsOn = (notes: readonly Note[], versionId: string | null): Pin[] =>
+  notes
+    .flatMap(({ id, mark, ...note }) =>
+      mark && note.versionId === versionId ? { ...note, id, mark } : [],
+    )
+    .sort((a, b) => Number(b.isShared) - Number(a.isShared))
+    .map(({ id, mark }, index) => ({ id, mark, number: index + 1 }));
+
+/** The number of each pin on a photo, by its comment's id. Each version counts from one. */
+export const pinNumbers = (notes: readonly Note[]): Map<string, number> =>
+  new Map(
+    [...new Set(notes.map(({ versionId }) => versionId))]
+      .flatMap((versionId) => pinsOn(notes, versionId))
+      .map(({ id, number }) => [id, number]),
+  );
