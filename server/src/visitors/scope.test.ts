@@ -187,10 +187,11 @@ describe('a server that alters its rows wins no key', () => {
       'update shares set target_id = $2, target_ids = array[$2::uuid] where target_id = $1',
       [day.id, client.id],
     );
-    await server.pool.query('insert into gallery_items values ($1, $2, 0, 9)', [
-      gallery.id,
-      invoice.id,
-    ]);
+    await server.pool.query(
+      `insert into gallery_items (gallery_id, id, file_id, section_id, position)
+      select gallery_id, $2, $2, id, 9 from gallery_sections where gallery_id = $1`,
+      [gallery.id, invoice.id],
+    );
 
     await settleOwedGrants(open);
     expect(await grantCount(invoice.id)).toBe(0);
