@@ -10,17 +10,7 @@ import * as visitors from '@glassine/core/api/contracts/visitors';
 import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
 import { newEmail } from '../accounts';
 import { addFiles } from '../sharingStudio';
-import {
-  EDITORS,
-  linkKeys,
-  MEMBERS,
-  OWNER,
-  row,
-  SEALED,
-  UNLOCKED,
-  VISITORS,
-  type Row,
-} from './row';
+import { EDITORS, linkKeys, MEMBERS, row, SEALED, UNLOCKED, VISITORS, type Row } from './row';
 import { PASSCODE, type Studio } from './studio';
 
 const GUEST = ['gallery visitor'] as const;

@@ -9,7 +9,7 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { SEALED, SMALL_FILE } from '../../../dev/testing/access/row';
-import { memoryVault, signUp } from '../../../dev/testing/accounts';
+import { signUp } from '../../../dev/testing/accounts';
 import { openWorkspace } from '../../../dev/testing/library';
 import { startTestServer } from '../../../dev/testing/server';
 import { shareItems, visit } from '../../../dev/testing/sharing';
