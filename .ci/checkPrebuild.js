@@ -10,10 +10,11 @@ const INPUTS = ['app.config.js', 'package.json', 'assets', 'modules', 'plugins']
 const EXPECTED = {
   'ios/Glassine/Info.plist': [
     /NSFaceIDUsageDescription<\/key>\s*<string>Glassine /,
+    /NSCameraUsageDescription<\/key>\s*<string>Glassine /,
     /NSPhotoLibraryUsageDescription<\/key>\s*<string>Glassine /,
     /NSPhotoLibraryAddUsageDescription<\/key>\s*<string>Glassine /,
     /NSAllowsArbitraryLoads<\/key>\s*<false/,
-    /^(?!.*(NSCameraUsage|NSMicrophoneUsage|<string>audio<))/s,
+    /^(?!.*(NSMicrophoneUsage|<string>audio<))/s,
     /<string>glassine<\/string>/,
   ],
   'ios/Glassine/Glassine.entitlements': [
@@ -24,7 +25,7 @@ const EXPECTED = {
   'ios/Glassine/AppDelegate.swift': [/isExcludedFromBackup = true/],
   'android/app/src/main/AndroidManifest.xml': [
     /permission\.USE_BIOMETRIC"\/>/,
-    /permission\.CAMERA" tools:node="remove"/,
+    /^(?!.*permission\.CAMERA" tools:node="remove")/s,
     /permission\.RECORD_AUDIO" tools:node="remove"/,
     /allowBackup="false"/,
     /scheme="glassine"/,

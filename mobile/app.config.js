@@ -7,6 +7,7 @@ const server = process.env.SERVER_URL ? new URL(process.env.SERVER_URL) : undefi
 const here = (path) => `../mobile/${path}`;
 
 const faceIDPermission = 'Glassine uses Face ID to unlock your files.';
+const cameraPermission = 'Glassine takes a photo to attach to a release, if the signer agrees.';
 const photosPermission = 'Glassine encrypts the photos that you choose before it uploads them.';
 const savePhotosPermission = 'Glassine saves the photos that you download to your library.';
 
@@ -70,10 +71,7 @@ module.exports = {
     'expo-file-system',
     'expo-font',
     'expo-image',
-    [
-      'expo-image-picker',
-      { photosPermission, cameraPermission: false, microphonePermission: false },
-    ],
+    ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission: false }],
     ['expo-local-authentication', { faceIDPermission }],
     'expo-mail-composer',
     [

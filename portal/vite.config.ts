@@ -30,8 +30,8 @@ const shared = defineConfig({
   },
 });
 
-const buildApart = (options: BuildOptions): ReturnType<typeof build> =>
-  build(mergeConfig(shared, { configFile: false, logLevel: 'error', build: options }));
+const buildApart = (options: BuildOptions, plugins: Plugin[] = []): ReturnType<typeof build> =>
+  build(mergeConfig(shared, { configFile: false, logLevel: 'error', plugins, build: options }));
 
 /** Writes the head start into the page, and beside it the hash by which the server lets it run. */
 function inlineHeadStart(): Plugin {
@@ -56,11 +56,24 @@ function inlineHeadStart(): Plugin {
   };
 }
 
+/** Tells the browser app which files to keep, so that it can show a PDF with no connection. */
+const listFrameFiles: Plugin = {
+  name: 'list-frame-files',
+  enforce: 'post',
+  generateBundle(_options, bundle) {
+    const names = Object.keys(bundle).filter((name) => /^assets\/.*(?<!\.woff)$/.test(name));
+    const source = JSON.stringify(names.map((name) => `/portal/${name}`));
+    this.emitFile({ type: 'asset', fileName: 'pdf-files.json', source });
+  },
+};
+
 /** In one build with the pages, the app's PDF frame would split their script into several. */
 const buildPdfFrameApart: Plugin = {
   name: 'build-pdf-frame-apart',
   async writeBundle() {
-    await buildApart({ emptyOutDir: false, rolldownOptions: { input: 'pdf.html' } });
+    await buildApart({ emptyOutDir: false, rolldownOptions: { input: 'pdf.html' } }, [
+      listFrameFiles,
+    ]);
   },
 };
 

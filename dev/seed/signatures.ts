@@ -1,8 +1,10 @@
 import { reportViewed } from '@glassine/core/api/contracts/signing';
+import { isFile } from '@glassine/core/library/item';
 import { countersign, saveHand } from '@glassine/core/signatures/countersign';
 import { layoutOf, saveTemplate } from '@glassine/core/signatures/templates';
 import { decline } from '@glassine/core/signatures/signerVisit';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { keepTemplate, signInPerson, startRun } from '../testing/inPerson';
 import type { Service } from '../testing/service';
 import {
   fillIn,
@@ -13,7 +15,12 @@ import {
   signAs,
   type Requested,
 } from '../testing/signatures';
-import { agreementFields, countersignatureField } from '../testing/signaturesDocuments';
+import {
+  agreementFields,
+  bookingFields,
+  countersignatureField,
+  drawBooking,
+} from '../testing/signaturesDocuments';
 
 async function seedSignedRelease(service: Service, studio: OpenWorkspace): Promise<void> {
   const { account, workspace } = studio;
@@ -33,7 +40,38 @@ async function seedSignedRelease(service: Service, studio: OpenWorkspace): Promi
   await saveTemplate(account, workspace, await layoutOf(account, request), 'Model release');
 }
 
-/** A declined request, a signed one with its template, and one that waits, which it returns. */
+/** Filled in by the sender, kept as a template, and signed by the first of two in order. */
+async function seedBooking(service: Service, studio: OpenWorkspace): Promise<void> {
+  const fields = bookingFields();
+  const values = ['12 Jun 2027', 'Villa Serena, Lake Como', '£2,400'];
+  const sent = await requestSignatures(studio, {
+    title: 'Booking for Elin and Theo',
+    bytes: await drawBooking(),
+    emails: ['elin@example.com', 'theo@example.com'],
+    roles: ['Bride', 'Groom'],
+    inOrder: true,
+    fields,
+    prefill: Object.fromEntries(values.map((value, index) => [String(fields[index]?.id), value])),
+  });
+  await signAs(service, sent, 'Elin Sandberg');
+  await keepTemplate(
+    studio,
+    'Wedding booking',
+    await layoutOf(studio.account, await requestOf(studio, sent)),
+  );
+}
+
+/** Two releases, attached to the workspace's first folder. */
+async function seedSignedInPerson(studio: OpenWorkspace): Promise<void> {
+  const folder = (await studio.sync()).children(null).find((item) => !isFile(item));
+  const run = await startRun(studio, await keepTemplate(studio, 'On-set release'), {
+    attachedTo: folder?.id,
+  });
+  await signInPerson(studio, run, { name: 'Luca Ferrante', email: 'luca@example.com' });
+  await signInPerson(studio, run, { name: 'Greta Moser', minor: 'Emil Moser' });
+}
+
+/** Requests of every kind and their templates. It returns the one that waits for its only signer. */
 export async function seedSignatures(service: Service, studio: OpenWorkspace): Promise<Requested> {
   const refused = await requestSignatures(studio, {
     title: 'Location agreement',
@@ -45,6 +83,8 @@ export async function seedSignatures(service: Service, studio: OpenWorkspace): P
   );
 
   await seedSignedRelease(service, studio);
+  await seedSignedInPerson(studio);
+  await seedBooking(service, studio);
 
   const waiting = await requestSignatures(studio, {
     title: 'Portrait agreement',

@@ -1,7 +1,7 @@
 import { getSignatureRequest, recordHandOver } from '@glassine/core/api/contracts/signatures';
 import type { Bytes } from '@glassine/core/bytes';
 import { storeDocument } from '@glassine/core/signatures/documents';
-import { pickDocument } from '@glassine/core/signatures/draft';
+import { pickDocument, type DraftDetails } from '@glassine/core/signatures/draft';
 import { openRequest, type SignatureRequest } from '@glassine/core/signatures/requests';
 import { sendRequest, type SentRequest } from '@glassine/core/signatures/sendRequest';
 import { readSignedPdf, settle } from '@glassine/core/signatures/settle';
@@ -21,10 +21,11 @@ import { letter } from './signaturesLettering';
 
 type Studio = Pick<OpenWorkspace, 'account' | 'workspace'>;
 
-interface RequestOptions {
+interface RequestOptions extends Pick<DraftDetails, 'inOrder' | 'prefill'> {
   title?: string;
   bytes?: Bytes;
   emails?: string[];
+  roles?: string[];
   countersign?: boolean;
   fields?: Field[];
   /** Whether the signers have been given their links. */
@@ -64,11 +65,11 @@ export async function requestSignatures(
     `${title}.pdf`,
     options.bytes ?? (await drawAgreement(title)),
   );
-  const signers = emails.map((email) => ({ email }));
+  const signers = emails.map((email, seat) => ({ email, role: options.roles?.[seat] }));
   const sent = await sendRequest(
     account,
     workspace,
-    { title, signers, countersign, document, fields },
+    { ...options, title, signers, countersign, document, fields },
     letter,
   );
   for (const seat of handedOver ? emails.keys() : []) {

@@ -8,7 +8,7 @@ import {
 } from '@cantoo/pdf-lib';
 import type { Bytes } from '@glassine/core/bytes';
 import type { Field, FieldKind } from '@glassine/core/signatures/formats/fields';
-import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
+import { PREFILL_SEAT, SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 
 const [WIDTH, HEIGHT] = PageSizes.A4;
 const MARGIN = 64;
@@ -42,9 +42,30 @@ const CLAUSES = [
   ],
 ] as const;
 
+const BOOKING_CLAUSES = [
+  ['The day', 'The Photographer will cover the wedding on'],
+  ['The venue', 'The ceremony and the reception take place at'],
+  ['Fee', 'A third is due on signing. The whole fee is'],
+  [
+    'Delivery',
+    'The finished photographs are delivered in a private gallery within six weeks of the day.',
+  ],
+  [
+    'Cancelling',
+    'The couple may cancel up to ninety days before, and then lose only what was due on signing.',
+  ],
+] as const;
+
+interface Wording {
+  clauses: readonly (readonly [heading: string, words: string])[];
+  /** Under the second signature's line. */
+  second: string;
+}
+
 function drawPage(
   page: PDFPage,
   title: string,
+  { clauses, second }: Wording,
   fonts: Record<'serif' | 'body' | 'bold', PDFFont>,
 ): void {
   const put = (
@@ -71,26 +92,31 @@ function drawPage(
   };
 
   put(title, MARGIN, 112, 40, fonts.serif);
-  CLAUSES.forEach(([heading, words], index) => {
+  clauses.forEach(([heading, words], index) => {
     put(`${index + 1}. ${heading}`, MARGIN, 172 + index * 82, 12, fonts.bold);
     put(words, MARGIN, 192 + index * 82, 11.5);
   });
   put('The studio may tag me when it shares the pictures.', MARGIN + 26, 588, 11.5);
   line('Signature', MARGIN, SIGNATURE_LINE);
-  line('For the studio', RIGHT, SIGNATURE_LINE);
+  line(second, RIGHT, SIGNATURE_LINE);
   line('Name', MARGIN, DETAIL_LINE);
   line('Date', RIGHT, DETAIL_LINE);
 }
 
 /** A short agreement, repeated on each page. The same title gives the same bytes. */
-export async function drawAgreement(title = 'Model release', pages = 1): Promise<Bytes> {
+export async function drawAgreement(
+  title = 'Model release',
+  pages = 1,
+  wording: Wording = { clauses: CLAUSES, second: 'For the studio' },
+): Promise<Bytes> {
   const document = await PDFDocument.create({ updateMetadata: false });
   const fonts = {
     serif: document.embedStandardFont(StandardFonts.TimesRoman),
     body: document.embedStandardFont(StandardFonts.Helvetica),
     bold: document.embedStandardFont(StandardFonts.HelveticaBold),
   };
-  for (let page = 0; page < pages; page++) drawPage(document.addPage(PageSizes.A4), title, fonts);
+  for (let page = 0; page < pages; page++)
+    drawPage(document.addPage(PageSizes.A4), title, wording, fonts);
   return (await document.save()) as Bytes;
 }
 
@@ -121,6 +147,26 @@ export const agreementFields = (): Field[] => [
 
 export const countersignatureField = (): Field =>
   fieldAt('signature', SENDER_SEAT, RIGHT, SIGNATURE_LINE, COLUMN, 68);
+
+export const drawBooking = (): Promise<Bytes> =>
+  drawAgreement('Wedding booking', 1, { clauses: BOOKING_CLAUSES, second: 'Signature' });
+
+/** For two signers of `drawBooking`, after the three that the sender fills in. */
+export const bookingFields = (): Field[] => [
+  ...(
+    [
+      ['Wedding date', 'date'],
+      ['Venue', 'text'],
+      ['Fee', 'amount'],
+    ] as const
+  ).map(([label, format], index) => ({
+    ...fieldAt('text', PREFILL_SEAT, RIGHT - 14, 199 + index * 82, COLUMN, 22),
+    label,
+    format,
+  })),
+  ...agreementFields(),
+  { ...countersignatureField(), seat: 1 },
+];
 
 /** The same PDF with a line added to its first page. */
 export async function withEditedPage(bytes: Uint8Array): Promise<Bytes> {

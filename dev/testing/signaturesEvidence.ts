@@ -5,8 +5,8 @@ import type { Field } from '@glassine/core/signatures/formats/fields';
 import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { hashAnswers, hashFile, hashTerms } from '@glassine/core/signatures/formats/hashes';
 import type { Ink } from '@glassine/core/signatures/handwriting/ink';
-import type { Statement } from '@glassine/core/signatures/formats/receipt';
-import { encodeTerms } from '@glassine/core/signatures/formats/terms';
+import type { RemoteStatement } from '@glassine/core/signatures/formats/receipt';
+import { encodeTerms, type Terms } from '@glassine/core/signatures/formats/terms';
 import { devReceipts } from '../standIns/receipts';
 
 const REQUEST_ID = '0b9c6f0e-5f0a-4c53-9d3e-2f6a1f1d7a10';
@@ -25,13 +25,19 @@ interface Options {
   seats?: number[];
   fields?: Field[];
   answers?: Partial<Answers>;
-  statement?: Partial<Statement>;
+  statement?: Partial<RemoteStatement>;
+  /** Without these, the terms are as release 1.0 wrote them. */
+  terms?: Partial<Terms>;
 }
 
 /** What a completed request leaves, made with no server. The same options give the same evidence. */
 export function evidenceFor(original: Bytes, options: Options = {}): Evidence {
   const { pageCount = 1, seats = [0], fields = [] } = options;
-  const signers = seats.map((seat) => ({ seat, email: `signer${seat}@example.com` }));
+  const isInPerson = options.terms?.inPerson;
+  const signers = seats.map((seat) => ({
+    seat,
+    email: isInPerson ? '' : `signer${seat}@example.com`,
+  }));
   const terms = encodeTerms({
     version: 1,
     requestId: REQUEST_ID,
@@ -41,6 +47,7 @@ export function evidenceFor(original: Bytes, options: Options = {}): Evidence {
     pageCount,
     signers,
     fields,
+    ...options.terms,
   });
 
   const submissions = signers.map(({ seat, email }) => {
@@ -56,7 +63,7 @@ export function evidenceFor(original: Bytes, options: Options = {}): Evidence {
       texts: Object.fromEntries(fields.map(({ id }) => [id, { text: `Answer of ${seat}` }])),
       ...options.answers,
     });
-    const receipt = devReceipts.sign({
+    const remote: RemoteStatement = {
       version: 1,
       service: 'https://glassine.example',
       requestId: REQUEST_ID,
@@ -72,7 +79,10 @@ export function evidenceFor(original: Bytes, options: Options = {}): Evidence {
       ipAddress: '203.0.113.7',
       browser: 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) Safari/604.1',
       ...options.statement,
-    });
+    };
+    const receipt = devReceipts.sign(
+      isInPerson ? { ...remote, version: 2, email: '', receivedAt: SIGNED_AT } : remote,
+    );
     return { seat, answers, receipt };
   });
   return { version: 1, terms, submissions };

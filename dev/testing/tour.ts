@@ -12,6 +12,8 @@ import { drawPhoto } from './pictures';
 import { requestFiles } from './requests';
 import type { Service } from './service';
 import { publishGallery } from './sharing';
+import { keepTemplate } from './inPerson';
+import { rowsOf } from './rows';
 import { requestSignatures } from './signatures';
 import { addMember, studioOf, teammateOf } from './team';
 import { uploadFiles } from './uploads';
@@ -53,12 +55,17 @@ async function requestStops(open: OpenWorkspace): Promise<Stop[]> {
     title: 'Model release',
     emails: ['noor@example.com'],
   });
+  await keepTemplate(open, 'Location release');
+  const [template] = await rowsOf(open, 'templates');
   return [
     ['/clients/requests', 'Logos and moodboard'],
     ['/clients/signatures', 'Model release'],
     [`/request/${request.id}`, 'Logos and moodboard'],
     [`/signature/${signature.id}/pdf`, 'Model release'],
     [`/signature/${signature.id}`, 'noor@example.com'],
+    [`/template/${template?.id}`, 'Template name'],
+    [`/releases/${signature.id}`, 'Nothing is attached'],
+    ['/in-person', 'It works with no signal'],
     ['/new-signature', 'Choose a PDF'],
   ];
 }

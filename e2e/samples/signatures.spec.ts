@@ -3,12 +3,14 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import type { Bytes } from '@glassine/core/bytes';
+import { groupBy } from '@glassine/core/lists';
 import {
   FIELD_KINDS,
   toPoints,
   type Field,
   type Size,
 } from '@glassine/core/signatures/formats/fields';
+import { readFormBoxes } from '@glassine/core/signatures/pdf/formBoxes';
 import { verifySignedPdf } from '@glassine/core/signatures/pdf/verifySignedPdf';
 import { sign } from '@glassine/core/signatures/signerVisit';
 import sharp from 'sharp';
@@ -79,6 +81,28 @@ const faultsIn = (file: string) =>
     .complaints.split('\n')
     .filter(Boolean)
     .map((line) => line.replaceAll(file, '').replace(/\(.*?\)|\d+/g, ''));
+
+/** Poppler's, likewise. */
+const warningsFor = (file: string) =>
+  [run('pdfinfo', file), run('pdftotext', file, '-'), run('pdftoppm', '-r', '5', file)]
+    .flatMap(({ complaints }) => complaints.split('\n'))
+    .map((line) => line.replace(/\d+/g, ''));
+
+function expectNoNewFault(originalFile: string, signedFile: string) {
+  for (const find of [faultsIn, warningsFor]) {
+    const known = find(originalFile);
+    expect(find(signedFile).filter((fault) => !known.includes(fault))).toEqual([]);
+  }
+}
+
+/** The boxes that qpdf finds to fill in: not read-only, not a button and not yet signed. */
+function boxesIn(file: string) {
+  const { text } = run('qpdf', '--json', '--json-key=acroform', file);
+  return (JSON.parse(text || '{}').acroform?.fields ?? []).filter(
+    ({ fieldtype, fieldflags, value }) =>
+      !(fieldflags & 0x10001) && !(fieldtype === '/Sig' && value),
+  );
+}
 
 function render(file: string, page: number) {
   const only = ['-f', `${page + 1}`, '-l', `${page + 1}`];
@@ -190,8 +214,7 @@ for (const [name, read] of [['awkward pages', drawAwkwardPages] as const, ...lis
       for (const field of sheet.fields) expectInPlace(field, sheet.before, after);
     }
 
-    const known = faultsIn(originalFile);
-    expect(faultsIn(signedFile).filter((fault) => !known.includes(fault))).toEqual([]);
+    expectNoNewFault(originalFile, signedFile);
     const wordsIn = (file: string) => run('pdftotext', '-raw', file, '-').text.split(/\s+/);
     const kept = new Set(wordsIn(signedFile));
     expect(wordsIn(originalFile).filter((word) => !kept.has(word))).toEqual([]);
@@ -200,5 +223,49 @@ for (const [name, read] of [['awkward pages', drawAwkwardPages] as const, ...lis
     await page.reload();
     const copy = await downloadBy(page, 'Download signed copy');
     expect(copy.bytes.equals(signed), 'the signer builds the same bytes').toBe(true);
+  });
+}
+
+for (const [name, read] of listSamples()) {
+  const originalFile = path.join(process.env.SAMPLES_DIR!, name);
+  const own = judge(originalFile).refusal ? [] : boxesIn(originalFile);
+  if (own.length === 0) continue;
+
+  test(`${name} is filled in and signed by its own boxes`, async ({ server }, testInfo) => {
+    const bytes = await read();
+    const fields = (await readFormBoxes(bytes)).map((box) => ({
+      ...box,
+      id: crypto.randomUUID(),
+      seat: 0,
+    }));
+    expect(fields).toHaveLength(own.length);
+
+    const studio = await newStudio(server);
+    const sent = await requestSignatures(studio, { bytes, fields });
+    const typed = fields.filter(({ kind }) => kind === 'text');
+    const texts = Object.fromEntries(typed.map(({ id }, index) => [id, { text: `Q${index}Z` }]));
+    await sign(await openAsSigner(server, sent), { ...(await fillIn(fields, 'Ana')), texts });
+    const signed = await settleAndRead(studio, sent);
+    const signedFile = testInfo.outputPath('signed.pdf');
+    writeFileSync(signedFile, signed);
+
+    for (const [page, onPage] of groupBy(fields, (field) => field.page)) {
+      const [before, after] = await Promise.all(
+        [originalFile, signedFile].map((file) => pixelsOf(render(file, page))),
+      );
+      for (const field of onPage) {
+        const { x, y, width, height } = toPoints(field, pointsOf(before));
+        const { xs, ys } = inkOf(field, before, after);
+        const isInside = (across, at) =>
+          across > x && across < x + width && ys[at] > y && ys[at] < y + height;
+        expect.soft(xs.some(isInside), `${field.label ?? field.kind} has its answer`).toBe(true);
+      }
+    }
+    const words = run('pdftotext', '-raw', signedFile, '-').text;
+    for (const { text } of Object.values(texts)) expect(words).toContain(text);
+    for (const { value } of own.filter(({ value }) => /^u:./.test(value)))
+      expect(words, 'an answer replaces what the box held').not.toContain(value.slice(2));
+    expectNoNewFault(originalFile, signedFile);
+    expect((await verifySignedPdf(signed, devReceipts.publicKeys)).outcome).toBe('genuine');
   });
 }

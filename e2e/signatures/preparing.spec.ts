@@ -182,7 +182,7 @@ test('a request in preparation keeps its PDF, title and fields through a reload 
   await page.getByRole('textbox', { name: 'Signer’s email' }).fill('ana@example.com');
   await signToo.click();
   await place.click();
-  await page.getByRole('radio', { name: 'You' }).click();
+  await page.getByRole('radio', { name: 'You', exact: true }).click();
   await button(page, 'Add field: Signature').click();
   await button(page, 'Done').click();
   await signToo.click();

@@ -133,6 +133,7 @@ test('two signers fill in their own fields, the owner countersigns, and the temp
   await button(page, 'Add field: Name').click();
   await button(page, 'Done').click();
   await button(page, 'Send').click();
+  await button(page, 'Later').click();
 
   const ben = page.getByRole('group', { name: 'ben@example.com' });
   await expect(ben).toContainText('They don’t have their link yet');
@@ -154,11 +155,17 @@ test('two signers fill in their own fields, the owner countersigns, and the temp
   await signAs(server, sent, 'Ben Okafor', 1);
 
   await expect(ben).toContainText('Ben Okafor');
+  await button(page, 'Read and countersign').click();
+  await expect(firstPage(page.frameLocator('iframe:not([inert])'))).toContainText('北京市朝阳区');
   await button(page, 'Countersign').click();
   await page.getByRole('textbox', { name: 'Full name' }).fill('Mara Lindqvist');
   await scribble(page, page.getByRole('img', { name: 'Draw your signature here' }));
   await button(page, 'Save signature').click();
+  await expect(page.getByRole('region', { name: 'Filled in by 王安娜' })).toContainText(
+    '北京市朝阳区',
+  );
   await consentAndSign(page);
+  await expect(page.frameLocator('iframe:not([inert])').getByText('1 of 3')).toBeVisible();
   const [contract, added, certificate] = await readPages(
     (await downloadBy(page, 'Save a copy')).bytes,
   );

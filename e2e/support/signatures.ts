@@ -38,13 +38,13 @@ export async function scribble(page: Page, pad: Locator) {
   await page.mouse.up();
 }
 
-export async function typeSignature(page: Page, name: string) {
+export async function typeSignature(page: Pick<Page, 'getByRole' | 'getByLabel'>, name: string) {
   await page.getByLabel('Full name').fill(name);
   await page.getByRole('radio', { name: 'Type' }).check();
   await button(page, 'Use this signature').click();
 }
 
-export async function consentAndSign(page: Page) {
+export async function consentAndSign(page: Pick<Page, 'getByRole'>) {
   await page.getByRole('checkbox', { name: 'I agree to sign electronically' }).click();
   await button(page, 'Sign document').click();
 }

@@ -27,9 +27,13 @@ interface WorkspaceTask<Name extends string> extends Omit<Task<Name>, 'run' | 'w
   run(workspace: Workspace, signal: AbortSignal): Promise<unknown>;
 }
 
-const stopAll = (stops: (() => void)[]) => (): void => stops.forEach((stop) => stop());
+export const stopAll = (stops: (() => void)[]) => (): void => stops.forEach((stop) => stop());
 
-function watchWorkspaces(hub: WorkspaceHub, events: readonly string[], ask: Ask): () => void {
+export function watchWorkspaces(
+  hub: WorkspaceHub,
+  events: readonly string[],
+  ask: Ask,
+): () => void {
   const lastHeard = new Map<unknown, unknown>();
   let known: readonly Workspace[] = [];
 

@@ -6,14 +6,17 @@ const APP_SECTIONS = [
   'clients',
   'gallery',
   'home',
+  'in-person',
   'join',
   'library',
   'link',
   'new-signature',
+  'releases',
   'request',
   'search',
   'settings',
   'signature',
+  'template',
   APP_RETURN_PATH,
 ] as const;
 

@@ -48,3 +48,14 @@ export function remindersDue(handedOverAt: number | null, now: number): number {
   if (handedOverAt === null) return 0;
   return REMINDER_DAYS.filter((days) => now >= handedOverAt + days * DAY).length;
 }
+
+/** Those who must sign before this seat may. In order, that is by seat, so the sender is last. */
+export const signersAhead = <Signer extends { seat: number }>(
+  { inOrder, signers }: { inOrder: boolean; signers: Signer[] },
+  seat: number,
+): Signer[] => (inOrder ? signers.filter((signer) => signer.seat < seat) : []);
+
+export const isTurnOf = (
+  request: { inOrder: boolean; signers: { seat: number; status: SignerStatus }[] },
+  seat: number,
+): boolean => signersAhead(request, seat).every(({ status }) => status === 'signed');

@@ -6,9 +6,12 @@ import {
 } from '../api/contracts/signatures';
 import { unknownFieldsOfStored } from '../crypto/unknownFields';
 import type { Hand } from './handwriting/hand';
+import { readSigned } from './formats/evidence';
+import type { Signed } from './formats/placedAnswers';
+import { decodeTerms, type Terms } from './formats/terms';
 import { sealedHand } from './formats/sealed';
 import { sealSubmission, type Filled } from './formats/submission';
-import { loadShareKey, type SignatureRequest } from './requests';
+import { loadEvidence, loadShareKey, type SignatureRequest } from './requests';
 
 export async function loadHand({ api, primitives, keys, userId }: Account): Promise<Hand | null> {
   const { handEnc } = await api.call(getSavedSignature);
@@ -22,12 +25,26 @@ export async function saveHand(account: Account, hand: Hand): Promise<void> {
   await api.call(setSavedSignature, { body: { handEnc } });
 }
 
+export interface AnswersSoFar {
+  terms: Terms;
+  signed: Signed[];
+}
+
+export async function loadAnswersSoFar(
+  account: Account,
+  request: SignatureRequest,
+): Promise<AnswersSoFar> {
+  const evidence = await loadEvidence(account, request);
+  return { terms: decodeTerms(evidence.terms), signed: readSigned(evidence) };
+}
+
 export async function countersign(
   account: Account,
   request: SignatureRequest,
   filled: Filled,
+  seatsSeen?: number[],
 ): Promise<void> {
   const key = await loadShareKey(account, request);
-  const body = await sealSubmission(account.primitives, { ...request, key }, filled);
+  const body = await sealSubmission(account.primitives, { ...request, key }, filled, seatsSeen);
   await account.api.call(submitCountersignature, { params: { id: request.id }, body });
 }

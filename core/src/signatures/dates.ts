@@ -15,3 +15,12 @@ export const certifiedTime = (time: number): string =>
   `${signingDate(time, 0)}, ${new Date(time).toISOString().slice(11, 19)} UTC`;
 
 export const utcOffsetAt = (time: number): number => 0 - new Date(time).getTimezoneOffset();
+
+/** The local day that `signingDate` wrote this way, if it is one. */
+export function dayOf(text: string): Date | undefined {
+  const [day, month = '', year] = text.split(' ');
+  const date = new Date(Number(year), MONTHS.indexOf(month), Number(day), 12);
+  return localDate(date.getTime()) === text ? date : undefined;
+}
+
+export const localDate = (time: number): string => signingDate(time, utcOffsetAt(time));

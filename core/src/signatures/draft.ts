@@ -9,10 +9,13 @@ import type { Field } from './formats/fields';
 import type { Layout } from './formats/sealed';
 import {
   MAX_DOCUMENT_BYTES,
+  MAX_ROLE_LENGTH,
   MAX_SIGNERS,
   MAX_TITLE_LENGTH,
   SENDER_SEAT,
 } from '../rules/signatureLimits';
+import type { FormBox } from './pdf/formBoxes';
+import type { Prefill } from './prefill';
 import { unsignable } from './refusals';
 
 /** A PDF that has passed inspection, and is uploaded only when it is sent. */
@@ -22,11 +25,13 @@ export interface PickedDocument extends Omit<StoredDocument, 'fileId' | 'key' | 
 
 export type DraftDocument = PickedDocument | StoredDocument;
 
+const role = plainLine(MAX_ROLE_LENGTH).optional();
+
 /** What the sender types. */
 export const draftDetails = z.object({
   title: plainLine(MAX_TITLE_LENGTH).min(1, 'Enter a title.'),
   signers: z
-    .array(z.object({ email }))
+    .array(z.object({ email, role }))
     .min(1)
     .max(MAX_SIGNERS)
     .superRefine((signers, context) =>
@@ -41,6 +46,9 @@ export const draftDetails = z.object({
       }),
     ),
   countersign: z.boolean(),
+  inOrder: z.boolean().optional(),
+  /** Its rules depend on the fields, so `prefillQuestions` checks it. */
+  prefill: z.record(z.string(), z.string()).optional(),
 });
 
 export type DraftDetails = z.infer<typeof draftDetails>;
@@ -51,6 +59,16 @@ export const templateName = plainLine(MAX_TITLE_LENGTH).min(1, 'Enter a name for
 export const requestForm = draftDetails.extend({ templateName: templateName.nullable() });
 
 export type RequestFormValues = z.infer<typeof requestForm>;
+
+/** The same values, where nobody's address is asked for. */
+export const inPersonForm = requestForm.extend({
+  signers: z
+    .array(z.object({ email: z.string(), role }))
+    .min(1)
+    .max(MAX_SIGNERS),
+});
+
+export const templateForm = inPersonForm.extend({ title: templateName });
 
 /** All that the form holds. */
 export interface FormContents {
@@ -63,14 +81,20 @@ export interface FormContents {
   seed?: FormSeed;
 }
 
-export const startFrom = (layout?: Layout, emails: string[] = []): FormContents => ({
+export const startFrom = (
+  layout?: Layout & { prefill?: Prefill },
+  emails: string[] = [],
+): FormContents => ({
   document: layout?.document,
   fields: layout?.fields ?? [],
   values: {
     title: layout?.title ?? '',
     countersign: layout?.countersign ?? false,
+    inOrder: layout?.inOrder ?? false,
+    prefill: layout?.prefill ?? {},
     signers: Array.from({ length: layout?.signerCount ?? 1 }, (_, seat) => ({
       email: emails[seat] ?? '',
+      role: layout?.roles?.[seat] ?? '',
     })),
     templateName: null,
   },
@@ -80,6 +104,24 @@ export interface Draft extends DraftDetails {
   document: StoredDocument;
   fields: Field[];
 }
+
+/** What a template keeps of a draft: no address, and nothing that the sender filled in. */
+export const layoutFrom = ({
+  title,
+  document,
+  fields,
+  signers,
+  countersign,
+  inOrder,
+}: Draft): Layout => ({
+  title,
+  document,
+  fields,
+  countersign,
+  inOrder,
+  signerCount: signers.length,
+  roles: signers.map((signer) => signer.role ?? ''),
+});
 
 /** A picked file, or one in the Library. */
 interface Readable {
@@ -93,6 +135,10 @@ export async function pickDocument(name: string, file: Readable): Promise<Picked
   const bytes = await file.read({ start: 0, end: file.size });
   const { inspectPdf } = await import('../pdfTools');
   return { ...(await inspectPdf(bytes)), name: repairName(name), sizeBytes: bytes.length, bytes };
+}
+
+export async function findFormBoxes(bytes: Bytes): Promise<FormBox[]> {
+  return (await import('../pdfTools')).readFormBoxes(bytes);
 }
 
 export function titleFrom(fileName: string): string {
@@ -115,6 +161,14 @@ export function withoutSeat(fields: Field[], gone: number): Field[] {
   return fields
     .filter(({ seat }) => seat !== gone)
     .map((field) =>
-      field.seat > gone && field.seat !== SENDER_SEAT ? { ...field, seat: field.seat - 1 } : field,
+      field.seat > gone && field.seat < SENDER_SEAT ? { ...field, seat: field.seat - 1 } : field,
     );
 }
+
+/** The fields once two signers have changed places. */
+export const withSeatsSwapped = (fields: Field[], one: number, other: number): Field[] =>
+  fields.map((field) =>
+    field.seat === one || field.seat === other
+      ? { ...field, seat: one + other - field.seat }
+      : field,
+  );

@@ -1,5 +1,7 @@
 import type { Base64 } from '../bytes';
 import type { Field, Spot } from './formats/fields';
+import type { PlacedAnswer } from './formats/placedAnswers';
+import type { Filled } from './formats/submission';
 import type { Ink } from './handwriting/ink';
 import type { LetteringOrder } from './handwriting/writing';
 
@@ -12,15 +14,36 @@ export interface FieldMark {
   color: string;
 }
 
+/** One person's turn at the signer's page, on the sender's device. */
+export interface SigningView {
+  mode: 'signing';
+  /** A new one starts with nothing filled in. */
+  turn: number;
+  title: string;
+  subtitle: string;
+  /** Their own, in reading order. */
+  fields: Field[];
+  /** Everyone's, since each replaces the PDF's own box under it. */
+  allFields: Field[];
+  answers: PlacedAnswer[];
+  scheme: 'light' | 'dark';
+  /** The app's, by the names of the portal's style variables. */
+  colors: Record<string, string>;
+}
+
 /** What the app asks the PDF frame to show. */
 export type FrameView =
   | { mode: 'cover' }
+  | SigningView
   | {
       mode: 'pages';
       label: string;
       /** Room to leave for controls that float over the frame. */
       insets?: { top: number; bottom: number };
       marks?: FieldMark[];
+      answers?: PlacedAnswer[];
+      /** The PDF's own boxes under these are not drawn. */
+      replacing?: Field[];
       /** Whether the marks can be selected, moved and resized. */
       editable?: boolean;
       selectedId?: string | null;
@@ -30,6 +53,8 @@ export type FrameView =
 export type ToFrame =
   | { type: 'piece'; offset: number; total: number; bytes: Base64 }
   | { type: 'view'; view: FrameView }
+  /** The answers of `signed` could not be kept. */
+  | { type: 'refused'; message: string }
   | { type: 'letter'; id: number; order: LetteringOrder };
 
 export type FromFrame =
@@ -38,4 +63,6 @@ export type FromFrame =
   | { type: 'selected'; id: string | null }
   | { type: 'changed'; field: Field }
   | { type: 'removed'; id: string }
+  | { type: 'signed'; turn: number; filled: Filled }
+  | { type: 'declined'; turn: number }
   | { type: 'lettered'; id: number; ink: Ink | null };

@@ -1,24 +1,73 @@
 import type { Account } from '../accounts/account';
-import { createSignatureRequest } from '../api/contracts/signatures';
+import { createSignatureRequest, type SealedRequest } from '../api/contracts/signatures';
 import { isApiError } from '../api/errors';
-import { idFrom, keyFrom, newSeed, nextSeed, seedFrom } from '../crypto/formSeed';
+import { idFrom, newSeed, nextSeed, seedFrom, type FormSeed } from '../crypto/formSeed';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import { prepareLink } from '../sharing/linkSecrets';
-import { prepareShare } from '../sharing/shares';
+import { prepareShare, type Share } from '../sharing/shares';
 import { SENDER_SEAT } from '../rules/signatureLimits';
-import { documentName } from './formats/document';
-import { sealedSummary, sealedTerms } from './formats/sealed';
+import { documentName, type StoredDocument } from './formats/document';
+import { sealedSummary, sealedTerms, type Summary } from './formats/sealed';
 import { hashTerms, termsSalt } from './formats/hashes';
-import { encodeTerms } from './formats/terms';
+import { encodeTerms, TERMS_VERSION, type Terms } from './formats/terms';
 import { write, type Letterer } from './handwriting/writing';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { Workspace } from '../workspaces/workspace';
 import { draftDetails, type Draft } from './draft';
+import { writePrefill } from './prefill';
 
 export interface SentRequest {
   id: string;
   /** Each signer's link, by seat. Nobody has them yet. */
   urls: string[];
+}
+
+/** The terms, apart from what makes them one request's. */
+export async function draftTerms(
+  draft: Omit<Draft, 'document'> & { document: Pick<StoredDocument, 'fileHash' | 'pageCount'> },
+  senderEmail: string,
+  letter: Letterer,
+): Promise<Omit<Terms, 'requestId' | 'salt'>> {
+  const { document, fields } = draft;
+  const signers: Terms['signers'] = [];
+  for (const [seat, { email, role }] of draft.signers.entries())
+    signers.push({ seat, email, role: role ? await write(letter, role) : undefined });
+  if (draft.countersign) signers.push({ seat: SENDER_SEAT, email: senderEmail });
+  return {
+    version: TERMS_VERSION,
+    title: await write(letter, draft.title),
+    fileHash: document.fileHash,
+    pageCount: document.pageCount,
+    signers,
+    fields,
+    prefilled: await writePrefill(letter, fields, draft.prefill),
+    inOrder: (draft.inOrder && signers.length > 1) || undefined,
+  };
+}
+
+export async function sealRequest(
+  account: Account,
+  workspace: Workspace,
+  { id, terms, summary }: { id: string; terms: string; summary: Summary },
+  seed: FormSeed,
+): Promise<{ share: Share; sealed: SealedRequest }> {
+  const cipher = account.primitives;
+  const { document, documentHash } = summary;
+  const { share, row } = await prepareShare(
+    account,
+    workspace,
+    { targetType: 'signature', targetIds: [id] },
+    seed,
+  );
+  const sealed = {
+    id,
+    fileId: document.fileId,
+    documentHash,
+    summaryEnc: await sealedSummary.seal(cipher, workspaceKey(workspace.keyring), id, summary),
+    termsEnc: await sealedTerms.seal(cipher, share.key, id, { terms, document }),
+    share: row,
+  };
+  return { share, sealed };
 }
 
 export async function sendRequest(
@@ -28,36 +77,19 @@ export async function sendRequest(
   letter: Letterer,
   seed = newSeed(account.primitives),
 ): Promise<SentRequest> {
-  const cipher = account.primitives;
-  const { title, signers, countersign } = draftDetails.parse(draft);
-  const { fields } = draft;
+  const details = draftDetails.parse(draft);
+  const { title, signers } = details;
   // The file's own name may be that of the first client whom it was sent to.
   const document = { ...draft.document, name: documentName(title) };
   const id = idFrom(seed, 'request');
+  const drafted = await draftTerms({ ...draft, ...details }, account.email, letter);
+  const terms = encodeTerms({ ...drafted, requestId: id, salt: termsSalt(seed) });
   const emails = signers.map(({ email }) => email);
-  const terms = encodeTerms({
-    version: 1,
-    requestId: id,
-    salt: termsSalt(seed),
-    title: await write(letter, title),
-    fileHash: document.fileHash,
-    pageCount: document.pageCount,
-    signers: [
-      ...emails.map((email, seat) => ({ seat, email })),
-      ...(countersign ? [{ seat: SENDER_SEAT, email: account.email }] : []),
-    ],
-    fields,
-  });
-  const documentHash = hashTerms(terms);
-  const summary = { title, document, documentHash, emails };
+  const roles = signers.map(({ role = '' }) => role);
+  const summary = { title, document, documentHash: hashTerms(terms), emails, roles };
 
   return withCurrentKey(account, workspace, async (current) => {
-    const { share, row } = await prepareShare(
-      account,
-      current,
-      { targetType: 'signature', targetIds: [id] },
-      seed,
-    );
+    const { share, sealed } = await sealRequest(account, current, { id, terms, summary }, seed);
     const links = await Promise.all(
       emails.map(async (email) => ({
         email,
@@ -66,14 +98,10 @@ export async function sendRequest(
     );
     const params = { id: current.id };
     const body = {
-      id,
-      fileId: document.fileId,
-      documentHash,
-      summaryEnc: await sealedSummary.seal(cipher, workspaceKey(current.keyring), id, summary),
-      termsEnc: await sealedTerms.seal(cipher, share.key, id, { terms, document }),
-      share: row,
+      ...sealed,
       signers: links.map(({ email, row: link }) => ({ email, link })),
-      countersign,
+      countersign: details.countersign,
+      inOrder: drafted.inOrder,
     };
     await account.api.call(createSignatureRequest, {
       params,

@@ -11,6 +11,8 @@ import type { Bytes } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
 import type { OpenedLink } from '../visitors/openLink';
 import { decryptDocument } from './formats/document';
+import { readSigned, type Evidence } from './formats/evidence';
+import { seatsSeen, type Signed } from './formats/placedAnswers';
 import { fieldsOfSeat, type Field } from './formats/fields';
 import { openEvidence, sealedReason, sealedTerms } from './formats/sealed';
 import { hashFile, hashTerms } from './formats/hashes';
@@ -21,7 +23,10 @@ import { sealSubmission, type Filled } from './formats/submission';
 import { decodeTerms, type Terms } from './formats/terms';
 
 /** How far the request has come. */
-export type Progress = Omit<SigningRow, 'termsEnc'>;
+export interface Progress extends Omit<SigningRow, 'termsEnc'> {
+  /** What others have answered, for as long as this signer has yet to. */
+  earlier: Signed[];
+}
 
 /** A request, as one of its signers holds it. */
 export interface Signing {
@@ -35,7 +40,7 @@ export interface Signing {
   fields: Field[];
 }
 
-export const ownStatus = ({ seat, signers }: Progress): SignerStatus =>
+export const ownStatus = ({ seat, signers }: Pick<Progress, 'seat' | 'signers'>): SignerStatus =>
   signers.find((signer) => signer.seat === seat)?.status ?? 'sent';
 
 const requestOf = (link: OpenedLink): { id: string; key: Bytes } => ({
@@ -43,38 +48,58 @@ const requestOf = (link: OpenedLink): { id: string; key: Bytes } => ({
   key: link.shareKey,
 });
 
+export const maySign = (progress: Omit<Progress, 'earlier'>): boolean =>
+  isPending(progress.standing) && isPending(ownStatus(progress));
+
+async function loadEvidence(link: OpenedLink, termsText: string): Promise<Evidence> {
+  const { submissions } = await link.api.call(listSubmissions);
+  return openEvidence(link.cipher, requestOf(link), termsText, submissions);
+}
+
+async function progressOf(
+  link: OpenedLink,
+  termsText: string,
+  { termsEnc, ...row }: SigningRow,
+): Promise<Progress> {
+  const followsOthers = maySign(row) && row.signers.some(({ status }) => status === 'signed');
+  return { ...row, earlier: followsOthers ? readSigned(await loadEvidence(link, termsText)) : [] };
+}
+
 export async function openSigning(
   link: OpenedLink,
   fetched: Promise<SealedSigning> = fetchSealedSigning(link.api),
 ): Promise<Signing> {
   const { cipher, shareKey, targetId } = link;
-  const [encrypted, { termsEnc, ...progress }] = await fetched;
+  const [encrypted, row] = await fetched;
   const { terms: termsText, document } = await sealedTerms.open(
     cipher,
     shareKey,
     targetId,
-    termsEnc,
+    row.termsEnc,
   );
   const terms = decodeTerms(termsText);
   return {
     link,
-    progress,
+    progress: await progressOf(link, termsText, row),
     fileName: document.name,
     original: await decryptDocument(cipher, document, encrypted),
     terms,
     termsText,
-    fields: fieldsOfSeat(terms.fields, progress.seat),
+    fields: fieldsOfSeat(terms.fields, row.seat),
   };
 }
 
 export async function sign(
-  { link, original, terms, termsText }: Signing,
+  { link, original, terms, termsText, progress }: Signing,
   filled: Filled,
 ): Promise<Receipt> {
   // The receipt covers the terms, so they must name the very file that was shown.
   if (hashFile(original) !== terms.fileHash) throw new DecryptionError('document to sign');
   const request = { ...requestOf(link), documentHash: hashTerms(termsText) };
-  return link.api.call(submitAnswers, { body: await sealSubmission(link.cipher, request, filled) });
+  const seen = seatsSeen(terms, progress.earlier);
+  return link.api.call(submitAnswers, {
+    body: await sealSubmission(link.cipher, request, filled, seen),
+  });
 }
 
 export async function decline({ link }: Signing, reason: string): Promise<void> {
@@ -101,7 +126,7 @@ export interface AnswerTracker {
 }
 
 /** Keeps a page from taking the signer's answer in another browser for its own success. */
-export function trackAnswer({ link, progress: atFirst }: Signing): AnswerTracker {
+export function trackAnswer({ link, termsText, progress: atFirst }: Signing): AnswerTracker {
   let lastSent: Answer | undefined;
   let answeredElsewhere = isPending(ownStatus(atFirst)) ? undefined : false;
 
@@ -123,7 +148,7 @@ export function trackAnswer({ link, progress: atFirst }: Signing): AnswerTracker
       answeredElsewhere = false;
     },
     async readProgress() {
-      const progress = await link.api.call(getSigning);
+      const progress = await progressOf(link, termsText, await link.api.call(getSigning));
       if (isPending(ownStatus(progress))) return progress;
       answeredElsewhere ??= !(lastSent && (await wasAccepted(lastSent)));
       return { ...progress, answeredElsewhere };
@@ -133,11 +158,10 @@ export function trackAnswer({ link, progress: atFirst }: Signing): AnswerTracker
 
 /** The signer's own copy, built here: the same bytes as the sender's. */
 export async function buildSignedCopy({ link, original, termsText }: Signing): Promise<Bytes> {
-  const [{ submissions }, { keys }, { buildSignedPdf }] = await Promise.all([
-    link.api.call(listSubmissions),
+  const [evidence, { keys }, { buildSignedPdf }] = await Promise.all([
+    loadEvidence(link, termsText),
     link.api.call(listReceiptKeys),
     import('./pdf/buildSignedPdf'),
   ]);
-  const evidence = await openEvidence(link.cipher, requestOf(link), termsText, submissions);
   return buildSignedPdf(original, evidence, keys);
 }

@@ -1,5 +1,5 @@
 import { SENDER_SEAT } from '../rules/signatureLimits';
-import { isPending, standingAt, type Standing } from '../rules/signatureStatus';
+import { isPending, isTurnOf, standingAt, type Standing } from '../rules/signatureStatus';
 import type { SignatureRequest, Signer } from './requests';
 
 export type StepKind =
@@ -9,6 +9,8 @@ export type StepKind =
   | 'viewed'
   | 'signed'
   | 'countersigned'
+  | 'signedInPerson'
+  | 'received'
   | 'declined'
   | 'invalid'
   | 'expired'
@@ -27,6 +29,10 @@ export type Stage = Standing | 'unsent' | 'checking';
 export const lacksLink = ({ seat, handedOverAt, confirmedAt, viewedAt }: Signer): boolean =>
   seat !== SENDER_SEAT && (handedOverAt ?? confirmedAt ?? viewedAt) === null;
 
+/** The day by which people remember it. */
+export const dateOf = ({ inPerson, signedAt, createdAt }: SignatureRequest): number =>
+  inPerson?.[0]?.signedAt ?? signedAt ?? createdAt;
+
 /** It is never `signed` before the sender's device has checked the answers. */
 export function stageAt(request: SignatureRequest, now: number): Stage {
   const standing = standingAt(request, now);
@@ -41,7 +47,9 @@ export function awaitsCountersignature(
 ): boolean {
   const isOpen = request.createdBy === userId && isPending(standingAt(request, now));
   return (
-    isOpen && request.signers.some(({ seat, status }) => seat === SENDER_SEAT && isPending(status))
+    isOpen &&
+    isTurnOf(request, SENDER_SEAT) &&
+    request.signers.some(({ seat, status }) => seat === SENDER_SEAT && isPending(status))
   );
 }
 
@@ -58,6 +66,13 @@ function lastStep(request: SignatureRequest, signer: Signer, standing: Standing)
 /** What has happened for one signer, and while the request is open, what is still to come. */
 export function timelineOf(request: SignatureRequest, signer: Signer, now: number): Step[] {
   const standing = standingAt(request, now);
+  const inPerson = request.inPerson?.find(({ seat }) => seat === signer.seat);
+  if (inPerson) {
+    return [
+      { kind: 'signedInPerson', at: inPerson.signedAt },
+      { kind: signer.isInvalid ? 'invalid' : 'received', at: signer.answeredAt },
+    ];
+  }
   const leadUp: Step[] = [
     { kind: 'sent', at: lacksLink(signer) ? null : (signer.handedOverAt ?? request.createdAt) },
     { kind: 'confirmed', at: signer.confirmedAt },

@@ -51,6 +51,7 @@ export async function waitingSignatureRows(studio: Studio): Promise<Row[]> {
   const stored = await storedRequest(studio, params);
   const { signers } = await studio.apis.owner.call(signatures.getSignatureRequest, { params });
   const link = { id: String(signers[0]?.linkId) };
+  const attachment = { attachedTo: randomUUID() };
   const asSender = [
     signatures.getSignatureRequest,
     signatures.getSignatureEvidence,
@@ -66,6 +67,11 @@ export async function waitingSignatureRows(studio: Studio): Promise<Row[]> {
   return [
     ...asSender,
     ...aboutSigner,
+    row(signatures.attachSignatureRequest, EDITORS, (who) => ({
+      params: own(who),
+      body: attachment,
+    })),
+    row(signatures.attachSignatureRequest, OWNER, { about, params, body: attachment }),
     row(signatures.submitCountersignature, ['editor'], {
       about: 'the editor’s request',
       params: own('editor'),
@@ -80,7 +86,7 @@ export async function waitingSignatureRows(studio: Studio): Promise<Row[]> {
     row(signing.reportViewed, SIGNER),
     row(signing.submitAnswers, SIGNER, { body: answersTo(stored) }),
     row(signing.declineSigning, SIGNER, { body: { reasonEnc: null } }),
-    row(signing.listSubmissions, [], { about: 'before all have signed', refusal: 'not_signed' }),
+    row(signing.listSubmissions, SIGNER, { about: 'before signing' }),
   ];
 }
 
@@ -127,7 +133,21 @@ export async function newSignatureRows(studio: Studio): Promise<Row[]> {
     signers: [{ email: newEmail(), link: linkKeys(share.id) }],
     countersign: false,
   };
+  const signedInPerson = {
+    ...request,
+    id: randomUUID(),
+    share: { ...share, id: randomUUID() },
+    attachedTo: null,
+    submissions: [{ seat: 0, answersHash: newHex(), answersEnc: SEALED }],
+  };
+  const change = { ...template, revision: randomUUID(), replaces: null };
   return [
+    row(signatures.submitSignedInPerson, EDITORS, { params, body: signedInPerson }),
+    row(signatures.changeSignatureTemplate, OWNER, {
+      about: 'the owner’s',
+      params: kept,
+      body: change,
+    }),
     row(signatures.createSignatureRequest, EDITORS, { params, body: request }),
     row(signatures.listSignatureRequests, EDITORS, { params, query: {} }),
     row(signatures.createSignatureTemplate, EDITORS, { params, body: template }),

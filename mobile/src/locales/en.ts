@@ -7,6 +7,7 @@ import { common } from './en/common';
 import { downloads } from './en/downloads';
 import { galleries } from './en/galleries';
 import { home } from './en/home';
+import { inPerson } from './en/inPerson';
 import { library } from './en/library';
 import { notifications } from './en/notifications';
 import { plan } from './en/plan';
@@ -33,6 +34,7 @@ export const en = {
   downloads,
   galleries,
   home,
+  inPerson,
   library,
   notifications,
   plan,

@@ -1,4 +1,5 @@
 import { SECOND } from '@glassine/core/clock';
+import { FRAME_PAGE } from '../services/browser/signatures/frameCache';
 
 declare const self: ServiceWorkerGlobalScope;
 /** Written in by the build. */
@@ -10,7 +11,7 @@ const PATIENCE_MS = 4 * SECOND;
 /** A tab that stays open goes on asking for its own release's files, which the server has lost. */
 const OLDER_SHELLS_KEPT = 3;
 
-const HASHED_FILE = /^\/(_expo\/static|assets)\//;
+const HASHED_FILE = /^\/(_expo\/static|assets|portal\/assets)\//;
 
 /** Clients' pages and sign-in callbacks share this origin, but are no part of the app. */
 const OTHER_PAGES = /^\/(s|verify|portal|auth)(\/|$)/;
@@ -38,8 +39,8 @@ async function openWorkerFile(request: Request, path: string): Promise<Response>
 }
 
 /** The server's page, so that a release shows at once, or else the kept one. */
-async function openPage(request: Request): Promise<Response> {
-  const page = await kept('/');
+async function openPage(request: Request, path = '/'): Promise<Response> {
+  const page = await kept(path);
   if (!page) return fetch(request);
   const fresh = fetch(request).then(
     (response) => (response.status >= 500 ? page : response),
@@ -54,7 +55,9 @@ self.addEventListener('activate', (event) => event.waitUntil(dropOlderShells()))
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { pathname } = new URL(request.url);
-  if (request.method !== 'GET' || OTHER_PAGES.test(pathname)) return;
+  if (request.method !== 'GET') return;
+  if (pathname === FRAME_PAGE) return event.respondWith(openPage(request, pathname));
+  if (OTHER_PAGES.test(pathname) && !HASHED_FILE.test(pathname)) return;
   if (request.destination === 'document') {
     event.respondWith(openPage(request));
   } else if (pathname.startsWith('/workers/')) {

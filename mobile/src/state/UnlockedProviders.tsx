@@ -5,6 +5,7 @@ import { DownloadsProvider } from './downloads/DownloadsProvider';
 import { LibraryProvider } from './library/LibraryProvider';
 import { PicturesProvider } from './previews/PicturesProvider';
 import { SharingProvider } from './sharing/SharingProvider';
+import { InPersonProvider } from './signatures/InPersonProvider';
 import { TeamProvider } from './team/TeamProvider';
 import { UploadsProvider } from './uploads/UploadsProvider';
 import { ViewerProvider } from './viewer/ViewerProvider';
@@ -13,6 +14,7 @@ import { ViewerProvider } from './viewer/ViewerProvider';
 const providers = [
   LibraryProvider,
   BackgroundProvider,
+  InPersonProvider,
   PicturesProvider,
   UploadsProvider,
   TeamProvider,

@@ -31,7 +31,11 @@ function arrive(): void {
   place.value = stored().place;
 }
 
+/** False in the app's frame, where the history is the app's. */
+let isFollowing = false;
+
 export function followHistory(): void {
+  isFollowing = true;
   // Closing the lightbox goes back, and must leave the page at the last photograph seen.
   history.scrollRestoration = 'manual';
   addEventListener('popstate', arrive);
@@ -53,6 +57,7 @@ export function rememberPlace(now: Place): void {
 
 /** Has Back call `close`, until the returned function is called. */
 export function closeOnBack(close: () => void): () => void {
+  if (!isFollowing) return () => undefined;
   if (!spareAt) history.pushState({ place: place.value, isSpare: true }, '');
   spareAt = location.href;
   const dialog = { close, inLightbox: inLightbox() };

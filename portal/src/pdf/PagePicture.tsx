@@ -1,4 +1,5 @@
-import type { PDFPageProxy } from 'pdfjs-dist';
+import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
+import { AnnotationMode } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { JSX } from 'preact';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { pdf as text } from '../locales/en/pdf';
@@ -19,12 +20,21 @@ function useSettled(width: number): number {
 
 interface Props {
   page: PDFPageProxy;
+  document?: PDFDocumentProxy;
+  /** The form's boxes to leave out, joined with commas. */
+  hiddenIds?: string;
   width: number;
   /** Called once the picture, or its failure, is on the screen. */
   onDrawn?: (drawn: true) => void;
 }
 
-export function PagePicture({ page, width, onDrawn }: Props): JSX.Element {
+export function PagePicture({
+  page,
+  document: pdf,
+  hiddenIds,
+  width,
+  onDrawn,
+}: Props): JSX.Element {
   const holder = useRef<HTMLDivElement>(null);
   const drawnWidth = useSettled(width);
 
@@ -36,7 +46,9 @@ export function PagePicture({ page, width, onDrawn }: Props): JSX.Element {
     const canvas = document.createElement('canvas');
     canvas.width = Math.round(viewport.width);
     canvas.height = Math.round(viewport.height);
-    const task = page.render({ canvas, viewport });
+    const hidden = hiddenIds ? hiddenIds.split(',') : [];
+    for (const id of hidden) pdf?.annotationStorage.setValue(id, { noView: true });
+    const task = page.render({ canvas, viewport, annotationMode: AnnotationMode.ENABLE_STORAGE });
     function show(content: Node | string): void {
       holder.current?.replaceChildren(content);
       requestAnimationFrame(() => setTimeout(() => onDrawn?.(true)));
@@ -48,8 +60,11 @@ export function PagePicture({ page, width, onDrawn }: Props): JSX.Element {
         show(text.unreadablePage);
       },
     );
-    return () => task.cancel();
-  }, [page, drawnWidth, onDrawn]);
+    return () => {
+      task.cancel();
+      for (const id of hidden) pdf?.annotationStorage.remove(id);
+    };
+  }, [page, pdf, hiddenIds, drawnWidth, onDrawn]);
 
   useEffect(() => () => void page.cleanup(), [page]);
 

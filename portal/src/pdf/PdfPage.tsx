@@ -1,13 +1,17 @@
-import type { PDFPageProxy } from 'pdfjs-dist';
+import type { Field } from '@glassine/core/signatures/formats/fields';
+import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import type { ComponentChildren, JSX, RefObject } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
 import { pdf as text } from '../locales/en/pdf';
+import { useFormBoxes } from './formBoxes';
 import { FormValues } from './FormValues';
 import { PagePicture } from './PagePicture';
 import { PageText } from './PageText';
 
 interface Props {
   page: PDFPageProxy;
+  document?: PDFDocumentProxy;
+  replacing?: Field[];
   width: number;
   scroller: RefObject<HTMLElement>;
   onDrawn?: () => void;
@@ -15,10 +19,20 @@ interface Props {
 }
 
 /** A sheet that is drawn only while it is near the screen. What lies on it is always there. */
-export function PdfPage({ page, width, scroller, onDrawn, children }: Props): JSX.Element {
+export function PdfPage({
+  page,
+  document,
+  replacing = [],
+  width,
+  scroller,
+  onDrawn,
+  children,
+}: Props): JSX.Element {
   const sheet = useRef<HTMLDivElement>(null);
   const [isNear, setNear] = useState(page.pageNumber === 1);
   const [wasDrawn, setDrawn] = useState(false);
+  const boxes = useFormBoxes(page, wasDrawn, replacing);
+  const hiddenIds = boxes.flatMap(({ id, isReplaced }) => (isReplaced ? id : [])).join();
   useEffect(() => (wasDrawn ? onDrawn?.() : undefined), [wasDrawn, onDrawn]);
 
   useEffect(() => {
@@ -46,9 +60,17 @@ export function PdfPage({ page, width, scroller, onDrawn, children }: Props): JS
       role="group"
       aria-label={text.page(page.pageNumber)}
     >
-      {isNear && <PagePicture page={page} width={width} onDrawn={setDrawn} />}
+      {isNear && (
+        <PagePicture
+          page={page}
+          document={document}
+          hiddenIds={hiddenIds}
+          width={width}
+          onDrawn={setDrawn}
+        />
+      )}
       {isNear && wasDrawn && <PageText page={page} />}
-      {isNear && wasDrawn && <FormValues page={page} />}
+      {isNear && wasDrawn && <FormValues boxes={boxes} pageHeight={size.height} />}
       {children}
     </div>
   );

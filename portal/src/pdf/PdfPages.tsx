@@ -1,11 +1,13 @@
 import type { Bytes } from '@glassine/core/bytes';
 import { clamp } from '@glassine/core/clamp';
-import type { Size, Spot } from '@glassine/core/signatures/formats/fields';
+import type { Field, Size, Spot } from '@glassine/core/signatures/formats/fields';
+import type { PlacedAnswer } from '@glassine/core/signatures/formats/placedAnswers';
 import type { PDFPageProxy } from 'pdfjs-dist';
 import { Fragment, type ComponentChildren, type JSX } from 'preact';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { pdf as text } from '../locales/en/pdf';
 import { PdfPage } from './PdfPage';
+import { PlacedAnswers } from './PlacedAnswers';
 import { usePdf } from './usePdf';
 import { useSize } from './useSize';
 import { LEAST_ZOOM, MOST_ZOOM, useZoom } from './useZoom';
@@ -19,6 +21,10 @@ interface Props {
   /** Undefined while the document is on its way. */
   bytes: Bytes | undefined;
   label: string;
+  /** What has been filled in already. */
+  answers?: PlacedAnswer[];
+  /** The PDF's own boxes under these are not drawn. */
+  replacing?: Field[];
   /** What lies on a page, given its number from 0 and its size in points. */
   overlay?: (page: number, size: Size) => ComponentChildren;
   /** What follows a page, at reading size whatever the zoom. */
@@ -69,9 +75,18 @@ function returnTo(scroller: HTMLElement, spot: Spot): void {
 }
 
 /** The one view of a PDF's pages, for the portal and, in a frame, the app. It fills its parent. */
-export function PdfPages({ bytes, label, overlay, below, onMeasured, onLook }: Props): JSX.Element {
+export function PdfPages({
+  bytes,
+  label,
+  answers = [],
+  replacing,
+  overlay,
+  below,
+  onMeasured,
+  onLook,
+}: Props): JSX.Element {
   const scroller = useRef<HTMLDivElement>(null);
-  const { pages, pageCount, problem, loadRest } = usePdf(bytes);
+  const { document, pages, pageCount, problem, loadRest } = usePdf(bytes);
   const { zoom, zoomBy, gestures } = useZoom(scroller);
   const room = clamp(useSize(scroller).width - 2 * GUTTER, 0, WIDEST_PAGE);
   const width = Math.round(room * zoom);
@@ -117,7 +132,15 @@ export function PdfPages({ bytes, label, overlay, below, onMeasured, onLook }: P
           {width > 0 &&
             pages.map((page, index) => (
               <Fragment key={index}>
-                <PdfPage page={page} width={width} scroller={scroller} onDrawn={loadRest}>
+                <PdfPage
+                  page={page}
+                  document={document}
+                  replacing={replacing}
+                  width={width}
+                  scroller={scroller}
+                  onDrawn={loadRest}
+                >
+                  <PlacedAnswers answers={answers} page={index} pageSize={sizeOf(page)} />
                   {overlay?.(index, sizeOf(page))}
                 </PdfPage>
                 {below && (

@@ -118,6 +118,28 @@
   white-space: nowrap;
 }
 
+.pdf-answer {
+  position: absolute;
+  display: flex;
+  align-items: center;
+  overflow: hidden;
+  color: #201d1a;
+  font:
+    calc(var(--total-scale-factor) * var(--points, 11) * 1px) / 1.2 Helvetica,
+    Arial,
+    sans-serif;
+}
+
+.pdf-answer-box {
+  box-shadow: inset 0 0 0 1px;
+  color: #1d4e89;
+}
+
+.pdf-answer-box .icon {
+  width: 100% !important;
+  height: 100% !important;
+}
+
 .pdf-touch-area {
   position: absolute;
   cursor: pointer;

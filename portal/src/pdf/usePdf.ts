@@ -1,5 +1,5 @@
 import type { Bytes } from '@glassine/core/bytes';
-import type { PDFPageProxy } from 'pdfjs-dist';
+import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { useLayoutEffect, useState } from 'preact/hooks';
 import { pdf as text } from '../locales/en/pdf';
 import { openPdf } from './openPdf';
@@ -7,6 +7,7 @@ import { openPdf } from './openPdf';
 interface Pdf {
   pages: PDFPageProxy[];
   pageCount: number;
+  document?: PDFDocumentProxy;
   problem?: string;
   loadRest?: () => void;
 }
@@ -34,6 +35,7 @@ export function usePdf(bytes: Bytes | undefined): Pdf {
         Array.from({ length }, (_, index) => document.getPage(index + 1)),
       );
       return {
+        document,
         pages,
         pageCount,
         loadRest: length < pageCount ? () => void load(pageCount) : undefined,

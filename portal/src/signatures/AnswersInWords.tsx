@@ -1,5 +1,10 @@
-import { listAnswers, type Entries } from '@glassine/core/signatures/formats/answers';
+import {
+  listAnswers,
+  type Entries,
+  type ListedAnswer,
+} from '@glassine/core/signatures/formats/answers';
 import type { Field } from '@glassine/core/signatures/formats/fields';
+import { listEarlier, type PlacedAnswer } from '@glassine/core/signatures/formats/placedAnswers';
 import { checkbox, squareOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { classes } from '../kit/classes';
@@ -37,15 +42,14 @@ export function CheckboxLabels({
   );
 }
 
-export function AnswerList({
-  fields,
-  entries,
+function InWords({
+  title,
+  answers,
 }: {
-  fields: Field[];
-  entries: Entries;
+  title: string;
+  answers: ListedAnswer[];
 }): JSX.Element | null {
-  const { title, unlabelled, states } = text.answers;
-  const answers = listAnswers(fields, entries);
+  const { unlabelled, states } = text.answers;
   if (answers.length === 0) return null;
   return (
     <section class="answer-list" aria-label={title}>
@@ -63,5 +67,26 @@ export function AnswerList({
         ))}
       </dl>
     </section>
+  );
+}
+
+export function AnswerList({
+  fields,
+  entries,
+}: {
+  fields: Field[];
+  entries: Entries;
+}): JSX.Element {
+  return <InWords title={text.answers.title} answers={listAnswers(fields, entries)} />;
+}
+
+/** On a phone, a fee or a condition on the page is too small to be sure of. */
+export function EarlierAnswers({ answers }: { answers: PlacedAnswer[] }): JSX.Element {
+  return (
+    <>
+      {listEarlier(answers).map(({ seat, by, listed }) => (
+        <InWords key={seat} title={text.answers.from(by)} answers={listed} />
+      ))}
+    </>
   );
 }

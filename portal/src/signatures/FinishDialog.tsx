@@ -1,5 +1,6 @@
 import type { Entries } from '@glassine/core/signatures/formats/answers';
 import type { Field } from '@glassine/core/signatures/formats/fields';
+import type { PlacedAnswer } from '@glassine/core/signatures/formats/placedAnswers';
 import type { Hand } from '@glassine/core/signatures/handwriting/hand';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
@@ -10,7 +11,7 @@ import { Form } from '../kit/Form';
 import { Notice } from '../kit/Notice';
 import { useAction } from '../kit/useAction';
 import { signatures } from '../locales/en/signatures';
-import { AnswerList } from './AnswersInWords';
+import { AnswerList, EarlierAnswers } from './AnswersInWords';
 import { InkPicture } from './InkPicture';
 
 const text = signatures.finish;
@@ -19,6 +20,8 @@ interface Props {
   hand: Hand;
   fields: Field[];
   entries: Entries;
+  earlier: PlacedAnswer[];
+  isInPerson?: boolean;
   onChange: () => void;
   onSign: (hand: Hand) => Promise<void>;
   onClose: () => void;
@@ -28,6 +31,8 @@ export function FinishDialog({
   hand,
   fields,
   entries,
+  earlier,
+  isInPerson,
   onChange,
   onSign,
   onClose,
@@ -45,6 +50,7 @@ export function FinishDialog({
   return (
     <Dialog guarded title={text.title} onClose={onClose}>
       <Form onSubmit={submit}>
+        <EarlierAnswers answers={earlier} />
         <AnswerList fields={fields} entries={entries} />
         <div class="sign-paper sign-sample">
           <InkPicture ink={hand.signature} label={signatures.verify.signatureOf(hand.name.text)} />
@@ -55,7 +61,7 @@ export function FinishDialog({
         <Choice checked={consents} onChange={setConsents} detail={text.consentDetail}>
           {text.consent}
         </Choice>
-        <p class="detail">{text.recorded}</p>
+        <p class="detail">{isInPerson ? text.recordedInPerson : text.recorded}</p>
         {problem && <Notice tone="danger">{problem}</Notice>}
         <Button wide type="submit" busy={signing.busy}>
           {text.submit}

@@ -27,11 +27,20 @@ interface Props {
   name: string;
   onName: (name: string) => void;
   asksInitials: boolean;
+  /** The browser is someone else's, so it must neither offer nor remember a name. */
+  isInPerson?: boolean;
   onAdopt: (hand: Hand) => void;
   onClose: () => void;
 }
 
-export function HandDialog({ name, onName, asksInitials, onAdopt, onClose }: Props): JSX.Element {
+export function HandDialog({
+  name,
+  onName,
+  asksInitials,
+  isInPerson,
+  onAdopt,
+  onClose,
+}: Props): JSX.Element {
   const drawing = useRef<Drawing>(null);
   const [method, setMethod] = useState<'draw' | 'type'>('draw');
   const [initials, setInitials] = useState<string>();
@@ -52,7 +61,7 @@ export function HandDialog({ name, onName, asksInitials, onAdopt, onClose }: Pro
           value={name}
           onValue={onName}
           error={adopt.error}
-          autocomplete="name"
+          autocomplete={isInPerson ? 'off' : 'name'}
           maxLength={MAX_SIGNER_NAME_LENGTH}
           autofocus={!name}
         />
@@ -61,6 +70,7 @@ export function HandDialog({ name, onName, asksInitials, onAdopt, onClose }: Pro
             label={text.initials}
             value={initials ?? initialsOf(name)}
             onValue={setInitials}
+            autocomplete="off"
             maxLength={MOST_INITIALS}
           />
         )}

@@ -1,13 +1,12 @@
 import { isApiError } from '@glassine/core/api/errors';
 import {
+  maySign,
   openSigning,
-  ownStatus,
   trackAnswer,
   type Answer,
   type PageProgress,
   type Signing,
 } from '@glassine/core/signatures/signerVisit';
-import { isPending } from '@glassine/core/rules/signatureStatus';
 import { banOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useCallback, useEffect, useState } from 'preact/hooks';
@@ -17,8 +16,8 @@ import { useAsync } from '../kit/useAsync';
 import { useWindowEvent } from '../kit/useWindowEvent';
 import { senderOf, useLink } from '../link/useLink';
 import { signatures as text } from '../locales/en/signatures';
-import { Desk } from './Desk';
 import { takeFetched } from './headStart';
+import { LinkDesk } from './LinkDesk';
 import { Outcome } from './Outcome';
 import { forgetDraft } from './useDraft';
 
@@ -45,9 +44,8 @@ function OpenedRequest({ signing }: { signing: Signing }): JSX.Element {
   useWindowEvent('focus', () => void refresh().catch(() => null));
 
   if (progress === 'withdrawn') return <Withdrawn />;
-  const maySign = isPending(progress.standing) && isPending(ownStatus(progress));
-  return maySign ? (
-    <Desk signing={signing} send={send} />
+  return maySign(progress) ? (
+    <LinkDesk signing={{ ...signing, progress }} send={send} />
   ) : (
     <Outcome signing={signing} progress={progress} />
   );

@@ -1,5 +1,5 @@
 import { isFilled } from '@glassine/core/signatures/formats/answers';
-import { signingDate, utcOffsetAt } from '@glassine/core/signatures/dates';
+import { localDate } from '@glassine/core/signatures/dates';
 import { toPoints, type Field, type Size } from '@glassine/core/signatures/formats/fields';
 import { checkmark } from 'ionicons/icons';
 import type { ComponentChild, JSX } from 'preact';
@@ -13,8 +13,7 @@ import { nearestTarget, TouchAreas } from '../pdf/touchAreas';
 import { elementIdOf, showField } from './guide';
 import { InkPicture } from './InkPicture';
 import './SignerField.css';
-import type { Draft } from './useDraft';
-import type { Filling } from './useFilling';
+import type { Draft, Filling } from './useFilling';
 
 export const nameOfField = (field: Field): string => field.label || text.kinds[field.kind];
 
@@ -30,7 +29,7 @@ function answerIn(field: Field, draft: Draft): ComponentChild {
     case 'name':
       return draft.hand?.name.text;
     case 'date':
-      return signingDate(Date.now(), utcOffsetAt(Date.now()));
+      return localDate(Date.now());
     case 'text':
       return draft.texts[field.id];
   }

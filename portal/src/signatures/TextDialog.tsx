@@ -24,6 +24,7 @@ export function TextDialog({ field, value, onValue, onClose }: Props): JSX.Eleme
         <Field
           hideLabel
           autofocus
+          autocomplete="off"
           label={name}
           value={value}
           onValue={onValue}

@@ -1,5 +1,6 @@
 import { signedName } from '@glassine/core/signatures/formats/document';
-import type { Findings } from '@glassine/core/signatures/formats/evidence';
+import type { Findings, Signature } from '@glassine/core/signatures/formats/evidence';
+import { isRemote } from '@glassine/core/signatures/formats/receipt';
 import type { Verdict } from '@glassine/core/signatures/pdf/verifySignedPdf';
 import {
   closeCircleOutline,
@@ -23,30 +24,59 @@ const LOOKS = {
   altered: { icon: warningOutline, tone: 'danger' },
   unproven: { icon: closeCircleOutline, tone: 'danger' },
   unchecked: { icon: hourglassOutline, tone: 'warning' },
+  provisional: { icon: hourglassOutline, tone: 'warning' },
   unsigned: { icon: helpCircleOutline, tone: 'muted' },
 } as const;
 
+function Facts({ answers, statement, signedAt }: Signature): JSX.Element {
+  if (isRemote(statement)) {
+    return (
+      <>
+        <p>{statement.email}</p>
+        <p class="detail">{joinFacts(text.signedAt(signedAt), statement.ipAddress)}</p>
+      </>
+    );
+  }
+  const { email, minor } = answers.inPerson ?? {};
+  return (
+    <>
+      {minor && <p>{text.inPerson.guardian(minor.text)}</p>}
+      <p>{text.inPerson.address(email)}</p>
+      <p class="detail">{text.inPerson.signedAt(signedAt)}</p>
+      <p class="detail">{text.inPerson.receivedAt(statement.receivedAt)}</p>
+    </>
+  );
+}
+
+function wordsFor(verdict: Verdict): { title: string; body: string } {
+  if (verdict.outcome === 'unchecked')
+    return { title: text.unchecked.title, body: text.unchecked[verdict.cause] };
+  const isInPerson = verdict.outcome === 'genuine' && verdict.findings.terms.inPerson;
+  return text[isInPerson ? 'genuineInPerson' : verdict.outcome];
+}
+
 function Signers({ terms, signatures: signed }: Findings): JSX.Element {
+  const sentBy = terms.inPerson ? text.inPerson.sender : text.sentBy;
   return (
     <section class="card">
       <h2 class="heading" dir="auto">
         {terms.title.text}
       </h2>
-      <p class="detail">{signed[0] && text.sentBy(signed[0].statement.senderEmail)}</p>
+      <p class="detail">{signed[0] && sentBy(signed[0].statement.senderEmail)}</p>
       <ul class="verify-signers" aria-label={text.signers}>
-        {signed.map(({ answers, statement }) => (
-          <li key={statement.seat}>
+        {signed.map((signature) => (
+          <li key={signature.seat}>
             <div>
               <strong>
-                <bdi>{answers.name.text}</bdi>
+                <bdi>{signature.answers.name.text}</bdi>
               </strong>
-              <p>{statement.email}</p>
-              <p class="detail">
-                {joinFacts(text.signedAt(statement.signedAt), statement.ipAddress)}
-              </p>
+              <Facts {...signature} />
             </div>
             <div class="sign-paper">
-              <InkPicture ink={answers.signature} label={text.signatureOf(answers.name.text)} />
+              <InkPicture
+                ink={signature.answers.signature}
+                label={text.signatureOf(signature.answers.name.text)}
+              />
             </div>
           </li>
         ))}
@@ -64,14 +94,10 @@ export function VerdictCard({
   verdict: Verdict;
   onRetry: () => void;
 }): JSX.Element {
-  const words =
-    verdict.outcome === 'unchecked'
-      ? { title: text.unchecked.title, body: text.unchecked[verdict.cause] }
-      : text[verdict.outcome];
   return (
     <>
       <div class="verify-verdict card" role="status">
-        <Message as="h1" {...LOOKS[verdict.outcome]} {...words}>
+        <Message as="h1" {...LOOKS[verdict.outcome]} {...wordsFor(verdict)}>
           <p class="detail" dir="auto">
             {fileName}
           </p>

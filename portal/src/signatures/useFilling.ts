@@ -1,10 +1,27 @@
-import { missingFields, withTick } from '@glassine/core/signatures/formats/answers';
+import {
+  initialEntries,
+  missingFields,
+  withTick,
+  type Entries,
+} from '@glassine/core/signatures/formats/answers';
 import type { Field } from '@glassine/core/signatures/formats/fields';
 import type { Hand } from '@glassine/core/signatures/handwriting/hand';
-import type { Signing } from '@glassine/core/signatures/signerVisit';
-import { useState } from 'preact/hooks';
+import { useReducer, useState } from 'preact/hooks';
 import { nextField, showField } from './guide';
-import { useDraft, type Draft } from './useDraft';
+
+export interface Draft extends Entries {
+  typedName: string;
+  hand: Hand | null;
+}
+
+export type DraftState = [draft: Draft, change: (changes: Partial<Draft>) => void];
+
+export const useUnsavedDraft = (fields: Field[]): DraftState =>
+  useReducer((draft: Draft, changes: Partial<Draft>) => ({ ...draft, ...changes }), {
+    typedName: '',
+    hand: null,
+    ...initialEntries(fields),
+  });
 
 /** The dialog that is open. A signature asked for by no field leads on to signing. */
 type Step =
@@ -29,15 +46,14 @@ export interface Filling {
   adopt(hand: Hand, field: Field | undefined): void;
 }
 
-export function useFilling({ link, fields }: Signing): Filling {
-  const [draft, change] = useDraft(link);
+export function useFilling(fields: Field[], [draft, change]: DraftState): Filling {
   const [step, open] = useState<Step | null>(null);
   const [current, setCurrent] = useState<Field>();
   const next = nextField(fields, draft, current);
   const [due] = missingFields(current ? [current] : [], draft);
 
-  function tick({ id }: Field, on = !draft.ticked.includes(id)): void {
-    change({ ticked: withTick(draft.ticked, id, on) });
+  function tick(field: Field, on = !draft.ticked.includes(field.id)): void {
+    change({ ticked: withTick(draft.ticked, field, on, fields) });
   }
 
   function goOn(): void {

@@ -1,9 +1,13 @@
 import { ApiError, notFound } from '@glassine/core/api/errors';
 import type { NewSubmission } from '@glassine/core/api/contracts/signing';
 import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
-import type { Receipt, Statement } from '@glassine/core/signatures/formats/receipt';
+import type {
+  Receipt,
+  RemoteStatement as Statement,
+} from '@glassine/core/signatures/formats/receipt';
 import {
   isPending,
+  isTurnOf,
   mayBecome,
   standingAt,
   statusOfSigners,
@@ -16,7 +20,13 @@ import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { submissions } from '../db/schema/signatures';
 import { workspaces } from '../db/schema/workspaces';
-import { requirePending, requireRequest, requireSigner, type Signer } from './access';
+import {
+  requirePending,
+  requireRequest,
+  requireSigner,
+  type RequestRow,
+  type Signer,
+} from './access';
 import { changeRequest, signerIn, updateRequest, updateSigner, type Locked } from './change';
 import { mailSigners } from './letters';
 
@@ -31,6 +41,18 @@ const ACTIVITY = {
 type Step = Partial<Signer> & { status: keyof typeof ACTIVITY };
 type Witnessed = Pick<Statement, 'requestId' | 'seat' | 'confirmedAt' | 'ipAddress' | 'browser'>;
 
+/** Mails those for whom someone's signing or declining is news. */
+async function tellSigners(tx: Database, request: RequestRow, signers: Signer[]): Promise<void> {
+  const signed = signers.filter(({ status }) => status === 'signed');
+  if (request.status === 'signed') return mailSigners(tx, 'completed', request, signed);
+  if (request.status === 'declined') return mailSigners(tx, 'declined', request, signed);
+  if (!request.inOrder) return;
+  const next = signers.filter(
+    ({ seat, status }) => isPending(status) && isTurnOf({ ...request, signers }, seat),
+  );
+  await mailSigners(tx, 'yourTurn', request, next);
+}
+
 /** Moves one signer on, with the request behind them, and tells the sender. */
 async function advance(ctx: Context, locked: Locked, signer: Signer, step: Step): Promise<void> {
   const { tx, request, everyone } = locked;
@@ -39,11 +61,10 @@ async function advance(ctx: Context, locked: Locked, signer: Signer, step: Step)
     throw new ApiError(409, 'already_signed', 'You’ve signed this document already.');
   }
   await updateSigner(tx, signer, step);
-  const status = statusOfSigners(
-    everyone.map((each) => (each === signer ? { ...each, ...step } : each)),
-  );
+  const signers = everyone.map((each) => (each === signer ? { ...each, ...step } : each));
+  const status = statusOfSigners(signers);
   await updateRequest(locked, { status, signedAt: status === 'signed' ? step.answeredAt : null });
-  if (status === 'signed') await mailSigners(tx, 'completed', request, everyone);
+  if (step.status !== 'viewed') await tellSigners(tx, { ...request, status }, signers);
   if (signer.seat === SENDER_SEAT) return;
   await recordActivity(ctx, tx, {
     workspaceId: request.workspaceId,
@@ -73,6 +94,24 @@ function requireSameAnswers(earlier: Receipt, answersHash: string): Receipt {
   );
 }
 
+function requireTurn(
+  { request, everyone: signers }: Locked,
+  seat: number,
+  seatsSeen?: number[],
+): void {
+  if (!isTurnOf({ ...request, signers }, seat))
+    throw new ApiError(409, 'not_your_turn', 'Someone else has to sign before you can.');
+  if (
+    seatsSeen &&
+    signers.some((each) => each.status === 'signed' && !seatsSeen.includes(each.seat))
+  )
+    throw new ApiError(
+      409,
+      'answers_unseen',
+      'Someone else has just signed. Read their answers, then sign.',
+    );
+}
+
 function sign(ctx: Context, witnessed: Witnessed, submission: NewSubmission): Promise<Receipt> {
   const { requestId, seat } = witnessed;
   const { documentHash, answersHash, answersEnc } = submission;
@@ -91,6 +130,9 @@ function sign(ctx: Context, witnessed: Witnessed, submission: NewSubmission): Pr
         'This isn’t the document that was sent. Ask the sender for a new request.',
       );
     }
+
+    requirePending(ctx, request);
+    requireTurn(locked, seat, submission.seatsSeen);
 
     const signedAt = ctx.clock.now();
     const viewedAt = signer.viewedAt ?? signedAt;

@@ -1,4 +1,8 @@
-import type { NewSignatureRequest } from '@glassine/core/api/contracts/signatures';
+import type {
+  NewSignatureRequest,
+  SealedRequest,
+  SignedInPerson,
+} from '@glassine/core/api/contracts/signatures';
 import { DAY } from '@glassine/core/clock';
 import { TIME_TO_SIGN, SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { isPending, standingAt } from '@glassine/core/rules/signatureStatus';
@@ -7,7 +11,7 @@ import type { Caller } from '../accounts/authenticate';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { signatureRequests, signers } from '../db/schema/signatures';
+import { signatureRequests, signers, submissions } from '../db/schema/signatures';
 import { files } from '../db/schema/uploads';
 import { spendOn, type RateLimit } from '../limits/rateLimit';
 import { deleteShares } from '../sharing/endShares';
@@ -41,6 +45,32 @@ async function deleteUnused(ctx: Context, tx: Database, request: RequestRow): Pr
   await deleteShares(tx, request.workspaceId, request.id);
 }
 
+async function insertRequest(
+  ctx: Context,
+  tx: Database,
+  caller: Caller,
+  { share, ...request }: SealedRequest & Partial<RequestRow> & { workspaceId: string },
+): Promise<RequestRow> {
+  const { id, workspaceId, fileId, createdAt = ctx.clock.now() } = request;
+  await insertShare(ctx, tx, workspaceId, { ...share, targetType: 'signature', targetIds: [id] });
+  await holdDocument(tx, caller, { workspaceId, fileId, purpose: 'signature' });
+  const [row] = await tx
+    .insert(signatureRequests)
+    .values({
+      ...request,
+      shareId: share.id,
+      createdBy: caller.userId,
+      senderEmail: (await loadUser(tx, caller.userId)).email,
+      createdAt,
+      expiresAt: createdAt + TIME_TO_SIGN,
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (!row) throw idTaken();
+  await announce(tx, 'signatures', { workspaceId, id, privateTo: caller.userId });
+  return row;
+}
+
 export async function createRequest(
   ctx: Context,
   caller: Caller,
@@ -48,31 +78,14 @@ export async function createRequest(
   { share, signers: invited, countersign, replace, ...request }: NewSignatureRequest,
 ): Promise<void> {
   await requireRole(ctx.db, caller, workspaceId, 'editor');
-  const { email: senderEmail } = await loadUser(ctx.db, caller.userId);
-  const { id: requestId, fileId } = request;
-  const createdAt = ctx.clock.now();
+  const requestId = request.id;
 
   async function insert(tx: Database): Promise<void> {
-    await insertShare(ctx, tx, workspaceId, {
-      ...share,
-      targetType: 'signature',
-      targetIds: [requestId],
+    const { senderEmail } = await insertRequest(ctx, tx, caller, {
+      ...request,
+      share,
+      workspaceId,
     });
-    await holdDocument(tx, caller, { workspaceId, fileId, purpose: 'signature' });
-    const { rowCount } = await tx
-      .insert(signatureRequests)
-      .values({
-        ...request,
-        workspaceId,
-        shareId: share.id,
-        createdBy: caller.userId,
-        senderEmail,
-        createdAt,
-        expiresAt: createdAt + TIME_TO_SIGN,
-      })
-      .onConflictDoNothing();
-    if (!rowCount) throw idTaken();
-
     for (const [seat, { email, link }] of invited.entries()) {
       await insertLink(ctx, tx, caller, {
         ...link,
@@ -85,7 +98,6 @@ export async function createRequest(
     if (countersign) {
       await tx.insert(signers).values({ requestId, seat: SENDER_SEAT, email: senderEmail });
     }
-    await announce(tx, 'signatures', { workspaceId, id: requestId, privateTo: caller.userId });
   }
 
   async function replaceEarlier(tx: Database): Promise<void> {
@@ -98,7 +110,7 @@ export async function createRequest(
     const [earlier] = await tx.select().from(signatureRequests).where(isIt).for('update');
     if (!earlier) return insert(tx);
     // The hash covers the title, the document, the signers and the fields.
-    const standing = standingAt(earlier, createdAt);
+    const standing = standingAt(earlier, ctx.clock.now());
     const stands = isPending(standing) || standing === 'signed';
     if (stands && earlier.documentHash === request.documentHash) return;
     await deleteUnused(ctx, tx, earlier);
@@ -109,4 +121,43 @@ export async function createRequest(
   await spendOn(ctx, [[NEW_REQUESTS, caller.userId]], () =>
     ctx.db.transaction(replace ? replaceEarlier : insert),
   );
+}
+
+/** It arrives whole and already signed. There is no link, no address and nobody to mail. */
+export async function takeSignedInPerson(
+  ctx: Context,
+  caller: Caller,
+  workspaceId: string,
+  { submissions: given, ...request }: SignedInPerson,
+): Promise<void> {
+  await requireRole(ctx.db, caller, workspaceId, 'editor');
+  const { id: requestId, documentHash } = request;
+  const receivedAt = ctx.clock.now();
+
+  async function insert(tx: Database): Promise<void> {
+    const signed = { status: 'signed', createdAt: receivedAt, signedAt: receivedAt } as const;
+    const { senderEmail } = await insertRequest(ctx, tx, caller, {
+      ...request,
+      ...signed,
+      workspaceId,
+    });
+    for (const { seat, answersHash, answersEnc } of given) {
+      const signer = { requestId, seat, email: '' } as const;
+      const service = ctx.settings.publicUrl;
+      const receipt = ctx.receipts.sign({
+        ...signer,
+        version: 2,
+        service,
+        senderEmail,
+        documentHash,
+        answersHash,
+        receivedAt,
+      });
+      await tx
+        .insert(signers)
+        .values({ ...signer, status: 'signed', viewedAt: receivedAt, answeredAt: receivedAt });
+      await tx.insert(submissions).values({ requestId, seat, answersEnc, receipt });
+    }
+  }
+  await spendOn(ctx, [[NEW_REQUESTS, caller.userId]], () => ctx.db.transaction(insert));
 }

@@ -32,6 +32,21 @@ const LETTERS = {
     paragraphs: [`Open the link that ${name} sent you on ${sentOn} to download your signed copy.`],
     footnote: NO_LINK,
   }),
+  yourTurn: ({ name, sentOn, lastDay }) => ({
+    subject: `It’s your turn to sign for ${name}`,
+    heading: 'It’s your turn to sign',
+    paragraphs: [
+      `Everyone before you has signed. Open the link that ${name} sent you on ${sentOn} to read their answers and sign. The request expires on ${lastDay}.`,
+    ],
+    footnote: NO_LINK,
+  }),
+  declined: ({ name, address, sentOn }) => ({
+    subject: `A document that you signed for ${name} was declined`,
+    heading: 'Another signer declined',
+    paragraphs: [
+      `The document that ${name} sent you on ${sentOn} can’t be completed, so there will be no signed copy. Ask ${address} what happens next.`,
+    ],
+  }),
   cancelled: ({ name, sentOn }) => ({
     subject: `${name} cancelled a signature request`,
     heading: 'There’s nothing to sign',
@@ -39,10 +54,14 @@ const LETTERS = {
   }),
 } satisfies Record<string, (facts: Facts) => Omit<Letter, 'to'>>;
 
-const DAY_AND_MONTH = new Intl.DateTimeFormat('en-GB', {
+/** "8 January at 23:40 UTC". The server does not know where a signer is, so it names its zone. */
+const ZONED_TIME = new Intl.DateTimeFormat('en-GB', {
   day: 'numeric',
   month: 'long',
+  hour: '2-digit',
+  minute: '2-digit',
   timeZone: 'UTC',
+  timeZoneName: 'short',
 });
 
 /** Writes only to those who have had their link, since each letter points them back to it. */
@@ -59,8 +78,8 @@ export async function mailSigners(
     const letter = LETTERS[kind]({
       name: sender?.displayName || senderEmail,
       address: senderEmail,
-      sentOn: DAY_AND_MONTH.format(sentAt),
-      lastDay: DAY_AND_MONTH.format(expiresAt),
+      sentOn: ZONED_TIME.format(sentAt),
+      lastDay: ZONED_TIME.format(expiresAt),
     });
     await enqueue(tx, sendLetter, { to: signer.email, ...letter });
   }

@@ -2,8 +2,10 @@ import { ApiError, isApiError } from '@glassine/core/api/errors';
 import { DAY, HOUR } from '@glassine/core/clock';
 import {
   isPending,
+  isTurnOf,
   PENDING_STATUSES,
   remindersDue,
+  signersAhead,
   standingAt,
 } from '@glassine/core/rules/signatureStatus';
 import { and, eq, gt, inArray } from 'drizzle-orm';
@@ -43,6 +45,14 @@ export async function noteHandOver(
   });
 }
 
+/** Since when they have had both their link and their turn. */
+function couldSignFrom({ request, everyone: signers }: Locked, signer: Signer): number | null {
+  const since = hadLinkAt(signer);
+  if (since === null || !isTurnOf({ ...request, signers }, signer.seat)) return null;
+  const ahead = signersAhead({ ...request, signers }, signer.seat);
+  return Math.max(since, ...ahead.map(({ answeredAt }) => answeredAt ?? 0));
+}
+
 async function remind(ctx: Context, { tx, request }: Locked, signer: Signer): Promise<void> {
   // In the transaction, so that only a reminder that is sent counts.
   await spend({ ...ctx, db: tx }, PER_ADDRESS, signer.email);
@@ -69,6 +79,12 @@ export async function remindNow(
         'Send them their link first. A reminder doesn’t hold it.',
       );
     }
+    if (couldSignFrom(locked, signer) === null)
+      throw new ApiError(
+        409,
+        'not_their_turn',
+        'It isn’t their turn yet. We’ll email them when it is.',
+      );
     if (signer.remindedAt !== null && now < signer.remindedAt + QUIET_MS) {
       throw new ApiError(
         409,
@@ -85,7 +101,7 @@ async function remindIfDue(ctx: Context, { id, seat }: SeatAddress): Promise<voi
   await changeRequest(ctx, id, async (locked) => {
     const signer = signerIn(locked, seat);
     const now = ctx.clock.now();
-    const due = remindersDue(hadLinkAt(signer), now);
+    const due = remindersDue(couldSignFrom(locked, signer), now);
     const isWaiting = isPending(standingAt(locked.request, now)) && isPending(signer.status);
     if (!isWaiting || due <= signer.remindersSent) return;
     await updateSigner(locked.tx, signer, { remindersSent: due });

@@ -7,7 +7,8 @@ import { route } from '../http/route';
 import { listRows } from '../sync/rowSource';
 import { requireRequest } from './access';
 import { takeCountersignature } from './answerRequest';
-import { createRequest } from './createRequest';
+import { changeRequest, updateRequest } from './change';
+import { createRequest, takeSignedInPerson } from './createRequest';
 import { sendDocument, sweepUnsentDocuments } from './documents';
 import {
   cancelRequest,
@@ -20,12 +21,19 @@ import {
 import { findSubmissions, readRequest, signatureRows } from './findRequests';
 import { noteHandOver, remindNow, remindSigners } from './reminders';
 import { signerRoutes } from './signerRoutes';
-import { createTemplate, deleteTemplate, templateRows } from './templates';
+import { changeTemplate, createTemplate, deleteTemplate, templateRows } from './templates';
 
 const requestRoutes = [
   route(api.createSignatureRequest, (ctx, { caller, params, body }) =>
     createRequest(ctx, caller, params.id, body).then(done),
   ),
+  route(api.submitSignedInPerson, (ctx, { caller, params, body }) =>
+    takeSignedInPerson(ctx, caller, params.id, body).then(done),
+  ),
+  route(api.attachSignatureRequest, async (ctx, { caller, params, body }) => {
+    const { id } = await requireRequest(ctx.db, caller, params.id);
+    return changeRequest(ctx, id, (locked) => updateRequest(locked, body)).then(done);
+  }),
   route(api.listSignatureRequests, async (ctx, call) => {
     const { rows, next } = await listRows(ctx, signatureRows, call);
     return { requests: rows, next };
@@ -71,6 +79,9 @@ const templateRoutes = [
     const { rows, next } = await listRows(ctx, templateRows, call);
     return { templates: rows, next };
   }),
+  route(api.changeSignatureTemplate, (ctx, { caller, params, body }) =>
+    changeTemplate(ctx, caller, params.id, body).then(done),
+  ),
   route(api.deleteSignatureTemplate, (ctx, { caller, params }) =>
     deleteTemplate(ctx, caller, params.id).then(done),
   ),

@@ -1,6 +1,6 @@
 import { ApiError } from '@glassine/core/api/errors';
 import * as api from '@glassine/core/api/contracts/signing';
-import { standingAt } from '@glassine/core/rules/signatureStatus';
+import { isPending, standingAt } from '@glassine/core/rules/signatureStatus';
 import { eq } from 'drizzle-orm';
 import { signers } from '../db/schema/signatures';
 import { done } from '../http/done';
@@ -35,8 +35,10 @@ export const signerRoutes = [
     reasonEnc: await takeDecline(ctx, request, body.reasonEnc),
   })),
   route(api.listSubmissions, async (ctx, call) => {
-    const { request } = await requireSigner(ctx, call.request);
-    if (request.status !== 'signed') {
+    const { request, signer } = await requireSigner(ctx, call.request);
+    const isAboutToSign =
+      isPending(standingAt(request, ctx.clock.now())) && isPending(signer.status);
+    if (request.status !== 'signed' && !isAboutToSign) {
       throw new ApiError(409, 'not_signed', 'The signed copy is ready once everyone has signed.');
     }
     return { submissions: await findSubmissions(ctx.db, request.id) };

@@ -1,5 +1,5 @@
 import { ApiError, notFound } from '@glassine/core/api/errors';
-import type { NewTemplate } from '@glassine/core/api/contracts/signatures';
+import type { NewTemplate, TemplateChange } from '@glassine/core/api/contracts/signatures';
 import { MAX_TEMPLATES } from '@glassine/core/rules/signatureLimits';
 import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
@@ -55,10 +55,52 @@ export const templateRows: RowSource<'templates'> = {
       .limit(limit),
 };
 
-export async function deleteTemplate(ctx: Context, caller: Caller, id: string): Promise<void> {
+async function requireTemplate(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+): Promise<typeof templates.$inferSelect> {
   const [template] = await ctx.db.select().from(templates).where(eq(templates.id, id));
   if (!template) throw notFound('template');
   await requireOwn(ctx.db, caller, template, 'template');
+  return template;
+}
+
+export async function changeTemplate(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  { replaces, ...change }: TemplateChange,
+): Promise<void> {
+  const { workspaceId } = await requireTemplate(ctx, caller, id);
+  await ctx.db.transaction(async (tx) => {
+    await holdCurrentKey(tx, workspaceId, change.keyVersion);
+    const [earlier] = await tx.select().from(templates).where(eq(templates.id, id)).for('update');
+    if (!earlier) throw notFound('template');
+    if (earlier.revision !== replaces && earlier.revision !== change.revision) {
+      throw new ApiError(
+        409,
+        'template_changed',
+        'This template has just been changed elsewhere. Try again to save over that.',
+      );
+    }
+    await holdDocument(tx, caller, { workspaceId, fileId: change.fileId, purpose: 'signature' });
+    await tx.update(templates).set(change).where(eq(templates.id, id));
+    if (change.fileId !== earlier.fileId) {
+      // An editor reaches only their own documents, and the owner may have chosen this one.
+      if (earlier.createdBy)
+        await tx
+          .update(files)
+          .set({ uploaderId: earlier.createdBy })
+          .where(eq(files.id, change.fileId));
+      await dropUnused(tx, eq(files.id, earlier.fileId));
+    }
+    await announce(tx, 'templates', forItsMaker(earlier));
+  });
+}
+
+export async function deleteTemplate(ctx: Context, caller: Caller, id: string): Promise<void> {
+  const template = await requireTemplate(ctx, caller, id);
   await ctx.db.transaction(async (tx) => {
     await tx.delete(templates).where(eq(templates.id, id));
     await dropUnused(tx, eq(files.id, template.fileId));

@@ -18,7 +18,7 @@ import {
 } from './signing';
 import { keyVersion } from './workspaces';
 
-const summaryBytes = bytes(8 * 1024);
+const summaryBytes = bytes(16 * 1024);
 const bySeat = z.object({ id, seat: z.coerce.number().pipe(seat) });
 
 const signerRow = z.object({
@@ -51,6 +51,9 @@ export const signatureRequestRow = z.object({
   cancelledAt: time.nullable(),
   invalidAt: time.nullable(),
   signedFileId: id.nullable(),
+  inOrder: z.boolean(),
+  /** A folder or a gallery, which may have been deleted since. */
+  attachedTo: id.nullable(),
   signers: z.array(signerRow),
 });
 
@@ -59,13 +62,30 @@ const newSigner = z.object({
   link: newLink.pick({ id: true, accessToken: true, linkedShareKey: true, secretWrapped: true }),
 });
 
-const newRequest = z.object({
+const sealedRequest = z.object({
   id,
   fileId: id,
   documentHash: hash,
   summaryEnc: summaryBytes,
   termsEnc: termsBytes,
   share: newShare.omit({ targetType: true, targetIds: true }),
+});
+
+const attachment = signatureRequestRow.pick({ attachedTo: true });
+
+const signedInPerson = sealedRequest.extend({
+  ...attachment.shape,
+  submissions: z
+    .array(newSubmission.pick({ answersHash: true, answersEnc: true }).extend({ seat }))
+    .min(1)
+    .max(MAX_SIGNERS + 1)
+    .refine(
+      (all) => new Set(all.map((each) => each.seat)).size === all.length,
+      'Each seat signs once.',
+    ),
+});
+
+const newRequest = sealedRequest.extend({
   /** In the order of their seats. */
   signers: z
     .array(newSigner)
@@ -76,17 +96,28 @@ const newRequest = z.object({
       'Each signer needs an address of their own.',
     ),
   countersign: z.boolean(),
+  inOrder: z.boolean().optional(),
   replace,
 });
 
-const sealedTemplate = z.object({ id, keyVersion, layoutEnc: bytes(160 * 1024) });
-export const templateRow = sealedTemplate.extend({ createdAt: time });
+const sealedTemplate = z.object({ id, keyVersion, layoutEnc: termsBytes });
+export const templateRow = sealedTemplate.extend({
+  createdAt: time,
+  /** Names its latest change. Null until it has had one. */
+  revision: id.nullable(),
+});
 const newTemplate = sealedTemplate.extend({ fileId: id, replace });
+const templateChange = sealedTemplate
+  .omit({ id: true })
+  .extend({ fileId: id, revision: id, replaces: id.nullable() });
 const savedHand = z.object({ handEnc: bytes(MB).nullable() });
 
 export type SignerRow = z.infer<typeof signerRow>;
 export type SignatureRequestRow = z.infer<typeof signatureRequestRow>;
 export type NewSignatureRequest = z.infer<typeof newRequest>;
+export type SealedRequest = z.infer<typeof sealedRequest>;
+export type SignedInPerson = z.infer<typeof signedInPerson>;
+export type TemplateChange = z.infer<typeof templateChange>;
 export type TemplateRow = z.infer<typeof templateRow>;
 export type NewTemplate = z.infer<typeof newTemplate>;
 
@@ -98,6 +129,28 @@ export const createSignatureRequest = endpoint({
   params: byId,
   body: newRequest,
   maxBodyBytes: MB,
+  response: done,
+});
+
+export const submitSignedInPerson = endpoint({
+  summary:
+    'Store what was signed in person on the caller’s device, with a receipt for when it arrived',
+  method: 'POST',
+  path: '/workspaces/:id/signed-in-person',
+  access: 'unlocked',
+  params: byId,
+  body: signedInPerson,
+  maxBodyBytes: (MAX_SIGNERS + 1) * ANSWERS_BODY_BYTES,
+  response: done,
+});
+
+export const attachSignatureRequest = endpoint({
+  summary: 'Attach a request to a folder or a gallery, or detach it',
+  method: 'PUT',
+  path: '/signature-requests/:id/attachment',
+  access: 'unlocked',
+  params: byId,
+  body: attachment,
   response: done,
 });
 
@@ -226,6 +279,7 @@ export const createSignatureTemplate = endpoint({
   access: 'unlocked',
   params: byId,
   body: newTemplate,
+  maxBodyBytes: MB,
   response: done,
 });
 
@@ -237,6 +291,17 @@ export const listSignatureTemplates = endpoint({
   params: byId,
   query: pageQuery,
   response: z.object({ templates: z.array(templateRow), next }),
+});
+
+export const changeSignatureTemplate = endpoint({
+  summary: 'Change a template, unless someone else has since the revision that this replaces',
+  method: 'PUT',
+  path: '/signature-templates/:id',
+  access: 'unlocked',
+  params: byId,
+  body: templateChange,
+  maxBodyBytes: MB,
+  response: done,
 });
 
 export const deleteSignatureTemplate = endpoint({

@@ -32,6 +32,11 @@ export const newSubmission = z.object({
   documentHash: hash,
   answersHash: hash,
   answersEnc: answersBytes,
+  /** Refused if anyone else has signed, since their answers were not shown. 1.0 does not say. */
+  seatsSeen: z
+    .array(seat)
+    .max(SENDER_SEAT + 1)
+    .optional(),
 });
 
 const declineReason = z.object({ reasonEnc: reasonBytes.nullable() });
@@ -39,6 +44,7 @@ const declineReason = z.object({ reasonEnc: reasonBytes.nullable() });
 const signingRow = z.object({
   standing: z.enum([...REQUEST_STATUSES, 'invalid']),
   expiresAt: time,
+  inOrder: z.boolean(),
   /** The visitor's own. */
   seat,
   signers: z.array(z.object({ seat, status: z.enum(SIGNER_STATUSES) })).max(MAX_SIGNERS + 1),
@@ -102,7 +108,7 @@ export const declineSigning = endpoint({
 });
 
 export const listSubmissions = endpoint({
-  summary: 'Read everyone’s encrypted answers and receipts, once all have signed',
+  summary: 'Read the encrypted answers and receipts, before one signs and once all have signed',
   method: 'GET',
   path: '/visit/signing/answers',
   access: 'link',

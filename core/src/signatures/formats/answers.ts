@@ -1,9 +1,14 @@
 import * as z from 'zod';
-import { plainLine } from '../../api/contracts/fields';
+import { bytes, plainLine, time } from '../../api/contracts/fields';
 import { fillsItself, toPoints, type Field, type Size } from './fields';
 import { handSchema } from '../handwriting/hand';
 import { hash } from '../../api/contracts/signing';
-import { MAX_FIELDS, MAX_TEXT_LENGTH } from '../../rules/signatureLimits';
+import {
+  MAX_FIELDS,
+  MAX_PHOTO_BYTES,
+  MAX_SIGNER_NAME_LENGTH,
+  MAX_TEXT_LENGTH,
+} from '../../rules/signatureLimits';
 import { write, writingSchema, type Letterer, type Writing } from '../handwriting/writing';
 
 const WIDEST_OFFSET_MINUTES = 14 * 60;
@@ -18,6 +23,18 @@ export const entriesSchema = z.object({
 
 export type Entries = z.infer<typeof entriesSchema>;
 
+/** The word of the person and of the sender's device. The server vouches for none of it. */
+const inPersonSchema = z.object({
+  signedAt: time,
+  email: z.string().max(254).optional(),
+  /** The child for whom a parent or guardian signed. */
+  minor: writingSchema(MAX_SIGNER_NAME_LENGTH).optional(),
+  /** A JPEG, which they agreed to have attached. */
+  photo: bytes(MAX_PHOTO_BYTES).optional(),
+});
+
+export type InPersonFacts = z.infer<typeof inPersonSchema>;
+
 export const answersSchema = handSchema.extend({
   version: z.literal(1),
   salt: hash,
@@ -26,24 +43,43 @@ export const answersSchema = handSchema.extend({
   utcOffsetMinutes: z.int().min(-WIDEST_OFFSET_MINUTES).max(WIDEST_OFFSET_MINUTES),
   ticked: entriesSchema.shape.ticked,
   texts: z.record(z.uuid(), writingSchema(MAX_TEXT_LENGTH)),
+  inPerson: inPersonSchema.optional(),
 });
 
 /** All that a signer sends back. They never send a PDF, so they cannot alter one. */
 export type Answers = z.infer<typeof answersSchema>;
 
+type Written = Pick<Answers, 'ticked' | 'texts'>;
+
 export const encodeAnswers = (answers: Answers): string =>
   JSON.stringify(answersSchema.parse(answers));
 
-export const withTick = (ticked: string[], id: string, on: boolean): string[] =>
-  ticked.filter((each) => each !== id).concat(on ? id : []);
+/** What the PDF's own boxes held, for the signer to keep or change. */
+export function initialEntries(fields: Field[]): Entries {
+  const filled = (kind: Field['kind']): [string, string][] =>
+    fields.flatMap((field) =>
+      field.kind === kind && field.initial ? [[field.id, field.initial]] : [],
+    );
+  return {
+    ticked: filled('checkbox').map(([id]) => id),
+    texts: Object.fromEntries(filled('text')),
+  };
+}
 
-export function isFilled({ id, kind }: Field, { ticked, texts }: Entries | Answers): boolean {
+export function withTick(ticked: string[], field: Field, on: boolean, fields: Field[]): string[] {
+  const rivals =
+    on && field.group !== undefined ? fields.filter(({ group }) => group === field.group) : [];
+  const cleared = [field, ...rivals].map(({ id }) => id);
+  return ticked.filter((id) => !cleared.includes(id)).concat(on ? field.id : []);
+}
+
+export function isFilled({ id, kind }: Field, { ticked, texts }: Entries | Written): boolean {
   if (kind !== 'text') return fillsItself(kind) || ticked.includes(id);
   const entry = texts[id] ?? '';
   return Boolean(fieldText.safeParse(typeof entry === 'string' ? entry : entry.text).data);
 }
 
-export const missingFields = (fields: Field[], entries: Entries | Answers): Field[] =>
+export const missingFields = (fields: Field[], entries: Entries | Written): Field[] =>
   fields.filter((field) => field.required && !isFilled(field, entries));
 
 export interface ListedAnswer {

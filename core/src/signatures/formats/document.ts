@@ -16,6 +16,8 @@ export const storedDocument = z.object({
   pageCount: z.int(),
   /** It was digitally signed before, and that seal will not carry over. */
   hasSeal: z.boolean(),
+  /** It has form boxes of its own. Release 1.0 did not say. */
+  hasForm: z.boolean().optional(),
   fileHash: hash,
 });
 
@@ -32,3 +34,5 @@ export function decryptDocument(
 export const documentName = (title: string): string => repairName(`${title}.pdf`);
 
 export const signedName = (title: string): string => repairName(`${title} (signed).pdf`);
+
+export const provisionalName = (title: string): string => repairName(`${title} (provisional).pdf`);

@@ -63,3 +63,10 @@ it('notices any one character that is changed in the answers or the receipt', ()
     { seed: 5, numRuns: 60 },
   );
 });
+
+it('lets neither way of signing pass for the other', () => {
+  const answers = { inPerson: { signedAt: 1 } };
+  const terms = { version: 2, inPerson: true };
+  const invalid = (options) => examine(evidenceFor(original, options), keys).invalidSeats;
+  expect([{ terms, answers }, { terms }, { answers }].map(invalid)).toEqual([[], [0], [0]]);
+});

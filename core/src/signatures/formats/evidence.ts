@@ -5,8 +5,16 @@ import type { Base64 } from '../../bytes';
 import { answersSchema, missingFields, type Answers } from './answers';
 import { fieldsOfSeat } from './fields';
 import { hashAnswers, hashTerms } from './hashes';
-import { isSignedByItsKey, statementSchema, type Receipt, type Statement } from './receipt';
-import { termsSchema, type Terms } from './terms';
+import type { Signed } from './placedAnswers';
+import {
+  isRemote,
+  isSignedByItsKey,
+  LATEST_STATEMENT_VERSION,
+  statementSchema,
+  type Receipt,
+  type Statement,
+} from './receipt';
+import { TERMS_VERSION, termsSchema, type Terms } from './terms';
 
 const submissionSchema = z.object({ seat: z.int(), answers: z.string(), receipt });
 
@@ -20,9 +28,8 @@ export const evidenceSchema = z.object({
 export type Evidence = z.infer<typeof evidenceSchema>;
 type Submission = z.infer<typeof submissionSchema>;
 
-export interface Signature {
+export interface Signature extends Signed {
   statement: Statement;
-  answers: Answers;
   receipt: Receipt;
 }
 
@@ -51,23 +58,48 @@ export interface Findings {
   isComplete: boolean;
 }
 
-const laterVersion = z.object({ version: z.int().gt(1) });
+const versioned = z.object({ version: z.int() });
 
 /** Reads one of the evidence's texts. It throws only for trouble that is not the text's fault. */
 export function readVersioned<Value extends object>(
   schema: z.ZodType<Value>,
   text: string,
+  latest = 1,
 ): Value | 'invalid' | 'newerVersion' {
   try {
     const json: unknown = JSON.parse(text);
-    return (
-      schema.safeParse(json).data ??
-      (laterVersion.safeParse(json).success ? 'newerVersion' : 'invalid')
-    );
+    const isNewer = (versioned.safeParse(json).data?.version ?? 0) > latest;
+    return schema.safeParse(json).data ?? (isNewer ? 'newerVersion' : 'invalid');
   } catch (error) {
     if (error instanceof SyntaxError) return 'invalid';
     throw error;
   }
+}
+
+export const readTerms = (text: string): Terms | 'invalid' | 'newerVersion' =>
+  readVersioned(termsSchema, text, TERMS_VERSION);
+
+const readStatement = ({ statement }: Receipt): Statement | 'invalid' | 'newerVersion' =>
+  readVersioned(statementSchema, statement, LATEST_STATEMENT_VERSION);
+
+/** The receipt says which way it was signed, and the answers cannot claim the other. */
+function asSigned(statement: Statement, answers: Answers): Signed | null {
+  const { seat } = statement;
+  if (isRemote(statement))
+    return answers.inPerson ? null : { seat, answers, signedAt: statement.signedAt };
+  return answers.inPerson ? { seat, answers, signedAt: answers.inPerson.signedAt } : null;
+}
+
+/** For showing to whoever signs next: all that could end up in the PDF, checked yet or not. */
+export function readSigned({ submissions }: Evidence): Signed[] {
+  return submissions.flatMap((submission) => {
+    const statement = readStatement(submission.receipt);
+    const answers = readVersioned(answersSchema, submission.answers);
+    if (statement === 'newerVersion' || answers === 'newerVersion')
+      throw uncheckable('newerVersion');
+    if (statement === 'invalid' || answers === 'invalid') return [];
+    return asSigned(statement, answers) ?? [];
+  });
 }
 
 function checkSubmission(
@@ -76,27 +108,30 @@ function checkSubmission(
   trustedKeys: Base64[],
 ): Signature | Obstacle | 'invalid' {
   const { seat, receipt: given } = submission;
-  const statement = readVersioned(statementSchema, given.statement);
+  const statement = readStatement(given);
   if (typeof statement === 'string') return statement;
   const isForThis =
     statement.requestId === terms.requestId &&
     statement.documentHash === documentHash &&
     statement.answersHash === hashAnswers(submission.answers) &&
     statement.seat === seat &&
-    statement.email === email;
+    statement.email === email &&
+    isRemote(statement) === !terms.inPerson;
   if (!isForThis || !isSignedByItsKey(given)) return 'invalid';
 
   const answers = readVersioned(answersSchema, submission.answers);
   if (typeof answers === 'string') return answers;
-  if (missingFields(fieldsOfSeat(terms.fields, seat), answers).length > 0) return 'invalid';
+  const signed = asSigned(statement, answers);
+  if (!signed || missingFields(fieldsOfSeat(terms.fields, seat), answers).length > 0)
+    return 'invalid';
   return trustedKeys.includes(given.publicKey)
-    ? { statement, answers, receipt: given }
+    ? { ...signed, statement, receipt: given }
     : 'unknownKey';
 }
 
 /** Checks each signature against its receipt and the terms. */
 export function examine(evidence: Evidence, trustedKeys: Base64[]): Findings {
-  const terms = readVersioned(termsSchema, evidence.terms);
+  const terms = readTerms(evidence.terms);
   // The caller has matched these with what was sent, so only a later release can have written them.
   if (typeof terms === 'string') throw uncheckable('newerVersion');
   const documentHash = hashTerms(evidence.terms);

@@ -1,11 +1,18 @@
 import * as z from 'zod';
-import { seat } from '../../api/contracts/signing';
 import { clamp } from '../../clamp';
-import { MAX_LABEL_LENGTH, MAX_PAGES } from '../../rules/signatureLimits';
+import {
+  MAX_LABEL_LENGTH,
+  MAX_PAGES,
+  MAX_TEXT_LENGTH,
+  PREFILL_SEAT,
+} from '../../rules/signatureLimits';
 import type { Point } from '../handwriting/ink';
 
 export const FIELD_KINDS = ['signature', 'initials', 'name', 'date', 'text', 'checkbox'] as const;
 export type FieldKind = (typeof FIELD_KINDS)[number];
+
+export const PREFILL_FORMATS = ['text', 'date', 'amount'] as const;
+export type PrefillFormat = (typeof PREFILL_FORMATS)[number];
 
 const fraction = z.number().min(0).max(1);
 
@@ -13,7 +20,7 @@ const fraction = z.number().min(0).max(1);
 export const fieldSchema = z.object({
   id: z.uuid(),
   kind: z.enum(FIELD_KINDS),
-  seat,
+  seat: z.int().min(0).max(PREFILL_SEAT),
   page: z.int().min(0).lt(MAX_PAGES),
   x: fraction,
   y: fraction,
@@ -22,6 +29,12 @@ export const fieldSchema = z.object({
   required: z.boolean(),
   /** What a text field or a checkbox asks for. */
   label: z.string().max(MAX_LABEL_LENGTH).optional(),
+  /** How a text field is asked for, when it is the sender who fills it in. */
+  format: z.enum(PREFILL_FORMATS).optional(),
+  /** What it starts with, from the PDF's own box. Any text ticks a checkbox. */
+  initial: z.string().max(MAX_TEXT_LENGTH).optional(),
+  /** Ticking a checkbox clears the others of its group. */
+  group: z.int().optional(),
 });
 
 export type Field = z.infer<typeof fieldSchema>;
@@ -76,6 +89,18 @@ export function resizeBox<B extends Box>(box: B, wider: number, taller: number, 
 
 export const overlap = (a: Box, b: Box): boolean =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+
+/**
+ * Whether the field takes the place of this box of the PDF's own form. Words replace a line that
+ * they lie on, but nothing small replaces a large box, which may hold the contract's wording.
+ */
+export function replacesBox(field: Field, box: Box): boolean {
+  const across = Math.min(field.x + field.width, box.x + box.width) - Math.max(field.x, box.x);
+  const down = Math.min(field.y + field.height, box.y + box.height) - Math.max(field.y, box.y);
+  const isWords = field.kind === 'text' || fillsItself(field.kind);
+  const width = isWords ? Math.min(field.width, box.width) : box.width;
+  return across > width / 2 && down > box.height / 2;
+}
 
 /** The box whose edge is nearest to a point or, of those that hold it, whose middle is. */
 export function nearestBox<B extends Box>(boxes: B[], point: Point): B | undefined {

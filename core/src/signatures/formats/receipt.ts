@@ -5,8 +5,7 @@ import { fromBase64, textToBytes, toBase64, type Base64, type Bytes } from '../.
 import { labelledHash } from '../../crypto/derive';
 import { hash } from '../../api/contracts/signing';
 
-export const statementSchema = z.object({
-  version: z.literal(1),
+const subject = {
   /** The address of the service that issued it. */
   service: z.string(),
   requestId: z.string(),
@@ -15,6 +14,11 @@ export const statementSchema = z.object({
   email: z.string(),
   documentHash: hash,
   answersHash: hash,
+};
+
+const remoteStatement = z.object({
+  version: z.literal(1),
+  ...subject,
   sentAt: time,
   /** When the emailed code was accepted. Null for the sender, who signs from their account. */
   confirmedAt: time.nullable(),
@@ -24,8 +28,26 @@ export const statementSchema = z.object({
   browser: z.string(),
 });
 
+/** The server saw no signer, only what the sender's device uploaded. */
+const inPersonStatement = z.object({
+  version: z.literal(2),
+  ...subject,
+  email: z.literal(''),
+  receivedAt: time,
+});
+
+export const statementSchema = z.discriminatedUnion('version', [
+  remoteStatement,
+  inPersonStatement,
+]);
+export const LATEST_STATEMENT_VERSION = 2;
+
 /** What the server vouches for about one signature. */
 export type Statement = z.infer<typeof statementSchema>;
+export type RemoteStatement = z.infer<typeof remoteStatement>;
+
+export const isRemote = (statement: Statement): statement is RemoteStatement =>
+  statement.version === 1;
 
 /** The statement stays the exact text that was signed. */
 export interface Receipt {

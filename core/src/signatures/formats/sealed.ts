@@ -17,6 +17,18 @@ const summarySchema = z.object({
   documentHash: hash,
   /** By seat. A link is mailed to these, never to an address that the server names. */
   emails: z.array(z.string()),
+  roles: z.array(z.string()).optional(),
+  /** Who signed, and when by that device's clock, if it was in person. */
+  inPerson: z
+    .array(
+      z.object({
+        seat: z.int(),
+        name: z.string(),
+        minor: z.string().optional(),
+        signedAt: z.int(),
+      }),
+    )
+    .optional(),
 });
 
 export type Summary = z.infer<typeof summarySchema>;
@@ -38,6 +50,9 @@ const layoutSchema = z.object({
   signerCount: z.int().min(1).max(MAX_SIGNERS),
   countersign: z.boolean(),
   fields: z.array(fieldSchema),
+  /** By seat, such as Model and Guardian. One may be empty. */
+  roles: z.array(z.string()).optional(),
+  inOrder: z.boolean().optional(),
 });
 
 /** A document with its fields, and no addresses. */
@@ -45,11 +60,15 @@ export type Layout = z.infer<typeof layoutSchema>;
 
 /**
  * Under the workspace key, bound to the template's id. Release 1.0 stored no name, and as the title
- * that of the first request, which may name its signer.
+ * that of the first request, which may name its signer. It would refuse the fields that the sender
+ * fills in, so they are kept apart.
  */
 export const sealedTemplate = sealedJson(
   'signature template',
-  layoutSchema.extend({ name: z.string().optional() }),
+  layoutSchema.extend({
+    name: z.string().optional(),
+    prefillFields: z.array(fieldSchema).optional(),
+  }),
 );
 
 /** Under the account's personal key, bound to the account's id. */

@@ -13,6 +13,7 @@ export async function sealSubmission(
   cipher: Cipher,
   { id, key, documentHash }: { id: string; key: Bytes; documentHash: string },
   filled: Filled,
+  seatsSeen?: number[],
 ): Promise<NewSubmission> {
   const ticked = [...filled.ticked].sort();
   const answers = encodeAnswers({ ...filled, ticked, version: 1, salt: answersSalt(key, id) });
@@ -21,6 +22,7 @@ export async function sealSubmission(
     documentHash,
     answersHash: hashAnswers(answers),
     answersEnc,
+    seatsSeen,
   });
   if (data) return data;
   throw new ApiError(

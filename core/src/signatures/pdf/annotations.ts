@@ -10,7 +10,7 @@ import {
   PDFStream,
   type PDFPage,
 } from '@cantoo/pdf-lib';
-import { overlap, type Field } from '../formats/fields';
+import { overlap, replacesBox, type Box, type Field } from '../formats/fields';
 import { transformed } from './marks';
 import { addResource, paintOn } from './pageContent';
 import { toFractions, viewOf, type Matrix } from './pageView';
@@ -49,6 +49,15 @@ function isBlank(widget: PDFDict): boolean {
   const parent = widget.lookup(name('Parent'));
   const value = widget.lookup(name('V')) ?? (parent instanceof PDFDict && parent.lookup(name('V')));
   return !value || /^(\(\)|<(feff)?>|\/Off)$/i.test(value.toString());
+}
+
+/** So that a program that reads the form does not find the old value. One shown elsewhere too stays. */
+function clearValue(widget: PDFDict): void {
+  const parent = widget.lookup(name('Parent'));
+  const siblings = parent instanceof PDFDict && parent.lookup(name('Kids'));
+  widget.delete(name('V'));
+  if (parent instanceof PDFDict && siblings instanceof PDFArray && siblings.size() === 1)
+    parent.delete(name('V'));
 }
 
 /** The picture that readers show for it, unless they draw one of their own. */
@@ -91,22 +100,25 @@ function flatten(page: PDFPage, annotation: PDFDict): boolean {
   return true;
 }
 
-function covers(page: PDFPage, annotation: PDFDict, fields: Field[]): boolean {
+/** Where it lies, in the fractions that fields are measured in. Undefined if it is not shown. */
+export function shownBox(page: PDFPage, annotation: PDFDict): Box | undefined {
   const [flags, edges] = [annotation.lookup(name('F')), numbersIn(annotation, 'Rect')];
   const isUnseen = flags instanceof PDFNumber && (flags.asNumber() & UNSEEN) !== 0;
-  if (isUnseen || edges.length !== 4) return false;
-  const box = toFractions(viewOf(page), page.doc.context.obj(edges));
-  return fields.some((field) => overlap(field, box));
+  if (isUnseen || edges.length !== 4) return undefined;
+  return toFractions(viewOf(page), page.doc.context.obj(edges));
 }
 
 /**
  * Signers saw their answers on top. So whatever would cover one, such as a white patch over old
- * wording, goes into the page beneath it, and a form's empty box is hidden.
+ * wording, goes into the page beneath it, and a form's box is hidden if it is empty or replaced.
  */
-export function uncover(page: PDFPage, fields: Field[]): void {
+export function uncover(page: PDFPage, fields: Field[], replacing: Field[]): void {
   for (const annotation of annotationsOf(page)) {
-    if (!covers(page, annotation, fields)) continue;
-    if ((isWidget(annotation) && isBlank(annotation)) || flatten(page, annotation)) {
+    const box = shownBox(page, annotation);
+    if (!box || !fields.some((field) => overlap(field, box))) continue;
+    const isReplaced = isWidget(annotation) && replacing.some((field) => replacesBox(field, box));
+    if (isReplaced) clearValue(annotation);
+    if (isReplaced || (isWidget(annotation) && isBlank(annotation)) || flatten(page, annotation)) {
       annotation.set(name('F'), PDFNumber.of(AnnotationFlags.Hidden));
     }
   }

@@ -10,7 +10,7 @@ import { cornerInk, evidenceFor } from '../../../../dev/testing/signaturesEviden
 import { readPages } from '../../../../dev/testing/signaturesText';
 import { textToBytes, type Bytes } from '../../bytes';
 import { FIELD_KINDS, type Field } from '../formats/fields';
-import { SENDER_SEAT } from '../../rules/signatureLimits';
+import { PREFILL_SEAT, SENDER_SEAT } from '../../rules/signatureLimits';
 import { hashFile } from '../formats/hashes';
 import { needsLettering } from '../handwriting/writing';
 import { annotationsOf } from './annotations';
@@ -65,6 +65,35 @@ describe('the signed PDF', () => {
     expect(hashFile(signed)).toBe(
       'bc353f098fa2e91225f10c436e72664cff6e433c79affba565f082b1d2776739',
     );
+  });
+
+  it.each([
+    ['remote', {}, 'f8c5bb05be6463b0b8c7354546bf48b973800f70884c8942d508b736d162bb50'],
+    [
+      'in person',
+      { inPerson: true },
+      'b8d7975c32c850a588d12cf1f10b0b323f42263680d282143a81ccb2e3e6bfb6',
+    ],
+  ])('is pinned for terms of version 2, %s (golden)', async (_, how, hash) => {
+    const fee = {
+      ...ONE_OF_EACH[4],
+      id: ONE_OF_EACH[4].id.replace(/4$/, '9'),
+      seat: PREFILL_SEAT,
+      x: 0.5,
+    };
+    const photo = '/9j/wAALCAABAAIBAREA/9k=';
+    const inPerson = how.inPerson && {
+      signedAt: 1e12,
+      minor: { text: 'Emil' },
+      email: 'a@b.example',
+      photo,
+    };
+    const signed = await build(TURNED_PDF, {
+      fields: [...ONE_OF_EACH, fee],
+      terms: { version: 2, prefilled: { [fee.id]: { text: '£2,400' } }, ...how },
+      answers: { inPerson },
+    });
+    expect(hashFile(signed)).toBe(hash);
   });
 
   it('does not depend on the order that the evidence arrived in', async () => {
@@ -252,7 +281,7 @@ describe('verification', () => {
       cause: 'unknownKey',
     });
 
-    const newer = '{"version":2}';
+    const newer = '{"version":3}';
     const [first] = evidence.submissions;
     for (const change of [
       { version: 2 },

@@ -2,8 +2,10 @@ import type { PDFDocument } from '@cantoo/pdf-lib';
 import { certifiedTime } from '../dates';
 import type { Findings, Signature } from '../formats/evidence';
 import type { Box } from '../formats/fields';
-import type { Statement } from '../formats/receipt';
-import type { Terms } from '../formats/terms';
+import { isRemote, type RemoteStatement, type Statement } from '../formats/receipt';
+import type { Signed } from '../formats/placedAnswers';
+import { roleOf, type Terms } from '../formats/terms';
+import type { Writing } from '../handwriting/writing';
 import { band, COLUMN, exactly, heading, MARGIN, rule, STYLES, UNDER_HEADING } from './addedPages';
 import { block, clipped, COLORS, inked, type Marks } from './marks';
 import { addSheet, type Faces, type Sheet, type TextStyle } from './sheet';
@@ -15,13 +17,15 @@ const BROWSER_ROW = 22;
 const LABEL_WIDTH = 96;
 const PADDING = 12;
 const SUMMARY_HEIGHT = 5 * ROW + 2 * PADDING;
+export const UNDER_SUMMARY = UNDER_HEADING + SUMMARY_HEIGHT;
+export const HEAD_HEIGHT = 62;
 const SIGNER_HEIGHT = 182;
 const SIGNATURE_WIDTH = 150;
 const FOOT = 776;
 
-type Fact = [label: string, value: string, style?: TextStyle, height?: number];
+export type Fact = [label: string, value: string | Writing, style?: TextStyle, height?: number];
 
-function factRows(sheet: Sheet, facts: Fact[], { x, y, width }: Omit<Box, 'height'>): Marks {
+export function factRows(sheet: Sheet, facts: Fact[], { x, y, width }: Omit<Box, 'height'>): Marks {
   let top = y;
   return facts.flatMap(([label, value, style = STYLES.value, height = ROW]) => {
     const row = { y: top, height };
@@ -29,7 +33,7 @@ function factRows(sheet: Sheet, facts: Fact[], { x, y, width }: Omit<Box, 'heigh
     return [
       ...sheet.text(label, { ...row, x, width: LABEL_WIDTH }, STYLES.label),
       ...sheet.text(
-        exactly(value),
+        typeof value === 'string' ? exactly(value) : value,
         { ...row, x: x + LABEL_WIDTH, width: width - LABEL_WIDTH },
         style,
       ),
@@ -37,9 +41,13 @@ function factRows(sheet: Sheet, facts: Fact[], { x, y, width }: Omit<Box, 'heigh
   });
 }
 
-function summary(sheet: Sheet, terms: Terms, statement: Statement): Marks {
+export function summary(
+  sheet: Sheet,
+  terms: Terms,
+  statement: Pick<Statement, 'senderEmail' | 'documentHash'>,
+): Marks {
   const facts: Fact[] = [
-    ['Sent by', statement.senderEmail],
+    [terms.inPerson ? 'Sender' : 'Sent by', statement.senderEmail],
     ['Pages of original', String(terms.pageCount)],
     ['Request', terms.requestId, STYLES.code],
     ['Original, SHA-256', terms.fileHash, STYLES.code],
@@ -52,12 +60,38 @@ function summary(sheet: Sheet, terms: Terms, statement: Statement): Marks {
   ];
 }
 
-const proofOf = ({ confirmedAt }: Statement): string =>
+const proofOf = ({ confirmedAt }: RemoteStatement): string =>
   confirmedAt === null
     ? 'By signing in to the sender’s account'
     : `By an emailed code, ${certifiedTime(confirmedAt)}`;
 
-function signer(sheet: Sheet, { answers, statement, receipt }: Signature, top: number): Marks {
+/** The name over one more line, with the signature beside them. */
+export function signerHead(
+  sheet: Sheet,
+  terms: Terms,
+  { seat, answers }: Signed,
+  line: string,
+  top: number,
+): Marks {
+  const nameWidth = COLUMN - SIGNATURE_WIDTH - PADDING;
+  const room = {
+    x: MARGIN + COLUMN - SIGNATURE_WIDTH,
+    y: top + 12,
+    width: SIGNATURE_WIDTH,
+    height: 46,
+  };
+  const role = roleOf(terms, seat);
+  return [
+    ...(role ? sheet.text(role, band(top + 7, 12, nameWidth), STYLES.label) : []),
+    ...sheet.text(answers.name, band(top + 18, 18, nameWidth), STYLES.name),
+    ...sheet.text(exactly(line), band(top + 36, 14, nameWidth), STYLES.value),
+    ...clipped(room, inked(answers.signature, room, COLORS.ink)),
+  ];
+}
+
+function signer(sheet: Sheet, terms: Terms, signature: Signature, top: number): Marks {
+  const { statement, receipt } = signature;
+  if (!isRemote(statement)) return [];
   const facts: Fact[] = [
     ['Address verified', proofOf(statement)],
     ['Sent', certifiedTime(statement.sentAt)],
@@ -68,23 +102,14 @@ function signer(sheet: Sheet, { answers, statement, receipt }: Signature, top: n
     ['Answers hash', statement.answersHash, STYLES.code],
     ['Receipt key', receipt.publicKey, STYLES.code],
   ];
-  const nameWidth = COLUMN - SIGNATURE_WIDTH - PADDING;
-  const room = {
-    x: MARGIN + COLUMN - SIGNATURE_WIDTH,
-    y: top + 12,
-    width: SIGNATURE_WIDTH,
-    height: 46,
-  };
   return [
-    ...sheet.text(answers.name, band(top + 18, 18, nameWidth), STYLES.name),
-    ...sheet.text(exactly(statement.email), band(top + 36, 14, nameWidth), STYLES.value),
-    ...clipped(room, inked(answers.signature, room, COLORS.ink)),
-    ...factRows(sheet, facts, band(top + 62, 0)),
+    ...signerHead(sheet, terms, signature, statement.email, top),
+    ...factRows(sheet, facts, band(top + HEAD_HEIGHT, 0)),
     ...rule(top + SIGNER_HEIGHT),
   ];
 }
 
-function foot(sheet: Sheet, { service }: Statement, page: number, pages: number): Marks {
+export function foot(sheet: Sheet, { service }: Statement, page: number, pages: number): Marks {
   const words =
     `This PDF carries the original, each signer’s answers and their receipts. To check that ` +
     `nothing has changed since it was signed, open ${exactly(service)}/verify and choose it there.`;
@@ -114,7 +139,7 @@ export function addCertificate(
       ...signatures
         .slice(first, first + SIGNERS_PER_PAGE)
         .flatMap((signature, row) =>
-          signer(sheet, signature, UNDER_HEADING + SUMMARY_HEIGHT + row * SIGNER_HEIGHT),
+          signer(sheet, terms, signature, UNDER_SUMMARY + row * SIGNER_HEIGHT),
         ),
       ...foot(sheet, statement, first / SIGNERS_PER_PAGE + 1, pages),
     ]);

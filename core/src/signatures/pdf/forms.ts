@@ -10,7 +10,7 @@ import { annotationsOf, disarm, uncover } from './annotations';
 
 const name = PDFName.of;
 
-const formFields = ({ catalog }: PDFDocument): PDFAcroField[] =>
+export const formFields = ({ catalog }: PDFDocument): PDFAcroField[] =>
   catalog
     .getAcroForm()
     ?.getAllFields()
@@ -30,13 +30,11 @@ function removeEntries(dictionary: PDFDict | undefined, ...keys: string[]): void
  * Leaves the document looking as the signers saw it, with no way to change that afterwards: its form
  * is locked, and its scripts, its second (XFA) form and its earlier seals are gone.
  */
-export function freeze(document: PDFDocument, fields: Field[]): void {
+export function freeze(document: PDFDocument, fields: Field[], replacing: Field[]): void {
   const { catalog } = document;
   document.getPages().forEach((page, index) => {
-    uncover(
-      page,
-      fields.filter((field) => field.page === index),
-    );
+    const isHere = (field: Field): boolean => field.page === index;
+    uncover(page, fields.filter(isHere), replacing.filter(isHere));
     annotationsOf(page).forEach(disarm);
     removeEntries(page.node, 'AA');
   });

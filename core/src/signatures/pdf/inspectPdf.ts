@@ -3,7 +3,7 @@ import { isApiError } from '../../api/errors';
 import { bytesToText, type Bytes } from '../../bytes';
 import { MAX_PAGES } from '../../rules/signatureLimits';
 import { unsignable } from '../refusals';
-import { freeze, hasSeal } from './forms';
+import { formFields, freeze, hasSeal } from './forms';
 import { loadPdf } from './loadPdf';
 import { addSheet, embedFaces, openSheet } from './sheet';
 
@@ -13,6 +13,7 @@ const TAIL_BYTES = 64 * 1024;
 export interface PdfFacts {
   pageCount: number;
   hasSeal: boolean;
+  hasForm: boolean;
 }
 
 const isCutShort = (bytes: Bytes): boolean =>
@@ -21,7 +22,7 @@ const isCutShort = (bytes: Bytes): boolean =>
 /** Goes through the builder's steps with nothing to draw, so that a fault shows before anyone signs. */
 function rehearse(document: PDFDocument): void {
   const faces = embedFaces(document);
-  freeze(document, []);
+  freeze(document, [], []);
   for (const page of document.getPages()) {
     const sheet = openSheet(page, faces);
     sheet.paint([]);
@@ -45,7 +46,7 @@ async function readFacts(bytes: Bytes): Promise<PdfFacts> {
   if (catalog.lookup(PDFName.of('NeedsRendering')) === PDFBool.True)
     throw unsignable('pdf_dynamic_form');
 
-  const facts = { pageCount, hasSeal: hasSeal(document) };
+  const facts = { pageCount, hasSeal: hasSeal(document), hasForm: formFields(document).length > 0 };
   rehearse(document);
   return facts;
 }

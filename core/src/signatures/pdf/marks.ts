@@ -37,6 +37,7 @@ export const COLORS = {
   rule: rgb(0.86, 0.845, 0.82),
   paper: rgb(0.957, 0.945, 0.925),
   ink: rgb(0.114, 0.306, 0.537),
+  warning: rgb(0.561, 0.329, 0),
 };
 
 const apart = (marks: Marks): Marks => [pushGraphicsState(), ...marks, popGraphicsState()];

@@ -1,5 +1,6 @@
 import {
   degrees,
+  drawObject,
   PageSizes,
   setFillingColor,
   StandardFonts,
@@ -7,6 +8,7 @@ import {
   type PDFDocument,
   type PDFFont,
   type PDFPage,
+  type PDFRef,
 } from '@cantoo/pdf-lib';
 import type { Box, Size } from '../formats/fields';
 import { fitLines, LINE_HEIGHT } from '../handwriting/fitLines';
@@ -33,6 +35,7 @@ export interface TextStyle {
 export interface Sheet extends Size {
   /** Sets text in a box: at the left, halfway down, on as many lines as it needs. */
   text(writing: Writing | string, box: Box, style: TextStyle): Marks;
+  picture(image: PDFRef, box: Box): Marks;
   paint(marks: Marks): void;
 }
 
@@ -70,6 +73,11 @@ export function openSheet(page: PDFPage, faces: Faces): Sheet {
       const room = fitInk(ink, box, style.points / UNITS_PER_EM);
       return [...inked(ink, room, style.color), ...unseenText(page, text, room)];
     },
+    picture: (image, box) =>
+      transformed(
+        [box.width, 0, 0, -box.height, box.x, box.y + box.height],
+        [drawObject(addResource(page, 'XObject', image))],
+      ),
     paint: (marks) => paintOn(page, transformed(matrix, marks)),
   };
 }

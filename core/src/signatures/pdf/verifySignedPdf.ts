@@ -4,12 +4,12 @@ import { bytesToText, type Base64, type Bytes } from '../../bytes';
 import {
   evidenceSchema,
   examine,
+  readTerms,
   readVersioned,
   type Findings,
   type Obstacle,
 } from '../formats/evidence';
 import { hashFile } from '../formats/hashes';
-import { termsSchema } from '../formats/terms';
 import { EVIDENCE_ATTACHMENT, ORIGINAL_ATTACHMENT } from './attachments';
 import { buildSignedPdf } from './buildSignedPdf';
 import { loadPdf } from './loadPdf';
@@ -23,6 +23,8 @@ export type Verdict =
   | { outcome: 'unproven' }
   /** Nothing is known either way. */
   | { outcome: 'unchecked'; cause: Obstacle | 'unfinished' }
+  /** It says that it was signed in person, and was made before there was a receipt. */
+  | { outcome: 'provisional' }
   /** It holds no signatures of ours, or is no PDF. */
   | { outcome: 'unsigned' };
 
@@ -52,8 +54,9 @@ async function reachVerdict(file: Bytes, trustedKeys: Base64[]): Promise<Verdict
 
   const evidence = readVersioned(evidenceSchema, bytesToText(attached));
   if (typeof evidence === 'string') return verdictFor(evidence);
-  const terms = readVersioned(termsSchema, evidence.terms);
+  const terms = readTerms(evidence.terms);
   if (typeof terms === 'string') return verdictFor(terms);
+  if (terms.inPerson && evidence.submissions.length === 0) return { outcome: 'provisional' };
   const findings = examine(evidence, trustedKeys);
   if (findings.invalidSeats.length > 0 || terms.fileHash !== hashFile(original))
     return verdictFor('invalid');

@@ -27,7 +27,7 @@ function toPicked(file: File): SourceFile {
 export function pickInBrowser<Input extends FileInput>(
   body: { append(input: NoInfer<Input>): void },
   input: Input,
-  kind: PickKind,
+  kind: PickKind | 'camera',
 ): Promise<SourceFile[]> {
   Object.assign(input, {
     type: 'file',
@@ -35,6 +35,7 @@ export function pickInBrowser<Input extends FileInput>(
     multiple: true,
     accept: kind === 'photos' ? photoTypes() : '',
     webkitdirectory: kind === 'folder',
+    ...(kind === 'camera' && { multiple: false, accept: 'image/*', capture: 'user' }),
   });
   return new Promise((resolve) => {
     const finish = (): void => {

@@ -26,6 +26,18 @@ export const background = {
       title: 'New signatures can’t be checked',
       detail: 'Nobody needs to sign again. The signed PDF follows once the check is done.',
     },
+    uploadReleases: {
+      title: 'What was signed in person can’t be uploaded',
+      detail: 'It’s safe on this device, and Glassine keeps trying.',
+    },
+    keepTemplates: {
+      title: 'Your templates can’t be stored on this device',
+      detail: 'Until they are, signing in person needs a connection.',
+    },
+    keepPdfFrame: {
+      title: 'This browser can’t store what it needs to show PDFs',
+      detail: 'Until it does, signing in person needs a connection.',
+    },
     rotateKeys: {
       title: 'Changes to your team can’t be finished',
       detail: 'Anyone you removed is locked out, but their links may not be replaced yet.',

@@ -2,9 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
+import { IconButton } from '../../components/controls/IconButton';
 import { NoConnectionBanner } from '../../components/feedback/Banner';
 import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { Page } from '../../components/screen/Page';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useHasUnknownKinds } from '../../state/workspaces/useRows';
 import { useWorkspaceHub, useWorkspaces } from '../../state/workspaces/useWorkspace';
 import { useIsWide } from '../../theme';
@@ -13,6 +15,7 @@ import { StartOverAlert } from '../accounts/StartOverAlert';
 import { ActivityBell } from '../activity/ActivityBell';
 import { HomeGalleries } from '../galleries/HomeGalleries';
 import { useOpenRequestRows } from '../requests/useOpenRequestRows';
+import { WaitingReleasesCount } from '../signatures/inPerson/WaitingReleases';
 import { usePendingSignatureRows } from '../signatures/usePendingSignatureRows';
 import { HomeInvitations } from '../team/HomeInvitations';
 import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
@@ -22,7 +25,8 @@ import { RecentPhotos } from './RecentPhotos';
 import { Waiting } from './Waiting';
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'inPerson']);
+  const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const hub = useWorkspaceHub();
   const hasUnknownKinds = useHasUnknownKinds();
@@ -37,12 +41,23 @@ export function HomeScreen(): ReactNode {
       fullWidth
       title={t('title')}
       eyebrow={hasOtherWorkspaces && !isWide && <WorkspaceSwitcher />}
-      actions={<ActivityBell />}
+      actions={
+        <>
+          <IconButton
+            variant="glass"
+            icon="create-outline"
+            label={t('inPerson:title')}
+            onPress={() => navigation.navigate('InPerson')}
+          />
+          <ActivityBell />
+        </>
+      }
       onRefresh={() => Promise.all([hub.syncRows(), queryClient.invalidateQueries()])}
     >
       <StartOverAlert />
       <NoConnectionBanner message={t('offline')} />
       <FailingWork />
+      <WaitingReleasesCount />
       {hasUnknownKinds && (
         <Group>
           <UnreadableRow reason="newer" />

@@ -16,6 +16,7 @@ import { useOpenWorkspace } from '../../state/workspaces/useWorkspace';
 import { space } from '../../theme';
 import { FolderHeldNotice } from '../requests/HeldNotice';
 import { FolderAwaitedNotice } from '../uploads/AwaitedNotice';
+import { AttachedReleases } from '../signatures/attached/AttachedReleases';
 import type { FolderParams } from './routes';
 
 /** Says when what is shown may not be all that there is. */
@@ -68,6 +69,7 @@ export function LibraryNotices(): ReactNode {
       <SyncNotices style={style} />
       <FolderAwaitedNotice open={open} folderId={folderId} style={style} />
       <FolderHeldNotice open={open} folderId={folderId} style={style} />
+      <AttachedReleases id={folderId} style={style} />
     </>
   );
 }

@@ -1,5 +1,10 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
-import { awaitsCountersignature, lacksLink, stageAt } from '@glassine/core/signatures/timeline';
+import {
+  awaitsCountersignature,
+  dateOf,
+  lacksLink,
+  stageAt,
+} from '@glassine/core/signatures/timeline';
 import { daysLeft, isPending, standingAt } from '@glassine/core/rules/signatureStatus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +14,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAccount } from '../../state/accounts/useAccount';
 import { useOtherWorkspaceName } from '../../state/workspaces/useWorkspace';
 import { StagePill } from './StagePill';
+import { whoSigns } from './whoSigns';
 
 interface Props {
   request: SignatureRequest;
@@ -23,7 +29,7 @@ export function SignatureRow({ request, namesSigners }: Props): ReactNode {
   const { id, title, signers } = request;
   const elsewhere = useOtherWorkspaceName(request.workspaceId);
   const now = Date.now();
-  const who = request.emails.join(', ');
+  const who = whoSigns(request);
 
   function latestNews(): string {
     const all = signers.length;
@@ -39,7 +45,7 @@ export function SignatureRow({ request, namesSigners }: Props): ReactNode {
 
   const subtitle = isPending(standingAt(request, now))
     ? joinFacts(latestNews(), t('daysLeft', { count: daysLeft(request.expiresAt, now) }))
-    : joinFacts(who, formatDate(request.signedAt ?? request.createdAt));
+    : joinFacts(who, formatDate(dateOf(request)));
 
   return (
     <Row

@@ -1,9 +1,11 @@
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupCell } from '../../components/content/Card';
+import { Group, GroupCell } from '../../components/content/Card';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
+import { SettingRow } from '../../components/rows/SettingRow';
+import { Stack } from '../../components/Stack';
 import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -34,13 +36,29 @@ export function SignaturesList(): ReactNode {
     <EmptyState icon="lock-closed-outline" title={t('viewer')} message={t('viewerDetail')} />
   );
 
+  const header = (
+    <Stack gap="xl">
+      {create && (
+        <Group>
+          <SettingRow
+            icon="create-outline"
+            label={t('inPerson')}
+            hint={t('inPersonHint')}
+            onPress={() => navigation.navigate('InPerson')}
+          />
+        </Group>
+      )}
+      <DraftsAndTemplates aboveRequests={requests.length > 0} />
+    </Stack>
+  );
+
   return (
     <ClientsFrame segment="signatures" create={requests.length > 0 ? create : undefined}>
       <ScreenList
         data={requests}
         keyExtractor={({ id }) => id}
         onRefresh={query.refetch}
-        ListHeaderComponent={<DraftsAndTemplates aboveRequests={requests.length > 0} />}
+        ListHeaderComponent={header}
         ListEmptyComponent={query.data ? empty : <Pending query={query} />}
         renderItem={({ item, index }) => (
           <GroupCell index={index} count={requests.length}>

@@ -7,12 +7,11 @@ import {
   signatureRequestRow,
 } from '@glassine/core/api/contracts/signatures';
 import { DAY } from '@glassine/core/clock';
-import { countersign, loadHand } from '@glassine/core/signatures/countersign';
+import { countersign, loadAnswersSoFar, loadHand } from '@glassine/core/signatures/countersign';
 import { startFrom } from '@glassine/core/signatures/draft';
 import { readDocument, storeDocument } from '@glassine/core/signatures/documents';
 import { openRequest } from '@glassine/core/signatures/requests';
 import { sendRequest } from '@glassine/core/signatures/sendRequest';
-import { layoutOf } from '@glassine/core/signatures/templates';
 import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_WORKSPACE_ID as workspaceId } from '../../../../dev/testing/libraryItems';
@@ -217,13 +216,11 @@ describe('a request’s screen', () => {
       required: true,
     };
     gives(loadHand, { name: { text: 'Mara Lindqvist' }, signature: ink, initials: ink });
-    gives(layoutOf, {
-      ...layout,
-      fields: [
-        { ...place, id: 'line', kind: 'signature' },
-        { ...place, id: 'fee', kind: 'text', label: 'Fee' },
-      ],
-    });
+    const fields = [
+      { ...place, id: 'line', kind: 'signature' },
+      { ...place, id: 'fee', kind: 'text', label: 'Fee' },
+    ];
+    gives(loadAnswersSoFar, { terms: { fields, signers: [{ seat: 0 }] }, signed: [] });
     await showRequest({ signers: [signerWith(), signerWith({ seat: SENDER_SEAT, linkId: null })] });
 
     await press('Countersign');

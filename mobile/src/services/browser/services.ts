@@ -12,15 +12,16 @@ import { viewerServices } from './viewer/services';
 
 export function browserServices(serverUrl: string): Services {
   const general = generalServices(serverUrl);
+  const pictures = previewsServices(general);
   return {
     ...general,
     ...accountsServices(general),
     ...libraryServices(),
     ...uploadsServices(general),
-    ...previewsServices(general),
+    ...pictures,
     ...downloadsServices(general),
     ...viewerServices(general),
-    ...signaturesServices(general),
+    ...signaturesServices(pictures.previews),
     ...notificationsServices(general),
     ...planServices(general),
   };

@@ -3,6 +3,7 @@ import type { Bytes } from '@glassine/core/bytes';
 import { SECOND } from '@glassine/core/clock';
 import { readDocument } from '@glassine/core/signatures/documents';
 import type { DraftDocument } from '@glassine/core/signatures/draft';
+import { readKeptDocument } from '@glassine/core/signatures/inPerson/tasks';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { readSignedPdf } from '@glassine/core/signatures/settle';
 import {
@@ -11,7 +12,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useAccount } from '../accounts/useAccount';
+import { useAccount, useOpenAccount } from '../accounts/useAccount';
 
 /** A file never changes, and may be large, so it is fetched once and let go soon after. */
 const pdfQuery = (fileId: string | undefined): UseQueryOptions<Bytes> => ({
@@ -36,13 +37,13 @@ export const useLatestPdf = (request: SignatureRequest): UseQueryResult<Bytes> =
   useQuery(latestPdfQuery(useAccount(), request));
 
 export function useDraftPdf(
-  document: DraftDocument,
+  document: DraftDocument | undefined,
 ): Pick<UseQueryResult<Bytes>, 'data' | 'error' | 'refetch'> {
-  const account = useAccount();
-  const stored = 'fileId' in document ? document : undefined;
+  const { account, vault } = useOpenAccount();
+  const stored = document && 'fileId' in document ? document : undefined;
   const { data, error, refetch } = useQuery({
     ...pdfQuery(stored?.fileId),
-    queryFn: stored ? () => readDocument(account, stored) : skipToken,
+    queryFn: stored ? () => readKeptDocument(account, vault, stored) : skipToken,
   });
-  return { data: 'bytes' in document ? document.bytes : data, error, refetch };
+  return { data: document && 'bytes' in document ? document.bytes : data, error, refetch };
 }

@@ -5,6 +5,9 @@ export const pdf = {
   unreadablePage: 'This page can’t be shown.',
   page: (number: number) => `Page ${number}`,
   position: (number: number, count: number) => `${number} of ${count}`,
+  box: (ticked: boolean, label?: string) =>
+    `${label || 'Checkbox'}: ${ticked ? 'ticked' : 'not ticked'}`,
+  signedBy: (name: string) => `Signed by ${name}`,
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
 };

@@ -1,8 +1,13 @@
 import { capitalised } from '../capitalised';
-import { counted, formatDate, formatDateTime } from '../format';
+import { counted, formatDate } from '../format';
+
+/** "4 January 2027 at 14:05:09 GMT+1". Whoever checks a PDF may be far from where it was signed. */
+const formatZonedTime = (time: number): string =>
+  new Date(time).toLocaleString('en-GB', { dateStyle: 'long', timeStyle: 'long' });
 
 export const signatures = {
   from: (sender: string, expiresAt: number) => `From ${sender} · sign by ${formatDate(expiresAt)}`,
+  signingAs: (role: string) => `Signing as ${role}`,
   downloadOriginal: 'Download the original',
   downloadSigned: 'Download signed copy',
   saved: (name: string) => `Saved ${name}`,
@@ -24,6 +29,7 @@ export const signatures = {
     read: 'Read the document, then sign it.',
     left: (count: number) => `${counted(count, 'field')} to fill in`,
     ready: 'Ready to sign',
+    awaitsTurn: 'Someone else signs first. We’ll email you when it’s your turn.',
     start: 'Start',
     next: 'Next field',
     fill: {
@@ -49,6 +55,7 @@ export const signatures = {
   },
   answers: {
     title: 'Your answers',
+    from: (name = 'the sender') => `Filled in by ${name}`,
     unlabelled: (kind: string, number: number, page: number) => `${kind} ${number} on page ${page}`,
     states: { ticked: 'Ticked', unticked: 'Not ticked', signed: 'Signed', empty: 'Left empty' },
   },
@@ -61,12 +68,14 @@ export const signatures = {
     consentNeeded: 'Tick the box to agree to sign electronically.',
     recorded:
       'Your email address, IP address, browser and the time go on the certificate that everyone who signs receives.',
+    recordedInPerson: 'The time, and any address or photo that you gave, go on the certificate.',
     submit: 'Sign document',
   },
   decline: {
     title: 'Decline to sign?',
     body: (sender: string) =>
       `This ends the request for everyone, and ${sender} is told. It can’t be undone.`,
+    inPerson: 'This copy is thrown away, with everything that was filled in.',
     reason: 'Reason (optional)',
     reasonHint: 'Encrypted, like the document.',
     submit: 'Decline to sign',
@@ -75,6 +84,11 @@ export const signatures = {
     title: 'You are previewing',
     body: 'This browser is known as the sender’s, so nothing here is recorded. If the signer is using it, they can carry on.',
     carryOn: 'Carry on as the signer',
+  },
+  overtaken: {
+    title: 'Someone else has just signed',
+    body: 'Their answers are now on the page. Yours are kept, and you haven’t signed yet.',
+    carryOn: 'Read their answers',
   },
   outcome: {
     signed: {
@@ -130,6 +144,14 @@ export const signatures = {
       title: 'This is the signed document',
       body: 'Nothing in it has changed since it was signed.',
     },
+    genuineInPerson: {
+      title: 'This is the document that was received',
+      body: 'It was signed in person on the sender’s device. This server vouches only for what it received, and when. It did not see the signing or verify who signed.',
+    },
+    provisional: {
+      title: 'This is a provisional copy',
+      body: 'It has no receipt, so nothing in it can be vouched for. Ask the sender for the final copy.',
+    },
     altered: {
       title: 'This PDF has been changed',
       body: 'The signatures inside it are real, but it is not the file that was signed. Don’t rely on its pages.',
@@ -154,7 +176,14 @@ export const signatures = {
     },
     signers: 'Signers',
     sentBy: (email: string) => `Sent by ${email}`,
-    signedAt: (time: number) => `Signed ${formatDateTime(time)}`,
+    signedAt: (time: number) => `Signed ${formatZonedTime(time)}`,
+    inPerson: {
+      sender: (email: string) => `Signed in person on the device of ${email}`,
+      guardian: (minor: string) => `Parent or guardian of ${minor}`,
+      address: (email?: string) => (email ? `${email} (not verified)` : 'No address given'),
+      signedAt: (time: number) => `Signed ${formatZonedTime(time)}, as the device reported it`,
+      receivedAt: (time: number) => `Received by this server ${formatZonedTime(time)}`,
+    },
     signatureOf: (name: string) => `Signature of ${name}`,
   },
 };

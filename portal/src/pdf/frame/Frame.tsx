@@ -1,6 +1,6 @@
 import type { Bytes } from '@glassine/core/bytes';
 import type { Spot } from '@glassine/core/signatures/formats/fields';
-import type { FrameView } from '@glassine/core/signatures/frameMessages';
+import type { FrameView, SigningView } from '@glassine/core/signatures/frameMessages';
 import type { JSX } from 'preact';
 import { PdfPages } from '../PdfPages';
 import { Cover } from './Cover';
@@ -10,7 +10,13 @@ import { PlacedFields } from './PlacedFields';
 
 const tellSpot = (spot: Spot): void => tellHost({ type: 'looking', spot });
 
-export function Frame({ bytes, view }: { bytes: Bytes | undefined; view: FrameView }): JSX.Element {
+export function Frame({
+  bytes,
+  view,
+}: {
+  bytes: Bytes | undefined;
+  view: Exclude<FrameView, SigningView>;
+}): JSX.Element {
   if (view.mode === 'cover') return <Cover bytes={bytes} />;
   const { label, insets = { top: 0, bottom: 0 }, marks, editable, selectedId } = view;
   return (
@@ -21,6 +27,8 @@ export function Frame({ bytes, view }: { bytes: Bytes | undefined; view: FrameVi
       <PdfPages
         bytes={bytes}
         label={label}
+        answers={view.answers}
+        replacing={view.replacing}
         onLook={editable ? tellSpot : undefined}
         overlay={(page, pageSize) =>
           editable && marks ? (

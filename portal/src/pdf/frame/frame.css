@@ -1,7 +1,7 @@
 body {
   margin: 0;
   overflow: hidden;
-  font-family: system-ui, sans-serif;
+  font-family: var(--body-face, system-ui, sans-serif);
   -webkit-tap-highlight-color: transparent;
 }
 

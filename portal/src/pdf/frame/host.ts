@@ -13,9 +13,10 @@ export function tellHost(message: FromFrame): void {
 }
 
 /** On a phone the page is its own parent, and the app posts from inside it. */
-export function listenToHost(handle: (message: ToFrame) => void): void {
-  window.addEventListener('message', ({ source, origin, data }: MessageEvent<string>) => {
+export function listenToHost(handle: (message: ToFrame) => void): () => void {
+  function listen({ source, origin, data }: MessageEvent<string>): void {
     if (source === window.parent && origin === window.origin) handle(JSON.parse(data) as ToFrame);
-  });
-  tellHost({ type: 'ready' });
+  }
+  window.addEventListener('message', listen);
+  return () => window.removeEventListener('message', listen);
 }

@@ -16,10 +16,15 @@ function takePiece({ offset, total, bytes: text }: Extract<ToFrame, { type: 'pie
   bytes = offset + piece.length === total ? arriving : undefined;
 }
 
+/** A frame keeps to one mode, and loads only that. One that only does lettering never loads pdf.js. */
 async function show(): Promise<void> {
-  // A frame that only does lettering never loads pdf.js.
-  const { Frame } = await import('./Frame');
-  if (view) render(<Frame bytes={bytes} view={view} />, document.body);
+  if (view?.mode === 'signing') {
+    const { InPersonDesk } = await import('./InPersonDesk');
+    render(<InPersonDesk key={view.turn} bytes={bytes} view={view} />, document.body);
+  } else if (view) {
+    const { Frame } = await import('./Frame');
+    render(<Frame bytes={bytes} view={view} />, document.body);
+  }
 }
 
 listenToHost((message) => {
@@ -30,6 +35,7 @@ listenToHost((message) => {
     return;
   }
   if (message.type === 'piece') takePiece(message);
-  else view = message.view;
+  else if (message.type === 'view') view = message.view;
   void show();
 });
+tellHost({ type: 'ready' });

@@ -48,6 +48,9 @@ export const signatureRequests = pgTable(
     signedAt: instant(),
     cancelledAt: instant(),
     invalidAt: instant(),
+    inOrder: boolean().notNull().default(false),
+    /** A folder or a gallery. It is no reference, since a release may arrive after that has gone. */
+    attachedTo: uuid(),
   },
   (table) => [
     index().on(table.workspaceId, table.createdAt, table.id),
@@ -68,6 +71,7 @@ export const signers = pgTable(
       .notNull()
       .references(() => signatureRequests.id, { onDelete: 'cascade' }),
     seat: integer().notNull(),
+    /** Empty for someone who signed in person. */
     email: text().notNull(),
     linkId: uuid()
       .unique('signers_link')
@@ -112,6 +116,7 @@ export const signatureTemplates = pgTable(
       .references(() => files.id, { onDelete: 'cascade' }),
     layoutEnc: bytea().notNull(),
     keyVersion: integer().notNull(),
+    revision: uuid(),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.workspaceId), index().on(table.createdBy), index().on(table.fileId)],

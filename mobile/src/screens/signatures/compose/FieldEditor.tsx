@@ -4,10 +4,11 @@ import {
   placeField,
   type Field,
   type FieldKind,
+  type PrefillFormat,
   type Spot,
 } from '@glassine/core/signatures/formats/fields';
 import type { FromFrame } from '@glassine/core/signatures/frameMessages';
-import { MAX_FIELDS, SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
+import { MAX_FIELDS, PREFILL_SEAT, SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -22,7 +23,7 @@ import { PdfStage } from '../pdf/PdfStage';
 import { PdfView } from '../pdf/PdfView';
 import { useFieldMarks } from '../pdf/useFieldMarks';
 import { FieldPalette } from './FieldPalette';
-import { FieldSettings } from './FieldSettings';
+import { askForLabel, FieldSettings } from './FieldSettings';
 
 interface Props {
   document: DraftDocument;
@@ -41,18 +42,29 @@ export function FieldEditor({ document, details, fields, onChange, onDone }: Pro
   const [seat, setSeat] = useState(0);
   const [selectedId, select] = useState<string | null>(null);
 
-  const { nameOf, markOf } = useFieldMarks(details.signers.map(({ email }) => email));
-  const seats = [...details.signers.keys(), ...(details.countersign ? [SENDER_SEAT] : [])].map(
-    (value) => ({ value, label: nameOf(value) }),
+  const { nameOf, markOf } = useFieldMarks(
+    details.signers.map(({ email }) => email),
+    details.signers.map(({ role }) => role),
   );
+  const seats = [
+    ...details.signers.keys(),
+    ...(details.countersign ? [SENDER_SEAT] : []),
+    PREFILL_SEAT,
+  ].map((value) => ({ value, label: nameOf(value) }));
   const replace = (field: Field): void =>
     onChange(fields.map((each) => (each.id === field.id ? field : each)));
   const remove = (id: string): void => onChange(fields.filter((field) => field.id !== id));
 
-  function add(kind: FieldKind): void {
+  async function add(kind: FieldKind, format?: PrefillFormat): Promise<void> {
     if (fields.length >= MAX_FIELDS) return toast.error(t('fields.full', { count: MAX_FIELDS }));
     if (!middle.current) return;
-    const field = placeField({ id: newId(primitives), kind, seat }, middle.current, fields);
+    const label = format && (await askForLabel({ seat }));
+    if (label === null) return;
+    const field = {
+      ...placeField({ id: newId(primitives), kind, seat }, middle.current, fields),
+      format,
+      label,
+    };
     onChange([...fields, field]);
     select(field.id);
   }
@@ -79,24 +91,30 @@ export function FieldEditor({ document, details, fields, onChange, onDone }: Pro
       onBack={onDone}
       actions={<Button small label={t('common:done')} onPress={onDone} />}
       toolbar={
-        seats.length > 1 && (
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.seats}
-          >
-            <Chips label={t('fields.whose')} options={seats} value={seat} onChange={chooseSeat} />
-          </ScrollView>
-        )
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.seats}
+        >
+          <Chips label={t('fields.whose')} options={seats} value={seat} onChange={chooseSeat} />
+        </ScrollView>
       }
       footer={
         <>
           <FieldSettings
             field={fields.find(({ id }) => id === selectedId)}
-            onChange={replace}
+            seats={seats}
+            onChange={(field) => {
+              replace(field);
+              setSeat(field.seat);
+            }}
             onRemove={remove}
           />
-          <FieldPalette disabled={!isShown} onAdd={add} />
+          <FieldPalette
+            disabled={!isShown}
+            isPrefill={seat === PREFILL_SEAT}
+            onAdd={(...what) => void add(...what)}
+          />
         </>
       }
     >
@@ -108,6 +126,7 @@ export function FieldEditor({ document, details, fields, onChange, onDone }: Pro
             mode: 'pages',
             label: document.name,
             marks: fields.map(markOf),
+            replacing: fields,
             editable: true,
             selectedId,
           }}

@@ -1,4 +1,9 @@
-import { FIELD_KINDS, type FieldKind } from '@glassine/core/signatures/formats/fields';
+import {
+  FIELD_KINDS,
+  PREFILL_FORMATS,
+  type FieldKind,
+  type PrefillFormat,
+} from '@glassine/core/signatures/formats/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,38 +13,51 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { size, space } from '../../../theme';
 
-const ICONS: Record<FieldKind, IconName> = {
+const ICONS: Record<FieldKind | PrefillFormat, IconName> = {
   signature: 'create-outline',
   initials: 'pencil-outline',
   name: 'person-outline',
   date: 'calendar-outline',
   text: 'text-outline',
   checkbox: 'checkbox-outline',
+  amount: 'cash-outline',
 };
 
-export function FieldPalette({
-  disabled,
-  onAdd,
-}: {
+interface Props {
   disabled: boolean;
-  onAdd(kind: FieldKind): void;
-}): ReactNode {
+  /** Offers what the sender can fill in, rather than a signer. */
+  isPrefill: boolean;
+  onAdd(kind: FieldKind, format?: PrefillFormat): void;
+}
+
+export function FieldPalette({ disabled, isPrefill, onAdd }: Props): ReactNode {
   const { t } = useTranslation('signatures');
+  const choices = isPrefill
+    ? PREFILL_FORMATS.map((format) => ({
+        icon: ICONS[format],
+        name: t(`prefill.formats.${format}`),
+        add: () => onAdd('text', format),
+      }))
+    : FIELD_KINDS.map((kind) => ({
+        icon: ICONS[kind],
+        name: t(`kinds.${kind}`),
+        add: () => onAdd(kind),
+      }));
   return (
     <Group style={styles.palette}>
-      {FIELD_KINDS.map((kind) => (
+      {choices.map(({ icon, name, add }) => (
         <Touchable
-          key={kind}
-          aria-label={t('fields.add', { kind: t(`kinds.${kind}`) })}
+          key={name}
+          aria-label={t('fields.add', { kind: name })}
           feedback="tint"
           haptic="light"
           disabled={disabled}
-          onPress={() => onAdd(kind)}
+          onPress={add}
           style={styles.kind}
         >
-          <Icon name={ICONS[kind]} color="accent" />
+          <Icon name={icon} color="accent" />
           <Text variant="tab" maxFontSizeMultiplier={1.3}>
-            {t(`kinds.${kind}`)}
+            {name}
           </Text>
         </Touchable>
       ))}

@@ -1,61 +1,93 @@
-import type { RequestFormValues } from '@glassine/core/signatures/draft';
+import { withoutSeat, withSeatsSwapped } from '@glassine/core/signatures/draft';
 import { MAX_SIGNERS } from '@glassine/core/rules/signatureLimits';
 import type { ReactNode } from 'react';
-import { useFieldArray, type Control } from 'react-hook-form';
+import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/controls/IconButton';
 import { TextButton } from '../../../components/controls/TextButton';
 import { FieldNote } from '../../../components/form/Field';
 import { FormTextField } from '../../../components/form/TextField';
 import { Stack } from '../../../components/Stack';
+import type { LayoutEditor } from './useLayoutEditor';
 
 interface Props {
-  control: Control<RequestFormValues>;
-  onRemove(seat: number): void;
+  editor: LayoutEditor;
+  /** A template has roles and no addresses. */
+  asks: ('email' | 'role')[];
 }
 
-export function SignerFields({ control, onRemove }: Props): ReactNode {
+const ADDRESS = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } as const;
+
+export function SignerFields({ editor, asks }: Props): ReactNode {
   const { t } = useTranslation('signatures', { keyPrefix: 'form' });
-  const { fields: signers, append, remove } = useFieldArray({ control, name: 'signers' });
+  const {
+    form: { control },
+    values,
+    placed,
+    setPlaced,
+  } = editor;
+  const { fields: signers, append, remove, swap } = useFieldArray({ control, name: 'signers' });
   const isAlone = signers.length === 1;
 
   function removeSigner(seat: number): void {
     remove(seat);
-    onRemove(seat);
+    setPlaced(withoutSeat(placed, seat));
   }
+
+  function moveUp(seat: number): void {
+    swap(seat, seat - 1);
+    setPlaced(withSeatsSwapped(placed, seat, seat - 1));
+  }
+
+  function labelOf(asked: 'email' | 'role', seat: number): string {
+    const role = values.signers[seat]?.role?.trim();
+    if (asked === 'email' && role && !asks.includes('role')) return t('emailOfRole', { role });
+    return isAlone ? t(asked) : t(`${asked}Of`, { number: seat + 1 });
+  }
+
+  const controlsOf = (seat: number): ReactNode => (
+    <>
+      {values.inOrder && seat > 0 && (
+        <IconButton
+          icon="arrow-up"
+          label={t('moveUp', { number: seat + 1 })}
+          onPress={() => moveUp(seat)}
+        />
+      )}
+      <IconButton
+        icon="close"
+        label={t('removeSigner', { number: seat + 1 })}
+        onPress={() => removeSigner(seat)}
+      />
+    </>
+  );
 
   return (
     <Stack>
-      <Stack>
-        {signers.map(({ id }, seat) => (
+      {signers.flatMap(({ id }, seat) =>
+        asks.map((asked, place) => (
           <FormTextField
-            key={id}
+            key={id + asked}
             control={control}
-            name={`signers.${seat}.email`}
-            label={isAlone ? t('email') : t('emailOf', { number: seat + 1 })}
-            placeholder={t('emailExample')}
-            inputMode="email"
-            autoCapitalize="none"
+            name={`signers.${seat}.${asked}`}
+            label={labelOf(asked, seat)}
+            placeholder={t(`${asked}Example`)}
             autoComplete="off"
-            autoCorrect={false}
-            trailing={
-              !isAlone && (
-                <IconButton
-                  icon="close"
-                  label={t('removeSigner', { number: seat + 1 })}
-                  onPress={() => removeSigner(seat)}
-                />
-              )
-            }
+            {...(asked === 'email' && ADDRESS)}
+            trailing={!isAlone && place === 0 && controlsOf(seat)}
           />
-        ))}
-      </Stack>
+        )),
+      )}
       <Stack row>
         <Stack grow>
-          <FieldNote hint={t('emailHint')} />
+          <FieldNote hint={t(asks.includes('email') ? 'emailHint' : 'roleHint')} />
         </Stack>
         {signers.length < MAX_SIGNERS && (
-          <TextButton small label={t('addSigner')} onPress={() => append({ email: '' })} />
+          <TextButton
+            small
+            label={t('addSigner')}
+            onPress={() => append({ email: '', role: '' })}
+          />
         )}
       </Stack>
     </Stack>

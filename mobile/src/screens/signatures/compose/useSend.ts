@@ -1,12 +1,14 @@
 import type { FormSeed } from '@glassine/core/crypto/formSeed';
 import { storeDocument } from '@glassine/core/signatures/documents';
-import type { Draft, DraftDocument } from '@glassine/core/signatures/draft';
+import { layoutFrom, type Draft, type DraftDocument } from '@glassine/core/signatures/draft';
 import { sendRequest, type SentRequest } from '@glassine/core/signatures/sendRequest';
 import { saveTemplate } from '@glassine/core/signatures/templates';
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';
 import { useSubmit, type Submission } from '../../../components/form/useSubmit';
+import { confirm } from '../../../components/sheet/ask';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/useServices';
 import { useAccount } from '../../../state/accounts/useAccount';
@@ -30,6 +32,7 @@ interface Sender {
 }
 
 export function useSend(workspaceId: string, savedSeed?: FormSeed): Sender {
+  const { t } = useTranslation('signatures', { keyPrefix: 'mail' });
   const account = useAccount();
   const { composeMail, haptic } = useServices();
   const navigation = useAppNavigation();
@@ -39,18 +42,20 @@ export function useSend(workspaceId: string, savedSeed?: FormSeed): Sender {
   const { letter, workshop } = useLetterer();
   const [isSent, setSent] = useState(false);
 
-  /** A browser opens one composer at a time, so other signers are mailed from the next screen. */
-  async function mailFirstSigner(
-    { title, signers: [first] }: Order,
-    { id, urls: [url] }: SentRequest,
-  ): Promise<void> {
-    if (!first || !url) return;
-    const mail = {
-      to: [first.email],
-      subject: invitation.subject(title),
-      body: invitation.message(title, url),
-    };
-    if (await composeMail(mail)) await invitation.handedOver(id, 0);
+  /** A browser opens a composer only for a press, so each signer after the first takes a question. */
+  async function mailSigners({ title, signers }: Order, { id, urls }: SentRequest): Promise<void> {
+    for (const [seat, { email }] of signers.entries()) {
+      const question = {
+        title: t('nextTitle'),
+        message: t('nextMessage', { email }),
+        confirmLabel: t('next'),
+        cancelLabel: t('later'),
+      };
+      if (seat > 0 && !(await confirm(question))) return;
+      const body = invitation.message(title, urls[seat] ?? '');
+      if (!(await composeMail({ to: [email], subject: invitation.subject(title), body }))) return;
+      await invitation.handedOver(id, seat);
+    }
   }
 
   async function send(order: Order, seed: FormSeed): Promise<string> {
@@ -60,10 +65,12 @@ export function useSend(workspaceId: string, savedSeed?: FormSeed): Sender {
     setSent(true);
     haptic('success');
     // The request exists by now, and both of these can be done again from its screen.
-    const layout = { ...order, document, signerCount: order.signers.length };
-    if (order.byMail) await mailFirstSigner(order, sent).catch(toast.error);
-    if (order.templateName)
-      await saveTemplate(account, workspace, layout, order.templateName, seed).catch(toast.error);
+    const layout = layoutFrom({ ...order, document });
+    await Promise.all([
+      order.byMail && mailSigners(order, sent).catch(toast.error),
+      order.templateName &&
+        saveTemplate(account, workspace, layout, order.templateName, seed).catch(toast.error),
+    ]);
     void refresh();
     return sent.id;
   }

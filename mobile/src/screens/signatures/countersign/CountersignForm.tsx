@@ -1,6 +1,7 @@
-import { countersign } from '@glassine/core/signatures/countersign';
+import { countersign, type AnswersSoFar } from '@glassine/core/signatures/countersign';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import {
+  initialEntries,
   listAnswers,
   missingFields,
   withTick,
@@ -9,10 +10,15 @@ import {
   type ListedAnswer,
 } from '@glassine/core/signatures/formats/answers';
 import { utcOffsetAt } from '@glassine/core/signatures/dates';
-import type { Field } from '@glassine/core/signatures/formats/fields';
+import { fieldsOfSeat, type Field } from '@glassine/core/signatures/formats/fields';
+import {
+  listEarlier,
+  placeAnswers,
+  seatsSeen,
+} from '@glassine/core/signatures/formats/placedAnswers';
 import type { Hand } from '@glassine/core/signatures/handwriting/hand';
 import { toSvgPath } from '@glassine/core/signatures/handwriting/ink';
-import { MAX_TEXT_LENGTH } from '@glassine/core/rules/signatureLimits';
+import { MAX_TEXT_LENGTH, SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,8 +42,7 @@ const SAMPLE_HEIGHT = 72;
 interface Props {
   request: SignatureRequest;
   hand: Hand;
-  /** The sender's own. */
-  fields: Field[];
+  soFar: AnswersSoFar;
   /** Undefined until something is filled in. */
   entries: Entries | undefined;
   onEntries(entries: Entries): void;
@@ -46,22 +51,21 @@ interface Props {
 }
 
 /** The saved signature and initials go wherever they were asked for. */
-const signedEverywhere = (fields: Field[]): Entries => ({
-  ticked: fields
-    .filter(({ kind }) => kind === 'signature' || kind === 'initials')
-    .map(({ id }) => id),
-  texts: {},
-});
+function signedEverywhere(fields: Field[]): Entries {
+  const { ticked, texts } = initialEntries(fields);
+  const signed = fields.filter(({ kind }) => kind === 'signature' || kind === 'initials');
+  return { ticked: [...ticked, ...signed.map(({ id }) => id)], texts };
+}
 
 type NamedAnswer = ListedAnswer & { label: string };
 
-function AnswerList({ answers }: { answers: NamedAnswer[] }): ReactNode {
+function AnswerList({ title, answers }: { title: string; answers: NamedAnswer[] }): ReactNode {
   const { t } = useTranslation('signatures', { keyPrefix: 'answers' });
   return (
     <Card>
-      <Stack gap="sm" role="region" aria-label={t('title')}>
+      <Stack gap="sm" role="region" aria-label={title}>
         <Text variant="label" color="faint">
-          {t('title')}
+          {title}
         </Text>
         {answers.map(({ field, label, state, text }) => (
           <Text key={field.id} color="muted">
@@ -76,8 +80,8 @@ function AnswerList({ answers }: { answers: NamedAnswer[] }): ReactNode {
 export function CountersignForm({
   request,
   hand,
-  fields,
-  entries = signedEverywhere(fields),
+  soFar: { terms, signed },
+  entries: given,
   onEntries,
   onChangeHand,
   onSigned,
@@ -88,24 +92,33 @@ export function CountersignForm({
   const { letter, workshop } = useLetterer();
   const [consents, setConsents] = useState(false);
   const [hasTried, setTried] = useState(false);
+  const fields = fieldsOfSeat(terms.fields, SENDER_SEAT);
+  const entries = given ?? signedEverywhere(fields);
   const missing = missingFields(fields, entries);
-  const answers = listAnswers(fields, entries).map((answer): NamedAnswer => {
+  const answers = listAnswers(fields, entries).map(named);
+
+  function named(answer: ListedAnswer): NamedAnswer {
     const { label, kind, page } = answer.field;
     const place = { kind: t(`kinds.${kind}`), number: answer.number, page: page + 1 };
     return { ...answer, label: label || t('answers.unlabelled', place) };
-  });
+  }
 
   const signing = useMutation({
     async mutationFn() {
       const texts = await writeTexts(letter, fields, entries);
       const utcOffsetMinutes = utcOffsetAt(Date.now());
-      await countersign(account, request, {
-        ...hand,
-        ...entries,
-        texts,
-        utcOffsetMinutes,
-        consent: true,
-      });
+      await countersign(
+        account,
+        request,
+        {
+          ...hand,
+          ...entries,
+          texts,
+          utcOffsetMinutes,
+          consent: true,
+        },
+        seatsSeen(terms, signed),
+      );
     },
     onSuccess: onSigned,
     onSettled: useRefreshRows(),
@@ -139,7 +152,9 @@ export function CountersignForm({
           <Checkbox
             label={label}
             value={entries.ticked.includes(id)}
-            onChange={(on) => onEntries({ ...entries, ticked: withTick(entries.ticked, id, on) })}
+            onChange={(on) =>
+              onEntries({ ...entries, ticked: withTick(entries.ticked, field, on, fields) })
+            }
           />
           <FieldNote error={error} />
         </Stack>
@@ -150,6 +165,16 @@ export function CountersignForm({
   const { signature } = hand;
   return (
     <>
+      {listEarlier(placeAnswers(terms, signed)).map(
+        ({ seat, by, listed }) =>
+          by && (
+            <AnswerList
+              key={seat}
+              title={t('answers.from', { name: by })}
+              answers={listed.map(named)}
+            />
+          ),
+      )}
       <Card>
         <Stack row>
           <Stack grow role="img" aria-label={t('countersign.yours')}>
@@ -166,7 +191,7 @@ export function CountersignForm({
         </Stack>
       </Card>
       {answers.map(question)}
-      {answers.length > 0 && <AnswerList answers={answers} />}
+      {answers.length > 0 && <AnswerList title={t('answers.title')} answers={answers} />}
       <Checkbox label={t('countersign.consent')} value={consents} onChange={setConsents} />
       <FieldNote error={signing.error ? errorMessage(signing.error) : undefined} />
       <Button

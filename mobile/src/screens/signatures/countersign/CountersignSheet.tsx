@@ -1,15 +1,22 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import type { Entries } from '@glassine/core/signatures/formats/answers';
-import { fieldsOfSeat } from '@glassine/core/signatures/formats/fields';
 import type { Point } from '@glassine/core/signatures/handwriting/ink';
 import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
-import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pending } from '../../../components/feedback/Pending';
+import { toast } from '../../../components/feedback/toast';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useUnsavedWork } from '../../../navigation/unsavedWork';
 import { useSavedHand } from '../../../state/signatures/savedHand';
-import { useLayout } from '../../../state/signatures/templates';
+import { useAnswersSoFar } from '../../../state/signatures/checks';
 import { CountersignForm } from './CountersignForm';
 import { HandForm } from './HandForm';
 
@@ -27,7 +34,7 @@ interface StepsProps extends Props {
 
 function Steps({ request, onClose, strokes, onStrokes, ...filled }: StepsProps): ReactNode {
   const saved = useSavedHand();
-  const layout = useLayout(request);
+  const soFar = useAnswersSoFar(request);
   const [isChanging, setChanging] = useState(false);
 
   function showForm(): void {
@@ -36,7 +43,7 @@ function Steps({ request, onClose, strokes, onStrokes, ...filled }: StepsProps):
   }
 
   if (saved.data === undefined) return <Pending query={saved} />;
-  if (!layout.data) return <Pending query={layout} />;
+  if (!soFar.data) return <Pending query={soFar} />;
   if (!saved.data || isChanging)
     return (
       <HandForm
@@ -50,7 +57,7 @@ function Steps({ request, onClose, strokes, onStrokes, ...filled }: StepsProps):
     <CountersignForm
       request={request}
       hand={saved.data}
-      fields={fieldsOfSeat(layout.data.fields, SENDER_SEAT)}
+      soFar={soFar.data}
       {...filled}
       onChangeHand={() => setChanging(true)}
       onSigned={onClose}
@@ -64,6 +71,17 @@ export function CountersignSheet({ visible, ...props }: Props & { visible: boole
   const [entries, setEntries] = useState<Entries>();
   const [strokes, setStrokes] = useState<Point[][]>([]);
   useUnsavedWork(entries !== undefined || strokes.length > 0);
+
+  // The sheet would cover answers that arrive while it is open.
+  const others = props.request.signers.filter(
+    ({ seat, status }) => seat !== SENDER_SEAT && status === 'signed',
+  ).length;
+  const makeWay = useEffectEvent(() => {
+    if (!visible) return;
+    props.onClose();
+    toast.info(t('countersign.overtaken'));
+  });
+  useEffect(() => makeWay(), [others]);
 
   function finish(): void {
     setEntries(undefined);

@@ -60,7 +60,7 @@ export function CheckResult({ request }: { request: SignatureRequest }): ReactNo
         <Row
           chevron
           icon="shield-checkmark-outline"
-          title={t('check.passed')}
+          title={t(request.inPerson ? 'check.passedInPerson' : 'check.passed')}
           subtitle={t(`check.${device}`)}
           onPress={() => setExplaining(true)}
         />
@@ -73,6 +73,7 @@ export function CheckResult({ request }: { request: SignatureRequest }): ReactNo
       )}
       <CheckSheet
         fileHash={request.document.fileHash}
+        isInPerson={request.inPerson !== undefined}
         visible={isExplaining}
         onClose={() => setExplaining(false)}
       />

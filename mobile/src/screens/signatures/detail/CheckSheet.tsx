@@ -9,17 +9,17 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../services/useServices';
 
-const CHECKS = ['document', 'answers', 'addresses'] as const;
-
 interface Props {
   fileHash: string;
+  isInPerson: boolean;
   visible: boolean;
   onClose(): void;
 }
 
-export function CheckSheet({ fileHash, visible, onClose }: Props): ReactNode {
+export function CheckSheet({ fileHash, isInPerson, visible, onClose }: Props): ReactNode {
   const { t } = useTranslation('signatures', { keyPrefix: 'check' });
   const { openUrl, serverUrl } = useServices();
+  const checks = ['document', 'answers', isInPerson ? 'inPerson' : 'addresses'] as const;
   const footer = (
     <>
       <Text variant="detail" color="faint" align="center">
@@ -35,7 +35,7 @@ export function CheckSheet({ fileHash, visible, onClose }: Props): ReactNode {
   return (
     <Sheet visible={visible} onClose={onClose} title={t('sheet')} footer={footer}>
       <Group>
-        {CHECKS.map((check) => (
+        {checks.map((check) => (
           <Row key={check} icon="checkmark" tone="success" title={t(check)}>
             <Text variant="detail" color="faint">
               {t(`${check}Detail`)}

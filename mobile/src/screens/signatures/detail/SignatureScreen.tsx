@@ -4,6 +4,7 @@ import { daysLeft, isPending, standingAt } from '@glassine/core/rules/signatureS
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Group } from '../../../components/content/Card';
 import { Button } from '../../../components/controls/Button';
 import { MenuButton } from '../../../components/controls/Menu';
 import { Page } from '../../../components/screen/Page';
@@ -17,11 +18,13 @@ import { useReadActivity } from '../../../state/activity/useReadActivity';
 import { useSignedName } from '../../../state/signatures/checks';
 import { useLatestPdf } from '../../../state/signatures/documents';
 import { radius, useIsWide } from '../../../theme';
+import { AttachRow } from '../attached/AttachRow';
 import { BesideDocument, WIDE_COVER_HEIGHT } from '../BesideDocument';
 import { CountersignSheet } from '../countersign/CountersignSheet';
 import { PdfCover } from '../pdf/PdfCover';
 import type { SignaturesParams } from '../routes';
 import { StagePill } from '../StagePill';
+import { whoSigns } from '../whoSigns';
 import { CheckResult } from './CheckResult';
 import { SignerCard } from './SignerCard';
 import { useRequestActions } from './useRequestActions';
@@ -41,7 +44,9 @@ function Standing({ request, onRead }: { request: SignatureRequest; onRead(): vo
     ({ status, isInvalid }) => status === 'signed' && !isInvalid,
   ).length;
   const facts = joinFacts(
-    all === 1 ? joinFacts(name, request.emails[0]) : t('list.signedOf', { signed, all }),
+    all === 1
+      ? joinFacts(request.inPerson ? whoSigns(request) : name, request.emails[0])
+      : t('list.signedOf', { signed, all }),
     isPending(standingAt(request, now)) &&
       t('daysLeft', { count: daysLeft(request.expiresAt, now) }),
   );
@@ -75,6 +80,10 @@ function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
   function footer(): ReactNode {
     if (awaitsCountersignature(request, userId, now)) {
       const variant = request.signers.some(lacksLink) ? 'secondary' : 'primary';
+      if (request.signers.some(({ status }) => status === 'signed'))
+        return (
+          <Button variant={variant} label={t('countersign.readFirst')} onPress={actions.read} />
+        );
       return (
         <Button
           variant={variant}
@@ -107,6 +116,13 @@ function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
           <SignerCard key={signer.seat} request={request} signer={signer} named={!isAlone} />
         ))}
         {isAlone && <CheckResult request={request} />}
+        <Group>
+          <AttachRow
+            workspaceId={request.workspaceId}
+            value={request.attachedTo}
+            onChange={actions.attach}
+          />
+        </Group>
         {isWide && footer()}
       </BesideDocument>
       <CountersignSheet

@@ -2,7 +2,7 @@ import { remindSigner } from '@glassine/core/api/contracts/signatures';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
 import type { SignatureRequest, Signer } from '@glassine/core/signatures/requests';
 import { lacksLink, timelineOf } from '@glassine/core/signatures/timeline';
-import { isPending, standingAt } from '@glassine/core/rules/signatureStatus';
+import { isPending, isTurnOf, standingAt } from '@glassine/core/rules/signatureStatus';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +13,14 @@ import { Banner } from '../../../components/feedback/Banner';
 import { toast } from '../../../components/feedback/toast';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { joinFacts } from '../../../locales/format';
 import { useAccount } from '../../../state/accounts/useAccount';
 import { useSignedName } from '../../../state/signatures/checks';
 import { useReason, useWorkspaceOf } from '../../../state/signatures/requests';
 import { useRefreshRows } from '../../../state/workspaces/useRows';
 import { HandOver } from '../../sharing/HandOver';
 import { useInvitation } from '../useInvitation';
+import { nameInPerson } from '../whoSigns';
 import { Timeline } from './Timeline';
 
 interface Props {
@@ -66,6 +68,7 @@ function Chasing({ request, signer, linkId }: Props & { linkId: string }): React
             small
             variant="secondary"
             label={t('signer.remind')}
+            disabled={!isTurnOf(request, signer.seat)}
             busy={reminding.isPending}
             onPress={reminding.mutate}
             style={styles.half}
@@ -92,6 +95,33 @@ function Chasing({ request, signer, linkId }: Props & { linkId: string }): React
   );
 }
 
+/** The link is also where a signer gets their copy. */
+function LinkAgain({ request, signer, linkId }: Props & { linkId: string }): ReactNode {
+  const { t } = useTranslation('signatures');
+  const account = useAccount();
+  const workspaceOf = useWorkspaceOf();
+  const invitation = useInvitation();
+  const [isSending, setSending] = useState(false);
+  return (
+    <>
+      <Button
+        small
+        variant={isSending ? 'ink' : 'secondary'}
+        label={t('signer.linkAgain')}
+        onPress={() => setSending(!isSending)}
+      />
+      {isSending && (
+        <HandOver
+          getUrl={() => fetchLinkUrl(account, workspaceOf(request), linkId, request.id)}
+          recipients={[signer.email]}
+          subject={invitation.copySubject(request.title)}
+          message={(url) => invitation.copyMessage(request.title, url)}
+        />
+      )}
+    </>
+  );
+}
+
 export function SignerCard({ request, signer, named }: Props & { named: boolean }): ReactNode {
   const { t } = useTranslation('signatures');
   const { userId } = useAccount();
@@ -99,18 +129,25 @@ export function SignerCard({ request, signer, named }: Props & { named: boolean 
   const reason = useReason(request, signer);
   const signedName = useSignedName(request, signer.seat);
   const now = Date.now();
-  const name = linkId === null && request.createdBy === userId ? t('you') : email;
+  const inPerson = request.inPerson?.find(({ seat }) => seat === signer.seat);
+  const address = !inPerson && linkId === null && request.createdBy === userId ? t('you') : email;
+  const name = inPerson ? nameInPerson(inPerson) : signedName;
   const isAwaited = isPending(standingAt(request, now)) && isPending(signer.status);
   const steps = isAwaited && lacksLink(signer) ? [] : timelineOf(request, signer, now);
+  const facts = joinFacts(
+    request.roles?.[signer.seat],
+    name && address,
+    isAwaited && !isTurnOf(request, signer.seat) && t('signer.awaitsTurn'),
+  );
 
   return (
-    <Card role="group" aria-label={name}>
+    <Card role="group" aria-label={address || name}>
       {named && (
         <Stack gap="xxs">
-          <Text variant="rowTitle">{signedName ?? name}</Text>
-          {signedName ? (
+          <Text variant="rowTitle">{name ?? address}</Text>
+          {facts ? (
             <Text variant="detail" color="faint">
-              {name}
+              {facts}
             </Text>
           ) : null}
         </Stack>
@@ -123,6 +160,9 @@ export function SignerCard({ request, signer, named }: Props & { named: boolean 
         </Text>
       ) : null}
       {isAwaited && linkId ? <Chasing request={request} signer={signer} linkId={linkId} /> : null}
+      {signer.status === 'signed' && linkId ? (
+        <LinkAgain request={request} signer={signer} linkId={linkId} />
+      ) : null}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  attachSignatureRequest,
   cancelSignatureRequest,
   deleteSignatureRequest,
 } from '@glassine/core/api/contracts/signatures';
@@ -30,6 +31,7 @@ interface RequestActions {
   read(): void;
   save(): void;
   sendAgain(): void;
+  attach(attachedTo: string | null): void;
   refresh(): Promise<void>;
   menu: MenuItem[];
 }
@@ -123,6 +125,12 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
 
   return {
     read: () => navigation.navigate('SignaturePdf', { id }),
+    attach: (attachedTo) =>
+      attempt(() =>
+        account.api
+          .call(attachSignatureRequest, { params: { id }, body: { attachedTo } })
+          .finally(refresh),
+      ),
     sendAgain,
     save,
     refresh,

@@ -12,7 +12,7 @@ interface Props {
   label: string;
   /** Sent again whenever its identity changes. */
   view: FrameView;
-  onEvent?: (message: FromFrame) => void;
+  onEvent?: (message: FromFrame, reply: Send) => void;
 }
 
 /** One piece a turn, so that a large document never freezes the screen. Returns a way to stop. */

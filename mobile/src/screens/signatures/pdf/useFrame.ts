@@ -11,14 +11,15 @@ interface Frame {
 }
 
 /** The app's end of the conversation with a `PdfFrame`. */
-export function useFrame(onEvent?: (message: FromFrame) => void): Frame {
+export function useFrame(onEvent?: (message: FromFrame, reply: Send) => void): Frame {
   const ref = useRef<PdfFrameHandle>(null);
   const [send, setSend] = useState<Send | null>(null);
 
   function onMessage(text: string): void {
     const message = JSON.parse(text) as FromFrame;
-    if (message.type !== 'ready') return onEvent?.(message);
-    setSend(() => (outgoing: ToFrame) => ref.current?.post(JSON.stringify(outgoing)));
+    const post: Send = (outgoing) => ref.current?.post(JSON.stringify(outgoing));
+    if (message.type !== 'ready') return onEvent?.(message, post);
+    setSend(() => post);
   }
 
   return { send, wiring: { ref, onMessage } };

@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, type CSSProperties, type ReactNode } from 'react';
 import type { PdfFrameProps } from '../../types/signatures';
+import { FRAME_PAGE } from './frameCache';
 
 const style: CSSProperties = {
   position: 'absolute',
@@ -27,5 +28,5 @@ export function PdfFrame({ ref, label, inert, onMessage }: PdfFrameProps): React
     return () => window.removeEventListener('message', listen);
   }, [onMessage]);
 
-  return <iframe ref={frame} title={label} src="/portal/pdf.html" inert={inert} style={style} />;
+  return <iframe ref={frame} title={label} src={FRAME_PAGE} inert={inert} style={style} />;
 }

@@ -1,8 +1,8 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { LocalStorage } from '../../types/general';
 
-async function openDatabase(): Promise<SQLiteDatabase> {
-  const database = await openDatabaseAsync('glassine.db');
+async function openDatabase(name: string): Promise<SQLiteDatabase> {
+  const database = await openDatabaseAsync(name);
   await database.execAsync(`
     PRAGMA journal_mode = WAL;
     CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY NOT NULL, value BLOB NOT NULL);
@@ -10,9 +10,9 @@ async function openDatabase(): Promise<SQLiteDatabase> {
   return database;
 }
 
-export function createStorage(): LocalStorage {
+export function createStorage(name = 'glassine.db'): LocalStorage {
   let opening: Promise<SQLiteDatabase> | undefined;
-  const open = (): Promise<SQLiteDatabase> => (opening ??= openDatabase());
+  const open = (): Promise<SQLiteDatabase> => (opening ??= openDatabase(name));
 
   return {
     async get(key) {

@@ -5,6 +5,7 @@ import { CHANNELS } from '@glassine/core/notifications/channels';
 import { ignoreFailure } from '@glassine/core/pacing';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { isLocked } from '../../../components/lock';
 import { i18n } from '../../../locales/i18n';
 import type { Push, PushPermission, ReceivedPush } from '../../types/notifications';
 
@@ -63,7 +64,7 @@ export function createPhonePush(): Push {
   Notifications.setNotificationHandler({
     async handleNotification(notification) {
       // In front, activity is a toast, which can show what the push cannot: the title and the photo.
-      const show = !targetOf(notification);
+      const show = !targetOf(notification) && !isLocked();
       return {
         shouldShowBanner: show,
         shouldShowList: show,

@@ -38,6 +38,7 @@ export function PdfFrame({ ref, label, inert, onMessage }: PdfFrameProps): React
       source={{ html, baseUrl: BASE_URL }}
       incognito
       scrollEnabled={false}
+      keyboardDisplayRequiresUserAction={false}
       setBuiltInZoomControls={false}
       allowsLinkPreview={false}
       setSupportMultipleWindows={false}

@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import type { Account } from '@glassine/core/accounts/account';
+import { startTestServer, type TestServer } from './server';
+
+interface Plan {
+  account: Account;
+  /** Answers each message from the test. */
+  report?(): Promise<unknown>;
+}
+
+/** For a process forked by Jest, which cannot load the server itself. It ends when its parent lets go. */
+export async function serveToJest(prepare: (server: TestServer) => Promise<Plan>): Promise<void> {
+  const released = once(process, 'disconnect');
+  const server = await startTestServer();
+  try {
+    const { account, report, ...rest } = await prepare(server);
+    const { api, userId, email, keys } = account;
+    const token = String(api.headers().authorization).replace('Bearer ', '');
+    process.on('message', () => void report?.().then((answer) => process.send?.(answer)));
+    process.send?.({
+      ...rest,
+      serverUrl: server.url,
+      session: { token, userId, email },
+      secret: [...keys.secret],
+    });
+    await released;
+  } finally {
+    await server.close();
+  }
+}

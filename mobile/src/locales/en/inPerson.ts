@@ -1,0 +1,63 @@
+export const inPerson = {
+  title: 'Sign in person',
+  introduction: 'Hand this device to whoever is signing. It works with no signal.',
+  start: 'Hand over',
+  leave: 'Take back',
+  from: 'From {{sender}}',
+  signingAs: 'Signing as {{who}}',
+  forMinor: '{{name}} for {{minor}}',
+  notOnDevice: 'This device hasn’t stored all that it needs yet. Connect once, and it will.',
+  notSaved:
+    'This couldn’t be saved on the device, so it isn’t signed yet. Tell the sender, then try again.',
+  promises: {
+    ios: 'Glassine will show only this document until you unlock it. Guided Access keeps people out of your other apps.',
+    android:
+      'Glassine will show only this document until you unlock it. App pinning keeps people out of your other apps.',
+    noUnlock:
+      'This device has no passcode, so it can’t keep the person to this document. Stay with them.',
+    browser: 'A browser can’t keep the person to this document, so stay with them.',
+    mayErase: 'This one may also erase a release before it’s uploaded, so get online soon.',
+  },
+  person: {
+    guardian: 'I’m signing for a minor',
+    guardianHint: 'As their parent or guardian',
+    minor: 'Child’s full name',
+    minorHint: 'You’ll sign with your own name.',
+    email: 'Email address (optional)',
+    emailHint: 'So that the sender can get a copy to you.',
+    read: 'Read the document',
+    change: 'Back to your details',
+  },
+  photo: {
+    add: 'Add a photo (optional)',
+    hint: 'It shows whose release this is.',
+    label: 'The photo',
+    remove: 'Remove the photo',
+    consent: 'I agree to this photo being attached',
+    denied: 'Glassine isn’t allowed to use the camera. The sender can allow it in Settings.',
+    unreadable: 'That photo couldn’t be read. Try another.',
+  },
+  between: {
+    title: 'Next: {{who}}',
+    message: 'Pass the device on. They’ll see what has been filled in.',
+    carryOn: 'Continue as {{who}}',
+    skip: 'Go on without {{who}}',
+  },
+  signed: {
+    title: 'Signed',
+    kept: 'Thank you. It’s saved on this device, and uploads when there’s a connection.',
+    uploaded: 'Thank you. It’s saved and uploaded.',
+    next: 'Next person',
+    share: 'Share a copy',
+    shareProvisional: 'Share a provisional copy',
+  },
+  waiting: {
+    title: 'Waiting to upload',
+    hint: 'They stay on this device, encrypted, even if you sign out.',
+    share: 'Share a provisional copy for {{who}}',
+    count_one: '{{count}} release is only on this device',
+    count_other: '{{count}} releases are only on this device',
+    online: 'Waiting to upload',
+    offline: 'Waiting for a connection',
+  },
+} as const;
