@@ -63,3 +63,10 @@ export async function replyAs(
   await api.call(replyToClient, { params: { id: gallery.id }, body: { id, bodyEnc, ...place } });
   return id;
 }
+
+/** A ring drawn by hand about a point. */
+export const ringAbout = (x: number, y: number, radius = 900): Mark =>
+  Array.from({ length: 40 }, (_, step) => [
+    Math.round(x + Math.cos(step / 5.8) * (radius + step * 4)),
+    Math.round(y + Math.sin(step / 5.8) * (radius + step * 4) * 1.3),
+  ]);

@@ -1,4 +1,5 @@
-import type { CommentRow } from '@glassine/core/api/contracts/clientActions';
+import { reworded } from '@glassine/core/activity/comments';
+import { may } from '@glassine/core/rules/linkRights';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { classes } from '../kit/classes';
@@ -6,34 +7,40 @@ import { toast } from '../kit/toast';
 import { senderOf, useLink } from '../link/useLink';
 import { capitalised } from '../locales/capitalised';
 import { comments as copy } from '../locales/en/activityDialogs';
-import { formatDateTime } from '../locales/format';
+import { marks, versions } from '../locales/en/review';
+import { formatDateTime, joinFacts } from '../locales/format';
+import { litId, type Note } from '../review/thread';
 import { CommentForm } from './CommentForm';
-import { act, heldUpIds } from './picks';
-import { useSealText, useText } from './useGallery';
+import { act, heldUpIds, picks } from './picks';
+import { useGallery } from './useGallery';
 
 interface Props {
-  comment: CommentRow;
-  onRestore: (text: string) => Promise<void>;
+  note: Note;
+  pinNumber: number | undefined;
+  isNew: boolean;
+  isOnAnotherVersion: boolean;
 }
 
-export function Comment({ comment, onRestore }: Props): JSX.Element {
-  const { id: commentId, repliedBy, createdAt, editedAt } = comment;
+function remove(commentId: string): void {
+  // The sealed row, since a note holds its words in the clear.
+  const comment = picks.value.comments.find(({ id }) => id === commentId);
+  if (!comment) return;
+  act({ id: crypto.randomUUID(), type: 'deleteComment', commentId });
+  const run = (): void => act({ id: crypto.randomUUID(), type: 'restoreComment', comment });
+  toast(copy.deleted, { action: { label: copy.undo, run } });
+}
+
+export function Comment({ note, pinNumber, isNew, isOnAnotherVersion }: Props): JSX.Element {
+  const { id: commentId, repliedBy, author, text } = note;
   const link = useLink();
-  const sealText = useSealText();
-  const text = useText(comment);
+  const { key } = useGallery();
   const [isEditing, setEditing] = useState(false);
-  const isOwn = repliedBy === null;
+  const isReply = repliedBy !== null;
 
   async function save(edited: string): Promise<void> {
-    const bodyEnc = await sealText(commentId, edited);
+    const bodyEnc = await reworded(link.cipher, key, note, edited);
     act({ id: crypto.randomUUID(), type: 'editComment', commentId, bodyEnc });
     setEditing(false);
-  }
-
-  function remove(): void {
-    act({ id: crypto.randomUUID(), type: 'deleteComment', commentId });
-    if (text)
-      toast(copy.deleted, { action: { label: copy.undo, run: () => void onRestore(text) } });
   }
 
   if (isEditing) {
@@ -45,21 +52,43 @@ export function Comment({ comment, onRestore }: Props): JSX.Element {
     );
   }
   return (
-    <li class={classes('comment', !isOwn && 'comment-reply')}>
-      <p class="detail">
-        <bdi>{isOwn ? copy.you : repliedBy || capitalised(senderOf(link))}</bdi>
-        {heldUpIds.value.has(commentId) ? copy.waiting : formatDateTime(createdAt)}
-        {editedAt && ` · ${copy.edited}`}
+    <li
+      id={`comment-${commentId}`}
+      class={classes(
+        'comment',
+        isReply && 'comment-reply',
+        pinNumber !== undefined && litId.value === commentId && 'comment-lit',
+      )}
+      onPointerEnter={() => (litId.value = commentId)}
+    >
+      <p class="detail wrapping">
+        {pinNumber && (
+          <span
+            class={classes('pin', isOnAnotherVersion && 'pin-elsewhere')}
+            role="img"
+            aria-label={marks.pin(pinNumber)}
+          >
+            {pinNumber}
+          </span>
+        )}
+        <bdi>{isReply ? repliedBy || capitalised(senderOf(link)) : copy.author(author)}</bdi>
+        {isNew && <span class="comment-new">{copy.unread}</span>}
+        {joinFacts(
+          heldUpIds.value.has(commentId) ? copy.waiting : formatDateTime(note.createdAt),
+          note.editedAt !== null && copy.edited,
+          !note.isShared && may(link.rights, 'sharedComments') && copy.private,
+          isOnAnotherVersion && versions.noteOn(note.version),
+        )}
       </p>
       <p class="comment-text" dir="auto">
         {text === null ? copy.unreadable : text}
       </p>
-      {isOwn && (
+      {!isReply && author === null && (
         <div class="comment-actions">
           <button type="button" onClick={() => setEditing(true)}>
             {copy.edit}
           </button>
-          <button type="button" onClick={remove}>
+          <button type="button" onClick={() => remove(commentId)}>
             {copy.delete}
           </button>
         </div>

@@ -2,8 +2,10 @@ import { computed } from '@preact/signals';
 import { chatbubble, chatbubbleOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useMemo } from 'preact/hooks';
+import { classes } from '../kit/classes';
 import { IconButton } from '../kit/IconButton';
 import { activity } from '../locales/en/activity';
+import { unreadPhotoIds } from '../review/unseen';
 import { commentCounts } from './picks';
 import './PhotoButtons.css';
 
@@ -19,12 +21,16 @@ export function CommentButton({ photoId, variant, expanded, onClick }: Props): J
     () => computed(() => commentCounts.value.get(photoId) ?? 0),
     [photoId],
   ).value;
+  const isUnread = useMemo(
+    () => computed(() => unreadPhotoIds.value.has(photoId)),
+    [photoId],
+  ).value;
   if (variant === 'tile' && count === 0) return null;
   return (
     <IconButton
-      class={`photo-button photo-button-${variant}`}
+      class={classes(`photo-button photo-button-${variant}`, isUnread && 'unread')}
       icon={count > 0 ? chatbubble : chatbubbleOutline}
-      label={activity.comments.open(count)}
+      label={activity.comments.open(count) + (isUnread ? activity.comments.unread : '')}
       aria-expanded={expanded}
       onClick={onClick}
     />

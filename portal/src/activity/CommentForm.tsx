@@ -1,5 +1,5 @@
 import { commentLength, commentText, MAX_COMMENT_LENGTH } from '@glassine/core/activity/comments';
-import type { JSX } from 'preact';
+import type { ComponentChildren, JSX } from 'preact';
 import { Button } from '../kit/Button';
 import { TextArea } from '../kit/Field';
 import { Form } from '../kit/Form';
@@ -13,9 +13,11 @@ interface Props {
   draftKey: string;
   onSend: (text: string) => Promise<void>;
   editing?: { text: string; onCancel: () => void };
+  /** More buttons, before its own. */
+  children?: ComponentChildren;
 }
 
-export function CommentForm({ draftKey, onSend, editing }: Props): JSX.Element {
+export function CommentForm({ draftKey, onSend, editing, children }: Props): JSX.Element {
   const [text, setText] = useDraft(draftKey, editing?.text);
   const left = MAX_COMMENT_LENGTH - commentLength(text);
   const send = useAction(async () => {
@@ -45,6 +47,7 @@ export function CommentForm({ draftKey, onSend, editing }: Props): JSX.Element {
         }
       />
       <div class="comment-buttons">
+        {children}
         {editing && (
           <Button variant="plain" onClick={cancel}>
             {copy.cancel}

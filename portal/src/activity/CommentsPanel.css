@@ -14,6 +14,7 @@
   ol {
     display: grid;
     gap: 10px;
+    margin: 0;
     padding: 0;
     list-style: none;
   }
@@ -25,6 +26,15 @@
   border-radius: var(--radius-button);
   background: var(--wash);
 
+  .pin {
+    margin-inline-end: 8px;
+  }
+
+  .pin-elsewhere {
+    background: var(--hairline);
+    color: var(--text);
+  }
+
   bdi {
     margin-inline-end: 8px;
     color: var(--text);
@@ -34,6 +44,20 @@
 
 .comment-reply {
   background: color-mix(in srgb, var(--accent) 12%, transparent);
+}
+
+.comment-lit {
+  box-shadow: inset 0 0 0 1.5px var(--outline);
+}
+
+.comment-new {
+  margin-inline-end: 8px;
+  padding: 2px 7px;
+  border-radius: var(--radius-pill);
+  background: var(--accent);
+  color: var(--on-accent);
+  font-size: 0.75rem;
+  font-weight: 600;
 }
 
 .comment-text {
@@ -63,8 +87,34 @@
 }
 
 .comment-composer {
-  padding: 14px 20px max(16px, env(safe-area-inset-bottom));
+  padding: 10px 20px max(16px, env(safe-area-inset-bottom));
   border-top: 1px solid var(--hairline);
+}
+
+.comment-readers {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  margin-bottom: 8px;
+}
+
+.mark-keys {
+  display: none;
+}
+
+.lightbox:has(.mark-surface:focus-visible) {
+  .mark-hint {
+    display: none;
+  }
+
+  .mark-keys {
+    display: inline;
+  }
+}
+
+.button.mark-button {
+  gap: 4px;
+  margin-inline: -12px auto;
 }
 
 .comment-buttons {

@@ -9,7 +9,7 @@ const ICONS = { favourites: heartOutline, comments: chatbubbleOutline, hidden: e
 
 export function EmptyFilter(): JSX.Element | null {
   const chosen = filter.value;
-  if (chosen === 'all') return null;
+  if (chosen === 'all' || chosen === 'updated') return null;
   return (
     <Message icon={ICONS[chosen]} {...activity.empty[chosen]}>
       <Button variant="secondary" onClick={() => chooseFilter('all')}>

@@ -3,34 +3,42 @@ import { personCircleOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect } from 'preact/hooks';
 import { hiddenPhotoIds } from '../audiences/hiddenPhotos';
+import { classes } from '../kit/classes';
 import { IconButton } from '../kit/IconButton';
 import { describeError } from '../kit/describeError';
 import { toast } from '../kit/toast';
 import { useLink } from '../link/useLink';
 import { activity } from '../locales/en/activity';
 import { formatCount } from '../locales/format';
+import { unreadPhotoIds, updatedIds } from '../review/unseen';
 import { askForName, sendName } from './identity';
 import { commentCounts } from './picks';
 import { previewing } from './preview';
 import { chooseFilter, favouriteIds, filter, type Filter } from './shownIds';
 import './FilterTabs.css';
 
-const FILTERS: Filter[] = ['all', 'favourites', 'comments', 'hidden'];
+const FILTERS: Filter[] = ['all', 'updated', 'favourites', 'comments', 'hidden'];
 
 export function FilterTabs(): JSX.Element {
   const link = useLink();
   const counts = {
     all: 0,
+    updated: updatedIds.value.size,
     favourites: favouriteIds.value.size,
     comments: commentCounts.value.size,
     hidden: hiddenPhotoIds.value.size,
   };
   const offered = {
     all: true,
+    updated: counts.updated > 0 || filter.value === 'updated',
     favourites: may(link.rights, 'hearts'),
     comments: may(link.rights, 'comments'),
     hidden: may(link.rights, 'hiding') && (counts.hidden > 0 || filter.value === 'hidden'),
   };
+  const commentsLook = classes(
+    counts.comments === 0 && 'filter-unused',
+    unreadPhotoIds.value.size > 0 && 'unread',
+  );
   const isWithdrawn = !offered[filter.value];
   useEffect(() => {
     if (isWithdrawn) chooseFilter('all');
@@ -48,7 +56,7 @@ export function FilterTabs(): JSX.Element {
           <button
             key={name}
             type="button"
-            class={name === 'comments' && counts.comments === 0 ? 'filter-unused' : undefined}
+            class={name === 'comments' ? commentsLook : undefined}
             aria-pressed={filter.value === name}
             onClick={() => chooseFilter(name)}
           >

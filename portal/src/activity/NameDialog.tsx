@@ -1,5 +1,6 @@
 import { email as emailRule } from '@glassine/core/api/contracts/fields';
 import { visitorLabel, type VisitorProfile } from '@glassine/core/api/contracts/visitors';
+import { may } from '@glassine/core/rules/linkRights';
 import { checkmarkCircleOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
@@ -31,7 +32,8 @@ async function becomeVisitor(proved: VisitorProfile): Promise<void> {
 }
 
 export function NameDialog(): JSX.Element {
-  const { api } = useLink();
+  const { api, rights } = useLink();
+  const { title, body } = may(rights, 'sharedComments') ? copy.shared : copy;
   const [name, setName] = useState(knownName);
   const [nameError, setNameError] = useState<string>();
   const [typedEmail, setTypedEmail] = useState('');
@@ -61,7 +63,7 @@ export function NameDialog(): JSX.Element {
     );
   }
   return (
-    <Dialog guarded title={copy.title} description={copy.body} onClose={close}>
+    <Dialog guarded title={title} description={body} onClose={close}>
       <Form onSubmit={save.run}>
         <Field
           label={copy.name}

@@ -45,3 +45,20 @@
     color: #ff7396;
   }
 }
+
+.unread::after {
+  display: inline-block;
+  width: 8px;
+  height: 8px;
+  margin-inline-start: 4px;
+  border-radius: var(--radius-pill);
+  background: var(--heart);
+  content: '';
+  vertical-align: top;
+}
+
+.photo-button.unread::after {
+  position: absolute;
+  inset: 7px 7px auto auto;
+  box-shadow: 0 0 0 1.5px #fff;
+}

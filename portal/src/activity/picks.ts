@@ -38,9 +38,12 @@ const photosOnShow = computed(() => {
 export const picks = computed(() => {
   const all = previewing.value ? rehearsal.value : state.value.picks;
   const isOnShow = (photoId: string): boolean => photosOnShow.value?.has(photoId) ?? true;
-  const comments = all.comments.filter(({ photoId }) => isOnShow(photoId));
+  const shared = previewing.value ? state.value.picks.comments.filter((one) => one.isShared) : [];
+  const comments = [...shared, ...all.comments].filter(({ photoId }) => isOnShow(photoId));
   return { ...all, hearts: all.hearts.filter(isOnShow), comments };
 });
+
+export const unsent = computed(() => state.value.unsent);
 
 /** Actions that have met a failure and are waiting for another try. */
 export const heldUpIds = computed(() => {

@@ -1,8 +1,9 @@
 import { computed, signal } from '@preact/signals';
 import { hiddenPhotoIds } from '../audiences/hiddenPhotos';
+import { updatedIds } from '../review/unseen';
 import { commentCounts, picks } from './picks';
 
-export type Filter = 'all' | 'favourites' | 'comments' | 'hidden';
+export type Filter = 'all' | 'updated' | 'favourites' | 'comments' | 'hidden';
 
 export const filter = signal<Filter>('all');
 
@@ -15,6 +16,7 @@ export const shownIds = signal<ReadonlySet<string> | null>(null);
 export function chooseFilter(chosen: Filter): void {
   const ids = {
     all: null,
+    updated: updatedIds.value,
     favourites: favouriteIds.value,
     comments: new Set(commentCounts.value.keys()),
     hidden: hiddenPhotoIds.value,

@@ -1,27 +1,56 @@
 import type { Outbox } from '@glassine/core/activity/outbox';
 import { isLocked } from '@glassine/core/activity/selectionRules';
+import { may } from '@glassine/core/rules/linkRights';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
-import { toast } from '../kit/toast';
+import { currentToast, toast } from '../kit/toast';
 import { openLightbox } from '../lightbox/opening';
 import { place } from '../link/place';
 import { senderOf } from '../link/useLink';
 import { linkEvents, visitState } from '../link/visit';
 import { comments, selection } from '../locales/en/activityDialogs';
+import { unreadComments } from '../review/unseen';
 import { picks } from './picks';
 
-function announceReply(link: OpenedLink, photoId: string): void {
-  if (!visitState.peek().link?.rights.comments) return;
-  const view = { label: comments.view, run: () => openLightbox(photoId, { comments: true }) };
-  toast(comments.replied(senderOf(link)), place.value.photoId ? {} : { action: view });
+/** Long enough for an open thread to have marked what it shows as read. */
+const ANNOUNCE_AFTER_MS = 200;
+
+function announceComments(link: OpenedLink, signal: AbortSignal): void {
+  const announced = new Set<string>();
+
+  function announce(): void {
+    const fresh = unreadComments.value.filter(({ id }) => !announced.has(id) && announced.add(id));
+    const latest = fresh.at(-1);
+    if (!latest) return;
+    const { photoId, author, isShared } = latest;
+    const who = author === null ? senderOf(link) : comments.author(author);
+    const view = { label: comments.view, run: () => openLightbox(photoId, { comments: true }) };
+    toast(
+      comments[isShared ? 'commented' : 'replied'](who),
+      place.value.photoId ? {} : { action: view },
+    );
+  }
+
+  const stop = unreadComments.subscribe(({ length }) => {
+    if (length > 0) setTimeout(announce, ANNOUNCE_AFTER_MS);
+  });
+  // Its button can open the lightbox, but not move one that is open.
+  const stopHiding = place.subscribe(({ photoId }) => {
+    if (photoId && currentToast.peek()?.action?.label === comments.view) currentToast.value = null;
+  });
+  signal.addEventListener('abort', stop);
+  signal.addEventListener('abort', stopHiding);
 }
 
 function followPicks(link: OpenedLink, outbox: Outbox, signal: AbortSignal): void {
   let readFor: OpenedLink | undefined = link;
-  const stop = linkEvents.add(({ kind, photoId }) => {
-    if (kind === 'reply') announceReply(link, String(photoId));
+  const stop = linkEvents.add(({ kind }) => {
+    const latest = visitState.peek().link;
+    // What others share has no revision here, and may have changed while the stream was down.
+    const isShared =
+      kind === 'thread' || (kind === 'caughtUp' && latest && may(latest.rights, 'sharedComments'));
     // Which picks show depends on which photos do.
-    else if (kind === 'access' || visitState.peek().link !== readFor) {
-      readFor = visitState.peek().link;
+    if (isShared || kind === 'access' || latest !== readFor) {
+      readFor = latest;
       void outbox.reload();
     }
   });
@@ -40,5 +69,6 @@ function announceReopening(signal: AbortSignal): void {
 export function stayLive(link: OpenedLink, outbox: Outbox, signal: AbortSignal): void {
   if (signal.aborted) return;
   followPicks(link, outbox, signal);
+  announceComments(link, signal);
   announceReopening(signal);
 }

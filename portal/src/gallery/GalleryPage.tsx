@@ -35,6 +35,11 @@ const GuestTools = lazyPart(async () => {
   return (await import('../audiences/GuestTools')).GuestTools;
 });
 
+const ReviewTools = lazyPart(async () => {
+  await whenPainted();
+  return (await import('../review/ReviewTools')).ReviewTools;
+});
+
 /** Comes first on the page, so that the theme is on before the grid is measured. */
 function Dress({ gallery: { theme, title } }: { gallery: SharedGallery }): null {
   useLayoutEffect(() => wearTheme(themeAt(theme)), [theme]);
@@ -60,7 +65,9 @@ function Photos({ gallery }: { gallery: SharedGallery }): JSX.Element {
         </>
       }
       empty={only ? <EmptyFilter /> : <Message icon={imageOutline} {...text.emptyGallery} />}
-    />
+    >
+      {!isForGuests(rights) && <ReviewTools />}
+    </FileBrowser>
   );
 }
 

@@ -5,10 +5,12 @@ import { hideButtons } from '../audiences/hiddenPhotos';
 import type { FileActions } from '../items/Tile';
 import { commentsShown, openLightbox } from '../lightbox/opening';
 import { useLink } from '../link/useLink';
+import { reviewActions } from '../review/unseen';
 
 export const PhotoActions: FileActions = ({ file, variant }) => {
   const { photoId } = file;
   const HideButton = hideButtons.value?.ForPhoto;
+  const ReviewActions = reviewActions.value;
   const { rights } = useLink();
   const inLightbox = variant === 'lightbox';
 
@@ -19,6 +21,7 @@ export const PhotoActions: FileActions = ({ file, variant }) => {
 
   return (
     <>
+      {ReviewActions && <ReviewActions file={file} variant={variant} />}
       {HideButton && <HideButton file={file} variant={variant} />}
       {may(rights, 'comments') && (
         <CommentButton

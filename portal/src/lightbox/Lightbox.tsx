@@ -34,7 +34,7 @@ export interface LightboxProps {
   onPresence: (present: boolean) => void;
 }
 
-function Comments({ photoId }: { photoId: string }): JSX.Element {
+function Comments({ file }: { file: SharedFile }): JSX.Element {
   return (
     <aside class="lightbox-comments" aria-label={text.comments}>
       <div class="lightbox-comments-header">
@@ -45,7 +45,7 @@ function Comments({ photoId }: { photoId: string }): JSX.Element {
           onClick={() => (commentsShown.value = false)}
         />
       </div>
-      <CommentsPanel key={photoId} photoId={photoId} />
+      <CommentsPanel key={file.photoId} file={file} />
     </aside>
   );
 }
@@ -56,6 +56,8 @@ export function Lightbox(props: LightboxProps): JSX.Element {
   const stage = useRef<HTMLDivElement>(null);
   const { swiper, files } = useSwiper(stage, props);
   const file = swiper && files[swiper.index.value];
+  // The panel takes its room before the picture has grown.
+  const commentedOn = file ?? files.find(({ photoId }) => photoId === props.photoId);
   const shownId = props.photoId && file?.photoId;
 
   // So that a reload comes back to this photograph.
@@ -91,8 +93,8 @@ export function Lightbox(props: LightboxProps): JSX.Element {
           />
         )}
       </div>
-      {rights.comments && commentsShown.value && props.photoId && (
-        <Comments photoId={file?.photoId ?? props.photoId} />
+      {rights.comments && commentsShown.value && props.photoId && commentedOn && (
+        <Comments file={commentedOn} />
       )}
       <Toasts />
     </dialog>

@@ -9,7 +9,7 @@ import { pictureKey, pictures } from '../pictures/pictures';
 import { isPhoto } from '../viewer/isPhoto';
 
 /** These take their own drags and wheel turns. */
-const INTERACTIVE = 'video, input, button, .viewer-pdf';
+const INTERACTIVE = 'video, input, button, .viewer-pdf, .mark-surface';
 const BAR_HEIGHT = 64;
 
 interface SwiperOptions {

@@ -1,15 +1,19 @@
+import { may } from '@glassine/core/rules/linkRights';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import { useSignal, type ReadonlySignal } from '@preact/signals';
 import type { JSX, RefObject } from 'preact';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { lazyPart } from '../kit/lazy';
 import { LinkProvider, useLink } from '../link/useLink';
 import { FileView } from '../viewer/FileView';
 import { isPhoto } from '../viewer/isPhoto';
 import { canShowOriginal, PhotoView } from '../viewer/PhotoView';
 import type { LightboxProps } from './Lightbox';
-import { closeLightbox, leaveRemovedPhoto } from './opening';
+import { closeLightbox, commentsShown, leaveRemovedPhoto } from './opening';
 import { openSwiper, tileOf, type Swiper } from './swiper';
+
+const PinLayer = lazyPart(async () => (await import('../review/Pins')).PinLayer);
 
 interface SlideProps {
   link: ReadonlySignal<OpenedLink>;
@@ -22,6 +26,8 @@ const shownBy = (swiper: Swiper | undefined): SharedFile | undefined =>
 
 function Slide({ link, file, swiper }: SlideProps): JSX.Element {
   const active = shownBy(swiper)?.id === file.id;
+  const showsPins =
+    active && isPhoto(file) && commentsShown.value && may(link.value.rights, 'comments');
   return (
     <LinkProvider value={link.value}>
       {isPhoto(file) ? (
@@ -29,6 +35,7 @@ function Slide({ link, file, swiper }: SlideProps): JSX.Element {
       ) : (
         <FileView file={file} active={active} />
       )}
+      {showsPins && <PinLayer file={file} />}
     </LinkProvider>
   );
 }

@@ -5,6 +5,7 @@ export const activity = {
   filters: {
     label: 'Show',
     all: 'All',
+    updated: 'Updated',
     favourites: 'Favourites',
     comments: 'Comments',
     hidden: 'Hidden',
@@ -20,6 +21,7 @@ export const activity = {
   },
   comments: {
     open: (count: number) => (count > 0 ? `Comments, ${formatCount(count)}` : 'Comments'),
+    unread: ', with new ones',
   },
   selection: {
     bar: 'Your selection',

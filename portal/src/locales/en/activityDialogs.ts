@@ -5,6 +5,10 @@ import { counted, formatCount } from '../format';
 export const identity = {
   title: 'Who’s choosing?',
   body: 'The photographer sees this name beside your favourites and comments. Other guests see none of them.',
+  shared: {
+    title: 'Who’s reviewing?',
+    body: 'The photographer and everyone on this link see this name beside your comments.',
+  },
   name: 'Your name',
   email: 'Email (optional)',
   emailHint: 'Confirm it with a code, and your picks follow you to any other device.',
@@ -15,8 +19,15 @@ export const identity = {
 
 export const comments = {
   thread: 'Comments on this photo',
-  none: 'Ask for a change, or say what you love. Only the photographer reads this.',
-  you: 'You',
+  none: 'Ask for a change, or say what you love.',
+  readers: {
+    private: 'Only the photographer can read this.',
+    shared: 'Everyone on this link can read this.',
+  },
+  /** Takes null for the visitor. */
+  author: (name: string | null) => (name === null ? 'You' : name || 'Someone'),
+  private: 'Private',
+  unread: 'New',
   edited: 'edited',
   waiting: 'Waiting to send',
   unreadable: 'This comment can’t be read.',
@@ -30,6 +41,7 @@ export const comments = {
   deleted: 'Comment deleted',
   undo: 'Undo',
   replied: (studio: string) => `${capitalised(studio)} replied to your comment.`,
+  commented: (name: string) => `${capitalised(name)} commented on a photo.`,
   view: 'View',
   left: (count: number) =>
     count >= 0 ? `${counted(count, 'character')} left` : `${counted(-count, 'character')} too many`,

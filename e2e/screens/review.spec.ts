@@ -1,0 +1,47 @@
+import { arriveToReview, replyAs, ringAbout } from '../../dev/testing/review';
+import { capture } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+import { button, tile, viewer } from '../support/portal';
+import { markAt, publishForReview } from '../support/review';
+
+async function afterOneRound(server) {
+  const job = await publishForReview(server, 6);
+  const { studio, gallery, url, linkId, itemIds } = job;
+  const [first, second, third, fourth] = itemIds;
+  const marta = await arriveToReview(server, url, 'Marta Lindqvist');
+  const tom = await arriveToReview(server, url, 'Tom');
+  await marta.note(first, 'Could the sky be warmer?', { mark: [[2500, 2000]] });
+  await marta.note(third, 'Take out the cable here.', { mark: ringAbout(3000, 4000) });
+  await tom.note(third, 'And lift this shadow a little.', { mark: [[7200, 7400]] });
+  await tom.note(second, 'We need a square crop of this one too.');
+  await replyAs(studio.account, gallery, { photoId: third, sharedOn: linkId }, 'Both by Friday.');
+  await marta.decide(third, 'changeRequest');
+  for (const photoId of [second, third, fourth]) await tom.decide(photoId, 'approval');
+  return job;
+}
+
+test('a reviewer’s page', async ({ server, page }) => {
+  const { url, swapIn } = await afterOneRound(server);
+  await page.goto(url);
+  await expect(page.getByText('2 of 6 approved')).toBeVisible();
+  await swapIn(0);
+  await expect(tile(page, 'DSC_4100-Edit.jpg').getByText('Updated')).toBeVisible();
+  await page.locator('.browser').evaluate((grid) => grid.scrollIntoView());
+  await capture(page, 'review-portal');
+
+  await button(page, 'Open DSC_4100-Edit.jpg').click();
+  await capture(page, 'review-portal-lightbox');
+  await button(page, 'Compare versions').click();
+  await capture(page, 'review-portal-compare');
+  await page.keyboard.press('Escape');
+
+  await button(viewer(page), /^Comments/).click();
+  for (const _ of [1, 2]) await page.keyboard.press('ArrowRight');
+  await expect(page.getByText('Both by Friday.')).toBeVisible();
+  await button(page, 'Pin or draw').click();
+  await markAt(page.getByRole('application'), [60, 20]);
+  await capture(page, 'review-portal-notes');
+  await page.goBack();
+  await button(page, 'Details').click();
+  await capture(page, 'review-portal-approval');
+});
