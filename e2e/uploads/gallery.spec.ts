@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { loadContents } from '@glassine/core/galleries/loadGalleries';
-import { isFile } from '@glassine/core/library/item';
+import { awaitsOriginal, isFile } from '@glassine/core/library/item';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { anotherDevice } from '../../dev/testing/accounts';
 import { newStudio } from '../../dev/testing/sharingStudio';
@@ -8,7 +8,7 @@ import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
 import { button } from '../support/library';
-import { downloadBy, sha256, zipHashes } from '../support/portal';
+import { downloadBy, sha256, tile, viewer, zipHashes } from '../support/portal';
 import { answer, copiedText } from '../support/sharing';
 import { chooseWith, uploadTray } from '../support/uploads';
 import { ORIGINALS, dragOntoSection, photoOnDisk, shootOnDisk } from './gallerySupport';
@@ -65,6 +65,12 @@ test('a folder becomes a published gallery in five taps, and a client has it bef
   ]);
   await expect(client.getByText('This ZIP has only the others.')).toBeVisible();
   await button(client, 'Done').click();
+  await tile(client, studio.library.descendants(null).find(awaitsOriginal)!.name).click();
+  await button(viewer(client), 'Download original').click();
+  await expect(
+    client.getByText(/not downloaded\. This photo’s original is still on its way\.$/),
+  ).toBeVisible();
+  await client.keyboard.press('Escape');
 
   letThrough();
   await expect(uploadTray(page)).toContainText('All 4 originals uploaded');

@@ -21,9 +21,10 @@ function setUp() {
     photo: decode,
     video: decode,
     captureTime: async () => undefined,
+    spareCores: 3,
   });
-  const make = (name: string, size = 1, signal?: AbortSignal) =>
-    previews.make(sourceFromBytes(name, '', new Uint8Array(size)), signal);
+  const make = (name: string, size = 1, signal?: AbortSignal, isUrgent?: boolean) =>
+    previews.make(sourceFromBytes(name, '', new Uint8Array(size)), signal, isUrgent);
   return { decode, make };
 }
 
@@ -37,6 +38,13 @@ test('two decode at a time, and one that hangs is stopped and gives way', async 
   await vi.advanceTimersByTimeAsync(MINUTE);
   expect(await all).toEqual([NO_PREVIEWS, NO_PREVIEWS, NO_PREVIEWS, DECODED]);
   expect(decode.mock.calls[0]![1].aborted).toBe(true);
+});
+
+test('urgent files take every spare core', async () => {
+  const { decode, make } = setUp();
+  for (let count = 0; count < 5; count++) void make('hangs.jpg', 1, undefined, true);
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(decode).toHaveBeenCalledTimes(3);
 });
 
 test('empty, unknown and stopped files never wait for a decoder', async () => {

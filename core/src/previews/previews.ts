@@ -34,8 +34,11 @@ export interface PreviewSet {
 }
 
 export interface Previews {
-  /** Works on two files at a time, gives up on one that hangs, and rejects only if aborted. */
-  make(source: PreviewSource, signal?: AbortSignal): Promise<PreviewSet>;
+  /**
+   * Works on two files at a time, or on more if they are urgent and the device has room. It gives
+   * up on one that hangs, and rejects only if aborted.
+   */
+  make(source: PreviewSource, signal?: AbortSignal, isUrgent?: boolean): Promise<PreviewSet>;
   /** The record's `capturedAt`, without decoding the picture. Never rejects. */
   captureTime(source: PreviewSource): Promise<string | undefined>;
 }

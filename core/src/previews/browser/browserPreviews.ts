@@ -2,7 +2,7 @@ import { createWorkerPool, type RunInWorker } from '../../browser/workerPool';
 import { pause, unlessCancelled } from '../../cancelling';
 import { systemClock } from '../../clock';
 import { blobUrl } from '../../downloads/browser/blobUrl';
-import { createPreviews } from '../createPreviews';
+import { createPreviews, type Decoders } from '../createPreviews';
 import { NO_PREVIEWS, type Previews, type PreviewSet, type PreviewSource } from '../previews';
 import { posterSecond, withDuration } from '../video';
 import type { PreviewJob } from './messages';
@@ -21,7 +21,7 @@ interface VideoElement extends EventTarget {
   load(): void;
 }
 
-interface BrowserParts {
+interface BrowserParts extends Pick<Decoders, 'spareCores'> {
   document: { createElement(tag: 'video'): VideoElement };
   /** Starts a module worker whose entry file calls `servePreviews`. */
   startWorker: () => Worker;
@@ -83,7 +83,11 @@ async function previewVideo(
   }
 }
 
-export function createBrowserPreviews({ document, startWorker }: BrowserParts): Previews {
+export function createBrowserPreviews({
+  document,
+  startWorker,
+  spareCores,
+}: BrowserParts): Previews {
   const run = createWorkerPool<PreviewJob, PreviewSet>(startWorker);
 
   async function inWorker(
@@ -96,6 +100,7 @@ export function createBrowserPreviews({ document, startWorker }: BrowserParts): 
   }
 
   return createPreviews({
+    spareCores,
     photo: (source, signal) => inWorker('photo', source, signal),
     video: (source, signal) => previewVideo(document.createElement('video'), run, source, signal),
     captureTime: async (source, signal) =>

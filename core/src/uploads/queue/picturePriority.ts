@@ -6,7 +6,7 @@ import { Slots } from './concurrency';
 export const PHOTOS_AT_ONCE = 24;
 
 /** More than the decoders take at once, so that the next photo is always at hand. */
-const PREPARED_AT_ONCE = 5;
+const PREPARED_AT_ONCE = 6;
 const PICTURES_IN_FLIGHT = 3;
 
 export const MOST_SPARE_PARTS = 3;

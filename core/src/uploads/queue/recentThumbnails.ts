@@ -18,8 +18,8 @@ export function keepingThumbnails(
 ): PreviewMaker & { thumbnailOf: ThumbnailOf } {
   const kept = new QuickLRU<string, { bytes: Bytes; url?: string }>({ maxSize: THUMBNAILS_KEPT });
   return {
-    async make(source, signal) {
-      const made = await previews.make(source, signal);
+    async make(source, ...how) {
+      const made = await previews.make(source, ...how);
       if (made.pictures) kept.set(versionOf(source), { bytes: made.pictures.thumbnail });
       return made;
     },

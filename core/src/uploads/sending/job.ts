@@ -19,7 +19,9 @@ export const SLOW_STEP_MS = 3 * SECOND;
 export interface Job extends SendContext {
   cipher: Cipher;
   sealPart: SealPart;
-  previews: { make(source: SourceFile, signal: AbortSignal): Promise<PreviewSet> };
+  previews: {
+    make(source: SourceFile, signal: AbortSignal, isUrgent?: boolean): Promise<PreviewSet>;
+  };
   /** As it was before this run began. */
   upload: Upload;
   /** Its batch is bound for a gallery, so its parts get only what pictures leave of the link. */
@@ -108,7 +110,9 @@ export function sendParts(
 }
 
 export const makePreviews = (job: Job, source: SourceFile): Promise<PreviewSet> =>
-  (source.previews?.() ?? job.previews.make(source, job.signal)).catch(() => NO_PREVIEWS);
+  (
+    source.previews?.() ?? job.previews.make(source, job.signal, job.upload.stage === 'pictures')
+  ).catch(() => NO_PREVIEWS);
 
 export async function withPreviews(
   { cipher }: Job,

@@ -37,7 +37,9 @@ export function FileTile({ file, showsName, selected, opensViewer, isHidden }: P
         <View style={styles.marks}>
           {isHidden && <Mark icon="eye-off" label={i18n.t('audiences:hidden.title')} />}
           {file.isHeld && <Mark icon="eye-off" label={i18n.t('requests:held.mark')} />}
-          {file.originalOn && <Mark icon="cloud-upload" label={i18n.t('uploads:awaited.mark')} />}
+          {file.originalOn && (
+            <Mark icon="hourglass-outline" label={i18n.t('uploads:awaited.mark')} />
+          )}
         </View>
       )}
       {(showsName || !hasPicture) && (

@@ -11,6 +11,8 @@ const INLINE_BYTES = 64_000;
 export const previewsServices: ServiceFactory<PreviewsServices> = () => ({
   previews: createBrowserPreviews({
     document,
+    // A phone's browser has the cores, but not the memory.
+    spareCores: matchMedia('(pointer: coarse)').matches ? 0 : navigator.hardwareConcurrency - 1,
     startWorker: () => new Worker('/workers/previews.js', { type: 'module' }),
   }),
   pictureUrl: (jpeg) =>
