@@ -1,4 +1,8 @@
-import type { ClientPicks, ThreadComment } from '@glassine/core/api/contracts/activity';
+import {
+  MOST_SWAPPED_PICKS,
+  type ClientPicks,
+  type ThreadComment,
+} from '@glassine/core/api/contracts/activity';
 import type { Picks } from '@glassine/core/api/contracts/clientActions';
 import { may } from '@glassine/core/rules/linkRights';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
@@ -166,13 +170,14 @@ export async function picksThrough(
 /** For a photo that has left the gallery, the file that it had when the client last acted on it. */
 async function swappedFiles(db: Database, visitorId: string): Promise<ClientPicks['fileIds']> {
   const { rows } = await db.execute<{ photoId: string; fileId: string }>(sql`
-    select named.photo_id as "photoId", coalesce(item.file_id, named.file_id) as "fileId"
+    select distinct on (item.id is null, named.photo_id)
+      named.photo_id as "photoId", coalesce(item.file_id, named.file_id) as "fileId"
     from ${actions} action
     cross join unnest(action.photo_id || action.photo_ids, action.file_id || action.file_ids)
       as named (photo_id, file_id)
     left join ${galleryItems} item on item.gallery_id = action.gallery_id and item.id = named.photo_id
     where visitor_id = ${visitorId} and coalesce(item.file_id, named.file_id) <> named.photo_id
-    order by sequence`);
+    order by item.id is null, named.photo_id, sequence desc limit ${MOST_SWAPPED_PICKS}`);
   return Object.fromEntries(rows.map(({ photoId, fileId }) => [photoId, fileId]));
 }
 

@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { ACTIVITY_KINDS } from '../../rules/activityKinds';
 import { commentBytes, commentRow, picks } from './clientActions';
 import { endpoint } from './endpoint';
-import { byId, count, done, id, time } from './fields';
+import { byId, count, done, id, recordOf, shortText, time } from './fields';
 import { MAX_GALLERY_ITEMS } from '../../rules/galleryLimits';
-import { after, next, pageQuery } from './paging';
+import { after, next, pageOf, pageQuery } from './paging';
 import { orUnreadable } from './unreadable';
 
 /** How many photos a row shows of the many that it may stand for. */
@@ -12,6 +12,8 @@ export const SAMPLE_SIZE = 10;
 
 export const MOST_BY_ID = 100;
 export const MOST_NAMED_HEARTS = 20;
+/** A whole gallery, and as many again that have left it. */
+export const MOST_SWAPPED_PICKS = 2 * MAX_GALLERY_ITEMS;
 
 /** In a query: only these, separated by commas. */
 export const someIds = z
@@ -33,16 +35,16 @@ export const activityEntry = z.object({
   /** The link that it came through, if that is known. */
   linkId: id.nullable(),
   /** Empty for someone who has given no name. */
-  actor: z.string(),
+  actor: shortText,
   count,
   /** How many guests it stands for. Otherwise one. */
   people: count,
   updatedAt: time,
   unread: z.boolean(),
-  photoIds: z.array(id),
+  photoIds: z.array(id).max(SAMPLE_SIZE),
   /** The file of each of those photos. */
-  fileIds: z.array(id),
-  bodyEnc: z.string().nullable(),
+  fileIds: z.array(id).max(SAMPLE_SIZE),
+  bodyEnc: z.nullable(commentBytes),
   resolvedAt: time.nullable(),
 });
 
@@ -58,8 +60,8 @@ export const subjectNews = z.object({
 
 const galleryClient = z.object({
   id,
-  label: z.string(),
-  email: z.string().nullable(),
+  label: shortText,
+  email: shortText.nullable(),
   /** When they first came. */
   createdAt: time,
   hearts: count,
@@ -79,7 +81,7 @@ export const threadComment = z.object({
 const clientPicks = z.object({
   ...picks.shape,
   /** Each photo's file, by the photo's id. A photo that is not named here has its file's id. */
-  fileIds: z.record(id, id),
+  fileIds: recordOf(id, id, MOST_SWAPPED_PICKS),
 });
 
 export type ClientPicks = z.infer<typeof clientPicks>;
@@ -100,7 +102,7 @@ export const listActivity = endpoint({
     after,
   }),
   response: z.object({
-    entries: z.array(orUnreadable(activityEntry, ['id', 'workspaceId', 'updatedAt'])),
+    entries: pageOf(orUnreadable(activityEntry, ['id', 'workspaceId', 'updatedAt'])),
     next,
   }),
 });
@@ -119,7 +121,7 @@ export const readOwnerMarker = endpoint({
   method: 'GET',
   path: '/activities/marker',
   access: 'unlocked',
-  response: z.object({ marker: z.string() }),
+  response: z.object({ marker: shortText }),
 });
 
 export const listGalleryClients = endpoint({
@@ -132,7 +134,7 @@ export const listGalleryClients = endpoint({
     after,
     ids: someIds,
   }),
-  response: z.object({ clients: z.array(galleryClient), next }),
+  response: z.object({ clients: pageOf(galleryClient), next }),
 });
 
 export const listGuestFavourites = endpoint({
@@ -174,7 +176,7 @@ export const readPhotoThreads = endpoint({
   params: z.object({ id, photoId: id }),
   query: pageQuery,
   response: z.object({
-    comments: z.array(threadComment),
+    comments: pageOf(threadComment),
     next,
     /** The first few of `hearts` people, leaving out guests. */
     heartedBy: z.array(id).max(MOST_NAMED_HEARTS),
@@ -214,7 +216,7 @@ export const resolveComment = endpoint({
   response: done,
 });
 
-const linkOpen = z.object({ id, visitor: z.string(), openedAt: time, isOwnerOpen: z.boolean() });
+const linkOpen = z.object({ id, visitor: shortText, openedAt: time, isOwnerOpen: z.boolean() });
 export type LinkOpen = z.infer<typeof linkOpen>;
 
 export const listLinkOpens = endpoint({
@@ -224,7 +226,7 @@ export const listLinkOpens = endpoint({
   access: 'unlocked',
   params: byId,
   query: pageQuery,
-  response: z.object({ opens: z.array(linkOpen), next }),
+  response: z.object({ opens: pageOf(linkOpen), next }),
 });
 
 export const claimLinkOpen = endpoint({
