@@ -1,8 +1,8 @@
 import { logOpen } from '@glassine/core/api/contracts/clientActions';
+import { nameVisitor } from '@glassine/core/api/contracts/visitors';
 import { createFolder } from '@glassine/core/library/createFolder';
-import { arriveAs } from '../../dev/testing/activity';
 import { requestFiles } from '../../dev/testing/requests';
-import { draftGallery, publishGallery, shareItems } from '../../dev/testing/sharing';
+import { draftGallery, publishGallery, shareItems, visit } from '../../dev/testing/sharing';
 import { addFiles, newStudio } from '../../dev/testing/sharingStudio';
 import { openApp } from '../support/accounts';
 import { capture } from '../support/capture';
@@ -22,7 +22,9 @@ test('deleting what clients have, and the links that it ends', async ({ server, 
   await requestFiles(open, 'Guests’ photos', { folderId: folder.id });
   const { url } = await shareItems(open, [folder.id]);
   for (const name of ['Ana', 'Ben', 'Cleo', 'Dara', 'Eli', 'Finn']) {
-    await (await arriveAs(server, url, name)).api.call(logOpen, { body: { marker: null } });
+    const { api } = await visit(server, url);
+    await api.call(nameVisitor, { body: { label: name } });
+    await api.call(logOpen, { body: { marker: null } });
   }
 
   await openApp(page, open.account, '/library');

@@ -30,6 +30,7 @@ test('every list, and what was read inside it, opens after a cold start with no 
   const inside = { [`/link/${linkId}`]: 'visitors', [`/gallery/${gallery.id}/photos`]: 'contents' };
   for (const [path, list] of Object.entries(inside)) {
     await openApp(page, owner, path);
+    await expect(shown(page, gallery.title)).toBeVisible();
     await expect
       .poll(async () => (await storedKeys(page)).join())
       .toMatch(new RegExp(`/${list}.*rows/[\\w-]+/manifest`));

@@ -52,7 +52,9 @@ async function owedItems(
       union all
       select named.share_id, section.id, false from named
       join ${gallerySections} section on section.gallery_id = named.id and section.name_enc is not null
+        and section.gallery_id = any(array(select id from named))
       join ${shareLinks} on ${shareLinks.shareId} = named.share_id
+        and ${shareLinks.shareId} = any(array(select share_id from named))
         and (${hasAllSections} or ${shareLinks.rights} -> 'sectionIds' ? section.id::text)
     )
     select inside.share_id as "shareId", (array_agg(inside.id))[1:${MOST_OWED_IDS}] as "itemIds"
@@ -65,10 +67,10 @@ async function owedItems(
 
 type Settled = typeof settledGrants.$inferSelect;
 
-/** The shares whose link, gallery or contents have changed since then. No other can be owed a key. */
-async function sharesChangedSince(
+/** The shares that were owed keys then, or whose link, gallery or contents have changed since. */
+async function sharesToCheck(
   db: Database,
-  { workspaceId, changeNumber, rowNumber }: Settled,
+  { workspaceId, changeNumber, rowNumber, owedShareIds }: Settled,
 ): Promise<string[]> {
   const changedRows = (kind: RowKind): SQL => sql`select row_id from ${rowChanges}
     where workspace_id = ${workspaceId} and number > ${rowNumber} and kind = ${kind}`;
@@ -88,10 +90,10 @@ async function sharesChangedSince(
   const { rows } = await db.execute<{ id: string }>(sql`
     ${sharesNaming(workspaceId, targets)}
     union select share_id from ${shareLinks} where id = any(array(${changedRows('links')}))`);
-  return rows.map(({ id }) => id);
+  return [...owedShareIds, ...rows.map(({ id }) => id)];
 }
 
-/** Devices ask after every change, so only what changed since nothing was owed is looked at. */
+/** Devices ask after every change, so only what changed since the last check is looked at. */
 async function newlyOwedItems(
   ctx: Context,
   workspaceId: string,
@@ -107,16 +109,14 @@ async function newlyOwedItems(
   if (!known) throw notFound('workspace');
   const { changeNumber, settled } = known;
   const isInLog = settled && settled.rowNumber >= forgottenUpTo;
-  const mayBeOwed = isInLog ? isAnyOf(shares.id, await sharesChangedSince(db, settled)) : undefined;
+  const mayBeOwed = isInLog ? isAnyOf(shares.id, await sharesToCheck(db, settled)) : undefined;
 
   const owed = await owedItems(db, workspaceId, and(isOpen, mayBeOwed));
-  if (owed.size === 0) {
-    const reached = { changeNumber, rowNumber };
-    await db
-      .insert(settledGrants)
-      .values({ workspaceId, ...reached })
-      .onConflictDoUpdate({ target: settledGrants.workspaceId, set: reached });
-  }
+  const reached = { changeNumber, rowNumber, owedShareIds: [...owed.keys()] };
+  await db
+    .insert(settledGrants)
+    .values({ workspaceId, ...reached })
+    .onConflictDoUpdate({ target: settledGrants.workspaceId, set: reached });
   return owed;
 }
 

@@ -148,7 +148,6 @@ export const sharing = {
     exposedTitle: 'Replace this link',
     exposed: 'An app altered it on the way, so its key reached our server. We didn’t keep it.',
     ended: 'What this link led to has been deleted.',
-    seeDeleted: 'Recently Deleted',
     paused: 'This link is paused until the gallery is published again.',
   },
 } as const;

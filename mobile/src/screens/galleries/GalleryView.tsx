@@ -108,7 +108,7 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
         <LinksTab
           open={open}
           gallery={gallery}
-          onCreate={editor.canEdit ? commands.share : undefined}
+          onCreate={editor.canEdit && !hasEnded ? commands.share : undefined}
         />
       )}
       <PhotoPickers photos={photos} />

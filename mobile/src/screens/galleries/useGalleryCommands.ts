@@ -7,6 +7,7 @@ import { confirm, prompt } from '../../components/sheet/ask';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { MenuItem } from '../../services/types/views';
 import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
+import { useHasEnded } from '../../state/galleries/useGalleries';
 import { useLinks } from '../../state/sharing/useLinks';
 import { useShare } from '../../state/sharing/useShare';
 import { useAttempt } from '../../state/useAttempt';
@@ -32,6 +33,7 @@ export function useGalleryCommands(
   const navigation = useAppNavigation();
   const attempt = useAttempt();
   const openShareSheet = useShare();
+  const hasEnded = useHasEnded(gallery);
   const openAsOwner = useOpenAsOwner();
   const previewing = useMutation({ mutationFn: editor.previewUrl });
 
@@ -84,8 +86,9 @@ export function useGalleryCommands(
     toast.success(t('actions.deleted'));
   }
 
+  const sharing: MenuItem = { label: t('actions.share'), icon: 'share-outline', onSelect: share };
   const whenPublished: MenuItem[] = [
-    { label: t('actions.share'), icon: 'share-outline', onSelect: share },
+    ...(hasEnded ? [] : [sharing]),
     { label: t('actions.unpublish'), icon: 'eye-off-outline', onSelect: () => attempt(unpublish) },
   ];
   const plainPreview: MenuItem = {

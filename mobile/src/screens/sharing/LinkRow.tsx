@@ -76,7 +76,8 @@ export function LinkRow({ link, inGallery }: Props): ReactNode {
         )
       }
       action={
-        open && (
+        open &&
+        !link.isEnded && (
           <CopyLinkButton
             open={open}
             linkId={link.id}

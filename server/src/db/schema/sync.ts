@@ -28,11 +28,13 @@ export const rowChanges = pgTable(
   ],
 );
 
-/** How far the two feeds had come when a workspace's shares were last found to lack no key. */
+/** How far the two feeds had come when a workspace's shares were last checked for missing keys. */
 export const settledGrants = pgTable('settled_grants', {
   workspaceId: uuid()
     .primaryKey()
     .references(() => workspaces.id, { onDelete: 'cascade' }),
   changeNumber: int64().notNull(),
   rowNumber: int64().notNull(),
+  /** Those that lacked some then. */
+  owedShareIds: uuid().array().notNull().default([]),
 });

@@ -1,0 +1,1 @@
+ALTER TABLE "settled_grants" ADD COLUMN "owed_share_ids" uuid[] DEFAULT '{}' NOT NULL;
