@@ -15,8 +15,8 @@ const hiding = z.object({
 
 const hiddenItem = z.object({
   id,
-  /** Empty for someone who has given no name. */
-  hiddenBy: z.string().check(z.maxLength(300)),
+  /** A name or an address. Empty for someone who has given neither. */
+  hiddenBy: z.string().check(z.maxLength(254)),
   isStudio: z.boolean(),
   hiddenAt: time,
 });

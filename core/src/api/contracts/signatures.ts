@@ -3,8 +3,8 @@ import { MB } from '../../rules/sizes';
 import { MAX_SIGNERS } from '../../rules/signatureLimits';
 import { REQUEST_STATUSES, SIGNER_STATUSES } from '../../rules/signatureStatus';
 import { endpoint } from './endpoint';
-import { byId, bytes, done, email, id, replace, time } from './fields';
-import { next, pageQuery } from './paging';
+import { byId, bytes, done, email, id, replace, shortText, time } from './fields';
+import { next, pageOf, pageQuery } from './paging';
 import { newLink, newShare, wrappedShare } from './sharing';
 import {
   ANSWERS_BODY_BYTES,
@@ -23,7 +23,7 @@ const bySeat = z.object({ id, seat: z.coerce.number().pipe(seat) });
 
 const signerRow = z.object({
   seat,
-  email: z.string(),
+  email: shortText,
   /** Null for the sender, who countersigns in the app. */
   linkId: id.nullable(),
   status: z.enum(SIGNER_STATUSES),
@@ -54,7 +54,7 @@ export const signatureRequestRow = z.object({
   inOrder: z.boolean(),
   /** A folder or a gallery, which may have been deleted since. */
   attachedTo: id.nullable(),
-  signers: z.array(signerRow),
+  signers: z.array(signerRow).max(MAX_SIGNERS + 1),
 });
 
 const newSigner = z.object({
@@ -161,7 +161,7 @@ export const listSignatureRequests = endpoint({
   access: 'unlocked',
   params: byId,
   query: pageQuery,
-  response: z.object({ requests: z.array(signatureRequestRow), next }),
+  response: z.object({ requests: pageOf(signatureRequestRow), next }),
 });
 
 export const getSignatureRequest = endpoint({
@@ -179,7 +179,10 @@ export const getSignatureEvidence = endpoint({
   path: '/signature-requests/:id/evidence',
   access: 'unlocked',
   params: byId,
-  response: z.object({ termsEnc: termsBytes, submissions: z.array(sealedSubmission) }),
+  response: z.object({
+    termsEnc: termsBytes,
+    submissions: z.array(sealedSubmission).max(MAX_SIGNERS + 1),
+  }),
 });
 
 export const recordHandOver = endpoint({
@@ -290,7 +293,7 @@ export const listSignatureTemplates = endpoint({
   access: 'unlocked',
   params: byId,
   query: pageQuery,
-  response: z.object({ templates: z.array(templateRow), next }),
+  response: z.object({ templates: pageOf(templateRow), next }),
 });
 
 export const changeSignatureTemplate = endpoint({
