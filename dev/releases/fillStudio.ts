@@ -19,6 +19,7 @@ import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { renameItem } from '@glassine/core/library/renameItem';
 import { adoptArrivals } from '@glassine/core/requests/adopt';
+import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
 import type { MadeLink } from '@glassine/core/sharing/makeLink';
 import { inviteTeammate } from '@glassine/core/team/manageTeam';
@@ -31,6 +32,7 @@ import sharp from 'sharp';
 import { seedSignatures } from '../seed/signatures';
 import { phraseOf, signUp } from '../testing/accounts';
 import { addPushDevice, arriveAs, type Guest } from '../testing/activity';
+import { hideAs, linkFor } from '../testing/audiences';
 import { makeFilm } from '../testing/film';
 import { newWorkspace, openWorkspace } from '../testing/library';
 import { withPreviews } from '../testing/media';
@@ -234,6 +236,18 @@ async function workAsMember(studio: Studio): Promise<void> {
   await requestSignatures(theirs, { title: 'Venue permit', emails: ['venue@example.com'] });
 }
 
+/** The couple's link passes on the guests'. Zoë hides one photo, and a guest hearts the other. */
+async function inviteGuests(studio: Studio): Promise<void> {
+  const { open, access } = studio;
+  const [shown, hidden] = [idOf(open, 'IMG_1.jpg'), idOf(open, 'IMG_4.jpg')];
+  const { id } = await draftGallery(open, { title: 'The big day', itemIds: [shown, hidden] });
+  const couple = (access.links.couple = await linkFor(open, id, 'client', { name: 'Zoë and Sam' }));
+  const guests = (access.links.tables = await linkFor(open, id, 'guests', { name: 'Table cards' }));
+  await attachGuestLink(open, id, couple.linkId, guests.linkId);
+  await hideAs(await arrive(studio, couple.url, 'Zoë'), hidden);
+  await (await arrive(studio, guests.url, 'Aunt May')).heart(shown);
+}
+
 async function shareFiles({ open, access: { links } }: Studio): Promise<void> {
   const share = (...names: string[]): Promise<MadeLink> =>
     shareItems(
@@ -267,6 +281,7 @@ export async function fillStudio(server: TestServer): Promise<Studio> {
   await workAsMember(studio);
   await retouch(studio, proofs);
   await shareFiles(studio);
+  await inviteGuests(studio);
   await askClients(studio);
   return studio;
 }

@@ -5,6 +5,7 @@ import type { Service } from '../testing/service';
 import { seedAccounts } from './accounts';
 import { DEMO_LOGIN } from './accountsLogin';
 import { seedActivity } from './activity';
+import { seedWedding } from './audiences';
 import { seedMedia } from './media';
 import { seedRequests } from './requests';
 import { seedSharing } from './sharing';
@@ -26,6 +27,7 @@ export async function seedStudio(
   const owner = await seedAccounts(service);
   await buyPro(owner);
   const library = await seedMedia(owner);
+  await seedWedding(service, library);
   const { dolomites } = await seedSharing(library, service);
   await seedTeam(service, library.commercial);
   await seedTrash(library.commercial);

@@ -1,10 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen, waitFor } from '@testing-library/react-native';
+import { listHidden, putHidden } from '@glassine/core/api/contracts/audiences';
+import { RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { patchGallery } from '@glassine/core/api/contracts/galleries';
 import { putRecords } from '@glassine/core/api/contracts/library';
 import { testFile, testFolder } from '../../../../dev/testing/libraryItems';
 import { chooseFromMenu, renderWithApp } from '../../../jest/renderWithApp';
-import { press, sharingServer } from '../../../jest/sharing';
+import { press, sharingServer, type } from '../../../jest/sharing';
 import { toast } from '../../components/feedback/toast';
 import { SharingProvider } from '../../state/sharing/SharingProvider';
 import { UploadsContext } from '../../state/uploads/useUploads';
@@ -85,6 +87,31 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
 
   await press('Done');
   await waitFor(() => expect(screen.queryAllByText('Publish').length).toBe(0));
+  expect(held.link.rights).toEqual(RIGHTS_OF.client);
+
+  await press('Share');
+  await press(/Guests/, 'radio');
+  await press(/Name and rights/);
+  await type('Name', ' Table cards ');
+  await press('All sections', 'switch');
+  await press('Photos outside any section', 'checkbox');
+  await press('Done');
+  await press('Create link');
+  await screen.findByText('Print table cards');
+  const sectionIds = [held.gallery.sections[1].id];
+  expect(held.link.rights).toEqual({ ...RIGHTS_OF.guests, sectionIds });
+  expect(everythingSent()).not.toContain('Table cards');
+  await press('Done');
+  await press('Links', 'tab');
+  await screen.findByText('Table cards');
+
+  const hidden: object[] = [];
+  routes.set(listHidden, () => ({ items: [...hidden] }));
+  routes.set(putHidden, ({ body }) => hidden.push({ id: body.ids[0], hiddenBy: 'Ana', hiddenAt: 1 }));
+  await press('Photos', 'tab');
+  await chooseFromMenu('Hide from guests');
+  await screen.findByText('1 hidden');
+
   await chooseFromMenu('Unpublish');
   await press('Unpublish');
   await waitFor(() => expect(told).toHaveBeenCalledWith('Gallery unpublished'));
