@@ -13,7 +13,10 @@ const GUESTS = ['Rosa', 'Tiago', 'Nonna Lucia', 'Bea', 'Davide'];
 const idsOf = ({ photos }: Shoot): string[] => photos.slice(1, 7).map(({ id }) => id);
 
 /** A wedding whose couple pass on a guests' link, and have hidden two photos from it. */
-export async function seedWedding(service: Service, { commercial: open, shoots }: SeededLibrary): Promise<void> {
+export async function seedWedding(
+  service: Service,
+  { commercial: open, shoots }: SeededLibrary,
+): Promise<void> {
   const sections = Object.entries({
     'Getting ready': idsOf(shoots.ceramics),
     Ceremony: idsOf(shoots.dolomites),

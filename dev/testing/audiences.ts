@@ -50,6 +50,7 @@ export async function publishWedding(service: Service): Promise<Wedding> {
     itemIds: [shoot.id],
     order: 'name',
     coverFileId: kiss.id,
+    focalPoint: { x: 0.1, y: 0.2 },
     link: { rights: RIGHTS_OF.client },
   });
   const sectionIds = (await visit(service, client.url)).gallery?.sections.map(({ id }) => id) ?? [];

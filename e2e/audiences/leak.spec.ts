@@ -8,7 +8,10 @@ import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
 import { button, downloadBy, tile, viewer, zipHashes } from '../support/portal';
 
-test('a guest’s browser receives no hidden photo and no left-out section’s name', async ({ server, page }) => {
+test('a guest’s browser receives no hidden photo and no left-out section’s name', async ({
+  server,
+  page,
+}) => {
   const { open, id, photos } = await draftWedding(server);
   const client = await linkFor(open, id, 'client');
   const ana = await visit(server, client.url);
@@ -40,5 +43,9 @@ test('a guest’s browser receives no hidden photo and no left-out section’s n
     expect(keys).not.toContainEqual(Buffer.from(photo.key));
   }
   expect(ids.filter((named) => [boudoir, client.linkId].includes(named))).toEqual([]);
-  await expectNoLeak(server, ['For the cousins', 'For the newlyweds', parseLinkAddress(guests.url).secret]);
+  await expectNoLeak(server, [
+    'For the cousins',
+    'For the newlyweds',
+    parseLinkAddress(guests.url).secret,
+  ]);
 });

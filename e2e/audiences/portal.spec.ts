@@ -19,7 +19,12 @@ async function bothLinks(server) {
   return { open, id, client, guests };
 }
 
-test('one browser with both links gets through each only what that link allows', async ({ server, page, context, anotherBrowser }) => {
+test('one browser with both links gets through each only what that link allows', async ({
+  server,
+  page,
+  context,
+  anotherBrowser,
+}) => {
   const { open, id, client, guests } = await bothLinks(server);
   await page.goto(client.url);
   await button(page, 'Share with guests').click();
@@ -32,7 +37,9 @@ test('one browser with both links gets through each only what that link allows',
   await asGuest.goto(guests.url);
   await expectTiles(asGuest, ALL);
   await button(tile(asGuest, 'rings.jpg'), 'Favourite').click();
-  await expect.poll(() => feedOf(open.account)).toContainEqual(expect.objectContaining({ kind: 'guestHearts' }));
+  await expect
+    .poll(() => feedOf(open.account))
+    .toContainEqual(expect.objectContaining({ kind: 'guestHearts' }));
 
   await button(tile(page, 'kiss.jpg'), 'Hide from guests').click();
   await giveName(page, 'Ana');
@@ -61,7 +68,11 @@ test('one browser with both links gets through each only what that link allows',
   await expectTiles(page, ALL);
 });
 
-test('the guests’ link leaves alone what the client’s has yet to send', async ({ server, page, context }) => {
+test('the guests’ link leaves alone what the client’s has yet to send', async ({
+  server,
+  page,
+  context,
+}) => {
   const { open, client, guests } = await bothLinks(server);
   await page.route('**/visit/actions', (route) => route.abort());
   await page.goto(client.url);
@@ -71,10 +82,14 @@ test('the guests’ link leaves alone what the client’s has yet to send', asyn
   await page.close();
 
   const later = await context.newPage();
-  const kinds = async () => (await feedOf(open.account)).filter(({ photoIds }) => photoIds.length > 0);
+  const kinds = async () =>
+    (await feedOf(open.account)).filter(({ photoIds }) => photoIds.length > 0);
   await later.goto(guests.url);
   await button(tile(later, 'rings.jpg'), 'Favourite').click();
   await expect.poll(kinds).toMatchObject([{ kind: 'guestHearts', count: 1 }]);
   await later.goto(client.url);
-  await expect.poll(kinds).toMatchObject([{ kind: 'heart', actor: 'Ana' }, { kind: 'guestHearts', count: 1 }]);
+  await expect.poll(kinds).toMatchObject([
+    { kind: 'heart', actor: 'Ana' },
+    { kind: 'guestHearts', count: 1 },
+  ]);
 });

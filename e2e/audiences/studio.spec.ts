@@ -11,7 +11,8 @@ import { button, choose } from '../support/library';
 import { tile, viewer } from '../support/portal';
 import { finishSharing, popupBy, tab } from '../support/sharing';
 
-const pick = (page, audience: string) => page.getByRole('radio', { name: new RegExp(`^${audience}`) }).click();
+const pick = (page, audience: string) =>
+  page.getByRole('radio', { name: new RegExp(`^${audience}`) }).click();
 const details = (page) => page.getByRole('dialog', { name: 'Name and rights' });
 
 test('a wedding gets a link for the couple and one for their guests', async ({ server, page }) => {
@@ -48,7 +49,9 @@ test('a wedding gets a link for the couple and one for their guests', async ({ s
   await button(page.getByRole('dialog', { name: 'Hidden from guests' }), 'Close').click();
 
   await tab(page, 'Activity').click();
-  const [ofAna, ofGuests] = [/^Ana hearted/, /^A guest hearted a photo.*Table cards/].map((name) => button(page, name));
+  const [ofAna, ofGuests] = [/^Ana hearted/, /^A guest hearted a photo.*Table cards/].map((name) =>
+    button(page, name),
+  );
   expect((await ofAna.boundingBox()).y).toBeLessThan((await ofGuests.boundingBox()).y);
   await ofGuests.click();
   await expect(button(page, /rings.jpg.*1 heart/)).toBeVisible();
@@ -72,7 +75,11 @@ test('a wedding gets a link for the couple and one for their guests', async ({ s
   await expect(visit(server, guestUrl)).rejects.toMatchObject({ code: 'link_revoked' });
 });
 
-test('a Review link only comments, and paid-for Proofs become a Client link in place', async ({ server, page, anotherBrowser }) => {
+test('a Review link only comments, and paid-for Proofs become a Client link in place', async ({
+  server,
+  page,
+  anotherBrowser,
+}) => {
   const { open, id } = await draftWedding(server);
   await openApp(page, open.account, `/gallery/${id}`);
   await button(page, 'Publish').click();

@@ -1,5 +1,8 @@
 import { adoptArrivals } from '@glassine/core/requests/adopt';
+import { RIGHTS_OF } from '@glassine/core/rules/linkRights';
+import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { feedOf } from '../../dev/testing/activityShoot';
+import { linkFor } from '../../dev/testing/audiences';
 import { makeFilm } from '../../dev/testing/film';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { drawShoot } from '../../dev/testing/portalFiles';
@@ -59,6 +62,30 @@ test('a client opens a gallery, comments, sends a selection and downloads', asyn
   await client.press(button('Download ZIP'));
   const hashes = Object.fromEntries(photos.map(({ name, bytes }) => [name, sha256(bytes)]));
   await client.downloaded(`${TITLE}.zip`, (zip) => expect(zipHashes(zip)).toEqual(hashes));
+});
+
+test('a client hides a photo, and passes on the guests’ link', async ({ server, openBrowser }) => {
+  const photos = await drawShoot(2);
+  const link = { rights: RIGHTS_OF.client };
+  const { url, linkId, gallery, studio } = await galleryOf(server, photos, { link });
+  const guests = await linkFor(studio, gallery.id, 'guests');
+  await attachGuestLink(studio, gallery.id, linkId, guests.linkId);
+  const client = await openBrowser('desktop');
+  const [hidden, shown] = photos.map(({ name }) => role('group', name));
+
+  await client.goto(url);
+  await client.press(button(`Open ${photos[0].name}`));
+  await client.press(inside(VIEWER, button('Hide from guests')));
+  await client.type(field('Your name'), 'Ana');
+  await client.press(button('Continue'));
+  await client.press(inside(VIEWER, button('Close')));
+  await client.press(button('Share with guests'));
+  await client.press(button('Copy link'));
+  await client.sees(text('Link copied'));
+
+  await client.goto(guests.url);
+  await client.sees(shown);
+  await client.seesNo(hidden);
 });
 
 test('a client seeks in a long film, then cancels and repeats its download', async ({

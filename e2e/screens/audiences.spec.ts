@@ -14,7 +14,9 @@ test('a wedding’s two audiences', async ({ page, server, anotherBrowser }) => 
   await seedWedding(server, library);
   const { account, workspace, rows } = library.commercial;
   const links = await rows.fetch('links');
-  const [couple, guests] = ['The couple', 'Table cards'].map((name) => links.find((link) => link.name === name));
+  const [couple, guests] = ['The couple', 'Table cards'].map((name) =>
+    links.find((link) => link.name === name),
+  );
   const urlOf = (link) => fetchLinkUrl(account, workspace, link.id, link.firstTargetId);
 
   const phone = await anotherBrowser({ hasTouch: true, isMobile: true });

@@ -59,7 +59,7 @@ async function decryptAll(url: string, replies: { path: string; body: Buffer }[]
     );
 
   const keys = [];
-  for (let found = [linkKey]; found.length > 0; ) {
+  for (let found = [linkKey]; found.length > 0;) {
     keys.push(...found);
     found = await tryAll([linkedShareKey, grant, guestLinkSecret], found);
   }
@@ -90,5 +90,9 @@ export function recordTraffic(server: TestServer, { url, linkId }) {
       };
     }
   });
-  return () => decryptAll(url, sent.map(({ path, chunks }) => ({ path, body: Buffer.concat(chunks) })));
+  return () =>
+    decryptAll(
+      url,
+      sent.map(({ path, chunks }) => ({ path, body: Buffer.concat(chunks) })),
+    );
 }

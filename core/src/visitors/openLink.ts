@@ -16,6 +16,7 @@ import type { Bytes } from '../bytes';
 import { nullIfNewer } from '../crypto/DecryptionError';
 import type { Cipher } from '../crypto/primitives';
 import { grant, linkedShareKey } from '../crypto/shareKeys';
+import { CENTRE } from '../galleries/cover';
 import { galleryDetails, sectionDetails, type GalleryDetails } from '../galleries/details';
 import type { KeyedAddress } from './bearer';
 import {
@@ -82,6 +83,7 @@ async function openGallery(
   return {
     ...design,
     ...details,
+    ...(row.hasOtherCover && { focalPoint: CENTRE }),
     id,
     key,
     sections: await Promise.all(named),

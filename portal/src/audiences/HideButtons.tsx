@@ -1,4 +1,4 @@
-import { eyeOff, eyeOffOutline } from 'ionicons/icons';
+import { eyeOff, eyeOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import type { Section } from '../items/arrange';
 import type { FileActions } from '../items/Tile';
@@ -21,7 +21,7 @@ export const ForPhoto: FileActions = ({ file: { photoId }, variant }) => {
   return (
     <IconButton
       class={classes(`photo-button photo-button-${variant} hide-button`, quietness())}
-      icon={isHidden ? eyeOff : eyeOffOutline}
+      icon={isHidden ? eyeOff : eyeOutline}
       label={text.photo}
       title={isHidden ? text.badge : text.photo}
       aria-pressed={isHidden}
@@ -36,7 +36,7 @@ export function ForSection({ section: { id = '', name } }: { section: Section })
   return (
     <IconButton
       class="hide-section"
-      icon={isHidden ? eyeOff : eyeOffOutline}
+      icon={isHidden ? eyeOff : eyeOutline}
       label={text.section(name)}
       title={isHidden ? text.badge : text.section(name)}
       aria-pressed={isHidden}

@@ -32,7 +32,7 @@ test('a hidden photo leaves the guests’ list, count, cover, favourites and byt
   await hideAs(ana, photos.kiss.id);
 
   const { listing, gallery } = await visit(server, guests.url);
-  expect([listing.total, gallery.cover.name]).toEqual([2, 'rings.jpg']);
+  expect([listing.total, gallery.cover.name, gallery.focalPoint.x]).toEqual([2, 'rings.jpg', 0.5]);
   expect(await namesSeen(guest)).toEqual(['rings.jpg', 'dance.jpg']);
   expect((await guest.api.call(readOwnPicks)).hearts).toEqual([]);
   await expect(readText(guest, photos.kiss, 'thumbnail')).rejects.toMatchObject({ status: 404 });

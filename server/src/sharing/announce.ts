@@ -3,7 +3,6 @@ import { and, eq, not, type SQL } from 'drizzle-orm';
 import { isAnyOf, type Database } from '../db/database';
 import { shareLinks, shares } from '../db/schema/sharing';
 import { signatureRequests } from '../db/schema/signatures';
-import { visitorSessions } from '../db/schema/visitors';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
 import { announceSignatures } from '../signatures/change';
@@ -40,9 +39,9 @@ export const announceLink = (tx: Database, linkId: string): Promise<void> =>
 
 /** Ends the event streams of these links' visitors, who meet the gates again as they reconnect. */
 export async function recheckVisitors(tx: Database, linkIds: readonly string[]): Promise<void> {
-  const present = await tx
-    .selectDistinct({ id: visitorSessions.visitorId })
-    .from(visitorSessions)
-    .where(isAnyOf(visitorSessions.linkId, linkIds));
-  for (const { id } of present) await publish(tx, `visitor:${id}`, ACCESS_CHANGED);
+  const theirShares = await tx
+    .selectDistinct({ id: shareLinks.shareId })
+    .from(shareLinks)
+    .where(isAnyOf(shareLinks.id, linkIds));
+  for (const { id } of theirShares) await publish(tx, `share:${id}`, ACCESS_CHANGED);
 }

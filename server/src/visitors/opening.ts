@@ -60,7 +60,9 @@ async function galleryContent(db: Database, visit: Visit): Promise<Content> {
   const firstPicture = listing.items
     .filter((item) => 'pictures' in item)
     .find((file) => file.pictures.preview !== undefined);
-  return { gallery: { ...design, sections, cover: chosen ?? firstPicture ?? null }, listing };
+  const cover = chosen ?? firstPicture ?? null;
+  const hasOtherCover = design.coverPhotoId !== null && !chosen;
+  return { gallery: { ...design, sections, cover, hasOtherCover }, listing };
 }
 
 async function contentOf(db: Database, visit: Visit): Promise<Content> {

@@ -104,6 +104,8 @@ const opening = z.object({
       /** Rises with each edit. */
       version: count,
       cover: z.nullable(sharedFile),
+      /** The link does not see the cover that the studio chose. */
+      hasOtherCover: z.boolean(),
       sections: z.array(section).check(z.maxLength(MAX_SECTIONS)),
       selectionMin: z.nullable(count),
       selectionMax: z.nullable(count),

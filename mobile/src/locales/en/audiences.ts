@@ -20,6 +20,7 @@ export const audiences = {
   },
   sees: {
     label: 'Sees',
+    summary: 'Sees: {{what}}',
     all: 'All sections',
     everything: 'Everything',
     chosen_one: '1 section',
@@ -82,8 +83,8 @@ export const audiences = {
     title: 'Hidden from guests',
     done_one: 'Hid “{{name}}” from guests',
     done_other: 'Hid {{count, number}} photos from guests',
-    undone_one: 'Guests can see “{{name}}” again',
-    undone_other: 'Guests can see {{count, number}} photos again',
+    undone_one: 'Stopped hiding “{{name}}”',
+    undone_other: 'Stopped hiding {{count, number}} photos',
     count: '{{count, number}} hidden',
     photos_one: '1 photo',
     photos_other: '{{count, number}} photos',

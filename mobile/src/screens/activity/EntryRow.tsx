@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatAgo, formatTime, joinFacts } from '../../locales/format';
 import { useCommentText, useResolved } from '../../state/activity/comments';
+import { useRow } from '../../state/workspaces/useRows';
 import { size, space } from '../../theme';
 import { describeSize } from './describeEntry';
 import { EntryHeading } from './EntryHeading';
@@ -79,11 +80,21 @@ interface Props extends Pick<PartProps, 'entry' | 'gallery'> {
 
 export function EntryRow({ entry, gallery, subject }: Props): ReactNode {
   const open = useOpenEntry(entry, gallery);
-  const when = dayjs(entry.updatedAt).isSame(Date.now(), 'day')
-    ? formatAgo(entry.updatedAt)
-    : formatTime(entry.updatedAt);
+  const link = useRow('links', entry.linkId ?? '');
+  // The guests' entry stands under no day's heading.
+  const when =
+    entry.kind === 'guestHearts' || dayjs(entry.updatedAt).isSame(Date.now(), 'day')
+      ? formatAgo(entry.updatedAt)
+      : formatTime(entry.updatedAt);
   const Entry = isComment(entry.kind) ? CommentEntry : PlainEntry;
-  return <Entry entry={entry} gallery={gallery} facts={joinFacts(when, subject)} onOpen={open} />;
+  return (
+    <Entry
+      entry={entry}
+      gallery={gallery}
+      facts={joinFacts(when, subject, link?.name)}
+      onOpen={open}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -75,11 +75,11 @@ export function PhotoThreads({
   const nameOf = (visitorId: string): string => clientName(clients, visitorId);
   return (
     <Stack gap="lg">
-      {heartedBy.length > 0 && (
+      {hearts > 0 && (
         <Stack row gap="sm">
           <Icon name="heart" size={16} color="heart" />
           <Text color="muted" style={styles.shrink}>
-            {t('comments.heartedBy', {
+            {t(heartedBy.length > 0 ? 'comments.heartedBy' : 'guests.hearted', {
               names: heartedBy.map(nameOf).join(', '),
               count: hearts - heartedBy.length,
             })}

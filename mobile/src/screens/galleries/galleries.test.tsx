@@ -107,7 +107,9 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
 
   const hidden: object[] = [];
   routes.set(listHidden, () => ({ items: [...hidden] }));
-  routes.set(putHidden, ({ body }) => hidden.push({ id: body.ids[0], hiddenBy: 'Ana', hiddenAt: 1 }));
+  routes.set(putHidden, ({ body }) =>
+    hidden.push({ id: body.ids[0], hiddenBy: 'Ana', hiddenAt: 1 }),
+  );
   await press('Photos', 'tab');
   await chooseFromMenu('Hide from guests');
   await screen.findByText('1 hidden');

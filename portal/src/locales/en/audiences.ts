@@ -3,7 +3,7 @@ export const hiding = {
   section: (name: string) => `Hide ${name} from guests`,
   badge: 'Hidden from guests',
   hidden: 'Hidden from guests. You still see it.',
-  shown: 'Guests can see it again.',
+  shown: 'You’ve stopped hiding it.',
   notYours: 'Only the studio, or whoever hid it, can show it again.',
   withSection: 'Its whole section is hidden. Show the section first.',
 };

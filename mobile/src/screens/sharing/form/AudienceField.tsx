@@ -90,7 +90,7 @@ export function AudienceField({ control, open, gallery }: Props): ReactNode {
         <SettingRow
           icon="options-outline"
           label={t('details')}
-          hint={joinFacts(name.trim(), describeSight(rights))}
+          hint={joinFacts(name.trim(), t('sees.summary', { what: describeSight(rights) }))}
           onPress={() => showDetails(true)}
         />
       </Group>
