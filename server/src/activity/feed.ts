@@ -80,16 +80,7 @@ export function findEntries(
     .limit(limit);
 }
 
-export const entryRows: RowSource<'entries'> = {
-  kind: 'entries',
-  order: { by: { column: entries.updatedAt, of: (row) => row.updatedAt }, id: entries.id },
-  find: ({ db }, { userId, workspaceId }, { where, limit }) =>
-    findEntries(db, userId, and(eq(entries.workspaceId, workspaceId), where), limit),
-};
-
-type Query = EndpointInput<typeof listActivity>['query'];
-
-/** No index runs across workspaces, so each one's newest are found first. */
+/** Finds each workspace's newest by their index, before anything is joined to them. */
 const isAmongNewest = (userId: string, { where, orderBy, limit }: Slice): SQL => sql`
   ${entries.id} = any(array(
     select newest.id from ${memberships}, lateral (
@@ -97,6 +88,17 @@ const isAmongNewest = (userId: string, { where, orderBy, limit }: Slice): SQL =>
       order by ${sql.join(orderBy, sql`, `)} limit ${limit}
     ) newest
     where ${memberships.userId} = ${userId}))`;
+
+export const entryRows: RowSource<'entries'> = {
+  kind: 'entries',
+  order: { by: { column: entries.updatedAt, of: (row) => row.updatedAt }, id: entries.id },
+  find: ({ db }, { userId, workspaceId }, slice) => {
+    const where = and(eq(entries.workspaceId, workspaceId), slice.where);
+    return findEntries(db, userId, isAmongNewest(userId, { ...slice, where }), slice.limit);
+  },
+};
+
+type Query = EndpointInput<typeof listActivity>['query'];
 
 export async function readFeed(
   db: Database,
