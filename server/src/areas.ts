@@ -16,6 +16,7 @@ import { teamArea } from './team/routes';
 import { trashArea } from './trash/routes';
 import { uploadsArea } from './uploads/routes';
 import { visitorsArea } from './visitors/routes';
+import { watermarksArea } from './watermarks/routes';
 import { workspacesArea } from './workspaces/routes';
 import type { Area } from './area';
 
@@ -34,6 +35,7 @@ export const areas: Record<string, Area> = {
   visitors: visitorsArea,
   audiences: audiencesArea,
   brand: brandArea,
+  watermarks: watermarksArea,
   signatures: signaturesArea,
   activity: activityArea,
   review: reviewArea,

@@ -1,8 +1,10 @@
 import type { Account } from '../accounts/account';
-import { getBrand, putBrand } from '../api/contracts/brand';
+import { getBrand, putBrand, type SealedBrand } from '../api/contracts/brand';
 import { plainLine } from '../api/contracts/fields';
 import { fromBase64, toBase64, type Bytes } from '../bytes';
-import { newId } from '../crypto/random';
+import { labelledHash } from '../crypto/derive';
+import { idFrom } from '../crypto/formSeed';
+import type { Cipher } from '../crypto/primitives';
 import { unknownFieldsOfStored } from '../crypto/unknownFields';
 import { ownBrandKey } from './brandKey';
 import { brandLogo, brandRecord, type LogoTone, type LogoType } from './formats';
@@ -21,15 +23,23 @@ export interface Brand {
   logo: Logo | null;
 }
 
-export async function loadBrand(account: Account): Promise<Brand> {
-  const { api, primitives: cipher, userId } = account;
-  const { brand } = await api.call(getBrand);
+export async function openBrand(cipher: Cipher, key: Bytes, ownerId: string, brand: SealedBrand | null): Promise<Brand> {
   if (!brand) return { name: '', logo: null };
-  const key = ownBrandKey(account);
-  const { name, logoType, logoTone } = await brandRecord.open(cipher, key, userId, brand.nameEnc);
+  const { name, logoType, logoTone } = await brandRecord.open(cipher, key, ownerId, brand.nameEnc);
   if (!brand.logo || !logoType) return { name, logo: null };
   const bytes = await brandLogo.open(cipher, key, brand.logo.id, fromBase64(brand.logo.ciphertext));
   return { name, logo: { mimeType: logoType, bytes, tone: logoTone } };
+}
+
+export async function loadBrand(account: Account): Promise<Brand> {
+  const { brand } = await account.api.call(getBrand);
+  return openBrand(account.primitives, ownBrandKey(account), account.userId, brand);
+}
+
+/** The same logo keeps its id, so that saving it again does not put every watermark out of date. */
+async function sealLogo(cipher: Cipher, key: Bytes, { bytes }: Logo): Promise<SealedBrand['logo']> {
+  const id = idFrom(toBase64(key), toBase64(labelledHash('brand logo id', bytes)));
+  return { id, ciphertext: toBase64(await brandLogo.seal(cipher, key, id, bytes)) };
 }
 
 async function loadRecord(account: Account): Promise<object | null> {
@@ -41,7 +51,6 @@ async function loadRecord(account: Account): Promise<object | null> {
 export async function saveBrand(account: Account, { name, logo }: Brand): Promise<void> {
   const { api, primitives: cipher, userId } = account;
   const key = ownBrandKey(account);
-  const id = newId(cipher);
   const record = {
     ...(await unknownFieldsOfStored(loadRecord(account))),
     name: brandName.parse(name),
@@ -51,7 +60,7 @@ export async function saveBrand(account: Account, { name, logo }: Brand): Promis
   await api.call(putBrand, {
     body: {
       nameEnc: await brandRecord.seal(cipher, key, userId, record),
-      logo: logo && { id, ciphertext: toBase64(await brandLogo.seal(cipher, key, id, logo.bytes)) },
+      logo: logo && (await sealLogo(cipher, key, logo)),
     },
   });
 }

@@ -18,7 +18,7 @@ export async function leaveBrandKey(account: Account, { id, keyring }: Workspace
   await account.api.call(putBrandKey, { params: { id }, body });
 }
 
-async function findBrandKey(
+export async function findBrandKey(
   account: Account,
   { id, ownerId, keyring }: Workspace,
 ): Promise<Bytes | null> {

@@ -9,6 +9,8 @@ interface StoredPicture {
   revision: number;
   /** Of the ciphertext. */
   sizeBytes: number;
+  /** A watermarked link is given the marked variant, listed in the clean one's place. */
+  isMarked?: boolean;
 }
 
 /** By variant. A later release may store variants that this one does not know. */
@@ -30,9 +32,16 @@ export function parseRendition(rendition: Rendition): { variant: string; revisio
   return { variant, revision: Number(revision) };
 }
 
+const MARKED = 'marked-';
+
+export const markedVariant = (variant: string): string => MARKED + variant;
+export const isMarkedVariant = (variant: string): boolean => variant.startsWith(MARKED);
+
 /** The name of the file's original, or of the revision of a picture that it now has. */
-export const currentRendition = (file: Pick<StoredFile, 'pictures'>, variant: string): Rendition =>
-  renditionName(variant, file.pictures[variant]?.revision);
+export function currentRendition(file: Pick<StoredFile, 'pictures'>, variant: string): Rendition {
+  const picture = file.pictures[variant];
+  return renditionName(picture?.isMarked ? markedVariant(variant) : variant, picture?.revision);
+}
 
 /** What it takes to decrypt the file's original or one of its pictures. */
 export function contentOf(file: StoredFile, variant: string): Content {

@@ -130,8 +130,8 @@ export function may(rights: LinkRights, permission: Permission): boolean {
 /** The types that cannot be seen without their bytes. PostgreSQL reads the pattern too. */
 export const SHOWN_WHOLE = /^(video\/|audio\/|application\/pdf$|image\/svg\+xml$)/;
 
-export const hasWholeFiles = ({ downloads, wholeFiles }: LinkRights): boolean =>
-  downloads === 'originals' || wholeFiles;
+export const hasWholeFiles = (rights: LinkRights): boolean =>
+  mayDownload(rights, 'original') || rights.wholeFiles;
 
 /** The rights that a call sets. `allowDownload` is short for originals or none. */
 export function givenRights(settings: {
@@ -143,8 +143,8 @@ export function givenRights(settings: {
   return { downloads: allowDownload ? 'originals' : 'none', ...rights };
 }
 
-export const mayDownload = ({ downloads }: LinkRights, size: 'original' | 'web'): boolean =>
-  downloads === 'originals' || downloads === size;
+export const mayDownload = ({ downloads, watermark }: LinkRights, size: 'original' | 'web'): boolean =>
+  size === 'web' ? downloads !== 'none' : downloads === 'originals' && !watermark;
 
 export const downloadsOff = (): ApiError =>
   new ApiError(403, 'downloads_off', 'The sender has turned downloads off.');

@@ -1,8 +1,9 @@
 import { listGuestFavourites } from '@glassine/core/api/contracts/activity';
 import * as audiences from '@glassine/core/api/contracts/audiences';
 import { changeLink } from '@glassine/core/api/contracts/sharing';
+import * as watermarks from '@glassine/core/api/contracts/watermarks';
 import { linkFor } from '../audiences';
-import { EDITORS, MEMBERS, row, SEALED, type Row } from './row';
+import { EDITORS, MEMBERS, row, SEALED, UNLOCKED, type Row } from './row';
 import type { Studio } from './studio';
 
 const CLIENT = ['gallery visitor'] as const;
@@ -14,7 +15,7 @@ export async function audienceRows({
   linkId,
   photoId,
 }: Studio): Promise<Row[]> {
-  const [gallery, link] = [{ id: galleryId }, { id: linkId }];
+  const [gallery, link, workspace] = [{ id: galleryId }, { id: linkId }, { id: open.workspace.id }];
   await apis.owner.call(changeLink, { params: link, body: { rights: { hiding: true } } });
   const guestLink = { id: (await linkFor(open, galleryId, 'guests')).linkId, secretEnc: SEALED };
   const body = { ids: [photoId], hidden: true };
@@ -25,6 +26,11 @@ export async function audienceRows({
     row(audiences.putHiddenAsClient, CLIENT, { body }),
     row(audiences.putGuestLink, EDITORS, { params: link, body: { guestLink } }),
     row(audiences.readGuestLink, CLIENT),
+    row(watermarks.getOwnWatermark, UNLOCKED),
+    row(watermarks.putWatermark, UNLOCKED, { body: { settingsEnc: SEALED, usesLogo: true } }),
+    row(watermarks.getWatermark, EDITORS, { params: workspace }),
+    row(watermarks.listUnmarked, EDITORS, { params: workspace, query: { skip: 0 } }),
+    row(watermarks.getMarkingProgress, MEMBERS, { params: gallery }),
     row(listGuestFavourites, MEMBERS, { params: link }),
   ];
 }

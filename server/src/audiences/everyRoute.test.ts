@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import * as audiences from '@glassine/core/api/contracts/audiences';
 import * as actions from '@glassine/core/api/contracts/clientActions';
 import * as visitors from '@glassine/core/api/contracts/visitors';
+import { currentRendition } from '@glassine/core/crypto/renditions';
 import { addItems } from '@glassine/core/galleries/addItems';
 import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
 import { AUDIENCES } from '@glassine/core/rules/linkRights';
@@ -16,6 +17,7 @@ import { primitives } from '../../../dev/testing/primitives';
 import { startTestServer } from '../../../dev/testing/server';
 import { proveEmail, visit } from '../../../dev/testing/sharing';
 import { addFiles } from '../../../dev/testing/sharingStudio';
+import { markPhotos } from '../../../dev/testing/watermarks';
 import { areas } from '../areas';
 
 const server = await startTestServer();
@@ -34,6 +36,7 @@ const urls = {
   proofs: await linkFor(open, id, 'proofs'),
   review: await linkFor(open, id, 'review'),
 };
+await markPhotos(open);
 
 // One browser holds all four links, so whatever it may do through one must not reach another.
 const browserToken = newBrowserToken(primitives);
@@ -42,6 +45,7 @@ for (const name of AUDIENCES) links[name] = await visit(server, urls[name].url, 
 
 const [retouched] = await addFiles(open, ['dance.png']);
 await replacePhotos(open, id, [{ oldFileId: dance.id, newFileId: retouched.id }]);
+await markPhotos(open);
 
 const OK = 'ok';
 const everyone = (outcome) => AUDIENCES.map(() => outcome);
@@ -91,9 +95,12 @@ const TABLE = [
   ['the cover', opening(({ gallery }) => names({ items: [gallery.cover] })), ['kiss', 'rings', 'kiss', 'kiss']],
   ['the sections', opening(({ gallery }) => gallery.sections.length), [4, 2, 3, 3]],
   ['the list', calling(visitors.listSharedItems, { query: { offset: 0, limit: 9 } }, names), SEEN],
-  ['a clean preview', reading(rings, 'preview'), [OK, OK, OK, OK]],
-  ['a hidden thumbnail', reading(kiss, 'thumbnail'), [OK, MISSING, OK, OK]],
-  ['a left-out thumbnail', reading(robe, 'thumbnail'), [OK, MISSING, OK, OK]],
+  ['a clean preview', reading(rings, 'preview'), [OK, OK, MISSING, OK]],
+  ['a marked preview', reading(rings, 'marked-preview'), [MISSING, MISSING, OK, MISSING]],
+  ['a hidden photo’s marked thumbnail', reading(kiss, 'marked-thumbnail'), [MISSING, MISSING, OK, MISSING]],
+  ['the cover’s picture', opening(({ gallery }) => currentRendition(gallery.cover, 'preview')), ['preview', 'preview', 'marked-preview', 'preview']],
+  ['a hidden thumbnail', reading(kiss, 'thumbnail'), [OK, MISSING, MISSING, OK]],
+  ['a left-out thumbnail', reading(robe, 'thumbnail'), [OK, MISSING, MISSING, OK]],
   ['an original', reading(rings, 'original'), [OK, OFF, OFF, OFF]],
   ['a video', reading(film, 'original'), [OK, MISSING, MISSING, MISSING]],
   ['a download', calling(visitors.reportDownload, { body: { fileCount: 1 } }), [OK, OK, OFF, OFF]],
@@ -108,6 +115,7 @@ const TABLE = [
   ['approvals', calling(review.listSharedVerdicts, undefined, (reply) => reply.verdicts.length), [0, 0, 0, 1]],
   ['versions', calling(review.listSharedVersions, { params: { photoId: dance.id } }, (reply) => reply.versions.length), [0, 0, 0, 2]],
   ['an earlier version', reading(dance, 'preview'), [MISSING, MISSING, MISSING, OK]],
+  ['an earlier version, marked', reading(dance, 'marked-preview'), everyone(MISSING)],
   ['new versions', calling(review.listUnseenSwaps, undefined, (reply) => reply.swaps.length), [1, 0, 1, 1]],
   ['having seen one', calling(review.markSeen, { body: { ids: [randomUUID()] } }), everyone(OK)],
   ['what is hidden', calling(audiences.readHiddenAsClient, undefined, names), ['kiss', 'hiding_off', 'hiding_off', 'hiding_off']],

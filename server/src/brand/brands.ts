@@ -3,10 +3,11 @@ import { eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { brands, workspaceBrandKeys } from '../db/schema/brand';
+import { outdateLogoMark } from '../watermarks/watermarks';
 import { requireRole } from '../workspaces/access';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
 
-export async function readBrand(ctx: Context, { userId }: Caller): Promise<SealedBrand | null> {
+export async function readBrand(ctx: Context, { userId }: Pick<Caller, 'userId'>): Promise<SealedBrand | null> {
   const [row] = await ctx.db.select().from(brands).where(eq(brands.userId, userId));
   if (!row) return null;
   const { nameEnc, logoFileId, logoEnc } = row;
@@ -19,10 +20,14 @@ export async function writeBrand(
   { nameEnc, logo }: SealedBrand,
 ): Promise<void> {
   const set = { nameEnc, logoFileId: logo?.id ?? null, logoEnc: logo?.ciphertext ?? null };
-  await ctx.db
-    .insert(brands)
-    .values({ userId, ...set })
-    .onConflictDoUpdate({ target: brands.userId, set });
+  await ctx.db.transaction(async (tx) => {
+    const [before] = await tx.select({ logoFileId: brands.logoFileId }).from(brands).where(eq(brands.userId, userId)).for('update');
+    await tx
+      .insert(brands)
+      .values({ userId, ...set })
+      .onConflictDoUpdate({ target: brands.userId, set });
+    if (before?.logoFileId !== set.logoFileId) await outdateLogoMark(tx, userId);
+  });
 }
 
 export async function readBrandKey(

@@ -3,7 +3,7 @@ import { count, sql, type SQL } from 'drizzle-orm';
 import type { folders } from '../db/schema/library';
 import { grants } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
-import { picturesColumn } from '../uploads/pictures';
+import { markedPicturesColumn, picturesColumn } from '../uploads/pictures';
 import type { Visit } from './requireVisitor';
 import { variantsFor } from './scope';
 
@@ -27,7 +27,7 @@ type FileColumns = typeof sameForEveryLink & { pictures: SQL.Aliased<StoredPictu
 
 export const fileColumns = (visit: Visit): FileColumns => ({
   ...sameForEveryLink,
-  pictures: picturesColumn(variantsFor(visit)).as('pictures'),
+  pictures: (visit.rights.watermark ? markedPicturesColumn : picturesColumn(variantsFor(visit))).as('pictures'),
 });
 
 /** Hashed, since the change numbers themselves would tell a visitor how busy the studio is. */

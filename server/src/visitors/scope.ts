@@ -8,6 +8,7 @@ import { folders } from '../db/schema/library';
 import { grants, shares } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { isLive } from '../library/tree';
+import { hasMarkedPictures, isImage, MARKED_PICTURES } from '../uploads/pictures';
 import type { Visit } from './requireVisitor';
 
 export const grantOf = (visit: Visit, itemId: Column): SQL | undefined =>
@@ -20,16 +21,22 @@ export const isTarget = (visit: Visit, itemId: Column | SQL): SQL =>
 export const isReleasedTo = (visit: Visit, table: typeof files | typeof folders): SQL | undefined =>
   or(not(table.isHeld), isTarget(visit, table.id));
 
-/** A file that is ready, neither deleted nor held, and of a type that the link has. */
+const needsNoOriginal = sql`${files.mimeType} !~ ${SHOWN_WHOLE.source}`;
+
+/** An image that can only be shown whole, as an SVG, would be a clean picture. */
+const isFitForProofs = or(not(isImage), and(needsNoOriginal, hasMarkedPictures()));
+
+/** A file that is ready, neither deleted nor held, of a type that the link has, and marked if need be. */
 export const isShowable = (visit: Visit): SQL | undefined =>
   and(
     isLive(files, visit.workspaceId),
     isReleasedTo(visit, files),
-    hasWholeFiles(visit.rights) ? undefined : sql`${files.mimeType} !~ ${SHOWN_WHOLE.source}`,
+    hasWholeFiles(visit.rights) ? undefined : needsNoOriginal,
+    visit.rights.watermark ? isFitForProofs : undefined,
   );
 
 /** The only variants of a file's pictures that the link may list or fetch. */
-export const variantsFor = (_visit: Visit): readonly string[] => PICTURES;
+export const variantsFor = ({ rights }: Visit): readonly string[] => rights.watermark ? MARKED_PICTURES : PICTURES;
 
 const isNotHidden = ({ targetId }: Visit, itemId: Column): SQL => sql`not exists (
   select from ${hiddenItems} hidden where hidden.gallery_id = ${targetId} and hidden.item_id = ${itemId})`;

@@ -6,14 +6,14 @@ import { keyVersion } from './workspaces';
 
 export const MAX_LOGO_BYTES = 512_000;
 
-const brand = z.object({
+export const sealedBrand = z.object({
   nameEnc: bytes(1024),
   logo: z.object({ id, ciphertext: bytes(MAX_LOGO_BYTES + 64) }).nullable(),
 });
 
 const brandKey = z.object({ wrappedKey: wrappedKeyBytes, keyVersion });
 
-export type SealedBrand = z.infer<typeof brand>;
+export type SealedBrand = z.infer<typeof sealedBrand>;
 export type WrappedBrandKey = z.infer<typeof brandKey>;
 
 export const getBrand = endpoint({
@@ -21,7 +21,7 @@ export const getBrand = endpoint({
   method: 'GET',
   path: '/account/brand',
   access: 'unlocked',
-  response: z.object({ brand: brand.nullable() }),
+  response: z.object({ brand: sealedBrand.nullable() }),
 });
 
 export const putBrand = endpoint({
@@ -29,7 +29,7 @@ export const putBrand = endpoint({
   method: 'PUT',
   path: '/account/brand',
   access: 'unlocked',
-  body: brand,
+  body: sealedBrand,
   maxBodyBytes: MB,
   response: done,
 });

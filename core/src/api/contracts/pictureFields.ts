@@ -19,6 +19,6 @@ export const renditionAddress = z.object({
 
 export const storedPictures = recordOf(
   shortText,
-  z.object({ revision: count, sizeBytes: count }),
+  z.object({ revision: count, sizeBytes: count, isMarked: z.optional(z.boolean()) }),
   MAX_VARIANTS,
 );

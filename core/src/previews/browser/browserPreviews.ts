@@ -1,13 +1,17 @@
+import pLimit from 'p-limit';
 import { createWorkerPool, type RunInWorker } from '../../browser/workerPool';
 import { pause, unlessCancelled } from '../../cancelling';
 import { systemClock } from '../../clock';
 import { blobUrl } from '../../downloads/browser/blobUrl';
+import type { DrawWatermark } from '../../watermarks/watermark';
 import { createPreviews, type Decoders } from '../createPreviews';
 import { NO_PREVIEWS, type Previews, type PreviewSet, type PreviewSource } from '../previews';
 import { posterSecond, withDuration } from '../video';
 import type { PreviewJob } from './messages';
 
 const FRAME_WAITS_MS = [50, 100, 200, 400, 800, 1600];
+/** Even a phone's browser can afford it, since a preview takes a tenth of an original's memory. */
+const MARKS_AT_ONCE = 3;
 
 interface VideoElement extends EventTarget {
   src: string;
@@ -106,4 +110,14 @@ export function createBrowserPreviews({
     captureTime: async (source, signal) =>
       (await inWorker('exif', source, signal)).facts.capturedAt,
   });
+}
+
+export function createBrowserWatermarks(startWorker: BrowserParts['startWorker']): DrawWatermark {
+  const run = createWorkerPool<PreviewJob, PreviewSet>(startWorker);
+  const limit = pLimit(MARKS_AT_ONCE);
+  return async (picture, mark, signal) => {
+    const { pictures } = await limit(() => run({ task: 'watermark', picture, mark }, signal));
+    if (!pictures) throw new Error('The watermark was not drawn');
+    return pictures;
+  };
 }

@@ -1,6 +1,9 @@
 import { encode as encodeBlurhash } from 'blurhash';
 import type { Bytes } from '../../bytes';
+import { MARKED_PREVIEW } from '../../watermarks/layout';
+import type { Watermark } from '../../watermarks/watermark';
 import type { Rendered } from '../photo';
+import type { Pictures } from '../previews';
 import {
   BLURHASH,
   PICTURE_TYPE,
@@ -11,6 +14,7 @@ import {
   halvings,
   type PixelSize,
 } from '../sizes';
+import { paintMark } from './paintMark';
 
 type Decoded = ImageBitmap | VideoFrame;
 type Drawable = Decoded | OffscreenCanvas;
@@ -21,10 +25,15 @@ const sizeOf = (picture: Drawable): PixelSize =>
     ? { width: picture.displayWidth, height: picture.displayHeight }
     : { width: picture.width, height: picture.height };
 
-function draw(picture: Drawable, { width, height }: PixelSize): Context {
+function newContext({ width, height }: PixelSize): Context {
   // Every canvas here is read back, which is quicker when it never went to the GPU.
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('No canvas is available');
+  return context;
+}
+
+function draw(picture: Drawable, { width, height }: PixelSize): Context {
+  const context = newContext({ width, height });
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.drawImage(picture, 0, 0, width, height);
@@ -53,5 +62,20 @@ export async function renderBitmap(bitmap: Decoded, size = sizeOf(bitmap)): Prom
     preview: await encodeWithin(PREVIEW, (quality) => toJpeg(large, quality)),
     thumbnail: await encodeWithin(THUMBNAIL, (quality) => toJpeg(small, quality)),
     blurhash: encodeBlurhash(data, width, height, BLURHASH.across, BLURHASH.down),
+  };
+}
+
+export async function renderMarked(picture: Bytes, mark: Watermark): Promise<Pictures> {
+  const decode = (bytes: Bytes): Promise<ImageBitmap> => createImageBitmap(new Blob([bytes]));
+  const [bitmap, logo] = await Promise.all([decode(picture), mark.logo && decode(mark.logo.bytes)]);
+  const size = fitWithin(bitmap, PREVIEW.edge);
+  const large = shrink(bitmap, size);
+  paintMark(large, mark, logo, newContext);
+  bitmap.close();
+  logo?.close();
+  const small = shrink(large.canvas, fitWithin(size, THUMBNAIL.edge));
+  return {
+    preview: await encodeWithin(MARKED_PREVIEW, (quality) => toJpeg(large, quality)),
+    thumbnail: await encodeWithin(THUMBNAIL, (quality) => toJpeg(small, quality)),
   };
 }

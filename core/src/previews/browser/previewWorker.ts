@@ -5,7 +5,7 @@ import { mimeTypeOf } from '../kinds';
 import { previewPhoto, toPreviewSet, type Rendered } from '../photo';
 import type { PreviewSet } from '../previews';
 import { hasAt } from '../scanning';
-import { renderBitmap } from './canvas';
+import { renderBitmap, renderMarked } from './canvas';
 import { renderLargeJpeg } from './largeJpeg';
 import type { PreviewJob, PreviewReply } from './messages';
 import { renderPixels, type Pixels } from './pixels';
@@ -30,6 +30,7 @@ const renderBlob = async (blob: Blob): Promise<Rendered> =>
 
 async function run(job: PreviewJob): Promise<PreviewSet> {
   if (job.task === 'frame') return toPreviewSet(await renderBitmap(job.frame));
+  if (job.task === 'watermark') return { facts: {}, pictures: { ...(await renderMarked(job.picture, job.mark)) } };
   const { blob, typed } = job;
   const source = sourceFromFile(new File([blob], typed.name, { type: mimeTypeOf(typed) }));
   if (job.task === 'exif') {

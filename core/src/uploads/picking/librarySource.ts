@@ -1,6 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Account } from '../../accounts/account';
 import type { Bytes } from '../../bytes';
+import { isMarkedVariant } from '../../crypto/renditions';
 import { openLibraryFile } from '../../downloads/libraryFiles';
 import { readWhole, streamFile } from '../../downloads/streams';
 import { partedRecords, type FileItem } from '../../library/item';
@@ -9,10 +10,11 @@ import type { SourceFacts, SourceFile } from './source';
 
 const SCHEME = 'library:';
 
-/** Every variant, whether or not this release knows it. */
+/** Every variant, known to this release or not, but those that bear this studio's watermark. */
 async function picturesOf(account: Account, file: FileItem): Promise<PreviewSet['pictures']> {
   const pictures: PictureVariants = {};
   for (const variant of Object.keys(file.pictures)) {
+    if (isMarkedVariant(variant)) continue;
     pictures[variant] = await readWhole(openLibraryFile(account, file, variant));
   }
   const { thumbnail, preview } = pictures;

@@ -1,4 +1,4 @@
-import { pgTable, integer, uuid } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, integer, uuid } from 'drizzle-orm/pg-core';
 import { bytea } from '../columns';
 import { users } from './accounts';
 import { workspaces } from './workspaces';
@@ -20,4 +20,14 @@ export const workspaceBrandKeys = pgTable('workspace_brand_keys', {
     .references(() => workspaces.id, { onDelete: 'cascade' }),
   wrappedKey: bytea().notNull(),
   keyVersion: integer().notNull(),
+});
+
+/** An owner who has no row has the standard mark, as version 0. */
+export const watermarks = pgTable('watermarks', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  settingsEnc: bytea().notNull(),
+  usesLogo: boolean().notNull(),
+  version: integer().notNull().default(1),
 });
