@@ -23,7 +23,12 @@ export interface Brand {
   logo: Logo | null;
 }
 
-export async function openBrand(cipher: Cipher, key: Bytes, ownerId: string, brand: SealedBrand | null): Promise<Brand> {
+export async function openBrand(
+  cipher: Cipher,
+  key: Bytes,
+  ownerId: string,
+  brand: SealedBrand | null,
+): Promise<Brand> {
   if (!brand) return { name: '', logo: null };
   const { name, logoType, logoTone } = await brandRecord.open(cipher, key, ownerId, brand.nameEnc);
   if (!brand.logo || !logoType) return { name, logo: null };

@@ -143,8 +143,10 @@ export function givenRights(settings: {
   return { downloads: allowDownload ? 'originals' : 'none', ...rights };
 }
 
-export const mayDownload = ({ downloads, watermark }: LinkRights, size: 'original' | 'web'): boolean =>
-  size === 'web' ? downloads !== 'none' : downloads === 'originals' && !watermark;
+export const mayDownload = (
+  { downloads, watermark }: LinkRights,
+  size: 'original' | 'web',
+): boolean => (size === 'web' ? downloads !== 'none' : downloads === 'originals' && !watermark);
 
 export const downloadsOff = (): ApiError =>
   new ApiError(403, 'downloads_off', 'The sender has turned downloads off.');

@@ -13,7 +13,10 @@ import type { Member } from '../workspaces/openWorkspace';
 export const MARK_SIZE = { least: 0.15, most: 1 };
 export const MARK_OPACITY = { least: 0.15, most: 1 };
 
-export const markText = plainLine(60);
+export const MAX_MARK_LENGTH = 60;
+
+/** Spaces, joiners, and the fillers that pass for letters. */
+const INVISIBLE = /^[\s\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]*$/u;
 
 const between = ({ least, most }: typeof MARK_SIZE): z.ZodMiniNumber =>
   z.number().check(z.gte(least), z.lte(most));
@@ -57,10 +60,19 @@ export type DrawWatermark = (
   signal?: AbortSignal,
 ) => Promise<Pictures>;
 
-export const toWatermark = ({ kind, ...rest }: WatermarkSettings, logo: Logo | null): Watermark => ({
+export const toWatermark = (
+  { kind, ...rest }: WatermarkSettings,
+  logo: Logo | null,
+): Watermark => ({
   ...rest,
   logo: kind === 'logo' ? logo : null,
 });
+
+/** Text that would draw nothing gives way to the standard word. */
+export function tidyWatermark(chosen: WatermarkSettings): WatermarkSettings {
+  const text = plainLine(MAX_MARK_LENGTH).parse(chosen.text.normalize().slice(0, MAX_MARK_LENGTH));
+  return { ...chosen, text: INVISIBLE.test(text) ? STANDARD_WATERMARK.text : text };
+}
 
 export async function loadOwnWatermark(account: Account): Promise<WatermarkSettings> {
   const { settingsEnc } = await account.api.call(getOwnWatermark);
@@ -70,7 +82,7 @@ export async function loadOwnWatermark(account: Account): Promise<WatermarkSetti
 
 export async function saveWatermark(account: Account, chosen: WatermarkSettings): Promise<void> {
   const { api, primitives, userId } = account;
-  const record = { ...chosen, text: markText.parse(chosen.text) || STANDARD_WATERMARK.text };
+  const record = tidyWatermark(chosen);
   const settingsEnc = await sealedSettings.seal(primitives, ownBrandKey(account), userId, record);
   await api.call(putWatermark, { body: { settingsEnc, usesLogo: chosen.kind === 'logo' } });
 }

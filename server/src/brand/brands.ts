@@ -7,7 +7,10 @@ import { outdateLogoMark } from '../watermarks/watermarks';
 import { requireRole } from '../workspaces/access';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
 
-export async function readBrand(ctx: Context, { userId }: Pick<Caller, 'userId'>): Promise<SealedBrand | null> {
+export async function readBrand(
+  ctx: Context,
+  { userId }: Pick<Caller, 'userId'>,
+): Promise<SealedBrand | null> {
   const [row] = await ctx.db.select().from(brands).where(eq(brands.userId, userId));
   if (!row) return null;
   const { nameEnc, logoFileId, logoEnc } = row;
@@ -21,7 +24,11 @@ export async function writeBrand(
 ): Promise<void> {
   const set = { nameEnc, logoFileId: logo?.id ?? null, logoEnc: logo?.ciphertext ?? null };
   await ctx.db.transaction(async (tx) => {
-    const [before] = await tx.select({ logoFileId: brands.logoFileId }).from(brands).where(eq(brands.userId, userId)).for('update');
+    const [before] = await tx
+      .select({ logoFileId: brands.logoFileId })
+      .from(brands)
+      .where(eq(brands.userId, userId))
+      .for('update');
     await tx
       .insert(brands)
       .values({ userId, ...set })

@@ -27,7 +27,9 @@ type FileColumns = typeof sameForEveryLink & { pictures: SQL.Aliased<StoredPictu
 
 export const fileColumns = (visit: Visit): FileColumns => ({
   ...sameForEveryLink,
-  pictures: (visit.rights.watermark ? markedPicturesColumn : picturesColumn(variantsFor(visit))).as('pictures'),
+  pictures: (visit.rights.watermark ? markedPicturesColumn : picturesColumn(variantsFor(visit))).as(
+    'pictures',
+  ),
 });
 
 /** Hashed, since the change numbers themselves would tell a visitor how busy the studio is. */

@@ -36,7 +36,8 @@ export const isShowable = (visit: Visit): SQL | undefined =>
   );
 
 /** The only variants of a file's pictures that the link may list or fetch. */
-export const variantsFor = ({ rights }: Visit): readonly string[] => rights.watermark ? MARKED_PICTURES : PICTURES;
+export const variantsFor = ({ rights }: Visit): readonly string[] =>
+  rights.watermark ? MARKED_PICTURES : PICTURES;
 
 const isNotHidden = ({ targetId }: Visit, itemId: Column): SQL => sql`not exists (
   select from ${hiddenItems} hidden where hidden.gallery_id = ${targetId} and hidden.item_id = ${itemId})`;

@@ -62,7 +62,9 @@ test('a photo shows once it is marked, and one that fails holds up no other, nor
   expect([await seen(), await progress()]).toMatchObject([[], { total: 3, marked: 0, waiting: 3 }]);
 
   const failingOnA = (picture, mark) =>
-    bytesToText(picture).includes('a.jpg') ? Promise.reject(new Error('No')) : drawInNode(picture, mark);
+    bytesToText(picture).includes('a.jpg')
+      ? Promise.reject(new Error('No'))
+      : drawInNode(picture, mark);
   await expect(markWaitingPhotos(open, failingOnA)).rejects.toThrow('No');
   expect((await visit(server, url)).gallery.cover.name).toBe('b.jpg');
   expect(await progress()).toMatchObject({ marked: 2, waiting: 1 });
@@ -86,7 +88,9 @@ test('added and swapped photos, earlier versions and a replaced preview get thei
   expect(await seen()).toEqual(['PROOF on a better preview', 'PROOF on preview of b.jpg']);
 
   const link = await visit(server, url);
-  const { versions } = await link.api.call(listSharedVersions, { params: { photoId: files[0].id } });
+  const { versions } = await link.api.call(listSharedVersions, {
+    params: { photoId: files[0].id },
+  });
   const first = currentRendition(versions[0], 'preview');
   expect(await readText(link, files[0], first)).toBe('PROOF on preview of a.jpg');
   expect(await refusal(link, files[0], 'preview')).toBe('not_found');

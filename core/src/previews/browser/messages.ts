@@ -4,7 +4,9 @@ import type { Typed } from '../kinds';
 import type { PreviewSet } from '../previews';
 
 export type PreviewJob =
-  { task: 'photo' | 'exif'; typed: Typed; blob: Blob } | { task: 'frame'; frame: ImageBitmap } | { task: 'watermark'; picture: Bytes; mark: Watermark };
+  | { task: 'photo' | 'exif'; typed: Typed; blob: Blob }
+  | { task: 'frame'; frame: ImageBitmap }
+  | { task: 'watermark'; picture: Bytes; mark: Watermark };
 
 /** Null when the job failed. */
 export type PreviewReply = PreviewSet | null;

@@ -30,7 +30,8 @@ const renderBlob = async (blob: Blob): Promise<Rendered> =>
 
 async function run(job: PreviewJob): Promise<PreviewSet> {
   if (job.task === 'frame') return toPreviewSet(await renderBitmap(job.frame));
-  if (job.task === 'watermark') return { facts: {}, pictures: { ...(await renderMarked(job.picture, job.mark)) } };
+  if (job.task === 'watermark')
+    return { facts: {}, pictures: { ...(await renderMarked(job.picture, job.mark)) } };
   const { blob, typed } = job;
   const source = sourceFromFile(new File([blob], typed.name, { type: mimeTypeOf(typed) }));
   if (job.task === 'exif') {

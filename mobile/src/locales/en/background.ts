@@ -46,6 +46,10 @@ export const background = {
       title: 'Some previews couldn’t be made',
       detail: 'The originals are safe, and clients can still download them.',
     },
+    drawWatermarks: {
+      title: 'Some photos can’t be watermarked',
+      detail: 'Watermarked links never show them clean. Glassine keeps trying.',
+    },
     placeUploads: {
       title: 'Uploads aren’t reaching their gallery',
       detail: 'They’re in your Library, but clients can’t see them yet.',

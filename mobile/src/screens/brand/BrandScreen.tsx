@@ -18,6 +18,7 @@ import { useUnsavedWork } from '../../navigation/unsavedWork';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useProfile } from '../../state/accounts/useProfile';
 import { useBrand, useSaveBrand } from '../../state/brand/useBrand';
+import { useWatermark } from '../../state/watermarks/useWatermark';
 import { BrandPreview } from './BrandPreview';
 import { pickLogo } from './pickLogo';
 
@@ -64,6 +65,24 @@ function useLogoChoice(): LogoChoice {
     remove: () => setLogo(null),
     markSaved: (logo) => setLogo((present) => (present === logo ? undefined : present)),
   };
+}
+
+function WatermarkRow(): ReactNode {
+  const { t } = useTranslation('brand', { keyPrefix: 'watermark' });
+  const navigation = useAppNavigation();
+  const { data } = useWatermark();
+  return (
+    <Field label={t('section')} hint={t('rowHint')}>
+      <Group>
+        <SettingRow
+          icon="water-outline"
+          label={t('title')}
+          value={data?.kind === 'logo' ? t('kind.logo') : data?.text}
+          onPress={() => navigation.navigate('Watermark')}
+        />
+      </Group>
+    </Field>
+  );
 }
 
 function BrandForm({ saved }: { saved: Brand }): ReactNode {
@@ -131,6 +150,7 @@ function BrandForm({ saved }: { saved: Brand }): ReactNode {
           )}
         </Group>
       </Field>
+      <WatermarkRow />
     </Page>
   );
 }

@@ -18,6 +18,7 @@ import { isGallery, type Shareable } from '../../state/sharing/useShare';
 import { space } from '../../theme';
 import { NameBanner } from '../accounts/NameBanner';
 import { LinkHeldNotice } from '../requests/HeldNotice';
+import { MarkingNotice } from '../watermarks/MarkingNotice';
 import { describeSubject } from './describeSubject';
 import { LinkFields } from './form/LinkFields';
 import { useLinkForm } from './form/useLinkForm';
@@ -100,6 +101,9 @@ export function ShareSheet(props: Props): ReactNode {
         if (link && publishes) askForPush();
       }}
     >
+      {link?.settings.rights?.watermark && isGallery(subject) && (
+        <MarkingNotice open={open} galleryId={subject.id} />
+      )}
       {link ? (
         <LinkReady subject={description} link={link} />
       ) : (

@@ -8,12 +8,14 @@ import {
   upgradeGalleries,
 } from '@glassine/core/background/tasks';
 import { partRecords } from '@glassine/core/library/partRecords';
+import { drawWatermarks } from '@glassine/core/watermarks/markPhotos';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useServices } from '../../services/useServices';
 import { useOpenAccount } from '../accounts/useAccount';
 import { claimPurchases, useClaimPurchase } from '../plan/useSubscription';
 import { latePictures } from '../previews/useLatePictures';
+import { useAppSelector } from '../store';
 import { resendKey } from '../team/useTeam';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { useLiveQueries } from './useLiveQueries';
@@ -41,8 +43,21 @@ function useDeviceTasks(): Task<TaskName>[] {
   }, [account, vault, hub, services, queryClient, claim]);
 }
 
+/** Marking sends as much as a shoot's previews do, so it keeps to Wi-Fi when uploads must. */
+function useWatermarkTasks(): Task<TaskName>[] {
+  const { account, vault } = useOpenAccount();
+  const hub = useWorkspaceHub();
+  const { drawWatermark } = useServices();
+  const needs = useAppSelector((state) => (state.uploadPreferences.wifiOnly ? 'wifi' : 'online'));
+  return useMemo(
+    () => [drawWatermarks({ account, vault, hub }, drawWatermark, needs)],
+    [account, vault, hub, drawWatermark, needs],
+  );
+}
+
 function Upkeep(): null {
   useTasks(useDeviceTasks());
+  useTasks(useWatermarkTasks());
   useLiveQueries();
   return null;
 }

@@ -20,6 +20,7 @@ import { useAttempt } from '../../../state/useAttempt';
 import { useRow } from '../../../state/workspaces/useRows';
 import { LinkOpens } from '../../activity/LinkOpens';
 import { LinkHeldNotice } from '../../requests/HeldNotice';
+import { MarkingNotice } from '../../watermarks/MarkingNotice';
 import { AUDIENCE_ICONS, describeDeeds, describeSight, linkLabel } from '../describeRights';
 import { SendLink } from '../SendLink';
 import { AudienceRows } from './AudienceRows';
@@ -143,6 +144,9 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
         remedies={canEdit ? { change, replace } : undefined}
       />
       {canSend && <LinkHeldNotice open={open} subject={subject} />}
+      {canSend && gallery && link.rights.watermark && (
+        <MarkingNotice open={open} galleryId={gallery.id} />
+      )}
       {canSend && <SendLink title={target.title} link={link} getUrl={commands.getUrl} />}
       {canSend && gallery && (
         <AudienceRows open={open} gallery={gallery} link={link} commands={commands} />

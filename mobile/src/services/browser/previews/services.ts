@@ -1,5 +1,8 @@
 import { blobUrl } from '@glassine/core/downloads/browser/blobUrl';
-import { createBrowserPreviews } from '@glassine/core/previews/browser/browserPreviews';
+import {
+  createBrowserPreviews,
+  createBrowserWatermarks,
+} from '@glassine/core/previews/browser/browserPreviews';
 import { dataUrl } from '@glassine/core/previews/dataUrl';
 import { PICTURE_TYPE } from '@glassine/core/previews/sizes';
 import type { ServiceFactory } from '../../types/general';
@@ -8,13 +11,16 @@ import type { PreviewsServices } from '../../types/previews';
 /** A blob's address makes the page wait twice for another process, which a grid cannot afford. */
 const INLINE_BYTES = 64_000;
 
+const startWorker = (): Worker => new Worker('/workers/previews.js', { type: 'module' });
+
 export const previewsServices: ServiceFactory<PreviewsServices> = () => ({
   previews: createBrowserPreviews({
     document,
     // A phone's browser has the cores, but not the memory.
     spareCores: matchMedia('(pointer: coarse)').matches ? 0 : navigator.hardwareConcurrency - 1,
-    startWorker: () => new Worker('/workers/previews.js', { type: 'module' }),
+    startWorker,
   }),
+  drawWatermark: createBrowserWatermarks(startWorker),
   pictureUrl: (jpeg) =>
     jpeg.length <= INLINE_BYTES
       ? { url: dataUrl(PICTURE_TYPE, jpeg), release() {} }

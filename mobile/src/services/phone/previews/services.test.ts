@@ -9,6 +9,7 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
+jest.mock('@shopify/react-native-skia', () => ({}));
 jest.mock('react-native-blurhash', () => ({ Blurhash: { encode: async () => 'blur' } }));
 
 /** The markers of a 3000 × 2000 JPEG, with no picture between them. */

@@ -10,6 +10,7 @@ import type { PreviewsServices } from '../../types/previews';
 import { createTemporaryFile } from '../downloads/temporaryFiles';
 import { previewVideo } from './poster';
 import { render } from './render';
+import { drawWatermark } from './watermark';
 
 function uriOf({ uri }: PreviewSource): string {
   if (!uri) throw new Error('A phone decodes only files');
@@ -33,5 +34,6 @@ export const previewsServices: ServiceFactory<PreviewsServices> = () => ({
     video: (source, signal) => previewVideo(uriOf(source), signal),
     captureTime: async (source) => (await readExif(source)).capturedAt,
   }),
+  drawWatermark,
   pictureUrl: (jpeg) => ({ url: dataUrl(PICTURE_TYPE, jpeg), release() {} }),
 });
