@@ -1,4 +1,5 @@
 import { listActivity, type ActivityEntry } from '@glassine/core/api/contracts/activity';
+import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { startingAt } from '@glassine/core/api/contracts/paging';
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import type { UnreadableFeedRow } from '@glassine/core/sync/rowIndex';
@@ -52,7 +53,8 @@ export function useFeed({ subjectId, visitorId }: FeedScope): Feed {
     initialPageParam: fromTheIndex,
     queryFn(context) {
       const query = { subjectId, visitorId, after: context.pageParam };
-      const read = ({ api } = account) => api.call(listActivity, { query });
+      const read = ({ api } = account): Promise<EndpointOutput<typeof listActivity>> =>
+        api.call(listActivity, { query });
       const isFirstOfSubject = subjectId && !visitorId && query.after === fromTheIndex;
       return isFirstOfSubject ? savedRead(context, { subjectId, name: 'activity', read }) : read();
     },
