@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { ciphertext, count, id, recordBytes, recordOf, shortText } from './fields';
+import { count, id, recordBytes, recordOf, shortText } from './fields';
 import { MAX_VARIANTS, variant } from './pictureFields';
 
 export const FILE_STATUSES = ['uploading', 'stalled', 'ready', 'failed'] as const;

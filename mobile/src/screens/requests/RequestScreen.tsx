@@ -86,7 +86,7 @@ function EndRow({ id, ending }: { id: string; ending: 'close' | 'remove' }): Rea
 
   async function ask(): Promise<void> {
     const words = { title: t(`${ending}.title`), message: t(`${ending}.message`) };
-    if (await confirm({ ...words, confirmLabel: label, destructive: true })) end.submit();
+    if (await confirm({ ...words, confirmLabel: label, destructive: true })) await end.submit();
   }
 
   const icon = ending === 'close' ? 'lock-closed-outline' : 'trash-outline';
