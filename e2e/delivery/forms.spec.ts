@@ -18,6 +18,7 @@ import { loadTeam } from '@glassine/core/team/team';
 import { loadWorkspaces } from '@glassine/core/workspaces/loadWorkspaces';
 import type { Page } from '@playwright/test';
 import { arriveAs } from '../../dev/testing/activity';
+import { keepTemplate } from '../../dev/testing/inPerson';
 import { newWorkspace, pathsOnServer } from '../../dev/testing/library';
 import { rowsOf } from '../../dev/testing/rows';
 import type { TestServer } from '../../dev/testing/server';
@@ -238,6 +239,27 @@ const FORMS: Form<Studio>[] = [
       expect(await rowsOf(open, 'templates')).toMatchObject([{ name: 'Release' }]);
     },
   },
+  ...[
+    ['Duplicate', 'Duplicate', signatures.createSignatureTemplate, 2],
+    ['Rename', 'Rename', signatures.changeSignatureTemplate, 1],
+    ['Edit template', 'Save', signatures.changeSignatureTemplate, 1],
+  ].map(([entry, press, call, count]) => ({
+    name: `template: ${press}`,
+    by: 'owner',
+    async open(page, { open }) {
+      await keepTemplate(open, `${press} 1`);
+      await pressAt(page, '/clients/signatures', `More for ${press} 1`, entry);
+    },
+    field: ['Template name', `${press} 2`, `${press} 3`],
+    press,
+    call,
+    async expectOne(page, { open }) {
+      await expect(button(page, `Use the template ${press} 3`)).toBeVisible();
+      expect(
+        (await rowsOf(open, 'templates')).filter(({ name }) => name.startsWith(press)),
+      ).toHaveLength(count);
+    },
+  })),
   {
     name: 'reply',
     by: 'owner',

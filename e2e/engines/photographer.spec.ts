@@ -7,6 +7,7 @@ import { makeFilm } from '../../dev/testing/film';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { shareItems } from '../../dev/testing/sharing';
 import { addFiles, newStudio, readBytes } from '../../dev/testing/sharingStudio';
+import { keepTemplate, verdictsOf } from '../../dev/testing/inPerson';
 import { requestSignatures, settleAndRead, signAs } from '../../dev/testing/signatures';
 import { openApp } from '../support/accounts';
 import { sha256 } from '../support/portal';
@@ -128,5 +129,27 @@ test('a link copies at the first press, Back keeps what was typed, and a signed 
     await owner.downloaded('Model release (signed).pdf', (bytes) =>
       expect(sha256(bytes)).toBe(sha256(pdf)),
     );
+  });
+
+  await test.step('someone signs in person', async () => {
+    await keepTemplate(studio, 'On set', { fields: [] });
+    await owner.goto(`${server.url}/in-person`);
+    for (const name of ['Use the template On set', 'Hand over', 'Read the document'])
+      await owner.press(button(name));
+    await owner.driver
+      .switchTo()
+      .frame(await owner.evaluate(() => [...document.querySelectorAll('iframe')].at(-1)));
+    await owner.press(button('Sign'));
+    await owner.type(field('Full name'), 'Luca Ferrante');
+    for (const target of [
+      role('radio', 'Type'),
+      button('Use this signature'),
+      role('checkbox', /I agree/),
+      button('Sign document'),
+    ])
+      await owner.press(target);
+    await owner.driver.switchTo().defaultContent();
+    await owner.sees(button('Share a copy'));
+    expect(await verdictsOf(studio)).toContain('Luca Ferrante: genuine');
   });
 });

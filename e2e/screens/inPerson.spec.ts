@@ -1,14 +1,25 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { readSignedPdf } from '@glassine/core/signatures/settle';
 import { seedSignatures } from '../../dev/seed/signatures';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { rowsOf } from '../../dev/testing/rows';
 import { newStudio } from '../../dev/testing/sharingStudio';
+import { draftGallery } from '../../dev/testing/sharing';
+import { requestSignatures, signAs } from '../../dev/testing/signatures';
+import { bookingFields, drawBooking } from '../../dev/testing/signaturesDocuments';
 import { addPhoto, desk } from '../inPerson/support';
 import { openApp } from '../support/accounts';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import { button, choosePdf, consentAndSign, typeSignature } from '../support/signatures';
+import {
+  button,
+  choosePdf,
+  consentAndSign,
+  firstPage,
+  openSignerLink,
+  typeSignature,
+} from '../support/signatures';
 
 test('signing in person', async ({ page, context, server }) => {
   const studio = await newStudio(server);
@@ -72,4 +83,52 @@ test('templates, and releases once they are uploaded', async ({ page, server }) 
   );
   await expect(page.getByRole('list', { name: 'Signers' })).toBeVisible();
   await capture(page, 'releases-verify');
+});
+
+test('several signers in order', async ({ page, server, anotherBrowser }) => {
+  const studio = await newStudio(server);
+  const gallery = await draftGallery(studio, { title: 'Elin and Theo', itemIds: [] });
+  const form = await PDFDocument.load(await drawBooking());
+  const replaced = form.getForm().createTextField('Venue');
+  replaced.setText('The last couple’s venue, which must not show');
+  replaced.addToPage(form.getPage(0), { x: 307, y: 561, width: 210, height: 20 });
+  const fields = bookingFields();
+  const prefill = Object.fromEntries(
+    ['12 Jun 2027', 'Villa Serena', '£2,400'].map((text, at) => [fields[at].id, text]),
+  );
+  const sent = await requestSignatures(studio, {
+    title: 'Wedding booking',
+    bytes: await form.save(),
+    emails: ['elin@example.com', 'theo@example.com'],
+    roles: ['Bride', 'Groom'],
+    countersign: true,
+    inOrder: true,
+    fields,
+    prefill,
+  });
+  const theo = await anotherBrowser();
+  await openSignerLink(theo, server, sent.urls[1], sent.emails[1]);
+  await expect(firstPage(theo).locator('canvas')).toBeVisible();
+  await capture(theo, 'portal-sign-not-yet');
+  await signAs(server, sent, 'Elin Sandberg');
+  await theo.reload();
+  await button(theo, 'Signature').click();
+  await typeSignature(theo, 'Theo Marsh');
+  await button(theo, 'Sign').click();
+  await capture(theo, 'portal-sign-earlier');
+
+  await openApp(page, studio.account, `/signature/${sent.id}`);
+  await button(page, 'Attached to, Nothing').scrollIntoViewIfNeeded();
+  await capture(page, 'signatures-in-order');
+  await button(page, 'Attached to, Nothing').click();
+  await page.getByRole('menuitem', { name: 'Choose a gallery' }).click();
+  await capture(page, 'releases-choose-gallery');
+  await page.getByRole('dialog').getByRole('button', { name: 'Elin and Theo' }).click();
+  await consentAndSign(theo);
+  await button(page, 'Read and countersign').click();
+  await expect(button(page, 'Countersign')).toBeEnabled();
+  await capture(page, 'signatures-read-first');
+  await page.goto(`/gallery/${gallery.id}`);
+  await expect(page.getByRole('button', { name: 'Releases' })).toContainText('0 of 1 signed');
+  await capture(page, 'releases-gallery');
 });

@@ -45,7 +45,8 @@ test('signature requests in the app', async ({ page, server }) => {
 
   await page.goto('/health');
   await seedSignatures(server, studio);
-  for (const { id, status } of await rowsOf(studio, 'signatures')) {
+  for (const { id, status, inPerson, inOrder } of await rowsOf(studio, 'signatures')) {
+    if (inPerson || inOrder) continue;
     await page.goto(`/signature/${id}`);
     await drawn();
     await capture(page, `signatures-${status}`);

@@ -5,11 +5,11 @@ import { expect, test } from '@playwright/test';
 import { repoPath } from '../../dev/run/environment';
 import { drawAgreement } from '../../dev/testing/signaturesDocuments';
 import { watchForFaults } from '../support/fixtures';
-import { firstPage } from '../support/signatures';
+import { button, consentAndSign, firstPage, typeSignature } from '../support/signatures';
 
 const BASE_URL = 'https://pdf.glassine.invalid/';
 
-test('the page that phones bundle shows a PDF and letters a name, with no network', async ({
+test('the page that phones bundle shows a PDF, letters a name and takes a signature, with no network', async ({
   page,
   context,
 }) => {
@@ -46,5 +46,16 @@ test('the page that phones bundle shows a PDF and letters a name, with no networ
   await expect
     .poll(() => heard.at(-1))
     .toMatchObject({ type: 'lettered', id: 1, ink: { outlines: expect.any(Array) } });
+
+  const turn = { turn: 7, title: 'Release', subtitle: '', fields: [], allFields: [], answers: [] };
+  await post({ type: 'view', view: { mode: 'signing', ...turn, scheme: 'light', colors: {} } });
+  await button(page, 'Sign').click();
+  await typeSignature(page, 'Noor');
+  await consentAndSign(page);
+  await expect
+    .poll(() => heard.at(-1))
+    .toMatchObject({ type: 'signed', turn: 7, filled: { name: { text: 'Noor' } } });
+  await post({ type: 'refused', message: 'There is no room.' });
+  await expect(page.getByRole('alert')).toHaveText('There is no room.');
   expect({ asked, faults }).toEqual({ asked: [BASE_URL], faults: [] });
 });

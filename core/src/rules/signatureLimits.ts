@@ -5,7 +5,10 @@ export const MAX_DOCUMENT_BYTES = 50 * MB;
 export const MAX_PAGES = 500;
 /** The sender's countersignature comes on top of these. */
 export const MAX_SIGNERS = 5;
-/** Signers sit in seats 0 to 4, so that a template's fields suit whoever signs it next. */
+/**
+ * Signers sit in seats 0 to 4, so that a template's fields suit whoever signs it next.
+ * @alias
+ */
 export const SENDER_SEAT = MAX_SIGNERS;
 /** Nobody signs here. Its fields are those that the sender fills in before anyone signs. */
 export const PREFILL_SEAT = SENDER_SEAT + 1;

@@ -23,13 +23,16 @@ interface Fixtures {
 async function copyPagesForDriver(folder: string): Promise<BuiltPages> {
   const pages = { app: `${folder}/app`, portal: `${folder}/portal` };
   for (const [name, copy] of Object.entries(pages)) {
-    const filter = (file: string) => !/index\.html\.\w+$/.test(file);
+    const filter = (file: string) => !/\.html\.\w+$/.test(file);
     await cp(BUILT_PAGES[name], copy, { recursive: true, filter });
-    const html = await readFile(`${copy}/index.html`, 'utf8');
-    await writeFile(
-      `${copy}/index.html`,
-      html.replace('<script', '<script src="/driver.js"></script>$&'),
-    );
+  }
+  for (const file of [
+    `${pages.app}/index.html`,
+    `${pages.portal}/index.html`,
+    `${pages.portal}/pdf.html`,
+  ]) {
+    const html = await readFile(file, 'utf8');
+    await writeFile(file, html.replace('<script', '<script src="/driver.js"></script>$&'));
   }
   const require = createRequire(import.meta.url);
   const library = require.resolve('@testing-library/dom/dist/@testing-library/dom.umd.min.js');

@@ -5,6 +5,16 @@ body {
   -webkit-tap-highlight-color: transparent;
 }
 
+/* Selected text offers Share and Search, which would lead a signer into the owner's other apps. */
+.desk,
+.desk .dialog {
+  user-select: none;
+}
+
+.desk input {
+  user-select: text;
+}
+
 /* The margins hold the sheet's shadow. */
 .cover {
   position: absolute;

@@ -1,4 +1,5 @@
 import type { Item } from '@glassine/core/library/item';
+import { useRoute } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import { Pending } from '../../../components/feedback/Pending';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { useViewerList } from '../../../state/viewer/tiles';
-import { useIsWide } from '../../../theme';
+import { space, useIsWide } from '../../../theme';
 import { DragBadge } from '../../library/desktop/DragBadge';
 import { useItemDrag, useScrollWhileDragging } from '../../library/desktop/useItemDrag';
 import type { CellState } from '../../library/grid/cellControls';
@@ -15,6 +16,8 @@ import { gridRows, measureGrid, type Grid, type GridRow } from '../../library/gr
 import { GridRowView } from '../../library/grid/GridRowView';
 import { GridSkeleton } from '../../library/grid/GridSkeleton';
 import { dropMark } from '../../uploads/DropZone';
+import { AttachedReleases } from '../../signatures/attached/AttachedReleases';
+import type { GalleriesParams } from '../routes';
 import { PhotosHeading } from './PhotosHeading';
 import { SectionHeading } from './SectionHeading';
 import { usePhotoActions } from './usePhotoActions';
@@ -70,6 +73,7 @@ export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: bool
   const { editor, sections, files, selection, errand, query } = photos;
   const { width, side } = useScreenLayout();
   const isWide = useIsWide();
+  const galleryId = (useRoute().params as GalleriesParams['Gallery'] | undefined)?.id ?? null;
   const { list, showRow } = useViewerList<Line>();
   const grid = useMemo(() => measureGrid(width, side, isWide), [width, side, isWide]);
   const lines = useMemo(
@@ -118,7 +122,15 @@ export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: bool
           </View>
         )}
         onRefresh={() => query.refetch({ throwOnError: true })}
-        ListHeaderComponent={<PhotosHeading photos={photos} />}
+        ListHeaderComponent={
+          <>
+            <AttachedReleases
+              id={galleryId}
+              style={{ paddingHorizontal: side, paddingBottom: space.sm }}
+            />
+            <PhotosHeading photos={photos} />
+          </>
+        }
         ListEmptyComponent={<Placeholder photos={photos} grid={grid} hasEnded={hasEnded} />}
       />
       {drag && <DragBadge drag={drag} />}

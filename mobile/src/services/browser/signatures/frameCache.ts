@@ -1,7 +1,7 @@
 import { transportFailure } from '@glassine/core/api/errors';
 
 export const FRAME_PAGE = '/portal/pdf.html';
-export const FRAME_CACHE = 'pdf-frame';
+const FRAME_CACHE = 'pdf-frame';
 
 /** The page goes in last, so that the one in the cache always has all of its files. */
 async function fill(): Promise<void> {
