@@ -4,6 +4,18 @@ import { sealedJson, wrappedKeyWith } from './sealed';
 const detail = z.optional(z.string().check(z.maxLength(200)));
 const measure = z.optional(z.number().check(z.positive()));
 
+const marksSchema = z.object({
+  /** From 1 to 5, or -1 for a rejected photo. */
+  stars: z.optional(z.number()),
+  /** One of `LABEL_COLOURS`, or the photographer's own word for a label whose colour is not told. */
+  label: detail,
+  keywords: z.optional(z.array(z.string())),
+  caption: z.optional(z.string()),
+});
+
+/** What the photographer noted in a camera or a catalogue. */
+export type PhotoMarks = z.infer<typeof marksSchema>;
+
 /** These belong in the studio record. */
 const studioFacts = {
   /** The name at upload. It survives renames, so a selection can be found in a catalogue. */
@@ -13,6 +25,8 @@ const studioFacts = {
   camera: z.optional(
     z.object({
       model: detail,
+      /** Tells two bodies of one model apart. */
+      serial: detail,
       lens: detail,
       focalLengthMm: measure,
       aperture: measure,
@@ -20,6 +34,10 @@ const studioFacts = {
       iso: measure,
     }),
   ),
+  /** As this file holds them. Read a photo's with `marksOf`, which also looks at its sidecar. */
+  marks: z.optional(marksSchema),
+  /** The `FACTS_VERSION` of the app that last looked inside the file. */
+  factsVersion: measure,
 };
 
 const recordSchema = z.object({
@@ -29,8 +47,15 @@ const recordSchema = z.object({
   /** In pixels, once upright. */
   width: measure,
   height: measure,
-  /** The camera's clock, `2027-01-04T09:12:30`, with its offset from UTC if it recorded one. */
+  /**
+   * The camera's clock, `2027-01-04T09:12:30`, with the fraction and the offset from UTC that it
+   * recorded. It ends in `Z` for a video that tells only the time in UTC.
+   */
   capturedAt: detail,
+  /** The file's own date when it was uploaded, in milliseconds since 1970. */
+  modifiedAt: measure,
+  /** What a web-size copy is signed with. */
+  credits: z.optional(z.object({ creator: detail, copyright: detail, credit: detail })),
   durationSeconds: measure,
   blurhash: detail,
   ...studioFacts,

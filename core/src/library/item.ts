@@ -49,12 +49,13 @@ export const awaitsOriginal = (item: Item | undefined): boolean =>
 
 export type Records = Pick<FileItem, 'record' | 'studio'>;
 
-/** The two records as they are written, with earlier names and the camera in the studio's alone. */
+/** The two records as they are written, with the studio's facts in the studio's alone. */
 export function partedRecords(item: Records): Records {
   const unparted: UnpartedRecord = item.record;
-  if (!(unparted.originalName || unparted.cameraName || unparted.camera)) return item;
-  const { originalName, cameraName, camera, ...record } = unparted;
-  return { record, studio: { originalName, cameraName, camera, ...item.studio } };
+  const { originalName, cameraName, camera, marks, factsVersion, ...record } = unparted;
+  const facts = { originalName, cameraName, camera, marks, factsVersion };
+  if (!Object.values(facts).some(Boolean)) return item;
+  return { record, studio: { ...facts, ...item.studio } };
 }
 
 export const studioOf = (item: Records): StudioRecord => partedRecords(item).studio ?? {};

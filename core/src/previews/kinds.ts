@@ -90,6 +90,9 @@ export const isPictured = (kind: MediaKind): boolean =>
 
 export const isStill = (file: Typed): boolean => ['photo', 'raw'].includes(kindOf(file));
 
+/** The file beside a photo in which a catalogue keeps its marks and edits. */
+export const isSidecar = ({ name }: Typed): boolean => /\.xmp$/i.test(name);
+
 /** What a typed tile says, such as "PSD". Empty when the name has no short extension. */
 export function typeLabel(name: string): string {
   const extension = splitName(name)[1].slice(1);
