@@ -1,6 +1,10 @@
+import { publishWithLink } from '@glassine/core/galleries/publishGallery';
+import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
 import { arriveToReview, replyAs, ringAbout } from '../../dev/testing/review';
+import { openApp } from '../support/accounts';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
+import { choose } from '../support/library';
 import { button, tile, viewer } from '../support/portal';
 import { markAt, publishForReview } from '../support/review';
 
@@ -44,4 +48,30 @@ test('a reviewer’s page', async ({ server, page }) => {
   await page.goBack();
   await button(page, 'Details').click();
   await capture(page, 'review-portal-approval');
+});
+
+test('the studio’s side of a review', async ({ server, page }) => {
+  const { studio, gallery, itemIds, swapIn } = await afterOneRound(server);
+  const { url } = await publishWithLink(studio, gallery.id, OPEN_TO_ANYONE);
+  for (const name of ['Ana', 'Ben'])
+    await (await arriveToReview(server, url, name)).heart(itemIds[2]);
+  await swapIn(0);
+  await openApp(page, studio.account, `/gallery/${gallery.id}`);
+  await expect(button(page, '2 of 6 approved')).toBeVisible();
+  await capture(page, 'review-photos');
+  await button(page, '2 of 6 approved').click();
+  await capture(page, 'review-approval');
+  await page.keyboard.press('Escape');
+  await button(page, 'DSC_4100-Edit.jpg').click({ button: 'right' });
+  await choose(page, 'Versions');
+  await capture(page, 'review-versions');
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('tab', { name: 'Activity' }).click();
+  await capture(page, 'review-activity');
+  await button(page, '4 notes to retouch').click();
+  await capture(page, 'review-retouch');
+  await button(page, 'Open DSC_4102.jpg').click();
+  await button(page, 'Pin or draw').click();
+  await capture(page, 'review-viewer');
 });

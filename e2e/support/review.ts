@@ -36,7 +36,7 @@ export async function placeOn(picture: Locator, pin: Locator) {
 
 /** Presses at the first place, in hundredths, and drags through any others. */
 export async function markAt(surface: Locator, ...places: [number, number][]) {
-  await surface.hover();
+  await surface.scrollIntoViewIfNeeded();
   const { mouse } = surface.page();
   const { x, y, width, height } = await surface.boundingBox();
   for (const [index, [across, down]] of places.entries()) {

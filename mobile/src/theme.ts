@@ -25,10 +25,12 @@ const light = {
   glass: 'rgba(250, 248, 245, 0.8)',
   glassRim: 'rgba(32, 29, 26, 0.12)',
   scrim: 'rgba(20, 18, 16, 0.45)',
-  /** These three lie on or behind photographs, so they are the same in the dark. */
+  /** These lie on or behind photographs, so they are the same in the dark. */
   badge: '#C42853',
   onPhoto: '#FFFFFF',
   stage: '#000000',
+  pin: '#FFD43B',
+  onPin: '#201D1A',
 };
 
 export type Colors = typeof light;

@@ -84,7 +84,7 @@ export async function activityRows(studio: Studio): Promise<Row[]> {
     row(activity.readPhotoThreads, MEMBERS, { params: { id, photoId }, query: {} }),
     row(review.listPhotoTallies, MEMBERS, { params: { id }, query: {} }),
     row(review.listVerdicts, MEMBERS, { params: { id }, query: {} }),
-    row(review.listOpenNotes, MEMBERS, { params: { id }, query: {} }),
+    row(review.listOpenThreads, MEMBERS, { params: { id }, query: {} }),
     row(review.listPhotoVersions, MEMBERS, { params: { id, photoId }, query: {} }),
     row(activity.listLinkOpens, MEMBERS, { params: link, query: {} }),
     row(activity.replyToClient, EDITORS, { params: { id }, body: reply }),

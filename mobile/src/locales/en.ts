@@ -13,6 +13,7 @@ import { notifications } from './en/notifications';
 import { plan } from './en/plan';
 import { player } from './en/player';
 import { requests } from './en/requests';
+import { review } from './en/review';
 import { search } from './en/search';
 import { settings } from './en/settings';
 import { sharing } from './en/sharing';
@@ -40,6 +41,7 @@ export const en = {
   plan,
   player,
   requests,
+  review,
   search,
   settings,
   sharing,

@@ -1,3 +1,4 @@
+import { isNote } from '@glassine/core/review/threads';
 import { renewLink } from '@glassine/core/sharing/replaceLinks';
 import { randomUUID } from 'node:crypto';
 import { resolveComment } from '@glassine/core/api/contracts/activity';
@@ -62,7 +63,9 @@ async function inReview() {
       api.call(resolveComment, { params: { ...params, commentId }, body: { resolved: true } }),
     tallies: async () => (await api.call(studio.listPhotoTallies, { params, query: {} })).photos,
     openNotes: async () =>
-      (await api.call(studio.listOpenNotes, { params, query: {} })).comments.map(({ id }) => id),
+      (await api.call(studio.listOpenThreads, { params, query: {} })).comments
+        .filter((one) => isNote(one) && !one.resolvedAt)
+        .map(({ id }) => id),
     versions: async () =>
       (
         await api.call(studio.listPhotoVersions, {
@@ -192,7 +195,7 @@ describe('versions', () => {
     await ana.note(a.id, 'Second', { versionId: second.id });
     await ana.note(a.id, 'Never a version', { versionId: third.id });
     await goBack(second, a);
-    expect(await tallies()).toMatchObject([{ version: 1 }]);
+    expect(await tallies()).toMatchObject([{ version: 1, versions: 2 }]);
     await swap(a, third);
     expect((await ana.thread()).map(({ version }) => version)).toEqual([1, 1, 2, 2]);
     expect(await versions()).toEqual([

@@ -8,7 +8,7 @@ import { route } from '../http/route';
 import { requireVisitor } from '../visitors/requireVisitor';
 import { forgetDeletedComments } from './changeComment';
 import { saveSeen, unseenSwaps } from './seen';
-import { isOpenNoteIn, tallyPhotos } from './tallies';
+import { isInOpenThread, tallyPhotos } from './tallies';
 import { verdictsIn, verdictsThrough } from './verdicts';
 import { findVersions, versionsThrough } from './versions';
 
@@ -21,9 +21,9 @@ const studioRoutes = [
     await requireGallery(ctx.db, caller, id, 'viewer');
     return verdictsIn(ctx.db, id, query);
   }),
-  route(studio.listOpenNotes, async (ctx, { caller, params: { id }, query }) => {
+  route(studio.listOpenThreads, async (ctx, { caller, params: { id }, query }) => {
     await requireGallery(ctx.db, caller, id, 'viewer');
-    return readComments(ctx.db, isOpenNoteIn(id), query.after);
+    return readComments(ctx.db, isInOpenThread(id), query.after);
   }),
   route(studio.listPhotoVersions, async (ctx, { caller, params: { id, photoId }, query }) => {
     await requireGallery(ctx.db, caller, id, 'viewer');

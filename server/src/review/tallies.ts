@@ -4,6 +4,7 @@ import type { GalleryPlace } from '../activity/clients';
 import { isAnyOf, type Database } from '../db/database';
 import { clientActions as actions } from '../db/schema/activity';
 import { galleryItems as items } from '../db/schema/galleries';
+import { photoVersions } from '../db/schema/review';
 import { files } from '../db/schema/uploads';
 import { publish } from '../events/publish';
 import { versionNumber } from './versions';
@@ -17,13 +18,15 @@ const isOpenNote = and(
 
 const isOnItem = and(eq(actions.galleryId, items.galleryId), eq(actions.photoId, items.id));
 
-export const isOpenNoteIn = (galleryId: string): SQL | undefined =>
+/** A condition on comments: their photo is in the gallery, and has a note that is still open. */
+export const isInOpenThread = (galleryId: string): SQL | undefined =>
   and(
     eq(actions.galleryId, galleryId),
-    isOpenNote,
-    sql`exists (
-      select from ${items} join ${files} on ${eq(files.id, items.fileId)}
-      where ${and(isOnItem, isNull(files.deletedAt))})`,
+    sql`${actions.photoId} in (
+      select ${items.id} from ${items}
+      join ${files} on ${eq(files.id, items.fileId)}
+      join ${actions} on ${and(isOnItem, isOpenNote)}
+      where ${and(eq(items.galleryId, galleryId), isNull(files.deletedAt))})`,
   );
 
 export async function tallyPhotos(
@@ -44,8 +47,11 @@ export async function tallyPhotos(
     )
     select * from (
       select ${items.id}, said.*, (hearts + coalesce(people, 0))::int as picks,
-        ${versionNumber(items.galleryId, items.id, items.fileId)} as version
+        ${versionNumber(items.galleryId, items.id, items.fileId)} as version,
+        (select greatest(count(number), 1)::int from ${photoVersions}
+          where gallery_id = ${items.galleryId} and photo_id = ${items.id}) as versions
       from ${items}
+      join ${files} on ${and(eq(files.id, items.fileId), isNull(files.deletedAt))}
       left join selected on selected.photo_id = ${items.id}
       cross join lateral (
         select
@@ -60,7 +66,7 @@ export async function tallyPhotos(
       ) said
       where ${and(eq(items.galleryId, galleryId), ids && isAnyOf(items.id, ids))}
     ) tally
-    where picks > 0 or comments > 0 or version > 1 or verdict is not null`);
+    where picks > 0 or comments > 0 or versions > 1 or verdict is not null`);
   return rows;
 }
 

@@ -14,7 +14,9 @@ const photoTally = z.object({
   picks: count,
   comments: count,
   openNotes: count,
+  /** The current version's number, and how many there are. */
   version: count,
+  versions: count,
   verdict: z.nullable(verdict),
 });
 
@@ -44,8 +46,8 @@ export const listVerdicts = endpoint({
   response: z.object({ verdicts: pageOf(verdictRow), next }),
 });
 
-export const listOpenNotes = endpoint({
-  summary: 'List a gallery’s unresolved comments, oldest first',
+export const listOpenThreads = endpoint({
+  summary: 'List the comments on every photo that has an unresolved one, oldest first',
   method: 'GET',
   path: '/galleries/:id/comments',
   access: 'unlocked',

@@ -64,8 +64,6 @@ export const activity = {
     unreadable: 'This comment can’t be read.',
     edited: 'edited',
     reply: 'Reply',
-    replyTo: 'Reply to {{name}}',
-    send: 'Send reply',
     resolve: 'Resolve',
     resolved: 'Resolved',
     unresolve: 'Mark as unresolved',

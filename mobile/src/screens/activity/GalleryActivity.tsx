@@ -9,6 +9,7 @@ import { useClients } from '../../state/activity/useClients';
 import { space } from '../../theme';
 import { GalleryNotificationsRow } from '../notifications/GalleryNotificationsRow';
 import { PushBanner } from '../notifications/PushBanner';
+import { RetouchButton } from '../review/ReviewButtons';
 import { ClientFilter } from './ClientFilter';
 import { Feed } from './Feed';
 import { SelectionCard } from './SelectionCard';
@@ -47,6 +48,7 @@ export function GalleryActivity({
         <Stack>
           {header}
           <PushBanner onlyIfDenied />
+          <RetouchButton gallery={gallery} />
           <ClientFilter clients={clients} value={chosen?.id ?? ''} onChange={choose} />
           {onTop.map((selection) => (
             <SelectionCard key={selection.id} gallery={gallery} selection={selection} />

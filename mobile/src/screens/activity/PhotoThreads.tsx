@@ -1,121 +1,140 @@
-import type { ThreadComment } from '@glassine/core/api/contracts/activity';
 import type { Gallery } from '@glassine/core/galleries/gallery';
-import type { ReactNode } from 'react';
+import type { FileItem } from '@glassine/core/library/item';
+import { pinNumbers, pinsOn, type Mark } from '@glassine/core/review/marks';
+import { sharesComments, threadsOf, type Thread } from '@glassine/core/review/threads';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pill } from '../../components/content/Pill';
-import { TextButton } from '../../components/controls/TextButton';
 import { Pending } from '../../components/feedback/Pending';
-import { Icon } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { formatAgo, joinFacts } from '../../locales/format';
-import { useCommentText, useResolved, useThreads } from '../../state/activity/comments';
+import { onSignOut } from '../../state/accounts/wipes';
+import { useThreads, type OpenedComment } from '../../state/activity/comments';
 import { clientName, useClients } from '../../state/activity/useClients';
-import { makeStyles, radius, space, wash } from '../../theme';
+import { useGalleryLinks } from '../../state/review/queries';
+import type { ColorName } from '../../theme';
+import { PhotoVerdicts } from '../review/Approval';
+import { linkLabel } from '../sharing/describeRights';
+import { useStage } from '../viewer/stageContext';
+import { authorOf, Comment } from './Comment';
 import { ReplyForm } from './ReplyForm';
 import { useMayAnswer } from './useMayAnswer';
 
-function Comment({
-  gallery,
-  comment,
-  name,
+type DraftMarks = Partial<Record<string, Mark | null>>;
+
+/** By version, then by thread. Like a reply's words, its pin survives a swipe to the next photo. */
+const keptMarks = new Map<string, DraftMarks>();
+onSignOut(() => keptMarks.clear());
+
+/** Puts the version's pins on the picture, with those of the replies that are being written. */
+function usePins(
+  versionId: string,
+  comments: OpenedComment[] | undefined,
+): [DraftMarks, (threadKey: string, mark: Mark | null) => void] {
+  const { showPins } = useStage().marking;
+  const [drafts, setDrafts] = useState(() => keptMarks.get(versionId) ?? {});
+  useEffect(() => {
+    keptMarks.set(versionId, drafts);
+    const unsent = Object.entries(drafts).flatMap(([id, mark]) =>
+      mark ? { id, mark, number: 0 } : [],
+    );
+    showPins([...pinsOn(comments ?? [], versionId), ...unsent]);
+    return () => showPins([]);
+  }, [versionId, comments, drafts, showPins]);
+  return [drafts, (threadKey, mark) => setDrafts((others) => ({ ...others, [threadKey]: mark }))];
+}
+
+function Line({
+  icon,
+  color,
+  children,
 }: {
-  gallery: Gallery;
-  comment: ThreadComment;
-  name: string;
+  icon: IconName;
+  color: ColorName;
+  children: string;
 }): ReactNode {
-  const { t } = useTranslation('activity');
-  const styles = useStyles();
-  const text = useCommentText(gallery, comment);
-  const [isResolved, setResolved] = useResolved(gallery.id, comment);
-  const isReply = comment.repliedBy !== null;
-  const mayResolve = useMayAnswer(gallery.workspaceId) && !isReply;
   return (
-    <Stack gap="xs" style={[styles.comment, isReply && styles.reply]}>
-      <Stack row wrap gap="sm">
-        <Text variant="label">{isReply ? comment.repliedBy || t('studio') : name}</Text>
-        <Text variant="detail" color="muted" style={styles.grow}>
-          {joinFacts(
-            formatAgo(comment.createdAt),
-            comment.editedAt !== null && t('comments.edited'),
-          )}
-        </Text>
-        {isResolved && <Pill tone="success" label={t('comments.resolved')} />}
+    <Stack row gap="sm">
+      <Icon name={icon} size={16} color={color} />
+      <Stack grow>
+        <Text color="muted">{children}</Text>
       </Stack>
-      <Text selectable>{text === null ? t('comments.unreadable') : text}</Text>
-      {mayResolve && (
-        <Stack row>
-          <TextButton
-            small
-            label={t(isResolved ? 'comments.unresolve' : 'comments.resolve')}
-            onPress={() => setResolved(!isResolved)}
-          />
-        </Stack>
-      )}
     </Stack>
   );
 }
 
-/** One thread for each client, since none of them sees another's. */
-export function PhotoThreads({
-  gallery,
-  photoId,
-}: {
+interface Props {
   gallery: Gallery;
   photoId: string;
-}): ReactNode {
-  const { t } = useTranslation('activity');
-  const styles = useStyles();
-  const clients = useClients(gallery.id);
-  const threads = useThreads(gallery.id, photoId);
-  const mayAnswer = useMayAnswer(gallery.workspaceId);
-  if (!threads.data) return <Pending query={threads} />;
+  file: FileItem;
+}
 
-  const { comments, heartedBy, hearts } = threads.data;
-  const nameOf = (visitorId: string): string => clientName(clients, visitorId);
+/** All that has been said of a photo, in one thread for each set of readers. */
+export function PhotoThreads({ gallery, photoId, file }: Props): ReactNode {
+  const { t } = useTranslation(['activity', 'review']);
+  const clients = useClients(gallery.id);
+  const sharing = useGalleryLinks(gallery.id).filter(sharesComments);
+  const query = useThreads(gallery, photoId);
+  const mayAnswer = useMayAnswer(gallery.workspaceId);
+  const [marks, setMark] = usePins(file.id, query.data?.comments);
+  if (!query.data) return <Pending query={query} />;
+
+  const { comments, heartedBy, hearts } = query.data;
+  const numbers = pinNumbers(comments);
+
+  function renderThread({ key, readers, comments: written }: Thread<OpenedComment>): ReactNode {
+    const link = sharing.find(({ id }) => id === readers.sharedOn);
+    const audience = link ? 'shared' : readers.visitorId ? 'private' : 'studio';
+    const name = link ? linkLabel(link) : clientName(clients, readers.visitorId ?? null);
+    if (written.length === 0 && !mayAnswer) return null;
+    return (
+      <Stack key={key} gap="sm">
+        {written.length > 0 && (
+          <Line icon={link ? 'people-outline' : 'lock-closed-outline'} color="muted">
+            {t(`review:threads.${audience}`, { name })}
+          </Line>
+        )}
+        {written.map((comment) => (
+          <Comment
+            key={comment.id}
+            gallery={gallery}
+            comment={comment}
+            author={authorOf(comment, clients)}
+            pinNumber={numbers.get(comment.id)}
+            versionId={file.id}
+          />
+        ))}
+        {mayAnswer && (
+          <ReplyForm
+            {...{ gallery, photoId, file, readers }}
+            draftKey={key + photoId}
+            isFirst={written.length === 0}
+            label={t(`review:threads.write.${audience}`, { name })}
+            sendLabel={t(`review:threads.send.${audience}`)}
+            mark={marks[key] ?? null}
+            onMark={(mark) => setMark(key, mark)}
+          />
+        )}
+      </Stack>
+    );
+  }
+
   return (
     <Stack gap="lg">
       {hearts > 0 && (
-        <Stack row gap="sm">
-          <Icon name="heart" size={16} color="heart" />
-          <Text color="muted" style={styles.shrink}>
-            {t(heartedBy.length > 0 ? 'comments.heartedBy' : 'guests.hearted', {
-              names: heartedBy.map(nameOf).join(', '),
-              count: hearts - heartedBy.length,
-            })}
-          </Text>
-        </Stack>
+        <Line icon="heart" color="heart">
+          {t(heartedBy.length > 0 ? 'comments.heartedBy' : 'guests.hearted', {
+            names: heartedBy.map((id) => clientName(clients, id)).join(', '),
+            count: hearts - heartedBy.length,
+          })}
+        </Line>
       )}
+      <PhotoVerdicts galleryId={gallery.id} photoId={photoId} />
       {comments.length === 0 && <Text color="muted">{t('comments.none')}</Text>}
-      {[...new Set(comments.flatMap(({ visitorId }) => visitorId ?? []))].map((visitorId) => (
-        <Stack key={visitorId} gap="sm">
-          {comments
-            .filter((comment) => comment.visitorId === visitorId)
-            .map((comment) => (
-              <Comment
-                key={comment.id}
-                gallery={gallery}
-                comment={comment}
-                name={nameOf(visitorId)}
-              />
-            ))}
-          {mayAnswer && (
-            <ReplyForm
-              gallery={gallery}
-              visitorId={visitorId}
-              photoId={photoId}
-              name={nameOf(visitorId)}
-            />
-          )}
-        </Stack>
-      ))}
+      {threadsOf(
+        comments,
+        sharing.map(({ id }) => id),
+      ).map(renderThread)}
     </Stack>
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  comment: { padding: space.md, borderRadius: radius.button, backgroundColor: colors.fill },
-  reply: { marginLeft: space.xl, backgroundColor: wash(colors.accent) },
-  grow: { flexGrow: 1 },
-  shrink: { flexShrink: 1 },
-}));

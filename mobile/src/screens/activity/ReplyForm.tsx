@@ -1,13 +1,17 @@
 import { commentText } from '@glassine/core/activity/comments';
 import type { FormSeed } from '@glassine/core/crypto/formSeed';
 import type { Gallery } from '@glassine/core/galleries/gallery';
+import type { FileItem } from '@glassine/core/library/item';
+import type { Mark } from '@glassine/core/review/marks';
+import type { Readers } from '@glassine/core/review/threads';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import * as z from 'zod';
 import { Button } from '../../components/controls/Button';
+import { TextButton } from '../../components/controls/TextButton';
 import { errorMessage } from '../../components/feedback/errorMessage';
 import { FormTextField } from '../../components/form/TextField';
 import { useSubmit } from '../../components/form/useSubmit';
@@ -15,6 +19,9 @@ import { Stack } from '../../components/Stack';
 import { useLeaveWarning } from '../../navigation/unsavedWork';
 import { onSignOut } from '../../state/accounts/wipes';
 import { useReply } from '../../state/activity/comments';
+import { space } from '../../theme';
+import { matchesTile, presentationOf } from '../viewer/presentation';
+import { useStage } from '../viewer/stageContext';
 
 const resolver = zodResolver(z.object({ text: commentText }));
 
@@ -22,19 +29,63 @@ const resolver = zodResolver(z.object({ text: commentText }));
 const drafts = new Map<string, { text: string; seed: FormSeed }>();
 onSignOut(() => drafts.clear());
 
-interface Props {
-  gallery: Gallery;
-  visitorId: string;
-  photoId: string;
-  name: string;
+interface MarkProps {
+  draftKey: string;
+  mark: Mark | null;
+  onMark(mark: Mark | null): void;
 }
 
-export function ReplyForm({ gallery, visitorId, photoId, name }: Props): ReactNode {
-  const { t } = useTranslation('activity');
-  const reply = useReply(gallery, { visitorId, photoId });
-  const draftKey = visitorId + photoId;
+function MarkButton({
+  draftKey: id,
+  mark,
+  onMark,
+  onPlaced,
+}: MarkProps & { onPlaced(): void }): ReactNode {
+  const { t } = useTranslation('review', { keyPrefix: 'marks' });
+  const { request, ask } = useStage().marking;
+  const isIdle = !mark && request?.id !== id;
+  useEffect(() => () => ask(null), [ask]);
+
+  function onDone(): void {
+    ask(null);
+    onPlaced();
+  }
+
+  function toggle(): void {
+    Keyboard.dismiss();
+    onMark(null);
+    ask(isIdle ? { id, onChange: onMark, onDone } : null);
+  }
+
+  return (
+    <Button
+      small
+      variant="plain"
+      icon={isIdle ? 'location-outline' : 'close'}
+      label={t(isIdle ? 'add' : mark ? 'remove' : 'cancel')}
+      onPress={toggle}
+    />
+  );
+}
+
+interface Props extends MarkProps {
+  gallery: Gallery;
+  photoId: string;
+  file: FileItem;
+  readers: Readers;
+  /** It would start its thread, and stays folded away until it is asked for. */
+  isFirst: boolean;
+  label: string;
+  sendLabel: string;
+}
+
+export function ReplyForm(props: Props): ReactNode {
+  const { gallery, photoId, file, readers, draftKey, label, mark, onMark } = props;
+  const reply = useReply(gallery, { ...readers, photoId, versionId: file.id }, mark);
   const draft = drafts.get(draftKey);
-  const { control, handleSubmit, reset, setError, watch } = useForm({
+  const [hadDraft] = useState(Boolean(draft ?? mark));
+  const [isAskedFor, setAskedFor] = useState(false);
+  const { control, handleSubmit, reset, setError, setFocus, watch } = useForm({
     resolver,
     defaultValues: { text: draft?.text ?? '' },
   });
@@ -44,6 +95,7 @@ export function ReplyForm({ gallery, visitorId, photoId, name }: Props): ReactNo
     onSuccess() {
       drafts.delete(draftKey);
       reset({ text: '' });
+      onMark(null);
     },
     onError: (error) => setError('text', { message: errorMessage(error) }),
   });
@@ -58,23 +110,32 @@ export function ReplyForm({ gallery, visitorId, photoId, name }: Props): ReactNo
     if (error) startAfresh();
   }, [draftKey, text, seed, error]);
 
+  if (props.isFirst && !isAskedFor && !hadDraft)
+    return (
+      <Stack row style={styles.folded}>
+        <TextButton small label={label} onPress={() => setAskedFor(true)} />
+      </Stack>
+    );
   return (
     <Stack gap="sm">
-      <FormTextField
-        multiline
-        control={control}
-        name="text"
-        label={t('comments.replyTo', { name })}
-      />
-      <Button
-        small
-        label={t('comments.send')}
-        busy={sending.isPending}
-        onPress={handleSubmit((values) => sending.submit(values.text))}
-        style={styles.send}
-      />
+      <FormTextField multiline control={control} name="text" label={label} autoFocus={isAskedFor} />
+      <Stack row wrap gap="sm">
+        {presentationOf(file) === 'photo' && matchesTile(file) && (
+          <MarkButton {...{ draftKey, mark, onMark }} onPlaced={() => setFocus('text')} />
+        )}
+        <Button
+          small
+          label={props.sendLabel}
+          busy={sending.isPending}
+          onPress={handleSubmit((values) => sending.submit(values.text))}
+          style={styles.send}
+        />
+      </Stack>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ send: { alignSelf: 'flex-end' } });
+const styles = StyleSheet.create({
+  send: { marginLeft: 'auto' },
+  folded: { paddingVertical: space.xs },
+});

@@ -1,6 +1,7 @@
 import type { ActivityEntry } from '@glassine/core/api/contracts/activity';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { ignoreFailure } from '@glassine/core/pacing';
+import { isComment, TOPIC_OF } from '@glassine/core/rules/activityKinds';
 import { use, useEffect, useEffectEvent } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useMarkRead } from '../../state/activity/news';
@@ -19,14 +20,10 @@ export function useOpenEntry(entry: ActivityEntry, gallery: Gallery | undefined)
 
   function open(): void {
     if (entry.unread) markRead({ entryId: id }).catch(ignoreFailure);
-    const isOnePhoto = kind === 'comment' || (kind === 'heart' && count === 1);
-    if (gallery && isOnePhoto) {
-      const [[photoId = ''], [fileId = '']] = [photoIds, fileIds];
-      openPhoto(gallery, {
-        photos: [{ photoId, fileId }],
-        photoId,
-        withThread: kind === 'comment',
-      });
+    const withThread = isComment(kind) || TOPIC_OF[kind] === 'approvals';
+    if (gallery && (withThread || (kind === 'heart' && count === 1))) {
+      const photos = photoIds.map((photoId, index) => ({ photoId, fileId: fileIds[index] ?? '' }));
+      openPhoto(gallery, { photos, photoId: photoIds[0] ?? '', withThread });
     } else if (kind === 'guestHearts' && entry.linkId) {
       navigation.navigate('GuestFavourites', { id: entry.linkId });
     } else if (gallery && visitorId) {

@@ -2,7 +2,8 @@ import { pickedFiles, type GalleryPhoto } from '@glassine/core/activity/pickedPh
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/feedback/toast';
-import { useViewer } from '../../state/viewer/useViewer';
+import { i18n } from '../../locales/i18n';
+import { useViewer, type ViewerPanel } from '../../state/viewer/useViewer';
 import { useWorkspaceHub } from '../../state/workspaces/useWorkspace';
 import { PhotoThreads } from './PhotoThreads';
 
@@ -13,6 +14,17 @@ interface Opening {
   /** Told the place, among those given, of each photo that the viewer turns to. */
   onShow?(index: number): void;
 }
+
+export const threadsPanel = (
+  gallery: Gallery,
+  photoIdOf: (fileId: string) => string,
+): ViewerPanel => ({
+  label: i18n.t('activity:comments.title'),
+  icon: 'chatbubble-outline',
+  render: (file) => (
+    <PhotoThreads key={file.id} gallery={gallery} photoId={photoIdOf(file.id)} file={file} />
+  ),
+});
 
 /** Opens a gallery's photo in the viewer, with what clients said about it. */
 export function useOpenPhoto(): (gallery: Gallery, opening: Opening) => void {
@@ -31,12 +43,8 @@ export function useOpenPhoto(): (gallery: Gallery, opening: Opening) => void {
       fileId,
       onShow: (shownId) => onShow?.(photos.findIndex((photo) => photo.fileId === shownId)),
       panel: {
-        label: t('comments.title'),
-        icon: 'chatbubble-outline',
+        ...threadsPanel(gallery, (id) => photoIds.get(id) ?? id),
         initiallyOpen: withThread,
-        render: ({ id }) => (
-          <PhotoThreads key={id} gallery={gallery} photoId={photoIds.get(id) ?? id} />
-        ),
       },
     });
   };

@@ -21,6 +21,7 @@ import { DockedPanel } from './controls/DockedPanel';
 import { PreviewFault } from './controls/FaultBanner';
 import { usePanels } from './controls/usePanels';
 import { AT_REST, zoomAbout, type Point } from './geometry';
+import { MarkSurface, useMarking } from './marking';
 import { Pager } from './Pager';
 import { OpenPdf } from './pages/OpenPdf';
 import { PlayingVideo } from './pages/PlayingVideo';
@@ -47,6 +48,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
   const pager = useRef<GalleryRef>(null);
   const { motion, phase, isZoomed, shrinkInto } = useMotion(fileId);
   const { pose, presence } = motion;
+  const marking = useMarking();
   const [hasControls, setHasControls] = useState(true);
   // A video that was tapped plays at once. One that is swiped to waits to be asked.
   const [playingId, setPlayingId] = useState<string | null>(fileId);
@@ -118,6 +120,7 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
     size,
     motion,
     isZoomed,
+    marking,
     currentId: file.id,
     close: () => close(),
     toggleControls: () => setHasControls(!hasControls),
@@ -159,12 +162,20 @@ export function Viewer({ viewing, onClosed }: { viewing: Viewing; onClosed(): vo
                 name={file.name}
                 index={index}
                 total={files.length}
-                isShown={hasControls || !canZoom(file)}
+                isShown={(hasControls || !canZoom(file)) && !marking.request}
                 hasArrows={isWide || presentation === 'pdf'}
                 onStep={step}
               >
                 <ActionBar file={file} actions={actions} panels={panels} />
               </Controls>
+              {marking.request && (
+                <MarkSurface
+                  key={marking.request.id}
+                  request={marking.request}
+                  layout={layoutOf(file, size)}
+                  pose={pose}
+                />
+              )}
             </View>
             {panel && (
               <DockedPanel

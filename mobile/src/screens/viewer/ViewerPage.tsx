@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { Pins } from '../review/Pins';
 import { AT_REST, frameAt } from './geometry';
 import { PageContent } from './pages/PageContent';
 import { canZoom, layoutOf, matchesTile } from './presentation';
@@ -17,7 +18,7 @@ const keepsTouches: object = { touchAction: 'none' };
  * way, so the crop opens up with transforms alone.
  */
 export function ViewerPage({ file }: { file: FileItem }): ReactNode {
-  const { size, motion, currentId } = useStage();
+  const { size, motion, currentId, marking } = useStage();
   const { openness, pose, tile } = motion;
   const isCurrent = file.id === currentId;
   const turnsIntoTile = matchesTile(file);
@@ -42,6 +43,10 @@ export function ViewerPage({ file }: { file: FileItem }): ReactNode {
     return { transform: [{ scaleX: cover / scaleX }, { scaleY: cover / scaleY }] };
   });
 
+  const pinStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 1 / Math.max(1, pose.get().scale) }],
+  }));
+
   const offStage: object | false = !isCurrent && { 'aria-hidden': true, inert: true };
   return (
     <GestureDetector gesture={gesture}>
@@ -49,6 +54,9 @@ export function ViewerPage({ file }: { file: FileItem }): ReactNode {
         <Animated.View style={[styles.frame, layout.fitted, frameStyle]}>
           <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
             <PageContent file={file} isCurrent={isCurrent} />
+            {isCurrent && marking.pins.length > 0 && (
+              <Pins pins={marking.pins} pinStyle={pinStyle} />
+            )}
           </Animated.View>
         </Animated.View>
       </View>

@@ -34,6 +34,12 @@ export function layOut(pixels: Partial<PixelSize>, stage: PixelSize): Layout {
   return { stage, fitted, maxScale: Math.max(MIN_MAX_SCALE, 1 / scale) };
 }
 
+/** Where the picture is, from the stage's corner. */
+export function pictureBox({ x, y, scale }: Pose, { stage, fitted }: Layout): LayoutRectangle {
+  const [width, height] = [fitted.width * scale, fitted.height * scale];
+  return { x: x + (stage.width - width) / 2, y: y + (stage.height - height) / 2, width, height };
+}
+
 function clamp(value: number, low: number, high: number): number {
   'worklet';
   return Math.min(high, Math.max(low, value));

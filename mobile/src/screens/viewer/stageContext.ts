@@ -1,6 +1,7 @@
 import type { PixelSize } from '@glassine/core/previews/sizes';
 import { createContext } from 'react';
 import { useProvided } from '../../useProvided';
+import type { Marking } from './marking';
 import type { Motion } from './useMotion';
 
 /** What every page of the viewer shares. */
@@ -9,6 +10,7 @@ interface Stage {
   motion: Motion;
   currentId: string;
   isZoomed: boolean;
+  marking: Marking;
   close(): void;
   toggleControls(): void;
   playVideo(): void;

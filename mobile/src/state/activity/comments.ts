@@ -1,18 +1,21 @@
-import { commentBody, withText } from '@glassine/core/activity/comments';
+import type { Account } from '@glassine/core/accounts/account';
+import { bodyOf, commentBody, withText, type WithText } from '@glassine/core/activity/comments';
 import {
   readPhotoThreads,
   replyToClient,
   resolveComment,
+  type ThreadComment,
 } from '@glassine/core/api/contracts/activity';
 import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { wholeReply } from '@glassine/core/api/contracts/paging';
 import { idFrom, type FormSeed } from '@glassine/core/crypto/formSeed';
 import type { Gallery } from '@glassine/core/galleries/gallery';
+import type { Mark } from '@glassine/core/review/marks';
+import type { Readers } from '@glassine/core/review/threads';
 import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { toast } from '../../components/feedback/toast';
 import { useAccount } from '../accounts/useAccount';
-import { useSavedRead } from '../workspaces/useSavedRead';
-import { ACTIVITY_KEY } from './news';
+import { useActivityQuery } from './news';
 import { useAnswer } from './useAnswer';
 
 /** Undefined while there is none, and null for text that cannot be read. */
@@ -28,37 +31,39 @@ export function useCommentText(
   }).data?.text;
 }
 
-export function useThreads(
-  galleryId: string,
-  photoId: string,
-): UseQueryResult<EndpointOutput<typeof readPhotoThreads>> {
-  const savedRead = useSavedRead();
-  const params = { id: galleryId, photoId };
-  return useQuery({
-    queryKey: [...ACTIVITY_KEY, galleryId, 'threads', photoId],
-    queryFn: (context) =>
-      savedRead(context, {
-        subjectId: galleryId,
-        name: `threads-${photoId}`,
-        read: ({ api }) =>
-          wholeReply('comments', (query) => api.call(readPhotoThreads, { params, query })),
-      }),
+export type OpenedComment = WithText<ThreadComment>;
+
+export const openComments = (
+  { primitives }: Pick<Account, 'primitives'>,
+  gallery: Gallery,
+  comments: ThreadComment[],
+): Promise<OpenedComment[]> =>
+  Promise.all(comments.map((row) => withText(primitives, gallery.key, row)));
+
+type Threads = Omit<EndpointOutput<typeof readPhotoThreads>, 'comments'> & {
+  comments: OpenedComment[];
+};
+
+export const useThreads = (gallery: Gallery, photoId: string): UseQueryResult<Threads> =>
+  useActivityQuery(gallery.id, `threads-${photoId}`, async (account) => {
+    const params = { id: gallery.id, photoId };
+    const reply = await wholeReply('comments', (query) =>
+      account.api.call(readPhotoThreads, { params, query }),
+    );
+    return { ...reply, comments: await openComments(account, gallery, reply.comments) };
   });
-}
 
 export function useReply(
   gallery: Gallery,
-  thread: { visitorId: string; photoId: string },
+  place: Readers & { photoId: string; versionId: string },
+  mark: Mark | null,
 ): (text: string, seed: FormSeed) => Promise<void> {
   const { primitives } = useAccount();
   const answer = useAnswer();
   return async (text, seed) => {
     const id = idFrom(seed, 'reply');
-    const body = {
-      ...thread,
-      id,
-      bodyEnc: await commentBody.seal(primitives, gallery.key, id, text),
-    };
+    const bodyEnc = await commentBody.seal(primitives, gallery.key, id, bodyOf(text, mark));
+    const body = { ...place, id, bodyEnc };
     await answer((api) => api.call(replyToClient, { params: { id: gallery.id }, body }));
   };
 }

@@ -5,6 +5,7 @@ import { paced } from '@glassine/core/pacing';
 import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount } from '../accounts/useAccount';
+import { refreshTallies, TALLIES_KEY } from '../review/queries';
 import { useChangedRows, useLiveEvent } from '../workspaces/useLiveEvent';
 import { ACTIVITY_KEY } from './news';
 import { refreshClients } from './useClients';
@@ -18,28 +19,31 @@ function isOutdatedBy([, subjectId, list]: QueryKey, event: LiveEvent): boolean 
   return !subjectId || !event.subjectId || subjectId === event.subjectId;
 }
 
-function refresherOf(client: QueryClient): (event: LiveEvent) => void {
-  const heard: LiveEvent[] = [];
-  const refresh = paced(systemClock, GAP_MS, () => {
-    const events = heard.splice(0);
-    return client.invalidateQueries({
-      queryKey: ACTIVITY_KEY,
-      predicate: ({ queryKey }) => events.some((event) => isOutdatedBy(queryKey, event)),
-    });
+const refreshLists = (client: QueryClient, events: LiveEvent[]): Promise<void> =>
+  client.invalidateQueries({
+    queryKey: ACTIVITY_KEY,
+    predicate: ({ queryKey }) => events.some((event) => isOutdatedBy(queryKey, event)),
   });
+
+function inBatches(work: (events: LiveEvent[]) => Promise<void>): (event: LiveEvent) => void {
+  const heard: LiveEvent[] = [];
+  const refresh = paced(systemClock, GAP_MS, () => work(heard.splice(0)));
   return (event) => {
     heard.push(event);
     refresh();
   };
 }
 
-/** Keeps what is on screen of a gallery's clients, picks and threads up to date. */
+/** Keeps what is on screen of a gallery's clients, picks, threads and counts up to date. */
 export function useLiveActivity(): void {
   const { api } = useAccount();
   const client = useQueryClient();
-  const [refresh] = useState(() => refresherOf(client));
+  const [refresh] = useState(() => inBatches((events) => refreshLists(client, events)));
+  const [recount] = useState(() => inBatches((events) => refreshTallies(client, api, events)));
   useLiveEvent('activity', refresh);
   useLiveEvent('connected', refresh);
+  useLiveEvent('tallies', recount);
+  useLiveEvent('connected', () => client.invalidateQueries({ queryKey: TALLIES_KEY }));
   useChangedRows('entries', GAP_MS, async (changed) => {
     for (const [subjectId, entries] of groupBy(changed, (entry) => entry.subjectId)) {
       const ids = [...new Set(entries.flatMap(({ visitorId }) => visitorId ?? []))];

@@ -1,13 +1,18 @@
 import { deleteGallery, putGalleryPublished } from '@glassine/core/api/contracts/galleries';
 import type { Link } from '@glassine/core/api/contracts/sharing';
-import type { Arrangement, Replacement } from '@glassine/core/galleries/arrangement';
+import type { Arrangement, GalleryOrder, Replacement } from '@glassine/core/galleries/arrangement';
 import {
   rearrangeGallery,
   restyleGallery,
   type Rearrange,
 } from '@glassine/core/galleries/editGallery';
 import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
-import { replacePhotos, replacing } from '@glassine/core/galleries/replacePhotos';
+import {
+  makeCurrent,
+  replacePhotos,
+  replacing,
+  undoSwaps,
+} from '@glassine/core/galleries/replacePhotos';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
@@ -21,7 +26,9 @@ export interface GalleryEditor {
   restyle(change: Partial<GalleryDesign>): Promise<unknown>;
   /** Resolves with the arrangement as it was before. */
   rearrange(change: Rearrange): Promise<Arrangement>;
-  replace(pairs: Replacement[]): Promise<unknown>;
+  replace(pairs: Replacement[]): Promise<Arrangement>;
+  undoSwaps(made: Replacement[], earlierOrder?: GalleryOrder): Promise<unknown>;
+  makeCurrent(pair: Replacement): Promise<unknown>;
   setPublished(published: boolean): Promise<unknown>;
   remove(): Promise<unknown>;
   /** The address of the real page, once every edit so far is saved. */
@@ -82,6 +89,8 @@ export function useGalleryEditor(open: OpenWorkspace, id: string): GalleryEditor
           show: () => showFiles(replacing(pairs)),
           save: () => replacePhotos(open, id, pairs),
         }),
+      undoSwaps: (made, order) => queue({ save: () => undoSwaps(open, id, made, order) }),
+      makeCurrent: (pair) => queue({ save: () => makeCurrent(open, id, pair) }),
       setPublished: (published) =>
         queue(
           { save: () => api.call(putGalleryPublished, { params, body: { published } }) },

@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../../state/useAttempt';
 import { ItemPickerSheet } from '../../library/ItemPickerSheet';
+import { VersionsSheet } from '../../review/VersionsSheet';
 import { SwapSheet } from './SwapSheet';
 import { AddPhotosSheet } from './AddPhotosSheet';
 import { useAddPhotos } from './useAddPhotos';
@@ -57,6 +58,7 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
         onPick={(items) => (retouched.current = items)}
         onClosed={askToReplace}
       />
+      {errand?.kind === 'versions' && <VersionsSheet photos={photos} photoId={errand.photoId} />}
       {errand?.kind === 'reviewSwap' && <SwapSheet photos={photos} swap={errand.swap} />}
     </>
   );

@@ -12,12 +12,13 @@ import { useServices } from '../../../services/useServices';
 import { space } from '../../../theme';
 import { selectionOf } from '../../library/selection';
 import { HeldNotice } from '../../requests/HeldNotice';
+import { ReviewButtons } from '../../review/ReviewButtons';
 import { AwaitedNotice } from '../../uploads/AwaitedNotice';
 import { HiddenButton } from './HiddenButton';
 import type { Photos } from './usePhotos';
 
 export function PhotosHeading({ photos }: { photos: Photos }): ReactNode {
-  const { editor, query, files, selection, change } = photos;
+  const { gallery, editor, query, files, review, selection, change } = photos;
   const { t } = useTranslation('galleries');
   const { side } = useScreenLayout();
   const { desktop } = useServices();
@@ -45,7 +46,7 @@ export function PhotosHeading({ photos }: { photos: Photos }): ReactNode {
       <HeldNotice open={editor.open} held={onlyHeld(files)} style={padding} />
       <Stack row wrap gap="sm" style={padding}>
         <Text color="muted" style={{ flexGrow: 1 }}>
-          {t('photoCount', { count: files.length })}
+          {t('photoCount', { count: review.files.length })}
         </Text>
         <HiddenButton photos={photos} />
         {editor.canEdit && (
@@ -57,11 +58,12 @@ export function PhotosHeading({ photos }: { photos: Photos }): ReactNode {
               small
               variant="secondary"
               label={t(selection.isActive ? 'photos.selectAll' : 'photos.select')}
-              onPress={() => selection.set(selectionOf(selection.isActive ? files : []))}
+              onPress={() => selection.set(selectionOf(selection.isActive ? review.files : []))}
             />
           </Stack>
         )}
       </Stack>
+      <ReviewButtons gallery={gallery} review={review} style={[padding, { paddingTop: 0 }]} />
     </>
   );
 }

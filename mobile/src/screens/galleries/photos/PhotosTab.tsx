@@ -1,4 +1,5 @@
 import type { Item } from '@glassine/core/library/item';
+import { EVERY_PHOTO } from '@glassine/core/review/photoView';
 import { useRoute } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +38,7 @@ function linesOf(section: ShownSection, grid: Grid): Line[] {
 }
 
 function Placeholder({
-  photos: { editor, query, isLoaded, isFilling, setErrand },
+  photos: { editor, query, isLoaded, isFilling, review, setErrand },
   grid,
   hasEnded,
 }: {
@@ -46,8 +47,13 @@ function Placeholder({
   hasEnded: boolean;
 }): ReactNode {
   const { t } = useTranslation('galleries', { keyPrefix: 'photos' });
+  const { t: tView } = useTranslation('review', { keyPrefix: 'view' });
   if (!isLoaded)
     return query.error ? <Pending query={query} /> : <GridSkeleton track={grid.tile} />;
+  if (!review.isAsArranged) {
+    const showAll = { label: tView('showAll'), onPress: () => review.setView(EVERY_PHOTO) };
+    return <EmptyState icon="filter" title={tView('emptyTitle')} action={showAll} />;
+  }
   if (isFilling)
     return (
       <EmptyState
@@ -70,7 +76,8 @@ function Placeholder({
 }
 
 export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: boolean }): ReactNode {
-  const { editor, sections, files, selection, errand, query } = photos;
+  const { editor, review, selection, errand, query } = photos;
+  const { sections, files } = review;
   const { width, side } = useScreenLayout();
   const isWide = useIsWide();
   const galleryId = (useRoute().params as GalleriesParams['Gallery'] | undefined)?.id ?? null;
@@ -83,7 +90,7 @@ export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: bool
   const { menuFor, putAt } = usePhotoActions(photos);
   const selectionMenu = menuFor(selection.items);
   const drag = useItemDrag({
-    isOn: editor.canEdit && !errand,
+    isOn: editor.canEdit && !errand && review.isAsArranged,
     items: files,
     selection,
     targetAt: ({ itemId }) => itemId,
@@ -101,6 +108,7 @@ export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: bool
     selected: selection.isActive ? selection.has(id) : undefined,
     menu: selection.has(id) ? selectionMenu : undefined,
     isHidden: photos.hiding.fileIds.has(id),
+    tally: review.tallyOf(id),
     lit: id === drag?.targetId,
   });
 

@@ -32,8 +32,8 @@ interface PhotoActions {
 const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
 
 export function usePhotoActions(photos: Photos): PhotoActions {
-  const { editor, sections, selection, hiding, setErrand, stopSelecting, change } = photos;
-  const { t } = useTranslation(['galleries', 'common']);
+  const { editor, sections, selection, hiding, review, setErrand, stopSelecting, change } = photos;
+  const { t } = useTranslation(['galleries', 'common', 'review']);
   const attempt = useAttempt();
   const uploads = useUploads();
   const replaceByName = useReplaceByName(photos);
@@ -44,7 +44,7 @@ export function usePhotoActions(photos: Photos): PhotoActions {
   };
 
   const replace = (oldFileId: string, newFileId: string): void =>
-    announce(t('photos.replaced'), () => editor.replace([{ oldFileId, newFileId }]));
+    attempt(() => photos.swap([{ oldFileId, newFileId }], t('photos.replaced')));
 
   async function uploadReplacement({ id, workspaceId, parentId }: FileItem): Promise<void> {
     const { picked, fileIds } = await uploads.pick('photos', { workspaceId, folderId: parentId });
@@ -82,8 +82,14 @@ export function usePhotoActions(photos: Photos): PhotoActions {
           editor.restyle({ coverFileId: file.id, focalPoint: CENTRE }),
         ),
     };
+    const versions: ViewerAction = {
+      label: t('review:versions.title'),
+      icon: 'layers-outline',
+      onSelect: () => setErrand({ kind: 'versions', photoId: review.photoIdOf(file.id) }),
+    };
     return [
       ...(file.pictures.preview ? [cover] : []),
+      ...((review.tallyOf(file.id)?.versions ?? 1) > 1 ? [versions] : []),
       {
         label: t('photos.replace'),
         icon: 'swap-horizontal-outline',

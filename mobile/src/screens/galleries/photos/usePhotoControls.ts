@@ -1,5 +1,6 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useViewer } from '../../../state/viewer/useViewer';
+import { threadsPanel } from '../../activity/useOpenPhoto';
 import type { CellControls } from '../../library/grid/cellControls';
 import { extendedTo, toggled } from '../../library/selection';
 import { usePhotoActions } from './usePhotoActions';
@@ -16,19 +17,20 @@ export function usePhotoControls(photos: Photos, onShow: (fileId: string) => voi
 
   return useMemo(() => {
     const onCheck: CellControls['onPress'] = ({ id }, { shift }) => {
-      const { selection, files } = latest.current;
-      selection.set((old) => (shift ? extendedTo(old, id, files) : toggled(old, id)));
+      const { selection, review } = latest.current;
+      selection.set((old) => (shift ? extendedTo(old, id, review.files) : toggled(old, id)));
     };
 
     const onPress: CellControls['onPress'] = (item, held) => {
-      const { selection, errand, files, viewer, putAt, menuFor, onShow } = latest.current;
+      const { selection, errand, gallery, review, viewer, putAt, menuFor, onShow } = latest.current;
       if (errand?.kind === 'place') putAt(selection.items, item.id);
       else if (canEdit && (selection.isActive || held.shift || held.command)) onCheck(item, held);
       else
         viewer.open({
-          files,
+          files: review.files,
           fileId: item.id,
           onShow,
+          panel: threadsPanel(gallery, review.photoIdOf),
           actions: (file) => (canEdit ? menuFor([file]) : []),
         });
     };

@@ -1,4 +1,4 @@
-import { restore, type Arrangement } from '@glassine/core/galleries/arrangement';
+import { restore, type Arrangement, type Replacement } from '@glassine/core/galleries/arrangement';
 import type { Rearrange } from '@glassine/core/galleries/editGallery';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { SourceFile } from '@glassine/core/uploads/picking/source';
@@ -16,6 +16,7 @@ import { useAppSelector } from '../../../state/store';
 import { useLibrary } from '../../../state/library/useLibrary';
 import { useAttempt } from '../../../state/useAttempt';
 import { useSelection, type FolderSelection } from '../../library/useSelection';
+import { useReview, type Review } from '../../review/useReview';
 import { useHiding, type Hiding } from './useHiding';
 
 export interface ShownSection {
@@ -42,10 +43,12 @@ export interface ProposedSwap {
 type Errand =
   | { kind: 'add' | 'place' | 'replaceByName' }
   | { kind: 'replace'; file: FileItem }
+  | { kind: 'versions'; photoId: string }
   | { kind: 'reviewSwap'; swap: ProposedSwap };
 
 /** The state of the Photos tab, which its grid, its bar and its pickers share. */
 export interface Photos {
+  gallery: Gallery;
   editor: GalleryEditor;
   query: UseQueryResult<Arrangement>;
   isLoaded: boolean;
@@ -53,6 +56,7 @@ export interface Photos {
   files: FileItem[];
   selection: FolderSelection;
   hiding: Hiding;
+  review: Review;
   errand: Errand | null;
   setErrand(errand: Errand | null): void;
   stopSelecting(): void;
@@ -61,10 +65,12 @@ export interface Photos {
   upload(files: Promise<SourceFile[]>, sectionName?: string): void;
   /** With a message, it is announced with Undo. */
   change(rearrange: Rearrange, message?: string): void;
+  /** Makes new versions, and announces that with Undo. */
+  swap(pairs: Replacement[], message: string): Promise<void>;
 }
 
 export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'review']);
   const attempt = useAttempt();
   const library = useLibrary(editor.open.workspace.id);
   const query = useArrangement(editor.open, gallery.id);
@@ -85,7 +91,8 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
     [arrangement, library],
   );
   const files = useMemo(() => sections.flatMap((section) => section.files), [sections]);
-  const selection = useSelection(files);
+  const review = useReview(gallery, sections, arrangement);
+  const selection = useSelection(review.files);
   if (errand?.kind === 'place' && !selection.isActive) setErrand(null);
 
   const stopSelecting = (): void => selection.set(null);
@@ -100,8 +107,19 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
     });
   }
 
+  async function swap(pairs: Replacement[], message: string): Promise<void> {
+    stopSelecting();
+    const { order } = await editor.replace(pairs);
+    const undo = (): void =>
+      attempt(() =>
+        editor.undoSwaps(pairs, order).then(() => toast.success(t('review:versions.undone'))),
+      );
+    toast.success(message, { action: { label: t('undo'), onPress: undo } });
+  }
+
   const isLoaded = Boolean(arrangement) && library.isComplete;
   return {
+    gallery,
     editor,
     query,
     isLoaded,
@@ -109,6 +127,7 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
     files,
     selection,
     hiding,
+    review,
     errand,
     setErrand,
     stopSelecting,
@@ -116,5 +135,6 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
     upload: (picked, name) =>
       uploadTo(picked, arrangement?.sections.find((one) => name && one.name === name)?.id),
     change,
+    swap,
   };
 }

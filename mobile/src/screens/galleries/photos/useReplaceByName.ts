@@ -43,7 +43,7 @@ export function useReplaceByName({ editor, files, query, setErrand }: Photos): R
   };
 }
 
-export function useSwap({ editor }: Photos): (swap: ProposedSwap) => Promise<void> {
+export function useSwap({ editor, swap }: Photos): (swap: ProposedSwap) => Promise<void> {
   const { t } = useTranslation('galleries', { keyPrefix: 'retouched' });
   const { upload } = useUploads();
   const { open } = editor;
@@ -69,7 +69,6 @@ export function useSwap({ editor }: Photos): (swap: ProposedSwap) => Promise<voi
       ? await copyHere(pairs)
       : pairs.map(({ old, offered }) => ({ oldFileId: old.id, newFileId: offered.file.id }));
     if (ready.length === 0) return toast.info(t('notCopied'));
-    await editor.replace(ready);
-    toast.success(t('done', { count: ready.length }));
+    await swap(ready, t('done', { count: ready.length }));
   };
 }

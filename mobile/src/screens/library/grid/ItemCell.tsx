@@ -5,6 +5,7 @@ import { Menu, MenuButton } from '../../../components/controls/Menu';
 import { Touchable } from '../../../components/Touchable';
 import { i18n } from '../../../locales/i18n';
 import { makeStyles, radius, size, space, useIsWide, wash } from '../../../theme';
+import { TallyBadges } from '../../review/TallyBadges';
 import { itemMark } from '../desktop/desktopMarks';
 import { ItemLine } from '../ItemLine';
 import { TableRow } from '../table/TableRow';
@@ -94,6 +95,7 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
           {isWashed && <View style={[styles.wash, styles[shape], lit && styles.lit]} />}
           {isSelecting && !checksApart && <View style={corner}>{mark}</View>}
         </Touchable>
+        {props.tally && !hovered && <TallyBadges tally={props.tally} />}
         {offersCheck && controls.onCheck && (
           <Touchable
             role="checkbox"

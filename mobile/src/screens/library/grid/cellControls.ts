@@ -1,3 +1,4 @@
+import type { PhotoTally } from '@glassine/core/api/contracts/review';
 import type { Item } from '@glassine/core/library/item';
 import type { MenuItem } from '../../../services/types/views';
 
@@ -25,6 +26,7 @@ export interface CellState {
   lit?: boolean;
   /** From a gallery's guests. */
   isHidden?: boolean;
+  tally?: PhotoTally;
   /** In place of the item's own menu. */
   menu?: MenuItem[];
 }

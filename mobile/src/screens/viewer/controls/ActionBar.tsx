@@ -10,8 +10,8 @@ import { space } from '../../../theme';
 import { SaveButton } from '../../downloads/SaveButton';
 import type { Panels } from './usePanels';
 
-/** With Save and Info, as many as fit the narrowest phone. */
-const MAX_ACTION_BUTTONS = 3;
+/** Beside Save, as many as fit the narrowest phone. */
+const MOST_BUTTONS = 4;
 
 interface Props {
   file: FileItem;
@@ -21,7 +21,8 @@ interface Props {
 
 export function ActionBar({ file, actions, panels }: Props): ReactNode {
   const { t } = useTranslation();
-  const buttonCount = actions.length > MAX_ACTION_BUTTONS ? MAX_ACTION_BUTTONS - 1 : actions.length;
+  const room = MOST_BUTTONS - panels.all.length;
+  const buttonCount = actions.length > room ? room - 1 : actions.length;
   const inMenu = actions.slice(buttonCount);
 
   return (

@@ -19,9 +19,10 @@ const KEYS: Record<string, (commands: ViewerCommands, isHeld: boolean) => unknow
 
 const isCovered = (): boolean => document.querySelectorAll('[aria-modal], [role=menu]').length > 1;
 
-/** A video seeks with the arrows, and no key may throw away a half-written reply. */
+/** A video seeks with the arrows, a pin moves with them, and no key may throw away a half-written reply. */
 function isForItsTarget({ target, key }: KeyboardEvent): boolean {
   const isField = target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+  if (target instanceof Element && target.matches('[role=application]')) return true;
   if (key === 'Escape') return isField && target.value !== '';
   return isField || target instanceof HTMLVideoElement;
 }
