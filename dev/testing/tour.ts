@@ -6,6 +6,7 @@ import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { seedActivity } from '../seed/activity';
 import { newEmail, signUp } from './accounts';
 import { arriveAs } from './activity';
+import { linkFor } from './audiences';
 import { newWorkspace } from './library';
 import { withPreviews } from './media';
 import { drawPhoto } from './pictures';
@@ -30,6 +31,7 @@ async function deliveryStops(service: Service, open: OpenWorkspace): Promise<Sto
   await seedActivity(service, open.account, published);
   const client = await arriveAs(service, published.url, 'Picture editor');
   await client.select(itemIds, 'Just the lake, please.');
+  const guests = await linkFor(open, published.gallery.id, 'guests');
 
   const gallery = `/gallery/${published.gallery.id}`;
   return [
@@ -46,6 +48,7 @@ async function deliveryStops(service: Service, open: OpenWorkspace): Promise<Sto
     [`${gallery}/client/${client.visitor.id}`, 'Just the lake, please.'],
     ['/clients/links', 'Opened by client'],
     [`/link/${published.linkId}`, 'Art director'],
+    [`/link/${guests.linkId}/favourites`, 'No favourites right now'],
   ];
 }
 

@@ -51,11 +51,13 @@ export function sharingServer() {
   function saveLink({ passcode, ...link }: any) {
     const { targetType, targetIds } = held.share;
     const target = { targetType, firstTargetId: targetIds[0], targetCount: targetIds.length };
+    const rights = { ...STANDARD_RIGHTS, ...givenRights(link) };
     held.link = {
       ...UNUSED,
       ...link,
       ...target,
-      rights: { ...STANDARD_RIGHTS, ...givenRights(link) },
+      rights,
+      allowDownload: rights.downloads === 'originals',
       hasPasscode: passcode !== null,
       createdAt: 1,
     };

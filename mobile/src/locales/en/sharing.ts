@@ -127,7 +127,7 @@ export const sharing = {
     changeTitle: 'Change settings',
     changed: 'Settings changed',
     visitors: 'Who opened it',
-    guest: 'Guest',
+    guest: 'Visitor',
     opens_one: 'Opened once',
     opens_other: 'Opened {{count, number}} times',
     revoke: 'Revoke link',

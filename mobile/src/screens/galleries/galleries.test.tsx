@@ -89,6 +89,7 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
   await waitFor(() => expect(screen.queryAllByText('Publish').length).toBe(0));
   expect(held.link.rights).toEqual(RIGHTS_OF.client);
 
+  await waitFor(() => expect(screen.queryAllByText('Your gallery is live').length).toBe(0));
   await press('Share');
   await press(/Guests/, 'radio');
   await press(/Name and rights/);
