@@ -5,6 +5,7 @@ import path from 'node:path';
 
 const PLATFORMS = ['ios', 'android', 'web'];
 const NOT_FOR_RELEASE = /^[./]*(dev|e2e|bench|mobile\/jest)\//;
+const PHONE_ONLY = /\/node_modules\/react-native-background-actions\//;
 
 const output = path.resolve('mobile/dist/checked');
 const options = ['--platform', 'all', '--no-bytecode', '--source-maps', '--output-dir', output];
@@ -25,7 +26,9 @@ for (const platform of PLATFORMS) {
   // If paths were spelt another way, the search below would pass by finding nothing.
   if (!sources.includes('/mobile/src/App.tsx'))
     throw new Error(`The ${platform} export has no App`);
-  const strays = sources.filter((source) => NOT_FOR_RELEASE.test(source));
+  const strays = sources.filter(
+    (source) => NOT_FOR_RELEASE.test(source) || (platform === 'web' && PHONE_ONLY.test(source)),
+  );
   if (strays.length > 0) throw new Error(`The ${platform} export holds ${strays.join(', ')}`);
   console.log(`${platform}: ${sources.length} modules, none from dev/`);
 }

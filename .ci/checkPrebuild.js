@@ -27,6 +27,12 @@ const EXPECTED = {
     /permission\.USE_BIOMETRIC"\/>/,
     /^(?!.*permission\.CAMERA" tools:node="remove")/s,
     /permission\.RECORD_AUDIO" tools:node="remove"/,
+    /permission\.ACCESS_MEDIA_LOCATION"\/>/,
+    /permission\.FOREGROUND_SERVICE"\/>/,
+    /permission\.FOREGROUND_SERVICE_DATA_SYNC"\/>/,
+    /permission\.WAKE_LOCK"\/>/,
+    /\.RNBackgroundActionsTask" android:foregroundServiceType="dataSync"/,
+    /@drawable\/notification_icon"/,
     /allowBackup="false"/,
     /scheme="glassine"/,
     /autoVerify="true"/,
@@ -45,6 +51,7 @@ function run(...command) {
 
 try {
   symlinkSync(path.resolve('node_modules'), path.join(scratch, 'node_modules'));
+  cpSync('package.json', path.join(scratch, 'package.json'));
   for (const input of INPUTS)
     cpSync(path.join('mobile', input), path.join(project, input), { recursive: true });
   run('expo', 'prebuild', '--no-install');

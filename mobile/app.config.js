@@ -102,5 +102,6 @@ module.exports = {
     'expo-web-browser',
     'react-native-libsodium',
     here('plugins/withoutBackups.js'),
+    here('plugins/withUploadService.js'),
   ],
 };

@@ -4,6 +4,10 @@ import { notifyManager, timeoutManager } from '@tanstack/react-query';
 // Stand-ins for native code, which cannot load in Node.
 require('react-native-reanimated').setUpTests();
 require('./viewerNative');
+require('react-native').NativeModules.RNBackgroundActions = {
+  addListener() {},
+  removeListeners() {},
+};
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -7,7 +7,6 @@ export const uploadsServices: ServiceFactory<UploadsServices> = () => ({
     pick: jest.fn(async () => ({ files: [] })),
     sources: HANDLES_ONLY,
     transfer: jest.fn(() => Promise.reject(new Error('No server'))),
-    sendsWhileAsleep: false,
     keepAwake: jest.fn(() => jest.fn()),
     notify: jest.fn(async () => undefined),
   },

@@ -47,10 +47,6 @@ export class Concurrency {
     if (elapsedMs > SLOW_SEND_MS) this.#resize(this.#width - 1);
   }
 
-  widenFully(): void {
-    this.#resize(MOST_PARTS_IN_FLIGHT);
-  }
-
   #resize(width: number): void {
     this.#width = clamp(width, 1, MOST_PARTS_IN_FLIGHT);
     this.partsInFlight.refill();
@@ -106,16 +102,20 @@ export class SpeedMeter {
 
 /** A fair semaphore whose size may change, and whose waiters may give up. */
 export class Slots {
-  readonly #size: () => number;
-  readonly #waiting = new Set<() => void>();
+  readonly #size: (taken: number) => number;
+  readonly #waiting = new Map<() => void, number>();
   #taken = 0;
 
-  constructor(size: () => number) {
+  constructor(size: (taken: number) => number) {
     this.#size = size;
   }
 
-  /** Resolves with the function that gives the slot back. */
-  take(signal: AbortSignal): Promise<() => void> {
+  get taken(): number {
+    return this.#taken;
+  }
+
+  /** Resolves with the function that gives the slots back, which may be called twice. */
+  take(signal: AbortSignal, count = 1): Promise<() => void> {
     return new Promise((resolve, reject) => {
       const giveUp = (): void => {
         this.#waiting.delete(admit);
@@ -123,14 +123,16 @@ export class Slots {
       };
       const admit = (): void => {
         signal.removeEventListener('abort', giveUp);
+        let held = count;
         resolve(() => {
-          this.#taken--;
+          this.#taken -= held;
+          held = 0;
           this.refill();
         });
       };
       if (signal.aborted) return giveUp();
       signal.addEventListener('abort', giveUp);
-      this.#waiting.add(admit);
+      this.#waiting.set(admit, count);
       this.refill();
     });
   }
@@ -141,10 +143,10 @@ export class Slots {
   }
 
   refill(): void {
-    for (const admit of this.#waiting) {
-      if (this.#taken >= this.#size()) return;
+    for (const [admit, count] of this.#waiting) {
+      if (this.#taken + count > this.#size(this.#taken)) return;
       this.#waiting.delete(admit);
-      this.#taken++;
+      this.#taken += count;
       admit();
     }
   }

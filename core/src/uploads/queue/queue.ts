@@ -8,26 +8,17 @@ import { FollowUps } from './followUps';
 import { SavedBatches, type Batch, type QueueStore } from './savedBatches';
 import { Batches } from './batches';
 import { Concurrency, SpeedMeter } from './concurrency';
+import { USUAL_CONDITIONS, holdOf, type Conditions } from './conditions';
 import { ThrottledListeners } from './throttledListeners';
 import { Runner } from './runner';
 import { hashFirstParts, sealPart, type SealPart } from '../sending/sealing';
+import { SendAhead, type BackgroundSession } from '../sending/sendAhead';
 import type { Job } from '../sending/job';
-import { viewOf, type Hold, type QueueSnapshot } from './snapshot';
+import { viewOf, type QueueSnapshot } from './snapshot';
 import { isSameVersion, type SourceFile } from '../picking/source';
 import { HeldSources, type SourceAccess } from '../picking/heldSources';
 import type { Target } from '../sending/target';
 import { isUnfinished, newUpload, type Entry, type Placement, type Upload } from './upload';
-
-interface Conditions {
-  online: boolean;
-  /** False on mobile data when the person chose Wi-Fi only. */
-  networkAllowed: boolean;
-  paused: boolean;
-  /** The queue clears this itself when the server says that the session has ended. */
-  signedIn: boolean;
-  /** The server refuses this release. The queue is kept as it is, for the next one. */
-  appTooOld?: boolean;
-}
 
 /** Resolves when this queue is the only one running the batch, which it stays until `signal`. */
 export type Claim = (batchId: string, signal: AbortSignal) => Promise<void>;
@@ -43,6 +34,7 @@ export interface QueueOptions {
   /** Without it, the queue lasts as long as its page. */
   store?: QueueStore;
   claim?: Claim;
+  backgroundSession?: BackgroundSession;
 }
 
 export class UploadQueue {
@@ -52,10 +44,11 @@ export class UploadQueue {
   readonly #sources: HeldSources;
   readonly #concurrency: Concurrency;
   readonly #speed: SpeedMeter;
+  readonly #ahead?: SendAhead;
   readonly #runner: Runner;
   readonly #life = new AbortController();
   readonly #listeners: ThrottledListeners;
-  #conditions: Conditions = { online: true, networkAllowed: true, paused: false, signedIn: true };
+  #conditions = USUAL_CONDITIONS;
   #followUps: FollowUps | null = null;
   #fillIsDue = false;
   #wasBusy = false;
@@ -68,6 +61,8 @@ export class UploadQueue {
     this.#sources = new HeldSources(options.sources);
     this.#concurrency = new Concurrency(onRoom);
     this.#speed = new SpeedMeter(options.clock);
+    const session = options.backgroundSession;
+    this.#ahead = session && new SendAhead(session, options.clock);
     this.#listeners = new ThrottledListeners(options.clock, () => this.snapshot());
     this.#runner = new Runner({
       ...options,
@@ -76,6 +71,7 @@ export class UploadQueue {
       sources: this.#sources,
       concurrency: this.#concurrency,
       speed: this.#speed,
+      ahead: this.#ahead,
       targetOf: this.#targetOf,
       onRoom,
       onSignedOut: () => this.setConditions({ signedIn: false }),
@@ -84,9 +80,14 @@ export class UploadQueue {
     this.setConditions({});
   }
 
+  get conditions(): Conditions {
+    return this.#conditions;
+  }
+
   /** Takes up the saved batches. One that another tab is running is taken up when that tab closes. */
   async restore(): Promise<void> {
     const { signal } = this.#life;
+    this.#options.backgroundSession?.clearLeftovers();
     const takeUp = async (batchId: string): Promise<void> => {
       await this.#options.claim?.(batchId, signal);
       const batch = await this.#saved?.load(batchId);
@@ -230,7 +231,7 @@ export class UploadQueue {
   setConditions(changes: Partial<Conditions>): void {
     if (this.#life.signal.aborted) return;
     this.#conditions = { ...this.#conditions, ...changes };
-    const { online, signedIn, appTooOld } = this.#conditions;
+    const { online, signedIn, appTooOld, wifiOnly } = this.#conditions;
     if (!online || !signedIn || appTooOld) {
       this.#followUps?.end();
       this.#followUps = null;
@@ -238,21 +239,18 @@ export class UploadQueue {
       this.#followUps = new FollowUps(this.#options.clock, this.#batches, this.#targetOf);
       for (const upload of this.#batches.all()) this.#followUps.follow(upload);
     }
-    if (this.#hold()) this.#runner.holdAll(!online);
+    const isTooFarAhead = this.#ahead?.setWifiOnly(wifiOnly);
+    if (holdOf(this.#conditions) || isTooFarAhead) this.#runner.holdAll(!online);
     this.#follow();
-  }
-
-  /** Sends as many parts as it may, for a system that carries them on while the app sleeps. */
-  handOver(): void {
-    this.#concurrency.widenFully();
   }
 
   snapshot(): QueueSnapshot {
     const batches = this.#oldestFirst()
       .filter(({ dismissed }) => !dismissed)
-      .map((batch) => viewOf(batch, (id) => this.#runner.bytesInFlight(id)));
+      .map((batch) => viewOf(batch, (id) => this.#runner.partsInFlight(id)));
     const bytesPerSecond = this.#runner.isBusy ? this.#speed.bytesPerSecond() : null;
-    return { batches, hold: this.#hold(), bytesPerSecond };
+    const { mustStayOpen } = this.#conditions;
+    return { batches, hold: holdOf(this.#conditions), bytesPerSecond, mustStayOpen };
   }
 
   subscribe(listener: (snapshot: QueueSnapshot) => void): () => void {
@@ -274,15 +272,6 @@ export class UploadQueue {
     return [...this.#batches.byId.values()].sort((one, other) => one.createdAt - other.createdAt);
   }
 
-  #hold(): Hold | null {
-    const { appTooOld, signedIn, paused, online, networkAllowed } = this.#conditions;
-    if (appTooOld) return 'appTooOld';
-    if (!signedIn) return 'signedOut';
-    if (paused) return 'paused';
-    if (!online) return 'offline';
-    return networkAllowed ? null : 'wifi';
-  }
-
   #follow(upload?: Upload): void {
     if (this.#life.signal.aborted) return;
     if (upload) {
@@ -302,7 +291,7 @@ export class UploadQueue {
       this.#fillIsDue = false;
       if (this.#life.signal.aborted) return;
       if (!this.#wasBusy) this.#speed.restart();
-      if (!this.#hold()) this.#runner.fill();
+      if (!holdOf(this.#conditions)) this.#runner.fill();
       const cameToRest = this.#wasBusy && !this.#runner.isBusy;
       this.#wasBusy = this.#runner.isBusy;
       if (cameToRest) this.#listeners.reportNow();

@@ -12,7 +12,7 @@ import { awaitsFolder, sharesRefusal, type Upload, type UploadEvent } from './up
 
 type SharedByJobs = Pick<
   Job,
-  'cipher' | 'sealPart' | 'clock' | 'concurrency' | 'speed' | 'previews'
+  'cipher' | 'sealPart' | 'clock' | 'concurrency' | 'speed' | 'previews' | 'ahead'
 >;
 
 interface RunnerOptions extends SharedByJobs {
@@ -54,9 +54,9 @@ export class Runner {
     return this.#runs.size > 0;
   }
 
-  bytesInFlight(uploadId: string): number {
-    const parts = this.#runs.get(uploadId)?.inFlight.values() ?? [];
-    return [...parts].reduce((sum, bytes) => sum + bytes, 0);
+  /** How much has left of each part that is on its way. */
+  partsInFlight(uploadId: string): [part: number, sentBytes: number][] {
+    return [...(this.#runs.get(uploadId)?.inFlight ?? [])];
   }
 
   fill(): void {
@@ -82,9 +82,10 @@ export class Runner {
 
   /** Puts every running file back to wait. One that the network cut off midway shows Retry instead. */
   holdAll(cutOff: boolean): void {
-    const { batches } = this.#options;
+    const { batches, ahead } = this.#options;
     for (const [id, { inFlight }] of this.#runs) {
-      const midway = inFlight.size > 0 || Boolean(batches.get(id)?.sentBytes);
+      const hasLeft = [...inFlight.values()].some((bytes) => bytes > 0 || !ahead);
+      const midway = hasLeft || Boolean(batches.get(id)?.sentBytes);
       if (cutOff && midway) this.#cutOff.add(id);
       batches.apply(id, cutOff && midway ? { type: 'fail', cause: 'offline' } : { type: 'hold' });
     }

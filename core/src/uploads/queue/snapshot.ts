@@ -1,9 +1,10 @@
 import type { Batch } from './savedBatches';
 import { hasFailed, isUnfinished, type Upload } from './upload';
 import { isOverLimit } from '../failures';
+import { plainPartSize } from '../sending/sealing';
 
 /** Why nothing is being sent. */
-export type Hold = 'appTooOld' | 'signedOut' | 'paused' | 'offline' | 'wifi';
+export type Hold = 'appTooOld' | 'signedOut' | 'paused' | 'system' | 'offline' | 'wifi';
 
 export interface Tally {
   /** Not counting those cancelled, here and in `totalBytes`. */
@@ -23,6 +24,8 @@ export interface BatchView extends Omit<Batch, 'dismissed'> {
   tally: Tally;
   /** Of the photos whose pictures go first, if it has any: how many a client can see by now. */
   photos?: { total: number; shown: number };
+  /** What has yet to leave of the parts that are on their way. iOS sends it with the phone locked. */
+  aheadBytes: number;
 }
 
 export interface QueueSnapshot {
@@ -30,6 +33,8 @@ export interface QueueSnapshot {
   batches: BatchView[];
   hold: Hold | null;
   bytesPerSecond: number | null;
+  /** The system has refused to let the queue run out of sight. */
+  mustStayOpen?: boolean;
 }
 
 export const EMPTY_QUEUE: QueueSnapshot = { batches: [], hold: null, bytesPerSecond: null };
@@ -56,14 +61,19 @@ function photosOf(uploads: readonly Upload[]): BatchView['photos'] {
 
 export function viewOf(
   { dismissed, ...batch }: Batch,
-  bytesInFlight: (uploadId: string) => number,
+  partsInFlight: (uploadId: string) => [part: number, sentBytes: number][],
 ): BatchView {
+  let aheadBytes = 0;
   const uploads = batch.uploads.map((upload) => {
     if (upload.status !== 'sending') return upload;
-    const sentBytes = Math.min(upload.source.size, upload.sentBytes + bytesInFlight(upload.id));
-    return { ...upload, sentBytes };
+    let { sentBytes } = upload;
+    for (const [part, bytes] of partsInFlight(upload.id)) {
+      sentBytes += bytes;
+      aheadBytes += plainPartSize(upload.source.size, part) - bytes;
+    }
+    return { ...upload, sentBytes: Math.min(upload.source.size, sentBytes) };
   });
-  return { ...batch, uploads, tally: tallyOf(uploads), photos: photosOf(uploads) };
+  return { ...batch, uploads, tally: tallyOf(uploads), photos: photosOf(uploads), aheadBytes };
 }
 
 export type Phase = Hold | 'uploading' | 'failed' | 'done' | 'stopped';

@@ -68,20 +68,45 @@ export function readPart(
   );
 }
 
-/** Waits for room to hold one more part. Resolves with the function that gives it back. */
-export async function takeRoom(job: Job): Promise<() => void> {
+interface Room {
+  /** For a part that has gone to the disk, and still has its share of the link. */
+  freeMemory(): void;
+  release(): void;
+}
+
+/** Waits for room to hold one more part. */
+async function takeRoom(job: Job): Promise<Room> {
   const { concurrency, priority, signal } = job;
   const releaseSpare = job.yieldsToPictures ? await priority.takeSpare(signal) : undefined;
   try {
-    const release = await concurrency.partsInMemory.take(signal);
-    return () => {
-      release();
+    const freeMemory = await concurrency.partsInMemory.take(signal);
+    const release = (): void => {
+      freeMemory();
       releaseSpare?.();
     };
+    return { freeMemory, release };
   } catch (error) {
     releaseSpare?.();
     throw error;
   }
+}
+
+/** Sends a file of one part in one request. It is described once that part has been sealed. */
+export async function sendOnlyPart(
+  job: Job,
+  sender: PartSender,
+  seal: (part: number) => Promise<Bytes[]>,
+  describe: () => OutgoingFile,
+  pictures: SealedPictures = new Map(),
+): Promise<void> {
+  const { freeMemory, release } = await takeRoom(job);
+  const onStored = (): void => {
+    freeMemory();
+    job.freeSlot();
+  };
+  return seal(1)
+    .then((pieces) => sender.sendWhole(describe(), pieces, pictures, onStored))
+    .finally(release);
 }
 
 /** Parts are sealed in order as room allows, one being read while the last is being encrypted. */
@@ -96,13 +121,14 @@ export function sendParts(
       const sending: Promise<void>[] = [];
       let previous: Promise<Bytes[]> | undefined;
       for (const part of parts) {
-        const release = await takeRoom(job);
+        const { freeMemory, release } = await takeRoom(job);
         const sealing = seal(part);
-        const sent = sealing.then((pieces) => sender.sendPart(part, pieces));
+        const sent = sealing.then((pieces) => sender.sendPart(part, pieces, freeMemory));
         sending.push(sent.catch(reject).finally(release));
         await previous;
         previous = sealing;
       }
+      if (job.ahead) job.freeSlot();
       return Promise.all(sending);
     }
     feed().then(resolve, reject);

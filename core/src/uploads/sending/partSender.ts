@@ -7,14 +7,16 @@ import type { PicturePriority } from '../queue/picturePriority';
 import { UploadError } from '../failures';
 import { withRetries, whileHeard } from './attempts';
 import { plainPartSize, type SealedPictures } from './sealing';
+import type { SendAhead } from './sendAhead';
 import type { OutgoingFile, Target } from './target';
-import type { Payload } from './transfer';
+import type { HandOver, Payload } from './transfer';
 
 export interface SendContext {
   clock: Clock;
   concurrency: Concurrency;
   priority: PicturePriority;
   speed: SpeedMeter;
+  ahead?: SendAhead;
   target: Target;
   signal: AbortSignal;
   /** The bytes of each part that are on their way but not yet acknowledged. */
@@ -25,6 +27,15 @@ export interface SendContext {
 type Piece = number | `picture ${Rendition}` | 'showing' | 'ready';
 
 type Send = (payload: Payload) => Promise<unknown>;
+
+interface Body {
+  /** Null for a picture. */
+  part: number | null;
+  pieces: Bytes[];
+  send: Send;
+  /** Called if the device has put the body on its disk, by when `pieces` is empty. */
+  onStored?(): void;
+}
 
 const sizesOf = (pictures: SealedPictures): PictureSizes =>
   Object.fromEntries([...pictures].map(([name, { length }]) => [name, length]));
@@ -56,33 +67,34 @@ export class PartSender {
     return withRetries(clock, signal, () => this.#call(() => target.abort(this.#file.id)));
   }
 
-  sendPart(part: number, pieces: Bytes[]): Promise<void> {
-    const { target } = this.#context;
-    return this.#sendUnlessHeld(part, () =>
-      this.#transmit(part, pieces, (payload) => target.sendPart(this.#file.id, part, payload)),
-    );
+  sendPart(part: number, pieces: Bytes[], onStored: () => void): Promise<void> {
+    const send: Send = (payload) => this.#context.target.sendPart(this.#file.id, part, payload);
+    return this.#sendBody(part, { part, pieces, send, onStored });
   }
 
   sendPicture(picture: Rendition, sealed: Bytes): Promise<void> {
-    const { target } = this.#context;
-    return this.#sendUnlessHeld(`picture ${picture}`, () =>
-      this.#transmit(null, [sealed], (payload) =>
-        target.sendPicture(this.#file.id, picture, payload),
-      ),
-    );
+    const send: Send = (payload) =>
+      this.#context.target.sendPicture(this.#file.id, picture, payload);
+    return this.#sendBody(`picture ${picture}`, { part: null, pieces: [sealed], send });
   }
 
   complete(file: OutgoingFile): Promise<void> {
     return this.#sendUnlessHeld('ready', () => this.#complete(file));
   }
 
-  sendWhole(file: OutgoingFile, part: Bytes[], pictures: SealedPictures): Promise<void> {
-    const send: Send = (payload) =>
-      this.#context.target.sendWhole(file, sizesOf(pictures), payload);
-    return this.#sendUnlessHeld('ready', () =>
-      this.holds(1)
-        ? this.#complete(file)
-        : this.#transmit(1, [...part, ...pictures.values()], send),
+  /** Takes the bytes out of `part` and `pictures`, so that nothing else keeps them in memory. */
+  sendWhole(
+    file: OutgoingFile,
+    part: Bytes[],
+    pictures: SealedPictures,
+    onStored: () => void,
+  ): Promise<void> {
+    const sizes = sizesOf(pictures);
+    const pieces = [...part.splice(0), ...pictures.values()];
+    pictures.clear();
+    const send: Send = (payload) => this.#context.target.sendWhole(file, sizes, payload);
+    return this.#sendBody('ready', { part: 1, pieces, send, onStored }, () =>
+      this.holds(1) ? this.#complete(file) : undefined,
     );
   }
 
@@ -95,6 +107,23 @@ export class PartSender {
     const transfer = (): Promise<void> =>
       this.#transfer([...pictures.values()], send, (_sentBytes, more) => speed.countSent(more));
     return this.#sendUnlessHeld('showing', () => priority.sendPictures(signal, transfer));
+  }
+
+  #sendBody(piece: Piece, body: Body, instead?: () => Promise<unknown> | undefined): Promise<void> {
+    const { ahead, concurrency, signal } = this.#context;
+    const attempts = (transmit: () => Promise<void>): Promise<void> =>
+      this.#sendUnlessHeld(piece, () => instead?.() ?? transmit());
+    if (!ahead)
+      return attempts(() => concurrency.partsInFlight.use(signal, () => this.#transmit(body)));
+
+    const bytes = body.pieces.reduce((sum, { length }) => sum + length, 0);
+    const onStored = (): void => {
+      body.pieces.length = 0;
+      body.onStored?.();
+    };
+    return ahead.use(signal, { bytes, onStored }, (handOver) =>
+      attempts(() => this.#transmit(body, handOver)),
+    );
   }
 
   /** After a failure it first asks what arrived: a lost receipt is no reason to send 16 MB again. */
@@ -141,21 +170,24 @@ export class PartSender {
     pieces: Bytes[],
     send: Send,
     count: (sentBytes: number, more: number) => void,
+    handOver?: HandOver,
   ): Promise<void> {
     let counted = 0;
     await this.#call((signal, heard) => {
+      const tellOthers = handOver && this.#context.ahead?.shareProgress(signal, heard);
       const onProgress = (sentBytes: number): void => {
         // Throttled progress events can trail the end of the transfer.
         if (signal.aborted || sentBytes === counted) return;
         heard();
+        tellOthers?.();
         count(sentBytes, Math.max(0, sentBytes - counted));
         counted = sentBytes;
       };
-      return send({ pieces, signal, onProgress });
+      return send({ pieces, signal, onProgress, handOver });
     });
   }
 
-  #transmit(part: number | null, pieces: Bytes[], send: Send): Promise<void> {
+  async #transmit({ part, pieces, send }: Body, handOver?: HandOver): Promise<void> {
     const { clock, concurrency, speed, inFlight } = this.#context;
 
     // Only the original's bytes count, as they do in what is left, or the time left would run short.
@@ -166,15 +198,14 @@ export class PartSender {
       inFlight.set(part, ofPart);
     };
 
-    return concurrency.partsInFlight.use(this.#context.signal, async () => {
-      const startedAt = clock.now();
-      count(0);
-      try {
-        await this.#transfer(pieces, send, count);
-        if (part !== null) concurrency.sendTook(clock.now() - startedAt);
-      } finally {
-        if (part !== null) inFlight.delete(part);
-      }
-    });
+    const startedAt = clock.now();
+    count(0);
+    try {
+      await this.#transfer(pieces, send, count, handOver);
+      // The time that the system took includes its wait for a turn.
+      if (part !== null && !handOver) concurrency.sendTook(clock.now() - startedAt);
+    } finally {
+      if (part !== null) inFlight.delete(part);
+    }
   }
 }

@@ -15,8 +15,8 @@ import {
   partsOf,
   readPart,
   record,
+  sendOnlyPart,
   sendParts,
-  takeRoom,
   withPreviews,
   type Job,
 } from './job';
@@ -82,12 +82,7 @@ export async function sendOriginal(
   source: SourceFile,
 ): Promise<void> {
   const seal = await checkedSealer(job, file, source);
-  if (partCount(file.sizeBytes) === 1) {
-    const release = await takeRoom(job);
-    return seal(1)
-      .then((pieces) => sender.sendWhole(file, pieces, new Map()))
-      .finally(release);
-  }
+  if (partCount(file.sizeBytes) === 1) return sendOnlyPart(job, sender, seal, () => file);
   const needed = partsOf(source).filter((part) => !sender.holds(part));
   await sendParts(job, sender, needed, seal);
   job.freeSlot();

@@ -11,7 +11,7 @@ import type { Keyed } from '../../sharing/shares';
 import type { SourceFile } from '../picking/source';
 import { UploadError } from '../failures';
 
-export type SealedPictures = ReadonlyMap<Rendition, Bytes>;
+export type SealedPictures = Map<Rendition, Bytes>;
 
 const spanOfPart = (size: number, part: number): Span =>
   plainSpan(size, segmentsOfPart(size, part));

@@ -22,8 +22,8 @@ import {
   partsOf,
   readPart,
   record,
+  sendOnlyPart,
   sendParts,
-  takeRoom,
   withPreviews,
   type Job,
 } from './job';
@@ -108,30 +108,28 @@ async function sendContent(
 ): Promise<void> {
   const { signal } = job;
   const { seal, withHash } = createSealer(job, file, source, hashed);
-  const making = makePreviews(job, source);
+  const making = makePreviews(job, source).then((set) => withPreviews(job, file, set));
+  making.catch(() => undefined);
   const parts = partsOf(source);
 
   const made = parts.length === 1 && !sender.holds(1) && (await ifSoon(job, making));
-  if (made) {
-    const [described, pictures] = await withPreviews(job, file, made);
-    const release = await takeRoom(job);
-    return seal(1)
-      .then((pieces) => sender.sendWhole(withHash(described), pieces, pictures))
-      .finally(release);
+  if (made) return sendOnlyPart(job, sender, seal, () => withHash(made[0]), made[1]);
+
+  async function sendPictures(): Promise<void> {
+    const [, pictures] = await unlessCancelled(making, signal);
+    const sending = [...pictures].map((picture) => sender.sendPicture(...picture));
+    pictures.clear();
+    await Promise.all(sending);
   }
 
   await sender.start();
   // A part that release 1.0 sent is read for its hash, and is not sent again.
   const needed = parts.filter((part) => !sender.holds(part) || part > hashed.parts);
-  await sendParts(job, sender, needed, seal);
+  // The app may be asleep when the system has sent the last part, so it gets the pictures now.
+  await Promise.all([sendParts(job, sender, needed, seal), job.ahead && sendPictures()]);
   job.freeSlot();
-  const [described, pictures] = await withPreviews(
-    job,
-    file,
-    await unlessCancelled(making, signal),
-  );
-  for (const [picture, sealed] of pictures) await sender.sendPicture(picture, sealed);
-  await sender.complete(withHash(described));
+  await sendPictures();
+  await sender.complete(withHash((await making)[0]));
 }
 
 /** Whether this source has the bytes that were sent before. A name, size and date do not prove it. */

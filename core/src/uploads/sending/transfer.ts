@@ -2,11 +2,20 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import axios from 'axios';
 import type { Bytes } from '../../bytes';
 
+/** Asks a transfer to keep a request's body on the disk. Each later attempt sends that same body. */
+export interface HandOver {
+  /** To be called once the body is stored, which frees its memory. */
+  onStored(): void;
+  /** Aborts when no attempt will follow, and the body can be deleted. */
+  ended: AbortSignal;
+}
+
 /** Ciphertext on its way out. The pieces are left apart to save a copy. */
 export interface Payload {
   pieces: Bytes[];
   signal: AbortSignal;
   onProgress(sentBytes: number): void;
+  handOver?: HandOver;
 }
 
 /** A PUT of raw bytes. It resolves with any status, and rejects only when no answer came. */

@@ -64,6 +64,7 @@ export const uploads = {
     uploading: 'Uploading {{current, number}} of {{files, number}}',
     failed: '{{done, number}} of {{files, number}} uploaded',
     paused: 'Paused',
+    system: 'Paused by Android',
     offline: "You're offline",
     wifi: 'Waiting for Wi-Fi',
     appTooOld: 'Update Glassine to carry on',
@@ -82,6 +83,15 @@ export const uploads = {
   inFolder: 'In {{label}}',
   toFolder: 'To {{label}}',
   progress: 'Upload progress',
+  carryOn: {
+    some: '{{ahead}} more will upload if you lock the phone now.',
+    wifiOnly: '{{ahead}} more will upload if you lock the phone now. Wi-Fi only limits this.',
+    all: 'You can lock the phone. The rest will upload.',
+    allButLarge: 'You can lock the phone. Large files finish when you next open Glassine.',
+    none: 'Keep Glassine open for now.',
+    refused: 'Android won’t let this go on in the background. Keep Glassine open.',
+    wasPaused: 'Android paused your upload in the background. It’s carrying on now.',
+  },
 
   showAll: 'Show all uploads',
   seeFiles: 'See files',
@@ -192,6 +202,7 @@ export const uploads = {
       body_one: 'It’s safe in your Library.',
       body_other: 'All {{count, number}} are safe in your Library.',
     },
+    paused: { title: 'Upload paused', body: 'Open Glassine to carry on.' },
     failed: {
       title: 'Upload stalled',
       body_one: '1 file hasn’t arrived. Open Glassine to retry.',
@@ -274,6 +285,8 @@ export const uploads = {
   denied: {
     title: 'No access to your photos',
     message: 'Choose them as files instead, or allow Glassine to see your photos in Settings.',
+    android:
+      'Without it, Android removes the place where each photo was taken, even from files. For exact originals, allow Photos in Settings.',
     files: 'Choose files',
     settings: 'Open Settings',
   },

@@ -14,17 +14,33 @@ import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useServices } from '../../services/useServices';
 import { useGalleries } from '../../state/galleries/useGalleries';
+import { useAppSelector } from '../../state/store';
 import { useUploadQueue, useUploads } from '../../state/uploads/useUploads';
 import { radius, size, space, type Tone } from '../../theme';
 import { useAskToStop } from './useAskToStop';
-import { detailOf, headlineOf } from './words';
+import { detailOf, headlineOf, ifLockedOf } from './words';
 
 const BAR_TONES: Partial<Record<Phase, Tone>> = { uploading: 'accent', failed: 'warning' };
 
 interface Props {
   batch: BatchView;
   onOpen?(): void;
+}
+
+/** What becomes of the batch once the phone is put away, where that is less than all of it going on. */
+function CarryOnNote({ batch }: Props): ReactNode {
+  const { t } = useTranslation('uploads');
+  const { backgroundSession } = useServices().uploader;
+  const { mustStayOpen } = useUploadQueue();
+  const wifiOnly = useAppSelector((state) => state.uploadPreferences.wifiOnly);
+  if (!mustStayOpen && !backgroundSession) return null;
+  return (
+    <Text variant="detail" color={mustStayOpen ? 'warning' : 'muted'} style={styles.figures}>
+      {mustStayOpen ? t('carryOn.refused') : ifLockedOf(batch, wifiOnly)}
+    </Text>
+  );
 }
 
 /** How far one batch has got, with Stop batch beside it, or Dismiss once it has ended. */
@@ -67,6 +83,7 @@ export function BatchSummary({ batch, onOpen }: Props): ReactNode {
             {detail}
           </Text>
         ) : null}
+        {phase === 'uploading' && <CarryOnNote batch={batch} />}
         {onOpen && (
           <Touchable
             aria-label={t('showAll')}

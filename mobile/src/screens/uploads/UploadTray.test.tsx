@@ -3,7 +3,7 @@ import { GB } from '@glassine/core/rules/sizes';
 import { UploadError } from '@glassine/core/uploads/failures';
 import { sourceFromBytes, type SourceFile } from '@glassine/core/uploads/picking/source';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import { TEST_WORKSPACE_ID, testFile } from '../../../../dev/testing/libraryItems';
 import { chooseFromMenu, renderWithApp } from '../../../jest/renderWithApp';
 import { uploadsServices } from '../../../jest/uploads';
@@ -40,10 +40,7 @@ function AddButton() {
 /** A phone whose transfers stay on their way until the test lets them arrive. */
 async function setUp(items: ReturnType<typeof testFile>[] = []) {
   const onTheWay: { signal: AbortSignal; arrive(): void }[] = [];
-  const uploader = jest.mocked({
-    ...uploadsServices({} as never).uploader,
-    sendsWhileAsleep: Platform.OS === 'ios',
-  });
+  const uploader = jest.mocked(uploadsServices({} as never).uploader);
   uploader.transfer.mockImplementation(
     ({ url, signal }) =>
       new Promise((resolve) => {
@@ -133,7 +130,7 @@ test('Wi-Fi only holds a batch on mobile data', async () => {
   await phone.untilSending(1);
 });
 
-test('out of sight, iOS is handed all the parts that it may take, and the end is notified', async () => {
+test('out of sight, the end is notified', async () => {
   const phone = await setUp();
   await phone.pick(photos(4));
   await screen.findByText('Uploading 1 of 4');
@@ -142,7 +139,6 @@ test('out of sight, iOS is handed all the parts that it may take, and the end is
     AppState.currentState = 'background';
     for (const [, tell] of jest.mocked(AppState.addEventListener).mock.calls) tell('background');
   });
-  await phone.untilSending(Platform.OS === 'ios' ? 4 : 2);
 
   await phone.arrive(2);
   await phone.untilSending(2);

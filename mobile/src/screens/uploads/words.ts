@@ -1,3 +1,4 @@
+import { partCount } from '@glassine/core/crypto/contentSizes';
 import type { FileItem } from '@glassine/core/library/item';
 import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
 import {
@@ -7,7 +8,7 @@ import {
   type BatchView,
   type Phase,
 } from '@glassine/core/uploads/queue/snapshot';
-import { isShowing, type Upload } from '@glassine/core/uploads/queue/upload';
+import { isShowing, isUnfinished, type Upload } from '@glassine/core/uploads/queue/upload';
 import { joinFacts } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 
@@ -56,6 +57,16 @@ export function detailOf(batch: BatchView, phase: Phase, bytesPerSecond: number 
     // In a narrow tray it goes to the next line whole.
     t('left', { time: timeLeft(tally, speed) }).replaceAll(' ', '\u00a0'),
   );
+}
+
+/** What iOS would still send if the phone were locked now. */
+export function ifLockedOf({ tally, aheadBytes, uploads }: BatchView, wifiOnly: boolean): string {
+  if (aheadBytes === 0) return t('carryOn.none');
+  if (aheadBytes < tally.totalBytes - tally.sentBytes)
+    return t(wifiOnly ? 'carryOn.wifiOnly' : 'carryOn.some', { ahead: formatBytes(aheadBytes) });
+  // A file of several parts needs one more call, which only the app can make.
+  const hasLarge = uploads.some((one) => isUnfinished(one) && partCount(one.source.size) > 1);
+  return t(hasLarge ? 'carryOn.allButLarge' : 'carryOn.all');
 }
 
 export function statusOf(upload: Upload): string {

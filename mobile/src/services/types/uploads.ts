@@ -3,17 +3,38 @@ import type { Claim } from '@glassine/core/uploads/queue/queue';
 import type { SealPart } from '@glassine/core/uploads/sending/sealing';
 import type { Picked } from '@glassine/core/uploads/picking/source';
 import type { SourceAccess } from '@glassine/core/uploads/picking/heldSources';
+import type { BackgroundSession } from '@glassine/core/uploads/sending/sendAhead';
 import type { Transfer } from '@glassine/core/uploads/sending/transfer';
 
 type Undo = () => void;
+
+interface Notice {
+  title: string;
+  body: string;
+}
+
+export interface ServiceNotice extends Notice {
+  percent: number;
+}
+
+/** Android's foreground service, whose notification shows the progress. */
+export interface PhoneService {
+  /** Rejects if the system refuses. */
+  start(notice: ServiceNotice): Promise<void>;
+  show(notice: ServiceNotice): Promise<void>;
+  stop(): Promise<void>;
+  /** Shown even if the app has been killed by then. Each call replaces the last, and null cancels it. */
+  notifyIn(delayMs: number | null, notice: Notice): Promise<void>;
+}
 
 interface Uploader {
   /** Empty when the person cancels, and `denied` when the system refuses access to photos. */
   pick(kind: PickKind): Promise<Picked | 'denied'>;
   sources: SourceAccess;
   transfer: Transfer;
-  /** True where the system carries on with parts in flight while the app is suspended. */
-  sendsWhileAsleep: boolean;
+  /** How iOS and Android carry on out of sight. */
+  backgroundSession?: BackgroundSession;
+  foregroundService?: PhoneService;
   keepAwake(): Undo;
   /** Shows a system notification, if they are allowed. */
   notify(title: string, body: string): Promise<void>;

@@ -57,6 +57,7 @@ export function createDeviceQueue(
     targetFor: targetsIn(hub, uploader.transfer),
     store: vault,
     claim: uploader.claim,
+    backgroundSession: uploader.backgroundSession,
     previews: maker,
   });
   return { queue, thumbnailOf: maker.thumbnailOf };

@@ -14,6 +14,7 @@ import type { Sameness } from '@glassine/core/uploads/picking/queuePicked';
 import type { SourceFile, SourceFacts } from '@glassine/core/uploads/picking/source';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import type { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
+import { Platform } from 'react-native';
 import type { IconName } from '../../components/Icon';
 import { formatDateTime, joinFacts } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
@@ -248,7 +249,7 @@ export function photosDeniedQuestion(): UploadQuestion<'files' | 'settings'> {
     icon: 'images-outline',
     tone: 'warning',
     title: t('denied.title'),
-    message: t('denied.message'),
+    message: t(Platform.OS === 'android' ? 'denied.android' : 'denied.message'),
     files: [],
     choices: { files: t('denied.files'), settings: t('denied.settings') },
   };

@@ -1,9 +1,7 @@
 import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
-import { phaseOf } from '@glassine/core/uploads/queue/snapshot';
 import { needsSource } from '@glassine/core/uploads/failures';
 import { isUnfinished, canFinishUnaided } from '@glassine/core/uploads/queue/upload';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useNetwork } from '../../services/useNetwork';
 import { useLeaveWarning } from '../../navigation/unsavedWork';
 import { useServices } from '../../services/useServices';
@@ -11,9 +9,7 @@ import { useRefreshProfile } from '../accounts/useProfile';
 import { useAppDispatch, useAppSelector, type RootState } from '../store';
 import { useLiveEvent } from '../workspaces/useLiveEvent';
 import { uploadPreferencesChosen } from './slices';
-
-const selectUploading = ({ uploadQueue: { batches, hold } }: RootState): boolean =>
-  batches.some((batch) => phaseOf(batch, hold) === 'uploading');
+import { useForegroundRun } from './useForegroundRun';
 
 /** Files that will move again by themselves count, so that a night's upload outlasts a stall. */
 const selectBusy = ({ uploadQueue: { batches, hold } }: RootState): boolean =>
@@ -36,7 +32,7 @@ export function useQueueConditions(queue: UploadQueue): void {
   const { online, wifi } = useNetwork();
   const { paused, wifiOnly } = useAppSelector((state) => state.uploadPreferences);
   useEffect(
-    () => queue.setConditions({ online, paused, networkAllowed: wifi || !wifiOnly }),
+    () => queue.setConditions({ online, paused, wifiOnly, networkAllowed: wifi || !wifiOnly }),
     [online, paused, queue, wifi, wifiOnly],
   );
 
@@ -65,13 +61,5 @@ export function useKeepGoing(queue: UploadQueue): void {
   useEffect(() => (isBusy ? uploader.keepAwake() : undefined), [isBusy, uploader]);
 
   useLeaveWarning(useAppSelector(selectHoldsFiles));
-
-  const isUploading = useAppSelector(selectUploading);
-  useEffect(() => {
-    if (!isUploading || !uploader.sendsWhileAsleep) return undefined;
-    const watching = AppState.addEventListener('change', (state) => {
-      if (state === 'background') queue.handOver();
-    });
-    return () => watching.remove();
-  }, [isUploading, queue, uploader]);
+  useForegroundRun(queue);
 }

@@ -31,7 +31,6 @@ export const uploadsServices: ServiceFactory<UploadsServices> = () => ({
     }),
     sources: HANDLES_ONLY,
     transfer: blobTransfer,
-    sendsWhileAsleep: false,
     keepAwake: () => keepScreenOn(window),
     notify,
     sealPart: sealInWorkers(() => new Worker('/workers/sealing.js', { type: 'module' })),

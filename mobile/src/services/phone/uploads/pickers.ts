@@ -3,15 +3,36 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { PermissionsAndroid, Platform } from 'react-native';
-import { keepCopy, openSource } from './sources';
+import { copyDocument, keepCopy, openSource } from './sources';
 
-/** Without it, Android blanks the position in each photo that it hands over. A refusal stops nothing. */
-async function askForUntouchedFiles(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await PermissionsAndroid.request('android.permission.ACCESS_MEDIA_LOCATION');
+const FIRST_ANDROID_TO_BLANK = 29;
+const MOST_COPIED_SHARE_OF_FREE_SPACE = 1 / 4;
+
+/** Without this permission, Android blanks the position in each photo that it hands over. */
+async function askForUntouchedFiles(): Promise<boolean> {
+  if (Platform.OS !== 'android' || Platform.Version < FIRST_ANDROID_TO_BLANK) return true;
+  const answer = await PermissionsAndroid.request('android.permission.ACCESS_MEDIA_LOCATION');
+  return answer === 'granted';
+}
+
+/** Android's photo picker blanks positions whatever is allowed, and may give a number for a name. */
+async function androidPhotos(): Promise<Picked | 'denied'> {
+  if (!(await askForUntouchedFiles())) return 'denied';
+  // The picker's own copying would block the screen.
+  const options = { type: ['image/*', 'video/*'], multiple: true, copyToCacheDirectory: false };
+  const assets = (await getDocumentAsync(options)).assets ?? [];
+  const bytes = assets.reduce((sum, { size = 0 }) => sum + size, 0);
+  const fits = bytes <= MOST_COPIED_SHARE_OF_FREE_SPACE * Paths.availableDiskSpace;
+  const picked = await Promise.all(
+    assets.map(async ({ uri, name, mimeType = '' }) =>
+      openSource(fits ? await copyDocument(uri, name) : new File(uri), { name, mimeType }),
+    ),
+  );
+  return { files: picked };
 }
 
 async function photos(): Promise<Picked | 'denied'> {
+  if (Platform.OS === 'android') return androidPhotos();
   if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return 'denied';
   // Each default here would hand over something other than the original.
   const { assets } = await ImagePicker.launchImageLibraryAsync({

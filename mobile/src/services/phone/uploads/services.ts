@@ -3,9 +3,10 @@ import { getPermissionsAsync, scheduleNotificationAsync } from 'expo-notificatio
 import { Platform } from 'react-native';
 import type { ServiceFactory } from '../../types/general';
 import type { UploadsServices } from '../../types/uploads';
+import { foregroundService } from './foregroundService';
 import { pickers } from './pickers';
 import { copiesFolder, phoneSources } from './sources';
-import { partsFolder, phoneTransfer } from './transfer';
+import { backgroundSession, partsFolder, phoneTransfer } from './transfer';
 
 const AWAKE_TAG = 'uploads';
 
@@ -14,7 +15,7 @@ export const uploadsServices: ServiceFactory<UploadsServices> = () => ({
     pick: (kind) => pickers[kind](),
     sources: phoneSources,
     transfer: phoneTransfer,
-    sendsWhileAsleep: Platform.OS === 'ios',
+    ...(Platform.OS === 'ios' ? { backgroundSession } : { foregroundService }),
     keepAwake() {
       void activateKeepAwakeAsync(AWAKE_TAG);
       return () => void deactivateKeepAwake(AWAKE_TAG);

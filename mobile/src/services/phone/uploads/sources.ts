@@ -67,14 +67,26 @@ export function openSource(file: File, named: Named): SourceFile {
   };
 }
 
-/** Moves a picker's copy to a folder of ours: iOS soon empties the one that it was left in. */
-export async function keepCopy(uri: string): Promise<File> {
+function placeForCopy(name: string): File {
   const folder = copiesFolder();
   folder.create({ idempotent: true });
-  const copy = new File(uri);
-  const kept = new File(folder, randomUUID() + copy.extension);
-  await copy.move(kept);
+  return new File(folder, randomUUID() + (/\.\w+$/.exec(name)?.[0] ?? ''));
+}
+
+/** Moves a picker's copy to a folder of ours: iOS soon empties the one that it was left in. */
+export async function keepCopy(uri: string): Promise<File> {
+  const kept = placeForCopy(uri);
+  await new File(uri).move(kept);
   return kept;
+}
+
+/** Android lets a picked document be read only until the app ends, and a copy outlasts that. */
+export async function copyDocument(uri: string, name: string): Promise<File> {
+  const [document, copy] = [new File(uri), placeForCopy(name)];
+  const [{ status }] = await Promise.allSettled([document.copy(copy)]);
+  if (status === 'fulfilled') return copy;
+  if (copy.exists) copy.delete();
+  return document;
 }
 
 /** Found by name, since iOS moves the app's folders when it updates the app. */
