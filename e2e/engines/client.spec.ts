@@ -7,10 +7,12 @@ import { makeFilm } from '../../dev/testing/film';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { drawShoot } from '../../dev/testing/portalFiles';
 import { requestFiles } from '../../dev/testing/requests';
+import { arriveToReview } from '../../dev/testing/review';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { requestSignatures, settleAndRead } from '../../dev/testing/signatures';
 import { readBack } from '../../dev/testing/uploads';
 import { galleryOf, sha256, TITLE, zipHashes } from '../support/portal';
+import { publishForReview } from '../support/review';
 import { onDisk, swallow } from '../uploads/support';
 import { button, field, heading, inside, role, text } from './support/Browser';
 import { expect, test } from './support/fixtures';
@@ -62,6 +64,35 @@ test('a client opens a gallery, comments, sends a selection and downloads', asyn
   await client.press(button('Download ZIP'));
   const hashes = Object.fromEntries(photos.map(({ name, bytes }) => [name, sha256(bytes)]));
   await client.downloaded(`${TITLE}.zip`, (zip) => expect(zipHashes(zip)).toEqual(hashes));
+});
+
+test('a reviewer draws on a photo, compares its versions and approves', async ({
+  server,
+  openBrowser,
+}) => {
+  const { url, swapIn } = await publishForReview(server, 1);
+  await swapIn(0);
+  const client = await openBrowser('desktop');
+  const stroke = [0, 60, 120].map((x) => ({ x, y: 0 }));
+  await client.goto(url);
+  await client.press(button('Open DSC_4100-Edit.jpg'));
+
+  await client.press(button('Compare versions'));
+  await client.draw(role('slider'), stroke);
+  expect(await client.read(role('slider'), (input) => Number(input.value))).toBeGreaterThan(55);
+  await client.press(inside(role('dialog', 'Compare versions'), button('Close')));
+
+  await client.press(button('Approve'));
+  await client.type(field('Your name'), 'Marta');
+  await client.press(button('Continue'));
+  await client.press(inside(VIEWER, button(/^Comments/)));
+  await client.press(button('Pin or draw'));
+  await client.draw(role('application'), stroke);
+  await client.type(field('Add a comment'), 'Only this line');
+  await client.press(button('Send'));
+  await client.sees(button('Pin 1'));
+  const tom = await arriveToReview(server, url, 'Tom');
+  await expect.poll(async () => (await tom.thread())[0]?.mark.length ?? 0).toBeGreaterThan(1);
 });
 
 test('a client hides a photo, and passes on the guests’ link', async ({ server, openBrowser }) => {

@@ -1,7 +1,7 @@
 import { putGalleryPublished } from '../api/contracts/galleries';
 import { createPreviewLink, type Link } from '../api/contracts/sharing';
 import type { FormSeed } from '../crypto/formSeed';
-import { mayHandOut, mayLackSections } from '../rules/linkRights';
+import { may, mayHandOut, mayLackSections } from '../rules/linkRights';
 import { attachGuestLink } from '../sharing/guestLinks';
 import { issueLink, makeLink, type MadeLink, type NamedSettings } from '../sharing/makeLink';
 import type { Target } from '../sharing/shares';
@@ -28,7 +28,11 @@ export async function publishWithLink(
  * the rights of `like`, or else a client's.
  */
 export function makePreviewLink(open: OpenWorkspace, id: string, like?: Link): Promise<MadeLink> {
-  const target = { ...galleryTarget(id), sectionIds: like?.rights.sectionIds };
+  const target = {
+    ...galleryTarget(id),
+    sectionIds: like?.rights.sectionIds,
+    withFormerFiles: like && may(like.rights, 'earlierVersions'),
+  };
   const guests = like?.guestLinkId ? open.rows.get('links', like.guestLinkId) : undefined;
   return issueLink(open, target, async (keys, share) => {
     await open.account.api.call(createPreviewLink, { body: { ...keys, previewedId: like?.id } });

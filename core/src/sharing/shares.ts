@@ -17,6 +17,8 @@ import type { Workspace } from '../workspaces/workspace';
 export interface Target extends Pick<NewShare, 'targetType' | 'targetIds'> {
   /** For a link to part of a gallery, the only sections whose names it may open. */
   sectionIds?: string[] | null;
+  /** For the preview of a link that compares versions, which needs the keys of replaced files. */
+  withFormerFiles?: boolean;
 }
 
 /** A share as this device made or decrypted it, so its target can be trusted. */

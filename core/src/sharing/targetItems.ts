@@ -36,7 +36,7 @@ function treeOf(library: Library, targetIds: readonly string[]): Siblings[] {
 /** All that is inside a target, going only by parent ids and lists that this device decrypted. */
 export async function itemsInside(
   open: Pick<OpenWorkspace, 'account' | 'workspace' | 'library'>,
-  { targetType, targetIds, sectionIds }: Target,
+  { targetType, targetIds, sectionIds, withFormerFiles }: Target,
 ): Promise<Siblings[]> {
   const [firstId] = targetIds;
   if (!firstId || targetType === 'request' || targetType === 'signature') return [];
@@ -44,7 +44,8 @@ export async function itemsInside(
 
   // A gallery keeps its own order, so none of its items has siblings to be placed among.
   const { gallery, arrangement } = await loadContents(open, firstId);
-  const files = fileIdsOf(arrangement).flatMap((id) => open.library.get(id) ?? []);
+  const fileIds = fileIdsOf(arrangement).concat(withFormerFiles ? arrangement.leftOutIds : []);
+  const files = fileIds.flatMap((id) => open.library.get(id) ?? []);
   const sections = keyedSections(arrangement).filter(({ id }) => sectionIds?.includes(id) ?? true);
   return [gallery, ...sections, ...files].map((item) => [item]);
 }

@@ -9,7 +9,7 @@ import { changeLink } from '@glassine/core/api/contracts/sharing';
 import { DAY, SECOND } from '@glassine/core/clock';
 import { removeFiles } from '@glassine/core/galleries/arrangement';
 import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
-import { publishWithLink } from '@glassine/core/galleries/publishGallery';
+import { makePreviewLink, publishWithLink } from '@glassine/core/galleries/publishGallery';
 import { makeCurrent, replacePhotos, undoSwaps } from '@glassine/core/galleries/replacePhotos';
 import { RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
@@ -230,6 +230,16 @@ describe('versions', () => {
     await expect(
       makeCurrent(open, gallery.id, { oldFileId: third.id, newFileId: second.id }),
     ).rejects.toMatchObject({ code: 'version_deleted' });
+  });
+
+  test('a preview of a Review link has its thread and its versions', async () => {
+    const { open, gallery, linkId, ana, a, second, swap } = await inReview();
+    await ana.note(a.id, 'Warmer');
+    await swap(a, second);
+    await open.rows.fetch('links');
+    const { url } = await makePreviewLink(open, gallery.id, open.rows.get('links', linkId));
+    const preview = await arriveToReview(server, url, 'Owner');
+    expect([await texts(preview), await comparable(preview, a)]).toEqual([['Warmer'], [1, 2]]);
   });
 
   test('an undone swap leaves no version, no badge, and the approval as it was', async () => {
