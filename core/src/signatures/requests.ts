@@ -1,4 +1,5 @@
 import type { Account } from '../accounts/account';
+import { replaceLink } from '../api/contracts/sharing';
 import {
   getSignatureEvidence,
   getSignatureRequest,
@@ -7,10 +8,14 @@ import {
 } from '../api/contracts/signatures';
 import type { Base64, Bytes } from '../bytes';
 import { DecryptionError } from '../crypto/DecryptionError';
+import type { FormSeed } from '../crypto/formSeed';
 import { deriveKey } from '../crypto/derive';
 import type { Cipher } from '../crypto/primitives';
 import { shareKey } from '../crypto/shareKeys';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
+import { prepareLink } from '../sharing/linkSecrets';
+import type { Share } from '../sharing/shares';
+import type { Workspace } from '../workspaces/workspace';
 import type { Evidence } from './formats/evidence';
 import {
   openEvidence,
@@ -46,11 +51,10 @@ export async function openRequest(
   return { ...row, ...summary, membersKey, signedFileKey, signers };
 }
 
-/** The key that the signers hold too. It is in no list, and is fetched when it is needed. */
-export async function loadShareKey(
+async function loadShare(
   { api, primitives }: Account,
   { id, membersKey }: SignatureRequest,
-): Promise<Bytes> {
+): Promise<Share & { keyVersion: number }> {
   const { share } = await api.call(getSignatureRequest, { params: { id } });
   const { key, targetType, targetIds } = await shareKey.open(
     primitives,
@@ -60,7 +64,26 @@ export async function loadShareKey(
   );
   // The sender's signature is sealed under this key, so the server must not swap in another link's.
   if (targetType !== 'signature' || targetIds[0] !== id) throw new DecryptionError('share key');
-  return key;
+  return { id: share.id, keyVersion: share.keyVersion, key, targetType, targetIds };
+}
+
+/** The key that the signers hold too. It is in no list, and is fetched when it is needed. */
+export const loadShareKey = async (account: Account, request: SignatureRequest): Promise<Bytes> =>
+  (await loadShare(account, request)).key;
+
+/** Gives a signer another link in place of one that a member's removal stopped. */
+export async function renewSignerLink(
+  account: Account,
+  workspace: Workspace,
+  { request, linkId: id }: { request: SignatureRequest; linkId: string },
+  seed: FormSeed,
+): Promise<string> {
+  const share = await loadShare(account, request);
+  // A link's secret is kept under the same version of the workspace's key as its share.
+  const keyring = { ...workspace.keyring, keyVersion: share.keyVersion };
+  const { url, row } = await prepareLink(account, { ...workspace, keyring }, share, seed);
+  await account.api.call(replaceLink, { params: { id }, body: row });
+  return url;
 }
 
 /** Why a signer declined. They wrote it, so it may be anything: empty if it cannot be read. */

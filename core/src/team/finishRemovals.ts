@@ -8,6 +8,7 @@ import { fulfilled } from '../fulfilled';
 import { groupBy } from '../lists';
 import { renewRequestLink } from '../requests/fileRequest';
 import { renewLink } from '../sharing/replaceLinks';
+import { renewSignerLink } from '../signatures/requests';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { owesRotation, rotateAfterLeavers } from './manageTeam';
 import { linksToReplace } from './memberLinks';
@@ -23,6 +24,8 @@ export interface LinkToResend {
   recipients?: string[];
   /** A file request's link has this in place of those two. */
   requestId?: string;
+  /** A signer's link has this in place of `linkId`: their request's id, and their seat. */
+  signer?: { id: string; seat: number };
 }
 
 export async function linksToResend(vault: Vault): Promise<LinkToResend[]> {
@@ -40,22 +43,36 @@ interface Replacement {
   seed: FormSeed;
 }
 
-async function replace(
+async function replaceForRequest(
   open: OpenWorkspace,
   { link, seed }: Replacement,
 ): Promise<LinkToResend | undefined> {
-  const { id, targetType, firstTargetId, recipients } = link;
+  const request = (await open.rows.fetch('requests')).find(({ id }) => id === link.firstTargetId);
+  if (!request) return undefined;
+  const url = await renewRequestLink(open, { ...request, linkId: link.id }, seed);
+  return { title: request.title, requestId: request.id, url };
+}
+
+async function replaceForSigner(
+  { account, workspace, rows }: OpenWorkspace,
+  { link: { id: linkId, firstTargetId: id, recipients }, seed }: Replacement,
+): Promise<LinkToResend | undefined> {
+  const request = (await rows.fetch('signatures')).find((one) => one.id === id);
+  const signer = request?.signers.find((one) => one.linkId && recipients.includes(one.email));
+  if (!request || !signer) return undefined;
+  const url = await renewSignerLink(account, workspace, { request, linkId }, seed);
+  return { title: request.title, recipients, signer: { id, seat: signer.seat }, url };
+}
+
+async function replace(
+  open: OpenWorkspace,
+  replacement: Replacement,
+): Promise<LinkToResend | undefined> {
+  const { id, targetType, firstTargetId, recipients } = replacement.link;
   try {
-    if (targetType !== 'request')
-      return { ...(await renewLink(open, id, firstTargetId, seed)), recipients };
-    const request = (await open.rows.fetch('requests')).find((one) => one.id === firstTargetId);
-    return (
-      request && {
-        title: request.title,
-        requestId: request.id,
-        url: await renewRequestLink(open, { ...request, linkId: id }, seed),
-      }
-    );
+    if (targetType === 'request') return await replaceForRequest(open, replacement);
+    if (targetType === 'signature') return await replaceForSigner(open, replacement);
+    return { ...(await renewLink(open, id, firstTargetId, replacement.seed)), recipients };
   } catch (error) {
     // Another of the owner's devices was first, or what the link led to has been deleted.
     if (isApiError(error, 'already_replaced') || isApiError(error, 'not_found')) return undefined;
@@ -70,6 +87,10 @@ async function saveToResend(vault: Vault, link: LinkToResend): Promise<void> {
 
 async function isReplaced({ rows }: OpenWorkspace, link: MemberLink): Promise<boolean> {
   await rows.sync();
+  if (link.targetType === 'signature') {
+    const signers = rows.get('signatures', link.firstTargetId)?.signers;
+    return signers?.every(({ linkId }) => linkId !== link.id) ?? false;
+  }
   const successor =
     link.targetType === 'request'
       ? rows.get('requests', link.firstTargetId)?.linkId

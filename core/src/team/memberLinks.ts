@@ -38,10 +38,10 @@ export async function linksHeldBy(
 /** What the owner has changed from the default. */
 export type LinkChoice = Partial<Pick<LinkDecision, 'keep' | 'dropped'>>;
 
-/** A link is replaced unless it is kept. A signature request could only be cancelled, so it is kept. */
+/** A link is replaced unless it is kept. */
 export function decisionOn(
-  { id, targetType, recipients }: MemberLink,
-  { keep = targetType === 'signature', dropped = [] }: LinkChoice = {},
+  { id, recipients }: MemberLink,
+  { keep = false, dropped = [] }: LinkChoice = {},
 ): LinkDecision {
   return { id, keep, shown: recipients, dropped };
 }

@@ -1,5 +1,6 @@
 import { DELIVERY_TYPES } from '@glassine/core/api/contracts/sharing';
 import type { TargetType } from '@glassine/core/crypto/shareKeys';
+import { PENDING_STATUSES } from '@glassine/core/rules/signatureStatus';
 import {
   and,
   eq,
@@ -16,6 +17,7 @@ import { guestLinks } from '../db/schema/audiences';
 import { galleryItems } from '../db/schema/galleries';
 import { folders } from '../db/schema/library';
 import { shareLinks, shares } from '../db/schema/sharing';
+import { signatureRequests } from '../db/schema/signatures';
 import { files } from '../db/schema/uploads';
 
 type Condition = SQL | undefined;
@@ -65,3 +67,15 @@ export const liveFilesOf = (galleryId: Column): SQL => sql`
 export const hasEnded = sql<boolean>`case when ${shares.targetType} = 'gallery'
   then ${shares.hasLostItems} and not exists (${liveFilesOf(shares.targetId)} offset 0)
   else not exists (${liveTargets}) end`;
+
+/** The share is that of a signature request which can still be signed. */
+export function awaitsSigning(now: number): SQL {
+  const { id, status, invalidAt, expiresAt } = signatureRequests;
+  const isOpen = and(
+    eq(id, shares.targetId),
+    inArray(status, PENDING_STATUSES),
+    isNull(invalidAt),
+    gt(expiresAt, now),
+  );
+  return sql`exists (select from ${signatureRequests} where ${isOpen})`;
+}

@@ -34,7 +34,7 @@ export async function storeLink(
   ctx: Context,
   tx: Database,
   caller: Caller,
-  { accessToken, ...link }: NewLinkKeys & Gates,
+  link: NewLinkKeys & Gates,
 ): Promise<void> {
   const [share] = await tx
     .select({ workspaceId: shares.workspaceId, keyVersion: shares.keyVersion })
@@ -42,15 +42,22 @@ export async function storeLink(
     .where(eq(shares.id, link.shareId));
   if (!share) throw notFound('share');
   requireCurrentKey(await lockAsEditor(tx, caller, share.workspaceId), share.keyVersion);
+  await writeLink(ctx, tx, caller, { ...link, workspaceId: share.workspaceId });
+}
 
-  const { userId } = caller;
+/** The caller holds the workspace's lock, and has checked the share. */
+export async function writeLink(
+  ctx: Context,
+  tx: Database,
+  { userId }: Caller,
+  { accessToken, ...link }: NewLinkKeys & Gates & { workspaceId: string },
+): Promise<void> {
   const now = ctx.clock.now();
   const tokenHash = hashToken(accessToken);
   const { rowCount } = await tx
     .insert(shareLinks)
     .values({
       ...link,
-      workspaceId: share.workspaceId,
       tokenHash,
       createdBy: userId,
       createdAt: now,

@@ -2,7 +2,9 @@ import * as api from '@glassine/core/api/contracts/sharing';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';
+import { replaceSignerLink } from '../signatures/replaceSignerLink';
 import { listRows } from '../sync/rowSource';
+import { requireLink } from './access';
 import { linkRows, linkVisitors } from './linkLists';
 import {
   addLink,
@@ -48,9 +50,12 @@ export const sharingArea: Area = {
       updateLink(ctx, caller, params.id, body).then(done),
     ),
     route(api.revokeLink, (ctx, { caller, params }) => endLink(ctx, caller, params.id).then(done)),
-    route(api.replaceLink, (ctx, { caller, params, body }) =>
-      swapLink(ctx, caller, params.id, body).then(done),
-    ),
+    route(api.replaceLink, async (ctx, { caller, params, body }) => {
+      const link = await requireLink(ctx.db, caller, params.id, 'editor');
+      return link.targetType === 'signature'
+        ? replaceSignerLink(ctx, caller, link, body).then(done)
+        : swapLink(ctx, caller, link.id, body).then(done);
+    }),
   ],
   jobs: [sweepShares],
 };

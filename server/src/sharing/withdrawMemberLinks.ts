@@ -1,10 +1,21 @@
-import { and, arrayOverlaps, eq, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  arrayOverlaps,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { guestLinks } from '../db/schema/audiences';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { announceLinks, recheckVisitors } from './announce';
-import { isDelivery } from './conditions';
+import { awaitsSigning, isDelivery } from './conditions';
 import { revokeLinks } from './endShares';
 
 const { id, recipients, revokedAt } = shareLinks;
@@ -41,11 +52,12 @@ export async function withdrawMemberLinks(
         eq(shareLinks.workspaceId, workspaceId),
         isNull(revokedAt),
         isHeldBy(userId),
+        // An ended request takes nothing more, and its link is where a signer keeps their copy.
+        or(ne(shares.targetType, 'signature'), awaitsSigning(ctx.clock.now())),
       ),
     )
-    .returning({ id, targetType: shares.targetType });
-  // A signer's link shows one document, and only to its signer, so it works on meanwhile.
-  const stoppedIds = withdrawn.flatMap((link) => (link.targetType === 'signature' ? [] : link.id));
+    .returning({ id });
+  const stoppedIds = withdrawn.map((link) => link.id);
   await revokeLinks(ctx, tx, stoppedIds);
 }
 

@@ -37,8 +37,8 @@ export async function endMembership(
     .set({ removedAt: ctx.clock.now() })
     .where(and(isMemberOf(workspaceId), eq(memberships.userId, userId)));
   await removeRecipients(ctx, tx, workspaceId, emails);
-  await withdrawMemberLinks(ctx, tx, workspaceId, userId);
   await cancelAwaiting(ctx, tx, workspaceId, [userId]);
+  await withdrawMemberLinks(ctx, tx, workspaceId, userId);
   await dropUnfinished(tx, eq(files.workspaceId, workspaceId), eq(files.uploaderId, userId));
   await publish(tx, `user:${userId}`, ACCESS_CHANGED);
 }

@@ -17,7 +17,13 @@ import { openDrop, requestFiles } from '../../../dev/testing/requests';
 import { startTestServer } from '../../../dev/testing/server';
 import { publishGallery, shareItems, visit } from '../../../dev/testing/sharing';
 import { addFiles, namesSeen, newStudio } from '../../../dev/testing/sharingStudio';
-import { requestSignatures } from '../../../dev/testing/signatures';
+import {
+  openAsSigner,
+  requestOf,
+  requestSignatures,
+  settleAndRead,
+  signAs,
+} from '../../../dev/testing/signatures';
 import {
   addMember,
   removeMember,
@@ -216,18 +222,33 @@ test('a change of role touches no other workspace, and a viewer’s kept link st
   for (const link of [here, there]) expect(await seenBy(link)).toEqual(['a.jpg']);
 });
 
-test('their signature requests are listed with the signers, and go on unless cancelled', async () => {
+test('their signers’ links are replaced too, unless kept, and no signature is lost', async () => {
   const { open, owner, theirs, teammate } = await studioWithEditor();
-  const [kept, unwanted] = [await requestSignatures(theirs), await requestSignatures(theirs)];
+  const emails = [newEmail(), newEmail()];
+  const replaced = await requestSignatures(theirs, { emails });
+  const [kept, finished] = [await requestSignatures(theirs), await requestSignatures(theirs)];
+  for (const sent of [replaced, finished]) await signAs(server, sent, 'Ana');
   const held = await linksHeldBy(owner, teammate);
-  expect(held.map(({ recipients }) => recipients.length)).toEqual([1, 1]);
+  expect(held.flatMap(({ recipients }) => recipients).sort()).toEqual(
+    [...emails, ...kept.emails].sort(),
+  );
 
   const decisions = held.map((link) =>
-    decisionOn(link, link.firstTargetId === unwanted.id ? { keep: false } : {}),
+    decisionOn(link, link.firstTargetId === kept.id ? { keep: true } : {}),
   );
   await removeTeammate(owner, teammate, decisions);
+  for (const url of replaced.urls) await expect(visit(server, url)).rejects.toMatchObject(REVOKED);
+  for (const sent of [kept, finished]) await openAsSigner(server, sent);
 
-  await open.rows.sync();
-  const statuses = [kept, unwanted].map(({ id }) => open.rows.get('signatures', id).status);
-  expect([statuses, await linksToReview(owner)]).toEqual([['sent', 'cancelled'], []]);
+  const fresh = (await replaceLinks(owner)).sort((a, b) => a.signer.seat - b.signer.seat);
+  const urls = fresh.map(({ url }) => url);
+  expect(fresh.flatMap(({ recipients }) => recipients)).toEqual(emails);
+  expect(await replaceLinks(owner)).toEqual([]);
+  const studio = await openWorkspace(owner, open.workspace.id);
+  const [, awaited] = (await requestOf(studio, replaced)).signers;
+  expect(awaited.handedOverAt).toBeNull();
+  expect(await fetchLinkUrl(owner, studio.workspace, awaited.linkId, replaced.id)).toBe(urls[1]);
+
+  await signAs(server, { ...replaced, urls }, 'Ben', 1);
+  expect((await settleAndRead(studio, replaced)).length).toBeGreaterThan(0);
 });

@@ -1,5 +1,4 @@
 import type { LinkDecision, MemberLink } from '@glassine/core/api/contracts/team';
-import { PENDING_STATUSES } from '@glassine/core/rules/signatureStatus';
 import { and, eq, gt, inArray, isNotNull, isNull, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { loadUser } from '../accounts/profile';
@@ -14,9 +13,8 @@ import { enqueue } from '../jobs/job';
 import { sendLetter } from '../mail/sendLetter';
 import { linkColumns, type LinkRow } from '../sharing/access';
 import { announceLinks } from '../sharing/announce';
-import { hasEnded, hasNotExpired } from '../sharing/conditions';
+import { awaitsSigning, hasEnded, hasNotExpired } from '../sharing/conditions';
 import { isHeldBy } from '../sharing/withdrawMemberLinks';
-import { cancelRequest } from '../signatures/endRequest';
 import { requireRole } from '../workspaces/access';
 import { lockWorkspace } from '../workspaces/workspaceLock';
 import { announceTeam, lockTeam } from './teamLock';
@@ -33,15 +31,15 @@ function leadsSomewhere(now: number): SQL | undefined {
     ne(fileRequests.status, 'expired'),
     or(isNull(fileRequests.expiresAt), gt(fileRequests.expiresAt, now)),
   );
-  const awaitsSigning = and(
+  // A signer whose link was stopped still needs one for their copy, if the others have finished.
+  const owesCopy = and(
+    isWithdrawn,
     eq(signatureRequests.id, shares.targetId),
-    inArray(signatureRequests.status, PENDING_STATUSES),
-    isNull(signatureRequests.invalidAt),
-    gt(signatureRequests.expiresAt, now),
+    eq(signatureRequests.status, 'signed'),
   );
   const hasTarget = sql`case ${shares.targetType}
     when 'request' then exists (select from ${fileRequests} where ${takesFiles})
-    when 'signature' then exists (select from ${signatureRequests} where ${awaitsSigning})
+    when 'signature' then ${awaitsSigning(now)} or exists (select from ${signatureRequests} where ${owesCopy})
     else not (${hasEnded}) end`;
   const { isPreview, replacedById } = shareLinks;
   return and(not(isPreview), isNull(replacedById), hasNotExpired(now), hasTarget);
@@ -116,9 +114,9 @@ const wasShown = ({ recipients }: LinkRow, { shown }: LinkDecision): boolean =>
 
 function outcomeOf(link: Listed, { keep, dropped }: LinkDecision): Partial<LinkRow> {
   const recipients = link.recipients.filter((address) => !dropped.includes(address));
-  // A signer's link was never stopped. One with nobody left stays so, or it would admit anyone.
+  // One with nobody left stays stopped, or it would admit anyone.
   const hasNobody = link.recipients.length > 0 && recipients.length === 0;
-  if (link.targetType === 'signature' || hasNobody) return { withdrawnAt: null };
+  if (hasNobody) return { withdrawnAt: null };
   if (keep) return { recipients, revokedAt: null, withdrawnAt: null };
   // The owner has vouched for the addresses that stay, so the replacement is not the member's.
   const recipientsAddedBy = Object.fromEntries(
@@ -152,9 +150,6 @@ export async function applyDecisions(
     const decision = byId.get(link.id);
     if (!decision || !wasShown(link, decision)) continue;
     await tx.update(shareLinks).set(outcomeOf(link, decision)).where(eq(shareLinks.id, link.id));
-    if (link.targetType === 'signature' && !decision.keep) {
-      await cancelRequest({ ...ctx, db: tx }, caller, link.targetId);
-    }
   }
   await announceLinks(tx, isNamed);
 }

@@ -87,8 +87,6 @@ async function admit(
         removedAt: null,
       },
     });
-  const viewerIds = members.flatMap(({ userId, role }) => (role === 'viewer' ? userId : []));
-  await cancelAwaiting(ctx, tx, workspaceId, viewerIds);
 }
 
 /** The caller holds the team's lock. */
@@ -107,6 +105,7 @@ export async function writeRosters(
     const { workspaceId, version, sealedRoster } = change;
     const { dropped, added, demoted } = await checkChange(tx, workspace, change);
     for (const userId of dropped) await endMembership(ctx, tx, workspaceId, userId);
+    await cancelAwaiting(ctx, tx, workspaceId, demoted);
     for (const userId of demoted) await withdrawMemberLinks(ctx, tx, workspaceId, userId);
     for (const userId of added) await publish(tx, `user:${userId}`, ACCESS_CHANGED);
     await rotate(ctx, tx, change);

@@ -104,7 +104,6 @@ export const team = {
     outcome: 'What happens to it',
     replace: 'Replace',
     keep: 'Keep',
-    cancelRequest: 'Cancel request',
     nobodyLeft: 'Nobody is left, so this link ends.',
     stillTheirs: 'They can still use it, like anyone who has it.',
   },

@@ -1,5 +1,5 @@
 import type { MemberLink } from '@glassine/core/api/contracts/team';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { testFolder } from '../../../../dev/testing/libraryItems';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { press } from '../../../jest/sharing';
@@ -46,8 +46,8 @@ test.each([0, 200])(
     await screen.findByText('Opens only for li@example.com, ola@example.com');
 
     await press('jonas@elsewhere.example', 'checkbox');
-    await press('Cancel request', 'radio');
     await press('Keep all');
+    fireEvent.press(screen.getAllByRole('radio', { name: 'Replace' })[1]!);
     await press('Remove');
 
     await waitFor(() => expect(onConfirm).toHaveBeenCalledTimes(1));

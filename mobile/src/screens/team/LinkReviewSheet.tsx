@@ -123,12 +123,12 @@ function Recipients({ link, decision: { dropped }, onChoose }: CardProps): React
 
 function Outcome({ link, decision: { keep, dropped }, onChoose }: CardProps): ReactNode {
   const { t } = useTranslation('team', { keyPrefix: 'review' });
-  const { recipients, targetType } = link;
+  const { recipients } = link;
   if (recipients.length > 0 && dropped.length === recipients.length) {
     return <Text color="muted">{t('nobodyLeft')}</Text>;
   }
   const options = [
-    { value: false, label: t(targetType === 'signature' ? 'cancelRequest' : 'replace') },
+    { value: false, label: t('replace') },
     { value: true, label: t('keep') },
   ];
   return (
@@ -175,8 +175,7 @@ export function LinkReviewSheet({
   const [choices, setChoices] = useState<Record<string, LinkChoice>>({});
   const shown = useMemo(() => onePerChoice(links), [links]);
   const decide = (link: MemberLink): LinkDecision => decisionOn(link, choices[choiceIdOf(link)]);
-  const replaceable = shown.filter(({ targetType }) => targetType !== 'signature');
-  const keepsAll = replaceable.every((link) => decide(link).keep);
+  const keepsAll = shown.every((link) => decide(link).keep);
   const isLong = shown.length > MOST_DRAWN_AT_ONCE;
 
   function choose(chosen: MemberLink[], choice: LinkChoice): void {
@@ -195,11 +194,11 @@ export function LinkReviewSheet({
   const intro = (
     <Stack gap="xs" style={isLong && styles.listed}>
       <Text color="muted">{message}</Text>
-      {replaceable.length > 1 && (
+      {shown.length > 1 && (
         <Stack row>
           <TextButton
             label={t(keepsAll ? 'replaceAll' : 'keepAll')}
-            onPress={() => choose(replaceable, { keep: !keepsAll })}
+            onPress={() => choose(shown, { keep: !keepsAll })}
           />
         </Stack>
       )}

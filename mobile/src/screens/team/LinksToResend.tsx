@@ -1,4 +1,4 @@
-import { forgetLinksToResend } from '@glassine/core/team/finishRemovals';
+import { forgetLinksToResend, type LinkToResend } from '@glassine/core/team/finishRemovals';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { useVault } from '../../state/accounts/useAccount';
 import { useLinksToResend, useTeamChange } from '../../state/team/useTeam';
+import { useInvitation } from '../signatures/useInvitation';
 
 export function LinksToResend(): ReactNode {
   const { t } = useTranslation(['team', 'common']);
@@ -19,8 +20,18 @@ export function LinksToResend(): ReactNode {
   const vault = useVault();
   const links = useLinksToResend();
   const change = useTeamChange();
-  const copy = (url: string): Promise<unknown> =>
-    copyText(url).then(() => toast.success(t('links.copied')), toast.error);
+  const invitation = useInvitation();
+
+  async function copy({ url, signer }: LinkToResend): Promise<void> {
+    await copyText(url);
+    toast.success(t('links.copied'));
+    if (signer) await invitation.handedOver(signer.id, signer.seat);
+  }
+
+  function openerOf({ linkId, signer }: LinkToResend): (() => void) | undefined {
+    if (signer) return () => navigate('Signature', { id: signer.id });
+    return linkId ? () => navigate('Link', { id: linkId }) : undefined;
+  }
 
   if (links.length === 0) return null;
   return (
@@ -32,21 +43,21 @@ export function LinksToResend(): ReactNode {
       }}
     >
       <Group>
-        {links.map(({ title, url, linkId, recipients }) => (
+        {links.map((link) => (
           <Row
-            key={url}
+            key={link.url}
             icon="link-outline"
             tone="warning"
-            title={title}
-            subtitle={recipients?.join(', ')}
-            onPress={linkId ? () => navigate('Link', { id: linkId }) : undefined}
+            title={link.title}
+            subtitle={link.recipients?.join(', ')}
+            onPress={openerOf(link)}
             action={
               <Button
                 small
                 variant="secondary"
                 label={t('links.copy')}
-                aria-label={t('links.copyNamed', { title })}
-                onPress={() => copy(url)}
+                aria-label={t('links.copyNamed', { title: link.title })}
+                onPress={() => copy(link).catch(toast.error)}
               />
             }
           />
