@@ -27,6 +27,7 @@ import { trashItems } from '@glassine/core/trash/trashItems';
 import { bufferTransfer, type Payload } from '@glassine/core/uploads/sending/transfer';
 import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import { newBrowserToken } from '@glassine/core/visitors/bearer';
+import { saveWatermark, STANDARD_WATERMARK } from '@glassine/core/watermarks/watermark';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import sharp from 'sharp';
 import { seedSignatures } from '../seed/signatures';
@@ -47,6 +48,7 @@ import { requestSignatures, signAs } from '../testing/signatures';
 import { drawAgreement } from '../testing/signaturesDocuments';
 import { addMember, removeMember } from '../testing/team';
 import { outgoingFile, uploadFiles, type TestFile } from '../testing/uploads';
+import { markPhotos } from '../testing/watermarks';
 import { RECORDING_DAY, type Access } from './recording';
 
 export interface Studio {
@@ -248,6 +250,15 @@ async function inviteGuests(studio: Studio): Promise<void> {
   await (await arrive(studio, guests.url, 'Aunt May')).heart(shown);
 }
 
+/** Both photos bear the studio's own mark. */
+async function sendMarkedProofs({ open, access }: Studio): Promise<void> {
+  await saveWatermark(open.account, { ...STANDARD_WATERMARK, text: '© Northlight', opacity: 0.6 });
+  const itemIds = ['IMG_1.jpg', 'IMG_7.jpg'].map((name) => idOf(open, name));
+  const { id } = await draftGallery(open, { title: 'For the magazine', itemIds });
+  access.links.magazine = await linkFor(open, id, 'proofs');
+  await markPhotos(open);
+}
+
 async function shareFiles({ open, access: { links } }: Studio): Promise<void> {
   const share = (...names: string[]): Promise<MadeLink> =>
     shareItems(
@@ -282,6 +293,7 @@ export async function fillStudio(server: TestServer): Promise<Studio> {
   await retouch(studio, proofs);
   await shareFiles(studio);
   await inviteGuests(studio);
+  await sendMarkedProofs(studio);
   await askClients(studio);
   return studio;
 }

@@ -12,6 +12,7 @@ import { seedSharing } from './sharing';
 import { seedSignatures } from './signatures';
 import { seedTeam } from './team';
 import { seedTrash } from './trash';
+import { seedProofs } from './watermarks';
 
 export async function isSeeded({ databaseUrl }: Service): Promise<boolean> {
   const { rowCount } = await query(databaseUrl, 'select from users where email = $1', [
@@ -27,6 +28,7 @@ export async function seedStudio(
   const owner = await seedAccounts(service);
   await buyPro(owner);
   const library = await seedMedia(owner);
+  await seedProofs(service, library);
   await seedWedding(service, library);
   const { dolomites } = await seedSharing(library, service);
   await seedTeam(service, library.commercial);

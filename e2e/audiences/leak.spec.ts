@@ -1,8 +1,11 @@
+import { openLibraryFile } from '@glassine/core/downloads/libraryFiles';
+import { readWhole } from '@glassine/core/downloads/streams';
 import { editLink } from '@glassine/core/sharing/editLink';
 import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { parseLinkAddress } from '@glassine/core/sharing/linkAddress';
 import { hideAs, linkFor } from '../../dev/testing/audiences';
 import { visit } from '../../dev/testing/sharing';
+import { markPhotos } from '../../dev/testing/watermarks';
 import { draftWedding, expectTiles, recordTraffic } from '../support/audiences';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
@@ -48,4 +51,34 @@ test('a guest’s browser receives no hidden photo and no left-out section’s n
     'For the newlyweds',
     parseLinkAddress(guests.url).secret,
   ]);
+});
+
+test('a proofing client’s browser receives no clean picture', async ({ server, page }) => {
+  const { open, id, photos } = await draftWedding(server);
+  const proofs = await linkFor(open, id, 'proofs', { rights: { downloads: 'web' } });
+
+  const decrypt = recordTraffic(server, proofs);
+  await page.goto(proofs.url);
+  await expect(page.getByText('No photos yet')).toBeVisible();
+  await markPhotos(open);
+  await expectTiles(page, ['robe', 'kiss', 'rings', 'dance']);
+  await button(page, 'Open rings.jpg').click();
+  const single = await downloadBy(button(viewer(page), 'Download web size'));
+  await button(viewer(page), 'Close').click();
+  await button(page, 'Download').click();
+  const zip = await downloadBy(button(page, 'Download ZIP'));
+  expect(Object.keys(zipHashes(zip.bytes))).toHaveLength(4);
+
+  const library = await open.sync();
+  const marked = [];
+  for (const photo of Object.values(photos)) {
+    for (const variant of ['marked-thumbnail', 'marked-preview']) {
+      const bytes = await readWhole(openLibraryFile(open.account, library.get(photo.id), variant));
+      expect(photo.bytes.equals(bytes)).toBe(false);
+      marked.push(Buffer.from(bytes));
+    }
+  }
+  const received = [...(await decrypt()).pictures, single.bytes];
+  expect(received.length).toBeGreaterThan(8);
+  expect(received.filter((picture) => !marked.some((one) => one.equals(picture)))).toHaveLength(0);
 });

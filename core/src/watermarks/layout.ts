@@ -21,7 +21,7 @@ export const shadowOf = ({ tone }: Logo): string =>
   tone === 'black' || tone === 'dark' ? '#FFFFFF' : '#000000';
 
 /** The side of a square as large as the mark at full size, as a share of the picture's. */
-const FULL_SIDE = { single: 0.42, tiled: 0.24 };
+const FULL_SIDE = { single: 0.5, tiled: 0.3 };
 const MARGIN = 0.04;
 const TILE_GAP = 0.9;
 const TILE_DEGREES = -25;
@@ -36,7 +36,7 @@ export interface MarkLayout {
   /** Where the text or the logo goes in the stamp, which has room for its outline or shadow. */
   ink: Box;
   fontSize: number;
-  /** The width of the text's outline, and the standard deviation of the logo's shadow. */
+  /** How far the text's outline reaches, and the standard deviation of the logo's shadow. */
   edge: number;
   /** The copies are turned together, about the picture's centre. */
   degrees: number;

@@ -17,7 +17,7 @@ function textSize(context: Context, text: string): PixelSize {
 function paintText(stamp: Context, text: string, { ink, fontSize, edge }: MarkLayout): void {
   const baseline = ink.y + measureText(stamp, text, fontSize).fontBoundingBoxAscent;
   stamp.lineJoin = 'round';
-  stamp.lineWidth = edge;
+  stamp.lineWidth = 2 * edge;
   stamp.strokeStyle = MARK_TEXT.outline;
   stamp.strokeText(text, ink.x, baseline, ink.width);
   stamp.fillStyle = MARK_TEXT.colour;

@@ -53,7 +53,7 @@ export const brand = {
     waiting_other: '{{count, number}} photos are waiting for their watermark',
     updating_one: 'Updating the watermark on 1 photo',
     updating_other: 'Updating the watermark on {{count, number}} photos',
-    notShown: 'A watermarked link shows each one once it’s ready.',
+    notShown: 'Clients see a photo once it’s marked.',
     stillShown: 'Clients see the earlier one until then.',
     advice: {
       drawing: 'Keep Glassine open to finish.',

@@ -94,7 +94,7 @@ function paintMark(keep: Keep, picture: SkCanvas, size: PixelSize, mark: Waterma
       shadowed.setImageFilter(Skia.ImageFilter.MakeDropShadow(0, 0, edge, edge, colour));
       place(canvas, logo, ink, shadowed);
     } else {
-      lineOf(mark.text, fontSize, edge).paint(canvas, ink.x, ink.y);
+      lineOf(mark.text, fontSize, 2 * edge).paint(canvas, ink.x, ink.y);
       lineOf(mark.text, fontSize).paint(canvas, ink.x, ink.y);
     }
   });
