@@ -1,6 +1,7 @@
 // A new form is one more row. `FORM=<part of a name>` runs only the rows that match.
 import { startEmailSignIn } from '@glassine/core/api/contracts/accounts';
 import { replyToClient } from '@glassine/core/api/contracts/activity';
+import { putList, readLists } from '@glassine/core/api/contracts/choosing';
 import { readOwnPicks, sendClientActions } from '@glassine/core/api/contracts/clientActions';
 import { postGallery, putGalleryPublished } from '@glassine/core/api/contracts/galleries';
 import { postFolders } from '@glassine/core/api/contracts/library';
@@ -11,6 +12,7 @@ import { postInvitation } from '@glassine/core/api/contracts/team';
 import { sendVisitorCode } from '@glassine/core/api/contracts/visitors';
 import { postWorkspace } from '@glassine/core/api/contracts/workspaces';
 import { withText } from '@glassine/core/activity/comments';
+import { withName } from '@glassine/core/choosing/namedLists';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { openInvitation } from '@glassine/core/requests/drop';
 import { inviteTeammate } from '@glassine/core/team/manageTeam';
@@ -397,6 +399,20 @@ const FORMS: Form<Studio>[] = [
     call: sendClientActions,
     sentBy: 'outbox',
     expectOne: oneAction('selection'),
+  },
+  {
+    name: 'named list',
+    by: 'owner',
+    open: (page, { gallery }) => pressAt(page, `/gallery/${gallery.id}/design`, 'Use named lists'),
+    field: ['Name', 'Book', 'Album'],
+    press: 'Save',
+    call: putList,
+    async expectOne(page, { owner, gallery }) {
+      await expect(page.getByRole('dialog')).toBeHidden();
+      const { lists } = await owner.api.call(readLists, { params: { id: gallery.id } });
+      const named = lists.map((list) => withName(owner.primitives, gallery.key, list));
+      expect(await Promise.all(named)).toMatchObject([{ name: 'Album' }]);
+    },
   },
 ];
 

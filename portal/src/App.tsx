@@ -6,9 +6,15 @@ import type { Visit } from './link/visit';
 
 const VerifyPage = lazyPage(async () => (await import('./signatures/VerifyPage')).VerifyPage);
 const NoLinkPage = lazyPage(async () => (await import('./link/NoLinkPage')).NoLinkPage);
+const StopMailsPage = lazyPage(async () => (await import('./link/StopMailsPage')).StopMailsPage);
+
+function pageAt(path: string): typeof NoLinkPage {
+  if (path === '/s/stop') return StopMailsPage;
+  return path.startsWith('/verify') ? VerifyPage : NoLinkPage;
+}
 
 export function App({ visit }: { visit?: Visit }): JSX.Element {
-  const Elsewhere = location.pathname.startsWith('/verify') ? VerifyPage : NoLinkPage;
+  const Elsewhere = pageAt(location.pathname);
   return (
     <>
       {visit ? <LinkPage visit={visit} /> : <Elsewhere />}

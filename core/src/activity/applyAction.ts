@@ -1,4 +1,7 @@
 import type { ClientAction, CommentRow, PhotoAction, Picks } from '../api/contracts/clientActions';
+import type { OwnLists } from '../choosing/namedLists';
+
+export type OwnPicks = Picks & Partial<OwnLists>;
 
 /** An action that names files, as one on their photos. */
 export function onPhotos(action: ClientAction, photoOf: (fileId: string) => string): PhotoAction {
@@ -6,19 +9,41 @@ export function onPhotos(action: ClientAction, photoOf: (fileId: string) => stri
   return 'fileIds' in action ? { ...action, photoIds: action.fileIds.map(photoOf) } : action;
 }
 
-function withComment(picks: Picks, comment: CommentRow): Picks {
+function withComment(picks: OwnPicks, comment: CommentRow): OwnPicks {
   if (picks.comments.some(({ id }) => id === comment.id)) return picks;
   return { ...picks, comments: [...picks.comments, comment] };
 }
 
 /** What the server will make of an action. Applying one that it already holds changes nothing. */
-export function applyAction(picks: Picks, given: ClientAction, at: number): Picks {
+export function applyAction(picks: OwnPicks, given: ClientAction, at: number): OwnPicks {
   const action = onPhotos(given, (fileId) => fileId);
-  const { hearts, comments, selections } = picks;
+  const { hearts, comments, selections, leftOut = [], listPicks = [], sendings = [] } = picks;
   switch (action.type) {
     case 'heart': {
       const others = hearts.filter((photoId) => photoId !== action.photoId);
-      return { ...picks, hearts: action.on ? [...others, action.photoId] : others };
+      if (action.on) return { ...picks, hearts: [...others, action.photoId] };
+      return {
+        ...picks,
+        hearts: others,
+        leftOut: picks.leftOut?.filter((id) => id !== action.photoId),
+      };
+    }
+    case 'leaveOut': {
+      const others = leftOut.filter((photoId) => !action.photoIds.includes(photoId));
+      return { ...picks, leftOut: action.on ? [...others, ...action.photoIds] : others };
+    }
+    case 'pick': {
+      const others = listPicks.filter(({ id }) => id !== action.id);
+      return { ...picks, listPicks: [...others, { ...action, author: null }] };
+    }
+    case 'unpick': {
+      const kept = listPicks.filter(
+        ({ id, listId, photoId, author }) =>
+          listId !== action.listId ||
+          photoId !== action.photoId ||
+          (author !== null && !action.pickIds.includes(id)),
+      );
+      return { ...picks, listPicks: kept };
     }
     case 'comment': {
       const { id, photoId, bodyEnc, versionId = null, isShared = false } = action;
@@ -47,10 +72,12 @@ export function applyAction(picks: Picks, given: ClientAction, at: number): Pick
     case 'deleteComment':
       return { ...picks, comments: comments.filter(({ id }) => id !== action.commentId) };
     case 'selection': {
-      const { id, photoIds, bodyEnc } = action;
+      const { id, photoIds, bodyEnc, listId } = action;
       if (selections.some((selection) => selection.id === id)) return picks;
       const selection = { id, photoIds, bodyEnc, createdAt: at, reopenedAt: null };
-      return { ...picks, selections: [selection, ...selections.slice(0, 1)] };
+      if (!listId) return { ...picks, selections: [selection, ...selections.slice(0, 1)] };
+      const others = sendings.filter((sending) => sending.listId !== listId);
+      return { ...picks, sendings: [...others, { ...selection, listId }] };
     }
   }
 }

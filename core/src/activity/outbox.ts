@@ -5,16 +5,16 @@ import {
   readOwnPicks,
   sendClientActions,
   type ClientAction,
-  type Picks,
   type Refusal,
 } from '../api/contracts/clientActions';
+import type { OwnLists } from '../choosing/namedLists';
 import { SECOND, type Clock } from '../clock';
 import { backOffMs, type BackOff } from '../pacing';
-import { applyAction } from './applyAction';
+import { applyAction, type OwnPicks } from './applyAction';
 
 const BACK_OFF: BackOff = { firstMs: SECOND, longestMs: 30 * SECOND };
 
-export const NO_PICKS: Picks = { revision: 0, hearts: [], comments: [], selections: [] };
+export const NO_PICKS: OwnPicks = { revision: 0, hearts: [], comments: [], selections: [] };
 
 export interface Unsent {
   action: ClientAction;
@@ -29,7 +29,7 @@ export interface OutboxStore {
 
 export interface OutboxState {
   /** What the server holds, with everything unsent laid over it. */
-  picks: Picks;
+  picks: OwnPicks;
   unsent: Unsent[];
   /** Why the last attempt failed, until one succeeds. */
   failure: unknown;
@@ -41,6 +41,8 @@ interface OutboxOptions {
   store: OutboxStore;
   /** Runs before each call, so that the studio has the client's name by the time it is told. */
   beforeSending?(): Promise<void>;
+  /** For a gallery that has named lists. */
+  readLists?(): Promise<OwnLists>;
   onChange(state: OutboxState): void;
   onRefusal(refusal: Refusal, action: ClientAction): void;
 }
@@ -64,9 +66,9 @@ export class Outbox {
     this.#announce();
   }
 
-  add(action: ClientAction): void {
+  add(...actions: ClientAction[]): void {
     const { store, clock } = this.#options;
-    store.write([...store.read(), { action, at: clock.now() }]);
+    store.write([...store.read(), ...actions.map((action) => ({ action, at: clock.now() }))]);
     this.#announce();
     void this.flush();
   }
@@ -129,9 +131,12 @@ export class Outbox {
   async #read(): Promise<void> {
     this.#stale = false;
     this.#heardRevision = 0;
-    this.#confirmed = await wholeReply('comments', (query) =>
-      this.#options.api.call(readOwnPicks, { query }),
-    );
+    const { api, readLists } = this.#options;
+    const [picks, lists] = await Promise.all([
+      wholeReply('comments', (query) => api.call(readOwnPicks, { query })),
+      this.#confirmed.hasLists && readLists?.(),
+    ]);
+    this.#confirmed = { ...picks, ...(picks.hasLists && (lists || (await readLists?.()))) };
   }
 
   #retryLater(error: unknown): void {

@@ -12,7 +12,10 @@ export interface GalleryPhoto {
   fileId: string;
 }
 
-export const withFile = ({ fileIds }: ClientPicks, photoId: string): GalleryPhoto => ({
+export const withFile = (
+  { fileIds }: Pick<ClientPicks, 'fileIds'>,
+  photoId: string,
+): GalleryPhoto => ({
   photoId,
   fileId: fileIds[photoId] ?? photoId,
 });
@@ -21,21 +24,22 @@ export const withFile = ({ fileIds }: ClientPicks, photoId: string): GalleryPhot
 export const pickedFiles = (library: Files, fileIds: readonly string[]): FileItem[] =>
   fileIds.map((id) => library.get(id)).filter(isFile);
 
-/** A row for every photo that a client selected, hearted or commented on, in that order. */
+/** A row for each of `onlyIds`, or else for every photo that was selected, hearted or commented on. */
 export function tabulatePicks(
   library: Files,
   picks: ClientPicks,
   comments: (Pick<CommentRow, 'photoId'> & PickedPhoto['comments'][number])[],
+  onlyIds?: readonly string[],
 ): PickedPhoto[] {
   const fileOf = (photoId: string): string => withFile(picks, photoId).fileId;
-  const selected = new Set(picks.selections[0]?.photoIds.map(fileOf));
+  const selected = new Set((onlyIds ?? picks.selections[0]?.photoIds)?.map(fileOf));
   const hearted = new Set(picks.hearts.map(fileOf));
   const threads = new Map<string, PickedPhoto['comments']>();
   for (const { photoId, author, text } of comments) {
     const fileId = fileOf(photoId);
     threads.set(fileId, [...(threads.get(fileId) ?? []), { author, text }]);
   }
-  const fileIds = [...new Set([...selected, ...hearted, ...threads.keys()])];
+  const fileIds = [...(onlyIds ? selected : new Set([...selected, ...hearted, ...threads.keys()]))];
   return pickedFiles(library, fileIds).map((file) => ({
     name: file.name,
     cameraName: cameraNameOf(file),

@@ -24,6 +24,7 @@ export const ACTIVITY_KINDS = [
   'commentEdited',
   'approval',
   'changeRequest',
+  'pick',
 ] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
@@ -31,6 +32,7 @@ export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 export const TOPIC_OF: Record<ActivityKind, Topic | null> = {
   heart: 'hearts',
   guestHearts: 'hearts',
+  pick: 'hearts',
   comment: 'comments',
   commentEdited: 'comments',
   selection: 'selections',

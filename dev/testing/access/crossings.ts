@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import * as activity from '@glassine/core/api/contracts/activity';
 import { sendClientActions } from '@glassine/core/api/contracts/clientActions';
 import type { Endpoint } from '@glassine/core/api/contracts/endpoint';
+import * as choosing from '@glassine/core/api/contracts/choosing';
 import * as galleries from '@glassine/core/api/contracts/galleries';
 import * as library from '@glassine/core/api/contracts/library';
 import { postAdoptions, postRelease } from '@glassine/core/api/contracts/requests';
@@ -37,6 +38,7 @@ const THINGS = {
   comment: `client_actions where type = 'comment'`,
   selection: `client_actions where type = 'selection'`,
   open: 'link_opens',
+  list: 'gallery_lists',
 };
 
 type Others = 'workspace' | 'folder' | 'inFolder' | 'photo' | 'gallery' | 'share' | 'visitor';
@@ -137,6 +139,13 @@ async function throughSharing(cross: Cross, shoot: Shoot, ids: Ids): Promise<Row
   // A share takes a key for any id. The client's calls show that one for a stranger's opens nothing.
   await api.call(sharing.fillShare, { params: own, body: { items } });
   const reply = { ...fresh, visitorId: ids.visitor, photoId: ids.photo, bodyEnc: SEALED };
+  const list = {
+    nameEnc: SEALED,
+    selectionMin: null,
+    selectionMax: null,
+    dueOn: null,
+    isTogether: true,
+  };
   const template = { ...fresh, layoutEnc: SEALED, fileId: ids.contract };
   return [
     ...sharing.DELIVERY_TYPES.map((targetType) =>
@@ -159,6 +168,19 @@ async function throughSharing(cross: Cross, shoot: Shoot, ids: Ids): Promise<Row
     cross(review.listPhotoVersions, { params: { ...params, photoId: ids.photo }, query: {} }),
     cross(review.listVerdicts, { params, query: { photoId: ids.photo } }),
     cross(review.listPhotoTallies, { params, query: { ids: ids.photo } }),
+    cross(choosing.putList, {
+      params: { ...params, listId: ids.list },
+      body: { ...list, linkIds: null },
+    }),
+    cross(choosing.putList, {
+      params: { ...params, listId: fresh.id },
+      body: { ...list, linkIds: [ids.link] },
+    }),
+    cross(choosing.deleteList, { params: { ...params, listId: ids.list } }),
+    cross(choosing.readChoice, {
+      params: { ...params, visitorId: ids.visitor },
+      query: { selectionId: ids.selection },
+    }),
     cross(activity.reopenSelection, { params: { ...params, selectionId: ids.selection } }),
     cross(activity.resolveComment, {
       params: { ...params, commentId: ids.comment },

@@ -1,13 +1,12 @@
 import type { JSX } from 'preact';
+import { chosenIds, limits } from '../choosing/chosen';
 import { activity } from '../locales/en/activity';
 import { formatCount } from '../locales/format';
-import { useChosen } from './useChosen';
-import { useGallery } from './useGallery';
 
 /** Reads "9 of 12 chosen". */
 export function ChosenCount(): JSX.Element {
-  const { selectionMax } = useGallery();
-  const { chosen } = useChosen();
+  const { selectionMax } = limits.value;
+  const chosen = chosenIds.value;
   const extra = chosen.size - (selectionMax ?? Infinity);
   return (
     <>

@@ -22,11 +22,38 @@
     color: var(--accent);
   }
 
-  p {
+  > p {
     margin-inline-end: 10px;
   }
 
-  .button {
+  > .button {
     flex: none;
+  }
+}
+
+.list-switch {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  min-height: var(--target);
+  line-height: 1.25;
+  text-align: start;
+
+  &:active {
+    opacity: 0.6;
+  }
+}
+
+.list-name {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  font-weight: 600;
+
+  .detail {
+    display: flex;
+    align-items: center;
+    gap: 3px;
+    font-weight: 400;
   }
 }

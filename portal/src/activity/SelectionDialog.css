@@ -42,7 +42,8 @@
 .selection-tick {
   position: absolute;
   inset: auto 6px 6px auto;
-  display: grid;
+  display: flex;
+  align-items: center;
   padding: 3px;
   border: 1.5px solid #fff;
   border-radius: var(--radius-pill);
@@ -64,6 +65,16 @@
     border-radius: var(--radius-pill);
     background: var(--scrim);
     scale: 0.72;
+  }
+}
+
+.selection-tools {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+
+  &:empty {
+    display: none;
   }
 }
 

@@ -1,89 +1,116 @@
 import { commentText } from '@glassine/core/activity/comments';
 import { compareSelections, selectionShortfall } from '@glassine/core/activity/selectionRules';
-import { checkmark, expandOutline } from 'ionicons/icons';
+import type { OwnList } from '@glassine/core/choosing/namedLists';
+import { copyOutline, heartOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { useState } from 'preact/hooks';
+import {
+  activeList,
+  chosenIds,
+  latestSending,
+  limits,
+  pickPhotos,
+  placeIn,
+  toggleChosen,
+} from '../choosing/chosen';
+import { FindDialog } from '../choosing/FindDialog';
+import { Initials, pickersOf } from '../choosing/PickButton';
+import { TickedPhoto } from '../choosing/TickedPhoto';
 import { useCollection } from '../items/useCollection';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { TextArea } from '../kit/Field';
-import { Icon } from '../kit/Icon';
-import { IconButton } from '../kit/IconButton';
 import { Notice } from '../kit/Notice';
 import { useAction } from '../kit/useAction';
 import { openLightbox } from '../lightbox/opening';
 import { useLink } from '../link/useLink';
 import { activity } from '../locales/en/activity';
 import { selection as copy } from '../locales/en/activityDialogs';
-import { Thumbnail } from '../pictures/Thumbnail';
+import { finding, lists } from '../locales/en/choosing';
 import { act, picks } from './picks';
 import { chooseFilter } from './shownIds';
-import { useChosen } from './useChosen';
 import { useDraft } from './useDraft';
 import { useGallery, useSealText } from './useGallery';
 
-interface CandidateProps {
-  photoId: string;
-  checked: boolean;
-  onToggle: (photoId: string) => void;
+function advice(shortfall: number): string {
+  if (shortfall === 0) return copy.final;
+  return shortfall > 0
+    ? copy.addMore(shortfall)
+    : copy.takeOut(-shortfall, limits.value.selectionMax ?? 0);
 }
 
-function Candidate({ photoId, checked, onToggle }: CandidateProps): JSX.Element {
-  const name = useCollection().byPhotoId.value.get(photoId)?.name ?? '';
+function headingOf(
+  list: OwnList | undefined,
+  isEmpty: boolean,
+): { title: string; description: string } {
+  if (!list)
+    return {
+      title: copy.reviewTitle,
+      description: isEmpty ? activity.empty.favourites.body : copy.reviewBody,
+    };
+  const body = list.isTogether ? lists.reviewTogether : lists.reviewBody;
+  return {
+    title: lists.reviewTitle(lists.name(list.name)),
+    description: isEmpty ? lists.empty : body,
+  };
+}
 
-  function enlarge(): void {
-    // So that a swipe leads to the next favourite.
-    chooseFilter('favourites');
-    openLightbox(photoId);
-  }
-
-  return (
-    <div class="selection-photo">
-      <input
-        type="checkbox"
-        aria-label={name}
-        checked={checked}
-        onChange={() => onToggle(photoId)}
-      />
-      <Thumbnail photoId={photoId} />
-      <span class="selection-tick">
-        <Icon icon={checkmark} size={16} />
-      </span>
-      <IconButton
-        class="selection-enlarge"
-        data-photo-id={photoId}
-        icon={expandOutline}
-        label={copy.enlarge(name)}
-        onClick={enlarge}
-      />
-    </div>
+/** A photo that is unticked keeps its place, and another person's new pick comes last. */
+function useCandidates(list: OwnList | undefined): string[] {
+  const { byPhotoId } = useCollection();
+  const [seen] = useState(() => new Set<string>());
+  for (const photoId of chosenIds.value) seen.add(photoId);
+  if (!list) return picks.value.hearts;
+  return [...seen].filter(
+    (photoId) => chosenIds.value.has(photoId) || byPhotoId.value.has(photoId),
   );
 }
 
-function advice(shortfall: number, most: number | null): string {
-  if (shortfall === 0) return copy.final;
-  return shortfall > 0 ? copy.addMore(shortfall) : copy.takeOut(-shortfall, most ?? 0);
+function ListTools({ list, onCompare }: { list: OwnList; onCompare: () => void }): JSX.Element {
+  const unpicked = picks.value.hearts.filter((photoId) => !chosenIds.value.has(photoId));
+  return (
+    <div class="selection-tools">
+      {unpicked.length > 0 && (
+        <Button variant="secondary" icon={heartOutline} onClick={() => pickPhotos(list, unpicked)}>
+          {lists.addFavourites(unpicked.length)}
+        </Button>
+      )}
+      {chosenIds.value.size > 1 && (
+        <Button variant="secondary" icon={copyOutline} onClick={onCompare}>
+          {finding.compare(0)}
+        </Button>
+      )}
+    </div>
+  );
 }
 
 export function SelectionReview({ onClose }: { onClose: () => void }): JSX.Element {
   const gallery = useGallery();
   const sealText = useSealText();
-  const [note, setNote] = useDraft(gallery.id);
-  const { hearts, selections } = picks.value;
-  const { chosen, toggle } = useChosen();
-  const photoIds = [...chosen];
-  const shortfall = selectionShortfall(photoIds.length, useLink().listing.total, gallery);
-  const changes = selections[0] && compareSelections(selections[0].photoIds, photoIds);
+  const list = activeList.value;
+  const [note, setNote] = useDraft((list ?? gallery).id);
+  const [isComparing, setComparing] = useState(false);
+  const candidates = useCandidates(list);
+  const photoIds = [...chosenIds.value];
+  const shortfall = selectionShortfall(photoIds.length, useLink().listing.total, limits.value);
+  const changes = latestSending.value && compareSelections(latestSending.value.photoIds, photoIds);
 
   const send = useAction(async () => {
     const id = crypto.randomUUID();
     const bodyEnc = note.trim() ? await sealText(id, commentText.parse(note)) : null;
-    act({ id, type: 'selection', photoIds, bodyEnc });
+    act({ id, type: 'selection', photoIds, bodyEnc, ...(list && placeIn(list)) });
   });
+
+  function enlarge(photoId: string): void {
+    // So that a swipe leads to the next favourite.
+    if (!list) chooseFilter('favourites');
+    openLightbox(photoId);
+  }
 
   const footer = (
     <div class="selection-footer">
       <p class={shortfall ? 'selection-advice' : 'detail'} role="status">
-        {advice(shortfall, gallery.selectionMax)}
+        {advice(shortfall)}
       </p>
       {shortfall > 0 ? (
         <Button wide variant="secondary" onClick={onClose}>
@@ -96,31 +123,43 @@ export function SelectionReview({ onClose }: { onClose: () => void }): JSX.Eleme
       )}
     </div>
   );
-  const description = hearts.length > 0 ? copy.reviewBody : activity.empty.favourites.body;
 
   return (
-    <Dialog
-      large
-      guarded
-      title={copy.reviewTitle}
-      description={description}
-      footer={footer}
-      onClose={onClose}
-    >
-      {changes && <Notice>{copy.changes(changes.added.length, changes.removed.length)}</Notice>}
-      {hearts.length > 0 && (
-        <TextArea label={copy.note} rows={2} value={note} onValue={setNote} error={send.error} />
-      )}
-      <div class="selection-grid">
-        {hearts.map((photoId) => (
-          <Candidate
-            key={photoId}
-            photoId={photoId}
-            checked={chosen.has(photoId)}
-            onToggle={toggle}
+    <>
+      <Dialog
+        large
+        guarded
+        {...headingOf(list, candidates.length === 0)}
+        footer={footer}
+        onClose={onClose}
+      >
+        {changes && <Notice>{copy.changes(changes.added.length, changes.removed.length)}</Notice>}
+        {candidates.length > 0 && (
+          <TextArea
+            label={copy.note}
+            hint={list?.isTogether ? lists.sharedNote : undefined}
+            rows={2}
+            value={note}
+            onValue={setNote}
+            error={send.error}
           />
-        ))}
-      </div>
-    </Dialog>
+        )}
+        {list && <ListTools list={list} onCompare={() => setComparing(true)} />}
+        <div class="selection-grid">
+          {candidates.map((photoId) => (
+            <TickedPhoto
+              key={photoId}
+              photoId={photoId}
+              checked={chosenIds.value.has(photoId)}
+              onToggle={toggleChosen}
+              onEnlarge={enlarge}
+            >
+              <Initials of={pickersOf(photoId)} />
+            </TickedPhoto>
+          ))}
+        </div>
+      </Dialog>
+      {isComparing && <FindDialog onClose={() => setComparing(false)} />}
+    </>
   );
 }

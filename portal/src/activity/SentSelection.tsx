@@ -1,10 +1,12 @@
 import type { SelectionRow } from '@glassine/core/api/contracts/clientActions';
 import type { JSX } from 'preact';
+import { activeList } from '../choosing/chosen';
 import { useCollection } from '../items/useCollection';
 import { Dialog } from '../kit/Dialog';
 import { Notice } from '../kit/Notice';
 import { activity } from '../locales/en/activity';
 import { selection as copy } from '../locales/en/activityDialogs';
+import { lists } from '../locales/en/choosing';
 import { formatDate } from '../locales/format';
 import { Thumbnail } from '../pictures/Thumbnail';
 import { heldUpIds } from './picks';
@@ -22,10 +24,12 @@ export function SentSelection({
   const isWaiting = heldUpIds.value.has(id);
   const { byPhotoId, isComplete } = useCollection();
   const present = photoIds.filter((photoId) => !isComplete.value || byPhotoId.value.has(photoId));
+  const list = activeList.value;
+  const title = list ? lists.sentTitle(lists.name(list.name)) : activity.selection.sent;
   return (
     <Dialog
       large
-      title={isWaiting ? activity.selection.waiting : activity.selection.sent}
+      title={isWaiting ? activity.selection.waiting : title}
       description={
         isWaiting ? copy.waitingBody : copy.sentBody(photoIds.length, formatDate(createdAt))
       }

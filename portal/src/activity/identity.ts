@@ -11,25 +11,25 @@ export const visitor = signal<Omit<VisitorProfile, 'id'>>({ label: null, email: 
 export const nameQuestion = signal<((label: string) => void) | null>(null);
 
 /** Kept here too, because a name given offline has to wait with the actions. */
-let typedName: string | null = null;
+const typedName = signal<string | null>(null);
 
 const nameKey = (link: OpenedLink): string => `glassine.name.${link.targetId}`;
 
 export function restoreIdentity(link: OpenedLink): void {
   visitor.value = link.visitor;
-  typedName = storage.get(nameKey(link));
+  typedName.value = storage.get(nameKey(link));
   // The page was reloaded with the dialog on its second step.
   if (!link.visitor.email && addressAwaitingCode()) void askForName(link);
 }
 
-export const knownName = (): string => typedName || visitor.value.label || '';
+export const knownName = (): string => typedName.value || visitor.value.label || '';
 
 export function askForName(link: OpenedLink): Promise<void> {
   const askedAlready = nameQuestion.value;
   return new Promise((resolve) => {
     nameQuestion.value = (label): void => {
-      typedName = label || typedName || '';
-      storage.set(nameKey(link), typedName);
+      typedName.value = label || typedName.value || '';
+      storage.set(nameKey(link), typedName.value);
       askedAlready?.(label);
       resolve();
     };
@@ -37,15 +37,15 @@ export function askForName(link: OpenedLink): Promise<void> {
 }
 
 export async function sendName(link: OpenedLink): Promise<void> {
-  if (!typedName) return;
-  visitor.value = await link.api.call(nameVisitor, { body: { label: typedName } });
-  typedName = null;
+  if (!typedName.value) return;
+  visitor.value = await link.api.call(nameVisitor, { body: { label: typedName.value } });
+  typedName.value = null;
   storage.remove(nameKey(link));
 }
 
 /** Asks for a name once, at the first action. Guests are only counted, and so are not asked. */
 export async function introduce(link: OpenedLink): Promise<void> {
-  if (!visitor.value.label && typedName === null && !isForGuests(link.rights))
+  if (!visitor.value.label && typedName.value === null && !isForGuests(link.rights))
     await askForName(link);
   await sendName(link);
 }

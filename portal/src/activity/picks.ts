@@ -12,6 +12,7 @@ import { systemClock } from '@glassine/core/clock';
 import { may } from '@glassine/core/rules/linkRights';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { computed, signal } from '@preact/signals';
+import type { FileActions } from '../items/Tile';
 import { describeError } from '../kit/describeError';
 import { toast } from '../kit/toast';
 import { visitState } from '../link/visit';
@@ -40,8 +41,13 @@ export const picks = computed(() => {
   const isOnShow = (photoId: string): boolean => photosOnShow.value?.has(photoId) ?? true;
   const shared = previewing.value ? state.value.picks.comments.filter((one) => one.isShared) : [];
   const comments = [...shared, ...all.comments].filter(({ photoId }) => isOnShow(photoId));
-  return { ...all, hearts: all.hearts.filter(isOnShow), comments };
+  const listPicks = all.listPicks?.filter(({ photoId }) => isOnShow(photoId)) ?? [];
+  const { hasLists, lists } = state.value.picks;
+  return { ...all, hearts: all.hearts.filter(isOnShow), comments, hasLists, lists, listPicks };
 });
+
+/** Set once its code has arrived, in a gallery with named lists. */
+export const pickButton = signal<FileActions | null>(null);
 
 export const unsent = computed(() => state.value.unsent);
 
@@ -95,6 +101,7 @@ export function openOutbox(link: OpenedLink): Outbox {
     clock: systemClock,
     store: storeFor(link),
     beforeSending: () => introduce(link),
+    readLists: async () => (await import('@glassine/core/choosing/namedLists')).loadOwnLists(link),
     onChange: show,
     onRefusal: ({ message }: Refusal) => toast(message),
   });
@@ -104,7 +111,10 @@ export function openOutbox(link: OpenedLink): Outbox {
 
 export const reloadPicks = async (): Promise<void> => outbox?.reload();
 
-export function act(action: ClientAction): void {
-  if (previewing.value) rehearsal.value = applyAction(rehearsal.value, action, Date.now());
-  else outbox?.add(action);
+export function act(...actions: ClientAction[]): void {
+  if (!previewing.value) return outbox?.add(...actions);
+  rehearsal.value = actions.reduce(
+    (sum, action) => applyAction(sum, action, Date.now()),
+    rehearsal.value,
+  );
 }

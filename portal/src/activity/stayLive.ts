@@ -1,5 +1,7 @@
 import type { Outbox } from '@glassine/core/activity/outbox';
 import { isLocked } from '@glassine/core/activity/selectionRules';
+import { startVisit } from '@glassine/core/api/contracts/visitors';
+import { ignoreFailure } from '@glassine/core/pacing';
 import { may } from '@glassine/core/rules/linkRights';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import { currentToast, toast } from '../kit/toast';
@@ -9,6 +11,7 @@ import { senderOf } from '../link/useLink';
 import { linkEvents, visitState } from '../link/visit';
 import { comments, selection } from '../locales/en/activityDialogs';
 import { unreadComments } from '../review/unseen';
+import { visitor } from './identity';
 import { picks } from './picks';
 
 /** Long enough for an open thread to have marked what it shows as read. */
@@ -46,8 +49,9 @@ function followPicks(link: OpenedLink, outbox: Outbox, signal: AbortSignal): voi
   const stop = linkEvents.add(({ kind }) => {
     const latest = visitState.peek().link;
     // What others share has no revision here, and may have changed while the stream was down.
-    const isShared =
-      kind === 'thread' || (kind === 'caughtUp' && latest && may(latest.rights, 'sharedComments'));
+    const mayShare =
+      latest && (may(latest.rights, 'sharedComments') || may(latest.rights, 'selections'));
+    const isShared = kind === 'thread' || (kind === 'caughtUp' && mayShare);
     // Which picks show depends on which photos do.
     if (isShared || kind === 'access' || latest !== readFor) {
       readFor = latest;
@@ -57,11 +61,23 @@ function followPicks(link: OpenedLink, outbox: Outbox, signal: AbortSignal): voi
   signal.addEventListener('abort', stop);
 }
 
+/** In another tab or browser they may have changed their name, or become someone else. */
+function followName({ api }: OpenedLink, signal: AbortSignal): void {
+  const stop = linkEvents.add(({ kind }) => {
+    if (kind !== 'renamed' && kind !== 'access') return;
+    api
+      .call(startVisit, { body: { exposed: false } })
+      .then((opening) => (visitor.value = opening.visitor), ignoreFailure);
+  });
+  signal.addEventListener('abort', stop);
+}
+
 function announceReopening(signal: AbortSignal): void {
-  let lockedId: string | undefined;
-  const stop = picks.subscribe(({ selections: [latest] }) => {
-    if (latest && latest.id === lockedId && !isLocked(latest)) toast(selection.reopened);
-    lockedId = isLocked(latest) ? latest?.id : undefined;
+  let lockedIds: string[] = [];
+  const stop = picks.subscribe(({ selections, sendings = [] }) => {
+    const all = [...selections, ...sendings];
+    if (all.some((one) => lockedIds.includes(one.id) && !isLocked(one))) toast(selection.reopened);
+    lockedIds = all.filter(isLocked).map(({ id }) => id);
   });
   signal.addEventListener('abort', stop);
 }
@@ -69,6 +85,7 @@ function announceReopening(signal: AbortSignal): void {
 export function stayLive(link: OpenedLink, outbox: Outbox, signal: AbortSignal): void {
   if (signal.aborted) return;
   followPicks(link, outbox, signal);
+  followName(link, signal);
   announceComments(link, signal);
   announceReopening(signal);
 }

@@ -7,7 +7,7 @@ import { formatBytes } from '@glassine/core/rules/sizes';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { JSX } from 'preact';
 import { useCallback, useState } from 'preact/hooks';
-import { picks } from '../activity/picks';
+import { latestSending } from '../choosing/chosen';
 import type { Collection } from '../items/collection';
 import { useCollection } from '../items/useCollection';
 import { Button } from '../kit/Button';
@@ -122,7 +122,7 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
 
   const ids = {
     favourites: props.favouriteIds?.value,
-    selection: new Set(picks.value.selections[0]?.photoIds),
+    selection: new Set(latestSending.value?.photoIds),
   };
   const scopes = SCOPES.filter((option) => option === 'everything' || ids[option]?.size);
   const filesIn = (option: Scope): PlacedFile[] =>

@@ -30,6 +30,11 @@ const SelectionBar = lazyPart(async () => {
   return (await import('../activity/SelectionBar')).SelectionBar;
 });
 
+const FindButton = lazyPart(async () => {
+  await whenPainted();
+  return (await import('../choosing/FindButton')).FindButton;
+});
+
 const GuestTools = lazyPart(async () => {
   await whenPainted();
   return (await import('../audiences/GuestTools')).GuestTools;
@@ -60,6 +65,7 @@ function Photos({ gallery }: { gallery: SharedGallery }): JSX.Element {
       start={<FilterTabs />}
       end={
         <>
+          {!isForGuests(rights) && <FindButton />}
           {!isForGuests(rights) && <GuestTools />}
           <DownloadAllButton name={gallery.title} favouriteIds={favouriteIds} />
         </>

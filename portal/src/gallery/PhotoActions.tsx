@@ -1,6 +1,7 @@
 import { may } from '@glassine/core/rules/linkRights';
 import { CommentButton } from '../activity/CommentButton';
 import { HeartButton } from '../activity/HeartButton';
+import { pickButton } from '../activity/picks';
 import { hideButtons } from '../audiences/hiddenPhotos';
 import type { FileActions } from '../items/Tile';
 import { commentsShown, openLightbox } from '../lightbox/opening';
@@ -11,6 +12,7 @@ export const PhotoActions: FileActions = ({ file, variant }) => {
   const { photoId } = file;
   const HideButton = hideButtons.value?.ForPhoto;
   const ReviewActions = reviewActions.value;
+  const PickButton = pickButton.value;
   const { rights } = useLink();
   const inLightbox = variant === 'lightbox';
 
@@ -23,6 +25,7 @@ export const PhotoActions: FileActions = ({ file, variant }) => {
     <>
       {ReviewActions && <ReviewActions file={file} variant={variant} />}
       {HideButton && <HideButton file={file} variant={variant} />}
+      {PickButton && <PickButton file={file} variant={variant} />}
       {may(rights, 'comments') && (
         <CommentButton
           photoId={photoId}

@@ -11,7 +11,7 @@ import {
 } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { ChosenCount } from '../activity/ChosenCount';
-import { picks } from '../activity/picks';
+import { latestSending, limits } from '../choosing/chosen';
 import { FileDownloadButton } from '../downloads/FileDownloadButton';
 import type { FileActions } from '../items/Tile';
 import { classes } from '../kit/classes';
@@ -63,9 +63,9 @@ export function Controls(props: Props): JSX.Element {
     swiper.isZoomed.value,
     slideshowPlaying.value,
   ];
-  const { gallery, rights } = useLink();
+  const { rights } = useLink();
   const isCounting =
-    rights.selections && Boolean(gallery?.selectionMax) && !isLocked(picks.value.selections[0]);
+    rights.selections && Boolean(limits.value.selectionMax) && !isLocked(latestSending.value);
   useKeys(props);
   useSlideshow(swiper, files, file);
 

@@ -9,6 +9,7 @@ import {
   teamRows,
 } from '../../../dev/testing/access/accountRows';
 import { audienceRows } from '../../../dev/testing/access/audienceRows';
+import { choosingRows } from '../../../dev/testing/access/choosingRows';
 import { crossings } from '../../../dev/testing/access/crossings';
 import {
   dropRows,
@@ -45,7 +46,7 @@ for (const provider of PROVIDERS) table.push(...(await providerRows(studio, loop
 for (const rowsOf of [
   [publicRows, accountRows, teamRows],
   [libraryRows, uploadRows, requestRows, dropRows],
-  [linkRows, galleryRows, activityRows, visitorRows, audienceRows],
+  [linkRows, galleryRows, activityRows, visitorRows, audienceRows, choosingRows],
   [newSignatureRows, waitingSignatureRows, endedSignatureRows],
 ].flat()) {
   table.push(...(await rowsOf(studio)));

@@ -4,11 +4,13 @@ import { ApiError, notFound } from '@glassine/core/api/errors';
 import { sharesComments } from '@glassine/core/review/threads';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { loadUser } from '../accounts/profile';
+import { announceToPages } from '../choosing/scope';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { activityEntries, clientActions as actions } from '../db/schema/activity';
 import { galleryItems } from '../db/schema/galleries';
 import { shareLinks, shares } from '../db/schema/sharing';
+import { scheduleClientNews } from '../notifications/mailClients';
 import { announceTallies } from '../review/tallies';
 import { announceToThread } from '../review/threads';
 import { ofTarget } from '../sharing/conditions';
@@ -88,6 +90,7 @@ export async function saveReply(
         setWhere: and(eq(actions.galleryId, gallery.id), eq(actions.repliedBy, repliedBy)),
       });
     if (sharedOn) await announceToThread(tx, sharedOn);
+    if (sharedOn || client.visitorId) await scheduleClientNews(tx, gallery.id);
     await announceChange(tx, gallery.workspaceId, gallery.id);
     await announceTallies(tx, gallery, [photoId]);
   });
@@ -106,6 +109,7 @@ export async function stampAction(
   await ctx.db.transaction(async (tx) => {
     if (action.visitorId) await nextRevision(tx, action.visitorId);
     await tx.update(actions).set(stamp).where(isIt);
+    if (action.listId && action.sharedOn) await announceToPages(tx, gallery.id);
     await announceEntries(tx, eq(activityEntries.id, id));
     await announceTallies(tx, gallery, action.photoId ? [action.photoId] : undefined);
     await announceChange(tx, gallery.workspaceId, gallery.id);

@@ -69,7 +69,7 @@ export async function findClients(
         createdAt: visitors.createdAt,
         hearts: sql`count(*) filter (where ${actions.type} = 'heart')`.mapWith(Number),
         selectionId: sql<string | null>`(array_agg(${actions.id} order by ${actions.sequence} desc)
-        filter (where ${actions.type} = 'selection'))[1]`,
+        filter (where ${actions.type} = 'selection' and not ${actions.isSuperseded}))[1]`,
       })
       .from(actions)
       .innerJoin(visitors, eq(visitors.id, actions.visitorId))

@@ -12,6 +12,7 @@ import {
   clientActions as actions,
   unreadActivity,
 } from '../db/schema/activity';
+import { galleryLists as lists } from '../db/schema/choosing';
 import { galleryItems } from '../db/schema/galleries';
 import { visitors } from '../db/schema/visitors';
 import { memberships } from '../db/schema/workspaces';
@@ -70,9 +71,11 @@ export function findEntries(
       bodyEnc: actions.bodyEnc,
       resolvedAt: actions.resolvedAt,
       reopenedAt: actions.reopenedAt,
+      list: { id: lists.id, nameEnc: lists.nameEnc, selectionMax: lists.selectionMax },
     })
     .from(entries)
     .innerJoin(memberships, seenBy(userId))
+    .leftJoin(lists, eq(lists.id, entries.listId))
     .leftJoin(visitors, eq(visitors.id, entries.visitorId))
     .leftJoin(actions, and(eq(actions.id, entries.id), eq(actions.entryId, entries.id)))
     .where(and(gt(entries.count, 0), matching))

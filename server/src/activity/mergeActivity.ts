@@ -1,6 +1,8 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { recountFor } from '../audiences/guestHearts';
 import { mergeHiders } from '../audiences/hiding';
+import { keepLockedSendings } from '../choosing/changeLists';
+import { lockLists } from '../choosing/scope';
 import type { Database } from '../db/database';
 import { activityEntries, clientActions } from '../db/schema/activity';
 import { mergeSeen } from '../review/seen';
@@ -10,8 +12,15 @@ import { actionsBy, nextRevision } from './picks';
 import { announceChange, withdraw } from './recordActivity';
 
 /** Two visitors proved the same address, so what the first did becomes the second's. */
-export async function mergeActivity(tx: Database, fromId: string, intoId: string): Promise<void> {
+export async function mergeActivity(
+  tx: Database,
+  targetId: string,
+  fromId: string,
+  intoId: string,
+): Promise<void> {
   for (const visitorId of [fromId, intoId].sort()) await nextRevision(tx, visitorId);
+  await lockLists(tx, targetId);
+  await keepLockedSendings(tx, fromId, intoId);
 
   const alreadyHearted = tx
     .select({ photoId: clientActions.photoId })

@@ -3,9 +3,10 @@ import {
   type ClientPicks,
   type ThreadComment,
 } from '@glassine/core/api/contracts/activity';
-import type { Picks } from '@glassine/core/api/contracts/clientActions';
+import type { Picks, SelectionRow } from '@glassine/core/api/contracts/clientActions';
 import { may } from '@glassine/core/rules/linkRights';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { hasLists, standingSending, withPrevious } from '../choosing/scope';
 import { onlyRow, type Database } from '../db/database';
 import { LONG_PAGE, readPage } from '../db/paging';
 import { clientActions as actions, pickRevisions } from '../db/schema/activity';
@@ -24,12 +25,12 @@ export const actionsBy = (
   type: typeof actions.$inferSelect.type,
 ): SQL | undefined => and(eq(actions.visitorId, visitorId), eq(actions.type, type));
 
-const isItsPhoto = and(
+export const isItsPhoto = and(
   eq(galleryItems.galleryId, actions.galleryId),
   eq(galleryItems.id, actions.photoId),
 );
 
-const isItsFile = eq(files.id, galleryItems.fileId);
+export const isItsFile = eq(files.id, galleryItems.fileId);
 
 const commentColumns = {
   sharedOn: actions.sharedOn,
@@ -68,15 +69,22 @@ export async function currentRevision(db: Database, visitorId: string): Promise<
 }
 
 /** A heart on a photo that is not `shown` is kept but left out, and returns when the photo does. */
-async function heartsOn(db: Database, visitorId: string, shown?: SQL): Promise<string[]> {
+async function heartsOn(
+  db: Database,
+  visitorId: string,
+  shown?: SQL,
+): Promise<Pick<Picks, 'hearts' | 'leftOut'>> {
   const rows = await db
-    .select({ id: galleryItems.id })
+    .select({ id: galleryItems.id, isLeftOut: actions.isLeftOut })
     .from(actions)
     .innerJoin(galleryItems, isItsPhoto)
     .innerJoin(files, isItsFile)
     .where(and(actionsBy(visitorId, 'heart'), shown))
     .orderBy(galleryItems.position);
-  return rows.map(({ id }) => id);
+  return {
+    hearts: rows.map(({ id }) => id),
+    leftOut: rows.flatMap(({ id, isLeftOut }) => (isLeftOut ? id : [])),
+  };
 }
 
 type Paged<Reply> = Reply & { next: string | null };
@@ -112,22 +120,15 @@ export async function readComments(
   return { comments: rows, next };
 }
 
-export async function latestSelections(
-  db: Database,
-  visitorId: string,
-): Promise<Picks['selections']> {
-  const rows = await db
-    .select()
-    .from(actions)
-    .where(actionsBy(visitorId, 'selection'))
-    .orderBy(desc(actions.sequence))
-    .limit(2);
-  return rows.map((row) => ({ ...row, photoIds: row.photoIds ?? [] }));
-}
+const latestSelections = async (db: Database, visitorId: string): Promise<SelectionRow[]> =>
+  withPrevious(db, await standingSending(db, undefined, visitorId));
 
 /** A photo that has left the gallery stays in a selection. One that this link is denied does not. */
-async function selectionsThrough(db: Database, visit: Visit): Promise<Picks['selections']> {
-  const selections = await latestSelections(db, visit.visitor.id);
+export async function withoutDenied<Sent extends SelectionRow>(
+  db: Database,
+  visit: Visit,
+  selections: Sent[],
+): Promise<Sent[]> {
   if (selections.length === 0) return [];
   const inGallery = and(
     eq(galleryItems.galleryId, visit.targetId),
@@ -154,29 +155,39 @@ export async function picksThrough(
   const { visitor, rights } = visit;
   // Read first, so that a change made meanwhile shows as a newer revision and is fetched.
   const revision = await currentRevision(db, visitor.id);
+  const lists = { hasLists: may(rights, 'selections') && (await hasLists(db, visit.targetId)) };
   if (revision === 0 && !may(rights, 'sharedComments'))
-    return { revision, hearts: [], selections: [], ...NO_COMMENTS };
+    return { revision, hearts: [], selections: [], ...NO_COMMENTS, ...lists };
   const shown = isInView(visit);
   const [hearts, comments, selections] = await Promise.all([
-    may(rights, 'hearts') ? heartsOn(db, visitor.id, shown) : [],
+    may(rights, 'hearts') ? heartsOn(db, visitor.id, shown) : { hearts: [] },
     may(rights, 'comments')
       ? readComments(db, isReadThrough(visit), after, visitor.id)
       : NO_COMMENTS,
-    may(rights, 'selections') ? selectionsThrough(db, visit) : [],
+    may(rights, 'selections') ? latestSelections(db, visitor.id) : [],
   ]);
-  return { revision, hearts, ...comments, selections };
+  return {
+    revision,
+    ...hearts,
+    ...comments,
+    ...lists,
+    selections: await withoutDenied(db, visit, selections),
+  };
 }
 
 /** For a photo that has left the gallery, the file that it had when the client last acted on it. */
-async function swappedFiles(db: Database, visitorId: string): Promise<ClientPicks['fileIds']> {
+export async function swappedFiles(
+  db: Database,
+  matching: SQL | undefined,
+): Promise<ClientPicks['fileIds']> {
   const { rows } = await db.execute<{ photoId: string; fileId: string }>(sql`
     select distinct on (item.id is null, named.photo_id)
       named.photo_id as "photoId", coalesce(item.file_id, named.file_id) as "fileId"
-    from ${actions} action
+    from (select * from ${actions} where ${matching}) action
     cross join unnest(action.photo_id || action.photo_ids, action.file_id || action.file_ids)
       as named (photo_id, file_id)
     left join ${galleryItems} item on item.gallery_id = action.gallery_id and item.id = named.photo_id
-    where visitor_id = ${visitorId} and coalesce(item.file_id, named.file_id) <> named.photo_id
+    where coalesce(item.file_id, named.file_id) <> named.photo_id
     order by item.id is null, named.photo_id, sequence desc limit ${MOST_SWAPPED_PICKS}`);
   return Object.fromEntries(rows.map(({ photoId, fileId }) => [photoId, fileId]));
 }
@@ -193,7 +204,7 @@ export async function picksOfClient(
     heartsOn(db, visitorId, isLive(files, workspaceId)),
     readComments(db, eq(actions.visitorId, visitorId), after),
     latestSelections(db, visitorId),
-    swappedFiles(db, visitorId),
+    swappedFiles(db, eq(actions.visitorId, visitorId)),
   ]);
-  return { revision, hearts, ...comments, selections, fileIds };
+  return { revision, ...hearts, ...comments, selections, fileIds };
 }

@@ -8,6 +8,8 @@ import { MINUTE } from '@glassine/core/clock';
 import { isForGuests, may } from '@glassine/core/rules/linkRights';
 import { and, eq } from 'drizzle-orm';
 import { askToCount } from '../audiences/guestHearts';
+import { isChoice } from '../choosing/checkChoice';
+import { lockLists } from '../choosing/scope';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { appliedActions } from '../db/schema/activity';
@@ -96,6 +98,7 @@ export async function receiveActions(
     const revision = await nextRevision(tx, visit.visitor.id);
     const refused: Refusal[] = [];
     const found = await findPhotos(tx, visit.targetId, actions);
+    if (found.some(isChoice)) await lockLists(tx, visit.targetId);
     for (const action of found) refused.push(...(await applyOnce(ctx, tx, visit, action)));
     if (refused.length < found.length) await announceToOthers(tx, visit, found);
     // A refusal means that their page is behind, as when a photo has been deleted.

@@ -16,7 +16,7 @@ import { announce } from '../sync/changeLog';
 import { maySeeEntry } from './audience';
 
 /** One person's run of these is one entry and one notification, until they pause this long. */
-const RUN_KINDS: ActivityKind[] = ['heart', 'approval', 'filesReceived', 'dropRefused'];
+const RUN_KINDS: ActivityKind[] = ['heart', 'pick', 'approval', 'filesReceived', 'dropRefused'];
 const RUN_GAP_MS = 30 * MINUTE;
 
 export type Entry = typeof entries.$inferSelect;
@@ -29,6 +29,7 @@ export interface Happening {
   count?: number;
   visitorId?: string | null;
   linkId?: string;
+  listId?: string | null;
   privateTo?: string | null;
   /** It joins no run that had paused by this time. */
   runsFrom?: number;
@@ -41,7 +42,7 @@ async function extendRun(
   happening: Happening,
   now: number,
 ): Promise<Entry | undefined> {
-  const { kind, subjectId, visitorId, linkId, count = 1, runsFrom = 0 } = happening;
+  const { kind, subjectId, visitorId, linkId, listId, count = 1, runsFrom = 0 } = happening;
   // Files finish side by side, and each would otherwise start a run of its own.
   await takeTurn(tx, subjectId + visitorId);
   const run = tx
@@ -52,6 +53,7 @@ async function extendRun(
         visitorId ? eq(entries.visitorId, visitorId) : isNull(entries.visitorId),
         eq(entries.subjectId, subjectId),
         linkId ? eq(entries.linkId, linkId) : undefined,
+        listId ? eq(entries.listId, listId) : undefined,
         eq(entries.kind, kind),
         gt(entries.updatedAt, Math.max(now - RUN_GAP_MS, runsFrom)),
       ),

@@ -12,6 +12,7 @@ import {
   resolveComment,
 } from '@glassine/core/api/contracts/activity';
 import type { Area } from '../area';
+import { choosingRoutes } from '../choosing/routes';
 import { requireGallery } from '../galleries/access';
 import { done } from '../http/done';
 import { route } from '../http/route';
@@ -79,5 +80,5 @@ const openRoutes = [
 ];
 
 export const activityArea: Area = {
-  routes: [...feedRoutes, ...galleryRoutes, ...openRoutes, ...visitorRoutes],
+  routes: [...feedRoutes, ...galleryRoutes, ...openRoutes, ...visitorRoutes, ...choosingRoutes],
 };

@@ -1,21 +1,23 @@
 import type { PhotoAction } from '@glassine/core/api/contracts/clientActions';
 import { isForGuests, may } from '@glassine/core/rules/linkRights';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import type { ChoiceAction } from '../choosing/checkChoice';
+import { isPickOn, linksSharing, listsThrough, standingSending } from '../choosing/scope';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
-import { clientActions as actions } from '../db/schema/activity';
+import { isAnyOf, type Database } from '../db/database';
+import { activityEntries, clientActions as actions } from '../db/schema/activity';
 import { galleryItems } from '../db/schema/galleries';
 import { photoVersions } from '../db/schema/review';
 import { deleteComment, editComment, restoreComment } from '../review/changeComment';
-import { isReadThrough, linkOf } from '../review/threads';
+import { announceToThread, isReadThrough, linkOf } from '../review/threads';
 import { isVerdict, lastSwapAt } from '../review/verdicts';
 import type { Visit } from '../visitors/requireVisitor';
 import { actionsBy } from './picks';
-import { announceChange, recordActivity, withdraw } from './recordActivity';
+import { announceChange, announceEntries, recordActivity, withdraw } from './recordActivity';
 
 type Addition = Pick<
   typeof actions.$inferInsert,
-  'id' | 'type' | 'photoId' | 'photoIds' | 'bodyEnc'
+  'id' | 'type' | 'photoId' | 'photoIds' | 'bodyEnc' | 'listId' | 'previousId'
 > & { versionId?: string; isShared?: boolean; roundBegan?: number };
 
 export const nameOf = ({ label, email }: { label: string | null; email: string | null }): string =>
@@ -45,6 +47,7 @@ const filesOfPhotos = (galleryId: string, photoIds: string[]): SQL => sql`array(
 async function add(ctx: Context, tx: Database, visit: Visit, addition: Addition): Promise<void> {
   const { workspaceId, targetId: galleryId, linkId, visitor } = visit;
   const isGuest = isForGuests(visit.rights);
+  const isShared = addition.isShared && (addition.listId || may(visit.rights, 'sharedComments'));
   const happening = {
     id: addition.id,
     kind: addition.type,
@@ -53,6 +56,7 @@ async function add(ctx: Context, tx: Database, visit: Visit, addition: Addition)
     subjectId: galleryId,
     visitorId: visitor.id,
     linkId,
+    listId: addition.listId,
     actor: nameOf(visitor),
     runsFrom: addition.roundBegan,
   };
@@ -64,7 +68,7 @@ async function add(ctx: Context, tx: Database, visit: Visit, addition: Addition)
     galleryId,
     linkId,
     visitorId: visitor.id,
-    sharedOn: addition.isShared && may(visit.rights, 'sharedComments') ? linkOf(visit) : null,
+    sharedOn: isShared ? linkOf(visit) : null,
     clientLabel: nameOf(visitor),
     isGuest,
     entryId: entry?.id,
@@ -88,6 +92,36 @@ async function giveVerdict(
   await add(ctx, tx, visit, { id, type: verdict, photoId, versionId, isShared: true, roundBegan });
 }
 
+async function saveChoice(
+  ctx: Context,
+  tx: Database,
+  visit: Visit,
+  action: ChoiceAction,
+): Promise<void> {
+  const { id: visitorId } = visit.visitor;
+  const [list] = action.listId ? await listsThrough(tx, visit, action.listId) : [];
+  const isShared = list?.isTogether;
+  if (action.type === 'selection') {
+    const previousId = (await standingSending(tx, list, visitorId))?.id;
+    if (previousId) {
+      await tx.update(actions).set({ isSuperseded: true }).where(eq(actions.id, previousId));
+      await announceEntries(tx, eq(activityEntries.id, previousId));
+    }
+    const photoIds = [...new Set(action.photoIds)];
+    await add(ctx, tx, visit, { ...action, photoIds, isShared, previousId });
+  } else if (list) {
+    const onPhoto = and(isPickOn(list, visitorId), eq(actions.photoId, action.photoId));
+    const isOwn = eq(actions.visitorId, visitorId);
+    if (action.type === 'unpick') {
+      await withdraw(tx, and(onPhoto, or(isOwn, isAnyOf(actions.id, action.pickIds))));
+      await announceChange(tx, visit.workspaceId, visit.targetId);
+    } else if ((await tx.$count(actions, and(onPhoto, isOwn))) === 0) {
+      await add(ctx, tx, visit, action);
+    }
+  }
+  for (const linkId of isShared ? linksSharing(list) : []) await announceToThread(tx, linkId);
+}
+
 export async function saveAction(
   ctx: Context,
   tx: Database,
@@ -98,7 +132,17 @@ export async function saveAction(
     case 'comment':
       return add(ctx, tx, visit, action);
     case 'selection':
-      return add(ctx, tx, visit, { ...action, photoIds: [...new Set(action.photoIds)] });
+    case 'pick':
+    case 'unpick':
+      return saveChoice(ctx, tx, visit, action);
+    case 'leaveOut': {
+      const hearts = and(
+        actionsBy(visit.visitor.id, 'heart'),
+        isAnyOf(actions.photoId, action.photoIds),
+      );
+      await tx.update(actions).set({ isLeftOut: action.on }).where(hearts);
+      return;
+    }
     case 'heart': {
       const { on, ...heart } = action;
       const existing = heartOn(visit, heart.photoId);

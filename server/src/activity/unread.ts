@@ -77,7 +77,7 @@ export const newsRows: RowSource<'news'> = {
   find: findNews,
 };
 
-/** Whoever has reviewed a selection has seen the hearts that it was made from. */
+/** Whoever has reviewed a selection has seen the hearts and picks that it was made from. */
 function readWith(db: Database, entryId: string): SQL | undefined {
   const sender = db
     .select({ id: entries.visitorId })
@@ -86,7 +86,7 @@ function readWith(db: Database, entryId: string): SQL | undefined {
   const hearts = db
     .select({ id: entries.id })
     .from(entries)
-    .where(and(inArray(entries.visitorId, sender), eq(entries.kind, 'heart')));
+    .where(and(inArray(entries.visitorId, sender), inArray(entries.kind, ['heart', 'pick'])));
   return or(eq(unread.entryId, entryId), inArray(unread.entryId, hearts));
 }
 

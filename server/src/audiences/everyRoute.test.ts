@@ -2,6 +2,7 @@ import * as review from '@glassine/core/api/contracts/reviewVisits';
 import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
 import { randomUUID } from 'node:crypto';
 import * as audiences from '@glassine/core/api/contracts/audiences';
+import * as choosing from '@glassine/core/api/contracts/choosing';
 import * as actions from '@glassine/core/api/contracts/clientActions';
 import * as visitors from '@glassine/core/api/contracts/visitors';
 import { currentRendition } from '@glassine/core/crypto/renditions';
@@ -84,6 +85,19 @@ const proving = (endpoint) => ({
 });
 const hearting = (photo) => acting({ type: 'heart', photoId: photo.id, on: true });
 const opening = (read) => calling(visitors.startVisit, { body: { exposed: false } }, read);
+const album = {
+  id: randomUUID(),
+  nameEnc: 'AAAA',
+  selectionMin: null,
+  selectionMax: null,
+  dueOn: null,
+  isTogether: true,
+  linkIds: null,
+};
+async function countLists({ api }) {
+  await open.account.api.call(choosing.putList, { params: { id, listId: album.id }, body: album });
+  return (await api.call(choosing.readOwnLists)).lists.length;
+}
 const noMarker = { body: { marker: null } };
 const [MISSING, OFF] = ['not_found', 'downloads_off'];
 
@@ -111,6 +125,8 @@ const TABLE = [
   ['own hearts', calling(actions.readOwnPicks, undefined, (picks) => picks.hearts.length), [2, 1, 2, 0]],
   ['own comments', calling(actions.readOwnPicks, undefined, (picks) => picks.comments.length > 0), [true, false, true, true]],
   ['own selections', calling(actions.readOwnPicks, undefined, (picks) => picks.selections.length), [1, 0, 1, 0]],
+  ['named lists', { endpoint: choosing.readOwnLists, run: countLists }, [1, 0, 1, 0]],
+  ['a pick', acting({ type: 'pick', listId: album.id, photoId: rings.id, isShared: true }), [OK, 'selections_off', OK, 'selections_off']],
   ['an approval', acting({ type: 'verdict', photoId: rings.id, versionId: rings.id, verdict: 'approval' }), ['approval_off', 'approval_off', 'approval_off', OK]],
   ['approvals', calling(review.listSharedVerdicts, undefined, (reply) => reply.verdicts.length), [0, 0, 0, 1]],
   ['versions', calling(review.listSharedVersions, { params: { photoId: dance.id } }, (reply) => reply.versions.length), [0, 0, 0, 2]],
@@ -125,6 +141,7 @@ const TABLE = [
   ['a logo that the studio lacks', fetching(visitors.readSharedLogo), everyone(MISSING)],
   ['a passcode', calling(visitors.enterPasscode, { body: { passcode: 'unneeded' } }), everyone(OK)],
   ['a name', calling(visitors.nameVisitor, { body: { label: 'Ana' } }), everyone(OK)],
+  ['who is using the browser', calling(choosing.changePerson, { body: { label: 'Ana' } }), everyone(OK)],
   ['an open', calling(actions.logOpen, noMarker), everyone(OK)],
   ['asking for a code', proving(visitors.sendVisitorCode), everyone(OK)],
   ['giving the code', proving(visitors.verifyVisitorCode), everyone(OK)],

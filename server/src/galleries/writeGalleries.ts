@@ -6,6 +6,7 @@ import { forgetActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
 import { galleries } from '../db/schema/galleries';
 import { shares } from '../db/schema/sharing';
+import { scheduleClientNews } from '../notifications/mailClients';
 import { recordSwaps } from '../review/versions';
 import { announceLinks } from '../sharing/announce';
 import { ofTarget } from '../sharing/conditions';
@@ -99,6 +100,7 @@ export async function changeGallery(
     await saveGrants(tx, workspaceId, grants);
     if (written?.swaps.length) {
       await recordSwaps(tx, id, written.swaps, { now: ctx.clock.now(), isUndo });
+      if (!isUndo) await scheduleClientNews(tx, id);
       await announceSwaps(
         tx,
         { id, workspaceId },

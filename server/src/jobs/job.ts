@@ -18,6 +18,8 @@ interface Timing {
   delayMs?: number;
   /** While a job with this key waits, another replaces its payload and keeps its time. */
   key?: string;
+  /** With a key: the waiting job's time is put back instead. */
+  postpones?: boolean;
 }
 
 /** Queued in the caller's transaction, so the job exists if and only if that commits. */
@@ -25,7 +27,7 @@ export async function enqueue<Payload>(
   tx: Database,
   job: Job<Payload>,
   payload: Payload,
-  { delayMs = 0, key }: Timing = {},
+  { delayMs = 0, key, postpones }: Timing = {},
 ): Promise<void> {
   await tx.execute(sql`
     select from graphile_worker.add_job(
@@ -33,6 +35,6 @@ export async function enqueue<Payload>(
       ${JSON.stringify(payload ?? {})}::json,
       run_at => now() + make_interval(secs => ${delayMs / 1000}),
       job_key => ${key === undefined ? null : `${job.name}:${key}`},
-      job_key_mode => 'preserve_run_at'
+      job_key_mode => ${postpones ? 'replace' : 'preserve_run_at'}
     )`);
 }

@@ -1,5 +1,5 @@
 import type { Mail } from '../adapters/mail/mailer';
-import { toHtml } from './letterHtml';
+import { STOP_LABEL, toHtml } from './letterHtml';
 
 /** Every mail is one of these. Each field is plain text, whoever wrote it. */
 export interface Letter {
@@ -14,11 +14,26 @@ export interface Letter {
   /** Never a share link: the server must not know one. */
   button?: { label: string; url: string };
   footnote?: string;
+  /** Where one click stops such letters: a page for a person, and a route for their mail app. */
+  stop?: { pageUrl: string; postUrl: string };
 }
 
 export function composeMail(letter: Letter): Mail {
-  const { to, subject, heading, paragraphs, rows = [], code, button, footnote } = letter;
+  const { to, subject, heading, paragraphs, rows = [], code, button, footnote, stop } = letter;
   const link = button && `${button.label}: ${button.url}`;
-  const blocks = [heading, ...paragraphs, ...rows, code, link, footnote];
-  return { to, subject, text: blocks.filter(Boolean).join('\n\n'), html: toHtml(letter) };
+  const blocks = [
+    heading,
+    ...paragraphs,
+    ...rows,
+    code,
+    link,
+    footnote,
+    stop && `${STOP_LABEL}: ${stop.pageUrl}`,
+  ];
+  // RFC 8058.
+  const headers = stop && {
+    'List-Unsubscribe': `<${stop.postUrl}>`,
+    'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+  };
+  return { to, subject, text: blocks.filter(Boolean).join('\n\n'), html: toHtml(letter), headers };
 }

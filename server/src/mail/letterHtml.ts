@@ -1,6 +1,8 @@
 import escapeHtml from 'escape-html';
 import type { Letter } from './letter';
 
+export const STOP_LABEL = 'Stop these emails';
+
 const FONT = `font-family:-apple-system,'Segoe UI',Inter,Roboto,Helvetica,Arial,sans-serif`;
 
 // Inline, and laid out with tables, since many mail apps drop style sheets and Outlook ignores widths.
@@ -59,6 +61,11 @@ function card({ heading, paragraphs, rows = [], code, button }: Letter): string 
   ].join('');
 }
 
+const stopLink = ({ stop }: Letter): string =>
+  stop
+    ? `<p ${styled('footnote')}><a href="${escapeHtml(stop.pageUrl)}" style="color:inherit">${STOP_LABEL}</a></p>`
+    : '';
+
 export function toHtml(letter: Letter): string {
   return [
     '<!doctype html><html lang="en-GB"><head><meta charset="utf-8">',
@@ -70,7 +77,7 @@ export function toHtml(letter: Letter): string {
     `<${TABLE} width="100%" align="center" ${styled('column')}>`,
     `<tr><td ${styled('masthead')}>${MASTHEAD}</td></tr>`,
     `<tr><td ${styled('card')}>${card(letter)}</td></tr>`,
-    `<tr><td>${block('footnote', letter.footnote)}</td></tr>`,
+    `<tr><td>${block('footnote', letter.footnote)}${stopLink(letter)}</td></tr>`,
     '</table></body></html>',
   ].join('');
 }

@@ -21,6 +21,7 @@ const MAX_LINES = 12;
 const UNREAD_SINGLY: ActivityKind[] = [
   'heart',
   'guestHearts',
+  'pick',
   'comment',
   'commentEdited',
   'approval',

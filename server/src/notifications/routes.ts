@@ -1,3 +1,4 @@
+import { resumeClientMails, stopClientMails } from '@glassine/core/api/contracts/clientMails';
 import {
   changePreferences,
   readPreferences,
@@ -7,12 +8,24 @@ import {
 } from '@glassine/core/api/contracts/notifications';
 import type { Area } from '../area';
 import { done } from '../http/done';
-import { route } from '../http/route';
+import { route, type Route } from '../http/route';
+import { setMailsStopped } from './clientLetters';
 import { deliverPush, forgetSentPushes, rescuePushes } from './deliverPush';
 import { forgetDevice, saveDevice } from './devices';
+import { mailClientNews, remindOfLists } from './mailClients';
 import { mailSummary } from './mailSummary';
 import { loadPreferences, savePreferences } from './preferences';
 import { deliverNotice } from './pushNotice';
+
+/** A mail app posts a form, in either encoding, and the address says all that matters. */
+const ignoringBody = ({ endpoint, register }: Route): Route => ({
+  endpoint,
+  register: (app, ctx) =>
+    void app.register(async (scope) => {
+      scope.addContentTypeParser('*', { parseAs: 'buffer' }, async () => undefined);
+      register(scope, ctx);
+    }),
+});
 
 export const notificationsArea: Area = {
   routes: [
@@ -25,6 +38,22 @@ export const notificationsArea: Area = {
     route(changePreferences, (ctx, { caller, body }) =>
       savePreferences(ctx.db, caller.userId, body),
     ),
+    ignoringBody(
+      route(stopClientMails, (ctx, { params }) =>
+        setMailsStopped(ctx.db, params.id, true).then(done),
+      ),
+    ),
+    route(resumeClientMails, (ctx, { params }) =>
+      setMailsStopped(ctx.db, params.id, false).then(done),
+    ),
   ],
-  jobs: [deliverPush, deliverNotice, rescuePushes, forgetSentPushes, mailSummary],
+  jobs: [
+    deliverPush,
+    deliverNotice,
+    rescuePushes,
+    forgetSentPushes,
+    mailSummary,
+    mailClientNews,
+    remindOfLists,
+  ],
 };

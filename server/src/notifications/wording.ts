@@ -1,11 +1,12 @@
 import type { ActivityKind } from '@glassine/core/rules/activityKinds';
 
-const several = (count: number, thing: string): string =>
+export const several = (count: number, thing: string): string =>
   count === 1 ? `a ${thing}` : `${count.toLocaleString('en-GB')} ${thing}s`;
 
 const WORDING: Record<ActivityKind, [title: string, deed: (count: number) => string]> = {
   heart: ['New favourites', (count) => `hearted ${several(count, 'photo')}`],
   guestHearts: ['Guests’ favourites', (count) => `hearted ${several(count, 'photo')}`],
+  pick: ['New picks', (count) => `picked ${several(count, 'photo')} for a list`],
   comment: [
     'New comment',
     (count) => (count === 1 ? 'commented on a photo' : `left ${several(count, 'comment')}`),

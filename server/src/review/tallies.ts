@@ -38,8 +38,9 @@ export async function tallyPhotos(
   const { rows } = await db.execute<PhotoTally>(sql`
     with selected as (
       select chosen.photo_id, count(distinct sent.visitor_id) as people
-      from ${actions} sent, unnest(sent.photo_ids) as chosen (photo_id)
-      where sent.gallery_id = ${galleryId} and sent.photo_id is null and sent.reopened_at is null
+      from ${actions} sent, unnest(coalesce(sent.photo_ids, array[sent.photo_id])) as chosen (photo_id)
+      where sent.gallery_id = ${galleryId} and (sent.photo_id is null or sent.list_id is not null)
+        and sent.reopened_at is null and not sent.is_superseded
         and not exists (
           select from ${actions} heart where heart.type = 'heart'
             and heart.visitor_id = sent.visitor_id and heart.photo_id = chosen.photo_id)

@@ -9,6 +9,7 @@ import {
 import { givenRights, mayLackSections, RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
+import { moveLists } from '../choosing/changeLists';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { guestLinks } from '../db/schema/audiences';
@@ -190,6 +191,7 @@ export async function swapLink(
     if (!rowCount)
       throw new ApiError(409, 'already_replaced', 'This link has already been replaced.');
     await moveThread(tx, linkId, keys.id);
+    await moveLists(tx, old, keys.id);
     await revokeLinks(ctx, tx, await withGuestLink(tx, old));
   });
 }

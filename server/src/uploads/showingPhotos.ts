@@ -65,7 +65,7 @@ export async function removeFromView(tx: Database, file: FileRow, now: number): 
 
 type Counts = EndpointOutput<typeof countPicked>;
 
-/** A heart counts, and so does a place in a selection. */
+/** A heart counts, and so does a place in a list, sent or not. */
 export async function countPickedPhotos(
   { db }: Context,
   caller: Caller,
@@ -82,6 +82,6 @@ export async function countPickedPhotos(
     select (select count(distinct file_id)::int from showing) as awaited, count(distinct file_id)::int as picked
     from showing where (gallery_id, id) in (
       select gallery_id, unnest(coalesce(photo_ids, array[photo_id])) from ${clientActions}
-      where type in ('heart', 'selection') and gallery_id in (select gallery_id from showing))`);
+      where type in ('heart', 'pick', 'selection') and gallery_id in (select gallery_id from showing))`);
   return onlyRow(rows);
 }

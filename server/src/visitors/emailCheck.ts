@@ -18,7 +18,7 @@ import {
   type Visitor,
 } from './linkHolder';
 import { refusal } from './refusals';
-import { announceVisitor } from './reports';
+import { announceName } from './reports';
 import { ensureSession, isSessionOf, knownVisitor } from './sessions';
 
 const PER_LINK = { name: 'visitorCodesPerLink', most: 600, perMs: HOUR };
@@ -53,8 +53,13 @@ export async function mailVisitorCode(
   );
 }
 
-async function mergeVisitor(tx: Database, from: Visitor, into: Visitor): Promise<Visitor> {
-  await mergeActivity(tx, from.id, into.id);
+async function mergeVisitor(
+  tx: Database,
+  targetId: string,
+  from: Visitor,
+  into: Visitor,
+): Promise<Visitor> {
+  await mergeActivity(tx, targetId, from.id, into.id);
   for (const table of [visitorSessions, linkOpens, linkDownloads]) {
     await tx.update(table).set({ visitorId: into.id }).where(eq(table.visitorId, from.id));
   }
@@ -86,7 +91,7 @@ async function identify(
   const proof = { email, emailVerifiedAt: now };
 
   if (current.email === null) {
-    if (earlier) return mergeVisitor(tx, current, earlier);
+    if (earlier) return mergeVisitor(tx, targetId, current, earlier);
     await tx.update(visitors).set(proof).where(eq(visitors.id, current.id));
     return { ...current, ...proof };
   }
@@ -119,7 +124,7 @@ export async function proveAddress(
       .where(eq(visitors.id, current.id))
       .for('update');
     const visitor = await identify(tx, holder, current, email, ctx.clock.now());
-    await announceVisitor(tx, visitor.id);
+    await announceName(tx, holder.link, visitor.id);
     if (visitor.id !== current.id) await publish(tx, `visitor:${current.id}`, ACCESS_CHANGED);
     return visitor;
   });

@@ -1,12 +1,14 @@
 import { HOUR } from '@glassine/core/clock';
 import { downloadsOff, mayDownload } from '@glassine/core/rules/linkRights';
-import { eq, inArray } from 'drizzle-orm';
-import { announceEntries } from '../activity/recordActivity';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { announceChange, announceEntries } from '../activity/recordActivity';
+import { announceToPages } from '../choosing/scope';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { activityEntries } from '../db/schema/activity';
+import { activityEntries, clientActions as actions } from '../db/schema/activity';
 import { shareLinks } from '../db/schema/sharing';
 import { linkDownloads, linkOpens, visitorSessions, visitors } from '../db/schema/visitors';
+import { publish } from '../events/publish';
 import { spend } from '../limits/rateLimit';
 import { announceLink, announceLinks } from '../sharing/announce';
 import type { Visitor } from './linkHolder';
@@ -27,11 +29,28 @@ export async function announceVisitor(tx: Database, visitorId: string): Promise<
   await announceEntries(tx, eq(activityEntries.visitorId, visitorId));
 }
 
-export async function saveLabel(ctx: Context, { visitor }: Visit, label: string): Promise<Visitor> {
+/** Also tells the open screens, the studio's and other clients', that show it beside what they did. */
+export async function announceName(
+  tx: Database,
+  { workspaceId, targetId }: Pick<Visit, 'workspaceId' | 'targetId'>,
+  visitorId: string,
+): Promise<void> {
+  await announceVisitor(tx, visitorId);
+  const deeds = await tx
+    .selectDistinct({ isShared: sql<boolean>`${actions.sharedOn} is not null` })
+    .from(actions)
+    .where(and(eq(actions.visitorId, visitorId), not(actions.isGuest)));
+  if (deeds.length > 0) await announceChange(tx, workspaceId, targetId);
+  if (deeds.some(({ isShared }) => isShared)) await announceToPages(tx, targetId);
+}
+
+export async function saveLabel(ctx: Context, visit: Visit, label: string): Promise<Visitor> {
+  const { visitor } = visit;
   await spend(ctx, REPORTS, visitor.id);
   await ctx.db.transaction(async (tx) => {
     await tx.update(visitors).set({ label }).where(eq(visitors.id, visitor.id));
-    await announceVisitor(tx, visitor.id);
+    await announceName(tx, visit, visitor.id);
+    if (visitor.label) await publish(tx, `visitor:${visitor.id}`, { kind: 'renamed' });
   });
   return { ...visitor, label };
 }

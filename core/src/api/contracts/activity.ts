@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ACTIVITY_KINDS } from '../../rules/activityKinds';
+import { listHeading } from './choosing';
 import { commentBytes, commentRow, picks } from './clientActions';
 import { endpoint } from './endpoint';
 import { byId, count, done, id, recordOf, shortText, time } from './fields';
@@ -46,6 +47,8 @@ export const activityEntry = z.object({
   fileIds: z.array(id).max(SAMPLE_SIZE),
   bodyEnc: z.nullable(commentBytes),
   resolvedAt: time.nullable(),
+  /** The named list of a selection or a run of picks. */
+  list: z.nullish(listHeading),
 });
 
 /** Its id is that of the gallery, signature request or file request. */

@@ -6,6 +6,7 @@ import { ownerMarker } from './visitors';
 import { next, pageOf, pageQuery } from './paging';
 
 export const MAX_ACTIONS_PER_CALL = 25;
+export const MOST_UNPICKED = 100;
 
 /** Room for 2,000 characters of any script, and a stroke. */
 const MAX_COMMENT_BYTES = 15_000;
@@ -37,7 +38,17 @@ export const commentRow = z.object({
 
 const heart = { id, type: z.literal('heart'), on: z.boolean() };
 const comment = { id, type: z.literal('comment'), bodyEnc: commentBytes };
-const selection = { id, type: z.literal('selection'), bodyEnc: z.nullable(commentBytes) };
+/** The page said that others on the link would see it. Without this it is private. */
+const isShared = z.optional(z.boolean());
+const selection = {
+  id,
+  type: z.literal('selection'),
+  bodyEnc: z.nullable(commentBytes),
+  /** Left out in a gallery with no named lists. */
+  listId: z.optional(id),
+  isShared,
+};
+const onList = { id, listId: id, photoId: id, isShared };
 
 const photoAction = z.discriminatedUnion('type', [
   z.object({ ...heart, photoId: id }),
@@ -46,10 +57,17 @@ const photoAction = z.discriminatedUnion('type', [
     photoId: id,
     /** The file that the client was looking at. By default, the photo's present one. */
     versionId: z.optional(id),
-    /** The page said that everyone on the link would read it. Without this it is private. */
-    isShared: z.optional(z.boolean()),
+    isShared,
   }),
   z.object({ ...selection, photoIds: chosenIds }),
+  z.object({ ...onList, type: z.literal('pick') }),
+  /** It takes out the visitor's own picks, and those of others that they had seen. */
+  z.object({
+    ...onList,
+    type: z.literal('unpick'),
+    pickIds: z.array(id).check(z.maxLength(MOST_UNPICKED)),
+  }),
+  z.object({ id, type: z.literal('leaveOut'), photoIds, on: z.boolean() }),
   z.object({ id, type: z.literal('editComment'), commentId: id, bodyEnc: commentBytes }),
   z.object({ id, type: z.literal('deleteComment'), commentId: id }),
   /** The page shows this copy meanwhile. The server brings back its own. */
@@ -85,8 +103,12 @@ export const picks = z.object({
   revision: count,
   /** The ids of the photos. */
   hearts: photoIds,
+  /** The hearts that are unticked in the unnamed list. */
+  leftOut: z.optional(photoIds),
+  /** The gallery has named lists, in place of the unnamed one. */
+  hasLists: z.optional(z.boolean()),
   comments: pageOf(commentRow),
-  /** The newest, then the one before it. */
+  /** Of the unnamed list: the one that stands, then the one before it. */
   selections: z.array(selectionRow).check(z.maxLength(2)),
 });
 

@@ -18,6 +18,8 @@ export const activity = {
     heart_other: '{{actor}} hearted {{count}} photos',
     guestHearts_one: '{{guests}} hearted a photo',
     guestHearts_other: '{{guests}} hearted {{count, number}} photos',
+    pick_one: '{{actor}} picked a photo',
+    pick_other: '{{actor}} picked {{count}} photos',
     comment: '{{actor}} commented',
     commentEdited: '{{actor}} edited a comment',
     approval_one: '{{actor}} approved a photo',
@@ -45,6 +47,7 @@ export const activity = {
   },
   latest: {
     heart: 'Hearted {{when}}',
+    pick: 'New picks · {{when}}',
     comment: 'New comment · {{when}}',
     commentEdited: 'Comment edited · {{when}}',
     approval: 'Approval · {{when}}',

@@ -17,6 +17,7 @@ const MARKS: Record<
 > = {
   heart: { icon: 'heart', tone: 'heart' },
   guestHearts: { icon: 'people', tone: 'heart' },
+  pick: { icon: 'list-outline', tone: 'accent' },
   selection: { icon: 'checkmark-done-outline', tone: 'accent' },
   approval: { icon: 'checkmark-circle-outline', tone: 'success' },
   changeRequest: { icon: 'brush-outline', tone: 'warning' },

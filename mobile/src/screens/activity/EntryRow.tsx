@@ -13,6 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import { formatAgo, formatTime, joinFacts } from '../../locales/format';
 import { useCommentText, useResolved } from '../../state/activity/comments';
 import { useRow } from '../../state/workspaces/useRows';
+import { useListName } from '../../state/activity/lists';
 import { size, space } from '../../theme';
 import { describeSize } from './describeEntry';
 import { EntryHeading } from './EntryHeading';
@@ -59,11 +60,13 @@ function CommentEntry({ entry, gallery, facts, onOpen }: PartProps): ReactNode {
 }
 
 function PlainEntry({ entry, gallery, facts, onOpen }: PartProps): ReactNode {
+  const listName = useListName(gallery, entry.list);
   const amount =
-    entry.kind === 'selection' && describeSize(entry.count, gallery?.selectionMax ?? null);
+    entry.kind === 'selection' &&
+    describeSize(entry.count, (entry.list ?? gallery)?.selectionMax ?? null);
   return (
     <Touchable feedback="tint" onPress={onOpen} style={styles.body}>
-      <EntryHeading entry={entry} detail={joinFacts(amount, facts)} />
+      <EntryHeading entry={entry} detail={joinFacts(listName, amount, facts)} />
       {entry.fileIds.length > 0 && (
         <View style={styles.indented}>
           <PhotoStrip entry={entry} />

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { Stack } from '../../components/Stack';
 import { useClients } from '../../state/activity/useClients';
 import { space } from '../../theme';
+import { ListProgress } from '../choosing/ListProgress';
 import { GalleryNotificationsRow } from '../notifications/GalleryNotificationsRow';
 import { PushBanner } from '../notifications/PushBanner';
 import { RetouchButton } from '../review/ReviewButtons';
@@ -50,6 +51,7 @@ export function GalleryActivity({
           <PushBanner onlyIfDenied />
           <RetouchButton gallery={gallery} />
           <ClientFilter clients={clients} value={chosen?.id ?? ''} onChange={choose} />
+          <ListProgress gallery={gallery} clients={clients} visitorId={chosen?.id} />
           {onTop.map((selection) => (
             <SelectionCard key={selection.id} gallery={gallery} selection={selection} />
           ))}

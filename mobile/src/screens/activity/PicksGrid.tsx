@@ -1,7 +1,7 @@
 import { withFile } from '@glassine/core/activity/pickedPhotos';
 import { compareSelections } from '@glassine/core/activity/selectionRules';
 import type { ClientPicks } from '@glassine/core/api/contracts/activity';
-import type { SelectionRow } from '@glassine/core/api/contracts/clientActions';
+import type { Choice } from '@glassine/core/api/contracts/choosing';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,38 +13,39 @@ import { useScreenLayout } from '../../components/screen/screenLayout';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { formatDateTime } from '../../locales/format';
+import { formatDateTime, joinFacts } from '../../locales/format';
 import { useCommentText } from '../../state/activity/comments';
+import { clientName, useClients } from '../../state/activity/useClients';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useViewerList } from '../../state/viewer/tiles';
 import { space, useIsWide } from '../../theme';
 import { describeSize } from './describeEntry';
 import { PickedTile, type Picked } from './PickedTile';
 import { useOpenPhoto } from './useOpenPhoto';
+import { photosOf } from './usePicksMenu';
 
 interface Props {
   gallery: Gallery;
   picks: ClientPicks;
   /** Without one, the grid shows the favourites. */
-  selection: SelectionRow | undefined;
+  choice: Choice | undefined;
+  onShowStanding(): void;
 }
 
-function toTiles(picks: ClientPicks, selection: SelectionRow | undefined): Picked[] {
+function toTiles(picks: ClientPicks, choice: Choice | undefined): Picked[] {
   const commented = new Set(picks.comments.map(({ photoId }) => photoId));
   const tile = (photoId: string, change?: Picked['change']): Picked => ({
     ...withFile(picks, photoId),
     change,
     hasComments: commented.has(photoId),
   });
-  if (!selection) return picks.hearts.map((photoId) => tile(photoId));
+  if (!choice) return picks.hearts.map((photoId) => tile(photoId));
 
-  const changes = compareSelections(
-    (picks.selections[1] ?? selection).photoIds,
-    selection.photoIds,
-  );
+  const photoIds = photosOf(choice);
+  const changes = compareSelections(choice.selections[1]?.photoIds ?? photoIds, photoIds);
   const added = new Set(changes.added);
   return [
-    ...selection.photoIds.map((photoId) => tile(photoId, added.has(photoId) ? 'added' : undefined)),
+    ...photoIds.map((photoId) => tile(photoId, added.has(photoId) ? 'added' : undefined)),
     ...changes.removed.map((photoId) => tile(photoId, 'removed')),
   ];
 }
@@ -52,14 +53,16 @@ function toTiles(picks: ClientPicks, selection: SelectionRow | undefined): Picke
 function SelectionSummary({
   gallery,
   picks,
-  selection,
-}: Props & { selection: SelectionRow }): ReactNode {
-  const { t } = useTranslation('activity');
+  choice,
+  onShowStanding,
+}: Props & { choice: Choice }): ReactNode {
+  const { t } = useTranslation(['activity', 'galleries']);
+  const [selection, previous] = choice.selections;
+  const photoIds = photosOf(choice);
   const library = useLibrary(gallery.workspaceId);
   const note = useCommentText(gallery, selection);
-  const changes =
-    picks.selections[1] && compareSelections(picks.selections[1].photoIds, selection.photoIds);
-  const missing = selection.photoIds.filter(
+  const changes = previous && compareSelections(previous.photoIds, photoIds);
+  const missing = photoIds.filter(
     (id) => library.get(withFile(picks, id).fileId)?.deletedAt !== null,
   ).length;
   return (
@@ -67,10 +70,15 @@ function SelectionSummary({
       <Card>
         <Stack gap="xxs">
           <Text variant="headline">
-            {describeSize(selection.photoIds.length, gallery.selectionMax)}
+            {describeSize(photoIds.length, (choice.list ?? gallery).selectionMax)}
           </Text>
           <Text variant="detail" color="faint">
-            {t('picks.sent', { when: formatDateTime(selection.createdAt) })}
+            {joinFacts(
+              selection
+                ? t('picks.sent', { when: formatDateTime(selection.createdAt) })
+                : t('galleries:lists.unsent'),
+              choice.isTogether && t('galleries:lists.together'),
+            )}
           </Text>
         </Stack>
         {note ? <Text selectable>“{note}”</Text> : null}
@@ -80,7 +88,14 @@ function SelectionSummary({
           </Text>
         )}
       </Card>
-      {selection.reopenedAt !== null && (
+      {choice.isSuperseded && (
+        <Banner
+          icon="time-outline"
+          message={t('galleries:lists.superseded')}
+          action={{ label: t('galleries:lists.showStanding'), onPress: onShowStanding }}
+        />
+      )}
+      {!choice.isSuperseded && Boolean(selection?.reopenedAt) && (
         <Banner icon="lock-open-outline" message={t('picks.waiting')} />
       )}
       {library.isComplete && missing > 0 && (
@@ -94,12 +109,23 @@ function SelectionSummary({
   );
 }
 
-export function PicksGrid({ gallery, picks, selection }: Props): ReactNode {
+export function PicksGrid(props: Props): ReactNode {
+  const { gallery, picks, choice } = props;
+  const clients = useClients(gallery.id);
   const { t } = useTranslation('activity');
   const { side } = useScreenLayout();
   const openPhoto = useOpenPhoto();
   const { list, showRow } = useViewerList<Picked>();
-  const tiles = useMemo(() => toTiles(picks, selection), [picks, selection]);
+  const tiles = useMemo(() => toTiles(picks, choice), [picks, choice]);
+  const pickers = useMemo(
+    () =>
+      new Map(
+        choice?.isTogether
+          ? choice.picked.map((pick) => [pick.photoId, clientName(clients, pick.visitorId)])
+          : [],
+      ),
+    [choice, clients],
+  );
   const open = ({ photoId, hasComments }: Picked): void =>
     openPhoto(gallery, { photos: tiles, photoId, withThread: hasComments, onShow: showRow });
 
@@ -110,14 +136,17 @@ export function PicksGrid({ gallery, picks, selection }: Props): ReactNode {
       numColumns={useIsWide() ? 5 : 3}
       keyExtractor={({ photoId }) => photoId}
       contentContainerStyle={{ paddingHorizontal: side - space.xs }}
-      ListHeaderComponent={
-        selection && <SelectionSummary gallery={gallery} picks={picks} selection={selection} />
-      }
+      ListHeaderComponent={choice && <SelectionSummary {...props} choice={choice} />}
       ListEmptyComponent={
         <EmptyState icon="heart-outline" tone="heart" title={t('picks.noFavourites')} />
       }
       renderItem={({ item }) => (
-        <PickedTile {...item} workspaceId={gallery.workspaceId} onPress={() => open(item)} />
+        <PickedTile
+          {...item}
+          note={pickers.get(item.photoId)}
+          workspaceId={gallery.workspaceId}
+          onPress={() => open(item)}
+        />
       )}
     />
   );

@@ -1,5 +1,8 @@
 import { withFile } from '@glassine/core/activity/pickedPhotos';
-import { useState, type ReactNode } from 'react';
+import type { ClientPicks } from '@glassine/core/api/contracts/activity';
+import type { Choice } from '@glassine/core/api/contracts/choosing';
+import type { Gallery } from '@glassine/core/galleries/gallery';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { MenuButton } from '../../components/controls/Menu';
@@ -8,37 +11,80 @@ import { Pending } from '../../components/feedback/Pending';
 import { Page } from '../../components/screen/Page';
 import { Screen } from '../../components/screen/Screen';
 import type { ScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useChoice, useListName } from '../../state/activity/lists';
 import { usePicks } from '../../state/activity/picks';
 import { clientName, useClients } from '../../state/activity/useClients';
 import { useGalleries } from '../../state/galleries/useGalleries';
 import { PicksGrid } from './PicksGrid';
 import type { ActivityParams } from './routes';
 import { useCopyForLightroom } from './useCopyForLightroom';
-import { usePicksMenu, type ShownPicks } from './usePicksMenu';
+import { photosOf, usePicksMenu } from './usePicksMenu';
 
 type Show = NonNullable<ActivityParams['Picks']['show']>;
 
-const SHOWS: Show[] = ['selection', 'favourites'];
+interface Props {
+  gallery: Gallery;
+  visitorId: string;
+  own: ClientPicks;
+  chosen: Choice;
+  first: Show;
+  onShowStanding(): void;
+}
 
-function ClientPicks({
+function ClientsPicks({
+  gallery,
+  visitorId,
+  own,
+  chosen,
   first,
-  ...client
-}: Omit<ShownPicks, 'fileIds'> & { first: Show }): ReactNode {
+  onShowStanding,
+}: Props): ReactNode {
   const { t } = useTranslation(['activity', 'common']);
-  const { gallery, picks, name } = client;
+  const clients = useClients(gallery.id);
   const [show, setShow] = useState(first);
-  const selection = show === 'selection' ? picks.selections[0] : undefined;
-  const fileIds = (selection?.photoIds ?? picks.hearts).map((id) => withFile(picks, id).fileId);
-  const menu = usePicksMenu({ ...client, fileIds });
+  const picks = useMemo(
+    () => ({
+      ...own,
+      selections: chosen.selections,
+      fileIds: { ...own.fileIds, ...chosen.fileIds },
+    }),
+    [own, chosen],
+  );
+  const hasChoice = chosen.selections.length > 0 || chosen.list !== null;
+  const choice = hasChoice && show === 'selection' ? chosen : undefined;
+  const pickerIds = new Set(choice?.isTogether ? choice.picked.map((pick) => pick.visitorId) : []);
+  const partnerIds = [...pickerIds].filter((id) => id !== visitorId);
+  const name = [visitorId, ...partnerIds]
+    .map((id) => clientName(clients, id))
+    .sort()
+    .join(', ');
+  const listName = useListName(gallery, chosen.list);
+  const fileIds = (choice ? photosOf(choice) : picks.hearts).map(
+    (id) => withFile(picks, id).fileId,
+  );
+  const menu = usePicksMenu({
+    gallery,
+    visitorId,
+    partnerIds,
+    name,
+    listName: choice && listName,
+    picks,
+    choice,
+    fileIds,
+  });
   const copy = useCopyForLightroom(gallery.workspaceId);
-  const options = SHOWS.map((value) => ({ value, label: t(`picks.${value}`) }));
+  const options: { value: Show; label: string }[] = [
+    { value: 'selection', label: listName ?? t('picks.selection') },
+    { value: 'favourites', label: t('picks.favourites') },
+  ];
 
   return (
     <Screen
       title={name}
       actions={<MenuButton variant="glass" label={t('common:more')} items={menu} />}
       toolbar={
-        picks.selections.length > 0 && (
+        hasChoice && (
           <Segments label={t('picks.show')} options={options} value={show} onChange={setShow} />
         )
       }
@@ -46,26 +92,43 @@ function ClientPicks({
         fileIds.length > 0 && <Button label={t('picks.lightroom')} onPress={() => copy(fileIds)} />
       }
     >
-      <PicksGrid gallery={gallery} picks={picks} selection={selection} />
+      <PicksGrid gallery={gallery} picks={picks} choice={choice} onShowStanding={onShowStanding} />
     </Screen>
   );
 }
 
-/** One client's selection and favourites, ready to work from. */
+/** One of a client's sendings or lists, and their favourites, ready to work from. */
 export function PicksScreen({ route }: ScreenProps<ActivityParams['Picks']>): ReactNode {
-  const { id, visitorId, show = 'selection' } = route.params;
+  const { id, visitorId, show = 'selection', ...query } = route.params;
+  const navigation = useAppNavigation();
   const galleries = useGalleries();
   const gallery = galleries.data?.find((candidate) => candidate.id === id);
   const picks = usePicks(id, visitorId);
+  const choice = useChoice(id, visitorId, query);
   const name = clientName(useClients(id), visitorId);
 
-  if (gallery && picks.data)
+  function showStanding(): void {
+    const { selectionId: _sending, ...list } = route.params;
+    navigation.navigate('Picks', list);
+  }
+
+  if (gallery && picks.data && choice.data)
     return (
-      <ClientPicks key={visitorId} gallery={gallery} picks={picks.data} name={name} first={show} />
+      <ClientsPicks
+        key={visitorId}
+        gallery={gallery}
+        visitorId={visitorId}
+        own={picks.data}
+        chosen={choice.data}
+        first={show}
+        onShowStanding={showStanding}
+      />
     );
   return (
     <Page title={name}>
-      <Pending query={galleries.error ? galleries : picks} />
+      <Pending
+        query={[galleries, picks].find(({ error }) => error) ?? (picks.data ? choice : picks)}
+      />
     </Page>
   );
 }

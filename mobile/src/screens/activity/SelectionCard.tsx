@@ -11,7 +11,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatAgo, joinFacts } from '../../locales/format';
 import { useCommentText } from '../../state/activity/comments';
-import { usePicks } from '../../state/activity/picks';
+import { useChoice, useListName } from '../../state/activity/lists';
 import { useRow } from '../../state/workspaces/useRows';
 import { space } from '../../theme';
 import { describeSize } from './describeEntry';
@@ -27,22 +27,22 @@ interface Props {
 
 export function SelectionCard({ gallery, selection }: Props): ReactNode {
   const { t } = useTranslation('activity');
-  const review = useOpenEntry(selection, gallery);
+  const review = useOpenEntry(selection, gallery, { followsNewest: true });
+  const listName = useListName(gallery, selection.list);
   const note = useCommentText(gallery, selection);
   const link = useRow('links', selection.linkId ?? '');
   const copy = useCopyForLightroom(gallery.workspaceId);
   // Loaded ahead, because Safari lets a page copy only straight from a press.
-  const { data: picks } = usePicks(gallery.id, selection.visitorId);
-  const fileIds = picks?.selections
-    .find(({ id }) => id === selection.id)
-    ?.photoIds.map((id) => withFile(picks, id).fileId);
+  const { data: sent } = useChoice(gallery.id, selection.visitorId, { selectionId: selection.id });
+  const fileIds = sent?.selections[0]?.photoIds.map((id) => withFile(sent, id).fileId);
 
   return (
     <Card style={styles.card}>
       <EntryHeading
         entry={selection}
         detail={joinFacts(
-          describeSize(selection.count, gallery.selectionMax),
+          listName,
+          describeSize(selection.count, (selection.list ?? gallery).selectionMax),
           formatAgo(selection.updatedAt),
           link?.name,
         )}

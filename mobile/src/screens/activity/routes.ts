@@ -1,4 +1,5 @@
 import type { Routes } from '../../navigation/types';
+import type { ChoiceQuery } from '../../state/activity/lists';
 import { RetouchScreen } from '../review/RetouchScreen';
 import { ActivityScreen } from './ActivityScreen';
 import { GuestFavouritesScreen } from './GuestFavouritesScreen';
@@ -7,7 +8,7 @@ import { PicksScreen } from './PicksScreen';
 export type ActivityParams = {
   Activity: undefined;
   GuestFavourites: { id: string };
-  Picks: { id: string; visitorId: string; show?: 'selection' | 'favourites' };
+  Picks: ChoiceQuery & { id: string; visitorId: string; show?: 'selection' | 'favourites' };
   Retouch: { id: string };
 };
 

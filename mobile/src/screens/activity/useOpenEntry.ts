@@ -10,8 +10,15 @@ import { useShowSubject } from '../../state/activity/useShowSubject';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useOpenPhoto } from './useOpenPhoto';
 
-/** What pressing an entry does. It also happens by itself when the entry's push was tapped. */
-export function useOpenEntry(entry: ActivityEntry, gallery: Gallery | undefined): () => void {
+/**
+ * What pressing an entry does. It also happens by itself when the entry's push was tapped. A
+ * selection opens as it was sent, unless the screen `followsNewest`.
+ */
+export function useOpenEntry(
+  entry: ActivityEntry,
+  gallery: Gallery | undefined,
+  { followsNewest = false } = {},
+): () => void {
   const { id, kind, workspaceId, subjectId, visitorId, photoIds, fileIds, count } = entry;
   const navigation = useAppNavigation();
   const showSubject = useShowSubject();
@@ -31,6 +38,8 @@ export function useOpenEntry(entry: ActivityEntry, gallery: Gallery | undefined)
         id: subjectId,
         visitorId,
         show: kind === 'heart' ? 'favourites' : 'selection',
+        ...(entry.list && { listId: entry.list.id, ...(entry.linkId && { linkId: entry.linkId }) }),
+        ...(kind === 'selection' && !followsNewest && { selectionId: id }),
       });
     } else {
       showSubject({ entryKind: kind, subjectId });

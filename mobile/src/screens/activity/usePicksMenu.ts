@@ -3,6 +3,7 @@ import { picksCsv } from '@glassine/core/activity/exports';
 import { pickedFiles, tabulatePicks } from '@glassine/core/activity/pickedPhotos';
 import { isLocked } from '@glassine/core/activity/selectionRules';
 import { reopenSelection, type ClientPicks } from '@glassine/core/api/contracts/activity';
+import type { Choice } from '@glassine/core/api/contracts/choosing';
 import { textToBytes } from '@glassine/core/bytes';
 import { bytesDownload } from '@glassine/core/downloads/download';
 import { MAX_TITLE_LENGTH, type Gallery } from '@glassine/core/galleries/gallery';
@@ -11,7 +12,9 @@ import { toast } from '../../components/feedback/toast';
 import { confirm } from '../../components/sheet/ask';
 import type { MenuItem } from '../../services/types/views';
 import { useAccount } from '../../state/accounts/useAccount';
+import { loadPicks } from '../../state/activity/picks';
 import { useAnswer } from '../../state/activity/useAnswer';
+import { clientName, useClients } from '../../state/activity/useClients';
 import { useSave } from '../../state/downloads/useSave';
 import { useSaveDownload } from '../../state/downloads/useSaveDownload';
 import { useNewGallery } from '../../state/galleries/useNewGallery';
@@ -21,35 +24,52 @@ import { useMayAnswer } from './useMayAnswer';
 
 export interface ShownPicks {
   gallery: Gallery;
+  visitorId: string;
+  /** The others who chose it with them. */
+  partnerIds: string[];
   name: string;
+  listName: string | undefined;
   picks: ClientPicks;
+  /** Left out while the favourites are on show. */
+  choice: Choice | undefined;
   /** The selection or the favourites, whichever is on show. */
   fileIds: readonly string[];
 }
 
-function useExportCsv({ gallery, name, picks }: ShownPicks): () => Promise<void> {
+export const photosOf = ({ selections, picked }: Choice): string[] =>
+  selections[0]?.photoIds ?? picked.map(({ photoId }) => photoId);
+
+function useExportCsv(shown: ShownPicks): () => Promise<void> {
+  const { gallery, visitorId, partnerIds, name, listName, picks, choice } = shown;
   const { t } = useTranslation('activity');
-  const { primitives } = useAccount();
+  const { api, primitives } = useAccount();
+  const clients = useClients(gallery.id);
   const library = useLibrary(gallery.workspaceId);
   const save = useSaveDownload();
 
   return async () => {
     if (!library.isComplete) return toast.info(t('picks.notReady'));
-    const opened = await Promise.all(
-      picks.comments.map((row) => withText(primitives, gallery.key, row)),
+    const partners = await Promise.all(
+      partnerIds.map(async (id) => ({ ...(await loadPicks(api, gallery.id, id)), id })),
     );
-    const comments = opened.map(({ photoId, repliedBy, text }) => ({
-      photoId,
-      author: repliedBy === null ? name : repliedBy || t('studio'),
-      text: text ?? t('comments.unreadable'),
-    }));
-    const csv = picksCsv(name, tabulatePicks(library, picks, comments));
-    save(
-      bytesDownload(
-        { name: `${gallery.title} - ${name}.csv`, mimeType: 'text/csv' },
-        textToBytes(csv),
+    const everyone = [{ ...picks, id: visitorId }, ...partners];
+    const opened = await Promise.all(
+      everyone.flatMap(({ id, comments }) =>
+        comments.map((row) => withText(primitives, gallery.key, { ...row, clientId: id })),
       ),
     );
+    const comments = opened.map(({ photoId, clientId, repliedBy, text }) => ({
+      photoId,
+      author: repliedBy === null ? clientName(clients, clientId) : repliedBy || t('studio'),
+      text: text ?? t('comments.unreadable'),
+    }));
+    const hearts = everyone.flatMap((one) => one.hearts);
+    const csv = picksCsv(
+      name,
+      tabulatePicks(library, { ...picks, hearts }, comments, choice && photosOf(choice)),
+    );
+    const title = [gallery.title, listName, name].filter(Boolean).join(' - ');
+    save(bytesDownload({ name: `${title}.csv`, mimeType: 'text/csv' }, textToBytes(csv)));
   };
 }
 
@@ -69,7 +89,7 @@ function useReopen({ gallery, name }: ShownPicks): (selectionId: string) => Prom
 
 export function usePicksMenu(shown: ShownPicks): MenuItem[] {
   const { t } = useTranslation('activity');
-  const { gallery, name, picks, fileIds } = shown;
+  const { gallery, name, choice, fileIds } = shown;
   const exportCsv = useExportCsv(shown);
   const reopen = useReopen(shown);
   const save = useSave();
@@ -79,7 +99,7 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
   const library = useLibrary(gallery.workspaceId);
   // Until the whole index is here, an entry would act on only some of the picks.
   const files = library.isComplete ? pickedFiles(library, fileIds) : [];
-  const [latest] = picks.selections;
+  const latest = choice?.isSuperseded ? undefined : choice?.selections[0];
   const title = t('picks.newTitle', { title: gallery.title, name }).slice(0, MAX_TITLE_LENGTH);
 
   const items: MenuItem[] = [

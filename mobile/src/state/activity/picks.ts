@@ -1,20 +1,16 @@
 import { readClientPicks, type ClientPicks } from '@glassine/core/api/contracts/activity';
 import { wholeReply } from '@glassine/core/api/contracts/paging';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useSavedRead } from '../workspaces/useSavedRead';
-import { ACTIVITY_KEY } from './news';
+import type { Api } from '@glassine/core/api/transport/client';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useActivityQuery } from './news';
+
+export const loadPicks = (api: Api, id: string, visitorId: string): Promise<ClientPicks> =>
+  wholeReply('comments', (query) =>
+    api.call(readClientPicks, { params: { id, visitorId }, query }),
+  );
 
 export function usePicks(galleryId: string, visitorId: string): UseQueryResult<ClientPicks> {
-  const savedRead = useSavedRead();
-  const params = { id: galleryId, visitorId };
-  return useQuery({
-    queryKey: [...ACTIVITY_KEY, galleryId, 'picks', visitorId],
-    queryFn: (context) =>
-      savedRead(context, {
-        subjectId: galleryId,
-        name: `picks-${visitorId}`,
-        read: ({ api }) =>
-          wholeReply('comments', (query) => api.call(readClientPicks, { params, query })),
-      }),
-  });
+  return useActivityQuery(galleryId, `picks-${visitorId}`, ({ api }) =>
+    loadPicks(api, galleryId, visitorId),
+  );
 }

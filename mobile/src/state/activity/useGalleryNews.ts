@@ -4,6 +4,7 @@ import { useRow } from '../workspaces/useRows';
 
 const WORDED = [
   'heart',
+  'pick',
   'comment',
   'commentEdited',
   'selection',

@@ -9,7 +9,19 @@ export const identity = {
     title: 'Who’s reviewing?',
     body: 'The photographer and everyone on this link see this name beside your comments.',
   },
+  together:
+    'The photographer sees this name beside all that you do, and those you choose with see it on your picks.',
   name: 'Your name',
+  nameHint: 'Someone else on this device? Type your own name here.',
+  same: {
+    title: (name: string) => `Are you ${name}?`,
+    body: (name: string) =>
+      `Someone else gets favourites and comments of their own, and ${name}’s are kept.`,
+    yes: 'Yes, change my name',
+    no: 'No, I’m someone else',
+    unsent: (name: string) =>
+      `Some of ${name}’s changes are still waiting to be sent. Try again in a moment.`,
+  },
   email: 'Email (optional)',
   emailHint: 'Confirm it with a code, and your picks follow you to any other device.',
   confirmed: (email: string) => `Your picks follow ${email} to any device.`,

@@ -15,6 +15,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { bytea, instant } from '../columns';
 import { users } from './accounts';
+import { galleryLists } from './choosing';
 import { galleries } from './galleries';
 import { shareLinks } from './sharing';
 import { visitors } from './visitors';
@@ -26,6 +27,7 @@ export const clientActionType = pgEnum('client_action_type', [
   'comment',
   'selection',
   ...VERDICTS,
+  'pick',
 ]);
 
 /** The feed. A run of hearts or of received files is one entry, whose count grows. */
@@ -40,6 +42,7 @@ export const activityEntries = pgTable(
     subjectId: uuid().notNull(),
     visitorId: uuid().references(() => visitors.id, { onDelete: 'cascade' }),
     linkId: uuid().references(() => shareLinks.id, { onDelete: 'set null' }),
+    listId: uuid().references(() => galleryLists.id, { onDelete: 'cascade' }),
     actor: text().notNull(),
     count: integer().notNull(),
     /** More than one only in the entry that all of a link's guests share. */
@@ -54,6 +57,9 @@ export const activityEntries = pgTable(
     index().on(table.subjectId, table.updatedAt, table.id),
     index().on(table.visitorId, table.updatedAt),
     index().on(table.linkId, table.kind),
+    index()
+      .on(table.listId)
+      .where(sql`${table.listId} is not null`),
   ],
 );
 
@@ -79,6 +85,14 @@ export const clientActions = pgTable(
     /** The files that those photos had at the time. */
     fileId: uuid(),
     fileIds: uuid().array(),
+    /** The named list of a pick or a selection. */
+    listId: uuid().references(() => galleryLists.id, { onDelete: 'cascade' }),
+    /** The selection that was reopened to make this one. */
+    previousId: uuid(),
+    /** Another selection stands in this one's place. */
+    isSuperseded: boolean().notNull().default(false),
+    /** A heart that is unticked in the unnamed list. */
+    isLeftOut: boolean().notNull().default(false),
     bodyEnc: bytea(),
     /** Whether its link was for guests at the time. A job gives such a heart its entry. */
     isGuest: boolean().notNull().default(false),
@@ -99,6 +113,9 @@ export const clientActions = pgTable(
     index().on(table.galleryId, table.photoId),
     index().on(table.entryId, table.sequence),
     index().on(table.linkId),
+    index()
+      .on(table.listId, table.type)
+      .where(sql`${table.listId} is not null`),
     index()
       .on(table.sharedOn)
       .where(sql`${table.sharedOn} is not null`),

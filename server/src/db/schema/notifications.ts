@@ -9,11 +9,13 @@ import {
   pgTable,
   primaryKey,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { sessions, users } from './accounts';
 import { activityEntries } from './activity';
+import { visitors } from './visitors';
 
 export const pushPlatform = pgEnum('push_platform', PUSH_PLATFORMS);
 
@@ -48,6 +50,33 @@ export const pushes = pgTable(
     index().on(table.entryId),
     index().on(table.dueAt).where(isNotNull(table.dueAt)),
   ],
+);
+
+/** An address that has been mailed about one owner's galleries. Its id, in each mail, stops them. */
+export const clientMailboxes = pgTable(
+  'client_mailboxes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    email: text().notNull(),
+    isStopped: boolean().notNull().default(false),
+  },
+  (table) => [unique('client_mailboxes_email').on(table.ownerId, table.email)],
+);
+
+/** The replies, swaps and due dates that a client has been mailed about. */
+export const mailedItems = pgTable(
+  'mailed_items',
+  {
+    visitorId: uuid()
+      .notNull()
+      .references(() => visitors.id, { onDelete: 'cascade' }),
+    key: text().notNull(),
+    mailedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.visitorId, table.key] })],
 );
 
 export const notificationPreferences = pgTable('notification_preferences', {

@@ -25,6 +25,8 @@ export const visitors = pgTable(
     /** Set only once proved by a code. */
     email: text(),
     emailVerifiedAt: instant(),
+    /** The browser that they handed to someone else, where their name brings them back. */
+    leftSessionHash: text(),
     createdAt: instant().notNull(),
   },
   (table) => [unique('visitors_email').on(table.workspaceId, table.targetId, table.email)],

@@ -22,12 +22,12 @@ import type { GalleryEditor } from '../../../state/galleries/useGalleryEditor';
 import { useLibrary } from '../../../state/library/useLibrary';
 import { useAttempt } from '../../../state/useAttempt';
 import { size, useIsWide } from '../../../theme';
+import { ListSettings } from '../../choosing/ListSettings';
 import type { GalleryCommands } from '../useGalleryCommands';
 import { BrandSwitch } from './BrandSwitch';
 import { CoverSheet } from './CoverSheet';
 import { LookPickers } from './LookPickers';
 import { Miniature } from './miniature/Miniature';
-import { SelectionLimits } from './SelectionLimits';
 
 const WORDS = {
   dateline: { schema: galleryDateline },
@@ -116,7 +116,7 @@ export function DesignTab({ editor, gallery, files, commands }: Props): ReactNod
         <Stack gap="lg" style={isWide && styles.side}>
           <LookPickers gallery={gallery} cover={cover} onChange={restyle} />
           {!isWide && pageSettings}
-          <SelectionLimits editor={editor} gallery={gallery} />
+          <ListSettings editor={editor} gallery={gallery} />
           {!isWide && (
             <Button
               variant="secondary"
