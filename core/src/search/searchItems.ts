@@ -1,7 +1,9 @@
+import { foldedKeywords, markedPhotos } from '../catalogue/markFilter';
+import type { PhotoMarks } from '../crypto/itemKeys';
 import type { Item } from '../library/item';
 import type { Tree } from '../library/library';
 import { fold, nameKeys, type NameKeys } from '../library/nameKeys';
-import { ascending, firstInOrder, remembered } from '../lists';
+import { ascending, firstInOrder } from '../lists';
 import { kindOf, type MediaKind } from '../previews/kinds';
 
 export const SEARCH_FILTERS = ['all', 'photos', 'videos', 'audio', 'documents', 'folders'] as const;
@@ -20,6 +22,8 @@ const FILTER_OF: Record<MediaKind, SearchFilter> = {
 interface Entry extends NameKeys {
   item: Item;
   type: SearchFilter;
+  /** Their keywords follow the name in `folded`. */
+  marks: PhotoMarks | undefined;
 }
 
 export type SearchIndex = readonly Entry[];
@@ -29,15 +33,22 @@ const oneJoiner = (folded: string): string => folded.replaceAll('-', '_');
 
 const entries = new WeakMap<Item, Entry>();
 
+/** A sidecar can change a photo's marks while the photo stays as it is. */
+function entryOf(item: Item, marks: PhotoMarks | undefined): Entry {
+  const known = entries.get(item);
+  if (known && known.marks === marks) return known;
+  const { folded: name, order } = nameKeys(item);
+  const folded = oneJoiner(marks ? [name, ...foldedKeywords(marks)].join(' ') : name);
+  const type = item.kind === 'folder' ? 'folders' : FILTER_OF[kindOf(item)];
+  const entry = { item, marks, folded, order, type };
+  entries.set(item, entry);
+  return entry;
+}
+
 /** Only the items that changed since the last index cost anything. */
 export function searchIndexOf(library: Tree): SearchIndex {
-  return library.descendants(null).map((item) =>
-    remembered(entries, item, () => {
-      const { folded, order } = nameKeys(item);
-      const type = item.kind === 'folder' ? 'folders' : FILTER_OF[kindOf(item)];
-      return { item, folded: oneJoiner(folded), order, type };
-    }),
-  );
+  const marksById = new Map(markedPhotos(library, null).map(({ file, marks }) => [file.id, marks]));
+  return library.descendants(null).map((item) => entryOf(item, marksById.get(item.id)));
 }
 
 export interface Search {
@@ -47,17 +58,14 @@ export interface Search {
 }
 
 /**
- * Every word must be somewhere in the name. Folders come first, then names that start with the
- * first word, each in name order.
+ * Every word must be somewhere in the name or the keywords. Folders come first, then names that
+ * start with the first word, each in name order.
  */
 export function searchItems(
   index: SearchIndex,
   { text, filter, limit }: Search,
 ): { items: Item[]; total: number } {
-  const words = oneJoiner(fold(text))
-    .split(/[\s,;]+/)
-    .filter(Boolean);
-  const [firstWord = '', ...otherWords] = words;
+  const [firstWord = '', ...otherWords] = wordsOf(text);
   const byRank: Entry[][] = [[], [], [], []];
   let total = 0;
   for (const entry of index) {
@@ -73,6 +81,14 @@ export function searchItems(
     if (best.length < limit) best = best.concat(firstInOrder(matches, limit - best.length, byName));
   }
   return { items: best.map(({ item }) => item), total };
+}
+
+const wordsOf = (text: string): string[] => oneJoiner(fold(text)).match(/[^\s,;]+/g) ?? [];
+
+/** Those of a photo's keywords that a search found it by. */
+export function keywordsFound({ keywords = [] }: PhotoMarks, text: string): string[] {
+  const words = wordsOf(text);
+  return keywords.filter((one) => words.some((word) => oneJoiner(fold(one)).includes(word)));
 }
 
 const hasAll = (name: string, words: string[]): boolean =>

@@ -1,4 +1,5 @@
 import { clamp } from '@glassine/core/clamp';
+import { justifyRows, sum } from '@glassine/core/galleries/justifiedRows';
 import type { Layout } from '@glassine/core/rules/galleryThemes';
 
 /** Under a card's picture: its name and buttons. */
@@ -6,9 +7,6 @@ export const CAPTION_HEIGHT = 48;
 const NARROW_WIDTH = 600;
 const HEADING_SIDES = 72;
 const CARD_WIDTH = 330;
-const LEAST_TILE_WIDTH = 44;
-/** A row that would have to grow by more than this to fill the width is left short. */
-const MOST_STRETCH = 3;
 
 export interface Box {
   left: number;
@@ -35,45 +33,15 @@ export interface Arrangement {
 /** Lays out one section from the top of the page. An aspect is a width over a height. */
 type Placer = (aspects: number[], width: number) => Box[];
 
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
-
 export const bottomOf = ({ top, height }: Box): number => top + height;
 
-type Row = number[];
-
-/** Each row takes photographs for as long as that lowers its cost. */
-function breakIntoRows(aspects: number[], cost: (row: Row) => number): Row[] {
-  const rows: Row[] = [];
-  for (const aspect of aspects) {
-    const row = rows.at(-1);
-    if (row && cost([...row, aspect]) < cost(row)) row.push(aspect);
-    else rows.push([aspect]);
-  }
-
-  // The last two rows share out what is left, so that the grid ends flush.
-  const rest = rows.splice(-2).flat();
-  const worst = (ending: Row[]): number => Math.max(...ending.map(cost));
-  const endings = rest.map((_, cut) => (cut ? [rest.slice(0, cut), rest.slice(cut)] : [rest]));
-  return rows.concat(endings.sort((a, b) => worst(a) - worst(b))[0] ?? []);
-}
-
-/** Rows that each fill the width, so that no photograph is cropped. */
 const justifiedRows: Placer = (aspects, width) => {
   const gap = width < NARROW_WIDTH ? 3 : 6;
   const aim = clamp(width * 0.19, 160, 300);
-  const fullHeight = (row: Row): number => (width - gap * (row.length - 1)) / sum(row);
-  const rows = breakIntoRows(
-    aspects.map((aspect) => clamp(aspect, 1 / 3, 8)),
-    (row) => {
-      const height = fullHeight(row);
-      const canBeTapped = Math.min(...row) * height >= LEAST_TILE_WIDTH;
-      return canBeTapped ? Math.max(height / aim, aim / height) : Number.MAX_VALUE;
-    },
-  );
+  const rows = justifyRows(aspects, { width, gap, aim, mostStretch: 3 });
 
   let nextTop = 0;
-  return rows.flatMap((row) => {
-    const exactHeight = fullHeight(row) > aim * MOST_STRETCH ? aim : fullHeight(row);
+  return rows.flatMap(({ aspects: row, height: exactHeight }) => {
     const [top, height] = [nextTop, Math.round(exactHeight)];
     nextTop += height + gap;
     let edge = 0;
