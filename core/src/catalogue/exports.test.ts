@@ -66,7 +66,8 @@ function readLua(source: string) {
 
 /** Lightroom's rules at their loosest: any word of a name may be the one that begins so. */
 function finds(rule, file): boolean {
-  if (rule.combine) return rule[rule.combine === 'union' ? 'some' : 'every']((one) => finds(one, file));
+  if (rule.combine)
+    return rule[rule.combine === 'union' ? 'some' : 'every']((one) => finds(one, file));
   if (rule.criteria === 'captureTime') return Boolean(file.time?.startsWith(rule.value));
   const [name, value] = [file.name.toLowerCase(), rule.value.toLowerCase()];
   if (rule.operation === 'all') return value.split(/[ ,]/).every((word) => name.includes(word));
@@ -100,7 +101,10 @@ describe('a smart collection', () => {
   });
 
   test('finds a renamed photo by its camera’s name, and an undated one by name alone', () => {
-    const picks = [photo('Kiss.jpg', '09:00', shoot, { cameraName: 'DSC_1.jpg' }), photo('scan.jpg')];
+    const picks = [
+      photo('Kiss.jpg', '09:00', shoot, { cameraName: 'DSC_1.jpg' }),
+      photo('scan.jpg'),
+    ];
     const catalogue = [['DSC_1.NEF', at('09:00')], ['scan.tif'], ['Kiss.jpg', at('09:00')]];
     expect(found(picks, catalogue)).toEqual([true, true, false]);
   });
@@ -126,12 +130,22 @@ describe('the originals of a pick', () => {
       name: path.split('/').at(-1),
       folders: path.split('/').slice(0, -1),
     }));
-    const [match] = await findOriginals([pick], files, async ({ path }) => at(disk[path]) || undefined);
+    const [match] = await findOriginals(
+      [pick],
+      files,
+      async ({ path }) => at(disk[path]) || undefined,
+    );
     return match.files.map(({ path }) => (match.isDoubtful ? `${path}?` : path));
   }
 
   test('come with the sidecars of each program, and no cache or neighbour', async () => {
-    const own = ['É.1.NEF', 'é.1.JPG', 'É.1.xmp', 'É.1.NEF.dop', 'CaptureOne/Settings166/É.1.NEF.cos']
+    const own = [
+      'É.1.NEF',
+      'é.1.JPG',
+      'É.1.xmp',
+      'É.1.NEF.dop',
+      'CaptureOne/Settings166/É.1.NEF.cos',
+    ]
       // As a Mac spells them.
       .map((path) => path.normalize('NFD'));
     const others = ['É.10.NEF', 'É.10.xmp', 'É.xmp', 'CaptureOne/Cache/Proxies/É.1.NEF.cop'];

@@ -35,7 +35,11 @@ function ruleFor(pick: FileItem, namesRepeat: boolean): Rule {
   const stem = `${splitName(cameraNameOf(pick))[0]}.`;
   const [first = '', ...others] = wordsOf(stem);
   const rules: Rule[] = [
-    { criteria: 'filename', operation: stem.startsWith(first) ? 'beginsWith' : 'all', value: first },
+    {
+      criteria: 'filename',
+      operation: stem.startsWith(first) ? 'beginsWith' : 'all',
+      value: first,
+    },
   ];
   if (others.length > 0)
     rules.push({ criteria: 'filename', operation: 'all', value: others.join(' ') });

@@ -44,12 +44,16 @@ export async function createGallery(
   open: OpenWorkspace,
   design: Pick<GalleryDesign, 'title'> & Partial<GalleryDesign>,
   items: readonly Item[],
-  { order = EMPTY_ARRANGEMENT.order, seed = newSeed(open.account.primitives) } = {},
+  {
+    order = EMPTY_ARRANGEMENT.order,
+    seed = newSeed(open.account.primitives),
+    skippedIds = [] as string[],
+  } = {},
 ): Promise<Gallery> {
   const { api, primitives: cipher } = open.account;
   const arrangement = readyToSave(
     cipher,
-    addItems({ ...EMPTY_ARRANGEMENT, order }, await open.sync(), items),
+    addItems({ ...EMPTY_ARRANGEMENT, order }, await open.sync(), items, skippedIds),
   );
   requireWithinLimits(arrangement);
   const identity = { id: idFrom(seed, 'gallery'), key: keyFrom(seed, 'gallery') };

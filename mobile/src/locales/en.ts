@@ -3,6 +3,7 @@ import { activity } from './en/activity';
 import { audiences } from './en/audiences';
 import { background } from './en/background';
 import { brand } from './en/brand';
+import { catalogue } from './en/catalogue';
 import { common } from './en/common';
 import { downloads } from './en/downloads';
 import { galleries } from './en/galleries';
@@ -31,6 +32,7 @@ export const en = {
   audiences,
   background,
   brand,
+  catalogue,
   common,
   downloads,
   galleries,

@@ -1,6 +1,6 @@
 export const search = {
   title: 'Search',
-  field: 'Search by name',
+  field: 'Search by name or keyword',
   clear: 'Clear',
   type: 'Type',
   filters: {
@@ -16,7 +16,8 @@ export const search = {
   results_other: '{{count, number}} results',
   start: {
     title: 'Find a file or folder',
-    message: 'Names are searched on this device. What you type is never sent anywhere.',
+    message:
+      'Names and keywords are searched on this device. What you type is never sent anywhere.',
   },
   nothing: {
     title: 'Nothing found',

@@ -98,7 +98,7 @@ export function GalleriesList(): ReactNode {
       <Cards query={query} create={create} />
       <AddPhotosSheet
         visible={picking}
-        onPick={(items) => newGallery(items)}
+        onPick={(items, skippedIds) => newGallery(items, undefined, skippedIds)}
         onUpload={upload}
         onClose={() => setPicking(false)}
       />

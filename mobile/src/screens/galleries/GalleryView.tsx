@@ -21,6 +21,7 @@ import { PhotoPickers } from './photos/PhotoPickers';
 import { PhotosBar } from './photos/PhotosBar';
 import { PhotosTab } from './photos/PhotosTab';
 import { usePhotos } from './photos/usePhotos';
+import { ViewMenu } from './photos/ViewMenu';
 import { useGalleryCommands } from './useGalleryCommands';
 
 const TABS = ['photos', 'design', 'activity', 'links'] as const;
@@ -87,13 +88,16 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
         )
       }
       toolbar={
-        <View style={isWide && styles.tabs}>
-          <Segments
-            label={t('tabs.label')}
-            options={options}
-            value={tab}
-            onChange={(next) => navigation.setParams({ tab: next })}
-          />
+        <View style={isWide && styles.toolbar}>
+          <View style={isWide && styles.tabs}>
+            <Segments
+              label={t('tabs.label')}
+              options={options}
+              value={tab}
+              onChange={(next) => navigation.setParams({ tab: next })}
+            />
+          </View>
+          {isWide && tab === 'photos' && photos.files.length > 0 && <ViewMenu />}
         </View>
       }
       floating={tab === 'photos' && editor.canEdit && <PhotosBar photos={photos} />}
@@ -117,4 +121,7 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ tabs: { maxWidth: size.wide / 2 } });
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', justifyContent: 'space-between' },
+  tabs: { flex: 1, maxWidth: size.wide / 2 },
+});

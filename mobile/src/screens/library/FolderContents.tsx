@@ -13,6 +13,7 @@ import type { CellState } from './grid/cellControls';
 import { gridRows, measureGrid, needRoomyCards, type GridRow } from './grid/gridRows';
 import { GridRowView, rowKey, rowShape } from './grid/GridRowView';
 import { useBringIntoView } from './grid/useBringIntoView';
+import { FolderFilters } from './header/FolderFilters';
 import { LibraryNotices } from './LibraryNotices';
 import type { ShownFolder } from './shownFolder';
 import { useCellControls } from './useCellControls';
@@ -61,7 +62,14 @@ export function FolderContents({ folder, revealId, drag }: Props): ReactNode {
       )}
       onLoad={useReveal(list, rows, revealId)}
       onRefresh={useRefreshLibrary()}
-      ListHeaderComponent={items && <LibraryNotices />}
+      ListHeaderComponent={
+        items && (
+          <>
+            <LibraryNotices />
+            <FolderFilters folder={folder} />
+          </>
+        )
+      }
       ListEmptyComponent={<FolderPlaceholder folder={folder} grid={grid} layout={layout} />}
     />
   );

@@ -18,7 +18,7 @@ interface Props {
 
 /** What a folder shows when it has no rows: it is loading, gone or empty. */
 export function FolderPlaceholder({ folder, grid, layout }: Props): ReactNode {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'catalogue']);
   const uploads = useUploads();
   const destination = { workspaceId: useWorkspace().id, folderId: folder.id };
 
@@ -40,6 +40,15 @@ export function FolderPlaceholder({ folder, grid, layout }: Props): ReactNode {
         message={t('missing.message')}
         action={{ label: t('missing.action'), onPress: () => folder.goTo(null) }}
       />
+    );
+  }
+  if (folder.marks.found) {
+    const action = {
+      label: t('catalogue:marks.showAll'),
+      onPress: () => folder.marks.setFilter({}),
+    };
+    return (
+      <EmptyState icon="filter" tone="muted" title={t('catalogue:marks.none')} action={action} />
     );
   }
   const addPhotos = {

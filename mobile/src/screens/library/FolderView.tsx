@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, type ScreenProps } from '../../components/screen/Screen';
 import { useFolderItems } from '../../state/library/useFolderItems';
+import { useMarkFilter } from '../../state/library/useMarkFilter';
 import { useAppSelector } from '../../state/store';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { useIsWide } from '../../theme';
@@ -32,7 +33,12 @@ export function FolderView({ folderId, revealId }: Props): ReactNode {
   const isWide = useIsWide();
   const workspace = useWorkspace();
   const isList = useAppSelector((state) => state.libraryView.layout === 'list');
-  const { library, items } = useFolderItems(folderId);
+  const { library, items: all } = useFolderItems(folderId);
+  const marks = useMarkFilter(library, folderId);
+  const items = marks.found ?? all;
+  // What Search leads to must not be hidden.
+  const { setFilter } = marks;
+  useEffect(() => (revealId ? setFilter({}) : undefined), [revealId, setFilter]);
   const selection = useSelection(items);
   const { actions, moving, stopMoving } = useItemActions();
   const goTo = useFolderNavigation(folderId);
@@ -46,6 +52,7 @@ export function FolderView({ folderId, revealId }: Props): ReactNode {
     exists,
     canAdd,
     items,
+    marks,
     selection,
     actions,
     goTo,

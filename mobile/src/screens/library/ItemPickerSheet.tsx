@@ -1,3 +1,4 @@
+import { asPartOfFolder, type MarkFilter } from '@glassine/core/catalogue/markFilter';
 import { isFile, isFolder, type FileItem, type Item } from '@glassine/core/library/item';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +9,10 @@ import { TextButton } from '../../components/controls/TextButton';
 import { List } from '../../components/List';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useFolderItems } from '../../state/library/useFolderItems';
+import { useMarkFilter } from '../../state/library/useMarkFilter';
 import { useWorkspaces } from '../../state/workspaces/useWorkspace';
 import { size, space, useIsWide } from '../../theme';
+import { MarkFilters } from '../catalogue/MarkFilters';
 import type { CellControls, CellState, HeldKeys } from './grid/cellControls';
 import { gridRows, measureGrid } from './grid/gridRows';
 import { GridRowView, rowKey, rowShape } from './grid/GridRowView';
@@ -28,7 +31,9 @@ interface Props {
   /** With `multiple`, whole folders can be ticked too. */
   allowFolders?: boolean;
   accept?(file: FileItem): boolean;
-  onPick(items: Item[]): void;
+  /** Offers stars, labels and keywords. All that they find comes as its folder, less `skippedIds`. */
+  filtersByMarks?: boolean;
+  onPick(items: Item[], skippedIds?: string[]): void;
   /** Shown above the Library. */
   children?: ReactNode;
 }
@@ -36,29 +41,44 @@ interface Props {
 /** Picks from the Library. What is ticked stays ticked from one folder to the next. */
 export function ItemPickerSheet(props: Props): ReactNode {
   const { visible, onClose, title, multiple, allowFolders, accept } = props;
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'catalogue']);
   const workspaces = useWorkspaces();
   const [chosenId, setChosenId] = useState<string>();
   const workspaceId = chosenId ?? props.workspaceId;
   const [folderId, enter] = useState<string | null>(null);
   const [selection, select] = useState(selectionOf([]));
   const { library, items = [] } = useFolderItems(folderId, workspaceId);
+  const marks = useMarkFilter(library, folderId, visible && Boolean(props.filtersByMarks));
   const width = Math.min(useWindowDimensions().width, size.column);
   const grid = measureGrid(width, space.lg, useIsWide());
 
-  const shown = items.filter((item) => isFolder(item) || (accept?.(item) ?? true));
+  const shown = marks.found ?? items.filter((item) => isFolder(item) || (accept?.(item) ?? true));
   const tickable = allowFolders ? shown : shown.filter(isFile);
   const hasAll = tickable.every(({ id }) => selection.ids.has(id));
   const picked = [...selection.ids].flatMap((id) => library.get(id) ?? []);
 
-  function finish(chosen: Item[]): void {
-    props.onPick(chosen);
+  function finish(chosen: Item[], skippedIds?: string[]): void {
+    props.onPick(chosen, skippedIds);
     onClose();
+  }
+
+  function finishWithFound(): void {
+    const part = asPartOfFolder(library, folderId, shown);
+    finish(part.items, part.skippedIds);
+  }
+
+  /** A ticked folder would bring all its photos, so the filter looks inside it instead. */
+  function setFilter(filter: MarkFilter): void {
+    const [folder, another] = picked.filter(isFolder);
+    if (folder && !another) enter(folder.id);
+    select(selectionOf(picked.filter(isFile)));
+    marks.setFilter(filter);
   }
 
   function startIn(id: string | undefined): void {
     setChosenId(id);
     enter(null);
+    marks.setFilter({});
     select(selectionOf([]));
   }
 
@@ -72,7 +92,8 @@ export function ItemPickerSheet(props: Props): ReactNode {
   }
 
   function tickAll(): void {
-    const elsewhere = picked.filter((item) => item.parentId !== folderId);
+    const here = selectionOf(tickable).ids;
+    const elsewhere = picked.filter(({ id }) => !here.has(id));
     select(selectionOf(hasAll ? elsewhere : [...elsewhere, ...tickable]));
   }
 
@@ -86,15 +107,23 @@ export function ItemPickerSheet(props: Props): ReactNode {
   };
   const stateOf = (item: Item): CellState =>
     multiple && (allowFolders || isFile(item))
-      ? { selected: selection.ids.has(item.id), checksApart: isFolder(item) }
-      : {};
+      ? { isNamed: true, selected: selection.ids.has(item.id), checksApart: isFolder(item) }
+      : { isNamed: true };
 
-  const footer = multiple && (
+  const offersFound = picked.length === 0 && Boolean(marks.found?.length);
+  const footer = offersFound ? (
     <Button
-      label={t('picker.confirm', { count: picked.length })}
-      disabled={picked.length === 0}
-      onPress={() => finish(picked)}
+      label={t('catalogue:marks.choose', { count: shown.length })}
+      onPress={finishWithFound}
     />
+  ) : (
+    multiple && (
+      <Button
+        label={t('picker.confirm', { count: picked.length })}
+        disabled={picked.length === 0}
+        onPress={() => finish(picked)}
+      />
+    )
   );
   const action = multiple && tickable.length > 0 && (
     <TextButton label={t(hasAll ? 'selection.none' : 'selection.all')} onPress={tickAll} />
@@ -118,7 +147,10 @@ export function ItemPickerSheet(props: Props): ReactNode {
         folderId={folderId}
         onOpen={enter}
         action={action}
-        emptyTitle={shown.length === 0 && t('picker.nothing')}
+        filters={<MarkFilters marks={{ ...marks, setFilter }} style={styles.filters} />}
+        emptyTitle={
+          shown.length === 0 && t(marks.found ? 'catalogue:marks.none' : 'picker.nothing')
+        }
       >
         <List
           key={folderId}
@@ -135,5 +167,6 @@ export function ItemPickerSheet(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  filters: { paddingHorizontal: space.lg, paddingBottom: space.md },
   workspaces: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

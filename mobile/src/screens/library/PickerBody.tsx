@@ -12,6 +12,7 @@ interface Props {
   folderId: string | null;
   onOpen(folderId: string | null): void;
   action?: ReactNode;
+  filters?: ReactNode;
   /** Shown in place of the list, when that has nothing in it. */
   emptyTitle: string | false;
   children: ReactNode;
@@ -23,6 +24,7 @@ export function PickerBody({
   folderId,
   onOpen,
   action,
+  filters,
   emptyTitle,
   children,
 }: Props): ReactNode {
@@ -36,6 +38,7 @@ export function PickerBody({
         <Breadcrumbs path={library.path(folderId)} onOpen={onOpen} />
         {action}
       </Stack>
+      {filters}
       {library.hasLoaded(folderId) ? (
         empty || children
       ) : (

@@ -1,4 +1,5 @@
 import type { FolderItem, Item } from '@glassine/core/library/item';
+import type { MarkFiltering } from '../../state/library/useMarkFilter';
 import type { ItemActions } from './actions/useItemActions';
 import type { FolderSelection } from './useSelection';
 
@@ -11,6 +12,7 @@ export interface ShownFolder {
   canAdd: boolean;
   /** Undefined until they have loaded. */
   items: readonly Item[] | undefined;
+  marks: MarkFiltering;
   selection: FolderSelection;
   actions: ItemActions;
   goTo(folderId: string | null): void;

@@ -66,16 +66,22 @@ interface Props {
   gallery: Gallery;
   review: Review;
   style: StyleProp<ViewStyle>;
+  hasHidden: boolean;
+  /** The button for hidden photos. */
+  children?: ReactNode;
 }
 
 /** The Photos tab's filter, approval and retouch list. A gallery that needs none has no such row. */
-export function ReviewButtons({ gallery, review, style }: Props): ReactNode {
+export function ReviewButtons({ gallery, review, style, hasHidden, children }: Props): ReactNode {
   const { photos, isAsArranged } = review;
   const total = photos.filter(({ isInReview }) => isInReview).length;
-  if (isAsArranged && total === 0 && !photos.some(({ tally }) => tally?.picks || tally?.comments))
-    return null;
+  const isNeeded =
+    hasHidden ||
+    !isAsArranged ||
+    total > 0 ||
+    photos.some(({ tally }) => tally?.picks || tally?.comments);
   return (
-    <Stack row wrap gap="sm" style={style}>
+    <Stack row wrap gap="sm" style={isNeeded && style}>
       <ViewMenu {...review} />
       {total > 0 && (
         <ApprovalButton
@@ -85,6 +91,7 @@ export function ReviewButtons({ gallery, review, style }: Props): ReactNode {
         />
       )}
       <RetouchButton gallery={gallery} />
+      {children}
     </Stack>
   );
 }

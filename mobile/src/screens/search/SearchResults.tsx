@@ -1,6 +1,12 @@
 import type { Item } from '@glassine/core/library/item';
 import type { Library } from '@glassine/core/library/library';
-import { searchIndexOf, searchItems, type Search } from '@glassine/core/search/searchItems';
+import { marksOf } from '@glassine/core/library/photoMarks';
+import {
+  keywordsFound,
+  searchIndexOf,
+  searchItems,
+  type Search,
+} from '@glassine/core/search/searchItems';
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
@@ -11,7 +17,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { Row } from '../../components/rows/Row';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { Text } from '../../components/Text';
-import { isolated } from '../../locales/format';
+import { isolated, joinFacts } from '../../locales/format';
 import { useLibrary } from '../../state/library/useLibrary';
 import { size, space } from '../../theme';
 import { ItemPicture } from '../library/ItemPicture';
@@ -81,6 +87,9 @@ export function SearchResults({ text, filter }: Omit<Search, 'limit'>): ReactNod
     return [root, ...names].join(' › ');
   }
 
+  const keywordsOf = (item: Item): string[] =>
+    item.kind === 'file' ? keywordsFound(marksOf(library, item), text) : [];
+
   const state = isAsking ? 'nothing' : 'start';
   const empty = (
     <EmptyState
@@ -115,7 +124,11 @@ export function SearchResults({ text, filter }: Omit<Search, 'limit'>): ReactNod
       ListEmptyComponent={isAsking && !library.isComplete ? <LibraryPending /> : empty}
       renderItem={({ item, index: row }) => (
         <GroupCell index={row} count={items.length}>
-          <Result item={item} path={pathOf(item)} onOpen={show} />
+          <Result
+            item={item}
+            path={joinFacts(pathOf(item), keywordsOf(item).join(', '))}
+            onOpen={show}
+          />
         </GroupCell>
       )}
     />

@@ -10,9 +10,9 @@ it('lists a match with its path, and opens it in its folder', async () => {
     library: { items: [shoot, photo] },
   });
 
-  fireEvent.changeText(screen.getByLabelText('Search by name'), 'tea');
+  fireEvent.changeText(screen.getByLabelText('Search by name or keyword'), 'tea');
   expect(screen.getByText('Nothing found')).toBeOnTheScreen();
-  fireEvent.changeText(screen.getByLabelText('Search by name'), 'cafe');
+  fireEvent.changeText(screen.getByLabelText('Search by name or keyword'), 'cafe');
   fireEvent.press(await screen.findByText('Library › Dolomites'));
   expect(navigated.mock.calls[0][0].payload.params.params.params).toEqual({
     folderId: shoot.id,

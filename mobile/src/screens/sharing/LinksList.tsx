@@ -64,7 +64,7 @@ export function LinksList(): ReactNode {
         allowFolders
         visible={picking}
         title={t('pick')}
-        onPick={share}
+        onPick={(items) => share(items)}
         onClose={() => setPicking(false)}
       />
     </ClientsFrame>

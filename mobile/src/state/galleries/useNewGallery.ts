@@ -11,7 +11,11 @@ import { useRefreshRows } from '../workspaces/useRows';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 
 /** Gives the function that asks for a title, makes a draft of these items and opens it. */
-export function useNewGallery(): (items: readonly Item[], title?: string) => void {
+export function useNewGallery(): (
+  items: readonly Item[],
+  title?: string,
+  skippedIds?: string[],
+) => void {
   const { t } = useTranslation('galleries');
   const hub = useWorkspaceHub();
   const attempt = useAttempt();
@@ -19,7 +23,7 @@ export function useNewGallery(): (items: readonly Item[], title?: string) => voi
   const refresh = useRefreshRows();
 
   return useCallback(
-    (items, suggested) => {
+    (items, suggested, skippedIds) => {
       const [first, second] = items;
       const open = first && hub.open(first.workspaceId);
       if (!first || !open) return;
@@ -32,7 +36,7 @@ export function useNewGallery(): (items: readonly Item[], title?: string) => voi
           schema: galleryTitle,
           confirmLabel: t('create.confirm'),
           async onSubmit(title, seed) {
-            const { id } = await createGallery(open, { title }, items, { seed });
+            const { id } = await createGallery(open, { title }, items, { seed, skippedIds });
             await refresh();
             navigation.dispatch(StackActions.push('Gallery', { id }));
           },

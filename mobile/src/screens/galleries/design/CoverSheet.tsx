@@ -78,7 +78,7 @@ export function CoverSheet({ files, onSave, onClosed, ...initial }: Props): Reac
             row={row}
             grid={grid}
             controls={controls}
-            stateOf={({ id }) => ({ selected: id === cover.id })}
+            stateOf={({ id }) => ({ selected: id === cover.id, isNamed: true })}
           />
         )}
       />

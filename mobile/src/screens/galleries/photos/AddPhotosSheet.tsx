@@ -15,7 +15,7 @@ interface Props {
   visible: boolean;
   workspaceId?: string;
   onClose(): void;
-  onPick(items: Item[]): void;
+  onPick(items: Item[], skippedIds?: string[]): void;
   onUpload: UploadToGallery;
 }
 
@@ -42,6 +42,7 @@ export function AddPhotosSheet({ onUpload, ...sheet }: Props): ReactNode {
       {...sheet}
       multiple
       allowFolders
+      filtersByMarks
       title={t('create.pick')}
       onClosed={openPicker}
     >

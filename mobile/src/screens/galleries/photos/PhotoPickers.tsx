@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../../state/useAttempt';
 import { ItemPickerSheet } from '../../library/ItemPickerSheet';
 import { VersionsSheet } from '../../review/VersionsSheet';
+import { SectionSheet } from './SectionSheet';
 import { SwapSheet } from './SwapSheet';
 import { AddPhotosSheet } from './AddPhotosSheet';
 import { useAddPhotos } from './useAddPhotos';
@@ -14,7 +15,7 @@ import { useReplaceByName } from './useReplaceByName';
 export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
   const { t } = useTranslation('galleries');
   const { editor, errand, setErrand } = photos;
-  const { replace } = usePhotoActions(photos);
+  const { replace, sectionsFor } = usePhotoActions(photos);
   const picker = { workspaceId: editor.open.workspace.id, onClose: () => setErrand(null) };
   const attempt = useAttempt();
   const addPhotos = useAddPhotos(photos);
@@ -59,6 +60,9 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
         onClosed={askToReplace}
       />
       {errand?.kind === 'versions' && <VersionsSheet photos={photos} photoId={errand.photoId} />}
+      {errand?.kind === 'section' && (
+        <SectionSheet choices={sectionsFor(errand.items)} onClosed={picker.onClose} />
+      )}
       {errand?.kind === 'reviewSwap' && <SwapSheet photos={photos} swap={errand.swap} />}
     </>
   );

@@ -2,25 +2,54 @@ import { ORDERS, orderBy } from '@glassine/core/galleries/arrangement';
 import { onlyHeld } from '@glassine/core/requests/held';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, ButtonFace, pillTarget } from '../../../components/controls/Button';
-import { Menu } from '../../../components/controls/Menu';
+import { Menu, MenuButton } from '../../../components/controls/Menu';
 import { toast } from '../../../components/feedback/toast';
+import { Icon } from '../../../components/Icon';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../services/useServices';
-import { space } from '../../../theme';
+import { size, space, useIsWide } from '../../../theme';
 import { selectionOf } from '../../library/selection';
 import { HeldNotice } from '../../requests/HeldNotice';
 import { ReviewButtons } from '../../review/ReviewButtons';
 import { AwaitedNotice } from '../../uploads/AwaitedNotice';
 import { HiddenButton } from './HiddenButton';
 import type { Photos } from './usePhotos';
+import { ViewMenu } from './ViewMenu';
 
-export function PhotosHeading({ photos }: { photos: Photos }): ReactNode {
+interface Props {
+  photos: Photos;
+  onGoTo(sectionName: string): void;
+}
+
+/** Where there is no room for the list of sections, the count opens it as a menu. */
+function PhotoCount({ photos: { sections, review }, onGoTo }: Props): ReactNode {
+  const { t } = useTranslation(['galleries', 'catalogue']);
+  const photos = t('photoCount', { count: review.files.length });
+  const count = <Text color="muted">{photos}</Text>;
+  if (useIsWide() || sections.length < 2) return count;
+  const items = sections.map(({ name }) => ({
+    label: name || t('sections.none'),
+    onSelect: () => onGoTo(name),
+  }));
+  return (
+    <Menu label={t('catalogue:sections.goTo', { photos })} items={items}>
+      <Stack row gap="xs" style={styles.count}>
+        {count}
+        <Icon name="chevron-down" size={space.lg} color="muted" />
+      </Stack>
+    </Menu>
+  );
+}
+
+export function PhotosHeading({ photos, onGoTo }: Props): ReactNode {
   const { gallery, editor, query, files, review, selection, change } = photos;
   const { t } = useTranslation('galleries');
   const { side } = useScreenLayout();
+  const isWide = useIsWide();
   const { desktop } = useServices();
   const current = query.data?.order;
   if (!current || files.length === 0) return null;
@@ -38,6 +67,7 @@ export function PhotosHeading({ photos }: { photos: Photos }): ReactNode {
     },
   }));
   const orderLabel = t(`order.${current}`);
+  const orderMenu = { label: t('order.label', { order: orderLabel }), items: orders };
   const padding = { paddingHorizontal: side, paddingTop: space.xs, paddingBottom: space.md };
 
   return (
@@ -45,15 +75,22 @@ export function PhotosHeading({ photos }: { photos: Photos }): ReactNode {
       <AwaitedNotice open={editor.open} items={files} style={padding} />
       <HeldNotice open={editor.open} held={onlyHeld(files)} style={padding} />
       <Stack row wrap gap="sm" style={padding}>
-        <Text color="muted" style={{ flexGrow: 1 }}>
-          {t('photoCount', { count: review.files.length })}
-        </Text>
-        <HiddenButton photos={photos} />
+        <Stack row style={styles.start}>
+          <PhotoCount photos={photos} onGoTo={onGoTo} />
+        </Stack>
+        {!isWide && (
+          <Stack row gap="xxs" style={styles.icons}>
+            <ViewMenu />
+            {editor.canEdit && <MenuButton icon="swap-vertical-outline" {...orderMenu} />}
+          </Stack>
+        )}
         {editor.canEdit && (
           <Stack row gap="sm">
-            <Menu label={t('order.label', { order: orderLabel })} items={orders} style={pillTarget}>
-              <ButtonFace small variant="secondary" icon="swap-vertical" label={orderLabel} />
-            </Menu>
+            {isWide && (
+              <Menu {...orderMenu} style={pillTarget}>
+                <ButtonFace small variant="secondary" icon="swap-vertical" label={orderLabel} />
+              </Menu>
+            )}
             <Button
               small
               variant="secondary"
@@ -63,7 +100,20 @@ export function PhotosHeading({ photos }: { photos: Photos }): ReactNode {
           </Stack>
         )}
       </Stack>
-      <ReviewButtons gallery={gallery} review={review} style={[padding, { paddingTop: 0 }]} />
+      <ReviewButtons
+        gallery={gallery}
+        review={review}
+        hasHidden={photos.hiding.fileIds.size > 0}
+        style={[padding, { paddingTop: 0 }]}
+      >
+        <HiddenButton photos={photos} />
+      </ReviewButtons>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  start: { flexGrow: 1 },
+  count: { minHeight: size.touch },
+  icons: { marginVertical: -space.xs },
+});

@@ -1,41 +1,33 @@
 import type { Item } from '@glassine/core/library/item';
 import { EVERY_PHOTO } from '@glassine/core/review/photoView';
-import { useRoute } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Pending } from '../../../components/feedback/Pending';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
 import { ScreenList } from '../../../components/screen/ScreenList';
+import { useAppSelector } from '../../../state/store';
 import { useViewerList } from '../../../state/viewer/tiles';
 import { space, useIsWide } from '../../../theme';
 import { DragBadge } from '../../library/desktop/DragBadge';
-import { useItemDrag, useScrollWhileDragging } from '../../library/desktop/useItemDrag';
+import { useScrollWhileDragging } from '../../library/desktop/useItemDrag';
 import type { CellState } from '../../library/grid/cellControls';
-import { gridRows, measureGrid, type Grid, type GridRow } from '../../library/grid/gridRows';
-import { GridRowView } from '../../library/grid/GridRowView';
+import { measureGrid, rowHolding, type Grid } from '../../library/grid/gridRows';
+import { GridRowView, rowKey } from '../../library/grid/GridRowView';
 import { GridSkeleton } from '../../library/grid/GridSkeleton';
+import { useBringIntoView } from '../../library/grid/useBringIntoView';
 import { dropMark } from '../../uploads/DropZone';
 import { AttachedReleases } from '../../signatures/attached/AttachedReleases';
-import type { GalleriesParams } from '../routes';
+import { isHeading, photoLines, type PhotoLine } from './photoLines';
 import { PhotosHeading } from './PhotosHeading';
 import { SectionHeading } from './SectionHeading';
+import { SECTION_LIST_WIDTH, SectionList } from './SectionList';
 import { usePhotoActions } from './usePhotoActions';
 import { usePhotoControls } from './usePhotoControls';
-import type { Photos, ShownSection } from './usePhotos';
-
-type Line = (GridRow | { key: string; shape: 'heading' }) & { section: ShownSection };
-
-function linesOf(section: ShownSection, grid: Grid): Line[] {
-  const { name, files } = section;
-  const rows = gridRows(files, 'grid', grid).map((row) => ({
-    ...row,
-    section,
-    key: `${row.key} ${name}`,
-  }));
-  return name ? [{ key: `heading ${name}`, shape: 'heading', section }, ...rows] : rows;
-}
+import { usePhotoDrag, usePhotoKeys } from './usePhotoDesktop';
+import type { Photos } from './usePhotos';
+import { usePlaceInList } from './usePlaceInList';
 
 function Placeholder({
   photos: { editor, query, isLoaded, isFilling, review, setErrand },
@@ -76,72 +68,81 @@ function Placeholder({
 }
 
 export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: boolean }): ReactNode {
-  const { editor, review, selection, errand, query } = photos;
-  const { sections, files } = review;
-  const { width, side } = useScreenLayout();
+  const { gallery, review, selection, query } = photos;
+  const { side, ...screen } = useScreenLayout();
   const isWide = useIsWide();
-  const galleryId = (useRoute().params as GalleriesParams['Gallery'] | undefined)?.id ?? null;
-  const { list, showRow } = useViewerList<Line>();
+  const { photoSize, showsNames } = useAppSelector((state) => state.libraryView);
+  const listsSections = isWide && photos.sections.some(({ name }) => name);
+  const width = screen.width - (listsSections ? SECTION_LIST_WIDTH : 0);
   const grid = useMemo(() => measureGrid(width, side, isWide), [width, side, isWide]);
   const lines = useMemo(
-    () => sections.flatMap((section) => linesOf(section, grid)),
-    [sections, grid],
+    () => photoLines(review.sections, { ...grid.tile, width, isWide, photoSize }),
+    [review.sections, grid, width, isWide, photoSize],
   );
-  const { menuFor, putAt } = usePhotoActions(photos);
-  const selectionMenu = menuFor(selection.items);
-  const drag = useItemDrag({
-    isOn: editor.canEdit && !errand && review.isAsArranged,
-    items: files,
-    selection,
-    targetAt: ({ itemId }) => itemId,
-    onDrop: (items, targetId) => targetId && putAt(items, targetId),
-  });
-  useScrollWhileDragging(list, drag);
 
-  const controls = usePhotoControls(photos, (fileId) => {
-    const index = lines.findIndex(
-      (line) => line.shape !== 'heading' && line.items.some(({ id }) => id === fileId),
-    );
-    showRow(index);
-  });
+  const { list, showRow } = useViewerList<PhotoLine>();
+  const place = usePlaceInList(list, lines, `${photoSize} ${showsNames} ${width}`);
+  const controls = usePhotoControls(photos, (fileId) => showRow(rowHolding(lines, fileId)));
+  const selectionMenu = usePhotoActions(photos).menuFor(selection.items);
+  const drag = usePhotoDrag(photos);
+  useScrollWhileDragging(list, drag);
+  usePhotoKeys(photos, lines, useBringIntoView(list, lines));
+
+  function goTo(sectionName: string): void {
+    review.setView(EVERY_PHOTO);
+    place.goTo(sectionName);
+  }
+
   const stateOf = ({ id }: Item): CellState => ({
     selected: selection.isActive ? selection.has(id) : undefined,
     menu: selection.has(id) ? selectionMenu : undefined,
     isHidden: photos.hiding.fileIds.has(id),
     tally: review.tallyOf(id),
+    isNamed: showsNames,
     lit: id === drag?.targetId,
   });
 
   return (
-    <>
+    <View style={styles.beside}>
+      {listsSections && (
+        <SectionList
+          sections={photos.sections}
+          current={review.isAsArranged ? place.current : undefined}
+          drag={drag}
+          onOpen={goTo}
+        />
+      )}
       <ScreenList
         ref={list}
         bleed
         data={lines}
-        keyExtractor={({ key }) => key}
-        getItemType={({ shape }) => shape}
+        keyExtractor={rowKey}
+        getItemType={(line) => (isHeading(line) ? 'heading' : 'photos')}
         renderItem={({ item: line }) => (
           <View {...dropMark(line.section.name)}>
-            {line.shape === 'heading' ? (
+            {isHeading(line) ? (
               <SectionHeading photos={photos} section={line.section} />
             ) : (
               <GridRowView row={line} grid={grid} controls={controls} stateOf={stateOf} />
             )}
           </View>
         )}
+        onScroll={place.onScroll}
         onRefresh={() => query.refetch({ throwOnError: true })}
         ListHeaderComponent={
           <>
             <AttachedReleases
-              id={galleryId}
+              id={gallery.id}
               style={{ paddingHorizontal: side, paddingBottom: space.sm }}
             />
-            <PhotosHeading photos={photos} />
+            <PhotosHeading photos={photos} onGoTo={goTo} />
           </>
         }
         ListEmptyComponent={<Placeholder photos={photos} grid={grid} hasEnded={hasEnded} />}
       />
       {drag && <DragBadge drag={drag} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ beside: { flex: 1, flexDirection: 'row' } });

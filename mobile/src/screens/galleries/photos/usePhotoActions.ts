@@ -15,12 +15,16 @@ import { useUploads } from '../../../state/uploads/useUploads';
 import { useAttempt } from '../../../state/useAttempt';
 import type { ViewerAction } from '../../../state/viewer/useViewer';
 import { selectionOf } from '../../library/selection';
-import { countAndName } from '../../library/shortened';
+import { countAndName, shortened } from '../../library/shortened';
 import type { Photos } from './usePhotos';
 import { useReplaceByName } from './useReplaceByName';
 
 interface PhotoActions {
   place(items: readonly Item[]): ViewerAction;
+  remove(items: readonly Item[]): ViewerAction;
+  chooseSection(items: readonly Item[]): ViewerAction;
+  moveTo(items: readonly Item[], sectionName: string): void;
+  moveToNewSection(items: readonly Item[]): void;
   /** Puts these photos where another is. */
   putAt(items: readonly Item[], targetId: string): void;
   /** Everything that can be done to these photos. */
@@ -33,7 +37,7 @@ const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
 
 export function usePhotoActions(photos: Photos): PhotoActions {
   const { editor, sections, selection, hiding, review, setErrand, stopSelecting, change } = photos;
-  const { t } = useTranslation(['galleries', 'common', 'review']);
+  const { t } = useTranslation(['galleries', 'common', 'catalogue', 'review']);
   const attempt = useAttempt();
   const uploads = useUploads();
   const replaceByName = useReplaceByName(photos);
@@ -103,25 +107,37 @@ export function usePhotoActions(photos: Photos): PhotoActions {
     ];
   }
 
-  function sectionsFor(items: readonly Item[]): MenuItem[] {
-    const moveTo = (name: string): void =>
-      change((now, library) => moveToSection(now, library, idsOf(items), name));
-    const names = new Set([NO_SECTION, ...sections.map(({ name }) => name)]);
-    const ask = {
+  const moveTo = (items: readonly Item[], name: string): void =>
+    change(
+      (now, library) => moveToSection(now, library, idsOf(items), name),
+      t('catalogue:sections.moved', {
+        ...countAndName(items),
+        section: shortened(name) || t('sections.none'),
+      }),
+    );
+
+  const moveToNewSection = (items: readonly Item[]): void =>
+    void prompt({
       title: t('sections.create'),
       label: t('sections.name'),
       schema: sectionName,
       confirmLabel: t('common:save'),
-    };
+      onSubmit: (name) => moveTo(items, name),
+    });
+
+  const chooseSection = (items: readonly Item[]): ViewerAction => ({
+    label: t('sections.moveTo'),
+    icon: 'list-outline',
+    onSelect: () => setErrand({ kind: 'section', items }),
+  });
+
+  function sectionsFor(items: readonly Item[]): MenuItem[] {
+    const names = new Set([NO_SECTION, ...sections.map(({ name }) => name)]);
     return [
-      {
-        label: t('sections.create'),
-        icon: 'add',
-        onSelect: () => void prompt({ ...ask, onSubmit: moveTo }),
-      },
+      { label: t('sections.create'), icon: 'add', onSelect: () => moveToNewSection(items) },
       ...Array.from(names, (name) => ({
         label: name || t('sections.none'),
-        onSelect: () => moveTo(name),
+        onSelect: () => moveTo(items, name),
       })),
     ];
   }
@@ -131,10 +147,21 @@ export function usePhotoActions(photos: Photos): PhotoActions {
     return [
       ...(isFile(first) && !second ? forOne(first) : []),
       hiding.toggle(items.map(hiding.asPhoto)),
+      chooseSection(items),
       place(items),
       remove(items),
     ];
   }
 
-  return { place, putAt, menuFor, sectionsFor, replace };
+  return {
+    place,
+    remove,
+    chooseSection,
+    moveTo,
+    moveToNewSection,
+    putAt,
+    menuFor,
+    sectionsFor,
+    replace,
+  };
 }

@@ -3,7 +3,7 @@ import type { Rearrange } from '@glassine/core/galleries/editGallery';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { SourceFile } from '@glassine/core/uploads/picking/source';
 import { hasFilesFor } from '@glassine/core/uploads/queue/snapshot';
-import { isFile, type FileItem } from '@glassine/core/library/item';
+import { isFile, type FileItem, type Item } from '@glassine/core/library/item';
 import type { PlannedCopy } from '@glassine/core/team/copyPlan';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
@@ -42,6 +42,7 @@ export interface ProposedSwap {
 /** What the editor is waiting for a choice about. */
 type Errand =
   | { kind: 'add' | 'place' | 'replaceByName' }
+  | { kind: 'section'; items: readonly Item[] }
   | { kind: 'replace'; file: FileItem }
   | { kind: 'versions'; photoId: string }
   | { kind: 'reviewSwap'; swap: ProposedSwap };

@@ -5,7 +5,7 @@ import { GroupCell } from '../../../components/content/Card';
 import { space } from '../../../theme';
 import type { CellControls, CellState } from './cellControls';
 import type { Grid, GridRow } from './gridRows';
-import { ItemCell } from './ItemCell';
+import { ItemCell, shareOfRow } from './ItemCell';
 
 interface Props {
   row: GridRow;
@@ -18,19 +18,27 @@ export const rowKey = (row: GridRow): string => row.key;
 export const rowShape = (row: GridRow): string => row.shape;
 
 export function GridRowView({ row, grid, controls, stateOf }: Props): ReactNode {
-  const { shape, items, index, count } = row;
+  const { shape, items, index, count, aspects, spare = 0 } = row;
   const { columns, gap, side } = grid[shape];
   const cells = (
     <View style={[styles.cells, { gap }]}>
-      {Array.from({ length: columns }, (_, column) => {
+      {Array.from({ length: aspects?.length ?? columns }, (_, column) => {
         const item = items[column];
         // Keyed by column, so that a recycled row keeps its cells.
         return item ? (
-          <ItemCell key={column} item={item} shape={shape} controls={controls} {...stateOf(item)} />
+          <ItemCell
+            key={column}
+            item={item}
+            shape={shape}
+            aspect={aspects?.[column]}
+            controls={controls}
+            {...stateOf(item)}
+          />
         ) : (
           <View key={column} style={styles.gap} />
         );
       })}
+      {spare > 0 && <View style={shareOfRow(spare)} />}
     </View>
   );
   const endsFolders = shape === 'card' && index === count - 1;

@@ -1,6 +1,6 @@
 import type { Item } from '@glassine/core/library/item';
 import { memo, useState, type ReactNode } from 'react';
-import { Platform, View, type GestureResponderEvent } from 'react-native';
+import { Platform, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import { Menu, MenuButton } from '../../../components/controls/Menu';
 import { Touchable } from '../../../components/Touchable';
 import { i18n } from '../../../locales/i18n';
@@ -11,6 +11,7 @@ import { ItemLine } from '../ItemLine';
 import { TableRow } from '../table/TableRow';
 import type { CellControls, CellState, HeldKeys } from './cellControls';
 import { CheckMark } from './CheckMark';
+import { FileName } from './FileName';
 import { FileTile } from './FileTile';
 import { FolderCard, FolderCover } from './FolderCard';
 import type { CellShape } from './gridRows';
@@ -18,6 +19,8 @@ import type { CellShape } from './gridRows';
 interface Props extends CellState {
   item: Item;
   shape: CellShape;
+  /** Makes a tile of this shape that shows the whole frame. */
+  aspect?: number;
   controls: CellControls;
 }
 
@@ -30,9 +33,12 @@ function heldKeys({ nativeEvent }: Partial<GestureResponderEvent> = {}): HeldKey
 /** A phone's menu opens without ending the press, so lifting the finger would open the item too. */
 const yieldsToMenu = Platform.select({ native: { delayLongPress: 350, onLongPress() {} } });
 
+/** Shares that add up to less than one would not fill the row. */
+export const shareOfRow = (aspect: number): ViewStyle => ({ flex: aspect * 100 });
+
 /** An item that can be pressed, selected, dragged and asked for its menu, in any of three shapes. */
 export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
-  const { item, shape, controls, selected, checksApart, lit } = props;
+  const { item, shape, aspect, controls, selected, checksApart, lit, isNamed } = props;
   const { name } = item;
   const { opensViewer } = controls;
   const styles = useStyles();
@@ -64,7 +70,9 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
       <FileTile
         file={item}
         opensViewer={opensViewer}
-        showsName={hovered}
+        aspect={aspect}
+        // Nothing else tells one file with no picture from the next.
+        showsName={!isNamed && (hovered || !item.pictures.thumbnail)}
         selected={selected}
         isHidden={props.isHidden}
       />
@@ -72,7 +80,12 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
   }
 
   return (
-    <Menu trigger="context" label={menuLabel} items={menu} style={styles.cell}>
+    <Menu
+      trigger="context"
+      label={menuLabel}
+      items={menu}
+      style={aspect ? shareOfRow(aspect) : styles.cell}
+    >
       <View
         // Tiles that scroll under a resting pointer are entered, but it does not move in them.
         onPointerMove={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
@@ -95,7 +108,7 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
           {isWashed && <View style={[styles.wash, styles[shape], lit && styles.lit]} />}
           {isSelecting && !checksApart && <View style={corner}>{mark}</View>}
         </Touchable>
-        {props.tally && !hovered && <TallyBadges tally={props.tally} />}
+        {props.tally && (isNamed || !hovered) && <TallyBadges tally={props.tally} />}
         {offersCheck && controls.onCheck && (
           <Touchable
             role="checkbox"
@@ -114,6 +127,7 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
           </View>
         )}
       </View>
+      {isNamed && isTile && <FileName name={name} />}
     </Menu>
   );
 });

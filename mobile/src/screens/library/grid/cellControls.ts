@@ -27,6 +27,8 @@ export interface CellState {
   /** From a gallery's guests. */
   isHidden?: boolean;
   tally?: PhotoTally;
+  /** A tile has its file's name beneath it. */
+  isNamed?: boolean;
   /** In place of the item's own menu. */
   menu?: MenuItem[];
 }

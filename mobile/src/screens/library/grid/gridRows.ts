@@ -1,4 +1,5 @@
-import { isFile, isFolder, type Item } from '@glassine/core/library/item';
+import { sum } from '@glassine/core/galleries/justifiedRows';
+import { hasPicture, isFile, isFolder, type Item } from '@glassine/core/library/item';
 import { chunks } from '@glassine/core/lists';
 import type { LibraryLayout } from '../../../state/library/viewSlice';
 import { space } from '../../../theme';
@@ -13,6 +14,14 @@ export interface GridRow {
   /** Among the rows of its shape. */
   index: number;
   count: number;
+  /** For whole frames in place of squares: each tile's width, and the width left over, in heights. */
+  aspects?: number[];
+  spare?: number;
+}
+
+export function aspectOf(item: Item): number {
+  const { width, height } = item.record;
+  return hasPicture(item) && width && height ? width / height : 1;
 }
 
 export interface Track {
@@ -74,6 +83,20 @@ export function gridRows(items: readonly Item[], layout: LibraryLayout, grid: Gr
 export const rowHolding = (rows: readonly GridRow[], itemId: string | undefined): number =>
   rows.findIndex(({ items }) => items.some(({ id }) => id === itemId));
 
+/** How far across its row a tile's middle is, from 0 to 1. */
+const middleOf = ({ aspects = [], spare = 0 }: GridRow, column: number): number =>
+  (sum(aspects.slice(0, column)) + (aspects[column] ?? 0) / 2) / (sum(aspects) + spare);
+
+function nearestIn(
+  row: GridRow | undefined,
+  from: GridRow | undefined,
+  column: number,
+): Item | undefined {
+  if (!row?.aspects || !from) return row?.items[column] ?? row?.items.at(-1);
+  const distances = row.items.map((_, at) => Math.abs(middleOf(row, at) - middleOf(from, column)));
+  return row.items[distances.indexOf(Math.min(...distances))];
+}
+
 /** The item that an arrow key, Home or End leads to. From nowhere, the arrows lead to the first. */
 export function neighbour(
   rows: readonly GridRow[],
@@ -91,8 +114,8 @@ export function neighbour(
   const targets: Record<string, Item | undefined> = {
     ArrowLeft: here?.[column - 1] ?? above?.at(-1),
     ArrowRight: here?.[column + 1] ?? below?.[0],
-    ArrowUp: above?.[column] ?? above?.at(-1),
-    ArrowDown: below?.[column] ?? below?.at(-1),
+    ArrowUp: nearestIn(rows[row - 1], rows[row], column),
+    ArrowDown: nearestIn(rows[row + 1], rows[row], column),
   };
   return targets[key];
 }

@@ -3,12 +3,12 @@ import type { RefObject } from 'react';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
 import { rowHolding, type GridRow } from './gridRows';
 
-export type GridRef = RefObject<FlashListRef<GridRow> | null>;
+export type GridRef<Row = GridRow> = RefObject<FlashListRef<Row> | null>;
 
 /** Scrolls no further than it takes to bring an item clear of the header and the dock. */
-export function useBringIntoView(
-  grid: GridRef,
-  rows: readonly GridRow[],
+export function useBringIntoView<Row extends GridRow>(
+  grid: GridRef<Row>,
+  rows: readonly Row[],
 ): (itemId: string) => void {
   const clear = useScreenLayout();
   return (itemId) => {
