@@ -5,21 +5,27 @@ import { useAttempt } from '../useAttempt';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { ShareContext, isGallery, type Shareable } from './useShare';
 
+interface Sharing {
+  open: OpenWorkspace;
+  subject: Shareable;
+  clientLinkId?: string;
+}
+
 export function SharingProvider({ children }: PropsWithChildren): ReactNode {
   const hub = useWorkspaceHub();
   const attempt = useAttempt();
-  const [sharing, setSharing] = useState<{
-    open: OpenWorkspace;
-    subject: Shareable;
-    clientLinkId?: string;
-  }>();
+  const [sharing, setSharing] = useState<Sharing>();
+  // The last sheet may still be closing, and would take the new one with it.
+  const [sheetNumber, setSheetNumber] = useState(0);
 
   const share = useCallback(
     (subject: Shareable, clientLinkId?: string) =>
       attempt(() => {
         const [first] = isGallery(subject) ? [subject] : subject;
         const open = first && hub.open(first.workspaceId);
-        if (open) setSharing({ open, subject, clientLinkId });
+        if (!open) return;
+        setSharing({ open, subject, clientLinkId });
+        setSheetNumber((last) => last + 1);
       }),
     [attempt, hub],
   );
@@ -27,7 +33,7 @@ export function SharingProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ShareContext value={share}>
       {children}
-      {sharing && <ShareSheet {...sharing} onClosed={() => setSharing(undefined)} />}
+      {sharing && <ShareSheet key={sheetNumber} {...sharing} onClosed={() => setSharing(undefined)} />}
     </ShareContext>
   );
 }
