@@ -8,6 +8,7 @@ import { testFile, testFolder } from '../../../../dev/testing/libraryItems';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { press, sharingServer, type } from '../../../jest/sharing';
 import { toast } from '../../components/feedback/toast';
+import { cancelQuestions } from '../../components/sheet/ask';
 import { mailtoUrl } from '../../services/mailto';
 import type { Services } from '../../services/types/services';
 import { SharingProvider } from '../../state/sharing/SharingProvider';
@@ -19,6 +20,9 @@ const folder = testFolder('Day 2');
 const inside = testFile('Lake.jpg', { parentId: folder.id });
 
 jest.spyOn(toast, 'success').mockImplementation(() => undefined);
+
+// On iOS a question is answered a moment after it closes, which can be after its test has ended.
+beforeEach(cancelQuestions);
 
 async function shareFolder(services?: Partial<Services>) {
   const server = sharingServer();

@@ -33,7 +33,9 @@ export function SharingProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ShareContext value={share}>
       {children}
-      {sharing && <ShareSheet key={sheetNumber} {...sharing} onClosed={() => setSharing(undefined)} />}
+      {sharing && (
+        <ShareSheet key={sheetNumber} {...sharing} onClosed={() => setSharing(undefined)} />
+      )}
     </ShareContext>
   );
 }
