@@ -41,6 +41,7 @@ import { drawPhoto, exifTime } from '../testing/pictures';
 import { buyPro } from '../testing/plan';
 import { primitives } from '../testing/primitives';
 import { openDrop, requestFiles } from '../testing/requests';
+import { arriveToReview } from '../testing/review';
 import { newsOf } from '../testing/rows';
 import type { TestServer } from '../testing/server';
 import { draftGallery, publishGallery, shareItems } from '../testing/sharing';
@@ -259,6 +260,18 @@ async function sendMarkedProofs({ open, access }: Studio): Promise<void> {
   await markPhotos(open);
 }
 
+/** Marta pins a note on a photo's first version, and approves its second. */
+async function reviewProofs({ server, open, access }: Studio): Promise<void> {
+  const [photoId, versionId] = [idOf(open, 'IMG_3.jpg'), idOf(open, 'The kiss.jpg')];
+  const { id } = await draftGallery(open, { title: 'For the magazine', itemIds: [photoId] });
+  const { url } = (access.links.review = await linkFor(open, id, 'review'));
+  const browserToken = (access.browserTokens.Marta = newBrowserToken(primitives));
+  const marta = await arriveToReview(server, url, 'Marta', { browserToken });
+  await marta.note(photoId, 'Take out the exit sign.', { mark: [[8200, 1500]] });
+  await replacePhotos(open, id, [{ oldFileId: photoId, newFileId: versionId }]);
+  await marta.decide(photoId, 'approval', versionId);
+}
+
 async function shareFiles({ open, access: { links } }: Studio): Promise<void> {
   const share = (...names: string[]): Promise<MadeLink> =>
     shareItems(
@@ -294,6 +307,7 @@ export async function fillStudio(server: TestServer): Promise<Studio> {
   await shareFiles(studio);
   await inviteGuests(studio);
   await sendMarkedProofs(studio);
+  await reviewProofs(studio);
   await askClients(studio);
   return studio;
 }

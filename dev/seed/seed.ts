@@ -8,6 +8,7 @@ import { seedActivity } from './activity';
 import { seedWedding } from './audiences';
 import { seedMedia } from './media';
 import { seedRequests } from './requests';
+import { seedReview } from './review';
 import { seedSharing } from './sharing';
 import { seedSignatures } from './signatures';
 import { seedTeam } from './team';
@@ -30,6 +31,7 @@ export async function seedStudio(
   const library = await seedMedia(owner);
   await seedProofs(service, library);
   await seedWedding(service, library);
+  await seedReview(service, library.shoots.hotel);
   const { dolomites } = await seedSharing(library, service);
   await seedTeam(service, library.commercial);
   await seedTrash(library.commercial);

@@ -44,6 +44,7 @@ async function deliveryStops(service: Service, open: OpenWorkspace): Promise<Sto
     [`${gallery}/photos`, '1 photo'],
     [`${gallery}/design`, 'Darkroom'],
     [`${gallery}/activity`, 'Review selection'],
+    [`${gallery}/retouch`, 'Could the sky be a little warmer?'],
     [`${gallery}/links`, 'Opened by client'],
     [`${gallery}/client/${client.visitor.id}`, 'Just the lake, please.'],
     ['/clients/links', 'Opened by client'],
