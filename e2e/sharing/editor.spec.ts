@@ -129,7 +129,10 @@ test('edits reach the same link, until the gallery is unpublished or deleted', a
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await fromMenuOf('a.jpg', 'Remove from gallery');
   await clientSees('d.jpg retouched.jpg c.jpg');
-  await button(page, 'Undo').click();
+  await page
+    .locator(':has(> button:text-is("Undo"), > button :text-is("Undo"))', { hasText: 'Removed' })
+    .getByRole('button', { name: 'Undo' })
+    .click();
   await clientSees('d.jpg a.jpg retouched.jpg c.jpg');
 
   await button(page, 'Select').click();
