@@ -1,3 +1,4 @@
+import { deleteSignatureRequest } from '@glassine/core/api/contracts/signatures';
 import { submitAnswers } from '@glassine/core/api/contracts/signing';
 import { DAY } from '@glassine/core/clock';
 import { hashTerms } from '@glassine/core/signatures/formats/hashes';
@@ -53,7 +54,7 @@ test('a decline ends the request, and only the owner reads the reason', async ({
   await expectNoLeak(server, ['The fee is not what we agreed']);
 });
 
-test('a cancelled request cannot be signed, even from a page that was already open', async ({
+test('a cancelled request cannot be signed from an open page, and a deleted one is said to be gone', async ({
   page,
   server,
   anotherBrowser,
@@ -73,6 +74,12 @@ test('a cancelled request cannot be signed, even from a page that was already op
   await expect(signer.getByRole('heading', { name: 'This request was cancelled' })).toBeVisible();
   await signer.reload();
   await expect(button(signer, 'Download the original')).toBeVisible();
+
+  await studio.account.api.call(deleteSignatureRequest, { params: { id: sent.id } });
+  const gone = signer.getByRole('heading', { name: 'There is nothing here now' });
+  await expect(gone).toBeVisible();
+  await signer.reload();
+  await expect(gone).toBeVisible();
 });
 
 test('a signer’s second browser is told that it is already signed', async ({

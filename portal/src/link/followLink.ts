@@ -60,7 +60,7 @@ function streamOf(first: OpenedLink, stopped: AbortSignal): () => () => void {
       url: api.url(followOwnPicks, {}),
       headers: api.headers,
       clock: systemClock,
-      onOpen: () => listsItems && catchUp(),
+      onOpen: () => (listsItems ? catchUp() : linkEvents.tell({ kind: 'caughtUp' })),
       onRefusal: catchUp,
       onEvent(event) {
         if (hasFailed || event.kind === 'gallery' || event.kind === 'items') catchUp();

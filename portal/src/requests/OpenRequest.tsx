@@ -1,4 +1,5 @@
-import type { Invitation } from '@glassine/core/requests/drop';
+import { isApiError } from '@glassine/core/api/errors';
+import { openInvitation, type Invitation } from '@glassine/core/requests/drop';
 import { repairName } from '@glassine/core/rules/names';
 import { isSystemFile, foldersOf, type SourceFile } from '@glassine/core/uploads/picking/source';
 import {
@@ -11,7 +12,7 @@ import { allUploads, batchesByInterest } from '@glassine/core/uploads/queue/snap
 import type { Entry } from '@glassine/core/uploads/queue/upload';
 import { lockClosedOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { useState } from 'preact/hooks';
+import { useEffect, useState } from 'preact/hooks';
 import { previewing } from '../activity/preview';
 import { Button } from '../kit/Button';
 import { describeError } from '../kit/describeError';
@@ -21,6 +22,7 @@ import { Notice } from '../kit/Notice';
 import { Page } from '../kit/Page';
 import { toast } from '../kit/toast';
 import { senderOf, useLink } from '../link/useLink';
+import { linkEvents } from '../link/visit';
 import { requests as copy } from '../locales/en/requests';
 import { BatchCard } from './BatchCard';
 import { DropArea } from './DropArea';
@@ -35,6 +37,23 @@ const entryOf = (source: SourceFile): Entry => ({
   newFolders: foldersOf(source),
 });
 
+/** Closing a request ends its pages' streams, so each reconnection asks again. */
+function useIsClosed(): boolean {
+  const link = useLink();
+  const [isClosed, setClosed] = useState(false);
+  useEffect(
+    () =>
+      linkEvents.add(({ kind }) => {
+        if (kind !== 'caughtUp') return;
+        openInvitation(link).catch((error: unknown) => {
+          if (isApiError(error, 'request_closed')) setClosed(true);
+        });
+      }),
+    [link],
+  );
+  return isClosed;
+}
+
 export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Element {
   const link = useLink();
   const [drop, snapshot] = useDropQueue(link, invitation);
@@ -45,6 +64,7 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
   const { title, expiresAt } = invitation;
   const sender = senderOf(link);
   const causes = new Set(allUploads(snapshot).map(({ cause }) => cause));
+  const isClosed = useIsClosed() || causes.has('request_closed');
   const lost = allUploads(snapshot).filter(({ cause }) => cause === 'lost').length;
 
   function add(files: SourceFile[]): void {
@@ -84,11 +104,11 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
       <header class="request-heading">
         <p class="muted">{copy.asking(sender)}</p>
         <h1 class="title">{title}</h1>
-        {expiresAt !== null && !causes.has('request_closed') && (
+        {expiresAt !== null && !isClosed && (
           <p class="detail">{copy.closes(expiresAt)}</p>
         )}
       </header>
-      {causes.has('request_closed') ? (
+      {isClosed ? (
         <div class="card" role="alert">
           <Message icon={lockClosedOutline} title={copy.closed} body={copy.closedBody(sender)} />
         </div>
@@ -101,7 +121,7 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
           }
         />
       )}
-      {lost > 0 && !causes.has('request_closed') && (
+      {lost > 0 && !isClosed && (
         <Notice tone="warning">{copy.interrupted(lost)}</Notice>
       )}
       {causes.has('storage_full') && <Notice tone="warning">{copy.noRoom(sender)}</Notice>}

@@ -2,6 +2,7 @@ import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
+import { recheckTarget } from '../sharing/endShares';
 import { announce } from '../sync/changeLog';
 import { dropFiles } from '../uploads/dropFiles';
 
@@ -14,7 +15,8 @@ export async function closeRequests(ctx: Context, tx: Database, which: SQL): Pro
     .where(and(which, ne(fileRequests.status, 'expired')))
     .returning({ id: fileRequests.id, workspaceId: fileRequests.workspaceId });
 
-  for (const { id } of closed) {
+  for (const { id, workspaceId } of closed) {
+    await recheckTarget(tx, workspaceId, id);
     const unfinished = await tx
       .select({ fileId: droppedFiles.fileId })
       .from(droppedFiles)
