@@ -6,12 +6,19 @@ import { MINUTE, SECOND, type Clock } from '../../clock';
 import { backOffMs, type BackOff } from '../../pacing';
 import type { Batches } from './batches';
 import type { Target } from '../sending/target';
-import { isSignedOut } from '../failures';
+import { isOutage, isSignedOut } from '../failures';
 import type { Upload } from './upload';
 
 const CALLS_AT_ONCE = 4;
 const RESUME_BACK_OFF: BackOff = { firstMs: MINUTE, longestMs: 10 * MINUTE };
+/** Most outages are brief. This still leaves the time to read why a file stalled, and to press Retry. */
+const OUTAGE_BACK_OFF: BackOff = { firstMs: 15 * SECOND, longestMs: 10 * MINUTE };
 const CALL_BACK_OFF: BackOff = { firstMs: 2 * SECOND, longestMs: 10 * MINUTE };
+
+function waitBeforeResuming({ cause, stalls }: Upload): number {
+  const backOff = cause && isOutage(cause) ? OUTAGE_BACK_OFF : RESUME_BACK_OFF;
+  return backOffMs(backOff, cause === 'offline' ? 0 : stalls - 1);
+}
 
 /**
  * What is done after an upload stops sending: its parts are removed, its stall is reported, and it
@@ -78,9 +85,8 @@ export class FollowUps {
   #watch(upload: Upload, signal: AbortSignal): Promise<unknown> {
     const status = upload.status === 'stalled' ? 'stalled' : 'failed';
     const report = (): Promise<unknown> => this.#targetOf(upload).stall(upload.fileId, status);
-    const waitMs = backOffMs(RESUME_BACK_OFF, upload.cause === 'offline' ? 0 : upload.stalls - 1);
     const resume = async (): Promise<void> => {
-      await pause(this.#clock, waitMs, signal);
+      await pause(this.#clock, waitBeforeResuming(upload), signal);
       this.#batches.apply(upload.id, { type: 'retry' });
     };
     return Promise.all([

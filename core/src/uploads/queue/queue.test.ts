@@ -126,7 +126,7 @@ describe('stalls', () => {
     const { server, queue, first, calls, failing, statuses } = setUp();
     failing('part 3', new UploadError('connection'));
     await addBatch(queue, [blankSource('film', 4), ...photos(2)]);
-    await pass(20 * SECOND);
+    await pass(15 * SECOND);
     expect(statuses()).toEqual(['stalled', 'done', 'done']);
     expect(first()).toMatchObject({ cause: 'connection', sentBytes: 3 * PART_PLAIN_BYTES });
     expect(calls('part 3')).toHaveLength(3);
@@ -153,7 +153,7 @@ describe('stalls', () => {
     const { queue, failing, calls } = setUp();
     failing('whole 0.jpg', new UploadError('connection'));
     await addBatch(queue, photos(300));
-    await pass(50 * SECOND);
+    await pass(30 * SECOND);
     expect(calls('whole 0.jpg')).toHaveLength(6);
   });
 
@@ -194,6 +194,17 @@ describe('stalls', () => {
     failing('nothing', new Error());
     await pass(5 * MINUTE);
     expect(tell.mock.calls.map(([outcome]) => outcome)).toEqual(['failed', 'done']);
+  });
+
+  test('a file that a drop cut off waits only 15 seconds, with no other to lead the way', async () => {
+    const { queue, first, failing } = setUp();
+    failing('whole', new UploadError('connection'));
+    await addBatch(queue, photos(1));
+    await pass(5 * SECOND);
+    expect(first().status).toBe('stalled');
+    failing('nothing', new Error());
+    await pass(16 * SECOND);
+    expect(first().status).toBe('done');
   });
 
   test.each([429, 503])('%i is waited out, however long it lasts', async (status) => {
