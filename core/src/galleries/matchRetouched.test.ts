@@ -89,3 +89,15 @@ test('doubtful files, RAWs and strangers stay out, and the gallery’s own are p
     unmatched,
   });
 });
+
+test('a retouched TIFF is told from its original by its contents alone', () => {
+  const [old, copy, retouched] = ['before', 'before', 'after'].map((contentHash) => ({
+    ...file('Bride.tif', takenAt('09:00')),
+    pictures: testPictures(),
+    studio: { contentHash },
+  }));
+  expect(matchRetouched([old], [copy, retouched])).toEqual({
+    pairs: [pair(old, retouched)],
+    unmatched: [],
+  });
+});

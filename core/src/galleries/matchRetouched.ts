@@ -1,7 +1,7 @@
 import { cameraNameOf, originalNameOf, studioOf, type FileItem } from '../library/item';
 import { foldedStem } from '../library/nameKeys';
 import { cameraTime } from '../library/sortItems';
-import { remembered } from '../lists';
+import { groupBy, remembered } from '../lists';
 import { kindOf } from '../previews/kinds';
 import type { Replacement } from './arrangement';
 
@@ -41,11 +41,21 @@ function couldBecome(old: FileItem, retouched: FileItem): boolean {
   return kind === kindOf(retouched) && (!was || !is || was === is);
 }
 
-/** Equal for a file and its copy in another workspace. Retouching changes the preview's size. */
-export const likenessOf = (file: FileItem): string =>
-  [originalNameOf(file), file.sizeBytes, file.pictures.preview?.sizeBytes, cameraTime(file)].join(
-    '/',
-  );
+const likenessOf = (file: FileItem): string =>
+  [originalNameOf(file), file.sizeBytes, cameraTime(file)].join('/');
+
+/** A received file, or one from release 1.0, has no hash. Retouching changes its preview's size. */
+function haveEqualContents(one: FileItem, other: FileItem): boolean {
+  const [hash, otherHash] = [one, other].map((file) => studioOf(file).contentHash);
+  if (hash && otherHash) return hash === otherHash;
+  return one.pictures.preview?.sizeBytes === other.pictures.preview?.sizeBytes;
+}
+
+/** Finds a file among these, or its copy from another workspace. */
+export function copyFinder(files: readonly FileItem[]): (file: FileItem) => FileItem | undefined {
+  const alike = groupBy(files, likenessOf);
+  return (file) => alike.get(likenessOf(file))?.find((one) => haveEqualContents(one, file));
+}
 
 /**
  * Pairs files with the gallery's photos that they are named after. In doubt, it pairs neither.
@@ -62,9 +72,9 @@ export function matchRetouched(
     for (const stem of new Set(names.map(foldedStem))) addTo(byStem, stem, photo);
   }
 
-  const known = new Set([...photos, ...former].map(likenessOf));
+  const findKnown = copyFinder([...photos, ...former]);
   const fresh = [...new Set(offered)].filter(
-    (file) => kindOf(file) !== 'other' && !known.has(likenessOf(file)),
+    (file) => kindOf(file) !== 'other' && !findKnown(file),
   );
   const claims = new Map<string, FileItem[]>();
   for (const file of fresh) {

@@ -1,9 +1,8 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { Replacement } from '@glassine/core/galleries/arrangement';
-import { likenessOf, matchRetouched } from '@glassine/core/galleries/matchRetouched';
+import { copyFinder, matchRetouched } from '@glassine/core/galleries/matchRetouched';
 import { requireReplaceable } from '@glassine/core/galleries/replacePhotos';
 import { isFile, type FileItem } from '@glassine/core/library/item';
-import { groupBy } from '@glassine/core/lists';
 import { copySources, planCopy } from '@glassine/core/team/copyPlan';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';
@@ -47,19 +46,19 @@ export function useSwap({ editor, swap }: Photos): (swap: ProposedSwap) => Promi
   const { t } = useTranslation('galleries', { keyPrefix: 'retouched' });
   const { upload } = useUploads();
   const { open } = editor;
-  const filesByLikeness = async (): Promise<Map<string, FileItem[]>> =>
-    groupBy((await open.sync()).descendants(null).filter(isFile), likenessOf);
+  const filesHere = async (): Promise<FileItem[]> =>
+    (await open.sync()).descendants(null).filter(isFile);
 
   /** A gallery can hold only files of its own workspace. An interrupted swap has left some there. */
   async function copyHere(pairs: SwapPair[]): Promise<Replacement[]> {
-    const before = await filesByLikeness();
+    const findEarlier = copyFinder(await filesHere());
     const missing = pairs
       .map(({ offered }) => offered)
-      .filter(({ file }) => !before.has(likenessOf(file)));
+      .filter(({ file }) => !findEarlier(file));
     await upload({ workspaceId: open.workspace.id, folderId: null }, copySources(open, missing));
-    const after = await filesByLikeness();
+    const findCopy = copyFinder(await filesHere());
     return pairs.flatMap(({ old, offered }) => {
-      const [copy] = after.get(likenessOf(offered.file)) ?? [];
+      const copy = findCopy(offered.file);
       return copy ? { oldFileId: old.id, newFileId: copy.id } : [];
     });
   }
