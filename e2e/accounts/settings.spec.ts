@@ -3,10 +3,13 @@ import { GB } from '@glassine/core/rules/sizes';
 import type { Page } from '@playwright/test';
 import { anotherDevice, phraseOf, signUp } from '../../dev/testing/accounts';
 import { arriveAs } from '../../dev/testing/activity';
+import { newStudio } from '../../dev/testing/sharingStudio';
+import { uploadFiles } from '../../dev/testing/uploads';
 import { openApp } from '../support/accounts';
 import { publishPhotos } from '../support/activity';
 import { expect, test } from '../support/fixtures';
 import { button, giveName, heading, storedKeys } from '../support/library';
+import { recordVideo } from '../support/portal';
 import {
   addAuthenticator,
   enterPhrase,
@@ -118,6 +121,29 @@ test('the quota sheet waits behind the lock screen', async ({ page, context, ser
   await expect(page.getByRole('dialog', { name: 'Not enough storage' })).toContainText(
     'Boudoir.txt',
   );
+});
+
+test('the lock closes an open menu, and a film in full screen', async ({ page, server }) => {
+  const studio = await newStudio(server);
+  await uploadFiles(studio, [{ name: 'Vows.webm', bytes: await recordVideo(page) }]);
+  await openApp(page, studio.account, '/settings/lock');
+  const byPhrase = page.getByRole('radio', { name: /Ask for my phrase/ });
+  await byPhrase.click();
+  await expect(byPhrase).toBeChecked();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Library' }).click();
+
+  await button(page, /^Vows\.webm/).click({ button: 'right' });
+  await expect(page.getByRole('menu')).toBeVisible();
+  await leaveForAWhile(page);
+  await expect(page.getByRole('menu', { includeHidden: true })).toHaveCount(0);
+  await enterPhrase(page, (await phraseOf(studio.account)).join(' '));
+
+  await button(page, /^Vows\.webm/).click();
+  await page.locator('video').evaluate((video) => video.requestFullscreen());
+  await leaveForAWhile(page);
+  await expect(page.locator('video')).toHaveCount(0);
+  await expect.poll(() => page.evaluate(() => document.fullscreenElement)).toBeNull();
 });
 
 test('signing another device out wipes it, and so does signing out here', async ({

@@ -6,6 +6,7 @@ import { testFile } from '../../../../dev/testing/libraryItems';
 import { chooseFromMenu } from '../../../jest/renderWithApp';
 import { press, showViewer } from '../../../jest/showViewer';
 import { toast } from '../../components/feedback/toast';
+import { locks } from '../../components/lock';
 import { ViewerPage } from './ViewerPage';
 
 const photo = testFile('IMG_1.HEIC', {
@@ -78,6 +79,18 @@ it('shows a video’s progress while it decrypts, and can cancel it and start ag
   const { player } = screen.UNSAFE_getByType('VideoView' as never).props;
   expect(player.source).toBe('file:///Film.mov');
   expect(player.play).toHaveBeenCalled();
+});
+
+it('plays a film only where the lock can cover it, and ends it at the lock', async () => {
+  const film = { url: 'file:///Film.mov', release: jest.fn() };
+  await showViewer([testFile('Film.mov')], { playable: async () => film });
+  const { props } = await waitFor(() => screen.UNSAFE_getByType('VideoView' as never));
+  expect(props.fullscreenOptions.enable).toBe(Platform.OS === 'ios');
+
+  const unlock = await act(async () => locks.add('session'));
+  act(unlock);
+  expect(screen.UNSAFE_queryAllByType('VideoView' as never).length).toBe(0);
+  expect(film.release).toHaveBeenCalled();
 });
 
 it('offers to save what it cannot show, with progress and a way to cancel', async () => {

@@ -3,7 +3,7 @@ import type { FileItem } from '@glassine/core/library/item';
 import { useEvent } from 'expo';
 import { VideoView, useVideoPlayer } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { usePlayable, type Loading } from '../../../state/downloads/useFileContent';
 import { playingSet } from '../../../state/player/playerSlice';
@@ -55,7 +55,8 @@ function Film({ file, url, error, retry }: FilmProps): ReactNode {
         <VideoView
           player={player}
           playsInline
-          fullscreenOptions={{ enable: true }}
+          // Android's is an activity of its own, which neither the lock nor the switcher's veil covers.
+          fullscreenOptions={{ enable: Platform.OS !== 'android' }}
           style={fitted}
         />
       </Fading>
