@@ -1,5 +1,4 @@
 import { commentText } from '@glassine/core/activity/comments';
-import type { FormSeed } from '@glassine/core/crypto/formSeed';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { FileItem } from '@glassine/core/library/item';
 import type { Mark } from '@glassine/core/review/marks';
@@ -17,17 +16,14 @@ import { FormTextField } from '../../components/form/TextField';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Stack } from '../../components/Stack';
 import { useLeaveWarning } from '../../navigation/unsavedWork';
-import { onSignOut } from '../../state/accounts/wipes';
+import { useVault } from '../../state/accounts/useAccount';
 import { useReply } from '../../state/activity/comments';
+import { forgetReplyDraft, keepReplyDraft, replyDraft } from '../../state/activity/replyDrafts';
 import { space } from '../../theme';
 import { matchesTile, presentationOf } from '../viewer/presentation';
 import { useStage } from '../viewer/stageContext';
 
 const resolver = zodResolver(z.object({ text: commentText }));
-
-/** A reply half written survives a swipe to the next photo. */
-const drafts = new Map<string, { text: string; seed: FormSeed }>();
-onSignOut(() => drafts.clear());
 
 interface MarkProps {
   draftKey: string;
@@ -82,7 +78,8 @@ interface Props extends MarkProps {
 export function ReplyForm(props: Props): ReactNode {
   const { gallery, photoId, file, readers, draftKey, label, mark, onMark } = props;
   const reply = useReply(gallery, { ...readers, photoId, versionId: file.id }, mark);
-  const draft = drafts.get(draftKey);
+  const vault = useVault();
+  const draft = replyDraft(draftKey);
   const [hadDraft] = useState(Boolean(draft ?? mark));
   const [isAskedFor, setAskedFor] = useState(false);
   const { control, handleSubmit, reset, setError, setFocus, watch } = useForm({
@@ -93,7 +90,7 @@ export function ReplyForm(props: Props): ReactNode {
     seed: draft?.seed,
     resetOnSuccess: true,
     onSuccess() {
-      drafts.delete(draftKey);
+      forgetReplyDraft(vault, draftKey);
       reset({ text: '' });
       onMark(null);
     },
@@ -104,11 +101,11 @@ export function ReplyForm(props: Props): ReactNode {
   useLeaveWarning(text !== '');
   const startAfresh = useEffectEvent(sending.reset);
   useEffect(() => {
-    if (text) return void drafts.set(draftKey, { text, seed });
-    drafts.delete(draftKey);
+    if (text) return keepReplyDraft(vault, draftKey, { text, seed });
+    forgetReplyDraft(vault, draftKey);
     // The one that seemed to fail may have arrived, and what is typed next must not replace it.
     if (error) startAfresh();
-  }, [draftKey, text, seed, error]);
+  }, [vault, draftKey, text, seed, error]);
 
   if (props.isFirst && !isAskedFor && !hadDraft)
     return (
