@@ -47,14 +47,18 @@ test('a half-written reply that is off screen outlives a reload, until it is sen
   const reply = page.getByRole('textbox', { name: 'Reply to Ana' });
   const isKept = async () => (await storedKeys(page)).some((key) => key.includes('replyDrafts/'));
   await openApp(page, owner, activityPath);
-  await button(page, /Warmer, please/).first().click();
+  await button(page, /Warmer, please/)
+    .first()
+    .click();
   await reply.fill('By Friday');
   await expect.poll(isKept).toBe(true);
   await button(page, 'Close').first().click();
   await expect(reply).toBeHidden();
 
   await page.goto(activityPath);
-  await button(page, /Warmer, please/).first().click();
+  await button(page, /Warmer, please/)
+    .first()
+    .click();
   await expect(reply).toHaveValue('By Friday');
   await button(page, 'Send reply').click();
   await expect.poll(isKept).toBe(false);

@@ -1,13 +1,16 @@
-import { deleteRequest } from '@glassine/core/api/contracts/requests';
+import { closeRequest, deleteRequest } from '@glassine/core/api/contracts/requests';
 import { changeLink, revokeLink } from '@glassine/core/api/contracts/sharing';
 import { removeFiles } from '@glassine/core/galleries/arrangement';
 import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
 import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { renameItem } from '@glassine/core/library/renameItem';
-import { trashItems } from '@glassine/core/trash/trashItems';
+import { adoptArrivals } from '@glassine/core/requests/adopt';
+import { releaseItems } from '@glassine/core/requests/held';
+import { settleOwedGrants } from '@glassine/core/sharing/owedGrants';
+import { restoreItems, trashItems } from '@glassine/core/trash/trashItems';
 import { drawPhoto } from '../../dev/testing/pictures';
-import { requestFiles } from '../../dev/testing/requests';
+import { openDrop, requestFiles } from '../../dev/testing/requests';
 import { publishGallery, shareItems } from '../../dev/testing/sharing';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { uploadFiles } from '../../dev/testing/uploads';
@@ -191,11 +194,45 @@ test('a gallery’s page drops what its link no longer allows, and closes when i
   await expect(button(page, 'Try again')).toBeVisible();
 });
 
-test('an open drop page closes when its link ends', async ({ server, page }) => {
+test('an open drop page closes with its request, however that ends', async ({ server, page }) => {
   const studio = await newStudio(server);
-  const { id, url } = await requestFiles(studio, 'Logos');
+  const { id: folderId } = await createFolder(studio, null, 'From clients');
+  for (const end of [
+    (id) => studio.account.api.call(closeRequest, { params: { id } }),
+    (id) => studio.account.api.call(deleteRequest, { params: { id } }),
+    () => trashItems(studio, [folderId]),
+  ]) {
+    const { id, url } = await requestFiles(studio, 'Logos', { folderId });
+    await page.goto(url);
+    await expect(button(page, 'Choose files')).toBeVisible();
+    await end(id);
+    await expect(page.getByRole('heading', { name: 'This request is closed' })).toBeVisible();
+    await expect(button(page, 'Choose files')).toBeHidden();
+  }
+});
+
+test('an open gallery ends and returns with its photos, and gains one that is released', async ({
+  server,
+  page,
+}) => {
+  const studio = await newStudio(server);
+  const [own] = await uploadFiles(studio, [await photo('Own.jpg')]);
+  const request = await requestFiles(studio, 'Second shooter');
+  await (await openDrop(server, request.url, 'Maya')).send([await photo('Theirs.jpg')]);
+  await adoptArrivals(studio);
+  const received = (await studio.sync())
+    .descendants(null)
+    .find(({ name }) => name === 'Theirs.jpg');
+  const { url } = await publishGallery(studio, { title: 'Day 1', itemIds: [own.id, received.id] });
   await page.goto(url);
-  await expect(heading(page, 'Logos')).toBeVisible();
-  await studio.account.api.call(deleteRequest, { params: { id } });
-  await expect(page.getByRole('heading', { name: 'This request is closed' })).toBeVisible();
+  await expect(tile(page, 'Own.jpg')).toBeVisible();
+  await expect(tile(page, 'Theirs.jpg')).toBeHidden();
+
+  await releaseItems(studio, [received]);
+  await settleOwedGrants(studio);
+  await expect(tile(page, 'Theirs.jpg')).toBeVisible();
+  await trashItems(studio, [own.id, received.id]);
+  await expect(heading(page, 'This gallery has ended')).toBeVisible();
+  await restoreItems(studio, [own.id]);
+  await expect(tile(page, 'Own.jpg')).toBeVisible();
 });

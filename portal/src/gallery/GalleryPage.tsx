@@ -70,7 +70,16 @@ function Photos({ gallery }: { gallery: SharedGallery }): JSX.Element {
           <DownloadAllButton name={gallery.title} favouriteIds={favouriteIds} />
         </>
       }
-      empty={only ? <EmptyFilter /> : <Message icon={imageOutline} {...text.emptyGallery} />}
+      empty={
+        only ? (
+          <EmptyFilter />
+        ) : (
+          <Message
+            icon={imageOutline}
+            {...(gallery.isEnded ? text.endedGallery : text.emptyGallery)}
+          />
+        )
+      }
     >
       {!isForGuests(rights) && <ReviewTools />}
     </FileBrowser>

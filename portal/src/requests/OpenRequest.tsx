@@ -104,9 +104,7 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
       <header class="request-heading">
         <p class="muted">{copy.asking(sender)}</p>
         <h1 class="title">{title}</h1>
-        {expiresAt !== null && !isClosed && (
-          <p class="detail">{copy.closes(expiresAt)}</p>
-        )}
+        {expiresAt !== null && !isClosed && <p class="detail">{copy.closes(expiresAt)}</p>}
       </header>
       {isClosed ? (
         <div class="card" role="alert">
@@ -121,9 +119,7 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
           }
         />
       )}
-      {lost > 0 && !isClosed && (
-        <Notice tone="warning">{copy.interrupted(lost)}</Notice>
-      )}
+      {lost > 0 && !isClosed && <Notice tone="warning">{copy.interrupted(lost)}</Notice>}
       {causes.has('storage_full') && <Notice tone="warning">{copy.noRoom(sender)}</Notice>}
       {batchesByInterest(snapshot.batches).map((batch) => (
         <BatchCard key={batch.id} {...drop} snapshot={snapshot} batch={batch} sender={sender} />

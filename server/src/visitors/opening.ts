@@ -1,13 +1,14 @@
 import { FIRST_PAGE_SIZE, type Opening } from '@glassine/core/api/contracts/visitors';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { isOwnVisit } from '../activity/ownerMarker';
 import { senderOf } from '../brand/sharedBrand';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { galleries, galleryItems } from '../db/schema/galleries';
-import { grants, shareLinks } from '../db/schema/sharing';
+import { grants, shareLinks, shares } from '../db/schema/sharing';
 import type { LinkRow } from '../sharing/access';
 import { announceLink } from '../sharing/announce';
+import { hasEnded } from '../sharing/conditions';
 import { requirePasscode, type LinkHolder } from './linkHolder';
 import { galleryFiles, listGallery } from './galleryListing';
 import { listItems } from './listing';
@@ -62,7 +63,10 @@ async function galleryContent(db: Database, visit: Visit): Promise<Content> {
     .find((file) => file.pictures.preview !== undefined);
   const cover = chosen ?? firstPicture ?? null;
   const hasOtherCover = design.coverPhotoId !== null && !chosen;
-  return { gallery: { ...design, sections, cover, hasOtherCover }, listing };
+  const isEnded =
+    listing.total === 0 &&
+    (await db.$count(shares, and(eq(shares.id, visit.shareId), hasEnded))) > 0;
+  return { gallery: { ...design, sections, cover, hasOtherCover, isEnded }, listing };
 }
 
 async function contentOf(db: Database, visit: Visit): Promise<Content> {

@@ -106,6 +106,8 @@ const opening = z.object({
       cover: z.nullable(sharedFile),
       /** The link does not see the cover that the studio chose. */
       hasOtherCover: z.boolean(),
+      /** It had photos, and all of them have been deleted. */
+      isEnded: z.boolean(),
       sections: z.array(section).check(z.maxLength(MAX_SECTIONS)),
       selectionMin: z.nullable(count),
       selectionMax: z.nullable(count),

@@ -20,7 +20,8 @@ function inTurn(work: () => Promise<unknown>): void {
   vaultWork = vaultWork.then(work).catch(ignoreFailure);
 }
 
-export const replyDraft = (threadKey: string): ReplyDraft | undefined => drafts.get(SAVED + threadKey);
+export const replyDraft = (threadKey: string): ReplyDraft | undefined =>
+  drafts.get(SAVED + threadKey);
 
 export function keepReplyDraft(vault: Vault, threadKey: string, draft: ReplyDraft): void {
   drafts.set(SAVED + threadKey, draft);

@@ -16,4 +16,8 @@ export const items = {
     title: 'No photos yet',
     body: 'They will be here as soon as they are added. Keep this link.',
   },
+  endedGallery: {
+    title: 'This gallery has ended',
+    body: 'Its photos have been removed. Ask the person who sent it if you still need them.',
+  },
 };

@@ -52,9 +52,7 @@ export function useSwap({ editor, swap }: Photos): (swap: ProposedSwap) => Promi
   /** A gallery can hold only files of its own workspace. An interrupted swap has left some there. */
   async function copyHere(pairs: SwapPair[]): Promise<Replacement[]> {
     const findEarlier = copyFinder(await filesHere());
-    const missing = pairs
-      .map(({ offered }) => offered)
-      .filter(({ file }) => !findEarlier(file));
+    const missing = pairs.map(({ offered }) => offered).filter(({ file }) => !findEarlier(file));
     await upload({ workspaceId: open.workspace.id, folderId: null }, copySources(open, missing));
     const findCopy = copyFinder(await filesHere());
     return pairs.flatMap(({ old, offered }) => {
