@@ -181,7 +181,7 @@ test('the link in a client’s mail stops them with no further click', async ({ 
       ])
     ).rowCount;
 
-  await page.setContent(server.mail.received.findLast(({ to }) => to === email).html);
+  await page.setContent(server.mail.received.find(({ to }) => to === email).html);
   await page.getByRole('link', { name: 'Stop these emails' }).click();
   await expect(page.getByText('You won’t get these emails any more')).toBeVisible();
   expect(await stopped()).toBe(1);

@@ -4,7 +4,7 @@ import { startingAt } from '@glassine/core/api/contracts/paging';
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import type { UnreadableFeedRow } from '@glassine/core/sync/rowIndex';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useAccount } from '../accounts/useAccount';
 import { useRows } from '../workspaces/useRows';
 import { useSavedRead } from '../workspaces/useSavedRead';
@@ -38,8 +38,8 @@ function isIn({ subjectId, visitorId }: FeedScope, entry: FeedEntry): boolean {
 export function useFeed({ subjectId, visitorId }: FeedScope): Feed {
   const account = useAccount();
   const savedRead = useSavedRead();
-  // A crowd changes the list many times a second, which must not hold up a tap or a scroll.
-  const { all, leftOutUpTo, isComplete, error, refetch } = useDeferredValue(useRows('entries'));
+  // Never deferred: FlashList keeps the data of a render that React has put off, and then throws.
+  const { all, leftOutUpTo, isComplete, error, refetch } = useRows('entries');
   const [isAtEnd, setAtEnd] = useState(false);
   const recent = useMemo(
     () => all.filter((entry) => isIn({ subjectId, visitorId }, entry)),
