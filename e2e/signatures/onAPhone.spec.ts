@@ -108,3 +108,19 @@ test.describe('by touch', () => {
     expect(signatures[0]?.answers.ticked).toEqual([fields[0]!.id]);
   });
 });
+
+test('a checkbox with no label is called what the document says beside it', async ({
+  page,
+  server,
+}) => {
+  const fields = [{ ...agreementFields()[0]!, label: undefined }];
+  const sent = await requestSignatures(await newStudio(server), { fields });
+  await openSignerLink(page, server, sent.urls[0], sent.emails[0]);
+  const printed = 'The studio may tag me when it shares the pictures.';
+  await page.getByRole('checkbox', { name: printed }).click();
+  await button(page, 'Sign').click();
+  await typeSignature(page, 'Ana Ruiz');
+  await expect(page.getByRole('region', { name: 'Your answers' })).toContainText(
+    `${printed}Ticked`,
+  );
+});

@@ -2,7 +2,7 @@ import type { Bytes } from '@glassine/core/bytes';
 import { clamp } from '@glassine/core/clamp';
 import type { Field, Size, Spot } from '@glassine/core/signatures/formats/fields';
 import type { PlacedAnswer } from '@glassine/core/signatures/formats/placedAnswers';
-import type { PDFPageProxy } from 'pdfjs-dist';
+import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { Fragment, type ComponentChildren, type JSX } from 'preact';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { pdf as text } from '../locales/en/pdf';
@@ -29,6 +29,7 @@ interface Props {
   overlay?: (page: number, size: Size) => ComponentChildren;
   /** What follows a page, at reading size whatever the zoom. */
   below?: (page: number) => ComponentChildren;
+  onOpened?: (document: PDFDocumentProxy | undefined) => void;
   /** Told each page's size in points. */
   onMeasured?: (sizes: Size[]) => void;
   /** Told which spot is in the middle of the view. */
@@ -82,6 +83,7 @@ export function PdfPages({
   replacing,
   overlay,
   below,
+  onOpened,
   onMeasured,
   onLook,
 }: Props): JSX.Element {
@@ -105,6 +107,7 @@ export function PdfPages({
   useLayoutEffect(() => {
     if (scroller.current && place.current) returnTo(scroller.current, place.current);
   }, [room]);
+  useEffect(() => onOpened?.(document), [document, onOpened]);
   useEffect(() => onMeasured?.(pages.map(sizeOf)), [pages, onMeasured]);
 
   return (

@@ -11,6 +11,7 @@ import { classes } from '../kit/classes';
 import { Icon } from '../kit/Icon';
 import { signatures as text } from '../locales/en/signatures';
 import './AnswersInWords.css';
+import { useLabelOf } from './printedLabels';
 import type { Filling } from './useFilling';
 
 /**
@@ -24,7 +25,8 @@ export function CheckboxLabels({
   fields: Field[];
   filling: Filling;
 }): JSX.Element | null {
-  const labelled = fields.filter(({ kind, label }) => kind === 'checkbox' && label);
+  const labelOf = useLabelOf();
+  const labelled = fields.filter((field) => field.kind === 'checkbox' && labelOf(field));
   if (labelled.length === 0) return null;
   return (
     <div class="checkbox-labels" aria-hidden="true">
@@ -35,7 +37,7 @@ export function CheckboxLabels({
           onClick={() => filling.press(field)}
         >
           <Icon icon={filling.draft.ticked.includes(field.id) ? checkbox : squareOutline} />
-          <bdi>{field.label}</bdi>
+          <bdi>{labelOf(field)}</bdi>
         </div>
       ))}
     </div>
@@ -50,6 +52,7 @@ function InWords({
   answers: ListedAnswer[];
 }): JSX.Element | null {
   const { unlabelled, states } = text.answers;
+  const labelOf = useLabelOf();
   if (answers.length === 0) return null;
   return (
     <section class="answer-list" aria-label={title}>
@@ -58,7 +61,9 @@ function InWords({
         {answers.map(({ field, number, state, text: typed }) => (
           <div key={field.id}>
             <dt>
-              <bdi>{field.label || unlabelled(text.kinds[field.kind], number, field.page + 1)}</bdi>
+              <bdi>
+                {labelOf(field) || unlabelled(text.kinds[field.kind], number, field.page + 1)}
+              </bdi>
             </dt>
             <dd class={classes((state === 'empty' || state === 'unticked') && 'muted')}>
               <bdi>{state === 'typed' ? typed : states[state]}</bdi>

@@ -1,6 +1,7 @@
 import type { Bytes } from '@glassine/core/bytes';
 import { missingFields } from '@glassine/core/signatures/formats/answers';
 import type { Field, Size } from '@glassine/core/signatures/formats/fields';
+import type { PDFDocumentProxy } from 'pdfjs-dist';
 import type { ComponentChildren, JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { Button } from '../kit/Button';
@@ -9,6 +10,7 @@ import { PdfPages } from '../pdf/PdfPages';
 import { CheckboxLabels } from './AnswersInWords';
 import './Desk.css';
 import { DeskDialog, type Occasion } from './DeskDialog';
+import { PrintedLabels, usePrintedLabels } from './printedLabels';
 import { SignerFields } from './SignerField';
 import type { Filling } from './useFilling';
 
@@ -45,6 +47,8 @@ export function Desk({
 }: Props): JSX.Element {
   const { fields, answers } = occasion;
   const [pageSizes, setPageSizes] = useState<Size[]>([]);
+  const [pdf, setPdf] = useState<PDFDocumentProxy>();
+  const printedLabels = usePrintedLabels(pdf, fields);
 
   const onPage = (page: number): Field[] => fields.filter((field) => field.page === page);
   const left = missingFields(fields, filling.draft).length;
@@ -52,38 +56,41 @@ export function Desk({
   const status = left > 0 ? text.bar.left(left) : whenNoneLeft;
 
   return (
-    <div class="desk">
-      <header class="desk-header">
-        {brand}
-        <div class="desk-title">
-          <h1 class="two-lines" dir="auto">
-            {title}
-          </h1>
-          <p class="detail">{subtitle}</p>
-        </div>
-        {action}
-      </header>
-      <main class="desk-pages">
-        <PdfPages
-          {...pages}
-          label={title}
-          answers={answers}
-          onMeasured={setPageSizes}
-          overlay={(page, size) => (
-            <SignerFields fields={onPage(page)} pageSize={size} filling={filling} />
-          )}
-          below={(page) => <CheckboxLabels fields={onPage(page)} filling={filling} />}
-        />
-      </main>
-      <footer class="desk-bar" aria-label={text.bar.label}>
-        {filling.current && <CheckboxLabels fields={[filling.current]} filling={filling} />}
-        <p role="status">{awaitsTurn ? text.bar.awaitsTurn : status}</p>
-        <Button variant="plain" onClick={() => filling.open({ name: 'decline' })}>
-          {text.bar.decline}
-        </Button>
-        {!awaitsTurn && <Button onClick={filling.goOn}>{wayOn(filling)}</Button>}
-      </footer>
-      <DeskDialog occasion={occasion} filling={filling} pageSizes={pageSizes} />
-    </div>
+    <PrintedLabels.Provider value={printedLabels}>
+      <div class="desk">
+        <header class="desk-header">
+          {brand}
+          <div class="desk-title">
+            <h1 class="two-lines" dir="auto">
+              {title}
+            </h1>
+            <p class="detail">{subtitle}</p>
+          </div>
+          {action}
+        </header>
+        <main class="desk-pages">
+          <PdfPages
+            {...pages}
+            label={title}
+            answers={answers}
+            onOpened={setPdf}
+            onMeasured={setPageSizes}
+            overlay={(page, size) => (
+              <SignerFields fields={onPage(page)} pageSize={size} filling={filling} />
+            )}
+            below={(page) => <CheckboxLabels fields={onPage(page)} filling={filling} />}
+          />
+        </main>
+        <footer class="desk-bar" aria-label={text.bar.label}>
+          {filling.current && <CheckboxLabels fields={[filling.current]} filling={filling} />}
+          <p role="status">{awaitsTurn ? text.bar.awaitsTurn : status}</p>
+          <Button variant="plain" onClick={() => filling.open({ name: 'decline' })}>
+            {text.bar.decline}
+          </Button>
+          {!awaitsTurn && <Button onClick={filling.goOn}>{wayOn(filling)}</Button>}
+        </footer>
+        <DeskDialog occasion={occasion} filling={filling} pageSizes={pageSizes} />
+      </div>
+    </PrintedLabels.Provider>
   );
 }

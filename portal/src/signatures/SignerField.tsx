@@ -12,6 +12,7 @@ import { fittingPoints } from '../pdf/letter';
 import { nearestTarget, TouchAreas } from '../pdf/touchAreas';
 import { elementIdOf, showField } from './guide';
 import { InkPicture } from './InkPicture';
+import { useLabelOf } from './printedLabels';
 import './SignerField.css';
 import type { Draft, Filling } from './useFilling';
 
@@ -43,6 +44,7 @@ interface Props {
 
 function SignerField({ field, pageSize, filling }: Props): JSX.Element {
   const { kind, required } = field;
+  const label = useLabelOf()(field);
   const answer = answerIn(field, filling.draft);
   const isWords = typeof answer === 'string';
   const { width, height } = toPoints(field, pageSize);
@@ -66,8 +68,9 @@ function SignerField({ field, pageSize, filling }: Props): JSX.Element {
   };
   if (kind === 'date') return <div {...look}>{answer}</div>;
 
-  const name = required ? nameOfField(field) : text.field.optional(nameOfField(field));
-  const prompt = kind === 'signature' ? text.field.signHere : nameOfField(field);
+  const called = nameOfField({ ...field, label });
+  const name = required ? called : text.field.optional(called);
+  const prompt = kind === 'signature' ? text.field.signHere : called;
   return (
     <button
       {...look}
@@ -79,7 +82,7 @@ function SignerField({ field, pageSize, filling }: Props): JSX.Element {
       aria-pressed={kind === 'signature' || kind === 'initials' ? Boolean(answer) : undefined}
       aria-current={field === filling.current}
       data-field={field.id}
-      title={kind === 'checkbox' ? field.label : undefined}
+      title={kind === 'checkbox' ? label : undefined}
     >
       {isWords || (!answer && kind !== 'checkbox') ? (
         <span dir="auto">{answer ?? prompt}</span>

@@ -57,6 +57,16 @@ it('offers the boxes that can be filled in, with their labels, places and values
   expect(withTick(ticked, web, true, fields)).toEqual([web.id]);
 });
 
+it('labels no tick with a name or a number that was meant for a program', async () => {
+  const document = await PDFDocument.create();
+  const [page, form] = [document.addPage(), document.getForm()];
+  form.createCheckBox('gdpr').addToPage(page);
+  const gender = form.createRadioGroup('female');
+  for (const option of ['1', '2']) gender.addOptionToPage(option, page);
+  const boxes = await readFormBoxes(await document.save());
+  expect(boxes.map(({ label }) => label)).toEqual([undefined, undefined, undefined]);
+});
+
 it.each([
   [2, undefined, 1],
   [1, 'Alice', 2],

@@ -14,8 +14,9 @@ import {
 import { plainLine } from '../../api/contracts/fields';
 import type { Bytes } from '../../bytes';
 import { clamp } from '../../clamp';
-import { MAX_LABEL_LENGTH, MAX_TEXT_LENGTH } from '../../rules/signatureLimits';
+import { MAX_TEXT_LENGTH } from '../../rules/signatureLimits';
 import type { Box, Field } from '../formats/fields';
+import { cutToLabel } from '../labels';
 import { annotationsOf, shownBox } from './annotations';
 import { formFields } from './forms';
 import { loadPdf } from './loadPdf';
@@ -27,21 +28,17 @@ type Meaning = Omit<FormBox, 'page' | keyof Box>;
 
 /** Names that a program made up, such as "f1_02[0]" or "Text12". */
 const MADE_UP =
-  /\[\d+\]|^(text|check ?box|radio ?button|group|signature|untitled|field)?( ?field)?[ _]*\d*$/i;
+  /\[\d+\]|^(text|check ?box|radio ?button|choice|group|signature|untitled|field)?( ?field)?[ _]*\d*$/i;
 
 const tidy = (text = ''): string => plainLine(Infinity).parse(text);
 
+/** A checkbox's own name, like "gdpr", or an option's number says less than the words beside it. */
 function labelOf(field: PDFAcroTerminal, option?: string): string | undefined {
   const tip = field.dict.lookup(PDFName.of('TU')) as { decodeText?(): string } | undefined;
-  const name = [tip?.decodeText?.(), field.getPartialName()]
-    .map(tidy)
-    .find((each) => !MADE_UP.test(each));
-  if (!name) return undefined;
-  const label = tidy((option ? `${name}: ${option}` : name).replaceAll('_', ' '));
-  // Cutting may leave half of an emoji.
-  return label.length <= MAX_LABEL_LENGTH
-    ? label
-    : `${label.slice(0, MAX_LABEL_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+  const ownName = field instanceof PDFAcroCheckBox ? undefined : field.getPartialName();
+  const name = [tip?.decodeText?.(), ownName].map(tidy).find((each) => !MADE_UP.test(each));
+  if (!name || (option !== undefined && MADE_UP.test(option))) return undefined;
+  return cutToLabel(tidy((option ? `${name}: ${option}` : name).replaceAll('_', ' ')));
 }
 
 function shownChoice(field: PDFAcroChoice): string {
