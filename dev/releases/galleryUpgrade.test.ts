@@ -12,7 +12,24 @@ import { visit } from '../testing/sharing';
 import { readRecorded, serveRecording, signInWithPhrase } from './recording';
 
 const recorded = readRecorded('1.0.0-full', 'studio.json');
-const server = await serveRecording('1.0.0-full', { startsAt: recorded.recordedAt + HOUR });
+const SENT_AGAIN = randomUUID();
+const LATER_REPLY = randomUUID();
+// Ben sends his reopened selection again. Ana comes back after one reply, and then gets another.
+const server = await serveRecording(
+  '1.0.0-full',
+  { startsAt: recorded.recordedAt + HOUR },
+  `insert into public.client_actions (id, gallery_id, visitor_id, client_label, type, file_ids, created_at)
+   select '${SENT_AGAIN}', gallery_id, visitor_id, client_label, type, file_ids[1:1], created_at + '1 minute'
+   from public.client_actions where client_label = 'Ben' and type = 'selection';
+   insert into public.link_opens (link_id, visitor_id, opened_at, is_owner_open)
+   select '${recorded.links.family.linkId}', visitor_id, created_at + '1 minute', false
+   from public.client_actions where replied_by is not null;
+   insert into public.client_actions
+     (id, gallery_id, visitor_id, client_label, type, file_id, body_enc, replied_by, created_at)
+   select '${LATER_REPLY}', gallery_id, visitor_id, client_label, type, file_id, body_enc, replied_by,
+     created_at + '2 minutes'
+   from public.client_actions where replied_by is not null;`,
+);
 afterAll(() => server.close());
 
 const { linkId, url: recordedUrl } = recorded.links.guests;
@@ -32,6 +49,24 @@ test('a 1.0 link has exactly the rights that it had, and its actions name it', a
     `select distinct link_id from client_actions where client_label = 'Ana'`,
   );
   expect(rows).toEqual([{ link_id: recorded.links.family.linkId }]);
+});
+
+test('a selection that was sent again in 1.0 takes the place of the first', async () => {
+  const { rows } = await server.pool.query(`
+    select id, client_label, is_superseded, previous_id from client_actions
+    where type = 'selection' order by sequence`);
+  expect(rows).toMatchObject([
+    { client_label: 'Ana', is_superseded: false, previous_id: null },
+    { client_label: 'Ben', is_superseded: true, previous_id: null },
+    { id: SENT_AGAIN, is_superseded: false, previous_id: rows[1].id },
+  ]);
+});
+
+test('a 1.0 reply is unread only if its client has not been back since', async () => {
+  const { rows } = await server.pool.query(`
+    select id from client_actions
+    where replied_by is not null and (visitor_id, id) not in (table seen_items)`);
+  expect(rows).toEqual([{ id: LATER_REPLY }]);
 });
 
 test('a heart that has waited since before a 1.0 swap reaches the photo', async () => {

@@ -98,8 +98,10 @@ export function saveRecording(
 export async function serveRecording(
   release: string,
   options: TestServerOptions,
+  /** SQL for rows that the release could also have stored. */
+  alsoStored = '',
 ): Promise<TestServer> {
-  const dump = readFileSync(pathOf(release, 'database.sql'), 'utf8');
+  const dump = readFileSync(pathOf(release, 'database.sql'), 'utf8') + alsoStored;
   const server = await startTestServer({ ...options, dump });
   const objects = readRecorded<Record<string, string>>(release, 'objects.json');
   for (const [key, bytes] of Object.entries(objects))
