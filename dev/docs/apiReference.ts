@@ -16,7 +16,8 @@ same contracts, with every field's type and limit, as OpenAPI 3.1 at \`/openapi.
 - A list comes in pages. Give its \`next\` as \`after\` until it is null.
 - A refusal is \`{code, message}\`, and its message is fit to show. A 429 adds \`retryAfterSeconds\`.
   What belongs to someone else is a 404.
-- Apps send \`Glassine-Version\`, and one that is too old gets 426 \`app_too_old\`. Other programs leave it out.
+- Apps send \`Glassine-Version\`, and one that is too old gets 426 \`app_too_old\`. So does a session
+  that named its \`device\` at sign-in and sends none to an unlocked route. Other programs leave out both.
 
 | Access | \`Authorization: Bearer\` |
 | - | - |

@@ -1,3 +1,5 @@
+import { unlockOnServer } from '@glassine/core/accounts/keys';
+import { startEmailSignIn, verifyEmailSignIn } from '@glassine/core/api/contracts/accounts';
 import { checkReadiness } from '@glassine/core/api/contracts/operations';
 import { MINUTE } from '@glassine/core/clock';
 import { openLibraryFile } from '@glassine/core/downloads/libraryFiles';
@@ -5,6 +7,7 @@ import { readWhole } from '@glassine/core/downloads/streams';
 import { parseJson } from '@glassine/core/json';
 import { VERSION } from '@glassine/core/version';
 import { afterAll, expect, test, vi } from 'vitest';
+import { anotherDevice, signUp } from '../../dev/testing/accounts';
 import { startTestServer } from '../../dev/testing/server';
 import { apiFor } from '../../dev/testing/service';
 import { newStudio } from '../../dev/testing/sharingStudio';
@@ -64,6 +67,32 @@ test('runs a job only if its transaction commits', async () => {
   await server.jobsDone();
   expect(server.mail.received.map(({ subject }) => subject)).toEqual(['kept']);
   expect(server.mail.received[0].html).toContain('&lt;b&gt;Hello&lt;/b&gt;');
+});
+
+const callWithoutVersion = ({ api }, method, url) =>
+  server.app.inject({ method, url, headers: { authorization: api.headers().authorization } });
+
+test.each([
+  { name: '', kind: 'phone' },
+  { name: 'Safari · Mac', kind: 'browser' },
+])('a $kind app that sends no version is told to update, and can sign out', async (device) => {
+  const app = await anotherDevice(server, await signUp(server), device);
+  for (const { endpoint } of routes.filter(({ endpoint }) => endpoint.access === 'unlocked')) {
+    const url = endpoint.path.replace(/:\w+/g, NO_ID);
+    const reply = await callWithoutVersion(app, endpoint.method, url);
+    expect(reply.json().message).toMatch(/^Update Glassine/);
+  }
+  expect((await callWithoutVersion(app, 'DELETE', '/auth/session')).statusCode).toBe(200);
+});
+
+test('a program that names neither a device nor a version is served', async () => {
+  const { email, ...account } = await signUp(server);
+  await apiFor(server).call(startEmailSignIn, { body: { email } });
+  const body = { email, code: server.mail.codeFor(email) };
+  const { token } = await apiFor(server).call(verifyEmailSignIn, { body });
+  const program = { ...account, email, api: apiFor(server, token) };
+  await unlockOnServer(program);
+  expect((await callWithoutVersion(program, 'GET', '/workspaces')).statusCode).toBe(200);
 });
 
 test('a rate limit lets exactly its share through, then lapses', async () => {

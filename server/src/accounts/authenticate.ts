@@ -1,6 +1,7 @@
 import { signOutProof } from '@glassine/core/accounts/signOuts';
-import { ApiError } from '@glassine/core/api/errors';
+import { ApiError, appTooOld } from '@glassine/core/api/errors';
 import { DAY, MINUTE } from '@glassine/core/clock';
+import { VERSION_HEADER } from '@glassine/core/version';
 import { and, eq, gt } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
@@ -19,6 +20,15 @@ export interface Caller {
 export const signedOut = (code: 'signed_out' | 'revoked' = 'signed_out'): ApiError =>
   new ApiError(401, code, 'Sign in again to carry on.');
 
+/**
+ * Our apps name their device at sign-in, and other programs don't. An app that gives no version
+ * could erase fields that it doesn't know, so all that it may do is sign in and out.
+ */
+const isAppWithoutVersion = (
+  { deviceKind, deviceName }: typeof sessions.$inferSelect,
+  { headers }: FastifyRequest,
+): boolean => (deviceKind === 'phone' || deviceName !== '') && !headers[VERSION_HEADER];
+
 export async function authenticate(
   ctx: Context,
   request: FastifyRequest,
@@ -35,6 +45,7 @@ export async function authenticate(
     const revoked = await ctx.db.$count(revokedSessions, eq(revokedSessions.tokenHash, tokenHash));
     throw signedOut(revoked ? 'revoked' : 'signed_out');
   }
+  if (needed === 'unlocked' && isAppWithoutVersion(session, request)) throw appTooOld();
   if (needed === 'unlocked' && session.unlockedAt === null) {
     throw new ApiError(403, 'locked', 'Unlock Glassine to carry on.');
   }

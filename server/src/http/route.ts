@@ -39,7 +39,7 @@ function schemaOf({ summary, access, params, query, body, response }: Endpoint):
 
 const versionOrder = new Intl.Collator('en', { numeric: true });
 
-/** A program that sends no version is not one of our apps, and is served as the reference says. */
+/** A call with no version passes, since only its session can tell an app from another program. */
 function refuseOldApp({ settings }: Context, { headers }: FastifyRequest): void {
   const version = headers[VERSION_HEADER];
   if (version && versionOrder.compare(String(version), settings.oldestAppVersion) < 0) {

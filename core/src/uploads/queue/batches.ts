@@ -1,6 +1,13 @@
 import type { Batch, SavedBatches } from './savedBatches';
 import { advance, hasWorkLeft, type Upload, type UploadEvent } from './upload';
 
+function eventAtLaunch({ stopped }: Batch, { cause }: Upload): UploadEvent {
+  // A stop is saved before its cancellations are, so those are made again.
+  if (stopped) return { type: 'cancel' };
+  // A refusal that the app could not explain may have ended with an update.
+  return { type: cause === 'refused' ? 'retry' : 'relaunch' };
+}
+
 /** The batches in memory. Every change passes through here, and is then saved. */
 export class Batches {
   readonly byId = new Map<string, Batch>();
@@ -27,10 +34,9 @@ export class Batches {
     this.#enter(batch);
   }
 
-  /** A stop is saved before its cancellations are, so those are made again here. */
   restore(batch: Batch): void {
-    const event = { type: batch.stopped ? 'cancel' : 'relaunch' } as const;
-    const restored = { ...batch, uploads: batch.uploads.map((upload) => advance(upload, event)) };
+    const uploads = batch.uploads.map((upload) => advance(upload, eventAtLaunch(batch, upload)));
+    const restored = { ...batch, uploads };
     this.#enter(restored);
     restored.uploads.forEach((upload) => this.#onChange(upload));
     this.#removeIfEnded(restored);

@@ -8,6 +8,7 @@ import {
   scriptedTarget,
   uploadsIn,
 } from '../../../../dev/testing/uploadsQueue';
+import { ApiError } from '../../api/errors';
 import { HOUR, MINUTE, SECOND } from '../../clock';
 import type { QueueOptions } from './queue';
 import { filesOf, resumeInterrupted, sortDropped } from '../picking/pickedAgain';
@@ -56,6 +57,24 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 describe('after a restart', () => {
+  test.each([
+    ['a_later_code', 'done'],
+    ['storage_full', 'blocked'],
+  ])('a file that was refused with %s ends %s', async (code, status) => {
+    const { server, launch } = setUp();
+    const before = launch();
+    server.before = () => Promise.reject(new ApiError(400, code, ''));
+    await addBatch(before, [film]);
+    await pass(MINUTE);
+    expect(uploadsIn(before)).toMatchObject([{ status: 'blocked' }]);
+    before.close();
+
+    server.before = () => undefined;
+    const queue = launch(finding(async () => film));
+    await pass(MINUTE);
+    expect(uploadsIn(queue)).toMatchObject([{ status }]);
+  });
+
   test('a phone finds its file again and sends the rest', async () => {
     const { server, launch } = await closedMidway();
     const phone = finding(async () => film);
