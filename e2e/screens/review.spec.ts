@@ -40,7 +40,7 @@ test('a reviewer’s page', async ({ server, page }) => {
   await page.keyboard.press('Escape');
 
   await button(viewer(page), /^Comments/).click();
-  for (const _ of [1, 2]) await page.keyboard.press('ArrowRight');
+  for (const key of ['ArrowRight', 'ArrowRight']) await page.keyboard.press(key);
   await expect(page.getByText('Both by Friday.')).toBeVisible();
   await button(page, 'Pin or draw').click();
   await markAt(page.getByRole('application'), [60, 20]);

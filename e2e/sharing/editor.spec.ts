@@ -130,7 +130,8 @@ test('edits reach the same link, until the gallery is unpublished or deleted', a
   await fromMenuOf('a.jpg', 'Remove from gallery');
   await clientSees('d.jpg retouched.jpg c.jpg');
   await page
-    .locator(':has(> button:text-is("Undo"), > button :text-is("Undo"))', { hasText: 'Removed' })
+    .getByRole('status')
+    .filter({ hasText: 'Removed' })
     .getByRole('button', { name: 'Undo' })
     .click();
   await clientSees('d.jpg a.jpg retouched.jpg c.jpg');

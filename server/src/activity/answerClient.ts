@@ -15,7 +15,7 @@ import { announceTallies } from '../review/tallies';
 import { announceToThread } from '../review/threads';
 import { ofTarget } from '../sharing/conditions';
 import { requireClient, type GalleryPlace } from './clients';
-import { actionsBy, nextRevision } from './picks';
+import { nextRevision } from './picks';
 import { announceChange, announceEntries } from './recordActivity';
 import { fileOfVersion, nameOf } from './saveAction';
 

@@ -18,7 +18,7 @@ import { space } from '../../theme';
 import { pictureBox, type Layout, type Point, type Pose } from './geometry';
 
 /** A panel's wish for a pin or a stroke on the picture. */
-export interface MarkRequest {
+interface MarkRequest {
   id: string;
   /** Told as it is drawn. Null when it is given up. */
   onChange(mark: Mark | null): void;
