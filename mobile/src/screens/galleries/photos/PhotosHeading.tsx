@@ -16,6 +16,7 @@ import { selectionOf } from '../../library/selection';
 import { HeldNotice } from '../../requests/HeldNotice';
 import { ReviewButtons } from '../../review/ReviewButtons';
 import { AwaitedNotice } from '../../uploads/AwaitedNotice';
+import { GalleryMarkingNotice } from '../../watermarks/MarkingNotice';
 import { HiddenButton } from './HiddenButton';
 import type { Photos } from './usePhotos';
 import { ViewMenu } from './ViewMenu';
@@ -73,6 +74,7 @@ export function PhotosHeading({ photos, onGoTo }: Props): ReactNode {
   return (
     <>
       <AwaitedNotice open={editor.open} items={files} style={padding} />
+      <GalleryMarkingNotice open={editor.open} galleryId={editor.gallery.id} style={padding} />
       <HeldNotice open={editor.open} held={onlyHeld(files)} style={padding} />
       <Stack row wrap gap="sm" style={padding}>
         <Stack row style={styles.start}>
