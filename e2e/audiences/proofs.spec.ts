@@ -73,6 +73,10 @@ test('proofs are marked in their pixels, follow the mark, and come clean once pa
   const client = await anotherBrowser();
   await client.goto(url);
   await expectTiles(client, ['black']);
+  await expect(page.getByRole('progressbar', { name: 'Watermarking' })).toHaveAttribute(
+    'aria-valuenow',
+    '50',
+  );
   await tab(page, 'Links').click();
   await button(page, /^Proofs/).click();
   await expect(

@@ -11,11 +11,12 @@ import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
 import { RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { editLink } from '@glassine/core/sharing/editLink';
 import { settleOwedGrants } from '@glassine/core/sharing/owedGrants';
+import { queueForGallery } from '@glassine/core/uploads/galleries/queueForGallery';
 import { sourceFromItem } from '@glassine/core/uploads/picking/librarySource';
 import { savePictures } from '@glassine/core/uploads/sending/storeFile';
 import { markWaitingPhotos } from '@glassine/core/watermarks/markPhotos';
 import { saveWatermark, STANDARD_WATERMARK } from '@glassine/core/watermarks/watermark';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { signUp } from '../../../dev/testing/accounts';
 import { arriveAs } from '../../../dev/testing/activity';
 import { linkFor } from '../../../dev/testing/audiences';
@@ -26,6 +27,7 @@ import { draftGallery, visit } from '../../../dev/testing/sharing';
 import { addFiles, newStudio, readText } from '../../../dev/testing/sharingStudio';
 import { addMember } from '../../../dev/testing/team';
 import { uploadFiles } from '../../../dev/testing/uploads';
+import { galleryDevice, photoAt } from '../../../dev/testing/uploadsGallery';
 import { drawInNode, markPhotos } from '../../../dev/testing/watermarks';
 
 const server = await startTestServer();
@@ -178,4 +180,21 @@ test('a copy for another workspace leaves this studio’s mark behind', async ()
   const marked = (await open.sync()).get(files[0].id);
   const { pictures } = await sourceFromItem(open.account, marked).previews();
   expect([marked.pictures, pictures].map((held) => Object.keys(held).length)).toEqual([4, 2]);
+});
+
+test('a photo is marked ahead of its original, and keeps its mark when that arrives', async () => {
+  const open = await newStudio(server);
+  const device = galleryDevice(open);
+  onTestFinished(() => device.queue.close());
+  const shoot = [photoAt('Shoot/a.jpg', '12:00')];
+  const { galleryId } = await queueForGallery(device, { title: 'Shoot' }, shoot);
+  const { url } = await linkFor(open, galleryId, 'proofs');
+  await device.galleriesReady();
+  await markPhotos(open);
+  const link = await visit(server, url);
+  expect(link.listing.items).toMatchObject([{ awaitsOriginal: true }]);
+
+  await device.sendOriginals();
+  expect(await previewsAt(url)).toEqual(['PROOF on preview of a.jpg']);
+  expect(await refusal(link, link.listing.items[0])).toBe('downloads_off');
 });
