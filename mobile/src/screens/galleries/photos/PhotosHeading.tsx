@@ -74,7 +74,7 @@ export function PhotosHeading({ photos, onGoTo }: Props): ReactNode {
   return (
     <>
       <AwaitedNotice open={editor.open} items={files} style={padding} />
-      <GalleryMarkingNotice open={editor.open} galleryId={editor.gallery.id} style={padding} />
+      <GalleryMarkingNotice open={editor.open} galleryId={photos.gallery.id} style={padding} />
       <HeldNotice open={editor.open} held={onlyHeld(files)} style={padding} />
       <Stack row wrap gap="sm" style={padding}>
         <Stack row style={styles.start}>
