@@ -1,15 +1,12 @@
 import type { Services } from '@glassine/mobile/src/services/types/services';
-import { accountsStandIns } from './accounts';
-import { notificationsStandIns } from './notifications';
-import { planStandIns } from './plan';
-
-export type StandIns = (real: Services) => Partial<Services>;
+import { createFakeBilling } from '../fakeBilling';
+import { createFakePush } from '../fakePush';
+import { DemoButton } from './accounts/DemoButton';
 
 export function withStandIns(real: Services): Services {
-  return {
-    ...real,
-    ...accountsStandIns(real),
-    ...notificationsStandIns(real),
-    ...planStandIns(real),
-  };
+  const fakePush = createFakePush();
+  const fakeBilling = createFakeBilling();
+  // Browser tests and the console steer them from here: fakeBilling.behaviour = 'cancel'
+  Object.assign(globalThis, { fakePush, fakeBilling });
+  return { ...real, WelcomeAccessory: DemoButton, push: fakePush, billing: fakeBilling };
 }

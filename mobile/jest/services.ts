@@ -1,28 +1,57 @@
-import { libraryServices } from '../src/services/phone/library/services';
+import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
+import { createElement } from 'react';
+import { View } from 'react-native';
+import { createFakeBilling } from '../../dev/fakeBilling';
+import { createFakePush } from '../../dev/fakePush';
+import { memoryStore } from '../../dev/standIns/memoryDevice';
+import { viewerServices } from '../src/services/phone/viewerServices';
+import type { DownloadsServices } from '../src/services/types/downloads';
+import type { ServiceFactory } from '../src/services/types/general';
 import type { Services } from '../src/services/types/services';
+import type { SignaturesServices } from '../src/services/types/signatures';
 import { accountsServices } from './accounts';
-import { downloadsServices } from './downloads';
 import { generalServices } from './general';
-import { notificationsServices } from './notifications';
-import { planServices } from './plan';
 import { previewsServices } from './previews';
-import { signaturesServices } from './signatures';
 import { uploadsServices } from './uploads';
-import { viewerServices } from './viewer';
+
+const local = (name: string) => ({ url: `file:///decrypted/${name}`, release() {} });
+
+const downloadsServices: ServiceFactory<DownloadsServices> = () => ({
+  downloads: {
+    destinations: ['photos', 'files'],
+    openDestination: async () => async () => {},
+    maxArchiveBytes: () => Infinity,
+    localCopy: async ({ name, mimeType }) => ({
+      ...sourceFromBytes(name, mimeType, new Uint8Array()),
+      ...local(name),
+    }),
+    playable: async ({ name }) => local(name),
+    playsRanges: () => false,
+    wipe() {},
+  },
+});
+
+const signaturesServices: ServiceFactory<SignaturesServices> = () => ({
+  PdfFrame: ({ label }) => createElement(View, { 'aria-label': label }),
+  frameCache: null,
+  releaseStorage: memoryStore(),
+  takePhoto: jest.fn(async () => null),
+  sharePdf: jest.fn(async () => undefined),
+});
 
 export function testServices(overrides: Partial<Services> = {}): Services {
   const general = { ...generalServices(), ...overrides };
   return {
     ...general,
     ...accountsServices(general),
-    ...libraryServices(),
     ...uploadsServices(general),
     ...previewsServices(general),
     ...downloadsServices(general),
     ...viewerServices(general),
     ...signaturesServices(general),
-    ...notificationsServices(general),
-    ...planServices(general),
+    desktop: null,
+    push: createFakePush(),
+    billing: createFakeBilling(),
     ...overrides,
   };
 }

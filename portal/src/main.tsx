@@ -13,8 +13,8 @@ const SPINNER_AFTER_MS = 250;
 
 async function start(root: HTMLElement): Promise<void> {
   const visit = window.linkAccess && createVisit(window.linkAccess);
-  const patience = new Promise((resolve) => setTimeout(resolve, SPINNER_AFTER_MS));
-  await Promise.race([visit?.reopen(), patience]);
+  const spinnerDue = new Promise((resolve) => setTimeout(resolve, SPINNER_AFTER_MS));
+  await Promise.race([visit?.reopen(), spinnerDue]);
   render(<App visit={visit} />, root);
 }
 

@@ -7,7 +7,7 @@ declare const SHELL: { version: string; files: string[] };
 
 const PREFIX = 'shell-';
 const CACHE = PREFIX + SHELL.version;
-const PATIENCE_MS = 4 * SECOND;
+const NETWORK_WAIT_MS = 4 * SECOND;
 /** A tab that stays open goes on asking for its own release's files, which the server has lost. */
 const OLDER_SHELLS_KEPT = 3;
 
@@ -46,7 +46,9 @@ async function openPage(request: Request, path = '/'): Promise<Response> {
     (response) => (response.status >= 500 ? page : response),
     () => page,
   );
-  const givenUp = new Promise<Response>((resolve) => setTimeout(() => resolve(page), PATIENCE_MS));
+  const givenUp = new Promise<Response>((resolve) =>
+    setTimeout(() => resolve(page), NETWORK_WAIT_MS),
+  );
   return Promise.race([fresh, givenUp]);
 }
 

@@ -1,23 +1,27 @@
 import { combineReducers, configureStore, type EnhancedStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE } from 'redux-persist';
-import { accountsReducers } from './accounts/reducers';
+import { lockSlice } from './accounts/lockSlice';
+import { sessionSlice } from './accounts/sessionSlice';
 import { appearanceSlice } from './appearance';
 import { firstStepsSlice } from './firstSteps';
-import { libraryReducers } from './library/reducers';
+import { viewSlice } from './library/viewSlice';
 import { persisted } from './persisted';
-import { playerReducers } from './player/reducers';
-import { uploadsReducers } from './uploads/reducers';
+import { playerSlice } from './player/playerSlice';
+import { pickingSlice, preferencesSlice, queueSlice } from './uploads/slices';
 
 const PERSIST_ACTIONS = [FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE];
 
 const reducer = combineReducers({
   appearance: persisted(appearanceSlice),
   firstSteps: persisted(firstStepsSlice),
-  ...accountsReducers,
-  ...libraryReducers,
-  ...uploadsReducers,
-  ...playerReducers,
+  session: sessionSlice.reducer,
+  lock: persisted(lockSlice),
+  libraryView: persisted(viewSlice),
+  uploadQueue: queueSlice.reducer,
+  isPicking: pickingSlice.reducer,
+  uploadPreferences: persisted(preferencesSlice),
+  player: playerSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof reducer>;

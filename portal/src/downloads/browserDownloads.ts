@@ -3,7 +3,7 @@ import { createBrowserDownloads } from '@glassine/core/downloads/browser/browser
 import workerUrl from './serviceWorker?worker&url';
 import { STREAM_PREFIX } from './streamPrefix';
 
-const WORKER_PATIENCE_MS = 3 * SECOND;
+const WORKER_WAIT_MS = 3 * SECOND;
 
 export const browserDownloads = createBrowserDownloads(window, STREAM_PREFIX);
 
@@ -18,5 +18,5 @@ async function startWorker(): Promise<void> {
 /** Resolves once streaming works, or is known not to, as in a private window or inside an app. */
 export const streamingSettled: Promise<unknown> = Promise.race([
   startWorker().catch(() => null),
-  new Promise((resolve) => setTimeout(resolve, WORKER_PATIENCE_MS)),
+  new Promise((resolve) => setTimeout(resolve, WORKER_WAIT_MS)),
 ]);

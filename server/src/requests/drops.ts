@@ -50,7 +50,7 @@ export async function requireSender(ctx: Context, request: FastifyRequest): Prom
     label: visitor.label ?? visitor.email,
     requestId: targetId,
     workspaceId,
-    patienceMs: HOUR,
+    lapsesAfterMs: HOUR,
     addsPicturesLater: false,
     async admit(db, file) {
       if (file.uploaderId !== visitor.id) throw notFound('file');

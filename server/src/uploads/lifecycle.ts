@@ -59,7 +59,7 @@ export async function startUpload(
       totalParts: partCount(upload.sizeBytes),
       changeNumber: 0,
       createdAt: now,
-      lapsesAt: now + uploader.patienceMs,
+      lapsesAt: now + uploader.lapsesAfterMs,
     })
     .onConflictDoNothing()
     .returning();
@@ -83,9 +83,9 @@ export async function keepAlive(
   now: number,
 ): Promise<FileRow> {
   if (file.status === 'ready') return file;
-  const { patienceMs, sessionId = null } = uploader;
+  const { lapsesAfterMs, sessionId = null } = uploader;
   // A photo that is showing waits for its original however long that takes.
-  const lease = file.originalOn ? {} : { lapsesAt: now + patienceMs, sessionId };
+  const lease = file.originalOn ? {} : { lapsesAt: now + lapsesAfterMs, sessionId };
   const alive = { status: 'uploading', ...lease } as const;
   await tx.update(files).set(alive).where(eq(files.id, file.id));
   return { ...file, ...alive };

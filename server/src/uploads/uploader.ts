@@ -16,7 +16,7 @@ export interface Uploader {
   id: string;
   sessionId?: string;
   /** How long their unfinished uploads may sit idle. */
-  patienceMs: number;
+  lapsesAfterMs: number;
   /** Whether they may do more than send a new file's thumbnail and preview. */
   addsPicturesLater: boolean;
   /** Throws unless they may write to the file. It is asked again once the bytes have arrived. */
@@ -28,7 +28,7 @@ export function editor(caller: Caller): Uploader {
   return {
     id: caller.userId,
     sessionId: caller.sessionId,
-    patienceMs: 7 * DAY,
+    lapsesAfterMs: 7 * DAY,
     addsPicturesLater: true,
     async admit(db, file) {
       await requireRole(db, caller, file.workspaceId, 'editor');

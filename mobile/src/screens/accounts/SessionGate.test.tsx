@@ -16,7 +16,7 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { Cover } from '../../services/phone/accounts/Cover';
 import { keyStore } from '../../services/phone/accounts/keyStore';
 import { blockScreenshots, hideInAppSwitcher } from '../../services/phone/accounts/privacy';
-import { generalServices } from '../../services/phone/general/services';
+import { generalServices } from '../../services/phone/general/generalServices';
 import { useAccount } from '../../state/accounts/useAccount';
 import { AppProviders } from '../../state/AppProviders';
 import { SessionGate } from './SessionGate';

@@ -26,7 +26,7 @@ export interface GalleryCommands {
 }
 
 export function useGalleryCommands(
-  { editor, setErrand }: Photos,
+  { editor, setOpenStep }: Photos,
   gallery: Gallery,
 ): GalleryCommands {
   const { t } = useTranslation(['galleries', 'common', 'audiences']);
@@ -102,7 +102,7 @@ export function useGalleryCommands(
     {
       label: t('retouched.start'),
       icon: 'swap-horizontal-outline',
-      onSelect: () => setErrand({ kind: 'replaceByName' }),
+      onSelect: () => setOpenStep({ kind: 'replaceByName' }),
     },
     ...(gallery.publishedAt === null ? [] : whenPublished),
     {

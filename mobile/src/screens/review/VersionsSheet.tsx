@@ -23,7 +23,7 @@ import type { Photos } from '../galleries/photos/usePhotos';
 
 function Versions({ photos, photoId }: { photos: Photos; photoId: string }): ReactNode {
   const { t } = useTranslation('review', { keyPrefix: 'versions' });
-  const { gallery, editor, query, setErrand } = photos;
+  const { gallery, editor, query, setOpenStep } = photos;
   const attempt = useAttempt();
   const library = useLibrary(gallery.workspaceId);
   const loading = useVersions(gallery.id, photoId);
@@ -36,7 +36,7 @@ function Versions({ photos, photoId }: { photos: Photos; photoId: string }): Rea
   const canUndo = previous && latest && versions.at(-1)?.id === currentId;
 
   function save(edit: () => Promise<unknown>, message: string): void {
-    setErrand(null);
+    setOpenStep(null);
     attempt(() => edit().then(() => toast.success(message)));
   }
 
@@ -97,7 +97,7 @@ function Versions({ photos, photoId }: { photos: Photos; photoId: string }): Rea
 export function VersionsSheet({ photos, photoId }: { photos: Photos; photoId: string }): ReactNode {
   const { t } = useTranslation('review');
   return (
-    <Sheet visible title={t('versions.title')} onClose={() => photos.setErrand(null)}>
+    <Sheet visible title={t('versions.title')} onClose={() => photos.setOpenStep(null)}>
       <Versions photos={photos} photoId={photoId} />
     </Sheet>
   );

@@ -11,7 +11,7 @@ import { testServices } from '../../../jest/services';
 import { press } from '../../../jest/sharing';
 import { nativeService, nativeUploads } from '../../../jest/uploadsNative';
 import { App } from '../../App';
-import { uploadsServices } from '../../services/phone/uploads/services';
+import { uploadsServices } from '../../services/phone/uploads/uploadsServices';
 import { partsFolder } from '../../services/phone/uploads/transfer';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

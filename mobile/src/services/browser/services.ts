@@ -1,14 +1,14 @@
 import type { Services } from '../types/services';
-import { accountsServices } from './accounts/services';
-import { downloadsServices } from './downloads/services';
-import { generalServices } from './general/services';
-import { libraryServices } from './library/services';
-import { notificationsServices } from './notifications/services';
-import { planServices } from './plan/services';
-import { previewsServices } from './previews/services';
-import { signaturesServices } from './signatures/services';
-import { uploadsServices } from './uploads/services';
-import { viewerServices } from './viewer/services';
+import { accountsServices } from './accounts/accountsServices';
+import { downloadsServices } from './downloads/downloadsServices';
+import { generalServices } from './general/generalServices';
+import { onDrag } from './library/dragging';
+import { focusItem, onKey } from './library/keyboard';
+import { createBrowserPush } from './notifications/push';
+import { previewsServices } from './previews/previewsServices';
+import { signaturesServices } from './signatures/signaturesServices';
+import { uploadsServices } from './uploads/uploadsServices';
+import { viewerServices } from './viewerServices';
 
 export function browserServices(serverUrl: string): Services {
   const general = generalServices(serverUrl);
@@ -16,13 +16,13 @@ export function browserServices(serverUrl: string): Services {
   return {
     ...general,
     ...accountsServices(general),
-    ...libraryServices(),
     ...uploadsServices(general),
     ...pictures,
     ...downloadsServices(general),
     ...viewerServices(general),
     ...signaturesServices(pictures.previews),
-    ...notificationsServices(general),
-    ...planServices(general),
+    desktop: { onKey, onDrag, focusItem },
+    push: createBrowserPush(serverUrl),
+    billing: null,
   };
 }

@@ -1,27 +1,26 @@
 import type { Services } from '../types/services';
-import { accountsServices } from './accounts/services';
-import { downloadsServices } from './downloads/services';
-import { generalServices } from './general/services';
-import { libraryServices } from './library/services';
-import { notificationsServices } from './notifications/services';
-import { planServices } from './plan/services';
+import { accountsServices } from './accounts/accountsServices';
+import { downloadsServices } from './downloads/downloadsServices';
+import { generalServices } from './general/generalServices';
+import { createPhonePush } from './notifications/push';
+import { billing } from './plan/billing';
 import { previewsServices } from './previews/services';
-import { signaturesServices } from './signatures/services';
-import { uploadsServices } from './uploads/services';
-import { viewerServices } from './viewer/services';
+import { signaturesServices } from './signatures/signaturesServices';
+import { uploadsServices } from './uploads/uploadsServices';
+import { viewerServices } from './viewerServices';
 
 export function phoneServices(serverUrl: string): Services {
   const general = generalServices(serverUrl);
   return {
     ...general,
     ...accountsServices(general),
-    ...libraryServices(),
     ...uploadsServices(general),
     ...previewsServices(general),
     ...downloadsServices(general),
     ...viewerServices(general),
     ...signaturesServices(general),
-    ...notificationsServices(general),
-    ...planServices(general),
+    desktop: null,
+    push: createPhonePush(),
+    billing,
   };
 }

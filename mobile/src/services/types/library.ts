@@ -25,15 +25,10 @@ export interface DragHandlers {
 }
 
 /** The keyboard and the mouse, which find items and folders by the marks of `desktopMarks`. */
-interface Desktop {
+export interface Desktop {
   /** Keys pressed outside fields, dialogs and menus. The handler says whether it used one. */
   onKey(handler: (press: KeyPress) => boolean): () => void;
   onDrag(handlers: DragHandlers): () => void;
   /** False when the item is not drawn. */
   focusItem(itemId: string): boolean;
-}
-
-export interface LibraryServices {
-  /** Null on a phone. */
-  desktop: Desktop | null;
 }

@@ -19,7 +19,3 @@ export interface Push {
   /** The count on the app's icon. */
   setBadge(count: number): Promise<void>;
 }
-
-export interface NotificationsServices {
-  push: Push;
-}

@@ -25,8 +25,3 @@ export interface Billing {
   /** Called once the server has recorded a purchase. Until then the store keeps offering it. */
   finish(purchase: Purchase): Promise<void>;
 }
-
-export interface PlanServices {
-  /** Null in a browser, where there is no store to buy from. */
-  billing: Billing | null;
-}

@@ -1,9 +1,9 @@
 import type { AccountsServices } from './accounts';
 import type { DownloadsServices } from './downloads';
 import type { GeneralServices } from './general';
-import type { LibraryServices } from './library';
-import type { NotificationsServices } from './notifications';
-import type { PlanServices } from './plan';
+import type { Desktop } from './library';
+import type { Push } from './notifications';
+import type { Billing } from './plan';
 import type { PreviewsServices } from './previews';
 import type { SignaturesServices } from './signatures';
 import type { UploadsServices } from './uploads';
@@ -12,11 +12,14 @@ import type { ViewerServices } from './viewer';
 /** Everything that differs between a phone and a browser. An entry point builds it. */
 export type Services = GeneralServices &
   AccountsServices &
-  LibraryServices &
   UploadsServices &
   PreviewsServices &
   DownloadsServices &
   ViewerServices &
-  SignaturesServices &
-  NotificationsServices &
-  PlanServices;
+  SignaturesServices & {
+    /** Null on a phone. */
+    desktop: Desktop | null;
+    push: Push;
+    /** Null in a browser, where there is no store to buy from. */
+    billing: Billing | null;
+  };

@@ -14,9 +14,9 @@ import { useReplaceByName } from './useReplaceByName';
 
 export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
   const { t } = useTranslation('galleries');
-  const { editor, errand, setErrand } = photos;
+  const { editor, openStep, setOpenStep } = photos;
   const { replace, sectionsFor } = usePhotoActions(photos);
-  const picker = { workspaceId: editor.open.workspace.id, onClose: () => setErrand(null) };
+  const picker = { workspaceId: editor.open.workspace.id, onClose: () => setOpenStep(null) };
   const attempt = useAttempt();
   const addPhotos = useAddPhotos(photos);
   const replaceByName = useReplaceByName(photos);
@@ -39,31 +39,35 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
     <>
       <AddPhotosSheet
         {...picker}
-        visible={errand?.kind === 'add'}
+        visible={openStep?.kind === 'add'}
         onPick={addPhotos}
         onUpload={photos.upload}
       />
       <ItemPickerSheet
         {...picker}
-        visible={errand?.kind === 'replace'}
+        visible={openStep?.kind === 'replace'}
         title={t('photos.replaceTitle')}
-        onPick={([item]) => item && errand?.kind === 'replace' && replace(errand.file.id, item.id)}
+        onPick={([item]) =>
+          item && openStep?.kind === 'replace' && replace(openStep.file.id, item.id)
+        }
       />
       <ItemPickerSheet
         {...picker}
         multiple
         allowFolders
         anyWorkspace
-        visible={errand?.kind === 'replaceByName'}
+        visible={openStep?.kind === 'replaceByName'}
         title={t('retouched.pick')}
         onPick={(items) => (retouched.current = items)}
         onClosed={askToReplace}
       />
-      {errand?.kind === 'versions' && <VersionsSheet photos={photos} photoId={errand.photoId} />}
-      {errand?.kind === 'section' && (
-        <SectionSheet choices={sectionsFor(errand.items)} onClosed={picker.onClose} />
+      {openStep?.kind === 'versions' && (
+        <VersionsSheet photos={photos} photoId={openStep.photoId} />
       )}
-      {errand?.kind === 'reviewSwap' && <SwapSheet photos={photos} swap={errand.swap} />}
+      {openStep?.kind === 'section' && (
+        <SectionSheet choices={sectionsFor(openStep.items)} onClosed={picker.onClose} />
+      )}
+      {openStep?.kind === 'reviewSwap' && <SwapSheet photos={photos} swap={openStep.swap} />}
     </>
   );
 }

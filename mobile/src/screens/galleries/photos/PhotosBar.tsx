@@ -13,11 +13,11 @@ import type { Photos } from './usePhotos';
 /** The add button, which gives way to the actions for a selection. */
 export function PhotosBar({ photos }: { photos: Photos }): ReactNode {
   const { t } = useTranslation(['galleries', 'common']);
-  const { selection, errand, files, setErrand, stopSelecting } = photos;
+  const { selection, openStep, files, setOpenStep, stopSelecting } = photos;
   const { items } = selection;
   const actions = usePhotoActions(photos);
   const isWide = useIsWide();
-  const isPlacing = errand?.kind === 'place';
+  const isPlacing = openStep?.kind === 'place';
   if (!selection.isActive) {
     return (
       files.length > 0 && (
@@ -25,7 +25,7 @@ export function PhotosBar({ photos }: { photos: Photos }): ReactNode {
           variant="add"
           icon="add"
           label={t('photos.add')}
-          onPress={() => setErrand({ kind: 'add' })}
+          onPress={() => setOpenStep({ kind: 'add' })}
         />
       )
     );

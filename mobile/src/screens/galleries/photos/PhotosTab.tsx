@@ -30,7 +30,7 @@ import type { Photos } from './usePhotos';
 import { usePlaceInList } from './usePlaceInList';
 
 function Placeholder({
-  photos: { editor, query, isLoaded, isFilling, review, setErrand },
+  photos: { editor, query, isLoaded, isFilling, review, setOpenStep },
   grid,
   hasEnded,
 }: {
@@ -54,7 +54,7 @@ function Placeholder({
         message={t('fillingMessage')}
       />
     );
-  const add = { label: t('add'), onPress: () => setErrand({ kind: 'add' }) };
+  const add = { label: t('add'), onPress: () => setOpenStep({ kind: 'add' }) };
   return (
     <EmptyState
       icon="images-outline"

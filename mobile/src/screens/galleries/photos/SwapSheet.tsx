@@ -95,7 +95,7 @@ export function SwapSheet({ photos, swap }: { photos: Photos; swap: ProposedSwap
         />
       }
       onClose={() => setVisible(false)}
-      onClosed={() => photos.setErrand(null)}
+      onClosed={() => photos.setOpenStep(null)}
     >
       <List
         data={swap.pairs}

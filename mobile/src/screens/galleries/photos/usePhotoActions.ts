@@ -36,7 +36,8 @@ interface PhotoActions {
 const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
 
 export function usePhotoActions(photos: Photos): PhotoActions {
-  const { editor, sections, selection, hiding, review, setErrand, stopSelecting, change } = photos;
+  const { editor, sections, selection, hiding, review, setOpenStep, stopSelecting, change } =
+    photos;
   const { t } = useTranslation(['galleries', 'common', 'catalogue', 'review']);
   const attempt = useAttempt();
   const uploads = useUploads();
@@ -62,7 +63,7 @@ export function usePhotoActions(photos: Photos): PhotoActions {
     icon: 'move-outline',
     onSelect() {
       selection.set(selectionOf(items));
-      setErrand({ kind: 'place' });
+      setOpenStep({ kind: 'place' });
     },
   });
 
@@ -89,7 +90,7 @@ export function usePhotoActions(photos: Photos): PhotoActions {
     const versions: ViewerAction = {
       label: t('review:versions.title'),
       icon: 'layers-outline',
-      onSelect: () => setErrand({ kind: 'versions', photoId: review.photoIdOf(file.id) }),
+      onSelect: () => setOpenStep({ kind: 'versions', photoId: review.photoIdOf(file.id) }),
     };
     return [
       ...(file.pictures.preview ? [cover] : []),
@@ -97,7 +98,7 @@ export function usePhotoActions(photos: Photos): PhotoActions {
       {
         label: t('photos.replace'),
         icon: 'swap-horizontal-outline',
-        onSelect: () => setErrand({ kind: 'replace', file }),
+        onSelect: () => setOpenStep({ kind: 'replace', file }),
       },
       {
         label: t('photos.replaceByUpload'),
@@ -128,7 +129,7 @@ export function usePhotoActions(photos: Photos): PhotoActions {
   const chooseSection = (items: readonly Item[]): ViewerAction => ({
     label: t('sections.moveTo'),
     icon: 'list-outline',
-    onSelect: () => setErrand({ kind: 'section', items }),
+    onSelect: () => setOpenStep({ kind: 'section', items }),
   });
 
   function sectionsFor(items: readonly Item[]): MenuItem[] {

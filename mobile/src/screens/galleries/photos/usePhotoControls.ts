@@ -22,8 +22,9 @@ export function usePhotoControls(photos: Photos, onShow: (fileId: string) => voi
     };
 
     const onPress: CellControls['onPress'] = (item, held) => {
-      const { selection, errand, gallery, review, viewer, putAt, menuFor, onShow } = latest.current;
-      if (errand?.kind === 'place') putAt(selection.items, item.id);
+      const { selection, openStep, gallery, review, viewer, putAt, menuFor, onShow } =
+        latest.current;
+      if (openStep?.kind === 'place') putAt(selection.items, item.id);
       else if (canEdit && (selection.isActive || held.shift || held.command)) onCheck(item, held);
       else
         viewer.open({

@@ -45,7 +45,7 @@ export function usePhotoKeys(
 
 /** Photos are dragged onto another photo's place, or onto the list of sections. */
 export function usePhotoDrag(photos: Photos): Drag | undefined {
-  const { editor, review, sections, selection, errand } = photos;
+  const { editor, review, sections, selection, openStep } = photos;
   const { putAt, moveTo, moveToNewSection } = usePhotoActions(photos);
 
   function drop(items: readonly Item[], targetId: string | null): void {
@@ -56,7 +56,7 @@ export function usePhotoDrag(photos: Photos): Drag | undefined {
   }
 
   return useItemDrag({
-    isOn: editor.canEdit && !errand,
+    isOn: editor.canEdit && !openStep,
     items: review.files,
     selection,
     // A filtered view does not show the order that a drop among its photos would change.

@@ -40,7 +40,7 @@ export interface ProposedSwap {
 }
 
 /** What the editor is waiting for a choice about. */
-type Errand =
+type OpenStep =
   | { kind: 'add' | 'place' | 'replaceByName' }
   | { kind: 'section'; items: readonly Item[] }
   | { kind: 'replace'; file: FileItem }
@@ -58,8 +58,8 @@ export interface Photos {
   selection: FolderSelection;
   hiding: Hiding;
   review: Review;
-  errand: Errand | null;
-  setErrand(errand: Errand | null): void;
+  openStep: OpenStep | null;
+  setOpenStep(openStep: OpenStep | null): void;
   stopSelecting(): void;
   /** Files are on their way to it from this device. */
   isFilling: boolean;
@@ -78,7 +78,7 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
   const uploadTo = useUploadToGallery(editor.open, gallery);
   const isFilling = useAppSelector(({ uploadQueue }) => hasFilesFor(uploadQueue, gallery.id));
   const { data: arrangement } = query;
-  const [errand, setErrand] = useState<Errand | null>(null);
+  const [openStep, setOpenStep] = useState<OpenStep | null>(null);
 
   const sections = useMemo(
     () =>
@@ -94,7 +94,7 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
   const files = useMemo(() => sections.flatMap((section) => section.files), [sections]);
   const review = useReview(gallery, sections, arrangement);
   const selection = useSelection(review.files);
-  if (errand?.kind === 'place' && !selection.isActive) setErrand(null);
+  if (openStep?.kind === 'place' && !selection.isActive) setOpenStep(null);
 
   const stopSelecting = (): void => selection.set(null);
   const hiding = useHiding(gallery.id, arrangement, stopSelecting);
@@ -129,8 +129,8 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
     selection,
     hiding,
     review,
-    errand,
-    setErrand,
+    openStep,
+    setOpenStep,
     stopSelecting,
     isFilling,
     upload: (picked, name) =>

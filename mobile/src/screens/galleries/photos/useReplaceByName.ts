@@ -13,7 +13,7 @@ import type { Photos, ProposedSwap, SwapPair } from './usePhotos';
 type ReplaceByName = (itemIds: readonly string[], workspaceId: string) => Promise<void>;
 
 /** Offers these files, and those in these folders, for the photos that they are named after. */
-export function useReplaceByName({ editor, files, query, setErrand }: Photos): ReplaceByName {
+export function useReplaceByName({ editor, files, query, setOpenStep }: Photos): ReplaceByName {
   const { t } = useTranslation('galleries', { keyPrefix: 'retouched' });
   const hub = useWorkspaceHub();
   const { open } = editor;
@@ -38,7 +38,7 @@ export function useReplaceByName({ editor, files, query, setErrand }: Photos): R
       return offered ? { old, offered } : [];
     });
     const needsCopying = workspaceId !== open.workspace.id;
-    setErrand({ kind: 'reviewSwap', swap: { pairs, unmatched, needsCopying } });
+    setOpenStep({ kind: 'reviewSwap', swap: { pairs, unmatched, needsCopying } });
   };
 }
 

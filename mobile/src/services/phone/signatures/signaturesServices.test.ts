@@ -2,7 +2,7 @@ import { bytesDownload } from '@glassine/core/downloads/download';
 import { File, Paths } from 'expo-file-system';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
-import { signaturesServices } from './services';
+import { signaturesServices } from './signaturesServices';
 
 jest.mock('expo-image-picker', () => ({
   CameraType: { front: 'front' },

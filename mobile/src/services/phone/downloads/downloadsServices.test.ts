@@ -3,7 +3,7 @@ import { bytesDownload, fileDownload } from '@glassine/core/downloads/download';
 import { Directory, File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
-import { downloadsServices } from './services';
+import { downloadsServices } from './downloadsServices';
 
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },

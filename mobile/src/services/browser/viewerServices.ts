@@ -1,5 +1,5 @@
-import type { ServiceFactory } from '../../types/general';
-import type { ViewerCommands, ViewerServices } from '../../types/viewer';
+import type { ServiceFactory } from '../types/general';
+import type { ViewerCommands, ViewerServices } from '../types/viewer';
 
 const KEY_ZOOM = 1.5;
 const WHEEL_PIXELS_TO_DOUBLE = 300;

@@ -6,7 +6,7 @@ import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'ex
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
 import { PermissionsAndroid, Platform } from 'react-native';
-import { uploadsServices } from './services';
+import { uploadsServices } from './uploadsServices';
 import { copiesFolder } from './sources';
 import { backgroundSession, partsFolder } from './transfer';
 

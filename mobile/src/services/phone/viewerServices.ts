@@ -1,6 +1,6 @@
 import { BackHandler } from 'react-native';
-import type { ServiceFactory } from '../../types/general';
-import type { ViewerServices } from '../../types/viewer';
+import type { ServiceFactory } from '../types/general';
+import type { ViewerServices } from '../types/viewer';
 
 export const viewerServices: ServiceFactory<ViewerServices> = () => ({
   watchViewerInput({ close }) {

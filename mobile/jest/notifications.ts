@@ -1,3 +1,0 @@
-import { createFakePush } from '../../dev/fakePush';
-
-export const notificationsServices = () => ({ push: createFakePush() });

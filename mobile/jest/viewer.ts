@@ -1,1 +1,0 @@
-export { viewerServices } from '../src/services/phone/viewer/services';

@@ -1,3 +1,0 @@
-import type { LibraryServices } from '../../types/library';
-
-export const libraryServices = (): LibraryServices => ({ desktop: null });

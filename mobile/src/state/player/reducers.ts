@@ -1,3 +1,0 @@
-import { playerSlice } from './playerSlice';
-
-export const playerReducers = { player: playerSlice.reducer };
