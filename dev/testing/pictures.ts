@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
 import type { Bytes } from '@glassine/core/bytes';
+import { backdropFor, greyColour } from '@glassine/core/previews/backdrop';
 import { createPreviews } from '@glassine/core/previews/createPreviews';
-import { readExif } from '@glassine/core/previews/exif';
+import { readMetadata } from '@glassine/core/previews/metadata';
+import { turnFor, uprightSize } from '@glassine/core/previews/orientation';
 import { previewPhoto, type Rendered } from '@glassine/core/previews/photo';
 import { NO_PREVIEWS, type Previews } from '@glassine/core/previews/previews';
 import {
@@ -10,6 +12,7 @@ import {
   THUMBNAIL,
   encodeWithin,
   fitWithin,
+  pictureSize,
   type PictureSpec,
   type PixelSize,
 } from '@glassine/core/previews/sizes';
@@ -86,26 +89,30 @@ export async function drawPhoto(
   return Buffer.from(jpeg);
 }
 
-async function render(file: Bytes): Promise<Rendered> {
-  const original = sharp(file, { autoOrient: true });
-  const size = (await original.metadata()).autoOrient;
+async function render(file: Bytes, orientation = 1): Promise<Rendered> {
+  const { isMirrored, degrees } = turnFor(orientation);
+  const original = sharp(file, { autoOrient: true, failOn: 'error' });
+  const size = uprightSize((await original.metadata()).autoOrient, orientation);
   const { data, info } = await original
-    .resize(fitWithin(size, PREVIEW.edge))
-    .flatten({ background: 'white' })
+    .flop(isMirrored)
+    .rotate(degrees)
+    .resize(pictureSize(size, PREVIEW))
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
 
-  const scaled = (edge: number): Sharp => sharp(data, { raw: info }).resize(fitWithin(size, edge));
+  const raw = { width: info.width, height: info.height, channels: info.channels };
+  const background = greyColour((info.channels === 4 && backdropFor({ ...raw, data })) || 255);
+  const scaled = (to: PixelSize): Sharp => sharp(data, { raw }).flatten({ background }).resize(to);
   const encode = (spec: PictureSpec): Promise<Bytes> =>
     encodeWithin(spec, async (quality) => {
       const options = { quality: Math.round(quality * 100), optimiseCoding: false };
-      return new Uint8Array(await scaled(spec.edge).jpeg(options).toBuffer());
+      return new Uint8Array(await scaled(pictureSize(size, spec)).jpeg(options).toBuffer());
     });
   const [preview, thumbnail, pixels] = await Promise.all([
     encode(PREVIEW),
     encode(THUMBNAIL),
-    scaled(BLURHASH.edge).ensureAlpha().raw().toBuffer(),
+    scaled(fitWithin(size, BLURHASH.edge)).ensureAlpha().raw().toBuffer(),
   ]);
   const { width, height } = fitWithin(size, BLURHASH.edge);
   const tiny = new Uint8ClampedArray(pixels);
@@ -116,9 +123,9 @@ async function render(file: Bytes): Promise<Rendered> {
 /** The previews of a device that decodes what sharp can: no HEIC and no video. */
 export const sharpPreviews: Previews = createPreviews({
   photo: (source) =>
-    previewPhoto(source, async (embedded) =>
-      render(embedded ?? (await source.read({ start: 0, end: source.size }))),
+    previewPhoto(source, async (bytes, orientation) =>
+      render(bytes ?? (await source.read({ start: 0, end: source.size })), orientation),
     ),
   video: async () => NO_PREVIEWS,
-  captureTime: async (source) => (await readExif(source)).capturedAt,
+  metadata: readMetadata,
 });

@@ -26,6 +26,7 @@ const previews: Previews = {
     isStill(source)
       ? `2027-01-04T${bytesToText(await source.read({ start: 0, end: 5 }))}:00`
       : undefined,
+  metadata: (source) => previews.make(source),
   async make(source) {
     const capturedAt = await previews.captureTime(source);
     const thumbnail = textToBytes(`thumbnail of ${source.name}`);

@@ -1,6 +1,6 @@
 import { bytesToText, textToBytes, type Bytes } from '@glassine/core/bytes';
 import { paintMark } from '@glassine/core/previews/browser/paintMark';
-import { fitWithin, THUMBNAIL, type PixelSize } from '@glassine/core/previews/sizes';
+import { pictureSize, THUMBNAIL, type PixelSize } from '@glassine/core/previews/sizes';
 import { markWaitingPhotos } from '@glassine/core/watermarks/markPhotos';
 import type { DrawWatermark } from '@glassine/core/watermarks/watermark';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
@@ -18,7 +18,7 @@ const drawOnCanvas: DrawWatermark = async (picture, mark) => {
   const logo = mark.logo && (await loadImage(mark.logo.bytes));
   paintMark(context as never, mark, logo as never, newContext as never);
   const preview = await context.canvas.encode('jpeg', 75);
-  const thumbnail = await sharp(preview).resize(fitWithin(image, THUMBNAIL.edge)).toBuffer();
+  const thumbnail = await sharp(preview).resize(pictureSize(image, THUMBNAIL)).toBuffer();
   return { preview: new Uint8Array(preview), thumbnail: new Uint8Array(thumbnail) };
 };
 

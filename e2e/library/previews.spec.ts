@@ -1,19 +1,28 @@
 import { isFile } from '@glassine/core/library/item';
+import { marksOf } from '@glassine/core/library/photoMarks';
+import { listItems } from '@glassine/core/visitors/sharedItems';
+import encodeJpegXl from '@jsquash/jxl/encode';
+import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { makeFilm } from '../../dev/testing/film';
-import { shareItems } from '../../dev/testing/sharing';
+import { shareItems, visit } from '../../dev/testing/sharing';
 import { addFiles } from '../../dev/testing/sharingStudio';
+import {
+  CATALOGUE_XMP,
+  CREDITS,
+  MARKS,
+  corners,
+  inJpegXlContainer,
+  photoshopFile,
+  tagged,
+} from '../../dev/testing/taggedFiles';
 import { readBack } from '../../dev/testing/uploads';
 import { expect, test } from '../support/fixtures';
+import { expectNoLeak } from '../support/leaks';
+import { button, downloadBy } from '../support/portal';
 import { expectFaithful } from '../support/previews';
 import { expectUploaded, pickFiles } from '../support/uploads';
 import { openLibraryOf } from '../support/viewer';
-
-/** Four strong colours, so that a wrong turn or a dropped profile shows. */
-const corners = (width: number, height: number) =>
-  sharp(Uint8Array.of(220, 40, 30, 30, 190, 70, 40, 70, 210, 240, 200, 40), {
-    raw: { width: 2, height: 2, channels: 3 },
-  }).resize(width, height, { fit: 'fill' });
 
 const small = () => corners(300, 200);
 /** Wide enough to be halved as it is decoded, and no whole number of JPEG blocks. */
@@ -32,6 +41,16 @@ const FORMATS = {
   'grey.jpg': large().toColourspace('b-w').jpeg(),
   'alpha.png': small().ensureAlpha(0.5).png(),
   'web.webp': small().webp(),
+  ...Object.fromEntries(
+    ['webp', 'png', 'avif'].flatMap((format) =>
+      [3, 6, 7].map((orientation) => [
+        `turned ${orientation}.${format}`,
+        small()
+          .withMetadata({ orientation })
+          .toFormat(format, { effort: format === 'png' ? undefined : 0 }),
+      ]),
+    ),
+  ),
   'web.avif': small().avif({ effort: 0 }),
   'web.gif': small().gif({ effort: 1 }),
   'turned.tif': small()
@@ -64,6 +83,68 @@ test('each format and orientation gets upright pictures in true colour', async (
     expect.soft(item.record, name).toMatchObject((await sharp(buffer).metadata()).autoOrient);
     await expectFaithful(open.account, item, buffer);
   }
+});
+
+test('a catalogue’s exports get pictures, and a client their credits but none of their marks', async ({
+  page,
+  server,
+}) => {
+  const data = await small().ensureAlpha().raw().toBuffer();
+  const codestream = Buffer.from(
+    await encodeJpegXl({ data, width: 300, height: 200 }, { quality: 95 }),
+  );
+  const logo =
+    '<svg width="300" height="200"><circle cx="150" cy="100" r="60" fill="white"/></svg>';
+  const exported = {
+    'a.jpg': await tagged().jpeg().toBuffer(),
+    'b.png': await tagged().png().toBuffer(),
+    'c.psd': await photoshopFile(small()),
+    'd.psd': await photoshopFile(small(), 16),
+    'e.jxl': await inJpegXlContainer(codestream),
+  };
+  const files = Object.entries({
+    ...exported,
+    'f.jxl': codestream,
+    'f.xmp': Buffer.from(CATALOGUE_XMP),
+    'logo.png': await sharp(Buffer.from(logo)).png().toBuffer(),
+    'panorama.jpg': await corners(12_000, 1500).jpeg().toBuffer(),
+  }).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/octet-stream' }));
+  const { open } = await openLibraryOf(page, server, []);
+  await pickFiles(page, files);
+  await expectUploaded(page, files.length);
+  const library = await open.sync();
+  const item = (name: string) => library.children(null).find((one) => one.name === name)!;
+
+  for (const [name, buffer] of Object.entries({ ...exported, 'f.jxl': codestream })) {
+    expect.soft(marksOf(library, item(name)), name).toEqual(MARKS);
+    await expectFaithful(open.account, item(name), buffer, await small().png().toBuffer());
+  }
+  const previewOf = async (name: string) => sharp(await readBack(open, item(name), 'preview'));
+  expect(await (await previewOf('panorama.jpg')).metadata()).toMatchObject({
+    width: 4730,
+    height: 591,
+  });
+  const greys = await (await previewOf('logo.png')).greyscale().raw().toBuffer();
+  expect(greys[100 * 300 + 150] - greys[0]).toBeGreaterThan(200);
+
+  const { url } = await shareItems(
+    open,
+    library.children(null).map(({ id }) => id),
+  );
+  await page.goto(url);
+  await page
+    .getByRole('button', { name: /^Download/ })
+    .first()
+    .click();
+  await page.getByRole('radio', { name: /Web size/ }).check();
+  const { bytes: zip } = await downloadBy(button(page, 'Download ZIP'));
+  expect(String((await sharp(unzipSync(zip)['e.jpg']).metadata()).xmp)).toContain(CREDITS.creator);
+
+  const { items } = await listItems(await visit(server, url));
+  expect(items[0]).toMatchObject({ credits: CREDITS, modifiedAt: expect.any(Number) });
+  const studioOnly = [...MARKS.keywords, MARKS.caption, '083021000417'];
+  expect(studioOnly.filter((text) => `${zip}${JSON.stringify(items)}`.includes(text))).toEqual([]);
+  await expectNoLeak(server, [...studioOnly, ...Object.values(CREDITS)]);
 });
 
 test('a video’s frame is waited for, and an empty one is never stored', async ({

@@ -47,6 +47,26 @@ async function drawAwkwardPages() {
   return (await document.save()) as Bytes;
 }
 
+/** A tinted stamp lies over the page's top half, and so over or beside several of the fields. */
+async function drawStampedPage() {
+  const document = await PDFDocument.load(await drawAgreement('Stamped page', 1));
+  const { context } = document;
+  const picture = context.stream('1 0.8 0.5 rg 0 0 1 1 re f', {
+    Subtype: 'Form',
+    BBox: [0, 0, 1, 1],
+  });
+  const AP = { N: context.register(picture) };
+  const stamp = context.obj({
+    Type: 'Annot',
+    Subtype: 'Stamp',
+    Rect: [5, 420, 590, 835],
+    F: 4,
+    AP,
+  });
+  document.getPage(0).node.addAnnot(context.register(stamp));
+  return (await document.save()) as Bytes;
+}
+
 function listSamples(): [name: string, read: () => Promise<Bytes>][] {
   const folder = process.env.SAMPLES_DIR;
   if (!folder) throw new Error('Set SAMPLES_DIR to a folder of samples.');
@@ -104,18 +124,25 @@ function boxesIn(file: string) {
   );
 }
 
-function render(file: string, page: number) {
+function render(file: string, page: number, ...more: string[]) {
   const only = ['-f', `${page + 1}`, '-l', `${page + 1}`];
   const options = ['-cropbox', '-gray', '-png', '-r', `${72 * PIXELS_PER_POINT}`, ...only];
-  // A form's empty boxes go when a field is placed on them, which is no ink of the field's.
-  return execFileSync('pdftoppm', [...options, '-q', '-hide-annotations', file], {
-    maxBuffer: 2 ** 28,
-  });
+  return execFileSync('pdftoppm', [...options, '-q', ...more, file], { maxBuffer: 2 ** 28 });
 }
 
 const pixelsOf = (png: Buffer) =>
   sharp(png).greyscale().raw().toBuffer({ resolveWithObject: true });
 type Pixels = Awaited<ReturnType<typeof pixelsOf>>;
+
+/**
+ * With and without its annotations. Under a field, a form's empty box goes and a stamp sinks into
+ * the page, so the field's ink is only what differs from both.
+ */
+async function unsignedPage(file: string, page: number) {
+  const { data: bare } = await pixelsOf(render(file, page, '-hide-annotations'));
+  return { ...(await pixelsOf(render(file, page))), bare };
+}
+type Unsigned = Awaited<ReturnType<typeof unsignedPage>>;
 
 const pointsOf = ({ info }: Pixels): Size => ({
   width: info.width / PIXELS_PER_POINT,
@@ -134,7 +161,7 @@ const fieldsAcross = (page: number, size: Size): Field[] =>
   });
 
 /** The points at which the two pictures differ, in and around a field. */
-function inkOf(field: Field, before: Pixels, after: Pixels) {
+function inkOf(field: Field, before: Unsigned, after: Pixels) {
   const { width, height } = before.info;
   const box = toPoints(field, { width, height });
   const reach = REACH_POINTS * PIXELS_PER_POINT;
@@ -142,7 +169,8 @@ function inkOf(field: Field, before: Pixels, after: Pixels) {
   for (let y = Math.round(box.y - reach); y < box.y + box.height + reach; y++) {
     for (let x = Math.round(box.x - reach); x < box.x + box.width + reach; x++) {
       const pixel = y * width + x;
-      if (!(Math.abs(before.data[pixel]! - after.data[pixel]!) > 24)) continue;
+      const differsFrom = (other: Buffer) => Math.abs(other[pixel]! - after.data[pixel]!) > 24;
+      if (![before.data, before.bare].every(differsFrom)) continue;
       ink.xs.push((x + 0.5) / PIXELS_PER_POINT);
       ink.ys.push((y + 0.5) / PIXELS_PER_POINT);
     }
@@ -150,7 +178,7 @@ function inkOf(field: Field, before: Pixels, after: Pixels) {
   return ink;
 }
 
-function expectInPlace(field: Field, before: Pixels, after: Pixels) {
+function expectInPlace(field: Field, before: Unsigned, after: Pixels) {
   const { kind } = field;
   const what = `${kind} on page ${field.page + 1}`;
   const { x, y, width, height } = toPoints(field, pointsOf(before));
@@ -166,7 +194,11 @@ function expectInPlace(field: Field, before: Pixels, after: Pixels) {
   expect.soft(ys[ys.length >> 1], `${what} is upright`).toBeLessThan((top + bottom) / 2);
 }
 
-for (const [name, read] of [['awkward pages', drawAwkwardPages] as const, ...listSamples()]) {
+for (const [name, read] of [
+  ['awkward pages', drawAwkwardPages] as const,
+  ['a stamped page', drawStampedPage] as const,
+  ...listSamples(),
+]) {
   test(`${name} is signed with every field in place, or refused with its cause`, async ({
     page,
     server,
@@ -186,7 +218,7 @@ for (const [name, read] of [['awkward pages', drawAwkwardPages] as const, ...lis
     const indexes = new Set([0, 1, 2, pageCount - 1].filter((index) => index < pageCount));
     const sheets = await Promise.all(
       [...indexes].map(async (index) => {
-        const before = await pixelsOf(render(originalFile, index));
+        const before = await unsignedPage(originalFile, index);
         return { index, before, fields: fieldsAcross(index, pointsOf(before)) };
       }),
     );
@@ -250,9 +282,8 @@ for (const [name, read] of listSamples()) {
     writeFileSync(signedFile, signed);
 
     for (const [page, onPage] of groupBy(fields, (field) => field.page)) {
-      const [before, after] = await Promise.all(
-        [originalFile, signedFile].map((file) => pixelsOf(render(file, page))),
-      );
+      const before = await unsignedPage(originalFile, page);
+      const after = await pixelsOf(render(signedFile, page));
       for (const field of onPage) {
         const { x, y, width, height } = toPoints(field, pointsOf(before));
         const { xs, ys } = inkOf(field, before, after);

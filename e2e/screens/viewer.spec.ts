@@ -13,7 +13,7 @@ test('the viewer, the player and a download', async ({ page, server }) => {
   pdf.addPage().drawText('Call sheet', { x: 72, y: 740 });
   await openLibraryOf(page, server, [
     ...(await drawnPhotos('mountainsDayOne')),
-    { name: 'Layout.psd', bytes: new Uint8Array(5_000_000) },
+    { name: 'Layout.indd', bytes: new Uint8Array(5_000_000) },
     { name: 'Logo.svg', bytes: Buffer.from(LOGO) },
     { name: 'Making of.webm', bytes: await makeFilm(95) },
     { name: 'Schedule.pdf', bytes: await pdf.save() },
@@ -48,7 +48,7 @@ test('the viewer, the player and a download', async ({ page, server }) => {
     '**/original',
     (route) => route.request().headers().range?.startsWith('bytes=0-') && route.continue(),
   );
-  await button(page, 'Layout.psd').click();
+  await button(page, 'Layout.indd').click();
   await viewer(page).getByRole('button', { name: 'Download' }).first().click();
   await capture(page, 'viewer-download');
 });

@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { cp, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 
@@ -25,6 +25,11 @@ export async function buildWorkers(folder) {
     splitting: true,
     outdir: path.join(folder, 'workers'),
   });
+  // The JPEG XL decoder fetches one of these from beside its script.
+  for (const name of ['jxl_dec.wasm', 'jxl_dec_simd.wasm']) {
+    const built = new URL(import.meta.resolve(`@jsquash/jxl/codec/dec/${name}`));
+    await cp(built, path.join(folder, 'workers', name));
+  }
 }
 
 /** `shell` names the files that the worker keeps for an offline start. */

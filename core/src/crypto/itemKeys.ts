@@ -47,6 +47,8 @@ const recordSchema = z.object({
   /** In pixels, once upright. */
   width: measure,
   height: measure,
+  /** Some decoders ignore the original's orientation, so only its pictures are shown. */
+  needsTurning: z.optional(z.boolean()),
   /**
    * The camera's clock, `2027-01-04T09:12:30`, with the fraction and the offset from UTC that it
    * recorded. It ends in `Z` for a video that tells only the time in UTC.

@@ -4,7 +4,7 @@ import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { serveFile } from '../../../dev/testing/downloads';
 import { DecryptionError } from '../crypto/DecryptionError';
-import { planArchives } from './archives';
+import { dateInArchive, planArchives } from './archives';
 
 async function entry(path: string, size: number) {
   const bytes = randomBytes(size);
@@ -55,4 +55,27 @@ test('a damaged file stops the ZIP before its directory is written', async () =>
   };
   await expect(saving()).rejects.toThrow(DecryptionError);
   expect(() => unzipSync(Buffer.concat(written))).toThrow('invalid zip');
+});
+
+const OWN_DATE = new Date(2025, 2, 4, 8, 30).getTime();
+
+test.each([
+  [{ capturedAt: '2026-06-13T21:00:06.25-04:00', modifiedAt: OWN_DATE }, '2026 6 13 21 0 6'],
+  [{ modifiedAt: OWN_DATE }, '2025 3 4 8 30 0'],
+  [{ capturedAt: '1970-01-01T00:00:09', modifiedAt: OWN_DATE }, '2025 3 4 8 30 0'],
+  [{}, '2027 1 8 10 0 0'],
+])('a file with %o is dated %s', async (record, expected) => {
+  const modifiedAt = dateInArchive(record, new Date(2027, 0, 8, 10).getTime());
+  const [zip] = planArchives('Shoot', [{ ...(await entry('a.jpg', 9)), modifiedAt }]);
+  const bytes = await buffer(zip!.stream());
+  const [time, day] = [bytes.readUInt16LE(10), bytes.readUInt16LE(12)];
+  const parts = [
+    1980 + (day >> 9),
+    (day >> 5) & 15,
+    day & 31,
+    time >> 11,
+    (time >> 5) & 63,
+    2 * (time & 31),
+  ];
+  expect(parts.join(' ')).toBe(expected);
 });

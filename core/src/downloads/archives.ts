@@ -1,6 +1,8 @@
 import { makeZip, predictLength } from 'client-zip';
 import type { Bytes } from '../bytes';
 import { within } from '../cancelling';
+import type { ItemRecord } from '../crypto/itemKeys';
+import { takenAt } from '../library/timeline';
 import type { Download } from './download';
 import type { RemoteFile } from './remoteFile';
 import { createPathMaker, safeName } from './safeNames';
@@ -8,6 +10,13 @@ import { piecesOf, readPieces, type Piece, type Watching } from './streams';
 
 /** client-zip counts entries in 16 bits unless the archive is also over 4 GB. */
 const MAX_ENTRIES = 65_000;
+
+/** A ZIP can hold no other years. */
+const fitsZip = (time = 0): boolean => time > Date.UTC(1980, 0, 2) && time < Date.UTC(2107, 11, 30);
+
+/** When it was shot, or else the file's own date, or else when it was added. */
+export const dateInArchive = (record: ItemRecord, createdAt: number): number =>
+  [takenAt(record), record.modifiedAt].find(fitsZip) ?? createdAt;
 
 export interface ArchiveFile {
   /** What `planAgain` knows it by. */

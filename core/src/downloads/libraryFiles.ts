@@ -6,7 +6,7 @@ import { wholeLibrary } from '../library/placeItems';
 import { awaitsOriginal, isFile, type FileItem, type Item } from '../library/item';
 import type { Library } from '../library/library';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
-import { planArchives, type ArchiveFile } from './archives';
+import { dateInArchive, planArchives, type ArchiveFile } from './archives';
 import { fileDownload, type Download } from './download';
 import { openRemoteFile, type RemoteFile } from './remoteFile';
 
@@ -50,7 +50,12 @@ function archiveFilesOf(
       return archiveFilesOf(account, library, library.children(item.id), [...folders, item.name]);
     }
     const file = openLibraryFile(account, item);
-    return { folders, name: item.name, file, modifiedAt: item.createdAt };
+    return {
+      folders,
+      name: item.name,
+      file,
+      modifiedAt: dateInArchive(item.record, item.createdAt),
+    };
   });
 }
 

@@ -31,6 +31,13 @@ test('a renamed photo keeps its sidecar, and a namesake does not take it', () =>
   expect(starsIn(renamed, namesake, starred('a.xmp', 4))).toEqual([4, 1, undefined]);
 });
 
+test('a sidecar that is uploaded again replaces the first, unless a namesake came with it', () => {
+  const first = [starred('a.CR3'), starred('a.xmp', 2)];
+  const again = starred('a (2).xmp', 5, 'a.xmp');
+  expect(starsIn(...first, again)[0]).toBe(5);
+  expect(starsIn(starred('a (2).CR3', 0, 'a.CR3'), ...first, again).slice(0, 2)).toEqual([5, 2]);
+});
+
 test('marks are never written into the record that links read', () => {
   const marks = { stars: 2, keywords: ['mother-in-law'] };
   expect(partedRecords({ record: { name: 'a.jpg', marks } })).toEqual({

@@ -3,7 +3,7 @@ import type { PhotoMarks } from '../crypto/itemKeys';
 import { remembered } from '../lists';
 import { isPictured, isSidecar, kindOf } from '../previews/kinds';
 import { comparableName } from '../rules/names';
-import { splitName } from '../rules/splitName';
+import { splitName, withoutNumber } from '../rules/splitName';
 import { isFile, originalNameOf, studioOf, type FileItem, type Item } from './item';
 import type { Tree } from './library';
 
@@ -42,13 +42,25 @@ function lookUp(byStem: Sidecars['byStem'], file: FileItem): FileItem | undefine
   return named(file.name) ?? (wasNumbered ? undefined : named(first));
 }
 
+/** A sidecar that is uploaded again is numbered, and takes the place of the first. */
+function newestByStem(files: FileItem[]): Sidecars['byStem'] {
+  const sidecars = files.filter(isSidecar).sort((a, b) => a.createdAt - b.createdAt);
+  const numbered = sidecars.length > 0 ? files.filter(({ name }) => name.includes(').')) : [];
+  const ofPhotos = new Set(
+    numbered.filter((one) => !isSidecar(one)).map(({ name }) => stemOf(name)),
+  );
+  const stemFor = ({ name }: FileItem): string =>
+    stemOf(ofPhotos.has(stemOf(name)) ? name : withoutNumber(name));
+  return new Map(sidecars.map((one) => [stemFor(one), one]));
+}
+
 const sidecarsByListing = new WeakMap<readonly Item[], Sidecars>();
 
 function sidecarsBeside(library: Folders, file: FileItem): Sidecars {
   const siblings = library.children(file.parentId);
   return remembered(sidecarsByListing, siblings, () => {
     const files = siblings.filter(isFile);
-    const byStem = new Map(files.filter(isSidecar).map((one) => [stemOf(one.name), one]));
+    const byStem = newestByStem(files);
     const raws = byStem.size > 0 ? files.filter((one) => kindOf(one) === 'raw') : [];
     return { byStem, ofRaws: new Set(raws.map((raw) => lookUp(byStem, raw))) };
   });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { namesOf, testFile, testFolder } from '../../../dev/testing/libraryItems';
 import { SORT_FIELDS, createSorter, sortItems } from './sortItems';
 
@@ -30,6 +30,54 @@ it('orders by the camera’s clock, a burst by name, and the undated by when the
   ]);
 });
 
+const CLOCKS: Record<string, Record<string, string>> = {
+  'a burst by its fractions of a second': {
+    'DSC_9998.jpg': '12:00:00.095',
+    'DSC_9999.jpg': '12:00:00.10',
+    'DSC_0001.jpg': '12:00:00.55',
+  },
+  'a video between the photos': {
+    'c.jpg': '12:00:00+02:00',
+    'b.mp4': '10:05:00Z',
+    'a.jpg': '12:10:00+02:00',
+  },
+  'cameras in two zones': { 'b.jpg': '21:00:00+02:00', 'a.jpg': '15:01:00-04:00' },
+  'a camera with no zone beside the one that it agrees with': {
+    'd.jpg': '21:00:00+02:00',
+    'c.jpg': '21:00:30',
+    'b.jpg': '15:01:00-04:00',
+    'a.jpg': '21:02:00',
+  },
+  'it beside the other': {
+    'c.jpg': '21:00:00+02:00',
+    'b.jpg': '15:00:30',
+    'a.jpg': '15:01:00-04:00',
+  },
+  'half-hour zones': { 'c.jpg': '17:29:00+05:30', 'b.mp4': '12:00:00Z', 'a.jpg': '08:31:00-03:30' },
+  'a phone’s video among photos with no zone, shot where this device is': {
+    'c.jpg': '12:00:00',
+    'b.mp4': '03:05:00Z',
+    'a.jpg': '12:10:00',
+  },
+  'a video from a camera that knows no zone, and calls its clock UTC': {
+    'c.jpg': '12:00:00',
+    'b.mp4': '12:05:00Z',
+    'a.jpg': '12:10:00',
+  },
+};
+
+const shotAt = ([name, time]: string[]) =>
+  testFile(name, { record: { name, capturedAt: `2026-06-13T${time}` } });
+
+it.each(Object.entries(CLOCKS))('orders %s', (_, times) => {
+  vi.stubEnv('TZ', 'Asia/Tokyo');
+  onTestFinished(() => void vi.unstubAllEnvs());
+  const items = Object.entries(times).map(shotAt).reverse();
+  expect(namesOf(sortItems(items, { by: 'captured', descending: false }))).toEqual(
+    Object.keys(times),
+  );
+});
+
 it('orders by size and by date added', () => {
   const [thin, fat] = [testFolder('thin'), testFolder('fat')];
   const items = [
@@ -56,6 +104,7 @@ it('orders a folder that keeps changing as a fresh sort would', () => {
     testFile(name, { sizeBytes: index % 3 }),
     testFile(name.toUpperCase(), { sizeBytes: index % 2 }),
   ]);
+  pool.push(...Object.values(CLOCKS).flatMap(Object.entries).map(shotAt));
   const orders = fc.record({ by: fc.constantFrom(...SORT_FIELDS), descending: fc.boolean() });
   fc.assert(
     fc.property(orders, fc.array(fc.shuffledSubarray(pool)), (order, states) => {

@@ -1,30 +1,24 @@
-import dayjs from 'dayjs';
-import { ascending, difference, merged, remembered } from '../lists';
+import { ascending, difference, merged } from '../lists';
 import { isFile, isFolder, type Item } from './item';
 import { fold, nameKeys, orderKey } from './nameKeys';
+import { timelineOf, type ClockShifts } from './timeline';
 
 export const SORT_FIELDS = ['name', 'captured', 'added', 'size'] as const;
 
 export interface SortOrder {
   by: (typeof SORT_FIELDS)[number];
   descending: boolean;
+  clockShifts?: ClockShifts;
 }
 
-const addedOnWallClock = new WeakMap<Item, string>();
+/** What the camera's clock showed, to the second, which an export of the photo keeps. */
+export const cameraTime = ({ record: { capturedAt } }: Item): string | undefined =>
+  capturedAt?.endsWith('Z') ? undefined : capturedAt?.slice(0, 19);
 
-/** The camera's wall clock, so that two cameras agree although only one recorded its time zone. */
-export const cameraTime = (item: Item): string | undefined => item.record.capturedAt?.slice(0, 19);
+type ValueOf = (item: Item) => number;
 
-function captureTime(item: Item): string {
-  return (
-    cameraTime(item) ??
-    remembered(addedOnWallClock, item, () => dayjs(item.createdAt).format('YYYY-MM-DDTHH:mm:ss'))
-  );
-}
-
-const VALUES: Record<SortOrder['by'], (item: Item) => string | number> = {
+const VALUES: Record<Exclude<SortOrder['by'], 'captured'>, ValueOf> = {
   name: () => 0,
-  captured: captureTime,
   added: (item) => item.createdAt,
   size: (item) => (item.kind === 'file' ? item.sizeBytes : 0),
 };
@@ -34,7 +28,7 @@ export const compareNames = (a: string, b: string): number =>
 
 interface Ranked<Sorted extends Item> {
   item: Sorted;
-  value: string | number;
+  value: number;
   name: string;
 }
 
@@ -43,17 +37,21 @@ interface Ranked<Sorted extends Item> {
  * its last answer, so an upload into a folder of thousands sorts only what has arrived.
  */
 export function createSorter<Sorted extends Item>(
-  { by, descending }: SortOrder,
+  { by, descending, clockShifts }: SortOrder,
   folderSize?: (folderId: string) => number,
 ): (items: readonly Sorted[]) => Sorted[] {
   const direction = descending ? -1 : 1;
   const compare = (a: Ranked<Sorted>, b: Ranked<Sorted>): number =>
     direction * (ascending(a.value, b.value) || ascending(a.name, b.name)) ||
     ascending(a.item.id, b.item.id);
-  const valueOf = (item: Item): string | number =>
-    by === 'size' && isFolder(item) && folderSize ? folderSize(item.id) : VALUES[by](item);
-  const rank = (items: Sorted[]): Ranked<Sorted>[] =>
+  const rank = (items: Sorted[], valueOf: ValueOf): Ranked<Sorted>[] =>
     items.map((item) => ({ item, value: valueOf(item), name: nameKeys(item).order })).sort(compare);
+
+  function valuesAmong(all: Item[]): ValueOf {
+    if (by === 'captured') return timelineOf(all, clockShifts);
+    if (by !== 'size' || !folderSize) return VALUES[by];
+    return (item) => (isFolder(item) ? folderSize(item.id) : VALUES.size(item));
+  }
 
   let given: Sorted[] = [];
   let files: Ranked<Sorted>[] = [];
@@ -61,9 +59,12 @@ export function createSorter<Sorted extends Item>(
     const latest = items.filter(isFile);
     const { left, arrived } = difference(given, latest);
     const stayed = left.size > 0 ? files.filter(({ item }) => !left.has(item)) : files;
+    const valueOf = valuesAmong(latest);
+    // A newcomer can tell in which time zone the others were shot.
+    const hasMoved = by === 'captured' && stayed.some(({ item, value }) => valueOf(item) !== value);
     given = latest;
-    files = merged(stayed, rank(arrived), compare);
-    return [...rank(items.filter(isFolder)), ...files].map(({ item }) => item);
+    files = hasMoved ? rank(latest, valueOf) : merged(stayed, rank(arrived, valueOf), compare);
+    return [...rank(items.filter(isFolder), valueOf), ...files].map(({ item }) => item);
   };
 }
 

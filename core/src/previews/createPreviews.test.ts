@@ -20,7 +20,7 @@ function setUp() {
   const previews = createPreviews({
     photo: decode,
     video: decode,
-    captureTime: async () => undefined,
+    metadata: async () => ({ facts: {} }),
     spareCores: 3,
   });
   const make = (name: string, size = 1, signal?: AbortSignal, isUrgent?: boolean) =>
@@ -36,7 +36,8 @@ test('two decode at a time, and one that hangs is stopped and gives way', async 
   await vi.advanceTimersByTimeAsync(1000);
   expect(decode).toHaveBeenCalledTimes(2);
   await vi.advanceTimersByTimeAsync(MINUTE);
-  expect(await all).toEqual([NO_PREVIEWS, NO_PREVIEWS, NO_PREVIEWS, DECODED]);
+  const onlyRead = { ...NO_PREVIEWS, facts: { factsVersion: 1 } };
+  expect(await all).toEqual([NO_PREVIEWS, onlyRead, NO_PREVIEWS, DECODED]);
   expect(decode.mock.calls[0]![1].aborted).toBe(true);
 });
 
@@ -51,7 +52,7 @@ test('empty, unknown and stopped files never wait for a decoder', async () => {
   const { decode, make } = setUp();
   void make('hangs.jpg');
   void make('hangs.jpg');
-  expect([await make('empty.jpg', 0), await make('layout.psd')]).toEqual([
+  expect([await make('empty.jpg', 0), await make('layout.indd')]).toEqual([
     NO_PREVIEWS,
     NO_PREVIEWS,
   ]);

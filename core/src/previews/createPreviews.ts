@@ -2,8 +2,15 @@ import pLimit from 'p-limit';
 import { throwIfCancelled, unlessCancelled, within } from '../cancelling';
 import { clamp } from '../clamp';
 import { SECOND, systemClock, type Clock } from '../clock';
-import { isStill, kindOf } from './kinds';
-import { NO_PREVIEWS, type Previews, type PreviewSet, type PreviewSource } from './previews';
+import { hasMetadata, isSidecar, isStill, kindOf } from './kinds';
+import {
+  NO_PREVIEWS,
+  type Metadata,
+  type Previews,
+  type PreviewSet,
+  type PreviewSource,
+} from './previews';
+import { readVideoMetadata } from './videoMetadata';
 
 /** Each decode holds a whole bitmap: 180 MB for a 45-megapixel photo. */
 const DECODES_AT_ONCE = 2;
@@ -17,7 +24,8 @@ type Decode<Result> = (source: PreviewSource, signal: AbortSignal) => Promise<Re
 export interface Decoders {
   photo: Decode<PreviewSet>;
   video: Decode<PreviewSet>;
-  captureTime: Decode<string | undefined>;
+  /** Of a photo or a sidecar. */
+  metadata: Decode<Metadata>;
   /** The cores that urgent work may take, on a device with the memory to match. */
   spareCores?: number;
 }
@@ -52,15 +60,35 @@ export function createPreviews(decoders: Decoders, clock: Clock = systemClock): 
     });
   }
 
+  const readMetadata: Decode<Metadata> = async (source, signal) =>
+    kindOf(source) === 'video'
+      ? { facts: await readVideoMetadata(source) }
+      : decoders.metadata(source, signal);
+
+  const metadata = async (source: PreviewSource, signal?: AbortSignal): Promise<Metadata> =>
+    (hasMetadata(source) && (await attempt(readMetadata, source, signal))) || { facts: {} };
+
+  /** A video that this device cannot play still has its time. */
+  async function decode(
+    source: PreviewSource,
+    signal?: AbortSignal,
+    limit?: Limit,
+  ): Promise<PreviewSet> {
+    if (isStill(source))
+      return (await attempt(decoders.photo, source, signal, limit)) ?? NO_PREVIEWS;
+    const [{ facts }, set = NO_PREVIEWS] = await Promise.all([
+      metadata(source, signal),
+      isSidecar(source) ? undefined : attempt(decoders.video, source, signal, limit),
+    ]);
+    return { ...set, facts: { ...facts, ...set.facts } };
+  }
+
   return {
-    async make(source, signal, isUrgent) {
-      const isVideo = kindOf(source) === 'video';
-      if (source.size === 0 || !(isVideo || isStill(source))) return NO_PREVIEWS;
-      const decode = isVideo ? decoders.video : decoders.photo;
-      const making = attempt(decode, source, signal, isUrgent ? urgent : usual);
-      return (await unlessCancelled(making, signal)) ?? NO_PREVIEWS;
-    },
-    captureTime: async (source) =>
-      isStill(source) ? attempt(decoders.captureTime, source) : undefined,
+    make: async (source, signal, isUrgent) =>
+      source.size > 0 && hasMetadata(source)
+        ? unlessCancelled(decode(source, signal, isUrgent ? urgent : usual), signal)
+        : NO_PREVIEWS,
+    metadata,
+    captureTime: async (source) => (await metadata(source)).facts.capturedAt,
   };
 }

@@ -9,7 +9,9 @@ test.each([
   ['clip.3gp', 'video/3gpp; codecs=s263', 'video', 'video/3gpp'],
   ['song.flac', 'application/octet-stream', 'audio', 'audio/flac'],
   ['logo.svg', 'text/html', 'svg', 'image/svg+xml'],
-  ['layout.psd', 'image/vnd.adobe.photoshop', 'other', 'image/vnd.adobe.photoshop'],
+  ['layers.PSD', '', 'photo', 'image/vnd.adobe.photoshop'],
+  ['export.jxl', '', 'photo', 'image/jxl'],
+  ['layers.xcf', 'image/x-xcf', 'other', 'image/x-xcf'],
   ['jpg', 'nonsense', 'other', 'application/octet-stream'],
 ])('%s, reported as %s, is %s', (name, mimeType, kind, type) => {
   expect([kindOf({ name, mimeType }), mimeTypeOf({ name, mimeType })]).toEqual([kind, type]);

@@ -21,6 +21,8 @@ const FORMATS: Record<Exclude<MediaKind, 'other'>, Record<string, string>> = {
     'image/tiff': 'tif tiff',
     'image/heic': 'heic',
     'image/heif': 'heif hif',
+    'image/jxl': 'jxl',
+    'image/vnd.adobe.photoshop': 'psd psb',
   },
   raw: {
     'image/x-adobe-dng': 'dng',
@@ -93,7 +95,9 @@ export const isStill = (file: Typed): boolean => ['photo', 'raw'].includes(kindO
 /** The file beside a photo in which a catalogue keeps its marks and edits. */
 export const isSidecar = ({ name }: Typed): boolean => /\.xmp$/i.test(name);
 
-/** What a typed tile says, such as "PSD". Empty when the name has no short extension. */
+export const hasMetadata = (file: Typed): boolean => isPictured(kindOf(file)) || isSidecar(file);
+
+/** What a typed tile says, such as "INDD". Empty when the name has no short extension. */
 export function typeLabel(name: string): string {
   const extension = splitName(name)[1].slice(1);
   return extension.length <= 5 ? extension.toUpperCase() : '';

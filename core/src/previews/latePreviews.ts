@@ -3,14 +3,21 @@ import { DAY } from '../clock';
 import type { LocalUrl } from '../downloads/download';
 import { openLibraryFile } from '../downloads/libraryFiles';
 import type { RemoteFile } from '../downloads/remoteFile';
-import { isFile, type FileItem } from '../library/item';
+import {
+  isFile,
+  partedRecords,
+  studioOf,
+  type FileItem,
+  type Item,
+  type Records,
+} from '../library/item';
 import { updateRecords } from '../library/updateRecords';
 import { ignoreFailure } from '../pacing';
 import { MB } from '../rules/sizes';
 import { savePictures } from '../uploads/sending/storeFile';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { isPictured, kindOf } from './kinds';
-import type { Previews, PreviewSet, PreviewSource } from './previews';
+import type { MediaFacts, Previews, PreviewSet, PreviewSource } from './previews';
 
 /** The most that a device fetches, unasked, to make one file's pictures. */
 const MAX_FETCH_BYTES = 250 * MB;
@@ -20,7 +27,7 @@ const TRY_AGAIN_AFTER_MS = 7 * DAY;
 
 export type LocalSource = PreviewSource & Pick<LocalUrl, 'release'>;
 
-interface LatePreviewParts {
+export interface LatePreviewParts {
   previews: Previews;
   vault: Vault;
   /** Whether a video can be opened without fetching all of it. */
@@ -34,19 +41,34 @@ export const lacksPictures = (file: FileItem): boolean =>
   file.deletedAt === null &&
   isPictured(kindOf(file));
 
+export async function decodeOriginal(
+  { fetchSource, previews }: LatePreviewParts,
+  open: OpenWorkspace,
+  file: FileItem,
+): Promise<PreviewSet> {
+  const source = await fetchSource(file, openLibraryFile(open.account, file));
+  return previews.make(source).finally(() => source.release());
+}
+
+const onlyKnown = <Facts extends object>(facts: Facts): Facts =>
+  Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined)) as Facts;
+
+/** What to set in an item's records so that it gains these facts and loses none. */
+export function learning(item: Item, facts: MediaFacts = {}): Records {
+  const camera = facts.camera && { ...studioOf(item).camera, ...onlyKnown(facts.camera) };
+  const unparted = { ...facts, camera, name: item.record.name };
+  const { record, studio } = partedRecords({ record: unparted });
+  return { record: onlyKnown(record), studio: studio && onlyKnown(studio) };
+}
+
 type AddLatePreviews = (open: OpenWorkspace, fileId: string) => Promise<void>;
 
 /** Gives pictures to files whose own device could not decode them. */
 export function createLatePreviews(parts: LatePreviewParts): AddLatePreviews {
-  const { previews, vault } = parts;
+  const { vault } = parts;
 
   const isAffordable = (file: FileItem): boolean =>
     file.sizeBytes <= MAX_FETCH_BYTES || (kindOf(file) === 'video' && parts.playsRanges());
-
-  async function decode(open: OpenWorkspace, file: FileItem): Promise<PreviewSet> {
-    const source = await parts.fetchSource(file, openLibraryFile(open.account, file));
-    return previews.make(source).finally(() => source.release());
-  }
 
   return async (open, fileId) => {
     const file = open.library.get(fileId);
@@ -56,10 +78,10 @@ export function createLatePreviews(parts: LatePreviewParts): AddLatePreviews {
     const triedAt = Number(await vault.getJson(triedKey).catch(ignoreFailure));
     if (open.clock.now() < triedAt + TRY_AGAIN_AFTER_MS) return;
 
-    const { facts, pictures } = await decode(open, file);
+    const { facts, pictures } = await decodeOriginal(parts, open, file);
     if (!pictures) return vault.setJson(triedKey, open.clock.now());
     // The record goes first: once the pictures are there, no device looks at this file again.
-    await updateRecords(open, [file.id], () => ({ record: facts }));
+    await updateRecords(open, [file.id], (item) => learning(item, facts));
     await savePictures(open, file, pictures);
     await open.sync();
   };

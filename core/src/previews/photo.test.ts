@@ -3,9 +3,12 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { drawPhoto, sharpPreviews } from '../../../dev/testing/pictures';
 import { primitives } from '../../../dev/testing/primitives';
+import { corners } from '../../../dev/testing/taggedFiles';
 import { itemRecord } from '../crypto/itemKeys';
 import { newKey } from '../crypto/random';
 import { sourceFromBytes } from '../uploads/picking/source';
+import { backdropFor } from './backdrop';
+import { PREVIEW, THUMBNAIL, pictureSize } from './sizes';
 
 const make = (name: string, ...parts: (Uint8Array | string)[]) =>
   sharpPreviews.make(
@@ -35,6 +38,7 @@ test('a photo gives its upright size and camera details, and pictures without EX
       iso: 200,
     },
     blurhash: expect.any(String),
+    factsVersion: 1,
   });
   expect((await sharp(pictures!.preview).metadata()).exif).toBeUndefined();
 });
@@ -91,4 +95,48 @@ test('damaged EXIF still gives a record that can be sealed', async () => {
     }),
     { seed: 7, numRuns: 200 },
   );
+});
+
+test.each([
+  [12_000, 1500, '4730x591', '2560x320'],
+  [1500, 12_000, '591x4730', '320x2560'],
+  [6000, 4000, '2048x1365', '640x427'],
+  [3840, 2160, '2048x1152', '640x360'],
+  [3000, 300, '3000x300', '2560x256'],
+  [60_000, 1000, '8192x137', '2560x43'],
+])('%i × %i gets a preview of %s and a thumbnail of %s', (width, height, ...expected) => {
+  const sizes = [PREVIEW, THUMBNAIL].map((spec) => pictureSize({ width, height }, spec));
+  expect(sizes.map((size) => `${size.width}x${size.height}`)).toEqual(expected);
+});
+
+test.each([
+  ['a black logo', '<circle cx="50" cy="50" r="30"/>', 255],
+  ['a white logo', '<circle cx="50" cy="50" r="30" fill="white"/>', 40],
+  ['a white dress', '<path d="M2 2h96v96H2z" fill="ivory"/><circle cx="50" cy="50" r="40"/>', 40],
+  [
+    'an outlined one',
+    '<circle cx="50" cy="50" r="30" fill="white" stroke="black" stroke-width="4"/>',
+    255,
+  ],
+  [
+    'one in both inks',
+    '<circle cx="25" cy="50" r="20"/><circle cx="75" cy="50" r="20" fill="white"/>',
+    128,
+  ],
+])('%s on transparency gets a backdrop that shows it', async (_, shapes, grey) => {
+  const png = sharp(Buffer.from(`<svg width="100" height="100">${shapes}</svg>`));
+  const { data, info } = await png.raw().toBuffer({ resolveWithObject: true });
+  expect(backdropFor({ ...info, data })).toBe(grey);
+});
+
+test.each(['webp', 'png'] as const)('a %s is upright in every orientation', async (format) => {
+  const patches = (file) =>
+    sharp(file, { autoOrient: true }).resize(2, 2, { fit: 'fill' }).raw().toBuffer();
+  for (const orientation of [2, 3, 4, 5, 6, 7, 8]) {
+    const file = await corners(60, 40).withMetadata({ orientation }).toFormat(format).toBuffer();
+    const { facts, pictures } = await make(`a.${format}`, file);
+    const [made, expected] = await Promise.all([pictures!.preview, file].map(patches));
+    expect(facts).toMatchObject((await sharp(file).metadata()).autoOrient);
+    expect(Math.max(...made.map((value, at) => Math.abs(value - expected[at])))).toBeLessThan(16);
+  }
 });

@@ -1,19 +1,23 @@
 import type { Bytes } from '../bytes';
 import { findEmbeddedJpeg, withOrientation } from './embeddedJpeg';
-import { readExif } from './exif';
 import { kindOf } from './kinds';
-import { uprightSize } from './orientation';
+import { readMetadata } from './metadata';
+import { uprightSize, withoutOrientation } from './orientation';
 import type { Pictures, PreviewSet, PreviewSource } from './previews';
-import { readSensorSize } from './sensorSize';
+import { readSensorSize } from './rawDirectories';
 import type { PixelSize } from './sizes';
 
 /** What one decode yields. The size is the upright original's. */
 export interface Rendered extends PixelSize, Pictures {
   blurhash: string;
+  needsTurning?: boolean;
 }
 
-/** Decodes a RAW file's embedded JPEG when given one, and the file itself otherwise. */
-type Render = (embeddedJpeg?: Bytes) => Promise<Rendered>;
+/**
+ * Decodes the file, or `bytes` in its place, such as a RAW file's embedded JPEG. An orientation is
+ * one that the bytes do not state, to be applied after decoding.
+ */
+type Render = (bytes?: Bytes, orientation?: number) => Promise<Rendered>;
 
 export function toPreviewSet({ thumbnail, preview, ...facts }: Rendered): PreviewSet {
   return { facts, pictures: { thumbnail, preview } };
@@ -29,14 +33,23 @@ async function renderRaw(
   return sensor.width > rendered.width ? { ...rendered, ...sensor } : rendered;
 }
 
-/** A photo that cannot be decoded keeps what its EXIF says. */
+async function renderUpright(
+  source: PreviewSource,
+  orientation: number,
+  render: Render,
+): Promise<Rendered> {
+  if (kindOf(source) === 'raw') return renderRaw(source, orientation, render);
+  const stored = orientation > 1 && (await withoutOrientation(source));
+  return stored ? { ...(await render(stored, orientation)), needsTurning: true } : render();
+}
+
+/** A photo that cannot be decoded keeps what its metadata says. */
 export async function previewPhoto(source: PreviewSource, render: Render): Promise<PreviewSet> {
-  const { orientation, ...exif } = await readExif(source);
+  const { facts, orientation } = await readMetadata(source);
   try {
-    const isRaw = kindOf(source) === 'raw';
-    const set = toPreviewSet(await (isRaw ? renderRaw(source, orientation, render) : render()));
-    return { ...set, facts: { ...exif, ...set.facts } };
+    const set = toPreviewSet(await renderUpright(source, orientation, render));
+    return { ...set, facts: { ...facts, ...set.facts } };
   } catch {
-    return { facts: exif, pictures: null };
+    return { facts, pictures: null };
   }
 }

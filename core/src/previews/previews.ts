@@ -13,10 +13,13 @@ export interface PreviewSource extends Typed {
 }
 
 /** The part of a file's records that comes from looking inside the file. */
-export type MediaFacts = Pick<
+export type MediaFacts = Omit<
   UnpartedRecord,
-  'width' | 'height' | 'capturedAt' | 'camera' | 'durationSeconds' | 'blurhash'
+  'name' | 'hidesNumber' | 'originalName' | 'cameraName'
 >;
+
+/** Raise it when more is read from files, and those already stored are read again. */
+export const FACTS_VERSION = 1;
 
 /** Upright sRGB JPEGs that carry no EXIF. */
 export interface Pictures {
@@ -33,13 +36,22 @@ export interface PreviewSet {
   pictures: (Pictures & PictureVariants) | null;
 }
 
+export interface Metadata {
+  /** Without a `factsVersion` if the file could not be read. */
+  facts: MediaFacts;
+  /** EXIF's, from 1 to 8. */
+  orientation?: number;
+}
+
 export interface Previews {
   /**
    * Works on two files at a time, or on more if they are urgent and the device has room. It gives
    * up on one that hangs, and rejects only if aborted.
    */
   make(source: PreviewSource, signal?: AbortSignal, isUrgent?: boolean): Promise<PreviewSet>;
-  /** The record's `capturedAt`, without decoding the picture. Never rejects. */
+  /** What the file's metadata says, without decoding the picture. Never rejects. */
+  metadata(source: PreviewSource): Promise<Metadata>;
+  /** The record's `capturedAt`, likewise. */
   captureTime(source: PreviewSource): Promise<string | undefined>;
 }
 

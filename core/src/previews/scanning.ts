@@ -1,4 +1,4 @@
-import type { Bytes } from '../bytes';
+import { textToBytes, type Bytes } from '../bytes';
 import type { PreviewSource } from './previews';
 
 /** Reads up to `length` bytes, and fewer at the end of the file. */
@@ -12,6 +12,9 @@ export const viewOf = (bytes: Bytes): DataView =>
 
 export const hasAt = (bytes: Bytes, offset: number, pattern: Bytes): boolean =>
   pattern.every((byte, index) => bytes[offset + index] === byte);
+
+export const hasText = (bytes: Bytes, offset: number, text: string): boolean =>
+  hasAt(bytes, offset, textToBytes(text));
 
 /** Where a pattern of two bytes or more next occurs, or -1. */
 export function find(bytes: Bytes, pattern: Bytes, from = 0): number {

@@ -1,5 +1,7 @@
 import { isBlurhashValid } from 'blurhash';
 import type { UnpartedRecord } from '../crypto/itemKeys';
+import { FACTS_VERSION } from '../previews/previews';
+import { tidyCredits, tidyMarks } from '../previews/tidyFacts';
 import { repairName, type ItemKind } from '../rules/names';
 import { MAX_DROP_DEPTH } from '../rules/fileRequests';
 
@@ -36,8 +38,13 @@ export function vetRecord(record: UnpartedRecord): UnpartedRecord {
     durationSeconds: record.durationSeconds,
     capturedAt: CAPTURE_TIME.test(capturedAt) && Date.parse(capturedAt) ? capturedAt : undefined,
     blurhash: /^[!-~]+$/.test(blurhash) && isBlurhashValid(blurhash).result ? blurhash : undefined,
+    modifiedAt: record.modifiedAt,
+    credits: tidyCredits(record.credits),
+    marks: tidyMarks(record.marks),
+    factsVersion: record.factsVersion && Math.min(record.factsVersion, FACTS_VERSION),
     camera: camera && {
       model: shortLine(camera.model),
+      serial: shortLine(camera.serial),
       lens: shortLine(camera.lens),
       focalLengthMm: camera.focalLengthMm,
       aperture: camera.aperture,

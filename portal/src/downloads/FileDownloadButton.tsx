@@ -21,7 +21,7 @@ import './downloads.css';
 import { needsBrowser, OpenInBrowser } from './OpenInBrowser';
 import { canSaveToPhotos, SaveToPhotos } from './SaveToPhotos';
 import { countDownload, saveToDisk } from './saving';
-import { openShared, webName, type Quality } from './sharedFiles';
+import { openShared, openWebSize, webName, type Quality } from './sharedFiles';
 import { createTransfer, isFinal, type Transfer } from './transfer';
 
 // Kept apart from the button, so that a download outlives a swipe, a scroll or a change to the list.
@@ -31,10 +31,7 @@ function transferOf(link: LinkAccess, file: SharedFile, quality: Quality): Trans
   return remembered(transfers, [file.id, file.name, quality].join('/'), () => {
     const download =
       quality === 'web'
-        ? fileDownload(
-            { name: webName(file), mimeType: PICTURE_TYPE },
-            openShared(link, file, 'preview'),
-          )
+        ? fileDownload({ name: webName(file), mimeType: PICTURE_TYPE }, openWebSize(link, file))
         : fileDownload(file, openShared(link, file));
     return createTransfer(download, async (_, watching) => {
       await saveToDisk(download, quality, watching);

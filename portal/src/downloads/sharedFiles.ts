@@ -1,7 +1,8 @@
 import { readSharedFile } from '@glassine/core/api/contracts/visitors';
 import { contentOf } from '@glassine/core/crypto/renditions';
-import type { ArchiveFile } from '@glassine/core/downloads/archives';
+import { dateInArchive, type ArchiveFile } from '@glassine/core/downloads/archives';
 import { openRemoteFile, type RemoteFile } from '@glassine/core/downloads/remoteFile';
+import { webSizeOf } from '@glassine/core/downloads/webSize';
 import { splitName } from '@glassine/core/rules/splitName';
 import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import type { LinkAccess, SharedFile, SharedItem } from '@glassine/core/visitors/sharedItems';
@@ -89,6 +90,9 @@ export async function placeFilesAfresh(
   return placeFiles(link, await itemsIn(link, folderId, signal), signal);
 }
 
+export const openWebSize = (link: LinkAccess, file: SharedFile): RemoteFile =>
+  webSizeOf(file, openShared(link, file, 'preview'));
+
 export const webName = (file: SharedFile): string => `${splitName(file.name)[0]}.jpg`;
 
 /** Web size is each photograph's preview. Other files have no such size, and are left out. */
@@ -104,7 +108,7 @@ export function archiveFiles(
       id: file.photoId,
       folders,
       name: isWeb ? webName(file) : file.name,
-      file: openShared(link, file, isWeb ? 'preview' : 'original'),
-      modifiedAt: file.createdAt,
+      file: isWeb ? openWebSize(link, file) : openShared(link, file),
+      modifiedAt: dateInArchive(file, file.createdAt),
     }));
 }

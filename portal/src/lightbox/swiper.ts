@@ -1,4 +1,4 @@
-import { fitWithin, PREVIEW } from '@glassine/core/previews/sizes';
+import { pictureSize, PREVIEW } from '@glassine/core/previews/sizes';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import { batch, signal, type ReadonlySignal } from '@preact/signals';
 import PhotoSwipe, { type SlideData } from 'photoswipe';
@@ -45,7 +45,7 @@ function slideData(file: SharedFile | undefined, options: SwiperOptions): SlideD
   if (!file || !isPhoto(file)) return { type: 'file' };
   return {
     type: 'photo',
-    ...(options.hasFullSize(file) ? sizeOf(file) : fitWithin(sizeOf(file), PREVIEW.edge)),
+    ...(options.hasFullSize(file) ? sizeOf(file) : pictureSize(sizeOf(file), PREVIEW)),
     msrc: pictures.peek(pictureKey(file, 'thumbnail')).url,
     thumbCropped: true,
   };

@@ -17,6 +17,7 @@ const DRAWN_BY_EVERY_BROWSER = /^image\/(jpeg|png|webp|avif|gif)$/;
 export const canShowOriginal = (link: OpenedLink, file: SharedFile): boolean =>
   link.allowDownload &&
   !file.awaitsOriginal &&
+  !file.needsTurning &&
   file.sizeBytes <= MAX_ORIGINAL_BYTES &&
   DRAWN_BY_EVERY_BROWSER.test(mimeTypeOf(file));
 

@@ -7,7 +7,7 @@ import type { DrawWatermark } from '../../watermarks/watermark';
 import { createPreviews, type Decoders } from '../createPreviews';
 import { NO_PREVIEWS, type Previews, type PreviewSet, type PreviewSource } from '../previews';
 import { posterSecond, withDuration } from '../video';
-import type { PreviewJob } from './messages';
+import type { PreviewJob, PreviewResult } from './messages';
 
 const FRAME_WAITS_MS = [50, 100, 200, 400, 800, 1600];
 /** Even a phone's browser can afford it, since a preview takes a tenth of an original's memory. */
@@ -92,13 +92,13 @@ export function createBrowserPreviews({
   startWorker,
   spareCores,
 }: BrowserParts): Previews {
-  const run = createWorkerPool<PreviewJob, PreviewSet>(startWorker);
+  const run = createWorkerPool<PreviewJob, PreviewResult>(startWorker);
 
   async function inWorker(
-    task: 'photo' | 'exif',
+    task: 'photo' | 'metadata',
     source: PreviewSource,
     signal: AbortSignal,
-  ): Promise<PreviewSet> {
+  ): Promise<PreviewResult> {
     const typed = { name: source.name, mimeType: source.mimeType };
     return run({ task, typed, blob: await blobOf(source) }, signal);
   }
@@ -107,8 +107,7 @@ export function createBrowserPreviews({
     spareCores,
     photo: (source, signal) => inWorker('photo', source, signal),
     video: (source, signal) => previewVideo(document.createElement('video'), run, source, signal),
-    captureTime: async (source, signal) =>
-      (await inWorker('exif', source, signal)).facts.capturedAt,
+    metadata: (source, signal) => inWorker('metadata', source, signal),
   });
 }
 

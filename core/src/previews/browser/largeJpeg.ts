@@ -1,6 +1,6 @@
 import { JPEG_HEADER_BYTES, readJpegHeader } from '../jpegHeader';
 import type { Rendered } from '../photo';
-import { PREVIEW, fitWithin, halvings, type PixelSize } from '../sizes';
+import { PREVIEW, halvings, pictureSize, type PixelSize } from '../sizes';
 import { renderBitmap } from './canvas';
 
 /** A browser whose frames have no `rotation` would leave a portrait on its side. */
@@ -26,7 +26,7 @@ async function decodeAt(blob: Blob, { width, height }: PixelSize): Promise<Video
 export async function renderLargeJpeg(blob: Blob): Promise<Rendered | null> {
   const header = await blob.slice(0, JPEG_HEADER_BYTES).arrayBuffer();
   const stored = readJpegHeader(new Uint8Array(header));
-  const reduced = stored && halvings(stored, fitWithin(stored, PREVIEW.edge)).at(-1);
+  const reduced = stored && halvings(stored, pictureSize(stored, PREVIEW)).at(-1);
   if (!reduced || !decodesUpright()) return null;
   const frame = await decodeAt(blob, reduced).catch(() => null);
   if (!frame) return null;

@@ -1,9 +1,8 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { textToBytes, type Bytes } from '../../bytes';
 import type { Rendered } from '../photo';
-import { hasAt, viewOf } from '../scanning';
-import { PREVIEW, fitWithin } from '../sizes';
-import { renderBitmap, shrink, toJpeg } from './canvas';
+import { hasText, viewOf } from '../scanning';
+import { drawOpaque, renderBitmap, toJpeg } from './canvas';
 
 const MAX_PROFILE_BYTES = 65_000;
 const NEARLY_LOSSLESS = 0.98;
@@ -15,7 +14,7 @@ export interface Pixels {
 }
 
 const isUsable = (profile: Bytes): boolean =>
-  profile.length <= MAX_PROFILE_BYTES && hasAt(profile, 16, textToBytes('RGB '));
+  profile.length <= MAX_PROFILE_BYTES && hasText(profile, 16, 'RGB ');
 
 /** Replaces the application segments, where the canvas claimed sRGB, with this profile. */
 function withProfile(jpeg: Bytes, profile: Bytes): Bytes {
@@ -32,8 +31,7 @@ function withProfile(jpeg: Bytes, profile: Bytes): Bytes {
 export async function renderPixels({ image, iccProfile }: Pixels): Promise<Rendered> {
   const bitmap = await createImageBitmap(image);
   if (!iccProfile || !isUsable(iccProfile)) return renderBitmap(bitmap);
-  const jpeg = await toJpeg(shrink(bitmap, fitWithin(image, PREVIEW.edge)), NEARLY_LOSSLESS);
-  bitmap.close();
+  const jpeg = await toJpeg(drawOpaque(bitmap, image).large, NEARLY_LOSSLESS);
   const converted = await createImageBitmap(new Blob([withProfile(jpeg, iccProfile)]));
   return { ...(await renderBitmap(converted)), width: image.width, height: image.height };
 }

@@ -1,5 +1,5 @@
 import UTIF from 'utif2';
-import { turnUpright } from '../orientation';
+import { uprightImage } from './canvas';
 import { inksToRgba } from './inks';
 import type { Pixels } from './pixels';
 
@@ -17,10 +17,8 @@ export function decodeTiff(file: ArrayBuffer): Pixels {
     colourModel?.[0] === CMYK
       ? inksToRgba(data, width * height, (bits?.[0] ?? 8) / 8)
       : UTIF.toRGBA8(page);
-  const pixels = new Uint32Array(rgba.buffer as ArrayBuffer);
-  const turned = turnUpright({ pixels, width, height }, orientation?.[0]);
   return {
-    image: new ImageData(new Uint8ClampedArray(turned.pixels.buffer), turned.width, turned.height),
+    image: uprightImage({ data: rgba, width, height }, orientation?.[0]),
     iccProfile: profile && Uint8Array.from(profile),
   };
 }

@@ -63,10 +63,9 @@ export async function compareContents(
   /** Two cards' uncompressed RAW files share names and sizes, and this tells them apart cheaply. */
   async function takenAtSameTime(file: SourceFile, items: FileItem[]): Promise<FileItem[]> {
     const isWorthReading = !file.previews && !stopping.signal.aborted;
-    const capturedAt = isWorthReading && (await previews.captureTime(file));
-    return items.filter(
-      ({ record }) => !capturedAt || (record.capturedAt ?? capturedAt) === capturedAt,
-    );
+    // To the second, since release 1.0 kept no fractions.
+    const time = isWorthReading && (await previews.captureTime(file))?.slice(0, 19);
+    return items.filter(({ record }) => !time || (record.capturedAt ?? time).startsWith(time));
   }
 
   async function compare(

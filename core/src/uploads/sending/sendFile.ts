@@ -53,7 +53,7 @@ function outgoing(upload: Upload, studio?: StudioRecord): OutgoingFile {
     mimeType: source.mimeType,
     sizeBytes: source.size,
     isShowing: upload.stage === 'original' || undefined,
-    record: { name },
+    record: { name, modifiedAt: Math.max(0, source.modifiedAt ?? 0) || undefined },
     studio: { ...studio, originalName: studio?.originalName ?? repairName(source.name) },
   };
 }

@@ -46,6 +46,10 @@ export const background = {
       title: 'Some previews couldn’t be made',
       detail: 'The originals are safe, and clients can still download them.',
     },
+    lateFacts: {
+      title: 'Stars and credits can’t be read from your older files',
+      detail: 'The files themselves are safe, and clients see them as before.',
+    },
     drawWatermarks: {
       title: 'Some photos can’t be watermarked',
       detail: 'Watermarked links never show them clean. Glassine keeps trying.',

@@ -63,19 +63,15 @@ function Photo({ file, rendition = 'thumbnail', focalPoint }: Props): ReactNode 
   );
 }
 
-function Unpictured({ file }: Props): ReactNode {
-  useLatePictures(file);
-  return <TypedTile file={file} />;
-}
-
 export function Thumbnail({ file, opensViewer, small, style, ...look }: Props): ReactNode {
   const styles = useStyles();
   const tile = useViewerTile(opensViewer ? file.id : undefined);
+  useLatePictures(file);
   const hasPicture = file.pictures.thumbnail !== undefined;
   const { durationSeconds } = file.record;
   return (
     <View ref={tile} collapsable={false} style={[styles.frame, style ?? StyleSheet.absoluteFill]}>
-      {hasPicture ? <Photo key={file.id} file={file} {...look} /> : <Unpictured file={file} />}
+      {hasPicture ? <Photo key={file.id} file={file} {...look} /> : <TypedTile file={file} />}
       {hasPicture && kindOf(file) === 'video' && (
         <View aria-hidden style={styles.badge}>
           <Icon name="play" size={10} color="onPhoto" />

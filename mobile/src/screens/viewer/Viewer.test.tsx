@@ -95,14 +95,14 @@ it('plays a film only where the lock can cover it, and ends it at the lock', asy
 
 it('offers to save what it cannot show, with progress and a way to cancel', async () => {
   const save = jest.fn((_download, _watching: Watching) => new Promise<void>(() => undefined));
-  await showViewer([testFile('Layout.psd')], { openDestination: async () => save });
+  await showViewer([testFile('Layout.indd')], { openDestination: async () => save });
   expect(screen.getByText('This file can’t be shown here')).toBeOnTheScreen();
   await press('Save to Files');
 
   const [download, { onProgress, signal }] = save.mock.lastCall!;
-  expect(download.name).toBe('Layout.psd');
+  expect(download.name).toBe('Layout.indd');
   act(() => onProgress!(250));
-  expect(screen.getByLabelText('Layout.psd')).toHaveAccessibilityValue({ now: 25 });
+  expect(screen.getByLabelText('Layout.indd')).toHaveAccessibilityValue({ now: 25 });
   await press('Cancel download');
   expect(signal!.aborted).toBe(true);
 });

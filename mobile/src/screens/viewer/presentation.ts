@@ -26,7 +26,7 @@ export function presentationOf(file: FileItem): Presentation {
 export function canDrawOriginal(file: FileItem, device: 'phone' | 'browser'): boolean {
   const type = mimeTypeOf(file);
   const isKnown = DRAWN_EVERYWHERE.test(type) || (device === 'phone' && DRAWN_ON_PHONES.test(type));
-  return isKnown && file.sizeBytes <= MAX_BYTES.photo;
+  return isKnown && !file.record.needsTurning && file.sizeBytes <= MAX_BYTES.photo;
 }
 
 export const canZoom = (file: FileItem): boolean => ['photo', 'svg'].includes(presentationOf(file));

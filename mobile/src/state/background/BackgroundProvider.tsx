@@ -14,7 +14,7 @@ import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useServices } from '../../services/useServices';
 import { useOpenAccount } from '../accounts/useAccount';
 import { claimPurchases, useClaimPurchase } from '../plan/useSubscription';
-import { latePictures } from '../previews/useLatePictures';
+import { lateTasks } from '../previews/useLatePictures';
 import { useAppSelector } from '../store';
 import { resendKey } from '../team/useTeam';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
@@ -37,7 +37,7 @@ function useDeviceTasks(): Task<TaskName>[] {
       partRecords(device),
       checkSignatures(device),
       rotateKeys(device, () => void queryClient.invalidateQueries({ queryKey: resendKey })),
-      latePictures(device, services),
+      ...lateTasks(device, services),
       claimPurchases(services.billing, claim),
     ];
   }, [account, vault, hub, services, queryClient, claim]);

@@ -5,11 +5,14 @@ import { fileDownload } from '@glassine/core/downloads/download';
 import type { RemoteFile } from '@glassine/core/downloads/remoteFile';
 import type { FileItem } from '@glassine/core/library/item';
 import { kindOf } from '@glassine/core/previews/kinds';
+import { createLateFacts, lacksFacts } from '@glassine/core/previews/lateFacts';
 import {
   createLatePreviews,
   lacksPictures,
+  type LatePreviewParts,
   type LocalSource,
 } from '@glassine/core/previews/latePreviews';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { use, useEffect } from 'react';
 import type { Downloads } from '../../services/types/downloads';
 import type { Services } from '../../services/types/services';
@@ -17,6 +20,8 @@ import { SchedulerContext } from '../background/useScheduler';
 
 /** A tile that is only scrolled past is not worth fetching an original for. */
 const ASK_AFTER_MS = 2 * SECOND;
+
+type LateTask = 'latePictures' | 'lateFacts';
 
 async function fetchSource(
   downloads: Downloads,
@@ -28,43 +33,52 @@ async function fetchSource(
   return { ...original, name: file.name, mimeType: file.mimeType, uri: url, release };
 }
 
-export function latePictures(
+export function lateTasks(
   { hub, vault }: TaskDevice,
   { previews, downloads }: Services,
-): Task<'latePictures'> {
-  const addLatePreviews = createLatePreviews({
+): Task<LateTask>[] {
+  const parts: LatePreviewParts = {
     previews,
     vault,
     playsRanges: downloads.playsRanges,
     fetchSource: (file, original) => fetchSource(downloads, file, original),
-  });
-  return {
-    name: 'latePictures',
+  };
+  const addLateFacts = createLateFacts(parts);
+  const task = (
+    name: LateTask,
+    work: (open: OpenWorkspace, id: string, signal: AbortSignal) => Promise<void>,
+  ): Task<LateTask> => ({
+    name,
     needs: 'wifi',
     isCostly: true,
-    async run(key) {
-      const [workspaceId = '', fileId = ''] = key.split('/');
+    async run(key, signal) {
+      const [workspaceId = '', id = ''] = key.split('/');
       const open = hub.open(workspaceId);
-      if (open) await addLatePreviews(open, fileId);
+      if (open) await work(open, id, signal);
     },
-  };
+  });
+  return [
+    task('latePictures', createLatePreviews(parts)),
+    task('lateFacts', (open, folderId, signal) => addLateFacts(open, folderId || null, signal)),
+  ];
 }
 
-/** While a file shows without pictures, this device tries to make them. */
-export function useLatePictures(file: FileItem): void {
+function useAskWhileShown(name: LateTask, key: string | false): void {
   // A toast draws its thumbnail outside the providers.
   const scheduler = use(SchedulerContext);
-  const key = lacksPictures(file) ? `${file.workspaceId}/${file.id}` : null;
   useEffect(() => {
-    if (key === null) return undefined;
+    if (!key) return undefined;
     const showing = new AbortController();
-    const timer = setTimeout(
-      () => scheduler?.ask('latePictures', key, showing.signal),
-      ASK_AFTER_MS,
-    );
+    const timer = setTimeout(() => scheduler?.ask(name, key, showing.signal), ASK_AFTER_MS);
     return () => {
       clearTimeout(timer);
       showing.abort();
     };
-  }, [scheduler, key]);
+  }, [scheduler, name, key]);
+}
+
+/** While a file shows without pictures, or with too few facts, this device tries to supply them. */
+export function useLatePictures(file: FileItem): void {
+  useAskWhileShown('latePictures', lacksPictures(file) && `${file.workspaceId}/${file.id}`);
+  useAskWhileShown('lateFacts', lacksFacts(file) && `${file.workspaceId}/${file.parentId ?? ''}`);
 }

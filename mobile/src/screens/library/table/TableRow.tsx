@@ -1,5 +1,5 @@
 import { awaitsOriginal, type Item } from '@glassine/core/library/item';
-import { cameraTime } from '@glassine/core/library/sortItems';
+import { takenAt } from '@glassine/core/library/timeline';
 import { typeLabel } from '@glassine/core/previews/kinds';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { ReactNode } from 'react';
@@ -17,10 +17,10 @@ export function TableRow({ item, opensViewer }: { item: Item; opensViewer?: bool
   const { t } = useTranslation(['library', 'requests', 'uploads']);
   const summary = useSummary(item);
   const { width, height } = item.record;
-  const capturedAt = cameraTime(item);
+  const capturedAt = takenAt(item.record);
   const sizeBytes = item.kind === 'file' ? item.sizeBytes : summary?.sizeBytes || undefined;
   const values = {
-    captured: capturedAt && formatDateTime(capturedAt),
+    captured: capturedAt !== undefined && formatDateTime(capturedAt),
     added: formatDate(item.createdAt),
     size: sizeBytes !== undefined && formatBytes(sizeBytes),
   };

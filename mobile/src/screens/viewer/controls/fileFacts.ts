@@ -1,5 +1,6 @@
 import type { ItemRecord, StudioRecord } from '@glassine/core/crypto/itemKeys';
 import { originalNameOf, studioOf, type FileItem } from '@glassine/core/library/item';
+import { takenAt } from '@glassine/core/library/timeline';
 import { formatDuration } from '@glassine/core/previews/duration';
 import { formatBytes } from '@glassine/core/rules/sizes';
 import type { TFunction } from 'i18next';
@@ -39,7 +40,8 @@ type Fact = [label: string, value: string | undefined];
 export function fileFacts(t: Words, file: FileItem): Fact[][] {
   const { name, record, sizeBytes, createdAt } = file;
   const originalName = originalNameOf(file);
-  const { durationSeconds, capturedAt } = record;
+  const { durationSeconds } = record;
+  const taken = takenAt(record);
   const { camera } = studioOf(file);
   const aboutFile: Fact[] = [
     [t('info.name'), name],
@@ -51,8 +53,7 @@ export function fileFacts(t: Words, file: FileItem): Fact[][] {
     [t('info.added'), formatDateTime(createdAt)],
   ];
   const aboutShot: Fact[] = [
-    // Without its offset, so that it reads as the camera's clock did wherever it is seen.
-    [t('info.taken'), capturedAt && formatDateTime(capturedAt.slice(0, 19))],
+    [t('info.taken'), taken ? formatDateTime(taken) : undefined],
     [t('info.camera'), camera?.model],
     [t('info.lens'), camera?.lens],
     [t('info.exposure'), exposure(t, camera)],

@@ -1,4 +1,5 @@
 import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
+import UPNG from '@pdf-lib/upng';
 import { EventEmitter } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
@@ -7,13 +8,15 @@ import { previewsServices } from './services';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('@shopify/react-native-skia', () => ({}));
 jest.mock('react-native-blurhash', () => ({ Blurhash: { encode: async () => 'blur' } }));
 
 /** The markers of a 3000 × 2000 JPEG, with no picture between them. */
 const EMBEDDED = 'ffd8ffc0000b0807d00bb801011100ffda0008010100003f00ffd9';
+
+const OPAQUE = new Uint8Array(UPNG.encode([new Uint8Array(1024).fill(255).buffer], 16, 16, 0));
 
 const heldBitmaps = new Set<object>();
 const decoded: string[] = [];
@@ -24,9 +27,9 @@ function bitmap({ width, height }: { width: number; height: number }) {
     width,
     height,
     release: () => void heldBitmaps.delete(image),
-    async saveAsync() {
+    async saveAsync({ format }: { format: string }) {
       const file = new File(Paths.cache, 'saved.jpg');
-      file.write(`${width}x${height}`);
+      file.write(format === 'png' ? OPAQUE : `${width}x${height}`);
       return file;
     },
   };
@@ -82,6 +85,7 @@ test('a photo is decoded once for its preview, its thumbnail and its placeholder
     width: 6000,
     height: 4000,
     blurhash: 'blur',
+    factsVersion: 1,
     sizes: ['2048x1365', '640x427'],
   });
   expect(decoded).toHaveLength(1);
@@ -105,7 +109,13 @@ test('a video gets a poster from a little way in, and its length', async () => {
 
 test('what the phone cannot decode goes without pictures', async () => {
   const player = videoPlayer('statusChange', { error: { message: 'Unknown codec' } });
-  expect(await make('Film.avi', '00')).toEqual({ sizes: null });
+  expect(await make('Film.avi', '00')).toEqual({ sizes: null, factsVersion: 1 });
   expect(player.release).toHaveBeenCalled();
-  expect(await make('Scan.tif', '0000')).toEqual({ sizes: null });
+  expect(await make('Scan.tif', '0000')).toEqual({ sizes: null, factsVersion: 1 });
+});
+
+test('a sidecar gives its marks, with no decoder', async () => {
+  const xmp = `<rdf:RDF xmlns:rdf="r" xmlns:xmp="x"><rdf:Description xmp:Rating="4" xmp:Label="Grün"/></rdf:RDF>`;
+  const { marks } = await make('IMG_1.xmp', Buffer.from(xmp).toString('hex'));
+  expect([marks, decoded]).toEqual([{ stars: 4, label: 'green' }, []]);
 });

@@ -1,7 +1,7 @@
 import type { Bytes } from '@glassine/core/bytes';
 import { createPreviews } from '@glassine/core/previews/createPreviews';
 import { dataUrl } from '@glassine/core/previews/dataUrl';
-import { readExif } from '@glassine/core/previews/exif';
+import { readMetadata } from '@glassine/core/previews/metadata';
 import { previewPhoto, type Rendered } from '@glassine/core/previews/photo';
 import type { PreviewSource } from '@glassine/core/previews/previews';
 import { PICTURE_TYPE } from '@glassine/core/previews/sizes';
@@ -17,11 +17,11 @@ function uriOf({ uri }: PreviewSource): string {
   return uri;
 }
 
-async function renderEmbedded(jpeg: Bytes): Promise<Rendered> {
-  const { file, release } = createTemporaryFile('embedded.jpg');
+async function renderBytes(bytes: Bytes, orientation?: number): Promise<Rendered> {
+  const { file, release } = createTemporaryFile('picture');
   try {
-    file.write(jpeg);
-    return await render(file.uri);
+    file.write(bytes);
+    return await render(file.uri, orientation);
   } finally {
     release();
   }
@@ -30,9 +30,11 @@ async function renderEmbedded(jpeg: Bytes): Promise<Rendered> {
 export const previewsServices: ServiceFactory<PreviewsServices> = () => ({
   previews: createPreviews({
     photo: (source) =>
-      previewPhoto(source, (jpeg) => (jpeg ? renderEmbedded(jpeg) : render(uriOf(source)))),
+      previewPhoto(source, (bytes, orientation) =>
+        bytes ? renderBytes(bytes, orientation) : render(uriOf(source)),
+      ),
     video: (source, signal) => previewVideo(uriOf(source), signal),
-    captureTime: async (source) => (await readExif(source)).capturedAt,
+    metadata: readMetadata,
   }),
   drawWatermark,
   pictureUrl: (jpeg) => ({ url: dataUrl(PICTURE_TYPE, jpeg), release() {} }),

@@ -5,8 +5,8 @@ import {
   PREVIEW,
   THUMBNAIL,
   encodeWithin,
-  fitWithin,
   halvings,
+  pictureSize,
   type PixelSize,
 } from '@glassine/core/previews/sizes';
 import {
@@ -19,7 +19,6 @@ import {
 import type { DrawWatermark, Watermark } from '@glassine/core/watermarks/watermark';
 import {
   FilterMode,
-  ImageFormat,
   MipmapMode,
   PaintStyle,
   Skia,
@@ -29,25 +28,10 @@ import {
   type SkPaint,
   type SkParagraph,
 } from '@shopify/react-native-skia';
+import { decode, drawn, keeping, sizeOf, toJpeg, whole, type Keep } from './skia';
 
 /** Wider than any mark's text, which therefore stays on one line. */
 const LINE_ROOM = 100_000;
-
-/** The garbage collector cannot see how large a native bitmap is, so each is noted for release. */
-type Keep = <Native extends { dispose(): void }>(native: Native | null) => Native;
-
-const sizeOf = (image: SkImage): PixelSize => ({ width: image.width(), height: image.height() });
-const whole = (size: PixelSize): Box => ({ x: 0, y: 0, ...size });
-
-const decode = (keep: Keep, bytes: Bytes): SkImage =>
-  keep(Skia.Image.MakeImageFromEncoded(keep(Skia.Data.fromBytes(bytes))));
-
-/** In memory and not on the GPU, which iOS refuses to an app that has left the screen. */
-function drawn(keep: Keep, size: PixelSize, draw: (canvas: SkCanvas) => void): SkImage {
-  const surface = keep(Skia.Surface.Make(size.width, size.height));
-  draw(surface.getCanvas());
-  return keep(surface.makeImageSnapshot());
-}
 
 function place(canvas: SkCanvas, image: SkImage, box: Box, paint?: SkPaint): void {
   const from = whole(sizeOf(image));
@@ -108,30 +92,17 @@ function paintMark(keep: Keep, picture: SkCanvas, size: PixelSize, mark: Waterma
 export const drawWatermark: DrawWatermark = async (picture, mark, signal) => {
   // Skia draws on the JavaScript thread, so touches get a turn before each photo.
   await pause(systemClock, 0, signal);
-  const held: { dispose(): void }[] = [];
-  const keep: Keep = (native) => {
-    if (!native) throw new Error('The picture could not be drawn');
-    held.push(native);
-    return native;
-  };
-  const toJpeg =
-    (image: SkImage) =>
-    async (quality: number): Promise<Bytes> =>
-      new Uint8Array(image.encodeToBytes(ImageFormat.JPEG, Math.round(100 * quality)));
-
-  try {
+  return keeping(async (keep) => {
     const clean = decode(keep, picture);
-    const size = fitWithin(sizeOf(clean), PREVIEW.edge);
+    const size = pictureSize(sizeOf(clean), PREVIEW);
     const large = drawn(keep, size, (canvas) => {
       place(canvas, clean, whole(size));
       paintMark(keep, canvas, size, mark);
     });
-    const small = shrink(keep, large, fitWithin(size, THUMBNAIL.edge));
+    const small = shrink(keep, large, pictureSize(size, THUMBNAIL));
     return {
       preview: await encodeWithin(MARKED_PREVIEW, toJpeg(large)),
       thumbnail: await encodeWithin(THUMBNAIL, toJpeg(small)),
     };
-  } finally {
-    for (const native of held.reverse()) native.dispose();
-  }
+  });
 };

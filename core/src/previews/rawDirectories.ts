@@ -1,10 +1,12 @@
+// What EXIF readers skip in a TIFF-based RAW file, or would need the whole file for.
+import type { Bytes } from '../bytes';
 import type { PreviewSource } from './previews';
 import { readAt, viewOf } from './scanning';
 import type { PixelSize } from './sizes';
 
 const LITTLE_ENDIAN_TIFF = 0x49492a00;
 const BIG_ENDIAN_TIFF = 0x4d4d002a;
-const TAG = { width: 0x100, height: 0x101, children: 0x14a };
+const TAG = { width: 0x100, height: 0x101, children: 0x14a, xmp: 0x2bc };
 const SHORT = 3;
 const ENTRY_BYTES = 12;
 const MAX_ENTRIES = 256;
@@ -43,16 +45,29 @@ async function childOffsets(
   return Array.from({ length: view.byteLength >> 2 }, (_, n) => view.getUint32(4 * n, little));
 }
 
-/**
- * The size of the largest picture in a TIFF-based RAW file, whose embedded JPEG may be far
- * smaller. EXIF readers skip the child directories that hold it. Zero for other containers.
- */
-export async function readSensorSize(source: PreviewSource): Promise<PixelSize> {
+/** Empty for other containers. */
+async function readRoot(source: PreviewSource): Promise<{ root: Directory; little: boolean }> {
   const header = viewOf(await readAt(source, 0, 8));
   const little = header.getUint32(0) === LITTLE_ENDIAN_TIFF;
-  if (!little && header.getUint32(0) !== BIG_ENDIAN_TIFF) return UNKNOWN;
+  if (!little && header.getUint32(0) !== BIG_ENDIAN_TIFF) return { root: new Map(), little };
+  return { root: await readDirectory(source, header.getUint32(4, little), little), little };
+}
 
-  const root = await readDirectory(source, header.getUint32(4, little), little);
+/** The XMP, if it ends beyond this offset: a catalogue may move a DNG's to the end of the file. */
+export async function readRawXmp(
+  source: PreviewSource,
+  beyond: number,
+  maxBytes: number,
+): Promise<Bytes> {
+  const { value = 0, count = 0 } = (await readRoot(source)).root.get(TAG.xmp) ?? {};
+  return value + count > beyond
+    ? readAt(source, value, Math.min(count, maxBytes))
+    : new Uint8Array();
+}
+
+/** The size of the largest picture, since the embedded JPEG may be far smaller. Zero if unknown. */
+export async function readSensorSize(source: PreviewSource): Promise<PixelSize> {
+  const { root, little } = await readRoot(source);
   const offsets = await childOffsets(source, root, little);
   const children = await Promise.all(offsets.map((at) => readDirectory(source, at, little)));
   return [root, ...children]
