@@ -1,6 +1,11 @@
 import path from 'node:path';
+import { createGallery } from '@glassine/core/galleries/editGallery';
 import type { Page } from '@playwright/test';
 import { drawPhoto } from '../../dev/testing/pictures';
+import type { TestServer } from '../../dev/testing/server';
+import { newStudio } from '../../dev/testing/sharingStudio';
+import { openApp } from '../support/accounts';
+import { button } from '../support/library';
 import { dragOnto, onDisk } from './support';
 
 /** The request that carries a photo's original. */
@@ -18,6 +23,19 @@ export async function shootOnDisk(title: string, each: number) {
     last = await photoOnDisk(`${title}/Ceremony/DSC_${100 + n}.jpg`, 100 + n);
   }
   return path.dirname(path.dirname(last));
+}
+
+export async function openEmptyGallery(page: Page, server: TestServer) {
+  const studio = await newStudio(server);
+  const { id } = await createGallery(studio, { title: 'Anna and Ben' }, []);
+  await openApp(page, studio.account, '/clients/galleries');
+  await page.getByText('Anna and Ben').click();
+  return { studio, id };
+}
+
+export async function openKeepInStep(page: Page) {
+  await button(page, 'More').click();
+  await page.getByRole('menuitem', { name: 'Keep in step with a folder' }).click();
 }
 
 export async function dragOntoSection(page: Page, file: string, name: string) {

@@ -107,3 +107,27 @@ export async function dragOnto(page: Page, file: string, at = { x: 300, y: 400 }
   await drag('dragOver');
   return () => drag('drop');
 }
+
+/** Makes this the folder that `showDirectoryPicker` gives. A test gets a real handle only from a drop. */
+export async function offerFolder(page: Page, folder: string) {
+  const dropping = await page.evaluateHandle(() => {
+    const listening = new AbortController();
+    const handle = new Promise((resolve) => {
+      function take(event: any) {
+        event.preventDefault();
+        event.stopImmediatePropagation();
+        if (event.type !== 'drop') return;
+        listening.abort();
+        resolve(event.dataTransfer.items[0].getAsFileSystemHandle());
+      }
+      for (const type of ['dragenter', 'dragover', 'drop'])
+        addEventListener(type, take, { capture: true, signal: listening.signal });
+    });
+    Object.assign(window, { showDirectoryPicker: () => handle });
+    return { handle };
+  });
+  await (
+    await dragOnto(page, folder)
+  )();
+  await dropping.evaluate(async ({ handle }) => void (await handle));
+}

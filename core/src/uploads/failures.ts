@@ -30,8 +30,8 @@ const REFUSALS = [
   'proxy_limit',
 ] as const;
 
-/** The file has to be found again. `lost` is a browser's handle that did not survive a reload. */
-const SOURCE_CAUSES = ['missing', 'changed', 'lost'] as const;
+/** The file has to be found again. After a reload it is `lost`, or `not_allowed` if its handle was kept. */
+const SOURCE_CAUSES = ['missing', 'changed', 'lost', 'not_allowed'] as const;
 
 export type Cause =
   (typeof STALL_CAUSES | typeof REFUSALS | typeof SOURCE_CAUSES)[number] | 'no_access' | 'refused';

@@ -6,6 +6,7 @@ import { brand } from './en/brand';
 import { catalogue } from './en/catalogue';
 import { common } from './en/common';
 import { downloads } from './en/downloads';
+import { folders } from './en/folders';
 import { galleries } from './en/galleries';
 import { home } from './en/home';
 import { inPerson } from './en/inPerson';
@@ -35,6 +36,7 @@ export const en = {
   catalogue,
   common,
   downloads,
+  folders,
   galleries,
   home,
   inPerson,

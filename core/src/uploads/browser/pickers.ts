@@ -16,7 +16,7 @@ const HEIC_TYPES = 'image/heic,image/heif,.heic,.heif,.hif';
  * Safari on a Mac converts each photo whose type is not named into the first named type that it
  * can write, even one named by its extension. So HEIC is named only to engines known to be others.
  */
-const photoTypes = (): string =>
+export const photoTypes = (): string =>
   /(Chrome|Firefox)\//.test(navigator.userAgent) ? `${PHOTO_TYPES},${HEIC_TYPES}` : PHOTO_TYPES;
 
 function toPicked(file: File): SourceFile {
@@ -103,6 +103,7 @@ async function readItem(item: DraggedItem): Promise<Picked> {
 export function watchDrops(
   window: EventTarget,
   { onHover, onAim, onDrop }: DropListener,
+  withHandle = (_item: object, reading: Promise<Picked>): Promise<Picked> => reading,
 ): () => void {
   const watching = new AbortController();
   // Each element that the pointer crosses sends its own enter and leave.
@@ -124,7 +125,8 @@ export function watchDrops(
   on('drop', (items) => {
     depth = 0;
     onHover(false);
-    const dropped = Promise.all(Array.from(items, readItem)).then((all) => pickedFolder([], all));
+    const reading = Array.from(items, (item) => withHandle(item, readItem(item)));
+    const dropped = Promise.all(reading).then((all) => pickedFolder([], all));
     onDrop(
       dropped.then(({ files }) => files),
       // A failure is reported once, through the files.

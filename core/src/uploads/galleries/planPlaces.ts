@@ -17,7 +17,6 @@ import { comparableName, repairName } from '../../rules/names';
 import type { Comparer } from '../picking/duplicates';
 import type { SourceFile } from '../picking/source';
 import type { GalleryBinding } from '../queue/savedBatches';
-import { nameAndSize } from './shootFolder';
 
 type Reader = Pick<Comparer, 'open' | 'previews'>;
 type BoundSection = GalleryBinding['sections'][number];
@@ -25,10 +24,15 @@ type BoundSection = GalleryBinding['sections'][number];
 export interface NewVersion {
   file: SourceFile;
   photo: FileItem;
+  /** It lies where the photo's file did, but may be another shot. */
+  differs?: 'time' | 'camera';
 }
 
 export const filesAmong = (library: Tree, ids: readonly string[]): FileItem[] =>
   ids.map((id) => library.get(id)).filter(isFile);
+
+export const nameAndSize = (name: string, size: number): string =>
+  `${size}/${comparableName(repairName(name))}`;
 
 /** For each picked file, the photos that it may be an exact copy of. */
 export function findPossibleCopies(
@@ -90,7 +94,7 @@ export async function findNewVersions(
   });
 }
 
-const addressOf = (path: readonly string[]): string => path.map(comparableName).join('/');
+export const addressOf = (path: readonly string[]): string => path.map(comparableName).join('/');
 
 /** The section that each folder's photos are in, whatever it has been renamed to. */
 function sectionsByFolder(

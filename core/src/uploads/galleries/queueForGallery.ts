@@ -13,8 +13,10 @@ import { loadContents } from '../../galleries/loadGalleries';
 import { createFolder, folderIdFrom } from '../../library/createFolder';
 import type { Tree } from '../../library/library';
 import { wholeLibrary } from '../../library/placeItems';
+import { groupBy } from '../../lists';
 import { loadGranter } from '../../sharing/granter';
 import { isStill, kindOf } from '../../previews/kinds';
+import type { Previews } from '../../previews/previews';
 import { queueAwaited } from '../picking/awaitedOriginals';
 import { compareContents } from '../picking/duplicates';
 import { without } from '../picking/pickedAgain';
@@ -30,7 +32,8 @@ import {
 } from '../picking/queuePicked';
 import { versionOf, type SourceFile } from '../picking/source';
 import type { GalleryBinding } from '../queue/savedBatches';
-import { awaitsPlacing, isUnfinished, type GalleryPlace, type Upload } from '../queue/upload';
+import { isUnfinished, type GalleryPlace, type Upload } from '../queue/upload';
+import { asVersionOf, findEarlier } from './changedFiles';
 import { addToGallery } from './placeUploads';
 import {
   asItems,
@@ -40,7 +43,7 @@ import {
   planSections,
   type NewVersion,
 } from './planPlaces';
-import { findShootFolder } from './shootFolder';
+import { boundFor, pickedFolderName, shootFolderOf } from './shootFolder';
 
 /** How many photos are read for a new gallery's date. */
 const DATED_BY = 5;
@@ -54,6 +57,7 @@ interface GalleryQuestions extends PickQuestions {
 }
 
 export interface GalleryPicking extends Omit<Picking, 'folderId'> {
+  previews: Pick<Previews, 'captureTime' | 'make'>;
   ask: GalleryQuestions;
 }
 
@@ -71,6 +75,8 @@ export interface GalleryDestination {
   isWholeShoot?: boolean;
   /** Files that are known to be new versions, with their photos' present files. Nothing is asked. */
   versions?: ReadonlyMap<SourceFile, string>;
+  /** An earlier batch for this gallery, which takes the files if it is still going. */
+  joins?: string;
 }
 
 export interface GalleryOutcome {
@@ -83,8 +89,9 @@ export interface GalleryOutcome {
 }
 
 /** A pick, with each file as it will lie in the Library. */
-interface GalleryPick extends GalleryPicking, Omit<Picking, 'ask'> {
+interface GalleryPick extends GalleryPicking, Pick<Picking, 'folderId'> {
   to: GalleryDestination;
+  isFolder: boolean;
   arrangement: Arrangement;
   /** The shoot's folder, if that has yet to be made. */
   newName?: string;
@@ -93,13 +100,7 @@ interface GalleryPick extends GalleryPicking, Omit<Picking, 'ask'> {
   versions: Map<SourceFile, string>;
 }
 
-const isForPage = (file: SourceFile): boolean => kindOf(file) !== 'other';
-
-function boundFor({ queue }: GalleryPicking, galleryId: string | undefined): Upload[] {
-  const batches = queue.galleryBatches().filter(({ gallery }) => gallery?.id === galleryId);
-  const uploads = batches.flatMap((batch) => batch.uploads);
-  return uploads.filter((upload) => isUnfinished(upload) || awaitsPlacing(upload));
-}
+export const isForPage = (file: SourceFile): boolean => kindOf(file) !== 'other';
 
 /** A shoot that is dropped again, as after a reload, carries on into the gallery that it began. */
 async function findBegun(
@@ -138,7 +139,7 @@ async function unusedSeed(picking: GalleryPicking, seed: FormSeed): Promise<Form
     gallery &&
     (gallery.itemCount > 0 ||
       gallery.publishedAt !== null ||
-      boundFor(picking, gallery.id).length > 0);
+      boundFor(picking.queue, gallery.id).length > 0);
   return isFolderUsed || isGalleryUsed ? unusedSeed(picking, nextSeed(seed)) : seed;
 }
 
@@ -147,7 +148,7 @@ async function layOut(
   asked: GalleryDestination,
   files: readonly SourceFile[],
 ): Promise<GalleryPick> {
-  const { open } = picking;
+  const { open, queue } = picking;
   const found = asked.id ? asked : await findBegun(picking, files);
   const seed = !found && asked.seed ? await unusedSeed(picking, asked.seed) : undefined;
   const to = found ?? { ...asked, seed };
@@ -158,17 +159,11 @@ async function layOut(
   };
   const arrangement =
     to.arrangement ?? (to.id ? (await loadContents(open, to.id)).arrangement : EMPTY_ARRANGEMENT);
-  const { folderId, newName, pathOf } = findShootFolder(library, files, {
-    ...to,
-    sectionNames: arrangement.sections.map(({ name }) => name),
-    folderIds: [
-      ...filesAmong(open.library, fileIdsOf(arrangement)).map(({ parentId }) => parentId),
-      ...boundFor(picking, to.id).flatMap((upload) => upload.folderId ?? []),
-    ],
-  });
+  const { folderId, newName, pathOf } = shootFolderOf(queue, library, arrangement, to, files);
   const pick: GalleryPick = {
     ...picking,
     ...{ to, arrangement, folderId, newName },
+    isFolder: pickedFolderName(files) !== undefined,
     paths: new Map(),
     versions: new Map(),
   };
@@ -204,17 +199,32 @@ interface Plan {
   sections: GalleryBinding['sections'];
 }
 
+/** In a folder that is dropped again, the files that have been written over a photo's. */
+function findRewritten(pick: GalleryPick, files: SourceFile[]): Promise<NewVersion[]> {
+  const earlier = findEarlier(pick.open.library, pick.arrangement, pick.folderId, pick.paths);
+  const reading = files.flatMap((file) => {
+    const { photo, isInPlace } = earlier.get(file) ?? {};
+    return pick.isFolder && photo && isInPlace ? asVersionOf(pick.previews, file, photo) : [];
+  });
+  return Promise.all(reading);
+}
+
 async function planVersions(
   pick: GalleryPick,
   fresh: SourceFile[],
 ): Promise<Plan['places'] | null> {
   const { arrangement, versions } = pick;
-  const taken = new Set(versions.values());
+  const rewritten = await findRewritten(pick, without(fresh, versions.keys()));
+  const taken = new Set([...versions.values(), ...rewritten.map(({ photo }) => photo.id)]);
   const free = fileIdsOf(arrangement).filter((id) => !taken.has(id));
-  const photos = filesAmong(pick.open.library, free);
-  const found = await findNewVersions(pick, photos, without(fresh, versions.keys()));
-  const agreed = found.length > 0 ? await pick.ask.versions(found) : [];
-  if (!agreed) return null;
+  const rest = without(fresh, [...versions.keys(), ...rewritten.map(({ file }) => file)]);
+  const renamed = await findNewVersions(pick, filesAmong(pick.open.library, free), rest);
+  const agreed: NewVersion[] = [];
+  for (const found of groupBy([...renamed, ...rewritten], ({ differs }) => !differs).values()) {
+    const answer = await pick.ask.versions(found);
+    if (!answer) return null;
+    agreed.push(...answer);
+  }
   const pairs = [...versions, ...agreed.map(({ file, photo }) => [file, photo.id] as const)];
   return new Map(pairs.map(([file, id]) => [file, { versionOf: photoIdOf(arrangement, id) }]));
 }
@@ -265,11 +275,11 @@ async function makeGallery(pick: GalleryPick, files: readonly SourceFile[]): Pro
 function passOverEarlierVersions(pick: GalleryPick, versions: Plan['places']): void {
   const photoIds = new Set([...versions.values()].map((place) => place.versionOf));
   const isOutdated = ({ galleryPlace }: Upload): boolean => photoIds.has(galleryPlace?.versionOf);
-  pick.queue.markPlaced(boundFor(pick, pick.to.id).filter(isOutdated));
+  pick.queue.markPlaced(boundFor(pick.queue, pick.to.id).filter(isOutdated));
 }
 
 async function checkAndQueue(pick: GalleryPick): Promise<GalleryOutcome | null> {
-  const { open, to, arrangement } = pick;
+  const { open, to, arrangement, isFolder } = pick;
   const files = await checkPlace(pick, [...pick.paths.keys()]);
   const { copies, fresh } = files ? await findCopies(pick, files) : {};
   const admitted = fresh && (await checkLimits(pick, fresh));
@@ -293,7 +303,7 @@ async function checkAndQueue(pick: GalleryPick): Promise<GalleryOutcome | null> 
   const gallery = { id: to.id ?? (await makeGallery(pick, added)), sections: plan.sections };
   const galleryPlaces = new Map([...plan.places, ...versions]);
   passOverEarlierVersions(pick, new Map([...versions].filter(([file]) => admitted.has(file))));
-  const extras = { gallery, galleryPlaces, label: to.title };
+  const extras = { gallery, galleryPlaces, isFolder, label: to.title, joins: to.joins };
   const batchId = admitted.size > 0 ? await queueAdmitted(pick, admitted, extras) : undefined;
 
   const there = [...fromLibrary].filter(([file]) => plan.places.has(file));

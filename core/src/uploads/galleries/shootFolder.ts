@@ -1,8 +1,12 @@
 // Where in the Library the files that are picked for a gallery go.
+import { fileIdsOf, type Arrangement } from '../../galleries/arrangement';
 import { isFile, isFolder, originalNameOf, type FolderItem, type Item } from '../../library/item';
 import type { Tree } from '../../library/library';
 import { comparableName, createNamer, repairName } from '../../rules/names';
 import { foldersOf, type SourceFacts } from '../picking/source';
+import type { UploadQueue } from '../queue/queue';
+import { awaitsPlacing, isUnfinished, type Upload } from '../queue/upload';
+import { filesAmong, nameAndSize } from './planPlaces';
 
 export interface ShootFolder {
   /** The folder that stands for the whole gallery, or null while it has yet to be made. */
@@ -15,9 +19,7 @@ export interface ShootFolder {
 
 interface Known {
   title: string;
-  sectionNames: string[];
-  /** The folders of the gallery's files, and of those that are on their way to it. */
-  folderIds: (string | null)[];
+  id?: string;
   /** The picked folder is known to be the gallery's own, whatever it is called. */
   isWholeShoot?: boolean;
 }
@@ -27,9 +29,6 @@ export function pickedFolderName(files: readonly SourceFacts[]): string | undefi
   const names = new Set(files.map((file) => foldersOf(file)[0]));
   return names.size === 1 ? [...names][0] : undefined;
 }
-
-export const nameAndSize = (name: string, size: number): string =>
-  `${size}/${comparableName(repairName(name))}`;
 
 const isNamed = ({ name }: Item, wanted: string | undefined): boolean =>
   [name, name.replace(/ \(\d+\)$/, '')].map(comparableName).includes(comparableName(wanted ?? ''));
@@ -63,11 +62,27 @@ function atTop(
   return { folderId: null, newName: createNamer(siblings.map((one) => one.name))(name, 'folder') };
 }
 
-export function findShootFolder(
+export function boundFor(queue: UploadQueue, galleryId: string | undefined): Upload[] {
+  const batches = queue.galleryBatches().filter(({ gallery }) => gallery?.id === galleryId);
+  const uploads = batches.flatMap((batch) => batch.uploads);
+  return uploads.filter((upload) => isUnfinished(upload) || awaitsPlacing(upload));
+}
+
+export function shootFolderOf(
+  queue: UploadQueue,
   library: Tree,
+  arrangement: Arrangement,
+  { id, title, isWholeShoot }: Known,
   files: readonly SourceFacts[],
-  { title, sectionNames, folderIds, isWholeShoot }: Known,
 ): ShootFolder {
+  const sectionNames = arrangement.sections.map(({ name }) => name);
+  // The Library shows a folder while it is being made, before its uploads know its id.
+  const folderIdOf = ({ folderId, newFolders }: Upload): string | undefined =>
+    folderId ?? library.children(null).find(({ name }) => name === newFolders?.[0])?.id;
+  const folderIds = [
+    ...filesAmong(library, fileIdsOf(arrangement)).map(({ parentId }) => parentId),
+    ...boundFor(queue, id).flatMap((upload) => folderIdOf(upload) ?? []),
+  ];
   const paths = [...new Set(folderIds)].map((id) => library.path(id));
   const shared = sharedPath(paths, sectionNames);
   const pickedName = pickedFolderName(files);

@@ -7,11 +7,13 @@ import { isUnfinished, type Upload } from '../queue/upload';
 export interface SourceAccess {
   /** Throws an `UploadError` that says why, if the file cannot be found again. */
   reopen(facts: SourceFacts): Promise<SourceFile>;
+  /** An upload needs the file, so the way back to it is worth saving. It may be said many times. */
+  retain?(source: SourceFacts): void;
   /** The file is no longer needed, so a copy that a picker made can go. */
   release(facts: SourceFacts): void;
 }
 
-/** A browser reaches a file only through the handle that it was given. */
+/** For a page that reaches a file only through the object that it was given. */
 export const HANDLES_ONLY: SourceAccess = {
   reopen: () => Promise.reject(new UploadError('lost')),
   release: () => undefined,
@@ -34,8 +36,11 @@ export class HeldSources {
     this.#access = access;
   }
 
-  hold(uploadId: string, held: HeldSource): void {
-    this.#held.set(uploadId, held);
+  hold({ id, source }: Upload, held: HeldSource): void {
+    const earlier = this.#held.get(id)?.source ?? source;
+    if (earlier.uri !== held.source.uri) this.#access.release(earlier);
+    this.#access.retain?.(held.source);
+    this.#held.set(id, held);
   }
 
   /** Known before the file's turn comes: one with no address is lost along with its handle. */
@@ -57,7 +62,8 @@ export class HeldSources {
 
   follow(upload: Upload): void {
     const source = this.#held.get(upload.id)?.source ?? upload.source;
-    if (!isUnfinished(upload)) this.#access.release(source);
+    if (isUnfinished(upload)) this.#access.retain?.(source);
+    else this.#access.release(source);
     if (!isUnfinished(upload) || needsSource(upload.cause)) this.#held.delete(upload.id);
   }
 }

@@ -1,6 +1,5 @@
 import { wholeLibrary } from '../../library/placeItems';
 import { compareNames } from '../../library/sortItems';
-import { fitsUnder } from '../../rules/depth';
 import type { OpenWorkspace } from '../../workspaces/openWorkspace';
 import type { UploadQueue } from '../queue/queue';
 import { uploadsTo } from '../queue/snapshot';
@@ -22,7 +21,8 @@ import {
   type Pair,
 } from './pickedAgain';
 import { destinationsIn, findSameNameAndSize, findTooDeep, nameEntries } from './placeFiles';
-import { isInSystemFolder, isSystemFile, type Picked, type SourceFile } from './source';
+import { emptyFoldersThatFit } from './rememberFolder';
+import { isSystemFile, type Picked, type SourceFile } from './source';
 
 export type Sameness = 'equal' | 'unsure' | 'underWay';
 
@@ -172,24 +172,37 @@ interface BatchExtras {
   gallery?: GalleryBinding;
   galleryPlaces?: ReadonlyMap<SourceFile, GalleryPlace>;
   label?: string;
+  isFolder?: boolean;
+  /** A batch to add the files to, if it is still going. */
+  joins?: string;
 }
 
 export function queueAdmitted(
   place: Place,
   admitted: Admitted,
-  { emptyFolders: paths = [], gallery, galleryPlaces, label = labelOf(place) }: BatchExtras,
+  {
+    emptyFolders: paths = [],
+    gallery,
+    galleryPlaces,
+    label = labelOf(place),
+    isFolder,
+    joins,
+  }: BatchExtras,
 ): Promise<string> {
   const { queue, open, folderId } = place;
   const entries = nameEntries(open.library, folderId, [...admitted.keys()], queuedHere(place));
   const emptyFolders = paths.length > 0 ? { folderId, paths } : undefined;
+  const lacksHandle = isFolder && entries.every(({ source }) => !source.uri);
+  const folderPickedInto = lacksHandle ? folderId : undefined;
   queue.dismissEnded();
   return queue.add(
-    { targetId: open.workspace.id, label, emptyFolders, gallery },
+    { targetId: open.workspace.id, label, emptyFolders, folderPickedInto, gallery },
     entries.map((entry) => ({
       ...entry,
       cause: admitted.get(entry.source),
       galleryPlace: galleryPlaces?.get(entry.source),
     })),
+    joins,
   );
 }
 
@@ -197,10 +210,7 @@ export function queueAdmitted(
 type Outcome = { batchId: string } | { folders: string[][] } | 'nothingThere' | null;
 
 async function checkAndQueue(picking: Picking, picked: Picked): Promise<Outcome> {
-  const depth = picking.open.library.path(picking.folderId).length;
-  const emptyFolders = (picked.emptyFolders ?? []).filter(
-    (path) => !isInSystemFolder(path) && fitsUnder(depth, path.length),
-  );
+  const emptyFolders = emptyFoldersThatFit(picking.open.library, picking.folderId, picked);
   let files: SourceFile[] | null = wantedInOrder(picked.files);
   if (files.length + emptyFolders.length === 0) return 'nothingThere';
 
@@ -208,7 +218,8 @@ async function checkAndQueue(picking: Picking, picked: Picked): Promise<Outcome>
   const admitted = files && (await checkLimits(picking, files));
   if (!admitted) return null;
   if (admitted.size === 0) return { folders: emptyFolders };
-  return { batchId: await queueAdmitted(picking, admitted, { emptyFolders }) };
+  const isFolder = picked.files.some(({ folders }) => folders?.length);
+  return { batchId: await queueAdmitted(picking, admitted, { emptyFolders, isFolder }) };
 }
 
 /** Asks what needs asking, and queues the rest as one batch. Nothing is encrypted before then. */

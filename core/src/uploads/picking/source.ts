@@ -61,6 +61,10 @@ export function factsOf({
   return { name, mimeType: mimeTypeOf({ name, mimeType }), size, modifiedAt, uri, folders };
 }
 
+/** A browser's address only finds a handle again, so its decoders must not be given it. */
+export const forDecoding = (source: SourceFile): SourceFile =>
+  source.blob ? { ...source, uri: undefined } : source;
+
 export function sourceFromBytes(name: string, mimeType: string, bytes: Bytes): SourceFile {
   return {
     name,

@@ -1,11 +1,13 @@
-import type { Batch, SavedBatches } from './savedBatches';
+import { groupBy } from '../../lists';
+import type { Batch, GalleryBinding, SavedBatches } from './savedBatches';
 import { advance, hasWorkLeft, type Upload, type UploadEvent } from './upload';
 
 function eventAtLaunch({ stopped }: Batch, { cause }: Upload): UploadEvent {
   // A stop is saved before its cancellations are, so those are made again.
   if (stopped) return { type: 'cancel' };
-  // A refusal that the app could not explain may have ended with an update.
-  return { type: cause === 'refused' ? 'retry' : 'relaunch' };
+  // A refusal that the app could not explain may have ended with an update, and a browser's
+  // permission may have been given since.
+  return { type: cause === 'refused' || cause === 'not_allowed' ? 'retry' : 'relaunch' };
 }
 
 /** The batches in memory. Every change passes through here, and is then saved. */
@@ -31,6 +33,20 @@ export class Batches {
 
   add(batch: Batch): void {
     this.#saved?.saveAll(batch);
+    this.#enter(batch);
+  }
+
+  /** Adds to a batch. A section that both have planned, under two ids, keeps its first place. */
+  extend(batch: Batch, uploads: readonly Upload[], gallery?: GalleryBinding): void {
+    const fromIndex = batch.uploads.length;
+    for (const upload of uploads) batch.uploads.push(upload);
+    if (batch.gallery && gallery) {
+      const both = [...batch.gallery.sections, ...gallery.sections];
+      const distinct = new Map(both.map((section) => [section.id, section])).values();
+      const sections = [...groupBy(distinct, ({ name }) => name).values()].flat();
+      batch.gallery = { ...batch.gallery, sections };
+    }
+    this.#saved?.saveAll(batch, fromIndex);
     this.#enter(batch);
   }
 

@@ -14,7 +14,7 @@ import { Runner } from './runner';
 import { hashFirstParts, sealPart, type SealPart } from '../sending/sealing';
 import { SendAhead, type BackgroundSession } from '../sending/sendAhead';
 import type { Job } from '../sending/job';
-import { viewOf, type QueueSnapshot } from './snapshot';
+import { viewOf, type BatchView, type QueueSnapshot } from './snapshot';
 import { isSameVersion, type SourceFile } from '../picking/source';
 import { HeldSources, type SourceAccess } from '../picking/heldSources';
 import type { Target } from '../sending/target';
@@ -97,23 +97,35 @@ export class UploadQueue {
     await Promise.allSettled(((await this.#saved?.batchIds()) ?? []).map(takeUp));
   }
 
-  /** Resolves with the new batch's id once it is saved. */
+  /** Resolves with the batch's id once it is saved. That is `joins`, if that batch is still going. */
   async add(
-    where: Pick<Batch, 'targetId' | 'label' | 'emptyFolders' | 'gallery'>,
+    where: Pick<Batch, 'targetId' | 'label' | 'emptyFolders' | 'folderPickedInto' | 'gallery'>,
     entries: readonly Entry[],
+    joins = '',
   ): Promise<string> {
     const { cipher, clock, claim } = this.#options;
-    const id = newId(cipher);
-    await claim?.(id, this.#life.signal);
+    const earlier = this.#batches.byId.get(joins);
+    const going = earlier?.uploads.some(isUnfinished) ? earlier : undefined;
+    const id = going?.id ?? newId(cipher);
+    if (!going) await claim?.(id, this.#life.signal);
     const uploads = entries.map((entry) => {
       const upload = newUpload(cipher, id, entry);
-      this.#sources.hold(upload.id, { source: entry.source });
+      this.#sources.hold(upload, { source: entry.source });
       return upload;
     });
     const state = { createdAt: clock.now(), stopped: false, dismissed: false };
-    this.#batches.add({ id, ...where, ...state, uploads });
+    if (going) this.#batches.extend(going, uploads, where.gallery);
+    else this.#batches.add({ id, ...where, ...state, uploads });
     await this.#batches.saved();
     return id;
+  }
+
+  /** Makes the empty folders that a batch's picker did not tell of. */
+  async completeFolder(view: BatchView, paths: string[][]): Promise<void> {
+    const { makeFolders } = this.#options.targetFor(view.targetId);
+    if (paths.length > 0) await makeFolders?.(view.folderPickedInto ?? null, paths);
+    const batch = this.#batches.byId.get(view.id);
+    if (batch) this.#batches.change(batch, { folderPickedInto: undefined });
   }
 
   retry(uploadId: string): void {
@@ -124,8 +136,11 @@ export class UploadQueue {
   holdSource(uploadId: string, source: SourceFile): void {
     const upload = this.#batches.get(uploadId);
     if (!upload || !isUnfinished(upload)) return;
-    const isCopy = source.uri !== upload.source.uri || !isSameVersion(source, upload.source);
-    if (!isCopy || this.lacksSource(upload)) this.#sources.hold(uploadId, { source });
+    const isSame = isSameVersion(source, upload.source);
+    const isCopy = !isSame || (upload.source.uri ?? source.uri) !== source.uri;
+    if (isCopy && !this.lacksSource(upload)) return;
+    this.#sources.hold(upload, { source });
+    if (isSame && source.uri) this.#batches.apply(uploadId, { type: 'locate', uri: source.uri });
   }
 
   retryWith(uploadId: string, source: SourceFile): void {
@@ -135,7 +150,8 @@ export class UploadQueue {
 
   /** Only on a person's word. What was sent is kept if it is this file's, and removed if not. */
   replaceSource(uploadId: string, source: SourceFile): void {
-    this.#sources.hold(uploadId, { source, isReplacement: true });
+    const upload = this.#batches.get(uploadId);
+    if (upload) this.#sources.hold(upload, { source, isReplacement: true });
     this.retry(uploadId);
   }
 

@@ -23,6 +23,8 @@ export interface Batch {
   label: string;
   /** Picked folders that no file would make, until they have been made. */
   emptyFolders?: { folderId: string | null; paths: string[][] };
+  /** The destination of a folder whose picker gave neither its handle nor its empty folders. */
+  folderPickedInto?: string | null;
   gallery?: GalleryBinding;
   createdAt: number;
   stopped: boolean;
@@ -60,8 +62,10 @@ export class SavedBatches {
     return { ...batch, uploads: (await Promise.all(loading)).flatMap((page) => page ?? []) };
   }
 
-  saveAll(batch: Batch): void {
-    for (let page = 0; page < pageCount(batch); page++) this.saveAt(batch, page * UPLOADS_PER_PAGE);
+  saveAll(batch: Batch, fromIndex = 0): void {
+    const first = Math.floor(fromIndex / UPLOADS_PER_PAGE);
+    for (let page = first; page < pageCount(batch); page++)
+      this.saveAt(batch, page * UPLOADS_PER_PAGE);
     this.saveHead(batch);
   }
 

@@ -108,6 +108,7 @@ export type UploadEvent =
   | { type: 'place'; folderId: string | null }
   | { type: 'redirect'; to: Placement }
   | { type: 'announce'; source: SourceFacts }
+  | { type: 'locate'; uri: string }
   | { type: 'hash'; hashed: HashedParts }
   | { type: 'renew'; identity: FileIdentity }
   | { type: 'settle'; kept: boolean };
@@ -131,6 +132,7 @@ const ALLOWED_FROM: Record<UploadEvent['type'], UploadStatus[]> = {
   retry: ['stalled', 'blocked'],
   relaunch: ['sending', 'stalled'],
   place: UNFINISHED,
+  locate: UNFINISHED,
   redirect: ['blocked'],
   cancel: UNFINISHED,
   settle: ['cancelled'],
@@ -216,6 +218,8 @@ function changesFrom(upload: Upload, event: UploadEvent): Partial<Upload> {
       return { newFolders: undefined, ...event.to, status: 'waiting', cause: null };
     case 'announce':
       return { source: event.source, announced: true };
+    case 'locate':
+      return { source: { ...upload.source, uri: event.uri } };
     case 'hash':
       return { hashed: event.hashed };
     case 'abandon':

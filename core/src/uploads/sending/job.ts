@@ -6,7 +6,7 @@ import type { Cipher } from '../../crypto/primitives';
 import { NO_PREVIEWS, type PreviewSet } from '../../previews/previews';
 import type { Keyed } from '../../sharing/shares';
 import type { HeldSource } from '../picking/heldSources';
-import type { SourceFile } from '../picking/source';
+import { forDecoding, type SourceFile } from '../picking/source';
 import type { Upload, UploadEvent } from '../queue/upload';
 import { whileHeard } from './attempts';
 import type { PartSender, SendContext } from './partSender';
@@ -137,7 +137,8 @@ export function sendParts(
 
 export const makePreviews = (job: Job, source: SourceFile): Promise<PreviewSet> =>
   (
-    source.previews?.() ?? job.previews.make(source, job.signal, job.upload.stage === 'pictures')
+    source.previews?.() ??
+    job.previews.make(forDecoding(source), job.signal, job.upload.stage === 'pictures')
   ).catch(() => NO_PREVIEWS);
 
 export async function withPreviews(

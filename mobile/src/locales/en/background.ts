@@ -58,6 +58,10 @@ export const background = {
       title: 'Uploads aren’t reaching their gallery',
       detail: 'They’re in your Library, but clients can’t see them yet.',
     },
+    keepInStep: {
+      title: 'A gallery can’t keep in step with its folder',
+      detail: 'The files are safe in the folder. Glassine keeps trying.',
+    },
     resumeUploads: {
       title: 'Uploads that are waiting can’t be started',
       detail: 'They stay in the queue. Glassine keeps trying.',

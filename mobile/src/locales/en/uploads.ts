@@ -51,6 +51,16 @@ export const uploads = {
     decline_one: 'Add as a new photo',
     decline_other: 'Add as new photos',
   },
+  otherShots: {
+    title_one: 'Is this the same photo?',
+    title_other: 'Are these the same photos?',
+    message_one:
+      'It has the name of a photo here, but may be another shot. As a new version it would get that photo’s hearts and comments.',
+    message_other:
+      'They have the names of photos here, but may be other shots, as when an export is renumbered. As new versions they would get those photos’ hearts and comments.',
+    time: 'The capture time differs',
+    camera: 'The camera differs',
+  },
   loose: {
     title_one: 'Put this file in a section?',
     title_other: 'Put these {{count, number}} files in sections?',
@@ -147,6 +157,7 @@ export const uploads = {
     missing: 'The file was moved or deleted',
     changed: 'The file changed after you chose it',
     lost: 'Choose this file again to carry on',
+    not_allowed: 'Waiting for your permission to read it',
     storage_full: 'Not enough storage left. Waiting for room',
     file_too_large: 'Too large for this plan',
     folder_gone: 'Its folder was deleted',
@@ -161,9 +172,18 @@ export const uploads = {
     title_other: '{{count, number}} files interrupted',
     message: 'Nothing is sent twice.',
     action: 'Choose again',
+    allow: 'Carry on',
     photos: 'Choose photos',
     files: 'Choose files',
     folder: 'Choose a folder',
+  },
+  remember: {
+    both: 'Choose the folder once more to keep its empty folders, and carry on after a restart.',
+    restart: 'Choose the folder once more to carry on after a restart.',
+    empty: 'Choose the folder once more to keep any empty folders in it.',
+    action: 'Choose it',
+    done: 'Glassine has the whole folder',
+    otherFolder: 'That isn’t the folder that this upload came from.',
   },
   chooseFolder: {
     title_one: '1 file needs a folder',

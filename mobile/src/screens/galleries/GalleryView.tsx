@@ -15,6 +15,8 @@ import { useGalleryEditor } from '../../state/galleries/useGalleryEditor';
 import { size, useIsWide } from '../../theme';
 import { GalleryActivity } from '../activity/GalleryActivity';
 import { DesignTab } from './design/DesignTab';
+import { ArrivalsSheet } from './folder/ArrivalsSheet';
+import { KeepInStepSheet } from './folder/KeepInStepSheet';
 import { LinksTab } from './LinksTab';
 import { GalleryDropZone } from './photos/GalleryDropZone';
 import { PhotoPickers } from './photos/PhotoPickers';
@@ -116,6 +118,8 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
         />
       )}
       <PhotoPickers photos={photos} />
+      {photos.openStep?.kind === 'keepInStep' && <KeepInStepSheet photos={photos} />}
+      {photos.openStep?.kind === 'arrivals' && <ArrivalsSheet photos={photos} />}
       {editor.canEdit && <GalleryDropZone photos={photos} title={gallery.title} />}
     </Screen>
   );

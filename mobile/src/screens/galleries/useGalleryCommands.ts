@@ -6,6 +6,7 @@ import { toast } from '../../components/feedback/toast';
 import { confirm, prompt } from '../../components/sheet/ask';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { MenuItem } from '../../services/types/views';
+import { useServices } from '../../services/useServices';
 import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
 import { useHasEnded } from '../../state/galleries/useGalleries';
 import { useLinks } from '../../state/sharing/useLinks';
@@ -29,8 +30,9 @@ export function useGalleryCommands(
   { editor, setOpenStep }: Photos,
   gallery: Gallery,
 ): GalleryCommands {
-  const { t } = useTranslation(['galleries', 'common', 'audiences']);
+  const { t } = useTranslation(['galleries', 'common', 'audiences', 'folders']);
   const navigation = useAppNavigation();
+  const { folders } = useServices().uploader;
   const attempt = useAttempt();
   const openShareSheet = useShare();
   const hasEnded = useHasEnded(gallery);
@@ -96,6 +98,11 @@ export function useGalleryCommands(
     icon: 'eye-outline',
     onSelect: preview,
   };
+  const keepInStep: MenuItem = {
+    label: t('folders:title'),
+    icon: 'sync-outline',
+    onSelect: () => setOpenStep({ kind: 'keepInStep' }),
+  };
   const menu: MenuItem[] = [
     ...(previewAs.length > 0 ? previewAs : [plainPreview]),
     { label: t('actions.rename'), icon: 'pencil-outline', onSelect: rename },
@@ -104,6 +111,7 @@ export function useGalleryCommands(
       icon: 'swap-horizontal-outline',
       onSelect: () => setOpenStep({ kind: 'replaceByName' }),
     },
+    ...(folders ? [keepInStep] : []),
     ...(gallery.publishedAt === null ? [] : whenPublished),
     {
       label: t('actions.delete'),

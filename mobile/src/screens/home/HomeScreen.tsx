@@ -13,6 +13,7 @@ import { useIsWide } from '../../theme';
 import { KeyRiskBanner } from '../accounts/KeyRiskBanner';
 import { StartOverAlert } from '../accounts/StartOverAlert';
 import { ActivityBell } from '../activity/ActivityBell';
+import { WaitingFolders } from '../galleries/folder/FolderNotice';
 import { HomeGalleries } from '../galleries/HomeGalleries';
 import { useOpenRequestRows } from '../requests/useOpenRequestRows';
 import { WaitingReleasesCount } from '../signatures/inPerson/WaitingReleases';
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactNode {
       <NoConnectionBanner message={t('offline')} />
       <FailingWork />
       <WaitingReleasesCount />
+      <WaitingFolders />
       {hasUnknownKinds && (
         <Group>
           <UnreadableRow reason="newer" />

@@ -29,7 +29,7 @@ interface Props {
 
 /** One file, what is happening to it, and the way on if it is stuck. */
 export function UploadLine({ children, ...props }: Props): ReactNode {
-  const { source, fileId, status, name } = props.upload;
+  const { source, fileId, status, name, cause } = props.upload;
   return (
     <Stack row role="group" aria-label={name}>
       <UploadTile source={source} fileId={fileId} status={status} workspaceId={props.workspaceId} />
@@ -39,7 +39,9 @@ export function UploadLine({ children, ...props }: Props): ReactNode {
           {statusOf(props.upload)}
         </Text>
       </Stack>
-      {hasFailed(props.upload) && props.upload.cause !== 'lost' && <WayOn {...props} />}
+      {hasFailed(props.upload) && cause !== 'lost' && cause !== 'not_allowed' && (
+        <WayOn {...props} />
+      )}
       {children}
     </Stack>
   );

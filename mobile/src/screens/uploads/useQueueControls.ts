@@ -24,7 +24,7 @@ interface QueueControls {
 }
 
 const isStuck = (upload: Upload): boolean =>
-  hasFailed(upload) && upload.cause !== 'lost' && upload.cause !== 'folder_gone';
+  hasFailed(upload) && !['lost', 'not_allowed', 'folder_gone'].includes(upload.cause ?? '');
 
 /** What the tray and its sheet both offer for the queue as a whole. */
 export function useQueueControls(): QueueControls {

@@ -1,4 +1,5 @@
 import type { DropListener, PickKind } from '@glassine/core/uploads/browser/pickers';
+import type { FolderAccess } from '@glassine/core/uploads/folders/tiedFolders';
 import type { Claim } from '@glassine/core/uploads/queue/queue';
 import type { SealPart } from '@glassine/core/uploads/sending/sealing';
 import type { Picked } from '@glassine/core/uploads/picking/source';
@@ -27,6 +28,17 @@ export interface PhoneService {
   notifyIn(delayMs: number | null, notice: Notice): Promise<void>;
 }
 
+/** For a browser that has file handles. The first four need a press, and may open a picker or ask. */
+export interface Folders extends FolderAccess {
+  /** Asks to read the files of interrupted uploads again. */
+  allowUploads(): Promise<void>;
+  /** With its empty folders and with addresses, but perhaps not with every file. */
+  pick(): Promise<Picked | undefined>;
+  /** Picks a folder to look at again and again, until it is forgotten. */
+  keep(): Promise<{ id: string; name: string } | undefined>;
+  allow(id: string): Promise<boolean>;
+}
+
 interface Uploader {
   /** Empty when the person cancels, and `denied` when the system refuses access to photos. */
   pick(kind: PickKind): Promise<Picked | 'denied'>;
@@ -38,11 +50,12 @@ interface Uploader {
   keepAwake(): Undo;
   /** Shows a system notification, if they are allowed. */
   notify(title: string, body: string): Promise<void>;
-  /** A phone's: deletes the copies that its pickers made. */
+  /** Deletes the copies that a phone's pickers made, or the handles that a browser kept. */
   wipe?(): void;
   /** The rest are a browser's, which has workers, tabs and a desktop to drag from. */
   sealPart?: SealPart;
   claim?: Claim;
+  folders?: Folders;
   watchDrops?(listener: DropListener): Undo;
 }
 

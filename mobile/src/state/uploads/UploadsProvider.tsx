@@ -21,6 +21,7 @@ import type { Ask } from './questions';
 import { queueChanged } from './slices';
 import { useKeepGoing, useQueueConditions } from './useQueueConditions';
 import { useBatchOutcomes } from './useBatchOutcomes';
+import { TiedFoldersContext, useKeepInStep } from './useTiedFolders';
 import { useUploadActions } from './useUploadActions';
 import { comparisons, UploadsContext } from './useUploads';
 
@@ -68,10 +69,12 @@ function RunningQueue({ device, children }: PropsWithChildren<{ device: DeviceQu
     ),
   );
   useBatchOutcomes(queue, ask);
+  const uploads = useUploadActions(device, ask);
+  const ties = useKeepInStep(uploads);
 
   return (
-    <UploadsContext value={useUploadActions(device, ask)}>
-      {children}
+    <UploadsContext value={uploads}>
+      <TiedFoldersContext value={ties}>{children}</TiedFoldersContext>
       {asked[0] && (
         <UploadQuestionSheet asked={asked[0]} onGone={() => setAsked((all) => all.slice(1))} />
       )}

@@ -29,7 +29,7 @@ function targetsIn(hub: WorkspaceHub, transfer: Transfer): (workspaceId: string)
 
 function withLibraryFiles(device: SourceAccess, hub: WorkspaceHub): SourceAccess {
   return {
-    release: device.release,
+    ...device,
     async reopen(facts) {
       const address = libraryAddress(facts);
       if (!address) return device.reopen(facts);

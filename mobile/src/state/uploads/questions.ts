@@ -201,18 +201,20 @@ export function versionsQuestion(
   workspaceId: string,
 ): UploadQuestion<'versions' | 'newPhotos'> {
   const count = found.length;
+  const kind = found[0]?.differs ? 'otherShots' : 'versions';
+  const versions = t('versions.accept', { count });
+  const newPhotos = t('versions.decline', { count });
   return {
     icon: 'swap-horizontal-outline',
-    tone: 'accent',
-    title: t('versions.title', { count }),
-    message: t('versions.message', { count }),
+    tone: kind === 'versions' ? 'accent' : 'warning',
+    title: t(`${kind}.title`, { count }),
+    message: t(`${kind}.message`, { count }),
     files: found.map(({ file }) => file),
-    details: found.map(({ photo }) => t('versions.detail', { name: photo.name })),
+    details: found.map(({ photo, differs }) =>
+      differs ? t(`otherShots.${differs}`) : t('versions.detail', { name: photo.name }),
+    ),
     twins: { workspaceId, fileIds: new Map(found.map(({ file, photo }) => [file, photo.id])) },
-    choices: {
-      versions: t('versions.accept', { count }),
-      newPhotos: t('versions.decline', { count }),
-    },
+    choices: kind === 'versions' ? { versions, newPhotos } : { newPhotos, versions },
   };
 }
 

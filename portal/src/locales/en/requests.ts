@@ -21,6 +21,7 @@ const causes: Record<Cause, string> = {
   missing: `Moved or deleted. ${CHOOSE_AGAIN}`,
   changed: `Changed since you chose it. ${CHOOSE_AGAIN}`,
   lost: CHOOSE_AGAIN,
+  not_allowed: CHOOSE_AGAIN,
   storage_full: 'No room for it just now',
   file_too_large: 'Too large to send here',
   request_full: 'This request can’t take any more',

@@ -20,6 +20,7 @@ import { useBringIntoView } from '../../library/grid/useBringIntoView';
 import { dropMark } from '../../uploads/DropZone';
 import { AttachedReleases } from '../../signatures/attached/AttachedReleases';
 import { isHeading, photoLines, type PhotoLine } from './photoLines';
+import { FolderNotice } from '../folder/FolderNotice';
 import { PhotosHeading } from './PhotosHeading';
 import { SectionHeading } from './SectionHeading';
 import { SECTION_LIST_WIDTH, SectionList } from './SectionList';
@@ -135,6 +136,7 @@ export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: bool
               id={gallery.id}
               style={{ paddingHorizontal: side, paddingBottom: space.sm }}
             />
+            <FolderNotice photos={photos} />
             <PhotosHeading photos={photos} onGoTo={goTo} />
           </>
         }

@@ -1,10 +1,13 @@
 import { keepScreenOn } from '@glassine/core/browser/leaving';
 import { blobTransfer } from '@glassine/core/uploads/sending/transfer';
-import { watchDrops, pickInBrowser } from '@glassine/core/uploads/browser/pickers';
+import { watchDrops } from '@glassine/core/uploads/browser/pickers';
 import { sealInWorkers } from '@glassine/core/uploads/browser/workerSealing';
-import { HANDLES_ONLY } from '@glassine/core/uploads/picking/heldSources';
+import { clear } from 'idb-keyval';
 import type { ServiceFactory } from '../../types/general';
 import type { UploadsServices } from '../../types/uploads';
+import { browserFolders } from './folders';
+import { handleStore, keptSources } from './handles';
+import { pick, withHandle } from './pickers';
 
 /** A Web Lock, which the browser also gives up when the tab closes or crashes. */
 function claim(batchId: string, signal: AbortSignal): Promise<void> {
@@ -25,16 +28,15 @@ async function notify(title: string, body: string): Promise<void> {
 
 export const uploadsServices: ServiceFactory<UploadsServices> = () => ({
   uploader: {
-    // `showDirectoryPicker` would tell of empty folders, but silently leaves out files with some names.
-    pick: async (kind) => ({
-      files: await pickInBrowser(document.body, document.createElement('input'), kind),
-    }),
-    sources: HANDLES_ONLY,
+    pick,
+    sources: keptSources,
+    folders: browserFolders(),
+    wipe: () => void Promise.allSettled([clear(handleStore)]),
     transfer: blobTransfer,
     keepAwake: () => keepScreenOn(window),
     notify,
     sealPart: sealInWorkers(() => new Worker('/workers/sealing.js', { type: 'module' })),
     claim,
-    watchDrops: (listener) => watchDrops(window, listener),
+    watchDrops: (listener) => watchDrops(window, listener, withHandle),
   },
 });

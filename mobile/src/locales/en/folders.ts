@@ -1,0 +1,45 @@
+export const folders = {
+  title: 'Keep in step with a folder',
+  about:
+    'Choose the folder that you export to. While Glassine is open in this browser, new files are added and changed ones become new versions. Nothing is ever deleted.',
+  choose: 'Choose a folder',
+  another: 'Choose another folder',
+  stop: 'Stop keeping in step',
+  stopped: 'No longer keeping in step. Its photos stay.',
+  showsAtOnce: 'Show arrivals at once',
+  showsAtOnceHint: 'Otherwise they wait until you’ve had a look.',
+  showsAtOnceHintDraft:
+    'Otherwise, once the gallery is published, they wait until you’ve had a look.',
+  unlisted:
+    'This browser can miss names with " * : < > ? \\ | in them, or a space at either end. Drop the folder on the gallery to add those.',
+
+  inStep: 'In step with “{{name}}”',
+  looking: 'Looking…',
+  looked: 'Last looked: {{when}}',
+  files_one: '1 file',
+  files_other: '{{count, number}} files',
+  unfinished_one: '1 arriving',
+  unfinished_other: '{{count, number}} arriving',
+  options: 'Options',
+  notAllowed: 'Let Glassine look in “{{name}}” again',
+  allow: 'Allow',
+  refused: 'The browser didn’t allow it. You can choose the folder again under Options.',
+  missing: '“{{name}}” can’t be found',
+  waiting_one: '1 file from “{{name}}” is waiting for a look',
+  waiting_other: '{{count, number}} files from “{{name}}” are waiting for a look',
+  look: 'Have a look',
+
+  arrivals: {
+    title: 'Waiting for a look',
+    about: 'These are still only on this computer. Any that you untick go on waiting.',
+    newPhoto: 'New',
+    version: 'New version',
+    time: 'Its capture time differs from the photo that it replaces',
+    camera: 'Its camera differs from the photo that it replaces',
+    cutShort: 'This file seems to be incomplete',
+    tooDeep: 'Its folder is too deep for the Library',
+    tooLarge: 'Too large to upload',
+    add: 'Add {{count, number}} to the gallery',
+    leaveOut: 'Leave {{count, number}} out',
+  },
+} as const;
