@@ -1,7 +1,7 @@
 import { draftGallery } from '../../dev/testing/sharing';
 import { openApp } from '../support/accounts';
 import { capture } from '../support/capture';
-import { markedShoot } from '../support/catalogue';
+import { markedShoot, offerRawFolder, sentSelection } from '../support/catalogue';
 import { expect, test } from '../support/fixtures';
 import { button, choose } from '../support/library';
 
@@ -30,4 +30,16 @@ test('the editor, and filtering by marks', async ({ server, page }) => {
   await button(page, 'Stars').click();
   await choose(page, '4 stars and up');
   await capture(page, 'marks-library');
+});
+
+test('the ways back into a catalogue', async ({ server, page }) => {
+  const { studio, gallery } = await sentSelection(server);
+  await openApp(page, studio.account, `/gallery/${gallery.id}?tab=activity`);
+  await button(page, 'Review selection').click();
+  await offerRawFolder(page);
+  await button(page, 'More').click();
+  await choose(page, 'Copy picked files');
+  await button(page, 'Choose folder').click();
+  await expect(button(page, 'Copy 2 files')).toBeVisible();
+  await capture(page, 'catalogue-copy');
 });

@@ -1,5 +1,4 @@
 import Papa from 'papaparse';
-import { splitName } from '../rules/splitName';
 
 export interface PickedPhoto {
   name: string;
@@ -7,11 +6,6 @@ export interface PickedPhoto {
   selected: boolean;
   hearted: boolean;
   comments: { author: string; text: string }[];
-}
-
-/** For Lightroom's text filter. With no extension, a delivered JPEG finds its RAW. */
-export function lightroomFilter(cameraNames: string[]): string {
-  return [...new Set(cameraNames.map((name) => splitName(name)[0]))].join(', ');
 }
 
 const FIELDS = ['File name', 'Camera file name', 'Client', 'Selected', 'Hearted', 'Comments'];

@@ -19,6 +19,7 @@ export const catalogue = {
     anyStars: 'Any stars',
     starsAndUp_one: '1 star and up',
     starsAndUp_other: '{{count}} stars and up',
+    andUp: '{{count}} and up',
     allStars: '5 stars',
     label: 'Label',
     anyLabel: 'Any label',
@@ -46,7 +47,7 @@ export const catalogue = {
   exports: {
     smartCollection: 'Lightroom smart collection',
     importHint:
-      'In Lightroom, right-click in Collections and choose Import Smart Collection Settings.',
+      'It finds the picks by name and capture time. In Lightroom Classic, right-click a collection and choose Import Smart Collection Settings.',
     captureOne: 'Copy for Capture One',
     photoMechanic: 'Copy for Photo Mechanic',
     hints: {
@@ -66,7 +67,8 @@ export const catalogue = {
     choose: 'Choose folder',
     chooseAnother: 'Choose another folder',
     looking: 'Looking for the picks',
-    found: 'Found {{found, number}} of {{total, number}} in “{{folder}}”',
+    found_one: 'Found {{found, number}} of 1 pick',
+    found_other: 'Found {{found, number}} of {{count, number}} picks',
     missing: 'Not in this folder',
     doubtful_one: 'Also copy 1 that was taken at another time',
     doubtful_other: 'Also copy {{count, number}} that were taken at another time',

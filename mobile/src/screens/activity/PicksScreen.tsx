@@ -18,7 +18,8 @@ import { clientName, useClients } from '../../state/activity/useClients';
 import { useGalleries } from '../../state/galleries/useGalleries';
 import { PicksGrid } from './PicksGrid';
 import type { ActivityParams } from './routes';
-import { useCopyForLightroom } from './useCopyForLightroom';
+import { CopyFilesSheet } from '../catalogue/CopyFilesSheet';
+import { useCopyNames, type NamedPicks } from '../catalogue/useCatalogueExports';
 import { photosOf, usePicksMenu } from './usePicksMenu';
 
 type Show = NonNullable<ActivityParams['Picks']['show']>;
@@ -43,6 +44,7 @@ function ClientsPicks({
   const { t } = useTranslation(['activity', 'common']);
   const clients = useClients(gallery.id);
   const [show, setShow] = useState(first);
+  const [toCopy, setToCopy] = useState<NamedPicks>();
   const picks = useMemo(
     () => ({
       ...own,
@@ -72,8 +74,9 @@ function ClientsPicks({
     picks,
     choice,
     fileIds,
+    onCopyFiles: setToCopy,
   });
-  const copy = useCopyForLightroom(gallery.workspaceId);
+  const copy = useCopyNames(gallery.workspaceId);
   const options: { value: Show; label: string }[] = [
     { value: 'selection', label: listName ?? t('picks.selection') },
     { value: 'favourites', label: t('picks.favourites') },
@@ -93,6 +96,7 @@ function ClientsPicks({
       }
     >
       <PicksGrid gallery={gallery} picks={picks} choice={choice} onShowStanding={onShowStanding} />
+      {toCopy && <CopyFilesSheet picks={toCopy} onClosed={() => setToCopy(undefined)} />}
     </Screen>
   );
 }

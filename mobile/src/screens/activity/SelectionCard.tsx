@@ -17,7 +17,7 @@ import { space } from '../../theme';
 import { describeSize } from './describeEntry';
 import { EntryHeading } from './EntryHeading';
 import { PhotoStrip } from './PhotoStrip';
-import { useCopyForLightroom } from './useCopyForLightroom';
+import { useCopyNames } from '../catalogue/useCatalogueExports';
 import { useOpenEntry } from './useOpenEntry';
 
 interface Props {
@@ -31,7 +31,7 @@ export function SelectionCard({ gallery, selection }: Props): ReactNode {
   const listName = useListName(gallery, selection.list);
   const note = useCommentText(gallery, selection);
   const link = useRow('links', selection.linkId ?? '');
-  const copy = useCopyForLightroom(gallery.workspaceId);
+  const copy = useCopyNames(gallery.workspaceId);
   // Loaded ahead, because Safari lets a page copy only straight from a press.
   const { data: sent } = useChoice(gallery.id, selection.visitorId, { selectionId: selection.id });
   const fileIds = sent?.selections[0]?.photoIds.map((id) => withFile(sent, id).fileId);

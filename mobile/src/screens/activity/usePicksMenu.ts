@@ -20,6 +20,7 @@ import { useSaveDownload } from '../../state/downloads/useSaveDownload';
 import { useNewGallery } from '../../state/galleries/useNewGallery';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useCopyToWorkspace } from '../../state/team/useCopyToWorkspace';
+import { useCatalogueExports, type NamedPicks } from '../catalogue/useCatalogueExports';
 import { useMayAnswer } from './useMayAnswer';
 
 export interface ShownPicks {
@@ -34,13 +35,17 @@ export interface ShownPicks {
   choice: Choice | undefined;
   /** The selection or the favourites, whichever is on show. */
   fileIds: readonly string[];
+  onCopyFiles(picks: NamedPicks): void;
 }
+
+const exportName = ({ gallery, listName, name }: ShownPicks): string =>
+  [gallery.title, listName, name].filter(Boolean).join(' - ');
 
 export const photosOf = ({ selections, picked }: Choice): string[] =>
   selections[0]?.photoIds ?? picked.map(({ photoId }) => photoId);
 
 function useExportCsv(shown: ShownPicks): () => Promise<void> {
-  const { gallery, visitorId, partnerIds, name, listName, picks, choice } = shown;
+  const { gallery, visitorId, partnerIds, name, picks, choice } = shown;
   const { t } = useTranslation('activity');
   const { api, primitives } = useAccount();
   const clients = useClients(gallery.id);
@@ -68,8 +73,7 @@ function useExportCsv(shown: ShownPicks): () => Promise<void> {
       name,
       tabulatePicks(library, { ...picks, hearts }, comments, choice && photosOf(choice)),
     );
-    const title = [gallery.title, listName, name].filter(Boolean).join(' - ');
-    save(bytesDownload({ name: `${title}.csv`, mimeType: 'text/csv' }, textToBytes(csv)));
+    save(bytesDownload({ name: `${exportName(shown)}.csv`, mimeType: 'text/csv' }, textToBytes(csv)));
   };
 }
 
@@ -91,6 +95,7 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
   const { t } = useTranslation('activity');
   const { gallery, name, choice, fileIds } = shown;
   const exportCsv = useExportCsv(shown);
+  const catalogueExports = useCatalogueExports({ workspaceId: gallery.workspaceId, title: exportName(shown), fileIds }, shown.onCopyFiles);
   const reopen = useReopen(shown);
   const save = useSave();
   const newGallery = useNewGallery();
@@ -103,6 +108,7 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
   const title = t('picks.newTitle', { title: gallery.title, name }).slice(0, MAX_TITLE_LENGTH);
 
   const items: MenuItem[] = [
+    ...catalogueExports,
     {
       label: t('picks.csv'),
       icon: 'grid-outline',

@@ -8,6 +8,7 @@ import { Button, ButtonFace, pillTarget } from '../../components/controls/Button
 import { Menu } from '../../components/controls/Menu';
 import { prompt } from '../../components/sheet/ask';
 import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import type { MenuItem } from '../../services/types/views';
 import type { MarkFiltering } from '../../state/library/useMarkFilter';
 import { shortened } from '../library/shortened';
@@ -39,7 +40,7 @@ export function MarkFilters({ marks, style, children }: Props): ReactNode {
     kind: Kind,
     values: NonNullable<MarkFilter[Kind]>[],
     describe: (value: NonNullable<MarkFilter[Kind]>) => string,
-    more: MenuItem[] = [],
+    { more = [] as MenuItem[], inBrief = describe } = {},
   ): ReactNode {
     const chosen = filter[kind];
     if (!chosen && values.length === 0) return null;
@@ -57,7 +58,7 @@ export function MarkFilters({ marks, style, children }: Props): ReactNode {
           small
           icon={icon}
           variant={chosen ? 'ink' : 'secondary'}
-          label={chosen ? describe(chosen) : name}
+          label={chosen ? inBrief(chosen) : name}
         />
       </Menu>
     );
@@ -85,13 +86,20 @@ export function MarkFilters({ marks, style, children }: Props): ReactNode {
 
   return (
     <Stack row wrap gap="sm" role="toolbar" aria-label={t('title')} style={style}>
-      {pill('stars', stars, describeStars)}
+      {pill('stars', stars, describeStars, { inBrief: (count) => (count === 5 ? t('allStars') : t('andUp', { count })) })}
       {pill('label', labels, describeLabel)}
-      {pill('keyword', mostUsed, shortened, keywords.length > MOST_KEYWORDS ? [askForKeyword] : [])}
-      {found && <Button small variant="plain" label={t('clear')} onPress={() => setFilter({})} />}
-      {children}
+      {pill('keyword', mostUsed, shortened, { more: keywords.length > MOST_KEYWORDS ? [askForKeyword] : [] })}
+      {found && (
+        <Stack row style={styles.found}>
+          <Stack row gap="xxs">
+            <Text color="muted" aria-live="polite">{t('found', { count: found.length })}</Text>
+            <Button small variant="plain" label={t('clear')} onPress={() => setFilter({})} />
+          </Stack>
+          {children}
+        </Stack>
+      )}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ pill: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ found: { flexGrow: 1, justifyContent: 'space-between' }, pill: { maxWidth: '100%' } });

@@ -13,7 +13,7 @@ import type { Photos } from './usePhotos';
 /** The add button, which gives way to the actions for a selection. */
 export function PhotosBar({ photos }: { photos: Photos }): ReactNode {
   const { t } = useTranslation(['galleries', 'common']);
-  const { selection, openStep, files, setOpenStep, stopSelecting } = photos;
+  const { gallery, selection, openStep, files, setOpenStep, stopSelecting } = photos;
   const { items } = selection;
   const actions = usePhotoActions(photos);
   const isWide = useIsWide();
@@ -22,7 +22,8 @@ export function PhotosBar({ photos }: { photos: Photos }): ReactNode {
     return (
       files.length > 0 && (
         <IconButton
-          variant="add"
+          // Publish, or a wide window's Share, is the main action where there is one.
+          variant={isWide || gallery.publishedAt === null ? 'glass' : 'add'}
           icon="add"
           label={t('photos.add')}
           onPress={() => setOpenStep({ kind: 'add' })}

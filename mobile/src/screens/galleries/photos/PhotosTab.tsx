@@ -128,6 +128,8 @@ export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: bool
             )}
           </View>
         )}
+        // Rows differ in height, and those above are only estimated until they are drawn.
+        maintainVisibleContentPosition={{ disabled: false }}
         onScroll={place.onScroll}
         onRefresh={() => query.refetch({ throwOnError: true })}
         ListHeaderComponent={

@@ -9,8 +9,8 @@ export interface PhotoLine extends GridRow {
 }
 
 const ROW_HEIGHTS = {
-  narrow: { small: 76, medium: 124, large: 220 },
-  wide: { small: 100, medium: 164, large: 280 },
+  narrow: { small: 84, medium: 124, large: 220 },
+  wide: { small: 108, medium: 164, large: 280 },
 };
 
 export const isHeading = ({ items }: PhotoLine): boolean => items.length === 0;

@@ -5,6 +5,8 @@ import { size } from '../../../theme';
 import { rowHolding } from '../../library/grid/gridRows';
 import type { PhotoLine } from './photoLines';
 
+const MOST_TRIES = 5;
+
 interface PlaceInList {
   /** The name of the section at the top. */
   current: string | undefined;
@@ -21,6 +23,7 @@ export function usePlaceInList(
   const { top } = useScreenLayout();
   const [current, setCurrent] = useState<string>();
   const [wanted, want] = useState<{ name: string }>();
+  const jumps = useRef(0);
   const topLine = useRef<PhotoLine>(undefined);
 
   function onScroll(): void {
@@ -38,8 +41,14 @@ export function usePlaceInList(
     const index = fileId
       ? rowHolding(lines, fileId)
       : lines.findIndex(({ section }) => section.name === name);
-    if (index > 0) await list.current?.scrollToIndex({ index, viewOffset: -top });
-    else list.current?.scrollToTop({ animated: false });
+    const jump = ++jumps.current;
+    if (index <= 0) list.current?.scrollToTop({ animated: false });
+    // Arriving corrects the estimates of the rows above, which moves the row again.
+    for (let tries = 0, y; index > 0 && tries < MOST_TRIES && y !== list.current?.getLayout(index)?.y; tries++) {
+      y = list.current?.getLayout(index)?.y;
+      await list.current?.scrollToIndex({ index, viewOffset: -top });
+      if (jump !== jumps.current) return;
+    }
     // A short last section cannot reach the top.
     setCurrent(name);
   });

@@ -127,7 +127,7 @@ export const ItemCell = memo(function ItemCell(props: Props): ReactNode {
           </View>
         )}
       </View>
-      {isNamed && isTile && <FileName name={name} />}
+      {isNamed && isTile && <FileName name={name} isNarrow={(aspect ?? 1) < 1} />}
     </Menu>
   );
 });

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
-import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
 import { useNewGallery } from '../../../state/galleries/useNewGallery';
 import { useOpenWorkspace } from '../../../state/workspaces/useWorkspace';
 import { space } from '../../../theme';
@@ -13,7 +11,7 @@ import { MarkFilters } from '../../catalogue/MarkFilters';
 import type { ShownFolder } from '../shownFolder';
 
 export function FolderFilters({ folder }: { folder: ShownFolder }): ReactNode {
-  const { t } = useTranslation(['catalogue', 'library']);
+  const { t } = useTranslation('library');
   const open = useOpenWorkspace();
   const newGallery = useNewGallery();
   const { found = [] } = folder.marks;
@@ -28,21 +26,8 @@ export function FolderFilters({ folder }: { folder: ShownFolder }): ReactNode {
       marks={folder.marks}
       style={[styles.bar, { paddingHorizontal: useScreenLayout().side }]}
     >
-      {found.length > 0 && (
-        <Stack row style={styles.found}>
-          <Text color="muted" aria-live="polite">
-            {t('marks.found', { count: found.length })}
-          </Text>
-          {folder.canAdd && (
-            <Button
-              small
-              variant="secondary"
-              icon="images-outline"
-              label={t('library:actions.newGallery')}
-              onPress={makeGallery}
-            />
-          )}
-        </Stack>
+      {found.length > 0 && folder.canAdd && (
+        <Button small variant="secondary" icon="images-outline" label={t('actions.newGallery')} onPress={makeGallery} />
       )}
     </MarkFilters>
   );
@@ -50,5 +35,4 @@ export function FolderFilters({ folder }: { folder: ShownFolder }): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: space.xs, paddingBottom: space.md },
-  found: { flexGrow: 1, justifyContent: 'flex-end' },
 });
