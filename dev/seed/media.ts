@@ -58,6 +58,14 @@ async function ownPhotos(folder: string, roll: Roll): Promise<TestFile[]> {
   );
 }
 
+/** As a first pass in a catalogue would leave them. */
+function withMarks(file: TestFile, index: number): TestFile {
+  const stars = 5 - (index % 4);
+  const label = index % 5 === 1 ? 'green' : undefined;
+  const marks = { stars, label, keywords: stars === 5 ? ['Portfolio'] : undefined };
+  return { ...file, studio: { marks, ...file.studio } };
+}
+
 /** Makes the studio's two workspaces, and fills them with shoots. */
 export async function seedMedia(
   account: Account,
@@ -74,7 +82,8 @@ export async function seedMedia(
   ): Promise<Shoot> {
     const files = await (photosFolder ? ownPhotos(photosFolder, roll) : drawnPhotos(roll));
     const folder = await createFolder(open, parent?.id ?? null, name);
-    const photos = await uploadFiles(open, await Promise.all(files.map(withPreviews)), folder.id);
+    const pictured = await Promise.all(files.map(withPreviews));
+    const photos = await uploadFiles(open, pictured.map(withMarks), folder.id);
     return { open, folder, photos };
   }
 

@@ -105,7 +105,7 @@ test('a section of 5,000 photos is a press away, and a change of size keeps the 
 
   await button(page, /^Part D/).click();
   await expect(button(page, 'D0.jpg')).toBeInViewport();
-  await heading(page, 'Part D').click({ trial: true });
+  await expect.poll(async () => (await heading(page, 'Part D').boundingBox()).y).toBeCloseTo(165, -2);
   await expect(button(page, /^Part D/)).toHaveAttribute('aria-current', 'true');
   expect(await page.locator('[data-item]').count()).toBeLessThan(300);
   await page.keyboard.press('+');

@@ -1,4 +1,4 @@
-// Picks as text to paste into a catalogue. docs/activity.md says where each form comes from.
+// Picks as text to paste into a catalogue. docs/activity.md says what each form was checked against.
 import { splitName } from '../rules/splitName';
 
 /** Lightroom splits what it is given at spaces and commas, and takes "+" and "!" for operators. */

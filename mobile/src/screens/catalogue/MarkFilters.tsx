@@ -1,5 +1,4 @@
 import type { MarkFilter } from '@glassine/core/catalogue/markFilter';
-import { LABEL_COLOURS } from '@glassine/core/library/photoMarks';
 import { compareNames } from '@glassine/core/library/sortItems';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { Text } from '../../components/Text';
 import type { MenuItem } from '../../services/types/views';
 import type { MarkFiltering } from '../../state/library/useMarkFilter';
 import { shortened } from '../library/shortened';
+import { describeLabel } from './describeMarks';
 
 const MOST_KEYWORDS = 20;
 const STARS = [5, 4, 3, 2, 1];
@@ -62,11 +62,6 @@ export function MarkFilters({ marks, style, children }: Props): ReactNode {
         />
       </Menu>
     );
-  }
-
-  function describeLabel(label: string): string {
-    const colour = LABEL_COLOURS.find((one) => one === label);
-    return colour ? t(`colours.${colour}`) : shortened(label);
   }
 
   const describeStars = (count: number): string =>
