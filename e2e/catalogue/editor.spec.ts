@@ -105,7 +105,9 @@ test('a section of 5,000 photos is a press away, and a change of size keeps the 
 
   await button(page, /^Part D/).click();
   await expect(button(page, 'D0.jpg')).toBeInViewport();
-  await expect.poll(async () => (await heading(page, 'Part D').boundingBox()).y).toBeCloseTo(165, -2);
+  await expect
+    .poll(async () => (await heading(page, 'Part D').boundingBox()).y)
+    .toBeCloseTo(165, -2);
   await expect(button(page, /^Part D/)).toHaveAttribute('aria-current', 'true');
   expect(await page.locator('[data-item]').count()).toBeLessThan(300);
   await page.keyboard.press('+');
@@ -118,9 +120,10 @@ test('a section of 5,000 photos is a press away, and a change of size keeps the 
   await expect(button(page, 'E999.jpg')).toBeInViewport();
   await expect(button(page, /^Part E/)).toHaveAttribute('aria-current', 'true');
 
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(button(page, 'E999.jpg')).toBeInViewport();
   await page.keyboard.press('Home');
   await expect(button(page, 'A0.jpg')).toBeFocused();
-  await page.setViewportSize({ width: 390, height: 844 });
   await button(page, /Go to a section$/).click();
   await choose(page, 'Part C');
   await expect(button(page, 'C0.jpg')).toBeInViewport();

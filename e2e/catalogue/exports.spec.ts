@@ -4,7 +4,10 @@ import { expect, test } from '../support/fixtures';
 import { button, choose } from '../support/library';
 import { downloadBy } from '../support/portal';
 
-test('a selection goes back as name lists, a smart collection and copies of its RAWs', async ({ server, page }) => {
+test('a selection goes back as name lists, a smart collection and copies of its RAWs', async ({
+  server,
+  page,
+}) => {
   const { studio, gallery } = await sentSelection(server);
   const fromMenu = async (entry: string) => {
     await button(page, 'More').click();
@@ -33,7 +36,9 @@ test('a selection goes back as name lists, a smart collection and copies of its 
   const sure = ['Card 1/DSC_4100.NEF', 'Card 1/DSC_4100.xmp'];
   await fromMenu('Copy picked files');
   await button(page, 'Choose folder').click();
-  await expect(page.getByRole('dialog')).toContainText(/Found 1 of 3 picks.*Not in this folderDSC_4102/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Found 1 of 3 picks.*Not in this folderDSC_4102/,
+  );
   await button(page, 'Copy 2 files').click();
   await expect(page.getByText('Copied 2 files')).toBeVisible();
 

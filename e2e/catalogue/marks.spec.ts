@@ -53,11 +53,18 @@ test('marks filter the Library and the picker, become a gallery, and are searche
   await expect(button(page, /^DSC_4103.jpg.*Mother-in-law/)).toBeVisible();
 });
 
-test('a file’s marks show in the studio’s viewer, and reach no link and no server', async ({ server, page }) => {
+test('a file’s marks show in the studio’s viewer, and reach no link and no server', async ({
+  server,
+  page,
+}) => {
   const open = await newStudio(server);
   const shoot = await createFolder(open, null, 'Wedding');
   await openApp(page, open.account, `/library/${shoot.id}`);
-  await pickFiles(page, { name: 'kiss.jpg', mimeType: 'image/jpeg', buffer: await tagged().jpeg().toBuffer() });
+  await pickFiles(page, {
+    name: 'kiss.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await tagged().jpeg().toBuffer(),
+  });
   await expectUploaded(page, 1);
   await button(page, 'kiss.jpg').click();
   await button(page, 'Info').click();
@@ -65,7 +72,14 @@ test('a file’s marks show in the studio’s viewer, and reach no link and no s
     await expect(page.getByText(fact, { exact: true })).toBeVisible();
 
   const itemIds = [shoot.id];
-  for (const link of [await shareItems(open, itemIds), await publishGallery(open, { title: 'Ana', itemIds, link: { rights: { ...RIGHTS_OF.client, downloads: 'web' } } })]) {
+  for (const link of [
+    await shareItems(open, itemIds),
+    await publishGallery(open, {
+      title: 'Ana',
+      itemIds,
+      link: { rights: { ...RIGHTS_OF.client, downloads: 'web' } },
+    }),
+  ]) {
     const decrypt = recordTraffic(server, link);
     await page.goto(link.url);
     await button(page, 'Open kiss.jpg').click();

@@ -44,7 +44,20 @@ export async function sentSelection(server) {
 
 /** The start of a RAW file: a TIFF directory that points to an EXIF one with the capture time. */
 function rawTakenAt(time: string): number[] {
-  const directory = (tag, type, count, offset) => [1, 0, tag & 255, tag >> 8, type, 0, count, 0, 0, 0, offset, ...Array(7).fill(0)];
+  const directory = (tag, type, count, offset) => [
+    1,
+    0,
+    tag & 255,
+    tag >> 8,
+    type,
+    0,
+    count,
+    0,
+    0,
+    0,
+    offset,
+    ...Array(7).fill(0),
+  ];
   return [
     ...Buffer.from('II*\0\x08\0\0\0'),
     ...directory(0x8769, 4, 1, 26),
@@ -64,10 +77,14 @@ export function offerRawFolder(page: Page) {
   };
   return page.evaluate(async (files) => {
     const create = true;
-    const root = await (await navigator.storage.getDirectory()).getDirectoryHandle('RAW', { create });
+    const root = await (
+      await navigator.storage.getDirectory()
+    ).getDirectoryHandle('RAW', { create });
     for (const [path, bytes] of Object.entries(files)) {
       const [card, name] = path.split('/');
-      const file = await (await root.getDirectoryHandle(card, { create })).getFileHandle(name, { create });
+      const file = await (
+        await root.getDirectoryHandle(card, { create })
+      ).getFileHandle(name, { create });
       await new Blob([Uint8Array.from(bytes)]).stream().pipeTo(await file.createWritable());
     }
     window.showDirectoryPicker = async ({ mode }) => (mode === 'readwrite' ? root : undefined);

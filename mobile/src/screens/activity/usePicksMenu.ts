@@ -73,7 +73,9 @@ function useExportCsv(shown: ShownPicks): () => Promise<void> {
       name,
       tabulatePicks(library, { ...picks, hearts }, comments, choice && photosOf(choice)),
     );
-    save(bytesDownload({ name: `${exportName(shown)}.csv`, mimeType: 'text/csv' }, textToBytes(csv)));
+    save(
+      bytesDownload({ name: `${exportName(shown)}.csv`, mimeType: 'text/csv' }, textToBytes(csv)),
+    );
   };
 }
 
@@ -95,7 +97,10 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
   const { t } = useTranslation('activity');
   const { gallery, name, choice, fileIds } = shown;
   const exportCsv = useExportCsv(shown);
-  const catalogueExports = useCatalogueExports({ workspaceId: gallery.workspaceId, title: exportName(shown), fileIds }, shown.onCopyFiles);
+  const catalogueExports = useCatalogueExports(
+    { workspaceId: gallery.workspaceId, title: exportName(shown), fileIds },
+    shown.onCopyFiles,
+  );
   const reopen = useReopen(shown);
   const save = useSave();
   const newGallery = useNewGallery();

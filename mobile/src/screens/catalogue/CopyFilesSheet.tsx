@@ -16,11 +16,20 @@ import { useCopyFiles, type Searched } from './useCopyFiles';
 const MOST_NAMES = 30;
 
 /** Says what it found in the chosen folder before it copies anything. */
-export function CopyFilesSheet({ picks, onClosed }: { picks: NamedPicks; onClosed(): void }): ReactNode {
+export function CopyFilesSheet({
+  picks,
+  onClosed,
+}: {
+  picks: NamedPicks;
+  onClosed(): void;
+}): ReactNode {
   const { t } = useTranslation('catalogue', { keyPrefix: 'copy' });
   const [visible, setVisible] = useState(true);
   const [takesDoubtful, setTakesDoubtful] = useState(false);
-  const { searched, isLooking, copied, failure, chooseFolder, copy, stop } = useCopyFiles(picks, () => setVisible(false));
+  const { searched, isLooking, copied, failure, chooseFolder, copy, stop } = useCopyFiles(
+    picks,
+    () => setVisible(false),
+  );
 
   const matches = searched?.matches ?? [];
   const missing = matches.filter(({ files }) => files.length === 0);
@@ -31,8 +40,13 @@ export function CopyFilesSheet({ picks, onClosed }: { picks: NamedPicks; onClose
   const progress = t('progress', { done: copied ?? 0, total: files.length });
 
   function namesOf(some: Searched['matches']): string {
-    const names = some.slice(0, MOST_NAMES).map(({ pick }) => cameraNameOf(pick)).join(', ');
-    return some.length > MOST_NAMES ? t('andMore', { names, count: some.length - MOST_NAMES }) : names;
+    const names = some
+      .slice(0, MOST_NAMES)
+      .map(({ pick }) => cameraNameOf(pick))
+      .join(', ');
+    return some.length > MOST_NAMES
+      ? t('andMore', { names, count: some.length - MOST_NAMES })
+      : names;
   }
 
   const buttons = (
@@ -68,7 +82,9 @@ export function CopyFilesSheet({ picks, onClosed }: { picks: NamedPicks; onClose
           <Row
             icon="folder-outline"
             title={searched.folder.name}
-            subtitle={isCopying ? progress : t('found', { found: taken.length, count: matches.length })}
+            subtitle={
+              isCopying ? progress : t('found', { found: taken.length, count: matches.length })
+            }
           >
             {isCopying && <ProgressBar stepped label={progress} value={copied / files.length} />}
           </Row>
@@ -84,7 +100,12 @@ export function CopyFilesSheet({ picks, onClosed }: { picks: NamedPicks; onClose
         </Group>
       )}
       {missing.length > 0 && (
-        <Banner tone="warning" icon="help-circle-outline" title={t('missing')} message={namesOf(missing)} />
+        <Banner
+          tone="warning"
+          icon="help-circle-outline"
+          title={t('missing')}
+          message={namesOf(missing)}
+        />
       )}
       {failure && <Banner tone="danger" icon="alert-circle-outline" message={failure} />}
     </Sheet>

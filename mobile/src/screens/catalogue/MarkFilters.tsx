@@ -81,13 +81,19 @@ export function MarkFilters({ marks, style, children }: Props): ReactNode {
 
   return (
     <Stack row wrap gap="sm" role="toolbar" aria-label={t('title')} style={style}>
-      {pill('stars', stars, describeStars, { inBrief: (count) => (count === 5 ? t('allStars') : t('andUp', { count })) })}
+      {pill('stars', stars, describeStars, {
+        inBrief: (count) => (count === 5 ? t('allStars') : t('andUp', { count })),
+      })}
       {pill('label', labels, describeLabel)}
-      {pill('keyword', mostUsed, shortened, { more: keywords.length > MOST_KEYWORDS ? [askForKeyword] : [] })}
+      {pill('keyword', mostUsed, shortened, {
+        more: keywords.length > MOST_KEYWORDS ? [askForKeyword] : [],
+      })}
       {found && (
         <Stack row style={styles.found}>
           <Stack row gap="xxs">
-            <Text color="muted" aria-live="polite">{t('found', { count: found.length })}</Text>
+            <Text color="muted" aria-live="polite">
+              {t('found', { count: found.length })}
+            </Text>
             <Button small variant="plain" label={t('clear')} onPress={() => setFilter({})} />
           </Stack>
           {children}
@@ -97,4 +103,7 @@ export function MarkFilters({ marks, style, children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ found: { flexGrow: 1, justifyContent: 'space-between' }, pill: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  found: { flexGrow: 1, justifyContent: 'space-between' },
+  pill: { maxWidth: '100%' },
+});

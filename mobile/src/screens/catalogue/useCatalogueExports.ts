@@ -30,7 +30,8 @@ export function useCopyNames(workspaceId: string): CopyNames {
       namesakes > 0 && t('catalogue:exports.namesakes', { count: namesakes }),
       namesakes > 0 && catalogue === 'lightroom' && t('catalogue:exports.exactInstead'),
     ];
-    const description = cautions.filter(Boolean).join(' ') || t(`catalogue:exports.hints.${catalogue}`);
+    const description =
+      cautions.filter(Boolean).join(' ') || t(`catalogue:exports.hints.${catalogue}`);
     const tell = cautions.some(Boolean) ? toast.info : toast.success;
     copyText(NAME_LISTS[catalogue](files.map(cameraNameOf))).then(
       () => tell(t('picks.copied', { count: files.length }), { description }),
@@ -46,7 +47,11 @@ export interface NamedPicks {
 
 /** The ways back into a catalogue, other than Copy for Lightroom. */
 export function useCatalogueExports(
-  { workspaceId, title, fileIds }: { workspaceId: string; title: string; fileIds: readonly string[] },
+  {
+    workspaceId,
+    title,
+    fileIds,
+  }: { workspaceId: string; title: string; fileIds: readonly string[] },
   onCopyFiles: (picks: NamedPicks) => void,
 ): MenuItem[] {
   const { t } = useTranslation(['catalogue', 'activity', 'common']);
@@ -77,7 +82,11 @@ export function useCatalogueExports(
     onSelect: () => onCopyFiles({ title, files }),
   };
   return [
-    { label: t('exports.smartCollection'), icon: 'document-outline', onSelect: () => void saveCollection().catch(toast.error) },
+    {
+      label: t('exports.smartCollection'),
+      icon: 'document-outline',
+      onSelect: () => void saveCollection().catch(toast.error),
+    },
     ...(['captureOne', 'photoMechanic'] as const).map((catalogue): MenuItem => ({
       label: t(`exports.${catalogue}`),
       icon: 'copy-outline',

@@ -1,4 +1,9 @@
-import { copyInto, listFiles, makeNewFolder, type HandledFile } from '@glassine/core/catalogue/browser/copyFiles';
+import {
+  copyInto,
+  listFiles,
+  makeNewFolder,
+  type HandledFile,
+} from '@glassine/core/catalogue/browser/copyFiles';
 import { findOriginals, type Match } from '@glassine/core/catalogue/findOriginals';
 import { sourceFromFile } from '@glassine/core/uploads/picking/source';
 import { useEffect, useRef, useState } from 'react';
@@ -42,7 +47,10 @@ export function useCopyFiles({ title, files: picks }: NamedPicks, onDone: () => 
     try {
       const folder = await uploader.folders?.pickToWrite();
       if (!folder) return;
-      setSearched({ folder, matches: await findOriginals(picks, await listFiles(folder), captureTimeOf) });
+      setSearched({
+        folder,
+        matches: await findOriginals(picks, await listFiles(folder), captureTimeOf),
+      });
     } catch {
       setFailure(t('failed'));
     } finally {
@@ -77,5 +85,13 @@ export function useCopyFiles({ title, files: picks }: NamedPicks, onDone: () => 
     }
   }
 
-  return { searched, isLooking, copied, failure, chooseFolder, copy, stop: () => copying.current?.abort() };
+  return {
+    searched,
+    isLooking,
+    copied,
+    failure,
+    chooseFolder,
+    copy,
+    stop: () => copying.current?.abort(),
+  };
 }

@@ -28,7 +28,7 @@ export interface PhoneService {
   notifyIn(delayMs: number | null, notice: Notice): Promise<void>;
 }
 
-/** For a browser that has file handles. The first four need a press, and may open a picker or ask. */
+/** For a browser that has file handles. These need a press, and may open a picker or ask. */
 export interface Folders extends FolderAccess {
   /** Asks to read the files of interrupted uploads again. */
   allowUploads(): Promise<void>;
@@ -37,6 +37,8 @@ export interface Folders extends FolderAccess {
   /** Picks a folder to look at again and again, until it is forgotten. */
   keep(): Promise<{ id: string; name: string } | undefined>;
   allow(id: string): Promise<boolean>;
+  /** Picks a folder to add files to. Its handle is not kept. */
+  pickToWrite(): Promise<FileSystemDirectoryHandle | undefined>;
 }
 
 interface Uploader {

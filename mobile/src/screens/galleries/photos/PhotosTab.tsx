@@ -1,6 +1,7 @@
 import type { Item } from '@glassine/core/library/item';
 import { EVERY_PHOTO } from '@glassine/core/review/photoView';
-import { useMemo, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -8,12 +9,11 @@ import { Pending } from '../../../components/feedback/Pending';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { useAppSelector } from '../../../state/store';
-import { useViewerList } from '../../../state/viewer/tiles';
 import { space, useIsWide } from '../../../theme';
 import { DragBadge } from '../../library/desktop/DragBadge';
 import { useScrollWhileDragging } from '../../library/desktop/useItemDrag';
 import type { CellState } from '../../library/grid/cellControls';
-import { measureGrid, rowHolding, type Grid } from '../../library/grid/gridRows';
+import { measureGrid, type Grid } from '../../library/grid/gridRows';
 import { GridRowView, rowKey } from '../../library/grid/GridRowView';
 import { GridSkeleton } from '../../library/grid/GridSkeleton';
 import { useBringIntoView } from '../../library/grid/useBringIntoView';
@@ -81,13 +81,19 @@ export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: bool
     [review.sections, grid, width, isWide, photoSize],
   );
 
-  const { list, showRow } = useViewerList<PhotoLine>();
+  const list = useRef<FlashListRef<PhotoLine>>(null);
+  const bringIntoView = useBringIntoView(list, lines);
   const place = usePlaceInList(list, lines, `${photoSize} ${showsNames} ${width}`);
-  const controls = usePhotoControls(photos, (fileId) => showRow(rowHolding(lines, fileId)));
+  const controls = usePhotoControls(photos, showPhoto);
   const selectionMenu = usePhotoActions(photos).menuFor(selection.items);
   const drag = usePhotoDrag(photos);
   useScrollWhileDragging(list, drag);
-  usePhotoKeys(photos, lines, useBringIntoView(list, lines));
+  usePhotoKeys(photos, lines, showPhoto);
+
+  function showPhoto(fileId: string): void {
+    place.letGo();
+    bringIntoView(fileId);
+  }
 
   function goTo(sectionName: string): void {
     review.setView(EVERY_PHOTO);
@@ -131,6 +137,7 @@ export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: bool
         // Rows differ in height, and those above are only estimated until they are drawn.
         maintainVisibleContentPosition={{ disabled: false }}
         onScroll={place.onScroll}
+        onScrollBeginDrag={place.letGo}
         onRefresh={() => query.refetch({ throwOnError: true })}
         ListHeaderComponent={
           <>

@@ -33,12 +33,14 @@ export function photoLines(sections: readonly ShownSection[], room: Room): Photo
     let placed = 0;
     const lines = rows.map(({ aspects, height }, index) => ({
       ...line,
-      key: `${index} ${name}`,
+      key: `${aim} ${index} ${name}`,
       index,
       items: files.slice(placed, (placed += aspects.length)),
       aspects,
       spare: Math.round(width - gap * (aspects.length - 1) - sum(aspects) * height) / height,
     }));
-    return name ? [{ ...line, key: `heading ${name}`, index: 0, items: [] }, ...lines] : lines;
+    return name
+      ? [{ ...line, key: `${aim} heading ${name}`, index: 0, items: [] }, ...lines]
+      : lines;
   });
 }

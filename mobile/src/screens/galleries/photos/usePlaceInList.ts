@@ -5,13 +5,23 @@ import { size } from '../../../theme';
 import { rowHolding } from '../../library/grid/gridRows';
 import type { PhotoLine } from './photoLines';
 
-const MOST_TRIES = 5;
+/** Longer than a browser takes to report a scroll. */
+const SETTLE_MS = 120;
+const MOST_TRIES = 25;
+
+/** A section's start, or one of its photos. */
+interface Place {
+  name: string;
+  fileId?: string;
+}
 
 interface PlaceInList {
   /** The name of the section at the top. */
   current: string | undefined;
   goTo(sectionName: string): void;
   onScroll(): void;
+  /** Ends a jump, for something else to scroll. */
+  letGo(): void;
 }
 
 /** Follows which section is in view, jumps to another, and keeps the place when `look` changes. */
@@ -22,45 +32,59 @@ export function usePlaceInList(
 ): PlaceInList {
   const { top } = useScreenLayout();
   const [current, setCurrent] = useState<string>();
-  const [wanted, want] = useState<{ name: string }>();
-  const jumps = useRef(0);
-  const topLine = useRef<PhotoLine>(undefined);
+  const [wanted, want] = useState<Place>();
+  const atTop = useRef<Place>(undefined);
 
   function onScroll(): void {
     const view = list.current;
-    if (!view) return;
+    if (!view || wanted) return;
     const offset = view.getAbsoluteLastScrollOffset();
     const edge = offset + top + size.row - view.getFirstItemOffset();
     let index = Math.max(0, view.getFirstVisibleIndex());
     while ((view.getLayout(index + 1)?.y ?? Infinity) < edge) index++;
-    topLine.current = index > 1 ? lines[index] : undefined;
-    setCurrent(lines[index]?.section.name);
+    const line = lines[index];
+    atTop.current =
+      line && index > 1 ? { name: line.section.name, fileId: line.items[0]?.id } : undefined;
+    setCurrent(line?.section.name);
   }
 
-  const show = useEffectEvent(async (name: string, fileId?: string) => {
+  // Arriving corrects the estimated heights of the rows above, which moves the row again.
+  // `scrollToIndex` follows that within one render, and in a long list passes React's limit.
+  const scrollTowards = useEffectEvent(({ name, fileId }: Place): string => {
+    const view = list.current;
     const index = fileId
       ? rowHolding(lines, fileId)
       : lines.findIndex(({ section }) => section.name === name);
-    const jump = ++jumps.current;
-    if (index <= 0) list.current?.scrollToTop({ animated: false });
-    // Arriving corrects the estimates of the rows above, which moves the row again.
-    for (let tries = 0, y; index > 0 && tries < MOST_TRIES && y !== list.current?.getLayout(index)?.y; tries++) {
-      y = list.current?.getLayout(index)?.y;
-      await list.current?.scrollToIndex({ index, viewOffset: -top });
-      if (jump !== jumps.current) return;
-    }
-    // A short last section cannot reach the top.
-    setCurrent(name);
+    const row = index > 0 ? view?.getLayout(index) : undefined;
+    const offset = view && row ? view.getFirstItemOffset() + row.y - top : 0;
+    view?.scrollToOffset({ offset, animated: false });
+    return `${view?.getAbsoluteLastScrollOffset()} to ${offset}`;
   });
 
-  // After a render, so that a filter which hid the section has been lifted.
   useEffect(() => {
-    if (wanted) void show(wanted.name);
+    if (!wanted) return undefined;
+    // A short last section cannot reach the top.
+    setCurrent(wanted.name);
+    let [last, tries] = [scrollTowards(wanted), 0];
+    const timer = setInterval(() => {
+      const step = scrollTowards(wanted);
+      if ((step === last && tries > 0) || ++tries > MOST_TRIES) want(undefined);
+      last = step;
+    }, SETTLE_MS);
+    return () => clearInterval(timer);
   }, [wanted]);
 
-  useEffect(() => {
-    if (topLine.current) void show(topLine.current.section.name, topLine.current.items[0]?.id);
-  }, [look]);
+  useEffect(() => want(atTop.current), [look]);
 
-  return { current: current ?? lines[0]?.section.name, goTo: (name) => want({ name }), onScroll };
+  function goTo(name: string): void {
+    atTop.current = { name };
+    want(atTop.current);
+  }
+
+  return {
+    current: current ?? lines[0]?.section.name,
+    goTo,
+    onScroll,
+    letGo: () => want(undefined),
+  };
 }

@@ -12,13 +12,22 @@ export function FileName({ name, isNarrow }: { name: string; isNarrow: boolean }
   const [stem, extension] = splitName(name.replaceAll(' ', '\u00a0'));
   const beginning = [...stem];
   const ending = beginning.splice(beginning.length > FRAME_DIGITS + 2 ? -FRAME_DIGITS : 0);
-  const look = { variant: 'tab', color: 'muted', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
+  const look = {
+    variant: 'tab',
+    color: 'muted',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.3,
+  } as const;
   return (
     <View aria-hidden style={styles.line}>
       {beginning.length > 0 && (
-        <Text {...look} style={styles.beginning}>{beginning.join('')}</Text>
+        <Text {...look} style={styles.beginning}>
+          {beginning.join('')}
+        </Text>
       )}
-      <Text {...look} style={styles.ending}>{ending.join('') + (isNarrow ? '' : extension)}</Text>
+      <Text {...look} style={styles.ending}>
+        {ending.join('') + (isNarrow ? '' : extension)}
+      </Text>
     </View>
   );
 }

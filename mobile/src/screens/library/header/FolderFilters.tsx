@@ -27,7 +27,13 @@ export function FolderFilters({ folder }: { folder: ShownFolder }): ReactNode {
       style={[styles.bar, { paddingHorizontal: useScreenLayout().side }]}
     >
       {found.length > 0 && folder.canAdd && (
-        <Button small variant="secondary" icon="images-outline" label={t('actions.newGallery')} onPress={makeGallery} />
+        <Button
+          small
+          variant="secondary"
+          icon="images-outline"
+          label={t('actions.newGallery')}
+          onPress={makeGallery}
+        />
       )}
     </MarkFilters>
   );

@@ -25,7 +25,7 @@ interface Observer {
 }
 
 declare const window: {
-  showDirectoryPicker?(): Promise<FolderHandle>;
+  showDirectoryPicker?(options: { mode: 'read' | 'readwrite' }): Promise<FolderHandle>;
   FileSystemObserver?: new (onChange: (changes: Change[]) => void) => Observer;
 };
 
@@ -78,8 +78,8 @@ async function list(id: string): Promise<SourceFile[]> {
   return through(root, pickedFolder([], found)).files;
 }
 
-const choose = async (): Promise<FolderHandle | undefined> =>
-  window.showDirectoryPicker?.().catch((error: unknown) => {
+const choose = async (mode: 'read' | 'readwrite' = 'read'): Promise<FolderHandle | undefined> =>
+  window.showDirectoryPicker?.({ mode }).catch((error: unknown) => {
     if (!isCancellation(error)) throw error;
     return undefined;
   });
@@ -90,6 +90,7 @@ const folders: Folders = {
     const root = await choose();
     return root && through(root, await read(root, []));
   },
+  pickToWrite: () => choose('readwrite'),
   async keep() {
     const [id, root] = [crypto.randomUUID(), await choose()];
     if (root) await set(id, root, handleStore);
