@@ -6,7 +6,7 @@ import { cameraTime } from '../../library/sortItems';
 import { groupBy } from '../../lists';
 import type { Previews } from '../../previews/previews';
 import { comparableName, repairName } from '../../rules/names';
-import { forDecoding, type SourceFile } from '../picking/source';
+import type { SourceFile } from '../picking/source';
 import { addressOf, filesAmong, type NewVersion } from './planPlaces';
 
 interface Earlier {
@@ -67,11 +67,11 @@ export function findEarlier(
 
 /** Says too whether the file looks like another shot that has been given the photo's name. */
 export async function asVersionOf(
-  previews: Pick<Previews, 'make'>,
+  previews: Pick<Previews, 'metadata'>,
   file: SourceFile,
   photo: FileItem,
 ): Promise<NewVersion> {
-  const { capturedAt, camera } = (await previews.make(forDecoding(file))).facts;
+  const { capturedAt, camera } = (await previews.metadata(file)).facts;
   const [time, model] = [cameraTime(photo), studioOf(photo).camera?.model];
   if (model && camera?.model !== model) return { file, photo, differs: 'camera' };
   if (time && capturedAt?.slice(0, time.length) !== time) return { file, photo, differs: 'time' };

@@ -57,7 +57,7 @@ interface GalleryQuestions extends PickQuestions {
 }
 
 export interface GalleryPicking extends Omit<Picking, 'folderId'> {
-  previews: Pick<Previews, 'captureTime' | 'make'>;
+  previews: Pick<Previews, 'captureTime' | 'metadata'>;
   ask: GalleryQuestions;
 }
 
