@@ -19,6 +19,8 @@ export type FeedEntry = ActivityEntry | UnreadableFeedRow;
 
 interface Feed {
   data: FeedEntry[] | undefined;
+  /** The list goes on, though the next entries are still on their way or could not be fetched. */
+  awaitsOlder: boolean;
   error: unknown;
   refetch(): Promise<unknown>;
   loadMore(): void;
@@ -61,20 +63,22 @@ export function useFeed({ subjectId, visitorId }: FeedScope): Feed {
     getNextPageParam: ({ next }) => next,
   });
 
-  const data = useMemo(
-    () => [
-      ...recent,
-      ...(older.data?.pages.flatMap(({ entries }) => entries) ?? []).map((entry): FeedEntry =>
+  const data = useMemo(() => {
+    // An old entry that has news moves into the index before its page is read again.
+    const recentIds = new Set(recent.map(({ id }) => id));
+    const rest = (older.data?.pages.flatMap(({ entries }) => entries) ?? [])
+      .filter(({ id }) => !recentIds.has(id))
+      .map((entry): FeedEntry =>
         isReadable(entry) ? entry : { ...entry, at: entry.updatedAt, sent: null },
-      ),
-    ],
-    [recent, older.data],
-  );
+      );
+    return [...recent, ...rest];
+  }, [recent, older.data]);
   const isKnown = data.length > 0 || (isComplete && (leftOutUpTo === null || older.isSuccess));
   return {
     data: isKnown ? data : undefined,
+    awaitsOlder: older.isEnabled && (!older.data || older.hasNextPage),
     error: error ?? older.error,
-    refetch: () => Promise.all([refetch(), older.isEnabled && older.refetch()]),
+    refetch: () => Promise.all([refetch(), older.isEnabled && (older.isFetchNextPageError ? older.fetchNextPage() : older.refetch())]),
     loadMore() {
       setAtEnd(true);
       if (older.hasNextPage) void older.fetchNextPage({ cancelRefetch: false });
