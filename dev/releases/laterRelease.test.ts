@@ -22,6 +22,7 @@ import { createIndexCache } from '@glassine/core/library/indexCache';
 import { moveItems } from '@glassine/core/library/moveItems';
 import { renameItem } from '@glassine/core/library/renameItem';
 import { SyncedWorkspace } from '@glassine/core/library/syncedWorkspace';
+import { trashItems } from '@glassine/core/trash/trashItems';
 import { renewRequestLink } from '@glassine/core/requests/fileRequest';
 import { SyncedRows } from '@glassine/core/sync/syncedRows';
 import { loadTeam } from '@glassine/core/team/team';
@@ -228,7 +229,7 @@ describe('a new format version', () => {
     await record.write({ names: ['Two'] });
 
     const device = await openWorkspace(owner);
-    expect([device.library.newer, device.library.unreadable]).toEqual([1, 0]);
+    expect([device.library.newerIn(null), device.library.unreadable]).toEqual([[id], 0]);
     expect(device.library.children(null)).toHaveLength(2);
     await rearrangeGallery(device, gallery.id, (now) => renameSection(now, '', 'Ceremony'));
     expect((await visit(server, url)).listing.items).toMatchObject([
@@ -239,16 +240,31 @@ describe('a new format version', () => {
     expect(await record.read()).toEqual({ names: ['Two'] });
   });
 
+  test('shows in its own folder, in the root if that cannot be read, and nowhere once deleted', async () => {
+    const { open, owner, photos } = await publishShoot(server);
+    const folder = await createFolder(open, null, 'Ceremony');
+    await moveItems(open, photos, folder.id);
+    await trashItems(open, [photos[2]]);
+    for (const [at, column] of ['name_enc', 'file_key_wrapped', 'name_enc'].entries()) {
+      const raiseVersion = `update files set ${column} = set_byte(${column}, 0, 9) where id = $1`;
+      await server.pool.query(raiseVersion, [photos[at]]);
+    }
+
+    const { library } = await openWorkspace(owner);
+    expect([folder.id, null].map(library.newerIn)).toEqual([[photos[0]], [photos[1]]]);
+  });
+
   test('is read by an updated app, though the row has not changed since', async () => {
     const { open, owner: account, photos } = await publishShoot(server, 1);
     const { id } = open.workspace;
     const device = { account, vault: openVault(account, memoryStore()), clock: systemClock };
     const { cursor, changeNumber } = await account.api.call(getChanges, { params: { id } });
-    const position = { cursor, changeNumber, unreadableIds: [], newerIds: photos, readBy: '1.9.0' };
+    const newer = [{ id: photos[0], parentId: null }];
+    const position = { cursor, changeNumber, unreadableIds: [], newer, readBy: '1.9.0' };
     await createIndexCache(device.vault, id, () => newId(primitives)).save(new Map(), position);
 
     const updated = new SyncedWorkspace(device, open.workspace);
     const library = await updated.sync().finally(() => updated.close());
-    expect([library.newer, library.children(null).length]).toEqual([0, 1]);
+    expect([library.newerIn(null), library.children(null).length]).toEqual([[], 1]);
   });
 });

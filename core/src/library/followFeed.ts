@@ -25,7 +25,7 @@ async function pageThrough(follower: Follower, from: Position): Promise<Position
   const { account, replica, wanted } = follower;
   const params = { id: follower.workspaceId };
   const unreadable = new Set(from.unreadableIds);
-  const newer = new Set(from.newerIds);
+  const newer = new Map(from.newer?.map((item) => [item.id, item]));
   // A sync from the start meets no old tombstones: whatever it does not meet at all is gone.
   const unmet = new Set(from.cursor ? [] : replica.confirmed.keys());
 
@@ -33,7 +33,7 @@ async function pageThrough(follower: Follower, from: Position): Promise<Position
     const versions = [...rows.folders, ...rows.files].map((row) => row.keyVersion);
     const studioVersions = rows.files.map((row) => row.studioKeyVersion ?? 0);
     const keyring = await follower.keyringWith(Math.max(1, ...versions, ...studioVersions));
-    const { items, setAside } = await openRows(account.primitives, keyring, rows);
+    const { items, setAside, ...opened } = await openRows(account.primitives, keyring, rows);
     const goneIds = [...purgedIds, ...setAside.map(({ id }) => id)];
     for (const id of [...items.map((item) => item.id), ...goneIds]) {
       // After a restore from backup, the row to believe is older than the one held.
@@ -41,7 +41,8 @@ async function pageThrough(follower: Follower, from: Position): Promise<Position
       unreadable.delete(id);
       newer.delete(id);
     }
-    for (const row of setAside) (row.unreadable === 'newer' ? newer : unreadable).add(row.id);
+    for (const row of setAside) if (row.unreadable === 'damaged') unreadable.add(row.id);
+    for (const item of opened.newer) newer.set(item.id, item);
     replica.apply({ items, purgedIds: goneIds });
   }
 
@@ -67,7 +68,7 @@ async function pageThrough(follower: Follower, from: Position): Promise<Position
     cursor: page.cursor,
     changeNumber: page.changeNumber,
     unreadableIds: [...unreadable],
-    newerIds: [...newer],
+    newer: [...newer.values()],
     readBy: VERSION,
   };
 }

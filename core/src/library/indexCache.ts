@@ -2,6 +2,7 @@ import type { Vault } from '../accounts/vault';
 import { createPagedCache, type PagedCache, type PageFormat } from '../sync/pagedCache';
 import { decodePage, encodePage } from './indexPages';
 import type { Item } from './item';
+import type { NewerItem } from './itemRows';
 
 /** All folders form one group, and the files of each folder another. */
 export const FOLDERS = 'folders';
@@ -12,7 +13,7 @@ export interface Position {
   changeNumber: number;
   unreadableIds: string[];
   /** Rows that a later release wrote. Release 1.0 saved neither this nor the next. */
-  newerIds?: string[];
+  newer?: NewerItem[];
   /** The release that read the feed. */
   readBy?: string;
 }

@@ -2,6 +2,7 @@ import type { ItemRows } from '../api/contracts/library';
 import type { FileRow, FolderRow } from '../api/contracts/libraryRows';
 import { isReadable, isUnreadable, openEach, type Unreadable } from '../api/contracts/unreadable';
 import type { Base64 } from '../bytes';
+import { nullIfNewer } from '../crypto/DecryptionError';
 import { itemKey, itemRecord, studioRecord } from '../crypto/itemKeys';
 import type { Cipher } from '../crypto/primitives';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
@@ -70,17 +71,36 @@ async function openFile(cipher: Cipher, keyring: Keyring, row: FileRow): Promise
   return { ...item, kind: 'file', studio, ...stored };
 }
 
+/** Where a row that needs a newer app is shown. A deleted one is shown nowhere. */
+export interface NewerItem {
+  id: string;
+  parentId: string | null;
+}
+
+/** A row's folder is sealed with its key. If that is newer too, the row stands in the root. */
+async function placeNewer(cipher: Cipher, keyring: Keyring, row: Pick<FolderRow, 'id' | 'keyWrapped' | 'keyVersion'>): Promise<NewerItem> {
+  const wrappingKey = workspaceKey(keyring, row.keyVersion);
+  const wrapped = await nullIfNewer(itemKey.open(cipher, wrappingKey, row.id, row.keyWrapped));
+  return { id: row.id, parentId: wrapped?.parentId ?? null };
+}
+
 /** A row that is newer or damaged is set aside, so that it cannot hide the rest of the Library. */
 export async function openRows(
   cipher: Cipher,
   keyring: Keyring,
   { folders, files }: ItemRows,
-): Promise<{ items: Item[]; setAside: Unreadable[] }> {
+): Promise<{ items: Item[]; setAside: Unreadable[]; newer: NewerItem[] }> {
   const opened = await openEach(
     [...folders, ...files],
-    ['id'],
+    ['id', 'keyWrapped', 'keyVersion', 'deletedAt'],
     (row: FolderRow | FileRow): Promise<Item> =>
       'mimeType' in row ? openFile(cipher, keyring, row) : openFolder(cipher, keyring, row),
   );
-  return { items: opened.filter(isReadable), setAside: opened.filter(isUnreadable) };
+  const setAside = opened.filter(isUnreadable);
+  const newer = await Promise.all(
+    setAside
+      .filter(({ unreadable, deletedAt }) => unreadable === 'newer' && deletedAt === null)
+      .map((row) => placeNewer(cipher, keyring, row)),
+  );
+  return { items: opened.filter(isReadable), setAside, newer };
 }

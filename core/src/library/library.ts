@@ -44,8 +44,8 @@ export interface Library extends Tree {
   hasLoaded(folderId: string | null): boolean;
   /** How many rows failed to decrypt and are left out. */
   readonly unreadable: number;
-  /** How many are left out because they need a newer app. */
-  readonly newer: number;
+  /** The ids of a folder's items that need a newer app, and so are not among its children. */
+  newerIn(folderId: string | null): string[];
   /** Why the last sync failed, or null. */
   readonly error: unknown;
 }

@@ -136,13 +136,14 @@ export class SyncedWorkspace implements OpenWorkspace {
   }
 
   #snapshot(error: unknown): Library {
-    const isComplete = this.#position.cursor !== undefined;
+    const { cursor, newer = [] } = this.#position;
+    const isComplete = cursor !== undefined;
     return {
       ...this.#replica.tree,
       isComplete,
       hasLoaded: (folderId) => isComplete || this.#loaded.has(folderId),
       unreadable: this.#position.unreadableIds.length,
-      newer: this.#position.newerIds?.length ?? 0,
+      newerIn: (folderId) => newer.flatMap(({ id, parentId }) => (parentId === folderId ? id : [])),
       error,
     };
   }

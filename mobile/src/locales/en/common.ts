@@ -19,8 +19,6 @@ export const common = {
   failed: 'Something went wrong. Try again.',
   loadFailed: 'This didn’t load',
   unreadable: {
-    newerItems_one: '1 item needs a newer app.',
-    newerItems_other: '{{count, number}} items need a newer app.',
     newer: { title: 'Needs a newer app', detail: 'Update Glassine to open this.' },
     damaged: { title: 'Can’t be opened', detail: 'The stored copy is damaged.' },
   },

@@ -3,6 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { useScreenLayout } from '../../components/screen/screenLayout';
 import { ScreenList } from '../../components/screen/ScreenList';
+import { useLibrary } from '../../state/library/useLibrary';
 import { useRefreshLibrary } from '../../state/library/useRefreshLibrary';
 import { useAppSelector } from '../../state/store';
 import { useIsWide } from '../../theme';
@@ -10,7 +11,7 @@ import { useFolderKeys } from './desktop/useFolderKeys';
 import { useScrollWhileDragging, type Drag } from './desktop/useItemDrag';
 import { FolderPlaceholder } from './FolderPlaceholder';
 import type { CellState } from './grid/cellControls';
-import { gridRows, measureGrid, needRoomyCards, type GridRow } from './grid/gridRows';
+import { gridRows, measureGrid, needRoomyCards, newerRows, type GridRow } from './grid/gridRows';
 import { GridRowView, rowKey, rowShape } from './grid/GridRowView';
 import { useBringIntoView } from './grid/useBringIntoView';
 import { FolderFilters } from './header/FolderFilters';
@@ -36,6 +37,11 @@ export function FolderContents({ folder, revealId, drag }: Props): ReactNode {
     [width, side, isWide, isRoomy],
   );
   const rows = useMemo(() => gridRows(items ?? [], layout, grid), [items, layout, grid]);
+  const library = useLibrary();
+  const shown = useMemo(() => {
+    const newerIds = folder.marks.found ? [] : library.newerIn(folder.id);
+    return newerIds.length > 0 ? [...rows, ...newerRows(newerIds)] : rows;
+  }, [rows, library, folder.id, folder.marks.found]);
   const selectionMenu = useMemo(() => actions.menuFor(selection.items), [actions, selection.items]);
 
   const list = useRef<FlashListRef<GridRow>>(null);
@@ -54,7 +60,7 @@ export function FolderContents({ folder, revealId, drag }: Props): ReactNode {
     <ScreenList
       ref={list}
       bleed
-      data={rows}
+      data={shown}
       keyExtractor={rowKey}
       getItemType={rowShape}
       renderItem={({ item: row }) => (

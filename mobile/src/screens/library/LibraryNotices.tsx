@@ -6,7 +6,6 @@ import type { ViewStyle } from 'react-native';
 import { Banner } from '../../components/feedback/Banner';
 import { errorMessage } from '../../components/feedback/errorMessage';
 import { toast } from '../../components/feedback/toast';
-import { useUpdate } from '../../components/feedback/useUpdate';
 import { useScreenLayout } from '../../components/screen/screenLayout';
 import { Stack } from '../../components/Stack';
 import { useNetwork } from '../../services/useNetwork';
@@ -22,11 +21,10 @@ import type { FolderParams } from './routes';
 /** Says when what is shown may not be all that there is. */
 function SyncNotices({ style }: { style: ViewStyle }): ReactNode {
   const { t } = useTranslation(['library', 'common']);
-  const { error, unreadable, newer } = useLibrary();
-  const update = useUpdate();
+  const { error, unreadable } = useLibrary();
   const refresh = useRefreshLibrary();
   const isOffline = !useNetwork().online || isApiError(error, 'offline');
-  if (!isOffline && !error && unreadable + newer === 0) return null;
+  if (!isOffline && !error && unreadable === 0) return null;
 
   const retry = { label: t('common:tryAgain'), onPress: () => refresh().catch(toast.error) };
   return (
@@ -41,13 +39,6 @@ function SyncNotices({ style }: { style: ViewStyle }): ReactNode {
       )}
       {!isOffline && Boolean(error) && (
         <Banner tone="warning" message={`${t('stale')} ${errorMessage(error)}`} action={retry} />
-      )}
-      {newer > 0 && (
-        <Banner
-          icon="arrow-up-circle-outline"
-          message={t('common:unreadable.newerItems', { count: newer })}
-          action={{ label: t('common:update'), onPress: update }}
-        />
       )}
       {unreadable > 0 && (
         <Banner

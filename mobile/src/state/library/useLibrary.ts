@@ -14,7 +14,7 @@ const NOTHING: Source = {
     isComplete: true,
     hasLoaded: () => true,
     unreadable: 0,
-    newer: 0,
+    newerIn: () => [],
     error: null,
   },
   subscribe: () => () => undefined,

@@ -2,6 +2,7 @@ import type { Item } from '@glassine/core/library/item';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupCell } from '../../../components/content/Card';
+import { UnreadableRow } from '../../../components/rows/UnreadableRow';
 import { space } from '../../../theme';
 import type { CellControls, CellState } from './cellControls';
 import type { Grid, GridRow } from './gridRows';
@@ -42,11 +43,12 @@ export function GridRowView({ row, grid, controls, stateOf }: Props): ReactNode 
     </View>
   );
   const endsFolders = shape === 'card' && index === count - 1;
+  const paddingTop = row.needsNewerApp && index === 0 ? space.lg : 0;
   return (
-    <View style={{ paddingHorizontal: side, paddingBottom: endsFolders ? space.lg : gap }}>
+    <View style={{ paddingHorizontal: side, paddingTop, paddingBottom: endsFolders ? space.lg : gap }}>
       {shape === 'line' ? (
         <GroupCell index={index} count={count}>
-          {cells}
+          {row.needsNewerApp ? <UnreadableRow reason="newer" /> : cells}
         </GroupCell>
       ) : (
         cells

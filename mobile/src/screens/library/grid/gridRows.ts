@@ -17,6 +17,8 @@ export interface GridRow {
   /** For whole frames in place of squares: each tile's width, and the width left over, in heights. */
   aspects?: number[];
   spare?: number;
+  /** It has no items, and holds the place of one that a later release wrote. */
+  needsNewerApp?: boolean;
 }
 
 export function aspectOf(item: Item): number {
@@ -79,6 +81,16 @@ export function gridRows(items: readonly Item[], layout: LibraryLayout, grid: Gr
   if (items.every(isFolder)) return rowsOf('cover', items);
   return [...rowsOf('card', items.filter(isFolder)), ...rowsOf('tile', items.filter(isFile))];
 }
+
+export const newerRows = (ids: readonly string[]): GridRow[] =>
+  ids.map((key, index) => ({
+    key,
+    shape: 'line',
+    items: [],
+    index,
+    count: ids.length,
+    needsNewerApp: true,
+  }));
 
 export const rowHolding = (rows: readonly GridRow[], itemId: string | undefined): number =>
   rows.findIndex(({ items }) => items.some(({ id }) => id === itemId));
