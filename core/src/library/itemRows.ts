@@ -78,7 +78,11 @@ export interface NewerItem {
 }
 
 /** A row's folder is sealed with its key. If that is newer too, the row stands in the root. */
-async function placeNewer(cipher: Cipher, keyring: Keyring, row: Pick<FolderRow, 'id' | 'keyWrapped' | 'keyVersion'>): Promise<NewerItem> {
+async function placeNewer(
+  cipher: Cipher,
+  keyring: Keyring,
+  row: Pick<FolderRow, 'id' | 'keyWrapped' | 'keyVersion'>,
+): Promise<NewerItem> {
   const wrappingKey = workspaceKey(keyring, row.keyVersion);
   const wrapped = await nullIfNewer(itemKey.open(cipher, wrappingKey, row.id, row.keyWrapped));
   return { id: row.id, parentId: wrapped?.parentId ?? null };

@@ -102,7 +102,16 @@ export function Feed({ scope, subjects, clients, onTop, header, footer, empty }:
       onRefresh={feed.refetch}
       onEndReached={feed.loadMore}
       ListHeaderComponent={header}
-      ListFooterComponent={<>{feed.data && feed.awaitsOlder && <View style={styles.day}><Pending query={feed} /></View>}{footer}</>}
+      ListFooterComponent={
+        <>
+          {feed.data && feed.awaitsOlder && (
+            <View style={styles.day}>
+              <Pending query={feed} />
+            </View>
+          )}
+          {footer}
+        </>
+      }
       ListEmptyComponent={feed.data ? empty : <Pending query={feed} />}
       renderItem={({ item: { entry, day, index, count }, index: position }) => (
         <>

@@ -4,7 +4,7 @@ import { downloadsServices } from './downloads/downloadsServices';
 import { generalServices } from './general/generalServices';
 import { createPhonePush } from './notifications/push';
 import { billing } from './plan/billing';
-import { previewsServices } from './previews/services';
+import { previewsServices } from './previews/previewsServices';
 import { signaturesServices } from './signatures/signaturesServices';
 import { uploadsServices } from './uploads/uploadsServices';
 import { viewerServices } from './viewerServices';

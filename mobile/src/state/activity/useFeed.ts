@@ -78,7 +78,11 @@ export function useFeed({ subjectId, visitorId }: FeedScope): Feed {
     data: isKnown ? data : undefined,
     awaitsOlder: older.isEnabled && (!older.data || older.hasNextPage),
     error: error ?? older.error,
-    refetch: () => Promise.all([refetch(), older.isEnabled && (older.isFetchNextPageError ? older.fetchNextPage() : older.refetch())]),
+    refetch: () =>
+      Promise.all([
+        refetch(),
+        older.isEnabled && (older.isFetchNextPageError ? older.fetchNextPage() : older.refetch()),
+      ]),
     loadMore() {
       setAtEnd(true);
       if (older.hasNextPage) void older.fetchNextPage({ cancelRefetch: false });

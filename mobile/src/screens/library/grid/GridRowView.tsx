@@ -45,7 +45,9 @@ export function GridRowView({ row, grid, controls, stateOf }: Props): ReactNode 
   const endsFolders = shape === 'card' && index === count - 1;
   const paddingTop = row.needsNewerApp && index === 0 ? space.lg : 0;
   return (
-    <View style={{ paddingHorizontal: side, paddingTop, paddingBottom: endsFolders ? space.lg : gap }}>
+    <View
+      style={{ paddingHorizontal: side, paddingTop, paddingBottom: endsFolders ? space.lg : gap }}
+    >
       {shape === 'line' ? (
         <GroupCell index={index} count={count}>
           {row.needsNewerApp ? <UnreadableRow reason="newer" /> : cells}

@@ -5,7 +5,7 @@ import loadCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
-import { previewsServices } from './services';
+import { previewsServices } from './previewsServices';
 
 jest.mock('@shopify/react-native-skia', () => ({
   __esModule: true,

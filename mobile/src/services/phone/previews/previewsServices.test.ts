@@ -4,7 +4,7 @@ import { EventEmitter } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
-import { previewsServices } from './services';
+import { previewsServices } from './previewsServices';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
