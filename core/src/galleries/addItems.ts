@@ -1,9 +1,9 @@
 import { ApiError } from '../api/errors';
 import { MAX_GALLERY_ITEMS, MAX_SECTIONS } from '../rules/galleryLimits';
-import { isFile, isFolder, type Item } from '../library/item';
+import { filesAmong, isFile, isFolder, type Item } from '../library/item';
 import type { Library } from '../library/library';
-import { cameraTime, sortItems } from '../library/sortItems';
-import { ascending } from '../lists';
+import { sortItems } from '../library/sortItems';
+import { isDated, timelineOf } from '../library/timeline';
 import { kindOf } from '../previews/kinds';
 import {
   MAX_SECTION_NAME_LENGTH,
@@ -14,6 +14,7 @@ import {
   type Arrangement,
   type Section,
 } from './arrangement';
+import { pairRaws } from './leftOut';
 
 type Tree = Pick<Library, 'get' | 'children' | 'descendants'>;
 
@@ -22,14 +23,19 @@ const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
 /** "Getting ready" comes before "Ceremony". Folders that are numbered, or undated, keep their order. */
 export function asShot<Folder extends { name: string }>(
   folders: readonly Folder[],
-  captureTimesIn: (folder: Folder) => string[],
+  itemsIn: (folder: Folder) => readonly Item[],
 ): readonly Folder[] {
-  const dated = folders.map((folder) => ({
-    folder,
-    start: captureTimesIn(folder).sort()[0] ?? '',
-  }));
-  if (dated.some(({ folder, start }) => !start || /^\d/.test(folder.name))) return folders;
-  return dated.sort((a, b) => ascending(a.start, b.start)).map(({ folder }) => folder);
+  const shots = folders.map((folder) => ({ folder, items: itemsIn(folder).filter(isDated) }));
+  if (shots.some(({ folder, items }) => items.length === 0 || /^\d/.test(folder.name)))
+    return folders;
+  const momentOf = timelineOf(shots.flatMap(({ items }) => items));
+  return shots
+    .map(({ folder, items }) => ({
+      folder,
+      start: items.map(momentOf).reduce((a, b) => Math.min(a, b)),
+    }))
+    .sort((a, b) => a.start - b.start)
+    .map(({ folder }) => folder);
 }
 
 export const sectionNameOf = (folderNames: readonly string[]): string =>
@@ -39,11 +45,9 @@ export const sectionNameOf = (folderNames: readonly string[]): string =>
 function folderSections(library: Tree, folderId: string, names: string[]): Section[] {
   const children = sortItems(library.children(folderId), { by: 'name', descending: false });
   const shown = children.filter((item) => isFile(item) && kindOf(item) !== 'other');
-  const captureTimesIn = ({ id }: Item): string[] =>
-    library.descendants(id).flatMap((item) => cameraTime(item) ?? []);
   return [
     { name: sectionNameOf(names), fileIds: idsOf(shown) },
-    ...asShot(children.filter(isFolder), captureTimesIn).flatMap((folder) =>
+    ...asShot(children.filter(isFolder), ({ id }) => library.descendants(id)).flatMap((folder) =>
       folderSections(library, folder.id, [...names, folder.name]),
     ),
   ];
@@ -61,6 +65,26 @@ function isWholeShoot(
   return present.length === 0 || library.descendants(first.id).some(({ id }) => known.has(id));
 }
 
+/** A RAW that is picked by hand when the gallery has its JPEG already has been asked for. */
+function spareRawIds(
+  arrangement: Arrangement,
+  library: Tree,
+  picked: string[],
+  fromFolders: string[],
+): string[] {
+  if (arrangement.takesRaws) return [];
+  const present = new Set(fileIdsOf(arrangement));
+  const rawsAmong = (ids: string[]): string[] =>
+    idsOf([...pairRaws(filesAmong(library, ids)).keys()]);
+  const asked = new Set(picked);
+  return [
+    ...rawsAmong(picked.filter((id) => !present.has(id))),
+    ...rawsAmong([...fromFolders, ...picked, ...present, ...arrangement.leftOutIds]).filter(
+      (id) => !asked.has(id),
+    ),
+  ];
+}
+
 /** Each folder becomes a section, except the shoot's own, whose subfolders do. */
 export function addItems(
   arrangement: Arrangement,
@@ -69,13 +93,24 @@ export function addItems(
   skippedInFolders: readonly string[] = arrangement.leftOutIds,
 ): Arrangement {
   const wholeShoot = isWholeShoot(arrangement, library, items);
-  const fromFolders = items
-    .filter(isFolder)
-    .flatMap(({ id, name }) => folderSections(library, id, wholeShoot ? [] : [name]));
-  return addSections(arrangement, library, [
-    { name: NO_SECTION, fileIds: idsOf(items.filter(isFile)) },
-    ...without(fromFolders, skippedInFolders),
-  ]);
+  const folders = items.filter(isFolder);
+  const picked = idsOf(items.filter(isFile));
+  const fromFolders = without(
+    folders.flatMap(({ id, name }) => folderSections(library, id, wholeShoot ? [] : [name])),
+    skippedInFolders,
+  );
+  const spare = spareRawIds(
+    arrangement,
+    library,
+    picked,
+    fromFolders.flatMap(({ fileIds }) => fileIds),
+  );
+  const folderIds = [...new Set([...(arrangement.folderIds ?? []), ...idsOf(folders)])];
+  return addSections(
+    { ...arrangement, folderIds: folderIds.slice(-MAX_SECTIONS) },
+    library,
+    without([{ name: NO_SECTION, fileIds: picked }, ...fromFolders], spare),
+  );
 }
 
 export function requireWithinLimits(arrangement: Arrangement): void {

@@ -5,6 +5,7 @@ import { ApiError } from '../api/errors';
 import type { Base64 } from '../bytes';
 import type { Library } from '../library/library';
 import { sortItems } from '../library/sortItems';
+import type { ClockShifts } from '../library/timeline';
 
 export const ORDERS = ['captured', 'name', 'manual'] as const;
 export type GalleryOrder = (typeof ORDERS)[number];
@@ -32,6 +33,11 @@ export interface Arrangement {
   photoIds?: Record<string, string>;
   /** The sections' keys derive from it. Release 1.0 stored none. */
   sectionSecret?: Base64;
+  /** The folders that it was made from, so that it can say what it leaves out of them. */
+  folderIds?: string[];
+  /** It takes a RAW file as well as the JPEG of the same frame. */
+  takesRaws?: boolean;
+  clockShifts?: ClockShifts;
 }
 
 export interface Replacement {
@@ -123,13 +129,17 @@ export function orderBy(
   order: GalleryOrder,
 ): Arrangement {
   if (order === 'manual') return { ...arrangement, order };
-  const sorted = mapFiles(arrangement.sections, ({ fileIds }) => {
-    const live = sortItems(
-      fileIds.flatMap((id) => library.get(id) ?? []),
-      { by: order, descending: false },
-    );
-    return live.map(({ id }) => id).concat(fileIds.filter((id) => !library.get(id)));
-  });
+  // All together, since one section's cameras can tell in which time zone another's were.
+  const { clockShifts } = arrangement;
+  const live = sortItems(
+    fileIdsOf(arrangement).flatMap((id) => library.get(id) ?? []),
+    { by: order, descending: false, clockShifts },
+  );
+  const places = new Map(live.map(({ id }, place) => [id, place]));
+  const placeOf = (id: string): number => places.get(id) ?? live.length;
+  const sorted = mapFiles(arrangement.sections, ({ fileIds }) =>
+    [...fileIds].sort((a, b) => placeOf(a) - placeOf(b)),
+  );
   return { ...arrangement, order, sections: sorted };
 }
 
@@ -151,7 +161,8 @@ export function restore(arrangement: Arrangement, earlier: Arrangement): Arrange
   const successorOf = successorsIn(arrangement, earlier);
   const earlierName = ({ id, name }: Section): string =>
     earlier.sections.find((section) => id && section.id === id)?.name ?? name;
-  return withSections({ ...arrangement, order: earlier.order }, [
+  const { order, clockShifts } = earlier;
+  return withSections({ ...arrangement, order, clockShifts }, [
     ...mapFiles(earlier.sections, ({ fileIds }) => fileIds.map(successorOf)),
     ...arrangement.sections.map((section) => ({ ...section, name: earlierName(section) })),
   ]);

@@ -48,12 +48,13 @@ export async function createGallery(
     order = EMPTY_ARRANGEMENT.order,
     seed = newSeed(open.account.primitives),
     skippedIds = [] as string[],
+    folderIds = [] as string[],
   } = {},
 ): Promise<Gallery> {
   const { api, primitives: cipher } = open.account;
   const arrangement = readyToSave(
     cipher,
-    addItems({ ...EMPTY_ARRANGEMENT, order }, await open.sync(), items, skippedIds),
+    addItems({ ...EMPTY_ARRANGEMENT, order, folderIds }, await open.sync(), items, skippedIds),
   );
   requireWithinLimits(arrangement);
   const identity = { id: idFrom(seed, 'gallery'), key: keyFrom(seed, 'gallery') };

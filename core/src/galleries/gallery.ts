@@ -34,6 +34,9 @@ export const galleryContents = sealedJson<Arrangement>(
     leftOutIds: z.array(z.string()).default([]),
     photoIds: z.record(z.string(), z.string()).optional(),
     sectionSecret: z.string().optional(),
+    folderIds: z.array(z.string()).optional(),
+    takesRaws: z.boolean().optional(),
+    clockShifts: z.record(z.string(), z.number()).optional(),
   }),
 );
 

@@ -47,6 +47,12 @@ export const hasPicture = (item: Item): item is FileItem =>
 export const awaitsOriginal = (item: Item | undefined): boolean =>
   isFile(item) && item.originalOn !== undefined;
 
+/** Those of these that are files in the Library. */
+export const filesAmong = (
+  library: { get(id: string): Item | undefined },
+  ids: readonly string[],
+): FileItem[] => ids.map((id) => library.get(id)).filter(isFile);
+
 export type Records = Pick<FileItem, 'record' | 'studio'>;
 
 /** The two records as they are written, with the studio's facts in the studio's alone. */

@@ -1,6 +1,7 @@
 import { deleteGallery, postGallery } from '@glassine/core/api/contracts/galleries';
 import { removeFiles, renameSection } from '@glassine/core/galleries/arrangement';
 import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
+import { leftOutOf } from '@glassine/core/galleries/leftOut';
 import { loadContents } from '@glassine/core/galleries/loadGalleries';
 import { GB } from '@glassine/core/rules/sizes';
 import {
@@ -173,4 +174,23 @@ test('closing the upgrade prompt makes no folder and no gallery', async () => {
   expect(await queueForGallery(device, { title: 'Wedding' }, [...SHOOT, film])).toBeNull();
   expect(await pathsOnServer(device.open)).toEqual([]);
   expect(await device.open.rows.fetch('galleries')).toEqual([]);
+});
+
+test('a RAW goes to the Library, and to the gallery only if its frame has no JPEG', async () => {
+  const { open, device, to, sections } = await setUp();
+  await queueForGallery(device, to, [
+    photoAt('Wedding/Ceremony/c1.CR3', '14:00'),
+    photoAt('Wedding/Ceremony/c3.CR3', '15:00'),
+    photoAt('Wedding/Ceremony/C3.JPG', '15:00'),
+    photoAt('Wedding/Ceremony/c4.jpg', '15:10'),
+    photoAt('Wedding/RAW/c4.CR3', '15:10'),
+    photoAt('Wedding/RAW/g1.NEF', '16:00'),
+  ]);
+  await device.sendOriginals();
+  expect((await sections()).slice(1)).toEqual([
+    'Ceremony: c1.jpg c2.jpg C3.JPG c4.jpg',
+    'RAW: g1.NEF',
+  ]);
+  const leftOut = leftOutOf((await loadContents(open, to.id)).arrangement, open.library);
+  expect(leftOut.map(({ file }) => file.name)).toEqual(['c1.CR3', 'c3.CR3', 'c4.CR3', 'c1.xmp']);
 });

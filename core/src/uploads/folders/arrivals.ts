@@ -1,10 +1,11 @@
 // What a tied folder's new and changed files are to its gallery, and how they are sent there.
 import { fileIdsOf } from '../../galleries/arrangement';
 import { loadContents } from '../../galleries/loadGalleries';
+import { filesAmong } from '../../library/item';
 import { wholeLibrary } from '../../library/placeItems';
 import { groupBy } from '../../lists';
 import { asVersionOf, findEarlier } from '../galleries/changedFiles';
-import { filesAmong, findPossibleCopies, type NewVersion } from '../galleries/planPlaces';
+import { findPossibleCopies, type NewVersion } from '../galleries/planPlaces';
 import {
   queueForGallery,
   type GalleryDestination,

@@ -1,13 +1,13 @@
 // Which of a gallery's photos each file of its folder was, before that file was written again.
 import { fileIdsOf, photoIdOf, type Arrangement } from '../../galleries/arrangement';
-import { originalNameOf, studioOf, type FileItem } from '../../library/item';
+import { filesAmong, originalNameOf, studioOf, type FileItem } from '../../library/item';
 import type { Tree } from '../../library/library';
 import { cameraTime } from '../../library/sortItems';
 import { groupBy } from '../../lists';
 import type { Previews } from '../../previews/previews';
 import { comparableName, repairName } from '../../rules/names';
 import type { SourceFile } from '../picking/source';
-import { addressOf, filesAmong, type NewVersion } from './planPlaces';
+import { addressOf, type NewVersion } from './planPlaces';
 
 interface Earlier {
   /** The photo's present file. Missing if the photo has been taken out of the gallery. */

@@ -13,8 +13,9 @@ import {
 import { rearrangeGallery } from '../../galleries/editGallery';
 import { loadContents } from '../../galleries/loadGalleries';
 import { replacePhotos } from '../../galleries/replacePhotos';
+import { filesAmong, type FileItem } from '../../library/item';
 import type { Tree } from '../../library/library';
-import { cameraTime } from '../../library/sortItems';
+import { isDated, timelineOf } from '../../library/timeline';
 import { chunks, groupBy } from '../../lists';
 import type { OpenWorkspace } from '../../workspaces/openWorkspace';
 import type { WorkspaceHub } from '../../workspaces/workspaceHub';
@@ -31,20 +32,20 @@ type Placed = Pick<Upload, 'fileId' | 'galleryPlace'>;
 
 /** For each dated file, the name of the section with the photo that was taken nearest to it. */
 function sectionsByCaptureTime(
-  { sections }: Arrangement,
+  { sections, clockShifts }: Arrangement,
   library: Tree,
   fileIds: readonly string[],
 ): Map<string, string> {
-  const dated = (
-    ids: readonly string[],
-    name?: string,
-  ): { id: string; at: number; name?: string }[] =>
-    ids.flatMap((id) => {
-      const item = library.get(id);
-      const at = Date.parse(`${item && cameraTime(item)}Z`);
-      return Number.isNaN(at) ? [] : { id, at, name };
-    });
-  const line = [...sections.flatMap((one) => dated(one.fileIds, one.name)), ...dated(fileIds)];
+  const dated = (ids: readonly string[], name?: string): { file: FileItem; name?: string }[] =>
+    filesAmong(library, ids)
+      .filter(isDated)
+      .map((file) => ({ file, name }));
+  const all = [...sections.flatMap((one) => dated(one.fileIds, one.name)), ...dated(fileIds)];
+  const momentOf = timelineOf(
+    all.map(({ file }) => file),
+    clockShifts,
+  );
+  const line = all.map(({ file, name }) => ({ id: file.id, at: momentOf(file), name }));
   line.sort((one, other) => one.at - other.at);
 
   const nearest = new Map<string, { name: string; gap: number }>();

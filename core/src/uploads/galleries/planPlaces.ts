@@ -1,9 +1,11 @@
 // What each picked file is to a gallery: a photo that it has, a new version of one, or a new photo.
 import { newId } from '../../crypto/random';
 import { asShot, sectionNameOf } from '../../galleries/addItems';
-import type { Arrangement, Section } from '../../galleries/arrangement';
+import { fileIdsOf, type Arrangement, type Section } from '../../galleries/arrangement';
+import { isDeveloped, isRaw, pairRaws } from '../../galleries/leftOut';
 import { matchRetouched } from '../../galleries/matchRetouched';
 import {
+  filesAmong,
   awaitsOriginal,
   cameraNameOf,
   isFile,
@@ -27,9 +29,6 @@ export interface NewVersion {
   /** It lies where the photo's file did, but may be another shot. */
   differs?: 'time' | 'camera';
 }
-
-export const filesAmong = (library: Tree, ids: readonly string[]): FileItem[] =>
-  ids.map((id) => library.get(id)).filter(isFile);
 
 export const nameAndSize = (name: string, size: number): string =>
   `${size}/${comparableName(repairName(name))}`;
@@ -119,7 +118,7 @@ function sectionsByFolder(
 interface PickedFolder {
   path: string[];
   files: SourceFile[];
-  start: string | undefined;
+  first: FileItem[];
 }
 
 function inShotOrder(folders: readonly PickedFolder[], depth = 0): PickedFolder[] {
@@ -130,7 +129,7 @@ function inShotOrder(folders: readonly PickedFolder[], depth = 0): PickedFolder[
   }));
   return [
     ...folders.filter(({ path }) => path.length === depth),
-    ...asShot(branches, ({ inside }) => inside.flatMap(({ start }) => start ?? [])).flatMap(
+    ...asShot(branches, ({ inside }) => inside.flatMap(({ first }) => first)).flatMap(
       ({ inside }) => inShotOrder(inside, depth + 1),
     ),
   ];
@@ -148,9 +147,9 @@ export async function planSections(
   groups.delete('');
   const folders = await Promise.all(
     [...groups.values()].map(async (group) => {
-      const [first, path = []] = group[0] ?? [];
-      const start = first && (await previews.captureTime(first));
-      return { path, start, files: group.map(([file]) => file) };
+      const files = group.map(([file]) => file);
+      const first = await asItems({ open, previews }, files.slice(0, 1));
+      return { path: group[0]?.[1] ?? [], first, files };
     }),
   );
   return inShotOrder(folders).map(({ path, files }) => {
@@ -163,4 +162,36 @@ export async function planSections(
       files,
     };
   });
+}
+
+/** The picked RAW files whose JPEG was picked too, or is one that the gallery has or once had. */
+export async function findSpareRaws(
+  reader: Reader,
+  arrangement: Arrangement,
+  paths: ReadonlyMap<SourceFile, string[]>,
+): Promise<SourceFile[]> {
+  const raws = arrangement.takesRaws ? [] : [...paths.keys()].filter(isRaw);
+  if (raws.length === 0) return [];
+  const developed = [...paths.keys()].filter(isDeveloped);
+  const placeOf = (file: SourceFile): string =>
+    addressOf([...(paths.get(file) ?? []), foldedStem(file.name)]);
+  const places = new Set(developed.map(placeOf));
+  const isBeside = (raw: SourceFile): boolean => places.has(placeOf(raw));
+
+  // A pair that lies side by side is not read, since the first picture would wait for that.
+  const known = filesAmong(reader.open.library, [
+    ...fileIdsOf(arrangement),
+    ...arrangement.leftOutIds,
+  ]);
+  const stems = new Set(
+    [...developed.map(({ name }) => name), ...known.map(cameraNameOf)].map(foldedStem),
+  );
+  const apart = raws.filter((raw) => !isBeside(raw) && stems.has(foldedStem(raw.name)));
+  const wanted = new Set(apart.map(({ name }) => foldedStem(name)));
+  const read = [...apart, ...developed.filter(({ name }) => wanted.has(foldedStem(name)))];
+  const items = (await asItems(reader, read)).filter(({ record }) => record.capturedAt);
+  const paired = [...pairRaws([...items, ...known]).keys()].flatMap(
+    ({ id }) => apart[Number(id)] ?? [],
+  );
+  return [...raws.filter(isBeside), ...paired];
 }

@@ -10,6 +10,7 @@ import {
 import { dayOfShoot } from '../../galleries/dateline';
 import { createGallery } from '../../galleries/editGallery';
 import { loadContents } from '../../galleries/loadGalleries';
+import { filesAmong } from '../../library/item';
 import { createFolder, folderIdFrom } from '../../library/createFolder';
 import type { Tree } from '../../library/library';
 import { wholeLibrary } from '../../library/placeItems';
@@ -37,9 +38,9 @@ import { asVersionOf, findEarlier } from './changedFiles';
 import { addToGallery } from './placeUploads';
 import {
   asItems,
-  filesAmong,
   findNewVersions,
   findPossibleCopies,
+  findSpareRaws,
   planSections,
   type NewVersion,
 } from './planPlaces';
@@ -263,12 +264,13 @@ async function makeGallery(pick: GalleryPick, files: readonly SourceFile[]): Pro
   const { open, to, newName } = pick;
   const stills = files.filter(isStill);
   const spread = stills.filter((_, index) => index % Math.ceil(stills.length / DATED_BY) === 0);
-  const [sample] = await Promise.all([
+  const [sample, folder] = await Promise.all([
     asItems(pick, spread),
-    newName && createFolder(open, null, newName, to.seed),
+    newName ? createFolder(open, null, newName, to.seed) : undefined,
   ]);
   const design = { title: to.title, dateline: dayOfShoot(sample) };
-  return (await createGallery(open, design, [], { seed: to.seed })).id;
+  const folderIds = [folder?.id ?? pick.folderId ?? []].flat();
+  return (await createGallery(open, design, [], { seed: to.seed, folderIds })).id;
 }
 
 /** A version that is still on its way must not, by arriving last, take the place of a later one. */
@@ -287,10 +289,11 @@ async function checkAndQueue(pick: GalleryPick): Promise<GalleryOutcome | null> 
 
   const known = new Set([...fileIdsOf(arrangement), ...arrangement.leftOutIds]);
   const fromLibrary = new Map([...copies].filter(([, fileId]) => !known.has(fileId)));
-  const versions = await planVersions(pick, [...admitted.keys()]);
+  const spare = await findSpareRaws(pick, arrangement, pick.paths);
+  const versions = await planVersions(pick, without([...admitted.keys()], spare));
   const isNew = (file: SourceFile): boolean =>
     isForPage(file) && (fromLibrary.has(file) || (admitted.has(file) && !versions?.has(file)));
-  const added = [...pick.paths.keys()].filter(isNew);
+  const added = without([...pick.paths.keys()], spare).filter(isNew);
   const plan = versions && (await planNewPhotos(pick, added));
   if (!versions || !plan) return null;
   requireRoom(arrangement, plan);

@@ -1,12 +1,19 @@
 // Where in the Library the files that are picked for a gallery go.
 import { fileIdsOf, type Arrangement } from '../../galleries/arrangement';
-import { isFile, isFolder, originalNameOf, type FolderItem, type Item } from '../../library/item';
+import {
+  filesAmong,
+  isFile,
+  isFolder,
+  originalNameOf,
+  type FolderItem,
+  type Item,
+} from '../../library/item';
 import type { Tree } from '../../library/library';
 import { comparableName, createNamer, repairName } from '../../rules/names';
 import { foldersOf, type SourceFacts } from '../picking/source';
 import type { UploadQueue } from '../queue/queue';
 import { awaitsPlacing, isUnfinished, type Upload } from '../queue/upload';
-import { filesAmong, nameAndSize } from './planPlaces';
+import { nameAndSize } from './planPlaces';
 
 export interface ShootFolder {
   /** The folder that stands for the whole gallery, or null while it has yet to be made. */

@@ -29,5 +29,8 @@ export const viewer = {
     aperture: 'f/{{amount}}',
     seconds: '{{amount}} s',
     iso: 'ISO {{amount}}',
+    creator: 'Creator',
+    copyright: 'Copyright',
+    credit: 'Credit',
   },
 } as const;

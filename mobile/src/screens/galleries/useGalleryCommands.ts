@@ -112,6 +112,16 @@ export function useGalleryCommands(
       onSelect: () => setOpenStep({ kind: 'replaceByName' }),
     },
     ...(folders ? [keepInStep] : []),
+    {
+      label: t('lineUp.title'),
+      icon: 'time-outline',
+      onSelect: () => setOpenStep({ kind: 'lineUp' }),
+    },
+    {
+      label: t('leftOut.title'),
+      icon: 'remove-circle-outline',
+      onSelect: () => setOpenStep({ kind: 'leftOut' }),
+    },
     ...(gallery.publishedAt === null ? [] : whenPublished),
     {
       label: t('actions.delete'),

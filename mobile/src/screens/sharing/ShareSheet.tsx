@@ -17,6 +17,7 @@ import { useCreateLink } from '../../state/sharing/useCreateLink';
 import { isGallery, type Shareable } from '../../state/sharing/useShare';
 import { space } from '../../theme';
 import { NameBanner } from '../accounts/NameBanner';
+import { LeftOutNotice } from '../galleries/photos/LeftOut';
 import { LinkHeldNotice } from '../requests/HeldNotice';
 import { MarkingNotice } from '../watermarks/MarkingNotice';
 import { describeSubject } from './describeSubject';
@@ -110,6 +111,7 @@ export function ShareSheet(props: Props): ReactNode {
         <>
           <NameBanner />
           <LinkHeldNotice open={open} subject={subject} />
+          {publishes && isGallery(subject) && <LeftOutNotice open={open} galleryId={subject.id} />}
           <LinkFields
             control={form.control}
             open={open}

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../../state/useAttempt';
 import { ItemPickerSheet } from '../../library/ItemPickerSheet';
 import { VersionsSheet } from '../../review/VersionsSheet';
+import { LeftOutSheet } from './LeftOut';
+import { LineUpSheet } from './LineUpSheet';
 import { SectionSheet } from './SectionSheet';
 import { SwapSheet } from './SwapSheet';
 import { AddPhotosSheet } from './AddPhotosSheet';
@@ -67,6 +69,8 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
       {openStep?.kind === 'section' && (
         <SectionSheet choices={sectionsFor(openStep.items)} onClosed={picker.onClose} />
       )}
+      {openStep?.kind === 'lineUp' && <LineUpSheet photos={photos} />}
+      {openStep?.kind === 'leftOut' && <LeftOutSheet photos={photos} />}
       {openStep?.kind === 'reviewSwap' && <SwapSheet photos={photos} swap={openStep.swap} />}
     </>
   );

@@ -18,6 +18,7 @@ import { ReviewButtons } from '../../review/ReviewButtons';
 import { AwaitedNotice } from '../../uploads/AwaitedNotice';
 import { GalleryMarkingNotice } from '../../watermarks/MarkingNotice';
 import { HiddenButton } from './HiddenButton';
+import { LeftOutNotice } from './LeftOut';
 import type { Photos } from './usePhotos';
 import { ViewMenu } from './ViewMenu';
 
@@ -76,6 +77,14 @@ export function PhotosHeading({ photos, onGoTo }: Props): ReactNode {
       <AwaitedNotice open={editor.open} items={files} style={padding} />
       <GalleryMarkingNotice open={editor.open} galleryId={photos.gallery.id} style={padding} />
       <HeldNotice open={editor.open} held={onlyHeld(files)} style={padding} />
+      {editor.canEdit && gallery.publishedAt === null && !photos.isFilling && (
+        <LeftOutNotice
+          open={editor.open}
+          galleryId={gallery.id}
+          onReview={() => photos.setOpenStep({ kind: 'leftOut' })}
+          style={padding}
+        />
+      )}
       <Stack row wrap gap="sm" style={padding}>
         <Stack row style={styles.start}>
           <PhotoCount photos={photos} onGoTo={onGoTo} />

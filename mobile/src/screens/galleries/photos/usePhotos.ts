@@ -41,7 +41,7 @@ export interface ProposedSwap {
 
 /** What the editor is waiting for a choice about. */
 type OpenStep =
-  | { kind: 'add' | 'place' | 'replaceByName' | 'keepInStep' | 'arrivals' }
+  | { kind: 'add' | 'place' | 'replaceByName' | 'lineUp' | 'leftOut' | 'keepInStep' | 'arrivals' }
   | { kind: 'section'; items: readonly Item[] }
   | { kind: 'replace'; file: FileItem }
   | { kind: 'versions'; photoId: string }

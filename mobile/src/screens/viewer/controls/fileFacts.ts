@@ -58,7 +58,11 @@ export function fileFacts(t: Words, file: FileItem): Fact[][] {
     [t('info.lens'), camera?.lens],
     [t('info.exposure'), exposure(t, camera)],
   ];
-  return [aboutFile, aboutShot]
+  const credits = (['creator', 'copyright', 'credit'] as const).map((kind): Fact => [
+    t(`info.${kind}`),
+    record.credits?.[kind],
+  ]);
+  return [aboutFile, aboutShot, credits]
     .map((facts) => facts.filter(([, value]) => value))
     .filter((facts) => facts.length > 0);
 }

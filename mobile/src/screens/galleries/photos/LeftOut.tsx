@@ -1,0 +1,128 @@
+import type { Arrangement } from '@glassine/core/galleries/arrangement';
+import {
+  addLeftOut,
+  leftOutOf,
+  setTakesRaws,
+  type LeftOutFile,
+} from '@glassine/core/galleries/leftOut';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Group, GroupCell } from '../../../components/content/Card';
+import { TextButton } from '../../../components/controls/TextButton';
+import { Banner } from '../../../components/feedback/Banner';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { List } from '../../../components/List';
+import { Row } from '../../../components/rows/Row';
+import { SwitchRow } from '../../../components/rows/SwitchRow';
+import { Sheet } from '../../../components/sheet/Sheet';
+import { isolated } from '../../../locales/format';
+import { useArrangement } from '../../../state/galleries/useGalleries';
+import { useLibrary } from '../../../state/library/useLibrary';
+import { space } from '../../../theme';
+import { ItemPicture } from '../../library/ItemPicture';
+import type { Photos } from './usePhotos';
+
+const NAMED_AT_FIRST = 3;
+
+function useLeftOut(open: OpenWorkspace, arrangement: Arrangement | undefined): LeftOutFile[] {
+  const library = useLibrary(open.workspace.id);
+  return useMemo(
+    () => (arrangement ? leftOutOf(arrangement, library) : []),
+    [arrangement, library],
+  );
+}
+
+interface Props {
+  open: OpenWorkspace;
+  galleryId: string;
+  /** Without it, as inside a sheet, the rest of the names unfold in place. */
+  onReview?(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Names what a gallery leaves out of its folders. */
+export function LeftOutNotice({ open, galleryId, onReview, style }: Props): ReactNode {
+  const { t } = useTranslation('galleries', { keyPrefix: 'leftOut' });
+  const leftOut = useLeftOut(open, useArrangement(open, galleryId).data);
+  const [most, setMost] = useState(NAMED_AT_FIRST);
+  if (leftOut.length === 0) return null;
+  const names = leftOut
+    .slice(0, most)
+    .map(({ file }) => isolated(file.name))
+    .join(', ');
+  const more = leftOut.length - most;
+  const unfold = more > 0 ? { label: t('showAll'), onPress: () => setMost(Infinity) } : undefined;
+  return (
+    <View style={style}>
+      <Banner
+        tone="muted"
+        icon="remove-circle-outline"
+        title={t('count', { count: leftOut.length })}
+        message={more > 0 ? t('andMore', { names, count: more }) : names}
+        action={onReview ? { label: t('review'), onPress: onReview } : unfold}
+      />
+    </View>
+  );
+}
+
+export function LeftOutSheet({ photos }: { photos: Photos }): ReactNode {
+  const { t } = useTranslation('galleries', { keyPrefix: 'leftOut' });
+  const { editor, query, change } = photos;
+  const [visible, setVisible] = useState(true);
+  const leftOut = useLeftOut(editor.open, query.data);
+  const takesRaws = query.data?.takesRaws ?? false;
+  const rawSwitch = (
+    <Group style={styles.raws}>
+      <SwitchRow
+        label={t('takeRaws')}
+        hint={t('takeRawsHint')}
+        value={takesRaws}
+        onChange={(isOn) => change((now, library) => setTakesRaws(now, library, isOn))}
+      />
+    </Group>
+  );
+
+  return (
+    <Sheet
+      fill
+      visible={visible}
+      title={t('title')}
+      subtitle={t('safe')}
+      onClose={() => setVisible(false)}
+      onClosed={() => photos.setOpenStep(null)}
+    >
+      <List
+        data={leftOut}
+        keyExtractor={({ file }) => file.id}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          takesRaws || leftOut.some(({ reason }) => reason === 'raw') ? rawSwitch : null
+        }
+        ListEmptyComponent={<EmptyState icon="checkmark-circle-outline" title={t('none')} />}
+        renderItem={({ item: { file, reason }, index }) => (
+          <GroupCell index={index} count={leftOut.length}>
+            <Row
+              title={file.name}
+              subtitle={t(`reasons.${reason}`)}
+              leading={<ItemPicture item={file} />}
+              trailing={
+                <TextButton
+                  label={t('add')}
+                  aria-label={t('addOne', { name: file.name })}
+                  onPress={() => change((now, library) => addLeftOut(now, library, [file]))}
+                />
+              }
+            />
+          </GroupCell>
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.lg, paddingTop: space.xs },
+  raws: { marginBottom: space.lg },
+});
