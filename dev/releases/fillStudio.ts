@@ -49,6 +49,7 @@ import { requestSignatures, signAs } from '../testing/signatures';
 import { drawAgreement } from '../testing/signaturesDocuments';
 import { addMember, removeMember } from '../testing/team';
 import { outgoingFile, uploadFiles, type TestFile } from '../testing/uploads';
+import { chooseTogether } from './fillLists';
 import { markPhotos } from '../testing/watermarks';
 import { RECORDING_DAY, type Access } from './recording';
 
@@ -306,6 +307,7 @@ export async function fillStudio(server: TestServer): Promise<Studio> {
   await retouch(studio, proofs);
   await shareFiles(studio);
   await inviteGuests(studio);
+  await chooseTogether(studio, [idOf(studio.open, 'IMG_1.jpg'), idOf(studio.open, 'IMG_4.jpg')]);
   await sendMarkedProofs(studio);
   await reviewProofs(studio);
   await askClients(studio);

@@ -64,6 +64,17 @@ export const commentCounts = computed(() => {
   return counts;
 });
 
+function storeAt(key: string): OutboxStore {
+  let written = '[]';
+  return {
+    read: () => JSON.parse(storage.get(key) ?? written) as Unsent[],
+    write(unsent) {
+      written = JSON.stringify(unsent);
+      storage.set(key, written);
+    },
+  };
+}
+
 /**
  * A gallery's full links share one outbox, so that a replacement sends what the old link could not.
  * Any other link keeps its own, or it would lose their actions, or make a private comment shared.
@@ -75,12 +86,13 @@ function storeFor({ rights, targetId, address }: OpenedLink): OutboxStore {
   const ownKey = `glassine.outbox.${address.linkId}`;
   const key =
     isFull && (storage.get(ownKey) ?? '[]') === '[]' ? `glassine.outbox.${targetId}` : ownKey;
-  let written = '[]';
+  // Each link has lists of its own, so their actions never go through another.
+  const [general, lists] = [storeAt(key), storeAt(`${ownKey}.lists`)];
   return {
-    read: () => JSON.parse(storage.get(key) ?? written) as Unsent[],
+    read: () => [...general.read(), ...lists.read()],
     write(unsent) {
-      written = JSON.stringify(unsent);
-      storage.set(key, written);
+      general.write(unsent.filter(({ action }) => !('listId' in action)));
+      lists.write(unsent.filter(({ action }) => 'listId' in action));
     },
   };
 }

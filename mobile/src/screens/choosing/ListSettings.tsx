@@ -24,10 +24,12 @@ export function ListSettings({
 }): ReactNode {
   const { t } = useTranslation(['galleries', 'common']);
   const { data, isPending } = useLists(gallery);
-  const [edited, edit] = useState<{ list?: Named<ListRow>; isFirst: boolean }>();
+  const [edited, setEdited] = useState<{ list?: Named<ListRow>; isFirst: boolean; opening: number }>();
   const lists = data?.lists ?? [];
   const isFirst = lists.length === 0;
   const words = isFirst ? 'selection' : 'lists';
+  // Each opening is a new sheet, since a row can be pressed while the last one is still leaving.
+  const edit = (list?: Named<ListRow>): void => setEdited({ list, isFirst, opening: (edited?.opening ?? 0) + 1 });
 
   const ask = (limit: (typeof LIMITS)[number]): unknown =>
     prompt({
@@ -68,19 +70,19 @@ export function ListSettings({
                 list.isTogether && t('lists.together'),
                 describeDue(list),
               )}
-              onPress={() => edit({ list, isFirst })}
+              onPress={() => edit(list)}
             />
           ))}
           {lists.length < MAX_LISTS && (
             <SettingRow
               icon={isFirst ? undefined : 'add'}
               label={t(`${words}.add`)}
-              onPress={() => edit({ isFirst })}
+              onPress={() => edit()}
             />
           )}
         </Group>
       </Field>
-      {edited && <ListSheet {...edited} gallery={gallery} onClosed={() => edit(undefined)} />}
+      {edited && <ListSheet key={edited.opening} {...edited} gallery={gallery} onClosed={() => setEdited(undefined)} />}
     </>
   );
 }
