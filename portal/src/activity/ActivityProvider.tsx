@@ -14,6 +14,7 @@ const loadTheRest = (): Promise<typeof import('./stayLive')> =>
   Promise.all([
     import('./stayLive'),
     import('./NameDialog'),
+    import('./EmptyFilter'),
     import('./SelectionDialog'),
     import('./CommentsPanel'),
   ]).then(([live]) => live);

@@ -2,7 +2,7 @@ import { chatbubbleOutline, eyeOffOutline, heartOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { Button } from '../kit/Button';
 import { Message } from '../kit/MessagePage';
-import { activity } from '../locales/en/activity';
+import { emptyFilter as copy } from '../locales/en/activityDialogs';
 import { chooseFilter, filter } from './shownIds';
 
 const ICONS = { favourites: heartOutline, comments: chatbubbleOutline, hidden: eyeOffOutline };
@@ -11,9 +11,9 @@ export function EmptyFilter(): JSX.Element | null {
   const chosen = filter.value;
   if (chosen === 'all' || chosen === 'updated') return null;
   return (
-    <Message icon={ICONS[chosen]} {...activity.empty[chosen]}>
+    <Message icon={ICONS[chosen]} {...copy[chosen]}>
       <Button variant="secondary" onClick={() => chooseFilter('all')}>
-        {activity.empty.showAll}
+        {copy.showAll}
       </Button>
     </Message>
   );

@@ -24,8 +24,7 @@ import { Notice } from '../kit/Notice';
 import { useAction } from '../kit/useAction';
 import { openLightbox } from '../lightbox/opening';
 import { useLink } from '../link/useLink';
-import { activity } from '../locales/en/activity';
-import { selection as copy } from '../locales/en/activityDialogs';
+import { emptyFilter, selection as copy } from '../locales/en/activityDialogs';
 import { finding, lists } from '../locales/en/choosing';
 import { act, picks } from './picks';
 import { chooseFilter } from './shownIds';
@@ -46,7 +45,7 @@ function headingOf(
   if (!list)
     return {
       title: copy.reviewTitle,
-      description: isEmpty ? activity.empty.favourites.body : copy.reviewBody,
+      description: isEmpty ? emptyFilter.favourites.body : copy.reviewBody,
     };
   const body = list.isTogether ? lists.reviewTogether : lists.reviewBody;
   return {

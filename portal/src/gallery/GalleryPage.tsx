@@ -5,7 +5,6 @@ import { imageOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useLayoutEffect, useMemo } from 'preact/hooks';
 import { ActivityProvider } from '../activity/ActivityProvider';
-import { EmptyFilter } from '../activity/EmptyFilter';
 import { FilterTabs } from '../activity/FilterTabs';
 import { favouriteIds, shownIds } from '../activity/shownIds';
 import { hideButtons } from '../audiences/hiddenPhotos';
@@ -29,6 +28,8 @@ const SelectionBar = lazyPart(async () => {
   await whenPainted();
   return (await import('../activity/SelectionBar')).SelectionBar;
 });
+
+const EmptyFilter = lazyPart(async () => (await import('../activity/EmptyFilter')).EmptyFilter);
 
 const FindButton = lazyPart(async () => {
   await whenPainted();

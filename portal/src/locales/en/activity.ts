@@ -10,12 +10,6 @@ export const activity = {
     comments: 'Comments',
     hidden: 'Hidden',
   },
-  empty: {
-    favourites: { title: 'No favourites yet', body: 'Tap the heart on the photos that you love.' },
-    comments: { title: 'No comments yet', body: 'Open a photo to leave a note on it.' },
-    hidden: { title: 'Nothing is hidden', body: 'Open a photo to hide it from guests.' },
-    showAll: 'Show all photos',
-  },
   identity: {
     open: 'Your name and email',
   },
