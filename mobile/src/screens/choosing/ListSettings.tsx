@@ -24,12 +24,17 @@ export function ListSettings({
 }): ReactNode {
   const { t } = useTranslation(['galleries', 'common']);
   const { data, isPending } = useLists(gallery);
-  const [edited, setEdited] = useState<{ list?: Named<ListRow>; isFirst: boolean; opening: number }>();
+  const [edited, setEdited] = useState<{
+    list?: Named<ListRow>;
+    isFirst: boolean;
+    opening: number;
+  }>();
   const lists = data?.lists ?? [];
   const isFirst = lists.length === 0;
   const words = isFirst ? 'selection' : 'lists';
   // Each opening is a new sheet, since a row can be pressed while the last one is still leaving.
-  const edit = (list?: Named<ListRow>): void => setEdited({ list, isFirst, opening: (edited?.opening ?? 0) + 1 });
+  const edit = (list?: Named<ListRow>): void =>
+    setEdited({ list, isFirst, opening: (edited?.opening ?? 0) + 1 });
 
   const ask = (limit: (typeof LIMITS)[number]): unknown =>
     prompt({
@@ -82,7 +87,14 @@ export function ListSettings({
           )}
         </Group>
       </Field>
-      {edited && <ListSheet key={edited.opening} {...edited} gallery={gallery} onClosed={() => setEdited(undefined)} />}
+      {edited && (
+        <ListSheet
+          key={edited.opening}
+          {...edited}
+          gallery={gallery}
+          onClosed={() => setEdited(undefined)}
+        />
+      )}
     </>
   );
 }

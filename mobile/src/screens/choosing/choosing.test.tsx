@@ -4,7 +4,12 @@ import { renderWithApp } from '../../../jest/renderWithApp';
 import { press, sharingServer, type } from '../../../jest/sharing';
 import { ListSettings } from './ListSettings';
 
-const gallery: any = { id: 'gallery', key: new Uint8Array(32), selectionMin: null, selectionMax: 60 };
+const gallery: any = {
+  id: 'gallery',
+  key: new Uint8Array(32),
+  selectionMin: null,
+  selectionMax: 60,
+};
 
 test('a selection becomes a named list with its limits, and removing that brings it back', async () => {
   const { api, routes, everythingSent } = sharingServer();
@@ -12,7 +17,10 @@ test('a selection becomes a named list with its limits, and removing that brings
   routes.set(readLists, () => ({ lists: [...lists.values()], progress: [] }));
   routes.set(putList, ({ params: { listId }, body }) => lists.set(listId, { ...body, id: listId }));
   routes.set(deleteList, ({ params }) => lists.delete(params.listId));
-  await renderWithApp(<ListSettings editor={{} as never} gallery={gallery} />, { api, library: { items: [] } });
+  await renderWithApp(<ListSettings editor={{} as never} gallery={gallery} />, {
+    api,
+    library: { items: [] },
+  });
 
   await press('Use named lists');
   await press('Save');
