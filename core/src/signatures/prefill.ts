@@ -29,7 +29,7 @@ const line = plainLine(MAX_TEXT_LENGTH);
 /** An amount is printed as typed. "2.400" means two things, and only its writer knows which. */
 const RULES = {
   text: line,
-  date: line.refine(dayOf, 'Choose a date.'),
+  date: line.refine(dayOf, 'Enter a day that exists, with the year in full.'),
   amount: line.regex(/\p{Nd}/u, 'Enter an amount, such as £2,400.'),
 };
 

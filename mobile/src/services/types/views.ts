@@ -25,10 +25,14 @@ export interface MenuProps {
 
 export interface DatePickerProps {
   label: string;
-  value: Date;
+  value: Date | undefined;
+  /** For a phone's button, while there is no day. */
+  placeholder?: string;
   minimum?: Date;
   /** Gives a moment within the chosen local day. */
   onChange(day: Date): void;
+  /** What was typed is blank, or is no day. Without this, the field goes back to `value`. */
+  onNoDay?(isBlank: boolean): void;
 }
 
 export interface WebViewProps {

@@ -1,8 +1,7 @@
 import { dayOf, localDate } from '@glassine/core/signatures/dates';
 import { prefillQuestions, type PrefillQuestion } from '@glassine/core/signatures/prefill';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useReducer, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/controls/Button';
 import { DatePicker } from '../../../components/controls/DatePicker';
 import { IconButton } from '../../../components/controls/IconButton';
 import { toast } from '../../../components/feedback/toast';
@@ -10,6 +9,9 @@ import { Field } from '../../../components/form/Field';
 import { TextField } from '../../../components/form/TextField';
 import { Stack } from '../../../components/Stack';
 import type { LayoutEditor } from './useLayoutEditor';
+
+/** A browser does not tell what was typed unless it is a day. */
+const NO_DAY = '?';
 
 interface QuestionProps {
   question: PrefillQuestion;
@@ -21,31 +23,30 @@ interface QuestionProps {
 /** Starts empty, so that no contract goes out with today's date by oversight. */
 function DateQuestion({ question, label, error, onChange }: QuestionProps): ReactNode {
   const { t } = useTranslation('signatures', { keyPrefix: 'prefill' });
-  const day = dayOf(question.typed);
+  const [clearings, countClearing] = useReducer((count: number) => count + 1, 0);
+
+  function clear(): void {
+    onChange('');
+    countClearing();
+  }
+
   return (
     <Field label={label} error={error}>
-      {day ? (
-        <Stack row gap="sm">
-          <Stack grow>
-            <DatePicker
-              label={label}
-              value={day}
-              onChange={(chosen) => onChange(localDate(chosen.getTime()))}
-            />
-          </Stack>
-          {!question.required && (
-            <IconButton icon="close" label={t('clear', { label })} onPress={() => onChange('')} />
-          )}
+      <Stack row gap="sm">
+        <Stack grow>
+          <DatePicker
+            key={clearings}
+            label={label}
+            value={dayOf(question.typed)}
+            placeholder={t('chooseDate')}
+            onChange={(chosen) => onChange(localDate(chosen.getTime()))}
+            onNoDay={(isBlank) => onChange(isBlank ? '' : NO_DAY)}
+          />
         </Stack>
-      ) : (
-        <Button
-          variant="secondary"
-          icon="calendar-outline"
-          label={t('chooseDate')}
-          aria-label={`${label}, ${t('chooseDate')}`}
-          onPress={() => onChange(localDate(Date.now()))}
-        />
-      )}
+        {!question.required && question.typed !== '' && (
+          <IconButton icon="close" label={t('clear', { label })} onPress={clear} />
+        )}
+      </Stack>
     </Field>
   );
 }

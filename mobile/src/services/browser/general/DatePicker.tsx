@@ -5,23 +5,31 @@ import type { DatePickerProps } from '../../types/views';
 
 const toField = (day: Date): string => dayjs(day).format('YYYY-MM-DD');
 
-export function DatePicker({ label, value, minimum, onChange }: DatePickerProps): ReactNode {
+/** A year typed as "27" is the year 27 to the field, and 1927 to a `Date`. */
+const FIRST_DAY = '1000-01-01';
+
+export function DatePicker({ label, value, minimum, onChange, onNoDay }: DatePickerProps): ReactNode {
   const { colors } = useTheme();
   // Typing a date passes through invalid ones, which stay in the field until it is left.
   const [typed, setTyped] = useState<string>();
+
+  function read({ value: text, validity }: HTMLInputElement): void {
+    setTyped(text);
+    if (validity.valid) onChange(dayjs(text).toDate());
+    else onNoDay?.(text === '' && !validity.badInput);
+  }
+
   return (
     <input
       type="date"
       required
       aria-label={label}
-      value={typed ?? toField(value)}
-      min={minimum && toField(minimum)}
+      value={typed ?? (value ? toField(value) : '')}
+      min={minimum ? toField(minimum) : FIRST_DAY}
       max="9999-12-31"
-      onBlur={() => setTyped(undefined)}
-      onChange={({ target }) => {
-        setTyped(target.value);
-        if (target.validity.valid) onChange(dayjs(target.value).toDate());
-      }}
+      // Going from blank to a day that does not exist is no change to the field.
+      onBlur={({ target }) => (onNoDay && !target.validity.valid ? read(target) : setTyped(undefined))}
+      onChange={({ target }) => read(target)}
       style={{
         fontFamily: typography.body.fontFamily,
         fontSize: typography.body.fontSize,

@@ -6,23 +6,25 @@ import { formatDate } from '../../../locales/format';
 import { useTheme } from '../../../theme';
 import type { DatePickerProps } from '../../types/views';
 
-export function DatePicker({ label, value, minimum, onChange }: DatePickerProps): ReactNode {
+export function DatePicker({ label, value, placeholder = label, minimum, onChange }: DatePickerProps): ReactNode {
   const { colors, scheme } = useTheme();
   const picker = {
-    value,
+    value: value ?? new Date(),
     minimumDate: minimum,
     onValueChange: (_event: unknown, day: Date) => onChange(day),
   };
 
-  // Android's picker is a dialog, with no control of its own to open it.
-  if (Platform.OS === 'android') {
+  // Android's picker is a dialog, with no control of its own to open it. iOS's must show some day.
+  const isDialog = Platform.OS === 'android';
+  if (isDialog || !value) {
+    const shown = value ? formatDate(value) : placeholder;
     return (
       <Button
         variant="secondary"
         icon="calendar-outline"
-        label={formatDate(value)}
-        aria-label={`${label}, ${formatDate(value)}`}
-        onPress={() => DateTimePickerAndroid.open(picker)}
+        label={shown}
+        aria-label={`${label}, ${shown}`}
+        onPress={() => (isDialog ? DateTimePickerAndroid.open(picker) : onChange(picker.value))}
       />
     );
   }
