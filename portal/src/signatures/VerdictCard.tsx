@@ -48,11 +48,14 @@ function Facts({ answers, statement, signedAt }: Signature): JSX.Element {
   );
 }
 
+const isInPerson = (verdict: Verdict): boolean =>
+  'findings' in verdict && verdict.findings.terms.inPerson === true;
+
 function wordsFor(verdict: Verdict): { title: string; body: string } {
   if (verdict.outcome === 'unchecked')
     return { title: text.unchecked.title, body: text.unchecked[verdict.cause] };
-  const isInPerson = verdict.outcome === 'genuine' && verdict.findings.terms.inPerson;
-  return text[isInPerson ? 'genuineInPerson' : verdict.outcome];
+  if (!isInPerson(verdict)) return text[verdict.outcome];
+  return verdict.outcome === 'genuine' ? text.genuineInPerson : text.alteredInPerson;
 }
 
 function Signers({ terms, signatures: signed }: Findings): JSX.Element {
@@ -104,7 +107,7 @@ export function VerdictCard({
           {verdict.outcome === 'altered' && (
             <PdfDownload
               look="primary"
-              label={text.downloadAsSigned}
+              label={isInPerson(verdict) ? text.downloadAsReceived : text.downloadAsSigned}
               name={signedName(verdict.findings.terms.title.text)}
               make={() => verdict.asSigned}
             />

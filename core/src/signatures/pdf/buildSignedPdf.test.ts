@@ -72,7 +72,7 @@ describe('the signed PDF', () => {
     [
       'in person',
       { inPerson: true },
-      'b8d7975c32c850a588d12cf1f10b0b323f42263680d282143a81ccb2e3e6bfb6',
+      'e134e14d594a0c77c42493f060f24f0ee282b506af9fdc23144905ba45593919',
     ],
   ])('is pinned for terms of version 2, %s (golden)', async (_, how, hash) => {
     const fee = {

@@ -109,10 +109,11 @@ function signer(sheet: Sheet, terms: Terms, signature: Signature, top: number): 
   ];
 }
 
-export function foot(sheet: Sheet, { service }: Statement, page: number, pages: number): Marks {
+export function foot(sheet: Sheet, statement: Statement, page: number, pages: number): Marks {
+  const since = isRemote(statement) ? 'it was signed' : 'the server received it';
   const words =
     `This PDF carries the original, each signer’s answers and their receipts. To check that ` +
-    `nothing has changed since it was signed, open ${exactly(service)}/verify and choose it there.`;
+    `nothing has changed since ${since}, open ${exactly(statement.service)}/verify and choose it there.`;
   return [
     ...sheet.text(words, band(FOOT, 24), STYLES.label),
     ...sheet.text(

@@ -75,7 +75,7 @@ export const signatures = {
     title: 'Decline to sign?',
     body: (sender: string) =>
       `This ends the request for everyone, and ${sender} is told. It can’t be undone.`,
-    inPerson: 'This copy is thrown away, with everything that was filled in.',
+    inPerson: 'Everything that you filled in is thrown away.',
     reason: 'Reason (optional)',
     reasonHint: 'Encrypted, like the document.',
     submit: 'Decline to sign',
@@ -140,13 +140,14 @@ export const signatures = {
     choose: 'Choose a PDF',
     another: 'Check another PDF',
     downloadAsSigned: 'Download it as it was signed',
+    downloadAsReceived: 'Download it as it was received',
     genuine: {
       title: 'This is the signed document',
       body: 'Nothing in it has changed since it was signed.',
     },
     genuineInPerson: {
       title: 'This is the document that was received',
-      body: 'It was signed in person on the sender’s device. This server vouches only for what it received, and when. It did not see the signing or verify who signed.',
+      body: 'The sender says that it was signed in person on their device. This server vouches only for what it received, and when. It did not see the signing or verify who signed.',
     },
     provisional: {
       title: 'This is a provisional copy',
@@ -155,6 +156,10 @@ export const signatures = {
     altered: {
       title: 'This PDF has been changed',
       body: 'The signatures inside it are real, but it is not the file that was signed. Don’t rely on its pages.',
+    },
+    alteredInPerson: {
+      title: 'This PDF has been changed',
+      body: 'It is not the document that this server received from the sender. Don’t rely on its pages.',
     },
     unproven: {
       title: 'These signatures don’t hold',
@@ -178,7 +183,7 @@ export const signatures = {
     sentBy: (email: string) => `Sent by ${email}`,
     signedAt: (time: number) => `Signed ${formatZonedTime(time)}`,
     inPerson: {
-      sender: (email: string) => `Signed in person on the device of ${email}`,
+      sender: (email: string) => `Uploaded by ${email}, as signed in person`,
       guardian: (minor: string) => `Parent or guardian of ${minor}`,
       address: (email?: string) => (email ? `${email} (not verified)` : 'No address given'),
       signedAt: (time: number) => `Signed ${formatZonedTime(time)}, as the device reported it`,
