@@ -1,6 +1,7 @@
 import type { Item } from '@glassine/core/library/item';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useIsLocked } from '../../../components/lock';
 import type { KeyPress } from '../../../services/types/library';
 import { useServices } from '../../../services/useServices';
 import { neighbour, type GridRow } from '../grid/gridRows';
@@ -58,6 +59,7 @@ export function useGridKeys(grid: KeyedGrid): void {
     return Boolean(shortcut) || (!press.command && step(press));
   });
 
-  const isOn = useIsFocused();
+  const isLocked = useIsLocked();
+  const isOn = useIsFocused() && !isLocked;
   useEffect(() => (isOn ? desktop?.onKey((press) => onKey(press)) : undefined), [desktop, isOn]);
 }
