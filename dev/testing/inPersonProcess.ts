@@ -4,6 +4,7 @@ import { newStudio } from './sharingStudio';
 
 await serveToJest(async (server) => {
   const studio = await newStudio(server);
-  await keepTemplate(studio);
+  const { document } = await keepTemplate(studio);
+  await keepTemplate(studio, 'Agreement', { document, countersign: true });
   return { account: studio.account, report: () => verdictsOf(studio) };
 });

@@ -125,7 +125,7 @@ test('three releases are signed offline with a kill after each, and go up once t
   ]);
 });
 
-test('two roles sign in turn, the next person starts clean, and the release outlives a sign-out', async ({
+test('two roles sign in turn through a decline and a reload, the next person starts clean, and the release outlives a sign-out', async ({
   page,
   context,
   server,
@@ -147,6 +147,11 @@ test('two roles sign in turn, the next person starts clean, and the release outl
   for (const step of ['Attach to Dolomites', 'Hand over']) await button(page, step).click();
 
   await readAndSign(page, 'Emil Moser');
+  for (const step of ['Continue as Guardian', 'Read the document'])
+    await button(page, step).click();
+  for (const step of ['Decline', 'Decline to sign']) await button(desk(page), step).click();
+  await expect(page.getByRole('heading', { name: 'Guardian declined' })).toBeVisible();
+  await page.reload();
   await button(page, 'Continue as Guardian').click();
   await button(page, 'Read the document').click();
   await expect(firstPage(desk(page))).toContainText(/I give the Photographer.*Emil Moser/);
@@ -163,7 +168,8 @@ test('two roles sign in turn, the next person starts clean, and the release outl
   await expect(button(page, 'Read the document')).toBeVisible();
 
   await button(page, 'Take back').click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(button(page, 'Share a provisional copy for Emil Moser, Greta Moser')).toBeVisible();
+  await page.goto('/settings');
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(button(page, 'Continue with email')).toBeVisible();
@@ -174,4 +180,48 @@ test('two roles sign in turn, the next person starts clean, and the release outl
   await page.getByRole('button', { name: /Releases.*1 of 1 signed/ }).click();
   await expect(page.getByRole('button', { name: /Emil Moser, Greta Moser.*Signed/ })).toBeVisible();
   expect(await verdictsOf(studio)).toEqual(['Emil Moser, Greta Moser: genuine']);
+
+  const final = await readSignedPdf(studio.account, (await rowsOf(studio, 'signatures'))[0]);
+  await page.goto('/verify');
+  await choosePdf(page, 'Changed.pdf', Buffer.concat([final, Buffer.from('\n')]));
+  await expect(page.getByRole('status')).toContainText(
+    'not the document that this server received',
+  );
+});
+
+test('a second tab sends no half-signed copy, its keys reach nothing, and who was left out is said', async ({
+  page,
+  context,
+  server,
+}) => {
+  const studio = await newStudio(server);
+  await createFolder(studio, null, 'Dolomites');
+  await keepTemplate(studio, 'Minor release', {
+    fields: [...agreementFields(), { ...countersignatureField(), seat: 1 }],
+    signerCount: 2,
+    roles: ['Model', 'Guardian'],
+  });
+  await openApp(page, studio.account, '/in-person');
+  for (const step of ['Use the template Minor release', 'Hand over'])
+    await button(page, step).click();
+  await readAndSign(page, 'Emil Moser');
+  await button(page, 'Continue as Guardian').click();
+
+  const second = await context.newPage();
+  await second.goto('/library');
+  await expect(button(second, 'Continue as Guardian')).toBeVisible();
+  await expect(second.getByText('Dolomites').first()).toBeAttached();
+  await second.keyboard.press('Control+a');
+  await expect(second.getByText('1 selected')).toHaveCount(0);
+  await second.close();
+
+  await readAndSign(page, 'Greta Moser');
+  await button(page, 'Next person').click();
+  await readAndSign(page, 'Luca Ferrante');
+  for (const step of ['Go on without Guardian', 'Take back']) await button(page, step).click();
+  await expect
+    .poll(() => verdictsOf(studio), { timeout: 30_000 })
+    .toEqual(['Emil Moser, Greta Moser: genuine', 'Luca Ferrante: genuine']);
+  await page.goto('/clients/signatures');
+  await expect(page.getByText('Luca Ferrante, without Guardian')).toBeVisible();
 });

@@ -12,6 +12,7 @@ import {
   requestIdOf,
 } from '@glassine/core/signatures/inPerson/release';
 import { openReleaseStore } from '@glassine/core/signatures/inPerson/releaseStore';
+import { endRun, keepCopyOpen, saveRun } from '@glassine/core/signatures/inPerson/run';
 import {
   keepTemplates,
   readKeptDocument,
@@ -122,17 +123,18 @@ it('goes up once from a later session, through a lost reply, with one copy of a 
   expect(rowCount).toBe(1);
 });
 
-it('waits for the next signer of a copy, and never opens one that was tampered with', async () => {
+it('waits in every tab for a copy’s next signer, and never opens one that was tampered with', async () => {
   const studio = await newStudio(server);
   const held = new Map();
-  const store = openReleaseStore(studio.account, memoryStore(held));
-  const task = uploadReleases(await deviceOf(studio.account), store);
-  await store.save(
-    'copy',
-    await signRelease(await startRun(studio, await keepTemplate(studio)), { name: 'Ana' }),
-  );
+  const inTab = () => openReleaseStore(studio.account, memoryStore(held));
+  const device = await deviceOf(studio.account);
+  const task = uploadReleases(device, inTab());
+  const run = await startRun(studio, await keepTemplate(studio));
+  await saveRun(device.vault, run);
+  await keepCopyOpen(device.vault, 'copy');
+  await inTab().save('copy', await signRelease(run, { name: 'Ana' }));
   await task.run();
-  store.finish('copy');
+  await endRun(device.vault);
   [...held.values()][0][40] ^= 1;
   await expect(task.run()).rejects.toBeInstanceOf(DecryptionError);
   expect([held.size, await verdictsOf(studio)]).toEqual([1, []]);
@@ -179,7 +181,6 @@ it('shows an attached release only to those who may see it, and keeps one whose 
     'copy',
     await signRelease(await startRun(asEditor, await keepTemplate(asEditor)), { name: 'Ben' }),
   );
-  store.finish('copy');
   await removeMember(studio.account, member.account);
   await uploadReleases(await deviceOf(member.account), store).run();
   expect(await verdictsOf(member)).toEqual(['Ben: unchecked']);

@@ -11,6 +11,9 @@ import { handSchema } from '../handwriting/hand';
 import { hash } from '../../api/contracts/signing';
 import { MAX_REASON_LENGTH, MAX_SIGNERS } from '../../rules/signatureLimits';
 
+/** Those whom a document names, and without whom a copy of it was signed in person. */
+export const leftOutSchema = z.array(z.object({ seat: z.int(), role: z.string().optional() }));
+
 const summarySchema = z.object({
   title: z.string(),
   document: storedDocument,
@@ -29,6 +32,7 @@ const summarySchema = z.object({
       }),
     )
     .optional(),
+  leftOut: leftOutSchema.optional(),
 });
 
 export type Summary = z.infer<typeof summarySchema>;

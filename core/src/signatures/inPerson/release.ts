@@ -10,6 +10,7 @@ import { storedDocument } from '../formats/document';
 import { fieldsOfSeat } from '../formats/fields';
 import { hashTerms, termsSalt } from '../formats/hashes';
 import type { Signed } from '../formats/placedAnswers';
+import { leftOutSchema } from '../formats/sealed';
 import { sealSubmission } from '../formats/submission';
 import { encodeTerms } from '../formats/terms';
 import { signerName } from '../handwriting/hand';
@@ -67,6 +68,7 @@ export const releaseSchema = z.object({
       }),
     )
     .min(1),
+  leftOut: leftOutSchema.optional(),
 });
 
 /** One signed copy, with all that its request is made from. It needs no vault and no template. */
@@ -110,7 +112,11 @@ export async function makeRelease(
     );
   }
   const { workspaceId, attachedTo, document, pdf } = run;
-  return { seed, documentSeed: run.seed, workspaceId, attachedTo, document, terms, signed, pdf };
+  const leftOut = run.terms.signers
+    .filter((signer) => !isKept(signer))
+    .map(({ seat, role }) => ({ seat, role: role?.text }));
+  const documentSeed = run.seed;
+  return { seed, documentSeed, workspaceId, attachedTo, document, terms, signed, leftOut, pdf };
 }
 
 export async function provisionalCopy(

@@ -57,10 +57,8 @@ const open = (
 export interface ReleaseStore {
   ids(): Promise<string[]>;
   read(id: string): Promise<Release | null>;
-  /** It is on disk once this resolves. It is not uploaded before `finish`, or the next launch. */
+  /** It is on disk once this resolves. */
   save(id: string, release: Release): Promise<void>;
-  /** Nobody else will sign this copy. */
-  finish(id: string): void;
   discard(id: string): Promise<void>;
   /** Removes it once `send` has worked. */
   upload(id: string, send: (release: Release) => Promise<void>): Promise<void>;
@@ -69,7 +67,6 @@ export interface ReleaseStore {
 
 export function openReleaseStore(account: Account, store: ByteStore): ReleaseStore {
   const prefix = `${hex.encode(account.keys.pair.publicKey)}/`;
-  const unfinished = new Set<string>();
   const changes = createListeners();
 
   async function discard(id: string): Promise<void> {
@@ -86,15 +83,12 @@ export function openReleaseStore(account: Account, store: ByteStore): ReleaseSto
       return entry ? open(account, id, entry) : null;
     },
     async save(id, release) {
-      unfinished.add(id);
       await store.set(prefix + id, await seal(account, id, release));
-    },
-    finish(id) {
-      if (unfinished.delete(id)) changes.tell();
+      changes.tell();
     },
     async upload(id, send) {
       const entry = await store.get(prefix + id);
-      if (!entry || unfinished.has(id)) return;
+      if (!entry) return;
       await send(await open(account, id, entry));
       // Another tab may have added a signer meanwhile, and that copy has yet to go up.
       const now = await store.get(prefix + id);

@@ -13,6 +13,7 @@ import { draftTerms } from '../sendRequest';
 
 const RUN = 'inPerson/run-1';
 const PDF = 'inPerson/pdf';
+const OPEN_COPIES = 'inPerson/open/';
 
 /** Without an id and a key, the server does not have it yet. */
 type RunDocument = Omit<StoredDocument, 'fileId' | 'key'> & Partial<StoredDocument>;
@@ -42,6 +43,7 @@ export async function prepareRun(draft: RunDraft, letter: Letterer, seed: FormSe
 }
 
 export async function saveRun(vault: Vault, { pdf, ...run }: Run): Promise<void> {
+  await vault.deleteAll(OPEN_COPIES);
   await vault.set(PDF, pdf);
   await vault.setJson(RUN, run);
 }
@@ -56,4 +58,17 @@ export async function loadRun(vault: Vault): Promise<Run | null> {
 export async function endRun(vault: Vault): Promise<void> {
   await vault.delete(RUN);
   await vault.delete(PDF);
+}
+
+/** Keeps a copy from going up, in any tab and through a restart, while someone has yet to sign it. */
+export const keepCopyOpen = (vault: Vault, id: string): Promise<void> =>
+  vault.setJson(OPEN_COPIES + id, true);
+
+export const closeCopy = (vault: Vault, id: string): Promise<void> =>
+  vault.delete(OPEN_COPIES + id);
+
+/** None outlasts its run, so what was signed always goes up in the end. */
+export async function openCopyIds(vault: Vault): Promise<string[]> {
+  if ((await vault.keys(RUN)).length === 0) return [];
+  return (await vault.keys(OPEN_COPIES)).map((key) => key.slice(OPEN_COPIES.length));
 }

@@ -8,14 +8,22 @@ import { ignoreFailure } from '../../pacing';
 import { readDocument } from '../documents';
 import type { StoredDocument } from '../formats/document';
 import type { ReleaseStore } from './releaseStore';
+import { openCopyIds } from './run';
 import { uploadRelease, workspaceFor } from './uploadRelease';
 
 const TEMPLATE_PDFS = 'templatePdfs/';
 /** Long enough after launch to take nothing from the first screens. */
 const FRAME_DELAY_MS = 30 * SECOND;
 
+async function finishedIds(vault: Vault, releases: ReleaseStore): Promise<string[]> {
+  // In this order, since a copy is marked as open before it is saved.
+  const ids = await releases.ids();
+  const open = await openCopyIds(vault);
+  return ids.filter((id) => !open.includes(id));
+}
+
 export const uploadReleases = (
-  { account, hub }: TaskDevice,
+  { account, vault, hub }: TaskDevice,
   releases: ReleaseStore,
 ): Task<'uploadReleases'> => ({
   name: 'uploadReleases',
@@ -24,7 +32,7 @@ export const uploadReleases = (
     return stopAll([releases.subscribe(() => ask()), hub.onEvent('connected', () => ask())]);
   },
   run: async () =>
-    tryEach(await releases.ids(), (id) =>
+    tryEach(await finishedIds(vault, releases), (id) =>
       releases.upload(id, async (release) => {
         const workspace = await workspaceFor(hub, release);
         await uploadRelease(account, workspace, release);

@@ -6,6 +6,8 @@ export const inPerson = {
   from: 'From {{sender}}',
   signingAs: 'Signing as {{who}}',
   forMinor: '{{name}} for {{minor}}',
+  without: '{{names}}, without {{others}}',
+  sender: 'the sender',
   notOnDevice: 'This device hasn’t stored all that it needs yet. Connect once, and it will.',
   notSaved:
     'This couldn’t be saved on the device, so it isn’t signed yet. Tell the sender, then try again.',
@@ -40,6 +42,9 @@ export const inPerson = {
   between: {
     title: 'Next: {{who}}',
     message: 'Pass the device on. They’ll see what has been filled in.',
+    declined: '{{who}} declined',
+    declinedMessage: 'Pass the device back. The sender decides what happens to this copy.',
+    discard: 'Throw this copy away',
     carryOn: 'Continue as {{who}}',
     skip: 'Go on without {{who}}',
   },

@@ -8,13 +8,22 @@ import {
   openReleaseStore,
   type ReleaseStore,
 } from '@glassine/core/signatures/inPerson/releaseStore';
-import { endRun, loadRun, saveRun, type Run } from '@glassine/core/signatures/inPerson/run';
+import {
+  closeCopy,
+  endRun,
+  keepCopyOpen,
+  loadRun,
+  openCopyIds,
+  saveRun,
+  type Run,
+} from '@glassine/core/signatures/inPerson/run';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { readSignedPdf } from '@glassine/core/signatures/settle';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useServices } from '../../services/useServices';
 import { useAccount, useVault } from '../accounts/useAccount';
+import { useScheduler } from '../background/useScheduler';
 
 const runKey = ['inPersonRun'];
 const stores = new WeakMap<Account, ReleaseStore>();
@@ -35,6 +44,57 @@ export function useWaitingReleaseIds(): string[] {
   return data;
 }
 
+export const waitingReleaseKey = (id: string): string[] => ['waitingRelease', id];
+
+export interface OpenCopy {
+  id: string;
+  release: Release;
+}
+
+/** The copy that still awaited someone when the app last stopped, if there is one. */
+export function useOpenCopy(): UseQueryResult<OpenCopy | null> {
+  const vault = useVault();
+  const store = useReleaseStore();
+  return useQuery({
+    queryKey: ['openCopy'],
+    async queryFn() {
+      for (const id of await openCopyIds(vault)) {
+        const release = await store.read(id);
+        if (release) return { id, release };
+      }
+      return null;
+    },
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+interface Copies {
+  /** One that is open waits for its next signer, and goes up once it is closed. */
+  save(id: string, release: Release, isOpen: boolean): Promise<void>;
+  close(id: string): Promise<void>;
+  discard(id: string): Promise<void>;
+}
+
+export function useCopies(): Copies {
+  const vault = useVault();
+  const store = useReleaseStore();
+  const scheduler = useScheduler();
+  const queryClient = useQueryClient();
+  return useMemo(
+    () => ({
+      async save(id, release, isOpen) {
+        if (isOpen) await keepCopyOpen(vault, id);
+        await store.save(id, release);
+        void queryClient.invalidateQueries({ queryKey: waitingReleaseKey(id) });
+      },
+      close: (id) => closeCopy(vault, id).then(() => scheduler.ask('uploadReleases')),
+      discard: (id) => store.discard(id).then(() => closeCopy(vault, id)),
+    }),
+    [vault, store, scheduler, queryClient],
+  );
+}
+
 /** Its data is null unless the device has been handed over. */
 export function useRun(): UseQueryResult<Run | null> {
   const vault = useVault();
@@ -45,9 +105,11 @@ export function useRun(): UseQueryResult<Run | null> {
 export function useSetRun(): (run: Run | null) => Promise<void> {
   const vault = useVault();
   const queryClient = useQueryClient();
+  const scheduler = useScheduler();
   return async (run) => {
     await (run ? saveRun(vault, run) : endRun(vault));
     queryClient.setQueryData(runKey, run);
+    if (!run) scheduler.ask('uploadReleases');
   };
 }
 

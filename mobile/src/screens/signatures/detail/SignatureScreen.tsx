@@ -43,10 +43,10 @@ function Standing({ request, onRead }: { request: SignatureRequest; onRead(): vo
   const signed = request.signers.filter(
     ({ status, isInvalid }) => status === 'signed' && !isInvalid,
   ).length;
+  const progress = all === 1 ? name : t('list.signedOf', { signed, all });
   const facts = joinFacts(
-    all === 1
-      ? joinFacts(request.inPerson ? whoSigns(request) : name, request.emails[0])
-      : t('list.signedOf', { signed, all }),
+    request.inPerson ? whoSigns(request) : progress,
+    all === 1 && request.emails[0],
     isPending(standingAt(request, now)) &&
       t('daysLeft', { count: daysLeft(request.expiresAt, now) }),
   );

@@ -15,10 +15,16 @@ import { Text } from '../../../components/Text';
 import { joinFacts } from '../../../locales/format';
 import { useProfile } from '../../../state/accounts/useProfile';
 import { useSession, useSessionState } from '../../../state/accounts/useSession';
-import { useSetRun, useShareRelease } from '../../../state/signatures/inPerson';
+import {
+  useOpenCopy,
+  useSetRun,
+  useShareRelease,
+  type OpenCopy,
+} from '../../../state/signatures/inPerson';
 import { useRow } from '../../../state/workspaces/useRows';
 import { makeStyles, size, space } from '../../../theme';
 import { useAfterPrompt } from '../../accounts/unlock/useAfterPrompt';
+import { nameOfSeat } from '../whoSigns';
 import { PersonStep } from './PersonStep';
 import { SigningFrame } from './SigningFrame';
 import { useConfinement } from './useConfinement';
@@ -78,16 +84,43 @@ function SignedStep({ release, onNext }: { release: Release; onNext(): void }): 
   );
 }
 
+/** Only the owner leaves someone out, throws a signature away, or signs in the sender's place. */
 function NextSignerStep({ who, turns }: { who: string; turns: Turns }): ReactNode {
   const { t } = useTranslation('inPerson', { keyPrefix: 'between' });
+  const afterPrompt = useAfterPrompt();
+  const asOwner = (action: () => unknown) => (): void => afterPrompt.mutate(() => action());
+  const hasDeclined = turns.step === 'declined';
+  const isSenders = turns.signer?.seat === SENDER_SEAT;
   return (
     <>
       <Card>
-        <EmptyState icon="people-outline" title={t('title', { who })} message={t('message')} />
+        <EmptyState
+          icon="people-outline"
+          title={t(hasDeclined ? 'declined' : 'title', { who })}
+          message={t(hasDeclined ? 'declinedMessage' : 'message')}
+        />
       </Card>
       <Stack gap="xxs">
-        <Button label={t('carryOn', { who })} onPress={turns.showDetails} />
-        <Button variant="plain" label={t('skip', { who })} onPress={turns.skip} />
+        <Button
+          variant={hasDeclined ? 'secondary' : 'primary'}
+          label={t('carryOn', { who })}
+          disabled={afterPrompt.isPending}
+          onPress={isSenders ? asOwner(turns.showDetails) : turns.showDetails}
+        />
+        <Button
+          variant="plain"
+          label={t('skip', { who })}
+          disabled={afterPrompt.isPending}
+          onPress={asOwner(turns.skip)}
+        />
+        {hasDeclined && (
+          <Button
+            variant="plain"
+            label={t('discard')}
+            disabled={afterPrompt.isPending}
+            onPress={asOwner(turns.discard)}
+          />
+        )}
       </Stack>
     </>
   );
@@ -107,20 +140,17 @@ function Layer({ isShown, children }: PropsWithChildren<{ isShown: boolean }>): 
   );
 }
 
-/** All that the device shows while someone else holds it. */
-export function HandedOver({ run }: { run: Run }): ReactNode {
-  const { t } = useTranslation(['inPerson', 'signatures']);
+function Steps({ run, openCopy }: { run: Run; openCopy: OpenCopy | null }): ReactNode {
+  const { t } = useTranslation('inPerson');
   const styles = useStyles();
   const { displayName, email } = useProfile();
-  const turns = useTurns(run);
+  const turns = useTurns(run, openCopy);
   const { step, signer, release } = turns;
-  useConfinement();
+  const isBetween = step === 'between' || step === 'declined';
 
   const sender = displayName || email;
   const { seat = 0, role } = signer ?? {};
-  const who =
-    role?.text ??
-    (seat === SENDER_SEAT ? sender : t('signatures:fields.signer', { number: seat + 1 }));
+  const who = nameOfSeat(seat, role?.text, sender);
   const subtitle = joinFacts((role ?? seat > 0) && t('signingAs', { who }), t('from', { sender }));
 
   return (
@@ -154,8 +184,8 @@ export function HandedOver({ run }: { run: Run }): ReactNode {
                 </Text>
                 <Text color="muted">{subtitle}</Text>
               </Stack>
-              {step !== 'between' && <PersonStep onDone={turns.showDocument} />}
-              {step === 'between' && signer && <NextSignerStep who={who} turns={turns} />}
+              {!isBetween && <PersonStep onDone={turns.showDocument} />}
+              {isBetween && signer && <NextSignerStep who={who} turns={turns} />}
               {!signer && release && <SignedStep release={release} onNext={turns.nextPerson} />}
             </ScrollView>
           </Layer>
@@ -163,6 +193,14 @@ export function HandedOver({ run }: { run: Run }): ReactNode {
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
+}
+
+/** All that the device shows while someone else holds it. */
+export function HandedOver({ run }: { run: Run }): ReactNode {
+  const styles = useStyles();
+  const { data: openCopy = null, isPending } = useOpenCopy();
+  useConfinement();
+  return isPending ? <View style={styles.page} /> : <Steps run={run} openCopy={openCopy} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

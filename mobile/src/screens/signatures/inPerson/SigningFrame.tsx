@@ -5,7 +5,6 @@ import type { Run } from '@glassine/core/signatures/inPerson/run';
 import { isApiError } from '@glassine/core/api/errors';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from '../../../components/feedback/toast';
 import { useServices } from '../../../services/useServices';
 import { useTheme } from '../../../theme';
 import { PdfView } from '../pdf/PdfView';
@@ -44,7 +43,7 @@ export function SigningFrame({
 
   function onEvent(message: FromFrame, reply: Send): void {
     if (!('turn' in message) || message.turn !== turn) return;
-    if (message.type === 'declined') return void turns.decline().catch(toast.errorOnLock);
+    if (message.type === 'declined') return turns.decline();
     turns.sign(message.filled).then(
       () => haptic('success'),
       (error: unknown) =>

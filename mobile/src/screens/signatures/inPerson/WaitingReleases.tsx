@@ -18,6 +18,7 @@ import {
   useReleaseStore,
   useShareRelease,
   useWaitingReleaseIds,
+  waitingReleaseKey,
 } from '../../../state/signatures/inPerson';
 import { whoSigns } from '../whoSigns';
 
@@ -27,7 +28,7 @@ function WaitingRow({ id }: { id: string }): ReactNode {
   const share = useShareRelease();
   // Only the summary is held, since each release has a PDF.
   const { data: summary, error } = useQuery({
-    queryKey: ['waitingRelease', id],
+    queryKey: waitingReleaseKey(id),
     queryFn: () => store.read(id).then((release) => release && summaryOf(release)),
   });
   const sharing = useSubmit(() => store.read(id).then((release) => release && share(release)), {

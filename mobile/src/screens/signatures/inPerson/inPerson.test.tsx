@@ -1,5 +1,6 @@
 import { UnlockError } from '@glassine/core/accounts/keyStore';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
 import { useEffect, useImperativeHandle } from 'react';
 import { BackHandler } from 'react-native';
 import { forkServer, transport } from '../../../../jest/realServer';
@@ -17,6 +18,12 @@ jest.mock('@glassine/core/uploads/sending/transfer', () => ({
       method: 'PUT',
       body: Buffer.concat(pieces),
     }),
+}));
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+  clearInitialURL() {},
 }));
 
 let server: any;
@@ -52,12 +59,15 @@ async function sign(name: string) {
   await act(async () => frame.say({ type: 'signed', turn, filled }));
 }
 
-test('three releases signed offline outlive kills and a lost reply, and verify', async () => {
-  const complain = console.error;
+const complain = console.error;
+beforeEach(() => {
   // A real server answers when it likes, which is not always within `act`.
   jest
     .spyOn(console, 'error')
     .mockImplementation((...parts) => String(parts[0]).includes('act(...)') || complain(...parts));
+});
+
+test('three releases signed offline outlive kills and a lost reply, and verify', async () => {
   const backListeners = jest.spyOn(BackHandler, 'addEventListener');
   let report: any;
   const network = createNetwork((given) => (report = given)({ online: true, wifi: true }));
@@ -157,4 +167,29 @@ test('three releases signed offline outlive kills and a lost reply, and verify',
     { timeout: 60_000, interval: 500 },
   );
   expect(uploads).toBe(4);
+});
+
+test('links, the sender’s own signature and leaving someone out all wait for the owner', async () => {
+  const { serverUrl, keyStore } = server;
+  const services = testServices({ serverUrl, keyStore, PdfFrame, transport });
+  const listening = jest.mocked(Linking.addEventListener).mockClear();
+  render(<App services={services} />);
+  for (const step of ['Sign in person', 'Use the template Agreement']) await press(step);
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Hand over' })).toBeEnabled());
+  await press('Hand over');
+  await sign('Noor Haddad');
+  const prompt = jest.spyOn(keyStore, 'release').mockClear();
+  for (const step of [/^Continue as/, /^Go on without/]) {
+    prompt.mockRejectedValueOnce(new UnlockError('cancelled'));
+    await press(step);
+    await waitFor(() => expect(screen.getByRole('button', { name: step })).toBeEnabled());
+  }
+  expect(prompt).toHaveBeenCalledTimes(2);
+
+  await act(async () => {
+    for (const [, listener] of listening.mock.calls) listener({ url: `${serverUrl}/s/link#key` });
+  });
+  expect(services.openUrl).not.toHaveBeenCalled();
+  await press('Take back');
+  await waitFor(() => expect(services.openUrl).toHaveBeenCalledTimes(1));
 });

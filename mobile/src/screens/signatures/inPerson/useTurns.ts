@@ -1,12 +1,13 @@
 import { newSeed } from '@glassine/core/crypto/formSeed';
 import { newId } from '@glassine/core/crypto/random';
+import { ignoreFailure } from '@glassine/core/pacing';
 import type { Filled } from '@glassine/core/signatures/formats/submission';
 import type { Terms } from '@glassine/core/signatures/formats/terms';
 import { makeRelease, type Person, type Release } from '@glassine/core/signatures/inPerson/release';
 import type { Run } from '@glassine/core/signatures/inPerson/run';
 import { useEffect, useState } from 'react';
 import { useAccount } from '../../../state/accounts/useAccount';
-import { useReleaseStore } from '../../../state/signatures/inPerson';
+import { useCopies, type OpenCopy } from '../../../state/signatures/inPerson';
 
 interface TurnState {
   /** Names this copy on the device, through all of its signers. */
@@ -15,7 +16,7 @@ interface TurnState {
   turn: number;
   /** A place in the terms' signers. Past the last, the copy is finished. */
   place: number;
-  step: 'details' | 'document' | 'between';
+  step: 'details' | 'document' | 'between' | 'declined';
   person?: Person;
   /** As it is on disk. */
   release?: Release;
@@ -28,29 +29,36 @@ export interface Turns extends Pick<TurnState, 'turn' | 'step' | 'release'> {
   showDocument(person: Person): void;
   sign(filled: Filled): Promise<void>;
   skip(): void;
-  decline(): Promise<void>;
+  /** Takes back only this person's entries, never an earlier signature. */
+  decline(): void;
+  discard(): Promise<void>;
   nextPerson(): void;
 }
 
+function resume({ terms }: Run, { id, release }: OpenCopy): TurnState {
+  const place = terms.signers.findIndex(({ seat }) => seat === release.signed.at(-1)?.seat) + 1;
+  return { copyId: id, turn: 1, place, step: 'between', release };
+}
+
 /** Takes one copy after another through each of its signers. */
-export function useTurns(run: Run): Turns {
+export function useTurns(run: Run, openCopy: OpenCopy | null): Turns {
   const { primitives } = useAccount();
-  const releases = useReleaseStore();
+  const copies = useCopies();
   const cleanCopy = (turn: number): TurnState => ({
     copyId: newId(primitives),
     turn,
     place: 0,
     step: 'details',
   });
-  const [state, setState] = useState(() => cleanCopy(1));
+  const [state, setState] = useState(() => (openCopy ? resume(run, openCopy) : cleanCopy(1)));
   const { copyId, turn, place, person, release } = state;
   const signer = run.terms.signers[place];
 
   const isFinished = signer === undefined;
   useEffect(() => {
-    if (isFinished) releases.finish(copyId);
-    return () => releases.finish(copyId);
-  }, [releases, copyId, isFinished]);
+    // If this fails, it goes up when the device is taken back.
+    if (isFinished) copies.close(copyId).catch(ignoreFailure);
+  }, [copies, copyId, isFinished]);
 
   const nextPerson = (): void => setState(cleanCopy(turn + 1));
   const moveOn = (saved?: Release): void =>
@@ -63,7 +71,11 @@ export function useTurns(run: Run): Turns {
     showDetails: () => setState({ ...state, step: 'details' }),
     showDocument: (given) => setState({ ...state, step: 'document', person: given }),
     skip: () => moveOn(release),
-    decline: () => releases.discard(copyId).then(nextPerson),
+    decline: () =>
+      release
+        ? setState({ copyId, turn: turn + 1, place, step: 'declined', release })
+        : nextPerson(),
+    discard: () => copies.discard(copyId).then(nextPerson),
     async sign(filled) {
       if (!signer) return;
       const signedAt = Date.now();
@@ -78,7 +90,7 @@ export function useTurns(run: Run): Turns {
         [...(release?.signed ?? []), own],
         newSeed(primitives),
       );
-      await releases.save(copyId, saved);
+      await copies.save(copyId, saved, place + 1 < run.terms.signers.length);
       moveOn(saved);
     },
   };

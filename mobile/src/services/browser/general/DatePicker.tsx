@@ -8,7 +8,13 @@ const toField = (day: Date): string => dayjs(day).format('YYYY-MM-DD');
 /** A year typed as "27" is the year 27 to the field, and 1927 to a `Date`. */
 const FIRST_DAY = '1000-01-01';
 
-export function DatePicker({ label, value, minimum, onChange, onNoDay }: DatePickerProps): ReactNode {
+export function DatePicker({
+  label,
+  value,
+  minimum,
+  onChange,
+  onNoDay,
+}: DatePickerProps): ReactNode {
   const { colors } = useTheme();
   // Typing a date passes through invalid ones, which stay in the field until it is left.
   const [typed, setTyped] = useState<string>();
@@ -28,7 +34,9 @@ export function DatePicker({ label, value, minimum, onChange, onNoDay }: DatePic
       min={minimum ? toField(minimum) : FIRST_DAY}
       max="9999-12-31"
       // Going from blank to a day that does not exist is no change to the field.
-      onBlur={({ target }) => (onNoDay && !target.validity.valid ? read(target) : setTyped(undefined))}
+      onBlur={({ target }) =>
+        onNoDay && !target.validity.valid ? read(target) : setTyped(undefined)
+      }
       onChange={({ target }) => read(target)}
       style={{
         fontFamily: typography.body.fontFamily,

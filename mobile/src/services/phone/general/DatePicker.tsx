@@ -6,7 +6,13 @@ import { formatDate } from '../../../locales/format';
 import { useTheme } from '../../../theme';
 import type { DatePickerProps } from '../../types/views';
 
-export function DatePicker({ label, value, placeholder = label, minimum, onChange }: DatePickerProps): ReactNode {
+export function DatePicker({
+  label,
+  value,
+  placeholder = label,
+  minimum,
+  onChange,
+}: DatePickerProps): ReactNode {
   const { colors, scheme } = useTheme();
   const picker = {
     value: value ?? new Date(),
