@@ -31,6 +31,8 @@ test('a wedding gets a link for the couple and one for their guests', async ({ s
   await page.getByRole('switch', { name: 'All sections' }).click();
   await page.getByRole('checkbox', { name: 'Boudoir' }).click();
   await button(details(page), 'Done').click();
+  await pick(page, 'Client');
+  await pick(page, 'Guests');
   const guestUrl = await finishSharing(page);
   await expect(button(page, 'Share with guests, Table cards')).toBeVisible();
   const guest = await arriveAs(server, guestUrl, 'Gus');
@@ -57,6 +59,7 @@ test('a wedding gets a link for the couple and one for their guests', async ({ s
   await expect(button(page, /rings.jpg.*1 heart/)).toBeVisible();
 
   await page.goto(`/link/${guest.address.linkId}`);
+  await expect(page.getByText('Not opened by guests')).toBeVisible();
   const preview = await popupBy(page, 'Preview as “Table cards”');
   await expectTiles(preview, ['kiss', 'rings']);
   await preview.close();

@@ -86,10 +86,17 @@ export const isForGuests = ({ audience }: Pick<LinkRights, 'audience'>): boolean
 /** A link that was made before there were audiences is a client's. */
 export const audienceOf = ({ audience = 'client' }: LinkRights): Audience => audience;
 
-/** Making a link one for guests never shows them more sections than it had. */
-export const forAudience = ({ sectionIds }: LinkRights, audience: Audience): LinkRights => ({
+/** Chosen sections stay, as when one family pays for its proofs, unless they were chosen for guests. */
+export const forAudience = (before: LinkRights, audience: Audience): LinkRights => ({
   ...RIGHTS_OF[audience],
-  ...(audience === 'guests' && { sectionIds }),
+  sectionIds: isForGuests(before) && audience !== 'guests' ? null : before.sectionIds,
+});
+
+/** What a new guests' link starts with, when this client is to pass it on. */
+export const forGuestsOf = (client: LinkRights): LinkRights => ({
+  ...forAudience(client, 'guests'),
+  watermark: client.watermark === true,
+  downloads: client.downloads === 'none' ? 'none' : 'web',
 });
 
 /** What switching downloads on gives. An original cannot be watermarked. */
@@ -107,9 +114,19 @@ export function changedRights(before: LinkRights, after: LinkRights): Partial<Li
 export const mayLackSections = (rights: Partial<LinkRights> = {}): boolean =>
   Boolean(rights.sectionIds) || isForGuests(rights);
 
-/** Whether a link's page may hand out another link. Proofs must not lead to clean pictures. */
-export const mayHandOut = (rights: LinkRights, other: LinkRights): boolean =>
-  !isForGuests(rights) && isForGuests(other) && (!rights.watermark || other.watermark === true);
+/** Whether a link's page may hand out another link, which must lead to nothing that it is denied. */
+export function mayHandOut(rights: LinkRights, other: LinkRights): boolean {
+  const { sectionIds } = rights;
+  const hasMoreSections = sectionIds && !other.sectionIds?.every((id) => sectionIds.includes(id));
+  const onlyOther = (has: (one: LinkRights) => boolean): boolean => has(other) && !has(rights);
+  return (
+    onlyOther(isForGuests) &&
+    !hasMoreSections &&
+    !onlyOther((one) => !one.watermark) &&
+    !onlyOther(hasWholeFiles) &&
+    !onlyOther((one) => mayDownload(one, 'original'))
+  );
+}
 
 export type Permission =
   | 'hearts'

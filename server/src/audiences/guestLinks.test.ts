@@ -1,6 +1,6 @@
 import { revokeLink } from '@glassine/core/api/contracts/sharing';
 import { makePreviewLink } from '@glassine/core/galleries/publishGallery';
-import { RIGHTS_OF } from '@glassine/core/rules/linkRights';
+import { forAudience, forGuestsOf, RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { editLink } from '@glassine/core/sharing/editLink';
 import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
@@ -47,6 +47,30 @@ test('only a client’s link hands out a guests’ link, and only while it is on
   expect(await handedOutBy(client)).toBe(guests.url);
   await editLink(open, guests.linkId, id, { rights: RIGHTS_OF.client });
   expect(await handedOutBy(client)).toBeUndefined();
+});
+
+test('a link hands out no section, clean picture, video or original that it is denied', async () => {
+  const { open, id, guests, sectionIds } = await publishWedding(server);
+  const rights = { ...RIGHTS_OF.proofs, sectionIds: sectionIds.slice(2) };
+  const family = await linkFor(open, id, 'proofs', { rights });
+  await editLink(open, guests.linkId, id, { rights: forGuestsOf(rights) });
+  await attachGuestLink(open, id, family.linkId, guests.linkId);
+  expect(await handedOutBy(family)).toBe(guests.url);
+
+  const more = [{ sectionIds: null }, { sectionIds }, { watermark: false }, { wholeFiles: true }];
+  for (const gain of more) {
+    await editLink(open, guests.linkId, id, { rights: { ...forGuestsOf(rights), ...gain } });
+    expect(await handedOutBy(family), JSON.stringify(gain)).toBeUndefined();
+  }
+
+  const paid = forAudience(rights, 'client');
+  await editLink(open, family.linkId, id, { rights: paid });
+  expect(await namesSeen(await visit(server, family.url))).toEqual(['dance.jpg']);
+  const withOriginals = { ...forGuestsOf(paid), downloads: 'originals' };
+  await editLink(open, guests.linkId, id, { rights: withOriginals });
+  expect(await handedOutBy(family)).toBe(guests.url);
+  await editLink(open, family.linkId, id, { rights: { downloads: 'web', wholeFiles: true } });
+  expect(await handedOutBy(family)).toBeUndefined();
 });
 
 test('revoking the client’s link revokes both', async () => {

@@ -72,7 +72,7 @@ export const audiences = {
     create: 'New link for guests',
     offHint: 'Attach a guests’ link, and your client can pass it on from their page.',
     onHint: 'Your client’s page gives this link and its QR code.',
-    unmarkedHint: 'A watermarked link can only pass on a guests’ link that is watermarked too.',
+    limitedHint: 'Your client can only pass on a guests’ link that shows no more than their own.',
     revokeToo: 'Also revoke “{{name}}”, the guests’ link that it passes on',
     replaceToo: 'Also replace “{{name}}”, the guests’ link that it passes on',
     tableCards: 'Print table cards',

@@ -75,6 +75,8 @@ export const sharing = {
   status: {
     unopened: 'Not opened by client',
     opened: 'Opened by client',
+    unopenedByGuests: 'Not opened by guests',
+    openedByGuests: 'Opened by guests',
     ended: 'Ended',
     expired: 'Expired',
     revoked: 'Revoked',

@@ -1,4 +1,5 @@
 import type { Link } from '@glassine/core/api/contracts/sharing';
+import { isForGuests } from '@glassine/core/rules/linkRights';
 import { linkStatus, type LinkStatus } from '@glassine/core/sharing/linkStatus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,5 +17,6 @@ const TONES: Record<LinkStatus, Tone> = {
 export function LinkStatusPill({ link }: { link: Link }): ReactNode {
   const { t } = useTranslation('sharing');
   const status = linkStatus(link, Date.now());
-  return <Pill label={t(`status.${status}`)} tone={TONES[status]} />;
+  const ofGuests = isForGuests(link.rights) && (status === 'opened' || status === 'unopened');
+  return <Pill label={t(ofGuests ? `status.${status}ByGuests` : `status.${status}`)} tone={TONES[status]} />;
 }

@@ -1,4 +1,4 @@
-import { RIGHTS_OF, STANDARD_RIGHTS, type LinkRights } from '@glassine/core/rules/linkRights';
+import { forGuestsOf, RIGHTS_OF, STANDARD_RIGHTS, type LinkRights } from '@glassine/core/rules/linkRights';
 import { endOfDay } from '@glassine/core/sharing/expiry';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useState, type ReactNode } from 'react';
@@ -38,7 +38,7 @@ interface Props {
 function firstRights({ open, subject, clientLinkId = '' }: Props): LinkRights {
   if (!isGallery(subject)) return STANDARD_RIGHTS;
   const client = open.rows.get('links', clientLinkId);
-  return client ? { ...RIGHTS_OF.guests, watermark: client.rights.watermark } : RIGHTS_OF.client;
+  return client ? forGuestsOf(client.rights) : RIGHTS_OF.client;
 }
 
 export function ShareSheet(props: Props): ReactNode {

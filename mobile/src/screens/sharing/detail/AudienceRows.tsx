@@ -1,5 +1,5 @@
 import type { Gallery } from '@glassine/core/galleries/gallery';
-import { isForGuests, mayHandOut } from '@glassine/core/rules/linkRights';
+import { isForGuests, mayHandOut, RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { isWorking } from '@glassine/core/sharing/linkStatus';
 import { tableCardsAddress } from '@glassine/core/sharing/tableCards';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
@@ -58,7 +58,7 @@ function GuestLinkChoice({ open, gallery, link, commands }: Props): ReactNode {
     ...candidates.map((other) => ({ value: other.id, label: linkLabel(other) })),
     { value: NEW_LINK, label: t('create') },
   ];
-  const offHint = link.rights.watermark ? 'unmarkedHint' : 'offHint';
+  const offHint = mayHandOut(link.rights, RIGHTS_OF.guests) ? 'offHint' : 'limitedHint';
   return (
     <Stack gap="sm">
       <Group>

@@ -7,9 +7,11 @@ import {
   forAudience,
   hasWholeFiles,
   SHOWN_WHOLE,
+  type Audience,
+  type LinkRights,
 } from '@glassine/core/rules/linkRights';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -58,6 +60,13 @@ export function AudienceField({ control, open, gallery }: Props): ReactNode {
   const leavesOut = wholeFiles > 0 && !hasWholeFiles(rights);
   const close = (): void => showDetails(false);
 
+  // Looking at another choice and coming back must not undo what was set, such as a section left out.
+  const earlier = useRef(new Map<Audience, LinkRights>());
+  function choose(audience: Audience): void {
+    earlier.current.set(chosen, rights);
+    onChange(earlier.current.get(audience) ?? forAudience(rights, audience));
+  }
+
   return (
     <Field label={t('question')} hint={leavesOut ? t('sees.leftOut', { count: wholeFiles }) : ''}>
       <Stack gap="xxs" role="radiogroup" aria-label={t('question')} style={styles.choices}>
@@ -67,7 +76,7 @@ export function AudienceField({ control, open, gallery }: Props): ReactNode {
               <Option
                 key={audience}
                 chosen={audience === chosen}
-                onChoose={() => audience !== chosen && onChange(forAudience(rights, audience))}
+                onChoose={() => choose(audience)}
               >
                 <Stack gap="xs" style={styles.choice}>
                   <Stack row wrap gap="sm">
