@@ -1,5 +1,6 @@
 import { listGalleryClients, listGuestFavourites } from '@glassine/core/api/contracts/activity';
 import { logOpen } from '@glassine/core/api/contracts/clientActions';
+import { listPhotoTallies } from '@glassine/core/api/contracts/review';
 import { HOUR } from '@glassine/core/clock';
 import { afterAll, expect, test } from 'vitest';
 import { addPushDevice, arriveAs } from '../../../dev/testing/activity';
@@ -73,6 +74,14 @@ test('a crowd is one entry and no clients, and a heart taken back leaves the cou
   await count();
   expect(await feedOf(owner)).toMatchObject([{ ...entry, people: 11, count: 1 }]);
   expect(await unreadOf(owner)).toBe(11);
+});
+
+test('the studio’s tiles count the clients’ hearts, and not the crowd’s', async () => {
+  const { owner, id, client, crowd, photos } = await party(1);
+  for (const photo of [photos.kiss, photos.dance]) await crowd[0].heart(photo.id);
+  await (await arriveAs(server, client.url, 'Ana')).heart(photos.kiss.id);
+  const tallies = await owner.api.call(listPhotoTallies, { params: { id }, query: {} });
+  expect(tallies.photos).toMatchObject([{ id: photos.kiss.id, hearts: 1, picks: 1 }]);
 });
 
 test('a guest’s heart does not wait for the entry that the crowd shares', async () => {

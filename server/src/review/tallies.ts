@@ -29,6 +29,7 @@ export const isInOpenThread = (galleryId: string): SQL | undefined =>
       where ${and(eq(items.galleryId, galleryId), isNull(files.deletedAt))})`,
   );
 
+/** Guests' hearts would bury the clients', so they are counted on their link instead. */
 export async function tallyPhotos(
   db: Database,
   galleryId: string,
@@ -42,7 +43,7 @@ export async function tallyPhotos(
       where sent.gallery_id = ${galleryId} and (sent.photo_id is null or sent.list_id is not null)
         and sent.reopened_at is null and not sent.is_superseded
         and not exists (
-          select from ${actions} heart where heart.type = 'heart'
+          select from ${actions} heart where heart.type = 'heart' and not heart.is_guest
             and heart.visitor_id = sent.visitor_id and heart.photo_id = chosen.photo_id)
       group by chosen.photo_id
     )
@@ -56,7 +57,7 @@ export async function tallyPhotos(
       left join selected on selected.photo_id = ${items.id}
       cross join lateral (
         select
-          count(*) filter (where type = 'heart')::int as hearts,
+          count(*) filter (where type = 'heart' and not is_guest)::int as hearts,
           count(*) filter (where type = 'comment')::int as comments,
           count(*) filter (where ${isOpenNote})::int as "openNotes",
           case
