@@ -3,6 +3,7 @@ import { editLink } from '@glassine/core/sharing/editLink';
 import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { feedOf } from '../../dev/testing/activityShoot';
 import { linkFor } from '../../dev/testing/audiences';
+import { addList } from '../../dev/testing/choosing';
 import { giveName } from '../support/activity';
 import { draftWedding, expectTiles } from '../support/audiences';
 import { expect, test } from '../support/fixtures';
@@ -13,10 +14,10 @@ test.use({ viewport: { width: 1280, height: 2400 } });
 const ALL = ['robe', 'kiss', 'rings', 'dance'];
 
 async function bothLinks(server) {
-  const { open, id } = await draftWedding(server);
+  const { open, id, gallery } = await draftWedding(server);
   const [client, guests] = [await linkFor(open, id, 'client'), await linkFor(open, id, 'guests')];
   await attachGuestLink(open, id, client.linkId, guests.linkId);
-  return { open, id, client, guests };
+  return { open, id, gallery, client, guests };
 }
 
 test('one browser with both links gets through each only what that link allows', async ({
@@ -66,6 +67,26 @@ test('one browser with both links gets through each only what that link allows',
   await editLink(open, client.linkId, id, { rights: RIGHTS_OF.review });
   await expect(button(page, /^(Hide|Hidden|Favourite|Download)/)).toHaveCount(0);
   await expectTiles(page, ALL);
+});
+
+test('on a phone a photo can be both picked and hidden, and guests have a slideshow', async ({
+  server,
+  page,
+}) => {
+  const { open, gallery, client, guests } = await bothLinks(server);
+  await addList(open.account, gallery, 'Album');
+  await page.setViewportSize({ width: 390, height: 2400 });
+  await page.goto(client.url);
+  const tick = button(tile(page, 'kiss.jpg'), /Album/);
+  await tick.click();
+  await giveName(page, 'Ana');
+  await button(tile(page, 'kiss.jpg'), 'Hide from guests').click();
+  await expect(button(page, 'Hidden 1')).toBeVisible();
+  await expect(tick).toHaveAttribute('aria-pressed', 'true');
+
+  await page.goto(guests.url);
+  await expectTiles(page, ['robe', 'rings', 'dance']);
+  await expect(button(page, 'Slideshow')).toBeVisible();
 });
 
 test('the guests’ link leaves alone what the client’s has yet to send', async ({

@@ -32,8 +32,8 @@ export async function draftWedding(server: TestServer) {
     }
   }
   const design = { title: 'Ana & Tom', coverFileId: photos.kiss.id, selectionMax: 3 };
-  const { id } = await draftGallery(open, { ...design, itemIds: [shoot.id], order: 'name' });
-  return { open, id, photos };
+  const gallery = await draftGallery(open, { ...design, itemIds: [shoot.id], order: 'name' });
+  return { open, id: gallery.id, gallery, photos };
 }
 
 export const expectTiles = (page: Page, names: string[]) =>

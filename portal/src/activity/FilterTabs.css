@@ -43,7 +43,8 @@
 
 /* Three filters need the slideshow button's room, and the lightbox has one too. */
 @media (width < 420px) {
-  .toolbar:has(.filter-tabs):not(:has(.filter-unused)) .slideshow-button {
+  .toolbar:has(.filter-tabs [role='group'] > :nth-child(n + 3):not(.filter-unused))
+    .slideshow-button {
     display: none;
   }
 }

@@ -1,7 +1,11 @@
-/* A tile contains its layout, so this is fixed to the tile's corner. */
+/* A tile contains its layout, so this is fixed to the tile's corner. A list's tick has the left one. */
 .hide-button.photo-button-tile {
   position: fixed;
-  inset: 2px auto auto 2px;
+  inset: 2px 2px auto auto;
+
+  .review-badges ~ & {
+    top: 30px;
+  }
 }
 
 .icon-button.hide-button.photo-button-tile[aria-pressed='true'] .icon {

@@ -18,5 +18,10 @@ export function LinkStatusPill({ link }: { link: Link }): ReactNode {
   const { t } = useTranslation('sharing');
   const status = linkStatus(link, Date.now());
   const ofGuests = isForGuests(link.rights) && (status === 'opened' || status === 'unopened');
-  return <Pill label={t(ofGuests ? `status.${status}ByGuests` : `status.${status}`)} tone={TONES[status]} />;
+  return (
+    <Pill
+      label={t(ofGuests ? `status.${status}ByGuests` : `status.${status}`)}
+      tone={TONES[status]}
+    />
+  );
 }

@@ -1,4 +1,9 @@
-import { forGuestsOf, RIGHTS_OF, STANDARD_RIGHTS, type LinkRights } from '@glassine/core/rules/linkRights';
+import {
+  forGuestsOf,
+  RIGHTS_OF,
+  STANDARD_RIGHTS,
+  type LinkRights,
+} from '@glassine/core/rules/linkRights';
 import { endOfDay } from '@glassine/core/sharing/expiry';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useState, type ReactNode } from 'react';

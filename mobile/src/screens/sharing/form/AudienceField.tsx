@@ -73,11 +73,7 @@ export function AudienceField({ control, open, gallery }: Props): ReactNode {
         {PAIRS.map((pair) => (
           <Stack key={pair[0]} row gap="xxs" style={styles.pair}>
             {pair.map((audience) => (
-              <Option
-                key={audience}
-                chosen={audience === chosen}
-                onChoose={() => choose(audience)}
-              >
+              <Option key={audience} chosen={audience === chosen} onChoose={() => choose(audience)}>
                 <Stack gap="xs" style={styles.choice}>
                   <Stack row wrap gap="sm">
                     <Icon
