@@ -1,3 +1,4 @@
+import { logOpen } from '@glassine/core/api/contracts/clientActions';
 import { saveWatermark, STANDARD_WATERMARK } from '@glassine/core/watermarks/watermark';
 import { arriveAs } from '../testing/activity';
 import { linkFor } from '../testing/audiences';
@@ -22,5 +23,6 @@ export async function seedProofs(service: Service, { shoots }: SeededLibrary): P
   const { url } = await linkFor(open, id, 'proofs', { name: 'Picture desk' });
   await markPhotos(open);
   const editor = await arriveAs(service, url, 'Maren');
+  await editor.api.call(logOpen, { body: { marker: null } });
   for (const photoId of itemIds.slice(1, 3)) await editor.heart(photoId);
 }

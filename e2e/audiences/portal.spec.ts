@@ -1,9 +1,11 @@
+import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
 import { RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { editLink } from '@glassine/core/sharing/editLink';
 import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { feedOf } from '../../dev/testing/activityShoot';
 import { linkFor } from '../../dev/testing/audiences';
 import { addList } from '../../dev/testing/choosing';
+import { addFiles } from '../../dev/testing/sharingStudio';
 import { giveName } from '../support/activity';
 import { draftWedding, expectTiles } from '../support/audiences';
 import { expect, test } from '../support/fixtures';
@@ -14,10 +16,10 @@ test.use({ viewport: { width: 1280, height: 2400 } });
 const ALL = ['robe', 'kiss', 'rings', 'dance'];
 
 async function bothLinks(server) {
-  const { open, id, gallery } = await draftWedding(server);
+  const { open, id, gallery, photos } = await draftWedding(server);
   const [client, guests] = [await linkFor(open, id, 'client'), await linkFor(open, id, 'guests')];
   await attachGuestLink(open, id, client.linkId, guests.linkId);
-  return { open, id, gallery, client, guests };
+  return { open, id, gallery, photos, client, guests };
 }
 
 test('one browser with both links gets through each only what that link allows', async ({
@@ -73,7 +75,7 @@ test('on a phone a photo can be both picked and hidden, and guests have a slides
   server,
   page,
 }) => {
-  const { open, gallery, client, guests } = await bothLinks(server);
+  const { open, gallery, photos, client, guests } = await bothLinks(server);
   await addList(open.account, gallery, 'Album');
   await page.setViewportSize({ width: 390, height: 2400 });
   await page.goto(client.url);
@@ -81,8 +83,11 @@ test('on a phone a photo can be both picked and hidden, and guests have a slides
   await tick.click();
   await giveName(page, 'Ana');
   await button(tile(page, 'kiss.jpg'), 'Hide from guests').click();
-  await expect(button(page, 'Hidden 1')).toBeVisible();
   await expect(tick).toHaveAttribute('aria-pressed', 'true');
+  const [retouched] = await addFiles(open, ['kiss.png']);
+  await replacePhotos(open, gallery.id, [{ oldFileId: photos.kiss.id, newFileId: retouched.id }]);
+  await expect(button(page, 'Updated 1')).toBeVisible();
+  await expect(button(page, 'Hidden 1')).toBeInViewport({ ratio: 1 });
 
   await page.goto(guests.url);
   await expectTiles(page, ['robe', 'rings', 'dance']);

@@ -39,6 +39,25 @@
   .filter-unused:not([aria-pressed='true']) {
     display: none;
   }
+
+  /* A fourth filter would be out of sight, so the tools move down beside the sections. */
+  .toolbar:has(.filter-tabs-many) {
+    .toolbar-start {
+      grid-column: 1 / -1;
+      margin-inline-end: -10px;
+    }
+
+    .toolbar-end {
+      grid-row: 2;
+      min-height: var(--target);
+    }
+
+    .toolbar-sections {
+      grid-area: 2 / 1;
+      margin-inline-end: 0;
+      border-color: transparent;
+    }
+  }
 }
 
 /* Three filters need the slideshow button's room, and the lightbox has one too. */

@@ -39,6 +39,7 @@ export function FilterTabs(): JSX.Element {
     counts.comments === 0 && 'filter-unused',
     unreadPhotoIds.value.size > 0 && 'unread',
   );
+  const inUse = FILTERS.filter((name) => offered[name] && (name !== 'comments' || counts.comments));
   const isWithdrawn = !offered[filter.value];
   useEffect(() => {
     if (isWithdrawn) chooseFilter('all');
@@ -50,7 +51,7 @@ export function FilterTabs(): JSX.Element {
   }
 
   return (
-    <div class="filter-tabs">
+    <div class={classes('filter-tabs', inUse.length > 3 && 'filter-tabs-many')}>
       <div role="group" aria-label={activity.filters.label}>
         {FILTERS.filter((name) => offered[name]).map((name) => (
           <button

@@ -4,7 +4,7 @@ import { counted, formatCount } from '../format';
 
 export const identity = {
   title: 'Who’s choosing?',
-  body: 'The photographer sees this name beside your favourites and comments. Other guests see none of them.',
+  body: 'The photographer sees this name beside your favourites and comments. Other visitors see none of them.',
   shared: {
     title: 'Who’s reviewing?',
     body: 'The photographer and everyone on this link see this name beside your comments.',
