@@ -16,7 +16,8 @@ test('a selection goes back as name lists, a smart collection and copies of its 
   const clipboard = expect.poll(() => page.evaluate(() => navigator.clipboard.readText()));
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.setViewportSize({ width: 1280, height: 900 });
-  await openApp(page, studio.account, `/gallery/${gallery.id}?tab=activity`);
+  await openApp(page, studio.account, `/gallery/${gallery.id}`);
+  await page.getByRole('tab', { name: /^Activity/ }).click();
   await button(page, 'Review selection').click();
 
   await fromMenu('Copy for Capture One');

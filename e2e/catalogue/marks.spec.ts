@@ -60,10 +60,11 @@ test('a file’s marks show in the studio’s viewer, and reach no link and no s
   const open = await newStudio(server);
   const shoot = await createFolder(open, null, 'Wedding');
   await openApp(page, open.account, `/library/${shoot.id}`);
+  const original = await tagged().jpeg().toBuffer();
   await pickFiles(page, {
     name: 'kiss.jpg',
     mimeType: 'image/jpeg',
-    buffer: await tagged().jpeg().toBuffer(),
+    buffer: original,
   });
   await expectUploaded(page, 1);
   await button(page, 'kiss.jpg').click();
@@ -72,8 +73,9 @@ test('a file’s marks show in the studio’s viewer, and reach no link and no s
     await expect(page.getByText(fact, { exact: true })).toBeVisible();
 
   const itemIds = [shoot.id];
+  const withOriginals = await shareItems(open, itemIds);
   for (const link of [
-    await shareItems(open, itemIds),
+    withOriginals,
     await publishGallery(open, {
       title: 'Ana',
       itemIds,
@@ -86,7 +88,9 @@ test('a file’s marks show in the studio’s viewer, and reach no link and no s
     await expect.poll(async () => (await decrypt()).pictures.length).toBeGreaterThan(1);
     const { words, pictures } = await decrypt();
     expect(words).toContain('kiss.jpg');
-    expect(words + pictures.join()).not.toMatch(/"marks"|Rating|difficult aunt|Soften/);
+    // An original still holds what it held.
+    const made = pictures.filter((one) => link !== withOriginals || !one.equals(original));
+    expect(words + made.join()).not.toMatch(/"marks"|Rating|difficult aunt|Soften/);
   }
   const webSize = await downloadBy(button(page, 'Download web size').last());
   expect(String(webSize.bytes)).toContain('Daughters');

@@ -34,7 +34,8 @@ test('the editor, and filtering by marks', async ({ server, page }) => {
 
 test('the ways back into a catalogue', async ({ server, page }) => {
   const { studio, gallery } = await sentSelection(server);
-  await openApp(page, studio.account, `/gallery/${gallery.id}?tab=activity`);
+  await openApp(page, studio.account, `/gallery/${gallery.id}`);
+  await page.getByRole('tab', { name: /^Activity/ }).click();
   await button(page, 'Review selection').click();
   await offerRawFolder(page);
   await button(page, 'More').click();

@@ -7,7 +7,7 @@ import type { PhotoLine } from './photoLines';
 
 /** Longer than a browser takes to report a scroll. */
 const SETTLE_MS = 120;
-const MOST_TRIES = 25;
+const MOST_TRIES = 40;
 
 /** A section's start, or one of its photos. */
 interface Place {
@@ -50,31 +50,39 @@ export function usePlaceInList(
 
   // Arriving corrects the estimated heights of the rows above, which moves the row again.
   // `scrollToIndex` follows that within one render, and in a long list passes React's limit.
-  const scrollTowards = useEffectEvent(({ name, fileId }: Place): string => {
+  const scrollTowards = useEffectEvent(({ name, fileId }: Place): boolean => {
     const view = list.current;
+    if (!view) return true;
     const index = fileId
       ? rowHolding(lines, fileId)
       : lines.findIndex(({ section }) => section.name === name);
-    const row = index > 0 ? view?.getLayout(index) : undefined;
-    const offset = view && row ? view.getFirstItemOffset() + row.y - top : 0;
-    view?.scrollToOffset({ offset, animated: false });
-    return `${view?.getAbsoluteLastScrollOffset()} to ${offset}`;
+    const row = index > 0 ? view.getLayout(index) : undefined;
+    const offset = row ? view.getFirstItemOffset() + row.y - top : 0;
+    const toGo = offset - view.getAbsoluteLastScrollOffset();
+    const { startIndex, endIndex } = view.computeVisibleIndices();
+    const isThere = Math.abs(toGo) < 2 || (toGo > 0 && endIndex === lines.length - 1);
+    const isOutdated = isThere && index > 0 && (index < startIndex || index > endIndex);
+    // The list places rows only as far as it has drawn, so a visit to its end places them all.
+    const end = view.getChildContainerDimensions().height;
+    view.scrollToOffset({ offset: isOutdated ? end : offset, animated: false });
+    return isThere && !isOutdated;
   });
 
   useEffect(() => {
     if (!wanted) return undefined;
     // A short last section cannot reach the top.
     setCurrent(wanted.name);
-    let [last, tries] = [scrollTowards(wanted), 0];
+    scrollTowards(wanted);
+    let [timesThere, tries] = [0, 0];
     const timer = setInterval(() => {
-      const step = scrollTowards(wanted);
-      if ((step === last && tries > 0) || ++tries > MOST_TRIES) want(undefined);
-      last = step;
+      timesThere = scrollTowards(wanted) ? timesThere + 1 : 0;
+      if (timesThere === 3 || ++tries > MOST_TRIES)
+        want((now) => (now === wanted ? undefined : now));
     }, SETTLE_MS);
     return () => clearInterval(timer);
   }, [wanted]);
 
-  useEffect(() => want(atTop.current), [look]);
+  useEffect(() => want(atTop.current && { ...atTop.current }), [look]);
 
   function goTo(name: string): void {
     atTop.current = { name };
