@@ -36,11 +36,7 @@ const items = [
 const miniature = (theme: string, layout: string) =>
   screen.findByLabelText(`The gallery in the ${theme} theme, as ${layout}`);
 
-test('a folder becomes a gallery, which is ordered by hand, designed and published', async () => {
-  const { api, held, routes, everythingSent } = sharingServer();
-  const filesBySection = () => held.gallery.sections.map(({ fileIds }) => fileIds);
-  const told = jest.spyOn(toast, 'success').mockImplementation(() => undefined);
-  const refused = jest.spyOn(toast, 'error').mockImplementation(() => undefined);
+async function makeGalleryOfShoot(api, items) {
   const { services } = await renderWithApp(
     <UploadsContext value={{} as never}>
       <ViewerContext value={{ open: jest.fn() }}>
@@ -58,6 +54,15 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
   await press('Select Wedding', 'checkbox');
   await press('Choose 1 item');
   await press('Create gallery');
+  return { services };
+}
+
+test('a folder becomes a gallery, which is ordered by hand, designed and published', async () => {
+  const { api, held, routes, everythingSent } = sharingServer();
+  const filesBySection = () => held.gallery.sections.map(({ fileIds }) => fileIds);
+  const told = jest.spyOn(toast, 'success').mockImplementation(() => undefined);
+  const refused = jest.spyOn(toast, 'error').mockImplementation(() => undefined);
+  const { services } = await makeGalleryOfShoot(api, items);
   await screen.findByLabelText('Actions for Party');
   expect(filesBySection()).toEqual([[rings.id, vows.id], [dance.id]]);
 
@@ -119,4 +124,30 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
   await press('Unpublish');
   await waitFor(() => expect(told).toHaveBeenCalledWith('Gallery unpublished'));
   expect(held.gallery.publishedAt).toBeNull();
+});
+
+test('a second camera is lined up, and a RAW that was left out is asked for', async () => {
+  const { api, held } = sharingServer();
+  jest.spyOn(toast, 'success').mockImplementation(() => undefined);
+  const shot = (name: string, time: string) =>
+    testFile(name, {
+      parentId: shoot.id,
+      record: { name, capturedAt: `2026-06-13T${time}:00` },
+      studio: { camera: { model: name[0] }, factsVersion: 1 },
+    });
+  const files = [shot('A1.jpg', '12:00'), shot('A2.jpg', '12:10'), shot('A2.NEF', '12:10'), shot('B1.jpg', '13:05')];
+  const saved = () => held.gallery.sections[0].fileIds.map((id) => files.find((one) => one.id === id).name).join(' ');
+  await makeGalleryOfShoot(api, [shoot, ...files]);
+  await screen.findByText('1 file is left out of this gallery');
+
+  await chooseFromMenu('Line up cameras');
+  await press('Earlier', 'tab');
+  await type('Hours', '1');
+  await press('Line up 1 photo');
+  await waitFor(() => expect(saved()).toBe('A1.jpg B1.jpg A2.jpg'));
+
+  await waitFor(() => expect(screen.queryByText('Earlier')).toBeNull());
+  await press('See which');
+  await press('Take both RAW and JPEG', 'switch');
+  await waitFor(() => expect(saved()).toBe('A1.jpg B1.jpg A2.jpg A2.NEF'));
 });

@@ -1,4 +1,3 @@
-import type { Bytes } from '@glassine/core/bytes';
 import { pause } from '@glassine/core/cancelling';
 import { systemClock } from '@glassine/core/clock';
 import {
