@@ -135,8 +135,14 @@ test('a second camera is lined up, and a RAW that was left out is asked for', as
       record: { name, capturedAt: `2026-06-13T${time}:00` },
       studio: { camera: { model: name[0] }, factsVersion: 1 },
     });
-  const files = [shot('A1.jpg', '12:00'), shot('A2.jpg', '12:10'), shot('A2.NEF', '12:10'), shot('B1.jpg', '13:05')];
-  const saved = () => held.gallery.sections[0].fileIds.map((id) => files.find((one) => one.id === id).name).join(' ');
+  const files = [
+    shot('A1.jpg', '12:00'),
+    shot('A2.jpg', '12:10'),
+    shot('A2.NEF', '12:10'),
+    shot('B1.jpg', '13:05'),
+  ];
+  const saved = () =>
+    held.gallery.sections[0].fileIds.map((id) => files.find((one) => one.id === id).name).join(' ');
   await makeGalleryOfShoot(api, [shoot, ...files]);
   await screen.findByText('1 file is left out of this gallery');
 
