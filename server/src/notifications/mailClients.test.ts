@@ -78,6 +78,19 @@ test('a run of replies and versions makes one mail, which counts only what is un
   expect(await mailsTo(ana)).toHaveLength(1);
 });
 
+test('one who looked at only part of a mail’s news still hears of the next reply', async () => {
+  const { ana, reply, swap, mailsTo, photos } = await setUp();
+  const first = await reply(ana);
+  await swap(photos[1]);
+  expect(await mailsTo(ana)).toHaveLength(1);
+
+  await ana.api.call(markSeen, { body: { ids: [first] } });
+  await reply(ana);
+  expect((await mailsTo(ana)).map(({ subject }) => subject)).toContainEqual(
+    expect.stringMatching(/ left you a reply$/),
+  );
+});
+
 test('one click stops the mails, and a revoked link gets none', async () => {
   const { ana, reply, mailsTo, owner, linkId } = await setUp();
   async function mailsAfterReply() {

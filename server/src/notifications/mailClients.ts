@@ -74,8 +74,8 @@ async function findClients(
 
 interface Unmailed<Found> {
   fresh: Found[];
-  /** When they were last mailed about any of the others. */
-  lastMailedAt: number;
+  /** When they were last sent a mail, of whose items they have since looked at none. */
+  unfollowedAt: number;
 }
 
 /** Gives `write` what each client has not been mailed about, and notes those that it answers with. */
@@ -92,14 +92,13 @@ async function mailEachClient<Found extends Item>(
     if (found.size === 0) continue;
     await ctx.db.transaction(async (tx) => {
       await takeTurn(tx, `mail to ${visitorId}`);
-      let lastMailedAt = 0;
-      for (const { key, mailedAt } of await tx
-        .select()
-        .from(mailedItems)
-        .where(eq(mailedItems.visitorId, visitorId))) {
-        if (found.delete(key)) lastMailedAt = Math.max(lastMailedAt, mailedAt);
+      const mailed = await tx.select().from(mailedItems).where(eq(mailedItems.visitorId, visitorId));
+      let unfollowedAt = 0;
+      for (const [mailedAt, items] of groupBy(mailed, (item) => item.mailedAt)) {
+        if (items.every(({ key }) => found.has(key))) unfollowedAt = Math.max(unfollowedAt, mailedAt);
       }
-      const keys = (await write(tx, { fresh: [...found.values()], lastMailedAt })).map(
+      for (const { key } of mailed) found.delete(key);
+      const keys = (await write(tx, { fresh: [...found.values()], unfollowedAt })).map(
         ({ key }) => key,
       );
       await tx.execute(sql`
@@ -131,9 +130,9 @@ export const mailClientNews = defineJob<{ galleryId: string }>({
       ctx,
       galleryId,
       (client) => findUnread(ctx.db, client),
-      async (tx, { fresh, lastMailedAt }) => {
+      async (tx, { fresh, unfollowedAt }) => {
         // One who has yet to follow today's mail will find the rest when they do.
-        if (!fresh[0] || lastMailedAt > ctx.clock.now() - DAY) return [];
+        if (!fresh[0] || unfollowedAt > ctx.clock.now() - DAY) return [];
         const replies = fresh.filter(({ isReply }) => isReply).length;
         await mailClient(ctx, tx, fresh[0].through, newsWording(replies, fresh.length - replies));
         return fresh;
