@@ -53,13 +53,17 @@ const ARROWS: Partial<Record<string, MarkPoint>> = {
   ArrowDown: [0, 1],
 };
 
-/** An arrow key moves a mark, and with Shift draws on from its end. Null for any other key. */
-export function markAfterKey(mark: Mark, key: string, isDrawing: boolean): Mark | null {
+/**
+ * An arrow key moves a mark, and with Shift draws on from its end, in finer steps on a zoomed
+ * picture. Null for any other key.
+ */
+export function markAfterKey(mark: Mark, key: string, isDrawing: boolean, zoom = 1): Mark | null {
   const arrow = ARROWS[key];
   if (!arrow) return null;
+  const step = MARK_SCALE / 50 / zoom;
   const moved = mark.map(([x, y]): MarkPoint => [
-    onPicture(x + (arrow[0] * MARK_SCALE) / 50),
-    onPicture(y + (arrow[1] * MARK_SCALE) / 50),
+    onPicture(x + arrow[0] * step),
+    onPicture(y + arrow[1] * step),
   ]);
   return isDrawing ? thinned([...mark, ...moved.slice(-1)]) : moved;
 }

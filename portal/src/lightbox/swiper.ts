@@ -9,7 +9,7 @@ import { pictureKey, pictures } from '../pictures/pictures';
 import { isPhoto } from '../viewer/isPhoto';
 
 /** These take their own drags and wheel turns. */
-const INTERACTIVE = 'video, input, button, .viewer-pdf, .mark-surface';
+const INTERACTIVE = 'video, input, button, .viewer-pdf';
 const BAR_HEIGHT = 64;
 
 interface SwiperOptions {
@@ -32,6 +32,10 @@ export interface Swiper {
   goTo(index: number): void;
   step(by: number): void;
   toggleZoom(): void;
+  /** How many times its fitted size the picture is. */
+  zoom(): number;
+  /** Pans a zoomed picture until this place on it, in shares of its size, is clear of the edges. */
+  reveal(across: number, down: number): void;
   close(): void;
 }
 
@@ -118,6 +122,29 @@ function supplySlides(
   };
 }
 
+function reveal({ currSlide: slide, viewportSize }: PhotoSwipe, across: number, down: number): void {
+  if (!slide) return;
+  const { pan, width, height, currZoomLevel } = slide;
+  const panFor = (now: number, place: number, room: number): number =>
+    Math.min(Math.max(now, BAR_HEIGHT - place), room - BAR_HEIGHT - place);
+  slide.panTo(
+    panFor(pan.x, across * width * currZoomLevel, viewportSize.x),
+    panFor(pan.y, down * height * currZoomLevel, viewportSize.y),
+  );
+}
+
+/** While a pin is being placed, one finger draws, and two still zoom. */
+function sharePointers(pswp: PhotoSwipe): void {
+  let isDrawing = false;
+  pswp.on('pointerDown', (event) => {
+    const target = event.originalEvent.target as Element;
+    isDrawing = event.originalEvent.isPrimary && target.closest('.mark-surface') !== null;
+    if (target.closest(INTERACTIVE)) event.preventDefault();
+  });
+  for (const name of ['pointerMove', 'pointerUp'] as const)
+    pswp.on(name, (event) => isDrawing && event.preventDefault());
+}
+
 /** The gestures and the motion of the lightbox: swiping, zooming, and growing out of a tile. */
 export function openSwiper(options: SwiperOptions): Swiper {
   const pswp = createPhotoSwipe(options);
@@ -137,6 +164,8 @@ export function openSwiper(options: SwiperOptions): Swiper {
     goTo: (next) => whenGrown(() => pswp.goTo(next)),
     step: (by) => whenGrown(() => pswp.goTo(pswp.potentialIndex + by)),
     toggleZoom: () => whenGrown(() => pswp.toggleZoom()),
+    zoom: () => (pswp.currSlide ? pswp.currSlide.currZoomLevel / pswp.currSlide.zoomLevels.initial : 1),
+    reveal: (across, down) => reveal(pswp, across, down),
     close: () => whenGrown(() => (options.stage.isConnected ? pswp.close() : pswp.destroy())),
   };
   const redraw = supplySlides(pswp, options, swiper);
@@ -151,15 +180,12 @@ export function openSwiper(options: SwiperOptions): Swiper {
   }
 
   function follow(): void {
-    const slide = pswp.currSlide;
     index.value = pswp.currIndex;
-    isZoomed.value = Boolean(slide && slide.currZoomLevel > slide.zoomLevels.initial * 1.05);
+    isZoomed.value = swiper.zoom() > 1.05;
   }
   pswp.on('change', follow);
   pswp.on('zoomPanUpdate', follow);
-  pswp.on('pointerDown', (event) => {
-    if ((event.originalEvent.target as Element).closest(INTERACTIVE)) event.preventDefault();
-  });
+  sharePointers(pswp);
   pswp.on('keydown', (event) => {
     const { key, target } = event.originalEvent;
     const pans = isZoomed.value && /^Arrow(Up|Down)$/.test(key);

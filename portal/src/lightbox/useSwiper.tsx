@@ -35,7 +35,7 @@ function Slide({ link, file, swiper }: SlideProps): JSX.Element {
       ) : (
         <FileView file={file} active={active} />
       )}
-      {showsPins && <PinLayer file={file} />}
+      {showsPins && <PinLayer file={file} swiper={swiper} />}
     </LinkProvider>
   );
 }

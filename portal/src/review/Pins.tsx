@@ -15,6 +15,7 @@ import { useSignal } from '@preact/signals';
 import type { JSX } from 'preact';
 import { useLayoutEffect, useRef } from 'preact/hooks';
 import { classes } from '../kit/classes';
+import type { Swiper } from '../lightbox/swiper';
 import { marks as text } from '../locales/en/review';
 import './Pins.css';
 import { draftMarkOn, isMarking, litId, useThread } from './thread';
@@ -28,8 +29,22 @@ function showComment(id: string): void {
   document.getElementById(`comment-${id}`)?.scrollIntoView({ block: 'nearest' });
 }
 
+const reveal = (swiper: Swiper, [x, y] = MIDDLE): void => swiper.reveal(x / MARK_SCALE, y / MARK_SCALE);
+
+/** The middle of the part of a picture that shows, however it is zoomed. */
+function middleInView(picture: HTMLElement): MarkPoint {
+  const { x, y, width, height } = (picture.closest('.lightbox-stage') ?? picture).getBoundingClientRect();
+  return pointIn(picture.getBoundingClientRect(), x + width / 2, y + height / 2);
+}
+
+interface PinsProps {
+  pins: Pin[];
+  onPick?(id: string): void;
+  onFocus?(mark: Mark): void;
+}
+
 /** It fills a positioned parent of the picture's own shape, so pins follow it through any zoom. */
-export function Pins({ pins, onPick }: { pins: Pin[]; onPick?(id: string): void }): JSX.Element {
+export function Pins({ pins, onPick, onFocus }: PinsProps): JSX.Element {
   const { value: lit } = litId;
   return (
     <div class="pins">
@@ -51,6 +66,7 @@ export function Pins({ pins, onPick }: { pins: Pin[]; onPick?(id: string): void 
             {...look}
             aria-label={text.pin(number)}
             onClick={() => onPick(id)}
+            onFocus={({ currentTarget }) => currentTarget.matches(':focus-visible') && onFocus?.(mark)}
           >
             {number}
           </button>
@@ -64,24 +80,33 @@ export function Pins({ pins, onPick }: { pins: Pin[]; onPick?(id: string): void 
   );
 }
 
-function MarkSurface({ onMark }: { onMark(mark: Mark | null): void }): JSX.Element {
+interface SurfaceProps {
+  swiper: Swiper;
+  onMark(mark: Mark | null): void;
+}
+
+function MarkSurface({ swiper, onMark }: SurfaceProps): JSX.Element {
   const surface = useRef<HTMLDivElement>(null);
   const path = useSignal<Mark | null>(null);
   const isDrawing = useRef(false);
 
   useLayoutEffect(() => {
     surface.current?.focus({ preventScroll: true });
-    if (surface.current?.matches(':focus-visible')) path.value = [MIDDLE];
+    if (surface.current?.matches(':focus-visible')) path.value = [middleInView(surface.current)];
+    // A tap's click comes after the surface has gone, and would press the control that is there by then.
+    surface.current?.addEventListener('touchend', (event) => event.preventDefault());
   }, [path]);
 
   const pointOf = (event: JSX.TargetedPointerEvent<HTMLElement>): MarkPoint =>
     pointIn(event.currentTarget.getBoundingClientRect(), event.clientX, event.clientY);
 
-  function onKeyDown(event: KeyboardEvent): void {
-    const mark = path.value ?? [MIDDLE];
-    const moved = markAfterKey(mark, event.key, event.shiftKey);
-    if (moved) path.value = moved;
-    else if (event.key === 'Enter' || event.key === ' ') onMark(mark);
+  function onKeyDown(event: JSX.TargetedKeyboardEvent<HTMLElement>): void {
+    const mark = path.value ?? [middleInView(event.currentTarget)];
+    const moved = markAfterKey(mark, event.key, event.shiftKey, swiper.zoom());
+    if (moved) {
+      path.value = moved;
+      reveal(swiper, moved.at(-1));
+    } else if (event.key === 'Enter' || event.key === ' ') onMark(mark);
     else if (event.key === 'Escape') onMark(null);
     else return;
     event.preventDefault();
@@ -100,10 +125,11 @@ function MarkSurface({ onMark }: { onMark(mark: Mark | null): void }): JSX.Eleme
       // The focus is about to go to the comment's field, and a tap's late mouse event would take it back.
       onPointerDown={(event) => {
         event.preventDefault();
-        if (!event.isPrimary || event.button !== 0) return;
+        if (event.button !== 0) return;
         event.currentTarget.setPointerCapture(event.pointerId);
-        isDrawing.current = true;
-        path.value = [pointOf(event)];
+        // A second finger makes it a pinch.
+        isDrawing.current = event.isPrimary;
+        path.value = event.isPrimary ? [pointOf(event)] : null;
       }}
       onPointerMove={(event) => {
         if (isDrawing.current && event.isPrimary)
@@ -121,7 +147,7 @@ function MarkSurface({ onMark }: { onMark(mark: Mark | null): void }): JSX.Eleme
 }
 
 /** The pins of the version on show, and the place where a new one is put. */
-export function PinLayer({ file }: { file: SharedFile }): JSX.Element {
+export function PinLayer({ file, swiper }: { file: SharedFile; swiper: Swiper }): JSX.Element {
   const draft = draftMarkOn(file.id);
   const pins = pinsOn(useThread(file.photoId), file.id);
 
@@ -132,8 +158,8 @@ export function PinLayer({ file }: { file: SharedFile }): JSX.Element {
 
   return (
     <>
-      <Pins pins={[...pins, ...asDraft(draft.value)]} onPick={showComment} />
-      {isMarking.value && <MarkSurface onMark={finish} />}
+      <Pins pins={[...pins, ...asDraft(draft.value)]} onPick={showComment} onFocus={([start]) => reveal(swiper, start)} />
+      {isMarking.value && <MarkSurface swiper={swiper} onMark={finish} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import {
   markAfterKey,
   markFrom,
-  MIDDLE,
   pointIn,
   type Mark,
   type Pin,
@@ -52,7 +51,7 @@ export function MarkSurface({ request, layout, pose }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   const surface = useRef<View>(null);
   useEffect(() => surface.current?.focus(), []);
-  const [path] = useState<{ points: Mark }>({ points: [MIDDLE] });
+  const [path] = useState<{ points: Mark }>({ points: [] });
 
   function draw(points: Mark, shown = points): void {
     Object.assign(path, { points });
@@ -73,13 +72,20 @@ export function MarkSurface({ request, layout, pose }: Props): ReactNode {
     .onUpdate((point) => drawTo(point, path.points))
     .onFinalize(() => request.onDone());
 
+  /** The keys start from the middle of what shows, however the picture is zoomed. */
+  function markSoFar(): Mark {
+    const { width, height } = layout.stage;
+    if (path.points.length > 0) return path.points;
+    return [pointIn(pictureBox(pose.get(), layout), width / 2, height / 2)];
+  }
+
   const keys: object = {
     onKeyDown(event: KeyboardEvent) {
-      const moved = markAfterKey(path.points, event.key, event.shiftKey);
+      const moved = markAfterKey(markSoFar(), event.key, event.shiftKey, pose.get().scale);
       if (!moved && !['Enter', ' ', 'Escape'].includes(event.key)) return;
       event.preventDefault();
       if (moved) return draw(moved);
-      request.onChange(event.key === 'Escape' ? null : path.points);
+      request.onChange(event.key === 'Escape' ? null : markSoFar());
       request.onDone();
     },
   };
