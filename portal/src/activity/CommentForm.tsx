@@ -12,18 +12,24 @@ const COUNT_DOWN_FROM = 200;
 interface Props {
   draftKey: string;
   onSend: (text: string) => Promise<void>;
+  onType?: (text: string) => void;
   editing?: { text: string; onCancel: () => void };
   /** More buttons, before its own. */
   children?: ComponentChildren;
 }
 
-export function CommentForm({ draftKey, onSend, editing, children }: Props): JSX.Element {
-  const [text, setText] = useDraft(draftKey, editing?.text);
+export function CommentForm({ draftKey, onSend, onType, editing, children }: Props): JSX.Element {
+  const [text, keepText] = useDraft(draftKey, editing?.text);
   const left = MAX_COMMENT_LENGTH - commentLength(text);
   const send = useAction(async () => {
     await onSend(commentText.parse(text));
     setText('');
   });
+
+  function setText(next: string): void {
+    keepText(next);
+    onType?.(next);
+  }
 
   function cancel(): void {
     setText('');

@@ -19,6 +19,7 @@ import { isPhoto } from '../viewer/isPhoto';
 import { Comment } from './Comment';
 import { CommentForm } from './CommentForm';
 import { act } from './picks';
+import { useDraft } from './useDraft';
 import { useGallery } from './useGallery';
 import './CommentsPanel.css';
 
@@ -52,7 +53,9 @@ function Composer({ file }: Props): JSX.Element {
   const { id: versionId, photoId } = file;
   const { cipher, rights } = useLink();
   const { key } = useGallery();
-  const isShared = may(rights, 'sharedComments');
+  // What was begun in private stays so, on another link or after this one starts to share.
+  const [begunInPrivate, setBegunInPrivate] = useDraft(`private.${photoId}`);
+  const isShared = may(rights, 'sharedComments') && !begunInPrivate;
   const root = useRef<HTMLDivElement>(null);
   const marking = isMarking.value;
 
@@ -86,7 +89,11 @@ function Composer({ file }: Props): JSX.Element {
           copy.readers[isShared ? 'shared' : 'private']
         )}
       </p>
-      <CommentForm draftKey={photoId} onSend={send}>
+      <CommentForm
+        draftKey={photoId}
+        onSend={send}
+        onType={(text) => setBegunInPrivate(text && !isShared ? 'yes' : '')}
+      >
         {isPhoto(file) && <MarkButton file={file} />}
       </CommentForm>
     </div>

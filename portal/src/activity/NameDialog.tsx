@@ -19,6 +19,7 @@ import { useLink } from '../link/useLink';
 import { identity as copy } from '../locales/en/activityDialogs';
 import { knownName, nameQuestion, visitor } from './identity';
 import { picks, reloadPicks, unsent } from './picks';
+import { keepDraftsApart } from './useDraft';
 
 function close(): void {
   stopAwaitingCode();
@@ -47,8 +48,8 @@ function SamePersonDialog({ before, label, onAnswered, onClose }: SamePersonProp
   const handOver = useAction(async (): Promise<void> => {
     await reloadPicks();
     if (unsent.value.length > 0) return toast(copy.same.unsent(before));
-    await api.call(changePerson, { body: { label } });
-    visitor.value = { label, email: null };
+    keepDraftsApart();
+    visitor.value = await api.call(changePerson, { body: { label } });
     await Promise.all([reloadPicks(), onAnswered()]);
   });
   const error = rename.error ?? handOver.error;

@@ -87,7 +87,8 @@ export function SelectionReview({ onClose }: { onClose: () => void }): JSX.Eleme
   const gallery = useGallery();
   const sealText = useSealText();
   const list = activeList.value;
-  const [note, setNote] = useDraft((list ?? gallery).id);
+  // A note that was written for the studio alone must not turn up in a list that is now shared.
+  const [note, setNote] = useDraft(list?.isTogether ? `shared.${list.id}` : (list ?? gallery).id);
   const [isComparing, setComparing] = useState(false);
   const candidates = useCandidates(list);
   const photoIds = [...chosenIds.value];

@@ -5,7 +5,7 @@ import { signal } from '@preact/signals';
 import { addressAwaitingCode } from '../link/awaitedCode';
 import { storage } from '../platform/storage';
 
-export const visitor = signal<Omit<VisitorProfile, 'id'>>({ label: null, email: null });
+export const visitor = signal<VisitorProfile>({ id: '', label: null, email: null });
 
 /** Set while the name dialog is open. It takes the name, or an empty one if they would rather not. */
 export const nameQuestion = signal<((label: string) => void) | null>(null);

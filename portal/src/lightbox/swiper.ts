@@ -122,7 +122,11 @@ function supplySlides(
   };
 }
 
-function reveal({ currSlide: slide, viewportSize }: PhotoSwipe, across: number, down: number): void {
+function reveal(
+  { currSlide: slide, viewportSize }: PhotoSwipe,
+  across: number,
+  down: number,
+): void {
   if (!slide) return;
   const { pan, width, height, currZoomLevel } = slide;
   const panFor = (now: number, place: number, room: number): number =>
@@ -164,7 +168,8 @@ export function openSwiper(options: SwiperOptions): Swiper {
     goTo: (next) => whenGrown(() => pswp.goTo(next)),
     step: (by) => whenGrown(() => pswp.goTo(pswp.potentialIndex + by)),
     toggleZoom: () => whenGrown(() => pswp.toggleZoom()),
-    zoom: () => (pswp.currSlide ? pswp.currSlide.currZoomLevel / pswp.currSlide.zoomLevels.initial : 1),
+    zoom: () =>
+      pswp.currSlide ? pswp.currSlide.currZoomLevel / pswp.currSlide.zoomLevels.initial : 1,
     reveal: (across, down) => reveal(pswp, across, down),
     close: () => whenGrown(() => (options.stage.isConnected ? pswp.close() : pswp.destroy())),
   };

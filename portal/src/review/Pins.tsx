@@ -29,11 +29,14 @@ function showComment(id: string): void {
   document.getElementById(`comment-${id}`)?.scrollIntoView({ block: 'nearest' });
 }
 
-const reveal = (swiper: Swiper, [x, y] = MIDDLE): void => swiper.reveal(x / MARK_SCALE, y / MARK_SCALE);
+const reveal = (swiper: Swiper, [x, y] = MIDDLE): void =>
+  swiper.reveal(x / MARK_SCALE, y / MARK_SCALE);
 
 /** The middle of the part of a picture that shows, however it is zoomed. */
 function middleInView(picture: HTMLElement): MarkPoint {
-  const { x, y, width, height } = (picture.closest('.lightbox-stage') ?? picture).getBoundingClientRect();
+  const { x, y, width, height } = (
+    picture.closest('.lightbox-stage') ?? picture
+  ).getBoundingClientRect();
   return pointIn(picture.getBoundingClientRect(), x + width / 2, y + height / 2);
 }
 
@@ -66,7 +69,9 @@ export function Pins({ pins, onPick, onFocus }: PinsProps): JSX.Element {
             {...look}
             aria-label={text.pin(number)}
             onClick={() => onPick(id)}
-            onFocus={({ currentTarget }) => currentTarget.matches(':focus-visible') && onFocus?.(mark)}
+            onFocus={({ currentTarget }) =>
+              currentTarget.matches(':focus-visible') && onFocus?.(mark)
+            }
           >
             {number}
           </button>
@@ -158,7 +163,11 @@ export function PinLayer({ file, swiper }: { file: SharedFile; swiper: Swiper })
 
   return (
     <>
-      <Pins pins={[...pins, ...asDraft(draft.value)]} onPick={showComment} onFocus={([start]) => reveal(swiper, start)} />
+      <Pins
+        pins={[...pins, ...asDraft(draft.value)]}
+        onPick={showComment}
+        onFocus={([start]) => reveal(swiper, start)}
+      />
       {isMarking.value && <MarkSurface swiper={swiper} onMark={finish} />}
     </>
   );

@@ -5,6 +5,7 @@ import { remembered } from '@glassine/core/lists';
 import type { Mark } from '@glassine/core/review/marks';
 import { signal, type Signal } from '@preact/signals';
 import { picks } from '../activity/picks';
+import { storedDraftKey } from '../activity/useDraft';
 import { useGallery } from '../activity/useGallery';
 import { useLink } from '../link/useLink';
 import { storage } from '../platform/storage';
@@ -39,12 +40,13 @@ export function useThread(photoId: string): Note[] {
 const draftMarks = new Map<string, Signal<Mark | null>>();
 
 /** The pin of the comment that is being written on a version. Like its text, it outlives a reload. */
-export const draftMarkOn = (versionId: string): Signal<Mark | null> =>
-  remembered(draftMarks, versionId, () => {
-    const key = `glassine.draft.mark.${versionId}`;
+export function draftMarkOn(versionId: string): Signal<Mark | null> {
+  const key = storedDraftKey(`mark.${versionId}`);
+  return remembered(draftMarks, key, () => {
     const draft = signal(JSON.parse(storage.get(key) ?? 'null') as Mark | null);
     draft.subscribe((mark) =>
       mark ? storage.set(key, JSON.stringify(mark)) : storage.remove(key),
     );
     return draft;
   });
+}

@@ -38,6 +38,6 @@ export const choosingRoutes: Route[] = [
     listsOfVisitor(ctx.db, await requireVisitor(ctx, request, 'gallery'), query.after),
   ),
   route(changePerson, async (ctx, { request, body }) =>
-    handBrowserTo(ctx, await requireLinkHolder(ctx, request), body.label).then(done),
+    handBrowserTo(ctx, await requireLinkHolder(ctx, request), body.label),
   ),
 ];

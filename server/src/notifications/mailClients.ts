@@ -92,10 +92,14 @@ async function mailEachClient<Found extends Item>(
     if (found.size === 0) continue;
     await ctx.db.transaction(async (tx) => {
       await takeTurn(tx, `mail to ${visitorId}`);
-      const mailed = await tx.select().from(mailedItems).where(eq(mailedItems.visitorId, visitorId));
+      const mailed = await tx
+        .select()
+        .from(mailedItems)
+        .where(eq(mailedItems.visitorId, visitorId));
       let unfollowedAt = 0;
       for (const [mailedAt, items] of groupBy(mailed, (item) => item.mailedAt)) {
-        if (items.every(({ key }) => found.has(key))) unfollowedAt = Math.max(unfollowedAt, mailedAt);
+        if (items.every(({ key }) => found.has(key)))
+          unfollowedAt = Math.max(unfollowedAt, mailedAt);
       }
       for (const { key } of mailed) found.delete(key);
       const keys = (await write(tx, { fresh: [...found.values()], unfollowedAt })).map(

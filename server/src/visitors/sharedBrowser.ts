@@ -24,17 +24,17 @@ export async function handBrowserTo(
   ctx: Context,
   holder: LinkHolder,
   label: string,
-): Promise<void> {
+): Promise<Visitor> {
   const { workspaceId, targetId, targetType, linkId, visitor } = passGates(holder);
   if (targetType !== 'gallery') throw notFound('gallery');
   const { sessionHash, ip } = holder;
   const isNamed = (person: Visitor): boolean => fold(person.label ?? '') === fold(label);
   await spend(ctx, CHANGES, `${linkId}:${ip}`);
 
-  await ctx.db.transaction(async (tx) => {
+  return ctx.db.transaction(async (tx) => {
     await takeTurn(tx, sessionHash);
     const current = (await knownVisitor(tx, holder)) ?? visitor;
-    if (isNamed(current)) return;
+    if (isNamed(current)) return current;
     const earlier = await tx
       .select()
       .from(visitors)
@@ -59,5 +59,6 @@ export async function handBrowserTo(
       .where(eq(visitorSessions.tokenHash, sessionHash));
     await announceVisitor(tx, next.id);
     await publish(tx, `visitor:${current.id}`, ACCESS_CHANGED);
+    return next;
   });
 }

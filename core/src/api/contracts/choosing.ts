@@ -4,7 +4,7 @@ import { selectionRow } from './clientActions';
 import { endpoint } from './endpoint';
 import { bytes, count, done, id, recordOf, shortText } from './miniFields';
 import { next, pageOf, pageQuery } from './paging';
-import { visitorLabel } from './visitors';
+import { nameVisitor, visitorLabel } from './visitors';
 
 export const MAX_LISTS = 10;
 export const MAX_LIST_LINKS = 50;
@@ -135,5 +135,5 @@ export const changePerson = endpoint({
   path: '/visit/person',
   access: 'link',
   body: z.object({ label: visitorLabel }),
-  response: done,
+  response: nameVisitor.response,
 });

@@ -1,10 +1,4 @@
-import {
-  markAfterKey,
-  markFrom,
-  pointIn,
-  type Mark,
-  type Pin,
-} from '@glassine/core/review/marks';
+import { markAfterKey, markFrom, pointIn, type Mark, type Pin } from '@glassine/core/review/marks';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
