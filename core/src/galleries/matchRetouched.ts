@@ -41,25 +41,18 @@ function couldBecome(old: FileItem, retouched: FileItem): boolean {
   return kind === kindOf(retouched) && (!was || !is || was === is);
 }
 
-const likenessOf = (file: FileItem): string =>
+export const likenessOf = (file: FileItem): string =>
   [originalNameOf(file), file.sizeBytes, cameraTime(file)].join('/');
 
-/** A received file, or one from release 1.0, has no hash. Retouching changes its preview's size. */
-function haveEqualContents(one: FileItem, other: FileItem): boolean {
-  const [hash, otherHash] = [one, other].map((file) => studioOf(file).contentHash);
-  if (hash && otherHash) return hash === otherHash;
-  return one.pictures.preview?.sizeBytes === other.pictures.preview?.sizeBytes;
-}
-
-/** Finds a file among these, or its copy from another workspace. */
-export function copyFinder(files: readonly FileItem[]): (file: FileItem) => FileItem | undefined {
-  const alike = groupBy(files, likenessOf);
-  return (file) => alike.get(likenessOf(file))?.find((one) => haveEqualContents(one, file));
+/** A received file, or one from release 1.0, has no hash. `findLibraryCopies` reads such files' bytes. */
+export function isCertainCopy(one: FileItem, other: FileItem): boolean {
+  const hash = studioOf(one).contentHash;
+  return one.id === other.id || (hash !== undefined && hash === studioOf(other).contentHash);
 }
 
 /**
  * Pairs files with the gallery's photos that they are named after. In doubt, it pairs neither.
- * What the gallery holds or once held is passed over, and so are copies of that.
+ * What the gallery holds or once held is passed over, and so are certain copies of that.
  */
 export function matchRetouched(
   photos: readonly FileItem[],
@@ -72,9 +65,10 @@ export function matchRetouched(
     for (const stem of new Set(names.map(foldedStem))) addTo(byStem, stem, photo);
   }
 
-  const findKnown = copyFinder([...photos, ...former]);
+  const known = groupBy([...photos, ...former], likenessOf);
+  const isKnown = (file: FileItem): boolean => (known.get(likenessOf(file)) ?? []).some((one) => isCertainCopy(one, file));
   const fresh = [...new Set(offered)].filter(
-    (file) => kindOf(file) !== 'other' && !findKnown(file),
+    (file) => kindOf(file) !== 'other' && !isKnown(file),
   );
   const claims = new Map<string, FileItem[]>();
   for (const file of fresh) {

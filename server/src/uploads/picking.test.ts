@@ -4,6 +4,7 @@ import { createFolder } from '@glassine/core/library/createFolder';
 import { isFile, studioOf } from '@glassine/core/library/item';
 import { GB } from '@glassine/core/rules/sizes';
 import { purgeItems, restoreItems, trashItems } from '@glassine/core/trash/trashItems';
+import { findLibraryCopies } from '@glassine/core/uploads/picking/duplicates';
 import { queuePicked, redirect } from '@glassine/core/uploads/picking/queuePicked';
 import { sourceFromBytes, type SourceFile } from '@glassine/core/uploads/picking/source';
 import { resumeUploads } from '@glassine/core/uploads/queue/resumeBlocked';
@@ -96,6 +97,24 @@ test('a file stored without a hash is compared by its bytes, and then has one', 
   expect(new Set(hashes)).toEqual(
     new Set([await queue.contentHashOf(same), await queue.contentHashOf(edited)]),
   );
+});
+
+test('of two stored files that look like a third, only the one with its bytes is its copy', async () => {
+  const { open, queue } = await setUp();
+  const ids: string[] = [];
+  for (const text of ['original', 'original', 'retouche']) {
+    await uploadFiles(open, [{ name: 'Bride.tif', bytes: Buffer.from(text) }]);
+    ids.push((await open.sync()).children(null).find(({ id }) => !ids.includes(id))!.id);
+  }
+  const [old, copy, retouched] = ids.map(open.library.get).filter(isFile);
+  const previews = { captureTime: async () => undefined };
+  const find = () =>
+    findLibraryCopies({ open, queue, previews, onComparing: vi.fn() }, [copy, retouched], [old]);
+
+  queue.setConditions({ networkAllowed: false });
+  expect([...(await find())]).toEqual([]);
+  queue.setConditions({ networkAllowed: true });
+  expect([...(await find())]).toEqual([[copy.id, old.id]]);
 });
 
 test.each([

@@ -1,8 +1,10 @@
 import pLimit from 'p-limit';
 import { isApiError, isTemporary } from '../../api/errors';
 import { isContentHash } from '../../crypto/contentHash';
+import { isCertainCopy, likenessOf } from '../../galleries/matchRetouched';
 import { studioOf, type FileItem } from '../../library/item';
 import { updateRecords } from '../../library/updateRecords';
+import { groupBy } from '../../lists';
 import type { Previews } from '../../previews/previews';
 import type { OpenWorkspace } from '../../workspaces/openWorkspace';
 import type { UploadQueue } from '../queue/queue';
@@ -105,4 +107,31 @@ export async function compareContents(
     ]);
   }
   return twins;
+}
+
+/**
+ * By their ids, those of these files, from any workspace, that have an exact copy among the open
+ * workspace's `known` ones. A file that could not be compared is not taken for a copy.
+ */
+export async function findLibraryCopies(
+  comparer: Comparer,
+  files: readonly FileItem[],
+  known: readonly FileItem[],
+): Promise<Map<string, string>> {
+  const alike = groupBy(known, likenessOf);
+  const copies = new Map<string, string>();
+  const doubtful = files.flatMap((file) => {
+    const items = alike.get(likenessOf(file));
+    const certain = items?.find((item) => isCertainCopy(item, file));
+    if (certain) copies.set(file.id, certain.id);
+    if (certain || !items) return [];
+    return { file, items, source: sourceFromItem(comparer.open.account, file) };
+  });
+  const candidates = new Map(doubtful.map(({ source, items }) => [source, items]));
+  const { equal } = await compareContents(comparer, candidates);
+  for (const { file, source } of doubtful) {
+    const copyId = equal.get(source);
+    if (copyId) copies.set(file.id, copyId);
+  }
+  return copies;
 }

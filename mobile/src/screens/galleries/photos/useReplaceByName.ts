@@ -1,9 +1,10 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { Replacement } from '@glassine/core/galleries/arrangement';
-import { copyFinder, matchRetouched } from '@glassine/core/galleries/matchRetouched';
+import { matchRetouched } from '@glassine/core/galleries/matchRetouched';
 import { requireReplaceable } from '@glassine/core/galleries/replacePhotos';
 import { isFile, type FileItem } from '@glassine/core/library/item';
 import { copySources, planCopy } from '@glassine/core/team/copyPlan';
+import { findLibraryCopies } from '@glassine/core/uploads/picking/duplicates';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';
 import { useUploads } from '../../../state/uploads/useUploads';
@@ -16,6 +17,7 @@ type ReplaceByName = (itemIds: readonly string[], workspaceId: string) => Promis
 export function useReplaceByName({ editor, files, query, setOpenStep }: Photos): ReplaceByName {
   const { t } = useTranslation('galleries', { keyPrefix: 'retouched' });
   const hub = useWorkspaceHub();
+  const { pickingFor } = useUploads();
   const { open } = editor;
 
   return async (itemIds, workspaceId) => {
@@ -23,11 +25,12 @@ export function useReplaceByName({ editor, files, query, setOpenStep }: Photos):
     if (!library) throw notFound('workspace');
     const picked = itemIds.flatMap((id) => library.get(id) ?? []);
     const offers = new Map(planCopy(library, picked).map((offer) => [offer.file.id, offer]));
-    const { pairs: matches, unmatched } = matchRetouched(
-      files,
-      Array.from(offers.values(), ({ file }) => file),
-      query.data?.leftOutIds.map(open.library.get).filter(isFile),
-    );
+    const all = Array.from(offers.values(), ({ file }) => file);
+    const former = query.data?.leftOutIds.map(open.library.get).filter(isFile) ?? [];
+    const comparer = pickingFor(open, open.workspace.name);
+    const copies = await findLibraryCopies(comparer, all, [...files, ...former]);
+    const fresh = all.filter(({ id }) => !copies.has(id));
+    const { pairs: matches, unmatched } = matchRetouched(files, fresh, former);
     if (matches.length + unmatched.length === 0) return toast.info(t('nothingNew'));
     if (matches.length === 0) return toast.info(t('none'), { description: t('naming') });
     requireReplaceable(matches);
@@ -44,20 +47,24 @@ export function useReplaceByName({ editor, files, query, setOpenStep }: Photos):
 
 export function useSwap({ editor, swap }: Photos): (swap: ProposedSwap) => Promise<void> {
   const { t } = useTranslation('galleries', { keyPrefix: 'retouched' });
-  const { upload } = useUploads();
+  const { pickingFor, upload } = useUploads();
   const { open } = editor;
   const filesHere = async (): Promise<FileItem[]> =>
     (await open.sync()).descendants(null).filter(isFile);
 
   /** A gallery can hold only files of its own workspace. An interrupted swap has left some there. */
   async function copyHere(pairs: SwapPair[]): Promise<Replacement[]> {
-    const findEarlier = copyFinder(await filesHere());
-    const missing = pairs.map(({ offered }) => offered).filter(({ file }) => !findEarlier(file));
+    const comparer = pickingFor(open, open.workspace.name);
+    const copiesOf = async (some: SwapPair['offered'][]): Promise<Map<string, string>> =>
+      findLibraryCopies(comparer, some.map(({ file }) => file), await filesHere());
+    const offers = pairs.map(({ offered }) => offered);
+    const earlier = await copiesOf(offers);
+    const missing = offers.filter(({ file }) => !earlier.has(file.id));
     await upload({ workspaceId: open.workspace.id, folderId: null }, copySources(open, missing));
-    const findCopy = copyFinder(await filesHere());
+    const copies = new Map([...earlier, ...(await copiesOf(missing))]);
     return pairs.flatMap(({ old, offered }) => {
-      const copy = findCopy(offered.file);
-      return copy ? { oldFileId: old.id, newFileId: copy.id } : [];
+      const newFileId = copies.get(offered.file.id);
+      return newFileId ? { oldFileId: old.id, newFileId } : [];
     });
   }
 
