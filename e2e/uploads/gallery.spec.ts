@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { loadContents } from '@glassine/core/galleries/loadGalleries';
+import { publishWithLink } from '@glassine/core/galleries/publishGallery';
 import { awaitsOriginal, isFile } from '@glassine/core/library/item';
+import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { anotherDevice } from '../../dev/testing/accounts';
 import { newStudio } from '../../dev/testing/sharingStudio';
@@ -12,7 +14,7 @@ import { downloadBy, sha256, tile, viewer, zipHashes } from '../support/portal';
 import { answer, copiedText } from '../support/sharing';
 import { chooseWith, uploadTray } from '../support/uploads';
 import { ORIGINALS, dragOntoSection, photoOnDisk, shootOnDisk } from './gallerySupport';
-import { dragOnto, fileRows, swallow } from './support';
+import { dragOnto, fileRows, swallow, twoPartFilm } from './support';
 
 const TITLE = 'Anna and Ben';
 const GALLERIES = '/clients/galleries';
@@ -86,6 +88,37 @@ test('a folder becomes a published gallery in five taps, and a client has it bef
     .filter(isFile)
     .map((file) => file.studio!.contentHash!);
   await expectNoLeak(server, [TITLE, 'Getting ready', 'DSC_101', ...hashes]);
+});
+
+test('a film that has yet to arrive is counted in a client’s download, until its batch is stopped', async ({
+  page,
+  context,
+  server,
+}) => {
+  const studio = await newStudio(server);
+  const folder = await shootOnDisk(TITLE, 1);
+  await twoPartFilm(`${TITLE}/Ceremony/Vows.mp4`);
+  await openApp(page, studio.account, GALLERIES);
+  swallow(server, /\/parts\//);
+  await button(page, 'New gallery').click();
+  await chooseWith(button(page, 'Upload a folder'), folder);
+  await expect(uploadTray(page)).toContainText('Gallery ready · 2 of 3 originals uploaded');
+  const [gallery] = await studio.rows.fetch('galleries');
+  const { url } = await publishWithLink(studio, gallery!.id, OPEN_TO_ANYONE);
+
+  const client = await context.newPage();
+  await client.goto(url);
+  await button(client, 'Download').first().click();
+  await expect(client.getByText('1 original is still on its way.')).toBeVisible();
+  const part = await downloadBy(button(client, 'Download the 2 ready now'));
+  expect(part.name).toBe(`2 of 3 - ${TITLE}.zip`);
+  await button(client, 'Done').click();
+
+  await button(page, 'Stop batch').click();
+  await button(page, 'Stop').click();
+  await expect.poll(async () => (await server.pool.query('table coming_files')).rowCount).toBe(0);
+  await button(client, 'Download').first().click();
+  expect((await downloadBy(button(client, 'Download ZIP'))).name).toBe(`${TITLE}.zip`);
 });
 
 test('files dropped on a gallery join a section, go by capture time, or become new versions', async ({

@@ -64,7 +64,10 @@ test('a retouched photo is never replaced by what it was made from', () => {
 
 test('a retoucher’s copies of the proofs are no rivals to their edits, in any round', () => {
   const copyOf = (one: FileItem) => ({ ...one, id: `copy of ${one.id}`, createdAt: Infinity });
-  const [a, b, edit, final] = ['a.jpg', 'b.jpg', 'a-Edit.jpg', 'a-Edit-2.jpg'].map((name) => ({ ...file(name), studio: { contentHash: name } }));
+  const [a, b, edit, final] = ['a.jpg', 'b.jpg', 'a-Edit.jpg', 'a-Edit-2.jpg'].map((name) => ({
+    ...file(name),
+    studio: { contentHash: name },
+  }));
   const folder = [a, b].map(copyOf);
   expect(matchRetouched([a, b], [...folder, edit])).toEqual({
     pairs: [pair(a, edit)],
@@ -100,8 +103,11 @@ test('a retouched TIFF is told from its original by its contents alone', () => {
   });
 });
 
-test.each(['Bride.tif', 'Film.mp4'])('%s, with no hash, is no copy for looking like one', (name) => {
-  const old = file(name);
-  const alike = { ...old, id: 'another' };
-  expect(matchRetouched([old], [alike]).pairs).toEqual([pair(old, alike)]);
-});
+test.each(['Bride.tif', 'Film.mp4'])(
+  '%s, with no hash, is no copy for looking like one',
+  (name) => {
+    const old = file(name);
+    const alike = { ...old, id: 'another' };
+    expect(matchRetouched([old], [alike]).pairs).toEqual([pair(old, alike)]);
+  },
+);

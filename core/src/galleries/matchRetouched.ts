@@ -66,10 +66,9 @@ export function matchRetouched(
   }
 
   const known = groupBy([...photos, ...former], likenessOf);
-  const isKnown = (file: FileItem): boolean => (known.get(likenessOf(file)) ?? []).some((one) => isCertainCopy(one, file));
-  const fresh = [...new Set(offered)].filter(
-    (file) => kindOf(file) !== 'other' && !isKnown(file),
-  );
+  const isKnown = (file: FileItem): boolean =>
+    (known.get(likenessOf(file)) ?? []).some((one) => isCertainCopy(one, file));
+  const fresh = [...new Set(offered)].filter((file) => kindOf(file) !== 'other' && !isKnown(file));
   const claims = new Map<string, FileItem[]>();
   for (const file of fresh) {
     const named = namedLike(byStem, file);

@@ -1,6 +1,7 @@
 import { listGuestFavourites } from '@glassine/core/api/contracts/activity';
 import * as audiences from '@glassine/core/api/contracts/audiences';
 import { changeLink } from '@glassine/core/api/contracts/sharing';
+import { putComingFiles } from '@glassine/core/api/contracts/uploads';
 import * as watermarks from '@glassine/core/api/contracts/watermarks';
 import { linkFor } from '../audiences';
 import { EDITORS, MEMBERS, row, SEALED, UNLOCKED, type Row } from './row';
@@ -22,6 +23,10 @@ export async function audienceRows({
   return [
     row(audiences.listHidden, MEMBERS, { params: gallery }),
     row(audiences.putHidden, EDITORS, { params: gallery, body }),
+    row(putComingFiles, EDITORS, {
+      params: { ...gallery, batchId: photoId },
+      body: { sections: [] },
+    }),
     row(audiences.readHiddenAsClient, CLIENT),
     row(audiences.putHiddenAsClient, CLIENT, { body }),
     row(audiences.putGuestLink, EDITORS, { params: link, body: { guestLink } }),

@@ -96,6 +96,7 @@ export function uploadRows({ workspaceId, keyVersion, photoId, begunBy }: Studio
       params: own('editor'),
       body: { status: 'stalled' },
     }),
+    row(uploads.dropSuperseded, EDITORS, { params: { id: photoId } }),
     row(uploads.abortFile, ['editor'], { about, params: own('editor') }),
     row(uploads.getRendition, MEMBERS, { params: { id: photoId, rendition: 'original' } }),
   ];

@@ -1,10 +1,11 @@
+import type { ComingFiles } from '@glassine/core/api/contracts/visitors';
 import { ApiError } from '@glassine/core/api/errors';
 import { planArchives, type Archive, type ArchiveFile } from '@glassine/core/downloads/archives';
 import { MAX_BLOB_BYTES } from '@glassine/core/downloads/browser/browserDownloads';
 import type { Watching } from '@glassine/core/downloads/streams';
 import { mayDownload } from '@glassine/core/rules/linkRights';
 import { formatBytes } from '@glassine/core/rules/sizes';
-import type { OpenedLink } from '@glassine/core/visitors/openLink';
+import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import type { JSX } from 'preact';
 import { useCallback, useState } from 'preact/hooks';
 import { latestSending } from '../choosing/chosen';
@@ -46,15 +47,23 @@ async function gather(
   link: OpenedLink,
   collection: Collection,
   signal: AbortSignal,
-): Promise<PlacedFile[]> {
-  await Promise.all([collection.loadAll(), streamingSettled]);
-  const files = await placeFiles(
+): Promise<{ files: PlacedFile[]; coming?: ComingFiles }> {
+  // An open page hears neither of each original as it arrives, nor of files that have yet to show.
+  const [now] = await Promise.all([
+    link.gallery && openLink(link.api, link.cipher, link.address),
+    collection.loadAll(),
+    streamingSettled,
+  ]);
+  const known = await placeFiles(
     link,
     [...collection.files.value, ...collection.folders.value],
     signal,
   );
-  // An open page does not hear of each original as it arrives.
-  return files.every(hasOriginal) ? files : placeFilesAfresh(link, place.value.folderId, signal);
+  const isCurrent = now
+    ? now.listing.edition === collection.listing.value.edition
+    : known.every(hasOriginal);
+  const files = isCurrent ? known : await placeFilesAfresh(link, place.value.folderId, signal);
+  return { files, coming: now?.gallery?.coming };
 }
 
 function start(
@@ -62,11 +71,12 @@ function start(
   name: string,
   quality: Quality,
   files: ArchiveFile[],
-  awaited: number,
+  lacking: number,
 ): void {
   const { folderId } = place.value;
+  const awaited = lacking > 0 ? text.awaited(lacking, quality === 'web') : undefined;
   const archives = planArchives(
-    awaited > 0 ? text.partName(name, files.length, files.length + awaited) : name,
+    awaited ? text.partName(name, files.length, files.length + lacking) : name,
     files,
     browserDownloads.canStream() ? undefined : MAX_BLOB_BYTES,
   );
@@ -106,11 +116,10 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
   const [preferred, setQuality] = useState<Quality>('original');
   const qualities = QUALITIES.filter((option) => mayDownload(link.rights, option));
   const quality = qualities.includes(preferred) ? preferred : 'web';
-  const {
-    value: all,
-    error,
-    retry,
-  } = useAsync(useCallback((signal) => gather(link, collection, signal), [link, collection]));
+  const { value, error, retry } = useAsync(
+    useCallback((signal) => gather(link, collection, signal), [link, collection]),
+  );
+  const { files: all, coming } = value ?? {};
 
   // A folder's collection changes in place.
   const { edition } = collection.listing.value;
@@ -132,7 +141,9 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
     original: archiveFiles(link, picked.filter(hasOriginal), 'original'),
     web: archiveFiles(link, picked, 'web'),
   };
-  const awaited = quality === 'original' ? picked.length - offered.original.length : 0;
+  const { photos = 0, others = 0 } = (scope === 'everything' && coming) || {};
+  const awaited =
+    photos + (quality === 'web' ? 0 : others + picked.length - offered.original.length);
   const name = text.archiveName(props.name, scope, quality === 'web');
 
   const action = error ? (
@@ -146,8 +157,8 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
       disabled={all && offered[quality].length === 0}
       onClick={() => start(link, name, quality, offered[quality], awaited)}
     >
-      {awaited > 0 && awaited < picked.length
-        ? text.startPart(offered.original.length)
+      {awaited > 0 && offered[quality].length > 0
+        ? text.startPart(offered[quality].length)
         : text.start}
     </Button>
   );
@@ -190,7 +201,7 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
       </div>
       {awaited > 0 && (
         <Notice tone="warning">
-          {text.awaited(awaited)} {text.comeBack}
+          {text.awaited(awaited, quality === 'web')} {text.comeBack[quality]}
         </Notice>
       )}
       {Boolean(error) && <Notice tone="danger">{describeError(error)}</Notice>}

@@ -21,7 +21,7 @@ export function TransferRow(props: {
   transfer: Transfer;
   children?: ComponentChildren;
 }): JSX.Element {
-  const { name, size, leftOut = 0, awaited = 0 } = props.transfer.download;
+  const { name, size, leftOut = 0, awaited } = props.transfer.download;
   const [stage, progress] = [props.transfer.stage.value, props.transfer.progress.value];
   const fault = props.transfer.fault.value;
   const isRunning = stage.name === 'running';
@@ -47,9 +47,9 @@ export function TransferRow(props: {
           <p class="detail">{text.stillTrying}</p>
         </Notice>
       )}
-      {awaited > 0 && (
+      {awaited && (
         <Notice tone="warning">
-          {text.awaited(awaited)} {text.notWhole}
+          {awaited} {text.notWhole}
         </Notice>
       )}
       {leftOut > 0 && <Notice>{text.someGone(leftOut)}</Notice>}

@@ -15,8 +15,8 @@ type Stage = ({ name: 'waiting' | 'running' | 'saved' } | { name: 'failed'; erro
 export interface Planned extends Download {
   /** How many of the files first asked for have since gone. */
   leftOut?: number;
-  /** How many it lacks because their originals are still on their way. */
-  awaited?: number;
+  /** Says how many files it lacks because they are still on their way. */
+  awaited?: string;
 }
 
 /** Whether running it again could not help. */

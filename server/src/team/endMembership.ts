@@ -9,6 +9,7 @@ import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
 import { removeRecipients, withdrawMemberLinks } from '../sharing/withdrawMemberLinks';
 import { cancelAwaiting } from '../signatures/endRequest';
+import { dropComingFiles } from '../uploads/comingFiles';
 import { dropUnfinished } from '../uploads/dropFiles';
 
 export const isMemberOf = (workspaceId: string): SQL | undefined =>
@@ -40,5 +41,6 @@ export async function endMembership(
   await cancelAwaiting(ctx, tx, workspaceId, [userId]);
   await withdrawMemberLinks(ctx, tx, workspaceId, userId);
   await dropUnfinished(tx, eq(files.workspaceId, workspaceId), eq(files.uploaderId, userId));
+  await dropComingFiles(tx, workspaceId, userId);
   await publish(tx, `user:${userId}`, ACCESS_CHANGED);
 }

@@ -11,7 +11,7 @@ import { spend, type RateLimit } from '../limits/rateLimit';
 import { lockWorkspace } from '../workspaces/workspaceLock';
 import { dropFiles } from './dropFiles';
 import { firstCharge, reserveStorage } from './quota';
-import { removeFromView } from './showingPhotos';
+import { isShownToClients, removeFromView } from './showingPhotos';
 import { lockFile, lockUpload, type FileRow, type Uploader } from './uploader';
 import { stateOf } from './uploadState';
 
@@ -132,6 +132,7 @@ export async function abortUpload(
   ctx: Context,
   uploader: Uploader,
   id: string,
+  { unlessShown = false } = {},
 ): Promise<AbortOutcome> {
   await spend(ctx, ABORTS, uploader.id);
   return ctx.db.transaction(async (tx) => {
@@ -139,6 +140,7 @@ export async function abortUpload(
     if (file && (file.uploaderId !== uploader.id || file.originalOn))
       await uploader.admit(tx, file);
     if (file?.status === 'ready') return { id, outcome: 'kept' };
+    if (file && unlessShown && (await isShownToClients(tx, file))) return { id, outcome: 'kept' };
     const stop = { fileId: id, stoppedAt: ctx.clock.now() };
     await tx.insert(stoppedUploads).values(stop).onConflictDoNothing();
     if (file?.originalOn) await removeFromView(tx, file, stop.stoppedAt);

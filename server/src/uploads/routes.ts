@@ -1,6 +1,7 @@
 import * as api from '@glassine/core/api/contracts/uploads';
 import type { Area } from '../area';
 import { route } from '../http/route';
+import { saveComingFiles } from './comingFiles';
 import { deleteObjects } from './dropFiles';
 import { abortUpload, stallUpload } from './lifecycle';
 import {
@@ -40,10 +41,17 @@ export const uploadsArea: Area = {
     route(api.countPicked, (ctx, { caller, params, body }) =>
       countPickedPhotos(ctx, caller, params.id, body.fileIds),
     ),
+    route(api.putComingFiles, async (ctx, { caller, params, body }) => {
+      await saveComingFiles(ctx, caller, params, body.sections);
+      return {};
+    }),
     route(api.stallFile, (ctx, { caller, params, body }) =>
       stallUpload(ctx, editor(caller), params.id, body.status),
     ),
     route(api.abortFile, (ctx, { caller, params }) => abortUpload(ctx, editor(caller), params.id)),
+    route(api.dropSuperseded, (ctx, { caller, params }) =>
+      abortUpload(ctx, editor(caller), params.id, { unlessShown: true }),
+    ),
     route(api.getRendition, async (ctx, { caller, params, reply }) =>
       sendRendition(ctx, reply, await readableFile(ctx, caller, params.id), params.rendition),
     ),

@@ -1,17 +1,19 @@
 // A photo is showing from when its pictures are in the Library until its original has arrived.
 import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import type { countPicked } from '@glassine/core/api/contracts/uploads';
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { groupBy } from '@glassine/core/lists';
+import { and, arrayContains, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
-import { isAnyOf, onlyRow, type Database } from '../db/database';
+import { isAnyOf, type Database } from '../db/database';
 import { sessions, users } from '../db/schema/accounts';
-import { clientActions } from '../db/schema/activity';
 import { galleryItems } from '../db/schema/galleries';
 import { tombstones } from '../db/schema/library';
+import { shares } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { announceChangedFiles } from '../galleries/announce';
 import { isLive } from '../library/tree';
+import { tallyPhotos } from '../review/tallies';
 import { announceToLinks } from '../sharing/grants';
 import { followInLinks } from '../trash/followInLinks';
 import { requireRole } from '../workspaces/access';
@@ -63,25 +65,40 @@ export async function removeFromView(tx: Database, file: FileRow, now: number): 
   await tx.insert(tombstones).values({ workspaceId, changeNumber, id, createdAt: now });
 }
 
-type Counts = EndpointOutput<typeof countPicked>;
+/** Whether a gallery holds it, or a link was made for it. A folder's link shows its successor. */
+export async function isShownToClients(tx: Database, file: FileRow): Promise<boolean> {
+  const isTarget = and(
+    eq(shares.workspaceId, file.workspaceId),
+    arrayContains(shares.targetIds, [file.id]),
+  );
+  const inGalleries = await tx.$count(galleryItems, eq(galleryItems.fileId, file.id));
+  return inGalleries > 0 || (await tx.$count(shares, isTarget)) > 0;
+}
 
-/** A heart counts, and so does a place in a list, sent or not. */
+/** A heart counts, and so do an approval and a place in a list as that stands now, sent or not. */
 export async function countPickedPhotos(
   { db }: Context,
   caller: Caller,
   workspaceId: string,
   fileIds: string[],
-): Promise<Counts> {
+): Promise<EndpointOutput<typeof countPicked>> {
   await requireRole(db, caller, workspaceId, 'editor');
-  const { rows } = await db.execute<Counts>(sql`
-    with showing as (
-      select ${files.id} as file_id, item.gallery_id, item.id
-      from ${files} left join ${galleryItems} item on item.file_id = ${files.id}
-      where ${and(isAnyOf(files.id, fileIds), isLive(files, workspaceId), isNotNull(files.originalOn))}
-    )
-    select (select count(distinct file_id)::int from showing) as awaited, count(distinct file_id)::int as picked
-    from showing where (gallery_id, id) in (
-      select gallery_id, unnest(coalesce(photo_ids, array[photo_id])) from ${clientActions}
-      where type in ('heart', 'pick', 'selection') and gallery_id in (select gallery_id from showing))`);
-  return onlyRow(rows);
+  const showing = and(
+    isAnyOf(files.id, fileIds),
+    isLive(files, workspaceId),
+    isNotNull(files.originalOn),
+  );
+  const photos = await db
+    .select({ galleryId: galleryItems.galleryId, id: galleryItems.id, fileId: files.id })
+    .from(files)
+    .innerJoin(galleryItems, eq(galleryItems.fileId, files.id))
+    .where(showing);
+  const picked = new Set<string | undefined>();
+  for (const [galleryId, some] of groupBy(photos, (photo) => photo.galleryId)) {
+    const fileIdOf = new Map(some.map(({ id, fileId }) => [id, fileId]));
+    for (const { id, picks, verdict } of await tallyPhotos(db, galleryId, [...fileIdOf.keys()])) {
+      if (picks > 0 || verdict === 'approval') picked.add(fileIdOf.get(id));
+    }
+  }
+  return { awaited: await db.$count(files, showing), picked: picked.size };
 }

@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@glassine/core/clock';
 import { and, eq, lt } from 'drizzle-orm';
 import type { Context } from '../context';
+import { comingFiles } from '../db/schema/galleries';
 import { fileObjects, files, stoppedUploads } from '../db/schema/uploads';
 import { defineJob } from '../jobs/job';
 import { discardObjects, dropFiles } from './dropFiles';
@@ -33,6 +34,7 @@ export const sweepUploads = defineJob({
       lt(fileObjects.createdAt, now - ATTEMPT_LIFE_MS),
     );
     await ctx.db.transaction((tx) => discardObjects(tx, lost));
+    await ctx.db.delete(comingFiles).where(lt(comingFiles.lapsesAt, now));
     await ctx.db.delete(stoppedUploads).where(lt(stoppedUploads.stoppedAt, now - STOP_MEMORY_MS));
   },
 });

@@ -9,6 +9,7 @@ import { grants, shareLinks, shares } from '../db/schema/sharing';
 import type { LinkRow } from '../sharing/access';
 import { announceLink } from '../sharing/announce';
 import { hasEnded } from '../sharing/conditions';
+import { comingFilesFor } from '../uploads/comingFiles';
 import { requirePasscode, type LinkHolder } from './linkHolder';
 import { galleryFiles, listGallery } from './galleryListing';
 import { listItems } from './listing';
@@ -35,6 +36,8 @@ async function flagExposed(ctx: Context, link: LinkRow): Promise<void> {
 async function galleryContent(db: Database, visit: Visit): Promise<Content> {
   const { titleEnc, layout, theme, coverPhotoId, selectionMin, selectionMax, publishedAt } =
     galleries;
+  // Before the listing, so that a file which is added between the two is not missed by both.
+  const coming = await comingFilesFor(db, visit);
   const [[design], { sections, ...listing }] = await Promise.all([
     db
       .select({
@@ -66,7 +69,7 @@ async function galleryContent(db: Database, visit: Visit): Promise<Content> {
   const isEnded =
     listing.total === 0 &&
     (await db.$count(shares, and(eq(shares.id, visit.shareId), hasEnded))) > 0;
-  return { gallery: { ...design, sections, cover, hasOtherCover, isEnded }, listing };
+  return { gallery: { ...design, sections, cover, hasOtherCover, isEnded, coming }, listing };
 }
 
 async function contentOf(db: Database, visit: Visit): Promise<Content> {

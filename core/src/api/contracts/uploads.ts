@@ -3,7 +3,7 @@ import { MAX_GALLERY_ITEMS } from '../../rules/galleryLimits';
 import { PLANS } from '../../rules/plans';
 import { MB } from '../../rules/sizes';
 import { endpoint } from './endpoint';
-import { byId, count, id, recordBytes, wrappedKeyBytes } from './fields';
+import { byId, count, done, id, recordBytes, wrappedKeyBytes } from './fields';
 import { renditionAddress } from './pictureFields';
 import { newGrants } from './sharing';
 import {
@@ -117,6 +117,26 @@ export const countPicked = endpoint({
   response: z.object({ awaited: count, picked: count }),
 });
 
+const comingToSection = z.object({
+  /** Null for files that have no section yet. */
+  id: id.nullable(),
+  photos: count.max(MAX_GALLERY_ITEMS),
+  others: count.max(MAX_GALLERY_ITEMS),
+});
+export type ComingToSection = z.infer<typeof comingToSection>;
+
+export const putComingFiles = endpoint({
+  summary:
+    'Say how many of a batch’s files a gallery does not list yet, for its clients’ downloads',
+  method: 'PUT',
+  path: '/galleries/:id/batches/:batchId',
+  access: 'unlocked',
+  params: z.object({ id, batchId: id }),
+  body: z.object({ sections: z.array(comingToSection).max(MAX_GALLERY_ITEMS) }),
+  maxBodyBytes: MB,
+  response: done,
+});
+
 export const stallFile = endpoint({
   summary: 'Record that an upload has stalled, or has failed because its source is gone',
   method: 'POST',
@@ -131,6 +151,15 @@ export const abortFile = endpoint({
   summary: 'Cancel an unfinished upload for good, and free its storage',
   method: 'DELETE',
   path: '/files/:id',
+  access: 'unlocked',
+  params: byId,
+  response: abortOutcome,
+});
+
+export const dropSuperseded = endpoint({
+  summary: 'Cancel the upload of a photo that a new version has replaced, unless it is still shown',
+  method: 'DELETE',
+  path: '/files/:id/pictures',
   access: 'unlocked',
   params: byId,
   response: abortOutcome,

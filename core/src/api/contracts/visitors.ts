@@ -74,6 +74,9 @@ const section = z.object({
   nameIndex: z.nullable(count),
 });
 
+/** What uploads have yet to add to a gallery's listing. */
+const comingFiles = z.object({ photos: count, others: count });
+
 const opening = z.object({
   shareId: id,
   targetType: z.enum(TARGET_TYPES),
@@ -108,6 +111,7 @@ const opening = z.object({
       hasOtherCover: z.boolean(),
       /** It had photos, and all of them have been deleted. */
       isEnded: z.boolean(),
+      coming: comingFiles,
       sections: z.array(section).check(z.maxLength(MAX_SECTIONS)),
       selectionMin: z.nullable(count),
       selectionMax: z.nullable(count),
@@ -122,6 +126,7 @@ export type SharedFileRow = z.infer<typeof sharedFile>;
 export type SharedFolderRow = z.infer<typeof sharedFolder>;
 export type SharedSectionRow = z.infer<typeof section>;
 export type ListingRows = z.infer<typeof listing>;
+export type ComingFiles = z.infer<typeof comingFiles>;
 export type Opening = z.infer<typeof opening>;
 
 export const startVisit = endpoint({

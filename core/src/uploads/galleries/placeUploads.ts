@@ -1,4 +1,5 @@
 // Puts a batch's files in its gallery as they reach the Library.
+import { putComingFiles } from '../../api/contracts/uploads';
 import { isApiError } from '../../api/errors';
 import type { Task } from '../../background/scheduler';
 import { SECOND } from '../../clock';
@@ -17,10 +18,12 @@ import { filesAmong, type FileItem } from '../../library/item';
 import type { Tree } from '../../library/library';
 import { isDated, timelineOf } from '../../library/timeline';
 import { chunks, groupBy } from '../../lists';
+import { isStill } from '../../previews/kinds';
 import type { OpenWorkspace } from '../../workspaces/openWorkspace';
 import type { WorkspaceHub } from '../../workspaces/workspaceHub';
 import type { UploadQueue } from '../queue/queue';
 import type { Batch, GalleryBinding } from '../queue/savedBatches';
+import { isOnItsWay } from '../queue/snapshot';
 import { awaitsPlacing, hasFailed, isUnfinished, type Upload } from '../queue/upload';
 
 const SWAPS_PER_SAVE = 1000;
@@ -128,10 +131,33 @@ async function swapIn(open: OpenWorkspace, id: string, versions: Upload[]): Prom
   return versions.filter(({ supersededId }) => supersededId && !known.has(supersededId));
 }
 
+const isVersion = ({ galleryPlace }: Upload): boolean => galleryPlace?.versionOf !== undefined;
+
+/** The gallery was deleted, or may no longer be edited. The files are in the Library all the same. */
+function ignoreLostGallery(error: unknown): void {
+  if (!isApiError(error) || ![403, 404].includes(error.status)) throw error;
+}
+
+/** Says what the gallery has yet to be given, so that no client takes a ZIP without it for whole. */
+async function reportComing(queue: UploadQueue, open: OpenWorkspace, batch: Batch): Promise<void> {
+  const coming = batch.uploads.filter((upload) => isOnItsWay(upload) && !isVersion(upload));
+  if (!batch.gallery || (coming.length === 0 && !batch.isExpected)) return;
+  const bySection = groupBy(coming, ({ galleryPlace }) => galleryPlace?.sectionId ?? null);
+  const sections = [...bySection].map(([id, some]) => {
+    const photos = some.filter(({ source }) => isStill(source)).length;
+    return { id, photos, others: some.length - photos };
+  });
+  const params = { id: batch.gallery.id, batchId: batch.id };
+  await queue.markExpected(batch, true);
+  await open.account.api
+    .call(putComingFiles, { params, body: { sections } })
+    .catch(ignoreLostGallery);
+  await queue.markExpected(batch, coming.length > 0);
+}
+
 async function placeBatch(queue: UploadQueue, open: OpenWorkspace, batch: Batch): Promise<void> {
   const { gallery, uploads } = batch;
   const due = uploads.filter(awaitsPlacing);
-  const isVersion = ({ galleryPlace }: Upload): boolean => galleryPlace?.versionOf !== undefined;
   if (!gallery) return;
   try {
     const unswapped = await swapIn(open, gallery.id, due.filter(isVersion));
@@ -143,10 +169,10 @@ async function placeBatch(queue: UploadQueue, open: OpenWorkspace, batch: Batch)
       uploads.filter(({ isPlaced }) => isPlaced),
     );
   } catch (error) {
-    // The gallery was deleted, or may no longer be edited. The files are in the Library all the same.
-    if (!isApiError(error) || ![403, 404].includes(error.status)) throw error;
+    ignoreLostGallery(error);
   }
   queue.markPlaced(due);
+  await reportComing(queue, open, batch);
 }
 
 /** Changes when more files are worth a save. */
@@ -159,6 +185,10 @@ function progressOf({ uploads }: Batch, isHeld: boolean): string | null {
   return due.length === 0 || mayWait ? null : `${placed + due.length} ${due.at(-1)?.fileId}`;
 }
 
+/** Changes when files join the batch or are cancelled. */
+const sizeOf = ({ uploads }: Batch): string =>
+  `${uploads.length} ${uploads.filter(({ status }) => status === 'cancelled').length}`;
+
 export function placeUploads(
   queue: UploadQueue,
   hub: Pick<WorkspaceHub, 'open'>,
@@ -168,11 +198,15 @@ export function placeUploads(
     restMs: SECOND,
     watch(ask) {
       const askedAt = new WeakMap<Batch, string>();
+      const counted = new WeakMap<Batch, string>();
       function look(isHeld: boolean): void {
         for (const batch of queue.galleryBatches()) {
           const progress = progressOf(batch, isHeld);
-          if (!progress || progress === askedAt.get(batch)) continue;
-          askedAt.set(batch, progress);
+          const size = sizeOf(batch);
+          const isDue = progress !== null && progress !== askedAt.get(batch);
+          if (!isDue && size === counted.get(batch)) continue;
+          if (isDue) askedAt.set(batch, progress);
+          counted.set(batch, size);
           ask(batch.id);
         }
       }

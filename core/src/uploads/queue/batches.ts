@@ -89,7 +89,7 @@ export class Batches {
   }
 
   #removeIfEnded(batch: Batch): void {
-    if (!batch.dismissed || batch.uploads.some(hasWorkLeft)) return;
+    if (!batch.dismissed || batch.isExpected || batch.uploads.some(hasWorkLeft)) return;
     this.byId.delete(batch.id);
     for (const { id } of batch.uploads) this.#places.delete(id);
     this.#saved?.remove(batch.id);

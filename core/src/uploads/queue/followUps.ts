@@ -45,7 +45,12 @@ export class FollowUps {
     const { supersededId, status, isPlaced } = upload;
     if (supersededId && (status === 'cancelled' || (status === 'done' && isPlaced))) {
       this.#begin(`supersede ${upload.id}`, async (signal) => {
-        await this.#abort(upload, supersededId, signal);
+        await this.#abort(
+          upload,
+          supersededId,
+          signal,
+          status === 'done' ? 'dropSuperseded' : 'abort',
+        );
         this.#batches.apply(upload.id, { type: 'removeSuperseded' });
       });
     }
@@ -70,9 +75,16 @@ export class FollowUps {
     void Promise.allSettled([task(controller.signal)]);
   }
 
-  async #abort(upload: Upload, fileId: string, signal: AbortSignal): Promise<AbortOutcome | null> {
+  async #abort(
+    upload: Upload,
+    fileId: string,
+    signal: AbortSignal,
+    how: 'abort' | 'dropSuperseded' = 'abort',
+  ): Promise<AbortOutcome | null | undefined> {
     await this.#batches.saved();
-    const reply = await this.#callUntilAnswered(signal, () => this.#targetOf(upload).abort(fileId));
+    const reply = await this.#callUntilAnswered(signal, async () =>
+      this.#targetOf(upload)[how]?.(fileId),
+    );
     throwIfCancelled(signal);
     return reply;
   }

@@ -206,6 +206,11 @@ export class UploadQueue {
     }
   }
 
+  markExpected(batch: Batch, isExpected: boolean): Promise<void> {
+    if (batch.isExpected !== isExpected) this.#batches.change(batch, { isExpected });
+    return this.#batches.saved();
+  }
+
   cancel(uploadId: string): void {
     this.#batches.apply(uploadId, { type: 'cancel' });
   }

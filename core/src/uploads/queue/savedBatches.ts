@@ -26,6 +26,8 @@ export interface Batch {
   /** The destination of a folder whose picker gave neither its handle nor its empty folders. */
   folderPickedInto?: string | null;
   gallery?: GalleryBinding;
+  /** The server may be telling the gallery's clients that some of its files are still to come. */
+  isExpected?: boolean;
   createdAt: number;
   stopped: boolean;
   /** Off the screen, and kept only until its leftovers are removed and its files are placed. */

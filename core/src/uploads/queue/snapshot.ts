@@ -90,7 +90,7 @@ export const allUploads = ({ batches }: QueueSnapshot): Upload[] =>
 export const uploadsTo = ({ batches }: QueueSnapshot, targetId: string): Upload[] =>
   batches.flatMap((batch) => (batch.targetId === targetId ? batch.uploads : []));
 
-const isOnItsWay = ({ galleryPlace, isPlaced, status }: Upload): boolean =>
+export const isOnItsWay = ({ galleryPlace, isPlaced, status }: Upload): boolean =>
   galleryPlace !== undefined && !isPlaced && status !== 'cancelled';
 
 export const hasFilesFor = ({ batches }: QueueSnapshot, galleryId: string): boolean =>
@@ -144,6 +144,17 @@ export function timeLeft({ sentBytes, totalBytes }: Tally, bytesPerSecond: numbe
   const rounded = Math.round(minutes / 5) * 5;
   const hours = `${Math.floor(rounded / 60)} h`;
   return rounded % 60 === 0 ? hours : `${hours} ${rounded % 60} min`;
+}
+
+/** What to say of a batch that is done. A card may be wiped on the word that its originals are safe. */
+export function newsOfDone(
+  { batches }: QueueSnapshot,
+  { gallery, photos, tally }: BatchView,
+): { news: 'done' | 'originals' | 'someOriginals'; count: number } {
+  if (photos && tally.cancelled > 0) return { news: 'someOriginals', count: tally.cancelled };
+  const isLast =
+    gallery && batches.every((one) => one.gallery?.id !== gallery.id || one.tally.unfinished === 0);
+  return { news: photos && isLast ? 'originals' : 'done', count: tally.done };
 }
 
 type Outcome = 'done' | 'failed' | 'overLimit';

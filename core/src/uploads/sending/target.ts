@@ -45,6 +45,8 @@ export interface Target {
   sendPicturesFirst?: Target['sendWhole'];
   stall(fileId: string, status: 'stalled' | 'failed'): Promise<unknown>;
   abort(fileId: string): Promise<AbortOutcome>;
+  /** Like `abort`, but keeps a photo that some gallery or link still shows. */
+  dropSuperseded?(fileId: string): Promise<AbortOutcome>;
   /** Gives the folder at the end of each path of names, and makes those that are not there yet. */
   makeFolders?(topId: string | null, paths: string[][]): Promise<(string | null)[]>;
 }

@@ -84,5 +84,9 @@ export function libraryTarget(open: OpenWorkspace, transfer: Transfer): Target {
     return (await shares.granter).grantsFor(folderIds, [file]);
   });
 
-  return { ...target, makeFolders: foldersIn(open) };
+  return {
+    ...target,
+    makeFolders: foldersIn(open),
+    dropSuperseded: (id) => open.account.api.call(routes.dropSuperseded, { params: { id } }),
+  };
 }

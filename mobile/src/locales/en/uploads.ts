@@ -222,6 +222,11 @@ export const uploads = {
       body_one: 'It’s safe in your Library.',
       body_other: 'All {{count, number}} are safe in your Library.',
     },
+    someOriginals: {
+      title: 'Some originals weren’t uploaded',
+      body_one: '1 was cancelled, and isn’t in your Library.',
+      body_other: '{{count, number}} were cancelled, and aren’t in your Library.',
+    },
     paused: { title: 'Upload paused', body: 'Open Glassine to carry on.' },
     failed: {
       title: 'Upload stalled',

@@ -1,6 +1,6 @@
 import { postFolders } from '@glassine/core/api/contracts/library';
 import { listFolderShares } from '@glassine/core/api/contracts/sharing';
-import { countPicked, createFile } from '@glassine/core/api/contracts/uploads';
+import { countPicked, createFile, putComingFiles } from '@glassine/core/api/contracts/uploads';
 import { createApi } from '@glassine/core/api/transport/client';
 import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -38,6 +38,7 @@ test('photos chosen from New gallery make a gallery, which is ready before the l
   routes.set(listFolderShares, () => ({ shares: [], next: null }));
   routes.set(createFile, ({ body }) => stateOf(body.id, 'uploading'));
   routes.set(countPicked, () => ({ awaited: 2, picked: 1 }));
+  routes.set(putComingFiles, () => ({}));
 
   let letOriginalsArrive = () => {};
   const arriving = new Promise<void>((resolve) => (letOriginalsArrive = resolve));

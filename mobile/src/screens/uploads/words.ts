@@ -26,8 +26,11 @@ function originalsHeadline({ tally, photos }: BatchView, hasGallery: boolean): s
   if (!photos) return undefined;
   if (photos.shown < photos.total)
     return t('gallery.preparing', { ...photos, count: photos.total });
-  const words = { done: tally.done, count: tally.files };
-  const originals = t(tally.unfinished > 0 ? 'gallery.originals' : 'gallery.allOriginals', words);
+  const words = { done: tally.done, count: tally.files + tally.cancelled };
+  const originals = t(
+    words.done < words.count ? 'gallery.originals' : 'gallery.allOriginals',
+    words,
+  );
   return joinFacts(hasGallery && t('gallery.ready'), originals);
 }
 

@@ -1,4 +1,9 @@
-import { uploadsTo, watchOutcomes, type BatchView } from '@glassine/core/uploads/queue/snapshot';
+import {
+  newsOfDone,
+  uploadsTo,
+  watchOutcomes,
+  type BatchView,
+} from '@glassine/core/uploads/queue/snapshot';
 import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
 import { sortByLimits } from '@glassine/core/uploads/picking/limits';
 import { isOverLimit } from '@glassine/core/uploads/failures';
@@ -20,15 +25,17 @@ export function useBatchOutcomes(queue: UploadQueue, ask: Ask): void {
   const refreshProfile = useRefreshProfile();
 
   // A lock screen may show these, so they hold counts and no names.
-  const onRest = useEffectEvent((phase: 'done' | 'failed', { tally, photos }: BatchView) => {
-    const news = photos && phase === 'done' ? 'originals' : phase;
-    const count = phase === 'done' ? tally.done : tally.failed;
+  const onRest = useEffectEvent((phase: 'done' | 'failed', batch: BatchView) => {
+    const { news, count } =
+      phase === 'done'
+        ? newsOfDone(queue.snapshot(), batch)
+        : { news: phase, count: batch.tally.failed };
     const notify = (): Promise<void> =>
       uploader.notify(t(`news.${news}.title`), t(`news.${news}.body`, { count }));
     const isInSight = AppState.currentState === 'active';
     if (isInSight) haptic(phase === 'done' ? 'success' : 'error');
-    // A card may be wiped on the word that the originals are safe, so that word is always left behind.
-    const isNotified = !isInSight || news === 'originals';
+    // People wait for word of the originals before they wipe a card, so it is always left behind.
+    const isNotified = !isInSight || (phase === 'done' && batch.photos !== undefined);
     void Promise.allSettled([refreshProfile(), isNotified && notify()]);
   });
 

@@ -16,9 +16,12 @@ export const downloads = {
   start: 'Download ZIP',
   startPart: (count: number) => `Download the ${formatCount(count)} ready now`,
   partName: (name: string, count: number, total: number) => `${count} of ${total} - ${name}`,
-  awaited: (count: number) =>
-    `${counted(count, 'original')} ${count === 1 ? 'is still on its' : 'are still on their'} way.`,
-  comeBack: 'Come back later for everything, or choose web size now.',
+  awaited: (count: number, web: boolean) =>
+    `${counted(count, web ? 'photo' : 'original')} ${count === 1 ? 'is still on its' : 'are still on their'} way.`,
+  comeBack: {
+    original: 'Come back later for everything, or choose web size now.',
+    web: 'Come back later for everything.',
+  },
   notWhole: 'This ZIP has only the others.',
   cancel: 'Cancel download',
   cancelled: 'Download cancelled.',

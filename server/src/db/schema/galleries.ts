@@ -1,8 +1,10 @@
+import type { ComingToSection } from '@glassine/core/api/contracts/uploads';
 import { LAYOUTS } from '@glassine/core/rules/galleryThemes';
 import {
   boolean,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -10,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { bytea, instant } from '../columns';
+import { sessions } from './accounts';
 import { files } from './uploads';
 import { workspaces } from './workspaces';
 
@@ -75,6 +78,27 @@ export const galleryItems = pgTable(
     primaryKey({ columns: [table.galleryId, table.id] }),
     index().on(table.galleryId, table.position),
     uniqueIndex().on(table.fileId, table.galleryId),
+  ],
+);
+
+/** How many of an upload batch's files its gallery does not list yet. */
+export const comingFiles = pgTable(
+  'coming_files',
+  {
+    galleryId: uuid()
+      .notNull()
+      .references(() => galleries.id, { onDelete: 'cascade' }),
+    batchId: uuid().notNull(),
+    /** Signing out ends the batch. */
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    sections: jsonb().$type<ComingToSection[]>().notNull(),
+    lapsesAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.galleryId, table.batchId] }),
+    index().on(table.sessionId),
   ],
 );
 

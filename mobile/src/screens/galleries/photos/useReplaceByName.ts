@@ -56,7 +56,11 @@ export function useSwap({ editor, swap }: Photos): (swap: ProposedSwap) => Promi
   async function copyHere(pairs: SwapPair[]): Promise<Replacement[]> {
     const comparer = pickingFor(open, open.workspace.name);
     const copiesOf = async (some: SwapPair['offered'][]): Promise<Map<string, string>> =>
-      findLibraryCopies(comparer, some.map(({ file }) => file), await filesHere());
+      findLibraryCopies(
+        comparer,
+        some.map(({ file }) => file),
+        await filesHere(),
+      );
     const offers = pairs.map(({ offered }) => offered);
     const earlier = await copiesOf(offers);
     const missing = offers.filter(({ file }) => !earlier.has(file.id));

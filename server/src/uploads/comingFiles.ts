@@ -1,0 +1,86 @@
+// A gallery lists a film only once it is whole, so the sending device says how much is still to come.
+import type { ComingToSection } from '@glassine/core/api/contracts/uploads';
+import type { ComingFiles } from '@glassine/core/api/contracts/visitors';
+import { DAY } from '@glassine/core/clock';
+import { isForGuests, mayDownload } from '@glassine/core/rules/linkRights';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+import { isAnyOf, type Database } from '../db/database';
+import { sessions } from '../db/schema/accounts';
+import { hiddenItems } from '../db/schema/audiences';
+import { comingFiles, galleries } from '../db/schema/galleries';
+import { requireGallery } from '../galleries/access';
+import type { Visit } from '../visitors/requireVisitor';
+
+/** As long as an upload may lie idle. */
+const LAPSES_AFTER_MS = 7 * DAY;
+
+export async function saveComingFiles(
+  { db, clock }: Context,
+  caller: Caller,
+  { id: galleryId, batchId }: { id: string; batchId: string },
+  sections: ComingToSection[],
+): Promise<void> {
+  await requireGallery(db, caller, galleryId, 'editor');
+  if (sections.length === 0) {
+    await db
+      .delete(comingFiles)
+      .where(and(eq(comingFiles.galleryId, galleryId), eq(comingFiles.batchId, batchId)));
+    return;
+  }
+  const set = { sections, sessionId: caller.sessionId, lapsesAt: clock.now() + LAPSES_AFTER_MS };
+  await db
+    .insert(comingFiles)
+    .values({ galleryId, batchId, ...set })
+    .onConflictDoUpdate({ target: [comingFiles.galleryId, comingFiles.batchId], set });
+}
+
+async function hiddenAmong(db: Database, visit: Visit, ids: string[]): Promise<Set<string>> {
+  if (ids.length === 0 || !isForGuests(visit.rights)) return new Set();
+  const rows = await db
+    .select({ id: hiddenItems.itemId })
+    .from(hiddenItems)
+    .where(and(eq(hiddenItems.galleryId, visit.targetId), isAnyOf(hiddenItems.itemId, ids)));
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** A file whose section is not settled yet may land in any, so it counts for every link. */
+export async function comingFilesFor(db: Database, visit: Visit): Promise<ComingFiles> {
+  const batches = await db
+    .select({ sections: comingFiles.sections })
+    .from(comingFiles)
+    .where(eq(comingFiles.galleryId, visit.targetId));
+  const all = batches.flatMap(({ sections }) => sections);
+  const hidden = await hiddenAmong(
+    db,
+    visit,
+    all.flatMap(({ id }) => id ?? []),
+  );
+  const { sectionIds } = visit.rights;
+  const seen = all.filter(
+    ({ id }) => !id || (!hidden.has(id) && (sectionIds?.includes(id) ?? true)),
+  );
+  const sum = (kind: keyof ComingFiles): number =>
+    seen.reduce((total, one) => total + one[kind], 0);
+  return {
+    photos: sum('photos'),
+    others: mayDownload(visit.rights, 'original') ? sum('others') : 0,
+  };
+}
+
+/** A member who has left can no longer send their files, nor say so. */
+export async function dropComingFiles(
+  tx: Database,
+  workspaceId: string,
+  userId: string,
+): Promise<void> {
+  const theirs = tx.select({ id: sessions.id }).from(sessions).where(eq(sessions.userId, userId));
+  const here = tx
+    .select({ id: galleries.id })
+    .from(galleries)
+    .where(eq(galleries.workspaceId, workspaceId));
+  await tx
+    .delete(comingFiles)
+    .where(and(inArray(comingFiles.sessionId, theirs), inArray(comingFiles.galleryId, here)));
+}
