@@ -1,8 +1,10 @@
 import type { ApiError } from '@glassine/core/api/errors';
+import { remembered } from '@glassine/core/lists';
 import { requestClosed } from '@glassine/core/requests/rules';
 import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import type { Database } from '../db/database';
 import { galleries } from '../db/schema/galleries';
 import { deletedLinks, shareLinks, shares } from '../db/schema/sharing';
 import { visitorSessions, visitors } from '../db/schema/visitors';
@@ -43,17 +45,19 @@ async function whyMissing({ db }: Context, accessToken: string): Promise<ApiErro
   return deleted.targetType === 'request' ? requestClosed() : refusal('link_empty');
 }
 
-/** One query, since it runs for every thumbnail. */
-export async function requireLinkHolder(
-  ctx: Context,
-  request: FastifyRequest,
-): Promise<LinkHolder> {
-  const [, linkId, accessToken, browserToken] = BEARER.exec(bearerToken(request)) ?? [];
-  if (!linkId || !accessToken || !browserToken) throw refusal('link_unknown');
+interface HolderQuery {
+  execute(
+    values: Record<'linkId' | 'tokenHash' | 'browserHash', string>,
+  ): Promise<(Omit<LinkHolder, 'ip'> & { publishedAt: number | null })[]>;
+}
 
-  const salted = sql`concat(${shares.workspaceId}, ${shares.targetId}, ${hashToken(browserToken)}::text)`;
+const holderQueries = new WeakMap<Database, HolderQuery>();
+
+/** One query, built and planned once, since it runs for every thumbnail and every heart. */
+function prepareHolderQuery(db: Database): HolderQuery {
+  const salted = sql`concat(${shares.workspaceId}, ${shares.targetId}, ${sql.placeholder('browserHash')}::text)`;
   const sessionHash = sql<string>`encode(sha256(${salted}::bytea), 'hex')`;
-  const [found] = await ctx.db
+  return db
     .select({
       link: linkColumns,
       sessionHash,
@@ -69,7 +73,28 @@ export async function requireLinkHolder(
       and(eq(visitorSessions.tokenHash, sessionHash), eq(visitorSessions.linkId, shareLinks.id)),
     )
     .leftJoin(visitors, eq(visitors.id, visitorSessions.visitorId))
-    .where(and(eq(shareLinks.id, linkId), eq(shareLinks.tokenHash, hashToken(accessToken))));
+    .where(
+      and(
+        eq(shareLinks.id, sql.placeholder('linkId')),
+        eq(shareLinks.tokenHash, sql.placeholder('tokenHash')),
+      ),
+    )
+    .prepare('link_holder');
+}
+
+export async function requireLinkHolder(
+  ctx: Context,
+  request: FastifyRequest,
+): Promise<LinkHolder> {
+  const [, linkId, accessToken, browserToken] = BEARER.exec(bearerToken(request)) ?? [];
+  if (!linkId || !accessToken || !browserToken) throw refusal('link_unknown');
+
+  const query = remembered(holderQueries, ctx.db, () => prepareHolderQuery(ctx.db));
+  const [found] = await query.execute({
+    linkId,
+    tokenHash: hashToken(accessToken),
+    browserHash: hashToken(browserToken),
+  });
   if (!found) throw await whyMissing(ctx, accessToken);
 
   const { publishedAt, ...holder } = found;
