@@ -12,7 +12,7 @@ import { memberships } from '../db/schema/workspaces';
 import { takeTurn } from '../db/takeTurn';
 import { publish } from '../events/publish';
 import { notifyMembers } from '../notifications/notifyMembers';
-import { announce } from '../sync/changeLog';
+import { announceRows } from '../sync/changeLog';
 import { maySeeEntry } from './audience';
 
 /** One person's run of these is one entry and one notification, until they pause this long. */
@@ -76,14 +76,14 @@ async function saveEntry(tx: Database, happening: Happening, now: number): Promi
 
 type EntryAddress = Pick<Entry, 'id' | 'workspaceId' | 'subjectId' | 'privateTo'>;
 
-async function announceWithNews(tx: Database, changed: EntryAddress[]): Promise<void> {
-  await announce(tx, 'entries', changed);
-  await announce(
+const announceWithNews = (tx: Database, changed: EntryAddress[]): Promise<void> =>
+  announceRows(
     tx,
-    'news',
-    changed.map((entry) => ({ ...entry, id: entry.subjectId })),
+    changed.flatMap((entry) => [
+      { ...entry, kind: 'entries' },
+      { ...entry, kind: 'news', id: entry.subjectId },
+    ]),
   );
-}
 
 /** Announces entries, and their subjects' news. For entries that are being deleted, call it first. */
 export async function announceEntries(tx: Database, which: SQL | undefined): Promise<void> {

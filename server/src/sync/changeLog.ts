@@ -18,6 +18,8 @@ export interface ChangedRow {
   privateTo?: string | null;
 }
 
+type RowOfKind = ChangedRow & { kind: RowKind };
+
 const NOBODY = '00000000-0000-0000-0000-000000000000';
 
 /** For a row that only the owner and the member who made it see. That member's account may be gone. */
@@ -30,18 +32,23 @@ export const forItsMaker = (row: ChangedRow & { createdBy: string | null }): Cha
  * Tells devices that rows were made, changed or deleted. Call it in the transaction of any write
  * that alters what a row's list gives. It takes no lock, so guests' writes may call it too.
  */
-export async function announce(
+export function announce(
   tx: Database,
   kind: RowKind,
   changed: ChangedRow | readonly ChangedRow[],
 ): Promise<void> {
-  const rows = [changed].flat();
+  const rows = [changed].flat().map((row) => ({ ...row, kind }));
+  return announceRows(tx, rows);
+}
+
+/** Like `announce`, for rows of several kinds at once. */
+export async function announceRows(tx: Database, rows: readonly RowOfKind[]): Promise<void> {
   if (rows.length === 0) return;
-  const each = (name: keyof ChangedRow): unknown => sql.param(rows.map((row) => row[name] ?? null));
+  const each = (name: keyof RowOfKind): unknown => sql.param(rows.map((row) => row[name] ?? null));
   await tx.execute(sql`
     insert into ${pendingChanges} (kind, workspace_id, row_id, private_to)
-    select distinct ${kind}, *
-    from unnest(${each('workspaceId')}::uuid[], ${each('id')}::uuid[], ${each('privateTo')}::uuid[])`);
+    select distinct * from unnest(${each('kind')}::text[], ${each('workspaceId')}::uuid[],
+      ${each('id')}::uuid[], ${each('privateTo')}::uuid[])`);
   for (const workspaceId of new Set(rows.map((row) => row.workspaceId))) {
     await publish(tx, `workspace:${workspaceId}`, { kind: 'rows', workspaceId });
   }
