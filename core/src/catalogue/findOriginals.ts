@@ -2,8 +2,7 @@
 import { cameraNameOf, type FileItem } from '../library/item';
 import { groupBy } from '../lists';
 import { isPictured, kindOf } from '../previews/kinds';
-import { comparableName } from '../rules/names';
-import { splitName } from '../rules/splitName';
+import { comparableStem } from '../rules/names';
 import { shotAt, toTheSecond } from './namesakes';
 
 export interface DiskFile {
@@ -32,15 +31,14 @@ const CAPTURE_ONE_CACHE = /(^|\/)CaptureOne\/Cache(\/|$)/;
 /** What an export adds to a name: "-Edit", "-2", " copy". */
 const LAST_WORD = /[^\p{L}\p{N}]+[\p{L}\p{N}]*$/u;
 
-const stemOf = (name: string): string => comparableName(splitName(name)[0]);
 const isOriginal = (name: string): boolean => isPictured(kindOf({ name }));
 const isRaw = ({ name }: DiskFile): boolean => kindOf({ name }) === 'raw';
 
 /** "a.xmp" and "a.NEF.xmp" both go with "a.NEF". */
 function frameKeyOf({ name, folders }: DiskFile): string {
-  const stem = stemOf(name);
+  const stem = comparableStem(name);
   const folder = folders.join('/').replace(CAPTURE_ONE_SETTINGS, '');
-  return `${folder}/${!isOriginal(name) && isOriginal(stem) ? stemOf(stem) : stem}`;
+  return `${folder}/${!isOriginal(name) && isOriginal(stem) ? comparableStem(stem) : stem}`;
 }
 
 /** The nearest come first, so that an earlier copy never stands in for its source. */
@@ -52,7 +50,7 @@ function framesByStem<Found extends DiskFile>(all: readonly Found[]): Map<string
     const original = files.find(isRaw) ?? files.find(({ name }) => isOriginal(name));
     return original ? { original, files } : [];
   });
-  return groupBy(frames, ({ original }) => stemOf(original.name));
+  return groupBy(frames, ({ original }) => comparableStem(original.name));
 }
 
 type Timed<Found> = Frame<Found> & { time: string | undefined };
@@ -81,7 +79,7 @@ export async function findOriginals<Found extends DiskFile>(
 
   async function match(pick: FileItem): Promise<Match<Found>> {
     const wanted = shotAt(pick);
-    let stem = stemOf(cameraNameOf(pick));
+    let stem = comparableStem(cameraNameOf(pick));
     const namesakes = await named(stem);
     const sure = namesakes.filter(({ time }) => wanted && time === wanted);
     while (wanted && !sure.some(({ original }) => isRaw(original)) && LAST_WORD.test(stem)) {

@@ -1,11 +1,9 @@
 import { cameraNameOf, isFile, type FileItem } from '../library/item';
 import type { Tree } from '../library/library';
-import { fold, foldedStem } from '../library/nameKeys';
+import { cameraStemOf, fold } from '../library/nameKeys';
 import { groupBy } from '../lists';
 import { isStill, kindOf } from '../previews/kinds';
 import { searchWordOf, type Catalogue } from './nameLists';
-
-const stemOf = (file: FileItem): string => foldedStem(cameraNameOf(file));
 
 /** The camera's own clock, to the second, as a catalogue holds it. */
 export const toTheSecond = (capturedAt: string | undefined): string | undefined =>
@@ -41,11 +39,11 @@ export function countNamesakes(
   picks: readonly FileItem[],
   catalogue: Catalogue = 'lightroom',
 ): number {
-  const byStem = groupBy(picks, stemOf);
+  const byStem = groupBy(picks, cameraStemOf);
   const hasWord = containsAnyOf(picks.map((pick) => fold(searchWordOf(cameraNameOf(pick)))));
   const namesakes = new Set<string>();
   for (const file of shootOf(tree, picks)) {
-    const [stem, time] = [stemOf(file), shotAt(file)];
+    const [stem, time] = [cameraStemOf(file), shotAt(file)];
     const isPicked = byStem.get(stem)?.some((pick) => !time || (shotAt(pick) ?? time) === time);
     const isFound = catalogue === 'captureOne' ? byStem.has(stem) : hasWord(`${stem}.`);
     if (isFound && !isPicked) namesakes.add(`${stem} ${time}`);

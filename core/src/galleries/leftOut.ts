@@ -1,7 +1,7 @@
 // What a gallery does not take from its folders, such as the RAW beside each JPEG.
-import { filesAmong, cameraNameOf, isFile, type FileItem } from '../library/item';
+import { filesAmong, isFile, type FileItem } from '../library/item';
 import type { Library } from '../library/library';
-import { foldedStem } from '../library/nameKeys';
+import { cameraStemOf } from '../library/nameKeys';
 import { cameraTime, sortItems } from '../library/sortItems';
 import { groupBy } from '../lists';
 import { kindOf, mimeTypeOf, type Typed } from '../previews/kinds';
@@ -13,8 +13,6 @@ export const isRaw = (file: Typed): boolean => kindOf(file) === 'raw';
 /** A JPEG, or what cameras and catalogues now write in its place. */
 export const isDeveloped = (file: Typed): boolean => /jpeg|hei[cf]|jxl/.test(mimeTypeOf(file));
 
-const stemOf = (file: FileItem): string => foldedStem(cameraNameOf(file));
-
 /** Two cameras may use one name, so the time decides. Where one has none, the folder does. */
 function isSameFrame(raw: FileItem, developed: FileItem): boolean {
   const [one, other] = [cameraTime(raw), cameraTime(developed)];
@@ -24,10 +22,10 @@ function isSameFrame(raw: FileItem, developed: FileItem): boolean {
 /** Each RAW among these files that has a JPEG of the same frame among them, with that JPEG. */
 export function pairRaws(files: readonly FileItem[]): Map<FileItem, FileItem> {
   const raws = files.filter(isRaw);
-  const developed = groupBy(raws.length > 0 ? files.filter(isDeveloped) : [], stemOf);
+  const developed = groupBy(raws.length > 0 ? files.filter(isDeveloped) : [], cameraStemOf);
   return new Map(
     raws.flatMap((raw) => {
-      const jpeg = developed.get(stemOf(raw))?.find((one) => isSameFrame(raw, one));
+      const jpeg = developed.get(cameraStemOf(raw))?.find((one) => isSameFrame(raw, one));
       return jpeg ? [[raw, jpeg] as const] : [];
     }),
   );

@@ -1,6 +1,6 @@
 import { remembered } from '../lists';
 import { splitName } from '../rules/splitName';
-import type { Item } from './item';
+import { cameraNameOf, type FileItem, type Item } from './item';
 
 /** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and invisible marks. */
 const ORNAMENTS = /[\u0300-\u036f\u0591-\u05bd\u064b-\u065f]|\p{Cf}|\p{Variation_Selector}/gu;
@@ -39,6 +39,8 @@ export function fold(text: string): string {
 
 /** The same for a RAW file and the JPEG exported from it. */
 export const foldedStem = (name: string): string => fold(splitName(name)[0]);
+
+export const cameraStemOf = (file: FileItem): string => foldedStem(cameraNameOf(file));
 
 /** Orders IMG_2 before IMG_10 by plain comparison. `Intl.Collator` is far too slow on Hermes. */
 export const orderKey = (folded: string): string =>

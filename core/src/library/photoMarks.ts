@@ -2,7 +2,7 @@
 import type { PhotoMarks } from '../crypto/itemKeys';
 import { remembered } from '../lists';
 import { isPictured, isSidecar, kindOf } from '../previews/kinds';
-import { comparableName } from '../rules/names';
+import { comparableName, comparableStem } from '../rules/names';
 import { splitName, withoutNumber } from '../rules/splitName';
 import { isFile, originalNameOf, studioOf, type FileItem, type Item } from './item';
 import type { Tree } from './library';
@@ -29,13 +29,11 @@ interface Sidecars {
   ofRaws: Set<FileItem | undefined>;
 }
 
-const stemOf = (name: string): string => comparableName(splitName(name)[0]);
-
 /** "IMG_1.CR3.xmp", as darktable names it, or "IMG_1.xmp", also once the photo has been renamed. */
 function lookUp(byStem: Sidecars['byStem'], file: FileItem): FileItem | undefined {
   if (byStem.size === 0 || !isPictured(kindOf(file))) return undefined;
   const named = (name: string): FileItem | undefined =>
-    byStem.get(comparableName(name)) ?? byStem.get(stemOf(name));
+    byStem.get(comparableName(name)) ?? byStem.get(comparableStem(name));
   const first = originalNameOf(file);
   // "IMG_1 (2).CR3" was uploaded as "IMG_1.CR3" too, but "IMG_1.xmp" is its namesake's.
   const wasNumbered = file.name.startsWith(`${splitName(first)[0]} (`);
@@ -47,10 +45,10 @@ function newestByStem(files: FileItem[]): Sidecars['byStem'] {
   const sidecars = files.filter(isSidecar).sort((a, b) => a.createdAt - b.createdAt);
   const numbered = sidecars.length > 0 ? files.filter(({ name }) => name.includes(').')) : [];
   const ofPhotos = new Set(
-    numbered.filter((one) => !isSidecar(one)).map(({ name }) => stemOf(name)),
+    numbered.filter((one) => !isSidecar(one)).map(({ name }) => comparableStem(name)),
   );
   const stemFor = ({ name }: FileItem): string =>
-    stemOf(ofPhotos.has(stemOf(name)) ? name : withoutNumber(name));
+    comparableStem(ofPhotos.has(comparableStem(name)) ? name : withoutNumber(name));
   return new Map(sidecars.map((one) => [stemFor(one), one]));
 }
 

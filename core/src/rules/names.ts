@@ -27,6 +27,8 @@ export const itemName = z
 /** Two names collide when these are equal. */
 export const comparableName = (name: string): string => name.normalize('NFC').toLowerCase();
 
+export const comparableStem = (name: string): string => comparableName(splitName(name)[0]);
+
 /** Cuts the stem, if it must, to keep the ending. */
 export const joinName = (stem: string, ending: string): string =>
   [...stem].slice(0, MAX_NAME_LENGTH - lengthOf(ending)).join('') + ending;
