@@ -8,7 +8,7 @@ import { may } from '@glassine/core/rules/linkRights';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { hasLists, standingSending, withPrevious } from '../choosing/scope';
 import { onlyRow, type Database } from '../db/database';
-import { LONG_PAGE, readPage } from '../db/paging';
+import { LONG_PAGE, readPage, type Order } from '../db/paging';
 import { clientActions as actions, pickRevisions } from '../db/schema/activity';
 import { galleryItems } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
@@ -31,6 +31,12 @@ export const isItsPhoto = and(
 );
 
 export const isItsFile = eq(files.id, galleryItems.fileId);
+
+export const OLDEST_ACTION_FIRST: Order<{ sequence: number }> = {
+  by: { column: actions.sequence, of: (row) => row.sequence },
+  id: actions.id,
+  oldestFirst: true,
+};
 
 const commentColumns = {
   sharedOn: actions.sharedOn,
@@ -99,11 +105,7 @@ export async function readComments(
   readerId?: string,
 ): Promise<Paged<{ comments: ThreadComment[] }>> {
   const { rows, next } = await readPage<ThreadComment & { sequence: number }>(
-    {
-      by: { column: actions.sequence, of: (row) => row.sequence },
-      id: actions.id,
-      oldestFirst: true,
-    },
+    OLDEST_ACTION_FIRST,
     { after, size: LONG_PAGE },
     ({ where, orderBy, limit }) =>
       db

@@ -13,7 +13,13 @@ import type { EndpointInput, EndpointOutput } from '@glassine/core/api/contracts
 import { notFound } from '@glassine/core/api/errors';
 import { and, desc, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { GalleryPlace } from '../activity/clients';
-import { isItsFile, isItsPhoto, swappedFiles, withoutDenied } from '../activity/picks';
+import {
+  isItsFile,
+  isItsPhoto,
+  OLDEST_ACTION_FIRST,
+  swappedFiles,
+  withoutDenied,
+} from '../activity/picks';
 import { isAnyOf, type Database } from '../db/database';
 import { LONG_PAGE, readPage } from '../db/paging';
 import { clientActions as actions } from '../db/schema/activity';
@@ -46,11 +52,7 @@ export async function listsOfVisitor(
   const isTheirs = or(...lists.map((list) => isPickOn(list, visitorId)));
   const [{ rows, next }, ...standing] = await Promise.all([
     readPage<ListPick & { sequence: number }>(
-      {
-        by: { column: actions.sequence, of: (row) => row.sequence },
-        id: actions.id,
-        oldestFirst: true,
-      },
+      OLDEST_ACTION_FIRST,
       { after, size: PICKS_PER_PAGE },
       ({ where, orderBy, limit }) =>
         db

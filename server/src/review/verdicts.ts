@@ -2,6 +2,7 @@ import { VERDICTS, type Verdict } from '@glassine/core/api/contracts/clientActio
 import type { VerdictRow } from '@glassine/core/api/contracts/reviewVisits';
 import { may } from '@glassine/core/rules/linkRights';
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { OLDEST_ACTION_FIRST } from '../activity/picks';
 import type { Database } from '../db/database';
 import { LONG_PAGE, readPage } from '../db/paging';
 import { clientActions as actions } from '../db/schema/activity';
@@ -55,11 +56,7 @@ async function readVerdicts(
     eq(galleryItems.fileId, actions.fileId),
   );
   const { rows, next } = await readPage<VerdictRow & { sequence: number }>(
-    {
-      by: { column: actions.sequence, of: (row) => row.sequence },
-      id: actions.id,
-      oldestFirst: true,
-    },
+    OLDEST_ACTION_FIRST,
     { after, size: LONG_PAGE },
     (slice) =>
       db
