@@ -30,6 +30,9 @@ const DEFAULT_DESIGN: Omit<GalleryDesign, 'title'> = {
 
 export type Rearrange = (arrangement: Arrangement, library: Library) => Arrangement;
 
+/** Sees a change as it is about to be saved, and stops it by throwing. */
+export type ChangeCheck = (before: Arrangement, after: Arrangement) => Promise<void>;
+
 /** Each try starts from the gallery as it now is, so two editors' changes both stand. */
 async function untilSaved<T>(save: () => Promise<T>, triesLeft = MOST_TRIES): Promise<T> {
   try {
@@ -161,12 +164,13 @@ export async function rearrangeGallery(
   open: OpenWorkspace,
   id: string,
   rearrange: Rearrange,
-  { isUndo }: Pick<GalleryChange, 'isUndo'> = {},
+  { isUndo, check }: Pick<GalleryChange, 'isUndo'> & { check?: ChangeCheck } = {},
 ): Promise<Arrangement> {
   await open.sync();
   return withLatestContents(open, id, async (member, stored) => {
     const arrangement = rearrange(stored.arrangement, open.library);
     requireWithinLimits(arrangement);
+    await check?.(stored.arrangement, arrangement);
     const before = new Set(fileIdsOf(stored.arrangement));
     const added = fileIdsOf(arrangement)
       .filter((fileId) => !before.has(fileId))

@@ -4,6 +4,7 @@ import { deriveKey } from '../crypto/derive';
 import type { Cipher } from '../crypto/primitives';
 import { newId, newKey } from '../crypto/random';
 import { unknownFieldsOfStored } from '../crypto/unknownFields';
+import { isForGuests, type LinkRights } from '../rules/linkRights';
 import type { Arrangement, Section } from './arrangement';
 import { sectionDetails } from './details';
 
@@ -60,3 +61,36 @@ export const sealSections = (
       fileIds,
     })),
   );
+
+/** A file that an edit carries into a section that was saved before, by the sections' ids. */
+interface SectionMove {
+  fileId: string;
+  from: string;
+  to: string;
+}
+
+export function sectionMoves(before: Arrangement, after: Arrangement): SectionMove[] {
+  const sectionOf = new Map(
+    before.sections.flatMap(({ id, fileIds }) => fileIds.map((fileId) => [fileId, id] as const)),
+  );
+  return after.sections.flatMap(({ id: to, fileIds }) =>
+    fileIds.flatMap((fileId) => {
+      const from = sectionOf.get(fileId);
+      return from && to && from !== to ? { fileId, from, to } : [];
+    }),
+  );
+}
+
+/** The files that a link starts to show. What is hidden from guests stays so wherever it goes. */
+export function revealedBy(
+  moves: readonly SectionMove[],
+  rights: LinkRights,
+  hiddenFileIds: ReadonlySet<string>,
+): string[] {
+  if (!rights.sectionIds) return [];
+  const shown = new Set(rights.sectionIds);
+  return moves
+    .filter(({ from, to }) => shown.has(to) && !shown.has(from))
+    .map(({ fileId }) => fileId)
+    .filter((fileId) => !(isForGuests(rights) && hiddenFileIds.has(fileId)));
+}

@@ -1,6 +1,6 @@
 import { listHidden, putHidden, readHiddenAsClient } from '@glassine/core/api/contracts/audiences';
 import { readOwnPicks } from '@glassine/core/api/contracts/clientActions';
-import { moveToSection } from '@glassine/core/galleries/arrangement';
+import { moveToSection, renameSection } from '@glassine/core/galleries/arrangement';
 import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
 import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
 import { afterAll, expect, test } from 'vitest';
@@ -56,6 +56,13 @@ test('it stays hidden through a swap, and when it leaves a hidden section', asyn
   );
   expect(await namesSeen(guest)).toEqual(['rings.jpg']);
   await expect(readText(guest, edit, 'preview')).rejects.toMatchObject({ status: 404 });
+});
+
+test.each(['Ceremony', ''])('a hidden section stays hidden when it is renamed to "%s"', async (to) => {
+  const { open, id, ana, guest, sectionIds } = await wedding();
+  await hideAs(ana, sectionIds[2]);
+  await rearrangeGallery(open, id, (now) => renameSection(now, now.sections[2].name, to));
+  expect((await namesSeen(guest)).sort()).toEqual(['kiss.jpg', 'rings.jpg']);
 });
 
 test('only the studio, or whoever hid a photo, can show it again', async () => {

@@ -77,6 +77,14 @@ export const audiences = {
     replaceToo: 'Also replace “{{name}}”, the guests’ link that it passes on',
     tableCards: 'Print table cards',
   },
+  reveal: {
+    title_one: 'Show 1 photo to more people?',
+    title_other: 'Show {{count, number}} photos to more people?',
+    message: 'This moves photos out of a section that a link leaves out, into one that it shows.',
+    link_one: '“{{name}}” will show 1 more photo.',
+    link_other: '“{{name}}” will show {{count, number}} more photos.',
+    confirm: 'Move and show',
+  },
   hidden: {
     hide: 'Hide from guests',
     unhide: 'Show to guests',

@@ -126,6 +126,32 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
   expect(held.gallery.publishedAt).toBeNull();
 });
 
+test('removing a heading asks before it shows a link more photos', async () => {
+  const { api, held } = sharingServer();
+  await makeGalleryOfShoot(api, items);
+  await screen.findByLabelText('Actions for Party');
+  await press('Publish');
+  await press(/Guests/, 'radio');
+  await press(/Name and rights/);
+  await type('Name', 'Table cards');
+  await press('All sections', 'switch');
+  await press('Party', 'checkbox');
+  for (const name of ['Done', 'Publish and create link']) await press(name);
+  await screen.findByText('Print table cards');
+  await press('Done');
+  await waitFor(() => expect(screen.queryAllByText('Print table cards').length).toBe(0));
+
+  await chooseFromMenu('Remove heading');
+  await screen.findByText(/“Table cards” will show 1 more photo/);
+  await press('Cancel');
+  await screen.findByLabelText('Actions for Party');
+  expect(held.gallery.sections).toHaveLength(2);
+
+  await chooseFromMenu('Remove heading');
+  await press('Move and show');
+  await waitFor(() => expect(held.gallery.sections).toHaveLength(1));
+});
+
 test('a second camera is lined up, and a RAW that was left out is asked for', async () => {
   const { api, held } = sharingServer();
   jest.spyOn(toast, 'success').mockImplementation(() => undefined);

@@ -4,6 +4,7 @@ import type { Arrangement, GalleryOrder, Replacement } from '@glassine/core/gall
 import {
   rearrangeGallery,
   restyleGallery,
+  type ChangeCheck,
   type Rearrange,
 } from '@glassine/core/galleries/editGallery';
 import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
@@ -25,7 +26,7 @@ export interface GalleryEditor {
   canEdit: boolean;
   restyle(change: Partial<GalleryDesign>): Promise<unknown>;
   /** Resolves with the arrangement as it was before. */
-  rearrange(change: Rearrange): Promise<Arrangement>;
+  rearrange(change: Rearrange, check?: ChangeCheck): Promise<Arrangement>;
   replace(pairs: Replacement[]): Promise<Arrangement>;
   undoSwaps(made: Replacement[], earlierOrder?: GalleryOrder): Promise<unknown>;
   makeCurrent(pair: Replacement): Promise<unknown>;
@@ -82,8 +83,8 @@ export function useGalleryEditor(open: OpenWorkspace, id: string): GalleryEditor
       open,
       canEdit,
       restyle: (change) => queue({ save: () => restyleGallery(open, id, change) }, change),
-      rearrange: (change) =>
-        queue({ show: () => showFiles(change), save: () => rearrangeGallery(open, id, change) }),
+      rearrange: (change, check) =>
+        queue({ show: () => showFiles(change), save: () => rearrangeGallery(open, id, change, { check }) }),
       replace: (pairs) =>
         queue({
           show: () => showFiles(replacing(pairs)),

@@ -17,6 +17,7 @@ import { useLibrary } from '../../../state/library/useLibrary';
 import { useAttempt } from '../../../state/useAttempt';
 import { useSelection, type FolderSelection } from '../../library/useSelection';
 import { useReview, type Review } from '../../review/useReview';
+import { rearrangeOnceAgreed } from './rearrangeOnceAgreed';
 import { useHiding, type Hiding } from './useHiding';
 
 export interface ShownSection {
@@ -102,7 +103,8 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
   function change(rearrange: Rearrange, message?: string): void {
     stopSelecting();
     attempt(async () => {
-      const earlier = await editor.rearrange(rearrange);
+      const earlier = await rearrangeOnceAgreed(editor, gallery.id, hiding.fileIds, rearrange);
+      if (!earlier) return;
       const undo = (): void => change((now) => restore(now, earlier));
       if (message) toast.success(message, { action: { label: t('undo'), onPress: undo } });
     });
