@@ -27,6 +27,10 @@ export interface Vault extends ByteStore {
   close(): void;
 }
 
+/** Needs no unlock, since keys are not encrypted. */
+export const isInVault = async (store: ByteStore, key: string): Promise<boolean> =>
+  (await store.keys(PREFIX + key)).includes(PREFIX + key);
+
 export function openVault({ primitives, keys, userId }: Account, store: ByteStore): Vault {
   const vaultKey = deriveKey(keys.secret, 'vault key', userId);
   let closed = false;

@@ -1,6 +1,6 @@
 // A run is one document, handed to one person after another on the sender's own device. It is kept
 // in the vault until the owner ends it, so that a reload or a restart comes back to it.
-import type { Vault } from '../../accounts/vault';
+import { isInVault, type ByteStore, type Vault } from '../../accounts/vault';
 import type { Bytes } from '../../bytes';
 import type { FormSeed } from '../../crypto/formSeed';
 import type { DraftDetails, DraftDocument } from '../draft';
@@ -54,6 +54,8 @@ export async function loadRun(vault: Vault): Promise<Run | null> {
   // Two tabs that start a run at once could leave one's PDF with the other's terms.
   return run && pdf && hashFile(pdf) === run.terms.fileHash ? { ...run, pdf } : null;
 }
+
+export const hasRun = (storage: ByteStore): Promise<boolean> => isInVault(storage, RUN);
 
 export async function endRun(vault: Vault): Promise<void> {
   await vault.delete(RUN);

@@ -81,6 +81,7 @@ export const accounts = {
   },
   unlock: {
     title: 'Glassine is locked',
+    byOwner: 'Only its owner can unlock it.',
     prompt: 'Unlock Glassine',
     faceId: 'Unlock with Face ID',
     touchId: 'Unlock with Touch ID',

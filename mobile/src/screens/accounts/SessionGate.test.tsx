@@ -3,7 +3,9 @@ import { openPhrase } from '@glassine/core/accounts/keys';
 import { openVault } from '@glassine/core/accounts/vault';
 import { getProfile, type StoredKeys } from '@glassine/core/api/contracts/accounts';
 import { MINUTE, systemClock } from '@glassine/core/clock';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { saveRun } from '@glassine/core/signatures/inPerson/run';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Authentication from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import { useState, type ReactNode } from 'react';
@@ -68,6 +70,7 @@ beforeEach(() => {
 async function coldStart({
   app = (<Text>Photos</Text>) as ReactNode,
   hasKey = true,
+  isHandedOver = false,
   ...others
 } = {}) {
   const services = testServices({
@@ -87,7 +90,9 @@ async function coldStart({
     status: 'ready',
   });
   if (hasKey) await keyStore.save(account, account.keys.secret, 'faceId');
-  await openVault(account, services.storage).setJson(CACHED_PROFILE, profile);
+  const vault = openVault(account, services.storage);
+  await vault.setJson(CACHED_PROFILE, profile);
+  if (isHandedOver) await saveRun(vault, { pdf: new Uint8Array(1) } as never);
   render(
     <AppProviders services={services}>
       <SessionGate>{app}</SessionGate>
@@ -100,6 +105,8 @@ async function press(name: string) {
   const target = await screen.findByRole('button', { name, disabled: false });
   await act(async () => fireEvent.press(target));
 }
+
+const queryClient = () => screen.UNSAFE_getByType(QueryClientProvider).props.client;
 
 function leaveFor(minutes: number, state: AppStateStatus) {
   act(() => appStateListeners.forEach((listener) => listener(state)));
@@ -116,6 +123,25 @@ test('a cold start with no network prompts once, opens, and hides in the app swi
     Platform.OS === 'ios' ? 'enableAppSwitcherProtectionAsync' : 'preventScreenCaptureAsync';
   expect(jest.mocked(ScreenCapture)[hide]).toHaveBeenCalledTimes(1);
 });
+
+test.each([true, false])(
+  'the address, Sign out and starting over are kept from whoever holds it (handed over: %s)',
+  async (isHandedOver) => {
+    prompt.mockResolvedValue({ success: false, error: 'user_cancel' });
+    await coldStart({ isHandedOver });
+    await screen.findByRole('button', { name: UNLOCK, disabled: false });
+    await screen.findByText(isHandedOver ? 'Only its owner can unlock it.' : /@/);
+    await press('Use recovery phrase');
+    await waitFor(() => expect(queryClient().isFetching()).toBe(0));
+    await act(() => new Promise((resolve) => setTimeout(resolve)));
+    const ownersOnly = screen.queryAllByText(/@|Sign out|lost my phrase/);
+    expect(ownersOnly.length).toBe(isHandedOver ? 0 : 3);
+
+    prompt.mockResolvedValue({ success: true });
+    await press('Back');
+    await screen.findByText('Photos');
+  },
+);
 
 test('offers the device passcode after three failures', async () => {
   prompt.mockResolvedValue({ success: false, error: 'authentication_failed' });

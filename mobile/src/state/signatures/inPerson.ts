@@ -11,6 +11,7 @@ import {
 import {
   closeCopy,
   endRun,
+  hasRun,
   keepCopyOpen,
   loadRun,
   openCopyIds,
@@ -26,6 +27,7 @@ import { useAccount, useVault } from '../accounts/useAccount';
 import { useScheduler } from '../background/useScheduler';
 
 const runKey = ['inPersonRun'];
+const handedOverKey = ['handedOver'];
 const stores = new WeakMap<Account, ReleaseStore>();
 
 export function useReleaseStore(): ReleaseStore {
@@ -101,6 +103,17 @@ export function useRun(): UseQueryResult<Run | null> {
   return useQuery({ queryKey: runKey, queryFn: () => loadRun(vault), staleTime: 'static' });
 }
 
+/** Whether someone else may be holding a locked device. They may be, until that is known. */
+export function useIsHandedOver(): boolean {
+  const { storage } = useServices();
+  const { data, isPending } = useQuery({
+    queryKey: handedOverKey,
+    queryFn: () => hasRun(storage),
+    gcTime: 0,
+  });
+  return data ?? isPending;
+}
+
 /** Hands the device over or, given null, takes it back. */
 export function useSetRun(): (run: Run | null) => Promise<void> {
   const vault = useVault();
@@ -109,6 +122,7 @@ export function useSetRun(): (run: Run | null) => Promise<void> {
   return async (run) => {
     await (run ? saveRun(vault, run) : endRun(vault));
     queryClient.setQueryData(runKey, run);
+    void queryClient.resetQueries({ queryKey: handedOverKey });
     if (!run) scheduler.ask('uploadReleases');
   };
 }

@@ -7,6 +7,7 @@ import { Banner } from '../../../components/feedback/Banner';
 import { TextField } from '../../../components/form/TextField';
 import { useServices } from '../../../services/useServices';
 import { useSession, useSessionState } from '../../../state/accounts/useSession';
+import { useIsHandedOver } from '../../../state/signatures/inPerson';
 import { GateStep } from '../GateStep';
 import { SignOutLink } from '../SignOutLink';
 import { unlockMessage } from './unlockMessage';
@@ -25,6 +26,7 @@ export function RecoveryStep({ phrase, onChange, onLost, onBack }: Props): React
   const { t } = useTranslation('accounts');
   const session = useSession();
   const { email } = useSessionState();
+  const isHandedOver = useIsHandedOver();
   const recover = useMutation({ mutationFn: () => session.recover(phrase), gcTime: 0 });
   const { blockScreenshots } = useServices();
   useEffect(() => blockScreenshots(), [blockScreenshots]);
@@ -37,13 +39,13 @@ export function RecoveryStep({ phrase, onChange, onLost, onBack }: Props): React
   return (
     <GateStep
       title={t('recovery.title')}
-      message={t('recovery.message', { email })}
+      message={isHandedOver ? t('unlock.byOwner') : t('recovery.message', { email })}
       onBack={onBack}
       corner={<SignOutLink />}
       footer={
         <>
           <Banner tone="muted" icon="key-outline" message={t('recovery.warning')} />
-          <Button variant="plain" label={t('recovery.lost')} onPress={onLost} />
+          {!isHandedOver && <Button variant="plain" label={t('recovery.lost')} onPress={onLost} />}
         </>
       }
     >

@@ -13,6 +13,7 @@ import { Banner } from '../../../components/feedback/Banner';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useSession, useSessionState } from '../../../state/accounts/useSession';
+import { useIsHandedOver } from '../../../state/signatures/inPerson';
 import { space } from '../../../theme';
 import { GateFrame } from '../GateFrame';
 import { GUARD_ICONS } from './guardIcons';
@@ -28,6 +29,7 @@ export function UnlockStep({
   const { t } = useTranslation('accounts');
   const session = useSession();
   const { email } = useSessionState();
+  const isHandedOver = useIsHandedOver();
   const [refusals, setRefusals] = useState<UnlockRefusal[]>([]);
   const {
     mutate: unlock,
@@ -50,7 +52,7 @@ export function UnlockStep({
           {t('unlock.title')}
         </Text>
         <Text color="muted" align="center">
-          {email}
+          {isHandedOver ? t('unlock.byOwner') : email}
         </Text>
       </Stack>
       {problem ? <Banner tone="danger" icon="alert-circle-outline" message={problem} /> : null}
