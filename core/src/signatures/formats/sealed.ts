@@ -11,9 +11,6 @@ import { handSchema } from '../handwriting/hand';
 import { hash } from '../../api/contracts/signing';
 import { MAX_REASON_LENGTH, MAX_SIGNERS } from '../../rules/signatureLimits';
 
-/** Those whom a document names, and without whom a copy of it was signed in person. */
-export const leftOutSchema = z.array(z.object({ seat: z.int(), role: z.string().optional() }));
-
 const summarySchema = z.object({
   title: z.string(),
   document: storedDocument,
@@ -32,7 +29,7 @@ const summarySchema = z.object({
       }),
     )
     .optional(),
-  leftOut: leftOutSchema.optional(),
+  leftOut: z.array(z.object({ seat: z.int(), role: z.string().optional() })).optional(),
 });
 
 export type Summary = z.infer<typeof summarySchema>;

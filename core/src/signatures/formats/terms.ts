@@ -5,6 +5,7 @@ import {
   MAX_FIELDS,
   MAX_PAGES,
   MAX_ROLE_LENGTH,
+  MAX_SIGNERS,
   MAX_TEXT_LENGTH,
   MAX_TITLE_LENGTH,
   PREFILL_SEAT,
@@ -13,6 +14,8 @@ import { writingSchema } from '../handwriting/writing';
 
 /** The version also chooses how the signed PDF is built, so that earlier ones keep their bytes. */
 export const TERMS_VERSION = 2;
+
+const role = writingSchema(MAX_ROLE_LENGTH).optional();
 
 export const termsSchema = z
   .object({
@@ -24,13 +27,15 @@ export const termsSchema = z
     pageCount: z.int().min(1).max(MAX_PAGES),
     /** The address is one that the server verifies, so it is empty for signing in person. */
     signers: z
-      .array(z.object({ seat, email: z.string(), role: writingSchema(MAX_ROLE_LENGTH).optional() }))
+      .array(z.object({ seat, email: z.string(), role }))
       .min(1),
     fields: z.array(fieldSchema).max(MAX_FIELDS),
     /** What the sender filled in, by field id. */
     prefilled: z.record(z.uuid(), writingSchema(MAX_TEXT_LENGTH)).optional(),
     inOrder: z.literal(true).optional(),
     inPerson: z.literal(true).optional(),
+    /** Those whom the document names, and without whom this copy was signed in person. */
+    leftOut: z.array(z.object({ seat, role })).max(MAX_SIGNERS).optional(),
   })
   .refine(({ version, signers, fields, pageCount }) => {
     const seats = new Set(signers.map((signer) => signer.seat));

@@ -10,7 +10,6 @@ import { storedDocument } from '../formats/document';
 import { fieldsOfSeat } from '../formats/fields';
 import { hashTerms, termsSalt } from '../formats/hashes';
 import type { Signed } from '../formats/placedAnswers';
-import { leftOutSchema } from '../formats/sealed';
 import { sealSubmission } from '../formats/submission';
 import { encodeTerms } from '../formats/terms';
 import { signerName } from '../handwriting/hand';
@@ -68,7 +67,6 @@ export const releaseSchema = z.object({
       }),
     )
     .min(1),
-  leftOut: leftOutSchema.optional(),
 });
 
 /** One signed copy, with all that its request is made from. It needs no vault and no template. */
@@ -89,12 +87,14 @@ export async function makeRelease(
   const id = requestIdOf({ seed });
   const isKept = ({ seat }: { seat: number }): boolean =>
     seat === PREFILL_SEAT || signed.some((each) => each.seat === seat);
+  const leftOut = run.terms.signers.filter((signer) => !isKept(signer));
   const terms = encodeTerms({
     ...run.terms,
     requestId: id,
     salt: termsSalt(seed),
     signers: run.terms.signers.filter(isKept),
     fields: run.terms.fields.filter(isKept),
+    leftOut: leftOut.length > 0 ? leftOut : undefined,
   });
   if (textToBytes(JSON.stringify(terms)).length > MAX_TERMS_BYTES - ROOM_FOR_DOCUMENT)
     throw new ApiError(
@@ -112,11 +112,8 @@ export async function makeRelease(
     );
   }
   const { workspaceId, attachedTo, document, pdf } = run;
-  const leftOut = run.terms.signers
-    .filter((signer) => !isKept(signer))
-    .map(({ seat, role }) => ({ seat, role: role?.text }));
   const documentSeed = run.seed;
-  return { seed, documentSeed, workspaceId, attachedTo, document, terms, signed, leftOut, pdf };
+  return { seed, documentSeed, workspaceId, attachedTo, document, terms, signed, pdf };
 }
 
 export async function provisionalCopy(

@@ -16,7 +16,7 @@ import { decodeTerms, roleOf } from '../formats/terms';
 import { sealRequest } from '../sendRequest';
 import { requestIdOf, type Release } from './release';
 
-export function summaryOf({ terms: text, signed, leftOut }: Release): Omit<Summary, 'document'> {
+export function summaryOf({ terms: text, signed }: Release): Omit<Summary, 'document'> {
   const terms = decodeTerms(text);
   const last = Math.max(
     0,
@@ -36,7 +36,7 @@ export function summaryOf({ terms: text, signed, leftOut }: Release): Omit<Summa
       name: answers.name.text,
       minor: answers.inPerson?.minor?.text,
     })),
-    leftOut,
+    leftOut: terms.leftOut?.map(({ seat, role }) => ({ seat, role: role?.text })),
   };
 }
 

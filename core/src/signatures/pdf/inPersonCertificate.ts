@@ -1,5 +1,6 @@
 import { JpegEmbedder, type PDFDocument } from '@cantoo/pdf-lib';
 import { fromBase64, type Base64 } from '../../bytes';
+import { SENDER_SEAT } from '../../rules/signatureLimits';
 import { certifiedTime } from '../dates';
 import type { Signature } from '../formats/evidence';
 import type { Signed } from '../formats/placedAnswers';
@@ -21,6 +22,7 @@ import { addSheet, openSheet, type Faces, type Sheet } from './sheet';
 const NOTE_TOP = UNDER_SUMMARY + 182;
 const PHOTO_TOP = NOTE_TOP + 62;
 const PHOTO_SIDE = 240;
+const LEFT_OUT_ROW = 18;
 const MARK_HEIGHT = 14;
 
 const VOUCHED =
@@ -56,12 +58,22 @@ function factsOf(signed: Signed | Signature): Fact[] {
   ];
 }
 
-async function photoMarks(document: PDFDocument, sheet: Sheet, photo: Base64): Promise<Marks> {
+const leftOutFacts = ({ leftOut = [] }: Terms): Fact[] =>
+  leftOut.map(({ seat, role }) => [
+    'Not signed by',
+    role ?? (seat === SENDER_SEAT ? 'The sender' : `Signer ${seat + 1}`),
+    { ...STYLES.value, face: 'bold', color: COLORS.warning },
+    LEFT_OUT_ROW,
+  ]);
+
+/** The photo gives up the room that is `taken` above it. */
+async function photoMarks(document: PDFDocument, sheet: Sheet, photo: Base64, taken: number): Promise<Marks> {
   const jpeg = await JpegEmbedder.for(fromBase64(photo));
-  const scale = PHOTO_SIDE / Math.max(jpeg.width, jpeg.height);
-  const box = band(PHOTO_TOP + 18, jpeg.height * scale, jpeg.width * scale);
+  const scale = (PHOTO_SIDE - taken) / Math.max(jpeg.width, jpeg.height);
+  const top = PHOTO_TOP + taken;
+  const box = band(top + 18, jpeg.height * scale, jpeg.width * scale);
   return [
-    ...sheet.text('Photo, attached with the signer’s consent', band(PHOTO_TOP, 12), STYLES.label),
+    ...sheet.text('Photo, attached with the signer’s consent', band(top, 12), STYLES.label),
     ...sheet.picture(await jpeg.embedIntoContext(document.context), box),
   ];
 }
@@ -74,6 +86,8 @@ export async function addInPersonCertificate(
   everyone: (Signed | Signature)[],
   sender: Pick<Statement, 'senderEmail' | 'documentHash'>,
 ): Promise<void> {
+  const leftOut = leftOutFacts(terms);
+  const taken = leftOut.length * LEFT_OUT_ROW;
   for (const [index, signed] of everyone.entries()) {
     const sheet = addSheet(document, faces);
     const statement = 'statement' in signed && signed.statement;
@@ -88,8 +102,9 @@ export async function addInPersonCertificate(
       ...signerHead(sheet, terms, signed, 'Signed in person on the sender’s device', UNDER_SUMMARY),
       ...factRows(sheet, factsOf(signed), band(UNDER_SUMMARY + HEAD_HEIGHT, 0)),
       ...rule(NOTE_TOP),
-      ...sheet.text(statement ? VOUCHED : UNVOUCHED, band(NOTE_TOP + 10, 30), STYLES.label),
-      ...(photo ? await photoMarks(document, sheet, photo) : []),
+      ...factRows(sheet, leftOut, band(NOTE_TOP + 6, 0)),
+      ...sheet.text(statement ? VOUCHED : UNVOUCHED, band(NOTE_TOP + 10 + taken, 30), STYLES.label),
+      ...(photo ? await photoMarks(document, sheet, photo, taken) : []),
       ...(statement ? foot(sheet, statement, index + 1, everyone.length) : []),
     ]);
   }
