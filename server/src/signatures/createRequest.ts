@@ -11,7 +11,7 @@ import type { Caller } from '../accounts/authenticate';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { signatureRequests, signers, submissions } from '../db/schema/signatures';
+import { receivedReleases, signatureRequests, signers, submissions } from '../db/schema/signatures';
 import { files } from '../db/schema/uploads';
 import { spendOn, type RateLimit } from '../limits/rateLimit';
 import { deleteShares } from '../sharing/endShares';
@@ -135,6 +135,11 @@ export async function takeSignedInPerson(
   const receivedAt = ctx.clock.now();
 
   async function insert(tx: Database): Promise<void> {
+    const { rowCount } = await tx
+      .insert(receivedReleases)
+      .values({ userId: caller.userId, requestId })
+      .onConflictDoNothing();
+    if (!rowCount) throw idTaken();
     const signed = { status: 'signed', createdAt: receivedAt, signedAt: receivedAt } as const;
     const { senderEmail } = await insertRequest(ctx, tx, caller, {
       ...request,

@@ -1,4 +1,5 @@
 import {
+  deleteSignatureRequest,
   deleteSignatureTemplate,
   attachSignatureRequest,
   submitSignedInPerson,
@@ -80,7 +81,7 @@ it('certifies what is true, and gives a provisional copy that vouches for nothin
   await uploadRelease(studio.account, studio.workspace, release);
   const [{ createdAt }] = await rowsOf(studio, 'signatures');
   const pages = await readPages(await settleAndRead(studio, { id: requestIdOf(release) }));
-  expect(pages.join()).not.toMatch(/Provisional|emailed code|IP address/);
+  expect(pages.join()).not.toMatch(/Provisional|emailed code|IP address|Not signed by/);
   expect(pages[1]).toMatch(/Greta Moser.*Parent or guardian of 王小明/);
   for (const fact of [
     'Signed in person on the sender’s device',
@@ -121,6 +122,45 @@ it('goes up once from a later session, through a lost reply, with one copy of a 
     studio.workspace.id,
   ]);
   expect(rowCount).toBe(1);
+});
+
+it('names on the certificate each role that did not sign', async () => {
+  const studio = await newStudio(server);
+  const seats = { signerCount: 3, roles: ['Model', 'Guardian', ''], countersign: true };
+  const run = await startRun(studio, await keepTemplate(studio, 'Minor’s release', seats));
+  const photo = await drawPhoto(1, { width: 90, height: 120 });
+  const signed = await signInPerson(studio, run, { name: 'Emil', photo });
+  const release = await signRelease(run, { name: 'Emil' });
+  for (const pdf of [signed, await provisionalCopy(release, studio.account.email)]) {
+    expect((await readPages(pdf)).at(-1).match(/Not signed by (The )?\w+( \d)?/g)).toEqual([
+      'Not signed by Guardian',
+      'Not signed by Signer 3',
+      'Not signed by The sender',
+    ]);
+  }
+  expect(await verdictsOf(studio)).toEqual(['Emil: genuine']);
+  expect((await rowsOf(studio, 'signatures'))[0].leftOut[0]).toEqual({ seat: 1, role: 'Guardian' });
+});
+
+it('stays deleted when the device that lost its reply tries again', async () => {
+  const studio = await newStudio(server);
+  const { account } = studio;
+  const bytes = await drawAgreement('Picked');
+  const document = { name: 'a.pdf', bytes, sizeBytes: bytes.length, pageCount: 1, hasSeal: false };
+  const store = openReleaseStore(account, memoryStore());
+  const task = uploadReleases(await deviceOf(account), store);
+  for (const run of [
+    await startRun(studio, await keepTemplate(studio)),
+    await startRun(studio, { title: 'Picked', fields: [], signerCount: 1 }, { document }),
+  ]) {
+    await store.save('copy', await signRelease(run, { name: 'Ana' }));
+    await pressAndLoseReply(account.api, submitSignedInPerson, () => task.run());
+    const [params] = await rowsOf(studio, 'signatures');
+    await account.api.call(deleteSignatureRequest, { params });
+    expect(await store.ids()).toEqual(['copy']);
+    await task.run();
+    expect([await store.ids(), await verdictsOf(studio)]).toEqual([[], []]);
+  }
 });
 
 it('waits in every tab for a copy’s next signer, and never opens one that was tampered with', async () => {

@@ -103,6 +103,18 @@ export const submissions = pgTable(
   (table) => [primaryKey({ columns: [table.requestId, table.seat] })],
 );
 
+/** Outlasts each release's request, so that a device's retry cannot bring a deleted one back. */
+export const receivedReleases = pgTable(
+  'received_releases',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    requestId: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.requestId] })],
+);
+
 export const signatureTemplates = pgTable(
   'signature_templates',
   {
