@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { RIGHTS_OF } from '../rules/linkRights';
-import { moveOnto, moveToSection, renameSection, shiftSection, type Arrangement } from './arrangement';
+import {
+  moveOnto,
+  moveToSection,
+  renameSection,
+  shiftSection,
+  type Arrangement,
+} from './arrangement';
 import { revealedBy, sectionMoves } from './sections';
 
 const gallery: Arrangement = {
@@ -33,5 +39,8 @@ test.each([
 test('a hidden photo is new to a client, but never to guests', () => {
   const merged = renameSection(gallery, 'Morning', 'Party');
   expect(revealed(merged, undefined, ['robe'])).toEqual(['dress']);
-  expect(revealed(merged, { ...RIGHTS_OF.client, sectionIds }, ['robe'])).toEqual(['robe', 'dress']);
+  expect(revealed(merged, { ...RIGHTS_OF.client, sectionIds }, ['robe'])).toEqual([
+    'robe',
+    'dress',
+  ]);
 });

@@ -58,12 +58,15 @@ test('it stays hidden through a swap, and when it leaves a hidden section', asyn
   await expect(readText(guest, edit, 'preview')).rejects.toMatchObject({ status: 404 });
 });
 
-test.each(['Ceremony', ''])('a hidden section stays hidden when it is renamed to "%s"', async (to) => {
-  const { open, id, ana, guest, sectionIds } = await wedding();
-  await hideAs(ana, sectionIds[2]);
-  await rearrangeGallery(open, id, (now) => renameSection(now, now.sections[2].name, to));
-  expect((await namesSeen(guest)).sort()).toEqual(['kiss.jpg', 'rings.jpg']);
-});
+test.each(['Ceremony', ''])(
+  'a hidden section stays hidden when it is renamed to "%s"',
+  async (to) => {
+    const { open, id, ana, guest, sectionIds } = await wedding();
+    await hideAs(ana, sectionIds[2]);
+    await rearrangeGallery(open, id, (now) => renameSection(now, now.sections[2].name, to));
+    expect((await namesSeen(guest)).sort()).toEqual(['kiss.jpg', 'rings.jpg']);
+  },
+);
 
 test('only the studio, or whoever hid a photo, can show it again', async () => {
   const { client, ana, guest, photos, studioSets } = await wedding();

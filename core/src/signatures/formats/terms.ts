@@ -26,9 +26,7 @@ export const termsSchema = z
     fileHash: hash,
     pageCount: z.int().min(1).max(MAX_PAGES),
     /** The address is one that the server verifies, so it is empty for signing in person. */
-    signers: z
-      .array(z.object({ seat, email: z.string(), role }))
-      .min(1),
+    signers: z.array(z.object({ seat, email: z.string(), role })).min(1),
     fields: z.array(fieldSchema).max(MAX_FIELDS),
     /** What the sender filled in, by field id. */
     prefilled: z.record(z.uuid(), writingSchema(MAX_TEXT_LENGTH)).optional(),

@@ -67,7 +67,12 @@ const leftOutFacts = ({ leftOut = [] }: Terms): Fact[] =>
   ]);
 
 /** The photo gives up the room that is `taken` above it. */
-async function photoMarks(document: PDFDocument, sheet: Sheet, photo: Base64, taken: number): Promise<Marks> {
+async function photoMarks(
+  document: PDFDocument,
+  sheet: Sheet,
+  photo: Base64,
+  taken: number,
+): Promise<Marks> {
   const jpeg = await JpegEmbedder.for(fromBase64(photo));
   const scale = (PHOTO_SIDE - taken) / Math.max(jpeg.width, jpeg.height);
   const top = PHOTO_TOP + taken;

@@ -127,6 +127,7 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
 });
 
 test('removing a heading asks before it shows a link more photos', async () => {
+  jest.spyOn(toast, 'success').mockImplementation(() => undefined);
   const { api, held } = sharingServer();
   await makeGalleryOfShoot(api, items);
   await screen.findByLabelText('Actions for Party');

@@ -84,7 +84,10 @@ export function useGalleryEditor(open: OpenWorkspace, id: string): GalleryEditor
       canEdit,
       restyle: (change) => queue({ save: () => restyleGallery(open, id, change) }, change),
       rearrange: (change, check) =>
-        queue({ show: () => showFiles(change), save: () => rearrangeGallery(open, id, change, { check }) }),
+        queue({
+          show: () => showFiles(change),
+          save: () => rearrangeGallery(open, id, change, { check }),
+        }),
       replace: (pairs) =>
         queue({
           show: () => showFiles(replacing(pairs)),

@@ -36,7 +36,10 @@ export async function rearrangeOnceAgreed(
     if (moves.length === 0) return;
     const gaining = (await rows.fetch('links'))
       .filter((link) => link.firstTargetId === galleryId && isWorking(link, clock.now()))
-      .map((link) => ({ name: linkLabel(link), fileIds: revealedBy(moves, link.rights, hiddenFileIds) }))
+      .map((link) => ({
+        name: linkLabel(link),
+        fileIds: revealedBy(moves, link.rights, hiddenFileIds),
+      }))
       .filter(({ fileIds }) => fileIds.length > 0);
     if (gaining.length > 0 && !(await agreesToShow(gaining))) throw DECLINED;
   }

@@ -9,7 +9,9 @@ import { press } from '../../../../jest/sharing';
 import { formatDate } from '../../../locales/format';
 import { PrefillFields } from './PrefillFields';
 
-const fields = [{ id: 'day', seat: PREFILL_SEAT, format: 'date', label: 'Wedding', required: false }];
+const fields = [
+  { id: 'day', seat: PREFILL_SEAT, format: 'date', label: 'Wedding', required: false },
+];
 const LABEL = 'Wedding (optional)';
 const isDialog = Platform.OS === 'android';
 
