@@ -2,12 +2,15 @@ import { postFolders } from '@glassine/core/api/contracts/library';
 import { listFolderShares } from '@glassine/core/api/contracts/sharing';
 import { countPicked, createFile, putComingFiles } from '@glassine/core/api/contracts/uploads';
 import { createApi } from '@glassine/core/api/transport/client';
+import { Scheduler } from '@glassine/core/background/scheduler';
+import { systemClock } from '@glassine/core/clock';
 import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { press, sharingServer } from '../../../jest/sharing';
 import { uploadsServices } from '../../../jest/uploads';
+import type { TaskName } from '../../state/background/useScheduler';
 import { SharingProvider } from '../../state/sharing/SharingProvider';
 import { UploadsProvider } from '../../state/uploads/UploadsProvider';
 import { ViewerContext } from '../../state/viewer/useViewer';
@@ -55,6 +58,8 @@ test('photos chosen from New gallery make a gallery, which is ready before the l
     make: async () => ({ facts: {}, pictures: { thumbnail: bytes, preview: bytes } }),
     captureTime: async () => undefined,
   };
+  // Its clock has to run, since placing rests between one run and the next.
+  const scheduler = new Scheduler<TaskName>(systemClock, { online: true, wifi: true });
   await renderWithApp(
     <UploadsProvider>
       <ViewerContext value={{ open: jest.fn() }}>
@@ -67,7 +72,7 @@ test('photos chosen from New gallery make a gallery, which is ready before the l
         </SharingProvider>
       </ViewerContext>
     </UploadsProvider>,
-    { api, services: { uploader, previews }, library: { items: [] } },
+    { api, scheduler, services: { uploader, previews }, library: { items: [] } },
   );
 
   await press('New gallery');
