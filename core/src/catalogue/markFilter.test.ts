@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { namesOf, testFile, testFolder, treeOf } from '../../../dev/testing/libraryItems';
 import { addItems } from '../galleries/addItems';
-import { EMPTY_ARRANGEMENT } from '../galleries/arrangement';
+import { EMPTY_ARRANGEMENT, fileIdsOf } from '../galleries/arrangement';
 import { searchIndexOf, searchItems } from '../search/searchItems';
 import { asPartOfFolder, choicesAmong, markedPhotos, photosMatching } from './markFilter';
 
@@ -46,6 +46,36 @@ test.each([shoot.id, null])('four stars and up becomes a gallery with its sectio
     ['', ['a.jpg']],
     ['Party', ['d.NEF']],
   ]);
+});
+
+test.each([
+  ['beside it', 'e.NEF', party, undefined],
+  ['with a star from the camera', 'e.NEF', party, { stars: 1 }],
+  ['in another folder', 'e.NEF', shoot, undefined],
+  ['of a DNG, which has no sidecar', 'e.dng', party, undefined],
+])('a RAW with four stars gives a gallery the JPEG %s', (_, rawName, jpegFolder, jpegMarks) => {
+  const shot = (name, { id }, marks) =>
+    testFile(name, {
+      parentId: id,
+      record: { name, capturedAt: '2026-06-13T12:00:00' },
+      studio: { marks },
+    });
+  const tree = treeOf([
+    shoot,
+    party,
+    shot('e.JPG', jpegFolder, jpegMarks),
+    ...(rawName === 'e.dng'
+      ? [shot(rawName, party, { stars: 4 })]
+      : [shot(rawName, party), marked('e.xmp', party, { stars: 4 })]),
+    ...[shot('f.JPG', jpegFolder), shot('f.NEF', party), marked('f.xmp', party, { stars: 3 })],
+    ...[shot('g.HEIC', party), ...['g.dng', 'g.jpg'].map((name) => shot(name, party, { stars: 5 }))],
+  ]);
+  for (const folderId of [shoot.id, null]) {
+    const found = photosMatching(markedPhotos(tree, folderId), { stars: 4 });
+    const part = asPartOfFolder(tree, folderId, found);
+    const gallery = addItems(EMPTY_ARRANGEMENT, tree, part.items, part.skippedIds);
+    expect(namesOf(fileIdsOf(gallery).map(tree.get))).toEqual(['e.JPG', 'g.jpg']);
+  }
 });
 
 test('Search finds keywords, with words of the name, and follows a changed sidecar', () => {

@@ -1,4 +1,5 @@
 import type { PhotoMarks } from '../crypto/itemKeys';
+import { pairRaws } from '../galleries/leftOut';
 import { isFile, isFolder, studioOf, type FileItem, type Item } from '../library/item';
 import type { Tree } from '../library/library';
 import { fold } from '../library/nameKeys';
@@ -79,12 +80,25 @@ export const choicesAmong = (photos: readonly MarkedPhoto[]): MarkChoices => ({
   keywords: mostUsedFirst(photos.flatMap(({ marks }) => marks.keywords ?? [])),
 });
 
+/** A frame is often marked on its RAW alone: a DNG, or one whose JPEG is in another subfolder. */
+function withTheirJpegs(library: Tree, folderId: string | null, found: readonly Item[]): Item[] {
+  const files = library
+    .children(folderId)
+    .flatMap((item) => (isFolder(item) ? library.descendants(item.id) : [item]))
+    .filter(isFile);
+  const jpegOf = new Map(Array.from(pairRaws(files), ([{ id }, jpeg]) => [id, jpeg]));
+  // An export that was found needs no camera's JPEG beside it.
+  for (const { id } of pairRaws(found.filter(isFile)).keys()) jpegOf.delete(id);
+  return found.flatMap((photo) => [photo, jpegOf.get(photo.id) ?? photo]);
+}
+
 /** These photos of a folder, in the form from which a gallery makes sections of its subfolders. */
 export function asPartOfFolder(
   library: Tree,
   folderId: string | null,
-  photos: readonly Item[],
+  found: readonly Item[],
 ): { items: Item[]; skippedIds: string[] } {
+  const photos = withTheirJpegs(library, folderId, found);
   const wanted = new Set(photos.map(({ id }) => id));
   const depth = Math.max(0, library.path(folderId).length - 1);
   const items = [...new Set(photos.map((photo) => library.path(photo.parentId)[depth] ?? photo))];
