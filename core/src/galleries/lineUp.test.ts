@@ -4,7 +4,7 @@ import { testFile, treeOf } from '../../../dev/testing/libraryItems';
 import { HOUR, MINUTE, SECOND } from '../clock';
 import { addItems } from './addItems';
 import { EMPTY_ARRANGEMENT, fileIdsOf, restore } from './arrangement';
-import { asTyped, camerasAmong, fromTyped, lineUp, shiftToMatch } from './lineUp';
+import { asTyped, camerasAmong, fromTyped, lineUp, shiftToMatch, typeInto } from './lineUp';
 
 const shot = (name: string, time: string, serial = name[0]) =>
   testFile(name, {
@@ -45,8 +45,12 @@ test('a shift outlasts the reading of its camera’s serial number, and moves no
 
 test('a typed offset is read as people type it', () => {
   expect(fromTyped({ isEarlier: true, hours: ' 1,5 ', seconds: '３０' })).toBe(-90.5 * MINUTE);
-  for (const hours of ['-1', '1:30', '1e3', '1,000'])
-    expect(fromTyped({ isEarlier: false, hours })).toBeNaN();
+  const asHours = (text, isEarlier = false) => fromTyped(typeInto({ isEarlier }, 'hours', text));
+  expect([asHours('-1'), asHours('− 1', true), asHours('+1', true)]).toEqual([-HOUR, -HOUR, HOUR]);
+  expect(asHours('1:30')).toBe(90 * MINUTE);
+  expect(asHours('-01:03:20')).toBe(-(63 * MINUTE + 20 * SECOND));
+  for (const text of ['1:3', '1:75', '1e3', '1,000', '--1']) expect(asHours(text)).toBeNaN();
+  expect(fromTyped({ isEarlier: false, minutes: '0:50' })).toBeNaN();
   fc.assert(
     fc.property(
       fc.integer(),

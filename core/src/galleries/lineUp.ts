@@ -61,13 +61,26 @@ export function asTyped(shift: number): TypedShift {
   return typed;
 }
 
-/** NaN for anything but a plain number, with a point or a comma. */
-export function amountOf(text = ''): number {
-  const plain = text.normalize('NFKC').trim().replace(',', '.');
+/** A sign before the number chooses the direction. */
+export function typeInto(typed: TypedShift, unit: Unit, text: string): TypedShift {
+  const [signed = '', minus] = /^\s*(?:[+＋]|([-−–－]))/.exec(text) ?? [];
+  const isEarlier = signed ? Boolean(minus) : typed.isEarlier;
+  return { ...typed, isEarlier, [unit]: text.slice(signed.length) };
+}
+
+/**
+ * NaN for anything but a plain number, with a point or a comma, or hours as a clock shows them.
+ * Under minutes, "0:50" could mean 50 minutes or 50 seconds.
+ */
+export function amountOf(typed: TypedShift, unit: Unit): number {
+  const plain = (typed[unit] ?? '').normalize('NFKC').trim().replace(',', '.');
+  const [, hours, minutes, seconds = 0] = /^(\d{1,5}):([0-5]\d)(?::([0-5]\d))?$/.exec(plain) ?? [];
+  if (hours && unit === 'hours')
+    return Number(hours) + (Number(minutes) * MINUTE + Number(seconds) * SECOND) / HOUR;
   return /^\d{0,5}(\.\d{0,2})?$/.test(plain) ? Number(`0${plain}`) : NaN;
 }
 
 export function fromTyped(typed: TypedShift): number {
-  const length = SHIFT_UNITS.reduce((sum, unit) => sum + amountOf(typed[unit]) * LENGTHS[unit], 0);
+  const length = SHIFT_UNITS.reduce((sum, unit) => sum + amountOf(typed, unit) * LENGTHS[unit], 0);
   return Math.round(typed.isEarlier ? 0 - length : length);
 }

@@ -6,6 +6,7 @@ import {
   fromTyped,
   lineUp,
   shiftToMatch,
+  typeInto,
   type Camera,
   type TypedShift,
 } from '@glassine/core/galleries/lineUp';
@@ -115,8 +116,8 @@ function ShiftFields({
               inputMode="decimal"
               placeholder="0"
               value={typed[unit]}
-              invalid={Number.isNaN(amountOf(typed[unit]))}
-              onChangeText={(text) => onChange({ ...typed, [unit]: text })}
+              invalid={Number.isNaN(amountOf(typed, unit))}
+              onChangeText={(text) => onChange(typeInto(typed, unit, text))}
             />
           </View>
         ))}
