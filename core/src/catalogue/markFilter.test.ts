@@ -68,7 +68,10 @@ test.each([
       ? [shot(rawName, party, { stars: 4 })]
       : [shot(rawName, party), marked('e.xmp', party, { stars: 4 })]),
     ...[shot('f.JPG', jpegFolder), shot('f.NEF', party), marked('f.xmp', party, { stars: 3 })],
-    ...[shot('g.HEIC', party), ...['g.dng', 'g.jpg'].map((name) => shot(name, party, { stars: 5 }))],
+    ...[
+      shot('g.HEIC', party),
+      ...['g.dng', 'g.jpg'].map((name) => shot(name, party, { stars: 5 })),
+    ],
   ]);
   for (const folderId of [shoot.id, null]) {
     const found = photosMatching(markedPhotos(tree, folderId), { stars: 4 });

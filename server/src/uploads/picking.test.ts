@@ -129,6 +129,12 @@ test.each([
   expect([causes(), ask.twins.mock.calls]).toEqual([[null], []]);
 });
 
+test('a phone’s fresh copy is stored with the date of the file that was picked', async () => {
+  const { open, pick } = await setUp();
+  await pick([{ ...onCard('1.png', 'lake', 9000), originalDate: 5000 }]);
+  expect(open.library.children(null)).toMatchObject([{ record: { modifiedAt: 5000 } }]);
+});
+
 test('what does not fit waits unsent, and goes on as space is freed and after an upgrade', async () => {
   const { open, transfer, ask, pick, lookForRoom, causes } = await setUp();
   const use = (bytes: number) =>

@@ -13,6 +13,8 @@ export interface SourceFacts {
   mimeType: string;
   size: number;
   modifiedAt: number | null;
+  /** For a phone's fresh copy of a picked file, the date of what was picked. */
+  originalDate?: number;
   /** Where the device finds the file again, such as a phone's `file://` or `content://` address. */
   uri?: string;
   /** The picked or dropped folders that it is inside, outermost first. */
@@ -50,15 +52,9 @@ export const versionOf = ({ size, modifiedAt, name }: SourceFacts): string =>
 export const foldersOf = ({ folders = [] }: SourceFacts): string[] =>
   folders.map((name) => repairName(name, 'folder'));
 
-export function factsOf({
-  name,
-  mimeType,
-  size,
-  modifiedAt,
-  uri,
-  folders,
-}: SourceFacts): SourceFacts {
-  return { name, mimeType: mimeTypeOf({ name, mimeType }), size, modifiedAt, uri, folders };
+export function factsOf(source: SourceFacts): SourceFacts {
+  const { name, size, modifiedAt, originalDate, uri, folders } = source;
+  return { name, mimeType: mimeTypeOf(source), size, modifiedAt, originalDate, uri, folders };
 }
 
 /** A browser's address only finds a handle again, so its decoders must not be given it. */

@@ -45,6 +45,7 @@ interface Announced {
 
 function outgoing(upload: Upload, studio?: StudioRecord): OutgoingFile {
   const { fileId, key, folderId, newFolders, name, source } = upload;
+  const date = source.originalDate ?? source.modifiedAt ?? 0;
   return {
     id: fileId,
     key: fromBase64(key),
@@ -53,7 +54,7 @@ function outgoing(upload: Upload, studio?: StudioRecord): OutgoingFile {
     mimeType: source.mimeType,
     sizeBytes: source.size,
     isShowing: upload.stage === 'original' || undefined,
-    record: { name, modifiedAt: Math.max(0, source.modifiedAt ?? 0) || undefined },
+    record: { name, modifiedAt: date > 0 ? date : undefined },
     studio: { ...studio, originalName: studio?.originalName ?? repairName(source.name) },
   };
 }

@@ -14,6 +14,7 @@ import { App } from '../../App';
 import { uploadsServices } from '../../services/phone/uploads/uploadsServices';
 import { partsFolder } from '../../services/phone/uploads/transfer';
 
+jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({

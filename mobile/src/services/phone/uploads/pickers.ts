@@ -2,6 +2,7 @@ import { pickedFolder, type Picked } from '@glassine/core/uploads/picking/source
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Asset } from 'expo-media-library';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { copyDocument, keepCopy, openSource } from './sources';
 
@@ -24,11 +25,18 @@ async function androidPhotos(): Promise<Picked | 'denied'> {
   const bytes = assets.reduce((sum, { size = 0 }) => sum + size, 0);
   const fits = bytes <= MOST_COPIED_SHARE_OF_FREE_SPACE * Paths.availableDiskSpace;
   const picked = await Promise.all(
-    assets.map(async ({ uri, name, mimeType = '' }) =>
-      openSource(fits ? await copyDocument(uri, name) : new File(uri), { name, mimeType }),
-    ),
+    assets.map(async ({ uri, name, mimeType = '', lastModified }) => {
+      const file = fits ? await copyDocument(uri, name) : new File(uri);
+      return openSource(file, { name, mimeType, originalDate: lastModified });
+    }),
   );
   return { files: picked };
+}
+
+/** With access to only some photos, the picker still hands over others, which cannot be looked up. */
+async function dateInPhotos(assetId?: string | null): Promise<number | undefined> {
+  if (!assetId) return undefined;
+  return (await new Asset(`ph://${assetId}`).getCreationTime().catch(() => null)) ?? undefined;
 }
 
 async function photos(): Promise<Picked | 'denied'> {
@@ -46,9 +54,10 @@ async function photos(): Promise<Picked | 'denied'> {
     shouldDownloadFromNetwork: true,
   });
   const picked = await Promise.all(
-    (assets ?? []).map(async ({ uri, fileName, mimeType = '' }) => {
+    (assets ?? []).map(async ({ uri, fileName, mimeType = '', assetId }) => {
       const file = uri.startsWith(Paths.cache.uri) ? await keepCopy(uri) : new File(uri);
-      return openSource(file, { name: fileName ?? Paths.basename(uri), mimeType });
+      const originalDate = await dateInPhotos(assetId);
+      return openSource(file, { name: fileName ?? Paths.basename(uri), mimeType, originalDate });
     }),
   );
   return { files: picked };

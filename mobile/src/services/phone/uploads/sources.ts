@@ -16,12 +16,12 @@ const READ_TRIES = 3;
 
 export const copiesFolder = (): Directory => new Directory(Paths.cache, 'upload-copies');
 
-type Named = Pick<SourceFacts, 'name' | 'mimeType'>;
+type Named = Pick<SourceFacts, 'name' | 'mimeType' | 'originalDate'>;
 
-function currentFacts(file: File, { name, mimeType }: Named): SourceFacts {
+function currentFacts(file: File, { name, mimeType, originalDate }: Named): SourceFacts {
   try {
     const { exists, uri, size, lastModified: modifiedAt } = file;
-    if (exists) return { name, mimeType, uri, size, modifiedAt };
+    if (exists) return { name, mimeType, uri, size, modifiedAt, originalDate };
   } catch {
     // Android withdraws its permission to read a picked document when the app restarts.
     throw new UploadError('lost');

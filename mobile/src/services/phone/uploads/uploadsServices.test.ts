@@ -1,5 +1,5 @@
 import type { PickKind } from '@glassine/core/uploads/browser/pickers';
-import type { Picked, SourceFile } from '@glassine/core/uploads/picking/source';
+import { factsOf, type Picked, type SourceFile } from '@glassine/core/uploads/picking/source';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
@@ -20,6 +20,12 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(),
   deactivateKeepAwake: jest.fn(),
+}));
+jest.mock('expo-media-library', () => ({
+  Asset: jest.fn((id: string) => ({
+    getCreationTime: async () =>
+      id === 'ph://4F2A/L0/001' ? Date.UTC(2025, 2, 4) : Promise.reject(new Error('Not found')),
+  })),
 }));
 jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
@@ -42,11 +48,12 @@ function write(folder: Directory, path: string, text: string) {
   return file;
 }
 
-async function pickedPhoto(text = 'original bytes') {
+async function pickedPhoto(text = 'original bytes', assetId = '4F2A/L0/001') {
   const { uri } = write(Paths.cache, 'ImagePicker/4F2A.jpeg', text);
   const asset = { uri, mimeType: 'image/heic', size: text.length };
   const name = 'IMG_0042.HEIC';
-  answer(photoPicker, { assets: [{ ...asset, ...(isIos ? { fileName: name } : { name }) }] });
+  const told = isIos ? { fileName: name, assetId } : { name, lastModified: Date.UTC(2025, 2, 4) };
+  answer(photoPicker, { assets: [{ ...asset, ...told }] });
   return (await pick('photos'))[0]!;
 }
 
@@ -70,6 +77,12 @@ describe('pickers', () => {
     );
     expect(photo).toMatchObject({ name: 'IMG_0042.HEIC', mimeType: 'image/heic', size: 14 });
     expect(await textOf(photo, 9)).toBe('bytes');
+  });
+
+  test('a photo keeps its own date through being copied, and is picked even with none', async () => {
+    const reopened = await uploader.sources.reopen(factsOf(await pickedPhoto()));
+    expect(reopened.originalDate).toBe(Date.UTC(2025, 2, 4));
+    expect(await textOf(await pickedPhoto('unlisted', 'not allowed'))).toBe('unlisted');
   });
 
   test('without access to photos, no picker opens', async () => {
