@@ -3,15 +3,17 @@ import type { ComingToSection } from '@glassine/core/api/contracts/uploads';
 import type { ComingFiles } from '@glassine/core/api/contracts/visitors';
 import { DAY } from '@glassine/core/clock';
 import { isForGuests, mayDownload } from '@glassine/core/rules/linkRights';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, count, eq, inArray } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { sessions } from '../db/schema/accounts';
 import { hiddenItems } from '../db/schema/audiences';
-import { comingFiles, galleries } from '../db/schema/galleries';
+import { comingFiles, galleries, galleryItems } from '../db/schema/galleries';
+import { files } from '../db/schema/uploads';
 import { requireGallery } from '../galleries/access';
 import type { Visit } from '../visitors/requireVisitor';
+import { awaitsMark, isInView } from '../visitors/scope';
 
 /** As long as an upload may lie idle. */
 const LAPSES_AFTER_MS = 7 * DAY;
@@ -45,6 +47,18 @@ async function hiddenAmong(db: Database, visit: Visit, ids: string[]): Promise<S
   return new Set(rows.map(({ id }) => id));
 }
 
+/** A watermarked link lists a photo only once it is marked. */
+async function countUnmarked(db: Database, visit: Visit): Promise<number> {
+  if (!visit.rights.watermark || !mayDownload(visit.rights, 'web')) return 0;
+  const clean = { ...visit, rights: { ...visit.rights, watermark: false } };
+  const [unmarked] = await db
+    .select({ count: count() })
+    .from(galleryItems)
+    .innerJoin(files, eq(files.id, galleryItems.fileId))
+    .where(and(isInView(clean), awaitsMark));
+  return unmarked?.count ?? 0;
+}
+
 /** A file whose section is not settled yet may land in any, so it counts for every link. */
 export async function comingFilesFor(db: Database, visit: Visit): Promise<ComingFiles> {
   const batches = await db
@@ -64,7 +78,7 @@ export async function comingFilesFor(db: Database, visit: Visit): Promise<Coming
   const sum = (kind: keyof ComingFiles): number =>
     seen.reduce((total, one) => total + one[kind], 0);
   return {
-    photos: sum('photos'),
+    photos: sum('photos') + (await countUnmarked(db, visit)),
     others: mayDownload(visit.rights, 'original') ? sum('others') : 0,
   };
 }

@@ -26,6 +26,8 @@ const needsNoOriginal = sql`${files.mimeType} !~ ${SHOWN_WHOLE.source}`;
 /** An image that can only be shown whole, as an SVG, would be a clean picture. */
 const isFitForProofs = or(not(isImage), and(needsNoOriginal, hasMarkedPictures()));
 
+export const awaitsMark = and(isImage, needsNoOriginal, sql`not (${hasMarkedPictures()})`);
+
 /** A file that is ready, neither deleted nor held, of a type that the link has, and marked if need be. */
 export const isShowable = (visit: Visit): SQL | undefined =>
   and(

@@ -77,6 +77,14 @@ test('a photo shows once it is marked, and one that fails holds up no other, nor
   expect(await seen()).toEqual(['a', 'b', 'c'].map((name) => `PROOF on preview of ${name}.jpg`));
 });
 
+test('a download counts the photos that still wait for their mark', async () => {
+  const { open, url } = await proofsOf(['a.jpg', 'b.jpg'], { downloads: 'web' });
+  const coming = async () => (await visit(server, url)).gallery.coming.photos;
+  expect(await coming()).toBe(2);
+  await markPhotos(open);
+  expect(await coming()).toBe(0);
+});
+
 test('added and swapped photos, earlier versions and a replaced preview get their marks', async () => {
   const { open, id, files, url, seen } = await proofsOf(['a.jpg'], { earlierVersions: true });
   const [edit, added] = await addFiles(open, ['a-edit.jpg', 'b.jpg']);
