@@ -1,5 +1,7 @@
+import { unreadOf } from '../../dev/testing/activityShoot';
 import { linkFor } from '../../dev/testing/audiences';
 import { arriveToReview } from '../../dev/testing/review';
+import { openApp } from '../support/accounts';
 import { giveName, heartOf, publishPhotos } from '../support/activity';
 import { barOf } from '../support/choosing';
 import { expect, test } from '../support/fixtures';
@@ -111,4 +113,25 @@ test('what was typed in private reaches neither the next person on the device no
   await expect
     .poll(async () => (await tom.thread()).map(({ text }) => text))
     .toEqual(['Lovely light']);
+});
+
+test('the studio reads a photo’s comments by opening them or replying', async ({ server, page }) => {
+  const { studio, gallery, url, itemIds } = await publishForReview(server, 2);
+  const unread = () => unreadOf(studio.account);
+  const tom = await arriveToReview(server, url, 'Tom');
+  for (const photoId of itemIds) await tom.note(photoId, 'Warmer');
+  await openApp(page, studio.account, `/gallery/${gallery.id}`);
+  await button(page, '2 notes to retouch').click();
+  await button(page, 'Open DSC_4100.jpg').click();
+  await expect.poll(unread).toBe(1);
+
+  await tom.note(itemIds[0], 'And brighter');
+  await expect(page.getByRole('dialog', { name: 'Comments' })).toContainText('And brighter');
+  await button(page, 'Pin or draw').press('Enter');
+  for (const key of ['ArrowRight', 'Enter']) await page.getByRole('application').press(key);
+  await page.getByLabel('Write to everyone on “Review”').fill('Here?');
+  expect(await unread()).toBe(2);
+  await button(page, 'Send').click();
+  await expect.poll(unread).toBe(1);
+  expect((await tom.thread()).at(-1).mark).toEqual([[5200, 5000]]);
 });

@@ -9,7 +9,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { onSignOut } from '../../state/accounts/wipes';
-import { useThreads, type OpenedComment } from '../../state/activity/comments';
+import { useReadComments, useThreads, type OpenedComment } from '../../state/activity/comments';
 import { clientName, useClients } from '../../state/activity/useClients';
 import { useGalleryLinks } from '../../state/review/queries';
 import type { ColorName } from '../../theme';
@@ -77,6 +77,12 @@ export function PhotoThreads({ gallery, photoId, file }: Props): ReactNode {
   const query = useThreads(gallery, photoId);
   const mayAnswer = useMayAnswer(gallery.workspaceId);
   const [marks, setMark] = usePins(file.id, query.data?.comments);
+  const readComments = useReadComments(gallery.id, photoId);
+  const isShown = query.data !== undefined;
+  // Only on opening: what arrives at a screen that was left open must still notify.
+  useEffect(() => {
+    if (isShown) readComments();
+  }, [isShown, readComments]);
   if (!query.data) return <Pending query={query} />;
 
   const { comments, heartedBy, hearts } = query.data;

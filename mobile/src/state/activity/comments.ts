@@ -10,12 +10,16 @@ import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { wholeReply } from '@glassine/core/api/contracts/paging';
 import { idFrom, type FormSeed } from '@glassine/core/crypto/formSeed';
 import type { Gallery } from '@glassine/core/galleries/gallery';
+import { ignoreFailure } from '@glassine/core/pacing';
 import type { Mark } from '@glassine/core/review/marks';
 import type { Readers } from '@glassine/core/review/threads';
+import { isComment } from '@glassine/core/rules/activityKinds';
 import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { toast } from '../../components/feedback/toast';
 import { useAccount } from '../accounts/useAccount';
-import { useActivityQuery } from './news';
+import { useWorkspaceHub } from '../workspaces/useWorkspace';
+import { useActivityQuery, useMarkRead } from './news';
 import { useAnswer } from './useAnswer';
 
 /** Undefined while there is none, and null for text that cannot be read. */
@@ -53,6 +57,18 @@ export const useThreads = (gallery: Gallery, photoId: string): UseQueryResult<Th
     return { ...reply, comments: await openComments(account, gallery, reply.comments) };
   });
 
+/** Gives the function that marks a photo's comments as read, after which an edit to one notifies. */
+export function useReadComments(galleryId: string, photoId: string): () => void {
+  const hub = useWorkspaceHub();
+  const markRead = useMarkRead();
+  return useCallback(() => {
+    for (const { id, kind, unread, subjectId, photoIds } of hub.list('entries').rows) {
+      if (unread && isComment(kind) && subjectId === galleryId && photoIds.includes(photoId))
+        markRead({ entryId: id }).catch(ignoreFailure);
+    }
+  }, [hub, markRead, galleryId, photoId]);
+}
+
 export function useReply(
   gallery: Gallery,
   place: Readers & { photoId: string; versionId: string },
@@ -60,11 +76,13 @@ export function useReply(
 ): (text: string, seed: FormSeed) => Promise<void> {
   const { primitives } = useAccount();
   const answer = useAnswer();
+  const readComments = useReadComments(gallery.id, place.photoId);
   return async (text, seed) => {
     const id = idFrom(seed, 'reply');
     const bodyEnc = await commentBody.seal(primitives, gallery.key, id, bodyOf(text, mark));
     const body = { ...place, id, bodyEnc };
     await answer((api) => api.call(replyToClient, { params: { id: gallery.id }, body }));
+    readComments();
   };
 }
 
