@@ -115,7 +115,10 @@ test('what was typed in private reaches neither the next person on the device no
     .toEqual(['Lovely light']);
 });
 
-test('the studio reads a photo’s comments by opening them or replying', async ({ server, page }) => {
+test('the studio reads a photo’s comments by opening them or replying', async ({
+  server,
+  page,
+}) => {
   const { studio, gallery, url, itemIds } = await publishForReview(server, 2);
   const unread = () => unreadOf(studio.account);
   const tom = await arriveToReview(server, url, 'Tom');

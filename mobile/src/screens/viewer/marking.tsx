@@ -74,10 +74,12 @@ export function MarkSurface({ request, layout, pose }: Props): ReactNode {
   }
 
   const keys: object = {
-    onKeyDown(event: KeyboardEvent) {
+    // Kept from the pen, which in a browser takes Enter for a press in the middle.
+    onKeyDownCapture(event: KeyboardEvent) {
       const moved = markAfterKey(markSoFar(), event.key, event.shiftKey, pose.get().scale);
       if (!moved && !['Enter', ' ', 'Escape'].includes(event.key)) return;
       event.preventDefault();
+      event.stopPropagation();
       if (moved) return draw(moved);
       request.onChange(event.key === 'Escape' ? null : markSoFar());
       request.onDone();
