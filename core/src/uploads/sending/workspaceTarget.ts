@@ -54,13 +54,17 @@ export function workspaceTarget(
     };
   }
 
-  return createTarget({
+  const target = createTarget({
     api: account.api,
     transfer,
     routes,
     describe: (file, send) =>
       withCurrentKey(account, place.workspace, (current) => description(file, current).then(send)),
   });
+  return {
+    ...target,
+    dropSuperseded: (id) => account.api.call(routes.dropSuperseded, { params: { id } }),
+  };
 }
 
 function foldersIn(open: OpenWorkspace): Target['makeFolders'] {
@@ -84,9 +88,5 @@ export function libraryTarget(open: OpenWorkspace, transfer: Transfer): Target {
     return (await shares.granter).grantsFor(folderIds, [file]);
   });
 
-  return {
-    ...target,
-    makeFolders: foldersIn(open),
-    dropSuperseded: (id) => open.account.api.call(routes.dropSuperseded, { params: { id } }),
-  };
+  return { ...target, makeFolders: foldersIn(open) };
 }
