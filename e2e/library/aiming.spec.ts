@@ -1,3 +1,4 @@
+import { deleteGallery } from '@glassine/core/api/contracts/galleries';
 import { createFolder } from '@glassine/core/library/createFolder';
 import type { Locator, Page } from '@playwright/test';
 import { pathsOnServer } from '../../dev/testing/library';
@@ -42,12 +43,16 @@ test('the focus returns to the photo last viewed, and Delete names it', async ({
   await recent.first().click();
   await turnAndClose(page, 3, 5);
   await expect(recent.nth(3)).toBeFocused();
-  for (const path of [`/gallery/${gallery.id}`, '/library']) {
+  async function turnAt(path: string) {
     await page.goto(path);
     await button(page, 'DSC_4101.jpg').click();
     await turnAndClose(page, 3, 5);
     await expect(button(page, 'DSC_4104.jpg')).toBeFocused();
   }
+  await turnAt(`/gallery/${gallery.id}`);
+  // Deleting a photo that clients can see would ask first.
+  await open.account.api.call(deleteGallery, { params: { id: gallery.id } });
+  await turnAt('/library');
   await page.keyboard.press('Delete');
   await expect(page.getByText('Moved “DSC_4104.jpg” to Recently Deleted')).toBeVisible();
   // The next photo has slid into the focused cell, and nobody chose it.
