@@ -18,7 +18,12 @@ import { Stack } from '../../components/Stack';
 import { useLeaveWarning } from '../../navigation/unsavedWork';
 import { useVault } from '../../state/accounts/useAccount';
 import { useReply } from '../../state/activity/comments';
-import { forgetReplyDraft, keepReplyDraft, replyDraft } from '../../state/activity/replyDrafts';
+import {
+  forgetReplyDraft,
+  keepReplyDraft,
+  replyDraft,
+  useReplyDraftsLoaded,
+} from '../../state/activity/replyDrafts';
 import { space } from '../../theme';
 import { matchesTile, presentationOf } from '../viewer/presentation';
 import { useStage } from '../viewer/stageContext';
@@ -76,6 +81,10 @@ interface Props extends MarkProps {
 }
 
 export function ReplyForm(props: Props): ReactNode {
+  return useReplyDraftsLoaded(useVault()) && <LoadedReplyForm {...props} />;
+}
+
+function LoadedReplyForm(props: Props): ReactNode {
   const { gallery, photoId, file, readers, draftKey, label, mark, onMark } = props;
   const reply = useReply(gallery, { ...readers, photoId, versionId: file.id }, mark);
   const vault = useVault();

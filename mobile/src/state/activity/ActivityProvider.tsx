@@ -11,13 +11,11 @@ import {
 import { useActivityToast } from '../../screens/activity/useActivityToast';
 import type { ReceivedPush } from '../../services/types/notifications';
 import { useServices } from '../../services/useServices';
-import { useVault } from '../accounts/useAccount';
 import { onSignOut } from '../accounts/wipes';
 import { useDeviceRegistration } from '../notifications/pushPermission';
 import { usePreferences } from '../notifications/usePreferences';
 import { useLiveEvent } from '../workspaces/useLiveEvent';
 import { useRows } from '../workspaces/useRows';
-import { loadReplyDrafts } from './replyDrafts';
 import { TappedEntryContext } from './tappedEntry';
 import { useLiveActivity } from './useLiveActivity';
 import { useShowSubject } from './useShowSubject';
@@ -59,8 +57,6 @@ export function ActivityProvider({ children }: PropsWithChildren): ReactNode {
 
   const { refetch } = usePreferences();
   useLiveEvent('notificationPreferences', () => refetch());
-  const vault = useVault();
-  useEffect(() => loadReplyDrafts(vault), [vault]);
   useLiveActivity();
   useDeviceRegistration();
   useIconBadge();

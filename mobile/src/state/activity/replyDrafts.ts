@@ -1,6 +1,7 @@
 import type { Vault } from '@glassine/core/accounts/vault';
 import type { FormSeed } from '@glassine/core/crypto/formSeed';
 import { ignoreFailure } from '@glassine/core/pacing';
+import { useEffect, useState } from 'react';
 import { onSignOut } from '../accounts/wipes';
 
 const SAVED = 'replyDrafts/';
@@ -32,10 +33,26 @@ export function forgetReplyDraft(vault: Vault, threadKey: string): void {
   if (drafts.delete(SAVED + threadKey)) inTurn(() => vault.delete(SAVED + threadKey));
 }
 
-export function loadReplyDrafts(vault: Vault): void {
+function loadReplyDrafts(vault: Vault): void {
   async function load(key: string): Promise<void> {
     const saved = await vault.getJson<ReplyDraft>(key);
     if (saved && !drafts.has(key)) drafts.set(key, saved);
   }
   inTurn(async () => Promise.allSettled((await vault.keys(SAVED)).map(load)));
+}
+
+const loadedVaults = new WeakSet<Vault>();
+
+/** A form that opened before this is true would start empty, and write over its draft. */
+export function useReplyDraftsLoaded(vault: Vault): boolean {
+  const [areLoaded, setLoaded] = useState(loadedVaults.has(vault));
+  useEffect(() => {
+    if (areLoaded) return;
+    loadReplyDrafts(vault);
+    inTurn(async () => {
+      loadedVaults.add(vault);
+      setLoaded(true);
+    });
+  }, [vault, areLoaded]);
+  return areLoaded;
 }
