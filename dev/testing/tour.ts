@@ -101,6 +101,7 @@ const SETTINGS_STOPS: Stop[] = [
   ['/settings', 'Appearance'],
   ['/settings/plan', 'Glassine Pro'],
   ['/settings/brand', 'Studio name'],
+  ['/settings/brand/watermark', 'Repeat across the photo'],
   ['/settings/deleted', 'Nothing deleted'],
   ['/settings/notifications', 'Hearts'],
   ['/settings/lock', 'Lock'],

@@ -116,6 +116,8 @@ for (const kind of ['gallery', 'folder'] as const) {
     await missEveryEvent(page);
     await page.goto(url);
     await button(page, 'Download').click();
+    // The dialog reads the listing afresh, and must have done so before the file goes.
+    await expect(button(page, 'Download ZIP')).toBeEnabled();
     await trashItems(studio, [b.id]);
     await button(page, 'Download ZIP').click();
     const zip = await downloadBy(button(page, 'Try again'));
