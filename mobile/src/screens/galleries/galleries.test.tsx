@@ -4,6 +4,7 @@ import { listHidden, putHidden } from '@glassine/core/api/contracts/audiences';
 import { RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { patchGallery } from '@glassine/core/api/contracts/galleries';
 import { putRecords } from '@glassine/core/api/contracts/library';
+import { EMPTY_QUEUE } from '@glassine/core/uploads/queue/snapshot';
 import { testFile, testFolder } from '../../../../dev/testing/libraryItems';
 import { chooseFromMenu, renderWithApp } from '../../../jest/renderWithApp';
 import { press, sharingServer, type } from '../../../jest/sharing';
@@ -22,7 +23,9 @@ const photo = (name: string, parentId: string) =>
   testFile(name, { parentId, mimeType: 'image/jpeg' });
 const [rings, vows] = [photo('Rings.jpg', shoot.id), photo('Vows.jpg', shoot.id)];
 const dance = photo('Dance.jpg', party.id);
-const edits = ['Rings-Edit.jpg', 'Vows-Edit.jpg'].map((name) => testFile(name));
+const edits = ['Rings-Edit.jpg', 'Vows-Edit.jpg'].map((name) =>
+  testFile(name, { sizeBytes: 4321 }),
+);
 const items = [
   ...edits,
   shoot,
@@ -36,9 +39,12 @@ const items = [
 const miniature = (theme: string, layout: string) =>
   screen.findByLabelText(`The gallery in the ${theme} theme, as ${layout}`);
 
+// The edits differ in size from their photos, so a swap has no bytes to compare.
+const idleUploads = { pickingFor: (open) => ({ open, queue: { snapshot: () => EMPTY_QUEUE } }) };
+
 async function makeGalleryOfShoot(api, items) {
   const { services } = await renderWithApp(
-    <UploadsContext value={{} as never}>
+    <UploadsContext value={idleUploads as never}>
       <ViewerContext value={{ open: jest.fn() }}>
         <SharingProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
