@@ -230,9 +230,14 @@ for (const [name, read] of [
 
     // Fields are placed on what pdf.js shows, so that must be the page that poppler measures.
     await openSignerLink(page, server, sent.urls[0], sent.emails[0]);
-    const shown = (await firstPage(page).locator('canvas').boundingBox())!;
     const { width, height } = sheets[0]!.before.info;
-    expect(shown.height / shown.width).toBeCloseTo(height / width, 2);
+    // A canvas has no box while a sharper one is taking its place.
+    await expect
+      .poll(async () => {
+        const shown = await firstPage(page).locator('canvas').boundingBox();
+        return shown ? shown.height / shown.width : 0;
+      })
+      .toBeCloseTo(height / width, 2);
 
     await sign(await openAsSigner(server, sent), {
       ...(await fillIn(fields, TOP_HEAVY)),
