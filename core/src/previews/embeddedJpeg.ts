@@ -1,11 +1,16 @@
 import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import type { Bytes } from '../bytes';
-import { JPEG_HEADER_BYTES, JPEG_START, readJpegHeader, type JpegHeader } from './jpegHeader';
+import {
+  JPEG_END,
+  JPEG_HEADER_BYTES,
+  JPEG_START,
+  readJpegHeader,
+  type JpegHeader,
+} from './jpegHeader';
 import type { PreviewSource } from './previews';
 import { find, readAt } from './scanning';
 import { PREVIEW } from './sizes';
 
-const JPEG_END = Uint8Array.of(0xff, 0xd9);
 const WINDOW_BYTES = 1024 * 1024;
 
 async function* occurrences(

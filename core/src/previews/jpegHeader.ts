@@ -3,6 +3,7 @@ import { hasAt, viewOf } from './scanning';
 import type { PixelSize } from './sizes';
 
 export const JPEG_START = Uint8Array.of(0xff, 0xd8, 0xff);
+export const JPEG_END = Uint8Array.of(0xff, 0xd9);
 
 /** Room for the EXIF, XMP and colour profile that come before a JPEG's picture. */
 export const JPEG_HEADER_BYTES = 256 * 1024;

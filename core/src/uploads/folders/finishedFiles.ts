@@ -1,11 +1,10 @@
 // Tells the files that another program has finished writing from those that it is still at.
 import { SECOND, MINUTE, type Clock } from '../../clock';
-import { JPEG_START } from '../../previews/jpegHeader';
+import { JPEG_END, JPEG_START } from '../../previews/jpegHeader';
 import { find, hasAt, readAt, viewOf } from '../../previews/scanning';
 import { textToBytes } from '../../bytes';
 import type { SourceFacts, SourceFile } from '../picking/source';
 
-const JPEG_END = Uint8Array.of(0xff, 0xd9);
 const PNG_START = Uint8Array.of(0x89, 0x50, 0x4e, 0x47);
 const SCAN_STEP_BYTES = 256 * 1024;
 const MOST_SEGMENTS = 2000;
