@@ -1,11 +1,18 @@
-// Makes the production iOS, Android and web exports, and fails if one holds anything from dev/.
-import { execFileSync } from 'node:child_process';
+// Makes the production iOS, Android and web exports. It fails if one holds anything from dev/, or if
+// Hermes cannot compile a phone's.
+import { execFile, execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 const PLATFORMS = ['ios', 'android', 'web'];
 const NOT_FOR_RELEASE = /^[./]*(dev|e2e|bench|mobile\/jest)\//;
 const PHONE_ONLY = /\/node_modules\/react-native-background-actions\//;
+const HERMESC = {
+  'linux-x64': 'linux64-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'darwin-arm64': 'osx-bin/hermesc',
+}[`${process.platform}-${process.arch}`];
 
 const output = path.resolve('mobile/dist/checked');
 const options = ['--platform', 'all', '--no-bytecode', '--source-maps', '--output-dir', output];
@@ -14,11 +21,22 @@ execFileSync('npx', ['expo', 'export', ...options], {
   stdio: ['ignore', 'ignore', 'inherit'],
 });
 
-function sourcesOf(platform) {
+function filesOf(platform, ending) {
   const folder = path.join(output, '_expo/static/js', platform);
   return readdirSync(folder)
-    .filter((name) => name.endsWith('.map'))
-    .flatMap((name) => JSON.parse(readFileSync(path.join(folder, name), 'utf8')).sources);
+    .filter((name) => name.endsWith(ending))
+    .map((name) => path.join(folder, name));
+}
+
+const sourcesOf = (platform) =>
+  filesOf(platform, '.map').flatMap((file) => JSON.parse(readFileSync(file, 'utf8')).sources);
+
+/** Expo would optimise too, which takes most of the time and refuses no more. */
+async function compile(platform) {
+  const [bundle] = filesOf(platform, '.js');
+  const flags = ['-emit-binary', '-O0', '-w', '-out', `${bundle}.hbc`, bundle];
+  await promisify(execFile)(`node_modules/hermes-compiler/hermesc/${HERMESC}`, flags);
+  console.log(`${platform}: Hermes compiles it`);
 }
 
 for (const platform of PLATFORMS) {
@@ -32,3 +50,6 @@ for (const platform of PLATFORMS) {
   if (strays.length > 0) throw new Error(`The ${platform} export holds ${strays.join(', ')}`);
   console.log(`${platform}: ${sources.length} modules, none from dev/`);
 }
+
+if (HERMESC) await Promise.all(['ios', 'android'].map(compile));
+else console.log('Hermes has no compiler for this machine, so neither bundle was compiled.');

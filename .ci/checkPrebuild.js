@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import plainConfig from '../mobile/app.config.js';
 
 const INPUTS = ['app.config.js', 'package.json', 'assets', 'modules', 'plugins'];
 
@@ -16,13 +17,23 @@ const EXPECTED = {
     /NSAllowsArbitraryLoads<\/key>\s*<false/,
     /^(?!.*(NSMicrophoneUsage|<string>audio<))/s,
     /<string>glassine<\/string>/,
+    /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+    /ITSAppUsesNonExemptEncryption<\/key>\s*<true/,
+    /ITSEncryptionExportComplianceCode<\/key>\s*<string>from-apple</,
   ],
   'ios/Glassine/Glassine.entitlements': [
     /aps-environment/,
     /applinks:photos\.example</,
-    /NSFileProtectionCompleteUntilFirstUserAuthentication/,
+    /com\.apple\.developer\.applesignin/,
+    // By default, background uploads can read their parts while the phone is locked.
+    /^(?!.*default-data-protection)/s,
   ],
-  'ios/Glassine/AppDelegate.swift': [/isExcludedFromBackup = true/],
+  'ios/Glassine/AppDelegate.swift': [
+    /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider \{/,
+    // Two plugins rewrite this method, and the scene's delegate now starts React Native.
+    /didFinishLaunchingWithOptions.*isExcludedFromBackup = true.*reactNativeFactory = factory/s,
+    /^(?!.*(startReactNative|UIWindow\(frame))/s,
+  ],
   'android/app/src/main/AndroidManifest.xml': [
     /permission\.USE_BIOMETRIC"\/>/,
     /^(?!.*permission\.CAMERA" tools:node="remove")/s,
@@ -34,6 +45,8 @@ const EXPECTED = {
     /\.RNBackgroundActionsTask" android:foregroundServiceType="dataSync"/,
     /@drawable\/notification_icon"/,
     /allowBackup="false"/,
+    // Without this, Android hides the browsers that a client's link is passed to.
+    /<queries>.*category\.BROWSABLE"\/>\s*<data android:scheme="https"\/>.*<\/queries>/s,
     /scheme="glassine"/,
     /autoVerify="true"/,
     /scheme="https" android:host="photos\.example" android:pathPrefix="\/s\/"/,
@@ -41,11 +54,14 @@ const EXPECTED = {
   ],
 };
 
+assert.doesNotMatch(JSON.stringify(plainConfig), /NonExemptEncryption/, 'That needs its code');
+
 const scratch = mkdtempSync(path.join(tmpdir(), 'glassine-prebuild-'));
 const project = path.join(scratch, 'mobile');
 
 function run(...command) {
-  const env = { ...process.env, SERVER_URL: 'https://photos.example', EXPO_OFFLINE: '1' };
+  const settings = { SERVER_URL: 'https://photos.example', EXPORT_COMPLIANCE_CODE: 'from-apple' };
+  const env = { ...process.env, ...settings, EXPO_OFFLINE: '1' };
   return execFileSync('npx', command, { cwd: project, env, encoding: 'utf8', stdio: 'pipe' });
 }
 

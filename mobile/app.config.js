@@ -2,6 +2,7 @@ const { version } = require('../package.json');
 
 const APP_ID = process.env.APP_ID ?? 'app.glassine';
 const server = process.env.SERVER_URL ? new URL(process.env.SERVER_URL) : undefined;
+const complianceCode = process.env.EXPORT_COMPLIANCE_CODE;
 
 // Paths go through the parent folder so that a config in a sibling workspace can extend this one.
 const here = (path) => `../mobile/${path}`;
@@ -25,12 +26,10 @@ module.exports = {
     appStoreUrl: process.env.APP_STORE_URL,
     supportsTablet: true,
     associatedDomains: server && [`applinks:${server.host}`],
-    config: { usesNonExemptEncryption: true },
-    entitlements: {
-      // Background uploads read their encrypted parts while the phone is locked.
-      'com.apple.developer.default-data-protection':
-        'NSFileProtectionCompleteUntilFirstUserAuthentication',
-    },
+    // App Store Connect refuses the first key without the second. With neither, it asks for each build.
+    infoPlist: complianceCode
+      ? { ITSAppUsesNonExemptEncryption: true, ITSEncryptionExportComplianceCode: complianceCode }
+      : {},
   },
   android: {
     package: APP_ID,
@@ -62,11 +61,14 @@ module.exports = {
   web: { output: 'single' },
   plugins: [
     '@react-native-community/datetimepicker',
+    'expo-apple-authentication',
     'expo-asset',
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-document-picker',
     'expo-file-system',
     'expo-font',
