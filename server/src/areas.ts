@@ -2,6 +2,7 @@ import { accountsArea } from './accounts/routes';
 import { activityArea } from './activity/routes';
 import { audiencesArea } from './audiences/routes';
 import { brandArea } from './brand/routes';
+import { clientsArea } from './clients/routes';
 import { galleriesArea } from './galleries/routes';
 import { libraryArea } from './library/routes';
 import { notificationsArea } from './notifications/routes';
@@ -32,6 +33,7 @@ export const areas: Record<string, Area> = {
   requests: requestsArea,
   sharing: sharingArea,
   galleries: galleriesArea,
+  clients: clientsArea,
   visitors: visitorsArea,
   audiences: audiencesArea,
   brand: brandArea,

@@ -2,10 +2,12 @@
 // `rowSources`, whose writes then call `announce`.
 import type * as z from 'zod';
 import { activityEntry, subjectNews } from '../api/contracts/activity';
+import { clientRow, dismissalRow } from '../api/contracts/clients';
 import { galleryRow } from '../api/contracts/galleries';
 import { requestRow } from '../api/contracts/requests';
 import { linkRow } from '../api/contracts/sharing';
 import { signatureRequestRow, templateRow } from '../api/contracts/signatures';
+import { openClientRow } from '../clients/client';
 import type { Cipher } from '../crypto/primitives';
 import type { Keyring } from '../crypto/workspaceKeys';
 import { openGalleryRow } from '../galleries/gallery';
@@ -36,6 +38,8 @@ export const ROW_KINDS = {
   requests: kind({ row: requestRow, role: 'editor', open: openRequestRow }),
   signatures: kind({ row: signatureRequestRow, role: 'editor', open: openRequest }),
   templates: kind({ row: templateRow, role: 'editor', open: openTemplate }),
+  clients: kind({ row: clientRow, role: 'editor', open: openClientRow }),
+  dismissals: kind({ row: dismissalRow, role: 'editor', open: asSent }),
   news: kind({ row: subjectNews, role: 'viewer', open: asSent }),
   // Guests write these, so nothing but this bounds what they take up on the studio's devices.
   entries: kind({ row: activityEntry, role: 'viewer', open: asSent, keep: 2000 }),

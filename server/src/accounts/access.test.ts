@@ -10,6 +10,7 @@ import {
 } from '../../../dev/testing/access/accountRows';
 import { audienceRows } from '../../../dev/testing/access/audienceRows';
 import { choosingRows } from '../../../dev/testing/access/choosingRows';
+import { clientRows } from '../../../dev/testing/access/clientRows';
 import { crossings } from '../../../dev/testing/access/crossings';
 import {
   dropRows,
@@ -45,7 +46,7 @@ const table: Row[] = [];
 for (const provider of PROVIDERS) table.push(...(await providerRows(studio, loopback, provider)));
 for (const rowsOf of [
   [publicRows, accountRows, teamRows],
-  [libraryRows, uploadRows, requestRows, dropRows],
+  [libraryRows, uploadRows, requestRows, dropRows, clientRows],
   [linkRows, galleryRows, activityRows, visitorRows, audienceRows, choosingRows],
   [newSignatureRows, waitingSignatureRows, endedSignatureRows],
 ].flat()) {

@@ -4,7 +4,13 @@ import { done } from '../http/done';
 import { route } from '../http/route';
 import { listRows } from '../sync/rowSource';
 import { galleryRows, readContents, readGallery } from './readGalleries';
-import { changeGallery, createGallery, removeGallery, setPublished } from './writeGalleries';
+import {
+  changeGallery,
+  createGallery,
+  removeGallery,
+  setArchived,
+  setPublished,
+} from './writeGalleries';
 
 export const galleriesArea: Area = {
   routes: [
@@ -24,6 +30,9 @@ export const galleriesArea: Area = {
     ),
     route(api.putGalleryPublished, (ctx, { caller, params, body }) =>
       setPublished(ctx, caller, params.id, body.published).then(done),
+    ),
+    route(api.putGalleryArchived, (ctx, { caller, params, body }) =>
+      setArchived(ctx, caller, params.id, body.archived).then(done),
     ),
     route(api.deleteGallery, (ctx, { caller, params }) =>
       removeGallery(ctx, caller, params.id).then(done),

@@ -122,14 +122,33 @@ export async function setPublished(
   published: boolean,
 ): Promise<void> {
   const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');
-  const updatedAt = ctx.clock.now();
-  const since = sql`coalesce(${galleries.publishedAt}, ${sql.param(updatedAt, galleries.publishedAt)})`;
+  const { publishedAt, isPaused, updatedAt } = galleries;
+  const now = sql.param(ctx.clock.now(), updatedAt);
+  // Neither a pause nor its end moves a gallery from its place in the lists.
+  const change = published
+    ? {
+        publishedAt: sql`coalesce(${publishedAt}, ${now})`,
+        isPaused: false,
+        updatedAt: sql`case when ${isPaused} then ${updatedAt} else ${now} end`,
+      }
+    : { publishedAt: null, isPaused: sql`${isPaused} or ${publishedAt} is not null` };
   await ctx.db.transaction(async (tx) => {
-    await tx
-      .update(galleries)
-      .set({ publishedAt: published ? since : null, updatedAt })
-      .where(eq(galleries.id, id));
+    await tx.update(galleries).set(change).where(eq(galleries.id, id));
     if (!published) await recheckTarget(tx, workspaceId, id);
+    await announce(tx, 'galleries', { workspaceId, id });
+  });
+}
+
+export async function setArchived(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  archived: boolean,
+): Promise<void> {
+  const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');
+  const archivedAt = archived ? ctx.clock.now() : null;
+  await ctx.db.transaction(async (tx) => {
+    await tx.update(galleries).set({ archivedAt }).where(eq(galleries.id, id));
     await announce(tx, 'galleries', { workspaceId, id });
   });
 }

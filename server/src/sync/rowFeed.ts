@@ -14,6 +14,8 @@ import * as z from 'zod';
 import type { Caller } from '../accounts/authenticate';
 import { entryRows } from '../activity/feed';
 import { newsRows } from '../activity/unread';
+import { clientRows } from '../clients/clients';
+import { dismissalRows } from '../clients/dismissals';
 import type { Context } from '../context';
 import { firstThatFit, LONG_PAGE, readPage, sliceOfIds } from '../db/paging';
 import { rowChanges } from '../db/schema/sync';
@@ -32,6 +34,8 @@ const rowSources: { [Kind in RowKind]: RowSource<Kind> } = {
   requests: requestRows,
   signatures: signatureRows,
   templates: templateRows,
+  clients: clientRows,
+  dismissals: dismissalRows,
   news: newsRows,
   entries: entryRows,
 };

@@ -77,6 +77,9 @@ export const galleryRow = z.object({
   createdAt: time,
   updatedAt: time,
   publishedAt: time.nullable(),
+  /** It has been published, and is not now. */
+  isPaused: z.boolean().default(false),
+  archivedAt: time.nullable().default(null),
 });
 
 const newGallery = z.object({ id, design: checkedDesign, contents });
@@ -161,6 +164,16 @@ export const putGalleryPublished = endpoint({
   access: 'unlocked',
   params: byId,
   body: z.object({ published: z.boolean() }),
+  response: done,
+});
+
+export const putGalleryArchived = endpoint({
+  summary: 'Archive a gallery or bring it back, leaving its links as they are',
+  method: 'PUT',
+  path: '/galleries/:id/archived',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({ archived: z.boolean() }),
   response: done,
 });
 

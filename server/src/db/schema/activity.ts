@@ -122,6 +122,9 @@ export const clientActions = pgTable(
     index('uncounted_guest_hearts')
       .on(table.linkId)
       .where(sql`${table.isGuest} and ${table.entryId} is null`),
+    index('comments_and_selections')
+      .on(table.galleryId)
+      .where(sql`${table.type} in ('comment', 'selection')`),
     index('clients_of_gallery')
       .on(table.galleryId, table.visitorId)
       .where(sql`not ${table.isGuest}`),

@@ -42,6 +42,9 @@ export const galleries = pgTable(
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
     publishedAt: instant(),
+    /** It has been published, and is not now. */
+    isPaused: boolean().notNull().default(false),
+    archivedAt: instant(),
   },
   (table) => [index().on(table.workspaceId, table.updatedAt, table.id)],
 );

@@ -1,0 +1,119 @@
+import type { Gallery } from '../galleries/gallery';
+import { isFolder, type FolderItem } from '../library/item';
+import type { Tree } from '../library/library';
+import { remembered } from '../lists';
+import type { OpenedRow } from '../sync/rowKinds';
+import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import type { Client } from './client';
+
+export const WORK_KINDS = ['galleries', 'links', 'requests', 'signatures'] as const;
+export type WorkKind = (typeof WORK_KINDS)[number];
+
+/** What one member can see, in one workspace or several. */
+export type Studio = { [Kind in WorkKind | 'clients']: readonly OpenedRow<Kind>[] } & {
+  libraryOf(workspaceId: string): Tree | undefined;
+};
+
+/** Each list is in the studio's own order. A folder inside another of theirs is not listed. */
+export type Belongings = { [Kind in WorkKind]: OpenedRow<Kind>[] } & { folders: FolderItem[] };
+
+export interface ClientIndex {
+  belongingsOf(clientId: string): Belongings;
+  /** Whose gallery, link, request, signature or listed folder this is. */
+  clientOf(id: string): Client | undefined;
+  /** Whose folder a file or folder is in, at any depth. */
+  clientOfItem(workspaceId: string, itemId: string | null): Client | undefined;
+}
+
+export const noBelongings = (): Belongings => ({
+  folders: [],
+  galleries: [],
+  links: [],
+  requests: [],
+  signatures: [],
+});
+
+/** One workspace, as this device holds it now. */
+export const studioIn = (open: OpenWorkspace): Studio => ({
+  clients: open.rows.list('clients').rows,
+  galleries: open.rows.list('galleries').rows,
+  links: open.rows.list('links').rows,
+  requests: open.rows.list('requests').rows,
+  signatures: open.rows.list('signatures').rows,
+  libraryOf: () => open.library,
+});
+
+/**
+ * A client has what is filed under them, and what follows from that: links to their galleries and
+ * files, requests into their folders, and signatures attached to either. Only the member's own rows
+ * are looked through, so a record never shows anyone more than they could already see.
+ */
+export function indexClients(studio: Studio): ClientIndex {
+  const filed = new Map<string, Client>();
+  for (const client of studio.clients) {
+    for (const id of client.filedIds) filed.set(`${client.workspaceId}/${id}`, client);
+  }
+  const filedUnder = (workspaceId: string, id: string | null): Client | undefined =>
+    filed.get(`${workspaceId}/${id}`);
+
+  function clientOfItem(workspaceId: string, id: string | null): Client | undefined {
+    const own = filedUnder(workspaceId, id);
+    if (own || id === null || filed.size === 0) return own;
+    const library = studio.libraryOf(workspaceId);
+    const above = library?.path(library.get(id)?.parentId ?? null) ?? [];
+    return above.flatMap((folder) => filedUnder(workspaceId, folder.id) ?? []).at(-1);
+  }
+
+  const owners = new Map<string, Client>();
+  const belongings = new Map<string, Belongings>();
+  const belongingsOf = (id: string): Belongings => remembered(belongings, id, noBelongings);
+
+  function place<Row extends { id: string; workspaceId: string }>(
+    rows: readonly Row[],
+    listIn: (theirs: Belongings) => Row[],
+    followed: (row: Row) => string | null = () => null,
+  ): void {
+    for (const row of rows) {
+      const { id, workspaceId } = row;
+      const client = filedUnder(workspaceId, id) ?? clientOfItem(workspaceId, followed(row));
+      if (!client) continue;
+      owners.set(id, client);
+      listIn(belongingsOf(client.id)).push(row);
+    }
+  }
+
+  const folders = studio.clients.flatMap((client) =>
+    client.filedIds
+      .map((id) => studio.libraryOf(client.workspaceId)?.get(id))
+      .filter(isFolder)
+      .filter(({ workspaceId, parentId }) => clientOfItem(workspaceId, parentId) !== client),
+  );
+  place([...new Set(folders)], (theirs) => theirs.folders);
+  place(studio.galleries, (theirs) => theirs.galleries);
+  place(
+    studio.links,
+    (theirs) => theirs.links,
+    (link) => link.firstTargetId,
+  );
+  place(
+    studio.requests,
+    (theirs) => theirs.requests,
+    (request) => request.folderId,
+  );
+  place(
+    studio.signatures,
+    (theirs) => theirs.signatures,
+    (request) => request.attachedTo,
+  );
+  return { belongingsOf, clientOf: (id) => owners.get(id), clientOfItem };
+}
+
+export const pictureOf = (gallery: Gallery): string | null =>
+  gallery.coverFileId ?? gallery.firstPictureId;
+
+/** The id of the file that stands for a client: a gallery's cover, or else a photo from a folder. */
+export function coverIdOf({ galleries, folders }: Belongings, library?: Tree): string | undefined {
+  const inFolders = (): string[] =>
+    folders.flatMap(({ id }) => library?.summary(id).covers[0]?.id ?? []);
+  return galleries.flatMap((gallery) => pictureOf(gallery) ?? [])[0] ?? inFolders()[0];
+}
