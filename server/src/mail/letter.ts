@@ -4,6 +4,9 @@ import { STOP_LABEL, toHtml } from './letterHtml';
 /** Every mail is one of these. Each field is plain text, whoever wrote it. */
 export interface Letter {
   to: string;
+  /** The address of the account that had it sent to someone else, whose allowance it uses. */
+  causedBy?: string;
+  /** For someone who may never have heard of that account, it holds nothing that a user wrote. */
   subject: string;
   /** The same in every letter of a kind. */
   heading: string;

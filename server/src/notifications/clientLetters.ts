@@ -8,6 +8,7 @@ import { users } from '../db/schema/accounts';
 import { clientMailboxes as mailboxes } from '../db/schema/notifications';
 import { workspaces } from '../db/schema/workspaces';
 import { enqueue } from '../jobs/job';
+import { isFitForMail } from '../mail/names';
 import { sendLetter } from '../mail/sendLetter';
 import { several } from './wording';
 
@@ -56,8 +57,8 @@ export async function mailClient(
   { email, workspaceId, linkMadeAt }: Addressee,
   wording: Wording,
 ): Promise<void> {
-  const { ownerId, name } = await tx
-    .select({ ownerId: users.id, name: users.displayName })
+  const { ownerId, name, causedBy } = await tx
+    .select({ ownerId: users.id, name: users.displayName, causedBy: users.email })
     .from(workspaces)
     .innerJoin(users, eq(users.id, workspaces.ownerId))
     .where(eq(workspaces.id, workspaceId))
@@ -71,10 +72,11 @@ export async function mailClient(
   if (mailbox.isStopped) return;
 
   const { publicUrl } = ctx.settings;
-  const { news, ...titles } = wording(name || 'Your photographer');
+  const { news, ...titles } = wording(isFitForMail(name) ? name : 'Your photographer');
   await enqueue(tx, sendLetter, {
     ...titles,
     to: email,
+    causedBy,
     paragraphs: [
       news,
       `Open the link in their message, sent on or after ${DAY_AND_MONTH.format(linkMadeAt)}. If you can’t find it, ask them to send it again.`,

@@ -1,3 +1,4 @@
+import { email } from '@glassine/core/api/contracts/fields';
 import { groupBy } from '@glassine/core/lists';
 import type { ActivityKind } from '@glassine/core/rules/activityKinds';
 import { MINUTE } from '@glassine/core/clock';
@@ -8,6 +9,7 @@ import { loadUser } from '../accounts/profile';
 import { isAnyOf, type Database } from '../db/database';
 import { activityEntries, unreadActivity as unread } from '../db/schema/activity';
 import { defineJob, enqueue } from '../jobs/job';
+import { isFitForMail } from '../mail/names';
 import { sendLetter } from '../mail/sendLetter';
 import { findDevices } from './devices';
 import { loadPreferences } from './preferences';
@@ -66,6 +68,10 @@ export async function keepOutOfSummary(
     .where(and(ofEntry, isAnyOf(unread.itemId, itemIds)));
 }
 
+/** A client who gave no name goes by the address that they proved. */
+const withFitName = (deed: Deed): Deed =>
+  isFitForMail(deed.actor) || email.safeParse(deed.actor).success ? deed : { ...deed, actor: '' };
+
 function toLines(deeds: Deed[]): string[] {
   const merged = new Map<string, Deed>();
   for (const deed of deeds) {
@@ -73,7 +79,7 @@ function toLines(deeds: Deed[]): string[] {
       deed.visitorId && UNREAD_SINGLY.includes(deed.kind) ? deed.kind + deed.visitorId : deed.id;
     merged.set(key, { ...deed, count: deed.count + (merged.get(key)?.count ?? 0) });
   }
-  const lines = [...merged.values()].map((deed) => `${describe(deed).body}.`);
+  const lines = [...merged.values()].map((deed) => `${describe(withFitName(deed)).body}.`);
   const left = lines.length - MAX_LINES;
   return left > 0 ? [...lines.slice(0, MAX_LINES), `And ${left} more.`] : lines;
 }

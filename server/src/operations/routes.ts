@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Area } from '../area';
 import { route } from '../http/route';
 import { forgetLapsedCounters } from '../limits/rateLimit';
-import { sendLetter } from '../mail/sendLetter';
+import { gatherLetters, sendLetter } from '../mail/sendLetter';
 
 export const operationsArea: Area = {
   routes: [
@@ -16,5 +16,5 @@ export const operationsArea: Area = {
       return {};
     }),
   ],
-  jobs: [sendLetter, forgetLapsedCounters],
+  jobs: [sendLetter, gatherLetters, forgetLapsedCounters],
 };

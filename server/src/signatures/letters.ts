@@ -3,6 +3,7 @@ import { loadUser } from '../accounts/profile';
 import type { Database } from '../db/database';
 import { enqueue } from '../jobs/job';
 import type { Letter } from '../mail/letter';
+import { nameInMail } from '../mail/names';
 import { sendLetter } from '../mail/sendLetter';
 import { hadLinkAt, type RequestRow, type Signer } from './access';
 
@@ -18,7 +19,7 @@ const NO_LINK =
 
 const LETTERS = {
   reminder: ({ name, address, sentOn, lastDay }) => ({
-    subject: `Reminder: ${name} is waiting for your signature`,
+    subject: 'Reminder: a document is waiting for your signature',
     heading: 'A document is waiting for your signature',
     paragraphs: [
       `${name} asked you to sign a document. Open the link in their message of ${sentOn} to read it. The request expires on ${lastDay}.`,
@@ -27,13 +28,13 @@ const LETTERS = {
     footnote: NO_LINK,
   }),
   completed: ({ name, sentOn }) => ({
-    subject: `Your signed copy from ${name} is ready`,
+    subject: 'Your signed copy is ready',
     heading: 'Everyone has signed',
     paragraphs: [`Open the link that ${name} sent you on ${sentOn} to download your signed copy.`],
     footnote: NO_LINK,
   }),
   yourTurn: ({ name, sentOn, lastDay }) => ({
-    subject: `It’s your turn to sign for ${name}`,
+    subject: 'It’s your turn to sign',
     heading: 'It’s your turn to sign',
     paragraphs: [
       `Everyone before you has signed. Open the link that ${name} sent you on ${sentOn} to read their answers and sign. The request expires on ${lastDay}.`,
@@ -41,14 +42,14 @@ const LETTERS = {
     footnote: NO_LINK,
   }),
   declined: ({ name, address, sentOn }) => ({
-    subject: `A document that you signed for ${name} was declined`,
+    subject: 'A document that you signed was declined',
     heading: 'Another signer declined',
     paragraphs: [
       `The document that ${name} sent you on ${sentOn} can’t be completed, so there will be no signed copy. Ask ${address} what happens next.`,
     ],
   }),
   cancelled: ({ name, sentOn }) => ({
-    subject: `${name} cancelled a signature request`,
+    subject: 'The sender cancelled a signature request',
     heading: 'There’s nothing to sign',
     paragraphs: [`${name} has cancelled the request that they sent you on ${sentOn}.`],
   }),
@@ -76,11 +77,11 @@ export async function mailSigners(
     const sentAt = hadLinkAt(signer);
     if (signer.seat === SENDER_SEAT || sentAt === null) continue;
     const letter = LETTERS[kind]({
-      name: sender?.displayName || senderEmail,
+      name: sender ? nameInMail(sender) : senderEmail,
       address: senderEmail,
       sentOn: ZONED_TIME.format(sentAt),
       lastDay: ZONED_TIME.format(expiresAt),
     });
-    await enqueue(tx, sendLetter, { to: signer.email, ...letter });
+    await enqueue(tx, sendLetter, { to: signer.email, causedBy: senderEmail, ...letter });
   }
 }

@@ -14,12 +14,13 @@ import type { Context } from '../context';
 import { signatureRequests as requests, signers } from '../db/schema/signatures';
 import { defineJob } from '../jobs/job';
 import { spend, type RateLimit } from '../limits/rateLimit';
+import { mailboxOf } from '../mail/mailbox';
 import { hadLinkAt, requirePending, requireRequest, type Signer } from './access';
 import { changeRequest, signerIn, updateSigner, type Locked } from './change';
 import { mailSigners } from './letters';
 
-/** However many requests name an address, its mailbox is not flooded. */
-const PER_ADDRESS: RateLimit = {
+/** However many of one account's requests name a mailbox, it is not flooded. */
+const PER_MAILBOX: RateLimit = {
   name: 'signatureReminders',
   most: 10,
   perMs: DAY,
@@ -54,8 +55,9 @@ function couldSignFrom({ request, everyone: signers }: Locked, signer: Signer): 
 }
 
 async function remind(ctx: Context, { tx, request }: Locked, signer: Signer): Promise<void> {
+  const pair = [request.senderEmail, signer.email].map(mailboxOf).join(':');
   // In the transaction, so that only a reminder that is sent counts.
-  await spend({ ...ctx, db: tx }, PER_ADDRESS, signer.email);
+  await spend({ ...ctx, db: tx }, PER_MAILBOX, pair);
   await updateSigner(tx, signer, { remindedAt: ctx.clock.now() });
   await mailSigners(tx, 'reminder', request, [signer]);
 }

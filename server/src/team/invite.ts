@@ -13,6 +13,8 @@ import { hashToken, newToken } from '../http/tokens';
 import { enqueue } from '../jobs/job';
 import { spendOn } from '../limits/rateLimit';
 import type { Letter } from '../mail/letter';
+import { mailboxOf } from '../mail/mailbox';
+import { isFitForMail } from '../mail/names';
 import { sendLetter } from '../mail/sendLetter';
 import { announceTeam, lockTeam } from './teamLock';
 
@@ -24,18 +26,24 @@ const PER_OWNER = {
   perMs: DAY,
   message: 'You’ve sent a lot of invitations today. Try again tomorrow.',
 };
-const message = 'That address has had several invitations today. Try again tomorrow.';
-const PER_MAILBOX = { name: 'invitationsFromAll', most: 20, perMs: DAY, message };
-const PER_ADDRESS = { name: 'invitationsToOne', most: 5, perMs: DAY, message };
+const PER_MAILBOX = {
+  name: 'invitationsToOne',
+  most: 5,
+  perMs: DAY,
+  message: 'That address has had several invitations today. Try again tomorrow.',
+};
 
 export const alreadyInTeam = (): ApiError =>
   new ApiError(409, 'already_in_team', 'That account is already in this team.');
 
 function invitation(ctx: Context, owner: User, to: string, token: string): Letter {
-  const sender = owner.displayName ? `${owner.displayName} (${owner.email})` : owner.email;
+  const sender = isFitForMail(owner.displayName)
+    ? `${owner.displayName} (${owner.email})`
+    : owner.email;
   return {
     to,
-    subject: `${owner.displayName || owner.email} invited you to their team on Glassine`,
+    causedBy: owner.email,
+    subject: 'A studio invited you to its team on Glassine',
     heading: 'You’re invited to a team',
     paragraphs: [
       `${sender} would like you to work with them on Glassine, where photographers keep and deliver their work, encrypted.`,
@@ -139,9 +147,8 @@ export async function invite(ctx: Context, { userId }: Caller, invited: Invitati
   await spendOn(
     ctx,
     [
-      [PER_OWNER, userId],
-      [PER_ADDRESS, `${userId}:${email}`],
-      [PER_MAILBOX, email],
+      [PER_OWNER, mailboxOf(owner.email)],
+      [PER_MAILBOX, `${mailboxOf(owner.email)}:${mailboxOf(email)}`],
     ],
     () => storeAndMail(ctx, owner, invited),
   );

@@ -10,6 +10,7 @@ import { users } from '../db/schema/accounts';
 import { teammates } from '../db/schema/team';
 import { hashToken } from '../http/tokens';
 import { enqueue } from '../jobs/job';
+import { nameInMail } from '../mail/names';
 import { sendLetter } from '../mail/sendLetter';
 import { alreadyInTeam } from './invite';
 import { toPerson } from './listTeam';
@@ -124,7 +125,7 @@ export function accept(
     await announceTeam(tx, { ownerId: teammate.ownerId, memberId: member.id });
     await enqueue(tx, sendLetter, {
       to: (await loadUser(tx, teammate.ownerId)).email,
-      subject: `${member.displayName || member.email} accepted your invitation`,
+      subject: `${nameInMail(member)} accepted your invitation`,
       heading: 'One more step',
       paragraphs: [
         `${member.email} is ready to join your team. Compare your safety words with theirs, then confirm to let them in.`,

@@ -10,6 +10,7 @@ import { shareLinks, shares } from '../db/schema/sharing';
 import { signatureRequests } from '../db/schema/signatures';
 import { memberships, workspaces } from '../db/schema/workspaces';
 import { enqueue } from '../jobs/job';
+import { nameInMail } from '../mail/names';
 import { sendLetter } from '../mail/sendLetter';
 import { linkColumns, type LinkRow } from '../sharing/access';
 import { announceLinks } from '../sharing/announce';
@@ -170,13 +171,13 @@ export async function askForReview(
   leaverId: string,
 ): Promise<void> {
   if ((await undecidedLinks(ctx, tx, isInStudioOf(tx, ownerId))).length === 0) return;
-  const { displayName, email } = await loadUser(tx, leaverId);
+  const leaver = await loadUser(tx, leaverId);
   await enqueue(tx, sendLetter, {
     to: (await loadUser(tx, ownerId)).email,
-    subject: `${displayName || email} has left your team`,
+    subject: `${nameInMail(leaver)} has left your team`,
     heading: 'Review their links',
     paragraphs: [
-      `${email} made, changed or copied some of your links. Those to files, galleries and file requests have stopped working until you replace or keep them.`,
+      `${leaver.email} made, changed or copied some of your links. Those to files, galleries and file requests have stopped working until you replace or keep them.`,
     ],
     button: { label: 'Open Team', url: `${ctx.settings.publicUrl}/settings/team` },
   });
