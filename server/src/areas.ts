@@ -8,6 +8,7 @@ import { libraryArea } from './library/routes';
 import { notificationsArea } from './notifications/routes';
 import { operationsArea } from './operations/routes';
 import { planArea } from './plan/routes';
+import { presetsArea } from './presets/routes';
 import { requestsArea } from './requests/routes';
 import { reviewArea } from './review/routes';
 import { sharingArea } from './sharing/routes';
@@ -38,6 +39,7 @@ export const areas: Record<string, Area> = {
   audiences: audiencesArea,
   brand: brandArea,
   watermarks: watermarksArea,
+  presets: presetsArea,
   signatures: signaturesArea,
   activity: activityArea,
   review: reviewArea,

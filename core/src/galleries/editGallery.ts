@@ -1,9 +1,10 @@
 import { isApiError } from '../api/errors';
 import { patchGallery, postGallery, type GalleryChange } from '../api/contracts/galleries';
 import { MAX_GRANTS_PER_CALL, type NewGrant } from '../api/contracts/sharing';
-import { idFrom, keyFrom, newSeed } from '../crypto/formSeed';
+import { idFrom, keyFrom, newSeed, type FormSeed } from '../crypto/formSeed';
 import type { Item } from '../library/item';
 import type { Library } from '../library/library';
+import { STANDARD_PRESETS } from '../presets/presets';
 import { grantItems, openShares, type Keyed } from '../sharing/shares';
 import { withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { Member, OpenWorkspace } from '../workspaces/openWorkspace';
@@ -18,15 +19,14 @@ import { keyedSections, readyToSave } from './sections';
 const MOST_TRIES = 5;
 
 const DEFAULT_DESIGN: Omit<GalleryDesign, 'title'> = {
-  note: '',
-  layout: 'grid',
-  theme: 0,
+  ...STANDARD_PRESETS.gallery,
   coverFileId: null,
   focalPoint: CENTRE,
-  showBrand: true,
   selectionMin: null,
   selectionMax: null,
 };
+
+type NewDesign = Pick<GalleryDesign, 'title'> & Partial<GalleryDesign>;
 
 export type Rearrange = (arrangement: Arrangement, library: Library) => Arrangement;
 
@@ -45,7 +45,7 @@ async function untilSaved<T>(save: () => Promise<T>, triesLeft = MOST_TRIES): Pr
 
 export async function createGallery(
   open: OpenWorkspace,
-  design: Pick<GalleryDesign, 'title'> & Partial<GalleryDesign>,
+  design: NewDesign,
   items: readonly Item[],
   {
     order = EMPTY_ARRANGEMENT.order,
@@ -54,11 +54,18 @@ export async function createGallery(
     folderIds = [] as string[],
   } = {},
 ): Promise<Gallery> {
+  const empty = { ...EMPTY_ARRANGEMENT, order, folderIds };
+  return storeNewGallery(open, design, addItems(empty, await open.sync(), items, skippedIds), seed);
+}
+
+export async function storeNewGallery(
+  open: OpenWorkspace,
+  design: NewDesign,
+  contents: Arrangement,
+  seed: FormSeed,
+): Promise<Gallery> {
   const { api, primitives: cipher } = open.account;
-  const arrangement = readyToSave(
-    cipher,
-    addItems({ ...EMPTY_ARRANGEMENT, order, folderIds }, await open.sync(), items, skippedIds),
-  );
+  const arrangement = readyToSave(cipher, contents);
   requireWithinLimits(arrangement);
   const identity = { id: idFrom(seed, 'gallery'), key: keyFrom(seed, 'gallery') };
   const dateline = dayOfShoot(fileIdsOf(arrangement).flatMap((id) => open.library.get(id) ?? []));

@@ -6,12 +6,13 @@ import type { Boxes } from '../crypto/primitives';
 import { createTarget, type OutgoingFile, type Target } from '../uploads/sending/target';
 import type { Transfer } from '../uploads/sending/transfer';
 import type { OpenedLink } from '../visitors/openLink';
-import { hashPublicKey, requestTitle, sealDroppedKey } from './formats';
+import { hashPublicKey, requestPage, sealDroppedKey } from './formats';
 import { MAX_DROP_DEPTH } from '../rules/fileRequests';
 
 /** A file request as its client sees it. */
 export interface Invitation {
   title: string;
+  instructions?: string;
   expiresAt: number | null;
   publicKey: Bytes;
 }
@@ -23,8 +24,8 @@ export async function openInvitation(link: OpenedLink): Promise<Invitation> {
   if (!address.keyHash || toBase64(address.keyHash) !== toBase64(hashPublicKey(publicKey))) {
     throw new ApiError(400, 'key_mismatch', 'This link is incomplete. Ask for the whole link.');
   }
-  const title = await requestTitle.open(cipher, shareKey, targetId, titleEnc);
-  return { title, expiresAt, publicKey };
+  const page = await requestPage.open(cipher, shareKey, targetId, titleEnc);
+  return { ...page, expiresAt, publicKey };
 }
 
 /** Files sent here can be opened by the request's workspace, and not even by their sender. */

@@ -16,7 +16,7 @@ import { purgeItems, trashItems } from '../trash/trashItems';
 import { loadWorkspace, withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { Member, OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
-import { hashPublicKey, requestSecrets, requestTitle } from './formats';
+import { hashPublicKey, requestPage, requestSecrets, requestTitle } from './formats';
 import { OWN_FOLDER, requestDraft, type RequestDraft } from './rules';
 
 export interface FileRequest extends Omit<
@@ -24,6 +24,7 @@ export interface FileRequest extends Omit<
   'titleEnc' | 'secretsEnc' | 'keyVersion'
 > {
   title: string;
+  instructions?: string;
   folderId: string | null;
   seeds: Base64[];
 }
@@ -49,7 +50,7 @@ export async function openRequests(
   return fulfilled(rows.map((row) => openRequestRow(account.primitives, current.keyring, row)));
 }
 
-type Contents = Pick<FileRequest, 'id' | 'title' | 'folderId' | 'seeds'>;
+type Contents = Pick<FileRequest, 'id' | 'title' | 'instructions' | 'folderId' | 'seeds'>;
 
 async function freshKeys(
   account: Account,
@@ -71,9 +72,10 @@ async function freshKeys(
   const link = await prepareLink(account, workspace, made.share, seed, hashPublicKey(publicKey));
   const key = workspaceKey(workspace.keyring);
   const secrets = { ...held, seeds: [toBase64(pairSeed), ...held.seeds] };
+  const page = { title, instructions: held.instructions };
   const keys = {
     titleEnc: await requestTitle.seal(primitives, key, id, title),
-    clientTitleEnc: await requestTitle.seal(primitives, made.share.key, id, title),
+    clientTitleEnc: await requestPage.seal(primitives, made.share.key, id, page),
     secretsEnc: await requestSecrets.seal(primitives, key, id, secrets),
     publicKey: toBase64(publicKey),
     share: made.row,
@@ -96,7 +98,7 @@ export async function createRequest(
   seed = newSeed(open.account.primitives),
 ): Promise<{ id: string; url: string }> {
   const { account } = open;
-  const { title, folderId: chosen, expiresAt } = requestDraft.parse(draft);
+  const { title, instructions, folderId: chosen, expiresAt } = requestDraft.parse(draft);
   const id = idFrom(seed, 'request');
   const params = { id: open.workspace.id };
   const name = repairName(title, 'folder');
@@ -121,7 +123,7 @@ export async function createRequest(
     const { url, keys } = await freshKeys(
       account,
       current,
-      { id, title, folderId, seeds: [] },
+      { id, title, instructions, folderId, seeds: [] },
       seed,
     );
     const newFolder = folder && {

@@ -9,8 +9,15 @@ import { sealedJson } from '../crypto/sealed';
 
 const KEY_HASH_BYTES = 16;
 
-/** Bound to the request's id: under the workspace key for members, and the share key for clients. */
+/** Under the workspace key, bound to the request's id. */
 export const requestTitle = sealedJson('request title', z.string());
+
+/** `clientTitleEnc`: under the share key, bound to the request's id. Version 1 was the title alone. */
+export const requestPage = sealedJson(
+  'request title',
+  z.object({ title: z.string(), instructions: z.string().optional() }),
+  [(title: string) => ({ title })],
+);
 
 /**
  * Under the workspace key, bound to the request's id. Each link that the request has had adds a
@@ -18,7 +25,11 @@ export const requestTitle = sealedJson('request title', z.string());
  */
 export const requestSecrets = sealedJson(
   'request secrets',
-  z.object({ seeds: z.array(z.string()), folderId: z.string().nullable() }),
+  z.object({
+    seeds: z.array(z.string()),
+    folderId: z.string().nullable(),
+    instructions: z.string().optional(),
+  }),
 );
 
 /** Rides in the link's fragment, so that a server cannot give a client a key of its own. */

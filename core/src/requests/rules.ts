@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { ApiError } from '../api/errors';
-import { plainLine } from '../api/contracts/fields';
+import { plainLine, plainText } from '../api/contracts/fields';
 import type { RequestStatus } from '../rules/fileRequests';
 
 /** As a draft's destination: a new folder at the top of the Library, named after the request. */
@@ -8,6 +8,7 @@ export const OWN_FOLDER = 'own';
 
 export const requestDraft = z.object({
   title: plainLine(120).min(1, 'Enter a title.'),
+  instructions: plainText(1000).optional(),
   folderId: z.string().nullable(),
   expiresAt: z.number().nullable(),
 });

@@ -1,5 +1,6 @@
 import { listGuestFavourites } from '@glassine/core/api/contracts/activity';
 import * as audiences from '@glassine/core/api/contracts/audiences';
+import { getLetterhead, getPresets, putPresets } from '@glassine/core/api/contracts/presets';
 import { changeLink } from '@glassine/core/api/contracts/sharing';
 import { putComingFiles } from '@glassine/core/api/contracts/uploads';
 import * as watermarks from '@glassine/core/api/contracts/watermarks';
@@ -36,6 +37,9 @@ export async function audienceRows({
     row(watermarks.getWatermark, EDITORS, { params: workspace }),
     row(watermarks.listUnmarked, EDITORS, { params: workspace, query: { skip: 0 } }),
     row(watermarks.getMarkingProgress, MEMBERS, { params: gallery }),
+    row(getPresets, EDITORS, { params: workspace }),
+    row(putPresets, UNLOCKED, { body: { presetsEnc: SEALED, version: 0 } }),
+    row(getLetterhead, EDITORS, { params: workspace }),
     row(listGuestFavourites, MEMBERS, { params: link }),
   ];
 }

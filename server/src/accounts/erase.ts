@@ -3,7 +3,8 @@ import { eq, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { identities, users } from '../db/schema/accounts';
-import { brands } from '../db/schema/brand';
+import { brands, watermarks } from '../db/schema/brand';
+import { presets } from '../db/schema/presets';
 import { shares } from '../db/schema/sharing';
 import { savedSignatures, signatureRequests } from '../db/schema/signatures';
 import { teammates } from '../db/schema/team';
@@ -64,8 +65,8 @@ async function dropWorkspaces(tx: Database, userId: string): Promise<void> {
 export async function eraseContents(ctx: Context, tx: Database, userId: string): Promise<void> {
   await dissolveTeams(ctx, tx, userId);
   await dropWorkspaces(tx, userId);
-  await tx.delete(brands).where(eq(brands.userId, userId));
-  await tx.delete(savedSignatures).where(eq(savedSignatures.userId, userId));
+  for (const table of [brands, watermarks, presets, savedSignatures])
+    await tx.delete(table).where(eq(table.userId, userId));
 }
 
 /** Asks for the key again, so that a copied session token cannot do this. */

@@ -4,20 +4,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { watermarks } from '../db/schema/brand';
 import { workspaces } from '../db/schema/workspaces';
-import { publish } from '../events/publish';
+import { publishToStudio } from '../workspaces/publishToStudio';
 
 type Settings = Pick<typeof watermarks.$inferSelect, 'settingsEnc' | 'usesLogo'>;
 
 const nextVersion = { version: sql`${watermarks.version} + 1` };
-
-async function announceWatermark(tx: Database, ownerId: string): Promise<void> {
-  const owned = await tx
-    .select({ id: workspaces.id })
-    .from(workspaces)
-    .where(eq(workspaces.ownerId, ownerId));
-  for (const { id } of owned)
-    await publish(tx, `workspace:${id}`, { kind: 'watermark', workspaceId: id });
-}
 
 export async function ownWatermark(db: Database, userId: string): Promise<string | null> {
   const [row] = await db.select().from(watermarks).where(eq(watermarks.userId, userId));
@@ -30,7 +21,7 @@ export function writeWatermark(db: Database, userId: string, settings: Settings)
       .insert(watermarks)
       .values({ userId, ...settings })
       .onConflictDoUpdate({ target: watermarks.userId, set: { ...settings, ...nextVersion } });
-    await announceWatermark(tx, userId);
+    await publishToStudio(tx, userId, 'watermark');
   });
 }
 
@@ -40,7 +31,7 @@ export async function outdateLogoMark(tx: Database, userId: string): Promise<voi
     .update(watermarks)
     .set(nextVersion)
     .where(and(eq(watermarks.userId, userId), eq(watermarks.usesLogo, true)));
-  if (rowCount) await announceWatermark(tx, userId);
+  if (rowCount) await publishToStudio(tx, userId, 'watermark');
 }
 
 type OwnersWatermark = Omit<EndpointOutput<typeof getWatermark>, 'brand'> & {

@@ -17,6 +17,24 @@ export const ciphertext = (maxBytes: number): z.ZodString =>
 export const plainLine = (maxLength: number): z.ZodString =>
   new z.ZodString(mini.plainLine(maxLength).def);
 
+/** Paragraphs, as typed or pasted from anywhere. */
+export const plainText = (maxLength: number): z.ZodString =>
+  z
+    .string()
+    .overwrite((text) =>
+      text
+        .split(/\r\n|[\n\r\v\u2028\u2029]/)
+        .map((line) =>
+          line
+            .normalize('NFC')
+            .replace(/\p{Cc}/gu, ' ')
+            .trim(),
+        )
+        .join('\n'),
+    )
+    .trim()
+    .max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters.`);
+
 export const wrappedKeyBytes = bytes(mini.MAX_KEY_BYTES);
 export const recordBytes = bytes(mini.MAX_RECORD_BYTES);
 export const storedKey = ciphertext(mini.MAX_KEY_BYTES);

@@ -27,7 +27,7 @@ export const ADOPTIONS_PER_CALL = 200;
 /** All that is made afresh when a request gets a link. */
 const requestKeys = z.object({
   titleEnc: bytes(1024),
-  clientTitleEnc: bytes(1024),
+  clientTitleEnc: recordBytes,
   secretsEnc: bytes(8 * 1024),
   publicKey: bytes(32),
   share: newShare,

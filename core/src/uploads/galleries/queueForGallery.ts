@@ -16,6 +16,7 @@ import type { Tree } from '../../library/library';
 import { wholeLibrary } from '../../library/placeItems';
 import { groupBy } from '../../lists';
 import { loadGranter } from '../../sharing/granter';
+import { loadPresets } from '../../presets/presets';
 import { isStill, kindOf } from '../../previews/kinds';
 import type { Previews } from '../../previews/previews';
 import { queueAwaited } from '../picking/awaitedOriginals';
@@ -264,11 +265,12 @@ async function makeGallery(pick: GalleryPick, files: readonly SourceFile[]): Pro
   const { open, to, newName } = pick;
   const stills = files.filter(isStill);
   const spread = stills.filter((_, index) => index % Math.ceil(stills.length / DATED_BY) === 0);
-  const [sample, folder] = await Promise.all([
+  const [presets, sample, folder] = await Promise.all([
+    loadPresets(open),
     asItems(pick, spread),
     newName ? createFolder(open, null, newName, to.seed) : undefined,
   ]);
-  const design = { title: to.title, dateline: dayOfShoot(sample) };
+  const design = { ...presets.gallery, title: to.title, dateline: dayOfShoot(sample) };
   const folderIds = [folder?.id ?? pick.folderId ?? []].flat();
   return (await createGallery(open, design, [], { seed: to.seed, folderIds })).id;
 }

@@ -19,7 +19,7 @@ import { NameBanner } from '../accounts/NameBanner';
 import { ExpiryField } from '../sharing/ExpiryField';
 import { DestinationField } from './DestinationField';
 
-const BLANK: RequestDraft = { title: '', folderId: OWN_FOLDER, expiresAt: null };
+const BLANK: RequestDraft = { title: '', instructions: '', folderId: OWN_FOLDER, expiresAt: null };
 
 interface Props {
   visible: boolean;
@@ -81,6 +81,14 @@ export function NewRequestSheet({ visible, onClose, onCreated }: Props): ReactNo
         hint={t('form.titleHint')}
         placeholder={t('form.titlePlaceholder')}
         returnKeyType="done"
+      />
+      <FormTextField
+        multiline
+        control={form.control}
+        name="instructions"
+        label={t('form.instructions')}
+        hint={t('form.instructionsHint')}
+        placeholder={t('form.instructionsPlaceholder')}
       />
       <Controller
         control={form.control}
