@@ -17,9 +17,10 @@ export async function buyPro({ api, userId }: Account): Promise<void> {
 /** Lets the subscription run out, without moving the clock for anything else. */
 export async function lapsePro(server: TestServer, { userId }: Account): Promise<void> {
   const ended = new Date(server.clock.now());
-  await server.pool.query('update subscriptions set active_until = $1 where user_id = $2', [
-    ended,
-    userId,
-  ]);
+  // As a later word from the store, so that restoring the purchase does not undo it.
+  await server.pool.query(
+    `update subscriptions set active_until = $1, reported_at = reported_at + '1 second' where user_id = $2`,
+    [ended, userId],
+  );
   await endLapsedPlans.run(server.ctx);
 }

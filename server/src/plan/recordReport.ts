@@ -8,14 +8,13 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { subscriptions } from '../db/schema/plan';
+import { takeTurn } from '../db/takeTurn';
 import { settlePlan } from './settlePlan';
 
-type Terms = Pick<
-  typeof subscriptions.$inferSelect,
-  'activeUntil' | 'renews' | 'periodStart' | 'reportedAt'
->;
+type Subscription = typeof subscriptions.$inferSelect;
+type Terms = Pick<Subscription, 'activeUntil' | 'renews' | 'periodStart' | 'reportedAt'>;
 
-export const heldByAnother = (): ApiError =>
+const heldByAnother = (): ApiError =>
   new ApiError(
     409,
     'purchase_taken',
@@ -25,21 +24,24 @@ export const heldByAnother = (): ApiError =>
 const isSubscription = (source: StoreName, storeId: string): SQL | undefined =>
   and(eq(subscriptions.source, source), eq(subscriptions.storeId, storeId));
 
-/** Nobody holds one that was bought outside the app, or by an account since deleted. */
-export async function findHolder(
+async function namedBuyer(db: Database, { accountId }: StoreReport): Promise<string | undefined> {
+  const named = id.safeParse(accountId).data;
+  return named && (await db.$count(users, eq(users.id, named))) > 0 ? named : undefined;
+}
+
+/** Nobody holds one that was first bought outside the app, or by an account since deleted. */
+async function findHolder(
   db: Database,
   source: StoreName,
   report: StoreReport,
+  known: Subscription | undefined,
 ): Promise<string | undefined> {
-  const [known] = await db
-    .select()
-    .from(subscriptions)
-    .where(isSubscription(source, report.storeId));
-  if (known) return known.userId;
-  const named = id.safeParse(report.accountId).data;
-  if (!named) return undefined;
-  const [buyer] = await db.select({ id: users.id }).from(users).where(eq(users.id, named));
-  return buyer?.id;
+  // Apple keeps one id however often someone subscribes, so each new period goes to its own buyer.
+  if (known && report.periodStart <= known.periodStart) return known.userId;
+  const holder = (await namedBuyer(db, report)) ?? known?.userId;
+  if (holder || !report.follows) return holder;
+  const [earlier] = await db.select().from(subscriptions).where(isSubscription(source, report.follows));
+  return earlier?.userId;
 }
 
 /** The latest period counts, and within it the latest word, so a replay cannot undo a refund. */
@@ -54,35 +56,37 @@ function merge(
   return { ...known, activeUntil: Math.max(activeUntil, known.activeUntil) };
 }
 
+/** The `claimant` is whoever handed it in. A store's notification has none. */
 export async function recordReport(
   ctx: Context,
-  userId: string,
   source: StoreName,
   report: StoreReport,
+  claimant?: string,
 ): Promise<void> {
   const { storeId, replaces } = report;
   const now = ctx.clock.now();
-  await ctx.db.transaction(async (tx) => {
-    await lockUser(tx, userId);
+  const isRecorded = await ctx.db.transaction(async (tx) => {
+    await takeTurn(tx, `subscription:${source}:${storeId}`);
     const [known] = await tx.select().from(subscriptions).where(isSubscription(source, storeId));
-    const terms = merge(known, report);
-    const saved = await tx
+    const userId = (await findHolder(tx, source, report, known)) ?? claimant;
+    if (!userId) return false;
+    if (claimant && claimant !== userId) throw heldByAnother();
+
+    const affected = [...new Set([userId, known?.userId ?? userId])].sort();
+    for (const person of affected) await lockUser(tx, person);
+    const held = { ...merge(known, report), userId };
+    await tx
       .insert(subscriptions)
-      .values({ ...terms, source, storeId, userId })
-      .onConflictDoUpdate({
-        target: [subscriptions.source, subscriptions.storeId],
-        set: terms,
-        setWhere: eq(subscriptions.userId, userId),
-      })
-      .returning();
-    if (saved.length === 0) throw heldByAnother();
+      .values({ ...held, source, storeId })
+      .onConflictDoUpdate({ target: [subscriptions.source, subscriptions.storeId], set: held });
 
     if (replaces) {
       // Its period moves up too, which makes any further report of it out of date.
       const retired = { activeUntil: now, renews: false, periodStart: now };
       await tx.update(subscriptions).set(retired).where(isSubscription(source, replaces));
     }
-    await settlePlan(tx, userId, now);
+    for (const person of affected) await settlePlan(tx, person, now);
+    return true;
   });
-  await report.acknowledge?.();
+  if (isRecorded) await report.acknowledge?.();
 }

@@ -10,7 +10,7 @@ import type { Area } from '../area';
 import type { Context } from '../context';
 import { route } from '../http/route';
 import { spend, type RateLimit } from '../limits/rateLimit';
-import { findHolder, heldByAnother, recordReport } from './recordReport';
+import { recordReport } from './recordReport';
 import { endLapsedPlans, readStanding, settledStanding } from './settlePlan';
 
 const PURCHASES: RateLimit = { name: 'purchases', most: 120, perMs: HOUR };
@@ -34,9 +34,7 @@ export const planArea: Area = {
       await spend(ctx, PURCHASES, userId);
       const report = await storeNamed(ctx, store).readPurchase(proof);
       if (!isPaidPro(report)) throw unverified();
-      const holder = await findHolder(ctx.db, store, report);
-      if (holder && holder !== userId) throw heldByAnother();
-      await recordReport(ctx, userId, store, report);
+      await recordReport(ctx, store, report, userId);
       return readStanding(ctx.db, userId, ctx.clock.now());
     }),
 
@@ -46,9 +44,7 @@ export const planArea: Area = {
         body,
         request.headers.authorization,
       );
-      if (!report || !isPaidPro(report)) return {};
-      const holder = await findHolder(ctx.db, store, report);
-      if (holder) await recordReport(ctx, holder, store, report);
+      if (report && isPaidPro(report)) await recordReport(ctx, store, report);
       return {};
     }),
   ],

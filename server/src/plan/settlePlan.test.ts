@@ -27,6 +27,22 @@ test('Pro ends with its period, with no word from the store', async () => {
   expect(await plansAfter(2)).toEqual(['free', 'pro']);
 });
 
+test('restoring a subscription that has lapsed grants nothing, and buying again does', async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.close());
+  const account = await signUp(server);
+  const body = sandboxPurchase('glassine.pro.monthly', account.userId);
+  const bought = await account.api.call(postPurchase, { body });
+
+  server.clock.advance(31 * DAY);
+  const restored = await account.api.call(postPurchase, { body });
+  expect(restored.subscription).toEqual({ ...bought.subscription, active: false });
+  expect(await planOf(account)).toBe('free');
+
+  await buyPro(account);
+  expect(await planOf(account)).toBe('pro');
+});
+
 test('whoever reads that Pro has ended is on Free, before the hourly job has run', async () => {
   const server = await startTestServer();
   onTestFinished(() => server.close());

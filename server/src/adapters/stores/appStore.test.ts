@@ -5,7 +5,7 @@ import {
   postPurchase,
   postStoreNotification,
 } from '@glassine/core/api/contracts/plan';
-import { DAY } from '@glassine/core/clock';
+import { DAY, HOUR } from '@glassine/core/clock';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { signUp } from '../../../../dev/testing/accounts';
 import { buyPro, planOf } from '../../../../dev/testing/plan';
@@ -24,7 +24,7 @@ beforeAll(async () => {
   const store = createAppStore({
     root: apple.root,
     bundleId: 'app.glassine',
-    acceptSandbox: false,
+    trustSandbox: false,
   });
   server = await startTestServer({ adapters: { stores: { apple: store } } });
 });
@@ -78,6 +78,47 @@ test('a purchase whose account is gone goes to just one of those who restore it'
   expect((await Promise.all(accounts.map(planOf))).sort()).toEqual(['free', 'free', 'pro']);
 });
 
+test.each(['the phone', 'the store'])(
+  'subscribing again from another account gives that one Pro, when %s says so first',
+  async (first) => {
+    const [former, buyer] = await Promise.all([signUp(server), signUp(server)]);
+    const earlier = await transaction(former, { purchaseDate: start - DAY });
+    await claim(former, earlier);
+
+    const again = await transaction(buyer, { originalTransactionId: former.userId });
+    await (first === 'the phone' ? claim(buyer, again) : notify(again));
+    await notify(earlier);
+    for (const proof of [earlier, again])
+      await expect(claim(former, proof)).rejects.toMatchObject({ code: 'purchase_taken' });
+
+    expect([await planOf(former), await planOf(buyer)]).toEqual(['free', 'pro']);
+  },
+);
+
+test('renewals that name a deleted account stay with whoever restored the purchase', async () => {
+  const [account, deleted] = [await signUp(server), { userId: randomUUID() }];
+  await claim(account, await transaction(deleted));
+
+  const second = { purchaseDate: start + 30 * DAY, expiresDate: start + 60 * DAY };
+  await notify(await transaction(deleted, second));
+
+  expect(await subscriptionOf(account)).toMatchObject({ activeUntil: second.expiresDate });
+});
+
+test('a purchase in the sandbox gives an hour of Pro, unless the sandbox is trusted', async () => {
+  const reviewer = await signUp(server);
+  const buy = () => transaction(reviewer, { environment: 'Sandbox' });
+
+  await claim(reviewer, await buy());
+  await notify(await buy(), { gracePeriodExpiresDate: start + 45 * DAY });
+  await claim(reviewer, await buy());
+
+  expect(await planOf(reviewer)).toBe('pro');
+  expect(await subscriptionOf(reviewer)).toMatchObject({ activeUntil: start + HOUR });
+  const staging = createAppStore({ root: apple.root, bundleId: 'app.glassine', trustSandbox: true });
+  expect(await staging.readPurchase(await buy())).toMatchObject({ activeUntil: start + 30 * DAY });
+});
+
 test('refuses what the App Store did not sign for this app', async () => {
   const account = await signUp(server);
   const [header, , signature] = (await transaction(account)).split('.');
@@ -87,7 +128,6 @@ test('refuses what the App Store did not sign for this app', async () => {
     'an edited payload': [header, longer, signature].join('.'),
     'another app': await transaction(account, { bundleId: 'com.example' }),
     'another product': await transaction(account, { productId: 'coins' }),
-    'the sandbox': await transaction(account, { environment: 'Sandbox' }),
     Xcode: await transaction(account, { environment: 'Xcode' }),
     'a lapsed certificate': await transaction(account, { signedDate: start + 400 * DAY }),
   };
@@ -104,7 +144,7 @@ test('refuses a certificate under the right root that is not the store’s own',
   const store = createAppStore({
     root: developer.root,
     bundleId: 'app.glassine',
-    acceptSandbox: true,
+    trustSandbox: true,
   });
 
   const proof = await transaction({ userId: randomUUID() }, {}, developer);

@@ -1,4 +1,5 @@
 import type { X509Certificate } from 'node:crypto';
+import { HOUR } from '@glassine/core/clock';
 import * as z from 'zod';
 import { readSigned } from './appleSignatures';
 import { unverified, type Store, type StoreReport } from './store';
@@ -6,9 +7,12 @@ import { unverified, type Store, type StoreReport } from './store';
 interface Options {
   root: X509Certificate;
   bundleId: string;
-  /** TestFlight and App Review buy in the sandbox, for nothing. */
-  acceptSandbox: boolean;
+  /** Whether a purchase in the sandbox lasts its whole period. */
+  trustSandbox: boolean;
 }
+
+/** App Review buys there for nothing, and must see Pro start. So can anyone with TestFlight. */
+const SANDBOX_PRO_MS = HOUR;
 
 const transaction = z.object({
   bundleId: z.string(),
@@ -27,6 +31,8 @@ const renewal = z.object({
   gracePeriodExpiresDate: z.number().default(0),
 });
 
+type Renewal = z.infer<typeof renewal>;
+
 const envelope = z.object({ signedPayload: z.string().catch('') });
 
 const notification = z.object({
@@ -36,34 +42,40 @@ const notification = z.object({
     .optional(),
 });
 
-export function createAppStore({ root, bundleId, acceptSandbox }: Options): Store {
-  async function readPurchase(jws: string): Promise<StoreReport> {
+function standingOf(
+  { revocationDate, expiresDate }: z.infer<typeof transaction>,
+  next?: Renewal,
+): Pick<StoreReport, 'activeUntil' | 'renews'> {
+  if (revocationDate !== undefined) return { activeUntil: revocationDate, renews: false };
+  if (!next) return { activeUntil: expiresDate };
+  const activeUntil = Math.max(expiresDate, next.gracePeriodExpiresDate);
+  return { activeUntil, renews: next.autoRenewStatus === 1 };
+}
+
+export function createAppStore({ root, bundleId, trustSandbox }: Options): Store {
+  async function readTransaction(jws: string, next?: Renewal): Promise<StoreReport> {
     const paid = await readSigned(jws, root, transaction);
     if (paid.bundleId !== bundleId) throw unverified();
-    if (paid.environment === 'Sandbox' && !acceptSandbox) throw unverified();
+    const { activeUntil, renews } = standingOf(paid, next);
+    const longest = paid.environment === 'Sandbox' && !trustSandbox ? SANDBOX_PRO_MS : Infinity;
     return {
       storeId: paid.originalTransactionId,
       productId: paid.productId,
       accountId: paid.appAccountToken,
-      activeUntil: paid.revocationDate ?? paid.expiresDate,
-      renews: paid.revocationDate === undefined ? undefined : false,
+      activeUntil: Math.min(activeUntil, paid.purchaseDate + longest),
+      renews,
       periodStart: paid.purchaseDate,
       reportedAt: paid.signedDate,
     };
   }
 
   return {
-    readPurchase,
+    readPurchase: (jws) => readTransaction(jws),
     async readNotification(body) {
       const { data } = await readSigned(envelope.parse(body).signedPayload, root, notification);
-      if (!data?.signedTransactionInfo) return null;
-      const report = await readPurchase(data.signedTransactionInfo);
-      const isRefunded = report.renews === false;
-      if (isRefunded || !data.signedRenewalInfo) return report;
-
-      const next = await readSigned(data.signedRenewalInfo, root, renewal);
-      const activeUntil = Math.max(report.activeUntil, next.gracePeriodExpiresDate);
-      return { ...report, activeUntil, renews: next.autoRenewStatus === 1 };
+      const { signedTransactionInfo: paid, signedRenewalInfo: next } = data ?? {};
+      if (!paid) return null;
+      return readTransaction(paid, next ? await readSigned(next, root, renewal) : undefined);
     },
   };
 }

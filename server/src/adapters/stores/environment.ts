@@ -26,7 +26,7 @@ export function openStores(config: StoresConfig): Stores {
     stores.apple = createAppStore({
       root: new X509Certificate(config.APP_STORE_ROOT_FILE),
       bundleId: config.APP_ID,
-      acceptSandbox: config.APP_STORE_SANDBOX,
+      trustSandbox: config.APP_STORE_SANDBOX,
     });
   }
   if (config.PLAY_ACCOUNT_FILE) {

@@ -30,9 +30,10 @@ play.get<{ Params: { token: string } }>(
     if (headers.authorization !== 'Bearer granted') return reply.code(401).send();
     if (found === 'outage') return reply.code(500).send();
     const state = acknowledged.includes(`${params.token}:acknowledge`) ? 'ACKNOWLEDGED' : 'PENDING';
+    const dropped = state === 'ACKNOWLEDGED' && { outOfAppPurchaseContext: undefined };
     return reply
       .code(found ? 200 : 400)
-      .send({ ...found, acknowledgementState: `ACKNOWLEDGEMENT_STATE_${state}` });
+      .send({ ...found, ...dropped, acknowledgementState: `ACKNOWLEDGEMENT_STATE_${state}` });
   },
 );
 play.post<{ Params: { action: string } }>(
@@ -147,6 +148,30 @@ test('a subscription that was replaced grants nothing more', async () => {
 
   expect(await planOf(account)).toBe('free');
 });
+
+test.each(['account', 'token'])(
+  'resubscribing in the Play Store grants Pro without the app, by the lapsed one’s %s',
+  async (clue) => {
+    const account = await signUp(server);
+    const lapsed = sell(account, 'EXPIRED');
+    await notify(lapsed);
+    const outside = {
+      externalAccountIdentifiers: undefined,
+      outOfAppPurchaseContext:
+        clue === 'token'
+          ? { expiredPurchaseToken: lapsed }
+          : { expiredExternalAccountIdentifiers: { obfuscatedExternalAccountId: account.userId } },
+    };
+
+    const token = sell(account, 'ACTIVE', randomUUID(), outside);
+    await notify(token);
+    expect(await planOf(account)).toBe('pro');
+    expect(acknowledged).toContain(`${token}:acknowledge`);
+
+    await notify(sell(account, 'EXPIRED', token, outside));
+    expect(await planOf(account)).toBe('free');
+  },
+);
 
 test('refuses a notification from any other Google account or audience', async () => {
   const account = await signUp(server);

@@ -26,14 +26,21 @@ const lineItem = z.object({
   autoRenewingPlan: z.object({ autoRenewEnabled: z.boolean().optional() }).optional(),
 });
 
+const account = z.object({ obfuscatedExternalAccountId: z.string().optional() }).optional();
+
 const subscription = z.object({
   subscriptionState: z.string(),
   acknowledgementState: z.string().optional(),
   startTime: moment,
   linkedPurchaseToken: z.string().optional(),
-  externalAccountIdentifiers: z
-    .object({ obfuscatedExternalAccountId: z.string().optional() })
-    .optional(),
+  externalAccountIdentifiers: account,
+  // Resubscribing in the Play Store names the buyer only here, and only until it is acknowledged.
+  outOfAppPurchaseContext: z
+    .object({
+      expiredExternalAccountIdentifiers: account,
+      expiredPurchaseToken: z.string().optional(),
+    })
+    .default({}),
   lineItems: z.tuple([lineItem], lineItem),
 });
 
@@ -105,11 +112,14 @@ export function createPlayStore({
 
     const found = subscription.parse(JSON.parse(answer));
     const [{ productId, expiryTime, autoRenewingPlan }] = found.lineItems;
+    const { expiredExternalAccountIdentifiers, expiredPurchaseToken } = found.outOfAppPurchaseContext;
+    const buyer = found.externalAccountIdentifiers ?? expiredExternalAccountIdentifiers;
     const isEntitled = ENTITLED.test(found.subscriptionState);
     return {
       storeId: token,
       productId,
-      accountId: found.externalAccountIdentifiers?.obfuscatedExternalAccountId,
+      accountId: buyer?.obfuscatedExternalAccountId,
+      follows: expiredPurchaseToken ?? found.linkedPurchaseToken,
       activeUntil: isEntitled ? expiryTime : Math.min(expiryTime, reportedAt),
       renews: autoRenewingPlan?.autoRenewEnabled ?? false,
       periodStart: found.startTime,

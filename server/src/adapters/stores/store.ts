@@ -12,6 +12,8 @@ export interface StoreReport {
   renews?: boolean;
   periodStart: number;
   reportedAt: number;
+  /** The `storeId` of the same buyer's subscription before this one. */
+  follows?: string;
   /** The `storeId` of a subscription that this one took over from. */
   replaces?: string;
   /** Tells the store that the purchase was delivered. */
