@@ -7,10 +7,12 @@ import type { Adapters } from '@glassine/server/context';
 import { openPool } from '@glassine/server/db/database';
 import { migrateDatabase } from '@glassine/server/db/migrate';
 import { createLogger } from '@glassine/server/http/logging';
+import { serveLegalPages } from '@glassine/server/site/legal/serveLegalPages';
 import { servePortal } from '@glassine/server/site/servePages';
 import type { FastifyInstance } from 'fastify';
 import { startLoopbackIdentity } from '../standIns/loopbackIdentity';
 import { createMemoryPush } from '../standIns/memoryPush';
+import { devOperator } from '../standIns/operator';
 import { devReceipts } from '../standIns/receipts';
 import { createSandboxStores } from '../standIns/sandboxStores';
 import type { Service } from '../testing/service';
@@ -51,6 +53,7 @@ export async function buildDevServer(
   };
   const { app } = await buildServer(adapters, settings, createLogger('warn'));
   serveMailPage(app, sink.mailbox);
+  serveLegalPages(app, devOperator);
   await servePortal(app, repoPath('portal/dist'));
   return { app, url, databaseUrl, mail: sink.mailbox };
 }

@@ -13,6 +13,15 @@ export interface MailSink {
   close(): Promise<void>;
 }
 
+const HIDDEN_BY_APPLE = /@(privaterelay\.appleid|private\.icloud)\.com$/;
+const REGISTERED_WITH_APPLE = /@glassine\.test$/;
+
+/** Apple's relay takes mail only from a domain that the developer has registered. */
+function relayRefusal(from: string, to: string): Error | undefined {
+  if (!HIDDEN_BY_APPLE.test(to) || REGISTERED_WITH_APPLE.test(from)) return undefined;
+  return Object.assign(new Error('Unauthorised sender'), { responseCode: 550 });
+}
+
 async function readMail(stream: Readable): Promise<Mail> {
   const { to, subject = '', text = '', html = '' } = await PostalMime.parse(await buffer(stream));
   return { to: to?.[0]?.address ?? '', subject, text: text.trim(), html };
@@ -32,6 +41,8 @@ export async function startMailSink(onMail?: (mail: Mail) => void): Promise<Mail
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: (to, { envelope: { mailFrom } }, done) =>
+      done(relayRefusal(mailFrom ? mailFrom.address : '', to.address)),
     onData: (stream, _session, done) => void keep(stream).then(() => done(), done),
   });
   // A sender that is killed mid-message is its own problem.

@@ -5,12 +5,14 @@ import type { Adapters, Settings } from '@glassine/server/context';
 import { openPool } from '@glassine/server/db/database';
 import { migrateDatabase } from '@glassine/server/db/migrate';
 import { createLogger } from '@glassine/server/http/logging';
+import { serveLegalPages } from '@glassine/server/site/legal/serveLegalPages';
 import { servePages, type BuiltPages } from '@glassine/server/site/servePages';
 import type pg from 'pg';
 import { createThrowawayDatabase, query } from '../run/databases';
 import { createMailbox } from '../standIns/memoryMail';
 import { createMemoryObjects, type MemoryObjects } from '../standIns/memoryObjects';
 import { createMemoryPush, type MemoryPush } from '../standIns/memoryPush';
+import { devOperator } from '../standIns/operator';
 import { devReceipts } from '../standIns/receipts';
 import { createMovableClock, type MovableClock } from '../standIns/movableClock';
 import { createSandboxStores } from '../standIns/sandboxStores';
@@ -78,6 +80,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     settings,
     log,
   );
+  if (options.pages) serveLegalPages(server.app, devOperator);
   if (options.pages) await servePages(server.app, options.pages);
 
   // Passkeys need a host name.

@@ -7,6 +7,7 @@ import { pushEnvironment } from './adapters/push/environment';
 import { receiptsEnvironment } from './adapters/signatures/receiptSigner';
 import { storesEnvironment } from './adapters/stores/environment';
 import type { Settings } from './context';
+import { operatorEnvironment } from './site/legal/operator';
 
 const needed = (what: string): { error: string } => ({ error: `set it to ${what}` });
 
@@ -35,6 +36,7 @@ const environment = ownEnvironment
   .and(pushEnvironment)
   .and(receiptsEnvironment)
   .and(identityEnvironment)
+  .and(operatorEnvironment)
   .and(storesEnvironment);
 
 export type Config = z.infer<typeof environment>;

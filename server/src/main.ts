@@ -15,6 +15,8 @@ import { migrateDatabase } from './db/migrate';
 import { createLogger } from './http/logging';
 import { BUILT_PAGES } from './paths';
 import { serveAppLinks } from './site/appLinks';
+import { operatorFrom } from './site/legal/operator';
+import { serveLegalPages } from './site/legal/serveLegalPages';
 import { servePages } from './site/servePages';
 
 const config = loadConfig();
@@ -36,6 +38,7 @@ await tryWriting(adapters.objects).catch(blame('OBJECTS_DIR or the S3_ settings'
 
 const { app } = await buildServer(adapters, settings, log);
 serveAppLinks(app, config);
+serveLegalPages(app, operatorFrom(config));
 await servePages(app, BUILT_PAGES);
 await app.listen({ host: config.HOST, port: config.PORT });
 

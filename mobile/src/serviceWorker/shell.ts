@@ -1,4 +1,5 @@
 import { SECOND } from '@glassine/core/clock';
+import { LEGAL_PAGES } from '@glassine/core/rules/legalPages';
 import { FRAME_PAGE } from '../services/browser/signatures/frameCache';
 
 declare const self: ServiceWorkerGlobalScope;
@@ -13,8 +14,8 @@ const OLDER_SHELLS_KEPT = 3;
 
 const HASHED_FILE = /^\/(_expo\/static|assets|portal\/assets)\//;
 
-/** Clients' pages and sign-in callbacks share this origin, but are no part of the app. */
-const OTHER_PAGES = /^\/(s|verify|portal|auth)(\/|$)/;
+/** Clients' pages, the legal pages and sign-in callbacks share this origin, but are no part of the app. */
+const OTHER_PAGES = new RegExp(`^/(s|verify|portal|auth|${LEGAL_PAGES.join('|')})(/|$)`);
 
 async function keepShell(): Promise<void> {
   const cache = await caches.open(CACHE);

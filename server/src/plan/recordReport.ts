@@ -40,7 +40,10 @@ async function findHolder(
   if (known && report.periodStart <= known.periodStart) return known.userId;
   const holder = (await namedBuyer(db, report)) ?? known?.userId;
   if (holder || !report.follows) return holder;
-  const [earlier] = await db.select().from(subscriptions).where(isSubscription(source, report.follows));
+  const [earlier] = await db
+    .select()
+    .from(subscriptions)
+    .where(isSubscription(source, report.follows));
   return earlier?.userId;
 }
 

@@ -115,7 +115,11 @@ test('a purchase in the sandbox gives an hour of Pro, unless the sandbox is trus
 
   expect(await planOf(reviewer)).toBe('pro');
   expect(await subscriptionOf(reviewer)).toMatchObject({ activeUntil: start + HOUR });
-  const staging = createAppStore({ root: apple.root, bundleId: 'app.glassine', trustSandbox: true });
+  const staging = createAppStore({
+    root: apple.root,
+    bundleId: 'app.glassine',
+    trustSandbox: true,
+  });
   expect(await staging.readPurchase(await buy())).toMatchObject({ activeUntil: start + 30 * DAY });
 });
 

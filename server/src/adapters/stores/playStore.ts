@@ -112,7 +112,8 @@ export function createPlayStore({
 
     const found = subscription.parse(JSON.parse(answer));
     const [{ productId, expiryTime, autoRenewingPlan }] = found.lineItems;
-    const { expiredExternalAccountIdentifiers, expiredPurchaseToken } = found.outOfAppPurchaseContext;
+    const { expiredExternalAccountIdentifiers, expiredPurchaseToken } =
+      found.outOfAppPurchaseContext;
     const buyer = found.externalAccountIdentifiers ?? expiredExternalAccountIdentifiers;
     const isEntitled = ENTITLED.test(found.subscriptionState);
     return {
