@@ -7,7 +7,8 @@ import { idFrom } from '../crypto/formSeed';
 import type { Cipher } from '../crypto/primitives';
 import { unknownFieldsOfStored } from '../crypto/unknownFields';
 import { ownBrandKey } from './brandKey';
-import { brandLogo, brandRecord, type LogoTone, type LogoType } from './formats';
+import { brandContact } from './contact';
+import { brandLogo, brandRecord, type BrandContact, type LogoTone, type LogoType } from './formats';
 
 export const brandName = plainLine(60);
 
@@ -21,6 +22,7 @@ export interface Logo {
 export interface Brand {
   name: string;
   logo: Logo | null;
+  contact?: BrandContact;
 }
 
 export async function openBrand(
@@ -30,10 +32,11 @@ export async function openBrand(
   brand: SealedBrand | null,
 ): Promise<Brand> {
   if (!brand) return { name: '', logo: null };
-  const { name, logoType, logoTone } = await brandRecord.open(cipher, key, ownerId, brand.nameEnc);
-  if (!brand.logo || !logoType) return { name, logo: null };
+  const record = await brandRecord.open(cipher, key, ownerId, brand.nameEnc);
+  const { name, contact, logoType, logoTone } = record;
+  if (!brand.logo || !logoType) return { name, contact, logo: null };
   const bytes = await brandLogo.open(cipher, key, brand.logo.id, fromBase64(brand.logo.ciphertext));
-  return { name, logo: { mimeType: logoType, bytes, tone: logoTone } };
+  return { name, contact, logo: { mimeType: logoType, bytes, tone: logoTone } };
 }
 
 export async function loadBrand(account: Account): Promise<Brand> {
@@ -53,7 +56,7 @@ async function loadRecord(account: Account): Promise<object | null> {
   return brand && brandRecord.open(cipher, ownBrandKey(account), userId, brand.nameEnc);
 }
 
-export async function saveBrand(account: Account, { name, logo }: Brand): Promise<void> {
+export async function saveBrand(account: Account, { name, logo, contact }: Brand): Promise<void> {
   const { api, primitives: cipher, userId } = account;
   const key = ownBrandKey(account);
   const record = {
@@ -61,6 +64,7 @@ export async function saveBrand(account: Account, { name, logo }: Brand): Promis
     name: brandName.parse(name),
     logoType: logo?.mimeType,
     logoTone: logo?.tone,
+    contact: contact && { ...contact, ...brandContact.parse(contact) },
   };
   await api.call(putBrand, {
     body: {

@@ -8,6 +8,11 @@ export type LogoType = (typeof LOGO_TYPES)[number];
 const LOGO_TONES = ['black', 'white', 'dark', 'light'] as const;
 export type LogoTone = (typeof LOGO_TONES)[number];
 
+const contact = z.object({ website: z.string(), email: z.string(), social: z.string() });
+
+/** Where guests can find the studio. Any of the three may be empty. */
+export type BrandContact = z.infer<typeof contact>;
+
 /** `nameEnc`: under the brand key, bound to the owner's id. */
 export const brandRecord = sealedJson(
   'brand record',
@@ -15,11 +20,12 @@ export const brandRecord = sealedJson(
     name: z.string(),
     logoType: z.optional(z.enum(LOGO_TYPES)),
     logoTone: z.optional(z.enum(LOGO_TONES)),
+    contact: z.optional(contact),
   }),
 );
 
 /** Under the brand key, bound to the logo's id. */
 export const brandLogo = sealedBytes('brand logo');
 
-/** Under a workspace key or a share key, bound to that workspace's or share's id. */
+/** Under a workspace's key, a share's or a link's brand key, and bound to that one's id. */
 export const wrappedBrandKey = wrappedKey('brand key');

@@ -6,6 +6,7 @@ export const TOPICS = [
   'approvals',
   'signatures',
   'requests',
+  'links',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 
@@ -25,6 +26,8 @@ export const ACTIVITY_KINDS = [
   'approval',
   'changeRequest',
   'pick',
+  'linkEnding',
+  'moreTimeAsked',
 ] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
@@ -45,6 +48,8 @@ export const TOPIC_OF: Record<ActivityKind, Topic | null> = {
   signatureDeclined: 'signatures',
   filesReceived: 'requests',
   dropRefused: 'requests',
+  linkEnding: 'links',
+  moreTimeAsked: 'links',
 };
 
 export const isComment = (kind: ActivityKind): kind is 'comment' | 'commentEdited' =>

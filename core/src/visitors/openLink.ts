@@ -9,6 +9,7 @@ import {
   brandLogo,
   brandRecord,
   wrappedBrandKey,
+  type BrandContact,
   type LogoTone,
   type LogoType,
 } from '../brand/formats';
@@ -43,6 +44,7 @@ export interface SharedGallery
 
 export interface SharedBrand {
   name: string;
+  contact?: BrandContact;
   logo: { mimeType: LogoType; tone: LogoTone | undefined; load(): Promise<Bytes> } | null;
 }
 
@@ -91,17 +93,24 @@ async function openGallery(
   };
 }
 
-async function openBrand(
-  { api, cipher, shareKey }: LinkAccess,
-  shareId: string,
+/** Its key is wrapped under a share's, or before the gates under the link's own brand key. */
+export async function openSharedBrand(
+  { api, cipher }: Pick<LinkAccess, 'api' | 'cipher'>,
+  wrappingKey: Bytes,
+  wrappingId: string,
   { ownerId, wrappedKey, nameEnc, logoFileId }: NonNullable<Opening['brand']>,
 ): Promise<SharedBrand | null> {
-  const key = await wrappedBrandKey.open(cipher, shareKey, shareId, wrappedKey);
-  const { name, logoType, logoTone } = await brandRecord.open(cipher, key, ownerId, nameEnc);
-  if (!logoFileId || !logoType) return name ? { name, logo: null } : null;
+  const key = await wrappedBrandKey.open(cipher, wrappingKey, wrappingId, wrappedKey);
+  const { name, contact, logoType, logoTone } = await brandRecord.open(
+    cipher,
+    key,
+    ownerId,
+    nameEnc,
+  );
+  if (!logoFileId || !logoType) return name ? { name, contact, logo: null } : null;
   const load = async (): Promise<Bytes> =>
     brandLogo.open(cipher, key, logoFileId, await api.download(readSharedLogo, {}));
-  return { name, logo: { mimeType: logoType, tone: logoTone, load } };
+  return { name, contact, logo: { mimeType: logoType, tone: logoTone, load } };
 }
 
 /**
@@ -124,7 +133,8 @@ export async function openLink(
     shareKey: await linkedShareKey.open(cipher, linkKey, linkId, wrapped),
   };
   const [brand, gallery, listing] = await Promise.all([
-    opening.brand && nullIfNewer(openBrand(access, opening.shareId, opening.brand)),
+    opening.brand &&
+      nullIfNewer(openSharedBrand(access, access.shareKey, opening.shareId, opening.brand)),
     opening.gallery && openGallery(access, opening.targetId, opening.gallery),
     openListing(access, opening.listing),
   ]);

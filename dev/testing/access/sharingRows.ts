@@ -2,8 +2,10 @@ import * as review from '@glassine/core/api/contracts/review';
 import * as reviewVisits from '@glassine/core/api/contracts/reviewVisits';
 import { randomUUID } from 'node:crypto';
 import * as activity from '@glassine/core/api/contracts/activity';
+import * as brand from '@glassine/core/api/contracts/brand';
 import * as actions from '@glassine/core/api/contracts/clientActions';
 import * as galleries from '@glassine/core/api/contracts/galleries';
+import { askForMoreTime, readSender } from '@glassine/core/api/contracts/linkSender';
 import * as sharing from '@glassine/core/api/contracts/sharing';
 import { getRowChanges } from '@glassine/core/api/contracts/sync';
 import * as visitors from '@glassine/core/api/contracts/visitors';
@@ -14,6 +16,8 @@ import { EDITORS, linkKeys, MEMBERS, row, SEALED, UNLOCKED, VISITORS, type Row }
 import { PASSCODE, type Studio } from './studio';
 
 const GUEST = ['gallery visitor'] as const;
+const BEFORE_GATES = [...VISITORS, 'visitor without the passcode'] as const;
+const SECRET_HOLDERS = [...BEFORE_GATES, 'visitor of a revoked link'] as const;
 
 export function linkRows({ workspaceId, keyVersion, photoId, linkId, guest }: Studio): Row[] {
   const workspace = { id: workspaceId };
@@ -33,6 +37,11 @@ export function linkRows({ workspaceId, keyVersion, photoId, linkId, guest }: St
     row(sharing.fillShare, EDITORS, { params: { id: guest.shareId }, body: { items } }),
     row(sharing.listFolderShares, EDITORS, { params: workspace, query: {} }),
     row(sharing.listOwedGrants, EDITORS, { params: workspace, query: {} }),
+    row(brand.listUnbrandedLinks, EDITORS, { params: workspace, query: {} }),
+    row(brand.postLinkedBrandKeys, EDITORS, {
+      params: workspace,
+      body: { links: [{ id: linkId, linkedBrandKey: SEALED }] },
+    }),
     row(sharing.listLinks, MEMBERS, { params: workspace, query: {} }),
     row(sharing.createLink, EDITORS, { body: { ...keys, ...OPEN_TO_ANYONE } }),
     row(sharing.createPreviewLink, EDITORS, { body: keys }),
@@ -103,7 +112,7 @@ export async function visitorRows(studio: Studio): Promise<Row[]> {
   const heart = { id: randomUUID(), type: 'heart', photoId, on: true } as const;
   return [
     row(visitors.startVisit, VISITORS, { body: { exposed: false } }),
-    row(visitors.enterPasscode, [...VISITORS, 'visitor without the passcode'], {
+    row(visitors.enterPasscode, BEFORE_GATES, {
       body: { passcode: PASSCODE },
     }),
     row(visitors.sendVisitorCode, VISITORS, { body: { email: signerEmail } }),
@@ -115,7 +124,9 @@ export async function visitorRows(studio: Studio): Promise<Row[]> {
       about: 'a file outside the link',
       params: { id: unshared.id, rendition: 'thumbnail' },
     }),
-    row(visitors.readSharedLogo, VISITORS),
+    row(visitors.readSharedLogo, SECRET_HOLDERS),
+    row(readSender, SECRET_HOLDERS),
+    row(askForMoreTime, BEFORE_GATES),
     row(visitors.reportDownload, [...GUEST, 'signer'], { body: { fileCount: 1 } }),
     row(actions.logOpen, VISITORS, { body: { marker: null } }),
     row(actions.readOwnPicks, GUEST, { query: {} }),

@@ -12,6 +12,7 @@ export function useUnreadByPlace(): Partial<Record<Place, number>> {
     listed.reduce((sum, { id }) => sum + (unreadById.get(id) ?? 0), 0);
   return {
     galleries: total(useGalleries().data),
+    links: total(useRows('links').data),
     requests: total(useRequests().data),
     signatures: total(useSignatureRequests().data),
   };

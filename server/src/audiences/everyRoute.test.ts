@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import * as audiences from '@glassine/core/api/contracts/audiences';
 import * as choosing from '@glassine/core/api/contracts/choosing';
 import * as actions from '@glassine/core/api/contracts/clientActions';
+import { askForMoreTime, readSender } from '@glassine/core/api/contracts/linkSender';
 import * as visitors from '@glassine/core/api/contracts/visitors';
 import { currentRendition } from '@glassine/core/crypto/renditions';
 import { addItems } from '@glassine/core/galleries/addItems';
@@ -139,6 +140,8 @@ const TABLE = [
   ['the guests’ link', calling(audiences.readGuestLink, undefined, (reply) => reply.guestLink !== null), [true, false, false, false]],
   ['events', fetching(actions.followOwnPicks), everyone(OK)],
   ['a logo that the studio lacks', fetching(visitors.readSharedLogo), everyone(MISSING)],
+  ['who sent it', calling(readSender), everyone(OK)],
+  ['asking for more time', calling(askForMoreTime), everyone(OK)],
   ['a passcode', calling(visitors.enterPasscode, { body: { passcode: 'unneeded' } }), everyone(OK)],
   ['a name', calling(visitors.nameVisitor, { body: { label: 'Ana' } }), everyone(OK)],
   ['who is using the browser', calling(choosing.changePerson, { body: { label: 'Ana' } }), everyone(OK)],

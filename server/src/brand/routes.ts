@@ -1,11 +1,20 @@
-import { getBrand, getBrandKey, putBrand, putBrandKey } from '@glassine/core/api/contracts/brand';
+import {
+  getBrand,
+  getBrandKey,
+  listUnbrandedLinks,
+  postLinkedBrandKeys,
+  putBrand,
+  putBrandKey,
+} from '@glassine/core/api/contracts/brand';
+import { readSender } from '@glassine/core/api/contracts/linkSender';
 import { readSharedLogo } from '@glassine/core/api/contracts/visitors';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';
-import { requireVisitor } from '../visitors/requireVisitor';
+import { linkTokens } from '../visitors/linkHolder';
 import { readBrand, readBrandKey, writeBrand, writeBrandKey } from './brands';
-import { sharedLogo } from './sharedBrand';
+import { saveLinkedBrandKeys, unbrandedLinks } from './linkedBrandKeys';
+import { senderOfSecret, sharedLogo } from './sharedBrand';
 
 export const brandArea: Area = {
   routes: [
@@ -17,8 +26,13 @@ export const brandArea: Area = {
     route(putBrandKey, (ctx, { caller, params, body }) =>
       writeBrandKey(ctx, caller, params.id, body).then(done),
     ),
-    route(readSharedLogo, async (ctx, { request }) =>
-      sharedLogo(ctx.db, await requireVisitor(ctx, request)),
+    route(listUnbrandedLinks, (ctx, { caller, params, query }) =>
+      unbrandedLinks(ctx.db, caller, params.id, query.after),
     ),
+    route(postLinkedBrandKeys, (ctx, { caller, params, body }) =>
+      saveLinkedBrandKeys(ctx.db, caller, params.id, body.links).then(done),
+    ),
+    route(readSender, (ctx, { request }) => senderOfSecret(ctx, linkTokens(request))),
+    route(readSharedLogo, (ctx, { request }) => sharedLogo(ctx, linkTokens(request))),
   ],
 };

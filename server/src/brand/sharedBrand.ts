@@ -1,43 +1,97 @@
-import { notFound } from '@glassine/core/api/errors';
+import type { LinkSender } from '@glassine/core/api/contracts/linkSender';
 import type { Opening } from '@glassine/core/api/contracts/visitors';
-import { and, eq, sql } from 'drizzle-orm';
+import { notFound } from '@glassine/core/api/errors';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { brands } from '../db/schema/brand';
-import { galleries } from '../db/schema/galleries';
-import { shares } from '../db/schema/sharing';
+import { deletedLinks, shareLinks, shares } from '../db/schema/sharing';
 import { workspaces } from '../db/schema/workspaces';
+import { moreTimeOf } from '../sharing/expiry';
+import type { LinkTokens } from '../visitors/linkHolder';
+import { refusal } from '../visitors/refusals';
 import type { Visit } from '../visitors/requireVisitor';
+import { showsBrand } from './conditions';
+
+const senderColumns = {
+  senderName: users.displayName,
+  brand: { ownerId: brands.userId, nameEnc: brands.nameEnc, logoFileId: brands.logoFileId },
+};
+
+const isBrandOnPro = and(eq(brands.userId, users.id), eq(users.plan, 'pro'));
 
 /** The brand is withheld unless the workspace's owner is on Pro and the gallery, if any, shows it. */
 export async function senderOf(
   db: Database,
   visit: Visit,
 ): Promise<Pick<Opening, 'senderName' | 'brand'>> {
-  const isShown = and(eq(users.plan, 'pro'), sql`${galleries.showBrand} is not false`);
   const { senderName, wrappedKey, brand } = await db
-    .select({
-      senderName: users.displayName,
-      wrappedKey: shares.brandKeyWrapped,
-      brand: { ownerId: brands.userId, nameEnc: brands.nameEnc, logoFileId: brands.logoFileId },
-    })
+    .select({ ...senderColumns, wrappedKey: shares.brandKeyWrapped })
     .from(shares)
     .innerJoin(workspaces, eq(workspaces.id, shares.workspaceId))
     .innerJoin(users, eq(users.id, workspaces.ownerId))
-    .leftJoin(galleries, eq(galleries.id, shares.targetId))
-    .leftJoin(brands, and(eq(brands.userId, users.id), isShown))
+    .leftJoin(brands, and(isBrandOnPro, showsBrand))
     .where(eq(shares.id, visit.shareId))
     .then(onlyRow);
   return { senderName, brand: brand && wrappedKey ? { ...brand, wrappedKey } : null };
 }
 
-export async function sharedLogo(db: Database, visit: Visit): Promise<Buffer> {
-  const { brand } = await senderOf(db, visit);
-  if (!brand) throw notFound('logo');
-  const [row] = await db
+interface SentLink {
+  ownerId: string | null;
+  linkedBrandKey: string | null;
+  showsBrand: boolean;
+  moreTime: LinkSender['moreTime'];
+}
+
+/** The link that a secret belongs to, whatever has become of it. */
+async function findSentLink(
+  { db, clock }: Context,
+  { linkId, tokenHash }: LinkTokens,
+): Promise<SentLink> {
+  const [link] = await db
+    .select({
+      ownerId: workspaces.ownerId,
+      linkedBrandKey: shareLinks.linkedBrandKey,
+      showsBrand,
+      moreTime: moreTimeOf(clock.now()),
+    })
+    .from(shareLinks)
+    .innerJoin(shares, eq(shares.id, shareLinks.shareId))
+    .innerJoin(workspaces, eq(workspaces.id, shares.workspaceId))
+    .where(and(eq(shareLinks.id, linkId), eq(shareLinks.tokenHash, tokenHash)));
+  if (link) return link;
+
+  const { ownerId, linkedBrandKey } = deletedLinks;
+  const [deleted] = await db
+    .select({ ownerId, linkedBrandKey, showsBrand: isNotNull(linkedBrandKey).mapWith(Boolean) })
+    .from(deletedLinks)
+    .where(eq(deletedLinks.tokenHash, tokenHash));
+  if (!deleted) throw refusal('link_unknown');
+  return { ...deleted, moreTime: null };
+}
+
+export async function senderOfSecret(ctx: Context, tokens: LinkTokens): Promise<LinkSender> {
+  const { ownerId, linkedBrandKey: wrappedKey, ...link } = await findSentLink(ctx, tokens);
+  const [owner] = await ctx.db
+    .select(senderColumns)
+    .from(users)
+    .leftJoin(brands, isBrandOnPro)
+    .where(sql`${users.id} = ${ownerId}`);
+  return {
+    senderName: owner?.senderName ?? '',
+    brand: owner?.brand && link.showsBrand && wrappedKey ? { ...owner.brand, wrappedKey } : null,
+    moreTime: link.moreTime,
+  };
+}
+
+export async function sharedLogo(ctx: Context, tokens: LinkTokens): Promise<Buffer> {
+  const link = await findSentLink(ctx, tokens);
+  const [brand] = await ctx.db
     .select({ logoEnc: brands.logoEnc })
-    .from(brands)
-    .where(eq(brands.userId, brand.ownerId));
-  if (!row?.logoEnc) throw notFound('logo');
-  return Buffer.from(row.logoEnc, 'base64');
+    .from(users)
+    .innerJoin(brands, isBrandOnPro)
+    .where(sql`${users.id} = ${link.ownerId}`);
+  if (!link.showsBrand || !brand?.logoEnc) throw notFound('logo');
+  return Buffer.from(brand.logoEnc, 'base64');
 }

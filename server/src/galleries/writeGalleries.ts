@@ -10,7 +10,7 @@ import { scheduleClientNews } from '../notifications/mailClients';
 import { recordSwaps } from '../review/versions';
 import { announceLinks } from '../sharing/announce';
 import { ofTarget } from '../sharing/conditions';
-import { deleteShares, recheckTarget } from '../sharing/endShares';
+import { deleteShares, recheckTarget, recordDeletedLinks } from '../sharing/endShares';
 import { saveGrants } from '../sharing/grants';
 import { announce } from '../sync/changeLog';
 import { requireRole } from '../workspaces/access';
@@ -156,6 +156,8 @@ export async function setArchived(
 export async function removeGallery(ctx: Context, caller: Caller, id: string): Promise<void> {
   const workspaceId = await requireGallery(ctx.db, caller, id, 'editor');
   await ctx.db.transaction(async (tx) => {
+    // While its brand switch can still be read.
+    await recordDeletedLinks(tx, ofTarget(workspaceId, id));
     await tx.delete(galleries).where(eq(galleries.id, id));
     await forgetActivity(tx, workspaceId, id);
     await deleteShares(tx, workspaceId, id);

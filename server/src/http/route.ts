@@ -9,7 +9,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { holdBody } from '../limits/openCalls';
-import { requireLinkHolder } from '../visitors/linkHolder';
+import { requireLinkHolder, requireSecretHolder } from '../visitors/linkHolder';
 import { passGates } from '../visitors/requireVisitor';
 
 type Call<E extends Endpoint> = EndpointInput<E> & {
@@ -56,6 +56,7 @@ async function admitLinkBody(
   request: FastifyRequest,
   endpoint: Endpoint,
 ): Promise<string> {
+  if (endpoint.needsOnlySecret) return (await requireSecretHolder(ctx, request)).link.id;
   const holder = await requireLinkHolder(ctx, request);
   if (endpoint.maxBodyBytes) passGates(holder);
   return holder.link.id;

@@ -20,6 +20,8 @@ const WORDING: Record<ActivityKind, [title: string, deed: (count: number) => str
   ],
   galleryOpened: ['Gallery opened', () => 'opened a gallery'],
   linkOpened: ['Link opened', () => 'opened a link'],
+  linkEnding: ['A link ends soon', () => 'ends within a week, and nothing has been downloaded'],
+  moreTimeAsked: ['More time wanted', () => 'asked for more time with a link that has expired'],
   signatureViewed: ['Document viewed', () => 'opened a document to sign'],
   signatureSigned: ['Document signed', () => 'signed a document'],
   signatureDeclined: ['Signature declined', () => 'declined to sign a document'],
@@ -43,6 +45,7 @@ export function describe({
   people: number;
 }): { title: string; body: string } {
   const [title, deed] = WORDING[kind];
+  if (kind === 'linkEnding') return { title, body: `One of your links ${deed(count)}` };
   const guests = people === 1 ? 'A guest' : several(people, 'guest');
   return { title, body: `${kind === 'guestHearts' ? guests : actor || 'A client'} ${deed(count)}` };
 }

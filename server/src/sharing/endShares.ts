@@ -1,8 +1,12 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { announceEntries } from '../activity/recordActivity';
+import { shownLinkedBrandKey } from '../brand/conditions';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
+import { activityEntries } from '../db/schema/activity';
 import { deletedLinks, shareLinks, shares } from '../db/schema/sharing';
 import { visitors } from '../db/schema/visitors';
+import { workspaces } from '../db/schema/workspaces';
 import { announceLinks, recheckVisitors } from './announce';
 import { ofTarget } from './conditions';
 
@@ -41,11 +45,29 @@ export async function recordDeletedLinks(
   whichShares: SQL | undefined,
 ): Promise<void> {
   const links = tx
-    .select({ tokenHash: shareLinks.tokenHash, targetType: shares.targetType })
+    .select({
+      tokenHash: shareLinks.tokenHash,
+      targetType: shares.targetType,
+      ownerId: workspaces.ownerId,
+      linkedBrandKey: shownLinkedBrandKey.as('linked_brand_key'),
+    })
+    .from(shareLinks)
+    .innerJoin(shares, eq(shares.id, shareLinks.shareId))
+    .innerJoin(workspaces, eq(workspaces.id, shares.workspaceId))
+    .where(whichShares);
+  await tx.insert(deletedLinks).select(links).onConflictDoNothing();
+}
+
+/** A warning about a link's expiry would otherwise stay unread, and lead nowhere. */
+async function forgetLinkActivity(tx: Database, whichShares: SQL | undefined): Promise<void> {
+  const links = tx
+    .select({ id: shareLinks.id })
     .from(shareLinks)
     .innerJoin(shares, eq(shares.id, shareLinks.shareId))
     .where(whichShares);
-  await tx.insert(deletedLinks).select(links).onConflictDoNothing();
+  const isAboutThem = inArray(activityEntries.subjectId, links);
+  await announceEntries(tx, isAboutThem);
+  await tx.delete(activityEntries).where(isAboutThem);
 }
 
 /** Removes a target's shares with their links, grants and visitors. */
@@ -57,6 +79,7 @@ export async function deleteShares(
   await recheckTarget(tx, workspaceId, targetId);
   await announceLinks(tx, ofTarget(workspaceId, targetId));
   await recordDeletedLinks(tx, ofTarget(workspaceId, targetId));
+  await forgetLinkActivity(tx, ofTarget(workspaceId, targetId));
   await tx.delete(shares).where(ofTarget(workspaceId, targetId));
   await tx
     .delete(visitors)

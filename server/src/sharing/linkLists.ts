@@ -14,7 +14,7 @@ import { hasEnded, isAttachedTo, isDelivery } from './conditions';
 const isClientOpen = not(linkOpens.isOwnerOpen);
 
 /** Files downloaded, leaving out anyone whose only opens were the owner's. */
-function downloadCount(only: SQL | undefined): SQL<number> {
+export function downloadCount(only: SQL | undefined): SQL<number> {
   const theirOpens = and(
     eq(linkOpens.linkId, linkDownloads.linkId),
     eq(linkOpens.visitorId, linkDownloads.visitorId),

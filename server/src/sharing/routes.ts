@@ -1,10 +1,13 @@
+import { askForMoreTime } from '@glassine/core/api/contracts/linkSender';
 import * as api from '@glassine/core/api/contracts/sharing';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';
 import { replaceSignerLink } from '../signatures/replaceSignerLink';
 import { listRows } from '../sync/rowSource';
+import { requireSecretHolder } from '../visitors/linkHolder';
 import { requireLink } from './access';
+import { askSenderForTime, warnOfExpiry } from './expiry';
 import { linkRows, linkVisitors } from './linkLists';
 import {
   addLink,
@@ -56,6 +59,9 @@ export const sharingArea: Area = {
         ? replaceSignerLink(ctx, caller, link, body).then(done)
         : swapLink(ctx, caller, link.id, body).then(done);
     }),
+    route(askForMoreTime, async (ctx, { request }) =>
+      askSenderForTime(ctx, await requireSecretHolder(ctx, request)).then(done),
+    ),
   ],
-  jobs: [sweepShares],
+  jobs: [sweepShares, warnOfExpiry],
 };

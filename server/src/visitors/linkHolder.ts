@@ -36,19 +36,28 @@ export const visitorColumns = {
 
 const BEARER = /^([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\.([\da-f]{64})\.([\da-f]{64})$/;
 
-async function whyMissing({ db }: Context, accessToken: string): Promise<ApiError> {
+export type LinkTokens = Record<'linkId' | 'tokenHash' | 'browserHash', string>;
+
+export function linkTokens(request: FastifyRequest): LinkTokens {
+  const [, linkId, accessToken, browserToken] = BEARER.exec(bearerToken(request)) ?? [];
+  if (!linkId || !accessToken || !browserToken) throw refusal('link_unknown');
+  return { linkId, tokenHash: hashToken(accessToken), browserHash: hashToken(browserToken) };
+}
+
+async function whyMissing({ db }: Context, tokenHash: string): Promise<ApiError> {
   const [deleted] = await db
     .select()
     .from(deletedLinks)
-    .where(eq(deletedLinks.tokenHash, hashToken(accessToken)));
+    .where(eq(deletedLinks.tokenHash, tokenHash));
   if (!deleted) return refusal('link_unknown');
   return deleted.targetType === 'request' ? requestClosed() : refusal('link_empty');
 }
 
+/** Someone who holds a link's secret, whether or not the link still works. */
+export type SecretHolder = Omit<LinkHolder, 'ip'> & { publishedAt: number | null };
+
 interface HolderQuery {
-  execute(
-    values: Record<'linkId' | 'tokenHash' | 'browserHash', string>,
-  ): Promise<(Omit<LinkHolder, 'ip'> & { publishedAt: number | null })[]>;
+  execute(values: LinkTokens): Promise<SecretHolder[]>;
 }
 
 const holderQueries = new WeakMap<Database, HolderQuery>();
@@ -82,22 +91,22 @@ function prepareHolderQuery(db: Database): HolderQuery {
     .prepare('link_holder');
 }
 
+export async function requireSecretHolder(
+  ctx: Context,
+  request: FastifyRequest,
+): Promise<SecretHolder> {
+  const tokens = linkTokens(request);
+  const query = remembered(holderQueries, ctx.db, () => prepareHolderQuery(ctx.db));
+  const [found] = await query.execute(tokens);
+  if (!found) throw await whyMissing(ctx, tokens.tokenHash);
+  return found;
+}
+
 export async function requireLinkHolder(
   ctx: Context,
   request: FastifyRequest,
 ): Promise<LinkHolder> {
-  const [, linkId, accessToken, browserToken] = BEARER.exec(bearerToken(request)) ?? [];
-  if (!linkId || !accessToken || !browserToken) throw refusal('link_unknown');
-
-  const query = remembered(holderQueries, ctx.db, () => prepareHolderQuery(ctx.db));
-  const [found] = await query.execute({
-    linkId,
-    tokenHash: hashToken(accessToken),
-    browserHash: hashToken(browserToken),
-  });
-  if (!found) throw await whyMissing(ctx, accessToken);
-
-  const { publishedAt, ...holder } = found;
+  const { publishedAt, ...holder } = await requireSecretHolder(ctx, request);
   const { revokedAt, expiresAt, targetType, isPreview } = holder.link;
   if (revokedAt !== null) throw refusal('link_revoked');
   if (expiresAt !== null && expiresAt <= ctx.clock.now()) throw refusal('link_expired');

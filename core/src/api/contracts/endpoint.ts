@@ -15,6 +15,8 @@ export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   access: Access;
+  /** A link's route that needs only its secret: it answers before the gates and after the end. */
+  needsOnlySecret?: true;
   params?: Schema;
   query?: Schema;
   /** Left out when there is no body, or it is raw bytes. */

@@ -81,6 +81,8 @@ const linkKeys = z.object({
   shareId: id,
   accessToken: z.hex().length(64),
   linkedShareKey: wrappedKeyBytes,
+  /** Left out by an editor who has yet to be given the brand key. */
+  linkedBrandKey: wrappedKeyBytes.optional(),
   secretWrapped: wrappedKeyBytes,
   sealedName: sealedName.optional(),
 });
@@ -101,6 +103,8 @@ export const linkRow = z.object({
   exposedAt: time.nullable(),
   revokedAt: time.nullable(),
   replacedById: id.nullable(),
+  /** When its holder last asked for it to be extended. */
+  moreTimeAskedAt: time.nullish(),
   /** The guests' link that its page hands out. */
   guestLinkId: id.nullable(),
   /** All that it led to has been deleted. It works again if any of that is restored. */

@@ -59,7 +59,13 @@ export const signatureRequestRow = z.object({
 
 const newSigner = z.object({
   email,
-  link: newLink.pick({ id: true, accessToken: true, linkedShareKey: true, secretWrapped: true }),
+  link: newLink.pick({
+    id: true,
+    accessToken: true,
+    linkedShareKey: true,
+    linkedBrandKey: true,
+    secretWrapped: true,
+  }),
 });
 
 const sealedRequest = z.object({

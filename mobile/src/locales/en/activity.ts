@@ -28,6 +28,8 @@ export const activity = {
     selection: '{{actor}} sent a selection',
     galleryOpened: '{{actor}} opened the gallery',
     linkOpened: '{{actor}} opened a link',
+    linkEnding: 'A link ends soon, with nothing downloaded',
+    moreTimeAsked: '{{actor}} asked for more time',
     signatureViewed: '{{actor}} opened a document',
     signatureSigned: '{{actor}} signed',
     signatureDeclined: '{{actor}} declined to sign',

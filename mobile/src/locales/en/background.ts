@@ -13,6 +13,10 @@ export const background = {
       title: 'Your links may be missing your newest files',
       detail: 'Clients still see everything from before. Glassine keeps trying.',
     },
+    brandLinks: {
+      title: 'Your brand can’t be added to some older links',
+      detail: 'They all still open. Their passcode pages show your name until then.',
+    },
     partRecords: {
       title: 'Your older files can’t be brought up to date',
       detail:

@@ -24,6 +24,7 @@ export const notifications = {
     approvals: 'Approvals',
     signatures: 'Signatures',
     requests: 'Received files',
+    links: 'Expiring links',
   },
   heartsHint: 'One notification for each client, updated as they add more.',
   privacy: 'A notification says who did what. It never holds a title, a file name or a comment.',

@@ -28,6 +28,7 @@ export const sharing = {
   expiry: {
     label: 'Expires',
     days: '{{count}} days',
+    year: '1 year',
     never: 'Never',
     pick: 'Pick a date',
     date: 'Expiry date',
@@ -140,6 +141,11 @@ export const sharing = {
     revokedOn: 'Revoked on {{date}}',
     expiredOn: 'Expired on {{date}}',
     extend: 'Extend',
+    extendNamed: 'Extend the link to {{title}}',
+    extended: 'Extended to {{date}}',
+    endsOn: 'Ends on {{date}}',
+    endsSoon: 'Nothing has been downloaded through this link.',
+    moreTimeAsked: 'Your client has asked for more time.',
     replace: 'Replace link',
     replaceTitle: 'Replace this link?',
     replaceMessage:

@@ -23,6 +23,8 @@ const MARKS: Record<
   changeRequest: { icon: 'brush-outline', tone: 'warning' },
   galleryOpened: { icon: 'eye-outline', tone: 'accent' },
   linkOpened: { icon: 'link-outline', tone: 'accent' },
+  linkEnding: { icon: 'time-outline', tone: 'warning' },
+  moreTimeAsked: { icon: 'hourglass-outline', tone: 'warning' },
   signatureViewed: { icon: 'document-text-outline', tone: 'warning' },
   signatureSigned: { icon: 'create-outline', tone: 'success' },
   signatureDeclined: { icon: 'close-circle-outline', tone: 'danger' },

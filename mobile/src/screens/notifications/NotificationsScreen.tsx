@@ -19,6 +19,7 @@ const ICONS: Record<Topic, IconName> = {
   approvals: 'checkmark-circle-outline',
   signatures: 'create-outline',
   requests: 'download-outline',
+  links: 'time-outline',
 };
 
 function Switches({ mutedTopics, emailSummary }: NotificationPreferences): ReactNode {

@@ -6,7 +6,8 @@ import { DatePicker } from '../../components/controls/DatePicker';
 import { Field } from '../../components/form/Field';
 import { formatDate } from '../../locales/format';
 
-const PRESET_DAYS = [7, 30];
+const YEAR_DAYS = 365;
+const PRESET_DAYS = [7, 30, YEAR_DAYS];
 const SUGGESTED_DAYS = 14;
 
 type Choice = number | 'never' | 'date';
@@ -26,7 +27,10 @@ export function ExpiryField({ label, value, onChange }: Props): ReactNode {
       : (PRESET_DAYS.find((days) => endOfDay(now, days) === value) ?? 'date'),
   );
   const options: { value: Choice; label: string }[] = [
-    ...PRESET_DAYS.map((count) => ({ value: count, label: t('days', { count }) })),
+    ...PRESET_DAYS.map((count) => ({
+      value: count,
+      label: count === YEAR_DAYS ? t('year') : t('days', { count }),
+    })),
     { value: 'never', label: t('never') },
     { value: 'date', label: t('pick') },
   ];

@@ -4,7 +4,7 @@ import {
   STANDARD_RIGHTS,
   type LinkRights,
 } from '@glassine/core/rules/linkRights';
-import { endOfDay } from '@glassine/core/sharing/expiry';
+import { endOfDay, USUAL_LINK_DAYS } from '@glassine/core/sharing/expiry';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,8 +31,6 @@ import { useLinkForm } from './form/useLinkForm';
 import { LinkReady } from './LinkReady';
 import { TargetPicture } from './TargetPicture';
 
-const DEFAULT_DAYS = 30;
-
 interface Props {
   open: OpenWorkspace;
   subject: Shareable;
@@ -53,7 +51,10 @@ export function ShareSheet(props: Props): ReactNode {
   const askForPush = useAskForPush();
   const description = describeSubject(subject, useLibrary(open.workspace.id));
   const { name, heading, facts, item, publishes } = description;
-  const expiresAt = endOfDay(open.clock.now(), DEFAULT_DAYS);
+  const expiresAt = endOfDay(
+    open.clock.now(),
+    USUAL_LINK_DAYS[isGallery(subject) ? 'gallery' : 'other'],
+  );
   const form = useLinkForm({
     name: '',
     recipients: [],

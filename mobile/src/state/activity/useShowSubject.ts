@@ -6,7 +6,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 export function useShowSubject(): (target: Pick<PushTarget, 'entryKind' | 'subjectId'>) => void {
   const navigation = useAppNavigation();
   return ({ entryKind, subjectId: id }) => {
-    if (entryKind === 'linkOpened') navigation.navigate('Link', { id });
+    if (entryKind === 'linkOpened' || TOPIC_OF[entryKind] === 'links')
+      navigation.navigate('Link', { id });
     else if (TOPIC_OF[entryKind] === 'signatures') navigation.navigate('Signature', { id });
     else if (TOPIC_OF[entryKind] === 'requests') navigation.navigate('FileRequest', { id });
     else navigation.navigate('Gallery', { id, tab: 'activity' });

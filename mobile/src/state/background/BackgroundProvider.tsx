@@ -7,6 +7,7 @@ import {
   settleGrants,
   upgradeGalleries,
 } from '@glassine/core/background/tasks';
+import { brandLinks } from '@glassine/core/brand/brandLinks';
 import { partRecords } from '@glassine/core/library/partRecords';
 import { drawWatermarks } from '@glassine/core/watermarks/markPhotos';
 import { useQueryClient } from '@tanstack/react-query';
@@ -33,6 +34,7 @@ function useDeviceTasks(): Task<TaskName>[] {
       adoptDrops(device),
       retryDrops(device),
       settleGrants(device),
+      brandLinks(device),
       upgradeGalleries(device),
       partRecords(device),
       checkSignatures(device),

@@ -60,6 +60,8 @@ export const shareLinks = pgTable(
     workspaceId: uuid().notNull(),
     tokenHash: text().notNull(),
     linkedShareKey: bytea().notNull(),
+    /** The one key that is served before the gates and after the end. */
+    linkedBrandKey: bytea(),
     /** Under the same version of the workspace key as its share. */
     secretWrapped: bytea().notNull(),
     sealedName: jsonb().$type<Link['sealedName']>(),
@@ -68,6 +70,9 @@ export const shareLinks = pgTable(
     /** The id of the user who added each address. Release 1.0 did not record it. */
     recipientsAddedBy: jsonb().$type<Partial<Record<string, string>>>().notNull().default({}),
     expiresAt: instant(),
+    /** Each is about the present expiry only until the link is extended past it. */
+    expiryWarnedAt: instant(),
+    moreTimeAskedAt: instant(),
     rights: jsonb().$type<LinkRights>().notNull(),
     allowDownload: boolean()
       .notNull()
@@ -91,6 +96,10 @@ export const shareLinks = pgTable(
     index().on(table.workspaceId, table.createdAt, table.id),
     index().on(table.shareId),
     index().on(table.createdBy),
+    index().on(table.expiresAt),
+    index('unbranded_links')
+      .on(table.workspaceId, table.id)
+      .where(sql`${table.linkedBrandKey} is null`),
     index()
       .on(table.workspaceId)
       .where(sql`${table.withdrawnAt} is not null`),
@@ -98,10 +107,17 @@ export const shareLinks = pgTable(
 );
 
 /** All that is left of a link whose target was deleted: enough to tell its holder so. */
-export const deletedLinks = pgTable('deleted_links', {
-  tokenHash: text().primaryKey(),
-  targetType: targetType().notNull(),
-});
+export const deletedLinks = pgTable(
+  'deleted_links',
+  {
+    tokenHash: text().primaryKey(),
+    targetType: targetType().notNull(),
+    ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** Null if its gallery did not show the brand. */
+    linkedBrandKey: bytea(),
+  },
+  (table) => [index().on(table.ownerId)],
+);
 
 /** Each member who made, copied or changed a link. */
 export const linkHolders = pgTable(

@@ -1,0 +1,114 @@
+import { listActivity } from '@glassine/core/api/contracts/activity';
+import { deleteGallery, putGalleryPublished } from '@glassine/core/api/contracts/galleries';
+import { askForMoreTime } from '@glassine/core/api/contracts/linkSender';
+import { changeLink, revokeLink } from '@glassine/core/api/contracts/sharing';
+import { nameVisitor, reportDownload } from '@glassine/core/api/contracts/visitors';
+import { DAY } from '@glassine/core/clock';
+import { expiryWarning } from '@glassine/core/sharing/expiry';
+import { afterAll, expect, test } from 'vitest';
+import { signUp } from '../../../dev/testing/accounts';
+import { addPushDevice } from '../../../dev/testing/activity';
+import { senderAt } from '../../../dev/testing/brand';
+import { startTestServer } from '../../../dev/testing/server';
+import { publishGallery, shareItems, visit, visitorApi } from '../../../dev/testing/sharing';
+import { addFiles, newStudio } from '../../../dev/testing/sharingStudio';
+import { addMember } from '../../../dev/testing/team';
+import { warnOfExpiry } from './expiry';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+const inDays = (days: number) => ({ expiresAt: server.clock.now() + days * DAY });
+
+async function studio() {
+  const open = await newStudio(server);
+  const [file] = await addFiles(open, ['a.jpg']);
+  await addPushDevice(open.account);
+  const { api } = open.account;
+  return {
+    open,
+    api,
+    itemIds: [file.id],
+    extend: (id, days) => api.call(changeLink, { params: { id }, body: inDays(days) }),
+    async pushed() {
+      await server.jobsDone();
+      return server.push.sent.filter(({ target }) => target?.workspaceId === open.workspace.id);
+    },
+    async onHome() {
+      const links = await open.rows.fetch('links');
+      return links.flatMap((link) => expiryWarning(link, server.clock.now())?.reason ?? []);
+    },
+  };
+}
+
+async function afterDays(days: number) {
+  server.clock.advance(days * DAY);
+  await Promise.all([warnOfExpiry.run(server.ctx), warnOfExpiry.run(server.ctx)]);
+}
+
+test('the owner is warned once, a week before the end, and again before a later end', async () => {
+  const { open, itemIds, extend, pushed, onHome } = await studio();
+  const { linkId } = await shareItems(open, itemIds, inDays(10));
+  await afterDays(2);
+  expect([await pushed(), await onHome()]).toEqual([[], []]);
+
+  await afterDays(1.5);
+  await afterDays(1);
+  expect(await pushed()).toMatchObject([
+    { title: 'A link ends soon', target: { entryKind: 'linkEnding', subjectId: linkId } },
+  ]);
+  expect(await onHome()).toEqual(['endsSoon']);
+
+  await extend(linkId, 9);
+  await afterDays(1);
+  expect([(await pushed()).length, await onHome()]).toEqual([1, []]);
+  await afterDays(2);
+  expect(await pushed()).toHaveLength(2);
+});
+
+test('no warning for a link that was downloaded through, revoked, paused or just made', async () => {
+  const { open, api, itemIds, pushed } = await studio();
+  const used = await shareItems(open, itemIds, inDays(8));
+  const revoked = await shareItems(open, itemIds, inDays(8));
+  const { gallery } = await publishGallery(open, { title: 'Paused', itemIds, link: inDays(8) });
+  await (await visit(server, used.url)).api.call(reportDownload, { body: { fileCount: 1 } });
+  await api.call(revokeLink, { params: { id: revoked.linkId } });
+  await api.call(putGalleryPublished, { params: { id: gallery.id }, body: { published: false } });
+  await afterDays(3);
+  await shareItems(open, itemIds, inDays(3));
+  await afterDays(0.5);
+  expect(await pushed()).toEqual([]);
+});
+
+test('asking for more time tells the owner once for each expiry, and no viewer', async () => {
+  const { open, api, itemIds, extend, pushed, onHome } = await studio();
+  const viewer = await signUp(server);
+  await addMember(open.account, viewer, { [open.workspace.id]: 'viewer' });
+  await addPushDevice(viewer);
+  const made = await publishGallery(open, { title: 'Wedding', itemIds, link: inDays(1) });
+  const amara = (await visit(server, made.url)).api;
+  await amara.call(nameVisitor, { body: { label: 'Amara' } });
+  const moreTime = async () => (await senderAt(server, made.url)).moreTime;
+
+  await amara.call(askForMoreTime);
+  expect([await moreTime(), await pushed()]).toEqual([null, []]);
+
+  server.clock.advance(2 * DAY);
+  expect(await moreTime()).toBe('offered');
+  await Promise.all([amara.call(askForMoreTime), amara.call(askForMoreTime)]);
+  await visitorApi(server, made.url).call(askForMoreTime);
+  expect(await pushed()).toMatchObject([
+    { body: 'Amara asked for more time with a link that has expired' },
+  ]);
+  expect([await moreTime(), await onHome()]).toEqual(['asked', ['moreTimeAsked']]);
+
+  await extend(made.linkId, 8);
+  expect([await moreTime(), await onHome()]).toEqual([null, []]);
+  server.clock.advance(9 * DAY);
+  await amara.call(askForMoreTime);
+  expect(await pushed()).toHaveLength(2);
+
+  await api.call(deleteGallery, { params: { id: made.gallery.id } });
+  expect(await moreTime()).toBeNull();
+  expect((await api.call(listActivity, { query: {} })).entries).toEqual([]);
+});

@@ -1,0 +1,94 @@
+import type { LinkSender } from '@glassine/core/api/contracts/linkSender';
+import { DAY, HOUR, SECOND } from '@glassine/core/clock';
+import { EXPIRY_WARNING_MS } from '@glassine/core/sharing/expiry';
+import { and, eq, gt, isNull, lte, not, sql, type SQL } from 'drizzle-orm';
+import { recordActivity, type Happening } from '../activity/recordActivity';
+import type { Context } from '../context';
+import { galleries } from '../db/schema/galleries';
+import { shareLinks, shares } from '../db/schema/sharing';
+import { linkDownloads } from '../db/schema/visitors';
+import { workspaces } from '../db/schema/workspaces';
+import { defineJob } from '../jobs/job';
+import type { SecretHolder } from '../visitors/linkHolder';
+import { refusal } from '../visitors/refusals';
+import { announceLink } from './announce';
+import { hasEnded, isDelivery } from './conditions';
+import { downloadCount } from './linkLists';
+
+/** Links end at their sender's midnight, so this brings the notification to the morning. */
+const UNTIL_MORNING_MS = 9 * HOUR;
+
+const { id, expiresAt, expiryWarnedAt, moreTimeAskedAt } = shareLinks;
+
+const mayBeExtended = and(
+  isDelivery,
+  not(shareLinks.isPreview),
+  isNull(shareLinks.revokedAt),
+  sql`not (${hasEnded})`,
+);
+
+export const moreTimeOf = (now: number): SQL<LinkSender['moreTime']> => sql`
+  case when ${and(lte(expiresAt, now), mayBeExtended)}
+    then case when ${moreTimeAskedAt} >= ${expiresAt} then 'asked' else 'offered' end end`;
+
+/** Stamps the link and tells its maker and the owner, unless another call has just done so. */
+function tellOnce(
+  ctx: Context,
+  isDue: SQL | undefined,
+  stamp: 'expiryWarnedAt' | 'moreTimeAskedAt',
+  news: Pick<Happening, 'kind' | 'visitorId'>,
+): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const [link] = await tx
+      .update(shareLinks)
+      .set({ [stamp]: ctx.clock.now() })
+      .from(shares)
+      .innerJoin(workspaces, eq(workspaces.id, shares.workspaceId))
+      .where(and(eq(shares.id, shareLinks.shareId), isDue))
+      .returning({
+        linkId: id,
+        workspaceId: shareLinks.workspaceId,
+        privateTo: sql<string>`coalesce(${shareLinks.createdBy}, ${workspaces.ownerId})`,
+      });
+    if (!link) return;
+    await announceLink(tx, link.linkId);
+    await recordActivity(ctx, tx, { ...link, ...news, subjectId: link.linkId, actor: '' });
+  });
+}
+
+/** Does nothing for a link that has been extended meanwhile, which the page then opens. */
+export async function askSenderForTime(
+  ctx: Context,
+  { link, visitor }: SecretHolder,
+): Promise<void> {
+  if (link.revokedAt !== null) throw refusal('link_revoked');
+  const isDue = and(eq(id, link.id), eq(moreTimeOf(ctx.clock.now()), 'offered'));
+  await tellOnce(ctx, isDue, 'moreTimeAskedAt', { kind: 'moreTimeAsked', visitorId: visitor?.id });
+}
+
+const needsWarning = (now: number): SQL | undefined =>
+  and(
+    gt(expiresAt, now),
+    lte(expiresAt, now + EXPIRY_WARNING_MS - UNTIL_MORNING_MS),
+    // Whoever has only just chosen a near date needs no reminder of it.
+    lte(shareLinks.createdAt, now - DAY),
+    sql`(${expiryWarnedAt} >= ${expiresAt} - make_interval(secs => ${EXPIRY_WARNING_MS / SECOND})) is not true`,
+    mayBeExtended,
+    sql`not exists (select from ${galleries} where ${and(eq(galleries.id, shares.targetId), isNull(galleries.publishedAt))})`,
+    eq(downloadCount(eq(linkDownloads.linkId, id)), 0),
+  );
+
+export const warnOfExpiry = defineJob({
+  name: 'warnOfExpiry',
+  schedule: '10 * * * *',
+  async run(ctx) {
+    const isDue = needsWarning(ctx.clock.now());
+    const links = await ctx.db
+      .select({ id })
+      .from(shareLinks)
+      .innerJoin(shares, eq(shares.id, shareLinks.shareId))
+      .where(isDue);
+    for (const link of links)
+      await tellOnce(ctx, and(eq(id, link.id), isDue), 'expiryWarnedAt', { kind: 'linkEnding' });
+  },
+});
