@@ -37,6 +37,7 @@ export class ItemTree implements Tree {
   readonly #byParent = new Map<FolderId, Set<Item>>();
   readonly #nameCounts = new Map<FolderId, Map<string, number>>();
   readonly #trash = new Map<string, Item>();
+  readonly #awaiting = new Map<string, FileItem>();
   readonly #listings = new Map<FolderId, Listing>();
   readonly #summaries = new Map<FolderId, FolderSummary>();
   #recent: readonly FileItem[] | undefined;
@@ -48,6 +49,7 @@ export class ItemTree implements Tree {
     if (old && old === item) return;
     if (old) {
       this.#live.delete(id);
+      this.#awaiting.delete(id);
       this.#byParent.get(old.parentId)?.delete(old);
       this.#countName(old, -1);
       this.#forgetAbove(old);
@@ -56,6 +58,7 @@ export class ItemTree implements Tree {
 
     if (item?.deletedAt === null) {
       this.#live.set(id, item);
+      if (isFile(item) && item.originalOn) this.#awaiting.set(id, item);
       remembered(this.#byParent, item.parentId, () => new Set()).add(item);
       this.#countName(item, 1);
       this.#forgetAbove(item);
@@ -144,6 +147,8 @@ export class ItemTree implements Tree {
     );
     return this.#recent;
   };
+
+  awaitingOriginals = (): FileItem[] => [...this.#awaiting.values()];
 
   deleted = (): readonly DeletedItem[] => {
     this.#deleted ??= [...groupBy(this.#trash.values(), (item) => item.deletedWithId)]

@@ -21,6 +21,8 @@ export interface Tree {
   summary(folderId: string | null): FolderSummary;
   /** The photos and videos added last, newest first, up to 24. */
   recentPhotos(): readonly FileItem[];
+  /** The photos that show by their pictures alone, in no particular order. */
+  awaitingOriginals(): FileItem[];
   /** What people deleted, newest first, each with what went along with it. */
   deleted(): readonly DeletedItem[];
 }

@@ -4,6 +4,7 @@ import { FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE } from 'redux-persist
 import { lockSlice } from './accounts/lockSlice';
 import { sessionSlice } from './accounts/sessionSlice';
 import { appearanceSlice } from './appearance';
+import { dismissedSlice, listOrderSlice } from './clients/slices';
 import { firstStepsSlice } from './firstSteps';
 import { viewSlice } from './library/viewSlice';
 import { persisted } from './persisted';
@@ -15,6 +16,8 @@ const PERSIST_ACTIONS = [FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE];
 const reducer = combineReducers({
   appearance: persisted(appearanceSlice),
   firstSteps: persisted(firstStepsSlice),
+  dismissed: persisted(dismissedSlice),
+  listOrder: persisted(listOrderSlice),
   session: sessionSlice.reducer,
   lock: persisted(lockSlice),
   libraryView: persisted(viewSlice),

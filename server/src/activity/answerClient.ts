@@ -14,6 +14,7 @@ import { scheduleClientNews } from '../notifications/mailClients';
 import { announceTallies } from '../review/tallies';
 import { announceToThread } from '../review/threads';
 import { ofTarget } from '../sharing/conditions';
+import { announce } from '../sync/changeLog';
 import { requireClient, type GalleryPlace } from './clients';
 import { nextRevision } from './picks';
 import { announceChange, announceEntries } from './recordActivity';
@@ -93,6 +94,7 @@ export async function saveReply(
     if (sharedOn || client.visitorId) await scheduleClientNews(tx, gallery.id);
     await announceChange(tx, gallery.workspaceId, gallery.id);
     await announceTallies(tx, gallery, [photoId]);
+    await announce(tx, 'news', gallery);
   });
 }
 

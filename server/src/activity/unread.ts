@@ -14,6 +14,7 @@ import { publish } from '../events/publish';
 import type { Reader, RowSource } from '../sync/rowSource';
 import { seenBy } from './audience';
 import { announceEntries } from './recordActivity';
+import { findWaiting } from './waiting';
 
 /** Across the member's workspaces, for the badge on the app's icon. */
 export async function countUnread(db: Database, userId: string): Promise<number> {
@@ -30,7 +31,7 @@ function findNews(
   { db }: Context,
   { userId, workspaceId }: Reader,
   slice: Slice,
-): Promise<SubjectNews[]> {
+): Promise<Omit<SubjectNews, 'waiting'>[]> {
   const subjects = db
     .selectDistinct({ id: entries.subjectId })
     .from(entries)
@@ -74,7 +75,14 @@ function findNews(
 export const newsRows: RowSource<'news'> = {
   kind: 'news',
   order: { id: entries.subjectId },
-  find: findNews,
+  async find(ctx, reader, slice) {
+    const news = await findNews(ctx, reader, slice);
+    const waiting = await findWaiting(
+      ctx.db,
+      news.map(({ id }) => id),
+    );
+    return news.map((subject) => ({ ...subject, waiting: waiting.get(subject.id) ?? [] }));
+  },
 };
 
 /** Whoever has reviewed a selection has seen the hearts and picks that it was made from. */

@@ -51,6 +51,26 @@ export const activityEntry = z.object({
   list: z.nullish(listHeading),
 });
 
+/** Of a gallery's comments, and again of its selections. */
+export const MOST_WAITING = 20;
+
+/** A comment with no answer, or a selection with nothing done about it. */
+const waitingAction = z.object({
+  id,
+  type: z.enum(['comment', 'selection']),
+  visitorId: id,
+  linkId: id.nullable(),
+  listId: id.nullable(),
+  actor: shortText,
+  /** A selection's first. */
+  photoId: id.nullable(),
+  fileId: id.nullable(),
+  at: time,
+  /** A selection's photos, or all of the gallery's comments that wait, with the time of the last. */
+  count,
+  latest: time,
+});
+
 /** Its id is that of the gallery, signature request or file request. */
 export const subjectNews = z.object({
   id,
@@ -59,6 +79,11 @@ export const subjectNews = z.object({
   /** Names the newest unread item, so that marking as read spares what arrives after it. */
   mark: count,
   latest: z.object({ kind, at: time }),
+  /** Oldest first. */
+  waiting: z
+    .array(waitingAction)
+    .max(2 * MOST_WAITING)
+    .default([]),
 });
 
 const galleryClient = z.object({
@@ -89,6 +114,7 @@ const clientPicks = z.object({
 
 export type ClientPicks = z.infer<typeof clientPicks>;
 export type ActivityEntry = z.infer<typeof activityEntry>;
+export type WaitingAction = z.infer<typeof waitingAction>;
 export type SubjectNews = z.infer<typeof subjectNews>;
 export type GalleryClient = z.infer<typeof galleryClient>;
 export type ThreadComment = z.infer<typeof threadComment>;

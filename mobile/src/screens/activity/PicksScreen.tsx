@@ -15,6 +15,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useChoice, useListName } from '../../state/activity/lists';
 import { usePicks } from '../../state/activity/picks';
 import { clientName, useClients } from '../../state/activity/useClients';
+import { useWorkedFrom } from '../../state/clients/useDismissals';
 import { useGalleries } from '../../state/galleries/useGalleries';
 import { PicksGrid } from './PicksGrid';
 import type { ActivityParams } from './routes';
@@ -65,6 +66,7 @@ function ClientsPicks({
   const fileIds = (choice ? photosOf(choice) : picks.hearts).map(
     (id) => withFile(picks, id).fileId,
   );
+  const workedFrom = useWorkedFrom(gallery, choice?.selections[0]?.id);
   const menu = usePicksMenu({
     gallery,
     visitorId,
@@ -75,6 +77,7 @@ function ClientsPicks({
     choice,
     fileIds,
     onCopyFiles: setToCopy,
+    onWorkedFrom: workedFrom,
   });
   const copy = useCopyNames(gallery.workspaceId);
   const options: { value: Show; label: string }[] = [
@@ -92,7 +95,15 @@ function ClientsPicks({
         )
       }
       footer={
-        fileIds.length > 0 && <Button label={t('picks.lightroom')} onPress={() => copy(fileIds)} />
+        fileIds.length > 0 && (
+          <Button
+            label={t('picks.lightroom')}
+            onPress={() => {
+              copy(fileIds);
+              workedFrom();
+            }}
+          />
+        )
       }
     >
       <PicksGrid gallery={gallery} picks={picks} choice={choice} onShowStanding={onShowStanding} />

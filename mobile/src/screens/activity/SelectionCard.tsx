@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { formatAgo, joinFacts } from '../../locales/format';
 import { useCommentText } from '../../state/activity/comments';
 import { useChoice, useListName } from '../../state/activity/lists';
+import { useWorkedFrom } from '../../state/clients/useDismissals';
 import { useRow } from '../../state/workspaces/useRows';
 import { space } from '../../theme';
 import { describeSize } from './describeEntry';
@@ -32,6 +33,7 @@ export function SelectionCard({ gallery, selection }: Props): ReactNode {
   const note = useCommentText(gallery, selection);
   const link = useRow('links', selection.linkId ?? '');
   const copy = useCopyNames(gallery.workspaceId);
+  const workedFrom = useWorkedFrom(gallery, selection.id);
   // Loaded ahead, because Safari lets a page copy only straight from a press.
   const { data: sent } = useChoice(gallery.id, selection.visitorId, { selectionId: selection.id });
   const fileIds = sent?.selections[0]?.photoIds.map((id) => withFile(sent, id).fileId);
@@ -63,7 +65,10 @@ export function SelectionCard({ gallery, selection }: Props): ReactNode {
           variant="secondary"
           label={t('picks.lightroom')}
           disabled={!fileIds}
-          onPress={() => copy(fileIds ?? [])}
+          onPress={() => {
+            copy(fileIds ?? []);
+            workedFrom();
+          }}
           style={styles.button}
         />
       </Stack>

@@ -36,6 +36,8 @@ export interface ShownPicks {
   /** The selection or the favourites, whichever is on show. */
   fileIds: readonly string[];
   onCopyFiles(picks: NamedPicks): void;
+  /** They were exported, saved or copied somewhere. */
+  onWorkedFrom(): void;
 }
 
 const exportName = ({ gallery, listName, name }: ShownPicks): string =>
@@ -112,7 +114,7 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
   const latest = choice?.isSuperseded ? undefined : choice?.selections[0];
   const title = t('picks.newTitle', { title: gallery.title, name }).slice(0, MAX_TITLE_LENGTH);
 
-  const items: MenuItem[] = [
+  const uses: MenuItem[] = [
     ...catalogueExports,
     {
       label: t('picks.csv'),
@@ -122,7 +124,7 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
     ...(files.length > 0 ? save(files) : []),
   ];
   if (mayAnswer && files.length > 0) {
-    items.push(
+    uses.push(
       {
         label: t('picks.newGallery'),
         icon: 'images-outline',
@@ -135,6 +137,13 @@ export function usePicksMenu(shown: ShownPicks): MenuItem[] {
       },
     );
   }
+  const items = uses.map((use): MenuItem => ({
+    ...use,
+    onSelect() {
+      use.onSelect();
+      shown.onWorkedFrom();
+    },
+  }));
   if (mayAnswer && latest && isLocked(latest)) {
     items.push({
       label: t('picks.reopen'),

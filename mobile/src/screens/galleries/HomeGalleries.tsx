@@ -18,7 +18,7 @@ export function HomeGalleries(): ReactNode {
   const openTab = useOpenTab();
   const isWide = useIsWide();
   const { width, side } = useScreenLayout();
-  const { data: galleries = [] } = useGalleries();
+  const galleries = useGalleries().data?.filter(({ archivedAt }) => !archivedAt) ?? [];
   if (galleries.length === 0) return null;
 
   const room = width - 2 * side;

@@ -13,15 +13,13 @@ import { useIsWide } from '../../theme';
 import { KeyRiskBanner } from '../accounts/KeyRiskBanner';
 import { StartOverAlert } from '../accounts/StartOverAlert';
 import { ActivityBell } from '../activity/ActivityBell';
-import { WaitingFolders } from '../galleries/folder/FolderNotice';
 import { HomeGalleries } from '../galleries/HomeGalleries';
 import { useOpenRequestRows } from '../requests/useOpenRequestRows';
-import { WaitingReleasesCount } from '../signatures/inPerson/WaitingReleases';
 import { usePendingSignatureRows } from '../signatures/usePendingSignatureRows';
-import { HomeInvitations } from '../team/HomeInvitations';
 import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
 import { Beginnings } from './Beginnings';
 import { FailingWork } from './FailingWork';
+import { NeedsYou } from './needs/NeedsYou';
 import { RecentPhotos } from './RecentPhotos';
 import { Waiting } from './Waiting';
 
@@ -58,15 +56,13 @@ export function HomeScreen(): ReactNode {
       <StartOverAlert />
       <NoConnectionBanner message={t('offline')} />
       <FailingWork />
-      <WaitingReleasesCount />
-      <WaitingFolders />
+      <NeedsYou />
       {hasUnknownKinds && (
         <Group>
           <UnreadableRow reason="newer" />
         </Group>
       )}
       <KeyRiskBanner onHome />
-      <HomeInvitations />
       <Beginnings isWaitingOnClients={isWaiting} />
       <HomeGalleries />
       {isWaiting && <Waiting signatures={signatures} requests={requests} />}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useIsArchived } from '../../state/clients/useClientIndex';
 import { useRequests } from '../../state/requests/queries';
 import { RequestRow } from './RequestRow';
 
@@ -7,7 +8,9 @@ import { RequestRow } from './RequestRow';
 export function useOpenRequestRows(): ReactElement[] {
   const navigation = useAppNavigation();
   const { data: requests = [] } = useRequests();
+  const isArchived = useIsArchived();
   return requests
+    .filter((request) => !isArchived(request))
     .filter(({ status, unreadableCount }) => status !== 'expired' || unreadableCount > 0)
     .map((request) => (
       <RequestRow

@@ -4,10 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/feedback/Banner';
 import { useLinksToReview } from '../../state/team/useTeam';
+import { NeedRow } from '../home/needs/NeedRow';
 import { LinkReviewSheet, type LinkReview } from './LinkReviewSheet';
 
 /** The links that were stopped without the owner there to decide, as when a member leaves. */
-export function LinksToReview(): ReactNode {
+export function LinksToReview({ onHome }: { onHome?: boolean }): ReactNode {
   const { t } = useTranslation('team', { keyPrefix: 'stopped' });
   const links = useLinksToReview();
   const [review, setReview] = useState<LinkReview>();
@@ -19,18 +20,17 @@ export function LinksToReview(): ReactNode {
       links,
       onConfirm: ({ api }, decisions) => api.call(decideLinks, { body: { decisions } }),
     });
+  const notice = {
+    tone: 'warning',
+    icon: 'link-outline',
+    title: t('count', { count: onePerChoice(links).length }),
+    action: { label: t('action'), onPress: begin },
+  } as const;
 
   return (
     <>
-      {links.length > 0 && (
-        <Banner
-          tone="warning"
-          icon="link-outline"
-          title={t('count', { count: onePerChoice(links).length })}
-          message={t('why')}
-          action={{ label: t('action'), onPress: begin }}
-        />
-      )}
+      {onHome && <NeedRow {...notice} detail={t('why')} />}
+      {!onHome && links.length > 0 && <Banner {...notice} message={t('why')} />}
       {review && <LinkReviewSheet review={review} onClosed={() => setReview(undefined)} />}
     </>
   );

@@ -9,8 +9,9 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Banner } from '../../components/feedback/Banner';
 import { toast } from '../../components/feedback/toast';
 import { useLibrary } from '../../state/library/useLibrary';
+import { useAppSelector } from '../../state/store';
 import { whereOriginalsQuestion } from '../../state/uploads/questions';
-import { useUploadQueue, useUploads } from '../../state/uploads/useUploads';
+import { useUploads } from '../../state/uploads/useUploads';
 import { holderOf } from './words';
 
 interface Props {
@@ -19,16 +20,18 @@ interface Props {
 }
 
 /** Leaves out this device's own uploads, which the tray tells of. */
-function HeldElsewhere({ open, awaited, style }: Props & { awaited: FileItem[] }): ReactNode {
+export function useHeldElsewhere(awaited: FileItem[]): FileItem[] {
+  const queue = useAppSelector((state) => (awaited.length > 0 ? state.uploadQueue : null));
+  const queued = new Set(
+    queue && allUploads(queue).flatMap((one) => [one.fileId, one.supersededId]),
+  );
+  return awaited.filter(({ id }) => !queued.has(id));
+}
+
+/** Gives the function that asks for files, and sends those that photos are waiting for. */
+export function useFinishOriginals(open: OpenWorkspace): () => void {
   const { t } = useTranslation('uploads', { keyPrefix: 'awaited' });
   const { ask, choose, pickingFor } = useUploads();
-  const queued = new Set(
-    allUploads(useUploadQueue()).flatMap((one) => [one.fileId, one.supersededId]),
-  );
-  const elsewhere = awaited.filter(({ id }) => !queued.has(id));
-  const count = elsewhere.length;
-  if (count === 0) return null;
-
   async function finish(): Promise<void> {
     const kind = await ask(whereOriginalsQuestion());
     const files = kind ? (await choose(kind)).files : [];
@@ -36,9 +39,17 @@ function HeldElsewhere({ open, awaited, style }: Props & { awaited: FileItem[] }
     const found = await finishOriginals(pickingFor(open, open.workspace.name), files);
     if (found === 0) toast.info(t('noMatch'));
   }
+  return () => void finish().catch(toast.error);
+}
+
+function HeldElsewhere({ open, awaited, style }: Props & { awaited: FileItem[] }): ReactNode {
+  const { t } = useTranslation('uploads', { keyPrefix: 'awaited' });
+  const action = { label: t('finish'), onPress: useFinishOriginals(open) };
+  const elsewhere = useHeldElsewhere(awaited);
+  const count = elsewhere.length;
+  if (count === 0) return null;
 
   const devices = [...new Set(elsewhere.map(holderOf))].join(', ');
-  const action = { label: t('finish'), onPress: () => void finish().catch(toast.error) };
   return (
     <View style={style}>
       <Banner

@@ -2,7 +2,8 @@ import type { Item } from '@glassine/core/library/item';
 import { ItemTree } from '@glassine/core/library/itemTree';
 import type { FolderSummary, Library } from '@glassine/core/library/library';
 import type { SyncedWorkspace } from '@glassine/core/library/syncedWorkspace';
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useOpenWorkspace, useWorkspaceHub } from '../workspaces/useWorkspace';
 
 type Source = Pick<SyncedWorkspace, 'library' | 'subscribe'>;
@@ -30,6 +31,27 @@ function useSource(workspaceId: string | undefined): Source {
 export function useLibrary(workspaceId?: string): Library {
   const source = useSource(workspaceId);
   return useSyncExternalStore(source.subscribe, () => source.library);
+}
+
+/** Several workspaces' libraries, in the order asked for. The same list until one of them changes. */
+export function useLibraries(workspaceIds: readonly string[]): readonly Library[] {
+  const hub = useWorkspaceHub();
+  const ids = workspaceIds.join();
+  const { subscribe, read } = useMemo(() => {
+    const sources = ids.split(',').flatMap((id) => (id ? (hub.open(id) ?? NOTHING) : []));
+    let known: Library[] = [];
+    return {
+      subscribe(listener: () => void) {
+        const stops = sources.map((source) => source.subscribe(listener));
+        return () => stops.forEach((stop) => stop());
+      },
+      read() {
+        const latest = sources.map(({ library }) => library);
+        return shallowEqual(known, latest) ? known : (known = latest);
+      },
+    };
+  }, [hub, ids]);
+  return useSyncExternalStore(subscribe, read);
 }
 
 /** Renders again only when this one item changes. */

@@ -1,18 +1,13 @@
-import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import { MINUTE } from '@glassine/core/clock';
 import type { TiedFolder } from '@glassine/core/uploads/folders/tiedFolders';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Group } from '../../../components/content/Card';
 import { Banner, type BannerAction } from '../../../components/feedback/Banner';
 import { toast } from '../../../components/feedback/toast';
-import { Row } from '../../../components/rows/Row';
 import { useScreenLayout } from '../../../components/screen/screenLayout';
 import { formatAgo, joinFacts } from '../../../locales/format';
 import { i18n } from '../../../locales/i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/useServices';
-import { useGalleries } from '../../../state/galleries/useGalleries';
 import {
   TiedFoldersContext,
   useTiedFolder,
@@ -24,7 +19,7 @@ import type { Photos } from '../photos/usePhotos';
 
 const t = i18n.getFixedT(null, 'folders');
 
-const titleOf = ({ name, fault, waiting: { length: count } }: TiedFolder): string =>
+export const describeTie = ({ name, fault, waiting: { length: count } }: TiedFolder): string =>
   t(fault ?? (count > 0 ? 'waiting' : 'inStep'), { name, count });
 
 export function lastLookOf(
@@ -76,33 +71,11 @@ export function FolderNotice({
       <Banner
         icon="sync-outline"
         tone={tied.fault ? 'warning' : tied.waiting.length > 0 ? 'accent' : 'muted'}
-        title={titleOf(tied)}
+        title={describeTie(tied)}
         message={lastLookOf(tied, now)}
         action={actions[0]}
         otherAction={actions[1]}
       />
     </View>
   );
-}
-
-/** On Home: the tied folders that can go no further by themselves. */
-export function WaitingFolders(): ReactNode {
-  const navigation = useAppNavigation();
-  const galleries = useGalleries().all.filter(isReadable);
-  const rows = useTiedFolders().flatMap((tied) => {
-    const gallery = galleries.find(({ id }) => id === tied.galleryId);
-    if (!gallery || (tied.fault !== 'notAllowed' && tied.waiting.length === 0)) return [];
-    return (
-      <Row
-        key={tied.id}
-        chevron
-        icon="sync-outline"
-        tone={tied.fault ? 'warning' : 'accent'}
-        title={titleOf(tied)}
-        subtitle={gallery.title}
-        onPress={() => navigation.navigate('Gallery', { id: gallery.id })}
-      />
-    );
-  });
-  return rows.length > 0 && <Group>{rows}</Group>;
 }

@@ -12,8 +12,6 @@ import { useSubmit } from '../../../components/form/useSubmit';
 import { Row } from '../../../components/rows/Row';
 import { UnreadableRow } from '../../../components/rows/UnreadableRow';
 import { formatDateTime, joinFacts } from '../../../locales/format';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useNetwork } from '../../../services/useNetwork';
 import {
   useReleaseStore,
   useShareRelease,
@@ -70,26 +68,5 @@ export function WaitingReleases(): ReactNode {
       </Group>
       <FieldNote hint={t('hint')} />
     </Section>
-  );
-}
-
-/** Home's count of them. */
-export function WaitingReleasesCount(): ReactNode {
-  const { t } = useTranslation('inPerson', { keyPrefix: 'waiting' });
-  const navigation = useAppNavigation();
-  const { online } = useNetwork();
-  const count = useWaitingReleaseIds().length;
-  if (count === 0) return null;
-  return (
-    <Group>
-      <Row
-        chevron
-        icon="cloud-upload-outline"
-        tone="warning"
-        title={t('count', { count })}
-        subtitle={t(online ? 'online' : 'offline')}
-        onPress={() => navigation.navigate('InPerson')}
-      />
-    </Group>
   );
 }

@@ -1,0 +1,108 @@
+import type { StudioNeed } from '@glassine/core/clients/needs';
+import { lacksLink } from '@glassine/core/signatures/timeline';
+import type { ReactNode } from 'react';
+import { i18n } from '../../../locales/i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useLibrary } from '../../../state/library/useLibrary';
+import { useLinkTarget } from '../../../state/sharing/useLinkTarget';
+import { size } from '../../../theme';
+import { Photo } from '../../activity/Photo';
+import { useOpenPhoto } from '../../activity/useOpenPhoto';
+import { NeedRow } from './NeedRow';
+
+const t = i18n.getFixedT(null, 'home', 'needs');
+
+type Props<Kind> = { need: StudioNeed & { kind: Kind } };
+
+const nameOf = ({ actor }: { actor: string }): string => actor || t('someone');
+
+const pictureOf = (workspaceId: string, fileId: string | null): ReactNode =>
+  fileId && <Photo workspaceId={workspaceId} fileId={fileId} style={{ width: size.touch }} />;
+
+function Selection({ need: { gallery, selection } }: Props<'selection'>): ReactNode {
+  const { navigate } = useAppNavigation();
+  const { id: selectionId, visitorId, listId, linkId, count } = selection;
+  const list = listId && { listId, ...(linkId && { linkId }) };
+  const onPress = (): void =>
+    navigate('Picks', { id: gallery.id, visitorId, selectionId, ...list });
+  return (
+    <NeedRow
+      icon="checkmark-done-outline"
+      picture={pictureOf(gallery.workspaceId, selection.fileId)}
+      title={t('selection', { name: nameOf(selection), count })}
+      detail={gallery.title}
+      action={{ label: t('review'), onPress }}
+    />
+  );
+}
+
+function Comments({ need: { gallery, first, comments } }: Props<'comments'>): ReactNode {
+  const { navigate } = useAppNavigation();
+  const openPhoto = useOpenPhoto();
+  const library = useLibrary(gallery.workspaceId);
+
+  function onPress(): void {
+    const photos = comments.flatMap(({ photoId, fileId }) =>
+      photoId && fileId && library.get(fileId) ? { photoId, fileId } : [],
+    );
+    if (photos[0]) openPhoto(gallery, { photos, photoId: photos[0].photoId, withThread: true });
+    else navigate('Gallery', { id: gallery.id, tab: 'activity' });
+  }
+
+  return (
+    <NeedRow
+      icon="chatbubble-outline"
+      picture={pictureOf(gallery.workspaceId, first.fileId)}
+      title={t('comments', { name: nameOf(first), count: first.count })}
+      detail={gallery.title}
+      action={{ label: t('answer'), onPress }}
+    />
+  );
+}
+
+function Signature({
+  need: { kind, request },
+}: Props<'countersign' | 'unsentSignature'>): ReactNode {
+  const { navigate } = useAppNavigation();
+  const { id, title, signers } = request;
+  const isUnsent = kind === 'unsentSignature';
+  const emails = isUnsent ? signers.filter(lacksLink).map(({ email }) => email) : request.emails;
+  return (
+    <NeedRow
+      icon="create-outline"
+      tone={isUnsent ? 'warning' : 'accent'}
+      title={t(kind, { title })}
+      detail={emails.join(', ')}
+      action={{
+        label: t(isUnsent ? 'send' : 'sign'),
+        onPress: () => navigate(isUnsent ? 'Signature' : 'SignaturePdf', { id }),
+      }}
+    />
+  );
+}
+
+function UnopenedLink({ need: { link } }: Props<'unopenedLink'>): ReactNode {
+  const { navigate } = useAppNavigation();
+  return (
+    <NeedRow
+      icon="paper-plane-outline"
+      title={t('unopenedLink', { title: useLinkTarget(link).title })}
+      detail={link.name || link.recipients.join(', ')}
+      action={{ label: t('send'), onPress: () => navigate('Link', { id: link.id }) }}
+    />
+  );
+}
+
+export function ClientNeedRow({ need }: { need: StudioNeed }): ReactNode {
+  switch (need.kind) {
+    case 'selection':
+      return <Selection need={need} />;
+    case 'comments':
+      return <Comments need={need} />;
+    case 'countersign':
+    case 'unsentSignature':
+      return <Signature need={need} />;
+    case 'unopenedLink':
+      return <UnopenedLink need={need} />;
+  }
+}

@@ -1,0 +1,43 @@
+import { needsOfGallery, needsOfLink, needsOfSignature } from '@glassine/core/clients/needs';
+import { isAtLeast } from '@glassine/core/rules/roles';
+import { useMemo } from 'react';
+import { useAccount } from '../../../state/accounts/useAccount';
+import { useIsArchived } from '../../../state/clients/useClientIndex';
+import { useIsDismissed } from '../../../state/clients/useDismissals';
+import { useRows } from '../../../state/workspaces/useRows';
+import { useWorkspaceHub, useWorkspaces } from '../../../state/workspaces/useWorkspace';
+import { ClientNeedRow } from './ClientNeedRow';
+import type { Need } from './need';
+
+/** What clients are waiting for, leaving out what is archived or dismissed. There may be thousands. */
+export function useClientNeeds(): Need[] {
+  const { userId } = useAccount();
+  const hub = useWorkspaceHub();
+  const workspaces = useWorkspaces();
+  const isArchived = useIsArchived();
+  const isDismissed = useIsDismissed();
+  const news = useRows('news').data;
+  const links = useRows('links').data;
+  const signatures = useRows('signatures').data;
+
+  return useMemo(() => {
+    const now = Date.now();
+    const editable = workspaces.flatMap(({ id, role }) => (isAtLeast(role, 'editor') ? id : []));
+    const ofGalleries = (news ?? []).flatMap(({ id, workspaceId, waiting }) => {
+      const gallery = waiting.length > 0 && hub.rows(workspaceId)?.get('galleries', id);
+      return gallery && !gallery.archivedAt ? needsOfGallery(gallery, waiting) : [];
+    });
+    const ofLinks = (links ?? []).flatMap((link) => {
+      const needs = needsOfLink(link, now);
+      if (needs.length === 0 || isArchived(link)) return [];
+      const gallery = hub.rows(link.workspaceId)?.get('galleries', link.firstTargetId);
+      return gallery?.publishedAt === null ? [] : needs;
+    });
+    const ofSignatures = (signatures ?? []).flatMap((request) =>
+      isArchived(request) ? [] : needsOfSignature(request, userId, now),
+    );
+    return [...ofGalleries, ...ofLinks, ...ofSignatures]
+      .filter((need) => editable.includes(need.workspaceId) && !isDismissed(need))
+      .map((need) => ({ ...need, row: <ClientNeedRow need={need} /> }));
+  }, [hub, workspaces, userId, isArchived, isDismissed, news, links, signatures]);
+}

@@ -1,0 +1,64 @@
+import {
+  WORK_KINDS,
+  indexClients,
+  type ClientIndex,
+  type Studio,
+} from '@glassine/core/clients/belongings';
+import { remembered } from '@glassine/core/lists';
+import type { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
+import { useCallback, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useLibraries } from '../library/useLibrary';
+import { useWorkspaceHub } from '../workspaces/useWorkspace';
+
+/** Every card and screen shares one index, made again only when what it was made from changes. */
+const latest = new WeakMap<WorkspaceHub, { from: unknown[]; index: ClientIndex }>();
+const workspacesOf = new WeakMap<object, string[]>();
+
+/** The files of a workspace with no clients are not loaded for this. */
+function withClients(hub: WorkspaceHub): string[] {
+  const { rows } = hub.list('clients');
+  return remembered(workspacesOf, rows, () => [...new Set(rows.map((one) => one.workspaceId))]);
+}
+
+export const studioOf = (hub: WorkspaceHub): Studio => ({
+  clients: hub.list('clients').rows,
+  galleries: hub.list('galleries').rows,
+  links: hub.list('links').rows,
+  requests: hub.list('requests').rows,
+  signatures: hub.list('signatures').rows,
+  libraryOf: (id) => hub.open(id)?.library,
+});
+
+export function clientIndexOf(hub: WorkspaceHub): ClientIndex {
+  const from = [
+    hub.list('clients'),
+    ...WORK_KINDS.map((kind) => hub.list(kind)),
+    ...withClients(hub).map((id) => hub.open(id)?.library),
+  ];
+  let known = latest.get(hub);
+  if (!known || !shallowEqual(known.from, from)) {
+    latest.set(hub, (known = { from, index: indexClients(studioOf(hub)) }));
+  }
+  return known.index;
+}
+
+/** What belongs to whom, in every workspace. */
+export function useClientIndex(): ClientIndex {
+  const hub = useWorkspaceHub();
+  useLibraries(useSyncExternalStore(hub.subscribe, () => withClients(hub)));
+  return useSyncExternalStore(hub.subscribe, () => clientIndexOf(hub));
+}
+
+type Work = { id: string; workspaceId: string; firstTargetId?: string };
+
+/** A link follows its gallery into the archive. Other links, requests and signatures, their client. */
+export function useIsArchived(): (work: Work) => boolean {
+  const hub = useWorkspaceHub();
+  const { clientOf } = useClientIndex();
+  return useCallback(
+    ({ id, workspaceId, firstTargetId = '' }) =>
+      Boolean((hub.rows(workspaceId)?.get('galleries', firstTargetId) ?? clientOf(id))?.archivedAt),
+    [hub, clientOf],
+  );
+}
