@@ -120,6 +120,7 @@ async function setUpAccount({ open: { account, workspace } }: Studio): Promise<v
   await saveBrand(account, {
     name: 'Northlight Studio',
     logo: { mimeType: 'image/png', bytes, tone: 'black' },
+    contact: { website: 'northlight.example', email: 'hello@northlight.example', social: '' },
   });
   await addPushDevice(account);
   await inviteTeammate(account, 'invited@studio.example', { [workspace.id]: 'viewer' });

@@ -55,6 +55,11 @@ export async function seedSharing(
   await saveBrand(hotel.open.account, {
     name: 'Northlight Studio',
     logo: { mimeType: 'image/png', bytes },
+    contact: {
+      website: 'northlight.example',
+      email: 'hello@northlight.example',
+      social: 'social.example/northlight',
+    },
   });
 
   const inDays = (days: number): number => endOfDay(hotel.open.clock.now(), days);
@@ -65,7 +70,7 @@ export async function seedSharing(
     coast.photos.slice(0, 3).map(({ id }) => id),
     {
       recipients: ['picturedesk@magazine.example'],
-      expiresAt: inDays(7),
+      expiresAt: inDays(5),
       allowDownload: false,
     },
   );

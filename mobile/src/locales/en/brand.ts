@@ -12,6 +12,13 @@ export const brand = {
   removeLogo: 'Remove logo',
   logoHint: 'A PNG with a clear background works best. It is encrypted, like the name.',
   unreadableLogo: 'That picture couldn’t be read. Try a PNG or a JPEG.',
+  contact: {
+    title: 'Where to find you',
+    hint: 'Shown at the foot of every page, so that guests can book you. Leave out any that you like.',
+    website: { label: 'Website', example: 'yourstudio.com' },
+    email: { label: 'Email for enquiries', example: 'hello@yourstudio.com' },
+    social: { label: 'Social link', example: 'instagram.com/yourstudio' },
+  },
   saved: 'Brand saved',
   hiddenTitle: 'Clients see it on Pro',
   hidden: 'Until then, it’s kept for you.',

@@ -45,6 +45,23 @@ test('a name and a logo are saved encrypted, on Free too', async () => {
   expect(everythingSent()).not.toContain(mockPng);
 });
 
+test('a website is tidied and saved encrypted, and a bare handle is sent back', async () => {
+  const { api, held, everythingSent } = sharingServer();
+  await renderWithApp(<BrandScreen />, { api });
+  await type('Website', ' Northlight.example ');
+  await type('Social link', '@northlight');
+  await press('Save');
+  await screen.findByText('Enter a whole address, like instagram.com/yourstudio.');
+  expect(held.brand).toBeNull();
+
+  await type('Social link', 'instagram.com/northlight');
+  await press('Save');
+
+  await screen.findByDisplayValue('https://northlight.example');
+  expect(held.brand).not.toBeNull();
+  expect(everythingSent()).not.toContain('northlight.example');
+});
+
 test.each([
   ['waits for a logo that is still being read', true],
   ['saves nothing, and does not say so, if that logo cannot be read', false],

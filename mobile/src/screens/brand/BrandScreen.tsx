@@ -1,11 +1,13 @@
 import { brandName, type Brand } from '@glassine/core/brand/brand';
+import { brandContact, NO_CONTACT } from '@glassine/core/brand/contact';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import * as z from 'zod';
 import { Group } from '../../components/content/Card';
+import { Section } from '../../components/content/Section';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { Pending } from '../../components/feedback/Pending';
@@ -14,6 +16,8 @@ import { Field } from '../../components/form/Field';
 import { FormTextField } from '../../components/form/TextField';
 import { SettingRow } from '../../components/rows/SettingRow';
 import { Page } from '../../components/screen/Page';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { useUnsavedWork } from '../../navigation/unsavedWork';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useProfile } from '../../state/accounts/useProfile';
@@ -22,7 +26,11 @@ import { useWatermark } from '../../state/watermarks/useWatermark';
 import { BrandPreview } from './BrandPreview';
 import { pickLogo } from './pickLogo';
 
-const schema = z.object({ name: brandName });
+const schema = z.object({ name: brandName, ...brandContact.shape });
+
+type Words = z.output<typeof schema>;
+
+const CONTACT_FIELDS = ['website', 'email', 'social'] as const;
 
 /** Null is no logo, and undefined the one that is saved. */
 type NewLogo = Brand['logo'] | undefined;
@@ -85,25 +93,62 @@ function WatermarkRow(): ReactNode {
   );
 }
 
+function ContactFields({ control }: { control: Control<Words> }): ReactNode {
+  const { t } = useTranslation('brand', { keyPrefix: 'contact' });
+  return (
+    <Section title={t('title')}>
+      <Stack gap="lg">
+        <Text variant="detail" color="faint">
+          {t('hint')}
+        </Text>
+        {CONTACT_FIELDS.map((name) => (
+          <FormTextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`${name}.label`)}
+            placeholder={t(`${name}.example`)}
+            inputMode={name === 'email' ? 'email' : 'url'}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        ))}
+      </Stack>
+    </Section>
+  );
+}
+
 function BrandForm({ saved }: { saved: Brand }): ReactNode {
   const { t } = useTranslation(['brand', 'common']);
   const navigation = useAppNavigation();
   const { plan } = useProfile();
   const { mutateAsync } = useSaveBrand();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { name: saved.name } });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { name: saved.name, ...(saved.contact ?? NO_CONTACT) },
+  });
+  const { name, ...contact } = form.watch();
   const { newLogo, reading, choose, remove, markSaved } = useLogoChoice();
   const logo = newLogo === undefined ? saved.logo : newLogo;
   const isDirty = form.formState.isDirty || newLogo !== undefined || reading !== undefined;
   useUnsavedWork(isDirty);
 
-  async function save({ name }: z.output<typeof schema>): Promise<void> {
-    const typed = form.getValues('name');
+  async function save(words: Words): Promise<void> {
+    const { name, ...contact } = words;
+    const typed = { ...form.getValues() };
     const chosen = await (reading ?? newLogo);
     if (chosen === 'unreadable') return;
-    await mutateAsync({ name, logo: chosen === undefined ? saved.logo : chosen });
-    const typedSince = form.getValues('name');
-    form.reset({ name });
-    if (typedSince !== typed) form.setValue('name', typedSince, { shouldDirty: true });
+    await mutateAsync({
+      name,
+      contact: { ...saved.contact, ...contact },
+      logo: chosen === undefined ? saved.logo : chosen,
+    });
+    const typedSince = { ...form.getValues() };
+    form.reset(words);
+    for (const field of schema.keyof().options) {
+      if (typedSince[field] !== typed[field])
+        form.setValue(field, typedSince[field], { shouldDirty: true });
+    }
     markSaved(chosen);
     toast.success(t('saved'));
   }
@@ -128,7 +173,9 @@ function BrandForm({ saved }: { saved: Brand }): ReactNode {
           action={{ label: t('upgrade'), onPress: () => navigation.navigate('Plan') }}
         />
       )}
-      <BrandPreview brand={{ name: form.watch('name'), logo }} />
+      <BrandPreview
+        brand={{ name, logo, contact: brandContact.safeParse(contact).data ?? contact }}
+      />
       <FormTextField
         control={form.control}
         name="name"
@@ -150,6 +197,7 @@ function BrandForm({ saved }: { saved: Brand }): ReactNode {
           )}
         </Group>
       </Field>
+      <ContactFields control={form.control} />
       <WatermarkRow />
     </Page>
   );

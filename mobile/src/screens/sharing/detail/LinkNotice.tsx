@@ -1,3 +1,4 @@
+import { expiryWarning } from '@glassine/core/sharing/expiry';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/feedback/Banner';
@@ -18,6 +19,8 @@ export function LinkNotice({ link, target, remedies }: Props): ReactNode {
   const { t } = useTranslation('sharing', { keyPrefix: 'link' });
   const navigation = useAppNavigation();
   const { revokedAt, replacedById, expiresAt, exposedAt } = link;
+  const warning = expiryWarning(link, Date.now());
+  const extend = remedies && { label: t('extend'), onPress: remedies.change };
 
   if (revokedAt !== null) {
     const action = replacedById
@@ -37,13 +40,13 @@ export function LinkNotice({ link, target, remedies }: Props): ReactNode {
   }
   if (link.isEnded) return <Banner tone="muted" icon="trash-outline" message={t('ended')} />;
   if (expiresAt !== null && expiresAt <= Date.now()) {
-    const action = remedies && { label: t('extend'), onPress: remedies.change };
     return (
       <Banner
-        tone="muted"
+        tone={warning ? 'warning' : 'muted'}
         icon="time-outline"
+        title={warning ? t('moreTimeAsked') : undefined}
         message={t('expiredOn', { date: formatDate(expiresAt) })}
-        action={action}
+        action={extend}
       />
     );
   }
@@ -59,9 +62,17 @@ export function LinkNotice({ link, target, remedies }: Props): ReactNode {
       />
     );
   }
+  if (target.gallery?.publishedAt === null)
+    return <Banner tone="muted" icon="pause-circle-outline" message={t('paused')} />;
   return (
-    target.gallery?.publishedAt === null && (
-      <Banner tone="muted" icon="pause-circle-outline" message={t('paused')} />
+    warning && (
+      <Banner
+        tone="warning"
+        icon="time-outline"
+        title={t('endsOn', { date: formatDate(warning.expiresAt) })}
+        message={t('endsSoon')}
+        action={extend}
+      />
     )
   );
 }
