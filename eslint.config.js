@@ -128,6 +128,9 @@ export default defineConfig(
   importsOf('core', deviceOnly),
   belowTheAreas,
   importsOf('mobile'),
-  importsOf('portal'),
+  importsOf('portal', {
+    regex: 'locales/(en|de|fr|es)/',
+    message: 'Import from #words, which is in the client’s language.',
+  }),
   importsOf('server'),
 );

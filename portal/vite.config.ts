@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import {
   build,
   defineConfig,
@@ -7,6 +6,7 @@ import {
   type Plugin,
   type Rolldown,
 } from 'vite';
+import { languagePages } from './languagePages';
 
 const shared = defineConfig({
   root: import.meta.dirname,
@@ -33,20 +33,23 @@ const shared = defineConfig({
 const buildApart = (options: BuildOptions, plugins: Plugin[] = []): ReturnType<typeof build> =>
   build(mergeConfig(shared, { configFile: false, logLevel: 'error', plugins, build: options }));
 
-/** Writes the head start into the page, and beside it the hash by which the server lets it run. */
+async function buildScript(
+  rolldownOptions: BuildOptions['rolldownOptions'],
+): Promise<Rolldown.OutputChunk> {
+  const built = await buildApart({ write: false, rolldownOptions });
+  return (built as Rolldown.RolldownOutput).output[0];
+}
+
 function inlineHeadStart(): Plugin {
   const rolldownOptions = { input: 'src/link/headStart.ts', output: { format: 'iife' } } as const;
   let code = '';
   return {
     name: 'inline-head-start',
     async buildStart() {
-      const built = await buildApart({ write: false, rolldownOptions });
-      const [script] = (built as Rolldown.RolldownOutput).output;
+      const script = await buildScript(rolldownOptions);
       // The minifier writes this character raw, and HTML forbids it.
       code = script.code.replaceAll('\x7f', '\\x7f');
       for (const file of script.moduleIds) this.addWatchFile(file);
-      const source = createHash('sha256').update(code).digest('base64');
-      this.emitFile({ type: 'asset', fileName: 'headStart.sha256', source });
     },
     // Ahead of the style sheet, which a script after it would wait for.
     transformIndexHtml: {
@@ -80,7 +83,7 @@ const buildPdfFrameApart: Plugin = {
 export default mergeConfig(
   shared,
   defineConfig({
-    plugins: [inlineHeadStart(), buildPdfFrameApart],
+    plugins: [inlineHeadStart(), languagePages(buildScript), buildPdfFrameApart],
     build: {
       rolldownOptions: {
         // Each icon then travels with the page that draws it, and not all with the first.

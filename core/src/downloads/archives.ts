@@ -126,9 +126,10 @@ export function planArchives(
   title: string,
   files: readonly ArchiveFile[],
   maxBytes = Infinity,
+  numbered = (number: number, count: number): string => `${number} of ${count}`,
 ): Archive[] {
   const stem = safeName([...title].slice(0, 55).join(''), 'folder');
   return split(entriesOf(files), maxBytes).map((group, index, { length }) =>
-    archiveOf(length === 1 ? `${stem}.zip` : `${stem} (${index + 1} of ${length}).zip`, group),
+    archiveOf(length === 1 ? `${stem}.zip` : `${stem} (${numbered(index + 1, length)}).zip`, group),
   );
 }

@@ -1,7 +1,7 @@
 import type { JSX } from 'preact';
 import { chosenIds, limits } from '../choosing/chosen';
-import { activity } from '../locales/en/activity';
-import { formatCount } from '../locales/format';
+import { activity } from '#words/activity';
+import { formatCount } from '#words/format';
 
 /** Reads "9 of 12 chosen". */
 export function ChosenCount(): JSX.Element {
@@ -11,7 +11,9 @@ export function ChosenCount(): JSX.Element {
   return (
     <>
       <strong>{formatCount(chosen.size)}</strong>
-      {extra > 0 ? activity.selection.over(extra) : activity.selection.chosen(selectionMax)}
+      {extra > 0
+        ? activity.selection.over(extra)
+        : activity.selection.chosen(selectionMax, chosen.size)}
     </>
   );
 }

@@ -4,7 +4,7 @@ import type { JSX } from 'preact';
 import { useMemo } from 'preact/hooks';
 import { classes } from '../kit/classes';
 import { IconButton } from '../kit/IconButton';
-import { activity } from '../locales/en/activity';
+import { activity } from '#words/activity';
 import { unreadPhotoIds } from '../review/unseen';
 import { commentCounts } from './picks';
 import './PhotoButtons.css';

@@ -4,7 +4,7 @@ import { Button } from '../kit/Button';
 import { TextArea } from '../kit/Field';
 import { Form } from '../kit/Form';
 import { useAction } from '../kit/useAction';
-import { comments as copy } from '../locales/en/activityDialogs';
+import { comments as copy } from '#words/activityDialogs';
 import { useDraft } from './useDraft';
 
 const COUNT_DOWN_FROM = 200;

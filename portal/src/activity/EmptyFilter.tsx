@@ -2,7 +2,7 @@ import { chatbubbleOutline, eyeOffOutline, heartOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { Button } from '../kit/Button';
 import { Message } from '../kit/MessagePage';
-import { emptyFilter as copy } from '../locales/en/activityDialogs';
+import { emptyFilter as copy } from '#words/activityDialogs';
 import { chooseFilter, filter } from './shownIds';
 
 const ICONS = { favourites: heartOutline, comments: chatbubbleOutline, hidden: eyeOffOutline };

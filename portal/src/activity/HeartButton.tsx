@@ -3,7 +3,7 @@ import { heart, heartOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useMemo } from 'preact/hooks';
 import { IconButton } from '../kit/IconButton';
-import { activity } from '../locales/en/activity';
+import { activity } from '#words/activity';
 import { act } from './picks';
 import { favouriteIds } from './shownIds';
 import './PhotoButtons.css';

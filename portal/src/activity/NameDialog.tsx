@@ -7,6 +7,7 @@ import { checkmarkCircleOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { Button } from '../kit/Button';
+import { describeError } from '../kit/describeError';
 import { Dialog } from '../kit/Dialog';
 import { Field } from '../kit/Field';
 import { Form } from '../kit/Form';
@@ -16,7 +17,7 @@ import { useAction } from '../kit/useAction';
 import { addressAwaitingCode, mailCode, stopAwaitingCode } from '../link/awaitedCode';
 import { CodeCheck } from '../link/CodeCheck';
 import { useLink } from '../link/useLink';
-import { identity as copy } from '../locales/en/activityDialogs';
+import { identity as copy } from '#words/activityDialogs';
 import { knownName, nameQuestion, visitor } from './identity';
 import { picks, reloadPicks, unsent } from './picks';
 import { keepDraftsApart } from './useDraft';
@@ -94,7 +95,7 @@ export function NameDialog(): JSX.Element {
 
   const save = useAction(async (): Promise<void> => {
     const label = visitorLabel.safeParse(name);
-    setNameError(label.error?.issues[0]?.message);
+    setNameError(label.error && describeError(label.error));
     if (!label.success) return;
     if (!earlierName || fold(earlierName) === fold(label.data)) return finish(label.data);
     if (typedEmail.trim()) emailRule.parse(typedEmail);

@@ -1,7 +1,7 @@
 import { eyeOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { Icon } from '../kit/Icon';
-import { preview as copy } from '../locales/en/activityDialogs';
+import { preview as copy } from '#words/activityDialogs';
 import { viewingAsClient } from './preview';
 import './PreviewBar.css';
 

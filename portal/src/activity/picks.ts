@@ -16,7 +16,7 @@ import type { FileActions } from '../items/Tile';
 import { describeError } from '../kit/describeError';
 import { toast } from '../kit/toast';
 import { visitState } from '../link/visit';
-import { activity } from '../locales/en/activity';
+import { activity } from '#words/activity';
 import { storage } from '../platform/storage';
 import { introduce, restoreIdentity } from './identity';
 import { previewing } from './preview';

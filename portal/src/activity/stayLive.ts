@@ -9,7 +9,7 @@ import { openLightbox } from '../lightbox/opening';
 import { place } from '../link/place';
 import { senderOf } from '../link/useLink';
 import { linkEvents, visitState } from '../link/visit';
-import { comments, selection } from '../locales/en/activityDialogs';
+import { comments, selection } from '#words/activityDialogs';
 import { unreadComments } from '../review/unseen';
 import { visitor } from './identity';
 import { picks } from './picks';

@@ -11,7 +11,7 @@ import { useCollection } from '../items/useCollection';
 import { lazyPart } from '../kit/lazy';
 import { useLink } from '../link/useLink';
 import { linkEvents, visitState } from '../link/visit';
-import { guestLink as text } from '../locales/en/audiences';
+import { guestLink as text } from '#words/audiences';
 import './GuestTools.css';
 import { hiddenPhotoIds, hideButtons } from './hiddenPhotos';
 import * as buttons from './HideButtons';

@@ -6,7 +6,7 @@ import { classes } from '../kit/classes';
 import { IconButton } from '../kit/IconButton';
 import { toast } from '../kit/toast';
 import { useLink } from '../link/useLink';
-import { hiding as text } from '../locales/en/audiences';
+import { hiding as text } from '#words/audiences';
 import { hiddenPhotoIds } from './hiddenPhotos';
 import { guestLink, hiddenItems, toggleHidden } from './hiding';
 

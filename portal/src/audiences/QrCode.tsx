@@ -1,7 +1,7 @@
 import { drawQrCode } from '@glassine/core/sharing/qrCode';
 import type { JSX } from 'preact';
 import { useMemo } from 'preact/hooks';
-import { guestLink as text } from '../locales/en/audiences';
+import { guestLink as text } from '#words/audiences';
 
 /** Scanners want dark on light under every theme. */
 export function QrCode({ url }: { url: string }): JSX.Element {

@@ -6,7 +6,7 @@ import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { Notice } from '../kit/Notice';
 import { toast } from '../kit/toast';
-import { guestLink as text } from '../locales/en/audiences';
+import { guestLink as text } from '#words/audiences';
 import { QrCode } from './QrCode';
 
 export function ShareDialog({

@@ -9,7 +9,8 @@ import { Button } from '../kit/Button';
 import { classes } from '../kit/classes';
 import { useDocumentTitle } from '../kit/useDocumentTitle';
 import { useLink } from '../link/useLink';
-import { tableCards as text } from '../locales/en/audiences';
+import { formatDateline } from '#words/format';
+import { tableCards as text } from '#words/audiences';
 import { QrCode } from './QrCode';
 import './TableCards.css';
 
@@ -35,7 +36,7 @@ export function TableCards(): JSX.Element {
       </header>
       {Array.from({ length: CARDS_PER_PAGE }, (_, index) => (
         <article key={index} class="table-card">
-          {dateline && <p class="eyebrow">{dateline}</p>}
+          {dateline && <p class="eyebrow">{formatDateline(dateline)}</p>}
           <h2 class={classes('title', title.length > LONG_TITLE && 'table-card-long')} dir="auto">
             {title}
           </h2>

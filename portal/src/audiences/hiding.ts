@@ -10,7 +10,7 @@ import { introduce } from '../activity/identity';
 import { previewing } from '../activity/preview';
 import { describeError } from '../kit/describeError';
 import { toast } from '../kit/toast';
-import { hiding as text } from '../locales/en/audiences';
+import { hiding as text } from '#words/audiences';
 
 /** Each hidden photo and section, and whether this visitor may show it again. */
 export const hiddenItems = signal<ReadonlyMap<string, boolean>>(new Map());

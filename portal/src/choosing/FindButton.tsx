@@ -4,7 +4,7 @@ import { useState } from 'preact/hooks';
 import { ToolButton } from '../items/ToolButton';
 import { lazyPart } from '../kit/lazy';
 import { useLink } from '../link/useLink';
-import { finding as copy } from '../locales/en/choosing';
+import { finding as copy } from '#words/choosing';
 
 const FindDialog = lazyPart(async () => (await import('./FindDialog')).FindDialog);
 

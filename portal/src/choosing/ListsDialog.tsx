@@ -5,9 +5,9 @@ import { picks } from '../activity/picks';
 import { Button } from '../kit/Button';
 import { Choice } from '../kit/Choice';
 import { Dialog } from '../kit/Dialog';
-import { selection } from '../locales/en/activityDialogs';
-import { lists as copy } from '../locales/en/choosing';
-import { joinFacts } from '../locales/format';
+import { selection } from '#words/activityDialogs';
+import { lists as copy } from '#words/choosing';
+import { joinFacts } from '@glassine/core/joinFacts';
 import { activeList, chooseList, photosIn, sendingOf } from './chosen';
 
 const describe = (list: OwnList): string =>

@@ -6,7 +6,7 @@ import type { JSX } from 'preact';
 import { knownName } from '../activity/identity';
 import type { FileActions } from '../items/Tile';
 import { Icon } from '../kit/Icon';
-import { lists as copy } from '../locales/en/choosing';
+import { lists as copy } from '#words/choosing';
 import { activeList, chosenIds, latestSending, picksByPhoto, toggleChosen } from './chosen';
 import './PickButton.css';
 

@@ -5,7 +5,7 @@ import { HeartButton } from '../activity/HeartButton';
 import { classes } from '../kit/classes';
 import { Dialog } from '../kit/Dialog';
 import { useLink } from '../link/useLink';
-import { finding as copy } from '../locales/en/choosing';
+import { finding as copy } from '#words/choosing';
 import { sizeOf } from '../pictures/measures';
 import { Picture } from '../pictures/Picture';
 import { PickButton } from './PickButton';

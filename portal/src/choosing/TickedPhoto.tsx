@@ -4,7 +4,7 @@ import '../activity/SelectionDialog.css';
 import { useCollection } from '../items/useCollection';
 import { Icon } from '../kit/Icon';
 import { IconButton } from '../kit/IconButton';
-import { selection as copy } from '../locales/en/activityDialogs';
+import { selection as copy } from '#words/activityDialogs';
 import { Thumbnail } from '../pictures/Thumbnail';
 
 interface Props {

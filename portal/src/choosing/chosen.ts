@@ -8,7 +8,7 @@ import { act, picks } from '../activity/picks';
 import { previewing } from '../activity/preview';
 import { toast } from '../kit/toast';
 import { visitState } from '../link/visit';
-import { lists as copy } from '../locales/en/choosing';
+import { lists as copy } from '#words/choosing';
 import { storage } from '../platform/storage';
 
 const NO_LIMITS = { selectionMin: null, selectionMax: null };

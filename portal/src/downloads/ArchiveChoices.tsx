@@ -4,7 +4,7 @@ import { planArchives, type Archive, type ArchiveFile } from '@glassine/core/dow
 import { MAX_BLOB_BYTES } from '@glassine/core/downloads/browser/browserDownloads';
 import type { Watching } from '@glassine/core/downloads/streams';
 import { mayDownload } from '@glassine/core/rules/linkRights';
-import { formatBytes } from '@glassine/core/rules/sizes';
+import { formatBytes } from '#words/format';
 import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import type { JSX } from 'preact';
 import { useCallback, useState } from 'preact/hooks';
@@ -19,10 +19,10 @@ import { Notice } from '../kit/Notice';
 import { useAsync } from '../kit/useAsync';
 import { place } from '../link/place';
 import { useLink } from '../link/useLink';
-import { common } from '../locales/en/common';
-import { downloads as text } from '../locales/en/downloads';
-import { items } from '../locales/en/items';
-import { joinFacts } from '../locales/format';
+import { common } from '#words/common';
+import { downloads as text } from '#words/downloads';
+import { items } from '#words/items';
+import { joinFacts } from '@glassine/core/joinFacts';
 import { archiveJob } from './archiveJob';
 import { browserDownloads, streamingSettled } from './browserDownloads';
 import type { ArchiveSource } from './DownloadAllButton';
@@ -79,6 +79,7 @@ function start(
     awaited ? text.partName(name, files.length, files.length + lacking) : name,
     files,
     browserDownloads.canStream() ? undefined : MAX_BLOB_BYTES,
+    text.numbered,
   );
   const savedCounts = new Map<string, number>();
 
@@ -144,7 +145,13 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
   const { photos = 0, others = 0 } = (scope === 'everything' && coming) || {};
   const awaited =
     photos + (quality === 'web' ? 0 : others + picked.length - offered.original.length);
-  const name = text.archiveName(props.name, scope, quality === 'web');
+  const name = [
+    props.name,
+    scope !== 'everything' && text.inFileName[scope],
+    quality === 'web' && text.inFileName.web,
+  ]
+    .filter(Boolean)
+    .join(' - ');
 
   const action = error ? (
     <Button wide onClick={retry}>

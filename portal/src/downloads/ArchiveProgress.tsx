@@ -1,8 +1,8 @@
 import type { JSX } from 'preact';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
-import { common } from '../locales/en/common';
-import { downloads as text } from '../locales/en/downloads';
+import { common } from '#words/common';
+import { downloads as text } from '#words/downloads';
 import { isFinal, type Transfer } from './transfer';
 import { TransferRow } from './TransferRow';
 

@@ -7,7 +7,7 @@ import { useCollection } from '../items/useCollection';
 import { Button } from '../kit/Button';
 import { lazyPart } from '../kit/lazy';
 import { useLink } from '../link/useLink';
-import { items as text } from '../locales/en/items';
+import { items as text } from '#words/items';
 import { archiveJob } from './archiveJob';
 
 const ArchiveDialog = lazyPart(async () => (await import('./ArchiveDialog')).ArchiveDialog);

@@ -3,7 +3,7 @@ import type { JSX } from 'preact';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { toast } from '../kit/toast';
-import { downloads } from '../locales/en/downloads';
+import { downloads } from '#words/downloads';
 import { browserAddress, isInAppBrowser } from './inAppBrowser';
 
 const text = downloads.inApp;

@@ -6,8 +6,8 @@ import { useEffect, useMemo, useState } from 'preact/hooks';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { toast } from '../kit/toast';
-import { common } from '../locales/en/common';
-import { downloads } from '../locales/en/downloads';
+import { common } from '#words/common';
+import { downloads } from '#words/downloads';
 import { createTransfer } from './transfer';
 import { TransferRow } from './TransferRow';
 

@@ -1,4 +1,4 @@
-import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
+import { formatBytes, formatShare } from '#words/format';
 import { alertCircleOutline, checkmarkOutline, downloadOutline } from 'ionicons/icons';
 import type { ComponentChildren, JSX } from 'preact';
 import { describeError } from '../kit/describeError';
@@ -6,7 +6,7 @@ import { Icon } from '../kit/Icon';
 import { Notice } from '../kit/Notice';
 import { ProgressBar } from '../kit/ProgressBar';
 import { toneStyle } from '../kit/tone';
-import { downloads as text } from '../locales/en/downloads';
+import { downloads as text } from '#words/downloads';
 import './downloads.css';
 import type { Transfer } from './transfer';
 

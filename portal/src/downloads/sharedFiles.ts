@@ -10,7 +10,7 @@ import { readToEnd } from '../items/collection';
 import { numbered } from '../items/numbered';
 import { pagesOf } from '../items/useCollection';
 import { toast } from '../kit/toast';
-import { downloads as text } from '../locales/en/downloads';
+import { downloads as text } from '#words/downloads';
 import { isPhoto } from '../viewer/isPhoto';
 
 export type Quality = 'original' | 'web';

@@ -1,8 +1,8 @@
 import type { ComponentChildren, JSX } from 'preact';
 import { senderOf, useLink } from '../link/useLink';
-import { files as text } from '../locales/en/files';
-import { items } from '../locales/en/items';
-import { joinFacts } from '../locales/format';
+import { files as text } from '#words/files';
+import { items } from '#words/items';
+import { joinFacts } from '@glassine/core/joinFacts';
 import './files.css';
 
 const LONG_TITLE = 48;

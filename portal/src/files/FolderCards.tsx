@@ -8,8 +8,8 @@ import { toneStyle } from '../kit/tone';
 import { useAsync } from '../kit/useAsync';
 import { useInView } from '../kit/useInView';
 import { useLinkAccess } from '../link/useLink';
-import { files as text } from '../locales/en/files';
-import { items } from '../locales/en/items';
+import { files as text } from '#words/files';
+import { items } from '#words/items';
 import { Picture } from '../pictures/Picture';
 import { openFolder } from './openFolder';
 

@@ -1,7 +1,7 @@
 import { chevronForwardOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { Icon } from '../kit/Icon';
-import { files as text } from '../locales/en/files';
+import { files as text } from '#words/files';
 import { openFolder } from './openFolder';
 
 export function FolderPath({ trail }: { trail: { id?: string; name: string }[] }): JSX.Element {

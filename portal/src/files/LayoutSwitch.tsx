@@ -2,7 +2,7 @@ import type { Layout } from '@glassine/core/rules/galleryThemes';
 import { gridOutline, imageOutline, listOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { IconButton } from '../kit/IconButton';
-import { files as text } from '../locales/en/files';
+import { files as text } from '#words/files';
 
 const ICONS: [Layout, string][] = [
   ['grid', gridOutline],

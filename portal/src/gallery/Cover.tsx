@@ -7,8 +7,9 @@ import { useCollection } from '../items/useCollection';
 import { BrandMark } from '../kit/BrandMark';
 import { classes } from '../kit/classes';
 import { useWindowEvent } from '../kit/useWindowEvent';
-import { items as text } from '../locales/en/items';
-import { joinFacts } from '../locales/format';
+import { formatDateline } from '#words/format';
+import { items as text } from '#words/items';
+import { joinFacts } from '@glassine/core/joinFacts';
 import { Picture } from '../pictures/Picture';
 import './Cover.css';
 
@@ -38,7 +39,7 @@ export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
         <h1 class={classes('title', title.length > LONG_TITLE && 'cover-long')} dir="auto">
           {title}
         </h1>
-        <p class="eyebrow">{joinFacts(dateline, count)}</p>
+        <p class="eyebrow">{joinFacts(formatDateline(dateline), count)}</p>
       </div>
     </header>
   );

@@ -17,7 +17,7 @@ import { Message } from '../kit/MessagePage';
 import { PageFooter } from '../kit/PageFooter';
 import { useDocumentTitle } from '../kit/useDocumentTitle';
 import { useLink } from '../link/useLink';
-import { items as text } from '../locales/en/items';
+import { items as text } from '#words/items';
 import { whenPainted } from '../pictures/whenPainted';
 import { Cover } from './Cover';
 import './GalleryPage.css';

@@ -5,7 +5,7 @@ import type { ComponentChildren, ComponentType, JSX } from 'preact';
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'preact/hooks';
 import { LightboxHost } from '../lightbox/LightboxHost';
 import { openLightbox } from '../lightbox/opening';
-import { items as text } from '../locales/en/items';
+import { items as text } from '#words/items';
 import { isPhoto } from '../viewer/isPhoto';
 import type { Section } from './arrange';
 import './FileBrowser.css';

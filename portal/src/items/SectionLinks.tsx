@@ -1,7 +1,7 @@
 import type { ReadonlySignal } from '@preact/signals';
 import type { JSX } from 'preact';
 import { useEffect, useRef } from 'preact/hooks';
-import { items as text } from '../locales/en/items';
+import { items as text } from '#words/items';
 import type { Section } from './arrange';
 
 interface Props {

@@ -8,7 +8,7 @@ import { useMemo } from 'preact/hooks';
 import { Icon } from '../kit/Icon';
 import { openLightbox } from '../lightbox/opening';
 import { reload } from '../link/outOfDate';
-import { items as text } from '../locales/en/items';
+import { items as text } from '#words/items';
 import { Picture } from '../pictures/Picture';
 import { CAPTION_HEIGHT, type Box } from './arrange';
 import { fileFacts } from './fileFacts';

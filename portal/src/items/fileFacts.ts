@@ -1,7 +1,7 @@
 import { formatDuration } from '@glassine/core/previews/duration';
-import { formatBytes } from '@glassine/core/rules/sizes';
+import { formatBytes } from '#words/format';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
-import { joinFacts } from '../locales/format';
+import { joinFacts } from '@glassine/core/joinFacts';
 
 export function fileFacts({ sizeBytes, width, height, durationSeconds }: SharedFile): string {
   const pixels = width && height && `${width} × ${height}`;

@@ -2,7 +2,7 @@ import { closeOutline } from 'ionicons/icons';
 import type { ComponentChildren, JSX } from 'preact';
 import { useId, useLayoutEffect, useRef } from 'preact/hooks';
 import { closeOnBack } from '../link/place';
-import { common } from '../locales/en/common';
+import { common } from '#words/common';
 import { classes } from './classes';
 import './Dialog.css';
 import { IconButton } from './IconButton';

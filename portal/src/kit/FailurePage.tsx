@@ -1,6 +1,6 @@
 import { alertCircleOutline } from 'ionicons/icons';
 import type { ComponentChildren, JSX } from 'preact';
-import { common } from '../locales/en/common';
+import { common } from '#words/common';
 import { Button } from './Button';
 import { describeError } from './describeError';
 import { MessagePage } from './MessagePage';

@@ -1,5 +1,5 @@
 import type { ComponentChildren, JSX } from 'preact';
-import { common } from '../locales/en/common';
+import { common } from '#words/common';
 import { Icon } from './Icon';
 import './MessagePage.css';
 import { Page } from './Page';

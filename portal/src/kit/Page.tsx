@@ -1,5 +1,5 @@
 import type { ComponentChildren, JSX } from 'preact';
-import { common } from '../locales/en/common';
+import { common } from '#words/common';
 import { brand } from './brand';
 import { BrandMark } from './BrandMark';
 import mark from './mark.svg';

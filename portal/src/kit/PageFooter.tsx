@@ -1,6 +1,6 @@
 import { lockClosed } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { common } from '../locales/en/common';
+import { common } from '#words/common';
 import { brand } from './brand';
 import { Icon } from './Icon';
 import './Page.css';

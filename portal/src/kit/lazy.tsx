@@ -1,6 +1,6 @@
 import { refreshOutline } from 'ionicons/icons';
 import type { ComponentType, FunctionComponent, JSX } from 'preact';
-import { common } from '../locales/en/common';
+import { common } from '#words/common';
 import { Button } from './Button';
 import { LoadingPage, MessagePage } from './MessagePage';
 import { toast } from './toast';
@@ -10,9 +10,15 @@ type Load<Props> = () => Promise<ComponentType<Props>>;
 
 type Lazy<Props> = FunctionComponent<Props> & { preload(): void };
 
+/** Asks for the later words now, which a browser would do only once the code had arrived. */
+async function withWords<Props>(load: Load<Props>): Promise<ComponentType<Props>> {
+  const [component] = await Promise.all([load(), import('#words/later')]);
+  return component;
+}
+
 function preloadable<Props>(load: Load<Props>, component: FunctionComponent<Props>): Lazy<Props> {
   // A failure is explained if the component is ever shown.
-  return Object.assign(component, { preload: () => void load().catch(() => null) });
+  return Object.assign(component, { preload: () => void withWords(load).catch(() => null) });
 }
 
 // Browsers remember that a module failed to load, so only a fresh page can try again.
@@ -22,8 +28,9 @@ const failure = (): string => (navigator.onLine ? common.notLoadedTitle : common
 
 /** A page whose code is fetched when it is first shown. */
 export function lazyPage<Props extends object>(load: Load<Props>): Lazy<Props> {
+  const loadWithWords: Load<Props> = () => withWords(load);
   return preloadable(load, function LazyPage(props): JSX.Element {
-    const { value: Loaded, error } = useAsync(load);
+    const { value: Loaded, error } = useAsync(loadWithWords);
     if (Loaded) return <Loaded {...props} />;
     if (!error) return <LoadingPage />;
     return (
@@ -40,7 +47,7 @@ export function lazyPage<Props extends object>(load: Load<Props>): Lazy<Props> {
 export function lazyPart<Props extends object>(load: Load<Props>): Lazy<Props> {
   async function loadOrExplain(): Promise<ComponentType<Props> | null> {
     try {
-      return await load();
+      return await withWords(load);
     } catch {
       toast(failure(), { action: { label: common.tryAgain, run: reload } });
       return null;

@@ -1,5 +1,5 @@
 import { useEffect } from 'preact/hooks';
-import { common } from '../locales/en/common';
+import { common } from '#words/common';
 import { brand } from './brand';
 
 export function useDocumentTitle(title: string): void {

@@ -10,7 +10,7 @@ import { Toasts } from '../kit/Toasts';
 import { useModal } from '../kit/useModal';
 import { place, rememberPlace } from '../link/place';
 import { useLink } from '../link/useLink';
-import { viewer as text } from '../locales/en/viewer';
+import { viewer as text } from '#words/viewer';
 import { Controls } from './Controls';
 import { closeLightbox, commentsShown, slideshowPlaying } from './opening';
 import { useSwiper } from './useSwiper';

@@ -1,7 +1,7 @@
 import { signal } from '@preact/signals';
 import { toast } from '../kit/toast';
 import { goTo, place, rememberPlace } from '../link/place';
-import { items as text } from '../locales/en/items';
+import { items as text } from '#words/items';
 
 /** Which of the page's lists the lightbox moves through, from its opening until it has shrunk away. */
 export const openList = signal<number | null>(null);

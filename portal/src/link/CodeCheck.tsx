@@ -9,8 +9,8 @@ import { CodeInput } from '../kit/CodeInput';
 import { Form } from '../kit/Form';
 import { toast } from '../kit/toast';
 import { useAction } from '../kit/useAction';
-import { common } from '../locales/en/common';
-import { link } from '../locales/en/link';
+import { common } from '#words/common';
+import { link } from '#words/link';
 import { mailCode, stopAwaitingCode } from './awaitedCode';
 
 const text = link.code;

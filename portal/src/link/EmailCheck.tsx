@@ -7,7 +7,7 @@ import { Button } from '../kit/Button';
 import { Field } from '../kit/Field';
 import { Form } from '../kit/Form';
 import { useAction } from '../kit/useAction';
-import { link } from '../locales/en/link';
+import { link } from '#words/link';
 import { addressAwaitingCode, mailCode } from './awaitedCode';
 import { CodeCheck } from './CodeCheck';
 

@@ -6,7 +6,7 @@ import { Button } from '../kit/Button';
 import { Field } from '../kit/Field';
 import { Form } from '../kit/Form';
 import { MessagePage } from '../kit/MessagePage';
-import { link } from '../locales/en/link';
+import { link } from '#words/link';
 
 const text = link.incomplete;
 

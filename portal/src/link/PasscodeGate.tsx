@@ -8,7 +8,7 @@ import { Field } from '../kit/Field';
 import { Form } from '../kit/Form';
 import { MessagePage } from '../kit/MessagePage';
 import { useAction } from '../kit/useAction';
-import { link } from '../locales/en/link';
+import { link } from '#words/link';
 import type { Visit } from './visit';
 
 const text = link.passcode;

@@ -15,8 +15,8 @@ import { describeError } from '../kit/describeError';
 import { MessagePage } from '../kit/MessagePage';
 import { useAction } from '../kit/useAction';
 import { useWindowEvent } from '../kit/useWindowEvent';
-import { common } from '../locales/en/common';
-import { link as text } from '../locales/en/link';
+import { common } from '#words/common';
+import { link as text } from '#words/link';
 import { SignerGate } from '../signatures/SignerGate';
 import { EmailGate } from './EmailGate';
 import { PasscodeGate } from './PasscodeGate';
@@ -42,7 +42,7 @@ function explain(refusal: unknown): Explanation {
   const known = isApiError(refusal) && EXPLANATIONS[refusal.code];
   if (known) return known;
   if (isApiError(refusal) && !isTemporary(refusal)) {
-    return { icon: unlinkOutline, title: refusal.message, body: text.askSender };
+    return { icon: unlinkOutline, title: describeError(refusal), body: text.askSender };
   }
   return { icon: alertCircleOutline, title: text.failed, body: describeError(refusal) };
 }

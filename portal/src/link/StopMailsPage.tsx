@@ -7,8 +7,8 @@ import { Button } from '../kit/Button';
 import { describeError } from '../kit/describeError';
 import { LoadingPage, MessagePage } from '../kit/MessagePage';
 import { useAsync } from '../kit/useAsync';
-import { mails as copy } from '../locales/en/choosing';
-import { common } from '../locales/en/common';
+import { mails as copy } from '#words/choosing';
+import { common } from '#words/common';
 import { fetchTransport } from '../platform/fetchTransport';
 
 const api = createApi({ baseUrl: location.origin, transport: fetchTransport });

@@ -1,6 +1,6 @@
 import { claimUnaskedReload } from '@glassine/core/browser/reloading';
 import { toast } from '../kit/toast';
-import { common } from '../locales/en/common';
+import { common } from '#words/common';
 
 export const reload = (): void => location.reload();
 

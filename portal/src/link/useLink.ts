@@ -2,7 +2,7 @@ import type { OpenedLink } from '@glassine/core/visitors/openLink';
 import type { LinkAccess } from '@glassine/core/visitors/sharedItems';
 import { useState } from 'preact/hooks';
 import { requiredContext } from '../kit/requiredContext';
-import { common } from '../locales/en/common';
+import { common } from '#words/common';
 
 export const [LinkProvider, useLink] = requiredContext<OpenedLink>('an opened link');
 

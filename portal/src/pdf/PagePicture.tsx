@@ -2,7 +2,7 @@ import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { AnnotationMode } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { JSX } from 'preact';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
-import { pdf as text } from '../locales/en/pdf';
+import { pdf as text } from '#words/pdf';
 
 /** Half of what iOS allows one canvas, since a few pages are alive at once. */
 const MOST_PIXELS = 8_000_000;

@@ -2,7 +2,7 @@ import type { Field } from '@glassine/core/signatures/formats/fields';
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import type { ComponentChildren, JSX, RefObject } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
-import { pdf as text } from '../locales/en/pdf';
+import { pdf as text } from '#words/pdf';
 import { useFormBoxes } from './formBoxes';
 import { FormValues } from './FormValues';
 import { PagePicture } from './PagePicture';

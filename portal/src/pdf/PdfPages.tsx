@@ -5,7 +5,7 @@ import type { PlacedAnswer } from '@glassine/core/signatures/formats/placedAnswe
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { Fragment, type ComponentChildren, type JSX } from 'preact';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
-import { pdf as text } from '../locales/en/pdf';
+import { pdf as text } from '#words/pdf';
 import { PdfPage } from './PdfPage';
 import { PlacedAnswers } from './PlacedAnswers';
 import { usePdf } from './usePdf';

@@ -4,7 +4,7 @@ import { checkmark } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useMemo } from 'preact/hooks';
 import { Icon } from '../kit/Icon';
-import { pdf as text } from '../locales/en/pdf';
+import { pdf as text } from '#words/pdf';
 import { InkPicture } from '../signatures/InkPicture';
 import { boxStyle } from './boxStyle';
 import { fittingPoints } from './letter';

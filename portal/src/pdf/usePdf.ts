@@ -1,7 +1,7 @@
 import type { Bytes } from '@glassine/core/bytes';
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { useLayoutEffect, useState } from 'preact/hooks';
-import { pdf as text } from '../locales/en/pdf';
+import { pdf as text } from '#words/pdf';
 import { openPdf } from './openPdf';
 
 interface Pdf {

@@ -1,4 +1,4 @@
-import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
+import { formatBytes, formatShare } from '#words/format';
 import {
   inOrderOfInterest,
   speedOf,
@@ -17,8 +17,8 @@ import { Dialog } from '../kit/Dialog';
 import { Icon } from '../kit/Icon';
 import { ProgressBar } from '../kit/ProgressBar';
 import { toneStyle } from '../kit/tone';
-import { requests as copy } from '../locales/en/requests';
-import { joinFacts } from '../locales/format';
+import { requests as copy } from '#words/requests';
+import { joinFacts } from '@glassine/core/joinFacts';
 import './BatchCard.css';
 import { FileLine, canRetry } from './FileLine';
 import type { DropQueue } from './useDropQueue';

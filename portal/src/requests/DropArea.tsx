@@ -7,7 +7,7 @@ import { Button } from '../kit/Button';
 import { classes } from '../kit/classes';
 import { Icon } from '../kit/Icon';
 import { toneStyle } from '../kit/tone';
-import { requests as copy } from '../locales/en/requests';
+import { requests as copy } from '#words/requests';
 import './DropArea.css';
 
 interface Props {

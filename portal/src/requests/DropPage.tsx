@@ -7,7 +7,7 @@ import { FailurePage } from '../kit/FailurePage';
 import { LoadingPage, MessagePage } from '../kit/MessagePage';
 import { useAsync } from '../kit/useAsync';
 import { senderOf, useLink } from '../link/useLink';
-import { requests as copy } from '../locales/en/requests';
+import { requests as copy } from '#words/requests';
 import { OpenRequest } from './OpenRequest';
 
 export function DropPage(): JSX.Element {

@@ -1,4 +1,4 @@
-import { formatBytes } from '@glassine/core/rules/sizes';
+import { formatBytes } from '#words/format';
 import type { UploadQueue } from '@glassine/core/uploads/queue/queue';
 import { percentSent } from '@glassine/core/uploads/queue/snapshot';
 import { needsSource } from '@glassine/core/uploads/failures';
@@ -8,8 +8,8 @@ import type { JSX } from 'preact';
 import { Button } from '../kit/Button';
 import { Icon } from '../kit/Icon';
 import { IconButton } from '../kit/IconButton';
-import { requests as copy } from '../locales/en/requests';
-import { joinFacts } from '../locales/format';
+import { requests as copy } from '#words/requests';
+import { joinFacts } from '@glassine/core/joinFacts';
 import { iconOf } from '../pictures/TypedTile';
 
 function statusOf(upload: Upload): string {

@@ -23,7 +23,7 @@ import { Page } from '../kit/Page';
 import { toast } from '../kit/toast';
 import { senderOf, useLink } from '../link/useLink';
 import { linkEvents } from '../link/visit';
-import { requests as copy } from '../locales/en/requests';
+import { requests as copy } from '#words/requests';
 import { BatchCard } from './BatchCard';
 import { DropArea } from './DropArea';
 import './OpenRequest.css';

@@ -7,7 +7,7 @@ import { Field } from '../kit/Field';
 import { Form } from '../kit/Form';
 import { useAction } from '../kit/useAction';
 import { senderOf, useLink } from '../link/useLink';
-import { requests } from '../locales/en/requests';
+import { requests } from '#words/requests';
 
 const copy = requests.name;
 

@@ -10,7 +10,7 @@ import { Icon } from '../kit/Icon';
 import { IconButton } from '../kit/IconButton';
 import { useAsync } from '../kit/useAsync';
 import { useLink } from '../link/useLink';
-import { versions as text } from '../locales/en/review';
+import { versions as text } from '#words/review';
 import { sizeOf } from '../pictures/measures';
 import { PhotoView } from '../viewer/PhotoView';
 import './Compare.css';

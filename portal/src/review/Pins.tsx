@@ -16,7 +16,7 @@ import type { JSX } from 'preact';
 import { useLayoutEffect, useRef } from 'preact/hooks';
 import { classes } from '../kit/classes';
 import type { Swiper } from '../lightbox/swiper';
-import { marks as text } from '../locales/en/review';
+import { marks as text } from '#words/review';
 import './Pins.css';
 import { draftMarkOn, isMarking, litId, useThread } from './thread';
 

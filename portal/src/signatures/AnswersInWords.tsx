@@ -9,7 +9,7 @@ import { checkbox, squareOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { classes } from '../kit/classes';
 import { Icon } from '../kit/Icon';
-import { signatures as text } from '../locales/en/signatures';
+import { signatures as text } from '#words/signatures';
 import './AnswersInWords.css';
 import { useLabelOf } from './printedLabels';
 import type { Filling } from './useFilling';

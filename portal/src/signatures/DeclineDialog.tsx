@@ -6,7 +6,7 @@ import { Dialog } from '../kit/Dialog';
 import { TextArea } from '../kit/Field';
 import { Form } from '../kit/Form';
 import { useAction } from '../kit/useAction';
-import { signatures } from '../locales/en/signatures';
+import { signatures } from '#words/signatures';
 
 const text = signatures.decline;
 

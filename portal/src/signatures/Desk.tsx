@@ -5,7 +5,7 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 import type { ComponentChildren, JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { Button } from '../kit/Button';
-import { signatures as text } from '../locales/en/signatures';
+import { signatures as text } from '#words/signatures';
 import { PdfPages } from '../pdf/PdfPages';
 import { CheckboxLabels } from './AnswersInWords';
 import './Desk.css';
@@ -14,8 +14,10 @@ import { PrintedLabels, usePrintedLabels } from './printedLabels';
 import { SignerFields } from './SignerField';
 import type { Filling } from './useFilling';
 
+const FILLING: Partial<Record<string, string>> = text.bar.fill;
+
 function wayOn({ due, next, current }: Filling): string {
-  if (due) return text.bar.fill[due.kind] ?? text.bar.fillIn;
+  if (due) return FILLING[due.kind] ?? text.bar.fillIn;
   if (!next) return text.bar.sign;
   return current ? text.bar.next : text.bar.start;
 }

@@ -5,7 +5,7 @@ import type { JSX, Ref } from 'preact';
 import { useImperativeHandle, useLayoutEffect, useRef } from 'preact/hooks';
 import SignaturePad, { type PointGroup } from 'signature_pad';
 import { Button } from '../kit/Button';
-import { signatures } from '../locales/en/signatures';
+import { signatures } from '#words/signatures';
 import { useSize } from '../pdf/useSize';
 import './paper.css';
 

@@ -10,7 +10,7 @@ import { Dialog } from '../kit/Dialog';
 import { Form } from '../kit/Form';
 import { Notice } from '../kit/Notice';
 import { useAction } from '../kit/useAction';
-import { signatures } from '../locales/en/signatures';
+import { signatures } from '#words/signatures';
 import { AnswerList, EarlierAnswers } from './AnswersInWords';
 import { InkPicture } from './InkPicture';
 

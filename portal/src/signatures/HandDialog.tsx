@@ -16,7 +16,7 @@ import { Field } from '../kit/Field';
 import { Form } from '../kit/Form';
 import { Notice } from '../kit/Notice';
 import { useAction } from '../kit/useAction';
-import { signatures } from '../locales/en/signatures';
+import { signatures } from '#words/signatures';
 import { letter } from '../pdf/letter';
 import { DrawingPad, type Drawing } from './DrawingPad';
 

@@ -19,7 +19,7 @@ import { MessagePage } from '../kit/MessagePage';
 import { Notice } from '../kit/Notice';
 import type { Tone } from '../kit/tone';
 import { senderOf } from '../link/useLink';
-import { signatures } from '../locales/en/signatures';
+import { signatures } from '#words/signatures';
 import { OriginalDownload, PdfDownload } from './PdfDownload';
 import { forgetDraft } from './useDraft';
 
@@ -80,7 +80,7 @@ export function Outcome(props: Props): JSX.Element {
         <PdfDownload
           look="primary"
           label={signatures.downloadSigned}
-          name={signedName(signing.terms.title.text)}
+          name={signedName(signing.terms.title.text, signatures.inFileName)}
           make={() => buildSignedCopy(signing)}
         />
       )}

@@ -11,7 +11,7 @@ import { Button } from '../kit/Button';
 import { IconButton } from '../kit/IconButton';
 import { toast } from '../kit/toast';
 import { useAction } from '../kit/useAction';
-import { signatures as text } from '../locales/en/signatures';
+import { signatures as text } from '#words/signatures';
 
 type Look = 'primary' | 'secondary' | 'icon';
 

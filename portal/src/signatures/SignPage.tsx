@@ -15,7 +15,7 @@ import { LoadingPage, MessagePage } from '../kit/MessagePage';
 import { useAsync } from '../kit/useAsync';
 import { useWindowEvent } from '../kit/useWindowEvent';
 import { senderOf, useLink } from '../link/useLink';
-import { signatures as text } from '../locales/en/signatures';
+import { signatures as text } from '#words/signatures';
 import { takeFetched } from './headStart';
 import { LinkDesk } from './LinkDesk';
 import { Outcome } from './Outcome';

@@ -6,7 +6,7 @@ import type { ComponentChild, JSX } from 'preact';
 import { useLayoutEffect, useMemo, useState } from 'preact/hooks';
 import { classes } from '../kit/classes';
 import { Icon } from '../kit/Icon';
-import { signatures as text } from '../locales/en/signatures';
+import { signatures as text } from '#words/signatures';
 import { boxStyle } from '../pdf/boxStyle';
 import { fittingPoints } from '../pdf/letter';
 import { nearestTarget, TouchAreas } from '../pdf/touchAreas';

@@ -2,7 +2,7 @@ import type { JSX } from 'preact';
 import { useEffect } from 'preact/hooks';
 import { EmailGate } from '../link/EmailGate';
 import type { Visit } from '../link/visit';
-import { link as text } from '../locales/en/link';
+import { link as text } from '#words/link';
 import { fetchAhead } from './headStart';
 
 /** Once the code is accepted, the document is asked for beside the link's keys, not after them. */

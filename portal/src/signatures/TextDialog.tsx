@@ -5,7 +5,7 @@ import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { Field } from '../kit/Field';
 import { Form } from '../kit/Form';
-import { common } from '../locales/en/common';
+import { common } from '#words/common';
 import { nameOfField } from './SignerField';
 
 interface Props {

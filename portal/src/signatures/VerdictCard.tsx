@@ -12,8 +12,8 @@ import {
 import type { JSX } from 'preact';
 import { Button } from '../kit/Button';
 import { Message } from '../kit/MessagePage';
-import { signatures } from '../locales/en/signatures';
-import { joinFacts } from '../locales/format';
+import { signatures } from '#words/signatures';
+import { joinFacts } from '@glassine/core/joinFacts';
 import { InkPicture } from './InkPicture';
 import { PdfDownload } from './PdfDownload';
 
@@ -108,7 +108,7 @@ export function VerdictCard({
             <PdfDownload
               look="primary"
               label={isInPerson(verdict) ? text.downloadAsReceived : text.downloadAsSigned}
-              name={signedName(verdict.findings.terms.title.text)}
+              name={signedName(verdict.findings.terms.title.text, signatures.inFileName)}
               make={() => verdict.asSigned}
             />
           )}

@@ -14,7 +14,7 @@ import { Message } from '../kit/MessagePage';
 import { Notice } from '../kit/Notice';
 import { Page } from '../kit/Page';
 import { useAsync } from '../kit/useAsync';
-import { signatures } from '../locales/en/signatures';
+import { signatures } from '#words/signatures';
 import { fetchTransport } from '../platform/fetchTransport';
 import { VerdictCard } from './VerdictCard';
 import './VerifyPage.css';

@@ -1,5 +1,5 @@
 import { textToBytes } from '@glassine/core/bytes';
-import { formatDate } from '../locales/format';
+import { formatDate } from '#words/format';
 import { openPdf } from '../pdf/openPdf';
 
 const ONE_LETTER = `%PDF-1.4

@@ -3,7 +3,7 @@ import { pause, play } from 'ionicons/icons';
 import type { AudioHTMLAttributes, JSX } from 'preact';
 import { useRef, useState } from 'preact/hooks';
 import { IconButton } from '../kit/IconButton';
-import { viewer } from '../locales/en/viewer';
+import { viewer } from '#words/viewer';
 
 const text = viewer.audio;
 

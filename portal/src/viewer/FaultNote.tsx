@@ -1,7 +1,7 @@
 import type { JSX } from 'preact';
 import { Button } from '../kit/Button';
 import { describeError } from '../kit/describeError';
-import { common } from '../locales/en/common';
+import { common } from '#words/common';
 
 /** Says, over whatever is already on show, why the rest has not come. */
 export function FaultNote({ fault, retry }: { fault: unknown; retry?: () => void }): JSX.Element {

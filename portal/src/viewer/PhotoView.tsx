@@ -5,7 +5,7 @@ import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import type { JSX } from 'preact';
 import { Spinner } from '../kit/Spinner';
 import { useLink } from '../link/useLink';
-import { common } from '../locales/en/common';
+import { common } from '#words/common';
 import { Layers } from '../pictures/Picture';
 import { usePicture } from '../pictures/usePicture';
 import { FaultNote } from './FaultNote';

@@ -9,7 +9,7 @@ import { openShared } from '../downloads/sharedFiles';
 import { Message } from '../kit/MessagePage';
 import { useAsync } from '../kit/useAsync';
 import { useLinkAccess } from '../link/useLink';
-import { viewer as text } from '../locales/en/viewer';
+import { viewer as text } from '#words/viewer';
 import { iconOf } from '../pictures/TypedTile';
 import { usePicture } from '../pictures/usePicture';
 import { AudioPlayer } from './AudioPlayer';

@@ -6,8 +6,8 @@ import { describeError } from '../kit/describeError';
 import { Message } from '../kit/MessagePage';
 import { Spinner } from '../kit/Spinner';
 import { useLink } from '../link/useLink';
-import { common } from '../locales/en/common';
-import { viewer as text } from '../locales/en/viewer';
+import { common } from '#words/common';
+import { viewer as text } from '#words/viewer';
 import { iconOf } from '../pictures/TypedTile';
 
 /** For a file that this page cannot show. */

@@ -34,7 +34,7 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
   });
 }
 
-/** Lets this page run the one inline script that has this SHA-256, in base 64. */
-export function allowInlineScript(reply: FastifyReply, hash: string): void {
-  reply.helmet({ contentSecurityPolicy: policy(hash) });
+/** Lets this page run the inline scripts that have these SHA-256 hashes, in base 64. */
+export function allowInlineScripts(reply: FastifyReply, hashes: string[]): void {
+  reply.helmet({ contentSecurityPolicy: policy(...hashes) });
 }

@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { isAppAddress } from '@glassine/core/rules/appAddresses';
 import fastifyStatic from '@fastify/static';
-import type { FastifyInstance, FastifyReply } from 'fastify';
-import { allowInlineScript } from '../http/securityHeaders';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { browserLanguage } from '../http/language';
+import { allowInlineScripts } from '../http/securityHeaders';
 
 export interface BuiltPages {
   app: string;
@@ -24,10 +25,12 @@ function cacheHashedFiles(site: FastifyInstance): void {
 }
 
 export async function servePortal(server: FastifyInstance, root: string): Promise<void> {
-  async function sendPage(_request: unknown, reply: FastifyReply): Promise<FastifyReply> {
+  async function sendPage(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
     // Read each time, as the page is, so that the two agree after a new build.
-    allowInlineScript(reply, await readFile(path.join(root, 'headStart.sha256'), 'utf8'));
-    return reply.header('x-robots-tag', 'noindex').sendFile('index.html');
+    const hashes = await readFile(path.join(root, 'inline.sha256'), 'utf8');
+    allowInlineScripts(reply, hashes.split('\n'));
+    const language = browserLanguage(request);
+    return reply.header('x-robots-tag', 'noindex').sendFile(`index.${language}.html`);
   }
 
   await server.register(async (site) => {

@@ -33,6 +33,7 @@ export function decryptDocument(
 
 export const documentName = (title: string): string => repairName(`${title}.pdf`);
 
-export const signedName = (title: string): string => repairName(`${title} (signed).pdf`);
+export const signedName = (title: string, signed = 'signed'): string =>
+  repairName(`${title} (${signed}).pdf`);
 
 export const provisionalName = (title: string): string => repairName(`${title} (provisional).pdf`);

@@ -1,4 +1,4 @@
-import { formatCount } from '../format';
+import { formatCount } from './format';
 
 export const activity = {
   heart: 'Favourite',
@@ -20,7 +20,8 @@ export const activity = {
   selection: {
     bar: 'Your selection',
     /** Follows the number chosen. */
-    chosen: (most: number | null) => (most ? ` of ${formatCount(most)} chosen` : ' chosen'),
+    chosen: (most: number | null, _count: number) =>
+      most ? ` of ${formatCount(most)} chosen` : ' chosen',
     over: (extra: number) => ` chosen, ${formatCount(extra)} too many`,
     review: 'Review',
     send: 'Send selection',

@@ -1,6 +1,6 @@
 // Apart from `activity`, so that a gallery's first screen does not wait for these.
 import { capitalised } from '../capitalised';
-import { counted, formatCount } from '../format';
+import { counted, formatCount } from './format';
 
 export const identity = {
   title: 'Who’s choosing?',

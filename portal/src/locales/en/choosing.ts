@@ -1,7 +1,5 @@
 import type { SelectionLimits } from '@glassine/core/activity/selectionRules';
-import { counted, formatCount, formatDate } from '../format';
-
-const dateOf = (day: string): string => formatDate(new Date(`${day}T12:00`).getTime());
+import { counted, formatCount, formatDay, formatList, formatShortDay } from './format';
 
 const person = (name: string): string => name || 'someone else';
 
@@ -12,8 +10,8 @@ export const lists = {
   change: 'Change list',
   together: 'Together',
   shared: 'Everyone who shares it sees your picks and name.',
-  due: (day: string) => `Due ${dateOf(day)}`,
-  dueInShort: (day: string) => `due ${dateOf(day).replace(/ (\D{3}).*/, '\u00a0$1')}`,
+  due: (day: string) => `Due ${formatDay(day)}`,
+  dueInShort: (day: string) => `due ${formatShortDay(day)}`,
   limits({ selectionMin: least, selectionMax: most }: SelectionLimits): string {
     if (!most) return least ? `At least ${formatCount(least)}` : '';
     if (!least) return `Up to ${formatCount(most)}`;
@@ -25,7 +23,7 @@ export const lists = {
   sent: 'Sent',
   pick: (list: string) => `Pick for ${list}`,
   pickedBy: (names: (string | null)[]) =>
-    `Picked by ${names.map((name) => (name === null ? 'you' : person(name))).join(' and ')}`,
+    `Picked by ${formatList(names.map((name) => (name === null ? 'you' : person(name))))}`,
   tookOut: (name: string) => `You took out a photo that ${person(name)} picked.`,
   undo: 'Undo',
   reviewTitle: (list: string) => `Review “${list}”`,

@@ -1,4 +1,4 @@
-import { counted, formatCount } from '../format';
+import { counted, formatCount } from './format';
 
 export const downloads = {
   one: { original: 'Download original', web: 'Download web size' },
@@ -10,9 +10,8 @@ export const downloads = {
   original: { label: 'Original size', use: 'Full quality, to print and keep' },
   web: { label: 'Web size', use: 'For phones and sharing' },
   photosOnly: 'Photos only',
-  archiveName(title: string, scope: string, web: boolean): string {
-    return [title, scope !== 'everything' && scope, web && 'web size'].filter(Boolean).join(' - ');
-  },
+  inFileName: { favourites: 'favourites', selection: 'selection', web: 'web size' },
+  numbered: (number: number, count: number) => `${number} of ${count}`,
   start: 'Download ZIP',
   startPart: (count: number) => `Download the ${formatCount(count)} ready now`,
   partName: (name: string, count: number, total: number) => `${count} of ${total} - ${name}`,

@@ -1,4 +1,4 @@
-import { counted, formatDate } from '../format';
+import { counted, formatDate } from './format';
 
 export const items = {
   open: (name: string) => `Open ${name}`,

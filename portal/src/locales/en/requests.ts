@@ -1,7 +1,7 @@
 import type { Phase, Tally } from '@glassine/core/uploads/queue/snapshot';
 import type { Cause } from '@glassine/core/uploads/failures';
 import { capitalised } from '../capitalised';
-import { counted, formatCount, formatDate } from '../format';
+import { counted, formatCount, formatDate } from './format';
 
 const CHOOSE_AGAIN = 'Choose it again to carry on';
 
@@ -65,14 +65,14 @@ export const requests = {
   interrupted: (count: number) =>
     `This page reloaded with ${counted(count, 'file')} still to send. Choose the same files or folder again, and only what’s missing is sent.`,
   namesakes: {
-    title: (count: number) =>
+    title: (count: number): string =>
       count === 1 ? 'Is this the same file?' : 'Are these the same files?',
     body: (name: string, count: number) =>
       count === 1
         ? `${name} has the name of a file that was interrupted, but doesn’t match it.`
         : `${name} and ${formatCount(count - 1)} more have the names of files that were interrupted, but don’t match them.`,
-    add: (count: number) => (count === 1 ? 'Send as a new file' : 'Send as new files'),
-    replace: (count: number) => (count === 1 ? 'Send in its place' : 'Send in their place'),
+    add: (count: number): string => (count === 1 ? 'Send as a new file' : 'Send as new files'),
+    replace: (count: number): string => (count === 1 ? 'Send in its place' : 'Send in their place'),
   },
   previewing: 'You’re previewing. Turn on “View as client” to send files.',
   noRoom: (sender: string) =>

@@ -1,4 +1,4 @@
-import { counted, formatCount } from '../format';
+import { counted, formatCount } from './format';
 
 export const marks = {
   add: 'Pin or draw',

@@ -1,15 +1,12 @@
 import { capitalised } from '../capitalised';
-import { counted, formatDate } from '../format';
-
-/** "4 January 2027 at 14:05:09 GMT+1". Whoever checks a PDF may be far from where it was signed. */
-const formatZonedTime = (time: number): string =>
-  new Date(time).toLocaleString('en-GB', { dateStyle: 'long', timeStyle: 'long' });
+import { counted, formatDate, formatZonedTime } from './format';
 
 export const signatures = {
   from: (sender: string, expiresAt: number) => `From ${sender} · sign by ${formatDate(expiresAt)}`,
   signingAs: (role: string) => `Signing as ${role}`,
   downloadOriginal: 'Download the original',
   downloadSigned: 'Download signed copy',
+  inFileName: 'signed',
   saved: (name: string) => `Saved ${name}`,
   failed: 'This document did not open',
   kinds: {
@@ -36,7 +33,7 @@ export const signatures = {
       signature: 'Add signature',
       initials: 'Add initials',
       checkbox: 'Tick the box',
-    } as Record<string, string>,
+    },
     fillIn: 'Fill in',
     sign: 'Sign',
     decline: 'Decline',

@@ -9,7 +9,7 @@ import base from '../../kit/base.css?inline';
 import { Button } from '../../kit/Button';
 import { Dialog } from '../../kit/Dialog';
 import tokens from '../../kit/tokens.css?inline';
-import { signatures } from '../../locales/en/signatures';
+import { signatures } from '#words/signatures';
 import { Desk } from '../../signatures/Desk';
 import { useFilling, useUnsavedDraft } from '../../signatures/useFilling';
 import { listenToHost, tellHost } from './host';

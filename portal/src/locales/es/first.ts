@@ -1,0 +1,5 @@
+export * from './activity';
+export * from './common';
+export * from './errors';
+export * from './format';
+export * from './items';
