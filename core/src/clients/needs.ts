@@ -8,6 +8,7 @@ import type { Gallery } from '../galleries/gallery';
 import { chunks } from '../lists';
 import { isForGuests } from '../rules/linkRights';
 import { SENDER_SEAT } from '../rules/signatureLimits';
+import { expiryWarning, type ExpiryWarning } from '../sharing/expiry';
 import { linkStatus } from '../sharing/linkStatus';
 import type { SignatureRequest } from '../signatures/requests';
 import { awaitsCountersignature, stageAt } from '../signatures/timeline';
@@ -29,7 +30,8 @@ type Subject =
   | { kind: 'selection'; gallery: Gallery; selection: WaitingAction }
   | { kind: 'comments'; gallery: Gallery; first: WaitingAction; comments: WaitingAction[] }
   | { kind: 'countersign' | 'unsentSignature'; request: SignatureRequest }
-  | { kind: 'unopenedLink'; link: OpenedRow<'links'> };
+  | { kind: 'unopenedLink'; link: OpenedRow<'links'> }
+  | { kind: 'expiry'; link: OpenedRow<'links'>; warning: ExpiryWarning };
 
 export type StudioNeed = Subject & Required<Dismissible> & { since: number };
 
@@ -74,9 +76,11 @@ export function needsOfSignature(
   return [needOf({ kind: 'countersign', request }, request, since)];
 }
 
-/** Guests' links are made ahead of the day, and handed out by the clients. */
 export function needsOfLink(link: OpenedRow<'links'>, now: number): StudioNeed[] {
+  const warning = expiryWarning(link, now);
+  if (warning) return [needOf({ kind: 'expiry', link, warning }, link, warning.since)];
   const isSilent = linkStatus(link, now) === 'unopened' && now - link.createdAt > UNOPENED_AFTER_MS;
+  // Guests' links are made ahead of the day, and handed out by the clients.
   if (!isSilent || isForGuests(link.rights)) return [];
   return [needOf({ kind: 'unopenedLink', link }, link, link.createdAt)];
 }

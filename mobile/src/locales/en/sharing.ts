@@ -141,8 +141,6 @@ export const sharing = {
     revokedOn: 'Revoked on {{date}}',
     expiredOn: 'Expired on {{date}}',
     extend: 'Extend',
-    extendNamed: 'Extend the link to {{title}}',
-    extended: 'Extended to {{date}}',
     endsOn: 'Ends on {{date}}',
     endsSoon: 'Nothing has been downloaded through this link.',
     moreTimeAsked: 'Your client has asked for more time.',

@@ -8,6 +8,7 @@ import { useLinkTarget } from '../../../state/sharing/useLinkTarget';
 import { size } from '../../../theme';
 import { Photo } from '../../activity/Photo';
 import { useOpenPhoto } from '../../activity/useOpenPhoto';
+import { ExpiryNeedRow } from './ExpiryNeedRow';
 import { NeedRow } from './NeedRow';
 
 const t = i18n.getFixedT(null, 'home', 'needs');
@@ -102,6 +103,8 @@ export function ClientNeedRow({ need }: { need: StudioNeed }): ReactNode {
     case 'countersign':
     case 'unsentSignature':
       return <Signature need={need} />;
+    case 'expiry':
+      return <ExpiryNeedRow link={need.link} warning={need.warning} />;
     case 'unopenedLink':
       return <UnopenedLink need={need} />;
   }

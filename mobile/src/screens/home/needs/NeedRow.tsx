@@ -18,15 +18,17 @@ interface Props {
   picture?: ReactNode;
   title: string;
   detail?: string;
+  /** Its words give a date of their own, so how long it has waited is left out. */
+  isDated?: boolean;
   /** What pressing the row does. */
   action: { label: string; onPress(): void };
 }
 
-export function NeedRow({ icon, tone, picture, title, detail, action }: Props): ReactNode {
+export function NeedRow({ icon, tone, picture, title, detail, isDated, action }: Props): ReactNode {
   const { t } = useTranslation('home', { keyPrefix: 'needs' });
   const isWide = useIsWide();
   const need = use(ShownNeedContext);
-  const facts = joinFacts(detail, need?.since && formatAgo(need.since));
+  const facts = joinFacts(detail, !isDated && need?.since && formatAgo(need.since));
   return (
     <Row
       title={title}
