@@ -101,6 +101,8 @@ export const linkRow = z.object({
   hasPasscode: z.boolean(),
   createdAt: time,
   exposedAt: time.nullable(),
+  /** Set once wrong passcodes have slowed new visitors, until the passcode is changed. */
+  guessedAt: time.nullish(),
   revokedAt: time.nullable(),
   replacedById: id.nullable(),
   /** When its holder last asked for it to be extended. */

@@ -1,7 +1,7 @@
 import { REQUEST_STATUSES } from '@glassine/core/rules/fileRequests';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { bytea, instant } from '../columns';
+import { bytea, instant, int64 } from '../columns';
 import { folders } from './library';
 import { files } from './uploads';
 import { workspaces } from './workspaces';
@@ -28,6 +28,7 @@ export const fileRequests = pgTable(
     /** As of its last change. `statusAt` takes the time into account. */
     status: requestStatus().notNull().default('waiting'),
     receivedCount: integer().notNull().default(0),
+    receivedBytes: int64().notNull().default(0),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.workspaceId, table.createdAt), index().on(table.folderId)],

@@ -86,6 +86,8 @@ export const shareLinks = pgTable(
     createdAt: instant().notNull(),
     /** When a mangled address carried the secret to the server. */
     exposedAt: instant(),
+    /** When its studio was last told that wrong passcodes are slowing new visitors. */
+    guessedAt: instant(),
     revokedAt: instant(),
     /** Set when a member who held it lost the right to, and cleared if the owner keeps it. */
     withdrawnAt: instant(),
