@@ -103,6 +103,7 @@ const SETTINGS_STOPS: Stop[] = [
   ['/settings/brand', 'Studio name'],
   ['/settings/brand/watermark', 'Repeat across the photo'],
   ['/settings/deleted', 'Nothing deleted'],
+  ['/settings/on-this-device', 'Nothing kept yet'],
   ['/settings/notifications', 'Hearts'],
   ['/settings/lock', 'Lock'],
   ['/settings/emergency-kit', 'Emergency Kit'],

@@ -50,6 +50,7 @@ export function testServices(overrides: Partial<Services> = {}): Services {
     ...viewerServices(general),
     ...signaturesServices(general),
     desktop: null,
+    keptStorage: { ...generalServices().storage, freeBytes: async () => Infinity },
     push: createFakePush(),
     billing: createFakeBilling(),
     ...overrides,

@@ -85,7 +85,7 @@ const isLasting = (failure: Failure | undefined): boolean =>
   failure.lastAt - failure.firstAt >= LASTING.forMs;
 
 /** A weak signal and a hotel's Wi-Fi count too, though the device believes that it is online. */
-const isOffline = (error: unknown): boolean =>
+export const isCutOff = (error: unknown): boolean =>
   ['offline', 'unreachable', 'intercepted'].some((code) => isApiError(error, code));
 
 const isWanted = ({ asks }: Job<string>): boolean => [...asks].some((signal) => !signal?.aborted);
@@ -219,7 +219,7 @@ export class Scheduler<Name extends string = string> {
       if (isApiError(error)) askedMs = (error.retryAfterSeconds ?? 0) * SECOND;
       const waitMs = backOffMs(BACK_OFF, job.waits++, askedMs);
       job.stopBackOff = this.#clock.after(waitMs, () => this.ask(name, job.key));
-      if (!isOffline(error)) {
+      if (!isCutOff(error)) {
         const { count = 0, firstAt = now } = before ?? {};
         job.failure = { task: name, key: job.key, error, count: count + 1, firstAt, lastAt: now };
         this.log = [...this.log, job.failure].slice(-LOGGED_FAILURES);

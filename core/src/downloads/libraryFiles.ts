@@ -7,7 +7,7 @@ import { awaitsOriginal, isFile, type FileItem, type Item } from '../library/ite
 import type { Library } from '../library/library';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { dateInArchive, planArchives, type ArchiveFile } from './archives';
-import { fileDownload, type Download } from './download';
+import type { Download } from './download';
 import { openRemoteFile, type RemoteFile } from './remoteFile';
 
 export function openLibraryFile(
@@ -24,8 +24,7 @@ export function openLibraryFile(
   });
 }
 
-export const originalOf = (account: Account, file: FileItem): Download =>
-  fileDownload(file, openLibraryFile(account, file));
+type OpenOriginal = (file: FileItem) => RemoteFile;
 
 /** Refuses at the start a download that would otherwise stop short at the first such photo. */
 export function requireOriginals(library: Library, items: readonly Item[]): void {
@@ -40,20 +39,22 @@ export function requireOriginals(library: Library, items: readonly Item[]): void
 }
 
 function archiveFilesOf(
-  account: Account,
+  openOriginal: OpenOriginal,
   library: Library,
   items: readonly Item[],
   folders: string[] = [],
 ): ArchiveFile[] {
   return items.flatMap((item) => {
     if (!isFile(item)) {
-      return archiveFilesOf(account, library, library.children(item.id), [...folders, item.name]);
+      return archiveFilesOf(openOriginal, library, library.children(item.id), [
+        ...folders,
+        item.name,
+      ]);
     }
-    const file = openLibraryFile(account, item);
     return {
       folders,
       name: item.name,
-      file,
+      file: openOriginal(item),
       modifiedAt: dateInArchive(item.record, item.createdAt),
     };
   });
@@ -64,10 +65,11 @@ export async function archivesOf(
   open: OpenWorkspace,
   items: readonly Item[],
   maxBytes: number,
+  openOriginal: OpenOriginal,
 ): Promise<Download[]> {
   const library = await wholeLibrary(open);
   const [first] = items;
   const named = items.length === 1 ? first : library.path(first?.parentId ?? null).at(-1);
-  const files = archiveFilesOf(open.account, library, items);
+  const files = archiveFilesOf(openOriginal, library, items);
   return planArchives((named ?? open.workspace).name, files, maxBytes);
 }

@@ -1,7 +1,9 @@
 import { getGallery, getGalleryContents } from '../api/contracts/galleries';
 import type { WrappedShare } from '../api/contracts/sharing';
 import { workspaceKey } from '../crypto/workspaceKeys';
+import type { SavedRead } from '../sync/savedReplies';
 import type { Member } from '../workspaces/openWorkspace';
+import type { Workspace } from '../workspaces/workspace';
 import type { Arrangement } from './arrangement';
 import { galleryContents, openGalleryRow, type Gallery } from './gallery';
 import { withStoredSectionIds, withUnknownDetails } from './sections';
@@ -32,3 +34,9 @@ export async function loadContents(
     shares,
   };
 }
+
+export const savedArrangement = (workspace: Workspace, id: string): SavedRead<Arrangement> => ({
+  subjectId: id,
+  name: 'contents',
+  read: async (account) => (await loadContents({ account, workspace }, id)).arrangement,
+});

@@ -10,6 +10,7 @@ import { folders } from './en/folders';
 import { galleries } from './en/galleries';
 import { home } from './en/home';
 import { inPerson } from './en/inPerson';
+import { kept } from './en/kept';
 import { library } from './en/library';
 import { notifications } from './en/notifications';
 import { plan } from './en/plan';
@@ -40,6 +41,7 @@ export const en = {
   galleries,
   home,
   inPerson,
+  kept,
   library,
   notifications,
   plan,

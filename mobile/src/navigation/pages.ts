@@ -2,6 +2,7 @@ import { accountsRoutes, type AccountsParams } from '../screens/accounts/routes'
 import { activityRoutes, type ActivityParams } from '../screens/activity/routes';
 import { brandRoutes, type BrandParams } from '../screens/brand/routes';
 import { galleriesRoutes, type GalleriesParams } from '../screens/galleries/routes';
+import { keptRoutes, type KeptParams } from '../screens/kept/routes';
 import { notificationsRoutes, type NotificationsParams } from '../screens/notifications/routes';
 import { planRoutes, type PlanParams } from '../screens/plan/routes';
 import { requestsRoutes, type RequestsParams } from '../screens/requests/routes';
@@ -15,6 +16,7 @@ export type PageParams = AccountsParams &
   ActivityParams &
   BrandParams &
   GalleriesParams &
+  KeptParams &
   NotificationsParams &
   PlanParams &
   RequestsParams &
@@ -29,6 +31,7 @@ export const pages: Routes<PageParams> = {
   ...activityRoutes,
   ...brandRoutes,
   ...galleriesRoutes,
+  ...keptRoutes,
   ...notificationsRoutes,
   ...planRoutes,
   ...requestsRoutes,

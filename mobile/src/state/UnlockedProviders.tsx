@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityProvider } from './activity/ActivityProvider';
 import { BackgroundProvider } from './background/BackgroundProvider';
 import { DownloadsProvider } from './downloads/DownloadsProvider';
+import { KeptProvider } from './kept/KeptProvider';
 import { LibraryProvider } from './library/LibraryProvider';
 import { PicturesProvider } from './previews/PicturesProvider';
 import { SharingProvider } from './sharing/SharingProvider';
@@ -15,6 +16,7 @@ const providers = [
   LibraryProvider,
   BackgroundProvider,
   InPersonProvider,
+  KeptProvider,
   PicturesProvider,
   UploadsProvider,
   TeamProvider,

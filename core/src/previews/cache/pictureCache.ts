@@ -3,7 +3,7 @@ import type { Account } from '../../accounts/account';
 import type { ByteStore } from '../../accounts/vault';
 import { getRendition } from '../../api/contracts/uploads';
 import type { Picture } from '../../api/contracts/uploadsFields';
-import { transportFailure } from '../../api/errors';
+import { isTemporary, transportFailure } from '../../api/errors';
 import type { Bytes } from '../../bytes';
 import { pause, throwIfCancelled } from '../../cancelling';
 import { SECOND, type Clock } from '../../clock';
@@ -12,6 +12,7 @@ import { decryptedSize } from '../../crypto/contentSizes';
 import { contentOf, renditionName } from '../../crypto/renditions';
 import type { LocalUrl } from '../../downloads/download';
 import type { FileItem } from '../../library/item';
+import { chunks } from '../../lists';
 import { MB } from '../../rules/sizes';
 import { createPictureStore, type PictureState } from './pictureStore';
 import { openShelf } from './shelf';
@@ -20,6 +21,7 @@ const LIMITS = {
   thumbnail: { maxBytes: 300 * MB, keptBytes: 12 * MB, fetchesAtOnce: 6 },
   preview: { maxBytes: 200 * MB, keptBytes: 10 * MB, fetchesAtOnce: 3 },
 };
+const FILLS_AT_ONCE = 3;
 const BACK_OFF = { firstMs: SECOND / 2, longestMs: 30 * SECOND };
 
 export interface PictureCache {
@@ -28,6 +30,8 @@ export interface PictureCache {
   stateOf(file: FileItem): PictureState;
   /** Loads the picture and keeps it until the returned function is called. */
   hold(file: FileItem, onChange: () => void): () => void;
+  /** Puts these on the device, undrawn, whenever the screen waits for nothing. */
+  fill(files: readonly FileItem[], signal: AbortSignal): Promise<void>;
   /** Removes a workspace's pictures from memory and from the device. */
   forget(workspaceId: string): Promise<void>;
   /** Lets go of everything decrypted. */
@@ -39,6 +43,8 @@ interface PictureCacheParts {
   vault: ByteStore;
   clock: Clock;
   toUrl: (jpeg: Bytes) => LocalUrl;
+  /** From the shoots that are kept on the device. */
+  readKept?: (file: FileItem, picture: Picture) => Promise<Bytes | undefined>;
 }
 
 const prefixOf = (file: FileItem): string => `${file.workspaceId}/${file.id}`;
@@ -46,7 +52,7 @@ const prefixOf = (file: FileItem): string => `${file.workspaceId}/${file.id}`;
 /** Looks in memory, then on the device, then on the server. */
 export function createPictureCache(
   picture: Picture,
-  { account, vault, clock, toUrl }: PictureCacheParts,
+  { account, vault, clock, toUrl, readKept }: PictureCacheParts,
 ): PictureCache {
   const { maxBytes, keptBytes, fetchesAtOnce } = LIMITS[picture];
   const shelf = openShelf({ store: vault, prefix: `pictures/${picture}/`, maxBytes, clock });
@@ -76,7 +82,8 @@ export function createPictureCache(
   async function read(file: FileItem, signal: AbortSignal): Promise<Bytes> {
     // Lets the screen draw the tiles before their requests take the thread.
     await pause(clock, 0, signal);
-    const kept = await shelf.get(nameOf(file)).catch(() => undefined);
+    const kept =
+      (await readKept?.(file, picture)) ?? (await shelf.get(nameOf(file)).catch(() => undefined));
     // After a restore from backup, a revision can be made a second time, and differently.
     if (kept?.length === contentOf(file, picture).plainSize) return kept;
     const bytes = await limit(() => download(file, signal));
@@ -85,7 +92,29 @@ export function createPictureCache(
     return bytes;
   }
 
+  async function fillIn(file: FileItem, signal: AbortSignal): Promise<void> {
+    if ((await shelf.has(nameOf(file))) || (await readKept?.(file, picture))) return;
+    try {
+      await keep(file, await download(file, signal));
+    } catch (error) {
+      // A picture that is damaged says so when it is looked at.
+      if (isTemporary(error)) throw error;
+    }
+  }
+
   return {
+    async fill(files, signal) {
+      // One enormous folder must not push out every other.
+      let room = maxBytes / 2;
+      const fitting = files.filter(
+        (file) => file.pictures[picture] && (room -= contentOf(file, picture).plainSize) >= 0,
+      );
+      for (const some of chunks(fitting, FILLS_AT_ONCE)) {
+        await store.whenShown();
+        throwIfCancelled(signal);
+        await Promise.all(some.map((file) => fillIn(file, signal)));
+      }
+    },
     peek: (file) => store.peek(nameOf(file)).url,
     stateOf: (file) => store.peek(nameOf(file)),
     hold(file, onChange) {

@@ -4,6 +4,7 @@ import type { Clock } from '../../clock';
 
 /** Pictures kept on the device, up to a size. The least recently used make room. */
 export interface Shelf {
+  has(name: string): Promise<boolean>;
   get(name: string): Promise<Bytes | undefined>;
   put(name: string, bytes: Bytes): Promise<void>;
   removeAll(namePrefix: string): Promise<void>;
@@ -61,6 +62,7 @@ export function openShelf({ store, prefix, maxBytes, clock }: ShelfOptions): She
   const listed = (): Promise<void> => (listing ??= list());
 
   return {
+    has: (name) => listed().then(() => leastRecentFirst.has(name)),
     async get(name) {
       await listed();
       const entry = leastRecentFirst.get(name);

@@ -54,6 +54,18 @@ export const background = {
       title: 'Stars and credits can’t be read from your older files',
       detail: 'The files themselves are safe, and clients see them as before.',
     },
+    fillThumbnails: {
+      title: 'A folder’s thumbnails can’t be fetched ahead',
+      detail: 'They still load as you scroll to them. Glassine keeps trying.',
+    },
+    followKept: {
+      title: 'What you keep on this device can’t be brought up to date',
+      detail: 'It still opens offline, as it was. Glassine keeps trying.',
+    },
+    fetchKept: {
+      title: 'Not all that you chose to keep is on this device',
+      detail: 'What has arrived opens offline. Glassine keeps trying.',
+    },
     drawWatermarks: {
       title: 'Some photos can’t be watermarked',
       detail: 'Watermarked links never show them clean. Glassine keeps trying.',

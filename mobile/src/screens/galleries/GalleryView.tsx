@@ -58,6 +58,7 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
     onPress: isDraft ? commands.publish : commands.share,
   };
   const asksWhose = commands.previewAs.length > 1 && !commands.isOpeningPreview;
+  const more = <MenuButton variant="glass" label={t('common:more')} items={commands.menu} />;
   const isSelecting = tab === 'photos' && photos.selection.isActive;
 
   return (
@@ -65,7 +66,7 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
       fullWidth
       title={gallery.title}
       actions={
-        editor.canEdit && (
+        editor.canEdit ? (
           <>
             {isWide && asksWhose && (
               <Menu label={t('audiences:previewAs')} items={commands.previewAs} style={pillTarget}>
@@ -85,8 +86,10 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
             {!isWide && !isDraft && !hasEnded && (
               <IconButton variant="glass" icon="share-outline" {...main} />
             )}
-            <MenuButton variant="glass" label={t('common:more')} items={commands.menu} />
+            {more}
           </>
+        ) : (
+          more
         )
       }
       toolbar={

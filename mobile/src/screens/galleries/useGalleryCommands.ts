@@ -9,6 +9,7 @@ import type { MenuItem } from '../../services/types/views';
 import { useServices } from '../../services/useServices';
 import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
 import { useHasEnded } from '../../state/galleries/useGalleries';
+import { useKeepMenuItem } from '../../state/kept/useKept';
 import { useLinks } from '../../state/sharing/useLinks';
 import { useShare } from '../../state/sharing/useShare';
 import { useAttempt } from '../../state/useAttempt';
@@ -34,6 +35,7 @@ export function useGalleryCommands(
   const navigation = useAppNavigation();
   const { folders } = useServices().uploader;
   const attempt = useAttempt();
+  const keep = useKeepMenuItem()({ ...gallery, kind: 'gallery', name: gallery.title });
   const openShareSheet = useShare();
   const hasEnded = useHasEnded(gallery);
   const openAsOwner = useOpenAsOwner();
@@ -122,6 +124,7 @@ export function useGalleryCommands(
       icon: 'remove-circle-outline',
       onSelect: () => setOpenStep({ kind: 'leftOut' }),
     },
+    keep,
     ...(gallery.publishedAt === null ? [] : whenPublished),
     {
       label: t('actions.delete'),
@@ -137,7 +140,7 @@ export function useGalleryCommands(
     preview,
     previewAs,
     rename,
-    menu,
+    menu: editor.canEdit ? menu : [keep],
     isOpeningPreview: previewing.isPending,
   };
 }

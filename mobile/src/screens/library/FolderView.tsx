@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, type ScreenProps } from '../../components/screen/Screen';
+import { useAskWhileShown } from '../../state/background/useScheduler';
 import { useFolderItems } from '../../state/library/useFolderItems';
 import { useMarkFilter } from '../../state/library/useMarkFilter';
 import { useAppSelector } from '../../state/store';
@@ -34,6 +35,7 @@ export function FolderView({ folderId, revealId }: Props): ReactNode {
   const workspace = useWorkspace();
   const isList = useAppSelector((state) => state.libraryView.layout === 'list');
   const { library, items: all } = useFolderItems(folderId);
+  useAskWhileShown('fillThumbnails', `${workspace.id}/${folderId ?? ''}`, all?.length);
   const marks = useMarkFilter(library, folderId);
   const items = marks.found ?? all;
   // What Search leads to must not be hidden.

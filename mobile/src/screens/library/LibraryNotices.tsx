@@ -13,6 +13,7 @@ import { useLibrary } from '../../state/library/useLibrary';
 import { useRefreshLibrary } from '../../state/library/useRefreshLibrary';
 import { useOpenWorkspace } from '../../state/workspaces/useWorkspace';
 import { space } from '../../theme';
+import { KeptNotice } from '../kept/KeptRow';
 import { FolderHeldNotice } from '../requests/HeldNotice';
 import { FolderAwaitedNotice } from '../uploads/AwaitedNotice';
 import { AttachedReleases } from '../signatures/attached/AttachedReleases';
@@ -54,10 +55,12 @@ function SyncNotices({ style }: { style: ViewStyle }): ReactNode {
 export function LibraryNotices(): ReactNode {
   const folderId = (useRoute().params as FolderParams)?.folderId ?? null;
   const open = useOpenWorkspace();
+  const path = useLibrary().path(folderId);
   const style = { paddingHorizontal: useScreenLayout().side, paddingBottom: space.md };
   return (
     <>
       <SyncNotices style={style} />
+      <KeptNotice ids={path.map(({ id }) => id).reverse()} style={style} />
       <FolderAwaitedNotice open={open} folderId={folderId} style={style} />
       <FolderHeldNotice open={open} folderId={folderId} style={style} />
       <AttachedReleases id={folderId} style={style} />

@@ -1,4 +1,5 @@
 import type { Picture } from '@glassine/core/api/contracts/uploadsFields';
+import { isCutOff } from '@glassine/core/background/scheduler';
 import type { FileItem } from '@glassine/core/library/item';
 import { formatDuration } from '@glassine/core/previews/duration';
 import { kindOf } from '@glassine/core/previews/kinds';
@@ -10,9 +11,10 @@ import { Text } from '../../components/Text';
 import type { TileImageProps } from '../../services/types/views';
 import { useServices } from '../../services/useServices';
 import { useLatePictures } from '../../state/previews/useLatePictures';
-import { usePicture } from '../../state/previews/usePicture';
+import { usePictureState } from '../../state/previews/usePicture';
 import { useViewerTile } from '../../state/viewer/tiles';
 import { makeStyles, radius, space } from '../../theme';
+import { NotOnDevice } from './NotOnDevice';
 import { TypedTile } from './TypedTile';
 
 const FADE_MS = 160;
@@ -40,7 +42,7 @@ function FadingImage({ askedAt, ...image }: TileImageProps & { askedAt: number }
 
 function Photo({ file, rendition = 'thumbnail', focalPoint }: Props): ReactNode {
   const { views } = useServices();
-  const url = usePicture(file, rendition);
+  const { url, error } = usePictureState(file, rendition);
   const [wasReady] = useState(Boolean(url));
   const [askedAt] = useState(Date.now);
   const [undrawnUrl, setUndrawnUrl] = useState<string>();
@@ -51,6 +53,7 @@ function Photo({ file, rendition = 'thumbnail', focalPoint }: Props): ReactNode 
   return (
     <>
       {hash ? <views.Blurhash hash={hash} /> : null}
+      {!url && isCutOff(error) && <NotOnDevice />}
       {url ? (
         <FadingImage
           url={url}

@@ -13,6 +13,7 @@ import { SecuritySettings } from '../accounts/SecuritySettings';
 import { SignOutSettings } from '../accounts/SignOutSettings';
 import { StartOverAlert } from '../accounts/StartOverAlert';
 import { BrandSettingsRow } from '../brand/BrandSettingsRow';
+import { KeptSettingsRow } from '../kept/KeptSettingsRow';
 import { NotificationsSettingsRow } from '../notifications/NotificationsSettingsRow';
 import { PlanSummary } from '../plan/PlanSummary';
 import { TeamSettingsRow } from '../team/TeamSettingsRow';
@@ -41,6 +42,7 @@ export function SettingsScreen(): ReactNode {
           <NotificationsSettingsRow />
           <AppearanceRow />
           <UploadSettingsRow />
+          <KeptSettingsRow />
         </Group>
       </Field>
       <Field label={t('security')}>

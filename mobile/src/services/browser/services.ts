@@ -2,6 +2,7 @@ import type { Services } from '../types/services';
 import { accountsServices } from './accounts/accountsServices';
 import { downloadsServices } from './downloads/downloadsServices';
 import { generalServices } from './general/generalServices';
+import { createKeptStorage } from './kept/keptStorage';
 import { onDrag } from './library/dragging';
 import { focusItem, onKey } from './library/keyboard';
 import { createBrowserPush } from './notifications/push';
@@ -22,6 +23,7 @@ export function browserServices(serverUrl: string): Services {
     ...viewerServices(general),
     ...signaturesServices(pictures.previews),
     desktop: { onKey, onDrag, focusItem },
+    keptStorage: createKeptStorage(),
     push: createBrowserPush(serverUrl),
     billing: null,
   };

@@ -2,6 +2,7 @@ import type { Services } from '../types/services';
 import { accountsServices } from './accounts/accountsServices';
 import { downloadsServices } from './downloads/downloadsServices';
 import { generalServices } from './general/generalServices';
+import { createKeptStorage } from './kept/keptStorage';
 import { createPhonePush } from './notifications/push';
 import { billing } from './plan/billing';
 import { previewsServices } from './previews/previewsServices';
@@ -20,6 +21,7 @@ export function phoneServices(serverUrl: string): Services {
     ...viewerServices(general),
     ...signaturesServices(general),
     desktop: null,
+    keptStorage: createKeptStorage(),
     push: createPhonePush(),
     billing,
   };

@@ -1,6 +1,7 @@
 import type { AccountsServices } from './accounts';
 import type { DownloadsServices } from './downloads';
 import type { GeneralServices } from './general';
+import type { KeptStorage } from './kept';
 import type { Desktop } from './library';
 import type { Push } from './notifications';
 import type { Billing } from './plan';
@@ -19,6 +20,7 @@ export type Services = GeneralServices &
   SignaturesServices & {
     /** Null on a phone. */
     desktop: Desktop | null;
+    keptStorage: KeptStorage;
     push: Push;
     /** Null in a browser, where there is no store to buy from. */
     billing: Billing | null;

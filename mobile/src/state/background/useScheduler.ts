@@ -1,12 +1,15 @@
 import { Scheduler, type Failure, type Task } from '@glassine/core/background/scheduler';
-import { systemClock } from '@glassine/core/clock';
-import { createContext, useEffect, useState, useSyncExternalStore } from 'react';
+import { SECOND, systemClock } from '@glassine/core/clock';
+import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
 import type { background } from '../../locales/en/background';
 import { useServices } from '../../services/useServices';
 import { useProvided } from '../../useProvided';
 
 /** A task exists only once it has words for Home to show when it keeps failing. */
 export type TaskName = keyof typeof background.tasks;
+
+/** What is only scrolled past, or passed through, is not worth fetching anything for. */
+const ASK_AFTER_MS = 2 * SECOND;
 
 export const SchedulerContext = createContext<Scheduler<TaskName> | null>(null);
 
@@ -36,4 +39,19 @@ export function useNewScheduler<Name extends string>(): Scheduler<Name> {
     return network.subscribe((state) => scheduler.setNetwork(state));
   }, [network, scheduler]);
   return scheduler;
+}
+
+/** Asks once the caller has been on show for a moment, and again when `subject` changes. */
+export function useAskWhileShown(name: TaskName, key: string | false, subject?: unknown): void {
+  // A toast draws its thumbnail outside the providers.
+  const scheduler = use(SchedulerContext);
+  useEffect(() => {
+    if (!key) return undefined;
+    const showing = new AbortController();
+    const timer = setTimeout(() => scheduler?.ask(name, key, showing.signal), ASK_AFTER_MS);
+    return () => {
+      clearTimeout(timer);
+      showing.abort();
+    };
+  }, [scheduler, name, key, subject]);
 }

@@ -1,13 +1,13 @@
 import { offline } from '@glassine/core/api/errors';
 import type { Bytes } from '@glassine/core/bytes';
-import type { LocalUrl } from '@glassine/core/downloads/download';
-import { openLibraryFile, originalOf } from '@glassine/core/downloads/libraryFiles';
+import { fileDownload, type LocalUrl } from '@glassine/core/downloads/download';
+import type { RemoteFile } from '@glassine/core/downloads/remoteFile';
 import { readWhole, type Watching } from '@glassine/core/downloads/streams';
 import type { FileItem } from '@glassine/core/library/item';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useNetwork } from '../../services/useNetwork';
 import { useServices } from '../../services/useServices';
-import { useAccount } from '../accounts/useAccount';
+import { useHasOriginal, useOpenOriginal } from '../kept/useKept';
 
 export interface Loading<Value> {
   value?: Value;
@@ -21,13 +21,15 @@ export interface Loading<Value> {
 /** Holds a file's decrypted content for as long as the component shows, and no longer. */
 function useContent<Value>(
   file: FileItem,
-  load: (watching: Watching) => Promise<Value>,
+  load: (original: RemoteFile, watching: Watching) => Promise<Value>,
   release?: (value: Value) => void,
 ): Loading<Value> {
   const { online } = useNetwork();
   const [state, setState] = useState<Omit<Loading<Value>, 'retry'>>({});
   const [attempt, setAttempt] = useState(0);
-  const isCutOff = !online && !state.value;
+  const openOriginal = useOpenOriginal();
+  const isKept = useHasOriginal(file);
+  const isCutOff = !online && !isKept && !state.value;
 
   const start = useEffectEvent(async (signal: AbortSignal) => {
     function onProgress(doneBytes: number): void {
@@ -38,7 +40,7 @@ function useContent<Value>(
       if (!signal.aborted) setState((last) => ({ ...last, error }));
     }
     try {
-      const value = await load({ signal, onProgress, onFault });
+      const value = await load(openOriginal(file), { signal, onProgress, onFault });
       if (signal.aborted) return release?.(value);
       signal.addEventListener('abort', () => release?.(value));
       setState({ value });
@@ -63,26 +65,23 @@ function useContent<Value>(
 const releaseUrl = (local: LocalUrl): void => local.release();
 
 export function usePlayable(file: FileItem): Loading<LocalUrl> {
-  const account = useAccount();
   const { downloads } = useServices();
   return useContent(
     file,
-    (watching) => downloads.playable(file, openLibraryFile(account, file), watching),
+    (original, watching) => downloads.playable(file, original, watching),
     releaseUrl,
   );
 }
 
 export function useLocalCopy(file: FileItem): Loading<LocalUrl> {
-  const account = useAccount();
   const { downloads } = useServices();
   return useContent<LocalUrl>(
     file,
-    (watching) => downloads.localCopy(originalOf(account, file), watching),
+    (original, watching) => downloads.localCopy(fileDownload(file, original), watching),
     releaseUrl,
   );
 }
 
 export function useFileBytes(file: FileItem): Loading<Bytes> {
-  const account = useAccount();
-  return useContent(file, (watching) => readWhole(openLibraryFile(account, file), watching));
+  return useContent(file, readWhole);
 }

@@ -1,14 +1,15 @@
 import { notFound, offline } from '@glassine/core/api/errors';
-import type { Download } from '@glassine/core/downloads/download';
-import { archivesOf, originalOf, requireOriginals } from '@glassine/core/downloads/libraryFiles';
+import { fileDownload, type Download } from '@glassine/core/downloads/download';
+import { archivesOf, requireOriginals } from '@glassine/core/downloads/libraryFiles';
 import { isFile, type Item } from '@glassine/core/library/item';
 import { isPictured, kindOf } from '@glassine/core/previews/kinds';
-import { useCallback } from 'react';
+import { use, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import type { Destination } from '../../services/types/downloads';
 import type { MenuItem } from '../../services/types/views';
 import { useServices } from '../../services/useServices';
+import { KeepingContext, useOpenOriginal } from '../kept/useKept';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { useSaveDownload } from './useSaveDownload';
 
@@ -26,19 +27,25 @@ export function useSave(): (items: readonly Item[]) => MenuItem[] {
   const { downloads, network } = useServices();
   const hub = useWorkspaceHub();
   const saveDownload = useSaveDownload();
+  const openOriginal = useOpenOriginal();
+  const kept = use(KeepingContext)?.shoots;
 
   return useCallback(
     (items) => {
       async function plan(destination: Destination): Promise<Download[]> {
-        if (!network.current().online) throw offline();
         const [first] = items;
         if (!first) return [];
         const open = hub.open(first.workspaceId);
         if (!open) throw notFound('workspace');
+        const isKept = (item: Item): boolean =>
+          isFile(item)
+            ? Boolean(kept?.hasOriginal(item))
+            : open.library.children(item.id).every(isKept);
+        if (!network.current().online && !items.every(isKept)) throw offline();
         requireOriginals(open.library, items);
         return items.every(isFile) && (items.length === 1 || destination === 'photos')
-          ? items.map((file) => originalOf(open.account, file))
-          : archivesOf(open, items, downloads.maxArchiveBytes());
+          ? items.map((file) => fileDownload(file, openOriginal(file)))
+          : archivesOf(open, items, downloads.maxArchiveBytes(), openOriginal);
       }
 
       return downloads.destinations
@@ -49,6 +56,6 @@ export function useSave(): (items: readonly Item[]) => MenuItem[] {
           onSelect: () => saveDownload(plan(destination), destination),
         }));
     },
-    [t, downloads, network, hub, saveDownload],
+    [t, downloads, network, hub, saveDownload, openOriginal, kept],
   );
 }

@@ -1,6 +1,6 @@
 import type { Arrangement } from '@glassine/core/galleries/arrangement';
 import type { Gallery } from '@glassine/core/galleries/gallery';
-import { loadContents } from '@glassine/core/galleries/loadGalleries';
+import { savedArrangement } from '@glassine/core/galleries/loadGalleries';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
@@ -32,13 +32,7 @@ export function useArrangement(
   const savedRead = useSavedRead();
   return useQuery({
     queryKey: arrangementKey(galleryId),
-    queryFn: (query) =>
-      savedRead(query, {
-        subjectId: galleryId,
-        name: 'contents',
-        read: async (account) =>
-          (await loadContents({ account, workspace: open.workspace }, galleryId)).arrangement,
-      }),
+    queryFn: (query) => savedRead(query, savedArrangement(open.workspace, galleryId)),
   });
 }
 

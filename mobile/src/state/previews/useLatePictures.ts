@@ -1,6 +1,5 @@
 import type { Task } from '@glassine/core/background/scheduler';
 import type { TaskDevice } from '@glassine/core/background/tasks';
-import { SECOND } from '@glassine/core/clock';
 import { fileDownload } from '@glassine/core/downloads/download';
 import type { RemoteFile } from '@glassine/core/downloads/remoteFile';
 import type { FileItem } from '@glassine/core/library/item';
@@ -13,13 +12,9 @@ import {
   type LocalSource,
 } from '@glassine/core/previews/latePreviews';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
-import { use, useEffect } from 'react';
 import type { Downloads } from '../../services/types/downloads';
 import type { Services } from '../../services/types/services';
-import { SchedulerContext } from '../background/useScheduler';
-
-/** A tile that is only scrolled past is not worth fetching an original for. */
-const ASK_AFTER_MS = 2 * SECOND;
+import { useAskWhileShown } from '../background/useScheduler';
 
 type LateTask = 'latePictures' | 'lateFacts';
 
@@ -61,20 +56,6 @@ export function lateTasks(
     task('latePictures', createLatePreviews(parts)),
     task('lateFacts', (open, folderId, signal) => addLateFacts(open, folderId || null, signal)),
   ];
-}
-
-function useAskWhileShown(name: LateTask, key: string | false): void {
-  // A toast draws its thumbnail outside the providers.
-  const scheduler = use(SchedulerContext);
-  useEffect(() => {
-    if (!key) return undefined;
-    const showing = new AbortController();
-    const timer = setTimeout(() => scheduler?.ask(name, key, showing.signal), ASK_AFTER_MS);
-    return () => {
-      clearTimeout(timer);
-      showing.abort();
-    };
-  }, [scheduler, name, key]);
 }
 
 /** While a file shows without pictures, or with too few facts, this device tries to supply them. */

@@ -36,10 +36,10 @@ export function usePicture(file: FileItem, picture: Picture): string | undefined
   return url;
 }
 
-/** Why the picture has not come, if it has failed, and a way to try again. */
-export function usePictureFailure(file: FileItem, picture: Picture): Omit<PictureState, 'url'> {
+/** The same, with why it has not come, if it has failed, and a way to try again. */
+export function usePictureState(file: FileItem, picture: Picture): PictureState {
   // Holding it renders this again at each change.
-  usePicture(file, picture);
+  const url = usePicture(file, picture);
   const { error, retry } = useCache(file, picture)?.stateOf(file) ?? {};
-  return { error, retry };
+  return { url, error, retry };
 }

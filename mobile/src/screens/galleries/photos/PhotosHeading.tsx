@@ -12,6 +12,7 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../services/useServices';
 import { size, space, useIsWide } from '../../../theme';
+import { KeptNotice } from '../../kept/KeptRow';
 import { selectionOf } from '../../library/selection';
 import { HeldNotice } from '../../requests/HeldNotice';
 import { ReviewButtons } from '../../review/ReviewButtons';
@@ -74,6 +75,7 @@ export function PhotosHeading({ photos, onGoTo }: Props): ReactNode {
 
   return (
     <>
+      <KeptNotice ids={[gallery.id]} style={padding} />
       <AwaitedNotice open={editor.open} items={files} style={padding} />
       <GalleryMarkingNotice open={editor.open} galleryId={photos.gallery.id} style={padding} />
       <HeldNotice open={editor.open} held={onlyHeld(files)} style={padding} />

@@ -1,4 +1,4 @@
-import type { Item } from '@glassine/core/library/item';
+import { isFolder, type Item } from '@glassine/core/library/item';
 import { heldBelow, onlyHeld } from '@glassine/core/requests/held';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import { useMemo, useState } from 'react';
@@ -7,6 +7,7 @@ import type { IconName } from '../../../components/Icon';
 import type { MenuItem } from '../../../services/types/views';
 import { useSave } from '../../../state/downloads/useSave';
 import { useNewGallery } from '../../../state/galleries/useNewGallery';
+import { useKeepMenuItem } from '../../../state/kept/useKept';
 import { askToRelease } from '../../../state/requests/held';
 import { useShare } from '../../../state/sharing/useShare';
 import { useCopyToWorkspace } from '../../../state/team/useCopyToWorkspace';
@@ -53,6 +54,7 @@ export function useItemActions(): Result {
   const newGallery = useNewGallery();
   const copyToWorkspace = useCopyToWorkspace();
   const save = useSave();
+  const keep = useKeepMenuItem();
   const [moving, move] = useState<readonly Item[]>();
 
   const actions = useMemo((): ItemActions => {
@@ -90,10 +92,11 @@ export function useItemActions(): Result {
       menuFor: (items, organising = ['rename', 'move', 'copyToWorkspace', 'delete']) => [
         ...offered(['share', 'newGallery', 'release'], items),
         ...(items.length > 0 ? save(items) : []),
+        ...(items.length === 1 ? items.filter(isFolder).map(keep) : []),
         ...offered(organising, items),
       ],
     };
-  }, [t, open, canEdit, attempt, share, newGallery, copyToWorkspace, save]);
+  }, [t, open, canEdit, attempt, share, newGallery, copyToWorkspace, save, keep]);
 
   return { actions, moving, stopMoving: () => move(undefined) };
 }

@@ -6,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { joinFacts } from '../../../locales/format';
+import { useIsWhollyKept } from '../../../state/kept/useKept';
 import { useSummary } from '../../../state/library/useLibrary';
 import { makeStyles, radius, size, space, wash } from '../../../theme';
 import { Thumbnail } from '../../previews/Thumbnail';
@@ -17,8 +18,9 @@ interface Props {
 }
 
 function FolderWords({ folder }: Props): ReactNode {
-  const { t } = useTranslation(['library', 'requests']);
+  const { t } = useTranslation(['library', 'requests', 'kept']);
   const summary = useSummary(folder);
+  const isKept = useIsWhollyKept(folder.id);
   return (
     <Stack grow gap="xxs">
       <Text variant="rowTitle" numberOfLines={6}>
@@ -28,6 +30,7 @@ function FolderWords({ folder }: Props): ReactNode {
         {joinFacts(
           summary ? describeContents(summary) : t('folder'),
           folder.isHeld && t('requests:held.mark'),
+          isKept && t('kept:title'),
         )}
       </Text>
     </Stack>
