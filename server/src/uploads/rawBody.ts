@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { finished, Readable } from 'node:stream';
 import { ApiError } from '@glassine/core/api/errors';
 import type { FastifyRequest } from 'fastify';
 
@@ -6,7 +6,8 @@ import type { FastifyRequest } from 'fastify';
 export interface RawBody {
   /** What the request says is still to come. */
   readonly remaining: number;
-  take(size: number): Readable;
+  /** `onChunk` sees the bytes as they pass. */
+  take(size: number, onChunk?: (chunk: Buffer) => void): Readable;
 }
 
 export const wrongLength = (): ApiError =>
@@ -20,41 +21,64 @@ function announcedLength({ headers }: FastifyRequest): number {
   return Number(headers['content-length']);
 }
 
+/** Passes the socket's own chunks on. Iterating would copy them, and make promises for each. */
+function nextBytes(source: Readable, size: number, onChunk?: (chunk: Buffer) => void): Readable {
+  let wanted = size;
+  let stopWatching: (() => void) | undefined;
+
+  function letGo(): void {
+    if (!stopWatching) return;
+    stopWatching();
+    stopWatching = undefined;
+    source.pause().off('data', pass);
+  }
+
+  function pass(chunk: Buffer): void {
+    const used = chunk.subarray(0, wanted);
+    wanted -= used.length;
+    if (wanted === 0) letGo();
+    if (used.length < chunk.length) source.unshift(chunk.subarray(used.length));
+    onChunk?.(used);
+    if (!bytes.push(used)) source.pause();
+  }
+
+  const bytes = new Readable({
+    read() {
+      if (wanted === 0) return void this.push(null);
+      if (!stopWatching) {
+        stopWatching = finished(source, (error) => this.destroy(error ?? wrongLength()));
+        source.on('data', pass);
+      }
+      source.resume();
+    },
+    destroy(error, done) {
+      letGo();
+      done(error);
+    },
+  });
+  return bytes;
+}
+
 /** Whatever `use` leaves unread is drained, since a browser reads no reply until it has sent all. */
 export async function withRawBody<T>(
   request: FastifyRequest,
   use: (body: RawBody) => Promise<T>,
 ): Promise<T> {
-  const chunks = request.raw.iterator({ destroyOnReturn: false }) as AsyncIterator<Buffer>;
-  let spare: Buffer = Buffer.alloc(0);
   let taken = 0;
-
-  async function* next(size: number): AsyncGenerator<Buffer> {
-    for (let wanted = size; wanted > 0;) {
-      if (spare.length === 0) {
-        const result = await chunks.next();
-        if (result.done) throw wrongLength();
-        spare = result.value;
-      }
-      const piece = spare.subarray(0, wanted);
-      spare = spare.subarray(piece.length);
-      wanted -= piece.length;
-      yield piece;
-    }
-  }
-
+  let latest: Readable | undefined;
   try {
     return await use({
       get remaining() {
         return announcedLength(request) - taken;
       },
-      take(size) {
+      take(size, onChunk) {
         if (size > this.remaining) throw wrongLength();
         taken += size;
-        return Readable.from(next(size), { objectMode: false });
+        return (latest = nextBytes(request.raw, size, onChunk));
       },
     });
   } finally {
-    void chunks.return?.().then(() => request.raw.resume());
+    latest?.destroy();
+    request.raw.resume();
   }
 }

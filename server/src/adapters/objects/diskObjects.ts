@@ -1,8 +1,8 @@
-import { createWriteStream } from 'node:fs';
-import { mkdir, open, opendir, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, open, opendir, readdir, rm, stat, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
-import type { Readable } from 'node:stream';
+import { Writable, type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { callbackify } from 'node:util';
 import { LostObjectError, StoreFullError, requireSize, type ObjectStore } from './objectStore';
 
 const BUFFER_BYTES = 512 * 1024;
@@ -15,12 +15,39 @@ async function syncFolder(folder: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
+/** A socket gives 64 kB at a time, and handing each to the thread pool costs more than writing it. */
+function inBatches(handle: FileHandle): Writable {
+  const batch: Buffer[] = [];
+  let batchBytes = 0;
+
+  async function flush(): Promise<void> {
+    const { bytesWritten } = await handle.writev(batch);
+    // A disk that fills up takes what fits without an error. Writing the rest raises it.
+    if (bytesWritten < batchBytes) await handle.writeFile(Buffer.concat(batch).subarray(bytesWritten));
+    batch.length = batchBytes = 0;
+  }
+
+  return new Writable({
+    write(chunk: Buffer, _encoding, done) {
+      batch.push(chunk);
+      batchBytes += chunk.length;
+      if (batchBytes < BUFFER_BYTES) done();
+      else flush().then(() => done(), done);
+    },
+    final: callbackify(flush),
+    highWaterMark: BUFFER_BYTES / 4,
+  });
+}
+
 async function write(file: string, body: Readable, size: number): Promise<void> {
-  const sink = createWriteStream(file, { flush: true, highWaterMark: BUFFER_BYTES });
-  const closed = new Promise<void>((resolve) => sink.once('close', resolve));
-  // A failed pipeline settles before its file has closed, or even opened.
-  await pipeline(body, sink).finally(() => closed);
-  requireSize(size, sink.bytesWritten);
+  const handle = await open(file, 'w');
+  try {
+    await pipeline(body, inBatches(handle));
+    requireSize(size, (await handle.stat()).size);
+    await handle.datasync();
+  } finally {
+    await handle.close();
+  }
   await syncFolder(path.dirname(file));
 }
 
