@@ -37,10 +37,15 @@ export const appTooOld = (): ApiError =>
 
 export const isAppTooOld = (error: unknown): boolean => isApiError(error, 'app_too_old');
 
+/** A link or a membership waits for its owner, after a restore from backup. */
+export const PAUSED_STATUS = 423;
+
 /** True when the same request may well succeed later, if only after an update, so it is kept. */
 export function isTemporary(error: unknown): boolean {
   if (!isApiError(error) || error.code === 'damaged') return false;
-  return error.status === 0 || error.status === 429 || error.status >= 500 || isAppTooOld(error);
+  return (
+    [0, PAUSED_STATUS, 429].includes(error.status) || error.status >= 500 || isAppTooOld(error)
+  );
 }
 
 /** How a call fails without our server refusing it. The words also show during automatic retries. */

@@ -1,4 +1,4 @@
-import { isApiError } from '../api/errors';
+import { isApiError, PAUSED_STATUS } from '../api/errors';
 
 /** These befall every file alike, so one that gets through shows that they are over. */
 const OUTAGE_CAUSES = [
@@ -72,6 +72,6 @@ export function causeOf(error: unknown): Cause {
   const { code, status } = error;
   const named = CAUSE_OF_CODE[code] ?? [...STALL_CAUSES, ...REFUSALS].find((one) => one === code);
   if (named) return named;
-  if (status >= 500) return 'server';
+  if (status >= 500 || status === PAUSED_STATUS) return 'server';
   return [403, 404, 410].includes(status) ? 'no_access' : 'refused';
 }

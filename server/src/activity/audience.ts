@@ -1,4 +1,4 @@
-import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, not, or, type SQL } from 'drizzle-orm';
 import { activityEntries } from '../db/schema/activity';
 import { memberships } from '../db/schema/workspaces';
 
@@ -6,6 +6,7 @@ import { memberships } from '../db/schema/workspaces';
 export const maySeeEntry: SQL | undefined = and(
   eq(memberships.workspaceId, activityEntries.workspaceId),
   isNull(memberships.removedAt),
+  not(memberships.isPaused),
   or(
     isNull(activityEntries.privateTo),
     eq(memberships.role, 'owner'),

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { rosters, teammates } from '../db/schema/team';
 import { memberships, workspaces } from '../db/schema/workspaces';
-import { isMembershipOf } from '../workspaces/access';
+import { isUnendedFor } from '../workspaces/access';
 import { beginChange } from '../workspaces/beginChange';
 import { endMembership } from './endMembership';
 import { concerns, lockInvitation } from './join';
@@ -21,7 +21,7 @@ export async function sharedWorkspaceIds(
     .select({ id: workspaces.id })
     .from(memberships)
     .innerJoin(workspaces, eq(workspaces.id, memberships.workspaceId))
-    .where(and(isMembershipOf(memberId), eq(workspaces.ownerId, ownerId)))
+    .where(and(isUnendedFor(memberId), eq(workspaces.ownerId, ownerId)))
     .orderBy(workspaces.id);
   return rows.map(({ id }) => id);
 }

@@ -107,11 +107,12 @@ export async function requireLinkHolder(
   request: FastifyRequest,
 ): Promise<LinkHolder> {
   const { publishedAt, ...holder } = await requireSecretHolder(ctx, request);
-  const { revokedAt, expiresAt, targetType, isPreview } = holder.link;
+  const { revokedAt, expiresAt, targetType, isPreview, isPaused } = holder.link;
   if (revokedAt !== null) throw refusal('link_revoked');
   if (expiresAt !== null && expiresAt <= ctx.clock.now()) throw refusal('link_expired');
   if (targetType === 'gallery' && publishedAt === null && !isPreview)
     throw refusal('link_unpublished');
+  if (isPaused) throw refusal('link_paused');
   return { ...holder, ip: request.ip };
 }
 

@@ -23,7 +23,8 @@ function inBatches(handle: FileHandle): Writable {
   async function flush(): Promise<void> {
     const { bytesWritten } = await handle.writev(batch);
     // A disk that fills up takes what fits without an error. Writing the rest raises it.
-    if (bytesWritten < batchBytes) await handle.writeFile(Buffer.concat(batch).subarray(bytesWritten));
+    if (bytesWritten < batchBytes)
+      await handle.writeFile(Buffer.concat(batch).subarray(bytesWritten));
     batch.length = batchBytes = 0;
   }
 

@@ -2,7 +2,16 @@ import { DEVICE_KINDS } from '@glassine/core/api/contracts/accounts';
 import { PROVIDERS } from '@glassine/core/api/contracts/accountsIdentity';
 import { PLANS } from '@glassine/core/rules/plans';
 import { isNotNull } from 'drizzle-orm';
-import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { bytea, instant, int64 } from '../columns';
 
 export const plan = pgEnum('plan', PLANS);
@@ -21,6 +30,8 @@ export const users = pgTable(
     kitConfirmedAt: instant(),
     startOverAt: instant(),
     plan: plan().notNull().default('free'),
+    /** The operator has given them Pro, whatever becomes of any subscription. */
+    hasGrantedPro: boolean().notNull().default(false),
     storageUsed: int64().notNull().default(0),
     createdAt: instant().notNull(),
   },

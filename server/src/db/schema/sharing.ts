@@ -89,6 +89,8 @@ export const shareLinks = pgTable(
     /** When its studio was last told that wrong passcodes are slowing new visitors. */
     guessedAt: instant(),
     revokedAt: instant(),
+    /** From a restore until the owner resumes it, since it may have been revoked after the backup. */
+    isPaused: boolean().notNull().default(false),
     /** Set when a member who held it lost the right to, and cleared if the owner keeps it. */
     withdrawnAt: instant(),
     isReplacementApproved: boolean().notNull().default(false),

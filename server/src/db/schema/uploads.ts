@@ -97,8 +97,22 @@ export const fileObjects = pgTable(
     sizeBytes: integer().notNull(),
     committed: boolean().notNull().default(false),
     createdAt: instant().notNull(),
+    /** The CRC-32 of its bytes. An object from release 1.0 gains it when it is first scrubbed. */
+    checksum: int64(),
+    /** When it was written, or last scrubbed. */
+    checkedAt: instant()
+      .notNull()
+      .default(sql`'epoch'`),
+    /** What was wrong when it was last read. */
+    damage: text({ enum: ['lost', 'altered', 'unreadable'] }),
   },
   (table) => [
+    index()
+      .on(table.checkedAt)
+      .where(sql`${table.committed}`),
+    index()
+      .on(table.damage)
+      .where(sql`${table.damage} is not null`),
     index().on(table.fileId),
     uniqueIndex()
       .on(table.fileId, table.rendition, table.part)

@@ -1,5 +1,5 @@
 import { ROLES } from '@glassine/core/rules/roles';
-import { index, integer, pgEnum, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgEnum, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { bytea, instant, int64 } from '../columns';
 import { users } from './accounts';
 
@@ -15,6 +15,8 @@ export const workspaces = pgTable(
     nameEnc: bytea().notNull(),
     nameKeyVersion: integer().notNull().default(1),
     keyVersion: integer().notNull().default(1),
+    /** The key that a restore brought back, which someone who has been removed since may hold. */
+    restoredKeyVersion: integer(),
     changeNumber: int64().notNull().default(0),
     /** Tombstones up to this change are gone, so a device that is further behind starts afresh. */
     forgottenUpTo: int64().notNull().default(0),
@@ -53,6 +55,8 @@ export const memberships = pgTable(
     keyVersion: integer().notNull(),
     addedAt: instant().notNull(),
     removedAt: instant(),
+    /** From a restore until the owner resumes it, since it may have ended after the backup. */
+    isPaused: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.workspaceId, table.userId] }), index().on(table.userId)],
 );
