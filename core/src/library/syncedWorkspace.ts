@@ -39,7 +39,8 @@ export class SyncedWorkspace implements OpenWorkspace {
   readonly #replica = new Replica();
   readonly #listeners = createListeners();
   readonly #loaded = new Set<string | null>();
-  readonly #untilNextSync = new Set<() => void>();
+  /** Changes that the server has taken, by what takes each off the screen. */
+  readonly #untilNextSync = new Map<() => void, Change>();
   readonly #writes = pLimit(1);
   readonly #follower: Follower;
   readonly #cacheRead: Promise<void>;
@@ -80,7 +81,7 @@ export class SyncedWorkspace implements OpenWorkspace {
   sync = oneAtATime(async (): Promise<Library> => {
     await this.#cacheRead;
     const from = this.#rereads ? FEED_START : this.#position;
-    const foreseen = [...this.#untilNextSync];
+    const foreseen = [...this.#untilNextSync.keys()];
     try {
       this.#position = await followFeed(this.#follower, from);
       this.#rereads = false;
@@ -105,9 +106,12 @@ export class SyncedWorkspace implements OpenWorkspace {
     const withdraw = this.#replica.foresee(expected);
     this.#announce();
     try {
-      await this.#writes(write);
-      // The server may have done more or less than expected, so the feed has the last word.
-      this.#untilNextSync.add(withdraw);
+      await this.#writes(async () => {
+        if (this.#followsUnsynced(expected)) await this.sync();
+        await write();
+        // The server may have done more or less than expected, so the feed has the last word.
+        this.#untilNextSync.set(withdraw, expected);
+      });
     } catch (error) {
       withdraw();
       this.#announce();
@@ -133,6 +137,13 @@ export class SyncedWorkspace implements OpenWorkspace {
   async close(): Promise<void> {
     this.#cache = undefined;
     await this.#saving.catch(ignoreFailure);
+  }
+
+  /** A write decides by confirmed rows, so these must hold what this device has just done to them. */
+  #followsUnsynced({ items }: Change): boolean {
+    const ids = new Set(items.map(({ id }) => id));
+    const earlier = [...this.#untilNextSync.values()];
+    return earlier.some((change) => change.items.some(({ id }) => ids.has(id)));
   }
 
   #snapshot(error: unknown): Library {

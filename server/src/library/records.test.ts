@@ -161,3 +161,13 @@ describe('a studio record', () => {
     expect([record, studio]).toEqual([{ name: 'a.png' }, { originalName: 'a.png' }]);
   });
 });
+
+it('renames a file that it has restored, before the feed has said so', async () => {
+  const open = await newStudio(server);
+  const [{ id }] = await addFiles(open, ['a.jpg']);
+  await trashItems(open, [id]);
+  await open.sync();
+  await restoreItems(open, [id]);
+  await renameItem(open, id, 'Cover.jpg');
+  expect(await pathsOnServer(open)).toEqual(['Cover.jpg']);
+});
