@@ -3,7 +3,12 @@ import { button } from './library';
 
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
-export const copiedText = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
+/** A browser has one clipboard, so a link to an earlier test's server counts as nothing copied yet. */
+export const copiedText = (page: Page) =>
+  page.evaluate(async () => {
+    const text = await navigator.clipboard.readText();
+    return text.includes('//localhost:') && !text.includes(location.origin) ? '' : text;
+  });
 
 /** Answers the dialog that is asking for one piece of text. */
 export async function answer(page: Page, label: string, text: string, confirm = 'Save') {

@@ -96,6 +96,8 @@ export const storageUsed = async ({ pool }: TestServer) =>
 
 /** Holds a file or folder from the desktop over the window. The returned function lets go of it. */
 export async function dragOnto(page: Page, file: string, at = { x: 300, y: 400 }) {
+  // A page that has not been drawn yet is given no drop.
+  await page.waitForFunction(() => performance.getEntriesByName('first-contentful-paint').length);
   const devtools = await page.context().newCDPSession(page);
   const drag = (type: 'dragEnter' | 'dragOver' | 'drop') =>
     devtools.send('Input.dispatchDragEvent', {
