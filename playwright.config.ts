@@ -3,6 +3,7 @@ import { chromiumOptions } from './dev/testing/chromium';
 
 export default defineConfig<object, { engine: string }>({
   testDir: 'e2e',
+  globalSetup: './dev/testing/migratedDatabase.ts',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,

@@ -53,10 +53,10 @@ export interface ThrowawayDatabase {
   drop(): Promise<void>;
 }
 
-/** An empty database on the server at `DATABASE_URL`. */
-export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+/** A new database on the server at `DATABASE_URL`: empty, or a copy of another. */
+export async function createThrowawayDatabase(template = 'template1'): Promise<ThrowawayDatabase> {
   const name = `glassine_test_${randomBytes(6).toString('hex')}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} template ${pg.escapeIdentifier(template)}`);
   return {
     url: withName(databaseUrl, name),
     drop: () => administer(`drop database ${name} with (force)`),

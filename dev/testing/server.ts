@@ -46,7 +46,8 @@ async function jobsDone(pool: pg.Pool): Promise<void> {
 
 /** The real routes on a loopback port and a throwaway database, with all else in memory. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const database = await createThrowawayDatabase();
+  const template = options.dump ? undefined : process.env.MIGRATED_DATABASE;
+  const database = await createThrowawayDatabase(template);
   if (options.dump) await query(database.url, options.dump);
   const pool = openPool(database.url, 10);
   await migrateDatabase(pool);
