@@ -30,6 +30,7 @@ import { newBrowserToken } from '@glassine/core/visitors/bearer';
 import { saveWatermark, STANDARD_WATERMARK } from '@glassine/core/watermarks/watermark';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import sharp from 'sharp';
+import { seedPresets } from '../seed/presets';
 import { seedSignatures } from '../seed/signatures';
 import { phraseOf, signUp } from '../testing/accounts';
 import { addPushDevice, arriveAs, type Guest } from '../testing/activity';
@@ -294,7 +295,10 @@ async function askClients({ server, open, access }: Studio): Promise<void> {
   access.signatures.halfSigned = contract;
 
   const { id: folderId } = await createFolder(open, null, 'From clients');
-  const { url } = (access.links.request = await requestFiles(open, 'References', { folderId }));
+  const { url } = (access.links.request = await requestFiles(open, 'References', {
+    folderId,
+    instructions: 'JPEGs, please.',
+  }));
   await (await openDrop(server, url, 'Ana')).send([await photo('Adopted 11.jpg')]);
   await adoptArrivals(open);
 }
@@ -303,6 +307,7 @@ export async function fillStudio(server: TestServer): Promise<Studio> {
   const access: Access = { phrases: {}, links: {}, browserTokens: {}, signatures: {}, uploads: {} };
   const studio = { server, access, open: await storeShoot(server, access) };
   await setUpAccount(studio);
+  await seedPresets(studio.open);
   const proofs = await publishProofs(studio);
   await workAsMember(studio);
   await retouch(studio, proofs);

@@ -44,7 +44,12 @@ export async function seedRequests(service: Service, open: OpenWorkspace): Promi
   const waiting = await requestFiles(open, 'Wardrobe references', { folderId });
 
   const expiresAt = open.clock.now() + 14 * DAY;
-  const receiving = await requestFiles(open, 'Logos and moodboard', { folderId, expiresAt });
+  const receiving = await requestFiles(open, 'Logos and moodboard', {
+    folderId,
+    expiresAt,
+    instructions:
+      'Logos as SVG or PDF, in colour and in white.\nFor the moodboard, anything you like the look of. Screenshots are fine.',
+  });
   await dropIn(service, receiving.url, 'Brand team', 'desert', [
     'Last year’s campaign.jpg',
     'Palette.jpg',

@@ -7,6 +7,7 @@ import { DEMO_LOGIN } from './accountsLogin';
 import { seedActivity } from './activity';
 import { seedWedding } from './audiences';
 import { seedMedia } from './media';
+import { seedPresets } from './presets';
 import { seedRequests } from './requests';
 import { seedReview } from './review';
 import { seedSharing } from './sharing';
@@ -34,6 +35,7 @@ export async function seedStudio(
   await seedReview(service, library.shoots.hotel);
   const { dolomites } = await seedSharing(library, service);
   await seedTeam(service, library.commercial);
+  await seedPresets(library.commercial);
   await seedTrash(library.commercial);
   await seedRequests(service, library.commercial);
   await seedSignatures(service, library.commercial);

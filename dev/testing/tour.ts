@@ -102,6 +102,8 @@ const SETTINGS_STOPS: Stop[] = [
   ['/settings/plan', 'Glassine Pro'],
   ['/settings/brand', 'Studio name'],
   ['/settings/brand/watermark', 'Repeat across the photo'],
+  ['/settings/messages', 'Usual language'],
+  ['/settings/new-galleries', 'Expire after'],
   ['/settings/deleted', 'Nothing deleted'],
   ['/settings/on-this-device', 'Nothing kept yet'],
   ['/settings/notifications', 'Hearts'],

@@ -5,6 +5,7 @@ import { putList, readLists } from '@glassine/core/api/contracts/choosing';
 import { readOwnPicks, sendClientActions } from '@glassine/core/api/contracts/clientActions';
 import { postGallery, putGalleryPublished } from '@glassine/core/api/contracts/galleries';
 import { postFolders } from '@glassine/core/api/contracts/library';
+import { putPresets } from '@glassine/core/api/contracts/presets';
 import { postRequest } from '@glassine/core/api/contracts/requests';
 import { createLink, replaceLink } from '@glassine/core/api/contracts/sharing';
 import * as signatures from '@glassine/core/api/contracts/signatures';
@@ -14,6 +15,7 @@ import { postWorkspace } from '@glassine/core/api/contracts/workspaces';
 import { withText } from '@glassine/core/activity/comments';
 import { withName } from '@glassine/core/choosing/namedLists';
 import { createFolder } from '@glassine/core/library/createFolder';
+import { loadPresets } from '@glassine/core/presets/presets';
 import { openInvitation } from '@glassine/core/requests/drop';
 import { inviteTeammate } from '@glassine/core/team/manageTeam';
 import { loadTeam } from '@glassine/core/team/team';
@@ -185,6 +187,44 @@ const FORMS: Form<Studio>[] = [
       await expect(heading(page, 'Proofs').first()).toBeVisible();
       const titles = (await rowsOf(open, 'galleries')).map(({ title }) => title);
       expect(titles.filter((title) => /Proof/.test(title))).toEqual(['Proofs']);
+    },
+  },
+  {
+    name: 'duplicated gallery',
+    by: 'owner',
+    open: (page, { gallery }) =>
+      pressAt(page, `/gallery/${gallery.id}`, 'More', 'Duplicate gallery'),
+    field: ['Title', 'Parent', 'Parents'],
+    press: 'Duplicate',
+    call: postGallery,
+    async expectOne(page, { open }) {
+      await expect(heading(page, 'Parents').first()).toBeVisible();
+      const copies = (await rowsOf(open, 'galleries')).filter(({ title }) => /Parent/.test(title));
+      expect(copies).toMatchObject([{ title: 'Parents', itemCount: 2 }]);
+    },
+  },
+  {
+    name: 'saved wording',
+    by: 'owner',
+    open: (page) => pressAt(page, '/settings/messages', /^Guests/),
+    field: ['Subject', 'Photo', 'Photos'],
+    press: 'Save',
+    call: putPresets,
+    async expectOne(page, { open }) {
+      await expect(page.getByRole('dialog')).toBeHidden();
+      expect((await loadPresets(open)).wordings).toMatchObject([{ subject: 'Photos' }]);
+    },
+  },
+  {
+    name: 'saved defaults',
+    by: 'owner',
+    open: (page) => goTo(page, '/settings/new-galleries'),
+    field: ['Welcome note', 'Enjoy', 'Enjoy them'],
+    press: 'Save',
+    call: putPresets,
+    async expectOne(page, { open }) {
+      await sees(page, 'Saved for new galleries');
+      expect((await loadPresets(open)).gallery.note).toBe('Enjoy them');
     },
   },
   {

@@ -10,5 +10,6 @@ export const previewsServices: ServiceFactory<PreviewsServices> = () => ({
     captureTime: async () => undefined,
   },
   drawWatermark: () => Promise.reject(new Error('This device draws nothing')),
+  shrinkJpeg: async (jpeg) => jpeg,
   pictureUrl: (jpeg) => ({ url: dataUrl('image/jpeg', jpeg), release() {} }),
 });

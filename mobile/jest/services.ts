@@ -1,3 +1,4 @@
+import { TEXT_ONLY } from '@glassine/core/messages/drafts';
 import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { createElement } from 'react';
 import { View } from 'react-native';
@@ -49,6 +50,8 @@ export function testServices(overrides: Partial<Services> = {}): Services {
     ...downloadsServices(general),
     ...viewerServices(general),
     ...signaturesServices(general),
+    composerAbilities: async () => TEXT_ONLY,
+    copyRichText: null,
     desktop: null,
     keptStorage: { ...generalServices().storage, freeBytes: async () => Infinity },
     push: createFakePush(),

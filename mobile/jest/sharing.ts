@@ -5,6 +5,7 @@ import { offline } from '@glassine/core/api/errors';
 import * as brands from '@glassine/core/api/contracts/brand';
 import * as galleries from '@glassine/core/api/contracts/galleries';
 import { getChanges } from '@glassine/core/api/contracts/library';
+import { getPresets } from '@glassine/core/api/contracts/presets';
 import * as sharing from '@glassine/core/api/contracts/sharing';
 import { givenRights, STANDARD_RIGHTS } from '@glassine/core/rules/linkRights';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -71,6 +72,7 @@ export function sharingServer() {
     ],
     [brands.getBrand, () => ({ brand: held.brand })],
     [brands.putBrand, ({ body }) => (held.brand = body)],
+    [getPresets, () => ({ presetsEnc: null, version: 0 })],
     [sharing.createShare, ({ body }) => (held.share = body)],
     [sharing.fillShare, ({ body }) => (held.grants = body.items)],
     [sharing.createLink, ({ body }) => saveLink(body)],

@@ -12,6 +12,7 @@ export interface MailAbilities {
 }
 
 export const TEXT_ONLY: MailAbilities = { html: false, pictures: 'none' };
+export const RICH_TEXT: MailAbilities = { html: true, pictures: 'inline' };
 
 interface Addressees {
   to: string[];

@@ -4,9 +4,10 @@ import { findBrandKey } from '../brand/brandKey';
 import type { Bytes } from '../bytes';
 import type { Gallery } from '../galleries/gallery';
 import type { Item } from '../library/item';
+import type { Presets } from '../presets/presets';
 import type { PixelSize } from '../previews/sizes';
 import { themeAt, type GalleryTheme } from '../rules/galleryThemes';
-import type { Language } from '../rules/languages';
+import { LANGUAGES, type Language } from '../rules/languages';
 import { audienceOf, STANDARD_RIGHTS, type LinkRights } from '../rules/linkRights';
 import type { Member } from '../workspaces/openWorkspace';
 import { STANDARD_WORDS, type MessageKind } from './standardWords';
@@ -14,6 +15,8 @@ import { capitalised, fillIn, withoutTitle, type Wording } from './wordings';
 
 /** A link that is about to be sent, and what it leads to. */
 export interface Sending {
+  /** Of the link, or of the file request or signature request that it belongs to. */
+  id: string;
   kind: MessageKind;
   title: string;
   gallery?: Gallery;
@@ -34,6 +37,9 @@ export function kindOfDelivery(
   const audience = audienceOf(rights);
   return audience === 'client' ? 'gallery' : audience;
 }
+
+export const languageOf = (link: Pick<Sending, 'language'>, presets: Presets): Language =>
+  link.language ?? LANGUAGES.find((one) => one === presets.language) ?? 'en';
 
 /** A signer's code is there to prove who signed, and they must be told what they are asked to sign. */
 export const hidesContents = ({ kind, hasPasscode, recipients }: Sending): boolean =>

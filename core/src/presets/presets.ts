@@ -7,6 +7,7 @@ import { DecryptionError, nullIfNewer } from '../crypto/DecryptionError';
 import { sealedJson } from '../crypto/sealed';
 import { LAYOUTS, THEMES } from '../rules/galleryThemes';
 import { linkRights, RIGHTS_OF } from '../rules/linkRights';
+import { USUAL_LINK_DAYS } from '../sharing/expiry';
 import type { Member } from '../workspaces/openWorkspace';
 
 const MOST_TRIES = 5;
@@ -38,7 +39,7 @@ export type Presets = z.infer<typeof schema>;
 
 export const STANDARD_PRESETS: Presets = {
   gallery: { theme: 0, layout: 'grid', note: '', showBrand: true },
-  link: { rights: RIGHTS_OF.client, lifetimeDays: 365 },
+  link: { rights: RIGHTS_OF.client, lifetimeDays: USUAL_LINK_DAYS.gallery },
   wordings: [],
 };
 

@@ -12,6 +12,7 @@ import { home } from './en/home';
 import { inPerson } from './en/inPerson';
 import { kept } from './en/kept';
 import { library } from './en/library';
+import { messages } from './en/messages';
 import { notifications } from './en/notifications';
 import { plan } from './en/plan';
 import { player } from './en/player';
@@ -43,6 +44,7 @@ export const en = {
   inPerson,
   kept,
   library,
+  messages,
   notifications,
   plan,
   player,

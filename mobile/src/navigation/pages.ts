@@ -5,6 +5,7 @@ import { galleriesRoutes, type GalleriesParams } from '../screens/galleries/rout
 import { keptRoutes, type KeptParams } from '../screens/kept/routes';
 import { notificationsRoutes, type NotificationsParams } from '../screens/notifications/routes';
 import { planRoutes, type PlanParams } from '../screens/plan/routes';
+import { presetsRoutes, type PresetsParams } from '../screens/presets/routes';
 import { requestsRoutes, type RequestsParams } from '../screens/requests/routes';
 import { sharingRoutes, type SharingParams } from '../screens/sharing/routes';
 import { signaturesRoutes, type SignaturesParams } from '../screens/signatures/routes';
@@ -19,6 +20,7 @@ export type PageParams = AccountsParams &
   KeptParams &
   NotificationsParams &
   PlanParams &
+  PresetsParams &
   RequestsParams &
   SharingParams &
   SignaturesParams &
@@ -34,6 +36,7 @@ export const pages: Routes<PageParams> = {
   ...keptRoutes,
   ...notificationsRoutes,
   ...planRoutes,
+  ...presetsRoutes,
   ...requestsRoutes,
   ...sharingRoutes,
   ...signaturesRoutes,

@@ -61,7 +61,7 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
   const [isNamed, setNamed] = useState(link.visitor.label !== null);
   const [awaitingName, setAwaitingName] = useState<SourceFile[]>([]);
   const [namesakes, setNamesakes] = useState<Pair[]>([]);
-  const { title, expiresAt } = invitation;
+  const { title, instructions, expiresAt } = invitation;
   const sender = senderOf(link);
   const causes = new Set(allUploads(snapshot).map(({ cause }) => cause));
   const isClosed = useIsClosed() || causes.has('request_closed');
@@ -106,6 +106,11 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
         <h1 class="title">{title}</h1>
         {expiresAt !== null && !isClosed && <p class="detail">{copy.closes(expiresAt)}</p>}
       </header>
+      {instructions && !isClosed && (
+        <p class="card request-instructions" dir="auto">
+          {instructions}
+        </p>
+      )}
       {isClosed ? (
         <div class="card" role="alert">
           <Message icon={lockClosedOutline} title={copy.closed} body={copy.closedBody(sender)} />

@@ -28,6 +28,11 @@ export const galleries = {
     preview: 'Preview',
     share: 'Share',
     rename: 'Rename',
+    duplicate: 'Duplicate gallery',
+    duplicateMessage:
+      'You get a draft with the same photos, design and lists. Links and clients’ picks stay here.',
+    duplicateConfirm: 'Duplicate',
+    copyTitle: '{{title}} (copy)',
     unpublish: 'Unpublish',
     unpublishTitle: 'Unpublish this gallery?',
     unpublishMessage:

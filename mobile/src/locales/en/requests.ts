@@ -37,9 +37,6 @@ export const requests = {
     copied: 'Link copied',
   },
   detail: {
-    subject: 'Please send your files: {{title}}',
-    message:
-      'You can send me your files here. They’re encrypted before they leave your device.\n\n{{url}}',
     from: 'From {{sender}}',
     actionsFor: 'Actions for the files from {{sender}}',
     someone: 'someone',

@@ -156,11 +156,6 @@ export const signatures = {
     checkbox: 'Checkbox',
   },
   mail: {
-    subject: 'Please sign: {{title}}',
-    body: 'Hello,\n\nPlease read and sign “{{title}}” here:\n\n{{url}}\n\nYou’ll confirm your email address with a code first. You don’t need an account.',
-    copySubject: 'Your copy of {{title}}',
-    copyBody:
-      'Hello,\n\nHere is your link to “{{title}}” again:\n\n{{url}}\n\nOnce everyone has signed, it gives you your signed copy.',
     nextTitle: 'Email the next signer?',
     nextMessage: '{{email}} has a link of their own.',
     next: 'Write the email',
@@ -189,10 +184,10 @@ export const signatures = {
   signer: {
     unsent: 'They don’t have their link yet',
     unsentDetail:
-      'It holds the key, so we can’t send it for you. No reminder goes out until you have passed it on.',
-    exposed: 'Their link’s key reached our server',
+      'Only you have it, so we can’t send it for you. No reminder goes out until you have passed it on.',
+    exposed: 'Their link may no longer be private',
     exposedDetail:
-      'An app altered the link on the way. We didn’t keep the key. For a new one, cancel this request and upload the document again.',
+      'An app altered it on the way, so its private part reached us. We didn’t keep it. For a new one, cancel this request and upload the document again.',
     linkAgain: 'Send their link again',
     awaitsTurn: 'Waiting for the others',
     remind: 'Remind',

@@ -25,7 +25,9 @@ interface Props {
 
 function SendAgain({ open, gallery, link }: Props & { link: SentLink }): ReactNode {
   const { getUrl } = useLinkCommands(open, link.id, gallery.id);
-  return <SendLink title={gallery.title} link={link} getUrl={getUrl} />;
+  return (
+    <SendLink open={open} target={{ title: gallery.title, gallery }} link={link} getUrl={getUrl} />
+  );
 }
 
 export function LinksTab({ open, gallery, onCreate }: Props): ReactNode {

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { MenuItem } from '../../services/types/views';
 import { useServices } from '../../services/useServices';
 import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
+import { useDuplicateGallery } from '../../state/galleries/useNewGallery';
 import { useHasEnded } from '../../state/galleries/useGalleries';
 import { useKeepMenuItem } from '../../state/kept/useKept';
 import { useLinks } from '../../state/sharing/useLinks';
@@ -37,6 +38,7 @@ export function useGalleryCommands(
   const attempt = useAttempt();
   const keep = useKeepMenuItem()({ ...gallery, kind: 'gallery', name: gallery.title });
   const openShareSheet = useShare();
+  const duplicate = useDuplicateGallery(editor.open, gallery);
   const hasEnded = useHasEnded(gallery);
   const openAsOwner = useOpenAsOwner();
   const previewing = useMutation({ mutationFn: editor.previewUrl });
@@ -108,6 +110,7 @@ export function useGalleryCommands(
   const menu: MenuItem[] = [
     ...(previewAs.length > 0 ? previewAs : [plainPreview]),
     { label: t('actions.rename'), icon: 'pencil-outline', onSelect: rename },
+    { label: t('actions.duplicate'), icon: 'copy-outline', onSelect: duplicate },
     {
       label: t('retouched.start'),
       icon: 'swap-horizontal-outline',

@@ -34,7 +34,7 @@ export function RequestOverview({
   children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation(['requests', 'common']);
-  const { workspaceId, status, isLinkRevoked, title } = request;
+  const { workspaceId, status, isLinkRevoked } = request;
   const open = useWorkspaceHub().open(workspaceId);
   const folder = useLibrary(workspaceId).path(request.folderId).at(-1);
   const switchWorkspace = useSwitchWorkspace();
@@ -71,9 +71,8 @@ export function RequestOverview({
           key={request.linkId}
           getUrl={() => urlOf(live, request)}
           onOpen={openAsOwner}
-          recipients={[]}
-          subject={t('detail.subject', { title })}
-          message={(url) => t('detail.message', { url })}
+          open={live}
+          sending={{ ...request, kind: 'request', recipients: [] }}
         />
       )}
       <Group>

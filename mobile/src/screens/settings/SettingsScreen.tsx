@@ -16,6 +16,7 @@ import { BrandSettingsRow } from '../brand/BrandSettingsRow';
 import { KeptSettingsRow } from '../kept/KeptSettingsRow';
 import { NotificationsSettingsRow } from '../notifications/NotificationsSettingsRow';
 import { PlanSummary } from '../plan/PlanSummary';
+import { PresetsSettingsRows } from '../presets/PresetsSettingsRows';
 import { TeamSettingsRow } from '../team/TeamSettingsRow';
 import { TrashSettingsRow } from '../trash/TrashSettingsRow';
 import { UploadSettingsRow } from '../uploads/UploadSettingsRow';
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactNode {
       <Field label={t('studio')}>
         <Group>
           <BrandSettingsRow />
+          <PresetsSettingsRows />
           <TeamSettingsRow />
           <TrashSettingsRow />
         </Group>

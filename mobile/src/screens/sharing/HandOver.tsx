@@ -1,21 +1,28 @@
+import { addresseesOf } from '@glassine/core/messages/addressees';
+import { contentsFor } from '@glassine/core/messages/drafts';
+import { toPlainText, type Message, type Sending } from '@glassine/core/messages/message';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/feedback/Banner';
+import { View } from 'react-native';
 import { toast } from '../../components/feedback/toast';
 import { Icon, type IconName } from '../../components/Icon';
 import { QrCode } from '../../components/QrCode';
+import { Row } from '../../components/rows/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { MailTooLongError } from '../../services/mailto';
 import { useServices } from '../../services/useServices';
+import { useClientIndex } from '../../state/clients/useClientIndex';
+import { useUsualMessage } from '../../state/messages/useMessage';
 import { makeStyles, radius, size, space } from '../../theme';
+import { MessageSheet } from '../messages/MessageSheet';
+import { useComposer } from '../messages/useComposer';
 
 interface Props {
+  open: OpenWorkspace;
+  sending: Sending;
   getUrl(): Promise<string>;
-  recipients: readonly string[];
-  subject: string;
-  message(url: string): string;
   onHandedOver?(): void;
   /** Adds an Open button. */
   onOpen?(url: string): void;
@@ -35,7 +42,7 @@ function Way({ icon, label, expanded, onPress }: WayProps): ReactNode {
       haptic="light"
       aria-expanded={expanded}
       onPress={onPress}
-      style={[styles.way, expanded && styles.expanded]}
+      style={[styles.outlined, styles.way, expanded && styles.expanded]}
     >
       <Icon name={icon} color={expanded ? 'onAccent' : 'accent'} />
       <Text variant="pill" align="center" color={expanded ? 'onAccent' : 'text'}>
@@ -46,56 +53,49 @@ function Way({ icon, label, expanded, onPress }: WayProps): ReactNode {
 }
 
 /** The ways to pass a link on. The server cannot send one, because it would see the key. */
-export function HandOver({
-  getUrl,
-  recipients,
-  subject,
-  message,
-  onHandedOver,
-  onOpen,
-}: Props): ReactNode {
+export function HandOver({ open, sending, getUrl, onHandedOver, onOpen }: Props): ReactNode {
   const { t } = useTranslation('sharing', { keyPrefix: 'handOver' });
-  const { copyText, composeMail, shareText } = useServices();
+  const { copyText, composerAbilities, shareText } = useServices();
+  const styles = useStyles();
   const [shownUrl, showUrl] = useState<string>();
-  const [hasTooMany, setTooMany] = useState(false);
+  const [isDesigning, setDesigning] = useState(false);
+  const usualMessage = useUsualMessage(open.workspace.id);
+  const addresses = addresseesOf(useClientIndex(), sending);
+  const { compose, notice } = useComposer(addresses, onHandedOver);
 
   const report = (handing: Promise<unknown>): void =>
     void handing.then((went) => went !== false && onHandedOver?.(), toast.error);
-  const by = (way: (url: string) => unknown) => () => report(getUrl().then(way));
   const copy = (): void => report(copyText(getUrl()).then(() => toast.success(t('copied'))));
-  const copyAddresses = (): unknown =>
-    copyText(recipients.join(', ')).then(() => toast.success(t('addressesCopied')), toast.error);
-
-  const mailTo = ([...addresses]: readonly string[]): (() => void) =>
-    by(async (url) => {
-      // Recipients must not learn each other's addresses.
-      const heading = addresses.length > 1 ? { to: [], bcc: addresses } : { to: addresses };
-      try {
-        return await composeMail({ ...heading, subject, body: message(url) });
-      } catch (error) {
-        if (!(error instanceof MailTooLongError)) throw error;
-        setTooMany(true);
-        return false;
-      }
-    });
+  const write = (): Promise<Message> => getUrl().then((url) => usualMessage(sending, url));
+  const mail = (): void =>
+    compose(write().then(async (message) => contentsFor(message, await composerAbilities())));
 
   return (
-    <Stack>
+    <Stack gap="sm">
+      <View style={[styles.outlined, styles.offer]}>
+        <Row
+          chevron
+          icon="mail-open-outline"
+          title={t('design')}
+          subtitle={t('designHint')}
+          onPress={() => setDesigning(true)}
+        />
+      </View>
       <Stack row wrap gap="sm">
         <Way icon="copy-outline" label={t('copy')} onPress={copy} />
-        <Way icon="mail-outline" label={t('mail')} onPress={mailTo(recipients)} />
+        <Way icon="mail-outline" label={t('mail')} onPress={mail} />
         {shareText && (
           <Way
             icon="share-outline"
             label={t('share')}
-            onPress={by((url) => shareText(message(url)))}
+            onPress={() => report(write().then(toPlainText).then(shareText))}
           />
         )}
         <Way
           icon="qr-code-outline"
           label={t('qr')}
           expanded={Boolean(shownUrl)}
-          onPress={shownUrl ? () => showUrl(undefined) : by(showUrl)}
+          onPress={() => (shownUrl ? showUrl(undefined) : report(getUrl().then(showUrl)))}
         />
         {onOpen && (
           <Way
@@ -105,16 +105,18 @@ export function HandOver({
           />
         )}
       </Stack>
-      {hasTooMany && (
-        <Banner
-          icon="mail-outline"
-          title={t('tooManyTitle', { count: recipients.length })}
-          message={t('tooMany')}
-          action={{ label: t('copyAddresses'), onPress: copyAddresses }}
-          otherAction={{ label: t('openMail'), onPress: mailTo([]) }}
+      {notice}
+      {shownUrl ? <QrCode value={shownUrl} label={t('qrLabel')} /> : null}
+      {isDesigning && (
+        <MessageSheet
+          open={open}
+          sending={sending}
+          addresses={addresses}
+          getUrl={getUrl}
+          onHandedOver={onHandedOver}
+          onClosed={() => setDesigning(false)}
         />
       )}
-      {shownUrl ? <QrCode value={shownUrl} label={t('qrLabel')} /> : null}
     </Stack>
   );
 }
@@ -127,10 +129,9 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.md,
-    borderRadius: radius.field,
-    borderWidth: 1,
-    borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  outlined: { borderRadius: radius.field, borderWidth: 1, borderColor: colors.hairline },
+  offer: { overflow: 'hidden', backgroundColor: colors.card },
   expanded: { backgroundColor: colors.accent },
 }));

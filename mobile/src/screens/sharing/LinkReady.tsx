@@ -1,4 +1,5 @@
-import { isForGuests } from '@glassine/core/rules/linkRights';
+import { isForGuests, STANDARD_RIGHTS } from '@glassine/core/rules/linkRights';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Group } from '../../components/content/Card';
@@ -13,13 +14,16 @@ import { SendLink } from './SendLink';
 import { TargetCover } from './TargetCover';
 
 interface Props {
+  open: OpenWorkspace;
   subject: Description;
   link: ReadyLink;
 }
 
-export function LinkReady({ subject: { name, item, focalPoint }, link }: Props): ReactNode {
+export function LinkReady({ open, subject, link }: Props): ReactNode {
+  const { name, gallery, item, focalPoint } = subject;
   const { t } = useTranslation('sharing');
   const { url, settings, copied } = link;
+  const rights = { ...STANDARD_RIGHTS, ...settings.rights };
   return (
     <>
       <Group>
@@ -40,14 +44,15 @@ export function LinkReady({ subject: { name, item, focalPoint }, link }: Props):
       </Group>
       <Stack gap="sm">
         <SendLink
-          title={name}
-          link={{ ...settings, hasPasscode: settings.passcode !== null }}
+          open={open}
+          target={{ title: name, gallery, item }}
+          link={{ ...settings, id: link.linkId, rights, hasPasscode: settings.passcode !== null }}
           getUrl={async () => url}
         />
         <FieldNote hint={t('sheet.sendItYourself')} />
         {settings.passcode !== null && <FieldNote hint={t('sheet.sendPasscode')} />}
       </Stack>
-      {isForGuests(settings.rights ?? {}) && (
+      {isForGuests(rights) && (
         <Group>
           <TableCardsRow getUrl={async () => url} />
         </Group>

@@ -1,38 +1,20 @@
-import type { Link } from '@glassine/core/api/contracts/sharing';
+import { kindOfDelivery, type Sending } from '@glassine/core/messages/message';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../locales/format';
 import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
 import { HandOver } from './HandOver';
 
+type TargetFacts = 'title' | 'gallery' | 'item';
+
 interface Props {
-  title: string;
-  link: Pick<Link, 'recipients' | 'expiresAt' | 'hasPasscode'>;
+  open: OpenWorkspace;
+  target: Pick<Sending, TargetFacts>;
+  link: Omit<Sending, TargetFacts | 'kind'>;
   getUrl(): Promise<string>;
 }
 
-/** `HandOver` for files and galleries, with a message that says what the client will be asked. */
-export function SendLink({
-  title,
-  link: { recipients, expiresAt, hasPasscode },
-  getUrl,
-}: Props): ReactNode {
-  const { t } = useTranslation('sharing', { keyPrefix: 'handOver' });
-  const notes = [
-    recipients.length > 0 && t('needsCode'),
-    hasPasscode && t('needsPasscode'),
-    expiresAt !== null && t('until', { date: formatDate(expiresAt) }),
-  ].filter(Boolean);
-  const message = (url: string): string =>
-    `${t('message', { title })}\n\n${url}\n\n${notes.join(' ')}`.trim();
-
-  return (
-    <HandOver
-      getUrl={getUrl}
-      recipients={recipients}
-      subject={title}
-      message={message}
-      onOpen={useOpenAsOwner()}
-    />
-  );
+/** `HandOver` for files and galleries. */
+export function SendLink({ open, target, link, getUrl }: Props): ReactNode {
+  const sending = { ...link, ...target, kind: kindOfDelivery(target.gallery, link.rights) };
+  return <HandOver open={open} sending={sending} getUrl={getUrl} onOpen={useOpenAsOwner()} />;
 }

@@ -1,9 +1,5 @@
-import {
-  forGuestsOf,
-  RIGHTS_OF,
-  STANDARD_RIGHTS,
-  type LinkRights,
-} from '@glassine/core/rules/linkRights';
+import type { Presets } from '@glassine/core/presets/presets';
+import { forGuestsOf, STANDARD_RIGHTS, type LinkRights } from '@glassine/core/rules/linkRights';
 import { endOfDay, USUAL_LINK_DAYS } from '@glassine/core/sharing/expiry';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useState, type ReactNode } from 'react';
@@ -34,14 +30,20 @@ import { TargetPicture } from './TargetPicture';
 interface Props {
   open: OpenWorkspace;
   subject: Shareable;
+  presets: Presets;
   clientLinkId?: string;
   onClosed(): void;
 }
 
-function firstRights({ open, subject, clientLinkId = '' }: Props): LinkRights {
+function firstRights({ open, subject, presets, clientLinkId = '' }: Props): LinkRights {
   if (!isGallery(subject)) return STANDARD_RIGHTS;
   const client = open.rows.get('links', clientLinkId);
-  return client ? forGuestsOf(client.rights) : RIGHTS_OF.client;
+  return client ? forGuestsOf(client.rights) : presets.link.rights;
+}
+
+function firstExpiry({ open, subject, presets }: Props): number | null {
+  const days = isGallery(subject) ? presets.link.lifetimeDays : USUAL_LINK_DAYS.other;
+  return days === null ? null : endOfDay(open.clock.now(), days);
 }
 
 export function ShareSheet(props: Props): ReactNode {
@@ -51,14 +53,10 @@ export function ShareSheet(props: Props): ReactNode {
   const askForPush = useAskForPush();
   const description = describeSubject(subject, useLibrary(open.workspace.id));
   const { name, heading, facts, item, publishes } = description;
-  const expiresAt = endOfDay(
-    open.clock.now(),
-    USUAL_LINK_DAYS[isGallery(subject) ? 'gallery' : 'other'],
-  );
   const form = useLinkForm({
     name: '',
     recipients: [],
-    expiresAt,
+    expiresAt: firstExpiry(props),
     rights: firstRights(props),
     hasPasscode: false,
   });
@@ -112,7 +110,7 @@ export function ShareSheet(props: Props): ReactNode {
         <MarkingNotice open={open} galleryId={subject.id} />
       )}
       {link ? (
-        <LinkReady subject={description} link={link} />
+        <LinkReady open={open} subject={description} link={link} />
       ) : (
         <>
           <NameBanner />

@@ -1,5 +1,6 @@
 import { coverOf } from '@glassine/core/galleries/cover';
 import type { FocalPoint } from '@glassine/core/galleries/details';
+import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { Item } from '@glassine/core/library/item';
 import type { Library } from '@glassine/core/library/library';
 import { formatBytes } from '@glassine/core/rules/sizes';
@@ -11,6 +12,7 @@ export interface Description {
   name: string;
   heading: string;
   facts: string;
+  gallery?: Gallery;
   item: Item | undefined;
   focalPoint?: FocalPoint;
   /** True for a gallery that this link will publish. */
@@ -26,6 +28,7 @@ export function describeSubject(subject: Shareable, library: Library): Descripti
       name,
       heading: t(publishes ? 'sheet.publish' : 'sheet.share', { name }),
       facts: i18n.t('galleries:photoCount', { count }),
+      gallery: subject,
       item: coverOf(subject, library),
       focalPoint: subject.focalPoint,
       publishes,

@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { useVault } from '../../state/accounts/useAccount';
 import { useLinksToResend, useTeamChange } from '../../state/team/useTeam';
-import { useInvitation } from '../signatures/useInvitation';
+import { useHandedOver } from '../signatures/useHandedOver';
 
 export function LinksToResend(): ReactNode {
   const { t } = useTranslation(['team', 'common']);
@@ -20,12 +20,12 @@ export function LinksToResend(): ReactNode {
   const vault = useVault();
   const links = useLinksToResend();
   const change = useTeamChange();
-  const invitation = useInvitation();
+  const handedOver = useHandedOver();
 
   async function copy({ url, signer }: LinkToResend): Promise<void> {
     await copyText(url);
     toast.success(t('links.copied'));
-    if (signer) await invitation.handedOver(signer.id, signer.seat);
+    if (signer) await handedOver(signer.id, signer.seat);
   }
 
   function openerOf({ linkId, signer }: LinkToResend): (() => void) | undefined {

@@ -3,6 +3,7 @@ import { accountsServices } from './accounts/accountsServices';
 import { downloadsServices } from './downloads/downloadsServices';
 import { generalServices } from './general/generalServices';
 import { createKeptStorage } from './kept/keptStorage';
+import { messagesServices } from './messages/messagesServices';
 import { onDrag } from './library/dragging';
 import { focusItem, onKey } from './library/keyboard';
 import { createBrowserPush } from './notifications/push';
@@ -22,6 +23,7 @@ export function browserServices(serverUrl: string): Services {
     ...downloadsServices(general),
     ...viewerServices(general),
     ...signaturesServices(pictures.previews),
+    ...messagesServices,
     desktop: { onKey, onDrag, focusItem },
     keptStorage: createKeptStorage(),
     push: createBrowserPush(serverUrl),

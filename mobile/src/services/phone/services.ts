@@ -3,6 +3,7 @@ import { accountsServices } from './accounts/accountsServices';
 import { downloadsServices } from './downloads/downloadsServices';
 import { generalServices } from './general/generalServices';
 import { createKeptStorage } from './kept/keptStorage';
+import { messagesServices } from './messages/messagesServices';
 import { createPhonePush } from './notifications/push';
 import { billing } from './plan/billing';
 import { previewsServices } from './previews/previewsServices';
@@ -20,6 +21,7 @@ export function phoneServices(serverUrl: string): Services {
     ...downloadsServices(general),
     ...viewerServices(general),
     ...signaturesServices(general),
+    ...messagesServices,
     desktop: null,
     keptStorage: createKeptStorage(),
     push: createPhonePush(),

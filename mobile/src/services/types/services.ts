@@ -3,6 +3,7 @@ import type { DownloadsServices } from './downloads';
 import type { GeneralServices } from './general';
 import type { KeptStorage } from './kept';
 import type { Desktop } from './library';
+import type { MessagesServices } from './messages';
 import type { Push } from './notifications';
 import type { Billing } from './plan';
 import type { PreviewsServices } from './previews';
@@ -17,6 +18,7 @@ export type Services = GeneralServices &
   PreviewsServices &
   DownloadsServices &
   ViewerServices &
+  MessagesServices &
   SignaturesServices & {
     /** Null on a phone. */
     desktop: Desktop | null;

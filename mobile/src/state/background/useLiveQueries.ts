@@ -4,6 +4,7 @@ import type { OpenedRow, RowKind } from '@glassine/core/sync/rowKinds';
 import { useQueryClient } from '@tanstack/react-query';
 import { useRefreshProfile } from '../accounts/useProfile';
 import { refreshArrangement } from '../galleries/useGalleries';
+import { PRESETS_KEY } from '../presets/usePresets';
 import { teamKey } from '../team/useTeam';
 import { useChangedRows, useLiveEvent } from '../workspaces/useLiveEvent';
 
@@ -43,5 +44,8 @@ export function useLiveQueries(): void {
     ({ version }) => version,
   );
   useRefreshAfter('team', () => client.invalidateQueries({ queryKey: teamKey }));
+  useRefreshAfter('presets', () =>
+    client.invalidateQueries({ queryKey: PRESETS_KEY, refetchType: 'all' }),
+  );
   useRefreshAfter('profile', useRefreshProfile());
 }

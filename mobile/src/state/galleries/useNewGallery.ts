@@ -1,6 +1,9 @@
+import { duplicateGallery } from '@glassine/core/galleries/duplicateGallery';
 import { createGallery } from '@glassine/core/galleries/editGallery';
-import { galleryTitle } from '@glassine/core/galleries/gallery';
+import { galleryTitle, type Gallery } from '@glassine/core/galleries/gallery';
 import { isFolder, type Item } from '@glassine/core/library/item';
+import { loadPresets } from '@glassine/core/presets/presets';
+import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { StackActions } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +39,8 @@ export function useNewGallery(): (
           schema: galleryTitle,
           confirmLabel: t('create.confirm'),
           async onSubmit(title, seed) {
-            const { id } = await createGallery(open, { title }, items, { seed, skippedIds });
+            const design = { ...(await loadPresets(open)).gallery, title };
+            const { id } = await createGallery(open, design, items, { seed, skippedIds });
             await refresh();
             navigation.dispatch(StackActions.push('Gallery', { id }));
           },
@@ -45,4 +49,28 @@ export function useNewGallery(): (
     },
     [attempt, hub, navigation, refresh, t],
   );
+}
+
+/** Gives the function that asks for a title, makes a draft like this gallery and opens it. */
+export function useDuplicateGallery(open: OpenWorkspace, gallery: Gallery): () => void {
+  const { t } = useTranslation('galleries');
+  const attempt = useAttempt();
+  const navigation = useAppNavigation();
+  const refresh = useRefreshRows();
+  return () =>
+    attempt(() =>
+      prompt({
+        title: t('actions.duplicate'),
+        message: t('actions.duplicateMessage'),
+        label: t('design.title'),
+        initialValue: t('actions.copyTitle', { title: gallery.title }),
+        schema: galleryTitle,
+        confirmLabel: t('actions.duplicateConfirm'),
+        async onSubmit(title, seed) {
+          const { id } = await duplicateGallery(open, gallery.id, title, seed);
+          await refresh();
+          navigation.dispatch(StackActions.push('Gallery', { id }));
+        },
+      }),
+    );
 }

@@ -1,6 +1,9 @@
+import { STANDARD_PRESETS, type Presets } from '@glassine/core/presets/presets';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ShareSheet } from '../../screens/sharing/ShareSheet';
+import { presetsOrStandard } from '../presets/usePresets';
 import { useAttempt } from '../useAttempt';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { ShareContext, isGallery, type Shareable } from './useShare';
@@ -8,11 +11,13 @@ import { ShareContext, isGallery, type Shareable } from './useShare';
 interface Sharing {
   open: OpenWorkspace;
   subject: Shareable;
+  presets: Presets;
   clientLinkId?: string;
 }
 
 export function SharingProvider({ children }: PropsWithChildren): ReactNode {
   const hub = useWorkspaceHub();
+  const client = useQueryClient();
   const attempt = useAttempt();
   const [sharing, setSharing] = useState<Sharing>();
   // The last sheet may still be closing, and would take the new one with it.
@@ -20,14 +25,17 @@ export function SharingProvider({ children }: PropsWithChildren): ReactNode {
 
   const share = useCallback(
     (subject: Shareable, clientLinkId?: string) =>
-      attempt(() => {
+      attempt(async () => {
         const [first] = isGallery(subject) ? [subject] : subject;
         const open = first && hub.open(first.workspaceId);
         if (!open) return;
-        setSharing({ open, subject, clientLinkId });
+        const presets = isGallery(subject)
+          ? await presetsOrStandard(client, open)
+          : STANDARD_PRESETS;
+        setSharing({ open, subject, presets, clientLinkId });
         setSheetNumber((last) => last + 1);
       }),
-    [attempt, hub],
+    [attempt, client, hub],
   );
 
   return (

@@ -1,4 +1,4 @@
-import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
+import type { GalleryDesign } from '@glassine/core/galleries/gallery';
 import { LAYOUTS, THEMES, type Layout } from '@glassine/core/rules/galleryThemes';
 import type { FileItem } from '@glassine/core/library/item';
 import type { ReactNode } from 'react';
@@ -34,7 +34,7 @@ export function LookPickers({
   cover,
   onChange,
 }: {
-  gallery: Gallery;
+  gallery: Pick<GalleryDesign, 'theme' | 'layout' | 'focalPoint'>;
   cover: FileItem | undefined;
   onChange(change: Partial<GalleryDesign>): void;
 }): ReactNode {

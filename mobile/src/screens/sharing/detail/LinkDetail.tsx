@@ -147,7 +147,7 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
       {canSend && gallery && link.rights.watermark && (
         <MarkingNotice open={open} galleryId={gallery.id} />
       )}
-      {canSend && <SendLink title={target.title} link={link} getUrl={commands.getUrl} />}
+      {canSend && <SendLink open={open} target={target} link={link} getUrl={commands.getUrl} />}
       {canSend && gallery && (
         <AudienceRows open={open} gallery={gallery} link={link} commands={commands} />
       )}

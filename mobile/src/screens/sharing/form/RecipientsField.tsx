@@ -74,7 +74,7 @@ export function RecipientsField({ control }: { control: LinkFormControl }): Reac
           aria-label={t('label')}
           aria-invalid={Boolean(error)}
           value={typed.field.value}
-          placeholder={t('add')}
+          placeholder={t(recipients.length > 0 ? 'add' : 'anyone')}
           placeholderTextColor={colors.faint}
           inputMode="email"
           autoCapitalize="none"

@@ -1,4 +1,6 @@
 import type { FormSeed } from '@glassine/core/crypto/formSeed';
+import { contentsFor } from '@glassine/core/messages/drafts';
+import { TIME_TO_SIGN } from '@glassine/core/rules/signatureLimits';
 import { storeDocument } from '@glassine/core/signatures/documents';
 import { layoutFrom, type Draft, type DraftDocument } from '@glassine/core/signatures/draft';
 import { sendRequest, type SentRequest } from '@glassine/core/signatures/sendRequest';
@@ -12,10 +14,11 @@ import { confirm } from '../../../components/sheet/ask';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/useServices';
 import { useAccount } from '../../../state/accounts/useAccount';
+import { useUsualMessage } from '../../../state/messages/useMessage';
 import { useWorkspaceOf } from '../../../state/signatures/requests';
 import { useRefreshRows } from '../../../state/workspaces/useRows';
 import { useLetterer } from '../pdf/useLetterer';
-import { useInvitation } from '../useInvitation';
+import { useHandedOver } from '../useHandedOver';
 
 interface Order extends Omit<Draft, 'document'> {
   document: DraftDocument;
@@ -34,11 +37,12 @@ interface Sender {
 export function useSend(workspaceId: string, savedSeed?: FormSeed): Sender {
   const { t } = useTranslation('signatures', { keyPrefix: 'mail' });
   const account = useAccount();
-  const { composeMail, haptic } = useServices();
+  const { composeMail, composerAbilities, haptic } = useServices();
   const navigation = useAppNavigation();
   const workspaceOf = useWorkspaceOf();
   const refresh = useRefreshRows();
-  const invitation = useInvitation();
+  const handedOver = useHandedOver();
+  const usualMessage = useUsualMessage(workspaceId);
   const { letter, workshop } = useLetterer();
   const [isSent, setSent] = useState(false);
 
@@ -52,9 +56,11 @@ export function useSend(workspaceId: string, savedSeed?: FormSeed): Sender {
         cancelLabel: t('later'),
       };
       if (seat > 0 && !(await confirm(question))) return;
-      const body = invitation.message(title, urls[seat] ?? '');
-      if (!(await composeMail({ to: [email], subject: invitation.subject(title), body }))) return;
-      await invitation.handedOver(id, seat);
+      const to = [email];
+      const facts = { id, title, recipients: to, expiresAt: Date.now() + TIME_TO_SIGN };
+      const message = await usualMessage({ ...facts, kind: 'contract' }, urls[seat] ?? '');
+      if (!(await composeMail({ to, ...contentsFor(message, await composerAbilities()) }))) return;
+      await handedOver(id, seat);
     }
   }
 

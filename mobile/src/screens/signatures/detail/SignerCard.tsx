@@ -16,10 +16,11 @@ import { Text } from '../../../components/Text';
 import { joinFacts } from '../../../locales/format';
 import { useAccount } from '../../../state/accounts/useAccount';
 import { useSignedName } from '../../../state/signatures/checks';
-import { useReason, useWorkspaceOf } from '../../../state/signatures/requests';
+import { useReason } from '../../../state/signatures/requests';
 import { useRefreshRows } from '../../../state/workspaces/useRows';
+import { useWorkspaceHub } from '../../../state/workspaces/useWorkspace';
 import { HandOver } from '../../sharing/HandOver';
-import { useInvitation } from '../useInvitation';
+import { useHandedOver } from '../useHandedOver';
 import { nameInPerson } from '../whoSigns';
 import { Timeline } from './Timeline';
 
@@ -28,13 +29,34 @@ interface Props {
   signer: Signer;
 }
 
+function SendToSigner({ request, signer, linkId }: Props & { linkId: string }): ReactNode {
+  const { id, title, workspaceId, expiresAt } = request;
+  const open = useWorkspaceHub().open(workspaceId);
+  const handedOver = useHandedOver();
+  if (!open) return null;
+  const hasSigned = signer.status === 'signed';
+  const facts = { id, title, recipients: [signer.email] };
+  return (
+    <HandOver
+      open={open}
+      sending={
+        hasSigned
+          ? { ...facts, kind: 'signed', expiresAt: null }
+          : { ...facts, kind: 'contract', expiresAt }
+      }
+      getUrl={() => fetchLinkUrl(open.account, open.workspace, linkId, id)}
+      onHandedOver={
+        hasSigned ? undefined : () => void handedOver(id, signer.seat).catch(toast.error)
+      }
+    />
+  );
+}
+
 /** The ways to get a signer who is still awaited to their link. */
 function Chasing({ request, signer, linkId }: Props & { linkId: string }): ReactNode {
   const { t } = useTranslation('signatures');
   const account = useAccount();
-  const workspaceOf = useWorkspaceOf();
-  const invitation = useInvitation();
-  const { id, title } = request;
+  const { id } = request;
   const isUnsent = lacksLink(signer);
   // Stays open once the link is handed over, since that may be a QR code that is being scanned.
   const [isSending, setSending] = useState(isUnsent);
@@ -82,15 +104,7 @@ function Chasing({ request, signer, linkId }: Props & { linkId: string }): React
           />
         </Stack>
       )}
-      {isSending && (
-        <HandOver
-          getUrl={() => fetchLinkUrl(account, workspaceOf(request), linkId, request.id)}
-          recipients={[signer.email]}
-          subject={invitation.subject(title)}
-          message={(url) => invitation.message(title, url)}
-          onHandedOver={() => void invitation.handedOver(id, signer.seat).catch(toast.error)}
-        />
-      )}
+      {isSending && <SendToSigner request={request} signer={signer} linkId={linkId} />}
     </>
   );
 }
@@ -98,9 +112,6 @@ function Chasing({ request, signer, linkId }: Props & { linkId: string }): React
 /** The link is also where a signer gets their copy. */
 function LinkAgain({ request, signer, linkId }: Props & { linkId: string }): ReactNode {
   const { t } = useTranslation('signatures');
-  const account = useAccount();
-  const workspaceOf = useWorkspaceOf();
-  const invitation = useInvitation();
   const [isSending, setSending] = useState(false);
   return (
     <>
@@ -110,14 +121,7 @@ function LinkAgain({ request, signer, linkId }: Props & { linkId: string }): Rea
         label={t('signer.linkAgain')}
         onPress={() => setSending(!isSending)}
       />
-      {isSending && (
-        <HandOver
-          getUrl={() => fetchLinkUrl(account, workspaceOf(request), linkId, request.id)}
-          recipients={[signer.email]}
-          subject={invitation.copySubject(request.title)}
-          message={(url) => invitation.copyMessage(request.title, url)}
-        />
-      )}
+      {isSending && <SendToSigner request={request} signer={signer} linkId={linkId} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { blobUrl } from '@glassine/core/downloads/browser/blobUrl';
+import type { ShrinkJpeg } from '@glassine/core/messages/cover';
 import {
   createBrowserPreviews,
   createBrowserWatermarks,
@@ -13,6 +14,18 @@ const INLINE_BYTES = 64_000;
 
 const startWorker = (): Worker => new Worker('/workers/previews.js', { type: 'module' });
 
+const shrinkJpeg: ShrinkJpeg = async (jpeg, { width, height }, quality) => {
+  const picture = await createImageBitmap(new Blob([jpeg]));
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('No canvas is available');
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(picture, 0, 0, width, height);
+  picture.close();
+  const blob = await canvas.convertToBlob({ type: PICTURE_TYPE, quality });
+  return new Uint8Array(await blob.arrayBuffer());
+};
+
 export const previewsServices: ServiceFactory<PreviewsServices> = () => ({
   previews: createBrowserPreviews({
     document,
@@ -21,6 +34,7 @@ export const previewsServices: ServiceFactory<PreviewsServices> = () => ({
     startWorker,
   }),
   drawWatermark: createBrowserWatermarks(startWorker),
+  shrinkJpeg,
   pictureUrl: (jpeg) =>
     jpeg.length <= INLINE_BYTES
       ? { url: dataUrl(PICTURE_TYPE, jpeg), release() {} }

@@ -2,14 +2,14 @@ import type { Bytes } from '@glassine/core/bytes';
 import { createPreviews } from '@glassine/core/previews/createPreviews';
 import { dataUrl } from '@glassine/core/previews/dataUrl';
 import { readMetadata } from '@glassine/core/previews/metadata';
-import { previewPhoto, type Rendered } from '@glassine/core/previews/photo';
+import { previewPhoto } from '@glassine/core/previews/photo';
 import type { PreviewSource } from '@glassine/core/previews/previews';
 import { PICTURE_TYPE } from '@glassine/core/previews/sizes';
 import type { ServiceFactory } from '../../types/general';
 import type { PreviewsServices } from '../../types/previews';
 import { createTemporaryFile } from '../downloads/temporaryFiles';
 import { previewVideo } from './poster';
-import { render } from './render';
+import { render, shrink } from './render';
 import { drawWatermark } from './watermark';
 
 function uriOf({ uri }: PreviewSource): string {
@@ -17,11 +17,14 @@ function uriOf({ uri }: PreviewSource): string {
   return uri;
 }
 
-async function renderBytes(bytes: Bytes, orientation?: number): Promise<Rendered> {
+async function asFile<Result>(
+  bytes: Bytes,
+  read: (uri: string) => Promise<Result>,
+): Promise<Result> {
   const { file, release } = createTemporaryFile('picture');
   try {
     file.write(bytes);
-    return await render(file.uri, orientation);
+    return await read(file.uri);
   } finally {
     release();
   }
@@ -31,11 +34,12 @@ export const previewsServices: ServiceFactory<PreviewsServices> = () => ({
   previews: createPreviews({
     photo: (source) =>
       previewPhoto(source, (bytes, orientation) =>
-        bytes ? renderBytes(bytes, orientation) : render(uriOf(source)),
+        bytes ? asFile(bytes, (uri) => render(uri, orientation)) : render(uriOf(source)),
       ),
     video: (source, signal) => previewVideo(uriOf(source), signal),
     metadata: readMetadata,
   }),
   drawWatermark,
+  shrinkJpeg: (jpeg, size, quality) => asFile(jpeg, (uri) => shrink(uri, size, quality)),
   pictureUrl: (jpeg) => ({ url: dataUrl(PICTURE_TYPE, jpeg), release() {} }),
 });

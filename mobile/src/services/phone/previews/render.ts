@@ -44,6 +44,11 @@ async function save(image: ImageRef, format: SaveFormat, compress = 1): Promise<
   return file.bytes().finally(() => file.delete());
 }
 
+export async function shrink(uri: string, size: PixelSize, quality: number): Promise<Bytes> {
+  const image = await load(uri, (context) => context.resize(size));
+  return save(image, SaveFormat.JPEG, quality).finally(() => image.release());
+}
+
 async function backdropOf(image: ImageRef): Promise<number | null> {
   const png = UPNG.decode((await save(image, SaveFormat.PNG)).slice().buffer);
   const [pixels = new ArrayBuffer(0)] = UPNG.toRGBA8(png);
