@@ -50,12 +50,15 @@ export async function openRequests(
   return fulfilled(rows.map((row) => openRequestRow(account.primitives, current.keyring, row)));
 }
 
-type Contents = Pick<FileRequest, 'id' | 'title' | 'instructions' | 'folderId' | 'seeds'>;
+type Contents = Pick<
+  FileRequest,
+  'id' | 'title' | 'instructions' | 'folderId' | 'seeds' | 'language'
+>;
 
 async function freshKeys(
   account: Account,
   workspace: Workspace,
-  { id, title, ...held }: Contents,
+  { id, title, language, ...held }: Contents,
   formSeed: FormSeed,
 ): Promise<{ url: string; keys: api.RequestKeys }> {
   const { primitives } = account;
@@ -79,7 +82,7 @@ async function freshKeys(
     secretsEnc: await requestSecrets.seal(primitives, key, id, secrets),
     publicKey: toBase64(publicKey),
     share: made.row,
-    link: { ...link.row, ...OPEN_TO_ANYONE, allowDownload: false },
+    link: { ...link.row, ...OPEN_TO_ANYONE, allowDownload: false, language },
   };
   return { url: link.url, keys };
 }
@@ -98,7 +101,7 @@ export async function createRequest(
   seed = newSeed(open.account.primitives),
 ): Promise<{ id: string; url: string }> {
   const { account } = open;
-  const { title, instructions, folderId: chosen, expiresAt } = requestDraft.parse(draft);
+  const { title, instructions, folderId: chosen, expiresAt, language } = requestDraft.parse(draft);
   const id = idFrom(seed, 'request');
   const params = { id: open.workspace.id };
   const name = repairName(title, 'folder');
@@ -123,7 +126,7 @@ export async function createRequest(
     const { url, keys } = await freshKeys(
       account,
       current,
-      { id, title, instructions, folderId, seeds: [] },
+      { id, title, instructions, folderId, language, seeds: [] },
       seed,
     );
     const newFolder = folder && {

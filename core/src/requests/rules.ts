@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ApiError } from '../api/errors';
 import { plainLine, plainText } from '../api/contracts/fields';
+import { linkLanguage } from '../api/contracts/sharing';
 import type { RequestStatus } from '../rules/fileRequests';
 
 /** As a draft's destination: a new folder at the top of the Library, named after the request. */
@@ -11,6 +12,7 @@ export const requestDraft = z.object({
   instructions: plainText(1000).optional(),
   folderId: z.string().nullable(),
   expiresAt: z.number().nullable(),
+  language: linkLanguage,
 });
 export type RequestDraft = z.infer<typeof requestDraft>;
 

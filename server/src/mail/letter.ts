@@ -1,14 +1,18 @@
+import type { Language } from '@glassine/core/rules/languages';
 import type { Mail } from '../adapters/mail/mailer';
-import { STOP_LABEL, toHtml } from './letterHtml';
+import { CLIENT_WORDS } from './clientWords';
+import { toHtml } from './letterHtml';
 
 /** Every mail is one of these. Each field is plain text, whoever wrote it. */
 export interface Letter {
   to: string;
+  /** English unless given. */
+  language?: Language;
   /** The address of the account that had it sent to someone else, whose allowance it uses. */
   causedBy?: string;
   /** For someone who may never have heard of that account, it holds nothing that a user wrote. */
   subject: string;
-  /** The same in every letter of a kind. */
+  /** The same in every letter of a kind and a language. */
   heading: string;
   paragraphs: string[];
   /** Short lines, set as the rows of a list. */
@@ -31,7 +35,7 @@ export function composeMail(letter: Letter): Mail {
     code,
     link,
     footnote,
-    stop && `${STOP_LABEL}: ${stop.pageUrl}`,
+    stop && `${CLIENT_WORDS[letter.language ?? 'en'].stop}: ${stop.pageUrl}`,
   ];
   // RFC 8058.
   const headers = stop && {

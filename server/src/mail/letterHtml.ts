@@ -1,7 +1,6 @@
 import escapeHtml from 'escape-html';
+import { CLIENT_WORDS } from './clientWords';
 import type { Letter } from './letter';
-
-export const STOP_LABEL = 'Stop these emails';
 
 const FONT = `font-family:-apple-system,'Segoe UI',Inter,Roboto,Helvetica,Arial,sans-serif`;
 
@@ -61,14 +60,15 @@ function card({ heading, paragraphs, rows = [], code, button }: Letter): string 
   ].join('');
 }
 
-const stopLink = ({ stop }: Letter): string =>
+const stopLink = ({ stop, language = 'en' }: Letter): string =>
   stop
-    ? `<p ${styled('footnote')}><a href="${escapeHtml(stop.pageUrl)}" style="color:inherit">${STOP_LABEL}</a></p>`
+    ? `<p ${styled('footnote')}><a href="${escapeHtml(stop.pageUrl)}" style="color:inherit">${CLIENT_WORDS[language].stop}</a></p>`
     : '';
 
 export function toHtml(letter: Letter): string {
+  const { locale } = CLIENT_WORDS[letter.language ?? 'en'];
   return [
-    '<!doctype html><html lang="en-GB"><head><meta charset="utf-8">',
+    `<!doctype html><html lang="${locale}"><head><meta charset="utf-8">`,
     '<meta name="viewport" content="width=device-width,initial-scale=1">',
     '<meta name="color-scheme" content="light dark">',
     `<title>${escapeHtml(letter.subject)}</title>`,

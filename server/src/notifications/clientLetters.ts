@@ -1,6 +1,7 @@
 // The server knows no key, title, file name, list name or comment, so a letter only counts.
 import { stopClientMails } from '@glassine/core/api/contracts/clientMails';
 import { notFound } from '@glassine/core/api/errors';
+import type { Language } from '@glassine/core/rules/languages';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
@@ -8,45 +9,43 @@ import { users } from '../db/schema/accounts';
 import { clientMailboxes as mailboxes } from '../db/schema/notifications';
 import { workspaces } from '../db/schema/workspaces';
 import { enqueue } from '../jobs/job';
+import { CLIENT_WORDS, type ClientWords } from '../mail/clientWords';
 import { isFitForMail } from '../mail/names';
 import { sendLetter } from '../mail/sendLetter';
-import { several } from './wording';
 
 export interface Addressee {
   email: string;
   workspaceId: string;
   /** When the link that they hold was made. */
   linkMadeAt: number;
+  language: Language;
 }
 
 /** Given the studio's name. */
-export type Wording = (studio: string) => { subject: string; heading: string; news: string };
+export type Wording = (
+  words: ClientWords,
+  studio: string,
+) => { subject: string; heading: string; news: string };
 
-const DAY_AND_MONTH = new Intl.DateTimeFormat('en-GB', {
-  day: 'numeric',
-  month: 'long',
-  timeZone: 'UTC',
-});
+const dayAndMonth = ({ locale }: ClientWords, time: number | string): string =>
+  new Date(time).toLocaleDateString(locale, { day: 'numeric', month: 'long', timeZone: 'UTC' });
 
 export const newsWording =
   (replies: number, versions: number): Wording =>
-  (studio) => {
-    const deeds = [
-      replies > 0 && `left you ${replies === 1 ? 'a reply' : `${replies} replies`}`,
-      versions > 0 && `updated ${several(versions, 'photo')}`,
-    ];
-    const subject = `${studio} ${deeds.filter(Boolean).join(' and ')}`;
-    return { subject, heading: 'There’s something new in your gallery', news: `${subject}.` };
+  ({ gallery: { replied, updated, did, news } }, studio) => {
+    const deeds = [replies > 0 ? replied(replies) : '', versions > 0 ? updated(versions) : ''];
+    const subject = did(studio, deeds.filter(Boolean));
+    return { subject, heading: news, news: `${subject}.` };
   };
 
 export const dueWording =
   (lists: number, dueOn: string): Wording =>
-  (studio) => {
-    const day = DAY_AND_MONTH.format(new Date(dueOn));
+  (words, studio) => {
+    const day = dayAndMonth(words, dueOn);
     return {
-      subject: `Reminder: your choice of photos is due on ${day}`,
-      heading: 'Your choice of photos is due soon',
-      news: `${studio} is waiting for ${several(lists, 'list')} of photos from you, due on ${day}.`,
+      subject: words.gallery.dueOn(day),
+      heading: words.gallery.due,
+      news: words.gallery.waiting(studio, lists, day),
     };
   };
 
@@ -54,7 +53,7 @@ export const dueWording =
 export async function mailClient(
   ctx: Context,
   tx: Database,
-  { email, workspaceId, linkMadeAt }: Addressee,
+  { email, workspaceId, linkMadeAt, language }: Addressee,
   wording: Wording,
 ): Promise<void> {
   const { ownerId, name, causedBy } = await tx
@@ -72,17 +71,18 @@ export async function mailClient(
   if (mailbox.isStopped) return;
 
   const { publicUrl } = ctx.settings;
-  const { news, ...titles } = wording(isFitForMail(name) ? name : 'Your photographer');
+  const words = CLIENT_WORDS[language];
+  const { news, ...titles } = wording(
+    words,
+    isFitForMail(name) ? name : words.gallery.unnamedStudio,
+  );
   await enqueue(tx, sendLetter, {
     ...titles,
     to: email,
     causedBy,
-    paragraphs: [
-      news,
-      `Open the link in their message, sent on or after ${DAY_AND_MONTH.format(linkMadeAt)}. If you can’t find it, ask them to send it again.`,
-    ],
-    footnote:
-      'The link holds the key to your photos. We never see it, so we can’t put it in this email.',
+    language,
+    paragraphs: [news, words.gallery.findLink(dayAndMonth(words, linkMadeAt))],
+    footnote: words.gallery.noLink,
     stop: {
       pageUrl: `${publicUrl}/s/stop#${mailbox.id}`,
       postUrl: publicUrl + stopClientMails.path.replace(':id', mailbox.id),

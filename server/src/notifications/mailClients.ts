@@ -1,6 +1,7 @@
 import { isLocked } from '@glassine/core/activity/selectionRules';
 import { DAY, MINUTE } from '@glassine/core/clock';
 import { groupBy } from '@glassine/core/lists';
+import type { Language } from '@glassine/core/rules/languages';
 import { may } from '@glassine/core/rules/linkRights';
 import { and, between, desc, eq, isNotNull, isNull, not, sql } from 'drizzle-orm';
 import { listsThrough, standingSending } from '../choosing/scope';
@@ -43,6 +44,7 @@ async function findClients(
     .selectDistinctOn([visitors.id, shareLinks.createdAt, shareLinks.id], {
       link: linkColumns,
       visitor: visitorColumns,
+      language: sql<Language>`coalesce(${shareLinks.language}, ${visitors.language}, 'en')`,
     })
     .from(galleries)
     .innerJoin(
@@ -64,9 +66,16 @@ async function findClients(
       ),
     )
     .orderBy(visitors.id, desc(shareLinks.createdAt), shareLinks.id);
-  const clients = rows.flatMap(({ link, visitor }) =>
+  const clients = rows.flatMap(({ link, visitor, language }) =>
     visitor.email && admits(link, visitor.email)
-      ? { ...link, linkId: link.id, linkMadeAt: link.createdAt, visitor, email: visitor.email }
+      ? {
+          ...link,
+          linkId: link.id,
+          linkMadeAt: link.createdAt,
+          visitor,
+          email: visitor.email,
+          language,
+        }
       : [],
   );
   return groupBy(clients, ({ visitor }) => visitor.id);

@@ -19,6 +19,7 @@ async function findSlice(ctx: Context, { where, orderBy, limit }: Slice): Promis
       request: fileRequests,
       revokedAt: shareLinks.revokedAt,
       exposedAt: shareLinks.exposedAt,
+      language: shareLinks.language,
       unreadableCount: ctx.db.$count(
         droppedFiles,
         and(

@@ -15,7 +15,13 @@ import { hashPasscode } from './passcodes';
 
 type Gates = Pick<
   typeof shareLinks.$inferInsert,
-  'recipients' | 'recipientsAddedBy' | 'expiresAt' | 'rights' | 'passcodeHash' | 'isPreview'
+  | 'recipients'
+  | 'recipientsAddedBy'
+  | 'expiresAt'
+  | 'rights'
+  | 'passcodeHash'
+  | 'isPreview'
+  | 'language'
 >;
 
 /** Takes the lock that a removal takes, so that it either sees what follows or has ended access. */

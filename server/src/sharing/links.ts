@@ -64,6 +64,7 @@ export async function addPreviewLink(
     recipients: [],
     rights: model?.rights ?? RIGHTS_OF.client,
     expiresAt,
+    language: model?.language,
     isPreview: true,
   };
   await ctx.db.transaction((tx) => storeLink(ctx, tx, caller, { ...keys, ...gates }));
@@ -108,13 +109,14 @@ export async function updateLink(
   ctx: Context,
   caller: Caller,
   linkId: string,
-  { passcode, recipients, expiresAt, sealedName, ...given }: LinkChange,
+  { passcode, recipients, expiresAt, sealedName, language, ...given }: LinkChange,
 ): Promise<void> {
   const link = await requireDeliveryLink(ctx.db, caller, linkId);
   if (mayLackSections(given.rights)) await requireSealedNames(ctx.db, link.targetId);
   requireFuture(ctx, expiresAt);
   const changes = {
     sealedName,
+    language,
     recipients,
     expiresAt,
     // Merged by the database, so that two people's changes to different rights both stand.
@@ -183,6 +185,7 @@ export async function swapLink(
       expiresAt,
       rights,
       passcodeHash,
+      language: old.language,
     });
     const { rowCount } = await tx
       .update(shareLinks)

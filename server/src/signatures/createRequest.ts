@@ -11,6 +11,7 @@ import type { Caller } from '../accounts/authenticate';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { shareLinks } from '../db/schema/sharing';
 import { receivedReleases, signatureRequests, signers, submissions } from '../db/schema/signatures';
 import { files } from '../db/schema/uploads';
 import { spendOn, type RateLimit } from '../limits/rateLimit';
@@ -100,6 +101,12 @@ export async function createRequest(
     }
   }
 
+  async function keepWithLanguage(tx: Database, { shareId }: RequestRow): Promise<void> {
+    const language = invited[0]?.link.language ?? null;
+    await tx.update(shareLinks).set({ language }).where(eq(shareLinks.shareId, shareId));
+    await announce(tx, 'signatures', { workspaceId, id: requestId, privateTo: caller.userId });
+  }
+
   async function replaceEarlier(tx: Database): Promise<void> {
     await lockWorkspace(tx, workspaceId);
     const isIt = and(
@@ -112,7 +119,8 @@ export async function createRequest(
     // The hash covers the title, the document, the signers and the fields.
     const standing = standingAt(earlier, ctx.clock.now());
     const stands = isPending(standing) || standing === 'signed';
-    if (stands && earlier.documentHash === request.documentHash) return;
+    if (stands && earlier.documentHash === request.documentHash)
+      return keepWithLanguage(tx, earlier);
     await deleteUnused(ctx, tx, earlier);
     await insert(tx);
     await dropUnused(tx, eq(files.id, earlier.fileId));

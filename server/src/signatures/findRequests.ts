@@ -38,6 +38,7 @@ async function findRequests(
       ...getTableColumns(signers),
       confirmedAt: visitors.emailVerifiedAt,
       exposedAt: shareLinks.exposedAt,
+      language: shareLinks.language,
     })
     .from(signers)
     .innerJoin(requests, eq(requests.id, signers.requestId))

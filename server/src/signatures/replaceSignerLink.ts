@@ -28,8 +28,8 @@ export function replaceSignerLink(
       if (!signer)
         throw new ApiError(409, 'already_replaced', 'This link has already been replaced.');
 
-      const { recipients, recipientsAddedBy, expiresAt, rights } = old;
-      const gates = { recipients, recipientsAddedBy, expiresAt, rights };
+      const { recipients, recipientsAddedBy, expiresAt, rights, language } = old;
+      const gates = { recipients, recipientsAddedBy, expiresAt, rights, language };
       await writeLink(ctx, tx, caller, { ...keys, ...gates, workspaceId });
       await tx.update(shareLinks).set({ replacedById: keys.id }).where(eq(shareLinks.id, id));
       await updateSigner(tx, signer, { linkId: keys.id, handedOverAt: null });

@@ -1,5 +1,6 @@
 import { emailedCode } from '@glassine/core/api/contracts/accounts';
 import { HOUR } from '@glassine/core/clock';
+import type { Language } from '@glassine/core/rules/languages';
 import { and, eq } from 'drizzle-orm';
 import { redeemCode, sendCode, type CodeScope } from '../accounts/emailedCodes';
 import { mergeActivity } from '../activity/mergeActivity';
@@ -10,6 +11,7 @@ import { takeTurn } from '../db/takeTurn';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
 import { spend, spendOn } from '../limits/rateLimit';
+import { CLIENT_WORDS } from '../mail/clientWords';
 import {
   admits,
   requirePasscode,
@@ -25,13 +27,6 @@ const PER_LINK = { name: 'visitorCodesPerLink', most: 600, perMs: HOUR };
 const PER_ADDRESS = { name: 'visitorCodesPerAddress', most: 600, perMs: HOUR };
 const STRANGERS = { name: 'visitorStrangers', most: 50, perMs: HOUR };
 
-const LETTER = {
-  subject: 'Your code to open the link',
-  heading: 'Confirm it’s you',
-  paragraphs: ['Enter this code on the page that asked for it. It works once, for 10 minutes.'],
-  footnote: 'If you didn’t ask for a code, you can ignore this email.',
-};
-
 async function codeScope(ctx: Context, holder: LinkHolder, email: string): Promise<CodeScope> {
   const { link, ip } = holder;
   requirePasscode(holder);
@@ -45,11 +40,13 @@ export async function mailVisitorCode(
   ctx: Context,
   holder: LinkHolder,
   { email, formId }: { email: string; formId?: string },
+  browserLanguage: Language,
 ): Promise<void> {
   await spend(ctx, PER_ADDRESS, holder.ip);
   const scope = await codeScope(ctx, holder, email);
+  const language = holder.link.language ?? browserLanguage;
   await spendOn(ctx, [[PER_LINK, holder.link.id]], () =>
-    sendCode(ctx, { ...scope, formId }, LETTER),
+    sendCode(ctx, { ...scope, formId }, { ...CLIENT_WORDS[language].code, language }),
   );
 }
 
@@ -106,6 +103,7 @@ export async function proveAddress(
   ctx: Context,
   holder: LinkHolder,
   { email, code, formId }: { email: string; code: string; formId?: string },
+  language: Language,
 ): Promise<Visitor> {
   requirePasscode(holder);
   const before = await ensureSession(ctx, holder);
@@ -124,6 +122,7 @@ export async function proveAddress(
       .where(eq(visitors.id, current.id))
       .for('update');
     const visitor = await identify(tx, holder, current, email, ctx.clock.now());
+    await tx.update(visitors).set({ language }).where(eq(visitors.id, visitor.id));
     await announceName(tx, holder.link, visitor.id);
     if (visitor.id !== current.id) await publish(tx, `visitor:${current.id}`, ACCESS_CHANGED);
     return visitor;

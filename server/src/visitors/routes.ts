@@ -9,6 +9,7 @@ import {
   verifyVisitorCode,
 } from '@glassine/core/api/contracts/visitors';
 import type { Area } from '../area';
+import { browserLanguage } from '../http/language';
 import { route } from '../http/route';
 import { requireLinkHolder } from './linkHolder';
 import { mailVisitorCode, proveAddress } from './emailCheck';
@@ -29,11 +30,16 @@ export const visitorsArea: Area = {
       return {};
     }),
     route(sendVisitorCode, async (ctx, { request, body }) => {
-      await mailVisitorCode(ctx, await requireLinkHolder(ctx, request), body);
+      await mailVisitorCode(
+        ctx,
+        await requireLinkHolder(ctx, request),
+        body,
+        browserLanguage(request),
+      );
       return {};
     }),
     route(verifyVisitorCode, async (ctx, { request, body }) =>
-      proveAddress(ctx, await requireLinkHolder(ctx, request), body),
+      proveAddress(ctx, await requireLinkHolder(ctx, request), body, browserLanguage(request)),
     ),
     route(nameVisitor, async (ctx, { request, body }) =>
       saveLabel(ctx, await requireVisitor(ctx, request), body.label),

@@ -17,7 +17,7 @@ import {
 } from './fields';
 import { ITEMS_BODY_BYTES, postFolders, someOf } from './library';
 import { next, pageOf, pageQuery } from './paging';
-import { newLink, newShare } from './sharing';
+import { newLink, newShare, storedLanguage } from './sharing';
 import { orUnreadable } from './unreadable';
 import { mimeType } from './uploadsFields';
 import { keyVersion } from './workspaces';
@@ -60,6 +60,7 @@ export const requestRow = z.object({
   linkId: id,
   /** A link is revoked when a member who held it is removed. */
   isLinkRevoked: z.boolean(),
+  language: storedLanguage,
   exposedAt: time.nullable(),
 });
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { TARGET_TYPES } from '../../crypto/shareKeys';
 import { HOUR } from '../../clock';
+import { LANGUAGES } from '../../rules/languages';
 import { linkRights, someLinkRights } from '../../rules/linkRights';
 import { MB } from '../../rules/sizes';
 import { endpoint } from './endpoint';
@@ -65,11 +66,18 @@ const gates = {
   expiresAt: time.nullable(),
 };
 
+/** Without one, pages and mail follow each client's browser. */
+export const linkLanguage = z.enum(LANGUAGES).nullish();
+
+/** In a reply, where a later release may name one that this one lacks. */
+export const storedLanguage = linkLanguage.catch(null);
+
 export const linkSettings = z.object({
   ...gates,
   allowDownload: z.boolean().optional(),
   rights: z.optional(someLinkRights),
   passcode: z.nullable(passcode),
+  language: linkLanguage,
 });
 
 const sealedName = z.object({ nameEnc: bytes(1024), keyVersion }).nullable();
@@ -99,6 +107,7 @@ export const linkRow = z.object({
   allowDownload: z.boolean(),
   rights: linkRights,
   hasPasscode: z.boolean(),
+  language: storedLanguage,
   createdAt: time,
   exposedAt: time.nullable(),
   /** Set once wrong passcodes have slowed new visitors, until the passcode is changed. */

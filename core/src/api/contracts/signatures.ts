@@ -5,7 +5,7 @@ import { REQUEST_STATUSES, SIGNER_STATUSES } from '../../rules/signatureStatus';
 import { endpoint } from './endpoint';
 import { byId, bytes, done, email, id, replace, shortText, time } from './fields';
 import { next, pageOf, pageQuery } from './paging';
-import { newLink, newShare, wrappedShare } from './sharing';
+import { newLink, newShare, storedLanguage, wrappedShare } from './sharing';
 import {
   ANSWERS_BODY_BYTES,
   newSubmission,
@@ -26,6 +26,7 @@ const signerRow = z.object({
   email: shortText,
   /** Null for the sender, who countersigns in the app. */
   linkId: id.nullable(),
+  language: storedLanguage,
   status: z.enum(SIGNER_STATUSES),
   handedOverAt: time.nullable(),
   remindedAt: time.nullable(),
@@ -65,6 +66,7 @@ const newSigner = z.object({
     linkedShareKey: true,
     linkedBrandKey: true,
     secretWrapped: true,
+    language: true,
   }),
 });
 

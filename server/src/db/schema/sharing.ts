@@ -1,5 +1,6 @@
 import type { Link } from '@glassine/core/api/contracts/sharing';
 import { TARGET_TYPES } from '@glassine/core/crypto/shareKeys';
+import type { Language } from '@glassine/core/rules/languages';
 import type { LinkRights } from '@glassine/core/rules/linkRights';
 import { sql } from 'drizzle-orm';
 import {
@@ -78,6 +79,8 @@ export const shareLinks = pgTable(
       .notNull()
       .generatedAlwaysAs(sql`rights ->> 'downloads' = 'originals'`),
     passcodeHash: text(),
+    /** Of its pages and mail. Null leaves that to each client's browser. */
+    language: text().$type<Language>(),
     /** A short-lived link that shows a gallery to its editor, published or not. */
     isPreview: boolean().notNull().default(false),
     /** The link that a preview stands in for. */

@@ -1,3 +1,4 @@
+import type { Language } from '@glassine/core/rules/languages';
 import {
   boolean,
   index,
@@ -25,6 +26,8 @@ export const visitors = pgTable(
     /** Set only once proved by a code. */
     email: text(),
     emailVerifiedAt: instant(),
+    /** Of the browser in which they last proved their address, for mail. */
+    language: text().$type<Language>(),
     /** The browser that they handed to someone else, where their name brings them back. */
     leftSessionHash: text(),
     createdAt: instant().notNull(),
