@@ -6,6 +6,7 @@ import { seedAccounts } from './accounts';
 import { DEMO_LOGIN } from './accountsLogin';
 import { seedActivity } from './activity';
 import { seedWedding } from './audiences';
+import { seedClients } from './clients';
 import { seedMedia } from './media';
 import { seedPresets } from './presets';
 import { seedRequests } from './requests';
@@ -40,5 +41,6 @@ export async function seedStudio(
   await seedRequests(service, library.commercial);
   await seedSignatures(service, library.commercial);
   await seedActivity(service, owner, dolomites);
+  await seedClients(library);
   return { owner, galleryUrl: dolomites.url };
 }

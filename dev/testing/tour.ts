@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Account } from '@glassine/core/accounts/account';
+import { createClient } from '@glassine/core/clients/editClients';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { inviteTeammate } from '@glassine/core/team/manageTeam';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
@@ -32,14 +33,23 @@ async function deliveryStops(service: Service, open: OpenWorkspace): Promise<Sto
   const client = await arriveAs(service, published.url, 'Picture editor');
   await client.select(itemIds, 'Just the lake, please.');
   const guests = await linkFor(open, published.gallery.id, 'guests');
+  const people = [{ name: 'Maya', email: 'maya@example.com', phone: '+44 20 7946 0018' }];
+  const clientId = await createClient(open, { name: 'Alpina', people }, [
+    folder.id,
+    published.gallery.id,
+  ]);
 
   const gallery = `/gallery/${published.gallery.id}`;
   return [
     ['/home', 'Recent photos'],
+    ['/home', 'Needs you'],
     ['/library', 'Dolomites'],
     [`/library/${folder.id}`, 'Selects'],
     ['/search', 'Recently added'],
     ['/activity', 'Could the sky be a little warmer?'],
+    ['/clients', 'Alpina'],
+    [`/client/${clientId}`, 'Gallery published'],
+    ['/settings/storage', 'By shoot'],
     ['/clients/galleries', 'Selection received'],
     [`${gallery}/photos`, '1 photo'],
     [`${gallery}/design`, 'Darkroom'],

@@ -23,9 +23,9 @@ test('the viewer and each Clients list are one step of the history', async ({ pa
     await expect(heading(page, 'Library')).toBeVisible();
   }
 
-  for (const name of ['Signatures', 'Links', 'Galleries']) {
+  for (const name of ['Signatures', 'Links', 'Clients']) {
     await page.goBack();
-    await expect(tab(name)).toHaveAttribute('aria-selected', 'true');
+    await expect(tab(name).first()).toHaveAttribute('aria-selected', 'true');
   }
 });
 

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TestServer } from '../../dev/testing/server';
 
 const received = new WeakMap<TestServer, Buffer[][]>();
@@ -63,4 +63,41 @@ export async function findLeaks(server: TestServer, secrets: (string | Uint8Arra
 
 export async function expectNoLeak(server: TestServer, secrets: (string | Uint8Array)[]) {
   expect(await findLeaks(server, secrets)).toEqual([]);
+}
+
+/** Runs in the page, and gives every name and value in the site's storage, as bytes. */
+async function dumpBrowser() {
+  const pieces: number[][] = [];
+  async function add(value: unknown) {
+    if (value instanceof Blob) return add(await value.arrayBuffer());
+    if (ArrayBuffer.isView(value)) return add(value.buffer);
+    if (value instanceof ArrayBuffer) return pieces.push([...new Uint8Array(value)]);
+    if (typeof value !== 'object' || !value) return add(new TextEncoder().encode(String(value)));
+    for (const part of Object.entries(value).flat()) await add(part);
+  }
+  const resultOf = (request: IDBRequest) =>
+    new Promise<any>((resolve) =>
+      request.addEventListener('success', () => resolve(request.result)),
+    );
+
+  await add([localStorage, sessionStorage, document.cookie, history.state]);
+  for (const { name = '' } of await indexedDB.databases()) {
+    const database = await resultOf(indexedDB.open(name));
+    for (const table of database.objectStoreNames) {
+      const store = database.transaction(table).objectStore(table);
+      await add(await Promise.all([resultOf(store.getAllKeys()), resultOf(store.getAll())]));
+    }
+    database.close();
+  }
+  return pieces;
+}
+
+export async function expectNoLeakOnDevice(page: Page, secrets: string[]) {
+  const control = 'planted in the clear';
+  await page.evaluate((text) => sessionStorage.setItem('control', text), control);
+  const blobs = (await page.evaluate(dumpBrowser)).map((bytes) => Buffer.from(bytes));
+  const found = [control, ...secrets].filter((secret) =>
+    spellings(secret).some((needle) => blobs.some((blob) => blob.includes(needle))),
+  );
+  expect(found).toEqual([control]);
 }

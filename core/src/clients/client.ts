@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import * as z from 'zod';
 import type { ClientRow } from '../api/contracts/clients';
 import { email, plainLine } from '../api/contracts/fields';
@@ -52,6 +53,10 @@ export async function openClientRow(
   return { ...(await clientRecord.open(cipher, key, row.id, recordEnc)), ...row };
 }
 
+export const toShootDate = (day?: Date): string => dayjs(day).format('YYYY-MM-DD');
+export const formatShootDate = (shootDate: string): string =>
+  dayjs(shootDate).format('D MMMM YYYY');
+
 /** What a phone would dial: "+44 (0)20 7946-0018 ext. 4" gives "+442079460018". */
 export const dialled = (phone: string): string =>
   (/\+?\d[^\p{L},;#]*/u.exec(phone)?.[0] ?? '')
@@ -71,7 +76,7 @@ const phoneNumber = z
 
 const emailOrNone = z.string().transform((text, context) => {
   if (text.trim() === '') return '';
-  const { data, error } = email.safeParse(text.replace(/^.*<|>\s*$|mailto:/gi, ''));
+  const { data, error } = email.safeParse(text.replace(/^[^<]*<|>\s*$|mailto:/gi, ''));
   if (error) context.addIssue({ code: 'custom', message: error.issues[0]?.message });
   return data ?? '';
 });
@@ -83,7 +88,7 @@ export const clientDetails = z.object({
     .array(z.looseObject({ name: plainLine(120), email: emailOrNone, phone: phoneNumber }))
     .max(MOST_PEOPLE, `A client can have at most ${MOST_PEOPLE} people.`)
     .transform((people) => people.filter((one) => one.name || one.email || one.phone)),
-  shootDate: z.iso.date().nullable(),
+  shootDate: z.iso.date('Enter a whole date, or none.').nullable(),
   notes: z.string().trim().max(MAX_NOTES_LENGTH, 'Notes can be at most 10,000 characters.'),
 });
 

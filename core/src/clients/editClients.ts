@@ -124,13 +124,22 @@ export async function editClient(
   await changeClient(open, id, () => details);
 }
 
+/** Says which things are a client's and which are not, so that those are not offered again. */
+export const refile = (
+  open: OpenWorkspace,
+  id: string,
+  theirs: readonly string[],
+  notTheirs: readonly string[],
+): Promise<void> =>
+  changeClients(open, (clients) => {
+    const client = requireClient(clients, id);
+    const filedIds = without(client.filedIds, notTheirs);
+    const declinedIds = [...without(client.declinedIds, notTheirs), ...notTheirs].slice(
+      -MOST_FILED,
+    );
+    return filing(clients, { ...client, filedIds, declinedIds }, theirs);
+  });
+
 /** Makes folders, galleries, links, requests or signatures a client's. */
 export const fileUnder = (open: OpenWorkspace, id: string, ids: readonly string[]): Promise<void> =>
-  changeClients(open, (clients) => filing(clients, requireClient(clients, id), ids));
-
-/** Says that these are not a client's, whether they were filed under them or only offered. */
-export const unfile = (open: OpenWorkspace, id: string, ids: readonly string[]): Promise<void> =>
-  changeClient(open, id, ({ filedIds, declinedIds }) => ({
-    filedIds: without(filedIds, ids),
-    declinedIds: [...without(declinedIds, ids), ...ids].slice(-MOST_FILED),
-  }));
+  refile(open, id, ids, []);

@@ -3,6 +3,7 @@ import { APP_RETURN_PATH } from '../api/contracts/accountsIdentity';
 /** How each of the app's addresses begins. The server answers any other with a 404. */
 const APP_SECTIONS = [
   'activity',
+  'client',
   'clients',
   'gallery',
   'home',

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { email, plainLine } from '../api/contracts/fields';
 import type { Bytes } from '../bytes';
+import { clamp } from '../clamp';
 import type { FormSeed } from '../crypto/formSeed';
 import { repairName } from '../rules/names';
 import { splitName } from '../rules/splitName';
@@ -92,10 +93,13 @@ export const startFrom = (
     countersign: layout?.countersign ?? false,
     inOrder: layout?.inOrder ?? false,
     prefill: layout?.prefill ?? {},
-    signers: Array.from({ length: layout?.signerCount ?? 1 }, (_, seat) => ({
-      email: emails[seat] ?? '',
-      role: layout?.roles?.[seat] ?? '',
-    })),
+    signers: Array.from(
+      { length: layout?.signerCount ?? clamp(emails.length, 1, MAX_SIGNERS) },
+      (_, seat) => ({
+        email: emails[seat] ?? '',
+        role: layout?.roles?.[seat] ?? '',
+      }),
+    ),
     templateName: null,
   },
 });

@@ -12,6 +12,8 @@ export interface DraftSource {
   workspaceId: string;
   templateId?: string;
   requestId?: string;
+  /** Whose page it was started from. */
+  clientId?: string;
 }
 
 export interface SavedDraft extends FormContents {
@@ -31,8 +33,12 @@ const FORM = 'form-1';
 const inTurn = pLimit(1);
 const entryOfPdf = new WeakMap<Bytes, string>();
 
-export const draftId = ({ workspaceId, templateId, requestId }: DraftSource): string =>
-  requestId ?? templateId ?? workspaceId;
+export const draftId = ({
+  workspaceId,
+  templateId,
+  requestId,
+  clientId = '',
+}: DraftSource): string => (requestId ?? templateId ?? workspaceId) + clientId;
 
 const prefixOf = (source: DraftSource): string => `${PREFIX}${draftId(source)}/`;
 

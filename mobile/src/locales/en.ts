@@ -4,6 +4,7 @@ import { audiences } from './en/audiences';
 import { background } from './en/background';
 import { brand } from './en/brand';
 import { catalogue } from './en/catalogue';
+import { clients } from './en/clients';
 import { common } from './en/common';
 import { downloads } from './en/downloads';
 import { folders } from './en/folders';
@@ -36,6 +37,7 @@ export const en = {
   background,
   brand,
   catalogue,
+  clients,
   common,
   downloads,
   folders,

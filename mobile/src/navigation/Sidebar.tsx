@@ -72,6 +72,7 @@ export function Sidebar({ current, isOnTabs }: { current: Place; isOnTabs: boole
             {entry('search', 'search-outline')}
           </View>
           <View>
+            {entry('clients', 'person-outline')}
             {entry('galleries', 'images-outline')}
             {entry('links', 'link-outline')}
             {entry('requests', 'download-outline')}

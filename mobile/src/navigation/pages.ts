@@ -1,6 +1,7 @@
 import { accountsRoutes, type AccountsParams } from '../screens/accounts/routes';
 import { activityRoutes, type ActivityParams } from '../screens/activity/routes';
 import { brandRoutes, type BrandParams } from '../screens/brand/routes';
+import { clientsRoutes, type ClientsParams } from '../screens/clients/routes';
 import { galleriesRoutes, type GalleriesParams } from '../screens/galleries/routes';
 import { keptRoutes, type KeptParams } from '../screens/kept/routes';
 import { notificationsRoutes, type NotificationsParams } from '../screens/notifications/routes';
@@ -16,6 +17,7 @@ import type { Routes } from './types';
 export type PageParams = AccountsParams &
   ActivityParams &
   BrandParams &
+  ClientsParams &
   GalleriesParams &
   KeptParams &
   NotificationsParams &
@@ -32,6 +34,7 @@ export const pages: Routes<PageParams> = {
   ...accountsRoutes,
   ...activityRoutes,
   ...brandRoutes,
+  ...clientsRoutes,
   ...galleriesRoutes,
   ...keptRoutes,
   ...notificationsRoutes,

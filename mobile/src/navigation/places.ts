@@ -15,6 +15,7 @@ export type Place = 'home' | 'library' | 'search' | ClientsSegment | 'team' | 't
 /** By how a page's address begins. What is left is under Settings. */
 const placesOfPages: [AppPath, Place][] = [
   ['activity', 'home'],
+  ['client', 'clients'],
   ['gallery', 'galleries'],
   ['link', 'links'],
   ['request', 'requests'],

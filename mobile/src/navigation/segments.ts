@@ -1,6 +1,7 @@
 import type { ClientsSegment } from './types';
 
 export const clientsSegments: readonly ClientsSegment[] = [
+  'clients',
   'galleries',
   'links',
   'requests',
@@ -9,5 +10,5 @@ export const clientsSegments: readonly ClientsSegment[] = [
 
 /** Reads a segment from an address, which may hold anything. */
 export function toSegment(param: unknown): ClientsSegment {
-  return clientsSegments.find((segment) => segment === param) ?? 'galleries';
+  return clientsSegments.find((segment) => segment === param) ?? 'clients';
 }

@@ -16,7 +16,7 @@ export interface Route<Params> {
 
 export type Routes<Params> = { [Name in keyof Params]: Route<Params[Name]> };
 
-export type ClientsSegment = 'galleries' | 'links' | 'requests' | 'signatures';
+export type ClientsSegment = 'clients' | 'galleries' | 'links' | 'requests' | 'signatures';
 
 export type LibraryStackParams = { Folder: FolderParams };
 

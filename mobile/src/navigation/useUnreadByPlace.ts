@@ -11,7 +11,7 @@ export function useUnreadByPlace(): Partial<Record<Place, number>> {
   const total = (listed: readonly { id: string }[] = []): number =>
     listed.reduce((sum, { id }) => sum + (unreadById.get(id) ?? 0), 0);
   return {
-    galleries: total(useGalleries().data),
+    galleries: total(useGalleries().data?.filter(({ archivedAt }) => !archivedAt)),
     links: total(useRows('links').data),
     requests: total(useRequests().data),
     signatures: total(useSignatureRequests().data),

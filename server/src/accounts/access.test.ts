@@ -45,8 +45,10 @@ const studio = await buildStudio(server);
 const table: Row[] = [];
 for (const provider of PROVIDERS) table.push(...(await providerRows(studio, loopback, provider)));
 for (const rowsOf of [
+  // First, since the team's rows must cover the workspace that these add.
+  [clientRows],
   [publicRows, accountRows, teamRows],
-  [libraryRows, uploadRows, requestRows, dropRows, clientRows],
+  [libraryRows, uploadRows, requestRows, dropRows],
   [linkRows, galleryRows, activityRows, visitorRows, audienceRows, choosingRows],
   [newSignatureRows, waitingSignatureRows, endedSignatureRows],
 ].flat()) {

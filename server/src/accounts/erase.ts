@@ -1,25 +1,19 @@
 import type { Base64 } from '@glassine/core/bytes';
 import { eq, or } from 'drizzle-orm';
 import type { Context } from '../context';
-import { isAnyOf, type Database } from '../db/database';
+import type { Database } from '../db/database';
 import { identities, users } from '../db/schema/accounts';
 import { brands, watermarks } from '../db/schema/brand';
 import { presets } from '../db/schema/presets';
-import { shares } from '../db/schema/sharing';
 import { savedSignatures, signatureRequests } from '../db/schema/signatures';
 import { teammates } from '../db/schema/team';
-import { files } from '../db/schema/uploads';
 import { workspaces } from '../db/schema/workspaces';
-import { ACCESS_CHANGED } from '../events/eventStream';
-import { publish } from '../events/publish';
 import { enqueue } from '../jobs/job';
 import { sendLetter } from '../mail/sendLetter';
 import { announceSignatures } from '../signatures/change';
-import { recordDeletedLinks } from '../sharing/endShares';
 import { depart } from '../team/leave';
 import { announceTeam, lockTeam } from '../team/teamLock';
-import { dropFiles } from '../uploads/dropFiles';
-import { beginChange } from '../workspaces/beginChange';
+import { dropWorkspaces } from '../workspaces/deleteWorkspaces';
 import type { Caller } from './authenticate';
 import { revokeGrant } from './identities';
 import { requireKeyProof } from './keys';
@@ -40,31 +34,18 @@ async function dissolveTeams(ctx: Context, tx: Database, userId: string): Promis
   await tx.delete(teammates).where(eq(teammates.ownerId, userId));
 }
 
-async function dropWorkspaces(tx: Database, userId: string): Promise<void> {
-  const owned = eq(workspaces.ownerId, userId);
-  const rows = await tx
-    .select({ id: workspaces.id })
-    .from(workspaces)
-    .where(owned)
-    .orderBy(workspaces.id);
-  const ids = rows.map(({ id }) => id);
-  for (const id of ids) {
-    await publish(tx, `workspace:${id}`, ACCESS_CHANGED);
-    await beginChange(tx, id);
-  }
-  const held = await tx.select({ id: files.id }).from(files).where(isAnyOf(files.workspaceId, ids));
-  await dropFiles(
-    tx,
-    held.map(({ id }) => id),
-  );
-  await recordDeletedLinks(tx, isAnyOf(shares.workspaceId, ids));
-  await tx.delete(workspaces).where(owned);
-}
-
 /** Removes everything that hangs on the account's key. */
 export async function eraseContents(ctx: Context, tx: Database, userId: string): Promise<void> {
   await dissolveTeams(ctx, tx, userId);
-  await dropWorkspaces(tx, userId);
+  const owned = await tx
+    .select({ id: workspaces.id })
+    .from(workspaces)
+    .where(eq(workspaces.ownerId, userId))
+    .orderBy(workspaces.id);
+  await dropWorkspaces(
+    tx,
+    owned.map(({ id }) => id),
+  );
   for (const table of [brands, watermarks, presets, savedSignatures])
     await tx.delete(table).where(eq(table.userId, userId));
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { reopenSelection, resolveComment } from '@glassine/core/api/contracts/activity';
+import { logOpen } from '@glassine/core/api/contracts/clientActions';
 import { recordHandOver } from '@glassine/core/api/contracts/signatures';
 import {
   dismissalOf,
@@ -94,7 +95,7 @@ test('a dismissal reaches other devices, and does not cover a later comment', as
 test('a contract needs sending, then nothing while the client has it, then a countersignature', async () => {
   const open = await newStudio(server);
   const { api, userId } = open.account;
-  const sent = await requestSignatures(open, { countersign: true, handOver: false });
+  const sent = await requestSignatures(open, { countersign: true, handedOver: false });
   const kinds = async (now = Date.now()) =>
     needsOfSignature(await requestOf(open, sent), userId, now).map(({ kind }) => kind);
   expect(await kinds()).toEqual(['unsentSignature']);
@@ -112,6 +113,6 @@ test('a client’s link that stays unopened for three days is queried, and a gue
     (await open.rows.fetch('links')).flatMap((link) => needsOfLink(link, Date.now() + days * DAY));
   expect(await after(2)).toEqual([]);
   expect(await after(4)).toMatchObject([{ link: { id: linkId } }]);
-  await visit(server, url);
+  await (await visit(server, url)).api.call(logOpen, { body: { marker: null } });
   expect(await after(4)).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import {
+  deleteWorkspace,
   deviceEvents,
   listWorkspaces,
   patchWorkspace,
@@ -7,6 +8,7 @@ import {
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';
+import { deleteEmptyWorkspace } from './deleteWorkspaces';
 import { streamDeviceEvents } from './deviceEvents';
 import { workspacesOf } from './listWorkspaces';
 import { createWorkspace, renameWorkspace } from './manageWorkspaces';
@@ -17,6 +19,9 @@ export const workspacesArea: Area = {
     route(postWorkspace, (ctx, { caller, body }) => createWorkspace(ctx, caller, body).then(done)),
     route(patchWorkspace, (ctx, { caller, params, body }) =>
       renameWorkspace(ctx, caller, params.id, body).then(done),
+    ),
+    route(deleteWorkspace, (ctx, { caller, params }) =>
+      deleteEmptyWorkspace(ctx, caller, params.id).then(done),
     ),
     route(deviceEvents, streamDeviceEvents),
   ],

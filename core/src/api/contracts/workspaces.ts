@@ -64,6 +64,15 @@ export const patchWorkspace = endpoint({
   response: done,
 });
 
+export const deleteWorkspace = endpoint({
+  summary: 'Delete a workspace that holds nothing, unless it is its owner’s only one',
+  method: 'DELETE',
+  path: '/workspaces/:id',
+  access: 'unlocked',
+  params: byId,
+  response: done,
+});
+
 export const deviceEvents = endpoint({
   summary: 'Stream the events of the caller’s session, account and workspaces',
   method: 'GET',

@@ -12,4 +12,11 @@ export const workspaces = {
     title: 'Rename workspace',
     confirm: 'Rename',
   },
+  remove: {
+    action: 'Delete workspace',
+    title: 'Delete “{{name}}”?',
+    message: 'Only an empty workspace can be deleted. It goes for everyone in your team.',
+    unsent: 'This device still has uploads or releases to send. Let them finish first.',
+    done: 'Workspace deleted',
+  },
 } as const;

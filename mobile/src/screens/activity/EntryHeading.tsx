@@ -32,6 +32,9 @@ const MARKS: Record<
   dropRefused: { icon: 'alert-circle-outline', tone: 'danger' },
 };
 
+export const markOf = (kind: ActivityKind): { icon: IconName; tone: Tone } =>
+  isComment(kind) ? { icon: 'chatbubble-outline', tone: 'accent' } : MARKS[kind];
+
 interface Props {
   entry: ActivityEntry;
   detail: string;

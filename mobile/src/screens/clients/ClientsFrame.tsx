@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Segments } from '../../components/controls/Segments';
@@ -9,7 +10,7 @@ import type { ClientsSegment } from '../../navigation/types';
 import { useOpenTab } from '../../navigation/useAppNavigation';
 import { useUnreadByPlace } from '../../navigation/useUnreadByPlace';
 import { useWorkspaces } from '../../state/workspaces/useWorkspace';
-import { useIsWide } from '../../theme';
+import { space, useIsWide } from '../../theme';
 import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
 
 interface Props {
@@ -42,13 +43,23 @@ export function ClientsFrame({ segment, create, children }: Props): ReactNode {
       floating={!isWide && create && <IconButton variant="add" icon="add" {...create} />}
       toolbar={
         !isWide && (
-          <Segments
-            dots
-            label={t('places.clients')}
-            options={options}
-            value={segment}
-            onChange={(next) => openTab('Clients', { segment: next })}
-          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            alwaysBounceHorizontal={false}
+            style={styles.scroller}
+            contentContainerStyle={styles.scrolled}
+          >
+            <View style={styles.segments}>
+              <Segments
+                dots
+                label={t('places.clients')}
+                options={options}
+                value={segment}
+                onChange={(next) => openTab('Clients', { segment: next })}
+              />
+            </View>
+          </ScrollView>
         )
       }
     >
@@ -56,3 +67,10 @@ export function ClientsFrame({ segment, create, children }: Props): ReactNode {
     </Screen>
   );
 }
+
+// The five do not fit across the narrowest phones, where they scroll a little.
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -space.lg },
+  scrolled: { flexGrow: 1, paddingHorizontal: space.lg },
+  segments: { flexGrow: 1, minWidth: 340 },
+});

@@ -5,8 +5,10 @@ import { GalleriesList } from '../galleries/GalleriesList';
 import { RequestsList } from '../requests/RequestsList';
 import { LinksList } from '../sharing/LinksList';
 import { SignaturesList } from '../signatures/SignaturesList';
+import { ClientsList } from './ClientsList';
 
 const lists = {
+  clients: ClientsList,
   galleries: GalleriesList,
   links: LinksList,
   requests: RequestsList,

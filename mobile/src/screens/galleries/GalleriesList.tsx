@@ -1,4 +1,5 @@
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
+import { galleryState, nameOrder } from '@glassine/core/clients/listing';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { chunks } from '@glassine/core/lists';
 import { isAtLeast } from '@glassine/core/rules/roles';
@@ -21,6 +22,7 @@ import type { Rows } from '../../state/workspaces/useRows';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { radius, space } from '../../theme';
 import { ClientsFrame } from '../clients/ClientsFrame';
+import { useListing } from '../clients/useListing';
 import { DropZone } from '../uploads/DropZone';
 import { cardColumns } from './cardColumns';
 import { GalleryCard } from './GalleryCard';
@@ -34,6 +36,10 @@ interface Props {
 function Cards({ query, create }: Props): ReactNode {
   const { t } = useTranslation(['galleries', 'common']);
   const { width, side } = useScreenLayout();
+  const { shown, controls, allArchived } = useListing<Gallery>('galleries', query.all, {
+    stateOf: galleryState,
+    orders: { name: ({ title }) => nameOrder(title), photos: ({ itemCount }) => -itemCount },
+  });
   const room = width - 2 * side;
   const columns = cardColumns(room);
   const card = { width: (room + space.lg) / columns - space.lg, flexShrink: 1 };
@@ -48,7 +54,7 @@ function Cards({ query, create }: Props): ReactNode {
   );
   return (
     <ScreenList
-      data={chunks(query.all, columns)}
+      data={chunks(shown, columns)}
       renderItem={({ item: row }) => (
         <Stack row gap="lg" style={styles.row}>
           {row.map((gallery, column) =>
@@ -66,8 +72,10 @@ function Cards({ query, create }: Props): ReactNode {
         </Stack>
       )}
       onRefresh={query.refetch}
+      ListHeaderComponent={controls}
       ListEmptyComponent={
-        query.data ? (
+        allArchived ??
+        (query.data ? (
           <EmptyState
             icon="images-outline"
             title={t('emptyTitle')}
@@ -76,7 +84,7 @@ function Cards({ query, create }: Props): ReactNode {
           />
         ) : (
           pending
-        )
+        ))
       }
     />
   );

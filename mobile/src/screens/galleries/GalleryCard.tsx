@@ -26,10 +26,10 @@ export function GalleryCard({
   gallery: Gallery;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  const { t } = useTranslation('galleries');
+  const { t } = useTranslation(['galleries', 'clients']);
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { id, title, itemCount, publishedAt, focalPoint } = gallery;
+  const { id, title, itemCount, publishedAt, isPaused, archivedAt, focalPoint } = gallery;
   const { unread, line } = useGalleryNews(id);
   const hasEnded = useHasEnded(gallery);
   const cover = coverOf(gallery, useLibrary(gallery.workspaceId));
@@ -56,7 +56,9 @@ export function GalleryCard({
           <Icon name="images-outline" size={space.xxl} color="faint" />
         )}
         <Stack row gap="xs" style={styles.pills}>
-          {publishedAt === null && <Pill label={t('draft')} />}
+          {archivedAt ? <Pill label={t('clients:list.states.archived')} /> : null}
+          {isPaused && <Pill tone="warning" label={t('clients:list.states.paused')} />}
+          {publishedAt === null && !isPaused && <Pill label={t('draft')} />}
           {hasEnded && <Pill label={t('ended')} />}
           {unread > 0 && <Pill tone="news" label={t('unread', { count: unread })} />}
         </Stack>

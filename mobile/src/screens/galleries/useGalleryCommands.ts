@@ -14,6 +14,7 @@ import { useKeepMenuItem } from '../../state/kept/useKept';
 import { useLinks } from '../../state/sharing/useLinks';
 import { useShare } from '../../state/sharing/useShare';
 import { useAttempt } from '../../state/useAttempt';
+import { useGalleryClientMenu } from '../clients/useGalleryClientMenu';
 import { linkLabel } from '../sharing/describeRights';
 import type { Photos } from './photos/usePhotos';
 
@@ -39,6 +40,7 @@ export function useGalleryCommands(
   const keep = useKeepMenuItem()({ ...gallery, kind: 'gallery', name: gallery.title });
   const openShareSheet = useShare();
   const duplicate = useDuplicateGallery(editor.open, gallery);
+  const filing = useGalleryClientMenu(editor.open, gallery);
   const hasEnded = useHasEnded(gallery);
   const openAsOwner = useOpenAsOwner();
   const previewing = useMutation({ mutationFn: editor.previewUrl });
@@ -129,6 +131,7 @@ export function useGalleryCommands(
     },
     keep,
     ...(gallery.publishedAt === null ? [] : whenPublished),
+    ...filing,
     {
       label: t('actions.delete'),
       icon: 'trash-outline',

@@ -6,6 +6,7 @@ import { Divider, Group } from '../../components/content/Card';
 import { SettingRow } from '../../components/rows/SettingRow';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useProfile } from '../../state/accounts/useProfile';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useWorkspace, useWorkspaceHub, useWorkspaces } from '../../state/workspaces/useWorkspace';
@@ -24,8 +25,9 @@ function useDeletedBytes(): number {
 }
 
 export function PlanSummary({ onPress }: { onPress?(): void }): ReactNode {
-  const { t } = useTranslation('plan');
-  const { plan } = useProfile();
+  const { t } = useTranslation(['plan', 'clients']);
+  const navigation = useAppNavigation();
+  const { plan, storageUsed } = useProfile();
   const deletedBytes = useDeletedBytes();
   return (
     <Group>
@@ -44,6 +46,13 @@ export function PlanSummary({ onPress }: { onPress?(): void }): ReactNode {
           </Text>
         )}
       </Stack>
+      {storageUsed > 0 && (
+        <SettingRow
+          icon="pie-chart-outline"
+          label={t('clients:storage.row')}
+          onPress={() => navigation.navigate('Storage')}
+        />
+      )}
     </Group>
   );
 }

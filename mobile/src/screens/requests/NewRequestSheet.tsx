@@ -1,3 +1,4 @@
+import { folderIdFrom } from '@glassine/core/library/createFolder';
 import { ignoreFailure } from '@glassine/core/pacing';
 import { createRequest } from '@glassine/core/requests/fileRequest';
 import { OWN_FOLDER, requestDraft, type RequestDraft } from '@glassine/core/requests/rules';
@@ -24,7 +25,8 @@ const BLANK: RequestDraft = { title: '', instructions: '', folderId: OWN_FOLDER,
 interface Props {
   visible: boolean;
   onClose(): void;
-  onCreated(id: string): void;
+  /** With the folder that was made for it, if one was. */
+  onCreated(id: string, ownFolderIds: string[]): void;
 }
 
 export function NewRequestSheet({ visible, onClose, onCreated }: Props): ReactNode {
@@ -44,7 +46,7 @@ export function NewRequestSheet({ visible, onClose, onCreated }: Props): ReactNo
       const { id } = await making;
       void refresh();
       onClose();
-      onCreated(id);
+      onCreated(id, draft.folderId === OWN_FOLDER ? [folderIdFrom(seed)] : []);
     },
     { onError: toast.error },
   );

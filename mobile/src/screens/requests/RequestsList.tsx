@@ -1,4 +1,6 @@
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
+import { dateOrder, nameOrder } from '@glassine/core/clients/listing';
+import type { FileRequest } from '@glassine/core/requests/fileRequest';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +10,11 @@ import { Pending } from '../../components/feedback/Pending';
 import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useIsArchived } from '../../state/clients/useClientIndex';
 import { useRequests } from '../../state/requests/queries';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { ClientsFrame } from '../clients/ClientsFrame';
+import { useListing } from '../clients/useListing';
 import { NewRequestSheet } from './NewRequestSheet';
 import { RequestRow } from './RequestRow';
 
@@ -20,7 +24,18 @@ export function RequestsList(): ReactNode {
   const workspace = useWorkspace();
   const query = useRequests();
   const [isCreating, setCreating] = useState(false);
-  const requests = query.all;
+  const isArchived = useIsArchived();
+  const {
+    shown: requests,
+    controls,
+    allArchived,
+  } = useListing<FileRequest>('requests', query.all, {
+    stateOf: (request) => (isArchived(request) ? 'archived' : request.status),
+    orders: {
+      name: ({ title }) => nameOrder(title),
+      ending: ({ expiresAt }) => dateOrder(expiresAt, Date.now()),
+    },
+  });
   const canEdit = isAtLeast(workspace.role, 'editor');
   const create = { label: t('create'), onPress: () => setCreating(true) };
   const open = (id: string): void => navigation.navigate('FileRequest', { id });
@@ -41,12 +56,13 @@ export function RequestsList(): ReactNode {
   }
 
   return (
-    <ClientsFrame segment="requests" create={canEdit && requests.length > 0 ? create : undefined}>
+    <ClientsFrame segment="requests" create={canEdit && query.all.length > 0 ? create : undefined}>
       <ScreenList
         data={requests}
         keyExtractor={({ id }) => id}
         onRefresh={query.refetch}
-        ListEmptyComponent={whenEmpty()}
+        ListHeaderComponent={controls}
+        ListEmptyComponent={allArchived ?? whenEmpty()}
         renderItem={({ item, index }) => (
           <GroupCell index={index} count={requests.length}>
             {isReadable(item) ? (

@@ -1,4 +1,5 @@
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
+import { dateOrder, linkState, nameOrder } from '@glassine/core/clients/listing';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +8,14 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
 import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { ScreenList } from '../../components/screen/ScreenList';
-import { useLinks } from '../../state/sharing/useLinks';
+import { useIsArchived } from '../../state/clients/useClientIndex';
+import { useLinks, type SentLink } from '../../state/sharing/useLinks';
 import { useShare } from '../../state/sharing/useShare';
 import { useAttempt } from '../../state/useAttempt';
-import { useWorkspace } from '../../state/workspaces/useWorkspace';
+import { useWorkspace, useWorkspaceHub } from '../../state/workspaces/useWorkspace';
 import { ClientsFrame } from '../clients/ClientsFrame';
+import { useListing } from '../clients/useListing';
 import { ItemPickerSheet } from '../library/ItemPickerSheet';
-import { LinkFilter, passes, type Filter } from './LinkFilter';
 import { LinkRow } from './LinkRow';
 
 export function LinksList(): ReactNode {
@@ -22,16 +24,31 @@ export function LinksList(): ReactNode {
   const share = useShare();
   const attempt = useAttempt();
   const [picking, setPicking] = useState(false);
-  const [asked, setFilter] = useState<Filter>('all');
-  const all = query.data ?? [];
-  const filter = all.some((link) => passes(link, asked)) ? asked : 'all';
-  const links = filter === 'all' ? query.all : all.filter((link) => passes(link, filter));
+  const hub = useWorkspaceHub();
+  const isArchived = useIsArchived();
+  const now = Date.now();
+  const titleOf = ({ workspaceId, firstTargetId: id, deletedName }: SentLink): string =>
+    hub.rows(workspaceId)?.get('galleries', id)?.title ??
+    hub.open(workspaceId)?.library.get(id)?.name ??
+    deletedName ??
+    '';
+  const {
+    shown: links,
+    controls,
+    allArchived,
+  } = useListing<SentLink>('links', query.all, {
+    stateOf: (link) => (isArchived(link) ? 'archived' : linkState(link, now)),
+    orders: {
+      name: (link) => nameOrder(titleOf(link)),
+      ending: ({ revokedAt, expiresAt }) => dateOrder(revokedAt ?? expiresAt, now),
+    },
+  });
   const create = isAtLeast(useWorkspace().role, 'editor')
     ? { label: t('create'), onPress: () => attempt(() => setPicking(true)) }
     : undefined;
 
   return (
-    <ClientsFrame segment="links" create={links.length > 0 ? create : undefined}>
+    <ClientsFrame segment="links" create={query.all.length > 0 ? create : undefined}>
       <ScreenList
         data={links}
         keyExtractor={({ id }) => id}
@@ -45,9 +62,10 @@ export function LinksList(): ReactNode {
           </GroupCell>
         )}
         onRefresh={query.refetch}
-        ListHeaderComponent={<LinkFilter links={all} value={filter} onChange={setFilter} />}
+        ListHeaderComponent={controls}
         ListEmptyComponent={
-          query.data ? (
+          allArchived ??
+          (query.data ? (
             <EmptyState
               icon="link-outline"
               title={t('emptyTitle')}
@@ -56,7 +74,7 @@ export function LinksList(): ReactNode {
             />
           ) : (
             <Pending query={query} />
-          )
+          ))
         }
       />
       <ItemPickerSheet

@@ -1,9 +1,11 @@
+import type { Client } from '@glassine/core/clients/client';
 import type { Presets } from '@glassine/core/presets/presets';
 import { forGuestsOf, STANDARD_RIGHTS, type LinkRights } from '@glassine/core/rules/linkRights';
 import { endOfDay, USUAL_LINK_DAYS } from '@glassine/core/sharing/expiry';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Group } from '../../components/content/Card';
 import { Button } from '../../components/controls/Button';
 import { errorMessage } from '../../components/feedback/errorMessage';
 import { FieldNote } from '../../components/form/Field';
@@ -18,6 +20,8 @@ import { useCreateLink } from '../../state/sharing/useCreateLink';
 import { isGallery, type Shareable } from '../../state/sharing/useShare';
 import { space } from '../../theme';
 import { NameBanner } from '../accounts/NameBanner';
+import { ClientOffer } from '../clients/ClientOffer';
+import { useClientsAddresses } from '../clients/useClientsAddresses';
 import { LeftOutNotice } from '../galleries/photos/LeftOut';
 import { LinkHeldNotice } from '../requests/HeldNotice';
 import { MarkingNotice } from '../watermarks/MarkingNotice';
@@ -32,6 +36,7 @@ interface Props {
   subject: Shareable;
   presets: Presets;
   clientLinkId?: string;
+  forClient?: Client;
   onClosed(): void;
 }
 
@@ -60,14 +65,9 @@ export function ShareSheet(props: Props): ReactNode {
     rights: firstRights(props),
     hasPasscode: false,
   });
-  const [recipients, rights, ...typed] = form.watch([
-    'recipients',
-    'rights',
-    'name',
-    'typed',
-    'passcode',
-  ]);
+  const [rights, ...typed] = form.watch(['rights', 'name', 'typed', 'passcode']);
   const { data: link, error, isPending, submit } = useCreateLink(open, subject, clientLinkId);
+  const hasFirstRecipients = useClientsAddresses(form, props, link?.linkId);
   const close = (): void => setVisible(false);
 
   const formFooter = (
@@ -98,7 +98,7 @@ export function ShareSheet(props: Props): ReactNode {
         link ? name : joinFacts(facts, rights.downloads === 'originals' && t('sheet.quality'))
       }
       leading={<TargetPicture item={item} />}
-      dirty={!link && [recipients.length, rights.sectionIds, ...typed].some(Boolean)}
+      dirty={!link && [!hasFirstRecipients, rights.sectionIds, ...typed].some(Boolean)}
       footer={link ? <Button label={t('common:done')} onPress={close} /> : formFooter}
       onClose={close}
       onClosed={() => {
@@ -110,7 +110,14 @@ export function ShareSheet(props: Props): ReactNode {
         <MarkingNotice open={open} galleryId={subject.id} />
       )}
       {link ? (
-        <LinkReady open={open} subject={description} link={link} />
+        <>
+          <LinkReady open={open} subject={description} link={link} />
+          {publishes && isGallery(subject) && (
+            <Group>
+              <ClientOffer open={open} gallery={subject} />
+            </Group>
+          )}
+        </>
       ) : (
         <>
           <NameBanner />

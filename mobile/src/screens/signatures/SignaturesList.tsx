@@ -1,4 +1,6 @@
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
+import { dateOrder, nameOrder, signatureState } from '@glassine/core/clients/listing';
+import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group, GroupCell } from '../../components/content/Card';
@@ -9,10 +11,12 @@ import { Stack } from '../../components/Stack';
 import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useIsArchived } from '../../state/clients/useClientIndex';
 import { maySign, useSignatureRequests } from '../../state/signatures/requests';
 import { useAttempt } from '../../state/useAttempt';
 import { useWorkspace } from '../../state/workspaces/useWorkspace';
 import { ClientsFrame } from '../clients/ClientsFrame';
+import { useListing } from '../clients/useListing';
 import { DraftsAndTemplates } from './DraftsAndTemplates';
 import { SignatureRow } from './SignatureRow';
 
@@ -21,7 +25,21 @@ export function SignaturesList(): ReactNode {
   const navigation = useAppNavigation();
   const attempt = useAttempt();
   const query = useSignatureRequests();
-  const requests = query.all;
+  const isArchived = useIsArchived();
+  const now = Date.now();
+  const {
+    shown: requests,
+    controls,
+    allArchived,
+  } = useListing<SignatureRequest>('signatures', query.all, {
+    stateOf: (request) => (isArchived(request) ? 'archived' : signatureState(request, now)),
+    orders: {
+      name: ({ title }) => nameOrder(title),
+      ending: (request) =>
+        dateOrder(signatureState(request, now) === 'waiting' ? request.expiresAt : null, now),
+    },
+  });
+  const hasRequests = query.all.length > 0;
 
   const start = (): void => attempt(() => navigation.navigate('NewSignature'));
   const create = maySign(useWorkspace()) ? { label: t('create'), onPress: start } : undefined;
@@ -37,29 +55,32 @@ export function SignaturesList(): ReactNode {
   );
 
   const header = (
-    <Stack gap="xl">
-      {create && (
-        <Group>
-          <SettingRow
-            icon="create-outline"
-            label={t('inPerson')}
-            hint={t('inPersonHint')}
-            onPress={() => navigation.navigate('InPerson')}
-          />
-        </Group>
-      )}
-      <DraftsAndTemplates aboveRequests={requests.length > 0} />
-    </Stack>
+    <>
+      <Stack gap="xl">
+        {create && (
+          <Group>
+            <SettingRow
+              icon="create-outline"
+              label={t('inPerson')}
+              hint={t('inPersonHint')}
+              onPress={() => navigation.navigate('InPerson')}
+            />
+          </Group>
+        )}
+        <DraftsAndTemplates aboveRequests={hasRequests} />
+      </Stack>
+      {controls}
+    </>
   );
 
   return (
-    <ClientsFrame segment="signatures" create={requests.length > 0 ? create : undefined}>
+    <ClientsFrame segment="signatures" create={hasRequests ? create : undefined}>
       <ScreenList
         data={requests}
         keyExtractor={({ id }) => id}
         onRefresh={query.refetch}
         ListHeaderComponent={header}
-        ListEmptyComponent={query.data ? empty : <Pending query={query} />}
+        ListEmptyComponent={allArchived ?? (query.data ? empty : <Pending query={query} />)}
         renderItem={({ item, index }) => (
           <GroupCell index={index} count={requests.length}>
             {isReadable(item) ? (

@@ -10,7 +10,7 @@ export type SignaturesParams = {
   Signature: { id: string };
   SignaturePdf: { id: string };
   /** Starts from a template, from an earlier request, or from nothing. */
-  NewSignature: { templateId?: string; requestId?: string } | undefined;
+  NewSignature: { templateId?: string; requestId?: string; clientId?: string } | undefined;
   EditTemplate: { id: string };
   InPerson: { templateId?: string } | undefined;
   /** A folder's or a gallery's. */

@@ -13,6 +13,7 @@ import {
   useWorkspaceHub,
   useWorkspaces,
 } from '../../state/workspaces/useWorkspace';
+import { useDeleteWorkspace } from './useDeleteWorkspace';
 import { useNewWorkspace } from './useNewWorkspace';
 
 export function useWorkspaceMenu(): Pick<MenuProps, 'label' | 'items'> {
@@ -52,8 +53,15 @@ export function useWorkspaceMenu(): Pick<MenuProps, 'label' | 'items'> {
   };
   const updating = count > 0 ? [update] : [];
   const renaming = current.role === 'owner' ? [rename] : [];
+  const deleting = useDeleteWorkspace();
   return {
     label: t('switcher', { name: current.name }),
-    items: [...choices, ...updating, ...renaming, { label, icon: 'add', onSelect: onPress }],
+    items: [
+      ...choices,
+      ...updating,
+      ...renaming,
+      { label, icon: 'add', onSelect: onPress },
+      ...deleting,
+    ],
   };
 }

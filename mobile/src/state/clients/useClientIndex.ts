@@ -4,9 +4,11 @@ import {
   type ClientIndex,
   type Studio,
 } from '@glassine/core/clients/belongings';
+import type { Client } from '@glassine/core/clients/client';
+import { suggestionsFor } from '@glassine/core/clients/suggestions';
 import { remembered } from '@glassine/core/lists';
 import type { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useLibraries } from '../library/useLibrary';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
@@ -48,6 +50,15 @@ export function useClientIndex(): ClientIndex {
   const hub = useWorkspaceHub();
   useLibraries(useSyncExternalStore(hub.subscribe, () => withClients(hub)));
   return useSyncExternalStore(hub.subscribe, () => clientIndexOf(hub));
+}
+
+/** Whose gallery, link, request or signature this is. */
+export const useClientOf = (id: string): Client | undefined => useClientIndex().clientOf(id);
+
+export function useSuggestions(client: Client): string[] {
+  const hub = useWorkspaceHub();
+  const index = useClientIndex();
+  return useMemo(() => suggestionsFor(client, studioOf(hub), index), [client, hub, index]);
 }
 
 type Work = { id: string; workspaceId: string; firstTargetId?: string };

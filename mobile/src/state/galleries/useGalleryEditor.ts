@@ -98,7 +98,7 @@ export function useGalleryEditor(open: OpenWorkspace, id: string): GalleryEditor
       setPublished: (published) =>
         queue(
           { save: () => api.call(putGalleryPublished, { params, body: { published } }) },
-          { publishedAt: published ? open.clock.now() : null },
+          { publishedAt: published ? open.clock.now() : null, isPaused: !published },
         ),
       remove: () => queue({ save: () => api.call(deleteGallery, { params }) }),
       async previewUrl(like) {

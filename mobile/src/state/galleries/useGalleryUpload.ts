@@ -68,7 +68,7 @@ async function titleFor(files: SourceFile[], initialValue?: string): Promise<str
 }
 
 /** Makes a Library folder and a gallery of the files, and opens the gallery. */
-export function useUploadNewGallery(): UploadToGallery {
+export function useUploadNewGallery(onMade?: (id: string) => Promise<void>): UploadToGallery {
   const open = useOpenWorkspace();
   const uploads = useUploads();
   const navigation = useAppNavigation();
@@ -88,7 +88,7 @@ export function useUploadNewGallery(): UploadToGallery {
     unsavedTitle.current = undefined;
     setSeed(newSeed(open.account.primitives));
     if (!id) return;
-    await refresh();
+    await Promise.all([refresh(), onMade?.(id)]);
     navigation.dispatch(StackActions.push('Gallery', { id }));
   });
 }

@@ -14,11 +14,9 @@ import { useRefreshRows } from '../workspaces/useRows';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 
 /** Gives the function that asks for a title, makes a draft of these items and opens it. */
-export function useNewGallery(): (
-  items: readonly Item[],
-  title?: string,
-  skippedIds?: string[],
-) => void {
+export function useNewGallery(
+  onMade?: (id: string) => Promise<void>,
+): (items: readonly Item[], title?: string, skippedIds?: string[]) => void {
   const { t } = useTranslation('galleries');
   const hub = useWorkspaceHub();
   const attempt = useAttempt();
@@ -41,13 +39,13 @@ export function useNewGallery(): (
           async onSubmit(title, seed) {
             const design = { ...(await loadPresets(open)).gallery, title };
             const { id } = await createGallery(open, design, items, { seed, skippedIds });
-            await refresh();
+            await Promise.all([refresh(), onMade?.(id)]);
             navigation.dispatch(StackActions.push('Gallery', { id }));
           },
         }),
       );
     },
-    [attempt, hub, navigation, refresh, t],
+    [attempt, hub, navigation, onMade, refresh, t],
   );
 }
 

@@ -1,3 +1,4 @@
+import type { Client } from '@glassine/core/clients/client';
 import { STANDARD_PRESETS, type Presets } from '@glassine/core/presets/presets';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useQueryClient } from '@tanstack/react-query';
@@ -13,6 +14,7 @@ interface Sharing {
   subject: Shareable;
   presets: Presets;
   clientLinkId?: string;
+  forClient?: Client;
 }
 
 export function SharingProvider({ children }: PropsWithChildren): ReactNode {
@@ -24,7 +26,7 @@ export function SharingProvider({ children }: PropsWithChildren): ReactNode {
   const [sheetNumber, setSheetNumber] = useState(0);
 
   const share = useCallback(
-    (subject: Shareable, clientLinkId?: string) =>
+    (subject: Shareable, clientLinkId?: string, forClient?: Client) =>
       attempt(async () => {
         const [first] = isGallery(subject) ? [subject] : subject;
         const open = first && hub.open(first.workspaceId);
@@ -32,7 +34,7 @@ export function SharingProvider({ children }: PropsWithChildren): ReactNode {
         const presets = isGallery(subject)
           ? await presetsOrStandard(client, open)
           : STANDARD_PRESETS;
-        setSharing({ open, subject, presets, clientLinkId });
+        setSharing({ open, subject, presets, clientLinkId, forClient });
         setSheetNumber((last) => last + 1);
       }),
     [attempt, client, hub],

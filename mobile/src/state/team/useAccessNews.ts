@@ -10,8 +10,9 @@ function announce(
   after: readonly Workspace[],
   switchTo: (workspaceId: string) => void,
 ): void {
-  for (const { id, name } of before) {
-    if (!after.some((one) => one.id === id)) toast.info(i18n.t('team:news.none', { name }), { id });
+  for (const { id, name, role } of before) {
+    if (role !== 'owner' && !after.some((one) => one.id === id))
+      toast.info(i18n.t('team:news.none', { name }), { id });
   }
   for (const { id, name, role } of after) {
     const earlier = before.find((one) => one.id === id);

@@ -1,3 +1,4 @@
+import { addressesOf } from '@glassine/core/clients/client';
 import { startFrom } from '@glassine/core/signatures/draft';
 import { draftId, type DraftSource } from '@glassine/core/signatures/savedDrafts';
 import { useState, type ComponentProps, type ReactNode } from 'react';
@@ -8,6 +9,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useSavedDraft } from '../../../state/signatures/drafts';
 import { useSignatureRequest } from '../../../state/signatures/requests';
 import { useLayout, useTemplates } from '../../../state/signatures/templates';
+import { useRows } from '../../../state/workspaces/useRows';
 import { useWorkspace } from '../../../state/workspaces/useWorkspace';
 import type { SignaturesParams } from '../routes';
 import { RequestForm } from './RequestForm';
@@ -31,11 +33,14 @@ function FromRequest({ id }: { id: string }): ReactNode {
   );
 }
 
-function FromTemplate({ source }: { source: DraftSource }): ReactNode {
+function FromTemplateOrClient({ source }: { source: DraftSource }): ReactNode {
   const templates = useTemplates();
+  const clients = useRows('clients');
+  const client = clients.data?.find(({ id }) => id === source.clientId);
   if (!templates.data) return <Loading query={templates} />;
+  if (source.clientId && !client && !clients.isComplete) return <Loading query={clients} />;
   const template = templates.data.find(({ id }) => id === source.templateId);
-  return <RequestForm source={source} start={startFrom(template)} />;
+  return <RequestForm source={source} start={startFrom(template, client && addressesOf(client))} />;
 }
 
 function SavedOrNew({ source }: { source: DraftSource }): ReactNode {
@@ -54,14 +59,14 @@ function SavedOrNew({ source }: { source: DraftSource }): ReactNode {
     );
   }
   if (source.requestId) return <FromRequest id={source.requestId} />;
-  if (source.templateId) return <FromTemplate source={source} />;
+  if (source.templateId ?? source.clientId) return <FromTemplateOrClient source={source} />;
   return <RequestForm source={source} start={startFrom()} />;
 }
 
 export function NewSignatureScreen({
   route,
 }: ScreenProps<SignaturesParams['NewSignature']>): ReactNode {
-  const { templateId, requestId } = route.params ?? {};
-  const source = { workspaceId: useWorkspace().id, templateId, requestId };
+  const { templateId, requestId, clientId } = route.params ?? {};
+  const source = { workspaceId: useWorkspace().id, templateId, requestId, clientId };
   return <SavedOrNew key={source.workspaceId + draftId(source)} source={source} />;
 }

@@ -13,9 +13,11 @@ import { confirmDiscard } from '../../../components/sheet/ask';
 import { Stack } from '../../../components/Stack';
 import { useUnsavedWork } from '../../../navigation/unsavedWork';
 import { useVault } from '../../../state/accounts/useAccount';
+import { useFileUnder } from '../../../state/clients/useFileUnder';
 import { useDraftSaving } from '../../../state/signatures/drafts';
 import { useIsWide } from '../../../theme';
 import { NameBanner } from '../../accounts/NameBanner';
+import { TemplateChoices } from '../TemplateChoices';
 import { DocumentChooser } from './DocumentChooser';
 import { LayoutBeside, LayoutChoices, LayoutStep } from './LayoutParts';
 import { PrefillFields } from './PrefillFields';
@@ -38,6 +40,7 @@ export function RequestForm({ source, start, onStartAgain }: Props): ReactNode {
   const editor = useLayoutEditor(source.workspaceId, start, requestForm);
   const { form, values, document, placed, fields } = editor;
   const { sending, isSent, workshop } = useSend(source.workspaceId, start.seed);
+  useFileUnder(source.workspaceId, source.clientId, sending.data);
 
   const { templateName } = values;
   const isUnsent = (editor.isChanged || onStartAgain !== undefined) && !isSent;
@@ -59,6 +62,7 @@ export function RequestForm({ source, start, onStartAgain }: Props): ReactNode {
           workspaceId={source.workspaceId}
           onChoose={(chosen) => void editor.choose(chosen)}
         />
+        {source.clientId ? <TemplateChoices /> : null}
         <WhatFollows />
       </Page>
     );

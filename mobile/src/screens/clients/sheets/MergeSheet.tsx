@@ -1,0 +1,47 @@
+import { addressesOf, type Client } from '@glassine/core/clients/client';
+import { nameOrder, sortedBy } from '@glassine/core/clients/listing';
+import { mergeClients } from '@glassine/core/clients/mergeClients';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../../components/feedback/toast';
+import { Row } from '../../../components/rows/Row';
+import { confirm } from '../../../components/sheet/ask';
+import { Sheet } from '../../../components/sheet/Sheet';
+import { useAttempt } from '../../../state/useAttempt';
+import { useRows } from '../../../state/workspaces/useRows';
+import { Avatar } from '../../accounts/Avatar';
+import type { ClientSheetProps } from '../page/shownClient';
+import { FindList } from './FindList';
+import { useClosing } from './useClosing';
+
+export function MergeSheet({ open, client, onClosed }: ClientSheetProps): ReactNode {
+  const { t } = useTranslation('clients', { keyPrefix: 'merge' });
+  const attempt = useAttempt();
+  const closing = useClosing(onClosed);
+  const others = (useRows('clients').data ?? []).filter(
+    ({ id, workspaceId }) => workspaceId === client.workspaceId && id !== client.id,
+  );
+
+  async function merge(other: Client): Promise<void> {
+    const title = t('title', { other: other.name, name: client.name });
+    if (!(await confirm({ title, message: t('message'), confirmLabel: t('confirm') }))) return;
+    await mergeClients(open, client.id, other.id);
+    closing.onClose();
+    toast.success(t('done'));
+  }
+
+  return (
+    <Sheet {...closing} fill title={t('action')} subtitle={client.name}>
+      <FindList rows={sortedBy(others, ({ name }) => nameOrder(name))} emptyTitle={t('none')}>
+        {(other) => (
+          <Row
+            leading={<Avatar name={other.name} />}
+            title={other.name}
+            subtitle={addressesOf(other).join(', ')}
+            onPress={() => attempt(() => merge(other))}
+          />
+        )}
+      </FindList>
+    </Sheet>
+  );
+}
