@@ -5,7 +5,7 @@ import type { Bytes } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { sealedJson, wrappedKey } from '../crypto/sealed';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';
-import { ORDERS, type Arrangement } from './arrangement';
+import { ORDERS, type Arrangement, type Section } from './arrangement';
 import { galleryDetails, type GalleryDetails } from './details';
 import { sealSections } from './sections';
 
@@ -17,8 +17,11 @@ export const galleryNote = z.string().trim().max(1000, 'Use at most 1,000 charac
 /** Everything that an editor chooses, apart from the files. */
 export type GalleryDesign = Omit<SealedDesign, 'titleEnc'> & Omit<GalleryDetails, 'sectionNames'>;
 
-export type Gallery = Omit<GalleryRow, 'titleEnc' | 'galleryKeyWrapped' | 'keyVersion'> &
-  GalleryDetails & { key: Bytes };
+export type Gallery = Omit<
+  GalleryRow,
+  'titleEnc' | 'outlineEnc' | 'galleryKeyWrapped' | 'keyVersion'
+> &
+  GalleryDetails & { key: Bytes; outline: Omit<Section, 'fileIds'>[] };
 
 /** Under the workspace key, bound to the gallery's id. */
 export const galleryKey = wrappedKey('gallery key');
@@ -40,18 +43,23 @@ export const galleryContents = sealedJson<Arrangement>(
   }),
 );
 
+/** Under the workspace key too, since a link may lack some sections. */
+const galleryOutline = sealedJson(
+  'gallery outline',
+  z.array(z.object({ id: z.string().optional(), name: z.string() })),
+);
+
 export async function openGalleryRow(
   cipher: Cipher,
   keyring: Keyring,
-  { titleEnc, galleryKeyWrapped, keyVersion, ...row }: GalleryRow,
+  { titleEnc, outlineEnc, galleryKeyWrapped, keyVersion, ...row }: GalleryRow,
 ): Promise<Gallery> {
-  const key = await galleryKey.open(
-    cipher,
-    workspaceKey(keyring, keyVersion),
-    row.id,
-    galleryKeyWrapped,
-  );
-  return { ...row, ...(await galleryDetails.open(cipher, key, row.id, titleEnc)), key };
+  const membersKey = workspaceKey(keyring, keyVersion);
+  const key = await galleryKey.open(cipher, membersKey, row.id, galleryKeyWrapped);
+  const outline = outlineEnc
+    ? await galleryOutline.open(cipher, membersKey, row.id, outlineEnc)
+    : [];
+  return { ...row, ...(await galleryDetails.open(cipher, key, row.id, titleEnc)), key, outline };
 }
 
 export async function sealDesign(
@@ -69,10 +77,13 @@ export async function sealContents(
   { id, key }: Pick<Gallery, 'id' | 'key'>,
   arrangement: Arrangement,
 ): Promise<SealedContents> {
+  const named = arrangement.sections.filter(({ name }) => name);
   return {
     keyVersion: keyring.keyVersion,
     galleryKeyWrapped: await galleryKey.seal(cipher, workspaceKey(keyring), id, key),
     contentsEnc: await galleryContents.seal(cipher, workspaceKey(keyring), id, arrangement),
+    outlineEnc:
+      named.length > 0 ? await galleryOutline.seal(cipher, workspaceKey(keyring), id, named) : null,
     sections: await sealSections(cipher, arrangement),
     photoIds: arrangement.photoIds ?? {},
   };

@@ -84,6 +84,7 @@ export async function changeGallery(
         keyVersion,
         galleryKeyWrapped,
         contentsEnc,
+        outlineEnc: contents && (contents.outlineEnc ?? null),
         version: sql`${galleries.version} + 1`,
         updatedAt: isUpgrade ? undefined : ctx.clock.now(),
       })

@@ -20,6 +20,7 @@ import { GRANTS_BODY_BYTES, newGrants, wrappedShare } from './sharing';
 import { keyVersion } from './workspaces';
 
 const MAX_CONTENTS_BYTES = 5 * MB;
+const MAX_OUTLINE_BYTES = MAX_SECTIONS * 600;
 const CONTENTS_BODY_BYTES = 10 * MB;
 
 export const selectionLimit = z.int().min(1).max(MAX_GALLERY_ITEMS).nullable();
@@ -52,6 +53,7 @@ const contents = z
   .object({
     ...wrappedGallery,
     contentsEnc: bytes(MAX_CONTENTS_BYTES),
+    outlineEnc: bytes(MAX_OUTLINE_BYTES).nullish(),
     sections: z
       .array(z.object({ id, nameEnc: bytes(2048), fileIds: z.array(id).max(MAX_GALLERY_ITEMS) }))
       .max(MAX_SECTIONS),
@@ -70,6 +72,8 @@ export const galleryRow = z.object({
   workspaceId: id,
   ...design.shape,
   ...wrappedGallery,
+  /** Its named sections, if it has any. */
+  outlineEnc: ciphertext(MAX_OUTLINE_BYTES).nullish(),
   version: count,
   /** Files in Recently Deleted are left out of these two. */
   itemCount: count,

@@ -113,7 +113,7 @@ test('without a composer, long words go whole by `mailto:` or to a chat, and are
   await type('Message', `Ciao {name}!\n${words}`);
   await press('Use these words next time', 'switch');
   await press('Done');
-  await waitFor(() => expect(screen.queryByText('Wording')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Wording').length).toBe(0));
 
   await press('Open in your mail app');
   const { url, presets } = await server.report();

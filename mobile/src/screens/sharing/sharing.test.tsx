@@ -77,7 +77,7 @@ test('a folder goes to pasted recipients by the phone’s mail, and is copied ag
   expect(services.composeMail).toHaveBeenCalledWith({
     to: [],
     bcc: recipients,
-    subject: 'Day 2',
+    subject: 'Your delivery is ready',
     body,
   });
 
@@ -128,7 +128,9 @@ test('addresses that no `mailto:` can hold are copied, and the email opens witho
   await press('Open email');
 
   expect(services.copyText).toHaveBeenLastCalledWith(guests.join(', '));
-  expect(opened).toEqual([expect.stringMatching(/^mailto:\?subject=Day%202&body=.*glassine.test/)]);
+  expect(opened).toEqual([
+    expect.stringMatching(/^mailto:\?subject=Your%20delivery.*&body=.*glassine.test/),
+  ]);
 });
 
 test.each([

@@ -28,6 +28,8 @@ export const galleries = pgTable(
     galleryKeyWrapped: bytea().notNull(),
     /** The list of files that devices trust. `gallery_items` is the server's copy. */
     contentsEnc: bytea().notNull(),
+    /** Its sections' names, which devices search without fetching its contents. */
+    outlineEnc: bytea(),
     keyVersion: integer().notNull(),
     /** With the note and the cover's focal point. */
     titleEnc: bytea().notNull(),
