@@ -115,6 +115,7 @@ const SETTINGS_STOPS: Stop[] = [
   ['/settings/messages', 'Usual language'],
   ['/settings/new-galleries', 'Expire after'],
   ['/settings/deleted', 'Nothing deleted'],
+  ['/settings/export', 'The whole studio'],
   ['/settings/on-this-device', 'Nothing kept yet'],
   ['/settings/notifications', 'Hearts'],
   ['/settings/lock', 'Lock'],

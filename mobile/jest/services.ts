@@ -1,4 +1,5 @@
 import { TEXT_ONLY } from '@glassine/core/messages/drafts';
+import { cancellation } from '@glassine/core/cancelling';
 import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { createElement } from 'react';
 import { View } from 'react-native';
@@ -53,6 +54,7 @@ export function testServices(overrides: Partial<Services> = {}): Services {
     composerAbilities: async () => TEXT_ONLY,
     copyRichText: null,
     desktop: null,
+    exportOutlets: { ways: ['folder'], open: () => Promise.reject(cancellation()) },
     keptStorage: { ...generalServices().storage, freeBytes: async () => Infinity },
     push: createFakePush(),
     billing: createFakeBilling(),

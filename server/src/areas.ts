@@ -3,6 +3,7 @@ import { activityArea } from './activity/routes';
 import { audiencesArea } from './audiences/routes';
 import { brandArea } from './brand/routes';
 import { clientsArea } from './clients/routes';
+import { exportingArea } from './exporting/routes';
 import { galleriesArea } from './galleries/routes';
 import { libraryArea } from './library/routes';
 import { notificationsArea } from './notifications/routes';
@@ -43,6 +44,7 @@ export const areas: Record<string, Area> = {
   signatures: signaturesArea,
   activity: activityArea,
   review: reviewArea,
+  exporting: exportingArea,
   notifications: notificationsArea,
   operations: operationsArea,
 };

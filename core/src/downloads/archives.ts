@@ -9,7 +9,7 @@ import { createPathMaker, safeName } from './safeNames';
 import { piecesOf, readPieces, type Piece, type Watching } from './streams';
 
 /** client-zip counts entries in 16 bits unless the archive is also over 4 GB. */
-const MAX_ENTRIES = 65_000;
+export const MAX_ZIP_ENTRIES = 65_000;
 
 /** A ZIP can hold no other years. */
 const fitsZip = (time = 0): boolean => time > Date.UTC(1980, 0, 2) && time < Date.UTC(2107, 11, 30);
@@ -79,7 +79,7 @@ function split(entries: Entry[], maxBytes: number): Entry[][] {
   let room = 0;
   for (const entry of entries) {
     const group = groups.at(-1);
-    if (group && entry.size <= room && group.length < MAX_ENTRIES) {
+    if (group && entry.size <= room && group.length < MAX_ZIP_ENTRIES) {
       group.push(entry);
     } else {
       groups.push([entry]);

@@ -9,6 +9,8 @@ export interface Download {
   name: string;
   mimeType: string;
   size: number;
+  /** It is put together as it goes, and `size` says nothing. */
+  isOpenEnded?: boolean;
   stream(watching?: Watching): AsyncGenerator<Bytes, void>;
 }
 

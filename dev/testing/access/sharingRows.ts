@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import * as activity from '@glassine/core/api/contracts/activity';
 import * as brand from '@glassine/core/api/contracts/brand';
 import * as actions from '@glassine/core/api/contracts/clientActions';
+import { listActionRecords } from '@glassine/core/api/contracts/exporting';
 import * as galleries from '@glassine/core/api/contracts/galleries';
 import { askForMoreTime, readSender } from '@glassine/core/api/contracts/linkSender';
 import * as sharing from '@glassine/core/api/contracts/sharing';
@@ -93,6 +94,7 @@ export async function activityRows(studio: Studio): Promise<Row[]> {
     row(activity.readPhotoThreads, MEMBERS, { params: { id, photoId }, query: {} }),
     row(review.listPhotoTallies, MEMBERS, { params: { id }, query: {} }),
     row(review.listVerdicts, MEMBERS, { params: { id }, query: {} }),
+    row(listActionRecords, MEMBERS, { params: { id }, query: { kind: 'comments' } }),
     row(review.listOpenThreads, MEMBERS, { params: { id }, query: {} }),
     row(review.listPhotoVersions, MEMBERS, { params: { id, photoId }, query: {} }),
     row(activity.listLinkOpens, MEMBERS, { params: link, query: {} }),

@@ -7,6 +7,7 @@ import { catalogue } from './en/catalogue';
 import { clients } from './en/clients';
 import { common } from './en/common';
 import { downloads } from './en/downloads';
+import { exporting } from './en/exporting';
 import { folders } from './en/folders';
 import { galleries } from './en/galleries';
 import { home } from './en/home';
@@ -40,6 +41,7 @@ export const en = {
   clients,
   common,
   downloads,
+  exporting,
   folders,
   galleries,
   home,

@@ -2,6 +2,7 @@ import { accountsRoutes, type AccountsParams } from '../screens/accounts/routes'
 import { activityRoutes, type ActivityParams } from '../screens/activity/routes';
 import { brandRoutes, type BrandParams } from '../screens/brand/routes';
 import { clientsRoutes, type ClientsParams } from '../screens/clients/routes';
+import { exportingRoutes, type ExportingParams } from '../screens/exporting/routes';
 import { galleriesRoutes, type GalleriesParams } from '../screens/galleries/routes';
 import { keptRoutes, type KeptParams } from '../screens/kept/routes';
 import { notificationsRoutes, type NotificationsParams } from '../screens/notifications/routes';
@@ -18,6 +19,7 @@ export type PageParams = AccountsParams &
   ActivityParams &
   BrandParams &
   ClientsParams &
+  ExportingParams &
   GalleriesParams &
   KeptParams &
   NotificationsParams &
@@ -35,6 +37,7 @@ export const pages: Routes<PageParams> = {
   ...activityRoutes,
   ...brandRoutes,
   ...clientsRoutes,
+  ...exportingRoutes,
   ...galleriesRoutes,
   ...keptRoutes,
   ...notificationsRoutes,

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityProvider } from './activity/ActivityProvider';
 import { BackgroundProvider } from './background/BackgroundProvider';
 import { DownloadsProvider } from './downloads/DownloadsProvider';
+import { ExportProvider } from './exporting/ExportProvider';
 import { KeptProvider } from './kept/KeptProvider';
 import { LibraryProvider } from './library/LibraryProvider';
 import { PicturesProvider } from './previews/PicturesProvider';
@@ -21,6 +22,7 @@ const providers = [
   UploadsProvider,
   TeamProvider,
   DownloadsProvider,
+  ExportProvider,
   SharingProvider,
   ActivityProvider,
   ViewerProvider,

@@ -34,7 +34,7 @@ export function createBrowserDownloads(window: BrowserWindow, prefix: string): B
 
   async function saveBestWay(download: Download, watching: Watching): Promise<void> {
     const isLarge = download.size > SMALL_BYTES;
-    if (isLarge && hasWorker()) {
+    if ((isLarge || download.isOpenEnded) && hasWorker()) {
       const path = newPath();
       await saveThroughWorker(window, download, watching, {
         path,

@@ -42,14 +42,14 @@ export async function saveToHandle(
   await writable.close();
 }
 
-function attachmentHead({ name, size }: Download): StreamAnswer['head'] {
+function attachmentHead({ name, size, isOpenEnded }: Download): StreamAnswer['head'] {
   const escape = (mark: string): string => `%${mark.charCodeAt(0).toString(16)}`;
   const encodedName = encodeURIComponent(name).replace(/['()]/g, escape);
   const headers = {
     'content-type': ATTACHMENT_TYPE,
     'content-disposition': `attachment; filename*=UTF-8''${encodedName}`,
     // With the length known, Chromium marks a download that stops short as failed.
-    'content-length': String(size),
+    ...(!isOpenEnded && { 'content-length': String(size) }),
   };
   return { status: 200, headers };
 }

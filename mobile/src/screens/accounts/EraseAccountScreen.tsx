@@ -13,6 +13,7 @@ import { Row } from '../../components/rows/Row';
 import { Page } from '../../components/screen/Page';
 import { useProfile } from '../../state/accounts/useProfile';
 import { useSession } from '../../state/accounts/useSession';
+import { ExportFirst } from '../exporting/ExportFirst';
 import { emailInput } from './emailInput';
 import { useAfterPrompt } from './unlock/useAfterPrompt';
 
@@ -43,6 +44,7 @@ export function EraseAccountScreen(): ReactNode {
         />
       }
     >
+      <ExportFirst />
       <Group>
         <Row
           tone="danger"

@@ -23,8 +23,7 @@ import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { Pending } from '../../components/feedback/Pending';
 import { toast } from '../../components/feedback/toast';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/rows/Row';
+import { RadioRow } from '../../components/rows/RadioRow';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -134,16 +133,9 @@ export function KeepSheet({ open, shoot, shoots, onClosed }: Props): ReactNode {
       {data ? (
         <Group role="radiogroup" aria-label={t('what')}>
           {QUALITIES.map((one) => (
-            <Row
+            <RadioRow
               key={one}
-              role="radio"
-              aria-checked={one === quality}
-              leading={
-                <Icon
-                  name={one === quality ? 'checkmark-circle' : 'ellipse-outline'}
-                  color={one === quality ? 'accent' : 'faint'}
-                />
-              }
+              chosen={one === quality}
               title={t(`quality.${one}`)}
               subtitle={t(`qualityHint.${one}`)}
               trailing={<Text color="muted">{formatBytes(data.sizes[one])}</Text>}

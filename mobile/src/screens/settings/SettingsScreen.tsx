@@ -13,6 +13,7 @@ import { SecuritySettings } from '../accounts/SecuritySettings';
 import { SignOutSettings } from '../accounts/SignOutSettings';
 import { StartOverAlert } from '../accounts/StartOverAlert';
 import { BrandSettingsRow } from '../brand/BrandSettingsRow';
+import { ExportSettingsRow } from '../exporting/ExportSettingsRow';
 import { KeptSettingsRow } from '../kept/KeptSettingsRow';
 import { NotificationsSettingsRow } from '../notifications/NotificationsSettingsRow';
 import { PlanSummary } from '../plan/PlanSummary';
@@ -37,6 +38,7 @@ export function SettingsScreen(): ReactNode {
           <PresetsSettingsRows />
           <TeamSettingsRow />
           <TrashSettingsRow />
+          <ExportSettingsRow />
         </Group>
       </Field>
       <Field label={t('preferences')}>

@@ -1,6 +1,7 @@
 import type { Services } from '../types/services';
 import { accountsServices } from './accounts/accountsServices';
 import { downloadsServices } from './downloads/downloadsServices';
+import { createExportOutlets } from './exporting/exportOutlets';
 import { generalServices } from './general/generalServices';
 import { createKeptStorage } from './kept/keptStorage';
 import { messagesServices } from './messages/messagesServices';
@@ -15,16 +16,18 @@ import { viewerServices } from './viewerServices';
 export function browserServices(serverUrl: string): Services {
   const general = generalServices(serverUrl);
   const pictures = previewsServices(general);
+  const { downloads } = downloadsServices(general);
   return {
     ...general,
     ...accountsServices(general),
     ...uploadsServices(general),
     ...pictures,
-    ...downloadsServices(general),
+    downloads,
     ...viewerServices(general),
     ...signaturesServices(pictures.previews),
     ...messagesServices,
     desktop: { onKey, onDrag, focusItem },
+    exportOutlets: createExportOutlets(downloads),
     keptStorage: createKeptStorage(),
     push: createBrowserPush(serverUrl),
     billing: null,

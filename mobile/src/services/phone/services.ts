@@ -1,6 +1,7 @@
 import type { Services } from '../types/services';
 import { accountsServices } from './accounts/accountsServices';
 import { downloadsServices } from './downloads/downloadsServices';
+import { exportOutlets } from './exporting/exportOutlets';
 import { generalServices } from './general/generalServices';
 import { createKeptStorage } from './kept/keptStorage';
 import { messagesServices } from './messages/messagesServices';
@@ -23,6 +24,7 @@ export function phoneServices(serverUrl: string): Services {
     ...signaturesServices(general),
     ...messagesServices,
     desktop: null,
+    exportOutlets,
     keptStorage: createKeptStorage(),
     push: createPhonePush(),
     billing,

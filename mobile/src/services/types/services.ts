@@ -1,5 +1,6 @@
 import type { AccountsServices } from './accounts';
 import type { DownloadsServices } from './downloads';
+import type { ExportOutlets } from './exporting';
 import type { GeneralServices } from './general';
 import type { KeptStorage } from './kept';
 import type { Desktop } from './library';
@@ -22,6 +23,7 @@ export type Services = GeneralServices &
   SignaturesServices & {
     /** Null on a phone. */
     desktop: Desktop | null;
+    exportOutlets: ExportOutlets;
     keptStorage: KeptStorage;
     push: Push;
     /** Null in a browser, where there is no store to buy from. */

@@ -1,0 +1,103 @@
+import { offline } from '@glassine/core/api/errors';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { Linking } from 'react-native';
+import { forkServer, transport } from '../../../jest/realServer';
+import { chooseFromMenu } from '../../../jest/renderWithApp';
+import { testServices } from '../../../jest/services';
+import { App } from '../../App';
+import { createNetwork } from '../../services/network';
+import { exportOutlets } from '../../services/phone/exporting/exportOutlets';
+import { createKeptStorage } from '../../services/phone/kept/keptStorage';
+import { wipeDevice } from '../../state/accounts/wipes';
+
+jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
+
+let studio: any;
+beforeAll(async () => (studio = await forkServer('leavingProcess.ts')));
+afterAll(() => studio.stop());
+beforeEach(() => {
+  const report = console.error;
+  // A real server answers when it likes, which is not always within `act`.
+  jest.spyOn(console, 'error').mockImplementation((...parts) => {
+    if (!String(parts[0]).includes('act(...)')) report(...parts);
+  });
+});
+
+function launch(address: string, overrides = {}) {
+  const { serverUrl, keyStore } = studio;
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(serverUrl + address);
+  const phone = { exportOutlets, keptStorage: createKeptStorage() };
+  const services = testServices({ serverUrl, transport, keyStore, ...phone, ...overrides });
+  render(<App services={services} />);
+  return services;
+}
+
+test('a kept folder is ciphertext among the documents, shows offline, and goes on signing out', async () => {
+  const address = `/library/${studio.folderId}`;
+  const { storage } = launch(address);
+  await screen.findByLabelText('Lake.jpg');
+  await chooseFromMenu('Keep on this device');
+  fireEvent.press(await screen.findByText('With originals'));
+  fireEvent.press(screen.getByRole('button', { name: 'Keep on this device' }));
+  await screen.findByText('With originals · 1 file · 35 B');
+  const folder = new Directory(Paths.document, 'kept');
+  const stored = folder.list().map((file) => Buffer.from((file as File).bytesSync()));
+  expect(stored).toHaveLength(3);
+  expect(Buffer.concat(stored).includes('pixel')).toBe(false);
+  await waitFor(async () =>
+    expect((await storage.keys('vault/library/')).join()).toMatch('manifest'),
+  );
+  screen.unmount();
+
+  for (const key of await storage.keys('vault/pictures/')) await storage.delete(key);
+  const fail = () => Promise.reject(offline());
+  const pictureUrl = jest.fn(() => ({ url: 'data:,', release() {} }));
+  const services = launch(address, {
+    storage,
+    pictureUrl,
+    transport: { bytes: fail, text: fail },
+    network: createNetwork((report) => report({ online: false, wifi: false })),
+  });
+  await screen.findByText('With originals · 1 file · 35 B');
+  await waitFor(() =>
+    expect(String(Buffer.from(pictureUrl.mock.lastCall[0]))).toBe('small pixels'),
+  );
+  await wipeDevice(services);
+  expect(folder.exists).toBe(false);
+});
+
+test('an export stopped by a full disk carries on after a restart, into the folder that is picked', async () => {
+  const disk = new Directory(Paths.document, 'Drive');
+  disk.create();
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(disk);
+  const { createFile } = Directory.prototype;
+  const creating = jest
+    .spyOn(Directory.prototype, 'createFile')
+    .mockImplementation(function (name, type) {
+      if (name.includes('index')) throw new Error('No space left on device');
+      return createFile.call(this, name, type);
+    });
+  const { storage } = launch('/settings/export');
+  fireEvent.press(await screen.findByText('Start export'));
+  await screen.findByText(/It couldn’t be written/);
+  screen.unmount();
+
+  creating.mockClear().mockImplementation(createFile);
+  launch('/settings/export', { storage });
+  fireEvent.press(await screen.findByText('Carry on'));
+  await screen.findByText('Everything is saved');
+  const [own, ...others] = disk.list();
+  expect(others).toEqual([]);
+  expect(new File(own, studio.workspaceName, 'Library/Day_ 1/Lake.jpg').textSync()).toBe(
+    'every pixel',
+  );
+  expect(new File(own, 'index.html').textSync()).toContain('Day: 1');
+  expect(creating.mock.calls.map(([name]) => name)).not.toContain('Lake.jpg');
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('export');
+});

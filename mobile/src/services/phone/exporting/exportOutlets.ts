@@ -1,0 +1,70 @@
+import { splitPath, type ExportFolder } from '@glassine/core/exporting/saving/exportFolder';
+import { remembered } from '@glassine/core/lists';
+import { Directory, File, FileMode } from 'expo-file-system';
+import type { ExportOutlets } from '../../types/exporting';
+import { pickFolder } from '../general/pickFolder';
+
+/** With any other type, Android adds that type's extension to the name. */
+const ANY_TYPE = 'application/octet-stream';
+
+/** An address in an Android folder cannot be worked out from a name, so each folder is listed, once. */
+interface Listed {
+  directory: Directory;
+  children: Map<string, Directory | File>;
+}
+
+const listed = (directory: Directory): Listed => ({
+  directory,
+  children: new Map(directory.list().map((child) => [child.name, child])),
+});
+
+function enter({ directory, children }: Listed, name: string): Directory {
+  const known = children.get(name);
+  return known instanceof Directory ? known : directory.createDirectory(name);
+}
+
+function exportFolder(root: Directory): ExportFolder {
+  const folders = new Map([['', listed(root)]]);
+  const folderAt = (path: string): Listed =>
+    remembered(folders, path, () => listed(enter(...parentOf(path))));
+
+  function parentOf(path: string): [Listed, string] {
+    const [above, name] = splitPath(path);
+    return [folderAt(above), name];
+  }
+
+  return {
+    makeFolder: async (path) => void folderAt(path),
+    async createFile(path) {
+      const [{ directory, children }, name] = parentOf(path);
+      const earlier = children.get(name);
+      if (earlier instanceof File) earlier.delete();
+      children.delete(name);
+      const file = directory.createFile(name, ANY_TYPE);
+      const handle = file.open(FileMode.WriteOnly);
+      return {
+        write: async (bytes) => handle.writeBytes(bytes),
+        close: async () => handle.close(),
+        async discard() {
+          handle.close();
+          file.delete();
+        },
+      };
+    },
+    async sizeOf(path) {
+      const [{ children }, name] = parentOf(path);
+      const file = children.get(name);
+      return file instanceof File ? file.size : undefined;
+    },
+  };
+}
+
+export const exportOutlets: ExportOutlets = {
+  ways: ['folder'],
+  async open({ name }) {
+    const picked = await pickFolder();
+    // Android puts the volume before a top folder's name.
+    const isItself = picked.name.split(':').pop() === name;
+    return { folder: exportFolder(isItself ? picked : enter(listed(picked), name)) };
+  },
+};

@@ -1,0 +1,56 @@
+import { systemClock } from '@glassine/core/clock';
+import { Exporter } from '@glassine/core/exporting/exporter';
+import { ignoreFailure } from '@glassine/core/pacing';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import {
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { toast } from '../../components/feedback/toast';
+import { i18n } from '../../locales/i18n';
+import { useServices } from '../../services/useServices';
+import { useOpenAccount } from '../accounts/useAccount';
+import { useWorkspaceHub } from '../workspaces/useWorkspace';
+import { ExporterContext } from './useExporter';
+
+const AWAKE_TAG = 'export';
+
+/** The device does the decrypting, so it must stay awake and open. */
+function useWhileRunning(exporter: Exporter): void {
+  const { warnBeforeLeaving } = useServices();
+  const isRunning = useSyncExternalStore(exporter.subscribe, () => exporter.state.isRunning);
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    const stopWarning = warnBeforeLeaving?.();
+    const waking = activateKeepAwakeAsync(AWAKE_TAG);
+    return () => {
+      stopWarning?.();
+      waking.then(() => deactivateKeepAwake(AWAKE_TAG)).catch(ignoreFailure);
+      // It may have ended while another screen was open.
+      const { job, error } = exporter.state;
+      if (error) toast.error(i18n.t('exporting:toast.stopped'));
+      else if (job?.summary?.problemCount) toast.info(i18n.t('exporting:toast.partly'));
+      else if (job?.summary) toast.success(i18n.t('exporting:toast.saved'));
+    };
+  }, [exporter, isRunning, warnBeforeLeaving]);
+}
+
+/** An export runs on, whichever screen is open. */
+export function ExportProvider({ children }: PropsWithChildren): ReactNode {
+  const { account, vault } = useOpenAccount();
+  const { exportOutlets } = useServices();
+  const hub = useWorkspaceHub();
+  const exporter = useMemo(
+    () => new Exporter({ account, vault, hub, clock: systemClock }, exportOutlets.open),
+    [account, vault, hub, exportOutlets],
+  );
+  useEffect(() => {
+    void exporter.load();
+    return exporter.pause;
+  }, [exporter]);
+  useWhileRunning(exporter);
+  return <ExporterContext value={exporter}>{children}</ExporterContext>;
+}
