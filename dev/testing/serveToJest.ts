@@ -5,7 +5,7 @@ import { startTestServer, type TestServer } from './server';
 interface Plan {
   account: Account;
   /** Answers each message from the test. */
-  report?(): Promise<unknown>;
+  report?(about: string): Promise<unknown>;
 }
 
 /** For a process forked by Jest, which cannot load the server itself. It ends when its parent lets go. */
@@ -16,7 +16,10 @@ export async function serveToJest(prepare: (server: TestServer) => Promise<Plan>
     const { account, report, ...rest } = await prepare(server);
     const { api, userId, email, keys } = account;
     const token = String(api.headers().authorization).replace('Bearer ', '');
-    process.on('message', () => void report?.().then((answer) => process.send?.(answer)));
+    process.on(
+      'message',
+      (about: string) => void report?.(about).then((answer) => process.send?.(answer)),
+    );
     process.send?.({
       ...rest,
       serverUrl: server.url,

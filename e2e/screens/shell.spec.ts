@@ -43,11 +43,17 @@ test('a new account’s Home, Settings and Plan', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Plan Free' }).click();
   await capture(page, 'plan-free');
 
-  await page.getByRole('button', { name: 'Terms' }).click();
-  await capture(page, 'plan-terms');
-  await page.getByRole('button', { name: 'Close' }).click();
-
   await page.getByRole('button', { name: 'Subscribe' }).click();
   await expect(page.getByRole('button', { name: 'Manage subscription' })).toBeVisible();
   await capture(page, 'plan-pro');
+});
+
+test('the public pages, from Welcome', async ({ page, context }) => {
+  await page.goto('/');
+  const [tab] = await Promise.all([context.waitForEvent('page'), button(page, 'Terms').click()]);
+  for (const name of ['Terms', 'Privacy', 'Delete your account']) {
+    await tab.getByRole('navigation').getByRole('link', { name }).click();
+    await expect(heading(tab, name)).toBeVisible();
+    await capture(tab, `public${new URL(tab.url()).pathname.replace('/', '-')}`);
+  }
 });

@@ -29,6 +29,7 @@ export const accountsServices: ServiceFactory<AccountsServices> = () => ({
   askToKeepKey: null,
   deviceName: 'Test phone',
   promptIdentity: jest.fn(async () => null),
+  AppleButton: null,
   kitOutlets: { save: jest.fn(), share: jest.fn() },
   blockScreenshots: jest.fn(() => jest.fn()),
   hideInAppSwitcher: jest.fn(() => jest.fn()),

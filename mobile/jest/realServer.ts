@@ -17,6 +17,16 @@ export const transport: Transport = {
   text: (sent) => bytes(sent).then((reply) => ({ ...reply, body: bytesToText(reply.body) })),
 };
 
+/** Stands in for core's, since axios has no way to the network under these presets. */
+export const bufferTransfer = ({ pieces, ...sent }: any) =>
+  transport.text({ ...sent, method: 'PUT', body: Buffer.concat(pieces) });
+
+/** A real server answers when it likes, which is not always within `act`. */
+export function ignoreLateUpdates() {
+  const complain = console.error;
+  console.error = (...parts) => String(parts[0]).includes('act(...)') || complain(...parts);
+}
+
 /** Runs a file of `dev/testing` that calls `serveToJest`. `keyStore` is signed in to its account. */
 export async function forkServer(file: string) {
   const child = fork(path.join(__dirname, '../../dev/testing', file), {
@@ -31,8 +41,8 @@ export async function forkServer(file: string) {
   return {
     ...plan,
     keyStore,
-    async report() {
-      child.send('report');
+    async report(about = '') {
+      child.send(about);
       return (await once(child, 'message'))[0];
     },
     async stop() {

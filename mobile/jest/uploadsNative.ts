@@ -9,11 +9,13 @@ export function nativeUploads() {
     object,
     { sessionType: string; send(): Promise<() => void>; cancel(): void }
   >();
+  const sent: string[] = [];
   Object.assign(FileSystemUploadTask.prototype, {
     start(url: string, file: any, { httpMethod: method, headers, sessionType }: any) {
       return new Promise((resolve, reject) => {
         async function send() {
           const reply = await transport.text({ url, method, headers, body: file.bytesSync() });
+          sent.push(url);
           return () => resolve({ ...reply, headers: {} });
         }
         waiting.set(this, {
@@ -30,10 +32,11 @@ export function nativeUploads() {
   });
   return {
     sessions: () => [...waiting.values()].map(({ sessionType }) => sessionType),
+    /** The address of each upload that has reached the server. */
+    sent,
     /** Sends what is waiting. The app hears of it only when the returned function is called. */
-    async send() {
-      const tasks = [...waiting.values()];
-      waiting.clear();
+    async send(most = Infinity) {
+      const tasks = [...waiting].slice(0, most).map(([key, task]) => (waiting.delete(key), task));
       const replies = await Promise.all(tasks.map((task) => task.send()));
       return () => replies.forEach((reply) => reply());
     },

@@ -6,6 +6,9 @@ const PROGRESS_EVERY_MS = 250;
 
 export type Saver = (download: Download, watching: Watching) => Promise<void>;
 
+/** The destination will not have this one file, and may have the next. */
+export class FileRefused extends Error {}
+
 export const totalSize = (downloads: readonly Download[]): number =>
   downloads.reduce((total, { size }) => total + size, 0);
 

@@ -11,6 +11,7 @@ export const accounts = {
     revoked: 'This device was signed out.',
     lapsed: 'It has been a while. Sign in again to carry on.',
   },
+  smallPrint: { terms: 'Terms', privacy: 'Privacy' },
   email: {
     title: 'What’s your email?',
     message: 'We’ll send you a 6-digit code. There’s no password to remember.',

@@ -12,5 +12,9 @@ export const downloads = {
   failed: 'The download didn’t finish. {{reason}}',
   noRoom: 'There isn’t enough free space on this phone.',
   photosDenied: 'Glassine isn’t allowed to add to Photos.',
+  refused_one: 'Photos didn’t take {{name}}',
+  refused_other: 'Photos didn’t take {{count, number}} files',
+  restSaved_one: 'The other file was saved.',
+  restSaved_other: 'The other {{count, number}} were saved.',
   openSettings: 'Settings',
 } as const;

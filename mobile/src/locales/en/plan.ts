@@ -42,23 +42,4 @@ export const plan = {
   pending: 'Your purchase is waiting for approval. Pro starts as soon as it has it.',
   nothingToRestore: 'There is no active subscription to restore.',
   welcome: 'Welcome to Pro',
-  terms: {
-    title: 'Terms',
-    text: [
-      'Glassine Pro is a subscription. The store charges your account when you confirm, and again at the start of each month or year.',
-      'Cancel at any time in your store’s subscription settings. Pro lasts to the end of the period that you paid for. Refunds are decided by the store.',
-      'When Pro ends, nothing is deleted. Uploads over the Free limits are paused, and your brand is hidden from clients until you subscribe again.',
-      'Deleting your Glassine account does not cancel the subscription.',
-    ],
-  },
-  privacy: {
-    title: 'Privacy',
-    text: [
-      'Your files, their names, your galleries, comments and brand are encrypted on your devices. We cannot read them.',
-      'We hold your email address and display name, those of the people you invite, the sizes and types of your files, your devices’ names, and when things happened.',
-      'Of your clients we hold the names and addresses given, what they opened and picked, and for a signature the IP address and browser.',
-      'For Pro we keep the store’s reference for your subscription and the date that it runs to. We never see your payment details.',
-      'There are no adverts, analytics or trackers. Deleting your account in Settings erases what we hold.',
-    ],
-  },
 } as const;

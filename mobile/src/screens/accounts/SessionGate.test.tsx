@@ -38,14 +38,10 @@ jest.mock('expo-constants', () => ({
 jest.mock('../../services/phone/general/storage');
 jest.mock('expo-local-authentication');
 jest.mock('expo-screen-capture');
-jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
-  const keychain = new Map<string, string>();
-  return {
-    getValueWithKeyAsync: async (key: string) => keychain.get(key) ?? null,
-    setValueWithKeyAsync: async (value: string, key: string) => keychain.set(key, value),
-    deleteValueWithKeyAsync: async (key: string) => keychain.delete(key),
-  };
-});
+jest.mock(
+  'expo-secure-store/build/ExpoSecureStore',
+  () => require('../../../jest/keychainNative').keychain,
+);
 
 const { SecurityLevel, AuthenticationType } = Authentication;
 const prompt = jest.mocked(Authentication.authenticateAsync);

@@ -10,6 +10,7 @@ import {
   useSessionState,
   useStartedSession,
 } from '../../state/accounts/useSession';
+import { useUniversalLinks } from '../../state/activity/useUniversalLinks';
 import { FirstKitStep } from './kit/FirstKitStep';
 import { SignInSteps } from './signIn/SignInSteps';
 import { GuardStep } from './unlock/GuardStep';
@@ -54,6 +55,7 @@ export function SessionGate({ children }: PropsWithChildren): ReactNode {
   const session = useStartedSession();
   const { stage, running } = useSessionState();
   useAutoLock(session);
+  useUniversalLinks();
   const step = useUpdateStep() ?? STEPS[stage];
   const isCovered = running && step !== null;
   useLockedOverlays(running, isCovered);

@@ -7,16 +7,15 @@ import { Button } from '../../components/controls/Button';
 import { Banner, NoConnectionBanner } from '../../components/feedback/Banner';
 import { toast } from '../../components/feedback/toast';
 import { Page } from '../../components/screen/Page';
-import { Stack } from '../../components/Stack';
 import { formatDate } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 import { useServices } from '../../services/useServices';
 import { useProfile } from '../../state/accounts/useProfile';
 import { useSubscription } from '../../state/plan/useSubscription';
+import { SmallPrint } from '../accounts/SmallPrint';
 import { Paywall } from './Paywall';
 import { PlanSummary } from './PlanSummary';
 import { ProCard } from './ProCard';
-import { SmallPrint } from './SmallPrint';
 
 /** A phone hands these to the store's own app. */
 const MANAGE_URLS: Record<StoreName, string> = {
@@ -62,10 +61,7 @@ export function PlanScreen(): ReactNode {
           onPress={() => Linking.openURL(MANAGE_URLS[subscription.store]).catch(toast.error)}
         />
       )}
-      <Stack row center gap="xl">
-        <SmallPrint topic="terms" />
-        <SmallPrint topic="privacy" />
-      </Stack>
+      <SmallPrint />
     </Page>
   );
 }

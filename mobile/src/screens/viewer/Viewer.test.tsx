@@ -1,13 +1,25 @@
+import { bytesDownload } from '@glassine/core/downloads/download';
 import type { Watching } from '@glassine/core/downloads/streams';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import { Asset } from 'expo-media-library';
 import { BackHandler, Platform } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { testFile } from '../../../../dev/testing/libraryItems';
-import { chooseFromMenu } from '../../../jest/renderWithApp';
+import { chooseFromMenu, renderWithApp } from '../../../jest/renderWithApp';
 import { press, showViewer } from '../../../jest/showViewer';
+import { Button } from '../../components/controls/Button';
 import { toast } from '../../components/feedback/toast';
 import { locks } from '../../components/lock';
+import { downloadsServices } from '../../services/phone/downloads/downloadsServices';
+import { DownloadsProvider } from '../../state/downloads/DownloadsProvider';
+import { useSaveDownload } from '../../state/downloads/useSaveDownload';
 import { ViewerPage } from './ViewerPage';
+
+jest.mock('expo-media-library', () => ({
+  Asset: { create: jest.fn() },
+  requestPermissionsAsync: async () => ({ granted: true }),
+}));
 
 const photo = testFile('IMG_1.HEIC', {
   pictures: {
@@ -114,4 +126,37 @@ it('points to Settings when Photos may not be added to', async () => {
   expect(told).toHaveBeenCalledWith('Glassine isn’t allowed to add to Photos.', {
     action: { label: 'Settings', onPress: services.openSettings },
   });
+});
+
+it('saves the rest when Photos refuses a file, and offers Files for that one', async () => {
+  const inPhotos: string[] = [];
+  jest.mocked(Asset.create).mockImplementation(async (uri): Promise<any> => {
+    if (uri.endsWith('.mkv')) throw new Error('It has an unknown media type');
+    inPhotos.push(Paths.basename(uri));
+  });
+  const folder = new Directory(Paths.document, 'Exports');
+  folder.create();
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder);
+  const shoot = ['1.jpg', 'Film.mkv', '2.jpg'].map((name) =>
+    bytesDownload({ name }, new Uint8Array(1)),
+  );
+  function SaveAll() {
+    const save = useSaveDownload();
+    return <Button label="Save all" onPress={() => save(Promise.resolve(shoot), 'photos')} />;
+  }
+  await renderWithApp(
+    <DownloadsProvider>
+      <SaveAll />
+    </DownloadsProvider>,
+    { services: downloadsServices({} as never) },
+  );
+
+  await press('Save all');
+  await screen.findByText('Photos didn’t take Film.mkv');
+  expect(screen.getByText('The other 2 were saved.')).toBeOnTheScreen();
+  expect(inPhotos).toEqual(['1.jpg', '2.jpg']);
+
+  await press('Save to Files');
+  await screen.findByText('Saved to Files');
+  expect(folder.list().map(({ name }) => name)).toEqual(['Film.mkv']);
 });

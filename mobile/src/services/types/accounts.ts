@@ -19,6 +19,11 @@ export interface KeyRisk {
   install: (() => Promise<void>) | 'homeScreen' | 'dock' | null;
 }
 
+export interface AppleButtonProps {
+  disabled: boolean;
+  onPress(): void;
+}
+
 export interface AccountsServices {
   primitives: Primitives;
   transport: Transport;
@@ -29,6 +34,8 @@ export interface AccountsServices {
   deviceName: string;
   /** Shows Apple's or Google's sign-in page. Null when the person backs out. */
   promptIdentity(startUrl: string): Promise<IdentityProof | null>;
+  /** The system's own button, which App Review asks for. Only iOS has one. */
+  AppleButton: ComponentType<AppleButtonProps> | null;
   kitOutlets: Partial<Record<KitOutlet, (fileName: string, pdf: Bytes) => Promise<void>>>;
   /** Each returns the function that undoes it. A browser can do neither. */
   blockScreenshots(): () => void;

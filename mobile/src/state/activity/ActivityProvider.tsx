@@ -18,8 +18,8 @@ import { useLiveEvent } from '../workspaces/useLiveEvent';
 import { useRows } from '../workspaces/useRows';
 import { TappedEntryContext } from './tappedEntry';
 import { useLiveActivity } from './useLiveActivity';
+import { useOwnerMarker } from './useOpenAsOwner';
 import { useShowSubject } from './useShowSubject';
-import { useUniversalLinks } from './useUniversalLinks';
 import { useUnreadTotal } from './useUnreadTotal';
 
 onSignOut(({ push }) => push.setBadge(0));
@@ -60,7 +60,7 @@ export function ActivityProvider({ children }: PropsWithChildren): ReactNode {
   useLiveActivity();
   useDeviceRegistration();
   useIconBadge();
-  useUniversalLinks();
+  useOwnerMarker();
 
   const tapped = useMemo(() => ({ entryId, clear: () => setEntryId(null) }), [entryId]);
   return <TappedEntryContext value={tapped}>{children}</TappedEntryContext>;

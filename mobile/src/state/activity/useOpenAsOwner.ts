@@ -19,17 +19,23 @@ async function fetchMarker(api: Api): Promise<string> {
   return marker;
 }
 
-/** Opens a link in a browser without it counting as the client's open. */
-export function useOpenAsOwner(): (url: string) => void {
+/** Fetches the marker, and leaves it on the device for links that are opened from elsewhere. */
+export function useOwnerMarker(): string | undefined {
   const { api } = useAccount();
-  const { openUrl } = useServices();
-  const { data: marker } = useQuery({
+  return useQuery({
     queryKey: ['ownerMarker'],
     queryFn: () => fetchMarker(api),
     staleTime: Infinity,
     // Until it comes, this browser counts as a client's. Reconnecting fetches it too.
     retry: (_, error) => isTemporary(error) && !isApiError(error, 'offline'),
-  });
+  }).data;
+}
+
+/** Opens a link in a browser without it counting as the client's open. */
+export function useOpenAsOwner(): (url: string) => void {
+  const { api } = useAccount();
+  const { openUrl } = useServices();
+  const marker = useOwnerMarker();
   const open = async (url: string): Promise<void> =>
     openUrl(markLink(url, marker ?? (await fetchMarker(api))));
   return (url) => void open(url).catch(toast.error);

@@ -1,30 +1,46 @@
-import { MARKER_PARAMETER } from '@glassine/core/activity/ownerMarker';
+import {
+  MARKER_PARAMETER,
+  MARKER_STORAGE_KEY,
+  markLink,
+} from '@glassine/core/activity/ownerMarker';
+import { hasRun } from '@glassine/core/signatures/inPerson/run';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { toast } from '../../components/feedback/toast';
 import { useIsLocked } from '../../components/lock';
+import { untilInFront } from '../../services/untilInFront';
 import { useServices } from '../../services/useServices';
-import { useRun } from '../signatures/inPerson';
-import { useOpenAsOwner } from './useOpenAsOwner';
 
-/** A phone hands our links to the app, which shows them in a browser as the owner's own open. */
+/**
+ * A phone hands our links to the app, which passes them to a browser, even signed out or locked. The
+ * marker, which grants nothing, keeps an owner's open out of the count.
+ */
 export function useUniversalLinks(): void {
-  const { serverUrl } = useServices();
-  const openAsOwner = useOpenAsOwner();
-  // That browser would be drawn over the lock, for whoever holds the phone. So the link waits.
-  const isLocked = useIsLocked();
-  const { data: run, isPending } = useRun();
-  const isOwnerHere = !isLocked && !isPending && !run;
+  const { serverUrl, storage, openUrl } = useServices();
   const waiting = useRef<string>(null);
+
+  async function passOn(): Promise<void> {
+    // Coming to the front may lock the app, which decides the browser.
+    await untilInFront();
+    const marker = await AsyncStorage.getItem(MARKER_STORAGE_KEY);
+    // A browser would be a way out for someone who was handed the phone to sign.
+    const url = (await hasRun(storage)) ? null : waiting.current;
+    if (!url) return;
+    waiting.current = null;
+    await openUrl(marker ? markLink(url, marker) : url);
+  }
 
   const onLink = useEffectEvent((url: string | null) => {
     // A marked link is one that we passed on ourselves, and passing it again would never end.
     if (!url?.startsWith(`${serverUrl}/s/`) || url.includes(`?${MARKER_PARAMETER}=`)) return;
     clearInitialURL();
-    waiting.current = isOwnerHere ? null : url;
-    if (isOwnerHere) openAsOwner(url);
+    waiting.current = url;
+    passOn().catch(toast.errorOnLock);
   });
 
-  useEffect(() => onLink(waiting.current), [isOwnerHere]);
+  const isLocked = useIsLocked();
+  useEffect(() => onLink(waiting.current), [isLocked]);
 
   useEffect(() => {
     onLink(getLinkingURL());

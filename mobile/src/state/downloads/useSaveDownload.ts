@@ -1,5 +1,6 @@
 import { isCancellation } from '@glassine/core/cancelling';
 import type { Download } from '@glassine/core/downloads/download';
+import { FileRefused } from '@glassine/core/downloads/saveInTurn';
 import { use, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../../components/feedback/errorMessage';
@@ -17,9 +18,19 @@ export function useSaveDownload(): SaveDownload {
   const startJob = use(StartJobContext);
 
   return useCallback<SaveDownload>(
-    (wanted, destination = device === 'phone' ? 'files' : 'browser') => {
+    function saveTo(wanted, destination = device === 'phone' ? 'files' : 'browser') {
       let leftPart = false;
       const onFileBegun = (): void => void (leftPart = true);
+
+      function offerFiles(refused: Download[], savedCount: number): void {
+        toast.error(t('refused', { count: refused.length, name: refused[0]?.name ?? '' }), {
+          description: savedCount > 0 ? t('restSaved', { count: savedCount }) : undefined,
+          action: {
+            label: t('to.files'),
+            onPress: () => saveTo(Promise.resolve(refused), 'files'),
+          },
+        });
+      }
 
       async function save(): Promise<void> {
         const all = [await wanted].flat();
@@ -34,10 +45,15 @@ export function useSaveDownload(): SaveDownload {
           return toast.info(t('photosDenied'), { action });
         }
         const title = all.length === 1 ? first.name : t('files', { count: all.length });
+        const refused: Download[] = [];
         await startJob(title, all, async (download, watching) => {
-          await saver(download, { ...watching, onFileBegun });
+          await saver(download, { ...watching, onFileBegun }).catch((error: unknown) => {
+            if (!(error instanceof FileRefused)) throw error;
+            refused.push(download);
+          });
           leftPart = false;
         });
+        if (refused.length > 0) return offerFiles(refused, all.length - refused.length);
         toast.success(t(`done.${destination}`), { description: title });
       }
 

@@ -14,6 +14,7 @@ import { useSessionState } from '../../../state/accounts/useSession';
 import { useProviders, useProviderSignIn } from '../../../state/accounts/useSignIn';
 import { space } from '../../../theme';
 import { GateFrame } from '../GateFrame';
+import { SmallPrint } from '../SmallPrint';
 
 const LOOKS = {
   apple: { variant: 'ink', icon: 'logo-apple' },
@@ -27,11 +28,28 @@ interface Props {
 
 export function WelcomeStep({ onEmail, onCodeNeeded }: Props): ReactNode {
   const { t } = useTranslation(['accounts', 'common']);
-  const { device, WelcomeAccessory } = useServices();
+  const { device, AppleButton, WelcomeAccessory } = useServices();
   const { notice } = useSessionState();
   const { online } = useNetwork();
   const providers = useProviders();
   const signIn = useProviderSignIn(onCodeNeeded);
+
+  function providerButton(provider: keyof typeof LOOKS): ReactNode {
+    const action = {
+      disabled: !online || signIn.isPending,
+      onPress: () => signIn.mutate(provider, { onError: (error) => toast.error(error) }),
+    };
+    if (provider === 'apple' && AppleButton) return <AppleButton key={provider} {...action} />;
+    return (
+      <Button
+        key={provider}
+        {...LOOKS[provider]}
+        {...action}
+        label={t(`welcome.${provider}`)}
+        busy={signIn.isPending && signIn.variables === provider}
+      />
+    );
+  }
 
   return (
     <GateFrame withArt>
@@ -48,16 +66,7 @@ export function WelcomeStep({ onEmail, onCodeNeeded }: Props): ReactNode {
       {notice && <Banner message={t(`welcome.${notice}`)} />}
       <NoConnectionBanner />
       <Stack gap="sm" style={styles.buttons}>
-        {providers.map((provider) => (
-          <Button
-            key={provider}
-            {...LOOKS[provider]}
-            label={t(`welcome.${provider}`)}
-            busy={signIn.isPending && signIn.variables === provider}
-            disabled={!online || signIn.isPending}
-            onPress={() => signIn.mutate(provider, { onError: (error) => toast.error(error) })}
-          />
-        ))}
+        {providers.map(providerButton)}
         <Button
           variant={providers.length > 0 ? 'secondary' : 'primary'}
           icon="mail-outline"
@@ -66,6 +75,7 @@ export function WelcomeStep({ onEmail, onCodeNeeded }: Props): ReactNode {
         />
         {WelcomeAccessory && <WelcomeAccessory />}
       </Stack>
+      <SmallPrint />
     </GateFrame>
   );
 }

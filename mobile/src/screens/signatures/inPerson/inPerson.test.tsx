@@ -3,21 +3,15 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { useEffect, useImperativeHandle } from 'react';
 import { BackHandler } from 'react-native';
-import { forkServer, transport } from '../../../../jest/realServer';
+import { forkServer, ignoreLateUpdates, transport } from '../../../../jest/realServer';
 import { testServices } from '../../../../jest/services';
 import { press, type } from '../../../../jest/sharing';
 import { App } from '../../../App';
 import { toast } from '../../../components/feedback/toast';
 import { createNetwork } from '../../../services/network';
 
-// axios has no way to the network under these presets.
 jest.mock('@glassine/core/uploads/sending/transfer', () => ({
-  bufferTransfer: ({ pieces, ...sent }: any) =>
-    require('../../../../jest/realServer').transport.text({
-      ...sent,
-      method: 'PUT',
-      body: Buffer.concat(pieces),
-    }),
+  bufferTransfer: require('../../../../jest/realServer').bufferTransfer,
 }));
 
 jest.mock('expo-linking', () => ({
@@ -59,13 +53,7 @@ async function sign(name: string) {
   await act(async () => frame.say({ type: 'signed', turn, filled }));
 }
 
-const complain = console.error;
-beforeEach(() => {
-  // A real server answers when it likes, which is not always within `act`.
-  jest
-    .spyOn(console, 'error')
-    .mockImplementation((...parts) => String(parts[0]).includes('act(...)') || complain(...parts));
-});
+beforeAll(ignoreLateUpdates);
 
 test('three releases signed offline outlive kills and a lost reply, and verify', async () => {
   const backListeners = jest.spyOn(BackHandler, 'addEventListener');

@@ -26,6 +26,7 @@ export const accountsServices: ServiceFactory<AccountsServices> = ({ network }) 
     blockScreenshots: () => nothingToUndo,
     hideInAppSwitcher: () => nothingToUndo,
     Cover: Modal,
+    AppleButton: null,
     WelcomeAccessory: null,
   };
 };

@@ -1,7 +1,9 @@
 import { modelName } from 'expo-device';
+import { Platform } from 'react-native';
 import { promptIdentity } from '../../promptIdentity';
 import type { AccountsServices } from '../../types/accounts';
 import type { ServiceFactory } from '../../types/general';
+import { AppleButton } from './AppleButton';
 import { Cover } from './Cover';
 import { keyStore } from './keyStore';
 import { kitOutlets, removeKitFiles } from './kitOutlets';
@@ -19,6 +21,7 @@ export const accountsServices: ServiceFactory<AccountsServices> = ({ network }) 
     askToKeepKey: null,
     deviceName: modelName ?? '',
     promptIdentity,
+    AppleButton: Platform.OS === 'ios' ? AppleButton : null,
     kitOutlets,
     blockScreenshots,
     hideInAppSwitcher,

@@ -10,6 +10,7 @@ import * as Authentication from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import { i18n } from '../../../locales/i18n';
+import { untilInFront } from '../../untilInFront';
 
 // `requireAuthentication` would refuse the passcode, and lose the key when a face is added.
 const KEYCHAIN = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
@@ -38,6 +39,7 @@ async function deviceGuard(): Promise<Guard> {
 async function prompt(withPasscode: boolean): Promise<void> {
   const guard = await deviceGuard();
   if (guard === 'trusted') return;
+  await untilInFront();
   const result = await Authentication.authenticateAsync({
     promptMessage: i18n.t('accounts:unlock.prompt'),
     cancelLabel: i18n.t('cancel'),
@@ -46,24 +48,34 @@ async function prompt(withPasscode: boolean): Promise<void> {
   if (!result.success) throw new UnlockError(REFUSALS[result.error] ?? 'notRecognised');
 }
 
+/** iOS can start the app for a background upload while the phone is locked, and its keychain shut. */
+const onceReachable = <T>(reach: () => Promise<T>): Promise<T> =>
+  reach().catch(() => untilInFront().then(reach));
+
+const loadText = (key: string): Promise<string | null> =>
+  onceReachable(() => SecureStore.getItemAsync(key));
+
 const saveText = (key: string, text: string | null): Promise<void> =>
-  text === null ? SecureStore.deleteItemAsync(key) : SecureStore.setItemAsync(key, text, KEYCHAIN);
+  onceReachable(() =>
+    text === null
+      ? SecureStore.deleteItemAsync(key)
+      : SecureStore.setItemAsync(key, text, KEYCHAIN),
+  );
 
 export const keyStore: KeyStore = {
-  loadSession: () => SecureStore.getItemAsync(SAVED_SESSION_KEY).then(parseSavedSession),
+  loadSession: () => loadText(SAVED_SESSION_KEY).then(parseSavedSession),
   saveSession: (session) => saveText(SAVED_SESSION_KEY, session && JSON.stringify(session)),
-  loadText: (key) => SecureStore.getItemAsync(key),
+  loadText,
   saveText,
   guards: async () => [await deviceGuard()],
   async guardOf(userId) {
-    return (await SecureStore.getItemAsync(entryOf(userId))) ? deviceGuard() : null;
+    return (await loadText(entryOf(userId))) ? deviceGuard() : null;
   },
-  save: ({ userId }, secret) =>
-    SecureStore.setItemAsync(entryOf(userId), toBase64(secret), KEYCHAIN),
+  save: ({ userId }, secret) => saveText(entryOf(userId), toBase64(secret)),
   async release(userId, options) {
     await prompt(options?.withPasscode ?? false);
-    const secret = await SecureStore.getItemAsync(entryOf(userId));
+    const secret = await loadText(entryOf(userId));
     return secret ? fromBase64(secret) : null;
   },
-  forget: (userId) => SecureStore.deleteItemAsync(entryOf(userId)),
+  forget: (userId) => saveText(entryOf(userId), null),
 };

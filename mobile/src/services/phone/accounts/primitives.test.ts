@@ -10,11 +10,10 @@ import { primitives } from './primitives';
 jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () =>
   jest.requireActual('expo-crypto/build/aes/ExpoCryptoAES.web'),
 );
-jest.mock('expo-crypto/build/ExpoCrypto', () => ({
-  getRandomValues: (bytes: Uint8Array<ArrayBuffer>) => crypto.getRandomValues(bytes),
-  digest: (algorithm: string, output: Uint8Array, data: Uint8Array) =>
-    output.set(require('node:crypto').createHash(algorithm).update(data).digest()),
-}));
+jest.mock(
+  'expo-crypto/build/ExpoCrypto',
+  () => require('../../../../jest/cryptoNative').expoCrypto,
+);
 jest.mock('react-native-libsodium', () => jest.requireActual('libsodium-wrappers'));
 
 test('the phone’s primitives open the committed vectors', async () => {

@@ -1,5 +1,5 @@
 import { cancellation } from '@glassine/core/cancelling';
-import type { Saver } from '@glassine/core/downloads/saveInTurn';
+import { FileRefused, type Saver } from '@glassine/core/downloads/saveInTurn';
 import { createNamer } from '@glassine/core/rules/names';
 import { Directory } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
@@ -19,7 +19,13 @@ export async function openPhotos(): Promise<Saver | null> {
   if (!(await mayAddPhotos())) return null;
   return async (download, watching) => {
     const { file, release } = await writeTemporaryFile(download, watching);
-    await Asset.create(file.uri).finally(release);
+    try {
+      await Asset.create(file.uri);
+    } catch (cause) {
+      throw new FileRefused('Photos refused the file', { cause });
+    } finally {
+      release();
+    }
   };
 }
 

@@ -3,12 +3,12 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import * as MailComposer from 'expo-mail-composer';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { openBrowserAsync } from 'expo-web-browser';
 import { Appearance, Linking, Platform, Share } from 'react-native';
 import { mailtoUrl } from '../../mailto';
 import { createNetwork } from '../../network';
 import type { GeneralServices, MailDraft } from '../../types/general';
 import { haptic } from './haptic';
+import { openUrl } from './openUrl';
 import { createStorage } from './storage';
 import { views } from './views';
 
@@ -51,7 +51,7 @@ export function generalServices(serverUrl: string): GeneralServices {
     copyText: async (text) => void (await setStringAsync(await text)),
     shareText: async (message) => (await Share.share({ message })).action === Share.sharedAction,
     composeMail,
-    openUrl: async (url) => void (await openBrowserAsync(url)),
+    openUrl,
     openSettings: () => Linking.openSettings(),
     takeBack: null,
     warnBeforeLeaving: null,

@@ -16,6 +16,9 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   unregisterForNotificationsAsync: jest.fn(),
 }));
@@ -113,4 +116,16 @@ test('in front, the system shows account warnings and leaves activity to the toa
     shouldShowBanner: false,
   });
   expect(await handleNotification(notificationWith({}))).toMatchObject({ shouldShowBanner: true });
+});
+
+test('with nothing unread, iOS loses its badge, and Android only its activity notifications', async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: { identifier: 'heart', content: { data: target } } },
+    { request: { identifier: 'stalled', content: {} } },
+  ]);
+  for (const unread of [2, 0]) await createPhonePush().setBadge(unread);
+  const calls = [Notifications.setBadgeCountAsync, Notifications.dismissNotificationAsync];
+  expect(calls.flatMap(({ mock }) => mock.calls.flat())).toEqual(
+    Platform.OS === 'ios' ? [2, 0] : ['heart'],
+  );
 });

@@ -59,6 +59,27 @@ async function giveUpToken(signal: AbortSignal): Promise<void> {
   }
 }
 
+/** In front, Android shows no push of ours and skips the handler, so a warning goes in as a local one. */
+async function showWarning(notification: Notifications.Notification): Promise<void> {
+  const { identifier, content, trigger } = notification.request;
+  const isPush = trigger && 'type' in trigger && trigger.type === 'push';
+  if (!isPush || targetOf(notification)) return;
+  await Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { title: content.title, body: content.body },
+    trigger: { channelId: CHANNELS.activity },
+  });
+}
+
+async function setBadge(count: number): Promise<void> {
+  if (Platform.OS === 'ios') return void (await Notifications.setBadgeCountAsync(count));
+  // Android's badge follows its notifications, and setting it to 0 would clear warnings too.
+  if (count > 0) return;
+  for (const shown of await Notifications.getPresentedNotificationsAsync()) {
+    if (targetOf(shown)) await Notifications.dismissNotificationAsync(shown.request.identifier);
+  }
+}
+
 export function createPhonePush(): Push {
   let leaving: AbortController | undefined;
   Notifications.setNotificationHandler({
@@ -73,6 +94,11 @@ export function createPhonePush(): Push {
       };
     },
   });
+  if (Platform.OS === 'android') {
+    Notifications.addNotificationReceivedListener(
+      (notification) => void showWarning(notification).catch(ignoreFailure),
+    );
+  }
 
   return {
     permission,
@@ -95,6 +121,6 @@ export function createPhonePush(): Push {
       giveUpToken(leaving.signal).catch(ignoreFailure);
     },
     onReceive,
-    setBadge: async (count) => void (await Notifications.setBadgeCountAsync(count)),
+    setBadge,
   };
 }

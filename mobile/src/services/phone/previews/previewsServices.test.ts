@@ -53,13 +53,17 @@ jest.mocked(ImageManipulator.manipulate).mockImplementation((picture: any): any 
   };
 });
 
+/** As on iOS, what it was made with is applied in a later task, over anything given since. */
 function videoPlayer(event: string, payload: object) {
   const player: any = Object.assign(new EventEmitter(), {
-    replaceAsync: async () => player.emit(event, payload),
+    replaceAsync: async () => undefined,
     generateThumbnailsAsync: jest.fn(async () => [bitmap({ width: 1080, height: 1920 })]),
     release: jest.fn(),
   });
-  jest.mocked(createVideoPlayer).mockReturnValueOnce(player);
+  jest.mocked(createVideoPlayer).mockImplementationOnce((source) => {
+    if (source) setImmediate(() => player.emit(event, payload));
+    return player;
+  });
   return player;
 }
 
