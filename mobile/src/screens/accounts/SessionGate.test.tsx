@@ -175,7 +175,7 @@ test('a phone with no passcode opens without a prompt', async () => {
 test('a missing key leads to the phrase, which puts it back in the keychain', async () => {
   const words = await coldStart({ hasKey: false });
   fireEvent.changeText(await screen.findByLabelText('Recovery phrase'), words.join('\n'));
-  await press('Unlock');
+  fireEvent.press(await screen.findByRole('button', { name: 'Unlock', disabled: false }));
   await screen.findByText('Photos');
   expect(await keyStore.release(String((await keyStore.loadSession())?.userId))).toHaveLength(32);
 });

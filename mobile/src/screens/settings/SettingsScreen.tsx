@@ -11,6 +11,7 @@ import { useCopyDiagnostics } from '../../state/background/useCopyDiagnostics';
 import { ProfileCard } from '../accounts/ProfileCard';
 import { SecuritySettings } from '../accounts/SecuritySettings';
 import { SignOutSettings } from '../accounts/SignOutSettings';
+import { SmallPrint } from '../accounts/SmallPrint';
 import { StartOverAlert } from '../accounts/StartOverAlert';
 import { BrandSettingsRow } from '../brand/BrandSettingsRow';
 import { ExportSettingsRow } from '../exporting/ExportSettingsRow';
@@ -68,6 +69,7 @@ export function SettingsScreen(): ReactNode {
       <Group>
         <SignOutSettings />
       </Group>
+      <SmallPrint />
       <Text variant="detail" color="faint" align="center">
         {t('version', { version: VERSION })}
       </Text>

@@ -84,7 +84,7 @@ const privacy: Wording = {
     {
       heading: 'How long we keep it',
       paragraphs: [
-        'Until the studio deletes it, or deletes its account. Files stay in Recently Deleted for 30 days. A copy may remain in our backups until those are replaced.',
+        'Until the studio deletes it, or deletes its account. Files stay in Recently Deleted for 30 days, and a record of changes to who has access for 90. A copy may remain in our backups until those are replaced.',
       ],
     },
     {
