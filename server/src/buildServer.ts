@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
 import { notFound } from '@glassine/core/api/errors';
 import { MINUTE } from '@glassine/core/clock';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -12,6 +13,7 @@ import { logRequests } from './http/logging';
 import { describeApi } from './http/openApi';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { startWorker } from './jobs/worker';
+import { sharePool } from './limits/poolShares';
 
 const MAX_JSON_BYTES = 256 * 1024;
 
@@ -39,6 +41,8 @@ async function createApp(settings: Settings, log: FastifyBaseLogger): Promise<Fa
   app.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
   logRequests(app);
   await addSecurityHeaders(app);
+  // Routes ask for it. Requests are never inflated, since a small one could unpack to any size.
+  await app.register(compress, { global: false, encodings: ['br', 'gzip'] });
   await describeApi(app);
   return app;
 }
@@ -50,7 +54,8 @@ export async function buildServer(
   log: FastifyBaseLogger,
 ): Promise<Server> {
   const events = await openEventHub(database, log);
-  const ctx: Context = { ...adapters, db: createDatabase(database), events, settings, log };
+  const db = createDatabase(database);
+  const ctx: Context = { ...adapters, db, dbFor: sharePool(database, db), events, settings, log };
   const app = await createApp(settings, log);
   for (const route of routes) route.register(app, ctx);
 

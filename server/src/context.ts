@@ -9,6 +9,7 @@ import type { ReceiptSigner } from './adapters/signatures/receiptSigner';
 import type { Stores } from './adapters/stores/store';
 import type { Database } from './db/database';
 import type { EventHub } from './events/eventHub';
+import type { PoolShares } from './limits/poolShares';
 
 /** The outside world. Only an entry point decides what these are. */
 export interface Adapters {
@@ -35,7 +36,9 @@ export interface Settings {
 
 /** The first argument of every use case and job. */
 export interface Context extends Omit<Adapters, 'database'> {
+  /** In a route, the caller's share of the pool. */
   db: Database;
+  dbFor: PoolShares;
   events: EventHub;
   settings: Settings;
   log: FastifyBaseLogger;

@@ -9,7 +9,7 @@ import { chunks } from '../lists';
 import { isForGuests } from '../rules/linkRights';
 import { SENDER_SEAT } from '../rules/signatureLimits';
 import { expiryWarning, type ExpiryWarning } from '../sharing/expiry';
-import { linkStatus } from '../sharing/linkStatus';
+import { linkStatus, recentGuessing } from '../sharing/linkStatus';
 import type { SignatureRequest } from '../signatures/requests';
 import { awaitsCountersignature, stageAt } from '../signatures/timeline';
 import type { OpenedRow } from '../sync/rowKinds';
@@ -31,6 +31,7 @@ type Subject =
   | { kind: 'comments'; gallery: Gallery; first: WaitingAction; comments: WaitingAction[] }
   | { kind: 'countersign' | 'unsentSignature'; request: SignatureRequest }
   | { kind: 'unopenedLink'; link: OpenedRow<'links'> }
+  | { kind: 'guessing'; link: OpenedRow<'links'> }
   | { kind: 'expiry'; link: OpenedRow<'links'>; warning: ExpiryWarning };
 
 export type StudioNeed = Subject & Required<Dismissible> & { since: number };
@@ -77,6 +78,8 @@ export function needsOfSignature(
 }
 
 export function needsOfLink(link: OpenedRow<'links'>, now: number): StudioNeed[] {
+  const guessedAt = recentGuessing(link, now);
+  if (guessedAt) return [needOf({ kind: 'guessing', link }, link, guessedAt)];
   const warning = expiryWarning(link, now);
   if (warning) return [needOf({ kind: 'expiry', link, warning }, link, warning.since)];
   const isSilent = linkStatus(link, now) === 'unopened' && now - link.createdAt > UNOPENED_AFTER_MS;

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import type { Link } from '../api/contracts/sharing';
+import { DAY } from '../clock';
 import { itemKey, itemRecord } from '../crypto/itemKeys';
 import type { Cipher } from '../crypto/primitives';
 import { sealedJson } from '../crypto/sealed';
@@ -72,3 +73,12 @@ export function linkStatus(
 
 export const isWorking = (link: Standing, now: number): boolean =>
   ['unopened', 'opened'].includes(linkStatus(link, now));
+
+/** When wrong passcodes last slowed its new visitors. Guessing that goes on is noted again each day. */
+export function recentGuessing(
+  link: Standing & Pick<Link, 'guessedAt'>,
+  now: number,
+): number | null {
+  const { guessedAt } = link;
+  return guessedAt && guessedAt > now - 2 * DAY && isWorking(link, now) ? guessedAt : null;
+}

@@ -2,9 +2,10 @@ import { signOutProof } from '@glassine/core/accounts/signOuts';
 import { ApiError, appTooOld } from '@glassine/core/api/errors';
 import { DAY, MINUTE } from '@glassine/core/clock';
 import { VERSION_HEADER } from '@glassine/core/version';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import { revokedSessions, sessions } from '../db/schema/accounts';
 import { bearerToken, hashToken } from '../http/tokens';
 
@@ -37,11 +38,13 @@ export async function authenticate(
   const now = ctx.clock.now();
   const token = bearerToken(request);
   const tokenHash = hashToken(token);
-  const [session] = await ctx.db
-    .select()
-    .from(sessions)
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now)));
-  if (!session) {
+  const [session] = await prepared(ctx.db, 'session', () =>
+    ctx.db
+      .select()
+      .from(sessions)
+      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+  ).execute({ tokenHash });
+  if (!session || session.expiresAt <= now) {
     const revoked = await ctx.db.$count(revokedSessions, eq(revokedSessions.tokenHash, tokenHash));
     throw signedOut(revoked ? 'revoked' : 'signed_out');
   }

@@ -10,6 +10,7 @@ const server = await startTestServer();
 afterAll(() => server.close());
 
 const api = apiFor(server);
+const ip = '203.0.113.1';
 const letter = { subject: 'Code', heading: 'Code', paragraphs: [] };
 const start = (email: string) => api.call(startEmailSignIn, { body: { email } });
 const verify = (email: string, code: string) =>
@@ -67,23 +68,25 @@ test('asking for another code buys no more guesses', async () => {
 
 test('a code for a link signs nobody in, and opens no other link', async () => {
   const email = newEmail();
-  await sendCode(server.ctx, { purpose: 'visitor', id: 'one', email }, letter);
+  await sendCode(server.ctx, { purpose: 'visitor', id: 'one', email, ip }, letter);
   const code = server.mail.codeFor(email);
   expect(await outcome(verify(email, code))).toBe('401 code_expired');
   expect(
-    await outcome(redeemCode(server.ctx, { purpose: 'visitor', id: 'two', email }, code)),
+    await outcome(redeemCode(server.ctx, { purpose: 'visitor', id: 'two', email, ip }, code)),
   ).toBe('401 code_expired');
   expect(
-    await outcome(redeemCode(server.ctx, { purpose: 'visitor', id: 'one', email }, code)),
+    await outcome(redeemCode(server.ctx, { purpose: 'visitor', id: 'one', email, ip }, code)),
   ).toBe('ok');
 });
 
 test('many links cannot flood one mailbox, nor keep its owner from signing in', async () => {
   const email = newEmail();
   for (let link = 0; link < 25; link++) {
-    await outcome(sendCode(server.ctx, { purpose: 'visitor', id: String(link), email }, letter));
+    await outcome(
+      sendCode(server.ctx, { purpose: 'visitor', id: String(link), email, ip }, letter),
+    );
   }
-  expect(server.mail.received.filter(({ to }) => to === email)).toHaveLength(20);
+  expect(server.mail.received.filter(({ to }) => to === email)).toHaveLength(10);
   expect(await outcome(start(email))).toBe('ok');
 });
 

@@ -9,10 +9,15 @@ import { keyedHash } from './keyedHash';
 import { dropUnusedSession, startSession } from './sessions';
 
 /** The answer is the same whether or not the address has an account. */
-export function mailSignInCode(ctx: Context, email: string, formId?: string): Promise<void> {
+export function mailSignInCode(
+  ctx: Context,
+  email: string,
+  ip: string,
+  formId?: string,
+): Promise<void> {
   return sendCode(
     ctx,
-    { purpose: 'signIn', email, formId },
+    { purpose: 'signIn', email, ip, formId },
     {
       subject: 'Your Glassine sign-in code',
       heading: 'Sign in to Glassine',
@@ -25,9 +30,10 @@ export function mailSignInCode(ctx: Context, email: string, formId?: string): Pr
 export async function signInWithCode(
   ctx: Context,
   { email, code, device, linkToken, formId }: EndpointInput<typeof verifyEmailSignIn>['body'],
+  ip: string,
 ): Promise<SignedIn> {
   const identity = linkToken ? await openLinkToken(ctx, linkToken, email) : undefined;
-  const { wasUsed } = await redeemCode(ctx, { purpose: 'signIn', email, formId }, code);
+  const { wasUsed } = await redeemCode(ctx, { purpose: 'signIn', email, ip, formId }, code);
   // One code makes one session, so a repeat takes the place of the first.
   const sessionId =
     formId && idFrom(toBase64(keyedHash(ctx, 'sign-in form', email, formId)), 'session');

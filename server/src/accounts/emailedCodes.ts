@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { ApiError } from '@glassine/core/api/errors';
+import { ApiError, isApiError } from '@glassine/core/api/errors';
 import { toBase64 } from '@glassine/core/bytes';
 import { DAY, HOUR, MINUTE, SECOND } from '@glassine/core/clock';
 import { CODE_VALID_MS } from '@glassine/core/rules/awaitedCode';
@@ -9,19 +9,33 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { emailedCodes } from '../db/schema/accounts';
 import { defineJob, NIGHTLY } from '../jobs/job';
-import { spendOn, type Use } from '../limits/rateLimit';
+import { networkOf } from '../limits/network';
+import { giveBack, spendOn, type Use } from '../limits/rateLimit';
 import { composeMail, type Letter } from '../mail/letter';
+import { mailboxOf } from '../mail/mailbox';
 import { isSameSecret, keyedHash } from './keyedHash';
 
 const LOCK_MS = 15 * MINUTE;
 const MOST_FAILURES = 5;
 
+// A network's allowances come back more slowly than an address's, so one stranger never uses those up.
 const message = 'We’ve sent several codes to this address. Use the latest, or try again later.';
-const PER_SCOPE = { name: 'codesPerScope', most: 10, perMs: 15 * MINUTE, message };
-const PER_MAILBOX = [
-  { name: 'codesPerMailbox', most: 20, perMs: HOUR, message },
-  { name: 'codesPerMailboxDaily', most: 50, perMs: DAY, message },
-];
+const CODES = {
+  ofNetwork: { name: 'codesOfNetwork', most: 10, oneMoreEveryMs: 36 * MINUTE, message },
+  ofAnyone: { name: 'codesOfAnyone', most: 30, oneMoreEveryMs: CODE_VALID_MS, message },
+};
+
+// In a day these come to under 250 guesses at one address.
+const tooManyWrong = 'Too many wrong codes. Try again later.';
+const GUESSES = {
+  ofNetwork: { name: 'wrongOfNetwork', most: 10, oneMoreEveryMs: HOUR, message: tooManyWrong },
+  ofAnyone: {
+    name: 'wrongOfAnyone',
+    most: 100,
+    oneMoreEveryMs: 10 * MINUTE,
+    message: tooManyWrong,
+  },
+};
 
 /** A code works in one scope, and its limits and lock touch no other purpose. */
 export interface CodeScope {
@@ -29,6 +43,8 @@ export interface CodeScope {
   /** What the code opens, such as a link. */
   id?: string;
   email: string;
+  /** Where the call came from. */
+  ip: string;
   /** Tells a repeat of a call, to send the code or to use it, from a new one. */
   formId?: string;
 }
@@ -37,6 +53,13 @@ const nameOf = ({ purpose, id = '' }: CodeScope): string => `${purpose}:${id}`;
 
 const rowOf = (scope: CodeScope): SQL | undefined =>
   and(eq(emailedCodes.scope, nameOf(scope)), eq(emailedCodes.email, scope.email));
+
+const usesOf = (limits: typeof CODES, { purpose, ip }: CodeScope, address: string): [Use, Use] => [
+  [limits.ofNetwork, `${purpose}:${address}:${networkOf(ip)}`],
+  [limits.ofAnyone, `${purpose}:${address}`],
+];
+
+const sending = (scope: CodeScope): [Use, Use] => usesOf(CODES, scope, mailboxOf(scope.email));
 
 const hashCode = (ctx: Context, scope: CodeScope, code: string): string =>
   toBase64(keyedHash(ctx, 'emailed code', nameOf(scope), scope.email, code));
@@ -92,16 +115,19 @@ async function mailFreshCode(ctx: Context, scope: CodeScope, letter: CodeLetter)
 
 /** Mails a fresh code in this letter. Any earlier code of the scope stops working. */
 export async function sendCode(ctx: Context, scope: CodeScope, letter: CodeLetter): Promise<void> {
-  const { email, purpose } = scope;
   const now = ctx.clock.now();
   const [earlier] = await ctx.db.select().from(emailedCodes).where(rowOf(scope));
   if (earlier?.lockedUntil && earlier.lockedUntil > now) throw locked(earlier.lockedUntil - now);
   if (await ctx.db.$count(emailedCodes, and(rowOf(scope), isRepeat(ctx, scope)))) return;
-  const uses: Use[] = [
-    [PER_SCOPE, `${nameOf(scope)}:${email}`],
-    ...PER_MAILBOX.map((limit): Use => [limit, `${purpose}:${email}`]),
-  ];
-  await spendOn(ctx, uses, () => mailFreshCode(ctx, scope, letter));
+
+  const [own, shared] = sending(scope);
+  const hasCode = earlier?.codeHash && !earlier.usedBy && earlier.expiresAt > now;
+  await spendOn(ctx, [own], () =>
+    spendOn(ctx, [shared], () => mailFreshCode(ctx, scope, letter)).catch((error: unknown) => {
+      // Others have flooded the mailbox. The latest of their codes serves its owner as well as any.
+      if (!hasCode || !isApiError(error, 'rate_limited')) throw error;
+    }),
+  );
 }
 
 interface Redeemed {
@@ -140,8 +166,14 @@ async function judgeGuess(
 
 /** Spends the code, or throws: 401 when it is wrong or old, 429 while the address is locked. */
 export async function redeemCode(ctx: Context, scope: CodeScope, code: string): Promise<Redeemed> {
-  const verdict = await ctx.db.transaction((tx) => judgeGuess(ctx, tx, scope, code));
+  const guessing = usesOf(GUESSES, scope, scope.email);
+  const verdict = await spendOn(ctx, guessing, () =>
+    ctx.db.transaction((tx) => judgeGuess(ctx, tx, scope, code)),
+  );
+  if (!isApiError(verdict, 'wrong_code')) await giveBack(ctx, guessing);
   if (verdict instanceof ApiError) throw verdict;
+  // A code that gets used was wanted.
+  if (!verdict.wasUsed) await giveBack(ctx, sending(scope));
   return verdict;
 }
 

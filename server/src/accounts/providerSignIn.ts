@@ -75,12 +75,13 @@ export async function signInWithProvider(
   ctx: Context,
   provider: Provider,
   proof: Proof,
+  ip: string,
 ): Promise<EndpointOutput<typeof signInWithApple>> {
   const { ownsMailbox, ...identity } = await prove(ctx, provider, proof);
   const { email, name } = identity;
   const known = await linkedUser(ctx, identity);
   if (!known && (!ownsMailbox || (await ctx.db.$count(users, eq(users.email, email))) > 0)) {
-    await mailSignInCode(ctx, email);
+    await mailSignInCode(ctx, email, ip);
     return { email, linkToken: await sealLinkToken(ctx, identity) };
   }
   const user = known ?? (await findOrCreateUser(ctx, email, name));

@@ -11,6 +11,7 @@ import { MINUTE } from '@glassine/core/clock';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route, type Route } from '../http/route';
+import { networkOf } from '../limits/network';
 import { spend } from '../limits/rateLimit';
 import { forgetOldCodes } from './emailedCodes';
 import { mailSignInCode, signInWithCode } from './emailSignIn';
@@ -23,7 +24,7 @@ import { beginAttempt, forgetOldAttempts, relayAnswer } from './relay';
 import { devicesOf, endSession, endSessionByProof, forgetOldSessions } from './sessions';
 import { askToStartOver, startOverWhenDue } from './startOver';
 
-const PER_IP = { name: 'signInCalls', most: 600, perMs: 10 * MINUTE };
+const PER_NETWORK = { name: 'signInCalls', most: 600, perMs: 10 * MINUTE };
 
 /** In a scope of its own, so that no other route can be posted to from another site's form. */
 const takingForms = ({ endpoint, register }: Route): Route => ({
@@ -37,18 +38,18 @@ const takingForms = ({ endpoint, register }: Route): Route => ({
 
 const signInRoutes = [
   route(api.startEmailSignIn, async (ctx, { request, body }) => {
-    await spend(ctx, PER_IP, request.ip);
-    return mailSignInCode(ctx, body.email, body.formId).then(done);
+    await spend(ctx, PER_NETWORK, networkOf(request.ip));
+    return mailSignInCode(ctx, body.email, request.ip, body.formId).then(done);
   }),
   route(api.verifyEmailSignIn, async (ctx, { request, body }) => {
-    await spend(ctx, PER_IP, request.ip);
-    return signInWithCode(ctx, body);
+    await spend(ctx, PER_NETWORK, networkOf(request.ip));
+    return signInWithCode(ctx, body, request.ip);
   }),
   route(listProviders, async (ctx) => ({
     providers: PROVIDERS.filter((name) => ctx.identity[name]),
   })),
   route(startRelay, async (ctx, { request, reply, params, query }) => {
-    await spend(ctx, PER_IP, request.ip);
+    await spend(ctx, PER_NETWORK, networkOf(request.ip));
     return reply.redirect(await beginAttempt(ctx, params.provider, query));
   }),
   takingForms(
@@ -58,8 +59,8 @@ const signInRoutes = [
   ),
   ...PROVIDERS.map((name) =>
     route(signInWith[name], async (ctx, { request, body }) => {
-      await spend(ctx, PER_IP, request.ip);
-      return signInWithProvider(ctx, name, body);
+      await spend(ctx, PER_NETWORK, networkOf(request.ip));
+      return signInWithProvider(ctx, name, body, request.ip);
     }),
   ),
 ];
@@ -68,7 +69,7 @@ export const accountsArea: Area = {
   routes: [
     ...signInRoutes,
     route(api.finishSignOut, async (ctx, { request, body }) => {
-      await spend(ctx, PER_IP, request.ip);
+      await spend(ctx, PER_NETWORK, networkOf(request.ip));
       return endSessionByProof(ctx, body.proof).then(done);
     }),
     route(api.signOut, (ctx, { caller }) => endSession(ctx, caller, caller.sessionId).then(done)),

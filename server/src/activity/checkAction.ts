@@ -2,6 +2,7 @@ import type { PhotoAction } from '@glassine/core/api/contracts/clientActions';
 import { may } from '@glassine/core/rules/linkRights';
 import { eq } from 'drizzle-orm';
 import { checkChoice, CHOICE_REFUSALS, isChoice } from '../choosing/checkChoice';
+import type { LinkedList } from '../choosing/scope';
 import type { Database } from '../db/database';
 import { clientActions } from '../db/schema/activity';
 import { galleryItems } from '../db/schema/galleries';
@@ -43,12 +44,17 @@ export async function checkAction(
   tx: Database,
   visit: Visit,
   action: PhotoAction,
+  lists: LinkedList[],
 ): Promise<Problem> {
   const right = RIGHT_NEEDED[action.type];
   if (!may(visit.rights, right)) return `${right}_off`;
-  if (isChoice(action)) return checkChoice(tx, visit, action);
+  if (isChoice(action)) return checkChoice(tx, visit, action, lists);
   if (action.type === 'restoreComment')
     return (await canRestoreComment(tx, visit, action.comment.id)) ? null : 'comment_gone';
+  if (action.type === 'verdict') {
+    const current = await photosInView(tx, visit, eq(galleryItems.fileId, action.versionId));
+    if (current.has(action.photoId)) return null;
+  }
   if (
     action.type === 'comment' ||
     action.type === 'verdict' ||
@@ -57,10 +63,7 @@ export async function checkAction(
     const found = await photosInView(tx, visit, eq(galleryItems.id, action.photoId));
     if (found.size === 0) return 'photo_gone';
   }
-  if (action.type === 'verdict') {
-    const current = await photosInView(tx, visit, eq(galleryItems.fileId, action.versionId));
-    if (!current.has(action.photoId)) return 'version_outdated';
-  }
+  if (action.type === 'verdict') return 'version_outdated';
   if (action.type === 'comment') {
     const written = await tx.$count(clientActions, actionsBy(visit.visitor.id, 'comment'));
     if (written >= MAX_COMMENTS_PER_CLIENT) return 'too_many_comments';

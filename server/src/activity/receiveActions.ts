@@ -9,12 +9,13 @@ import { isForGuests, may } from '@glassine/core/rules/linkRights';
 import { and, eq } from 'drizzle-orm';
 import { askToCount } from '../audiences/guestHearts';
 import { isChoice } from '../choosing/checkChoice';
-import { lockLists } from '../choosing/scope';
+import { listsThrough, lockLists, type LinkedList } from '../choosing/scope';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { appliedActions } from '../db/schema/activity';
 import { galleryItems as items, replacedFiles as replaced } from '../db/schema/galleries';
-import { publish } from '../events/publish';
+import { publish, transactAndPublish } from '../events/publish';
+import { spendThroughLink, type Spender } from '../limits/linkLimit';
 import { spend } from '../limits/rateLimit';
 import { announceTallies } from '../review/tallies';
 import { announceToThread, linkOf } from '../review/threads';
@@ -25,13 +26,21 @@ import { saveAction } from './saveAction';
 
 const PER_CLIENT = { name: 'clientActions', most: 3000, perMs: 10 * MINUTE };
 
-// Each of these sounds on a phone, and anyone with the link can become a new client at will.
-const LOUD_PER_LINK = { name: 'loudActions', most: 2000, perMs: 10 * MINUTE };
+// Each of these sounds on a phone. They are counted apart, so that talk never stops a selection.
+const REMARKS = { name: 'remarks', most: 1000, perMs: 10 * MINUTE };
+const SELECTIONS = { name: 'selections', most: 250, perMs: 10 * MINUTE };
 
-const isLoud = (action: ClientAction): boolean =>
+const isRemark = (action: ClientAction): boolean =>
   action.type === 'verdict'
     ? action.verdict === 'changeRequest'
-    : ['comment', 'editComment', 'selection'].includes(action.type);
+    : ['comment', 'editComment'].includes(action.type);
+
+async function countActions(ctx: Context, who: Spender, actions: ClientAction[]): Promise<void> {
+  const selections = actions.filter(({ type }) => type === 'selection');
+  await spend(ctx, PER_CLIENT, who.visitorId, actions.length);
+  await spendThroughLink(ctx, REMARKS, who, actions.filter(isRemark).length);
+  await spendThroughLink(ctx, SELECTIONS, who, selections.length);
+}
 
 async function announceToOthers(tx: Database, visit: Visit, actions: PhotoAction[]): Promise<void> {
   const photoIds = actions.flatMap((action) => ('photoId' in action ? action.photoId : []));
@@ -63,19 +72,25 @@ async function findPhotos(
   return actions.map((action) => onPhotos(action, (fileId) => photoIds.get(fileId) ?? fileId));
 }
 
+async function lockedLists(tx: Database, visit: Visit): Promise<LinkedList[]> {
+  await lockLists(tx, visit.targetId);
+  return listsThrough(tx, visit);
+}
+
 async function applyOnce(
   ctx: Context,
   tx: Database,
   visit: Visit,
   action: PhotoAction,
+  lists: LinkedList[],
 ): Promise<Refusal[]> {
   const receipt = { galleryId: visit.targetId, id: action.id };
   const { rowCount } = await tx.insert(appliedActions).values(receipt).onConflictDoNothing();
   if (rowCount === 0) return [];
 
-  const code = await checkAction(tx, visit, action);
+  const code = await checkAction(tx, visit, action, lists);
   if (!code) {
-    await saveAction(ctx, tx, visit, action);
+    await saveAction(ctx, tx, visit, action, lists);
     return [];
   }
   // With no receipt, a client that missed this refusal is refused again, not told that all is well.
@@ -89,17 +104,16 @@ export async function receiveActions(
   ctx: Context,
   visit: Visit,
   actions: ClientAction[],
+  ip: string,
 ): Promise<{ revision: number; refused: Refusal[] }> {
-  const loud = actions.filter(isLoud).length;
-  await spend(ctx, PER_CLIENT, visit.visitor.id, actions.length);
-  if (loud > 0) await spend(ctx, LOUD_PER_LINK, visit.linkId, loud);
+  await countActions(ctx, { linkId: visit.linkId, visitorId: visit.visitor.id, ip }, actions);
 
-  return ctx.db.transaction(async (tx) => {
+  return transactAndPublish(ctx.db, async (tx) => {
     const revision = await nextRevision(tx, visit.visitor.id);
     const refused: Refusal[] = [];
     const found = await findPhotos(tx, visit.targetId, actions);
-    if (found.some(isChoice)) await lockLists(tx, visit.targetId);
-    for (const action of found) refused.push(...(await applyOnce(ctx, tx, visit, action)));
+    const lists = found.some(isChoice) ? await lockedLists(tx, visit) : [];
+    for (const action of found) refused.push(...(await applyOnce(ctx, tx, visit, action, lists)));
     if (refused.length < found.length) await announceToOthers(tx, visit, found);
     // A refusal means that their page is behind, as when a photo has been deleted.
     if (refused.length > 0) await publish(tx, `visitor:${visit.visitor.id}`, { kind: 'gallery' });

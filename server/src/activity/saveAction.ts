@@ -2,7 +2,7 @@ import type { PhotoAction } from '@glassine/core/api/contracts/clientActions';
 import { isForGuests, may } from '@glassine/core/rules/linkRights';
 import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { ChoiceAction } from '../choosing/checkChoice';
-import { isPickOn, linksSharing, listsThrough, standingSending } from '../choosing/scope';
+import { isPickOn, linksSharing, standingSending, type LinkedList } from '../choosing/scope';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
 import { activityEntries, clientActions as actions } from '../db/schema/activity';
@@ -97,9 +97,10 @@ async function saveChoice(
   tx: Database,
   visit: Visit,
   action: ChoiceAction,
+  lists: LinkedList[],
 ): Promise<void> {
   const { id: visitorId } = visit.visitor;
-  const [list] = action.listId ? await listsThrough(tx, visit, action.listId) : [];
+  const list = lists.find(({ id }) => id === action.listId);
   const isShared = list?.isTogether;
   if (action.type === 'selection') {
     const previousId = (await standingSending(tx, list, visitorId))?.id;
@@ -127,6 +128,7 @@ export async function saveAction(
   tx: Database,
   visit: Visit,
   action: PhotoAction,
+  lists: LinkedList[],
 ): Promise<void> {
   switch (action.type) {
     case 'comment':
@@ -134,7 +136,7 @@ export async function saveAction(
     case 'selection':
     case 'pick':
     case 'unpick':
-      return saveChoice(ctx, tx, visit, action);
+      return saveChoice(ctx, tx, visit, action, lists);
     case 'leaveOut': {
       const hearts = and(
         actionsBy(visit.visitor.id, 'heart'),

@@ -1,5 +1,6 @@
 import type { markRead, SubjectNews } from '@glassine/core/api/contracts/activity';
 import type { EndpointInput } from '@glassine/core/api/contracts/endpoint';
+import { MOST_ON_BADGE } from '@glassine/core/api/contracts/notifications';
 import { and, count, desc, eq, gt, inArray, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { isAnyOf, onlyRow, type Database } from '../db/database';
@@ -18,13 +19,15 @@ import { findWaiting } from './waiting';
 
 /** Across the member's workspaces, for the badge on the app's icon. */
 export async function countUnread(db: Database, userId: string): Promise<number> {
-  const counted = await db
-    .select({ unread: count() })
+  const some = db
+    .select({ itemId: unread.itemId })
     .from(unread)
     .innerJoin(entries, eq(entries.id, unread.entryId))
     .innerJoin(memberships, seenBy(userId))
-    .where(eq(unread.userId, userId));
-  return onlyRow(counted).unread;
+    .where(eq(unread.userId, userId))
+    .limit(MOST_ON_BADGE)
+    .as('some');
+  return onlyRow(await db.select({ unread: count() }).from(some)).unread;
 }
 
 function findNews(

@@ -17,7 +17,7 @@ export const visitorRoutes: Route[] = [
     picksThrough(ctx.db, await requireVisitor(ctx, request, 'gallery'), query.after),
   ),
   route(sendClientActions, async (ctx, { request, body }) =>
-    receiveActions(ctx, await requireVisitor(ctx, request, 'gallery'), body.actions),
+    receiveActions(ctx, await requireVisitor(ctx, request, 'gallery'), body.actions, request.ip),
   ),
   route(followOwnPicks, async (ctx, { request, reply }) => {
     const { visitor, shareId, targetType, targetId } = await requireVisitor(ctx, request);

@@ -7,7 +7,7 @@ import { clientActions as actions } from '../db/schema/activity';
 import { galleries, galleryItems } from '../db/schema/galleries';
 import { photosInView } from '../visitors/galleryListing';
 import type { Visit } from '../visitors/requireVisitor';
-import { hasLists, isPickOn, listsThrough, standingSending, type LinkedList } from './scope';
+import { hasLists, isPickOn, standingSending, type LinkedList } from './scope';
 
 export const CHOICE_REFUSALS = {
   photo_gone: 'That photo is no longer in the gallery.',
@@ -63,9 +63,10 @@ export async function checkChoice(
   tx: Database,
   visit: Visit,
   action: ChoiceAction,
+  lists: LinkedList[],
 ): Promise<Problem> {
   const { listId, isShared = false } = action;
-  const [list] = listId ? await listsThrough(tx, visit, listId) : [];
+  const list = lists.find(({ id }) => id === listId);
   const isAsShown = listId ? list?.isTogether === isShared : !(await hasLists(tx, visit.targetId));
   if (!isAsShown) return 'list_changed';
   if (isLocked(await standingSending(tx, list, visit.visitor.id)))

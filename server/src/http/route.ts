@@ -8,8 +8,9 @@ import { VERSION_HEADER } from '@glassine/core/version';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
+import { networkOf } from '../limits/network';
 import { holdBody } from '../limits/openCalls';
-import { requireLinkHolder, requireSecretHolder } from '../visitors/linkHolder';
+import { linkTokens, requireLinkHolder, requireSecretHolder } from '../visitors/linkHolder';
 import { passGates } from '../visitors/requireVisitor';
 
 type Call<E extends Endpoint> = EndpointInput<E> & {
@@ -62,34 +63,53 @@ async function admitLinkBody(
   return holder.link.id;
 }
 
+interface Admission {
+  ctx: Context;
+  caller?: Caller;
+}
+
+/** A link goes by its secret, so that nobody who only knows its id can use up its share. */
+function shareholderOf(request: FastifyRequest, { access }: Endpoint, caller?: Caller): string {
+  if (access === 'link') return linkTokens(request).tokenHash;
+  return caller?.userId ?? networkOf(request.ip);
+}
+
+/** Runs before the body is read, so that a stranger is refused cheaply. */
+async function admit(whole: Context, endpoint: Endpoint, reply: FastifyReply): Promise<Admission> {
+  const { request } = reply;
+  const { access } = endpoint;
+  refuseOldApp(whole, request);
+  const isForAccounts = access === 'session' || access === 'unlocked';
+  const caller = isForAccounts ? await authenticate(whole, request, access) : undefined;
+  const ctx = { ...whole, db: whole.dbFor(shareholderOf(request, endpoint, caller)) };
+  if (endpoint.method !== 'GET') {
+    const linkId = access === 'link' ? await admitLinkBody(ctx, request, endpoint) : undefined;
+    holdBody(reply, linkId ?? caller?.userId ?? request.ip);
+  }
+  return { ctx, caller };
+}
+
 /** Joins a contract to its handler. Fields that the contract does not name are left out of a reply. */
 export function route<E extends Endpoint>(endpoint: E, handle: Handler<E>): Route {
-  const { access } = endpoint;
-  const callers = new WeakMap<FastifyRequest, Caller>();
+  const admissions = new WeakMap<FastifyRequest, Admission>();
   return {
     endpoint,
-    register: (app, ctx) =>
+    register: (app, whole) =>
       app.route({
         method: endpoint.method,
         url: endpoint.path,
         schema: schemaOf(endpoint),
         bodyLimit: endpoint.maxBodyBytes,
-        // Before the body is read, so that a stranger is refused cheaply.
+        // Only JSON: ciphertext doesn't shrink, and events must not wait in a buffer.
+        compress: endpoint.response ? {} : false,
         async onRequest(request, reply) {
           void reply.header('cache-control', 'no-store');
-          refuseOldApp(ctx, request);
-          if (access === 'session' || access === 'unlocked') {
-            callers.set(request, await authenticate(ctx, request, access));
-          }
-          if (endpoint.method === 'GET') return;
-          const linkId =
-            access === 'link' ? await admitLinkBody(ctx, request, endpoint) : undefined;
-          holdBody(reply, linkId ?? callers.get(request)?.userId ?? request.ip);
+          admissions.set(request, await admit(whole, endpoint, reply));
         },
         handler(request, reply) {
           const { params, query, body } = request;
-          const call = { params, query, body, caller: callers.get(request), request, reply };
-          return handle(ctx, call as unknown as Call<E>);
+          const { ctx, caller } = admissions.get(request) as Admission;
+          return handle(ctx, { params, query, body, caller, request, reply } as unknown as Call<E>);
         },
       }),
   };

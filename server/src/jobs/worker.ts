@@ -9,13 +9,15 @@ import {
 } from 'graphile-worker';
 import type pg from 'pg';
 import type { Context } from '../context';
+import { requireTrueClock } from './clockCheck';
 import { NIGHTLY, type Job } from './job';
 
-function toTasks(ctx: Context, jobs: Job<never>[]): TaskList {
+function toTasks(ctx: Context, pool: pg.Pool, jobs: Job<never>[]): TaskList {
   const tasks: TaskList = {};
   for (const job of jobs) {
     tasks[job.name] = async (payload): Promise<void> => {
       try {
+        if (job.schedule) await requireTrueClock(pool);
         await job.run(ctx, payload as never);
         if (job.schedule === NIGHTLY) ctx.log.info({ job: job.name }, 'job done');
       } catch (error) {
@@ -35,13 +37,18 @@ function toCronItems({ name, schedule }: Job<never>): CronItem[] {
     : [];
 }
 
-export function startWorker(ctx: Context, pool: pg.Pool, jobs: Job<never>[]): Promise<Runner> {
+export async function startWorker(
+  ctx: Context,
+  pool: pg.Pool,
+  jobs: Job<never>[],
+): Promise<Runner> {
+  await requireTrueClock(pool);
   return run({
     pgPool: pool,
     concurrency: 6,
     pollInterval: 1000,
     noHandleSignals: true,
-    taskList: toTasks(ctx, jobs),
+    taskList: toTasks(ctx, pool, jobs),
     parsedCronItems: parseCronItems(jobs.flatMap(toCronItems)),
     logger: new Logger(() => (_level, message) => ctx.log.debug(message)),
   });

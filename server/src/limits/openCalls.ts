@@ -18,6 +18,9 @@ const UNCOUNTED_BODY_BYTES = 32 * 1024;
 /** Our apps give up on a call in half of this. */
 const BODY_DEADLINE_MS = MINUTE;
 
+export const tooMuchAtOnce = (): ApiError =>
+  new ApiError(429, 'rate_limited', 'Too much is under way at once. Try again in a moment.', 5);
+
 type Share = [who: string, most: number];
 
 const held = new Map<string, number>();
@@ -33,12 +36,7 @@ function add(shares: Share[], amount: number): void {
 /** Gives the function that lets go. */
 function hold(shares: Share[], amount: number): () => void {
   if (shares.some(([who, most]) => (held.get(who) ?? 0) + amount > most)) {
-    throw new ApiError(
-      429,
-      'rate_limited',
-      'Too much is under way at once. Try again in a moment.',
-      5,
-    );
+    throw tooMuchAtOnce();
   }
   add(shares, amount);
   return () => add(shares, -amount);

@@ -46,7 +46,7 @@ test('work that fails after its period has ended adds nothing to the next one', 
 });
 
 test('codes that could not be mailed lock nobody out', async () => {
-  const scope = { purpose: 'signIn', email: newEmail() };
+  const scope = { purpose: 'signIn', email: newEmail(), ip: '203.0.113.1' };
   const send = () =>
     outcome(sendCode(server.ctx, scope, { subject: '', heading: '', paragraphs: [] }));
   const outage = vi.spyOn(server.mail, 'send').mockRejectedValue(new Error('421'));

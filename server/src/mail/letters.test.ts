@@ -19,11 +19,6 @@ afterAll(() => server.close());
 const tryTimes = (length: number, attempt: () => Promise<unknown>) =>
   Promise.allSettled(Array.from({ length }, attempt));
 
-async function countFor(address: string) {
-  await server.jobsDone();
-  return server.mail.received.filter(({ to }) => to === address).length;
-}
-
 test('what people wrote stays text, and a letter fetches nothing', () => {
   const text = '"><img src=x>';
   const { html } = composeMail({
@@ -40,13 +35,13 @@ test('what people wrote stays text, and a letter fetches nothing', () => {
   expect(html).not.toMatch(/<img|<link|url\(/);
 });
 
-test('a mailbox gets at most 50 sign-in codes in a day', async () => {
+test('one network has at most 50 sign-in codes sent to a mailbox in a day', async () => {
   const email = newEmail();
-  for (let hour = 0; hour < 6; hour++) {
+  for (let hour = 0; hour <= 24; hour += 3) {
     await tryTimes(11, () => apiFor(server).call(startEmailSignIn, { body: { email } }));
-    server.clock.advance(HOUR);
+    server.clock.advance(3 * HOUR);
   }
-  expect(await countFor(email)).toBe(50);
+  expect(await mailsTo(email)).toHaveLength(50);
 });
 
 const tagged = (address: string, tag: unknown) => address.replace('@', `+${tag}@`);

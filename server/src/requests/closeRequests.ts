@@ -6,7 +6,7 @@ import { recheckTarget } from '../sharing/endShares';
 import { announce } from '../sync/changeLog';
 import { dropFiles } from '../uploads/dropFiles';
 
-/** Uploads that were under way can no longer finish, so their storage is freed at once. */
+/** Uploads that were under way can no longer finish, so they are removed at once. */
 export async function closeRequests(ctx: Context, tx: Database, which: SQL): Promise<void> {
   const now = sql.param(ctx.clock.now(), fileRequests.expiresAt);
   const closed = await tx

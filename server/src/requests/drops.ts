@@ -3,30 +3,38 @@ import { wholeDropHeader, type DroppedFile } from '@glassine/core/api/contracts/
 import type { UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { HOUR } from '@glassine/core/clock';
 import { requestClosed, statusAt } from '@glassine/core/requests/rules';
-import { MAX_REQUEST_BYTES, MAX_REQUEST_FILES } from '@glassine/core/rules/fileRequests';
-import { count, eq, sum } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { recordActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
-import { onlyRow, type Database } from '../db/database';
+import type { Database } from '../db/database';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
-import { files } from '../db/schema/uploads';
-import { spend, type RateLimit } from '../limits/rateLimit';
+import { transactAndPublish } from '../events/publish';
+import { spendThroughLink, type Spender } from '../limits/linkLimit';
 import { announce } from '../sync/changeLog';
 import { markReady, startUpload } from '../uploads/lifecycle';
+import { readPictures } from '../uploads/pictures';
+import { chargeWith, setCharge } from '../uploads/quota';
 import { receiveWholeFile } from '../uploads/receive';
 import { lockUpload, type FileRow, type Uploader } from '../uploads/uploader';
 import { stateOf } from '../uploads/uploadState';
 import { requireVisitor } from '../visitors/requireVisitor';
 import { lockRequest, type StoredRequest } from './requestRows';
+import { requireRoom } from './room';
 
-const NEW_DROPS: RateLimit = { name: 'newDrop', most: 20_000, perMs: HOUR };
+const NEW_DROPS = { name: 'newDrop', most: 10_000, perMs: HOUR };
 
 /** A client on a request's link. They reach their own uploads and no others. */
-interface Sender extends Uploader {
+interface Sender extends Uploader, Spender {
   label: string | null;
   requestId: string;
   workspaceId: string;
+}
+
+function requireOpen(ctx: Context, sender: Sender, request?: StoredRequest): StoredRequest {
+  if (request?.workspaceId !== sender.workspaceId) throw notFound('request');
+  if (statusAt(request, ctx.clock.now()) === 'expired') throw requestClosed();
+  return request;
 }
 
 export async function openRequestOf(
@@ -38,20 +46,22 @@ export async function openRequestOf(
     .select()
     .from(fileRequests)
     .where(eq(fileRequests.id, sender.requestId));
-  if (request?.workspaceId !== sender.workspaceId) throw notFound('request');
-  if (statusAt(request, ctx.clock.now()) === 'expired') throw requestClosed();
-  return request;
+  return requireOpen(ctx, sender, request);
 }
 
 export async function requireSender(ctx: Context, request: FastifyRequest): Promise<Sender> {
-  const { visitor, targetId, workspaceId } = await requireVisitor(ctx, request, 'request');
+  const { visitor, linkId, targetId, workspaceId } = await requireVisitor(ctx, request, 'request');
   const sender: Sender = {
     id: visitor.id,
+    visitorId: visitor.id,
+    linkId,
+    ip: request.ip,
     label: visitor.label ?? visitor.email,
     requestId: targetId,
     workspaceId,
     lapsesAfterMs: HOUR,
     addsPicturesLater: false,
+    requireRoom: (tx, file, charge) => requireRoom(tx, targetId, file, charge),
     async admit(db, file) {
       if (file.uploaderId !== visitor.id) throw notFound('file');
       // A file that arrived in time stays arrived, though its receipt was lost.
@@ -78,45 +88,31 @@ function tell(
   return recordActivity(ctx, tx, { workspaceId, kind, subjectId: requestId, ...who });
 }
 
-async function requireRoom(tx: Database, requestId: string): Promise<void> {
-  const held = await tx
-    .select({ files: count(), bytes: sum(files.chargedBytes).mapWith(Number) })
-    .from(droppedFiles)
-    .innerJoin(files, eq(files.id, droppedFiles.fileId))
-    .where(eq(droppedFiles.requestId, requestId))
-    .then(onlyRow);
-  if (held.files > MAX_REQUEST_FILES || held.bytes > MAX_REQUEST_BYTES) {
-    throw new ApiError(413, 'request_full', 'This request can’t take any more files.');
-  }
-}
-
-async function reserve(
+async function start(
   ctx: Context,
   tx: Database,
   sender: Sender,
   drop: DroppedFile,
 ): Promise<FileRow> {
   const { requestId, workspaceId } = sender;
-  await lockRequest(tx, requestId);
+  const request = await lockRequest(tx, requestId, 'key share');
   const wrap = { fileKeyWrapped: drop.sealedKey, keyVersion: 0 };
   const upload = { ...drop, ...wrap, workspaceId, purpose: 'drop' } as const;
   const { file, isNew } = await startUpload(tx, sender, upload, ctx.clock.now());
   if (!isNew) return file;
-  await openRequestOf(ctx, tx, sender);
+  requireOpen(ctx, sender, request);
   await tx.insert(droppedFiles).values({ fileId: file.id, requestId });
-  await requireRoom(tx, requestId);
   return file;
 }
 
 /** A client cannot mend a full account, so the owner hears of it. */
-async function tellingOwnerIfFull<T>(
+export async function tellingOwnerIfFull<T>(
   ctx: Context,
   sender: Sender,
-  start: () => Promise<T>,
+  step: () => Promise<T>,
 ): Promise<T> {
-  await spend(ctx, NEW_DROPS, sender.requestId);
   try {
-    return await start();
+    return await step();
   } catch (error) {
     if (!isApiError(error, 'storage_full')) throw error;
     await ctx.db.transaction((tx) => tell(ctx, tx, sender, 'dropRefused'));
@@ -128,34 +124,57 @@ async function tellingOwnerIfFull<T>(
   }
 }
 
-export function beginDrop(ctx: Context, sender: Sender, drop: DroppedFile): Promise<UploadState> {
+export async function beginDrop(
+  ctx: Context,
+  sender: Sender,
+  drop: DroppedFile,
+): Promise<UploadState> {
+  await spendThroughLink(ctx, NEW_DROPS, sender);
   return tellingOwnerIfFull(ctx, sender, () =>
-    ctx.db.transaction(async (tx) => stateOf(tx, await reserve(ctx, tx, sender, drop))),
+    ctx.db.transaction(async (tx) => stateOf(tx, await start(ctx, tx, sender, drop))),
   );
 }
 
-export function finishDrop(
+type Finished = Pick<DroppedFile, 'id' | 'nameEnc'>;
+
+async function receive(
+  ctx: Context,
+  tx: Database,
+  sender: Sender,
+  { id, nameEnc }: Finished,
+): Promise<FileRow> {
+  const { requestId, workspaceId } = sender;
+  const { receivedCount, receivedBytes } = await lockRequest(tx, requestId);
+  const file = await lockUpload(tx, sender, id);
+  if (file.status === 'ready') return file;
+  const charge = chargeWith(file, await readPictures(tx, id));
+  await requireRoom(tx, requestId, file, charge);
+  const ready = await markReady(tx, file, { nameEnc });
+  await tx
+    .update(droppedFiles)
+    .set({ receivedAt: ctx.clock.now(), sender: sender.label })
+    .where(eq(droppedFiles.fileId, id));
+  const totals = { receivedCount: receivedCount + 1, receivedBytes: receivedBytes + charge };
+  await tx
+    .update(fileRequests)
+    .set({ status: 'receiving', ...totals })
+    .where(eq(fileRequests.id, requestId));
+  await tell(ctx, tx, sender, 'filesReceived');
+  await announce(tx, 'requests', { workspaceId, id: requestId });
+  // Last, since the owner's own uploads wait for this lock.
+  await setCharge(tx, ready, charge);
+  return ready;
+}
+
+export async function finishDrop(
   ctx: Context,
   sender: Sender,
-  { id, nameEnc }: Pick<DroppedFile, 'id' | 'nameEnc'>,
+  drop: Finished,
 ): Promise<UploadState> {
-  return ctx.db.transaction(async (tx) => {
-    const { receivedCount } = await lockRequest(tx, sender.requestId);
-    const file = await lockUpload(tx, sender, id);
-    if (file.status === 'ready') return stateOf(tx, file);
-    const ready = await markReady(tx, file, { nameEnc });
-    await tx
-      .update(droppedFiles)
-      .set({ receivedAt: ctx.clock.now(), sender: sender.label })
-      .where(eq(droppedFiles.fileId, id));
-    await tx
-      .update(fileRequests)
-      .set({ status: 'receiving', receivedCount: receivedCount + 1 })
-      .where(eq(fileRequests.id, sender.requestId));
-    await tell(ctx, tx, sender, 'filesReceived');
-    await announce(tx, 'requests', { workspaceId: sender.workspaceId, id: sender.requestId });
-    return stateOf(tx, ready);
-  });
+  const file = await tellingOwnerIfFull(ctx, sender, () =>
+    transactAndPublish(ctx.db, (tx) => receive(ctx, tx, sender, drop)),
+  );
+  return stateOf(ctx.db, file);
 }
 
 export async function takeWholeDrop(
@@ -164,11 +183,12 @@ export async function takeWholeDrop(
   request: FastifyRequest,
   id: string,
 ): Promise<UploadState> {
+  await spendThroughLink(ctx, NEW_DROPS, sender);
   const header = await tellingOwnerIfFull(ctx, sender, () =>
     receiveWholeFile(ctx, sender, request, {
       id,
       schema: wholeDropHeader,
-      start: (tx, drop) => reserve(ctx, tx, sender, drop),
+      start: (tx, drop) => start(ctx, tx, sender, drop),
     }),
   );
   return finishDrop(ctx, sender, header);

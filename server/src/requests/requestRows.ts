@@ -2,6 +2,7 @@ import { notFound } from '@glassine/core/api/errors';
 import type { RequestRow } from '@glassine/core/api/contracts/requests';
 import { statusAt } from '@glassine/core/requests/rules';
 import { and, eq, not } from 'drizzle-orm';
+import type { LockStrength } from 'drizzle-orm/pg-core';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -69,13 +70,20 @@ export async function requireRequest(
   return request;
 }
 
-/** Taken after the workspace's lock, if at all, and before any file's. */
-export async function lockRequest(tx: Database, id: string): Promise<StoredRequest> {
+/**
+ * Taken after the workspace's lock, if at all, and before any file's. `key share` only keeps the
+ * request from being deleted, so senders don't wait for each other.
+ */
+export async function lockRequest(
+  tx: Database,
+  id: string,
+  strength: LockStrength = 'no key update',
+): Promise<StoredRequest> {
   const [request] = await tx
     .select()
     .from(fileRequests)
     .where(eq(fileRequests.id, id))
-    .for('no key update');
+    .for(strength);
   if (!request) throw notFound('request');
   return request;
 }

@@ -10,7 +10,7 @@ import { adoptArrivals, retryUnreadable } from '@glassine/core/requests/adopt';
 import { openInvitation } from '@glassine/core/requests/drop';
 import { OWN_FOLDER } from '@glassine/core/requests/rules';
 import { GB } from '@glassine/core/rules/sizes';
-import { trashItems } from '@glassine/core/trash/trashItems';
+import { purgeItems, trashItems } from '@glassine/core/trash/trashItems';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { signUp } from '../../../dev/testing/accounts';
@@ -24,7 +24,7 @@ import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { shareItems, visit } from '../../../dev/testing/sharing';
 import { addFiles, namesSeen, newStudio } from '../../../dev/testing/sharingStudio';
 import { addMember, removeMember, replaceLinks } from '../../../dev/testing/team';
-import { outgoingFile, readBack } from '../../../dev/testing/uploads';
+import { outgoingFile, readBack, uploadFiles } from '../../../dev/testing/uploads';
 import { sweepUploads } from '../uploads/sweep';
 
 let server: TestServer;
@@ -238,18 +238,64 @@ test('deleting the destination closes the request, and what had arrived goes to 
   ]);
 });
 
-test('a full account refuses politely and its owner is told; a full request refuses too', async () => {
+const setUsed = ({ account }: OpenWorkspace, bytes: number) =>
+  server.pool.query('update users set storage_used = $2 where id = $1', [account.userId, bytes]);
+
+const TURNED_AWAY = { status: 413, message: expect.stringContaining('let them know') };
+
+test('a full account refuses politely, at the start or at the end, and its owner is told', async () => {
   const { studio, id, maya } = await setUp();
-  const start = (size: number) => maya.target.start(outgoingFile('film.mov', size));
-  await Promise.all([start(2 * GB), start(2 * GB)]);
-  await expect(start(2 * GB)).rejects.toMatchObject({
-    status: 413,
-    message: expect.stringContaining('let them know'),
-  });
-  expect(await activityOf(id)).toMatchObject([{ kind: 'dropRefused', actor: 'Maya' }]);
+  const file = outgoingFile('a.psd', 100);
+  await maya.target.start(file);
+  await maya.target.sendPart(file.id, 1, part());
+  await setUsed(studio, 5 * GB);
+  await expect(maya.target.complete(file)).rejects.toMatchObject(TURNED_AWAY);
+  await expect(maya.target.start(outgoingFile('b.psd', 100))).rejects.toMatchObject(TURNED_AWAY);
+  expect(await activityOf(id)).toMatchObject([{ kind: 'dropRefused', actor: 'Maya', count: 2 }]);
+  await setUsed(studio, 0);
+  await maya.target.complete(file);
+  expect(await used(studio)).toBe(1000);
+});
+
+test('files that are announced and never sent stop neither the owner nor another client', async () => {
+  const { studio, url, maya } = await setUp();
+  for (let count = 0; count < 30; count++) await maya.target.start(outgoingFile('a.mov', 2 * GB));
+  expect(await used(studio)).toBe(0);
+  await addFiles(studio, ['a.jpg']);
+  await (await openDrop(server, url, 'Noah')).send([text('b.png')]);
+  expect(await used(studio)).toBe(2000);
+});
+
+test('unfinished files hold no more than the account has room for, and never stop its owner', async () => {
+  const { studio, maya } = await setUp();
+  await setUsed(studio, 5 * GB - 25_000);
+  const files = ['a', 'b', 'c'].map((name) => outgoingFile(name, 10_000));
+  for (const file of files) await maya.target.start(file);
+  const send = ({ id }) =>
+    maya.target.sendPart(id, 1, { ...part(), pieces: [randomBytes(10_028)] });
+  await send(files[0]);
+  await send(files[1]);
+  await expect(send(files[2])).rejects.toMatchObject(TURNED_AWAY);
+  await uploadFiles(studio, [{ name: 'own.psd', bytes: randomBytes(25_000) }]);
+  expect(await used(studio)).toBe(5 * GB);
+});
+
+test('a full request refuses, until some of its files are deleted for good', async () => {
+  const { studio, id, maya } = await setUp();
   await buyPro(studio.account);
-  await expect(start(47 * GB)).rejects.toMatchObject({ code: 'request_full' });
-  expect(await used(studio)).toBe(4 * GB);
+  const [fileId = ''] = await maya.send([text('a.png')]);
+  await server.pool.query(
+    `with grown as (update files set charged_bytes = $3 where id = $1)
+     update file_requests set received_bytes = $3 where id = $2`,
+    [fileId, id, 4 * GB],
+  );
+  await setUsed(studio, 4 * GB);
+  const film = outgoingFile('film.mov', 47 * GB);
+  await expect(maya.target.start(film)).rejects.toMatchObject({ code: 'request_full' });
+  await adoptArrivals(studio);
+  await trashItems(studio, [fileId]);
+  await purgeItems(studio, [fileId]);
+  expect(await maya.target.start(film)).toMatchObject({ status: 'uploading' });
 });
 
 test('a server that swaps the public key or the destination gains nothing', async () => {

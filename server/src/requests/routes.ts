@@ -16,6 +16,7 @@ import {
   requireActiveSender,
   requireSender,
   takeWholeDrop,
+  tellingOwnerIfFull,
 } from './drops';
 import {
   endRequest,
@@ -69,11 +70,13 @@ const clientRoutes = [
   route(drops.createFile, async (ctx, { request, body }) =>
     beginDrop(ctx, await requireSender(ctx, request), body),
   ),
-  route(drops.putPart, async (ctx, { request, params }) =>
-    receivePart(ctx, await requireActiveSender(ctx, request), request, params),
-  ),
+  route(drops.putPart, async (ctx, { request, params }) => {
+    const sender = await requireActiveSender(ctx, request);
+    return tellingOwnerIfFull(ctx, sender, () => receivePart(ctx, sender, request, params));
+  }),
   route(drops.putPicture, async (ctx, { request, params }) => {
-    await receivePicture(ctx, await requireActiveSender(ctx, request), request, params);
+    const sender = await requireActiveSender(ctx, request);
+    await tellingOwnerIfFull(ctx, sender, () => receivePicture(ctx, sender, request, params));
     return params;
   }),
   route(drops.completeFile, async (ctx, { request, params, body }) =>

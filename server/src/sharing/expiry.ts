@@ -4,6 +4,7 @@ import { EXPIRY_WARNING_MS } from '@glassine/core/sharing/expiry';
 import { and, eq, gt, isNull, lte, not, sql, type SQL } from 'drizzle-orm';
 import { recordActivity, type Happening } from '../activity/recordActivity';
 import type { Context } from '../context';
+import { isAnyOf } from '../db/database';
 import { galleries } from '../db/schema/galleries';
 import { shareLinks, shares } from '../db/schema/sharing';
 import { linkDownloads } from '../db/schema/visitors';
@@ -13,7 +14,7 @@ import type { SecretHolder } from '../visitors/linkHolder';
 import { refusal } from '../visitors/refusals';
 import { announceLink } from './announce';
 import { hasEnded, isDelivery } from './conditions';
-import { downloadCount } from './linkLists';
+import { countDownloads } from './downloadCounts';
 
 /** Links end at their sender's midnight, so this brings the notification to the morning. */
 const UNTIL_MORNING_MS = 9 * HOUR;
@@ -75,7 +76,6 @@ const needsWarning = (now: number): SQL | undefined =>
     sql`(${expiryWarnedAt} >= ${expiresAt} - make_interval(secs => ${EXPIRY_WARNING_MS / SECOND})) is not true`,
     mayBeExtended,
     sql`not exists (select from ${galleries} where ${and(eq(galleries.id, shares.targetId), isNull(galleries.publishedAt))})`,
-    eq(downloadCount(eq(linkDownloads.linkId, id)), 0),
   );
 
 export const warnOfExpiry = defineJob({
@@ -88,7 +88,9 @@ export const warnOfExpiry = defineJob({
       .from(shareLinks)
       .innerJoin(shares, eq(shares.id, shareLinks.shareId))
       .where(isDue);
-    for (const link of links)
+    const linkIds = links.map((link) => link.id);
+    const used = await countDownloads(ctx.db, 'linkId', isAnyOf(linkDownloads.linkId, linkIds));
+    for (const link of links.filter((one) => !used.get(one.id)))
       await tellOnce(ctx, and(eq(id, link.id), isDue), 'expiryWarnedAt', { kind: 'linkEnding' });
   },
 });

@@ -2,7 +2,7 @@ import type { Link, LinkVisitor } from '@glassine/core/api/contracts/sharing';
 import { and, desc, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
+import { isAnyOf, type Database } from '../db/database';
 import { SHORT_PAGE, readPage, type Slice } from '../db/paging';
 import { guestLinks } from '../db/schema/audiences';
 import { shareLinks, shares } from '../db/schema/sharing';
@@ -10,23 +10,13 @@ import { linkDownloads, linkOpens, visitors } from '../db/schema/visitors';
 import type { Reader, RowSource } from '../sync/rowSource';
 import { requireLink } from './access';
 import { hasEnded, isAttachedTo, isDelivery } from './conditions';
+import { countDownloads } from './downloadCounts';
 
 const isClientOpen = not(linkOpens.isOwnerOpen);
 
-/** Files downloaded, leaving out anyone whose only opens were the owner's. */
-export function downloadCount(only: SQL | undefined): SQL<number> {
-  const theirOpens = and(
-    eq(linkOpens.linkId, linkDownloads.linkId),
-    eq(linkOpens.visitorId, linkDownloads.visitorId),
-  );
-  return sql`(
-    select coalesce(sum(${linkDownloads.fileCount}), 0) from ${linkDownloads}
-    where ${only}
-      and (select bool_or(${isClientOpen}) from ${linkOpens} where ${theirOpens}) is not false
-  )`.mapWith(Number);
-}
+const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
-function findLinks(ctx: Context, { workspaceId }: Reader, slice: Slice): Promise<Link[]> {
+async function findLinks(ctx: Context, { workspaceId }: Reader, slice: Slice): Promise<Link[]> {
   const lastOpen = ctx.db
     .select({ openedAt: linkOpens.openedAt, visitorId: linkOpens.visitorId })
     .from(linkOpens)
@@ -34,7 +24,7 @@ function findLinks(ctx: Context, { workspaceId }: Reader, slice: Slice): Promise
     .orderBy(desc(linkOpens.openedAt))
     .limit(1)
     .as('last_open');
-  return ctx.db
+  const links = await ctx.db
     .select({
       ...getTableColumns(shareLinks),
       targetType: sql<Link['targetType']>`${shares.targetType}`,
@@ -47,7 +37,6 @@ function findLinks(ctx: Context, { workspaceId }: Reader, slice: Slice): Promise
       keptName: shares.keptName,
       lastOpenedAt: lastOpen.openedAt,
       lastOpenedBy: sql<string | null>`coalesce(${visitors.label}, ${visitors.email})`,
-      downloadCount: downloadCount(eq(linkDownloads.linkId, shareLinks.id)),
     })
     .from(shareLinks)
     .innerJoin(shares, eq(shares.id, shareLinks.shareId))
@@ -63,6 +52,12 @@ function findLinks(ctx: Context, { workspaceId }: Reader, slice: Slice): Promise
     )
     .orderBy(...slice.orderBy)
     .limit(slice.limit);
+  const counts = await countDownloads(
+    ctx.db,
+    'linkId',
+    isAnyOf(linkDownloads.linkId, idsOf(links)),
+  );
+  return links.map((link) => ({ ...link, downloadCount: counts.get(link.id) ?? 0 }));
 }
 
 export const linkRows: RowSource<'links'> = {
@@ -72,27 +67,30 @@ export const linkRows: RowSource<'links'> = {
 };
 
 /** Each visitor is found by their latest open, so that a page costs the same however many came. */
-function findVisitors(db: Database, linkId: string, slice: Slice): Promise<LinkVisitor[]> {
+async function findVisitors(db: Database, linkId: string, slice: Slice): Promise<LinkVisitor[]> {
   const theirOpens = sql`from ${linkOpens} other
     where other.visitor_id = ${linkOpens.visitorId} and other.link_id = ${linkId} and not other.is_owner_open`;
   const isLatest = sql`not exists (
     select ${theirOpens} and (other.opened_at, other.id) > (${linkOpens.openedAt}, ${linkOpens.id}))`;
-  return db
+  const found = await db
     .select({
       id: visitors.id,
       label: visitors.label,
       email: visitors.email,
       openCount: sql`(select count(*) ${theirOpens})`.mapWith(Number),
       lastOpenedAt: linkOpens.openedAt,
-      downloadCount: downloadCount(
-        and(eq(linkDownloads.linkId, linkId), eq(linkDownloads.visitorId, visitors.id)),
-      ),
     })
     .from(linkOpens)
     .innerJoin(visitors, eq(visitors.id, linkOpens.visitorId))
     .where(and(eq(linkOpens.linkId, linkId), isClientOpen, isLatest, slice.where))
     .orderBy(...slice.orderBy)
     .limit(slice.limit);
+  const isTheirs = and(
+    eq(linkDownloads.linkId, linkId),
+    isAnyOf(linkDownloads.visitorId, idsOf(found)),
+  );
+  const counts = await countDownloads(db, 'visitorId', isTheirs);
+  return found.map((visitor) => ({ ...visitor, downloadCount: counts.get(visitor.id) ?? 0 }));
 }
 
 export async function linkVisitors(

@@ -122,6 +122,7 @@ export async function updateLink(
     // Merged by the database, so that two people's changes to different rights both stand.
     rights: sql`${shareLinks.rights} || ${JSON.stringify(givenRights(given))}::jsonb`,
     passcodeHash: passcode && (await hashPasscode(passcode)),
+    guessedAt: passcode === undefined ? undefined : null,
   };
   await ctx.db.transaction(async (tx) => {
     const before = await holdLink(ctx, tx, caller, link);

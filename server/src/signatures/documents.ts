@@ -32,11 +32,12 @@ export async function holdDocument(
 export async function sendDocument(
   ctx: Context,
   reply: FastifyReply,
-  fileId: string | null,
+  allowedFileId: () => Promise<string | null>,
 ): Promise<unknown> {
+  const fileId = await allowedFileId();
   const [file] = fileId ? await ctx.db.select().from(files).where(eq(files.id, fileId)) : [];
   if (!file) throw notFound('document');
-  return sendRendition(ctx, reply, file, 'original');
+  return sendRendition(ctx, reply, { file, rendition: 'original', recheck: allowedFileId });
 }
 
 /** Drops those of these documents that no request or template refers to. */

@@ -1,5 +1,6 @@
 import * as api from '@glassine/core/api/contracts/signatures';
 import { eq } from 'drizzle-orm';
+import { authenticate } from '../accounts/authenticate';
 import type { Area } from '../area';
 import { savedSignatures } from '../db/schema/signatures';
 import { done } from '../http/done';
@@ -62,10 +63,12 @@ const requestRoutes = [
   route(api.setSignedFile, (ctx, { caller, params, body }) =>
     keepSignedFile(ctx, caller, params.id, body.fileId).then(done),
   ),
-  route(api.readSignedFile, async (ctx, { caller, params, reply }) => {
-    const { signedFileId } = await requireRequest(ctx.db, caller, params.id);
-    return sendDocument(ctx, reply, signedFileId);
-  }),
+  route(api.readSignedFile, (ctx, { params, request, reply }) =>
+    sendDocument(ctx, reply, async () => {
+      const caller = await authenticate(ctx, request, 'unlocked');
+      return (await requireRequest(ctx.db, caller, params.id)).signedFileId;
+    }),
+  ),
   route(api.deleteSignatureRequest, (ctx, { caller, params }) =>
     deleteRequest(ctx, caller, params.id).then(done),
   ),

@@ -25,10 +25,9 @@ export const signerRoutes = [
         .orderBy(signers.seat),
     };
   }),
-  route(api.readSigningDocument, async (ctx, call) => {
-    const { request } = await requireSigner(ctx, call.request);
-    return sendDocument(ctx, call.reply, request.fileId);
-  }),
+  route(api.readSigningDocument, (ctx, { request, reply }) =>
+    sendDocument(ctx, reply, async () => (await requireSigner(ctx, request)).request.fileId),
+  ),
   route(api.reportViewed, (ctx, { request }) => takeView(ctx, request).then(done)),
   route(api.submitAnswers, (ctx, { request, body }) => takeSignature(ctx, request, body)),
   route(api.declineSigning, async (ctx, { request, body }) => ({

@@ -12,7 +12,7 @@ import { beginChange } from '../workspaces/beginChange';
 import { lockWorkspace } from '../workspaces/workspaceLock';
 import { discardObjects } from './dropFiles';
 import { pictureChanged, readPictures, requireFewVariants } from './pictures';
-import { chargePictures } from './quota';
+import { chargeWith, setCharge } from './quota';
 import type { RawBody } from './rawBody';
 import { isReadyOrShowing, lockUpload, type FileRow, type Uploader } from './uploader';
 import { laterPartsOf } from './uploadState';
@@ -120,10 +120,10 @@ async function commit(tx: Database, uploader: Uploader, attempt: Attempt): Promi
   }
 
   const kept = await fillSlots(tx, attempt);
-  if (kept.some(isPicture)) {
+  if (kept.some(isPicture) || uploader.requireRoom) {
     const pictures = await readPictures(tx, file.id);
     requireFewVariants(pictures);
-    await chargePictures(tx, file, pictures);
+    await (uploader.requireRoom ?? setCharge)(tx, file, chargeWith(file, pictures));
     if (mayBeLate && isReadyOrShowing(file)) await announcePictures(tx, file);
   }
   return kept.every(isPicture) ? file : countParts(tx, file);

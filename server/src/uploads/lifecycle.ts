@@ -46,11 +46,12 @@ export async function startUpload(
   if (wasDeleted || (await tx.$count(stoppedUploads, eq(stoppedUploads.fileId, upload.id)))) {
     throw new ApiError(410, 'upload_stopped', 'This upload was stopped.');
   }
+  const charge = await firstCharge(tx, upload);
   const [created] = await tx
     .insert(files)
     .values({
       ...upload,
-      chargedBytes: await firstCharge(tx, upload),
+      chargedBytes: uploader.requireRoom ? 0 : charge,
       folderId: null,
       uploaderId: uploader.id,
       sessionId: uploader.sessionId,
@@ -64,6 +65,7 @@ export async function startUpload(
     .onConflictDoNothing()
     .returning();
   if (created) {
+    await uploader.requireRoom?.(tx, created, charge);
     await reserveStorage(tx, created.workspaceId, created.chargedBytes);
     return { file: created, isNew: true };
   }

@@ -70,14 +70,13 @@ export async function reserveStorage(
   if (refusal) throw refusal;
 }
 
-/** Brings a file's charge level with its pictures. The caller holds the file's lock. */
-export async function chargePictures(
-  tx: Database,
-  file: FileRow,
-  pictures: StoredPictures,
-): Promise<void> {
+export function chargeWith(file: FileRow, pictures: StoredPictures): number {
   const pictureBytes = Object.values(pictures).reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-  const chargedBytes = chargeFor(file.sizeBytes, pictureBytes);
+  return chargeFor(file.sizeBytes, pictureBytes);
+}
+
+/** The caller holds the file's lock. */
+export async function setCharge(tx: Database, file: FileRow, chargedBytes: number): Promise<void> {
   if (chargedBytes === file.chargedBytes) return;
   await tx.update(files).set({ chargedBytes }).where(eq(files.id, file.id));
   await reserveStorage(tx, file.workspaceId, chargedBytes - file.chargedBytes);

@@ -1,4 +1,5 @@
 import * as api from '@glassine/core/api/contracts/uploads';
+import { authenticate } from '../accounts/authenticate';
 import type { Area } from '../area';
 import { route } from '../http/route';
 import { saveComingFiles } from './comingFiles';
@@ -52,8 +53,12 @@ export const uploadsArea: Area = {
     route(api.dropSuperseded, (ctx, { caller, params }) =>
       abortUpload(ctx, editor(caller), params.id, { unlessShown: true }),
     ),
-    route(api.getRendition, async (ctx, { caller, params, reply }) =>
-      sendRendition(ctx, reply, await readableFile(ctx, caller, params.id), params.rendition),
+    route(api.getRendition, async (ctx, { caller, params: { id, rendition }, request, reply }) =>
+      sendRendition(ctx, reply, {
+        file: await readableFile(ctx, caller, id),
+        rendition,
+        recheck: async () => readableFile(ctx, await authenticate(ctx, request, 'unlocked'), id),
+      }),
     ),
   ],
   jobs: [deleteObjects, sweepUploads],

@@ -1,17 +1,41 @@
 import { Readable } from 'node:stream';
 import { requestedRange } from '@glassine/core/api/byteRange';
 import { ApiError, notFound } from '@glassine/core/api/errors';
+import { SECOND } from '@glassine/core/clock';
 import type { Rendition } from '@glassine/core/crypto/content';
 import { PART_BYTES, encryptedSize, type Span } from '@glassine/core/crypto/contentSizes';
 import { parseRendition } from '@glassine/core/crypto/renditions';
+import { MB } from '@glassine/core/rules/sizes';
 import { and, between, eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { fileObjects, type files } from '../db/schema/uploads';
 import { pictureChanged } from './pictures';
 
-type Sendable = Pick<typeof files.$inferSelect, 'id' | 'sizeBytes' | 'originalOn'>;
-type StoredPart = typeof fileObjects.$inferSelect;
+/** A download is checked again after this many bytes or this long, whichever comes first. */
+export const RECHECK = { bytes: 4 * MB, ms: SECOND };
+
+/** A thumbnail goes out in one write with its headers, for much less than a stream costs. */
+const SENT_AT_ONCE_BYTES = 128 * 1024;
+
+export const partColumns = {
+  key: fileObjects.key,
+  part: fileObjects.part,
+  revision: fileObjects.revision,
+  sizeBytes: fileObjects.sizeBytes,
+  checksum: fileObjects.checksum,
+};
+
+export type StoredPart = Pick<typeof fileObjects.$inferSelect, keyof typeof partColumns>;
+
+interface Download {
+  file: Pick<typeof files.$inferSelect, 'id' | 'sizeBytes' | 'originalOn'>;
+  rendition: Rendition;
+  /** The picture's row, if the caller read it with the file. */
+  picture?: StoredPart | null;
+  /** Throws once the file may no longer be had, which cuts the download off. */
+  recheck(): Promise<unknown>;
+}
 
 const partAt = (offset: number): number => Math.floor(offset / PART_BYTES) + 1;
 
@@ -27,6 +51,22 @@ async function* joinParts(ctx: Context, parts: StoredPart[], span: Span): AsyncG
   for (const part of parts) yield* await openPart(ctx, part, span);
 }
 
+async function* whileAllowed(
+  { clock }: Context,
+  chunks: AsyncIterable<Buffer>,
+  recheck: Download['recheck'],
+): AsyncGenerator<Buffer> {
+  let [checkedAt, bytesSince] = [clock.now(), 0];
+  for await (const chunk of chunks) {
+    if (bytesSince >= RECHECK.bytes || clock.now() - checkedAt >= RECHECK.ms) {
+      await recheck();
+      [checkedAt, bytesSince] = [clock.now(), 0];
+    }
+    bytesSince += chunk.length;
+    yield chunk;
+  }
+}
+
 async function findParts(
   ctx: Context,
   fileId: string,
@@ -35,7 +75,7 @@ async function findParts(
 ): Promise<StoredPart[]> {
   const { variant, revision } = parseRendition(rendition);
   const parts = await ctx.db
-    .select()
+    .select(partColumns)
     .from(fileObjects)
     .where(
       and(
@@ -51,24 +91,39 @@ async function findParts(
   return parts;
 }
 
+async function findPicture(
+  ctx: Context,
+  fileId: string,
+  rendition: Rendition,
+  known: Download['picture'],
+): Promise<StoredPart | undefined> {
+  if (known?.revision === parseRendition(rendition).revision) return known;
+  return (await findParts(ctx, fileId, rendition, { start: 0, end: 1 }))[0];
+}
+
 /** Streams ciphertext, honouring `Range`. The caller has checked that the file is allowed. */
 export async function sendRendition(
   ctx: Context,
   reply: FastifyReply,
-  file: Sendable,
-  rendition: Rendition,
+  { file, rendition, picture: known, recheck }: Download,
 ): Promise<FastifyReply> {
   if (rendition === 'original' && file.originalOn) {
     throw new ApiError(409, 'original_awaited', 'This photo’s original is still on its way.');
   }
   // A picture is one part, and only its row knows its size.
-  const [picture] =
-    rendition === 'original' ? [] : await findParts(ctx, file.id, rendition, { start: 0, end: 1 });
+  const picture =
+    rendition === 'original' ? undefined : await findPicture(ctx, file.id, rendition, known);
   const size = picture?.sizeBytes ?? encryptedSize(file.sizeBytes);
   const range = requestedRange(reply.request.headers.range, size);
   if (range === 'outside') throw new ApiError(416, 'bad_range', 'That range is outside the file.');
   const span = range ?? { start: 0, end: size };
   const parts = picture ? [picture] : await findParts(ctx, file.id, rendition, span);
+  const body =
+    picture && size <= SENT_AT_ONCE_BYTES
+      ? Buffer.concat((await (await openPart(ctx, picture, span)).toArray()) as Buffer[])
+      : Readable.from(whileAllowed(ctx, joinParts(ctx, parts, span), recheck), {
+          objectMode: false,
+        });
 
   if (range)
     reply.status(206).header('content-range', `bytes ${span.start}-${span.end - 1}/${size}`);
@@ -79,5 +134,5 @@ export async function sendRendition(
       'content-disposition': 'attachment',
       'content-length': span.end - span.start,
     })
-    .send(Readable.from(joinParts(ctx, parts, span), { objectMode: false }));
+    .send(body);
 }

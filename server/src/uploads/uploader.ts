@@ -21,6 +21,8 @@ export interface Uploader {
   addsPicturesLater: boolean;
   /** Throws unless they may write to the file. It is asked again once the bytes have arrived. */
   admit(db: Database, file: FileRow): Promise<void>;
+  /** If they have this, an unfinished file is not charged. It throws unless that charge would fit. */
+  requireRoom?(tx: Database, file: FileRow, charge: number): Promise<void>;
 }
 
 /** A member reaches their own uploads, and any file that is in the Library already. */

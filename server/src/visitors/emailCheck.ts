@@ -10,6 +10,7 @@ import { linkDownloads, linkOpens, visitorSessions, visitors } from '../db/schem
 import { takeTurn } from '../db/takeTurn';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
+import { networkOf } from '../limits/network';
 import { spend, spendOn } from '../limits/rateLimit';
 import { CLIENT_WORDS } from '../mail/clientWords';
 import {
@@ -23,16 +24,18 @@ import { refusal } from './refusals';
 import { announceName } from './reports';
 import { ensureSession, isSessionOf, knownVisitor } from './sessions';
 
-const PER_LINK = { name: 'visitorCodesPerLink', most: 600, perMs: HOUR };
-const PER_ADDRESS = { name: 'visitorCodesPerAddress', most: 600, perMs: HOUR };
+// Each is well under the next, so that no browser uses up its network's, nor a network its link's.
+const PER_BROWSER = { name: 'visitorCodesPerBrowser', most: 60, perMs: HOUR };
+const PER_NETWORK = { name: 'visitorCodesPerNetwork', most: 600, perMs: HOUR };
+const PER_LINK = { name: 'visitorCodesPerLink', most: 3000, perMs: HOUR };
 const STRANGERS = { name: 'visitorStrangers', most: 50, perMs: HOUR };
 
 async function codeScope(ctx: Context, holder: LinkHolder, email: string): Promise<CodeScope> {
   const { link, ip } = holder;
   requirePasscode(holder);
-  if (admits(link, email)) return { purpose: 'visitor', id: link.id, email };
+  if (admits(link, email)) return { purpose: 'visitor', id: link.id, email, ip };
   // Someone with several addresses needs to be told. The limit keeps the list from being guessed.
-  await spend(ctx, STRANGERS, `${link.id}:${ip}`);
+  await spend(ctx, STRANGERS, `${link.id}:${networkOf(ip)}`);
   throw refusal('not_recipient');
 }
 
@@ -42,7 +45,8 @@ export async function mailVisitorCode(
   { email, formId }: { email: string; formId?: string },
   browserLanguage: Language,
 ): Promise<void> {
-  await spend(ctx, PER_ADDRESS, holder.ip);
+  await spend(ctx, PER_BROWSER, holder.sessionHash);
+  await spend(ctx, PER_NETWORK, networkOf(holder.ip));
   const scope = await codeScope(ctx, holder, email);
   const language = holder.link.language ?? browserLanguage;
   await spendOn(ctx, [[PER_LINK, holder.link.id]], () =>
@@ -109,7 +113,7 @@ export async function proveAddress(
   const before = await ensureSession(ctx, holder);
   await redeemCode(
     ctx,
-    { purpose: 'visitor', id: holder.link.id, email, formId },
+    { purpose: 'visitor', id: holder.link.id, email, formId, ip: holder.ip },
     emailedCode.safeParse(code).data ?? code,
   );
   return ctx.db.transaction(async (tx) => {

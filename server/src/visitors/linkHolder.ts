@@ -1,10 +1,10 @@
 import type { ApiError } from '@glassine/core/api/errors';
-import { remembered } from '@glassine/core/lists';
 import { requestClosed } from '@glassine/core/requests/rules';
 import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { prepared, type Preparable } from '../db/prepared';
 import { galleries } from '../db/schema/galleries';
 import { deletedLinks, shareLinks, shares } from '../db/schema/sharing';
 import { visitorSessions, visitors } from '../db/schema/visitors';
@@ -56,14 +56,8 @@ async function whyMissing({ db }: Context, tokenHash: string): Promise<ApiError>
 /** Someone who holds a link's secret, whether or not the link still works. */
 export type SecretHolder = Omit<LinkHolder, 'ip'> & { publishedAt: number | null };
 
-interface HolderQuery {
-  execute(values: LinkTokens): Promise<SecretHolder[]>;
-}
-
-const holderQueries = new WeakMap<Database, HolderQuery>();
-
-/** One query, built and planned once, since it runs for every thumbnail and every heart. */
-function prepareHolderQuery(db: Database): HolderQuery {
+/** One query, since it runs for every thumbnail and every heart. */
+function holderQuery(db: Database): Preparable<SecretHolder[]> {
   const salted = sql`concat(${shares.workspaceId}, ${shares.targetId}, ${sql.placeholder('browserHash')}::text)`;
   const sessionHash = sql<string>`encode(sha256(${salted}::bytea), 'hex')`;
   return db
@@ -87,8 +81,7 @@ function prepareHolderQuery(db: Database): HolderQuery {
         eq(shareLinks.id, sql.placeholder('linkId')),
         eq(shareLinks.tokenHash, sql.placeholder('tokenHash')),
       ),
-    )
-    .prepare('link_holder');
+    );
 }
 
 export async function requireSecretHolder(
@@ -96,7 +89,7 @@ export async function requireSecretHolder(
   request: FastifyRequest,
 ): Promise<SecretHolder> {
   const tokens = linkTokens(request);
-  const query = remembered(holderQueries, ctx.db, () => prepareHolderQuery(ctx.db));
+  const query = prepared(ctx.db, 'link holder', () => holderQuery(ctx.db));
   const [found] = await query.execute(tokens);
   if (!found) throw await whyMissing(ctx, tokens.tokenHash);
   return found;

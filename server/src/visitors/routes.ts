@@ -47,9 +47,7 @@ export const visitorsArea: Area = {
     route(listSharedItems, async (ctx, { request, query }) =>
       listItems(ctx.db, await requireVisitor(ctx, request), query),
     ),
-    route(readSharedFile, async (ctx, { request, params, reply }) =>
-      sendSharedFile(ctx, await requireVisitor(ctx, request), params, reply),
-    ),
+    route(readSharedFile, (ctx, { params, reply }) => sendSharedFile(ctx, reply, params)),
     route(reportDownload, async (ctx, { request, body }) => {
       await saveDownload(ctx, await requireVisitor(ctx, request), body.fileCount);
       return {};

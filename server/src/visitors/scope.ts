@@ -11,15 +11,23 @@ import { isLive } from '../library/tree';
 import { hasMarkedPictures, isImage, MARKED_PICTURES } from '../uploads/pictures';
 import type { Visit } from './requireVisitor';
 
-export const grantOf = (visit: Visit, itemId: Column): SQL | undefined =>
+/** All that decides what a link shows, whoever is looking. */
+export type LinkView = Pick<
+  Visit,
+  'shareId' | 'workspaceId' | 'targetType' | 'targetId' | 'rights'
+>;
+
+export const grantOf = (visit: LinkView, itemId: Column): SQL | undefined =>
   and(eq(grants.shareId, visit.shareId), eq(grants.itemId, itemId));
 
-export const isTarget = (visit: Visit, itemId: Column | SQL): SQL =>
+export const isTarget = (visit: LinkView, itemId: Column | SQL): SQL =>
   sql`${itemId} in (select unnest(target_ids) from ${shares} where id = ${visit.shareId})`;
 
 /** A held item shows only through a link that was made for that very item. */
-export const isReleasedTo = (visit: Visit, table: typeof files | typeof folders): SQL | undefined =>
-  or(not(table.isHeld), isTarget(visit, table.id));
+export const isReleasedTo = (
+  visit: LinkView,
+  table: typeof files | typeof folders,
+): SQL | undefined => or(not(table.isHeld), isTarget(visit, table.id));
 
 const needsNoOriginal = sql`${files.mimeType} !~ ${SHOWN_WHOLE.source}`;
 
@@ -29,7 +37,7 @@ const isFitForProofs = or(not(isImage), and(needsNoOriginal, hasMarkedPictures()
 export const awaitsMark = and(isImage, needsNoOriginal, sql`not (${hasMarkedPictures()})`);
 
 /** A file that is ready, neither deleted nor held, of a type that the link has, and marked if need be. */
-export const isShowable = (visit: Visit): SQL | undefined =>
+export const isShowable = (visit: LinkView): SQL | undefined =>
   and(
     isLive(files, visit.workspaceId),
     isReleasedTo(visit, files),
@@ -38,17 +46,17 @@ export const isShowable = (visit: Visit): SQL | undefined =>
   );
 
 /** The only variants of a file's pictures that the link may list or fetch. */
-export const variantsFor = ({ rights }: Visit): readonly string[] =>
+export const variantsFor = ({ rights }: LinkView): readonly string[] =>
   rights.watermark ? MARKED_PICTURES : PICTURES;
 
-const isNotHidden = ({ targetId }: Visit, itemId: Column): SQL => sql`not exists (
+const isNotHidden = ({ targetId }: LinkView, itemId: Column): SQL => sql`not exists (
   select from ${hiddenItems} hidden where hidden.gallery_id = ${targetId} and hidden.item_id = ${itemId})`;
 
 /**
  * The photos that a link sees, as a condition on `gallery_items` joined to `files`. Every list,
  * count, cover, action and byte asks this.
  */
-export function isInView(visit: Visit): SQL | undefined {
+export function isInView(visit: LinkView): SQL | undefined {
   const { sectionIds } = visit.rights;
   return and(
     eq(galleryItems.galleryId, visit.targetId),
@@ -61,7 +69,11 @@ export function isInView(visit: Visit): SQL | undefined {
 }
 
 /** Folder ids from the shared folder down to this one. Empty when it is outside the link's target. */
-export async function pathInside(db: Database, visit: Visit, folderId: string): Promise<string[]> {
+export async function pathInside(
+  db: Database,
+  visit: LinkView,
+  folderId: string,
+): Promise<string[]> {
   const { rows } = await db.execute<{ id: string; shared: boolean }>(sql`
     with recursive above as (
       select id, parent_id, depth from ${folders}

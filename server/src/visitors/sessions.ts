@@ -1,13 +1,15 @@
-import { HOUR } from '@glassine/core/clock';
+import { SECOND } from '@glassine/core/clock';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { visitorSessions, visitors } from '../db/schema/visitors';
 import { takeTurn } from '../db/takeTurn';
+import { networkOf } from '../limits/network';
 import { spend } from '../limits/rateLimit';
 import { visitorColumns, type LinkHolder, type Visitor } from './linkHolder';
 
-const NEW_SESSIONS = { name: 'visitorSessions', most: 1000, perMs: HOUR };
+/** A venue's Wi-Fi is one network. */
+const NEW_SESSIONS = { name: 'newBrowsers', most: 5000, oneMoreEveryMs: 2 * SECOND };
 
 export const isSessionOf = ({ sessionHash, link }: LinkHolder): SQL | undefined =>
   and(eq(visitorSessions.tokenHash, sessionHash), eq(visitorSessions.linkId, link.id));
@@ -33,7 +35,7 @@ export async function ensureSession(ctx: Context, holder: LinkHolder): Promise<V
   const { link, sessionHash, ip } = holder;
   const { workspaceId, targetId } = link;
   const createdAt = ctx.clock.now();
-  await spend(ctx, NEW_SESSIONS, `${link.id}:${ip}`);
+  await spend(ctx, NEW_SESSIONS, `${link.id}:${networkOf(ip)}`);
 
   return ctx.db.transaction(async (tx) => {
     await takeTurn(tx, sessionHash);

@@ -8,13 +8,13 @@ import { visitorSessions, visitors } from '../db/schema/visitors';
 import { takeTurn } from '../db/takeTurn';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
-import { spend } from '../limits/rateLimit';
+import { spendThroughLink } from '../limits/linkLimit';
 import type { LinkHolder, Visitor } from './linkHolder';
 import { announceVisitor } from './reports';
 import { passGates } from './requireVisitor';
 import { knownVisitor } from './sessions';
 
-const CHANGES = { name: 'visitorChanges', most: 60, perMs: HOUR };
+const CHANGES = { name: 'visitorChanges', most: 100, perMs: HOUR };
 
 /**
  * Makes the browser another client's: one of that name who used it before, or else a new one.
@@ -29,7 +29,8 @@ export async function handBrowserTo(
   if (targetType !== 'gallery') throw notFound('gallery');
   const { sessionHash, ip } = holder;
   const isNamed = (person: Visitor): boolean => fold(person.label ?? '') === fold(label);
-  await spend(ctx, CHANGES, `${linkId}:${ip}`);
+  // Counted by browser, since each change makes it another visitor.
+  await spendThroughLink(ctx, CHANGES, { linkId, visitorId: sessionHash, ip });
 
   return ctx.db.transaction(async (tx) => {
     await takeTurn(tx, sessionHash);

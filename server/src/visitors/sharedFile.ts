@@ -3,70 +3,117 @@ import type { Rendition } from '@glassine/core/crypto/content';
 import { parseRendition } from '@glassine/core/crypto/renditions';
 import { downloadsOff, mayDownload, SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
 import { and, eq, sql } from 'drizzle-orm';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { prepared, type Preparable } from '../db/prepared';
 import { galleryItems } from '../db/schema/galleries';
 import { grants } from '../db/schema/sharing';
-import { files } from '../db/schema/uploads';
+import { fileObjects, files } from '../db/schema/uploads';
 import { isVersionInView } from '../review/versions';
 import { DELIVERIES } from '../sharing/conditions';
-import { sendRendition } from '../uploads/sendRendition';
-import type { Visit } from './requireVisitor';
-import { grantOf, isInView, isShowable, isTarget, pathInside, variantsFor } from './scope';
+import { partColumns, sendRendition, type StoredPart } from '../uploads/sendRendition';
+import { requireVisitor, type Visit } from './requireVisitor';
+import {
+  grantOf,
+  isInView,
+  isShowable,
+  isTarget,
+  pathInside,
+  variantsFor,
+  type LinkView,
+} from './scope';
 
-type SharedFile = Pick<
-  typeof files.$inferSelect,
-  'id' | 'folderId' | 'mimeType' | 'sizeBytes' | 'originalOn'
->;
+interface SharedFile {
+  file: Pick<
+    typeof files.$inferSelect,
+    'id' | 'folderId' | 'mimeType' | 'sizeBytes' | 'originalOn'
+  >;
+  picture: StoredPart | null;
+  /** The link names it, or its gallery lists it. */
+  named: boolean;
+}
+
+interface Wanted {
+  id: string;
+  rendition: Rendition;
+}
+
+function grantedFileQuery(db: Database, view: LinkView): Preparable<SharedFile[]> {
+  const { id, folderId, mimeType, sizeBytes, originalOn } = files;
+  const inGallery = and(isInView(view), eq(galleryItems.fileId, sql.placeholder('id')));
+  const named =
+    view.targetType === 'gallery'
+      ? sql`exists (select from ${galleryItems} where ${inGallery})`
+      : isTarget(view, id);
+  const isWanted = and(
+    eq(fileObjects.fileId, id),
+    eq(fileObjects.rendition, sql.placeholder('variant')),
+    sql`${fileObjects.committed} and ${fileObjects.part} = 1`,
+  );
+  return db
+    .select({
+      file: { id, folderId, mimeType, sizeBytes, originalOn },
+      picture: partColumns,
+      named: named.mapWith(Boolean),
+    })
+    .from(files)
+    .innerJoin(grants, grantOf(view, id))
+    .leftJoin(fileObjects, isWanted)
+    .where(and(eq(id, sql.placeholder('id')), isShowable(view)));
+}
 
 /** A file is served only while it is inside the link's target, granted, ready and not deleted. */
 async function findSharedFile(
   db: Database,
   visit: Visit,
-  fileId: string,
-  rendition: Rendition,
+  { id, rendition }: Wanted,
 ): Promise<SharedFile | undefined> {
-  if (!DELIVERIES.includes(visit.targetType)) return undefined;
-  const isGallery = visit.targetType === 'gallery';
-  const inGallery = and(isInView(visit), eq(galleryItems.fileId, fileId));
-  const named = isGallery
-    ? sql`exists (select from ${galleryItems} where ${inGallery})`
-    : isTarget(visit, files.id);
-  const { id, folderId, mimeType, sizeBytes, originalOn } = files;
-  const [found] = await db
-    .select({
-      file: { id, folderId, mimeType, sizeBytes, originalOn },
-      named: named.mapWith(Boolean),
-    })
-    .from(files)
-    .innerJoin(grants, grantOf(visit, id))
-    .where(and(eq(id, fileId), isShowable(visit)));
-  if (!found || found.named) return found?.file;
+  const { shareId, workspaceId, targetType, targetId, rights } = visit;
+  if (!DELIVERIES.includes(targetType)) return undefined;
+  const view: LinkView = { shareId, workspaceId, targetType, targetId, rights };
+  const query = prepared(db, `file of ${JSON.stringify(view)}`, () => grantedFileQuery(db, view));
+  const [found] = await query.execute({ id, variant: parseRendition(rendition).variant });
+  if (!found || found.named) return found;
 
-  const { file } = found;
-  if (isGallery) {
+  if (targetType === 'gallery') {
     // An earlier version is there to be compared, which takes only its pictures.
     if (rendition === 'original') return undefined;
     // Asked apart, so that a gallery's current thumbnails don't pay for planning it.
-    const versions = await db.$count(files, and(eq(id, fileId), isVersionInView(visit)));
-    return versions > 0 ? file : undefined;
+    const versions = await db.$count(files, and(eq(files.id, id), isVersionInView(visit)));
+    return versions > 0 ? found : undefined;
   }
-  const path = file.folderId === null ? [] : await pathInside(db, visit, file.folderId);
-  return path.length > 0 ? file : undefined;
+  const { folderId } = found.file;
+  const path = folderId === null ? [] : await pathInside(db, visit, folderId);
+  return path.length > 0 ? found : undefined;
+}
+
+async function requireSharedFile(
+  ctx: Context,
+  request: FastifyRequest,
+  wanted: Wanted,
+): Promise<SharedFile> {
+  const visit = await requireVisitor(ctx, request);
+  const found = await findSharedFile(ctx.db, visit, wanted);
+  if (!found) throw notFound('file');
+  if (wanted.rendition === 'original') {
+    if (!mayDownload(visit.rights, 'original') && !SHOWN_WHOLE.test(found.file.mimeType))
+      throw downloadsOff();
+  } else if (!variantsFor(visit).includes(parseRendition(wanted.rendition).variant)) {
+    throw notFound('picture');
+  }
+  return found;
 }
 
 export async function sendSharedFile(
   ctx: Context,
-  visit: Visit,
-  { id, rendition }: { id: string; rendition: Rendition },
   reply: FastifyReply,
+  wanted: Wanted,
 ): Promise<FastifyReply> {
-  const file = await findSharedFile(ctx.db, visit, id, rendition);
-  if (!file) throw notFound('file');
-  const mayHaveOriginal = mayDownload(visit.rights, 'original') || SHOWN_WHOLE.test(file.mimeType);
-  if (rendition === 'original' && !mayHaveOriginal) throw downloadsOff();
-  const { variant } = parseRendition(rendition);
-  if (rendition !== 'original' && !variantsFor(visit).includes(variant)) throw notFound('picture');
-  return sendRendition(ctx, reply, file, rendition);
+  const check = (): Promise<SharedFile> => requireSharedFile(ctx, reply.request, wanted);
+  return sendRendition(ctx, reply, {
+    ...(await check()),
+    rendition: wanted.rendition,
+    recheck: check,
+  });
 }

@@ -4,6 +4,9 @@ import { endpoint } from './endpoint';
 import { done, id, shortText } from './fields';
 import { orUnknown } from './unreadable';
 
+/** The app's icon counts no further, so that a push need not count a season's hearts. */
+export const MOST_ON_BADGE = 999;
+
 export const PUSH_PLATFORMS = ['apns', 'fcm', 'web'] as const;
 
 /** For Web Push, the token is the subscription as JSON. */

@@ -25,6 +25,7 @@ export const home = {
       effect: 'The same link to {{title}} will work until then, so there is nothing new to send.',
       extended: 'Extended to {{date}}',
     },
+    guessing: 'Someone may be guessing a passcode',
     unopenedLink: 'Nobody has opened “{{title}}”',
     originals_one: '1 original is still on {{device}}',
     originals_other: '{{count, number}} originals are still on {{device}}',

@@ -150,6 +150,10 @@ export const sharing = {
     replaceConfirm: 'Replace',
     replaced: 'Here is the new link. Send it again.',
     seeReplacement: 'See the new link',
+    guessingTitle: 'Someone may be guessing the passcode',
+    guessing:
+      'New visitors may have to wait. A new passcode ends the wait, and everyone has to enter it.',
+    guessingAction: 'Change it',
     exposedTitle: 'Replace this link',
     exposed: 'An app altered it on the way, so its private part reached us. We didn’t keep it.',
     ended: 'What this link led to has been deleted.',

@@ -94,6 +94,19 @@ function UnopenedLink({ need: { link } }: Props<'unopenedLink'>): ReactNode {
   );
 }
 
+function Guessing({ need: { link } }: Props<'guessing'>): ReactNode {
+  const { navigate } = useAppNavigation();
+  return (
+    <NeedRow
+      tone="warning"
+      icon="key-outline"
+      title={t('guessing')}
+      detail={useLinkTarget(link).title}
+      action={{ label: t('view'), onPress: () => navigate('Link', { id: link.id }) }}
+    />
+  );
+}
+
 export function ClientNeedRow({ need }: { need: StudioNeed }): ReactNode {
   switch (need.kind) {
     case 'selection':
@@ -105,6 +118,8 @@ export function ClientNeedRow({ need }: { need: StudioNeed }): ReactNode {
       return <Signature need={need} />;
     case 'expiry':
       return <ExpiryNeedRow link={need.link} warning={need.warning} />;
+    case 'guessing':
+      return <Guessing need={need} />;
     case 'unopenedLink':
       return <UnopenedLink need={need} />;
   }

@@ -1,4 +1,5 @@
 import { expiryWarning } from '@glassine/core/sharing/expiry';
+import { recentGuessing } from '@glassine/core/sharing/linkStatus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/feedback/Banner';
@@ -59,6 +60,17 @@ export function LinkNotice({ link, target, remedies }: Props): ReactNode {
         title={t('exposedTitle')}
         message={t('exposed')}
         action={action}
+      />
+    );
+  }
+  if (recentGuessing(link, Date.now())) {
+    return (
+      <Banner
+        tone="warning"
+        icon="key-outline"
+        title={t('guessingTitle')}
+        message={t('guessing')}
+        action={remedies && { label: t('guessingAction'), onPress: remedies.change }}
       />
     );
   }

@@ -1,0 +1,46 @@
+import { afterAll, expect, test, vi } from 'vitest';
+import { openDrop, requestFiles } from '../../../dev/testing/requests';
+import { rowsOf } from '../../../dev/testing/rows';
+import { startTestServer } from '../../../dev/testing/server';
+import { shareItems, visit } from '../../../dev/testing/sharing';
+import { addFiles, newStudio, readText } from '../../../dev/testing/sharingStudio';
+import { TRANSACTIONS_AT_ONCE } from './poolShares';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+async function waitingForLocks() {
+  const { rowCount } = await server.pool.query(
+    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rowCount;
+}
+
+test('a crowd that waits for one lock holds three connections, and another studio carries on', async () => {
+  const [busy, neighbour] = [await newStudio(server), await newStudio(server)];
+  const { id, url } = await requestFiles(busy, 'Guests’ photos');
+  const guests = await Promise.all(
+    Array.from({ length: 30 }, () => openDrop(server, url, 'Guest')),
+  );
+
+  const holder = await server.pool.connect();
+  await holder.query('begin');
+  await holder.query('select from file_requests where id = $1 for no key update', [id]);
+  const sending = guests.map(({ send }) => send([{ name: 'a.jpg', bytes: new Uint8Array(9) }]));
+  try {
+    await vi.waitFor(
+      async () => expect(await waitingForLocks()).toBe(TRANSACTIONS_AT_ONCE),
+      15_000,
+    );
+    const [photo] = await addFiles(neighbour, ['b.jpg']);
+    const link = await visit(server, (await shareItems(neighbour, [photo.id])).url);
+    expect(await readText(link, photo, 'thumbnail')).toBe('thumbnail of b.jpg');
+    await addFiles(busy, ['c.jpg']);
+    expect(await waitingForLocks()).toBe(TRANSACTIONS_AT_ONCE);
+  } finally {
+    await holder.query('commit');
+    holder.release();
+  }
+  await Promise.all(sending);
+  expect(await rowsOf(busy, 'requests')).toMatchObject([{ receivedCount: 30 }]);
+});
