@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { email, plainLine } from '../api/contracts/fields';
+import { linkLanguage } from '../api/contracts/sharing';
 import type { Bytes } from '../bytes';
 import { clamp } from '../clamp';
 import type { FormSeed } from '../crypto/formSeed';
+import type { Language } from '../rules/languages';
 import { repairName } from '../rules/names';
 import { splitName } from '../rules/splitName';
 import type { StoredDocument } from './formats/document';
@@ -48,6 +50,7 @@ export const draftDetails = z.object({
     ),
   countersign: z.boolean(),
   inOrder: z.boolean().optional(),
+  language: linkLanguage,
   /** Its rules depend on the fields, so `prefillQuestions` checks it. */
   prefill: z.record(z.string(), z.string()).optional(),
 });
@@ -83,7 +86,7 @@ export interface FormContents {
 }
 
 export const startFrom = (
-  layout?: Layout & { prefill?: Prefill },
+  layout?: Layout & { prefill?: Prefill; language?: Language | null },
   emails: string[] = [],
 ): FormContents => ({
   document: layout?.document,
@@ -92,6 +95,7 @@ export const startFrom = (
     title: layout?.title ?? '',
     countersign: layout?.countersign ?? false,
     inOrder: layout?.inOrder ?? false,
+    language: layout?.language ?? null,
     prefill: layout?.prefill ?? {},
     signers: Array.from(
       { length: layout?.signerCount ?? clamp(emails.length, 1, MAX_SIGNERS) },

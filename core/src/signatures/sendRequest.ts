@@ -78,7 +78,7 @@ export async function sendRequest(
   seed = newSeed(account.primitives),
 ): Promise<SentRequest> {
   const details = draftDetails.parse(draft);
-  const { title, signers } = details;
+  const { title, signers, language } = details;
   // The file's own name may be that of the first client whom it was sent to.
   const document = { ...draft.document, name: documentName(title) };
   const id = idFrom(seed, 'request');
@@ -99,7 +99,7 @@ export async function sendRequest(
     const params = { id: current.id };
     const body = {
       ...sealed,
-      signers: links.map(({ email, row: link }) => ({ email, link })),
+      signers: links.map(({ email, row }) => ({ email, link: { ...row, language } })),
       countersign: details.countersign,
       inOrder: drafted.inOrder,
     };

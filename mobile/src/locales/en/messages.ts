@@ -8,6 +8,7 @@ export const messages = {
   channels: { email: 'Email', chat: 'Chat' },
   edit: 'Edit words',
   language: 'Language',
+  automaticLanguage: 'Automatic',
   cover: { remove: 'Remove cover', add: 'Add cover', retry: 'The cover didn’t load. Try again' },
   limits: {
     gated: 'Nobody sees the title or a photo without a code, so the message leaves them out too.',

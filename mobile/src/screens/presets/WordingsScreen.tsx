@@ -7,7 +7,7 @@ import {
   type WordingName,
 } from '@glassine/core/messages/wordings';
 import type { Presets } from '@glassine/core/presets/presets';
-import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@glassine/core/rules/languages';
+import type { Language } from '@glassine/core/rules/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
@@ -23,8 +23,8 @@ import { useChangePresets, useOwnStudio, usePresets } from '../../state/presets/
 import { useAttempt } from '../../state/useAttempt';
 import { WordingSheet } from '../messages/WordingSheet';
 import { AUDIENCE_ICONS } from '../sharing/describeRights';
+import { LANGUAGE_OPTIONS } from '../sharing/LanguageRow';
 
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 const ICONS: Record<MessageKind, IconName> = {
   ...AUDIENCE_ICONS,

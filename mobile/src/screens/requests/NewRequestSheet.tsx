@@ -6,6 +6,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Group } from '../../components/content/Card';
 import { IconTile } from '../../components/content/IconTile';
 import { Button } from '../../components/controls/Button';
 import { NoConnectionBanner } from '../../components/feedback/Banner';
@@ -18,9 +19,10 @@ import { useRefreshRows } from '../../state/workspaces/useRows';
 import { useOpenWorkspace } from '../../state/workspaces/useWorkspace';
 import { NameBanner } from '../accounts/NameBanner';
 import { ExpiryField } from '../sharing/ExpiryField';
+import { LanguageRow } from '../sharing/LanguageRow';
 import { DestinationField } from './DestinationField';
 
-const BLANK: RequestDraft = { title: '', instructions: '', folderId: OWN_FOLDER, expiresAt: null };
+const BLANK: RequestDraft = { title: '', instructions: '', folderId: OWN_FOLDER, expiresAt: null, language: null };
 
 interface Props {
   visible: boolean;
@@ -110,6 +112,7 @@ export function NewRequestSheet({ visible, onClose, onCreated }: Props): ReactNo
           <ExpiryField label={t('form.expiry')} value={field.value} onChange={field.onChange} />
         )}
       />
+<Controller control={form.control} name="language" render={({ field }) => (<Group><LanguageRow value={field.value} onChange={field.onChange} /></Group>)} />
     </Sheet>
   );
 }

@@ -64,6 +64,7 @@ export function ShareSheet(props: Props): ReactNode {
     expiresAt: firstExpiry(props),
     rights: firstRights(props),
     hasPasscode: false,
+    language: open.rows.get('links', clientLinkId ?? '')?.language,
   });
   const [rights, ...typed] = form.watch(['rights', 'name', 'typed', 'passcode']);
   const { data: link, error, isPending, submit } = useCreateLink(open, subject, clientLinkId);

@@ -1,3 +1,4 @@
+import { LANGUAGE_NAMES } from '@glassine/core/rules/languages';
 import { audienceOf } from '@glassine/core/rules/linkRights';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import { isWorking } from '@glassine/core/sharing/linkStatus';
@@ -48,11 +49,11 @@ const DOWNLOAD_WORDS = {
 } as const;
 
 function Settings({
-  link: { recipients, expiresAt, rights, hasPasscode },
+  link: { recipients, expiresAt, rights, hasPasscode, language },
 }: {
   link: SentLink;
 }): ReactNode {
-  const { t } = useTranslation(['sharing', 'audiences']);
+  const { t } = useTranslation(['sharing', 'audiences', 'messages']);
   return (
     <Group>
       <SettingRow
@@ -75,6 +76,7 @@ function Settings({
         label={t('passcode.label')}
         value={t(hasPasscode ? 'passcode.set' : 'passcode.none')}
       />
+{language && <SettingRow icon="language-outline" label={t('messages:language')} value={LANGUAGE_NAMES[language]} />}
     </Group>
   );
 }

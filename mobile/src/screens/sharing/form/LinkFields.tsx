@@ -11,6 +11,7 @@ import { SettingRow } from '../../../components/rows/SettingRow';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
 import { prompt } from '../../../components/sheet/ask';
 import { ExpiryField } from '../ExpiryField';
+import { LanguageRow } from '../LanguageRow';
 import { AudienceField } from './AudienceField';
 import { RecipientsField } from './RecipientsField';
 import type { LinkFormControl } from './useLinkForm';
@@ -73,6 +74,7 @@ export function LinkFields({ control, open, gallery }: Props): ReactNode {
   const { t } = useTranslation('sharing');
   const expiry = useController({ control, name: 'expiresAt' }).field;
   const { value: rights, onChange } = useController({ control, name: 'rights' }).field;
+  const language = useController({ control, name: 'language' }).field;
   const mayDownload = rights.downloads !== 'none';
   return (
     <>
@@ -90,6 +92,7 @@ export function LinkFields({ control, open, gallery }: Props): ReactNode {
           }
         />
         <PasscodeRows control={control} />
+        <LanguageRow value={language.value} onChange={language.onChange} />
       </Group>
     </>
   );

@@ -41,23 +41,24 @@ export type LinkFormControl = Control<Entered, unknown, LinkFormValues>;
 export function useLinkForm(
   initial: Omit<LinkFormValues, 'passcode'>,
 ): UseFormReturn<Entered, unknown, LinkFormValues> {
-  const { name, recipients, expiresAt, rights, hasPasscode } = initial;
+  const { name, recipients, expiresAt, rights, hasPasscode, language = null } = initial;
   return useForm({
     resolver: zodResolver(schema),
-    defaultValues: { name, recipients, expiresAt, rights, hasPasscode, passcode: null, typed: '' },
+    defaultValues: { name, recipients, expiresAt, rights, hasPasscode, language, passcode: null, typed: '' },
   });
 }
 
 /** Only what the person changed, so that saving undoes nothing that a teammate has changed since. */
 export function changedSettings(
   before: Omit<LinkFormValues, 'passcode'>,
-  { name, recipients, expiresAt, hasPasscode, passcode, ...after }: LinkFormValues,
+  { name, recipients, expiresAt, hasPasscode, passcode, language, ...after }: LinkFormValues,
 ): Partial<NamedSettings> {
   const rights = changedRights(before.rights, after.rights);
   return {
     ...(name !== before.name && { name }),
     ...(recipients.join() !== before.recipients.join() && { recipients }),
     ...(expiresAt !== before.expiresAt && { expiresAt }),
+    ...(language !== (before.language ?? null) && { language }),
     ...(Object.keys(rights).length > 0 && { rights }),
     ...((passcode !== null || hasPasscode !== before.hasPasscode) && { passcode }),
   };

@@ -27,9 +27,10 @@ function FromRequest({ id }: { id: string }): ReactNode {
   const request = useSignatureRequest(id);
   const layout = useLayout(request.data);
   if (!request.data || !layout.data) return <Loading query={request.data ? layout : request} />;
-  const { workspaceId, emails } = request.data;
+  const { workspaceId, emails, signers } = request.data;
+  const start = startFrom({ ...layout.data, language: signers[0]?.language }, emails);
   return (
-    <RequestForm source={{ workspaceId, requestId: id }} start={startFrom(layout.data, emails)} />
+    <RequestForm source={{ workspaceId, requestId: id }} start={start} />
   );
 }
 

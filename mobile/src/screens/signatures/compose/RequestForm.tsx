@@ -18,6 +18,7 @@ import { useDraftSaving } from '../../../state/signatures/drafts';
 import { useIsWide } from '../../../theme';
 import { NameBanner } from '../../accounts/NameBanner';
 import { TemplateChoices } from '../TemplateChoices';
+import { LanguageRow } from '../../sharing/LanguageRow';
 import { DocumentChooser } from './DocumentChooser';
 import { LayoutBeside, LayoutChoices, LayoutStep } from './LayoutParts';
 import { PrefillFields } from './PrefillFields';
@@ -108,6 +109,7 @@ export function RequestForm({ source, start, onStartAgain }: Props): ReactNode {
           asks={templateName === null ? ['email'] : ['email', 'role']}
         />
         <LayoutChoices editor={editor}>
+<LanguageRow value={values.language} onChange={(language) => form.setValue('language', language, { shouldDirty: true })} />
           <SwitchRow
             icon="copy-outline"
             label={t('templates.keep')}

@@ -47,7 +47,7 @@ export function useSend(workspaceId: string, savedSeed?: FormSeed): Sender {
   const [isSent, setSent] = useState(false);
 
   /** A browser opens a composer only for a press, so each signer after the first takes a question. */
-  async function mailSigners({ title, signers }: Order, { id, urls }: SentRequest): Promise<void> {
+  async function mailSigners({ title, signers, language }: Order, { id, urls }: SentRequest): Promise<void> {
     for (const [seat, { email }] of signers.entries()) {
       const question = {
         title: t('nextTitle'),
@@ -57,7 +57,7 @@ export function useSend(workspaceId: string, savedSeed?: FormSeed): Sender {
       };
       if (seat > 0 && !(await confirm(question))) return;
       const to = [email];
-      const facts = { id, title, recipients: to, expiresAt: Date.now() + TIME_TO_SIGN };
+      const facts = { id, title, language, recipients: to, expiresAt: Date.now() + TIME_TO_SIGN };
       const message = await usualMessage({ ...facts, kind: 'contract' }, urls[seat] ?? '');
       if (!(await composeMail({ to, ...contentsFor(message, await composerAbilities()) }))) return;
       await handedOver(id, seat);

@@ -35,7 +35,7 @@ function SendToSigner({ request, signer, linkId }: Props & { linkId: string }): 
   const handedOver = useHandedOver();
   if (!open) return null;
   const hasSigned = signer.status === 'signed';
-  const facts = { id, title, recipients: [signer.email] };
+  const facts = { id, title, recipients: [signer.email], language: signer.language };
   return (
     <HandOver
       open={open}
