@@ -59,6 +59,25 @@ function inlineHeadStart(): Plugin {
   };
 }
 
+/** Later pages use these, and the first script only a little of the modules beneath them. */
+const LATER_LIBRARIES = /^zod$|^@noble\/hashes\/(?!utils)/;
+
+/**
+ * A module is never split between scripts, so full Zod would put every kind of schema in the first,
+ * by way of the core that it shares with Zod Mini. The later libraries get their own copies of what
+ * they import. Zod is written to work across copies, and the hashes keep no state.
+ */
+const laterLibrariesApart: Plugin = {
+  name: 'later-libraries-apart',
+  enforce: 'pre',
+  async resolveId(source, importer) {
+    const [original, copy] = importer?.split('?') ?? [];
+    if (copy !== 'later' && !LATER_LIBRARIES.test(source)) return null;
+    const resolved = await this.resolve(source, original);
+    return resolved && { ...resolved, id: `${resolved.id}?later` };
+  },
+};
+
 /** Tells the browser app which files to keep, so that it can show a PDF with no connection. */
 const listFrameFiles: Plugin = {
   name: 'list-frame-files',
@@ -83,7 +102,7 @@ const buildPdfFrameApart: Plugin = {
 export default mergeConfig(
   shared,
   defineConfig({
-    plugins: [inlineHeadStart(), languagePages(buildScript), buildPdfFrameApart],
+    plugins: [inlineHeadStart(), languagePages(buildScript), laterLibrariesApart, buildPdfFrameApart],
     build: {
       rolldownOptions: {
         // Each icon then travels with the page that draws it, and not all with the first.

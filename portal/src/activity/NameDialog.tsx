@@ -1,5 +1,5 @@
 import { changePerson } from '@glassine/core/api/contracts/choosing';
-import { email as emailRule } from '@glassine/core/api/contracts/fields';
+import { email as emailRule } from '@glassine/core/api/contracts/miniFields';
 import { visitorLabel, type VisitorProfile } from '@glassine/core/api/contracts/visitors';
 import { fold } from '@glassine/core/library/nameKeys';
 import { may } from '@glassine/core/rules/linkRights';

@@ -10,6 +10,7 @@ import { useWindowEvent } from '../kit/useWindowEvent';
 import { formatDateline } from '#words/format';
 import { items as text } from '#words/items';
 import { joinFacts } from '@glassine/core/joinFacts';
+import { coverBox } from '../pictures/measures';
 import { Picture } from '../pictures/Picture';
 import './Cover.css';
 
@@ -31,7 +32,7 @@ export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
           class="cover-picture"
           style={{ '--focal-point': `${focalPoint.x * 100}% ${focalPoint.y * 100}%` }}
         >
-          <Picture file={picture} box={{ width, height: innerHeight / 2 }} sharpen="soon" />
+          <Picture file={picture} box={coverBox(width)} sharpen="soon" />
         </div>
       )}
       <div class="cover-words">

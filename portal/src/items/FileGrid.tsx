@@ -4,16 +4,20 @@ import type { ComponentType, JSX, Ref } from 'preact';
 import { useEffect, useImperativeHandle, useMemo, useRef } from 'preact/hooks';
 import { useAsync } from '../kit/useAsync';
 import { sizeOf } from '../pictures/measures';
-import { whenPainted } from '../pictures/whenPainted';
+import { whenPainted, whenSharp } from '../pictures/whenPainted';
 import { arrange, bottomOf, indexesBetween, type Section } from './arrange';
 import './FileGrid.css';
 import { Tile, type FileActions } from './Tile';
 import { useFrame } from './useFrame';
 import { useKeptPlace } from './useKeptPlace';
 
-/** How far beyond the window tiles are drawn and thumbnails fetched, once those in it show. */
-async function reachOncePainted(): Promise<[behind: number, ahead: number]> {
-  await whenPainted();
+/**
+ * How far beyond the window tiles are drawn and thumbnails fetched, once those in it are sharp.
+ * Someone who scrolls needs them sooner.
+ */
+async function reachOncePainted(signal: AbortSignal): Promise<[behind: number, ahead: number]> {
+  const scrolled = new Promise((resolve) => addEventListener('scroll', resolve, { once: true, signal }));
+  await Promise.race([whenSharp(), scrolled.then(whenPainted)]);
   return [600, 1200];
 }
 

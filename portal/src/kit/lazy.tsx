@@ -10,15 +10,9 @@ type Load<Props> = () => Promise<ComponentType<Props>>;
 
 type Lazy<Props> = FunctionComponent<Props> & { preload(): void };
 
-/** Asks for the later words now, which a browser would do only once the code had arrived. */
-async function withWords<Props>(load: Load<Props>): Promise<ComponentType<Props>> {
-  const [component] = await Promise.all([load(), import('#words/later')]);
-  return component;
-}
-
 function preloadable<Props>(load: Load<Props>, component: FunctionComponent<Props>): Lazy<Props> {
   // A failure is explained if the component is ever shown.
-  return Object.assign(component, { preload: () => void withWords(load).catch(() => null) });
+  return Object.assign(component, { preload: () => void load().catch(() => null) });
 }
 
 // Browsers remember that a module failed to load, so only a fresh page can try again.
@@ -28,9 +22,17 @@ const failure = (): string => (navigator.onLine ? common.notLoadedTitle : common
 
 /** A page whose code is fetched when it is first shown. */
 export function lazyPage<Props extends object>(load: Load<Props>): Lazy<Props> {
-  const loadWithWords: Load<Props> = () => withWords(load);
-  return preloadable(load, function LazyPage(props): JSX.Element {
-    const { value: Loaded, error } = useAsync(loadWithWords);
+  // Kept, so that a page which was preloaded shows with no spinner first.
+  let Loaded: ComponentType<Props> | undefined;
+
+  /** A browser would ask for the words only once the code had arrived. */
+  async function loadWithWords(): Promise<ComponentType<Props>> {
+    [Loaded] = await Promise.all([load(), import('#words/later')]);
+    return Loaded;
+  }
+
+  return preloadable(loadWithWords, function LazyPage(props): JSX.Element {
+    const { error } = useAsync(loadWithWords);
     if (Loaded) return <Loaded {...props} />;
     if (!error) return <LoadingPage />;
     return (
@@ -47,7 +49,7 @@ export function lazyPage<Props extends object>(load: Load<Props>): Lazy<Props> {
 export function lazyPart<Props extends object>(load: Load<Props>): Lazy<Props> {
   async function loadOrExplain(): Promise<ComponentType<Props> | null> {
     try {
-      return await withWords(load);
+      return await load();
     } catch {
       toast(failure(), { action: { label: common.tryAgain, run: reload } });
       return null;

@@ -75,3 +75,8 @@
   --warning: #f0b04a;
   --danger: #ff9a92;
 }
+
+/* Inter weighs as much as two thumbnails, so a gallery does without it until its pictures are in. */
+:root.awaits-pictures {
+  --body-face: system-ui, sans-serif;
+}

@@ -3,7 +3,7 @@ import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
 import { lazyPart } from '../kit/lazy';
 import { place } from '../link/place';
-import { whenPainted } from '../pictures/whenPainted';
+import { whenSharp } from '../pictures/whenPainted';
 import type { LightboxProps } from './Lightbox';
 import { leaveRemovedPhoto, openList } from './opening';
 
@@ -26,7 +26,7 @@ export function LightboxHost({ lists, isComplete, ...rest }: Props): JSX.Element
   const files = lists[list];
   const isGone = Boolean(photoId) && isComplete && !files;
 
-  useEffect(() => void whenPainted().then(Lightbox.preload), []);
+  useEffect(() => void whenSharp().then(Lightbox.preload), []);
   useEffect(() => {
     if (isGone) leaveRemovedPhoto();
   }, [isGone]);

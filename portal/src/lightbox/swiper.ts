@@ -26,6 +26,8 @@ interface SwiperOptions {
 export interface Swiper {
   files: ReadonlySignal<SharedFile[]>;
   index: ReadonlySignal<number>;
+  /** The way that it last moved: 1 or -1. */
+  direction: ReadonlySignal<number>;
   isZoomed: ReadonlySignal<boolean>;
   /** Takes another list, and stays on the same photo. A list that lacks the photo is ignored. */
   setFiles(files: SharedFile[]): void;
@@ -154,6 +156,7 @@ export function openSwiper(options: SwiperOptions): Swiper {
   const pswp = createPhotoSwipe(options);
   const files = signal(options.files);
   const index = signal(options.index);
+  const direction = signal(1);
   const isZoomed = signal(false);
 
   // PhotoSwipe ignores what it is told while it is still growing.
@@ -163,6 +166,7 @@ export function openSwiper(options: SwiperOptions): Swiper {
   const swiper: Swiper = {
     files,
     index,
+    direction,
     isZoomed,
     setFiles: (next) => whenGrown(() => batch(() => setFiles(next))),
     goTo: (next) => whenGrown(() => pswp.goTo(next)),
@@ -185,6 +189,7 @@ export function openSwiper(options: SwiperOptions): Swiper {
   }
 
   function follow(): void {
+    direction.value = Math.sign(pswp.currIndex - index.peek()) || direction.peek();
     index.value = pswp.currIndex;
     isZoomed.value = swiper.zoom() > 1.05;
   }

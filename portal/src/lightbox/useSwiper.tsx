@@ -26,12 +26,13 @@ const shownBy = (swiper: Swiper | undefined): SharedFile | undefined =>
 
 function Slide({ link, file, swiper }: SlideProps): JSX.Element {
   const active = shownBy(swiper)?.id === file.id;
+  const isNext = swiper.files.value[swiper.index.value + swiper.direction.value]?.id === file.id;
   const showsPins =
     active && isPhoto(file) && commentsShown.value && may(link.value.rights, 'comments');
   return (
     <LinkProvider value={link.value}>
       {isPhoto(file) ? (
-        <PhotoView file={file} active={active} zoomed={active && swiper.isZoomed.value} />
+        <PhotoView file={file} active={active} isNext={isNext} zoomed={active && swiper.isZoomed.value} />
       ) : (
         <FileView file={file} active={active} />
       )}

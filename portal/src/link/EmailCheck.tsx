@@ -1,5 +1,5 @@
 import type { Api } from '@glassine/core/api/transport/client';
-import { email as emailRule } from '@glassine/core/api/contracts/fields';
+import { email as emailRule } from '@glassine/core/api/contracts/miniFields';
 import type { VisitorProfile } from '@glassine/core/api/contracts/visitors';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';

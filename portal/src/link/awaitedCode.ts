@@ -3,7 +3,7 @@ import type { Api } from '@glassine/core/api/transport/client';
 import { formatAwaitedCode, parseAwaitedCode } from '@glassine/core/rules/awaitedCode';
 import { storage } from '../platform/storage';
 
-const storageKey = (): string => `glassine.awaitedCode.${window.linkAccess?.address.linkId}`;
+const storageKey = (): string => `glassine.awaitedCode.${location.pathname}`;
 
 export async function mailCode(api: Api, email: string, formId: string): Promise<void> {
   await api.call(sendVisitorCode, { body: { email, formId } });

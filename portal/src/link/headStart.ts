@@ -1,13 +1,15 @@
-// Built apart and written into the page, so that the link's records and its first thumbnails are on
+// Built apart and written into the page, so that the link's records and its first pictures are on
 // their way while the page's code still loads. It must import neither Zod nor Preact.
 import { MARKER_PARAMETER, MARKER_STORAGE_KEY } from '@glassine/core/activity/ownerMarker';
-import type { Opening, readSharedFile, startVisit } from '@glassine/core/api/contracts/visitors';
+import type { Opening, readSharedFile, SharedFileRow, startVisit } from '@glassine/core/api/contracts/visitors';
 import { bytesToText } from '@glassine/core/bytes';
+import { deriveLinkKeysWith } from '@glassine/core/crypto/linkKeys';
 import { currentRendition } from '@glassine/core/crypto/renditions';
 import { parseJson } from '@glassine/core/json';
 import { formatLinkAddress, parseLinkAddress } from '@glassine/core/sharing/linkAddress';
 import { VERSION, VERSION_HEADER } from '@glassine/core/version';
-import { newBrowserToken, visitorBearer, withLinkKeys } from '@glassine/core/visitors/bearer';
+import { newBrowserToken, visitorBearer } from '@glassine/core/visitors/bearer';
+import { coverBox, outgrowsThumbnail } from '../pictures/measures';
 import { cipher } from '../platform/cipher';
 import { createEarlyReplies } from '../platform/earlyReplies';
 import { storage } from '../platform/storage';
@@ -19,6 +21,11 @@ const FILE_PATH: typeof readSharedFile.path = '/visit/files/:id/:rendition';
 
 /** About as many as show under a cover. */
 const FIRST_THUMBNAILS = { grid: 6, list: 5, cards: 3 };
+
+/** A cover's shape is not known until it is decrypted, and no thumbnail fills more than a square one. */
+const SQUARE = { width: 3000, height: 3000 };
+
+const earlyReplies = createEarlyReplies();
 
 function browserToken(): string {
   const token = storage.get(BROWSER_TOKEN) ?? newBrowserToken(cipher);
@@ -37,18 +44,22 @@ function takeMarker(): string | null {
   return given;
 }
 
-function firstThumbnails({ gallery, listing }: Partial<Opening>): string[] {
+const pathsOf = (file: SharedFileRow | null | undefined, variant: string): string[] =>
+  file?.pictures[variant]
+    ? [FILE_PATH.replace(':id', file.id).replace(':rendition', currentRendition(file, variant))]
+    : [];
+
+function firstPictures({ gallery, listing }: Partial<Opening>): Set<string> {
   const files = listing?.items.filter((item) => 'pictures' in item) ?? [];
   const first = [gallery?.cover, ...files.slice(0, FIRST_THUMBNAILS[gallery?.layout ?? 'grid'])];
-  const paths = first.flatMap((file) =>
-    file?.pictures.thumbnail
-      ? FILE_PATH.replace(':id', file.id).replace(':rendition', currentRendition(file, 'thumbnail'))
-      : [],
-  );
-  return [...new Set(paths)];
+  const isCoverSoft = outgrowsThumbnail(SQUARE, coverBox(innerWidth), devicePixelRatio);
+  return new Set([
+    ...first.flatMap((file) => pathsOf(file, 'thumbnail')),
+    ...(isCoverSoft ? pathsOf(gallery?.cover, 'preview') : []),
+  ]);
 }
 
-async function askAhead({ address, bearer, earlyReplies }: LinkAccess): Promise<void> {
+async function askAhead({ address, bearer }: LinkAccess): Promise<void> {
   const headers = { authorization: `Bearer ${bearer}`, [VERSION_HEADER]: VERSION };
   // This waits on the reply before the page does, so the page finds its pictures asked for.
   const { body } = await earlyReplies.ask(VISIT_PATH, {
@@ -57,20 +68,22 @@ async function askAhead({ address, bearer, earlyReplies }: LinkAccess): Promise<
     body: JSON.stringify({ exposed: address.exposed ?? false, marker: address.marker }),
   });
   const opening: Partial<Opening> = parseJson(bytesToText(body)) ?? {};
-  for (const path of firstThumbnails(opening)) void earlyReplies.ask(path, { headers });
+  for (const path of firstPictures(opening)) void earlyReplies.ask(path, { headers });
 }
 
-function readLinkAccess(): LinkAccess | undefined {
+async function readLinkAccess(): Promise<LinkAccess | undefined> {
   const parsed = parseLinkAddress(location.href);
   const marker = takeMarker();
   // With its `%23` mended, a reload does not send the secret to the server again.
   if (parsed?.exposed) history.replaceState(null, '', formatLinkAddress(location.origin, parsed));
   if (!parsed || !isSecureContext) return undefined;
-  const address = { ...withLinkKeys(parsed), marker };
+  const keys = await deriveLinkKeysWith(crypto, parsed.linkId, parsed.secret);
+  const address = { ...parsed, ...keys, marker };
   const bearer = visitorBearer(address, browserToken());
-  return { address, bearer, earlyReplies: createEarlyReplies() };
+  return { address, bearer };
 }
 
+window.earlyReplies = earlyReplies;
 window.linkAccess = readLinkAccess();
 // The page takes the same reply, and explains a failure.
-if (window.linkAccess) askAhead(window.linkAccess).catch(() => null);
+window.linkAccess.then((access) => access && askAhead(access)).catch(() => null);

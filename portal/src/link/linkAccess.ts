@@ -5,12 +5,12 @@ import type { EarlyReplies } from '../platform/earlyReplies';
 export interface LinkAccess {
   address: KeyedAddress;
   bearer: string;
-  earlyReplies: EarlyReplies;
 }
 
 declare global {
   interface Window {
     /** Empty when the address is no link that this browser could open. */
-    linkAccess?: LinkAccess;
+    linkAccess: Promise<LinkAccess | undefined>;
+    earlyReplies?: EarlyReplies;
   }
 }

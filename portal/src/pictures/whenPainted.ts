@@ -12,3 +12,9 @@ export async function whenPainted(): Promise<void> {
   await Promise.allSettled([...document.images].map((image) => image.decode()));
   await afterFrame();
 }
+
+/** Resolves once they are also as sharp as they get. Heavy downloads wait for it. */
+export async function whenSharp(): Promise<void> {
+  await whenPainted();
+  await pictures.whenShown('later');
+}

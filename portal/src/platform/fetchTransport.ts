@@ -17,7 +17,7 @@ async function read(response: Response, heard: () => void): Promise<Reply> {
 
 const bytes = ({ url, ...request }: HttpRequest): Promise<Reply> =>
   untilSilent(request.signal, async (signal, heard) => {
-    const early = window.linkAccess?.earlyReplies.take(url, signal);
+    const early = window.earlyReplies?.take(url, signal);
     return early ?? read(await fetch(url, { ...request, signal }), heard);
   });
 

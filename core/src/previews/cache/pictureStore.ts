@@ -41,8 +41,8 @@ export interface PictureStore {
   peek(key: string): PictureState;
   /** Loads a picture and keeps it until the returned function is called. */
   hold(source: PictureSource, holder: Holder): () => void;
-  /** Resolves once nothing that is on screen is still on its way. */
-  whenShown(): Promise<void>;
+  /** Resolves once nothing so urgent is still on its way: unless told, nothing that is on screen. */
+  whenShown(urgency?: Urgency): Promise<void>;
   /** Lets go of these pictures, even those that are held. */
   forgetAll(keyPrefix: string): void;
 }
@@ -63,7 +63,7 @@ export function createPictureStore(options: PictureStoreOptions): PictureStore {
   const unfinished = new Set<Entry>();
   /** Loaded but no longer held, oldest first. */
   const spare = new Set<Entry>();
-  const awaitingShown: (() => void)[] = [];
+  const awaitingShown: Record<Urgency, (() => void)[]> = { now: [], soon: [], later: [] };
   let spareBytes = 0;
   let isScheduled = false;
 
@@ -79,8 +79,9 @@ export function createPictureStore(options: PictureStoreOptions): PictureStore {
   function advance(): void {
     isScheduled = false;
     forgetUnwanted();
-    if (wanted('now').length === 0) awaitingShown.splice(0).forEach((resolve) => resolve());
     const urgency = URGENCIES.find((one) => wanted(one).length > 0);
+    for (const finished of URGENCIES.slice(0, urgency && URGENCIES.indexOf(urgency)))
+      awaitingShown[finished].splice(0).forEach((resolve) => resolve());
     if (!urgency) return;
     const queue = wanted(urgency);
     const abandoned = [...unfinished].filter(({ holders }) => holders.size === 0);
@@ -173,9 +174,9 @@ export function createPictureStore(options: PictureStoreOptions): PictureStore {
         schedule();
       };
     },
-    whenShown() {
+    whenShown(urgency = 'now') {
       schedule();
-      return new Promise((resolve) => awaitingShown.push(resolve));
+      return new Promise((resolve) => awaitingShown[urgency].push(resolve));
     },
     forgetAll(keyPrefix) {
       for (const [key, entry] of entries) if (key.startsWith(keyPrefix)) forget(entry);

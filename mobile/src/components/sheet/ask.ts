@@ -1,6 +1,6 @@
 import type { FormSeed } from '@glassine/core/crypto/formSeed';
 import type { TextInputProps } from 'react-native';
-import type { ZodType } from 'zod';
+import type { core } from 'zod';
 import { i18n } from '../../locales/i18n';
 import { createSharedList } from './sharedList';
 
@@ -18,7 +18,7 @@ interface Entry {
   label: string;
   initialValue?: string;
   /** Checks and tidies what was typed. */
-  schema?: ZodType<string, string>;
+  schema?: core.$ZodType<string, string>;
   input?: Omit<TextInputProps, 'style'>;
   /** Runs with the dialog still open. If it throws, the error shows there and the text is kept. */
   onSubmit?(value: string, seed: FormSeed): unknown;
