@@ -82,7 +82,7 @@ export async function openSigning(
     link,
     progress: await progressOf(link, termsText, row),
     fileName: document.name,
-    original: await decryptDocument(cipher, document, encrypted),
+    original: await decryptDocument(cipher, document, await encrypted),
     terms,
     termsText,
     fields: fieldsOfSeat(terms.fields, row.seat),

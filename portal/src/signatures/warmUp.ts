@@ -1,5 +1,6 @@
+import { getSigning } from '@glassine/core/api/contracts/signing';
+import { startVisit } from '@glassine/core/api/contracts/visitors';
 import { textToBytes } from '@glassine/core/bytes';
-import { formatDate } from '#words/format';
 import { openPdf } from '../pdf/openPdf';
 
 const ONE_LETTER = `%PDF-1.4
@@ -12,9 +13,9 @@ BT /F 9 Tf (a) Tj ET 0 0 m 9 9 l S
 endstream endobj
 trailer <</Root 1 0 R>>`;
 
-/** A phone is slowest at its first date and its first page, so it does one of each in spare time. */
+/** A phone is slowest at its first check of a reply and its first page, so it does one of each in spare time. */
 export async function warmUp(): Promise<void> {
-  formatDate(Date.now());
+  for (const { response } of [startVisit, getSigning]) response.safeParse({});
   const task = openPdf(textToBytes(ONE_LETTER));
   const page = await (await task.promise).getPage(1);
   const canvas = document.createElement('canvas');
