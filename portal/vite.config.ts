@@ -102,7 +102,12 @@ const buildPdfFrameApart: Plugin = {
 export default mergeConfig(
   shared,
   defineConfig({
-    plugins: [inlineHeadStart(), languagePages(buildScript), laterLibrariesApart, buildPdfFrameApart],
+    plugins: [
+      inlineHeadStart(),
+      languagePages(buildScript),
+      laterLibrariesApart,
+      buildPdfFrameApart,
+    ],
     build: {
       rolldownOptions: {
         // Each icon then travels with the page that draws it, and not all with the first.

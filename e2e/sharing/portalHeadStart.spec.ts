@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 import { LANGUAGES } from '@glassine/core/rules/languages';
 import { expect, test } from '../support/fixtures';
 
-test('a page fetches one script and its own first words, and may run no inline script but ours', async ({ server }) => {
+test('a page fetches one script and its own first words, and may run no inline script but ours', async ({
+  server,
+}) => {
   const allowed = new Set<string>();
   let policy;
   for (const language of LANGUAGES) {

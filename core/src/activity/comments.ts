@@ -9,7 +9,12 @@ export const MAX_COMMENT_LENGTH = 2000;
 export const commentLength = (text: string): number => [...text.normalize('NFC').trim()].length;
 
 /** A comment, a reply, or the note sent with a selection. */
-export const commentText = z.string().check(z.normalize('NFC'), z.trim(), z.minLength(1, 'Write something first.'), z.refine((text) => commentLength(text) <= MAX_COMMENT_LENGTH, 'Use at most 2,000 characters.'));
+export const commentText = z.string().check(
+  z.normalize('NFC'),
+  z.trim(),
+  z.minLength(1, 'Write something first.'),
+  z.refine((text) => commentLength(text) <= MAX_COMMENT_LENGTH, 'Use at most 2,000 characters.'),
+);
 
 /** Under the gallery's key, bound to the id of the comment or selection. Unmarked, it is just text. */
 export const commentBody = sealedJson(

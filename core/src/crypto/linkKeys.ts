@@ -36,10 +36,19 @@ export function deriveLinkKeys(linkId: string, secret: Bytes): LinkKeys {
 }
 
 /** The same by the browser's own HKDF, so that a client's page can ask before it has loaded a hash. */
-export async function deriveLinkKeysWith({ subtle }: Crypto, linkId: string, secret: Bytes): Promise<LinkKeys> {
+export async function deriveLinkKeysWith(
+  { subtle }: Crypto,
+  linkId: string,
+  secret: Bytes,
+): Promise<LinkKeys> {
   const key = await subtle.importKey('raw', secret, 'HKDF', false, ['deriveBits']);
   async function derive(purpose: string): Promise<Bytes> {
-    const hkdf = { name: 'HKDF', hash: 'SHA-256', salt: new Uint8Array(), info: label(purpose, linkId) };
+    const hkdf = {
+      name: 'HKDF',
+      hash: 'SHA-256',
+      salt: new Uint8Array(),
+      info: label(purpose, linkId),
+    };
     return new Uint8Array(await subtle.deriveBits(hkdf, key, 8 * KEY_BYTES));
   }
   const [token, linkKey] = await Promise.all([derive(ACCESS_TOKEN), derive(LINK_KEY)]);

@@ -14,10 +14,15 @@ const tidy = (name: string): string =>
 const lengthOf = (text: string): number => [...text].length;
 
 /** A name that a person typed. */
-export const itemName = z.string().check(z.overwrite(tidy), z.minLength(1, 'Enter a name.'), z.refine((name) => !name.includes('/'), 'Names can’t contain “/”.'), z.refine(
+export const itemName = z.string().check(
+  z.overwrite(tidy),
+  z.minLength(1, 'Enter a name.'),
+  z.refine((name) => !name.includes('/'), 'Names can’t contain “/”.'),
+  z.refine(
     (name) => lengthOf(name) <= MAX_NAME_LENGTH,
     `Names can be at most ${MAX_NAME_LENGTH} characters.`,
-  ));
+  ),
+);
 
 /** Two names collide when these are equal. */
 export const comparableName = (name: string): string => name.normalize('NFC').toLowerCase();

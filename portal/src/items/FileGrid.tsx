@@ -16,7 +16,9 @@ import { useKeptPlace } from './useKeptPlace';
  * Someone who scrolls needs them sooner.
  */
 async function reachOncePainted(signal: AbortSignal): Promise<[behind: number, ahead: number]> {
-  const scrolled = new Promise((resolve) => addEventListener('scroll', resolve, { once: true, signal }));
+  const scrolled = new Promise((resolve) =>
+    addEventListener('scroll', resolve, { once: true, signal }),
+  );
   await Promise.race([whenSharp(), scrolled.then(whenPainted)]);
   return [600, 1200];
 }

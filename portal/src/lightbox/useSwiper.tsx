@@ -32,7 +32,12 @@ function Slide({ link, file, swiper }: SlideProps): JSX.Element {
   return (
     <LinkProvider value={link.value}>
       {isPhoto(file) ? (
-        <PhotoView file={file} active={active} isNext={isNext} zoomed={active && swiper.isZoomed.value} />
+        <PhotoView
+          file={file}
+          active={active}
+          isNext={isNext}
+          zoomed={active && swiper.isZoomed.value}
+        />
       ) : (
         <FileView file={file} active={active} />
       )}

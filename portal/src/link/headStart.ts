@@ -1,7 +1,12 @@
 // Built apart and written into the page, so that the link's records and its first pictures are on
 // their way while the page's code still loads. It must import neither Zod nor Preact.
 import { MARKER_PARAMETER, MARKER_STORAGE_KEY } from '@glassine/core/activity/ownerMarker';
-import type { Opening, readSharedFile, SharedFileRow, startVisit } from '@glassine/core/api/contracts/visitors';
+import type {
+  Opening,
+  readSharedFile,
+  SharedFileRow,
+  startVisit,
+} from '@glassine/core/api/contracts/visitors';
 import { bytesToText } from '@glassine/core/bytes';
 import { deriveLinkKeysWith } from '@glassine/core/crypto/linkKeys';
 import { currentRendition } from '@glassine/core/crypto/renditions';

@@ -44,7 +44,8 @@ export function PhotoView({ file, active, isNext, zoomed }: Props): JSX.Element 
 
   // A browser would not decode it until the swipe had begun.
   useEffect(() => {
-    if (isNext) frame.current?.querySelectorAll('img').forEach((one) => one.decode().catch(() => null));
+    if (isNext)
+      frame.current?.querySelectorAll('img').forEach((one) => one.decode().catch(() => null));
   }, [isNext, preview.url]);
 
   return (

@@ -65,7 +65,9 @@ test('a client’s mail follows their browser, until the link names a language',
   expect((await lastMailTo(ben)).subject).toMatch(/ vous a laissé une réponse$/);
 
   const renewed = await renewLink(open, linkId, gallery.id);
-  expect(await open.rows.fetch('links')).toContainEqual(expect.objectContaining({ id: renewed.linkId, language: 'fr' }));
+  expect(await open.rows.fetch('links')).toContainEqual(
+    expect.objectContaining({ id: renewed.linkId, language: 'fr' }),
+  );
 });
 
 test('each signer is reminded in the request’s language, or else their own, or else English', async () => {

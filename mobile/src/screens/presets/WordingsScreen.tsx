@@ -25,7 +25,6 @@ import { WordingSheet } from '../messages/WordingSheet';
 import { AUDIENCE_ICONS } from '../sharing/describeRights';
 import { LANGUAGE_OPTIONS } from '../sharing/LanguageRow';
 
-
 const ICONS: Record<MessageKind, IconName> = {
   ...AUDIENCE_ICONS,
   gallery: 'images-outline',

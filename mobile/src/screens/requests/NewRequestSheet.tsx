@@ -22,7 +22,13 @@ import { ExpiryField } from '../sharing/ExpiryField';
 import { LanguageRow } from '../sharing/LanguageRow';
 import { DestinationField } from './DestinationField';
 
-const BLANK: RequestDraft = { title: '', instructions: '', folderId: OWN_FOLDER, expiresAt: null, language: null };
+const BLANK: RequestDraft = {
+  title: '',
+  instructions: '',
+  folderId: OWN_FOLDER,
+  expiresAt: null,
+  language: null,
+};
 
 interface Props {
   visible: boolean;
@@ -112,7 +118,15 @@ export function NewRequestSheet({ visible, onClose, onCreated }: Props): ReactNo
           <ExpiryField label={t('form.expiry')} value={field.value} onChange={field.onChange} />
         )}
       />
-<Controller control={form.control} name="language" render={({ field }) => (<Group><LanguageRow value={field.value} onChange={field.onChange} /></Group>)} />
+      <Controller
+        control={form.control}
+        name="language"
+        render={({ field }) => (
+          <Group>
+            <LanguageRow value={field.value} onChange={field.onChange} />
+          </Group>
+        )}
+      />
     </Sheet>
   );
 }

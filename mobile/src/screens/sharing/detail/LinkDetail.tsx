@@ -76,7 +76,13 @@ function Settings({
         label={t('passcode.label')}
         value={t(hasPasscode ? 'passcode.set' : 'passcode.none')}
       />
-{language && <SettingRow icon="language-outline" label={t('messages:language')} value={LANGUAGE_NAMES[language]} />}
+      {language && (
+        <SettingRow
+          icon="language-outline"
+          label={t('messages:language')}
+          value={LANGUAGE_NAMES[language]}
+        />
+      )}
     </Group>
   );
 }

@@ -44,7 +44,16 @@ export function useLinkForm(
   const { name, recipients, expiresAt, rights, hasPasscode, language = null } = initial;
   return useForm({
     resolver: zodResolver(schema),
-    defaultValues: { name, recipients, expiresAt, rights, hasPasscode, language, passcode: null, typed: '' },
+    defaultValues: {
+      name,
+      recipients,
+      expiresAt,
+      rights,
+      hasPasscode,
+      language,
+      passcode: null,
+      typed: '',
+    },
   });
 }
 

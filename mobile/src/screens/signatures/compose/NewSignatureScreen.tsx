@@ -29,9 +29,7 @@ function FromRequest({ id }: { id: string }): ReactNode {
   if (!request.data || !layout.data) return <Loading query={request.data ? layout : request} />;
   const { workspaceId, emails, signers } = request.data;
   const start = startFrom({ ...layout.data, language: signers[0]?.language }, emails);
-  return (
-    <RequestForm source={{ workspaceId, requestId: id }} start={start} />
-  );
+  return <RequestForm source={{ workspaceId, requestId: id }} start={start} />;
 }
 
 function FromTemplateOrClient({ source }: { source: DraftSource }): ReactNode {

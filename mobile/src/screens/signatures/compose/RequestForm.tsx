@@ -109,7 +109,10 @@ export function RequestForm({ source, start, onStartAgain }: Props): ReactNode {
           asks={templateName === null ? ['email'] : ['email', 'role']}
         />
         <LayoutChoices editor={editor}>
-<LanguageRow value={values.language} onChange={(language) => form.setValue('language', language, { shouldDirty: true })} />
+          <LanguageRow
+            value={values.language}
+            onChange={(language) => form.setValue('language', language, { shouldDirty: true })}
+          />
           <SwitchRow
             icon="copy-outline"
             label={t('templates.keep')}

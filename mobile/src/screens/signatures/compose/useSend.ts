@@ -47,7 +47,10 @@ export function useSend(workspaceId: string, savedSeed?: FormSeed): Sender {
   const [isSent, setSent] = useState(false);
 
   /** A browser opens a composer only for a press, so each signer after the first takes a question. */
-  async function mailSigners({ title, signers, language }: Order, { id, urls }: SentRequest): Promise<void> {
+  async function mailSigners(
+    { title, signers, language }: Order,
+    { id, urls }: SentRequest,
+  ): Promise<void> {
     for (const [seat, { email }] of signers.entries()) {
       const question = {
         title: t('nextTitle'),
