@@ -7,8 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
-    <meta property="og:title" content="{{title}}" />
-    <meta property="og:description" content="{{description}}" />
+    <!-- chat card -->
     <title>{{title}}</title>
     <link rel="icon" type="image/png" href="/src/kit/mark.png" />
     <script type="module" src="/src/main.tsx"></script>

@@ -51,9 +51,9 @@ export async function buildDevServer(
     trustedProxies: 0,
     oldestAppVersion: OLDEST_APP_VERSION,
   };
-  const { app } = await buildServer(adapters, settings, createLogger('warn'));
+  const { app, ctx } = await buildServer(adapters, settings, createLogger('warn'));
   serveMailPage(app, sink.mailbox);
   serveLegalPages(app, devOperator);
-  await servePortal(app, repoPath('portal/dist'));
+  await servePortal({ app, ctx }, repoPath('portal/dist'));
   return { app, url, databaseUrl, mail: sink.mailbox };
 }

@@ -82,7 +82,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     log,
   );
   if (options.pages) serveLegalPages(server.app, devOperator);
-  if (options.pages) await servePages(server.app, options.pages);
+  if (options.pages) await servePages(server, options.pages);
 
   // Passkeys need a host name.
   const address = await server.app.listen({ host: '127.0.0.1', port: 0 });

@@ -1,3 +1,5 @@
+import { brandRecord, wrappedBrandKey } from '@glassine/core/brand/formats';
+import { linkBrandKey } from '@glassine/core/brand/linkBrandKey';
 import { decryptWhole } from '@glassine/core/crypto/content';
 import { itemRecord } from '@glassine/core/crypto/itemKeys';
 import { grant, guestLinkSecret, linkedShareKey } from '@glassine/core/crypto/shareKeys';
@@ -48,7 +50,7 @@ const matches = (text: string, pattern: RegExp) => [...new Set(text.match(patter
 async function decryptAll(url: string, replies: { path: string; body: Buffer }[]) {
   const isFile = ({ path }) => path.includes('/visit/files/');
   const text = replies.map((reply) => (isFile(reply) ? '' : reply.body)).join('\n');
-  const { linkId, linkKey } = withLinkKeys(parseLinkAddress(url));
+  const { linkId, linkKey, secret } = withLinkKeys(parseLinkAddress(url));
   const ids = matches(linkId + text, /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g);
   const sealed = everyPair(ids, matches(text, /[\w+/]{38,}=*/g));
   const tryAll = (formats, keys) =>
@@ -59,9 +61,9 @@ async function decryptAll(url: string, replies: { path: string; body: Buffer }[]
     );
 
   const keys = [];
-  for (let found = [linkKey]; found.length > 0;) {
+  for (let found = [linkKey, linkBrandKey(linkId, secret)]; found.length > 0;) {
     keys.push(...found);
-    found = await tryAll([linkedShareKey, grant, guestLinkSecret], found);
+    found = await tryAll([linkedShareKey, grant, guestLinkSecret, wrappedBrandKey], found);
   }
   const pictures = everyPair(replies.filter(isFile), keys).map(([{ path, body }, key]) => {
     const [fileId, rendition] = path.split('/').slice(-2);
@@ -71,7 +73,9 @@ async function decryptAll(url: string, replies: { path: string; body: Buffer }[]
     pictures: (await fulfilled(pictures)).map((bytes) => Buffer.from(bytes)),
     ids,
     keys: keys.map((key) => Buffer.from(key)),
-    words: JSON.stringify(await tryAll([itemRecord, sectionDetails, galleryDetails], keys)),
+    words: JSON.stringify(
+      await tryAll([itemRecord, sectionDetails, galleryDetails, brandRecord], keys),
+    ),
   };
 }
 

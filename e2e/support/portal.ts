@@ -64,6 +64,11 @@ export async function giveBrand(server: TestServer, studio: OpenWorkspace) {
   await saveBrand(studio.account, {
     name: BRAND_NAME,
     logo: { mimeType: 'image/png', bytes, tone: 'black' },
+    contact: {
+      website: 'northlight.example',
+      email: 'hello@northlight.example',
+      social: 'social.example/northlight',
+    },
   });
 }
 

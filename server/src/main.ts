@@ -36,10 +36,10 @@ const adapters: Adapters = {
 await migrateDatabase(adapters.database).catch(blame('DATABASE_URL'));
 await tryWriting(adapters.objects).catch(blame('OBJECTS_DIR or the S3_ settings'));
 
-const { app } = await buildServer(adapters, settings, log);
+const { app, ctx } = await buildServer(adapters, settings, log);
 serveAppLinks(app, config);
 serveLegalPages(app, operatorFrom(config));
-await servePages(app, BUILT_PAGES);
+await servePages({ app, ctx }, BUILT_PAGES);
 await app.listen({ host: config.HOST, port: config.PORT });
 
 closeWithGrace({ delay: 25 * SECOND }, async ({ err }) => {

@@ -1,191 +1,133 @@
-import type { ComingFiles } from '@glassine/core/api/contracts/visitors';
-import { ApiError } from '@glassine/core/api/errors';
-import { planArchives, type Archive, type ArchiveFile } from '@glassine/core/downloads/archives';
-import { MAX_BLOB_BYTES } from '@glassine/core/downloads/browser/browserDownloads';
-import type { Watching } from '@glassine/core/downloads/streams';
-import { mayDownload } from '@glassine/core/rules/linkRights';
+import { common } from '#words/common';
+import { downloads as text } from '#words/downloads';
 import { formatBytes } from '#words/format';
-import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
+import { items } from '#words/items';
+import type { ArchiveFile } from '@glassine/core/downloads/archives';
+import { joinFacts } from '@glassine/core/joinFacts';
+import { mayDownload } from '@glassine/core/rules/linkRights';
 import type { JSX } from 'preact';
-import { useCallback, useState } from 'preact/hooks';
-import { latestSending } from '../choosing/chosen';
-import type { Collection } from '../items/collection';
 import { useCollection } from '../items/useCollection';
 import { Button } from '../kit/Button';
 import { Choice } from '../kit/Choice';
 import { describeError } from '../kit/describeError';
 import { Dialog } from '../kit/Dialog';
 import { Notice } from '../kit/Notice';
-import { useAsync } from '../kit/useAsync';
-import { place } from '../link/place';
 import { useLink } from '../link/useLink';
-import { common } from '#words/common';
-import { downloads as text } from '#words/downloads';
-import { items } from '#words/items';
-import { joinFacts } from '@glassine/core/joinFacts';
-import { archiveJob } from './archiveJob';
-import { browserDownloads, streamingSettled } from './browserDownloads';
-import type { ArchiveSource } from './DownloadAllButton';
+import type { Roll } from './CameraRoll';
 import './downloads.css';
-import { countDownload, saveToDisk } from './saving';
-import {
-  archiveFiles,
-  placeFiles,
-  placeFilesAfresh,
-  type PlacedFile,
-  type Quality,
-} from './sharedFiles';
-import { createTransfer, type Planned } from './transfer';
+import { photoOffer, type PhotoOffer } from './photoOffer';
+import type { Choices } from './savedToPhotos';
+import { ScopeChoices } from './ScopeChoices';
+import { EVERYTHING, scopesOf } from './scopes';
+import { archiveFiles } from './sharedFiles';
+import { startArchive } from './startArchive';
+import { hasOriginal, useAllFiles } from './useAllFiles';
 
 const QUALITIES = ['original', 'web'] as const;
-const SCOPES = ['everything', 'favourites', 'selection'] as const;
-type Scope = (typeof SCOPES)[number];
-
-const hasOriginal = ({ file }: PlacedFile): boolean => !file.awaitsOriginal;
-
-async function gather(
-  link: OpenedLink,
-  collection: Collection,
-  signal: AbortSignal,
-): Promise<{ files: PlacedFile[]; coming?: ComingFiles }> {
-  // An open page hears neither of each original as it arrives, nor of files that have yet to show.
-  const [now] = await Promise.all([
-    link.gallery && openLink(link.api, link.cipher, link.address),
-    collection.loadAll(),
-    streamingSettled,
-  ]);
-  const known = await placeFiles(
-    link,
-    [...collection.files.value, ...collection.folders.value],
-    signal,
-  );
-  const isCurrent = now
-    ? now.listing.edition === collection.listing.value.edition
-    : known.every(hasOriginal);
-  const files = isCurrent ? known : await placeFilesAfresh(link, place.value.folderId, signal);
-  return { files, coming: now?.gallery?.coming };
-}
-
-function start(
-  link: OpenedLink,
-  name: string,
-  quality: Quality,
-  files: ArchiveFile[],
-  lacking: number,
-): void {
-  const { folderId } = place.value;
-  const awaited = lacking > 0 ? text.awaited(lacking, quality === 'web') : undefined;
-  const archives = planArchives(
-    awaited ? text.partName(name, files.length, files.length + lacking) : name,
-    files,
-    browserDownloads.canStream() ? undefined : MAX_BLOB_BYTES,
-    text.numbered,
-  );
-  const savedCounts = new Map<string, number>();
-
-  async function save(archive: Archive, watching: Watching): Promise<void> {
-    await saveToDisk(archive, quality, watching);
-    if (savedCounts.has(archive.name)) return;
-    savedCounts.set(archive.name, archive.fileCount);
-    const fileCount = [...savedCounts.values()].reduce((sum, count) => sum + count);
-    if (savedCounts.size === archives.length) countDownload(link, fileCount);
-  }
-
-  async function planAgain(first: Archive, signal: AbortSignal): Promise<Archive & Planned> {
-    const now = await placeFilesAfresh(link, folderId, signal);
-    const archive = first.planAgain(archiveFiles(link, now, quality));
-    if (archive.fileCount === 0) throw new ApiError(404, 'nothing_left', text.nothingLeft);
-    return { ...archive, awaited, leftOut: first.fileCount - archive.fileCount };
-  }
-
-  const parts = archives.map((one) =>
-    createTransfer<Archive & Planned>({ ...one, awaited }, save, (signal) =>
-      planAgain(one, signal),
-    ),
-  );
-  archiveJob.value = parts;
-  if (parts.length === 1) void parts[0]?.run();
-}
 
 const sizeOf = (files: ArchiveFile[]): string | false =>
   files.length > 0 && formatBytes(files.reduce((total, { file }) => total + file.size, 0));
 
-export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): JSX.Element {
-  const link = useLink();
-  const collection = useCollection();
-  const [scope, setScope] = useState<Scope>('everything');
-  const [preferred, setQuality] = useState<Quality>('original');
-  const qualities = QUALITIES.filter((option) => mayDownload(link.rights, option));
-  const quality = qualities.includes(preferred) ? preferred : 'web';
-  const { value, error, retry } = useAsync(
-    useCallback((signal) => gather(link, collection, signal), [link, collection]),
+interface Props {
+  /** Names the ZIP. */
+  name: string;
+  choices: Choices;
+  onChoose: (change: Partial<Choices>) => void;
+  onPick: () => void;
+  onRoll: (roll: Roll) => void;
+  onClose: () => void;
+}
+
+const isPartlySaved = ({ unsaved, total }: PhotoOffer): boolean => unsaved > 0 && unsaved < total;
+
+function PhotoNotices({
+  offer,
+  onRoll,
+}: { offer: PhotoOffer } & Pick<Props, 'onRoll'>): JSX.Element {
+  const { total, unsaved, leftOut } = offer;
+  return (
+    <>
+      {unsaved < total && (
+        <div class="roll-before">
+          <p>{text.roll.savedBefore(total - unsaved, total)}</p>
+          {unsaved > 0 && (
+            <Button variant="plain" onClick={() => onRoll(offer.begin(true))}>
+              {text.roll.afresh}
+            </Button>
+          )}
+        </div>
+      )}
+      {leftOut > 0 && <Notice>{text.roll.leftOut(leftOut)}</Notice>}
+    </>
   );
-  const { files: all, coming } = value ?? {};
+}
 
-  // A folder's collection changes in place.
-  const { edition } = collection.listing.value;
-  const [gathered, setGathered] = useState(edition);
-  if (edition !== gathered) {
-    setGathered(edition);
-    retry();
-  }
+export function ArchiveChoices(props: Props): JSX.Element {
+  const { choices, onChoose, onRoll } = props;
+  const link = useLink();
+  const hasTiles = useCollection().files.value.length > 1;
+  const { files: all, coming, error, retry } = useAllFiles();
+  const qualities = QUALITIES.filter((option) => mayDownload(link.rights, option));
+  const quality = qualities.includes(choices.quality) ? choices.quality : 'web';
+  const scopes = scopesOf(link.gallery, choices.pickedIds);
+  const scope = scopes.find(({ id }) => id === choices.scopeId) ?? EVERYTHING;
 
-  const ids = {
-    favourites: props.favouriteIds?.value,
-    selection: new Set(latestSending.value?.photoIds),
-  };
-  const scopes = SCOPES.filter((option) => option === 'everything' || ids[option]?.size);
-  const filesIn = (option: Scope): PlacedFile[] =>
-    all?.filter(({ file }) => option === 'everything' || ids[option]?.has(file.photoId)) ?? [];
-  const picked = filesIn(scope);
+  const chosen = all?.filter(scope.holds) ?? [];
   const offered = {
-    original: archiveFiles(link, picked.filter(hasOriginal), 'original'),
-    web: archiveFiles(link, picked, 'web'),
+    original: archiveFiles(link, chosen.filter(hasOriginal), 'original'),
+    web: archiveFiles(link, chosen, 'web'),
   };
-  const { photos = 0, others = 0 } = (scope === 'everything' && coming) || {};
+  const { photos = 0, others = 0 } = (scope === EVERYTHING && coming) || {};
   const awaited =
-    photos + (quality === 'web' ? 0 : others + picked.length - offered.original.length);
-  const name = [
-    props.name,
-    scope !== 'everything' && text.inFileName[scope],
-    quality === 'web' && text.inFileName.web,
-  ]
+    photos + (quality === 'web' ? 0 : others + chosen.length - offered.original.length);
+  const name = [props.name, scope.inFileName, quality === 'web' && text.inFileName.web]
     .filter(Boolean)
     .join(' - ');
+  const offer = photoOffer(link, chosen, { ...choices, quality });
+  // Whoever asks for everything is not steered to a way that leaves some of it out.
+  const leadsToPhotos = offer !== null && (scope !== EVERYTHING || offer.leftOut === 0);
 
-  const action = error ? (
-    <Button wide onClick={retry}>
-      {common.tryAgain}
-    </Button>
-  ) : (
+  const toZip = (
     <Button
-      wide
+      key="zip"
+      wide={!leadsToPhotos}
+      variant={leadsToPhotos ? 'plain' : 'primary'}
       busy={!all}
       disabled={all && offered[quality].length === 0}
-      onClick={() => start(link, name, quality, offered[quality], awaited)}
+      onClick={() => startArchive(link, name, quality, offered[quality], awaited)}
     >
       {awaited > 0 && offered[quality].length > 0
         ? text.startPart(offered[quality].length)
         : text.start}
     </Button>
   );
+  const toPhotos = offer && (
+    <Button
+      key="photos"
+      wide={leadsToPhotos}
+      variant={leadsToPhotos ? 'primary' : 'plain'}
+      onClick={() => onRoll(offer.begin())}
+    >
+      {isPartlySaved(offer) ? text.roll.saveRest(offer.unsaved) : text.roll.saveAll(offer.total)}
+    </Button>
+  );
+  const ways = leadsToPhotos ? [toPhotos, toZip] : [toZip, toPhotos];
+  const again = (
+    <Button wide onClick={retry}>
+      {common.tryAgain}
+    </Button>
+  );
 
   return (
-    <Dialog title={items.download} onClose={props.onClose} footer={action}>
-      {scopes.length > 1 && (
-        <div class="download-choices download-scope" role="radiogroup" aria-label={text.scope}>
-          {scopes.map((option) => (
-            <Choice
-              key={option}
-              name="scope"
-              checked={scope === option}
-              onChange={() => setScope(option)}
-              detail={all && items.files(filesIn(option).length)}
-            >
-              {text.scopes[option]}
-            </Choice>
-          ))}
-        </div>
+    <Dialog title={items.download} onClose={props.onClose} footer={error ? again : ways}>
+      {(scopes.length > 1 || hasTiles) && (
+        <ScopeChoices
+          scopes={scopes}
+          chosen={scope}
+          files={all}
+          onChoose={(scopeId) => onChoose({ scopeId })}
+          onPick={hasTiles ? props.onPick : undefined}
+        />
       )}
       <div class="download-choices" role="radiogroup" aria-label={text.quality}>
         {qualities.map((option) => (
@@ -194,10 +136,10 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
             name="quality"
             checked={quality === option}
             disabled={all && option === 'web' && offered.web.length === 0}
-            onChange={() => setQuality(option)}
+            onChange={() => onChoose({ quality: option })}
             detail={joinFacts(
               sizeOf(offered[option]),
-              option === 'web' && offered.web.length < picked.length
+              option === 'web' && offered.web.length < chosen.length
                 ? text.photosOnly
                 : text[option].use,
             )}
@@ -206,6 +148,7 @@ export function ArchiveChoices(props: ArchiveSource & { onClose: () => void }): 
           </Choice>
         ))}
       </div>
+      {offer && <PhotoNotices offer={offer} onRoll={onRoll} />}
       {awaited > 0 && (
         <Notice tone="warning">
           {text.awaited(awaited, quality === 'web')} {text.comeBack[quality]}

@@ -1,4 +1,4 @@
-import { useSignalEffect, type ReadonlySignal } from '@preact/signals';
+import { useSignalEffect } from '@preact/signals';
 import { downloadOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
@@ -12,14 +12,14 @@ import { archiveJob } from './archiveJob';
 
 const ArchiveDialog = lazyPart(async () => (await import('./ArchiveDialog')).ArchiveDialog);
 
-export interface ArchiveSource {
+interface Props {
   /** Names the ZIP. */
   name: string;
-  favouriteIds?: ReadonlySignal<ReadonlySet<string>>;
+  prominent?: boolean;
 }
 
 /** Downloads the collection, and shows the progress of a ZIP that is being made. */
-export function DownloadAllButton(props: ArchiveSource & { prominent?: boolean }): JSX.Element {
+export function DownloadAllButton(props: Props): JSX.Element {
   const { rights } = useLink();
   const { total } = useCollection().listing.value;
   const [isOpen, setOpen] = useState(false);
@@ -60,7 +60,7 @@ export function DownloadAllButton(props: ArchiveSource & { prominent?: boolean }
   return (
     <>
       {isOffered && button()}
-      {isOpen && <ArchiveDialog {...props} onClose={() => setOpen(false)} />}
+      {isOpen && <ArchiveDialog name={props.name} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,10 +1,9 @@
 import { isApiError } from '@glassine/core/api/errors';
 import { fileDownload } from '@glassine/core/downloads/download';
 import { remembered } from '@glassine/core/lists';
-import { PICTURE_TYPE } from '@glassine/core/previews/sizes';
 import { mayDownload } from '@glassine/core/rules/linkRights';
 import type { LinkAccess, SharedFile } from '@glassine/core/visitors/sharedItems';
-import { downloadOutline, stop } from 'ionicons/icons';
+import { downloadOutline, phonePortraitOutline, stop } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { Button } from '../kit/Button';
@@ -19,9 +18,11 @@ import { items } from '#words/items';
 import { isPhoto } from '../viewer/isPhoto';
 import './downloads.css';
 import { needsBrowser, OpenInBrowser } from './OpenInBrowser';
-import { canSaveToPhotos, SaveToPhotos } from './SaveToPhotos';
+import { atSize } from './photoBatch';
+import { SaveToPhotos } from './SaveToPhotos';
 import { countDownload, saveToDisk } from './saving';
-import { openShared, openWebSize, webName, type Quality } from './sharedFiles';
+import type { Quality } from './sharedFiles';
+import { sheetLimits, takes } from './shareSheet';
 import { createTransfer, isFinal, type Transfer } from './transfer';
 
 // Kept apart from the button, so that a download outlives a swipe, a scroll or a change to the list.
@@ -29,16 +30,17 @@ const transfers = new Map<string, Transfer>();
 
 function transferOf(link: LinkAccess, file: SharedFile, quality: Quality): Transfer {
   return remembered(transfers, [file.id, file.name, quality].join('/'), () => {
-    const download =
-      quality === 'web'
-        ? fileDownload({ name: webName(file), mimeType: PICTURE_TYPE }, openWebSize(link, file))
-        : fileDownload(file, openShared(link, file));
+    const sized = atSize(link, file, quality);
+    const download = fileDownload(sized, sized.file);
     return createTransfer(download, async (_, watching) => {
       await saveToDisk(download, quality, watching);
       countDownload(link, 1);
     });
   });
 }
+
+const goesToPhotos = (link: LinkAccess, file: SharedFile, quality: Quality): boolean =>
+  takes(sheetLimits(), atSize(link, file, quality));
 
 async function runAndTell(transfer: Transfer): Promise<void> {
   const stopTelling = transfer.fault.subscribe((fault) => fault && toast(describeError(fault)));
@@ -58,8 +60,18 @@ interface Props {
   prominent?: boolean;
 }
 
+interface SizeProps extends Props {
+  qualities: [Quality, ...Quality[]];
+  /** It stands beside the button for a better size. */
+  isLesser?: boolean;
+}
+
 function Trigger(
-  props: Props & { transfer: Transfer; quality: Quality; onStart: () => void },
+  props: Omit<SizeProps, 'qualities'> & {
+    transfer: Transfer;
+    quality: Quality;
+    onStart: () => void;
+  },
 ): JSX.Element {
   const { stage, progress, cancel } = props.transfer;
   const isRunning = stage.value.name === 'running';
@@ -69,10 +81,23 @@ function Trigger(
     : { icon: downloadOutline, onClick: props.onStart };
 
   if (props.prominent) {
+    const label = props.isLesser ? text.web.label : items.download;
     return (
-      <Button {...shared} variant={isRunning ? 'secondary' : 'primary'}>
-        {isRunning ? `${text.cancel} · ${percent}` : items.download}
+      <Button {...shared} variant={isRunning || props.isLesser ? 'secondary' : 'primary'}>
+        {isRunning ? `${text.cancel} · ${percent}` : label}
       </Button>
+    );
+  }
+  if (!isRunning && props.isLesser) {
+    return (
+      <IconButton
+        {...shared}
+        class="download-lesser"
+        icon={phonePortraitOutline}
+        label={text.one.web}
+      >
+        <span>{text.web.label}</span>
+      </IconButton>
     );
   }
   if (!isRunning) return <IconButton {...shared} label={text.one[props.quality]} />;
@@ -86,39 +111,55 @@ function Trigger(
   );
 }
 
-/** Saves one file at the best size that the link allows, in the way that suits the device. */
-export function FileDownloadButton(props: Props): JSX.Element | null {
+/** Saves one file at one size, or a phone's choice of them, in the way that suits the device. */
+function SizeButton({ qualities, ...props }: SizeProps): JSX.Element {
   const link = useLink();
   const [sheet, setSheet] = useState<'browser' | 'photos' | null>(null);
-  const quality = mayDownload(link.rights, 'original') || !isPhoto(props.file) ? 'original' : 'web';
-  if (!mayDownload(link.rights, quality) || props.file.needsNewerPage) return null;
-  const transfer = transferOf(link, props.file, quality);
+  const [quality] = qualities;
   const close = (): void => setSheet(null);
 
-  function download(): void {
+  function download(chosen: Quality): void {
     close();
-    void runAndTell(transfer);
+    void runAndTell(transferOf(link, props.file, chosen));
   }
 
   function start(): void {
     slideshowPlaying.value = false;
     if (needsBrowser.value) setSheet('browser');
-    else if (canSaveToPhotos(transfer.download)) setSheet('photos');
-    else download();
+    else if (goesToPhotos(link, props.file, quality)) setSheet('photos');
+    else download(quality);
   }
 
+  const transfer = transferOf(link, props.file, quality);
   return (
     <>
       <Trigger {...props} transfer={transfer} quality={quality} onStart={start} />
       {sheet === 'browser' && <OpenInBrowser onClose={close} onStay={start} />}
       {sheet === 'photos' && (
         <SaveToPhotos
-          download={transfer.download}
-          onShared={() => countDownload(link, 1)}
+          file={props.file}
+          qualities={qualities}
           onDownload={download}
           onClose={close}
         />
       )}
+    </>
+  );
+}
+
+/** The best size that the link allows and, `withWebSize`, a photograph's smaller one beside it. */
+export function FileDownloadButton(props: Props & { withWebSize?: boolean }): JSX.Element | null {
+  const link = useLink();
+  const { file } = props;
+  const best = mayDownload(link.rights, 'original') || !isPhoto(file) ? 'original' : 'web';
+  if (!mayDownload(link.rights, best) || file.needsNewerPage) return null;
+  const hasTwoSizes = props.withWebSize && best === 'original' && isPhoto(file);
+  // A phone's bar has no room for a second button, so its sheet holds the choice.
+  const choosesInSheet = hasTwoSizes && goesToPhotos(link, file, best);
+  return (
+    <>
+      {hasTwoSizes && !choosesInSheet && <SizeButton {...props} isLesser qualities={['web']} />}
+      <SizeButton {...props} qualities={choosesInSheet ? [best, 'web'] : [best]} />
     </>
   );
 }

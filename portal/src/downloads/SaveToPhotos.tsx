@@ -1,75 +1,65 @@
-import { isCancellation } from '@glassine/core/cancelling';
-import { MAX_BLOB_BYTES } from '@glassine/core/downloads/browser/browserDownloads';
-import { toFile, type Download } from '@glassine/core/downloads/download';
-import type { JSX } from 'preact';
-import { useEffect, useMemo, useState } from 'preact/hooks';
-import { Button } from '../kit/Button';
-import { Dialog } from '../kit/Dialog';
-import { toast } from '../kit/toast';
-import { common } from '#words/common';
 import { downloads } from '#words/downloads';
-import { createTransfer } from './transfer';
+import type { SharedFile } from '@glassine/core/visitors/sharedItems';
+import type { JSX } from 'preact';
+import { useMemo, useState } from 'preact/hooks';
+import { Button } from '../kit/Button';
+import { Choice } from '../kit/Choice';
+import { Dialog } from '../kit/Dialog';
+import { useLinkAccess } from '../link/useLink';
+import { BatchButton } from './BatchButton';
+import { atSize, createBatch } from './photoBatch';
+import type { Quality } from './sharedFiles';
 import { TransferRow } from './TransferRow';
 
 const text = downloads.photos;
 
-/** On a phone a download lands among the files, and only the share sheet reaches the photo library. */
-export function canSaveToPhotos({ name, mimeType: type, size }: Download): boolean {
-  return (
-    /^(image|video)\//.test(type) &&
-    size <= MAX_BLOB_BYTES &&
-    matchMedia('(pointer: coarse)').matches &&
-    Boolean(navigator.canShare?.({ files: [new File([], name, { type })] }))
-  );
-}
-
 interface Props {
-  download: Download;
-  onShared: () => void;
-  onDownload: () => void;
+  file: SharedFile;
+  /** The first is the one that it starts on. */
+  qualities: [Quality, ...Quality[]];
+  onDownload: (quality: Quality) => void;
   onClose: () => void;
 }
 
-/** The share sheet opens only straight from a tap, so the file is fetched first. */
-export function SaveToPhotos({ download, onShared, onDownload, onClose }: Props): JSX.Element {
-  const [file, setFile] = useState<File>();
-  const transfer = useMemo(
-    () => createTransfer(download, (_, watching) => toFile(download, watching).then(setFile)),
-    [download],
-  );
-  useEffect(() => {
-    void transfer.run();
-    return transfer.cancel;
-  }, [transfer]);
+/** One photo or video, by way of the share sheet. */
+export function SaveToPhotos({ qualities, onDownload, onClose, ...props }: Props): JSX.Element {
+  const link = useLinkAccess();
+  const [file] = useState(props.file);
+  const [quality, setQuality] = useState(qualities[0]);
+  const batch = useMemo(() => {
+    const photo = atSize(link, file, quality);
+    return createBatch(link, photo.name, [photo], quality);
+  }, [link, file, quality]);
 
-  async function share(files: File[]): Promise<void> {
-    try {
-      await navigator.share({ files });
-      onShared();
-      onClose();
-    } catch (error) {
-      if (!isCancellation(error)) toast(text.refused);
-    }
-  }
-
-  const hasFailed = transfer.stage.value.name === 'failed';
   const footer = (
     <>
-      <Button
-        wide
-        busy={!file && !hasFailed}
-        onClick={() => void (file ? share([file]) : transfer.run())}
-      >
-        {hasFailed ? common.tryAgain : text.save}
-      </Button>
-      <Button variant="plain" onClick={onDownload}>
+      <BatchButton batch={batch} label={text.save} onShared={onClose} />
+      <Button variant="plain" onClick={() => onDownload(quality)}>
         {text.asFile}
       </Button>
     </>
   );
   return (
     <Dialog title={text.title} description={text.body} onClose={onClose} footer={footer}>
-      <TransferRow transfer={transfer} />
+      {qualities.length > 1 && (
+        <div
+          class="download-choices download-pairs"
+          role="radiogroup"
+          aria-label={downloads.quality}
+        >
+          {qualities.map((one) => (
+            <Choice
+              key={one}
+              name="quality"
+              checked={quality === one}
+              onChange={() => setQuality(one)}
+            >
+              {downloads[one].label}
+            </Choice>
+          ))}
+        </div>
+      )}
+      <TransferRow transfer={batch.transfer} />
     </Dialog>
   );
 }

@@ -11,13 +11,92 @@
   }
 }
 
+/* Two to a row, where their words fit. */
+.download-pairs {
+  display: flex;
+  flex-wrap: wrap;
+
+  > .choice {
+    flex: 1 1 auto;
+    gap: 12px;
+    min-width: calc(50% - 4px);
+    padding-inline-end: 8px;
+  }
+}
+
 .download-scope {
-  grid-template-columns: repeat(auto-fit, minmax(9.5rem, 1fr));
   padding-bottom: 16px;
   border-bottom: 1px solid var(--hairline);
+}
 
-  > :nth-last-child(3) {
-    grid-column: 1 / -1;
+.download-pick {
+  color: var(--accent);
+  font-weight: 600;
+
+  .icon {
+    margin-inline: -2px;
+  }
+}
+
+.download-section {
+  position: relative;
+  display: flex;
+  align-items: center;
+  width: 100%;
+
+  .field-control {
+    padding-inline-end: var(--target);
+    appearance: none;
+    text-overflow: ellipsis;
+  }
+
+  .icon {
+    position: absolute;
+    right: 14px;
+    pointer-events: none;
+  }
+}
+
+.download-lesser {
+  gap: 6px;
+
+  @media (width >= 640px) {
+    padding-inline: 12px;
+  }
+
+  @media (width < 640px) {
+    > :last-child {
+      display: none;
+    }
+  }
+}
+
+.roll-strip {
+  display: grid;
+  grid-template-columns: repeat(5, 1fr);
+  gap: 4px;
+
+  > * {
+    position: relative;
+    aspect-ratio: 1;
+    border-radius: var(--radius-thumbnail);
+  }
+}
+
+.roll-before {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  color: var(--muted);
+  font-size: var(--type-row);
+
+  .button {
+    margin-inline: -12px;
+  }
+
+  p {
+    margin-inline-end: 24px;
   }
 }
 

@@ -17,12 +17,11 @@ export function countDownload({ api }: LinkAccess, fileCount: number): void {
 }
 
 /** Ends as soon as the link stops allowing this size. The server cannot tell previews saved from seen. */
-export async function saveToDisk(
-  download: Download,
+export async function whileAllowed<Result>(
   quality: Quality,
   watching: Watching,
-): Promise<void> {
-  await streamingSettled;
+  download: (watching: Watching) => Promise<Result>,
+): Promise<Result> {
   const controller = within(watching.signal);
   let isRefused = false;
   const stopWatching = visitState.subscribe(({ link }) => {
@@ -33,7 +32,7 @@ export async function saveToDisk(
   runningDownloads.value++;
   try {
     controller.signal.throwIfAborted();
-    await browserDownloads.save(download, { ...watching, signal: controller.signal });
+    return await download({ ...watching, signal: controller.signal });
   } catch (error) {
     throw isRefused ? downloadsOff() : error;
   } finally {
@@ -41,4 +40,13 @@ export async function saveToDisk(
     letScreenSleep();
     stopWatching();
   }
+}
+
+export async function saveToDisk(
+  download: Download,
+  quality: Quality,
+  watching: Watching,
+): Promise<void> {
+  await streamingSettled;
+  await whileAllowed(quality, watching, (allowed) => browserDownloads.save(download, allowed));
 }

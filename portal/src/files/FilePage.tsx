@@ -57,7 +57,9 @@ export function FilePage(): JSX.Element {
       <div class="file-page">
         <FilesHeader title={file.name} facts={fileFacts(file)} />
         {isPhoto(file) ? <Print file={file} /> : <Stage file={file} />}
-        <FileDownloadButton file={file} prominent />
+        <div class="file-actions">
+          <FileDownloadButton file={file} prominent withWebSize />
+        </div>
       </div>
     </Page>
   );

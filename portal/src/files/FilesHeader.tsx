@@ -1,4 +1,5 @@
 import type { ComponentChildren, JSX } from 'preact';
+import { EndDate, isNear } from '../link/EndDate';
 import { senderOf, useLink } from '../link/useLink';
 import { files as text } from '#words/files';
 import { items } from '#words/items';
@@ -15,7 +16,7 @@ interface Props {
 
 export function FilesHeader({ title, facts, children }: Props): JSX.Element {
   const link = useLink();
-  const expiry = link.expiresAt && items.availableUntil(link.expiresAt);
+  const expiry = link.expiresAt && !isNear(link.expiresAt) && items.availableUntil(link.expiresAt);
   return (
     <div class="files-header">
       {children}
@@ -25,6 +26,7 @@ export function FilesHeader({ title, facts, children }: Props): JSX.Element {
       <p class="muted">
         {joinFacts(!link.brand?.name && text.from(senderOf(link)), facts, expiry)}
       </p>
+      <EndDate />
     </div>
   );
 }

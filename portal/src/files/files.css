@@ -124,8 +124,21 @@
   cursor: zoom-in;
 }
 
+.file-actions {
+  display: flex;
+  gap: 8px;
+
+  &:empty {
+    display: none;
+  }
+}
+
 @media (width < 640px) {
-  .file-page > .button {
+  .file-actions {
+    flex-direction: column-reverse;
+  }
+
+  .file-actions > .button {
     min-height: 52px;
     border-radius: var(--radius-button);
     font-size: var(--type-body);
@@ -136,7 +149,7 @@
   .file-page {
     grid-template-columns: minmax(0, 1fr) auto;
 
-    > .button {
+    > .file-actions {
       grid-area: 1 / 2;
     }
   }

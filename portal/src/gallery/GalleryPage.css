@@ -2,6 +2,10 @@
   /* The selection bar floats here. */
   padding-bottom: 72px;
 
+  .end-date {
+    margin: 12px auto;
+  }
+
   /* A filter that leaves few photographs must not make the page jump. */
   .browser {
     min-height: calc(100dvh - 160px);

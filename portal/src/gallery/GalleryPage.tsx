@@ -6,7 +6,7 @@ import type { JSX } from 'preact';
 import { useLayoutEffect, useMemo } from 'preact/hooks';
 import { ActivityProvider } from '../activity/ActivityProvider';
 import { FilterTabs } from '../activity/FilterTabs';
-import { favouriteIds, shownIds } from '../activity/shownIds';
+import { shownIds } from '../activity/shownIds';
 import { hideButtons } from '../audiences/hiddenPhotos';
 import { DownloadAllButton } from '../downloads/DownloadAllButton';
 import { createCollection } from '../items/collection';
@@ -16,6 +16,7 @@ import { lazyPart } from '../kit/lazy';
 import { Message } from '../kit/MessagePage';
 import { PageFooter } from '../kit/PageFooter';
 import { useDocumentTitle } from '../kit/useDocumentTitle';
+import { EndDate, isNear } from '../link/EndDate';
 import { useLink } from '../link/useLink';
 import { items as text } from '#words/items';
 import { whenPainted } from '../pictures/whenPainted';
@@ -68,7 +69,7 @@ function Photos({ gallery }: { gallery: SharedGallery }): JSX.Element {
         <>
           {!isForGuests(rights) && <FindButton />}
           {!isForGuests(rights) && <GuestTools />}
-          <DownloadAllButton name={gallery.title} favouriteIds={favouriteIds} />
+          <DownloadAllButton name={gallery.title} />
         </>
       }
       empty={
@@ -105,8 +106,11 @@ export function GalleryPage(): JSX.Element | null {
                 {gallery.note}
               </p>
             )}
+            <EndDate />
             <Photos gallery={gallery} />
-            {expiresAt && <p class="gallery-expiry detail">{text.availableUntil(expiresAt)}</p>}
+            {expiresAt && !isNear(expiresAt) && (
+              <p class="gallery-expiry detail">{text.availableUntil(expiresAt)}</p>
+            )}
             {may(link.rights, 'selections') && <SelectionBar />}
           </main>
           <PageFooter />

@@ -12,6 +12,7 @@ import './FileBrowser.css';
 import { FileGrid, type GridHandle } from './FileGrid';
 import { SectionLinks } from './SectionLinks';
 import type { FileActions } from './Tile';
+import { tilePicker } from './tilePicker';
 import { ToolButton } from './ToolButton';
 import { useCollection } from './useCollection';
 import { useRemainingPages } from './useRemainingPages';
@@ -95,7 +96,8 @@ export function FileBrowser(props: Props): JSX.Element {
         <FileGrid
           key={isFiltered}
           handle={grid}
-          {...{ layout, files, count, sections, Actions, SectionAction, getInset, onSection }}
+          Actions={tilePicker.value ?? Actions}
+          {...{ layout, files, count, sections, SectionAction, getInset, onSection }}
         />
       </div>
       <LightboxHost

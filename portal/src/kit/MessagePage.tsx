@@ -9,6 +9,8 @@ import { toneStyle, type Tone } from './tone';
 interface Props {
   icon: string;
   tone?: Tone;
+  /** Who sent the link, on a page that has no brand to say so. */
+  from?: string;
   title: string;
   body?: string;
   /** The way on: a button or a short form. */
@@ -17,12 +19,13 @@ interface Props {
 
 /** An empty or failed state inside a page. */
 export function Message(props: Props & { as?: 'h1' | 'h2' }): JSX.Element {
-  const { icon, tone = 'accent', title, body, children, as: Heading = 'h2' } = props;
+  const { icon, tone = 'accent', from, title, body, children, as: Heading = 'h2' } = props;
   return (
     <div class="message">
       <div class="message-icon tinted" style={toneStyle(tone)}>
         <Icon icon={icon} size={28} />
       </div>
+      {from && <p class="message-from">{from}</p>}
       <Heading class="heading">{title}</Heading>
       {body && <p class="muted">{body}</p>}
       {children && <div class="message-actions stack">{children}</div>}

@@ -1,5 +1,6 @@
 import type { LogoTone } from '@glassine/core/brand/formats';
 import { signal } from '@preact/signals';
+import type { JSX } from 'preact';
 
 export interface ShownLogo {
   url: string;
@@ -9,3 +10,6 @@ export interface ShownLogo {
 
 /** The sender's brand, once a link that carries one has been decrypted. */
 export const brand = signal<{ name: string; logo: ShownLogo | null } | null>(null);
+
+/** The footer's ways to reach the studio, once their code has arrived. */
+export const brandLinks = signal<JSX.Element | null>(null);

@@ -90,7 +90,7 @@ export function Controls(props: Props): JSX.Element {
             onClick={toggleSlideshow}
           />
         )}
-        <FileDownloadButton file={file} />
+        <FileDownloadButton file={file} withWebSize />
       </div>
       {count > 1 && (
         <div class="lightbox-arrows">

@@ -1,7 +1,7 @@
 import { mailOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { MessagePage } from '../kit/MessagePage';
 import { EmailCheck } from './EmailCheck';
+import { GatePage } from './GatePage';
 import type { Visit } from './visit';
 
 interface Props {
@@ -12,8 +12,8 @@ interface Props {
 
 export function EmailGate({ visit, ...words }: Props): JSX.Element {
   return (
-    <MessagePage icon={mailOutline} {...words}>
+    <GatePage icon={mailOutline} {...words}>
       <EmailCheck api={visit.api} onProved={visit.reopen} />
-    </MessagePage>
+    </GatePage>
   );
 }

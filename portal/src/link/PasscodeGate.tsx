@@ -6,9 +6,9 @@ import { noteGatePassed } from '../activity/watchForOpen';
 import { Button } from '../kit/Button';
 import { Field } from '../kit/Field';
 import { Form } from '../kit/Form';
-import { MessagePage } from '../kit/MessagePage';
 import { useAction } from '../kit/useAction';
 import { link } from '#words/link';
+import { GatePage } from './GatePage';
 import type { Visit } from './visit';
 
 const text = link.passcode;
@@ -22,7 +22,7 @@ export function PasscodeGate({ visit }: { visit: Visit }): JSX.Element {
   });
 
   return (
-    <MessagePage icon={lockClosedOutline} title={text.title} body={text.body}>
+    <GatePage icon={lockClosedOutline} title={text.title} body={text.body}>
       <Form onSubmit={open.run}>
         <Field
           label={text.label}
@@ -39,6 +39,6 @@ export function PasscodeGate({ visit }: { visit: Visit }): JSX.Element {
           {text.submit}
         </Button>
       </Form>
-    </MessagePage>
+    </GatePage>
   );
 }

@@ -10,16 +10,21 @@ import {
   unlinkOutline,
 } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { useCallback } from 'preact/hooks';
 import { Button } from '../kit/Button';
 import { describeError } from '../kit/describeError';
-import { MessagePage } from '../kit/MessagePage';
+import { LoadingPage } from '../kit/MessagePage';
 import { useAction } from '../kit/useAction';
+import { useAsync } from '../kit/useAsync';
 import { useWindowEvent } from '../kit/useWindowEvent';
 import { common } from '#words/common';
 import { link as text } from '#words/link';
 import { SignerGate } from '../signatures/SignerGate';
 import { EmailGate } from './EmailGate';
+import { ExpiredPage } from './ExpiredPage';
+import { GatePage } from './GatePage';
 import { PasscodeGate } from './PasscodeGate';
+import { loadSender, sender } from './sender';
 import type { Visit } from './visit';
 
 interface Explanation {
@@ -51,11 +56,16 @@ export function RefusedPage({ visit, refusal }: { visit: Visit; refusal: unknown
   const needsNewPage = isAppTooOld(refusal) || refusal instanceof NewerFormatError;
   const retry = useAction(async () => (needsNewPage ? location.reload() : visit.reopen()));
   useWindowEvent('online', () => retry.run());
+  const code = isApiError(refusal) && !isTemporary(refusal) ? refusal.code : null;
+  const senderSettled = useAsync(useCallback(async () => code && loadSender(visit), [code, visit]));
+  // The page waits, so that our mark never shows in the place of the studio's.
+  if (code && !sender.value && !senderSettled.value) return <LoadingPage />;
+  if (code === 'link_expired' && sender.value?.moreTime) return <ExpiredPage visit={visit} />;
   if (isApiError(refusal, 'passcode_needed')) return <PasscodeGate visit={visit} />;
   if (isApiError(refusal, 'email_needed')) return <EmailGate visit={visit} {...text.recipient} />;
   if (isApiError(refusal, 'signer_needed')) return <SignerGate visit={visit} />;
   return (
-    <MessagePage {...explain(refusal)} tone="muted">
+    <GatePage {...explain(refusal)} tone="muted">
       <Button
         wide
         variant={isTemporary(refusal) ? 'primary' : 'secondary'}
@@ -64,6 +74,6 @@ export function RefusedPage({ visit, refusal }: { visit: Visit; refusal: unknown
       >
         {needsNewPage ? common.reload : common.tryAgain}
       </Button>
-    </MessagePage>
+    </GatePage>
   );
 }

@@ -15,6 +15,7 @@ const CLOSED_GATE = /^link_|^(passcode|email|signer|visit)_needed$/;
 
 export interface Visit {
   api: Api;
+  address: LinkAccess['address'];
   /** Both are empty until the first answer comes. */
   state: ReadonlySignal<{ link?: OpenedLink; refusal?: unknown }>;
   /** Tries the link: on arriving, and again after passing a gate. */
@@ -52,5 +53,5 @@ export function createVisit({ address, bearer }: LinkAccess): Visit {
     }
   }
 
-  return { api, state: visitState, reopen };
+  return { api, address, state: visitState, reopen };
 }

@@ -3,7 +3,6 @@ import type { Language } from '@glassine/core/rules/languages';
 const en = {
   lang: 'en-GB',
   title: 'Shared with you',
-  description: 'A private, end-to-end encrypted link.',
   noScript: 'This link is unlocked on your device, which needs JavaScript to be on.',
 };
 
@@ -13,20 +12,17 @@ export const PAGE_HEADS: Record<Language, typeof en> = {
   de: {
     lang: 'de',
     title: 'Mit Ihnen geteilt',
-    description: 'Ein privater Link, Ende-zu-Ende-verschlüsselt.',
     noScript:
       'Dieser Link wird auf Ihrem Gerät entschlüsselt. Bitte schalten Sie dafür JavaScript ein.',
   },
   fr: {
     lang: 'fr',
     title: 'Partagé avec vous',
-    description: 'Un lien privé, chiffré de bout en bout.',
     noScript: 'Ce lien est déchiffré sur votre appareil, ce qui demande d’activer JavaScript.',
   },
   es: {
     lang: 'es',
     title: 'Compartido contigo',
-    description: 'Un enlace privado, cifrado de extremo a extremo.',
     noScript: 'Este enlace se descifra en tu dispositivo, y para eso hay que activar JavaScript.',
   },
 };

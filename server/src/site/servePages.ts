@@ -1,10 +1,8 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { isAppAddress } from '@glassine/core/rules/appAddresses';
 import fastifyStatic from '@fastify/static';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { browserLanguage } from '../http/language';
-import { allowInlineScripts } from '../http/securityHeaders';
+import type { FastifyInstance } from 'fastify';
+import type { Server } from '../buildServer';
+import { portalPage } from './portalPage';
 
 export interface BuiltPages {
   app: string;
@@ -24,20 +22,16 @@ function cacheHashedFiles(site: FastifyInstance): void {
   });
 }
 
-export async function servePortal(server: FastifyInstance, root: string): Promise<void> {
-  async function sendPage(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
-    // Read each time, as the page is, so that the two agree after a new build.
-    const hashes = await readFile(path.join(root, 'inline.sha256'), 'utf8');
-    allowInlineScripts(reply, hashes.split('\n'));
-    const language = browserLanguage(request);
-    return reply.header('x-robots-tag', 'noindex').sendFile(`index.${language}.html`);
-  }
-
-  await server.register(async (site) => {
+export async function servePortal({ app, ctx }: Server, root: string): Promise<void> {
+  const sendPage = portalPage(ctx, root);
+  await app.register(async (site) => {
     cacheHashedFiles(site);
     site.addHook('onSend', async ({ url }, reply) => {
       // The worker that streams downloads lives under /portal/ and serves pages under /s/.
       if (url === '/portal/worker.js') void reply.header('service-worker-allowed', '/s/');
+      // A chat in a browser shows these on a page of its own.
+      if (url.startsWith('/portal/cards/'))
+        void reply.header('cross-origin-resource-policy', 'cross-origin');
     });
     await site.register(fastifyStatic, { ...FILES, root, prefix: '/portal/' });
     site.get('/s/*', sendPage);
@@ -59,7 +53,7 @@ async function serveApp(server: FastifyInstance, root: string): Promise<void> {
 }
 
 /** Serves the built browser app and portal beside the API. */
-export async function servePages(server: FastifyInstance, folders: BuiltPages): Promise<void> {
+export async function servePages(server: Server, folders: BuiltPages): Promise<void> {
   await servePortal(server, folders.portal);
-  await serveApp(server, folders.app);
+  await serveApp(server.app, folders.app);
 }

@@ -42,6 +42,15 @@ export const link: typeof en.link = {
     title: 'Dieser Link ist abgelaufen',
     body: 'Bitten Sie den Absender, ihn zu verlängern oder einen neuen zu schicken.',
   },
+  moreTime: {
+    offer: 'Brauchen Sie ihn noch? Bitten Sie um mehr Zeit, der Absender erfährt es sofort.',
+    ask: 'Um mehr Zeit bitten',
+    asked: {
+      title: 'Der Absender weiß Bescheid',
+      body: 'Heben Sie diesen Link auf. Er ist abgelaufen, öffnet sich aber wieder, sobald er verlängert wird.',
+    },
+    notYet: 'Der Link wurde noch nicht verlängert.',
+  },
   revoked: {
     title: 'Dieser Link wurde deaktiviert',
     body: 'Bitten Sie den Absender um einen neuen.',

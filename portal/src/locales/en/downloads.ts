@@ -5,12 +5,24 @@ export const downloads = {
   saved: (name: string) => `Downloaded ${name}`,
   notSaved: (name: string, cause: string) => `${name} was not downloaded. ${cause}`,
   scope: 'What to download',
-  scopes: { everything: 'Everything', favourites: 'Favourites', selection: 'Selection' },
+  scopes: {
+    everything: 'Everything',
+    favourites: 'Favourites',
+    selection: 'Selection',
+    section: 'A section',
+    picked: 'Picked',
+  },
+  whichSection: 'Which section',
   quality: 'Size',
   original: { label: 'Original size', use: 'Full quality, to print and keep' },
   web: { label: 'Web size', use: 'For phones and sharing' },
   photosOnly: 'Photos only',
-  inFileName: { favourites: 'favourites', selection: 'selection', web: 'web size' },
+  inFileName: {
+    picked: 'picked',
+    favourites: 'favourites',
+    selection: 'selection',
+    web: 'web size',
+  },
   numbered: (number: number, count: number) => `${number} of ${count}`,
   start: 'Download ZIP',
   startPart: (count: number) => `Download the ${formatCount(count)} ready now`,
@@ -43,8 +55,32 @@ export const downloads = {
     description: 'This browser cannot save one ZIP so large. Save each part in turn.',
   }),
   partActions: { waiting: 'Save', running: 'Cancel', saved: 'Save again', failed: 'Try again' },
+  picking: {
+    start: 'Pick some',
+    change: 'Change picks',
+    hint: 'Tap to pick',
+    count: (count: number) => `${formatCount(count)} picked`,
+  },
+  roll: {
+    saveAll: (count: number) => `Save ${formatCount(count)} to Photos`,
+    saveRest: (count: number) => `Save the other ${formatCount(count)} to Photos`,
+    savedBefore: (count: number, total: number) =>
+      `${formatCount(count)} of ${formatCount(total)} already saved`,
+    afresh: 'Start again',
+    leftOut: (count: number) =>
+      `${counted(count, 'file')} cannot go to Photos on this phone. The ZIP has everything.`,
+    how: 'Tap the button, then choose Save or your photos app.',
+    range: (first: number, last: number, total: number) =>
+      `${first < last ? `${first}–${last}` : last} of ${total}`,
+    saveThese: (count: number): string => (count === 1 ? 'Save this one' : `Save these ${count}`),
+    step: (step: number, steps: number) =>
+      `Step ${step} of ${steps}. If you stop, you can carry on from here later.`,
+    finished: (count: number): string =>
+      count === 1 ? 'Saved' : `All ${formatCount(count)} saved`,
+    whereTheyAre: 'Look in your photos app. It may file photos under the day they were taken.',
+  },
   photos: {
-    title: 'Save the original',
+    title: 'Save to your phone',
     body: 'Tap Save to Photos, then choose Save or your photos app.',
     save: 'Save to Photos',
     asFile: 'Download as a file',

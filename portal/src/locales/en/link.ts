@@ -39,6 +39,15 @@ export const link = {
     title: 'This link has expired',
     body: 'Ask the person who sent it to extend it, or to send a new one.',
   },
+  moreTime: {
+    offer: 'Still need it? Ask for more time, and the sender will be told straight away.',
+    ask: 'Ask for more time',
+    asked: {
+      title: 'The sender has been asked',
+      body: 'Keep this link. It has expired, but will open again as soon as they extend it.',
+    },
+    notYet: 'It has not been extended yet.',
+  },
   revoked: {
     title: 'This link has been turned off',
     body: 'Ask the person who sent it for a new one.',

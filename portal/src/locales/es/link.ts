@@ -41,6 +41,15 @@ export const link: typeof en.link = {
     title: 'Este enlace ha caducado',
     body: 'Pide a quien te lo envió que amplíe el plazo o que te mande otro.',
   },
+  moreTime: {
+    offer: '¿Aún lo necesitas? Pide más tiempo y avisaremos enseguida a quien te lo envió.',
+    ask: 'Pedir más tiempo',
+    asked: {
+      title: 'Ya hemos avisado',
+      body: 'Guarda este enlace. Ha caducado, pero volverá a abrirse en cuanto amplíen el plazo.',
+    },
+    notYet: 'Todavía no se ha ampliado el plazo.',
+  },
   revoked: {
     title: 'Este enlace se ha desactivado',
     body: 'Pide uno nuevo a quien te lo envió.',

@@ -41,6 +41,15 @@ export const link: typeof en.link = {
     title: 'Ce lien a expiré',
     body: 'Demandez à la personne qui vous l’a envoyé de le prolonger ou d’en créer un nouveau.',
   },
+  moreTime: {
+    offer: 'Vous en avez encore besoin\u00a0? Demandez un délai, l’expéditeur le saura aussitôt.',
+    ask: 'Demander un délai',
+    asked: {
+      title: 'L’expéditeur est prévenu',
+      body: 'Gardez ce lien. Il a expiré, mais s’ouvrira de nouveau dès qu’il sera prolongé.',
+    },
+    notYet: 'Le lien n’a pas encore été prolongé.',
+  },
   revoked: {
     title: 'Ce lien a été désactivé',
     body: 'Demandez-en un nouveau à la personne qui vous l’a envoyé.',

@@ -1,0 +1,72 @@
+import { common } from '#words/common';
+import { downloads } from '#words/downloads';
+import { signal } from '@preact/signals';
+import { checkmark, closeOutline } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { useLayoutEffect, useRef, useState } from 'preact/hooks';
+import '../activity/SelectionBar.css';
+import type { FileActions } from '../items/Tile';
+import { tilePicker } from '../items/tilePicker';
+import { Button } from '../kit/Button';
+import { Icon } from '../kit/Icon';
+import { IconButton } from '../kit/IconButton';
+import { useWindowEvent } from '../kit/useWindowEvent';
+import { openList } from '../lightbox/opening';
+import { closeOnBack } from '../link/place';
+import './PickingBar.css';
+
+const text = downloads.picking;
+
+const ticked = signal<ReadonlySet<string>>(new Set());
+
+function toggle(photoId: string): void {
+  const ids = new Set(ticked.value);
+  if (!ids.delete(photoId)) ids.add(photoId);
+  ticked.value = ids;
+}
+
+const Tick: FileActions = ({ file: { photoId, name } }) => (
+  <button
+    type="button"
+    class="tile-tick"
+    role="checkbox"
+    aria-label={name}
+    aria-checked={ticked.value.has(photoId)}
+    onClick={() => toggle(photoId)}
+  >
+    <Icon icon={checkmark} size={18} />
+  </button>
+);
+
+interface Props {
+  pickedIds: string[];
+  onDone: (pickedIds: string[]) => void;
+  onCancel: () => void;
+}
+
+/** While it shows, a tap on a tile picks it. */
+export function PickingBar(props: Props): JSX.Element {
+  const bar = useRef<HTMLElement>(null);
+  const [{ pickedIds, onCancel }] = useState(props);
+  useLayoutEffect(() => {
+    ticked.value = new Set(pickedIds);
+    tilePicker.value = Tick;
+    bar.current?.focus({ preventScroll: true });
+    return () => void (tilePicker.value = null);
+  }, [pickedIds]);
+  useLayoutEffect(() => closeOnBack(onCancel), [onCancel]);
+  useWindowEvent('keydown', ({ key }) => {
+    if (key === 'Escape' && openList.value === null) onCancel();
+  });
+
+  const count = ticked.value.size;
+  return (
+    <section ref={bar} class="selection-bar picking-bar" aria-label={text.start} tabIndex={-1}>
+      <IconButton icon={closeOutline} label={common.cancel} onClick={onCancel} />
+      <p aria-live="polite">{count > 0 ? text.count(count) : text.hint}</p>
+      <Button disabled={count === 0} onClick={() => props.onDone([...ticked.value])}>
+        {common.continue}
+      </Button>
+    </section>
+  );
+}

@@ -1,0 +1,43 @@
+import { common } from '#words/common';
+import { link as text } from '#words/link';
+import { askForMoreTime } from '@glassine/core/api/contracts/linkSender';
+import { checkmarkOutline, timeOutline } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { Button } from '../kit/Button';
+import { Notice } from '../kit/Notice';
+import { toast } from '../kit/toast';
+import { useAction } from '../kit/useAction';
+import { GatePage } from './GatePage';
+import { sender } from './sender';
+import type { Visit } from './visit';
+
+/** For a link that its sender could extend. */
+export function ExpiredPage({ visit }: { visit: Visit }): JSX.Element {
+  const ask = useAction(async () => {
+    // It may have been extended or revoked since this page was drawn.
+    await visit.api.call(askForMoreTime).finally(visit.reopen);
+    sender.value &&= { ...sender.value, moreTime: 'asked' };
+  });
+  const retry = useAction(async () => {
+    await visit.reopen();
+    if (!visit.state.peek().link) toast(text.moreTime.notYet);
+  });
+
+  if (sender.value?.moreTime === 'asked') {
+    return (
+      <GatePage icon={checkmarkOutline} tone="success" {...text.moreTime.asked}>
+        <Button wide variant="secondary" busy={retry.busy} onClick={() => retry.run()}>
+          {common.tryAgain}
+        </Button>
+      </GatePage>
+    );
+  }
+  return (
+    <GatePage icon={timeOutline} title={text.expired.title} body={text.moreTime.offer}>
+      <Button wide busy={ask.busy} onClick={() => ask.run()}>
+        {text.moreTime.ask}
+      </Button>
+      {ask.error && <Notice tone="danger">{ask.error}</Notice>}
+    </GatePage>
+  );
+}

@@ -1,0 +1,5 @@
+.message-from {
+  color: var(--accent);
+  font-size: var(--type-row);
+  font-weight: 600;
+}
