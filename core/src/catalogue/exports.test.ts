@@ -20,6 +20,7 @@ describe('a list of names', () => {
     expect(NAME_LISTS.lightroom(names)).toBe('DSC_4101, Berg-1., 0042');
     expect(NAME_LISTS.lightroom(['2027 Berg 7.jpg', 'Berg 2001.jpg'])).toBe('7., 2001');
     expect(NAME_LISTS.photoMechanic(names)).toBe('DSC_4101 Berg-1. 0042');
+    expect(NAME_LISTS.photoMechanicPlus(names)).toBe('"DSC_4101" OR "Berg-1." OR "0042"');
     expect(NAME_LISTS.captureOne(names).split('\n')).toEqual(names);
   });
 

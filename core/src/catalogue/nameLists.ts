@@ -27,6 +27,11 @@ export const NAME_LISTS = {
   /** It compares whole names, and has a box for ignoring the extension. */
   captureOne: (cameraNames: string[]): string => listOf(cameraNames, '\n'),
   photoMechanic: (cameraNames: string[]): string => listOf(cameraNames.map(searchWordOf), ' '),
+  photoMechanicPlus: (cameraNames: string[]): string =>
+    listOf(
+      cameraNames.map((name) => JSON.stringify(searchWordOf(name))),
+      ' OR ',
+    ),
 };
 
 export type Catalogue = keyof typeof NAME_LISTS;

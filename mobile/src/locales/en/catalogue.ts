@@ -56,11 +56,13 @@ export const catalogue = {
       'It finds the picks by name and capture time. In Lightroom Classic, right-click a collection and choose Import Smart Collection Settings.',
     captureOne: 'Copy for Capture One',
     photoMechanic: 'Copy for Photo Mechanic',
+    photoMechanicPlus: 'Copy for Photo Mechanic Plus',
     hints: {
       lightroom: 'In Lightroom, filter by Text: Filename, Contains.',
       captureOne:
         'In Capture One, choose Select › Select By › Filename List, and ignore the extension.',
       photoMechanic: 'In Photo Mechanic, choose Edit › Find, for any of the words in file names.',
+      photoMechanicPlus: 'In Photo Mechanic Plus, paste into the Organizer’s Search.',
     },
     namesakes_one: 'The list will also find 1 other photo with a similar name.',
     namesakes_other: 'The list will also find {{count, number}} other photos with similar names.',

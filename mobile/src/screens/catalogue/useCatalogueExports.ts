@@ -87,11 +87,13 @@ export function useCatalogueExports(
       icon: 'document-outline',
       onSelect: () => void saveCollection().catch(toast.error),
     },
-    ...(['captureOne', 'photoMechanic'] as const).map((catalogue): MenuItem => ({
-      label: t(`exports.${catalogue}`),
-      icon: 'copy-outline',
-      onSelect: () => copyNames(fileIds, catalogue),
-    })),
+    ...(['captureOne', 'photoMechanic', 'photoMechanicPlus'] as const).map(
+      (catalogue): MenuItem => ({
+        label: t(`exports.${catalogue}`),
+        icon: 'copy-outline',
+        onSelect: () => copyNames(fileIds, catalogue),
+      }),
+    ),
     ...(folders ? [copyFiles] : []),
   ];
 }
