@@ -54,3 +54,38 @@ it('counts every match, however few it lists', () => {
   const { items, total } = searchItems(index, { text: 'cafe', filter: 'all', limit: 1 });
   expect([namesOf(items), total]).toEqual([['The café'], 4]);
 });
+
+const shoot = searchIndexOf(
+  treeOf([
+    ...[
+      'DSC_4101.jpg',
+      'DSC_4101.NEF',
+      'DSC_4102.NEF',
+      'DSC_41020.jpg',
+      'Berg-1.jpg',
+      'Berg-10.jpg',
+    ]
+      .concat('Cover idea, wide.jpg', 'Café am See.tif', 'See.jpg')
+      .map((name) => testFile(name)),
+    testFile('First kiss.jpg', { studio: { originalName: 'DSC_4107.jpg' } }),
+  ]),
+);
+
+it.each([
+  ['DSC_4102, dsc_4101', ['DSC_4102.NEF', 'DSC_4101.jpg', 'DSC_4101.NEF'], []],
+  ['DSC_4101.JPG\r\nDSC_4102.jpg\r\n', ['DSC_4101.jpg', 'DSC_4102.NEF'], []],
+  ['Berg-1., DSC_4107', ['Berg-1.jpg', 'First kiss.jpg'], []],
+  ['Berg-1 Berg-10', ['Berg-1.jpg', 'Berg-10.jpg'], []],
+  ['4102 and 4107.', ['DSC_4102.NEF', 'First kiss.jpg'], []],
+  [
+    'cafe am see Cover idea, wide.jpg See',
+    ['Café am See.tif', 'Cover idea, wide.jpg', 'See.jpg'],
+    [],
+  ],
+  ['1. “Berg-10.jpg”; - C:\\Export\\See.jpg', ['Berg-10.jpg', 'See.jpg'], []],
+  ['DSC_4100 DSC_4102 Last dance.jpg', ['DSC_4102.NEF'], ['DSC_4100', 'Last dance.jpg']],
+  ['see you later', [], []],
+])('finds each name of the list %j', (text, names, missing) => {
+  const found = searchItems(shoot, { text, filter: 'all', limit: 20 });
+  expect([namesOf(found.items), found.missing]).toEqual([names, missing]);
+});

@@ -5,6 +5,7 @@ import type { Tree } from '../library/library';
 import { fold, nameKeys, type NameKeys } from '../library/nameKeys';
 import { ascending, firstInOrder } from '../lists';
 import { kindOf, type MediaKind } from '../previews/kinds';
+import { findNameList, looksLikeList } from './nameList';
 
 export const SEARCH_FILTERS = ['all', 'photos', 'videos', 'audio', 'documents', 'folders'] as const;
 export type SearchFilter = (typeof SEARCH_FILTERS)[number];
@@ -46,10 +47,13 @@ function entryOf(item: Item, marks: PhotoMarks | undefined): Entry {
 }
 
 /** Only the items that changed since the last index cost anything. */
-export function searchIndexOf(library: Tree): SearchIndex {
-  const marksById = new Map(markedPhotos(library, null).map(({ file, marks }) => [file.id, marks]));
-  return library.descendants(null).map((item) => entryOf(item, marksById.get(item.id)));
-}
+export const searchIndexOf = (...libraries: Tree[]): SearchIndex =>
+  libraries.flatMap((library) => {
+    const marksById = new Map(
+      markedPhotos(library, null).map(({ file, marks }) => [file.id, marks]),
+    );
+    return library.descendants(null).map((item) => entryOf(item, marksById.get(item.id)));
+  });
 
 export interface Search {
   text: string;
@@ -57,14 +61,16 @@ export interface Search {
   limit: number;
 }
 
+interface Matches {
+  items: Item[];
+  total: number;
+}
+
 /**
  * Every word must be somewhere in the name or the keywords. Folders come first, then names that
  * start with the first word, each in name order.
  */
-export function searchItems(
-  index: SearchIndex,
-  { text, filter, limit }: Search,
-): { items: Item[]; total: number } {
+function searchNames(index: SearchIndex, { text, filter, limit }: Search): Matches {
   const [firstWord = '', ...otherWords] = wordsOf(text);
   const byRank: Entry[][] = [[], [], [], []];
   let total = 0;
@@ -83,11 +89,28 @@ export function searchItems(
   return { items: best.map(({ item }) => item), total };
 }
 
-const wordsOf = (text: string): string[] => oneJoiner(fold(text)).match(/[^\s,;]+/g) ?? [];
+/** Text that lists several files finds each of them, and names those that are not there. */
+export function searchItems(index: SearchIndex, search: Search): Matches & { missing: string[] } {
+  const { text, filter, limit } = search;
+  const named = searchNames(index, search);
+  const list = (named.total === 0 || looksLikeList(wordsOf(text))) && findNameList(index, text);
+  if (!list || (named.total > 0 && list.missing.length > 0)) return { ...named, missing: [] };
+
+  const listed = list.files.filter(
+    (file) => filter === 'all' || FILTER_OF[kindOf(file)] === filter,
+  );
+  // "2026 0412" may be two frames' numbers, or two parts of one name.
+  const others = named.total > 0 ? searchNames(index, { ...search, limit: Infinity }).items : [];
+  const items = [...new Set([...listed, ...others])];
+  return { items: items.slice(0, limit), total: items.length, missing: list.missing };
+}
+
+export const searchable = (text: string): string => oneJoiner(fold(text));
+
+export const wordsOf = (text: string): string[] => searchable(text).match(/[^\s,;]+/g) ?? [];
 
 /** Those of a photo's keywords that a search found it by. */
-export function keywordsFound({ keywords = [] }: PhotoMarks, text: string): string[] {
-  const words = wordsOf(text);
+export function keywordsFound({ keywords = [] }: PhotoMarks, words: string[]): string[] {
   return keywords.filter((one) => words.some((word) => oneJoiner(fold(one)).includes(word)));
 }
 

@@ -19,7 +19,15 @@ export function GalleryScreen({
   const gallery = query.data;
   const open = gallery && hub.open(gallery.workspaceId);
   if (gallery && open)
-    return <GalleryView key={gallery.id} open={open} gallery={gallery} tab={params.tab} />;
+    return (
+      <GalleryView
+        key={gallery.id}
+        open={open}
+        gallery={gallery}
+        tab={params.tab}
+        sectionId={params.sectionId}
+      />
+    );
 
   return (
     <Page title={t('tabs.label')}>

@@ -33,9 +33,11 @@ interface Props {
   open: OpenWorkspace;
   gallery: Gallery;
   tab: GalleryTab | undefined;
+  /** The section to start at. */
+  sectionId?: string;
 }
 
-export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
+export function GalleryView({ open, gallery, tab: asked, sectionId }: Props): ReactNode {
   const { t } = useTranslation(['galleries', 'common', 'audiences']);
   const navigation = useAppNavigation();
   const isWide = useIsWide();
@@ -108,7 +110,7 @@ export function GalleryView({ open, gallery, tab: asked }: Props): ReactNode {
       floating={tab === 'photos' && editor.canEdit && <PhotosBar photos={photos} />}
       footer={isDraft && editor.canEdit && !isWide && !isSelecting && <Button {...main} />}
     >
-      {tab === 'photos' && <PhotosTab photos={photos} hasEnded={hasEnded} />}
+      {tab === 'photos' && <PhotosTab photos={photos} hasEnded={hasEnded} sectionId={sectionId} />}
       {tab === 'design' && (
         <DesignTab editor={editor} gallery={gallery} files={photos.files} commands={commands} />
       )}

@@ -26,7 +26,7 @@ export interface DragHandlers {
 
 /** The keyboard and the mouse, which find items and folders by the marks of `desktopMarks`. */
 export interface Desktop {
-  /** Keys pressed outside fields, dialogs and menus. The handler says whether it used one. */
+  /** Keys pressed outside dialogs, menus and, ⌘K aside, fields. The handler says if it used one. */
   onKey(handler: (press: KeyPress) => boolean): () => void;
   onDrag(handlers: DragHandlers): () => void;
   /** False when the item is not drawn. */

@@ -1,7 +1,7 @@
 import type { Item } from '@glassine/core/library/item';
 import { EVERY_PHOTO } from '@glassine/core/review/photoView';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -68,7 +68,13 @@ function Placeholder({
   );
 }
 
-export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: boolean }): ReactNode {
+interface Props {
+  photos: Photos;
+  hasEnded: boolean;
+  sectionId: string | undefined;
+}
+
+export function PhotosTab({ photos, hasEnded, sectionId }: Props): ReactNode {
   const { gallery, review, selection, query } = photos;
   const { side, ...screen } = useScreenLayout();
   const isWide = useIsWide();
@@ -99,6 +105,11 @@ export function PhotosTab({ photos, hasEnded }: { photos: Photos; hasEnded: bool
     review.setView(EVERY_PHOTO);
     place.goTo(sectionName);
   }
+
+  const firstName =
+    sectionId && photos.isLoaded && gallery.outline.find(({ id }) => id === sectionId)?.name;
+  const start = useEffectEvent(goTo);
+  useEffect(() => (firstName ? start(firstName) : undefined), [firstName]);
 
   const stateOf = ({ id }: Item): CellState => ({
     selected: selection.isActive ? selection.has(id) : undefined,

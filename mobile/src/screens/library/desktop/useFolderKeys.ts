@@ -20,7 +20,6 @@ export function useFolderKeys(
         'command+arrowup': () => goTo(path.at(-1)?.parentId ?? null),
         'command+backspace': remove,
         'command+f': () => openTab('Search'),
-        '/': () => openTab('Search'),
         backspace: remove,
         delete: remove,
         f2: actions.offered(['rename'], chosen)[0]?.onSelect,

@@ -1,10 +1,17 @@
 import type { KeyPress } from '../../types/library';
 import { markAt } from './marks';
 
-const isTaken = ({ target, defaultPrevented, altKey }: KeyboardEvent): boolean =>
-  defaultPrevented ||
-  altKey ||
-  (target instanceof Element && target.matches('input, textarea, [role="slider"]')) ||
+/** Fields keep their keys to themselves, so this one is heard on its way down to them. */
+const isSearchKey = ({ key, metaKey, ctrlKey }: KeyboardEvent): boolean =>
+  (metaKey || ctrlKey) && key.toLowerCase() === 'k';
+
+const isInField = ({ target }: KeyboardEvent): boolean =>
+  target instanceof Element && target.matches('input, textarea, [role="slider"]');
+
+const isTaken = (event: KeyboardEvent): boolean =>
+  event.defaultPrevented ||
+  event.altKey ||
+  (isInField(event) && !isSearchKey(event)) ||
   document.querySelector('[role="dialog"], [role="menu"]') !== null;
 
 let chosenId: string | undefined;
@@ -26,6 +33,10 @@ export function onKey(handler: (press: KeyPress) => boolean): () => void {
   const listening = new AbortController();
   const { signal } = listening;
   document.addEventListener('keydown', listener, { signal });
+  document.addEventListener('keydown', (event) => isSearchKey(event) && listener(event), {
+    signal,
+    capture: true,
+  });
   document.addEventListener('focusin', ({ target }) => (chosenId = markAt(target, 'item')), {
     signal,
   });
