@@ -1,3 +1,4 @@
+import { MOST_ON_BADGE } from '@glassine/core/api/contracts/notifications';
 import { pushTarget, type PushTarget } from '@glassine/core/api/contracts/notifications';
 import { ignoreFailure } from '@glassine/core/pacing';
 import {
@@ -27,7 +28,7 @@ onSignOut(({ push }) => push.unregister());
 
 function useIconBadge(): void {
   const { push } = useServices();
-  const unread = useUnreadTotal();
+  const unread = Math.min(useUnreadTotal(), MOST_ON_BADGE);
   const isKnown = useRows('news').isComplete;
   useEffect(() => {
     if (isKnown) push.setBadge(unread).catch(ignoreFailure);
