@@ -40,7 +40,7 @@ async function createApp(settings: Settings, log: FastifyBaseLogger): Promise<Fa
   // Left unread, so that routes can stream it to the object store.
   app.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
   logRequests(app);
-  await addSecurityHeaders(app);
+  addSecurityHeaders(app);
   // Routes ask for it. Requests are never inflated, since a small one could unpack to any size.
   await app.register(compress, { global: false, encodings: ['br', 'gzip'] });
   await describeApi(app);

@@ -1,10 +1,10 @@
-import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 
 /** Pages hold keys, so they run our scripts only and talk to no other host. */
-function policy(...scriptHashes: string[]): FastifyHelmetOptions['contentSecurityPolicy'] {
+function policy(...scriptHashes: string[]): Parameters<typeof helmet.contentSecurityPolicy>[0] {
   return {
     useDefaults: false,
     directives: {
@@ -26,15 +26,17 @@ function policy(...scriptHashes: string[]): FastifyHelmetOptions['contentSecurit
   };
 }
 
-export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+/** Helmet is set up once here. Its Fastify plugin would do that again for every request. */
+export function addSecurityHeaders(app: FastifyInstance): void {
+  const setHeaders = helmet({
     // The Apple and Google sign-in pop-up answers through its opener.
     crossOriginOpenerPolicy: false,
     contentSecurityPolicy: policy(),
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
 
 /** Lets this page run the inline scripts that have these SHA-256 hashes, in base 64. */
-export function allowInlineScripts(reply: FastifyReply, hashes: string[]): void {
-  reply.helmet({ contentSecurityPolicy: policy(...hashes) });
+export function allowInlineScripts({ request, raw }: FastifyReply, hashes: string[]): void {
+  helmet.contentSecurityPolicy(policy(...hashes))(request.raw, raw, () => undefined);
 }
