@@ -55,7 +55,7 @@ export async function buildServer(
 ): Promise<Server> {
   const events = await openEventHub(database, log);
   const db = createDatabase(database);
-  const ctx: Context = { ...adapters, db, dbFor: sharePool(database, db), events, settings, log };
+  const ctx: Context = { ...adapters, db, dbFor: sharePool(database), events, settings, log };
   const app = await createApp(settings, log);
   for (const route of routes) route.register(app, ctx);
 

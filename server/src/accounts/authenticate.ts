@@ -5,7 +5,7 @@ import { VERSION_HEADER } from '@glassine/core/version';
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { prepared } from '../db/prepared';
+import { preparedQuery } from '../db/prepared';
 import { revokedSessions, sessions } from '../db/schema/accounts';
 import { bearerToken, hashToken } from '../http/tokens';
 
@@ -30,6 +30,10 @@ const isAppWithoutVersion = (
   { headers }: FastifyRequest,
 ): boolean => (deviceKind === 'phone' || deviceName !== '') && !headers[VERSION_HEADER];
 
+const sessionOf = preparedQuery((db) =>
+  db.select().from(sessions).where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
+
 export async function authenticate(
   ctx: Context,
   request: FastifyRequest,
@@ -38,12 +42,7 @@ export async function authenticate(
   const now = ctx.clock.now();
   const token = bearerToken(request);
   const tokenHash = hashToken(token);
-  const [session] = await prepared(ctx.db, 'session', () =>
-    ctx.db
-      .select()
-      .from(sessions)
-      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
-  ).execute({ tokenHash });
+  const [session] = await sessionOf(ctx.db, { tokenHash });
   if (!session || session.expiresAt <= now) {
     const revoked = await ctx.db.$count(revokedSessions, eq(revokedSessions.tokenHash, tokenHash));
     throw signedOut(revoked ? 'revoked' : 'signed_out');

@@ -9,7 +9,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { hasLists, standingSending, withPrevious } from '../choosing/scope';
 import { onlyRow, type Database } from '../db/database';
 import { LONG_PAGE, readPage, type Order } from '../db/paging';
-import { prepared } from '../db/prepared';
+import { preparedQuery } from '../db/prepared';
 import { clientActions as actions, pickRevisions } from '../db/schema/activity';
 import { galleryItems } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
@@ -70,13 +70,12 @@ export async function nextRevision(tx: Database, visitorId: string): Promise<num
   return revision;
 }
 
+const revisionOf = preparedQuery((db) =>
+  db.select().from(pickRevisions).where(eq(pickRevisions.visitorId, sql.placeholder('visitorId'))),
+);
+
 export async function currentRevision(db: Database, visitorId: string): Promise<number> {
-  const [row] = await prepared(db, 'revision of picks', () =>
-    db
-      .select()
-      .from(pickRevisions)
-      .where(eq(pickRevisions.visitorId, sql.placeholder('visitorId'))),
-  ).execute({ visitorId });
+  const [row] = await revisionOf(db, { visitorId });
   return row?.revision ?? 0;
 }
 

@@ -15,8 +15,8 @@ export function openPool(url: string, size = 20): pg.Pool {
   return pool;
 }
 
-export const createDatabase = (pool: pg.Pool): Database =>
-  drizzle({ client: pool, casing: 'snake_case' });
+export const createDatabase = (client: pg.Pool | pg.PoolClient): Database =>
+  drizzle({ client, casing: 'snake_case' });
 
 /** Like `inArray`, but with one parameter however many ids there are. */
 export const isAnyOf = (column: Column | SQL, ids: readonly string[]): SQL =>

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { remembered } from '@glassine/core/lists';
 import QuickLRU from 'quick-lru';
 import type { Database } from './database';
@@ -12,7 +12,16 @@ export interface Preparable<Result> {
   prepare(name: string): Prepared<Result>;
 }
 
-const kept = new WeakMap<Database, QuickLRU<string, Prepared<unknown>>>();
+/** A prepared query runs in the session that made it: the pool's, or one connection's. */
+const kept = new WeakMap<Database['_']['session'], QuickLRU<string, Prepared<unknown>>>();
+
+/** Declares a query that is built and planned once, and has a placeholder for each of its values. */
+export function preparedQuery<Result>(
+  build: (db: Database) => Preparable<Result>,
+): (db: Database, values: Record<string, unknown>) => Promise<Result> {
+  const key = randomUUID();
+  return (db, values) => prepared(db, key, () => build(db)).execute(values);
+}
 
 /**
  * Builds and plans a query once, for those that run on every request. `key` must differ wherever
@@ -23,7 +32,7 @@ export function prepared<Result>(
   key: string,
   build: () => Preparable<Result>,
 ): Prepared<Result> {
-  const queries = remembered(kept, db, () => new QuickLRU({ maxSize: 20 }));
+  const queries = remembered(kept, db._.session, () => new QuickLRU({ maxSize: 50 }));
   return remembered(queries, key, () => {
     const query = build();
     // Named by its text, so that links with the same kind of rights share one plan.

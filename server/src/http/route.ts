@@ -10,7 +10,7 @@ import { authenticate, type Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { networkOf } from '../limits/network';
 import { holdBody } from '../limits/openCalls';
-import { linkTokens, requireLinkHolder, requireSecretHolder } from '../visitors/linkHolder';
+import { linkTokens, requireHolderAtGates, requireSecretHolder } from '../visitors/linkHolder';
 import { passGates } from '../visitors/requireVisitor';
 
 type Call<E extends Endpoint> = EndpointInput<E> & {
@@ -58,7 +58,7 @@ async function admitLinkBody(
   endpoint: Endpoint,
 ): Promise<string> {
   if (endpoint.needsOnlySecret) return (await requireSecretHolder(ctx, request)).link.id;
-  const holder = await requireLinkHolder(ctx, request);
+  const holder = await requireHolderAtGates(ctx, request);
   if (endpoint.maxBodyBytes) passGates(holder);
   return holder.link.id;
 }

@@ -3,7 +3,7 @@ import { SECOND } from '@glassine/core/clock';
 import { and, eq, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow } from '../db/database';
-import { prepared } from '../db/prepared';
+import { preparedQuery } from '../db/prepared';
 import { rateCounters } from '../db/schema/limits';
 import { defineJob } from '../jobs/job';
 
@@ -36,35 +36,25 @@ function limited(limit: Limit, waitMs: number): ApiError {
   return new ApiError(429, 'rate_limited', message, Math.ceil(waitMs / SECOND));
 }
 
-function countInPeriod(
-  ctx: Context,
-  limit: RateLimit,
-  key: string,
-  cost: number,
-): Promise<Counter> {
-  const now = ctx.clock.now();
-  const lapsed = lte(rateCounters.resetsAt, sql.placeholder('now'));
-  const query = prepared(ctx.db, 'count a use', () =>
-    ctx.db
-      .insert(rateCounters)
-      .values({
-        key: sql.placeholder('key'),
-        used: sql.placeholder('cost'),
-        resetsAt: sql.placeholder('resetsAt'),
-      })
-      .onConflictDoUpdate({
-        target: rateCounters.key,
-        set: {
-          used: sql`excluded.used + case when ${lapsed} then 0 else ${rateCounters.used} end`,
-          resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${rateCounters.resetsAt} end`,
-        },
-      })
-      .returning(),
-  );
-  return query
-    .execute({ key, cost, now: new Date(now), resetsAt: now + limit.perMs })
-    .then(onlyRow);
-}
+const lapsed = lte(rateCounters.resetsAt, sql.placeholder('now'));
+
+const countInPeriod = preparedQuery((db) =>
+  db
+    .insert(rateCounters)
+    .values({
+      key: sql.placeholder('key'),
+      used: sql.placeholder('cost'),
+      resetsAt: sql.placeholder('resetsAt'),
+    })
+    .onConflictDoUpdate({
+      target: rateCounters.key,
+      set: {
+        used: sql`excluded.used + case when ${lapsed} then 0 else ${rateCounters.used} end`,
+        resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${rateCounters.resetsAt} end`,
+      },
+    })
+    .returning(),
+);
 
 /** `resetsAt` is when the allowance will be whole again. A use that is refused is not counted. */
 async function countSteadily(
@@ -91,9 +81,10 @@ async function countSteadily(
 
 function count(ctx: Context, use: Use): Promise<Counter> {
   const [limit, , cost = 1] = use;
-  return 'perMs' in limit
-    ? countInPeriod(ctx, limit, keyOf(use), cost)
-    : countSteadily(ctx, limit, keyOf(use), cost);
+  const [key, now] = [keyOf(use), ctx.clock.now()];
+  if (!('perMs' in limit)) return countSteadily(ctx, limit, key, cost);
+  const period = { now: new Date(now), resetsAt: now + limit.perMs };
+  return countInPeriod(ctx.db, { key, cost, ...period }).then(onlyRow);
 }
 
 /** Given the counter as the use left it, this adds nothing to a later period. */

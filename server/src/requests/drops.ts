@@ -3,11 +3,12 @@ import { wholeDropHeader, type DroppedFile } from '@glassine/core/api/contracts/
 import type { UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { HOUR } from '@glassine/core/clock';
 import { requestClosed, statusAt } from '@glassine/core/requests/rules';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { recordActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { preparedQuery } from '../db/prepared';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
 import { transactAndPublish } from '../events/publish';
 import { spendThroughLink, type Spender } from '../limits/linkLimit';
@@ -37,15 +38,16 @@ function requireOpen(ctx: Context, sender: Sender, request?: StoredRequest): Sto
   return request;
 }
 
+const requestWithId = preparedQuery((db) =>
+  db.select().from(fileRequests).where(eq(fileRequests.id, sql.placeholder('id'))),
+);
+
 export async function openRequestOf(
   ctx: Context,
   db: Database,
   sender: Sender,
 ): Promise<StoredRequest> {
-  const [request] = await db
-    .select()
-    .from(fileRequests)
-    .where(eq(fileRequests.id, sender.requestId));
+  const [request] = await requestWithId(db, { id: sender.requestId });
   return requireOpen(ctx, sender, request);
 }
 

@@ -3,11 +3,14 @@
 import { ApiError } from '@glassine/core/api/errors';
 import { MAX_REQUEST_BYTES, MAX_REQUEST_FILES } from '@glassine/core/rules/fileRequests';
 import { LEAST_CHARGE_BYTES } from '@glassine/core/rules/storageCharge';
-import { overLimit, type Allowance } from '@glassine/core/uploads/picking/limits';
+import { overLimit } from '@glassine/core/uploads/picking/limits';
 import { and, count, eq, isNotNull, sql, sum } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
-import { droppedFiles } from '../db/schema/requests';
+import { preparedQuery } from '../db/prepared';
+import { users } from '../db/schema/accounts';
+import { droppedFiles, fileRequests } from '../db/schema/requests';
 import { files } from '../db/schema/uploads';
+import { workspaces } from '../db/schema/workspaces';
 import { tooMuchAtOnce } from '../limits/openCalls';
 import type { FileRow } from '../uploads/uploader';
 
@@ -15,35 +18,39 @@ export const MOST_UNFINISHED = 1000;
 
 type Received = Record<'receivedCount' | 'receivedBytes', number>;
 
-/** The last three are of the owner's other unfinished drops. */
-type Room = Pick<Allowance, 'plan' | 'storageUsed'> &
-  Received &
-  Record<'bytesInAccount' | 'bytesInRequest' | 'countFromSender', number>;
+/** The owner's unfinished drops, but for the file in question. */
+const otherUnfinished = sql`lateral (
+  select coalesce(sum(bytes), 0) as in_account,
+    coalesce(sum(bytes) filter (where request_id = ${fileRequests.id}), 0) as in_request,
+    count(*) filter (where uploader_id = ${sql.placeholder('uploaderId')}) as from_sender
+  from workspaces owned
+  join file_requests any_request on any_request.workspace_id = owned.id
+  join dropped_files on request_id = any_request.id and received_at is null
+  join files on files.id = dropped_files.file_id and files.id <> ${sql.placeholder('id')}
+  cross join lateral (
+    select greatest(sum(part.size_bytes), ${LEAST_CHARGE_BYTES}) as bytes
+    from file_objects part where part.file_id = files.id and part.committed
+  ) sent
+  where owned.owner_id = ${users.id}
+) others`;
 
-async function readRoom(tx: Database, requestId: string, file: FileRow): Promise<Room> {
-  const { rows } = await tx.execute<Room>(sql`
-    select plan, storage_used::float8 as "storageUsed", request.received_count as "receivedCount",
-      request.received_bytes::float8 as "receivedBytes", others.*
-    from file_requests request
-    join workspaces on workspaces.id = request.workspace_id
-    join users on users.id = workspaces.owner_id
-    cross join lateral (
-      select coalesce(sum(bytes), 0)::float8 as "bytesInAccount",
-        coalesce(sum(bytes) filter (where request_id = request.id), 0)::float8 as "bytesInRequest",
-        count(*) filter (where uploader_id = ${file.uploaderId})::int as "countFromSender"
-      from workspaces owned
-      join file_requests any_request on any_request.workspace_id = owned.id
-      join dropped_files on request_id = any_request.id and received_at is null
-      join files on files.id = dropped_files.file_id and files.id <> ${file.id}
-      cross join lateral (
-        select greatest(sum(part.size_bytes), ${LEAST_CHARGE_BYTES}) as bytes
-        from file_objects part where part.file_id = files.id and part.committed
-      ) sent
-      where owned.owner_id = users.id
-    ) others
-    where request.id = ${requestId}`);
-  return onlyRow(rows);
-}
+const readRoom = preparedQuery((db) =>
+  db
+    .select({
+      plan: users.plan,
+      storageUsed: users.storageUsed,
+      receivedCount: fileRequests.receivedCount,
+      receivedBytes: fileRequests.receivedBytes,
+      bytesInAccount: sql`others.in_account`.mapWith(Number),
+      bytesInRequest: sql`others.in_request`.mapWith(Number),
+      countFromSender: sql`others.from_sender`.mapWith(Number),
+    })
+    .from(fileRequests)
+    .innerJoin(workspaces, eq(workspaces.id, fileRequests.workspaceId))
+    .innerJoin(users, eq(users.id, workspaces.ownerId))
+    .crossJoin(otherUnfinished)
+    .where(eq(fileRequests.id, sql.placeholder('requestId'))),
+);
 
 function stillHeld(tx: Database, requestId: string): Promise<Received> {
   return tx
@@ -61,7 +68,7 @@ export async function requireRoom(
   file: FileRow,
   charge: number,
 ): Promise<void> {
-  const room = await readRoom(tx, requestId, file);
+  const room = onlyRow(await readRoom(tx, { ...file, requestId }));
   const storageUsed = room.storageUsed + room.bytesInAccount;
   const refusal = overLimit({ plan: room.plan, storageUsed }, charge);
   if (refusal) throw refusal;

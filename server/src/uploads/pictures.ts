@@ -4,6 +4,7 @@ import { ApiError } from '@glassine/core/api/errors';
 import { markedVariant, type StoredPictures } from '@glassine/core/crypto/renditions';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
+import { preparedQuery } from '../db/prepared';
 import { files } from '../db/schema/uploads';
 
 export const pictureChanged = (): ApiError =>
@@ -48,13 +49,12 @@ export const revisionOf = (variant: string): SQL =>
 
 export const isImage = sql`(${files.mimeType} like 'image/%')`;
 
-export function readPictures(db: Database, fileId: string): Promise<StoredPictures> {
-  return db
-    .select({ pictures: picturesColumn() })
-    .from(files)
-    .where(eq(files.id, fileId))
-    .then((rows) => onlyRow(rows).pictures);
-}
+const picturesOf = preparedQuery((db) =>
+  db.select({ pictures: picturesColumn() }).from(files).where(eq(files.id, sql.placeholder('id'))),
+);
+
+export const readPictures = async (db: Database, id: string): Promise<StoredPictures> =>
+  onlyRow(await picturesOf(db, { id })).pictures;
 
 export function requireFewVariants(pictures: StoredPictures): void {
   if (Object.keys(pictures).length > MAX_VARIANTS) {

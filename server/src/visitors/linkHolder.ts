@@ -4,7 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { prepared, type Preparable } from '../db/prepared';
+import { preparedQuery, type Preparable } from '../db/prepared';
 import { galleries } from '../db/schema/galleries';
 import { deletedLinks, shareLinks, shares } from '../db/schema/sharing';
 import { visitorSessions, visitors } from '../db/schema/visitors';
@@ -18,8 +18,8 @@ export type Visitor = Pick<
 >;
 
 /** Someone who holds a working link, and may not have passed its gates yet. */
-export interface LinkHolder {
-  link: LinkRow;
+export interface LinkHolder<Link = LinkRow> {
+  link: Link;
   /** Differs by target, so that stored sessions do not tie one browser's visits together. */
   sessionHash: string;
   givenPasscodeHash: string | null;
@@ -54,15 +54,32 @@ async function whyMissing({ db }: Context, tokenHash: string): Promise<ApiError>
 }
 
 /** Someone who holds a link's secret, whether or not the link still works. */
-export type SecretHolder = Omit<LinkHolder, 'ip'> & { publishedAt: number | null };
+export type SecretHolder<Link = LinkRow> = Omit<LinkHolder<Link>, 'ip'> & { publishedAt: number | null };
 
-/** One query, since it runs for every thumbnail and every heart. */
-function holderQuery(db: Database): Preparable<SecretHolder[]> {
+/** Reading a link's other columns, which are most of them, would slow every thumbnail. */
+const GATE_COLUMNS = [
+  'id',
+  'shareId',
+  'workspaceId',
+  'targetType',
+  'targetId',
+  'rights',
+  'recipients',
+  'passcodeHash',
+  'revokedAt',
+  'expiresAt',
+  'isPreview',
+  'isPaused',
+] as const;
+
+export type Gates = Pick<LinkRow, (typeof GATE_COLUMNS)[number]>;
+
+function holderQuery(db: Database, link: typeof linkColumns): Preparable<SecretHolder[]> {
   const salted = sql`concat(${shares.workspaceId}, ${shares.targetId}, ${sql.placeholder('browserHash')}::text)`;
   const sessionHash = sql<string>`encode(sha256(${salted}::bytea), 'hex')`;
   return db
     .select({
-      link: linkColumns,
+      link,
       sessionHash,
       givenPasscodeHash: visitorSessions.passcodeHash,
       visitor: visitorColumns,
@@ -84,22 +101,31 @@ function holderQuery(db: Database): Preparable<SecretHolder[]> {
     );
 }
 
-export async function requireSecretHolder(
+type HolderQuery<Link> = (db: Database, tokens: LinkTokens) => Promise<SecretHolder<Link>[]>;
+
+const withWholeLink = preparedQuery((db) => holderQuery(db, linkColumns));
+
+const withGatesOnly: HolderQuery<Gates> = preparedQuery((db) => {
+  const columns = Object.fromEntries(GATE_COLUMNS.map((name) => [name, linkColumns[name]]));
+  return holderQuery(db, columns as typeof linkColumns);
+});
+
+async function findHolder<Link>(
   ctx: Context,
   request: FastifyRequest,
-): Promise<SecretHolder> {
+  query: HolderQuery<Link>,
+): Promise<SecretHolder<Link>> {
   const tokens = linkTokens(request);
-  const query = prepared(ctx.db, 'link holder', () => holderQuery(ctx.db));
-  const [found] = await query.execute(tokens);
+  const [found] = await query(ctx.db, tokens);
   if (!found) throw await whyMissing(ctx, tokens.tokenHash);
   return found;
 }
 
-export async function requireLinkHolder(
+function requireWorking<Link extends Gates>(
   ctx: Context,
   request: FastifyRequest,
-): Promise<LinkHolder> {
-  const { publishedAt, ...holder } = await requireSecretHolder(ctx, request);
+  { publishedAt, ...holder }: SecretHolder<Link>,
+): LinkHolder<Link> {
   const { revokedAt, expiresAt, targetType, isPreview, isPaused } = holder.link;
   if (revokedAt !== null) throw refusal('link_revoked');
   if (expiresAt !== null && expiresAt <= ctx.clock.now()) throw refusal('link_expired');
@@ -109,11 +135,23 @@ export async function requireLinkHolder(
   return { ...holder, ip: request.ip };
 }
 
-export function requirePasscode({ link, givenPasscodeHash }: LinkHolder): void {
+export const requireSecretHolder = (ctx: Context, request: FastifyRequest): Promise<SecretHolder> =>
+  findHolder(ctx, request, withWholeLink);
+
+export const requireLinkHolder = async (ctx: Context, request: FastifyRequest): Promise<LinkHolder> =>
+  requireWorking(ctx, request, await requireSecretHolder(ctx, request));
+
+export const requireHolderAtGates = async (
+  ctx: Context,
+  request: FastifyRequest,
+): Promise<LinkHolder<Gates>> =>
+  requireWorking(ctx, request, await findHolder(ctx, request, withGatesOnly));
+
+export function requirePasscode({ link, givenPasscodeHash }: LinkHolder<Gates>): void {
   if (link.passcodeHash !== null && link.passcodeHash !== givenPasscodeHash) {
     throw refusal('passcode_needed');
   }
 }
 
-export const admits = ({ recipients }: LinkRow, email: string | null | undefined): boolean =>
+export const admits = ({ recipients }: Gates, email: string | null | undefined): boolean =>
   recipients.length === 0 || recipients.some((recipient) => recipient === email);

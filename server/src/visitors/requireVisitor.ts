@@ -5,8 +5,9 @@ import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import {
   admits,
-  requireLinkHolder,
+  requireHolderAtGates,
   requirePasscode,
+  type Gates,
   type LinkHolder,
   type Visitor,
 } from './linkHolder';
@@ -24,7 +25,7 @@ export interface Visit {
   visitor: Visitor;
 }
 
-export function passGates(holder: LinkHolder): Visit {
+export function passGates(holder: LinkHolder<Gates>): Visit {
   const { link, visitor } = holder;
   requirePasscode(holder);
   if (!admits(link, visitor?.email)) {
@@ -50,7 +51,7 @@ export async function requireVisitor(
   request: FastifyRequest,
   targetType?: TargetType,
 ): Promise<Visit> {
-  const visit = passGates(await requireLinkHolder(ctx, request));
+  const visit = passGates(await requireHolderAtGates(ctx, request));
   if (targetType && visit.targetType !== targetType) throw notFound(targetType);
   return visit;
 }
