@@ -31,7 +31,10 @@ const isAppWithoutVersion = (
 ): boolean => (deviceKind === 'phone' || deviceName !== '') && !headers[VERSION_HEADER];
 
 const sessionOf = preparedQuery((db) =>
-  db.select().from(sessions).where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+  db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
 );
 
 export async function authenticate(

@@ -71,7 +71,10 @@ export async function nextRevision(tx: Database, visitorId: string): Promise<num
 }
 
 const revisionOf = preparedQuery((db) =>
-  db.select().from(pickRevisions).where(eq(pickRevisions.visitorId, sql.placeholder('visitorId'))),
+  db
+    .select()
+    .from(pickRevisions)
+    .where(eq(pickRevisions.visitorId, sql.placeholder('visitorId'))),
 );
 
 export async function currentRevision(db: Database, visitorId: string): Promise<number> {

@@ -33,7 +33,9 @@ export function addSecurityHeaders(app: FastifyInstance): void {
     crossOriginOpenerPolicy: false,
     contentSecurityPolicy: policy(),
   });
-  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }
 
 /** Lets this page run the inline scripts that have these SHA-256 hashes, in base 64. */

@@ -38,7 +38,8 @@ function createShare(pool: pg.Pool): Share {
   const query = (config: pg.QueryConfig, values: unknown[]): Promise<pg.QueryResult> =>
     queries(() => pool.query(config, values));
   const db = createDatabase({ query } as pg.Pool);
-  db.transaction = (work, config) => transactions(() => withConnection(pool, (own) => own.transaction(work, config)));
+  db.transaction = (work, config) =>
+    transactions(() => withConnection(pool, (own) => own.transaction(work, config)));
   return { db, waiting: () => queries.pendingCount + transactions.pendingCount };
 }
 

@@ -39,7 +39,10 @@ function requireOpen(ctx: Context, sender: Sender, request?: StoredRequest): Sto
 }
 
 const requestWithId = preparedQuery((db) =>
-  db.select().from(fileRequests).where(eq(fileRequests.id, sql.placeholder('id'))),
+  db
+    .select()
+    .from(fileRequests)
+    .where(eq(fileRequests.id, sql.placeholder('id'))),
 );
 
 export async function openRequestOf(
@@ -101,7 +104,11 @@ async function start(
   const wrap = { fileKeyWrapped: drop.sealedKey, keyVersion: 0 };
   const upload = { ...drop, ...wrap, workspaceId, purpose: 'drop' } as const;
   const { file, isNew } = await startUpload(tx, sender, upload, ctx.clock.now());
-  if (!isNew) return file;
+  if (!isNew) {
+    // One that is waiting for room learns it here, and not after sending another part.
+    if (file.status !== 'ready') await requireRoom(tx, requestId, file, chargeWith(file, {}));
+    return file;
+  }
   requireOpen(ctx, sender, request);
   await tx.insert(droppedFiles).values({ fileId: file.id, requestId });
   return file;

@@ -50,7 +50,10 @@ export const revisionOf = (variant: string): SQL =>
 export const isImage = sql`(${files.mimeType} like 'image/%')`;
 
 const picturesOf = preparedQuery((db) =>
-  db.select({ pictures: picturesColumn() }).from(files).where(eq(files.id, sql.placeholder('id'))),
+  db
+    .select({ pictures: picturesColumn() })
+    .from(files)
+    .where(eq(files.id, sql.placeholder('id'))),
 );
 
 export const readPictures = async (db: Database, id: string): Promise<StoredPictures> =>

@@ -1,6 +1,7 @@
 import type { ApiError } from '@glassine/core/api/errors';
 import { requestClosed } from '@glassine/core/requests/rules';
 import { and, eq, sql } from 'drizzle-orm';
+import type { SelectedFieldsFlat } from 'drizzle-orm/pg-core';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -54,7 +55,9 @@ async function whyMissing({ db }: Context, tokenHash: string): Promise<ApiError>
 }
 
 /** Someone who holds a link's secret, whether or not the link still works. */
-export type SecretHolder<Link = LinkRow> = Omit<LinkHolder<Link>, 'ip'> & { publishedAt: number | null };
+export type SecretHolder<Link = LinkRow> = Omit<LinkHolder<Link>, 'ip'> & {
+  publishedAt: number | null;
+};
 
 /** Reading a link's other columns, which are most of them, would slow every thumbnail. */
 const GATE_COLUMNS = [
@@ -74,7 +77,10 @@ const GATE_COLUMNS = [
 
 export type Gates = Pick<LinkRow, (typeof GATE_COLUMNS)[number]>;
 
-function holderQuery(db: Database, link: typeof linkColumns): Preparable<SecretHolder[]> {
+function holderQuery<Link>(
+  db: Database,
+  link: SelectedFieldsFlat,
+): Preparable<SecretHolder<Link>[]> {
   const salted = sql`concat(${shares.workspaceId}, ${shares.targetId}, ${sql.placeholder('browserHash')}::text)`;
   const sessionHash = sql<string>`encode(sha256(${salted}::bytea), 'hex')`;
   return db
@@ -98,16 +104,16 @@ function holderQuery(db: Database, link: typeof linkColumns): Preparable<SecretH
         eq(shareLinks.id, sql.placeholder('linkId')),
         eq(shareLinks.tokenHash, sql.placeholder('tokenHash')),
       ),
-    );
+    ) as Preparable<SecretHolder<Link>[]>;
 }
 
 type HolderQuery<Link> = (db: Database, tokens: LinkTokens) => Promise<SecretHolder<Link>[]>;
 
-const withWholeLink = preparedQuery((db) => holderQuery(db, linkColumns));
+const withWholeLink = preparedQuery((db) => holderQuery<LinkRow>(db, linkColumns));
 
-const withGatesOnly: HolderQuery<Gates> = preparedQuery((db) => {
+const withGatesOnly = preparedQuery((db) => {
   const columns = Object.fromEntries(GATE_COLUMNS.map((name) => [name, linkColumns[name]]));
-  return holderQuery(db, columns as typeof linkColumns);
+  return holderQuery<Gates>(db, columns);
 });
 
 async function findHolder<Link>(
@@ -138,8 +144,10 @@ function requireWorking<Link extends Gates>(
 export const requireSecretHolder = (ctx: Context, request: FastifyRequest): Promise<SecretHolder> =>
   findHolder(ctx, request, withWholeLink);
 
-export const requireLinkHolder = async (ctx: Context, request: FastifyRequest): Promise<LinkHolder> =>
-  requireWorking(ctx, request, await requireSecretHolder(ctx, request));
+export const requireLinkHolder = async (
+  ctx: Context,
+  request: FastifyRequest,
+): Promise<LinkHolder> => requireWorking(ctx, request, await requireSecretHolder(ctx, request));
 
 export const requireHolderAtGates = async (
   ctx: Context,
