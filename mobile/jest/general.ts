@@ -24,7 +24,6 @@ export function generalServices(): GeneralServices {
     updater: { update: spy(), claimUnasked: () => false },
     copyText: jest.fn(async (text) => void (await text)),
     shareText: jest.fn(async () => true),
-    composeMail: jest.fn(async () => true),
     openUrl: spy(),
     openSettings: spy(),
     takeBack: null,

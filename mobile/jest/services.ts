@@ -52,6 +52,7 @@ export function testServices(overrides: Partial<Services> = {}): Services {
     ...viewerServices(general),
     ...signaturesServices(general),
     composerAbilities: async () => TEXT_ONLY,
+    composeMail: jest.fn(async () => true),
     copyRichText: null,
     desktop: null,
     exportOutlets: { ways: ['folder'], open: () => Promise.reject(cancellation()) },

@@ -61,7 +61,7 @@ function headingRows({ heading, dateline, theme }: Message): string {
   const style = `margin:0;color:${theme.text};${face};font-size:32px;line-height:38px;font-weight:normal`;
   return (
     row('padding:0 16px', `<h1 style="${style}">${escapeHtml(heading)}</h1>`) +
-    row(`padding:10px 16px 0;color:${theme.muted};${CAPITALS}`, escapeHtml(dateline))
+    row(`padding:10px 16px 10px;color:${theme.muted};${CAPITALS}`, escapeHtml(dateline))
   );
 }
 

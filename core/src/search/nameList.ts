@@ -1,7 +1,7 @@
 // A list of file names, as pasted from a catalogue, a spreadsheet or a client's email. A one-line
 // field turns line breaks into spaces, so where a name ends is found by trying the longest first.
 import { cameraNameOf, isFile, type FileItem, type Item } from '../library/item';
-import { fold } from '../library/nameKeys';
+import { cameraStemOf, fold, foldedStem } from '../library/nameKeys';
 import { remembered } from '../lists';
 import { splitName } from '../rules/splitName';
 
@@ -29,6 +29,30 @@ const keysOf = (file: FileItem): string[] =>
     return [...new Set([...stems, ...numbers])];
   });
 
+/** The last three Latin letters or digits, as one number. All of a name's keys share it. */
+function endingOf(folded: string): number {
+  let ending = 0;
+  for (let at = folded.length - 1; at >= 0 && ending < 0x10000; at--) {
+    const code = folded.charCodeAt(at);
+    if ((code >= 0x30 && code <= 0x39) || (code >= 0x61 && code <= 0x7a))
+      ending = (ending << 8) | code;
+  }
+  return ending;
+}
+
+/** Quick to work out for every file, and they leave only a few whose keys are needed. */
+export interface Endings {
+  item: Item;
+  ending: number;
+  cameraEnding: number;
+}
+
+export function endingsOf(item: Item): Endings {
+  const ending = endingOf(foldedStem(item.name));
+  const isRenamed = isFile(item) && cameraNameOf(item) !== item.name;
+  return { item, ending, cameraEnding: isRenamed ? endingOf(cameraStemOf(item)) : ending };
+}
+
 export interface NameList {
   /** In the order of the list. */
   files: FileItem[];
@@ -43,15 +67,14 @@ const readingsAt = (words: string[], at: number): string[] =>
     .map((_, last, run) => run.slice(0, last + 1).join(' '))
     .reverse();
 
-function finderOf(
-  items: Iterable<{ item: Item }>,
-  readings: string[],
-): (name: string) => FileItem[] {
+function finderOf(items: readonly Endings[], readings: string[]): (name: string) => FileItem[] {
   const wanted = new Map<string, FileItem[]>();
   for (const name of readings) wanted.set(keyOf(name), []).set(stemKeyOf(name), []);
   wanted.delete('');
-  for (const { item } of items) {
-    if (isFile(item)) for (const key of keysOf(item)) wanted.get(key)?.push(item);
+  const endings = new Set([...wanted.keys()].map(endingOf));
+  for (const { item, ending, cameraEnding } of items) {
+    if (!(endings.has(ending) || endings.has(cameraEnding)) || !isFile(item)) continue;
+    for (const key of keysOf(item)) wanted.get(key)?.push(item);
   }
   return (name) => {
     const key = keyOf(name);
@@ -69,7 +92,7 @@ export const looksLikeList = (words: string[]): boolean =>
   words.filter((word) => NAME_END.test(word)).length > 1;
 
 /** Null unless the text names several files. */
-export function findNameList(items: Iterable<{ item: Item }>, text: string): NameList | null {
+export function findNameList(items: readonly Endings[], text: string): NameList | null {
   const words = (text.match(/[^\s,;]+/g) ?? []).map((word) => word.replace(/^.*[\\/]/, ''));
   if (words.length < 2) return null;
   const readings = words.map((_, at) => readingsAt(words, at));

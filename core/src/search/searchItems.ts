@@ -5,7 +5,7 @@ import type { Tree } from '../library/library';
 import { fold, nameKeys, type NameKeys } from '../library/nameKeys';
 import { ascending, firstInOrder } from '../lists';
 import { kindOf, type MediaKind } from '../previews/kinds';
-import { findNameList, looksLikeList } from './nameList';
+import { endingsOf, findNameList, looksLikeList, type Endings } from './nameList';
 
 export const SEARCH_FILTERS = ['all', 'photos', 'videos', 'audio', 'documents', 'folders'] as const;
 export type SearchFilter = (typeof SEARCH_FILTERS)[number];
@@ -20,8 +20,7 @@ const FILTER_OF: Record<MediaKind, SearchFilter> = {
   other: 'documents',
 };
 
-interface Entry extends NameKeys {
-  item: Item;
+interface Entry extends NameKeys, Endings {
   type: SearchFilter;
   /** Their keywords follow the name in `folded`. */
   marks: PhotoMarks | undefined;
@@ -41,7 +40,8 @@ function entryOf(item: Item, marks: PhotoMarks | undefined): Entry {
   const { folded: name, order } = nameKeys(item);
   const folded = oneJoiner(marks ? [name, ...foldedKeywords(marks)].join(' ') : name);
   const type = item.kind === 'folder' ? 'folders' : FILTER_OF[kindOf(item)];
-  const entry = { item, marks, folded, order, type };
+  const { ending, cameraEnding } = endingsOf(item);
+  const entry = { item, marks, folded, order, type, ending, cameraEnding };
   entries.set(item, entry);
   return entry;
 }

@@ -32,7 +32,7 @@ import { Stack } from '../../components/Stack';
 import { useServices } from '../../services/useServices';
 import { useLetterhead, useMessageCover } from '../../state/messages/useMessage';
 import { useChangePresets, usePresets } from '../../state/presets/usePresets';
-import { radius, space } from '../../theme';
+import { radius, size, space, useIsWide } from '../../theme';
 import { MessagePreview } from './MessagePreview';
 import { ChatButton, EmailButtons } from './SendButtons';
 import { WordingSheet } from './WordingSheet';
@@ -68,6 +68,7 @@ export function MessageSheet({
 }: Props): ReactNode {
   const { t } = useTranslation('messages');
   const { composerAbilities, copyRichText } = useServices();
+  const isWide = useIsWide();
   const [visible, setVisible] = useState(true);
   const [channel, setChannel] = useState<(typeof CHANNELS)[number]>('email');
   const [hasCover, setHasCover] = useState(true);
@@ -125,6 +126,59 @@ export function MessageSheet({
     onHandedOver?.();
   }
 
+  const channels = (
+    <Segments
+      label={t('channel')}
+      options={CHANNELS.map((value) => ({ value, label: t(`channels.${value}`) }))}
+      value={channel}
+      onChange={setChannel}
+    />
+  );
+  const preview = (
+    <Stack grow>
+      {contents && <MessagePreview contents={contents} recipients={email && addresses} />}
+      {!contents && (failed ? <Pending query={failed} /> : <Skeleton style={styles.skeleton} />)}
+    </Stack>
+  );
+  const choices = contents && (
+    <>
+      <Stack row wrap gap="sm">
+        <Button
+          small
+          variant="secondary"
+          icon="pencil-outline"
+          label={t('edit')}
+          onPress={() => setEditing(true)}
+        />
+        {takesCover && cover.data && (
+          <Button
+            small
+            variant="secondary"
+            label={t(hasCover ? 'cover.remove' : 'cover.add')}
+            onPress={() => setHasCover(!hasCover)}
+          />
+        )}
+        {takesCover && cover.isLoadingError && (
+          <Button
+            small
+            variant="secondary"
+            label={t('cover.retry')}
+            onPress={() => void cover.refetch()}
+          />
+        )}
+        {!sending.language && (
+          <Menu label={t('language')} items={languages} style={pillTarget}>
+            <ButtonFace small variant="secondary" label={LANGUAGE_NAMES[language]} />
+          </Menu>
+        )}
+      </Stack>
+      {limit && <FieldNote hint={t(`limits.${limit}`)} />}
+    </>
+  );
+  const buttons = message && contents && (
+    <Buttons message={message} contents={contents} recipients={addresses} onSent={onSent} />
+  );
+
   return (
     <Sheet
       fill
@@ -133,58 +187,26 @@ export function MessageSheet({
       subtitle={t('subtitle')}
       leading={<IconTile icon="mail-open-outline" />}
       dirty={hasUnsentWords}
-      footer={
-        message &&
-        contents && (
-          <Buttons message={message} contents={contents} recipients={addresses} onSent={onSent} />
-        )
-      }
+      footer={!isWide && buttons}
       onClose={() => setVisible(false)}
       onClosed={onClosed}
     >
-      <Stack grow style={styles.body}>
-        <Segments
-          label={t('channel')}
-          options={CHANNELS.map((value) => ({ value, label: t(`channels.${value}`) }))}
-          value={channel}
-          onChange={setChannel}
-        />
-        {contents && <MessagePreview contents={contents} recipients={email && addresses} />}
-        {!contents && (failed ? <Pending query={failed} /> : <Skeleton style={styles.skeleton} />)}
-        {contents && (
-          <Stack row wrap gap="sm">
-            <Button
-              small
-              variant="secondary"
-              icon="pencil-outline"
-              label={t('edit')}
-              onPress={() => setEditing(true)}
-            />
-            {takesCover && cover.data && (
-              <Button
-                small
-                variant="secondary"
-                label={t(hasCover ? 'cover.remove' : 'cover.add')}
-                onPress={() => setHasCover(!hasCover)}
-              />
-            )}
-            {takesCover && cover.isLoadingError && (
-              <Button
-                small
-                variant="secondary"
-                label={t('cover.retry')}
-                onPress={() => void cover.refetch()}
-              />
-            )}
-            {!sending.language && (
-              <Menu label={t('language')} items={languages} style={pillTarget}>
-                <ButtonFace small variant="secondary" label={LANGUAGE_NAMES[language]} />
-              </Menu>
-            )}
+      {isWide ? (
+        <Stack grow gap="lg" style={[styles.body, styles.columns]}>
+          {preview}
+          <Stack gap="lg" style={styles.side}>
+            {channels}
+            <Stack grow>{choices}</Stack>
+            {buttons}
           </Stack>
-        )}
-        {contents && limit && <FieldNote hint={t(`limits.${limit}`)} />}
-      </Stack>
+        </Stack>
+      ) : (
+        <Stack grow style={styles.body}>
+          {channels}
+          {preview}
+          {choices}
+        </Stack>
+      )}
       {isEditing && (
         <WordingSheet
           name={name}
@@ -209,5 +231,7 @@ export function MessageSheet({
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  columns: { flexDirection: 'row', paddingBottom: space.lg },
+  side: { width: size.sidebar + space.xl },
   skeleton: { flex: 1, marginBottom: space.md, borderRadius: radius.card },
 });

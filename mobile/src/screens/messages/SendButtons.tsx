@@ -12,6 +12,7 @@ import { toast } from '../../components/feedback/toast';
 import { Stack } from '../../components/Stack';
 import { useServices } from '../../services/useServices';
 import { useSaveDownload } from '../../state/downloads/useSaveDownload';
+import { useIsWide } from '../../theme';
 import { useComposer } from './useComposer';
 
 interface Props {
@@ -46,6 +47,7 @@ export function ChatButton({ contents: { body }, onSent }: Props): ReactNode {
 export function EmailButtons({ message, contents, recipients, onSent }: Props): ReactNode {
   const { t } = useTranslation('messages', { keyPrefix: 'send' });
   const { copyRichText, primitives } = useServices();
+  const isWide = useIsWide();
   const saveDownload = useSaveDownload();
   const { compose, notice } = useComposer(recipients, onSent);
   const [copiedHtml, setCopiedHtml] = useState<string>();
@@ -77,9 +79,14 @@ export function EmailButtons({ message, contents, recipients, onSent }: Props): 
     <>
       {notice ?? copied}
       {copyRichText ? (
-        <Stack row gap="sm" style={styles.pair}>
-          <Button variant="secondary" label={t('draft')} onPress={saveDraft} style={styles.half} />
-          <Button label={t('copy')} onPress={copy} style={styles.half} />
+        <Stack row={!isWide} gap="sm" style={styles.pair}>
+          <Button
+            variant="secondary"
+            label={t('draft')}
+            onPress={saveDraft}
+            style={!isWide && styles.half}
+          />
+          <Button label={t('copy')} onPress={copy} style={!isWide && styles.half} />
         </Stack>
       ) : (
         <Button icon="mail-outline" label={t('compose')} onPress={() => compose(contents)} />

@@ -11,7 +11,7 @@ import type { Language } from '@glassine/core/rules/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
-import { Chips } from '../../components/controls/Chips';
+import { Segments } from '../../components/controls/Segments';
 import { Pending } from '../../components/feedback/Pending';
 import { Field, FieldNote } from '../../components/form/Field';
 import type { IconName } from '../../components/Icon';
@@ -48,7 +48,12 @@ function Wordings({ presets }: { presets: Presets }): ReactNode {
   return (
     <>
       <Field label={t('wordings.list')} hint={t('wordings.hint')}>
-        <Chips label={t('language')} options={LANGUAGE_OPTIONS} value={language} onChange={show} />
+        <Segments
+          label={t('language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={show}
+        />
         <Group>
           {MESSAGE_KINDS.map((kind) => (
             <SettingRow

@@ -18,13 +18,6 @@ export interface Network {
   subscribe(listener: (state: NetworkState) => void): () => void;
 }
 
-export interface MailDraft {
-  to: string[];
-  bcc?: string[];
-  subject: string;
-  body: string;
-}
-
 export type Haptic = 'light' | 'medium' | 'selection' | 'success' | 'error';
 
 interface Updater {
@@ -47,8 +40,6 @@ export interface GeneralServices {
   copyText(text: string | Promise<string>): Promise<void>;
   /** Opens the system's share sheet, and gives false if that is cancelled. Null where there is none. */
   shareText: ((text: string) => Promise<boolean>) | null;
-  /** False when the platform says that the person cancelled. It may throw `MailTooLongError`. */
-  composeMail(draft: MailDraft): Promise<boolean>;
   /** Opens a web page over the app, or in a new tab. */
   openUrl(url: string): Promise<void>;
   /** Opens this app's page in the system's Settings. Null in a browser. */

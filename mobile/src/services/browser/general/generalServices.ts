@@ -1,7 +1,6 @@
 import { warnBeforeLeaving } from '@glassine/core/browser/leaving';
 import { claimUnaskedReload } from '@glassine/core/browser/reloading';
 import { isCancellation } from '@glassine/core/cancelling';
-import { mailtoUrl } from '../../mailto';
 import { createNetwork } from '../../network';
 import type { GeneralServices, NetworkState } from '../../types/general';
 import { Blurhash } from './Blurhash';
@@ -52,13 +51,6 @@ export function generalServices(serverUrl: string): GeneralServices {
     updater: { update: reloadWithNewRelease, claimUnasked: () => claimUnaskedReload(window) },
     copyText,
     shareText: 'share' in navigator ? shareText : null,
-    async composeMail(draft) {
-      const url = mailtoUrl(draft);
-      // Long after a press, as after a slow upload, the browser would block the window.
-      if (!navigator.userActivation.isActive) return false;
-      open(url, '_blank', 'noopener');
-      return true;
-    },
     openUrl: async (url) => void open(url, '_blank', 'noopener'),
     openSettings: null,
     takeBack: createTakeBack(),
