@@ -6,6 +6,7 @@ import { readPreferences } from '@glassine/core/api/contracts/notifications';
 import { getRequest } from '@glassine/core/api/contracts/requests';
 import { listLinks, listLinkVisitors } from '@glassine/core/api/contracts/sharing';
 import { loadBrand } from '@glassine/core/brand/brand';
+import { brandSentLinks } from '@glassine/core/brand/brandLinks';
 import { fromBase64 } from '@glassine/core/bytes';
 import { DAY, HOUR } from '@glassine/core/clock';
 import { addItems } from '@glassine/core/galleries/addItems';
@@ -33,6 +34,7 @@ import { devReceipts } from '../standIns/receipts';
 import { arriveAs } from '../testing/activity';
 import { feedOf, unreadOf } from '../testing/activityShoot';
 import { openWorkspace, pathsOnServer } from '../testing/library';
+import { senderAt } from '../testing/brand';
 import { primitives } from '../testing/primitives';
 import { openDrop } from '../testing/requests';
 import { rowsOf } from '../testing/rows';
@@ -263,6 +265,11 @@ describe.each(releasesWith('studio.json'))('the studio recorded in %s', (release
       const photo = guest.listing.items.find(({ name }) => name === 'IMG_1.jpg');
       await expectSameBytes(guest, photo, 'preview');
       await expect(readBytes(guest, photo)).rejects.toMatchObject({ status: 403 });
+    });
+
+    test('a gate shows the brand once the owner’s device has connected', async () => {
+      await brandSentLinks(owner, open.workspace);
+      expect((await senderAt(server, urlOf('planners'))).brand.name).toBe('Northlight Studio');
     });
 
     test('a recipient who passes the gates gets the whole gallery', async () => {

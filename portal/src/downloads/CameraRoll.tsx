@@ -128,7 +128,7 @@ export function CameraRoll({ roll, onChooseAgain, onClose }: Props): JSX.Element
       footer={footer}
     >
       <Strip photos={batch.photos} />
-      <TransferRow transfer={batch.transfer} />
+      <TransferRow transfer={batch.transfer} isForSheet />
       {batches.length > 1 && (
         <p class="detail" role="status">
           {text.step(index + 1, batches.length)}

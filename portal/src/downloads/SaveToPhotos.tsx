@@ -59,7 +59,7 @@ export function SaveToPhotos({ qualities, onDownload, onClose, ...props }: Props
           ))}
         </div>
       )}
-      <TransferRow transfer={batch.transfer} />
+      <TransferRow transfer={batch.transfer} isForSheet />
     </Dialog>
   );
 }

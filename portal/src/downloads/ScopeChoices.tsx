@@ -41,12 +41,6 @@ export function ScopeChoices({ scopes, chosen, files, onChoose, onPick }: Props)
           {scope.isSection ? text.scopes.section : scope.label}
         </Choice>
       ))}
-      {onPick && (
-        <button type="button" class="choice download-pick" onClick={onPick}>
-          <Icon icon={checkmarkCircleOutline} size={24} />
-          {hasPicked ? text.picking.change : text.picking.start}
-        </button>
-      )}
       {chosen.isSection && (
         <div class="download-section">
           <select
@@ -63,6 +57,12 @@ export function ScopeChoices({ scopes, chosen, files, onChoose, onPick }: Props)
           </select>
           <Icon icon={chevronExpandOutline} size={18} />
         </div>
+      )}
+      {onPick && (
+        <button type="button" class="choice download-pick" onClick={onPick}>
+          <Icon icon={checkmarkCircleOutline} size={24} />
+          {hasPicked ? text.picking.change : text.picking.start}
+        </button>
       )}
     </div>
   );

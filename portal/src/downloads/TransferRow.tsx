@@ -19,13 +19,15 @@ const LOOKS = {
 
 export function TransferRow(props: {
   transfer: Transfer;
+  /** It is fetched for the share sheet, so having arrived it is not saved yet. */
+  isForSheet?: boolean;
   children?: ComponentChildren;
 }): JSX.Element {
   const { name, size, leftOut = 0, awaited } = props.transfer.download;
   const [stage, progress] = [props.transfer.stage.value, props.transfer.progress.value];
   const fault = props.transfer.fault.value;
   const isRunning = stage.name === 'running';
-  const { icon, tone } = LOOKS[stage.name];
+  const { icon, tone } = LOOKS[props.isForSheet && stage.name === 'saved' ? 'running' : stage.name];
   return (
     <div class="transfer" role="group" aria-label={name}>
       <div class="transfer-summary">

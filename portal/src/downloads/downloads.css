@@ -47,6 +47,7 @@
   .field-control {
     padding-inline-end: var(--target);
     appearance: none;
+    font-family: inherit;
     text-overflow: ellipsis;
   }
 

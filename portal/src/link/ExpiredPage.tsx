@@ -37,6 +37,9 @@ export function ExpiredPage({ visit }: { visit: Visit }): JSX.Element {
       <Button wide busy={ask.busy} onClick={() => ask.run()}>
         {text.moreTime.ask}
       </Button>
+      <Button variant="plain" busy={retry.busy} onClick={() => retry.run()}>
+        {common.tryAgain}
+      </Button>
       {ask.error && <Notice tone="danger">{ask.error}</Notice>}
     </GatePage>
   );

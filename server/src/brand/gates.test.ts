@@ -1,12 +1,12 @@
 import { listUnbrandedLinks } from '@glassine/core/api/contracts/brand';
 import { deleteGallery } from '@glassine/core/api/contracts/galleries';
 import { revokeLink } from '@glassine/core/api/contracts/sharing';
-import { readSharedLogo } from '@glassine/core/api/contracts/visitors';
+import { readSharedLogo, sendVisitorCode } from '@glassine/core/api/contracts/visitors';
 import { saveBrand } from '@glassine/core/brand/brand';
 import { brandSentLinks } from '@glassine/core/brand/brandLinks';
 import { settleOwedGrants } from '@glassine/core/sharing/owedGrants';
 import { afterAll, expect, test } from 'vitest';
-import { signUp } from '../../../dev/testing/accounts';
+import { newEmail, signUp } from '../../../dev/testing/accounts';
 import { senderAt } from '../../../dev/testing/brand';
 import { openWorkspace } from '../../../dev/testing/library';
 import { buyPro, lapsePro } from '../../../dev/testing/plan';
@@ -105,4 +105,16 @@ test('links already sent gain it, and no editor learns a secret that they never 
 
   await brandSentLinks(open.account, open.workspace);
   expect(await shownAt(revoked, request, damaged)).toEqual(['Northlight', 'Northlight', 'Maya']);
+});
+
+test.each([
+  ['Maya', true],
+  ['Prizes at win.example', false],
+])('the code’s email names a sender called %j: %s', async (name, isNamed) => {
+  const open = await openWorkspace(await signUp(server, undefined, name));
+  const [file] = await addFiles(open, ['a.jpg']);
+  const email = newEmail();
+  const { url } = await shareItems(open, [file.id], { recipients: [email] });
+  await visitorApi(server, url).call(sendVisitorCode, { body: { email } });
+  expect(server.mail.received.find(({ to }) => to === email).text.includes(name)).toBe(isNamed);
 });

@@ -6,13 +6,16 @@ import { redeemCode, sendCode, type CodeScope } from '../accounts/emailedCodes';
 import { mergeActivity } from '../activity/mergeActivity';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
+import { users } from '../db/schema/accounts';
 import { linkDownloads, linkOpens, visitorSessions, visitors } from '../db/schema/visitors';
+import { workspaces } from '../db/schema/workspaces';
 import { takeTurn } from '../db/takeTurn';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
 import { networkOf } from '../limits/network';
 import { spend, spendOn } from '../limits/rateLimit';
 import { CLIENT_WORDS } from '../mail/clientWords';
+import { isFitForMail } from '../mail/names';
 import {
   admits,
   requirePasscode,
@@ -39,6 +42,22 @@ async function codeScope(ctx: Context, holder: LinkHolder, email: string): Promi
   throw refusal('not_recipient');
 }
 
+/** Names the sender as the gate does, unless the name could carry a message of its own. */
+async function senderLines(
+  db: Database,
+  workspaceId: string,
+  language: Language,
+): Promise<string[]> {
+  const owners = await db
+    .select({ name: users.displayName })
+    .from(workspaces)
+    .innerJoin(users, eq(users.id, workspaces.ownerId))
+    .where(eq(workspaces.id, workspaceId));
+  return owners.flatMap(({ name }) =>
+    isFitForMail(name) ? CLIENT_WORDS[language].linkIsFrom(name) : [],
+  );
+}
+
 export async function mailVisitorCode(
   ctx: Context,
   holder: LinkHolder,
@@ -49,8 +68,13 @@ export async function mailVisitorCode(
   await spend(ctx, PER_NETWORK, networkOf(holder.ip));
   const scope = await codeScope(ctx, holder, email);
   const language = holder.link.language ?? browserLanguage;
+  const { code } = CLIENT_WORDS[language];
+  const paragraphs = [
+    ...(await senderLines(ctx.db, holder.link.workspaceId, language)),
+    ...code.paragraphs,
+  ];
   await spendOn(ctx, [[PER_LINK, holder.link.id]], () =>
-    sendCode(ctx, { ...scope, formId }, { ...CLIENT_WORDS[language].code, language }),
+    sendCode(ctx, { ...scope, formId }, { ...code, paragraphs, language }),
   );
 }
 

@@ -3,6 +3,7 @@ import type { en } from './en';
 export const de: typeof en = {
   locale: 'de',
   stop: 'Diese E-Mails abbestellen',
+  linkIsFrom: (name) => `Dieser Link kommt von ${name}.`,
   code: {
     subject: 'Ihr Code zum Öffnen des Links',
     heading: 'Bestätigen Sie, dass Sie es sind',

@@ -14,6 +14,7 @@ export type SignerLetters = Record<
 export const en = {
   locale: 'en-GB',
   stop: 'Stop these emails',
+  linkIsFrom: (name: string) => `This link is from ${name}.`,
   code: {
     subject: 'Your code to open the link',
     heading: 'Confirm it’s you',

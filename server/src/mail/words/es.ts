@@ -3,6 +3,7 @@ import type { en } from './en';
 export const es: typeof en = {
   locale: 'es',
   stop: 'Dejar de recibir estos correos',
+  linkIsFrom: (name) => `Este enlace te lo envía ${name}.`,
   code: {
     subject: 'Tu código para abrir el enlace',
     heading: 'Confirma que eres tú',

@@ -3,6 +3,7 @@ import type { en } from './en';
 export const fr: typeof en = {
   locale: 'fr',
   stop: 'Ne plus recevoir ces e-mails',
+  linkIsFrom: (name) => `Ce lien vous est envoyé par ${name}.`,
   code: {
     subject: 'Votre code pour ouvrir le lien',
     heading: 'Confirmez que c’est bien vous',
