@@ -104,7 +104,7 @@ test('the demo studio’s export has every original, signed PDF, comment and pic
     await reader.getByRole('link', { name: /^Dolomites campaign \d+ photos/ }).click();
     await expect(heading(reader, 'Comments')).toBeVisible();
     await expect(reader.locator('img').first()).not.toHaveJSProperty('naturalWidth', 0);
-    expect((await new AxeBuilder({ page: reader }).analyze()).violations).toEqual([]);
+    expect((await new AxeBuilder({ page: reader }).options({ preload: false }).analyze()).violations).toEqual([]);
   });
 });
 

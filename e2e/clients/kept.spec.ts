@@ -9,6 +9,7 @@ import { cutOff, keepOnDevice } from '../support/kept';
 import { expectNoLeak, expectNoLeakOnDevice } from '../support/leaks';
 import { button, choose, storedKeys, untilIndexSaved } from '../support/library';
 import { shownPhoto, viewer } from '../support/viewer';
+import { swallow } from '../uploads/support';
 
 const IN_A_PICTURE = 'pixels that only the studio sees';
 const NOTES = 'Vows that nobody else may read';
@@ -31,11 +32,12 @@ test('a kept folder and gallery open after a cold start offline, and leak nothin
     folder.id,
   );
   const other = await createFolder(open, null, 'Other');
-  const [shown] = await uploadFiles(
+  const [shown, left] = await uploadFiles(
     open,
     [await photo('Portrait.jpg'), await photo('Left behind.jpg')],
     other.id,
   );
+  swallow(server, new RegExp(`^GET /files/${left!.id}`));
   const gallery = await draftGallery(open, { title: 'Private portraits', itemIds: [shown!.id] });
   await openApp(page, open.account, `/gallery/${gallery.id}/photos`);
   await keepOnDevice(page, 'Previews');
@@ -83,8 +85,9 @@ test('a folder’s undrawn thumbnails, and what is kept, wait for Wi-Fi', async 
   const open = await newStudio(server);
   const folder = await createFolder(open, null, 'Long day');
   const one = await photo('');
-  const sent = Array.from({ length: 90 }, (_, n) => ({ ...one, name: `${n}.jpg` }));
-  const last = (await uploadFiles(open, sent, folder.id)).at(-1)!;
+  const sent = Array.from({ length: 90 }, (_, n) => ({ ...one, name: `${89 - n}.jpg` }));
+  // Too far down to be drawn, and neither a cover nor among Home's recent photos.
+  const undrawn = (await uploadFiles(open, sent, folder.id))[10]!;
   await page.addInitScript(`navigator.connection.type = 'cellular'`);
   const connectBy = (type: string) =>
     page.evaluate(
@@ -92,10 +95,10 @@ test('a folder’s undrawn thumbnails, and what is kept, wait for Wi-Fi', async 
     );
   const stored = async () => (await storedKeys(page)).join();
   await openApp(page, open.account, `/library/${folder.id}`);
-  await untilIndexSaved(page);
-  expect(await stored()).not.toContain(last.id);
+  await expect(button(page, '0.jpg').locator('img')).toBeVisible();
+  expect(await stored()).not.toContain(undrawn.id);
   await connectBy('wifi');
-  await expect.poll(stored).toContain(last.id);
+  await expect.poll(stored).toContain(undrawn.id);
 
   await connectBy('cellular');
   await button(page, 'More').click();

@@ -29,7 +29,7 @@ function folderPage(to: Addresses, scope: Scope, folderId: string | null): strin
   return wholePage(
     to,
     name,
-    html`<nav>
+    html`<nav class="links">
         <a href="${to.home}">Home</a>
         ${above.map((one) => html`<span>›</span><a href="${to.page(one.id)}">${one.name}</a>`)}
       </nav>

@@ -48,7 +48,7 @@ function clientRow(to: Addresses, client: Client, theirs: Belongings): Markup {
       ${titled(client.name, day(client.shootDate), client.archivedAt !== null && 'Archived')}
       ${client.people.map(({ name, email, phone }) => html`<p>${joinFacts(name, email, phone)}</p>`)}
       ${client.notes && html`<p class="words"><bdi>${client.notes}</bdi></p>`}
-      ${links.length > 0 && html`<nav>${links}</nav>`}
+      ${links.length > 0 && html`<div class="links">${links}</div>`}
     </div>
   </div>`;
 }
@@ -87,7 +87,7 @@ function workspaceSection(to: Addresses, scope: Scope): Part {
     ),
     group(
       html`<h3>Clients</h3>`,
-      'rows',
+      'cards wide',
       clients.map((one) => clientRow(to, one, belongingsOf(one.id))),
     ),
     group(

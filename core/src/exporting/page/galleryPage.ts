@@ -72,17 +72,17 @@ export function galleryPage(
   return parts.wholePage(
     to,
     title,
-    html`<nav><a href="${to.home}">Home</a></nav>
+    html`<nav class="links"><a href="${to.home}">Home</a></nav>
       ${hero(to, gallery)}
       <header>
         <h1><bdi>${title}</bdi></h1>
         <p>${joinFacts(dateline, counted(photoCount, 'photo'))}</p>
         ${note && html`<p class="words"><bdi>${note}</bdi></p>`}
       </header>
-      <nav class="buttons">
+      <div class="links buttons">
         ${lists.length > 0 && parts.button('Selections and hearts', '#lists')}
         ${threads.length > 0 && parts.button(counted(comments.length, 'comment'), '#comments')}
-      </nav>
+      </div>
       ${sections.map(({ name, photos }) =>
         parts.group(
           html`<h2><bdi>${name || 'Photos'}</bdi></h2>`,

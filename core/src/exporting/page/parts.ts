@@ -39,9 +39,9 @@ export const button = (label: string, address: string | undefined): Part =>
 
 /** A button for each of these files that was saved in the folder. */
 export const fileButtons = (to: Addresses, folder: Pick<Place, 'id'>, names: string[]): Markup =>
-  html`<nav class="buttons">
+  html`<div class="links buttons">
     ${names.map((name) => button(name, to.file(named(folder, name).id)))}
-  </nav>`;
+  </div>`;
 
 /** A file's thumbnail, or else a word in its place. */
 export function picture(to: Addresses, fileId: string | null | undefined, word: string): Markup {

@@ -31,8 +31,8 @@ small { display: block; color: var(--faint); font-size: 13px; }
 header { display: grid; gap: 12px; margin: clamp(20px, 5vw, 48px) 0 28px; }
 header p { max-width: 40em; color: var(--muted); font-size: 17px; }
 footer { margin-top: 64px; color: var(--faint); font-size: 13px; text-align: center; }
-nav { display: flex; flex-wrap: wrap; align-items: center; gap: 0 8px; color: var(--faint); }
-nav a { display: inline-flex; align-items: center; min-height: 44px; color: var(--accent); font-weight: 500; }
+.links { display: flex; flex-wrap: wrap; align-items: center; gap: 0 8px; color: var(--faint); }
+.links a { display: inline-flex; align-items: center; min-height: 44px; color: var(--accent); font-weight: 500; }
 .buttons { gap: 8px; }
 .buttons a { padding: 0 18px; border-radius: 22px; background: var(--card); }
 .buttons a:hover, .rows > a[href]:hover, summary:hover { background: var(--wash); }
@@ -41,7 +41,8 @@ nav a { display: inline-flex; align-items: center; min-height: 44px; color: var(
 
 .cards { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 250px), 1fr)); gap: 16px; }
 .cards.small { grid-template-columns: repeat(auto-fill, minmax(clamp(136px, 18vw, 200px), 1fr)); }
-.cards > a { overflow: hidden; border-radius: 24px; background: var(--card); }
+.cards.wide { grid-template-columns: repeat(auto-fill, minmax(min(100%, 440px), 1fr)); }
+.cards > * { overflow: hidden; border-radius: 24px; background: var(--card); }
 .cards > a > div { padding: 12px 16px 14px; }
 .cards .picture { aspect-ratio: 3 / 2; }
 .cards + .tiles { margin-top: 24px; }
@@ -49,11 +50,16 @@ nav a { display: inline-flex; align-items: center; min-height: 44px; color: var(
 span.picture { display: grid; place-items: center; color: var(--accent); font-size: 13px; font-weight: 600; }
 a[href]:hover > .picture { opacity: 0.88; }
 
-.tiles { --row: clamp(96px, 16vw, 180px); display: flex; flex-wrap: wrap; gap: 14px 8px; }
+.tiles { display: flex; flex-wrap: wrap; grid-template-columns: repeat(auto-fill, minmax(96px, 1fr)); gap: 14px 8px; }
 .tiles::after { content: ''; flex: 1000; }
-.tiles > a { flex: calc(var(--ratio) * 10) 1 calc(var(--ratio) * var(--row)); }
+.tiles > a { flex: calc(var(--ratio) * 10) 1 calc(var(--ratio) * 180px); }
 .tiles .picture { aspect-ratio: var(--ratio); margin-bottom: 4px; border-radius: 10px; }
-.tiles.small { --row: 84px; }
+.tiles.small { display: grid; }
+.tiles.small .picture { aspect-ratio: 1; }
+@media (max-width: 700px) {
+  .tiles { display: grid; }
+  .tiles .picture { aspect-ratio: 1; }
+}
 .heart { color: var(--heart); white-space: nowrap; }
 
 .rows { overflow: hidden; border-radius: 24px; background: var(--card); }
@@ -64,7 +70,7 @@ a[href]:hover > .picture { opacity: 0.88; }
 .row.top > div { display: grid; gap: 8px; }
 .row.top > a { flex: none; width: clamp(72px, 12vw, 132px); }
 .row.top .picture { aspect-ratio: 1; border-radius: 10px; }
-.row nav { gap: 0 20px; margin-block: -10px; }
+.row .links { gap: 0 20px; margin-block: -10px; }
 summary { cursor: pointer; }
 summary::-webkit-details-marker { display: none; }
 summary::after { content: '›'; color: var(--faint); font-size: 22px; }

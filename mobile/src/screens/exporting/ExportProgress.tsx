@@ -105,7 +105,7 @@ export function ExportProgress({
         <Banner
           tone="warning"
           icon="alert-circle-outline"
-          message={isApiError(error) ? errorMessage(error) : t('cannotWrite')}
+          message={isApiError(error) || step === 'preparing' ? errorMessage(error) : t('cannotWrite')}
         />
       )}
     </Page>

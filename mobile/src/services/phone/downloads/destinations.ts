@@ -1,9 +1,8 @@
-import { cancellation } from '@glassine/core/cancelling';
 import { FileRefused, type Saver } from '@glassine/core/downloads/saveInTurn';
 import { createNamer } from '@glassine/core/rules/names';
-import { Directory } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
+import { pickFolder } from '../general/pickFolder';
 import { writeTemporaryFile } from './temporaryFiles';
 
 const ANDROID_11 = 30;
@@ -30,9 +29,7 @@ export async function openPhotos(): Promise<Saver | null> {
 }
 
 export async function openFiles(): Promise<Saver> {
-  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
-    throw error.code?.endsWith('_CANCELLED') ? cancellation() : error;
-  });
+  const folder = await pickFolder();
   const freeName = createNamer(folder.list().map(({ name }) => name));
   return async (download, watching) => {
     const renamed = { ...download, name: freeName(download.name) };
