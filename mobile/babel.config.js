@@ -14,7 +14,9 @@ const importAsRequire = ({ template }) => ({
   },
 });
 
-const forJest = { overrides: [{ test: /core.src.signatures/, plugins: [importAsRequire] }] };
+const forJest = {
+  overrides: [{ test: /core.src.(signatures|exporting)/, plugins: [importAsRequire] }],
+};
 
 module.exports = (api) =>
   api.caller((caller) => caller?.platform === 'web')

@@ -104,7 +104,9 @@ test('the demo studio’s export has every original, signed PDF, comment and pic
     await reader.getByRole('link', { name: /^Dolomites campaign \d+ photos/ }).click();
     await expect(heading(reader, 'Comments')).toBeVisible();
     await expect(reader.locator('img').first()).not.toHaveJSProperty('naturalWidth', 0);
-    expect((await new AxeBuilder({ page: reader }).options({ preload: false }).analyze()).violations).toEqual([]);
+    expect(
+      (await new AxeBuilder({ page: reader }).options({ preload: false }).analyze()).violations,
+    ).toEqual([]);
   });
 });
 
@@ -131,7 +133,7 @@ test('a paused ZIP is whole, and after a reload the rest comes in another', asyn
   const rest = await pressForZip(page, 'Carry on');
   expect(rest.suggestedFilename()).toBe(first.suggestedFilename().replace('.zip', ' (part 2).zip'));
   expect(await originalsIn(rest)).toEqual(['Second.txt']);
-  await expect(page.getByText('Unpack all 2 ZIPs')).toBeVisible();
+  await expect(page.getByText('Unpack the 2 ZIPs')).toBeVisible();
 });
 
 test('one client is exported from their page into a folder', async ({ page, server }) => {

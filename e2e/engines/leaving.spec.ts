@@ -17,7 +17,12 @@ test('a photographer keeps a shoot on the device, and exports the studio as a ZI
   const studio = await newStudio(server);
   const folder = await createFolder(studio, null, 'Dolomites');
   const poster = await drawPhoto(1, { width: 320, height: 240 });
-  const film = { name: 'Film.braw', bytes: randomBytes(5_000_000), thumbnail: poster, preview: poster };
+  const film = {
+    name: 'Film.braw',
+    bytes: randomBytes(5_000_000),
+    thumbnail: poster,
+    preview: poster,
+  };
   await uploadFiles(studio, [film], folder.id);
   const owner = await openBrowser('desktop');
   await openApp(owner, studio.account, `/library/${folder.id}`);

@@ -20,7 +20,9 @@ test('keeping a shoot on the device', async ({ page, server }) => {
   ];
   const photos = await testPhotos(9);
   const stored = await uploadFiles(open, photos, kept.id);
-  await uploadFiles(open, photos, other.id);
+  // Home would fetch these as recent photos.
+  const missing = (await uploadFiles(open, photos, other.id)).slice(4).map(({ id }) => id);
+  await server.pool.query('delete from file_objects where file_id = any($1)', [missing]);
   const letThrough = swallow(server, new RegExp(`^GET /files/${stored[8]!.id}/.*original`));
   await openApp(page, open.account, `/library/${kept.id}`);
   await button(page, 'More').click();

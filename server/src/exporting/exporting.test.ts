@@ -161,7 +161,9 @@ describe.each(['folder', 'zips'])('an export as %s', (way) => {
 test('a file that the server has lost does not hold up the rest', async () => {
   const open = await newStudio(server);
   const [lost] = await addFiles(open, ['Lost.jpg', 'Whole.jpg']);
-  const { rows } = await server.pool.query('select key from file_objects where file_id = $1', [lost.id]);
+  const { rows } = await server.pool.query('select key from file_objects where file_id = $1', [
+    lost.id,
+  ]);
   await server.objects.delete(rows.map(({ key }) => key));
   const { job } = await exportOf(open.account, 'folder').start();
   expect(job.summary).toMatchObject({ files: 1, problems: [{ name: 'Lost.jpg' }] });

@@ -60,7 +60,7 @@ export const exporting = {
     folder: 'Open index.html in “{{name}}” to browse it.',
     zips_one: 'Unpack the ZIP, and open index.html to browse it.',
     zips_other:
-      'Unpack all {{count}} ZIPs into one folder, in order, and open index.html to browse it.',
+      'Unpack the {{count}} ZIPs into one folder, in order, and open index.html to browse it.',
   },
   problems_one: '{{count, number}} thing couldn’t be exported',
   problems_other: '{{count, number}} things couldn’t be exported',

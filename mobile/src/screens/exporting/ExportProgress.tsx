@@ -4,8 +4,6 @@ import type { ExportJob } from '@glassine/core/exporting/job';
 import { formatShare } from '@glassine/core/rules/sizes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/content/Card';
-import { IconTile } from '../../components/content/IconTile';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { errorMessage } from '../../components/feedback/errorMessage';
@@ -14,11 +12,11 @@ import { toast } from '../../components/feedback/toast';
 import { Page } from '../../components/screen/Page';
 import { confirm } from '../../components/sheet/ask';
 import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { joinFacts } from '../../locales/format';
 import { useServices } from '../../services/useServices';
 import { useExporter } from '../../state/exporting/useExporter';
 import { useAttempt } from '../../state/useAttempt';
+import { StatusCard } from './StatusCard';
 
 function WhenStopped(): ReactNode {
   const { t } = useTranslation('exporting');
@@ -61,6 +59,7 @@ export function ExportProgress({
     step === 'records'
       ? [doneRecords / (totalRecords || 1), { part: doneRecords, whole: totalRecords }]
       : [doneBytes / (totalBytes || 1), formatShare(doneBytes, totalBytes)];
+  const tone = isRunning ? 'accent' : 'muted';
   const standing = isRunning ? t(`step.${step}`) : t(error ? 'stopped' : 'paused');
 
   return (
@@ -74,38 +73,31 @@ export function ExportProgress({
         )
       }
     >
-      <Card>
-        <Stack gap="lg">
-          <Stack row>
-            <IconTile
-              icon={isRunning ? 'download-outline' : 'pause-outline'}
-              tone={isRunning ? 'accent' : 'muted'}
-            />
-            <Stack grow gap="xxs">
-              <Text variant="headline">{job.client ? job.title : t('studio')}</Text>
-              <Text variant="detail" color="muted">
-                {joinFacts(
-                  standing,
-                  step !== 'preparing' && t('share', counts),
-                  savedZips > 0 && t('zips', { count: savedZips }),
-                )}
-              </Text>
-            </Stack>
-          </Stack>
-          <ProgressBar
-            label={standing}
-            tone={isRunning ? 'accent' : 'muted'}
-            stepped={step !== 'preparing'}
-            value={isRunning && step === 'preparing' ? undefined : share}
-          />
-          <Text color="muted">{t(isRunning ? `stayOpen.${device}` : `resumeHint.${job.way}`)}</Text>
-        </Stack>
-      </Card>
+      <StatusCard
+        icon={isRunning ? 'download-outline' : 'pause-outline'}
+        tone={tone}
+        title={job.client ? job.title : t('studio')}
+        facts={joinFacts(
+          standing,
+          step !== 'preparing' && t('share', counts),
+          savedZips > 0 && t('zips', { count: savedZips }),
+        )}
+        advice={t(isRunning ? `stayOpen.${device}` : `resumeHint.${job.way}`)}
+      >
+        <ProgressBar
+          label={standing}
+          tone={tone}
+          stepped={step !== 'preparing'}
+          value={isRunning && step === 'preparing' ? undefined : share}
+        />
+      </StatusCard>
       {Boolean(error) && (
         <Banner
           tone="warning"
           icon="alert-circle-outline"
-          message={isApiError(error) || step === 'preparing' ? errorMessage(error) : t('cannotWrite')}
+          message={
+            isApiError(error) || step === 'preparing' ? errorMessage(error) : t('cannotWrite')
+          }
         />
       )}
     </Page>

@@ -3,8 +3,6 @@ import { formatBytes } from '@glassine/core/rules/sizes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
-import { Banner } from '../../components/feedback/Banner';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { toast } from '../../components/feedback/toast';
 import { Field } from '../../components/form/Field';
 import { PagedGroup } from '../../components/rows/PagedGroup';
@@ -13,6 +11,7 @@ import { Page } from '../../components/screen/Page';
 import { joinFacts } from '../../locales/format';
 import { useExporter } from '../../state/exporting/useExporter';
 import { useAttempt } from '../../state/useAttempt';
+import { StatusCard } from './StatusCard';
 
 function Problems({ problemCount, problems }: Summary): ReactNode {
   const { t } = useTranslation('exporting');
@@ -54,20 +53,17 @@ export function ExportResult({ job, summary }: { job: ExportJob; summary: Summar
         />
       }
     >
-      <EmptyState
+      <StatusCard
         icon={isWhole ? 'checkmark-circle-outline' : 'alert-circle-outline'}
         tone={isWhole ? 'success' : 'warning'}
         title={t(isWhole ? 'saved' : 'partlySaved')}
-        message={joinFacts(
+        facts={joinFacts(
           t('files', { count: files }),
           formatBytes(sizeBytes),
           galleries > 0 && t('galleries', { count: galleries }),
           signedPdfs > 0 && t('signedPdfs', { count: signedPdfs }),
         )}
-      />
-      <Banner
-        icon="browsers-outline"
-        message={t(`browse.${job.way}`, { name: job.name, count: job.savedZips })}
+        advice={t(`browse.${job.way}`, { name: job.name, count: job.savedZips })}
       />
       {!isWhole && <Problems {...summary} />}
     </Page>

@@ -3,7 +3,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { Directory, File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { Linking } from 'react-native';
-import { forkServer, transport } from '../../../jest/realServer';
+import { forkServer, ignoreLateUpdates, transport } from '../../../jest/realServer';
 import { chooseFromMenu } from '../../../jest/renderWithApp';
 import { testServices } from '../../../jest/services';
 import { App } from '../../App';
@@ -21,13 +21,7 @@ jest.mock('expo-keep-awake', () => ({
 let studio: any;
 beforeAll(async () => (studio = await forkServer('leavingProcess.ts')));
 afterAll(() => studio.stop());
-beforeEach(() => {
-  const report = console.error;
-  // A real server answers when it likes, which is not always within `act`.
-  jest.spyOn(console, 'error').mockImplementation((...parts) => {
-    if (!String(parts[0]).includes('act(...)')) report(...parts);
-  });
-});
+beforeAll(ignoreLateUpdates);
 
 function launch(address: string, overrides = {}) {
   const { serverUrl, keyStore } = studio;
@@ -39,6 +33,7 @@ function launch(address: string, overrides = {}) {
 }
 
 test('a kept folder is ciphertext among the documents, shows offline, and goes on signing out', async () => {
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(8e9);
   const address = `/library/${studio.folderId}`;
   const { storage } = launch(address);
   await screen.findByLabelText('Lake.jpg');
@@ -76,19 +71,25 @@ test('an export stopped by a full disk carries on after a restart, into the fold
   const disk = new Directory(Paths.document, 'Drive');
   disk.create();
   jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(disk);
-  const { createFile } = Directory.prototype;
+  // Both systems give back an encoded address, which Expo's stand-in does not.
+  const { createFile, createDirectory } = Directory.prototype;
+  jest.spyOn(Directory.prototype, 'createDirectory').mockImplementation(function (name) {
+    return createDirectory.call(this, encodeURI(name));
+  });
+  let isFull = true;
   const creating = jest
     .spyOn(Directory.prototype, 'createFile')
     .mockImplementation(function (name, type) {
-      if (name.includes('index')) throw new Error('No space left on device');
-      return createFile.call(this, name, type);
+      if (isFull && name.includes('index')) throw new Error('No space left on device');
+      return createFile.call(this, encodeURI(name), type);
     });
   const { storage } = launch('/settings/export');
   fireEvent.press(await screen.findByText('Start export'));
   await screen.findByText(/It couldn’t be written/);
   screen.unmount();
 
-  creating.mockClear().mockImplementation(createFile);
+  isFull = false;
+  creating.mockClear();
   launch('/settings/export', { storage });
   fireEvent.press(await screen.findByText('Carry on'));
   await screen.findByText('Everything is saved');

@@ -1,8 +1,10 @@
 import { systemClock } from '@glassine/core/clock';
 import { Exporter } from '@glassine/core/exporting/exporter';
 import { ignoreFailure } from '@glassine/core/pacing';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import {
+  use,
   useEffect,
   useMemo,
   useSyncExternalStore,
@@ -21,6 +23,7 @@ const AWAKE_TAG = 'export';
 /** The device does the decrypting, so it must stay awake and open. */
 function useWhileRunning(exporter: Exporter): void {
   const { warnBeforeLeaving } = useServices();
+  const navigation = use(NavigationContainerRefContext);
   const isRunning = useSyncExternalStore(exporter.subscribe, () => exporter.state.isRunning);
   useEffect(() => {
     if (!isRunning) return undefined;
@@ -29,13 +32,13 @@ function useWhileRunning(exporter: Exporter): void {
     return () => {
       stopWarning?.();
       waking.then(() => deactivateKeepAwake(AWAKE_TAG)).catch(ignoreFailure);
-      // It may have ended while another screen was open.
+      if (navigation?.isReady() && navigation.getCurrentRoute()?.name === 'Export') return;
       const { job, error } = exporter.state;
       if (error) toast.error(i18n.t('exporting:toast.stopped'));
       else if (job?.summary?.problemCount) toast.info(i18n.t('exporting:toast.partly'));
       else if (job?.summary) toast.success(i18n.t('exporting:toast.saved'));
     };
-  }, [exporter, isRunning, warnBeforeLeaving]);
+  }, [exporter, isRunning, navigation, warnBeforeLeaving]);
 }
 
 /** An export runs on, whichever screen is open. */
