@@ -16,6 +16,8 @@ import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { publishWithLink } from '@glassine/core/galleries/publishGallery';
 import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
+import { archiveClient } from '@glassine/core/clients/archive';
+import { createClient } from '@glassine/core/clients/editClients';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { renameItem } from '@glassine/core/library/renameItem';
 import { adoptArrivals } from '@glassine/core/requests/adopt';
@@ -303,6 +305,13 @@ async function askClients({ server, open, access }: Studio): Promise<void> {
   await adoptArrivals(open);
 }
 
+async function keepClients({ open }: Studio, proofs: Gallery): Promise<void> {
+  const people = [{ name: 'Zoë Marin', email: 'zoe@example.com', phone: '+44 7700 900118' }];
+  const details = { name: 'Zoë & Sam', people, shootDate: '2026-06-13', notes: 'Linen album' };
+  await createClient(open, details, [proofs.id, idOf(open, 'Zoë’s wedding')]);
+  await archiveClient(open, await createClient(open, { name: 'Last year’s couple' }));
+}
+
 export async function fillStudio(server: TestServer): Promise<Studio> {
   const access: Access = { phrases: {}, links: {}, browserTokens: {}, signatures: {}, uploads: {} };
   const studio = { server, access, open: await storeShoot(server, access) };
@@ -317,6 +326,7 @@ export async function fillStudio(server: TestServer): Promise<Studio> {
   await sendMarkedProofs(studio);
   await reviewProofs(studio);
   await askClients(studio);
+  await keepClients(studio, proofs);
   return studio;
 }
 

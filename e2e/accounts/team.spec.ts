@@ -206,7 +206,7 @@ test('the owner reviews the links of someone made a viewer, and again when they 
 
   await page.goto('/home');
   await member.api.call(leaveStudio, { params: { id: (await studioOf(member, owner)).id } });
-  await button(page, 'Review').click();
+  await button(page, /^1 link to review/).click();
   await expect(card('prices.txt')).toContainText('Anyone with the link');
   await button(page, 'Confirm').click();
   await expect(page.getByText('2 links to send again')).toBeVisible();

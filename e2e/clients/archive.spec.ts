@@ -53,7 +53,7 @@ test('an archived client leaves Home and the lists with their work, and comes ba
   await openApp(page, open.account, `/client/${id}`);
   await button(page, 'More').click();
   await choose(page, 'Archive');
-  await expect(page.getByText(/keeps working until it ends/)).toBeVisible();
+  await expect(page.getByText(/keep working until they end/)).toBeVisible();
   await button(page, 'Archive').click();
   await expect(page.getByText(/^Archived on/)).toBeVisible();
   expect(await namesSeen(await visit(server, url))).toHaveLength(1);

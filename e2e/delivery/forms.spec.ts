@@ -3,6 +3,7 @@ import { startEmailSignIn } from '@glassine/core/api/contracts/accounts';
 import { replyToClient } from '@glassine/core/api/contracts/activity';
 import { putList, readLists } from '@glassine/core/api/contracts/choosing';
 import { readOwnPicks, sendClientActions } from '@glassine/core/api/contracts/clientActions';
+import { patchClients } from '@glassine/core/api/contracts/clients';
 import { postGallery, putGalleryPublished } from '@glassine/core/api/contracts/galleries';
 import { postFolders } from '@glassine/core/api/contracts/library';
 import { putPresets } from '@glassine/core/api/contracts/presets';
@@ -114,6 +115,19 @@ const FORMS: Form<Studio>[] = [
     async expectOne(page, { open }) {
       await expect(page.getByRole('dialog')).toBeHidden();
       expect((await pathsOnServer(open)).filter((path) => /Day/.test(path))).toEqual(['Day 2']);
+    },
+  },
+  {
+    name: 'new client',
+    by: 'owner',
+    open: (page) => pressAt(page, '/clients/clients', 'New client'),
+    field: ['Client’s name', 'Ana', 'Ana & Ben'],
+    press: 'Add client',
+    call: patchClients,
+    async expectOne(page, { open }) {
+      await expect(heading(page, 'Ana & Ben')).toBeVisible();
+      await expect(page.getByRole('dialog')).toBeHidden();
+      expect(await rowsOf(open, 'clients')).toMatchObject([{ name: 'Ana & Ben' }]);
     },
   },
   {

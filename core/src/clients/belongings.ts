@@ -110,10 +110,3 @@ export function indexClients(studio: Studio): ClientIndex {
 
 export const pictureOf = (gallery: Gallery): string | null =>
   gallery.coverFileId ?? gallery.firstPictureId;
-
-/** The id of the file that stands for a client: a gallery's cover, or else a photo from a folder. */
-export function coverIdOf({ galleries, folders }: Belongings, library?: Tree): string | undefined {
-  const inFolders = (): string[] =>
-    folders.flatMap(({ id }) => library?.summary(id).covers[0]?.id ?? []);
-  return galleries.flatMap((gallery) => pictureOf(gallery) ?? [])[0] ?? inFolders()[0];
-}

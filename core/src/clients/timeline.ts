@@ -42,8 +42,10 @@ export function clientTimeline(
   for (const entry of entries) {
     const { id: key, updatedAt: at, subjectId } = entry;
     const subject = titles.get(subjectId);
-    if (subject !== undefined && !theirs.has(key))
-      theirs.set(key, { key, entry, at, subjectId, subject });
+    if (subject === undefined || theirs.has(key)) continue;
+    const person = client.people.find(({ name, email }) => name && email && email === entry.actor);
+    const actor = person?.name ?? entry.actor;
+    theirs.set(key, { key, entry: { ...entry, actor }, at, subjectId, subject });
   }
   return [
     ...(client.shootDate ? [did('shoot', client.id, dayjs(client.shootDate).valueOf())] : []),

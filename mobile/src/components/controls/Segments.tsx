@@ -70,6 +70,15 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     borderRadius: radius.round,
   },
   chosen: { backgroundColor: colors.raised, boxShadow: shadows.raised },
-  dot: { width: 6, height: 6, borderRadius: radius.round, backgroundColor: colors.heart },
+  // Raised, and taking no room from the labels.
+  dot: {
+    width: 6,
+    height: 6,
+    marginTop: -space.md,
+    marginLeft: -space.xs,
+    marginRight: -6,
+    borderRadius: radius.round,
+    backgroundColor: colors.heart,
+  },
   resting: { fontWeight: '500' },
 }));

@@ -133,7 +133,7 @@ export const team = {
     waitingHint: 'Compare your safety words with theirs.',
     view: 'View',
     accepted: '{{name}} is ready to join',
-    acceptedHint: 'Compare your safety words to let them in.',
+    acceptedHint: 'Matching safety words let them in.',
     compare: 'Compare',
     links_one: '{{count}} link to send again',
     links_other: '{{count}} links to send again',

@@ -45,11 +45,7 @@ async function askToArchive(open: OpenWorkspace, subject: Archivable): Promise<v
   const { kind, name, work, setArchived } = subject;
   const { toGalleries, others } = countOpenLinks(work, open.clock.now());
   const choice = { keepsLinks: true };
-  const notes = [
-    t(kind),
-    others > 0 && t('others', { count: others }),
-    toGalleries + others === 0 && t('noLinks'),
-  ];
+  const notes = [t(kind), others > 0 && t('others'), toGalleries + others === 0 && t('noLinks')];
   const option = {
     label: t('keepOpen', { count: toGalleries }),
     onChange: (ticked: boolean) => (choice.keepsLinks = ticked),

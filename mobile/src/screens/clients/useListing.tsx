@@ -12,7 +12,7 @@ import type { ClientsSegment } from '../../navigation/types';
 import type { MenuProps } from '../../services/types/views';
 import { listSorted } from '../../state/clients/slices';
 import { useAppDispatch, useAppSelector } from '../../state/store';
-import { space } from '../../theme';
+import { space, useIsWide } from '../../theme';
 
 const ORDERS = ['latest', 'oldest', 'name', 'shootDate', 'photos', 'ending'] as const;
 
@@ -38,8 +38,9 @@ interface ControlsProps {
 }
 
 function Controls({ filter, order }: ControlsProps): ReactNode {
+  const isWide = useIsWide();
   return (
-    <Stack row gap="xs" style={styles.controls}>
+    <Stack row gap="xs" style={[styles.controls, !isWide && styles.toTheEdge]}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -112,5 +113,7 @@ export function useListing<Row extends { id: string }>(
 
 const styles = StyleSheet.create({
   controls: { paddingBottom: space.md },
-  chips: { paddingVertical: space.xs },
+  // The button goes first, so that the filters can run off the screen.
+  toTheEdge: { flexDirection: 'row-reverse', marginRight: -space.lg },
+  chips: { paddingVertical: space.xs, paddingRight: space.lg },
 });

@@ -42,12 +42,11 @@ const SHEETS = {
 
 function Contents(shown: ShownClient): ReactNode {
   const { width, side } = useScreenLayout();
-  const room = width - 2 * side;
-  if (room < TWO_COLUMNS_FROM) {
+  if (width - 2 * side < TWO_COLUMNS_FROM) {
     return (
       <>
         <ClientPeople {...shown} />
-        <ClientWork {...shown} room={room} />
+        <ClientWork {...shown} />
         <ClientTimeline {...shown} />
       </>
     );
@@ -55,7 +54,7 @@ function Contents(shown: ShownClient): ReactNode {
   return (
     <Stack row gap="xl" style={styles.columns}>
       <Stack grow gap="xl">
-        <ClientWork {...shown} room={room - SIDE_COLUMN - space.xl} />
+        <ClientWork {...shown} />
       </Stack>
       <Stack gap="xl" style={styles.side}>
         <ClientPeople {...shown} />

@@ -1,18 +1,11 @@
-import type { Gallery } from '@glassine/core/galleries/gallery';
-import { chunks } from '@glassine/core/lists';
 import { statusAt } from '@glassine/core/requests/rules';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/content/Card';
-import { Section } from '../../../components/content/Section';
 import { Button } from '../../../components/controls/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { Stack } from '../../../components/Stack';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { space } from '../../../theme';
-import { cardColumns } from '../../galleries/cardColumns';
-import { GalleryCard } from '../../galleries/GalleryCard';
+import { GalleryRow } from '../../galleries/GalleryCard';
 import { ItemLine } from '../../library/ItemLine';
 import { useShowInLibrary } from '../../library/useShowInLibrary';
 import { RequestRow } from '../../requests/RequestRow';
@@ -21,34 +14,8 @@ import { SignatureRow } from '../../signatures/SignatureRow';
 import { RowsSection } from '../RowsSection';
 import type { ShownClient } from './shownClient';
 
-const GALLERIES_AT_FIRST = 6;
-
-function Galleries({ galleries, room }: { galleries: Gallery[]; room: number }): ReactNode {
-  const { t } = useTranslation();
-  const [most, setMost] = useState(GALLERIES_AT_FIRST);
-  if (galleries.length === 0) return null;
-  const columns = cardColumns(room);
-  const card = { width: (room + space.lg) / columns - space.lg, flexShrink: 1 };
-  return (
-    <Section title={t('places.galleries')}>
-      <Stack gap="lg">
-        {chunks(galleries.slice(0, most), columns).map((row, place) => (
-          <Stack key={place} row gap="lg" style={styles.cards}>
-            {row.map((gallery) => (
-              <GalleryCard key={gallery.id} gallery={gallery} style={card} />
-            ))}
-          </Stack>
-        ))}
-      </Stack>
-      {galleries.length > most && (
-        <Button variant="plain" label={t('showMore')} onPress={() => setMost(3 * most)} />
-      )}
-    </Section>
-  );
-}
-
-/** Everything of a client's, each with its state. `room` is the width that it has. */
-export function ClientWork({ theirs, show, room }: ShownClient & { room: number }): ReactNode {
+/** Everything of a client's, each with its state. */
+export function ClientWork({ theirs, show }: ShownClient): ReactNode {
   const { t } = useTranslation(['clients', 'common']);
   const navigation = useAppNavigation();
   const showInLibrary = useShowInLibrary();
@@ -72,7 +39,9 @@ export function ClientWork({ theirs, show, room }: ShownClient & { room: number 
   }
   return (
     <>
-      <Galleries galleries={theirs.galleries} room={room} />
+      <RowsSection title={t('common:places.galleries')} rows={theirs.galleries}>
+        {(gallery) => <GalleryRow key={gallery.id} gallery={gallery} />}
+      </RowsSection>
       <RowsSection title={t('page.folders')} rows={theirs.folders}>
         {(folder) => (
           <ItemLine key={folder.id} chevron item={folder} onPress={() => showInLibrary(folder)} />
@@ -96,5 +65,3 @@ export function ClientWork({ theirs, show, room }: ShownClient & { room: number 
     </>
   );
 }
-
-const styles = StyleSheet.create({ cards: { alignItems: 'flex-start' } });

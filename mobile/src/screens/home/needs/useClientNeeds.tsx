@@ -19,8 +19,12 @@ export function useClientNeeds(): Need[] {
   const news = useRows('news').data;
   const links = useRows('links').data;
   const signatures = useRows('signatures').data;
+  // Until then, what was dismissed or archived could show for a moment.
+  const { isComplete, error } = useRows('dismissals');
+  const isKnown = isComplete || error !== null;
 
   return useMemo(() => {
+    if (!isKnown) return [];
     const now = Date.now();
     const editable = workspaces.flatMap(({ id, role }) => (isAtLeast(role, 'editor') ? id : []));
     const ofGalleries = (news ?? []).flatMap(({ id, workspaceId, waiting }) => {
@@ -39,5 +43,5 @@ export function useClientNeeds(): Need[] {
     return [...ofGalleries, ...ofLinks, ...ofSignatures]
       .filter((need) => editable.includes(need.workspaceId) && !isDismissed(need))
       .map((need) => ({ ...need, row: <ClientNeedRow need={need} /> }));
-  }, [hub, workspaces, userId, isArchived, isDismissed, news, links, signatures]);
+  }, [isKnown, hub, workspaces, userId, isArchived, isDismissed, news, links, signatures]);
 }
