@@ -1,5 +1,6 @@
--- Devices have seen changes that the backup lacks. This makes each of them load everything afresh.
-select setval('row_changes_number_seq', nextval('row_changes_number_seq') + 1000000000);
-update workspaces
-set change_number = change_number + 1000000000, forgotten_up_to = change_number + 1000000000,
-  rows_forgotten_up_to = currval('row_changes_number_seq');
+-- Tells the server that this database has been restored from a backup, of any release. Before it
+-- answers anyone, it then has devices load everything afresh, and pauses links and members.
+create table if not exists restore_unfinished ();
+
+-- For a server that is running already.
+select from graphile_worker.add_job('finishRestore');

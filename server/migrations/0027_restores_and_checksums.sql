@@ -41,6 +41,7 @@ RETURNS void LANGUAGE sql AS $$
     SELECT id, NULL::uuid FROM public.workspaces WHERE id = keeper
     UNION ALL SELECT NULL, id FROM public.users WHERE id = keeper
   ) AS found (workspace_id, user_id)
+  WHERE current_setting('glassine.replaying', true) IS DISTINCT FROM 'on'
   ON CONFLICT (id) DO UPDATE
   SET value = excluded.value,
     changed_at = greatest(excluded.changed_at, journal.changed_at + interval '1 millisecond')
@@ -70,6 +71,15 @@ BEGIN
   ORDER BY item.item_id;
   RETURN NULL;
 END $$;--> statement-breakpoint
+CREATE FUNCTION journal_rotation() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM public.write_journal(
+    NEW.workspace_id, 'rotation', NEW.workspace_id, jsonb_build_object('version', NEW.version),
+    encode(NEW.previous_key_wrapped, 'hex'));
+  RETURN NULL;
+END $$;--> statement-breakpoint
+CREATE TRIGGER journal_rotation AFTER INSERT ON "workspace_keys"
+FOR EACH ROW WHEN (NEW.version > 1) EXECUTE FUNCTION journal_rotation();--> statement-breakpoint
 CREATE TRIGGER journal_hide AFTER INSERT ON "hidden_items" REFERENCING NEW TABLE AS changed
 FOR EACH STATEMENT EXECUTE FUNCTION journal_hiding();--> statement-breakpoint
 CREATE TRIGGER journal_unhide AFTER DELETE ON "hidden_items" REFERENCING OLD TABLE AS changed

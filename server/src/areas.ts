@@ -11,6 +11,7 @@ import { operationsArea } from './operations/routes';
 import { planArea } from './plan/routes';
 import { presetsArea } from './presets/routes';
 import { requestsArea } from './requests/routes';
+import { restoringArea } from './restoring/routes';
 import { reviewArea } from './review/routes';
 import { sharingArea } from './sharing/routes';
 import { signaturesArea } from './signatures/routes';
@@ -46,6 +47,7 @@ export const areas: Record<string, Area> = {
   review: reviewArea,
   exporting: exportingArea,
   notifications: notificationsArea,
+  restoring: restoringArea,
   operations: operationsArea,
 };
 

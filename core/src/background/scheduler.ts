@@ -219,7 +219,8 @@ export class Scheduler<Name extends string = string> {
       if (isApiError(error)) askedMs = (error.retryAfterSeconds ?? 0) * SECOND;
       const waitMs = backOffMs(BACK_OFF, job.waits++, askedMs);
       job.stopBackOff = this.#clock.after(waitMs, () => this.ask(name, job.key));
-      if (!isCutOff(error)) {
+      // Home says by itself that a workspace is paused.
+      if (!isCutOff(error) && !isApiError(error, 'access_paused')) {
         const { count = 0, firstAt = now } = before ?? {};
         job.failure = { task: name, key: job.key, error, count: count + 1, firstAt, lastAt: now };
         this.log = [...this.log, job.failure].slice(-LOGGED_FAILURES);

@@ -16,8 +16,8 @@ import {
 } from './team';
 
 interface Edit {
-  person: Person;
-  roleIn(workspaceId: string, current?: MemberRole): MemberRole | null | undefined;
+  person?: Person;
+  roleIn?(workspaceId: string, current?: MemberRole): MemberRole | null | undefined;
   /** For a removal, since the server could hold back a roster that lists the person. */
   rotatesAll?: boolean;
 }
@@ -28,15 +28,17 @@ const isInTeam = ({ teammates, needNewerApp }: Team, { userId }: RosterEntry): b
 
 /** True when someone has left, and a key that they hold is still the current one. */
 export const owesRotation = (team: Team): boolean =>
-  team.rosters.some(({ members }) => members.some((entry) => !isInTeam(team, entry)));
+  team.rosters.some(
+    ({ members, isNarrowed }) => isNarrowed || members.some((entry) => !isInTeam(team, entry)),
+  );
 
 function membersAfter(team: Team, { keyring, members }: Roster, edit?: Edit): RosterEntry[] {
   const others = members.filter(
-    (entry) => isInTeam(team, entry) && entry.userId !== edit?.person.userId,
+    (entry) => isInTeam(team, entry) && entry.userId !== edit?.person?.userId,
   );
-  const current = members.find(({ userId }) => userId === edit?.person.userId);
-  const role = edit?.roleIn(keyring.workspaceId, current?.role);
-  if (!edit || !role) return others;
+  const current = members.find(({ userId }) => userId === edit?.person?.userId);
+  const role = edit?.roleIn?.(keyring.workspaceId, current?.role);
+  if (!edit?.person || !role) return others;
   return [
     ...others,
     { ...current, userId: edit.person.userId, publicKey: edit.person.publicKey, role },
@@ -52,6 +54,7 @@ function planRosters(account: Account, team: Team, edit?: Edit): Promise<RosterC
         members.find(({ userId }) => userId === entry.userId)?.role;
       const rotate =
         edit?.rotatesAll ||
+        roster.isNarrowed ||
         roster.members.some((entry) => !isInTeam(team, entry) || !roleAfter(entry));
       const isSame =
         members.length === roster.members.length &&
@@ -115,6 +118,9 @@ export function changeRole(
 }
 
 export const rotateAfterLeavers = (account: Account): Promise<void> => putRosters(account);
+
+export const rotateEveryKey = (account: Account): Promise<void> =>
+  putRosters(account, { rotatesAll: true });
 
 export function removeTeammate(
   account: Account,

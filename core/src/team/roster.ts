@@ -1,7 +1,12 @@
 import * as z from 'zod';
 import type { Account } from '../accounts/account';
 import { ApiError } from '../api/errors';
-import { memberRole, type RosterChange, type RosterRow } from '../api/contracts/team';
+import {
+  memberRole,
+  type Admitted,
+  type RosterChange,
+  type RosterRow,
+} from '../api/contracts/team';
 import { orUnknown } from '../api/contracts/unreadable';
 import { fromBase64, type Base64, type Bytes } from '../bytes';
 import { sealedJson } from '../crypto/sealed';
@@ -29,6 +34,8 @@ export interface Roster {
   keyring: Keyring;
   version: number;
   members: RosterEntry[];
+  /** The sealed one gives more than this, so it has to be written again with a new key. */
+  isNarrowed?: boolean;
 }
 
 export const staleTeam = (): ApiError =>
@@ -53,6 +60,17 @@ export async function openRoster(
   // Every removal rotates, so a roster from before one cannot be passed off as current.
   if (keyVersion !== keyring.keyVersion) throw staleTeam();
   return { ...opened, keyring, version: row.version };
+}
+
+/** After a restore, the server ends or lowers memberships from a journal, and the roster follows. */
+export function narrowRoster(roster: Roster, { memberIds, viewerIds }: Admitted): Roster {
+  const members = roster.members
+    .filter(({ userId }) => memberIds.includes(userId))
+    .map((one): RosterEntry =>
+      one.role === 'editor' && viewerIds.includes(one.userId) ? { ...one, role: 'viewer' } : one,
+    );
+  const isSame = roster.members.every((one) => members.includes(one));
+  return isSame ? roster : { ...roster, members, isNarrowed: true };
 }
 
 export async function nextRoster(

@@ -14,7 +14,7 @@ import { NewerFormatError } from '../crypto/DecryptionError';
 import { sealedJson } from '../crypto/sealed';
 import { loadOwnWorkspaces } from '../workspaces/loadWorkspaces';
 import { asPinned } from './pins';
-import { openRoster, type Roster } from './roster';
+import { narrowRoster, openRoster, type Roster } from './roster';
 import { safetyWords } from './safetyWords';
 
 const STALE_RETRIES = 3;
@@ -114,13 +114,11 @@ export function loadTeam(account: Account): Promise<Team> {
     const worksAlone = rows.teammates.length === 0 && rows.rosters.length === 0;
     const workspaces = worksAlone ? [] : await loadOwnWorkspaces(account);
     const rosters = await Promise.all(
-      workspaces.map(({ id, keyring }) =>
-        openRoster(
-          account,
-          keyring,
-          rows.rosters.find((row) => row.workspaceId === id),
-        ),
-      ),
+      workspaces.map(async ({ id, keyring }) => {
+        const row = rows.rosters.find(({ workspaceId }) => workspaceId === id);
+        const roster = await openRoster(account, keyring, row);
+        return row ? narrowRoster(roster, row) : roster;
+      }),
     );
     const { opened: teammates, newer: needNewerApp } = await openUnlessNewer(
       rows.teammates,

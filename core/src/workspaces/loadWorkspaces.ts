@@ -1,6 +1,6 @@
 import type { Account } from '../accounts/account';
 import { isApiError, notFound } from '../api/errors';
-import { allPages } from '../api/contracts/paging';
+import { wholeReply } from '../api/contracts/paging';
 import { openUnlessNewer } from '../api/contracts/unreadable';
 import { listWorkspaces, type WorkspaceRow } from '../api/contracts/workspaces';
 import type { Bytes } from '../bytes';
@@ -40,7 +40,9 @@ export interface WorkspaceList {
 
 /** Another owner's workspace opens only with the key that was pinned for them. */
 export async function loadWorkspaceList(account: Account): Promise<WorkspaceList> {
-  const rows = await allPages('workspaces', (query) => account.api.call(listWorkspaces, { query }));
+  const { workspaces: rows, pausedIds } = await wholeReply('workspaces', (query) =>
+    account.api.call(listWorkspaces, { query }),
+  );
   const isOwn = ({ ownerId }: { ownerId: string }): boolean => ownerId === account.userId;
   const pinned = rows.every(isOwn) ? undefined : await loadPinnedKeys(account);
   const { opened, newer } = await openUnlessNewer(rows, async (row) => {
@@ -55,9 +57,9 @@ export async function loadWorkspaceList(account: Account): Promise<WorkspaceList
     });
   });
   const workspaces = opened.flat();
-  const unopenedIds = rows
-    .map(({ id }) => id)
-    .filter((id) => !workspaces.some((one) => one.id === id));
+  const unopenedIds = [...rows.map(({ id }) => id), ...pausedIds].filter(
+    (id) => !workspaces.some((one) => one.id === id),
+  );
   return { workspaces, needNewerApp: newer, unopenedIds };
 }
 

@@ -19,6 +19,7 @@ import { notifications } from './en/notifications';
 import { plan } from './en/plan';
 import { player } from './en/player';
 import { requests } from './en/requests';
+import { restoring } from './en/restoring';
 import { review } from './en/review';
 import { search } from './en/search';
 import { settings } from './en/settings';
@@ -53,6 +54,7 @@ export const en = {
   plan,
   player,
   requests,
+  restoring,
   review,
   search,
   settings,

@@ -9,6 +9,7 @@ import { notificationsRoutes, type NotificationsParams } from '../screens/notifi
 import { planRoutes, type PlanParams } from '../screens/plan/routes';
 import { presetsRoutes, type PresetsParams } from '../screens/presets/routes';
 import { requestsRoutes, type RequestsParams } from '../screens/requests/routes';
+import { restoringRoutes, type RestoringParams } from '../screens/restoring/routes';
 import { sharingRoutes, type SharingParams } from '../screens/sharing/routes';
 import { signaturesRoutes, type SignaturesParams } from '../screens/signatures/routes';
 import { teamRoutes, type TeamParams } from '../screens/team/routes';
@@ -26,6 +27,7 @@ export type PageParams = AccountsParams &
   PlanParams &
   PresetsParams &
   RequestsParams &
+  RestoringParams &
   SharingParams &
   SignaturesParams &
   TeamParams &
@@ -44,6 +46,7 @@ export const pages: Routes<PageParams> = {
   ...planRoutes,
   ...presetsRoutes,
   ...requestsRoutes,
+  ...restoringRoutes,
   ...sharingRoutes,
   ...signaturesRoutes,
   ...teamRoutes,

@@ -40,6 +40,7 @@ const EXPLANATIONS: Record<string, Explanation> = {
   link_unknown: { icon: unlinkOutline, ...text.unknown },
   link_empty: { icon: fileTrayOutline, ...text.empty },
   link_unpublished: { icon: eyeOffOutline, ...text.unpublished },
+  link_paused: { icon: timeOutline, ...text.paused },
   request_closed: { icon: lockClosedOutline, ...text.closed },
 };
 
@@ -56,7 +57,8 @@ export function RefusedPage({ visit, refusal }: { visit: Visit; refusal: unknown
   const needsNewPage = isAppTooOld(refusal) || refusal instanceof NewerFormatError;
   const retry = useAction(async () => (needsNewPage ? location.reload() : visit.reopen()));
   useWindowEvent('online', () => retry.run());
-  const code = isApiError(refusal) && !isTemporary(refusal) ? refusal.code : null;
+  const isSendersWord = !isTemporary(refusal) || isApiError(refusal, 'link_paused');
+  const code = isApiError(refusal) && isSendersWord ? refusal.code : null;
   const senderSettled = useAsync(useCallback(async () => code && loadSender(visit), [code, visit]));
   // The page waits, so that our mark never shows in the place of the studio's.
   if (code && !sender.value && !senderSettled.value) return <LoadingPage />;

@@ -1,3 +1,4 @@
+import { PAUSED_STATUS } from '@glassine/core/api/errors';
 import type { errors } from './en/errors';
 
 /** The refusals that a client can meet, and for which the words for their status would not do. */
@@ -46,7 +47,9 @@ export const byCode = (words: Words): typeof errors => ({
     if (status === 429) return words.tooOften(Math.ceil(retryAfterSeconds / 60));
     if (status === 404 || status === 410) return words.gone;
     if (status === 413) return words.tooLarge;
-    return status === 0 || status >= 500 ? words.serverTrouble : words.refused;
+    return [0, PAUSED_STATUS].includes(status) || status >= 500
+      ? words.serverTrouble
+      : words.refused;
   },
   input(issue) {
     if (issue.code === 'too_small') return words.empty;

@@ -18,6 +18,7 @@ import {
   requestRows,
   uploadRows,
 } from '../../../dev/testing/access/libraryRows';
+import { restoringRows } from '../../../dev/testing/access/restoringRows';
 import { EVERYONE, MEMBERS, type Row, type Who } from '../../../dev/testing/access/row';
 import {
   activityRows,
@@ -47,7 +48,7 @@ for (const provider of PROVIDERS) table.push(...(await providerRows(studio, loop
 for (const rowsOf of [
   // First, since the team's rows must cover the workspace that these add.
   [clientRows],
-  [publicRows, accountRows, teamRows],
+  [publicRows, accountRows, teamRows, restoringRows],
   [libraryRows, uploadRows, requestRows, dropRows],
   [linkRows, galleryRows, activityRows, visitorRows, audienceRows, choosingRows],
   [newSignatureRows, waitingSignatureRows, endedSignatureRows],

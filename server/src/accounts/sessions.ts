@@ -95,6 +95,7 @@ function signOut(ctx: Context, userId: string, sessionId: string): Promise<boole
 
 export async function endSession(ctx: Context, caller: Caller, sessionId: string): Promise<void> {
   if (!(await signOut(ctx, caller.userId, sessionId))) throw notFound('device');
+  await publish(ctx.db, `user:${caller.userId}`, { kind: 'journal' });
 }
 
 export async function endSessionByProof(ctx: Context, proof: string): Promise<void> {

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { getChanges } from '@glassine/core/api/contracts/library';
 import { DAY, systemClock } from '@glassine/core/clock';
 import { createFolder } from '@glassine/core/library/createFolder';
@@ -6,11 +5,11 @@ import { moveItems } from '@glassine/core/library/moveItems';
 import { SyncedWorkspace } from '@glassine/core/library/syncedWorkspace';
 import { purgeItems, trashItems } from '@glassine/core/trash/trashItems';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { repoPath } from '../../../dev/run/environment';
 import { anotherDevice, signUp } from '../../../dev/testing/accounts';
 import { nestFolders, openWorkspace } from '../../../dev/testing/library';
 import { numberedFiles, plantFiles } from '../../../dev/testing/libraryBulk';
 import { namesOf } from '../../../dev/testing/libraryItems';
+import { afterRestore } from '../../../dev/testing/restoring';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { forgetTombstones } from '../trash/forgetTombstones';
 
@@ -89,7 +88,7 @@ it('goes back to what a restored backup holds', async () => {
     'update folders set deleted_at = null, deleted_with_id = null, change_number = 1 where id = $1',
     [id],
   );
-  await pool.query(readFileSync(repoPath('server/afterRestore.sql'), 'utf8'));
+  await afterRestore(server);
   expect(namesOf((await open.sync()).children(null))).toEqual(['Deleted since']);
 });
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { openVault } from '@glassine/core/accounts/vault';
 import { logOpen } from '@glassine/core/api/contracts/clientActions';
 import { deleteGallery } from '@glassine/core/api/contracts/galleries';
@@ -21,13 +20,13 @@ import { changeRole } from '@glassine/core/team/manageTeam';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import * as z from 'zod';
-import { repoPath } from '../../../dev/run/environment';
 import { memoryStore } from '../../../dev/standIns/memoryDevice';
 import { signUp } from '../../../dev/testing/accounts';
 import { arriveAs } from '../../../dev/testing/activity';
 import { publishShoot } from '../../../dev/testing/activityShoot';
 import { openWorkspace } from '../../../dev/testing/library';
 import { requestFiles } from '../../../dev/testing/requests';
+import { afterRestore } from '../../../dev/testing/restoring';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { draftGallery } from '../../../dev/testing/sharing';
 import { requestOf, requestSignatures } from '../../../dev/testing/signatures';
@@ -273,7 +272,7 @@ it.each(
     },
     'a backup has been restored': async () => {
       await server.pool.query('delete from pending_changes');
-      await server.pool.query(readFileSync(repoPath('server/afterRestore.sql'), 'utf8'));
+      await afterRestore(server);
     },
   }),
 )('starts afresh when %s', async (_cause, loseChanges) => {

@@ -1,12 +1,12 @@
 import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import type { getTeam, Person } from '@glassine/core/api/contracts/team';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { User } from '../accounts/profile';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
 import { rosters, teammates } from '../db/schema/team';
-import { workspaces } from '../db/schema/workspaces';
+import { memberships, workspaces } from '../db/schema/workspaces';
 
 /** Only an unlocked session can invite or accept, so both sides have a key. */
 export const toPerson = ({ id, email, displayName, publicKey }: User): Person => ({
@@ -16,13 +16,21 @@ export const toPerson = ({ id, email, displayName, publicKey }: User): Person =>
   publicKey: publicKey ?? '',
 });
 
+const membersWhere = (condition: SQL): SQL<string[]> => sql`array(
+  select user_id::text from ${memberships}
+  where workspace_id = ${rosters.workspaceId} and removed_at is null and ${condition})`;
+
 export async function teamOf(
   { db, clock }: Context,
   { userId }: Caller,
 ): Promise<EndpointOutput<typeof getTeam>> {
   // Rosters first: read second, they could name someone whom the list still shows as unconfirmed.
   const rosterRows = await db
-    .select(getTableColumns(rosters))
+    .select({
+      ...getTableColumns(rosters),
+      memberIds: membersWhere(sql`role <> 'owner'`),
+      viewerIds: membersWhere(sql`role = 'viewer'`),
+    })
     .from(rosters)
     .innerJoin(workspaces, eq(workspaces.id, rosters.workspaceId))
     .where(eq(workspaces.ownerId, userId));

@@ -1,5 +1,5 @@
 import { MAX_KEY_BYTES } from '@glassine/core/api/contracts/miniFields';
-import type { WorkspaceRow } from '@glassine/core/api/contracts/workspaces';
+import { MOST_PAUSED_IDS, type WorkspaceRow } from '@glassine/core/api/contracts/workspaces';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
@@ -7,7 +7,7 @@ import { isAnyOf } from '../db/database';
 import { LONG_PAGE, readPage } from '../db/paging';
 import { users } from '../db/schema/accounts';
 import { memberships, workspaceKeys, workspaces } from '../db/schema/workspaces';
-import { isMembershipOf } from './access';
+import { isMembershipOf, isUnendedFor } from './access';
 
 type Joined = Omit<WorkspaceRow, 'earlierKeys'> & { ownerEmail: string; addedAt: number };
 
@@ -19,7 +19,13 @@ export async function workspacesOf(
   { db }: Context,
   caller: Caller,
   after: string | undefined,
-): Promise<{ workspaces: WorkspaceRow[]; next: string | null }> {
+): Promise<{ workspaces: WorkspaceRow[]; next: string | null; pausedIds: string[] }> {
+  // Read first, so that one which is resumed meanwhile is in both lists and never in neither.
+  const paused = await db
+    .select({ id: memberships.workspaceId })
+    .from(memberships)
+    .where(and(isUnendedFor(caller.userId), memberships.isPaused))
+    .limit(MOST_PAUSED_IDS);
   const { role, wrappedWorkspaceKey, keyVersion, addedAt } = memberships;
   const { rows, next } = await readPage<Joined>(
     // A device opens the first, which must not change when its owner joins an older studio.
@@ -59,5 +65,5 @@ export async function workspacesOf(
         .filter((key) => key.workspaceId === row.id && key.version <= row.keyVersion)
         .flatMap((key) => key.previousKeyWrapped ?? []),
     }));
-  return { workspaces: listed, next };
+  return { workspaces: listed, next, pausedIds: paused.map(({ id }) => id) };
 }

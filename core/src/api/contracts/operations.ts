@@ -10,7 +10,7 @@ export const checkHealth = endpoint({
 });
 
 export const checkReadiness = endpoint({
-  summary: 'Check that the server can reach its database',
+  summary: 'Check that the server can reach its database and write to its object store',
   method: 'GET',
   path: '/ready',
   access: 'public',

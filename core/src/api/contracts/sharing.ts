@@ -113,6 +113,8 @@ export const linkRow = z.object({
   /** Set once wrong passcodes have slowed new visitors, until the passcode is changed. */
   guessedAt: time.nullish(),
   revokedAt: time.nullable(),
+  /** A restore from backup has stopped it until the owner resumes it. */
+  isPaused: z.boolean(),
   replacedById: id.nullable(),
   /** When its holder last asked for it to be extended. */
   moreTimeAskedAt: time.nullish(),

@@ -60,6 +60,12 @@ const rosterRow = z.object({
 });
 export type RosterRow = z.infer<typeof rosterRow>;
 
+const people = z.array(id).max(MAX_TEAMMATES);
+
+/** Whom the server admits to a workspace. It may narrow the roster, and never adds to it. */
+const admitted = z.object({ memberIds: people, viewerIds: people });
+export type Admitted = z.infer<typeof admitted>;
+
 /** A workspace's next roster, with the key boxed for everyone on it. */
 const rosterChange = rosterRow.extend({
   keyVersion,
@@ -121,7 +127,7 @@ export const getTeam = endpoint({
   access: 'unlocked',
   response: z.object({
     teammates: z.array(teammateRow).max(MAX_TEAMMATES),
-    rosters: z.array(rosterRow).max(MAX_WORKSPACES),
+    rosters: z.array(rosterRow.extend(admitted.shape)).max(MAX_WORKSPACES),
   }),
 });
 

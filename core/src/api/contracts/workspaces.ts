@@ -8,6 +8,8 @@ import { orUnreadable } from './unreadable';
 /** Each removal from a workspace adds one. */
 const MAX_KEY_VERSION = 10_000;
 
+export const MOST_PAUSED_IDS = 1000;
+
 export const keyVersion = z.int().min(1).max(MAX_KEY_VERSION);
 
 const nameEnc = bytes(1024);
@@ -36,7 +38,12 @@ export const listWorkspaces = endpoint({
   path: '/workspaces',
   access: 'unlocked',
   query: pageQuery,
-  response: z.object({ workspaces: pageOf(orUnreadable(workspaceRow, ['id', 'ownerId'])), next }),
+  response: z.object({
+    workspaces: pageOf(orUnreadable(workspaceRow, ['id', 'ownerId'])),
+    next,
+    /** Those that a restore has paused for the caller. A device keeps what it has of them. */
+    pausedIds: z.array(id).max(MOST_PAUSED_IDS),
+  }),
 });
 
 export const postWorkspace = endpoint({

@@ -1,6 +1,10 @@
 export const background = {
   /** What Home says when a task keeps failing: what is held up, and what is safe meanwhile. */
   tasks: {
+    keepJournal: {
+      title: 'This device can’t keep its record of revoked links',
+      detail: 'They stay revoked. The record is needed only if Glassine is restored from a backup.',
+    },
     adoptDrops: {
       title: 'Files from clients can’t be added to your Library',
       detail: 'Whatever they sent is safe. Glassine keeps trying.',

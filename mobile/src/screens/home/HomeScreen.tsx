@@ -15,6 +15,7 @@ import { StartOverAlert } from '../accounts/StartOverAlert';
 import { ActivityBell } from '../activity/ActivityBell';
 import { HomeGalleries } from '../galleries/HomeGalleries';
 import { useOpenRequestRows } from '../requests/useOpenRequestRows';
+import { PausedAccessBanners } from '../restoring/PauseNotices';
 import { usePendingSignatureRows } from '../signatures/usePendingSignatureRows';
 import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
 import { Beginnings } from './Beginnings';
@@ -56,6 +57,7 @@ export function HomeScreen(): ReactNode {
       <StartOverAlert />
       <NoConnectionBanner message={t('offline')} />
       <FailingWork />
+      <PausedAccessBanners />
       <NeedsYou />
       {hasUnknownKinds && (
         <Group>

@@ -19,7 +19,7 @@ export function LinkStatusPill({ link }: { link: Link }): ReactNode {
   const { t } = useTranslation(['sharing', 'clients']);
   const status = linkStatus(link, Date.now());
   const gallery = useRow('galleries', link.firstTargetId);
-  if (gallery?.isPaused && isWorking(link, Date.now()))
+  if ((link.isPaused || gallery?.isPaused) && isWorking(link, Date.now()))
     return <Pill label={t('clients:list.states.paused')} tone="warning" />;
   const ofGuests = isForGuests(link.rights) && (status === 'opened' || status === 'unopened');
   return (

@@ -12,6 +12,7 @@ import { Page } from '../../components/screen/Page';
 import { Stack } from '../../components/Stack';
 import { useStudios, useTeammates, useUnreadablePeople } from '../../state/team/useTeam';
 import { useIsWide } from '../../theme';
+import { PausedTeamBanner } from '../restoring/PauseNotices';
 import { InviteSheet } from './InviteSheet';
 import { LinksToResend } from './LinksToResend';
 import { LinksToReview } from './LinksToReview';
@@ -68,6 +69,7 @@ export function TeamScreen(): ReactNode {
       }
       onRefresh={() => Promise.all([teammates.refetch(), studios.refetch()])}
     >
+      <PausedTeamBanner />
       <LinksToReview />
       <LinksToResend />
       {teammates.data ? <Teammates teammates={teammates.data} /> : <Pending query={teammates} />}

@@ -9,6 +9,7 @@ import {
 } from '@glassine/core/background/tasks';
 import { brandLinks } from '@glassine/core/brand/brandLinks';
 import { partRecords } from '@glassine/core/library/partRecords';
+import { keepJournal } from '@glassine/core/restoring/journal';
 import { drawWatermarks } from '@glassine/core/watermarks/markPhotos';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
@@ -31,6 +32,7 @@ function useDeviceTasks(): Task<TaskName>[] {
   return useMemo(() => {
     const device = { account, vault, hub };
     return [
+      keepJournal(device),
       adoptDrops(device),
       retryDrops(device),
       settleGrants(device),

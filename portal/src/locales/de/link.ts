@@ -55,6 +55,10 @@ export const link: typeof en.link = {
     title: 'Dieser Link wurde deaktiviert',
     body: 'Bitten Sie den Absender um einen neuen.',
   },
+  paused: {
+    title: 'Dieser Link ist pausiert',
+    body: 'Er funktioniert wieder, sobald der Absender ihn freigibt.',
+  },
   unpublished: {
     title: 'Diese Galerie ist gerade nicht zu sehen',
     body: 'Sobald sie veröffentlicht ist, funktioniert derselbe Link wieder.',

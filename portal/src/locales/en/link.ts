@@ -52,6 +52,10 @@ export const link = {
     title: 'This link has been turned off',
     body: 'Ask the person who sent it for a new one.',
   },
+  paused: {
+    title: 'This link is paused',
+    body: 'It will work again once the sender resumes it.',
+  },
   unpublished: {
     title: 'This gallery is not on show',
     body: 'The same link will work again once the gallery is published.',

@@ -54,6 +54,10 @@ export const link: typeof en.link = {
     title: 'Este enlace se ha desactivado',
     body: 'Pide uno nuevo a quien te lo envió.',
   },
+  paused: {
+    title: 'Este enlace está en pausa',
+    body: 'Volverá a funcionar cuando quien lo envió lo reactive.',
+  },
   unpublished: {
     title: 'Esta galería no está publicada',
     body: 'El mismo enlace volverá a funcionar en cuanto se publique.',

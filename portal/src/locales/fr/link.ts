@@ -54,6 +54,10 @@ export const link: typeof en.link = {
     title: 'Ce lien a été désactivé',
     body: 'Demandez-en un nouveau à la personne qui vous l’a envoyé.',
   },
+  paused: {
+    title: 'Ce lien est en pause',
+    body: 'Il fonctionnera de nouveau dès que l’expéditeur le réactivera.',
+  },
   unpublished: {
     title: 'Cette galerie n’est pas en ligne',
     body: 'Le même lien fonctionnera de nouveau dès qu’elle sera publiée.',

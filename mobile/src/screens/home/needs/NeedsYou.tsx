@@ -6,6 +6,7 @@ import { Section } from '../../../components/content/Section';
 import { toast } from '../../../components/feedback/toast';
 import { SettingRow } from '../../../components/rows/SettingRow';
 import { useDismiss, useIsDismissed } from '../../../state/clients/useDismissals';
+import { usePauseNeeds } from '../../restoring/PauseNotices';
 import type { Need } from './need';
 import { ShownNeedContext } from './NeedRow';
 import { useClientNeeds } from './useClientNeeds';
@@ -20,7 +21,7 @@ const oldestFirst = (a: Need, b: Need): number =>
 
 function useNeeds(): Need[] {
   const isDismissed = useIsDismissed();
-  const few = [useTeamNeeds(), useDeviceNeeds()].flat();
+  const few = [usePauseNeeds(), useTeamNeeds(), useDeviceNeeds()].flat();
   return [...few.filter((need) => !isDismissed(need)), ...useClientNeeds()].sort(oldestFirst);
 }
 

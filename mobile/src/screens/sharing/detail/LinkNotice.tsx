@@ -7,6 +7,7 @@ import { formatDate } from '../../../locales/format';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { SentLink } from '../../../state/sharing/useLinks';
 import type { LinkTarget } from '../../../state/sharing/useLinkTarget';
+import { PausedLinkBanner } from '../../restoring/PauseNotices';
 
 interface Props {
   link: SentLink;
@@ -51,6 +52,7 @@ export function LinkNotice({ link, target, remedies }: Props): ReactNode {
       />
     );
   }
+  if (link.isPaused) return <PausedLinkBanner workspaceId={link.workspaceId} />;
   if (exposedAt !== null) {
     const action = remedies && { label: t('replaceConfirm'), onPress: remedies.replace };
     return (

@@ -1,0 +1,11 @@
+import * as restoring from '@glassine/core/api/contracts/restoring';
+import { row, UNLOCKED, type Row } from './row';
+
+/** Each of these reaches only the caller's own studio and journal. */
+export const restoringRows = (): Row[] => [
+  row(restoring.readJournal, UNLOCKED, { query: { since: 0 } }),
+  row(restoring.replayJournal, UNLOCKED, { body: { entries: [] } }),
+  row(restoring.getPause, UNLOCKED),
+  row(restoring.listPausedLinks, UNLOCKED, { query: {} }),
+  row(restoring.postResumption, UNLOCKED, { body: { restoredAt: 0, exceptIds: [] } }),
+];

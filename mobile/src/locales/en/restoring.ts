@@ -1,0 +1,31 @@
+export const restoring = {
+  title: 'Resume sharing',
+  restored: 'Glassine was restored from a backup on {{date}}',
+  why: 'Your latest work may be missing, and photos that you deleted may be back. Untick whatever should stay paused.',
+  journal:
+    'Whatever this device saw revoked, removed or hidden stays that way. If you last worked on another one, open Glassine there first.',
+  team: 'Team',
+  links: 'Links',
+  tickAll: 'Tick all',
+  untickAll: 'Untick all',
+  request: 'File request',
+  signature: 'Signature request',
+  resumeAll: 'Resume all',
+  resumeSome: 'Resume {{ticked}} of {{total}}',
+  resumed: 'Resumed',
+  nothing: {
+    title: 'Nothing is paused',
+    message: 'Your links and your team work as usual.',
+    action: 'Go to Home',
+  },
+  paused: {
+    links: 'Your links are paused',
+    team: 'Your team is paused',
+    both: 'Your links and team are paused',
+    link: 'This link is paused',
+    mine: 'Your access to {{name}}’s studio is paused',
+    why: 'Glassine was restored from a backup.',
+    untilOwner: 'Glassine was restored from a backup, and the owner has yet to resume it.',
+    action: 'Review',
+  },
+} as const;

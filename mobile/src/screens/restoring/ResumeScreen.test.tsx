@@ -1,0 +1,29 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { forkServer, transport } from '../../../jest/realServer';
+import { testServices } from '../../../jest/services';
+import { App } from '../../App';
+
+let server: any;
+beforeAll(async () => (server = await forkServer('restoringProcess.ts')));
+afterAll(() => server.stop());
+
+test('after a restore the phone replays its journal, and its owner resumes what they choose', async () => {
+  const { serverUrl, keyStore } = server;
+  const services = testServices({ serverUrl, transport, keyStore });
+  // A real server answers when it likes, which is not always within `act`.
+  jest.spyOn(console, 'error').mockImplementation();
+  render(<App services={services} />);
+  await waitFor(async () => expect(await services.storage.keys('vault/journal')).toHaveLength(1));
+  screen.unmount();
+  expect(await server.report()).toEqual({
+    links: ['link_paused', 'link_paused'],
+    pausedMembers: 1,
+  });
+
+  render(<App services={services} />);
+  fireEvent.press(await screen.findByText('Your links and team are paused'));
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Jonas Weber/ }));
+  fireEvent.press(await screen.findByText('Resume 1 of 2'));
+  await screen.findByText('Resume 0 of 1');
+  expect(await server.report()).toEqual({ links: ['works', 'link_revoked'], pausedMembers: 1 });
+});

@@ -1,0 +1,67 @@
+import { allPages } from '@glassine/core/api/contracts/paging';
+import {
+  getPause,
+  listPausedLinks,
+  type Pause,
+  type PausedLink,
+  type Resumption,
+} from '@glassine/core/api/contracts/restoring';
+import { resume, syncJournal } from '@glassine/core/restoring/journal';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { toast } from '../../components/feedback/toast';
+import { useOpenAccount } from '../accounts/useAccount';
+import { teamKey } from '../team/useTeam';
+import { useLiveEvent } from '../workspaces/useLiveEvent';
+
+const pauseKey = [...teamKey, 'pause'];
+
+/** What a restore from backup has paused. Undefined until the server has said. */
+export function usePause(): Pause | undefined {
+  const { account } = useOpenAccount();
+  const client = useQueryClient();
+  const { data } = useQuery({ queryKey: pauseKey, queryFn: () => account.api.call(getPause) });
+  // A paused link may have been revoked, or extended past its end.
+  useLiveEvent(
+    'links',
+    () =>
+      data?.restoredAt &&
+      client.invalidateQueries({ queryKey: pauseKey }, { cancelRefetch: false }),
+  );
+  return data;
+}
+
+export interface PauseReview extends Pause {
+  links: PausedLink[];
+}
+
+/** It waits for the journal, so that the owner is never offered what they had already ended. */
+export function usePauseReview(): UseQueryResult<PauseReview> {
+  const { account, vault } = useOpenAccount();
+  return useQuery({
+    queryKey: [...pauseKey, 'review'],
+    async queryFn() {
+      await syncJournal(account, vault);
+      const pause = await account.api.call(getPause);
+      const links = await allPages('links', (query) =>
+        account.api.call(listPausedLinks, { query }),
+      );
+      return { ...pause, links };
+    },
+  });
+}
+
+export function useResume(): UseMutationResult<void, Error, Resumption> {
+  const { account, vault } = useOpenAccount();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (resumption) => resume(account, vault, resumption),
+    onError: (error) => toast.error(error),
+    onSettled: () => client.invalidateQueries({ queryKey: pauseKey }),
+  });
+}
