@@ -27,7 +27,7 @@ async function precompressFolder(folder: string): Promise<void> {
 }
 
 await build({
-  entryPoints: ['src/main.ts', 'src/checkStorage.ts'],
+  entryPoints: ['src/main.ts', 'src/commands.ts'],
   outdir: 'dist',
   bundle: true,
   splitting: true,

@@ -51,9 +51,10 @@ export async function buildDevServer(
     trustedProxies: 0,
     oldestAppVersion: OLDEST_APP_VERSION,
   };
-  const { app, ctx } = await buildServer(adapters, settings, createLogger('warn'));
+  const server = await buildServer(adapters, settings, createLogger('warn'));
+  const { app } = server;
   serveMailPage(app, sink.mailbox);
   serveLegalPages(app, devOperator);
-  await servePortal({ app, ctx }, repoPath('portal/dist'));
+  await servePortal(server, repoPath('portal/dist'));
   return { app, url, databaseUrl, mail: sink.mailbox };
 }

@@ -4,6 +4,7 @@ import { notFound } from '@glassine/core/api/errors';
 import { MINUTE } from '@glassine/core/clock';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Runner } from 'graphile-worker';
 import { jobs, routes } from './areas';
 import type { Adapters, Context, Settings } from './context';
 import { createDatabase } from './db/database';
@@ -20,6 +21,7 @@ const MAX_JSON_BYTES = 256 * 1024;
 export interface Server {
   app: FastifyInstance;
   ctx: Context;
+  worker: Runner;
 }
 
 async function createApp(settings: Settings, log: FastifyBaseLogger): Promise<FastifyInstance> {
@@ -63,5 +65,5 @@ export async function buildServer(
   // Open event streams would hold the server open, so they end first.
   app.addHook('preClose', () => events.close());
   app.addHook('onClose', () => worker.stop());
-  return { app, ctx };
+  return { app, ctx, worker };
 }

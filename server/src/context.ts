@@ -30,6 +30,10 @@ export interface Settings {
   secret: string;
   /** How many proxies stand in front, whose `X-Forwarded-For` is believed. */
   trustedProxies: number;
+  /** The addresses and `@domains` that may make an account. Without it, anyone may. */
+  allowedSignUps?: string[];
+  /** How often each object is read back and checked. Without it, or at 0, none is. */
+  scrubEveryDays?: number;
   /** An app that sends an earlier version is refused. */
   oldestAppVersion: string;
 }

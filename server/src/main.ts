@@ -2,7 +2,7 @@ import { SECOND, systemClock } from '@glassine/core/clock';
 import closeWithGrace from 'close-with-grace';
 import { identityFromEnvironment } from './adapters/identity/environment';
 import { createSmtpMailer } from './adapters/mail/smtpMailer';
-import { openObjects } from './adapters/objects/environment';
+import { openObjects, STORE_SETTINGS } from './adapters/objects/environment';
 import { tryWriting } from './adapters/objects/objectStore';
 import { openPushSenders } from './adapters/push/environment';
 import { createReceiptSigner } from './adapters/signatures/receiptSigner';
@@ -10,22 +10,32 @@ import { openStores } from './adapters/stores/environment';
 import { buildServer } from './buildServer';
 import { blame, loadConfig, settingsFrom } from './config';
 import type { Adapters } from './context';
-import { openPool } from './db/database';
+import { createDatabase, openPool } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createLogger } from './http/logging';
+import { Metrics } from './operations/metrics';
+import { requireProxies } from './operations/proxies';
 import { BUILT_PAGES } from './paths';
+import { finishRestore } from './restoring/finishRestore';
 import { serveAppLinks } from './site/appLinks';
 import { operatorFrom } from './site/legal/operator';
 import { serveLegalPages } from './site/legal/serveLegalPages';
 import { servePages } from './site/servePages';
+import { tieStore, whileMounted } from './storage/ownStore';
 
 const config = loadConfig();
 const settings = settingsFrom(config);
 const log = createLogger(config.LOG_LEVEL);
 
+const database = openPool(config.DATABASE_URL);
+await migrateDatabase(database).catch(blame('DATABASE_URL'));
+const store = await openObjects(config);
+const storeId = await tieStore(createDatabase(database), store).catch(blame(STORE_SETTINGS));
+await tryWriting(store).catch(blame(STORE_SETTINGS));
+
 const adapters: Adapters = {
-  database: openPool(config.DATABASE_URL),
-  objects: await openObjects(config),
+  database,
+  objects: config.S3_ENDPOINT ? store : whileMounted(store, storeId),
   mail: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   push: openPushSenders(config, settings),
   receipts: createReceiptSigner(config),
@@ -33,17 +43,20 @@ const adapters: Adapters = {
   stores: openStores(config),
   clock: systemClock,
 };
-await migrateDatabase(adapters.database).catch(blame('DATABASE_URL'));
-await tryWriting(adapters.objects).catch(blame('OBJECTS_DIR or the S3_ settings'));
 
-const { app, ctx } = await buildServer(adapters, settings, log);
+const metrics = config.METRICS_PORT ? new Metrics(config.METRICS_HOST, config.METRICS_PORT) : null;
+const server = await buildServer(metrics?.timed(adapters) ?? adapters, settings, log);
+const { app, ctx } = server;
+await finishRestore.run(ctx);
+requireProxies(app, settings.trustedProxies);
+await metrics?.serve(server, database).catch(blame('METRICS_HOST and METRICS_PORT'));
 serveAppLinks(app, config);
 serveLegalPages(app, operatorFrom(config));
-await servePages({ app, ctx }, BUILT_PAGES);
+await servePages(server, BUILT_PAGES);
 await app.listen({ host: config.HOST, port: config.PORT });
 
 closeWithGrace({ delay: 25 * SECOND }, async ({ err }) => {
   if (err) log.error({ err }, 'stopping after a fault');
   await app.close();
-  await adapters.database.end();
+  await database.end();
 });

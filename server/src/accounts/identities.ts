@@ -7,6 +7,7 @@ import { identities, users } from '../db/schema/accounts';
 import { defineJob } from '../jobs/job';
 import { keyedHash } from './keyedHash';
 import type { User } from './profile';
+import { requireMaySignIn } from './signUps';
 
 type IdentityRow = typeof identities.$inferSelect;
 
@@ -20,7 +21,12 @@ export interface ProvenIdentity extends Pick<IdentityRow, 'provider' | 'subject'
 export const signInFailed = (): ApiError =>
   new ApiError(401, 'sign_in_failed', 'That sign-in didn’t go through. Try again.');
 
-export function findOrCreateUser(ctx: Context, email: string, displayName = ''): Promise<User> {
+export async function findOrCreateUser(
+  ctx: Context,
+  email: string,
+  displayName = '',
+): Promise<User> {
+  await requireMaySignIn(ctx, email);
   return ctx.db
     .insert(users)
     .values({ email, displayName, createdAt: ctx.clock.now() })

@@ -1,20 +1,17 @@
 import { checkHealth, checkReadiness } from '@glassine/core/api/contracts/operations';
-import { ApiError } from '@glassine/core/api/errors';
-import { sql } from 'drizzle-orm';
 import type { Area } from '../area';
+import { done } from '../http/done';
 import { route } from '../http/route';
 import { forgetLapsedCounters } from '../limits/rateLimit';
 import { gatherLetters, sendLetter } from '../mail/sendLetter';
+import { deleteHiddenObjects } from '../storage/hiddenObjects';
+import { scrubObjects } from '../storage/scrub';
+import { requireReady } from './readiness';
 
 export const operationsArea: Area = {
   routes: [
     route(checkHealth, async () => ({})),
-    route(checkReadiness, async (ctx) => {
-      await ctx.db.execute(sql`select 1`).catch(() => {
-        throw new ApiError(503, 'not_ready', 'The database can’t be reached.');
-      });
-      return {};
-    }),
+    route(checkReadiness, (ctx) => requireReady(ctx).then(done)),
   ],
-  jobs: [sendLetter, gatherLetters, forgetLapsedCounters],
+  jobs: [sendLetter, gatherLetters, forgetLapsedCounters, scrubObjects, deleteHiddenObjects],
 };

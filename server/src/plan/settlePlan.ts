@@ -1,6 +1,6 @@
 import type { Standing } from '@glassine/core/api/contracts/plan';
 import { desc, eq, max, sql } from 'drizzle-orm';
-import { changeUser, lockUser } from '../accounts/profile';
+import { changeUser, loadUser, lockUser } from '../accounts/profile';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { users } from '../db/schema/accounts';
@@ -21,10 +21,11 @@ export async function readStanding(db: Database, userId: string, now: number): P
   return { subscription: longest ? { ...longest, active: longest.activeUntil > now } : null };
 }
 
-/** Makes the plan agree with the subscriptions. The caller holds the user's row. */
+/** Makes the plan agree with the subscriptions and the operator's grant. The caller holds the user's row. */
 export async function settlePlan(tx: Database, userId: string, now: number): Promise<void> {
   const { subscription } = await readStanding(tx, userId, now);
-  await changeUser(tx, userId, { plan: subscription?.active ? 'pro' : 'free' });
+  const { hasGrantedPro } = await loadUser(tx, userId);
+  await changeUser(tx, userId, { plan: hasGrantedPro || subscription?.active ? 'pro' : 'free' });
 }
 
 async function endLapsedPlan({ db, clock }: Context, userId: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@glassine/core/api/errors';
-import { and, eq, inArray, lt, notExists } from 'drizzle-orm';
+import { crc32 } from '@node-rs/crc32';
+import { and, eq, inArray, lt, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { StoreFullError } from '../adapters/objects/objectStore';
 import type { Context } from '../context';
@@ -17,17 +18,22 @@ import type { RawBody } from './rawBody';
 import { isReadyOrShowing, lockUpload, type FileRow, type Uploader } from './uploader';
 import { laterPartsOf } from './uploadState';
 
-type StoredObject = typeof fileObjects.$inferSelect;
-export type Slot = Pick<StoredObject, 'rendition' | 'revision' | 'part' | 'sizeBytes'>;
+export type Slot = Pick<
+  typeof fileObjects.$inferSelect,
+  'rendition' | 'revision' | 'part' | 'sizeBytes'
+>;
 
 /** The objects that one request is about to write, in the order of its body. */
 export interface Attempt {
   fileId: string;
   workspaceId: string;
-  objects: StoredObject[];
+  /** A checksum grows as the object's bytes arrive. */
+  objects: (Slot & { key: string; checksum: number })[];
 }
 
-const isPicture = ({ rendition }: Slot): boolean => rendition !== 'original';
+type Kept = Pick<Slot, 'rendition'>;
+
+const isPicture = ({ rendition }: Kept): boolean => rendition !== 'original';
 
 const among = ({ objects }: Attempt): ReturnType<typeof inArray> =>
   inArray(
@@ -41,13 +47,13 @@ export async function openAttempt(
   slots: Slot[],
   now: number,
 ): Promise<Attempt> {
-  const rows = slots.map((slot) => ({
-    ...slot,
-    key: `${file.objectKey}.${randomUUID()}`,
-    fileId: file.id,
-    createdAt: now,
-  }));
-  const objects = await tx.insert(fileObjects).values(rows).returning();
+  const keyed = slots.map((slot) => ({ ...slot, key: `${file.objectKey}.${randomUUID()}` }));
+  await tx
+    .insert(fileObjects)
+    .values(
+      keyed.map((object) => ({ ...object, fileId: file.id, createdAt: now, checkedAt: now })),
+    );
+  const objects = keyed.map((object) => ({ ...object, checksum: 0 }));
   return { fileId: file.id, workspaceId: file.workspaceId, objects };
 }
 
@@ -57,7 +63,7 @@ function discardUncommitted(tx: Database, attempt: Attempt): Promise<void> {
 }
 
 /** The first object to fill a slot stays, so a late duplicate changes nothing. */
-function fillEmptySlots(tx: Database, attempt: Attempt): Promise<StoredObject[]> {
+function fillEmptySlots(tx: Database, attempt: Attempt): Promise<Kept[]> {
   const held = alias(fileObjects, 'held');
   const inSameSlot = and(
     eq(held.fileId, fileObjects.fileId),
@@ -66,15 +72,23 @@ function fillEmptySlots(tx: Database, attempt: Attempt): Promise<StoredObject[]>
     eq(held.committed, true),
   );
   const notSwept = eq(fileObjects.fileId, attempt.fileId);
+  const checksums = Object.fromEntries(attempt.objects.map(({ key, checksum }) => [key, checksum]));
+  const checksum = sql`(${JSON.stringify(checksums)}::jsonb -> ${fileObjects.key})::bigint`;
   return tx
     .update(fileObjects)
-    .set({ committed: true })
-    .where(and(among(attempt), notSwept, notExists(tx.select().from(held).where(inSameSlot))))
-    .returning();
+    .set({ committed: true, checksum })
+    .where(
+      and(
+        among(attempt),
+        notSwept,
+        notExists(tx.select({ key: held.key }).from(held).where(inSameSlot)),
+      ),
+    )
+    .returning({ rendition: fileObjects.rendition });
 }
 
 /** A later revision takes the place of a lower one, and is refused by any other. */
-async function fillSlots(tx: Database, attempt: Attempt): Promise<StoredObject[]> {
+async function fillSlots(tx: Database, attempt: Attempt): Promise<Kept[]> {
   const replacements = attempt.objects.filter(({ revision }) => revision > 1);
   for (const { rendition, revision } of replacements) {
     const isOutdated = and(
@@ -98,6 +112,7 @@ async function countParts(tx: Database, file: FileRow): Promise<FileRow> {
   for (const part of await laterPartsOf(tx, file)) {
     if (part === uploadedParts + 1) uploadedParts = part;
   }
+  if (uploadedParts === file.uploadedParts) return file;
   await tx.update(files).set({ uploadedParts }).where(eq(files.id, file.id));
   return { ...file, uploadedParts };
 }
@@ -137,8 +152,11 @@ export async function finishAttempt(
   body: RawBody,
 ): Promise<FileRow> {
   try {
-    for (const { key, sizeBytes } of attempt.objects) {
-      await ctx.objects.put(key, body.take(sizeBytes), sizeBytes);
+    for (const object of attempt.objects) {
+      const bytes = body.take(object.sizeBytes, (chunk) => {
+        object.checksum = crc32(chunk, object.checksum);
+      });
+      await ctx.objects.put(object.key, bytes, object.sizeBytes);
     }
     return await ctx.db.transaction((tx) => commit(tx, uploader, attempt));
   } catch (error) {

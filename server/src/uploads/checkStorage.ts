@@ -1,12 +1,15 @@
+import { Readable } from 'node:stream';
 import { encryptedSize } from '@glassine/core/crypto/contentSizes';
-import { and, eq, gt, ne, sql } from 'drizzle-orm';
-import type { ObjectStore } from '../adapters/objects/objectStore';
+import { and, eq, getTableColumns, gt, ne, sql } from 'drizzle-orm';
+import { SERVICE_PREFIX, type ObjectStore } from '../adapters/objects/objectStore';
 import type { Database } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { fileObjects, files } from '../db/schema/uploads';
 import { workspaces } from '../db/schema/workspaces';
+import { inspect, type Damage } from '../storage/damage';
 
 const PAGE_ROWS = 10_000;
+const READS_AT_ONCE = 4;
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 export interface StorageReport {
@@ -27,32 +30,51 @@ async function* inPages<Row extends { id: string }>(
   }
 }
 
+const FAULTS: Record<Damage, string> = {
+  lost: 'is missing',
+  altered: 'does not match its checksum',
+  unreadable: 'cannot be read',
+};
+
+type ObjectRow = typeof fileObjects.$inferSelect;
+
 async function checkObjects(
   db: Database,
   store: ObjectStore,
+  isQuick: boolean,
   report: StorageReport,
 ): Promise<void> {
   const unclaimed = new Map<string, number>();
-  for await (const { key, size } of store.list()) unclaimed.set(key, size);
+  for await (const { key, size } of store.list()) {
+    if (!key.startsWith(SERVICE_PREFIX)) unclaimed.set(key, size);
+  }
   report.objects = unclaimed.size;
 
-  const { key, committed, sizeBytes } = fileObjects;
+  async function faultOf(row: ObjectRow, size: number | undefined): Promise<string | null> {
+    if (size === undefined) return FAULTS.lost;
+    if (size !== row.sizeBytes) return `has ${size} bytes, not ${row.sizeBytes}`;
+    const damage = isQuick && !row.damage ? null : (await inspect(store, row)).damage;
+    return damage && FAULTS[damage];
+  }
+
+  async function check(row: ObjectRow): Promise<void> {
+    const size = unclaimed.get(row.key);
+    unclaimed.delete(row.key);
+    // An uncommitted row is an object on its way in or out, which may be in any state.
+    const fault = row.committed && (await faultOf(row, size));
+    if (fault) report.differences.push(`Object ${row.key} ${fault}.`);
+  }
+
+  const { key } = fileObjects;
   const rows = inPages('', (after) =>
     db
-      .select({ id: key, committed, sizeBytes })
+      .select({ ...getTableColumns(fileObjects), id: key })
       .from(fileObjects)
       .where(gt(key, after))
       .orderBy(key)
       .limit(PAGE_ROWS),
   );
-  for await (const row of rows) {
-    const size = unclaimed.get(row.id);
-    unclaimed.delete(row.id);
-    // An uncommitted row is an object on its way in or out, which may be in any state.
-    if (!row.committed || size === row.sizeBytes) continue;
-    const fault = size === undefined ? 'is missing' : `has ${size} bytes, not ${row.sizeBytes}`;
-    report.differences.push(`Object ${row.id} ${fault}.`);
-  }
+  await Readable.from(rows).forEach(check, { concurrency: READS_AT_ONCE });
   for (const stray of unclaimed.keys()) report.differences.push(`Object ${stray} has no row.`);
 }
 
@@ -95,10 +117,17 @@ async function checkQuota(db: Database, report: StorageReport): Promise<void> {
   }
 }
 
-/** Compares rows with objects and quota, and changes nothing. Uploads in progress can show up. */
-export async function checkStorage(db: Database, store: ObjectStore): Promise<StorageReport> {
+/**
+ * Compares rows with objects and quota, and changes nothing. Uploads in progress can show up. A quick
+ * check reads only the objects that are known to be damaged.
+ */
+export async function checkStorage(
+  db: Database,
+  store: ObjectStore,
+  { isQuick = false } = {},
+): Promise<StorageReport> {
   const report: StorageReport = { files: 0, objects: 0, differences: [] };
-  await checkObjects(db, store, report);
+  await checkObjects(db, store, isQuick, report);
   await checkFiles(db, report);
   await checkQuota(db, report);
   return report;

@@ -10,6 +10,7 @@ import { and, between, eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { fileObjects, type files } from '../db/schema/uploads';
+import { readObject } from '../storage/damage';
 import { pictureChanged } from './pictures';
 
 /** A download is checked again after this many bytes or this long, whichever comes first. */
@@ -39,16 +40,22 @@ interface Download {
 
 const partAt = (offset: number): number => Math.floor(offset / PART_BYTES) + 1;
 
-function openPart(ctx: Context, object: StoredPart, span: Span): Promise<Readable> {
+function readPart(ctx: Context, object: StoredPart, span: Span): AsyncGenerator<Buffer> {
   const offset = (object.part - 1) * PART_BYTES;
-  return ctx.objects.get(object.key, {
+  return readObject(ctx, object, {
     start: Math.max(0, span.start - offset),
     end: Math.min(object.sizeBytes, span.end - offset),
   });
 }
 
 async function* joinParts(ctx: Context, parts: StoredPart[], span: Span): AsyncGenerator<Buffer> {
-  for (const part of parts) yield* await openPart(ctx, part, span);
+  for (const part of parts) yield* readPart(ctx, part, span);
+}
+
+async function gather(chunks: AsyncIterable<Buffer>): Promise<Buffer> {
+  const all: Buffer[] = [];
+  for await (const chunk of chunks) all.push(chunk);
+  return Buffer.concat(all);
 }
 
 async function* whileAllowed(
@@ -120,7 +127,7 @@ export async function sendRendition(
   const parts = picture ? [picture] : await findParts(ctx, file.id, rendition, span);
   const body =
     picture && size <= SENT_AT_ONCE_BYTES
-      ? Buffer.concat((await (await openPart(ctx, picture, span)).toArray()) as Buffer[])
+      ? await gather(readPart(ctx, picture, span))
       : Readable.from(whileAllowed(ctx, joinParts(ctx, parts, span), recheck), {
           objectMode: false,
         });

@@ -1,4 +1,6 @@
+import path from 'node:path';
 import * as z from 'zod';
+import { serverPath } from '../../paths';
 import { createDiskObjects } from './diskObjects';
 import type { ObjectStore } from './objectStore';
 
@@ -9,9 +11,18 @@ const S3_SETTINGS = [
   'S3_SECRET_ACCESS_KEY',
 ] as const;
 
+export const STORE_SETTINGS = 'OBJECTS_DIR or the S3_ settings';
+
+const FOLDER_NEEDED =
+  'set it to the full path of a folder outside the checkout, which an upgrade moves away';
+
+const isOutsideCheckout = (folder: string): boolean =>
+  path.isAbsolute(folder) &&
+  !(path.resolve(folder) + path.sep).startsWith(serverPath('..') + path.sep);
+
 export const objectsEnvironment = z
   .object({
-    OBJECTS_DIR: z.string().default('.data/objects'),
+    OBJECTS_DIR: z.string().default(''),
     S3_ENDPOINT: z
       .url({ protocol: /^https?$/, error: 'set it to the store’s address, https://…' })
       .optional(),
@@ -22,7 +33,10 @@ export const objectsEnvironment = z
   })
   .superRefine((settings, context) => {
     const missing = S3_SETTINGS.filter((name) => !settings[name]);
-    if (missing.length === S3_SETTINGS.length) return;
+    if (missing.length === S3_SETTINGS.length) {
+      if (isOutsideCheckout(settings.OBJECTS_DIR)) return;
+      return context.addIssue({ code: 'custom', path: ['OBJECTS_DIR'], message: FOLDER_NEEDED });
+    }
     for (const name of missing) {
       const message = 'set it, or unset the other S3_ settings to keep objects in OBJECTS_DIR';
       context.addIssue({ code: 'custom', path: [name], message });

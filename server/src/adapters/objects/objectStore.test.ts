@@ -1,9 +1,18 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
-import { CreateBucketCommand, DeleteBucketCommand } from '@aws-sdk/client-s3';
+import { buffer } from 'node:stream/consumers';
+import {
+  CreateBucketCommand,
+  DeleteBucketCommand,
+  DeleteObjectCommand,
+  ListObjectVersionsCommand,
+  PutBucketVersioningCommand,
+} from '@aws-sdk/client-s3';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { createMemoryObjects } from '../../../../dev/standIns/memoryObjects';
 import { createDiskObjects } from './diskObjects';
@@ -21,7 +30,7 @@ async function onDisk(): Promise<Opened> {
   };
 }
 
-async function onS3(url: URL): Promise<Opened> {
+async function onS3(url: URL) {
   process.env.AWS_EC2_METADATA_DISABLED = 'true';
   const settings = {
     endpoint: url.origin,
@@ -33,6 +42,8 @@ async function onS3(url: URL): Promise<Opened> {
   const client = createS3Client(settings);
   await client.send(new CreateBucketCommand({ Bucket: settings.bucket }));
   return {
+    client,
+    Bucket: settings.bucket,
     store: createS3Objects(settings),
     remove: () => client.send(new DeleteBucketCommand({ Bucket: settings.bucket })),
   };
@@ -106,6 +117,57 @@ describe.each(Object.entries(stores))('the %s store', (_name, open) => {
     await store.delete([...keys.slice(1), 'ab.none']);
     expect(await list()).toEqual([{ key: 'ab.0', size: 6 }]);
   });
+});
+
+test.runIf(TEST_S3_URL).each(['Enabled', 'Suspended'])(
+  'a bucket whose versioning is %s keeps nothing of a deleted object',
+  async (status) => {
+    const { store, client, Bucket, remove } = await onS3(new URL(TEST_S3_URL));
+    const setVersioning = (Status) =>
+      client.send(new PutBucketVersioningCommand({ Bucket, VersioningConfiguration: { Status } }));
+    const billed = async () => {
+      const { Versions = [], DeleteMarkers = [] } = await client.send(
+        new ListObjectVersionsCommand({ Bucket }),
+      );
+      return [...Versions, ...DeleteMarkers].map(({ Key }) => Key).sort();
+    };
+    await setVersioning('Enabled');
+    for (const key of ['ab.1', 'ab.10', 'hidden'])
+      await store.put(key, Readable.from(randomBytes(6)), 6);
+    await setVersioning(status);
+    await client.send(new DeleteObjectCommand({ Bucket, Key: 'hidden' }));
+
+    await store.delete(['ab.1', 'ab.none']);
+    expect(await billed()).toEqual(['ab.10', 'hidden', 'hidden']);
+    expect((await Readable.from(store.listHidden()).toArray()).flat()).toEqual(['hidden']);
+    await store.delete(['hidden', 'ab.10']);
+    expect(await billed()).toEqual([]);
+    await remove();
+  },
+);
+
+test('a deletion carries a signed Content-MD5, and no checksum that a store might not know', async () => {
+  const bucket = createServer().listen(0, '127.0.0.1');
+  await once(bucket, 'listening');
+  const endpoint = `http://127.0.0.1:${bucket.address().port}`;
+  const keys = { accessKeyId: 'a', secretAccessKey: 'b' };
+  const deleting = createS3Objects({
+    endpoint,
+    region: 'us-east-1',
+    bucket: 'photos',
+    ...keys,
+  }).delete(['ab.1']);
+  const [request, reply] = await once(bucket, 'request');
+  const md5 = createHash('md5')
+    .update(await buffer(request))
+    .digest('base64');
+  reply.setHeader('connection', 'close').end('<DeleteResult/>');
+  await deleting.finally(() => bucket.close());
+  expect(request.headers).toMatchObject({
+    'content-md5': md5,
+    authorization: expect.stringContaining('content-md5'),
+  });
+  expect(Object.keys(request.headers).join()).not.toContain('checksum');
 });
 
 test('the disk store refuses a key that would leave its folder', async () => {

@@ -10,7 +10,12 @@ export interface ObjectStore {
   /** Keys that hold nothing are passed over. */
   delete(keys: string[]): Promise<void>;
   list(): AsyncIterable<{ key: string; size: number }>;
+  /** The keys of deleted objects that a versioned bucket still holds, a page at a time. */
+  listHidden?(): AsyncIterable<string[]>;
 }
+
+/** Begins the keys of the objects that belong to no file. */
+export const SERVICE_PREFIX = 'glassine-';
 
 export class StoreFullError extends Error {
   override name = 'StoreFullError';
@@ -30,7 +35,7 @@ export class LostObjectError extends Error {
 
 /** Finds a wrong bucket or a read-only folder before someone's upload does. */
 export async function tryWriting(store: ObjectStore): Promise<void> {
-  const key = randomUUID();
+  const key = `${SERVICE_PREFIX}trial.${randomUUID()}`;
   await store.put(key, Readable.from([Buffer.alloc(1)], { objectMode: false }), 1);
   await store.delete([key]);
 }

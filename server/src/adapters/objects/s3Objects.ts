@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
 import {
-  DeleteObjectsCommand,
   GetObjectCommand,
   PutObjectCommand,
   S3Client,
@@ -9,8 +8,7 @@ import {
 } from '@aws-sdk/client-s3';
 import { MINUTE, SECOND } from '@glassine/core/clock';
 import { LostObjectError, StoreFullError, requireSize, type ObjectStore } from './objectStore';
-
-const KEYS_PER_DELETE = 1000;
+import { s3Deleting } from './s3Deleting';
 
 export interface S3Settings {
   endpoint: string;
@@ -93,14 +91,7 @@ export function createS3Objects(settings: S3Settings): ObjectStore {
       }
       return body;
     },
-    async delete(keys) {
-      for (let start = 0; start < keys.length; start += KEYS_PER_DELETE) {
-        const Objects = keys.slice(start, start + KEYS_PER_DELETE).map((Key) => ({ Key }));
-        const command = new DeleteObjectsCommand({ Bucket, Delete: { Objects, Quiet: true } });
-        const [refused] = (await client.send(command)).Errors ?? [];
-        if (refused) throw new Error(`Could not delete ${refused.Key}: ${refused.Message}`);
-      }
-    },
+    ...s3Deleting(client, Bucket),
     async *list() {
       for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket })) {
         yield* Contents.map(({ Key = '', Size = 0 }) => ({ key: Key, size: Size }));
