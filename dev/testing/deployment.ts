@@ -26,7 +26,12 @@ export interface Deployment {
   folder: string;
   variables: Variables;
   logLines: string[];
-  startServer(options?: { port?: number; variables?: Variables }): Promise<ServerProcess>;
+  /** With a `checkout`, it starts from there, and has only the settings in its `.env`. */
+  startServer(options?: {
+    port?: number;
+    variables?: Variables;
+    checkout?: string;
+  }): Promise<ServerProcess>;
   close(): Promise<void>;
 }
 
@@ -64,10 +69,13 @@ export async function createDeployment(
     async startServer(options = {}) {
       const port = options.port ?? (await freePort());
       const url = `http://localhost:${port}`;
-      const child = spawn(process.execPath, [path.join(root, 'server/dist/main.js')], {
-        // Away from the checkout, whose .env would add to the settings.
-        cwd: folder,
-        env: { PORT: String(port), PUBLIC_URL: url, ...variables, ...options.variables },
+      const { checkout } = options;
+      const child = spawn(process.execPath, [path.join(checkout ?? root, 'server/dist/main.js')], {
+        // Away from `root`, whose .env would add to the settings.
+        cwd: checkout ?? folder,
+        env: checkout
+          ? {}
+          : { PORT: String(port), PUBLIC_URL: url, ...variables, ...options.variables },
         stdio: ['ignore', 'pipe', 'inherit'],
       });
       children.push(child);

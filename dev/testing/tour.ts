@@ -117,6 +117,7 @@ const SETTINGS_STOPS: Stop[] = [
   ['/settings/deleted', 'Nothing deleted'],
   ['/settings/export', 'The whole studio'],
   ['/settings/on-this-device', 'Nothing kept yet'],
+  ['/settings/resume', 'Nothing is paused'],
   ['/settings/notifications', 'Hearts'],
   ['/settings/lock', 'Lock'],
   ['/settings/emergency-kit', 'Emergency Kit'],

@@ -1,20 +1,16 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { tmpdir } from 'node:os';
 import { promisify } from 'node:util';
 import { CreateBucketCommand } from '@aws-sdk/client-s3';
 import { createS3Client } from '@glassine/server/adapters/objects/s3Objects';
 import { test as base } from '@playwright/test';
 import { createDeployment, type Deployment } from '../../dev/testing/deployment';
-
-/** Named after the test runner, which every worker has as its parent. */
-export const CLONE = `${tmpdir()}/glassine-release-${process.ppid}`;
-
-/** `RELEASE_DIR` names a checkout that is already built, to save building the clone. */
-export const RELEASE = process.env.RELEASE_DIR ?? CLONE;
+import { startNginx } from './nginx';
+import { RELEASE } from './releases';
 
 export const test = base.extend<{
   deploy: (variables?: Record<string, string>) => Promise<Deployment>;
+  nginxFor: typeof startNginx;
 }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   deploy: async ({}, use) => {
@@ -24,6 +20,15 @@ export const test = base.extend<{
       return deployments[0];
     });
     await Promise.all(deployments.map((deployment) => deployment.close()));
+  },
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  nginxFor: async ({}, use) => {
+    const started = [];
+    await use(async (...options) => {
+      started.unshift(await startNginx(...options));
+      return started[0];
+    });
+    await Promise.all(started.map(({ stop }) => stop()));
   },
 });
 
@@ -48,13 +53,13 @@ export async function sharedStore() {
   };
 }
 
-/** What `npm run check-storage` prints. */
-export async function checkStorage({ folder, variables }: Deployment) {
+/** What one of the operator's commands prints. */
+export async function command({ folder, variables }: Deployment, ...words: string[]) {
   const options = { cwd: folder, env: { ...variables, PUBLIC_URL: 'http://localhost' } };
-  const command = promisify(execFile)(
-    process.execPath,
-    [`${RELEASE}/server/dist/checkStorage.js`],
-    options,
-  );
-  return (await command.catch((failure) => failure)).stdout;
+  const script = `${RELEASE}/server/dist/commands.js`;
+  const running = promisify(execFile)(process.execPath, [script, ...words], options);
+  const { stdout, stderr } = await running.catch((failure) => failure);
+  return stdout || stderr;
 }
+
+export const checkStorage = (deployment: Deployment) => command(deployment, 'check-storage');

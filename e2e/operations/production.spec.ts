@@ -5,7 +5,8 @@ import { drawPhoto } from '../../dev/testing/pictures';
 import { deliverShoot } from '../support/delivery';
 import { watchForFaults } from '../support/fixtures';
 import { button, downloadBy, sha256, viewer } from '../support/portal';
-import { RELEASE, test } from './fixtures';
+import { test } from './fixtures';
+import { RELEASE } from './releases';
 
 test('the main job works on the production build, with real mail and the strict policy', async ({
   deploy,
@@ -93,7 +94,5 @@ test('a server whose settings are missing or do not work names them and stops', 
   expect(refusalOf({ ...working, DATABASE_URL: `${working.DATABASE_URL}x` })).toMatch(
     /DATABASE_URL: .*does not exist/,
   );
-  expect(refusalOf({ ...working, OBJECTS_DIR: `${RELEASE}/package.json` })).toContain(
-    'OBJECTS_DIR',
-  );
+  expect(refusalOf({ ...working, OBJECTS_DIR: process.execPath })).toContain('OBJECTS_DIR');
 });

@@ -1,8 +1,8 @@
 import { existsSync, rmSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
-import { CLONE } from './fixtures';
+import { BUILDS } from './releases';
 
-test('the clone is removed', () => {
-  rmSync(CLONE, { recursive: true, force: true });
-  expect(existsSync(CLONE)).toBe(false);
+test('the clones are removed', () => {
+  rmSync(BUILDS, { recursive: true, force: true });
+  expect(existsSync(BUILDS)).toBe(false);
 });
