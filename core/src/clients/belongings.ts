@@ -51,16 +51,23 @@ export const studioIn = (open: OpenWorkspace): Studio => ({
 export function indexClients(studio: Studio): ClientIndex {
   const filed = new Map<string, Client>();
   for (const client of studio.clients) {
-    for (const id of client.filedIds) filed.set(`${client.workspaceId}/${id}`, client);
+    for (const id of client.filedIds) filed.set(id, client);
   }
-  const filedUnder = (workspaceId: string, id: string | null): Client | undefined =>
-    filed.get(`${workspaceId}/${id}`);
+  // Asking for a library loads it, so a workspace with no clients is never asked.
+  const workspaceIds = new Set(studio.clients.map(({ workspaceId }) => workspaceId));
+  const libraries = new Map([...workspaceIds].map((id) => [id, studio.libraryOf(id)]));
+
+  function filedUnder(workspaceId: string, id: string): Client | undefined {
+    const client = filed.get(id);
+    return client?.workspaceId === workspaceId ? client : undefined;
+  }
 
   function clientOfItem(workspaceId: string, id: string | null): Client | undefined {
+    if (id === null) return undefined;
     const own = filedUnder(workspaceId, id);
-    if (own || id === null || filed.size === 0) return own;
-    const library = studio.libraryOf(workspaceId);
-    const above = library?.path(library.get(id)?.parentId ?? null) ?? [];
+    const parentId = own ? null : libraries.get(workspaceId)?.get(id)?.parentId;
+    if (!parentId) return own;
+    const above = libraries.get(workspaceId)?.path(parentId) ?? [];
     return above.flatMap((folder) => filedUnder(workspaceId, folder.id) ?? []).at(-1);
   }
 
@@ -84,7 +91,7 @@ export function indexClients(studio: Studio): ClientIndex {
 
   const folders = studio.clients.flatMap((client) =>
     client.filedIds
-      .map((id) => studio.libraryOf(client.workspaceId)?.get(id))
+      .map((id) => libraries.get(client.workspaceId)?.get(id))
       .filter(isFolder)
       .filter(({ workspaceId, parentId }) => clientOfItem(workspaceId, parentId) !== client),
   );

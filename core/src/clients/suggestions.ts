@@ -18,19 +18,20 @@ export function nameFromTitle(title: string): string {
   return parts.map((part) => part.trim().replace(ENDING, '')).find(Boolean) ?? title;
 }
 
-const wordsOf = (text: string): string[] => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-
 /** The same for "Ana & Ben", "ana and ben" and "Ana + Ben". */
-const phraseOf = (text: string): string =>
-  ` ${wordsOf(text)
-    .filter((word) => word !== 'and')
-    .join(' ')} `;
+const wordsOf = (text: string): string[] =>
+  (fold(text).match(/[\p{L}\p{N}]+/gu) ?? []).filter((word) => word !== 'and');
 
-const phrases = new WeakMap<object, string>();
+const phraseOf = (words: string[]): string => ` ${words.join(' ')} `;
 
-function isNamedAfter(client: Client, thing: object, title: string): boolean {
-  const name = remembered(phrases, client, () => phraseOf(client.name));
-  return name.trim() !== '' && remembered(phrases, thing, () => phraseOf(title)).includes(name);
+const names = new WeakMap<Client, string[]>();
+
+function isNamedAfter(client: Client, title: string): boolean {
+  const words = remembered(names, client, () => wordsOf(client.name));
+  const folded = fold(title);
+  // Splitting thousands of titles into words is slow, and nearly all fail this first test.
+  if (words.length === 0 || !words.every((word) => folded.includes(word))) return false;
+  return phraseOf(wordsOf(title)).includes(phraseOf(words));
 }
 
 /** The client whom a gallery seems to be for, by an address that it was sent to or by its title. */
@@ -41,7 +42,7 @@ export function likelyClient(
 ): Client | undefined {
   const here = clients.filter(({ workspaceId }) => workspaceId === gallery.workspaceId);
   const named = here
-    .filter((client) => isNamedAfter(client, gallery, gallery.title))
+    .filter((client) => isNamedAfter(client, gallery.title))
     .sort((a, b) => b.name.length - a.name.length);
   const isAddressed = (client: Client): boolean =>
     addressesOf(client).some((one) => addresses.includes(one));
@@ -71,12 +72,12 @@ export function suggestionsFor(client: Client, studio: Studio, index: ClientInde
     some.some((one) => one !== null && addresses.includes(one));
   const free = <Row extends { id: string; workspaceId: string }>(rows: readonly Row[]): Row[] =>
     rows.filter((row) => row.workspaceId === workspaceId && !index.clientOf(row.id));
-  const isTitled = (row: { title: string }): boolean => isNamedAfter(client, row, row.title);
+  const isTitled = (row: { title: string }): boolean => isNamedAfter(client, row.title);
 
   const library = studio.libraryOf(workspaceId);
   const folders = (library ? everyFolder(library) : []).filter(
     (folder) =>
-      isNamedAfter(client, folder, folder.name) && !index.clientOfItem(workspaceId, folder.id),
+      isNamedAfter(client, folder.name) && !index.clientOfItem(workspaceId, folder.id),
   );
   const linkedIds = free(studio.links)
     .filter((link) => hasAddress([...link.recipients, link.lastOpenedBy]))

@@ -8,7 +8,7 @@ import type { Client } from '@glassine/core/clients/client';
 import { suggestionsFor } from '@glassine/core/clients/suggestions';
 import { remembered } from '@glassine/core/lists';
 import type { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useDeferredValue, useMemo, useSyncExternalStore } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useLibraries } from '../library/useLibrary';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
@@ -55,10 +55,15 @@ export function useClientIndex(): ClientIndex {
 /** Whose gallery, link, request or signature this is. */
 export const useClientOf = (id: string): Client | undefined => useClientIndex().clientOf(id);
 
+/** It looks through the whole studio, so it waits until the page has been drawn. */
 export function useSuggestions(client: Client): string[] {
   const hub = useWorkspaceHub();
   const index = useClientIndex();
-  return useMemo(() => suggestionsFor(client, studioOf(hub), index), [client, hub, index]);
+  const isDrawn = useDeferredValue(true, false);
+  return useMemo(
+    () => (isDrawn ? suggestionsFor(client, studioOf(hub), index) : []),
+    [isDrawn, client, hub, index],
+  );
 }
 
 type Work = { id: string; workspaceId: string; firstTargetId?: string };
