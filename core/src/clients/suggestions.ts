@@ -76,8 +76,7 @@ export function suggestionsFor(client: Client, studio: Studio, index: ClientInde
 
   const library = studio.libraryOf(workspaceId);
   const folders = (library ? everyFolder(library) : []).filter(
-    (folder) =>
-      isNamedAfter(client, folder.name) && !index.clientOfItem(workspaceId, folder.id),
+    (folder) => isNamedAfter(client, folder.name) && !index.clientOfItem(workspaceId, folder.id),
   );
   const linkedIds = free(studio.links)
     .filter((link) => hasAddress([...link.recipients, link.lastOpenedBy]))

@@ -9,6 +9,8 @@ import {
   deleteSignatureRequest,
 } from '@glassine/core/api/contracts/signatures';
 import { getRowChanges } from '@glassine/core/api/contracts/sync';
+import { createClient } from '@glassine/core/clients/editClients';
+import { sendDismissals } from '@glassine/core/clients/needs';
 import { nameVisitor, reportDownload } from '@glassine/core/api/contracts/visitors';
 import { offline } from '@glassine/core/api/errors';
 import { DAY, systemClock } from '@glassine/core/clock';
@@ -82,6 +84,8 @@ async function studioWithOneOfEach() {
 
 it('carries every kind, with no secret or share key, and keeps them for a start offline', async () => {
   const { open } = await studioWithOneOfEach();
+  await createClient(open, { name: 'Ana' });
+  await sendDismissals(open.account.api, open.workspace.id, [{ id: randomUUID(), upTo: 1 }]);
   const stored = new Map();
   const vault = openVault(open.account, memoryStore(stored));
   const device = deviceOf(open, { vault });
