@@ -1,28 +1,12 @@
 import { publishWithLink } from '@glassine/core/galleries/publishGallery';
 import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
-import { arriveToReview, replyAs, ringAbout } from '../../dev/testing/review';
+import { arriveToReview } from '../../dev/testing/review';
 import { openApp } from '../support/accounts';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { choose } from '../support/library';
 import { button, tile, viewer } from '../support/portal';
-import { markAt, publishForReview } from '../support/review';
-
-async function afterOneRound(server) {
-  const job = await publishForReview(server, 6);
-  const { studio, gallery, url, linkId, itemIds } = job;
-  const [first, second, third, fourth] = itemIds;
-  const marta = await arriveToReview(server, url, 'Marta Lindqvist');
-  const tom = await arriveToReview(server, url, 'Tom');
-  await marta.note(first, 'Could the sky be warmer?', { mark: [[2500, 2000]] });
-  await marta.note(third, 'Take out the cable here.', { mark: ringAbout(3000, 4000) });
-  await tom.note(third, 'And lift this shadow a little.', { mark: [[7200, 7400]] });
-  await tom.note(second, 'We need a square crop of this one too.');
-  await replyAs(studio.account, gallery, { photoId: third, sharedOn: linkId }, 'Both by Friday.');
-  await marta.decide(third, 'changeRequest');
-  for (const photoId of [second, third, fourth]) await tom.decide(photoId, 'approval');
-  return job;
-}
+import { afterOneRound, markAt } from '../support/review';
 
 test('a reviewer’s page', async ({ server, page }) => {
   const { url, swapIn } = await afterOneRound(server);

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { drawShoot, withPictures } from '../../dev/testing/portalFiles';
 import { uploadFiles } from '../../dev/testing/uploads';
 import { galleryOf } from './portal';
+import { arriveToReview, replyAs, ringAbout } from '../../dev/testing/review';
 
 /** DSC_4100.jpg and so on behind a Review link, with a retouch of the first two in the Library. */
 export async function publishForReview(server, count: number) {
@@ -45,3 +46,20 @@ export async function markAt(surface: Locator, ...places: [number, number][]) {
   }
   await mouse.up();
 }
+
+export async function afterOneRound(server) {
+  const job = await publishForReview(server, 6);
+  const { studio, gallery, url, linkId, itemIds } = job;
+  const [first, second, third, fourth] = itemIds;
+  const marta = await arriveToReview(server, url, 'Marta Lindqvist');
+  const tom = await arriveToReview(server, url, 'Tom');
+  await marta.note(first, 'Could the sky be warmer?', { mark: [[2500, 2000]] });
+  await marta.note(third, 'Take out the cable here.', { mark: ringAbout(3000, 4000) });
+  await tom.note(third, 'And lift this shadow a little.', { mark: [[7200, 7400]] });
+  await tom.note(second, 'We need a square crop of this one too.');
+  await replyAs(studio.account, gallery, { photoId: third, sharedOn: linkId }, 'Both by Friday.');
+  await marta.decide(third, 'changeRequest');
+  for (const photoId of [second, third, fourth]) await tom.decide(photoId, 'approval');
+  return job;
+}
+

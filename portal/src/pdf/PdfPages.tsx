@@ -5,6 +5,7 @@ import type { PlacedAnswer } from '@glassine/core/signatures/formats/placedAnswe
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { Fragment, type ComponentChildren, type JSX } from 'preact';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { formatPercent } from '#words/format';
 import { pdf as text } from '#words/pdf';
 import { PdfPage } from './PdfPage';
 import { PlacedAnswers } from './PlacedAnswers';
@@ -168,7 +169,7 @@ export function PdfPages({
           >
             −
           </button>
-          <span>{Math.round(zoom * 100)}%</span>
+          <span>{formatPercent(Math.round(zoom * 100))}</span>
           <button
             type="button"
             aria-label={text.zoomIn}

@@ -61,3 +61,17 @@
     min-width: 112px;
   }
 }
+
+/* Other languages' buttons leave the status no room beside them. */
+@media (width < 420px) {
+  .desk-bar:not(:lang(en)) {
+    p {
+      flex-basis: 100%;
+      margin-bottom: 8px;
+    }
+
+    .button-primary {
+      flex: 1;
+    }
+  }
+}

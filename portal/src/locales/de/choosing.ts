@@ -9,7 +9,7 @@ export const lists: typeof en.lists = {
   together: 'Gemeinsam',
   shared: 'Alle Beteiligten sehen Ihre Auswahl und Ihren Namen.',
   due: (day) => `Bis ${formatDay(day)}`,
-  dueInShort: (day) => `bis ${formatShortDay(day)}`,
+  dueInShort: (day) => `bis\u00a0${formatShortDay(day)}`,
   limits({ selectionMin: least, selectionMax: most }) {
     if (!most) return least ? `Mindestens ${formatCount(least)}` : '';
     if (!least) return `Bis zu ${formatCount(most)}`;

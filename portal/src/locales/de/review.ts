@@ -2,9 +2,9 @@ import type * as en from '../en/review';
 import { counted, formatCount } from './format';
 
 export const marks: typeof en.marks = {
-  add: 'Markieren oder zeichnen',
+  add: 'Markieren',
   remove: 'Markierung entfernen',
-  cancel: 'Markieren abbrechen',
+  cancel: 'Abbrechen',
   hint: 'Tippen markiert, Ziehen zeichnet',
   keys: 'Die Pfeiltasten bewegen die Markierung, mit der Umschalttaste zeichnen sie. Die Eingabetaste schließt ab.',
   surface: 'Markierung setzen',

@@ -5,8 +5,8 @@ export const signatures: typeof en.signatures = {
   from: (sender, expiresAt) =>
     `Absender: ${sender} · bitte bis ${formatDate(expiresAt)} unterschreiben`,
   signingAs: (role) => `Sie unterschreiben als ${role}`,
-  downloadOriginal: 'Original herunterladen',
-  downloadSigned: 'Ihr Exemplar herunterladen',
+  downloadOriginal: 'Original laden',
+  downloadSigned: 'Ihr Exemplar laden',
   inFileName: 'unterschrieben',
   saved: (name) => `${name} gespeichert`,
   failed: 'Das Dokument ließ sich nicht öffnen',
@@ -141,7 +141,7 @@ export const signatures: typeof en.signatures = {
     privacy: 'Es wird auf diesem Gerät geprüft und nie hochgeladen.',
     choose: 'PDF wählen',
     another: 'Weiteres PDF prüfen',
-    downloadAsSigned: 'Unterschriebene Fassung laden',
+    downloadAsSigned: 'Echte Fassung laden',
     downloadAsReceived: 'Empfangene Fassung laden',
     genuine: {
       title: 'Das ist das unterschriebene Dokument',

@@ -2,7 +2,7 @@ import type * as en from '../en/review';
 import { counted, formatCount } from './format';
 
 export const marks: typeof en.marks = {
-  add: 'Señalar o dibujar',
+  add: 'Señalar',
   remove: 'Quitar la marca',
   cancel: 'Cancelar la marca',
   hint: 'Toca para señalar o arrastra para dibujar',

@@ -2,7 +2,7 @@ import type * as en from '../en/review';
 import { counted, formatCount } from './format';
 
 export const marks: typeof en.marks = {
-  add: 'Pointer ou dessiner',
+  add: 'Annoter',
   remove: 'Retirer le repère',
   cancel: 'Annuler le repère',
   hint: 'Touchez pour pointer, glissez pour dessiner',
