@@ -206,6 +206,7 @@ async function publishProofs(studio: Studio): Promise<Gallery> {
   const planners = await link('planners', {
     passcode: ben.passcode,
     recipients: [ben.email, 'cleo@example.com'],
+    language: 'en',
     expiresAt: RECORDING_DAY + 30 * DAY,
   });
   await chooseAsBen(studio, gallery, await arrive(studio, planners.url, 'Ben', ben));

@@ -70,6 +70,7 @@ export async function seedSharing(
     coast.photos.slice(0, 3).map(({ id }) => id),
     {
       recipients: ['picturedesk@magazine.example'],
+      language: 'fr',
       expiresAt: inDays(5),
       allowDownload: false,
     },

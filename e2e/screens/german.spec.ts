@@ -104,7 +104,10 @@ test('a gallery', async ({ page, server }) => {
 });
 
 test('saving to Photos', async ({ anotherBrowser, server }) => {
-  const { url } = await galleryOf(server, await drawShoot(13, { size: { width: 300, height: 200 } }));
+  const { url } = await galleryOf(
+    server,
+    await drawShoot(13, { size: { width: 300, height: 200 } }),
+  );
   const { page } = await phoneWithSheet((options) => anotherBrowser({ ...options, ...PHONE }));
   const { picking, roll } = de.downloads;
   await page.goto(url);
@@ -217,7 +220,9 @@ test('files, gates and endings', async ({ page, server }) => {
 test('a file request', async ({ page, server }) => {
   await page.goto((await requestFiles(await brandedStudio(server), 'Logos und Moodboard')).url);
   await shows(page, de.requests.chooseFiles, 'drop');
-  const files = await Promise.all((await drawShoot(4)).map(({ name, bytes }) => onDisk(name, bytes)));
+  const files = await Promise.all(
+    (await drawShoot(4)).map(({ name, bytes }) => onDisk(name, bytes)),
+  );
   swallow(server, /^PUT \/visit\/drops/, 2);
   await chooseWith(button(page, de.requests.chooseFiles), files);
   await page.getByRole('textbox', { name: de.requests.name.label }).fill('Annegret');
@@ -231,7 +236,9 @@ test('a file request', async ({ page, server }) => {
 
 test('signing and verifying', async ({ page, server }) => {
   const { bar, decline, finish, hand, kinds, verify, downloadSigned } = de.signatures;
-  const { urls, emails } = await requestSignatures(await brandedStudio(server), { fields: agreementFields() });
+  const { urls, emails } = await requestSignatures(await brandedStudio(server), {
+    fields: agreementFields(),
+  });
   await page.goto(urls[0]);
   await shows(page, de.link.signer.body, 'sign-gate');
   await askForCode(page, emails[0]);

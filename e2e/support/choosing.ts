@@ -29,4 +29,3 @@ export async function withLists(server) {
   await marco.sendList(prints, { note: 'For my parents.' });
   return { ...shoot, album };
 }
-

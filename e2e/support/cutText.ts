@@ -42,7 +42,8 @@ export const cutText = (page: Page) =>
       const { textContent, parentElement } = walker.currentNode;
       const isShown = parentElement.checkVisibility({ visibilityProperty: true });
       const isOurs = !parentElement.closest('.textLayer, .pswp__item[aria-hidden="true"]');
-      if (textContent.trim() && isShown && isOurs && isCut(walker.currentNode)) cut.push(textContent);
+      if (textContent.trim() && isShown && isOurs && isCut(walker.currentNode))
+        cut.push(textContent);
     }
     return cut;
   });

@@ -62,4 +62,3 @@ export async function afterOneRound(server) {
   for (const photoId of [second, third, fourth]) await tom.decide(photoId, 'approval');
   return job;
 }
-

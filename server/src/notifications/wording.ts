@@ -1,6 +1,6 @@
 import type { ActivityKind } from '@glassine/core/rules/activityKinds';
 
-export const several = (count: number, thing: string): string =>
+const several = (count: number, thing: string): string =>
   count === 1 ? `a ${thing}` : `${count.toLocaleString('en-GB')} ${thing}s`;
 
 const WORDING: Record<ActivityKind, [title: string, deed: (count: number) => string]> = {

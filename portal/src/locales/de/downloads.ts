@@ -66,7 +66,7 @@ export const downloads: typeof en.downloads = {
     failed: 'Wiederholen',
   },
   picking: {
-    start: 'Markieren',
+    start: 'Einzelne',
     change: 'Markierung ändern',
     hint: 'Bitte antippen',
     count: (count) => `${formatCount(count)} markiert`,

@@ -26,12 +26,12 @@ export const en = {
     news: 'There’s something new in your gallery',
     replied: (count: number): string => `left you ${count === 1 ? 'a reply' : `${count} replies`}`,
     updated: (count: number): string =>
-      `updated ${count.toLocaleString('en-GB')} ${count === 1 ? 'photo' : 'photos'}`,
+      `updated ${count === 1 ? 'a photo' : `${count.toLocaleString('en-GB')} photos`}`,
     did: (studio: string, deeds: string[]): string => `${studio} ${deeds.join(' and ')}`,
     due: 'Your choice of photos is due soon',
     dueOn: (day: string): string => `Reminder: your choice of photos is due on ${day}`,
     waiting: (studio: string, lists: number, day: string): string =>
-      `${studio} is waiting for ${lists === 1 ? '1 list' : `${lists} lists`} of photos from you, due on ${day}.`,
+      `${studio} is waiting for ${lists === 1 ? 'a list' : `${lists} lists`} of photos from you, due on ${day}.`,
     findLink: (day: string): string =>
       `Open the link in their message, sent on or after ${day}. If you can’t find it, ask them to send it again.`,
     noLink:
