@@ -10,7 +10,7 @@ export async function shell(script: string, cwd: string) {
     HOME: process.env.HOME,
     npm_config_update_notifier: 'false',
   };
-  return (await promisify(execFile)('bash', ['-euc', script], { cwd, env })).stdout;
+  return (await promisify(execFile)('bash', ['--norc', '-euc', script], { cwd, env })).stdout;
 }
 
 /** The one block of shell commands in the docs that has these words. */

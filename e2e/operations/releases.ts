@@ -19,7 +19,7 @@ async function build(release: string, install: string) {
     ${install}
     npm run build
     mv "$PWD" '${release}'`;
-  await promisify(execFile)('bash', ['-euc', script], { maxBuffer: Infinity });
+  await promisify(execFile)('bash', ['--norc', '-euc', script], { maxBuffer: Infinity });
 }
 
 export async function buildRelease() {
