@@ -25,3 +25,18 @@ test('a link with a passcode, and one with too many addresses for an email', asy
   await expect(button(page, 'Copy addresses')).toBeVisible();
   await capture(page, 'link-many-addresses');
 });
+
+test('a link whose passcode is being guessed', async ({ page, server }) => {
+  const open = await newStudio(server);
+  const { id } = await createFolder(open, null, 'Anna & Marco');
+  await shareItems(open, [id], { passcode: 'Tre Cime' });
+  await server.pool.query('update share_links set guessed_at = now()');
+
+  await openApp(page, open.account, '/home');
+  const warning = button(page, /guessing a passcode/);
+  await expect(warning).toBeVisible();
+  await capture(page, 'needs-you-guessing');
+  await warning.click();
+  await expect(button(page, 'Change it')).toBeVisible();
+  await capture(page, 'link-guessing');
+});
