@@ -103,7 +103,7 @@ test('a rate limit lets exactly its share through, then lapses', async () => {
   expect(tries.filter(({ status }) => status === 'fulfilled')).toHaveLength(5);
   await expect(spend(server.ctx, limit, 'a')).rejects.toMatchObject({ status: 429 });
   server.clock.advance(MINUTE);
-  await expect(spend(server.ctx, limit, 'a')).resolves.toBeUndefined();
+  await expect(spend(server.ctx, limit, 'a')).resolves.toBe(1);
 });
 
 test('events flow again after the database cuts the connection', async () => {

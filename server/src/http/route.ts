@@ -84,7 +84,7 @@ async function admit(whole: Context, endpoint: Endpoint, reply: FastifyReply): P
   const ctx = { ...whole, db: whole.dbFor(shareholderOf(request, endpoint, caller)) };
   if (endpoint.method !== 'GET') {
     const linkId = access === 'link' ? await admitLinkBody(ctx, request, endpoint) : undefined;
-    holdBody(reply, linkId ?? caller?.userId ?? request.ip);
+    holdBody(reply, linkId ?? caller?.userId ?? networkOf(request.ip));
   }
   return { ctx, caller };
 }

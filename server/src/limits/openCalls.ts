@@ -4,6 +4,7 @@ import { MINUTE } from '@glassine/core/clock';
 import { MB } from '@glassine/core/rules/sizes';
 import type { FastifyReply } from 'fastify';
 import { hashToken } from '../http/tokens';
+import { networkOf } from './network';
 
 /** One device, or one browser on one link. */
 export const STREAMS_PER_TOKEN = 16;
@@ -51,7 +52,7 @@ export function whenClosed(reply: FastifyReply, act: () => void): void {
 export function holdStream(token: string, ip: string): () => void {
   const [linkId, accessToken] = token.split('.');
   const ofLink: Share[] = [
-    [`streams:${linkId}:${ip}`, STREAMS_PER_LINK_AND_ADDRESS],
+    [`streams:${linkId}:${networkOf(ip)}`, STREAMS_PER_LINK_AND_ADDRESS],
     [`streams:${linkId}`, STREAMS_PER_LINK],
   ];
   return hold(

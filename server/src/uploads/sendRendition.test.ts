@@ -7,17 +7,18 @@ import { listSharedItems, readSharedFile } from '@glassine/core/api/contracts/vi
 import { DAY } from '@glassine/core/clock';
 import { MB } from '@glassine/core/rules/sizes';
 import { trashItems } from '@glassine/core/trash/trashItems';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { anotherDevice, signUp } from '../../../dev/testing/accounts';
 import { startTestServer } from '../../../dev/testing/server';
 import { shareItems, visit } from '../../../dev/testing/sharing';
-import { addFiles, newStudio } from '../../../dev/testing/sharingStudio';
+import { addFiles, newStudio, readText } from '../../../dev/testing/sharingStudio';
 import { addMember, removeMember } from '../../../dev/testing/team';
 import { uploadFiles } from '../../../dev/testing/uploads';
 import { RECHECK } from './sendRendition';
 
 const server = await startTestServer();
 afterAll(() => server.close());
+afterEach(() => vi.restoreAllMocks());
 
 const open = await newStudio(server);
 const { call } = open.account.api;
@@ -35,7 +36,7 @@ async function download(api, endpoint, id: string, meanwhile: () => unknown) {
       yield bytes.subarray(start, start + MB / 4);
     }
   }
-  vi.spyOn(server.objects, 'get').mockImplementationOnce(async (key) =>
+  vi.spyOn(server.objects, 'get').mockImplementation(async (key) =>
     Readable.from(slowly(server.objects.held.get(key))),
   );
   const url = api.url(endpoint, { params: { id, rendition: 'original' } });
@@ -82,6 +83,19 @@ test('a download ends with its file, its member or its session', async () => {
     await download(laptop.api, getRendition, film.id, () => laptop.api.call(signOut)),
     await download(member.api, getRendition, film.id, () => removeMember(open.account, member)),
   ]).toEqual(Array(3).fill('cut off'));
+});
+
+test('a crowd’s thumbnail is read from the store once, and refused as soon as its link is revoked', async () => {
+  const [photo] = await addFiles(open, ['a.jpg']);
+  const { url, linkId } = await shareItems(open, [photo.id]);
+  const guests = [await visit(server, url), await visit(server, url)];
+  const reads = vi.spyOn(server.objects, 'get');
+  for (const guest of guests)
+    expect(await readText(guest, photo, 'thumbnail')).toBe('thumbnail of a.jpg');
+  expect(reads.mock.calls.filter(([key]) => key.startsWith(photo.id))).toHaveLength(1);
+
+  await call(revokeLink, { params: { id: linkId } });
+  await expect(readText(guests[0], photo, 'thumbnail')).rejects.toMatchObject({ status: 410 });
 });
 
 test('JSON is compressed, and ciphertext is not', async () => {

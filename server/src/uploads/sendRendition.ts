@@ -11,13 +11,11 @@ import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { fileObjects, type files } from '../db/schema/uploads';
 import { readObject } from '../storage/damage';
+import { MOST_HOT_BYTES, readHot } from './hotThumbnails';
 import { pictureChanged } from './pictures';
 
 /** A download is checked again after this many bytes or this long, whichever comes first. */
 export const RECHECK = { bytes: 4 * MB, ms: SECOND };
-
-/** A thumbnail goes out in one write with its headers, for much less than a stream costs. */
-const SENT_AT_ONCE_BYTES = 128 * 1024;
 
 export const partColumns = {
   key: fileObjects.key,
@@ -125,12 +123,11 @@ export async function sendRendition(
   if (range === 'outside') throw new ApiError(416, 'bad_range', 'That range is outside the file.');
   const span = range ?? { start: 0, end: size };
   const parts = picture ? [picture] : await findParts(ctx, file.id, rendition, span);
+  const chunks = joinParts(ctx, parts, span);
   const body =
-    picture && size <= SENT_AT_ONCE_BYTES
-      ? await gather(readPart(ctx, picture, span))
-      : Readable.from(whileAllowed(ctx, joinParts(ctx, parts, span), recheck), {
-          objectMode: false,
-        });
+    picture && !range && size <= MOST_HOT_BYTES
+      ? await readHot(picture.key, chunks)
+      : Readable.from(whileAllowed(ctx, chunks, recheck), { objectMode: false });
 
   if (range)
     reply.status(206).header('content-range', `bytes ${span.start}-${span.end - 1}/${size}`);

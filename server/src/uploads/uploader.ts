@@ -1,8 +1,9 @@
 import { notFound } from '@glassine/core/api/errors';
 import { DAY } from '@glassine/core/clock';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Database } from '../db/database';
+import { preparedQuery } from '../db/prepared';
 import { files } from '../db/schema/uploads';
 import { requireRole } from '../workspaces/access';
 
@@ -40,8 +41,16 @@ export function editor(caller: Caller): Uploader {
   };
 }
 
+const lockedFile = preparedQuery((tx) =>
+  tx
+    .select()
+    .from(files)
+    .where(eq(files.id, sql.placeholder('fileId')))
+    .for('no key update'),
+);
+
 export async function lockFile(tx: Database, fileId: string): Promise<FileRow | undefined> {
-  const [file] = await tx.select().from(files).where(eq(files.id, fileId)).for('no key update');
+  const [file] = await lockedFile(tx, { fileId });
   return file;
 }
 
