@@ -84,6 +84,8 @@ export function recordTraffic(server: TestServer, { url, linkId }) {
   const sent = [];
   server.app.server.prependListener('request', (request, reply) => {
     if (!request.headers.authorization?.includes(linkId)) return;
+    // Nothing would be found in a compressed reply.
+    delete request.headers['accept-encoding'];
     const chunks = [];
     sent.push({ path: request.url, chunks });
     for (const method of ['write', 'end']) {

@@ -52,6 +52,9 @@ export function PickingBar(props: Props): JSX.Element {
     ticked.value = new Set(pickedIds);
     tilePicker.value = Tick;
     bar.current?.focus({ preventScroll: true });
+    // A cover may fill the window, with every tile below it.
+    const browser = bar.current?.closest('.browser');
+    if (browser && browser.getBoundingClientRect().y > 0) browser.scrollIntoView();
     return () => void (tilePicker.value = null);
   }, [pickedIds]);
   useLayoutEffect(() => closeOnBack(onCancel), [onCancel]);

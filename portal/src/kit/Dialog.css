@@ -5,6 +5,8 @@
   padding-top: 24px;
   background: var(--scrim);
   color: var(--text);
+  /* The lightbox's controls, inside which it may open, let presses through. */
+  pointer-events: auto;
   animation: fade-in 0.2s;
 }
 

@@ -24,6 +24,7 @@ import { LinkHeldNotice } from '../../requests/HeldNotice';
 import { MarkingNotice } from '../../watermarks/MarkingNotice';
 import { AUDIENCE_ICONS, describeDeeds, describeSight, linkLabel } from '../describeRights';
 import { SendLink } from '../SendLink';
+import { useExtendLink } from '../useExtendLink';
 import { AudienceRows } from './AudienceRows';
 import { LinkHeading } from './LinkHeading';
 import { LinkNotice } from './LinkNotice';
@@ -113,6 +114,7 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
   const navigation = useAppNavigation();
   const attempt = useAttempt();
   const commands = useLinkCommands(open, link.id, link.firstTargetId);
+  const extend = useExtendLink(link);
   const target = useLinkTarget(link);
   const { gallery } = target;
   const guestLink = useRow('links', link.guestLinkId ?? '');
@@ -149,7 +151,7 @@ export function LinkDetail({ open, link }: { open: OpenWorkspace; link: SentLink
       <LinkNotice
         link={link}
         target={target}
-        remedies={canEdit ? { change, replace } : undefined}
+        remedies={canEdit ? { change, extend, replace } : undefined}
       />
       {canSend && <LinkHeldNotice open={open} subject={subject} />}
       {canSend && gallery && link.rights.watermark && (

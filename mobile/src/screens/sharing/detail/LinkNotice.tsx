@@ -13,7 +13,7 @@ interface Props {
   link: SentLink;
   target: LinkTarget;
   /** Left out for a viewer. */
-  remedies?: { change(): void; replace(): void };
+  remedies?: { change(): void; extend(): void; replace(): void };
 }
 
 /** Why a link does not work, or should not be trusted, with what to do about it. */
@@ -22,7 +22,7 @@ export function LinkNotice({ link, target, remedies }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { revokedAt, replacedById, expiresAt, exposedAt } = link;
   const warning = expiryWarning(link, Date.now());
-  const extend = remedies && { label: t('extend'), onPress: remedies.change };
+  const extend = remedies && { label: t('extend'), onPress: remedies.extend };
 
   if (revokedAt !== null) {
     const action = replacedById
