@@ -2,7 +2,7 @@ import { offline } from '@glassine/core/api/errors';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { forkServer, ignoreLateUpdates, transport } from '../../../jest/realServer';
 import { chooseFromMenu } from '../../../jest/renderWithApp';
 import { testServices } from '../../../jest/services';
@@ -101,4 +101,18 @@ test('an export stopped by a full disk carries on after a restart, into the fold
   expect(new File(own, 'index.html').textSync()).toContain('Day: 1');
   expect(creating.mock.calls.map(([name]) => name)).not.toContain('Lake.jpg');
   expect(activateKeepAwakeAsync).toHaveBeenCalledWith('export');
+});
+
+test('a long file outlasts a garbage collection, which on Android closes a document’s handle', async () => {
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(Paths.document);
+  const opening = jest.spyOn(File.prototype, 'open');
+  const { folder }: any = await exportOutlets.open({ name: 'Films' } as never);
+  const film = await folder.createFile('Film.mov');
+
+  await film.write(Uint8Array.of(1));
+  if (Platform.OS === 'android') for (const { value } of opening.mock.results) value.close();
+  await film.write(Uint8Array.of(2));
+  await film.close();
+
+  expect([...new File(Paths.document, 'Films/Film.mov').bytesSync()]).toEqual([1, 2]);
 });

@@ -53,7 +53,8 @@ const privacy: Wording = {
     {
       heading: 'If you were sent a link',
       rows: {
-        'Who you are': 'Any name that you give, and your email address if the link asks for it.',
+        'Who you are':
+          'Any name that you give, your browser’s language, and your email address if the link asks for it.',
         'What you do':
           'When you open, download, upload or comment, and which photos you heart, pick, approve or hide. The studio sees this too.',
         'When you sign':
@@ -90,7 +91,7 @@ const privacy: Wording = {
     {
       heading: 'Your rights',
       paragraphs: [
-        'You can download your files, change your name and delete your account in the app. Write to us to see, correct or erase anything else, or to object to our use of it. You can also complain to your data protection authority.',
+        'You can export your work, change your name and delete your account in the app. Write to us to see, correct or erase anything else, or to object to our use of it. You can also complain to your data protection authority.',
       ],
     },
   ],
@@ -162,7 +163,7 @@ const deleteAccount: Wording = {
     {
       heading: 'How',
       steps: [
-        'Sign in and unlock. Download anything that you want to keep.',
+        'Sign in and unlock. To keep your work, use Export in Settings first.',
         'Open Settings, then Delete account.',
         'Type your email address, and choose Delete my account.',
       ],
@@ -174,7 +175,7 @@ const deleteAccount: Wording = {
       rows: {
         Deleted:
           'Your email address, name, keys, devices, brand and team. Your own workspaces too, with every file, gallery, link and signed document, and what your clients did there.',
-        Kept: 'What you added to other studios stays with them. For two years we keep a code for each of your devices, which names nobody and tells that device to erase its key. A copy of the rest may remain in our backups until those are replaced.',
+        Kept: 'What you added to other studios stays with them. We keep codes that name nobody: one for each link, so that it can say it has ended, and for two years one for each device, so that it erases its key. A copy of the rest may remain in our backups until those are replaced.',
       },
     },
     {

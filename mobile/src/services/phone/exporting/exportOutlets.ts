@@ -1,6 +1,7 @@
 import { splitPath, type ExportFolder } from '@glassine/core/exporting/saving/exportFolder';
 import { remembered } from '@glassine/core/lists';
 import { Directory, File, FileMode } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { ExportOutlets } from '../../types/exporting';
 import { pickFolder } from '../general/pickFolder';
 
@@ -41,12 +42,14 @@ function exportFolder(root: Directory): ExportFolder {
       if (earlier instanceof File) earlier.delete();
       children.delete(name);
       const file = directory.createFile(name, ANY_TYPE);
-      const handle = file.open(FileMode.WriteOnly);
+      // Android's garbage collector can close a document's handle at any time, so none is kept there.
+      const handle = Platform.OS === 'android' ? null : file.open(FileMode.WriteOnly);
       return {
-        write: async (bytes) => handle.writeBytes(bytes),
-        close: async () => handle.close(),
+        write: async (bytes) =>
+          handle ? handle.writeBytes(bytes) : file.write(bytes, { append: true }),
+        close: async () => handle?.close(),
         async discard() {
-          handle.close();
+          handle?.close();
           file.delete();
         },
       };
