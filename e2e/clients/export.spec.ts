@@ -133,7 +133,7 @@ test('a paused ZIP is whole, and after a reload the rest comes in another', asyn
   const rest = await pressForZip(page, 'Carry on');
   expect(rest.suggestedFilename()).toBe(first.suggestedFilename().replace('.zip', ' (part 2).zip'));
   expect(await originalsIn(rest)).toEqual(['Second.txt']);
-  await expect(page.getByText('Unpack the 2 ZIPs')).toBeVisible();
+  await expect(page.getByText('your downloads have 2 ZIPs')).toBeVisible();
 });
 
 test('one client is exported from their page into a folder', async ({ page, server }) => {

@@ -58,9 +58,9 @@ export const exporting = {
   signedPdfs_other: '{{count, number}} signed documents',
   browse: {
     folder: 'Open index.html in “{{name}}” to browse it.',
-    zips_one: 'Unpack the ZIP, and open index.html to browse it.',
+    zips_one: 'Check that the ZIP is in your downloads. Unpack it, and open index.html.',
     zips_other:
-      'Unpack the {{count}} ZIPs into one folder, in order, and open index.html to browse it.',
+      'Check that your downloads have {{count}} ZIPs. Unpack them into one folder, in order, and open index.html.',
   },
   problems_one: '{{count, number}} thing couldn’t be exported',
   problems_other: '{{count, number}} things couldn’t be exported',
