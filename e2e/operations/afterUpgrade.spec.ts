@@ -143,7 +143,7 @@ test('a running 1.0 is upgraded by the documented steps, and loses nothing', asy
     const client = await browser.newPage();
     await client.goto(studio.published.url);
     await button(client, 'Open Lake.jpg').click();
-    const download = await downloadBy(button(viewer(client), /^Download/));
+    const download = await downloadBy(button(viewer(client), 'Download original'));
     expect(sha256(download.bytes)).toBe(sha256(photoBytes));
     await client.close();
     await expect(visit(service, studio.guarded.url)).rejects.toMatchObject({

@@ -27,7 +27,7 @@ test('the main job works on the production build, with real mail and the strict 
   });
   await client.goto(url);
   await button(client, `Open ${photo.name}`).click();
-  const download = await downloadBy(button(viewer(client), /^Download/));
+  const download = await downloadBy(button(viewer(client), 'Download original'));
   expect([download.name, sha256(download.bytes)]).toEqual([photo.name, sha256(photo.buffer)]);
   expect(faults).toEqual([]);
 

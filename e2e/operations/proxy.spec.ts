@@ -118,6 +118,8 @@ test('the nginx example holds a wedding on one worker, and passes on each caller
   });
 
   expect(nginx.errorLog()).toBe('');
+  // nginx’s idle connections must not hold up a shutdown.
+  expect(await behind.stop()).toBe(0);
   for (const session of sessions) session.destroy();
 });
 

@@ -57,6 +57,8 @@ await app.listen({ host: config.HOST, port: config.PORT });
 
 closeWithGrace({ delay: 25 * SECOND }, async ({ err }) => {
   if (err) log.error({ err }, 'stopping after a fault');
+  // A proxy keeps a connection open after its last reply, which would hold the server open too.
+  setInterval(() => app.server.closeIdleConnections(), SECOND / 10);
   await app.close();
   await database.end();
 });
