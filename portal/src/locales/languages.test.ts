@@ -1,7 +1,6 @@
 import { ApiError, transportFailure } from '@glassine/core/api/errors';
 import { email } from '@glassine/core/api/contracts/miniFields';
 import { visitorLabel } from '@glassine/core/api/contracts/visitors';
-import { joinFacts } from '@glassine/core/joinFacts';
 import { LANGUAGES } from '@glassine/core/rules/languages';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
