@@ -7,6 +7,7 @@ import type { Adapters } from '@glassine/server/context';
 import { openPool } from '@glassine/server/db/database';
 import { migrateDatabase } from '@glassine/server/db/migrate';
 import { createLogger } from '@glassine/server/http/logging';
+import { timeOfDatabase } from '@glassine/server/jobs/clockCheck';
 import { serveLegalPages } from '@glassine/server/site/legal/serveLegalPages';
 import { servePortal } from '@glassine/server/site/servePages';
 import type { FastifyInstance } from 'fastify';
@@ -42,6 +43,7 @@ export async function buildDevServer(
     identity: (await startLoopbackIdentity()).identity,
     stores: createSandboxStores(systemClock),
     clock: systemClock,
+    timeOfDatabase,
   };
   await migrateDatabase(adapters.database);
 

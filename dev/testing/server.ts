@@ -69,6 +69,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     identity: {},
     stores: createSandboxStores(clock),
     clock,
+    timeOfDatabase: async () => new Date(clock.now()),
   };
   const settings: Settings = {
     publicUrl: '',

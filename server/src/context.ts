@@ -21,6 +21,8 @@ export interface Adapters {
   identity: IdentityProviders;
   stores: Stores;
   clock: Clock;
+  /** What `clock` is checked against. */
+  timeOfDatabase(pool: pg.Pool): Promise<Date>;
 }
 
 export interface Settings {

@@ -14,6 +14,7 @@ import type { Adapters } from './context';
 import { createDatabase, openPool } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createLogger } from './http/logging';
+import { timeOfDatabase } from './jobs/clockCheck';
 import { Metrics } from './operations/metrics';
 import { requireProxies } from './operations/proxies';
 import { BUILT_PAGES } from './paths';
@@ -46,6 +47,7 @@ const adapters: Adapters = {
   identity: identityFromEnvironment(config),
   stores: openStores(config),
   clock: systemClock,
+  timeOfDatabase,
 };
 
 const metrics = config.METRICS_PORT ? new Metrics(config.METRICS_HOST, config.METRICS_PORT) : null;

@@ -1,18 +1,18 @@
-import { DAY, systemClock } from '@glassine/core/clock';
+import { DAY } from '@glassine/core/clock';
 import { trashItems } from '@glassine/core/trash/trashItems';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../../dev/testing/server';
 import { addFiles, newStudio } from '../../../dev/testing/sharingStudio';
 import { purgeExpired } from '../trash/purge';
+import { timeOfDatabase } from './clockCheck';
 import { enqueue } from './job';
 import { startWorker } from './worker';
 
-const server = await startTestServer();
+const server = await startTestServer({ adapters: { timeOfDatabase } });
 afterAll(() => server.close());
 afterEach(() => vi.restoreAllMocks());
 
-const setMachineAhead = (ms: number) =>
-  vi.spyOn(systemClock, 'now').mockImplementation(() => Date.now() + ms);
+const setMachineAhead = (ms: number) => server.clock.advance(Date.now() + ms - server.clock.now());
 
 test('a server whose clock jumps 31 days ahead purges nothing, and says why', async () => {
   const open = await newStudio(server);

@@ -17,7 +17,7 @@ function toTasks(ctx: Context, pool: pg.Pool, jobs: Job<never>[]): TaskList {
   for (const job of jobs) {
     tasks[job.name] = async (payload): Promise<void> => {
       try {
-        if (job.schedule) await requireTrueClock(pool);
+        if (job.schedule) await requireTrueClock(ctx, pool);
         await job.run(ctx, payload as never);
         if (job.schedule === NIGHTLY) ctx.log.info({ job: job.name }, 'job done');
       } catch (error) {
@@ -42,7 +42,7 @@ export async function startWorker(
   pool: pg.Pool,
   jobs: Job<never>[],
 ): Promise<Runner> {
-  await requireTrueClock(pool);
+  await requireTrueClock(ctx, pool);
   return run({
     pgPool: pool,
     concurrency: 6,
