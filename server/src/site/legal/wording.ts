@@ -54,7 +54,7 @@ const privacy: Wording = {
       heading: 'If you were sent a link',
       rows: {
         'Who you are':
-          'Any name that you give, your browser’s language, and your email address if the link asks for it, with your browser’s language for our emails.',
+          'Any name that you give, your browser’s language, and your email address if the link asks for it.',
         'What you do':
           'When you open, download, upload or comment, and which photos you heart, pick, approve or hide. The studio sees this too.',
         'When you sign':
