@@ -3,7 +3,7 @@ import { linkFor } from '../testing/audiences';
 import { addList, arriveToChoose } from '../testing/choosing';
 import { primitives } from '../testing/primitives';
 import { draftGallery } from '../testing/sharing';
-import type { Studio } from './fillStudio';
+import type { Studio } from './studio';
 
 /** They send the album together, and Sam begins on prints of his own. */
 export async function chooseTogether(

@@ -1,13 +1,14 @@
 // `npm run record-release` keeps what this version stores, so that later versions must open it.
 import { getProfile } from '@glassine/core/api/contracts/accounts';
 import type { Page } from '@playwright/test';
-import { fillStudio, leaveWorkUnfinished, type Studio } from '../../dev/releases/fillStudio';
+import { fillStudio, leaveWorkUnfinished } from '../../dev/releases/fillStudio';
 import {
   describeLibrary,
   RECORDING_DAY,
   saveRecording,
   type RecordedStudio,
 } from '../../dev/releases/recording';
+import type { Studio } from '../../dev/releases/studio';
 import { drawPhoto } from '../../dev/testing/pictures';
 import manifest from '../../package.json' with { type: 'json' };
 import { giveName } from '../support/activity';

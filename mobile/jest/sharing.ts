@@ -13,6 +13,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 const NO_CHANGES = { folders: [], files: [], purgedIds: [], cursor: 'saved', changeNumber: 1 };
 const UNUSED = {
   isEnded: false,
+  isPaused: false,
   keptName: null,
   guestLinkId: null,
   exposedAt: null,
