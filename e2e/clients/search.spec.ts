@@ -91,6 +91,15 @@ test('a name, an address or a list finds everything, in any workspace and offlin
   await expect(button(page, /^DSC_4171.jpg.*Weddings › Annalisa › Fireworks/)).toBeVisible();
   await expect(page.getByText('1 name wasn’t found')).toBeVisible();
   await expect(page.getByText('DSC_9999.jpg', { exact: true })).toBeVisible();
+
+  await field(page).fill('dsc_41');
+  await page.mouse.move(640, 700);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(button(page, /^DSC_4179/)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await field(page).fill('dsc_4');
+  await expect(button(page, /^DSC_4100/)).toBeInViewport();
   await expectNoLeak(server, ['annalisa', 'Annalisa', 'Fireworks']);
 });
 

@@ -11,12 +11,26 @@ export type Found =
   | { kind: 'people'; client: Client; person: Person }
   | { kind: 'galleries'; gallery: Gallery; client: Client | undefined }
   | { kind: 'sections'; gallery: Gallery; section: Gallery['outline'][number] }
-  | { kind: 'links'; link: OpenedRow<'links'> }
+  | { kind: 'links'; link: OpenedRow<'links'>; title: string | null }
   | { kind: 'requests'; request: OpenedRow<'requests'> }
   | { kind: 'signatures'; request: OpenedRow<'signatures'> }
   | { kind: 'files'; item: Item };
 
 export type FoundKind = Found['kind'];
+
+/** The stored thing that a result is, or is a part of. */
+export function rowOf(found: Found): { workspaceId: string; archivedAt?: number | null } {
+  if ('gallery' in found) return found.gallery;
+  if ('client' in found) return found.client;
+  if ('request' in found) return found.request;
+  return 'link' in found ? found.link : found.item;
+}
+
+const foundFiles = new WeakMap<Item, Found>();
+
+/** Like every other result, it is the same object from one search to the next. */
+export const foundFile = (item: Item): Found =>
+  remembered(foundFiles, item, (): Found => ({ kind: 'files', item }));
 
 interface Entry {
   found: Found;
@@ -71,7 +85,7 @@ export function indexWork(studio: Studio, { clientOf }: ClientIndex): WorkIndex 
   function linkEntry(link: OpenedRow<'links'>): Entry {
     const { firstTargetId: id, workspaceId, deletedName, name, recipients, lastOpenedBy } = link;
     const title = titles.get(id) ?? studio.libraryOf(workspaceId)?.get(id)?.name ?? deletedName;
-    return entry({ kind: 'links', link }, [title, name, ...recipients, lastOpenedBy], whose(link));
+    return entry({ kind: 'links', link, title }, [title, name, ...recipients, lastOpenedBy], whose(link));
   }
 
   function signatureEntry(request: OpenedRow<'signatures'>): Entry {
@@ -134,7 +148,7 @@ export function searchStudio(work: WorkIndex, files: SearchIndex, search: Search
   const { items, total, missing } = searchItems(files, search);
   // A phone number is no list of frames.
   const isAnswered = groups.length > 0;
-  const results = items.map((item): Found => ({ kind: 'files', item }));
+  const results = items.map(foundFile);
   if (total > 0) groups.push({ kind: 'files', results, total });
   return { groups, missing: isAnswered ? [] : missing };
 }

@@ -1,44 +1,25 @@
-import { wordsOf, type Search } from '@glassine/core/search/searchItems';
-import {
-  searchStudio,
-  type Found,
-  type FoundKind,
-  type StudioResults,
-} from '@glassine/core/search/searchStudio';
-import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { marksOf } from '@glassine/core/library/photoMarks';
+import { keywordsFound, wordsOf, type Search } from '@glassine/core/search/searchItems';
+import { foundFile, searchStudio, type FoundKind, type StudioResults } from '@glassine/core/search/searchStudio';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
-import { GroupCell } from '../../components/content/Card';
+import { FlatList, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { RowFrame } from '../../components/rows/RowFrame';
-import { ScreenList } from '../../components/screen/ScreenList';
+import { useScreenLayout } from '../../components/screen/screenLayout';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useSearchIndex } from '../../state/search/useSearchIndex';
-import { makeStyles, size, space, wash } from '../../theme';
+import { useWorkspaceHub } from '../../state/workspaces/useWorkspace';
+import { size, space } from '../../theme';
 import { LibraryPending } from '../library/LibraryPending';
 import { lineAfter, resultLines, type Choosable, type ResultLine } from './resultLines';
-import { ResultRow } from './ResultRow';
+import { ResultLineView } from './ResultLineView';
 import { useOpenResult } from './useOpenResult';
 
-const PAGE = 50;
 const MOST_NAMED = 20;
-const AT_FIRST = { limit: PAGE, unfolded: [] as FoundKind[] };
-
-/** The search field keeps the focus, and points to the chosen line by this id. */
-export const lineId = (index: number): string => `search-result-${index}`;
+const AT_FIRST = { limit: 50, unfolded: [] as FoundKind[], isScrolled: false };
 
 export interface ResultKeys {
   step(by: 1 | -1): void;
@@ -55,20 +36,23 @@ interface Props extends Omit<Search, 'limit'> {
 
 export function SearchResults({ text, filter, chosen, onChoose, ref }: Props): ReactNode {
   const { t } = useTranslation('search');
-  const styles = useStyles();
+  const hub = useWorkspaceHub();
+  const { top, bottom, side, onScroll } = useScreenLayout();
+  const { height } = useWindowDimensions();
   const { work, files, lacking } = useSearchIndex();
   const library = useLibrary();
   const openResult = useOpenResult();
-  const list = useRef<FlashListRef<ResultLine>>(null);
+  const list = useRef<FlatList<ResultLine>>(null);
   const isAsking = text !== '' || filter !== 'all';
   const query = `${filter} ${text}`;
   const [grown, grow] = useState({ query, ...AT_FIRST });
-  const { limit, unfolded } = grown.query === query ? grown : AT_FIRST;
+  const { limit, unfolded, isScrolled } = grown.query === query ? grown : AT_FIRST;
+  if (grown.query !== query) grow({ query, ...AT_FIRST });
 
   const recent = isAsking ? undefined : library.recentPhotos();
   const { groups, missing } = useMemo((): StudioResults => {
     if (!recent) return searchStudio(work, files, { text, filter, limit });
-    const results = recent.map((item): Found => ({ kind: 'files', item }));
+    const results = recent.map(foundFile);
     return { groups: [{ kind: 'files', results, total: results.length }], missing: [] };
   }, [recent, work, files, text, filter, limit]);
   const lines = useMemo(() => resultLines(groups, unfolded), [groups, unfolded]);
@@ -76,19 +60,24 @@ export function SearchResults({ text, filter, chosen, onChoose, ref }: Props): R
   const count = groups.reduce((sum, { total }) => sum + total, 0);
   const hasMoreFiles = groups.some(({ results, total }) => results.length < total);
 
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
+  useEffect(() => {
+    if (!isScrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isScrolled]);
 
-  function take(line: Choosable): void {
-    if (line.type === 'result') openResult(line.found);
-    else grow({ query, limit, unfolded: [...unfolded, line.kind] });
-  }
+  const take = useCallback(
+    (line: Choosable) => {
+      if (line.type === 'result') openResult(line.found);
+      else grow((last) => ({ ...last, unfolded: [...last.unfolded, line.kind] }));
+    },
+    [openResult],
+  );
 
   useImperativeHandle(ref, () => ({
     step(by) {
       const index = lineAfter(lines, chosen, by);
       onChoose(index);
       if (index >= 0)
-        void list.current?.scrollToIndex({ index, viewPosition: 0.6, animated: false });
+        list.current?.scrollToIndex({ index, viewPosition: 0.6, animated: false });
     },
     open() {
       const line = lines[chosen < 0 ? lineAfter(lines, chosen, 1) : chosen];
@@ -96,36 +85,11 @@ export function SearchResults({ text, filter, chosen, onChoose, ref }: Props): R
     },
   }));
 
-  function drawLine({ item: line, index }: { item: ResultLine; index: number }): ReactElement {
-    if (line.type === 'heading') {
-      return (
-        <Stack row gap="sm" style={[styles.heading, index > 0 && styles.later]}>
-          <Text role="heading" aria-level={2} variant="headline">
-            {t(`kinds.${line.kind}`)}
-          </Text>
-          <Text variant="detail" color="faint">
-            {t('count', { count: line.total })}
-          </Text>
-        </Stack>
-      );
-    }
-    return (
-      <GroupCell index={line.index} count={line.count}>
-        <View id={lineId(index)} style={index === chosen && styles.chosen}>
-          {line.type === 'result' ? (
-            <ResultRow
-              found={line.found}
-              words={line.kind === 'files' ? words : undefined}
-              onOpen={openResult}
-            />
-          ) : (
-            <RowFrame onPress={() => take(line)}>
-              <Text color="accent">{t('more', { count: line.folded })}</Text>
-            </RowFrame>
-          )}
-        </View>
-      </GroupCell>
-    );
+  function keywordsOf(line: ResultLine): string {
+    const item = line.type === 'result' && line.found.kind === 'files' && line.found.item;
+    const open = item && hub.open(item.workspaceId);
+    if (!open || item.kind !== 'file') return '';
+    return keywordsFound(marksOf(open.library, item), words).join(', ');
   }
 
   const state = isAsking ? 'nothing' : 'start';
@@ -163,29 +127,35 @@ export function SearchResults({ text, filter, chosen, onChoose, ref }: Props): R
     </Text>
   );
 
+  // FlashList would measure and draw several times over at each key.
   return (
-    <ScreenList
+    <FlatList
       ref={list}
       data={lines}
-      getItemType={(line) => (line.type === 'result' ? line.kind : line.type)}
-      // Each key redraws every row, so few are kept ready beyond the screen.
-      drawDistance={size.row}
+      keyExtractor={(_, place) => String(place)}
+      initialNumToRender={Math.ceil((height - top) / size.row)}
+      // Rows beyond the screen are kept ready only once they are wanted.
+      windowSize={isScrolled ? 7 : 1}
+      onScroll={(event) => {
+        onScroll?.(event);
+        if (!isScrolled && event.nativeEvent.contentOffset.y > 0) grow({ ...grown, isScrolled: true });
+      }}
+      onScrollToIndexFailed={() => list.current?.scrollToEnd({ animated: false })}
+      contentContainerStyle={{ paddingTop: top, paddingBottom: bottom, paddingHorizontal: side }}
+      keyboardShouldPersistTaps="handled"
       // In a browser any scroll counts as a drag, and would take the focus from the field.
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
-      onEndReached={() => hasMoreFiles && grow({ query, unfolded, limit: 2 * limit })}
+      onEndReached={() => hasMoreFiles && grow((last) => ({ ...last, limit: 2 * limit }))}
       ListHeaderComponent={header}
       ListFooterComponent={count > 0 ? privacy : null}
       ListEmptyComponent={isAsking && lacking ? <LibraryPending workspaceId={lacking.id} /> : empty}
-      renderItem={drawLine}
+      renderItem={({ item: line, index }) => (<ResultLineView {...line} place={index} isChosen={index === chosen} keywords={keywordsOf(line)} onTake={take} />)}
     />
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   header: { paddingBottom: space.sm },
   count: { paddingLeft: space.xxs },
-  heading: { alignItems: 'baseline', paddingLeft: space.xxs, paddingBottom: space.sm },
-  later: { paddingTop: space.lg },
-  chosen: { backgroundColor: wash(colors.accent) },
   privacy: { padding: space.lg },
-}));
+});

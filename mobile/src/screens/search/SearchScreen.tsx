@@ -8,7 +8,8 @@ import { Input } from '../../components/form/Input';
 import { Screen } from '../../components/screen/Screen';
 import { Stack } from '../../components/Stack';
 import { useIsWide } from '../../theme';
-import { lineId, SearchResults, type ResultKeys } from './SearchResults';
+import { lineId } from './ResultLineView';
+import { SearchResults, type ResultKeys } from './SearchResults';
 import { TypeFilters } from './TypeFilters';
 import { useSearchKeys } from './useSearchKeys';
 
