@@ -158,7 +158,7 @@ test('any subject survives a draft, within the length of a line', () =>
       const message = write({ title: `${text}\r\nTo: x@y.example` });
       const eml = toEml(message, [], 'id');
       const mail = await PostalMime.parse(eml);
-      expect([mail.subject, mail.to]).toEqual([message.subject.replace('\r\n', ' '), undefined]);
+      expect([mail.subject, mail.to]).toEqual([message.subject, undefined]);
       expect(Buffer.from(eml).toString()).not.toMatch(/[^\r\n]{79}|[^\r\n -~]/);
     }),
     { seed: 21, numRuns: 30 },

@@ -110,7 +110,7 @@ export function buildMessage(sending: Sending, makings: Makings): Message {
   return {
     language,
     theme: themeAt(shown?.gallery?.theme ?? 0),
-    subject: fill(wording.subject),
+    subject: fill(wording.subject).replace(/[\r\n]+/g, ' '),
     from,
     logo: brand?.logo ?? null,
     isLogoAlone: !brand?.name,

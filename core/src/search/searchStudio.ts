@@ -85,7 +85,11 @@ export function indexWork(studio: Studio, { clientOf }: ClientIndex): WorkIndex 
   function linkEntry(link: OpenedRow<'links'>): Entry {
     const { firstTargetId: id, workspaceId, deletedName, name, recipients, lastOpenedBy } = link;
     const title = titles.get(id) ?? studio.libraryOf(workspaceId)?.get(id)?.name ?? deletedName;
-    return entry({ kind: 'links', link, title }, [title, name, ...recipients, lastOpenedBy], whose(link));
+    return entry(
+      { kind: 'links', link, title },
+      [title, name, ...recipients, lastOpenedBy],
+      whose(link),
+    );
   }
 
   function signatureEntry(request: OpenedRow<'signatures'>): Entry {

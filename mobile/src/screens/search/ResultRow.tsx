@@ -54,12 +54,19 @@ export function ResultRow({ found, keywords, onPress }: Props): ReactNode {
     <Row
       title={title}
       subtitle={joinFacts(...facts, keywords)}
-      leading={picture ? <PictureAtRest item={picture} /> : icon && <IconTile icon={icon} size={size.touch} />}
+      leading={
+        picture ? (
+          <PictureAtRest item={picture} />
+        ) : (
+          icon && <IconTile icon={icon} size={size.touch} />
+        )
+      }
       trailing={!isPillBelow && pillOf(found)}
       chevron={picture?.kind === 'folder'}
       onPress={onPress}
     >
-{isPillBelow && <View style={styles.below}>{pillOf(found)}</View>}</Row>
+      {isPillBelow && <View style={styles.below}>{pillOf(found)}</View>}
+    </Row>
   );
 }
 

@@ -1,7 +1,21 @@
 import { marksOf } from '@glassine/core/library/photoMarks';
 import { keywordsFound, wordsOf, type Search } from '@glassine/core/search/searchItems';
-import { foundFile, searchStudio, type FoundKind, type StudioResults } from '@glassine/core/search/searchStudio';
-import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  foundFile,
+  searchStudio,
+  type FoundKind,
+  type StudioResults,
+} from '@glassine/core/search/searchStudio';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/feedback/Banner';
@@ -76,8 +90,7 @@ export function SearchResults({ text, filter, chosen, onChoose, ref }: Props): R
     step(by) {
       const index = lineAfter(lines, chosen, by);
       onChoose(index);
-      if (index >= 0)
-        list.current?.scrollToIndex({ index, viewPosition: 0.6, animated: false });
+      if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.6, animated: false });
     },
     open() {
       const line = lines[chosen < 0 ? lineAfter(lines, chosen, 1) : chosen];
@@ -138,7 +151,8 @@ export function SearchResults({ text, filter, chosen, onChoose, ref }: Props): R
       windowSize={isScrolled ? 7 : 1}
       onScroll={(event) => {
         onScroll?.(event);
-        if (!isScrolled && event.nativeEvent.contentOffset.y > 0) grow({ ...grown, isScrolled: true });
+        if (!isScrolled && event.nativeEvent.contentOffset.y > 0)
+          grow({ ...grown, isScrolled: true });
       }}
       onScrollToIndexFailed={() => list.current?.scrollToEnd({ animated: false })}
       contentContainerStyle={{ paddingTop: top, paddingBottom: bottom, paddingHorizontal: side }}
@@ -149,7 +163,15 @@ export function SearchResults({ text, filter, chosen, onChoose, ref }: Props): R
       ListHeaderComponent={header}
       ListFooterComponent={count > 0 ? privacy : null}
       ListEmptyComponent={isAsking && lacking ? <LibraryPending workspaceId={lacking.id} /> : empty}
-      renderItem={({ item: line, index }) => (<ResultLineView {...line} place={index} isChosen={index === chosen} keywords={keywordsOf(line)} onTake={take} />)}
+      renderItem={({ item: line, index }) => (
+        <ResultLineView
+          {...line}
+          place={index}
+          isChosen={index === chosen}
+          keywords={keywordsOf(line)}
+          onTake={take}
+        />
+      )}
     />
   );
 }

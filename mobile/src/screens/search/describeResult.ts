@@ -20,7 +20,11 @@ interface Description {
   picture?: Item;
 }
 
-function pathOf({ parentId }: Item, library: Library, root: string = i18n.t('library:title')): string {
+function pathOf(
+  { parentId }: Item,
+  library: Library,
+  root: string = i18n.t('library:title'),
+): string {
   const names = library.path(parentId).map(({ name }) => isolated(shortened(name)));
   // A path that does not fit keeps its shoot and its nearest folders.
   if (names.length > MOST_FOLDERS) names.splice(1, names.length - MOST_FOLDERS + 1, '…');
@@ -36,7 +40,11 @@ export function describeResult(found: Found, library: Library, elsewhere?: strin
     case 'clients': {
       const { name, shootDate } = found.client;
       const day = shootDate !== null && formatShootDate(shootDate);
-      return { title: name, facts: [peopleOf(found.client), day, elsewhere], icon: 'people-outline' };
+      return {
+        title: name,
+        facts: [peopleOf(found.client), day, elsewhere],
+        icon: 'people-outline',
+      };
     }
     case 'people': {
       const { name, email, phone } = found.person;
@@ -50,22 +58,42 @@ export function describeResult(found: Found, library: Library, elsewhere?: strin
       return { title, facts, icon: 'images-outline', picture: coverOf(found.gallery, library) };
     }
     case 'sections':
-      return { title: found.section.name, facts: [found.gallery.title, elsewhere], icon: 'albums-outline' };
+      return {
+        title: found.section.name,
+        facts: [found.gallery.title, elsewhere],
+        icon: 'albums-outline',
+      };
     case 'links': {
       const { link, title: name } = found;
       const count = link.targetCount - 1;
       const title = name && count > 0 ? i18n.t('sharing:target.andMore', { name, count }) : name;
       const facts = [linkLabel(link), recipientsOf(link), formatDate(link.createdAt), elsewhere];
-      return { title: title ?? i18n.t(`sharing:target.${link.targetType}`), facts, icon: 'link-outline' };
+      return {
+        title: title ?? i18n.t(`sharing:target.${link.targetType}`),
+        facts,
+        icon: 'link-outline',
+      };
     }
     case 'requests': {
       const { title, status, receivedCount: count } = found.request;
-      const facts = [i18n.t(`requests:status.${status}`), i18n.t('requests:files', { count }), elsewhere];
+      const facts = [
+        i18n.t(`requests:status.${status}`),
+        i18n.t('requests:files', { count }),
+        elsewhere,
+      ];
       return { title, facts, icon: 'download-outline' };
     }
     case 'signatures':
-      return { title: found.request.title, facts: [whoSigns(found.request), elsewhere], icon: 'create-outline' };
+      return {
+        title: found.request.title,
+        facts: [whoSigns(found.request), elsewhere],
+        icon: 'create-outline',
+      };
     case 'files':
-      return { title: found.item.name, facts: [pathOf(found.item, library, elsewhere)], picture: found.item };
+      return {
+        title: found.item.name,
+        facts: [pathOf(found.item, library, elsewhere)],
+        picture: found.item,
+      };
   }
 }
