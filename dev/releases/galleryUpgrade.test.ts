@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readOwnPicks } from '@glassine/core/api/contracts/clientActions';
 import { changeLink } from '@glassine/core/api/contracts/sharing';
 import { upgradeGalleries } from '@glassine/core/background/tasks';
-import { HOUR } from '@glassine/core/clock';
+import { coveredBy, needsOfGallery } from '@glassine/core/clients/needs';
+import { DAY, HOUR } from '@glassine/core/clock';
 import { needsUpgrade, restyleGallery } from '@glassine/core/galleries/editGallery';
 import { loadContents } from '@glassine/core/galleries/loadGalleries';
 import { afterAll, expect, test } from 'vitest';
@@ -32,6 +33,8 @@ const server = await serveRecording(
 );
 afterAll(() => server.close());
 
+const email = 'mara@studio.example';
+const owner = await signInWithPhrase(server, email, recorded.phrases[email]);
 const { linkId, url: recordedUrl } = recorded.links.guests;
 const url = recordedUrl.replace(new URL(recordedUrl).origin, server.url);
 const idOf = (name) => recorded.items.find(({ record }) => record.name === name).id;
@@ -69,6 +72,17 @@ test('a 1.0 reply is unread only if its client has not been back since', async (
   expect(rows).toEqual([{ id: LATER_REPLY }]);
 });
 
+test('what 1.0 left waiting is out of Needs you, unless it is from the last 30 days', async () => {
+  const open = await openWorkspace(owner, recorded.workspaceId);
+  const isDismissed = coveredBy(await open.rows.fetch('dismissals'));
+  const needs = (await open.rows.fetch('news')).flatMap(({ id, waiting }) =>
+    waiting.length > 0 ? needsOfGallery(open.rows.get('galleries', id), waiting) : [],
+  );
+  expect(needs).not.toEqual([]);
+  expect(needs.filter(isDismissed)).toEqual(needs);
+  expect(isDismissed({ ...needs[0], latest: Date.now() - 29 * DAY })).toBe(false);
+});
+
 test('a heart that has waited since before a 1.0 swap reaches the photo', async () => {
   const guest = await arriveAs(server, url, 'Gus');
   await guest.send({ id: randomUUID(), type: 'heart', fileId: idOf('IMG_3.jpg'), on: true });
@@ -76,8 +90,6 @@ test('a heart that has waited since before a 1.0 swap reaches the photo', async 
 });
 
 test('a device moves the sections’ names out of the title, and clients see no difference', async () => {
-  const email = 'mara@studio.example';
-  const owner = await signInWithPhrase(server, email, recorded.phrases[email]);
   const open = await openWorkspace(owner, recorded.workspaceId);
   const { id, sections, cover } = (await visit(server, url)).gallery;
   expect(sections.map(({ name }) => name)).toEqual(['', 'Ceremony', 'Party']);

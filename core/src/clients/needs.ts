@@ -88,10 +88,32 @@ export function needsOfLink(link: OpenedRow<'links'>, now: number): StudioNeed[]
   return [needOf({ kind: 'unopenedLink', link }, link, link.createdAt)];
 }
 
+/** Archived work's links may stay open, so what a client does there afterwards still waits. */
+export function outlastsArchive(need: StudioNeed, archivedAt: number | null | undefined): boolean {
+  const isFromOutside =
+    need.kind === 'expiry'
+      ? need.warning.reason === 'moreTimeAsked'
+      : need.kind !== 'unopenedLink' && need.kind !== 'unsentSignature';
+  return !archivedAt || (isFromOutside && need.latest > archivedAt);
+}
+
 export const dismissalOf = ({ key, latest = 1 }: Dismissible): Dismissal => ({
   id: v5(key, NIL),
   upTo: latest,
 });
+
+/**
+ * A later dismissal of the list stands for an earlier one. One with a workspace's own id covers all
+ * its needs up to then, which is how an upgrade from 1.0 puts its old ones away.
+ */
+export function coveredBy(dismissals: readonly Dismissal[]): (need: Dismissible) => boolean {
+  const all = new Map(dismissals.map(({ id, upTo }) => [id, upTo]));
+  return (need) => {
+    if (all.size === 0) return false;
+    const { id, upTo } = dismissalOf(need);
+    return [id, need.workspaceId ?? ''].some((key) => (all.get(key) ?? 0) >= upTo);
+  };
+}
 
 export async function sendDismissals(api: Api, id: string, all: Dismissal[]): Promise<void> {
   for (const dismissals of chunks(all, MOST_DISMISSALS_PER_CALL)) {

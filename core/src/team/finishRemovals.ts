@@ -26,6 +26,8 @@ export interface LinkToResend {
   requestId?: string;
   /** A signer's link has this in place of `linkId`: their request's id, and their seat. */
   signer?: { id: string; seat: number };
+  /** When the link that it replaces stopped. */
+  withdrawnAt?: number | null;
 }
 
 export async function linksToResend(vault: Vault): Promise<LinkToResend[]> {
@@ -80,9 +82,13 @@ async function replace(
   }
 }
 
-async function saveToResend(vault: Vault, link: LinkToResend): Promise<void> {
+async function saveToResend(
+  vault: Vault,
+  link: LinkToResend,
+  { withdrawnAt }: MemberLink,
+): Promise<void> {
   const place = String((await vault.keys(TO_RESEND)).length).padStart(6, '0');
-  await vault.setJson(`${TO_RESEND}/${place}`, [link]);
+  await vault.setJson(`${TO_RESEND}/${place}`, [{ ...link, withdrawnAt }]);
 }
 
 async function isReplaced({ rows }: OpenWorkspace, link: MemberLink): Promise<boolean> {
@@ -115,7 +121,7 @@ export async function finishRemovals(
     const begun = await vault.getJson<Replacement>(key);
     const open = begun && (await reopen(begun.link.workspaceId));
     const fresh = open && (await isReplaced(open, begun.link)) && (await replace(open, begun));
-    if (fresh) await saveToResend(vault, fresh);
+    if (fresh) await saveToResend(vault, fresh, begun.link);
     await vault.delete(key);
   });
   const byWorkspace = groupBy(await linksToReplace(account), (link) => link.workspaceId);
@@ -125,7 +131,7 @@ export async function finishRemovals(
       const replacement = { link, seed: newSeed(account.primitives) };
       await vault.setJson(REPLACING + link.id, replacement);
       const fresh = open && (await replace(open, replacement));
-      if (fresh) await saveToResend(vault, fresh);
+      if (fresh) await saveToResend(vault, fresh, link);
       await vault.delete(REPLACING + link.id);
     });
   });

@@ -19,6 +19,7 @@ export interface Studio {
   owner: Person;
   status: Teammate['status'];
   safetyWords: string[];
+  lastStepAt: StudioRow['lastStepAt'];
   /** Set when it was reached by its email's link. */
   mailed?: { token: string; sentTo: string };
 }
@@ -31,7 +32,8 @@ function statusOf({ ownerKeyPin, confirmed }: StudioRow): Studio['status'] {
 async function openStudio(account: Account, row: StudioRow): Promise<Studio> {
   const owner = await asPinned(account, row.owner, row.ownerKeyPin);
   const words = safetyWords(fromBase64(owner.publicKey), account.keys.pair.publicKey);
-  return { id: row.id, owner, status: statusOf(row), safetyWords: words };
+  const { id, lastStepAt } = row;
+  return { id, owner, lastStepAt, status: statusOf(row), safetyWords: words };
 }
 
 export async function loadStudios(account: Account): Promise<(Studio | Unreadable)[]> {

@@ -38,6 +38,7 @@ export type Joined = Listed & {
   status: 'accepted' | 'member';
   person: Person;
   safetyWords: string[];
+  acceptedAt: number;
 };
 export type Teammate = Invited | Joined;
 
@@ -100,6 +101,7 @@ async function openTeammate(
     id,
     email,
     person,
+    acceptedAt: row.lastStepAt,
     safetyWords: safetyWords(keys.pair.publicKey, fromBase64(person.publicKey)),
   };
   return memberKeyPin === null

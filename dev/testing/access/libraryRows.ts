@@ -74,6 +74,7 @@ export function uploadRows({ workspaceId, keyVersion, photoId, begunBy }: Studio
   const about = 'the editor’s upload';
   return [
     row(uploads.getAllowance, EDITORS, { params: { id: workspaceId } }),
+    row(uploads.countUnfinished, EDITORS, { params: { id: workspaceId } }),
     row(uploads.createFile, EDITORS, { body: file }),
     row(uploads.putWholeFile, EDITORS, {
       params: { id },

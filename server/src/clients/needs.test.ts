@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { reopenSelection, resolveComment } from '@glassine/core/api/contracts/activity';
 import { logOpen } from '@glassine/core/api/contracts/clientActions';
 import { recordHandOver } from '@glassine/core/api/contracts/signatures';
+import { setGalleriesArchived } from '@glassine/core/clients/archive';
 import {
   dismissalOf,
   needsOfGallery,
   needsOfLink,
   needsOfSignature,
+  outlastsArchive,
   sendDismissals,
 } from '@glassine/core/clients/needs';
 import { DAY } from '@glassine/core/clock';
@@ -90,6 +92,17 @@ test('a dismissal reaches other devices, and does not cover a later comment', as
   const later = dismissalOf((await needs())[0]);
   expect(later.id).toBe(dismissal.id);
   expect(later.upTo).toBeGreaterThan(dismissal.upTo);
+});
+
+test('archiving puts away what was waiting, and not what comes through an open link later', async () => {
+  const { open, a, gallery, arrive, needs } = await delivered();
+  await (await arrive('Ana')).select([a.id]);
+  await setGalleriesArchived(open, [gallery.id], true);
+  await (await arrive('Ben')).select([a.id]);
+  const { archivedAt } = open.rows.get('galleries', gallery.id);
+  expect((await needs()).filter((need) => outlastsArchive(need, archivedAt))).toMatchObject([
+    { selection: { actor: 'Ben' } },
+  ]);
 });
 
 test('a contract needs sending, then nothing while the client has it, then a countersignature', async () => {

@@ -16,9 +16,13 @@ import type { Letter } from '../mail/letter';
 import { mailboxOf } from '../mail/mailbox';
 import { isFitForMail } from '../mail/names';
 import { sendLetter } from '../mail/sendLetter';
-import { announceTeam, lockTeam } from './teamLock';
+import { announceTeam, lockTeam, type Teammate } from './teamLock';
 
 const VALID_MS = 14 * DAY;
+
+/** When it was accepted, or until then, when it was last sent. */
+export const lastStepAt = ({ acceptedAt, expiresAt }: Teammate): number =>
+  acceptedAt ?? expiresAt - VALID_MS;
 
 const PER_OWNER = {
   name: 'invitations',

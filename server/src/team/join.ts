@@ -12,7 +12,7 @@ import { hashToken } from '../http/tokens';
 import { enqueue } from '../jobs/job';
 import { nameInMail } from '../mail/names';
 import { sendLetter } from '../mail/sendLetter';
-import { alreadyInTeam } from './invite';
+import { alreadyInTeam, lastStepAt } from './invite';
 import { toPerson } from './listTeam';
 import { announceTeam, lockTeam, type Teammate } from './teamLock';
 
@@ -35,16 +35,12 @@ export async function lockInvitation(tx: Database, which: SQL | undefined): Prom
   return teammate;
 }
 
-const toStudio = ({
-  id,
-  ownerKeyPin,
-  memberKeyPin,
-  owner,
-}: Teammate & { owner: User }): StudioRow => ({
-  id,
-  owner: toPerson(owner),
-  ownerKeyPin,
-  confirmed: memberKeyPin !== null,
+const toStudio = (teammate: Teammate & { owner: User }): StudioRow => ({
+  id: teammate.id,
+  owner: toPerson(teammate.owner),
+  ownerKeyPin: teammate.ownerKeyPin,
+  confirmed: teammate.memberKeyPin !== null,
+  lastStepAt: lastStepAt(teammate),
 });
 
 export async function studiosOf(
@@ -120,7 +116,7 @@ export function accept(
     await requireNotInTeam(tx, teammate, member.id);
     await tx
       .update(teammates)
-      .set({ memberId: member.id, ownerKeyPin })
+      .set({ memberId: member.id, ownerKeyPin, acceptedAt: ctx.clock.now() })
       .where(eq(teammates.id, id));
     await announceTeam(tx, { ownerId: teammate.ownerId, memberId: member.id });
     await enqueue(tx, sendLetter, {

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
 import { rosters, teammates } from '../db/schema/team';
 import { memberships, workspaces } from '../db/schema/workspaces';
+import { lastStepAt } from './invite';
 
 /** Only an unlocked session can invite or accept, so both sides have a key. */
 export const toPerson = ({ id, email, displayName, publicKey }: User): Person => ({
@@ -44,6 +45,7 @@ export async function teamOf(
     rosters: rosterRows,
     teammates: rows.map(({ teammate, member }) => ({
       ...teammate,
+      lastStepAt: lastStepAt(teammate),
       expired: teammate.expiresAt <= clock.now(),
       member: member && teammate.ownerKeyPin !== null ? toPerson(member) : null,
     })),

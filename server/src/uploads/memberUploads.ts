@@ -3,11 +3,12 @@ import {
   wholeFileHeader,
   type FilePlacement,
   type NewFile,
+  type Unfinished,
 } from '@glassine/core/api/contracts/uploads';
 import { PICTURES, type UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { HOUR } from '@glassine/core/clock';
 import type { Allowance } from '@glassine/core/uploads/picking/limits';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
@@ -161,4 +162,22 @@ export async function readableFile(ctx: Context, caller: Caller, fileId: string)
     file.purpose === 'library' || role === 'owner' || (role === 'editor' && isForEditor);
   if (!isReadyOrShowing(file) || !allowed) throw notFound('file');
   return file;
+}
+
+export async function countUnfinished(
+  { db }: Context,
+  caller: Caller,
+  id: string,
+): Promise<Unfinished> {
+  await requireRole(db, caller, id, 'editor');
+  const isHere = eq(files.workspaceId, id);
+  const isBegunElsewhere = and(
+    isNotNull(files.lapsesAt),
+    inArray(files.purpose, ['library', 'drop']),
+    sql`${files.sessionId} is distinct from ${caller.sessionId}`,
+  );
+  return {
+    originals: await db.$count(files, and(isHere, isNotNull(files.originalOn))),
+    uploadsElsewhere: await db.$count(files, and(isHere, isBegunElsewhere)),
+  };
 }

@@ -7,6 +7,7 @@ import { deleteObjects } from './dropFiles';
 import { abortUpload, stallUpload } from './lifecycle';
 import {
   beginFile,
+  countUnfinished,
   finishFile,
   readAllowance,
   readableFile,
@@ -22,6 +23,9 @@ import { editor } from './uploader';
 export const uploadsArea: Area = {
   routes: [
     route(api.getAllowance, (ctx, { caller, params }) => readAllowance(ctx, caller, params.id)),
+    route(api.countUnfinished, (ctx, { caller, params }) =>
+      countUnfinished(ctx, caller, params.id),
+    ),
     route(api.createFile, (ctx, { caller, body }) => beginFile(ctx, caller, body)),
     route(api.putPart, (ctx, { caller, request, params }) =>
       receivePart(ctx, editor(caller), request, params),

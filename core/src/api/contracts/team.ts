@@ -31,6 +31,9 @@ const sealedList = bytes(16 * 1024);
 const pin = bytes(2048);
 const token = z.string().max(128);
 
+/** When the invitation was accepted, or until then, when it was sent. */
+const lastStepAt = time;
+
 const person = z.object({
   userId: id,
   email: shortText,
@@ -50,6 +53,7 @@ const teammateRow = z.object({
   memberKeyPin: pin.nullable(),
   expiresAt: time,
   expired: z.boolean(),
+  lastStepAt,
 });
 export type TeammateRow = z.infer<typeof teammateRow>;
 
@@ -94,6 +98,8 @@ const memberLink = z.object({
   /** The owner has seen it, and one of their devices has yet to replace it. */
   isReplacementApproved: z.boolean(),
   createdAt: time,
+  /** When their going stopped it. */
+  withdrawnAt: time.nullable(),
 });
 export type MemberLink = z.infer<typeof memberLink>;
 
@@ -117,6 +123,7 @@ const studioRow = z.object({
   /** Set once the caller has accepted. */
   ownerKeyPin: pin.nullable(),
   confirmed: z.boolean(),
+  lastStepAt,
 });
 export type StudioRow = z.infer<typeof studioRow>;
 

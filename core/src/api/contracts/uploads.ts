@@ -49,6 +49,23 @@ export const getAllowance = endpoint({
   response: z.object({ plan: z.enum(PLANS), storageUsed: count }),
 });
 
+const unfinished = z.object({
+  /** Photos that show by their pictures alone. */
+  originals: count,
+  /** Files that another device, or a client, has begun to send. They are not in the Library yet. */
+  uploadsElsewhere: count,
+});
+export type Unfinished = z.infer<typeof unfinished>;
+
+export const countUnfinished = endpoint({
+  summary: 'Count what a workspace has yet to receive',
+  method: 'GET',
+  path: '/workspaces/:id/unfinished',
+  access: 'unlocked',
+  params: byId,
+  response: unfinished,
+});
+
 export const createFile = endpoint({
   summary: 'Start an upload and reserve its storage. Repeating it reports what is held so far',
   method: 'POST',

@@ -3,6 +3,8 @@ export const clients = {
   gone: 'This client is no longer here',
   create: 'New client',
   unread: '{{count}} new',
+  filledIn:
+    'From the page of {{name}}. Only they get in, with a code. Remove the addresses to let anyone in.',
   galleries_one: '1 gallery',
   galleries_other: '{{count, number}} galleries',
   folders_one: '1 folder',

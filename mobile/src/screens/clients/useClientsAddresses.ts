@@ -2,6 +2,7 @@ import { addressesOf, type Client } from '@glassine/core/clients/client';
 import { isForGuests } from '@glassine/core/rules/linkRights';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { clientIndexOf } from '../../state/clients/useClientIndex';
 import { useFileUnder } from '../../state/clients/useFileUnder';
 import { isGallery, type Shareable } from '../../state/sharing/useShare';
@@ -15,22 +16,29 @@ interface Sharing {
   forClient?: Client;
 }
 
+interface FilledIn {
+  /** True while the addresses are just as they began. */
+  isUntouched: boolean;
+  /** Says where they came from, for as long as they are there. */
+  hint: string | undefined;
+}
+
 /**
- * Fills in a new link with its client's addresses, unless it is for guests, and files a link that
- * was made from their page. Gives true while the addresses are still just as it left them.
+ * Addresses shut everyone else out, so they are filled in only where the client was chosen first: on
+ * a link made from their page, which is also filed there, and when a draft of theirs is published.
+ * Guests' links get none.
  */
 export function useClientsAddresses(
   { watch, getValues, setValue }: ReturnType<typeof useLinkForm>,
   { open, subject, forClient }: Sharing,
   madeLinkId: string | undefined,
-): boolean {
+): FilledIn {
+  const { t } = useTranslation('clients');
   const hub = useWorkspaceHub();
-  const [addresses] = useState(() => {
-    const { clientOfItem } = clientIndexOf(hub);
-    const things = isGallery(subject) ? [subject] : subject;
-    const [owner, ...others] = new Set(things.map(({ id }) => clientOfItem(open.workspace.id, id)));
-    const client = forClient ?? (others.length === 0 ? owner : undefined);
-    return client ? addressesOf(client) : [];
+  const [{ name, addresses }] = useState(() => {
+    const isDraft = isGallery(subject) && subject.publishedAt === null && !subject.isPaused;
+    const client = forClient ?? (isDraft ? clientIndexOf(hub).clientOf(subject.id) : undefined);
+    return { name: client?.name ?? '', addresses: client ? addressesOf(client) : [] };
   });
 
   const forGuests = isForGuests(watch('rights'));
@@ -41,5 +49,7 @@ export function useClientsAddresses(
   }, [forGuests, addresses, getValues, setValue]);
 
   useFileUnder(open.workspace.id, forClient?.id, madeLinkId);
-  return watch('recipients').join() === addresses.join();
+  const isUntouched = watch('recipients').join() === addresses.join();
+  const isFilled = isUntouched && addresses.length > 0;
+  return { isUntouched, hint: isFilled ? t('filledIn', { name }) : undefined };
 }

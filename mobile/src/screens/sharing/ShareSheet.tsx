@@ -68,7 +68,7 @@ export function ShareSheet(props: Props): ReactNode {
   });
   const [rights, ...typed] = form.watch(['rights', 'name', 'typed', 'passcode']);
   const { data: link, error, isPending, submit } = useCreateLink(open, subject, clientLinkId);
-  const hasFirstRecipients = useClientsAddresses(form, props, link?.linkId);
+  const addresses = useClientsAddresses(form, props, link?.linkId);
   const close = (): void => setVisible(false);
 
   const formFooter = (
@@ -99,7 +99,7 @@ export function ShareSheet(props: Props): ReactNode {
         link ? name : joinFacts(facts, rights.downloads === 'originals' && t('sheet.quality'))
       }
       leading={<TargetPicture item={item} />}
-      dirty={!link && [!hasFirstRecipients, rights.sectionIds, ...typed].some(Boolean)}
+      dirty={!link && [!addresses.isUntouched, rights.sectionIds, ...typed].some(Boolean)}
       footer={link ? <Button label={t('common:done')} onPress={close} /> : formFooter}
       onClose={close}
       onClosed={() => {
@@ -127,6 +127,7 @@ export function ShareSheet(props: Props): ReactNode {
           <LinkFields
             control={form.control}
             open={open}
+            recipientsHint={addresses.hint}
             gallery={isGallery(subject) ? subject : undefined}
           />
         </>

@@ -69,12 +69,17 @@ export function useSuggestions(client: Client): string[] {
 type Work = { id: string; workspaceId: string; firstTargetId?: string };
 
 /** A link follows its gallery into the archive. Other links, requests and signatures, their client. */
-export function useIsArchived(): (work: Work) => boolean {
+export function useArchivedAt(): (work: Work) => number | null | undefined {
   const hub = useWorkspaceHub();
   const { clientOf } = useClientIndex();
   return useCallback(
     ({ id, workspaceId, firstTargetId = '' }) =>
-      Boolean((hub.rows(workspaceId)?.get('galleries', firstTargetId) ?? clientOf(id))?.archivedAt),
+      (hub.rows(workspaceId)?.get('galleries', firstTargetId) ?? clientOf(id))?.archivedAt,
     [hub, clientOf],
   );
+}
+
+export function useIsArchived(): (work: Work) => boolean {
+  const archivedAt = useArchivedAt();
+  return useCallback((work) => Boolean(archivedAt(work)), [archivedAt]);
 }

@@ -1,5 +1,6 @@
 import type { Dismissal } from '@glassine/core/api/contracts/clients';
 import {
+  coveredBy,
   dismissalOf,
   needsOfGallery,
   sendDismissals,
@@ -19,14 +20,7 @@ import { dismissedHere } from './slices';
 export function useIsDismissed(): (need: Dismissible) => boolean {
   const shared = useRows('dismissals').data;
   const here = useAppSelector((state) => state.dismissed.here);
-  return useMemo(() => {
-    const all = new Map([...(shared ?? []), ...here].map(({ id, upTo }) => [id, upTo]));
-    return (need) => {
-      if (all.size === 0) return false;
-      const { id, upTo } = dismissalOf(need);
-      return (all.get(id) ?? 0) >= upTo;
-    };
-  }, [shared, here]);
+  return useMemo(() => coveredBy([...(shared ?? []), ...here]), [shared, here]);
 }
 
 const takenBack = (need: Dismissible): Dismissal => ({ ...dismissalOf(need), upTo: 0 });

@@ -18,6 +18,7 @@ import {
   saveRun,
   type Run,
 } from '@glassine/core/signatures/inPerson/run';
+import { summaryOf } from '@glassine/core/signatures/inPerson/uploadRelease';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { readSignedPdf } from '@glassine/core/signatures/settle';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
@@ -46,7 +47,35 @@ export function useWaitingReleaseIds(): string[] {
   return data;
 }
 
-export const waitingReleaseKey = (id: string): string[] => ['waitingRelease', id];
+const waitingReleaseKey = (id: string): string[] => ['waitingRelease', id];
+
+/** Only the summary is held, since each release has a PDF. */
+export const releaseSummaryQuery = (
+  store: ReleaseStore,
+  id: string,
+): { queryKey: string[]; queryFn(): Promise<ReturnType<typeof summaryOf> | null> } => ({
+  queryKey: waitingReleaseKey(id),
+  queryFn: () => store.read(id).then((release) => release && summaryOf(release)),
+});
+
+/** When these waiting releases were signed. They are read one at a time. */
+export function useSigningTimes(ids: string[]): number[] {
+  const store = useReleaseStore();
+  const { data = [] } = useQuery({
+    queryKey: ['signingTimes', ids],
+    async queryFn({ client }) {
+      const times = [];
+      for (const id of ids) {
+        const summary = await client
+          .ensureQueryData(releaseSummaryQuery(store, id))
+          .catch(() => null);
+        times.push(...(summary?.inPerson ?? []).map(({ signedAt }) => signedAt));
+      }
+      return times;
+    },
+  });
+  return data;
+}
 
 export interface OpenCopy {
   id: string;

@@ -23,6 +23,7 @@ export const teammates = pgTable(
     createdAt: instant().notNull(),
     /** Matters only until the invitation is accepted. */
     expiresAt: instant().notNull(),
+    acceptedAt: instant(),
   },
   (table) => [
     unique('teammates_address').on(table.ownerId, table.email),

@@ -65,6 +65,9 @@ export const files = pgTable(
   (table) => [
     index().on(table.workspaceId, table.changeNumber, table.id),
     index().on(table.folderId, table.workspaceId),
+    index('files_awaiting_originals')
+      .on(table.workspaceId)
+      .where(sql`${table.originalOn} is not null`),
     index('files_without_studio_record')
       .on(table.workspaceId, table.id)
       .where(sql`${table.studioEnc} is null`),

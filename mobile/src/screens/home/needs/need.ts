@@ -8,3 +8,7 @@ export interface Need extends Dismissible {
   /** A `NeedRow`, or a component that draws one. Only the few on screen are drawn. */
   row: ReactNode;
 }
+
+/** Undefined if none of them is known. */
+export const earliest = (times: (number | null | undefined)[]): number | undefined =>
+  times.flatMap((time) => time ?? []).sort((a, b) => a - b)[0];

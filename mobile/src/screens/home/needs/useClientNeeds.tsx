@@ -1,20 +1,29 @@
-import { needsOfGallery, needsOfLink, needsOfSignature } from '@glassine/core/clients/needs';
+import {
+  needsOfGallery,
+  needsOfLink,
+  needsOfSignature,
+  outlastsArchive,
+  type StudioNeed,
+} from '@glassine/core/clients/needs';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import { useMemo } from 'react';
 import { useAccount } from '../../../state/accounts/useAccount';
-import { useIsArchived } from '../../../state/clients/useClientIndex';
+import { useArchivedAt } from '../../../state/clients/useClientIndex';
 import { useIsDismissed } from '../../../state/clients/useDismissals';
 import { useRows } from '../../../state/workspaces/useRows';
 import { useWorkspaceHub, useWorkspaces } from '../../../state/workspaces/useWorkspace';
 import { ClientNeedRow } from './ClientNeedRow';
 import type { Need } from './need';
 
+const stillWaiting = (needs: StudioNeed[], archivedAt?: number | null): StudioNeed[] =>
+  needs.filter((need) => outlastsArchive(need, archivedAt));
+
 /** What clients are waiting for, leaving out what is archived or dismissed. There may be thousands. */
 export function useClientNeeds(): Need[] {
   const { userId } = useAccount();
   const hub = useWorkspaceHub();
   const workspaces = useWorkspaces();
-  const isArchived = useIsArchived();
+  const archivedAt = useArchivedAt();
   const isDismissed = useIsDismissed();
   const news = useRows('news').data;
   const links = useRows('links').data;
@@ -29,19 +38,19 @@ export function useClientNeeds(): Need[] {
     const editable = workspaces.flatMap(({ id, role }) => (isAtLeast(role, 'editor') ? id : []));
     const ofGalleries = (news ?? []).flatMap(({ id, workspaceId, waiting }) => {
       const gallery = waiting.length > 0 && hub.rows(workspaceId)?.get('galleries', id);
-      return gallery && !gallery.archivedAt ? needsOfGallery(gallery, waiting) : [];
+      return gallery ? stillWaiting(needsOfGallery(gallery, waiting), gallery.archivedAt) : [];
     });
     const ofLinks = (links ?? []).flatMap((link) => {
       const needs = needsOfLink(link, now);
-      if (needs.length === 0 || isArchived(link)) return [];
+      if (needs.length === 0) return [];
       const gallery = hub.rows(link.workspaceId)?.get('galleries', link.firstTargetId);
-      return gallery?.publishedAt === null ? [] : needs;
+      return gallery?.publishedAt === null ? [] : stillWaiting(needs, archivedAt(link));
     });
     const ofSignatures = (signatures ?? []).flatMap((request) =>
-      isArchived(request) ? [] : needsOfSignature(request, userId, now),
+      stillWaiting(needsOfSignature(request, userId, now), archivedAt(request)),
     );
     return [...ofGalleries, ...ofLinks, ...ofSignatures]
       .filter((need) => editable.includes(need.workspaceId) && !isDismissed(need))
       .map((need) => ({ ...need, row: <ClientNeedRow need={need} /> }));
-  }, [isKnown, hub, workspaces, userId, isArchived, isDismissed, news, links, signatures]);
+  }, [isKnown, hub, workspaces, userId, archivedAt, isDismissed, news, links, signatures]);
 }

@@ -8,13 +8,13 @@ import {
   useTeammates,
 } from '../../../state/team/useTeam';
 import { LinksToReview } from '../../team/LinksToReview';
-import type { Need } from './need';
+import { earliest, type Need } from './need';
 import { NeedRow } from './NeedRow';
 
 function useJoiningNeeds(): Need[] {
   const { t } = useTranslation('team');
   const { navigate } = useAppNavigation();
-  const studios = (useStudios().data ?? []).flatMap(({ id, owner, status }): Need[] => {
+  const studios = (useStudios().data ?? []).flatMap(({ id, owner, status, lastStepAt }): Need[] => {
     if (status === 'member') return [];
     const row = (
       <NeedRow
@@ -24,11 +24,11 @@ function useJoiningNeeds(): Need[] {
         action={{ label: t('home.view'), onPress: () => navigate('TeamStudio', { id }) }}
       />
     );
-    return [{ key: `studio ${status} ${id}`, row }];
+    return [{ key: `studio ${status} ${id}`, since: lastStepAt, row }];
   });
   const candidates = (useTeammates().data ?? []).flatMap((teammate): Need[] => {
-    const { id, status } = teammate;
-    if (status !== 'accepted') return [];
+    if (teammate.status !== 'accepted') return [];
+    const { id, acceptedAt } = teammate;
     const row = (
       <NeedRow
         icon="person-add-outline"
@@ -37,7 +37,7 @@ function useJoiningNeeds(): Need[] {
         action={{ label: t('home.compare'), onPress: () => navigate('Teammate', { id }) }}
       />
     );
-    return [{ key: `teammate ${id}`, row }];
+    return [{ key: `teammate ${id}`, since: acceptedAt, row }];
   });
   return [...studios, ...candidates];
 }
@@ -52,7 +52,8 @@ export function useTeamNeeds(): Need[] {
 
   if (toReview.length > 0) {
     const key = `review links ${toReview.map(({ id }) => id).join()}`;
-    needs.push({ key, row: <LinksToReview onHome /> });
+    const since = earliest(toReview.map(({ withdrawnAt }) => withdrawnAt));
+    needs.push({ key, since, row: <LinksToReview onHome /> });
   }
   if (toResend.length > 0) {
     const row = (
@@ -63,7 +64,8 @@ export function useTeamNeeds(): Need[] {
         action={{ label: t('home.view'), onPress: () => navigate('Team') }}
       />
     );
-    needs.push({ key: `resend ${toResend.map(({ url }) => url.split('#')[0]).join()}`, row });
+    const key = `resend ${toResend.map(({ url }) => url.split('#')[0]).join()}`;
+    needs.push({ key, since: earliest(toResend.map(({ withdrawnAt }) => withdrawnAt)), row });
   }
   return needs;
 }

@@ -68,9 +68,10 @@ interface Props {
   open: OpenWorkspace;
   /** Only a gallery's link has an audience. */
   gallery: Gallery | undefined;
+  recipientsHint?: string;
 }
 
-export function LinkFields({ control, open, gallery }: Props): ReactNode {
+export function LinkFields({ control, open, gallery, recipientsHint }: Props): ReactNode {
   const { t } = useTranslation('sharing');
   const expiry = useController({ control, name: 'expiresAt' }).field;
   const { value: rights, onChange } = useController({ control, name: 'rights' }).field;
@@ -79,7 +80,7 @@ export function LinkFields({ control, open, gallery }: Props): ReactNode {
   return (
     <>
       {gallery && <AudienceField control={control} open={open} gallery={gallery} />}
-      <RecipientsField control={control} />
+      <RecipientsField control={control} hint={recipientsHint} />
       <ExpiryField label={t('expiry.label')} value={expiry.value} onChange={expiry.onChange} />
       <Group>
         <SwitchRow

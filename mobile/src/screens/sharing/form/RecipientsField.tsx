@@ -32,7 +32,13 @@ function Recipient({ address, onRemove }: { address: string; onRemove(): void })
   );
 }
 
-export function RecipientsField({ control }: { control: LinkFormControl }): ReactNode {
+export function RecipientsField({
+  control,
+  hint,
+}: {
+  control: LinkFormControl;
+  hint?: string;
+}): ReactNode {
   const { t } = useTranslation('sharing', { keyPrefix: 'recipients' });
   const styles = useStyles();
   const { colors, scheme } = useTheme();
@@ -59,7 +65,7 @@ export function RecipientsField({ control }: { control: LinkFormControl }): Reac
     <Field
       label={t('label')}
       error={error}
-      hint={t(recipients.length > 0 || typed.field.value ? 'hint' : 'anyoneHint')}
+      hint={hint ?? t(recipients.length > 0 || typed.field.value ? 'hint' : 'anyoneHint')}
     >
       <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
         {recipients.map((address) => (

@@ -1,5 +1,4 @@
 import { unreadableReason } from '@glassine/core/api/contracts/unreadable';
-import { summaryOf } from '@glassine/core/signatures/inPerson/uploadRelease';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +12,10 @@ import { Row } from '../../../components/rows/Row';
 import { UnreadableRow } from '../../../components/rows/UnreadableRow';
 import { formatDateTime, joinFacts } from '../../../locales/format';
 import {
+  releaseSummaryQuery,
   useReleaseStore,
   useShareRelease,
   useWaitingReleaseIds,
-  waitingReleaseKey,
 } from '../../../state/signatures/inPerson';
 import { whoSigns } from '../whoSigns';
 
@@ -24,11 +23,7 @@ function WaitingRow({ id }: { id: string }): ReactNode {
   const { t } = useTranslation('inPerson');
   const store = useReleaseStore();
   const share = useShareRelease();
-  // Only the summary is held, since each release has a PDF.
-  const { data: summary, error } = useQuery({
-    queryKey: waitingReleaseKey(id),
-    queryFn: () => store.read(id).then((release) => release && summaryOf(release)),
-  });
+  const { data: summary, error } = useQuery(releaseSummaryQuery(store, id));
   const sharing = useSubmit(() => store.read(id).then((release) => release && share(release)), {
     resetOnSuccess: true,
     onError: toast.error,
