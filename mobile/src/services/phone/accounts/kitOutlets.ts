@@ -5,6 +5,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { AccountsServices } from '../../types/accounts';
+import { namesIn } from '../general/pickFolder';
 
 const PDF = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
 
@@ -35,7 +36,7 @@ function unlessDismissed(error: { code?: string }): void {
 
 /** iOS refuses a name that is taken, as by an earlier kit. */
 function saveIn(chosen: Directory, name: string, pdf: Bytes): void {
-  const freeName = createNamer(chosen.list().map((entry) => entry.name));
+  const freeName = createNamer(namesIn(chosen));
   chosen.createFile(freeName(name), PDF.mimeType).write(pdf);
 }
 

@@ -2,7 +2,7 @@ import { FileRefused, type Saver } from '@glassine/core/downloads/saveInTurn';
 import { createNamer } from '@glassine/core/rules/names';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
-import { pickFolder } from '../general/pickFolder';
+import { namesIn, pickFolder } from '../general/pickFolder';
 import { writeTemporaryFile } from './temporaryFiles';
 
 const ANDROID_11 = 30;
@@ -30,7 +30,7 @@ export async function openPhotos(): Promise<Saver | null> {
 
 export async function openFiles(): Promise<Saver> {
   const folder = await pickFolder();
-  const freeName = createNamer(folder.list().map(({ name }) => name));
+  const freeName = createNamer(namesIn(folder));
   return async (download, watching) => {
     const renamed = { ...download, name: freeName(download.name) };
     const { file, release } = await writeTemporaryFile(renamed, watching);

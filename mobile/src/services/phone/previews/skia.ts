@@ -12,8 +12,9 @@ export const sizeOf = (image: SkImage): PixelSize => ({
 });
 export const whole = (size: PixelSize): Box => ({ x: 0, y: 0, ...size });
 
+/** On a phone, Skia takes all of an array's buffer, even when the array is only a part of it. */
 export const decode = (keep: Keep, bytes: Bytes): SkImage =>
-  keep(Skia.Image.MakeImageFromEncoded(keep(Skia.Data.fromBytes(bytes))));
+  keep(Skia.Image.MakeImageFromEncoded(keep(Skia.Data.fromBytes(bytes.slice()))));
 
 /** In memory and not on the GPU, which iOS refuses to an app that has left the screen. */
 export function drawn(keep: Keep, size: PixelSize, draw: (canvas: SkCanvas) => void): SkImage {

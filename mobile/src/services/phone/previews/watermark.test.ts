@@ -30,6 +30,8 @@ beforeAll(async () => {
     'sans-serif',
   );
   Object.assign(Skia, api, {
+    // As in the phones' JsiSkDataFactory.h.
+    Data: { fromBytes: ({ buffer }) => api.Data.fromBytes(new Uint8Array(buffer)) },
     ParagraphBuilder: { Make: () => api.ParagraphBuilder.Make({}, fonts) },
   });
 });
@@ -69,7 +71,8 @@ test.each([0, 255])(
 );
 
 test('a black logo stands where it was put, and shows on a black photo', async () => {
-  const logo = { mimeType: 'image/png', bytes: plain(0, 60, 20), tone: 'black' };
+  const bytes = Uint8Array.of(0, ...plain(0, 60, 20)).subarray(1);
+  const logo = { mimeType: 'image/png', bytes, tone: 'black' };
   const chosen = { kind: 'logo', isTiled: false, across: 1, down: 0, opacity: 0.8 };
   const mark = toWatermark({ ...STANDARD_WATERMARK, ...chosen }, logo);
   const { preview } = await drawWatermark(plain(0, 400, 600), mark);

@@ -4,6 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Asset } from 'expo-media-library';
 import { PermissionsAndroid, Platform } from 'react-native';
+import { namedEntries } from '../general/pickFolder';
 import { copyDocument, keepCopy, openSource } from './sources';
 
 const FIRST_ANDROID_TO_BLANK = 29;
@@ -75,18 +76,12 @@ async function files(): Promise<Picked> {
   return { files: picked };
 }
 
-/** Outside Android's own storage, as in Downloads or a cloud drive, an address ends in an id. */
-const HIDES_NAMES = /^content:\/\/(?!com\.android\.externalstorage\.)/;
-
 function readFolder(directory: Directory, folders: string[]): Picked {
-  const entries = directory.list();
-  const names = HIDES_NAMES.test(directory.uri) ? directory.info().files : undefined;
-  const inside = entries.map((entry, index) => {
-    const name = (names?.length === entries.length && names[index]) || entry.name;
-    return entry instanceof Directory
+  const inside = namedEntries(directory).map(([name, entry]) =>
+    entry instanceof Directory
       ? readFolder(entry, [...folders, name])
-      : { files: [{ ...openSource(entry, { name, mimeType: '' }), folders }] };
-  });
+      : { files: [{ ...openSource(entry, { name, mimeType: '' }), folders }] },
+  );
   return pickedFolder(folders, inside);
 }
 
