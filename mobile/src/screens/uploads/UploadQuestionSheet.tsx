@@ -1,7 +1,7 @@
 import { PLAN_LIMITS } from '@glassine/core/rules/plans';
 import { formatBytes, formatShare } from '@glassine/core/rules/sizes';
 import type { Allowance } from '@glassine/core/uploads/picking/limits';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Card, Group } from '../../components/content/Card';
@@ -9,6 +9,7 @@ import { IconTile } from '../../components/content/IconTile';
 import { Button } from '../../components/controls/Button';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Row } from '../../components/rows/Row';
+import { createSharedList } from '../../components/sheet/sharedList';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -22,6 +23,9 @@ const FILES_SHOWN = 3;
 export interface Asked extends UploadQuestion {
   answer(answer: string | null): void;
 }
+
+/** Holds the question that is on the screen, or is next to be. */
+export const beingAsked = createSharedList<Asked>();
 
 /** The answer is given once the sheet has gone, because iOS opens no picker over a closing sheet. */
 export function UploadQuestionSheet({
@@ -37,6 +41,7 @@ export function UploadQuestionSheet({
   const [reply, setReply] = useState<{ to: Asked; answer: string | null }>();
   const { icon, tone, title, message, files, filesNote, details, twins, allowance } = asked;
   const choices = Object.entries(asked.choices).filter(([, label]) => label) as [string, string][];
+  useEffect(() => beingAsked.add(asked), [asked]);
 
   function choose(answer: string | null): void {
     if (asked.opensPicker && Platform.OS === 'web') asked.answer(answer);

@@ -191,20 +191,23 @@ test('6 GB on Free gives the true figures, the file limit, what fits and Recentl
   expect(phone.navigated.mock.calls).toMatchObject([[{ payload: { name: 'Trash' } }]]);
 });
 
-test('Choose again asks before it takes a namesake', async () => {
+test('Choose again asks before it takes a namesake, from the tray or from the list of uploads', async () => {
   const phone = await setUp();
   const [photo, namesake] = [photos(1)[0]!, { ...photos(1)[0]!, modifiedAt: 2 }];
   await phone.pick([{ ...photo, read: () => Promise.reject(new UploadError('missing')) }]);
   async function chooseAgain(reply: string) {
-    await screen.findByText('1 file interrupted');
+    await screen.findAllByText('1 file interrupted');
     phone.uploader.pick.mockResolvedValueOnce({ files: [namesake] });
     await chooseFromMenu('Choose photos');
     await answer(reply);
   }
   await chooseAgain('Leave it out');
   expect(phone.uploader.transfer).not.toHaveBeenCalled();
+  await press('Show all uploads');
+  await screen.findByRole('switch', { name: /Wi-Fi only/ });
   await chooseAgain('Upload in its place');
   await phone.untilSending(1);
+  await screen.findByRole('switch', { name: /Wi-Fi only/ });
 });
 
 test('the wait for a picker to copy its files is shown', async () => {

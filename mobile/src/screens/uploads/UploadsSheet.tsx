@@ -6,13 +6,14 @@ import {
 import { isShowing, isUnfinished, type Upload } from '@glassine/core/uploads/queue/upload';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Card, Group, GroupCell } from '../../components/content/Card';
 import { Button } from '../../components/controls/Button';
 import { IconButton, IconFace } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { List } from '../../components/List';
 import { SwitchRow } from '../../components/rows/SwitchRow';
+import { useSharedList } from '../../components/sheet/sharedList';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -23,6 +24,7 @@ import { BatchSummary } from './BatchSummary';
 import { ChooseFolder } from './ChooseFolder';
 import { FindAgain } from './FindAgain';
 import { UploadLine } from './UploadLine';
+import { beingAsked } from './UploadQuestionSheet';
 import { useAskToStop } from './useAskToStop';
 import { useQueueControls, type PlacedUpload } from './useQueueControls';
 
@@ -50,8 +52,10 @@ export function UploadsSheet({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation('uploads');
+  // The question's sheet is not inside this one, so a phone could not show it on top.
+  const givesWay = useSharedList(beingAsked).length > 0 && Platform.OS !== 'web';
   return (
-    <Sheet fill visible={visible} onClose={onClose} title={t('title')}>
+    <Sheet fill visible={visible && !givesWay} onClose={onClose} title={t('title')}>
       <Batches onLeave={onClose} />
     </Sheet>
   );
