@@ -3,6 +3,7 @@ import { RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { feedOf } from '../../dev/testing/activityShoot';
 import { linkFor } from '../../dev/testing/audiences';
+import { addList, arriveToChoose } from '../../dev/testing/choosing';
 import { makeFilm } from '../../dev/testing/film';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { drawShoot } from '../../dev/testing/portalFiles';
@@ -11,7 +12,7 @@ import { arriveToReview } from '../../dev/testing/review';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { requestSignatures, settleAndRead } from '../../dev/testing/signatures';
 import { readBack } from '../../dev/testing/uploads';
-import { galleryOf, sha256, TITLE, zipHashes } from '../support/portal';
+import { BRAND_NAME, galleryOf, giveBrand, sha256, TITLE, zipHashes } from '../support/portal';
 import { publishForReview } from '../support/review';
 import { onDisk, swallow } from '../uploads/support';
 import { button, field, heading, inside, role, text } from './support/Browser';
@@ -95,12 +96,17 @@ test('a reviewer draws on a photo, compares its versions and approves', async ({
   await expect.poll(async () => (await tom.thread())[0]?.mark.length ?? 0).toBeGreaterThan(1);
 });
 
-test('a client hides a photo, and passes on the guests’ link', async ({ server, openBrowser }) => {
+test('a client hides a photo and fills a list, and a German guest passes the branded gate', async ({
+  server,
+  openBrowser,
+}) => {
   const photos = await drawShoot(2);
   const link = { rights: RIGHTS_OF.client };
-  const { url, linkId, gallery, studio } = await galleryOf(server, photos, { link });
-  const guests = await linkFor(studio, gallery.id, 'guests');
+  const { url, linkId, gallery, studio, itemIds } = await galleryOf(server, photos, { link });
+  const guests = await linkFor(studio, gallery.id, 'guests', { language: 'de', passcode: 'tulpe' });
   await attachGuestLink(studio, gallery.id, linkId, guests.linkId);
+  await giveBrand(server, studio);
+  const album = await addList(studio.account, gallery, 'Album', { isTogether: true });
   const client = await openBrowser('desktop');
   const [hidden, shown] = photos.map(({ name }) => role('group', name));
 
@@ -110,13 +116,31 @@ test('a client hides a photo, and passes on the guests’ link', async ({ server
   await client.type(field('Your name'), 'Ana');
   await client.press(button('Continue'));
   await client.press(inside(VIEWER, button('Close')));
+
+  await test.step('a list that two people fill', async () => {
+    const ben = await arriveToChoose(server, url, 'Ben');
+    await client.press(inside(shown, button(/^Pick for /)));
+    await ben.pick(album, itemIds[0]);
+    await client.press(inside(role('region', 'Your selection'), button('Review')));
+    await client.press(button('Send 2 photos'));
+    await client.press(inside(role('dialog', /sent$/), button('Close')));
+    expect(await ben.holds(album)).toHaveLength(2);
+  });
+
   await client.press(button('Share with guests'));
   await client.press(button('Copy link'));
   await client.sees(text('Link copied'));
+  expect(await client.clipboard()).toBe(guests.url);
 
-  await client.goto(guests.url);
-  await client.sees(shown);
-  await client.seesNo(hidden);
+  await test.step('the guests’ link', async () => {
+    await client.goto(guests.url);
+    await client.sees(inside(role('banner'), text(BRAND_NAME)));
+    await expect.poll(() => client.read(role('banner'), widestPicture)).toBe(160);
+    await client.type(field('Zugangscode'), 'tulpe');
+    await client.press(button('Öffnen'));
+    await client.sees(shown);
+    await client.seesNo(hidden);
+  });
 });
 
 test('a client seeks in a long film, then cancels and repeats its download', async ({

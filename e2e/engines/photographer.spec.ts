@@ -11,8 +11,9 @@ import { keepTemplate, verdictsOf } from '../../dev/testing/inPerson';
 import { requestSignatures, settleAndRead, signAs } from '../../dev/testing/signatures';
 import { openApp } from '../support/accounts';
 import { sha256 } from '../support/portal';
+import { CORNERS, expectMarks, plain } from '../support/watermarks';
 import { onDisk } from '../uploads/support';
-import { button, field, heading, role, text } from './support/Browser';
+import { button, field, heading, inside, role, text } from './support/Browser';
 import { expect, test } from './support/fixtures';
 
 const tab = (name: string) => role('tab', new RegExp(`^${name}`));
@@ -84,6 +85,53 @@ test('a photographer signs up, uploads a shoot, publishes it and hears from a cl
     await owner.sees(text('No activity yet'));
     await client.comment(shared('Lake.jpg').id, 'A little warmer?');
     await owner.sees(button(/A little warmer\?/));
+  });
+});
+
+test('a photographer uploads into a gallery, sends marked proofs, and finds their client', async ({
+  server,
+  openBrowser,
+}) => {
+  const studio = await newStudio(server);
+  const photos = ['black', 'white'].map(async (colour) =>
+    onDisk(`${colour}.jpg`, await plain(colour, 900, 600).jpeg().toBuffer()),
+  );
+  const owner = await openBrowser('desktop');
+  await openApp(owner, studio.account, '/clients/galleries');
+  await owner.press(button('New gallery'));
+  await owner.pick(button('Upload photos'), await Promise.all(photos));
+  await owner.type(field('Title'), 'Ana & Ben');
+  await owner.press(button('Create gallery'));
+  await owner.sees(text(/All 2 originals uploaded/));
+  await owner.press(button('Publish'));
+  await owner.press(role('radio', /^Proofs/));
+  await owner.press(button(/create link$/));
+  await owner.sees(text('Copied, and ready to paste'));
+  const url = await owner.clipboard();
+  await expectMarks(server, url, CORNERS);
+
+  await test.step('the client gets a page', async () => {
+    await owner.press(button(/^Give Ana & Ben a page/));
+    await owner.press(button('Add client'));
+    await owner.sees(text('On the page of Ana & Ben'));
+  });
+
+  await test.step('the message is pasted with its link and its cover', async () => {
+    await owner.press(button(/^Send a designed message/));
+    await owner.press(button('Copy message'));
+    await owner.sees(button('New email'));
+    const html = await owner.clipboard('text/html');
+    expect(html).toContain(`href="${url}"`);
+    expect(html).toMatch(/<img[^>]* src="data:image\/jpeg/);
+    expect(await owner.clipboard()).toContain(url);
+  });
+
+  await test.step('search leads to their page', async () => {
+    await owner.goto(`${server.url}/search`);
+    await owner.type(role('searchbox'), 'ben');
+    await owner.sees(heading('Clients'));
+    await owner.pressKey('ENTER');
+    await owner.sees(inside(role('group', 'Timeline'), text(/Gallery published/)));
   });
 });
 

@@ -111,14 +111,16 @@ export class Browser {
   }
 
   /** What pasting gives. */
-  async clipboard(): Promise<string> {
-    const area = await this.evaluate(() => {
+  async clipboard(type = 'text/plain'): Promise<string> {
+    const area = await this.evaluate((type) => {
       // A dialog keeps the focus to itself.
       const top = [...document.querySelectorAll('body, dialog[open], [role=dialog]')].at(-1);
-      return top.appendChild(document.createElement('textarea'));
-    });
+      const area = top.appendChild(document.createElement('textarea'));
+      area.onpaste = ({ clipboardData }) => void (area.title = clipboardData.getData(type));
+      return area;
+    }, type);
     await area.sendKeys(Key.chord(Key.CONTROL, 'v'));
-    return this.evaluate((area) => (area.remove(), area.value), area);
+    return this.evaluate((area) => (area.remove(), area.title), area);
   }
 
   downloadNames = () => readdir(this.#downloads);

@@ -29,6 +29,7 @@ async function copyPagesForDriver(folder: string): Promise<BuiltPages> {
   for (const file of [
     `${pages.app}/index.html`,
     `${pages.portal}/index.en.html`,
+    `${pages.portal}/index.de.html`,
     `${pages.portal}/pdf.html`,
   ]) {
     const html = await readFile(file, 'utf8');
