@@ -4,6 +4,7 @@ import { cameraName, drawShoot } from '../../dev/testing/portalFiles';
 import { rowsOf } from '../../dev/testing/rows';
 import { giveName } from '../support/activity';
 import { draftWedding } from '../support/audiences';
+import { withLists } from '../support/choosing';
 import { expect, test } from '../support/fixtures';
 import {
   button,
@@ -89,6 +90,32 @@ test('Download starts on the favourites, and takes a section or picked tiles', a
   await button(page, 'Download').click();
   await expect(page.getByRole('radio', { name: 'Favourites' })).toBeChecked();
   await expect(button(page, 'Save 1 to Photos')).toBeVisible();
+});
+
+test('a named list is downloaded or saved by itself, with what others picked for it', async ({
+  anotherBrowser,
+  server,
+}) => {
+  const { url } = await withLists(server);
+  const { page, sheet } = await phoneWithSheet(anotherBrowser);
+  const names = [0, 2, 3, 4].map((index) => cameraName(index));
+  const album = page.getByRole('radio', { name: 'Album' });
+
+  await page.goto(url);
+  await button(tile(page, cameraName(2)), 'Pick for Album').click();
+  await giveName(page, 'Amara');
+  await button(page, 'Download').click();
+  await album.check();
+  await button(page, 'Save 4 to Photos').click();
+  await button(page, 'Save these 4').click();
+  await button(page, 'Done').click();
+  expect(sheet.taken.flat().map(({ name }) => name)).toEqual(names);
+
+  await button(page, 'Download').click();
+  await album.check();
+  const zip = await downloadBy(button(page, 'Download ZIP'));
+  expect(zip.name).toMatch(/ - Album\.zip$/);
+  expect(Object.keys(zipHashes(zip.bytes))).toEqual(names);
 });
 
 test('one photo comes at web size, on a computer and on a phone', async ({

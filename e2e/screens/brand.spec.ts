@@ -9,7 +9,7 @@ import { openWorkspace } from '../../dev/testing/library';
 import { cameraName, drawShoot } from '../../dev/testing/portalFiles';
 import { requestFiles } from '../../dev/testing/requests';
 import { publishGallery, shareItems, visitorApi } from '../../dev/testing/sharing';
-import { requestSignatures } from '../../dev/testing/signatures';
+import { openAsSigner, requestSignatures } from '../../dev/testing/signatures';
 import { uploadFiles } from '../../dev/testing/uploads';
 import { openApp } from '../support/accounts';
 import { capture } from '../support/capture';
@@ -147,9 +147,16 @@ test('the brand, and links near their end, in the app', async ({ page, server })
   const expired = await shareItems(studio, [shoot.id]);
   await server.pool.query(`update share_links set expires_at = now() - interval '2 days'`);
   await visitorApi(server, expired.url).call(askForMoreTime);
+  const request = await requestFiles(studio, 'Your photos of the day');
+  const contract = await requestSignatures(studio, { title: 'Wedding contract' });
+  for (const table of ['file_requests', 'signature_requests'])
+    await server.pool.query(`update ${table} set expires_at = now() - interval '2 days'`);
+  await visitorApi(server, request.url).call(askForMoreTime);
+  await (await openAsSigner(server, contract)).link.api.call(askForMoreTime);
   const { linkId } = await publish(inDays(5));
 
   await openApp(page, studio.account, '/home');
+  await button(page, /^Show all/).click();
   const warning = page.getByRole('button', { name: /Nothing downloaded yet/ });
   await expect(warning).toBeVisible();
   await capture(page, 'expiry-home');
@@ -158,6 +165,9 @@ test('the brand, and links near their end, in the app', async ({ page, server })
   await page.goto(`/link/${linkId}`);
   await expect(button(page, 'Extend')).toBeVisible();
   await capture(page, 'expiry-link');
+  await page.goto(`/request/${request.id}`);
+  await expect(button(page, 'Extend')).toBeVisible();
+  await capture(page, 'expiry-request');
   await page.goto('/settings/brand');
   await page.getByRole('textbox', { name: 'Social link' }).fill('@northlight');
   await button(page, 'Save').click();

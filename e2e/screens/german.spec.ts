@@ -1,18 +1,26 @@
 // Every page that a client sees, in the language with the longest words and the narrowest window.
+import { deleteGallery, putGalleryPublished } from '@glassine/core/api/contracts/galleries';
+import { closeRequest, deleteRequest } from '@glassine/core/api/contracts/requests';
 import { revokeLink } from '@glassine/core/api/contracts/sharing';
+import {
+  cancelSignatureRequest,
+  flagInvalidAnswers,
+  withdrawInvalidFlag,
+} from '@glassine/core/api/contracts/signatures';
 import { DAY } from '@glassine/core/clock';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { tableCardsAddress } from '@glassine/core/sharing/tableCards';
+import { decline as declineAs } from '@glassine/core/signatures/signerVisit';
 import type { Page } from '@playwright/test';
 import { repoPath } from '../../dev/run/environment';
 import { linkFor } from '../../dev/testing/audiences';
 import { cameraName, drawShoot } from '../../dev/testing/portalFiles';
 import { requestFiles } from '../../dev/testing/requests';
-import { shareItems } from '../../dev/testing/sharing';
+import { publishGallery, shareItems } from '../../dev/testing/sharing';
 import { addFiles, newStudio } from '../../dev/testing/sharingStudio';
-import { requestSignatures } from '../../dev/testing/signatures';
+import { openAsSigner, requestSignatures, signAs } from '../../dev/testing/signatures';
 import { agreementFields, withEditedPage } from '../../dev/testing/signaturesDocuments';
 import { uploadFiles } from '../../dev/testing/uploads';
 import { WORDS } from '../../portal/src/locales/languages';
@@ -44,6 +52,11 @@ async function shows(page: Page, words: string, name: string) {
   await page.waitForTimeout(450);
   await page.screenshot({ path: repoPath(`screens/german-${name}.png`), animations: 'disabled' });
   expect.soft(await cutText(page), name).toEqual([]);
+}
+
+async function showsAgain(page: Page, words: string, name: string) {
+  await page.reload();
+  await shows(page, words, name);
 }
 
 const front = (page: Page) => page.locator('dialog[open]').last();
@@ -217,6 +230,36 @@ test('files, gates and endings', async ({ page, server }) => {
   await shows(page, de.mails.stopped.title, 'mails-stopped');
 });
 
+test('the other endings of links and file requests', async ({ page, server }) => {
+  const studio = await brandedStudio(server);
+  const { api } = studio.account;
+  const [file] = await addFiles(studio, ['Layout.indd']);
+  const { url, gallery } = await publishGallery(studio, { title: 'Lookbook', itemIds: [file.id] });
+  const params = { id: gallery.id };
+
+  await server.pool.query('update share_links set is_paused = true');
+  await page.context().route('**/visit', (route) => route.abort(), { times: 1 });
+  await page.goto(url);
+  await shows(page, de.link.failed, 'unreachable');
+  await showsAgain(page, de.link.paused.title, 'paused');
+  await api.call(putGalleryPublished, { params, body: { published: false } });
+  await showsAgain(page, de.link.unpublished.title, 'unpublished');
+  await api.call(deleteGallery, { params });
+  await showsAgain(page, de.link.empty.title, 'empty');
+
+  const request = await requestFiles(studio, 'Logos', { expiresAt: Date.now() + DAY });
+  await page.goto(request.url.replace(/#.*/, new URL(url).hash));
+  await shows(page, de.link.unknown.title, 'unknown');
+  await page.goto('about:blank');
+  server.clock.advance(2 * DAY);
+  await page.goto(request.url);
+  await shows(page, de.requests.moreTime, 'drop-expired');
+  await api.call(closeRequest, { params: { id: request.id } });
+  await showsAgain(page, de.requests.closed, 'drop-closed');
+  await api.call(deleteRequest, { params: { id: request.id } });
+  await showsAgain(page, de.link.closed.body, 'drop-deleted');
+});
+
 test('a file request', async ({ page, server }) => {
   await page.goto((await requestFiles(await brandedStudio(server), 'Logos und Moodboard')).url);
   await shows(page, de.requests.chooseFiles, 'drop');
@@ -267,4 +310,39 @@ test('signing and verifying', async ({ page, server }) => {
   await choosePdf(page, name, await withEditedPage(bytes), verify.choose);
   await button(page, verify.downloadAsSigned).scrollIntoViewIfNeeded();
   await shows(page, verify.altered.title, 'verify-changed');
+});
+
+test('the endings of a signature request', async ({ page, server }) => {
+  const { outcome } = de.signatures;
+  const studio = await brandedStudio(server);
+  const { api } = studio.account;
+
+  async function arrive({ urls, emails }, seat = 0) {
+    await page.goto(urls[seat]);
+    await askForCode(page, emails[seat]);
+    await page.getByLabel(de.link.code.label).fill(server.mail.codeFor(emails[seat]));
+  }
+
+  const shared = await requestSignatures(studio, { emails: ['a@example.com', 'b@example.com'] });
+  const params = { id: shared.id };
+  await signAs(server, shared, 'Annegret Vogt');
+  await arrive(shared);
+  await shows(page, outcome.waiting.title, 'sign-waiting');
+  await api.call(flagInvalidAnswers, { params, body: { seats: [0] } });
+  await showsAgain(page, outcome.invalid.title, 'sign-invalid');
+  await api.call(withdrawInvalidFlag, { params });
+  await declineAs(await openAsSigner(server, shared, 1), '');
+  await showsAgain(page, outcome.declinedByAnother.body, 'sign-declined-by-another');
+  await arrive(shared, 1);
+  await shows(page, outcome.declined.title, 'sign-declined');
+
+  const [cancelled, expired] = [await requestSignatures(studio), await requestSignatures(studio)];
+  await api.call(cancelSignatureRequest, { params: { id: cancelled.id } });
+  await arrive(cancelled);
+  await shows(page, outcome.cancelled.title, 'sign-cancelled');
+  server.clock.advance(31 * DAY);
+  await arrive(expired);
+  await shows(page, outcome.expired.title, 'sign-expired');
+  await press(page, de.link.moreTime.ask);
+  await shows(page, outcome.timeAsked, 'sign-more-time');
 });

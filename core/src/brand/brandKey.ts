@@ -2,6 +2,7 @@ import type { Account } from '../accounts/account';
 import { getBrandKey, putBrandKey } from '../api/contracts/brand';
 import type { Base64, Bytes } from '../bytes';
 import { deriveKey } from '../crypto/derive';
+import { wrappedKey } from '../crypto/sealed';
 import { workspaceKey } from '../crypto/workspaceKeys';
 import type { Workspace } from '../workspaces/workspace';
 import { wrappedBrandKey } from './formats';
@@ -10,23 +11,46 @@ import { wrappedBrandKey } from './formats';
 export const ownBrandKey = (account: Account): Bytes =>
   deriveKey(account.keys.personalKey, 'brand key');
 
-/** The owner's device leaves the key in the workspace, where editors find it. */
+/** For what only the owner and editors may read. Unlike the brand key, no link is given it. */
+export const ownStudioKey = (account: Account): Bytes =>
+  deriveKey(account.keys.personalKey, 'studio key');
+
+/** Under a workspace's key, bound to its id. */
+const wrappedStudioKey = wrappedKey('studio key');
+
+/** The owner's device leaves it and the studio key in the workspace, where editors find them. */
 export async function leaveBrandKey(account: Account, { id, keyring }: Workspace): Promise<void> {
+  const { api, primitives } = account;
   const key = workspaceKey(keyring);
-  const wrappedKey = await wrappedBrandKey.seal(account.primitives, key, id, ownBrandKey(account));
-  const body = { wrappedKey, keyVersion: keyring.keyVersion };
-  await account.api.call(putBrandKey, { params: { id }, body });
+  const body = {
+    wrappedKey: await wrappedBrandKey.seal(primitives, key, id, ownBrandKey(account)),
+    wrappedStudioKey: await wrappedStudioKey.seal(primitives, key, id, ownStudioKey(account)),
+    keyVersion: keyring.keyVersion,
+  };
+  await api.call(putBrandKey, { params: { id }, body });
 }
 
-export async function findBrandKey(
-  account: Account,
-  { id, ownerId, keyring }: Workspace,
+const LEFT_KEYS = { wrappedKey: wrappedBrandKey, wrappedStudioKey };
+
+async function openLeftKey(
+  { api, primitives }: Account,
+  { id, keyring }: Workspace,
+  which: keyof typeof LEFT_KEYS,
 ): Promise<Bytes | null> {
-  if (ownerId === account.userId) return ownBrandKey(account);
-  const { brandKey } = await account.api.call(getBrandKey, { params: { id } });
-  if (!brandKey) return null;
-  const key = workspaceKey(keyring, brandKey.keyVersion);
-  return wrappedBrandKey.open(account.primitives, key, id, brandKey.wrappedKey);
+  const { brandKey: left } = await api.call(getBrandKey, { params: { id } });
+  const wrapped = left?.[which];
+  if (!wrapped) return null;
+  return LEFT_KEYS[which].open(primitives, workspaceKey(keyring, left.keyVersion), id, wrapped);
+}
+
+export async function findBrandKey(account: Account, workspace: Workspace): Promise<Bytes | null> {
+  if (workspace.ownerId === account.userId) return ownBrandKey(account);
+  return openLeftKey(account, workspace, 'wrappedKey');
+}
+
+export async function findStudioKey(account: Account, workspace: Workspace): Promise<Bytes | null> {
+  if (workspace.ownerId === account.userId) return ownStudioKey(account);
+  return openLeftKey(account, workspace, 'wrappedStudioKey');
 }
 
 /** Null for an editor until the owner has left the key. The share is then owed it. */

@@ -6,6 +6,8 @@ import type { Api } from '../api/transport/client';
 import { DAY } from '../clock';
 import type { Gallery } from '../galleries/gallery';
 import { chunks } from '../lists';
+import type { FileRequest } from '../requests/fileRequest';
+import { timeWantedSince } from '../requests/rules';
 import { isForGuests } from '../rules/linkRights';
 import { SENDER_SEAT } from '../rules/signatureLimits';
 import { expiryWarning, type ExpiryWarning } from '../sharing/expiry';
@@ -30,6 +32,8 @@ type Subject =
   | { kind: 'selection'; gallery: Gallery; selection: WaitingAction }
   | { kind: 'comments'; gallery: Gallery; first: WaitingAction; comments: WaitingAction[] }
   | { kind: 'countersign' | 'unsentSignature'; request: SignatureRequest }
+  | { kind: 'timeToSign'; request: SignatureRequest; email: string }
+  | { kind: 'timeToSend'; request: FileRequest }
   | { kind: 'unopenedLink'; link: OpenedRow<'links'> }
   | { kind: 'guessing'; link: OpenedRow<'links'> }
   | { kind: 'expiry'; link: OpenedRow<'links'>; warning: ExpiryWarning };
@@ -75,6 +79,27 @@ export function needsOfSignature(
   if (others.some(({ status }) => status !== 'signed')) return [];
   const since = Math.max(...others.map(({ answeredAt }) => answeredAt ?? request.createdAt));
   return [needOf({ kind: 'countersign', request }, request, since)];
+}
+
+/** An expired request never reopens, so a later one to the same signer is the answer. */
+export function needsOfLateSigners(
+  request: SignatureRequest,
+  all: readonly SignatureRequest[],
+): StudioNeed[] {
+  const asker = request.signers.find(
+    ({ email, moreTimeAskedAt: askedAt }) =>
+      askedAt &&
+      !all.some(({ createdAt, emails }) => createdAt >= askedAt && emails.includes(email)),
+  );
+  if (!asker?.moreTimeAskedAt) return [];
+  return [
+    needOf({ kind: 'timeToSign', request, email: asker.email }, request, asker.moreTimeAskedAt),
+  ];
+}
+
+export function needsOfRequest(request: FileRequest): StudioNeed[] {
+  const since = timeWantedSince(request);
+  return since === null ? [] : [needOf({ kind: 'timeToSend', request }, request, since)];
 }
 
 export function needsOfLink(link: OpenedRow<'links'>, now: number): StudioNeed[] {

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { getPresets, putPresets } from '../api/contracts/presets';
 import { isApiError } from '../api/errors';
-import { findBrandKey, ownBrandKey } from '../brand/brandKey';
+import { findStudioKey, ownStudioKey } from '../brand/brandKey';
 import type { Base64 } from '../bytes';
 import { DecryptionError, nullIfNewer } from '../crypto/DecryptionError';
 import { sealedJson } from '../crypto/sealed';
@@ -43,7 +43,7 @@ export const STANDARD_PRESETS: Presets = {
   wordings: [],
 };
 
-/** Under the brand key, which every editor has, bound to the owner's id. */
+/** Under the studio key, bound to the owner's id. */
 const sealedPresets = sealedJson('presets', schema);
 
 /** Damaged ones give way to the standard, or they could never be saved again. */
@@ -51,7 +51,7 @@ async function openPresets(
   { account, workspace }: Member,
   sealed: Base64 | null,
 ): Promise<Presets> {
-  const key = sealed && (await findBrandKey(account, workspace));
+  const key = sealed && (await findStudioKey(account, workspace));
   if (!sealed || !key) return STANDARD_PRESETS;
   try {
     return await sealedPresets.open(account.primitives, key, workspace.ownerId, sealed);
@@ -79,7 +79,7 @@ export async function changePresets(
   if (workspace.ownerId !== userId) throw new Error('Only an owner saves presets');
   const saved = await api.call(getPresets, { params: { id: workspace.id } });
   const changed = change(await openPresets(owner, saved.presetsEnc));
-  const presetsEnc = await sealedPresets.seal(primitives, ownBrandKey(account), userId, changed);
+  const presetsEnc = await sealedPresets.seal(primitives, ownStudioKey(account), userId, changed);
   try {
     await api.call(putPresets, { body: { presetsEnc, version: saved.version } });
     return changed;

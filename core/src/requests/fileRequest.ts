@@ -11,7 +11,7 @@ import { sealItem } from '../library/itemRows';
 import { renameItem } from '../library/renameItem';
 import { repairName } from '../rules/names';
 import { OPEN_TO_ANYONE, prepareLink } from '../sharing/linkSecrets';
-import { prepareShare } from '../sharing/shares';
+import { openShare, prepareShare, type Share } from '../sharing/shares';
 import { purgeItems, trashItems } from '../trash/trashItems';
 import { loadWorkspace, withCurrentKey } from '../workspaces/loadWorkspaces';
 import type { Member, OpenWorkspace } from '../workspaces/openWorkspace';
@@ -55,13 +55,29 @@ type Contents = Pick<
   'id' | 'title' | 'instructions' | 'folderId' | 'seeds' | 'language'
 >;
 
+async function sealContents(
+  cipher: Cipher,
+  keyring: Keyring,
+  share: Share,
+  { id, title, language, ...held }: Contents,
+): Promise<Pick<api.RequestKeys, 'titleEnc' | 'clientTitleEnc' | 'secretsEnc'>> {
+  const key = workspaceKey(keyring);
+  const page = { title, instructions: held.instructions };
+  return {
+    titleEnc: await requestTitle.seal(cipher, key, id, title),
+    clientTitleEnc: await requestPage.seal(cipher, share.key, id, page),
+    secretsEnc: await requestSecrets.seal(cipher, key, id, held),
+  };
+}
+
 async function freshKeys(
   account: Account,
   workspace: Workspace,
-  { id, title, language, ...held }: Contents,
+  contents: Contents,
   formSeed: FormSeed,
 ): Promise<{ url: string; keys: api.RequestKeys }> {
   const { primitives } = account;
+  const { id, language } = contents;
   // A member who was removed between two presses may know the first one's private key.
   const seed = seedFrom(formSeed, workspace.keyring.keyVersion);
   const pairSeed = keyFrom(seed, 'key pair');
@@ -73,13 +89,9 @@ async function freshKeys(
     seed,
   );
   const link = await prepareLink(account, workspace, made.share, seed, hashPublicKey(publicKey));
-  const key = workspaceKey(workspace.keyring);
-  const secrets = { ...held, seeds: [toBase64(pairSeed), ...held.seeds] };
-  const page = { title, instructions: held.instructions };
+  const seeds = [toBase64(pairSeed), ...contents.seeds];
   const keys = {
-    titleEnc: await requestTitle.seal(primitives, key, id, title),
-    clientTitleEnc: await requestPage.seal(primitives, made.share.key, id, page),
-    secretsEnc: await requestSecrets.seal(primitives, key, id, secrets),
+    ...(await sealContents(primitives, workspace.keyring, made.share, { ...contents, seeds })),
     publicKey: toBase64(publicKey),
     share: made.row,
     link: { ...link.row, ...OPEN_TO_ANYONE, allowDownload: false, language },
@@ -140,6 +152,24 @@ export async function createRequest(
   }).catch((error: unknown) => {
     if (!isApiError(error, 'already_used')) throw error;
     return createRequest(open, draft, nextSeed(seed));
+  });
+}
+
+export function setInstructions(
+  { account, workspace }: Member,
+  id: string,
+  instructions: string,
+): Promise<unknown> {
+  const { primitives } = account;
+  const params = { id };
+  return withCurrentKey(account, workspace, async ({ keyring }) => {
+    const stored = await account.api.call(api.getRequest, { params, query: {} });
+    const request = await openRequestRow(primitives, keyring, { ...stored.request, id });
+    const share = await openShare(primitives, keyring, stored.share);
+    if (share.targetIds[0] !== id) throw notFound('request');
+    const contents = await sealContents(primitives, keyring, share, { ...request, instructions });
+    const sealed = { ...contents, keyVersion: keyring.keyVersion, linkId: request.linkId };
+    return account.api.call(api.patchRequest, { params, body: { sealed } });
   });
 }
 

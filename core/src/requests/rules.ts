@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ApiError } from '../api/errors';
 import { plainLine, plainText } from '../api/contracts/fields';
+import type { RequestRow } from '../api/contracts/requests';
 import { linkLanguage } from '../api/contracts/sharing';
 import type { RequestStatus } from '../rules/fileRequests';
 
@@ -22,6 +23,15 @@ export function statusAt(
   now: number,
 ): RequestStatus {
   return expiresAt !== null && expiresAt <= now ? 'expired' : status;
+}
+
+/** When a client asked for more time that they have not been given, or null. */
+export function timeWantedSince({
+  moreTimeAskedAt: askedAt,
+  expiresAt,
+  isClosedForGood,
+}: Pick<RequestRow, 'moreTimeAskedAt' | 'expiresAt' | 'isClosedForGood'>): number | null {
+  return askedAt && askedAt >= (expiresAt ?? Infinity) && !isClosedForGood ? askedAt : null;
 }
 
 export const requestClosed = (): ApiError =>

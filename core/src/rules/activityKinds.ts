@@ -28,6 +28,8 @@ export const ACTIVITY_KINDS = [
   'pick',
   'linkEnding',
   'moreTimeAsked',
+  'timeToSendAsked',
+  'timeToSignAsked',
 ] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
@@ -50,6 +52,8 @@ export const TOPIC_OF: Record<ActivityKind, Topic | null> = {
   dropRefused: 'requests',
   linkEnding: 'links',
   moreTimeAsked: 'links',
+  timeToSendAsked: 'requests',
+  timeToSignAsked: 'signatures',
 };
 
 export const isComment = (kind: ActivityKind): kind is 'comment' | 'commentEdited' =>

@@ -14,6 +14,7 @@ export type StepKind =
   | 'declined'
   | 'invalid'
   | 'expired'
+  | 'moreTimeAsked'
   | 'cancelled';
 
 export interface Step {
@@ -79,9 +80,11 @@ export function timelineOf(request: SignatureRequest, signer: Signer, now: numbe
     { kind: 'viewed', at: signer.viewedAt },
     ...(signer.remindedAt === null ? [] : [{ kind: 'reminded', at: signer.remindedAt } as const]),
   ];
+  const askedAt = signer.moreTimeAskedAt;
   const steps = [
     ...(signer.seat === SENDER_SEAT ? [] : leadUp),
     lastStep(request, signer, standing),
+    ...(askedAt ? [{ kind: 'moreTimeAsked', at: askedAt } as const] : []),
   ];
   const order = ({ at }: Step): number => at ?? Number.MAX_SAFE_INTEGER;
   return steps

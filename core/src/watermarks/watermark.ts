@@ -3,7 +3,7 @@ import type { Account } from '../accounts/account';
 import { plainLine } from '../api/contracts/fields';
 import { getOwnWatermark, getWatermark, putWatermark } from '../api/contracts/watermarks';
 import { openBrand, type Logo } from '../brand/brand';
-import { findBrandKey, ownBrandKey } from '../brand/brandKey';
+import { findBrandKey, findStudioKey, ownStudioKey } from '../brand/brandKey';
 import type { Bytes } from '../bytes';
 import { sealedJson } from '../crypto/sealed';
 import type { Pictures } from '../previews/previews';
@@ -47,7 +47,7 @@ export const STANDARD_WATERMARK: WatermarkSettings = {
   opacity: 0.4,
 };
 
-/** Under the brand key, bound to the owner's id. */
+/** Under the studio key, bound to the owner's id. */
 const sealedSettings = sealedJson('watermark', settings);
 
 /** What is drawn: the logo if there is one, and otherwise the text. */
@@ -77,13 +77,18 @@ export function tidyWatermark(chosen: WatermarkSettings): WatermarkSettings {
 export async function loadOwnWatermark(account: Account): Promise<WatermarkSettings> {
   const { settingsEnc } = await account.api.call(getOwnWatermark);
   if (!settingsEnc) return STANDARD_WATERMARK;
-  return sealedSettings.open(account.primitives, ownBrandKey(account), account.userId, settingsEnc);
+  return sealedSettings.open(
+    account.primitives,
+    ownStudioKey(account),
+    account.userId,
+    settingsEnc,
+  );
 }
 
 export async function saveWatermark(account: Account, chosen: WatermarkSettings): Promise<void> {
   const { api, primitives, userId } = account;
   const record = tidyWatermark(chosen);
-  const settingsEnc = await sealedSettings.seal(primitives, ownBrandKey(account), userId, record);
+  const settingsEnc = await sealedSettings.seal(primitives, ownStudioKey(account), userId, record);
   await api.call(putWatermark, { body: { settingsEnc, usesLogo: chosen.kind === 'logo' } });
 }
 
@@ -92,7 +97,7 @@ export interface VersionedWatermark {
   mark: Watermark;
 }
 
-/** The mark of the workspace's owner. Null for an editor until the owner has left the brand key. */
+/** The mark of the workspace's owner. Null for an editor until the owner has left the keys. */
 export async function loadWatermark({
   account,
   workspace,
@@ -101,9 +106,12 @@ export async function loadWatermark({
   const { id, ownerId } = workspace;
   const { version, settingsEnc, brand } = await api.call(getWatermark, { params: { id } });
   if (!settingsEnc) return { version, mark: toWatermark(STANDARD_WATERMARK, null) };
-  const key = await findBrandKey(account, workspace);
-  if (!key) return null;
+  const [key, brandKey] = await Promise.all([
+    findStudioKey(account, workspace),
+    findBrandKey(account, workspace),
+  ]);
+  if (!key || !brandKey) return null;
   const chosen = await sealedSettings.open(primitives, key, ownerId, settingsEnc);
-  const { logo } = await openBrand(primitives, key, ownerId, brand);
+  const { logo } = await openBrand(primitives, brandKey, ownerId, brand);
   return { version, mark: toWatermark(chosen, logo) };
 }

@@ -126,6 +126,7 @@ export function requestRows({ workspaceId, keyVersion, begunBy }: Studio): Row[]
     row(requests.postAdoptions, EDITORS, { params: workspace, body: adoptions }),
     row(requests.discardUnreadable, EDITORS, { params, body: { fileIds: [] } }),
     row(requests.getRequest, EDITORS, { params, query: {} }),
+    row(requests.patchRequest, EDITORS, { params, body: { language: null } }),
     row(requests.closeRequest, EDITORS, { params }),
     row(requests.deleteRequest, EDITORS, { params }),
     row(requests.putRequestLink, EDITORS, { params: withdrawn, body: keys }),

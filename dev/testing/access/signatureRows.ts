@@ -52,6 +52,7 @@ export async function waitingSignatureRows(studio: Studio): Promise<Row[]> {
   const { signers } = await studio.apis.owner.call(signatures.getSignatureRequest, { params });
   const link = { id: String(signers[0]?.linkId) };
   const attachment = { attachedTo: randomUUID() };
+  const automatic = { language: null };
   const asSender = [
     signatures.getSignatureRequest,
     signatures.getSignatureEvidence,
@@ -72,6 +73,8 @@ export async function waitingSignatureRows(studio: Studio): Promise<Row[]> {
       body: attachment,
     })),
     row(signatures.attachSignatureRequest, OWNER, { about, params, body: attachment }),
+    row(signatures.setSignatureLanguage, EDITORS, (who) => ({ params: own(who), body: automatic })),
+    row(signatures.setSignatureLanguage, OWNER, { about, params, body: automatic }),
     row(signatures.submitCountersignature, ['editor'], {
       about: 'the editor’s request',
       params: own('editor'),

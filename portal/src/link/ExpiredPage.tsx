@@ -1,6 +1,7 @@
 import { common } from '#words/common';
 import { link as text } from '#words/link';
 import { askForMoreTime } from '@glassine/core/api/contracts/linkSender';
+import type { Api } from '@glassine/core/api/transport/client';
 import { checkmarkOutline, timeOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { Button } from '../kit/Button';
@@ -9,18 +10,24 @@ import { toast } from '../kit/toast';
 import { useAction } from '../kit/useAction';
 import { GatePage } from './GatePage';
 import { sender } from './sender';
-import type { Visit } from './visit';
 
-/** For a link that its sender could extend. */
-export function ExpiredPage({ visit }: { visit: Visit }): JSX.Element {
+interface Props {
+  api: Api;
+  title: string;
+  body: string;
+  /** Tries the link again, and says whether it is still expired. */
+  reopen(): Promise<boolean>;
+}
+
+/** For a link or a file request that its sender could extend. */
+export function ExpiredPage({ api, reopen, ...words }: Props): JSX.Element {
   const ask = useAction(async () => {
     // It may have been extended or revoked since this page was drawn.
-    await visit.api.call(askForMoreTime).finally(visit.reopen);
+    await api.call(askForMoreTime).finally(reopen);
     sender.value &&= { ...sender.value, moreTime: 'asked' };
   });
   const retry = useAction(async () => {
-    await visit.reopen();
-    if (!visit.state.peek().link) toast(text.moreTime.notYet);
+    if (await reopen()) toast(text.moreTime.notYet);
   });
 
   if (sender.value?.moreTime === 'asked') {
@@ -33,7 +40,7 @@ export function ExpiredPage({ visit }: { visit: Visit }): JSX.Element {
     );
   }
   return (
-    <GatePage icon={timeOutline} title={text.expired.title} body={text.moreTime.offer}>
+    <GatePage icon={timeOutline} {...words}>
       <Button wide busy={ask.busy} onClick={() => ask.run()}>
         {text.moreTime.ask}
       </Button>

@@ -62,7 +62,12 @@ export function RefusedPage({ visit, refusal }: { visit: Visit; refusal: unknown
   const senderSettled = useAsync(useCallback(async () => code && loadSender(visit), [code, visit]));
   // The page waits, so that our mark never shows in the place of the studio's.
   if (code && !sender.value && !senderSettled.value) return <LoadingPage />;
-  if (code === 'link_expired' && sender.value?.moreTime) return <ExpiredPage visit={visit} />;
+  if (code === 'link_expired' && sender.value?.moreTime) {
+    const reopen = (): Promise<boolean> =>
+      visit.reopen().then(() => isApiError(visit.state.peek().refusal, 'link_expired'));
+    const words = { title: text.expired.title, body: text.moreTime.offer };
+    return <ExpiredPage api={visit.api} reopen={reopen} {...words} />;
+  }
   if (isApiError(refusal, 'passcode_needed')) return <PasscodeGate visit={visit} />;
   if (isApiError(refusal, 'email_needed')) return <EmailGate visit={visit} {...text.recipient} />;
   if (isApiError(refusal, 'signer_needed')) return <SignerGate visit={visit} />;

@@ -10,7 +10,7 @@ import type { Visit } from './visit';
 export const sender = signal<Sender | null>(null);
 
 /** It never fails: a gate works without knowing whose it is. */
-export async function loadSender({ api, address }: Visit): Promise<true> {
+export async function loadSender({ api, address }: Pick<Visit, 'api' | 'address'>): Promise<true> {
   const opened = await openSender(api, cipher, address).catch(() => null);
   if (opened) sender.value = opened;
   // A link that ends while it is open has its brand on show already.

@@ -1,3 +1,4 @@
+import { askForMoreTime } from '@glassine/core/api/contracts/linkSender';
 import { signedName } from '@glassine/core/signatures/formats/document';
 import {
   buildSignedCopy,
@@ -10,15 +11,19 @@ import {
   alertCircleOutline,
   banOutline,
   checkmarkCircleOutline,
+  checkmarkOutline,
   closeCircleOutline,
   timeOutline,
 } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { useEffect } from 'preact/hooks';
+import { useEffect, useState } from 'preact/hooks';
+import { Button } from '../kit/Button';
 import { MessagePage } from '../kit/MessagePage';
 import { Notice } from '../kit/Notice';
 import type { Tone } from '../kit/tone';
+import { useAction } from '../kit/useAction';
 import { senderOf } from '../link/useLink';
+import { link as linkText } from '#words/link';
 import { signatures } from '#words/signatures';
 import { OriginalDownload, PdfDownload } from './PdfDownload';
 import { forgetDraft } from './useDraft';
@@ -72,10 +77,28 @@ export function Outcome(props: Props): JSX.Element {
   const earlier = progress.answeredElsewhere
     ? text[ownStatus(progress) === 'signed' ? 'alreadySigned' : 'alreadyDeclined']
     : undefined;
+  const { moreTime } = linkText;
+  const [hasJustAsked, setJustAsked] = useState(false);
+  const ask = useAction(() => signing.link.api.call(askForMoreTime).then(() => setJustAsked(true)));
+  const hasAsked = hasJustAsked || progress.hasAskedForTime;
+  const standing = hasAsked
+    ? ({
+        icon: checkmarkOutline,
+        tone: 'success',
+        title: moreTime.asked.title,
+        body: text.timeAsked,
+      } as const)
+    : describe(props);
 
   return (
-    <MessagePage {...describe(props)} {...(earlier && { title: earlier.title, tone: 'muted' })}>
+    <MessagePage {...standing} {...(earlier && { title: earlier.title, tone: 'muted' })}>
       {earlier && <Notice tone="warning">{earlier.notice}</Notice>}
+      {progress.standing === 'expired' && !hasAsked && (
+        <Button wide busy={ask.busy} onClick={() => ask.run()}>
+          {moreTime.ask}
+        </Button>
+      )}
+      {ask.error && <Notice tone="danger">{ask.error}</Notice>}
       {isComplete && (
         <PdfDownload
           look="primary"

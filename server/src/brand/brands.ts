@@ -1,5 +1,5 @@
 import type { SealedBrand, WrappedBrandKey } from '@glassine/core/api/contracts/brand';
-import { eq } from 'drizzle-orm';
+import { eq, isNull } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { brands, workspaceBrandKeys } from '../db/schema/brand';
@@ -62,6 +62,10 @@ export async function writeBrandKey(
     await tx
       .insert(workspaceBrandKeys)
       .values({ workspaceId, ...key })
-      .onConflictDoNothing();
+      .onConflictDoUpdate({
+        target: workspaceBrandKeys.workspaceId,
+        set: key,
+        setWhere: isNull(workspaceBrandKeys.wrappedStudioKey),
+      });
   });
 }

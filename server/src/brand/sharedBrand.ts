@@ -54,7 +54,9 @@ async function findSentLink(
       ownerId: workspaces.ownerId,
       linkedBrandKey: shareLinks.linkedBrandKey,
       showsBrand,
-      moreTime: moreTimeOf(clock.now()),
+      // Whether a contract went unsigned is for its signer alone to know.
+      moreTime: sql<SentLink['moreTime']>`
+        case when ${shares.targetType} <> 'signature' then ${moreTimeOf(clock.now())} end`,
     })
     .from(shareLinks)
     .innerJoin(shares, eq(shares.id, shareLinks.shareId))

@@ -1,9 +1,14 @@
+import { listOwedGrants } from '@glassine/core/api/contracts/sharing';
 import { saveBrand } from '@glassine/core/brand/brand';
-import { leaveBrandKey } from '@glassine/core/brand/brandKey';
+import { leaveBrandKey, ownBrandKey, ownStudioKey } from '@glassine/core/brand/brandKey';
+import { DecryptionError } from '@glassine/core/crypto/DecryptionError';
+import { sealedJson } from '@glassine/core/crypto/sealed';
 import { loadLetterhead } from '@glassine/core/messages/message';
 import { withWording, wordingFor } from '@glassine/core/messages/wordings';
 import { changePresets, loadPresets, STANDARD_PRESETS } from '@glassine/core/presets/presets';
+import { saveWatermark, STANDARD_WATERMARK } from '@glassine/core/watermarks/watermark';
 import { afterAll, expect, test } from 'vitest';
+import * as z from 'zod';
 import { anotherDevice, signUp } from '../../../dev/testing/accounts';
 import { newWorkspace, openWorkspace } from '../../../dev/testing/library';
 import { buyPro } from '../../../dev/testing/plan';
@@ -40,6 +45,41 @@ test('what two devices save at once both stands, in every workspace and for edit
   expect(presets.link.lifetimeDays).toBeNull();
   await expect(changePresets(editor, (saved) => saved)).rejects.toThrow('Only an owner');
   expect(await loadPresets(await openWorkspace(editor.account))).toEqual(STANDARD_PRESETS);
+});
+
+test('the brand key, which every link carries, opens neither wordings nor the watermark', async () => {
+  const open = await newStudio(server);
+  const { account } = open;
+  await changePresets(open, (saved) => withWording(saved, PROOFS, WORDING));
+  await saveWatermark(account, STANDARD_WATERMARK);
+  const { rows } = await server.pool.query(
+    `select presets_enc as presets, settings_enc as watermark
+     from presets join watermarks using (user_id) where user_id = $1`,
+    [account.userId],
+  );
+  for (const name of ['presets', 'watermark']) {
+    const sealed = rows[0][name].toString('base64');
+    const openWith = (key) =>
+      sealedJson(name, z.object({})).open(account.primitives, key, account.userId, sealed);
+    await expect(openWith(ownStudioKey(account))).resolves.toBeDefined();
+    await expect(openWith(ownBrandKey(account))).rejects.toThrow(DecryptionError);
+  }
+});
+
+test('a workspace that release 1.0 left only the brand key in is owed the studio key', async () => {
+  const open = await newStudio(server);
+  const { account, workspace } = open;
+  await changePresets(open, (saved) => withWording(saved, PROOFS, WORDING));
+  const editor = await editorOf(open);
+  await server.pool.query(
+    'update workspace_brand_keys set wrapped_studio_key = null where workspace_id = $1',
+    [workspace.id],
+  );
+  expect(await loadPresets(editor)).toEqual(STANDARD_PRESETS);
+  const owed = await account.api.call(listOwedGrants, { params: { id: workspace.id }, query: {} });
+  expect(owed.lacksBrandKey).toBe(true);
+  await leaveBrandKey(account, workspace);
+  expect(wordingFor(await loadPresets(editor), PROOFS)).toMatchObject(WORDING);
 });
 
 test('a later release’s presets are left as they are, and damaged ones can be saved over', async () => {

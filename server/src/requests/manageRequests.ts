@@ -2,27 +2,31 @@ import { ApiError } from '@glassine/core/api/errors';
 import type {
   NewRequest,
   ReceivedFile,
+  RequestChange,
   RequestKeys,
   RequestRow,
 } from '@glassine/core/api/contracts/requests';
+import type { WrappedShare } from '@glassine/core/api/contracts/sharing';
 import { requestClosed, statusAt } from '@glassine/core/requests/rules';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import { forgetActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
+import { onlyRow, type Database } from '../db/database';
 import { LONG_PAGE, readPage } from '../db/paging';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
+import { shareLinks, shares } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { createFolders } from '../library/createFolders';
 import { requireLiveFolder } from '../library/tree';
+import { wrappedShareColumns } from '../sharing/access';
 import { deleteShares, revokeLinks } from '../sharing/endShares';
-import { insertLink } from '../sharing/insertLink';
+import { insertLink, lockAsEditor } from '../sharing/insertLink';
 import { insertShare } from '../sharing/insertShare';
 import { announce } from '../sync/changeLog';
 import { requireRole } from '../workspaces/access';
 import { alreadyUsed, beginChange, idTaken } from '../workspaces/beginChange';
-import { lockWorkspace } from '../workspaces/workspaceLock';
+import { holdCurrentKey, lockWorkspace } from '../workspaces/workspaceLock';
 import { closeRequests } from './closeRequests';
 import { lockRequest, requireRequest, type StoredRequest } from './requestRows';
 
@@ -67,6 +71,11 @@ async function deleteUnused(
   await deleteRows(tx, workspaceId, id);
 }
 
+function requireFuture(expiresAt: number | null | undefined, now: number): void {
+  if ((expiresAt ?? Infinity) <= now)
+    throw new ApiError(422, 'invalid', 'Choose a closing date that hasn’t passed.');
+}
+
 export async function makeRequest(
   ctx: Context,
   caller: Caller,
@@ -75,9 +84,7 @@ export async function makeRequest(
 ): Promise<void> {
   await requireRole(ctx.db, caller, workspaceId, 'editor');
   const createdAt = ctx.clock.now();
-  if (expiresAt !== null && expiresAt <= createdAt) {
-    throw new ApiError(422, 'invalid', 'Choose a closing date that hasn’t passed.');
-  }
+  requireFuture(expiresAt, createdAt);
   await ctx.db.transaction(async (tx) => {
     if (replace) await deleteUnused(ctx, tx, workspaceId, id);
     if (newFolder) {
@@ -105,7 +112,12 @@ export async function readRequest(
   caller: Caller,
   id: string,
   after: string | undefined,
-): Promise<{ request: RequestRow; files: ReceivedFile[]; next: string | null }> {
+): Promise<{
+  request: RequestRow;
+  share: WrappedShare;
+  files: ReceivedFile[];
+  next: string | null;
+}> {
   const request = await requireRequest(ctx, caller, id);
   const { sender, receivedAt, isUnreadable } = droppedFiles;
   const isDeleted = isNotNull(files.deletedAt);
@@ -130,7 +142,39 @@ export async function readRequest(
         .orderBy(...orderBy)
         .limit(limit),
   );
-  return { request, files: rows, next };
+  const share = await ctx.db
+    .select(wrappedShareColumns)
+    .from(shares)
+    .innerJoin(shareLinks, eq(shareLinks.shareId, shares.id))
+    .where(eq(shareLinks.id, request.linkId))
+    .then(onlyRow);
+  return { request, share, files: rows, next };
+}
+
+export async function changeRequest(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  { expiresAt, language, sealed }: RequestChange,
+): Promise<void> {
+  const { workspaceId } = await requireRequest(ctx, caller, id);
+  requireFuture(expiresAt, ctx.clock.now());
+  await ctx.db.transaction(async (tx) => {
+    await lockAsEditor(tx, caller, workspaceId);
+    if (sealed) await holdCurrentKey(tx, workspaceId, sealed.keyVersion);
+    const { status, linkId } = await lockRequest(tx, id);
+    if (status === 'expired') throw requestClosed();
+    if (sealed && sealed.linkId !== linkId)
+      throw new ApiError(409, 'already_replaced', 'This request has just changed. Try again.');
+    if (expiresAt || sealed)
+      await tx
+        .update(fileRequests)
+        .set({ expiresAt, ...sealed })
+        .where(eq(fileRequests.id, id));
+    if (language !== undefined)
+      await tx.update(shareLinks).set({ language }).where(eq(shareLinks.id, linkId));
+    await announce(tx, 'requests', { workspaceId, id });
+  });
 }
 
 export async function relinkRequest(

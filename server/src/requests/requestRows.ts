@@ -21,6 +21,7 @@ async function findSlice(ctx: Context, { where, orderBy, limit }: Slice): Promis
       revokedAt: shareLinks.revokedAt,
       exposedAt: shareLinks.exposedAt,
       language: shareLinks.language,
+      moreTimeAskedAt: shareLinks.moreTimeAskedAt,
       unreadableCount: ctx.db.$count(
         droppedFiles,
         and(
@@ -39,6 +40,7 @@ async function findSlice(ctx: Context, { where, orderBy, limit }: Slice): Promis
     ...request,
     ...facts,
     status: statusAt(request, ctx.clock.now()),
+    isClosedForGood: request.status === 'expired',
     isLinkRevoked: revokedAt !== null,
   }));
 }

@@ -19,6 +19,7 @@ import {
   tellingOwnerIfFull,
 } from './drops';
 import {
+  changeRequest,
   endRequest,
   makeRequest,
   readRequest,
@@ -37,6 +38,9 @@ const memberRoutes = [
   }),
   route(api.getRequest, (ctx, { caller, params, query }) =>
     readRequest(ctx, caller, params.id, query.after),
+  ),
+  route(api.patchRequest, (ctx, { caller, params, body }) =>
+    changeRequest(ctx, caller, params.id, body).then(done),
   ),
   route(api.putRequestLink, (ctx, { caller, params, body }) =>
     relinkRequest(ctx, caller, params.id, body).then(done),

@@ -2,7 +2,7 @@ import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
 import { MOST_OWED_IDS, type listOwedGrants } from '@glassine/core/api/contracts/sharing';
 import { notFound } from '@glassine/core/api/errors';
 import type { RowKind } from '@glassine/core/sync/rowKinds';
-import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
@@ -145,7 +145,10 @@ export async function owedGrants(
   );
   const brandKeys = await ctx.db.$count(
     workspaceBrandKeys,
-    eq(workspaceBrandKeys.workspaceId, workspaceId),
+    and(
+      eq(workspaceBrandKeys.workspaceId, workspaceId),
+      isNotNull(workspaceBrandKeys.wrappedStudioKey),
+    ),
   );
   return { shares: rows, lacksBrandKey: brandKeys === 0, next };
 }

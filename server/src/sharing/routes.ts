@@ -3,6 +3,7 @@ import * as api from '@glassine/core/api/contracts/sharing';
 import type { Area } from '../area';
 import { done } from '../http/done';
 import { route } from '../http/route';
+import { requireSigner } from '../signatures/access';
 import { replaceSignerLink } from '../signatures/replaceSignerLink';
 import { listRows } from '../sync/rowSource';
 import { requireSecretHolder } from '../visitors/linkHolder';
@@ -59,9 +60,11 @@ export const sharingArea: Area = {
         ? replaceSignerLink(ctx, caller, link, body).then(done)
         : swapLink(ctx, caller, link.id, body).then(done);
     }),
-    route(askForMoreTime, async (ctx, { request }) =>
-      askSenderForTime(ctx, await requireSecretHolder(ctx, request)).then(done),
-    ),
+    route(askForMoreTime, async (ctx, { request }) => {
+      const holder = await requireSecretHolder(ctx, request);
+      if (holder.link.targetType === 'signature') await requireSigner(ctx, request);
+      return askSenderForTime(ctx, holder).then(done);
+    }),
   ],
   jobs: [sweepShares, warnOfExpiry],
 };

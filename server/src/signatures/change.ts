@@ -1,7 +1,9 @@
 import { notFound } from '@glassine/core/api/errors';
+import type { Language } from '@glassine/core/rules/languages';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { shareLinks } from '../db/schema/sharing';
 import { signatureRequests as requests, signers } from '../db/schema/signatures';
 import { announce, forItsMaker } from '../sync/changeLog';
 import type { RequestRow, Signer } from './access';
@@ -56,4 +58,13 @@ export async function updateRequest(
   changes: Partial<RequestRow>,
 ): Promise<void> {
   await tx.update(requests).set(changes).where(eq(requests.id, request.id));
+}
+
+export async function setLanguage(
+  tx: Database,
+  request: RequestRow,
+  language: Language | null = null,
+): Promise<void> {
+  await tx.update(shareLinks).set({ language }).where(eq(shareLinks.shareId, request.shareId));
+  await announce(tx, 'signatures', forItsMaker(request));
 }

@@ -11,7 +11,6 @@ import type { Caller } from '../accounts/authenticate';
 import { loadUser } from '../accounts/profile';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { shareLinks } from '../db/schema/sharing';
 import { receivedReleases, signatureRequests, signers, submissions } from '../db/schema/signatures';
 import { files } from '../db/schema/uploads';
 import { spendOn, type RateLimit } from '../limits/rateLimit';
@@ -23,6 +22,7 @@ import { requireRole } from '../workspaces/access';
 import { alreadyUsed, idTaken } from '../workspaces/beginChange';
 import { lockWorkspace } from '../workspaces/workspaceLock';
 import { hadLinkAt, type RequestRow } from './access';
+import { setLanguage } from './change';
 import { dropUnused, holdDocument } from './documents';
 
 const NEW_REQUESTS: RateLimit = {
@@ -101,12 +101,6 @@ export async function createRequest(
     }
   }
 
-  async function keepWithLanguage(tx: Database, { shareId }: RequestRow): Promise<void> {
-    const language = invited[0]?.link.language ?? null;
-    await tx.update(shareLinks).set({ language }).where(eq(shareLinks.shareId, shareId));
-    await announce(tx, 'signatures', { workspaceId, id: requestId, privateTo: caller.userId });
-  }
-
   async function replaceEarlier(tx: Database): Promise<void> {
     await lockWorkspace(tx, workspaceId);
     const isIt = and(
@@ -120,7 +114,7 @@ export async function createRequest(
     const standing = standingAt(earlier, ctx.clock.now());
     const stands = isPending(standing) || standing === 'signed';
     if (stands && earlier.documentHash === request.documentHash)
-      return keepWithLanguage(tx, earlier);
+      return setLanguage(tx, earlier, invited[0]?.link.language);
     await deleteUnused(ctx, tx, earlier);
     await insert(tx);
     await dropUnused(tx, eq(files.id, earlier.fileId));

@@ -39,6 +39,7 @@ async function findRequests(
       confirmedAt: visitors.emailVerifiedAt,
       exposedAt: shareLinks.exposedAt,
       language: shareLinks.language,
+      moreTimeAskedAt: shareLinks.moreTimeAskedAt,
     })
     .from(signers)
     .innerJoin(requests, eq(requests.id, signers.requestId))

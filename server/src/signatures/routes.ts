@@ -8,7 +8,7 @@ import { route } from '../http/route';
 import { listRows } from '../sync/rowSource';
 import { requireRequest } from './access';
 import { takeCountersignature } from './answerRequest';
-import { changeRequest, updateRequest } from './change';
+import { changeRequest, setLanguage, updateRequest } from './change';
 import { createRequest, takeSignedInPerson } from './createRequest';
 import { sendDocument, sweepUnsentDocuments } from './documents';
 import {
@@ -34,6 +34,10 @@ const requestRoutes = [
   route(api.attachSignatureRequest, async (ctx, { caller, params, body }) => {
     const { id } = await requireRequest(ctx.db, caller, params.id);
     return changeRequest(ctx, id, (locked) => updateRequest(locked, body)).then(done);
+  }),
+  route(api.setSignatureLanguage, async (ctx, { caller, params, body }) => {
+    const request = await requireRequest(ctx.db, caller, params.id);
+    return ctx.db.transaction((tx) => setLanguage(tx, request, body.language)).then(done);
   }),
   route(api.listSignatureRequests, async (ctx, call) => {
     const { rows, next } = await listRows(ctx, signatureRows, call);

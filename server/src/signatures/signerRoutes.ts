@@ -1,23 +1,33 @@
 import { ApiError } from '@glassine/core/api/errors';
 import * as api from '@glassine/core/api/contracts/signing';
 import { isPending, standingAt } from '@glassine/core/rules/signatureStatus';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { shareLinks } from '../db/schema/sharing';
 import { signers } from '../db/schema/signatures';
 import { done } from '../http/done';
 import { route } from '../http/route';
-import { requireSigner } from './access';
+import { requireSigner, type Signer } from './access';
 import { takeDecline, takeSignature, takeView } from './answerRequest';
 import { sendDocument } from './documents';
 import { findSubmissions } from './findRequests';
+
+async function hasAskedForTime(db: Database, { linkId }: Signer): Promise<boolean> {
+  if (linkId === null) return false;
+  const asked = and(eq(shareLinks.id, linkId), isNotNull(shareLinks.moreTimeAskedAt));
+  return (await db.$count(shareLinks, asked)) > 0;
+}
 
 export const signerRoutes = [
   route(api.listReceiptKeys, async (ctx) => ({ keys: ctx.receipts.publicKeys })),
   route(api.getSigning, async (ctx, call) => {
     const { request, signer } = await requireSigner(ctx, call.request);
+    const standing = standingAt(request, ctx.clock.now());
     return {
       ...request,
-      standing: standingAt(request, ctx.clock.now()),
+      standing,
       seat: signer.seat,
+      hasAskedForTime: standing === 'expired' && (await hasAskedForTime(ctx.db, signer)),
       signers: await ctx.db
         .select()
         .from(signers)

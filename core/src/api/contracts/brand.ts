@@ -12,7 +12,11 @@ export const sealedBrand = z.object({
   logo: z.object({ id, ciphertext: bytes(MAX_LOGO_BYTES + 64) }).nullable(),
 });
 
-const brandKey = z.object({ wrappedKey: wrappedKeyBytes, keyVersion });
+const brandKey = z.object({
+  wrappedKey: wrappedKeyBytes,
+  wrappedStudioKey: wrappedKeyBytes.nullish(),
+  keyVersion,
+});
 
 const unbrandedLink = z.object({ id, firstTargetId: id, secretWrapped: storedKey, keyVersion });
 
@@ -42,7 +46,7 @@ export const putBrand = endpoint({
 });
 
 export const getBrandKey = endpoint({
-  summary: 'Read the owner’s brand key, wrapped for a workspace',
+  summary: 'Read the owner’s brand key and studio key, wrapped for a workspace',
   method: 'GET',
   path: '/workspaces/:id/brand-key',
   access: 'unlocked',
@@ -51,7 +55,7 @@ export const getBrandKey = endpoint({
 });
 
 export const putBrandKey = endpoint({
-  summary: 'Give a workspace’s editors the brand key',
+  summary: 'Give a workspace’s editors the brand key and the studio key',
   method: 'PUT',
   path: '/workspaces/:id/brand-key',
   access: 'unlocked',

@@ -14,7 +14,7 @@ const linkSender = z.object({
       logoFileId: z.nullable(id),
     }),
   ),
-  /** Null unless the link has expired and could be extended. */
+  /** Null unless the link or its file request has expired, and could be extended. */
   moreTime: z.nullable(z.enum(['offered', 'asked'])),
 });
 

@@ -17,7 +17,7 @@ import {
 } from './fields';
 import { ITEMS_BODY_BYTES, postFolders, someOf } from './library';
 import { next, pageOf, pageQuery } from './paging';
-import { newLink, newShare, storedLanguage } from './sharing';
+import { linkLanguage, newLink, newShare, storedLanguage, wrappedShare } from './sharing';
 import { orUnreadable } from './unreadable';
 import { mimeType } from './uploadsFields';
 import { keyVersion } from './workspaces';
@@ -45,6 +45,16 @@ const newRequest = requestKeys.extend({
   replace,
 });
 
+const requestChange = z.object({
+  expiresAt: time.optional(),
+  language: linkLanguage,
+  /** New instructions. The secrets hold each link's private key, so they name the newest link. */
+  sealed: requestKeys
+    .pick({ titleEnc: true, clientTitleEnc: true, secretsEnc: true })
+    .extend({ keyVersion, linkId: id })
+    .optional(),
+});
+
 export const requestRow = z.object({
   id,
   workspaceId: id,
@@ -53,6 +63,9 @@ export const requestRow = z.object({
   status: z.enum(REQUEST_STATUSES),
   /** For a request that was closed by hand, when that was. */
   expiresAt: time.nullable(),
+  /** By hand, or along with its destination. One whose date has only passed can be extended. */
+  isClosedForGood: z.boolean().optional(),
+  moreTimeAskedAt: time.nullish(),
   receivedCount: count,
   /** How many of those no device has been able to open. */
   unreadableCount: count,
@@ -107,6 +120,7 @@ const adoptions = z.object({
 
 export type RequestKeys = z.infer<typeof requestKeys>;
 export type NewRequest = z.infer<typeof newRequest>;
+export type RequestChange = z.infer<typeof requestChange>;
 export type RequestRow = z.infer<typeof requestRow>;
 export type ReceivedFile = z.infer<typeof receivedFile>;
 export type Arrival = z.infer<typeof arrival>;
@@ -140,7 +154,23 @@ export const getRequest = endpoint({
   access: 'unlocked',
   params: byId,
   query: pageQuery,
-  response: z.object({ request: requestRow, files: pageOf(receivedFile), next }),
+  response: z.object({
+    request: requestRow,
+    share: wrappedShare,
+    files: pageOf(receivedFile),
+    next,
+  }),
+});
+
+export const patchRequest = endpoint({
+  summary:
+    'Change a file request’s closing date, language or instructions, unless it was closed for good',
+  method: 'PATCH',
+  path: '/requests/:id',
+  access: 'unlocked',
+  params: byId,
+  body: requestChange,
+  response: done,
 });
 
 export const putRequestLink = endpoint({

@@ -5,7 +5,7 @@ import { REQUEST_STATUSES, SIGNER_STATUSES } from '../../rules/signatureStatus';
 import { endpoint } from './endpoint';
 import { byId, bytes, done, email, id, replace, shortText, time } from './fields';
 import { next, pageOf, pageQuery } from './paging';
-import { newLink, newShare, storedLanguage, wrappedShare } from './sharing';
+import { linkLanguage, newLink, newShare, storedLanguage, wrappedShare } from './sharing';
 import {
   ANSWERS_BODY_BYTES,
   newSubmission,
@@ -33,6 +33,7 @@ const signerRow = z.object({
   confirmedAt: time.nullable(),
   exposedAt: time.nullable(),
   viewedAt: time.nullable(),
+  moreTimeAskedAt: time.nullish(),
   /** When they signed or declined. */
   answeredAt: time.nullable(),
   reasonEnc: reasonBytes.nullable(),
@@ -159,6 +160,16 @@ export const attachSignatureRequest = endpoint({
   access: 'unlocked',
   params: byId,
   body: attachment,
+  response: done,
+});
+
+export const setSignatureLanguage = endpoint({
+  summary: 'Set the language of a request’s pages and mail',
+  method: 'PUT',
+  path: '/signature-requests/:id/language',
+  access: 'unlocked',
+  params: byId,
+  body: z.object({ language: linkLanguage.unwrap() }),
   response: done,
 });
 

@@ -47,6 +47,7 @@ const signingRow = z.object({
   inOrder: z.boolean(),
   /** The visitor's own. */
   seat,
+  hasAskedForTime: z.boolean().optional(),
   signers: z.array(z.object({ seat, status: z.enum(SIGNER_STATUSES) })).max(MAX_SIGNERS + 1),
   termsEnc: termsBytes,
 });

@@ -30,6 +30,8 @@ export const activity = {
     linkOpened: '{{actor}} opened a link',
     linkEnding: 'A link ends soon, with nothing downloaded',
     moreTimeAsked: '{{actor}} asked for more time',
+    timeToSendAsked: '{{actor}} asked for more time to send files',
+    timeToSignAsked: '{{actor}} asked for more time to sign',
     signatureViewed: '{{actor}} opened a document',
     signatureSigned: '{{actor}} signed',
     signatureDeclined: '{{actor}} declined to sign',

@@ -30,6 +30,8 @@ export const home = {
     answer: 'Answer',
     sign: 'Sign',
     send: 'Send the link',
+    sendAgain: 'Send again',
+    fileRequest: 'File request',
     view: 'View',
   },
   waiting: 'Waiting on clients',

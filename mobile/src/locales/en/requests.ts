@@ -52,6 +52,9 @@ export const requests = {
     exposedTitle: '$t(sharing:link.exposedTitle)',
     exposedMessage: '$t(sharing:link.exposed)',
     renew: 'New link',
+    instructionsTitle: 'What should they send?',
+    addInstructions: 'Add',
+    editInstructions: 'Edit',
   },
   held: {
     files_one: '1 received file',

@@ -206,6 +206,7 @@ export const signatures = {
     declined: 'Declined',
     invalid: 'Answers failed the check',
     expired: 'Expired',
+    moreTimeAsked: 'Asked for more time',
     cancelled: 'Cancelled',
     notYet: 'Not yet',
   },

@@ -25,6 +25,8 @@ const MARKS: Record<
   linkOpened: { icon: 'link-outline', tone: 'accent' },
   linkEnding: { icon: 'time-outline', tone: 'warning' },
   moreTimeAsked: { icon: 'hourglass-outline', tone: 'warning' },
+  timeToSendAsked: { icon: 'hourglass-outline', tone: 'warning' },
+  timeToSignAsked: { icon: 'hourglass-outline', tone: 'warning' },
   signatureViewed: { icon: 'document-text-outline', tone: 'warning' },
   signatureSigned: { icon: 'create-outline', tone: 'success' },
   signatureDeclined: { icon: 'close-circle-outline', tone: 'danger' },

@@ -1,5 +1,11 @@
-import type { ReceivedFile } from '@glassine/core/api/contracts/requests';
-import { renewRequestLink, type FileRequest } from '@glassine/core/requests/fileRequest';
+import { patchRequest, type ReceivedFile } from '@glassine/core/api/contracts/requests';
+import {
+  renewRequestLink,
+  setInstructions,
+  type FileRequest,
+} from '@glassine/core/requests/fileRequest';
+import { requestDraft, timeWantedSince } from '@glassine/core/requests/rules';
+import type { Language } from '@glassine/core/rules/languages';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import type { ReactNode } from 'react';
@@ -7,13 +13,18 @@ import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
 import { Banner } from '../../components/feedback/Banner';
 import { SettingRow } from '../../components/rows/SettingRow';
+import { prompt } from '../../components/sheet/ask';
 import { Stack } from '../../components/Stack';
+import { formatDate } from '../../locales/format';
 import { useOpenTab } from '../../navigation/useAppNavigation';
 import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useRequestChange } from '../../state/requests/queries';
+import { useRefreshRows } from '../../state/workspaces/useRows';
 import { useSwitchWorkspace, useWorkspaceHub } from '../../state/workspaces/useWorkspace';
 import { HandOver } from '../sharing/HandOver';
+import { LanguageRow } from '../sharing/LanguageRow';
+import { useExtendRequest } from '../sharing/useExtend';
 import { FolderHeldNotice } from './HeldNotice';
 import { RequestRow } from './RequestRow';
 import { UnreadableNotice } from './UnreadableNotice';
@@ -22,6 +33,54 @@ const urlOf = (
   { account, workspace }: OpenWorkspace,
   { id, linkId }: FileRequest,
 ): Promise<string> => fetchLinkUrl(account, workspace, linkId, id);
+
+function ExpiredNotice({ request }: { request: FileRequest }): ReactNode {
+  const { t } = useTranslation('sharing', { keyPrefix: 'link' });
+  const extend = useExtendRequest(request);
+  const { status, expiresAt, isClosedForGood = true } = request;
+  if (status !== 'expired' || expiresAt === null || isClosedForGood) return null;
+  const isAsked = timeWantedSince(request) !== null;
+  return (
+    <Banner
+      tone={isAsked ? 'warning' : 'muted'}
+      icon="time-outline"
+      title={isAsked ? t('moreTimeAsked') : undefined}
+      message={t('expiredOn', { date: formatDate(expiresAt) })}
+      action={{ label: t('extend'), onPress: extend }}
+    />
+  );
+}
+
+/** What the client's page says, and in which language. */
+function PageRows({ open, request }: { open: OpenWorkspace; request: FileRequest }): ReactNode {
+  const { t } = useTranslation(['requests', 'common']);
+  const { id, instructions, language } = request;
+  const refresh = useRefreshRows();
+  const change = useRequestChange((chosen: Language | null) =>
+    open.account.api.call(patchRequest, { params: { id }, body: { language: chosen } }),
+  );
+  const edit = (): void =>
+    void prompt({
+      title: t('detail.instructionsTitle'),
+      label: t('form.instructions'),
+      initialValue: instructions,
+      schema: requestDraft.shape.instructions.unwrap(),
+      input: { multiline: true, placeholder: t('form.instructionsPlaceholder') },
+      confirmLabel: t('common:save'),
+      onSubmit: (typed) => setInstructions(open, id, typed).finally(refresh),
+    });
+  return (
+    <>
+      <SettingRow
+        icon="document-text-outline"
+        label={t('form.instructions')}
+        value={t(instructions ? 'detail.editInstructions' : 'detail.addInstructions')}
+        onPress={edit}
+      />
+      <LanguageRow value={language} onChange={(chosen) => void change.submit(chosen)} />
+    </>
+  );
+}
 
 /** A request's status, its link and its destination. The children are more rows. */
 export function RequestOverview({
@@ -56,6 +115,7 @@ export function RequestOverview({
       <Group>
         <RequestRow request={request} />
       </Group>
+      <ExpiredNotice request={request} />
       <UnreadableNotice request={request} files={files} />
       {open && <FolderHeldNotice open={open} folderId={request.folderId} among={files} />}
       {live && trouble && (
@@ -82,6 +142,7 @@ export function RequestOverview({
           value={folder?.name ?? t('common:places.library')}
           onPress={showDestination}
         />
+        {live && <PageRows open={live} request={request} />}
         {children}
       </Group>
     </Stack>

@@ -9,6 +9,8 @@ export const requests: typeof en.requests = {
   asking: (sender) => `${sender} bittet um Dateien`,
   closes: (time) => `Offen bis ${formatDate(time)}`,
   closed: 'Diese Anfrage ist geschlossen.',
+  moreTime:
+    'Möchten Sie noch Dateien senden? Bitten Sie um mehr Zeit, der Absender erfährt es sofort.',
   didNotOpen: 'Die Anfrage ließ sich nicht öffnen',
   closedBody: (sender) =>
     `Wenn Sie noch Dateien senden möchten, bitten Sie ${sender} um einen neuen Link.`,

@@ -124,6 +124,8 @@ export const signatures: typeof en.signatures = {
       title: 'Diese Anfrage ist abgelaufen',
       body: (sender) => `Bitten Sie ${sender}, sie noch einmal zu senden.`,
     },
+    timeAsked:
+      'Diese Anfrage ist abgelaufen. Wird sie erneut gesendet, erhalten Sie einen neuen Link.',
     cancelled: {
       title: 'Diese Anfrage wurde zurückgezogen',
       body: (sender) => `${sender} braucht Ihre Unterschrift hier nicht mehr.`,

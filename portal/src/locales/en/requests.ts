@@ -52,6 +52,8 @@ export const requests = {
   asking: (sender: string) => `${capitalised(sender)} is asking for files`,
   closes: (time: number) => `Open until ${formatDate(time)}`,
   closed: 'This request is closed.',
+  moreTime:
+    'Still have files to send? Ask for more time, and the sender will be told straight away.',
   didNotOpen: 'This request did not open',
   closedBody: (sender: string) => `If you still have files to send, ask ${sender} for a new link.`,
   drop: 'Drop files or folders here',

@@ -119,6 +119,7 @@ export const signatures = {
       title: 'This request has expired',
       body: (sender: string) => `Ask ${sender} to send it again.`,
     },
+    timeAsked: 'This request has expired. If they send it again, you will get a new link.',
     cancelled: {
       title: 'This request was cancelled',
       body: (sender: string) => `${capitalised(sender)} no longer needs your signature on it.`,

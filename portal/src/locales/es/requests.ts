@@ -8,6 +8,8 @@ export const requests: typeof en.requests = {
   asking: (sender) => `${capitalised(sender)} te pide archivos`,
   closes: (time) => `Abierta hasta el ${formatDate(time)}`,
   closed: 'Esta solicitud está cerrada.',
+  moreTime:
+    '¿Aún tienes archivos que enviar? Pide más tiempo y avisaremos enseguida a quien te los pidió.',
   didNotOpen: 'No se ha podido abrir la solicitud',
   closedBody: (sender) => `Si aún tienes archivos que enviar, pide un enlace nuevo a ${sender}.`,
   drop: 'Suelta aquí archivos o carpetas',

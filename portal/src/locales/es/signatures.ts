@@ -117,6 +117,7 @@ export const signatures: typeof en.signatures = {
       title: 'Esta solicitud ha caducado',
       body: (sender) => `Pide a ${sender} que te la vuelva a enviar.`,
     },
+    timeAsked: 'Esta solicitud ha caducado. Si te la vuelven a enviar, recibirás un enlace nuevo.',
     cancelled: {
       title: 'Esta solicitud se ha cancelado',
       body: (sender) => `${capitalised(sender)} ya no necesita tu firma en este documento.`,

@@ -8,6 +8,8 @@ export const requests: typeof en.requests = {
   asking: (sender) => `${capitalised(sender)} vous demande des fichiers`,
   closes: (time) => `Ouvert jusqu’au ${formatDate(time)}`,
   closed: 'Cette demande est close.',
+  moreTime:
+    'Il vous reste des fichiers à envoyer\u00a0? Demandez un délai, l’expéditeur le saura aussitôt.',
   didNotOpen: 'Cette demande ne s’est pas ouverte',
   closedBody: (sender) =>
     `S’il vous reste des fichiers à envoyer, demandez un nouveau lien à ${sender}.`,

@@ -117,6 +117,7 @@ export const signatures: typeof en.signatures = {
       title: 'Cette demande a expiré',
       body: (sender) => `Demandez à ${sender} de vous la renvoyer.`,
     },
+    timeAsked: 'Cette demande a expiré. Si elle vous est renvoyée, vous recevrez un nouveau lien.',
     cancelled: {
       title: 'Cette demande a été annulée',
       body: (sender) =>

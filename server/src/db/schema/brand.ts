@@ -19,6 +19,8 @@ export const workspaceBrandKeys = pgTable('workspace_brand_keys', {
     .primaryKey()
     .references(() => workspaces.id, { onDelete: 'cascade' }),
   wrappedKey: bytea().notNull(),
+  /** Null in a row from release 1.0, until the owner's device has connected. */
+  wrappedStudioKey: bytea(),
   keyVersion: integer().notNull(),
 });
 

@@ -8,6 +8,7 @@ import { useLinkTarget } from '../../../state/sharing/useLinkTarget';
 import { size } from '../../../theme';
 import { Photo } from '../../activity/Photo';
 import { useOpenPhoto } from '../../activity/useOpenPhoto';
+import { useExtendRequest } from '../../sharing/useExtend';
 import { ExpiryNeedRow } from './ExpiryNeedRow';
 import { NeedRow } from './NeedRow';
 
@@ -82,6 +83,33 @@ function Signature({
   );
 }
 
+function TimeToSign({ need: { request, email } }: Props<'timeToSign'>): ReactNode {
+  const { navigate } = useAppNavigation();
+  const onPress = (): void => navigate('NewSignature', { requestId: request.id });
+  return (
+    <NeedRow
+      tone="warning"
+      icon="hourglass-outline"
+      title={t('expiry.moreTimeAsked', { title: request.title })}
+      detail={email}
+      action={{ label: t('sendAgain'), onPress }}
+    />
+  );
+}
+
+function TimeToSend({ need: { request } }: Props<'timeToSend'>): ReactNode {
+  const extend = useExtendRequest(request);
+  return (
+    <NeedRow
+      tone="warning"
+      icon="hourglass-outline"
+      title={t('expiry.moreTimeAsked', { title: request.title })}
+      detail={t('fileRequest')}
+      action={{ label: t('expiry.extend'), onPress: extend }}
+    />
+  );
+}
+
 function UnopenedLink({ need: { link } }: Props<'unopenedLink'>): ReactNode {
   const { navigate } = useAppNavigation();
   return (
@@ -118,6 +146,10 @@ export function ClientNeedRow({ need }: { need: StudioNeed }): ReactNode {
       return <Signature need={need} />;
     case 'expiry':
       return <ExpiryNeedRow link={need.link} warning={need.warning} />;
+    case 'timeToSign':
+      return <TimeToSign need={need} />;
+    case 'timeToSend':
+      return <TimeToSend need={need} />;
     case 'guessing':
       return <Guessing need={need} />;
     case 'unopenedLink':

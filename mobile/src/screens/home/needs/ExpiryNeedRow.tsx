@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDate, joinFacts } from '../../../locales/format';
 import type { SentLink } from '../../../state/sharing/useLinks';
 import { useLinkTarget } from '../../../state/sharing/useLinkTarget';
-import { useExtendLink } from '../../sharing/useExtendLink';
+import { useExtendLink } from '../../sharing/useExtend';
 import { NeedRow } from './NeedRow';
 
 interface Props {

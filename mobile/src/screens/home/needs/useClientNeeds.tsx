@@ -1,6 +1,8 @@
 import {
   needsOfGallery,
+  needsOfLateSigners,
   needsOfLink,
+  needsOfRequest,
   needsOfSignature,
   outlastsArchive,
   type StudioNeed,
@@ -27,6 +29,7 @@ export function useClientNeeds(): Need[] {
   const isDismissed = useIsDismissed();
   const news = useRows('news').data;
   const links = useRows('links').data;
+  const requests = useRows('requests').data;
   const signatures = useRows('signatures').data;
   // Until then, what was dismissed or archived could show for a moment.
   const { isComplete, error } = useRows('dismissals');
@@ -46,11 +49,28 @@ export function useClientNeeds(): Need[] {
       const gallery = hub.rows(link.workspaceId)?.get('galleries', link.firstTargetId);
       return gallery?.publishedAt === null ? [] : stillWaiting(needs, archivedAt(link));
     });
-    const ofSignatures = (signatures ?? []).flatMap((request) =>
-      stillWaiting(needsOfSignature(request, userId, now), archivedAt(request)),
+    const ofSignatures = (signatures ?? []).flatMap((request, _, all) =>
+      stillWaiting(
+        [...needsOfSignature(request, userId, now), ...needsOfLateSigners(request, all)],
+        archivedAt(request),
+      ),
     );
-    return [...ofGalleries, ...ofLinks, ...ofSignatures]
+    const ofRequests = (requests ?? []).flatMap((request) =>
+      stillWaiting(needsOfRequest(request), archivedAt(request)),
+    );
+    return [...ofGalleries, ...ofLinks, ...ofRequests, ...ofSignatures]
       .filter((need) => editable.includes(need.workspaceId) && !isDismissed(need))
       .map((need) => ({ ...need, row: <ClientNeedRow need={need} /> }));
-  }, [isKnown, hub, workspaces, userId, archivedAt, isDismissed, news, links, signatures]);
+  }, [
+    isKnown,
+    hub,
+    workspaces,
+    userId,
+    archivedAt,
+    isDismissed,
+    news,
+    links,
+    requests,
+    signatures,
+  ]);
 }

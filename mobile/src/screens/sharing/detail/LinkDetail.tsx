@@ -24,7 +24,7 @@ import { LinkHeldNotice } from '../../requests/HeldNotice';
 import { MarkingNotice } from '../../watermarks/MarkingNotice';
 import { AUDIENCE_ICONS, describeDeeds, describeSight, linkLabel } from '../describeRights';
 import { SendLink } from '../SendLink';
-import { useExtendLink } from '../useExtendLink';
+import { useExtendLink } from '../useExtend';
 import { AudienceRows } from './AudienceRows';
 import { LinkHeading } from './LinkHeading';
 import { LinkNotice } from './LinkNotice';

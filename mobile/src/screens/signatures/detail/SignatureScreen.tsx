@@ -18,6 +18,7 @@ import { useReadActivity } from '../../../state/activity/useReadActivity';
 import { useSignedName } from '../../../state/signatures/checks';
 import { useLatestPdf } from '../../../state/signatures/documents';
 import { radius, useIsWide } from '../../../theme';
+import { LanguageRow } from '../../sharing/LanguageRow';
 import { AttachRow } from '../attached/AttachRow';
 import { BesideDocument, WIDE_COVER_HEIGHT } from '../BesideDocument';
 import { CountersignSheet } from '../countersign/CountersignSheet';
@@ -76,6 +77,7 @@ function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
   const stage = stageAt(request, now);
   const isOpen = isPending(standingAt(request, now));
   const isAlone = request.signers.length === 1;
+  const linked = request.signers.find(({ linkId }) => linkId !== null);
 
   function footer(): ReactNode {
     if (awaitsCountersignature(request, userId, now)) {
@@ -122,6 +124,9 @@ function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
             value={request.attachedTo}
             onChange={actions.attach}
           />
+          {isOpen && linked && (
+            <LanguageRow value={linked.language} onChange={actions.setLanguage} />
+          )}
         </Group>
         {isWide && footer()}
       </BesideDocument>

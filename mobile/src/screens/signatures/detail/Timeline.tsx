@@ -21,6 +21,7 @@ const MARKS: Partial<Record<StepKind, Mark>> = {
   declined: { name: 'close-circle', color: 'danger' },
   invalid: { name: 'alert-circle', color: 'danger' },
   expired: { name: 'time', color: 'faint' },
+  moreTimeAsked: { name: 'hourglass', color: 'warning' },
   cancelled: { name: 'remove-circle', color: 'faint' },
 };
 

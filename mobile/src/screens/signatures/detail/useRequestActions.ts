@@ -2,6 +2,7 @@ import {
   attachSignatureRequest,
   cancelSignatureRequest,
   deleteSignatureRequest,
+  setSignatureLanguage,
 } from '@glassine/core/api/contracts/signatures';
 import type { Bytes } from '@glassine/core/bytes';
 import { bytesDownload } from '@glassine/core/downloads/download';
@@ -9,6 +10,7 @@ import { templateName } from '@glassine/core/signatures/draft';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import { layoutOf, saveTemplate } from '@glassine/core/signatures/templates';
 import { PDF_TYPE, signedName } from '@glassine/core/signatures/formats/document';
+import type { Language } from '@glassine/core/rules/languages';
 import { isPending, standingAt } from '@glassine/core/rules/signatureStatus';
 import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { useQueryClient } from '@tanstack/react-query';
@@ -32,6 +34,7 @@ interface RequestActions {
   save(): void;
   sendAgain(): void;
   attach(attachedTo: string | null): void;
+  setLanguage(language: Language | null): void;
   refresh(): Promise<void>;
   menu: MenuItem[];
 }
@@ -129,6 +132,12 @@ export function useRequestActions(request: SignatureRequest): RequestActions {
       attempt(() =>
         account.api
           .call(attachSignatureRequest, { params: { id }, body: { attachedTo } })
+          .finally(refresh),
+      ),
+    setLanguage: (language) =>
+      attempt(() =>
+        account.api
+          .call(setSignatureLanguage, { params: { id }, body: { language } })
           .finally(refresh),
       ),
     sendAgain,
