@@ -109,12 +109,16 @@ export async function sendOnlyPart(
     .finally(release);
 }
 
-/** Parts are sealed in order as room allows, one being read while the last is being encrypted. */
+/**
+ * Parts are sealed in order as room allows, one being read while the last is being encrypted. Each
+ * then waits for `beforeSending`, which holds up the sealing of no other.
+ */
 export function sendParts(
   job: Job,
   sender: PartSender,
   parts: number[],
   seal: (part: number) => Promise<Bytes[]>,
+  beforeSending?: () => Promise<unknown>,
 ): Promise<unknown> {
   return new Promise((resolve, reject) => {
     async function feed(): Promise<unknown> {
@@ -123,7 +127,10 @@ export function sendParts(
       for (const part of parts) {
         const { freeMemory, release } = await takeRoom(job);
         const sealing = seal(part);
-        const sent = sealing.then((pieces) => sender.sendPart(part, pieces, freeMemory));
+        const sent = sealing.then(async (pieces) => {
+          await beforeSending?.();
+          await sender.sendPart(part, pieces, freeMemory);
+        });
         sending.push(sent.catch(reject).finally(release));
         await previous;
         previous = sealing;

@@ -8,6 +8,7 @@ import {
 } from '../../crypto/contentHash';
 import { partCount } from '../../crypto/contentSizes';
 import type { StudioRecord } from '../../crypto/itemKeys';
+import { ignoreFailure } from '../../pacing';
 import { repairName } from '../../rules/names';
 import type { Keyed } from '../../sharing/shares';
 import { UploadError, causeOf } from '../failures';
@@ -62,6 +63,8 @@ function outgoing(upload: Upload, studio?: StudioRecord): OutgoingFile {
 interface Sealer {
   /** To be called in the parts' order. */
   seal(part: number): Promise<Bytes[]>;
+  /** Resolves once the hash of every part sealed so far is saved. No part may leave before. */
+  saved(): Promise<unknown>;
   /** For when the last part has been sealed. */
   withHash(file: OutgoingFile): OutgoingFile;
 }
@@ -69,6 +72,7 @@ interface Sealer {
 function createSealer(job: Job, file: Keyed, source: SourceFile, from: HashedParts): Sealer {
   let hashed = from;
   let previous: Promise<unknown> = Promise.resolve();
+  let saving: Promise<unknown> = Promise.resolve();
 
   async function sealAfter(earlier: Promise<unknown>, part: number): Promise<Bytes[]> {
     const [{ pieces, hash }] = await Promise.all([readPart(job, file, source, part), earlier]);
@@ -77,7 +81,8 @@ function createSealer(job: Job, file: Keyed, source: SourceFile, from: HashedPar
     const event = { type: 'hash', hashed } as const;
     // A file of one part cannot be spliced, so it does not wait for the save.
     if (partCount(source.size) === 1) void job.record(event);
-    else await record(job, event);
+    else saving = record(job, event);
+    saving.catch(ignoreFailure);
     return pieces;
   }
 
@@ -86,9 +91,10 @@ function createSealer(job: Job, file: Keyed, source: SourceFile, from: HashedPar
       const sealing = sealAfter(previous, part);
       // Without the pieces, which would otherwise outlive their place in memory.
       previous = sealing.then(() => undefined);
-      previous.catch(() => undefined);
+      previous.catch(ignoreFailure);
       return sealing;
     },
+    saved: () => saving,
     withHash: (described) => ({
       ...described,
       studio: { ...described.studio, contentHash: contentHashOf(hashed) },
@@ -108,7 +114,7 @@ async function sendContent(
   { sender, file, source, hashed = NOTHING_HASHED }: Announced,
 ): Promise<void> {
   const { signal } = job;
-  const { seal, withHash } = createSealer(job, file, source, hashed);
+  const { seal, saved, withHash } = createSealer(job, file, source, hashed);
   const making = makePreviews(job, source).then((set) => withPreviews(job, file, set));
   making.catch(() => undefined);
   const parts = partsOf(source);
@@ -127,7 +133,7 @@ async function sendContent(
   // A part that release 1.0 sent is read for its hash, and is not sent again.
   const needed = parts.filter((part) => !sender.holds(part) || part > hashed.parts);
   // The app may be asleep when the system has sent the last part, so it gets the pictures now.
-  await Promise.all([sendParts(job, sender, needed, seal), job.ahead && sendPictures()]);
+  await Promise.all([sendParts(job, sender, needed, seal, saved), job.ahead && sendPictures()]);
   job.freeSlot();
   await sendPictures();
   await sender.complete(withHash((await making)[0]));
