@@ -1,5 +1,5 @@
-// Makes the production iOS, Android and web exports. It fails if one holds anything from dev/, or if
-// Hermes cannot compile a phone's.
+// Makes the production iOS, Android and web exports. It fails if one holds anything from dev/, if a
+// browser would load a large library before Welcome, or if Hermes cannot compile a phone's.
 import { execFile, execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -8,6 +8,8 @@ import { promisify } from 'node:util';
 const PLATFORMS = ['ios', 'android', 'web'];
 const NOT_FOR_RELEASE = /^[./]*(dev|e2e|bench|mobile\/jest)\//;
 const PHONE_ONLY = /\/node_modules\/react-native-background-actions\//;
+const AFTER_WELCOME =
+  /\/node_modules\/(react-native-(reanimated|gesture-handler)|@react-navigation|@cantoo)\//;
 const HERMESC = {
   'linux-x64': 'linux64-bin/hermesc',
   'darwin-x64': 'osx-bin/hermesc',
@@ -28,8 +30,7 @@ function filesOf(platform, ending) {
     .map((name) => path.join(folder, name));
 }
 
-const sourcesOf = (platform) =>
-  filesOf(platform, '.map').flatMap((file) => JSON.parse(readFileSync(file, 'utf8')).sources);
+const sourcesIn = (maps) => maps.flatMap((file) => JSON.parse(readFileSync(file, 'utf8')).sources);
 
 /** Expo would optimise too, which takes most of the time and refuses no more. */
 async function compile(platform) {
@@ -40,7 +41,7 @@ async function compile(platform) {
 }
 
 for (const platform of PLATFORMS) {
-  const sources = sourcesOf(platform);
+  const sources = sourcesIn(filesOf(platform, '.map'));
   // If paths were spelt another way, the search below would pass by finding nothing.
   if (!sources.includes('/mobile/src/App.tsx'))
     throw new Error(`The ${platform} export has no App`);
@@ -50,6 +51,14 @@ for (const platform of PLATFORMS) {
   if (strays.length > 0) throw new Error(`The ${platform} export holds ${strays.join(', ')}`);
   console.log(`${platform}: ${sources.length} modules, none from dev/`);
 }
+
+const page = readFileSync(path.join(output, 'index.html'), 'utf8');
+const firstScripts = filesOf('web', '.map').filter((map) =>
+  page.includes(path.basename(map, '.map')),
+);
+if (firstScripts.length === 0) throw new Error('The page names none of the scripts');
+const tooEarly = sourcesIn(firstScripts).find((source) => AFTER_WELCOME.test(source));
+if (tooEarly) throw new Error(`A browser would load ${tooEarly} before Welcome`);
 
 if (HERMESC) await Promise.all(['ios', 'android'].map(compile));
 else console.log('Hermes has no compiler for this machine, so neither bundle was compiled.');

@@ -1,5 +1,5 @@
 import '@glassine/mobile/src/services/browser/general/configureZod';
-import { App } from '@glassine/mobile/src/App';
+import { BrowserApp } from '@glassine/mobile/src/BrowserApp';
 import { preparePage } from '@glassine/mobile/src/services/browser/general/page';
 import { browserServices } from '@glassine/mobile/src/services/browser/services';
 import { registerRootComponent } from 'expo';
@@ -8,4 +8,4 @@ import { withStandIns } from './app/standIns';
 
 preparePage();
 const services = withStandIns(browserServices(location.origin));
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(BrowserApp, { services }));

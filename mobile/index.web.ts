@@ -1,10 +1,10 @@
 import './src/services/browser/general/configureZod';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { App } from './src/App';
+import { BrowserApp } from './src/BrowserApp';
 import { preparePage } from './src/services/browser/general/page';
 import { browserServices } from './src/services/browser/services';
 
 preparePage();
 const services = browserServices(location.origin);
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(BrowserApp, { services }));

@@ -9,11 +9,14 @@ import { BUILT_PAGES } from './src/paths';
 const COMPRESSIBLE = /\.(m?js|css|html|json|svg|ttf|wasm|webmanifest)$/;
 
 const SMALL_FILE_BYTES = 300_000;
+/** Everyone waits for this one before Welcome shows. */
+const FIRST_SCRIPT = /^index-\w+\.js$/;
 
 async function precompress(file: string): Promise<void> {
   const bytes = await readFile(file);
   // The best quality takes twenty times as long, which on the large files is a minute.
-  const quality = bytes.length < SMALL_FILE_BYTES ? constants.BROTLI_MAX_QUALITY : 9;
+  const isWorthIt = bytes.length < SMALL_FILE_BYTES || FIRST_SCRIPT.test(path.basename(file));
+  const quality = isWorthIt ? constants.BROTLI_MAX_QUALITY : 9;
   const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));

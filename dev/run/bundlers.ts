@@ -31,6 +31,8 @@ export async function startMetro(serverPort: number): Promise<Metro> {
         ...process.env,
         NODE_ENV: 'development',
         EXPO_PUBLIC_SERVER_PORT: String(serverPort),
+        // Otherwise `warm` would bundle only what comes before Welcome.
+        EXPO_NO_METRO_LAZY: '1',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
       },

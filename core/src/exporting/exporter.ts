@@ -11,6 +11,7 @@ import {
   type ExportJob,
   type Outlet,
 } from './job';
+import { runExport } from './runExport';
 
 const PROGRESS_EVERY_MS = 250;
 
@@ -100,7 +101,6 @@ export class Exporter {
     this.#announce({ job, isRunning: true, error: undefined });
     try {
       await save();
-      const { runExport } = await import('./runExport');
       const reporter = { signal, job: () => job, update, save, onFault };
       const summary = await runExport(this.#device, outlet, reporter);
       job = { ...job, summary };

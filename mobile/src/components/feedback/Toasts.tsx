@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Toaster } from 'sonner-native';
+import { toast, Toaster } from 'sonner-native';
 import { useServices } from '../../services/useServices';
 import { size, space, useIsWide, useTheme } from '../../theme';
 import { dockHeights } from '../dock/dockSpace';
 import { useSharedList } from '../sheet/sharedList';
+import { showToastsWith } from './toast';
+
+showToastsWith(toast);
 
 const MAX_WIDTH = 440;
 const animation = { enter: FadeIn.duration(220), exit: FadeOut.duration(180) };

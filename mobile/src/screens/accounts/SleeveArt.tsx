@@ -1,6 +1,5 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, Platform, StyleSheet } from 'react-native';
 import Svg, {
   Circle,
   ClipPath,
@@ -101,11 +100,24 @@ function Sleeve({ ground }: { ground: string }): ReactNode {
   );
 }
 
+/** With React Native's own `Animated`, since a browser shows Welcome before it has Reanimated. */
+function useSpringToRest(from: number): Animated.Value {
+  const [offset] = useState(() => new Animated.Value(from));
+  useEffect(() => {
+    if (from === 0) return;
+    const useNativeDriver = Platform.OS !== 'web';
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+      if (isReduced) offset.setValue(0);
+      else
+        Animated.spring(offset, { ...spring, stiffness: 90, toValue: 0, useNativeDriver }).start();
+    });
+  }, [from, offset]);
+  return offset;
+}
+
 /** Three prints in a glassine sleeve, on `ground`. It fills its parent, and keeps its proportions. */
 export function SleeveArt({ ground, slipsIn }: { ground: string; slipsIn?: boolean }): ReactNode {
-  const lift = useSharedValue(slipsIn ? -space.xxl : 0);
-  useEffect(() => lift.set(withSpring(0, { ...spring, stiffness: 90 })), [lift]);
-  const slipping = useAnimatedStyle(() => ({ transform: [{ translateY: lift.get() }] }));
+  const slipping = { transform: [{ translateY: useSpringToRest(slipsIn ? -space.xxl : 0) }] };
   return (
     <>
       <Layer>

@@ -12,7 +12,6 @@ import {
 import { useActivityToast } from '../../screens/activity/useActivityToast';
 import type { ReceivedPush } from '../../services/types/notifications';
 import { useServices } from '../../services/useServices';
-import { onSignOut } from '../accounts/wipes';
 import { useDeviceRegistration } from '../notifications/pushPermission';
 import { usePreferences } from '../notifications/usePreferences';
 import { useLiveEvent } from '../workspaces/useLiveEvent';
@@ -22,9 +21,6 @@ import { useLiveActivity } from './useLiveActivity';
 import { useOwnerMarker } from './useOpenAsOwner';
 import { useShowSubject } from './useShowSubject';
 import { useUnreadTotal } from './useUnreadTotal';
-
-onSignOut(({ push }) => push.setBadge(0));
-onSignOut(({ push }) => push.unregister());
 
 function useIconBadge(): void {
   const { push } = useServices();

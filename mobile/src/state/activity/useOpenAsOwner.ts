@@ -7,10 +7,6 @@ import { useQuery } from '@tanstack/react-query';
 import { toast } from '../../components/feedback/toast';
 import { useServices } from '../../services/useServices';
 import { useAccount } from '../accounts/useAccount';
-import { onSignOut } from '../accounts/wipes';
-
-// The next person at this browser may be a client.
-onSignOut(() => AsyncStorage.removeItem(MARKER_STORAGE_KEY));
 
 async function fetchMarker(api: Api): Promise<string> {
   const { marker } = await api.call(readOwnerMarker);

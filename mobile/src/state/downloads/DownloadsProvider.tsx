@@ -8,10 +8,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { onSignOut } from '../accounts/wipes';
 import { DownloadJobsContext, StartJobContext, type DownloadJob, type StartJob } from './jobs';
-
-onSignOut(({ downloads }) => downloads.wipe());
 
 export function DownloadsProvider({ children }: PropsWithChildren): ReactNode {
   const [jobs, setJobs] = useState<DownloadJob[]>([]);

@@ -8,12 +8,9 @@ import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } 
 import { KeepSheet } from '../../screens/kept/KeepSheet';
 import { useServices } from '../../services/useServices';
 import { useOpenAccount } from '../accounts/useAccount';
-import { onSignOut } from '../accounts/wipes';
 import { useTasks } from '../background/useScheduler';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { KeepingContext, type Keeping } from './useKept';
-
-onSignOut(({ keptStorage }) => keptStorage.clear());
 
 export function KeptProvider({ children }: PropsWithChildren): ReactNode {
   const { account, vault } = useOpenAccount();

@@ -12,7 +12,6 @@ import {
 import { UploadQuestionSheet, type Asked } from '../../screens/uploads/UploadQuestionSheet';
 import { useServices } from '../../services/useServices';
 import { useAccount, useVault } from '../accounts/useAccount';
-import { onSignOut } from '../accounts/wipes';
 import { useTasks } from '../background/useScheduler';
 import { useAppDispatch } from '../store';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
@@ -24,8 +23,6 @@ import { useBatchOutcomes } from './useBatchOutcomes';
 import { TiedFoldersContext, useKeepInStep } from './useTiedFolders';
 import { useUploadActions } from './useUploadActions';
 import { comparisons, UploadsContext } from './useUploads';
-
-onSignOut(({ uploader }) => uploader.wipe?.());
 
 export function UploadsProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Banner } from '../../../components/feedback/Banner';
-import { Pending } from '../../../components/feedback/Pending';
+import { ErrorState } from '../../../components/feedback/ErrorState';
 import { toast } from '../../../components/feedback/toast';
 import { Stack } from '../../../components/Stack';
 import type { KitOutlet } from '../../../services/types/accounts';
@@ -65,7 +65,8 @@ export function KitContents(): ReactNode {
     gcTime: 0,
   });
 
-  if (!words.data) return <Pending query={words} />;
+  if (!words.data)
+    return words.error && <ErrorState error={words.error} onRetry={() => words.refetch()} />;
   return (
     <Stack>
       <WordGrid label={t('kit.words')} words={words.data} />

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../../components/content/Card';
-import { Pending } from '../../../components/feedback/Pending';
+import { ErrorState } from '../../../components/feedback/ErrorState';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/rows/Row';
 import { useServices } from '../../../services/useServices';
@@ -22,7 +22,8 @@ export function GuardChoices(): ReactNode {
   const afterPrompt = useAfterPrompt();
   const offered = useQuery({ queryKey: ['guards'], queryFn: keyStore.guards });
 
-  if (!offered.data) return <Pending query={offered} />;
+  if (!offered.data)
+    return offered.error && <ErrorState error={offered.error} onRetry={() => offered.refetch()} />;
   return (
     <Group role={inSettings ? 'radiogroup' : undefined}>
       {CHOICES.filter((choice) => offered.data.includes(choice)).map((choice) => (
