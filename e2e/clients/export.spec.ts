@@ -120,9 +120,9 @@ test('a paused ZIP is whole, and after a reload the rest comes in another', asyn
   await withoutFolderAccess(page);
   await openApp(page, open.account, '/settings/export');
   await untilServiceWorker(page);
-  const first = await pressForZip(page, 'Start export');
+  await button(page, 'Start export').click();
   await expect(page.getByText(/Saving files · [1-9]/)).toBeVisible();
-  await button(page, 'Pause').click();
+  const first = await pressForZip(page, 'Pause');
   const originalsIn = async (download) =>
     [...(await unpackDownload(download)).keys()].flatMap((path) => /\w+\.txt$/.exec(path) ?? []);
   expect(await originalsIn(first)).toEqual(['First.txt']);

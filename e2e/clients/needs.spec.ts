@@ -1,6 +1,10 @@
+import { signUp } from '../../dev/testing/accounts';
 import { arriveAs } from '../../dev/testing/activity';
+import { newWorkspace } from '../../dev/testing/library';
 import { rowsOf } from '../../dev/testing/rows';
+import { addFiles } from '../../dev/testing/sharingStudio';
 import { requestSignatures, signAs } from '../../dev/testing/signatures';
+import { addCandidate } from '../../dev/testing/team';
 import { openApp } from '../support/accounts';
 import { publishPhotos } from '../support/activity';
 import { expect, test } from '../support/fixtures';
@@ -55,4 +59,25 @@ test('Home lists what waits, oldest first, and each goes when done or dismissed'
   await expect(needs).toHaveCount(2);
   await needs.first().click();
   await expect(button(page, 'Countersign')).toBeVisible();
+});
+
+test('originals in another workspace and a new teammate take their turn', async ({
+  page,
+  server,
+}) => {
+  const { open, url, photos } = await publishPhotos(server, 1);
+  const weddings = await newWorkspace(open.account, 'Weddings');
+  const [photo] = await addFiles(weddings, ['Vows.jpg']);
+  const holder = { deviceName: 'Studio Mac', personName: '' };
+  await server.pool.query('update files set original_on = $1 where id = $2', [holder, photo!.id]);
+  await (await arriveAs(server, url, 'Ana')).select(photos);
+  await addCandidate(open.account, await signUp(server), { [open.workspace.id]: 'editor' });
+
+  await openApp(page, open.account, '/home');
+  const list = page.getByRole('group', { name: 'Needs you' });
+  await expect(list.getByRole('button', { name: /just now|ago/ })).toHaveText([
+    /1 original is still on Studio Mac.*Weddings/,
+    /1 photo chosen by Ana/,
+    /is ready to join/,
+  ]);
 });

@@ -1,16 +1,17 @@
 import { createClient } from '@glassine/core/clients/editClients';
+import { createFolder } from '@glassine/core/library/createFolder';
 import { arriveAs } from '../../dev/testing/activity';
 import { keepTemplate } from '../../dev/testing/inPerson';
 import { rowsOf } from '../../dev/testing/rows';
 import { draftGallery, publishGallery, visit } from '../../dev/testing/sharing';
-import { namesSeen } from '../../dev/testing/sharingStudio';
+import { addFiles, namesSeen, newStudio } from '../../dev/testing/sharingStudio';
 import { requestSignatures } from '../../dev/testing/signatures';
 import { openApp } from '../support/accounts';
 import { publishPhotos, TITLE } from '../support/activity';
 import { expect, test } from '../support/fixtures';
 import { textbox } from '../support/forms';
 import { expectNoLeak, expectNoLeakOnDevice } from '../support/leaks';
-import { button, choose, heading, storedKeys } from '../support/library';
+import { button, choose, folderCard, heading, storedKeys } from '../support/library';
 import { finishSharing, tab } from '../support/sharing';
 
 test('a new client takes in what went to their address, and is readable nowhere else', async ({
@@ -115,6 +116,32 @@ test('what is made from a client’s page has their addresses, and is kept there
   await add('New signature request');
   await button(page, /Booking/).click();
   await expect(page.getByRole('textbox', { name: /email/ }).first()).toHaveValue('ana@example.com');
+});
+
+test('a client’s folder is shared with anyone, while their draft says why it has addresses', async ({
+  page,
+  server,
+}) => {
+  const open = await newStudio(server);
+  const folder = await createFolder(open, null, 'Prints');
+  const [photo] = await addFiles(open, ['Vows.jpg'], folder.id);
+  const draft = await draftGallery(open, { title: 'Album', itemIds: [photo!.id] });
+  const people = [{ name: 'Ana', email: 'ana@example.com', phone: '' }];
+  await createClient(open, { name: 'Ana', people }, [folder.id, draft.id]);
+
+  await openApp(page, open.account, `/gallery/${draft.id}`);
+  await button(page, 'Publish').click();
+  await expect(page.getByText('From the page of Ana.')).toBeVisible();
+  await finishSharing(page);
+  await page.goto('/library');
+  await button(page, 'Select').click();
+  await folderCard(page, 'Prints').click();
+  await button(page, 'Share').click();
+  await finishSharing(page);
+  expect(await rowsOf(open, 'links')).toMatchObject([
+    { firstTargetId: folder.id, recipients: [] },
+    { firstTargetId: draft.id, recipients: ['ana@example.com'] },
+  ]);
 });
 
 test('clients are merged, and deleting one leaves their gallery open', async ({ page, server }) => {

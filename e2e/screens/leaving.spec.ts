@@ -21,8 +21,8 @@ test('keeping a shoot on the device', async ({ page, server }) => {
   const photos = await testPhotos(9);
   const stored = await uploadFiles(open, photos, kept.id);
   // Home would fetch these as recent photos.
-  const missing = (await uploadFiles(open, photos, other.id)).slice(4).map(({ id }) => id);
-  await server.pool.query('delete from file_objects where file_id = any($1)', [missing]);
+  const missing = (await uploadFiles(open, photos, other.id)).slice(7).map(({ id }) => id);
+  swallow(server, new RegExp(`^GET /files/(${missing.join('|')})`));
   const letThrough = swallow(server, new RegExp(`^GET /files/${stored[8]!.id}/.*original`));
   await openApp(page, open.account, `/library/${kept.id}`);
   await button(page, 'More').click();
@@ -39,6 +39,7 @@ test('keeping a shoot on the device', async ({ page, server }) => {
   await cutOff(page, server);
   await page.goto('/library');
   await folderCard(page, 'Coast').click();
+  await expect(page.getByText('Not on this device').first()).toBeVisible();
   await capture(page, 'keep-missing');
   await button(page, photos[0]!.name).click();
   await capture(page, 'keep-missing-viewer');
@@ -57,16 +58,20 @@ test('exporting the demo studio', async ({ page, server }, testInfo) => {
   await capture(page, 'export-offered');
   await button(page, 'Export').click();
   await capture(page, 'export-choices');
+  await page.getByRole('radio', { name: 'One client' }).click();
+  await capture(page, 'export-client');
+  await page.keyboard.press('Escape');
   await button(page, /^Save as/).click();
   await page.getByText('ZIP', { exact: true }).click();
-  const first = await pressForZip(page, 'Start export');
+  const first = page.waitForEvent('download', { timeout: 0 });
+  await button(page, 'Start export').click();
   await capture(page, 'export-progress');
   await button(page, 'Pause').click();
   await capture(page, 'export-paused');
   letThrough();
   const files = await unpackDownload(
     await pressForZip(page, 'Carry on'),
-    await unpackDownload(first),
+    await unpackDownload(await first),
   );
   await expect(heading(page, 'Saved, but not all of it')).toBeVisible();
   await capture(page, 'export-result');

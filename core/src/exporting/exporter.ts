@@ -1,6 +1,4 @@
-import type { TaskDevice } from '../background/tasks';
 import { isCancellation } from '../cancelling';
-import type { Clock } from '../clock';
 import { createListeners } from '../listeners';
 import { ignoreFailure, paced } from '../pacing';
 import {
@@ -8,6 +6,7 @@ import {
   JOB_KEY,
   newJob,
   type ExportChoice,
+  type ExportDevice,
   type ExportJob,
   type Outlet,
 } from './job';
@@ -31,14 +30,14 @@ export class Exporter {
   /** The same object until `subscribe` tells of another. */
   state: ExportState = { isRunning: false };
 
-  readonly #device: TaskDevice & { clock: Clock };
+  readonly #device: ExportDevice;
   readonly #openOutlet: OpenOutlet;
   readonly #changes = createListeners();
   readonly #announceSoon: () => void;
   #latest = this.state;
   #running: AbortController | undefined;
 
-  constructor(device: TaskDevice & { clock: Clock }, openOutlet: OpenOutlet) {
+  constructor(device: ExportDevice, openOutlet: OpenOutlet) {
     this.#device = device;
     this.#openOutlet = openOutlet;
     this.#announceSoon = paced(device.clock, PROGRESS_EVERY_MS, async () => this.#announce());

@@ -1,14 +1,21 @@
 import dayjs from 'dayjs';
+import type { TaskDevice } from '../background/tasks';
+import type { Clock } from '../clock';
 import type { Problem } from './run';
 import { diskName } from './saving/ledger';
 import type { ExportFolder } from './saving/exportFolder';
 import type { ZipSaver } from './saving/toZips';
-import type { ClientAddress } from './scope';
+import type { ClientAddress, Unsent } from './scope';
 
 /** In the vault. A device has one export at a time. */
 export const EXPORT_PREFIX = 'export-1/';
 export const JOB_KEY = `${EXPORT_PREFIX}job`;
 export const LEDGER_PREFIX = `${EXPORT_PREFIX}saved/`;
+
+export interface ExportDevice extends TaskDevice {
+  clock: Clock;
+  unsent?(): Promise<Unsent>;
+}
 
 export type Way = 'folder' | 'zips';
 export type Outlet = { folder: ExportFolder } | { zips: ZipSaver };

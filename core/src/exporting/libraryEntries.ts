@@ -7,11 +7,11 @@ import { openLibraryFile } from '../downloads/libraryFiles';
 import { streamFile } from '../downloads/streams';
 import { isFile, isFolder, type FileItem } from '../library/item';
 import { ignoreFailure } from '../pacing';
-import { formatBytes, MB } from '../rules/sizes';
+import { MB } from '../rules/sizes';
 import * as places from './places';
 import type { Entries, Entry, Run } from './run';
 import type { Place } from './saving/ledger';
-import { foldersAbove, whereIn, type Scope } from './scope';
+import { everyItem, foldersAbove, whereIn, type Scope } from './scope';
 
 /** Files are asked for ahead, so that small ones do not each cost a round trip. */
 const AHEAD = { files: 6, bytes: 8 * MB };
@@ -32,7 +32,7 @@ function* storedIn(scopes: Scope[]): Generator<Stored> {
   for (const variant of ['original', 'thumbnail', 'preview'] as const) {
     for (const scope of scopes) {
       const covers = new Set(scope.galleries.map(pictureOf));
-      for (const file of scope.items.filter(isFile)) {
+      for (const file of (variant === 'original' ? everyItem(scope) : scope.items).filter(isFile)) {
         if (variant === 'original') {
           yield { scope, file, variant, place: places.itemPlace(scope, file) };
         } else if (file.pictures[variant] && (variant === 'thumbnail' || covers.has(file.id))) {
@@ -67,13 +67,13 @@ function startFetching(run: Run, stored: Stored, signal: AbortSignal, onBytes: O
     }
   }
 
-  function onUnreadable(reason: string, savedBytes: number): void {
+  function onUnreadable(reason: string): void {
     onBytes(bytesLeft);
     // A page does without a picture.
     if (variant !== 'original') return;
-    const cut = savedBytes > 0 ? ` The ZIP has only its first ${formatBytes(savedBytes)}.` : '';
-    const where = whereIn(scope, 'Library', ...foldersAbove(scope, file));
-    run.problems.push({ name: file.name, where, reason: reason + cut });
+    const top = places.topPlaceOf(scope, file.id).name;
+    const where = whereIn(scope, top, ...foldersAbove(scope, file));
+    run.problems.push({ name: file.name, where, reason });
   }
 
   const modifiedAt = dateInArchive(file.record, file.createdAt);
@@ -83,7 +83,8 @@ function startFetching(run: Run, stored: Stored, signal: AbortSignal, onBytes: O
 function* folderEntries(scopes: Scope[]): Generator<Entry> {
   for (const scope of scopes) {
     yield* [places.workspacePlace(scope), places.libraryPlace(scope)];
-    for (const folder of scope.items.filter(isFolder)) yield places.itemPlace(scope, folder);
+    if (scope.deleted.items.length > 0) yield places.deletedPlace(scope);
+    for (const folder of everyItem(scope).filter(isFolder)) yield places.itemPlace(scope, folder);
   }
   yield* [places.PAGES, places.PICTURES, ...[...'0123456789abcdef'].map(places.picturesPlace)];
 }

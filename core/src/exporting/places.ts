@@ -19,9 +19,16 @@ export const workspacePlace = ({ open: { workspace } }: Scope): Place => ({
 
 export const libraryPlace = (scope: Scope): Place => named(workspacePlace(scope), 'Library');
 
+export const deletedPlace = (scope: Scope): Place =>
+  named(workspacePlace(scope), 'Recently Deleted');
+
+/** The Library, or Recently Deleted. */
+export const topPlaceOf = (scope: Scope, id: string): Place =>
+  scope.deleted.tree.get(id) ? deletedPlace(scope) : libraryPlace(scope);
+
 export const itemPlace = (scope: Scope, { id, parentId, name }: Item): Place => ({
   id,
-  parentId: parentId ?? libraryPlace(scope).id,
+  parentId: parentId ?? topPlaceOf(scope, id).id,
   name,
 });
 

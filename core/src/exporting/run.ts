@@ -16,8 +16,7 @@ export interface FileContent {
   size: number;
   modifiedAt?: number;
   bytes: AsyncIterable<Bytes> | Bytes[];
-  /** `savedBytes` is what a ZIP had already taken, and cannot give back. */
-  onUnreadable?(reason: string, savedBytes: number): void;
+  onUnreadable?(reason: string): void;
 }
 
 /** A file, or without content a folder. Each comes after the folder that it is in. */

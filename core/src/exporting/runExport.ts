@@ -1,10 +1,8 @@
-import type { TaskDevice } from '../background/tasks';
-import type { Clock } from '../clock';
 import { toCsv } from '../csv';
 import { joinFacts } from '../joinFacts';
 import { isFile } from '../library/item';
 import { formatBytes } from '../rules/sizes';
-import { LEDGER_PREFIX, type ExportJob, type Outlet, type Summary } from './job';
+import { LEDGER_PREFIX, type ExportDevice, type ExportJob, type Outlet, type Summary } from './job';
 import { libraryEntries, storedBytes } from './libraryEntries';
 import { folderPages } from './page/folderPages';
 import { frontPage } from './page/frontPage';
@@ -18,8 +16,8 @@ import { tableEntries } from './records/tables';
 import { fileEntry, type Entries, type Run } from './run';
 import { openLedger, type Ledger } from './saving/ledger';
 import { toFolder } from './saving/toFolder';
-import { toZips } from './saving/toZips';
-import { counted, findScopes, type Scope } from './scope';
+import { toZips, type ZipSeries } from './saving/toZips';
+import { counted, everyItem, findScopes, type Scope } from './scope';
 
 /** The screen shows this many. The export itself lists them all. */
 const PROBLEMS_KEPT = 50;
@@ -40,7 +38,7 @@ function summarise({ ledger, problems }: Run, scopes: Scope[]): Summary {
     idOf: (row: Row) => string,
   ): Row[] => scopes.flatMap(rowsOf).filter((row) => ledger.pathOf(idOf(row)));
   const files = saved(
-    ({ items }) => items.filter(isFile),
+    (scope) => everyItem(scope).filter(isFile),
     ({ id }) => id,
   );
   return {
@@ -104,11 +102,11 @@ function reserveOwnNames(ledger: Ledger): void {
   for (const place of [PAGES, STUDIO]) ledger.place(place, 'folder');
 }
 
-/** Saves whatever of the job is not saved yet. It throws if it is interrupted, and can be run again. */
-export async function runExport(
-  { account, vault, hub, clock }: TaskDevice & { clock: Clock },
+async function runOnce(
+  { account, vault, hub, clock, unsent }: ExportDevice,
   outlet: Outlet,
   reporter: Reporter,
+  damaged: ZipSeries['damaged'],
 ): Promise<Summary> {
   const { signal, job, update, onFault } = reporter;
   const ledger = await openLedger(vault, LEDGER_PREFIX);
@@ -121,11 +119,28 @@ export async function runExport(
   }
 
   const saving = { ledger, clock, signal, commit };
-  const series = { name: job().name, savedZips: () => job().savedZips };
+  const series = { name: job().name, savedZips: () => job().savedZips, damaged };
   const target =
     'zips' in outlet ? toZips(outlet.zips, series, saving) : toFolder(outlet.folder, saving);
   const run: Run = { account, clock, signal, ledger, onFault, has: target.has, problems: [] };
-  const scopes = await findScopes(run, hub, job().client);
+  // Asked before the studio is read, so that what arrives meanwhile is in one or the other.
+  const scopes = await findScopes(run, hub, job().client, await unsent?.());
   await target.save(allEntries(run, scopes, reporter));
   return summarise(run, scopes);
+}
+
+/** Saves whatever of the job is not saved yet. It throws if it is interrupted, and can be run again. */
+export async function runExport(
+  device: ExportDevice,
+  outlet: Outlet,
+  reporter: Reporter,
+): Promise<Summary> {
+  const damaged = new Map<string, string>();
+  for (let known = 0; ; known = damaged.size) {
+    try {
+      return await runOnce(device, outlet, reporter, damaged);
+    } catch (error) {
+      if (damaged.size === known) throw error;
+    }
+  }
 }

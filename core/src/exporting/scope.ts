@@ -1,6 +1,7 @@
 import { allPages } from '../api/contracts/paging';
 import { getRequest } from '../api/contracts/requests';
 import { isUnreadable } from '../api/contracts/unreadable';
+import { countUnfinished } from '../api/contracts/uploads';
 import { notFound } from '../api/errors';
 import { indexClients, studioIn, type WorkKind } from '../clients/belongings';
 import { fileIdsOf } from '../galleries/arrangement';
@@ -12,6 +13,8 @@ import { sortItems } from '../library/sortItems';
 import { adoptArrivals } from '../requests/adopt';
 import { fetchLinkShare } from '../sharing/linkSecrets';
 import type { OpenedRow } from '../sync/rowKinds';
+import { EMPTY_QUEUE, uploadsTo, type QueueSnapshot } from '../uploads/queue/snapshot';
+import { isUnfinished } from '../uploads/queue/upload';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import type { WorkspaceHub } from '../workspaces/workspaceHub';
 import { readOrList, trail, UNREADABLE, type Run } from './run';
@@ -24,12 +27,23 @@ export interface ClientAddress {
 type Kind = WorkKind | 'clients' | 'templates';
 type Rows = { [One in Kind]: readonly OpenedRow<One>[] };
 
-/** What is exported from one workspace, as it stood when the run began. */
-export interface Scope extends Rows {
-  open: OpenWorkspace;
+interface Items {
   tree: Tree;
   /** Each folder before its contents. */
   items: readonly Item[];
+}
+
+/** What is exported from one workspace, as it stood when the run began. */
+export interface Scope extends Rows, Items {
+  open: OpenWorkspace;
+  /** Recently Deleted, with each thing that was deleted at the top. */
+  deleted: Items;
+}
+
+/** What this device has, and the server does not. */
+export interface Unsent {
+  queue: QueueSnapshot;
+  releases: number;
 }
 
 const ONE_OF: Record<Kind, string> = {
@@ -45,21 +59,48 @@ export const counted = (count: number, one: string, many = `${one}s`): string =>
   `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 
 /** The names of the folders above an item, outermost first. */
-export const foldersAbove = ({ tree }: Scope, { parentId }: Item): string[] =>
-  tree.path(parentId).map(({ name }) => name);
+export const foldersAbove = ({ tree, deleted }: Scope, { id, parentId }: Item): string[] =>
+  (deleted.tree.get(id) ? deleted.tree : tree).path(parentId).map(({ name }) => name);
+
+export const everyItem = ({ items, deleted }: Scope): Item[] => [...items, ...deleted.items];
 
 export const whereIn = ({ open }: Pick<Scope, 'open'>, ...names: string[]): string =>
   trail(open.workspace.name, ...names);
 
 /** A copy, in order of name, that later changes to the Library leave alone. */
-function itemsOf(
-  library: Library,
-  isTaken: (item: Item) => boolean,
-): Pick<Scope, 'items' | 'tree'> {
+function itemsOf(taken: Item[]): Items {
   const tree = new ItemTree();
-  const taken = library.descendants(null).filter(isTaken);
   for (const item of sortItems(taken, { by: 'name', descending: false })) tree.set(item.id, item);
   return { tree, items: tree.descendants(null) };
+}
+
+const deletedIn = (library: Library): Item[] =>
+  library
+    .deleted()
+    .flatMap(({ item, contents }) => [{ ...item, parentId: null }, ...contents])
+    .map((item) => ({ ...item, deletedAt: null }));
+
+/** What has yet to reach the server. Any of it may be a client's. */
+async function listUnsent(run: Run, scopes: Scope[], { queue, releases }: Unsent): Promise<void> {
+  const add = (count: number, what: string, where: string, reason: string): unknown =>
+    count > 0 && run.problems.push({ name: counted(count, what), where, reason });
+  const isHere = 'Not uploaded from this device yet.';
+
+  add(releases, 'signed release', '', isHere);
+  for (const scope of scopes) {
+    const { id } = scope.open.workspace;
+    const where = whereIn(scope);
+    // A photo that already shows is listed by name, when its original is asked for.
+    const waiting = uploadsTo(queue, id).filter(
+      (one) => isUnfinished(one) && !scope.tree.get(one.fileId),
+    );
+    add(waiting.length, 'file', where, isHere);
+    const unfinished = await readOrList(run, { name: 'Unfinished uploads', where }, () =>
+      run.account.api.call(countUnfinished, { params: { id } }),
+    );
+    const isElsewhere = 'Still coming from another device, which may have more to send.';
+    add(unfinished?.uploadsElsewhere ?? 0, 'file', where, isElsewhere);
+  }
 }
 
 /** What is known to be there, though not even its name can be read. Any of it may be a client's. */
@@ -98,7 +139,9 @@ async function synced(run: Run, hub: WorkspaceHub, id: string): Promise<OpenWork
 
 function wholeWorkspace(open: OpenWorkspace): Scope {
   const templates = open.rows.list('templates').rows;
-  return { ...studioIn(open), open, templates, ...itemsOf(open.library, () => true) };
+  const { library } = open;
+  const deleted = itemsOf(deletedIn(library));
+  return { ...studioIn(open), ...itemsOf(library.descendants(null)), open, templates, deleted };
 }
 
 /** A client's files are those in their folders, and those that their galleries and links show. */
@@ -129,8 +172,8 @@ async function oneClient(run: Run, open: OpenWorkspace, clientId: string): Promi
     const related = [...library.path(item.parentId), item, ...library.descendants(item.id)];
     for (const { id } of related) taken.add(id);
   }
-  const items = itemsOf(library, ({ id }) => taken.has(id));
-  return { ...theirs, ...items, open, clients: [client], templates: [] };
+  const items = itemsOf(library.descendants(null).filter(({ id }) => taken.has(id)));
+  return { ...theirs, ...items, open, clients: [client], templates: [], deleted: itemsOf([]) };
 }
 
 async function receivedIds({ account }: OpenWorkspace, id: string): Promise<string[]> {
@@ -145,6 +188,7 @@ export async function findScopes(
   run: Run,
   hub: WorkspaceHub,
   client: ClientAddress | null,
+  unsent: Unsent = { queue: EMPTY_QUEUE, releases: 0 },
 ): Promise<Scope[]> {
   await hub.refresh();
   const scopes: Scope[] = [];
@@ -156,6 +200,7 @@ export async function findScopes(
     const name = counted(hub.newerCount, 'workspace');
     if (hub.newerCount > 0) run.problems.push({ name, where: '', reason: UNREADABLE.newer });
   }
+  await listUnsent(run, scopes, unsent);
   for (const scope of scopes) listUnreadable(run, scope);
   return scopes;
 }

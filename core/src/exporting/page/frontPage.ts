@@ -6,7 +6,7 @@ import { isFile, isFolder } from '../../library/item';
 import { compareNames } from '../../library/sortItems';
 import type { SignatureRequest } from '../../signatures/requests';
 import type { Template } from '../../signatures/templates';
-import { pagePlace, PROBLEMS, workspacePlace } from '../places';
+import { deletedPlace, pagePlace, PROBLEMS, workspacePlace } from '../places';
 import { documentId, signedPdfId } from '../records/paperwork';
 import type { Problem, Run } from '../run';
 import { counted, type Scope } from '../scope';
@@ -68,6 +68,15 @@ const templateRow = (to: Addresses, template: Template): Markup =>
     ${titled(template.name, counted(template.document.pageCount, 'page'))}
   </a>`;
 
+function deletedGroup(to: Addresses, scope: Scope): Part {
+  const { id, name } = deletedPlace(scope);
+  const { files } = scope.deleted.tree.summary(null);
+  const row = html`<a class="row" ${href(to.file(id))}
+    >${titled(counted(files, 'file'), 'In a folder of their own')}</a
+  >`;
+  return group(html`<h3>${name}</h3>`, 'rows', files > 0 ? [row] : []);
+}
+
 function workspaceSection(to: Addresses, scope: Scope): Part {
   const { tree, open } = scope;
   const top = tree.children(null);
@@ -100,6 +109,7 @@ function workspaceSection(to: Addresses, scope: Scope): Part {
       'rows',
       scope.templates.map((one) => templateRow(to, one)),
     ),
+    deletedGroup(to, scope),
   ];
   return (
     groups.some(Boolean) &&

@@ -38,7 +38,7 @@ export function toFolder(folder: ExportFolder, { ledger, clock, signal, commit }
       ledger.forget(entry.id);
       const reason = whyUnreadable(error);
       if (!reason || !onUnreadable) throw error;
-      onUnreadable(reason, 0);
+      onUnreadable(reason);
     }
   }
 

@@ -3,7 +3,7 @@ export const exporting = {
   start: 'Start export',
   what: 'What to export',
   studio: 'The whole studio',
-  studioHint: 'Every workspace that you own, without Recently Deleted',
+  studioHint: 'Every workspace that you own, with Recently Deleted',
   client: 'One client',
   clientHint: 'Their folders, galleries, contracts and details',
   chooseClient: 'Choose a client',
@@ -56,6 +56,18 @@ export const exporting = {
   galleries_other: '{{count, number}} galleries',
   signedPdfs_one: '{{count, number}} signed document',
   signedPdfs_other: '{{count, number}} signed documents',
+  releases_one: '{{count, number}} signed release',
+  releases_other: '{{count, number}} signed releases',
+  unsent: {
+    title: 'Not uploaded yet: {{things}}',
+    export: 'An export has only what has been uploaded, so let that finish first.',
+    deletion: 'No export has this, and Glassine’s copy on this device goes with the account.',
+  },
+  others: {
+    title: 'Not included: {{names}}',
+    message_one: 'That workspace stays with its owner, who can export it.',
+    message_other: 'Those workspaces stay with their owners, who can export them.',
+  },
   browse: {
     folder: 'Open index.html in “{{name}}” to browse it.',
     zips_one: 'Check that the ZIP is in your downloads. Unpack it, and open index.html.',
@@ -75,6 +87,8 @@ export const exporting = {
   first: {
     title: 'Take everything with you first',
     message: 'Save your originals, contracts, picks and comments.',
+    partly_one: 'Your export is missing 1 thing, which goes with the account.',
+    partly_other: 'Your export is missing {{count, number}} things, which go with the account.',
     unfinished: 'Your export hasn’t finished, and can’t once the account is deleted.',
   },
 } as const;

@@ -15,6 +15,7 @@ import { useExporter } from '../../state/exporting/useExporter';
 import { useAttempt } from '../../state/useAttempt';
 import { useRows } from '../../state/workspaces/useRows';
 import { ClientToExportSheet } from './ClientToExportSheet';
+import { OthersWorkspacesNotice, UnsentNotice } from './LeftOutNotices';
 
 const CONTENTS = [
   ['files', 'folder-outline'],
@@ -59,7 +60,7 @@ export function ExportChoices({ askedId }: { askedId: string | undefined }): Rea
           title={t('studio')}
           subtitle={t('studioHint')}
           chosen={!client}
-          onPress={choose}
+          onPress={() => choose()}
         />
         {clients.length > 0 && (
           <RadioRow
@@ -71,6 +72,8 @@ export function ExportChoices({ askedId }: { askedId: string | undefined }): Rea
           />
         )}
       </Group>
+      <UnsentNotice before="export" />
+      {!client && <OthersWorkspacesNotice />}
       <Field label={t('holds.title')} hint={t('unlocked')}>
         <Group>
           {CONTENTS.map(([part, icon]) => (

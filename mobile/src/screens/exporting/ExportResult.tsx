@@ -11,6 +11,7 @@ import { Page } from '../../components/screen/Page';
 import { joinFacts } from '../../locales/format';
 import { useExporter } from '../../state/exporting/useExporter';
 import { useAttempt } from '../../state/useAttempt';
+import { OthersWorkspacesNotice } from './LeftOutNotices';
 import { StatusCard } from './StatusCard';
 
 function Problems({ problemCount, problems }: Summary): ReactNode {
@@ -65,6 +66,7 @@ export function ExportResult({ job, summary }: { job: ExportJob; summary: Summar
         )}
         advice={t(`browse.${job.way}`, { name: job.name, count: job.savedZips })}
       />
+      {!job.client && <OthersWorkspacesNotice />}
       {!isWhole && <Problems {...summary} />}
     </Page>
   );

@@ -47,13 +47,15 @@ function Photo({ file, rendition = 'thumbnail', focalPoint }: Props): ReactNode 
   const [askedAt] = useState(Date.now);
   const [undrawnUrl, setUndrawnUrl] = useState<string>();
   if (url && url === undrawnUrl) return <TypedTile file={file} />;
+  const isMissing = !url && isCutOff(error);
+  if (isMissing && rendition !== 'thumbnail') return <Photo file={file} focalPoint={focalPoint} />;
 
   const hash = wasReady ? undefined : placeholderOf(file.record);
   const position = focalPoint && { left: `${focalPoint.x * 100}%`, top: `${focalPoint.y * 100}%` };
   return (
     <>
       {hash ? <views.Blurhash hash={hash} /> : null}
-      {!url && isCutOff(error) && <NotOnDevice />}
+      {isMissing && <NotOnDevice />}
       {url ? (
         <FadingImage
           url={url}

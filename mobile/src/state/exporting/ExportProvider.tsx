@@ -1,5 +1,6 @@
 import { systemClock } from '@glassine/core/clock';
 import { Exporter } from '@glassine/core/exporting/exporter';
+import type { Unsent } from '@glassine/core/exporting/scope';
 import { ignoreFailure } from '@glassine/core/pacing';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -11,10 +12,13 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import { useStore } from 'react-redux';
 import { toast } from '../../components/feedback/toast';
 import { i18n } from '../../locales/i18n';
 import { useServices } from '../../services/useServices';
 import { useOpenAccount } from '../accounts/useAccount';
+import { useReleaseStore } from '../signatures/inPerson';
+import type { RootState } from '../store';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { ExporterContext } from './useExporter';
 
@@ -46,10 +50,15 @@ export function ExportProvider({ children }: PropsWithChildren): ReactNode {
   const { account, vault } = useOpenAccount();
   const { exportOutlets } = useServices();
   const hub = useWorkspaceHub();
-  const exporter = useMemo(
-    () => new Exporter({ account, vault, hub, clock: systemClock }, exportOutlets.open),
-    [account, vault, hub, exportOutlets],
-  );
+  const store = useStore<RootState>();
+  const releaseStore = useReleaseStore();
+  const exporter = useMemo(() => {
+    const unsent = async (): Promise<Unsent> => ({
+      releases: (await releaseStore.ids()).length,
+      queue: store.getState().uploadQueue,
+    });
+    return new Exporter({ account, vault, hub, clock: systemClock, unsent }, exportOutlets.open);
+  }, [account, vault, hub, store, releaseStore, exportOutlets]);
   useEffect(() => {
     void exporter.load();
     return exporter.pause;
