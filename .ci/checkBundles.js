@@ -18,7 +18,9 @@ const HERMESC = {
 
 const output = path.resolve('mobile/dist/checked');
 const options = ['--platform', 'all', '--no-bytecode', '--source-maps', '--output-dir', output];
-execFileSync('npx', ['expo', 'export', ...options], {
+// Minifying is two fifths of the time. A phone's release skips it too, and test:operations builds the
+// browser's with it.
+execFileSync('npx', ['expo', 'export', '--no-minify', ...options], {
   cwd: 'mobile',
   stdio: ['ignore', 'ignore', 'inherit'],
 });
