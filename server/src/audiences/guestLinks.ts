@@ -38,6 +38,10 @@ export async function attachGuestLink(
           set: { secretEnc },
         });
     }
+    const attached = JSON.stringify({ guest_link_id: given?.id ?? null });
+    await tx.execute(
+      sql`select write_journal(${link.workspaceId}, 'guestLink', ${linkId}, ${attached})`,
+    );
     await recheckVisitors(tx, [linkId]);
     await announceLink(tx, linkId);
   });

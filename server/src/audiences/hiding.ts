@@ -17,6 +17,7 @@ import { hiddenItems as hidden } from '../db/schema/audiences';
 import { galleryItems, gallerySections } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
 import { visitors } from '../db/schema/visitors';
+import { publish } from '../events/publish';
 import { announceToGuests } from '../galleries/announce';
 import { spend } from '../limits/rateLimit';
 import type { Visit } from '../visitors/requireVisitor';
@@ -53,6 +54,37 @@ async function hide(
   }
 }
 
+/**
+ * A backup may lack a hidden section, or have its photos elsewhere, so the journal names them. They
+ * are split by the first digit of their ids, which keeps the largest section's entries small.
+ */
+export async function journalHiddenSections(
+  tx: Database,
+  { id, workspaceId }: GalleryPlace,
+): Promise<void> {
+  await tx.execute(sql`
+    with section as (
+      select item_id as id from ${hidden} where gallery_id = ${id}
+        and item_id in (select id from ${gallerySections} where gallery_id = ${id})
+      union select subject_id from journal where workspace_id = ${workspaceId}
+        and kind = 'hiddenSection' and value ->> 'gallery_id' = ${id}
+    )
+    select write_journal(${workspaceId}, 'hiddenSection', section.id, jsonb_build_object(
+      'gallery_id', ${id}::text, 'hiders', hiders, 'photo_ids', array(
+        select item.id from ${galleryItems} item
+        where cardinality(hiders) > 0 and gallery_id = ${id} and section_id = section.id
+          and item.id between rpad(digit, 32, '0')::uuid and rpad(digit, 32, 'f')::uuid
+        order by item.id)
+    ), ${id} || digit)
+    from section, regexp_split_to_table('0123456789abcdef', '') digit, lateral (
+      select array(
+        select jsonb_build_object('hider_id', hider_id, 'is_studio', is_studio) from ${hidden}
+        where gallery_id = ${id} and item_id = section.id
+        order by is_studio desc, hidden_at, hider_id limit 10) as hiders
+    ) hiding
+    order by section.id, digit`);
+}
+
 function setHidden(
   ctx: Context,
   gallery: GalleryPlace,
@@ -67,6 +99,8 @@ function setHidden(
   return ctx.db.transaction(async (tx) => {
     if (isHiding) await hide(ctx, tx, gallery.id, hider, ids);
     else await tx.delete(hidden).where(mayBeUndone);
+    await journalHiddenSections(tx, gallery);
+    await publish(tx, `workspace:${gallery.workspaceId}`, { kind: 'journal' });
     await announceToGuests(tx, gallery.id);
     await announceChange(tx, gallery.workspaceId, gallery.id);
   });

@@ -2,7 +2,7 @@ import type { SealedContents } from '@glassine/core/api/contracts/galleries';
 import { ApiError } from '@glassine/core/api/errors';
 import { alreadyInGallery } from '@glassine/core/galleries/arrangement';
 import { and, eq, isNull, not, sql } from 'drizzle-orm';
-import { keepHidden } from '../audiences/hiding';
+import { journalHiddenSections, keepHidden } from '../audiences/hiding';
 import { isAnyOf, type Database } from '../db/database';
 import { galleries, galleryItems, gallerySections } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
@@ -63,6 +63,7 @@ export async function writeItems(
     set file_id = excluded.file_id, section_id = excluded.section_id, position = excluded.position
     where (item.file_id, item.section_id, item.position)
       <> (excluded.file_id, excluded.section_id, excluded.position)`);
+  await journalHiddenSections(tx, { id: galleryId, workspaceId });
   return { swaps };
 }
 

@@ -3,14 +3,14 @@ import { narrowedRights } from '@glassine/core/restoring/narrowedRights';
 import type { LinkRights } from '@glassine/core/rules/linkRights';
 import type { Role } from '@glassine/core/rules/roles';
 import { PENDING_STATUSES } from '@glassine/core/rules/signatureStatus';
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import { announceChange } from '../activity/recordActivity';
 import { revokeSessions } from '../accounts/sessions';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
+import { isAnyOf, type Database } from '../db/database';
 import { sessions } from '../db/schema/accounts';
-import { hiddenItems } from '../db/schema/audiences';
-import { galleries } from '../db/schema/galleries';
+import { guestLinks, hiddenItems } from '../db/schema/audiences';
+import { galleries, galleryItems } from '../db/schema/galleries';
 import { fileRequests } from '../db/schema/requests';
 import type { journal } from '../db/schema/restoring';
 import { shareLinks } from '../db/schema/sharing';
@@ -22,6 +22,7 @@ import { publish } from '../events/publish';
 import { announceToGuests } from '../galleries/announce';
 import { closeRequests } from '../requests/closeRequests';
 import { announceLink, recheckVisitors } from '../sharing/announce';
+import { isAttachedTo } from '../sharing/conditions';
 import { recheckTarget, revokeLinks } from '../sharing/endShares';
 import { withdrawMemberLinks } from '../sharing/withdrawMemberLinks';
 import { announceSignatures } from '../signatures/change';
@@ -67,19 +68,36 @@ interface Hiding {
   hiders: { hider_id: string; is_studio: boolean }[];
 }
 
-const hide: Redo<Hiding> = async (_ctx, tx, { subjectId, keeperId, changedAt, value }) => {
-  const galleryId = value.gallery_id;
-  if (value.hiders.length === 0 || !(await tx.$count(galleries, eq(galleries.id, galleryId))))
-    return;
-  const item = { galleryId, itemId: subjectId, hiddenAt: changedAt };
+const hide =
+  <Value extends Hiding>(itemIds: (subjectId: string, value: Value) => SQL): Redo<Value> =>
+  async (_ctx, tx, { subjectId, keeperId, changedAt, value }) => {
+    const galleryId = value.gallery_id;
+    const { rowCount } = await tx.execute(sql`
+      insert into ${hiddenItems} (gallery_id, item_id, hider_id, is_studio, hidden_at)
+      select ${galleries.id}, item.id, hider_id, is_studio, ${sql.param(changedAt, hiddenItems.hiddenAt)}
+      from ${galleries}, (${itemIds(subjectId, value)}) item (id),
+        jsonb_to_recordset(${JSON.stringify(value.hiders)}) hider (hider_id uuid, is_studio boolean)
+      where ${galleries.id} = ${galleryId}
+      on conflict do nothing`);
+    if (!rowCount) return;
+    await announceToGuests(tx, galleryId);
+    await announceChange(tx, keeperId, galleryId);
+  };
+
+/** The photos of a hidden section that the backup has in another. */
+const strayPhotos = (sectionId: string, value: Hiding & { photo_ids: string[] }): SQL => sql`
+  select id from ${galleryItems} where gallery_id = ${value.gallery_id}
+    and ${isAnyOf(galleryItems.id, value.photo_ids)} and section_id <> ${sectionId}`;
+
+const detachGuestLink: Redo<{ guest_link_id: string | null }> = async (_ctx, tx, entry) => {
+  const { subjectId, value } = entry;
+  const isAnother = sql`${guestLinks.guestLinkId} is distinct from ${value.guest_link_id}`;
   await tx
-    .insert(hiddenItems)
-    .values(
-      value.hiders.map((one) => ({ ...item, hiderId: one.hider_id, isStudio: one.is_studio })),
-    )
-    .onConflictDoNothing();
-  await announceToGuests(tx, galleryId);
-  await announceChange(tx, keeperId, galleryId);
+    .update(guestLinks)
+    .set({ secretEnc: null })
+    .where(and(isAttachedTo(subjectId), isAnother));
+  await recheckVisitors(tx, [subjectId]);
+  await announceLink(tx, subjectId);
 };
 
 const unpublish: Redo = async (_ctx, tx, { subjectId: id, keeperId: workspaceId }) => {
@@ -160,7 +178,9 @@ const REDO: Record<string, Redo<never>> = {
   passcode: onLink<{ passcode_hash: string | null }>((link, { passcode_hash }) => ({
     passcodeHash: passcode_hash ?? link.passcodeHash,
   })),
-  hiding: hide,
+  guestLink: detachGuestLink,
+  hiding: hide((id) => sql`select ${id}::uuid`),
+  hiddenSection: hide(strayPhotos),
   publishing: when<{ published_at: string | null }>((gallery) => !gallery.published_at, unpublish),
   closing: (ctx, tx, { subjectId }) => closeRequests(ctx, tx, eq(fileRequests.id, subjectId)),
   cancellation: cancel,

@@ -7,14 +7,18 @@ import { changeLink, revokeLink } from '@glassine/core/api/contracts/sharing';
 import { cancelSignatureRequest } from '@glassine/core/api/contracts/signatures';
 import { isTemporary } from '@glassine/core/api/errors';
 import { DAY, systemClock } from '@glassine/core/clock';
+import { moveToSection } from '@glassine/core/galleries/arrangement';
+import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
 import { createFolder } from '@glassine/core/library/createFolder';
-import { resume, syncJournal } from '@glassine/core/restoring/journal';
+import { keepJournal, resume, syncJournal } from '@glassine/core/restoring/journal';
 import { RIGHTS_OF } from '@glassine/core/rules/linkRights';
+import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { changeRole } from '@glassine/core/team/manageTeam';
 import { loadTeam } from '@glassine/core/team/team';
+import { openGuestLink } from '@glassine/core/visitors/guestLink';
 import { loadWorkspaces } from '@glassine/core/workspaces/loadWorkspaces';
 import { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { anotherDevice, memoryVault, signUp } from '../../../dev/testing/accounts';
 import { publishShoot } from '../../../dev/testing/activityShoot';
 import { hideAs, linkFor, publishWedding } from '../../../dev/testing/audiences';
@@ -151,6 +155,61 @@ test('photos that the studio or a client hid stay hidden, unless they were shown
   await restore();
   await phone.resume();
   expect(await namesSeen(await visit(server, guests.url))).toEqual(['dance.jpg']);
+});
+
+test('an open device is asked to copy a hide at once', async () => {
+  const { open, id, photos } = await publishWedding(server);
+  const { account } = open;
+  const vault = memoryVault(account);
+  const hub = new WorkspaceHub({ account, clock: systemClock, vault }, 'Own');
+  const ask = vi.fn();
+  keepJournal({ account, vault, hub }).watch(ask);
+  onTestFinished(hub.connect());
+  await vi.waitFor(() => expect(ask).toHaveBeenCalled(), 10_000);
+  ask.mockClear();
+  await account.api.call(putHidden, {
+    params: { id },
+    body: { ids: [photos.kiss.id], hidden: true },
+  });
+  await vi.waitFor(() => expect(ask).toHaveBeenCalled(), 10_000);
+});
+
+test('photos that were moved into a hidden section stay hidden, unless it was shown again', async () => {
+  const { open, id, client, photos, sectionIds } = await publishWedding(server);
+  const guests = await linkFor(open, id, 'guests');
+  const bride = await visit(server, client.url);
+  await hideAs(bride, sectionIds[0]);
+  const restore = await backUp(server);
+  async function move(photo, name) {
+    await rearrangeGallery(open, id, (now, library) =>
+      moveToSection(now, library, [photo.id], name),
+    );
+    return (await visit(server, client.url)).gallery.sections.find((one) => one.name === name).id;
+  }
+  await move(photos.kiss, 'Boudoir');
+  await hideAs(bride, await move(photos.rings, 'Private'));
+  const undecided = await move(photos.dance, 'Undecided');
+  await hideAs(bride, undecided);
+  const phone = deviceOf(open.account);
+  await phone.sync();
+  await hideAs(bride, undecided, false);
+  await phone.sync();
+
+  await restore();
+  await phone.resume();
+  expect(await namesSeen(await visit(server, guests.url))).toEqual(['dance.jpg']);
+});
+
+test('a client who could no longer pass on the guests’ link still cannot', async () => {
+  const { open, id, client, guests } = await publishWedding(server);
+  await attachGuestLink(open, id, client.linkId, guests.linkId);
+  const restore = await backUp(server);
+  await attachGuestLink(open, id, client.linkId, null);
+  const phone = deviceOf(open.account);
+  await phone.sync();
+  await restore();
+  await phone.resume();
+  expect(await openGuestLink(await visit(server, client.url))).toBeNull();
 });
 
 test('tightened settings come back from a paused editor’s device, and loosened ones do not', async () => {
