@@ -17,3 +17,6 @@ export function chargeFor(sizeBytes: number, pictureBytes = 0): number {
 /** Folders are free, so that a full account can still be tidied. Their number follows its storage. */
 export const mostFolders = (storageUsed: number): number =>
   10_000 + Math.floor(storageUsed / (0.1 * MB));
+
+/** Galleries and clients are free too, and bounded likewise. A gallery takes about 100 bytes a photo. */
+export const mostRecordBytes = (storageUsed: number): number => 50 * MB + storageUsed;

@@ -4,7 +4,7 @@ import type {
   PhotoAction,
   Refusal,
 } from '@glassine/core/api/contracts/clientActions';
-import { MINUTE } from '@glassine/core/clock';
+import { DAY, MINUTE } from '@glassine/core/clock';
 import { isForGuests, may } from '@glassine/core/rules/linkRights';
 import { and, eq } from 'drizzle-orm';
 import { askToCount } from '../audiences/guestHearts';
@@ -29,6 +29,19 @@ const PER_CLIENT = { name: 'clientActions', most: 3000, perMs: 10 * MINUTE };
 // Each of these sounds on a phone. They are counted apart, so that talk never stops a selection.
 const REMARKS = { name: 'remarks', most: 1000, perMs: 10 * MINUTE };
 const SELECTIONS = { name: 'selections', most: 250, perMs: 10 * MINUTE };
+/** Nobody is charged for what clients write. This holds 5,000 of the longest comments. */
+const KILOBYTES = { name: 'clientKilobytes', most: 100_000, perMs: 30 * DAY };
+/** A selection keeps each photo's id and its file's. */
+const BYTES_PER_CHOICE = 32;
+
+function storedBytes(action: ClientAction): number {
+  if (!('bodyEnc' in action)) return 0;
+  const { bodyEnc, fileIds, photoIds } = { fileIds: [], photoIds: [], ...action };
+  return (
+    Buffer.byteLength(bodyEnc ?? '', 'base64') +
+    BYTES_PER_CHOICE * (fileIds.length + photoIds.length)
+  );
+}
 
 const isRemark = (action: ClientAction): boolean =>
   action.type === 'verdict'
@@ -40,6 +53,8 @@ async function countActions(ctx: Context, who: Spender, actions: ClientAction[])
   await spend(ctx, PER_CLIENT, who.visitorId, actions.length);
   await spendThroughLink(ctx, REMARKS, who, actions.filter(isRemark).length);
   await spendThroughLink(ctx, SELECTIONS, who, selections.length);
+  const bytes = actions.reduce((sum, action) => sum + storedBytes(action), 0);
+  await spendThroughLink(ctx, KILOBYTES, who, Math.ceil(bytes / 1000));
 }
 
 async function announceToOthers(tx: Database, visit: Visit, actions: PhotoAction[]): Promise<void> {

@@ -1,19 +1,24 @@
 import type { ClientChanges } from '@glassine/core/api/contracts/clients';
 import { ApiError } from '@glassine/core/api/errors';
+import { DAY } from '@glassine/core/clock';
 import { MB } from '@glassine/core/rules/sizes';
 import { and, count, eq, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { isAnyOf, onlyRow, type Database } from '../db/database';
 import { clients } from '../db/schema/clients';
+import { spend } from '../limits/rateLimit';
 import { announce } from '../sync/changeLog';
 import type { RowSource } from '../sync/rowSource';
+import { requireRoomForRecords } from '../uploads/quota';
 import { requireRole } from '../workspaces/access';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
 
 const MOST_CLIENTS = 5000;
-/** Records are not charged for, so this is all that bounds them. A usual one is under 1 kB. */
+/** Every device holds them all. A usual one is under 1 kB. */
 const MOST_BYTES = 25 * MB;
+/** Each leaves a row in the feed, even when it deletes. */
+const CHANGES = { name: 'clientChanges', most: 10 * MOST_CLIENTS, perMs: DAY };
 
 export const clientRows: RowSource<'clients'> = {
   kind: 'clients',
@@ -42,6 +47,7 @@ async function requireRoom(tx: Database, workspaceId: string): Promise<void> {
     const message = 'A workspace can have at most 5,000 clients, with 25 MB of details in all.';
     throw new ApiError(422, 'too_many_clients', message);
   }
+  await requireRoomForRecords(tx, workspaceId);
 }
 
 export async function saveClients(
@@ -56,6 +62,7 @@ export async function saveClients(
   const isHere = eq(clients.workspaceId, workspaceId);
   const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
+  await spend(ctx, CHANGES, caller.userId, named.length);
   await ctx.db.transaction(async (tx) => {
     await holdCurrentKey(tx, workspaceId, keyVersion);
     const stored = await tx

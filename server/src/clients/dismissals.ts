@@ -1,15 +1,19 @@
 import type { Dismissal } from '@glassine/core/api/contracts/clients';
+import { DAY } from '@glassine/core/clock';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { dismissals } from '../db/schema/clients';
 import { takeTurn } from '../db/takeTurn';
+import { spend } from '../limits/rateLimit';
 import { announce } from '../sync/changeLog';
 import type { RowSource } from '../sync/rowSource';
 import { requireRole } from '../workspaces/access';
 
 /** Ten for each gallery that a workspace can have. Past it, the oldest are forgotten. */
 const MOST_DISMISSALS = 20_000;
+/** One that is forgotten still leaves a row in the feed. */
+const DISMISSING = { name: 'dismissals', most: 2 * MOST_DISMISSALS, perMs: DAY };
 
 export const dismissalRows: RowSource<'dismissals'> = {
   kind: 'dismissals',
@@ -32,6 +36,7 @@ export async function saveDismissals(
   await requireRole(ctx.db, caller, workspaceId, 'editor');
   const rows = [...new Map(given.map((one) => [one.id, { ...one, workspaceId }])).values()];
   const isHere = eq(dismissals.workspaceId, workspaceId);
+  await spend(ctx, DISMISSING, caller.userId, rows.length);
   await ctx.db.transaction(async (tx) => {
     await takeTurn(tx, `dismissals in ${workspaceId}`);
     await tx

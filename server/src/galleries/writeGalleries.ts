@@ -13,6 +13,7 @@ import { ofTarget } from '../sharing/conditions';
 import { deleteShares, recheckTarget, recordDeletedLinks } from '../sharing/endShares';
 import { saveGrants } from '../sharing/grants';
 import { announce } from '../sync/changeLog';
+import { requireRoomForRecords } from '../uploads/quota';
 import { requireRole } from '../workspaces/access';
 import { idTaken } from '../workspaces/beginChange';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
@@ -54,6 +55,7 @@ export async function createGallery(
       })
       .onConflictDoNothing();
     if (!rowCount) throw idTaken();
+    await requireRoomForRecords(tx, workspaceId);
     await writeItems(tx, workspaceId, id, { sections, photoIds });
     await writeCover(tx, id, coverFileId);
     await announce(tx, 'galleries', { workspaceId, id });
@@ -95,6 +97,7 @@ export async function changeGallery(
         'gallery_changed',
         'Someone else is editing this gallery. Try again.',
       );
+    await requireRoomForRecords(tx, workspaceId);
 
     const written = contents && (await writeItems(tx, workspaceId, id, contents));
     await writeCover(tx, id, coverFileId);

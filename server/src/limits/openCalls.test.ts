@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { followOwnPicks, sendClientActions } from '@glassine/core/api/contracts/clientActions';
 import { deviceEvents } from '@glassine/core/api/contracts/workspaces';
 import { afterAll, afterEach, expect, test } from 'vitest';
@@ -9,6 +11,7 @@ import { publishShoot } from '../../../dev/testing/activityShoot';
 import { startTestServer } from '../../../dev/testing/server';
 import { shareItems, visitorApi } from '../../../dev/testing/sharing';
 import { routes } from '../areas';
+import { withRawBody } from '../uploads/rawBody';
 import {
   BODY_BYTES_AT_ONCE,
   holdStream,
@@ -17,6 +20,7 @@ import {
 } from './openCalls';
 
 const server = await startTestServer();
+server.ctx.settings.trustedProxies = 1;
 afterAll(() => server.close());
 const shoot = await publishShoot(server);
 
@@ -53,7 +57,7 @@ test('a large body is refused to someone who has the link but not its passcode',
   expect(await begin(sendClientActions, visitorApi(server, url).headers(), 1e6)).toBe(401);
 });
 
-test('a guest’s unfinished posts are capped, and hold up nobody’s heart', async () => {
+test('a guest’s unfinished posts are capped, and hold up no heart, nor a selection from elsewhere', async () => {
   const [ana, ben] = [
     await arriveAs(server, shoot.url, 'Ana'),
     await arriveAs(server, shoot.url, 'Ben'),
@@ -63,9 +67,31 @@ test('a guest’s unfinished posts are capped, and hold up nobody’s heart', as
   );
   expect(await Promise.race(posts)).toBe(429);
   expect(await ben.heart(shoot.photos[0])).toEqual([]);
+  const atHome = await arriveAs({ ...server, forwardedFor: '203.0.113.9' }, shoot.url, 'Cleo');
+  expect(await atHome.select(times(1000, () => shoot.photos[0]))).toEqual([]);
 
   hangUp();
   await expect.poll(() => ben.select(times(1000, () => shoot.photos[0]))).toEqual([]);
+});
+
+test('parts that have yet to end hold a gigabyte for one sender, and four for a link', async () => {
+  const [chunk, linkId] = [Buffer.alloc(1e7), randomUUID()];
+  const ending = new AbortController();
+  const headers = { 'content-type': 'application/octet-stream', 'content-length': 1e9 };
+  const sendGigabyte = (id) =>
+    new Promise((resolve) => {
+      const raw = Readable.from(Array(100).fill(chunk));
+      withRawBody({ raw, headers }, { id, linkId }, async (body) => {
+        await finished(body.take(1e9).resume());
+        resolve('held');
+        await once(ending.signal, 'abort');
+      }).catch(({ status }) => resolve(status));
+    });
+  const outcomes = [];
+  for (const id of 'aabcde') outcomes.push(await sendGigabyte(id));
+  expect(outcomes).toEqual(['held', 429, 'held', 'held', 'held', 429]);
+  ending.abort();
+  await expect.poll(() => sendGigabyte('a')).toBe('held');
 });
 
 test('a device or a visitor has only so many streams, and gets one back when it ends', async () => {

@@ -1,7 +1,7 @@
-// Limits on what unfinished calls may hold. They guard this process's memory, so it counts alone.
+// Limits on what unfinished calls may hold. Each process counts alone, since it alone holds them.
 import { ApiError } from '@glassine/core/api/errors';
 import { MINUTE } from '@glassine/core/clock';
-import { MB } from '@glassine/core/rules/sizes';
+import { GB, MB } from '@glassine/core/rules/sizes';
 import type { FastifyReply } from 'fastify';
 import { hashToken } from '../http/tokens';
 import { networkOf } from './network';
@@ -14,10 +14,16 @@ const STREAMS_PER_LINK = 6000;
 
 /** Twice the largest body that any route takes. */
 export const BODY_BYTES_AT_ONCE = 24 * MB;
+/** So that one network cannot take all of a link's. */
+const BODY_BYTES_FROM_ANYWHERE = 2 * BODY_BYTES_AT_ONCE;
 /** Hearts, comments and passcodes are smaller, so nobody else's large calls can crowd them out. */
 const UNCOUNTED_BODY_BYTES = 32 * 1024;
 /** Our apps give up on a call in half of this. */
 const BODY_DEADLINE_MS = MINUTE;
+
+/** A part is in the store from its first byte, and is charged or refused only at its last. */
+const ARRIVING_PER_UPLOADER = GB;
+const ARRIVING_PER_LINK = 4 * GB;
 
 export const tooMuchAtOnce = (): ApiError =>
   new ApiError(429, 'rate_limited', 'Too much is under way at once. Try again in a moment.', 5);
@@ -71,8 +77,32 @@ export function holdBody(reply: FastifyReply, who: string): void {
   if (declared === 0 || headers['content-type']?.startsWith('application/octet-stream')) return;
 
   if (declared > UNCOUNTED_BODY_BYTES) {
-    whenClosed(reply, hold([[`bodies:${who}`, BODY_BYTES_AT_ONCE]], Math.min(declared, bodyLimit)));
+    const shares: Share[] = [
+      [`bodies:${who}:${networkOf(reply.request.ip)}`, BODY_BYTES_AT_ONCE],
+      [`bodies:${who}`, BODY_BYTES_FROM_ANYWHERE],
+    ];
+    whenClosed(reply, hold(shares, Math.min(declared, bodyLimit)));
   }
   const deadline = setTimeout(() => raw.complete || raw.destroy(), BODY_DEADLINE_MS).unref();
   whenClosed(reply, () => clearTimeout(deadline));
+}
+
+export interface Arrival {
+  /** Throws past the limit. */
+  count(bytes: number): void;
+  release(): void;
+}
+
+/** Counts what has come, and not what was announced, so that a silent call holds nothing. */
+export function holdArrival({ id, linkId }: { id: string; linkId?: string }): Arrival {
+  const shares: Share[] = [[`arriving:${id}`, ARRIVING_PER_UPLOADER]];
+  if (linkId) shares.push([`arriving:${linkId}`, ARRIVING_PER_LINK]);
+  let total = 0;
+  return {
+    count(bytes) {
+      hold(shares, bytes);
+      total += bytes;
+    },
+    release: () => add(shares, -total),
+  };
 }

@@ -21,12 +21,13 @@ import { lockUpload, type FileRow, type Uploader } from '../uploads/uploader';
 import { stateOf } from '../uploads/uploadState';
 import { requireVisitor } from '../visitors/requireVisitor';
 import { lockRequest, type StoredRequest } from './requestRows';
-import { requireRoom } from './room';
+import { requireRoomToKeep, requireRoomToSend } from './room';
 
 const NEW_DROPS = { name: 'newDrop', most: 10_000, perMs: HOUR };
 
 /** A client on a request's link. They reach their own uploads and no others. */
 interface Sender extends Uploader, Spender {
+  linkId: string;
   label: string | null;
   requestId: string;
   workspaceId: string;
@@ -66,7 +67,8 @@ export async function requireSender(ctx: Context, request: FastifyRequest): Prom
     workspaceId,
     lapsesAfterMs: HOUR,
     addsPicturesLater: false,
-    requireRoom: (tx, file, charge) => requireRoom(tx, targetId, file, charge),
+    requireRoom: (tx, file, charge) =>
+      requireRoomToSend(tx, { requestId: targetId, file, charge }, ctx.clock.now()),
     async admit(db, file) {
       if (file.uploaderId !== visitor.id) throw notFound('file');
       // A file that arrived in time stays arrived, though its receipt was lost.
@@ -106,7 +108,7 @@ async function start(
   const { file, isNew } = await startUpload(tx, sender, upload, ctx.clock.now());
   if (!isNew) {
     // One that is waiting for room learns it here, and not after sending another part.
-    if (file.status !== 'ready') await requireRoom(tx, requestId, file, chargeWith(file, {}));
+    if (file.status !== 'ready') await sender.requireRoom?.(tx, file, chargeWith(file, {}));
     return file;
   }
   requireOpen(ctx, sender, request);
@@ -157,7 +159,7 @@ async function receive(
   const file = await lockUpload(tx, sender, id);
   if (file.status === 'ready') return file;
   const charge = chargeWith(file, await readPictures(tx, id));
-  await requireRoom(tx, requestId, file, charge);
+  await requireRoomToKeep(tx, { requestId, file, charge });
   const ready = await markReady(tx, file, { nameEnc });
   await tx
     .update(droppedFiles)
@@ -193,11 +195,16 @@ export async function takeWholeDrop(
   id: string,
 ): Promise<UploadState> {
   await spendThroughLink(ctx, NEW_DROPS, sender);
+  const { requestId } = sender;
+  const inOneCall: Sender = {
+    ...sender,
+    requireRoom: (tx, file, charge) => requireRoomToKeep(tx, { requestId, file, charge }),
+  };
   const header = await tellingOwnerIfFull(ctx, sender, () =>
-    receiveWholeFile(ctx, sender, request, {
+    receiveWholeFile(ctx, inOneCall, request, {
       id,
       schema: wholeDropHeader,
-      start: (tx, drop) => start(ctx, tx, sender, drop),
+      start: (tx, drop) => start(ctx, tx, inOneCall, drop),
     }),
   );
   return finishDrop(ctx, sender, header);

@@ -280,6 +280,37 @@ test('unfinished files hold no more than the account has room for, and never sto
   expect(await used(studio)).toBe(5 * GB);
 });
 
+test('a guest who fills the room and never finishes stops no photo, and a film only while sending', async () => {
+  const { studio, url, maya } = await setUp();
+  await setUsed(studio, 5 * GB - 20_100);
+  const [first, second, film] = ['a', 'b', 'c'].map((name) => outgoingFile(name, 10_000));
+  const send = ({ target }, { id }) =>
+    target.sendPart(id, 1, { ...part(), pieces: [randomBytes(10_028)] });
+  for (const file of [first, second]) await maya.target.start(file).then(() => send(maya, file));
+
+  const noah = await openDrop(server, url, 'Noah');
+  await noah.target.sendWhole(outgoingFile('photo.jpg', 100), {}, part());
+  await expect(noah.target.start(film)).rejects.toMatchObject(TURNED_AWAY);
+  server.clock.advance(16 * MINUTE);
+  await noah.target.start(film);
+  await send(noah, film);
+  await noah.target.complete(film);
+  expect(await used(studio)).toBe(5 * GB - 9100);
+  await expect(maya.target.complete(first)).rejects.toThrow();
+});
+
+test('a stalled file gives way to none that would not fit anyway', async () => {
+  const { studio, maya } = await setUp();
+  await setUsed(studio, 5 * GB - 5000);
+  const file = outgoingFile('a.psd', 100);
+  await maya.target.start(file);
+  await maya.target.sendPart(file.id, 1, part());
+  server.clock.advance(16 * MINUTE);
+  await expect(maya.target.start(outgoingFile('b.mov', 6000))).rejects.toMatchObject(TURNED_AWAY);
+  await maya.target.complete(file);
+  expect(await used(studio)).toBe(5 * GB - 4000);
+});
+
 test('a full request refuses, until some of its files are deleted for good', async () => {
   const { studio, id, maya } = await setUp();
   await buyPro(studio.account);

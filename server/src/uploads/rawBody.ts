@@ -1,6 +1,8 @@
 import { finished, Readable } from 'node:stream';
 import { ApiError } from '@glassine/core/api/errors';
 import type { FastifyRequest } from 'fastify';
+import { holdArrival } from '../limits/openCalls';
+import type { Uploader } from './uploader';
 
 /** A request's bytes, handed out in order as streams of exact lengths. */
 export interface RawBody {
@@ -22,7 +24,7 @@ function announcedLength({ headers }: FastifyRequest): number {
 }
 
 /** Passes the socket's own chunks on. Iterating would copy them, and make promises for each. */
-function nextBytes(source: Readable, size: number, onChunk?: (chunk: Buffer) => void): Readable {
+function nextBytes(source: Readable, size: number, onChunk: (chunk: Buffer) => void): Readable {
   let wanted = size;
   let stopWatching: (() => void) | undefined;
 
@@ -38,7 +40,11 @@ function nextBytes(source: Readable, size: number, onChunk?: (chunk: Buffer) => 
     wanted -= used.length;
     if (wanted === 0) letGo();
     if (used.length < chunk.length) source.unshift(chunk.subarray(used.length));
-    onChunk?.(used);
+    try {
+      onChunk(used);
+    } catch (error) {
+      return void bytes.destroy(error as Error);
+    }
     if (!bytes.push(used)) source.pause();
   }
 
@@ -62,8 +68,10 @@ function nextBytes(source: Readable, size: number, onChunk?: (chunk: Buffer) => 
 /** Whatever `use` leaves unread is drained, since a browser reads no reply until it has sent all. */
 export async function withRawBody<T>(
   request: FastifyRequest,
+  uploader: Uploader,
   use: (body: RawBody) => Promise<T>,
 ): Promise<T> {
+  const arrival = holdArrival(uploader);
   let taken = 0;
   let latest: Readable | undefined;
   try {
@@ -74,11 +82,16 @@ export async function withRawBody<T>(
       take(size, onChunk) {
         if (size > this.remaining) throw wrongLength();
         taken += size;
-        return (latest = nextBytes(request.raw, size, onChunk));
+        latest = nextBytes(request.raw, size, (chunk) => {
+          arrival.count(chunk.length);
+          onChunk?.(chunk);
+        });
+        return latest;
       },
     });
   } finally {
     latest?.destroy();
+    arrival.release();
     request.raw.resume();
   }
 }

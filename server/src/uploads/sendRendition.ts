@@ -50,12 +50,6 @@ async function* joinParts(ctx: Context, parts: StoredPart[], span: Span): AsyncG
   for (const part of parts) yield* readPart(ctx, part, span);
 }
 
-async function gather(chunks: AsyncIterable<Buffer>): Promise<Buffer> {
-  const all: Buffer[] = [];
-  for await (const chunk of chunks) all.push(chunk);
-  return Buffer.concat(all);
-}
-
 async function* whileAllowed(
   { clock }: Context,
   chunks: AsyncIterable<Buffer>,

@@ -16,6 +16,7 @@ export const isReadyOrShowing = ({ status, originalOn }: FileRow): boolean =>
 export interface Uploader {
   id: string;
   sessionId?: string;
+  linkId?: string;
   /** How long their unfinished uploads may sit idle. */
   lapsesAfterMs: number;
   /** Whether they may do more than send a new file's thumbnail and preview. */
