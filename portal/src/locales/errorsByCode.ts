@@ -10,6 +10,7 @@ type Refusal =
   | 'cut_short'
   | 'damaged'
   | 'wrong_passcode'
+  | 'guessed_on_network'
   | 'not_recipient'
   | 'wrong_code'
   | 'code_expired'

@@ -10,7 +10,7 @@ import type { Database } from '../db/database';
 import { emailedCodes } from '../db/schema/accounts';
 import { defineJob, NIGHTLY } from '../jobs/job';
 import { networkOf } from '../limits/network';
-import { giveBack, spendOn, type Use } from '../limits/rateLimit';
+import { giveBack, spendOn, stillUsed, type Use } from '../limits/rateLimit';
 import { composeMail, type Letter } from '../mail/letter';
 import { mailboxOf } from '../mail/mailbox';
 import { isSameSecret, keyedHash } from './keyedHash';
@@ -71,6 +71,22 @@ function locked(remainingMs: number): ApiError {
   return new ApiError(429, 'code_locked', text, Math.ceil(remainingMs / SECOND));
 }
 
+/**
+ * A locked address refuses the networks that have lately given it a wrong code, so that a stranger
+ * does not lock its owner out. `underWay` is the caller's own guess, which is counted already.
+ */
+async function lockRefusal(
+  ctx: Context,
+  scope: CodeScope,
+  lockedUntil: number | null | undefined,
+  { underWay = 0 } = {},
+): Promise<ApiError | null> {
+  const remainingMs = (lockedUntil ?? 0) - ctx.clock.now();
+  if (remainingMs <= 0) return null;
+  const [[, network]] = usesOf(GUESSES, scope, scope.email);
+  return (await stillUsed(ctx, GUESSES.ofNetwork, network)) > underWay ? locked(remainingMs) : null;
+}
+
 export const codeExpired = (): ApiError =>
   new ApiError(401, 'code_expired', 'That code has expired. Ask for a new one.');
 
@@ -117,7 +133,8 @@ async function mailFreshCode(ctx: Context, scope: CodeScope, letter: CodeLetter)
 export async function sendCode(ctx: Context, scope: CodeScope, letter: CodeLetter): Promise<void> {
   const now = ctx.clock.now();
   const [earlier] = await ctx.db.select().from(emailedCodes).where(rowOf(scope));
-  if (earlier?.lockedUntil && earlier.lockedUntil > now) throw locked(earlier.lockedUntil - now);
+  const refusal = await lockRefusal(ctx, scope, earlier?.lockedUntil);
+  if (refusal) throw refusal;
   if (await ctx.db.$count(emailedCodes, and(rowOf(scope), isRepeat(ctx, scope)))) return;
 
   const [own, shared] = sending(scope);
@@ -144,7 +161,8 @@ async function judgeGuess(
 ): Promise<ApiError | Redeemed> {
   const now = ctx.clock.now();
   const [row] = await tx.select().from(emailedCodes).where(rowOf(scope)).for('update');
-  if (row?.lockedUntil && row.lockedUntil > now) return locked(row.lockedUntil - now);
+  const refusal = await lockRefusal({ ...ctx, db: tx }, scope, row?.lockedUntil, { underWay: 1 });
+  if (refusal) return refusal;
   const usedBy = scope.formId && hashCode(ctx, scope, scope.formId);
   if (!row?.codeHash || row.expiresAt <= now || (row.usedBy && row.usedBy !== usedBy))
     return codeExpired();

@@ -10,7 +10,12 @@ import { authenticate, type Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { networkOf } from '../limits/network';
 import { holdBody } from '../limits/openCalls';
-import { linkTokens, requireHolderAtGates, requireSecretHolder } from '../visitors/linkHolder';
+import {
+  isRealSecret,
+  linkTokens,
+  requireHolderAtGates,
+  requireSecretHolder,
+} from '../visitors/linkHolder';
 import { passGates } from '../visitors/requireVisitor';
 
 type Call<E extends Endpoint> = EndpointInput<E> & {
@@ -68,10 +73,13 @@ interface Admission {
   caller?: Caller;
 }
 
-/** A link goes by its secret, so that nobody who only knows its id can use up its share. */
-function shareholderOf(request: FastifyRequest, { access }: Endpoint, caller?: Caller): string {
-  if (access === 'link') return linkTokens(request).tokenHash;
-  return caller?.userId ?? networkOf(request.ip);
+/**
+ * A link goes by its secret, so that nobody who only knows its id can use up its share. A secret
+ * that may be made up goes by its network, or a stranger could have any number of shares.
+ */
+function shareholderOf(request: FastifyRequest, { access }: Endpoint): string {
+  const tokenHash = access === 'link' && linkTokens(request).tokenHash;
+  return tokenHash && isRealSecret(tokenHash) ? tokenHash : networkOf(request.ip);
 }
 
 /** Runs before the body is read, so that a stranger is refused cheaply. */
@@ -80,8 +88,10 @@ async function admit(whole: Context, endpoint: Endpoint, reply: FastifyReply): P
   const { access } = endpoint;
   refuseOldApp(whole, request);
   const isForAccounts = access === 'session' || access === 'unlocked';
-  const caller = isForAccounts ? await authenticate(whole, request, access) : undefined;
-  const ctx = { ...whole, db: whole.dbFor(shareholderOf(request, endpoint, caller)) };
+  const withShare = (who: string): Context => ({ ...whole, db: whole.dbFor(who) });
+  const anonymous = withShare(shareholderOf(request, endpoint));
+  const caller = isForAccounts ? await authenticate(anonymous, request, access) : undefined;
+  const ctx = caller ? withShare(caller.userId) : anonymous;
   if (endpoint.method !== 'GET') {
     const linkId = access === 'link' ? await admitLinkBody(ctx, request, endpoint) : undefined;
     holdBody(reply, linkId ?? caller?.userId ?? networkOf(request.ip));

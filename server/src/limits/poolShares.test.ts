@@ -1,3 +1,4 @@
+import { randomBytes, randomUUID } from 'node:crypto';
 import { afterAll, expect, test, vi } from 'vitest';
 import { openDrop, requestFiles } from '../../../dev/testing/requests';
 import { rowsOf } from '../../../dev/testing/rows';
@@ -43,4 +44,27 @@ test('a crowd that waits for one lock holds three connections, and another studi
   }
   await Promise.all(sending);
   expect(await rowsOf(busy, 'requests')).toMatchObject([{ receivedCount: 30 }]);
+});
+
+test('made-up secrets and tokens share their network’s four connections', async () => {
+  const holder = await server.pool.connect();
+  await holder.query('begin; lock table share_links, sessions');
+  const secret = () => randomBytes(32).toString('hex');
+  const calls = Array.from({ length: 60 }, (_, index) =>
+    fetch(server.url + (index % 2 ? '/visit/sender' : '/pause'), {
+      headers: { authorization: `Bearer ${randomUUID()}.${secret()}.${secret()}` },
+    }).then(({ status }) => status),
+  );
+  let arrived = 0;
+  server.app.server.on('request', () => arrived++);
+  try {
+    await vi.waitFor(
+      async () => expect([arrived, await waitingForLocks()]).toEqual([60, 4]),
+      15_000,
+    );
+  } finally {
+    await holder.query('commit');
+    holder.release();
+  }
+  expect(new Set(await Promise.all(calls))).toEqual(new Set([401, 404]));
 });

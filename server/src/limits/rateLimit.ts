@@ -12,6 +12,8 @@ export interface RateLimit {
   most: number;
   perMs: number;
   message?: string;
+  /** In place of `rate_limited`, for a refusal that has words of its own in other languages. */
+  code?: string;
 }
 
 /**
@@ -33,7 +35,7 @@ const interval = (ms: number): SQL => sql`make_interval(secs => ${ms / SECOND})`
 
 function limited(limit: Limit, waitMs: number): ApiError {
   const message = limit.message ?? 'Too many tries. Wait a little, then try again.';
-  return new ApiError(429, 'rate_limited', message, Math.ceil(waitMs / SECOND));
+  return new ApiError(429, limit.code ?? 'rate_limited', message, Math.ceil(waitMs / SECOND));
 }
 
 const lapsed = lte(rateCounters.resetsAt, sql.placeholder('now'));
@@ -146,6 +148,19 @@ export async function spendAll(ctx: Context, uses: Use[]): Promise<Counter[]> {
 /** For what was counted beforehand and proved harmless, such as a guess that was right. */
 export async function giveBack(ctx: Context, uses: Use[], counters: Counter[] = []): Promise<void> {
   for (const [index, use] of uses.entries()) await uncount(ctx, use, counters[index]);
+}
+
+/** How much of a steady allowance has yet to come back. */
+export async function stillUsed(
+  { db, clock }: Context,
+  limit: SteadyLimit,
+  who: string,
+): Promise<number> {
+  const [counter] = await db
+    .select()
+    .from(rateCounters)
+    .where(eq(rateCounters.key, keyOf([limit, who])));
+  return Math.max(0, Math.ceil(((counter?.resetsAt ?? 0) - clock.now()) / limit.oneMoreEveryMs));
 }
 
 export const forgetLapsedCounters = defineJob({

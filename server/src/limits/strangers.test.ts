@@ -60,7 +60,10 @@ describe('passcodes', { timeout: 120_000 }, () => {
 
     expect(await readText(admitted, photo, 'preview')).toBe('preview of a.jpg');
     expect(await outcome(visit(elsewhere, url, { passcode }))).toBe('ok');
-    await expect(visit(venue, url, { passcode })).rejects.toMatchObject({ retryAfterSeconds: 600 });
+    await expect(visit(venue, url, { passcode })).rejects.toMatchObject({
+      retryAfterSeconds: 600,
+      message: expect.stringContaining('mobile data'),
+    });
     server.clock.advance(10 * MINUTE);
     await Promise.all(Array.from({ length: 20 }, () => visit(venue, url, { passcode })));
 
@@ -135,6 +138,22 @@ describe('codes', { timeout: 60_000 }, () => {
     expect(await outcome(signInByCode(venue, email))).toBe('ok');
   });
 
+  test('a stranger’s wrong codes lock the address against them, and not against its owner', async () => {
+    const email = newEmail();
+    await ask(elsewhere, email);
+    const verify = (service, code) =>
+      apiFor(service).call(verifyEmailSignIn, { body: { email, code } });
+    const wrong = (service) =>
+      verify(service, server.mail.codeFor(email) === '000000' ? '000001' : '000000');
+    expect(await countUntilRefused(() => wrong(elsewhere), 'wrong_code')).toBe(5);
+    expect(await outcome(ask(elsewhere, email))).toBe('code_locked');
+
+    await ask(venue, email);
+    expect(await countUntilRefused(() => wrong(from(3)), 'wrong_code')).toBe(1);
+    expect(await outcome(verify(elsewhere, server.mail.codeFor(email)))).toBe('code_locked');
+    expect(await outcome(verify(venue, server.mail.codeFor(email)))).toBe('ok');
+  });
+
   async function guessesIn(hours: number, networkAt: (round: number) => number) {
     const email = newEmail();
     let judged = 0;
@@ -154,6 +173,20 @@ describe('codes', { timeout: 60_000 }, () => {
     const ofMany = await guessesIn(24, (round) => 100 + round);
     expect(ofMany).toBeGreaterThan(200);
     expect(ofMany).toBeLessThan(250);
+  });
+
+  test('a new account’s name reaches only fifty strangers a day through its link’s codes', async () => {
+    const { open, url } = await publish();
+    await server.pool.query(`update users set display_name = 'Cheap pills' where id = $1`, [
+      open.account.userId,
+    ]);
+    const api = visitorApi(from(4), url);
+    const emails = Array.from({ length: 52 }, () => newEmail());
+    for (const email of emails) await api.call(sendVisitorCode, { body: { email } });
+    const mails = server.mail.received.filter(({ to }) => emails.includes(to));
+    expect([mails.length, mails.filter(({ text }) => text.includes('pills')).length]).toEqual([
+      52, 50,
+    ]);
   });
 
   test('a stranger with a link of their own keeps no client from another’s', async () => {
@@ -176,6 +209,17 @@ test('guests who talk too much stop themselves, and no one else on their Wi-Fi',
   expect(batches).toEqual([40, 40, 0]);
   const anna = await arriveAs(venue, url, 'Anna');
   expect([await anna.comment(photo.id, 'Lovely'), await anna.select([photo.id])]).toEqual([[], []]);
+});
+
+test('a guest can store 100 MB of words and selections a month, and others carry on', async () => {
+  const { url, photo } = await publish();
+  const [troll, anna] = [await arriveAs(venue, url, 'Troll'), await arriveAs(venue, url, 'Anna')];
+  await troll.comment(photo.id, 'x'.repeat(1500));
+  await server.pool.query(
+    `update rate_counters set used = 99999 where key like 'clientKilobytes:%'`,
+  );
+  expect(await outcome(troll.comment(photo.id, 'x'.repeat(1500)))).toBe('rate_limited');
+  expect([await troll.heart(photo.id), await anna.select([photo.id])]).toEqual([[], []]);
 });
 
 test('new visitors without end are stopped on their network, and then on their link', async () => {

@@ -6,7 +6,7 @@ import type { Database } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { hashToken } from '../http/tokens';
 import { defineJob, enqueue, type Job } from '../jobs/job';
-import { spendOn, type Use } from '../limits/rateLimit';
+import { spend, spendOn, type Use } from '../limits/rateLimit';
 import { composeMail, type Letter } from './letter';
 import { mailboxOf } from './mailbox';
 
@@ -14,6 +14,7 @@ import { mailboxOf } from './mailbox';
 const PER_MAILBOX = { name: 'lettersOfOneKind', most: 40, perMs: DAY };
 const PER_ACCOUNT = { name: 'lettersCaused', most: 2000, perMs: DAY };
 const PER_NEW_ACCOUNT = { ...PER_ACCOUNT, most: 50 };
+const NAMED_IN_CODES = { name: 'namedInCodes', most: Infinity, perMs: DAY };
 const NEW_FOR_MS = 7 * DAY;
 
 const HOLD_MS = HOUR;
@@ -23,6 +24,12 @@ async function accountAllowance({ db, clock }: Context, email: string): Promise<
   const isEstablished = or(eq(users.plan, 'pro'), lt(users.createdAt, clock.now() - NEW_FOR_MS));
   const established = await db.$count(users, and(eq(users.email, email), isEstablished));
   return [established ? PER_ACCOUNT : PER_NEW_ACCOUNT, mailboxOf(email)];
+}
+
+/** Any link can have codes sent to any address, so they carry its sender's name only this often. */
+export async function mayNameInCode(ctx: Context, senderEmail: string): Promise<boolean> {
+  const [{ most }, who] = await accountAllowance(ctx, senderEmail);
+  return (await spend(ctx, NAMED_IN_CODES, who)) <= most;
 }
 
 const kindAndMailbox = ({ heading, to }: Letter): string => `${heading}:${mailboxOf(to)}`;

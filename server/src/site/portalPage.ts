@@ -3,12 +3,14 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { remembered } from '@glassine/core/lists';
-import { eq } from 'drizzle-orm';
-import type { RouteHandlerMethod } from 'fastify';
+import { eq, sql } from 'drizzle-orm';
+import type { FastifyRequest, RouteHandlerMethod } from 'fastify';
 import type { Context } from '../context';
+import { preparedQuery } from '../db/prepared';
 import { shareLinks, shares } from '../db/schema/sharing';
 import { browserLanguage } from '../http/language';
 import { allowInlineScripts } from '../http/securityHeaders';
+import { networkOf } from '../limits/network';
 import type { LinkRow } from '../sharing/access';
 import { chatCardTags } from './chatCard';
 
@@ -21,19 +23,22 @@ const ENCODINGS = [
 ];
 
 /** All that a link's id tells without its secret. */
-async function findLink(
-  { db }: Context,
-  url: string,
-): Promise<Pick<LinkRow, 'targetType' | 'language'> | undefined> {
-  const [, id] = LINK_ID.exec(url) ?? [];
-  if (!id) return undefined;
-  const [link] = await db
+const linkWithId = preparedQuery((db) =>
+  db
     .select({ targetType: shares.targetType, language: shareLinks.language })
     .from(shareLinks)
     .innerJoin(shares, eq(shares.id, shareLinks.shareId))
-    .where(eq(shareLinks.id, id))
-    // With the database down, the page still loads and says so.
-    .catch(() => []);
+    .where(eq(shareLinks.id, sql.placeholder('id'))),
+);
+
+async function findLink(
+  ctx: Context,
+  { url, ip }: FastifyRequest,
+): Promise<Pick<LinkRow, 'targetType' | 'language'> | undefined> {
+  const [, id] = LINK_ID.exec(url) ?? [];
+  if (!id) return undefined;
+  // With the database down, the page still loads and says so.
+  const [link] = await linkWithId(ctx.dbFor(networkOf(ip)), { id }).catch(() => []);
   return link;
 }
 
@@ -45,7 +50,7 @@ export function portalPage(ctx: Context, root: string): RouteHandlerMethod {
   const compressed = new Map<string, Promise<Buffer>>();
 
   return async (request, reply) => {
-    const link = await findLink(ctx, request.url);
+    const link = await findLink(ctx, request);
     const language = link?.language ?? browserLanguage(request);
     const [built, hashes] = await Promise.all([
       read(`index.${language}.html`),

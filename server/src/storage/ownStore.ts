@@ -9,6 +9,8 @@ import { installation } from '../db/schema/operations';
 import { fileObjects } from '../db/schema/uploads';
 
 const ID_KEY = `${SERVICE_PREFIX}store-id`;
+/** Reading no further spares a megabyte of buffers, and every write asks. */
+const ID_SPAN = { start: 0, end: 36 };
 const SAMPLE_SIZE = 20;
 
 function nullIfLost(error: unknown): null {
@@ -17,7 +19,7 @@ function nullIfLost(error: unknown): null {
 }
 
 const idIn = (store: ObjectStore): Promise<string | null> =>
-  store.get(ID_KEY).then(text, nullIfLost);
+  store.get(ID_KEY, ID_SPAN).then(text, nullIfLost);
 
 async function writeId(store: ObjectStore, id: string): Promise<void> {
   await store.delete([ID_KEY]);

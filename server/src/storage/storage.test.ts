@@ -9,7 +9,7 @@ import { newStudio } from '../../../dev/testing/sharingStudio';
 import { readBack, uploadFiles } from '../../../dev/testing/uploads';
 import { checkStorage } from '../uploads/checkStorage';
 import { deleteHiddenObjects } from './hiddenObjects';
-import { tieStore } from './ownStore';
+import { tieStore, whileMounted } from './ownStore';
 import { scrubObjects } from './scrub';
 
 let server: TestServer;
@@ -157,4 +157,13 @@ describe('a store', () => {
     await becomeAnotherDatabase();
     expect(await tie(server.objects)).not.toBe(id);
   });
+});
+
+test('a write is refused once the store’s disk has gone', async () => {
+  const disk = createMemoryObjects();
+  const store = whileMounted(disk, await tieStore(server.ctx.db, disk));
+  const write = () => store.put('ab', Readable.from(Buffer.from('x')), 1);
+  await write();
+  disk.held.clear();
+  await expect(write()).rejects.toMatchObject({ code: 'store_missing' });
 });

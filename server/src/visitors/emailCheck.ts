@@ -16,6 +16,7 @@ import { networkOf } from '../limits/network';
 import { spend, spendOn } from '../limits/rateLimit';
 import { CLIENT_WORDS } from '../mail/clientWords';
 import { isFitForMail } from '../mail/names';
+import { mayNameInCode } from '../mail/sendLetter';
 import {
   admits,
   requirePasscode,
@@ -44,18 +45,17 @@ async function codeScope(ctx: Context, holder: LinkHolder, email: string): Promi
 
 /** Names the sender as the gate does, unless the name could carry a message of its own. */
 async function senderLines(
-  db: Database,
+  ctx: Context,
   workspaceId: string,
   language: Language,
 ): Promise<string[]> {
-  const owners = await db
-    .select({ name: users.displayName })
+  const [owner] = await ctx.db
+    .select({ name: users.displayName, email: users.email })
     .from(workspaces)
     .innerJoin(users, eq(users.id, workspaces.ownerId))
     .where(eq(workspaces.id, workspaceId));
-  return owners.flatMap(({ name }) =>
-    isFitForMail(name) ? CLIENT_WORDS[language].linkIsFrom(name) : [],
-  );
+  const isNamed = owner && isFitForMail(owner.name) && (await mayNameInCode(ctx, owner.email));
+  return isNamed ? [CLIENT_WORDS[language].linkIsFrom(owner.name)] : [];
 }
 
 export async function mailVisitorCode(
@@ -70,7 +70,7 @@ export async function mailVisitorCode(
   const language = holder.link.language ?? browserLanguage;
   const { code } = CLIENT_WORDS[language];
   const paragraphs = [
-    ...(await senderLines(ctx.db, holder.link.workspaceId, language)),
+    ...(await senderLines(ctx, holder.link.workspaceId, language)),
     ...code.paragraphs,
   ];
   await spendOn(ctx, [[PER_LINK, holder.link.id]], () =>

@@ -3,6 +3,7 @@ import { requestClosed } from '@glassine/core/requests/rules';
 import { and, eq, sql } from 'drizzle-orm';
 import type { SelectedFieldsFlat } from 'drizzle-orm/pg-core';
 import type { FastifyRequest } from 'fastify';
+import QuickLRU from 'quick-lru';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { preparedQuery, type Preparable } from '../db/prepared';
@@ -116,6 +117,11 @@ const withGatesOnly = preparedQuery((db) => {
   return holderQuery<Gates>(db, columns);
 });
 
+const realSecrets = new QuickLRU<string, true>({ maxSize: 10_000 });
+
+/** Whether this process has lately found a link by this secret. It says nothing of access. */
+export const isRealSecret = (tokenHash: string): boolean => realSecrets.has(tokenHash);
+
 async function findHolder<Link>(
   ctx: Context,
   request: FastifyRequest,
@@ -124,6 +130,7 @@ async function findHolder<Link>(
   const tokens = linkTokens(request);
   const [found] = await query(ctx.db, tokens);
   if (!found) throw await whyMissing(ctx, tokens.tokenHash);
+  realSecrets.set(tokens.tokenHash, true);
   return found;
 }
 

@@ -1,4 +1,4 @@
-import { isApiError } from '@glassine/core/api/errors';
+import { ApiError } from '@glassine/core/api/errors';
 import { MINUTE } from '@glassine/core/clock';
 import { remembered } from '@glassine/core/lists';
 import pLimit, { type LimitFunction } from 'p-limit';
@@ -22,9 +22,20 @@ const PER_BROWSER = {
 };
 
 // In a day these come to under 300 guesses from one network, and under 1,000 in all.
-const message = 'Many wrong passcodes have been tried on this link. Try again in 10 minutes.';
-const PER_NETWORK = { name: 'guessesOfNetwork', most: 150, oneMoreEveryMs: 10 * MINUTE, message };
-const PER_PASSCODE = { name: 'guessesOfAnyone', most: 500, oneMoreEveryMs: 3 * MINUTE, message };
+const PER_NETWORK = {
+  name: 'guessesOfNetwork',
+  most: 150,
+  oneMoreEveryMs: 10 * MINUTE,
+  code: 'guessed_on_network',
+  message:
+    'Many wrong passcodes have come from this network. Switch to mobile data or another Wi-Fi, or try again in 10 minutes.',
+};
+const PER_PASSCODE = {
+  name: 'guessesOfAnyone',
+  most: 500,
+  oneMoreEveryMs: 3 * MINUTE,
+  message: 'Many wrong passcodes have been tried on this link. Try again in 10 minutes.',
+};
 
 /** A network's guesses take turns, or those of a crowd with the right passcode would add up to a limit. */
 const turns = new QuickLRU<string, LimitFunction>({ maxSize: 1000 });
@@ -43,7 +54,8 @@ async function judge(ctx: Context, holder: LinkHolder, hash: string, guess: stri
     await spendAll(ctx, shared(1));
   } catch (error) {
     await giveBack(ctx, [[PER_BROWSER, browser]]);
-    if (isApiError(error, 'rate_limited')) await tellOwnerOfGuessing(ctx, holder.link);
+    if (error instanceof ApiError && error.status === 429)
+      await tellOwnerOfGuessing(ctx, holder.link);
     throw error;
   }
   if (!(await matchesPasscode(guess, hash))) throw refusal('wrong_passcode');

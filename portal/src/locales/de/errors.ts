@@ -12,6 +12,8 @@ export const errors: typeof en.errors = byCode({
     cut_short: 'Die Datei kam nur zum Teil an.',
     damaged: 'Die Datei liegt unvollständig auf dem Server.',
     wrong_passcode: 'Dieser Zugangscode stimmt nicht.',
+    guessed_on_network:
+      'Aus diesem Netz kamen viele falsche Zugangscodes. Nutzen Sie mobile Daten oder ein anderes WLAN, oder warten Sie 10 Minuten.',
     not_recipient: 'Der Link wurde nicht an diese Adresse gesendet.',
     wrong_code: 'Dieser Code stimmt nicht. Sehen Sie in der neuesten E-Mail nach.',
     code_expired: 'Dieser Code ist abgelaufen. Fordern Sie einen neuen an.',

@@ -11,6 +11,8 @@ export const errors: typeof en.errors = byCode({
     cut_short: 'Solo ha llegado parte del archivo.',
     damaged: 'Este archivo está incompleto en el servidor.',
     wrong_passcode: 'Esa clave no es correcta.',
+    guessed_on_network:
+      'Han llegado muchas claves incorrectas desde esta red. Usa datos móviles u otra wifi, o vuelve a intentarlo en 10 minutos.',
     not_recipient: 'Este enlace no se envió a esa dirección.',
     wrong_code: 'Ese código no es correcto. Mira el último correo.',
     code_expired: 'Ese código ha caducado. Pide uno nuevo.',

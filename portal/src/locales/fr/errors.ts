@@ -12,6 +12,8 @@ export const errors: typeof en.errors = byCode({
     cut_short: 'Seule une partie du fichier est arrivée.',
     damaged: 'Ce fichier est incomplet sur le serveur.',
     wrong_passcode: 'Ce code d’accès n’est pas le bon.',
+    guessed_on_network:
+      'Beaucoup de codes d’accès erronés viennent de ce réseau. Passez en données mobiles ou sur un autre Wi-Fi, ou réessayez dans 10 minutes.',
     not_recipient: 'Ce lien n’a pas été envoyé à cette adresse.',
     wrong_code: 'Ce code n’est pas le bon. Vérifiez le dernier e-mail reçu.',
     code_expired: 'Ce code a expiré. Demandez-en un nouveau.',
