@@ -37,6 +37,15 @@ const MARKED = 'marked-';
 export const markedVariant = (variant: string): string => MARKED + variant;
 export const isMarkedVariant = (variant: string): boolean => variant.startsWith(MARKED);
 
+/** The part of a gallery's cover that an upright phone shows. */
+export const COVER_CUT = 'cover';
+
+/** The variant of each cut, by that of the picture it is cut from. */
+export const CUT_OF = new Map([
+  ['preview', COVER_CUT],
+  [markedVariant('preview'), markedVariant(COVER_CUT)],
+]);
+
 /** The name of the file's original, or of the revision of a picture that it now has. */
 export function currentRendition(file: Pick<StoredFile, 'pictures'>, variant: string): Rendition {
   const picture = file.pictures[variant];

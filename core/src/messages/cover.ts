@@ -8,7 +8,8 @@ import { loadContents } from '../galleries/loadGalleries';
 import { filesAmong, isFile, type FileItem, type Item } from '../library/item';
 import type { Library } from '../library/library';
 import { readJpegHeader } from '../previews/jpegHeader';
-import { fitWithin, type PixelSize } from '../previews/sizes';
+import type { ShrinkJpeg } from '../previews/previews';
+import { fitWithin } from '../previews/sizes';
 import {
   hasWholeFiles,
   isForGuests,
@@ -22,8 +23,6 @@ import { hidesContents, type Cover, type Sending } from './message';
 /** Twice the width of the message, for a sharp screen. */
 const COVER_EDGE = 1200;
 const COVER_QUALITY = 0.8;
-
-export type ShrinkJpeg = (jpeg: Bytes, size: PixelSize, quality: number) => Promise<Bytes>;
 
 /** The gallery's files that a link with these rights shows, with the chosen cover first. */
 async function filesInView(

@@ -2,6 +2,7 @@ import type { Bytes } from '../bytes';
 import type { Span } from '../crypto/contentSizes';
 import type { UnpartedRecord } from '../crypto/itemKeys';
 import type { Typed } from './kinds';
+import type { PicturePart, PixelSize } from './sizes';
 
 export interface PreviewSource extends Typed {
   size: number;
@@ -54,5 +55,13 @@ export interface Previews {
   /** The record's `capturedAt`, likewise. */
   captureTime(source: PreviewSource): Promise<string | undefined>;
 }
+
+/** Scales a picture, or only a part of it, to `size`. */
+export type ShrinkJpeg = (
+  jpeg: Bytes,
+  size: PixelSize,
+  quality: number,
+  part?: PicturePart,
+) => Promise<Bytes>;
 
 export const NO_PREVIEWS: PreviewSet = { facts: {}, pictures: null };

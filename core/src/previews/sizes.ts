@@ -3,6 +3,12 @@ export interface PixelSize {
   height: number;
 }
 
+/** In pixels, from the picture's top left. */
+export interface PicturePart extends PixelSize {
+  x: number;
+  y: number;
+}
+
 export const PICTURE_TYPE = 'image/jpeg';
 
 export interface PictureSpec {

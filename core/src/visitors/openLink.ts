@@ -16,8 +16,10 @@ import {
 import type { Bytes } from '../bytes';
 import { nullIfNewer } from '../crypto/DecryptionError';
 import type { Cipher } from '../crypto/primitives';
+import { COVER_CUT } from '../crypto/renditions';
 import { grant, linkedShareKey } from '../crypto/shareKeys';
 import { CENTRE } from '../galleries/cover';
+import { cutRevision, type CoverDesign } from '../galleries/coverCut';
 import { galleryDetails, sectionDetails, type GalleryDetails } from '../galleries/details';
 import type { KeyedAddress } from './bearer';
 import {
@@ -38,6 +40,8 @@ export interface SharedGallery
   /** The same through every link to the gallery, so comments are sealed under it. */
   key: Bytes;
   cover: SharedFile | null;
+  /** The cover has a cut for phones, made for this theme and focal point. */
+  hasCoverCut: boolean;
   /** Consecutive runs of the listing. A name is empty for photos outside any section. */
   sections: { id: string; name: string; count: number }[];
 }
@@ -66,12 +70,21 @@ async function openSectionName(
   return (await sectionDetails.open(cipher, key, id, nameEnc)).name;
 }
 
+async function hasCutFor(
+  cipher: Cipher,
+  { key, pictures: { preview, [COVER_CUT]: cut } }: SharedFile,
+  design: CoverDesign,
+): Promise<boolean> {
+  if (!preview || !cut) return false;
+  return cut.revision === (await cutRevision(cipher, { ...preview, key }, design, cut.revision));
+}
+
 async function openGallery(
   access: LinkAccess,
   id: string,
   row: GalleryRow,
 ): Promise<SharedGallery> {
-  const { grant: wrappedKey, titleEnc, cover, sections, ...design } = row;
+  const { grant: wrappedKey, titleEnc, cover: coverRow, sections, ...design } = row;
   const key = await grant.open(access.cipher, access.shareKey, id, wrappedKey);
   const { sectionNames, ...details } = await galleryDetails.open(access.cipher, key, id, titleEnc);
   const named = sections.map(async (section) => ({
@@ -82,14 +95,18 @@ async function openGallery(
       sectionNames?.[section.nameIndex ?? -1] ??
       '',
   }));
+  const [opened, cover] = await Promise.all([
+    Promise.all(named),
+    coverRow && nullIfNewer(openGranted(access, coverRow)),
+  ]);
+  const look = { ...design, ...details, ...(row.hasOtherCover && { focalPoint: CENTRE }) };
   return {
-    ...design,
-    ...details,
-    ...(row.hasOtherCover && { focalPoint: CENTRE }),
+    ...look,
     id,
     key,
-    sections: await Promise.all(named),
-    cover: cover && (await nullIfNewer(openGranted(access, cover))),
+    sections: opened,
+    cover,
+    hasCoverCut: cover !== null && (await hasCutFor(access.cipher, cover, look)),
   };
 }
 

@@ -125,6 +125,9 @@ export class WorkspaceHub {
     });
   };
 
+  /** The workspace, only if something has opened it already. */
+  ifOpen = (id: string): SyncedWorkspace | undefined => this.#opened.get(id);
+
   /** Starts loading the workspace's galleries, links and the like, without its files. */
   rows = (workspaceId: string): SyncedRows | undefined => {
     const workspace = this.workspaces.find(({ id }) => id === workspaceId);

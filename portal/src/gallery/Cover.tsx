@@ -2,23 +2,18 @@ import { LONG_TITLE, themeAt } from '@glassine/core/rules/galleryThemes';
 import { kindOf } from '@glassine/core/previews/kinds';
 import type { SharedGallery } from '@glassine/core/visitors/openLink';
 import type { JSX } from 'preact';
-import { useState } from 'preact/hooks';
 import { useCollection } from '../items/useCollection';
 import { BrandMark } from '../kit/BrandMark';
 import { classes } from '../kit/classes';
-import { useWindowEvent } from '../kit/useWindowEvent';
 import { formatDateline } from '#words/format';
 import { items as text } from '#words/items';
 import { joinFacts } from '@glassine/core/joinFacts';
-import { coverBox } from '../pictures/measures';
-import { Picture } from '../pictures/Picture';
+import { CoverPicture } from './CoverPicture';
 import './Cover.css';
 
 export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
-  const { title, cover, focalPoint, dateline, theme } = gallery;
+  const { title, cover, dateline, theme } = gallery;
   const { listing, files } = useCollection();
-  const [width, setWidth] = useState(innerWidth);
-  useWindowEvent('resize', () => setWidth(innerWidth));
   const allPhotos = files.value.every((file) => ['photo', 'raw'].includes(kindOf(file)));
   const count = (allPhotos ? text.photos : text.files)(listing.value.total);
   const picture = cover?.pictures.thumbnail
@@ -27,14 +22,7 @@ export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
 
   return (
     <header class={classes('cover', picture && `cover-${themeAt(theme).cover}`)}>
-      {picture && (
-        <div
-          class="cover-picture"
-          style={{ '--focal-point': `${focalPoint.x * 100}% ${focalPoint.y * 100}%` }}
-        >
-          <Picture file={picture} box={coverBox(width)} sharpen="soon" />
-        </div>
-      )}
+      {picture && <CoverPicture gallery={gallery} file={picture} />}
       <div class="cover-words">
         <BrandMark />
         <h1 class={classes('title', title.length > LONG_TITLE && 'cover-long')} dir="auto">

@@ -9,12 +9,12 @@ import type {
 } from '@glassine/core/api/contracts/visitors';
 import { bytesToText } from '@glassine/core/bytes';
 import { deriveLinkKeysWith } from '@glassine/core/crypto/linkKeys';
-import { currentRendition } from '@glassine/core/crypto/renditions';
+import { COVER_CUT, currentRendition } from '@glassine/core/crypto/renditions';
 import { parseJson } from '@glassine/core/json';
 import { formatLinkAddress, parseLinkAddress } from '@glassine/core/sharing/linkAddress';
 import { VERSION, VERSION_HEADER } from '@glassine/core/version';
 import { newBrowserToken, visitorBearer } from '@glassine/core/visitors/bearer';
-import { coverBox, outgrowsThumbnail } from '../pictures/measures';
+import { isCoverSoft, prefersCut } from '../gallery/coverChoice';
 import { cipher } from '../platform/cipher';
 import { createEarlyReplies } from '../platform/earlyReplies';
 import { storage } from '../platform/storage';
@@ -26,9 +26,6 @@ const FILE_PATH: typeof readSharedFile.path = '/visit/files/:id/:rendition';
 
 /** About as many as show under a cover. */
 const FIRST_THUMBNAILS = { grid: 6, list: 5, cards: 3 };
-
-/** A cover's shape is not known until it is decrypted, and no thumbnail fills more than a square one. */
-const SQUARE = { width: 3000, height: 3000 };
 
 const earlyReplies = createEarlyReplies();
 
@@ -56,11 +53,16 @@ const pathsOf = (file: SharedFileRow | null | undefined, variant: string): strin
 
 function firstPictures({ gallery, listing }: Partial<Opening>): Set<string> {
   const files = listing?.items.filter((item) => 'pictures' in item) ?? [];
-  const first = [gallery?.cover, ...files.slice(0, FIRST_THUMBNAILS[gallery?.layout ?? 'grid'])];
-  const isCoverSoft = outgrowsThumbnail(SQUARE, coverBox(innerWidth), devicePixelRatio);
+  const tiles = files
+    .slice(0, FIRST_THUMBNAILS[gallery?.layout ?? 'grid'])
+    .flatMap((file) => pathsOf(file, 'thumbnail'));
+  // The longest goes first, to keep the line busy while others wait their turn for a connection.
+  if (gallery && prefersCut(gallery, files))
+    return new Set([...pathsOf(gallery.cover, COVER_CUT), ...tiles]);
   return new Set([
-    ...first.flatMap((file) => pathsOf(file, 'thumbnail')),
-    ...(isCoverSoft ? pathsOf(gallery?.cover, 'preview') : []),
+    ...pathsOf(gallery?.cover, 'thumbnail'),
+    ...tiles,
+    ...(isCoverSoft() ? pathsOf(gallery?.cover, 'preview') : []),
   ]);
 }
 

@@ -11,7 +11,7 @@ const USUAL_SIZE: PixelSize = { width: 3000, height: 2000 };
 export const sizeOf = ({ width, height }: Partial<PixelSize> = {}): PixelSize =>
   width && height ? { width, height } : USUAL_SIZE;
 
-export const coverBox = (width: number): PixelSize => ({ width, height: innerHeight / 2 });
+export const coverBox = (): PixelSize => ({ width: innerWidth, height: innerHeight / 2 });
 
 /** True when the thumbnail would look soft, filling a box of this size. */
 export function outgrowsThumbnail(photo: PixelSize, box: PixelSize, density: number): boolean {

@@ -2,7 +2,7 @@ import type { Picture } from '@glassine/core/api/contracts/uploadsFields';
 import { readSharedFile } from '@glassine/core/api/contracts/visitors';
 import { SECOND, systemClock } from '@glassine/core/clock';
 import { decryptWhole } from '@glassine/core/crypto/content';
-import { currentRendition } from '@glassine/core/crypto/renditions';
+import { currentRendition, type COVER_CUT } from '@glassine/core/crypto/renditions';
 import { blobUrl } from '@glassine/core/downloads/browser/blobUrl';
 import { createPictureStore, type PictureSource } from '@glassine/core/previews/cache/pictureStore';
 import { mimeTypeOf } from '@glassine/core/previews/kinds';
@@ -19,7 +19,7 @@ export const pictures = createPictureStore({
   backOff: { firstMs: SECOND, longestMs: RETRY_MS },
 });
 
-export type Variant = Picture | 'original';
+export type Variant = Picture | typeof COVER_CUT | 'original';
 
 export const pictureKey = (file: SharedFile, variant: Variant): string =>
   `${file.id}/${currentRendition(file, variant)}`;

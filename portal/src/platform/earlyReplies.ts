@@ -10,6 +10,8 @@ export interface EarlyReplies {
   ask(path: string, request: RequestInit): Promise<Reply>;
   /** Hands over the reply to `ask`, once. From here on `signal` can stop it. */
   take(url: string, signal: AbortSignal): Promise<Reply> | undefined;
+  /** Stops a request that the page turns out not to need. */
+  cancel(url: string): void;
 }
 
 export const readAtOnce = async (response: Response): Promise<Reply> => ({
@@ -34,6 +36,10 @@ export function createEarlyReplies(): EarlyReplies {
       waiting.delete(url);
       signal.addEventListener('abort', () => early.controller.abort());
       return early.reply;
+    },
+    cancel(url) {
+      waiting.get(url)?.controller.abort();
+      waiting.delete(url);
     },
   };
 }

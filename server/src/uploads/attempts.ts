@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@glassine/core/api/errors';
+import { CUT_OF } from '@glassine/core/crypto/renditions';
 import { crc32 } from '@node-rs/crc32';
-import { and, eq, inArray, lt, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, notExists, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { StoreFullError } from '../adapters/objects/objectStore';
 import type { Context } from '../context';
@@ -87,15 +88,18 @@ function fillEmptySlots(tx: Database, attempt: Attempt): Promise<Kept[]> {
     .returning({ rendition: fileObjects.rendition });
 }
 
-/** A later revision takes the place of a lower one, and is refused by any other. */
+/** A later revision takes the place of a lower one and of its cut, and is refused by any other. */
 async function fillSlots(tx: Database, attempt: Attempt): Promise<Kept[]> {
   const replacements = attempt.objects.filter(({ revision }) => revision > 1);
   for (const { rendition, revision } of replacements) {
+    const cut = CUT_OF.get(rendition);
     const isOutdated = and(
       eq(fileObjects.fileId, attempt.fileId),
-      eq(fileObjects.rendition, rendition),
       eq(fileObjects.committed, true),
-      lt(fileObjects.revision, revision),
+      or(
+        and(eq(fileObjects.rendition, rendition), lt(fileObjects.revision, revision)),
+        cut ? eq(fileObjects.rendition, cut) : undefined,
+      ),
     );
     await discardObjects(tx, isOutdated);
   }

@@ -1,7 +1,7 @@
 import { MAX_VARIANTS } from '@glassine/core/api/contracts/pictureFields';
 import { PICTURES } from '@glassine/core/api/contracts/uploadsFields';
 import { ApiError } from '@glassine/core/api/errors';
-import { markedVariant, type StoredPictures } from '@glassine/core/crypto/renditions';
+import { COVER_CUT, markedVariant, type StoredPictures } from '@glassine/core/crypto/renditions';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { preparedQuery } from '../db/prepared';
@@ -28,21 +28,25 @@ export function picturesColumn(variants?: readonly string[]): SQL<StoredPictures
 export const hasPicture = (variant: string): SQL =>
   sql`exists (select ${pictureRows} and picture.rendition = ${variant})`;
 
-export const MARKED_PICTURES = PICTURES.map(markedVariant);
+const MARKED_PICTURES = PICTURES.map(markedVariant);
 
-const markedRows = sql`${pictureRows} and picture.rendition = any(${sql.param(MARKED_PICTURES)}::text[])`;
+export const CLEAN_VARIANTS = [...PICTURES, COVER_CUT];
+export const MARKED_VARIANTS = CLEAN_VARIANTS.map(markedVariant);
+
+const rowsOf = (variants: string[]): SQL =>
+  sql`${pictureRows} and picture.rendition = any(${sql.param(variants)}::text[])`;
 
 /** For a query on `files`: each row's marked pictures, under the names of the clean ones. */
 export const markedPicturesColumn = sql<StoredPictures>`(
   select coalesce(json_object_agg(
     replace(picture.rendition, ${markedVariant('')}, ''),
     json_build_object('revision', picture.revision, 'sizeBytes', picture.size_bytes, 'isMarked', true)
-  ), '{}') ${markedRows}
+  ), '{}') ${rowsOf(MARKED_VARIANTS)}
 )`;
 
 /** For a query on `files`: whether it has both marked pictures, at this revision or a later one. */
 export const hasMarkedPictures = (revision = sql`1`): SQL =>
-  sql`(select count(*) = ${MARKED_PICTURES.length} ${markedRows} and picture.revision >= ${revision})`;
+  sql`(select count(*) = ${MARKED_PICTURES.length} ${rowsOf(MARKED_PICTURES)} and picture.revision >= ${revision})`;
 
 export const revisionOf = (variant: string): SQL =>
   sql`(select picture.revision ${pictureRows} and picture.rendition = ${variant})`;

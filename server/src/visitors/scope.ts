@@ -1,4 +1,3 @@
-import { PICTURES } from '@glassine/core/api/contracts/uploadsFields';
 import { hasWholeFiles, isForGuests, SHOWN_WHOLE } from '@glassine/core/rules/linkRights';
 import { and, eq, not, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { isAnyOf, type Database } from '../db/database';
@@ -8,7 +7,7 @@ import { folders } from '../db/schema/library';
 import { grants, shares } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { isLive } from '../library/tree';
-import { hasMarkedPictures, isImage, MARKED_PICTURES } from '../uploads/pictures';
+import { CLEAN_VARIANTS, hasMarkedPictures, isImage, MARKED_VARIANTS } from '../uploads/pictures';
 import type { Visit } from './requireVisitor';
 
 /** All that decides what a link shows, whoever is looking. */
@@ -47,7 +46,7 @@ export const isShowable = (visit: LinkView): SQL | undefined =>
 
 /** The only variants of a file's pictures that the link may list or fetch. */
 export const variantsFor = ({ rights }: LinkView): readonly string[] =>
-  rights.watermark ? MARKED_PICTURES : PICTURES;
+  rights.watermark ? MARKED_VARIANTS : CLEAN_VARIANTS;
 
 const isNotHidden = ({ targetId }: LinkView, itemId: Column): SQL => sql`not exists (
   select from ${hiddenItems} hidden where hidden.gallery_id = ${targetId} and hidden.item_id = ${itemId})`;

@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Account } from '../../accounts/account';
 import type { Bytes } from '../../bytes';
-import { isMarkedVariant } from '../../crypto/renditions';
+import { COVER_CUT, isMarkedVariant } from '../../crypto/renditions';
 import { openLibraryFile } from '../../downloads/libraryFiles';
 import { readWhole, streamFile } from '../../downloads/streams';
 import { partedRecords, type FileItem } from '../../library/item';
@@ -10,11 +10,11 @@ import type { SourceFacts, SourceFile } from './source';
 
 const SCHEME = 'library:';
 
-/** Every variant, known to this release or not, but those that bear this studio's watermark. */
+/** Every variant, known to this release or not, but those made for this studio's marks and covers. */
 async function picturesOf(account: Account, file: FileItem): Promise<PreviewSet['pictures']> {
   const pictures: PictureVariants = {};
   for (const variant of Object.keys(file.pictures)) {
-    if (isMarkedVariant(variant)) continue;
+    if (isMarkedVariant(variant) || variant === COVER_CUT) continue;
     pictures[variant] = await readWhole(openLibraryFile(account, file, variant));
   }
   const { thumbnail, preview } = pictures;

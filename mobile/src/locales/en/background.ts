@@ -74,6 +74,10 @@ export const background = {
       title: 'Some photos can’t be watermarked',
       detail: 'Watermarked links never show them clean. Glassine keeps trying.',
     },
+    cutCovers: {
+      title: 'A gallery’s cover can’t be prepared for phones',
+      detail: 'Clients still see it, a moment later. Glassine keeps trying.',
+    },
     placeUploads: {
       title: 'Uploads aren’t reaching their gallery',
       detail: 'They’re in your Library, but clients can’t see them yet.',

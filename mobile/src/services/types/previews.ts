@@ -1,7 +1,6 @@
 import type { Bytes } from '@glassine/core/bytes';
 import type { LocalUrl } from '@glassine/core/downloads/download';
-import type { ShrinkJpeg } from '@glassine/core/messages/cover';
-import type { Previews } from '@glassine/core/previews/previews';
+import type { Previews, ShrinkJpeg } from '@glassine/core/previews/previews';
 import type { DrawWatermark } from '@glassine/core/watermarks/watermark';
 
 export interface PreviewsServices {

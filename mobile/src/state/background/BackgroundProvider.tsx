@@ -8,6 +8,7 @@ import {
   upgradeGalleries,
 } from '@glassine/core/background/tasks';
 import { brandLinks } from '@glassine/core/brand/brandLinks';
+import { cutCovers } from '@glassine/core/galleries/cutCovers';
 import { partRecords } from '@glassine/core/library/partRecords';
 import { keepJournal } from '@glassine/core/restoring/journal';
 import { drawWatermarks } from '@glassine/core/watermarks/markPhotos';
@@ -47,21 +48,21 @@ function useDeviceTasks(): Task<TaskName>[] {
   }, [account, vault, hub, services, queryClient, claim]);
 }
 
-/** Marking sends as much as a shoot's previews do, so it keeps to Wi-Fi when uploads must. */
-function useWatermarkTasks(): Task<TaskName>[] {
+/** These fetch and send whole previews, so they keep to Wi-Fi when uploads must. */
+function usePictureTasks(): Task<TaskName>[] {
   const { account, vault } = useOpenAccount();
   const hub = useWorkspaceHub();
-  const { drawWatermark } = useServices();
+  const { drawWatermark, shrinkJpeg } = useServices();
   const needs = useAppSelector((state) => (state.uploadPreferences.wifiOnly ? 'wifi' : 'online'));
-  return useMemo(
-    () => [drawWatermarks({ account, vault, hub }, drawWatermark, needs)],
-    [account, vault, hub, drawWatermark, needs],
-  );
+  return useMemo(() => {
+    const device = { account, vault, hub };
+    return [drawWatermarks(device, drawWatermark, needs), cutCovers(device, shrinkJpeg, needs)];
+  }, [account, vault, hub, drawWatermark, shrinkJpeg, needs]);
 }
 
 function Upkeep(): null {
   useTasks(useDeviceTasks());
-  useTasks(useWatermarkTasks());
+  useTasks(usePictureTasks());
   useLiveQueries();
   return null;
 }

@@ -1,10 +1,10 @@
 import { blobUrl } from '@glassine/core/downloads/browser/blobUrl';
-import type { ShrinkJpeg } from '@glassine/core/messages/cover';
 import {
   createBrowserPreviews,
   createBrowserWatermarks,
 } from '@glassine/core/previews/browser/browserPreviews';
 import { dataUrl } from '@glassine/core/previews/dataUrl';
+import type { ShrinkJpeg } from '@glassine/core/previews/previews';
 import { PICTURE_TYPE } from '@glassine/core/previews/sizes';
 import type { ServiceFactory } from '../../types/general';
 import type { PreviewsServices } from '../../types/previews';
@@ -14,13 +14,14 @@ const INLINE_BYTES = 64_000;
 
 const startWorker = (): Worker => new Worker('/workers/previews.js', { type: 'module' });
 
-const shrinkJpeg: ShrinkJpeg = async (jpeg, { width, height }, quality) => {
+const shrinkJpeg: ShrinkJpeg = async (jpeg, { width, height }, quality, part) => {
   const picture = await createImageBitmap(new Blob([jpeg]));
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('No canvas is available');
   context.imageSmoothingQuality = 'high';
-  context.drawImage(picture, 0, 0, width, height);
+  const from = part ?? { x: 0, y: 0, width: picture.width, height: picture.height };
+  context.drawImage(picture, from.x, from.y, from.width, from.height, 0, 0, width, height);
   picture.close();
   const blob = await canvas.convertToBlob({ type: PICTURE_TYPE, quality });
   return new Uint8Array(await blob.arrayBuffer());

@@ -40,6 +40,6 @@ export const previewsServices: ServiceFactory<PreviewsServices> = () => ({
     metadata: readMetadata,
   }),
   drawWatermark,
-  shrinkJpeg: (jpeg, size, quality) => asFile(jpeg, (uri) => shrink(uri, size, quality)),
+  shrinkJpeg: (jpeg, ...how) => asFile(jpeg, (uri) => shrink(uri, ...how)),
   pictureUrl: (jpeg) => ({ url: dataUrl(PICTURE_TYPE, jpeg), release() {} }),
 });

@@ -67,6 +67,9 @@ jest.mocked(ImageManipulator.manipulate).mockImplementation((picture: any): any 
       redraw(width, height, (canvas) =>
         canvas.scale(width / image.width(), height / image.height()),
       ),
+    crop({ originX, originY, width, height }) {
+      image = draw(width, height, (canvas) => canvas.drawImage(image, -originX, -originY));
+    },
     flip: () => redraw(image.width(), image.height(), (canvas) => canvas.scale(-1, 1)),
     rotate(degrees) {
       const sides = [image.width(), image.height()];
@@ -86,14 +89,16 @@ function quarter(colour, width = 60, height = 40) {
   return draw(width, height, (canvas) => canvas.drawRect(box, paint)).encodeToBytes();
 }
 
-/** The preview's size, and how light each of its quarters is in reading order, from 0 to 10. */
 async function previewOf(png) {
   const file = new File(Paths.document, 'a.png');
   file.write(png);
   const source = { ...sourceFromBytes('a.png', '', new Uint8Array(png)), uri: file.uri };
-  const image = decode(
-    (await previewsServices({} as never).previews.make(source)).pictures.preview,
-  );
+  return quartersOf((await previewsServices({} as never).previews.make(source)).pictures.preview);
+}
+
+/** The picture's size, and how light each of its quarters is in reading order, from 0 to 10. */
+function quartersOf(jpeg) {
+  const image = decode(jpeg);
   const [width, height] = [image.width(), image.height()];
   const format = { colorType: skia.ColorType.RGBA_8888, alphaType: skia.AlphaType.Unpremul };
   const pixels = image.readPixels(0, 0, { width, height, ...format });
@@ -108,6 +113,19 @@ test('a white logo and a black one are both seen', async () => {
 
 test('a panorama keeps its pixels', async () => {
   expect(await previewOf(quarter('black', 3000, 40))).toBe('3000x40: 0 10 10 10');
+});
+
+test('a part of a picture is cut out before it is shrunk', async () => {
+  const { shrinkJpeg } = previewsServices({} as never);
+  const onWhite = draw(600, 400, (canvas) => {
+    canvas.drawColor(Skia.Color('white'));
+    canvas.drawImage(decode(quarter('black', 600, 400)), 0, 0);
+  });
+  const picture = new Uint8Array(onWhite.encodeToBytes());
+  const cutAt = (x, y) =>
+    shrinkJpeg(picture, { width: 64, height: 64 }, 0.9, { x, y, width: 128, height: 128 });
+  expect(quartersOf(await cutAt(236, 0))).toBe('64x64: 0 10 0 10');
+  expect(quartersOf(await cutAt(0, 136))).toBe('64x64: 0 0 10 10');
 });
 
 test.each([

@@ -12,6 +12,7 @@ import {
   fitWithin,
   halvings,
   pictureSize,
+  type PicturePart,
   type PixelSize,
 } from '@glassine/core/previews/sizes';
 import UPNG from '@pdf-lib/upng';
@@ -44,8 +45,17 @@ async function save(image: ImageRef, format: SaveFormat, compress = 1): Promise<
   return file.bytes().finally(() => file.delete());
 }
 
-export async function shrink(uri: string, size: PixelSize, quality: number): Promise<Bytes> {
-  const image = await load(uri, (context) => context.resize(size));
+export async function shrink(
+  uri: string,
+  size: PixelSize,
+  quality: number,
+  part?: PicturePart,
+): Promise<Bytes> {
+  const image = await load(uri, (context) => {
+    if (part)
+      context.crop({ originX: part.x, originY: part.y, width: part.width, height: part.height });
+    context.resize(size);
+  });
   return save(image, SaveFormat.JPEG, quality).finally(() => image.release());
 }
 
