@@ -16,6 +16,19 @@ export function prepareForDriver() {
     report(`Content Security Policy: ${violatedDirective} blocked ${blockedURI}`),
   );
 
+  // WebKit freezes a page that is left, and a transaction that it had not committed blocks the next.
+  const committed = new WeakSet();
+  const [{ transaction }, { commit }] = [IDBDatabase.prototype, IDBTransaction.prototype];
+  IDBTransaction.prototype.commit = function () {
+    committed.add(this);
+    commit.call(this);
+  };
+  IDBDatabase.prototype.transaction = function (...scope) {
+    const begun = transaction.apply(this, scope);
+    queueMicrotask(() => committed.has(begun) || report(`Not committed at once: ${this.name}`));
+    return begun;
+  };
+
   // No driver can answer the system's file picker, but each can fill in the input behind it.
   const { click } = HTMLInputElement.prototype;
   HTMLInputElement.prototype.click = function () {

@@ -3,7 +3,8 @@ import { parseSavedSession, SAVED_SESSION_KEY } from '@glassine/core/accounts/sa
 import type { Base64, Bytes } from '@glassine/core/bytes';
 import { deviceSecret } from '@glassine/core/crypto/accountKeys';
 import { label } from '@glassine/core/crypto/labels';
-import { createStore, del, get, set } from 'idb-keyval';
+import { del, get, set } from 'idb-keyval';
+import { openStore } from '../general/storage';
 import { canUsePasskeys, createPasskey, keyFromPasskey } from './passkey';
 import { primitives } from './primitives';
 
@@ -37,7 +38,7 @@ async function saveText(key: string, text: string | null): Promise<void> {
 
 export function createKeyStore(): KeyStore {
   // Apart from the caches, which are cleared when a session lapses.
-  const store = createStore('glassine-keys', 'keys');
+  const store = openStore('glassine-keys', 'keys');
   return {
     loadSession: async () => parseSavedSession(localStorage.getItem(SAVED_SESSION_KEY)),
     saveSession: (session) => saveText(SAVED_SESSION_KEY, session && JSON.stringify(session)),

@@ -1,12 +1,26 @@
-import { clear, createStore, del, get, promisifyRequest } from 'idb-keyval';
+import { clear, createStore, del, get, promisifyRequest, type UseStore } from 'idb-keyval';
 import type { LocalStorage } from '../../types/general';
+
+/**
+ * Commits each transaction at once. Left alone, one waits for its page to hear the result, and
+ * Safari freezes a page that is left, for Back. Every later page would then wait behind it.
+ */
+export function openStore(database: string, name: string): UseStore {
+  const inStore = createStore(database, name);
+  return (mode, ask) =>
+    inStore(mode, (store) => {
+      const answer = ask(store);
+      store.transaction.commit();
+      return answer;
+    });
+}
 
 /** With `strict` durability, a write resolves only once it is on the disk. */
 export function createStorage(
   name = 'glassine',
   durability: IDBTransactionDurability = 'default',
 ): LocalStorage {
-  const store = createStore(name, 'entries');
+  const store = openStore(name, 'entries');
   return {
     get: (key) => get(key, store),
     set(key, value) {
@@ -15,6 +29,7 @@ export function createStorage(
       return store('readonly', ({ transaction: { db } }) => {
         const writing = db.transaction('entries', 'readwrite', { durability });
         writing.objectStore('entries').put(copy, key);
+        writing.commit();
         return promisifyRequest(writing);
       });
     },

@@ -7,7 +7,8 @@ import {
   type Picked,
   type SourceFacts,
 } from '@glassine/core/uploads/picking/source';
-import { createStore, del, get, set } from 'idb-keyval';
+import { del, get, set } from 'idb-keyval';
+import { openStore } from '../general/storage';
 
 type Permitted = Record<'queryPermission' | 'requestPermission', () => Promise<PermissionState>>;
 type FileHandle = FileSystemFileHandle & Permitted;
@@ -17,7 +18,7 @@ export type Handle = FileHandle | FolderHandle;
 const SCHEME = 'handle:';
 
 /** A handle cannot be encrypted, so each is kept only while an upload or a gallery needs it. */
-export const handleStore = createStore('glassine-handles', 'handles');
+export const handleStore = openStore('glassine-handles', 'handles');
 
 /** For each kept handle, the addresses of the unfinished uploads that are read through it. */
 const needed = new Map<string, Set<string>>();
