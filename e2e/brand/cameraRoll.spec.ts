@@ -98,7 +98,7 @@ test('a named list is downloaded or saved by itself, with what others picked for
 }) => {
   const { url } = await withLists(server);
   const { page, sheet } = await phoneWithSheet(anotherBrowser);
-  const names = [0, 2, 3, 4].map((index) => cameraName(index));
+  const names = [1, 2, 4, 5].map((index) => cameraName(index));
   const album = page.getByRole('radio', { name: 'Album' });
 
   await page.goto(url);
