@@ -167,9 +167,9 @@ test('a request whose key reached the server asks for a new link', async ({
   const client = await anotherBrowser();
   await client.goto(url.replace('#', '%23'));
 
-  await expect(page.getByText('its key reached our server')).toBeVisible();
+  await expect(page.getByText('its private part reached us')).toBeVisible();
   await button(page, 'New link').click();
-  await expect(page.getByText('its key reached our server')).toBeHidden();
+  await expect(page.getByText('its private part reached us')).toBeHidden();
   await expect(visit(server, url)).rejects.toMatchObject({ code: 'link_revoked' });
 });
 

@@ -195,5 +195,5 @@ test('the sender is told when a signer’s key reached the server', async ({
   const { id, urls } = await requestSignatures(studio);
   await openApp(page, studio.account, `/signature/${id}`);
   await (await anotherBrowser()).goto(urls[0].replace('#', '%23'));
-  await expect(page.getByText('Their link’s key reached our server')).toBeVisible();
+  await expect(page.getByText('Their link may no longer be private')).toBeVisible();
 });

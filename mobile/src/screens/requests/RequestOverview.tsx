@@ -15,13 +15,13 @@ import { Banner } from '../../components/feedback/Banner';
 import { SettingRow } from '../../components/rows/SettingRow';
 import { prompt } from '../../components/sheet/ask';
 import { Stack } from '../../components/Stack';
-import { formatDate } from '../../locales/format';
 import { useOpenTab } from '../../navigation/useAppNavigation';
 import { useOpenAsOwner } from '../../state/activity/useOpenAsOwner';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useRequestChange } from '../../state/requests/queries';
 import { useRefreshRows } from '../../state/workspaces/useRows';
 import { useSwitchWorkspace, useWorkspaceHub } from '../../state/workspaces/useWorkspace';
+import { ExpiredBanner } from '../sharing/ExpiredBanner';
 import { HandOver } from '../sharing/HandOver';
 import { LanguageRow } from '../sharing/LanguageRow';
 import { useExtendRequest } from '../sharing/useExtend';
@@ -35,20 +35,11 @@ const urlOf = (
 ): Promise<string> => fetchLinkUrl(account, workspace, linkId, id);
 
 function ExpiredNotice({ request }: { request: FileRequest }): ReactNode {
-  const { t } = useTranslation('sharing', { keyPrefix: 'link' });
   const extend = useExtendRequest(request);
   const { status, expiresAt, isClosedForGood = true } = request;
   if (status !== 'expired' || expiresAt === null || isClosedForGood) return null;
-  const isAsked = timeWantedSince(request) !== null;
-  return (
-    <Banner
-      tone={isAsked ? 'warning' : 'muted'}
-      icon="time-outline"
-      title={isAsked ? t('moreTimeAsked') : undefined}
-      message={t('expiredOn', { date: formatDate(expiresAt) })}
-      action={{ label: t('extend'), onPress: extend }}
-    />
-  );
+  const isWanted = timeWantedSince(request) !== null;
+  return <ExpiredBanner expiresAt={expiresAt} isWanted={isWanted} onExtend={extend} />;
 }
 
 /** What the client's page says, and in which language. */

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { SentLink } from '../../../state/sharing/useLinks';
 import type { LinkTarget } from '../../../state/sharing/useLinkTarget';
 import { PausedLinkBanner } from '../../restoring/PauseNotices';
+import { ExpiredBanner } from '../ExpiredBanner';
 
 interface Props {
   link: SentLink;
@@ -43,12 +44,10 @@ export function LinkNotice({ link, target, remedies }: Props): ReactNode {
   if (link.isEnded) return <Banner tone="muted" icon="trash-outline" message={t('ended')} />;
   if (expiresAt !== null && expiresAt <= Date.now()) {
     return (
-      <Banner
-        tone={warning ? 'warning' : 'muted'}
-        icon="time-outline"
-        title={warning ? t('moreTimeAsked') : undefined}
-        message={t('expiredOn', { date: formatDate(expiresAt) })}
-        action={extend}
+      <ExpiredBanner
+        expiresAt={expiresAt}
+        isWanted={warning !== null}
+        onExtend={remedies?.extend}
       />
     );
   }
