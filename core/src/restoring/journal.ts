@@ -6,12 +6,10 @@ import type { EndpointOutput } from '../api/contracts/endpoint';
 import { PAGE_ROWS, wholeReply } from '../api/contracts/paging';
 import {
   JOURNAL_KEPT_MS,
-  postResumption,
   readJournal,
   REPLAY_BYTES,
   replayJournal,
   type JournalEntry,
-  type Resumption,
 } from '../api/contracts/restoring';
 import type { Task } from '../background/scheduler';
 import { stopAll, type TaskDevice } from '../background/tasks';
@@ -80,12 +78,6 @@ const syncs = new WeakMap<Vault, () => Promise<void>>();
 /** Copies what is new. After a restore it first hands back what it had, and then replaces old keys. */
 export const syncJournal = (account: Account, vault: Vault): Promise<void> =>
   remembered(syncs, vault, () => oneAtATime(() => catchUp(account, vault)))();
-
-/** The journal goes first, so that nothing which it would stop works even for a moment. */
-export async function resume(account: Account, vault: Vault, body: Resumption): Promise<void> {
-  await syncJournal(account, vault);
-  await account.api.call(postResumption, { body });
-}
 
 const EVENTS = ['connected', 'rows', 'team', 'journal'];
 

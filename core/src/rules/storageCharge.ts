@@ -18,5 +18,5 @@ export function chargeFor(sizeBytes: number, pictureBytes = 0): number {
 export const mostFolders = (storageUsed: number): number =>
   10_000 + Math.floor(storageUsed / (0.1 * MB));
 
-/** Galleries and clients are free too, and bounded likewise. A gallery takes about 100 bytes a photo. */
+/** Records are free too, and bounded likewise. A gallery or a link takes 100 to 200 bytes a photo. */
 export const mostRecordBytes = (storageUsed: number): number => 50 * MB + storageUsed;

@@ -10,9 +10,10 @@ import type { Database } from '../db/database';
 import { emailedCodes } from '../db/schema/accounts';
 import { defineJob, NIGHTLY } from '../jobs/job';
 import { networkOf } from '../limits/network';
-import { giveBack, spendOn, stillUsed, type Use } from '../limits/rateLimit';
+import { giveBack, spendOn, type Use } from '../limits/rateLimit';
 import { composeMail, type Letter } from '../mail/letter';
 import { mailboxOf } from '../mail/mailbox';
+import { tellOwnerOfGuessedCodes } from './guessingNotice';
 import { isSameSecret, keyedHash } from './keyedHash';
 
 const LOCK_MS = 15 * MINUTE;
@@ -71,22 +72,6 @@ function locked(remainingMs: number): ApiError {
   return new ApiError(429, 'code_locked', text, Math.ceil(remainingMs / SECOND));
 }
 
-/**
- * A locked address refuses the networks that have lately given it a wrong code, so that a stranger
- * does not lock its owner out. `underWay` is the caller's own guess, which is counted already.
- */
-async function lockRefusal(
-  ctx: Context,
-  scope: CodeScope,
-  lockedUntil: number | null | undefined,
-  { underWay = 0 } = {},
-): Promise<ApiError | null> {
-  const remainingMs = (lockedUntil ?? 0) - ctx.clock.now();
-  if (remainingMs <= 0) return null;
-  const [[, network]] = usesOf(GUESSES, scope, scope.email);
-  return (await stillUsed(ctx, GUESSES.ofNetwork, network)) > underWay ? locked(remainingMs) : null;
-}
-
 export const codeExpired = (): ApiError =>
   new ApiError(401, 'code_expired', 'That code has expired. Ask for a new one.');
 
@@ -133,8 +118,7 @@ async function mailFreshCode(ctx: Context, scope: CodeScope, letter: CodeLetter)
 export async function sendCode(ctx: Context, scope: CodeScope, letter: CodeLetter): Promise<void> {
   const now = ctx.clock.now();
   const [earlier] = await ctx.db.select().from(emailedCodes).where(rowOf(scope));
-  const refusal = await lockRefusal(ctx, scope, earlier?.lockedUntil);
-  if (refusal) throw refusal;
+  if (earlier?.lockedUntil && earlier.lockedUntil > now) throw locked(earlier.lockedUntil - now);
   if (await ctx.db.$count(emailedCodes, and(rowOf(scope), isRepeat(ctx, scope)))) return;
 
   const [own, shared] = sending(scope);
@@ -161,8 +145,7 @@ async function judgeGuess(
 ): Promise<ApiError | Redeemed> {
   const now = ctx.clock.now();
   const [row] = await tx.select().from(emailedCodes).where(rowOf(scope)).for('update');
-  const refusal = await lockRefusal({ ...ctx, db: tx }, scope, row?.lockedUntil, { underWay: 1 });
-  if (refusal) return refusal;
+  if (row?.lockedUntil && row.lockedUntil > now) return locked(row.lockedUntil - now);
   const usedBy = scope.formId && hashCode(ctx, scope, scope.formId);
   if (!row?.codeHash || row.expiresAt <= now || (row.usedBy && row.usedBy !== usedBy))
     return codeExpired();
@@ -185,8 +168,15 @@ async function judgeGuess(
 /** Spends the code, or throws: 401 when it is wrong or old, 429 while the address is locked. */
 export async function redeemCode(ctx: Context, scope: CodeScope, code: string): Promise<Redeemed> {
   const guessing = usesOf(GUESSES, scope, scope.email);
-  const verdict = await spendOn(ctx, guessing, () =>
-    ctx.db.transaction((tx) => judgeGuess(ctx, tx, scope, code)),
+  const [own, shared] = guessing;
+  const judge = (): Promise<ApiError | Redeemed> =>
+    ctx.db.transaction((tx) => judgeGuess(ctx, tx, scope, code));
+  const verdict = await spendOn(ctx, [own], () =>
+    spendOn(ctx, [shared], judge).catch(async (error: unknown) => {
+      if (scope.purpose === 'signIn' && isApiError(error, 'rate_limited'))
+        await tellOwnerOfGuessedCodes(ctx, scope.email);
+      throw error;
+    }),
   );
   if (!isApiError(verdict, 'wrong_code')) await giveBack(ctx, guessing);
   if (verdict instanceof ApiError) throw verdict;

@@ -14,6 +14,7 @@ import { route, type Route } from '../http/route';
 import { networkOf } from '../limits/network';
 import { spend } from '../limits/rateLimit';
 import { forgetOldCodes } from './emailedCodes';
+import { warnOfGuessedCodes } from './guessingNotice';
 import { mailSignInCode, signInWithCode } from './emailSignIn';
 import { deleteUser } from './erase';
 import { revokeGrant } from './identities';
@@ -97,5 +98,12 @@ export const accountsArea: Area = {
       endSession(ctx, caller, params.id).then(done),
     ),
   ],
-  jobs: [forgetOldCodes, forgetOldSessions, forgetOldAttempts, revokeGrant, startOverWhenDue],
+  jobs: [
+    forgetOldCodes,
+    forgetOldSessions,
+    forgetOldAttempts,
+    revokeGrant,
+    startOverWhenDue,
+    warnOfGuessedCodes,
+  ],
 };

@@ -10,6 +10,7 @@ import type { Database } from '../db/database';
 import { activityEntries, clientActions as actions } from '../db/schema/activity';
 import { galleryItems } from '../db/schema/galleries';
 import { shareLinks, shares } from '../db/schema/sharing';
+import { requireRoomForRecords } from '../limits/recordRoom';
 import { scheduleClientNews } from '../notifications/mailClients';
 import { announceTallies } from '../review/tallies';
 import { announceToThread } from '../review/threads';
@@ -70,6 +71,7 @@ export async function saveReply(
   if (!client.visitorId && (await ctx.db.$count(galleryItems, isInGallery)) === 0)
     throw notFound('photo');
   const { displayName: repliedBy } = await loadUser(ctx.db, userId);
+  await requireRoomForRecords(ctx.db, gallery.workspaceId, reply);
 
   await ctx.db.transaction(async (tx) => {
     if (client.visitorId) await nextRevision(tx, client.visitorId);

@@ -22,6 +22,7 @@ export const REFUSALS = {
   version_outdated: 'That photo has a new version. Have another look at it.',
   comment_gone: 'That comment can no longer be brought back.',
   too_many_comments: 'This gallery can’t take any more of your comments.',
+  no_room: 'This gallery has no room for more. Let the photographer know.',
 };
 
 const RIGHT_NEEDED = {

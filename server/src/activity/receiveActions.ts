@@ -17,6 +17,7 @@ import { galleryItems as items, replacedFiles as replaced } from '../db/schema/g
 import { publish, transactAndPublish } from '../events/publish';
 import { spendThroughLink, type Spender } from '../limits/linkLimit';
 import { spend } from '../limits/rateLimit';
+import { roomOf, ROW_BYTES, takeVisitorsRoom } from '../limits/recordRoom';
 import { announceTallies } from '../review/tallies';
 import { announceToThread, linkOf } from '../review/threads';
 import type { Visit } from '../visitors/requireVisitor';
@@ -31,6 +32,8 @@ const REMARKS = { name: 'remarks', most: 1000, perMs: 10 * MINUTE };
 const SELECTIONS = { name: 'selections', most: 250, perMs: 10 * MINUTE };
 /** Nobody is charged for what clients write. This holds 5,000 of the longest comments. */
 const KILOBYTES = { name: 'clientKilobytes', most: 100_000, perMs: 30 * DAY };
+/** In a small account, a visitor has only this much of the room that all its visitors share. */
+const PART_OF_ROOM = 1 / 10;
 /** A selection keeps each photo's id and its file's. */
 const BYTES_PER_CHOICE = 32;
 
@@ -38,6 +41,7 @@ function storedBytes(action: ClientAction): number {
   if (!('bodyEnc' in action)) return 0;
   const { bodyEnc, fileIds, photoIds } = { fileIds: [], photoIds: [], ...action };
   return (
+    ROW_BYTES +
     Buffer.byteLength(bodyEnc ?? '', 'base64') +
     BYTES_PER_CHOICE * (fileIds.length + photoIds.length)
   );
@@ -53,8 +57,25 @@ async function countActions(ctx: Context, who: Spender, actions: ClientAction[])
   await spend(ctx, PER_CLIENT, who.visitorId, actions.length);
   await spendThroughLink(ctx, REMARKS, who, actions.filter(isRemark).length);
   await spendThroughLink(ctx, SELECTIONS, who, selections.length);
+}
+
+async function findRoom(
+  ctx: Context,
+  { workspaceId }: Visit,
+  who: Spender,
+  actions: ClientAction[],
+): Promise<boolean> {
   const bytes = actions.reduce((sum, action) => sum + storedBytes(action), 0);
-  await spendThroughLink(ctx, KILOBYTES, who, Math.ceil(bytes / 1000));
+  if (bytes === 0) return true;
+  const room = await roomOf(ctx.db, workspaceId);
+  const most = Math.min(KILOBYTES.most, (room.mostBytes * PART_OF_ROOM) / 1000);
+  const isHeavyUser = await spendThroughLink(
+    ctx,
+    { ...KILOBYTES, most },
+    who,
+    Math.ceil(bytes / 1000),
+  );
+  return takeVisitorsRoom(ctx.db, room, bytes, isHeavyUser);
 }
 
 async function announceToOthers(tx: Database, visit: Visit, actions: PhotoAction[]): Promise<void> {
@@ -98,12 +119,14 @@ async function applyOnce(
   visit: Visit,
   action: PhotoAction,
   lists: LinkedList[],
+  hasRoom: boolean,
 ): Promise<Refusal[]> {
   const receipt = { galleryId: visit.targetId, id: action.id };
   const { rowCount } = await tx.insert(appliedActions).values(receipt).onConflictDoNothing();
   if (rowCount === 0) return [];
 
-  const code = await checkAction(tx, visit, action, lists);
+  const fits = hasRoom || !('bodyEnc' in action);
+  const code = fits ? await checkAction(tx, visit, action, lists) : 'no_room';
   if (!code) {
     await saveAction(ctx, tx, visit, action, lists);
     return [];
@@ -121,14 +144,17 @@ export async function receiveActions(
   actions: ClientAction[],
   ip: string,
 ): Promise<{ revision: number; refused: Refusal[] }> {
-  await countActions(ctx, { linkId: visit.linkId, visitorId: visit.visitor.id, ip }, actions);
+  const who = { linkId: visit.linkId, visitorId: visit.visitor.id, ip };
+  await countActions(ctx, who, actions);
+  const hasRoom = await findRoom(ctx, visit, who, actions);
 
   return transactAndPublish(ctx.db, async (tx) => {
     const revision = await nextRevision(tx, visit.visitor.id);
     const refused: Refusal[] = [];
     const found = await findPhotos(tx, visit.targetId, actions);
     const lists = found.some(isChoice) ? await lockedLists(tx, visit) : [];
-    for (const action of found) refused.push(...(await applyOnce(ctx, tx, visit, action, lists)));
+    for (const action of found)
+      refused.push(...(await applyOnce(ctx, tx, visit, action, lists, hasRoom)));
     if (refused.length < found.length) await announceToOthers(tx, visit, found);
     // A refusal means that their page is behind, as when a photo has been deleted.
     if (refused.length > 0) await publish(tx, `visitor:${visit.visitor.id}`, { kind: 'gallery' });

@@ -8,9 +8,9 @@ import type { Context } from '../context';
 import { isAnyOf, onlyRow, type Database } from '../db/database';
 import { clients } from '../db/schema/clients';
 import { spend } from '../limits/rateLimit';
+import { requireRoomForRecords } from '../limits/recordRoom';
 import { announce } from '../sync/changeLog';
 import type { RowSource } from '../sync/rowSource';
-import { requireRoomForRecords } from '../uploads/quota';
 import { requireRole } from '../workspaces/access';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
 
@@ -47,7 +47,6 @@ async function requireRoom(tx: Database, workspaceId: string): Promise<void> {
     const message = 'A workspace can have at most 5,000 clients, with 25 MB of details in all.';
     throw new ApiError(422, 'too_many_clients', message);
   }
-  await requireRoomForRecords(tx, workspaceId);
 }
 
 export async function saveClients(
@@ -74,6 +73,7 @@ export async function saveClients(
       throw changedElsewhere();
 
     await tx.delete(clients).where(and(isHere, isAnyOf(clients.id, idsOf(deleted))));
+    if (saved.length > 0) await requireRoomForRecords(tx, workspaceId, saved);
     for (const { id, version, recordEnc } of saved) {
       const set = { keyVersion, recordEnc, version: version + 1, updatedAt: now };
       const { rowCount } = await tx

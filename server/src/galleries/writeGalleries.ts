@@ -6,6 +6,7 @@ import { forgetActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
 import { galleries } from '../db/schema/galleries';
 import { shares } from '../db/schema/sharing';
+import { requireRoomForRecords } from '../limits/recordRoom';
 import { scheduleClientNews } from '../notifications/mailClients';
 import { recordSwaps } from '../review/versions';
 import { announceLinks } from '../sharing/announce';
@@ -13,7 +14,6 @@ import { ofTarget } from '../sharing/conditions';
 import { deleteShares, recheckTarget, recordDeletedLinks } from '../sharing/endShares';
 import { saveGrants } from '../sharing/grants';
 import { announce } from '../sync/changeLog';
-import { requireRoomForRecords } from '../uploads/quota';
 import { requireRole } from '../workspaces/access';
 import { idTaken } from '../workspaces/beginChange';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
@@ -55,7 +55,7 @@ export async function createGallery(
       })
       .onConflictDoNothing();
     if (!rowCount) throw idTaken();
-    await requireRoomForRecords(tx, workspaceId);
+    await requireRoomForRecords(tx, workspaceId, sealed);
     await writeItems(tx, workspaceId, id, { sections, photoIds });
     await writeCover(tx, id, coverFileId);
     await announce(tx, 'galleries', { workspaceId, id });
@@ -97,7 +97,7 @@ export async function changeGallery(
         'gallery_changed',
         'Someone else is editing this gallery. Try again.',
       );
-    await requireRoomForRecords(tx, workspaceId);
+    await requireRoomForRecords(tx, workspaceId, [design, contentsEnc, contents?.outlineEnc]);
 
     const written = contents && (await writeItems(tx, workspaceId, id, contents));
     await writeCover(tx, id, coverFileId);

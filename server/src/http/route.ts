@@ -9,12 +9,13 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { networkOf } from '../limits/network';
-import { holdBody } from '../limits/openCalls';
+import { holdBody, holdCall } from '../limits/openCalls';
 import {
   isRealSecret,
   linkTokens,
   requireHolderAtGates,
   requireSecretHolder,
+  type LinkTokens,
 } from '../visitors/linkHolder';
 import { passGates } from '../visitors/requireVisitor';
 
@@ -54,33 +55,30 @@ function refuseOldApp({ settings }: Context, { headers }: FastifyRequest): void 
 }
 
 /**
- * Gives the link's id. A large body must also have passed the link's gates. The handler checks
- * again for itself, since the link may be revoked while the body arrives.
+ * A large body must also have passed the link's gates. The handler checks again for itself, since
+ * the link may be revoked while the body arrives.
  */
-async function admitLinkBody(
-  ctx: Context,
-  request: FastifyRequest,
-  endpoint: Endpoint,
-): Promise<string> {
-  if (endpoint.needsOnlySecret) return (await requireSecretHolder(ctx, request)).link.id;
-  const holder = await requireHolderAtGates(ctx, request);
-  if (endpoint.maxBodyBytes) passGates(holder);
-  return holder.link.id;
+async function admitLinkBody(ctx: Context, reply: FastifyReply, endpoint: Endpoint): Promise<void> {
+  const { request } = reply;
+  const atGates = endpoint.needsOnlySecret ? null : await requireHolderAtGates(ctx, request);
+  if (atGates && endpoint.maxBodyBytes) passGates(atGates);
+  const { link, visitor } = atGates ?? (await requireSecretHolder(ctx, request));
+  // A browser's token can be made up, so a network's unknown ones count as one visitor.
+  holdBody(reply, link.id, visitor?.id ?? networkOf(request.ip));
 }
 
 interface Admission {
   ctx: Context;
   caller?: Caller;
+  tokens?: LinkTokens;
 }
 
 /**
  * A link goes by its secret, so that nobody who only knows its id can use up its share. A secret
  * that may be made up goes by its network, or a stranger could have any number of shares.
  */
-function shareholderOf(request: FastifyRequest, { access }: Endpoint): string {
-  const tokenHash = access === 'link' && linkTokens(request).tokenHash;
-  return tokenHash && isRealSecret(tokenHash) ? tokenHash : networkOf(request.ip);
-}
+const shareholderOf = ({ ip }: FastifyRequest, tokens?: LinkTokens): string =>
+  tokens && isRealSecret(tokens.tokenHash) ? tokens.tokenHash : networkOf(ip);
 
 /** Runs before the body is read, so that a stranger is refused cheaply. */
 async function admit(whole: Context, endpoint: Endpoint, reply: FastifyReply): Promise<Admission> {
@@ -89,14 +87,15 @@ async function admit(whole: Context, endpoint: Endpoint, reply: FastifyReply): P
   refuseOldApp(whole, request);
   const isForAccounts = access === 'session' || access === 'unlocked';
   const withShare = (who: string): Context => ({ ...whole, db: whole.dbFor(who) });
-  const anonymous = withShare(shareholderOf(request, endpoint));
+  const tokens = access === 'link' ? linkTokens(request) : undefined;
+  const anonymous = withShare(shareholderOf(request, tokens));
   const caller = isForAccounts ? await authenticate(anonymous, request, access) : undefined;
   const ctx = caller ? withShare(caller.userId) : anonymous;
   if (endpoint.method !== 'GET') {
-    const linkId = access === 'link' ? await admitLinkBody(ctx, request, endpoint) : undefined;
-    holdBody(reply, linkId ?? caller?.userId ?? networkOf(request.ip));
+    if (tokens) await holdCall(reply, tokens, () => admitLinkBody(ctx, reply, endpoint));
+    else holdBody(reply, caller?.userId ?? networkOf(request.ip));
   }
-  return { ctx, caller };
+  return { ctx, caller, tokens };
 }
 
 /** Joins a contract to its handler. Fields that the contract does not name are left out of a reply. */
@@ -118,8 +117,9 @@ export function route<E extends Endpoint>(endpoint: E, handle: Handler<E>): Rout
         },
         handler(request, reply) {
           const { params, query, body } = request;
-          const { ctx, caller } = admissions.get(request) as Admission;
-          return handle(ctx, { params, query, body, caller, request, reply } as unknown as Call<E>);
+          const { ctx, caller, tokens } = admissions.get(request) as Admission;
+          const call = { params, query, body, caller, request, reply } as unknown as Call<E>;
+          return tokens ? holdCall(reply, tokens, () => handle(ctx, call)) : handle(ctx, call);
         },
       }),
   };

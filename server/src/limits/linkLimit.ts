@@ -16,18 +16,21 @@ export interface Spender {
 /**
  * A limit for each visitor. Anyone with a link can become a new visitor at will, so their network
  * and the link have limits too. Heavy users share theirs with each other, and with nobody else.
+ * Gives whether this visitor is one of them.
  */
 export async function spendThroughLink(
   ctx: Context,
   limit: RateLimit,
   { linkId, visitorId, ip }: Spender,
   cost = 1,
-): Promise<void> {
-  if (cost === 0) return;
+): Promise<boolean> {
+  if (cost === 0) return false;
   const used = await spend(ctx, limit, visitorId, cost);
-  const group = `${linkId}:${used > limit.most * LIGHT_USE ? 'heavy' : 'light'}`;
+  const isHeavyUser = used > limit.most * LIGHT_USE;
+  const group = `${linkId}:${isHeavyUser ? 'heavy' : 'light'}`;
   await spendAll(ctx, [
     [{ ...limit, most: limit.most * TIMES_FOR_A_NETWORK }, `${group}:${networkOf(ip)}`, cost],
     [{ ...limit, most: limit.most * TIMES_FOR_A_LINK }, group, cost],
   ]);
+  return isHeavyUser;
 }

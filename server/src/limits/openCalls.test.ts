@@ -14,6 +14,7 @@ import { routes } from '../areas';
 import { withRawBody } from '../uploads/rawBody';
 import {
   BODY_BYTES_AT_ONCE,
+  BODY_BYTES_PER_VISITOR,
   holdStream,
   STREAMS_PER_LINK_AND_ADDRESS,
   STREAMS_PER_TOKEN,
@@ -57,14 +58,27 @@ test('a large body is refused to someone who has the link but not its passcode',
   expect(await begin(sendClientActions, visitorApi(server, url).headers(), 1e6)).toBe(401);
 });
 
-test('a guest’s unfinished posts are capped, and hold up no heart, nor a selection from elsewhere', async () => {
+test('a guest’s silent posts stop their own, and no selection from their Wi-Fi', async () => {
   const [ana, ben] = [
     await arriveAs(server, shoot.url, 'Ana'),
     await arriveAs(server, shoot.url, 'Ben'),
   ];
-  const posts = times(BODY_BYTES_AT_ONCE / 2e6 + 1, () =>
-    begin(sendClientActions, ana.api.headers(), 2e6),
+  const refused = [];
+  times(BODY_BYTES_AT_ONCE / 2e6, () =>
+    begin(sendClientActions, ana.api.headers(), 2e6).then((status) => refused.push(status)),
   );
+  await expect
+    .poll(() => refused, { timeout: 15_000 })
+    .toEqual(times((BODY_BYTES_AT_ONCE - BODY_BYTES_PER_VISITOR) / 2e6, () => 429));
+  expect(await ben.select(times(1000, () => shoot.photos[0]))).toEqual([]);
+});
+
+test('a network’s unfinished posts are capped, and hold up no heart, nor a selection from elsewhere', async () => {
+  const ben = await arriveAs(server, shoot.url, 'Ben');
+  const guests = await Promise.all(
+    times(BODY_BYTES_AT_ONCE / 2e6 + 1, () => arriveAs(server, shoot.url, 'Ana')),
+  );
+  const posts = guests.map(({ api }) => begin(sendClientActions, api.headers(), 2e6));
   expect(await Promise.race(posts)).toBe(429);
   expect(await ben.heart(shoot.photos[0])).toEqual([]);
   const atHome = await arriveAs({ ...server, forwardedFor: '203.0.113.9' }, shoot.url, 'Cleo');

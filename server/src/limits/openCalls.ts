@@ -12,6 +12,12 @@ export const STREAMS_PER_TOKEN = 16;
 export const STREAMS_PER_LINK_AND_ADDRESS = 4000;
 const STREAMS_PER_LINK = 6000;
 
+/** Both are below what a link may have waiting for the database, so that its other guests carry on. */
+export const CALLS_PER_BROWSER = 500;
+const CALLS_PER_LINK_AND_ADDRESS = 4000;
+
+/** Twice the largest body that a link takes. */
+export const BODY_BYTES_PER_VISITOR = 6 * MB;
 /** Twice the largest body that any route takes. */
 export const BODY_BYTES_AT_ONCE = 24 * MB;
 /** So that one network cannot take all of a link's. */
@@ -67,8 +73,31 @@ export function holdStream(token: string, ip: string): () => void {
   );
 }
 
+/**
+ * Counts a link's call until its work is done or its reply begins to stream. Hanging up ends
+ * neither, since its queries wait all the same.
+ */
+export async function holdCall<T>(
+  reply: FastifyReply,
+  { tokenHash, browserHash }: Record<'tokenHash' | 'browserHash', string>,
+  work: () => Promise<T>,
+): Promise<T> {
+  const shares: Share[] = [
+    [`calls:${tokenHash}:${browserHash}`, CALLS_PER_BROWSER],
+    [`calls:${tokenHash}:${networkOf(reply.request.ip)}`, CALLS_PER_LINK_AND_ADDRESS],
+  ];
+  hold(shares, 1);
+  const releaseOnce = (): void => add(shares.splice(0), -1);
+  reply.raw.once('pipe', releaseOnce);
+  try {
+    return await work();
+  } finally {
+    releaseOnce();
+  }
+}
+
 /** Call it before the body is read. Raw bytes are streamed rather than held, and are left alone. */
-export function holdBody(reply: FastifyReply, who: string): void {
+export function holdBody(reply: FastifyReply, who: string, visitor?: string): void {
   const { headers, raw, routeOptions } = reply.request;
   const { bodyLimit } = routeOptions;
   const declared = headers['transfer-encoding']
@@ -81,6 +110,7 @@ export function holdBody(reply: FastifyReply, who: string): void {
       [`bodies:${who}:${networkOf(reply.request.ip)}`, BODY_BYTES_AT_ONCE],
       [`bodies:${who}`, BODY_BYTES_FROM_ANYWHERE],
     ];
+    if (visitor) shares.push([`bodies:${who}:visitor:${visitor}`, BODY_BYTES_PER_VISITOR]);
     whenClosed(reply, hold(shares, Math.min(declared, bodyLimit)));
   }
   const deadline = setTimeout(() => raw.complete || raw.destroy(), BODY_DEADLINE_MS).unref();

@@ -1,10 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { afterAll, expect, test, vi } from 'vitest';
+import { arriveAs } from '../../../dev/testing/activity';
+import { publishShoot } from '../../../dev/testing/activityShoot';
 import { openDrop, requestFiles } from '../../../dev/testing/requests';
 import { rowsOf } from '../../../dev/testing/rows';
 import { startTestServer } from '../../../dev/testing/server';
 import { shareItems, visit } from '../../../dev/testing/sharing';
 import { addFiles, newStudio, readText } from '../../../dev/testing/sharingStudio';
+import { CALLS_PER_BROWSER } from './openCalls';
 import { TRANSACTIONS_AT_ONCE } from './poolShares';
 
 const server = await startTestServer();
@@ -68,3 +71,25 @@ test('made-up secrets and tokens share their network’s four connections', asyn
   }
   expect(new Set(await Promise.all(calls))).toEqual(new Set([401, 404]));
 });
+
+test('a guest who queues too many calls is refused, and the next guest on their Wi-Fi is not', async () => {
+  const { url } = await publishShoot(server, 1);
+  const [troll, anna] = [await arriveAs(server, url, 'Troll'), await arriveAs(server, url, 'Anna')];
+  const ask = async ({ api }) =>
+    (await server.app.inject({ url: '/visit/sender', headers: api.headers() })).statusCode;
+  const holder = await server.pool.connect();
+  await holder.query('begin; lock table share_links');
+  const statuses = [];
+  const flood = Array.from({ length: CALLS_PER_BROWSER + 3 }, () =>
+    ask(troll).then((status) => statuses.push(status)),
+  );
+  const ofAnna = ask(anna);
+  try {
+    await vi.waitFor(() => expect(statuses).toEqual([429, 429, 429]), 15_000);
+  } finally {
+    await holder.query('commit');
+    holder.release();
+  }
+  await Promise.all(flood);
+  expect([await ofAnna, await ask(troll)]).toEqual([200, 200]);
+}, 60_000);

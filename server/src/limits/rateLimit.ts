@@ -150,19 +150,6 @@ export async function giveBack(ctx: Context, uses: Use[], counters: Counter[] = 
   for (const [index, use] of uses.entries()) await uncount(ctx, use, counters[index]);
 }
 
-/** How much of a steady allowance has yet to come back. */
-export async function stillUsed(
-  { db, clock }: Context,
-  limit: SteadyLimit,
-  who: string,
-): Promise<number> {
-  const [counter] = await db
-    .select()
-    .from(rateCounters)
-    .where(eq(rateCounters.key, keyOf([limit, who])));
-  return Math.max(0, Math.ceil(((counter?.resetsAt ?? 0) - clock.now()) / limit.oneMoreEveryMs));
-}
-
 export const forgetLapsedCounters = defineJob({
   name: 'forgetLapsedCounters',
   schedule: '17 * * * *',

@@ -19,6 +19,7 @@ import { shareLinks, shares } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { createFolders } from '../library/createFolders';
 import { requireLiveFolder } from '../library/tree';
+import { requireRoomForRecords } from '../limits/recordRoom';
 import { wrappedShareColumns } from '../sharing/access';
 import { deleteShares, revokeLinks } from '../sharing/endShares';
 import { insertLink, lockAsEditor } from '../sharing/insertLink';
@@ -44,6 +45,7 @@ async function storeKeys(
 ): Promise<KeyColumns> {
   await insertShare(ctx, tx, workspaceId, { ...share, targetType: 'request', targetIds: [id] });
   await insertLink(ctx, tx, caller, { ...link, shareId: share.id });
+  await requireRoomForRecords(tx, workspaceId, sealed);
   await announce(tx, 'requests', { workspaceId, id });
   return { ...sealed, keyVersion: share.keyVersion, linkId: link.id };
 }

@@ -5,12 +5,13 @@ import { closeRequest } from '@glassine/core/api/contracts/requests';
 import * as api from '@glassine/core/api/contracts/restoring';
 import { changeLink, revokeLink } from '@glassine/core/api/contracts/sharing';
 import { cancelSignatureRequest } from '@glassine/core/api/contracts/signatures';
-import { isTemporary } from '@glassine/core/api/errors';
+import { isTemporary, offline } from '@glassine/core/api/errors';
 import { DAY, systemClock } from '@glassine/core/clock';
 import { moveToSection } from '@glassine/core/galleries/arrangement';
 import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
 import { createFolder } from '@glassine/core/library/createFolder';
-import { keepJournal, resume, syncJournal } from '@glassine/core/restoring/journal';
+import { keepJournal, syncJournal } from '@glassine/core/restoring/journal';
+import { resume } from '@glassine/core/restoring/pause';
 import { RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { changeRole } from '@glassine/core/team/manageTeam';
@@ -331,4 +332,22 @@ test('an answer to an earlier restore resumes nothing', async () => {
   await restore();
   const answer = owner.api.call(api.postResumption, { body: { restoredAt, exceptIds: [] } });
   expect([await outcome(answer), await opening(url)]).toEqual(['restored_again', 'link_paused']);
+});
+
+test('resuming fails if its call is lost, and succeeds if only its reply is', async () => {
+  const { open, owner, url, gallery } = await publishShoot(server);
+  const doubtful = await linkFor(open, gallery.id, 'guests');
+  const restore = await backUp(server);
+  await restore();
+  let arrives = false;
+  async function call(endpoint, input) {
+    if (endpoint !== api.postResumption) return owner.api.call(endpoint, input);
+    if (arrives) await owner.api.call(endpoint, input);
+    throw offline();
+  }
+  const device = deviceOf({ ...owner, api: { ...owner.api, call } });
+  expect(await outcome(device.resume(doubtful.linkId))).toBe('offline');
+  arrives = true;
+  expect(await outcome(device.resume(doubtful.linkId))).toBe('works');
+  expect([await opening(url), await opening(doubtful.url)]).toEqual(['works', 'link_paused']);
 });

@@ -5,6 +5,7 @@ import { folders } from '../db/schema/library';
 import { grants, shares } from '../db/schema/sharing';
 import { files } from '../db/schema/uploads';
 import { publish } from '../events/publish';
+import { requireRoomForRecords } from '../limits/recordRoom';
 import type { LockedWorkspace } from '../workspaces/beginChange';
 
 async function tellOpenPages(tx: Database, granted: readonly { shareId: string }[]): Promise<void> {
@@ -41,6 +42,7 @@ export async function saveGrants(
   list: readonly (NewGrant & { position?: number })[],
 ): Promise<void> {
   if (list.length === 0) return;
+  await requireRoomForRecords(tx, workspaceId, list);
   const { rows } = await tx.execute<{ shareId: string }>(sql`
     insert into ${grants} (share_id, item_id, wrapped_key, position)
     select distinct on (share_id, item_id) share_id, item_id, decode(key, 'base64'), place

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { hashToken } from '../http/tokens';
+import { requireRoomForRecords } from '../limits/recordRoom';
 import { requireRole } from '../workspaces/access';
 import { idTaken, requireCurrentKey, type LockedWorkspace } from '../workspaces/beginChange';
 import { lockWorkspace } from '../workspaces/workspaceLock';
@@ -70,6 +71,7 @@ export async function writeLink(
     })
     .onConflictDoNothing();
   if (!rowCount) throw idTaken();
+  await requireRoomForRecords(tx, link.workspaceId, link);
   await tx.insert(linkHolders).values({ linkId: link.id, userId, takenAt: now });
   await announceLink(tx, link.id);
 }

@@ -2,6 +2,7 @@ import type { NewShare } from '@glassine/core/api/contracts/sharing';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { shares } from '../db/schema/sharing';
+import { requireRoomForRecords } from '../limits/recordRoom';
 import { idTaken } from '../workspaces/beginChange';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
 
@@ -20,4 +21,5 @@ export async function insertShare(
     .values({ ...share, workspaceId, targetId, createdAt: ctx.clock.now() })
     .onConflictDoNothing();
   if (!rowCount) throw idTaken();
+  await requireRoomForRecords(tx, workspaceId, share);
 }

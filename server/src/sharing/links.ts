@@ -16,6 +16,7 @@ import { guestLinks } from '../db/schema/audiences';
 import { linkHolders, shareLinks, shares } from '../db/schema/sharing';
 import { requireSealedNames } from '../galleries/items';
 import { spend } from '../limits/rateLimit';
+import { requireRoomForRecords } from '../limits/recordRoom';
 import { moveThread } from '../review/threads';
 import { holdCurrentKey } from '../workspaces/workspaceLock';
 import {
@@ -131,6 +132,8 @@ export async function updateLink(
       before.recipients.includes(address) ? before.recipientsAddedBy[address] : caller.userId;
     const recipientsAddedBy =
       recipients && Object.fromEntries(recipients.map((address) => [address, adderOf(address)]));
+    if (recipients?.some((address) => !before.recipients.includes(address)))
+      await requireRoomForRecords(tx, link.workspaceId, { recipients, recipientsAddedBy });
     await tx
       .update(shareLinks)
       .set({ ...changes, recipientsAddedBy })

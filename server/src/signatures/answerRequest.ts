@@ -20,6 +20,7 @@ import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { submissions } from '../db/schema/signatures';
 import { workspaces } from '../db/schema/workspaces';
+import { requireRoomForAnswers } from '../limits/recordRoom';
 import {
   requirePending,
   requireRequest,
@@ -133,6 +134,7 @@ function sign(ctx: Context, witnessed: Witnessed, submission: NewSubmission): Pr
 
     requirePending(ctx, request);
     requireTurn(locked, seat, submission.seatsSeen);
+    await requireRoomForAnswers(tx, request.workspaceId, submission);
 
     const signedAt = ctx.clock.now();
     const viewedAt = signer.viewedAt ?? signedAt;

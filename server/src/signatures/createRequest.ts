@@ -14,6 +14,7 @@ import type { Database } from '../db/database';
 import { receivedReleases, signatureRequests, signers, submissions } from '../db/schema/signatures';
 import { files } from '../db/schema/uploads';
 import { spendOn, type RateLimit } from '../limits/rateLimit';
+import { requireRoomForAnswers, requireRoomForRecords } from '../limits/recordRoom';
 import { deleteShares } from '../sharing/endShares';
 import { insertLink } from '../sharing/insertLink';
 import { insertShare } from '../sharing/insertShare';
@@ -68,6 +69,7 @@ async function insertRequest(
     .onConflictDoNothing()
     .returning();
   if (!row) throw idTaken();
+  await requireRoomForRecords(tx, workspaceId, request);
   await announce(tx, 'signatures', { workspaceId, id, privateTo: caller.userId });
   return row;
 }
@@ -142,6 +144,7 @@ export async function takeSignedInPerson(
       .values({ userId: caller.userId, requestId })
       .onConflictDoNothing();
     if (!rowCount) throw idTaken();
+    await requireRoomForAnswers(tx, workspaceId, given);
     const signed = { status: 'signed', createdAt: receivedAt, signedAt: receivedAt } as const;
     const { senderEmail } = await insertRequest(ctx, tx, caller, {
       ...request,

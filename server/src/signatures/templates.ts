@@ -6,6 +6,7 @@ import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { signatureTemplates as templates } from '../db/schema/signatures';
 import { files } from '../db/schema/uploads';
+import { requireRoomForRecords } from '../limits/recordRoom';
 import { announce, forItsMaker } from '../sync/changeLog';
 import type { RowSource } from '../sync/rowSource';
 import { requireRole } from '../workspaces/access';
@@ -32,6 +33,7 @@ export async function createTemplate(
     const row = { ...template, workspaceId, createdBy: caller.userId, createdAt: ctx.clock.now() };
     const { rowCount } = await tx.insert(templates).values(row).onConflictDoNothing();
     if (!rowCount) throw idTaken();
+    await requireRoomForRecords(tx, workspaceId, template);
     if ((await tx.$count(templates, isHere)) > MAX_TEMPLATES) {
       throw new ApiError(
         422,
@@ -85,6 +87,7 @@ export async function changeTemplate(
       );
     }
     await holdDocument(tx, caller, { workspaceId, fileId: change.fileId, purpose: 'signature' });
+    await requireRoomForRecords(tx, workspaceId, change);
     await tx.update(templates).set(change).where(eq(templates.id, id));
     if (change.fileId !== earlier.fileId) {
       // An editor reaches only their own documents, and the owner may have chosen this one.

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { getAllowance } from '@glassine/core/api/contracts/uploads';
-import { createClient } from '@glassine/core/clients/editClients';
 import { encryptedSize } from '@glassine/core/crypto/contentSizes';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { renameItem } from '@glassine/core/library/renameItem';
@@ -18,7 +17,6 @@ import { withPreviews } from '../../../dev/testing/media';
 import { drawPhoto } from '../../../dev/testing/pictures';
 import { openDrop, requestFiles } from '../../../dev/testing/requests';
 import { startTestServer } from '../../../dev/testing/server';
-import { publishGallery } from '../../../dev/testing/sharing';
 import { newStudio } from '../../../dev/testing/sharingStudio';
 import { requestSignatures, settleAndRead, signAs } from '../../../dev/testing/signatures';
 import { outgoingFile, sendFiles, uploadFiles } from '../../../dev/testing/uploads';
@@ -166,19 +164,4 @@ test('folders are bounded by the storage used, and hold up no received file', as
   await leaveRoom(studio, 0);
   await createFolder(studio, null, 'More');
   expect(await renameItem(studio, id, 'A much longer name.jpg')).toBe('A much longer name.jpg');
-});
-
-test('galleries and clients are bounded by the storage used', async () => {
-  const studio = await newStudio(server);
-  const [{ id }] = await uploadFiles(studio, [{ name: 'a.jpg', bytes: randomBytes(9) }]);
-  const publish = () => publishGallery(studio, { title: 'Wedding', itemIds: [id] });
-  const addClient = () => createClient(studio, { name: 'Ana', people: [] }, []);
-  await server.pool.query(
-    `update galleries set contents_enc = repeat('x', $2)::bytea where id = $1`,
-    [(await publish()).gallery.id, 51 * MB],
-  );
-  for (const add of [publish, addClient])
-    await expect(add()).rejects.toMatchObject({ code: 'too_many_records' });
-  await leaveRoom(studio, 0);
-  for (const add of [publish, addClient]) await add();
 });

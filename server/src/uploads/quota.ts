@@ -1,7 +1,7 @@
 import { ApiError } from '@glassine/core/api/errors';
 import type { StoredPictures } from '@glassine/core/crypto/renditions';
 import { MB } from '@glassine/core/rules/sizes';
-import { chargeFor, LEAST_CHARGE_BYTES, mostRecordBytes } from '@glassine/core/rules/storageCharge';
+import { chargeFor, LEAST_CHARGE_BYTES } from '@glassine/core/rules/storageCharge';
 import { overLimit } from '@glassine/core/uploads/picking/limits';
 import { eq, sql } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
@@ -89,23 +89,4 @@ export async function freeStorage(tx: Database, dropped: Charged[]): Promise<voi
     freed.set(workspaceId, (freed.get(workspaceId) ?? 0) + chargedBytes);
   }
   for (const [workspaceId, bytes] of freed) await addToOwner(tx, workspaceId, -bytes);
-}
-
-/** Call it after saving a gallery or a client, which no file's charge covers. */
-export async function requireRoomForRecords(tx: Database, workspaceId: string): Promise<void> {
-  const isOwned = sql`workspace_id in (select id from workspaces owned where owned.owner_id = ${users.id})`;
-  const bytes = sql`(
-    select coalesce(sum(length(contents_enc) + length(title_enc) + coalesce(length(outline_enc), 0)), 0)
-    from galleries where ${isOwned}
-  ) + (select coalesce(sum(length(record_enc)), 0) from clients where ${isOwned})`;
-  const owner = await tx
-    .select({ bytes: bytes.mapWith(Number), storageUsed: users.storageUsed })
-    .from(workspaces)
-    .innerJoin(users, eq(users.id, workspaces.ownerId))
-    .where(eq(workspaces.id, workspaceId))
-    .then(onlyRow);
-  if (owner.bytes > mostRecordBytes(owner.storageUsed)) {
-    const message = 'This account has no room for more galleries or clients. Delete some first.';
-    throw new ApiError(422, 'too_many_records', message);
-  }
 }

@@ -1,12 +1,6 @@
-import { allPages } from '@glassine/core/api/contracts/paging';
-import {
-  getPause,
-  listPausedLinks,
-  type Pause,
-  type PausedLink,
-  type Resumption,
-} from '@glassine/core/api/contracts/restoring';
-import { resume, syncJournal } from '@glassine/core/restoring/journal';
+import { getPause, type Pause, type Resumption } from '@glassine/core/api/contracts/restoring';
+import { syncJournal } from '@glassine/core/restoring/journal';
+import { readPause, resume, type PauseReview } from '@glassine/core/restoring/pause';
 import {
   useMutation,
   useQuery,
@@ -36,10 +30,6 @@ export function usePause(): Pause | undefined {
   return data;
 }
 
-export interface PauseReview extends Pause {
-  links: PausedLink[];
-}
-
 /** It waits for the journal, so that the owner is never offered what they had already ended. */
 export function usePauseReview(): UseQueryResult<PauseReview> {
   const { account, vault } = useOpenAccount();
@@ -47,11 +37,7 @@ export function usePauseReview(): UseQueryResult<PauseReview> {
     queryKey: [...pauseKey, 'review'],
     async queryFn() {
       await syncJournal(account, vault);
-      const pause = await account.api.call(getPause);
-      const links = await allPages('links', (query) =>
-        account.api.call(listPausedLinks, { query }),
-      );
-      return { ...pause, links };
+      return readPause(account);
     },
   });
 }
