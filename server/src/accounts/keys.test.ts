@@ -34,7 +34,7 @@ test('a session reaches workspaces only with the answer to its own challenge', a
   await expect(api.call(listWorkspaces)).rejects.toMatchObject({ status: 403, code: 'locked' });
 
   await api.call(accounts.unlockSession, { body: await proveKey({ ...account, api }) });
-  expect(await api.call(listWorkspaces)).toEqual({ workspaces: [], next: null });
+  expect(await api.call(listWorkspaces)).toEqual({ workspaces: [], pausedIds: [], next: null });
 });
 
 test('a session lasts for as long as it is used', async () => {
