@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 const TESTS = [
   '{core,server,portal}/src/**/*.test.{ts,tsx}',
-  'dev/{docs,releases,run,seed,standIns,testing}/**/*.test.ts',
+  'dev/{releases,run,seed,standIns,testing}/**/*.test.ts',
 ];
 const MOCKING_A_MODULE = ['server/src/uploads/schedules.test.ts'];
 

@@ -24,32 +24,32 @@ import { watermarksArea } from './watermarks/routes';
 import { workspacesArea } from './workspaces/routes';
 import type { Area } from './area';
 
-export const areas: Record<string, Area> = {
-  accounts: accountsArea,
-  team: teamArea,
-  plan: planArea,
-  workspaces: workspacesArea,
-  library: libraryArea,
-  sync: syncArea,
-  trash: trashArea,
-  uploads: uploadsArea,
-  requests: requestsArea,
-  sharing: sharingArea,
-  galleries: galleriesArea,
-  clients: clientsArea,
-  visitors: visitorsArea,
-  audiences: audiencesArea,
-  brand: brandArea,
-  watermarks: watermarksArea,
-  presets: presetsArea,
-  signatures: signaturesArea,
-  activity: activityArea,
-  review: reviewArea,
-  exporting: exportingArea,
-  notifications: notificationsArea,
-  restoring: restoringArea,
-  operations: operationsArea,
-};
+const areas: Area[] = [
+  accountsArea,
+  teamArea,
+  planArea,
+  workspacesArea,
+  libraryArea,
+  syncArea,
+  trashArea,
+  uploadsArea,
+  requestsArea,
+  sharingArea,
+  galleriesArea,
+  clientsArea,
+  visitorsArea,
+  audiencesArea,
+  brandArea,
+  watermarksArea,
+  presetsArea,
+  signaturesArea,
+  activityArea,
+  reviewArea,
+  exportingArea,
+  notificationsArea,
+  restoringArea,
+  operationsArea,
+];
 
-export const routes = Object.values(areas).flatMap((area) => area.routes);
-export const jobs = Object.values(areas).flatMap((area) => area.jobs ?? []);
+export const routes = areas.flatMap((area) => area.routes);
+export const jobs = areas.flatMap((area) => area.jobs ?? []);

@@ -1,4 +1,5 @@
-// Picks as text to paste into a catalogue. docs/activity.md says what each form was checked against.
+// Picks as text to paste into a catalogue.
+// docs/developing/delivery.md says what each form was checked against.
 import { splitName } from '../rules/splitName';
 
 /** Lightroom splits what it is given at spaces and commas, and takes "+" and "!" for operators. */
