@@ -1,5 +1,5 @@
 import '@glassine/mobile/src/services/browser/general/configureZod';
-import { BrowserApp } from '@glassine/mobile/src/BrowserApp';
+import { BrowserApp } from '@glassine/mobile/src/browser/BrowserApp';
 import { preparePage } from '@glassine/mobile/src/services/browser/general/page';
 import { browserServices } from '@glassine/mobile/src/services/browser/services';
 import { registerRootComponent } from 'expo';

@@ -1,7 +1,7 @@
 import './src/services/browser/general/configureZod';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { BrowserApp } from './src/BrowserApp';
+import { BrowserApp } from './src/browser/BrowserApp';
 import { preparePage } from './src/services/browser/general/page';
 import { browserServices } from './src/services/browser/services';
 

@@ -29,7 +29,7 @@ import { requestSignatures } from '../testing/signatures';
 import { addMember } from '../testing/team';
 import { markPhotos } from '../testing/watermarks';
 import { RECORDING_DAY } from './recording';
-import { addPhotos, enrol, idOf, photo, type Studio } from './studio';
+import { addPhotos, enrol, idOf, type Studio } from './studio';
 
 async function arrive(
   { server, access }: Studio,

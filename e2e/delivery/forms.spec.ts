@@ -10,6 +10,7 @@ import { putPresets } from '@glassine/core/api/contracts/presets';
 import { postRequest } from '@glassine/core/api/contracts/requests';
 import { createLink, replaceLink } from '@glassine/core/api/contracts/sharing';
 import * as signatures from '@glassine/core/api/contracts/signatures';
+import * as templateApi from '@glassine/core/api/contracts/templates';
 import { postInvitation } from '@glassine/core/api/contracts/team';
 import { sendVisitorCode } from '@glassine/core/api/contracts/visitors';
 import { postWorkspace } from '@glassine/core/api/contracts/workspaces';
@@ -289,16 +290,16 @@ const FORMS: Form<Studio>[] = [
       ),
     field: ['Template name', 'Lease', 'Release'],
     press: 'Keep template',
-    call: signatures.createSignatureTemplate,
+    call: templateApi.createSignatureTemplate,
     async expectOne(page, { open }) {
       await sees(page, 'Kept as a template');
       expect(await rowsOf(open, 'templates')).toMatchObject([{ name: 'Release' }]);
     },
   },
   ...[
-    ['Duplicate', 'Duplicate', signatures.createSignatureTemplate, 2],
-    ['Rename', 'Rename', signatures.changeSignatureTemplate, 1],
-    ['Edit template', 'Save', signatures.changeSignatureTemplate, 1],
+    ['Duplicate', 'Duplicate', templateApi.createSignatureTemplate, 2],
+    ['Rename', 'Rename', templateApi.changeSignatureTemplate, 1],
+    ['Edit template', 'Save', templateApi.changeSignatureTemplate, 1],
   ].map(([entry, press, call, count]) => ({
     name: `template: ${press}`,
     by: 'owner',

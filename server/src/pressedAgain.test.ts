@@ -5,6 +5,7 @@ import { postFolders } from '@glassine/core/api/contracts/library';
 import { postRequest, putRequestLink } from '@glassine/core/api/contracts/requests';
 import * as sharing from '@glassine/core/api/contracts/sharing';
 import * as signatures from '@glassine/core/api/contracts/signatures';
+import * as templateApi from '@glassine/core/api/contracts/templates';
 import { postInvitation } from '@glassine/core/api/contracts/team';
 import { completeFile, createFile } from '@glassine/core/api/contracts/uploads';
 import { postWorkspace } from '@glassine/core/api/contracts/workspaces';
@@ -75,7 +76,7 @@ test('a workspace, a gallery and a template take the name last typed', async () 
   const keep = (name, seed) => saveTemplate(owner, open.workspace, layout, name, seed);
   await keep(
     'Release',
-    await lose(signatures.createSignatureTemplate, (seed) => keep('Lease', seed)),
+    await lose(templateApi.createSignatureTemplate, (seed) => keep('Lease', seed)),
   );
   expect(await rowsOf(open, 'templates')).toMatchObject([{ name: 'Release' }]);
 });

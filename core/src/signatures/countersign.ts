@@ -1,9 +1,6 @@
 import type { Account } from '../accounts/account';
-import {
-  getSavedSignature,
-  setSavedSignature,
-  submitCountersignature,
-} from '../api/contracts/signatures';
+import { submitCountersignature } from '../api/contracts/signatures';
+import { getSavedSignature, setSavedSignature } from '../api/contracts/templates';
 import { unknownFieldsOfStored } from '../crypto/unknownFields';
 import type { Hand } from './handwriting/hand';
 import { readSigned } from './formats/evidence';

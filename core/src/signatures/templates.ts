@@ -4,7 +4,7 @@ import {
   createSignatureTemplate,
   type NewTemplate,
   type TemplateRow,
-} from '../api/contracts/signatures';
+} from '../api/contracts/templates';
 import { idFrom, newSeed } from '../crypto/formSeed';
 import type { Cipher } from '../crypto/primitives';
 import { workspaceKey, type Keyring } from '../crypto/workspaceKeys';

@@ -9,7 +9,7 @@ import * as galleries from '@glassine/core/api/contracts/galleries';
 import * as library from '@glassine/core/api/contracts/library';
 import { postAdoptions, postRelease } from '@glassine/core/api/contracts/requests';
 import * as sharing from '@glassine/core/api/contracts/sharing';
-import { createSignatureTemplate } from '@glassine/core/api/contracts/signatures';
+import { createSignatureTemplate } from '@glassine/core/api/contracts/templates';
 import * as trash from '@glassine/core/api/contracts/trash';
 import * as uploads from '@glassine/core/api/contracts/uploads';
 import { listSharedItems, readSharedFile } from '@glassine/core/api/contracts/visitors';

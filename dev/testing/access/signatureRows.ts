@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { listLinkOpens } from '@glassine/core/api/contracts/activity';
 import { takeLinkSecret } from '@glassine/core/api/contracts/sharing';
 import * as signatures from '@glassine/core/api/contracts/signatures';
+import * as templateApi from '@glassine/core/api/contracts/templates';
 import * as signing from '@glassine/core/api/contracts/signing';
 import { getRendition } from '@glassine/core/api/contracts/uploads';
 import { newEmail } from '../accounts';
@@ -124,7 +125,7 @@ export async function newSignatureRows(studio: Studio): Promise<Row[]> {
   const { fileId } = await storedRequest(studio, begunBy('editor').signatures);
   const template = { id: randomUUID(), keyVersion, layoutEnc: SEALED, fileId };
   const kept = { ...template, id: randomUUID() };
-  await apis.owner.call(signatures.createSignatureTemplate, { params, body: kept });
+  await apis.owner.call(templateApi.createSignatureTemplate, { params, body: kept });
   const share = { id: randomUUID(), shareKeyWrapped: SEALED, keyVersion, brandKeyWrapped: null };
   const request: signatures.NewSignatureRequest = {
     id: randomUUID(),
@@ -146,17 +147,17 @@ export async function newSignatureRows(studio: Studio): Promise<Row[]> {
   const change = { ...template, revision: randomUUID(), replaces: null };
   return [
     row(signatures.submitSignedInPerson, EDITORS, { params, body: signedInPerson }),
-    row(signatures.changeSignatureTemplate, OWNER, {
+    row(templateApi.changeSignatureTemplate, OWNER, {
       about: 'the owner’s',
       params: kept,
       body: change,
     }),
     row(signatures.createSignatureRequest, EDITORS, { params, body: request }),
     row(signatures.listSignatureRequests, EDITORS, { params, query: {} }),
-    row(signatures.createSignatureTemplate, EDITORS, { params, body: template }),
-    row(signatures.listSignatureTemplates, EDITORS, { params, query: {} }),
-    row(signatures.deleteSignatureTemplate, OWNER, { about: 'the owner’s', params: kept }),
-    row(signatures.getSavedSignature, UNLOCKED),
-    row(signatures.setSavedSignature, UNLOCKED, { body: { handEnc: SEALED } }),
+    row(templateApi.createSignatureTemplate, EDITORS, { params, body: template }),
+    row(templateApi.listSignatureTemplates, EDITORS, { params, query: {} }),
+    row(templateApi.deleteSignatureTemplate, OWNER, { about: 'the owner’s', params: kept }),
+    row(templateApi.getSavedSignature, UNLOCKED),
+    row(templateApi.setSavedSignature, UNLOCKED, { body: { handEnc: SEALED } }),
   ];
 }

@@ -1,5 +1,5 @@
 import type { Link, LinkVisitor } from '@glassine/core/api/contracts/sharing';
-import { and, desc, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, not, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';

@@ -1,10 +1,10 @@
 import {
   cancelSignatureRequest,
   deleteSignatureRequest,
-  deleteSignatureTemplate,
   getSignatureRequest,
   listSignatureRequests,
 } from '@glassine/core/api/contracts/signatures';
+import { deleteSignatureTemplate } from '@glassine/core/api/contracts/templates';
 import { DAY } from '@glassine/core/clock';
 import { DecryptionError } from '@glassine/core/crypto/DecryptionError';
 import { fetchLinkUrl } from '@glassine/core/sharing/linkSecrets';

@@ -1,9 +1,9 @@
 import {
   deleteSignatureRequest,
-  deleteSignatureTemplate,
   attachSignatureRequest,
   submitSignedInPerson,
 } from '@glassine/core/api/contracts/signatures';
+import { deleteSignatureTemplate } from '@glassine/core/api/contracts/templates';
 import { DAY } from '@glassine/core/clock';
 import { DecryptionError } from '@glassine/core/crypto/DecryptionError';
 import { certifiedTime } from '@glassine/core/signatures/dates';

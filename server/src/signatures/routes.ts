@@ -1,4 +1,5 @@
 import * as api from '@glassine/core/api/contracts/signatures';
+import * as templateApi from '@glassine/core/api/contracts/templates';
 import { eq } from 'drizzle-orm';
 import { authenticate } from '../accounts/authenticate';
 import type { Area } from '../area';
@@ -79,30 +80,30 @@ const requestRoutes = [
 ];
 
 const templateRoutes = [
-  route(api.createSignatureTemplate, (ctx, { caller, params, body }) =>
+  route(templateApi.createSignatureTemplate, (ctx, { caller, params, body }) =>
     createTemplate(ctx, caller, params.id, body).then(done),
   ),
-  route(api.listSignatureTemplates, async (ctx, call) => {
+  route(templateApi.listSignatureTemplates, async (ctx, call) => {
     const { rows, next } = await listRows(ctx, templateRows, call);
     return { templates: rows, next };
   }),
-  route(api.changeSignatureTemplate, (ctx, { caller, params, body }) =>
+  route(templateApi.changeSignatureTemplate, (ctx, { caller, params, body }) =>
     changeTemplate(ctx, caller, params.id, body).then(done),
   ),
-  route(api.deleteSignatureTemplate, (ctx, { caller, params }) =>
+  route(templateApi.deleteSignatureTemplate, (ctx, { caller, params }) =>
     deleteTemplate(ctx, caller, params.id).then(done),
   ),
 ];
 
 const savedSignatureRoutes = [
-  route(api.getSavedSignature, async (ctx, { caller }) => {
+  route(templateApi.getSavedSignature, async (ctx, { caller }) => {
     const [saved] = await ctx.db
       .select()
       .from(savedSignatures)
       .where(eq(savedSignatures.userId, caller.userId));
     return { handEnc: saved?.handEnc ?? null };
   }),
-  route(api.setSavedSignature, (ctx, { caller, body }) =>
+  route(templateApi.setSavedSignature, (ctx, { caller, body }) =>
     ctx.db
       .insert(savedSignatures)
       .values({ userId: caller.userId, ...body })

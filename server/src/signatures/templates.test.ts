@@ -1,7 +1,7 @@
 import {
   changeSignatureTemplate,
   createSignatureTemplate,
-} from '@glassine/core/api/contracts/signatures';
+} from '@glassine/core/api/contracts/templates';
 import { workspaceKey } from '@glassine/core/crypto/workspaceKeys';
 import { readDocument } from '@glassine/core/signatures/documents';
 import { startFrom } from '@glassine/core/signatures/draft';

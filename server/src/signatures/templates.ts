@@ -1,5 +1,5 @@
 import { ApiError, notFound } from '@glassine/core/api/errors';
-import type { NewTemplate, TemplateChange } from '@glassine/core/api/contracts/signatures';
+import type { NewTemplate, TemplateChange } from '@glassine/core/api/contracts/templates';
 import { MAX_TEMPLATES } from '@glassine/core/rules/signatureLimits';
 import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';

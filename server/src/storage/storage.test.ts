@@ -115,7 +115,7 @@ test('the scrub gives release 1.0’s objects their checksums, resting after eac
 test('a server is not ready while its store refuses writes, and tries one only now and then', async () => {
   const ask = () => apiFor(server).call(checkReadiness);
   const put = vi.spyOn(server.objects, 'put').mockRejectedValueOnce(new Error('EROFS'));
-  for (const _time of [1, 2])
+  for (let times = 0; times < 2; times++)
     await expect(ask()).rejects.toMatchObject({ status: 503, code: 'not_ready' });
   server.clock.advance(MINUTE);
   expect(await Promise.all([ask(), ask()])).toEqual([{}, {}]);

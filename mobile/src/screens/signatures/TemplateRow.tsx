@@ -1,4 +1,4 @@
-import { deleteSignatureTemplate } from '@glassine/core/api/contracts/signatures';
+import { deleteSignatureTemplate } from '@glassine/core/api/contracts/templates';
 import type { FormSeed } from '@glassine/core/crypto/formSeed';
 import { templateName } from '@glassine/core/signatures/draft';
 import { changeTemplate, saveTemplate, type Template } from '@glassine/core/signatures/templates';

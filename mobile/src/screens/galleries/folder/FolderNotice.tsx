@@ -8,11 +8,7 @@ import { useScreenLayout } from '../../../components/screen/screenLayout';
 import { formatAgo, joinFacts } from '../../../locales/format';
 import { i18n } from '../../../locales/i18n';
 import { useServices } from '../../../services/useServices';
-import {
-  TiedFoldersContext,
-  useTiedFolder,
-  useTiedFolders,
-} from '../../../state/uploads/useTiedFolders';
+import { TiedFoldersContext, useTiedFolder } from '../../../state/uploads/useTiedFolders';
 import { useUploads } from '../../../state/uploads/useUploads';
 import { space } from '../../../theme';
 import type { Photos } from '../photos/usePhotos';

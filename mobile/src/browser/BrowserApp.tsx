@@ -4,21 +4,21 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { ErrorState } from './components/feedback/ErrorState';
-import { earlyToasts } from './components/feedback/toast';
-import { questions } from './components/sheet/ask';
-import { useSharedList } from './components/sheet/sharedList';
-import type * as RestOfApp from './restOfApp';
-import { GateFrame } from './screens/accounts/GateFrame';
-import { SessionGate } from './screens/accounts/SessionGate';
-import type { Services } from './services/types/services';
-import { useNetwork } from './services/useNetwork';
-import { useServices } from './services/useServices';
-import { useSessionState } from './state/accounts/useSession';
-import { GateProviders } from './state/GateProviders';
-import { useTheme } from './theme';
+import { ErrorState } from '../components/feedback/ErrorState';
+import { earlyToasts } from '../components/feedback/toast';
+import { questions } from '../components/sheet/ask';
+import { useSharedList } from '../components/sheet/sharedList';
+import type * as RestOfApp from '../restOfApp';
+import { GateFrame } from '../screens/accounts/GateFrame';
+import { SessionGate } from '../screens/accounts/SessionGate';
+import type { Services } from '../services/types/services';
+import { useNetwork } from '../services/useNetwork';
+import { useServices } from '../services/useServices';
+import { useSessionState } from '../state/accounts/useSession';
+import { GateProviders } from '../state/GateProviders';
+import { useTheme } from '../theme';
 
-const loadRest = (): Promise<typeof RestOfApp> => import('./restOfApp');
+const loadRest = (): Promise<typeof RestOfApp> => import('../restOfApp');
 
 function LoadFailure({ error, refetch }: Pick<UseQueryResult, 'error' | 'refetch'>): ReactNode {
   const { Cover, updater } = useServices();
