@@ -1,5 +1,6 @@
 // Rows that each fill the width, so that no photograph is cropped. An aspect is a width over a height.
 import { clamp } from '../clamp';
+import { sum } from '../sum';
 
 const LEAST_TILE_WIDTH = 44;
 
@@ -13,8 +14,6 @@ export interface RowRules {
   /** A row that would have to grow by more than this to fill the width is left short. */
   mostStretch: number;
 }
-
-export const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
 /** Each row takes photographs for as long as that lowers its cost. */
 function breakIntoRows(aspects: number[], cost: (row: Row) => number): Row[] {

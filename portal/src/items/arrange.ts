@@ -1,6 +1,7 @@
 import { clamp } from '@glassine/core/clamp';
-import { justifyRows, sum } from '@glassine/core/galleries/justifiedRows';
+import { justifyRows } from '@glassine/core/galleries/justifiedRows';
 import type { Layout } from '@glassine/core/rules/galleryThemes';
+import { sum } from '@glassine/core/sum';
 
 /** Under a card's picture: its name and buttons. */
 export const CAPTION_HEIGHT = 48;

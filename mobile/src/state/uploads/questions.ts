@@ -1,6 +1,7 @@
 import { MAX_FOLDER_DEPTH } from '@glassine/core/rules/depth';
 import { PLAN_LIMITS } from '@glassine/core/rules/plans';
 import { formatBytes } from '@glassine/core/rules/sizes';
+import { sum } from '@glassine/core/sum';
 import {
   bytesLeft,
   fitsSomePlan,
@@ -54,8 +55,6 @@ export type Ask = <Answer extends string>(
 
 export const canUpgrade = ({ role }: Workspace, { plan }: Pick<Allowance, 'plan'>): boolean =>
   role === 'owner' && plan === 'free';
-
-const sum = (sizes: readonly number[]): number => sizes.reduce((total, size) => total + size, 0);
 
 /** Of the workspaces that share this one's storage, the one whose Recently Deleted holds most. */
 function fullestTrash(

@@ -1,4 +1,5 @@
-import { justifyRows, sum } from '@glassine/core/galleries/justifiedRows';
+import { justifyRows } from '@glassine/core/galleries/justifiedRows';
+import { sum } from '@glassine/core/sum';
 import type { PhotoSize } from '../../../state/library/viewSlice';
 import { aspectOf, type GridRow, type Track } from '../../library/grid/gridRows';
 import type { ShownSection } from './usePhotos';

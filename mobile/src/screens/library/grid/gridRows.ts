@@ -1,6 +1,6 @@
-import { sum } from '@glassine/core/galleries/justifiedRows';
 import { hasPicture, isFile, isFolder, type Item } from '@glassine/core/library/item';
 import { chunks } from '@glassine/core/lists';
+import { sum } from '@glassine/core/sum';
 import type { LibraryLayout } from '../../../state/library/viewSlice';
 import { space } from '../../../theme';
 
