@@ -5,13 +5,12 @@ import type { Language } from '@glassine/core/rules/languages';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
-import { users } from '../db/schema/accounts';
 import { clientMailboxes as mailboxes } from '../db/schema/notifications';
-import { workspaces } from '../db/schema/workspaces';
 import { enqueue } from '../jobs/job';
 import { CLIENT_WORDS, type ClientWords } from '../mail/clientWords';
 import { isFitForMail } from '../mail/names';
 import { sendLetter } from '../mail/sendLetter';
+import { ownerOf } from '../workspaces/owner';
 
 export interface Addressee {
   email: string;
@@ -56,12 +55,7 @@ export async function mailClient(
   { email, workspaceId, linkMadeAt, language }: Addressee,
   wording: Wording,
 ): Promise<void> {
-  const { ownerId, name, causedBy } = await tx
-    .select({ ownerId: users.id, name: users.displayName, causedBy: users.email })
-    .from(workspaces)
-    .innerJoin(users, eq(users.id, workspaces.ownerId))
-    .where(eq(workspaces.id, workspaceId))
-    .then(onlyRow);
+  const { id: ownerId, displayName: name, email: causedBy } = await ownerOf(tx, workspaceId);
   const mailbox = await tx
     .insert(mailboxes)
     .values({ ownerId, email })

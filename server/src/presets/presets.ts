@@ -5,10 +5,9 @@ import { eq, sql } from 'drizzle-orm';
 import { readBrand } from '../brand/brands';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
-import { users } from '../db/schema/accounts';
 import { presets } from '../db/schema/presets';
 import { workspaces } from '../db/schema/workspaces';
-import { publishToStudio } from '../workspaces/publishToStudio';
+import { ownerOf, publishToStudio } from '../workspaces/owner';
 
 export const presetsOf = (
   db: Database,
@@ -49,14 +48,9 @@ export async function letterheadOf(
   ctx: Context,
   workspaceId: string,
 ): Promise<EndpointOutput<typeof getLetterhead>> {
-  const owner = await ctx.db
-    .select({ userId: users.id, name: users.displayName, plan: users.plan })
-    .from(workspaces)
-    .innerJoin(users, eq(users.id, workspaces.ownerId))
-    .where(eq(workspaces.id, workspaceId))
-    .then(onlyRow);
+  const owner = await ownerOf(ctx.db, workspaceId);
   return {
-    senderName: owner.name,
-    brand: owner.plan === 'pro' ? await readBrand(ctx, owner) : null,
+    senderName: owner.displayName,
+    brand: owner.plan === 'pro' ? await readBrand(ctx, { userId: owner.id }) : null,
   };
 }

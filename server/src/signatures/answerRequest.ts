@@ -17,10 +17,10 @@ import type { FastifyRequest } from 'fastify';
 import type { Caller } from '../accounts/authenticate';
 import { recordActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
-import { onlyRow, type Database } from '../db/database';
+import type { Database } from '../db/database';
 import { submissions } from '../db/schema/signatures';
-import { workspaces } from '../db/schema/workspaces';
 import { requireRoomForAnswers } from '../limits/recordRoom';
+import { ownerOf } from '../workspaces/owner';
 import {
   requirePending,
   requireRequest,
@@ -72,12 +72,8 @@ async function advance(ctx: Context, locked: Locked, signer: Signer, step: Step)
     kind: ACTIVITY[step.status],
     subjectId: request.id,
     actor: signer.email,
-    privateTo: request.createdBy ?? (await ownerOf(tx, request.workspaceId)),
+    privateTo: request.createdBy ?? (await ownerOf(tx, request.workspaceId)).id,
   });
-}
-
-async function ownerOf(tx: Database, workspaceId: string): Promise<string> {
-  return onlyRow(await tx.select().from(workspaces).where(eq(workspaces.id, workspaceId))).ownerId;
 }
 
 const whereFrom = ({ ip, headers }: FastifyRequest): Pick<Statement, 'ipAddress' | 'browser'> => ({

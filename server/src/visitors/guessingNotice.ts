@@ -1,15 +1,13 @@
 import { DAY } from '@glassine/core/clock';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { onlyRow } from '../db/database';
-import { users } from '../db/schema/accounts';
 import { shareLinks } from '../db/schema/sharing';
-import { workspaces } from '../db/schema/workspaces';
 import { enqueue } from '../jobs/job';
 import { sendLetter } from '../mail/sendLetter';
 import { pushNotice } from '../notifications/pushNotice';
 import type { LinkRow } from '../sharing/access';
 import { announceLink } from '../sharing/announce';
+import { ownerOf } from '../workspaces/owner';
 
 const TITLE = 'Someone may be guessing a passcode';
 const BODY =
@@ -28,12 +26,7 @@ export async function tellOwnerOfGuessing(ctx: Context, link: LinkRow): Promise<
   await ctx.db.transaction(async (tx) => {
     const { rowCount } = await tx.update(shareLinks).set({ guessedAt: now }).where(isUnchanged);
     if (!rowCount) return;
-    const owner = await tx
-      .select({ id: users.id, email: users.email })
-      .from(workspaces)
-      .innerJoin(users, eq(users.id, workspaces.ownerId))
-      .where(eq(workspaces.id, link.workspaceId))
-      .then(onlyRow);
+    const owner = await ownerOf(tx, link.workspaceId);
     await announceLink(tx, link.id);
     await pushNotice(ctx, tx, owner.id, { title: TITLE, body: BODY });
     await enqueue(tx, sendLetter, {

@@ -4,7 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { watermarks } from '../db/schema/brand';
 import { workspaces } from '../db/schema/workspaces';
-import { publishToStudio } from '../workspaces/publishToStudio';
+import { publishToStudio } from '../workspaces/owner';
 
 type Settings = Pick<typeof watermarks.$inferSelect, 'settingsEnc' | 'usesLogo'>;
 
