@@ -293,7 +293,7 @@ test('a gallery keeps every comment and pick, as text, even of a photo or list t
   expect(lines).toEqual(
     expect.arrayContaining(["'@Album,client,DSC_3.jpg", 'Hearts,guest,DSC_2.jpg']),
   );
-  expect(made.text(`${gallery.id}.html`)).toContain('&#60;script&#62;');
+  expect(made.text(`${gallery.id}.html`)).toContain('&lt;script&gt;');
   expect(made.text(`${gallery.id}.html`)).not.toMatch(/<script|<b>Ana/);
 });
 

@@ -1,3 +1,5 @@
+import escapeHtml from 'escape-html';
+
 /** Text that is known to be markup. Only `html` makes it. */
 class Markup {
   readonly text: string;
@@ -12,8 +14,7 @@ export type Part = Markup | string | number | false | null | undefined | readonl
 
 function render(part: Part): string {
   if (part instanceof Markup) return part.text;
-  if (typeof part === 'string')
-    return part.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+  if (typeof part === 'string') return escapeHtml(part);
   if (typeof part === 'number') return String(part);
   return part ? part.map(render).join('') : '';
 }
