@@ -9,6 +9,7 @@ import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Row } from '../../components/rows/Row';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import { Sheet } from '../../components/sheet/Sheet';
+import { useClosing } from '../../components/sheet/useClosing';
 import { Text } from '../../components/Text';
 import type { NamedPicks } from './useCatalogueExports';
 import { useCopyFiles, type Searched } from './useCopyFiles';
@@ -24,11 +25,11 @@ export function CopyFilesSheet({
   onClosed(): void;
 }): ReactNode {
   const { t } = useTranslation('catalogue', { keyPrefix: 'copy' });
-  const [visible, setVisible] = useState(true);
+  const closing = useClosing(onClosed);
   const [takesDoubtful, setTakesDoubtful] = useState(false);
   const { searched, isLooking, copied, failure, chooseFolder, copy, stop } = useCopyFiles(
     picks,
-    () => setVisible(false),
+    closing.onClose,
   );
 
   const matches = searched?.matches ?? [];
@@ -54,7 +55,7 @@ export function CopyFilesSheet({
       {searched && (
         <Button
           label={t('confirm', { count: files.length })}
-          disabled={files.length === 0 || isLooking || !visible}
+          disabled={files.length === 0 || isLooking || !closing.visible}
           onPress={() => void copy(files)}
         />
       )}
@@ -69,12 +70,10 @@ export function CopyFilesSheet({
 
   return (
     <Sheet
-      visible={visible}
+      {...closing}
       title={t('title')}
       leading={<IconTile icon="copy-outline" tone="accent" />}
       footer={isCopying ? <Button variant="secondary" label={t('stop')} onPress={stop} /> : buttons}
-      onClose={() => setVisible(false)}
-      onClosed={onClosed}
     >
       <Text color="muted">{t('about')}</Text>
       {searched && (

@@ -4,7 +4,7 @@ import { listName, saveList, type Named } from '@glassine/core/choosing/namedLis
 import { idFrom } from '@glassine/core/crypto/formSeed';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,6 +18,7 @@ import { SettingRow } from '../../components/rows/SettingRow';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import { confirm } from '../../components/sheet/ask';
 import { Sheet } from '../../components/sheet/Sheet';
+import { useClosing } from '../../components/sheet/useClosing';
 import { Stack } from '../../components/Stack';
 import { i18n } from '../../locales/i18n';
 import { useAccount } from '../../state/accounts/useAccount';
@@ -57,8 +58,7 @@ export function ListSheet({ gallery, list, isFirst, onClosed }: Props): ReactNod
   const { t } = useTranslation(['galleries', 'common']);
   const account = useAccount();
   const answer = useAnswer();
-  const [visible, setVisible] = useState(true);
-  const close = (): void => setVisible(false);
+  const closing = useClosing(onClosed);
   const limits = isFirst ? gallery : list;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(listForm),
@@ -78,7 +78,7 @@ export function ListSheet({ gallery, list, isFirst, onClosed }: Props): ReactNod
   const saving = useSubmit(
     (values: z.output<typeof listForm>, seed) =>
       answer(() => saveList(account, gallery, { id: idFrom(seed, 'list'), ...list, ...values })),
-    { onSuccess: close, onError: toast.error },
+    { onSuccess: closing.onClose, onError: toast.error },
   );
 
   async function remove(removed: Named<ListRow>): Promise<void> {
@@ -90,17 +90,15 @@ export function ListSheet({ gallery, list, isFirst, onClosed }: Props): ReactNod
     });
     if (!isSure) return;
     await answer((api) => api.call(deleteList, { params: { id: gallery.id, listId: removed.id } }));
-    close();
+    closing.onClose();
   }
 
   const startsAfresh = isFirst ? together.value : list && list.isTogether !== together.value;
   return (
     <Sheet
-      visible={visible}
+      {...closing}
       title={t(list ? 'lists.edit' : 'lists.new')}
       dirty={formState.isDirty}
-      onClose={close}
-      onClosed={onClosed}
       footer={
         <Button
           label={t('common:save')}

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/rows/Row';
 import { Sheet } from '../../components/sheet/Sheet';
+import { useClosing } from '../../components/sheet/useClosing';
 import { Avatar } from '../accounts/Avatar';
 import { FindList } from '../clients/sheets/FindList';
-import { useClosing } from '../clients/sheets/useClosing';
 
 interface Props {
   clients: readonly Client[];

@@ -25,6 +25,7 @@ import { Pending } from '../../components/feedback/Pending';
 import { toast } from '../../components/feedback/toast';
 import { RadioRow } from '../../components/rows/RadioRow';
 import { Sheet } from '../../components/sheet/Sheet';
+import { useClosing } from '../../components/sheet/useClosing';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useServices } from '../../services/useServices';
@@ -73,8 +74,7 @@ export function KeepSheet({ open, shoot, shoots, onClosed }: Props): ReactNode {
   // As it was on opening, so that the buttons do not change while the sheet leaves.
   const [kept] = useState(useKeptShoot(shoot.id));
   const [picked, setQuality] = useState(kept?.quality);
-  const [visible, setVisible] = useState(true);
-  const close = (): void => setVisible(false);
+  const closing = useClosing(onClosed);
   const { data } = survey;
   const quality = picked ?? (data?.sizes.previews === 0 ? 'originals' : 'previews');
   const isTooLarge = data && data.sizes[quality] - (kept?.doneBytes ?? 0) > data.freeBytes;
@@ -90,7 +90,7 @@ export function KeepSheet({ open, shoot, shoots, onClosed }: Props): ReactNode {
       // It may have changed while the sheet was open.
       scheduler.ask('followKept', shoot.workspaceId);
       if (!kept) void warnOfErasing();
-      close();
+      closing.onClose();
     },
     onError: (error) => toast.error(error),
   });
@@ -98,19 +98,17 @@ export function KeepSheet({ open, shoot, shoots, onClosed }: Props): ReactNode {
     mutationFn: () => shoots.remove(shoot.id),
     onSuccess() {
       toast.success(t('removed'), { description: t('removedDetail') });
-      close();
+      closing.onClose();
     },
     onError: (error) => toast.error(error),
   });
 
   return (
     <Sheet
-      visible={visible}
+      {...closing}
       title={t('keep')}
       subtitle={shoot.name}
       leading={<IconTile icon="arrow-down-circle-outline" />}
-      onClose={close}
-      onClosed={onClosed}
       footer={
         <Stack gap="xs">
           <Button

@@ -28,6 +28,7 @@ import { Pending } from '../../components/feedback/Pending';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { FieldNote } from '../../components/form/Field';
 import { Sheet } from '../../components/sheet/Sheet';
+import { useClosing } from '../../components/sheet/useClosing';
 import { Stack } from '../../components/Stack';
 import { useServices } from '../../services/useServices';
 import { useLetterhead, useMessageCover } from '../../state/messages/useMessage';
@@ -69,7 +70,7 @@ export function MessageSheet({
   const { t } = useTranslation('messages');
   const { composerAbilities, copyRichText } = useServices();
   const isWide = useIsWide();
-  const [visible, setVisible] = useState(true);
+  const closing = useClosing(onClosed);
   const [channel, setChannel] = useState<(typeof CHANNELS)[number]>('email');
   const [hasCover, setHasCover] = useState(true);
   const [chosenLanguage, setLanguage] = useState<Language>();
@@ -182,14 +183,12 @@ export function MessageSheet({
   return (
     <Sheet
       fill
-      visible={visible}
+      {...closing}
       title={t('title')}
       subtitle={t('subtitle')}
       leading={<IconTile icon="mail-open-outline" />}
       dirty={hasUnsentWords}
       footer={!isWide && buttons}
-      onClose={() => setVisible(false)}
-      onClosed={onClosed}
     >
       {isWide ? (
         <Stack grow gap="lg" style={[styles.body, styles.columns]}>

@@ -8,7 +8,7 @@ import {
 } from '@glassine/core/messages/wordings';
 import { LANGUAGE_NAMES } from '@glassine/core/rules/languages';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -21,6 +21,7 @@ import { useSubmit } from '../../components/form/useSubmit';
 import { SettingRow } from '../../components/rows/SettingRow';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import { Sheet } from '../../components/sheet/Sheet';
+import { useClosing } from '../../components/sheet/useClosing';
 import { joinFacts } from '../../locales/format';
 
 const schema = wordingRules.extend({ clientName: plainLine(120), isSaved: z.boolean() });
@@ -46,7 +47,7 @@ export function WordingSheet({
   onClosed,
 }: Props): ReactNode {
   const { t } = useTranslation(['messages', 'common']);
-  const [visible, setVisible] = useState(true);
+  const closing = useClosing(onClosed);
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { subject: wording.subject, body: wording.body, clientName, isSaved: !onUse },
@@ -58,7 +59,7 @@ export function WordingSheet({
   const saving = useSubmit(async ({ subject, body, ...choices }: Values) => {
     if (choices.isSaved) await onSave?.({ subject, body });
     if (isDirty) onUse?.({ subject, body }, choices);
-    setVisible(false);
+    closing.onClose();
   });
 
   function restoreStandard(): void {
@@ -68,10 +69,10 @@ export function WordingSheet({
 
   return (
     <Sheet
-      visible={visible}
+      {...closing}
       title={t('wording.title')}
       subtitle={joinFacts(t(`kinds.${name.kind}`), LANGUAGE_NAMES[name.language])}
-      dirty={isDirty && visible}
+      dirty={isDirty && closing.visible}
       footer={
         <>
           {saving.error && <FieldNote error={errorMessage(saving.error)} />}
@@ -82,8 +83,6 @@ export function WordingSheet({
           />
         </>
       }
-      onClose={() => setVisible(false)}
-      onClosed={onClosed}
     >
       {onUse && (
         <FormTextField

@@ -10,12 +10,12 @@ import { useSubmit } from '../../../components/form/useSubmit';
 import type { IconName } from '../../../components/Icon';
 import { Row } from '../../../components/rows/Row';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useClosing } from '../../../components/sheet/useClosing';
 import { formatDate, joinFacts } from '../../../locales/format';
 import { clientIndexOf, studioOf } from '../../../state/clients/useClientIndex';
 import { useWorkspaceHub } from '../../../state/workspaces/useWorkspace';
 import type { ClientSheetProps } from '../page/shownClient';
 import { FindList } from './FindList';
-import { useClosing } from './useClosing';
 
 /** More than this need a tall sheet and a way to search. */
 const FEW = 8;

@@ -23,11 +23,11 @@ import { Field } from '../../../components/form/Field';
 import { FormTextField } from '../../../components/form/TextField';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useClosing } from '../../../components/sheet/useClosing';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme';
 import { emailInput } from '../../accounts/emailInput';
-import { useClosing } from './useClosing';
 
 const NOBODY = { name: '', email: '', phone: '' };
 /** Stands for a date that was only half typed, which the form then refuses. */

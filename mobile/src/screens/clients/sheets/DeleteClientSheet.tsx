@@ -7,10 +7,10 @@ import { toast } from '../../../components/feedback/toast';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useClosing } from '../../../components/sheet/useClosing';
 import { Text } from '../../../components/Text';
 import { useOpenTab } from '../../../navigation/useAppNavigation';
 import type { ClientSheetProps } from '../page/shownClient';
-import { useClosing } from './useClosing';
 
 const KINDS = ['galleries', 'folders'] as const;
 

@@ -7,12 +7,12 @@ import { toast } from '../../../components/feedback/toast';
 import { Row } from '../../../components/rows/Row';
 import { confirm } from '../../../components/sheet/ask';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useClosing } from '../../../components/sheet/useClosing';
 import { useAttempt } from '../../../state/useAttempt';
 import { useRows } from '../../../state/workspaces/useRows';
 import { Avatar } from '../../accounts/Avatar';
 import type { ClientSheetProps } from '../page/shownClient';
 import { FindList } from './FindList';
-import { useClosing } from './useClosing';
 
 export function MergeSheet({ open, client, onClosed }: ClientSheetProps): ReactNode {
   const { t } = useTranslation('clients', { keyPrefix: 'merge' });

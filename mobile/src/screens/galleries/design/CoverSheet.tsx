@@ -8,6 +8,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { List } from '../../../components/List';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useClosing } from '../../../components/sheet/useClosing';
 import { size, space, useIsWide } from '../../../theme';
 import type { CellControls } from '../../library/grid/cellControls';
 import { gridRows, measureGrid } from '../../library/grid/gridRows';
@@ -26,7 +27,7 @@ export function CoverSheet({ files, onSave, onClosed, ...initial }: Props): Reac
   const { t } = useTranslation('galleries');
   const isWide = useIsWide();
   const width = Math.min(useWindowDimensions().width, size.column);
-  const [visible, setVisible] = useState(true);
+  const closing = useClosing(onClosed);
   const [{ cover, focalPoint }, choose] = useState(initial);
 
   const grid = useMemo(() => measureGrid(width, space.lg, isWide), [width, isWide]);
@@ -49,18 +50,16 @@ export function CoverSheet({ files, onSave, onClosed, ...initial }: Props): Reac
 
   function save(): void {
     onSave({ coverFileId: cover.id, focalPoint });
-    setVisible(false);
+    closing.onClose();
   }
 
   return (
     <Sheet
       fill
-      visible={visible}
+      {...closing}
       title={t('design.cover')}
       dirty={isChanged}
       footer={<Button label={t('cover.save')} onPress={save} />}
-      onClose={() => setVisible(false)}
-      onClosed={onClosed}
     >
       <View style={styles.stage}>
         <FocalPointPicker

@@ -13,6 +13,7 @@ import { CheckboxFace } from '../../../components/controls/Checkbox';
 import { List } from '../../../components/List';
 import { Row } from '../../../components/rows/Row';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useClosing } from '../../../components/sheet/useClosing';
 import { Text } from '../../../components/Text';
 import { joinFacts } from '../../../locales/format';
 import { useServices } from '../../../services/useServices';
@@ -68,14 +69,14 @@ export function ArrivalsSheet({ photos: { gallery, setOpenStep } }: { photos: Ph
   const attempt = useAttempt();
   const ties = use(TiedFoldersContext);
   const waiting = useTiedFolder(gallery.id)?.waiting ?? [];
-  const [visible, setVisible] = useState(true);
+  const closing = useClosing(() => setOpenStep(null));
   const [ticked, setTicked] = useState(() =>
     selectionOf(waiting.flatMap(({ file, fault }) => (fault ? [] : { id: keyOf(file) }))),
   );
   const chosen = waiting.filter(({ file }) => ticked.ids.has(keyOf(file)));
   const { mutateAsync, isPending, variables } = useMutation({
     async mutationFn(answer: 'accept' | 'leaveOut') {
-      if ((await ties?.[answer](gallery.id, chosen)) !== false) setVisible(false);
+      if ((await ties?.[answer](gallery.id, chosen)) !== false) closing.onClose();
     },
   });
   const buttons = (['accept', 'leaveOut'] as const).map((answer) => (
@@ -84,20 +85,13 @@ export function ArrivalsSheet({ photos: { gallery, setOpenStep } }: { photos: Ph
       variant={answer === 'accept' ? 'primary' : 'secondary'}
       label={t(answer === 'accept' ? 'add' : answer, { count: chosen.length })}
       busy={isPending && variables === answer}
-      disabled={chosen.length === 0 || !visible}
+      disabled={chosen.length === 0 || !closing.visible}
       onPress={() => attempt(() => mutateAsync(answer))}
     />
   ));
 
   return (
-    <Sheet
-      fill
-      visible={visible}
-      title={t('title')}
-      footer={buttons}
-      onClose={() => setVisible(false)}
-      onClosed={() => setOpenStep(null)}
-    >
+    <Sheet fill {...closing} title={t('title')} footer={buttons}>
       <List
         data={waiting}
         keyExtractor={({ file }) => keyOf(file)}

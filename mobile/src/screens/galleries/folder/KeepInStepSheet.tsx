@@ -7,6 +7,7 @@ import { toast } from '../../../components/feedback/toast';
 import { Row } from '../../../components/rows/Row';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useClosing } from '../../../components/sheet/useClosing';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../services/useServices';
 import { TiedFoldersContext, useTiedFolder } from '../../../state/uploads/useTiedFolders';
@@ -23,13 +24,13 @@ export function KeepInStepSheet({
   const { folders } = useServices().uploader;
   const ties = use(TiedFoldersContext);
   const tied = useTiedFolder(gallery.id);
-  const [visible, setVisible] = useState(true);
+  const closing = useClosing(() => setOpenStep(null));
   const [showsAtOnce, setShowsAtOnce] = useState(tied?.showsAtOnce ?? false);
 
   async function choose(): Promise<void> {
     const folder = await folders?.keep();
     if (!folder) return;
-    setVisible(false);
+    closing.onClose();
     const workspaceId = editor.open.workspace.id;
     await ties?.save({ ...folder, workspaceId, galleryId: gallery.id, showsAtOnce });
   }
@@ -40,18 +41,16 @@ export function KeepInStepSheet({
   }
 
   async function stop(): Promise<void> {
-    setVisible(false);
+    closing.onClose();
     await ties?.untie(gallery.id);
     toast.success(t('stopped'));
   }
 
   return (
     <Sheet
-      visible={visible}
+      {...closing}
       title={t('title')}
       leading={<IconTile icon="sync-outline" tone="accent" />}
-      onClose={() => setVisible(false)}
-      onClosed={() => setOpenStep(null)}
       footer={
         <>
           <Button

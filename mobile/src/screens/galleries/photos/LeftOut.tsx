@@ -17,6 +17,7 @@ import { List } from '../../../components/List';
 import { Row } from '../../../components/rows/Row';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useClosing } from '../../../components/sheet/useClosing';
 import { isolated } from '../../../locales/format';
 import { useArrangement } from '../../../state/galleries/useGalleries';
 import { useLibrary } from '../../../state/library/useLibrary';
@@ -70,7 +71,7 @@ export function LeftOutNotice({ open, galleryId, onReview, style }: Props): Reac
 export function LeftOutSheet({ photos }: { photos: Photos }): ReactNode {
   const { t } = useTranslation('galleries', { keyPrefix: 'leftOut' });
   const { editor, query, change } = photos;
-  const [visible, setVisible] = useState(true);
+  const closing = useClosing(() => photos.setOpenStep(null));
   const leftOut = useLeftOut(editor.open, query.data);
   const takesRaws = query.data?.takesRaws ?? false;
   const rawSwitch = (
@@ -85,14 +86,7 @@ export function LeftOutSheet({ photos }: { photos: Photos }): ReactNode {
   );
 
   return (
-    <Sheet
-      fill
-      visible={visible}
-      title={t('title')}
-      subtitle={t('safe')}
-      onClose={() => setVisible(false)}
-      onClosed={() => photos.setOpenStep(null)}
-    >
+    <Sheet fill {...closing} title={t('title')} subtitle={t('safe')}>
       <List
         data={leftOut}
         keyExtractor={({ file }) => file.id}

@@ -8,6 +8,7 @@ import { Banner } from '../../../components/feedback/Banner';
 import { Icon } from '../../../components/Icon';
 import { List } from '../../../components/List';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useClosing } from '../../../components/sheet/useClosing';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -55,13 +56,13 @@ export function SwapSheet({ photos, swap }: { photos: Photos; swap: ProposedSwap
   const { t } = useTranslation('galleries', { keyPrefix: 'retouched' });
   const attempt = useAttempt();
   const makeSwap = useSwap(photos);
-  const [visible, setVisible] = useState(true);
+  const closing = useClosing(() => photos.setOpenStep(null));
   const [leftOut, setLeftOut] = useState(selectionOf([]));
   const pairs = swap.pairs.filter(({ old }) => !leftOut.ids.has(old.id));
   const [unmatched] = swap.unmatched;
 
   function replace(): void {
-    setVisible(false);
+    closing.onClose();
     attempt(() => makeSwap({ ...swap, pairs }));
   }
 
@@ -85,17 +86,15 @@ export function SwapSheet({ photos, swap }: { photos: Photos; swap: ProposedSwap
   return (
     <Sheet
       fill
-      visible={visible}
+      {...closing}
       title={t('title')}
       footer={
         <Button
           label={t('confirm', { count: pairs.length })}
-          disabled={pairs.length === 0 || !visible}
+          disabled={pairs.length === 0 || !closing.visible}
           onPress={replace}
         />
       }
-      onClose={() => setVisible(false)}
-      onClosed={() => photos.setOpenStep(null)}
     >
       <List
         data={swap.pairs}

@@ -1,7 +1,8 @@
 import type { Item } from '@glassine/core/library/item';
 import { moveRefusal } from '@glassine/core/library/moveItems';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClosing } from '../../../components/sheet/useClosing';
 import { useAttempt } from '../../../state/useAttempt';
 import { useOpenWorkspace } from '../../../state/workspaces/useWorkspace';
 import { FolderPickerSheet } from '../FolderPickerSheet';
@@ -19,11 +20,11 @@ export function MoveSheet({ items, onClosed }: Props): ReactNode {
   const { t } = useTranslation('library');
   const open = useOpenWorkspace();
   const attempt = useAttempt();
-  const [visible, setVisible] = useState(true);
+  const closing = useClosing(onClosed);
   const { name = '', parentId = null } = items[0] ?? {};
   return (
     <FolderPickerSheet
-      visible={visible}
+      {...closing}
       title={t('move.title', { count: items.length, name: shortened(name) })}
       actionLabel={(folder) => t('move.confirm', { folder })}
       initialFolderId={parentId}
@@ -32,8 +33,6 @@ export function MoveSheet({ items, onClosed }: Props): ReactNode {
         id === parentId ? t('move.alreadyHere') : moveRefusal(open.library, items, id)?.message
       }
       onPick={(id) => attempt(() => moveWithUndo(open, items, id))}
-      onClose={() => setVisible(false)}
-      onClosed={onClosed}
     />
   );
 }

@@ -8,6 +8,7 @@ import { errorMessage } from '../../../components/feedback/errorMessage';
 import { toast } from '../../../components/feedback/toast';
 import { FieldNote } from '../../../components/form/Field';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useClosing } from '../../../components/sheet/useClosing';
 import type { LinkTarget } from '../../../state/sharing/useLinkTarget';
 import { LinkFields } from '../form/LinkFields';
 import { NameField } from '../form/RightsFields';
@@ -24,16 +25,16 @@ interface Props {
 
 export function LinkSettingsSheet({ open, link, target, onSave, onClosed }: Props): ReactNode {
   const { t } = useTranslation(['sharing', 'common']);
-  const [visible, setVisible] = useState(true);
+  const closing = useClosing(onClosed);
   const [before] = useState(link);
   const { control, formState, handleSubmit, setError } = useLinkForm(before);
 
   async function save(values: LinkFormValues): Promise<void> {
     const changes = changedSettings(before, values);
-    if (Object.keys(changes).length === 0) return setVisible(false);
+    if (Object.keys(changes).length === 0) return closing.onClose();
     try {
       await onSave(changes);
-      setVisible(false);
+      closing.onClose();
       toast.success(t('link.changed'));
     } catch (error) {
       setError('root', { message: errorMessage(error) });
@@ -42,7 +43,7 @@ export function LinkSettingsSheet({ open, link, target, onSave, onClosed }: Prop
 
   return (
     <Sheet
-      visible={visible}
+      {...closing}
       title={t('link.changeTitle')}
       subtitle={target.title}
       leading={<TargetPicture item={target.item} />}
@@ -57,8 +58,6 @@ export function LinkSettingsSheet({ open, link, target, onSave, onClosed }: Prop
           />
         </>
       }
-      onClose={() => setVisible(false)}
-      onClosed={onClosed}
     >
       {!target.gallery && <NameField control={control} />}
       <LinkFields control={control} open={open} gallery={target.gallery} />
