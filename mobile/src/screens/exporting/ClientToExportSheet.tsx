@@ -1,12 +1,9 @@
-import { addressesOf, type Client } from '@glassine/core/clients/client';
-import { nameOrder, sortedBy } from '@glassine/core/clients/listing';
+import type { Client } from '@glassine/core/clients/client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../components/rows/Row';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useClosing } from '../../components/sheet/useClosing';
-import { Avatar } from '../accounts/Avatar';
-import { FindList } from '../clients/sheets/FindList';
+import { ClientChoices } from '../clients/sheets/ClientChoices';
 
 interface Props {
   clients: readonly Client[];
@@ -25,16 +22,7 @@ export function ClientToExportSheet({ clients, onChoose, onClosed }: Props): Rea
 
   return (
     <Sheet {...closing} fill title={t('chooseClient')}>
-      <FindList rows={sortedBy(clients, ({ name }) => nameOrder(name))} emptyTitle={t('noClient')}>
-        {(client) => (
-          <Row
-            leading={<Avatar name={client.name} />}
-            title={client.name}
-            subtitle={addressesOf(client).join(', ')}
-            onPress={() => choose(client)}
-          />
-        )}
-      </FindList>
+      <ClientChoices clients={clients} emptyTitle={t('noClient')} onChoose={choose} />
     </Sheet>
   );
 }

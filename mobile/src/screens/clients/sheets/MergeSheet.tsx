@@ -1,18 +1,15 @@
-import { addressesOf, type Client } from '@glassine/core/clients/client';
-import { nameOrder, sortedBy } from '@glassine/core/clients/listing';
+import type { Client } from '@glassine/core/clients/client';
 import { mergeClients } from '@glassine/core/clients/mergeClients';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/feedback/toast';
-import { Row } from '../../../components/rows/Row';
 import { confirm } from '../../../components/sheet/ask';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useClosing } from '../../../components/sheet/useClosing';
 import { useAttempt } from '../../../state/useAttempt';
 import { useRows } from '../../../state/workspaces/useRows';
-import { Avatar } from '../../accounts/Avatar';
 import type { ClientSheetProps } from '../page/shownClient';
-import { FindList } from './FindList';
+import { ClientChoices } from './ClientChoices';
 
 export function MergeSheet({ open, client, onClosed }: ClientSheetProps): ReactNode {
   const { t } = useTranslation('clients', { keyPrefix: 'merge' });
@@ -32,16 +29,11 @@ export function MergeSheet({ open, client, onClosed }: ClientSheetProps): ReactN
 
   return (
     <Sheet {...closing} fill title={t('action')} subtitle={client.name}>
-      <FindList rows={sortedBy(others, ({ name }) => nameOrder(name))} emptyTitle={t('none')}>
-        {(other) => (
-          <Row
-            leading={<Avatar name={other.name} />}
-            title={other.name}
-            subtitle={addressesOf(other).join(', ')}
-            onPress={() => attempt(() => merge(other))}
-          />
-        )}
-      </FindList>
+      <ClientChoices
+        clients={others}
+        emptyTitle={t('none')}
+        onChoose={(other) => attempt(() => merge(other))}
+      />
     </Sheet>
   );
 }
