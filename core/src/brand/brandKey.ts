@@ -18,7 +18,7 @@ export const ownStudioKey = (account: Account): Bytes =>
 /** Under a workspace's key, bound to its id. */
 const wrappedStudioKey = wrappedKey('studio key');
 
-/** The owner's device leaves it and the studio key in the workspace, where editors find them. */
+/** The owner's device leaves the brand key and the studio key in the workspace, for its editors. */
 export async function leaveBrandKey(account: Account, { id, keyring }: Workspace): Promise<void> {
   const { api, primitives } = account;
   const key = workspaceKey(keyring);

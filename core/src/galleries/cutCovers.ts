@@ -6,6 +6,7 @@ import { CUT_OF, isMarkedVariant } from '../crypto/renditions';
 import { openLibraryFile } from '../downloads/libraryFiles';
 import { readWhole } from '../downloads/streams';
 import type { FileItem } from '../library/item';
+import { ascending } from '../lists';
 import { readJpegHeader } from '../previews/jpegHeader';
 import type { ShrinkJpeg } from '../previews/previews';
 import { encodeWithin, pictureSize, PREVIEW } from '../previews/sizes';
@@ -38,7 +39,7 @@ function coversOnShow({ rows, library }: OpenWorkspace): Map<FileItem, Gallery> 
   const oldestFirst = rows
     .list('galleries')
     .rows.filter(isOnShow)
-    .sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
+    .sort((a, b) => a.createdAt - b.createdAt || ascending(a.id, b.id));
   const covers = new Map<FileItem, Gallery>();
   for (const gallery of oldestFirst) {
     const file = coverOf(gallery, library);

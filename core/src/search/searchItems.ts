@@ -111,7 +111,7 @@ export const wordsOf = (text: string): string[] => searchable(text).match(/[^\s,
 
 /** Those of a photo's keywords that a search found it by. */
 export function keywordsFound({ keywords = [] }: PhotoMarks, words: string[]): string[] {
-  return keywords.filter((one) => words.some((word) => oneJoiner(fold(one)).includes(word)));
+  return keywords.filter((one) => words.some((word) => searchable(one).includes(word)));
 }
 
 const hasAll = (name: string, words: string[]): boolean =>

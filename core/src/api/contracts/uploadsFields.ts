@@ -9,7 +9,6 @@ export const FILE_STATUSES = ['uploading', 'stalled', 'ready', 'failed'] as cons
  * when it is adopted. `signed` PDFs do not count towards storage.
  */
 export const FILE_PURPOSES = ['library', 'drop', 'signature', 'signed'] as const;
-export type FilePurpose = (typeof FILE_PURPOSES)[number];
 
 /** The variants that a device makes for each photo and video. */
 export const PICTURES = ['thumbnail', 'preview'] as const;
