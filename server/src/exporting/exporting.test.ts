@@ -1,3 +1,4 @@
+import { DAY, systemClock } from '@glassine/core/clock';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { deleteList } from '@glassine/core/api/contracts/choosing';
 import { createFile } from '@glassine/core/api/contracts/uploads';
@@ -20,6 +21,7 @@ import { addList, arriveToChoose } from '../../../dev/testing/choosing';
 import { startDevice, strictFolder, unpackingInto } from '../../../dev/testing/exporting';
 import { keepTemplate } from '../../../dev/testing/inPerson';
 import { newWorkspace } from '../../../dev/testing/library';
+import { requestFiles } from '../../../dev/testing/requests';
 import { replyAs } from '../../../dev/testing/review';
 import { startTestServer } from '../../../dev/testing/server';
 import { publishGallery } from '../../../dev/testing/sharing';
@@ -32,7 +34,11 @@ const server = await startTestServer();
 afterAll(() => server.close());
 
 /** `onFetch` hears of each request for a stored file, and may throw. */
-function exportOf(account, way, { maxBytes = Infinity, onFetch = (_params) => {}, unsent } = {}) {
+function exportOf(
+  account,
+  way,
+  { maxBytes = Infinity, onFetch = (_params) => {}, unsent, clock = systemClock } = {},
+) {
   const files = new Map<string, Buffer>();
   const download = async (endpoint, input) => {
     onFetch(input.params);
@@ -42,7 +48,7 @@ function exportOf(account, way, { maxBytes = Infinity, onFetch = (_params) => {}
   const { vault } = startDevice(account);
   const outlet = async () =>
     way === 'zips' ? { zips: unpackingInto(files, maxBytes) } : { folder: strictFolder(files) };
-  const launch = () => new Exporter({ ...startDevice(watched, vault), unsent }, outlet);
+  const launch = () => new Exporter({ ...startDevice(watched, vault), unsent, clock }, outlet);
   const text = (ending) => String([...files].find(([path]) => path.endsWith(ending))?.[1]);
   const made = {
     files,
@@ -356,4 +362,14 @@ test('one clientâ€™s export has all that is theirs, and nothing of anyone elseâ€
   expect(made.json('gallery.json').title).toBe('Portraits');
   expect(made.json('request.json').title).toBe('Contract');
   expect([...made.files].join()).not.toContain('Bertram');
+});
+
+test('a file request that has closed since its row was synced is exported as expired', async () => {
+  const open = await newStudio(server);
+  const expiresAt = server.clock.now() + DAY;
+  await requestFiles(open, 'Logos', { expiresAt });
+  const clock = { ...systemClock, now: () => expiresAt };
+  const made = exportOf(open.account, 'folder', { clock });
+  await made.start();
+  expect(made.csv('requests.csv')).toMatchObject([{ Title: 'Logos', Status: 'expired' }]);
 });

@@ -1,6 +1,7 @@
 // A workspace's lists, each as JSON and as CSV. Fields are named one by one, so that no key is among them.
 import { cameraNameOf, isFile, originalNameOf, studioOf } from '../../library/item';
 import { marksOf } from '../../library/photoMarks';
+import { statusAt } from '../../requests/rules';
 import { linkStatus, type NamedLink } from '../../sharing/linkStatus';
 import type { Columns } from '../../csv';
 import { workspacePlace } from '../places';
@@ -104,12 +105,12 @@ function linksTable({ clock }: Run, scope: Scope): Generator<Entry> {
   });
 }
 
-function requestsTable({ ledger }: Run, scope: Scope): Generator<Entry> {
+function requestsTable({ ledger, clock }: Run, scope: Scope): Generator<Entry> {
   const rows = scope.requests.map((request) => ({
     id: request.id,
     title: request.title,
     instructions: request.instructions,
-    status: request.status,
+    status: statusAt(request, clock.now()),
     received: request.receivedCount,
     path: ledger.pathOf(request.folderId ?? '') ?? null,
     createdAt: isoTime(request.createdAt),

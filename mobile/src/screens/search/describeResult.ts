@@ -2,6 +2,7 @@ import { formatShootDate, type Client } from '@glassine/core/clients/client';
 import { coverOf } from '@glassine/core/galleries/cover';
 import type { Item } from '@glassine/core/library/item';
 import type { Library } from '@glassine/core/library/library';
+import { statusAt } from '@glassine/core/requests/rules';
 import type { Found } from '@glassine/core/search/searchStudio';
 import type { IconName } from '../../components/Icon';
 import { formatDate, isolated } from '../../locales/format';
@@ -75,9 +76,9 @@ export function describeResult(found: Found, library: Library, elsewhere?: strin
       };
     }
     case 'requests': {
-      const { title, status, receivedCount: count } = found.request;
+      const { title, receivedCount: count } = found.request;
       const facts = [
-        i18n.t(`requests:status.${status}`),
+        i18n.t(`requests:status.${statusAt(found.request, Date.now())}`),
         i18n.t('requests:files', { count }),
         elsewhere,
       ];
