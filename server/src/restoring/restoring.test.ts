@@ -122,7 +122,7 @@ test('what was revoked, deleted, unpublished, closed or cancelled after the back
   await phone.sync();
 
   // The second time, the server has lost the replay too.
-  for (const _time of ['first', 'second']) {
+  for (let times = 0; times < 2; times++) {
     await restore();
     expect(await outcome(stolen.api.call(getProfile))).toBe('works');
     await phone.resume();
