@@ -37,7 +37,7 @@ test('acceptance 3: a new account’s shoot reaches a client unchanged, and the 
       .poll(async () => Math.max(...(await drawnWidths(tile(client, name)))))
       .toBeGreaterThan(300);
     await button(client, `Open ${name}`).click();
-    const download = await downloadBy(button(viewer(client), /^Download/));
+    const download = await downloadBy(button(viewer(client), /^Download( original)?$/));
     expect([download.name, sha256(download.bytes)]).toEqual([name, sha256(buffer)]);
     await client.keyboard.press('Escape');
     await expect(viewer(client)).toBeHidden();

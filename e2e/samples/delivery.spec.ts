@@ -32,6 +32,6 @@ test('every sample JPEG reaches the client with its name and its SHA-256', async
   const client = await anotherBrowser({ viewport: { width: 1280, height: 800 } });
   await client.goto(url);
   await button(client, `Open ${items[0]!.name}`).click();
-  const { name, bytes } = await downloadBy(button(viewer(client), /^Download/));
+  const { name, bytes } = await downloadBy(button(viewer(client), /^Download( original)?$/));
   expect([name, sha256(bytes)]).toEqual([items[0]!.name, sent[name]]);
 });
