@@ -40,6 +40,7 @@ function save(open: OpenWorkspace, items: FolderItem[], ifTaken?: () => void): P
         some.map(async (folder) => ({
           id: folder.id,
           parentId: folder.parentId,
+          isHeld: folder.isHeld,
           ...(await sealItem(account.primitives, keyring, folder)),
         })),
       );
@@ -78,36 +79,43 @@ export async function createFolder(
   return withName(folder, await renameItem(open, folder.id, name));
 }
 
+/** For each path, which of its folders are held back from links if they have to be made. */
+export type HeldAlongPaths = readonly (readonly boolean[] | undefined)[];
+
 /** Gives the folder at the end of each path of names, and those that would have to be made. */
 export async function planFolders(
   open: OpenWorkspace,
   topId: string | null,
   paths: readonly (readonly string[])[],
+  held: HeldAlongPaths = [],
 ): Promise<{ folderIds: (string | null)[]; made: FolderItem[] }> {
   const library = await wholeLibrary(open);
   const depth = library.path(topId).length;
   if (paths.some((path) => !fitsUnder(depth, path.length))) throw tooDeep();
 
   const made: FolderItem[] = [];
-  const finders = new Map<string | null, (name: string) => string>();
+  type Finder = (name: string, isHeld?: boolean) => string;
+  const finders = new Map<string | null, Finder>();
 
-  function createFinder(parentId: string | null): (name: string) => string {
+  function createFinder(parentId: string | null): Finder {
     const siblings = library.children(parentId);
     const ids = new Map(
       siblings.filter(isFolder).map(({ id, name }) => [comparableName(name), id]),
     );
     const freeName = createNamer(siblings.map(({ name }) => name));
-    return (name) =>
+    return (name, isHeld) =>
       remembered(ids, comparableName(name), () => {
         const folder = newFolder(open, parentId, freeName(name, 'folder'));
-        made.push(folder);
+        made.push(isHeld ? { ...folder, isHeld } : folder);
         return folder.id;
       });
   }
 
-  const enter = (parentId: string | null, name: string): string =>
-    remembered(finders, parentId, () => createFinder(parentId))(repairName(name, 'folder'));
-  return { folderIds: paths.map((path) => path.reduce(enter, topId)), made };
+  const enter = (parentId: string | null, name: string, isHeld?: boolean): string =>
+    remembered(finders, parentId, () => createFinder(parentId))(repairName(name, 'folder'), isHeld);
+  const folderIds = paths.map((path, index) =>
+ path.reduce<string | null>((id, name, level) => enter(id, name, held[index]?.[level]), topId));
+  return { folderIds, made };
 }
 
 /** Gives the folder at the end of each path of names, and makes those that are not there yet. */
@@ -115,8 +123,9 @@ export async function ensureFolders(
   open: OpenWorkspace,
   topId: string | null,
   paths: readonly (readonly string[])[],
+  held?: HeldAlongPaths,
 ): Promise<(string | null)[]> {
-  const { folderIds, made } = await planFolders(open, topId, paths);
+  const { folderIds, made } = await planFolders(open, topId, paths, held);
   if (made.length > 0) await save(open, made);
   return folderIds;
 }

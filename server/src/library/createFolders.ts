@@ -25,14 +25,15 @@ export const NEW_FOLDERS: RateLimit = {
 /**
  * Counts the folders in all of the owner's workspaces, those in Recently Deleted too. Held ones are
  * bounded by the files that clients sent in them, and must not use up the studio's own allowance.
+ * Nothing bounds the held ones that a member asks for, so then all are counted.
  */
-async function requireFewEnough(tx: Database, ownerId: string): Promise<void> {
+async function requireFewEnough(tx: Database, ownerId: string, countsHeld: boolean): Promise<void> {
   const owned = tx
     .select({ id: workspaces.id })
     .from(workspaces)
     .where(eq(workspaces.ownerId, ownerId));
   const { storageUsed } = await tx.select().from(users).where(eq(users.id, ownerId)).then(onlyRow);
-  const isCounted = and(inArray(folders.workspaceId, owned), not(folders.isHeld));
+  const isCounted = and(inArray(folders.workspaceId, owned), countsHeld ? undefined : not(folders.isHeld));
   if ((await tx.$count(folders, isCounted)) > mostFolders(storageUsed)) {
     throw new ApiError(
       422,
@@ -61,11 +62,12 @@ export async function createFolders(
     const depth = parentDepth + 1;
     depths.set(folder.id, depth);
     const facts = { workspaceId, keyVersion, depth, changeNumber, createdAt: ctx.clock.now() };
-    return { ...folder, ...facts, isHeld, folderKeyWrapped: keyWrapped };
+    return { ...folder, ...facts, isHeld: isHeld ?? folder.isHeld, folderKeyWrapped: keyWrapped };
   });
 
   const { rowCount } = await tx.insert(folders).values(rows).onConflictDoNothing();
   if (rowCount !== rows.length) throw idTaken();
-  if (!isHeld) await requireFewEnough(tx, workspace.ownerId);
+  const asksForHeld = body.folders.some((folder) => folder.isHeld);
+  if (!isHeld) await requireFewEnough(tx, workspace.ownerId, asksForHeld);
   await saveGrants(tx, workspaceId, body.grants);
 }

@@ -8,6 +8,7 @@ import { moveItems } from '@glassine/core/library/moveItems';
 import { adoptArrivals } from '@glassine/core/requests/adopt';
 import { heldBelow, releaseItems, sharedFoldersAbove } from '@glassine/core/requests/held';
 import { settleOwedGrants } from '@glassine/core/sharing/owedGrants';
+import { copySources, emptyFoldersIn, planCopy } from '@glassine/core/team/copyPlan';
 import { restoreItems, trashItems } from '@glassine/core/trash/trashItems';
 import { sourceFromItem } from '@glassine/core/uploads/picking/librarySource';
 import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
@@ -124,6 +125,33 @@ test('a copy in another workspace is held too', async () => {
   const gallery = await publishGallery(other, { title: 'Copies', itemIds: [copy!.id] });
   const { rows } = await server.pool.query('select is_held from files where id = $1', [copy!.id]);
   expect([await seenThrough(gallery), rows]).toEqual([[], [{ is_held: true }]]);
+});
+
+test('a received folder’s copy is held until it is released, and the studio’s own are not', async () => {
+  const { studio, wedding, receive } = await setUp();
+  const { bill } = await receive();
+  const other = await newWorkspace(studio.account, 'Retouching');
+  const queue = queueFor(libraryTarget(other, bufferTransfer));
+  const sources = await copySources(other, planCopy(studio.library, [wedding]));
+  await queue.add(
+    { targetId: 'other', label: 'Retouching' },
+    sources.map((source) => ({ source, name: source.name, folderId: null, newFolders: source.folders })),
+  );
+  const isDone = () => uploadsIn(queue).every(({ status }) => status === 'done');
+  await expect.poll(isDone, { timeout: 20_000 }).toBe(true);
+
+  const copies = (await other.sync()).children(null);
+  const link = await shareItems(other, [copies[0]!.id]);
+  expect(await seenThrough(link)).toEqual(['Inbox', 'ours.jpg']);
+  const owed = await other.account.api.call(listOwedGrants, { params: other.workspace });
+  expect(owed.shares.flatMap(({ itemIds }) => itemIds)).toEqual([]);
+
+  await releaseItems(other, heldBelow(other.library, copies).filter(({ name }) => name === 'bill.jpg'));
+  await settleOwedGrants(other);
+  expect(await seenThrough(link)).toEqual(['Inbox', 'Private', 'bill.jpg', 'ours.jpg']);
+
+  await createFolder(studio, bill.parentId, 'Empty');
+  expect(emptyFoldersIn(studio.library, [wedding])).toEqual([]);
 });
 
 test('the server neither stores nor honours a grant for a held file', async () => {

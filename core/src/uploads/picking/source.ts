@@ -19,6 +19,8 @@ export interface SourceFacts {
   uri?: string;
   /** The picked or dropped folders that it is inside, outermost first. */
   folders?: string[];
+  /** For each of `folders`, whether it is the copy of a received one, held back from links. */
+  heldFolders?: boolean[];
 }
 
 /** A file on this device, read a range at a time. */
@@ -53,8 +55,9 @@ export const foldersOf = ({ folders = [] }: SourceFacts): string[] =>
   folders.map((name) => repairName(name, 'folder'));
 
 export function factsOf(source: SourceFacts): SourceFacts {
-  const { name, size, modifiedAt, originalDate, uri, folders } = source;
-  return { name, mimeType: mimeTypeOf(source), size, modifiedAt, originalDate, uri, folders };
+  const { name, size, modifiedAt, originalDate, uri, folders, heldFolders } = source;
+  const mimeType = mimeTypeOf(source);
+  return { name, mimeType, size, modifiedAt, originalDate, uri, folders, heldFolders };
 }
 
 /** A browser's address only finds a handle again, so its decoders must not be given it. */

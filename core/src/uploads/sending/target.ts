@@ -13,6 +13,7 @@ import { textToBytes, type Bytes } from '../../bytes';
 import { throwIfCancelled } from '../../cancelling';
 import type { Rendition } from '../../crypto/content';
 import type { ItemRecord, StudioRecord } from '../../crypto/itemKeys';
+import type { HeldAlongPaths } from '../../library/createFolder';
 import type { Payload, Transfer } from './transfer';
 import { UploadError } from '../failures';
 
@@ -48,7 +49,7 @@ export interface Target {
   /** Like `abort`, but keeps a photo that some gallery or link still shows. */
   dropSuperseded?(fileId: string): Promise<AbortOutcome>;
   /** Gives the folder at the end of each path of names, and makes those that are not there yet. */
-  makeFolders?(topId: string | null, paths: string[][]): Promise<(string | null)[]>;
+  makeFolders?(topId: string | null, paths: string[][], held?: HeldAlongPaths): Promise<(string | null)[]>;
 }
 
 type Address = Pick<Endpoint, 'summary' | 'method' | 'path' | 'access'>;
