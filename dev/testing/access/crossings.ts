@@ -144,7 +144,7 @@ async function throughSharing(cross: Cross, shoot: Shoot, ids: Ids): Promise<Row
     selectionMin: null,
     selectionMax: null,
     dueOn: null,
-    isTogether: true,
+    isTogether: false,
   };
   const template = { ...fresh, layoutEnc: SEALED, fileId: ids.contract };
   return [

@@ -95,8 +95,11 @@ const album = {
   isTogether: true,
   linkIds: null,
 };
+// The first list takes over the selection that was sent in private.
+const lists = [{ ...album, id: randomUUID(), isTogether: false }, album];
 async function countLists({ api }) {
-  await open.account.api.call(choosing.putList, { params: { id, listId: album.id }, body: album });
+  for (const body of lists)
+  await open.account.api.call(choosing.putList, { params: { id, listId: body.id }, body });
   return (await api.call(choosing.readOwnLists)).lists.length;
 }
 const noMarker = { body: { marker: null } };
@@ -126,7 +129,7 @@ const TABLE = [
   ['own hearts', calling(actions.readOwnPicks, undefined, (picks) => picks.hearts.length), [2, 1, 2, 0]],
   ['own comments', calling(actions.readOwnPicks, undefined, (picks) => picks.comments.length > 0), [true, false, true, true]],
   ['own selections', calling(actions.readOwnPicks, undefined, (picks) => picks.selections.length), [1, 0, 1, 0]],
-  ['named lists', { endpoint: choosing.readOwnLists, run: countLists }, [1, 0, 1, 0]],
+  ['named lists', { endpoint: choosing.readOwnLists, run: countLists }, [2, 0, 2, 0]],
   ['a pick', acting({ type: 'pick', listId: album.id, photoId: rings.id, isShared: true }), [OK, 'selections_off', OK, 'selections_off']],
   ['an approval', acting({ type: 'verdict', photoId: rings.id, versionId: rings.id, verdict: 'approval' }), ['approval_off', 'approval_off', 'approval_off', OK]],
   ['approvals', calling(review.listSharedVerdicts, undefined, (reply) => reply.verdicts.length), [0, 0, 0, 1]],

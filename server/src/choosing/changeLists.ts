@@ -1,7 +1,7 @@
 import { MAX_LISTS, type SealedList } from '@glassine/core/api/contracts/choosing';
 import { areLimitsInOrder } from '@glassine/core/api/contracts/galleries';
 import { ApiError, notFound } from '@glassine/core/api/errors';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { GalleryPlace } from '../activity/clients';
 import { announceChange, announceEntries, withdraw } from '../activity/recordActivity';
 import type { Context } from '../context';
@@ -46,6 +46,32 @@ async function takeOverUnnamed(tx: Database, galleryId: string, listId: string):
     order by sequence`);
 }
 
+/**
+ * Private picks may never be shared, and shared ones are no one person's. So a list cannot go from
+ * one kind to the other while that would leave picks or a sending behind.
+ */
+async function requireNothingLeftBehind(
+  tx: Database,
+  galleryId: string,
+  list: typeof lists.$inferSelect | undefined,
+  isTogether: boolean,
+): Promise<void> {
+  if ((list?.isTogether ?? false) === isTogether) return;
+  const isLeftBehind = and(
+    eq(actions.galleryId, galleryId),
+    list ? eq(actions.listId, list.id) : and(isNull(actions.listId), eq(actions.type, 'selection')),
+    isTogether ? isNull(actions.sharedOn) : isNotNull(actions.sharedOn),
+  );
+  if ((await tx.$count(actions, isLeftBehind)) === 0) return;
+  throw new ApiError(
+    409,
+    'list_in_use',
+    isTogether
+      ? 'Clients have already chosen in private. Keep this list as it is, and add another to choose together.'
+      : 'Clients have already chosen together. Keep this list as it is, and add another for each to fill.',
+  );
+}
+
 async function announceList(tx: Database, gallery: GalleryPlace, listId: string): Promise<void> {
   await announceEntries(tx, eq(entries.listId, listId));
   await announceChange(tx, gallery.workspaceId, gallery.id);
@@ -66,6 +92,9 @@ export async function storeList(
     const before = await tx.select().from(lists).where(isListOf(gallery.id));
     if (before.filter((list) => list.id !== id).length >= MAX_LISTS)
       throw new ApiError(422, 'too_many_lists', 'A gallery can have up to ten lists.');
+    const current = before.find((list) => list.id === id);
+    if (current || before.length === 0)
+      await requireNothingLeftBehind(tx, gallery.id, current, settings.isTogether);
     const position = Math.max(0, ...before.map((list) => list.position)) + 1;
     const { rowCount } = await tx
       .insert(lists)

@@ -151,6 +151,9 @@ describe('a named list', () => {
     await ana.pick(own, a);
     const album = { ...own, isTogether: true };
     const fillFrom = (linkIds) => saveList(owner, gallery, { ...album, linkIds });
+    await expect(fillFrom(null)).rejects.toMatchObject({ code: 'list_in_use' });
+    expect([await ana.holds(own), await ben.holds(own)]).toEqual([[a], []]);
+    await ana.unpick(own, a);
     await fillFrom(null);
     expect(await codes(ana.pick(own, c))).toEqual(['list_changed']);
     await ana.pick(album, b);
@@ -165,6 +168,22 @@ describe('a named list', () => {
     await expect(fillFrom([(await publishShoot(server)).linkId])).rejects.toThrow(
       'no longer available',
     );
+  });
+
+  test('stays locked once sent, since it cannot be switched either way', async () => {
+    const { ana, ben, add, owner, gallery, photos } = await setUp();
+    const inUse = { code: 'list_in_use' };
+    await ana.select([photos[0]]);
+    await expect(add('Album', { isTogether: true })).rejects.toMatchObject(inUse);
+    const [own, shared] = [await add('Album'), await add('Prints', { isTogether: true })];
+    await ben.pick(shared, photos[1]);
+    await ben.sendList(shared);
+    for (const list of [own, shared]) {
+      const switched = { ...list, isTogether: !list.isTogether };
+      await expect(saveList(owner, gallery, switched)).rejects.toMatchObject(inUse);
+      await saveList(owner, gallery, { ...list, name: 'Renamed' });
+      expect(await codes(ana.pick(list, photos[2]))).toEqual(['list_sent']);
+    }
   });
 
   test('passes to a link’s replacement', async () => {

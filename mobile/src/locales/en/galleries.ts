@@ -218,7 +218,7 @@ export const galleries = {
     together: 'Chosen together',
     togetherHint: 'People see each other’s picks, under one count.',
     aloneHint: 'Each person now fills their own.',
-    afresh: 'Picks made so far are not carried over.',
+    afresh: 'Hearts are not added, and a list with picks can’t be switched.',
     hasDate: 'Due date',
     dueOn: 'Due on',
     due: 'Due {{date}}',
