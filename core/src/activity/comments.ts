@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import type { Base64, Bytes } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { sealedJson } from '../crypto/sealed';
-import { markSchema, type Mark } from '../review/marks';
+import { markSchema, pinSchema, type Mark } from '../review/marks';
 
 export const MAX_COMMENT_LENGTH = 2000;
 
@@ -19,18 +19,18 @@ export const commentText = z.string().check(
 /** Under the gallery's key, bound to the id of the comment or selection. Unmarked, it is just text. */
 export const commentBody = sealedJson(
   'comment',
-  z.union([commentText, z.object({ text: commentText, mark: z.optional(markSchema) })]),
+  z.union([commentText, z.object({ text: commentText, mark: z.optional(markSchema), pin: z.optional(pinSchema) })]),
 );
 
-export const bodyOf = (text: string, mark?: Mark | null): string | { text: string; mark: Mark } =>
-  mark ? { text, mark } : text;
+export const bodyOf = (text: string, mark?: Mark | null, pin?: number): string | { text: string; mark: Mark; pin?: number } =>
+  mark ? { text, mark, pin } : text;
 
 interface Sealed {
   id: string;
   bodyEnc: Base64 | null;
 }
 
-export type WithText<Row> = Row & { text: string | null; mark?: Mark };
+export type WithText<Row> = Row & { text: string | null; mark?: Mark; pin?: number };
 
 /** A client can send any bytes, and one bad comment must not hide the rest: it reads as null. */
 async function openBody(

@@ -13,6 +13,9 @@ export const markSchema = z
   .array(z.tuple([coordinate, coordinate]))
   .check(z.minLength(1), z.maxLength(MOST_POINTS));
 
+const HIGHEST_PIN = 9999;
+export const pinSchema = z.int().check(z.gte(1), z.lte(HIGHEST_PIN));
+
 export type Mark = z.infer<typeof markSchema>;
 export type MarkPoint = Mark[number];
 
@@ -85,18 +88,38 @@ export interface Pin {
 interface Note {
   id: string;
   mark?: Mark;
+  /** The number that its pin was given when it was written. */
+  pin?: number;
   versionId: string | null;
   isShared: boolean;
 }
 
-/** One version's pins. Shared ones count first, so that "pin 2" is the same to all who read them. */
-export const pinsOn = (notes: readonly Note[], versionId: string | null): Pin[] =>
-  notes
-    .flatMap(({ id, mark, ...note }) =>
-      mark && note.versionId === versionId ? { ...note, id, mark } : [],
-    )
-    .sort((a, b) => Number(b.isShared) - Number(a.isShared))
-    .map(({ id, mark }, index) => ({ id, mark, number: index + 1 }));
+/**
+ * One version's pins, each with the number that it was given. Of two with the same, the later takes
+ * the next that is free. Shared ones go first, so that "pin 2" is the same to all who read them.
+ */
+export function pinsOn(notes: readonly Note[], versionId: string | null): Pin[] {
+  const pins = new Map<number, Pin>();
+  for (const isShared of [true, false]) {
+    const displaced: Pin[] = [];
+    for (const { id, mark, pin: number = 1, ...note } of notes) {
+      if (!mark || note.versionId !== versionId || note.isShared !== isShared) continue;
+      if (pins.has(number)) displaced.push({ id, mark, number });
+      else pins.set(number, { id, mark, number });
+    }
+    let number = 1;
+    for (const pin of displaced) {
+      number = Math.max(number, pin.number);
+      while (pins.has(number)) number++;
+      pins.set(number, { ...pin, number });
+    }
+  }
+  return [...pins.values()].sort((a, b) => a.number - b.number);
+}
+
+/** The number for a new pin, after those in the notes that its readers see. */
+export const nextPin = (notes: readonly Note[], versionId: string): number =>
+  Math.min(HIGHEST_PIN, (pinsOn(notes, versionId).at(-1)?.number ?? 0) + 1);
 
 /** The number of each pin on a photo, by its comment's id. Each version counts from one. */
 export const pinNumbers = (notes: readonly Note[]): Map<string, number> =>

@@ -1,5 +1,5 @@
 import { bodyOf, commentBody } from '@glassine/core/activity/comments';
-import { pinNumbers } from '@glassine/core/review/marks';
+import { nextPin, pinNumbers } from '@glassine/core/review/marks';
 import { may } from '@glassine/core/rules/linkRights';
 import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import { closeOutline, locationOutline, lockClosedOutline, peopleOutline } from 'ionicons/icons';
@@ -56,6 +56,7 @@ function Composer({ file }: Props): JSX.Element {
   // What was begun in private stays so, on another link or after this one starts to share.
   const [begunInPrivate, setBegunInPrivate] = useDraft(`private.${photoId}`);
   const isShared = may(rights, 'sharedComments') && !begunInPrivate;
+  const readAlong = useThread(photoId).filter((note) => note.isShared || !isShared);
   const root = useRef<HTMLDivElement>(null);
   const marking = isMarking.value;
 
@@ -67,7 +68,8 @@ function Composer({ file }: Props): JSX.Element {
 
   async function send(text: string): Promise<void> {
     const [id, draft] = [crypto.randomUUID(), draftMarkOn(versionId)];
-    const bodyEnc = await commentBody.seal(cipher, key, id, bodyOf(text, draft.value));
+    const body = bodyOf(text, draft.value, nextPin(readAlong, versionId));
+    const bodyEnc = await commentBody.seal(cipher, key, id, body);
     act({ id, type: 'comment', photoId, versionId, isShared, bodyEnc });
     draft.value = null;
     isMarking.value = false;

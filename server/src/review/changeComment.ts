@@ -14,6 +14,7 @@ import { pushes } from '../db/schema/notifications';
 import { deletedComments } from '../db/schema/review';
 import { defineJob, NIGHTLY } from '../jobs/job';
 import type { Visit } from '../visitors/requireVisitor';
+import { linkCarrying } from './threads';
 
 /** An undo can wait this long in a browser that has lost its signal. */
 const KEPT_MS = 7 * DAY;
@@ -89,7 +90,8 @@ export async function restoreComment(tx: Database, visit: Visit, id: string): Pr
   const { visitorId, linkId } = onlyRow(
     await tx.update(entries).set({ count: 1 }).where(eq(entries.id, id)).returning(),
   );
-  await tx.insert(actions).values({ ...comment, visitorId, linkId });
+  const sharedOn = comment.sharedOn && (await linkCarrying(tx, comment.sharedOn));
+  await tx.insert(actions).values({ ...comment, visitorId, linkId, sharedOn });
   for (const { userId, mailed } of unread) {
     await tx.execute(sql`
       insert into ${unreadActivity} (user_id, item_id, entry_id, mailed)

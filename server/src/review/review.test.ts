@@ -141,6 +141,20 @@ describe('threads', () => {
     expect(await texts(await arriveToReview(server, url, 'Cleo'))).toEqual(['Warmer']);
   });
 
+  test('a comment restored after its link was replaced joins the replacement’s thread', async () => {
+    const { open, ana, a, linkId } = await inReview();
+    const email = newEmail();
+    await proveEmail(server, ana.api, email);
+    const commentId = await ana.note(a.id, 'Warmer');
+    const [comment] = await ana.thread();
+    await ana.send({ id: randomUUID(), type: 'deleteComment', commentId });
+    const { url } = await renewLink(open, linkId);
+    const again = await arriveToReview(server, url, 'Ana');
+    await proveEmail(server, again.api, email);
+    expect(await again.send({ id: randomUUID(), type: 'restoreComment', comment })).toEqual([]);
+    expect(await texts(await arriveToReview(server, url, 'Cleo'))).toEqual(['Warmer']);
+  });
+
   test('nobody edits, deletes or restores another’s comment', async () => {
     const { ana, ben, a } = await inReview();
     const commentId = await ana.note(a.id, 'Warmer');

@@ -47,6 +47,16 @@ export async function announceToThread(tx: Database, linkId: string | SQL): Prom
   for (const { shareId } of links) await publish(tx, `share:${shareId}`, { kind: 'thread' });
 }
 
+/** The link that has a thread today, after any number of replacements. */
+export async function linkCarrying(tx: Database, linkId: string): Promise<string | null> {
+  const [link] = await tx
+    .select({ replacedById: shareLinks.replacedById })
+    .from(shareLinks)
+    .where(eq(shareLinks.id, linkId));
+  if (!link) return null;
+  return link.replacedById ? linkCarrying(tx, link.replacedById) : linkId;
+}
+
 /** A link's replacement carries its conversation on. */
 export async function moveThread(tx: Database, fromId: string, toId: string): Promise<void> {
   await tx.update(actions).set({ sharedOn: toId }).where(eq(actions.sharedOn, fromId));

@@ -1,6 +1,6 @@
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { FileItem } from '@glassine/core/library/item';
-import { pinNumbers, pinsOn, type Mark } from '@glassine/core/review/marks';
+import { nextPin, pinNumbers, pinsOn, type Mark } from '@glassine/core/review/marks';
 import { sharesComments, threadsOf, type Thread } from '@glassine/core/review/threads';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -118,6 +118,7 @@ export function PhotoThreads({ gallery, photoId, file }: Props): ReactNode {
             label={t(`review:threads.write.${audience}`, { name })}
             sendLabel={t(`review:threads.send.${audience}`)}
             mark={marks[key] ?? null}
+            pin={nextPin(audience === 'studio' ? comments : written, file.id)}
             onMark={(mark) => setMark(key, mark)}
           />
         )}

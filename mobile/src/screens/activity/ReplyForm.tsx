@@ -74,6 +74,8 @@ interface Props extends MarkProps {
   photoId: string;
   file: FileItem;
   readers: Readers;
+  /** The number that its pin would have. */
+  pin: number;
   /** It would start its thread, and stays folded away until it is asked for. */
   isFirst: boolean;
   label: string;
@@ -86,7 +88,7 @@ export function ReplyForm(props: Props): ReactNode {
 
 function LoadedReplyForm(props: Props): ReactNode {
   const { gallery, photoId, file, readers, draftKey, label, mark, onMark } = props;
-  const reply = useReply(gallery, { ...readers, photoId, versionId: file.id }, mark);
+  const reply = useReply(gallery, { ...readers, photoId, versionId: file.id }, mark, props.pin);
   const vault = useVault();
   const draft = replyDraft(draftKey);
   const [hadDraft] = useState(Boolean(draft ?? mark));

@@ -34,6 +34,7 @@ test('a stroke drawn by finger is sealed with its note, and comes back as a numb
     repliedBy: 'Jo',
     visitorId: null,
     sharedOn: null,
+    isShared: false,
     resolvedAt: null,
     editedAt: null,
     createdAt: 1,
@@ -66,6 +67,7 @@ test('a stroke drawn by finger is sealed with its note, and comes back as a numb
       [2500, 5000],
       [5000, 0],
     ],
+    pin: 1,
     versionId: photo.id,
   });
   expect(everythingSent()).not.toMatch(/Straighten|2500,5000/);

@@ -73,13 +73,14 @@ export function useReply(
   gallery: Gallery,
   place: Readers & { photoId: string; versionId: string },
   mark: Mark | null,
+  pin: number,
 ): (text: string, seed: FormSeed) => Promise<void> {
   const { primitives } = useAccount();
   const answer = useAnswer();
   const readComments = useReadComments(gallery.id, place.photoId);
   return async (text, seed) => {
     const id = idFrom(seed, 'reply');
-    const bodyEnc = await commentBody.seal(primitives, gallery.key, id, bodyOf(text, mark));
+    const bodyEnc = await commentBody.seal(primitives, gallery.key, id, bodyOf(text, mark, pin));
     const body = { ...place, id, bodyEnc };
     await answer((api) => api.call(replyToClient, { params: { id: gallery.id }, body }));
     readComments();
