@@ -5,6 +5,7 @@ import { ascending } from '../lists';
 import { isPending, standingAt } from '../rules/signatureStatus';
 import { linkStatus, type NamedLink } from '../sharing/linkStatus';
 import type { SignatureRequest } from '../signatures/requests';
+import { lacksRole } from '../signatures/timeline';
 import type { Belongings } from './belongings';
 import { toShootDate, type Client } from './client';
 
@@ -21,6 +22,7 @@ export const LIST_STATES = [
   'waiting',
   'receiving',
   'signed',
+  'partlySigned',
   'expired',
   'ended',
   'archived',
@@ -48,7 +50,8 @@ export function linkState(link: NamedLink, now: number): ListState {
 export function signatureState(request: SignatureRequest, now: number): ListState {
   const standing = standingAt(request, now);
   if (isPending(standing)) return 'waiting';
-  return standing === 'signed' ? 'signed' : 'ended';
+  if (standing !== 'signed') return 'ended';
+  return lacksRole(request) ? 'partlySigned' : 'signed';
 }
 
 export const nameOrder = (name: string): string => orderKey(fold(name));

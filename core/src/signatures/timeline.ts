@@ -23,8 +23,8 @@ export interface Step {
   at: number | null;
 }
 
-/** A request's standing, with the two moments that only its sender sees. */
-export type Stage = Standing | 'unsent' | 'checking';
+/** A request's standing, with the stages that only its sender sees. */
+export type Stage = Standing | 'unsent' | 'checking' | 'partlySigned';
 
 /** Nothing shows that this signer has ever had their link. */
 export const lacksLink = ({ seat, handedOverAt, confirmedAt, viewedAt }: Signer): boolean =>
@@ -34,10 +34,14 @@ export const lacksLink = ({ seat, handedOverAt, confirmedAt, viewedAt }: Signer)
 export const dateOf = ({ inPerson, signedAt, createdAt }: SignatureRequest): number =>
   inPerson?.[0]?.signedAt ?? signedAt ?? createdAt;
 
+/** Signed in person, and finished without someone whom the document has a place for. */
+export const lacksRole = ({ leftOut = [] }: SignatureRequest): boolean => leftOut.length > 0;
+
 /** It is never `signed` before the sender's device has checked the answers. */
 export function stageAt(request: SignatureRequest, now: number): Stage {
   const standing = standingAt(request, now);
   if (standing === 'signed' && request.signedFileId === null) return 'checking';
+  if (standing === 'signed' && lacksRole(request)) return 'partlySigned';
   return isPending(standing) && request.signers.some(lacksLink) ? 'unsent' : standing;
 }
 

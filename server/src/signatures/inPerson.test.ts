@@ -4,8 +4,10 @@ import {
   submitSignedInPerson,
 } from '@glassine/core/api/contracts/signatures';
 import { deleteSignatureTemplate } from '@glassine/core/api/contracts/templates';
+import { signatureState } from '@glassine/core/clients/listing';
 import { DAY } from '@glassine/core/clock';
 import { DecryptionError } from '@glassine/core/crypto/DecryptionError';
+import { exportedStatus } from '@glassine/core/exporting/records/paperwork';
 import { certifiedTime } from '@glassine/core/signatures/dates';
 import {
   personForm,
@@ -21,6 +23,7 @@ import {
 } from '@glassine/core/signatures/inPerson/tasks';
 import { uploadRelease } from '@glassine/core/signatures/inPerson/uploadRelease';
 import { verifySignedPdf } from '@glassine/core/signatures/pdf/verifySignedPdf';
+import { stageAt } from '@glassine/core/signatures/timeline';
 import { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
 import { afterAll, expect, it } from 'vitest';
 import { memoryStore } from '../../../dev/standIns/memoryDevice';
@@ -124,7 +127,7 @@ it('goes up once from a later session, through a lost reply, with one copy of a 
   expect(rowCount).toBe(1);
 });
 
-it('names on the certificate each role that did not sign', async () => {
+it('names on the certificate each role that did not sign, and counts as partly signed', async () => {
   const studio = await newStudio(server);
   const seats = { signerCount: 3, roles: ['Model', 'Guardian', ''], countersign: true };
   const run = await startRun(studio, await keepTemplate(studio, 'Minor’s release', seats));
@@ -139,7 +142,11 @@ it('names on the certificate each role that did not sign', async () => {
     ]);
   }
   expect(await verdictsOf(studio)).toEqual(['Emil: genuine']);
-  expect((await rowsOf(studio, 'signatures'))[0].leftOut[0]).toEqual({ seat: 1, role: 'Guardian' });
+  const [request] = await rowsOf(studio, 'signatures');
+  expect(request.leftOut[0]).toEqual({ seat: 1, role: 'Guardian' });
+  for (const stateAt of [stageAt, signatureState])
+    expect(stateAt(request, server.clock.now())).toBe('partlySigned');
+  expect(exportedStatus(request)).toBe('partly signed');
 });
 
 it('stays deleted when the device that lost its reply tries again', async () => {

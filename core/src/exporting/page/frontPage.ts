@@ -7,7 +7,7 @@ import { compareNames } from '../../library/sortItems';
 import type { SignatureRequest } from '../../signatures/requests';
 import type { Template } from '../../signatures/templates';
 import { deletedPlace, pagePlace, PROBLEMS, workspacePlace } from '../places';
-import { documentId, signedPdfId } from '../records/paperwork';
+import { documentId, exportedStatus, signedPdfId } from '../records/paperwork';
 import type { Problem, Run } from '../run';
 import { counted, type Scope } from '../scope';
 import { folderCard } from './folderPages';
@@ -54,8 +54,8 @@ function clientRow(to: Addresses, client: Client, theirs: Belongings): Markup {
 }
 
 function signatureRow(to: Addresses, request: SignatureRequest): Markup {
-  const { title, emails, inPerson, signedAt, createdAt, invalidAt } = request;
-  const status = invalidAt === null ? request.status : 'invalid';
+  const { title, emails, inPerson, signedAt, createdAt } = request;
+  const status = exportedStatus(request);
   const signers = inPerson?.map(({ name }) => name) ?? emails;
   return html`<a class="row" ${href(pdfOf(to, request))}>
     ${titled(title, signers.join(', '), day(signedAt ?? createdAt))}

@@ -3,6 +3,7 @@ import { readDocument } from '../../signatures/documents';
 import { signedName } from '../../signatures/formats/document';
 import { loadReason, type SignatureRequest } from '../../signatures/requests';
 import { needsCheck, readSignedPdf, settle } from '../../signatures/settle';
+import { lacksRole } from '../../signatures/timeline';
 import { workspacePlace } from '../places';
 import { fileEntry, isoTime, jsonEntry, named, readOrList, type Entries, type Run } from '../run';
 import type { Place } from '../saving/ledger';
@@ -29,8 +30,13 @@ async function signedPdfOf({ open }: Scope, request: SignatureRequest): Promise<
   return readSignedPdf(open.account, open.rows.get('signatures', request.id) ?? request);
 }
 
+export function exportedStatus(request: SignatureRequest): string {
+  if (request.invalidAt !== null) return 'invalid';
+  return lacksRole(request) ? 'partly signed' : request.status;
+}
+
 async function describe({ account }: Run, request: SignatureRequest): Promise<object> {
-  const { id, title, status, roles, inPerson, attachedTo } = request;
+  const { id, title, roles, inPerson, attachedTo } = request;
   const signers = request.signers.map(async ({ seat, email, reasonEnc, ...signer }) => ({
     email,
     name: inPerson?.find((one) => one.seat === seat)?.name,
@@ -43,7 +49,7 @@ async function describe({ account }: Run, request: SignatureRequest): Promise<ob
   return {
     id,
     title,
-    status: request.invalidAt === null ? status : 'invalid',
+    status: exportedStatus(request),
     createdAt: isoTime(request.createdAt),
     signedAt: isoTime(request.signedAt),
     attachedTo,

@@ -37,6 +37,7 @@ export const clients = {
       waiting: 'Waiting',
       receiving: 'Receiving',
       signed: 'Signed',
+      partlySigned: 'Partly signed',
       expired: 'Expired',
       ended: 'Ended',
       archived: 'Archived',

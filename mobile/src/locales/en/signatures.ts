@@ -5,6 +5,7 @@ export const signatures = {
     viewed: 'Viewed',
     checking: 'Checking',
     signed: 'Signed',
+    partlySigned: 'Partly signed',
     declined: 'Declined',
     expired: 'Expired',
     cancelled: 'Cancelled',

@@ -10,6 +10,7 @@ const TONES: Record<Stage, Tone> = {
   viewed: 'warning',
   checking: 'accent',
   signed: 'success',
+  partlySigned: 'warning',
   declined: 'danger',
   invalid: 'danger',
   expired: 'muted',

@@ -95,7 +95,7 @@ function RequestDetail({ request }: { request: SignatureRequest }): ReactNode {
       );
     }
     if (isOpen || stage === 'checking') return null;
-    if (stage !== 'signed')
+    if (stage !== 'signed' && stage !== 'partlySigned')
       return <Button label={t('detail.sendAgain')} onPress={actions.sendAgain} />;
     return (
       <Stack gap="xxs">
