@@ -156,6 +156,23 @@ test('the drop page retries, stops, apologises for a full account, and closes mi
   expect(await storageUsed(server)).toBe(2000);
 });
 
+test('a page that is open as its request expires can ask for more time, and then carries on', async ({ page, server }) => {
+  const { id, url } = await requestFiles(await newStudio(server), 'Briefs');
+  const expireIn = (time: string) =>
+    server.pool.query('update file_requests set expires_at = now() + $2::interval where id = $1', [id, time]);
+  await page.goto(url);
+  await sendAs(page, 'Noah', [await onDisk('First.txt', 'ten bytes.')]);
+  await expect(heading(page, '1 file sent')).toBeVisible();
+
+  await expireIn('-1 day');
+  await chooseWith(button(page, 'Choose files'), await onDisk('Late.txt', 'ten bytes.'));
+  await button(page, 'Ask for more time').click();
+  await expect(heading(page, 'The sender has been asked')).toBeVisible();
+  await expireIn('1 day');
+  await button(page, 'Try again').click();
+  await expect(heading(page, '1 file sent')).toHaveCount(2);
+});
+
 test('a request whose key reached the server asks for a new link', async ({
   page,
   server,

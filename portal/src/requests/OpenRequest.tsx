@@ -10,14 +10,12 @@ import {
 } from '@glassine/core/uploads/picking/pickedAgain';
 import { allUploads, batchesByInterest } from '@glassine/core/uploads/queue/snapshot';
 import type { Entry } from '@glassine/core/uploads/queue/upload';
-import { lockClosedOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
 import { previewing } from '../activity/preview';
 import { Button } from '../kit/Button';
 import { describeError } from '../kit/describeError';
 import { Dialog } from '../kit/Dialog';
-import { Message } from '../kit/MessagePage';
 import { Notice } from '../kit/Notice';
 import { Page } from '../kit/Page';
 import { toast } from '../kit/toast';
@@ -25,6 +23,7 @@ import { senderOf, useLink } from '../link/useLink';
 import { linkEvents } from '../link/visit';
 import { requests as copy } from '#words/requests';
 import { BatchCard } from './BatchCard';
+import { ClosedCard } from './ClosedCard';
 import { DropArea } from './DropArea';
 import './OpenRequest.css';
 import { SenderDialog } from './SenderDialog';
@@ -38,7 +37,7 @@ const entryOf = (source: SourceFile): Entry => ({
 });
 
 /** Closing a request ends its pages' streams, so each reconnection asks again. */
-function useIsClosed(): boolean {
+function useIsClosed(): [boolean, (isClosed: boolean) => void] {
   const link = useLink();
   const [isClosed, setClosed] = useState(false);
   useEffect(
@@ -51,7 +50,7 @@ function useIsClosed(): boolean {
       }),
     [link],
   );
-  return isClosed;
+  return [isClosed, setClosed];
 }
 
 export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Element {
@@ -61,10 +60,12 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
   const [isNamed, setNamed] = useState(link.visitor.label !== null);
   const [awaitingName, setAwaitingName] = useState<SourceFile[]>([]);
   const [namesakes, setNamesakes] = useState<Pair[]>([]);
-  const { title, instructions, expiresAt } = invitation;
+  const [reopened, setReopened] = useState<Invitation>();
+  const { title, instructions, expiresAt } = reopened ?? invitation;
+  const [isSaidClosed, setClosed] = useIsClosed();
   const sender = senderOf(link);
   const causes = new Set(allUploads(snapshot).map(({ cause }) => cause));
-  const isClosed = useIsClosed() || causes.has('request_closed');
+  const isClosed = isSaidClosed || causes.has('request_closed');
   const lost = allUploads(snapshot).filter(({ cause }) => cause === 'lost').length;
 
   function add(files: SourceFile[]): void {
@@ -93,6 +94,13 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
     else setAwaitingName((earlier) => [...earlier, ...files]);
   }
 
+  function carryOn(extended: Invitation): void {
+    setReopened(extended);
+    setClosed(false);
+    for (const { id, cause } of allUploads(queue.snapshot()))
+      if (cause === 'request_closed') queue.retry(id);
+  }
+
   function onNamed(): void {
     setNamed(true);
     void send(awaitingName);
@@ -112,9 +120,7 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
         </p>
       )}
       {isClosed ? (
-        <div class="card" role="alert">
-          <Message icon={lockClosedOutline} title={copy.closed} body={copy.closedBody(sender)} />
-        </div>
+<ClosedCard onReopened={carryOn} />
       ) : (
         <DropArea
           sender={sender}
