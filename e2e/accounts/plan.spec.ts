@@ -33,6 +33,10 @@ test('acceptance 11: a sandbox purchase makes the plan Pro, with 500 GB', async 
   expect(await planOf(account)).toBe('pro');
   await page.goBack();
   await expect(page.getByRole('button', { name: 'Plan Pro' })).toBeVisible();
+
+  await page.goto('/settings/delete-account');
+  const warning = page.getByRole('status').filter({ hasText: 'This doesn’t cancel Pro.' });
+  await expect(warning.getByRole('button', { name: 'Manage subscription' })).toBeVisible();
 });
 
 test('a failed, cancelled or pending purchase leaves the plan Free, until it is approved', async ({

@@ -13,9 +13,25 @@ import { Row } from '../../components/rows/Row';
 import { Page } from '../../components/screen/Page';
 import { useProfile } from '../../state/accounts/useProfile';
 import { useSession } from '../../state/accounts/useSession';
+import { useSubscription } from '../../state/plan/useSubscription';
 import { ExportFirst } from '../exporting/ExportFirst';
+import { manageSubscription } from '../plan/manageSubscription';
 import { emailInput } from './emailInput';
 import { useAfterPrompt } from './unlock/useAfterPrompt';
+
+/** Only the store can stop a subscription. */
+function BillingGoesOn(): ReactNode {
+  const { t } = useTranslation(['accounts', 'plan']);
+  const store = useSubscription()?.store;
+  return (
+    <Banner
+      tone="warning"
+      icon="card-outline"
+      message={t('deletion.billing')}
+      action={store && { label: t('plan:manage'), onPress: () => manageSubscription(store) }}
+    />
+  );
+}
 
 export function EraseAccountScreen(): ReactNode {
   const { t } = useTranslation('accounts');
@@ -44,6 +60,7 @@ export function EraseAccountScreen(): ReactNode {
         />
       }
     >
+      {plan === 'pro' && <BillingGoesOn />}
       <ExportFirst />
       <Group>
         <Row
@@ -65,9 +82,6 @@ export function EraseAccountScreen(): ReactNode {
           subtitle={t('deletion.teamHint')}
         />
       </Group>
-      {plan === 'pro' && (
-        <Banner tone="warning" icon="card-outline" message={t('deletion.billing')} />
-      )}
       <FormTextField
         {...emailInput}
         control={control}

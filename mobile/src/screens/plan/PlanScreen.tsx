@@ -1,11 +1,8 @@
 import type { Standing } from '@glassine/core/api/contracts/plan';
-import type { StoreName } from '@glassine/core/rules/products';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Banner, NoConnectionBanner } from '../../components/feedback/Banner';
-import { toast } from '../../components/feedback/toast';
 import { Page } from '../../components/screen/Page';
 import { formatDate } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
@@ -13,15 +10,10 @@ import { useServices } from '../../services/useServices';
 import { useProfile } from '../../state/accounts/useProfile';
 import { useSubscription } from '../../state/plan/useSubscription';
 import { SmallPrint } from '../accounts/SmallPrint';
+import { manageSubscription } from './manageSubscription';
 import { Paywall } from './Paywall';
 import { PlanSummary } from './PlanSummary';
 import { ProCard } from './ProCard';
-
-/** A phone hands these to the store's own app. */
-const MANAGE_URLS: Record<StoreName, string> = {
-  apple: 'https://apps.apple.com/account/subscriptions',
-  google: 'https://play.google.com/store/account/subscriptions',
-};
 
 function describe({
   active,
@@ -58,7 +50,7 @@ export function PlanScreen(): ReactNode {
         <Button
           variant="secondary"
           label={t('manage')}
-          onPress={() => Linking.openURL(MANAGE_URLS[subscription.store]).catch(toast.error)}
+          onPress={() => manageSubscription(subscription.store)}
         />
       )}
       <SmallPrint />
