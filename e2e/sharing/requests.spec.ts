@@ -156,10 +156,16 @@ test('the drop page retries, stops, apologises for a full account, and closes mi
   expect(await storageUsed(server)).toBe(2000);
 });
 
-test('a page that is open as its request expires can ask for more time, and then carries on', async ({ page, server }) => {
+test('a page that is open as its request expires can ask for more time, and then carries on', async ({
+  page,
+  server,
+}) => {
   const { id, url } = await requestFiles(await newStudio(server), 'Briefs');
   const expireIn = (time: string) =>
-    server.pool.query('update file_requests set expires_at = now() + $2::interval where id = $1', [id, time]);
+    server.pool.query('update file_requests set expires_at = now() + $2::interval where id = $1', [
+      id,
+      time,
+    ]);
   await page.goto(url);
   await sendAs(page, 'Noah', [await onDisk('First.txt', 'ten bytes.')]);
   await expect(heading(page, '1 file sent')).toBeVisible();

@@ -19,11 +19,17 @@ export const commentText = z.string().check(
 /** Under the gallery's key, bound to the id of the comment or selection. Unmarked, it is just text. */
 export const commentBody = sealedJson(
   'comment',
-  z.union([commentText, z.object({ text: commentText, mark: z.optional(markSchema), pin: z.optional(pinSchema) })]),
+  z.union([
+    commentText,
+    z.object({ text: commentText, mark: z.optional(markSchema), pin: z.optional(pinSchema) }),
+  ]),
 );
 
-export const bodyOf = (text: string, mark?: Mark | null, pin?: number): string | { text: string; mark: Mark; pin?: number } =>
-  mark ? { text, mark, pin } : text;
+export const bodyOf = (
+  text: string,
+  mark?: Mark | null,
+  pin?: number,
+): string | { text: string; mark: Mark; pin?: number } => (mark ? { text, mark, pin } : text);
 
 interface Sealed {
   id: string;

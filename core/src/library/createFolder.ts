@@ -114,7 +114,8 @@ export async function planFolders(
   const enter = (parentId: string | null, name: string, isHeld?: boolean): string =>
     remembered(finders, parentId, () => createFinder(parentId))(repairName(name, 'folder'), isHeld);
   const folderIds = paths.map((path, index) =>
- path.reduce<string | null>((id, name, level) => enter(id, name, held[index]?.[level]), topId));
+    path.reduce<string | null>((id, name, level) => enter(id, name, held[index]?.[level]), topId),
+  );
   return { folderIds, made };
 }
 

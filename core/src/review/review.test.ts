@@ -37,7 +37,11 @@ test('the longest words with the longest stroke fit a comment, and rewording kee
     );
     expect(commentBytes.safeParse(bodyEnc).success).toBe(true);
     const edited = { id, bodyEnc: await reworded(primitives, key, { id, bodyEnc }, 'Here') };
-    expect(await withText(primitives, key, edited)).toMatchObject({ text: 'Here', mark, pin: 9999 });
+    expect(await withText(primitives, key, edited)).toMatchObject({
+      text: 'Here',
+      mark,
+      pin: 9999,
+    });
   }
 });
 
@@ -53,12 +57,25 @@ test('a private pin never changes the number of a shared one', () => {
 });
 
 test('a pin keeps its number when another is deleted, and two placed at once get one each', () => {
-  const after = (seen, id) => ({ id, isShared: true, versionId: 'first', mark: [[1, 1]], pin: nextPin(seen, 'first') });
+  const after = (seen, id) => ({
+    id,
+    isShared: true,
+    versionId: 'first',
+    mark: [[1, 1]],
+    pin: nextPin(seen, 'first'),
+  });
   const numbers = (notes) => Object.fromEntries(pinNumbers(notes));
   const [a, b, c] = ['a', 'b', 'c'].reduce((seen, id) => [...seen, after(seen, id)], []);
   expect(numbers([b, c])).toEqual({ b: 2, c: 3 });
   const atOnce = [b, c, after([b, c], 'd'), after([b, c], 'e')];
-  expect(numbers([a, ...atOnce, after(atOnce, 'f')])).toEqual({ a: 1, b: 2, c: 3, d: 4, e: 5, f: 6 });
+  expect(numbers([a, ...atOnce, after(atOnce, 'f')])).toEqual({
+    a: 1,
+    b: 2,
+    c: 3,
+    d: 4,
+    e: 5,
+    f: 6,
+  });
 });
 
 test('the studio answers each set of readers apart', () => {

@@ -23,7 +23,12 @@ export function planCopy(
   return items.flatMap((item) =>
     isFile(item)
       ? { file: item, folders, heldFolders }
-      : planCopy(tree, tree.children(item.id), [...folders, item.name], [...held, item.isHeld === true]),
+      : planCopy(
+          tree,
+          tree.children(item.id),
+          [...folders, item.name],
+          [...held, item.isHeld === true],
+        ),
   );
 }
 

@@ -16,7 +16,11 @@ import { link as linkText } from '#words/link';
 import { requests as copy } from '#words/requests';
 
 /** For a request that ends while its page is open. The page stays, to show what was not sent. */
-export function ClosedCard({ onReopened }: { onReopened(invitation: Invitation): void }): JSX.Element {
+export function ClosedCard({
+  onReopened,
+}: {
+  onReopened(invitation: Invitation): void;
+}): JSX.Element {
   const link = useLink();
   const { moreTime: words } = linkText;
   useEffect(() => void loadSender(link), [link]);
@@ -57,7 +61,11 @@ export function ClosedCard({ onReopened }: { onReopened(invitation: Invitation):
           {error && <Notice tone="danger">{error}</Notice>}
         </Message>
       ) : (
-        <Message icon={lockClosedOutline} title={copy.closed} body={copy.closedBody(senderOf(link))} />
+        <Message
+          icon={lockClosedOutline}
+          title={copy.closed}
+          body={copy.closedBody(senderOf(link))}
+        />
       )}
     </div>
   );

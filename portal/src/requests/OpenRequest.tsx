@@ -120,7 +120,7 @@ export function OpenRequest({ invitation }: { invitation: Invitation }): JSX.Ele
         </p>
       )}
       {isClosed ? (
-<ClosedCard onReopened={carryOn} />
+        <ClosedCard onReopened={carryOn} />
       ) : (
         <DropArea
           sender={sender}

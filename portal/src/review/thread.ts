@@ -28,7 +28,9 @@ export function useThread(photoId: string): Note[] {
 
   function open(row: CommentRow): Signal<WithText<object> | undefined> {
     const body = signal<WithText<object>>();
-    void withText(cipher, key, row).then(({ text, mark, pin }) => (body.value = { text, mark, pin }));
+    void withText(cipher, key, row).then(
+      ({ text, mark, pin }) => (body.value = { text, mark, pin }),
+    );
     return body;
   }
 

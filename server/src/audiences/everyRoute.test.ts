@@ -20,7 +20,9 @@ import { startTestServer } from '../../../dev/testing/server';
 import { proveEmail, visit } from '../../../dev/testing/sharing';
 import { addFiles } from '../../../dev/testing/sharingStudio';
 import { markPhotos } from '../../../dev/testing/watermarks';
-import { areas } from '../areas';
+import { routes } from '../areas';
+import { requestsArea } from '../requests/routes';
+import { signaturesArea } from '../signatures/routes';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -99,7 +101,7 @@ const album = {
 const lists = [{ ...album, id: randomUUID(), isTogether: false }, album];
 async function countLists({ api }) {
   for (const body of lists)
-  await open.account.api.call(choosing.putList, { params: { id, listId: body.id }, body });
+    await open.account.api.call(choosing.putList, { params: { id, listId: body.id }, body });
   return (await api.call(choosing.readOwnLists)).lists.length;
 }
 const noMarker = { body: { marker: null } };
@@ -162,9 +164,10 @@ test.each(TABLE)('%s, through each kind of link', async (_name, { run }, expecte
 
 // The access table shows that a gallery's link is refused the routes of requests and signatures.
 test('the table has every route that a gallery’s link can call', () => {
-  const { requests, signatures, ...others } = areas;
-  const missing = Object.values(others)
-    .flatMap(({ routes }) => routes.map(({ endpoint }) => endpoint))
+  const refused = [...requestsArea.routes, ...signaturesArea.routes];
+  const missing = routes
+    .filter((route) => !refused.includes(route))
+    .map(({ endpoint }) => endpoint)
     .filter((one) => one.access === 'link' && !TABLE.some(([, { endpoint }]) => endpoint === one));
   expect(missing.map(({ method, path }) => `${method} ${path}`)).toEqual([]);
 });

@@ -33,7 +33,10 @@ async function requireFewEnough(tx: Database, ownerId: string, countsHeld: boole
     .from(workspaces)
     .where(eq(workspaces.ownerId, ownerId));
   const { storageUsed } = await tx.select().from(users).where(eq(users.id, ownerId)).then(onlyRow);
-  const isCounted = and(inArray(folders.workspaceId, owned), countsHeld ? undefined : not(folders.isHeld));
+  const isCounted = and(
+    inArray(folders.workspaceId, owned),
+    countsHeld ? undefined : not(folders.isHeld),
+  );
   if ((await tx.$count(folders, isCounted)) > mostFolders(storageUsed)) {
     throw new ApiError(
       422,

@@ -135,7 +135,12 @@ test('a received folder’s copy is held until it is released, and the studio’
   const sources = await copySources(other, planCopy(studio.library, [wedding]));
   await queue.add(
     { targetId: 'other', label: 'Retouching' },
-    sources.map((source) => ({ source, name: source.name, folderId: null, newFolders: source.folders })),
+    sources.map((source) => ({
+      source,
+      name: source.name,
+      folderId: null,
+      newFolders: source.folders,
+    })),
   );
   const isDone = () => uploadsIn(queue).every(({ status }) => status === 'done');
   await expect.poll(isDone, { timeout: 20_000 }).toBe(true);
@@ -146,7 +151,10 @@ test('a received folder’s copy is held until it is released, and the studio’
   const owed = await other.account.api.call(listOwedGrants, { params: other.workspace });
   expect(owed.shares.flatMap(({ itemIds }) => itemIds)).toEqual([]);
 
-  await releaseItems(other, heldBelow(other.library, copies).filter(({ name }) => name === 'bill.jpg'));
+  await releaseItems(
+    other,
+    heldBelow(other.library, copies).filter(({ name }) => name === 'bill.jpg'),
+  );
   await settleOwedGrants(other);
   expect(await seenThrough(link)).toEqual(['Inbox', 'Private', 'bill.jpg', 'ours.jpg']);
 

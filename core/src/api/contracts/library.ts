@@ -78,9 +78,14 @@ export const postFolders = endpoint({
   body: z.object({
     keyVersion,
     folders: someOf(
-      z.object({ id, parentId: id.nullable(), nameEnc: recordBytes, keyWrapped: wrappedKeyBytes,
-/** For the copy of a received folder. */
-isHeld: z.boolean().optional() }),
+      z.object({
+        id,
+        parentId: id.nullable(),
+        nameEnc: recordBytes,
+        keyWrapped: wrappedKeyBytes,
+        /** For the copy of a received folder. */
+        isHeld: z.boolean().optional(),
+      }),
     ),
     grants: newGrants,
   }),

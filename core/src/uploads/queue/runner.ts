@@ -222,7 +222,8 @@ class FolderMaker {
         const alike = batch.uploads.filter((one) => one.folderId === topId && awaitsFolder(one));
         const paths = alike.map(({ newFolders = [] }) => newFolders);
         const held = alike.map(({ source, newFolders = [] }) =>
- source.heldFolders?.slice(-newFolders.length));
+          source.heldFolders?.slice(-newFolders.length),
+        );
         const folderIds = await makeFolders(topId, paths, held);
         alike.forEach(({ id }, index) =>
           this.#batches.apply(id, { type: 'place', folderId: folderIds[index] ?? topId }),

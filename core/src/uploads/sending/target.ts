@@ -49,7 +49,11 @@ export interface Target {
   /** Like `abort`, but keeps a photo that some gallery or link still shows. */
   dropSuperseded?(fileId: string): Promise<AbortOutcome>;
   /** Gives the folder at the end of each path of names, and makes those that are not there yet. */
-  makeFolders?(topId: string | null, paths: string[][], held?: HeldAlongPaths): Promise<(string | null)[]>;
+  makeFolders?(
+    topId: string | null,
+    paths: string[][],
+    held?: HeldAlongPaths,
+  ): Promise<(string | null)[]>;
 }
 
 type Address = Pick<Endpoint, 'summary' | 'method' | 'path' | 'access'>;

@@ -70,7 +70,8 @@ export function workspaceTarget(
 function foldersIn(open: OpenWorkspace): Target['makeFolders'] {
   const inTurn = pLimit(1);
   // Synced first, since an attempt whose reply was lost may have made them already.
-  return (topId, paths, held) => inTurn(() => open.sync().then(() => ensureFolders(open, topId, paths, held)));
+  return (topId, paths, held) =>
+    inTurn(() => open.sync().then(() => ensureFolders(open, topId, paths, held)));
 }
 
 /** Files sent here enter the Library, and every link to their folder, in one call. */

@@ -31,7 +31,8 @@ export const audiences = {
     watermark: 'Watermark',
     watermarked: 'watermarked',
     wholeFiles: 'Videos and PDFs',
-    wholeFilesHint: 'They can only be shown whole: at full quality, with any location that they hold and no watermark.',
+    wholeFilesHint:
+      'They can only be shown whole: at full quality, with any location that they hold and no watermark.',
     leftOut_one: '1 video or PDF is left out, since it can only be shown whole.',
     leftOut_other:
       '{{count, number}} videos or PDFs are left out, since they can only be shown whole.',
