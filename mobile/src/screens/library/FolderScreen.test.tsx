@@ -66,6 +66,7 @@ it('shows a viewer nothing that they may not do', async () => {
   const actions = menuEntries().filter((entry) => !sorting.includes(entry));
   expect([...new Set(actions)].sort()).toEqual([
     'Commercial · mara@studio.example',
+    'Keep on this device',
     'New workspace',
     'Recently Deleted',
     'Save to Files',

@@ -114,7 +114,8 @@ describe('the list', () => {
     listed = Object.entries(stages).map(([id, facts]) => requestWith({ id, ...facts }));
     await renderWithApp(<SignaturesList />, options);
     const pills = await screen.findAllByText(new RegExp(`^(${Object.keys(stages).join('|')})$`));
-    expect(pills.map(({ props }) => props.children)).toEqual(Object.keys(stages));
+    const [filter, ...shown] = pills.map(({ props }) => props.children);
+    expect([filter, shown]).toEqual(['Signed', Object.keys(stages)]);
   });
 
   it('shows a viewer no request and no way to make one', async () => {
