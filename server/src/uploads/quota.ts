@@ -1,4 +1,3 @@
-import { ApiError } from '@glassine/core/api/errors';
 import type { StoredPictures } from '@glassine/core/crypto/renditions';
 import { MB } from '@glassine/core/rules/sizes';
 import { chargeFor, LEAST_CHARGE_BYTES } from '@glassine/core/rules/storageCharge';
