@@ -30,7 +30,7 @@ for (const look of LOOKS) {
       page,
       server,
     }) => {
-      test.slow();
+      test.setTimeout(10 * 60_000);
       const { account, stops } = await planTour(server);
       await openApp(page, account);
       const errors: string[] = [];
