@@ -13,9 +13,17 @@ import { TRANSACTIONS_AT_ONCE } from './poolShares';
 const server = await startTestServer();
 afterAll(() => server.close());
 
-async function waitingForLocks() {
+/** Counts the queue behind one connection, since calls also wait briefly for each other. */
+async function waitingFor(holder) {
   const { rowCount } = await server.pool.query(
-    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    `with recursive queue(pid) as (
+       select $1::int
+       union
+       select waiter.pid from pg_stat_activity waiter, queue
+       where datname = current_database() and queue.pid = any(pg_blocking_pids(waiter.pid))
+     )
+     select from queue where pid <> $1`,
+    [holder.processID],
   );
   return rowCount;
 }
@@ -33,14 +41,14 @@ test('a crowd that waits for one lock holds three connections, and another studi
   const sending = guests.map(({ send }) => send([{ name: 'a.jpg', bytes: new Uint8Array(9) }]));
   try {
     await vi.waitFor(
-      async () => expect(await waitingForLocks()).toBe(TRANSACTIONS_AT_ONCE),
+      async () => expect(await waitingFor(holder)).toBe(TRANSACTIONS_AT_ONCE),
       15_000,
     );
     const [photo] = await addFiles(neighbour, ['b.jpg']);
     const link = await visit(server, (await shareItems(neighbour, [photo.id])).url);
     expect(await readText(link, photo, 'thumbnail')).toBe('thumbnail of b.jpg');
     await addFiles(busy, ['c.jpg']);
-    expect(await waitingForLocks()).toBe(TRANSACTIONS_AT_ONCE);
+    expect(await waitingFor(holder)).toBe(TRANSACTIONS_AT_ONCE);
   } finally {
     await holder.query('commit');
     holder.release();
@@ -62,7 +70,7 @@ test('made-up secrets and tokens share their network’s four connections', asyn
   server.app.server.on('request', () => arrived++);
   try {
     await vi.waitFor(
-      async () => expect([arrived, await waitingForLocks()]).toEqual([60, 4]),
+      async () => expect([arrived, await waitingFor(holder)]).toEqual([60, 4]),
       15_000,
     );
   } finally {
