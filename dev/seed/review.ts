@@ -18,7 +18,7 @@ export async function seedReview(service: Service, { open, photos }: Shoot): Pro
   if (!cover || !second) return;
   const { gallery, url, linkId } = await publishGallery(open, {
     title: 'Hotel brochure',
-    note: 'Pin a note wherever you want a change, and approve each photo once it is right.',
+    note: 'Pin a comment wherever you want a change, and approve each photo once it is right.',
     theme: 1,
     itemIds: photos.map(({ id }) => id),
     link: { rights: RIGHTS_OF.review },

@@ -62,7 +62,7 @@ test('one browser with both links gets through each only what that link allows',
   await forwardedTo.goto(client.url);
   await button(forwardedTo, 'Hidden 3').click();
   await button(tile(forwardedTo, 'kiss.jpg'), 'Hide from guests').click();
-  await expect(forwardedTo.getByText('Only the studio, or whoever hid it')).toBeVisible();
+  await expect(forwardedTo.getByText('Only the photographer, or whoever hid it')).toBeVisible();
   await button(tile(page, 'kiss.jpg'), 'Hide from guests').click();
   await expectTiles(asGuest, ['kiss', 'rings']);
 

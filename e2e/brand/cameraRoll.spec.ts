@@ -76,7 +76,7 @@ test('Download starts on the favourites, and takes a section or picked tiles', a
   await button(page, 'Done').click();
 
   await button(page, 'Download').click();
-  await button(page, 'Pick some').click();
+  await button(page, 'Tick some').click();
   for (const name of ['rings.jpg', 'robe.jpg']) await page.getByRole('checkbox', { name }).click();
   await button(page, 'Continue').click();
   await button(page, 'Save 2 to Photos').click();

@@ -32,7 +32,7 @@ test('Home lists what waits, oldest first, and each goes when done or dismissed'
   await button(page, 'Show all 4').click();
   await expect(needs).toHaveText([
     /2 photos chosen by AnaReview/,
-    /A comment from AnaAnswer/,
+    /A comment from AnaReply/,
     /“Booking” needs your signatureSign/,
     /“Release” hasn’t been sentSend the link/,
   ]);

@@ -45,10 +45,10 @@ test('a designed message is previewed, pasted and saved as a draft, unseen by th
 
   await openApp(page, open.account, `/link/${linkId}`);
   await button(page, /^Send a designed message/).click();
-  await button(page, 'Edit words').click();
+  await button(page, 'Edit wording').click();
   await textbox(page, 'Client’s name').fill('Annabella');
   await textbox(page, 'Message').fill('Dearest {name}, here is {title}.');
-  await page.getByRole('switch', { name: 'Use these words next time' }).click();
+  await page.getByRole('switch', { name: 'Use this wording next time' }).click();
   await button(page, 'Done').click();
   await expect(preview.getByText('Dearest Annabella, here is Lake Como.')).toBeVisible();
   await expect(preview.getByRole('link')).toHaveAttribute('href', url);

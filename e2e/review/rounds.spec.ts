@@ -112,7 +112,7 @@ test('three reviewers take a job through two rounds to approval', async ({
     await choose(page, 'Needs changes');
     await expectItems(page, [FIRST]);
 
-    await button(page, '3 notes to retouch').click();
+    await button(page, '3 comments to resolve').click();
     await button(page, `Open ${FIRST}`).click();
     await button(page, 'Pin or draw').click();
     const pin = viewer(page).getByRole('img', { name: 'Pin 2' }).first();
@@ -129,7 +129,7 @@ test('three reviewers take a job through two rounds to approval', async ({
     await expect(page.getByText('Nothing to retouch')).toBeVisible();
     await button(page, 'Back').click();
     await button(page, FIRST).click({ button: 'right' });
-    await choose(page, 'Replace from Library');
+    await choose(page, 'New version from Library');
     await button(page, RETOUCHED).click();
     await button(page, 'Show all photos').click();
     await expect(
@@ -185,10 +185,10 @@ test('a swap is undone, and an earlier version is made current again', async ({ 
   const { studio, gallery, swapIn } = await publishForReview(server, 2);
   await openApp(page, studio.account, `/gallery/${gallery.id}`);
   await button(page, FIRST).click({ button: 'right' });
-  await choose(page, 'Replace from Library');
+  await choose(page, 'New version from Library');
   await button(page, RETOUCHED).click();
   await button(page, 'Undo').click();
-  await expect(page.getByText('Swap undone')).toBeVisible();
+  await expect(page.getByText('Version undone')).toBeVisible();
   await expectItems(page, [FIRST, SECOND]);
   await expect(page.getByRole('img', { name: /^Version/ })).toBeHidden();
 

@@ -137,7 +137,7 @@ test('into the camera roll', async ({ anotherBrowser, server }) => {
   await button(page, 'Close').click();
 
   await button(page, 'Download').click();
-  await button(page, 'Pick some').click();
+  await button(page, 'Tick some').click();
   for (const index of [0, 2]) await page.getByRole('checkbox', { name: cameraName(index) }).click();
   await capture(page, 'roll-picking');
 });

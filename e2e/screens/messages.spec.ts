@@ -25,7 +25,7 @@ test('the message, its wordings, a new gallery’s defaults and a request’s in
 
   async function design() {
     await button(page, /^Send a designed message/).click();
-    await expect(button(page, 'Edit words')).toBeVisible();
+    await expect(button(page, 'Edit wording')).toBeVisible();
   }
 
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -36,7 +36,7 @@ test('the message, its wordings, a new gallery’s defaults and a request’s in
   await capture(page, 'message-email');
   await tab(page, 'Chat').click();
   await capture(page, 'message-chat');
-  await button(page, 'Edit words').click();
+  await button(page, 'Edit wording').click();
   await capture(page, 'message-wording');
 
   await page.goto(`/link/${gated.linkId}`);

@@ -14,7 +14,7 @@ test('the pairs of a swap', async ({ server, page }) => {
   await uploadFiles(studio, edits, (await createFolder(studio, null, 'Finals')).id);
   await openApp(page, studio.account, `/gallery/${gallery.id}`);
   await button(page, 'More').click();
-  await choose(page, 'Swap in retouched photos');
+  await choose(page, 'Add retouched versions');
   await page.getByRole('checkbox', { name: 'Finals' }).click();
   await button(page, 'Choose 1 item').click();
   await page.getByRole('checkbox', { name: `Replace ${shoot[2].name}` }).click();

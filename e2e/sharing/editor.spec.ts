@@ -123,7 +123,7 @@ test('edits reach the same link, until the gallery is unpublished or deleted', a
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await button(page, 'd.jpg').dragTo(button(page, 'a.jpg'));
   await expectItems(page, ['d.jpg', 'a.jpg', 'b.jpg', 'c.jpg']);
-  await fromMenuOf('b.jpg', 'Replace from Library');
+  await fromMenuOf('b.jpg', 'New version from Library');
   await button(page, 'retouched.jpg').click();
   await clientSees('d.jpg a.jpg retouched.jpg c.jpg');
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -143,7 +143,7 @@ test('edits reach the same link, until the gallery is unpublished or deleted', a
   await answer(page, 'Section name', 'Extras');
   await button(page, 'c.jpg').click({ button: 'right' });
   const final = { name: 'final.jpg', mimeType: 'image/jpeg', buffer: await drawPhoto(9) };
-  await chooseWith(page.getByRole('menuitem', { name: 'Upload a replacement' }), final);
+  await chooseWith(page.getByRole('menuitem', { name: 'Upload a new version' }), final);
   await clientSees('a.jpg retouched.jpg final.jpg d.jpg');
 
   await button(page, 'More').click();

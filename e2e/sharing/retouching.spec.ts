@@ -47,7 +47,7 @@ test('a folder of retouched photos reaches the client’s open page, and the ZIP
   await openApp(page, studio.account, `/gallery/${gallery.id}/activity`);
   await expect(button(page, 'Review selection')).toBeVisible();
   await button(page, 'More').click();
-  await choose(page, 'Swap in retouched photos');
+  await choose(page, 'Add retouched versions');
   await page.getByRole('checkbox', { name: 'Finals' }).click();
   await button(page, 'Choose 1 item').click();
   await button(page, 'Replace 2 photos').click();
@@ -83,7 +83,7 @@ test('photos go to a new workspace for a retoucher, and are swapped in from ther
   await uploadFiles(await openWorkspace(studio.account, id), [edit]);
   await page.goto(`/gallery/${gallery.id}`);
   await button(page, 'More').click();
-  await choose(page, 'Swap in retouched photos');
+  await choose(page, 'Add retouched versions');
   await page.getByRole('radio', { name: 'Retouching' }).click();
   await button(page, edit.name).click();
   await button(page, 'Choose 1 item').click();
@@ -111,7 +111,7 @@ test('a swap shows its pairs as pictures, passes over a new frame, and lets a pa
 
   await openApp(page, studio.account, `/gallery/${gallery.id}`);
   await button(page, 'More').click();
-  await choose(page, 'Swap in retouched photos');
+  await choose(page, 'Add retouched versions');
   await page.getByRole('checkbox', { name: 'Finals' }).click();
   await button(page, 'Choose 1 item').click();
   await expect(page.getByText('“Shoot-9.jpg” has no clear match')).toBeVisible();
@@ -136,14 +136,14 @@ test('a photo in the gallery replaces no other, and an upload of the same name k
   const link = await visit(server, url);
   await openApp(page, studio.account, `/gallery/${gallery.id}`);
   await button(page, first.name).click({ button: 'right' });
-  await choose(page, 'Replace from Library');
+  await choose(page, 'New version from Library');
   await button(page.getByRole('dialog'), second.name).click();
   await expect(page.getByText('That photo is already in this gallery')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await button(page, first.name).click({ button: 'right' });
   const picked = { name: first.name, mimeType: 'image/jpeg', buffer: Buffer.from(edit.bytes) };
-  await chooseWith(page.getByRole('menuitem', { name: 'Upload a replacement' }), picked);
+  await chooseWith(page.getByRole('menuitem', { name: 'Upload a new version' }), picked);
   const shown = async () => (await visit(server, url)).listing.items[0];
   await expect.poll(shown).toMatchObject({ name: first.name, sizeBytes: edit.bytes.length });
 

@@ -45,7 +45,7 @@ const en: StandardWords = {
   },
   proofs: {
     subject: 'Proofs for “{title}”',
-    text: 'Your proofs are ready. Mark the ones you love, then send your selection.',
+    text: 'Your proofs are ready. Heart the ones you love, then send your selection.',
     button: 'Choose your photos',
   },
   review: {

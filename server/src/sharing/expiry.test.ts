@@ -69,7 +69,7 @@ test('the owner is warned once, a week before the end, and again before a later 
   await afterDays(1.5);
   await afterDays(1);
   expect(await pushed()).toMatchObject([
-    { title: 'A link ends soon', target: { entryKind: 'linkEnding', subjectId: linkId } },
+    { title: 'A link expires soon', target: { entryKind: 'linkEnding', subjectId: linkId } },
   ]);
   expect(await onHome()).toEqual(['endsSoon']);
 

@@ -48,7 +48,7 @@ export const clients = {
       name: 'By name',
       shootDate: 'By shoot date',
       photos: 'Most photos first',
-      ending: 'Ending soonest',
+      ending: 'Expiring soonest',
     },
   },
   form: {

@@ -6,7 +6,7 @@ export const messages = {
   bcc: 'Bcc {{addresses}}',
   channel: 'Send by',
   channels: { email: 'Email', chat: 'Chat' },
-  edit: 'Edit words',
+  edit: 'Edit wording',
   language: 'Language',
   automaticLanguage: 'Automatic',
   cover: { remove: 'Remove cover', add: 'Add cover', retry: 'The cover didn’t load. Try again' },
@@ -44,7 +44,7 @@ export const messages = {
     subject: 'Subject',
     body: 'Message',
     blanks: '{name}, {title} and {studio} are filled in for you. The link and its expiry follow.',
-    keep: 'Use these words next time',
+    keep: 'Use this wording next time',
     standard: 'Back to the standard wording',
   },
   wordings: {

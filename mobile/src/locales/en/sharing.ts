@@ -143,7 +143,7 @@ export const sharing = {
     extendTitle: 'Extend to {{date}}?',
     extendMessage: 'The same link will work until then, so there is nothing new to send.',
     extended: 'Extended to {{date}}',
-    endsOn: 'Ends on {{date}}',
+    endsOn: 'Expires on {{date}}',
     endsSoon: 'Nothing has been downloaded through this link.',
     moreTimeAsked: 'Your client has asked for more time.',
     replace: 'Replace link',

@@ -33,7 +33,7 @@ test('a selection becomes a named list with its limits, and removing that brings
 
   await waitFor(() => expect(screen.queryByText('New list')).toBeNull());
   await press(/^Linen album/);
-  for (const name of ['Remove this list', 'Remove']) await press(name);
+  for (const name of ['Delete this list', 'Delete']) await press(name);
   await screen.findByText('Use named lists');
   expect(lists.size).toBe(0);
 });

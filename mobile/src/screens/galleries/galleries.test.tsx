@@ -76,7 +76,7 @@ test('a folder becomes a gallery, which is ordered by hand, designed and publish
   await waitFor(() => expect(filesBySection()).toEqual([[vows.id, rings.id], [dance.id]]));
 
   routes.set(putRecords, () => ({}));
-  await chooseFromMenu('Swap in retouched photos');
+  await chooseFromMenu('Add retouched versions');
   for (const name of ['Rings-Edit.jpg', 'Vows-Edit.jpg', 'Choose 2 items']) await press(name);
   await press('Replace Vows.jpg with Vows-Edit.jpg', 'checkbox');
   await press('Replace 1 photo');

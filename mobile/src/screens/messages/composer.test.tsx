@@ -72,7 +72,7 @@ async function openMessage({ hasMail }: { hasMail: boolean }) {
   await press(/^Lake Como/);
   await press('Links', 'tab');
   await press(/Send a designed message/);
-  await screen.findByRole('button', { name: 'Edit words' });
+  await screen.findByRole('button', { name: 'Edit wording' });
   return services;
 }
 
@@ -109,9 +109,9 @@ test('without a composer, long words go whole by `mailto:` or to a chat, and are
   const services = await openMessage({ hasMail: false });
   expect(screen.queryByRole('button', { name: 'Remove cover' })).toBeNull();
   const words = 'Größe. '.repeat(200).trim();
-  await press('Edit words');
+  await press('Edit wording');
   await type('Message', `Ciao {name}!\n${words}`);
-  await press('Use these words next time', 'switch');
+  await press('Use this wording next time', 'switch');
   await press('Done');
   await waitFor(() => expect(screen.queryAllByText('Wording').length).toBe(0));
 

@@ -49,7 +49,7 @@ test('a stroke drawn by finger is sealed with its note, and comes back as a numb
     </DownloadsProvider>,
     { api, library: { items: [photo] } },
   );
-  for (const name of ['Open', 'Add a note for the studio', 'Pin or draw']) await press(name);
+  for (const name of ['Open', 'Add a comment for the studio', 'Pin or draw']) await press(name);
 
   const { width, height } = Dimensions.get('window');
   const pen = () =>
@@ -57,8 +57,8 @@ test('a stroke drawn by finger is sealed with its note, and comes back as a numb
   act(() => pen().onBegin({ x: width / 4, y: height / 2 }));
   act(() => pen().onUpdate({ x: width / 2, y: 0 }));
   act(() => pen().onFinalize());
-  await type('Add a note for the studio', 'Straighten this');
-  await press('Add note');
+  await type('Add a comment for the studio', 'Straighten this');
+  await press('Add comment');
 
   await waitFor(() => expect(screen.getAllByLabelText('Pin 1')).toHaveLength(2));
   expect(await withText(services.primitives, gallery.key, comments[0])).toMatchObject({

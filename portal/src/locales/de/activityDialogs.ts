@@ -35,7 +35,7 @@ export const emptyFilter: typeof en.emptyFilter = {
   },
   comments: {
     title: 'Noch keine Kommentare',
-    body: 'Öffnen Sie ein Foto, um etwas dazu zu schreiben.',
+    body: 'Öffnen Sie ein Foto, um es zu kommentieren.',
   },
   hidden: {
     title: 'Nichts ausgeblendet',

@@ -31,7 +31,7 @@ export const identity = {
 
 export const emptyFilter = {
   favourites: { title: 'No favourites yet', body: 'Tap the heart on the photos that you love.' },
-  comments: { title: 'No comments yet', body: 'Open a photo to leave a note on it.' },
+  comments: { title: 'No comments yet', body: 'Open a photo to comment on it.' },
   hidden: { title: 'Nothing is hidden', body: 'Open a photo to hide it from guests.' },
   showAll: 'Show all photos',
 };

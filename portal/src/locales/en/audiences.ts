@@ -4,7 +4,7 @@ export const hiding = {
   badge: 'Hidden from guests',
   hidden: 'Hidden from guests. You still see it.',
   shown: 'You’ve stopped hiding it.',
-  notYours: 'Only the studio, or whoever hid it, can show it again.',
+  notYours: 'Only the photographer, or whoever hid it, can show it again.',
   withSection: 'Its whole section is hidden. Show the section first.',
 };
 
@@ -13,7 +13,7 @@ export const guestLink = {
   about:
     'Guests get a page of their own, without the photos that you hide. Send them this link rather than yours.',
   code: 'QR code of the guests’ link',
-  passcode: 'Guests will be asked for a passcode, which the studio can give you.',
+  passcode: 'Guests will be asked for a passcode, which the photographer can give you.',
   copy: 'Copy link',
   copied: 'Link copied',
   notCopied: 'The link could not be copied. Select it and copy it yourself.',

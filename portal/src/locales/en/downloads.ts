@@ -10,7 +10,7 @@ export const downloads = {
     favourites: 'Favourites',
     selection: 'Selection',
     section: 'A section',
-    picked: 'Picked',
+    picked: 'Ticked',
   },
   whichSection: 'Which section',
   quality: 'Size',
@@ -18,7 +18,7 @@ export const downloads = {
   web: { label: 'Web size', use: 'For phones and sharing' },
   photosOnly: 'Photos only',
   inFileName: {
-    picked: 'picked',
+    picked: 'ticked',
     favourites: 'favourites',
     selection: 'selection',
     web: 'web size',
@@ -56,10 +56,10 @@ export const downloads = {
   }),
   partActions: { waiting: 'Save', running: 'Cancel', saved: 'Save again', failed: 'Try again' },
   picking: {
-    start: 'Pick some',
-    change: 'Change picks',
-    hint: 'Tap to pick',
-    count: (count: number) => `${formatCount(count)} picked`,
+    start: 'Tick some',
+    change: 'Change ticks',
+    hint: 'Tap to tick',
+    count: (count: number) => `${formatCount(count)} ticked`,
   },
   roll: {
     saveAll: (count: number) => `Save ${formatCount(count)} to Photos`,

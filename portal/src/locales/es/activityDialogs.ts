@@ -34,7 +34,7 @@ export const emptyFilter: typeof en.emptyFilter = {
     title: 'Aún no hay favoritas',
     body: 'Toca el corazón en las fotos que más te gusten.',
   },
-  comments: { title: 'Aún no hay comentarios', body: 'Abre una foto para dejar una nota.' },
+  comments: { title: 'Aún no hay comentarios', body: 'Abre una foto para comentarla.' },
   hidden: { title: 'No hay nada oculto', body: 'Abre una foto para ocultarla a los invitados.' },
   showAll: 'Ver todas las fotos',
 };

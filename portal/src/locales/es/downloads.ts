@@ -57,7 +57,7 @@ export const downloads: typeof en.downloads = {
   }),
   partActions: { waiting: 'Guardar', running: 'Cancelar', saved: 'Repetir', failed: 'Reintentar' },
   picking: {
-    start: 'Elegir',
+    start: 'Marcar',
     change: 'Cambiar las marcadas',
     hint: 'Toca para marcar',
     count: (count) => counted(count, 'marcada'),

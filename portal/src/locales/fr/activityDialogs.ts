@@ -36,7 +36,7 @@ export const emptyFilter: typeof en.emptyFilter = {
   },
   comments: {
     title: 'Pas encore de commentaires',
-    body: 'Ouvrez une photo pour y laisser un mot.',
+    body: 'Ouvrez une photo pour la commenter.',
   },
   hidden: { title: 'Rien n’est masqué', body: 'Ouvrez une photo pour la masquer aux invités.' },
   showAll: 'Voir toutes les photos',

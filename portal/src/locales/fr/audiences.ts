@@ -6,7 +6,7 @@ export const hiding: typeof en.hiding = {
   badge: 'Masquée aux invités',
   hidden: 'Masquée aux invités. Vous la voyez toujours.',
   shown: 'Vous ne la masquez plus.',
-  notYours: 'Seul le studio, ou la personne qui l’a masquée, peut la réafficher.',
+  notYours: 'Seul votre photographe, ou la personne qui l’a masquée, peut la réafficher.',
   withSection: 'Toute sa section est masquée. Réaffichez d’abord la section.',
 };
 
@@ -15,7 +15,7 @@ export const guestLink: typeof en.guestLink = {
   about:
     'Vos invités ont leur propre page, sans les photos que vous masquez. Envoyez-leur ce lien plutôt que le vôtre.',
   code: 'Code QR du lien des invités',
-  passcode: 'Un code d’accès sera demandé aux invités. Le studio peut vous le donner.',
+  passcode: 'Un code d’accès sera demandé aux invités. Votre photographe peut vous le donner.',
   copy: 'Copier le lien',
   copied: 'Lien copié',
   notCopied: 'Le lien n’a pas pu être copié. Sélectionnez-le et copiez-le vous-même.',

@@ -70,8 +70,8 @@ export const downloads: typeof en.downloads = {
     failed: 'Réessayer',
   },
   picking: {
-    start: 'Choisir',
-    change: 'Modifier le choix',
+    start: 'Cocher',
+    change: 'Modifier les coches',
     hint: 'Touchez pour cocher',
     count: (count) => counted(count, 'coché'),
   },

@@ -28,8 +28,8 @@ export const en = {
     updated: (count: number): string =>
       `updated ${count === 1 ? 'a photo' : `${count.toLocaleString('en-GB')} photos`}`,
     did: (studio: string, deeds: string[]): string => `${studio} ${deeds.join(' and ')}`,
-    due: 'Your choice of photos is due soon',
-    dueOn: (day: string): string => `Reminder: your choice of photos is due on ${day}`,
+    due: 'Your selection is due soon',
+    dueOn: (day: string): string => `Reminder: your selection is due on ${day}`,
     waiting: (studio: string, lists: number, day: string): string =>
       `${studio} is waiting for ${lists === 1 ? 'a list' : `${lists} lists`} of photos from you, due on ${day}.`,
     findLink: (day: string): string =>

@@ -19,8 +19,8 @@ export const fr: typeof en = {
     updated: (count) =>
       `a mis à jour ${count === 1 ? 'une photo' : `${count.toLocaleString('fr')} photos`}`,
     did: (studio, deeds) => `${studio} ${deeds.join(' et ')}`,
-    due: 'Votre choix de photos est bientôt attendu',
-    dueOn: (day) => `Rappel\u00a0: votre choix de photos est attendu pour le ${day}`,
+    due: 'Votre sélection est bientôt attendue',
+    dueOn: (day) => `Rappel\u00a0: votre sélection est attendue pour le ${day}`,
     waiting: (studio, lists, day) =>
       `${studio} attend ${lists === 1 ? 'votre liste' : `vos ${lists} listes`} de photos pour le ${day}.`,
     findLink: (day) =>
