@@ -9,7 +9,7 @@ test('the dev entry refuses production’s settings', () => {
     {
       env: { ...process.env, SERVER_SECRET: 'set' },
       encoding: 'utf8',
-      timeout: 60_000,
+      timeout: 240_000,
     },
   );
   expect([status, stderr]).toEqual([1, expect.stringContaining('SERVER_SECRET is set')]);

@@ -16,7 +16,7 @@ it('gives late callers one run that starts after their call, even if the one bef
   const first = run().catch(() => 'failed');
   await vi.advanceTimersByTimeAsync(50);
   const all = Promise.all([first, run(), run()]);
-  await vi.runAllTimersAsync();
+  await vi.advanceTimersByTimeAsync(10_000);
   expect(await all).toEqual(['failed', 2, 2]);
 });
 
@@ -25,7 +25,7 @@ it('runs at once, and a burst of requests only once more', async () => {
   const ask = paced(systemClock, 500, work);
   for (let upload = 0; upload < 1500; upload++) ask();
   expect(work).toHaveBeenCalledTimes(1);
-  await vi.runAllTimersAsync();
+  await vi.advanceTimersByTimeAsync(10_000);
   expect(work).toHaveBeenCalledTimes(2);
 });
 

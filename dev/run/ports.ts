@@ -1,10 +1,14 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ChildProcess } from 'node:child_process';
 
+/** Below those that systems hand out by themselves, so that none is taken before its server starts. */
+const anyPort = (): number => randomInt(12_000, 32_000);
+
 /** The preferred port if it is free, and otherwise any. */
-export async function freePort(preferred = 0): Promise<number> {
+export async function freePort(preferred = anyPort()): Promise<number> {
   const probe = createServer().listen(preferred);
   try {
     await once(probe, 'listening');

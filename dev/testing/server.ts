@@ -4,7 +4,6 @@ import { buildServer, type Server } from '@glassine/server/buildServer';
 import type { Adapters, Settings } from '@glassine/server/context';
 import { openPool } from '@glassine/server/db/database';
 import { migrateDatabase } from '@glassine/server/db/migrate';
-import { createLogger } from '@glassine/server/http/logging';
 import { serveLegalPages } from '@glassine/server/site/legal/serveLegalPages';
 import { servePages, type BuiltPages } from '@glassine/server/site/servePages';
 import type pg from 'pg';
@@ -16,14 +15,14 @@ import { devOperator } from '../standIns/operator';
 import { devReceipts } from '../standIns/receipts';
 import { createMovableClock, type MovableClock } from '../standIns/movableClock';
 import { createSandboxStores } from '../standIns/sandboxStores';
+import { createServerLog, type ServerLog } from './serverLog';
 import type { Service } from './service';
 
-export interface TestServer extends Service, Server {
+export interface TestServer extends Service, Server, Pick<ServerLog, 'logLines' | 'expectErrors'> {
   pool: pg.Pool;
   objects: MemoryObjects;
   push: MemoryPush;
   clock: MovableClock;
-  logLines: string[];
   /** Waits until every job that is due has run. */
   jobsDone(): Promise<void>;
   close(): Promise<void>;
@@ -52,13 +51,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const pool = openPool(database.url, 10);
   await migrateDatabase(pool);
 
-  const logLines: string[] = [];
-  const log = createLogger('info', {
-    write(line) {
-      logLines.push(line);
-      if (line.startsWith('{"level":50')) console.error(line);
-    },
-  });
+  const { log, logLines, expectErrors, requireExpectedErrors } = createServerLog();
   const clock = createMovableClock();
   if (options.startsAt) clock.advance(options.startsAt - clock.now());
   const standIns = {
@@ -77,11 +70,9 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     trustedProxies: 0,
     oldestAppVersion: OLDEST_APP_VERSION,
   };
-  const server = await buildServer(
-    { database: pool, ...standIns, ...options.adapters },
-    settings,
-    log,
-  );
+  const adapters = { database: pool, ...standIns, ...options.adapters };
+  // A sweep or a reminder at five past the hour would act on a moved clock. Tests run those themselves.
+  const server = await buildServer(adapters, settings, log, []);
   if (options.pages) serveLegalPages(server.app, devOperator);
   if (options.pages) await servePages(server, options.pages);
 
@@ -96,6 +87,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     databaseUrl: database.url,
     pool,
     logLines,
+    expectErrors,
     jobsDone: () => jobsDone(pool),
     async close() {
       // Devices reconnect at once, and one that slips in would hold the server open.
@@ -103,6 +95,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       await server.app.close().finally(() => clearInterval(cutting));
       await pool.end();
       await database.drop();
+      requireExpectedErrors();
     },
   };
 }

@@ -12,7 +12,8 @@ export async function answerInstead(page: Page, url: RegExp, answer: object = BA
 }
 
 /** Halves every stored object, until the returned function is called. */
-export function cutObjectsShort({ objects: { held } }: TestServer) {
+export function cutObjectsShort({ objects: { held }, expectErrors }: TestServer) {
+  expectErrors('damaged object', 'LostObjectError');
   const whole = [...held];
   for (const [key, bytes] of whole) held.set(key, bytes.subarray(0, bytes.length >> 1));
   return () => whole.forEach(([key, bytes]) => held.set(key, bytes));

@@ -113,10 +113,10 @@ test('events flow again after the database cuts the connection', async () => {
     `select pg_terminate_backend(pid) from pg_stat_activity
      where datname = current_database() and query = 'listen glassine_events'`,
   );
-  await vi.waitUntil(() => listener.onGap.mock.calls.length > 0, { timeout: 20_000 });
+  await expect.poll(() => listener.onGap).toHaveBeenCalled();
   await publish(server.ctx.db, 'user:2', { kind: 'theirs' });
   await publish(server.ctx.db, 'user:1', { kind: 'ours' });
-  await vi.waitUntil(() => listener.onEvent.mock.calls.length > 0, { timeout: 20_000 });
+  await expect.poll(() => listener.onEvent).toHaveBeenCalled();
   expect(listener.onEvent.mock.calls).toEqual([[{ kind: 'ours' }]]);
 });
 
@@ -125,7 +125,7 @@ test('an object that was cut short or lost is reported at once', async () => {
   const [file] = await uploadFiles(open, [{ name: 'a.bin', bytes: new Uint8Array(1000) }]);
   const [[key, bytes]] = server.objects.held;
   const read = () => readWhole(openLibraryFile(open.account, file));
-  vi.spyOn(console, 'error').mockImplementation(() => undefined);
+  server.expectErrors('damaged object', 'LostObjectError');
 
   server.objects.held.set(key, bytes.subarray(0, 500));
   await expect(read()).rejects.toMatchObject({ code: 'damaged' });

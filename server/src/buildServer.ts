@@ -49,11 +49,15 @@ async function createApp(settings: Settings, log: FastifyBaseLogger): Promise<Fa
   return app;
 }
 
-/** The API and its job worker, on a migrated database. The caller adds the pages and listens. */
+/**
+ * The API and its job worker, on a migrated database. The caller adds the pages and listens.
+ * Only the `scheduled` jobs are started by the time of day.
+ */
 export async function buildServer(
   { database, ...adapters }: Adapters,
   settings: Settings,
   log: FastifyBaseLogger,
+  scheduled = jobs,
 ): Promise<Server> {
   const events = await openEventHub(database, log);
   const db = createDatabase(database);
@@ -61,7 +65,7 @@ export async function buildServer(
   const app = await createApp(settings, log);
   for (const route of routes) route.register(app, ctx);
 
-  const worker = await startWorker(ctx, database, jobs);
+  const worker = await startWorker(ctx, database, jobs, scheduled);
   // Open event streams would hold the server open, so they end first.
   app.addHook('preClose', () => events.close());
   app.addHook('onClose', () => worker.stop());

@@ -54,7 +54,7 @@ test('one guest’s 5,000 comments of 12 kB reach them and the studio in small r
     expect(JSON.stringify(reply).length).toBeLessThan(PAGE_BYTES + 10_000);
     expect(reply.next).not.toBeNull();
   }
-}, 180_000);
+});
 
 test('the largest galleries and folders come a few at a time, in lists and in both feeds', async () => {
   const open = await newStudio(server);
@@ -78,7 +78,7 @@ test('the largest galleries and folders come a few at a time, in lists and in bo
   expect(await idsOf(api, getRowChanges, params, 'rows')).toHaveLength(12);
   expect(await idsOf(api, getRowChanges, params, 'rows', { cursor })).toHaveLength(12);
   expect(await idsOf(api, getChanges, params, 'folders')).toHaveLength(300);
-}, 180_000);
+});
 
 test('workspaces whose keys have changed thousands of times come a few at a time', async () => {
   const { account } = await newStudio(server);

@@ -161,7 +161,7 @@ test('signing out wipes the device and ends the session', async () => {
     await phone.keyStore.loadSession(),
   ]).toEqual([0, null, null]);
   await expect
-    .poll(() => api.call(getProfile).catch(({ status }) => status), { timeout: 20_000 })
+    .poll(() => api.call(getProfile).catch(({ status }) => status))
     .toBe(401);
 });
 

@@ -10,8 +10,6 @@ import { sealedBytes, sealedJson, wrappedKeyWith } from './sealed';
 import { decodeLinkSecret, encodeLinkSecret } from './linkKeys';
 import { boxWorkspaceKey, openWorkspaceKey } from './workspaceKeys';
 
-fc.configureGlobal({ seed: 1 });
-
 const key = newKey(primitives);
 const note = sealedBytes('note');
 

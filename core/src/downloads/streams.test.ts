@@ -71,6 +71,8 @@ test('a refusal ends it at once, and a lasting outage in the end', async () => {
 test('a slow reader holds back the fetching', async () => {
   const { file, requests } = await serveFile(new Uint8Array(20 * SEGMENT_PLAIN_BYTES));
   await streamFile(file).next();
+  await expect.poll(() => requests).toHaveLength(6);
+  // Time for a seventh, which must not come.
   await new Promise((resolve) => setTimeout(resolve, 50));
   expect(requests).toHaveLength(6);
 });

@@ -6,9 +6,17 @@ export interface Snapshot {
   restore(): Promise<void>;
 }
 
-/** Keeps a copy of every row and object, so that each call can start from the same studio. */
-export async function takeSnapshot({ pool, objects, jobsDone }: TestServer): Promise<Snapshot> {
+/** A job that is put off by a second would change rows in the middle of a later comparison. */
+async function emptyJobQueue({ pool, jobsDone }: TestServer): Promise<void> {
   await jobsDone();
+  await pool.query('select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))');
+  await jobsDone();
+}
+
+/** Keeps a copy of every row and object, so that each call can start from the same studio. */
+export async function takeSnapshot(server: TestServer): Promise<Snapshot> {
+  const { pool, objects } = server;
+  await emptyJobQueue(server);
   const held = [...objects.held];
   const { rows } = await pool.query<{ name: string; columns: string }>(
     `select quote_ident(table_name) as name, string_agg(quote_ident(column_name), ', ') as columns
@@ -41,7 +49,7 @@ export async function takeSnapshot({ pool, objects, jobsDone }: TestServer): Pro
     changedTables: async (ids = []) =>
       (await pool.query<{ name: string }>(comparing, [ids.join('|')])).rows.map(({ name }) => name),
     async restore() {
-      await jobsDone();
+      await emptyJobQueue(server);
       await pool.query(`${emptying}; ${filling}`);
       for (const [key, bytes] of held) objects.held.set(key, bytes);
     },

@@ -145,7 +145,6 @@ const step = fc.record({
 
 test(
   'no order of picks, swaps, undos and merges loses a heart or comment, or alters a sent list',
-  { timeout: 120_000 },
   async () => {
     const bothSent = ['send', 'confirm'].flatMap((move) =>
       [0, 1].map((who) => ({ move, who, photo: who, list: 1 })),

@@ -71,6 +71,7 @@ function exportOf(
 }
 
 async function flipBit(fileId, part = 1) {
+  server.expectErrors('damaged object');
   const { rows } = await server.pool.query(
     `select key from file_objects where file_id = $1 and rendition = 'original' and part = $2`,
     [fileId, part],
@@ -173,6 +174,7 @@ test('a file that the server has lost does not hold up the rest', async () => {
   const { rows } = await server.pool.query('select key from file_objects where file_id = $1', [
     lost.id,
   ]);
+  server.expectErrors('damaged object', 'LostObjectError');
   await server.objects.delete(rows.map(({ key }) => key));
   const { job } = await exportOf(open.account, 'folder').start();
   expect(job.summary).toMatchObject({ files: 1, problems: [{ name: 'Lost.jpg' }] });

@@ -1,6 +1,6 @@
 import { DAY } from '@glassine/core/clock';
 import { trashItems } from '@glassine/core/trash/trashItems';
-import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../../dev/testing/server';
 import { addFiles, newStudio } from '../../../dev/testing/sharingStudio';
 import { purgeExpired } from '../trash/purge';
@@ -10,7 +10,6 @@ import { startWorker } from './worker';
 
 const server = await startTestServer({ adapters: { timeOfDatabase } });
 afterAll(() => server.close());
-afterEach(() => vi.restoreAllMocks());
 
 const setMachineAhead = (ms: number) => server.clock.advance(Date.now() + ms - server.clock.now());
 
@@ -19,7 +18,7 @@ test('a server whose clock jumps 31 days ahead purges nothing, and says why', as
   const [{ id }] = await addFiles(open, ['a.jpg']);
   await trashItems(open, [id]);
 
-  vi.spyOn(console, 'error').mockImplementation(() => undefined);
+  server.expectErrors('clock reads');
   setMachineAhead(31 * DAY);
   await enqueue(server.ctx.db, purgeExpired, undefined);
   await server.jobsDone();
@@ -29,5 +28,5 @@ test('a server whose clock jumps 31 days ahead purges nothing, and says why', as
 
 test.each([31, -31])('a server whose clock is %i days out does not start', async (days) => {
   setMachineAhead(days * DAY);
-  await expect(startWorker(server.ctx, server.pool, [])).rejects.toThrow('clock reads');
+  await expect(startWorker(server.ctx, server.pool, [], [])).rejects.toThrow('clock reads');
 });

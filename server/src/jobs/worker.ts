@@ -41,6 +41,7 @@ export async function startWorker(
   ctx: Context,
   pool: pg.Pool,
   jobs: Job<never>[],
+  scheduled: Job<never>[],
 ): Promise<Runner> {
   await requireTrueClock(ctx, pool);
   return run({
@@ -49,7 +50,7 @@ export async function startWorker(
     pollInterval: 1000,
     noHandleSignals: true,
     taskList: toTasks(ctx, pool, jobs),
-    parsedCronItems: parseCronItems(jobs.flatMap(toCronItems)),
+    parsedCronItems: parseCronItems(scheduled.flatMap(toCronItems)),
     logger: new Logger(() => (_level, message) => ctx.log.debug(message)),
   });
 }

@@ -109,7 +109,6 @@ const everythingIn = (library: Library) => [
 
 it(
   'never yields a cycle, an orphan, depth 11 or a wrong storageUsed',
-  { timeout: 240_000 },
   async () => {
     const account = await signUp(server);
     const refusals = new Set<string>();

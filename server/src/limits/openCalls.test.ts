@@ -68,7 +68,7 @@ test('a guest’s silent posts stop their own, and no selection from their Wi-Fi
     begin(sendClientActions, ana.api.headers(), 2e6).then((status) => refused.push(status)),
   );
   await expect
-    .poll(() => refused, { timeout: 15_000 })
+    .poll(() => refused)
     .toEqual(times((BODY_BYTES_AT_ONCE - BODY_BYTES_PER_VISITOR) / 2e6, () => 429));
   expect(await ben.select(times(1000, () => shoot.photos[0]))).toEqual([]);
 });

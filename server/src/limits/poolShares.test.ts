@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { arriveAs } from '../../../dev/testing/activity';
 import { publishShoot } from '../../../dev/testing/activityShoot';
 import { openDrop, requestFiles } from '../../../dev/testing/requests';
@@ -12,6 +12,8 @@ import { TRANSACTIONS_AT_ONCE } from './poolShares';
 
 const server = await startTestServer();
 afterAll(() => server.close());
+// An earlier test's job would join the queue for the lock.
+beforeEach(() => server.jobsDone());
 
 /** Counts the queue behind one connection, since calls also wait briefly for each other. */
 async function waitingFor(holder) {
@@ -40,10 +42,7 @@ test('a crowd that waits for one lock holds three connections, and another studi
   await holder.query('select from file_requests where id = $1 for no key update', [id]);
   const sending = guests.map(({ send }) => send([{ name: 'a.jpg', bytes: new Uint8Array(9) }]));
   try {
-    await vi.waitFor(
-      async () => expect(await waitingFor(holder)).toBe(TRANSACTIONS_AT_ONCE),
-      15_000,
-    );
+    await expect.poll(() => waitingFor(holder)).toBe(TRANSACTIONS_AT_ONCE);
     const [photo] = await addFiles(neighbour, ['b.jpg']);
     const link = await visit(server, (await shareItems(neighbour, [photo.id])).url);
     expect(await readText(link, photo, 'thumbnail')).toBe('thumbnail of b.jpg');
@@ -69,10 +68,7 @@ test('made-up secrets and tokens share their network’s four connections', asyn
   let arrived = 0;
   server.app.server.on('request', () => arrived++);
   try {
-    await vi.waitFor(
-      async () => expect([arrived, await waitingFor(holder)]).toEqual([60, 4]),
-      15_000,
-    );
+    await expect.poll(async () => [arrived, await waitingFor(holder)]).toEqual([60, 4]);
   } finally {
     await holder.query('commit');
     holder.release();
@@ -93,11 +89,11 @@ test('a guest who queues too many calls is refused, and the next guest on their 
   );
   const ofAnna = ask(anna);
   try {
-    await vi.waitFor(() => expect(statuses).toEqual([429, 429, 429]), 15_000);
+    await expect.poll(() => statuses).toEqual([429, 429, 429]);
   } finally {
     await holder.query('commit');
     holder.release();
   }
   await Promise.all(flood);
   expect([await ofAnna, await ask(troll)]).toEqual([200, 200]);
-}, 60_000);
+});

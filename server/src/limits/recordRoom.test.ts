@@ -71,7 +71,7 @@ test('all that a studio keeps besides its files is bounded by the storage used',
 
   await storeFiles(owner, GB);
   for (const add of additions) await add();
-}, 60_000);
+});
 
 test('visitors who write a lot leave half of the room for the others, and the studio its own', async () => {
   const { open, owner, url, photos } = await publishShoot(server, 1);
@@ -95,7 +95,7 @@ test('visitors who write a lot leave half of the room for the others, and the st
   await shareItems(open, photos);
   await storeFiles(owner, GB);
   expect(await anna.comment(photos[0], 'And this')).toEqual([]);
-}, 60_000);
+});
 
 test('signers’ answers are bounded, by a refusal that loses nothing', async () => {
   const { open, owner } = await publishShoot(server, 1);
@@ -105,7 +105,7 @@ test('signers’ answers are bounded, by a refusal that loses nothing', async ()
   await expect(signAs(server, requested, 'Ana')).rejects.toMatchObject({ status: 429 });
   await storeFiles(owner, MB);
   await signAs(server, requested, 'Ana');
-}, 60_000);
+});
 
 test('ordinary saves scan nothing', async () => {
   const { id } = (await publishShoot(server, 1)).open.workspace;

@@ -51,7 +51,7 @@ test('one IPv6 line is one network', () => {
   expect(networkOf('::ffff:203.0.113.7')).toBe('203.0.113.7');
 });
 
-describe('passcodes', { timeout: 120_000 }, () => {
+describe('passcodes', () => {
   const passcode = '4127';
   const guess = (service, url) =>
     visitorApi(service, url).call(enterPasscode, { body: { passcode: randomUUID() } });
@@ -124,7 +124,7 @@ describe('passcodes', { timeout: 120_000 }, () => {
   });
 });
 
-describe('codes', { timeout: 60_000 }, () => {
+describe('codes', () => {
   const ask = (service, email) => apiFor(service).call(startEmailSignIn, { body: { email } });
 
   test('a stranger uses up their own sign-in codes, under any spelling, and not the owner’s', async () => {

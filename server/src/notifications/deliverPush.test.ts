@@ -75,7 +75,7 @@ test('300 hearts in five minutes are one notification that sounds once', async (
     body: 'Ana hearted a photo',
     silent: false,
   });
-}, 120_000);
+});
 
 test('a push outlasts an outage, waits as long as it is told to, and arrives once', async () => {
   const { ana, token, photos } = await shootWithGuest();

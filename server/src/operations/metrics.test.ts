@@ -15,11 +15,8 @@ test('metrics cover requests, the pool, jobs, pushes, mail and the store, and na
   const port = await freePort();
   const metrics = new Metrics('127.0.0.1', port);
   const { settings, log } = base.ctx;
-  const server = await buildServer(
-    metrics.timed({ ...base.ctx, database: base.pool }),
-    settings,
-    log,
-  );
+  const adapters = metrics.timed({ ...base.ctx, database: base.pool });
+  const server = await buildServer(adapters, settings, log, []);
   await metrics.serve(server, base.pool);
   const service = { ...base, url: await server.app.listen({ host: '127.0.0.1', port: 0 }) };
   const scrape = async () => (await fetch(`http://127.0.0.1:${port}/metrics`)).text();
@@ -32,7 +29,7 @@ test('metrics cover requests, the pool, jobs, pushes, mail and the store, and na
     `select graphile_worker.add_job('scrubObjects', run_at => now() + '1 day')`,
   );
   await expect
-    .poll(scrape, { timeout: 20_000 })
+    .poll(scrape)
     .toMatch(/^glassine_job_runs_total\{task="deliverPush",outcome="ok"\}/m);
 
   const text = await scrape();

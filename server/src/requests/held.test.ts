@@ -119,7 +119,7 @@ test('a copy in another workspace is held too', async () => {
   const other = await newWorkspace(studio.account, 'Retouching');
   const queue = queueFor(libraryTarget(other, bufferTransfer));
   await addBatch(queue, [sourceFromItem(studio.account, passport)]);
-  await expect.poll(() => uploadsIn(queue)[0]!.status, { timeout: 20_000 }).toBe('done');
+  await expect.poll(() => uploadsIn(queue)[0]!.status).toBe('done');
 
   const [copy] = (await other.sync()).children(null);
   const gallery = await publishGallery(other, { title: 'Copies', itemIds: [copy!.id] });
@@ -143,7 +143,7 @@ test('a received folder’s copy is held until it is released, and the studio’
     })),
   );
   const isDone = () => uploadsIn(queue).every(({ status }) => status === 'done');
-  await expect.poll(isDone, { timeout: 20_000 }).toBe(true);
+  await expect.poll(isDone).toBe(true);
 
   const copies = (await other.sync()).children(null);
   const link = await shareItems(other, [copies[0]!.id]);

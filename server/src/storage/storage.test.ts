@@ -14,11 +14,10 @@ import { scrubObjects } from './scrub';
 
 let server: TestServer;
 beforeEach(async () => {
-  vi.spyOn(console, 'error').mockReturnValue();
   server = await startTestServer();
   server.ctx.settings.scrubEveryDays = 30;
 });
-afterEach(() => server.close().finally(vi.restoreAllMocks));
+afterEach(() => server.close());
 
 async function storeFiles(count: number, bytes = 100) {
   const open = await newStudio(server);
@@ -55,6 +54,7 @@ function scrubAfter(ms: number) {
 describe('damage', () => {
   test('is logged by a download, and listed by check-storage', async () => {
     const { open, files, keys } = await storeFiles(3);
+    server.expectErrors('damaged object', 'LostObjectError');
     flipBit(keys[0]);
     cutShort(keys[1]);
     expect(new Set(await faults())).toEqual(
@@ -71,6 +71,7 @@ describe('damage', () => {
 
   test('is found by the scrub when an object is due, and forgotten once it is mended', async () => {
     const { keys } = await storeFiles(3);
+    server.expectErrors('damaged object');
     flipBit(keys[0]);
     server.objects.held.delete(keys[1]);
     await scrubAfter(29 * DAY);
@@ -114,6 +115,7 @@ test('the scrub gives release 1.0’s objects their checksums, resting after eac
 
 test('a server is not ready while its store refuses writes, and tries one only now and then', async () => {
   const ask = () => apiFor(server).call(checkReadiness);
+  server.expectErrors('EROFS', 'can’t be written to');
   const put = vi.spyOn(server.objects, 'put').mockRejectedValueOnce(new Error('EROFS'));
   for (let times = 0; times < 2; times++)
     await expect(ask()).rejects.toMatchObject({ status: 503, code: 'not_ready' });

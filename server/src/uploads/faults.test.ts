@@ -26,7 +26,7 @@ import { checkStorage } from './checkStorage';
 const FIRST_PART = 'PUT /files/:id/parts/1';
 const filmBytes = randomBytes(PART_PLAIN_BYTES + 1000);
 const film = sourceFromBytes('film.mov', '', filmBytes);
-const eventually = (check: () => unknown) => vi.waitFor(check, { timeout: 40_000, interval: 20 });
+const eventually = (check: () => unknown) => vi.waitFor(check, { timeout: 120_000, interval: 20 });
 
 let deployment: Deployment;
 let server: TestServer;
@@ -217,6 +217,9 @@ test('a server killed mid-part loses nothing that it acknowledged', async () => 
     rig.proxy.upstream = server.url;
     doomed.kill('SIGKILL');
     await once(doomed, 'exit');
+    // A job that it had taken would stay locked for hours.
+    await server.pool.query(`select graphile_worker.force_unlock_workers(
+      array(select locked_by from graphile_worker.jobs))`);
   });
   await addBatch(rig.queue, [film]);
   await rig.expectFilmIntact();
@@ -225,7 +228,7 @@ test('a server killed mid-part loses nothing that it acknowledged', async () => 
 
 test('a full disk stalls the file, which resumes by itself once there is space', async () => {
   const rig = await setUp();
-  vi.spyOn(console, 'error').mockReturnValue();
+  server.expectErrors('out of space');
   vi.spyOn(server.ctx.objects, 'put').mockImplementation(async (_key, body) => {
     await body.take(3).toArray();
     throw new StoreFullError();

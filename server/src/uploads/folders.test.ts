@@ -5,7 +5,7 @@ import { trashItems } from '@glassine/core/trash/trashItems';
 import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
 import { nameEntries } from '@glassine/core/uploads/picking/placeFiles';
 import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { openWorkspace } from '../../../dev/testing/library';
 import { namesOf } from '../../../dev/testing/libraryItems';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
@@ -79,6 +79,6 @@ test('files bound for a deleted folder are not all sent just to be refused', asy
   queue.setConditions({ paused: false });
 
   const causes = () => new Set(uploadsIn(queue).map(({ cause }) => cause));
-  await vi.waitFor(() => expect(causes()).toEqual(new Set(['folder_gone'])), 20_000);
+  await expect.poll(causes).toEqual(new Set(['folder_gone']));
   expect(proxy.requests.filter((line) => line === 'PUT /files/:id').length).toBeLessThanOrEqual(6);
 });

@@ -42,7 +42,7 @@ async function setUp() {
   };
 
   async function atRest() {
-    await vi.waitFor(() => expect(uploadsIn(queue).filter(canFinishUnaided)).toEqual([]), 20_000);
+    await expect.poll(() => uploadsIn(queue).filter(canFinishUnaided)).toEqual([]);
     await open.sync();
     return (await pathsOnServer(open)).sort();
   }

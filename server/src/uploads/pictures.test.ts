@@ -115,7 +115,7 @@ test('a variant that this release does not know follows its file, and reaches no
   const other = await newWorkspace(studio.account, 'Retouching');
   const queue = queueFor(libraryTarget(other, bufferTransfer));
   await addBatch(queue, [sourceFromItem(studio.account, studio.library.get(id))]);
-  await expect.poll(() => uploadsIn(queue)[0].status, { timeout: 20_000 }).toBe('done');
+  await expect.poll(() => uploadsIn(queue)[0].status).toBe('done');
   const [copy] = (await other.sync()).children(null);
   expect(await picturesOf(other, copy.id)).toEqual({
     thumbnail: 'new',

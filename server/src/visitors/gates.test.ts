@@ -128,7 +128,7 @@ describe('passcodes', () => {
     expect(await guess('4127')).toBe('allowed');
   });
 
-  test('200 guests behind one address all get in', { timeout: 120_000 }, async () => {
+  test('200 guests behind one address all get in', async () => {
     const { url } = await sentLink({ passcode: '4127' });
     const ids = new Set();
     for (let table = 0; table < 20; table++) {

@@ -23,8 +23,6 @@ let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-const eventually = <Value>(read: () => Value) => expect.poll(read, { timeout: 20_000 });
-
 async function startDevice(account: Account, vault = memoryVault(account)) {
   const hub = new WorkspaceHub({ account, vault, clock: systemClock }, 'My studio');
   onTestFinished(hub.connect());
@@ -102,14 +100,14 @@ describe('a device', () => {
     const account = await signUp(server);
     const { hub } = await startDevice(account);
     const workspace = await createWorkspace(account, 'Weddings');
-    await eventually(() => namesOf(hub.workspaces)).toEqual(['My studio', 'Weddings']);
+    await expect.poll(() => namesOf(hub.workspaces)).toEqual(['My studio', 'Weddings']);
     await renameWorkspace(account, workspace, ' Bröllop  2027 ');
-    await eventually(() => namesOf(hub.workspaces)).toEqual(['My studio', 'Bröllop 2027']);
+    await expect.poll(() => namesOf(hub.workspaces)).toEqual(['My studio', 'Bröllop 2027']);
 
     const open = hub.open(workspace.id)!;
     await open.sync();
     await createFolder(await openWorkspace(account, workspace.id), null, 'From the laptop');
-    await eventually(() => namesOf(open.library.children(null))).toEqual(['From the laptop']);
+    await expect.poll(() => namesOf(open.library.children(null))).toEqual(['From the laptop']);
   });
 
   it('starts from its cache with no network', async () => {
@@ -117,7 +115,7 @@ describe('a device', () => {
     await createFolder(open, null, 'Dolomites');
     const { hub, vault } = await startDevice(open.account);
     hub.open(open.workspace.id);
-    await eventually(async () => (await vault.keys('library/')).join()).toContain('manifest');
+    await expect.poll(async () => (await vault.keys('library/')).join()).toContain('manifest');
 
     const fail = () => Promise.reject(new Error('No network'));
     const api = createApi({ baseUrl: server.url, transport: { text: fail, bytes: fail } });
@@ -139,7 +137,7 @@ describe('a device', () => {
     const { hub, vault } = await startDevice(open.account);
     vi.spyOn(itemRecord, 'open').mockRejectedValueOnce(new DecryptionError('item record'));
     expect((await hub.open(open.workspace.id)!.sync()).unreadable).toBe(1);
-    await eventually(() => vault.keys(`library/${open.workspace.id}/manifest`)).not.toEqual([]);
+    await expect.poll(() => vault.keys(`library/${open.workspace.id}/manifest`)).not.toEqual([]);
 
     const next = await startDevice(open.account, vault);
     const library = await next.hub.open(open.workspace.id)!.sync();
@@ -165,11 +163,11 @@ describe('a device', () => {
     const { owner, member, id } = await studioWithEditor();
     const { hub, vault } = await startDevice(member);
     hub.open(id);
-    await eventually(() => vault.keys(`library/${id}`)).not.toEqual([]);
+    await expect.poll(() => vault.keys(`library/${id}`)).not.toEqual([]);
 
     await removeMember(owner, member);
-    await eventually(() => vault.keys(`library/${id}`)).toEqual([]);
-    await eventually(async () => JSON.stringify(await vault.getJson('workspaces-1'))).not.toContain(
+    await expect.poll(() => vault.keys(`library/${id}`)).toEqual([]);
+    await expect.poll(async () => JSON.stringify(await vault.getJson('workspaces-1'))).not.toContain(
       id,
     );
     const removed = vi.fn();

@@ -77,14 +77,14 @@ const hasPictures = ({ stage }: Upload) => stage !== 'pictures';
 test('on a simulated 20 Mbit/s link, originals hardly hold the pictures up', async () => {
   const { secondsUntil, secondsFor } = await dropShoot(20);
   expect(secondsFor(ORIGINAL_BYTES) / (await secondsUntil(hasPictures))).toBeGreaterThan(15);
-}, 60_000);
+});
 
 test('on a simulated 100 Mbit/s link, originals fill what the pictures leave', async () => {
   const { secondsUntil, secondsFor } = await dropShoot(100);
   expect(await secondsUntil(hasPictures)).toBeLessThan(63);
   const seconds = await secondsUntil(({ status }) => status === 'done');
   expect(secondsFor(ORIGINAL_BYTES + PICTURE_BYTES) / seconds).toBeGreaterThan(0.98);
-}, 60_000);
+});
 
 test('on a link that pictures fill, no original starts, and another batch goes on', async () => {
   const { queue, secondsUntil } = await dropShoot(5);
@@ -94,4 +94,4 @@ test('on a link that pictures fill, no original starts, and another batch goes o
   expect(uploadsIn(queue).filter(({ sentBytes }) => sentBytes > 0)).toMatchObject([
     { name: 'contract.pdf' },
   ]);
-}, 60_000);
+});

@@ -31,7 +31,6 @@ async function onDisk(): Promise<Opened> {
 }
 
 async function onS3(url: URL) {
-  process.env.AWS_EC2_METADATA_DISABLED = 'true';
   const settings = {
     endpoint: url.origin,
     region: 'us-east-1',

@@ -189,6 +189,7 @@ test('refuses a notification from any other Google account or audience', async (
 
 test('an outage at Play is reported as worth another try', async () => {
   sold.set('during-outage', 'outage');
+  server.expectErrors('Google Play');
 
   await expect(claim(await signUp(server), 'during-outage')).rejects.toMatchObject({
     status: 503,
