@@ -1,4 +1,3 @@
-import { webcrypto } from 'node:crypto';
 import type { OpenAccount } from '@glassine/core/accounts/DeviceSession';
 import { makeAccountKeys } from '@glassine/core/accounts/keys';
 import { openVault } from '@glassine/core/accounts/vault';
@@ -7,15 +6,16 @@ import { createApi, type Api, type Transport } from '@glassine/core/api/transpor
 import type { Primitives } from '@glassine/core/crypto/primitives';
 import { newId } from '@glassine/core/crypto/random';
 import { createSodiumBoxes } from '@glassine/core/crypto/sodiumBoxes';
-import { createWebCipher } from '@glassine/core/crypto/webCipher';
 import sodium from 'libsodium-wrappers';
 import { Fragment } from 'react';
 import { memoryKeyStore, memoryStore } from '../../dev/standIns/memoryDevice';
+import { sameThreadCipher } from '../../dev/testing/sameThreadCipher';
 import type { AccountsServices } from '../src/services/types/accounts';
 import type { ServiceFactory } from '../src/services/types/general';
 
 const primitives: Primitives = {
-  ...createWebCipher(webcrypto as Crypto),
+  // So that what a press sets off has ended when its `act` does.
+  ...sameThreadCipher,
   ...createSodiumBoxes(() => sodium.ready.then(() => sodium)),
 };
 

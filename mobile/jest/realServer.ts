@@ -21,14 +21,10 @@ export const transport: Transport = {
 export const bufferTransfer = ({ pieces, ...sent }: any) =>
   transport.text({ ...sent, method: 'PUT', body: Buffer.concat(pieces) });
 
-/** A real server answers when it likes, which is not always within `act`. */
-export function ignoreLateUpdates() {
-  const complain = console.error;
-  console.error = (...parts) => String(parts[0]).includes('act(...)') || complain(...parts);
-}
-
 /** Runs a file of `dev/testing` that calls `serveToJest`. `keyStore` is signed in to its account. */
 export async function forkServer(file: string) {
+  // A real server answers when it likes, so React must expect updates outside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const child = fork(path.join(__dirname, '../../dev/testing', file), {
     execArgv: ['--import', 'tsx'],
   });

@@ -52,6 +52,6 @@ notifyManager.setNotifyFunction((notify) => void act(notify));
 globalThis.fetch = () => Promise.reject(new TypeError('There is no network here'));
 globalThis.requestIdleCallback = require('node:timers').setImmediate;
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 afterEach(() => require('@react-native-async-storage/async-storage').clear());

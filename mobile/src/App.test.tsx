@@ -32,10 +32,7 @@ test('every screen opens from a link and shows what the server holds', async () 
     return { remove: () => listeners.delete(listener) } as any;
   });
   const faults = new Set<string>();
-  jest.spyOn(console, 'error').mockImplementation((...parts) => {
-    // A real server answers when it likes, which is not always within `act`.
-    if (!String(parts[0]).includes('act(...)')) faults.add(format(...parts));
-  });
+  jest.spyOn(console, 'error').mockImplementation((...parts) => faults.add(format(...parts)));
 
   render(<App services={testServices({ serverUrl, transport, keyStore })} />);
   await screen.findByText('Recent photos');

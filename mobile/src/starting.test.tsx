@@ -10,7 +10,7 @@ import * as WebBrowser from 'expo-web-browser';
 import { AppState, Linking, Platform } from 'react-native';
 import { keychain } from '../jest/keychainNative';
 import { deliverPush, endProcess, tapNotification, tray } from '../jest/notificationsNative';
-import { forkServer, ignoreLateUpdates, transport } from '../jest/realServer';
+import { forkServer, transport } from '../jest/realServer';
 import { testServices } from '../jest/services';
 import { press } from '../jest/sharing';
 import { App } from './App';
@@ -64,7 +64,6 @@ let browsed: string[];
 
 beforeAll(async () => {
   server = await forkServer('startingProcess.ts');
-  ignoreLateUpdates();
   const { SecurityLevel, AuthenticationType, ...biometrics } = jest.mocked(Authentication);
   biometrics.getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.BIOMETRIC_STRONG);
   biometrics.supportedAuthenticationTypesAsync.mockResolvedValue([

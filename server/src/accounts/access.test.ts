@@ -1,6 +1,6 @@
 import { PROVIDERS } from '@glassine/core/api/contracts/accountsIdentity';
 import { getRowChanges } from '@glassine/core/api/contracts/sync';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { startLoopbackIdentity } from '../../../dev/standIns/loopbackIdentity';
 import {
   accountRows,
@@ -58,6 +58,9 @@ for (const rowsOf of [
 const crossing = await crossings(studio);
 const devices = await Promise.all(MEMBERS.map((who) => followRows(who)));
 const snapshot = await takeSnapshot(server);
+const takenAt = server.clock.now();
+// However long the table takes, no code expires and no session is renewed.
+beforeEach(() => server.clock.advance(takenAt - server.clock.now()));
 
 /** The rows that a member's device holds once it has followed the feed. None if it is refused. */
 async function followRows(who: Who, from = { cursor: undefined, rows: {} }) {

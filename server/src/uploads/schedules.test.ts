@@ -1,4 +1,4 @@
-import { createCipheriv, createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { setImmediate as settle } from 'node:timers/promises';
 import { createApi } from '@glassine/core/api/transport/client';
 import { fromBase64, type Bytes } from '@glassine/core/bytes';
@@ -19,6 +19,7 @@ import fc from 'fast-check';
 import type { InjectOptions } from 'fastify';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { primitives } from '../../../dev/testing/primitives';
+import { sameThreadCipher } from '../../../dev/testing/sameThreadCipher';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { newStudio } from '../../../dev/testing/sharingStudio';
 import { createManualClock } from '../../../dev/testing/uploadsClock';
@@ -42,16 +43,8 @@ vi.mock('@glassine/core/crypto/contentSizes', async (original) => {
   };
 });
 
-/** WebCrypto answers from other threads in any order, and a schedule must replay exactly. */
-const cipher = {
-  ...primitives,
-  async encrypt(key: Bytes, plaintext: Bytes, label: Bytes) {
-    const nonce = randomBytes(12);
-    const gcm = createCipheriv('aes-256-gcm', key, nonce).setAAD(label);
-    return [nonce, gcm.update(plaintext), gcm.final(), gcm.getAuthTag()];
-  },
-  sha256: async (bytes: Bytes) => createHash('sha256').update(bytes).digest(),
-};
+/** A schedule must replay exactly. */
+const cipher = { ...primitives, ...sameThreadCipher };
 
 const NOISE = randomBytes(3 * PART);
 const FATES = ['arrive', 'lose reply', 'drop', 'arrive late', 'login page', 'busy'] as const;

@@ -4,13 +4,9 @@ import { useState } from 'react';
 import { AppState, Modal, Platform } from 'react-native';
 import * as z from 'zod';
 import { renderWithApp } from '../../../jest/renderWithApp';
+import { press } from '../../../jest/sharing';
 import { prompt } from './ask';
 import { Sheet } from './Sheet';
-
-async function press(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 test("Android's Back closes a sheet", async () => {
   const onClose = jest.fn();

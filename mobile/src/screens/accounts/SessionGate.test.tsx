@@ -12,6 +12,7 @@ import { useState, type ReactNode } from 'react';
 import { AppState, Linking, Platform, Text, type AppStateStatus } from 'react-native';
 import { testOpenAccount } from '../../../jest/accounts';
 import { testServices } from '../../../jest/services';
+import { press } from '../../../jest/sharing';
 import { toast } from '../../components/feedback/toast';
 import { confirm } from '../../components/sheet/ask';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -95,11 +96,6 @@ async function coldStart({
     </AppProviders>,
   );
   return act(() => openPhrase(account, keys));
-}
-
-async function press(name: string) {
-  const target = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(target));
 }
 
 const queryClient = () => screen.UNSAFE_getByType(QueryClientProvider).props.client;

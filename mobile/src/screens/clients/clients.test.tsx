@@ -13,7 +13,7 @@ afterAll(() => studio.stop());
 test('a need is dismissed, and a client is made, called, given a gallery and archived', async () => {
   const { serverUrl, keyStore } = studio;
   const dial = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  const faults = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const faults = jest.spyOn(console, 'error');
   render(<App services={testServices({ serverUrl, transport, keyStore })} />);
   await screen.findByText('3 photos chosen by Ana');
   await press('Dismiss');
@@ -40,6 +40,5 @@ test('a need is dismissed, and a client is made, called, given a gallery and arc
     clients: [{ name: 'Ana & Ben', archivedWithIds: [expect.any(String)] }],
     dismissals: [{ upTo: expect.any(Number) }],
   });
-  // A real server answers when it likes, which is not always within `act`.
-  expect(faults.mock.calls.filter(([first]) => !String(first).includes('act(...)'))).toEqual([]);
-}, 120_000);
+  expect(faults).not.toHaveBeenCalled();
+});

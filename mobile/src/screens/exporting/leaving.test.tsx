@@ -3,7 +3,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { Directory, File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { Linking, Platform } from 'react-native';
-import { forkServer, ignoreLateUpdates, transport } from '../../../jest/realServer';
+import { forkServer, transport } from '../../../jest/realServer';
 import { chooseFromMenu } from '../../../jest/renderWithApp';
 import { testServices } from '../../../jest/services';
 import { App } from '../../App';
@@ -21,7 +21,6 @@ jest.mock('expo-keep-awake', () => ({
 let studio: any;
 beforeAll(async () => (studio = await forkServer('leavingProcess.ts')));
 afterAll(() => studio.stop());
-beforeAll(ignoreLateUpdates);
 
 function launch(address: string, overrides = {}) {
   const { serverUrl, keyStore } = studio;

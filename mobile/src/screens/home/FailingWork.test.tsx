@@ -1,8 +1,9 @@
 import { ApiError } from '@glassine/core/api/errors';
 import { Scheduler } from '@glassine/core/background/scheduler';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createManualClock } from '../../../../dev/testing/uploadsClock';
 import { renderWithApp } from '../../../jest/renderWithApp';
+import { press } from '../../../jest/sharing';
 import type { TaskName } from '../../state/background/useScheduler';
 import { FailingWork } from './FailingWork';
 
@@ -18,8 +19,6 @@ async function showFailing(errors: Partial<Record<TaskName, unknown>>) {
   while (clock.now() < 60_000) await act(async () => void clock.skipAhead());
   return shown;
 }
-
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('work that keeps failing shows with a way on, until it succeeds', async () => {
   const errors: { adoptDrops?: Error } = { adoptDrops: new TypeError('Cannot read Maya.jpg') };

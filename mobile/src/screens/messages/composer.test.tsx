@@ -52,14 +52,9 @@ let server: any;
 beforeAll(async () => (server = await forkServer('messageProcess.ts')));
 afterAll(() => server.stop());
 
-const complain = console.error;
 beforeEach(() => {
   mails.length = 0;
   jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue(true);
-  // A real server answers when it likes, which is not always within `act`.
-  jest
-    .spyOn(console, 'error')
-    .mockImplementation((...parts) => String(parts[0]).includes('act(...)') || complain(...parts));
 });
 
 async function openMessage({ hasMail }: { hasMail: boolean }) {

@@ -5,6 +5,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { testOpenAccount } from '../../../jest/accounts';
 import { renderWithApp } from '../../../jest/renderWithApp';
+import { press } from '../../../jest/sharing';
 import { StoreBilling } from '../../../modules/store-billing';
 import { billing } from '../../services/phone/plan/billing';
 import { BackgroundProvider } from '../../state/background/BackgroundProvider';
@@ -38,8 +39,6 @@ async function openPaywall() {
     },
   );
 }
-
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 afterEach(() => jest.clearAllMocks());
 

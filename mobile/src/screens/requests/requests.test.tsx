@@ -5,12 +5,11 @@ import type { FileRequest } from '@glassine/core/requests/fileRequest';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { testFile, testFolder } from '../../../../dev/testing/libraryItems';
 import { renderWithApp } from '../../../jest/renderWithApp';
+import { press } from '../../../jest/sharing';
 import { useOpenWorkspace } from '../../state/workspaces/useWorkspace';
 import { LinkHeldNotice } from './HeldNotice';
 import { NewRequestSheet } from './NewRequestSheet';
 import { UnreadableNotice } from './UnreadableNotice';
-
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 const folder = testFolder('Wedding');
 const items = [

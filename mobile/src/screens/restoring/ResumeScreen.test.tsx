@@ -10,8 +10,6 @@ afterAll(() => server.stop());
 test('after a restore the phone replays its journal, and its owner resumes what they choose', async () => {
   const { serverUrl, keyStore } = server;
   const services = testServices({ serverUrl, transport, keyStore });
-  // A real server answers when it likes, which is not always within `act`.
-  jest.spyOn(console, 'error').mockImplementation();
   render(<App services={services} />);
   await waitFor(async () => expect(await services.storage.keys('vault/journal')).toHaveLength(1));
   screen.unmount();

@@ -13,10 +13,10 @@ import { readDocument, storeDocument } from '@glassine/core/signatures/documents
 import { openRequest } from '@glassine/core/signatures/requests';
 import { sendRequest } from '@glassine/core/signatures/sendRequest';
 import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_WORKSPACE_ID as workspaceId } from '../../../../dev/testing/libraryItems';
 import { renderWithApp } from '../../../jest/renderWithApp';
-import { rowChanges } from '../../../jest/sharing';
+import { press, rowChanges } from '../../../jest/sharing';
 import { toast } from '../../components/feedback/toast';
 import { RequestForm } from './compose/RequestForm';
 import { SignatureScreen } from './detail/SignatureScreen';
@@ -84,11 +84,6 @@ const call = jest.fn(async (endpoint: unknown) => {
 });
 const options = { api: { call } as unknown as Api, profile: { id: 'mara' } };
 const callsTo = (endpoint: unknown) => call.mock.calls.filter(([called]) => called === endpoint);
-
-async function press(name: string | RegExp, role = 'button') {
-  const target = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(target));
-}
 
 beforeEach(() => {
   call.mockClear();

@@ -6,6 +6,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { TEST_WORKSPACE_ID, testFile } from '../../../../dev/testing/libraryItems';
 import { chooseFromMenu, renderWithApp } from '../../../jest/renderWithApp';
+import { press } from '../../../jest/sharing';
 import { uploadsServices } from '../../../jest/uploads';
 import { MenuButton } from '../../components/controls/Menu';
 import { createNetwork } from '../../services/network';
@@ -20,11 +21,6 @@ const photos = (count: number) =>
 const idIn = (url: string) => url.split('/')[4];
 const ready = { status: 'ready', totalParts: 1, uploadedParts: 1, laterParts: [], pictures: [] };
 const json = (body: object) => ({ status: 200, body: JSON.stringify(body) });
-
-async function press(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 /** Presses a sheet's button, and waits for the sheet to go. */
 async function answer(name: string) {

@@ -6,7 +6,7 @@ import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
-import { forkServer, ignoreLateUpdates, transport } from '../../../jest/realServer';
+import { forkServer, transport } from '../../../jest/realServer';
 import { chooseFromMenu } from '../../../jest/renderWithApp';
 import { testServices } from '../../../jest/services';
 import { press } from '../../../jest/sharing';
@@ -36,7 +36,6 @@ jest.mock('expo-notifications', () => ({
 
 let server: any;
 beforeAll(async () => (server = await forkServer('uploadsProcess.ts')));
-beforeAll(ignoreLateUpdates);
 afterAll(() => server.stop());
 
 const uploads = nativeUploads();

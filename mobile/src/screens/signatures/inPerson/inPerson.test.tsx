@@ -3,7 +3,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { useEffect, useImperativeHandle } from 'react';
 import { BackHandler } from 'react-native';
-import { forkServer, ignoreLateUpdates, transport } from '../../../../jest/realServer';
+import { forkServer, transport } from '../../../../jest/realServer';
 import { testServices } from '../../../../jest/services';
 import { press, type } from '../../../../jest/sharing';
 import { App } from '../../../App';
@@ -53,7 +53,6 @@ async function sign(name: string) {
   await act(async () => frame.say({ type: 'signed', turn, filled }));
 }
 
-beforeAll(ignoreLateUpdates);
 
 test('three releases signed offline outlive kills and a lost reply, and verify', async () => {
   const backListeners = jest.spyOn(BackHandler, 'addEventListener');
