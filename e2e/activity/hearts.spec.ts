@@ -28,11 +28,8 @@ test('acceptance 5: a client’s heart pushes to the owner and raises the count 
     TITLE,
   );
   await expect(page.getByText('1 new', { exact: true })).toBeVisible();
-  const { token, badge } = await page.evaluate(() => ({
-    token: fakePush.tokens[0],
-    badge: fakePush.badge,
-  }));
-  expect(badge).toBe(1);
+  await expect.poll(() => page.evaluate(() => fakePush.badge)).toBe(1);
+  const token = await page.evaluate(() => fakePush.tokens[0]);
   await expect
     .poll(() => server.push.sent)
     .toMatchObject([{ token, body: 'Ana hearted a photo', target: { subjectId: gallery.id } }]);
@@ -64,11 +61,13 @@ test('hearts made with no signal survive a reload and arrive once', async ({ ser
   await expect(heartOf(page, 2)).toHaveAttribute('aria-pressed', 'true');
   expect(await unreadOf(owner)).toBe(0);
 
-  await page.unrouteAll();
-  await page.route('**/visit/actions', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
-  await page.waitForResponse('**/visit/actions');
+  // One route takes the other's place at once, so that no retry slips between them.
+  const answered = page.waitForResponse('**/visit/actions');
+  let repliesToLose = 1;
+  await page.route('**/visit/actions', (route) =>
+    repliesToLose-- > 0 ? route.fetch().then(() => route.abort()) : route.continue(),
+  );
+  await answered;
   expect((await feedOf(owner)).filter(({ kind }) => kind === 'heart')).toMatchObject([
     { actor: 'Ana', count: 2 },
   ]);

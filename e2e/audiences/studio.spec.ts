@@ -54,7 +54,9 @@ test('a wedding gets a link for the couple and one for their guests', async ({ s
   const [ofAna, ofGuests] = [/^Ana hearted/, /^A guest hearted a photo.*Table cards/].map((name) =>
     button(page, name),
   );
-  expect((await ofAna.boundingBox()).y).toBeLessThan((await ofGuests.boundingBox()).y);
+  await expect
+    .poll(async () => (await ofAna.boundingBox()).y < (await ofGuests.boundingBox()).y)
+    .toBe(true);
   await ofGuests.click();
   await expect(button(page, /rings.jpg.*1 heart/)).toBeVisible();
 

@@ -37,8 +37,8 @@ test('a sheet is a centred dialog that holds the focus, and Escape closes it', a
 
   await opener.press('Enter');
   await expect(title).toBeVisible();
-  const { x, width } = await boxOf(dialog.getByRole('button', { name: 'Create link' }));
-  expect(x + width / 2).toBe(640);
+  const box = () => boxOf(dialog.getByRole('button', { name: 'Create link' }));
+  await expect.poll(() => box().then(({ x, width }) => x + width / 2)).toBe(640);
   for (const key of ['Tab', 'Shift+Tab']) {
     for (let presses = 0; presses < 12; presses++) {
       await page.keyboard.press(key);

@@ -46,15 +46,17 @@ test('a mouse selects, drags into folders and opens menus', async ({ page, serve
   await choose(page, 'Rename');
   await giveName(page, 'img_3');
   await expectItems(page, ['IMG_3.jpg', 'img_3 (2).jpg']);
-  expect(await pathsOnServer(open)).toEqual([
-    'IMG_2.jpg',
-    'IMG_4.jpg',
-    'IMG_5.jpg',
-    'IMG_6.jpg',
-    'Selects',
-    'Selects/IMG_3.jpg',
-    'Selects/img_3 (2).jpg',
-  ]);
+  await expect
+    .poll(() => pathsOnServer(open))
+    .toEqual([
+      'IMG_2.jpg',
+      'IMG_4.jpg',
+      'IMG_5.jpg',
+      'IMG_6.jpg',
+      'Selects',
+      'Selects/IMG_3.jpg',
+      'Selects/img_3 (2).jpg',
+    ]);
 
   await page.goBack();
   await expect(heading(page, 'Library')).toBeVisible();

@@ -22,8 +22,10 @@ test('a photo on show with no pictures gets them unasked, though the first try f
   await mend();
 
   await expect.poll(() => drawnWidths(button(page, /^Bare\.jpg/))).toContain(size.width);
-  expect((await open.sync()).get(id)).toMatchObject({
-    record: size,
-    pictures: { thumbnail: { revision: 1 }, preview: { revision: 1 } },
-  });
+  await expect
+    .poll(async () => (await open.sync()).get(id))
+    .toMatchObject({
+      record: size,
+      pictures: { thumbnail: { revision: 1 }, preview: { revision: 1 } },
+    });
 });

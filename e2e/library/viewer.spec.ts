@@ -227,12 +227,14 @@ test('a file that came without pictures gets them from the first editor to see i
     { name: 'Clip.webm', bytes: await makeFilm(8) },
   ]);
   await expect(button(page, 'Clip.webm')).toContainText('0:08');
-  expect((await open.sync()).children(null)).toMatchObject([
-    {
-      pictures: { thumbnail: { revision: 1 } },
-      record: { width: 480, height: 270, durationSeconds: 8 },
-    },
-  ]);
+  await expect
+    .poll(async () => (await open.sync()).children(null))
+    .toMatchObject([
+      {
+        pictures: { thumbnail: { revision: 1 } },
+        record: { width: 480, height: 270, durationSeconds: 8 },
+      },
+    ]);
 });
 
 test('an SVG holding a script is drawn, and runs and loads nothing', async ({ page, server }) => {

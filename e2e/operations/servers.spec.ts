@@ -50,6 +50,9 @@ test('a heart on one server reaches an owner on the other', async ({ deploy, pag
 });
 
 test('two servers run the nightly purge once between them', async ({ deploy }) => {
+  // At 03:00 UTC the next night's purge would rightly run too.
+  const now = () => new Date().toISOString();
+  await expect.poll(now, { timeout: 200_000 }).not.toMatch(/T(02:5[89]|03:00)/);
   const deployment = await deploy();
   const server = await deployment.startServer();
   const missANight = `update graphile_worker._private_known_crontabs

@@ -67,17 +67,18 @@ test('a link that is cut, mangled, unreachable, unpublished, expired or revoked 
   await button(page, 'Open link').click();
   await shows(TITLE);
 
-  await page.context().route('**/visit', (route) => route.abort(), { times: 1 });
+  await page.context().route('**/visit', (route) => route.abort());
   await page.reload();
   await shows('This link did not open');
   await expect(page.getByText('The server isn’t answering')).toBeVisible();
 
   await setPublished(false);
+  await page.context().unroute('**/visit');
   await button(page, 'Try again').click();
   await shows('This gallery is not on show');
 
-  await setPublished(true);
   server.clock.advance(2 * DAY);
+  await setPublished(true);
   await button(page, 'Try again').click();
   await shows('This link has expired');
 

@@ -181,6 +181,6 @@ test('another device says where the originals are and sends one, and Stop says w
   await expect(page.getByText(/1 photo will leave the gallery.* No client’s picks/)).toBeVisible();
   await button(page, 'Stop').click();
   await expect(button(other, 'DSC_2.jpg')).toBeHidden();
-  expect(await fileRows(server)).toEqual([{ status: 'ready', uploadedParts: 1 }]);
+  await expect.poll(() => fileRows(server)).toEqual([{ status: 'ready', uploadedParts: 1 }]);
   await other.close();
 });

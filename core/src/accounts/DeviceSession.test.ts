@@ -160,9 +160,7 @@ test('signing out wipes the device and ends the session', async () => {
     await phone.keyStore.guardOf(userId),
     await phone.keyStore.loadSession(),
   ]).toEqual([0, null, null]);
-  await expect
-    .poll(() => api.call(getProfile).catch(({ status }) => status))
-    .toBe(401);
+  await expect.poll(() => api.call(getProfile).catch(({ status }) => status)).toBe(401);
 });
 
 test('signing out offline keeps no token, and ends the session and its uploads at the next contact', async () => {

@@ -9,7 +9,9 @@ export interface Snapshot {
 /** A job that is put off by a second would change rows in the middle of a later comparison. */
 async function emptyJobQueue({ pool, jobsDone }: TestServer): Promise<void> {
   await jobsDone();
-  await pool.query('select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))');
+  await pool.query(
+    'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))',
+  );
   await jobsDone();
 }
 

@@ -7,6 +7,7 @@ import { tmpdir } from 'node:os';
 import { expect } from '@playwright/test';
 import { Builder } from 'selenium-webdriver';
 import browsingContext from 'selenium-webdriver/bidi/browsingContext.js';
+import { freePort } from '../../../dev/run/ports';
 
 export type Engine = keyof typeof ENGINES;
 export type Size = { width: number; height: number };
@@ -16,12 +17,6 @@ async function listenOnFreePort() {
   const server = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return { server, port: (server.address() as AddressInfo).port };
-}
-
-async function freePorts(count: number) {
-  const held = await Promise.all(Array.from({ length: count }, listenOnFreePort));
-  await Promise.all(held.map(({ server }) => once(server.close(), 'close')));
-  return held.map(({ port }) => port);
 }
 
 /** One browser's folder and processes. */
@@ -94,7 +89,7 @@ async function webkit(home: Home, size: Size) {
     // With no graphics card, OpenGL is far slower than drawing directly.
     WEBKIT_DISABLE_COMPOSITING_MODE: '1',
   };
-  const [port] = await freePorts(1);
+  const port = await freePort();
   (await home.start('WebKitWebDriver', [`--port=${port}`], env)).stdout.resume();
 
   const installed = String(execFileSync('dpkg', ['-L', 'libwebkit2gtk-4.1-0'])).split('\n');
@@ -113,7 +108,7 @@ async function firefox(home: Home, { width, height }: Size) {
   home.onClose(() => proxy.server.close());
   const proxyAddress = `127.0.0.1:${proxy.port}`;
 
-  const [port, socketPort] = await freePorts(2);
+  const [port, socketPort] = [await freePort(), await freePort()];
   const args = [`--port=${port}`, `--websocket-port=${socketPort}`];
   (await home.start('geckodriver', args)).stdout.resume();
   const driver = await connect(port, {

@@ -143,19 +143,16 @@ const step = fc.record({
   list: fc.nat(1),
 });
 
-test(
-  'no order of picks, swaps, undos and merges loses a heart or comment, or alters a sent list',
-  async () => {
-    const bothSent = ['send', 'confirm'].flatMap((move) =>
-      [0, 1].map((who) => ({ move, who, photo: who, list: 1 })),
-    );
-    await fc.assert(
-      fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 40 }), async (steps) => {
-        const { play, check } = await newWorld();
-        for (const one of steps) await play(one);
-        await check();
-      }),
-      { seed: 17, numRuns: 10, endOnFailure: true, examples: [[bothSent]] },
-    );
-  },
-);
+test('no order of picks, swaps, undos and merges loses a heart or comment, or alters a sent list', async () => {
+  const bothSent = ['send', 'confirm'].flatMap((move) =>
+    [0, 1].map((who) => ({ move, who, photo: who, list: 1 })),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 40 }), async (steps) => {
+      const { play, check } = await newWorld();
+      for (const one of steps) await play(one);
+      await check();
+    }),
+    { seed: 17, numRuns: 10, endOnFailure: true, examples: [[bothSent]] },
+  );
+});

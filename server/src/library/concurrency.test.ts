@@ -107,48 +107,43 @@ const everythingIn = (library: Library) => [
   ...library.deleted().flatMap(({ item, contents }) => [item, ...contents]),
 ];
 
-it(
-  'never yields a cycle, an orphan, depth 11 or a wrong storageUsed',
-  async () => {
-    const account = await signUp(server);
-    const refusals = new Set<string>();
-    const noteRefusal = (error: unknown) => {
-      if (!isApiError(error) || ![404, 422].includes(error.status)) throw error;
-      refusals.add(error.code);
-    };
+it('never yields a cycle, an orphan, depth 11 or a wrong storageUsed', async () => {
+  const account = await signUp(server);
+  const refusals = new Set<string>();
+  const noteRefusal = (error: unknown) => {
+    if (!isApiError(error) || ![404, 422].includes(error.status)) throw error;
+    refusals.add(error.code);
+  };
 
-    await fc.assert(
-      fc.asyncProperty(fc.array(round, { minLength: 8, maxLength: 8 }), async (rounds) => {
-        const first = await newWorkspace(account, 'Raced');
-        const folders = [
-          ...(await nestFolders(first, 7, 'A')),
-          ...(await nestFolders(first, 3, 'B')),
-          ...(await nestFolders(first, 2, 'C')),
-        ];
-        for (const { id } of [folders[2]!, folders[9]!]) {
-          await uploadFiles(first, [{ name: 'a.jpg', bytes: new Uint8Array(100) }], id);
-        }
-        const { id } = first.workspace;
-        const devices = await Promise.all(
-          Array.from({ length: DEVICES }, () => openWorkspace(account, id)),
-        );
+  await fc.assert(
+    fc.asyncProperty(fc.array(round, { minLength: 8, maxLength: 8 }), async (rounds) => {
+      const first = await newWorkspace(account, 'Raced');
+      const folders = [
+        ...(await nestFolders(first, 7, 'A')),
+        ...(await nestFolders(first, 3, 'B')),
+        ...(await nestFolders(first, 2, 'C')),
+      ];
+      for (const { id } of [folders[2]!, folders[9]!]) {
+        await uploadFiles(first, [{ name: 'a.jpg', bytes: new Uint8Array(100) }], id);
+      }
+      const { id } = first.workspace;
+      const devices = await Promise.all(
+        Array.from({ length: DEVICES }, () => openWorkspace(account, id)),
+      );
 
-        for (const actions of rounds) {
-          await Promise.all(
-            devices.map((open, n) => perform(open, actions[n]!).catch(noteRefusal)),
-          );
-          const shape = shapeOf(await soundRows(id));
-          await expectStorageAddsUp();
-          for (const library of await Promise.all(devices.map((open) => open.sync()))) {
-            expect(shapeOf(everythingIn(library))).toEqual(shape);
-          }
+      for (const actions of rounds) {
+        await Promise.all(devices.map((open, n) => perform(open, actions[n]!).catch(noteRefusal)));
+        const shape = shapeOf(await soundRows(id));
+        await expectStorageAddsUp();
+        for (const library of await Promise.all(devices.map((open) => open.sync()))) {
+          expect(shapeOf(everythingIn(library))).toEqual(shape);
         }
-      }),
-      { seed: 6, numRuns: 20, endOnFailure: true },
-    );
-    expect(refusals.size, 'the devices really raced').toBeGreaterThan(0);
-  },
-);
+      }
+    }),
+    { seed: 6, numRuns: 20, endOnFailure: true },
+  );
+  expect(refusals.size, 'the devices really raced').toBeGreaterThan(0);
+});
 
 it('lets only one of two folders move into the other', async () => {
   const open = await openWorkspace(await signUp(server));

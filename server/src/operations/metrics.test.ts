@@ -28,9 +28,7 @@ test('metrics cover requests, the pool, jobs, pushes, mail and the store, and na
   await base.pool.query(
     `select graphile_worker.add_job('scrubObjects', run_at => now() + '1 day')`,
   );
-  await expect
-    .poll(scrape)
-    .toMatch(/^glassine_job_runs_total\{task="deliverPush",outcome="ok"\}/m);
+  await expect.poll(scrape).toMatch(/^glassine_job_runs_total\{task="deliverPush",outcome="ok"\}/m);
 
   const text = await scrape();
   await server.app.close();

@@ -71,8 +71,7 @@ async function setUp(sender = async (owner: OpenWorkspace) => owner, files = SHO
       .filter(isFile)
       .sort((a, b) => a.name.localeCompare(b.name));
   const used = async () => (await deviceOf(owner).allowance())!.storageUsed;
-  const settled = () =>
-    expect.poll(() => uploadsIn(device.queue).filter(hasWorkLeft)).toEqual([]);
+  const settled = () => expect.poll(() => uploadsIn(device.queue).filter(hasWorkLeft)).toEqual([]);
   const coming = async (link = url) => (await visit(server, link)).gallery!.coming;
   return {
     owner,

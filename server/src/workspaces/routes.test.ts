@@ -167,9 +167,9 @@ describe('a device', () => {
 
     await removeMember(owner, member);
     await expect.poll(() => vault.keys(`library/${id}`)).toEqual([]);
-    await expect.poll(async () => JSON.stringify(await vault.getJson('workspaces-1'))).not.toContain(
-      id,
-    );
+    await expect
+      .poll(async () => JSON.stringify(await vault.getJson('workspaces-1')))
+      .not.toContain(id);
     const removed = vi.fn();
     hub.onRemoved(removed);
     expect([hub.open(id), removed.mock.calls]).toEqual([undefined, [[id]]]);

@@ -53,7 +53,6 @@ async function sign(name: string) {
   await act(async () => frame.say({ type: 'signed', turn, filled }));
 }
 
-
 test('three releases signed offline outlive kills and a lost reply, and verify', async () => {
   const backListeners = jest.spyOn(BackHandler, 'addEventListener');
   let report: any;
