@@ -9,7 +9,7 @@ import { addFiles } from '../../dev/testing/sharingStudio';
 import { giveName } from '../support/activity';
 import { draftWedding, expectTiles } from '../support/audiences';
 import { expect, test } from '../support/fixtures';
-import { button, expectAccessible, tile, viewer } from '../support/portal';
+import { button, expectAccessible, fromMore, tile, viewer } from '../support/portal';
 
 test.use({ viewport: { width: 1280, height: 2400 } });
 
@@ -30,11 +30,14 @@ test('one browser with both links gets through each only what that link allows',
 }) => {
   const { open, id, client, guests } = await bothLinks(server);
   await page.goto(client.url);
-  await button(page, 'Share with guests').click();
+  await button(page, 'More').press('Enter');
+  await expectAccessible(page);
+  await button(page, 'Share with guests').press('Enter');
   await expect(page.getByRole('img', { name: 'QR code of the guests’ link' })).toBeVisible();
   await expect(page.getByText(guests.url)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Close').click();
+  await expect(button(page, 'More')).toBeFocused();
 
   const asGuest = await context.newPage();
   await asGuest.goto(guests.url);
@@ -73,16 +76,21 @@ test('one browser with both links gets through each only what that link allows',
 
 test('on a phone a photo can be both picked and hidden, and guests have a slideshow', async ({
   server,
-  page,
+  anotherBrowser,
 }) => {
   const { open, gallery, photos, client, guests } = await bothLinks(server);
   await addList(open.account, gallery, 'Album');
-  await page.setViewportSize({ width: 390, height: 2400 });
+  const viewport = { width: 390, height: 2400 };
+  const page = await anotherBrowser({ viewport, hasTouch: true, isMobile: true });
   await page.goto(client.url);
   const tick = button(tile(page, 'kiss.jpg'), /Album/);
   await tick.click();
   await giveName(page, 'Ana');
+  await expect(button(page, /^Hide /)).toHaveCount(0);
+  await fromMore(page, 'Hide photos from guests');
   await button(tile(page, 'kiss.jpg'), 'Hide from guests').click();
+  await button(page, 'Done').click();
+  await expect(button(page, /^Hide /)).toHaveCount(1);
   await expect(tick).toHaveAttribute('aria-pressed', 'true');
   const [retouched] = await addFiles(open, ['kiss.png']);
   await replacePhotos(open, gallery.id, [{ oldFileId: photos.kiss.id, newFileId: retouched.id }]);

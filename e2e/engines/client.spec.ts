@@ -127,6 +127,7 @@ test('a client hides a photo and fills a list, and a German guest passes the bra
     expect(await ben.holds(album)).toHaveLength(2);
   });
 
+  await client.press(button('More'));
   await client.press(button('Share with guests'));
   await client.press(button('Copy link'));
   await client.sees(text('Link copied'));

@@ -8,14 +8,14 @@ import { giveName, heartOf, publishPhotos } from '../support/activity';
 import { barOf, pickOf } from '../support/choosing';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
-import { viewer } from '../support/portal';
+import { fromMore, viewer } from '../support/portal';
 
 const [ALBUM, PRINTS, NOTE] = ['Linen album', 'Framed prints', 'The first for the cover'];
 
 const press = (within, name) => within.getByRole('button', { name, exact: true }).click();
 
 async function changeName(page, name: string, answer: string) {
-  await press(page, 'Your name and email');
+  await fromMore(page, 'Your name and email');
   await giveName(page, name);
   await press(page, answer);
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -129,7 +129,7 @@ test('a new name reaches the studio, and a second person on the device is a seco
   await expect(heartOf(device, 1)).toHaveAttribute('aria-pressed', 'false');
 
   await test.step('he finds two photos by name, and hearts one beside the other', async () => {
-    await press(device, 'Find');
+    await fromMore(device, 'Find and compare');
     for (const number of [4102, 4105]) {
       await device.getByLabel('File name').fill(`dsc ${number}`);
       await expect(device.getByRole('checkbox')).toHaveAccessibleName(`DSC_${number}.jpg`);

@@ -5,7 +5,7 @@ import { openApp } from '../support/accounts';
 import { giveName, heartOf, publishPhotos } from '../support/activity';
 import { barOf } from '../support/choosing';
 import { expect, test } from '../support/fixtures';
-import { button, viewer } from '../support/portal';
+import { button, fromMore, viewer } from '../support/portal';
 import { publishForReview } from '../support/review';
 
 const field = (page) => page.getByLabel('Add a comment');
@@ -72,7 +72,7 @@ test('what was typed in private reaches neither the next person on the device no
   const note = page.getByLabel('Note (optional)');
   const closeReview = () => button(page.getByRole('dialog'), 'Close').click();
   async function handTo(name) {
-    await button(page, 'Your name and email').click();
+    await fromMore(page, 'Your name and email');
     await giveName(page, name);
     await button(page, 'No, I’m someone else').click();
     await expect(page.getByRole('dialog')).toBeHidden();

@@ -7,6 +7,7 @@ import { openApp } from '../support/accounts';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/library';
+import { fromMore } from '../support/portal';
 import { tab } from '../support/sharing';
 
 test('a wedding’s two audiences', async ({ page, server, anotherBrowser }) => {
@@ -24,7 +25,12 @@ test('a wedding’s two audiences', async ({ page, server, anotherBrowser }) => 
   await expect(button(phone, 'Hidden 2')).toBeVisible();
   await button(phone, 'Reception').click();
   await capture(phone, 'audiences-client');
-  await button(phone, 'Share with guests').click();
+  await button(phone, 'More').click();
+  await capture(phone, 'audiences-more');
+  await button(phone, 'Hide photos from guests').click();
+  await capture(phone, 'audiences-hiding');
+  await button(phone, 'Done').click();
+  await fromMore(phone, 'Share with guests');
   await capture(phone, 'audiences-pass-on');
   await phone.goto(tableCardsAddress(await urlOf(guests)));
   await expect(button(phone, 'Print')).toBeVisible();

@@ -27,7 +27,15 @@ import { WORDS } from '../../portal/src/locales/languages';
 import { withLists } from '../support/choosing';
 import { cutText } from '../support/cutText';
 import { expect, test } from '../support/fixtures';
-import { button, downloadBy, galleryOf, giveBrand, tile, writePdf } from '../support/portal';
+import {
+  button,
+  downloadBy,
+  fromMore,
+  galleryOf,
+  giveBrand,
+  tile,
+  writePdf,
+} from '../support/portal';
 import { afterOneRound } from '../support/review';
 import { phoneWithSheet } from '../support/shareSheet';
 import { choosePdf } from '../support/signatures';
@@ -83,7 +91,7 @@ test('a gallery', async ({ page, server }) => {
   await giveBrand(server, studio);
 
   await page.goto(url);
-  await expect(button(page, de.guestLink.share)).toBeVisible();
+  await expect(button(page, de.tools.more)).toBeVisible();
   await shows(page, '26. September 2026', 'gallery');
   await press(page, /^Favoriten/);
   await shows(page, de.emptyFilter.favourites.title, 'gallery-empty');
@@ -92,7 +100,12 @@ test('a gallery', async ({ page, server }) => {
   await shows(page, de.identity.title, 'name');
   await giveName(page, 'Annegret');
   await shows(page, de.activity.selection.send, 'gallery-chosen');
-  await press(page, de.guestLink.share);
+  await press(page, de.tools.more);
+  await shows(page, de.hiding.start, 'more');
+  await press(page, de.hiding.start);
+  await shows(page, de.hiding.hint, 'hiding');
+  await press(page, de.common.done);
+  await fromMore(page, de.guestLink.share, de.tools.more);
   await shows(page, de.guestLink.copy, 'guests');
   await close(page);
 
@@ -154,7 +167,7 @@ test('named lists', async ({ page, server }) => {
   await press(page, de.finding.compare(2));
   await shows(page, de.finding.comparing, 'side-by-side');
   await page.reload();
-  await press(page, de.activity.identity.open);
+  await fromMore(page, de.identity.open, de.tools.more);
   await giveName(page, 'Rosa');
   await shows(page, de.identity.same.no, 'someone-else');
 });

@@ -4,6 +4,7 @@ import { giveName, heartOf } from '../support/activity';
 import { capture } from '../support/capture';
 import { barOf, pickOf, withLists } from '../support/choosing';
 import { expect, test } from '../support/fixtures';
+import { fromMore } from '../support/portal';
 
 test('the studio’s lists', async ({ server, page }) => {
   const { owner, gallery, url, photos, album, activityPath } = await withLists(server);
@@ -40,7 +41,7 @@ test('a client’s lists', async ({ server, page }) => {
   await page.getByRole('button', { name: 'Compare 3 photos' }).click();
   await capture(page, 'lists-side-by-side');
   for (let open = 3; open > 0; open--) await close();
-  await page.getByRole('button', { name: 'Your name and email' }).click();
+  await fromMore(page, 'Your name and email');
   await giveName(page, 'Rosa');
   await capture(page, 'lists-someone-else');
 });

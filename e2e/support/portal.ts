@@ -42,6 +42,12 @@ export const heading = (page: Page, name: string) =>
 export const tile = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 export const viewer = (page: Page) => page.getByRole('dialog', { name: 'Viewer' });
 
+/** Chooses from the menu at the end of a gallery's toolbar. */
+export async function fromMore(page: Page, name: string, more = 'More') {
+  await button(page, more).click();
+  await button(page, name).click();
+}
+
 /** The pixel widths of the pictures that have been drawn inside an element. */
 export const drawnWidths = (within: Locator) =>
   within

@@ -31,6 +31,14 @@
   }
 }
 
+.mode-bar {
+  outline: 0;
+}
+
+:root:has(.mode-bar) :is(.selection-bar:not(.mode-bar), .approval-bar, .toolbar-end > button) {
+  display: none;
+}
+
 .list-switch {
   display: flex;
   align-items: center;

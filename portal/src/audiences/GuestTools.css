@@ -18,7 +18,7 @@
   color: #201d1a;
 }
 
-.tile:has(.hide-button:not(.hide-button-quiet)) .tile-caption {
+.tile:has(.hide-button:not(.hide-quiet)) .tile-caption {
   padding-inline-end: calc(3 * var(--target));
 }
 
@@ -27,14 +27,13 @@
     padding-inline-end: calc(3 * var(--target));
   }
 
-  .tile:not(:hover) .hide-button:not([aria-pressed='true'], :focus-visible),
-  .grid-heading:not(:hover) .hide-section:not([aria-pressed='true'], :focus-visible) {
+  :is(.tile, .grid-heading):not(:hover) .hide-quiet:not(:focus-visible) {
     opacity: 0;
   }
 }
 
 @media (hover: none) {
-  .tile .hide-button-quiet {
+  :is(.tile, .grid-heading) .hide-quiet {
     display: none;
   }
 }
@@ -69,11 +68,5 @@
   p {
     overflow-wrap: anywhere;
     user-select: all;
-  }
-}
-
-@media (width < 480px) {
-  .toolbar:has(.share-button) .slideshow-button {
-    display: none;
   }
 }

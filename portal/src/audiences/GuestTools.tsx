@@ -2,22 +2,16 @@ import { ignoreFailure } from '@glassine/core/pacing';
 import { may } from '@glassine/core/rules/linkRights';
 import { openGuestLink } from '@glassine/core/visitors/guestLink';
 import type { OpenedLink } from '@glassine/core/visitors/openLink';
-import { peopleOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { useEffect, useLayoutEffect, useState } from 'preact/hooks';
+import { useEffect, useLayoutEffect } from 'preact/hooks';
 import { useGallery } from '../activity/useGallery';
-import { ToolButton } from '../items/ToolButton';
 import { useCollection } from '../items/useCollection';
-import { lazyPart } from '../kit/lazy';
 import { useLink } from '../link/useLink';
 import { linkEvents, visitState } from '../link/visit';
-import { guestLink as text } from '#words/audiences';
 import './GuestTools.css';
 import { hiddenPhotoIds, hideButtons } from './hiddenPhotos';
 import * as buttons from './HideButtons';
 import { guestLink, hiddenItems, readHidden } from './hiding';
-
-const ShareDialog = lazyPart(async () => (await import('./ShareDialog')).ShareDialog);
 
 /** What fails is read again when the link next catches up. */
 function read(link: OpenedLink | undefined): void {
@@ -51,29 +45,14 @@ function Hiding(): null {
   return null;
 }
 
-/** What a client can do about their guests: hide photos from them, and pass their link on. */
-export function GuestTools(): JSX.Element {
+/** Keeps up with what a client has hidden from guests, and with the link that they can pass on. */
+export function GuestTools(): JSX.Element | null {
   const { rights } = useLink();
-  const [isSharing, setSharing] = useState(false);
-  const attached = guestLink.value;
 
   useEffect(() => {
     read(visitState.peek().link);
     return linkEvents.add(({ kind }) => kind === 'caughtUp' && read(visitState.peek().link));
   }, []);
 
-  return (
-    <>
-      {may(rights, 'hiding') && <Hiding />}
-      {attached && (
-        <ToolButton
-          class="share-button"
-          icon={peopleOutline}
-          label={text.share}
-          onClick={() => setSharing(true)}
-        />
-      )}
-      {attached && isSharing && <ShareDialog {...attached} onClose={() => setSharing(false)} />}
-    </>
-  );
+  return may(rights, 'hiding') ? <Hiding /> : null;
 }

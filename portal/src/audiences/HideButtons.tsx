@@ -2,17 +2,18 @@ import { eyeOff, eyeOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import type { Section } from '../items/arrange';
 import type { FileActions } from '../items/Tile';
+import { tilePicker } from '../items/tilePicker';
 import { classes } from '../kit/classes';
 import { IconButton } from '../kit/IconButton';
 import { toast } from '../kit/toast';
 import { useLink } from '../link/useLink';
 import { hiding as text } from '#words/audiences';
 import { hiddenPhotoIds } from './hiddenPhotos';
-import { guestLink, hiddenItems, toggleHidden } from './hiding';
+import { hiddenItems, toggleHidden } from './hiding';
 
-/** Until there is a sign of guests, the buttons stay out of the way of the photos. */
-const quietness = (): string | false =>
-  !guestLink.value && hiddenItems.value.size === 0 && 'hide-button-quiet';
+/** The buttons stay out of the way of the photos, unless the client has set about hiding. */
+const quietness = (isHidden: boolean): string | false =>
+  !isHidden && tilePicker.value !== ForPhoto && 'hide-quiet';
 
 export const ForPhoto: FileActions = ({ file: { photoId }, variant }) => {
   const link = useLink();
@@ -20,7 +21,7 @@ export const ForPhoto: FileActions = ({ file: { photoId }, variant }) => {
   const isWithSection = isHidden && !hiddenItems.value.has(photoId);
   return (
     <IconButton
-      class={classes(`photo-button photo-button-${variant} hide-button`, quietness())}
+      class={classes(`photo-button photo-button-${variant} hide-button`, quietness(isHidden))}
       icon={isHidden ? eyeOff : eyeOutline}
       label={text.photo}
       title={isHidden ? text.badge : text.photo}
@@ -35,7 +36,7 @@ export function ForSection({ section: { id = '', name } }: { section: Section })
   const isHidden = hiddenItems.value.has(id);
   return (
     <IconButton
-      class="hide-section"
+      class={classes('hide-section', quietness(isHidden))}
       icon={isHidden ? eyeOff : eyeOutline}
       label={text.section(name)}
       title={isHidden ? text.badge : text.section(name)}

@@ -31,14 +31,20 @@
 .pick-face {
   display: flex;
   align-items: center;
-  padding: 5px;
+  padding: 3px;
   border: 1.5px solid #fff;
   border-radius: var(--radius-pill);
-  background: rgb(0 0 0 / 34%);
-  color: rgb(255 255 255 / 55%);
+  background: rgb(0 0 0 / 16%);
+  box-shadow: 0 0 3px rgb(0 0 0 / 45%);
+  color: transparent;
   transition:
     scale 0.2s var(--spring),
     background-color 0.15s;
+}
+
+/* Away from a tile's corner, an empty ring would not say what it is for. */
+:is(dialog .pick-button, .pick-button:hover)[aria-pressed='false'] .pick-face {
+  color: rgb(255 255 255 / 70%);
 }
 
 .pick-initials {

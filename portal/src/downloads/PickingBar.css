@@ -1,11 +1,6 @@
 .selection-bar.picking-bar {
   gap: 2px;
   padding-inline-start: 6px;
-  outline: 0;
-}
-
-:root:has(.picking-bar) :is(.selection-bar:not(.picking-bar), .toolbar-end > button) {
-  display: none;
 }
 
 /* A tile contains its layout, so this covers just the tile. */

@@ -3,16 +3,13 @@ import { downloads } from '#words/downloads';
 import { signal } from '@preact/signals';
 import { checkmark, closeOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { useLayoutEffect, useState } from 'preact/hooks';
 import '../activity/SelectionBar.css';
 import type { FileActions } from '../items/Tile';
-import { tilePicker } from '../items/tilePicker';
+import { useTileMode } from '../items/useTileMode';
 import { Button } from '../kit/Button';
 import { Icon } from '../kit/Icon';
 import { IconButton } from '../kit/IconButton';
-import { useWindowEvent } from '../kit/useWindowEvent';
-import { openList } from '../lightbox/opening';
-import { closeOnBack } from '../link/place';
 import './PickingBar.css';
 
 const text = downloads.picking;
@@ -44,27 +41,20 @@ interface Props {
   onCancel: () => void;
 }
 
-/** While it shows, a tap on a tile picks it. */
+/** While it shows, a tap on a tile ticks it. */
 export function PickingBar(props: Props): JSX.Element {
-  const bar = useRef<HTMLElement>(null);
   const [{ pickedIds, onCancel }] = useState(props);
-  useLayoutEffect(() => {
-    ticked.value = new Set(pickedIds);
-    tilePicker.value = Tick;
-    bar.current?.focus({ preventScroll: true });
-    // A cover may fill the window, with every tile below it.
-    const browser = bar.current?.closest('.browser');
-    if (browser && browser.getBoundingClientRect().y > 0) browser.scrollIntoView();
-    return () => void (tilePicker.value = null);
-  }, [pickedIds]);
-  useLayoutEffect(() => closeOnBack(onCancel), [onCancel]);
-  useWindowEvent('keydown', ({ key }) => {
-    if (key === 'Escape' && openList.value === null) onCancel();
-  });
+  useLayoutEffect(() => void (ticked.value = new Set(pickedIds)), [pickedIds]);
+  const bar = useTileMode(Tick, onCancel);
 
   const count = ticked.value.size;
   return (
-    <section ref={bar} class="selection-bar picking-bar" aria-label={text.start} tabIndex={-1}>
+    <section
+      ref={bar}
+      class="selection-bar mode-bar picking-bar"
+      aria-label={text.start}
+      tabIndex={-1}
+    >
       <IconButton icon={closeOutline} label={common.cancel} onClick={onCancel} />
       <p aria-live="polite">{count > 0 ? text.count(count) : text.hint}</p>
       <Button disabled={count === 0} onClick={() => props.onDone([...ticked.value])}>

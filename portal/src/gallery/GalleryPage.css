@@ -6,6 +6,16 @@
     margin: 12px auto;
   }
 
+  .toolbar-end {
+    position: relative;
+  }
+
+  /* Keeps the place of a button that arrives after the photographs. */
+  .toolbar-end:not(:has(.more-button))::after {
+    width: var(--target);
+    content: '';
+  }
+
   /* A filter that leaves few photographs must not make the page jump. */
   .browser {
     min-height: calc(100dvh - 160px);

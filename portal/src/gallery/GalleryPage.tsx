@@ -32,14 +32,9 @@ const SelectionBar = lazyPart(async () => {
 
 const EmptyFilter = lazyPart(async () => (await import('../activity/EmptyFilter')).EmptyFilter);
 
-const FindButton = lazyPart(async () => {
+const MoreTools = lazyPart(async () => {
   await whenPainted();
-  return (await import('../choosing/FindButton')).FindButton;
-});
-
-const GuestTools = lazyPart(async () => {
-  await whenPainted();
-  return (await import('../audiences/GuestTools')).GuestTools;
+  return (await import('./MoreTools')).MoreTools;
 });
 
 const ReviewTools = lazyPart(async () => {
@@ -67,9 +62,8 @@ function Photos({ gallery }: { gallery: SharedGallery }): JSX.Element {
       start={<FilterTabs />}
       end={
         <>
-          {!isForGuests(rights) && <FindButton />}
-          {!isForGuests(rights) && <GuestTools />}
           <DownloadAllButton name={gallery.title} />
+          <MoreTools />
         </>
       }
       empty={

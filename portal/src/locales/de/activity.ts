@@ -11,9 +11,6 @@ export const activity: typeof en.activity = {
     comments: 'Kommentare',
     hidden: 'Ausgeblendet',
   },
-  identity: {
-    open: 'Ihr Name und Ihre E-Mail',
-  },
   comments: {
     open: (count) => (count > 0 ? `Kommentare, ${formatCount(count)}` : 'Kommentare'),
     unread: ', darunter neue',

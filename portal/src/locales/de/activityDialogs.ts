@@ -1,7 +1,10 @@
 import type * as en from '../en/activityDialogs';
 import { counted, formatCount } from './format';
 
+export const tools: typeof en.tools = { more: 'Mehr' };
+
 export const identity: typeof en.identity = {
+  open: 'Ihr Name und Ihre E-Mail',
   title: 'Wer wählt aus?',
   body: 'Das Studio sieht diesen Namen neben Ihren Favoriten und Kommentaren. Andere Gäste sehen nichts davon.',
   shared: {

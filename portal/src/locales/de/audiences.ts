@@ -1,6 +1,8 @@
 import type * as en from '../en/audiences';
 
 export const hiding: typeof en.hiding = {
+  start: 'Fotos für Gäste ausblenden',
+  hint: 'Das Auge blendet aus',
   photo: 'Für Gäste ausblenden',
   section: (name) => `${name} für Gäste ausblenden`,
   badge: 'Für Gäste ausgeblendet',

@@ -35,7 +35,6 @@ export const lists: typeof en.lists = {
 };
 
 export const finding: typeof en.finding = {
-  find: 'Suchen',
   title: 'Suchen und vergleichen',
   body: 'Haken Sie zwei bis vier Fotos an, um sie zu vergleichen.',
   name: 'Dateiname',

@@ -10,9 +10,6 @@ export const activity = {
     comments: 'Comments',
     hidden: 'Hidden',
   },
-  identity: {
-    open: 'Your name and email',
-  },
   comments: {
     open: (count: number) => (count > 0 ? `Comments, ${formatCount(count)}` : 'Comments'),
     unread: ', with new ones',

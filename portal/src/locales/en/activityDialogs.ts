@@ -2,7 +2,10 @@
 import { capitalised } from '../capitalised';
 import { counted, formatCount } from './format';
 
+export const tools = { more: 'More' };
+
 export const identity = {
+  open: 'Your name and email',
   title: 'Who’s choosing?',
   body: 'The photographer sees this name beside your favourites and comments. Other visitors see none of them.',
   shared: {

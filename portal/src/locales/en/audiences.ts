@@ -1,4 +1,6 @@
 export const hiding = {
+  start: 'Hide photos from guests',
+  hint: 'Tap an eye to hide',
   photo: 'Hide from guests',
   section: (name: string) => `Hide ${name} from guests`,
   badge: 'Hidden from guests',

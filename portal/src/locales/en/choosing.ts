@@ -37,7 +37,6 @@ export const lists = {
 };
 
 export const finding = {
-  find: 'Find',
   title: 'Find and compare',
   body: 'Tick two to four photos to compare them.',
   name: 'File name',

@@ -11,9 +11,6 @@ export const activity: typeof en.activity = {
     comments: 'Comentarios',
     hidden: 'Ocultas',
   },
-  identity: {
-    open: 'Tu nombre y tu correo',
-  },
   comments: {
     open: (count) => (count > 0 ? `Comentarios, ${formatCount(count)}` : 'Comentarios'),
     unread: ', hay nuevos',

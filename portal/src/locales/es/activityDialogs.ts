@@ -2,7 +2,10 @@ import { capitalised } from '../capitalised';
 import type * as en from '../en/activityDialogs';
 import { counted, formatCount } from './format';
 
+export const tools: typeof en.tools = { more: 'Más' };
+
 export const identity: typeof en.identity = {
+  open: 'Tu nombre y tu correo',
   title: '¿Quién elige?',
   body: 'El estudio ve este nombre junto a tus favoritas y tus comentarios. Los demás visitantes no ven nada de eso.',
   shared: {

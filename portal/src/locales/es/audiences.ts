@@ -1,6 +1,8 @@
 import type * as en from '../en/audiences';
 
 export const hiding: typeof en.hiding = {
+  start: 'Ocultar fotos a los invitados',
+  hint: 'Toca el ojo para ocultar',
   photo: 'Ocultar a los invitados',
   section: (name) => `Ocultar ${name} a los invitados`,
   badge: 'Oculta a los invitados',

@@ -37,7 +37,6 @@ export const lists: typeof en.lists = {
 };
 
 export const finding: typeof en.finding = {
-  find: 'Buscar',
   title: 'Buscar y comparar',
   body: 'Marca de dos a cuatro fotos para compararlas.',
   name: 'Nombre del archivo',

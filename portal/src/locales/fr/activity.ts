@@ -11,9 +11,6 @@ export const activity: typeof en.activity = {
     comments: 'Commentaires',
     hidden: 'Masquées',
   },
-  identity: {
-    open: 'Votre nom et votre e-mail',
-  },
   comments: {
     open: (count) => (count > 0 ? `Commentaires, ${formatCount(count)}` : 'Commentaires'),
     unread: ', dont de nouveaux',

@@ -2,7 +2,10 @@ import { capitalised } from '../capitalised';
 import type * as en from '../en/activityDialogs';
 import { counted, formatCount } from './format';
 
+export const tools: typeof en.tools = { more: 'Plus' };
+
 export const identity: typeof en.identity = {
+  open: 'Votre nom et votre e-mail',
   title: 'Qui choisit\u00a0?',
   body: 'Votre photographe voit ce nom à côté de vos favoris et de vos commentaires. Les autres visiteurs n’en voient rien.',
   shared: {

@@ -1,6 +1,8 @@
 import type * as en from '../en/audiences';
 
 export const hiding: typeof en.hiding = {
+  start: 'Masquer des photos aux invités',
+  hint: 'Touchez l’œil pour masquer',
   photo: 'Masquer aux invités',
   section: (name) => `Masquer ${name} aux invités`,
   badge: 'Masquée aux invités',

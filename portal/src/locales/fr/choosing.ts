@@ -37,7 +37,6 @@ export const lists: typeof en.lists = {
 };
 
 export const finding: typeof en.finding = {
-  find: 'Chercher',
   title: 'Chercher et comparer',
   body: 'Cochez deux à quatre photos pour les comparer.',
   name: 'Nom du fichier',
