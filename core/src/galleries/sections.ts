@@ -23,15 +23,18 @@ export const readyToSave = (cipher: Cipher, arrangement: Arrangement): Arrangeme
   sectionSecret: arrangement.sectionSecret ?? toBase64(newKey(cipher)),
 });
 
-/** Each saved section with its key. The gallery's key yields none, so a link opens only those granted. */
+/** The gallery's key yields none, so a link opens only the sections that it is granted. */
+export const sectionKey = (sectionSecret: Base64, id: string): Bytes =>
+  deriveKey(fromBase64(sectionSecret), 'section key', id);
+
+/** Each saved section with its key. */
 export function keyedSections({
   sections,
   sectionSecret,
 }: Arrangement): (Required<Section> & { key: Bytes })[] {
   if (!sectionSecret) return [];
-  const secret = fromBase64(sectionSecret);
   return sections.flatMap(({ id, ...section }) =>
-    id ? { ...section, id, key: deriveKey(secret, 'section key', id) } : [],
+    id ? { ...section, id, key: sectionKey(sectionSecret, id) } : [],
   );
 }
 

@@ -1,5 +1,4 @@
 import type { Account } from '../accounts/account';
-import type { Vault } from '../accounts/vault';
 import { allPages } from '../api/contracts/paging';
 import {
   getPause,
@@ -10,7 +9,9 @@ import {
   type Resumption,
 } from '../api/contracts/restoring';
 import { isTemporary } from '../api/errors';
+import type { TaskDevice } from '../background/tasks';
 import { syncJournal } from './journal';
+import { redoPlacings } from './redoPlacings';
 
 export interface PauseReview extends Pause {
   links: PausedLink[];
@@ -34,8 +35,10 @@ async function hasResumed(
 }
 
 /** The journal goes first, so that nothing which it would stop works even for a moment. */
-export async function resume(account: Account, vault: Vault, body: Resumption): Promise<void> {
+export async function resume(device: TaskDevice, body: Resumption): Promise<void> {
+  const { account, vault } = device;
   await syncJournal(account, vault);
+  await redoPlacings(device);
   await account.api.call(postResumption, { body }).catch(async (error: unknown) => {
     // Only the reply may have been lost.
     if (!isTemporary(error) || !(await hasResumed(account, body))) throw error;

@@ -1,15 +1,19 @@
 import type { SealedContents } from '@glassine/core/api/contracts/galleries';
 import { ApiError } from '@glassine/core/api/errors';
 import { alreadyInGallery } from '@glassine/core/galleries/arrangement';
+import { groupBy } from '@glassine/core/lists';
 import { and, eq, isNull, not, sql } from 'drizzle-orm';
+import type { GalleryPlace } from '../activity/clients';
 import { journalHiddenSections, keepHidden } from '../audiences/hiding';
 import { isAnyOf, type Database } from '../db/database';
 import { galleries, galleryItems, gallerySections } from '../db/schema/galleries';
 import { files } from '../db/schema/uploads';
 import { isInLibraryOf } from '../library/itemRows';
+import { journalledPhotos, journalPlacings } from '../restoring/placings';
 import type { Swap } from '../review/versions';
 
 type Lists = Pick<SealedContents, 'sections' | 'photoIds'>;
+type Photo = Pick<typeof galleryItems.$inferSelect, 'id' | 'fileId' | 'sectionId'>;
 
 async function writeSections(tx: Database, galleryId: string, { sections }: Lists): Promise<void> {
   await tx.delete(gallerySections).where(eq(gallerySections.galleryId, galleryId));
@@ -18,21 +22,37 @@ async function writeSections(tx: Database, galleryId: string, { sections }: List
 }
 
 /** The photos that are given another file. None may be given another photo's. */
-async function findSwaps(
-  tx: Database,
-  galleryId: string,
-  photoIds: string[],
-  fileIds: string[],
-): Promise<Swap[]> {
+function findSwaps(held: Photo[], photoIds: string[], fileIds: string[]): Swap[] {
   const fileOf = new Map(photoIds.map((id, index) => [id, fileIds[index]]));
-  const held = await tx
-    .select({ id: galleryItems.id, fileId: galleryItems.fileId })
-    .from(galleryItems)
-    .where(eq(galleryItems.galleryId, galleryId));
   const parted = held.filter(({ id, fileId }) => fileOf.get(id) !== fileId);
   const listed = new Set(fileIds);
   if (parted.some(({ fileId }) => listed.has(fileId))) throw alreadyInGallery();
   return parted.filter(({ id }) => fileOf.has(id));
+}
+
+/** Notes the photos that leave the gallery or their section, and those that come back to it. */
+async function journalMoves(
+  tx: Database,
+  { id: galleryId, workspaceId }: GalleryPlace,
+  held: Photo[],
+  { sections, photoIds }: Lists,
+): Promise<void> {
+  const before = new Map(held.map(({ id, sectionId }) => [id, sectionId]));
+  const after = new Map(
+    sections.flatMap(({ fileIds, ...section }) =>
+      fileIds.map((fileId) => [photoIds[fileId] ?? fileId, section] as const),
+    ),
+  );
+  const added = [...after.keys()].filter((id) => !before.has(id));
+  const known = added.length > 0 ? await journalledPhotos(tx, workspaceId, galleryId) : undefined;
+  const moved = [
+    ...[...before.keys()].filter((id) => before.get(id) !== after.get(id)?.id),
+    ...added.filter((id) => known?.has(id)),
+  ];
+  const placings = [...groupBy(moved, (id) => after.get(id) ?? null)].map(
+    ([section, ids]) => ({ to: 'section', galleryId, section, ids }) as const,
+  );
+  await journalPlacings(tx, workspaceId, ...placings);
 }
 
 /** Makes the rows match the device's lists, touching only photos that differ. Purged files are skipped. */
@@ -49,7 +69,11 @@ export async function writeItems(
     ${sql.param(photoIds)}::uuid[], ${sql.param(fileIds)}::uuid[], ${sql.param(sectionIds)}::uuid[]
   ) with ordinality as given (id, file_id, section_id, place)`;
 
-  const swaps = await findSwaps(tx, galleryId, photoIds, fileIds);
+  const held = await tx
+    .select({ id: galleryItems.id, fileId: galleryItems.fileId, sectionId: galleryItems.sectionId })
+    .from(galleryItems)
+    .where(eq(galleryItems.galleryId, galleryId));
+  const swaps = findSwaps(held, photoIds, fileIds);
   await keepHidden(tx, galleryId, given);
   await writeSections(tx, galleryId, lists);
   await tx
@@ -64,6 +88,7 @@ export async function writeItems(
     where (item.file_id, item.section_id, item.position)
       <> (excluded.file_id, excluded.section_id, excluded.position)`);
   await journalHiddenSections(tx, { id: galleryId, workspaceId });
+  await journalMoves(tx, { id: galleryId, workspaceId }, held, lists);
   return { swaps };
 }
 

@@ -5,10 +5,11 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { folders } from '../db/schema/library';
 import { files } from '../db/schema/uploads';
+import { journalPlacings } from '../restoring/placings';
 import { requireCurrentKey } from '../workspaces/beginChange';
 import type { TreeChange } from './changeTree';
 import { isLibraryFile } from './itemRows';
-import { isLive } from './tree';
+import { isLive, pathTo } from './tree';
 
 type Given = Partial<RecordSwap> & { id: string; keyWrapped?: Base64 };
 
@@ -59,6 +60,8 @@ export async function placeItems(
     file: { folderId: parentId, fileKeyWrapped: given('keyWrapped'), keyVersion },
   });
   if (!foundAll) throw notFound('item');
+  const path = await pathTo(change.tx, parentId);
+  await journalPlacings(change.tx, id, { to: 'folder', ids: items.map((item) => item.id), path });
 }
 
 const itemChanged = (): ApiError =>

@@ -61,6 +61,19 @@ export async function setDepths(tx: Database, depths: Map<string, number>): Prom
     .where(eq(folders.id, sql`given.id`));
 }
 
+/** The folders from the root down to this one, itself included. */
+export async function pathTo(tx: Database, folderId: string | null): Promise<string[]> {
+  const { rows } = await tx.execute<{ id: string }>(sql`
+    with recursive above as (
+      select id, parent_id, depth from ${folders} where id = ${folderId}
+      union
+      select parent.id, parent.parent_id, parent.depth
+      from ${folders} parent join above on parent.id = above.parent_id
+    )
+    select id from above order by depth`);
+  return rows.map(({ id }) => id);
+}
+
 type SubtreeFolder = {
   id: string;
   rootId: string;

@@ -7,15 +7,18 @@ import { changeLink, revokeLink } from '@glassine/core/api/contracts/sharing';
 import { cancelSignatureRequest } from '@glassine/core/api/contracts/signatures';
 import { isTemporary, offline } from '@glassine/core/api/errors';
 import { DAY, systemClock } from '@glassine/core/clock';
-import { moveToSection } from '@glassine/core/galleries/arrangement';
+import { addItems } from '@glassine/core/galleries/addItems';
+import { moveToSection, removeFiles } from '@glassine/core/galleries/arrangement';
 import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
 import { createFolder } from '@glassine/core/library/createFolder';
+import { moveItems } from '@glassine/core/library/moveItems';
 import { keepJournal, syncJournal } from '@glassine/core/restoring/journal';
 import { resume } from '@glassine/core/restoring/pause';
 import { RIGHTS_OF } from '@glassine/core/rules/linkRights';
 import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { changeRole } from '@glassine/core/team/manageTeam';
 import { loadTeam } from '@glassine/core/team/team';
+import { purgeItems, restoreItems, trashItems } from '@glassine/core/trash/trashItems';
 import { openGuestLink } from '@glassine/core/visitors/guestLink';
 import { loadWorkspaces } from '@glassine/core/workspaces/loadWorkspaces';
 import { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
@@ -23,12 +26,12 @@ import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { anotherDevice, memoryVault, signUp } from '../../../dev/testing/accounts';
 import { publishShoot } from '../../../dev/testing/activityShoot';
 import { hideAs, linkFor, publishWedding } from '../../../dev/testing/audiences';
-import { openWorkspace } from '../../../dev/testing/library';
+import { openWorkspace, pathsOnServer } from '../../../dev/testing/library';
 import { requestFiles } from '../../../dev/testing/requests';
 import { backUp } from '../../../dev/testing/restoring';
 import { startTestServer } from '../../../dev/testing/server';
-import { publishGallery, visit } from '../../../dev/testing/sharing';
-import { namesSeen } from '../../../dev/testing/sharingStudio';
+import { publishGallery, shareItems, visit } from '../../../dev/testing/sharing';
+import { addFiles, namesSeen, newStudio } from '../../../dev/testing/sharingStudio';
 import { requestOf, requestSignatures } from '../../../dev/testing/signatures';
 import { addMember, removeMember, replaceLinks, teammateOf } from '../../../dev/testing/team';
 
@@ -42,7 +45,8 @@ function deviceOf(account) {
     sync: () => syncJournal(account, vault),
     async resume(...exceptIds) {
       const { restoredAt } = await account.api.call(api.getPause);
-      await resume(account, vault, { restoredAt, exceptIds });
+      const hub = new WorkspaceHub({ account, clock: systemClock, vault }, 'Own');
+      await resume({ account, vault, hub }, { restoredAt, exceptIds });
     },
   };
 }
@@ -199,6 +203,64 @@ test('photos that were moved into a hidden section stay hidden, unless it was sh
   await restore();
   await phone.resume();
   expect(await namesSeen(await visit(server, guests.url))).toEqual(['dance.jpg']);
+});
+
+test('files that were deleted or moved out of a shared folder do not reach its link again', async () => {
+  const open = await newStudio(server);
+  const folder = async (name, parentId = null) => (await createFolder(open, parentId, name)).id;
+  const add = async (names, folderId) => (await addFiles(open, names, folderId)).map(({ id }) => id);
+  const [shared, emptied, inbox] = [await folder('Shared'), await folder('Old'), await folder('Inbox')];
+  const [deleted, purged, undone, movedOut, sorted, rejected] = await add(
+    ['deleted.jpg', 'purged.jpg', 'undone.jpg', 'moved out.jpg', 'sorted.jpg', 'rejected.jpg'],
+    shared,
+  );
+  const [rescued] = await add(['rescued.jpg', 'dropped.jpg'], emptied);
+  const [movedIn] = await add(['moved in.jpg'], inbox);
+  const { url } = await shareItems(open, [shared]);
+  const editor = await newMember(open);
+  const restore = await backUp(server);
+
+  await trashItems(open, [deleted, purged, undone]);
+  await purgeItems(open, [purged]);
+  await restoreItems(open, [undone]);
+  await moveItems(open, [movedOut, rescued], await folder('Private'));
+  await moveItems(open, [sorted, movedIn], await folder('Best', shared));
+  const rejects = await folder('Rejects', shared);
+  await moveItems(open, [rejected], rejects);
+  await trashItems(open, [rejects, emptied]);
+  // The owner's own device has heard none of it.
+  const laptop = deviceOf(editor);
+  await laptop.sync();
+
+  await restore();
+  await laptop.sync();
+  await deviceOf(open.account).resume();
+  expect(await namesSeen(await visit(server, url))).toEqual(['sorted.jpg', 'undone.jpg']);
+  const paths = ['Inbox', 'Inbox/moved in.jpg', 'Shared', 'Shared/sorted.jpg', 'Shared/undone.jpg', 'moved out.jpg', 'rescued.jpg'];
+  expect(await pathsOnServer(open)).toEqual(paths);
+
+  await restoreItems(await openWorkspace(open.account), [deleted]);
+  await deviceOf(open.account).resume();
+  expect(await pathsOnServer(open)).toEqual([...paths, 'Shared/deleted.jpg'].sort());
+});
+
+test('photos that left a gallery, or the sections of a link, do not reach it again', async () => {
+  const { open, id, client, guests, photos } = await publishWedding(server);
+  const { robe, kiss, rings, dance } = photos;
+  const restore = await backUp(server);
+  const edit = (rearrange) => rearrangeGallery(open, id, rearrange);
+  await edit((now) => removeFiles(now, [robe.id, dance.id]));
+  await edit((now, library) => moveToSection(addItems(now, library, [dance]), library, [dance.id], 'Ceremony'));
+  await edit((now, library) => moveToSection(now, library, [kiss.id], 'Private'));
+  const phone = deviceOf(open.account);
+  await phone.sync();
+
+  await restore();
+  await phone.resume();
+  expect(await namesSeen(await visit(server, guests.url))).toEqual([rings.name, dance.name]);
+  const bride = await visit(server, client.url);
+  expect(await namesSeen(bride)).toEqual([rings.name, dance.name, kiss.name]);
+  expect(bride.gallery.sections.map(({ name }) => name)).toEqual(['Ceremony', 'Party', 'Private']);
 });
 
 test('a client who could no longer pass on the guests’ link still cannot', async () => {

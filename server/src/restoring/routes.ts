@@ -5,6 +5,7 @@ import { route } from '../http/route';
 import { finishRestore } from './finishRestore';
 import { forgetJournal, journalOf, replay } from './journal';
 import { pausedLinks, pauseOf, resume } from './pause';
+import { placingsIn } from './placings';
 
 export const restoringArea: Area = {
   routes: [
@@ -12,6 +13,7 @@ export const restoringArea: Area = {
     route(api.replayJournal, (ctx, { caller, body }) =>
       replay(ctx, caller, body.entries).then(done),
     ),
+    route(api.listPlacings, (ctx, { caller, params, query }) => placingsIn(ctx, caller, params.id, query.after)),
     route(api.getPause, (ctx, { caller }) => pauseOf(ctx, caller)),
     route(api.listPausedLinks, (ctx, { caller, query }) => pausedLinks(ctx, caller, query.after)),
     route(api.postResumption, (ctx, { caller, body }) => resume(ctx, caller, body).then(done)),

@@ -7,6 +7,7 @@ import { announceChangedFiles } from '../galleries/announce';
 import type { TreeChange } from '../library/changeTree';
 import { placeItems, swapRecords } from '../library/rewriteItems';
 import { liveDepths, setDepths, wasDeletedWith } from '../library/tree';
+import { journalPlacings } from '../restoring/placings';
 import { saveGrants } from '../sharing/grants';
 import { requireCurrentKey } from '../workspaces/beginChange';
 import { followInLinks } from './followInLinks';
@@ -59,6 +60,7 @@ export async function restoreItems(
     .filter(({ id }) => topIds.has(id) && plan.atRoot.has(id))
     .map(({ id, rootKeyWrapped }) => ({ id, keyWrapped: rootKeyWrapped }));
   await placeItems(change, null, atRoot);
+  await journalPlacings(tx, workspace.id, { to: 'trash', ids: [...topIds], isUndone: true });
   await saveGrants(tx, workspace.id, body.grants);
   await announceChangedFiles(tx, workspace);
   await followInLinks(tx, workspace);

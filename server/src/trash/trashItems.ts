@@ -8,6 +8,7 @@ import { announceChangedFiles } from '../galleries/announce';
 import type { TreeChange } from '../library/changeTree';
 import { isLive, subtreesOf } from '../library/tree';
 import { closeRequestsInto } from '../requests/closeRequests';
+import { journalPlacings } from '../restoring/placings';
 import { followInLinks } from './followInLinks';
 
 /** Ids that are deleted already are passed over, so two people may delete the same thing. */
@@ -36,10 +37,13 @@ export async function trashItems(
     .set(withFolder)
     .from(going)
     .where(and(eq(files.folderId, sql`going.id`), isLive(files, workspace.id)));
-  await tx
+  const loose = await tx
     .update(files)
     .set({ ...deleted, deletedWithId: files.id })
-    .where(and(isAnyOf(files.id, ids), isLive(files, workspace.id)));
+    .where(and(isAnyOf(files.id, ids), isLive(files, workspace.id)))
+    .returning({ id: files.id });
+  const topIds = [...new Set(goesWith.values()), ...loose.map(({ id }) => id)];
+  await journalPlacings(tx, workspace.id, { to: 'trash', ids: topIds, isUndone: false });
   await closeRequestsInto(ctx, tx, folderIds);
   await announceChangedFiles(tx, workspace);
   await followInLinks(tx, workspace);

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import { DAY } from '../../clock';
 import { TARGET_TYPES } from '../../crypto/shareKeys';
+import { MAX_FOLDER_DEPTH } from '../../rules/depth';
 import { MB } from '../../rules/sizes';
 import { endpoint } from './endpoint';
-import { count, done, id, shortText, time } from './fields';
+import { byId, count, done, id, shortText, storedRecord, time } from './fields';
+import { MAX_ITEMS_PER_CALL } from './library';
 import { next, PAGE_ROWS, pageOf, pageQuery } from './paging';
 import { MAX_TEAMMATES } from './team';
 
@@ -21,6 +23,21 @@ const sealedEntry = z
   .max(100_000);
 
 const journalEntry = z.object({ id: z.guid(), changedAt: time, sealed: sealedEntry });
+
+const ids = z.array(id).max(MAX_ITEMS_PER_CALL);
+
+/** Where some files and folders went, or some of a gallery's photos. */
+const placing = z.discriminatedUnion('to', [
+  z.object({ to: z.literal('trash'), ids, isUndone: z.boolean() }),
+  z.object({ to: z.literal('folder'), ids, path: z.array(id).max(MAX_FOLDER_DEPTH) }),
+  z.object({
+    to: z.literal('section'),
+    ids,
+    galleryId: id,
+    /** Null for out of the gallery. */
+    section: z.object({ id, nameEnc: storedRecord }).nullable(),
+  }),
+]);
 
 const pause = z.object({
   /** Null if the service has never been restored. */
@@ -49,6 +66,7 @@ const resumption = z.object({
 });
 
 export type JournalEntry = z.infer<typeof journalEntry>;
+export type Placing = z.infer<typeof placing>;
 export type Pause = z.infer<typeof pause>;
 export type PausedLink = z.infer<typeof pausedLink>;
 export type Resumption = z.infer<typeof resumption>;
@@ -79,6 +97,16 @@ export const replayJournal = endpoint({
   body: z.object({ entries: z.array(sealedEntry).max(PAGE_ROWS) }),
   maxBodyBytes: REPLAY_BYTES,
   response: done,
+});
+
+export const listPlacings = endpoint({
+  summary: 'List where the journal says that a workspace’s files and photos went, oldest first',
+  method: 'GET',
+  path: '/workspaces/:id/placings',
+  access: 'unlocked',
+  params: byId,
+  query: pageQuery,
+  response: z.object({ placings: pageOf(placing), next }),
 });
 
 export const getPause = endpoint({

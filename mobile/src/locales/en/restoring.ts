@@ -1,9 +1,9 @@
 export const restoring = {
   title: 'Resume sharing',
   restored: 'Glassine was restored from a backup on {{date}}',
-  why: 'Your latest work may be missing, and photos that you deleted may be back. Untick whatever should stay paused.',
+  why: 'Your latest work may be missing. Untick whatever should stay paused.',
   journal:
-    'Whatever this device saw revoked, removed or hidden stays that way. If you last worked on another one, open Glassine there first.',
+    'Whatever this device saw revoked, removed or hidden stays that way, and what it saw deleted goes to Recently Deleted when you resume. If you last worked on another one, open Glassine there first.',
   team: 'Team',
   links: 'Links',
   tickAll: 'Tick all',

@@ -12,6 +12,7 @@ import { toast } from '../../components/feedback/toast';
 import { useOpenAccount } from '../accounts/useAccount';
 import { teamKey } from '../team/useTeam';
 import { useLiveEvent } from '../workspaces/useLiveEvent';
+import { useWorkspaceHub } from '../workspaces/useWorkspace';
 
 const pauseKey = [...teamKey, 'pause'];
 
@@ -44,9 +45,10 @@ export function usePauseReview(): UseQueryResult<PauseReview> {
 
 export function useResume(): UseMutationResult<void, Error, Resumption> {
   const { account, vault } = useOpenAccount();
+  const hub = useWorkspaceHub();
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (resumption) => resume(account, vault, resumption),
+    mutationFn: (resumption) => resume({ account, vault, hub }, resumption),
     onError: (error) => toast.error(error),
     onSettled: () => client.invalidateQueries({ queryKey: pauseKey }),
   });

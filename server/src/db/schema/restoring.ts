@@ -6,8 +6,8 @@ import { workspaces } from './workspaces';
 /**
  * The latest change to each thing that decides who may see what. Devices keep a sealed copy, and
  * hand it back after a restore. Triggers write it, so that no route can forget to: they are in the
- * migration that made this table. Hidden sections' photos and attached guests' links, which no one
- * row tells, call its `write_journal` themselves.
+ * migration that made this table. Hidden sections' photos, attached guests' links and placings, which
+ * no one row tells, call its `write_journal` themselves.
  */
 export const journal = pgTable(
   'journal',
