@@ -1,7 +1,7 @@
 // Folders that are read through their handles. Chromium lists no entry whose name Windows would
 // refuse, such as "Anna | Ben.jpg" or "Ceremony ", and gives no sign that it has left one out.
 import { isCancellation } from '@glassine/core/cancelling';
-import { remembered } from '@glassine/core/lists';
+import { notInBoth, remembered } from '@glassine/core/lists';
 import { UploadError } from '@glassine/core/uploads/failures';
 import {
   isInSystemFolder,
@@ -10,7 +10,7 @@ import {
   type Picked,
   type SourceFile,
 } from '@glassine/core/uploads/picking/source';
-import { del, get, set } from 'idb-keyval';
+import { del, delMany, get, set } from 'idb-keyval';
 import type { Folders } from '../../types/uploads';
 import { allowUploads, handleStore, through, type FolderHandle, type Handle } from './handles';
 
@@ -63,18 +63,42 @@ function unwatch(id: string): void {
   watched.delete(id);
 }
 
+const unlistedKey = (id: string): string => `${id} unlisted`;
+
+/** One that is only locked is for the next look. */
+const unlessGone = ({ name }: Error): Picked | undefined =>
+  name === 'NotFoundError' ? undefined : { files: [] };
+
+/** Nothing but its own handle leads to such an entry, so those handles are kept for the next visit. */
+async function readUnlisted(
+  id: string,
+  reported: Map<string, Handle>,
+  seen: Set<string>,
+): Promise<Picked[]> {
+  const kept = new Map(await get<[string, Handle][]>(unlistedKey(id), handleStore));
+  const unlisted = new Map<string, Handle>();
+  const found: Picked[] = [];
+  for (const [path, handle] of new Map([...kept, ...reported])) {
+    const folders = path.split('/').slice(0, -1);
+    const entry = !seen.has(path) && (await read(handle, folders, seen).catch(unlessGone));
+    if (entry) {
+      found.push(entry);
+      unlisted.set(path, handle);
+    } else if (reported.get(path) === handle) reported.delete(path);
+  }
+  if (watched.has(id) && notInBoth([...kept.keys()], [...unlisted.keys()]).length > 0) {
+    const key = unlistedKey(id);
+    await (unlisted.size > 0 ? set(key, [...unlisted], handleStore) : del(key, handleStore));
+  }
+  return found;
+}
+
 async function list(id: string): Promise<SourceFile[]> {
   const root = await get<FolderHandle>(id, handleStore);
   if (!root) throw new UploadError('lost');
   if ((await root.queryPermission()) !== 'granted') throw new UploadError('not_allowed');
   const [reported, seen] = [reportedIn(id, root), new Set<string>()];
-  const found = [await read(root, [], seen)];
-  for (const [path, handle] of reported) {
-    const folders = path.split('/').slice(0, -1);
-    const unlisted = !seen.has(path) && (await read(handle, folders, seen).catch(() => undefined));
-    if (unlisted) found.push(unlisted);
-    else reported.delete(path);
-  }
+  const found = [await read(root, [], seen), ...(await readUnlisted(id, reported, seen))];
   return through(root, pickedFolder([], found)).files;
 }
 
@@ -106,7 +130,7 @@ const folders: Folders = {
     }),
   forget(id) {
     unwatch(id);
-    return del(id, handleStore);
+    return delMany([id, unlistedKey(id)], handleStore);
   },
 };
 
