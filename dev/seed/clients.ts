@@ -1,8 +1,8 @@
 import { archiveClient, setGalleriesPublished } from '@glassine/core/clients/archive';
 import { studioIn } from '@glassine/core/clients/belongings';
-import { toShootDate } from '@glassine/core/clients/client';
 import { createClient } from '@glassine/core/clients/editClients';
 import { DAY } from '@glassine/core/clock';
+import { isoDay } from '@glassine/core/days';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { publishGallery } from '../testing/sharing';
 import type { SeededLibrary } from './media';
@@ -88,7 +88,7 @@ async function add(open: OpenWorkspace, { work, ...demo }: DemoClient): Promise<
   const details = {
     name: demo.name,
     notes: demo.notes ?? '',
-    shootDate: toShootDate(new Date(open.clock.now() + demo.shootDay * DAY)),
+    shootDate: isoDay(new Date(open.clock.now() + demo.shootDay * DAY)),
     people: demo.people.map(([name, email, phone = '']) => ({ name, email, phone })),
   };
   const ids = [...folders, ...galleries, ...requests, ...signatures].flatMap(({ id, title }) =>

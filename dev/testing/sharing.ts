@@ -6,6 +6,7 @@ import {
   verifyVisitorCode,
   type VisitorProfile,
 } from '@glassine/core/api/contracts/visitors';
+import { deriveLinkKeys } from '@glassine/core/crypto/linkKeys';
 import type { GalleryOrder } from '@glassine/core/galleries/arrangement';
 import { createGallery } from '@glassine/core/galleries/editGallery';
 import type { Gallery, GalleryDesign } from '@glassine/core/galleries/gallery';
@@ -18,7 +19,6 @@ import { targetOf } from '@glassine/core/sharing/targetItems';
 import {
   newBrowserToken,
   visitorBearer,
-  withLinkKeys,
   type KeyedAddress,
 } from '@glassine/core/visitors/bearer';
 import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
@@ -68,10 +68,10 @@ export async function shareItems(
   return makeLink(open, targetOf(open.library, items), { ...OPEN_TO_ANYONE, ...settings });
 }
 
-function addressOf(url: string): KeyedAddress {
+export function addressOf(url: string): KeyedAddress {
   const address = parseLinkAddress(url);
   if (!address) throw new Error('That is not a whole link');
-  return withLinkKeys(address);
+  return { ...address, ...deriveLinkKeys(address.linkId, address.secret) };
 }
 
 /** A browser that holds the link and has passed no gate. */

@@ -6,13 +6,11 @@ import { grant, guestLinkSecret, linkedShareKey } from '@glassine/core/crypto/sh
 import { fulfilled } from '@glassine/core/fulfilled';
 import { galleryDetails, sectionDetails } from '@glassine/core/galleries/details';
 import { createFolder } from '@glassine/core/library/createFolder';
-import { parseLinkAddress } from '@glassine/core/sharing/linkAddress';
-import { withLinkKeys } from '@glassine/core/visitors/bearer';
 import type { Page } from '@playwright/test';
 import { drawPhoto } from '../../dev/testing/pictures';
 import { primitives } from '../../dev/testing/primitives';
 import type { TestServer } from '../../dev/testing/server';
-import { draftGallery } from '../../dev/testing/sharing';
+import { addressOf, draftGallery } from '../../dev/testing/sharing';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import { uploadFiles } from '../../dev/testing/uploads';
 import { expect } from './fixtures';
@@ -50,7 +48,7 @@ const matches = (text: string, pattern: RegExp) => [...new Set(text.match(patter
 async function decryptAll(url: string, replies: { path: string; body: Buffer }[]) {
   const isFile = ({ path }) => path.includes('/visit/files/');
   const text = replies.map((reply) => (isFile(reply) ? '' : reply.body)).join('\n');
-  const { linkId, linkKey, secret } = withLinkKeys(parseLinkAddress(url));
+  const { linkId, linkKey, secret } = addressOf(url);
   const ids = matches(linkId + text, /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g);
   const sealed = everyPair(ids, matches(text, /[\w+/]{38,}=*/g));
   const tryAll = (formats, keys) =>

@@ -2,8 +2,9 @@ import type { Gallery } from '../galleries/gallery';
 import { isFolder, type FolderItem } from '../library/item';
 import type { Tree } from '../library/library';
 import { remembered } from '../lists';
-import type { OpenedRow } from '../sync/rowKinds';
+import type { OpenedRow, RowKind } from '../sync/rowKinds';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import type { WorkspaceHub } from '../workspaces/workspaceHub';
 import type { Client } from './client';
 
 export const WORK_KINDS = ['galleries', 'links', 'requests', 'signatures'] as const;
@@ -33,15 +34,25 @@ export const noBelongings = (): Belongings => ({
   signatures: [],
 });
 
-/** One workspace, as this device holds it now. */
-export const studioIn = (open: OpenWorkspace): Studio => ({
-  clients: open.rows.list('clients').rows,
-  galleries: open.rows.list('galleries').rows,
-  links: open.rows.list('links').rows,
-  requests: open.rows.list('requests').rows,
-  signatures: open.rows.list('signatures').rows,
-  libraryOf: () => open.library,
+interface Held {
+  list<Kind extends RowKind>(kind: Kind): { rows: readonly OpenedRow<Kind>[] };
+}
+
+const studioFrom = (held: Held, libraryOf: Studio['libraryOf']): Studio => ({
+  clients: held.list('clients').rows,
+  galleries: held.list('galleries').rows,
+  links: held.list('links').rows,
+  requests: held.list('requests').rows,
+  signatures: held.list('signatures').rows,
+  libraryOf,
 });
+
+/** One workspace, as this device holds it now. */
+export const studioIn = (open: OpenWorkspace): Studio => studioFrom(open.rows, () => open.library);
+
+/** Every workspace, as this device holds them now. */
+export const wholeStudio = (hub: WorkspaceHub): Studio =>
+  studioFrom(hub, (id) => hub.open(id)?.library);
 
 /**
  * A client has what is filed under them, and what follows from that: links to their galleries and

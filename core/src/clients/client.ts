@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import * as z from 'zod';
 import type { ClientRow } from '../api/contracts/clients';
 import { email, plainLine } from '../api/contracts/fields';
@@ -52,10 +51,6 @@ export async function openClientRow(
   const key = workspaceKey(keyring, keyVersion);
   return { ...(await clientRecord.open(cipher, key, row.id, recordEnc)), ...row };
 }
-
-export const toShootDate = (day?: Date): string => dayjs(day).format('YYYY-MM-DD');
-export const formatShootDate = (shootDate: string): string =>
-  dayjs(shootDate).format('D MMMM YYYY');
 
 /** What a phone would dial: "+44 (0)20 7946-0018 ext. 4" gives "+442079460018". */
 export const dialled = (phone: string): string =>

@@ -1,4 +1,5 @@
 import type { Link } from '../api/contracts/sharing';
+import { isoDay } from '../days';
 import { fileIdsOf } from '../galleries/arrangement';
 import { shootDay } from '../galleries/dateline';
 import { loadContents } from '../galleries/loadGalleries';
@@ -6,7 +7,7 @@ import { filesAmong } from '../library/item';
 import { isForGuests } from '../rules/linkRights';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import { indexClients, studioIn } from './belongings';
-import { MOST_PEOPLE, toShootDate, type ClientDetails } from './client';
+import { MOST_PEOPLE, type ClientDetails } from './client';
 
 /** Whom a gallery's links were made for, leaving out guests. */
 export function addressesSentTo(all: readonly Link[], galleryId: string): string[] {
@@ -34,7 +35,7 @@ export async function broughtByGallery(
   const day = shootDay(filesAmong(library, fileIdsOf(arrangement)));
   return {
     ids: [galleryId, ...folderIds],
-    shootDate: day ? toShootDate(day) : null,
+    shootDate: day ? isoDay(day) : null,
     people: addressesSentTo(open.rows.list('links').rows, galleryId)
       .slice(0, MOST_PEOPLE)
       .map((email) => ({ name: '', email, phone: '' })),

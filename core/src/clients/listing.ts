@@ -1,4 +1,5 @@
 // How the lists of clients, galleries, links, requests and signatures are filtered and sorted.
+import { isoDay } from '../days';
 import type { Gallery } from '../galleries/gallery';
 import { fold, orderKey } from '../library/nameKeys';
 import { ascending } from '../lists';
@@ -7,7 +8,7 @@ import { linkStatus, type NamedLink } from '../sharing/linkStatus';
 import type { SignatureRequest } from '../signatures/requests';
 import { lacksRole } from '../signatures/timeline';
 import type { Belongings } from './belongings';
-import { toShootDate, type Client } from './client';
+import { type Client } from './client';
 
 /** Each row is in one, and its list offers a filter for each that it has. */
 export const LIST_STATES = [
@@ -30,7 +31,7 @@ export const LIST_STATES = [
 
 export type ListState = (typeof LIST_STATES)[number];
 
-export function clientState(client: Client, theirs: Belongings, today = toShootDate()): ListState {
+export function clientState(client: Client, theirs: Belongings, today = isoDay()): ListState {
   if (client.archivedAt) return 'archived';
   if (client.shootDate && client.shootDate > today) return 'upcoming';
   return theirs.links.length > 0 ? 'delivered' : 'inProgress';

@@ -1,4 +1,5 @@
 import { ApiError } from '../api/errors';
+import { dayInFull } from '../days';
 import { fold } from '../library/nameKeys';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import {
@@ -6,7 +7,6 @@ import {
   MOST_FILED,
   MOST_PEOPLE,
   dialled,
-  formatShootDate,
   type ClientRecord,
   type Person,
 } from './client';
@@ -40,7 +40,7 @@ export function mergedRecord<Kept extends ClientRecord>(kept: Kept, other: Clien
   const shootDate = kept.shootDate ?? other.shootDate;
   const otherShoot =
     other.shootDate && other.shootDate !== shootDate
-      ? `${other.name}: ${formatShootDate(other.shootDate)}`
+      ? `${other.name}: ${dayInFull(other.shootDate)}`
       : '';
   const filedIds = union(kept.filedIds, other.filedIds);
   return {

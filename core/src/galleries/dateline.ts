@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { dayInFull } from '../days';
 import type { Item } from '../library/item';
 import { cameraTime } from '../library/sortItems';
 
@@ -11,5 +12,5 @@ export function shootDay(files: readonly Item[]): Date | undefined {
 
 export function dayOfShoot(files: readonly Item[]): string {
   const day = shootDay(files);
-  return day ? dayjs(day).format('D MMMM YYYY') : '';
+  return day ? dayInFull(day) : '';
 }

@@ -2,8 +2,10 @@ import dayjs from 'dayjs';
 import type { Link } from '../api/contracts/sharing';
 import { DAY } from '../clock';
 
+export const YEAR_DAYS = 365;
+
 /** How many days a new link lasts, unless the studio has saved another lifetime. */
-export const USUAL_LINK_DAYS = { gallery: 365, other: 30 } as const;
+export const USUAL_LINK_DAYS = { gallery: YEAR_DAYS, other: 30 } as const;
 
 /** What Extend adds. */
 export const EXTENSION_DAYS = 30;

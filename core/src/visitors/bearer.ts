@@ -1,5 +1,5 @@
 import { hex } from '@scure/base';
-import { deriveLinkKeys, type LinkKeys } from '../crypto/linkKeys';
+import type { LinkKeys } from '../crypto/linkKeys';
 import type { Cipher } from '../crypto/primitives';
 import type { LinkAddress } from '../sharing/linkAddress';
 
@@ -7,11 +7,6 @@ export interface KeyedAddress extends LinkAddress, LinkKeys {
   /** What the app left in this browser, if it belongs to a studio. */
   marker?: string | null;
 }
-
-export const withLinkKeys = (address: LinkAddress): KeyedAddress => ({
-  ...address,
-  ...deriveLinkKeys(address.linkId, address.secret),
-});
 
 /** Made once per browser and kept there. It is what makes a visitor the same one tomorrow. */
 export const newBrowserToken = (cipher: Cipher): string => hex.encode(cipher.randomBytes(32));

@@ -1,5 +1,5 @@
-import dayjs from 'dayjs';
 import { clamp } from '../../clamp';
+import { dayInFull } from '../../days';
 import { joinFacts } from '../../joinFacts';
 import type { Item } from '../../library/item';
 import { splitName } from '../../rules/splitName';
@@ -30,7 +30,7 @@ export function addressesFrom(ledger: Ledger, root: './' | '../'): Addresses {
 }
 
 export const day = (moment: number | string | null): string =>
-  moment === null ? '' : dayjs(moment).format('D MMMM YYYY');
+  moment === null ? '' : dayInFull(moment);
 
 export const href = (address: string | undefined): Part => address && html`href="${address}"`;
 

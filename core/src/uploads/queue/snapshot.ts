@@ -135,6 +135,9 @@ export function speedOf(
   return sentBytes >= totalBytes ? 'finishing' : bytesPerSecond;
 }
 
+export const unfinishedCount = ({ batches }: QueueSnapshot): number =>
+  batches.reduce((sum, { tally }) => sum + tally.unfinished, 0);
+
 /** Rounded as a person would say it: "40 s", "5 min", "2 h 10 min". */
 export function timeLeft({ sentBytes, totalBytes }: Tally, bytesPerSecond: number): string {
   const seconds = (totalBytes - sentBytes) / bytesPerSecond;

@@ -1,3 +1,4 @@
+import { unfinishedCount } from '@glassine/core/uploads/queue/snapshot';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import { useAppSelector, type RootState } from '../../state/store';
 import { GateFrame } from './GateFrame';
 
 const selectUnfinished = ({ uploadQueue }: RootState): number =>
-  uploadQueue.batches.reduce((sum, { tally }) => sum + tally.unfinished, 0);
+  unfinishedCount(uploadQueue);
 
 function UpdateStep({ unasked, onLater }: { unasked: boolean; onLater?(): void }): ReactNode {
   const { t } = useTranslation('accounts', { keyPrefix: 'update' });

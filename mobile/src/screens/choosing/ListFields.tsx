@@ -1,3 +1,4 @@
+import { isoDay } from '@glassine/core/days';
 import { may } from '@glassine/core/rules/linkRights';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
@@ -15,9 +16,6 @@ import { linkLabel } from '../sharing/describeRights';
 
 const SUGGESTED_DAYS = 14;
 
-const dayOf = (date: Date, daysLater = 0): string =>
-  dayjs(date).add(daysLater, 'day').format('YYYY-MM-DD');
-
 interface Input<Value> {
   value: Value | null;
   onChange(value: Value | null): void;
@@ -34,7 +32,7 @@ export function DueField({ value, onChange }: Input<string>): ReactNode {
           label={t('hasDate')}
           hint={value ? t('dueHint') : undefined}
           value={value !== null}
-          onChange={(on) => onChange(on ? dayOf(today, SUGGESTED_DAYS) : null)}
+          onChange={(on) => onChange(on ? isoDay(dayjs(today).add(SUGGESTED_DAYS, 'day')) : null)}
         />
       </Group>
       {value && (
@@ -42,7 +40,7 @@ export function DueField({ value, onChange }: Input<string>): ReactNode {
           label={t('dueOn')}
           value={dayjs(value).toDate()}
           minimum={today}
-          onChange={(date) => onChange(dayOf(date))}
+          onChange={(date) => onChange(isoDay(date))}
         />
       )}
     </Stack>

@@ -1,5 +1,6 @@
 import type { Belongings } from '@glassine/core/clients/belongings';
-import { formatShootDate, type Client } from '@glassine/core/clients/client';
+import { type Client } from '@glassine/core/clients/client';
+import { dayInFull } from '@glassine/core/days';
 import { coverOf } from '@glassine/core/galleries/cover';
 import type { Library } from '@glassine/core/library/library';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -44,7 +45,7 @@ export function ClientCover({ client, theirs, large, style }: Props): ReactNode 
   const styles = useStyles();
   const picture = pictureOf(theirs, useLibrary(client.workspaceId));
   const count = theirs.galleries.length;
-  const day = client.shootDate && formatShootDate(client.shootDate);
+  const day = client.shootDate && dayInFull(client.shootDate);
   const galleries = count > 0 && t('galleries', { count });
   const elsewhere = useOtherWorkspaceName(client.workspaceId);
   const facts = large

@@ -1,7 +1,8 @@
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import { WORK_KINDS, type Belongings } from '@glassine/core/clients/belongings';
-import { toShootDate, type Client } from '@glassine/core/clients/client';
+import { type Client } from '@glassine/core/clients/client';
 import { clientState, dateOrder, nameOrder } from '@glassine/core/clients/listing';
+import { isoDay } from '@glassine/core/days';
 import { chunks } from '@glassine/core/lists';
 import { isAtLeast } from '@glassine/core/rules/roles';
 import { useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
@@ -112,7 +113,7 @@ export function ClientsList(): ReactNode {
   const query = useRows('clients');
   const { belongingsOf } = useClientIndex();
   const [isCreating, setCreating] = useState(false);
-  const today = toShootDate();
+  const today = isoDay();
   const { shown, controls, allArchived } = useListing<Client>('clients', query.all, {
     stateOf: (client) => clientState(client, belongingsOf(client.id), today),
     orders: {

@@ -1,3 +1,4 @@
+import { unfinishedCount } from '@glassine/core/uploads/queue/snapshot';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/feedback/Banner';
@@ -11,7 +12,7 @@ export function UnsentNotice({ before }: { before: 'export' | 'deletion' }): Rea
   const { t } = useTranslation('exporting');
   const releases = useWaitingReleaseIds().length;
   const files = useAppSelector(({ uploadQueue }) =>
-    uploadQueue.batches.reduce((sum, { tally }) => sum + tally.unfinished, 0),
+    unfinishedCount(uploadQueue),
   );
   if (files + releases === 0) return null;
   const things = joinFacts(

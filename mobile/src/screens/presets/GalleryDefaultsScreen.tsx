@@ -2,6 +2,7 @@ import { CENTRE } from '@glassine/core/galleries/cover';
 import { galleryNote } from '@glassine/core/galleries/gallery';
 import type { Presets } from '@glassine/core/presets/presets';
 import { audienceOf, AUDIENCES, RIGHTS_OF } from '@glassine/core/rules/linkRights';
+import { YEAR_DAYS } from '@glassine/core/sharing/expiry';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
@@ -23,7 +24,6 @@ import { BrandSwitch } from '../galleries/design/BrandSwitch';
 import { LookPickers } from '../galleries/design/LookPickers';
 import { RightsFields } from '../sharing/form/RightsFields';
 
-const YEAR_DAYS = 365;
 const LIFETIMES = [30, 90, 180, YEAR_DAYS, 2 * YEAR_DAYS, null];
 
 function nameLifetime(days: number | null): string {

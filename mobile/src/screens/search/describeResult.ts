@@ -1,4 +1,5 @@
-import { formatShootDate, type Client } from '@glassine/core/clients/client';
+import { type Client } from '@glassine/core/clients/client';
+import { dayInFull } from '@glassine/core/days';
 import { coverOf } from '@glassine/core/galleries/cover';
 import type { Item } from '@glassine/core/library/item';
 import type { Library } from '@glassine/core/library/library';
@@ -40,7 +41,7 @@ export function describeResult(found: Found, library: Library, elsewhere?: strin
   switch (found.kind) {
     case 'clients': {
       const { name, shootDate } = found.client;
-      const day = shootDate !== null && formatShootDate(shootDate);
+      const day = shootDate !== null && dayInFull(shootDate);
       return {
         title: name,
         facts: [peopleOf(found.client), day, elsewhere],

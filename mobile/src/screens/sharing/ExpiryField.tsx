@@ -1,4 +1,4 @@
-import { endOfDay } from '@glassine/core/sharing/expiry';
+import { endOfDay, YEAR_DAYS } from '@glassine/core/sharing/expiry';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '../../components/controls/Chips';
@@ -6,7 +6,6 @@ import { DatePicker } from '../../components/controls/DatePicker';
 import { Field } from '../../components/form/Field';
 import { formatDate } from '../../locales/format';
 
-const YEAR_DAYS = 365;
 const PRESET_DAYS = [7, 30, YEAR_DAYS];
 const SUGGESTED_DAYS = 14;
 

@@ -3,7 +3,7 @@ import type { Presets } from '@glassine/core/presets/presets';
 import { forGuestsOf, STANDARD_RIGHTS, type LinkRights } from '@glassine/core/rules/linkRights';
 import { endOfDay, USUAL_LINK_DAYS } from '@glassine/core/sharing/expiry';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
 import { Button } from '../../components/controls/Button';
@@ -11,6 +11,7 @@ import { errorMessage } from '../../components/feedback/errorMessage';
 import { FieldNote } from '../../components/form/Field';
 import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/sheet/Sheet';
+import { useClosing } from '../../components/sheet/useClosing';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { joinFacts } from '../../locales/format';
@@ -54,7 +55,6 @@ function firstExpiry({ open, subject, presets }: Props): number | null {
 export function ShareSheet(props: Props): ReactNode {
   const { open, subject, clientLinkId, onClosed } = props;
   const { t } = useTranslation(['sharing', 'common']);
-  const [visible, setVisible] = useState(true);
   const askForPush = useAskForPush();
   const description = describeSubject(subject, useLibrary(open.workspace.id));
   const { name, heading, facts, item, publishes } = description;
@@ -69,7 +69,10 @@ export function ShareSheet(props: Props): ReactNode {
   const [rights, ...typed] = form.watch(['rights', 'name', 'typed', 'passcode']);
   const { data: link, error, isPending, submit } = useCreateLink(open, subject, clientLinkId);
   const addresses = useClientsAddresses(form, props, link?.linkId);
-  const close = (): void => setVisible(false);
+  const closing = useClosing(() => {
+    onClosed();
+    if (link && publishes) askForPush();
+  });
 
   const formFooter = (
     <>
@@ -93,19 +96,14 @@ export function ShareSheet(props: Props): ReactNode {
 
   return (
     <Sheet
-      visible={visible}
+      {...closing}
       title={link ? t(publishes ? 'sheet.published' : 'sheet.ready') : heading}
       subtitle={
         link ? name : joinFacts(facts, rights.downloads === 'originals' && t('sheet.quality'))
       }
       leading={<TargetPicture item={item} />}
       dirty={!link && [!addresses.isUntouched, rights.sectionIds, ...typed].some(Boolean)}
-      footer={link ? <Button label={t('common:done')} onPress={close} /> : formFooter}
-      onClose={close}
-      onClosed={() => {
-        onClosed();
-        if (link && publishes) askForPush();
-      }}
+      footer={link ? <Button label={t('common:done')} onPress={closing.onClose} /> : formFooter}
     >
       {link?.settings.rights?.watermark && isGallery(subject) && (
         <MarkingNotice open={open} galleryId={subject.id} />

@@ -1,8 +1,8 @@
 import {
   WORK_KINDS,
   indexClients,
+  wholeStudio,
   type ClientIndex,
-  type Studio,
 } from '@glassine/core/clients/belongings';
 import type { Client } from '@glassine/core/clients/client';
 import { suggestionsFor } from '@glassine/core/clients/suggestions';
@@ -23,15 +23,6 @@ function withClients(hub: WorkspaceHub): string[] {
   return remembered(workspacesOf, rows, () => [...new Set(rows.map((one) => one.workspaceId))]);
 }
 
-export const studioOf = (hub: WorkspaceHub): Studio => ({
-  clients: hub.list('clients').rows,
-  galleries: hub.list('galleries').rows,
-  links: hub.list('links').rows,
-  requests: hub.list('requests').rows,
-  signatures: hub.list('signatures').rows,
-  libraryOf: (id) => hub.open(id)?.library,
-});
-
 export function clientIndexOf(hub: WorkspaceHub): ClientIndex {
   const from = [
     hub.list('clients'),
@@ -40,7 +31,7 @@ export function clientIndexOf(hub: WorkspaceHub): ClientIndex {
   ];
   let known = latest.get(hub);
   if (!known || !shallowEqual(known.from, from)) {
-    latest.set(hub, (known = { from, index: indexClients(studioOf(hub)) }));
+    latest.set(hub, (known = { from, index: indexClients(wholeStudio(hub)) }));
   }
   return known.index;
 }
@@ -61,7 +52,7 @@ export function useSuggestions(client: Client): string[] {
   const index = useClientIndex();
   const isDrawn = useDeferredValue(true, false);
   return useMemo(
-    () => (isDrawn ? suggestionsFor(client, studioOf(hub), index) : []),
+    () => (isDrawn ? suggestionsFor(client, wholeStudio(hub), index) : []),
     [isDrawn, client, hub, index],
   );
 }

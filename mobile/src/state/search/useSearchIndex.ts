@@ -1,9 +1,10 @@
+import { wholeStudio } from '@glassine/core/clients/belongings';
 import { searchIndexOf, type SearchIndex } from '@glassine/core/search/searchItems';
 import { indexWork, type WorkIndex } from '@glassine/core/search/searchStudio';
 import type { Workspace } from '@glassine/core/workspaces/workspace';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { studioOf, useClientIndex } from '../clients/useClientIndex';
+import { useClientIndex } from '../clients/useClientIndex';
 import { useLibraries } from '../library/useLibrary';
 import { useWorkspaceHub, useWorkspaces } from '../workspaces/useWorkspace';
 
@@ -30,6 +31,6 @@ export function useSearchIndex(): StudioIndex {
   const clients = useWhileShown(useClientIndex());
   const files = useMemo(() => searchIndexOf(...libraries), [libraries]);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- A link is named after a file in them.
-  const work = useMemo(() => indexWork(studioOf(hub), clients), [hub, clients, libraries]);
+  const work = useMemo(() => indexWork(wholeStudio(hub), clients), [hub, clients, libraries]);
   return { work, files, lacking: workspaces.find((_, at) => !latest[at]?.isComplete) };
 }

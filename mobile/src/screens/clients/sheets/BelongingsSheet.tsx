@@ -1,3 +1,4 @@
+import { wholeStudio } from '@glassine/core/clients/belongings';
 import { refile } from '@glassine/core/clients/editClients';
 import { candidatesFor, type Candidate } from '@glassine/core/clients/suggestions';
 import { useState, type ReactNode } from 'react';
@@ -12,7 +13,7 @@ import { Row } from '../../../components/rows/Row';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useClosing } from '../../../components/sheet/useClosing';
 import { formatDate, joinFacts } from '../../../locales/format';
-import { clientIndexOf, studioOf } from '../../../state/clients/useClientIndex';
+import { clientIndexOf } from '../../../state/clients/useClientIndex';
 import { useWorkspaceHub } from '../../../state/workspaces/useWorkspace';
 import type { ClientSheetProps } from '../page/shownClient';
 import { FindList } from './FindList';
@@ -37,7 +38,7 @@ export function BelongingsSheet({ open, client, onClosed, onlySuggested }: Props
   const closing = useClosing(onClosed);
   // Taken once, so that no row moves under a finger.
   const [candidates] = useState(() => {
-    const all = candidatesFor(client, studioOf(hub), clientIndexOf(hub));
+    const all = candidatesFor(client, wholeStudio(hub), clientIndexOf(hub));
     return onlySuggested ? all.filter(({ isSuggested }) => isSuggested) : all;
   });
   const [choices, choose] = useState<Record<string, boolean>>(() =>

@@ -2,11 +2,11 @@ import {
   BLANK_CLIENT,
   MOST_PEOPLE,
   clientDetails,
-  toShootDate,
   type Client,
   type ClientDetails,
 } from '@glassine/core/clients/client';
 import { createClient, editClient } from '@glassine/core/clients/editClients';
+import { isoDay } from '@glassine/core/days';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { zodResolver } from '@hookform/resolvers/zod';
 import dayjs from 'dayjs';
@@ -47,7 +47,7 @@ function ShootDateField({ control }: FieldProps): ReactNode {
           label={t('shootDate')}
           placeholder={t('pickDate')}
           value={field.value ? dayjs(field.value).toDate() : undefined}
-          onChange={(day) => field.onChange(toShootDate(day))}
+          onChange={(day) => field.onChange(isoDay(day))}
           onNoDay={(isBlank) => field.onChange(isBlank ? null : NO_DAY)}
         />
         {field.value ? (

@@ -30,6 +30,7 @@ import { Sheet } from '../../../components/sheet/Sheet';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useClosing } from '../../../components/sheet/useClosing';
 import { formatDateTime } from '../../../locales/format';
 import { makeStyles, radius, size, space, useIsWide } from '../../../theme';
 import { gridRows, measureGrid } from '../../library/grid/gridRows';
@@ -160,16 +161,11 @@ export function LineUpSheet({ photos }: { photos: Photos }): ReactNode {
   const t = useWords();
   const { files, query, change } = photos;
   const { clockShifts, order } = query.data ?? {};
-  const [visible, setVisible] = useState(true);
   const [draft, setDraft] = useState<Draft>({});
   const [choosing, setChoosing] = useState<Side | null>(null);
   const cameras = useMemo(() => camerasAmong(files), [files]);
   const camera = cameras.find(({ id }) => id === draft.cameraId) ?? cameras[1];
-  const sheet = {
-    visible,
-    onClose: () => setVisible(false),
-    onClosed: () => photos.setOpenStep(null),
-  };
+  const sheet = useClosing(() => photos.setOpenStep(null));
 
   if (!camera) {
     return (
@@ -206,7 +202,7 @@ export function LineUpSheet({ photos }: { photos: Photos }): ReactNode {
   const shift = fromTyped(typed);
   const count = camera.files.length;
   const save = (): void => {
-    setVisible(false);
+    sheet.onClose();
     change((now, library) => lineUp(now, library, camera.id, shift), t('done', { count }));
   };
 
@@ -221,7 +217,7 @@ export function LineUpSheet({ photos }: { photos: Photos }): ReactNode {
           {order !== 'captured' && <FieldNote hint={t('reorders')} />}
           <Button
             label={t('confirm', { count })}
-            disabled={!visible || !draft.typed || Number.isNaN(shift)}
+            disabled={!sheet.visible || !draft.typed || Number.isNaN(shift)}
             onPress={save}
           />
         </>

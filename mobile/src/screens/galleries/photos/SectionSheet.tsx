@@ -1,8 +1,9 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../../components/content/Card';
 import { SettingRow } from '../../../components/rows/SettingRow';
 import { Sheet } from '../../../components/sheet/Sheet';
+import { useClosing } from '../../../components/sheet/useClosing';
 import type { MenuItem } from '../../../services/types/views';
 
 interface Props {
@@ -13,12 +14,12 @@ interface Props {
 /** Move to section, for a photo's own menu and for the keyboard. */
 export function SectionSheet({ choices, onClosed }: Props): ReactNode {
   const { t } = useTranslation('galleries');
-  const [visible, setVisible] = useState(true);
+  const closing = useClosing(finish);
   const chosen = useRef<MenuItem>(undefined);
 
   function choose(choice?: MenuItem): void {
     chosen.current = choice;
-    setVisible(false);
+    closing.onClose();
   }
 
   // A phone cannot ask for a new section's name while the sheet is still leaving.
@@ -29,10 +30,9 @@ export function SectionSheet({ choices, onClosed }: Props): ReactNode {
 
   return (
     <Sheet
-      visible={visible}
+      {...closing}
       title={t('sections.moveTo')}
       onClose={() => choose()}
-      onClosed={finish}
     >
       <Group>
         {choices.map((choice, index) => (

@@ -1,9 +1,8 @@
+import { isoDay } from '@glassine/core/days';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { radius, size, space, typography, useTheme } from '../../../theme';
 import type { DatePickerProps } from '../../types/views';
-
-const toField = (day: Date): string => dayjs(day).format('YYYY-MM-DD');
 
 /** A year typed as "27" is the year 27 to the field, and 1927 to a `Date`. */
 const FIRST_DAY = '1000-01-01';
@@ -30,8 +29,8 @@ export function DatePicker({
       type="date"
       required
       aria-label={label}
-      value={typed ?? (value ? toField(value) : '')}
-      min={minimum ? toField(minimum) : FIRST_DAY}
+      value={typed ?? (value ? isoDay(value) : '')}
+      min={minimum ? isoDay(minimum) : FIRST_DAY}
       max="9999-12-31"
       // Going from blank to a day that does not exist is no change to the field.
       onBlur={({ target }) =>
