@@ -13,32 +13,25 @@ import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
 import { publishWithLink } from '@glassine/core/galleries/publishGallery';
 import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
 import { renameItem } from '@glassine/core/library/renameItem';
-import { attachGuestLink } from '@glassine/core/sharing/guestLinks';
 import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
 import { trashItems } from '@glassine/core/trash/trashItems';
-import { newBrowserToken } from '@glassine/core/visitors/bearer';
-import { saveWatermark, STANDARD_WATERMARK } from '@glassine/core/watermarks/watermark';
 import { arriveAs, type Guest } from '../testing/activity';
-import { hideAs, linkFor } from '../testing/audiences';
 import { openWorkspace } from '../testing/library';
 import { primitives } from '../testing/primitives';
-import { arriveToReview } from '../testing/review';
 import { newsOf } from '../testing/rows';
 import { draftGallery, publishGallery } from '../testing/sharing';
 import { requestSignatures } from '../testing/signatures';
 import { addMember } from '../testing/team';
-import { markPhotos } from '../testing/watermarks';
 import { RECORDING_DAY } from './recording';
-import { addPhotos, enrol, idOf, type Studio } from './studio';
+import { addPhotos, browserOf, enrol, idOf, type Studio } from './studio';
 
 async function arrive(
-  { server, access }: Studio,
+  studio: Studio,
   url: string,
   name: string,
   gates: { passcode?: string; email?: string } = {},
 ): Promise<Guest> {
-  const browserToken = (access.browserTokens[name] = newBrowserToken(primitives));
-  const guest = await arriveAs(server, url, name, { ...gates, browserToken });
+  const guest = await arriveAs(studio.server, url, name, { ...gates, ...browserOf(studio, name) });
   await guest.api.call(logOpen, { body: { marker: null } });
   return guest;
 }
@@ -107,7 +100,6 @@ export async function publishProofs(studio: Studio): Promise<Gallery> {
   const planners = await link('planners', {
     passcode: ben.passcode,
     recipients: [ben.email, 'cleo@example.com'],
-    language: 'en',
     expiresAt: RECORDING_DAY + 30 * DAY,
   });
   await chooseAsBen(studio, gallery, await arrive(studio, planners.url, 'Ben', ben));
@@ -144,37 +136,4 @@ export async function workAsMember(studio: Studio): Promise<void> {
   await (await arrive(studio, link.url, 'Venue')).heart(idOf(open, 'IMG_3.jpg'));
   await open.account.api.call(changePreferences, { body: { mutedGalleryIds: [gallery.id] } });
   await requestSignatures(theirs, { title: 'Venue permit', emails: ['venue@example.com'] });
-}
-
-/** The couple's link passes on the guests'. Zoë hides one photo, and a guest hearts the other. */
-export async function inviteGuests(studio: Studio): Promise<void> {
-  const { open, access } = studio;
-  const [shown, hidden] = [idOf(open, 'IMG_1.jpg'), idOf(open, 'IMG_4.jpg')];
-  const { id } = await draftGallery(open, { title: 'The big day', itemIds: [shown, hidden] });
-  const couple = (access.links.couple = await linkFor(open, id, 'client', { name: 'Zoë and Sam' }));
-  const guests = (access.links.tables = await linkFor(open, id, 'guests', { name: 'Table cards' }));
-  await attachGuestLink(open, id, couple.linkId, guests.linkId);
-  await hideAs(await arrive(studio, couple.url, 'Zoë'), hidden);
-  await (await arrive(studio, guests.url, 'Aunt May')).heart(shown);
-}
-
-/** Both photos bear the studio's own mark. */
-export async function sendMarkedProofs({ open, access }: Studio): Promise<void> {
-  await saveWatermark(open.account, { ...STANDARD_WATERMARK, text: '© Northlight', opacity: 0.6 });
-  const itemIds = ['IMG_1.jpg', 'IMG_7.jpg'].map((name) => idOf(open, name));
-  const { id } = await draftGallery(open, { title: 'For the magazine', itemIds });
-  access.links.magazine = await linkFor(open, id, 'proofs');
-  await markPhotos(open);
-}
-
-/** Marta pins a note on a photo's first version, and approves its second. */
-export async function reviewProofs({ server, open, access }: Studio): Promise<void> {
-  const [photoId, versionId] = [idOf(open, 'IMG_3.jpg'), idOf(open, 'The kiss.jpg')];
-  const { id } = await draftGallery(open, { title: 'For the magazine', itemIds: [photoId] });
-  const { url } = (access.links.review = await linkFor(open, id, 'review'));
-  const browserToken = (access.browserTokens.Marta = newBrowserToken(primitives));
-  const marta = await arriveToReview(server, url, 'Marta', { browserToken });
-  await marta.note(photoId, 'Take out the exit sign.', { mark: [[8200, 1500]] });
-  await replacePhotos(open, id, [{ oldFileId: photoId, newFileId: versionId }]);
-  await marta.decide(photoId, 'approval', versionId);
 }

@@ -1,10 +1,7 @@
-// One of everything that a studio can store. A release that stores something new adds it here.
+// Mara's studio has one of everything that a studio could store in release 1.0.
 import { saveBrand } from '@glassine/core/brand/brand';
 import { textToBytes, toBase64, type Bytes } from '@glassine/core/bytes';
 import { encryptWhole, type Rendition } from '@glassine/core/crypto/content';
-import { archiveClient } from '@glassine/core/clients/archive';
-import { createClient } from '@glassine/core/clients/editClients';
-import type { Gallery } from '@glassine/core/galleries/gallery';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { renameItem } from '@glassine/core/library/renameItem';
 import { adoptArrivals } from '@glassine/core/requests/adopt';
@@ -14,8 +11,7 @@ import { bufferTransfer, type Payload } from '@glassine/core/uploads/sending/tra
 import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import sharp from 'sharp';
-import { seedPresets } from '../seed/presets';
-import { seedSignatures } from '../seed/signatures';
+import { seedDeclined, seedSignedRelease, seedViewed } from '../seed/signatures';
 import { addPushDevice } from '../testing/activity';
 import { makeFilm } from '../testing/film';
 import { newWorkspace, openWorkspace } from '../testing/library';
@@ -28,17 +24,9 @@ import { requestSignatures, signAs } from '../testing/signatures';
 import { drawAgreement } from '../testing/signaturesDocuments';
 import { addMember, removeMember } from '../testing/team';
 import { outgoingFile, uploadFiles } from '../testing/uploads';
-import { chooseTogether } from './fillLists';
-import { type Access } from './recording';
-import {
-  inviteGuests,
-  publishProofs,
-  retouch,
-  reviewProofs,
-  sendMarkedProofs,
-  workAsMember,
-} from './fillGalleries';
-import { addPhotos, enrol, idOf, photo, type Studio } from './studio';
+import type { Access } from './recording';
+import { publishProofs, retouch, workAsMember } from './fillGalleries';
+import { addPhotos, enrol, idOf, noAccess, photo, type Studio } from './studio';
 
 /** The ceremony is stored before a removal rotates the key, and the rest after it. */
 async function storeShoot(server: TestServer, access: Access): Promise<OpenWorkspace> {
@@ -92,7 +80,9 @@ async function shareFiles({ open, access: { links } }: Studio): Promise<void> {
 }
 
 async function askClients({ server, open, access }: Studio): Promise<void> {
-  access.signatures.viewed = await seedSignatures(server, open);
+  await seedDeclined(server, open);
+  await seedSignedRelease(server, open);
+  access.signatures.viewed = await seedViewed(server, open);
   const emails = ['zoe@example.com', 'sam@example.com'];
   const contract = await requestSignatures(open, { title: 'Wedding contract', emails });
   await signAs(server, contract, 'Zoë Marin');
@@ -101,34 +91,20 @@ async function askClients({ server, open, access }: Studio): Promise<void> {
   const { id: folderId } = await createFolder(open, null, 'From clients');
   const { url } = (access.links.request = await requestFiles(open, 'References', {
     folderId,
-    instructions: 'JPEGs, please.',
   }));
   await (await openDrop(server, url, 'Ana')).send([await photo('Adopted 11.jpg')]);
   await adoptArrivals(open);
 }
 
-async function keepClients({ open }: Studio, proofs: Gallery): Promise<void> {
-  const people = [{ name: 'Zoë Marin', email: 'zoe@example.com', phone: '+44 7700 900118' }];
-  const details = { name: 'Zoë & Sam', people, shootDate: '2026-06-13', notes: 'Linen album' };
-  await createClient(open, details, [proofs.id, idOf(open, 'Zoë’s wedding')]);
-  await archiveClient(open, await createClient(open, { name: 'Last year’s couple' }));
-}
-
 export async function fillStudio(server: TestServer): Promise<Studio> {
-  const access: Access = { phrases: {}, links: {}, browserTokens: {}, signatures: {}, uploads: {} };
+  const access = noAccess();
   const studio = { server, access, open: await storeShoot(server, access) };
   await setUpAccount(studio);
-  await seedPresets(studio.open);
   const proofs = await publishProofs(studio);
   await workAsMember(studio);
   await retouch(studio, proofs);
   await shareFiles(studio);
-  await inviteGuests(studio);
-  await chooseTogether(studio, [idOf(studio.open, 'IMG_1.jpg'), idOf(studio.open, 'IMG_4.jpg')]);
-  await sendMarkedProofs(studio);
-  await reviewProofs(studio);
   await askClients(studio);
-  await keepClients(studio, proofs);
   return studio;
 }
 

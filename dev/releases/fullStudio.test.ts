@@ -8,7 +8,7 @@ import { listLinks, listLinkVisitors } from '@glassine/core/api/contracts/sharin
 import { loadBrand } from '@glassine/core/brand/brand';
 import { brandSentLinks } from '@glassine/core/brand/brandLinks';
 import { fromBase64 } from '@glassine/core/bytes';
-import { DAY, HOUR } from '@glassine/core/clock';
+import { DAY } from '@glassine/core/clock';
 import { addItems } from '@glassine/core/galleries/addItems';
 import { rearrangeGallery, restyleGallery } from '@glassine/core/galleries/editGallery';
 import { loadContents } from '@glassine/core/galleries/loadGalleries';
@@ -29,7 +29,7 @@ import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
 import { libraryTarget } from '@glassine/core/uploads/sending/workspaceTarget';
 import { loadWorkspaces } from '@glassine/core/workspaces/loadWorkspaces';
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { devReceipts } from '../standIns/receipts';
 import { arriveAs } from '../testing/activity';
 import { feedOf, unreadOf } from '../testing/activityShoot';
@@ -43,6 +43,7 @@ import { addFiles, namesSeen, readBytes } from '../testing/sharingStudio';
 import { settleAndRead, signAs } from '../testing/signatures';
 import { removeMember } from '../testing/team';
 import { outgoingFile, readBack } from '../testing/uploads';
+import { keyedBy, startFrom } from './playback';
 import {
   describeLibrary,
   readRecorded,
@@ -63,8 +64,6 @@ const SHOWN = [
   'IMG_7.jpg',
 ];
 const ANAS_CHOICE = ['IMG_1.jpg', 'Last dance.jpg', 'The kiss.jpg', 'The rings.jpg'];
-
-const keyedBy = (field, rows) => Object.fromEntries(rows.map((row) => [row[field], row]));
 
 // `fillStudio.ts` tells what happened in the studio.
 describe.each(releasesWith('studio.json'))('the studio recorded in %s', (release) => {
@@ -117,26 +116,14 @@ describe.each(releasesWith('studio.json'))('the studio recorded in %s', (release
       outcome: 'genuine',
     });
 
-  function startFromRecording() {
-    beforeAll(async () => {
-      vi.useFakeTimers({
-        toFake: ['Date'],
-        now: recorded.recordedAt + HOUR,
-        shouldAdvanceTime: true,
-        advanceTimeDelta: 1,
-      });
-      server = await serveRecording(release, {});
-      owner = await signIn('mara@studio.example');
-      open = await openWorkspace(owner, recorded.workspaceId);
-    });
-    afterAll(async () => {
-      await server.close();
-      vi.useRealTimers();
-    });
+  async function openStudio(started) {
+    server = started;
+    owner = await signIn('mara@studio.example');
+    open = await openWorkspace(owner, recorded.workspaceId);
   }
 
   describe('reads as it did', () => {
-    startFromRecording();
+    startFrom(release, openStudio);
 
     test('every file and folder has its place, its record and its bytes', async () => {
       expect(await describeLibrary(open)).toMatchObject(recorded.items);
@@ -441,11 +428,12 @@ describe.each(releasesWith('studio.json'))('the studio recorded in %s', (release
   });
 
   describe('carries on', () => {
-    startFromRecording();
+    startFrom(release, openStudio);
 
     test('a locked selection stays locked, and a reopened one can be sent and is pushed', async () => {
-      const chosen = [idOf('IMG_1.jpg'), idOf('The kiss.jpg')];
       const [ana, ben] = [await comeBack('family', 'Ana'), await comeBack('planners', 'Ben')];
+      const photos = keyedBy('name', ben.listing.items);
+      const chosen = ['IMG_1.jpg', 'The kiss.jpg'].map((name) => photos[name].photoId);
       expect(await ana.select(chosen)).toMatchObject([{ code: 'selection_locked' }]);
       expect(await ben.select(chosen)).toEqual([]);
       await server.jobsDone();

@@ -5,7 +5,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 
 import type { Account } from '@glassine/core/accounts/account';
 import { recoverAccount, unlockOnServer } from '@glassine/core/accounts/keys';
 import { getProfile } from '@glassine/core/api/contracts/accounts';
-import { isApiError } from '@glassine/core/api/errors';
+import { currentRendition } from '@glassine/core/crypto/renditions';
 import { isFile, type Item } from '@glassine/core/library/item';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { jobs } from '@glassine/server/areas';
@@ -29,7 +29,7 @@ export interface Access {
   uploads: Record<string, { id: string; key: string }>;
 }
 
-/** The contents of `studio.json`. */
+/** The contents of `studio.json` and `secondStudio.json`. */
 export interface RecordedStudio extends Access {
   recordedAt: number;
   workspaceId: string;
@@ -46,20 +46,18 @@ export const readRecorded = <Value>(release: string, file: string): Value =>
   JSON.parse(readFileSync(pathOf(release, file), 'utf8')) as Value;
 
 async function describeItem(open: OpenWorkspace, item: Item): Promise<object> {
-  const { id, kind, parentId, record, createdAt, deletedAt, deletedWithId } = item;
-  const facts = { id, kind, parentId, record, createdAt, deletedAt, deletedWithId };
+  const { id, kind, parentId, record, createdAt, deletedAt, deletedWithId, isHeld } = item;
+  const facts = { id, kind, parentId, record, createdAt, deletedAt, deletedWithId, isHeld };
   if (!isFile(item)) return facts;
-  const hashes = (['original', 'preview', 'thumbnail'] as const).map(async (rendition) => {
-    try {
-      const bytes = await readBack(open, item, rendition);
-      return [rendition, createHash('sha256').update(bytes).digest('hex')];
-    } catch (error) {
-      if (isApiError(error, 'not_found')) return [rendition, null];
-      throw error;
-    }
+  const { mimeType, sizeBytes, studio, pictures, originalOn } = item;
+  const variants = new Set(['original', 'preview', 'thumbnail', ...Object.keys(pictures)]);
+  const hashes = [...variants].map(async (variant) => {
+    if (variant === 'original' ? originalOn : !pictures[variant]) return [variant, null];
+    const bytes = await readBack(open, item, currentRendition(item, variant));
+    return [variant, createHash('sha256').update(bytes).digest('hex')];
   });
-  const { mimeType, sizeBytes } = item;
-  return { ...facts, mimeType, sizeBytes, sha256: Object.fromEntries(await Promise.all(hashes)) };
+  const sha256 = Object.fromEntries(await Promise.all(hashes));
+  return { ...facts, mimeType, sizeBytes, studio, pictures, originalOn, sha256 };
 }
 
 /** Every file and folder, deleted or not, with the hashes of what it decrypts to. */

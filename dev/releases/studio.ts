@@ -1,10 +1,12 @@
 import type { Account } from '@glassine/core/accounts/account';
 import { DAY } from '@glassine/core/clock';
+import { newBrowserToken } from '@glassine/core/visitors/bearer';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import sharp from 'sharp';
 import { phraseOf, signUp } from '../testing/accounts';
 import { withPreviews } from '../testing/media';
 import { drawPhoto, exifTime } from '../testing/pictures';
+import { primitives } from '../testing/primitives';
 import type { TestServer } from '../testing/server';
 import { uploadFiles, type TestFile } from '../testing/uploads';
 import { RECORDING_DAY, type Access } from './recording';
@@ -14,6 +16,19 @@ export interface Studio {
   open: OpenWorkspace;
   access: Access;
 }
+
+export const noAccess = (): Access => ({
+  phrases: {},
+  links: {},
+  browserTokens: {},
+  signatures: {},
+  uploads: {},
+});
+
+/** The browser that this client uses, and will come back in. */
+export const browserOf = ({ access }: Studio, name: string): { browserToken: string } => ({
+  browserToken: (access.browserTokens[name] ??= newBrowserToken(primitives)),
+});
 
 export function idOf({ library }: OpenWorkspace, name: string): string {
   const item = library.descendants(null).find((one) => one.name === name);

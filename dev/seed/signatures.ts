@@ -22,7 +22,7 @@ import {
   drawBooking,
 } from '../testing/signaturesDocuments';
 
-async function seedSignedRelease(service: Service, studio: OpenWorkspace): Promise<void> {
+export async function seedSignedRelease(service: Service, studio: OpenWorkspace): Promise<void> {
   const { account, workspace } = studio;
   const ownField = countersignatureField();
   const sent = await requestSignatures(studio, {
@@ -41,7 +41,7 @@ async function seedSignedRelease(service: Service, studio: OpenWorkspace): Promi
 }
 
 /** Filled in by the sender, kept as a template, and signed by the first of two in order. */
-async function seedBooking(service: Service, studio: OpenWorkspace): Promise<void> {
+export async function seedBooking(service: Service, studio: OpenWorkspace): Promise<Requested> {
   const fields = bookingFields();
   const values = ['12 Jun 2027', 'Villa Serena, Lake Como', '£2,400'];
   const sent = await requestSignatures(studio, {
@@ -59,6 +59,7 @@ async function seedBooking(service: Service, studio: OpenWorkspace): Promise<voi
     'Wedding booking',
     await layoutOf(studio.account, await requestOf(studio, sent)),
   );
+  return sent;
 }
 
 /** Two releases, attached to the workspace's first folder. */
@@ -71,8 +72,7 @@ async function seedSignedInPerson(studio: OpenWorkspace): Promise<void> {
   await signInPerson(studio, run, { name: 'Greta Moser', minor: 'Emil Moser' });
 }
 
-/** Requests of every kind and their templates. It returns the one that waits for its only signer. */
-export async function seedSignatures(service: Service, studio: OpenWorkspace): Promise<Requested> {
+export async function seedDeclined(service: Service, studio: OpenWorkspace): Promise<void> {
   const refused = await requestSignatures(studio, {
     title: 'Location agreement',
     emails: ['rifugio@example.com'],
@@ -81,11 +81,9 @@ export async function seedSignatures(service: Service, studio: OpenWorkspace): P
     await openAsSigner(service, refused),
     'We close on the 14th. Could it say the 12th?',
   );
+}
 
-  await seedSignedRelease(service, studio);
-  await seedSignedInPerson(studio);
-  await seedBooking(service, studio);
-
+export async function seedViewed(service: Service, studio: OpenWorkspace): Promise<Requested> {
   const waiting = await requestSignatures(studio, {
     title: 'Portrait agreement',
     emails: ['ana@example.com'],
@@ -93,4 +91,13 @@ export async function seedSignatures(service: Service, studio: OpenWorkspace): P
   });
   await (await openAsSigner(service, waiting)).link.api.call(reportViewed);
   return waiting;
+}
+
+/** Requests of every kind and their templates. It returns the one that waits for its only signer. */
+export async function seedSignatures(service: Service, studio: OpenWorkspace): Promise<Requested> {
+  await seedDeclined(service, studio);
+  await seedSignedRelease(service, studio);
+  await seedSignedInPerson(studio);
+  await seedBooking(service, studio);
+  return seedViewed(service, studio);
 }

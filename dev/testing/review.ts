@@ -16,6 +16,7 @@ import { arriveAs, type Guest } from './activity';
 
 interface NoteOptions {
   mark?: Mark;
+  pin?: number;
   versionId?: string;
   /** By default, as the link was when they arrived. */
   isShared?: boolean;
@@ -35,9 +36,9 @@ export async function arriveToReview(...arrival: Parameters<typeof arriveAs>): P
   const key = guest.gallery?.key ?? new Uint8Array();
   return {
     ...guest,
-    async note(photoId, text, { mark, ...options } = {}) {
+    async note(photoId, text, { mark, pin, ...options } = {}) {
       const id = randomUUID();
-      const bodyEnc = await commentBody.seal(cipher, key, id, bodyOf(text, mark));
+      const bodyEnc = await commentBody.seal(cipher, key, id, bodyOf(text, mark, pin));
       const isShared = may(rights, 'sharedComments');
       const [refusal] = await send({ id, type: 'comment', photoId, bodyEnc, isShared, ...options });
       if (refusal) throw new Error(refusal.message);

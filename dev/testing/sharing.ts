@@ -16,11 +16,7 @@ import { parseLinkAddress } from '@glassine/core/sharing/linkAddress';
 import { OPEN_TO_ANYONE } from '@glassine/core/sharing/linkSecrets';
 import { makeLink, type MadeLink } from '@glassine/core/sharing/makeLink';
 import { targetOf } from '@glassine/core/sharing/targetItems';
-import {
-  newBrowserToken,
-  visitorBearer,
-  type KeyedAddress,
-} from '@glassine/core/visitors/bearer';
+import { newBrowserToken, visitorBearer, type KeyedAddress } from '@glassine/core/visitors/bearer';
 import { openLink, type OpenedLink } from '@glassine/core/visitors/openLink';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { primitives } from './primitives';

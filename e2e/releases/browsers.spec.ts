@@ -7,6 +7,7 @@ import {
   type RecordedStudio,
 } from '../../dev/releases/recording';
 import { openWorkspace } from '../../dev/testing/library';
+import { arriveToReview } from '../../dev/testing/review';
 import { readBack } from '../../dev/testing/uploads';
 import { BUILT_PAGES, expect, test as base } from '../support/fixtures';
 import { folderCard } from '../support/library';
@@ -18,18 +19,20 @@ import { plantStorage, stalledFilm, TALL_WINDOW } from './support';
 
 const OWNER = 'mara@studio.example';
 
-for (const release of releasesWith('browsers.json')) {
-  const studio = readRecorded<RecordedStudio>(release, 'studio.json');
-  const browsers = readRecorded(release, 'browsers.json');
-
-  const test = base.extend({
+const testOn = (release: string) =>
+  base.extend({
     server: async ({ adapters }, use) => {
-      const startsAt = studio.recordedAt + HOUR;
+      const startsAt = readRecorded<RecordedStudio>(release, 'studio.json').recordedAt + HOUR;
       const server = await serveRecording(release, { adapters, pages: BUILT_PAGES, startsAt });
       await use(server);
       await server.close();
     },
   });
+
+for (const release of releasesWith('browsers.json')) {
+  const studio = readRecorded<RecordedStudio>(release, 'studio.json');
+  const browsers = readRecorded(release, 'browsers.json');
+  const test = testOn(release);
 
   test(`the two browsers recorded in ${release} carry on where they stopped`, async ({
     server,
@@ -101,5 +104,33 @@ for (const release of releasesWith('browsers.json')) {
       const left = `select from files where purpose = 'library' and status = 'ready' and studio_enc is null`;
       await expect.poll(async () => (await server.pool.query(left)).rowCount).toBe(0);
     });
+  });
+}
+
+for (const release of releasesWith('reviewer.json')) {
+  const test = testOn(release);
+
+  test(`the reviewer recorded in ${release} sends the pins that waited`, async ({
+    server,
+    page,
+  }) => {
+    const { links } = readRecorded<RecordedStudio>(release, 'secondStudio.json');
+    const { pathname, hash } = new URL(links.review.url);
+    await page.clock.setSystemTime(server.clock.now());
+    await plantStorage(page, server.url, readRecorded(release, 'reviewer.json'));
+    await page.goto(server.url + pathname + hash);
+    await button(page, 'Open IMG_2-Edit.jpg').click();
+    await button(viewer(page), /^Comments/).click();
+    await expect(page.getByLabel('Add a comment')).toHaveValue('And this');
+    await button(page, 'Send').click();
+
+    const colleague = await arriveToReview(server, links.review.url, 'Ines');
+    const near = (...place: number[]) => [place.map((each) => expect.closeTo(each, -3))];
+    await expect
+      .poll(async () => (await colleague.thread()).filter(({ author }) => author === 'Tom'))
+      .toMatchObject([
+        { text: 'Pinned with no signal', pin: 1, mark: near(3000, 6000) },
+        { text: 'And this', pin: 2, mark: near(7000, 4000) },
+      ]);
   });
 }

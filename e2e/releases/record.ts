@@ -1,6 +1,8 @@
 // `npm run record-release` keeps what this version stores, so that later versions must open it.
 import { getProfile } from '@glassine/core/api/contracts/accounts';
 import type { Page } from '@playwright/test';
+import { fillPhone } from '../../dev/releases/fillPhone';
+import { fillSecondStudio } from '../../dev/releases/fillSecondStudio';
 import { fillStudio, leaveWorkUnfinished } from '../../dev/releases/fillStudio';
 import {
   describeLibrary,
@@ -10,15 +12,26 @@ import {
 } from '../../dev/releases/recording';
 import type { Studio } from '../../dev/releases/studio';
 import { drawPhoto } from '../../dev/testing/pictures';
+import type { TestServer } from '../../dev/testing/server';
 import manifest from '../../package.json' with { type: 'json' };
 import { giveName } from '../support/activity';
 import { expect, test } from '../support/fixtures';
 import { folderCard, untilIndexSaved } from '../support/library';
 import { button, tile, viewer } from '../support/portal';
+import { markAt } from '../support/review';
 import { enterPhrase, signInByEmail, trustBrowser } from '../support/signIn';
 import { pickFiles, uploadTray } from '../support/uploads';
 import { fileRows, onDisk, partsReceived, swallow } from '../uploads/support';
 import { allowKeyExport, readStorage, stalledFilm, TALL_WINDOW } from './support';
+
+/** Only release 1.0 wrote the last. The others are still as it made them. */
+const MAY_BE_EMPTY = [
+  'identities',
+  'revoked_sessions',
+  'sign_in_attempts',
+  'stopped_uploads',
+  'replaced_files',
+];
 
 /** A trusted browser with an index, pictures, and a batch of which one file of two has arrived. */
 async function recordOwner(page: Page, { server, open, access }: Studio) {
@@ -71,24 +84,62 @@ async function recordClient(page: Page, { server, access }: Studio) {
   return readStorage(page, server.url);
 }
 
-test(`record release ${manifest.version}`, async ({ server, page, anotherBrowser }) => {
-  server.clock.advance(RECORDING_DAY - server.clock.now());
-  const studio = await fillStudio(server);
-  const owner = await recordOwner(page, studio);
-  const client = await recordClient(await anotherBrowser({ viewport: TALL_WINDOW }), studio);
-  await leaveWorkUnfinished(studio);
-  await server.jobsDone();
+/** One pinned comment waits in the outbox, and another has its pin and half its words. */
+async function recordReviewer(page: Page, { server, access }: Studio) {
+  async function pinAndType(place: [number, number], text: string) {
+    await button(page, 'Pin or draw').click();
+    await markAt(page.getByRole('application', { name: 'Place a pin' }), place);
+    await page.getByLabel('Add a comment').fill(text);
+  }
+  await page.clock.setSystemTime(server.clock.now());
+  await page.route('**/visit/actions', (route) => route.abort());
+  await page.goto(access.links.review.url);
+  await button(page, 'Open IMG_2-Edit.jpg').click();
+  await button(viewer(page), /^Comments/).click();
+  await pinAndType([30, 60], 'Pinned with no signal');
+  await button(page, 'Send').click();
+  await giveName(page, 'Tom');
+  await expect(page.getByLabel('Add a comment')).toHaveValue('');
+  await pinAndType([70, 40], 'And this');
+  return readStorage(page, server.url);
+}
 
-  const { open, access } = studio;
-  const recorded: RecordedStudio = {
+async function describeStudio({ server, open, access }: Studio): Promise<RecordedStudio> {
+  return {
     ...access,
     workspaceId: open.workspace.id,
     storageUsed: (await open.account.api.call(getProfile)).storageUsed,
     items: await describeLibrary(open),
     recordedAt: server.clock.now(),
   };
+}
+
+async function emptyTables({ pool }: TestServer): Promise<string[]> {
+  const { rows } = await pool.query(`select tablename from pg_tables where schemaname = 'public'`);
+  const empty = [];
+  for (const { tablename } of rows)
+    if (!(await pool.query(`select from ${tablename} limit 1`)).rowCount) empty.push(tablename);
+  return empty.filter((name) => !MAY_BE_EMPTY.includes(name));
+}
+
+test(`record release ${manifest.version}`, async ({ server, page, anotherBrowser }) => {
+  test.slow();
+  server.clock.advance(RECORDING_DAY - server.clock.now());
+  const second = await fillSecondStudio(server);
+  const phone = await fillPhone(second);
+  const studio = await fillStudio(server);
+  const owner = await recordOwner(page, studio);
+  const client = await recordClient(await anotherBrowser({ viewport: TALL_WINDOW }), studio);
+  const reviewer = await recordReviewer(await anotherBrowser({ viewport: TALL_WINDOW }), second);
+  await leaveWorkUnfinished(studio);
+  await server.jobsDone();
+
+  expect(await emptyTables(server), 'tables that the recording would not cover').toEqual([]);
   saveRecording(manifest.version, server, {
-    'studio.json': recorded,
+    'studio.json': await describeStudio(studio),
     'browsers.json': { owner, client },
+    'secondStudio.json': await describeStudio(second),
+    'phone.json': phone,
+    'reviewer.json': reviewer,
   });
 });

@@ -49,7 +49,7 @@ function coversOnShow({ rows, library }: OpenWorkspace): Map<FileItem, Gallery> 
 }
 
 /** The marked cut comes from the marked preview, so it can show nothing that Proofs do not. */
-async function cutCover(
+export async function cutCover(
   open: OpenWorkspace,
   shrink: ShrinkJpeg,
   [file, gallery]: [FileItem, Gallery],

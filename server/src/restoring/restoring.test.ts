@@ -208,8 +208,13 @@ test('photos that were moved into a hidden section stay hidden, unless it was sh
 test('files that were deleted or moved out of a shared folder do not reach its link again', async () => {
   const open = await newStudio(server);
   const folder = async (name, parentId = null) => (await createFolder(open, parentId, name)).id;
-  const add = async (names, folderId) => (await addFiles(open, names, folderId)).map(({ id }) => id);
-  const [shared, emptied, inbox] = [await folder('Shared'), await folder('Old'), await folder('Inbox')];
+  const add = async (names, folderId) =>
+    (await addFiles(open, names, folderId)).map(({ id }) => id);
+  const [shared, emptied, inbox] = [
+    await folder('Shared'),
+    await folder('Old'),
+    await folder('Inbox'),
+  ];
   const [deleted, purged, undone, movedOut, sorted, rejected] = await add(
     ['deleted.jpg', 'purged.jpg', 'undone.jpg', 'moved out.jpg', 'sorted.jpg', 'rejected.jpg'],
     shared,
@@ -236,7 +241,15 @@ test('files that were deleted or moved out of a shared folder do not reach its l
   await laptop.sync();
   await deviceOf(open.account).resume();
   expect(await namesSeen(await visit(server, url))).toEqual(['sorted.jpg', 'undone.jpg']);
-  const paths = ['Inbox', 'Inbox/moved in.jpg', 'Shared', 'Shared/sorted.jpg', 'Shared/undone.jpg', 'moved out.jpg', 'rescued.jpg'];
+  const paths = [
+    'Inbox',
+    'Inbox/moved in.jpg',
+    'Shared',
+    'Shared/sorted.jpg',
+    'Shared/undone.jpg',
+    'moved out.jpg',
+    'rescued.jpg',
+  ];
   expect(await pathsOnServer(open)).toEqual(paths);
 
   await restoreItems(await openWorkspace(open.account), [deleted]);
@@ -250,7 +263,9 @@ test('photos that left a gallery, or the sections of a link, do not reach it aga
   const restore = await backUp(server);
   const edit = (rearrange) => rearrangeGallery(open, id, rearrange);
   await edit((now) => removeFiles(now, [robe.id, dance.id]));
-  await edit((now, library) => moveToSection(addItems(now, library, [dance]), library, [dance.id], 'Ceremony'));
+  await edit((now, library) =>
+    moveToSection(addItems(now, library, [dance]), library, [dance.id], 'Ceremony'),
+  );
   await edit((now, library) => moveToSection(now, library, [kiss.id], 'Private'));
   const phone = deviceOf(open.account);
   await phone.sync();

@@ -13,7 +13,9 @@ export const restoringArea: Area = {
     route(api.replayJournal, (ctx, { caller, body }) =>
       replay(ctx, caller, body.entries).then(done),
     ),
-    route(api.listPlacings, (ctx, { caller, params, query }) => placingsIn(ctx, caller, params.id, query.after)),
+    route(api.listPlacings, (ctx, { caller, params, query }) =>
+      placingsIn(ctx, caller, params.id, query.after),
+    ),
     route(api.getPause, (ctx, { caller }) => pauseOf(ctx, caller)),
     route(api.listPausedLinks, (ctx, { caller, query }) => pausedLinks(ctx, caller, query.after)),
     route(api.postResumption, (ctx, { caller, body }) => resume(ctx, caller, body).then(done)),

@@ -13,8 +13,7 @@ import { useSessionState } from '../../state/accounts/useSession';
 import { useAppSelector, type RootState } from '../../state/store';
 import { GateFrame } from './GateFrame';
 
-const selectUnfinished = ({ uploadQueue }: RootState): number =>
-  unfinishedCount(uploadQueue);
+const selectUnfinished = ({ uploadQueue }: RootState): number => unfinishedCount(uploadQueue);
 
 function UpdateStep({ unasked, onLater }: { unasked: boolean; onLater?(): void }): ReactNode {
   const { t } = useTranslation('accounts', { keyPrefix: 'update' });

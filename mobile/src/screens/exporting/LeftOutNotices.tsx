@@ -11,9 +11,7 @@ import { useWorkspaces } from '../../state/workspaces/useWorkspace';
 export function UnsentNotice({ before }: { before: 'export' | 'deletion' }): ReactNode {
   const { t } = useTranslation('exporting');
   const releases = useWaitingReleaseIds().length;
-  const files = useAppSelector(({ uploadQueue }) =>
-    unfinishedCount(uploadQueue),
-  );
+  const files = useAppSelector(({ uploadQueue }) => unfinishedCount(uploadQueue));
   if (files + releases === 0) return null;
   const things = joinFacts(
     files > 0 && t('files', { count: files }),

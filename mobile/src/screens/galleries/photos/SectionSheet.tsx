@@ -29,11 +29,7 @@ export function SectionSheet({ choices, onClosed }: Props): ReactNode {
   }
 
   return (
-    <Sheet
-      {...closing}
-      title={t('sections.moveTo')}
-      onClose={() => choose()}
-    >
+    <Sheet {...closing} title={t('sections.moveTo')} onClose={() => choose()}>
       <Group>
         {choices.map((choice, index) => (
           <SettingRow
