@@ -14,6 +14,15 @@ function withComment(picks: OwnPicks, comment: CommentRow): OwnPicks {
   return { ...picks, comments: [...picks.comments, comment] };
 }
 
+function withoutComment(picks: OwnPicks, id: string, pin: number | undefined): OwnPicks {
+  const comment = picks.comments.find((one) => one.id === id);
+  const comments = picks.comments.filter((one) => one !== comment);
+  if (!comment || !pin) return { ...picks, comments };
+  const { photoId, versionId, isShared, createdAt } = comment;
+  const deleted = { id, photoId, versionId, isShared, createdAt, pin };
+  return { ...picks, comments, deletedPins: [...(picks.deletedPins ?? []), deleted] };
+}
+
 /** What the server will make of an action. Applying one that it already holds changes nothing. */
 export function applyAction(picks: OwnPicks, given: ClientAction, at: number): OwnPicks {
   const action = onPhotos(given, (fileId) => fileId);
@@ -58,8 +67,10 @@ export function applyAction(picks: OwnPicks, given: ClientAction, at: number): O
         createdAt: at,
       });
     }
-    case 'restoreComment':
-      return withComment(picks, action.comment);
+    case 'restoreComment': {
+      const deletedPins = picks.deletedPins?.filter(({ id }) => id !== action.comment.id);
+      return withComment({ ...picks, deletedPins }, action.comment);
+    }
     case 'verdict':
       return picks;
     case 'editComment': {
@@ -70,7 +81,7 @@ export function applyAction(picks: OwnPicks, given: ClientAction, at: number): O
       };
     }
     case 'deleteComment':
-      return { ...picks, comments: comments.filter(({ id }) => id !== action.commentId) };
+      return withoutComment(picks, action.commentId, action.pin);
     case 'selection': {
       const { id, photoIds, bodyEnc, listId } = action;
       if (selections.some((selection) => selection.id === id)) return picks;

@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
+import { pinSchema } from '../api/contracts/clientActions';
 import type { Base64, Bytes } from '../bytes';
 import type { Cipher } from '../crypto/primitives';
 import { sealedJson } from '../crypto/sealed';
-import { markSchema, pinSchema, type Mark } from '../review/marks';
+import { markSchema, type Mark } from '../review/marks';
 
 export const MAX_COMMENT_LENGTH = 2000;
 

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { HIGHEST_PIN } from '../api/contracts/clientActions';
 
 /** A picture's width and height in a mark's units, so that it holds its place at any size. */
 export const MARK_SCALE = 10_000;
@@ -12,9 +13,6 @@ const coordinate = z.int().check(z.gte(0), z.lte(MARK_SCALE));
 export const markSchema = z
   .array(z.tuple([coordinate, coordinate]))
   .check(z.minLength(1), z.maxLength(MOST_POINTS));
-
-const HIGHEST_PIN = 9999;
-export const pinSchema = z.int().check(z.gte(1), z.lte(HIGHEST_PIN));
 
 export type Mark = z.infer<typeof markSchema>;
 export type MarkPoint = Mark[number];
@@ -92,39 +90,55 @@ interface Note {
   pin?: number;
   versionId: string | null;
   isShared: boolean;
+  createdAt: number;
+}
+
+/** A photo's comments, oldest first, and what is left of the pinned ones that were deleted. */
+export interface PinnedThread {
+  comments: readonly Note[];
+  deletedPins?: readonly Note[];
 }
 
 /**
- * One version's pins, each with the number that it was given. Of two with the same, the later takes
- * the next that is free. Shared ones go first, so that "pin 2" is the same to all who read them.
+ * One version's pins by number, as though none had been deleted. Of two with the same, the later
+ * takes the next that is free. Shared ones go first, so that "pin 2" is the same to all who read them.
  */
-export function pinsOn(notes: readonly Note[], versionId: string | null): Pin[] {
-  const pins = new Map<number, Pin>();
+function numbered(thread: PinnedThread, versionId: string | null): Map<number, Note> {
+  const { comments, deletedPins = [] } = thread;
+  const notes = [...deletedPins, ...comments.filter(({ mark }) => mark)]
+    .filter((note) => note.versionId === versionId)
+    .sort((a, b) => a.createdAt - b.createdAt);
+  const taken = new Map<number, Note>();
   for (const isShared of [true, false]) {
-    const displaced: Pin[] = [];
-    for (const { id, mark, pin: number = 1, ...note } of notes) {
-      if (!mark || note.versionId !== versionId || note.isShared !== isShared) continue;
-      if (pins.has(number)) displaced.push({ id, mark, number });
-      else pins.set(number, { id, mark, number });
+    const displaced: Note[] = [];
+    for (const note of notes.filter((one) => one.isShared === isShared)) {
+      const { pin = 1 } = note;
+      if (taken.has(pin)) displaced.push(note);
+      else taken.set(pin, note);
     }
     let number = 1;
-    for (const pin of displaced) {
-      number = Math.max(number, pin.number);
-      while (pins.has(number)) number++;
-      pins.set(number, { ...pin, number });
+    for (const note of displaced) {
+      number = Math.max(number, note.pin ?? 1);
+      while (taken.has(number)) number++;
+      taken.set(number, note);
     }
   }
-  return [...pins.values()].sort((a, b) => a.number - b.number);
+  return taken;
 }
 
-/** The number for a new pin, after those in the notes that its readers see. */
-export const nextPin = (notes: readonly Note[], versionId: string): number =>
-  Math.min(HIGHEST_PIN, (pinsOn(notes, versionId).at(-1)?.number ?? 0) + 1);
+export const pinsOn = (thread: PinnedThread, versionId: string | null): Pin[] =>
+  [...numbered(thread, versionId)]
+    .flatMap(([number, { id, mark }]) => (mark ? { id, number, mark } : []))
+    .sort((a, b) => a.number - b.number);
+
+/** The number for a new pin: one that nothing which its writer can read has ever had. */
+export const nextPin = (thread: PinnedThread, versionId: string): number =>
+  Math.min(HIGHEST_PIN, Math.max(0, ...numbered(thread, versionId).keys()) + 1);
 
 /** The number of each pin on a photo, by its comment's id. Each version counts from one. */
-export const pinNumbers = (notes: readonly Note[]): Map<string, number> =>
+export const pinNumbers = (thread: PinnedThread): Map<string, number> =>
   new Map(
-    [...new Set(notes.map(({ versionId }) => versionId))]
-      .flatMap((versionId) => pinsOn(notes, versionId))
+    [...new Set(thread.comments.map(({ versionId }) => versionId))]
+      .flatMap((versionId) => pinsOn(thread, versionId))
       .map(({ id, number }) => [id, number]),
   );

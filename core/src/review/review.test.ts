@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { applyAction } from '../activity/applyAction';
 import { primitives } from '../../../dev/testing/primitives';
 import { bodyOf, commentBody, reworded, withText } from '../activity/comments';
 import { commentBytes } from '../api/contracts/clientActions';
@@ -53,29 +54,31 @@ test('a private pin never changes the number of a shared one', () => {
     note('later', true, 'second'),
     note('b', true),
   ];
-  expect(Object.fromEntries(pinNumbers(notes))).toEqual({ a: 1, b: 2, own: 3, later: 1 });
+  expect(Object.fromEntries(pinNumbers({ comments: notes }))).toEqual({ a: 1, b: 2, own: 3, later: 1 });
 });
 
-test('a pin keeps its number when another is deleted, and two placed at once get one each', () => {
-  const after = (seen, id) => ({
-    id,
-    isShared: true,
-    versionId: 'first',
-    mark: [[1, 1]],
-    pin: nextPin(seen, 'first'),
-  });
-  const numbers = (notes) => Object.fromEntries(pinNumbers(notes));
-  const [a, b, c] = ['a', 'b', 'c'].reduce((seen, id) => [...seen, after(seen, id)], []);
-  expect(numbers([b, c])).toEqual({ b: 2, c: 3 });
-  const atOnce = [b, c, after([b, c], 'd'), after([b, c], 'e')];
-  expect(numbers([a, ...atOnce, after(atOnce, 'f')])).toEqual({
-    a: 1,
-    b: 2,
-    c: 3,
-    d: 4,
-    e: 5,
-    f: 6,
-  });
+test('a number never passes to another pin, and two placed at once get one each', () => {
+  let picks = { comments: [] };
+  const numbers = () => Object.fromEntries(pinNumbers(picks));
+  const act = (action) => (picks = applyAction(picks, action, 0));
+  const remove = ({ id, pin }) => act({ type: 'deleteComment', commentId: id, pin });
+  function place(id, { seen = picks, isShared = true } = {}) {
+    const note = { id, isShared, versionId: 'first', createdAt: id.charCodeAt(0), mark: [[1, 1]] };
+    picks = { ...picks, comments: [...picks.comments, { ...note, pin: nextPin(seen, 'first') }] };
+    return picks.comments.at(-1);
+  }
+
+  place('a', { isShared: false });
+  const b = place('b');
+  remove(b);
+  const seen = picks;
+  const c = place('c', { seen });
+  place('d', { seen });
+  expect(numbers()).toEqual({ a: 1, c: 3, d: 4 });
+  remove(c);
+  act({ type: 'restoreComment', comment: b });
+  place('e');
+  expect(numbers()).toEqual({ a: 1, b: 2, d: 4, e: 5 });
 });
 
 test('the studio answers each set of readers apart', () => {

@@ -22,11 +22,11 @@ interface Props {
   isOnAnotherVersion: boolean;
 }
 
-function remove(commentId: string): void {
+function remove({ id: commentId, pin }: Note): void {
   // The sealed row, since a note holds its words in the clear.
   const comment = picks.value.comments.find(({ id }) => id === commentId);
   if (!comment) return;
-  act({ id: crypto.randomUUID(), type: 'deleteComment', commentId });
+  act({ id: crypto.randomUUID(), type: 'deleteComment', commentId, pin });
   const run = (): void => act({ id: crypto.randomUUID(), type: 'restoreComment', comment });
   toast(copy.deleted, { action: { label: copy.undo, run } });
 }
@@ -89,7 +89,7 @@ export function Comment({ note, pinNumber, isNew, isOnAnotherVersion }: Props): 
           <button type="button" onClick={() => setEditing(true)}>
             {copy.edit}
           </button>
-          <button type="button" onClick={() => remove(commentId)}>
+          <button type="button" onClick={() => remove(note)}>
             {copy.delete}
           </button>
         </div>

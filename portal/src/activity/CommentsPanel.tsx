@@ -56,7 +56,7 @@ function Composer({ file }: Props): JSX.Element {
   // What was begun in private stays so, on another link or after this one starts to share.
   const [begunInPrivate, setBegunInPrivate] = useDraft(`private.${photoId}`);
   const isShared = may(rights, 'sharedComments') && !begunInPrivate;
-  const readAlong = useThread(photoId).filter((note) => note.isShared || !isShared);
+  const thread = useThread(photoId);
   const root = useRef<HTMLDivElement>(null);
   const marking = isMarking.value;
 
@@ -68,7 +68,7 @@ function Composer({ file }: Props): JSX.Element {
 
   async function send(text: string): Promise<void> {
     const [id, draft] = [crypto.randomUUID(), draftMarkOn(versionId)];
-    const body = bodyOf(text, draft.value, nextPin(readAlong, versionId));
+    const body = bodyOf(text, draft.value, nextPin(thread, versionId));
     const bodyEnc = await commentBody.seal(cipher, key, id, body);
     act({ id, type: 'comment', photoId, versionId, isShared, bodyEnc });
     draft.value = null;
@@ -121,11 +121,11 @@ export function CommentsPanel({ file }: Props): JSX.Element {
       <div class="comment-thread" role="log" aria-label={copy.thread} tabIndex={0}>
         <div>
           <Verdicts file={file} />
-          {thread.length === 0 ? (
+          {thread.comments.length === 0 ? (
             <p class="muted">{copy.none}</p>
           ) : (
             <ol>
-              {thread.map((note) => (
+              {thread.comments.map((note) => (
                 <Comment
                   key={note.id}
                   note={note}

@@ -1,6 +1,6 @@
 // What the comments panel and the pins on the picture share.
 import { withText, type WithText } from '@glassine/core/activity/comments';
-import type { CommentRow } from '@glassine/core/api/contracts/clientActions';
+import type { CommentRow, DeletedPin } from '@glassine/core/api/contracts/clientActions';
 import { remembered } from '@glassine/core/lists';
 import type { Mark } from '@glassine/core/review/marks';
 import { signal, type Signal } from '@preact/signals';
@@ -22,7 +22,7 @@ export const litId = signal<string | null>(null);
 const bodies = new Map<string, Signal<WithText<object> | undefined>>();
 
 /** A photo's comments, oldest first. Each is decrypted once. */
-export function useThread(photoId: string): Note[] {
+export function useThread(photoId: string): { comments: Note[]; deletedPins: DeletedPin[] } {
   const { cipher } = useLink();
   const { key } = useGallery();
 
@@ -34,9 +34,14 @@ export function useThread(photoId: string): Note[] {
     return body;
   }
 
-  return picks.value.comments
-    .filter((row) => row.photoId === photoId)
-    .map((row) => ({ ...row, ...remembered(bodies, row.id + row.bodyEnc, () => open(row)).value }));
+  const { comments, deletedPins = [] } = picks.value;
+  const isOnPhoto = (row: { photoId: string }): boolean => row.photoId === photoId;
+  return {
+    comments: comments
+      .filter(isOnPhoto)
+      .map((row) => ({ ...row, ...remembered(bodies, row.id + row.bodyEnc, () => open(row)).value })),
+    deletedPins: deletedPins.filter(isOnPhoto),
+  };
 }
 
 const draftMarks = new Map<string, Signal<Mark | null>>();

@@ -3,9 +3,9 @@ import {
   type ClientPicks,
   type ThreadComment,
 } from '@glassine/core/api/contracts/activity';
-import type { Picks, SelectionRow } from '@glassine/core/api/contracts/clientActions';
+import { MOST_DELETED_PINS, type DeletedPin, type Picks, type SelectionRow } from '@glassine/core/api/contracts/clientActions';
 import { may } from '@glassine/core/rules/linkRights';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { hasLists, standingSending, withPrevious } from '../choosing/scope';
 import { onlyRow, type Database } from '../db/database';
 import { LONG_PAGE, readPage, type Order } from '../db/paging';
@@ -105,13 +105,23 @@ type Paged<Reply> = Reply & { next: string | null };
 
 const NO_COMMENTS = { comments: [], next: null };
 
+function readDeletedPins(db: Database, matching: SQL | undefined): Promise<DeletedPin[]> {
+  const { id, photoId, versionId, isShared, createdAt } = commentColumns;
+  return db
+    .select({ id, photoId, versionId, isShared, createdAt, pin: sql<number>`${actions.pin}` })
+    .from(actions)
+    .where(and(eq(actions.type, 'deletedPin'), matching))
+    .orderBy(desc(actions.sequence))
+    .limit(MOST_DELETED_PINS);
+}
+
 /** A page of the comments that match, oldest first, for the studio or for one client. */
 export async function readComments(
   db: Database,
   matching: SQL | undefined,
   after: string | undefined,
   readerId?: string,
-): Promise<Paged<{ comments: ThreadComment[] }>> {
+): Promise<Paged<{ comments: ThreadComment[]; deletedPins: DeletedPin[] }>> {
   const { rows, next } = await readPage<ThreadComment & { sequence: number }>(
     OLDEST_ACTION_FIRST,
     { after, size: LONG_PAGE },
@@ -127,7 +137,7 @@ export async function readComments(
         .orderBy(...orderBy)
         .limit(limit),
   );
-  return { comments: rows, next };
+  return { comments: rows, deletedPins: after ? [] : await readDeletedPins(db, matching), next };
 }
 
 const latestSelections = async (db: Database, visitorId: string): Promise<SelectionRow[]> =>

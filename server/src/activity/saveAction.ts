@@ -156,7 +156,7 @@ export async function saveAction(
       await editComment(ctx, tx, visit, action);
       break;
     case 'deleteComment':
-      await deleteComment(ctx, tx, visit, action.commentId);
+      await deleteComment(ctx, tx, visit, action);
       break;
     case 'restoreComment':
       await restoreComment(tx, visit, action.comment.id);

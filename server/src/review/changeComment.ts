@@ -57,13 +57,17 @@ export async function deleteComment(
   ctx: Context,
   tx: Database,
   visit: Visit,
-  id: string,
+  { commentId: id, pin }: { commentId: string; pin?: number },
 ): Promise<void> {
   const [comment] = await tx.select().from(actions).where(ownComment(visit, id));
   if (!comment) return;
   const unread = await unreadMarks(tx, id);
   await withdraw(tx, eq(actions.id, id));
   await tx.insert(deletedComments).values({ id, comment, unread, deletedAt: ctx.clock.now() });
+  if (!pin) return;
+  await tx
+    .insert(actions)
+    .values({ ...comment, type: 'deletedPin', pin, bodyEnc: null, entryId: null });
 }
 
 const deletedBy = (tx: Database, { visitor }: Visit, id: string): SQL =>
@@ -91,6 +95,7 @@ export async function restoreComment(tx: Database, visit: Visit, id: string): Pr
     await tx.update(entries).set({ count: 1 }).where(eq(entries.id, id)).returning(),
   );
   const sharedOn = comment.sharedOn && (await linkCarrying(tx, comment.sharedOn));
+  await tx.delete(actions).where(and(eq(actions.id, id), eq(actions.type, 'deletedPin')));
   await tx.insert(actions).values({ ...comment, visitorId, linkId, sharedOn });
   for (const { userId, mailed } of unread) {
     await tx.execute(sql`

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ACTIVITY_KINDS } from '../../rules/activityKinds';
 import { listHeading } from './choosing';
-import { commentBytes, commentRow, picks } from './clientActions';
+import { commentBytes, commentRow, deletedPins, picks } from './clientActions';
 import { endpoint } from './endpoint';
 import { byId, count, done, id, recordOf, shortText, time } from './fields';
 import { MAX_GALLERY_ITEMS } from '../../rules/galleryLimits';
@@ -206,6 +206,7 @@ export const readPhotoThreads = endpoint({
   query: pageQuery,
   response: z.object({
     comments: pageOf(threadComment),
+    deletedPins,
     next,
     /** The first few of `hearts` people, leaving out guests. */
     heartedBy: z.array(id).max(MOST_NAMED_HEARTS),

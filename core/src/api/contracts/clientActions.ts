@@ -7,6 +7,7 @@ import { next, pageOf, pageQuery } from './paging';
 
 export const MAX_ACTIONS_PER_CALL = 25;
 export const MOST_UNPICKED = 100;
+export const MOST_DELETED_PINS = 2000;
 
 /** Room for 2,000 characters of any script, and a stroke. */
 const MAX_COMMENT_BYTES = 15_000;
@@ -35,6 +36,20 @@ export const commentRow = z.object({
   author: z.nullable(shortText),
   isUnread: z.boolean(),
 });
+
+export const HIGHEST_PIN = 9999;
+export const pinSchema = z.int().check(z.gte(1), z.lte(HIGHEST_PIN));
+
+/** What is left of a pinned comment that was deleted, so that no other pin takes its number. */
+const deletedPin = z.object({
+  id,
+  photoId: id,
+  versionId: z.nullable(id),
+  isShared: z.boolean(),
+  createdAt: time,
+  pin: pinSchema,
+});
+export const deletedPins = z.optional(z.array(deletedPin).check(z.maxLength(MOST_DELETED_PINS)));
 
 const heart = { id, type: z.literal('heart'), on: z.boolean() };
 const comment = { id, type: z.literal('comment'), bodyEnc: commentBytes };
@@ -69,7 +84,7 @@ const photoAction = z.discriminatedUnion('type', [
   }),
   z.object({ id, type: z.literal('leaveOut'), photoIds, on: z.boolean() }),
   z.object({ id, type: z.literal('editComment'), commentId: id, bodyEnc: commentBytes }),
-  z.object({ id, type: z.literal('deleteComment'), commentId: id }),
+  z.object({ id, type: z.literal('deleteComment'), commentId: id, pin: z.optional(pinSchema) }),
   /** The page shows this copy meanwhile. The server brings back its own. */
   z.object({ id, type: z.literal('restoreComment'), comment: commentRow }),
   z.object({
@@ -108,6 +123,7 @@ export const picks = z.object({
   /** The gallery has named lists, in place of the unnamed one. */
   hasLists: z.optional(z.boolean()),
   comments: pageOf(commentRow),
+  deletedPins,
   /** Of the unnamed list: the one that stands, then the one before it. */
   selections: z.array(selectionRow).check(z.maxLength(2)),
 });
@@ -118,6 +134,7 @@ export type Verdict = z.infer<typeof verdict>;
 export type ClientAction = z.infer<typeof clientAction>;
 export type PhotoAction = z.infer<typeof photoAction>;
 export type CommentRow = z.infer<typeof commentRow>;
+export type DeletedPin = z.infer<typeof deletedPin>;
 export type SelectionRow = z.infer<typeof selectionRow>;
 export type Picks = z.infer<typeof picks>;
 export type Refusal = z.infer<typeof refusal>;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { MAX_GALLERY_ITEMS } from '../../rules/galleryLimits';
 import { someIds, threadComment } from './activity';
-import { verdict } from './clientActions';
+import { deletedPins, verdict } from './clientActions';
 import { endpoint } from './endpoint';
 import { byId, count, id, time } from './fields';
 import { after, next, pageOf, pageQuery } from './paging';
@@ -53,7 +53,7 @@ export const listOpenThreads = endpoint({
   access: 'unlocked',
   params: byId,
   query: pageQuery,
-  response: z.object({ comments: pageOf(threadComment), next }),
+  response: z.object({ comments: pageOf(threadComment), deletedPins, next }),
 });
 
 export const listPhotoVersions = endpoint({

@@ -1,6 +1,6 @@
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { FileItem } from '@glassine/core/library/item';
-import { nextPin, pinNumbers, pinsOn, type Mark } from '@glassine/core/review/marks';
+import { nextPin, pinNumbers, pinsOn, type Mark, type PinnedThread } from '@glassine/core/review/marks';
 import { sharesComments, threadsOf, type Thread } from '@glassine/core/review/threads';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,7 @@ onSignOut(() => keptMarks.clear());
 /** Puts the version's pins on the picture, with those of the replies that are being written. */
 function usePins(
   versionId: string,
-  comments: OpenedComment[] | undefined,
+  thread: PinnedThread | undefined,
 ): [DraftMarks, (threadKey: string, mark: Mark | null) => void] {
   const { showPins } = useStage().marking;
   const [drafts, setDrafts] = useState(() => keptMarks.get(versionId) ?? {});
@@ -38,9 +38,9 @@ function usePins(
     const unsent = Object.entries(drafts).flatMap(([id, mark]) =>
       mark ? { id, mark, number: 0 } : [],
     );
-    showPins([...pinsOn(comments ?? [], versionId), ...unsent]);
+    showPins([...(thread ? pinsOn(thread, versionId) : []), ...unsent]);
     return () => showPins([]);
-  }, [versionId, comments, drafts, showPins]);
+  }, [versionId, thread, drafts, showPins]);
   return [drafts, (threadKey, mark) => setDrafts((others) => ({ ...others, [threadKey]: mark }))];
 }
 
@@ -76,7 +76,7 @@ export function PhotoThreads({ gallery, photoId, file }: Props): ReactNode {
   const sharing = useGalleryLinks(gallery.id).filter(sharesComments);
   const query = useThreads(gallery, photoId);
   const mayAnswer = useMayAnswer(gallery.workspaceId);
-  const [marks, setMark] = usePins(file.id, query.data?.comments);
+  const [marks, setMark] = usePins(file.id, query.data);
   const readComments = useReadComments(gallery.id, photoId);
   const isShown = query.data !== undefined;
   // Only on opening: what arrives at a screen that was left open must still notify.
@@ -86,7 +86,8 @@ export function PhotoThreads({ gallery, photoId, file }: Props): ReactNode {
   if (!query.data) return <Pending query={query} />;
 
   const { comments, heartedBy, hearts } = query.data;
-  const numbers = pinNumbers(comments);
+  const numbers = pinNumbers(query.data);
+  const pin = nextPin(query.data, file.id);
 
   function renderThread({ key, readers, comments: written }: Thread<OpenedComment>): ReactNode {
     const link = sharing.find(({ id }) => id === readers.sharedOn);
@@ -118,7 +119,7 @@ export function PhotoThreads({ gallery, photoId, file }: Props): ReactNode {
             label={t(`review:threads.write.${audience}`, { name })}
             sendLabel={t(`review:threads.send.${audience}`)}
             mark={marks[key] ?? null}
-            pin={nextPin(audience === 'studio' ? comments : written, file.id)}
+            pin={pin}
             onMark={(mark) => setMark(key, mark)}
           />
         )}

@@ -139,7 +139,7 @@ function RetouchList({ open, gallery }: { open: OpenWorkspace; gallery: Gallery 
     setTickedIds(new Set([...tickedIds, id]));
     const isLeft = (other: OpenedComment): boolean =>
       other.photoId === photoId && other.id !== id && isNote(other) && other.resolvedAt === null;
-    if (!threads.data?.some(isLeft))
+    if (!threads.data?.comments.some(isLeft))
       toast.success(t('retouch.photoDone'), {
         action: { label: t('common:undo'), onPress: untick },
       });

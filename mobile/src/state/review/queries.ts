@@ -1,6 +1,6 @@
 import { MOST_BY_ID } from '@glassine/core/api/contracts/activity';
 import type { LiveEvent } from '@glassine/core/api/contracts/events';
-import { allPages } from '@glassine/core/api/contracts/paging';
+import { allPages, wholeReply } from '@glassine/core/api/contracts/paging';
 import {
   listOpenThreads,
   listPhotoTallies,
@@ -13,6 +13,7 @@ import type { VerdictRow } from '@glassine/core/api/contracts/reviewVisits';
 import type { Api } from '@glassine/core/api/transport/client';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { groupBy } from '@glassine/core/lists';
+import type { OpenThreads } from '@glassine/core/review/retouchList';
 import {
   keepPreviousData,
   useQuery,
@@ -20,7 +21,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { openComments, type OpenedComment } from '../activity/comments';
+import { openComments } from '../activity/comments';
 import { useActivityQuery } from '../activity/news';
 import { useLinks, type SentLink } from '../sharing/useLinks';
 import { useSavedRead } from '../workspaces/useSavedRead';
@@ -92,13 +93,13 @@ export const useVersions = (id: string, photoId: string): UseQueryResult<PhotoVe
     ),
   );
 
-export const useOpenThreads = (gallery: Gallery): UseQueryResult<OpenedComment[]> =>
+export const useOpenThreads = (gallery: Gallery): UseQueryResult<OpenThreads> =>
   useActivityQuery(gallery.id, 'openThreads', async (account) => {
     const params = { id: gallery.id };
-    const comments = await allPages('comments', (query) =>
+    const { comments, deletedPins } = await wholeReply('comments', (query) =>
       account.api.call(listOpenThreads, { params, query }),
     );
-    return openComments(account, gallery, comments);
+    return { comments: await openComments(account, gallery, comments), deletedPins };
   });
 
 /** A gallery's links, less those that are revoked. */

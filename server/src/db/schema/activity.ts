@@ -28,6 +28,7 @@ export const clientActionType = pgEnum('client_action_type', [
   'selection',
   ...VERDICTS,
   'pick',
+  'deletedPin',
 ]);
 
 /** The feed. A run of hearts or of received files is one entry, whose count grows. */
@@ -94,6 +95,8 @@ export const clientActions = pgTable(
     /** A heart that is unticked in the unnamed list. */
     isLeftOut: boolean().notNull().default(false),
     bodyEnc: bytea(),
+    /** A deleted pin's number. Until then it is sealed in the body. */
+    pin: integer(),
     /** Whether its link was for guests at the time. A job gives such a heart its entry. */
     isGuest: boolean().notNull().default(false),
     entryId: uuid(),
