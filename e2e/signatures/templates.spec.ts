@@ -1,14 +1,13 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { keepTemplate } from '../../dev/testing/inPerson';
 import { rowsOf } from '../../dev/testing/rows';
 import { newStudio } from '../../dev/testing/sharingStudio';
-import { storePdf } from '../../dev/testing/signatures';
 import { drawBooking } from '../../dev/testing/signaturesDocuments';
 import { openApp } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { expectNoLeak } from '../support/leaks';
 import {
   button,
+  choosePdf,
   consentAndSign,
   firstPage,
   openSignerLink,
@@ -25,16 +24,12 @@ async function drawForm() {
   return document.save();
 }
 
-test('a template is copied, edited, filled in and signed in order, each seeing what came before', async ({
+test('a template is made, copied, edited, filled in and signed in order, each seeing what came before', async ({
   page,
   server,
   anotherBrowser,
 }) => {
   const studio = await newStudio(server);
-  await keepTemplate(studio, 'Booking', {
-    document: await storePdf(studio, 'a.pdf', await drawForm()),
-    fields: [],
-  });
   const mails = await watchComposer(page);
   const textbox = (name: string) => page.getByRole('textbox', { name });
   async function fromMenu(template: string, entry: string) {
@@ -43,6 +38,9 @@ test('a template is copied, edited, filled in and signed in order, each seeing w
   }
 
   await openApp(page, studio.account, '/clients/signatures');
+  await page.getByRole('button', { name: 'New template' }).click();
+  await choosePdf(page, 'Booking.pdf', await drawForm());
+  await button(page, 'Save').click();
   await fromMenu('Booking', 'Duplicate');
   await button(page, 'Duplicate').click();
   await fromMenu('Booking copy', 'Rename');

@@ -158,6 +158,11 @@ export function titleFrom(fileName: string): string {
     .trim();
 }
 
+export function startFromPdf(document: PickedDocument): FormContents {
+  const blank = startFrom();
+  return { ...blank, document, values: { ...blank.values, title: titleFrom(document.name) } };
+}
+
 /** The title once `chosen` is the document. One that was not just made from a file's name stays. */
 export function titleWith(chosen: PickedDocument, title: string, replaced?: DraftDocument): string {
   const wasSuggested = replaced && 'bytes' in replaced && title === titleFrom(replaced.name);

@@ -25,6 +25,8 @@ export const signatures = {
     viewerDetail: 'Only the owner and editors of this workspace can request them.',
     inPerson: 'Sign in person',
     inPersonHint: 'On this device, even with no signal',
+    newTemplate: 'New template',
+    newTemplateHint: 'A contract or release, ready for next time',
     requests: 'Documents',
     yourTurn: 'Your turn to sign',
     toSend_one: '{{count}} more link to send',

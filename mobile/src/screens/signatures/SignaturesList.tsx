@@ -3,7 +3,7 @@ import { dateOrder, nameOrder, signatureState } from '@glassine/core/clients/lis
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Group, GroupCell } from '../../components/content/Card';
+import { Divider, Group, GroupCell } from '../../components/content/Card';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
 import { SettingRow } from '../../components/rows/SettingRow';
@@ -64,6 +64,13 @@ export function SignaturesList(): ReactNode {
               label={t('inPerson')}
               hint={t('inPersonHint')}
               onPress={() => navigation.navigate('InPerson')}
+            />
+            <Divider />
+            <SettingRow
+              icon="copy-outline"
+              label={t('newTemplate')}
+              hint={t('newTemplateHint')}
+              onPress={() => attempt(() => navigation.navigate('EditTemplate'))}
             />
           </Group>
         )}

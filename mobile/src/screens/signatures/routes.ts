@@ -11,7 +11,8 @@ export type SignaturesParams = {
   SignaturePdf: { id: string };
   /** Starts from a template, from an earlier request, or from nothing. */
   NewSignature: { templateId?: string; requestId?: string; clientId?: string } | undefined;
-  EditTemplate: { id: string };
+  /** With no id, a new one. */
+  EditTemplate: { id?: string } | undefined;
   InPerson: { templateId?: string } | undefined;
   /** A folder's or a gallery's. */
   AttachedReleases: { id: string };
@@ -21,7 +22,7 @@ export const signaturesRoutes: Routes<SignaturesParams> = {
   Signature: { screen: SignatureScreen, path: 'signature/:id' },
   SignaturePdf: { screen: SignaturePdfScreen, path: 'signature/:id/pdf' },
   NewSignature: { screen: NewSignatureScreen, path: 'new-signature' },
-  EditTemplate: { screen: EditTemplateScreen, path: 'template/:id' },
+  EditTemplate: { screen: EditTemplateScreen, path: 'template/:id?' },
   InPerson: { screen: InPersonScreen, path: 'in-person' },
   AttachedReleases: { screen: AttachedReleasesScreen, path: 'releases/:id' },
 };

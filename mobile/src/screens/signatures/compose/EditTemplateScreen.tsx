@@ -3,10 +3,12 @@ import { storeDocument } from '@glassine/core/signatures/documents';
 import {
   layoutFrom,
   startFrom,
+  startFromPdf,
   templateForm,
+  type FormContents,
   type RequestFormValues,
 } from '@glassine/core/signatures/draft';
-import { changeTemplate, type Template } from '@glassine/core/signatures/templates';
+import { changeTemplate, saveTemplate, type Template } from '@glassine/core/signatures/templates';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
@@ -21,13 +23,22 @@ import { useOpenTab } from '../../../navigation/useAppNavigation';
 import { useAccount } from '../../../state/accounts/useAccount';
 import { useWorkspaceOf } from '../../../state/signatures/requests';
 import { useRefreshRows, useScreenRow } from '../../../state/workspaces/useRows';
+import { useWorkspace } from '../../../state/workspaces/useWorkspace';
 import { useIsWide } from '../../../theme';
 import type { SignaturesParams } from '../routes';
+import { DocumentChooser } from './DocumentChooser';
 import { LayoutBeside, LayoutChoices, LayoutStep } from './LayoutParts';
 import { SignerFields } from './SignerFields';
 import { useLayoutEditor } from './useLayoutEditor';
 
-function TemplateForm({ template }: { template: Template & { workspaceId: string } }): ReactNode {
+interface Props {
+  workspaceId: string;
+  start: FormContents;
+  /** The one that is being edited, as it is now. */
+  template?: Template;
+}
+
+function TemplateForm({ workspaceId, start, template }: Props): ReactNode {
   const { t } = useTranslation(['signatures', 'common']);
   const account = useAccount();
   const isWide = useIsWide();
@@ -37,23 +48,20 @@ function TemplateForm({ template }: { template: Template & { workspaceId: string
   const [opened] = useState(template);
   // Once they have been told of someone else's change, saving again replaces it.
   const [overrules, setOverrules] = useState(false);
-  const editor = useLayoutEditor(
-    template.workspaceId,
-    startFrom({ ...opened, title: opened.name }),
-    templateForm,
-  );
-  const { form, fields, document: chosen = opened.document } = editor;
+  const editor = useLayoutEditor(workspaceId, start, templateForm);
+  const { form, fields, document: chosen } = editor;
 
   const saving = useSubmit(
     async (values: RequestFormValues, seed) => {
-      const workspace = workspaceOf(template);
+      if (!chosen) return false;
+      const workspace = workspaceOf({ workspaceId });
       const document = await storeDocument(account, workspace, chosen, seed);
-      const changed = {
-        ...(overrules ? template : opened),
-        ...layoutFrom({ ...values, document, fields }),
-        name: values.title,
-      };
-      await changeTemplate(account, workspace, changed, seed).finally(refresh);
+      const [layout, name] = [layoutFrom({ ...values, document, fields }), values.title];
+      const replaced = overrules ? template : opened;
+      const stored = replaced
+        ? changeTemplate(account, workspace, { ...replaced, ...layout, name }, seed)
+        : saveTemplate(account, workspace, layout, name, seed);
+      await stored.finally(refresh);
       return true;
     },
     {
@@ -80,7 +88,7 @@ function TemplateForm({ template }: { template: Template & { workspaceId: string
     />
   );
   return (
-    <Page title={t('templates.edit')} footer={!isWide && footer}>
+    <Page title={t(template ? 'templates.edit' : 'list.newTemplate')} footer={!isWide && footer}>
       <LayoutBeside editor={editor}>
         <FormTextField control={form.control} name="title" label={t('templates.name')} />
         <SignerFields editor={editor} asks={['role']} />
@@ -91,15 +99,39 @@ function TemplateForm({ template }: { template: Template & { workspaceId: string
   );
 }
 
-export function EditTemplateScreen({
-  route,
-}: ScreenProps<SignaturesParams['EditTemplate']>): ReactNode {
+function NewTemplate(): ReactNode {
   const { t } = useTranslation('signatures');
-  const query = useScreenRow('templates', route.params.id, 'template');
-  if (query.data) return <TemplateForm key={query.data.id} template={query.data} />;
+  const workspaceId = useWorkspace().id;
+  const [begun, begin] = useState<Props>();
+  if (begun) return <TemplateForm {...begun} />;
+  return (
+    <Page title={t('list.newTemplate')}>
+      <DocumentChooser
+        workspaceId={workspaceId}
+        onChoose={(document) => begin({ workspaceId, start: startFromPdf(document) })}
+      />
+    </Page>
+  );
+}
+
+function KeptTemplate({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation('signatures');
+  const query = useScreenRow('templates', id, 'template');
+  const template = query.data;
+  if (template) {
+    const start = startFrom({ ...template, title: template.name });
+    return <TemplateForm workspaceId={template.workspaceId} start={start} template={template} />;
+  }
   return (
     <Page title={t('templates.edit')}>
       <Pending query={query} />
     </Page>
   );
+}
+
+export function EditTemplateScreen({
+  route,
+}: ScreenProps<SignaturesParams['EditTemplate']>): ReactNode {
+  const id = route.params?.id;
+  return id ? <KeptTemplate key={id} id={id} /> : <NewTemplate />;
 }

@@ -1,8 +1,7 @@
 import {
   startFrom,
-  titleFrom,
+  startFromPdf,
   type FormContents,
-  type PickedDocument,
 } from '@glassine/core/signatures/draft';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,11 +20,6 @@ import type { SignaturesParams } from '../routes';
 import { TemplateRow } from '../TemplateRow';
 import { RunForm } from './RunForm';
 import { WaitingReleases } from './WaitingReleases';
-
-function startFromPdf(document: PickedDocument): FormContents {
-  const blank = startFrom();
-  return { ...blank, document, values: { ...blank.values, title: titleFrom(document.name) } };
-}
 
 export function InPersonScreen({ route }: ScreenProps<SignaturesParams['InPerson']>): ReactNode {
   const { t } = useTranslation(['inPerson', 'signatures']);
