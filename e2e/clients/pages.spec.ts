@@ -64,7 +64,7 @@ test('a new client takes in what went to their address, and is readable nowhere 
   await expectNoLeakOnDevice(page, [...Object.values(planted), email]);
 });
 
-test('publishing offers a client named from the title', async ({ page, server }) => {
+test('publishing offers a client named from the title, or any other', async ({ page, server }) => {
   const { open, photos } = await publishPhotos(server, 1);
   const { id } = await draftGallery(open, { title: 'Ana & Ben’s wedding', itemIds: photos });
   await openApp(page, open.account, `/gallery/${id}`);
@@ -74,6 +74,12 @@ test('publishing offers a client named from the title', async ({ page, server })
   await button(page, 'Add client').click();
   await expect(page.getByText('On the page of Ana & Ben')).toBeVisible();
   expect(await rowsOf(open, 'clients')).toMatchObject([{ name: 'Ana & Ben', filedIds: [id] }]);
+
+  const album = await draftGallery(open, { title: 'Album', itemIds: photos });
+  await page.goto(`/gallery/${album.id}`);
+  for (const step of ['Publish', /create link$/i, 'Choose another client', 'Ana & Ben'])
+    await button(page, step).click();
+  await expect(page.getByText('On the page of Ana & Ben')).toBeVisible();
 });
 
 test('what is made from a client’s page has their addresses, and is kept there', async ({

@@ -7,7 +7,7 @@ import { BLANK_CLIENT, clientDetails, dialled } from './client';
 import { dateOrder, nameOrder, sortedBy } from './listing';
 import { mergedRecord } from './mergeClients';
 import { clientUses, shootUses, totalBytes } from './storageUse';
-import { nameFromTitle } from './suggestions';
+import { likelyClient, nameFromTitle } from './suggestions';
 
 test.each([
   ['Ana & Ben', 'Ana & Ben'],
@@ -116,6 +116,23 @@ test('storage counts each file once, under the nearest folder that is a clientâ€
     ['Agency', 10],
     ['Brand', 100],
   ]);
+});
+
+test('a gallery of a clientâ€™s photos is offered to them, unless its title names another', () => {
+  const shoot = testFolder('Spring menu');
+  const photo = testFile('a.jpg', { parentId: shoot.id });
+  const library = new ItemTree();
+  for (const item of [shoot, photo]) library.set(item.id, item);
+  const here = { workspaceId: TEST_WORKSPACE_ID };
+  const clients = [
+    { ...BLANK_CLIENT, ...here, id: '1', name: 'Nordlys', filedIds: [shoot.id] },
+    { ...BLANK_CLIENT, ...here, id: '2', name: 'Kiln' },
+  ];
+  const none = { galleries: [], links: [], requests: [], signatures: [] };
+  const index = indexClients({ ...none, clients, libraryOf: () => library });
+  const offered = (title) =>
+    likelyClient(clients, { ...here, title, firstPictureId: photo.id }, [], index).name;
+  expect(['Finals', 'Plates for Kiln'].map(offered)).toEqual(['Nordlys', 'Kiln']);
 });
 
 test('lists sort by name as people read, and by date from what is next', () => {

@@ -34,11 +34,15 @@ function isNamedAfter(client: Client, title: string): boolean {
   return phraseOf(wordsOf(title)).includes(phraseOf(words));
 }
 
-/** The client whom a gallery seems to be for, by an address that it was sent to or by its title. */
+/**
+ * The client whom a gallery seems to be for: by an address that it was sent to, by its title, or
+ * else the one whose folder its photos are in.
+ */
 export function likelyClient(
   clients: readonly Client[],
   gallery: Gallery,
   addresses: readonly string[],
+  { clientOfItem }: ClientIndex,
 ): Client | undefined {
   const here = clients.filter(({ workspaceId }) => workspaceId === gallery.workspaceId);
   const named = here
@@ -47,7 +51,7 @@ export function likelyClient(
   const isAddressed = (client: Client): boolean =>
     addressesOf(client).some((one) => addresses.includes(one));
   // A planner's address may be on several clients.
-  return named.find(isAddressed) ?? here.find(isAddressed) ?? named[0];
+  return named.find(isAddressed) ?? here.find(isAddressed) ?? named[0] ?? clientOfItem(gallery.workspaceId, gallery.firstPictureId);
 }
 
 const foldersIn = new WeakMap<object, FolderItem[]>();

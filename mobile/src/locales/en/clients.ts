@@ -97,6 +97,8 @@ export const clients = {
     decline: 'Not theirs',
   },
   choose: {
+    client: 'Choose a client',
+    noClient: 'No client has that name',
     find: 'Find by name',
     none: 'Nothing by that name',
     nothing: 'Nothing in this workspace yet',
@@ -127,6 +129,7 @@ export const clients = {
     createHint: 'Keeps their galleries, links and contracts together.',
     join: 'Add to {{name}}',
     joinHint: 'Keeps it on the page that they already have.',
+    choose: 'Choose another client',
     done: 'On the page of {{name}}',
     open: 'Go to {{name}}',
     added: 'Added to {{name}}',

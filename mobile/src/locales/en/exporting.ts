@@ -6,8 +6,6 @@ export const exporting = {
   studioHint: 'Every workspace that you own, with Recently Deleted',
   client: 'One client',
   clientHint: 'Their folders, galleries, contracts and details',
-  chooseClient: 'Choose a client',
-  noClient: 'No client has that name',
   holds: {
     title: 'What you get',
     files: 'Originals, in their folders',

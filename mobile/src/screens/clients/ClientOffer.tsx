@@ -5,15 +5,17 @@ import { likelyClient, nameFromTitle } from '@glassine/core/clients/suggestions'
 import { coverOf } from '@glassine/core/galleries/cover';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from '../../components/content/Card';
 import { toast } from '../../components/feedback/toast';
 import { Row } from '../../components/rows/Row';
 import { prompt } from '../../components/sheet/ask';
-import { useClientOf } from '../../state/clients/useClientIndex';
+import { useClientIndex } from '../../state/clients/useClientIndex';
 import { useAttempt } from '../../state/useAttempt';
 import { useRows } from '../../state/workspaces/useRows';
 import { ItemPicture } from '../library/ItemPicture';
+import { ChooseClientSheet } from './sheets/ChooseClientSheet';
 
 interface Offer {
   /** Whose gallery it is already. */
@@ -21,6 +23,9 @@ interface Offer {
   label: string;
   hint: string;
   accept(): void;
+  /** The workspace's clients, less the one who is offered. */
+  others: Client[];
+  join(clientId: string): void;
 }
 
 export const addGalleryTo = async (
@@ -33,19 +38,20 @@ export const addGalleryTo = async (
 export function useClientOffer(open: OpenWorkspace, gallery: Gallery): Offer {
   const { t } = useTranslation('clients');
   const attempt = useAttempt();
-  const client = useClientOf(gallery.id);
+  const index = useClientIndex();
   const clients = useRows('clients').data;
   const links = useRows('links').data;
   const likely = useMemo(
-    () => likelyClient(clients ?? [], gallery, addressesSentTo(links ?? [], gallery.id)),
-    [clients, links, gallery],
+    () => likelyClient(clients ?? [], gallery, addressesSentTo(links ?? [], gallery.id), index),
+    [clients, links, gallery, index],
   );
   const name = likely?.name ?? nameFromTitle(gallery.title);
 
-  async function join({ id }: Client): Promise<void> {
-    await addGalleryTo(open, id, gallery.id);
-    toast.success(t('offer.added', { name }));
-  }
+  const join = (id: string): void =>
+    attempt(async () => {
+      await addGalleryTo(open, id, gallery.id);
+      toast.success(t('offer.added', { name: open.rows.get('clients', id)?.name ?? '' }));
+    });
 
   const create = (): Promise<unknown> =>
     prompt({
@@ -62,10 +68,12 @@ export function useClientOffer(open: OpenWorkspace, gallery: Gallery): Offer {
 
   const words = likely ? 'join' : 'create';
   return {
-    client,
+    client: index.clientOf(gallery.id),
     label: t(`offer.${words}`, { name }),
     hint: t(`offer.${words}Hint`),
-    accept: () => attempt(() => (likely ? join(likely) : create())),
+    accept: () => (likely ? join(likely.id) : attempt(create)),
+    others: (clients ?? []).filter((one) => one.workspaceId === gallery.workspaceId && one !== likely),
+    join,
   };
 }
 
@@ -78,17 +86,23 @@ interface Props {
 
 export function ClientOffer({ open, gallery, namesGallery }: Props): ReactNode {
   const { t } = useTranslation('clients');
-  const { client, label, hint, accept } = useClientOffer(open, gallery);
-  if (client)
-    return <Row icon="checkmark" tone="success" title={t('offer.done', { name: client.name })} />;
+  const { client, label, hint, accept, others, join } = useClientOffer(open, gallery);
+  const [isChoosing, setChoosing] = useState(false);
   const cover = namesGallery && coverOf(gallery, open.library);
   return (
-    <Row
+    <>
+    {client ? <Row icon="checkmark" tone="success" title={t('offer.done', { name: client.name })} /> : <Row
       chevron
       {...(cover ? { leading: <ItemPicture item={cover} /> } : { icon: 'person-add-outline' })}
       title={label}
       subtitle={namesGallery ? gallery.title : hint}
       onPress={accept}
-    />
+    />}
+    {!client && !namesGallery && others.length > 0 && (<>
+      <Divider />
+      <Row chevron icon="people-outline" tone="muted" title={t('offer.choose')} onPress={() => setChoosing(true)} />
+    </>)}
+    {isChoosing && <ChooseClientSheet clients={others} onChoose={join} onClosed={() => setChoosing(false)} />}
+    </>
   );
 }

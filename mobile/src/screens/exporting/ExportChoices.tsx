@@ -14,7 +14,7 @@ import { useProfile } from '../../state/accounts/useProfile';
 import { useExporter } from '../../state/exporting/useExporter';
 import { useAttempt } from '../../state/useAttempt';
 import { useRows } from '../../state/workspaces/useRows';
-import { ClientToExportSheet } from './ClientToExportSheet';
+import { ChooseClientSheet } from '../clients/sheets/ChooseClientSheet';
 import { OthersWorkspacesNotice, UnsentNotice } from './LeftOutNotices';
 
 const CONTENTS = [
@@ -97,7 +97,7 @@ export function ExportChoices({ askedId }: { askedId: string | undefined }): Rea
         </Group>
       )}
       {isPicking && (
-        <ClientToExportSheet
+        <ChooseClientSheet
           clients={clients}
           onChoose={choose}
           onClosed={() => setIsPicking(false)}

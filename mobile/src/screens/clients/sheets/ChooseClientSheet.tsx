@@ -1,9 +1,9 @@
 import type { Client } from '@glassine/core/clients/client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Sheet } from '../../components/sheet/Sheet';
-import { useClosing } from '../../components/sheet/useClosing';
-import { ClientChoices } from '../clients/sheets/ClientChoices';
+import { Sheet } from '../../../components/sheet/Sheet';
+import { useClosing } from '../../../components/sheet/useClosing';
+import { ClientChoices } from './ClientChoices';
 
 interface Props {
   clients: readonly Client[];
@@ -11,8 +11,8 @@ interface Props {
   onClosed(): void;
 }
 
-export function ClientToExportSheet({ clients, onChoose, onClosed }: Props): ReactNode {
-  const { t } = useTranslation('exporting');
+export function ChooseClientSheet({ clients, onChoose, onClosed }: Props): ReactNode {
+  const { t } = useTranslation('clients', { keyPrefix: 'choose' });
   const closing = useClosing(onClosed);
 
   function choose({ id }: Client): void {
@@ -21,7 +21,7 @@ export function ClientToExportSheet({ clients, onChoose, onClosed }: Props): Rea
   }
 
   return (
-    <Sheet {...closing} fill title={t('chooseClient')}>
+    <Sheet {...closing} fill title={t('client')}>
       <ClientChoices clients={clients} emptyTitle={t('noClient')} onChoose={choose} />
     </Sheet>
   );
