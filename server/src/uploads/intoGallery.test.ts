@@ -145,6 +145,15 @@ test('a matching file is offered as a new version, which is current only once it
   expect(await sections()).toEqual(['Getting ready: g1.jpg', 'Ceremony: c1-Final.jpg c2.jpg']);
 });
 
+test('among retouched files, one that matches no photo stays out of the gallery and is named', async () => {
+  const { device, to, sections } = await setUp();
+  const files = [photoAt('c1-Edit.jpg', '14:00'), photoAt('mask.jpg', '14:00')];
+  const outcome = await queueForGallery(device, { ...to, onlyVersions: true }, files);
+  expect(outcome).toMatchObject({ unmatched: [{ name: 'mask.jpg' }] });
+  await device.sendOriginals();
+  expect(await sections()).toEqual(['Getting ready: g1.jpg', 'Ceremony: c1-Edit.jpg c2.jpg']);
+});
+
 test('after a restart, the folder dropped on Galleries again carries on into its gallery and sections', async () => {
   const { open, store, device, to, sections } = await setUp({ paused: true });
   device.queue.close();

@@ -77,6 +77,8 @@ export interface GalleryDestination {
   isWholeShoot?: boolean;
   /** Files that are known to be new versions, with their photos' present files. Nothing is asked. */
   versions?: ReadonlyMap<SourceFile, string>;
+  /** A file that matches no photo goes only to the Library. */
+  onlyVersions?: boolean;
   /** An earlier batch for this gallery, which takes the files if it is still going. */
   joins?: string;
 }
@@ -88,6 +90,8 @@ export interface GalleryOutcome {
   batchId?: string;
   /** How many files the gallery has, or once had, whole and exactly as they are. */
   unchanged: number;
+  /** What `onlyVersions` kept out. */
+  unmatched?: SourceFile[];
 }
 
 /** A pick, with each file as it will lie in the Library. */
@@ -211,18 +215,20 @@ function findRewritten(pick: GalleryPick, files: SourceFile[]): Promise<NewVersi
   return Promise.all(reading);
 }
 
-async function planVersions(
-  pick: GalleryPick,
-  fresh: SourceFile[],
-): Promise<Plan['places'] | null> {
+async function matchVersions(pick: GalleryPick, fresh: SourceFile[]): Promise<NewVersion[]> {
   const { arrangement, versions } = pick;
   const rewritten = await findRewritten(pick, without(fresh, versions.keys()));
   const taken = new Set([...versions.values(), ...rewritten.map(({ photo }) => photo.id)]);
   const free = fileIdsOf(arrangement).filter((id) => !taken.has(id));
   const rest = without(fresh, [...versions.keys(), ...rewritten.map(({ file }) => file)]);
   const renamed = await findNewVersions(pick, filesAmong(pick.open.library, free), rest);
+  return [...renamed, ...rewritten];
+}
+
+async function planVersions(pick: GalleryPick, all: NewVersion[]): Promise<Plan['places'] | null> {
+  const { arrangement, versions } = pick;
   const agreed: NewVersion[] = [];
-  for (const found of groupBy([...renamed, ...rewritten], ({ differs }) => !differs).values()) {
+  for (const found of groupBy(all, ({ differs }) => !differs).values()) {
     const answer = await pick.ask.versions(found);
     if (!answer) return null;
     agreed.push(...answer);
@@ -292,10 +298,14 @@ async function checkAndQueue(pick: GalleryPick): Promise<GalleryOutcome | null> 
   const known = new Set([...fileIdsOf(arrangement), ...arrangement.leftOutIds]);
   const fromLibrary = new Map([...copies].filter(([, fileId]) => !known.has(fileId)));
   const spare = await findSpareRaws(pick, arrangement, pick.paths);
-  const versions = await planVersions(pick, without([...admitted.keys()], spare));
+  const matches = await matchVersions(pick, without([...admitted.keys()], spare));
+  const versions = await planVersions(pick, matches);
   const isNew = (file: SourceFile): boolean =>
     isForPage(file) && (fromLibrary.has(file) || (admitted.has(file) && !versions?.has(file)));
-  const added = without([...pick.paths.keys()], spare).filter(isNew);
+  const others = without([...pick.paths.keys()], spare).filter(isNew);
+  const matched = matches.map(({ file }) => file);
+  const unmatched = to.onlyVersions ? without(others, matched) : undefined;
+  const added = without(others, unmatched ?? []);
   const plan = versions && (await planNewPhotos(pick, added));
   if (!versions || !plan) return null;
   requireRoom(arrangement, plan);
@@ -314,7 +324,7 @@ async function checkAndQueue(pick: GalleryPick): Promise<GalleryOutcome | null> 
   const there = [...fromLibrary].filter(([file]) => plan.places.has(file));
   const placed = there.map(([file, fileId]) => ({ fileId, galleryPlace: plan.places.get(file) }));
   await addToGallery(open, gallery, placed);
-  return { galleryId: gallery.id, batchId, unchanged };
+  return { galleryId: gallery.id, batchId, unchanged, unmatched };
 }
 
 /**

@@ -34,6 +34,11 @@ async function upload(
   if (outcome === 'nothingThere') toast.info(i18n.t('uploads:nothingForGallery'));
   if (outcome === 'nothingThere' || outcome === null) return undefined;
   if (outcome.unchanged > 0) toast.info(i18n.t('uploads:unchanged', { count: outcome.unchanged }));
+  const { unmatched = [] } = outcome;
+  if (unmatched[0]) {
+    const facts = { count: unmatched.length, name: unmatched[0].name };
+    toast.info(i18n.t('galleries:retouched.unmatched', facts), { description: i18n.t('galleries:retouched.naming') });
+  }
   return outcome.galleryId;
 }
 
@@ -42,14 +47,14 @@ const whenPicked =
   (picked, sectionId) =>
     void picked.then((files) => files.length > 0 && work(files, sectionId)).catch(toast.error);
 
-export function useUploadToGallery(open: OpenWorkspace, { id, title }: Gallery): UploadToGallery {
+export function useUploadToGallery(open: OpenWorkspace, { id, title }: Gallery, { onlyVersions = false } = {}): UploadToGallery {
   const uploads = useUploads();
   const { network } = useServices();
   const client = useQueryClient();
   return whenPicked((files, sectionId) => {
     const lastSeen = client.getQueryData<Arrangement>(arrangementKey(id));
     const arrangement = network.current().online ? undefined : lastSeen;
-    return upload(uploads, open, { id, title, sectionId, arrangement }, files);
+    return upload(uploads, open, { id, title, sectionId, arrangement, onlyVersions }, files);
   });
 }
 

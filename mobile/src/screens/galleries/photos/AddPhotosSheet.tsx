@@ -14,13 +14,16 @@ import { PICKERS } from '../../uploads/useUploadMenu';
 interface Props {
   visible: boolean;
   workspaceId?: string;
+  /** They are new versions, which may be in a retoucher's workspace. */
+  retouched?: boolean;
   onClose(): void;
+  onClosed?(): void;
   onPick(items: Item[], skippedIds?: string[]): void;
   onUpload: UploadToGallery;
 }
 
 /** Offers a gallery this device's photos, and the Library's. */
-export function AddPhotosSheet({ onUpload, ...sheet }: Props): ReactNode {
+export function AddPhotosSheet({ onUpload, retouched, ...sheet }: Props): ReactNode {
   const { t } = useTranslation(['galleries', 'uploads']);
   const { choose } = useUploads();
   const asked = useRef<PickKind | null>(null);
@@ -42,9 +45,13 @@ export function AddPhotosSheet({ onUpload, ...sheet }: Props): ReactNode {
       {...sheet}
       multiple
       allowFolders
-      filtersByMarks
-      title={t('create.pick')}
-      onClosed={openPicker}
+      filtersByMarks={!retouched}
+      anyWorkspace={retouched}
+      title={t(retouched ? 'retouched.pick' : 'create.pick')}
+      onClosed={() => {
+        openPicker();
+        sheet.onClosed?.();
+      }}
     >
       <Stack row wrap gap="sm" style={styles.pickers}>
         {PICKERS.map(({ kind, icon }) => (

@@ -1,6 +1,7 @@
 import type { Item } from '@glassine/core/library/item';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUploadToGallery } from '../../../state/galleries/useGalleryUpload';
 import { useAttempt } from '../../../state/useAttempt';
 import { ItemPickerSheet } from '../../library/ItemPickerSheet';
 import { VersionsSheet } from '../../review/VersionsSheet';
@@ -22,6 +23,7 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
   const attempt = useAttempt();
   const addPhotos = useAddPhotos(photos);
   const replaceByName = useReplaceByName(photos);
+  const uploadVersions = useUploadToGallery(editor.open, editor.gallery, { onlyVersions: true });
   const retouched = useRef<Item[]>([]);
 
   // A phone cannot show the pairs while the picker is still leaving.
@@ -53,13 +55,11 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
           item && openStep?.kind === 'replace' && replace(openStep.file.id, item.id)
         }
       />
-      <ItemPickerSheet
+      <AddPhotosSheet
         {...picker}
-        multiple
-        allowFolders
-        anyWorkspace
+        retouched
         visible={openStep?.kind === 'replaceByName'}
-        title={t('retouched.pick')}
+        onUpload={uploadVersions}
         onPick={(items) => (retouched.current = items)}
         onClosed={askToReplace}
       />
