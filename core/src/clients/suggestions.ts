@@ -51,7 +51,12 @@ export function likelyClient(
   const isAddressed = (client: Client): boolean =>
     addressesOf(client).some((one) => addresses.includes(one));
   // A planner's address may be on several clients.
-  return named.find(isAddressed) ?? here.find(isAddressed) ?? named[0] ?? clientOfItem(gallery.workspaceId, gallery.firstPictureId);
+  return (
+    named.find(isAddressed) ??
+    here.find(isAddressed) ??
+    named[0] ??
+    clientOfItem(gallery.workspaceId, gallery.firstPictureId)
+  );
 }
 
 const foldersIn = new WeakMap<object, FolderItem[]>();

@@ -54,7 +54,12 @@ test('a private pin never changes the number of a shared one', () => {
     note('later', true, 'second'),
     note('b', true),
   ];
-  expect(Object.fromEntries(pinNumbers({ comments: notes }))).toEqual({ a: 1, b: 2, own: 3, later: 1 });
+  expect(Object.fromEntries(pinNumbers({ comments: notes }))).toEqual({
+    a: 1,
+    b: 2,
+    own: 3,
+    later: 1,
+  });
 });
 
 test('a number never passes to another pin, and two placed at once get one each', () => {

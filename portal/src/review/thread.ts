@@ -39,7 +39,10 @@ export function useThread(photoId: string): { comments: Note[]; deletedPins: Del
   return {
     comments: comments
       .filter(isOnPhoto)
-      .map((row) => ({ ...row, ...remembered(bodies, row.id + row.bodyEnc, () => open(row)).value })),
+      .map((row) => ({
+        ...row,
+        ...remembered(bodies, row.id + row.bodyEnc, () => open(row)).value,
+      })),
     deletedPins: deletedPins.filter(isOnPhoto),
   };
 }

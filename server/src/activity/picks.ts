@@ -3,7 +3,12 @@ import {
   type ClientPicks,
   type ThreadComment,
 } from '@glassine/core/api/contracts/activity';
-import { MOST_DELETED_PINS, type DeletedPin, type Picks, type SelectionRow } from '@glassine/core/api/contracts/clientActions';
+import {
+  MOST_DELETED_PINS,
+  type DeletedPin,
+  type Picks,
+  type SelectionRow,
+} from '@glassine/core/api/contracts/clientActions';
 import { may } from '@glassine/core/rules/linkRights';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { hasLists, standingSending, withPrevious } from '../choosing/scope';

@@ -17,8 +17,13 @@ import { announceChange, announceEntries, recordActivity, withdraw } from './rec
 
 type Addition = Pick<
   typeof actions.$inferInsert,
-  'id' | 'type' | 'photoId' | 'photoIds' | 'bodyEnc' | 'listId' | 'previousId'
-> & { versionId?: string; isShared?: boolean; roundBegan?: number };
+  'id' | 'photoId' | 'photoIds' | 'bodyEnc' | 'listId' | 'previousId'
+> & {
+  type: Exclude<typeof actions.$inferInsert.type, 'deletedPin'>;
+  versionId?: string;
+  isShared?: boolean;
+  roundBegan?: number;
+};
 
 export const nameOf = ({ label, email }: { label: string | null; email: string | null }): string =>
   label ?? email ?? '';

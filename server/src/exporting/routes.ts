@@ -23,6 +23,7 @@ const TYPES: Record<RecordKind, ActionRecord['type'][]> = {
 
 const columns = {
   ...getTableColumns(actions),
+  type: sql<ActionRecord['type']>`${actions.type}`,
   client: sql<string>`coalesce(${visitors.label}, ${visitors.email}, ${actions.clientLabel})`,
   email: visitors.email,
   list: { id: lists.id, nameEnc: lists.nameEnc, selectionMax: lists.selectionMax },

@@ -83,26 +83,26 @@ test('a comment restored after its link was replaced joins the replacement’s t
 });
 
 test('a deleted pin’s number stays taken for those who could read it, until it is restored', async () => {
-    const { api, gallery, ana, ben, a } = await inReview(server);
-    await ana.note(a.id, 'Warmer');
-    await ana.note(a.id, 'Between us', { isShared: false });
-    const comments = await ana.thread();
-    for (const [index, { id: commentId }] of comments.entries())
-      await ana.send({ id: randomUUID(), type: 'deleteComment', commentId, pin: index + 1 });
-    const taken = () =>
-      Promise.all(
-        [
-          ben.api.call(readOwnPicks, { query: {} }),
-          api.call(readPhotoThreads, { params: { id: gallery.id, photoId: a.id }, query: {} }),
-        ].map(async (reply) => (await reply).deletedPins.map(({ pin }) => pin).sort()),
-      );
-    expect(await taken()).toEqual([[1], [1, 2]]);
-    expect(await texts(ana)).toEqual([]);
+  const { api, gallery, ana, ben, a } = await inReview(server);
+  await ana.note(a.id, 'Warmer');
+  await ana.note(a.id, 'Between us', { isShared: false });
+  const comments = await ana.thread();
+  for (const [index, { id: commentId }] of comments.entries())
+    await ana.send({ id: randomUUID(), type: 'deleteComment', commentId, pin: index + 1 });
+  const taken = () =>
+    Promise.all(
+      [
+        ben.api.call(readOwnPicks, { query: {} }),
+        api.call(readPhotoThreads, { params: { id: gallery.id, photoId: a.id }, query: {} }),
+      ].map(async (reply) => (await reply).deletedPins.map(({ pin }) => pin).sort()),
+    );
+  expect(await taken()).toEqual([[1], [1, 2]]);
+  expect(await texts(ana)).toEqual([]);
 
-    await ana.send({ id: randomUUID(), type: 'restoreComment', comment: comments[0] });
-    expect(await taken()).toEqual([[], [2]]);
-    expect(await texts(ben)).toEqual(['Warmer']);
-  });
+  await ana.send({ id: randomUUID(), type: 'restoreComment', comment: comments[0] });
+  expect(await taken()).toEqual([[], [2]]);
+  expect(await texts(ben)).toEqual(['Warmer']);
+});
 
 test('nobody edits, deletes or restores another’s comment', async () => {
   const { ana, ben, a } = await inReview(server);

@@ -1,6 +1,12 @@
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import type { FileItem } from '@glassine/core/library/item';
-import { nextPin, pinNumbers, pinsOn, type Mark, type PinnedThread } from '@glassine/core/review/marks';
+import {
+  nextPin,
+  pinNumbers,
+  pinsOn,
+  type Mark,
+  type PinnedThread,
+} from '@glassine/core/review/marks';
 import { sharesComments, threadsOf, type Thread } from '@glassine/core/review/threads';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

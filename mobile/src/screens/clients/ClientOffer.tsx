@@ -72,7 +72,9 @@ export function useClientOffer(open: OpenWorkspace, gallery: Gallery): Offer {
     label: t(`offer.${words}`, { name }),
     hint: t(`offer.${words}Hint`),
     accept: () => (likely ? join(likely.id) : attempt(create)),
-    others: (clients ?? []).filter((one) => one.workspaceId === gallery.workspaceId && one !== likely),
+    others: (clients ?? []).filter(
+      (one) => one.workspaceId === gallery.workspaceId && one !== likely,
+    ),
     join,
   };
 }
@@ -91,18 +93,32 @@ export function ClientOffer({ open, gallery, namesGallery }: Props): ReactNode {
   const cover = namesGallery && coverOf(gallery, open.library);
   return (
     <>
-    {client ? <Row icon="checkmark" tone="success" title={t('offer.done', { name: client.name })} /> : <Row
-      chevron
-      {...(cover ? { leading: <ItemPicture item={cover} /> } : { icon: 'person-add-outline' })}
-      title={label}
-      subtitle={namesGallery ? gallery.title : hint}
-      onPress={accept}
-    />}
-    {!client && !namesGallery && others.length > 0 && (<>
-      <Divider />
-      <Row chevron icon="people-outline" tone="muted" title={t('offer.choose')} onPress={() => setChoosing(true)} />
-    </>)}
-    {isChoosing && <ChooseClientSheet clients={others} onChoose={join} onClosed={() => setChoosing(false)} />}
+      {client ? (
+        <Row icon="checkmark" tone="success" title={t('offer.done', { name: client.name })} />
+      ) : (
+        <Row
+          chevron
+          {...(cover ? { leading: <ItemPicture item={cover} /> } : { icon: 'person-add-outline' })}
+          title={label}
+          subtitle={namesGallery ? gallery.title : hint}
+          onPress={accept}
+        />
+      )}
+      {!client && !namesGallery && others.length > 0 && (
+        <>
+          <Divider />
+          <Row
+            chevron
+            icon="people-outline"
+            tone="muted"
+            title={t('offer.choose')}
+            onPress={() => setChoosing(true)}
+          />
+        </>
+      )}
+      {isChoosing && (
+        <ChooseClientSheet clients={others} onChoose={join} onClosed={() => setChoosing(false)} />
+      )}
     </>
   );
 }

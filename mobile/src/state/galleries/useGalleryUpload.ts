@@ -37,7 +37,9 @@ async function upload(
   const { unmatched = [] } = outcome;
   if (unmatched[0]) {
     const facts = { count: unmatched.length, name: unmatched[0].name };
-    toast.info(i18n.t('galleries:retouched.unmatched', facts), { description: i18n.t('galleries:retouched.naming') });
+    toast.info(i18n.t('galleries:retouched.unmatched', facts), {
+      description: i18n.t('galleries:retouched.naming'),
+    });
   }
   return outcome.galleryId;
 }
@@ -47,7 +49,11 @@ const whenPicked =
   (picked, sectionId) =>
     void picked.then((files) => files.length > 0 && work(files, sectionId)).catch(toast.error);
 
-export function useUploadToGallery(open: OpenWorkspace, { id, title }: Gallery, { onlyVersions = false } = {}): UploadToGallery {
+export function useUploadToGallery(
+  open: OpenWorkspace,
+  { id, title }: Gallery,
+  { onlyVersions = false } = {},
+): UploadToGallery {
   const uploads = useUploads();
   const { network } = useServices();
   const client = useQueryClient();

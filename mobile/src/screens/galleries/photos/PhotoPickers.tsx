@@ -23,7 +23,7 @@ export function PhotoPickers({ photos }: { photos: Photos }): ReactNode {
   const attempt = useAttempt();
   const addPhotos = useAddPhotos(photos);
   const replaceByName = useReplaceByName(photos);
-  const uploadVersions = useUploadToGallery(editor.open, editor.gallery, { onlyVersions: true });
+  const uploadVersions = useUploadToGallery(editor.open, photos.gallery, { onlyVersions: true });
   const retouched = useRef<Item[]>([]);
 
   // A phone cannot show the pairs while the picker is still leaving.

@@ -1,8 +1,4 @@
-import {
-  startFrom,
-  startFromPdf,
-  type FormContents,
-} from '@glassine/core/signatures/draft';
+import { startFrom, startFromPdf, type FormContents } from '@glassine/core/signatures/draft';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../../components/content/Card';
