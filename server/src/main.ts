@@ -40,7 +40,7 @@ await tryWriting(store).catch(blame(STORE_SETTINGS));
 
 const adapters: Adapters = {
   database,
-  objects: config.S3_ENDPOINT ? store : whileMounted(store, storeId),
+  objects: config.S3_ENDPOINT ? store : whileMounted(config.OBJECTS_DIR, storeId),
   mail: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   push: openPushSenders(config, settings),
   receipts: createReceiptSigner(config),

@@ -3,6 +3,7 @@ import { MINUTE } from '@glassine/core/clock';
 import { and, desc, eq, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
+import { preparedForRow, preparedQuery } from '../db/prepared';
 import {
   activityEntries as entries,
   clientActions as actions,
@@ -37,34 +38,44 @@ export interface Happening {
   id?: string;
 }
 
+type Run = Pick<Happening, 'kind' | 'subjectId' | 'visitorId' | 'linkId' | 'listId'> &
+  Record<'count' | 'since' | 'now', number>;
+
+const addToRun = preparedForRow(
+  (tx, { kind, subjectId, visitorId, linkId, listId, count, since, now }: Run) => {
+    const run = tx
+      .select({ id: entries.id })
+      .from(entries)
+      .where(
+        and(
+          visitorId ? eq(entries.visitorId, visitorId) : isNull(entries.visitorId),
+          eq(entries.subjectId, subjectId),
+          linkId ? eq(entries.linkId, linkId) : undefined,
+          listId ? eq(entries.listId, listId) : undefined,
+          eq(entries.kind, kind),
+          gt(entries.updatedAt, sql.param(since, entries.updatedAt)),
+        ),
+      )
+      .orderBy(desc(entries.updatedAt))
+      .limit(1);
+    return tx
+      .update(entries)
+      .set({ count: sql`${entries.count} + ${count}`, updatedAt: now })
+      .where(inArray(entries.id, run))
+      .returning();
+  },
+);
+
 async function extendRun(
   tx: Database,
   happening: Happening,
   now: number,
 ): Promise<Entry | undefined> {
-  const { kind, subjectId, visitorId, linkId, listId, count = 1, runsFrom = 0 } = happening;
+  const { subjectId, visitorId, count = 1, runsFrom = 0 } = happening;
   // Files finish side by side, and each would otherwise start a run of its own.
   await takeTurn(tx, subjectId + visitorId);
-  const run = tx
-    .select({ id: entries.id })
-    .from(entries)
-    .where(
-      and(
-        visitorId ? eq(entries.visitorId, visitorId) : isNull(entries.visitorId),
-        eq(entries.subjectId, subjectId),
-        linkId ? eq(entries.linkId, linkId) : undefined,
-        listId ? eq(entries.listId, listId) : undefined,
-        eq(entries.kind, kind),
-        gt(entries.updatedAt, Math.max(now - RUN_GAP_MS, runsFrom)),
-      ),
-    )
-    .orderBy(desc(entries.updatedAt))
-    .limit(1);
-  const [entry] = await tx
-    .update(entries)
-    .set({ count: sql`${entries.count} + ${count}`, updatedAt: now })
-    .where(inArray(entries.id, run))
-    .returning();
+  const since = Math.max(now - RUN_GAP_MS, runsFrom);
+  const [entry] = await addToRun(tx, { ...happening, count, since, now });
   return entry;
 }
 
@@ -94,6 +105,15 @@ export async function announceEntries(tx: Database, which: SQL | undefined): Pro
   );
 }
 
+const membersWhoSee = preparedQuery((tx) =>
+  tx
+    .select({ userId: memberships.userId })
+    .from(entries)
+    .innerJoin(memberships, maySeeEntry)
+    .where(eq(entries.id, sql.placeholder('entryId')))
+    .orderBy(memberships.userId),
+);
+
 /** Marks an entry's new items unread for each member who may see it, and notifies them. */
 export async function tellMembers(
   ctx: Context,
@@ -103,12 +123,7 @@ export async function tellMembers(
   exceptUserIds: string[] = [],
 ): Promise<void> {
   const { id: entryId, kind: entryKind, workspaceId, subjectId } = entry;
-  const members = await tx
-    .select({ userId: memberships.userId })
-    .from(entries)
-    .innerJoin(memberships, maySeeEntry)
-    .where(eq(entries.id, entryId))
-    .orderBy(memberships.userId);
+  const members = await membersWhoSee(tx, { entryId });
   const userIds = members.map(({ userId }) => userId).filter((id) => !exceptUserIds.includes(id));
 
   if (TOPIC_OF[entryKind] && userIds.length > 0) {

@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { remembered } from '@glassine/core/lists';
+import { sql } from 'drizzle-orm';
 import QuickLRU from 'quick-lru';
 import type { Database } from './database';
 
@@ -23,6 +24,30 @@ export function preparedQuery<Result>(
   return (db, values) => prepared(db, key, () => build(db)).execute(values);
 }
 
+const isAbsent = (value: unknown): boolean => value === null || value === undefined;
+
+/**
+ * Like `preparedQuery`, for one that depends on which of its values are given. `build` gets a
+ * placeholder for each that is, so it may pass them to the query but never work anything out from them.
+ */
+export function preparedForRow<Row extends object, Result>(
+  build: (db: Database, row: Row) => Preparable<Result>,
+): (db: Database, row: Row) => Promise<Result> {
+  const key = randomUUID();
+  return (db, row) => {
+    const entries = Object.entries(row);
+    const shape = entries.map(([name, value]) => (isAbsent(value) ? `${name}=${value}` : name));
+    const query = prepared(db, key + shape.join(), () => {
+      const held = entries.map(([name, value]) => [
+        name,
+        isAbsent(value) ? value : sql.placeholder(name),
+      ]);
+      return build(db, Object.fromEntries(held) as Row);
+    });
+    return query.execute(row as Record<string, unknown>);
+  };
+}
+
 /**
  * Builds and plans a query once, for those that run on every request. `key` must differ wherever
  * `build` would make another query, its fixed values included.
@@ -32,7 +57,7 @@ export function prepared<Result>(
   key: string,
   build: () => Preparable<Result>,
 ): Prepared<Result> {
-  const queries = remembered(kept, db._.session, () => new QuickLRU({ maxSize: 50 }));
+  const queries = remembered(kept, db._.session, () => new QuickLRU({ maxSize: 100 }));
   return remembered(queries, key, () => {
     const query = build();
     // Named by its text, so that links with the same kind of rights share one plan.

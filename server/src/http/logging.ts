@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
-import { pino, type DestinationStream } from 'pino';
+import { destination, pino, type DestinationStream } from 'pino';
 
 function describeError(error: unknown): object {
   // Drizzle's message lists the query's parameters.
@@ -11,8 +11,12 @@ function describeError(error: unknown): object {
   return { message: String(error) };
 }
 
-export function createLogger(level: string, destination?: DestinationStream): FastifyBaseLogger {
-  return pino({ level, serializers: { err: describeError } }, destination);
+/** In a crowd, a write for each line costs as much as building the reply. Exiting flushes it too. */
+const standardOutput = (): DestinationStream =>
+  destination({ sync: false, minLength: 8192, periodicFlush: 100 });
+
+export function createLogger(level: string, output = standardOutput()): FastifyBaseLogger {
+  return pino({ level, serializers: { err: describeError } }, output);
 }
 
 /** Logs the route's pattern, never the address: a mangled link has its secret in the path. */

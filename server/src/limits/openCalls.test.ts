@@ -95,7 +95,7 @@ test('parts that have yet to end hold a gigabyte for one sender, and four for a 
   const sendGigabyte = (id) =>
     new Promise((resolve) => {
       const raw = Readable.from(Array(100).fill(chunk));
-      withRawBody({ raw, headers }, { id, linkId }, async (body) => {
+      withRawBody(server.ctx.db, { raw, headers }, { id, linkId }, async (body) => {
         await finished(body.take(1e9).resume());
         resolve('held');
         await once(ending.signal, 'abort');

@@ -12,9 +12,10 @@ export const STREAMS_PER_TOKEN = 16;
 export const STREAMS_PER_LINK_AND_ADDRESS = 4000;
 const STREAMS_PER_LINK = 6000;
 
-/** Both are below what a link may have waiting for the database, so that its other guests carry on. */
+/** Each is below the next, so that a link's other guests carry on. */
 export const CALLS_PER_BROWSER = 500;
 const CALLS_PER_LINK_AND_ADDRESS = 4000;
+const CALLS_PER_LINK = 5000;
 
 /** Twice the largest body that a link takes. */
 export const BODY_BYTES_PER_VISITOR = 6 * MB;
@@ -85,6 +86,7 @@ export async function holdCall<T>(
   const shares: Share[] = [
     [`calls:${tokenHash}:${browserHash}`, CALLS_PER_BROWSER],
     [`calls:${tokenHash}:${networkOf(reply.request.ip)}`, CALLS_PER_LINK_AND_ADDRESS],
+    [`calls:${tokenHash}`, CALLS_PER_LINK],
   ];
   hold(shares, 1);
   const releaseOnce = (): void => add(shares.splice(0), -1);

@@ -1,9 +1,10 @@
 import { ApiError } from '@glassine/core/api/errors';
 import type { DeviceToken, PushMessage } from '@glassine/core/api/contracts/notifications';
-import { and, eq, gt, or } from 'drizzle-orm';
+import { and, eq, gt, or, sql } from 'drizzle-orm';
 import type { PushOutcome } from '../adapters/push/pushSender';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
+import { preparedForRow } from '../db/prepared';
 import { sessions } from '../db/schema/accounts';
 import { pushDevices } from '../db/schema/notifications';
 
@@ -40,20 +41,22 @@ export async function forgetDevice(db: Database, sessionId: string): Promise<voi
   await db.delete(pushDevices).where(eq(pushDevices.sessionId, sessionId));
 }
 
-/** Leaves out, and keeps, those on a platform whose credentials this server lacks for now. */
-export async function findDevices(
-  ctx: Context,
-  db: Database,
-  of: { userIds: string[] } | { sessionId: string },
-): Promise<Device[]> {
+type Owners = { userIds: string[] } | { sessionId: string };
+
+const liveDevices = preparedForRow((db, of: Owners & { now: number }) => {
   const { sessionId, platform, token } = pushDevices;
   const wanted =
     'userIds' in of ? isAnyOf(sessions.userId, of.userIds) : eq(sessions.id, of.sessionId);
-  const devices = await db
+  return db
     .select({ sessionId, platform, token, userId: sessions.userId })
     .from(pushDevices)
     .innerJoin(sessions, eq(sessions.id, sessionId))
-    .where(and(wanted, gt(sessions.expiresAt, ctx.clock.now())));
+    .where(and(wanted, gt(sessions.expiresAt, sql.param(of.now, sessions.expiresAt))));
+});
+
+/** Leaves out, and keeps, those on a platform whose credentials this server lacks for now. */
+export async function findDevices(ctx: Context, db: Database, of: Owners): Promise<Device[]> {
+  const devices = await liveDevices(db, { ...of, now: ctx.clock.now() });
   return devices.filter((device) => ctx.push[device.platform]);
 }
 

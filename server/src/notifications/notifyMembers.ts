@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Entry } from '../activity/recordActivity';
 import type { Context } from '../context';
 import { isAnyOf, type Database } from '../db/database';
+import { preparedForRow } from '../db/prepared';
 import { notificationPreferences, pushes } from '../db/schema/notifications';
 import { schedulePush, UPDATE_GAP_MS } from './deliverPush';
 import { findDevices, type Device } from './devices';
@@ -31,6 +32,10 @@ async function owePushes(
   for (const push of owed) await schedulePush(ctx, tx, push);
 }
 
+const preferencesOf = preparedForRow((tx, { userIds }: { userIds: string[] }) =>
+  tx.select().from(notificationPreferences).where(isAnyOf(notificationPreferences.userId, userIds)),
+);
+
 /** Queues a push for each device of each member who wants one, and mail for those with none. */
 export async function notifyMembers(
   ctx: Context,
@@ -38,10 +43,7 @@ export async function notifyMembers(
   entry: Entry,
   { userIds, itemIds }: { userIds: string[]; itemIds: string[] },
 ): Promise<void> {
-  const saved = await tx
-    .select()
-    .from(notificationPreferences)
-    .where(isAnyOf(notificationPreferences.userId, userIds));
+  const saved = await preferencesOf(tx, { userIds });
   const devices = await findDevices(ctx, tx, { userIds });
   for (const userId of userIds) {
     const preferences = saved.find((row) => row.userId === userId) ?? DEFAULT_PREFERENCES;

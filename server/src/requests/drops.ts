@@ -3,24 +3,24 @@ import { wholeDropHeader, type DroppedFile } from '@glassine/core/api/contracts/
 import type { UploadState } from '@glassine/core/api/contracts/uploadsFields';
 import { HOUR } from '@glassine/core/clock';
 import { requestClosed, statusAt } from '@glassine/core/requests/rules';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { recordActivity } from '../activity/recordActivity';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { preparedQuery } from '../db/prepared';
+import { preparedForRow } from '../db/prepared';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
 import { transactAndPublish } from '../events/publish';
 import { spendThroughLink, type Spender } from '../limits/linkLimit';
 import { announce } from '../sync/changeLog';
 import { markReady, startUpload } from '../uploads/lifecycle';
 import { readPictures } from '../uploads/pictures';
-import { chargeWith, setCharge } from '../uploads/quota';
+import { chargeWith, reserveStorage } from '../uploads/quota';
 import { receiveWholeFile } from '../uploads/receive';
 import { lockUpload, type FileRow, type Uploader } from '../uploads/uploader';
 import { stateOf } from '../uploads/uploadState';
 import { requireVisitor } from '../visitors/requireVisitor';
-import { lockRequest, type StoredRequest } from './requestRows';
+import { lockRequest, readStanding, type Standing, type StoredRequest } from './requestRows';
 import { requireRoomToKeep, requireRoomToSend } from './room';
 
 const NEW_DROPS = { name: 'newDrop', most: 10_000, perMs: HOUR };
@@ -33,25 +33,19 @@ interface Sender extends Uploader, Spender {
   workspaceId: string;
 }
 
-function requireOpen(ctx: Context, sender: Sender, request?: StoredRequest): StoredRequest {
+function requireOpen<Request extends Standing>(
+  ctx: Context,
+  sender: Sender,
+  request?: Request,
+): Request {
   if (request?.workspaceId !== sender.workspaceId) throw notFound('request');
   if (statusAt(request, ctx.clock.now()) === 'expired') throw requestClosed();
   return request;
 }
 
-const requestWithId = preparedQuery((db) =>
-  db
-    .select()
-    .from(fileRequests)
-    .where(eq(fileRequests.id, sql.placeholder('id'))),
-);
-
-export async function openRequestOf(
-  ctx: Context,
-  db: Database,
-  sender: Sender,
-): Promise<StoredRequest> {
-  const [request] = await requestWithId(db, { id: sender.requestId });
+export async function openRequestOf(ctx: Context, sender: Sender): Promise<StoredRequest> {
+  const isTheirs = eq(fileRequests.id, sender.requestId);
+  const [request] = await ctx.db.select().from(fileRequests).where(isTheirs);
   return requireOpen(ctx, sender, request);
 }
 
@@ -72,7 +66,7 @@ export async function requireSender(ctx: Context, request: FastifyRequest): Prom
     async admit(db, file) {
       if (file.uploaderId !== visitor.id) throw notFound('file');
       // A file that arrived in time stays arrived, though its receipt was lost.
-      if (file.status !== 'ready') await openRequestOf(ctx, db, sender);
+      if (file.status !== 'ready') requireOpen(ctx, sender, await readStanding(db, targetId));
     },
   };
   return sender;
@@ -81,7 +75,7 @@ export async function requireSender(ctx: Context, request: FastifyRequest): Prom
 /** For what sends bytes, which a closed request refuses whether or not their file is still there. */
 export async function requireActiveSender(ctx: Context, request: FastifyRequest): Promise<Sender> {
   const sender = await requireSender(ctx, request);
-  await openRequestOf(ctx, ctx.db, sender);
+  requireOpen(ctx, sender, await readStanding(ctx.db, sender.requestId));
   return sender;
 }
 
@@ -94,6 +88,27 @@ function tell(
   const who = { actor: label ?? 'Someone', visitorId: id };
   return recordActivity(ctx, tx, { workspaceId, kind, subjectId: requestId, ...who });
 }
+
+type Dropped = typeof droppedFiles.$inferInsert;
+
+const insertDrop = preparedForRow((tx, drop: Dropped) => tx.insert(droppedFiles).values(drop));
+
+type Arrival = Dropped & Pick<Standing, 'receivedCount' | 'receivedBytes'>;
+
+/** One statement, since the request's other senders wait meanwhile. */
+const saveArrival = preparedForRow(
+  (tx, { fileId, requestId, sender, receivedAt, ...totals }: Arrival) => {
+    const marking = tx
+      .update(droppedFiles)
+      .set({ sender, receivedAt })
+      .where(eq(droppedFiles.fileId, fileId));
+    return tx
+      .with(tx.$with('marked').as(marking))
+      .update(fileRequests)
+      .set({ status: 'receiving', ...totals })
+      .where(eq(fileRequests.id, requestId));
+  },
+);
 
 async function start(
   ctx: Context,
@@ -112,7 +127,7 @@ async function start(
     return file;
   }
   requireOpen(ctx, sender, request);
-  await tx.insert(droppedFiles).values({ fileId: file.id, requestId });
+  await insertDrop(tx, { fileId: file.id, requestId });
   return file;
 }
 
@@ -160,20 +175,19 @@ async function receive(
   if (file.status === 'ready') return file;
   const charge = chargeWith(file, await readPictures(tx, id));
   await requireRoomToKeep(tx, { requestId, file, charge });
-  const ready = await markReady(tx, file, { nameEnc });
-  await tx
-    .update(droppedFiles)
-    .set({ receivedAt: ctx.clock.now(), sender: sender.label })
-    .where(eq(droppedFiles.fileId, id));
-  const totals = { receivedCount: receivedCount + 1, receivedBytes: receivedBytes + charge };
-  await tx
-    .update(fileRequests)
-    .set({ status: 'receiving', ...totals })
-    .where(eq(fileRequests.id, requestId));
+  const ready = await markReady(tx, file, { nameEnc, chargedBytes: charge });
+  await saveArrival(tx, {
+    fileId: id,
+    requestId,
+    sender: sender.label,
+    receivedAt: ctx.clock.now(),
+    receivedCount: receivedCount + 1,
+    receivedBytes: receivedBytes + charge,
+  });
   await tell(ctx, tx, sender, 'filesReceived');
   await announce(tx, 'requests', { workspaceId, id: requestId });
   // Last, since the owner's own uploads wait for this lock.
-  await setCharge(tx, ready, charge);
+  await reserveStorage(tx, workspaceId, charge - file.chargedBytes);
   return ready;
 }
 

@@ -1,12 +1,13 @@
 import { notFound } from '@glassine/core/api/errors';
 import type { RequestRow } from '@glassine/core/api/contracts/requests';
 import { statusAt } from '@glassine/core/requests/rules';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { LockStrength } from 'drizzle-orm/pg-core';
 import type { Caller } from '../accounts/authenticate';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { sliceOfIds, type Slice } from '../db/paging';
+import { prepared } from '../db/prepared';
 import { droppedFiles, fileRequests } from '../db/schema/requests';
 import { shareLinks } from '../db/schema/sharing';
 import type { RowSource } from '../sync/rowSource';
@@ -72,20 +73,41 @@ export async function requireRequest(
   return request;
 }
 
+const STANDING = {
+  workspaceId: fileRequests.workspaceId,
+  linkId: fileRequests.linkId,
+  status: fileRequests.status,
+  expiresAt: fileRequests.expiresAt,
+  receivedCount: fileRequests.receivedCount,
+  receivedBytes: fileRequests.receivedBytes,
+};
+
+/** What each step of a client's upload reads of its request. */
+export type Standing = Pick<StoredRequest, keyof typeof STANDING>;
+
+export async function readStanding(
+  db: Database,
+  id: string,
+  lock?: LockStrength,
+): Promise<Standing> {
+  const query = prepared(db, `request, locked for ${lock}`, () => {
+    const plain = db
+      .select(STANDING)
+      .from(fileRequests)
+      .where(eq(fileRequests.id, sql.placeholder('id')));
+    return lock ? plain.for(lock) : plain;
+  });
+  const [request] = await query.execute({ id });
+  if (!request) throw notFound('request');
+  return request;
+}
+
 /**
  * Taken after the workspace's lock, if at all, and before any file's. `key share` only keeps the
  * request from being deleted, so senders don't wait for each other.
  */
-export async function lockRequest(
+export const lockRequest = (
   tx: Database,
   id: string,
   strength: LockStrength = 'no key update',
-): Promise<StoredRequest> {
-  const [request] = await tx
-    .select()
-    .from(fileRequests)
-    .where(eq(fileRequests.id, id))
-    .for(strength);
-  if (!request) throw notFound('request');
-  return request;
-}
+): Promise<Standing> => readStanding(tx, id, strength);

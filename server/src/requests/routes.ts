@@ -68,7 +68,7 @@ const memberRoutes = [
 
 const clientRoutes = [
   route(drops.getInvitation, async (ctx, { request }) => {
-    const open = await openRequestOf(ctx, ctx.db, await requireSender(ctx, request));
+    const open = await openRequestOf(ctx, await requireSender(ctx, request));
     return { titleEnc: open.clientTitleEnc, publicKey: open.publicKey, expiresAt: open.expiresAt };
   }),
   route(drops.createFile, async (ctx, { request, body }) =>

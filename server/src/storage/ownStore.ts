@@ -1,15 +1,16 @@
 // A database and its object store hold the same id, so that neither is ever used with a stranger.
+import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { ApiError } from '@glassine/core/api/errors';
 import { eq } from 'drizzle-orm';
+import { createDiskObjects, objectPath } from '../adapters/objects/diskObjects';
 import { LostObjectError, SERVICE_PREFIX, type ObjectStore } from '../adapters/objects/objectStore';
 import { onlyRow, type Database } from '../db/database';
 import { installation } from '../db/schema/operations';
 import { fileObjects } from '../db/schema/uploads';
 
 const ID_KEY = `${SERVICE_PREFIX}store-id`;
-/** Reading no further spares a megabyte of buffers, and every write asks. */
 const ID_SPAN = { start: 0, end: 36 };
 const SAMPLE_SIZE = 20;
 
@@ -72,11 +73,19 @@ export function tieStore(
 }
 
 /** For a folder, whose disk can be unmounted under a running server and leave another in its place. */
-export function whileMounted(store: ObjectStore, storeId: string): ObjectStore {
+export function whileMounted(folder: string, storeId: string): ObjectStore {
+  const store = createDiskObjects(folder);
+  let knownStamp: string | undefined;
+
+  /** Every write asks, so the id is read again only when its file is not the same one. */
   async function requireMounted(): Promise<void> {
+    const file = await stat(objectPath(folder, ID_KEY)).catch(() => undefined);
+    const stamp = file && [file.dev, file.ino, file.ctimeMs].join();
+    if (stamp && stamp === knownStamp) return;
     if ((await idIn(store)) !== storeId) {
       throw new ApiError(503, 'store_missing', 'The server can’t reach its disk. Try again later.');
     }
+    knownStamp = stamp;
   }
 
   return {

@@ -1,12 +1,16 @@
+import { mkdtemp, rename, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { Readable } from 'node:stream';
 import { checkReadiness } from '@glassine/core/api/contracts/operations';
 import { DAY, HOUR, MINUTE } from '@glassine/core/clock';
-import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createMemoryObjects } from '../../../dev/standIns/memoryObjects';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { apiFor } from '../../../dev/testing/service';
 import { newStudio } from '../../../dev/testing/sharingStudio';
 import { readBack, uploadFiles } from '../../../dev/testing/uploads';
+import { createDiskObjects } from '../adapters/objects/diskObjects';
 import { checkStorage } from '../uploads/checkStorage';
 import { deleteHiddenObjects } from './hiddenObjects';
 import { tieStore, whileMounted } from './ownStore';
@@ -161,11 +165,22 @@ describe('a store', () => {
   });
 });
 
-test('a write is refused once the store’s disk has gone', async () => {
-  const disk = createMemoryObjects();
-  const store = whileMounted(disk, await tieStore(server.ctx.db, disk));
+test('a write is refused while the store’s disk is gone, or another is in its place', async () => {
+  const scratch = await mkdtemp(path.join(tmpdir(), 'glassine-'));
+  onTestFinished(() => rm(scratch, { recursive: true }));
+  const [folder, away] = ['objects', 'away'].map((name) => path.join(scratch, name));
+  const disk = createDiskObjects(folder);
+  const store = whileMounted(folder, await tieStore(server.ctx.db, disk));
   const write = () => store.put('ab', Readable.from(Buffer.from('x')), 1);
   await write();
-  disk.held.clear();
+
+  await rename(folder, away);
   await expect(write()).rejects.toMatchObject({ code: 'store_missing' });
+  await server.pool.query('update installation set store_id = gen_random_uuid()');
+  await tieStore(server.ctx.db, disk, { adoptsStranger: true });
+  await expect(write()).rejects.toMatchObject({ code: 'store_missing' });
+
+  await rm(folder, { recursive: true });
+  await rename(away, folder);
+  await write();
 });

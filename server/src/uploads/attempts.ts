@@ -7,7 +7,8 @@ import { alias } from 'drizzle-orm/pg-core';
 import { StoreFullError } from '../adapters/objects/objectStore';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { fileObjects, files } from '../db/schema/uploads';
+import { preparedQuery } from '../db/prepared';
+import { fileObjects } from '../db/schema/uploads';
 import { announceChangedFiles } from '../galleries/announce';
 import { announceToLinks } from '../sharing/grants';
 import { beginChange } from '../workspaces/beginChange';
@@ -16,7 +17,7 @@ import { discardObjects } from './dropFiles';
 import { pictureChanged, readPictures, requireFewVariants } from './pictures';
 import { chargeWith, setCharge } from './quota';
 import type { RawBody } from './rawBody';
-import { isReadyOrShowing, lockUpload, type FileRow, type Uploader } from './uploader';
+import { isReadyOrShowing, lockUpload, updateFile, type FileRow, type Uploader } from './uploader';
 import { laterPartsOf } from './uploadState';
 
 export type Slot = Pick<
@@ -42,6 +43,18 @@ const among = ({ objects }: Attempt): ReturnType<typeof inArray> =>
     objects.map(({ key }) => key),
   );
 
+const insertObjects = (
+  tx: Database,
+  fileId: string,
+  objects: object[],
+  now: number,
+): Promise<unknown> =>
+  tx.execute(sql`
+    insert into ${fileObjects} (key, rendition, revision, part, size_bytes, file_id, created_at, checked_at)
+    select *, ${fileId}, ${new Date(now)}, ${new Date(now)}
+    from json_to_recordset(${JSON.stringify(objects)})
+      as slot (key text, rendition text, revision int, part int, "sizeBytes" int)`);
+
 export async function openAttempt(
   tx: Database,
   file: FileRow,
@@ -49,11 +62,7 @@ export async function openAttempt(
   now: number,
 ): Promise<Attempt> {
   const keyed = slots.map((slot) => ({ ...slot, key: `${file.objectKey}.${randomUUID()}` }));
-  await tx
-    .insert(fileObjects)
-    .values(
-      keyed.map((object) => ({ ...object, fileId: file.id, createdAt: now, checkedAt: now })),
-    );
+  await insertObjects(tx, file.id, keyed, now);
   const objects = keyed.map((object) => ({ ...object, checksum: 0 }));
   return { fileId: file.id, workspaceId: file.workspaceId, objects };
 }
@@ -64,7 +73,7 @@ function discardUncommitted(tx: Database, attempt: Attempt): Promise<void> {
 }
 
 /** The first object to fill a slot stays, so a late duplicate changes nothing. */
-function fillEmptySlots(tx: Database, attempt: Attempt): Promise<Kept[]> {
+const fillEmptySlots = preparedQuery((tx) => {
   const held = alias(fileObjects, 'held');
   const inSameSlot = and(
     eq(held.fileId, fileObjects.fileId),
@@ -72,21 +81,20 @@ function fillEmptySlots(tx: Database, attempt: Attempt): Promise<Kept[]> {
     eq(held.part, fileObjects.part),
     eq(held.committed, true),
   );
-  const notSwept = eq(fileObjects.fileId, attempt.fileId);
-  const checksums = Object.fromEntries(attempt.objects.map(({ key, checksum }) => [key, checksum]));
-  const checksum = sql`(${JSON.stringify(checksums)}::jsonb -> ${fileObjects.key})::bigint`;
+  const notSwept = eq(fileObjects.fileId, sql.placeholder('fileId'));
+  const checksum = sql`(${sql.placeholder('checksums')}::jsonb -> ${fileObjects.key})::bigint`;
   return tx
     .update(fileObjects)
     .set({ committed: true, checksum })
     .where(
       and(
-        among(attempt),
+        sql`${fileObjects.key} = any(${sql.placeholder('keys')})`,
         notSwept,
         notExists(tx.select({ key: held.key }).from(held).where(inSameSlot)),
       ),
     )
     .returning({ rendition: fileObjects.rendition });
-}
+});
 
 /** A later revision takes the place of a lower one and of its cut, and is refused by any other. */
 async function fillSlots(tx: Database, attempt: Attempt): Promise<Kept[]> {
@@ -103,7 +111,8 @@ async function fillSlots(tx: Database, attempt: Attempt): Promise<Kept[]> {
     );
     await discardObjects(tx, isOutdated);
   }
-  const kept = await fillEmptySlots(tx, attempt);
+  const checksums = Object.fromEntries(attempt.objects.map(({ key, checksum }) => [key, checksum]));
+  const kept = await fillEmptySlots(tx, { ...attempt, checksums, keys: Object.keys(checksums) });
   if (kept.length < attempt.objects.length) {
     if (replacements.length > 0) throw pictureChanged();
     await discardUncommitted(tx, attempt);
@@ -111,19 +120,21 @@ async function fillSlots(tx: Database, attempt: Attempt): Promise<Kept[]> {
   return kept;
 }
 
+/** Call it when a part has just been kept. If only one was missing, this was it. */
 async function countParts(tx: Database, file: FileRow): Promise<FileRow> {
   let { uploadedParts } = file;
-  for (const part of await laterPartsOf(tx, file)) {
+  const wasLast = uploadedParts + 1 === file.totalParts;
+  for (const part of wasLast ? [file.totalParts] : await laterPartsOf(tx, file)) {
     if (part === uploadedParts + 1) uploadedParts = part;
   }
   if (uploadedParts === file.uploadedParts) return file;
-  await tx.update(files).set({ uploadedParts }).where(eq(files.id, file.id));
+  await updateFile(tx, { uploadedParts, id: file.id });
   return { ...file, uploadedParts };
 }
 
 async function announcePictures(tx: Database, file: FileRow): Promise<void> {
   const workspace = await beginChange(tx, file.workspaceId);
-  await tx.update(files).set({ changeNumber: workspace.changeNumber }).where(eq(files.id, file.id));
+  await updateFile(tx, { changeNumber: workspace.changeNumber, id: file.id });
   await announceChangedFiles(tx, workspace);
   await announceToLinks(tx, workspace);
 }

@@ -11,12 +11,10 @@ const hot = new QuickLRU<string, Buffer>({ maxSize: 400, maxAge: MINUTE });
  * A crowd looks at the same photos, so their ciphertext is read from the store once a minute.
  * Who may have it is never remembered.
  */
-export async function readHot(key: string, chunks: AsyncIterable<Buffer>): Promise<Buffer> {
+export async function readHot(key: string, read: () => Promise<Buffer>): Promise<Buffer> {
   const known = hot.get(key);
   if (known) return known;
-  const pieces: Buffer[] = [];
-  for await (const chunk of chunks) pieces.push(chunk);
-  const bytes = Buffer.concat(pieces);
+  const bytes = await read();
   hot.set(key, bytes);
   return bytes;
 }

@@ -5,6 +5,7 @@ import { partCount } from '@glassine/core/crypto/contentSizes';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { preparedForRow } from '../db/prepared';
 import { files, stoppedUploads } from '../db/schema/uploads';
 import { takeTurn } from '../db/takeTurn';
 import { spend, type RateLimit } from '../limits/rateLimit';
@@ -12,7 +13,7 @@ import { lockWorkspace } from '../workspaces/workspaceLock';
 import { dropFiles } from './dropFiles';
 import { firstCharge, reserveStorage } from './quota';
 import { isShownToClients, removeFromView } from './showingPhotos';
-import { lockFile, lockUpload, type FileRow, type Uploader } from './uploader';
+import { lockFile, lockUpload, updateFile, type FileRow, type Uploader } from './uploader';
 import { stateOf } from './uploadState';
 
 const ABORTS: RateLimit = { name: 'abortUpload', most: 50_000, perMs: HOUR };
@@ -34,6 +35,14 @@ async function lockId(tx: Database, fileId: string): Promise<void> {
   await takeTurn(tx, fileId);
 }
 
+const findStop = preparedForRow((tx, { id }: { id: string }) =>
+  tx.select().from(stoppedUploads).where(eq(stoppedUploads.fileId, id)),
+);
+
+const insertFile = preparedForRow((tx, file: typeof files.$inferInsert) =>
+  tx.insert(files).values(file).onConflictDoNothing().returning(),
+);
+
 /** Makes the file's row and reserves its storage, or finds the row of an earlier, identical start. */
 export async function startUpload(
   tx: Database,
@@ -43,27 +52,23 @@ export async function startUpload(
 ): Promise<{ file: FileRow; isNew: boolean }> {
   await lockId(tx, upload.id);
   const wasDeleted = upload.isShowing && !(await lockFile(tx, upload.id));
-  if (wasDeleted || (await tx.$count(stoppedUploads, eq(stoppedUploads.fileId, upload.id)))) {
+  if (wasDeleted || (await findStop(tx, { id: upload.id })).length > 0) {
     throw new ApiError(410, 'upload_stopped', 'This upload was stopped.');
   }
   const charge = await firstCharge(tx, upload);
-  const [created] = await tx
-    .insert(files)
-    .values({
-      ...upload,
-      chargedBytes: uploader.requireRoom ? 0 : charge,
-      folderId: null,
-      uploaderId: uploader.id,
-      sessionId: uploader.sessionId,
-      objectKey: upload.id,
-      status: 'uploading',
-      totalParts: partCount(upload.sizeBytes),
-      changeNumber: 0,
-      createdAt: now,
-      lapsesAt: now + uploader.lapsesAfterMs,
-    })
-    .onConflictDoNothing()
-    .returning();
+  const [created] = await insertFile(tx, {
+    ...upload,
+    chargedBytes: uploader.requireRoom ? 0 : charge,
+    folderId: null,
+    uploaderId: uploader.id,
+    sessionId: uploader.sessionId,
+    objectKey: upload.id,
+    status: 'uploading',
+    totalParts: partCount(upload.sizeBytes),
+    changeNumber: 0,
+    createdAt: now,
+    lapsesAt: now + uploader.lapsesAfterMs,
+  });
   if (created) {
     await uploader.requireRoom?.(tx, created, charge);
     await reserveStorage(tx, created.workspaceId, created.chargedBytes);
@@ -89,7 +94,7 @@ export async function keepAlive(
   // A photo that is showing waits for its original however long that takes.
   const lease = file.originalOn ? {} : { lapsesAt: now + lapsesAfterMs, sessionId };
   const alive = { status: 'uploading', ...lease } as const;
-  await tx.update(files).set(alive).where(eq(files.id, file.id));
+  await updateFile(tx, { ...alive, id: file.id });
   return { ...file, ...alive };
 }
 
@@ -103,7 +108,7 @@ export async function markReady(
     throw new ApiError(409, 'incomplete', `Part ${file.uploadedParts + 1} hasn’t arrived yet.`);
   }
   const ready = { ...final, status: 'ready', lapsesAt: null, originalOn: null } as const;
-  await tx.update(files).set(ready).where(eq(files.id, file.id));
+  await updateFile(tx, { ...ready, id: file.id });
   return { ...file, ...ready };
 }
 
@@ -116,7 +121,7 @@ export function stallUpload(
   return ctx.db.transaction(async (tx) => {
     const file = await lockUpload(tx, uploader, fileId);
     if (file.status === 'ready') return stateOf(tx, file);
-    await tx.update(files).set({ status }).where(eq(files.id, fileId));
+    await updateFile(tx, { status, id: fileId });
     return stateOf(tx, { ...file, status });
   });
 }

@@ -4,33 +4,28 @@ import { chargeFor, LEAST_CHARGE_BYTES } from '@glassine/core/rules/storageCharg
 import { overLimit } from '@glassine/core/uploads/picking/limits';
 import { eq, sql } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
+import { preparedQuery } from '../db/prepared';
 import { users } from '../db/schema/accounts';
-import { files } from '../db/schema/uploads';
 import { workspaces } from '../db/schema/workspaces';
 import { takeTurn } from '../db/takeTurn';
-import type { FileRow } from './uploader';
+import { updateFile, type FileRow } from './uploader';
 
 /** A signed PDF holds its document and answers twice, and a few devices may each be storing one. */
 const ROOM_WHEN_SIGNED = { timesItsParts: 8, moreBytes: MB };
 
 type Charged = Pick<FileRow, 'workspaceId' | 'chargedBytes'>;
 
-function addToOwner(
-  tx: Database,
-  workspaceId: string,
-  bytes: number,
-): Promise<typeof users.$inferSelect> {
+const addToOwner = preparedQuery((tx) => {
   const owner = tx
     .select({ id: workspaces.ownerId })
     .from(workspaces)
-    .where(eq(workspaces.id, workspaceId));
+    .where(eq(workspaces.id, sql.placeholder('workspaceId')));
   return tx
     .update(users)
-    .set({ storageUsed: sql`${users.storageUsed} + ${bytes}` })
+    .set({ storageUsed: sql`${users.storageUsed} + ${sql.placeholder('bytes')}` })
     .where(eq(users.id, owner))
-    .returning()
-    .then(onlyRow);
-}
+    .returning({ plan: users.plan, storageUsed: users.storageUsed });
+});
 
 /** Each request that everyone has signed makes room for its signed PDF, which is then free. */
 async function roomForSigned(tx: Database, workspaceId: string): Promise<number> {
@@ -65,7 +60,7 @@ export async function reserveStorage(
   bytes: number,
 ): Promise<void> {
   if (bytes === 0) return;
-  const { plan, storageUsed } = await addToOwner(tx, workspaceId, bytes);
+  const { plan, storageUsed } = onlyRow(await addToOwner(tx, { workspaceId, bytes }));
   const refusal = bytes > 0 && overLimit({ plan, storageUsed: storageUsed - bytes }, bytes);
   if (refusal) throw refusal;
 }
@@ -78,7 +73,7 @@ export function chargeWith(file: FileRow, pictures: StoredPictures): number {
 /** The caller holds the file's lock. */
 export async function setCharge(tx: Database, file: FileRow, chargedBytes: number): Promise<void> {
   if (chargedBytes === file.chargedBytes) return;
-  await tx.update(files).set({ chargedBytes }).where(eq(files.id, file.id));
+  await updateFile(tx, { chargedBytes, id: file.id });
   await reserveStorage(tx, file.workspaceId, chargedBytes - file.chargedBytes);
 }
 
@@ -87,5 +82,5 @@ export async function freeStorage(tx: Database, dropped: Charged[]): Promise<voi
   for (const { workspaceId, chargedBytes } of dropped) {
     freed.set(workspaceId, (freed.get(workspaceId) ?? 0) + chargedBytes);
   }
-  for (const [workspaceId, bytes] of freed) await addToOwner(tx, workspaceId, -bytes);
+  for (const [workspaceId, bytes] of freed) await addToOwner(tx, { workspaceId, bytes: -bytes });
 }

@@ -1,6 +1,8 @@
 import { finished, Readable } from 'node:stream';
 import { ApiError } from '@glassine/core/api/errors';
 import type { FastifyRequest } from 'fastify';
+import type { Database } from '../db/database';
+import { nextLoopTurn } from '../limits/loopTurns';
 import { holdArrival } from '../limits/openCalls';
 import type { Uploader } from './uploader';
 
@@ -24,7 +26,12 @@ function announcedLength({ headers }: FastifyRequest): number {
 }
 
 /** Passes the socket's own chunks on. Iterating would copy them, and make promises for each. */
-function nextBytes(source: Readable, size: number, onChunk: (chunk: Buffer) => void): Readable {
+function nextBytes(
+  share: Database,
+  source: Readable,
+  size: number,
+  onChunk: (chunk: Buffer) => void,
+): Readable {
   let wanted = size;
   let stopWatching: (() => void) | undefined;
 
@@ -53,9 +60,10 @@ function nextBytes(source: Readable, size: number, onChunk: (chunk: Buffer) => v
       if (wanted === 0) return void this.push(null);
       if (!stopWatching) {
         stopWatching = finished(source, (error) => this.destroy(error ?? wrongLength()));
-        source.on('data', pass);
+        source.on('data', pass).resume();
+      } else if (source.isPaused()) {
+        void nextLoopTurn(share).then(() => stopWatching && source.resume());
       }
-      source.resume();
     },
     destroy(error, done) {
       letGo();
@@ -67,6 +75,7 @@ function nextBytes(source: Readable, size: number, onChunk: (chunk: Buffer) => v
 
 /** Whatever `use` leaves unread is drained, since a browser reads no reply until it has sent all. */
 export async function withRawBody<T>(
+  share: Database,
   request: FastifyRequest,
   uploader: Uploader,
   use: (body: RawBody) => Promise<T>,
@@ -82,7 +91,7 @@ export async function withRawBody<T>(
       take(size, onChunk) {
         if (size > this.remaining) throw wrongLength();
         taken += size;
-        latest = nextBytes(request.raw, size, (chunk) => {
+        latest = nextBytes(share, request.raw, size, (chunk) => {
           arrival.count(chunk.length);
           onChunk?.(chunk);
         });

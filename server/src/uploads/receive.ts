@@ -27,7 +27,7 @@ function receiveObject(
   fileId: string,
   slotFor: (file: FileRow, sizeBytes: number) => Slot,
 ): Promise<FileRow> {
-  return withRawBody(request, uploader, async (body) => {
+  return withRawBody(ctx.db, request, uploader, async (body) => {
     const now = ctx.clock.now();
     const attempt = await ctx.db.transaction(async (tx) => {
       const file = await keepAlive(tx, uploader, await lockUpload(tx, uploader, fileId), now);
@@ -121,7 +121,7 @@ export function receiveWholeFile<Header extends WholeFileHeader>(
   request: FastifyRequest,
   { id, schema, picturesOnly, start }: WholeFile<Header>,
 ): Promise<Header> {
-  return withRawBody(request, uploader, async (body) => {
+  return withRawBody(ctx.db, request, uploader, async (body) => {
     const header = await readHeader(body, schema);
     if (header.id !== id) throw new ApiError(400, 'invalid', 'The address names another file.');
     const slots = [

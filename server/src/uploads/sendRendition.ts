@@ -10,12 +10,16 @@ import { and, between, eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { fileObjects, type files } from '../db/schema/uploads';
+import { nextLoopTurn } from '../limits/loopTurns';
 import { readObject } from '../storage/damage';
 import { MOST_HOT_BYTES, readHot } from './hotThumbnails';
 import { pictureChanged } from './pictures';
 
 /** A download is checked again after this many bytes or this long, whichever comes first. */
 export const RECHECK = { bytes: 4 * MB, ms: SECOND };
+
+/** A stream would hold this much at once too, and costs more to set up. */
+const MOST_UNSTREAMED_BYTES = 512 * 1024;
 
 export const partColumns = {
   key: fileObjects.key,
@@ -44,6 +48,16 @@ function readPart(ctx: Context, object: StoredPart, span: Span): AsyncGenerator<
     start: Math.max(0, span.start - offset),
     end: Math.min(object.sizeBytes, span.end - offset),
   });
+}
+
+function readWhole(ctx: Context, picture: StoredPart): Promise<Buffer> {
+  async function read(): Promise<Buffer> {
+    const pieces: Buffer[] = [];
+    const whole = { start: 0, end: picture.sizeBytes };
+    for await (const piece of readPart(ctx, picture, whole)) pieces.push(piece);
+    return pieces.length === 1 ? (pieces[0] as Buffer) : Buffer.concat(pieces);
+  }
+  return picture.sizeBytes <= MOST_HOT_BYTES ? readHot(picture.key, read) : read();
 }
 
 async function* joinParts(ctx: Context, parts: StoredPart[], span: Span): AsyncGenerator<Buffer> {
@@ -117,11 +131,13 @@ export async function sendRendition(
   if (range === 'outside') throw new ApiError(416, 'bad_range', 'That range is outside the file.');
   const span = range ?? { start: 0, end: size };
   const parts = picture ? [picture] : await findParts(ctx, file.id, rendition, span);
-  const chunks = joinParts(ctx, parts, span);
+  await nextLoopTurn(ctx.db);
   const body =
-    picture && !range && size <= MOST_HOT_BYTES
-      ? await readHot(picture.key, chunks)
-      : Readable.from(whileAllowed(ctx, chunks, recheck), { objectMode: false });
+    picture && !range && size <= MOST_UNSTREAMED_BYTES
+      ? await readWhole(ctx, picture)
+      : Readable.from(whileAllowed(ctx, joinParts(ctx, parts, span), recheck), {
+          objectMode: false,
+        });
 
   if (range)
     reply.status(206).header('content-range', `bytes ${span.start}-${span.end - 1}/${size}`);

@@ -3,7 +3,7 @@ import { DAY } from '@glassine/core/clock';
 import { eq, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/authenticate';
 import type { Database } from '../db/database';
-import { preparedQuery } from '../db/prepared';
+import { preparedForRow, preparedQuery } from '../db/prepared';
 import { files } from '../db/schema/uploads';
 import { requireRole } from '../workspaces/access';
 
@@ -54,6 +54,11 @@ export async function lockFile(tx: Database, fileId: string): Promise<FileRow | 
   const [file] = await lockedFile(tx, { fileId });
   return file;
 }
+
+export const updateFile = preparedForRow(
+  (tx, { id, ...changes }: Partial<FileRow> & { id: string }) =>
+    tx.update(files).set(changes).where(eq(files.id, id)),
+);
 
 /** Every step of an upload starts here, so no two of them act on one file at once. */
 export async function lockUpload(

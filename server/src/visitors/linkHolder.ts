@@ -5,6 +5,7 @@ import type { SelectedFieldsFlat } from 'drizzle-orm/pg-core';
 import type { FastifyRequest } from 'fastify';
 import QuickLRU from 'quick-lru';
 import type { Context } from '../context';
+import { asked, askTogether, eachAsked, type Answer } from '../db/askTogether';
 import type { Database } from '../db/database';
 import { preparedQuery, type Preparable } from '../db/prepared';
 import { galleries } from '../db/schema/galleries';
@@ -78,37 +79,48 @@ const GATE_COLUMNS = [
 
 export type Gates = Pick<LinkRow, (typeof GATE_COLUMNS)[number]>;
 
+/** Asked about browsers, by their hashes. */
 function holderQuery<Link>(
   db: Database,
   link: SelectedFieldsFlat,
-): Preparable<SecretHolder<Link>[]> {
-  const salted = sql`concat(${shares.workspaceId}, ${shares.targetId}, ${sql.placeholder('browserHash')}::text)`;
+): Preparable<(SecretHolder<Link> & Answer)[]> {
+  const salted = sql`concat(${shares.workspaceId}, ${shares.targetId}, ${asked})`;
   const sessionHash = sql<string>`encode(sha256(${salted}::bytea), 'hex')`;
+  const session = db
+    .select({ passcodeHash: visitorSessions.passcodeHash, visitor: visitorColumns })
+    .from(visitorSessions)
+    .innerJoin(visitors, eq(visitors.id, visitorSessions.visitorId))
+    .where(
+      and(eq(visitorSessions.tokenHash, sessionHash), eq(visitorSessions.linkId, shareLinks.id)),
+    )
+    .limit(1)
+    .as('session');
   return db
     .select({
+      asked,
       link,
       sessionHash,
-      givenPasscodeHash: visitorSessions.passcodeHash,
-      visitor: visitorColumns,
+      givenPasscodeHash: session.passcodeHash,
+      visitor: session.visitor,
       publishedAt: galleries.publishedAt,
     })
     .from(shareLinks)
     .innerJoin(shares, eq(shares.id, shareLinks.shareId))
     .leftJoin(galleries, eq(galleries.id, shares.targetId))
-    .leftJoin(
-      visitorSessions,
-      and(eq(visitorSessions.tokenHash, sessionHash), eq(visitorSessions.linkId, shareLinks.id)),
-    )
-    .leftJoin(visitors, eq(visitors.id, visitorSessions.visitorId))
+    .crossJoin(eachAsked)
+    .leftJoinLateral(session, sql`true`)
     .where(
       and(
         eq(shareLinks.id, sql.placeholder('linkId')),
         eq(shareLinks.tokenHash, sql.placeholder('tokenHash')),
       ),
-    ) as Preparable<SecretHolder<Link>[]>;
+    ) as Preparable<(SecretHolder<Link> & Answer)[]>;
 }
 
-type HolderQuery<Link> = (db: Database, tokens: LinkTokens) => Promise<SecretHolder<Link>[]>;
+type HolderQuery<Link> = (
+  db: Database,
+  values: Omit<LinkTokens, 'browserHash'> & { keys: string[] },
+) => Promise<(SecretHolder<Link> & Answer)[]>;
 
 const withWholeLink = preparedQuery((db) => holderQuery<LinkRow>(db, linkColumns));
 
@@ -125,12 +137,18 @@ export const isRealSecret = (tokenHash: string): boolean => realSecrets.has(toke
 async function findHolder<Link>(
   ctx: Context,
   request: FastifyRequest,
+  columns: 'all' | 'gates',
   query: HolderQuery<Link>,
 ): Promise<SecretHolder<Link>> {
-  const tokens = linkTokens(request);
-  const [found] = await query(ctx.db, tokens);
-  if (!found) throw await whyMissing(ctx, tokens.tokenHash);
-  realSecrets.set(tokens.tokenHash, true);
+  const { linkId, tokenHash, browserHash } = linkTokens(request);
+  const found = await askTogether(
+    ctx.db,
+    `${columns} ${linkId} ${tokenHash}`,
+    browserHash,
+    (keys) => query(ctx.db, { linkId, tokenHash, keys }),
+  );
+  if (!found) throw await whyMissing(ctx, tokenHash);
+  realSecrets.set(tokenHash, true);
   return found;
 }
 
@@ -149,7 +167,7 @@ function requireWorking<Link extends Gates>(
 }
 
 export const requireSecretHolder = (ctx: Context, request: FastifyRequest): Promise<SecretHolder> =>
-  findHolder(ctx, request, withWholeLink);
+  findHolder(ctx, request, 'all', withWholeLink);
 
 export const requireLinkHolder = async (
   ctx: Context,
@@ -160,7 +178,7 @@ export const requireHolderAtGates = async (
   ctx: Context,
   request: FastifyRequest,
 ): Promise<LinkHolder<Gates>> =>
-  requireWorking(ctx, request, await findHolder(ctx, request, withGatesOnly));
+  requireWorking(ctx, request, await findHolder(ctx, request, 'gates', withGatesOnly));
 
 export function requirePasscode({ link, givenPasscodeHash }: LinkHolder<Gates>): void {
   if (link.passcodeHash !== null && link.passcodeHash !== givenPasscodeHash) {

@@ -5,6 +5,7 @@ import { downloadsOff, mayDownload, SHOWN_WHOLE } from '@glassine/core/rules/lin
 import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import { asked, askTogether, eachAsked, type Answer } from '../db/askTogether';
 import type { Database } from '../db/database';
 import { prepared, type Preparable } from '../db/prepared';
 import { galleryItems } from '../db/schema/galleries';
@@ -39,28 +40,41 @@ interface Wanted {
   rendition: Rendition;
 }
 
-function grantedFileQuery(db: Database, view: LinkView): Preparable<SharedFile[]> {
+/** Asked about files, by their ids. */
+function grantedFileQuery(db: Database, view: LinkView): Preparable<(SharedFile & Answer)[]> {
   const { id, folderId, mimeType, sizeBytes, originalOn } = files;
-  const inGallery = and(isInView(view), eq(galleryItems.fileId, sql.placeholder('id')));
+  const askedId = sql`${asked}::uuid`;
+  const inGallery = and(isInView(view), eq(galleryItems.fileId, askedId));
   const named =
     view.targetType === 'gallery'
       ? sql`exists (select from ${galleryItems} where ${inGallery})`
       : isTarget(view, id);
-  const isWanted = and(
-    eq(fileObjects.fileId, id),
-    eq(fileObjects.rendition, sql.placeholder('variant')),
-    sql`${fileObjects.committed} and ${fileObjects.part} = 1`,
-  );
-  return db
+  const granted = db
     .select({
       file: { id, folderId, mimeType, sizeBytes, originalOn },
-      picture: partColumns,
-      named: named.mapWith(Boolean),
+      named: named.mapWith(Boolean).as('named'),
     })
     .from(files)
     .innerJoin(grants, grantOf(view, id))
-    .leftJoin(fileObjects, isWanted)
-    .where(and(eq(id, sql.placeholder('id')), isShowable(view)));
+    .where(and(eq(id, askedId), isShowable(view)))
+    .limit(1)
+    .as('granted');
+  const isWanted = and(
+    eq(fileObjects.fileId, askedId),
+    eq(fileObjects.rendition, sql.placeholder('variant')),
+    sql`${fileObjects.committed} and ${fileObjects.part} = 1`,
+  );
+  const stored = db
+    .select({ picture: partColumns })
+    .from(fileObjects)
+    .where(isWanted)
+    .limit(1)
+    .as('stored');
+  return db
+    .select({ asked, file: granted.file, named: granted.named, picture: stored.picture })
+    .from(eachAsked)
+    .crossJoinLateral(granted)
+    .leftJoinLateral(stored, sql`true`);
 }
 
 /** A file is served only while it is inside the link's target, granted, ready and not deleted. */
@@ -72,8 +86,11 @@ async function findSharedFile(
   const { shareId, workspaceId, targetType, targetId, rights } = visit;
   if (!DELIVERIES.includes(targetType)) return undefined;
   const view: LinkView = { shareId, workspaceId, targetType, targetId, rights };
-  const query = prepared(db, `file of ${JSON.stringify(view)}`, () => grantedFileQuery(db, view));
-  const [found] = await query.execute({ id, variant: parseRendition(rendition).variant });
+  const { variant } = parseRendition(rendition);
+  const name = `file of ${JSON.stringify(view)}`;
+  const found = await askTogether(db, `${variant} ${name}`, id, (keys) =>
+    prepared(db, name, () => grantedFileQuery(db, view)).execute({ keys, variant }),
+  );
   if (!found || found.named) return found;
 
   if (targetType === 'gallery') {

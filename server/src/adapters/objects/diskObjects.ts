@@ -16,9 +16,9 @@ async function syncFolder(folder: string): Promise<void> {
 }
 
 /** A socket gives 64 kB at a time, and handing each to the thread pool costs more than writing it. */
-function inBatches(handle: FileHandle): Writable {
+function inBatches(handle: FileHandle, size: number): Writable {
   const batch: Buffer[] = [];
-  let batchBytes = 0;
+  let [batchBytes, allBytes] = [0, 0];
 
   async function flush(): Promise<void> {
     const { bytesWritten } = await handle.writev(batch);
@@ -32,24 +32,32 @@ function inBatches(handle: FileHandle): Writable {
     write(chunk: Buffer, _encoding, done) {
       batch.push(chunk);
       batchBytes += chunk.length;
+      allBytes += chunk.length;
       if (batchBytes < BUFFER_BYTES) done();
       else flush().then(() => done(), done);
     },
-    final: callbackify(flush),
+    final: callbackify(() => flush().then(() => requireSize(size, allBytes))),
     highWaterMark: BUFFER_BYTES / 4,
   });
 }
 
-async function write(file: string, body: Readable, size: number): Promise<void> {
-  const handle = await open(file, 'w');
+async function create(root: string, file: string): Promise<FileHandle> {
   try {
-    await pipeline(body, inBatches(handle));
-    requireSize(size, (await handle.stat()).size);
+    return await open(file, 'w');
+  } catch (error) {
+    if (codeOf(error) !== 'ENOENT') throw error;
+    if (await mkdir(path.dirname(file), { recursive: true })) await syncFolder(root);
+    return open(file, 'w');
+  }
+}
+
+async function write(handle: FileHandle, body: Readable, size: number): Promise<void> {
+  try {
+    await pipeline(body, inBatches(handle, size));
     await handle.datasync();
   } finally {
     await handle.close();
   }
-  await syncFolder(path.dirname(file));
 }
 
 async function sizeOf(file: string): Promise<number | null> {
@@ -61,19 +69,21 @@ async function sizeOf(file: string): Promise<number | null> {
   }
 }
 
+export function objectPath(root: string, key: string): string {
+  if (!/^\w\w[\w.-]*$/.test(key)) throw new Error(`Not an object key: ${key}`);
+  return path.join(root, key.slice(0, SHARD_LENGTH), key);
+}
+
 /** Objects as files, spread over subfolders named after the start of their keys. */
 export function createDiskObjects(root: string): ObjectStore {
-  function fileOf(key: string): string {
-    if (!/^\w\w[\w.-]*$/.test(key)) throw new Error(`Not an object key: ${key}`);
-    return path.join(root, key.slice(0, SHARD_LENGTH), key);
-  }
+  const fileOf = (key: string): string => objectPath(root, key);
 
   return {
     async put(key, body, size) {
       const file = fileOf(key);
       try {
-        if (await mkdir(path.dirname(file), { recursive: true })) await syncFolder(root);
-        await write(file, body, size);
+        await write(await create(root, file), body, size);
+        await syncFolder(path.dirname(file));
       } catch (error) {
         await rm(file, { force: true });
         throw ['ENOSPC', 'EDQUOT'].includes(codeOf(error)) ? new StoreFullError(error) : error;

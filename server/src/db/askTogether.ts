@@ -1,0 +1,59 @@
+import { setImmediate } from 'node:timers/promises';
+import { remembered } from '@glassine/core/lists';
+import { sql } from 'drizzle-orm';
+import type { Database } from './database';
+
+const MOST_AT_ONCE = 50;
+
+/**
+ * One row for each key, as text. The inner select hides their number from the planner, which would
+ * otherwise plan afresh each time. Join it laterally, with a limit, so that each key uses an index.
+ */
+export const eachAsked = sql`unnest((select ${sql.placeholder('keys')}::text[])) asked`;
+export const asked = sql<string>`asked`;
+
+export interface Answer {
+  asked: string;
+}
+
+interface Batch {
+  keys: Set<string>;
+  hasGone: boolean;
+  rows: Promise<Answer[]>;
+}
+
+const latestBatches = new WeakMap<Database, Map<string, Batch>>();
+
+/**
+ * Calls that ask one question about different keys share a query. It always begins after the last
+ * of them was made, so no answer is older than its call. `question` must differ wherever `query` does.
+ */
+export async function askTogether<Row extends Answer>(
+  db: Database,
+  question: string,
+  key: string,
+  query: (keys: string[]) => Promise<Row[]>,
+): Promise<Row | undefined> {
+  const latest = remembered(latestBatches, db, () => new Map<string, Batch>());
+
+  function batchAfter(earlier?: Batch): Batch {
+    const batch: Batch = { keys: new Set(), hasGone: false, rows: send() };
+    async function send(): Promise<Row[]> {
+      await earlier?.rows.catch(() => undefined);
+      await setImmediate();
+      batch.hasGone = true;
+      try {
+        return await query([...batch.keys]);
+      } finally {
+        if (latest.get(question) === batch) latest.delete(question);
+      }
+    }
+    latest.set(question, batch);
+    return batch;
+  }
+
+  const last = latest.get(question);
+  const batch = last && !last.hasGone && last.keys.size < MOST_AT_ONCE ? last : batchAfter(last);
+  batch.keys.add(key);
+  return (await batch.rows).find((row) => row.asked === key) as Row | undefined;
+}
