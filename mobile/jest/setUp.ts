@@ -1,4 +1,5 @@
-import { act, configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 
 // Stand-ins for native code, which cannot load in Node.
@@ -54,4 +55,6 @@ globalThis.requestIdleCallback = require('node:timers').setImmediate;
 
 configure({ asyncUtilTimeout: 60_000 });
 
+// The library's own clean-up first lets timers run, outside `act` and with the screen still there.
+afterEach(cleanupAsync);
 afterEach(() => require('@react-native-async-storage/async-storage').clear());

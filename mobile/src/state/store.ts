@@ -13,6 +13,10 @@ import { pickingSlice, preferencesSlice, queueSlice } from './uploads/slices';
 
 const PERSIST_ACTIONS = [FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE];
 
+// In development, Redux's checks would walk every queued file several times a second. The rest is
+// so small that a slow check means only a busy machine.
+const CHECKS = { ignoredPaths: ['uploadQueue'], warnAfter: Infinity };
+
 const reducer = combineReducers({
   appearance: persisted(appearanceSlice),
   firstSteps: persisted(firstStepsSlice),
@@ -34,10 +38,9 @@ export function createStore(): EnhancedStore<RootState> {
     reducer,
     middleware: (defaults) =>
       defaults({
-        // In development, these checks would walk every queued file several times a second.
-        immutableCheck: { ignoredPaths: ['uploadQueue'] },
+        immutableCheck: CHECKS,
         serializableCheck: {
-          ignoredPaths: ['uploadQueue'],
+          ...CHECKS,
           ignoredActions: [...PERSIST_ACTIONS, 'uploadQueue/queueChanged'],
         },
       }),
