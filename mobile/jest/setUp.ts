@@ -1,6 +1,6 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { act, cleanupAsync, configure } from '@testing-library/react-native';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
 
 // Stand-ins for native code, which cannot load in Node.
 require('react-native-reanimated').setUpTests();
@@ -47,8 +47,6 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: (timer: any) => clearTimeout(timer),
   clearInterval: (timer: any) => clearInterval(timer),
 });
-
-notifyManager.setNotifyFunction((notify) => void act(notify));
 
 globalThis.fetch = () => Promise.reject(new TypeError('There is no network here'));
 globalThis.requestIdleCallback = require('node:timers').setImmediate;

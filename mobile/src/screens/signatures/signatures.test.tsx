@@ -16,7 +16,7 @@ import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_WORKSPACE_ID as workspaceId } from '../../../../dev/testing/libraryItems';
 import { renderWithApp } from '../../../jest/renderWithApp';
-import { press, rowChanges } from '../../../jest/sharing';
+import { press, rowChanges, type } from '../../../jest/sharing';
 import { toast } from '../../components/feedback/toast';
 import { RequestForm } from './compose/RequestForm';
 import { SignatureScreen } from './detail/SignatureScreen';
@@ -129,7 +129,7 @@ describe('sending', () => {
         services,
       },
     );
-    fireEvent.changeText(screen.getByLabelText('Signer’s email'), ' Ana@Example.com ');
+    await type('Signer’s email', ' Ana@Example.com ');
     return shown;
   }
 
