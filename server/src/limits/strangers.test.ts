@@ -7,8 +7,8 @@ import {
 import { changeLink } from '@glassine/core/api/contracts/sharing';
 import { enterPasscode, sendVisitorCode } from '@glassine/core/api/contracts/visitors';
 import { needsOfLink } from '@glassine/core/clients/needs';
-import { HOUR, MINUTE } from '@glassine/core/clock';
-import { afterAll, describe, expect, test } from 'vitest';
+import { HOUR, MINUTE, systemClock } from '@glassine/core/clock';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { newEmail, signInByCode } from '../../../dev/testing/accounts';
 import { addPushDevice, arriveAs } from '../../../dev/testing/activity';
 import { rowsOf } from '../../../dev/testing/rows';
@@ -18,6 +18,9 @@ import { publishGallery, visit, visitorApi } from '../../../dev/testing/sharing'
 import { addFiles, newStudio, readText } from '../../../dev/testing/sharingStudio';
 import { spendThroughLink } from './linkLimit';
 import { networkOf } from './network';
+
+// An allowance comes back by the minute, so only the tests move the clock.
+vi.spyOn(systemClock, 'now').mockReturnValue(Date.now());
 
 const server = await startTestServer();
 server.ctx.settings.trustedProxies = 1;
