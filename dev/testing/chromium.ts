@@ -38,5 +38,10 @@ const UNWANTED_FEATURES = [
 
 export const chromiumOptions = {
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic', `--disable-features=${UNWANTED_FEATURES.join()}`],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--enable-blink-features=CacheStorageCodeCacheHint',
+    `--disable-features=${UNWANTED_FEATURES.join()}`,
+  ],
 };

@@ -30,6 +30,16 @@ export function watchForFaults(context: BrowserContext, faults: string[]) {
   });
 }
 
+/**
+ * Chromium compiles every script that a service worker keeps, ready for a later visit. That is a
+ * quarter of a short test's work. `chromiumOptions` makes it heed this header.
+ */
+function declineCodeCache({ app }: TestServer) {
+  app.server.prependListener('request', (_request, response) =>
+    response.setHeader('x-CacheStorageCodeCacheHint', 'none'),
+  );
+}
+
 export const test = base.extend<Fixtures>({
   adapters: [{}, { option: true }],
   server: async ({ adapters }, use) => {
@@ -38,6 +48,7 @@ export const test = base.extend<Fixtures>({
       pages: BUILT_PAGES,
     });
     recordRequests(server);
+    declineCodeCache(server);
     await use(server);
     await server.close();
   },
