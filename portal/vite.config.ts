@@ -17,6 +17,8 @@ const shared = defineConfig({
     assetsInlineLimit: 0,
     modulePreload: { polyfill: false },
     reportCompressedSize: false,
+    // pdf-lib and libsodium each make a script of nearly this many kB, which few pages load.
+    chunkSizeWarningLimit: 650,
   },
   worker: {
     format: 'es',
