@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './dev/testing/chromium';
 
@@ -7,7 +8,8 @@ export default defineConfig<object, { engine: string }>({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
-  workers: 2,
+  // A test server takes up to 11 connections, and PostgreSQL allows 100 by default.
+  workers: Math.min(availableParallelism(), 6),
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 2 : 0,
   reporter: 'list',

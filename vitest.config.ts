@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 
 const TESTS = [
   '{core,server,portal}/src/**/*.test.{ts,tsx}',
+  'dev/*.test.ts',
   'dev/{releases,run,seed,standIns,testing}/**/*.test.ts',
 ];
 const MOCKING_A_MODULE = ['server/src/uploads/schedules.test.ts'];
@@ -25,7 +26,7 @@ export default defineConfig({
   test: {
     globalSetup: 'dev/testing/migratedDatabase.ts',
     // A test server takes up to 11 connections, and PostgreSQL allows 100 by default.
-    maxWorkers: Math.min(availableParallelism() - 1 || 1, 6),
+    maxWorkers: Math.min(availableParallelism(), 6),
     projects: [
       // Importing the server afresh for each file would take longer than most files' tests.
       {
