@@ -16,17 +16,24 @@ const HERMESC = {
   'darwin-arm64': 'osx-bin/hermesc',
 }[`${process.platform}-${process.arch}`];
 
-const output = path.resolve('mobile/dist/checked');
-const options = ['--platform', 'all', '--no-bytecode', '--source-maps', '--output-dir', output];
-// Minifying is two fifths of the time. A phone's release skips it too, and test:operations builds the
-// browser's with it.
-execFileSync('npx', ['expo', 'export', '--no-minify', ...options], {
-  cwd: 'mobile',
-  stdio: ['ignore', 'ignore', 'inherit'],
-});
+const outputOf = (platform) =>
+  path.resolve('mobile/dist/checked', platform === 'web' ? 'web' : 'phones');
+
+function exportFor(platforms, ...flags) {
+  const options = ['--no-bytecode', '--source-maps', '--output-dir', outputOf(platforms[0])];
+  for (const platform of platforms) options.push('--platform', platform);
+  execFileSync('npx', ['expo', 'export', ...options, ...flags], {
+    cwd: 'mobile',
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
+// Minifying is two fifths of the time, and a phone's release skips it too.
+exportFor(['ios', 'android'], '--no-minify');
+exportFor(['web']);
 
 function filesOf(platform, ending) {
-  const folder = path.join(output, '_expo/static/js', platform);
+  const folder = path.join(outputOf(platform), '_expo/static/js', platform);
   return readdirSync(folder)
     .filter((name) => name.endsWith(ending))
     .map((name) => path.join(folder, name));
@@ -54,7 +61,7 @@ for (const platform of PLATFORMS) {
   console.log(`${platform}: ${sources.length} modules, none from dev/`);
 }
 
-const page = readFileSync(path.join(output, 'index.html'), 'utf8');
+const page = readFileSync(path.join(outputOf('web'), 'index.html'), 'utf8');
 const firstScripts = filesOf('web', '.map').filter((map) =>
   page.includes(path.basename(map, '.map')),
 );
