@@ -56,6 +56,27 @@ test('a failure backs off, shows once it has lasted, and goes with the first suc
   expect(scheduler.log).toHaveLength(5);
 });
 
+test('a hold stops a costly task and no other, and what it stopped runs again afterwards', async () => {
+  const { scheduler, work } = start({ isCostly: true });
+  const cheap = vi.fn(async () => undefined);
+  scheduler.add({ name: 'cheap', run: cheap });
+  work.mockImplementationOnce(
+    (_key, signal) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
+  );
+  scheduler.ask('task', 'a');
+
+  const release = scheduler.holdCostly();
+  scheduler.ask('task', 'b');
+  scheduler.ask('cheap');
+  await flush();
+  expect([work.mock.calls.length, cheap.mock.calls.length]).toEqual([1, 1]);
+
+  release();
+  await flush();
+  expect(work.mock.calls.map(([key]) => key)).toEqual(['a', 'b', 'a']);
+  expect(scheduler.log).toEqual([]);
+});
+
 test('being offline is no failure, whether or not the device knows that it is', async () => {
   const { scheduler, work, pass } = start({}, OFFLINE);
   scheduler.ask('task');

@@ -101,6 +101,7 @@ export class Scheduler<Name extends string = string> {
   readonly #added = new Map<Name, Added<Name>>();
   readonly #changes = createListeners();
   #network: NetworkState;
+  #costlyHolds = 0;
 
   constructor(clock: Clock, network: NetworkState) {
     this.#clock = clock;
@@ -162,6 +163,16 @@ export class Scheduler<Name extends string = string> {
     }
   }
 
+  /** Stops the costly tasks, for work that somebody is waiting for, until the returned function is called. */
+  holdCostly(): () => void {
+    this.#costlyHolds++;
+    for (const { task, running } of this.#added.values()) if (task.isCostly) running?.abort();
+    return () => {
+      this.#costlyHolds--;
+      for (const added of this.#added.values()) this.#startNext(added);
+    };
+  }
+
   report(): TaskReport[] {
     return [...this.#added.values()].map(({ task, jobs, runs, succeededAt }) => ({
       name: task.name,
@@ -174,6 +185,7 @@ export class Scheduler<Name extends string = string> {
 
   #startNext(added: Added<Name>): void {
     if (added.running || !canRun(added.task, this.#network)) return;
+    if (added.task.isCostly && this.#costlyHolds > 0) return;
     for (const job of added.jobs.values()) {
       const waitsForPerson =
         added.task.isCostly && isLasting(job.failure) && job.afterNextRun.length === 0;

@@ -17,6 +17,7 @@ import { toast } from '../../components/feedback/toast';
 import { i18n } from '../../locales/i18n';
 import { useServices } from '../../services/useServices';
 import { useOpenAccount } from '../accounts/useAccount';
+import { useScheduler } from '../background/useScheduler';
 import { useReleaseStore } from '../signatures/inPerson';
 import type { RootState } from '../store';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
@@ -27,13 +28,17 @@ const AWAKE_TAG = 'export';
 /** The device does the decrypting, so it must stay awake and open. */
 function useWhileRunning(exporter: Exporter): void {
   const { warnBeforeLeaving } = useServices();
+  const scheduler = useScheduler();
   const navigation = use(NavigationContainerRefContext);
   const isRunning = useSyncExternalStore(exporter.subscribe, () => exporter.state.isRunning);
   useEffect(() => {
     if (!isRunning) return undefined;
     const stopWarning = warnBeforeLeaving?.();
     const waking = activateKeepAwakeAsync(AWAKE_TAG);
+    // They fetch and decrypt the same originals a second time.
+    const releaseTasks = scheduler.holdCostly();
     return () => {
+      releaseTasks();
       stopWarning?.();
       waking.then(() => deactivateKeepAwake(AWAKE_TAG)).catch(ignoreFailure);
       if (navigation?.isReady() && navigation.getCurrentRoute()?.name === 'Export') return;
@@ -42,7 +47,7 @@ function useWhileRunning(exporter: Exporter): void {
       else if (job?.summary?.problemCount) toast.info(i18n.t('exporting:toast.partly'));
       else if (job?.summary) toast.success(i18n.t('exporting:toast.saved'));
     };
-  }, [exporter, isRunning, navigation, warnBeforeLeaving]);
+  }, [exporter, isRunning, navigation, scheduler, warnBeforeLeaving]);
 }
 
 /** An export runs on, whichever screen is open. */
