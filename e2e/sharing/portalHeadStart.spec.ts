@@ -23,3 +23,11 @@ test('a page fetches one script and its own first words, and may run no inline s
   expect(allowed.size).toBe(1 + LANGUAGES.length);
   expect(policy).toContain(`script-src 'self' 'wasm-unsafe-eval' ${[...allowed].join(' ')};`);
 });
+
+test('the first script begins with the hint that has it compiled as it arrives', async ({
+  server,
+}) => {
+  const read = async (path: string) => (await fetch(server.url + path)).text();
+  const [script] = (await read('/s/any')).match(/\/portal\/assets\/index-[^"]+\.js/)!;
+  expect((await read(script)).split('\n')[0]).toBe('//# allFunctionsCalledOnLoad');
+});
