@@ -91,5 +91,5 @@ test('a link that is cut, mangled, unreachable, unpublished, expired or revoked 
   await api.call(revokeLink, { params: { id: linkId } });
   await page.keyboard.press('z');
   await shows('This link has been turned off');
-  await expect(page.locator('img[src^="blob:"]')).toHaveCount(0);
+  await expect(page.locator('img[src^="blob:"], img[src^="data:"]')).toHaveCount(0);
 });

@@ -1,5 +1,6 @@
 import type { Picture } from '@glassine/core/api/contracts/uploadsFields';
 import { readSharedFile } from '@glassine/core/api/contracts/visitors';
+import { toBase64, type Bytes } from '@glassine/core/bytes';
 import { SECOND, systemClock } from '@glassine/core/clock';
 import { decryptWhole } from '@glassine/core/crypto/content';
 import { currentRendition, type COVER_CUT } from '@glassine/core/crypto/renditions';
@@ -24,6 +25,13 @@ export type Variant = Picture | typeof COVER_CUT | 'original';
 export const pictureKey = (file: SharedFile, variant: Variant): string =>
   `${file.id}/${currentRendition(file, variant)}`;
 
+/** A blob goes to the browser's process and back, which takes longer than encoding a thumbnail. */
+function inline(bytes: Bytes): Awaited<ReturnType<PictureSource['load']>> {
+  const url = `data:${PICTURE_TYPE};base64,${toBase64(bytes)}`;
+  // The browser keeps the bytes as well as their address.
+  return { url, sizeBytes: url.length + bytes.length, release: () => undefined };
+}
+
 export function pictureSource(
   { api, cipher }: LinkAccess,
   file: SharedFile,
@@ -37,6 +45,7 @@ export function pictureSource(
     async load(signal) {
       const sealed = await api.download(readSharedFile, { params: { id, rendition }, signal });
       const bytes = await decryptWhole(cipher, { fileId: id, rendition, key }, sealed);
+      if (variant === 'thumbnail') return inline(bytes);
       const type = variant === 'original' ? mimeTypeOf(file) : PICTURE_TYPE;
       return { ...blobUrl(new Blob([bytes], { type })), sizeBytes: bytes.length };
     },
