@@ -10,14 +10,15 @@ import type { Database } from '../db/database';
 import { emailedCodes } from '../db/schema/accounts';
 import { defineJob, NIGHTLY } from '../jobs/job';
 import { networkOf } from '../limits/network';
-import { giveBack, spendOn, type Use } from '../limits/rateLimit';
+import { giveBack, spend, spendOn, waitFor, type RateLimit, type Use } from '../limits/rateLimit';
 import { composeMail, type Letter } from '../mail/letter';
 import { mailboxOf } from '../mail/mailbox';
 import { tellOwnerOfGuessedCodes } from './guessingNotice';
 import { isSameSecret, keyedHash } from './keyedHash';
 
-const LOCK_MS = 15 * MINUTE;
 const MOST_FAILURES = 5;
+/** Short, since it falls on the address's owner too. The network that failed waits longer. */
+const LOCK_MS = MINUTE;
 
 // A network's allowances come back more slowly than an address's, so one stranger never uses those up.
 const message = 'We’ve sent several codes to this address. Use the latest, or try again later.';
@@ -36,6 +37,14 @@ const GUESSES = {
     oneMoreEveryMs: 10 * MINUTE,
     message: tooManyWrong,
   },
+};
+
+const FAILURES_OF_NETWORK = {
+  name: 'failuresOfNetwork',
+  most: MOST_FAILURES,
+  perMs: 15 * MINUTE,
+  code: 'code_locked',
+  message: tooManyWrong,
 };
 
 /** A code works in one scope, and its limits and lock touch no other purpose. */
@@ -62,6 +71,11 @@ const usesOf = (limits: typeof CODES, { purpose, ip }: CodeScope, address: strin
 
 const sending = (scope: CodeScope): [Use, Use] => usesOf(CODES, scope, mailboxOf(scope.email));
 
+const failing = (scope: CodeScope): [RateLimit, string] => [
+  FAILURES_OF_NETWORK,
+  `${nameOf(scope)}:${scope.email}:${networkOf(scope.ip)}`,
+];
+
 const hashCode = (ctx: Context, scope: CodeScope, code: string): string =>
   toBase64(keyedHash(ctx, 'emailed code', nameOf(scope), scope.email, code));
 
@@ -70,6 +84,18 @@ function locked(remainingMs: number): ApiError {
   const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
   const text = `Too many wrong codes. Try again in ${wait}.`;
   return new ApiError(429, 'code_locked', text, Math.ceil(remainingMs / SECOND));
+}
+
+async function requireUnlockedNetwork(ctx: Context, scope: CodeScope): Promise<void> {
+  const remainingMs = await waitFor(ctx, ...failing(scope));
+  if (remainingMs > 0) throw locked(remainingMs);
+}
+
+/** Gives the refusal, which names the network's wait if this was its last try. */
+async function countFailure(ctx: Context, scope: CodeScope, wrong: ApiError): Promise<ApiError> {
+  await spend(ctx, ...failing(scope));
+  const remainingMs = await waitFor(ctx, ...failing(scope));
+  return remainingMs > 0 ? new ApiError(401, wrong.code, locked(remainingMs).message) : wrong;
 }
 
 export const codeExpired = (): ApiError =>
@@ -116,6 +142,7 @@ async function mailFreshCode(ctx: Context, scope: CodeScope, letter: CodeLetter)
 
 /** Mails a fresh code in this letter. Any earlier code of the scope stops working. */
 export async function sendCode(ctx: Context, scope: CodeScope, letter: CodeLetter): Promise<void> {
+  await requireUnlockedNetwork(ctx, scope);
   const now = ctx.clock.now();
   const [earlier] = await ctx.db.select().from(emailedCodes).where(rowOf(scope));
   if (earlier?.lockedUntil && earlier.lockedUntil > now) throw locked(earlier.lockedUntil - now);
@@ -167,6 +194,7 @@ async function judgeGuess(
 
 /** Spends the code, or throws: 401 when it is wrong or old, 429 while the address is locked. */
 export async function redeemCode(ctx: Context, scope: CodeScope, code: string): Promise<Redeemed> {
+  await requireUnlockedNetwork(ctx, scope);
   const guessing = usesOf(GUESSES, scope, scope.email);
   const [own, shared] = guessing;
   const judge = (): Promise<ApiError | Redeemed> =>
@@ -178,10 +206,11 @@ export async function redeemCode(ctx: Context, scope: CodeScope, code: string): 
       throw error;
     }),
   );
-  if (!isApiError(verdict, 'wrong_code')) await giveBack(ctx, guessing);
+  if (verdict instanceof ApiError && verdict.code === 'wrong_code') throw await countFailure(ctx, scope, verdict);
+  await giveBack(ctx, guessing);
   if (verdict instanceof ApiError) throw verdict;
-  // A code that gets used was wanted.
-  if (!verdict.wasUsed) await giveBack(ctx, sending(scope));
+  // A code that gets used was wanted, and the failures before it were slips.
+  if (!verdict.wasUsed) await giveBack(ctx, [...sending(scope), [...failing(scope), MOST_FAILURES]]);
   return verdict;
 }
 

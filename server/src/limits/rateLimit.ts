@@ -118,6 +118,13 @@ export async function spend(ctx: Context, ...use: Use): Promise<number> {
   return counter.used;
 }
 
+/** How long until a limit that has been used up comes back. It is 0 while some is left. */
+export async function waitFor(ctx: Context, limit: RateLimit, who: string): Promise<number> {
+  const isTheirs = eq(rateCounters.key, keyOf([limit, who]));
+  const [counter] = await ctx.db.select().from(rateCounters).where(isTheirs);
+  return counter && counter.used >= limit.most ? Math.max(0, counter.resetsAt - ctx.clock.now()) : 0;
+}
+
 /** For allowances, such as so many mails a day: work that is refused or fails uses none of them. */
 export async function spendOn<T>(ctx: Context, uses: Use[], work: () => Promise<T>): Promise<T> {
   const counters = await spendAll(ctx, uses);
