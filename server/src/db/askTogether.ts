@@ -1,9 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import { remembered } from '@glassine/core/lists';
 import { sql } from 'drizzle-orm';
 import type { Database } from './database';
 
 const MOST_AT_ONCE = 50;
+/** One person's queries go at once. A crowd's wait a moment, so that they are few and full. */
+const PACE = { burst: 100, oneMoreEveryMs: 5 };
 
 /**
  * One row for each key, as text. The inner select hides their number from the planner, which would
@@ -22,7 +24,20 @@ interface Batch {
   rows: Promise<Answer[]>;
 }
 
-const latestBatches = new WeakMap<Database, Map<string, Batch>>();
+interface Asker {
+  latest: Map<string, Batch>;
+  /** When its whole burst will be back. */
+  restedAt: number;
+}
+
+const askers = new WeakMap<Database, Asker>();
+
+function keepPace(asker: Asker): Promise<void> {
+  const now = performance.now();
+  asker.restedAt = Math.max(asker.restedAt, now) + PACE.oneMoreEveryMs;
+  const earlyMs = asker.restedAt - now - PACE.burst * PACE.oneMoreEveryMs;
+  return earlyMs > 0 ? sleep(earlyMs) : setImmediate();
+}
 
 /**
  * Calls that ask one question about different keys share a query. It always begins after the last
@@ -34,13 +49,14 @@ export async function askTogether<Row extends Answer>(
   key: string,
   query: (keys: string[]) => Promise<Row[]>,
 ): Promise<Row | undefined> {
-  const latest = remembered(latestBatches, db, () => new Map<string, Batch>());
+  const asker = remembered(askers, db, (): Asker => ({ latest: new Map(), restedAt: 0 }));
+  const { latest } = asker;
 
   function batchAfter(earlier?: Batch): Batch {
     const batch: Batch = { keys: new Set(), hasGone: false, rows: send() };
     async function send(): Promise<Row[]> {
       await earlier?.rows.catch(() => undefined);
-      await setImmediate();
+      await keepPace(asker);
       batch.hasGone = true;
       try {
         return await query([...batch.keys]);

@@ -77,32 +77,66 @@ function grantedFileQuery(db: Database, view: LinkView): Preparable<(SharedFile 
     .leftJoinLateral(stored, sql`true`);
 }
 
-/** A file is served only while it is inside the link's target, granted, ready and not deleted. */
-async function findSharedFile(
+const viewOf = ({ shareId, workspaceId, targetType, targetId, rights }: LinkView): LinkView => ({
+  shareId,
+  workspaceId,
+  targetType,
+  targetId,
+  rights,
+});
+
+async function findGranted(
   db: Database,
-  visit: Visit,
+  view: LinkView,
   { id, rendition }: Wanted,
 ): Promise<SharedFile | undefined> {
-  const { shareId, workspaceId, targetType, targetId, rights } = visit;
-  if (!DELIVERIES.includes(targetType)) return undefined;
-  const view: LinkView = { shareId, workspaceId, targetType, targetId, rights };
+  if (!DELIVERIES.includes(view.targetType)) return undefined;
   const { variant } = parseRendition(rendition);
   const name = `file of ${JSON.stringify(view)}`;
-  const found = await askTogether(db, `${variant} ${name}`, id, (keys) =>
+  return askTogether(db, `${variant} ${name}`, id, (keys) =>
     prepared(db, name, () => grantedFileQuery(db, view)).execute({ keys, variant }),
   );
-  if (!found || found.named) return found;
+}
 
-  if (targetType === 'gallery') {
+/** What a link showed when it was last asked, by its share of the pool. */
+const lastViews = new WeakMap<Database, LinkView>();
+
+/** Asks about the link and the file side by side, and about the file again if the link has changed. */
+async function findVisitAndFile(
+  ctx: Context,
+  request: FastifyRequest,
+  wanted: Wanted,
+): Promise<[Visit, SharedFile | undefined]> {
+  const expected = lastViews.get(ctx.db);
+  const [visit, found] = await Promise.all([
+    requireVisitor(ctx, request),
+    expected && findGranted(ctx.db, expected, wanted),
+  ]);
+  const view = viewOf(visit);
+  if (JSON.stringify(view) === JSON.stringify(expected)) return [visit, found];
+  lastViews.set(ctx.db, view);
+  return [visit, await findGranted(ctx.db, view, wanted)];
+}
+
+/** A file is served only while it is inside the link's target, granted, ready and not deleted. */
+async function isInsideTarget(
+  db: Database,
+  visit: Visit,
+  found: SharedFile,
+  { id, rendition }: Wanted,
+): Promise<boolean> {
+  if (found.named) return true;
+
+  if (visit.targetType === 'gallery') {
     // An earlier version is there to be compared, which takes only its pictures.
-    if (rendition === 'original') return undefined;
+    if (rendition === 'original') return false;
     // Asked apart, so that a gallery's current thumbnails don't pay for planning it.
     const versions = await db.$count(files, and(eq(files.id, id), isVersionInView(visit)));
-    return versions > 0 ? found : undefined;
+    return versions > 0;
   }
   const { folderId } = found.file;
   const path = folderId === null ? [] : await pathInside(db, visit, folderId);
-  return path.length > 0 ? found : undefined;
+  return path.length > 0;
 }
 
 async function requireSharedFile(
@@ -110,9 +144,8 @@ async function requireSharedFile(
   request: FastifyRequest,
   wanted: Wanted,
 ): Promise<SharedFile> {
-  const visit = await requireVisitor(ctx, request);
-  const found = await findSharedFile(ctx.db, visit, wanted);
-  if (!found) throw notFound('file');
+  const [visit, found] = await findVisitAndFile(ctx, request, wanted);
+  if (!found || !(await isInsideTarget(ctx.db, visit, found, wanted))) throw notFound('file');
   if (wanted.rendition === 'original') {
     if (!mayDownload(visit.rights, 'original') && !SHOWN_WHOLE.test(found.file.mimeType))
       throw downloadsOff();
