@@ -9,6 +9,7 @@ import { onlyRow, type Database } from '../db/database';
 import { SHORT_PAGE, readPage } from '../db/paging';
 import { activityEntries } from '../db/schema/activity';
 import { linkOpens, visitors } from '../db/schema/visitors';
+import { takeRoomForTraces } from '../limits/recordRoom';
 import { announceLink } from '../sharing/announce';
 import type { Visit } from '../visitors/requireVisitor';
 import { isOwnVisit } from './ownerMarker';
@@ -26,7 +27,7 @@ const FEED_KIND: Partial<Record<Visit['targetType'], ActivityKind>> = {
   list: 'linkOpened',
 };
 
-export async function saveOpen(ctx: Context, visit: Visit, marker: string | null): Promise<void> {
+export async function saveOpen(ctx: Context, visit: Visit, marker: string | null, ip: string): Promise<void> {
   const { linkId, workspaceId, visitor } = visit;
   const openedAt = ctx.clock.now();
   const isOwnerOpen = await isOwnVisit(ctx, visit, marker);
@@ -36,6 +37,7 @@ export async function saveOpen(ctx: Context, visit: Visit, marker: string | null
     gt(linkOpens.openedAt, openedAt - SAME_OPEN_MS),
   );
   if (visit.isPreview || (await ctx.db.$count(linkOpens, isRepeat)) > 0) return;
+  if (!(await takeRoomForTraces(ctx, { ...visit, visitorId: visitor.id, ip }))) return;
 
   await ctx.db.transaction(async (tx) => {
     const open = { linkId, visitorId: visitor.id, openedAt, isOwnerOpen };

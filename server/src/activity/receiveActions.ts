@@ -17,7 +17,7 @@ import { galleryItems as items, replacedFiles as replaced } from '../db/schema/g
 import { publish, transactAndPublish } from '../events/publish';
 import { spendThroughLink, type Spender } from '../limits/linkLimit';
 import { spend } from '../limits/rateLimit';
-import { roomOf, ROW_BYTES, takeVisitorsRoom } from '../limits/recordRoom';
+import { RECEIPT_BYTES, roomOf, ROW_BYTES, takeRoomForTraces, takeVisitorsRoom } from '../limits/recordRoom';
 import { announceTallies } from '../review/tallies';
 import { announceToThread, linkOf } from '../review/threads';
 import type { Visit } from '../visitors/requireVisitor';
@@ -47,6 +47,17 @@ function storedBytes(action: ClientAction): number {
   );
 }
 
+const addsMark = (action: ClientAction): boolean =>
+  action.type === 'pick' ||
+  (action.type === 'heart' && action.on) ||
+  (action.type === 'verdict' && Boolean(action.verdict));
+
+const traceBytes = (actions: ClientAction[]): number =>
+  actions.length * RECEIPT_BYTES + actions.filter(addsMark).length * ROW_BYTES;
+
+/** Whether the account has room for a call's comments and selections, and for the rest. */
+type Room = Record<'forWords' | 'forTraces', boolean>;
+
 const isRemark = (action: ClientAction): boolean =>
   action.type === 'verdict'
     ? action.verdict === 'changeRequest'
@@ -59,7 +70,7 @@ async function countActions(ctx: Context, who: Spender, actions: ClientAction[])
   await spendThroughLink(ctx, SELECTIONS, who, selections.length);
 }
 
-async function findRoom(
+async function findRoomForWords(
   ctx: Context,
   { workspaceId }: Visit,
   who: Spender,
@@ -119,23 +130,25 @@ async function applyOnce(
   visit: Visit,
   action: PhotoAction,
   lists: LinkedList[],
-  hasRoom: boolean,
+  room: Room,
 ): Promise<Refusal[]> {
   const receipt = { galleryId: visit.targetId, id: action.id };
   const { rowCount } = await tx.insert(appliedActions).values(receipt).onConflictDoNothing();
   if (rowCount === 0) return [];
 
-  const fits = hasRoom || !('bodyEnc' in action);
+  const hasWords = 'bodyEnc' in action;
+  const fits = hasWords ? room.forWords : room.forTraces || !addsMark(action);
   const code = fits ? await checkAction(tx, visit, action, lists) : 'no_room';
   if (!code) {
     await saveAction(ctx, tx, visit, action, lists);
-    return [];
+    // Taking something back needs no room, and can go without its receipt.
+    if (hasWords || room.forTraces) return [];
   }
-  // With no receipt, a client that missed this refusal is refused again, not told that all is well.
+  // With no receipt, a client that missed a refusal is refused again, not told that all is well.
   await tx
     .delete(appliedActions)
     .where(and(eq(appliedActions.galleryId, receipt.galleryId), eq(appliedActions.id, action.id)));
-  return [{ id: action.id, code, message: REFUSALS[code] }];
+  return code ? [{ id: action.id, code, message: REFUSALS[code] }] : [];
 }
 
 export async function receiveActions(
@@ -146,7 +159,10 @@ export async function receiveActions(
 ): Promise<{ revision: number; refused: Refusal[] }> {
   const who = { linkId: visit.linkId, visitorId: visit.visitor.id, ip };
   await countActions(ctx, who, actions);
-  const hasRoom = await findRoom(ctx, visit, who, actions);
+  const room = {
+    forWords: await findRoomForWords(ctx, visit, who, actions),
+    forTraces: await takeRoomForTraces(ctx, { ...visit, ...who }, traceBytes(actions)),
+  };
 
   return transactAndPublish(ctx.db, async (tx) => {
     const revision = await nextRevision(tx, visit.visitor.id);
@@ -154,7 +170,7 @@ export async function receiveActions(
     const found = await findPhotos(tx, visit.targetId, actions);
     const lists = found.some(isChoice) ? await lockedLists(tx, visit) : [];
     for (const action of found)
-      refused.push(...(await applyOnce(ctx, tx, visit, action, lists, hasRoom)));
+      refused.push(...(await applyOnce(ctx, tx, visit, action, lists, room)));
     if (refused.length < found.length) await announceToOthers(tx, visit, found);
     // A refusal means that their page is behind, as when a photo has been deleted.
     if (refused.length > 0) await publish(tx, `visitor:${visit.visitor.id}`, { kind: 'gallery' });

@@ -30,7 +30,7 @@ export const visitorRoutes: Route[] = [
     });
   }),
   route(logOpen, async (ctx, { request, body }) => {
-    await saveOpen(ctx, await requireVisitor(ctx, request), body.marker);
+    await saveOpen(ctx, await requireVisitor(ctx, request), body.marker, request.ip);
     return {};
   }),
 ];

@@ -1,6 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { replyToClient } from '@glassine/core/api/contracts/activity';
+import { logOpen } from '@glassine/core/api/contracts/clientActions';
 import { changeLink } from '@glassine/core/api/contracts/sharing';
+import { reportDownload, startVisit } from '@glassine/core/api/contracts/visitors';
 import { createClient } from '@glassine/core/clients/editClients';
 import { HOUR } from '@glassine/core/clock';
 import { GB, MB } from '@glassine/core/rules/sizes';
@@ -10,11 +12,11 @@ import { arriveAs } from '../../../dev/testing/activity';
 import { publishShoot } from '../../../dev/testing/activityShoot';
 import { requestFiles } from '../../../dev/testing/requests';
 import { startTestServer } from '../../../dev/testing/server';
-import { publishGallery, shareItems } from '../../../dev/testing/sharing';
+import { publishGallery, shareItems, visit } from '../../../dev/testing/sharing';
 import { requestSignatures, signAs } from '../../../dev/testing/signatures';
 import { saveGrants } from '../sharing/grants';
 import { createTemplate } from '../signatures/templates';
-import { requireRoomForRecords } from './recordRoom';
+import { RECEIPT_BYTES, requireRoomForRecords, ROW_BYTES, takeRoomForTraces } from './recordRoom';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -34,6 +36,10 @@ async function fill(table, column, where, bytes) {
 
 const storeFiles = ({ userId }, bytes) =>
   pool.query('update users set storage_used = $2 where id = $1', [userId, bytes]);
+
+const countOf = async (rows) => (await pool.query(`select from ${rows}`)).rowCount;
+/** Leaves a crowd this much room, without writing 550 MB. */
+const leaveRoom = (owner, bytes) => storeFiles(owner, bytes - 550 * MB);
 
 test('all that a studio keeps besides its files is bounded by the storage used', async () => {
   const { open, owner, gallery, linkId, url, photos } = await publishShoot(server, 1);
@@ -100,12 +106,65 @@ test('visitors who write a lot leave half of the room for the others, and the st
 test('signers’ answers are bounded, by a refusal that loses nothing', async () => {
   const { open, owner } = await publishShoot(server, 1);
   const requested = await requestSignatures(open);
-  // Leaves no room, without writing 550 MB.
-  await storeFiles(owner, -550 * MB);
-  await expect(signAs(server, requested, 'Ana')).rejects.toMatchObject({ status: 429 });
-  await storeFiles(owner, MB);
   await signAs(server, requested, 'Ana');
+  await fill('signature_submissions', 'answers_enc', `request_id = '${requested.id}'`, MB);
+  const next = await requestSignatures(open);
+  await leaveRoom(owner, MB);
+  await expect(signAs(server, next, 'Ana')).rejects.toMatchObject({
+    status: 429,
+    message: expect.stringContaining('signed documents'),
+  });
+  await storeFiles(owner, MB);
+  await signAs(server, next, 'Ana');
 });
+
+test('with no room, hearts and new visitors are refused and opens go unlisted, while guests look on', async () => {
+  const { owner, gallery, linkId, url, photos } = await publishShoot(server, 2);
+  const anna = await arriveAs(server, url, 'Anna');
+  const { api } = await visit(server, url);
+  await anna.heart(photos[0]);
+  const kept = async () => [
+    await countOf(`client_actions where gallery_id = '${gallery.id}'`),
+    await countOf(`applied_actions where gallery_id = '${gallery.id}'`),
+    await countOf(`link_opens where link_id = '${linkId}'`),
+    await countOf(`link_downloads where link_id = '${linkId}'`),
+  ];
+  const [, , opens] = await kept();
+  async function openAndDownload() {
+    await api.call(logOpen, { body: { marker: null } });
+    await api.call(reportDownload, { body: { fileCount: 1 } });
+  }
+
+  await leaveRoom(owner, 0);
+  expect(await anna.heart(photos[1])).toMatchObject([{ code: 'no_room' }]);
+  expect(await anna.heart(photos[0], false)).toEqual([]);
+  await openAndDownload();
+  await expect(visit(server, url)).rejects.toMatchObject({ status: 429 });
+  expect((await api.call(startVisit, { body: { exposed: false } })).listing.total).toBe(2);
+  expect(await kept()).toEqual([0, 1, opens, 0]);
+
+  await storeFiles(owner, 0);
+  await anna.heart(photos[1]);
+  await openAndDownload();
+  await visit(server, url);
+  expect(await kept()).toEqual([1, 2, opens + 1, 1]);
+}, 60_000);
+
+test('a wedding’s hearts fit an empty account, and past half of the room one guest stops only themselves', async () => {
+  const { open, owner, gallery, linkId, url } = await publishShoot(server, 1);
+  const take = (visitorId, bytes) =>
+    takeRoomForTraces(ctx, { workspaceId: open.workspace.id, linkId, visitorId, ip: 'venue' }, bytes);
+  expect(await take('2,000 guests', 2000 * 200 * (ROW_BYTES + RECEIPT_BYTES))).toBe(true);
+
+  await leaveRoom(owner, MB);
+  await pool.query(
+    'insert into applied_actions select $1, gen_random_uuid() from generate_series(1, 5000)',
+    [gallery.id],
+  );
+  expect([await take('troll', 10_000), await take('troll', 600)]).toEqual([true, false]);
+  expect(await take('anna', 600)).toBe(true);
+  await visit(server, url);
+}, 60_000);
 
 test('ordinary saves scan nothing', async () => {
   const { id } = (await publishShoot(server, 1)).open.workspace;

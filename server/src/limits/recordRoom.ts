@@ -1,16 +1,19 @@
 // Bounds what an account keeps in the database, which no file's charge covers. Measuring it takes a
 // scan, so each process remembers its last measurement and adds what it has let in since.
-import { ApiError } from '@glassine/core/api/errors';
-import { HOUR, MINUTE, SECOND } from '@glassine/core/clock';
+import { ApiError, isApiError } from '@glassine/core/api/errors';
+import { DAY, HOUR, MINUTE, SECOND } from '@glassine/core/clock';
 import { remembered } from '@glassine/core/lists';
 import { MB } from '@glassine/core/rules/sizes';
 import { mostRecordBytes } from '@glassine/core/rules/storageCharge';
 import { eq, sql } from 'drizzle-orm';
 import QuickLRU from 'quick-lru';
+import type { Context } from '../context';
 import { onlyRow, type Database } from '../db/database';
 import { preparedQuery } from '../db/prepared';
 import { users } from '../db/schema/accounts';
 import { workspaces } from '../db/schema/workspaces';
+import type { LinkHolder } from '../visitors/linkHolder';
+import { spendThroughLink, type Spender } from './linkLimit';
 
 /** For a row's ids and index entries, so that empty rows are not free. */
 export const ROW_BYTES = 500;
@@ -18,6 +21,12 @@ export const ROW_BYTES = 500;
 const UNMEASURED = { partOfRoom: 1 / 10, ms: HOUR };
 /** A release may be signed before any photo is uploaded. This holds 1,000 with the largest picture. */
 const MORE_FOR_ANSWERS = 500 * MB;
+/** Even with no files stored, this holds 2,000 guests with 200 hearts each in its first half. */
+const MORE_FOR_CROWDS = 500 * MB;
+/** Of the second half of a crowd's room, one visitor can take this part, in kilobytes. */
+const RATION = { name: 'crowdKilobytes', partOfRoom: 1 / 100, perMs: 30 * DAY };
+/** The id that is kept of each action, so that one sent again does nothing. */
+export const RECEIPT_BYTES = 100;
 
 interface Kind {
   name: string;
@@ -25,6 +34,8 @@ interface Kind {
   sources: [rows: string, bytes: string][];
   /** How long an account that looks full is taken to be so. Only measuring finds deletions. */
   staysFullMs: number;
+  /** While there seems to be room, it is not measured until this much has been let in. */
+  trifleBytes?: number;
 }
 
 const ACTIONS = 'client_actions join galleries on galleries.id = gallery_id';
@@ -63,6 +74,27 @@ const VISITORS: Kind = {
     ['deleted_comments join activity_entries using (id)', 'pg_column_size(comment)'],
   ],
   staysFullMs: MINUTE,
+};
+
+// Apart again, so that no number of hearts keeps a new client out.
+const OF_CROWDS = { staysFullMs: 10 * MINUTE, trifleBytes: MB / 10 };
+const eachRow = (rows: string): Kind['sources'][number] => [rows, String(ROW_BYTES)];
+const BY_VISITOR = 'join visitors on visitors.id = visitor_id';
+const VISITS: Kind = {
+  name: 'visits',
+  sources: ['visitors', `visitor_sessions ${BY_VISITOR}`].map(eachRow),
+  ...OF_CROWDS,
+};
+const TRACES: Kind = {
+  name: 'traces',
+  sources: [
+    eachRow(`${ACTIONS} and type not in ('comment', 'selection')`),
+    eachRow(`link_opens ${BY_VISITOR}`),
+    eachRow(`link_downloads ${BY_VISITOR}`),
+    eachRow('(select workspace_id from activity_entries where visitor_id is not null) entries'),
+    ['applied_actions join galleries on galleries.id = gallery_id', String(RECEIPT_BYTES)],
+  ],
+  ...OF_CROWDS,
 };
 
 export interface Room {
@@ -113,7 +145,8 @@ async function takeRoom(
   }));
   const fits = (): boolean => tally.measured + tally.added + bytes <= mostBytes;
   const isOld = Date.now() - tally.measuredAt >= (fits() ? UNMEASURED.ms : kind.staysFullMs);
-  if (isOld || tally.added > mostBytes * UNMEASURED.partOfRoom) {
+  const isTrifle = fits() && tally.added < (kind.trifleBytes ?? 0);
+  if ((isOld && !isTrifle) || tally.added > mostBytes * UNMEASURED.partOfRoom) {
     // Calls that arrive meanwhile go by the estimate, and start no scan of their own.
     Object.assign(tally, {
       measured: tally.measured + tally.added,
@@ -163,3 +196,36 @@ export const takeVisitorsRoom = (
   isHeavyUser: boolean,
 ): Promise<boolean> =>
   takeRoom(db, VISITORS, isHeavyUser ? { ...room, mostBytes: room.mostBytes / 2 } : room, bytes);
+
+type Guest = Spender & { workspaceId: string };
+
+/** Anyone has the first half. The second is rationed, so that no network or link can soon fill it. */
+async function takeCrowdsRoom(ctx: Context, kind: Kind, guest: Guest, bytes: number): Promise<boolean> {
+  const room = await roomOf(ctx.db, guest.workspaceId);
+  const mostBytes = room.mostBytes + MORE_FOR_CROWDS;
+  if (await takeRoom(ctx.db, kind, { ...room, mostBytes: mostBytes / 2 }, bytes)) return true;
+  const most = (mostBytes * RATION.partOfRoom) / 1000;
+  const ration = { ...RATION, name: `${RATION.name}:${kind.name}`, most };
+  try {
+    await spendThroughLink(ctx, ration, guest, Math.ceil(bytes / 1000));
+  } catch (error) {
+    if (isApiError(error, 'rate_limited')) return false;
+    throw error;
+  }
+  return takeRoom(ctx.db, kind, { ...room, mostBytes }, bytes);
+}
+
+/** For hearts, picks, verdicts, opens and downloads. */
+export const takeRoomForTraces = (ctx: Context, guest: Guest, bytes = ROW_BYTES): Promise<boolean> =>
+  takeCrowdsRoom(ctx, TRACES, guest, bytes);
+
+/** For a new visitor and their session. It goes by their browser, since they have no id yet. */
+export async function requireRoomForVisitor(
+  ctx: Context,
+  { link, sessionHash, ip }: LinkHolder,
+): Promise<void> {
+  const guest = { workspaceId: link.workspaceId, linkId: link.id, visitorId: sessionHash, ip };
+  if (await takeCrowdsRoom(ctx, VISITS, guest, 2 * ROW_BYTES)) return;
+  const message = 'This link has had too many new visitors. Let the sender know.';
+  throw new ApiError(429, 'rate_limited', message, HOUR / SECOND);
+}

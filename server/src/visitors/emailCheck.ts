@@ -14,6 +14,7 @@ import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
 import { networkOf } from '../limits/network';
 import { spend, spendOn } from '../limits/rateLimit';
+import { requireRoomForVisitor } from '../limits/recordRoom';
 import { CLIENT_WORDS } from '../mail/clientWords';
 import { isFitForMail } from '../mail/names';
 import { mayNameInCode } from '../mail/sendLetter';
@@ -135,6 +136,7 @@ export async function proveAddress(
 ): Promise<Visitor> {
   requirePasscode(holder);
   const before = await ensureSession(ctx, holder);
+  if (before.email && before.email !== email) await requireRoomForVisitor(ctx, holder);
   await redeemCode(
     ctx,
     { purpose: 'visitor', id: holder.link.id, email, formId, ip: holder.ip },

@@ -10,6 +10,7 @@ import { shareLinks } from '../db/schema/sharing';
 import { linkDownloads, linkOpens, visitorSessions, visitors } from '../db/schema/visitors';
 import { publish } from '../events/publish';
 import { spend } from '../limits/rateLimit';
+import { takeRoomForTraces } from '../limits/recordRoom';
 import { announceLink, announceLinks } from '../sharing/announce';
 import type { Visitor } from './linkHolder';
 import type { Visit } from './requireVisitor';
@@ -56,10 +57,11 @@ export async function saveLabel(ctx: Context, visit: Visit, label: string): Prom
 }
 
 /** The page reports a download, since only it knows that one finished and was no mere viewing. */
-export async function saveDownload(ctx: Context, visit: Visit, fileCount: number): Promise<void> {
+export async function saveDownload(ctx: Context, visit: Visit, fileCount: number, ip: string): Promise<void> {
   if (!mayDownload(visit.rights, 'web')) throw downloadsOff();
   const { linkId, visitor } = visit;
   await spend(ctx, REPORTS, visitor.id);
+  if (!(await takeRoomForTraces(ctx, { ...visit, visitorId: visitor.id, ip }))) return;
   await ctx.db.transaction(async (tx) => {
     await tx
       .insert(linkDownloads)

@@ -49,7 +49,7 @@ export const visitorsArea: Area = {
     ),
     route(readSharedFile, (ctx, { params, reply }) => sendSharedFile(ctx, reply, params)),
     route(reportDownload, async (ctx, { request, body }) => {
-      await saveDownload(ctx, await requireVisitor(ctx, request), body.fileCount);
+      await saveDownload(ctx, await requireVisitor(ctx, request), body.fileCount, request.ip);
       return {};
     }),
   ],

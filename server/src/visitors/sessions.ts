@@ -6,6 +6,7 @@ import { visitorSessions, visitors } from '../db/schema/visitors';
 import { takeTurn } from '../db/takeTurn';
 import { networkOf } from '../limits/network';
 import { spend } from '../limits/rateLimit';
+import { requireRoomForVisitor } from '../limits/recordRoom';
 import { visitorColumns, type LinkHolder, type Visitor } from './linkHolder';
 
 /** A venue's Wi-Fi is one network. */
@@ -36,6 +37,7 @@ export async function ensureSession(ctx: Context, holder: LinkHolder): Promise<V
   const { workspaceId, targetId } = link;
   const createdAt = ctx.clock.now();
   await spend(ctx, NEW_SESSIONS, `${link.id}:${networkOf(ip)}`);
+  await requireRoomForVisitor(ctx, holder);
 
   return ctx.db.transaction(async (tx) => {
     await takeTurn(tx, sessionHash);

@@ -9,6 +9,7 @@ import { takeTurn } from '../db/takeTurn';
 import { ACCESS_CHANGED } from '../events/eventStream';
 import { publish } from '../events/publish';
 import { spendThroughLink } from '../limits/linkLimit';
+import { requireRoomForVisitor } from '../limits/recordRoom';
 import type { LinkHolder, Visitor } from './linkHolder';
 import { announceVisitor } from './reports';
 import { passGates } from './requireVisitor';
@@ -31,6 +32,7 @@ export async function handBrowserTo(
   const isNamed = (person: Visitor): boolean => fold(person.label ?? '') === fold(label);
   // Counted by browser, since each change makes it another visitor.
   await spendThroughLink(ctx, CHANGES, { linkId, visitorId: sessionHash, ip });
+  await requireRoomForVisitor(ctx, holder);
 
   return ctx.db.transaction(async (tx) => {
     await takeTurn(tx, sessionHash);
