@@ -30,13 +30,13 @@ interface Sender {
 }
 
 /** A client who has opened a request's link and given their name. */
-export async function openDrop(service: Service, url: string, label: string): Promise<Sender> {
+export async function openDrop(service: Service, url: string, label: string, transfer = bufferTransfer): Promise<Sender> {
   const link = await visit(service, url);
   await link.api.call(nameVisitor, { body: { label } });
   const invitation = await openInvitation(link);
-  const target = dropTarget(link, invitation, primitives, bufferTransfer);
+  const target = dropTarget(link, invitation, primitives, transfer);
   const { publicKey } = await primitives.keyPairFromSeed(newKey(primitives));
-  const astray = dropTarget(link, { ...invitation, publicKey }, primitives, bufferTransfer);
+  const astray = dropTarget(link, { ...invitation, publicKey }, primitives, transfer);
   return {
     link,
     target,
