@@ -30,7 +30,12 @@ interface Sender {
 }
 
 /** A client who has opened a request's link and given their name. */
-export async function openDrop(service: Service, url: string, label: string, transfer = bufferTransfer): Promise<Sender> {
+export async function openDrop(
+  service: Service,
+  url: string,
+  label: string,
+  transfer = bufferTransfer,
+): Promise<Sender> {
   const link = await visit(service, url);
   await link.api.call(nameVisitor, { body: { label } });
   const invitation = await openInvitation(link);

@@ -206,11 +206,13 @@ export async function redeemCode(ctx: Context, scope: CodeScope, code: string): 
       throw error;
     }),
   );
-  if (verdict instanceof ApiError && verdict.code === 'wrong_code') throw await countFailure(ctx, scope, verdict);
+  if (verdict instanceof ApiError && verdict.code === 'wrong_code')
+    throw await countFailure(ctx, scope, verdict);
   await giveBack(ctx, guessing);
   if (verdict instanceof ApiError) throw verdict;
   // A code that gets used was wanted, and the failures before it were slips.
-  if (!verdict.wasUsed) await giveBack(ctx, [...sending(scope), [...failing(scope), MOST_FAILURES]]);
+  if (!verdict.wasUsed)
+    await giveBack(ctx, [...sending(scope), [...failing(scope), MOST_FAILURES]]);
   return verdict;
 }
 

@@ -27,7 +27,12 @@ const FEED_KIND: Partial<Record<Visit['targetType'], ActivityKind>> = {
   list: 'linkOpened',
 };
 
-export async function saveOpen(ctx: Context, visit: Visit, marker: string | null, ip: string): Promise<void> {
+export async function saveOpen(
+  ctx: Context,
+  visit: Visit,
+  marker: string | null,
+  ip: string,
+): Promise<void> {
   const { linkId, workspaceId, visitor } = visit;
   const openedAt = ctx.clock.now();
   const isOwnerOpen = await isOwnVisit(ctx, visit, marker);

@@ -17,7 +17,13 @@ import { galleryItems as items, replacedFiles as replaced } from '../db/schema/g
 import { publish, transactAndPublish } from '../events/publish';
 import { spendThroughLink, type Spender } from '../limits/linkLimit';
 import { spend } from '../limits/rateLimit';
-import { RECEIPT_BYTES, roomOf, ROW_BYTES, takeRoomForTraces, takeVisitorsRoom } from '../limits/recordRoom';
+import {
+  RECEIPT_BYTES,
+  roomOf,
+  ROW_BYTES,
+  takeRoomForTraces,
+  takeVisitorsRoom,
+} from '../limits/recordRoom';
 import { announceTallies } from '../review/tallies';
 import { announceToThread, linkOf } from '../review/threads';
 import type { Visit } from '../visitors/requireVisitor';

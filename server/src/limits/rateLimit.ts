@@ -122,7 +122,9 @@ export async function spend(ctx: Context, ...use: Use): Promise<number> {
 export async function waitFor(ctx: Context, limit: RateLimit, who: string): Promise<number> {
   const isTheirs = eq(rateCounters.key, keyOf([limit, who]));
   const [counter] = await ctx.db.select().from(rateCounters).where(isTheirs);
-  return counter && counter.used >= limit.most ? Math.max(0, counter.resetsAt - ctx.clock.now()) : 0;
+  return counter && counter.used >= limit.most
+    ? Math.max(0, counter.resetsAt - ctx.clock.now())
+    : 0;
 }
 
 /** For allowances, such as so many mails a day: work that is refused or fails uses none of them. */

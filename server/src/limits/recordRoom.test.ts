@@ -153,7 +153,11 @@ test('with no room, hearts and new visitors are refused and opens go unlisted, w
 test('a wedding’s hearts fit an empty account, and past half of the room one guest stops only themselves', async () => {
   const { open, owner, gallery, linkId, url } = await publishShoot(server, 1);
   const take = (visitorId, bytes) =>
-    takeRoomForTraces(ctx, { workspaceId: open.workspace.id, linkId, visitorId, ip: 'venue' }, bytes);
+    takeRoomForTraces(
+      ctx,
+      { workspaceId: open.workspace.id, linkId, visitorId, ip: 'venue' },
+      bytes,
+    );
   expect(await take('2,000 guests', 2000 * 200 * (ROW_BYTES + RECEIPT_BYTES))).toBe(true);
 
   await leaveRoom(owner, MB);

@@ -200,7 +200,12 @@ export const takeVisitorsRoom = (
 type Guest = Spender & { workspaceId: string };
 
 /** Anyone has the first half. The second is rationed, so that no network or link can soon fill it. */
-async function takeCrowdsRoom(ctx: Context, kind: Kind, guest: Guest, bytes: number): Promise<boolean> {
+async function takeCrowdsRoom(
+  ctx: Context,
+  kind: Kind,
+  guest: Guest,
+  bytes: number,
+): Promise<boolean> {
   const room = await roomOf(ctx.db, guest.workspaceId);
   const mostBytes = room.mostBytes + MORE_FOR_CROWDS;
   if (await takeRoom(ctx.db, kind, { ...room, mostBytes: mostBytes / 2 }, bytes)) return true;
@@ -216,8 +221,11 @@ async function takeCrowdsRoom(ctx: Context, kind: Kind, guest: Guest, bytes: num
 }
 
 /** For hearts, picks, verdicts, opens and downloads. */
-export const takeRoomForTraces = (ctx: Context, guest: Guest, bytes = ROW_BYTES): Promise<boolean> =>
-  takeCrowdsRoom(ctx, TRACES, guest, bytes);
+export const takeRoomForTraces = (
+  ctx: Context,
+  guest: Guest,
+  bytes = ROW_BYTES,
+): Promise<boolean> => takeCrowdsRoom(ctx, TRACES, guest, bytes);
 
 /** For a new visitor and their session. It goes by their browser, since they have no id yet. */
 export async function requireRoomForVisitor(

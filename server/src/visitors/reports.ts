@@ -57,7 +57,12 @@ export async function saveLabel(ctx: Context, visit: Visit, label: string): Prom
 }
 
 /** The page reports a download, since only it knows that one finished and was no mere viewing. */
-export async function saveDownload(ctx: Context, visit: Visit, fileCount: number, ip: string): Promise<void> {
+export async function saveDownload(
+  ctx: Context,
+  visit: Visit,
+  fileCount: number,
+  ip: string,
+): Promise<void> {
   if (!mayDownload(visit.rights, 'web')) throw downloadsOff();
   const { linkId, visitor } = visit;
   await spend(ctx, REPORTS, visitor.id);
