@@ -16,9 +16,6 @@ import type { OutgoingFile } from './target';
 /** How long a file waits for a read or a decode before it lets the next file go ahead. */
 export const SLOW_STEP_MS = 3 * SECOND;
 
-/** Reading, hashing and encrypting each take about as long, and with fewer a fast link waits. */
-const SEALED_AT_ONCE = 3;
-
 export interface Job extends SendContext {
   cipher: Cipher;
   sealPart: SealPart;
@@ -113,8 +110,8 @@ export async function sendOnlyPart(
 }
 
 /**
- * Parts are sealed in order as room allows, a few at once. Each then waits for `beforeSending`,
- * which holds up the sealing of no other.
+ * Parts are sealed in order as room allows, one being read while the last is being encrypted. Each
+ * then waits for `beforeSending`, which holds up the sealing of no other.
  */
 export function sendParts(
   job: Job,
@@ -126,7 +123,7 @@ export function sendParts(
   return new Promise((resolve, reject) => {
     async function feed(): Promise<unknown> {
       const sending: Promise<void>[] = [];
-      const unsealed: Promise<Bytes[]>[] = [];
+      let previous: Promise<Bytes[]> | undefined;
       for (const part of parts) {
         const { freeMemory, release } = await takeRoom(job);
         const sealing = seal(part);
@@ -135,7 +132,8 @@ export function sendParts(
           await sender.sendPart(part, pieces, freeMemory);
         });
         sending.push(sent.catch(reject).finally(release));
-        if (unsealed.push(sealing) === SEALED_AT_ONCE) await unsealed.shift();
+        await previous;
+        previous = sealing;
       }
       if (job.ahead) job.freeSlot();
       return Promise.all(sending);
