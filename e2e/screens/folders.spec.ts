@@ -39,6 +39,8 @@ test('keeping in step with a folder', async ({ page, context, server }) => {
   const notes = path.dirname(await onDisk('Notes/Running order.txt', 'Noon'));
   await pickFiles(page, notes, 'Upload a folder');
   await offerFolder(page, notes);
+  await button(page, 'Show all uploads').click();
+  await expect(button(page, 'Choose it')).toBeVisible();
   await capture(page, 'folder-choose-once-more');
   await button(page, 'Choose it').click();
   await expect(button(page, 'Choose it')).toBeHidden();

@@ -113,12 +113,16 @@ test('Upload a folder loses no file, and choosing it once more adds its empty fo
   const letThrough = swallow(server, /^PUT \/files/);
   await pickFiles(page, folder, 'Upload a folder');
   await offerFolder(page, path.dirname(await onDisk('Other/Plain.txt', 'one')));
+  await expect(uploadTray(page)).not.toContainText('once more');
+  await button(page, 'Show all uploads').click();
   await button(page, 'Choose it').click();
   await expect(page.getByText('That isn’t the folder that this upload came from.')).toBeVisible();
   await offerFolder(page, folder);
   await button(page, 'Choose it').click();
   await expect(button(page, 'Choose it')).toBeHidden();
   expect(await keptHandles(page)).toBe(1);
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
   letThrough();
   await expectUploaded(page, 3);
   expect(await pathsOnServer(studio)).toEqual(expect.arrayContaining(AWKWARD));

@@ -12,7 +12,10 @@ import { useServices } from '../../services/useServices';
 import { useUploads } from '../../state/uploads/useUploads';
 import { useWorkspaceHub } from '../../state/workspaces/useWorkspace';
 
-/** The one folder picker that gives every file gives no handle, so that is offered afterwards. */
+/**
+ * The one folder picker that gives every file gives no handle, so that is offered afterwards. It stays
+ * out of the tray, where it would read as a step that the upload needs.
+ */
 export function RememberFolder({ batch }: { batch: BatchView }): ReactNode {
   const { t } = useTranslation('uploads', { keyPrefix: 'remember' });
   const { folders } = useServices().uploader;

@@ -13,7 +13,6 @@ import { radius, space } from '../../theme';
 import { BatchSummary } from './BatchSummary';
 import { ChooseFolder } from './ChooseFolder';
 import { FindAgain } from './FindAgain';
-import { RememberFolder } from './RememberFolder';
 import { UploadLine } from './UploadLine';
 import { UploadsSheet } from './UploadsSheet';
 import { useQueueControls } from './useQueueControls';
@@ -65,11 +64,7 @@ function Tray({ batch, onOpen }: { batch: BatchView; onOpen(): void }): ReactNod
   return (
     <Glass role="region" aria-label={t('title')} radius={radius.tray} style={styles.tray}>
       <BatchSummary batch={batch} onOpen={onOpen} />
-      {stuck.length + unreachable + withoutFolder.length > 0 ? (
-        <Divider />
-      ) : (
-        <RememberFolder batch={batch} />
-      )}
+      {stuck.length + unreachable + withoutFolder.length > 0 && <Divider />}
       {stuck.slice(0, STUCK_SHOWN).map((placed) => (
         <UploadLine key={placed.upload.id} {...placed} />
       ))}

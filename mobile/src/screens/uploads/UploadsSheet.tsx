@@ -23,6 +23,7 @@ import { space } from '../../theme';
 import { BatchSummary } from './BatchSummary';
 import { ChooseFolder } from './ChooseFolder';
 import { FindAgain } from './FindAgain';
+import { RememberFolder } from './RememberFolder';
 import { UploadLine } from './UploadLine';
 import { beingAsked } from './UploadQuestionSheet';
 import { useAskToStop } from './useAskToStop';
@@ -159,9 +160,10 @@ function BatchHead({ batch }: { batch: BatchView }): ReactNode {
         {joinFacts(t('toFolder', { label: batch.label }), formatAgo(batch.createdAt))}
       </Text>
       <GroupCell index={0} count={batch.uploads.length + 1}>
-        <View style={styles.summary}>
+        <Stack style={styles.summary}>
           <BatchSummary batch={batch} />
-        </View>
+          <RememberFolder batch={batch} />
+        </Stack>
       </GroupCell>
     </>
   );
