@@ -1,3 +1,4 @@
+import { patchGallery } from '@glassine/core/api/contracts/galleries';
 import { postFolders } from '@glassine/core/api/contracts/library';
 import { listFolderShares } from '@glassine/core/api/contracts/sharing';
 import { countPicked, createFile, putComingFiles } from '@glassine/core/api/contracts/uploads';
@@ -7,6 +8,7 @@ import { systemClock } from '@glassine/core/clock';
 import { sourceFromBytes } from '@glassine/core/uploads/picking/source';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { press, sharingServer } from '../../../jest/sharing';
 import { uploadsServices } from '../../../jest/uploads';
@@ -14,6 +16,7 @@ import type { TaskName } from '../../state/background/useScheduler';
 import { SharingProvider } from '../../state/sharing/SharingProvider';
 import { UploadsProvider } from '../../state/uploads/UploadsProvider';
 import { ViewerContext } from '../../state/viewer/useViewer';
+import { useRefreshRows } from '../../state/workspaces/useRows';
 import { UploadTray } from '../uploads/UploadTray';
 import { GalleriesList } from './GalleriesList';
 import { GalleryScreen } from './GalleryScreen';
@@ -30,6 +33,13 @@ const stateOf = (id: string, status: string) => ({
   pictures: [],
 });
 
+let sendLiveEvent: () => Promise<void>;
+function LiveEvents() {
+  const refresh = useRefreshRows();
+  useEffect(() => void (sendLiveEvent = refresh), [refresh]);
+  return null;
+}
+
 test('photos chosen from New gallery make a gallery, which is ready before the last original', async () => {
   const {
     api: { call },
@@ -42,6 +52,12 @@ test('photos chosen from New gallery make a gallery, which is ready before the l
   routes.set(createFile, ({ body }) => stateOf(body.id, 'uploading'));
   routes.set(countPicked, () => ({ awaited: 2, picked: 1 }));
   routes.set(putComingFiles, () => ({}));
+
+  let letPhotosIn = () => {};
+  const admitted = new Promise<void>((resolve) => (letPhotosIn = resolve));
+  const save = routes.get(patchGallery)!;
+  const placing = jest.fn((input) => admitted.then(() => save(input)));
+  routes.set(patchGallery, placing);
 
   let letOriginalsArrive = () => {};
   const arriving = new Promise<void>((resolve) => (letOriginalsArrive = resolve));
@@ -69,6 +85,7 @@ test('photos chosen from New gallery make a gallery, which is ready before the l
             <Stack.Screen name="Gallery" component={GalleryScreen} />
           </Stack.Navigator>
           <UploadTray />
+          <LiveEvents />
         </SharingProvider>
       </ViewerContext>
     </UploadsProvider>,
@@ -79,8 +96,20 @@ test('photos chosen from New gallery make a gallery, which is ready before the l
   await press('Upload photos');
   await fireEvent.changeText(await screen.findByLabelText('Title'), 'Dolomites');
   await press('Create gallery');
-  await screen.findByText(/^Gallery ready.+0 of 2 originals uploaded$/);
+
+  // Publishing early: photos that wait for their place are not left out, and the sheet sees them come.
+  await waitFor(() => expect(placing).toHaveBeenCalled());
+  await press('Publish');
+  await screen.findByText(/^0 photos.+original quality$/);
+  expect(screen.queryByText(/left out of this gallery/)).toBeNull();
+  await act(async () => letPhotosIn());
+  await screen.findByText(/^Gallery ready.+0 of 2 originals uploaded$/, {
+    includeHiddenElements: true,
+  });
   expect(held.gallery.sections[0].fileIds).toHaveLength(2);
+  await act(() => sendLiveEvent());
+  await screen.findByText(/^2 photos.+original quality$/);
+  await press('Close');
 
   await press('Stop batch');
   await screen.findByText(/^2 photos will leave the gallery.+1 that clients have picked/);

@@ -6,7 +6,7 @@ import { DatePicker } from '../../components/controls/DatePicker';
 import { Field } from '../../components/form/Field';
 import { formatDate } from '../../locales/format';
 
-const PRESET_DAYS = [7, 30, YEAR_DAYS];
+const SHORT_DAYS = [7, 30];
 const SUGGESTED_DAYS = 14;
 
 type Choice = number | 'never' | 'date';
@@ -14,19 +14,19 @@ type Choice = number | 'never' | 'date';
 interface Props {
   label: string;
   value: number | null;
+  withoutYear?: boolean;
   onChange(expiresAt: number | null): void;
 }
 
-export function ExpiryField({ label, value, onChange }: Props): ReactNode {
+export function ExpiryField({ label, value, withoutYear, onChange }: Props): ReactNode {
   const { t } = useTranslation('sharing', { keyPrefix: 'expiry' });
   const [now] = useState(Date.now);
+  const presetDays = withoutYear ? SHORT_DAYS : [...SHORT_DAYS, YEAR_DAYS];
   const [choice, setChoice] = useState<Choice>(() =>
-    value === null
-      ? 'never'
-      : (PRESET_DAYS.find((days) => endOfDay(now, days) === value) ?? 'date'),
+    value === null ? 'never' : (presetDays.find((days) => endOfDay(now, days) === value) ?? 'date'),
   );
   const options: { value: Choice; label: string }[] = [
-    ...PRESET_DAYS.map((count) => ({
+    ...presetDays.map((count) => ({
       value: count,
       label: count === YEAR_DAYS ? t('year') : t('days', { count }),
     })),

@@ -22,6 +22,8 @@ import { useComposer } from '../messages/useComposer';
 interface Props {
   open: OpenWorkspace;
   sending: Sending;
+  /** Leaves the designed message to the link's own screen. */
+  plain?: boolean;
   getUrl(): Promise<string>;
   onHandedOver?(): void;
   /** Adds an Open button. */
@@ -53,7 +55,7 @@ function Way({ icon, label, expanded, onPress }: WayProps): ReactNode {
 }
 
 /** The ways to pass a link on. The server cannot send one, because it would see the key. */
-export function HandOver({ open, sending, getUrl, onHandedOver, onOpen }: Props): ReactNode {
+export function HandOver({ open, sending, plain, getUrl, onHandedOver, onOpen }: Props): ReactNode {
   const { t } = useTranslation('sharing', { keyPrefix: 'handOver' });
   const { copyText, composerAbilities, shareText } = useServices();
   const styles = useStyles();
@@ -72,15 +74,17 @@ export function HandOver({ open, sending, getUrl, onHandedOver, onOpen }: Props)
 
   return (
     <Stack gap="sm">
-      <View style={[styles.outlined, styles.offer]}>
-        <Row
-          chevron
-          icon="mail-open-outline"
-          title={t('design')}
-          subtitle={t('designHint')}
-          onPress={() => setDesigning(true)}
-        />
-      </View>
+      {!plain && (
+        <View style={[styles.outlined, styles.offer]}>
+          <Row
+            chevron
+            icon="mail-open-outline"
+            title={t('design')}
+            subtitle={t('designHint')}
+            onPress={() => setDesigning(true)}
+          />
+        </View>
+      )}
       <Stack row wrap gap="sm">
         <Way icon="copy-outline" label={t('copy')} onPress={copy} />
         <Way icon="mail-outline" label={t('mail')} onPress={mail} />

@@ -44,6 +44,7 @@ export function LinkReady({ open, subject, link }: Props): ReactNode {
       </Group>
       <Stack gap="sm">
         <SendLink
+          plain={!gallery}
           open={open}
           target={{ title: name, gallery, item }}
           link={{ ...settings, id: link.linkId, rights, hasPasscode: settings.passcode !== null }}

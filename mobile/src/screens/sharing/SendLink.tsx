@@ -10,11 +10,12 @@ interface Props {
   open: OpenWorkspace;
   target: Pick<Sending, TargetFacts>;
   link: Omit<Sending, TargetFacts | 'kind'>;
+  plain?: boolean;
   getUrl(): Promise<string>;
 }
 
 /** `HandOver` for files and galleries. */
-export function SendLink({ open, target, link, getUrl }: Props): ReactNode {
+export function SendLink({ target, link, ...rest }: Props): ReactNode {
   const sending = { ...link, ...target, kind: kindOfDelivery(target.gallery, link.rights) };
-  return <HandOver open={open} sending={sending} getUrl={getUrl} onOpen={useOpenAsOwner()} />;
+  return <HandOver {...rest} sending={sending} onOpen={useOpenAsOwner()} />;
 }

@@ -15,6 +15,7 @@ import { useClosing } from '../../components/sheet/useClosing';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { joinFacts } from '../../locales/format';
+import { useGalleries } from '../../state/galleries/useGalleries';
 import { useLibrary } from '../../state/library/useLibrary';
 import { useAskForPush } from '../../state/notifications/useAskForPush';
 import { useCreateLink } from '../../state/sharing/useCreateLink';
@@ -52,11 +53,19 @@ function firstExpiry({ open, subject, presets }: Props): number | null {
   return days === null ? null : endOfDay(open.clock.now(), days);
 }
 
+/** A gallery may gain its photos and its cover while the sheet is open. Whether this publishes it stays. */
+function useAsItIsNow(subject: Shareable): Shareable {
+  const galleries = useGalleries().data;
+  if (!isGallery(subject)) return subject;
+  const current = galleries?.find(({ id }) => id === subject.id) ?? subject;
+  return { ...current, publishedAt: subject.publishedAt };
+}
+
 export function ShareSheet(props: Props): ReactNode {
   const { open, subject, clientLinkId, onClosed } = props;
   const { t } = useTranslation(['sharing', 'common']);
   const askForPush = useAskForPush();
-  const description = describeSubject(subject, useLibrary(open.workspace.id));
+  const description = describeSubject(useAsItIsNow(subject), useLibrary(open.workspace.id));
   const { name, heading, facts, item, publishes } = description;
   const form = useLinkForm({
     name: '',
@@ -126,6 +135,7 @@ export function ShareSheet(props: Props): ReactNode {
             control={form.control}
             open={open}
             recipientsHint={addresses.hint}
+            plain={!isGallery(subject)}
             gallery={isGallery(subject) ? subject : undefined}
           />
         </>

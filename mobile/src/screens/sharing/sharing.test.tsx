@@ -92,6 +92,20 @@ test('a folder goes to pasted recipients by the phone’s mail, and is copied ag
   expect(screen.queryByRole('button', { name: 'Copy link' })).toBeNull();
 });
 
+test('sending a folder leaves the language and the designed message to its link’s screen', async () => {
+  await shareFolder();
+  expect(screen.queryByText(/^(Language|1 year)$/)).toBeNull();
+  await press('Create link');
+  await screen.findByText('Copied, and ready to paste');
+  expect(screen.queryByText('Send a designed message')).toBeNull();
+
+  await press('Done');
+  await press(/Not opened by client/);
+  expect(await screen.findByText('Send a designed message')).toBeOnTheScreen();
+  await press('Change settings');
+  expect(await screen.findByText('Language')).toBeOnTheScreen();
+});
+
 test('a failure keeps what was typed, and a refused clipboard is not called copied', async () => {
   const copyText = (text: unknown) =>
     Promise.resolve(text).then(() => Promise.reject(new Error('Refused')));

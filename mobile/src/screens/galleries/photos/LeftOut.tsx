@@ -1,10 +1,10 @@
-import type { Arrangement } from '@glassine/core/galleries/arrangement';
 import {
   addLeftOut,
   leftOutOf,
   setTakesRaws,
   type LeftOutFile,
 } from '@glassine/core/galleries/leftOut';
+import { hasFilesFor } from '@glassine/core/uploads/queue/snapshot';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,18 +21,22 @@ import { useClosing } from '../../../components/sheet/useClosing';
 import { isolated } from '../../../locales/format';
 import { useArrangement } from '../../../state/galleries/useGalleries';
 import { useLibrary } from '../../../state/library/useLibrary';
+import { useAppSelector } from '../../../state/store';
 import { space } from '../../../theme';
 import { ItemPicture } from '../../library/ItemPicture';
 import type { Photos } from './usePhotos';
 
 const NAMED_AT_FIRST = 3;
 
-function useLeftOut(open: OpenWorkspace, arrangement: Arrangement | undefined): LeftOutFile[] {
+function useLeftOut(open: OpenWorkspace, galleryId: string): LeftOutFile[] {
   const library = useLibrary(open.workspace.id);
-  return useMemo(
-    () => (arrangement ? leftOutOf(arrangement, library) : []),
-    [arrangement, library],
-  );
+  const arrangement = useArrangement(open, galleryId).data;
+  const isFilling = useAppSelector(({ uploadQueue }) => hasFilesFor(uploadQueue, galleryId));
+  return useMemo(() => {
+    const leftOut = arrangement ? leftOutOf(arrangement, library) : [];
+    // An upload reaches its folder before it has its place in the gallery.
+    return isFilling ? leftOut.filter(({ reason }) => reason !== 'notAdded') : leftOut;
+  }, [arrangement, library, isFilling]);
 }
 
 interface Props {
@@ -46,7 +50,7 @@ interface Props {
 /** Names what a gallery leaves out of its folders. */
 export function LeftOutNotice({ open, galleryId, onReview, style }: Props): ReactNode {
   const { t } = useTranslation('galleries', { keyPrefix: 'leftOut' });
-  const leftOut = useLeftOut(open, useArrangement(open, galleryId).data);
+  const leftOut = useLeftOut(open, galleryId);
   const [most, setMost] = useState(NAMED_AT_FIRST);
   if (leftOut.length === 0) return null;
   const names = leftOut
@@ -72,7 +76,7 @@ export function LeftOutSheet({ photos }: { photos: Photos }): ReactNode {
   const { t } = useTranslation('galleries', { keyPrefix: 'leftOut' });
   const { editor, query, change } = photos;
   const closing = useClosing(() => photos.setOpenStep(null));
-  const leftOut = useLeftOut(editor.open, query.data);
+  const leftOut = useLeftOut(editor.open, photos.gallery.id);
   const takesRaws = query.data?.takesRaws ?? false;
   const rawSwitch = (
     <Group style={styles.raws}>

@@ -69,9 +69,11 @@ interface Props {
   /** Only a gallery's link has an audience. */
   gallery: Gallery | undefined;
   recipientsHint?: string;
+  /** Leaves a year's expiry and the language to the link's own settings. */
+  plain?: boolean;
 }
 
-export function LinkFields({ control, open, gallery, recipientsHint }: Props): ReactNode {
+export function LinkFields({ control, open, gallery, recipientsHint, plain }: Props): ReactNode {
   const { t } = useTranslation('sharing');
   const expiry = useController({ control, name: 'expiresAt' }).field;
   const { value: rights, onChange } = useController({ control, name: 'rights' }).field;
@@ -81,7 +83,12 @@ export function LinkFields({ control, open, gallery, recipientsHint }: Props): R
     <>
       {gallery && <AudienceField control={control} open={open} gallery={gallery} />}
       <RecipientsField control={control} hint={recipientsHint} />
-      <ExpiryField label={t('expiry.label')} value={expiry.value} onChange={expiry.onChange} />
+      <ExpiryField
+        label={t('expiry.label')}
+        value={expiry.value}
+        withoutYear={plain}
+        onChange={expiry.onChange}
+      />
       <Group>
         <SwitchRow
           icon="download-outline"
@@ -93,7 +100,7 @@ export function LinkFields({ control, open, gallery, recipientsHint }: Props): R
           }
         />
         <PasscodeRows control={control} />
-        <LanguageRow value={language.value} onChange={language.onChange} />
+        {!plain && <LanguageRow value={language.value} onChange={language.onChange} />}
       </Group>
     </>
   );
