@@ -23,7 +23,6 @@ test('a wedding gets a link for the couple and one for their guests', async ({ s
   expect(ana.rights).toEqual(RIGHTS_OF.client);
 
   await tab(page, 'Links').click();
-  await button(page, /^Client.*Not opened/).click();
   await button(page, 'Share with guests, Off').click();
   await page.getByText('New link for guests').click();
   await button(page, /^Name and rights/).click();
@@ -34,6 +33,7 @@ test('a wedding gets a link for the couple and one for their guests', async ({ s
   await pick(page, 'Client');
   await pick(page, 'Guests');
   const guestUrl = await finishSharing(page);
+  await button(page, /^Client.*Not opened/).click();
   await expect(button(page, 'Share with guests, Table cards')).toBeVisible();
   const guest = await arriveAs(server, guestUrl, 'Gus');
   await ana.heart(photos.robe.id);

@@ -71,7 +71,7 @@ export const audiences = {
     label: 'Share with guests',
     none: 'Off',
     create: 'New link for guests',
-    offHint: 'Attach a guests’ link, and your client can pass it on from their page.',
+    offHint: 'Gives your client a second link to pass on, without the photos that they hide.',
     onHint: 'Your client’s page gives this link and its QR code.',
     limitedHint: 'Your client can only pass on a guests’ link that shows no more than their own.',
     revokeToo: 'Also revoke “{{name}}”, the guests’ link that it passes on',

@@ -217,7 +217,7 @@ export const galleries = {
     between: '{{least, number}} to {{most, number}}',
     together: 'Chosen together',
     togetherHint: 'People see each other’s picks, under one count.',
-    aloneHint: 'Each person now fills their own.',
+    aloneHint: 'While this is off, each person fills their own.',
     afresh: 'Hearts are not added, and a list with picks can’t be switched.',
     hasDate: 'Due date',
     dueOn: 'Due on',

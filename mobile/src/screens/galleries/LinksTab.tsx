@@ -12,6 +12,7 @@ import { ScreenScroll } from '../../components/screen/ScreenScroll';
 import { Stack } from '../../components/Stack';
 import { useLinkCommands } from '../../state/sharing/useLinkCommands';
 import { useLinks, type SentLink } from '../../state/sharing/useLinks';
+import { GuestLinkChoice } from '../sharing/detail/AudienceRows';
 import { LinkVisitors } from '../sharing/detail/LinkVisitors';
 import { LinkRow } from '../sharing/LinkRow';
 import { SendLink } from '../sharing/SendLink';
@@ -24,9 +25,15 @@ interface Props {
 }
 
 function SendAgain({ open, gallery, link }: Props & { link: SentLink }): ReactNode {
-  const { getUrl } = useLinkCommands(open, link.id, gallery.id);
+  const commands = useLinkCommands(open, link.id, gallery.id);
+  const target = { title: gallery.title, gallery };
   return (
-    <SendLink open={open} target={{ title: gallery.title, gallery }} link={link} getUrl={getUrl} />
+    <>
+      <SendLink open={open} target={target} link={link} getUrl={commands.getUrl} />
+      {link.rights.hiding && (
+        <GuestLinkChoice open={open} gallery={gallery} link={link} commands={commands} />
+      )}
+    </>
   );
 }
 

@@ -42,7 +42,7 @@ export function TableCardsRow({ getUrl }: Pick<LinkCommands, 'getUrl'>): ReactNo
   );
 }
 
-function GuestLinkChoice({ open, gallery, link, commands }: Props): ReactNode {
+export function GuestLinkChoice({ open, gallery, link, commands }: Props): ReactNode {
   const { t } = useTranslation('audiences', { keyPrefix: 'guestLink' });
   const attempt = useAttempt();
   const share = useShare();
