@@ -165,6 +165,7 @@ test('two signers fill in their own fields, the owner countersigns, and the temp
     '北京市朝阳区',
   );
   await consentAndSign(page);
+  await expect(page.getByText('Your signature was added')).toBeVisible();
   await expect(page.frameLocator('iframe:not([inert])').getByText('1 of 3')).toBeVisible();
   const [contract, added, certificate] = await readPages(
     (await downloadBy(page, 'Save a copy')).bytes,

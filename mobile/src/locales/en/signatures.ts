@@ -256,6 +256,7 @@ export const signatures = {
     consent: 'I agree to sign electronically',
     needed: 'Fill this in to sign.',
     submit: 'Sign document',
+    done: 'Your signature was added',
     name: 'Full name',
     method: 'How to sign',
     draw: 'Draw',

@@ -86,6 +86,7 @@ export function CountersignSheet({ visible, ...props }: Props & { visible: boole
   function finish(): void {
     setEntries(undefined);
     props.onClose();
+    toast.success(t('countersign.done'));
   }
 
   return (
