@@ -88,6 +88,10 @@ test('on a phone a photo can be both picked and hidden, and guests have a slides
   await giveName(page, 'Ana');
   await expect(button(page, /^Hide /)).toHaveCount(0);
   await fromMore(page, 'Hide photos from guests');
+  await page.route('**/visit/hidden', (route) => route.abort());
+  await button(tile(page, 'kiss.jpg'), 'Hide from guests').click();
+  await expect(page.getByText(/^Guests may still see it\./)).toBeVisible();
+  await page.unroute('**/visit/hidden');
   await button(tile(page, 'kiss.jpg'), 'Hide from guests').click();
   await button(page, 'Done').click();
   await expect(button(page, /^Hide /)).toHaveCount(1);

@@ -73,6 +73,7 @@ test('two people fill one list, one of them offline for a while, and each sendin
     await press(barOf(ben), 'Review');
     await press(ben, 'Send 3 photos');
     await expect(ben.getByRole('dialog', { name: 'Waiting to send' })).toBeVisible();
+    expect(await ben.getByText('Undo', { exact: true }).count()).toBe(0);
     for (const number of [3, 5]) await pickOf(ana, number).click();
     await expect(page.getByText(/4 of 3 photos/)).toBeVisible();
     await ben.context().setOffline(false);

@@ -21,6 +21,7 @@ import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { TextArea } from '../kit/Field';
 import { Notice } from '../kit/Notice';
+import { currentToast } from '../kit/toast';
 import { useAction } from '../kit/useAction';
 import { openLightbox } from '../lightbox/opening';
 import { useLink } from '../link/useLink';
@@ -99,6 +100,8 @@ export function SelectionReview({ onClose }: { onClose: () => void }): JSX.Eleme
     const id = crypto.randomUUID();
     const bodyEnc = note.trim() ? await sealText(id, commentText.parse(note)) : null;
     act({ id, type: 'selection', photoIds, bodyEnc, ...(list && placeIn(list)) });
+    // An Undo that is still on offer could no longer change what was sent.
+    currentToast.value = null;
   });
 
   function enlarge(photoId: string): void {

@@ -48,6 +48,7 @@ export async function toggleHidden(link: OpenedLink, id: string): Promise<void> 
     toast(text.hidden);
     await introduce(link);
   } catch (error) {
-    toast(describeError(error));
+    const cause = describeError(error);
+    toast(body.hidden ? text.notHidden(cause) : cause);
   }
 }

@@ -1,7 +1,7 @@
 import { LONG_TITLE, themeAt } from '@glassine/core/rules/galleryThemes';
-import { kindOf } from '@glassine/core/previews/kinds';
 import type { SharedGallery } from '@glassine/core/visitors/openLink';
 import type { JSX } from 'preact';
+import { wordsToCount } from '../items/fileFacts';
 import { useCollection } from '../items/useCollection';
 import { BrandMark } from '../kit/BrandMark';
 import { classes } from '../kit/classes';
@@ -14,8 +14,7 @@ import './Cover.css';
 export function Cover({ gallery }: { gallery: SharedGallery }): JSX.Element {
   const { title, cover, dateline, theme } = gallery;
   const { listing, files } = useCollection();
-  const allPhotos = files.value.every((file) => ['photo', 'raw'].includes(kindOf(file)));
-  const count = (allPhotos ? text.photos : text.files)(listing.value.total);
+  const count = wordsToCount(files.value)(listing.value.total);
   const picture = cover?.pictures.thumbnail
     ? cover
     : files.value.find((file) => file.pictures.thumbnail);

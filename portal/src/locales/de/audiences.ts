@@ -7,6 +7,7 @@ export const hiding: typeof en.hiding = {
   section: (name) => `${name} für Gäste ausblenden`,
   badge: 'Für Gäste ausgeblendet',
   hidden: 'Für Gäste ausgeblendet. Sie sehen es weiterhin.',
+  notHidden: (cause) => `Gäste sehen es möglicherweise noch. ${cause}`,
   shown: 'Sie blenden es nicht mehr aus.',
   notYours: 'Einblenden kann es nur das Studio oder wer es ausgeblendet hat.',
   withSection: 'Der ganze Abschnitt ist ausgeblendet. Blenden Sie ihn zuerst ein.',

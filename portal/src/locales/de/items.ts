@@ -1,5 +1,5 @@
 import type * as en from '../en/items';
-import { counted, formatDate, formatPercent } from './format';
+import { counted, formatCount, formatDate, formatPercent } from './format';
 
 export const items: typeof en.items = {
   open: (name) => `${name} öffnen`,
@@ -10,6 +10,7 @@ export const items: typeof en.items = {
   download: 'Download',
   downloading: (percent) => `Download läuft, ${formatPercent(percent)}`,
   photos: (count) => counted(count, 'Foto'),
+  photosAndVideos: (count) => `${formatCount(count)} Fotos und Videos`,
   files: (count) => counted(count, 'Datei', 'Dateien'),
   items: (count) => counted(count, 'Element', 'Elemente'),
   availableUntil: (time) => `Verfügbar bis ${formatDate(time)}`,

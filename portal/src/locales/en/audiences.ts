@@ -5,6 +5,7 @@ export const hiding = {
   section: (name: string) => `Hide ${name} from guests`,
   badge: 'Hidden from guests',
   hidden: 'Hidden from guests. You still see it.',
+  notHidden: (cause: string) => `Guests may still see it. ${cause}`,
   shown: 'You’ve stopped hiding it.',
   notYours: 'Only the photographer, or whoever hid it, can show it again.',
   withSection: 'Its whole section is hidden. Show the section first.',

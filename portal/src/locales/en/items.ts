@@ -1,4 +1,4 @@
-import { counted, formatDate } from './format';
+import { counted, formatCount, formatDate } from './format';
 
 export const items = {
   open: (name: string) => `Open ${name}`,
@@ -9,6 +9,7 @@ export const items = {
   download: 'Download',
   downloading: (percent: number) => `Downloading, ${percent}%`,
   photos: (count: number) => counted(count, 'photo'),
+  photosAndVideos: (count: number) => `${formatCount(count)} photos and videos`,
   files: (count: number) => counted(count, 'file'),
   items: (count: number) => counted(count, 'item'),
   availableUntil: (time: number) => `Available until ${formatDate(time)}`,

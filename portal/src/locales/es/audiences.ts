@@ -7,6 +7,7 @@ export const hiding: typeof en.hiding = {
   section: (name) => `Ocultar ${name} a los invitados`,
   badge: 'Oculta a los invitados',
   hidden: 'Oculta a los invitados. Tú la sigues viendo.',
+  notHidden: (cause) => `Puede que los invitados aún la vean. ${cause}`,
   shown: 'Has dejado de ocultarla.',
   notYours: 'Solo el estudio, o quien la ocultó, puede volver a mostrarla.',
   withSection: 'Toda su sección está oculta. Muestra primero la sección.',

@@ -1,5 +1,5 @@
 import type * as en from '../en/items';
-import { counted, formatDate, formatPercent } from './format';
+import { counted, formatCount, formatDate, formatPercent } from './format';
 
 export const items: typeof en.items = {
   open: (name) => `Abrir ${name}`,
@@ -10,6 +10,7 @@ export const items: typeof en.items = {
   download: 'Descargar',
   downloading: (percent) => `Descargando, ${formatPercent(percent)}`,
   photos: (count) => counted(count, 'foto'),
+  photosAndVideos: (count) => `${formatCount(count)} fotos y vídeos`,
   files: (count) => counted(count, 'archivo'),
   items: (count) => counted(count, 'elemento'),
   availableUntil: (time) => `Disponible hasta el ${formatDate(time)}`,

@@ -7,6 +7,7 @@ export const hiding: typeof en.hiding = {
   section: (name) => `Masquer ${name} aux invités`,
   badge: 'Masquée aux invités',
   hidden: 'Masquée aux invités. Vous la voyez toujours.',
+  notHidden: (cause) => `Les invités la voient peut-être encore. ${cause}`,
   shown: 'Vous ne la masquez plus.',
   notYours: 'Seul votre photographe, ou la personne qui l’a masquée, peut la réafficher.',
   withSection: 'Toute sa section est masquée. Réaffichez d’abord la section.',

@@ -1,5 +1,5 @@
 import type * as en from '../en/items';
-import { counted, formatDate, formatPercent } from './format';
+import { counted, formatCount, formatDate, formatPercent } from './format';
 
 export const items: typeof en.items = {
   open: (name) => `Ouvrir ${name}`,
@@ -10,6 +10,7 @@ export const items: typeof en.items = {
   download: 'Télécharger',
   downloading: (percent) => `Téléchargement, ${formatPercent(percent)}`,
   photos: (count) => counted(count, 'photo'),
+  photosAndVideos: (count) => `${formatCount(count)} photos et vidéos`,
   files: (count) => counted(count, 'fichier'),
   items: (count) => counted(count, 'élément'),
   availableUntil: (time) => `Disponible jusqu’au ${formatDate(time)}`,
