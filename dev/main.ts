@@ -4,7 +4,7 @@ import { ensureDevDatabase, PostgresUnreachable } from './run/databases';
 import { buildDevServer } from './run/devServer';
 import { repoPath } from './run/environment';
 import { freePort } from './run/ports';
-import { isSeeded, seedStudio } from './seed/seed';
+import { isSeeded, seedDemo } from './seed/seed';
 
 const port = Number(process.env.PORT || 4000);
 const url = `http://localhost:${port}`;
@@ -38,7 +38,7 @@ let ready = false;
 const server = await buildDevServer(url, (text) => ready && console.log(text));
 forwardToMetro(server.app, metro);
 await server.app.listen({ host: process.env.HOST || 'localhost', port });
-await Promise.all([metro.warm(), (await isSeeded(server)) ? null : seedStudio(server)]);
+await Promise.all([metro.warm(), (await isSeeded(server)) ? null : seedDemo(server)]);
 ready = true;
 
 console.log(`

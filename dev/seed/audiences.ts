@@ -28,7 +28,7 @@ export async function seedWedding(
     title: 'Inês & Marco',
     dateline: 'A wedding in the Dolomites',
     itemIds: sections.flatMap(([, ids]) => ids),
-    coverFileId: idsOf(shoots.dolomites)[1],
+    coverFileId: idsOf(shoots.dolomites)[2],
   });
   const { id } = gallery;
   await rearrangeGallery(open, id, (first, library) =>

@@ -2,7 +2,7 @@ import { readFile, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Account } from '@glassine/core/accounts/account';
 import { createFolder } from '@glassine/core/library/createFolder';
-import type { FileItem, FolderItem } from '@glassine/core/library/item';
+import { studioOf, type FileItem, type FolderItem } from '@glassine/core/library/item';
 import { kindOf } from '@glassine/core/previews/kinds';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
 import { newWorkspace } from '../testing/library';
@@ -66,6 +66,13 @@ function withMarks(file: TestFile, index: number): TestFile {
   return { ...file, studio: { marks, ...file.studio } };
 }
 
+/** Every third frame is a second shooter's, so that there are cameras to line up. */
+function withSecondCamera(file: TestFile, index: number): TestFile {
+  if (index % 3 < 2) return file;
+  const camera = { ...studioOf({ record: { ...file.record, name: file.name } }).camera, model: 'Canon EOS R6' };
+  return { ...file, studio: { ...file.studio, camera } };
+}
+
 /** Makes the studio's two workspaces, and fills them with shoots. */
 export async function seedMedia(
   account: Account,
@@ -83,7 +90,8 @@ export async function seedMedia(
     const files = await (photosFolder ? ownPhotos(photosFolder, roll) : drawnPhotos(roll));
     const folder = await createFolder(open, parent?.id ?? null, name);
     const pictured = await Promise.all(files.map(withPreviews));
-    const photos = await uploadFiles(open, pictured.map(withMarks), folder.id);
+    const shot = photosFolder ? pictured : pictured.map(withSecondCamera);
+    const photos = await uploadFiles(open, shot.map(withMarks), folder.id);
     return { open, folder, photos };
   }
 

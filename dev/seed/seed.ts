@@ -7,7 +7,8 @@ import { DEMO_LOGIN } from './accountsLogin';
 import { seedActivity } from './activity';
 import { seedWedding } from './audiences';
 import { seedClients } from './clients';
-import { seedMedia } from './media';
+import { seedGates } from './gates';
+import { seedMedia, type SeededLibrary } from './media';
 import { seedPresets } from './presets';
 import { seedRequests } from './requests';
 import { seedReview } from './review';
@@ -15,6 +16,7 @@ import { seedSharing } from './sharing';
 import { seedSignatures } from './signatures';
 import { seedTeam } from './team';
 import { seedTrash } from './trash';
+import { seedPicturesFirst } from './uploading';
 import { seedProofs } from './watermarks';
 
 export async function isSeeded({ databaseUrl }: Service): Promise<boolean> {
@@ -27,14 +29,15 @@ export async function isSeeded({ databaseUrl }: Service): Promise<boolean> {
 /** Fills the demo studio as its owner's device would: through the API, and encrypted. */
 export async function seedStudio(
   service: Service,
-): Promise<{ owner: Account; galleryUrl: string }> {
+): Promise<{ owner: Account; library: SeededLibrary }> {
   const owner = await seedAccounts(service);
   await buyPro(owner);
   const library = await seedMedia(owner);
   await seedProofs(service, library);
   await seedWedding(service, library);
   await seedReview(service, library.shoots.hotel);
-  const { dolomites } = await seedSharing(library, service);
+  const { dolomites, ceramics } = await seedSharing(library, service);
+  await seedGates(service, ceramics);
   await seedTeam(service, library.commercial);
   await seedPresets(library.commercial);
   await seedTrash(library.commercial);
@@ -42,5 +45,10 @@ export async function seedStudio(
   await seedSignatures(service, library.commercial);
   await seedActivity(service, owner, dolomites);
   await seedClients(library);
-  return { owner, galleryUrl: dolomites.url };
+  return { owner, library };
+}
+
+/** The same, with an upload that is still under way. */
+export async function seedDemo(service: Service): Promise<void> {
+  await seedPicturesFirst((await seedStudio(service)).library.editorial);
 }
