@@ -69,7 +69,10 @@ function withMarks(file: TestFile, index: number): TestFile {
 /** Every third frame is a second shooter's, so that there are cameras to line up. */
 function withSecondCamera(file: TestFile, index: number): TestFile {
   if (index % 3 < 2) return file;
-  const camera = { ...studioOf({ record: { ...file.record, name: file.name } }).camera, model: 'Canon EOS R6' };
+  const camera = {
+    ...studioOf({ record: { ...file.record, name: file.name } }).camera,
+    model: 'Canon EOS R6',
+  };
   return { ...file, studio: { ...file.studio, camera } };
 }
 

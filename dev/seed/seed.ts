@@ -37,13 +37,13 @@ export async function seedStudio(
   await seedWedding(service, library);
   await seedReview(service, library.shoots.hotel);
   const { dolomites, ceramics } = await seedSharing(library, service);
-  await seedGates(service, ceramics);
   await seedTeam(service, library.commercial);
   await seedPresets(library.commercial);
   await seedTrash(library.commercial);
   await seedRequests(service, library.commercial);
   await seedSignatures(service, library.commercial);
   await seedActivity(service, owner, dolomites);
+  await seedGates(service, ceramics);
   await seedClients(library);
   return { owner, library };
 }

@@ -65,16 +65,12 @@ export async function seedSharing(
   const inDays = (days: number): number => endOfDay(hotel.open.clock.now(), days);
   const delivered = await shareItems(hotel.open, [hotel.folder.id], { expiresAt: inDays(30) });
   await openAs(service, delivered.url, 'Inês Duarte', hotel.photos.length);
-  await shareItems(
-    coast.open,
-    coast.photos.slice(0, 3).map(({ id }) => id),
-    {
-      recipients: ['picturedesk@magazine.example'],
-      language: 'fr',
-      expiresAt: inDays(5),
-      allowDownload: false,
-    },
-  );
+  await shareItems(coast.open, [coast.folder.id], {
+    recipients: ['picturedesk@magazine.example'],
+    language: 'fr',
+    expiresAt: inDays(5),
+    allowDownload: false,
+  });
 
   await draftGallery(coast.open, {
     title: coast.folder.name,

@@ -20,8 +20,11 @@ import { requestSignatures } from './signatures';
 import { addMember, studioOf, teammateOf } from './team';
 import { uploadFiles } from './uploads';
 
-/** An address of the app, and words that show that its screen has loaded. */
-type Stop = [path: string, shows: string];
+/**
+ * An address of the app, and words that show that its screen has loaded. A sheet that belongs to it
+ * follows: how its button's name begins, and words of its own.
+ */
+type Stop = [path: string, shows: string, ...sheets: [opener: string, shows: string][]];
 
 async function deliveryStops(service: Service, open: OpenWorkspace): Promise<Stop[]> {
   const folder = await createFolder(open, null, 'Dolomites');
@@ -44,21 +47,26 @@ async function deliveryStops(service: Service, open: OpenWorkspace): Promise<Sto
     ['/home', 'Recent photos'],
     ['/home', 'Needs you'],
     ['/library', 'Dolomites'],
-    [`/library/${folder.id}`, 'Selects'],
+    [`/library/${folder.id}`, 'Selects', ['Lake at dawn', 'Lake at dawn.jpg']],
     ['/search', 'Recently added'],
     ['/activity', 'Could the sky be a little warmer?'],
     ['/clients', 'Alpina'],
-    [`/client/${clientId}`, 'Gallery published'],
+    [`/client/${clientId}`, 'Gallery published', ['Edit', 'Shoot date']],
     ['/settings/storage', 'By shoot'],
-    ['/clients/galleries', 'Selection received'],
+    ['/clients/galleries', 'Selection received', ['New gallery', 'Dolomites']],
     [`${gallery}/photos`, '1 photo'],
-    [`${gallery}/design`, 'Darkroom'],
+    [`${gallery}/design`, 'Darkroom', ['Use named lists', 'Chosen together']],
     [`${gallery}/activity`, 'Review selection'],
     [`${gallery}/retouch`, 'Could the sky be a little warmer?'],
-    [`${gallery}/links`, 'Opened by client'],
+    [
+      `${gallery}/links`,
+      'Opened by client',
+      ['Share', 'Who is it for?'],
+      ['Name and rights', 'Heart photos'],
+    ],
     [`${gallery}/client/${client.visitor.id}`, 'Just the lake, please.'],
     ['/clients/links', 'Opened by client'],
-    [`/link/${published.linkId}`, 'Art director'],
+    [`/link/${published.linkId}`, 'Art director', ['Send a designed message', 'Edit wording']],
     [`/link/${guests.linkId}/favourites`, 'No favourites right now'],
   ];
 }
@@ -72,7 +80,7 @@ async function requestStops(open: OpenWorkspace): Promise<Stop[]> {
   await keepTemplate(open, 'Location release');
   const [template] = await rowsOf(open, 'templates');
   return [
-    ['/clients/requests', 'Logos and moodboard'],
+    ['/clients/requests', 'Logos and moodboard', ['New file request', 'Create link']],
     ['/clients/signatures', 'Model release'],
     [`/request/${request.id}`, 'Logos and moodboard'],
     [`/signature/${signature.id}/pdf`, 'Model release'],

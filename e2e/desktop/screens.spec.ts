@@ -11,22 +11,22 @@ const LOOKS = [
   { colorScheme: 'dark', viewport: { width: 320, height: 640 } },
 ] as const;
 
-async function seriousFindings(page: Page) {
+async function findings(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .exclude('iframe')
     .setLegacyMode()
     .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+  );
 }
 
 for (const look of LOOKS) {
   test.describe(`${look.viewport.width} px wide and ${look.colorScheme}`, () => {
     test.use(look);
 
-    test('every screen loads from its address, with no console error or serious axe finding', async ({
+    test('every screen loads from its address, with no console error or axe finding', async ({
       page,
       server,
     }) => {
@@ -38,12 +38,21 @@ for (const look of LOOKS) {
         if (message.type() === 'error') errors.push(`${message.text()} ${message.location().url}`);
       });
 
-      for (const [address, shows] of stops) {
+      for (const [address, shows, ...sheets] of stops) {
         await page.goto(address);
         const words = page.getByRole('main').getByText(shows).filter({ visible: true });
         await expect.soft(words.first(), address).toBeVisible();
         expect.soft(page.url()).toBe(server.url + address);
-        expect.soft(await seriousFindings(page), address).toEqual([]);
+        expect.soft(await findings(page), address).toEqual([]);
+        for (const [opener, inSheet] of sheets) {
+          await button(page, new RegExp(`^${opener}`)).press('Enter');
+          await expect(page.getByRole('dialog').getByText(inSheet).first()).toBeVisible();
+          // Text that is still fading in is measured at the wrong contrast.
+          await expect
+            .configure({ soft: true })
+            .poll(() => findings(page), opener)
+            .toEqual([]);
+        }
         expect.soft(errors.splice(0), address).toEqual([]);
       }
     });

@@ -124,7 +124,7 @@ test('the studio reads a photo’s comments by opening them or replying', async 
   const tom = await arriveToReview(server, url, 'Tom');
   for (const photoId of itemIds) await tom.note(photoId, 'Warmer');
   await openApp(page, studio.account, `/gallery/${gallery.id}`);
-  await button(page, '2 comments to resolve').click();
+  await button(page, '2 open comments').click();
   await button(page, 'Open DSC_4100.jpg').click();
   await expect.poll(unread).toBe(1);
 

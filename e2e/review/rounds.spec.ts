@@ -112,7 +112,7 @@ test('three reviewers take a job through two rounds to approval', async ({
     await choose(page, 'Needs changes');
     await expectItems(page, [FIRST]);
 
-    await button(page, '3 comments to resolve').click();
+    await button(page, '3 open comments').click();
     await button(page, `Open ${FIRST}`).click();
     await button(page, 'Pin or draw').click();
     const pin = viewer(page).getByRole('img', { name: 'Pin 2' }).first();

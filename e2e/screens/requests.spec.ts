@@ -68,7 +68,7 @@ test('received files that are hidden, or will not open', async ({ page, server }
   }).toPass();
   await capture(page, 'home-failing');
   await button(page, /Logos and moodboard/).click();
-  await expect(hidden).toBeVisible();
+  await expect(page.getByText('Clients can’t see 6 received files')).toBeVisible();
   await capture(page, 'requests-unreadable');
 
   await page.goto('/');

@@ -53,7 +53,7 @@ test('the studio’s side of a review', async ({ server, page }) => {
 
   await page.getByRole('tab', { name: 'Activity' }).click();
   await capture(page, 'review-activity');
-  await button(page, '4 comments to resolve').click();
+  await button(page, '4 open comments').click();
   await capture(page, 'review-retouch');
   await button(page, 'Open DSC_4102.jpg').click();
   await button(page, 'Pin or draw').click();

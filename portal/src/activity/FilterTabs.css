@@ -61,7 +61,7 @@
 }
 
 /* Three filters need the slideshow button's room, and the lightbox has one too. */
-@media (width < 420px) {
+@media (width < 380px) {
   .toolbar:has(.filter-tabs [role='group'] > :nth-child(n + 3):not(.filter-unused))
     .slideshow-button {
     display: none;

@@ -9,7 +9,7 @@
   max-width: calc(100% - 16px);
   margin-inline: auto;
   padding: 6px 6px 6px 20px;
-  border-radius: var(--radius-pill);
+  border-radius: var(--radius-sheet);
   background: var(--page);
   box-shadow:
     0 0 0 1px var(--hairline),
@@ -52,10 +52,18 @@
   }
 }
 
+/* In ems, for large text as well as small phones. The list of lists gives the date too. */
+@media (width < 22em) {
+  .list-due {
+    display: none;
+  }
+}
+
 .list-name {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 8px;
+  gap: 0 8px;
   font-weight: 600;
 
   .detail {

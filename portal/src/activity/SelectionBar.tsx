@@ -85,7 +85,7 @@ export function SelectionBar(): JSX.Element | null {
         {list ? (
           <ListSwitch list={list}>
             {status}
-            {!sent && list.dueOn && ` · ${lists.dueInShort(list.dueOn)}`}
+            {!sent && list.dueOn && <span class="list-due"> · {lists.dueInShort(list.dueOn)}</span>}
           </ListSwitch>
         ) : (
           <p aria-live="polite">{status}</p>

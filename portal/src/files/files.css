@@ -17,6 +17,21 @@
     padding-block: 6px;
   }
 
+  /* With only folders there is no layout to choose, and Download has the row to itself. */
+  @media (width < 640px) {
+    .toolbar-start:empty + .toolbar-end {
+      grid-column: 1 / -1;
+
+      > .button {
+        flex: 1;
+      }
+    }
+
+    .toolbar-start:empty {
+      display: none;
+    }
+  }
+
   @media (width < 360px) {
     .toolbar-end > .button {
       padding-inline: 16px;

@@ -6,6 +6,7 @@ import { toast, Toaster } from 'sonner-native';
 import { useServices } from '../../services/useServices';
 import { size, space, useIsWide, useTheme } from '../../theme';
 import { dockHeights } from '../dock/dockSpace';
+import { questions } from '../sheet/ask';
 import { useSharedList } from '../sheet/sharedList';
 import { showToastsWith } from './toast';
 
@@ -20,6 +21,8 @@ export function Toasts(): ReactNode {
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const [dockHeight] = useSharedList(dockHeights);
+  // Above a tall dock, a toast would lie over a question's buttons.
+  const isAsking = useSharedList(questions).length > 0;
   const sidebar = useIsWide() && dockHeight ? size.sidebar : 0;
   const room = useWindowDimensions().width - sidebar;
   const width = Math.min(room, MAX_WIDTH);
@@ -30,7 +33,7 @@ export function Toasts(): ReactNode {
         gap={space.sm}
         offset={space.md}
         animation={animation}
-        position={dockHeight ? 'bottom-center' : 'top-center'}
+        position={dockHeight && !isAsking ? 'bottom-center' : 'top-center'}
         positionerStyle={{
           width,
           left: sidebar + (room - width) / 2,

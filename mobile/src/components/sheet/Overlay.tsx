@@ -24,6 +24,7 @@ import { makeStyles, radius, space, spring } from '../../theme';
 import { Toasts } from '../feedback/Toasts';
 import { Concealable, useIsLocked } from '../lock';
 import { LayerContext, layers } from './layers';
+import { useSharedList } from './sharedList';
 import { SwitcherVeil } from './SwitcherVeil';
 import { LEAVE_MS, usePresence } from './usePresence';
 
@@ -110,6 +111,8 @@ export function Overlay(props: Props): ReactNode {
   const present = usePresence(id, props.visible, props.onClosed);
   useBrowserBack(id, { ...props, visible: props.visible && !locked });
   useLeaveWarning(props.visible && props.dirty === true);
+  // A phone's screen reader keeps to the top modal by itself.
+  const isCovered = useSharedList(layers).slice(0, -1).includes(id) && Platform.OS === 'web';
   if (!present) return null;
 
   return (
@@ -119,6 +122,7 @@ export function Overlay(props: Props): ReactNode {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={props.label}
+      aria-hidden={isCovered}
       onRequestClose={props.onDismiss}
     >
       <LayerContext value={id}>

@@ -24,6 +24,7 @@ export const clients = {
     filter: 'Show',
     sort: 'Sort: {{order}}',
     allArchived: 'Everything here is archived',
+    showArchive: 'Show the archive',
     states: {
       all: 'All',
       upcoming: 'Upcoming',

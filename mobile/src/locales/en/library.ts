@@ -72,7 +72,7 @@ export const library = {
   missing: {
     title: 'This folder isn’t here',
     message: 'It may have been deleted, or it may be in another workspace.',
-    action: 'Go to the Library',
+    action: 'Open the Library',
   },
   offline: 'This is what was here when you were last connected.',
   stale: 'The Library may be out of date.',

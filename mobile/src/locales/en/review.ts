@@ -65,8 +65,8 @@ export const review = {
   },
   retouch: {
     title: 'Retouch list',
-    open_one: '1 comment to resolve',
-    open_other: '{{count, number}} comments to resolve',
+    open_one: '1 open comment',
+    open_other: '{{count, number}} open comments',
     show: 'Open {{name}}',
     photoDone: 'Every comment on that photo is resolved',
     emptyTitle: 'Nothing to retouch',

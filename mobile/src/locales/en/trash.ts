@@ -28,6 +28,6 @@ export const trash = {
   nothing: {
     title: 'Nothing deleted',
     message: 'What you delete from the Library waits here for {{days}} days.',
-    action: 'Go to the Library',
+    action: 'Open the Library',
   },
 } as const;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
@@ -32,6 +32,11 @@ export function ClientsFrame({ segment, create, children }: Props): ReactNode {
     badge: unread[value],
     label: t(`places.${value === 'requests' ? 'requestsShort' : value}`),
   }));
+  const scroller = useRef<ScrollView>(null);
+
+  function showChosen(): void {
+    if (segment === clientsSegments.at(-1)) scroller.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     <Screen
@@ -44,7 +49,9 @@ export function ClientsFrame({ segment, create, children }: Props): ReactNode {
       toolbar={
         !isWide && (
           <ScrollView
+            ref={scroller}
             horizontal
+            onContentSizeChange={showChosen}
             showsHorizontalScrollIndicator={false}
             alwaysBounceHorizontal={false}
             style={styles.scroller}

@@ -28,7 +28,7 @@ import {
   useWorkspace,
   useWorkspaceHub,
 } from '../../state/workspaces/useWorkspace';
-import { radius, space, useIsWide } from '../../theme';
+import { radius, space, useHasLargeText, useIsWide } from '../../theme';
 import { ClientCover } from './ClientCover';
 import { ClientOffer } from './ClientOffer';
 import { ClientsFrame } from './ClientsFrame';
@@ -113,6 +113,7 @@ export function ClientsList(): ReactNode {
   const query = useRows('clients');
   const { belongingsOf } = useClientIndex();
   const [isCreating, setCreating] = useState(false);
+  const fewestColumns = useHasLargeText() ? 1 : 2;
   const today = isoDay();
   const { shown, controls, allArchived } = useListing<Client>('clients', query.all, {
     stateOf: (client) => clientState(client, belongingsOf(client.id), today),
@@ -126,7 +127,7 @@ export function ClientsList(): ReactNode {
   const { width, side } = useScreenSides(true);
   const gap = useIsWide() ? 'lg' : 'md';
   const room = width - 2 * side;
-  const columns = Math.max(2, Math.floor(room / NARROWEST_CARD));
+  const columns = Math.max(fewestColumns, Math.floor(room / NARROWEST_CARD));
   const cardWidth = (room + space[gap]) / columns - space[gap];
   const create = isAtLeast(useWorkspace().role, 'editor')
     ? { label: t('create'), onPress: () => attempt(() => setCreating(true)) }

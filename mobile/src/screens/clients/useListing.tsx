@@ -106,7 +106,12 @@ export function useListing<Row extends { id: string }>(
     shown: order === 'oldest' ? shown.reverse() : shown,
     controls: all.length > 1 || hasArchived ? controls : null,
     allArchived: hasArchived ? (
-      <EmptyState icon="archive-outline" tone="muted" title={t('allArchived')} />
+      <EmptyState
+        icon="archive-outline"
+        tone="muted"
+        title={t('allArchived')}
+        action={{ label: t('showArchive'), onPress: () => ask('archived') }}
+      />
     ) : undefined,
   };
 }

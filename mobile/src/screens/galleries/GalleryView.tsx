@@ -59,6 +59,9 @@ export function GalleryView({ open, gallery, tab: asked, sectionId }: Props): Re
     label: t(isDraft ? 'actions.publish' : 'actions.share'),
     onPress: isDraft ? commands.publish : commands.share,
   };
+  // An empty gallery's main action is to add photos.
+  const isEmpty = photos.isLoaded && photos.files.length === 0 && !photos.isFilling;
+  const variant = isEmpty ? 'secondary' : 'primary';
   const asksWhose = commands.previewAs.length > 1 && !commands.isOpeningPreview;
   const more = <MenuButton variant="glass" label={t('common:more')} items={commands.menu} />;
   const isSelecting = tab === 'photos' && photos.selection.isActive;
@@ -84,7 +87,7 @@ export function GalleryView({ open, gallery, tab: asked, sectionId }: Props): Re
                 onPress={commands.previewAs[0]?.onSelect ?? commands.preview}
               />
             )}
-            {isWide && !hasEnded && <Button small {...main} />}
+            {isWide && !hasEnded && <Button small variant={variant} {...main} />}
             {!isWide && !isDraft && !hasEnded && (
               <IconButton variant="glass" icon="share-outline" {...main} />
             )}
@@ -108,7 +111,12 @@ export function GalleryView({ open, gallery, tab: asked, sectionId }: Props): Re
         </View>
       }
       floating={tab === 'photos' && editor.canEdit && <PhotosBar photos={photos} />}
-      footer={isDraft && editor.canEdit && !isWide && !isSelecting && <Button {...main} />}
+      footer={
+        isDraft &&
+        editor.canEdit &&
+        !isWide &&
+        !isSelecting && <Button variant={variant} {...main} />
+      }
     >
       {tab === 'photos' && <PhotosTab photos={photos} hasEnded={hasEnded} sectionId={sectionId} />}
       {tab === 'design' && (

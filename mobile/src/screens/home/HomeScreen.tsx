@@ -6,6 +6,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { NoConnectionBanner } from '../../components/feedback/Banner';
 import { UnreadableRow } from '../../components/rows/UnreadableRow';
 import { Page } from '../../components/screen/Page';
+import { Stack } from '../../components/Stack';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useHasUnknownKinds } from '../../state/workspaces/useRows';
 import { useWorkspaceHub, useWorkspaces } from '../../state/workspaces/useWorkspace';
@@ -42,7 +43,7 @@ export function HomeScreen(): ReactNode {
       title={t('title')}
       eyebrow={hasOtherWorkspaces && !isWide && <WorkspaceSwitcher />}
       actions={
-        <>
+        <Stack row gap="sm">
           <IconButton
             variant="glass"
             icon="create-outline"
@@ -50,7 +51,7 @@ export function HomeScreen(): ReactNode {
             onPress={() => navigation.navigate('InPerson')}
           />
           <ActivityBell />
-        </>
+        </Stack>
       }
       onRefresh={() => Promise.all([hub.syncRows(), queryClient.invalidateQueries()])}
     >

@@ -75,6 +75,6 @@ it('shows a viewer nothing that they may not do', async () => {
 
 it('offers a way back from a folder that is gone', async () => {
   await show('no such folder');
-  expect(button('Go to the Library')).toBeOnTheScreen();
+  expect(button('Open the Library')).toBeOnTheScreen();
   expect(button('Add')).toBeNull();
 });

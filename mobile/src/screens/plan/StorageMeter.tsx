@@ -33,12 +33,8 @@ export function StorageMeter({ compact }: { compact?: boolean }): ReactNode {
   const share = storageUsed / limit;
   return (
     <Stack gap="sm">
-      <Stack row>
-        {!compact && (
-          <Stack grow>
-            <Text variant="body">{t('storage.label')}</Text>
-          </Stack>
-        )}
+      <Stack row wrap style={{ justifyContent: 'space-between' }}>
+        {!compact && <Text variant="body">{t('storage.label')}</Text>}
         <Text variant={compact ? 'detail' : 'row'} color="faint">
           {t('storage.used', formatShare(storageUsed, limit))}
         </Text>

@@ -3,18 +3,20 @@ import { PHOTO_FILTERS, type PhotoFilter } from '@glassine/core/review/photoView
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Button, ButtonFace, pillTarget } from '../../components/controls/Button';
+import { Button, ButtonFace } from '../../components/controls/Button';
+import { IconFace } from '../../components/controls/IconButton';
 import { Menu } from '../../components/controls/Menu';
 import { Stack } from '../../components/Stack';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { MenuItem } from '../../services/types/views';
 import { useTallies } from '../../state/review/queries';
+import { size, useIsWide } from '../../theme';
 import { ApprovalButton } from './Approval';
 import type { Review } from './useReview';
 
 const FILTERS = Object.keys(PHOTO_FILTERS) as PhotoFilter[];
 
-/** Shows while any note is open. */
+/** Shows while any comment is unresolved. */
 export function RetouchButton({ gallery }: { gallery: Gallery }): ReactNode {
   const { t } = useTranslation('review');
   const navigation = useAppNavigation();
@@ -35,8 +37,10 @@ export function RetouchButton({ gallery }: { gallery: Gallery }): ReactNode {
   );
 }
 
-function ViewMenu({ photos, view, setView }: Review): ReactNode {
+/** It names the chosen filter only where there is room. */
+export function FilterMenu({ photos, view, setView }: Review): ReactNode {
   const { t } = useTranslation('review', { keyPrefix: 'view' });
+  const isWide = useIsWide();
   const items: MenuItem[] = FILTERS.filter(
     (one) => one === view.filter || photos.some(PHOTO_FILTERS[one]),
   ).map((filter) => ({
@@ -51,13 +55,14 @@ function ViewMenu({ photos, view, setView }: Review): ReactNode {
   if (items.length < 2) return null;
   const chosen = view.filter === 'all' && view.mostPickedFirst ? 'mostPicked' : view.filter;
   return (
-    <Menu label={t('label', { view: t(chosen) })} items={items} style={pillTarget}>
-      <ButtonFace
-        small
-        variant={chosen === 'all' ? 'secondary' : 'ink'}
-        icon="filter"
-        label={t(chosen)}
-      />
+    <Menu label={t('label', { view: t(chosen) })} items={items}>
+      {chosen === 'all' && <IconFace icon="filter" />}
+      {chosen !== 'all' && !isWide && <IconFace icon="funnel" color="accent" />}
+      {chosen !== 'all' && isWide && (
+        <Stack row style={{ minHeight: size.touch }}>
+          <ButtonFace small variant="ink" icon="filter" label={t(chosen)} />
+        </Stack>
+      )}
     </Menu>
   );
 }
@@ -65,24 +70,19 @@ function ViewMenu({ photos, view, setView }: Review): ReactNode {
 interface Props {
   gallery: Gallery;
   review: Review;
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
   hasHidden: boolean;
   /** The button for hidden photos. */
   children?: ReactNode;
 }
 
-/** The Photos tab's filter, approval and retouch list. A gallery that needs none has no such row. */
+/** The Photos tab's approval and retouch list. A gallery that needs none has no such row. */
 export function ReviewButtons({ gallery, review, style, hasHidden, children }: Props): ReactNode {
-  const { photos, isAsArranged } = review;
+  const { photos } = review;
   const total = photos.filter(({ isInReview }) => isInReview).length;
-  const isNeeded =
-    hasHidden ||
-    !isAsArranged ||
-    total > 0 ||
-    photos.some(({ tally }) => tally?.picks || tally?.comments);
+  const isNeeded = hasHidden || total > 0 || photos.some(({ tally }) => tally?.openNotes);
   return (
     <Stack row wrap gap="sm" style={isNeeded && style}>
-      <ViewMenu {...review} />
       {total > 0 && (
         <ApprovalButton
           galleryId={gallery.id}

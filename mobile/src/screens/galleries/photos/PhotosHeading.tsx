@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ButtonFace, pillTarget } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
 import { Menu, MenuButton } from '../../../components/controls/Menu';
 import { toast } from '../../../components/feedback/toast';
 import { Icon } from '../../../components/Icon';
@@ -15,7 +16,7 @@ import { size, space, useIsWide } from '../../../theme';
 import { KeptNotice } from '../../kept/KeptRow';
 import { selectionOf } from '../../library/selection';
 import { HeldNotice } from '../../requests/HeldNotice';
-import { ReviewButtons } from '../../review/ReviewButtons';
+import { FilterMenu, ReviewButtons } from '../../review/ReviewButtons';
 import { AwaitedNotice } from '../../uploads/AwaitedNotice';
 import { GalleryMarkingNotice } from '../../watermarks/MarkingNotice';
 import { HiddenButton } from './HiddenButton';
@@ -72,6 +73,21 @@ export function PhotosHeading({ photos, onGoTo }: Props): ReactNode {
   const orderLabel = t(`order.${current}`);
   const orderMenu = { label: t('order.label', { order: orderLabel }), items: orders };
   const padding = { paddingHorizontal: side, paddingTop: space.xs, paddingBottom: space.md };
+  const select = {
+    label: t(selection.isActive ? 'photos.selectAll' : 'photos.select'),
+    onPress: () => selection.set(selectionOf(selection.isActive ? review.files : [])),
+  };
+  const selectsByIcon = !isWide && !selection.isActive;
+  const reviewButtons = (
+    <ReviewButtons
+      gallery={gallery}
+      review={review}
+      hasHidden={photos.hiding.fileIds.size > 0}
+      style={isWide ? styles.shrinking : [padding, { paddingTop: 0 }]}
+    >
+      <HiddenButton photos={photos} />
+    </ReviewButtons>
+  );
 
   return (
     <>
@@ -87,46 +103,34 @@ export function PhotosHeading({ photos, onGoTo }: Props): ReactNode {
           style={padding}
         />
       )}
-      <Stack row wrap gap="sm" style={padding}>
+      <Stack row wrap={!isWide} gap="sm" style={padding}>
         <Stack row style={styles.start}>
           <PhotoCount photos={photos} onGoTo={onGoTo} />
+          {isWide && reviewButtons}
         </Stack>
-        {!isWide && (
-          <Stack row gap="xxs" style={styles.icons}>
-            <ViewMenu />
-            {editor.canEdit && <MenuButton icon="swap-vertical-outline" {...orderMenu} />}
-          </Stack>
+        <Stack row gap="xxs" style={styles.icons}>
+          <FilterMenu {...review} />
+          {!isWide && <ViewMenu />}
+          {editor.canEdit && !isWide && <MenuButton icon="swap-vertical-outline" {...orderMenu} />}
+          {editor.canEdit && selectsByIcon && (
+            <IconButton icon="checkmark-circle-outline" {...select} />
+          )}
+        </Stack>
+        {editor.canEdit && isWide && (
+          <Menu {...orderMenu} style={pillTarget}>
+            <ButtonFace small variant="secondary" icon="swap-vertical" label={orderLabel} />
+          </Menu>
         )}
-        {editor.canEdit && (
-          <Stack row gap="sm">
-            {isWide && (
-              <Menu {...orderMenu} style={pillTarget}>
-                <ButtonFace small variant="secondary" icon="swap-vertical" label={orderLabel} />
-              </Menu>
-            )}
-            <Button
-              small
-              variant="secondary"
-              label={t(selection.isActive ? 'photos.selectAll' : 'photos.select')}
-              onPress={() => selection.set(selectionOf(selection.isActive ? review.files : []))}
-            />
-          </Stack>
-        )}
+        {editor.canEdit && !selectsByIcon && <Button small variant="secondary" {...select} />}
       </Stack>
-      <ReviewButtons
-        gallery={gallery}
-        review={review}
-        hasHidden={photos.hiding.fileIds.size > 0}
-        style={[padding, { paddingTop: 0 }]}
-      >
-        <HiddenButton photos={photos} />
-      </ReviewButtons>
+      {!isWide && reviewButtons}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  start: { flexGrow: 1 },
+  start: { flexGrow: 1, flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
   count: { minHeight: size.touch },
   icons: { marginVertical: -space.xs },
 });

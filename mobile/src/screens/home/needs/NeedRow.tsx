@@ -43,7 +43,7 @@ export function NeedRow({ icon, tone, picture, title, detail, isDated, action }:
       }
     >
       {!isWide && (
-        <Text variant="detail" color="faint" numberOfLines={3}>
+        <Text variant="detail" color="faint" numberOfLines={4}>
           <Text variant="label" color="accent">
             {action.label}
           </Text>

@@ -49,18 +49,23 @@ const DOWNLOAD_WORDS = {
   none: 'downloads.off',
 } as const;
 
+/** The rest are under Change. */
+const MOST_ADDRESSES = 5;
+
 function Settings({
   link: { recipients, expiresAt, rights, hasPasscode, language },
 }: {
   link: SentLink;
 }): ReactNode {
   const { t } = useTranslation(['sharing', 'audiences', 'messages']);
+  const name = recipients.slice(0, MOST_ADDRESSES).join(', ') || t('recipients.anyone');
+  const count = recipients.length - MOST_ADDRESSES;
   return (
     <Group>
       <SettingRow
         icon="people-outline"
         label={t('recipients.label')}
-        hint={recipients.join(', ') || t('recipients.anyone')}
+        hint={count > 0 ? t('target.andMore', { name, count }) : name}
       />
       <SettingRow
         icon="calendar-outline"

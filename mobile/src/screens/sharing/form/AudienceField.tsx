@@ -27,13 +27,14 @@ import { Text } from '../../../components/Text';
 import { joinFacts } from '../../../locales/format';
 import { useArrangement } from '../../../state/galleries/useGalleries';
 import { useLibrary } from '../../../state/library/useLibrary';
-import { space } from '../../../theme';
+import { space, useHasLargeText } from '../../../theme';
 import { Option } from '../../galleries/design/Option';
 import { AUDIENCE_ICONS, describeSight } from '../describeRights';
 import { NameField, RightsFields } from './RightsFields';
 import type { LinkFormControl } from './useLinkForm';
 
 const PAIRS = [AUDIENCES.slice(0, 2), AUDIENCES.slice(2)];
+const SINGLES = AUDIENCES.map((audience) => [audience]);
 
 interface Props {
   control: LinkFormControl;
@@ -47,6 +48,7 @@ export function AudienceField({ control, open, gallery }: Props): ReactNode {
   const [showsDetails, showDetails] = useState(false);
   const { value: rights, onChange } = useController({ control, name: 'rights' }).field;
   const name = useWatch({ control, name: 'name' });
+  const lines = useHasLargeText() ? SINGLES : PAIRS;
   const chosen = audienceOf(rights);
   const library = useLibrary(open.workspace.id);
   const { data: arrangement } = useArrangement(open, gallery.id);
@@ -70,9 +72,9 @@ export function AudienceField({ control, open, gallery }: Props): ReactNode {
   return (
     <Field label={t('question')} hint={leavesOut ? t('sees.leftOut', { count: wholeFiles }) : ''}>
       <Stack gap="xxs" role="radiogroup" aria-label={t('question')} style={styles.choices}>
-        {PAIRS.map((pair) => (
-          <Stack key={pair[0]} row gap="xxs" style={styles.pair}>
-            {pair.map((audience) => (
+        {lines.map((line) => (
+          <Stack key={line[0]} row gap="xxs" style={styles.line}>
+            {line.map((audience) => (
               <Option key={audience} chosen={audience === chosen} onChoose={() => choose(audience)}>
                 <Stack gap="xs" style={styles.choice}>
                   <Stack row wrap gap="sm">
@@ -117,6 +119,6 @@ export function AudienceField({ control, open, gallery }: Props): ReactNode {
 const styles = StyleSheet.create({
   // An option's ring lies outside its face, which lines up with the cards below.
   choices: { marginHorizontal: -space.xs },
-  pair: { alignItems: 'stretch' },
+  line: { alignItems: 'stretch' },
   choice: { flexGrow: 1, padding: space.md },
 });
