@@ -1,4 +1,4 @@
-import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { remembered } from '@glassine/core/lists';
 import { sql } from 'drizzle-orm';
 import type { Database } from './database';
@@ -32,11 +32,11 @@ interface Asker {
 
 const askers = new WeakMap<Database, Asker>();
 
-function keepPace(asker: Asker): Promise<void> {
+async function keepPace(asker: Asker): Promise<void> {
   const now = performance.now();
   asker.restedAt = Math.max(asker.restedAt, now) + PACE.oneMoreEveryMs;
   const earlyMs = asker.restedAt - now - PACE.burst * PACE.oneMoreEveryMs;
-  return earlyMs > 0 ? sleep(earlyMs) : setImmediate();
+  if (earlyMs > 0) await sleep(earlyMs);
 }
 
 /**

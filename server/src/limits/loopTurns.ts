@@ -3,11 +3,14 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Database } from '../db/database';
 
-const lastInLine = new WeakMap<Database, Promise<void>>();
+const nextFree = new WeakMap<Database, Promise<void>>();
 
-/** Of those who wait with one share of the pool, one goes on in each turn of the loop. */
+/** One caller from each share of the pool goes on in a turn of the loop, and a lone one at once. */
 export function nextLoopTurn(share: Database): Promise<void> {
-  const turn = Promise.resolve(lastInLine.get(share)).then(() => setImmediate());
-  lastInLine.set(share, turn);
+  const turn = nextFree.get(share) ?? Promise.resolve();
+  nextFree.set(
+    share,
+    turn.then(() => setImmediate()),
+  );
   return turn;
 }
