@@ -56,11 +56,11 @@ export async function arriveToReview(...arrival: Parameters<typeof arriveAs>): P
 export async function replyAs(
   { api, primitives }: Account,
   gallery: Gallery,
-  { mark, ...place }: Readers & { photoId: string; mark?: Mark },
+  { mark, pin, ...place }: Readers & { photoId: string; mark?: Mark; pin?: number },
   text: string,
 ): Promise<string> {
   const id = randomUUID();
-  const bodyEnc = await commentBody.seal(primitives, gallery.key, id, bodyOf(text, mark));
+  const bodyEnc = await commentBody.seal(primitives, gallery.key, id, bodyOf(text, mark, pin));
   await api.call(replyToClient, { params: { id: gallery.id }, body: { id, bodyEnc, ...place } });
   return id;
 }

@@ -261,7 +261,8 @@ test('a gallery keeps every comment and pick, as text, even of a photo or list t
   );
   const formula = '=HYPERLINK("x"),\n</p><script>alert(1)</script>';
   await ana.comment(photos[0], formula);
-  await replyAs(owner, gallery, { photoId: photos[0], visitorId: ana.visitor.id }, 'Will do');
+  const pinned = { photoId: photos[0], mark: [[10, 10]], pin: 3 };
+  await replyAs(owner, gallery, { ...pinned, visitorId: ana.visitor.id }, 'Will do');
   await ana.send({
     id: randomUUID(),
     type: 'comment',
@@ -297,6 +298,7 @@ test('a gallery keeps every comment and pick, as text, even of a photo or list t
     '',
     "'+ one more",
   ]);
+  expect(made.csv('comments.csv').map(({ Pin }) => Pin)).toEqual(['', '3', '', '']);
   const lines = made.csv('lists.csv').map((row) => [row.List, row.Role, row['File name']].join());
   expect(lines).toEqual(
     expect.arrayContaining(["'@Album,client,DSC_3.jpg", 'Hearts,guest,DSC_2.jpg']),

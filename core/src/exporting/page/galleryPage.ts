@@ -30,10 +30,10 @@ const list = (tileOf: PhotoTile, { name, state, by, note, picks }: PersonsList):
     <div class="tiles small">${picks.map(({ photo }) => tileOf(photo))}</div>
   </details>`;
 
-const remark = ({ by, at, text, resolvedAt }: Comment): Markup =>
+const remark = ({ by, at, text, pin, resolvedAt }: Comment): Markup =>
   html`<div>
     <p class="words"><bdi>${text ?? 'This comment could not be read.'}</bdi></p>
-    <small>${joinFacts(by, parts.day(at), resolvedAt && 'Resolved')}</small>
+    <small>${joinFacts(pin !== undefined && `Pin ${pin}`, by, parts.day(at), resolvedAt && 'Resolved')}</small>
   </div>`;
 
 function thread(to: parts.Addresses, comments: Comment[]): Part {

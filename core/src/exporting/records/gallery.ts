@@ -58,6 +58,8 @@ export interface Comment extends Deed {
   text: string | null;
   /** A pin or a stroke, from 0 to 10,000 across and down. */
   mark?: Mark;
+  /** The number by which other comments refer to it. */
+  pin?: number;
   resolvedAt: string | null;
 }
 
@@ -80,6 +82,7 @@ type Opened = Omit<ActionRecord, 'list'> & {
   list: string | null;
   text: string | null;
   mark?: Mark;
+  pin?: number;
 };
 
 function deedOf({ repliedBy, client, visitorId, email, isGuest, createdAt }: Opened): Deed {
@@ -202,6 +205,7 @@ export async function loadGalleryRecord(
       to: (one.repliedBy !== null && one.client) || null,
       text: one.text,
       mark: one.mark,
+      pin: one.pin,
       resolvedAt: isoTime(one.resolvedAt),
     })),
   };

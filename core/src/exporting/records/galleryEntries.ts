@@ -51,10 +51,11 @@ function* tables(folder: Place, record: GalleryRecord): Generator<Entry> {
   });
 
   const notes = record.selections.flatMap(({ note: text, ...deed }) =>
-    text ? { ...deed, text, photo: undefined, to: null, resolvedAt: null } : [],
+    text ? { ...deed, text, photo: undefined, pin: undefined, to: null, resolvedAt: null } : [],
   );
   yield csvEntry(folder, 'comments', [...record.comments, ...notes], {
     ...PHOTO,
+    Pin: ({ pin }) => pin,
     Comment: ({ text }) => text,
     ...PERSON,
     To: ({ to }) => to,
