@@ -318,6 +318,21 @@ const FORMS: Form<Studio>[] = [
     },
   })),
   {
+    name: 'template: New',
+    by: 'owner',
+    async open(page) {
+      await pressAt(page, '/clients/signatures', /^New template/);
+      await choosePdf(page, 'Minor.pdf', await drawAgreement());
+    },
+    field: ['Template name', 'Minor 1', 'Minor 2'],
+    press: 'Save',
+    call: templateApi.createSignatureTemplate,
+    async expectOne(page) {
+      await expect(button(page, 'Use the template Minor 2')).toBeVisible();
+      await expect(button(page, /^Use the template Minor/)).toHaveCount(1);
+    },
+  },
+  {
     name: 'reply',
     by: 'owner',
     async open(page, { server, url, photos, gallery }) {

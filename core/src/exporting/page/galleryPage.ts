@@ -33,7 +33,9 @@ const list = (tileOf: PhotoTile, { name, state, by, note, picks }: PersonsList):
 const remark = ({ by, at, text, pin, resolvedAt }: Comment): Markup =>
   html`<div>
     <p class="words"><bdi>${text ?? 'This comment could not be read.'}</bdi></p>
-    <small>${joinFacts(pin !== undefined && `Pin ${pin}`, by, parts.day(at), resolvedAt && 'Resolved')}</small>
+    <small
+      >${joinFacts(pin !== undefined && `Pin ${pin}`, by, parts.day(at), resolvedAt && 'Resolved')}</small
+    >
   </div>`;
 
 function thread(to: parts.Addresses, comments: Comment[]): Part {
