@@ -16,6 +16,7 @@ test.each([
   ['The wedding of Inês and Marco', 'Inês and Marco'],
   ['Proofs: Kiln & Co', 'Kiln & Co'],
   ['Smith-Jones portraits 2026 (final)', 'Smith-Jones'],
+  ['Rossi wedding, chosen by Ana', 'Rossi'],
   ['Offshoot', 'Offshoot'],
   ['Wedding', 'Wedding'],
 ])('“%s” names a client “%s”', (title, name) => {

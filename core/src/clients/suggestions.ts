@@ -14,7 +14,7 @@ const BEGINNING = /^((19|20)\d\d([-._ ]?\d\d){1,2}[\s._-]+|(the )?wedding of )/i
 
 /** "2026-06-13 Ana & Ben’s wedding – Proofs" gives "Ana & Ben". */
 export function nameFromTitle(title: string): string {
-  const parts = title.replace(BEGINNING, '').split(/\s+[-–—|·]\s+|:\s+|\s+\(/);
+  const parts = title.replace(BEGINNING, '').split(/\s+[-–—|·]\s+|:\s+|\s+\(|, chosen by /);
   return parts.map((part) => part.trim().replace(ENDING, '')).find(Boolean) ?? title;
 }
 

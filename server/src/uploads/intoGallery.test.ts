@@ -154,6 +154,19 @@ test('among retouched files, one that matches no photo stays out of the gallery 
   expect(await sections()).toEqual(['Getting ready: g1.jpg', 'Ceremony: c1-Edit.jpg c2.jpg']);
 });
 
+test('a second round of retouching is stored beside the first', async () => {
+  const { open, device, to } = await setUp();
+  for (const round of ['Edit', 'Final']) {
+    const files = Object.entries({ c1: '14:00', c2: '14:30', g1: '09:00' }).map(([name, time]) =>
+      photoAt(`${round}/${name}-${round}.jpg`, time),
+    );
+    await queueForGallery(device, to, files);
+    await device.sendOriginals();
+  }
+  const final = open.library.descendants(null).find(({ name }) => name === 'c1-Final.jpg');
+  expect(open.library.path(final.parentId).map(({ name }) => name)).toEqual(['Wedding', 'Final']);
+});
+
 test('after a restart, the folder dropped on Galleries again carries on into its gallery and sections', async () => {
   const { open, store, device, to, sections } = await setUp({ paused: true });
   device.queue.close();

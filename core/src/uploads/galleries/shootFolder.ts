@@ -109,6 +109,11 @@ export function shootFolderOf(
   const own = shared.at(-1) ?? paths.flat().find((folder) => isNamed(folder, titled));
   const isWhole = isWholeShoot || paths.length === 0 || (own && holdsAnyOf(library, own.id, files));
   const pathOf = isWhole ? inside : foldersOf;
-  if (own) return { folderId: own.id, pathOf };
-  return { ...atTop(library, (isWhole && pickedName) || titled, files), pathOf };
+  if (!own) return { ...atTop(library, (isWhole && pickedName) || titled, files), pathOf };
+  if (isWhole || !pickedName) return { folderId: own.id, pathOf };
+
+  // Counting the first versions too puts a round of retouching beside the last, not inside it.
+  const firsts = filesAmong(library, Object.values(arrangement.photoIds ?? {}));
+  const everywhere = [...paths, ...firsts.map(({ parentId }) => library.path(parentId))];
+  return { folderId: (sharedPath(everywhere, sectionNames).at(-1) ?? own).id, pathOf };
 }
