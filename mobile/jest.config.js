@@ -1,3 +1,6 @@
+const { availableParallelism } = require('node:os');
+const path = require('node:path');
+
 /** Packages that are published as ES modules or uncompiled source. */
 const compiled = [
   '(jest-)?react-native',
@@ -23,6 +26,11 @@ const compiled = [
   'yocto-queue',
 ];
 
+const loadingLazily = {
+  test: ['signatures', 'exporting'].map((area) => path.join(__dirname, '../core/src', area)),
+  plugins: [require.resolve('./jest/importAsRequire.js')],
+};
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/plugins'],
@@ -30,10 +38,21 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest/setUp.ts'],
+  // The preset's own, with `overrides` added.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform }, overrides: [loadingLazily] },
+    ],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${compiled.join('|')})`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  maxWorkers: Math.min(availableParallelism(), 6),
+  testTimeout: 120_000,
+};
