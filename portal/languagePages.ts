@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { BuildOptions, Plugin, Rolldown } from 'vite';
-import { PAGE_HEADS } from './src/locales/pageHeads';
+import { PAGE_HEADS } from './src/locales/pageHeads.ts';
 
 const PARTS = ['first', 'later'];
 

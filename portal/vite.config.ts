@@ -6,7 +6,7 @@ import {
   type Plugin,
   type Rolldown,
 } from 'vite';
-import { languagePages } from './languagePages';
+import { languagePages } from './languagePages.ts';
 
 const shared = defineConfig({
   root: import.meta.dirname,
