@@ -128,12 +128,12 @@ async function reviewCampaign(studio: Studio): Promise<void> {
   await marta.note(photoId, 'Take out the exit sign.', { mark: [[8200, 1500]], pin: 3 });
   const [editedId, deletedId] = [
     await marta.note(photoId, 'Wamer'),
-    await marta.note(photoId, 'No'),
+    await marta.note(photoId, 'No', { mark: [[100, 100]], pin: 4 }),
   ];
   const bodyEnc = await commentBody.seal(primitives, gallery.key, editedId, 'Warmer');
   await marta.send(
     { id: randomUUID(), type: 'editComment', commentId: editedId, bodyEnc },
-    { id: randomUUID(), type: 'deleteComment', commentId: deletedId },
+    { id: randomUUID(), type: 'deleteComment', commentId: deletedId, pin: 4 },
   );
   const replyId = await replyAs(open.account, gallery, { photoId, sharedOn: linkId }, 'By Friday.');
   await marta.api.call(markSeen, { body: { ids: [replyId] } });

@@ -98,7 +98,8 @@ async function recordReviewer(page: Page, { server, access }: Studio) {
   await button(viewer(page), /^Comments/).click();
   await pinAndType([30, 60], 'Pinned with no signal');
   await button(page, 'Send').click();
-  await giveName(page, 'Tom');
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Tom');
+  await button(page, 'Continue').click();
   await expect(page.getByLabel('Add a comment')).toHaveValue('');
   await pinAndType([70, 40], 'And this');
   return readStorage(page, server.url);
