@@ -14,6 +14,8 @@ import { expectUploaded, pickFiles, uploadTray } from '../support/uploads';
 import { openEmptyGallery, openKeepInStep, photoOnDisk } from './gallerySupport';
 import { chooseAgain, dragOnto, offerFolder, onDisk, openLibrary, swallow } from './support';
 
+const slowly = expect.configure({ timeout: 45_000 });
+
 const keptHandles = (page: Page) =>
   page.evaluate(async () => {
     const result = (request: IDBRequest) =>
@@ -129,7 +131,6 @@ test('Upload a folder loses no file, and choosing it once more adds its empty fo
 });
 
 test('a gallery keeps in step with a folder on the disk', async ({ page, server }) => {
-  const slowly = expect.configure({ timeout: 45_000 });
   const { studio, id } = await openEmptyGallery(page, server);
   const arrangement = async () => (await loadContents(studio, id)).arrangement;
   const first = await photoOnDisk('Export/1.jpg', 1);
@@ -176,4 +177,26 @@ test('a gallery keeps in step with a folder on the disk', async ({ page, server 
   await button(page, 'Options').click();
   await button(page, 'Stop keeping in step').click();
   await expect.poll(() => keptHandles(page)).toBe(0);
+});
+
+test('a file that the watched folder does not list still waits for a look after a reload', async ({ page, server }) => {
+  const { studio, id } = await openEmptyGallery(page, server);
+  const folder = path.dirname(await photoOnDisk('Export/1.jpg', 1));
+  // While another tab of the site is open, the browser's permission outlasts a reload.
+  await (await page.context().newPage()).goto(`${server.url}/health`);
+  await offerFolder(page, folder);
+  await openKeepInStep(page);
+  await button(page, 'Choose a folder').click();
+  await slowly.poll(async () => fileIdsOf((await loadContents(studio, id)).arrangement)).toHaveLength(1);
+  await publishWithLink(studio, id, OPEN_TO_ANYONE);
+
+  await photoOnDisk('Export/Anna | Ben.jpg', 3);
+  const waiting = page.getByRole('status').getByText('1 file from “Export” is waiting for a look');
+  await slowly(waiting).toBeVisible();
+  page.on('dialog', (leaving) => leaving.accept());
+  await page.reload();
+  await slowly(waiting).toBeVisible();
+  await button(page, 'Options').click();
+  await button(page, 'Stop keeping in step').click();
+  await slowly.poll(() => keptHandles(page)).toBe(0);
 });
