@@ -1,1 +1,0 @@
-CREATE INDEX "grants_item_id_index" ON "grants" USING btree ("item_id");

@@ -1,1 +1,0 @@
-ALTER TABLE "files" ADD COLUMN "original_on" jsonb;

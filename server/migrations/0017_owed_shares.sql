@@ -1,1 +1,0 @@
-ALTER TABLE "settled_grants" ADD COLUMN "owed_share_ids" uuid[] DEFAULT '{}' NOT NULL;

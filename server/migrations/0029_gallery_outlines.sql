@@ -1,1 +1,0 @@
-ALTER TABLE "galleries" ADD COLUMN "outline_enc" "bytea";
