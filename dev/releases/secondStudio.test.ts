@@ -328,7 +328,9 @@ describe.each(releasesWith('secondStudio.json'))('the second studio recorded in 
         problems: [{ name: '1 received file' }],
       });
       expect(saved.map(([path, bytes]) => files.get(path) === bytes)).toEqual([true]);
-      expect([...files.keys()].filter((path) => /(Library|Deleted).*jpg$/.test(path))).toHaveLength(8);
+      expect([...files.keys()].filter((path) => /(Library|Deleted).*jpg$/.test(path))).toHaveLength(
+        8,
+      );
     });
   });
 });

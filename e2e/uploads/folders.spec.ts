@@ -179,7 +179,10 @@ test('a gallery keeps in step with a folder on the disk', async ({ page, server 
   await expect.poll(() => keptHandles(page)).toBe(0);
 });
 
-test('a file that the watched folder does not list still waits for a look after a reload', async ({ page, server }) => {
+test('a file that the watched folder does not list still waits for a look after a reload', async ({
+  page,
+  server,
+}) => {
   const { studio, id } = await openEmptyGallery(page, server);
   const folder = path.dirname(await photoOnDisk('Export/1.jpg', 1));
   // While another tab of the site is open, the browser's permission outlasts a reload.
@@ -187,7 +190,9 @@ test('a file that the watched folder does not list still waits for a look after 
   await offerFolder(page, folder);
   await openKeepInStep(page);
   await button(page, 'Choose a folder').click();
-  await slowly.poll(async () => fileIdsOf((await loadContents(studio, id)).arrangement)).toHaveLength(1);
+  await slowly
+    .poll(async () => fileIdsOf((await loadContents(studio, id)).arrangement))
+    .toHaveLength(1);
   await publishWithLink(studio, id, OPEN_TO_ANYONE);
 
   await photoOnDisk('Export/Anna | Ben.jpg', 3);
