@@ -45,3 +45,10 @@ export async function serveFile(
   });
   return { file, requests, waitsMs };
 }
+
+/** The year, month, day, hour, minute and second on a ZIP's first file. */
+export function firstDateIn(zip: Buffer): string {
+  const [time, day] = [zip.readUInt16LE(10), zip.readUInt16LE(12)];
+  const date = [1980 + (day >> 9), (day >> 5) & 15, day & 31];
+  return [...date, time >> 11, (time >> 5) & 63, 2 * (time & 31)].join(' ');
+}

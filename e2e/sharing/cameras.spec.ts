@@ -23,6 +23,8 @@ test('two cameras are lined up, and what is left out is named before publishing'
 
   await openLineUp();
   await button(page, 'Choose this camera’s photo').click();
+  await page.mouse.move(0, 0);
+  for (const name of ['B1.jpg', 'B2.jpg']) await expect(sheet.getByText(name)).toBeVisible();
   await button(sheet, 'B1.jpg').click();
   await button(page, 'Choose the other camera’s photo').click();
   await button(sheet, 'A1.jpg').click();

@@ -78,6 +78,12 @@ test('an open photo keeps its heart and thread through a swap, and leaves no tra
   await expect(slide(page, 'b.jpg')).toHaveCount(0);
   await expect(button(viewer(page), 'Favourite')).toHaveAttribute('aria-pressed', 'true');
   await expect(viewer(page).getByRole('log')).toContainText('Warmer, please');
+  for (const count of [1, 2]) {
+    await button(viewer(page), 'Favourite').click();
+    await expect(page.locator('.filter-tabs')).toContainText(`Favourites ${count}`);
+  }
+  const outbox = () => page.evaluate((id) => localStorage[`glassine.outbox.${id}`], gallery.id);
+  await expect.poll(outbox).toBe('[]');
   await page.reload();
   await expect(slide(page, 'b-Edit.jpg')).toBeInViewport();
 

@@ -2,9 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { serveFile } from '../../../dev/testing/downloads';
+import { firstDateIn, serveFile } from '../../../dev/testing/downloads';
+import { testFile, treeOf } from '../../../dev/testing/libraryItems';
 import { DecryptionError } from '../crypto/DecryptionError';
-import { dateInArchive, planArchives } from './archives';
+import { planArchives } from './archives';
+import { archivesOf } from './libraryFiles';
 
 async function entry(path: string, size: number) {
   const bytes = randomBytes(size);
@@ -65,17 +67,10 @@ test.each([
   [{ capturedAt: '1970-01-01T00:00:09', modifiedAt: OWN_DATE }, '2025 3 4 8 30 0'],
   [{}, '2027 1 8 10 0 0'],
 ])('a file with %o is dated %s', async (record, expected) => {
-  const modifiedAt = dateInArchive(record, new Date(2027, 0, 8, 10).getTime());
-  const [zip] = planArchives('Shoot', [{ ...(await entry('a.jpg', 9)), modifiedAt }]);
-  const bytes = await buffer(zip!.stream());
-  const [time, day] = [bytes.readUInt16LE(10), bytes.readUInt16LE(12)];
-  const parts = [
-    1980 + (day >> 9),
-    (day >> 5) & 15,
-    day & 31,
-    time >> 11,
-    (time >> 5) & 63,
-    2 * (time & 31),
-  ];
-  expect(parts.join(' ')).toBe(expected);
+  const createdAt = new Date(2027, 0, 8, 10).getTime();
+  const item = testFile('a.jpg', { createdAt, record: { name: 'a.jpg', ...record } });
+  const library = Object.assign(treeOf([item]), { isComplete: true });
+  const { file } = await entry('a.jpg', 9);
+  const [zip] = await archivesOf({ library }, [item], Infinity, () => file);
+  expect(firstDateIn(await buffer(zip!.stream()))).toBe(expected);
 });

@@ -15,6 +15,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { pathsOnServer } from '../../../dev/testing/library';
 import { buyPro } from '../../../dev/testing/plan';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
+import { shareItems, visit } from '../../../dev/testing/sharing';
 import { newStudio } from '../../../dev/testing/sharingStudio';
 import { uploadFiles } from '../../../dev/testing/uploads';
 import { queueFor, uploadsIn } from '../../../dev/testing/uploadsQueue';
@@ -71,6 +72,15 @@ test('only equal contents are duplicates, whatever their name, size and date', a
   ask.twins.mockResolvedValue('skip');
   expect(await pick([onCard('LAKE.TIF', 'retouche', 2)])).toHaveLength(2);
   expect(ask.twins.mock.calls).toMatchObject([['equal', { size: 1 }]]);
+});
+
+test('a link cannot read a file’s content hash', async () => {
+  const { open, pick } = await setUp();
+  await pick([onCard('Lake.tif', 'original')]);
+  const [{ id, studio }] = open.library.children(null);
+  const { listing } = await visit(server, (await shareItems(open, [id])).url);
+  expect([listing.items[0].name, studio.contentHash.length]).toEqual(['Lake.tif', 46]);
+  expect(JSON.stringify(listing)).not.toContain(studio.contentHash);
 });
 
 test('a file stored without a hash is compared by its bytes, and then has one', async () => {

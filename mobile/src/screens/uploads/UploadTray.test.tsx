@@ -114,6 +114,52 @@ test('Stop batch asks first, aborts what is on its way and keeps what arrived', 
   expect(phone.onTheWay.map(({ signal }) => signal.aborted)).toEqual([true, true, true, true]);
 });
 
+test('a stalled file that is picked again is retried, with no question', async () => {
+  const phone = await setUp();
+  const photo = { ...photos(1)[0]!, modifiedAt: 1 };
+  phone.uploader.transfer.mockResolvedValue({ status: 200, body: '{"sav' });
+  await phone.pick([photo]);
+  await screen.findByText('Stalled · the server’s reply couldn’t be read');
+
+  phone.uploader.transfer.mockImplementation(async ({ url }) => json({ ...ready, id: idIn(url) }));
+  await phone.pick([{ ...photo }]);
+  await screen.findByText('Uploaded 1 file');
+  expect(screen.queryAllByText(/already/i).length).toBe(0);
+});
+
+test('a proxy’s 413 is named as the server’s own limit', async () => {
+  const phone = await setUp();
+  phone.uploader.transfer.mockResolvedValue({ status: 413, body: '<html>Too large</html>' });
+  await phone.pick(photos(1));
+  await screen.findByText('The server isn’t set up to take uploads this large');
+});
+
+test('a stopped batch does not hide one that is running', async () => {
+  const phone = await setUp();
+  const files = photos(8);
+  await phone.pick(files.slice(0, 3));
+  await screen.findByText('Uploading 1 of 3');
+  await phone.pick(files.slice(3));
+  await screen.findByText('Uploading 1 of 5');
+  await press('Stop batch');
+  await answer('Stop');
+  await screen.findByText('Uploading 1 of 3');
+});
+
+test('files whose folder was deleted for good are offered another', async () => {
+  const phone = await setUp();
+  const body = JSON.stringify({ code: 'folder_gone', message: 'No' });
+  phone.uploader.transfer.mockResolvedValueOnce({ status: 404, body });
+  await phone.pick(photos(1));
+  await screen.findByText('Yours was deleted for good.');
+  expect(screen.queryAllByText(/Restore/).length).toBe(0);
+  await press('Choose folder');
+  await press(/^Upload to /);
+  await phone.untilSending(1);
+  await phone.arrive(1);
+  await screen.findByText('Uploaded 1 file');
+});
+
 test('Wi-Fi only holds a batch on mobile data', async () => {
   const phone = await setUp();
   await phone.pick(photos(1));
