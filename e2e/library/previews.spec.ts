@@ -4,6 +4,7 @@ import { listItems } from '@glassine/core/visitors/sharedItems';
 import encodeJpegXl from '@jsquash/jxl/encode';
 import { unzipSync } from 'fflate';
 import sharp from 'sharp';
+import { firstDateIn } from '../../dev/testing/downloads';
 import { makeFilm } from '../../dev/testing/film';
 import { shareItems, visit } from '../../dev/testing/sharing';
 import { addFiles } from '../../dev/testing/sharingStudio';
@@ -27,6 +28,15 @@ import { openLibraryOf } from '../support/viewer';
 const small = () => corners(300, 200);
 /** Wide enough to be halved as it is decoded, and no whole number of JPEG blocks. */
 const large = () => corners(4301, 1003);
+
+/** With its first two tags out of order, about which sharp warns. */
+async function untidyTiff() {
+  const tiff = await small().tiff({ compression: 'none' }).toBuffer();
+  const at = tiff.readUInt32LE(4) + 2;
+  Buffer.concat([tiff.subarray(at + 12, at + 24), tiff.subarray(at, at + 12)]).copy(tiff, at);
+  await expect(sharp(tiff).toBuffer()).rejects.toThrow();
+  return tiff;
+}
 
 const FORMATS = {
   ...Object.fromEntries(
@@ -58,6 +68,7 @@ const FORMATS = {
     .withIccProfile('p3')
     .tiff({ compression: 'lzw' }),
   '16 bit.tif': small().toColourspace('rgb16').tiff({ compression: 'deflate' }),
+  'untidy.tif': { toBuffer: untidyTiff },
   'grey.tif': small().toColourspace('grey16').tiff({ compression: 'none' }),
   'print.tif': small().withIccProfile('cmyk').toColourspace('cmyk').tiff({ compression: 'lzw' }),
 };
@@ -80,7 +91,8 @@ test('each format and orientation gets upright pictures in true colour', async (
 
   for (const { name, buffer } of files) {
     const item = uploaded.find((candidate) => candidate.name === name)!;
-    expect.soft(item.record, name).toMatchObject((await sharp(buffer).metadata()).autoOrient);
+    const { autoOrient } = await sharp(buffer, { failOn: 'error' }).metadata();
+    expect.soft(item.record, name).toMatchObject(autoOrient);
     await expectFaithful(open.account, item, buffer);
   }
 });
@@ -138,6 +150,7 @@ test('a catalogue’s exports get pictures, and a client their credits but none 
     .click();
   await page.getByRole('radio', { name: /Web size/ }).check();
   const { bytes: zip } = await downloadBy(button(page, 'Download ZIP'));
+  expect(firstDateIn(zip)).toBe('2026 6 13 12 0 6');
   expect(String((await sharp(unzipSync(zip)['e.jpg']).metadata()).xmp)).toContain(CREDITS.creator);
 
   const { items } = await listItems(await visit(server, url));

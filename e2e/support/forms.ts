@@ -22,6 +22,8 @@ export interface Form<Studio> {
   call: Endpoint;
   /** It is pressed once, and tries again by itself. Only the outbox says why at the first failure. */
   sentBy?: 'outbox' | 'upload queue';
+  /** Its page learns by itself that the call whose reply was lost had arrived. */
+  findsOut?: boolean;
   /** Checks that there is one, that it has what was last entered, and that its link works. */
   expectOne(page: Page, studio: Studio): Promise<unknown>;
 }
@@ -72,6 +74,8 @@ export async function putThroughFaults<Studio>(page: Page, form: Form<Studio>, s
   if (!form.sentBy) {
     if (label) await expect(textbox(page, label)).toHaveValue(first);
     await press();
+  }
+  if (!form.sentBy && !form.findsOut) {
     await expect(unanswered.first()).toBeVisible();
     await form.edit?.(page);
     if (label) await textbox(page, label).fill(last);
