@@ -1,6 +1,7 @@
 // A new form is one more row. `FORM=<part of a name>` runs only the rows that match.
 import { startEmailSignIn } from '@glassine/core/api/contracts/accounts';
 import { replyToClient } from '@glassine/core/api/contracts/activity';
+import { putBrand } from '@glassine/core/api/contracts/brand';
 import { putList, readLists } from '@glassine/core/api/contracts/choosing';
 import { readOwnPicks, sendClientActions } from '@glassine/core/api/contracts/clientActions';
 import { patchClients } from '@glassine/core/api/contracts/clients';
@@ -10,11 +11,13 @@ import { putPresets } from '@glassine/core/api/contracts/presets';
 import { postRequest } from '@glassine/core/api/contracts/requests';
 import { createLink, replaceLink } from '@glassine/core/api/contracts/sharing';
 import * as signatures from '@glassine/core/api/contracts/signatures';
+import { declineSigning, submitAnswers } from '@glassine/core/api/contracts/signing';
 import * as templateApi from '@glassine/core/api/contracts/templates';
 import { postInvitation } from '@glassine/core/api/contracts/team';
-import { sendVisitorCode } from '@glassine/core/api/contracts/visitors';
+import { enterPasscode, sendVisitorCode } from '@glassine/core/api/contracts/visitors';
 import { postWorkspace } from '@glassine/core/api/contracts/workspaces';
 import { withText } from '@glassine/core/activity/comments';
+import { loadBrand } from '@glassine/core/brand/brand';
 import { withName } from '@glassine/core/choosing/namedLists';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { loadPresets } from '@glassine/core/presets/presets';
@@ -38,7 +41,7 @@ import { expect, test } from '../support/fixtures';
 import { goTo, putThroughFaults, textbox, type Form } from '../support/forms';
 import { button, choose, folderCard, heading } from '../support/library';
 import { answer, copiedText } from '../support/sharing';
-import { choosePdf, watchComposer } from '../support/signatures';
+import { choosePdf, openSignerLink, typeSignature, watchComposer } from '../support/signatures';
 import { expectUploaded } from '../support/uploads';
 
 async function setUp(server: TestServer, page: Page) {
@@ -81,6 +84,12 @@ async function linkShown(page: Page) {
   await sees(page, 'Copied, and ready to paste');
   await button(page, 'Done').click();
   return copiedText(page);
+}
+
+async function pressAsSigner(page: Page, { open, server }: Studio, name: string) {
+  const { urls, emails } = await requestSignatures(open);
+  await openSignerLink(page, server, urls[0], emails[0]);
+  await button(page, name).click();
 }
 
 const oneCodeTo =
@@ -240,6 +249,18 @@ const FORMS: Form<Studio>[] = [
     async expectOne(page, { open }) {
       await sees(page, 'Saved for new galleries');
       expect((await loadPresets(open)).gallery.note).toBe('Enjoy them');
+    },
+  },
+  {
+    name: 'brand',
+    by: 'owner',
+    open: (page) => goTo(page, '/settings/brand'),
+    field: ['Studio name', 'North', 'Northlight'],
+    press: 'Save',
+    call: putBrand,
+    async expectOne(page, { open }) {
+      await sees(page, 'Brand saved');
+      expect((await loadBrand(open.account)).name).toBe('Northlight');
     },
   },
   {
@@ -415,6 +436,42 @@ const FORMS: Form<Studio>[] = [
     press: 'Send a new code',
     call: startEmailSignIn,
     expectOne: oneMoreCodeTo('noor@studio.example'),
+  },
+  {
+    name: 'passcode',
+    by: 'newcomer',
+    open: async (page, { open, folder }) =>
+      page.goto((await shareItems(open, [folder.id], { passcode: 'tulip' })).url),
+    field: ['Passcode', 'tulip'],
+    press: 'Open',
+    call: enterPasscode,
+    expectOne: (page) => sees(page, 'notes.txt'),
+  },
+  {
+    name: 'signer: sign',
+    by: 'newcomer',
+    async open(page, studio) {
+      await pressAsSigner(page, studio, 'Sign');
+      await typeSignature(page, 'Ana Ruiz');
+      await page.getByRole('checkbox', { name: 'I agree to sign electronically' }).click();
+    },
+    press: 'Sign document',
+    call: submitAnswers,
+    findsOut: true,
+    async expectOne(page, { count }) {
+      await expect(heading(page, 'Signed')).toBeVisible();
+      expect(await count('signature_submissions')).toBe(1);
+    },
+  },
+  {
+    name: 'signer: decline',
+    by: 'newcomer',
+    open: (page, studio) => pressAsSigner(page, studio, 'Decline'),
+    field: ['Reason (optional)', 'Not this fee'],
+    press: 'Decline to sign',
+    call: declineSigning,
+    findsOut: true,
+    expectOne: (page) => expect(heading(page, 'You declined to sign')).toBeVisible(),
   },
   {
     name: 'recipient: Send code',
