@@ -49,7 +49,6 @@ import {
   readRecorded,
   RECORDING_DAY,
   releasesWith,
-  serveRecording,
   signInWithPhrase,
 } from './recording';
 
