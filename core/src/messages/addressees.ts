@@ -1,5 +1,6 @@
 import { indexClients, type ClientIndex, type Studio } from '../clients/belongings';
 import { addressesOf, type Client, type Person } from '../clients/client';
+import type { Addressees } from './drafts';
 import { hidesContents, type Sending } from './message';
 
 const MOST_GREETED = 3;
@@ -39,8 +40,13 @@ export function nameToGreet(studio: Studio, sending: Sending): string {
   return named.length > 0 || hidesContents(sending) ? together(named) : (client?.name ?? '');
 }
 
-/** The only people who can open the link, or else the client whose it is. */
-export function addresseesOf(index: ClientIndex, sending: Sending): readonly string[] {
-  const client = sending.recipients.length === 0 && clientOf(index, sending);
-  return client ? addressesOf(client) : sending.recipients;
+/**
+ * The only people who can open the link, or else the client whose it is. They must not learn each
+ * other's addresses, unless they are a few of that one client's people, as a couple are.
+ */
+export function addresseesOf(index: ClientIndex, sending: Sending): Addressees {
+  const theirs = addressesOf(clientOf(index, sending) ?? { people: [] });
+  const all = sending.recipients.length > 0 ? [...sending.recipients] : theirs;
+  const areTogether = all.length <= MOST_GREETED && all.every((one) => theirs.includes(one));
+  return all.length > 1 && !areTogether ? { to: [], bcc: all } : { to: all };
 }

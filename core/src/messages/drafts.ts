@@ -14,7 +14,7 @@ export interface MailAbilities {
 export const TEXT_ONLY: MailAbilities = { html: false, pictures: 'none' };
 export const RICH_TEXT: MailAbilities = { html: true, pictures: 'inline' };
 
-interface Addressees {
+export interface Addressees {
   to: string[];
   bcc?: string[];
 }
@@ -29,10 +29,6 @@ export interface MailContents {
 }
 
 export type MailDraft = Addressees & MailContents;
-
-/** Recipients must not learn each other's addresses. */
-export const addressedTo = ([...addresses]: readonly string[]): Addressees =>
-  addresses.length > 1 ? { to: [], bcc: addresses } : { to: addresses };
 
 export function contentsFor(message: Message, { html, pictures }: MailAbilities): MailContents {
   const laidOut = pictures === 'inline' ? message : { ...message, logo: null, cover: null };

@@ -2,7 +2,7 @@
 // and a draft must leave both to the mail app that opens it.
 import { textToBytes, toBase64, type Bytes } from '../bytes';
 import { chunks } from '../lists';
-import { addressedTo } from './drafts';
+import type { Addressees } from './drafts';
 import { toPlainText, type Message } from './message';
 import { toHtml, type InlinePicture } from './messageHtml';
 
@@ -38,7 +38,7 @@ function multipart(type: string, parts: string[], parameters = ''): string {
 }
 
 /** A file that a mail app opens as an unsent message. `id` tells its pictures from other messages'. */
-export function toEml(message: Message, recipients: readonly string[], id: string): Bytes {
+export function toEml(message: Message, { to, bcc = [] }: Addressees, id: string): Bytes {
   const pictures: string[] = [];
   function attach({ name, mimeType, bytes }: InlinePicture): string {
     const headers = [
@@ -52,7 +52,6 @@ export function toEml(message: Message, recipients: readonly string[], id: strin
 
   const page = `<!doctype html><html><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"></head><body style="margin:0">${toHtml(message, attach)}</body></html>`;
   const html = textPart('html', page);
-  const { to, bcc = [] } = addressedTo(recipients);
   const lines = [
     // Outlook reads the first, and Apple Mail the second.
     'X-Unsent: 1',

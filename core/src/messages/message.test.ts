@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import PostalMime from 'postal-mime';
 import { expect, test } from 'vitest';
 import { textToBytes } from '../bytes';
-import { noBelongings } from '../clients/belongings';
+import { indexClients, noBelongings } from '../clients/belongings';
 import { BLANK_CLIENT } from '../clients/client';
 import { STANDARD_PRESETS } from '../presets/presets';
 import { THEMES } from '../rules/galleryThemes';
 import { LANGUAGES } from '../rules/languages';
-import { nameToGreet } from './addressees';
+import { addresseesOf, nameToGreet } from './addressees';
 import { contentsFor, RICH_TEXT } from './drafts';
 import { toEml } from './emlDraft';
 import { buildMessage, languageOf, toPlainText } from './message';
@@ -36,6 +36,7 @@ function write(link: any = {}, { language = 'en', ...makings }: any = {}) {
     letterhead: { senderName: 'Mara Lind', brand: { name: 'Northlight', logo } },
     wording: standardWording({ kind: sending.kind, language }),
     clientName: 'Ana',
+    presets: STANDARD_PRESETS,
     cover: { jpeg, width: 1200, height: 800 },
     ...makings,
   });
@@ -68,6 +69,13 @@ test.each([{ hasPasscode: true }, { recipients: ['ana@client.example'] }])(
     expect(write({ ...gate, kind: 'proofs' }).subject).toBe('Proofs for your gallery');
   },
 );
+
+test('behind a gate, a gallery’s message has the studio’s logo and usual theme', () => {
+  const presets = { ...STANDARD_PRESETS, gallery: { ...STANDARD_PRESETS.gallery, theme: 2 } };
+  const gated = write({ recipients: ['ana@client.example'] }, { presets });
+  expect(gated).toMatchObject({ theme: THEMES[2], logo, from: 'Northlight', cover: null });
+  expect(write({}, { presets }).theme).toBe(THEMES[4]);
+});
 
 test('a signer is told what they are asked to sign', () => {
   const contract = {
@@ -140,7 +148,9 @@ test('blanks are understood however they are typed, and a misspelt one is named'
 
 test('a draft reads back as an unsent message with its pictures inside', async () => {
   const message = write();
-  const mail = await PostalMime.parse(toEml(message, ['ana@a.example', 'li@b.example'], 'id'));
+  const mail = await PostalMime.parse(
+    toEml(message, { to: [], bcc: ['ana@a.example', 'li@b.example'] }, 'id'),
+  );
   expect(mail).toMatchObject({ bcc: [{ address: 'ana@a.example' }, { address: 'li@b.example' }] });
   expect([mail.to, mail.from, mail.messageId]).toEqual([undefined, undefined, undefined]);
   expect(mail.headers).toContainEqual(expect.objectContaining({ key: 'x-unsent', value: '1' }));
@@ -156,7 +166,7 @@ test('any subject survives a draft, within the length of a line', () =>
   fc.assert(
     fc.asyncProperty(fc.string({ unit: 'grapheme', maxLength: 300, size: 'max' }), async (text) => {
       const message = write({ title: `${text}\r\nTo: x@y.example` });
-      const eml = toEml(message, [], 'id');
+      const eml = toEml(message, { to: [] }, 'id');
       const mail = await PostalMime.parse(eml);
       expect([mail.subject, mail.to]).toEqual([message.subject, undefined]);
       expect(Buffer.from(eml).toString()).not.toMatch(/[^\r\n]{79}|[^\r\n -~]/);
@@ -185,4 +195,18 @@ test.each([
     libraryOf() {},
   };
   expect(nameToGreet(studio, { ...SENDING, ...link } as any)).toBe(expected);
+});
+
+test.each([
+  [['anna', 'marco'], {}, { to: ['anna', 'marco'] }],
+  [['anna', 'marco', 'mum', 'dad'], { recipients: ['anna', 'marco'] }, { to: ['anna', 'marco'] }],
+  [['anna', 'marco', 'mum', 'dad'], {}, { to: [], bcc: ['anna', 'marco', 'mum', 'dad'] }],
+  [['anna', 'marco'], { recipients: ['anna', 'venue'] }, { to: [], bcc: ['anna', 'venue'] }],
+  [['anna', 'marco'], { recipients: ['venue'] }, { to: ['venue'] }],
+  [['anna', 'marco'], { kind: 'guests' }, { to: [] }],
+])('mail for a client of %j, sent %j, goes %j', (emails, link, expected) => {
+  const people = emails.map((email) => ({ name: '', email, phone: '' }));
+  const clients = [{ ...BLANK_CLIENT, people, filedIds: [gallery.id] }];
+  const studio: any = { ...noBelongings(), galleries: [gallery], clients, libraryOf() {} };
+  expect(addresseesOf(indexClients(studio), { ...SENDING, ...link } as any)).toEqual(expected);
 });

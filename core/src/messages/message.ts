@@ -82,6 +82,7 @@ export interface Message {
 
 interface Makings extends Pick<Message, 'language' | 'url' | 'cover'> {
   letterhead: Letterhead;
+  presets: Presets;
   wording: Wording;
   clientName: string;
 }
@@ -96,9 +97,12 @@ function notesOn({ recipients, hasPasscode, expiresAt }: Sending, language: Lang
   ].flat();
 }
 
-/** Whatever lies behind the link's gate is left out: its title, date, theme and cover. */
+/**
+ * Whatever lies behind the link's gate is left out: its title, date, theme and cover. The studio's
+ * usual theme stands in, which says nothing of this gallery.
+ */
 export function buildMessage(sending: Sending, makings: Makings): Message {
-  const { language, url, letterhead, wording, clientName } = makings;
+  const { language, url, letterhead, presets, wording, clientName } = makings;
   const words = STANDARD_WORDS[language];
   const shown = hidesContents(sending) ? undefined : sending;
   const untitled = words.untitled[sending.gallery ? 'gallery' : 'files'];
@@ -109,7 +113,7 @@ export function buildMessage(sending: Sending, makings: Makings): Message {
     fillIn(shown ? text : withoutTitle(text, untitled), blanks);
   return {
     language,
-    theme: themeAt(shown?.gallery?.theme ?? 0),
+    theme: themeAt(shown?.gallery?.theme ?? (sending.gallery ? presets.gallery.theme : 0)),
     subject: fill(wording.subject).replace(/[\r\n]+/g, ' '),
     from,
     logo: brand?.logo ?? null,

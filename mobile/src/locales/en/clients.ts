@@ -4,7 +4,7 @@ export const clients = {
   create: 'New client',
   unread: '{{count}} new',
   filledIn:
-    'From the page of {{name}}. Only they get in, with a code. Remove the addresses to let anyone in.',
+    'From the page of {{name}}. Only they get in, with a code, so your message shows no cover or title. Remove the addresses to show both and let anyone with the link in.',
   galleries_one: '1 gallery',
   galleries_other: '{{count, number}} galleries',
   folders_one: '1 folder',

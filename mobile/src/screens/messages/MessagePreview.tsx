@@ -1,4 +1,4 @@
-import { addressedTo, previewOf, type MailContents } from '@glassine/core/messages/drafts';
+import { previewOf, type Addressees, type MailContents } from '@glassine/core/messages/drafts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,28 +11,27 @@ import { makeStyles, space, useTheme } from '../../theme';
 interface Props {
   contents: MailContents;
   /** Left out for a chat, which has neither addresses nor a subject. */
-  recipients?: readonly string[];
+  addressees?: Addressees;
 }
 
-export function MessagePreview({ contents, recipients }: Props): ReactNode {
+export function MessagePreview({ contents, addressees }: Props): ReactNode {
   const { t } = useTranslation('messages');
   const { WebView } = useServices().views;
   const { colors } = useTheme();
   const styles = useStyles();
   const html = previewOf(contents, { page: colors.card, text: colors.text });
+  const addresses = (addressees?.bcc ?? addressees?.to ?? []).join(', ');
   return (
     <Group style={styles.frame}>
-      {recipients && (
+      {addressees && (
         <>
           <Stack gap="xxs" style={styles.envelope}>
             <Text selectable variant="rowTitle" numberOfLines={3}>
               {contents.subject}
             </Text>
-            {recipients.length > 0 && (
+            {addresses.length > 0 && (
               <Text selectable variant="detail" color="faint" numberOfLines={2}>
-                {t(addressedTo(recipients).bcc ? 'bcc' : 'to', {
-                  addresses: recipients.join(', '),
-                })}
+                {t(addressees.bcc ? 'bcc' : 'to', { addresses })}
               </Text>
             )}
           </Stack>

@@ -4,6 +4,7 @@ import {
   contentsFor,
   RICH_TEXT,
   TEXT_ONLY,
+  type Addressees,
   type MailAbilities,
 } from '@glassine/core/messages/drafts';
 import {
@@ -53,7 +54,7 @@ function limitOf(sending: Sending, email: MailAbilities | undefined): Limit | un
 interface Props {
   open: OpenWorkspace;
   sending: Sending;
-  addresses: readonly string[];
+  addressees: Addressees;
   getUrl(): Promise<string>;
   onHandedOver?(): void;
   onClosed(): void;
@@ -62,7 +63,7 @@ interface Props {
 export function MessageSheet({
   open,
   sending,
-  addresses,
+  addressees,
   getUrl,
   onHandedOver,
   onClosed,
@@ -112,6 +113,7 @@ export function MessageSheet({
       clientName,
       url: way.data.url,
       letterhead: letterhead.data,
+      presets: saved,
       cover: (hasCover && cover.data) || null,
     });
   const contents = message && contentsFor(message, email ?? TEXT_ONLY);
@@ -137,7 +139,7 @@ export function MessageSheet({
   );
   const preview = (
     <Stack grow>
-      {contents && <MessagePreview contents={contents} recipients={email && addresses} />}
+      {contents && <MessagePreview contents={contents} addressees={email && addressees} />}
       {!contents && (failed ? <Pending query={failed} /> : <Skeleton style={styles.skeleton} />)}
     </Stack>
   );
@@ -177,7 +179,7 @@ export function MessageSheet({
     </>
   );
   const buttons = message && contents && (
-    <Buttons message={message} contents={contents} recipients={addresses} onSent={onSent} />
+    <Buttons message={message} contents={contents} addressees={addressees} onSent={onSent} />
   );
 
   return (

@@ -1,6 +1,6 @@
 import { newId } from '@glassine/core/crypto/random';
 import { bytesDownload } from '@glassine/core/downloads/download';
-import type { MailContents } from '@glassine/core/messages/drafts';
+import type { Addressees, MailContents } from '@glassine/core/messages/drafts';
 import { toEml } from '@glassine/core/messages/emlDraft';
 import type { Message } from '@glassine/core/messages/message';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +19,7 @@ interface Props {
   message: Message;
   /** What the preview shows. */
   contents: MailContents;
-  recipients: readonly string[];
+  addressees: Addressees;
   onSent(): void;
 }
 
@@ -44,12 +44,12 @@ export function ChatButton({ contents: { body }, onSent }: Props): ReactNode {
 }
 
 /** A phone has a composer to fill in. A browser can only copy the message or save it. */
-export function EmailButtons({ message, contents, recipients, onSent }: Props): ReactNode {
+export function EmailButtons({ message, contents, addressees, onSent }: Props): ReactNode {
   const { t } = useTranslation('messages', { keyPrefix: 'send' });
   const { copyRichText, primitives } = useServices();
   const isWide = useIsWide();
   const saveDownload = useSaveDownload();
-  const { compose, notice } = useComposer(recipients, onSent);
+  const { compose, notice } = useComposer(addressees, onSent);
   const [copiedHtml, setCopiedHtml] = useState<string>();
   const { subject, body, html = '' } = contents;
 
@@ -61,7 +61,7 @@ export function EmailButtons({ message, contents, recipients, onSent }: Props): 
   }
 
   function saveDraft(): void {
-    const eml = toEml(message, recipients, newId(primitives));
+    const eml = toEml(message, addressees, newId(primitives));
     saveDownload(bytesDownload({ name: `${subject}.eml`, mimeType: 'message/rfc822' }, eml));
     onSent();
   }

@@ -1,4 +1,4 @@
-import { addressedTo, type MailContents } from '@glassine/core/messages/drafts';
+import type { Addressees, MailContents } from '@glassine/core/messages/drafts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/feedback/Banner';
@@ -13,14 +13,15 @@ interface Composer {
 }
 
 /** Opens the device's own email to these people. */
-export function useComposer(recipients: readonly string[], onSent?: () => void): Composer {
+export function useComposer(addressees: Addressees, onSent?: () => void): Composer {
   const { t } = useTranslation('sharing', { keyPrefix: 'handOver' });
   const { composeMail, copyText } = useServices();
   const [unaddressed, setUnaddressed] = useState<MailContents>();
+  const recipients = addressees.bcc ?? addressees.to;
 
-  async function open(contents: MailContents, addresses = recipients): Promise<void> {
+  async function open(contents: MailContents, envelope = addressees): Promise<void> {
     try {
-      if (await composeMail({ ...addressedTo(addresses), ...contents })) onSent?.();
+      if (await composeMail({ ...envelope, ...contents })) onSent?.();
     } catch (error) {
       if (error instanceof MailTooLongError) setUnaddressed(contents);
       else toast.error(error);
@@ -38,7 +39,7 @@ export function useComposer(recipients: readonly string[], onSent?: () => void):
         title={t('tooManyTitle', { count: recipients.length })}
         message={t('tooMany')}
         action={{ label: t('copyAddresses'), onPress: copyAddresses }}
-        otherAction={{ label: t('openMail'), onPress: () => open(unaddressed, []) }}
+        otherAction={{ label: t('openMail'), onPress: () => open(unaddressed, { to: [] }) }}
       />
     ),
   };

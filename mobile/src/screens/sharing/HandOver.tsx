@@ -62,8 +62,8 @@ export function HandOver({ open, sending, plain, getUrl, onHandedOver, onOpen }:
   const [shownUrl, showUrl] = useState<string>();
   const [isDesigning, setDesigning] = useState(false);
   const usualMessage = useUsualMessage(open.workspace.id);
-  const addresses = addresseesOf(useClientIndex(), sending);
-  const { compose, notice } = useComposer(addresses, onHandedOver);
+  const addressees = addresseesOf(useClientIndex(), sending);
+  const { compose, notice } = useComposer(addressees, onHandedOver);
 
   const report = (handing: Promise<unknown>): void =>
     void handing.then((went) => went !== false && onHandedOver?.(), toast.error);
@@ -115,7 +115,7 @@ export function HandOver({ open, sending, plain, getUrl, onHandedOver, onOpen }:
         <MessageSheet
           open={open}
           sending={sending}
-          addresses={addresses}
+          addressees={addressees}
           getUrl={getUrl}
           onHandedOver={onHandedOver}
           onClosed={() => setDesigning(false)}

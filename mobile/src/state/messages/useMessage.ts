@@ -80,6 +80,14 @@ export function useUsualMessage(
     const language = languageOf(sending, presets);
     const wording = wordingFor(presets, { kind: sending.kind, language });
     const clientName = nameToGreet(studioIn(open), sending);
-    return buildMessage(sending, { language, url, letterhead, wording, clientName, cover: null });
+    return buildMessage(sending, {
+      language,
+      url,
+      letterhead,
+      presets,
+      wording,
+      clientName,
+      cover: null,
+    });
   };
 }
