@@ -1,11 +1,14 @@
 // What a gallery does not take from its folders, such as the RAW beside each JPEG.
+import { getFilling } from '../api/contracts/uploads';
 import { filesAmong, isFile, type FileItem } from '../library/item';
 import type { Library } from '../library/library';
 import { cameraStemOf } from '../library/nameKeys';
 import { cameraTime, sortItems } from '../library/sortItems';
 import { groupBy } from '../lists';
 import { kindOf, mimeTypeOf, type Typed } from '../previews/kinds';
+import type { Member } from '../workspaces/openWorkspace';
 import { NO_SECTION, addSections, fileIdsOf, removeFiles, type Arrangement } from './arrangement';
+import { loadContents } from './loadGalleries';
 
 type Tree = Pick<Library, 'get' | 'children' | 'descendants'>;
 
@@ -58,6 +61,21 @@ export function leftOutOf(arrangement: Arrangement, library: Tree): LeftOutFile[
   return REASONS.flatMap((reason) =>
     (byReason.get(reason) ?? []).map((file) => ({ file, reason })),
   );
+}
+
+/**
+ * An upload reaches its folder before it has its place. Gives those of these files that have none
+ * and will get none, or null while some device is still filling the gallery.
+ */
+export async function confirmLeftOut(
+  member: Member,
+  id: string,
+  fileIds: readonly string[],
+): Promise<string[] | null> {
+  // In this order, since a device places its last files before it says that it has finished.
+  if ((await member.account.api.call(getFilling, { params: { id } })).isFilling) return null;
+  const placed = new Set(fileIdsOf((await loadContents(member, id)).arrangement));
+  return fileIds.filter((fileId) => !placed.has(fileId));
 }
 
 /** Each joins the section of its JPEG, or else that of a photo from its folder. */

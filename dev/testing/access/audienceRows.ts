@@ -2,7 +2,7 @@ import { listGuestFavourites } from '@glassine/core/api/contracts/activity';
 import * as audiences from '@glassine/core/api/contracts/audiences';
 import { getLetterhead, getPresets, putPresets } from '@glassine/core/api/contracts/presets';
 import { changeLink } from '@glassine/core/api/contracts/sharing';
-import { putComingFiles } from '@glassine/core/api/contracts/uploads';
+import { getFilling, putComingFiles } from '@glassine/core/api/contracts/uploads';
 import * as watermarks from '@glassine/core/api/contracts/watermarks';
 import { linkFor } from '../audiences';
 import { EDITORS, MEMBERS, row, SEALED, UNLOCKED, type Row } from './row';
@@ -28,6 +28,7 @@ export async function audienceRows({
       params: { ...gallery, batchId: photoId },
       body: { sections: [] },
     }),
+    row(getFilling, MEMBERS, { params: gallery }),
     row(audiences.readHiddenAsClient, CLIENT),
     row(audiences.putHiddenAsClient, CLIENT, { body }),
     row(audiences.putGuestLink, EDITORS, { params: link, body: { guestLink } }),

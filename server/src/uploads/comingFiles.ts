@@ -38,6 +38,15 @@ export async function saveComingFiles(
     .onConflictDoUpdate({ target: [comingFiles.galleryId, comingFiles.batchId], set });
 }
 
+export async function isFilling(
+  { db }: Context,
+  caller: Caller,
+  galleryId: string,
+): Promise<boolean> {
+  await requireGallery(db, caller, galleryId, 'viewer');
+  return (await db.$count(comingFiles, eq(comingFiles.galleryId, galleryId))) > 0;
+}
+
 async function hiddenAmong(db: Database, visit: Visit, ids: string[]): Promise<Set<string>> {
   if (ids.length === 0 || !isForGuests(visit.rights)) return new Set();
   const rows = await db

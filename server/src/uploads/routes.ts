@@ -2,7 +2,7 @@ import * as api from '@glassine/core/api/contracts/uploads';
 import { authenticate } from '../accounts/authenticate';
 import type { Area } from '../area';
 import { route } from '../http/route';
-import { saveComingFiles } from './comingFiles';
+import { isFilling, saveComingFiles } from './comingFiles';
 import { deleteObjects } from './dropFiles';
 import { abortUpload, stallUpload } from './lifecycle';
 import {
@@ -50,6 +50,9 @@ export const uploadsArea: Area = {
       await saveComingFiles(ctx, caller, params, body.sections);
       return {};
     }),
+    route(api.getFilling, async (ctx, { caller, params }) => ({
+      isFilling: await isFilling(ctx, caller, params.id),
+    })),
     route(api.stallFile, (ctx, { caller, params, body }) =>
       stallUpload(ctx, editor(caller), params.id, body.status),
     ),

@@ -154,6 +154,15 @@ export const putComingFiles = endpoint({
   response: done,
 });
 
+export const getFilling = endpoint({
+  summary: 'Say whether any device has files that a gallery does not list yet',
+  method: 'GET',
+  path: '/galleries/:id/filling',
+  access: 'unlocked',
+  params: byId,
+  response: z.object({ isFilling: z.boolean() }),
+});
+
 export const stallFile = endpoint({
   summary: 'Record that an upload has stalled, or has failed because its source is gone',
   method: 'POST',

@@ -1,7 +1,12 @@
 import { patchGallery } from '@glassine/core/api/contracts/galleries';
 import { postFolders } from '@glassine/core/api/contracts/library';
 import { listFolderShares } from '@glassine/core/api/contracts/sharing';
-import { countPicked, createFile, putComingFiles } from '@glassine/core/api/contracts/uploads';
+import {
+  countPicked,
+  createFile,
+  getFilling,
+  putComingFiles,
+} from '@glassine/core/api/contracts/uploads';
 import { createApi } from '@glassine/core/api/transport/client';
 import { Scheduler } from '@glassine/core/background/scheduler';
 import { systemClock } from '@glassine/core/clock';
@@ -52,6 +57,7 @@ test('photos chosen from New gallery make a gallery, which is ready before the l
   routes.set(createFile, ({ body }) => stateOf(body.id, 'uploading'));
   routes.set(countPicked, () => ({ awaited: 2, picked: 1 }));
   routes.set(putComingFiles, () => ({}));
+  routes.set(getFilling, () => ({ isFilling: false }));
 
   let letPhotosIn = () => {};
   const admitted = new Promise<void>((resolve) => (letPhotosIn = resolve));
@@ -107,6 +113,8 @@ test('photos chosen from New gallery make a gallery, which is ready before the l
     includeHiddenElements: true,
   });
   expect(held.gallery.sections[0].fileIds).toHaveLength(2);
+  // They are placed, and the device has yet to read the gallery again.
+  expect(screen.queryAllByText(/left out of this gallery/)).toHaveLength(0);
   await act(() => sendLiveEvent());
   await screen.findByText(/^2 photos.+original quality$/);
   await press('Close');

@@ -1,11 +1,14 @@
+import { SECOND } from '@glassine/core/clock';
 import {
   addLeftOut,
+  confirmLeftOut,
   leftOutOf,
   setTakesRaws,
   type LeftOutFile,
 } from '@glassine/core/galleries/leftOut';
 import { hasFilesFor } from '@glassine/core/uploads/queue/snapshot';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -27,16 +30,27 @@ import { ItemPicture } from '../../library/ItemPicture';
 import type { Photos } from './usePhotos';
 
 const NAMED_AT_FIRST = 3;
+const ASK_AGAIN_MS = 5 * SECOND;
 
+/** A photo that is only not there is named once the server has said that it is not on its way. */
 function useLeftOut(open: OpenWorkspace, galleryId: string): LeftOutFile[] {
   const library = useLibrary(open.workspace.id);
   const arrangement = useArrangement(open, galleryId).data;
   const isFilling = useAppSelector(({ uploadQueue }) => hasFilesFor(uploadQueue, galleryId));
-  return useMemo(() => {
-    const leftOut = arrangement ? leftOutOf(arrangement, library) : [];
-    // An upload reaches its folder before it has its place in the gallery.
-    return isFilling ? leftOut.filter(({ reason }) => reason !== 'notAdded') : leftOut;
-  }, [arrangement, library, isFilling]);
+  const leftOut = useMemo(
+    () => (arrangement ? leftOutOf(arrangement, library) : []),
+    [arrangement, library],
+  );
+  const unplaced = leftOut.flatMap(({ file, reason }) => (reason === 'notAdded' ? file.id : []));
+  const { data: confirmed, isError } = useQuery<Set<string>>({
+    queryKey: ['leftOut', galleryId],
+    queryFn: async () => new Set(await confirmLeftOut(open, galleryId, unplaced)),
+    enabled: !isFilling && unplaced.length > 0,
+    refetchInterval: ({ state }) => unplaced.some((id) => !state.data?.has(id)) && ASK_AGAIN_MS,
+  });
+  // Offline, what the device last saw has to do.
+  const isSure = (id: string): boolean => confirmed?.has(id) || (isError && !isFilling);
+  return leftOut.filter(({ file, reason }) => reason !== 'notAdded' || isSure(file.id));
 }
 
 interface Props {
