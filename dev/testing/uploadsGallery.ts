@@ -77,6 +77,7 @@ export function galleryDevice(
       overLimit: async () => 'rest',
       versions: async (found) => found,
       loose: async () => 'byCaptureTime',
+      sameShoot: async () => 'add',
     },
     galleriesReady: () =>
       placeOnceNone((upload) => upload.stage === 'pictures' && canFinishUnaided(upload)),

@@ -5,16 +5,9 @@ import type { Library } from '../library/library';
 import { sortItems } from '../library/sortItems';
 import { isDated, timelineOf } from '../library/timeline';
 import { kindOf } from '../previews/kinds';
-import {
-  MAX_SECTION_NAME_LENGTH,
-  NO_SECTION,
-  addSections,
-  fileIdsOf,
-  without,
-  type Arrangement,
-  type Section,
-} from './arrangement';
+import { NO_SECTION, addSections, fileIdsOf, without, type Arrangement } from './arrangement';
 import { pairRaws } from './leftOut';
+import { sectionNamer } from './sectionNames';
 
 type Tree = Pick<Library, 'get' | 'children' | 'descendants'>;
 
@@ -38,17 +31,19 @@ export function asShot<Folder extends { name: string }>(
     .map(({ folder }) => folder);
 }
 
-export const sectionNameOf = (folderNames: readonly string[]): string =>
-  [...folderNames.join(' · ')].slice(-MAX_SECTION_NAME_LENGTH).join('');
+interface FolderFiles {
+  path: string[];
+  fileIds: string[];
+}
 
 /** Sidecars, catalogues and whatever else a page cannot show are left out. */
-function folderSections(library: Tree, folderId: string, names: string[]): Section[] {
+function filesByFolder(library: Tree, folderId: string, path: string[]): FolderFiles[] {
   const children = sortItems(library.children(folderId), { by: 'name', descending: false });
   const shown = children.filter((item) => isFile(item) && kindOf(item) !== 'other');
   return [
-    { name: sectionNameOf(names), fileIds: idsOf(shown) },
+    { path, fileIds: idsOf(shown) },
     ...asShot(children.filter(isFolder), ({ id }) => library.descendants(id)).flatMap((folder) =>
-      folderSections(library, folder.id, [...names, folder.name]),
+      filesByFolder(library, folder.id, [...path, folder.name]),
     ),
   ];
 }
@@ -95,8 +90,15 @@ export function addItems(
   const wholeShoot = isWholeShoot(arrangement, library, items);
   const folders = items.filter(isFolder);
   const picked = idsOf(items.filter(isFile));
+  const found = folders.flatMap(({ id, name }) =>
+    filesByFolder(library, id, wholeShoot ? [] : [name]),
+  );
+  const nameOf = sectionNamer(
+    arrangement,
+    found.map(({ path }) => path),
+  );
   const fromFolders = without(
-    folders.flatMap(({ id, name }) => folderSections(library, id, wholeShoot ? [] : [name])),
+    found.map(({ path, fileIds }) => ({ name: nameOf(path), fileIds })),
     skippedInFolders,
   );
   const spare = spareRawIds(

@@ -58,7 +58,7 @@ describe('adding', () => {
     ],
     [
       ['2 The day', '1 Highlights'],
-      ['1 Highlights', '2 The day'],
+      ['Highlights', 'The day'],
     ],
   ])('sections follow the day, unless their folders are numbered: %s', (asShot, expected) => {
     const folders = asShot.map((name) => testFolder(name, { parentId: shoot.id }));

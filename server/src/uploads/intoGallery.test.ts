@@ -1,7 +1,7 @@
 import { deleteGallery, postGallery } from '@glassine/core/api/contracts/galleries';
 import { removeFiles, renameSection } from '@glassine/core/galleries/arrangement';
 import { rearrangeGallery } from '@glassine/core/galleries/editGallery';
-import { leftOutOf } from '@glassine/core/galleries/leftOut';
+import { confirmLeftOut, leftOutOf } from '@glassine/core/galleries/leftOut';
 import { loadContents } from '@glassine/core/galleries/loadGalleries';
 import { GB } from '@glassine/core/rules/sizes';
 import {
@@ -63,14 +63,60 @@ test('a folder makes a Library folder and a dated gallery, with its sections in 
 });
 
 test('another shoot of the same name gets a folder of its own, and the same shoot is not sent twice', async () => {
-  const { open, device, sections } = await setUp();
+  const { open, device, to, sections } = await setUp();
+  const sameShoot = vi.spyOn(device.ask, 'sameShoot').mockResolvedValue('another');
   await queueForGallery(device, { title: 'Wedding' }, [photoAt('Wedding/other.jpg')]);
   await device.sendOriginals();
   expect(await pathsOnServer(open)).toContain('Wedding (2)/other.jpg');
+  expect(sameShoot).not.toHaveBeenCalled();
 
   const again = (await queueForGallery(device, { title: 'Wedding' }, SHOOT)) as GalleryOutcome;
   expect(again.batchId).toBeUndefined();
+  expect(again.galleryId).not.toBe(to.id);
   expect(await sections(again.galleryId)).toEqual(await sections());
+});
+
+test('a finished folder dropped on Galleries again is offered its gallery, and makes no second', async () => {
+  const { open, device, to, sections } = await setUp();
+  const sameShoot = vi.spyOn(device.ask, 'sameShoot').mockResolvedValueOnce(null);
+  const files = [...SHOOT, photoAt('Wedding/Ceremony/c3.jpg', '15:00')];
+  const drop = () => queueForGallery(device, { title: 'Wedding' }, files);
+  expect(await drop()).toBeNull();
+  expect(sameShoot).toHaveBeenCalledWith(expect.objectContaining(to));
+  expect(await drop()).toMatchObject({ galleryId: to.id, unchanged: 3 });
+  await device.sendOriginals();
+  expect(await sections()).toEqual(['Getting ready: g1.jpg', 'Ceremony: c1.jpg c2.jpg c3.jpg']);
+  expect(await rowsOf(open, 'galleries')).toHaveLength(1);
+});
+
+test('numbered folders give their sections the order and not the numbers, later ones too', async () => {
+  const { open, device, sections } = await setUp();
+  const first = [photoAt('Como/01 Highlights/h.jpg', '20:00')];
+  const { galleryId: id } = (await queueForGallery(
+    device,
+    { title: 'Como' },
+    first,
+  )) as GalleryOutcome;
+  await device.sendOriginals();
+  const later = [photoAt('3 Prep/p.jpg', '09:00'), photoAt('2 Vows/v.jpg', '14:00')];
+  await queueForGallery(device, { id, title: 'Como' }, later);
+  await device.sendOriginals();
+  expect(await sections(id)).toEqual(['Highlights: h.jpg', 'Vows: v.jpg', 'Prep: p.jpg']);
+  expect(await pathsOnServer(open)).toContain('Como/2 Vows/v.jpg');
+});
+
+test('a photo that waits for its place is not called left out, by any device', async () => {
+  const { open, device, to } = await setUp();
+  const idOf = (name) => open.library.descendants(null).find((item) => item.name === name)?.id;
+  await queueForGallery(device, { ...to, onlyVersions: true }, [photoAt('stray.jpg')]);
+  await device.sendOriginals();
+  const second = deviceOf(open);
+  await queueForGallery(second, to, [photoAt('new.jpg'), photoAt('film.mov')]);
+  await second.galleriesReady();
+  const seenUnplaced = [idOf('stray.jpg'), idOf('new.jpg')];
+  expect(await confirmLeftOut(open, to.id, seenUnplaced)).toBeNull();
+  await second.sendOriginals();
+  expect(await confirmLeftOut(open, to.id, seenUnplaced)).toEqual([idOf('stray.jpg')]);
 });
 
 test('a folder picked again after a lost reply makes one gallery, which no later shoot joins', async () => {

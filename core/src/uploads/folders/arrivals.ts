@@ -97,6 +97,7 @@ export const unattended = (picking: GalleryPicking): GalleryPicking => ({
     overLimit: async () => 'rest',
     versions: async () => [],
     loose: async () => 'byCaptureTime',
+    sameShoot: async () => 'add',
   },
 });
 

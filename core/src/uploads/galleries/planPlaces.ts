@@ -1,14 +1,16 @@
 // What each picked file is to a gallery: a photo that it has, a new version of one, or a new photo.
 import { newId } from '../../crypto/random';
-import { asShot, sectionNameOf } from '../../galleries/addItems';
+import { asShot } from '../../galleries/addItems';
 import { fileIdsOf, type Arrangement, type Section } from '../../galleries/arrangement';
 import { isDeveloped, isRaw, pairRaws } from '../../galleries/leftOut';
 import { matchRetouched } from '../../galleries/matchRetouched';
+import { sectionNamer } from '../../galleries/sectionNames';
 import {
   filesAmong,
   awaitsOriginal,
   cameraNameOf,
   isFile,
+  isFolder,
   originalNameOf,
   type FileItem,
 } from '../../library/item';
@@ -135,6 +137,16 @@ function inShotOrder(folders: readonly PickedFolder[], depth = 0): PickedFolder[
   ];
 }
 
+function pathsBelow(library: Tree, shootId: string | null): string[][] {
+  const depth = library.path(shootId).length;
+  return (shootId ? library.descendants(shootId) : []).filter(isFolder).map(({ id }) =>
+    library
+      .path(id)
+      .slice(depth)
+      .map(({ name }) => name),
+  );
+}
+
 /** Gives each subfolder's files their section, in the order that the sections are to stand. */
 export async function planSections(
   { open, previews }: Reader,
@@ -152,8 +164,12 @@ export async function planSections(
       return { path: group[0]?.[1] ?? [], first, files };
     }),
   );
+  const nameOf = sectionNamer(arrangement, [
+    ...pathsBelow(open.library, shootId),
+    ...folders.map(({ path }) => path),
+  ]);
   return inShotOrder(folders).map(({ path, files }) => {
-    const name = sectionNameOf(path);
+    const name = nameOf(path);
     const section =
       arrangement.sections.find((one) => one.name === name) ?? existing.get(addressOf(path));
     return {

@@ -1,4 +1,3 @@
-import { isApiError } from '../../api/errors';
 import { idFrom, nextSeed, type FormSeed } from '../../crypto/formSeed';
 import { requireWithinLimits } from '../../galleries/addItems';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../../galleries/arrangement';
 import { dayOfShoot } from '../../galleries/dateline';
 import { createGallery } from '../../galleries/editGallery';
+import type { Gallery } from '../../galleries/gallery';
 import { loadContents } from '../../galleries/loadGalleries';
 import { filesAmong } from '../../library/item';
 import { createFolder, folderIdFrom } from '../../library/createFolder';
@@ -32,10 +32,11 @@ import {
   type PickQuestions,
   type Picking,
 } from '../picking/queuePicked';
-import { versionOf, type SourceFile } from '../picking/source';
+import type { SourceFile } from '../picking/source';
 import type { GalleryBinding } from '../queue/savedBatches';
-import { isUnfinished, type GalleryPlace, type Upload } from '../queue/upload';
+import type { GalleryPlace, Upload } from '../queue/upload';
 import { asVersionOf, findEarlier } from './changedFiles';
+import { findBegun, findMade } from './droppedAgain';
 import { addToGallery } from './placeUploads';
 import {
   asItems,
@@ -56,6 +57,8 @@ interface GalleryQuestions extends PickQuestions {
   versions(found: NewVersion[]): Promise<NewVersion[] | null>;
   /** About files that came in no folder, when the gallery has sections. */
   loose(files: SourceFile[]): Promise<'byCaptureTime' | 'noSection' | null>;
+  /** About a folder that is picked for a new gallery, when it has this one already. */
+  sameShoot(gallery: Gallery): Promise<'add' | 'another' | null>;
 }
 
 export interface GalleryPicking extends Omit<Picking, 'folderId'> {
@@ -108,25 +111,20 @@ interface GalleryPick extends GalleryPicking, Pick<Picking, 'folderId'> {
 
 export const isForPage = (file: SourceFile): boolean => kindOf(file) !== 'other';
 
-/** A shoot that is dropped again, as after a reload, carries on into the gallery that it began. */
-async function findBegun(
-  { queue, open }: GalleryPicking,
+/** A shoot that is dropped again carries on into the gallery that it began, or is offered its own. */
+async function settleDestination(
+  { queue, open, ask }: GalleryPicking,
+  asked: GalleryDestination,
   files: readonly SourceFile[],
-): Promise<GalleryDestination | undefined> {
-  const picked = new Set(files.map(versionOf));
-  const id = queue.galleryBatches().find(({ targetId, uploads }) => {
-    const left = uploads.filter(isUnfinished);
-    const isAllHere = left.every(({ source }) => picked.has(versionOf(source)));
-    return targetId === open.workspace.id && left.length > 0 && isAllHere;
-  })?.gallery?.id;
-  if (!id) return undefined;
-  try {
-    const { gallery, arrangement } = await loadContents(open, id);
-    return { id, title: gallery.title, arrangement };
-  } catch (error) {
-    if (isApiError(error, 'not_found')) return undefined;
-    throw error;
-  }
+): Promise<GalleryDestination | null> {
+  if (asked.id) return asked;
+  const begun = await findBegun(queue, open, files);
+  const { gallery, arrangement } = begun ?? (await findMade(open, files)) ?? {};
+  if (!gallery) return asked;
+  const { id, title } = gallery;
+  if (begun) return { id, title, arrangement };
+  const answer = await ask.sameShoot(gallery);
+  return answer && (answer === 'add' ? { id, title, isWholeShoot: true } : asked);
 }
 
 /** What an earlier try made may have been put to use since, and must not get another shoot's photos. */
@@ -155,9 +153,8 @@ async function layOut(
   files: readonly SourceFile[],
 ): Promise<GalleryPick> {
   const { open, queue } = picking;
-  const found = asked.id ? asked : await findBegun(picking, files);
-  const seed = !found && asked.seed ? await unusedSeed(picking, asked.seed) : undefined;
-  const to = found ?? { ...asked, seed };
+  const seed = !asked.id && asked.seed ? await unusedSeed(picking, asked.seed) : undefined;
+  const to = { ...asked, seed };
   const leftOverId = seed && folderIdFrom(seed);
   const library: Tree = {
     ...open.library,
@@ -341,7 +338,9 @@ export async function queueForGallery(
   try {
     if (!files.some(isForPage)) return 'nothingThere';
     await Promise.allSettled([wholeLibrary(picking.open)]);
-    const pick = await layOut(picking, to, files);
+    const settled = await settleDestination(picking, to, files);
+    if (!settled) return null;
+    const pick = await layOut(picking, settled, files);
     laidOut = [...pick.paths.keys()];
     return await checkAndQueue(pick);
   } finally {

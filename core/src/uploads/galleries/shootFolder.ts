@@ -1,5 +1,6 @@
 // Where in the Library the files that are picked for a gallery go.
 import { fileIdsOf, type Arrangement } from '../../galleries/arrangement';
+import { withoutNumber } from '../../galleries/sectionNames';
 import {
   filesAmong,
   isFile,
@@ -50,21 +51,28 @@ function holdsAnyOf(library: Tree, folderId: string, files: readonly SourceFacts
 /** The path that all share, but for a folder at its end that is only the gallery's one section. */
 function sharedPath([first = [], ...others]: FolderItem[][], sectionNames: string[]): FolderItem[] {
   const path = first.filter(({ id }, depth) => others.every((other) => other[depth]?.id === id));
-  const ofSections = new Set(sectionNames.flatMap((name) => name.split(' · ')));
-  while (path.length > 1 && ofSections.has(path.at(-1)?.name ?? '')) path.pop();
+  const ofSections = new Set(sectionNames.flatMap((name) => name.split(' · ')).map(withoutNumber));
+  while (path.length > 1 && ofSections.has(withoutNumber(path.at(-1)?.name ?? ''))) path.pop();
   return path;
 }
 
 /** Many shoots are called "Export", and the folder of one may be shared with another client. */
+export const uploadedBefore = (
+  library: Tree,
+  name: string,
+  files: readonly SourceFacts[],
+): Item | undefined =>
+  library
+    .children(null)
+    .find((item) => isFolder(item) && isNamed(item, name) && holdsAnyOf(library, item.id, files));
+
 function atTop(
   library: Tree,
   name: string,
   files: readonly SourceFacts[],
 ): Omit<ShootFolder, 'pathOf'> {
   const siblings = library.children(null);
-  const same = siblings.find(
-    (item) => isFolder(item) && isNamed(item, name) && holdsAnyOf(library, item.id, files),
-  );
+  const same = uploadedBefore(library, name, files);
   if (same) return { folderId: same.id };
   return { folderId: null, newName: createNamer(siblings.map((one) => one.name))(name, 'folder') };
 }

@@ -69,6 +69,13 @@ export const uploads = {
     byCaptureTime: 'Place by capture time',
     noSection: 'Add without a section',
   },
+  sameShoot: {
+    title: 'This folder has a gallery',
+    draft: '“{{title}}” was made from it. Only new and changed files are uploaded.',
+    published: '“{{title}}” was made from it, and is published. Clients will see whatever you add.',
+    add: 'Add to that gallery',
+    another: 'Make another gallery',
+  },
 
   phase: {
     uploading: 'Uploading {{current, number}} of {{files, number}}',

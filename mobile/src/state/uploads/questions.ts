@@ -1,3 +1,4 @@
+import type { Gallery } from '@glassine/core/galleries/gallery';
 import { MAX_FOLDER_DEPTH } from '@glassine/core/rules/depth';
 import { PLAN_LIMITS } from '@glassine/core/rules/plans';
 import { formatBytes } from '@glassine/core/rules/sizes';
@@ -17,7 +18,7 @@ import type { Workspace } from '@glassine/core/workspaces/workspace';
 import type { WorkspaceHub } from '@glassine/core/workspaces/workspaceHub';
 import { Platform } from 'react-native';
 import type { IconName } from '../../components/Icon';
-import { formatDateTime, joinFacts } from '../../locales/format';
+import { formatDateTime, isolated, joinFacts } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 import type { Tone } from '../../theme';
 
@@ -226,6 +227,18 @@ export function looseQuestion(files: SourceFile[]): UploadQuestion<'byCaptureTim
     message: t('loose.message', { count }),
     files,
     choices: { byCaptureTime: t('loose.byCaptureTime'), noSection: t('loose.noSection') },
+  };
+}
+
+export function sameShootQuestion(gallery: Gallery): UploadQuestion<'add' | 'another'> {
+  const state = gallery.publishedAt === null ? 'draft' : 'published';
+  return {
+    icon: 'images-outline',
+    tone: 'accent',
+    title: t('sameShoot.title'),
+    message: t(`sameShoot.${state}`, { title: isolated(gallery.title) }),
+    files: [],
+    choices: { add: t('sameShoot.add'), another: t('sameShoot.another') },
   };
 }
 

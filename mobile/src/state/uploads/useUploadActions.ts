@@ -19,6 +19,7 @@ import {
   namesakesQuestion,
   overLimitQuestion,
   photosDeniedQuestion,
+  sameShootQuestion,
   tooDeepQuestion,
   twinsQuestion,
   versionsQuestion,
@@ -75,6 +76,7 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
             return answer && (answer === 'versions' ? found : []);
           },
           loose: (files) => ask(looseQuestion(files)),
+          sameShoot: (gallery) => ask(sameShootQuestion(gallery)),
         },
       };
     }

@@ -5,11 +5,12 @@ import { toast } from '../../../components/feedback/toast';
 import type { IconName } from '../../../components/Icon';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { MenuItem } from '../../../services/types/views';
+import { clientIndexOf } from '../../../state/clients/useClientIndex';
 import { useUploadNewGallery } from '../../../state/galleries/useGalleryUpload';
 import { useNewGallery } from '../../../state/galleries/useNewGallery';
 import { useShare } from '../../../state/sharing/useShare';
 import { useAttempt } from '../../../state/useAttempt';
-import { useSwitchWorkspace } from '../../../state/workspaces/useWorkspace';
+import { useSwitchWorkspace, useWorkspaceHub } from '../../../state/workspaces/useWorkspace';
 import { AddPhotosSheet } from '../../galleries/photos/AddPhotosSheet';
 import { ItemPickerSheet } from '../../library/ItemPickerSheet';
 import { NewRequestSheet } from '../../requests/NewRequestSheet';
@@ -28,12 +29,16 @@ export function useMaking({ open, client, show }: ShownClient): {
   const attempt = useAttempt();
   const switchTo = useSwitchWorkspace();
   const share = useShare();
+  const hub = useWorkspaceHub();
   // Undefined until the first, so that opening the page costs no picker.
   const [making, setMaking] = useState<Kind | null>();
   const keepGallery = (id: string): Promise<void> =>
     addGalleryTo(open, client.id, id).catch(toast.error);
   const newGallery = useNewGallery(keepGallery);
-  const upload = useUploadNewGallery(keepGallery);
+  // A folder that is picked again may lead to another client's gallery, which stays theirs.
+  const upload = useUploadNewGallery(async (id) => {
+    if (!clientIndexOf(hub).clientOf(id)) await keepGallery(id);
+  });
 
   const item = (kind: Kind, icon: IconName, begin = () => setMaking(kind)): MenuItem => ({
     label: t(`make.${kind}`),
