@@ -1,5 +1,5 @@
 import { Scheduler } from '@glassine/core/background/scheduler';
-import { MenuView } from '@react-native-menu/menu';
+import { MenuView, type MenuAction } from '@react-native-menu/menu';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen } from '@testing-library/react-native';
@@ -57,7 +57,9 @@ export async function renderWithApp(subject: ReactElement, options: Options = {}
 /** Picks an entry of a native menu, which draws nothing that a test could press. */
 export async function chooseFromMenu(title: string) {
   for (const { props } of screen.UNSAFE_getAllByType(MenuView)) {
-    const action = props.actions.find((candidate: { title: string }) => candidate.title === title);
+    const action = props.actions
+      .flatMap((entry: MenuAction) => entry.subactions ?? entry)
+      .find((candidate: MenuAction) => candidate.title === title);
     if (action)
       return act(async () => void props.onPressAction({ nativeEvent: { event: action.id } }));
   }

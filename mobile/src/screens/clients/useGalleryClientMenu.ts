@@ -9,19 +9,19 @@ import { galleryArchiving } from './archiving';
 import { useClientOffer } from './ClientOffer';
 
 /** The entries of a gallery's menu that lead to its client, and into or out of the archive. */
-export function useGalleryClientMenu(open: OpenWorkspace, gallery: Gallery): MenuItem[] {
+export function useGalleryClientMenu(open: OpenWorkspace, gallery: Gallery): Record<'toClient' | 'archive', MenuItem> {
   const { t } = useTranslation('clients');
   const { navigate } = useAppNavigation();
   const attempt = useAttempt();
   const { client, label, accept } = useClientOffer(open, gallery);
   const links = useLinks().data?.filter(({ firstTargetId }) => firstTargetId === gallery.id);
   const archiving = galleryArchiving(open, gallery, links ?? []);
-  return [
-    {
+  return {
+    toClient: {
       icon: 'person-outline',
       label: client ? t('offer.open', { name: client.name }) : label,
       onSelect: client ? () => navigate('Client', { id: client.id }) : accept,
     },
-    { icon: 'archive-outline', label: archiving.label, onSelect: () => attempt(archiving.run) },
-  ];
+    archive: { icon: 'archive-outline', label: archiving.label, onSelect: () => attempt(archiving.run) },
+  };
 }

@@ -29,6 +29,11 @@ export interface GalleryCommands {
   menu: MenuItem[];
 }
 
+const inGroups = (...groups: MenuItem[][]): MenuItem[] =>
+  groups.flatMap((items, group) =>
+    items.map((item, index) => ({ ...item, startsGroup: group > 0 && index === 0 })),
+  );
+
 export function useGalleryCommands(
   { editor, setOpenStep }: Photos,
   gallery: Gallery,
@@ -40,7 +45,7 @@ export function useGalleryCommands(
   const keep = useKeepMenuItem()({ ...gallery, kind: 'gallery', name: gallery.title });
   const openShareSheet = useShare();
   const duplicate = useDuplicateGallery(editor.open, gallery);
-  const filing = useGalleryClientMenu(editor.open, gallery);
+  const { toClient, archive } = useGalleryClientMenu(editor.open, gallery);
   const hasEnded = useHasEnded(gallery);
   const openAsOwner = useOpenAsOwner();
   const previewing = useMutation({ mutationFn: editor.previewUrl });
@@ -95,10 +100,11 @@ export function useGalleryCommands(
   }
 
   const sharing: MenuItem = { label: t('actions.share'), icon: 'share-outline', onSelect: share };
-  const whenPublished: MenuItem[] = [
-    ...(hasEnded ? [] : [sharing]),
-    { label: t('actions.unpublish'), icon: 'eye-off-outline', onSelect: () => attempt(unpublish) },
-  ];
+  const unpublishing: MenuItem = {
+    label: t('actions.unpublish'),
+    icon: 'eye-off-outline',
+    onSelect: () => attempt(unpublish),
+  };
   const plainPreview: MenuItem = {
     label: t('actions.preview'),
     icon: 'eye-outline',
@@ -109,10 +115,13 @@ export function useGalleryCommands(
     icon: 'sync-outline',
     onSelect: () => setOpenStep({ kind: 'keepInStep' }),
   };
-  const menu: MenuItem[] = [
+  const isPublished = gallery.publishedAt !== null;
+  const forClient: MenuItem[] = [
+    ...(isPublished && !hasEnded ? [sharing] : []),
     ...(previewAs.length > 0 ? previewAs : [plainPreview]),
-    { label: t('actions.rename'), icon: 'pencil-outline', onSelect: rename },
-    { label: t('actions.duplicate'), icon: 'copy-outline', onSelect: duplicate },
+    toClient,
+  ];
+  const forPhotos: MenuItem[] = [
     {
       label: t('retouched.start'),
       icon: 'swap-horizontal-outline',
@@ -129,9 +138,15 @@ export function useGalleryCommands(
       icon: 'remove-circle-outline',
       onSelect: () => setOpenStep({ kind: 'leftOut' }),
     },
+  ];
+  const forGallery: MenuItem[] = [
+    { label: t('actions.rename'), icon: 'pencil-outline', onSelect: rename },
+    { label: t('actions.duplicate'), icon: 'copy-outline', onSelect: duplicate },
     keep,
-    ...(gallery.publishedAt === null ? [] : whenPublished),
-    ...filing,
+  ];
+  const endings: MenuItem[] = [
+    ...(isPublished ? [unpublishing] : []),
+    archive,
     {
       label: t('actions.delete'),
       icon: 'trash-outline',
@@ -146,7 +161,7 @@ export function useGalleryCommands(
     preview,
     previewAs,
     rename,
-    menu: editor.canEdit ? menu : [keep],
+    menu: editor.canEdit ? inGroups(forClient, forPhotos, forGallery, endings) : [keep],
     isOpeningPreview: previewing.isPending,
   };
 }

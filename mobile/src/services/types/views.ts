@@ -8,6 +8,8 @@ export interface MenuItem {
   checked?: boolean;
   destructive?: boolean;
   disabled?: boolean;
+  /** A line parts it from the entries above. Android's menus draw none. */
+  startsGroup?: boolean;
   onSelect(): void;
 }
 

@@ -1,4 +1,5 @@
 import {
+  Fragment,
   useLayoutEffect,
   useRef,
   useState,
@@ -6,7 +7,7 @@ import {
   type MouseEvent,
   type ReactNode,
 } from 'react';
-import { Modal, useWindowDimensions, type Role } from 'react-native';
+import { Modal, useWindowDimensions, View, type Role } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -64,6 +65,7 @@ function Item({ item, onClose }: { item: MenuItem; onClose(): void }): ReactNode
 
 function Panel({ label, items, anchor, onClose }: Props): ReactNode {
   const { colors, shadows } = useTheme();
+  const styles = useStyles();
   const window = useWindowDimensions();
   const panel = useRef<HTMLDivElement>(null);
   const [measured, setMeasured] = useState({ width: 0, height: 0 });
@@ -96,7 +98,10 @@ function Panel({ label, items, anchor, onClose }: Props): ReactNode {
       }}
     >
       {items.map((item, index) => (
-        <Item key={index} item={item} onClose={onClose} />
+        <Fragment key={index}>
+          {item.startsGroup && <View role="separator" style={styles.line} />}
+          <Item item={item} onClose={onClose} />
+        </Fragment>
       ))}
     </div>
   );
@@ -117,7 +122,7 @@ export function MenuPopover(props: Props): ReactNode {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ colors }) => ({
   item: {
     minHeight: size.touch,
     flexDirection: 'row',
@@ -126,6 +131,12 @@ const useStyles = makeStyles(() => ({
     paddingHorizontal: space.md,
     borderRadius: radius.thumbnail,
     outlineOffset: -2,
+  },
+  line: {
+    height: 1,
+    marginVertical: space.xs,
+    marginHorizontal: space.md,
+    backgroundColor: colors.hairline,
   },
   label: { flexGrow: 1, flexShrink: 1 },
 }));

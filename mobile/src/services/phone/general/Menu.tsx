@@ -9,6 +9,7 @@ import type { MenuItem, MenuProps } from '../../types/views';
 /** iOS menus draw SF Symbols. Android's are text only, as its own apps' are. */
 const symbols: Partial<Record<IconName, string>> = {
   add: 'plus',
+  'archive-outline': 'archivebox',
   'arrow-undo-outline': 'arrow.uturn.backward',
   'checkmark-circle-outline': 'checkmark.circle',
   'close-circle-outline': 'xmark.circle',
@@ -25,7 +26,11 @@ const symbols: Partial<Record<IconName, string>> = {
   'link-outline': 'link',
   'mail-outline': 'envelope',
   'pencil-outline': 'pencil',
+  'person-outline': 'person',
+  'remove-circle-outline': 'minus.circle',
   'share-outline': 'square.and.arrow.up',
+  'swap-horizontal-outline': 'arrow.left.arrow.right',
+  'time-outline': 'clock',
   'trash-outline': 'trash',
 };
 
@@ -38,6 +43,17 @@ function toAction(item: MenuItem, index: number, colors: Colors): MenuAction {
     image: Platform.select({ ios: item.icon && symbols[item.icon] }),
     imageColor: item.destructive ? colors.danger : colors.text,
   };
+}
+
+/** iOS draws a line between inline submenus. Android would fold each away behind a blank entry. */
+function toActions(items: MenuItem[], colors: Colors): MenuAction[] {
+  const groups: MenuAction[][] = [[]];
+  for (const [index, item] of items.entries()) {
+    if (item.startsGroup) groups.push([]);
+    groups.at(-1)?.push(toAction(item, index, colors));
+  }
+  if (groups.length === 1 || Platform.OS !== 'ios') return groups.flat();
+  return groups.map((subactions) => ({ title: '', displayInline: true, subactions }));
 }
 
 /** On Android a context menu keeps every touch from the native menus inside it. */
@@ -71,7 +87,7 @@ export function Menu({ label, items, trigger = 'press', style, children }: MenuP
       style={style}
       themeVariant={scheme}
       shouldOpenOnLongPress={trigger === 'context'}
-      actions={items.map((item, index) => toAction(item, index, colors))}
+      actions={toActions(items, colors)}
       onPressAction={({ nativeEvent }) => items[Number(nativeEvent.event)]?.onSelect()}
     >
       {face()}
