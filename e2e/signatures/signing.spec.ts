@@ -155,6 +155,7 @@ test('two signers fill in their own fields, the owner countersigns, and the temp
   await signAs(server, sent, 'Ben Okafor', 1);
 
   await expect(ben).toContainText('Ben Okafor');
+  await expect(standing(page, 'To countersign')).toBeVisible();
   await button(page, 'Read and countersign').click();
   await expect(firstPage(page.frameLocator('iframe:not([inert])'))).toContainText('北京市朝阳区');
   await button(page, 'Countersign').click();

@@ -45,6 +45,11 @@ export function stageAt(request: SignatureRequest, now: number): Stage {
   return isPending(standing) && request.signers.some(lacksLink) ? 'unsent' : standing;
 }
 
+/** Everyone has signed but its sender, who still can. */
+export const lacksOnlySender = (request: SignatureRequest, now: number): boolean =>
+  isPending(standingAt(request, now)) &&
+  request.signers.every(({ seat, status }) => (status === 'signed') !== (seat === SENDER_SEAT));
+
 export function awaitsCountersignature(
   request: SignatureRequest,
   userId: string,

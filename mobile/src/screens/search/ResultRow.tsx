@@ -1,6 +1,5 @@
 import type { Item } from '@glassine/core/library/item';
 import { rowOf, type Found } from '@glassine/core/search/searchStudio';
-import { stageAt } from '@glassine/core/signatures/timeline';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../components/content/IconTile';
@@ -33,7 +32,7 @@ function PictureAtRest({ item }: { item: Item }): ReactNode {
 
 function pillOf(found: Found): ReactNode {
   if (found.kind === 'links') return <LinkStatusPill link={found.link} />;
-  if (found.kind === 'signatures') return <StagePill stage={stageAt(found.request, Date.now())} />;
+  if (found.kind === 'signatures') return <StagePill request={found.request} />;
   return Boolean(rowOf(found).archivedAt) && <Pill label={i18n.t('search:archived')} />;
 }
 

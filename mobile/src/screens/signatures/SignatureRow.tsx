@@ -3,7 +3,6 @@ import {
   awaitsCountersignature,
   dateOf,
   lacksLink,
-  stageAt,
 } from '@glassine/core/signatures/timeline';
 import { daysLeft, isPending, standingAt } from '@glassine/core/rules/signatureStatus';
 import type { ReactNode } from 'react';
@@ -52,7 +51,7 @@ export function SignatureRow({ request, namesSigners }: Props): ReactNode {
       icon="create-outline"
       title={title}
       subtitle={joinFacts(elsewhere, subtitle)}
-      trailing={<StagePill stage={stageAt(request, now)} />}
+      trailing={<StagePill request={request} />}
       onPress={() => navigation.navigate('Signature', { id })}
     />
   );

@@ -1,13 +1,15 @@
-import type { Stage } from '@glassine/core/signatures/timeline';
+import type { SignatureRequest } from '@glassine/core/signatures/requests';
+import { lacksOnlySender, stageAt, type Stage } from '@glassine/core/signatures/timeline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/content/Pill';
 import type { Tone } from '../../theme';
 
-const TONES: Record<Stage, Tone> = {
+const TONES: Record<Stage | 'toCountersign', Tone> = {
   unsent: 'warning',
   sent: 'accent',
   viewed: 'warning',
+  toCountersign: 'warning',
   checking: 'accent',
   signed: 'success',
   partlySigned: 'warning',
@@ -17,7 +19,9 @@ const TONES: Record<Stage, Tone> = {
   cancelled: 'muted',
 };
 
-export function StagePill({ stage }: { stage: Stage }): ReactNode {
+export function StagePill({ request }: { request: SignatureRequest }): ReactNode {
   const { t } = useTranslation('signatures');
+  const now = Date.now();
+  const stage = lacksOnlySender(request, now) ? 'toCountersign' : stageAt(request, now);
   return <Pill label={t(`standing.${stage}`)} tone={TONES[stage]} />;
 }

@@ -73,7 +73,7 @@ export function AttachedReleasesScreen({
               icon="person-outline"
               title={whoSigns(item)}
               subtitle={joinFacts(item.title, formatDate(dateOf(item)))}
-              trailing={<StagePill stage={stageAt(item, Date.now())} />}
+              trailing={<StagePill request={item} />}
               onPress={() => navigation.navigate('Signature', { id: item.id })}
             />
           </GroupCell>

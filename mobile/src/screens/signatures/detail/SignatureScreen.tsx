@@ -57,7 +57,7 @@ function Standing({ request, onRead }: { request: SignatureRequest; onRead(): vo
         <PdfCover bytes={pdf.data} label={request.title} height={height} />
       </Touchable>
       <Stack center gap="sm" role="status">
-        <StagePill stage={stageAt(request, now)} />
+        <StagePill request={request} />
         <Text variant="detail" color="faint" align="center">
           {facts}
         </Text>
