@@ -4,10 +4,10 @@ import type { FileItem } from '@glassine/core/library/item';
 import type { Mark } from '@glassine/core/review/marks';
 import type { Readers } from '@glassine/core/review/threads';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { Button } from '../../components/controls/Button';
 import { TextButton } from '../../components/controls/TextButton';
@@ -25,6 +25,7 @@ import {
   useReplyDraftsLoaded,
 } from '../../state/activity/replyDrafts';
 import { space } from '../../theme';
+import { ShowEndContext } from '../viewer/controls/DockedPanel';
 import { matchesTile, presentationOf } from '../viewer/presentation';
 import { useStage } from '../viewer/stageContext';
 
@@ -93,7 +94,7 @@ function LoadedReplyForm(props: Props): ReactNode {
   const draft = replyDraft(draftKey);
   const [hadDraft] = useState(Boolean(draft ?? mark));
   const [isAskedFor, setAskedFor] = useState(false);
-  const { control, handleSubmit, reset, setError, setFocus, watch } = useForm({
+  const { control, formState, handleSubmit, reset, setError, setFocus, watch } = useForm({
     resolver,
     defaultValues: { text: draft?.text ?? '' },
   });
@@ -118,6 +119,14 @@ function LoadedReplyForm(props: Props): ReactNode {
     if (error) startAfresh();
   }, [vault, draftKey, text, seed, error]);
 
+  const form = useRef<View>(null);
+  const showEnd = use(ShowEndContext);
+  const hasError = formState.errors.text !== undefined;
+  // An error under the field pushes the button down, perhaps out of the panel.
+  function keepButtonInView(): void {
+    if (hasError && form.current) showEnd?.(form.current);
+  }
+
   if (props.isFirst && !isAskedFor && !hadDraft)
     return (
       <Stack row style={styles.folded}>
@@ -125,7 +134,7 @@ function LoadedReplyForm(props: Props): ReactNode {
       </Stack>
     );
   return (
-    <Stack gap="sm">
+    <View ref={form} onLayout={keepButtonInView} style={styles.form}>
       <FormTextField multiline control={control} name="text" label={label} autoFocus={isAskedFor} />
       <Stack row wrap gap="sm">
         {presentationOf(file) === 'photo' && matchesTile(file) && (
@@ -139,11 +148,12 @@ function LoadedReplyForm(props: Props): ReactNode {
           style={styles.send}
         />
       </Stack>
-    </Stack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  form: { gap: space.sm },
   send: { marginLeft: 'auto' },
   folded: { paddingVertical: space.xs },
 });

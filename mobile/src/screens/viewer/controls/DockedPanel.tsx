@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -14,6 +14,9 @@ interface Props extends PropsWithChildren {
   onClose(): void;
 }
 
+/** Scrolls the panel just far enough to show the end of something in it. */
+export const ShowEndContext = createContext<((view: View) => void) | null>(null);
+
 /** Takes room from the stage, beside it or under it, so that the photo stays in full view. */
 export function DockedPanel({ title, isBeside, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
@@ -22,6 +25,19 @@ export function DockedPanel({ title, isBeside, onClose, children }: Props): Reac
   const { presence } = useStage().motion;
   const fade = useAnimatedStyle(() => ({ opacity: presence.get() }));
   const place = isBeside ? [styles.beside, { paddingTop: top, paddingRight: right }] : styles.under;
+  const paddingBottom = bottom + space.lg;
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const shown = useRef({ top: 0, height: 0 });
+
+  function showEnd(view: View): void {
+    if (!content.current) return;
+    view.measureLayout(content.current, (_left, start, _width, height) => {
+      const y = start + height + paddingBottom - shown.current.height;
+      if (y > shown.current.top) scroller.current?.scrollTo({ y, animated: false });
+    });
+  }
+
   return (
     <Animated.View role="dialog" aria-label={title} style={[styles.panel, place, fade]}>
       <View style={styles.header}>
@@ -31,11 +47,16 @@ export function DockedPanel({ title, isBeside, onClose, children }: Props): Reac
         <IconButton icon="close" color="muted" label={t('close')} onPress={onClose} />
       </View>
       <ScrollView
+        ref={scroller}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => (shown.current.top = nativeEvent.contentOffset.y)}
+        onLayout={({ nativeEvent }) => (shown.current.height = nativeEvent.layout.height)}
       >
-        {children}
+        <View ref={content} collapsable={false} style={[styles.content, { paddingBottom }]}>
+          <ShowEndContext value={showEnd}>{children}</ShowEndContext>
+        </View>
       </ScrollView>
     </Animated.View>
   );
