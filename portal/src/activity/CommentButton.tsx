@@ -28,7 +28,7 @@ export function CommentButton({ photoId, variant, expanded, onClick }: Props): J
   if (variant === 'tile' && count === 0) return null;
   return (
     <IconButton
-      class={classes(`photo-button photo-button-${variant}`, isUnread && 'unread')}
+      class={classes(`photo-button photo-button-${variant} comments-button`, isUnread && 'unread')}
       icon={count > 0 ? chatbubble : chatbubbleOutline}
       label={activity.comments.open(count) + (isUnread ? activity.comments.unread : '')}
       aria-expanded={expanded}

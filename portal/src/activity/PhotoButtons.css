@@ -34,6 +34,24 @@
   }
 }
 
+/* Beside the heart it would reach over the next tile, so it is only a mark, and a tap opens the photo. */
+@container (width < 92px) {
+  .icon-button.photo-button-tile.comments-button {
+    min-width: 0;
+    pointer-events: none;
+
+    .icon {
+      max-width: 12px;
+      max-height: 12px;
+      padding: 4px;
+    }
+
+    &.unread::after {
+      inset: 9px -2px auto auto;
+    }
+  }
+}
+
 .icon-button.photo-button-inline {
   color: var(--accent);
 }

@@ -8,6 +8,43 @@
   }
 }
 
+/* With no room beside a list's tick, the eye goes between the tick and the heart. */
+@container (width < 92px) {
+  .tile:has(.pick-button) .hide-button.photo-button-tile {
+    top: calc(50% - var(--target) / 2);
+  }
+}
+
+/* With no room there either, it is only a mark, and a tap opens the photo, which has the button. */
+@container (width < 92px) and (height < 136px) {
+  .tile:has(.pick-button) .hide-button.photo-button-tile {
+    inset: 2px 4px auto auto;
+    min-width: 0;
+    pointer-events: none;
+
+    &:is(.review-badges ~ *) {
+      top: 24px;
+    }
+
+    &.hide-quiet {
+      display: none;
+    }
+
+    .icon {
+      max-width: 14px;
+      max-height: 14px;
+      padding: 3px;
+    }
+  }
+}
+
+/* Initials widen the tick. */
+@container (width < 120px) {
+  .hide-button.photo-button-tile:is(:not(.hide-quiet), .tile:hover *) ~ .pick-button .pick-initials {
+    display: none;
+  }
+}
+
 .icon-button.hide-button.photo-button-tile[aria-pressed='true'] .icon {
   /* The disc is white under every theme. */
   color: #201d1a;

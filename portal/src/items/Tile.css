@@ -1,6 +1,7 @@
 .tile {
   position: absolute;
   contain: layout size style;
+  container-type: size;
 }
 
 .tile-awaited {
