@@ -7,6 +7,7 @@ import { DEMO_LOGIN } from './accountsLogin';
 import { seedActivity } from './activity';
 import { seedWedding } from './audiences';
 import { seedClients } from './clients';
+import { seedFormats } from './formats';
 import { seedGates } from './gates';
 import { seedMedia, type SeededLibrary } from './media';
 import { seedPresets } from './presets';
@@ -48,7 +49,9 @@ export async function seedStudio(
   return { owner, library };
 }
 
-/** The same, with an upload that is still under way. */
+/** The same, with a RAW, a panorama and an upload that is still under way. */
 export async function seedDemo(service: Service): Promise<void> {
-  await seedPicturesFirst((await seedStudio(service)).library.editorial);
+  const { editorial } = (await seedStudio(service)).library;
+  await seedFormats(editorial);
+  await seedPicturesFirst(editorial);
 }

@@ -19,7 +19,10 @@ function targetsAt(tile: HTMLElement, [width, height]: number[]) {
   };
 }
 
-test('no two targets of a hidden photo overlap, however narrow its tile', async ({ server, page }) => {
+test('no two targets of a hidden photo overlap, however narrow its tile', async ({
+  server,
+  page,
+}) => {
   const { open, id, gallery, photos } = await draftWedding(server);
   const { url } = await linkFor(open, id, 'client');
   const album = await addList(open.account, gallery, 'Album', { isTogether: true });
@@ -28,11 +31,25 @@ test('no two targets of a hidden photo overlap, however narrow its tile', async 
   await ana.pick(album, photos.robe.id);
   await page.goto(url);
   const robe = tile(page, 'robe.jpg');
-  const [eye, tick, heart] = ['Hide from guests', expect.stringMatching(/^Pick for Album/), 'Favourite'];
+  const [eye, tick, heart] = [
+    'Hide from guests',
+    expect.stringMatching(/^Pick for Album/),
+    'Favourite',
+  ];
   for (const name of [eye, /^Pick for Album/])
     await expect(button(robe, name)).toHaveAttribute('aria-pressed', 'true');
 
-  for (const size of [[120, 180], [92, 138], [70, 136]])
-    expect(await robe.evaluate(targetsAt, size)).toEqual({ names: [eye, tick, heart], overlaps: false });
-  expect(await robe.evaluate(targetsAt, [72, 108])).toEqual({ names: [tick, heart], overlaps: false });
+  for (const size of [
+    [120, 180],
+    [92, 138],
+    [70, 136],
+  ])
+    expect(await robe.evaluate(targetsAt, size)).toEqual({
+      names: [eye, tick, heart],
+      overlaps: false,
+    });
+  expect(await robe.evaluate(targetsAt, [72, 108])).toEqual({
+    names: [tick, heart],
+    overlaps: false,
+  });
 });

@@ -40,7 +40,9 @@
 
 /* Initials widen the tick. */
 @container (width < 120px) {
-  .hide-button.photo-button-tile:is(:not(.hide-quiet), .tile:hover *) ~ .pick-button .pick-initials {
+  .hide-button.photo-button-tile:is(:not(.hide-quiet), .tile:hover *)
+    ~ .pick-button
+    .pick-initials {
     display: none;
   }
 }

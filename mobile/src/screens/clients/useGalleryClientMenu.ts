@@ -9,7 +9,10 @@ import { galleryArchiving } from './archiving';
 import { useClientOffer } from './ClientOffer';
 
 /** The entries of a gallery's menu that lead to its client, and into or out of the archive. */
-export function useGalleryClientMenu(open: OpenWorkspace, gallery: Gallery): Record<'toClient' | 'archive', MenuItem> {
+export function useGalleryClientMenu(
+  open: OpenWorkspace,
+  gallery: Gallery,
+): Record<'toClient' | 'archive', MenuItem> {
   const { t } = useTranslation('clients');
   const { navigate } = useAppNavigation();
   const attempt = useAttempt();
@@ -22,6 +25,10 @@ export function useGalleryClientMenu(open: OpenWorkspace, gallery: Gallery): Rec
       label: client ? t('offer.open', { name: client.name }) : label,
       onSelect: client ? () => navigate('Client', { id: client.id }) : accept,
     },
-    archive: { icon: 'archive-outline', label: archiving.label, onSelect: () => attempt(archiving.run) },
+    archive: {
+      icon: 'archive-outline',
+      label: archiving.label,
+      onSelect: () => attempt(archiving.run),
+    },
   };
 }

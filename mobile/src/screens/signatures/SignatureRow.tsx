@@ -1,9 +1,5 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
-import {
-  awaitsCountersignature,
-  dateOf,
-  lacksLink,
-} from '@glassine/core/signatures/timeline';
+import { awaitsCountersignature, dateOf, lacksLink } from '@glassine/core/signatures/timeline';
 import { daysLeft, isPending, standingAt } from '@glassine/core/rules/signatureStatus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
