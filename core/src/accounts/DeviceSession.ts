@@ -50,6 +50,7 @@ export class DeviceSession {
   #open: OpenAccount | null = null;
   #wiping: Promise<unknown> = Promise.resolve();
   #signOuts = createListeners();
+  #hasAskedToDelete = false;
 
   /** Ends the sessions that the server did not hear end. It must run whoever is signed in, or nobody. */
   readonly sendingSignOuts: Task = {
@@ -157,7 +158,9 @@ export class DeviceSession {
 
   async deleteAccount(): Promise<void> {
     const { account } = this.#opened();
-    await account.api.call(accounts.deleteAccount, { body: await proveKey(account) });
+    const body = await proveKey(account);
+    this.#hasAskedToDelete = true;
+    await account.api.call(accounts.deleteAccount, { body });
     await this.#leave(null);
   }
 
@@ -259,7 +262,7 @@ export class DeviceSession {
       this.#close(null);
       return this.start();
     }
-    if (code === 'revoked') return this.#leave('revoked');
+    if (code === 'revoked') return this.#leave(this.#hasAskedToDelete ? 'deleting' : 'revoked');
     // A session that merely lapsed costs nobody their key or their queued uploads.
     const lapsed: SavedSession = { ...this.#saved, status: 'lapsed' };
     this.#close('lapsed');
@@ -269,6 +272,7 @@ export class DeviceSession {
   #close(notice: SessionState['notice']): void {
     this.#open?.vault.close();
     this.#open = this.#saved = null;
+    this.#hasAskedToDelete = false;
     this.#change({ ...STARTING, stage: 'signedOut', notice });
   }
 

@@ -9,8 +9,8 @@ export interface SessionState {
   guard: Guard | null;
   /** True from the first unlock until sign-out. A later lock covers the app, and uploads go on. */
   running: boolean;
-  /** Why a session ended without being asked to. */
-  notice: 'revoked' | 'lapsed' | null;
+  /** Why a session ended without being asked to. `deleting` is a revocation after an unanswered Delete account. */
+  notice: 'revoked' | 'deleting' | 'lapsed' | null;
   /** Why a start failed, where there are words for it. */
   failure: Pick<ApiError, 'status' | 'code' | 'message'> | null;
   /** The server has refused this release. Only an update clears it. */

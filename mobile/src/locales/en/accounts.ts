@@ -9,6 +9,7 @@ export const accounts = {
     google: 'Continue with Google',
     email: 'Continue with email',
     revoked: 'This device was signed out.',
+    deleting: 'You asked to delete your account. Look for the email that confirms it.',
     lapsed: 'It has been a while. Sign in again to carry on.',
   },
   smallPrint: { terms: 'Terms', privacy: 'Privacy' },

@@ -258,6 +258,7 @@ export const signatures = {
     needed: 'Fill this in to sign.',
     submit: 'Sign document',
     done: 'Your signature was added',
+    signedAlready: 'You’ve already signed this document.',
     name: 'Full name',
     method: 'How to sign',
     draw: 'Draw',

@@ -19,6 +19,7 @@ import { Pending } from '../../components/feedback/Pending';
 import { toast } from '../../components/feedback/toast';
 import { FieldNote } from '../../components/form/Field';
 import { TextField } from '../../components/form/TextField';
+import { useSubmit } from '../../components/form/useSubmit';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import { Page } from '../../components/screen/Page';
 import { Stack } from '../../components/Stack';
@@ -49,7 +50,11 @@ function LogoNotice({ lack }: { lack: keyof typeof REMEDY }): ReactNode {
 function WatermarkForm({ saved, brand }: { saved: WatermarkSettings; brand: Brand }): ReactNode {
   const { t } = useTranslation(['brand', 'common']);
   const { plan } = useProfile();
-  const { mutate, isPending } = useSaveWatermark();
+  const saving = useSubmit(useSaveWatermark(), {
+    resetOnSuccess: true,
+    onSuccess: () => toast.success(t('watermark.saved')),
+    onError: toast.error,
+  });
   const [changes, setChanges] = useState<Partial<WatermarkSettings>>({});
   const set = (change: typeof changes): void => setChanges((before) => ({ ...before, ...change }));
   const chosen = useMemo(() => tidyWatermark({ ...saved, ...changes }), [saved, changes]);
@@ -60,21 +65,15 @@ function WatermarkForm({ saved, brand }: { saved: WatermarkSettings; brand: Bran
   const mayUseLogo = plan === 'pro' || saved.kind === 'logo';
   const lack = chosen.kind === 'logo' && (mayUseLogo ? !brand.logo && 'needsLogo' : 'needsPro');
 
-  const save = (): void =>
-    mutate(chosen, {
-      onSuccess: () => toast.success(t('watermark.saved')),
-      onError: (error) => toast.error(error),
-    });
-
   return (
     <Page
       title={t('watermark.title')}
       footer={
         <Button
           label={t('common:save')}
-          busy={isPending}
+          busy={saving.isPending}
           disabled={!isDirty || Boolean(lack)}
-          onPress={save}
+          onPress={() => void saving.submit(chosen)}
         />
       }
     >

@@ -6,13 +6,7 @@ import {
   saveWatermark,
   type WatermarkSettings,
 } from '@glassine/core/watermarks/watermark';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccount } from '../accounts/useAccount';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
@@ -25,13 +19,13 @@ export function useWatermark(): UseQueryResult<WatermarkSettings> {
   return useQuery({ queryKey, queryFn: () => loadOwnWatermark(account) });
 }
 
-export function useSaveWatermark(): UseMutationResult<void, Error, WatermarkSettings> {
+export function useSaveWatermark(): (settings: WatermarkSettings) => Promise<void> {
   const account = useAccount();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (settings) => saveWatermark(account, settings),
-    onSuccess: (_, settings) => queryClient.setQueryData(queryKey, settings),
-  });
+  return async (settings) => {
+    await saveWatermark(account, settings);
+    queryClient.setQueryData(queryKey, settings);
+  };
 }
 
 /** The server's count, so it is the same whichever device is drawing. */

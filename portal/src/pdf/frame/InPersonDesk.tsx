@@ -1,5 +1,6 @@
 import '../../platform/configureZod';
 import { ApiError } from '@glassine/core/api/errors';
+import { guardDoubleClicks } from '@glassine/core/browser/doubleClicks';
 import type { Bytes } from '@glassine/core/bytes';
 import type { Filled } from '@glassine/core/signatures/formats/submission';
 import type { SigningView } from '@glassine/core/signatures/frameMessages';
@@ -15,6 +16,9 @@ import { useFilling, useUnsavedDraft } from '../../signatures/useFilling';
 import { listenToHost, tellHost } from './host';
 
 const text = signatures.decline;
+
+// The app's guard does not reach into the frame, where a dialog's button lies over Decline.
+guardDoubleClicks(window);
 
 /** The portal's page styles, in the app's colours. The frame's other views must stay see-through. */
 function usePageStyles({ scheme, colors }: SigningView): void {

@@ -18,6 +18,7 @@ import {
 } from '@glassine/core/signatures/formats/placedAnswers';
 import type { Hand } from '@glassine/core/signatures/handwriting/hand';
 import { toSvgPath } from '@glassine/core/signatures/handwriting/ink';
+import type { Answer } from '@glassine/core/signatures/signerVisit';
 import { MAX_TEXT_LENGTH, SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -47,7 +48,7 @@ interface Props {
   entries: Entries | undefined;
   onEntries(entries: Entries): void;
   onChangeHand(): void;
-  onSigned(): void;
+  send(answer: Answer): Promise<void>;
 }
 
 /** The saved signature and initials go wherever they were asked for. */
@@ -84,7 +85,7 @@ export function CountersignForm({
   entries: given,
   onEntries,
   onChangeHand,
-  onSigned,
+  send,
 }: Props): ReactNode {
   const { t } = useTranslation('signatures');
   const { colors } = useTheme();
@@ -107,20 +108,9 @@ export function CountersignForm({
     async mutationFn() {
       const texts = await writeTexts(letter, fields, entries);
       const utcOffsetMinutes = utcOffsetAt(Date.now());
-      await countersign(
-        account,
-        request,
-        {
-          ...hand,
-          ...entries,
-          texts,
-          utcOffsetMinutes,
-          consent: true,
-        },
-        seatsSeen(terms, signed),
-      );
+      const filled = { ...hand, ...entries, texts, utcOffsetMinutes, consent: true as const };
+      await send(() => countersign(account, request, filled, seatsSeen(terms, signed)));
     },
-    onSuccess: onSigned,
     onSettled: useRefreshRows(),
   });
 

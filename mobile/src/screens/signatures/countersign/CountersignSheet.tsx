@@ -1,10 +1,13 @@
+import { ignoreFailure } from '@glassine/core/pacing';
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
 import type { Entries } from '@glassine/core/signatures/formats/answers';
 import type { Point } from '@glassine/core/signatures/handwriting/ink';
+import type { Answer } from '@glassine/core/signatures/signerVisit';
 import { SENDER_SEAT } from '@glassine/core/rules/signatureLimits';
 import {
   useEffect,
   useEffectEvent,
+  useRef,
   useState,
   type Dispatch,
   type ReactNode,
@@ -25,14 +28,16 @@ interface Props {
   onClose(): void;
 }
 
-interface StepsProps extends Props {
+interface StepsProps {
+  request: SignatureRequest;
+  send(answer: Answer): Promise<void>;
   entries: Entries | undefined;
   onEntries(entries: Entries): void;
   strokes: Point[][];
   onStrokes: Dispatch<SetStateAction<Point[][]>>;
 }
 
-function Steps({ request, onClose, strokes, onStrokes, ...filled }: StepsProps): ReactNode {
+function Steps({ request, strokes, onStrokes, ...filled }: StepsProps): ReactNode {
   const saved = useSavedHand();
   const soFar = useAnswersSoFar(request);
   const [isChanging, setChanging] = useState(false);
@@ -60,7 +65,6 @@ function Steps({ request, onClose, strokes, onStrokes, ...filled }: StepsProps):
       soFar={soFar.data}
       {...filled}
       onChangeHand={() => setChanging(true)}
-      onSigned={onClose}
     />
   );
 }
@@ -70,12 +74,13 @@ export function CountersignSheet({ visible, ...props }: Props & { visible: boole
   // Held here, so that changing the signature or closing the sheet loses no answer.
   const [entries, setEntries] = useState<Entries>();
   const [strokes, setStrokes] = useState<Point[][]>([]);
-  useUnsavedWork(entries !== undefined || strokes.length > 0);
+  const lastSent = useRef<Answer>(undefined);
+  const signed = props.request.signers.filter(({ status }) => status === 'signed');
+  const hasSigned = signed.some(({ seat }) => seat === SENDER_SEAT);
+  useUnsavedWork(!hasSigned && (entries !== undefined || strokes.length > 0));
 
   // The sheet would cover answers that arrive while it is open.
-  const others = props.request.signers.filter(
-    ({ seat, status }) => seat !== SENDER_SEAT && status === 'signed',
-  ).length;
+  const others = signed.filter(({ seat }) => seat !== SENDER_SEAT).length;
   const makeWay = useEffectEvent(() => {
     if (!visible) return;
     props.onClose();
@@ -83,7 +88,21 @@ export function CountersignSheet({ visible, ...props }: Props & { visible: boole
   });
   useEffect(() => makeWay(), [others]);
 
-  function finish(): void {
+  // Our reply may be lost, or another device may have signed. The server accepts only the same answers again.
+  const findOut = useEffectEvent(async () => {
+    if (!visible) return;
+    props.onClose();
+    const wasOurs = await lastSent.current?.().then(() => true, ignoreFailure);
+    if (wasOurs) toast.success(t('countersign.done'));
+    else toast.info(t('countersign.signedAlready'));
+  });
+  useEffect(() => {
+    if (hasSigned) void findOut();
+  }, [hasSigned]);
+
+  async function send(answer: Answer): Promise<void> {
+    lastSent.current = answer;
+    await answer();
     setEntries(undefined);
     props.onClose();
     toast.success(t('countersign.done'));
@@ -102,7 +121,7 @@ export function CountersignSheet({ visible, ...props }: Props & { visible: boole
         onEntries={setEntries}
         strokes={strokes}
         onStrokes={setStrokes}
-        onClose={finish}
+        send={send}
       />
     </Sheet>
   );
