@@ -8,7 +8,7 @@ import { linkStatus, type NamedLink } from '../sharing/linkStatus';
 import type { SignatureRequest } from '../signatures/requests';
 import { lacksRole } from '../signatures/timeline';
 import type { Belongings } from './belongings';
-import { type Client } from './client';
+import type { Client } from './client';
 
 /** Each row is in one, and its list offers a filter for each that it has. */
 export const LIST_STATES = [

@@ -6,7 +6,6 @@ import { useCollection } from '../items/useCollection';
 import { BrandMark } from '../kit/BrandMark';
 import { classes } from '../kit/classes';
 import { formatDateline } from '#words/format';
-import { items as text } from '#words/items';
 import { joinFacts } from '@glassine/core/joinFacts';
 import { CoverPicture } from './CoverPicture';
 import './Cover.css';

@@ -37,12 +37,10 @@ export function useThread(photoId: string): { comments: Note[]; deletedPins: Del
   const { comments, deletedPins = [] } = picks.value;
   const isOnPhoto = (row: { photoId: string }): boolean => row.photoId === photoId;
   return {
-    comments: comments
-      .filter(isOnPhoto)
-      .map((row) => ({
-        ...row,
-        ...remembered(bodies, row.id + row.bodyEnc, () => open(row)).value,
-      })),
+    comments: comments.filter(isOnPhoto).map((row) => ({
+      ...row,
+      ...remembered(bodies, row.id + row.bodyEnc, () => open(row)).value,
+    })),
     deletedPins: deletedPins.filter(isOnPhoto),
   };
 }

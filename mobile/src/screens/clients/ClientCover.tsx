@@ -1,5 +1,5 @@
 import type { Belongings } from '@glassine/core/clients/belongings';
-import { type Client } from '@glassine/core/clients/client';
+import type { Client } from '@glassine/core/clients/client';
 import { dayInFull } from '@glassine/core/days';
 import { coverOf } from '@glassine/core/galleries/cover';
 import type { Library } from '@glassine/core/library/library';

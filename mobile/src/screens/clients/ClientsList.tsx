@@ -1,6 +1,6 @@
 import { isReadable } from '@glassine/core/api/contracts/unreadable';
 import { WORK_KINDS, type Belongings } from '@glassine/core/clients/belongings';
-import { type Client } from '@glassine/core/clients/client';
+import type { Client } from '@glassine/core/clients/client';
 import { clientState, dateOrder, nameOrder } from '@glassine/core/clients/listing';
 import { isoDay } from '@glassine/core/days';
 import { chunks } from '@glassine/core/lists';

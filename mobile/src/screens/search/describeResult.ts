@@ -1,4 +1,4 @@
-import { type Client } from '@glassine/core/clients/client';
+import type { Client } from '@glassine/core/clients/client';
 import { dayInFull } from '@glassine/core/days';
 import { coverOf } from '@glassine/core/galleries/cover';
 import type { Item } from '@glassine/core/library/item';

@@ -44,8 +44,6 @@ export function useClientIndex(): ClientIndex {
 }
 
 /** Whose gallery, link, request or signature this is. */
-export const useClientOf = (id: string): Client | undefined => useClientIndex().clientOf(id);
-
 /** It looks through the whole studio, so it waits until the page has been drawn. */
 export function useSuggestions(client: Client): string[] {
   const hub = useWorkspaceHub();
