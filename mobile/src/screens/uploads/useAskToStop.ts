@@ -23,10 +23,11 @@ export function useAskToStop(workspaceId: string): Stopping {
     networkMode: 'always',
     async mutationFn(showing: Upload[]): Promise<string> {
       const body = { fileIds: showing.map(({ fileId, supersededId }) => supersededId ?? fileId) };
+      const timer = new AbortController();
       const reply = await Promise.race([
         api.call(countPicked, { params: { id: workspaceId }, body }).catch(() => null),
-        pause(systemClock, LONGEST_WAIT_MS).then(() => null),
-      ]);
+        pause(systemClock, LONGEST_WAIT_MS, timer.signal).then(() => null),
+      ]).finally(() => timer.abort());
       // Another device may have sent some of them.
       if (reply?.awaited === 0) return '';
       const leaving = t('leaving', { count: reply?.awaited ?? showing.length });

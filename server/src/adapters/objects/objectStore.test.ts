@@ -13,7 +13,7 @@ import {
   ListObjectVersionsCommand,
   PutBucketVersioningCommand,
 } from '@aws-sdk/client-s3';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createMemoryObjects } from '../../../../dev/standIns/memoryObjects';
 import { createDiskObjects } from './diskObjects';
 import { objectsEnvironment } from './environment';
@@ -145,17 +145,19 @@ test.runIf(TEST_S3_URL).each(['Enabled', 'Suspended'])(
   },
 );
 
+const storeAt = (bucket) =>
+  createS3Objects({
+    endpoint: `http://127.0.0.1:${bucket.address().port}`,
+    region: 'us-east-1',
+    bucket: 'photos',
+    accessKeyId: 'a',
+    secretAccessKey: 'b',
+  });
+
 test('a deletion carries a signed Content-MD5, and no checksum that a store might not know', async () => {
   const bucket = createServer().listen(0, '127.0.0.1');
   await once(bucket, 'listening');
-  const endpoint = `http://127.0.0.1:${bucket.address().port}`;
-  const keys = { accessKeyId: 'a', secretAccessKey: 'b' };
-  const deleting = createS3Objects({
-    endpoint,
-    region: 'us-east-1',
-    bucket: 'photos',
-    ...keys,
-  }).delete(['ab.1']);
+  const deleting = storeAt(bucket).delete(['ab.1']);
   const [request, reply] = await once(bucket, 'request');
   const md5 = createHash('md5')
     .update(await buffer(request))
@@ -167,6 +169,16 @@ test('a deletion carries a signed Content-MD5, and no checksum that a store migh
     authorization: expect.stringContaining('content-md5'),
   });
   expect(Object.keys(request.headers).join()).not.toContain('checksum');
+});
+
+test('an upload that the bucket cuts off is thrown, and not written to the console', async () => {
+  const warn = vi.spyOn(console, 'warn');
+  onTestFinished(() => warn.mockRestore());
+  const bucket = createServer((request) => request.socket.destroy()).listen(0, '127.0.0.1');
+  await once(bucket, 'listening');
+  const putting = storeAt(bucket).put('ab.1', Readable.from([randomBytes(10)]), 10);
+  await expect(putting.finally(() => bucket.close())).rejects.toThrow();
+  expect(warn).not.toHaveBeenCalled();
 });
 
 test('the disk store refuses a key that would leave its folder', async () => {

@@ -18,6 +18,8 @@ export interface S3Settings {
   secretAccessKey: string;
 }
 
+const ignore = (): void => undefined;
+
 export function createS3Client(settings: S3Settings): S3Client {
   const { endpoint, region, accessKeyId, secretAccessKey } = settings;
   // Each transfer holds a socket for as long as its device takes, so a cap would queue them.
@@ -27,6 +29,8 @@ export function createS3Client(settings: S3Settings): S3Client {
     region,
     credentials: { accessKeyId, secretAccessKey },
     forcePathStyle: true,
+    // Without one the SDK writes to the console. Its failures are thrown, and logged by our callers.
+    logger: { debug: ignore, info: ignore, warn: ignore, error: ignore },
     // Trailing checksums are not understood by every S3-compatible store.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
