@@ -5,7 +5,10 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { signUp } from '../../../dev/testing/accounts';
 import { addPushDevice, arriveAs } from '../../../dev/testing/activity';
 import { publishShoot, unreadOf } from '../../../dev/testing/activityShoot';
+import { numberedFiles, plantFiles } from '../../../dev/testing/libraryBulk';
 import { startTestServer } from '../../../dev/testing/server';
+import { publishGallery } from '../../../dev/testing/sharing';
+import { newStudio } from '../../../dev/testing/sharingStudio';
 import { addMember, removeMember } from '../../../dev/testing/team';
 import { recordActivity } from '../activity/recordActivity';
 import { deliverPush, rescuePushes } from './deliverPush';
@@ -15,8 +18,8 @@ const server = await startTestServer();
 afterAll(() => server.close());
 beforeEach(() => server.push.answerWith({ status: 'sent' }));
 
-async function shootWithGuest(count = 3) {
-  const shoot = await publishShoot(server, count);
+async function shootWithGuest() {
+  const shoot = await publishShoot(server);
   return {
     ...shoot,
     token: await addPushDevice(shoot.owner),
@@ -54,7 +57,12 @@ test('hearts, comments and selections push at once, with no title, file name or 
 });
 
 test('300 hearts in five minutes are one notification that sounds once', async () => {
-  const { ana, token, photos } = await shootWithGuest(300);
+  const open = await newStudio(server);
+  await plantFiles(server, open, numberedFiles(300, null));
+  const photos = (await open.sync()).children(null).map(({ id }) => id);
+  const { url } = await publishGallery(open, { title: 'Dolomites campaign', itemIds: photos });
+  const token = await addPushDevice(open.account);
+  const ana = await arriveAs(server, url, 'Ana');
   for (let start = 0; start < 300; start += 10) {
     await ana.send(
       ...photos
