@@ -1,7 +1,7 @@
 import { drawnPhotos } from '../../dev/seed/pictures/drawnPhotos';
 import { makeFilm } from '../../dev/testing/film';
 import { synthesiseTune, withPreviews } from '../../dev/testing/media';
-import { answerInstead, cutObjectsShort, INCOMPLETE, UNAVAILABLE } from '../support/failures';
+import { answerInstead, cutObjectsShort, INCOMPLETE, interceptFromStart, UNAVAILABLE } from '../support/failures';
 import { expect, test } from '../support/fixtures';
 import { button, galleryOf, tile } from '../support/portal';
 import { askForCode } from '../support/signIn';
@@ -24,8 +24,8 @@ const filmIsReady = (page) =>
   expect.poll(() => page.locator('video').evaluate((video) => video.readyState)).toBeGreaterThan(0);
 
 test('signing in says “You’re offline” when the server cannot be reached', async ({ page }) => {
-  await page.goto('/');
   await page.route(/\/auth\/email\/start/, (route) => route.abort());
+  await page.goto('/');
   await askForCode(page, 'ana@example.com');
   await expect(page.getByRole('alert')).toHaveText("You're offline");
 });
@@ -34,6 +34,7 @@ test('the viewer, the player and a download say what went wrong, and go on', asy
   page,
   server,
 }) => {
+  await interceptFromStart(page);
   await openLibraryOf(page, server, await media());
   const shown = viewer(page);
   const close = async () => {

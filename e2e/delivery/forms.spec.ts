@@ -1,5 +1,6 @@
 // A new form is one more row in `forms/`. `FORM=<part of a name>` runs only the rows that match.
 import { openApp } from '../support/accounts';
+import { interceptFromStart } from '../support/failures';
 import { expect, test } from '../support/fixtures';
 import { putThroughFaults } from '../support/forms';
 import { folderCard } from '../support/library';
@@ -30,6 +31,7 @@ for (const [area, rows] of Object.entries(TABLES)) {
     test.slow();
     const studio = await setUp(server, page);
     await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await interceptFromStart(page);
     await openApp(page, studio.open.account, '/library');
     await expect(folderCard(page, 'Selects')).toBeVisible();
     const pages = { owner: page, newcomer: await anotherBrowser(), client: await anotherBrowser() };

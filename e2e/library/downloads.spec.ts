@@ -4,6 +4,7 @@ import { createFolder } from '@glassine/core/library/createFolder';
 import type { Page, Route } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { uploadFiles } from '../../dev/testing/uploads';
+import { interceptFromStart } from '../support/failures';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/library';
 import { openLibraryOf } from '../support/viewer';
@@ -28,6 +29,7 @@ test('a folder downloads as a ZIP of its tree, through a dropped connection', as
   page,
   server,
 }) => {
+  await interceptFromStart(page);
   const { open } = await openLibraryOf(page, server, []);
   const wedding = await createFolder(open, null, 'Zoë & 大輔');
   const film = await createFolder(open, wedding.id, 'Film: day 1');
@@ -48,6 +50,7 @@ test('a folder downloads as a ZIP of its tree, through a dropped connection', as
 });
 
 test('a download that is cancelled or damaged never looks complete', async ({ page, server }) => {
+  await interceptFromStart(page);
   await openLibraryOf(page, server, [{ name: 'Rushes.bin', bytes: randomBytes(LARGE_BYTES) }]);
   await interfere(page, () => undefined);
   const cancelled = await download(page, 'Rushes.bin');

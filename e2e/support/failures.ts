@@ -26,3 +26,6 @@ export function refuseThisRelease({ ctx: { settings }, app }: TestServer) {
   app.server.closeAllConnections();
   return () => void Object.assign(settings, { oldestAppVersion });
 }
+
+/** Call it before opening the app. A first route set just as the service worker takes over sees nothing. */
+export const interceptFromStart = (page: Page) => page.route(/^$/, (route) => route.fallback());

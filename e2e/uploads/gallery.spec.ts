@@ -155,14 +155,14 @@ test('another device says where the originals are and sends one, and Stop says w
 }) => {
   const { account } = await newStudio(server);
   const files = [await photoOnDisk('DSC_1.jpg', 1), await photoOnDisk('DSC_2.jpg', 2)];
+  await page.route(
+    /\/files\/[^/]+$/,
+    (route) => route.request().method() === 'PUT' || route.continue(),
+  );
   await openApp(
     page,
     await anotherDevice(server, account, { name: 'Studio iMac', kind: 'browser' }),
     GALLERIES,
-  );
-  await page.route(
-    /\/files\/[^/]+$/,
-    (route) => route.request().method() === 'PUT' || route.continue(),
   );
   await button(page, 'New gallery').click();
   await chooseWith(button(page, 'Upload photos'), files);
