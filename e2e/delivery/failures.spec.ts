@@ -1,7 +1,13 @@
 import { drawnPhotos } from '../../dev/seed/pictures/drawnPhotos';
 import { makeFilm } from '../../dev/testing/film';
 import { synthesiseTune, withPreviews } from '../../dev/testing/media';
-import { answerInstead, cutObjectsShort, INCOMPLETE, interceptFromStart, UNAVAILABLE } from '../support/failures';
+import {
+  answerInstead,
+  cutObjectsShort,
+  INCOMPLETE,
+  interceptFromStart,
+  UNAVAILABLE,
+} from '../support/failures';
 import { expect, test } from '../support/fixtures';
 import { button, galleryOf, tile } from '../support/portal';
 import { askForCode } from '../support/signIn';
