@@ -64,6 +64,7 @@ async function storeShoot({ open }: Studio): Promise<void> {
   const first = await photo('IMG_1.jpg');
   const credits = { creator: 'Iris Fern', copyright: '© Fern Studio' };
   const studio = {
+    exportedFrom: { name: '5O0A0412.CR3', isFormer: true },
     camera: { model: 'Canon EOS R6', serial: '0421' },
     marks: { stars: 4, label: 'green', keywords: ['veil'], caption: 'At the window' },
   };

@@ -20,6 +20,8 @@ function box(type: Part, ...parts: Part[]): Buffer {
 const NAMESPACES = {
   xmp: 'http://ns.adobe.com/xap/1.0/',
   xmpDM: 'http://ns.adobe.com/xmp/1.0/DynamicMedia/',
+  xmpMM: 'http://ns.adobe.com/xap/1.0/mm/',
+  crs: 'http://ns.adobe.com/camera-raw-settings/1.0/',
   dc: 'http://purl.org/dc/elements/1.1/',
   photoshop: 'http://ns.adobe.com/photoshop/1.0/',
   MicrosoftPhoto: 'http://ns.microsoft.com/photo/1.0/',

@@ -1,6 +1,6 @@
 import type { ClientPicks } from '../api/contracts/activity';
 import type { CommentRow } from '../api/contracts/clientActions';
-import { cameraNameOf, isFile, type FileItem } from '../library/item';
+import { catalogueNamesOf, isFile, type FileItem } from '../library/item';
 import type { Library } from '../library/library';
 import type { PickedPhoto } from './exports';
 
@@ -42,7 +42,7 @@ export function tabulatePicks(
   const fileIds = [...(onlyIds ? selected : new Set([...selected, ...hearted, ...threads.keys()]))];
   return pickedFiles(library, fileIds).map((file) => ({
     name: file.name,
-    cameraName: cameraNameOf(file),
+    cameraName: catalogueNamesOf(file)[0],
     selected: selected.has(file.id),
     hearted: hearted.has(file.id),
     comments: threads.get(file.id) ?? [],

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { testFile, testFolder, treeOf } from '../../../dev/testing/libraryItems';
+import { catalogueNamesOf } from '../library/item';
 import { findOriginals } from './findOriginals';
 import { NAME_LISTS } from './nameLists';
 import { countNamesakes } from './namesakes';
@@ -11,6 +12,8 @@ const second = testFolder('Second camera', { parentId: shoot.id });
 const at = (time?: string, day = '2027-01-04') => time && `${day}T${time}:00.25+01:00`;
 const photo = (name: string, time?: string, { id } = shoot, studio = undefined) =>
   testFile(name, { parentId: id, studio, record: { name, capturedAt: at(time) } });
+const exported = (name: string, from: string, isFormer?: boolean, time = '09:00') =>
+  photo(name, time, shoot, { exportedFrom: { name: from, isFormer } });
 const libraryOf = (...files) => treeOf([shoot, lastYear, second, ...files]);
 
 describe('a list of names', () => {
@@ -22,6 +25,20 @@ describe('a list of names', () => {
     expect(NAME_LISTS.photoMechanic(names)).toBe('DSC_4101 Berg-1. 0042');
     expect(NAME_LISTS.photoMechanicPlus(names)).toBe('"DSC_4101" OR "Berg-1." OR "0042"');
     expect(NAME_LISTS.captureOne(names).split('\n')).toEqual(names);
+  });
+
+  test('gives the RAW of a photo that was renamed on export, and both names if that is unsure', () => {
+    const picks = [
+      exported('0001.jpg', 'DSC_4101.NEF'),
+      exported('Berg-2.jpg', 'DSC_4102.NEF', true),
+      exported('DSC_4103.jpg', 'DSC_4103.NEF', true),
+    ];
+    const listed = picks.flatMap(catalogueNamesOf);
+    expect(listed).toEqual(['DSC_4101.NEF', 'DSC_4102.NEF', 'Berg-2.jpg', 'DSC_4103.NEF']);
+    const raws = [photo('DSC_4101.NEF', '09:00'), photo('DSC_0001.NEF', '08:00')];
+    expect(countNamesakes(libraryOf(...picks, ...raws), picks)).toBe(0);
+    const otherCamera = exported('0400.jpg', 'DSC_4101.NEF', false, '15:00');
+    expect(countNamesakes(libraryOf(...picks, otherCamera), picks)).toBe(1);
   });
 
   test.each([
@@ -110,6 +127,12 @@ describe('a smart collection', () => {
     expect(found(picks, catalogue)).toEqual([true, true, false]);
   });
 
+  test('finds the RAW of a photo that was renamed on export, or in the catalogue', () => {
+    const catalogue = ['DSC_1.NEF', 'Kiss.NEF'].map((name) => [name, at('09:00')]);
+    expect(found([exported('Kiss.jpg', 'DSC_1.NEF')], catalogue)).toEqual([true, false]);
+    expect(found([exported('Kiss.jpg', 'DSC_1.NEF', true)], catalogue)).toEqual([true, true]);
+  });
+
   test('keeps any title or name as text', () => {
     const unit = fc.constantFrom(...'"\\\n\r\0\t]-,}1é请\u2028', '😀', '",os.exit(),"');
     fc.assert(
@@ -138,6 +161,11 @@ describe('the originals of a pick', () => {
     );
     return match.files.map(({ path }) => (match.isDoubtful ? `${path}?` : path));
   }
+
+  test('are found by the name that it was exported from', async () => {
+    const disk = { 'Kiss.jpg': '09:00', 'RAW/DSC_1.NEF': '09:00', 'RAW/DSC_2.NEF': '09:00' };
+    expect(await find(exported('Kiss.jpg', 'DSC_1.NEF'), disk)).toEqual(['RAW/DSC_1.NEF']);
+  });
 
   test('come with the sidecars of each program, and no cache or neighbour', async () => {
     const own = [

@@ -1,5 +1,5 @@
 // Which of the files in a photographer's own folder belong to the picks.
-import { cameraNameOf, type FileItem } from '../library/item';
+import { cameraNameOf, catalogueNamesOf, type FileItem } from '../library/item';
 import { groupBy } from '../lists';
 import { isPictured, kindOf } from '../previews/kinds';
 import { comparableStem } from '../rules/names';
@@ -79,12 +79,14 @@ export async function findOriginals<Found extends DiskFile>(
 
   async function match(pick: FileItem): Promise<Match<Found>> {
     const wanted = shotAt(pick);
-    let stem = comparableStem(cameraNameOf(pick));
-    const namesakes = await named(stem);
+    const stems = [...new Set([...catalogueNamesOf(pick), cameraNameOf(pick)].map(comparableStem))];
+    const namesakes = (await Promise.all(stems.map(named))).flat();
     const sure = namesakes.filter(({ time }) => wanted && time === wanted);
-    while (wanted && !sure.some(({ original }) => isRaw(original)) && LAST_WORD.test(stem)) {
-      stem = stem.replace(LAST_WORD, '');
-      sure.push(...(await named(stem)).filter(({ time }) => time === wanted));
+    for (let stem of stems) {
+      while (wanted && !sure.some(({ original }) => isRaw(original)) && LAST_WORD.test(stem)) {
+        stem = stem.replace(LAST_WORD, '');
+        sure.push(...(await named(stem)).filter(({ time }) => time === wanted));
+      }
     }
     const likely = sure.length > 0 ? sure : namesakes.filter(({ time }) => !wanted || !time);
     const isDoubtful = likely.length === 0 && namesakes.length > 0;

@@ -1,6 +1,6 @@
-import { cameraNameOf, isFile, type FileItem } from '../library/item';
+import { catalogueNamesOf, isFile, type FileItem } from '../library/item';
 import type { Tree } from '../library/library';
-import { cameraStemOf, fold } from '../library/nameKeys';
+import { fold, foldedStem } from '../library/nameKeys';
 import { groupBy } from '../lists';
 import { isStill, kindOf } from '../previews/kinds';
 import { searchWordOf, type Catalogue } from './nameLists';
@@ -39,12 +39,13 @@ export function countNamesakes(
   picks: readonly FileItem[],
   catalogue: Catalogue = 'lightroom',
 ): number {
-  const byStem = groupBy(picks, cameraStemOf);
-  const hasWord = containsAnyOf(picks.map((pick) => fold(searchWordOf(cameraNameOf(pick)))));
+  const listed = picks.flatMap((pick) => catalogueNamesOf(pick).map((name) => ({ name, pick })));
+  const byStem = groupBy(listed, ({ name }) => foldedStem(name));
+  const hasWord = containsAnyOf(listed.map(({ name }) => fold(searchWordOf(name))));
   const namesakes = new Set<string>();
   for (const file of shootOf(tree, picks)) {
-    const [stem, time] = [cameraStemOf(file), shotAt(file)];
-    const isPicked = byStem.get(stem)?.some((pick) => !time || (shotAt(pick) ?? time) === time);
+    const [stem, time] = [foldedStem(catalogueNamesOf(file)[0]), shotAt(file)];
+    const isPicked = byStem.get(stem)?.some(({ pick }) => !time || (shotAt(pick) ?? time) === time);
     const isFound = catalogue === 'captureOne' ? byStem.has(stem) : hasWord(`${stem}.`);
     if (isFound && !isPicked) namesakes.add(`${stem} ${time}`);
   }

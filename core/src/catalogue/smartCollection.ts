@@ -1,7 +1,7 @@
 // A `.lrsmcol` file: the Lua table that Lightroom Classic's Import Smart Collection Settings reads.
 import { NIL, v5 } from 'uuid';
 import { textToBytes } from '../bytes';
-import { cameraNameOf, studioOf, type FileItem } from '../library/item';
+import { catalogueNamesOf, studioOf, type FileItem } from '../library/item';
 import type { Tree } from '../library/library';
 import { splitName } from '../rules/splitName';
 import { wordsOf } from './nameLists';
@@ -31,8 +31,8 @@ const luaRule = (rule: Rule): string =>
   );
 
 /** Lightroom has no "file name is", so a name is held at its start and by its extension's dot. */
-function ruleFor(pick: FileItem, namesRepeat: boolean): Rule {
-  const stem = `${splitName(cameraNameOf(pick))[0]}.`;
+function ruleFor(pick: FileItem, name: string, namesRepeat: boolean): Rule {
+  const stem = `${splitName(name)[0]}.`;
   const [first = '', ...others] = wordsOf(stem);
   const rules: Rule[] = [
     {
@@ -58,7 +58,9 @@ function mayRepeatNames(tree: Tree, picks: readonly FileItem[]): boolean {
 
 export function smartCollection(tree: Tree, title: string, picks: readonly FileItem[]): string {
   const namesRepeat = mayRepeatNames(tree, picks);
-  const rules = luaRule({ combine: 'union', rules: picks.map((one) => ruleFor(one, namesRepeat)) });
+  const rulesFor = (pick: FileItem): Rule[] =>
+    catalogueNamesOf(pick).map((name) => ruleFor(pick, name, namesRepeat));
+  const rules = luaRule({ combine: 'union', rules: picks.flatMap(rulesFor) });
   const id = v5(textToBytes(title + rules), NIL).toUpperCase();
   const heading = luaFields({ id, internalName: title, title, type: 'LibrarySmartCollection' });
   return `s = ${luaTable([...heading, `value = ${rules}`, 'version = 0'])}\n`;

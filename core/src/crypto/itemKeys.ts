@@ -22,6 +22,14 @@ const studioFacts = {
   originalName: z.optional(z.string()),
   /** For a retouched file, the camera's name for the photo that it replaced in a gallery. */
   cameraName: z.optional(z.string()),
+  /** The file that it, or the photo that it replaced, was exported from, as its XMP says. */
+  exportedFrom: z.optional(
+    z.object({
+      name: z.string(),
+      /** The name that it once had, which the catalogue may since have changed. */
+      isFormer: z.optional(z.boolean()),
+    }),
+  ),
   camera: z.optional(
     z.object({
       model: detail,

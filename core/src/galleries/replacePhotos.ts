@@ -1,5 +1,5 @@
 import { ApiError } from '../api/errors';
-import { cameraNameOf, isFile, originalNameOf } from '../library/item';
+import { cameraNameOf, isFile, originalNameOf, studioOf } from '../library/item';
 import { updateRecords } from '../library/updateRecords';
 import { withoutNumber } from '../rules/splitName';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
@@ -36,7 +36,8 @@ async function nameSuccessors(open: OpenWorkspace, pairs: Replacement[]): Promis
     const [given, wanted] = [file.record.name, originalNameOf(file)];
     const wasNumbered = given !== wanted && withoutNumber(given) === wanted;
     const record = wasNumbered ? { hidesNumber: true } : undefined;
-    const studio = isRetouchOf(old, file) ? { cameraName: cameraNameOf(old) } : undefined;
+    const names = { cameraName: cameraNameOf(old), exportedFrom: studioOf(old).exportedFrom };
+    const studio = isRetouchOf(old, file) ? names : undefined;
     return record || studio ? { record, studio } : null;
   });
 }

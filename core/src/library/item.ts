@@ -2,6 +2,7 @@ import type { OriginalHolder } from '../api/contracts/libraryRows';
 import type { Bytes } from '../bytes';
 import type { ItemRecord, StudioRecord, UnpartedRecord } from '../crypto/itemKeys';
 import type { StoredPictures } from '../crypto/renditions';
+import { comparableStem } from '../rules/names';
 
 interface ItemBase {
   id: string;
@@ -58,8 +59,9 @@ export type Records = Pick<FileItem, 'record' | 'studio'>;
 /** The two records as they are written, with the studio's facts in the studio's alone. */
 export function partedRecords(item: Records): Records {
   const unparted: UnpartedRecord = item.record;
-  const { originalName, cameraName, camera, marks, factsVersion, ...record } = unparted;
-  const facts = { originalName, cameraName, camera, marks, factsVersion };
+  const { originalName, cameraName, exportedFrom, camera, marks, factsVersion, ...record } =
+    unparted;
+  const facts = { originalName, cameraName, exportedFrom, camera, marks, factsVersion };
   if (!Object.values(facts).some(Boolean)) return item;
   return { record, studio: { ...facts, ...item.studio } };
 }
@@ -70,6 +72,17 @@ export const studioOf = (item: Records): StudioRecord => partedRecords(item).stu
 export const originalNameOf = (item: Records): string =>
   studioOf(item).originalName ?? item.record.name;
 
-/** What a catalogue knows the photo by, through renames and retouching. */
+/** The name that the photo first came with, through renames and retouching. */
 export const cameraNameOf = (item: Records): string =>
   studioOf(item).cameraName ?? originalNameOf(item);
+
+/**
+ * What a catalogue knows the photo by, even if it was renamed on export. A former name does not
+ * tell whether the renaming was on export or in the catalogue, so then there are two.
+ */
+export function catalogueNamesOf(item: Records): [string, ...string[]] {
+  const [{ exportedFrom }, own] = [studioOf(item), cameraNameOf(item)];
+  if (!exportedFrom) return [own];
+  const { name, isFormer } = exportedFrom;
+  return isFormer && comparableStem(name) !== comparableStem(own) ? [name, own] : [name];
+}

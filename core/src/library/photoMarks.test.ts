@@ -38,10 +38,11 @@ test('a sidecar that is uploaded again replaces the first, unless a namesake cam
   expect(starsIn(starred('a (2).CR3', 0, 'a.CR3'), ...first, again).slice(0, 2)).toEqual([5, 2]);
 });
 
-test('marks are never written into the record that links read', () => {
+test('marks and a RAW’s name are never written into the record that links read', () => {
   const marks = { stars: 2, keywords: ['mother-in-law'] };
-  expect(partedRecords({ record: { name: 'a.jpg', marks } })).toEqual({
+  const exportedFrom = { name: 'DSC_1.NEF' };
+  expect(partedRecords({ record: { name: 'a.jpg', marks, exportedFrom } })).toEqual({
     record: { name: 'a.jpg' },
-    studio: { marks },
+    studio: { marks, exportedFrom },
   });
 });

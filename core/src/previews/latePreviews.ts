@@ -56,7 +56,9 @@ const onlyKnown = <Facts extends object>(facts: Facts): Facts =>
 /** What to set in an item's records so that it gains these facts and loses none. */
 export function learning(item: Item, facts: MediaFacts = {}): Records {
   const camera = facts.camera && { ...studioOf(item).camera, ...onlyKnown(facts.camera) };
-  const unparted = { ...facts, camera, name: item.record.name };
+  // A retouched file names the retoucher's working copy, and not the photographer's RAW.
+  const exportedFrom = studioOf(item).cameraName ? undefined : facts.exportedFrom;
+  const unparted = { ...facts, camera, exportedFrom, name: item.record.name };
   const { record, studio } = partedRecords({ record: unparted });
   return { record: onlyKnown(record), studio: studio && onlyKnown(studio) };
 }

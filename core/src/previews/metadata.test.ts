@@ -94,6 +94,18 @@ test.each([
   expect(await marksIn(attributes)).toEqual(marks);
 });
 
+test.each([
+  ['a.jpg', 'crs:RawFileName="B_1.NEF" xmpMM:PreservedFileName="DSC_1.NEF"', { name: 'B_1.NEF' }],
+  ['a.jpg', 'xmpMM:PreservedFileName="D:\\Card\\DSC_1.NEF"', { name: 'DSC_1.NEF', isFormer: true }],
+  ['a.jpg', 'crs:RawFileName="0041"', { name: '0041' }],
+  ['a.jpg', `crs:RawFileName="${'婚'.repeat(67)}"`, undefined],
+  ['a.dng', 'crs:RawFileName="DSC_1.NEF"', undefined],
+])('what %s was exported from, with %s', async (name, attributes, source) => {
+  const jpeg = await corners().withXmp(xmpOf(attributes)).jpeg().toBuffer();
+  const { facts } = await sharpPreviews.metadata(sourceOf(name, jpeg));
+  expect(facts.exportedFrom).toEqual(source);
+});
+
 test('marks written as elements, as Capture One does, read the same', async () => {
   const elements = ['<xmp:Rating>5</xmp:Rating>', '<xmp:Label>Pink</xmp:Label>'];
   const keywords = xmpList('dc:subject', 'Bag', ['Paris, France', ' Zoe\u0308 ', 'Zoë']);
@@ -120,6 +132,7 @@ test('a thousand keywords and an essay still fit a record', async () => {
     camera,
     originalName: name,
     cameraName: name,
+    exportedFrom: { name: '婚'.repeat(66), isFormer: true },
     contentHash: 'a'.repeat(64),
   };
   recordBytes.parse(await studioRecord.seal(primitives, newKey(primitives), 'id', record));

@@ -24,10 +24,10 @@ import { ByLine, CaptionAbstract, CopyrightNotice, Credit, Keywords } from 'exif
 import type { PhotoMarks } from '../crypto/itemKeys';
 import { fold } from '../library/nameKeys';
 import { LABEL_COLOURS, type LabelColour } from '../library/photoMarks';
-import { isSidecar } from './kinds';
+import { isSidecar, kindOf } from './kinds';
 import { metadataBlocks } from './metadataBlocks';
-import { FACTS_VERSION, type Metadata, type PreviewSource } from './previews';
-import { tidyCredits, tidyLine, tidyMarks, unlessEmpty } from './tidyFacts';
+import { FACTS_VERSION, type MediaFacts, type Metadata, type PreviewSource } from './previews';
+import { tidyCredits, tidyLine, tidyMarks, tidySource, unlessEmpty } from './tidyFacts';
 
 const MAX_NAME_LENGTH = 90;
 
@@ -149,6 +149,11 @@ function marksIn({ exif, xmp, iptc }: Tags): PhotoMarks | undefined {
   });
 }
 
+function sourceIn({ xmp }: Tags): MediaFacts['exportedFrom'] {
+  const [[present = ''], [former = '']] = [texts(xmp.RawFileName), texts(xmp.PreservedFileName)];
+  return tidySource({ name: present }) ?? tidySource({ name: former, isFormer: true });
+}
+
 export async function readMetadata(source: PreviewSource): Promise<Required<Metadata>> {
   const tags = await readTags(source);
   const { exif, xmp, iptc } = tags;
@@ -169,9 +174,11 @@ export async function readMetadata(source: PreviewSource): Promise<Required<Meta
     copyright: firstOf(xmp.rights, iptc['Copyright Notice'], exif.Copyright)[0],
     credit: firstOf(xmp.Credit, iptc.Credit)[0],
   });
+  // A RAW is itself what the catalogue holds, under the name that it has now.
+  const exportedFrom = kindOf(source) === 'raw' ? undefined : sourceIn(tags);
   const orientation = measure(exif.Orientation) ?? 1;
   return {
-    facts: { ...read, capturedAt: captureTime(tags), camera, credits },
+    facts: { ...read, capturedAt: captureTime(tags), camera, credits, exportedFrom },
     orientation: Number.isInteger(orientation) && orientation <= 8 ? orientation : 1,
   };
 }

@@ -5,6 +5,7 @@ import type { MediaFacts } from './previews';
 
 const MAX_LINE_LENGTH = 200;
 const MAX_KEYWORD_LENGTH = 80;
+const MAX_SOURCE_NAME_BYTES = 200;
 const MAX_MARKS_BYTES = 2400;
 /** What a caption keeps however many keywords there are. */
 const LEAST_CAPTION_BYTES = 600;
@@ -44,6 +45,13 @@ export function tidyMarks(marks: PhotoMarks = {}): PhotoMarks | undefined {
     keywords: keywords.length > 0 ? keywords : undefined,
     caption: letters.join('') || undefined,
   });
+}
+
+/** Some programs write a whole path. Part of a name would find other photos, so a long one is dropped. */
+export function tidySource(source: MediaFacts['exportedFrom']): MediaFacts['exportedFrom'] {
+  const name = tidyLine(source?.name.split(/[\\/]/).at(-1));
+  if (!name || storedBytes(name) > MAX_SOURCE_NAME_BYTES) return undefined;
+  return { name, isFormer: source?.isFormer };
 }
 
 export const tidyCredits = (credits: MediaFacts['credits'] = {}): MediaFacts['credits'] =>

@@ -1,7 +1,7 @@
 import { isBlurhashValid } from 'blurhash';
 import type { UnpartedRecord } from '../crypto/itemKeys';
 import { FACTS_VERSION } from '../previews/previews';
-import { tidyCredits, tidyMarks } from '../previews/tidyFacts';
+import { tidyCredits, tidyMarks, tidySource } from '../previews/tidyFacts';
 import { repairName, type ItemKind } from '../rules/names';
 import { MAX_DROP_DEPTH } from '../rules/fileRequests';
 
@@ -41,6 +41,7 @@ export function vetRecord(record: UnpartedRecord): UnpartedRecord {
     modifiedAt: record.modifiedAt,
     credits: tidyCredits(record.credits),
     marks: tidyMarks(record.marks),
+    exportedFrom: tidySource(record.exportedFrom),
     factsVersion: record.factsVersion && Math.min(record.factsVersion, FACTS_VERSION),
     camera: camera && {
       model: shortLine(camera.model),

@@ -7,7 +7,8 @@ import { rearrangeGallery, restyleGallery } from '@glassine/core/galleries/editG
 import { makePreviewLink } from '@glassine/core/galleries/publishGallery';
 import { replacePhotos } from '@glassine/core/galleries/replacePhotos';
 import { createFolder } from '@glassine/core/library/createFolder';
-import { cameraNameOf, type Item } from '@glassine/core/library/item';
+import { cameraNameOf, catalogueNamesOf, type Item } from '@glassine/core/library/item';
+import { updateRecords } from '@glassine/core/library/updateRecords';
 import { settleOwedGrants } from '@glassine/core/sharing/owedGrants';
 import { purgeItems, restoreItems, trashItems } from '@glassine/core/trash/trashItems';
 import { listItems } from '@glassine/core/visitors/sharedItems';
@@ -89,6 +90,9 @@ test('later edits reach the same link, and edits made at once all stand', async 
 test('the camera’s name lasts through rounds of retouching, and another frame keeps its own', async () => {
   const { open, id, a, b, c } = await published();
   const [edit, final] = await addFiles(open, ['a-Edit.jpg', 'a_final.jpg']);
+  await updateRecords(open, [a.id, edit.id], (file) => ({
+    studio: { exportedFrom: { name: file.id === a.id ? 'DSC_1.NEF' : 'working copy.psd' } },
+  }));
   await replacePhotos(open, id, [{ oldFileId: a.id, newFileId: edit.id }]);
   await replacePhotos(open, id, [
     { oldFileId: edit.id, newFileId: final.id },
@@ -97,6 +101,7 @@ test('the camera’s name lasts through rounds of retouching, and another frame 
 
   const library = await (await openWorkspace(open.account, open.workspace.id)).sync();
   expect([final, c].map((file) => cameraNameOf(library.get(file.id)))).toEqual(['a.jpg', 'c.jpg']);
+  expect(catalogueNamesOf(library.get(final.id))).toEqual(['DSC_1.NEF']);
 });
 
 test('a deleted photo leaves at once and returns to its place, and a purged one breaks no edit', async () => {

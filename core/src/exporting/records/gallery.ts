@@ -11,7 +11,7 @@ import { withName } from '../../choosing/namedLists';
 import { fileIdsOf, photoIdOf, type GalleryOrder } from '../../galleries/arrangement';
 import type { Gallery } from '../../galleries/gallery';
 import { loadContents } from '../../galleries/loadGalleries';
-import { cameraNameOf } from '../../library/item';
+import { catalogueNamesOf } from '../../library/item';
 import { remembered } from '../../lists';
 import type { Mark } from '../../review/marks';
 import { isoTime, UNREADABLE, type Run } from '../run';
@@ -151,7 +151,7 @@ export async function loadGalleryRecord(
       id: photoId ?? '',
       fileId,
       name: file?.name ?? 'A deleted photo',
-      cameraName: file ? cameraNameOf(file) : '',
+      cameraName: file ? catalogueNamesOf(file)[0] : '',
       path: run.ledger.pathOf(fileId) ?? null,
     };
   }

@@ -1,5 +1,5 @@
 // A workspace's lists, each as JSON and as CSV. Fields are named one by one, so that no key is among them.
-import { cameraNameOf, isFile, originalNameOf, studioOf } from '../../library/item';
+import { catalogueNamesOf, isFile, originalNameOf, studioOf } from '../../library/item';
 import { marksOf } from '../../library/photoMarks';
 import { statusAt } from '../../requests/rules';
 import { linkStatus, type NamedLink } from '../../sharing/linkStatus';
@@ -28,7 +28,7 @@ function filesTable({ ledger }: Run, scope: Scope): Generator<Entry> {
     path: ledger.pathOf(file.id) ?? null,
     sizeBytes: file.sizeBytes,
     uploadedAs: originalNameOf(file),
-    cameraName: cameraNameOf(file),
+    cameraName: catalogueNamesOf(file)[0],
     capturedAt: file.record.capturedAt,
     addedAt: isoTime(file.createdAt),
     camera: studioOf(file).camera,

@@ -1,4 +1,4 @@
-import { cameraNameOf } from '@glassine/core/library/item';
+import { catalogueNamesOf } from '@glassine/core/library/item';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/content/Card';
@@ -43,7 +43,7 @@ export function CopyFilesSheet({
   function namesOf(some: Searched['matches']): string {
     const names = some
       .slice(0, MOST_NAMES)
-      .map(({ pick }) => cameraNameOf(pick))
+      .map(({ pick }) => catalogueNamesOf(pick)[0])
       .join(', ');
     return some.length > MOST_NAMES
       ? t('andMore', { names, count: some.length - MOST_NAMES })

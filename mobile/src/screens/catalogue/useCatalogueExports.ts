@@ -4,7 +4,7 @@ import { NAME_LISTS, type Catalogue } from '@glassine/core/catalogue/nameLists';
 import { countNamesakes } from '@glassine/core/catalogue/namesakes';
 import { smartCollection } from '@glassine/core/catalogue/smartCollection';
 import { bytesDownload } from '@glassine/core/downloads/download';
-import { cameraNameOf, type FileItem } from '@glassine/core/library/item';
+import { catalogueNamesOf, type FileItem } from '@glassine/core/library/item';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/feedback/toast';
 import { confirm } from '../../components/sheet/ask';
@@ -33,7 +33,7 @@ export function useCopyNames(workspaceId: string): CopyNames {
     const description =
       cautions.filter(Boolean).join(' ') || t(`catalogue:exports.hints.${catalogue}`);
     const tell = cautions.some(Boolean) ? toast.info : toast.success;
-    copyText(NAME_LISTS[catalogue](files.map(cameraNameOf))).then(
+    copyText(NAME_LISTS[catalogue](files.flatMap(catalogueNamesOf))).then(
       () => tell(t('picks.copied', { count: files.length }), { description }),
       toast.error,
     );
