@@ -17,7 +17,7 @@ import { rowsOf } from '../../../dev/testing/rows';
 import { draftGallery, shareItems } from '../../../dev/testing/sharing';
 import { uploadFiles } from '../../../dev/testing/uploads';
 import { expect } from '../../support/fixtures';
-import { goTo, textbox, type Form } from '../../support/forms';
+import { goTo, type Form } from '../../support/forms';
 import { button, choose, folderCard, heading } from '../../support/library';
 import { chooseForFolder, pressAt, sees, type Studio } from './studio';
 
@@ -75,15 +75,13 @@ export const CHANGING: Form<Studio>[] = [
   {
     name: 'section: New',
     by: 'owner',
-    open: (page, { gallery }) => goTo(page, `/gallery/${gallery.id}`),
-    async beforeEachPress(page) {
-      await closed(page);
+    async open(page, { gallery }) {
+      await goTo(page, `/gallery/${gallery.id}`);
       await button(page, 'DSC_4102.jpg').click({ button: 'right' });
       await choose(page, 'Move to section');
       await button(page, 'New section').click();
-      await textbox(page, 'Section name').fill('Extras');
     },
-    edit: (page) => expect(heading(page, 'Extras')).toBeVisible(),
+    field: ['Section name', 'Extra', 'Extras'],
     press: 'Save',
     call: patchGallery,
     expectOne: oneSection('Extras'),
@@ -91,16 +89,28 @@ export const CHANGING: Form<Studio>[] = [
   {
     name: 'section: Rename',
     by: 'owner',
-    async beforeEachPress(page) {
-      await closed(page);
-      await button(page, /^Actions for (Extras|Views)/).click();
+    async open(page) {
+      await button(page, 'Actions for Extras').click();
       await choose(page, 'Rename section');
-      await textbox(page, 'Section name').fill('Views');
     },
-    edit: (page) => expect(heading(page, 'Views')).toBeVisible(),
+    field: ['Section name', 'View', 'Views'],
     press: 'Save',
     call: patchGallery,
     expectOne: oneSection('Views'),
+  },
+  {
+    name: 'cover',
+    by: 'owner',
+    async open(page, { gallery }) {
+      await pressAt(page, `/gallery/${gallery.id}/design`, /^Cover/);
+      await button(page.getByRole('dialog'), 'DSC_4102.jpg').click();
+    },
+    press: 'Save cover',
+    call: patchGallery,
+    async expectOne(page, { open, photos }) {
+      await closed(page);
+      expect(await rowsOf(open, 'galleries')).toMatchObject([{ coverFileId: photos[1] }]);
+    },
   },
   {
     name: 'welcome note',
@@ -246,17 +256,14 @@ export const CHANGING: Form<Studio>[] = [
       const itemIds = (await uploadFiles(open, frames)).map(({ id }) => id);
       await goTo(page, `/gallery/${(await draftGallery(open, { title: 'Cameras', itemIds })).id}`);
       await expect(button(page, 'R1.jpg')).toBeVisible();
-    },
-    async beforeEachPress(page) {
-      await closed(page);
       await button(page, 'More').click();
       await choose(page, 'Line up cameras');
-      await textbox(page, 'Minutes').fill('1');
-      await textbox(page, 'Minutes').fill('5');
     },
+    field: ['Minutes', '1', '5'],
     press: 'Line up 1 photo',
     call: patchGallery,
     async expectOne(page, { open }) {
+      await closed(page);
       await expect(button(page, 'Undo')).toBeVisible();
       const { id } = (await rowsOf(open, 'galleries')).find(({ title }) => title === 'Cameras');
       const { clockShifts } = (await loadContents(open, id)).arrangement;

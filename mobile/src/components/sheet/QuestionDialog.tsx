@@ -15,7 +15,13 @@ import { Text } from '../Text';
 import type { Question } from './ask';
 import { Overlay } from './Overlay';
 
-export function QuestionDialog({ question }: { question: Question }): ReactNode {
+interface Props {
+  question: Question;
+  /** The one that waits behind it. */
+  next?: Question;
+}
+
+export function QuestionDialog({ question, next }: Props): ReactNode {
   const { t } = useTranslation();
   const { title, message, entry, option } = question;
   const [ticked, tick] = useState(true);
@@ -97,6 +103,8 @@ export function QuestionDialog({ question }: { question: Question }): ReactNode 
           />
         </Stack>
       </ScrollView>
+      {/* A save may have a question of its own, and cannot end before that is answered. */}
+      {entry && sending.isPending && next && <QuestionDialog key={next.id} question={next} />}
     </Overlay>
   );
 }

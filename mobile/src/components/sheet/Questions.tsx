@@ -9,9 +9,11 @@ import { useSharedList } from './sharedList';
  * topmost speaks, because iOS presents a modal only from within the one above all others.
  */
 export function Questions({ sheetId }: { sheetId?: string }): ReactNode {
-  const [question] = useSharedList(questions);
+  const [question, next] = useSharedList(questions);
   const open = useSharedList(openSheets);
   const showing = useSharedList(layers).filter((id) => open.includes(id));
   const isTopmost = showing.at(-1) === sheetId;
-  return question && isTopmost ? <QuestionDialog key={question.id} question={question} /> : null;
+  return question && isTopmost ? (
+    <QuestionDialog key={question.id} question={question} next={next} />
+  ) : null;
 }

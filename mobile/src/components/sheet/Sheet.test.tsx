@@ -5,7 +5,7 @@ import { AppState, Modal, Platform } from 'react-native';
 import * as z from 'zod';
 import { renderWithApp } from '../../../jest/renderWithApp';
 import { press } from '../../../jest/sharing';
-import { prompt } from './ask';
+import { confirm, prompt } from './ask';
 import { Sheet } from './Sheet';
 
 test("Android's Back closes a sheet", async () => {
@@ -69,6 +69,27 @@ test('a sheet opens over the sheet that holds it', async () => {
     </Sheet>,
   );
   expect(screen.getByText('Choose a folder')).toBeOnTheScreen();
+});
+
+test('a prompt whose save asks a question stays under it, with what was typed', async () => {
+  await renderWithApp(<></>);
+  async function onSubmit(): Promise<void> {
+    if (await confirm({ title: 'Show more photos?', confirmLabel: 'Show' }))
+      throw new ApiError(0, 'offline', '');
+  }
+  const answered = jest.fn();
+  await act(async () => {
+    void prompt({ title: 'New section', label: 'Name', confirmLabel: 'Save', onSubmit }).then(
+      answered,
+    );
+  });
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Party');
+  await press('Save');
+  await press('Show');
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Party');
+  await press('Cancel');
+  await waitFor(() => expect(answered).toHaveBeenCalledWith(null));
 });
 
 test('a prompt keeps what was typed until it is accepted', async () => {

@@ -6,6 +6,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/controls/Button';
+import { toast } from '../../../components/feedback/toast';
+import { useSubmit } from '../../../components/form/useSubmit';
 import { List } from '../../../components/List';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useClosing } from '../../../components/sheet/useClosing';
@@ -19,7 +21,7 @@ interface Props {
   files: readonly FileItem[];
   cover: FileItem;
   focalPoint: FocalPoint;
-  onSave(change: Partial<GalleryDesign>): void;
+  onSave(change: Partial<GalleryDesign>): Promise<unknown>;
   onClosed(): void;
 }
 
@@ -48,10 +50,10 @@ export function CoverSheet({ files, onSave, onClosed, ...initial }: Props): Reac
   const { x, y } = initial.focalPoint;
   const isChanged = cover.id !== initial.cover.id || focalPoint.x !== x || focalPoint.y !== y;
 
-  function save(): void {
-    onSave({ coverFileId: cover.id, focalPoint });
-    closing.onClose();
-  }
+  const saving = useSubmit(() => onSave({ coverFileId: cover.id, focalPoint }), {
+    onSuccess: closing.onClose,
+    onError: toast.error,
+  });
 
   return (
     <Sheet
@@ -59,7 +61,13 @@ export function CoverSheet({ files, onSave, onClosed, ...initial }: Props): Reac
       {...closing}
       title={t('design.cover')}
       dirty={isChanged}
-      footer={<Button label={t('cover.save')} onPress={save} />}
+      footer={
+        <Button
+          label={t('cover.save')}
+          busy={saving.isPending}
+          onPress={() => void saving.submit()}
+        />
+      }
     >
       <View style={styles.stage}>
         <FocalPointPicker

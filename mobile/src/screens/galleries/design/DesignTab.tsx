@@ -133,7 +133,7 @@ export function DesignTab({ editor, gallery, files, commands }: Props): ReactNod
           files={files}
           cover={cover}
           focalPoint={gallery.focalPoint}
-          onSave={restyle}
+          onSave={editor.restyle}
           onClosed={() => setChoosingCover(false)}
         />
       )}

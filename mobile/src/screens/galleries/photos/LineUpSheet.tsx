@@ -21,8 +21,10 @@ import { Group } from '../../../components/content/Card';
 import { Button } from '../../../components/controls/Button';
 import { Segments } from '../../../components/controls/Segments';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { toast } from '../../../components/feedback/toast';
 import { Field, FieldNote } from '../../../components/form/Field';
 import { TextField } from '../../../components/form/TextField';
+import { useSubmit } from '../../../components/form/useSubmit';
 import { Icon } from '../../../components/Icon';
 import { List } from '../../../components/List';
 import { ChoiceRow } from '../../../components/rows/ChoiceRow';
@@ -159,13 +161,21 @@ function PhotoChoices({
 /** Moves one camera's photos, by a moment that two cameras shot or by a typed offset. */
 export function LineUpSheet({ photos }: { photos: Photos }): ReactNode {
   const t = useWords();
-  const { files, query, change } = photos;
+  const { files, query } = photos;
   const { clockShifts, order } = query.data ?? {};
   const [draft, setDraft] = useState<Draft>({});
   const [choosing, setChoosing] = useState<Side | null>(null);
   const cameras = useMemo(() => camerasAmong(files), [files]);
   const camera = cameras.find(({ id }) => id === draft.cameraId) ?? cameras[1];
   const sheet = useClosing(() => photos.setOpenStep(null));
+  const saving = useSubmit(
+    ([{ id, files: moved }, shift]: [Camera, number]) =>
+      photos.save(
+        (now, library) => lineUp(now, library, id, shift),
+        t('done', { count: moved.length }),
+      ),
+    { onSuccess: sheet.onClose, onError: toast.error },
+  );
 
   if (!camera) {
     return (
@@ -201,10 +211,6 @@ export function LineUpSheet({ photos }: { photos: Photos }): ReactNode {
   const typed = draft.typed ?? asTyped(saved);
   const shift = fromTyped(typed);
   const count = camera.files.length;
-  const save = (): void => {
-    sheet.onClose();
-    change((now, library) => lineUp(now, library, camera.id, shift), t('done', { count }));
-  };
 
   return (
     <Sheet
@@ -217,8 +223,9 @@ export function LineUpSheet({ photos }: { photos: Photos }): ReactNode {
           {order !== 'captured' && <FieldNote hint={t('reorders')} />}
           <Button
             label={t('confirm', { count })}
-            disabled={!sheet.visible || !draft.typed || Number.isNaN(shift)}
-            onPress={save}
+            busy={saving.isPending}
+            disabled={!draft.typed || Number.isNaN(shift)}
+            onPress={() => void saving.submit([camera, shift])}
           />
         </>
       }

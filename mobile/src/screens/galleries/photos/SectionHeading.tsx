@@ -22,7 +22,7 @@ import { PICKERS } from '../../uploads/useUploadMenu';
 import type { Photos, ShownSection } from './usePhotos';
 
 export function SectionHeading({
-  photos: { editor, sections, hiding, change, upload },
+  photos: { editor, sections, hiding, change, save, upload },
   section: { id: sectionId, name, files },
 }: {
   photos: Photos;
@@ -33,7 +33,11 @@ export function SectionHeading({
   const { choose } = useUploads();
   const names = sections.map((section) => section.name).filter(Boolean);
 
-  const rename = (to: string): void => change((now) => renameSection(now, name, to));
+  // By its id, since a try whose reply was lost has renamed it already.
+  const rename = (to: string): Promise<void> =>
+    save((now) =>
+      renameSection(now, now.sections.find(({ id }) => id === sectionId)?.name ?? name, to),
+    );
   const shift = (step: -1 | 1): void => change((now) => shiftSection(now, name, step));
   const askName = {
     title: t('sections.rename'),

@@ -108,8 +108,8 @@ export function usePhotoActions(photos: Photos): PhotoActions {
     ];
   }
 
-  const moveTo = (items: readonly Item[], name: string): void =>
-    change(
+  const saveMove = (items: readonly Item[], name: string): Promise<void> =>
+    photos.save(
       (now, library) => moveToSection(now, library, idsOf(items), name),
       t('catalogue:sections.moved', {
         ...countAndName(items),
@@ -117,13 +117,16 @@ export function usePhotoActions(photos: Photos): PhotoActions {
       }),
     );
 
+  const moveTo = (items: readonly Item[], name: string): void =>
+    attempt(() => saveMove(items, name));
+
   const moveToNewSection = (items: readonly Item[]): void =>
     void prompt({
       title: t('sections.create'),
       label: t('sections.name'),
       schema: sectionName,
       confirmLabel: t('common:save'),
-      onSubmit: (name) => moveTo(items, name),
+      onSubmit: (name) => saveMove(items, name),
     });
 
   const chooseSection = (items: readonly Item[]): ViewerAction => ({

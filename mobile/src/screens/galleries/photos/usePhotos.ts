@@ -67,6 +67,8 @@ export interface Photos {
   upload(files: Promise<SourceFile[]>, sectionName?: string): void;
   /** With a message, it is announced with Undo. */
   change(rearrange: Rearrange, message?: string): void;
+  /** The same for a form, which stays open if it throws. */
+  save(rearrange: Rearrange, message?: string): Promise<void>;
   /** Makes new versions, and announces that with Undo. */
   swap(pairs: Replacement[], message: string): Promise<void>;
 }
@@ -100,14 +102,16 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
   const stopSelecting = (): void => selection.set(null);
   const hiding = useHiding(gallery.id, arrangement, stopSelecting);
 
-  function change(rearrange: Rearrange, message?: string): void {
+  async function save(rearrange: Rearrange, message?: string): Promise<void> {
     stopSelecting();
-    attempt(async () => {
-      const earlier = await rearrangeOnceAgreed(editor, gallery.id, hiding.fileIds, rearrange);
-      if (!earlier) return;
-      const undo = (): void => change((now) => restore(now, earlier));
-      if (message) toast.success(message, { action: { label: t('undo'), onPress: undo } });
-    });
+    const earlier = await rearrangeOnceAgreed(editor, gallery.id, hiding.fileIds, rearrange);
+    if (!earlier) return;
+    const undo = (): void => change((now) => restore(now, earlier));
+    if (message) toast.success(message, { action: { label: t('undo'), onPress: undo } });
+  }
+
+  function change(rearrange: Rearrange, message?: string): void {
+    attempt(() => save(rearrange, message));
   }
 
   async function swap(pairs: Replacement[], message: string): Promise<void> {
@@ -138,6 +142,7 @@ export function usePhotos(editor: GalleryEditor, gallery: Gallery): Photos {
     upload: (picked, name) =>
       uploadTo(picked, arrangement?.sections.find((one) => name && one.name === name)?.id),
     change,
+    save,
     swap,
   };
 }
