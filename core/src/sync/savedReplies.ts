@@ -24,7 +24,8 @@ interface Keeper {
 
 type Call = (endpoint: Endpoint, input?: { params?: unknown; query?: unknown }) => Promise<unknown>;
 
-const keyOf = ({ subjectId, name }: SavedRead<unknown>): string => `${PREFIX}${subjectId}/${name}`;
+const keyOf = ({ subjectId, name }: Omit<SavedRead<unknown>, 'read'>): string =>
+  `${PREFIX}${subjectId}/${name}`;
 
 const addressOf = (...[{ path }, input]: Parameters<Call>): string =>
   JSON.stringify([path, input?.params, input?.query]);
@@ -69,6 +70,16 @@ export async function readOrReplay<Result>(
       }),
     );
   }
+}
+
+/** How the names that begin with `start` go on, among a subject's saved reads. */
+export async function savedNames(
+  vault: Vault,
+  subjectId: string,
+  start: string,
+): Promise<string[]> {
+  const prefix = keyOf({ subjectId, name: start });
+  return (await vault.keys(prefix)).map((key) => key.slice(prefix.length));
 }
 
 export async function forgetReplies(

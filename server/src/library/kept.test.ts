@@ -1,8 +1,15 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { withText } from '@glassine/core/activity/comments';
+import {
+  savedClients,
+  savedOpenThreads,
+  savedThreads,
+} from '@glassine/core/activity/savedComments';
 import { offline } from '@glassine/core/api/errors';
 import { readWhole } from '@glassine/core/downloads/streams';
 import { fileIdsOf } from '@glassine/core/galleries/arrangement';
 import { savedArrangement } from '@glassine/core/galleries/loadGalleries';
+import { keepComments } from '@glassine/core/kept/keepComments';
 import { KeptShoots } from '@glassine/core/kept/keptShoots';
 import { deviceFull } from '@glassine/core/kept/pieces';
 import { fetchKept, followKept } from '@glassine/core/kept/tasks';
@@ -11,12 +18,13 @@ import { renameItem } from '@glassine/core/library/renameItem';
 import { readOrReplay } from '@glassine/core/sync/savedReplies';
 import { removeTeammate } from '@glassine/core/team/manageTeam';
 import { restoreItems, trashItems } from '@glassine/core/trash/trashItems';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { memoryStore } from '../../../dev/standIns/memoryDevice';
 import { signUp } from '../../../dev/testing/accounts';
+import { arriveAs } from '../../../dev/testing/activity';
 import { startDevice } from '../../../dev/testing/exporting';
 import { startTestServer } from '../../../dev/testing/server';
-import { draftGallery } from '../../../dev/testing/sharing';
+import { draftGallery, publishGallery } from '../../../dev/testing/sharing';
 import { newStudio } from '../../../dev/testing/sharingStudio';
 import { addMember, teammateOf } from '../../../dev/testing/team';
 import { uploadFiles } from '../../../dev/testing/uploads';
@@ -114,6 +122,43 @@ test('a gallery opens offline, and keeps the photos that it shares with a remove
   expect(kept.list).toMatchObject([{ isWhole: true, totalBytes: 110 }]);
   const arrangement = await readOrReplay(cutOff, savedArrangement(open.workspace, gallery.id));
   expect(fileIdsOf(arrangement)).toEqual([files[1].id]);
+});
+
+test('a gallery’s comments open offline, as they are written and deleted', async () => {
+  const { open, files, device, cutOff, kept } = await setUp();
+  const [one, two] = files.map(({ id }) => id);
+  const { gallery, url } = await publishGallery(open, { title: 'Picks', itemIds: [one, two] });
+  const [ana, commentId] = [await arriveAs(server, url, 'Ana'), randomUUID()];
+  await ana.comment(one, 'Warmer', commentId);
+  const connected = new Promise((resolve) => device.hub.onEvent('connected', resolve));
+  onTestFinished(device.hub.connect());
+  await connected;
+  const [task, ask] = [keepComments(device, kept), vi.fn()];
+  onTestFinished(task.watch(ask));
+  async function textsOffline(saved) {
+    const { comments } = await readOrReplay<any>(cutOff, saved);
+    const opening = comments.map((row) => withText(open.account.primitives, gallery.key, row));
+    return (await Promise.all(opening)).map(({ text }) => text);
+  }
+
+  await kept.keep({ ...gallery, kind: 'gallery', name: 'Picks' }, 'previews', []);
+  expect(ask).toHaveBeenCalledWith(gallery.id);
+  await task.run(gallery.id, signal);
+  await expect.poll(() => textsOffline(savedThreads(gallery.id, one))).toEqual(['Warmer']);
+  expect(await readOrReplay(cutOff, savedClients(gallery.id))).toMatchObject([{ label: 'Ana' }]);
+
+  await ana.comment(two, 'Crop');
+  await ana.send({ id: randomUUID(), type: 'deleteComment', commentId });
+  const reads = [one, two].map((id) => savedThreads(gallery.id, id));
+  await expect
+    .poll(
+      async () => {
+        await task.run(gallery.id, signal);
+        return Promise.all([...reads, savedOpenThreads(gallery.id)].map(textsOffline));
+      },
+      { timeout: 10_000 },
+    )
+    .toEqual([[], ['Crop'], ['Crop']]);
 });
 
 test('a full disk is told, and a piece that has gone bad is fetched again', async () => {

@@ -66,6 +66,10 @@ export const background = {
       title: 'What you keep on this device can’t be brought up to date',
       detail: 'It still opens offline, as it was. Glassine keeps trying.',
     },
+    keepComments: {
+      title: 'A kept gallery’s comments can’t be stored on this device',
+      detail: 'The newest may be missing offline. Glassine keeps trying.',
+    },
     fetchKept: {
       title: 'Not all that you chose to keep is on this device',
       detail: 'What has arrived opens offline. Glassine keeps trying.',

@@ -1,13 +1,13 @@
 import type { Account } from '@glassine/core/accounts/account';
 import { bodyOf, commentBody, withText, type WithText } from '@glassine/core/activity/comments';
+import { savedThreads } from '@glassine/core/activity/savedComments';
 import {
-  readPhotoThreads,
+  type readPhotoThreads,
   replyToClient,
   resolveComment,
   type ThreadComment,
 } from '@glassine/core/api/contracts/activity';
 import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
-import { wholeReply } from '@glassine/core/api/contracts/paging';
 import { idFrom, type FormSeed } from '@glassine/core/crypto/formSeed';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { ignoreFailure } from '@glassine/core/pacing';
@@ -48,14 +48,13 @@ type Threads = Omit<EndpointOutput<typeof readPhotoThreads>, 'comments'> & {
   comments: OpenedComment[];
 };
 
-export const useThreads = (gallery: Gallery, photoId: string): UseQueryResult<Threads> =>
-  useActivityQuery(gallery.id, `threads-${photoId}`, async (account) => {
-    const params = { id: gallery.id, photoId };
-    const reply = await wholeReply('comments', (query) =>
-      account.api.call(readPhotoThreads, { params, query }),
-    );
+export function useThreads(gallery: Gallery, photoId: string): UseQueryResult<Threads> {
+  const { name, read } = savedThreads(gallery.id, photoId);
+  return useActivityQuery(gallery.id, name, async (account) => {
+    const reply = await read(account);
     return { ...reply, comments: await openComments(account, gallery, reply.comments) };
   });
+}
 
 /** Gives the function that marks a photo's comments as read, after which an edit to one notifies. */
 export function useReadComments(galleryId: string, photoId: string): () => void {

@@ -1,9 +1,9 @@
+import { savedClients } from '@glassine/core/activity/savedComments';
 import {
   MOST_BY_ID,
   listGalleryClients,
   type GalleryClient,
 } from '@glassine/core/api/contracts/activity';
-import { allPages } from '@glassine/core/api/contracts/paging';
 import type { Api } from '@glassine/core/api/transport/client';
 import { ascending } from '@glassine/core/lists';
 import { createNamer } from '@glassine/core/rules/names';
@@ -27,16 +27,9 @@ const clientsKey = (galleryId: string): string[] => [...ACTIVITY_KEY, galleryId,
 
 export function useClients(galleryId: string): GalleryClient[] {
   const savedRead = useSavedRead();
-  const params = { id: galleryId };
   const { data } = useQuery({
     queryKey: clientsKey(galleryId),
-    queryFn: (context) =>
-      savedRead(context, {
-        subjectId: galleryId,
-        name: 'clients',
-        read: ({ api }) =>
-          allPages('clients', (query) => api.call(listGalleryClients, { params, query })),
-      }),
+    queryFn: (context) => savedRead(context, savedClients(galleryId)),
     select: tellApart,
   });
   return data ?? NOBODY;

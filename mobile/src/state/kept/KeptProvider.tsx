@@ -1,4 +1,5 @@
 import { systemClock } from '@glassine/core/clock';
+import { keepComments } from '@glassine/core/kept/keepComments';
 import { KeptShoots } from '@glassine/core/kept/keptShoots';
 import type { Shoot } from '@glassine/core/kept/shoot';
 import { fetchKept, followKept } from '@glassine/core/kept/tasks';
@@ -39,7 +40,9 @@ export function KeptProvider({ children }: PropsWithChildren): ReactNode {
   );
 
   const needs = usesMobileData ? 'online' : 'wifi';
-  useTasks(useMemo(() => [followKept(device, shoots)], [device, shoots]));
+  useTasks(
+    useMemo(() => [followKept(device, shoots), keepComments(device, shoots)], [device, shoots]),
+  );
   useTasks(useMemo(() => [fetchKept(device, shoots, needs)], [device, shoots, needs]));
 
   const keeping = useMemo(

@@ -1,8 +1,8 @@
+import { savedOpenThreads, savedTallies } from '@glassine/core/activity/savedComments';
 import { MOST_BY_ID } from '@glassine/core/api/contracts/activity';
 import type { LiveEvent } from '@glassine/core/api/contracts/events';
-import { allPages, wholeReply } from '@glassine/core/api/contracts/paging';
+import { allPages } from '@glassine/core/api/contracts/paging';
 import {
-  listOpenThreads,
   listPhotoTallies,
   listPhotoVersions,
   listVerdicts,
@@ -40,13 +40,7 @@ export function useTallies({ id, itemCount }: Gallery): Tallies {
   const { data } = useQuery({
     // A photo's counts leave the gallery with it, and return with it.
     queryKey: [...TALLIES_KEY, id, itemCount],
-    queryFn: (context) =>
-      savedRead(context, {
-        subjectId: id,
-        name: 'tallies',
-        read: async ({ api }) =>
-          (await api.call(listPhotoTallies, { params: { id }, query: {} })).photos,
-      }),
+    queryFn: (context) => savedRead(context, savedTallies(id)),
     placeholderData: keepPreviousData,
     gcTime: 0,
     select: byPhoto,
@@ -93,14 +87,13 @@ export const useVersions = (id: string, photoId: string): UseQueryResult<PhotoVe
     ),
   );
 
-export const useOpenThreads = (gallery: Gallery): UseQueryResult<OpenThreads> =>
-  useActivityQuery(gallery.id, 'openThreads', async (account) => {
-    const params = { id: gallery.id };
-    const { comments, deletedPins } = await wholeReply('comments', (query) =>
-      account.api.call(listOpenThreads, { params, query }),
-    );
+export function useOpenThreads(gallery: Gallery): UseQueryResult<OpenThreads> {
+  const { name, read } = savedOpenThreads(gallery.id);
+  return useActivityQuery(gallery.id, name, async (account) => {
+    const { comments, deletedPins } = await read(account);
     return { comments: await openComments(account, gallery, comments), deletedPins };
   });
+}
 
 /** A gallery's links, less those that are revoked. */
 export function useGalleryLinks(galleryId: string): SentLink[] {
