@@ -10,7 +10,7 @@ import { drawPhoto } from '../../dev/testing/pictures';
 import { readBack } from '../../dev/testing/uploads';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/library';
-import { expectUploaded, pickFiles, uploadTray } from '../support/uploads';
+import { chooseWith, expectUploaded, pickFiles, uploadTray } from '../support/uploads';
 import { openEmptyGallery, openKeepInStep, photoOnDisk } from './gallerySupport';
 import { chooseAgain, dragOnto, offerFolder, onDisk, openLibrary, swallow } from './support';
 
@@ -179,22 +179,28 @@ test('a gallery keeps in step with a folder on the disk', async ({ page, server 
   await expect.poll(() => keptHandles(page)).toBe(0);
 });
 
-test('a file that the watched folder does not list still waits for a look after a reload', async ({
+test('a file that the watched folder does not list is found by a check, or as it arrives, and waits through a reload', async ({
   page,
   server,
 }) => {
   const { studio, id } = await openEmptyGallery(page, server);
   const folder = path.dirname(await photoOnDisk('Export/1.jpg', 1));
-  // While another tab of the site is open, the browser's permission outlasts a reload.
-  await (await page.context().newPage()).goto(`${server.url}/health`);
+  await photoOnDisk('Export/Who?.jpg', 2);
   await offerFolder(page, folder);
   await openKeepInStep(page);
   await button(page, 'Choose a folder').click();
   await slowly
     .poll(async () => fileIdsOf((await loadContents(studio, id)).arrangement))
     .toHaveLength(1);
+  await expect(page.getByText(/may have been missed/)).toBeVisible();
+  await chooseWith(button(page, 'Check the folder'), folder);
+  await expect(page.getByText('Found 1 file that was missed')).toBeVisible();
+  await expect(page.getByText(/may have been missed/)).toBeHidden();
+  await slowly(button(page, 'Who?.jpg')).toBeVisible();
   await publishWithLink(studio, id, OPEN_TO_ANYONE);
 
+  // While another tab of the site is open, the browser's permission outlasts a reload.
+  await (await page.context().newPage()).goto(`${server.url}/health`);
   await photoOnDisk('Export/Anna | Ben.jpg', 3);
   const waiting = page.getByRole('status').getByText('1 file from “Export” is waiting for a look');
   await slowly(waiting).toBeVisible();

@@ -118,6 +118,22 @@ test('new files are added, changed ones become versions, and nothing is deleted 
   expect([hashing.mock.calls, it.ties.all[0]]).toMatchObject([[], { files: 3, waiting: [] }]);
 });
 
+test('a check adds the files that the browser does not list, once, and is asked for at each launch', async () => {
+  const it = await setUp();
+  it.access.list.mockImplementation(async () => [it.folder.get('1.jpg')!]);
+  it.write('1.jpg', '10:00');
+  it.write('Who?.jpg', '11:00');
+  await it.sync();
+  const check = () => it.ties.addUnlisted(it.id, [...it.folder.values()]);
+  expect([await check(), it.ties.all[0]!.isChecked]).toEqual([1, true]);
+  await it.sync();
+  expect(await it.shown()).toEqual(['10:00 1.jpg', '11:00 Who?.jpg']);
+
+  it.ties = it.launch();
+  await it.look();
+  expect([it.ties.all[0]!.isChecked, await check()]).toEqual([undefined, 0]);
+});
+
 test('another capture time or camera waits for a question, as it does when the folder is dropped', async () => {
   const it = await setUp();
   it.write('1.jpg', '10:00');

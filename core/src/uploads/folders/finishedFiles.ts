@@ -62,6 +62,15 @@ async function endingOf(file: SourceFile): Promise<Ending> {
 export const placeOf = ({ folders = [], name }: SourceFacts): string =>
   [...folders, name].join('/');
 
+/** Those of `others` that lie where none of `files` does. */
+export function notAmong(
+  files: readonly SourceFile[],
+  others: readonly SourceFile[],
+): SourceFile[] {
+  const places = new Set(others.length > 0 ? files.map(placeOf) : []);
+  return others.filter((file) => !places.has(placeOf(file)));
+}
+
 export const stampOf = ({ size, modifiedAt }: SourceFacts): string => `${size}/${modifiedAt}`;
 
 /** Names one state of one file. */

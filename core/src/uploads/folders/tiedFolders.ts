@@ -12,7 +12,7 @@ import { wantedInOrder } from '../picking/queuePicked';
 import type { SourceFile } from '../picking/source';
 import type { Claim } from '../queue/queue';
 import { needsPerson, sendArrivals, sortArrivals, unattended, type Arrival } from './arrivals';
-import { FinishedFiles, keyOf, placeOf, stampOf } from './finishedFiles';
+import { FinishedFiles, keyOf, notAmong, placeOf, stampOf } from './finishedFiles';
 
 const TIES = 'folders/1/tie/';
 const LOOKS = 'folders/1/looks/';
@@ -38,6 +38,8 @@ export interface TiedFolder extends FolderTie {
   /** How many files have yet to stay unchanged for long enough. */
   unfinished: number;
   waiting: Arrival[];
+  /** Whether `addUnlisted` has made up for the time before this watch began. */
+  isChecked?: boolean;
 }
 
 export interface FolderAccess {
@@ -55,6 +57,8 @@ interface Looks {
 interface Watch {
   finished: FinishedFiles;
   substituted: Set<string>;
+  /** Files that `access` cannot list, as a person last picked them. */
+  unlisted: SourceFile[];
   /** An export trickles in for minutes, and is still one batch. */
   batchId?: string;
 }
@@ -138,6 +142,21 @@ export class TiedFolders {
     return sending === true;
   }
 
+  /**
+   * A browser hides some names from a folder's listing, and tells of them only while it watches.
+   * This takes the same folder from a picker that gives them all, and says how many were missed.
+   */
+  async addUnlisted(galleryId: string, picked: readonly SourceFile[]): Promise<number> {
+    const missed = await this.#alone(galleryId, async (tie, looks) => {
+      const unlisted = notAmong(await this.#options.access.list(tie.id), picked).filter(isForPage);
+      this.#watchOf(tie).unlisted = unlisted;
+      this.#show(tie, () => ({ isChecked: true }));
+      return this.#changed(tie, looks, wantedInOrder(unlisted)).length;
+    });
+    this.lookNow(galleryId);
+    return missed ?? 0;
+  }
+
   /** They are offered again only if they change again. */
   async leaveOut(galleryId: string, arrivals: readonly Arrival[]): Promise<void> {
     const files = arrivals.map(({ file }) => file);
@@ -175,7 +194,7 @@ export class TiedFolders {
 
       const files = await this.#filesIn(tie).catch((error: unknown) => {
         const fault = causeOf(error) === 'not_allowed' ? 'notAllowed' : 'missing';
-        this.#show(tie, () => ({ fault, lookedAt: looks.at, waiting: [] }));
+        this.#show(tie, () => ({ fault, lookedAt: looks.at, waiting: [], isChecked: false }));
       });
       restMs = Math.max(restMs, REST_PER_LISTING * (clock.now() - startedAt));
       if (files) await this.#takeIn(unattended(picking), tie, looks, files);
@@ -250,14 +269,18 @@ export class TiedFolders {
     );
   }
 
-  async #filesIn({ id }: FolderTie): Promise<SourceFile[]> {
-    return wantedInOrder((await this.#options.access.list(id)).filter(isForPage));
+  async #filesIn(tie: FolderTie): Promise<SourceFile[]> {
+    const listed = (await this.#options.access.list(tie.id)).filter(isForPage);
+    const watch = this.#watchOf(tie);
+    watch.unlisted = notAmong(listed, watch.unlisted);
+    return wantedInOrder([...listed, ...watch.unlisted]);
   }
 
   #watchOf({ id }: FolderTie): Watch {
     return remembered(this.#watches, id, () => ({
       finished: new FinishedFiles(this.#options.clock),
       substituted: new Set<string>(),
+      unlisted: [],
     }));
   }
 

@@ -11,7 +11,13 @@ export const folders = {
   showsAtOnceHintDraft:
     'Otherwise, once the gallery is published, they wait until you’ve had a look.',
   unlisted:
-    'This browser can miss names with " * : < > ? \\ | in them, or a space at either end. Drop the folder on the gallery to add those.',
+    'This browser hides names with " * : < > ? \\ | in them, or a space at either end, unless it sees them arrive. Checking the folder finds them.',
+  unchecked: 'Names with signs such as | or ? may have been missed while Glassine wasn’t looking.',
+  check: 'Check the folder',
+  otherFolder: 'To check it, choose “{{name}}” itself.',
+  noneMissed: 'Nothing was missed',
+  missed_one: 'Found 1 file that was missed',
+  missed_other: 'Found {{count, number}} files that were missed',
 
   inStep: 'In step with “{{name}}”',
   looking: 'Looking…',

@@ -1,5 +1,6 @@
 import { MINUTE } from '@glassine/core/clock';
 import type { TiedFolder } from '@glassine/core/uploads/folders/tiedFolders';
+import { pickedFolderName } from '@glassine/core/uploads/galleries/shootFolder';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner, type BannerAction } from '../../../components/feedback/Banner';
@@ -38,7 +39,7 @@ export function FolderNotice({
 }): ReactNode {
   const { side } = useScreenLayout();
   const { folders } = useServices().uploader;
-  const { queue } = useUploads();
+  const { queue, choose } = useUploads();
   const ties = use(TiedFoldersContext);
   const tied = useTiedFolder(gallery.id);
   // Offline there are no looks, and the last one must still grow older.
@@ -55,6 +56,15 @@ export function FolderNotice({
     queue.retryAll(({ cause }) => cause === 'not_allowed');
   }
 
+  async function check({ name }: TiedFolder): Promise<void> {
+    const { files } = await choose('folder');
+    if (!ties || files.length === 0) return;
+    if (pickedFolderName(files) !== name) return void toast.info(t('otherFolder', { name }));
+    const count = await ties.addUnlisted(gallery.id, files);
+    toast.success(count > 0 ? t('missed', { count }) : t('noneMissed'));
+  }
+
+  const mayLackFiles = !tied.isChecked && !tied.fault && tied.waiting.length === 0;
   const actions: BannerAction[] = [
     { label: t('options'), onPress: () => setOpenStep({ kind: 'keepInStep' }) },
   ];
@@ -62,13 +72,15 @@ export function FolderNotice({
     actions.unshift({ label: t('allow'), onPress: () => void allow(tied.id).catch(toast.error) });
   else if (tied.waiting.length > 0)
     actions.unshift({ label: t('look'), onPress: () => setOpenStep({ kind: 'arrivals' }) });
+  else if (mayLackFiles)
+    actions.unshift({ label: t('check'), onPress: () => void check(tied).catch(toast.error) });
   return (
     <View style={{ paddingHorizontal: side, paddingTop: space.xs, paddingBottom: space.md }}>
       <Banner
         icon="sync-outline"
         tone={tied.fault ? 'warning' : tied.waiting.length > 0 ? 'accent' : 'muted'}
         title={describeTie(tied)}
-        message={lastLookOf(tied, now)}
+        message={lastLookOf(tied, now) + (mayLackFiles ? `\n${t('unchecked')}` : '')}
         action={actions[0]}
         otherAction={actions[1]}
       />
