@@ -15,6 +15,7 @@ import { pressAndLoseReply } from '../../../dev/testing/lostReplies';
 import { rowsOf } from '../../../dev/testing/rows';
 import { startTestServer, type TestServer } from '../../../dev/testing/server';
 import { newStudio } from '../../../dev/testing/sharingStudio';
+import { uploadFiles } from '../../../dev/testing/uploads';
 import { galleryDevice, photoAt } from '../../../dev/testing/uploadsGallery';
 import { memoryQueueStore, uploadsIn } from '../../../dev/testing/uploadsQueue';
 
@@ -106,10 +107,9 @@ test('numbered folders give their sections the order and not the numbers, later 
 });
 
 test('a photo that waits for its place is not called left out, by any device', async () => {
-  const { open, device, to } = await setUp();
+  const { open, to } = await setUp();
   const idOf = (name) => open.library.descendants(null).find((item) => item.name === name)?.id;
-  await queueForGallery(device, { ...to, onlyVersions: true }, [photoAt('stray.jpg')]);
-  await device.sendOriginals();
+  await uploadFiles(open, [{ name: 'stray.jpg', bytes: Uint8Array.of(1) }], idOf('Wedding'));
   const second = deviceOf(open);
   await queueForGallery(second, to, [photoAt('new.jpg'), photoAt('film.mov')]);
   await second.galleriesReady();
@@ -191,12 +191,15 @@ test('a matching file is offered as a new version, which is current only once it
   expect(await sections()).toEqual(['Getting ready: g1.jpg', 'Ceremony: c1-Final.jpg c2.jpg']);
 });
 
-test('among retouched files, one that matches no photo stays out of the gallery and is named', async () => {
-  const { device, to, sections } = await setUp();
+test('among retouched files, one that matches no photo is named, and neither sent nor counted', async () => {
+  const { open, device, to, sections } = await setUp();
   const files = [photoAt('c1-Edit.jpg', '14:00'), photoAt('mask.jpg', '14:00')];
   const outcome = await queueForGallery(device, { ...to, onlyVersions: true }, files);
   expect(outcome).toMatchObject({ unmatched: [{ name: 'mask.jpg' }] });
+  const batch = device.queue.snapshot().batches.find(({ id }) => id === outcome.batchId);
+  expect(batch.tally.files).toBe(1);
   await device.sendOriginals();
+  expect((await pathsOnServer(open)).join()).not.toContain('mask');
   expect(await sections()).toEqual(['Getting ready: g1.jpg', 'Ceremony: c1-Edit.jpg c2.jpg']);
 });
 

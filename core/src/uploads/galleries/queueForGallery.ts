@@ -80,7 +80,7 @@ export interface GalleryDestination {
   isWholeShoot?: boolean;
   /** Files that are known to be new versions, with their photos' present files. Nothing is asked. */
   versions?: ReadonlyMap<SourceFile, string>;
-  /** A file that matches no photo goes only to the Library. */
+  /** A picture that matches no photo is not sent. */
   onlyVersions?: boolean;
   /** An earlier batch for this gallery, which takes the files if it is still going. */
   joins?: string;
@@ -303,6 +303,7 @@ async function checkAndQueue(pick: GalleryPick): Promise<GalleryOutcome | null> 
   const matched = matches.map(({ file }) => file);
   const unmatched = to.onlyVersions ? without(others, matched) : undefined;
   const added = without(others, unmatched ?? []);
+  for (const file of unmatched ?? []) admitted.delete(file);
   const plan = versions && (await planNewPhotos(pick, added));
   if (!versions || !plan) return null;
   requireRoom(arrangement, plan);
