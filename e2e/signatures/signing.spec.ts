@@ -152,6 +152,7 @@ test('two signers fill in their own fields, the owner countersigns, and the temp
   await button(ana, 'Sign').click();
   await consentAndSign(ana);
   await expect(ana.getByText('2 more people have yet to sign')).toBeVisible();
+  await expect(standing(page, '1 of 3 signed')).toBeVisible();
   await signAs(server, sent, 'Ben Okafor', 1);
 
   await expect(ben).toContainText('Ben Okafor');

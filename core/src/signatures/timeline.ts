@@ -46,9 +46,24 @@ export function stageAt(request: SignatureRequest, now: number): Stage {
 }
 
 /** Everyone has signed but its sender, who still can. */
-export const lacksOnlySender = (request: SignatureRequest, now: number): boolean =>
+const lacksOnlySender = (request: SignatureRequest, now: number): boolean =>
   isPending(standingAt(request, now)) &&
   request.signers.every(({ seat, status }) => (status === 'signed') !== (seat === SENDER_SEAT));
+
+export const signedCount = ({ signers }: SignatureRequest): number =>
+  signers.filter(({ status, isInvalid }) => status === 'signed' && !isInvalid).length;
+
+/** A client has signed and someone else has yet to, which its status calls only `viewed`. */
+export const isUnderWay = ({ status, signers }: SignatureRequest): boolean =>
+  isPending(status) && signers.some((one) => one.seat !== SENDER_SEAT && one.status === 'signed');
+
+export type ShownStage = Stage | 'underWay' | 'toCountersign';
+
+export function shownStageAt(request: SignatureRequest, now: number): ShownStage {
+  if (lacksOnlySender(request, now)) return 'toCountersign';
+  const stage = stageAt(request, now);
+  return stage === 'viewed' && isUnderWay(request) ? 'underWay' : stage;
+}
 
 export function awaitsCountersignature(
   request: SignatureRequest,

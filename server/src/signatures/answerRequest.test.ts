@@ -13,7 +13,7 @@ import { offline } from '@glassine/core/api/errors';
 import { countersign } from '@glassine/core/signatures/countersign';
 import { loadReason } from '@glassine/core/signatures/requests';
 import { settle } from '@glassine/core/signatures/settle';
-import { stageAt, timelineOf } from '@glassine/core/signatures/timeline';
+import { shownStageAt, stageAt, timelineOf } from '@glassine/core/signatures/timeline';
 import { hashTerms } from '@glassine/core/signatures/formats/hashes';
 import { isSignedByItsKey } from '@glassine/core/signatures/formats/receipt';
 import {
@@ -251,6 +251,16 @@ it('takes a cancelled document back only from someone who has not opened it', as
   for (const attempt of await Promise.allSettled(attempts)) {
     expect(attempt).toMatchObject({ reason: { code: 'signature_cancelled' } });
   }
+});
+
+it('is shown as under way once one of two has signed, and until it expires', async () => {
+  const sent = await requestSignatures(studio, { emails: couple() });
+  await (await visit(server, sent.urls[1], { email: sent.emails[1] })).api.call(reportViewed);
+  expect(shownStageAt(await requestOf(studio, sent), server.clock.now())).toBe('viewed');
+  await signAs(server, sent, 'Ana', 0);
+  const request = await requestOf(studio, sent);
+  const stages = [server.clock.now(), request.expiresAt].map((at) => shownStageAt(request, at));
+  expect(stages).toEqual(['underWay', 'expired']);
 });
 
 it('reads as not sent while anyone lacks their link, even once another has signed', async () => {

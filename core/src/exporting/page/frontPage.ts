@@ -5,6 +5,7 @@ import { joinFacts } from '../../joinFacts';
 import { isFile, isFolder } from '../../library/item';
 import { compareNames } from '../../library/sortItems';
 import type { SignatureRequest } from '../../signatures/requests';
+import { isUnderWay, signedCount } from '../../signatures/timeline';
 import type { Template } from '../../signatures/templates';
 import { deletedPlace, pagePlace, PROBLEMS, workspacePlace } from '../places';
 import { documentId, exportedStatus, signedPdfId } from '../records/paperwork';
@@ -55,7 +56,9 @@ function clientRow(to: Addresses, client: Client, theirs: Belongings): Markup {
 
 function signatureRow(to: Addresses, request: SignatureRequest): Markup {
   const { title, emails, inPerson, signedAt, createdAt } = request;
-  const status = exportedStatus(request);
+  const stored = exportedStatus(request);
+  const isCounted = stored === 'viewed' && isUnderWay(request);
+  const status = isCounted ? `${signedCount(request)} of ${request.signers.length} signed` : stored;
   const signers = inPerson?.map(({ name }) => name) ?? emails;
   return html`<a class="row" ${href(pdfOf(to, request))}>
     ${titled(title, signers.join(', '), day(signedAt ?? createdAt))}

@@ -1,5 +1,11 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
-import { awaitsCountersignature, dateOf, lacksLink } from '@glassine/core/signatures/timeline';
+import {
+  awaitsCountersignature,
+  dateOf,
+  lacksLink,
+  shownStageAt,
+  signedCount,
+} from '@glassine/core/signatures/timeline';
 import { daysLeft, isPending, standingAt } from '@glassine/core/rules/signatureStatus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,12 +34,14 @@ export function SignatureRow({ request, namesSigners }: Props): ReactNode {
 
   function latestNews(): string {
     const all = signers.length;
-    const signed = signers.filter(({ status }) => status === 'signed').length;
+    const signed = signedCount(request);
     const viewedAt = Math.max(...signers.map((signer) => signer.viewedAt ?? 0));
     const unsent = signers.filter(lacksLink).length;
     if (unsent > 0 && unsent < request.emails.length) return t('list.toSend', { count: unsent });
     if (signed === all - 1 && awaitsCountersignature(request, userId, now))
       return t('list.yourTurn');
+    // Then its pill has the count.
+    if (shownStageAt(request, now) === 'underWay') return namesSigners ? who : '';
     if (signed > 0) return t('list.signedOf', { signed, all });
     return viewedAt > 0 && !namesSigners ? t('list.viewed', { when: formatAgo(viewedAt) }) : who;
   }

@@ -1,14 +1,15 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
-import { lacksOnlySender, stageAt, type Stage } from '@glassine/core/signatures/timeline';
+import { shownStageAt, signedCount, type ShownStage } from '@glassine/core/signatures/timeline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/content/Pill';
 import type { Tone } from '../../theme';
 
-const TONES: Record<Stage | 'toCountersign', Tone> = {
+const TONES: Record<ShownStage, Tone> = {
   unsent: 'warning',
   sent: 'accent',
   viewed: 'warning',
+  underWay: 'warning',
   toCountersign: 'warning',
   checking: 'accent',
   signed: 'success',
@@ -21,7 +22,10 @@ const TONES: Record<Stage | 'toCountersign', Tone> = {
 
 export function StagePill({ request }: { request: SignatureRequest }): ReactNode {
   const { t } = useTranslation('signatures');
-  const now = Date.now();
-  const stage = lacksOnlySender(request, now) ? 'toCountersign' : stageAt(request, now);
-  return <Pill label={t(`standing.${stage}`)} tone={TONES[stage]} />;
+  const stage = shownStageAt(request, Date.now());
+  const label =
+    stage === 'underWay'
+      ? t('list.signedOf', { signed: signedCount(request), all: request.signers.length })
+      : t(`standing.${stage}`);
+  return <Pill label={label} tone={TONES[stage]} />;
 }

@@ -1,5 +1,11 @@
 import type { SignatureRequest } from '@glassine/core/signatures/requests';
-import { awaitsCountersignature, lacksLink, stageAt } from '@glassine/core/signatures/timeline';
+import {
+  awaitsCountersignature,
+  lacksLink,
+  shownStageAt,
+  signedCount,
+  stageAt,
+} from '@glassine/core/signatures/timeline';
 import { daysLeft, isPending, standingAt } from '@glassine/core/rules/signatureStatus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,10 +47,9 @@ function Standing({ request, onRead }: { request: SignatureRequest; onRead(): vo
   const name = useSignedName(request, 0);
   const now = Date.now();
   const all = request.signers.length;
-  const signed = request.signers.filter(
-    ({ status, isInvalid }) => status === 'signed' && !isInvalid,
-  ).length;
-  const progress = all === 1 ? name : t('list.signedOf', { signed, all });
+  const isCounted = shownStageAt(request, now) === 'underWay';
+  const progress =
+    all === 1 ? name : !isCounted && t('list.signedOf', { signed: signedCount(request), all });
   const facts = joinFacts(
     request.inPerson ? whoSigns(request) : progress,
     all === 1 && request.emails[0],
