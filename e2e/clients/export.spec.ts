@@ -30,11 +30,18 @@ test('the demo studio’s export has every original, signed PDF, comment and pic
   test.slow();
   const { owner } = await seedStudio(server);
   await withoutFolderAccess(page);
+  const pageErrors: Error[] = [];
+  page.on('pageerror', (error) => pageErrors.push(error));
+  // As a browser does for a hidden tab, or on a low battery.
+  await page.addInitScript(() => {
+    WakeLock.prototype.request = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+  });
   await openApp(page, owner, '/settings/delete-account');
   await untilServiceWorker(page);
   await button(page, 'Export').click();
   const files = await unpackDownload(await pressForZip(page, 'Start export'));
   await expect(heading(page, 'Everything is saved')).toBeVisible();
+  expect(pageErrors).toEqual([]);
 
   const all = (name: string) =>
     [...files].flatMap(([path, bytes]) =>

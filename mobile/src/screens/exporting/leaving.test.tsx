@@ -1,7 +1,6 @@
 import { offline } from '@glassine/core/api/errors';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { Linking, Platform } from 'react-native';
 import { forkServer, transport } from '../../../jest/realServer';
 import { chooseFromMenu } from '../../../jest/renderWithApp';
@@ -13,10 +12,6 @@ import { createKeptStorage } from '../../services/phone/kept/keptStorage';
 import { wipeDevice } from '../../state/accounts/wipes';
 
 jest.mock('expo-media-library', () => ({}));
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => undefined),
-  deactivateKeepAwake: jest.fn(async () => undefined),
-}));
 
 let studio: any;
 beforeAll(async () => (studio = await forkServer('leavingProcess.ts')));
@@ -89,7 +84,7 @@ test('an export stopped by a full disk carries on after a restart, into the fold
 
   isFull = false;
   creating.mockClear();
-  launch('/settings/export', { storage });
+  const { uploader } = launch('/settings/export', { storage });
   fireEvent.press(await screen.findByText('Carry on'));
   await screen.findByText('Everything is saved');
   const [own, ...others] = disk.list();
@@ -99,7 +94,8 @@ test('an export stopped by a full disk carries on after a restart, into the fold
   );
   expect(new File(own, 'index.html').textSync()).toContain('Day: 1');
   expect(creating.mock.calls.map(([name]) => name)).not.toContain('Lake.jpg');
-  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('export');
+  const [waking] = jest.mocked(uploader.keepAwake).mock.results;
+  expect(waking!.value).toHaveBeenCalledTimes(1);
 });
 
 test('a long file outlasts a garbage collection, which on Android closes a document’s handle', async () => {

@@ -24,7 +24,10 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
-jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync() {}, deactivateKeepAwake() {} }));
+jest.mock('expo-keep-awake', () => ({
+  async activateKeepAwakeAsync() {},
+  async deactivateKeepAwake() {},
+}));
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   getPermissionsAsync: async () => ({ granted: true }),

@@ -1,9 +1,7 @@
 import { systemClock } from '@glassine/core/clock';
 import { Exporter } from '@glassine/core/exporting/exporter';
 import type { Unsent } from '@glassine/core/exporting/scope';
-import { ignoreFailure } from '@glassine/core/pacing';
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import {
   use,
   useEffect,
@@ -23,31 +21,29 @@ import type { RootState } from '../store';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import { ExporterContext } from './useExporter';
 
-const AWAKE_TAG = 'export';
-
 /** The device does the decrypting, so it must stay awake and open. */
 function useWhileRunning(exporter: Exporter): void {
-  const { warnBeforeLeaving } = useServices();
+  const { uploader, warnBeforeLeaving } = useServices();
   const scheduler = useScheduler();
   const navigation = use(NavigationContainerRefContext);
   const isRunning = useSyncExternalStore(exporter.subscribe, () => exporter.state.isRunning);
   useEffect(() => {
     if (!isRunning) return undefined;
     const stopWarning = warnBeforeLeaving?.();
-    const waking = activateKeepAwakeAsync(AWAKE_TAG);
+    const letSleep = uploader.keepAwake();
     // They fetch and decrypt the same originals a second time.
     const releaseTasks = scheduler.holdCostly();
     return () => {
       releaseTasks();
       stopWarning?.();
-      waking.then(() => deactivateKeepAwake(AWAKE_TAG)).catch(ignoreFailure);
+      letSleep();
       if (navigation?.isReady() && navigation.getCurrentRoute()?.name === 'Export') return;
       const { job, error } = exporter.state;
       if (error) toast.error(i18n.t('exporting:toast.stopped'));
       else if (job?.summary?.problemCount) toast.info(i18n.t('exporting:toast.partly'));
       else if (job?.summary) toast.success(i18n.t('exporting:toast.saved'));
     };
-  }, [exporter, isRunning, navigation, scheduler, warnBeforeLeaving]);
+  }, [exporter, isRunning, navigation, scheduler, uploader, warnBeforeLeaving]);
 }
 
 /** An export runs on, whichever screen is open. */

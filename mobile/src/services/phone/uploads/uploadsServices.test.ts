@@ -3,6 +3,7 @@ import { factsOf, type Picked, type SourceFile } from '@glassine/core/uploads/pi
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
 import { PermissionsAndroid, Platform } from 'react-native';
@@ -18,7 +19,7 @@ jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
 jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(),
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
   deactivateKeepAwake: jest.fn(),
 }));
 jest.mock('expo-media-library', () => ({
@@ -229,12 +230,14 @@ describe('transfer', () => {
   });
 });
 
-test('the screen stays awake until it is let go', () => {
-  const letGo = uploader.keepAwake();
-  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('uploads');
+test('the screen stays awake until each caller lets go, and a refusal is borne', async () => {
+  jest.mocked(activateKeepAwakeAsync).mockRejectedValueOnce(new Error('No current activity'));
+  const [letGo] = [uploader.keepAwake(), uploader.keepAwake()];
+  const [first, second] = jest.mocked(activateKeepAwakeAsync).mock.calls;
+  expect(first).not.toEqual(second);
   expect(deactivateKeepAwake).not.toHaveBeenCalled();
   letGo();
-  expect(deactivateKeepAwake).toHaveBeenCalledWith('uploads');
+  await waitFor(() => expect(jest.mocked(deactivateKeepAwake).mock.calls).toEqual([first]));
 });
 
 test('a notification shows only where they are allowed', async () => {

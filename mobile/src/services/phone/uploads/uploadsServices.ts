@@ -1,3 +1,4 @@
+import { ignoreFailure } from '@glassine/core/pacing';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -8,7 +9,14 @@ import { pickers } from './pickers';
 import { copiesFolder, phoneSources } from './sources';
 import { backgroundSession, partsFolder, phoneTransfer } from './transfer';
 
-const AWAKE_TAG = 'uploads';
+let wakings = 0;
+
+/** Each caller has a tag of its own, so that an export's end lets no upload sleep. A refusal stops neither. */
+function keepAwake(): () => void {
+  const tag = `transfer-${++wakings}`;
+  const waking = activateKeepAwakeAsync(tag).catch(ignoreFailure);
+  return () => void waking.then(() => deactivateKeepAwake(tag)).catch(ignoreFailure);
+}
 
 export const uploadsServices: ServiceFactory<UploadsServices> = () => ({
   uploader: {
@@ -16,10 +24,7 @@ export const uploadsServices: ServiceFactory<UploadsServices> = () => ({
     sources: phoneSources,
     transfer: phoneTransfer,
     ...(Platform.OS === 'ios' ? { backgroundSession } : { foregroundService }),
-    keepAwake() {
-      void activateKeepAwakeAsync(AWAKE_TAG);
-      return () => void deactivateKeepAwake(AWAKE_TAG);
-    },
+    keepAwake,
     async notify(title, body) {
       if (!(await getPermissionsAsync()).granted) return;
       await scheduleNotificationAsync({ content: { title, body }, trigger: null });
