@@ -12,13 +12,16 @@ const UNIT = /^(years?|months?|weeks?|days?|hours?)( old)?$/i;
 
 export const withoutNumber = (name: string): string => NUMBERED.exec(name)?.[2] ?? name;
 
+/** Made on first use, since `Intl` is slow to start on a phone. */
+let months: string[] | undefined;
+
 function isMonth(words: string): boolean {
   const word = comparableName(words.replace(/[ ._-]*\d*$/, ''));
-  const months = LANGUAGES.flatMap((language) => {
+  months ??= LANGUAGES.flatMap((language) => {
     const { format } = new Intl.DateTimeFormat(language, { month: 'long' });
     return Array.from({ length: 12 }, (_, month) => format(new Date(2000, month, 15)));
-  });
-  return word.length > 2 && months.some((month) => comparableName(month).startsWith(word));
+  }).map(comparableName);
+  return word.length > 2 && months.some((month) => month.startsWith(word));
 }
 
 /** The digits that may be a place in a list. Those of "06 months" and "05 June" are not. */
