@@ -1,11 +1,12 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { memoryVault, signUp } from '../../../dev/testing/accounts';
 import { openWorkspace } from '../../../dev/testing/library';
+import { testFile } from '../../../dev/testing/libraryItems';
 import { drawPhoto, sharpPreviews } from '../../../dev/testing/pictures';
 import { startTestServer } from '../../../dev/testing/server';
 import { uploadFiles } from '../../../dev/testing/uploads';
 import { DAY } from '../clock';
-import { createLatePreviews } from './latePreviews';
+import { createLatePreviews, learning } from './latePreviews';
 import { NO_PREVIEWS, type Previews } from './previews';
 
 const server = await startTestServer();
@@ -42,4 +43,12 @@ test('a device that cannot decode a file tries once a week, and the next one sup
     pictures: { thumbnail: { revision: 1 }, preview: { revision: 1 } },
     record: { name: 'IMG_1.jpg', width: 900, height: 600 },
   });
+});
+
+test('an older file learns what it was exported from, unless it is another photo’s retouch', () => {
+  const exportedFrom = { name: 'DSC_1.NEF' };
+  const learnt = (studio: object) =>
+    learning(testFile('Kiss.jpg', { studio }), { exportedFrom, factsVersion: 1 }).studio;
+  expect(learnt({})).toEqual({ exportedFrom, factsVersion: 1 });
+  expect(learnt({ cameraName: 'DSC_7.jpg' })).toEqual({ factsVersion: 1 });
 });

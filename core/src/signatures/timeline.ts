@@ -24,7 +24,7 @@ export interface Step {
 }
 
 /** A request's standing, with the stages that only its sender sees. */
-export type Stage = Standing | 'unsent' | 'checking' | 'partlySigned';
+type Stage = Standing | 'unsent' | 'checking' | 'partlySigned';
 
 /** Nothing shows that this signer has ever had their link. */
 export const lacksLink = ({ seat, handedOverAt, confirmedAt, viewedAt }: Signer): boolean =>
