@@ -5,7 +5,6 @@ import { listActivity } from '@glassine/core/api/contracts/activity';
 import { getChanges } from '@glassine/core/api/contracts/library';
 import { readPreferences } from '@glassine/core/api/contracts/notifications';
 import { axiosTransport } from '@glassine/core/api/transport/axiosTransport';
-import { createApi } from '@glassine/core/api/transport/client';
 import { saveBrand } from '@glassine/core/brand/brand';
 import { ownBrandKey } from '@glassine/core/brand/brandKey';
 import { systemClock } from '@glassine/core/clock';
@@ -69,8 +68,7 @@ function onLaterServer(account, change) {
     const { status, body } = await axiosTransport.text(request);
     return { status, body: JSON.stringify(JSON.parse(body, revive)) };
   }
-  const token = () => account.api.headers().authorization.replace('Bearer ', '');
-  const api = createApi({ baseUrl: server.url, transport: { ...axiosTransport, text }, token });
+  const api = account.api.with({ transport: { ...axiosTransport, text } });
   return { ...account, api };
 }
 

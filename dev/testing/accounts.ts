@@ -4,6 +4,7 @@ import {
   makeAccountKeys,
   openPhrase,
   unlockOnServer,
+  withSecret,
   type LockedAccount,
 } from '@glassine/core/accounts/keys';
 import { readPhrase } from '@glassine/core/accounts/phrase';
@@ -58,7 +59,7 @@ export async function anotherDevice(
   { email, keys }: Account,
   device?: accounts.DeviceLabel,
 ): Promise<Account> {
-  const account = { ...(await signInLocked(service, email, device)), keys };
+  const account = await withSecret(await signInLocked(service, email, device), keys.secret);
   await unlockOnServer(account);
   return account;
 }

@@ -5,7 +5,7 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { followOwnPicks } from '@glassine/core/api/contracts/clientActions';
 import { putPart } from '@glassine/core/api/contracts/uploads';
-import { createApi, type Api } from '@glassine/core/api/transport/client';
+import type { Api } from '@glassine/core/api/transport/client';
 import { PART_BYTES, PART_PLAIN_BYTES } from '@glassine/core/crypto/contentSizes';
 import { openSigning, sign } from '@glassine/core/signatures/signerVisit';
 import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
@@ -44,8 +44,7 @@ function through(session: ClientHttp2Session, api: Api) {
   }
   const text = (request) =>
     bytes(request).then((reply) => ({ ...reply, body: String(reply.body) }));
-  const token = () => api.headers().authorization.replace('Bearer ', '');
-  return createApi({ baseUrl: api.baseUrl, transport: { bytes, text }, token });
+  return api.with({ transport: { bytes, text } });
 }
 
 test('the nginx example holds a wedding on one worker, and passes on each caller’s address', async ({

@@ -37,18 +37,21 @@ export const accountsServices: ServiceFactory<AccountsServices> = () => ({
   WelcomeAccessory: null,
 });
 
+const offline = createApi({ baseUrl: 'https://glassine.example', transport });
+
 /** A value for `OpenAccountContext`, with real keys. Without an `api` it is offline. */
 export async function testOpenAccount(
-  api: Api = createApi({ baseUrl: 'https://glassine.example', transport }),
+  api: Api = offline,
   overrides: Partial<Profile> = {},
 ): Promise<OpenAccount> {
   const { id = newId(primitives), email = 'mara@studio.example' } = overrides;
-  const { account, stored } = await makeAccountKeys({ userId: id, email, api, primitives });
+  const made = await makeAccountKeys({ userId: id, email, api: offline, primitives });
+  const account = { ...made.account, api };
   const profile: Profile = {
     id,
     email,
     displayName: 'Mara Lindqvist',
-    keys: stored,
+    keys: made.stored,
     kitConfirmedAt: 1,
     plan: 'free',
     storageUsed: 0,

@@ -162,6 +162,7 @@ CREATE INDEX "grants_item_id_index" ON "grants" USING btree ("item_id");--> stat
 -- Member links and sign outs
 
 ALTER TABLE "sessions" ADD COLUMN "sign_out_hash" text;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "key_proof_hash" text;--> statement-breakpoint
 ALTER TABLE "share_links" ADD COLUMN "recipients_added_by" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "share_links" ADD COLUMN "is_replacement_approved" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_signOutHash_unique" UNIQUE("sign_out_hash");--> statement-breakpoint

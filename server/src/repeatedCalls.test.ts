@@ -1,5 +1,4 @@
 import { axiosTransport } from '@glassine/core/api/transport/axiosTransport';
-import { createApi } from '@glassine/core/api/transport/client';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { layoutOf, saveTemplate } from '@glassine/core/signatures/templates';
 import { afterAll, expect, test } from 'vitest';
@@ -21,11 +20,7 @@ const repeating = {
 
 test('whatever is made by a call that arrives twice is made once, and reported as made', async () => {
   const account = await signUp(server);
-  const token = () => account.api.headers().authorization.replace('Bearer ', '');
-  const owner = {
-    ...account,
-    api: createApi({ baseUrl: server.url, transport: repeating, token }),
-  };
+  const owner = { ...account, api: account.api.with({ transport: repeating }) };
 
   const open = await newWorkspace(owner, 'Weddings');
   const folder = await createFolder(open, null, 'Day 1');

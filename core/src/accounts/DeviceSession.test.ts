@@ -1,13 +1,28 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { SEALED, SMALL_FILE } from '../../../dev/testing/access/row';
 import { memoryKeyStore, memoryStore } from '../../../dev/standIns/memoryDevice';
-import { newEmail, phraseOf, signInByCode, signUp } from '../../../dev/testing/accounts';
+import {
+  anotherDevice,
+  newEmail,
+  phraseOf,
+  signInByCode,
+  signUp,
+} from '../../../dev/testing/accounts';
 import { openWorkspace } from '../../../dev/testing/library';
 import { primitives } from '../../../dev/testing/primitives';
 import { startTestServer } from '../../../dev/testing/server';
-import { getProfile, listDevices, signOutDevice } from '../api/contracts/accounts';
+import { apiFor } from '../../../dev/testing/service';
+import {
+  getProfile,
+  listDevices,
+  signOut,
+  signOutDevice,
+  unlockSession,
+} from '../api/contracts/accounts';
 import { createFile } from '../api/contracts/uploads';
 import { axiosTransport } from '../api/transport/axiosTransport';
+import { KEY_PROOF_HEADER } from '../api/transport/client';
+import { toBase64 } from '../bytes';
 import { DAY } from '../clock';
 import { newKey } from '../crypto/random';
 import { DeviceSession, type OpenAccount } from './DeviceSession';
@@ -122,6 +137,43 @@ test('locking again leaves the account open underneath', async () => {
   expect(phone.state.stage).toBe('unlocked');
   expect(phone.open).toBe(open);
 });
+
+const refusalOf = (call) =>
+  call.then(
+    () => 'works',
+    ({ code }) => code,
+  );
+
+test.each(['this release', 'release 1.0'])(
+  'what a locked device stores reaches nothing of a session that %s unlocked',
+  async (release) => {
+    const phone = await unlockedPhone();
+    const { userId } = phone.open.account;
+    if (release === 'release 1.0')
+      await server.pool.query('update sessions set key_proof_hash = null where user_id = $1', [
+        userId,
+      ]);
+    await phone.restart();
+    await phone.session.unlock();
+    phone.session.lock();
+    const { api } = phone.open.account;
+    const [device] = (await api.call(listDevices)).devices;
+
+    const stored = apiFor(server, (await phone.keyStore.loadSession()).token);
+    const other = (await anotherDevice(server, phone.open.account)).api.headers();
+    for (const keyProof of [undefined, 'guessed', other[KEY_PROOF_HEADER]]) {
+      const { call } = stored.with({ keyProof });
+      expect(await refusalOf(call(listDevices))).toBe('locked');
+      expect(await refusalOf(call(signOutDevice, { params: device }))).toBe('locked');
+      expect(
+        await refusalOf(call(unlockSession, { body: { answer: toBase64(newKey(primitives)) } })),
+      ).toBe('wrong_key');
+    }
+    expect(await refusalOf(api.call(listDevices))).toBe('works');
+    // The lock screen offers this.
+    expect(await refusalOf(stored.call(signOut))).toBe('works');
+  },
+);
 
 test('a browser that stores no key opens with the phrase, offline too', async () => {
   const account = await signUp(server);

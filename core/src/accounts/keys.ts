@@ -4,6 +4,7 @@ import {
   answerChallenge,
   deriveAccountKeys,
   recoverAccountSecret,
+  sessionKeyProof,
   storedPhrase,
   wrapAccountSecret,
 } from '../crypto/accountKeys';
@@ -15,7 +16,9 @@ import { PhraseError, phraseWords, readPhrase } from './phrase';
 export type LockedAccount = Omit<Account, 'keys'>;
 
 export async function withSecret(locked: LockedAccount, secret: Bytes): Promise<Account> {
-  return { ...locked, keys: await deriveAccountKeys(locked.primitives, secret) };
+  const keyProof = sessionKeyProof(secret, locked.api.headers().authorization ?? '');
+  const keys = await deriveAccountKeys(locked.primitives, secret);
+  return { ...locked, api: locked.api.with({ keyProof }), keys };
 }
 
 /** A new key and a new phrase, and what the server keeps of them. */

@@ -45,6 +45,10 @@ export function recoverAccountSecret(
   return accountSecret.open(cipher, recoveryKey(phraseEntropy), userId, wrapped);
 }
 
+/** Made afresh from the key and never stored, so that a locked device holds only half of its session. */
+export const sessionKeyProof = (secret: Bytes, authorization: string): Base64 =>
+  toBase64(deriveKey(secret, 'session key proof', authorization));
+
 /** A hash, never the plaintext, or a server could have the device open any box for it. */
 export const challengeAnswer = (challenge: Bytes): Base64 =>
   toBase64(labelledHash('unlock challenge', challenge));

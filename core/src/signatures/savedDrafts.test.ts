@@ -1,6 +1,7 @@
 import { expect, it, vi } from 'vitest';
 import { memoryStore } from '../../../dev/standIns/memoryDevice';
 import { primitives } from '../../../dev/testing/primitives';
+import { apiFor } from '../../../dev/testing/service';
 import { agreementFields } from '../../../dev/testing/signaturesDocuments';
 import { withSecret } from '../accounts/keys';
 import { openVault } from '../accounts/vault';
@@ -27,7 +28,10 @@ const draft = { source, values, document: pdf('Kestrel terms'), fields: agreemen
 async function newDevice() {
   const held = new Map();
   const store = memoryStore(held);
-  const account = await withSecret({ userId: 'mara', primitives }, newKey(primitives));
+  const account = await withSecret(
+    { userId: 'mara', api: apiFor({ url: '' }), primitives },
+    newKey(primitives),
+  );
   return { held, store, vault: openVault(account, store) };
 }
 

@@ -1026,7 +1026,8 @@ CREATE TABLE public.sessions (
     unlocked_at timestamp(3) with time zone,
     created_at timestamp(3) with time zone NOT NULL,
     expires_at timestamp(3) with time zone NOT NULL,
-    sign_out_hash text
+    sign_out_hash text,
+    key_proof_hash text
 );
 
 CREATE TABLE public.settled_grants (

@@ -46,10 +46,15 @@ export function requireKeyProof(ctx: Context, caller: Caller, answer: Base64): v
   }
 }
 
-export async function unlock(ctx: Context, caller: Caller, answer: Base64): Promise<void> {
+export async function unlock(
+  ctx: Context,
+  caller: Caller,
+  answer: Base64,
+  keyProofHash: string | null,
+): Promise<void> {
   requireKeyProof(ctx, caller, answer);
   await ctx.db
     .update(sessions)
-    .set({ unlockedAt: ctx.clock.now() })
+    .set({ unlockedAt: ctx.clock.now(), keyProofHash })
     .where(eq(sessions.id, caller.sessionId));
 }

@@ -13,6 +13,7 @@ import { done } from '../http/done';
 import { route, type Route } from '../http/route';
 import { networkOf } from '../limits/network';
 import { spend } from '../limits/rateLimit';
+import { keyProofHashOf } from './authenticate';
 import { forgetOldCodes } from './emailedCodes';
 import { warnOfGuessedCodes } from './guessingNotice';
 import { mailSignInCode, signInWithCode } from './emailSignIn';
@@ -83,8 +84,8 @@ export const accountsArea: Area = {
     route(api.getUnlockChallenge, async (ctx, { caller }) => ({
       challenge: await sealChallenge(ctx, caller),
     })),
-    route(api.unlockSession, (ctx, { caller, body }) =>
-      unlock(ctx, caller, body.answer).then(done),
+    route(api.unlockSession, (ctx, { caller, body, request }) =>
+      unlock(ctx, caller, body.answer, keyProofHashOf(request)).then(done),
     ),
     route(api.confirmKit, (ctx, { caller }) =>
       changeUser(ctx.db, caller.userId, { kitConfirmedAt: ctx.clock.now() }),

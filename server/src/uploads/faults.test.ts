@@ -1,8 +1,6 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { axiosTransport } from '@glassine/core/api/transport/axiosTransport';
-import { createApi } from '@glassine/core/api/transport/client';
 import { getAllowance } from '@glassine/core/api/contracts/uploads';
 import { MINUTE, SECOND, systemClock, type Clock } from '@glassine/core/clock';
 import { PART_PLAIN_BYTES } from '@glassine/core/crypto/contentSizes';
@@ -45,8 +43,7 @@ afterAll(async () => {
 async function setUp(transfer: Transfer = bufferTransfer) {
   const open = await newStudio(server);
   const proxy = await startFaultyProxy(server.url);
-  const token = () => open.account.api.headers().authorization?.replace('Bearer ', '');
-  const api = createApi({ baseUrl: proxy.url, transport: axiosTransport, token });
+  const api = open.account.api.with({ baseUrl: proxy.url });
   const place = { account: { ...open.account, api }, workspace: open.workspace };
 
   // Back-offs pass quickly by themselves, and anything longer only when the test says so.

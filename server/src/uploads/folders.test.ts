@@ -1,5 +1,3 @@
-import { axiosTransport } from '@glassine/core/api/transport/axiosTransport';
-import { createApi } from '@glassine/core/api/transport/client';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { trashItems } from '@glassine/core/trash/trashItems';
 import { bufferTransfer } from '@glassine/core/uploads/sending/transfer';
@@ -20,8 +18,7 @@ afterAll(() => server.close());
 async function setUp() {
   const { account } = await newStudio(server);
   const proxy = await startFaultyProxy(server.url);
-  const token = () => account.api.headers().authorization?.replace('Bearer ', '');
-  const api = createApi({ baseUrl: proxy.url, transport: axiosTransport, token });
+  const api = account.api.with({ baseUrl: proxy.url });
   const open = await openWorkspace({ ...account, api });
   const queue = queueFor(libraryTarget(open, bufferTransfer));
   onTestFinished(() => {

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { setImmediate as settle } from 'node:timers/promises';
-import { createApi } from '@glassine/core/api/transport/client';
 import { fromBase64, type Bytes } from '@glassine/core/bytes';
 import { SECOND } from '@glassine/core/clock';
 import { decryptWhole } from '@glassine/core/crypto/content';
@@ -119,9 +118,8 @@ function createDevice({ account, workspace }: OpenWorkspace) {
   const store = memoryQueueStore();
   const disk = new Map<string, { size: number; version: number }>();
 
-  const api = createApi({
+  const api = account.api.with({
     baseUrl: '',
-    token: () => account.api.headers().authorization?.replace('Bearer ', ''),
     transport: { text: ({ signal, ...request }) => network.send(request, signal), bytes: vi.fn() },
   });
   const target = workspaceTarget(

@@ -17,6 +17,9 @@ import { done } from '../contracts/miniFields';
 /** A JSON call may take this long in all. A transfer of bytes may be silent for this long. */
 export const TIMEOUT_MS = 30 * SECOND;
 
+/** Once a session has sent this, its token reaches no workspace without it. */
+export const KEY_PROOF_HEADER = 'glassine-key-proof';
+
 export interface HttpRequest {
   method: Endpoint['method'];
   url: string;
@@ -54,6 +57,8 @@ export interface Api {
   headers(): Record<string, string>;
   /** The error for such a transfer that got no answer. */
   noAnswer(): ApiError;
+  /** Another client, which differs only in these. */
+  with(changes: Partial<ApiOptions>): Api;
 }
 
 export interface ApiOptions {
@@ -61,6 +66,7 @@ export interface ApiOptions {
   transport: Transport;
   /** The bearer token of the session or the visitor. */
   token?: () => string | null | undefined;
+  keyProof?: string;
   onRefusal?: (error: ApiError) => void;
 }
 
@@ -123,10 +129,16 @@ function readBytes({ status, body }: { status: number; body: Bytes }): Bytes {
   return body;
 }
 
-export function createApi({ baseUrl, transport, token, onRefusal }: ApiOptions): Api {
+export function createApi(options: ApiOptions): Api {
+  const { baseUrl, transport, token, keyProof, onRefusal } = options;
+
   function headers(): Record<string, string> {
     const bearer = token?.();
-    return { [VERSION_HEADER]: VERSION, ...(bearer && { authorization: `Bearer ${bearer}` }) };
+    return {
+      [VERSION_HEADER]: VERSION,
+      ...(bearer && { authorization: `Bearer ${bearer}` }),
+      ...(keyProof && { [KEY_PROOF_HEADER]: keyProof }),
+    };
   }
 
   function toRequest(endpoint: Endpoint, input: AnyInput): HttpRequest {
@@ -179,6 +191,7 @@ export function createApi({ baseUrl, transport, token, onRefusal }: ApiOptions):
     baseUrl,
     headers,
     noAnswer,
+    with: (changes) => createApi({ ...options, ...changes }),
     url: (endpoint, input) => baseUrl + pathOf(endpoint, input as AnyInput),
     call: (endpoint, ...[input]) => call(endpoint, (input ?? {}) as AnyInput),
     download: (endpoint, input) =>

@@ -48,6 +48,8 @@ export const sessions = pgTable(
     tokenHash: text().notNull().unique(),
     /** Of its `signOutProof`. A session from release 1.0 gains it when it is next used. */
     signOutHash: text().unique(),
+    /** Of the proof that its calls must carry. Null until it first sends one. */
+    keyProofHash: text(),
     deviceName: text().notNull().default(''),
     deviceKind: deviceKind().notNull().default('browser'),
     unlockedAt: instant(),
