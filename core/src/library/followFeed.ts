@@ -17,6 +17,8 @@ export interface Follower {
   /** The folders on screen that have not been loaded yet. */
   wanted: Set<string | null>;
   onLoaded(folderIds: (string | null)[]): Promise<void>;
+  /** Given what a sync from the start did not meet, before it leaves the replica. */
+  onUnmet(ids: string[]): Promise<void>;
 }
 
 type FeedPage = EndpointOutput<typeof getChanges>;
@@ -63,6 +65,7 @@ async function pageThrough(follower: Follower, from: Position): Promise<Position
     [page] = await Promise.all([fetchPage(page.cursor), apply(page, page.purgedIds)]);
   }
   await apply(page, page.purgedIds);
+  if (unmet.size > 0) await follower.onUnmet([...unmet]);
   replica.apply({ items: [], purgedIds: [...unmet] });
   return {
     cursor: page.cursor,

@@ -6,13 +6,14 @@ import { newId } from '../crypto/random';
 import type { Keyring } from '../crypto/workspaceKeys';
 import { createListeners } from '../listeners';
 import { ignoreFailure, oneAtATime, paced } from '../pacing';
+import { noteMissingWork } from '../restoring/missingWork';
 import { SyncedRows } from '../sync/syncedRows';
 import { loadWorkspace } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
 import type { Workspace } from '../workspaces/workspace';
 import { FEED_START, followFeed, type Follower } from './followFeed';
 import { createIndexCache, type IndexCache } from './indexCache';
-import type { Item } from './item';
+import { filesAmong, type Item } from './item';
 import type { Library } from './library';
 import { readCachedIndex } from './readCachedIndex';
 import { Replica, type Change } from './replica';
@@ -73,6 +74,7 @@ export class SyncedWorkspace implements OpenWorkspace {
         // Lets the screen draw these before the rest of the index takes the thread again.
         return new Promise((resolve) => clock.after(0, resolve));
       },
+      onUnmet: (ids) => noteMissingWork(device, workspace.id, 'files', this.#placesOfFiles(ids)),
     };
     // Whatever the cache cannot give, the server does.
     this.#cacheRead = this.#readCache().catch(ignoreFailure);
@@ -144,6 +146,14 @@ export class SyncedWorkspace implements OpenWorkspace {
     const ids = new Set(items.map(({ id }) => id));
     const earlier = [...this.#untilNextSync.values()];
     return earlier.some((change) => change.items.some(({ id }) => ids.has(id)));
+  }
+
+  /** The name of each one's folder, or at the top its own. */
+  #placesOfFiles(ids: string[]): string[] {
+    const { tree } = this.#replica;
+    return filesAmong(tree, ids).map(
+      ({ parentId, name }) => tree.get(parentId ?? '')?.name ?? name,
+    );
   }
 
   #snapshot(error: unknown): Library {

@@ -10,17 +10,36 @@ import {
 } from '../api/contracts/restoring';
 import { isTemporary } from '../api/errors';
 import type { TaskDevice } from '../background/tasks';
+import { groupBy } from '../lists';
 import { syncJournal } from './journal';
 import { redoPlacings } from './redoPlacings';
+import { findRevertedGalleries, type RevertedGallery } from './revertedPhotos';
 
-export interface PauseReview extends Pause {
+interface Paused extends Pause {
   links: PausedLink[];
 }
 
-export async function readPause({ api }: Account): Promise<PauseReview> {
+export interface PauseReview extends Paused {
+  reverted: RevertedGallery[];
+  /** The links to those galleries, which stay paused unless their owner says otherwise. */
+  heldIds: string[];
+}
+
+async function readPause({ api }: Account): Promise<Paused> {
   const pause = await api.call(getPause);
   const links = await allPages('links', (query) => api.call(listPausedLinks, { query }));
   return { ...pause, links };
+}
+
+/** It waits for the journal, so that the owner is never offered what they had already ended. */
+export async function reviewPause(device: TaskDevice): Promise<PauseReview> {
+  await syncJournal(device.account, device.vault);
+  const paused = await readPause(device.account);
+  const linksTo = groupBy(paused.links, ({ firstTargetId }) => firstTargetId);
+  const everyReverted = linksTo.size > 0 ? await findRevertedGalleries(device) : [];
+  const reverted = everyReverted.filter(({ id }) => linksTo.has(id));
+  const held = reverted.flatMap(({ id }) => linksTo.get(id) ?? []);
+  return { ...paused, reverted, heldIds: held.map(({ id }) => id) };
 }
 
 async function hasResumed(

@@ -1,6 +1,5 @@
 // A backup has files and photos where they used to be, within reach of links that had lost them.
-import { allPages } from '../api/contracts/paging';
-import { listPlacings, type Placing } from '../api/contracts/restoring';
+import type { Placing } from '../api/contracts/restoring';
 import type { TaskDevice } from '../background/tasks';
 import {
   addSections,
@@ -21,6 +20,7 @@ import { ignoreFailure } from '../pacing';
 import { loadGranter } from '../sharing/granter';
 import { trashItems } from '../trash/trashItems';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
+import { placingsByWorkspace } from './placings';
 
 type InGallery = Extract<Placing, { to: 'section' }>;
 
@@ -122,14 +122,8 @@ async function redoInGallery(
   );
 }
 
-export async function redoPlacings({ account, hub }: TaskDevice): Promise<void> {
-  await hub.refresh();
-  for (const { id } of hub.workspaces.filter(({ role }) => role === 'owner')) {
-    const placings = await allPages('placings', (query) =>
-      account.api.call(listPlacings, { params: { id }, query }),
-    );
-    const open = placings.length > 0 && hub.open(id);
-    if (!open) continue;
+export async function redoPlacings(device: TaskDevice): Promise<void> {
+  for (const [open, placings] of await placingsByWorkspace(device)) {
     await redoInLibrary(open, placings);
     const inGalleries = groupBy(
       placings.filter((placing) => placing.to === 'section'),

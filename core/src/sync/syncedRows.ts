@@ -9,6 +9,7 @@ import type { Device } from '../library/syncedWorkspace';
 import { createListeners } from '../listeners';
 import { groupBy } from '../lists';
 import { ignoreFailure, oneAtATime, paced } from '../pacing';
+import { MISSING_KINDS, noteMissingWork } from '../restoring/missingWork';
 import { isAtLeast } from '../rules/roles';
 import { loadWorkspace } from '../workspaces/loadWorkspaces';
 import type { Workspace } from '../workspaces/workspace';
@@ -51,6 +52,11 @@ const NO_ROWS: KindSnapshot = { timed: [], leftOutUpTo: null };
 
 const isDamaged = ({ value }: HeldRow): boolean =>
   isUnreadable(value) && value.unreadable === 'damaged';
+
+function nameOf({ value }: HeldRow): string {
+  const { title, name } = value as { title?: string; name?: string | null };
+  return title ?? name ?? '';
+}
 
 /**
  * A workspace's galleries, links, requests, signatures and activity on this device. They start from
@@ -203,15 +209,24 @@ export class SyncedRows {
       if (hasMore) this.#showNewest();
     }
     if (!from) {
-      const held = this.#index.everyRow().map(({ sent }) => sent);
+      const unmet = this.#index.everyRow().filter(({ sent }) => earlier.has(sent));
+      await this.#noteMissing(unmet);
       this.#index.apply(
         [],
-        held.filter((sent) => earlier.has(sent)),
+        unmet.map(({ sent }) => sent),
       );
       this.#index.leaveOut(leftOutUpTo);
     }
     this.#index.trim();
     this.#cursor = cursor;
+  }
+
+  async #noteMissing(unmet: HeldRow[]): Promise<void> {
+    for (const kind of MISSING_KINDS) {
+      if (kind === 'files' || !this.#maySee(kind)) continue;
+      const names = unmet.filter(({ sent }) => sent.kind === kind).map(nameOf);
+      await noteMissingWork(this.#device, this.workspace.id, kind, names);
+    }
   }
 
   async #take(rows: readonly FeedRow[], removed: RowChanges['removed'] = []): Promise<void> {

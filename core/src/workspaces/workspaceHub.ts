@@ -11,6 +11,7 @@ import { SyncedWorkspace, type Device } from '../library/syncedWorkspace';
 import { createListeners, type Listeners } from '../listeners';
 import { remembered } from '../lists';
 import { ignoreFailure, oneAtATime, paced } from '../pacing';
+import { forgetMissingWork } from '../restoring/missingWork';
 import { toList, type RowList } from '../sync/rowIndex';
 import type { OpenedRow, RowKind } from '../sync/rowKinds';
 import { forgetReplies } from '../sync/savedReplies';
@@ -231,6 +232,7 @@ export class WorkspaceHub {
     }
     await wipeIndex(this.#device.vault, id);
     await wipeRows(this.#device.vault, id);
+    await forgetMissingWork(this.#device.vault, id);
     await this.#sweepReplies();
   }
 

@@ -55,6 +55,21 @@ async function journalMoves(
   await journalPlacings(tx, workspaceId, ...placings);
 }
 
+/** Notes the files that these photos have been given. */
+async function journalVersions(
+  tx: Database,
+  { id: galleryId, workspaceId }: GalleryPlace,
+  swaps: Swap[],
+): Promise<void> {
+  if (swaps.length === 0) return;
+  const photoIds = swaps.map(({ id }) => id);
+  const photos = await tx
+    .select({ id: galleryItems.id, fileId: galleryItems.fileId })
+    .from(galleryItems)
+    .where(and(eq(galleryItems.galleryId, galleryId), isAnyOf(galleryItems.id, photoIds)));
+  await journalPlacings(tx, workspaceId, { to: 'version', galleryId, photos });
+}
+
 /** Makes the rows match the device's lists, touching only photos that differ. Purged files are skipped. */
 export async function writeItems(
   tx: Database,
@@ -89,6 +104,7 @@ export async function writeItems(
       <> (excluded.file_id, excluded.section_id, excluded.position)`);
   await journalHiddenSections(tx, { id: galleryId, workspaceId });
   await journalMoves(tx, { id: galleryId, workspaceId }, held, lists);
+  await journalVersions(tx, { id: galleryId, workspaceId }, swaps);
   return { swaps };
 }
 

@@ -5,7 +5,7 @@ import { route } from '../http/route';
 import { finishRestore } from './finishRestore';
 import { forgetJournal, journalOf, replay } from './journal';
 import { pausedLinks, pauseOf, resume } from './pause';
-import { placingsIn } from './placings';
+import { placingsIn, trimPlacings } from './placings';
 
 export const restoringArea: Area = {
   routes: [
@@ -20,5 +20,5 @@ export const restoringArea: Area = {
     route(api.listPausedLinks, (ctx, { caller, query }) => pausedLinks(ctx, caller, query.after)),
     route(api.postResumption, (ctx, { caller, body }) => resume(ctx, caller, body).then(done)),
   ],
-  jobs: [finishRestore, forgetJournal],
+  jobs: [finishRestore, forgetJournal, trimPlacings],
 };

@@ -14,6 +14,8 @@ export const JOURNAL_KEPT_MS = 90 * DAY;
 export const REPLAY_BYTES = 2 * MB;
 export const MOST_ROTATIONS_AT_ONCE = 20;
 export const MOST_OWNERS_NAMED = 10;
+/** Each names two ids, and an entry has to fit `sealedEntry`. */
+export const MOST_VERSIONS_PER_PLACING = 400;
 const MOST_LEFT_PAUSED = 20_000;
 
 /** Only the server can read or make one, and only for the account that it was given to. */
@@ -26,7 +28,7 @@ const journalEntry = z.object({ id: z.guid(), changedAt: time, sealed: sealedEnt
 
 const ids = z.array(id).max(MAX_ITEMS_PER_CALL);
 
-/** Where some files and folders went, or some of a gallery's photos. */
+/** Where some files and folders went, or some of a gallery's photos, or which files those were given. */
 const placing = z.discriminatedUnion('to', [
   z.object({ to: z.literal('trash'), ids, isUndone: z.boolean() }),
   z.object({ to: z.literal('folder'), ids, path: z.array(id).max(MAX_FOLDER_DEPTH) }),
@@ -36,6 +38,11 @@ const placing = z.discriminatedUnion('to', [
     galleryId: id,
     /** Null for out of the gallery. */
     section: z.object({ id, nameEnc: storedRecord }).nullable(),
+  }),
+  z.object({
+    to: z.literal('version'),
+    galleryId: id,
+    photos: z.array(z.object({ id, fileId: id })).max(MOST_VERSIONS_PER_PLACING),
   }),
 ]);
 

@@ -1,7 +1,7 @@
 export const restoring = {
   title: 'Resume sharing',
   restored: 'Glassine was restored from a backup on {{date}}',
-  why: 'Your latest work may be missing. Untick whatever should stay paused.',
+  why: 'Your latest work, and clients’ latest picks and signatures, may be missing. Untick whatever should stay paused.',
   journal:
     'Whatever this device saw revoked, removed or hidden stays that way, and what it saw deleted goes to Recently Deleted when you resume. If you last worked on another one, open Glassine there first.',
   team: 'Team',
@@ -13,6 +13,34 @@ export const restoring = {
   resumeAll: 'Resume all',
   resumeSome: 'Resume {{ticked}} of {{total}}',
   resumed: 'Resumed',
+  reverted: {
+    title_one: 'A photo in “{{title}}” lost its latest version',
+    title_other: '{{count, number}} photos in “{{title}}” lost their latest versions',
+    message_one:
+      'Clients would see {{names}} again, so the gallery’s links stay paused unless you tick them. Add the retouched version first.',
+    message_other:
+      'Clients would see {{names}} again, so the gallery’s links stay paused unless you tick them. Add the retouched versions first.',
+    andMore: '{{names}} and {{count, number}} more',
+    action: 'Open gallery',
+  },
+  missing: {
+    title: 'Missing since Glassine was restored from a backup',
+    files_one: '1 file',
+    files_other: '{{count, number}} files',
+    galleries_one: '1 gallery',
+    galleries_other: '{{count, number}} galleries',
+    links_one: '1 link',
+    links_other: '{{count, number}} links',
+    requests_one: '1 file request',
+    requests_other: '{{count, number}} file requests',
+    signatures_one: '1 signature request',
+    signatures_other: '{{count, number}} signature requests',
+    templates_one: '1 template',
+    templates_other: '{{count, number}} templates',
+    clients_one: '1 client',
+    clients_other: '{{count, number}} clients',
+    dismiss: 'Dismiss',
+  },
   nothing: {
     title: 'Nothing is paused',
     message: 'Your links and your team work as usual.',

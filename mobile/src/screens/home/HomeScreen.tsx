@@ -16,6 +16,7 @@ import { StartOverAlert } from '../accounts/StartOverAlert';
 import { ActivityBell } from '../activity/ActivityBell';
 import { HomeGalleries } from '../galleries/HomeGalleries';
 import { useOpenRequestRows } from '../requests/useOpenRequestRows';
+import { MissingWorkBanner } from '../restoring/MissingWorkBanner';
 import { PausedAccessBanners } from '../restoring/PauseNotices';
 import { usePendingSignatureRows } from '../signatures/usePendingSignatureRows';
 import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
@@ -59,6 +60,7 @@ export function HomeScreen(): ReactNode {
       <NoConnectionBanner message={t('offline')} />
       <FailingWork />
       <PausedAccessBanners />
+      <MissingWorkBanner />
       <NeedsYou />
       {hasUnknownKinds && (
         <Group>

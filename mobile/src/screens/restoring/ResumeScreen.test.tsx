@@ -12,6 +12,11 @@ test('after a restore the phone replays its journal, and its owner resumes what 
   const services = testServices({ serverUrl, transport, keyStore });
   render(<App services={services} />);
   await waitFor(async () => expect(await services.storage.keys('vault/journal')).toHaveLength(1));
+  await waitFor(async () =>
+    expect(await services.storage.keys('vault/library')).toContainEqual(
+      expect.stringMatching(/manifest/),
+    ),
+  );
   screen.unmount();
   expect(await server.report()).toEqual({
     links: ['link_paused', 'link_paused'],
@@ -19,8 +24,14 @@ test('after a restore the phone replays its journal, and its owner resumes what 
   });
 
   render(<App services={services} />);
+  await screen.findByText(/^.?1 file.*DSC_1-Edit\.jpg/);
+  fireEvent.press(screen.getByText('Dismiss'));
+  await waitFor(() => expect(screen.queryByText(/^Missing since/)).toBeNull());
+
   fireEvent.press(await screen.findByText('Your links and team are paused'));
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Jonas Weber/ }));
+  await screen.findByText(/^A photo in .*Dolomites campaign.* lost its latest version$/);
+  fireEvent.press(screen.getByRole('checkbox', { name: /Dolomites campaign/, checked: false }));
+  fireEvent.press(screen.getByRole('checkbox', { name: /Jonas Weber/, checked: true }));
   fireEvent.press(await screen.findByText('Resume 1 of 2'));
   await screen.findByText('Resume 0 of 1');
   expect(await server.report()).toEqual({ links: ['works', 'link_revoked'], pausedMembers: 1 });

@@ -1,4 +1,4 @@
-import type { Pause, PausedLink } from '@glassine/core/api/contracts/restoring';
+import type { PauseReview } from '@glassine/core/restoring/pause';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,26 +23,23 @@ import { usePauseReview, useResume } from '../../state/restoring/usePause';
 import { space } from '../../theme';
 import { Avatar } from '../accounts/Avatar';
 import { PausedLinkRow } from './PausedLinkRow';
+import { RevertedGalleries } from './RevertedGalleries';
 
-interface Props {
-  restoredAt: number;
-  members: Pause['members'];
-  links: PausedLink[];
-}
+type Props = PauseReview & { restoredAt: number };
 
-function Review({ restoredAt, members, links }: Props): ReactNode {
+function Review({ restoredAt, members, links, reverted, heldIds }: Props): ReactNode {
   const { t } = useTranslation('restoring');
   const resuming = useResume();
-  const [unticked, setUnticked] = useState<ReadonlySet<string>>(new Set());
+  const [choices, setChoices] = useState<ReadonlyMap<string, boolean>>(new Map());
+  const unticked = new Set(heldIds);
+  for (const [id, isTicked] of choices) unticked[isTicked ? 'delete' : 'add'](id);
   const total = members.length + links.length;
   const exceptIds = [...members, ...links].map(({ id }) => id).filter((id) => unticked.has(id));
   const ticked = total - exceptIds.length;
   const hasEveryLink = links.every(({ id }) => !unticked.has(id));
 
   function tick(some: { id: string }[], isTicked: boolean): void {
-    const next = new Set(unticked);
-    for (const { id } of some) next[isTicked ? 'delete' : 'add'](id);
-    setUnticked(next);
+    setChoices(new Map([...choices, ...some.map(({ id }) => [id, isTicked] as const)]));
   }
 
   const asCheckbox = (id: string): RowFrameProps & { trailing: ReactNode } => ({
@@ -64,6 +61,7 @@ function Review({ restoredAt, members, links }: Props): ReactNode {
         title={t('restored', { date: formatDate(restoredAt) })}
         message={t('why')}
       />
+      <RevertedGalleries galleries={reverted} />
       <Text variant="detail" color="muted" style={styles.note}>
         {t('journal')}
       </Text>

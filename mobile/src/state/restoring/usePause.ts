@@ -1,6 +1,5 @@
 import { getPause, type Pause, type Resumption } from '@glassine/core/api/contracts/restoring';
-import { syncJournal } from '@glassine/core/restoring/journal';
-import { readPause, resume, type PauseReview } from '@glassine/core/restoring/pause';
+import { resume, reviewPause, type PauseReview } from '@glassine/core/restoring/pause';
 import {
   useMutation,
   useQuery,
@@ -31,16 +30,16 @@ export function usePause(): Pause | undefined {
   return data;
 }
 
-/** It waits for the journal, so that the owner is never offered what they had already ended. */
 export function usePauseReview(): UseQueryResult<PauseReview> {
   const { account, vault } = useOpenAccount();
-  return useQuery({
+  const hub = useWorkspaceHub();
+  const review = useQuery({
     queryKey: [...pauseKey, 'review'],
-    async queryFn() {
-      await syncJournal(account, vault);
-      return readPause(account);
-    },
+    queryFn: () => reviewPause({ account, vault, hub }),
   });
+  // The owner may have added the lost versions again.
+  useLiveEvent('journal', () => review.refetch());
+  return review;
 }
 
 export function useResume(): UseMutationResult<void, Error, Resumption> {
