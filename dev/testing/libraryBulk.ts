@@ -3,10 +3,13 @@ import { newId, newKey } from '@glassine/core/crypto/random';
 import { sealItem } from '@glassine/core/library/itemRows';
 import { chunks } from '@glassine/core/lists';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
-import { createDatabase, openPool } from '@glassine/server/db/database';
+import { createDatabase, openPool, type Database } from '@glassine/server/db/database';
 import { fileObjects, files } from '@glassine/server/db/schema/uploads';
 import { studioColumns } from '@glassine/server/library/itemRows';
 import { beginChange } from '@glassine/server/workspaces/beginChange';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Service } from './service';
 
 export interface PlantedFile extends UnpartedRecord {
@@ -49,6 +52,27 @@ const thumbnailOf = ({ id, createdAt }: Row): typeof fileObjects.$inferInsert =>
   createdAt,
 });
 
+/** An array for each column, since Drizzle takes longer to build a long insert than it takes to run. */
+async function insertAll<Table extends PgTable>(
+  tx: Database,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  const given = Object.entries<PgColumn>(getTableColumns(table)).filter(([key]) =>
+    rows.some((row) => key in row),
+  );
+  if (given.length === 0) return;
+  const names = given.map(([key]) => sql.identifier(toSnakeCase(key)));
+  const arrays = given.map(([key, column]) => {
+    const values = rows.map((row: Record<string, unknown>) => {
+      const value = row[key] ?? null;
+      return value === null ? null : column.mapToDriverValue(value);
+    });
+    return sql`${sql.param(values)}::${sql.raw(column.getSQLType())}[]`;
+  });
+  await tx.execute(sql`insert into ${table} ${names} select * from unnest${arrays}`);
+}
+
 /** Writes properly encrypted rows with no content, for more files than there is time to upload. */
 export async function plantFiles(
   { databaseUrl }: Service,
@@ -61,9 +85,13 @@ export async function plantFiles(
       const rows = await Promise.all(some.map((file) => toRow(open, file)));
       await createDatabase(pool).transaction(async (tx) => {
         const { changeNumber } = await beginChange(tx, open.workspace.id);
-        await tx.insert(files).values(rows.map((row) => ({ ...row, changeNumber })));
+        await insertAll(
+          tx,
+          files,
+          rows.map((row) => ({ ...row, changeNumber })),
+        );
         const pictured = rows.filter((_, index) => some[index]?.blurhash);
-        if (pictured.length > 0) await tx.insert(fileObjects).values(pictured.map(thumbnailOf));
+        await insertAll(tx, fileObjects, pictured.map(thumbnailOf));
       });
     }
     // As autovacuum would have done by the time that so many files had been uploaded.

@@ -55,22 +55,26 @@ export function exifTime(time: number): string {
   return new Date(time).toISOString().slice(0, 19).replaceAll('-', ':').replace('T', ' ');
 }
 
-/** A JPEG as a camera would write it, GPS position included. One seed always gives one file. */
-export async function drawPhoto(
-  seed: number,
-  size: PixelSize = { width: 900, height: 600 },
-  {
-    capturedAt = exifTime(Date.UTC(2027, 0, 4, 9, seed % 100_000)),
-    orientation = 1,
-    grain = 0.04,
-  }: PhotoOptions = {},
-): Promise<Buffer<ArrayBuffer>> {
+/** Hills under a sky. One seed always gives one picture. */
+export function drawScene(seed: number, size: PixelSize, grain = 0.04): Sharp {
   const edge = Math.min(GRAIN_EDGE, size.width, size.height);
   const specks = randomBytes(seed, edge * edge * 4);
   for (let alpha = 3; alpha < specks.length; alpha += 4) specks[alpha] = grain * 255;
+  return sharp(Buffer.from(hills(seed, size))).composite([
+    { input: specks, raw: { width: edge, height: edge, channels: 4 }, tile: true },
+  ]);
+}
 
-  const jpeg = await sharp(Buffer.from(hills(seed, size)))
-    .composite([{ input: specks, raw: { width: edge, height: edge, channels: 4 }, tile: true }])
+/** A JPEG as a camera would write it, GPS position included. */
+export async function photograph(
+  scene: Sharp,
+  seed: number,
+  {
+    capturedAt = exifTime(Date.UTC(2027, 0, 4, 9, seed % 100_000)),
+    orientation = 1,
+  }: PhotoOptions = {},
+): Promise<Buffer<ArrayBuffer>> {
+  const jpeg = await scene
     .withMetadata({ orientation })
     .withExif({
       IFD0: { Make: 'Canon', Model: 'Canon EOS R5' },
@@ -88,6 +92,12 @@ export async function drawPhoto(
     .toBuffer();
   return Buffer.from(jpeg);
 }
+
+export const drawPhoto = (
+  seed: number,
+  size: PixelSize = { width: 900, height: 600 },
+  options: PhotoOptions = {},
+): Promise<Buffer<ArrayBuffer>> => photograph(drawScene(seed, size, options.grain), seed, options);
 
 async function render(file: Bytes, orientation = 1): Promise<Rendered> {
   const { isMirrored, degrees } = turnFor(orientation);
