@@ -77,6 +77,8 @@ const recordSchema = z.object({
  */
 export type UnpartedRecord = z.infer<typeof recordSchema>;
 
+export const STUDIO_FACTS = Object.keys(studioFacts) as (keyof typeof studioFacts)[];
+
 /** What whoever has a link to the item can read. */
 export type ItemRecord = Omit<UnpartedRecord, keyof typeof studioFacts>;
 

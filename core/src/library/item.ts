@@ -1,6 +1,11 @@
 import type { OriginalHolder } from '../api/contracts/libraryRows';
 import type { Bytes } from '../bytes';
-import type { ItemRecord, StudioRecord, UnpartedRecord } from '../crypto/itemKeys';
+import {
+  STUDIO_FACTS,
+  type ItemRecord,
+  type StudioRecord,
+  type UnpartedRecord,
+} from '../crypto/itemKeys';
 import type { StoredPictures } from '../crypto/renditions';
 import { comparableStem } from '../rules/names';
 
@@ -59,10 +64,11 @@ export type Records = Pick<FileItem, 'record' | 'studio'>;
 /** The two records as they are written, with the studio's facts in the studio's alone. */
 export function partedRecords(item: Records): Records {
   const unparted: UnpartedRecord = item.record;
+  // This runs over whole folders, so nothing is copied unless it has to be.
+  if (!STUDIO_FACTS.some((fact) => unparted[fact])) return item;
   const { originalName, cameraName, exportedFrom, camera, marks, factsVersion, ...record } =
     unparted;
   const facts = { originalName, cameraName, exportedFrom, camera, marks, factsVersion };
-  if (!Object.values(facts).some(Boolean)) return item;
   return { record, studio: { ...facts, ...item.studio } };
 }
 

@@ -20,7 +20,7 @@ export function DownloadTray(): ReactNode {
     >
       <Stack row gap="sm">
         <Stack grow>
-          <ProgressBar label={title} value={doneBytes / Math.max(1, totalBytes)} />
+          <ProgressBar stepped label={title} value={doneBytes / Math.max(1, totalBytes)} />
         </Stack>
         <Text variant="detail" color="muted">
           {t('share', formatShare(doneBytes, totalBytes))}

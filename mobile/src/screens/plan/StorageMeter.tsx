@@ -40,6 +40,7 @@ export function StorageMeter({ compact }: { compact?: boolean }): ReactNode {
         </Text>
       </Stack>
       <ProgressBar
+        stepped
         label={t('storage.label')}
         value={storageUsed > 0 ? Math.max(share, 0.015) : 0}
         tone={toneOf(share)}

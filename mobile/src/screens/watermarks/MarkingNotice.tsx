@@ -55,7 +55,7 @@ export function MarkingNotice({ open, galleryId, style }: Props): ReactNode {
               </Text>
             </Stack>
           </Stack>
-          <ProgressBar label={t('progress')} value={marked / total} />
+          <ProgressBar stepped label={t('progress')} value={marked / total} />
         </Card>
       )}
       {withoutPreview > 0 && (
