@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import { notFound } from '@glassine/core/api/errors';
 import { MINUTE } from '@glassine/core/clock';
@@ -17,6 +18,10 @@ import { startWorker } from './jobs/worker';
 import { sharePool } from './limits/poolShares';
 
 const MAX_JSON_BYTES = 256 * 1024;
+/** Replies are mostly ciphertext in base 64, which more effort and memory shrink by under 1%. */
+const BROTLI = {
+  params: { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 16 },
+};
 
 export interface Server {
   app: FastifyInstance;
@@ -44,7 +49,7 @@ async function createApp(settings: Settings, log: FastifyBaseLogger): Promise<Fa
   logRequests(app);
   addSecurityHeaders(app);
   // Routes ask for it. Requests are never inflated, since a small one could unpack to any size.
-  await app.register(compress, { global: false, encodings: ['br', 'gzip'] });
+  await app.register(compress, { global: false, encodings: ['br', 'gzip'], brotliOptions: BROTLI });
   await describeApi(app);
   return app;
 }

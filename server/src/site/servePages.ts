@@ -33,7 +33,11 @@ export async function servePortal({ app, ctx }: Server, root: string): Promise<v
       if (url.startsWith('/portal/cards/'))
         void reply.header('cross-origin-resource-policy', 'cross-origin');
     });
-    await site.register(fastifyStatic, { ...FILES, root, prefix: '/portal/' });
+    // The plugin's own wildcard route would list the folder of assets for every request.
+    await site.register(fastifyStatic, { ...FILES, root, serve: false });
+    site.get<{ Params: { '*': string } }>('/portal/*', ({ params }, reply) =>
+      reply.sendFile(params['*']),
+    );
     site.get('/s/*', sendPage);
     site.get('/verify', sendPage);
   });
