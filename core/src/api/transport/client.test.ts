@@ -84,7 +84,10 @@ test.each([
   const api = apiOver(() => Promise.reject(new TypeError('Failed to fetch')), {
     isOnline: () => online,
   });
-  await expect(api.call(rename, input)).rejects.toThrow(words);
+  await expect(api.call(rename, input)).rejects.toMatchObject({
+    message: expect.stringContaining(words),
+    cause: 'TypeError: Failed to fetch',
+  });
 });
 
 test.each([

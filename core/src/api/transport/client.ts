@@ -163,7 +163,9 @@ export function createApi(options: ApiOptions): Api {
   ): Promise<Value> {
     try {
       const reply = await exchange(request).catch((cause: unknown) => {
-        throw request.signal?.aborted || cause instanceof ApiError ? cause : noAnswer();
+        if (request.signal?.aborted || cause instanceof ApiError) throw cause;
+        // Only its words, since the transport's own error holds the request's token.
+        throw Object.assign(noAnswer(), { cause: String(cause) });
       });
       return read(reply);
     } catch (error) {
