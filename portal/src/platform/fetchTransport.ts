@@ -18,7 +18,8 @@ async function read(response: Response, heard: () => void): Promise<Reply> {
 const bytes = ({ url, ...request }: HttpRequest): Promise<Reply> =>
   untilSilent(request.signal, async (signal, heard) => {
     const early = window.earlyReplies?.take(url, signal);
-    return early ?? read(await fetch(url, { ...request, signal }), heard);
+    // Through its cache, Chromium sends each range of a file only once the last has been answered.
+    return early ?? read(await fetch(url, { ...request, signal, cache: 'no-store' }), heard);
   });
 
 /** The app uses axios, which alone would take a quarter of this page's script budget. */
