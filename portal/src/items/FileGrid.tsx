@@ -3,7 +3,7 @@ import type { SharedFile } from '@glassine/core/visitors/sharedItems';
 import type { ComponentType, JSX, Ref } from 'preact';
 import { useEffect, useImperativeHandle, useMemo, useRef } from 'preact/hooks';
 import { useAsync } from '../kit/useAsync';
-import { sizeOf } from '../pictures/measures';
+import { aspectOf } from '../pictures/measures';
 import { whenPainted, whenSharp } from '../pictures/whenPainted';
 import { arrange, bottomOf, indexesBetween, type Section } from './arrange';
 import './FileGrid.css';
@@ -43,10 +43,8 @@ interface Props {
   onSection: (index: number) => void;
 }
 
-function aspectOf(file: SharedFile | undefined): number {
-  const { width, height } = sizeOf(file);
-  return width / height;
-}
+/** So many awaited records are placed with the known ones, whose last rows would else be stretched. */
+const AWAITED_NEIGHBOURS = 24;
 
 /** Has the height of all its files, and draws only those near the window. */
 export function FileGrid(props: Props): JSX.Element {
@@ -55,8 +53,10 @@ export function FileGrid(props: Props): JSX.Element {
   const ref = useRef<HTMLDivElement>(null);
   const { width, top, bottom } = useFrame(ref);
   const { boxes, headings, height } = useMemo(() => {
-    const aspects = Array.from({ length: width && count }, (_, index) => aspectOf(files[index]));
-    return arrange(layout, width, aspects, sections);
+    const all = width && count;
+    const length = Math.min(all, files.length + AWAITED_NEIGHBOURS);
+    const aspects = Array.from({ length }, (_, index) => aspectOf(files[index]));
+    return arrange(layout, width, aspects, sections, all);
   }, [layout, width, files, count, sections]);
   useKeptPlace(ref, boxes);
   const [behind, ahead] = useAsync(reachOncePainted).value ?? [0, 0];

@@ -21,13 +21,15 @@ const overlap = (a: Box, b: Box) =>
 describe('arrange', () => {
   it('gives every item a place of its own inside the page, whatever the sections claim', () => {
     fc.assert(
-      fc.property(layout, width, aspects(0.01, 100), sections, (...input) => {
-        const { boxes, headings, height } = arrange(...input);
+      fc.property(layout, width, aspects(0.01, 100), sections, fc.nat(40), (...input) => {
+        const [kind, pageWidth, shapes, runs, awaited] = input;
+        const count = shapes.length + awaited;
+        const { boxes, headings, height } = arrange(kind, pageWidth, shapes, runs, count);
         const all = [...boxes, ...headings];
-        expect(boxes).toHaveLength(input[2].length);
+        expect(boxes).toHaveLength(count);
         expect(boxes.filter((box) => box.width < 43 || box.height < 24)).toEqual([]);
         expect(
-          all.filter((box) => box.left + box.width > input[1] || bottomOf(box) > height),
+          all.filter((box) => box.left + box.width > pageWidth || bottomOf(box) > height),
         ).toEqual([]);
         expect(all.filter((a) => all.some((b) => a !== b && overlap(a, b)))).toEqual([]);
       }),
@@ -47,6 +49,11 @@ describe('arrange', () => {
       }),
       settings,
     );
+  });
+
+  it.each(LAYOUTS)('keeps the room in a %s that awaited photos of the usual shape take', (kind) => {
+    const known = arrange(kind, 390, Array<number>(600).fill(1.5), []);
+    expect(arrange(kind, 390, Array<number>(24).fill(1.5), [], 600)).toEqual(known);
   });
 
   it('does not blow up a lone portrait to fill the last row', () => {

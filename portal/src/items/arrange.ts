@@ -2,6 +2,7 @@ import { clamp } from '@glassine/core/clamp';
 import { justifyRows } from '@glassine/core/galleries/justifiedRows';
 import type { Layout } from '@glassine/core/rules/galleryThemes';
 import { sum } from '@glassine/core/sum';
+import { aspectOf } from '../pictures/measures';
 
 /** Under a card's picture: its name and buttons. */
 export const CAPTION_HEIGHT = 48;
@@ -76,6 +77,22 @@ const listRows: Placer = (aspects, width) => {
 
 const PLACERS: Record<Layout, Placer> = { grid: justifiedRows, cards: cardColumns, list: listRows };
 
+/** More than any row holds. */
+const SAMPLE_LENGTH = 24;
+
+/** Places for records still to come. They are all one shape, so a single row is worked out and repeated. */
+function awaitedRows(place: Placer, width: number): (count: number, top: number) => Box[] {
+  const sample = place(new Array<number>(SAMPLE_LENGTH).fill(aspectOf()), width);
+  const across = sample.findIndex((box) => box.top > 0);
+  const pitch = sample[across]?.top ?? 0;
+  const gap = pitch - (sample[0]?.height ?? 0);
+  return (count, top) =>
+    Array.from({ length: count }, (_, index) => ({
+      ...(sample[index % across] as Box),
+      top: top + gap + Math.floor(index / across) * pitch,
+    }));
+}
+
 /** An estimate, since headings far down are not drawn. A heading's margins can take one line more. */
 function furtherLinesHeight(name: string, width: number): number {
   const fontSize = width < NARROW_WIDTH ? 24 : 32;
@@ -84,17 +101,24 @@ function furtherLinesHeight(name: string, width: number): number {
   return (lines - 1) * 1.5 * fontSize;
 }
 
-/** The last section takes whatever the others leave. */
+/** The last section takes whatever the others leave. Items beyond `aspects` are still to come. */
 export function arrange(
   layout: Layout,
   width: number,
   aspects: number[],
   sections: Section[],
+  count = aspects.length,
 ): Arrangement {
   const arrangement: Arrangement = { boxes: [], headings: [], height: 0 };
   const { boxes, headings } = arrangement;
-  const runs = sections.length > 0 ? sections : [{ name: '', count: aspects.length }];
+  const runs = sections.length > 0 ? sections : [{ name: '', count }];
   const headingHeight = width < NARROW_WIDTH ? 104 : 136;
+  const placeAwaited = awaitedRows(PLACERS[layout], width);
+
+  function add(box: Box): void {
+    boxes.push(box);
+    arrangement.height = Math.max(arrangement.height, bottomOf(box));
+  }
 
   for (const run of runs) {
     const unnamedHeight = run === runs[0] ? 0 : headingHeight / 2;
@@ -102,12 +126,12 @@ export function arrange(
     const heading = { left: 0, top: arrangement.height, width, height };
     headings.push(heading);
     arrangement.height = bottomOf(heading);
-    const end = run === runs.at(-1) ? undefined : boxes.length + run.count;
+    const end = run === runs.at(-1) ? count : Math.min(count, boxes.length + run.count);
     for (const box of PLACERS[layout](aspects.slice(boxes.length, end), width)) {
       box.top += bottomOf(heading);
-      boxes.push(box);
-      arrangement.height = Math.max(arrangement.height, bottomOf(box));
+      add(box);
     }
+    placeAwaited(end - boxes.length, arrangement.height).forEach(add);
   }
   return arrangement;
 }

@@ -11,6 +11,11 @@ const USUAL_SIZE: PixelSize = { width: 3000, height: 2000 };
 export const sizeOf = ({ width, height }: Partial<PixelSize> = {}): PixelSize =>
   width && height ? { width, height } : USUAL_SIZE;
 
+export function aspectOf(photo?: Partial<PixelSize>): number {
+  const { width, height } = sizeOf(photo);
+  return width / height;
+}
+
 export const coverBox = (): PixelSize => ({ width: innerWidth, height: innerHeight / 2 });
 
 /** True when the thumbnail would look soft, filling a box of this size. */
