@@ -3,7 +3,7 @@ import { submitAnswers } from '@glassine/core/api/contracts/signing';
 import { DAY } from '@glassine/core/clock';
 import { hashTerms } from '@glassine/core/signatures/formats/hashes';
 import { sealSubmission } from '@glassine/core/signatures/formats/submission';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { newStudio } from '../../dev/testing/sharingStudio';
 import {
   fillIn,
@@ -105,6 +105,31 @@ test('a signer’s second browser is told that it is already signed', async ({
   await consentAndSign(other);
   await expect(other.getByRole('heading', { name: 'Already signed' })).toBeVisible();
   await expect(other.getByText('nothing from this page was used')).toBeVisible();
+});
+
+test('a document that is slow to come cannot be answered or count as viewed, and one that fails can be fetched again', async ({
+  page,
+  server,
+}) => {
+  const studio = await newStudio(server);
+  const sent = await requestSignatures(studio);
+  const held = new Promise<Route>(
+    (resolve) => void page.route('**/visit/signing/document', resolve, { times: 1 }),
+  );
+  await openSignerLink(page, server, sent.urls[0], sent.emails[0]);
+  await expect(page.getByRole('heading', { name: 'Model release' })).toBeVisible();
+  await expect(page.getByText('Opening the document…')).toBeVisible();
+  for (const name of ['Sign', 'Decline']) await expect(button(page, name)).toBeDisabled();
+
+  await (await held).abort();
+  await expect(page.getByRole('heading', { name: 'This document did not open' })).toBeVisible();
+  const status = async () => (await requestOf(studio, sent)).signers[0]?.status;
+  expect(await status()).toBe('sent');
+
+  await button(page, 'Try again').click();
+  await expect(firstPage(page)).toBeVisible();
+  await expect(button(page, 'Sign')).toBeEnabled();
+  await expect.poll(status).toBe('viewed');
 });
 
 test('a request expires after 30 days, and can be sent again', async ({

@@ -284,7 +284,7 @@ describe('a signature request', async () => {
       { title: 'Contract', emails: sent.emails },
     ]);
     expect([await count('files'), await count('share_links')]).toEqual([1, 1]);
-    expect((await openAsSigner(server, sent)).original).toEqual(second);
+    expect(await (await openAsSigner(server, sent)).original).toEqual(second);
   });
 
   test('is never changed once a signer has been given it', async () => {

@@ -33,7 +33,8 @@ export interface Signing {
   link: OpenedLink;
   progress: Progress;
   fileName: string;
-  original: Bytes;
+  /** It may still be on its way, so that the page can be drawn meanwhile. */
+  original: Promise<Bytes>;
   terms: Terms;
   termsText: string;
   /** This signer's own, in reading order. */
@@ -78,11 +79,14 @@ export async function openSigning(
     row.termsEnc,
   );
   const terms = decodeTerms(termsText);
+  const original = encrypted.then((bytes) => decryptDocument(cipher, document, bytes));
+  // A failure is for whoever waits for it.
+  original.catch(() => null);
   return {
     link,
     progress: await progressOf(link, termsText, row),
     fileName: document.name,
-    original: await decryptDocument(cipher, document, await encrypted),
+    original,
     terms,
     termsText,
     fields: fieldsOfSeat(terms.fields, row.seat),
@@ -94,7 +98,7 @@ export async function sign(
   filled: Filled,
 ): Promise<Receipt> {
   // The receipt covers the terms, so they must name the very file that was shown.
-  if (hashFile(original) !== terms.fileHash) throw new DecryptionError('document to sign');
+  if (hashFile(await original) !== terms.fileHash) throw new DecryptionError('document to sign');
   const request = { ...requestOf(link), documentHash: hashTerms(termsText) };
   const seen = seatsSeen(terms, progress.earlier);
   return link.api.call(submitAnswers, {
@@ -163,5 +167,5 @@ export async function buildSignedCopy({ link, original, termsText }: Signing): P
     link.api.call(listReceiptKeys),
     import('./pdf/buildSignedPdf'),
   ]);
-  return buildSignedPdf(original, evidence, keys);
+  return buildSignedPdf(await original, evidence, keys);
 }

@@ -95,6 +95,13 @@ export function PdfPages({
   const width = Math.round(room * zoom);
   const place = useRef<Spot>();
   const [current, setCurrent] = useState(0);
+  // Fields and controls mean nothing on a blank sheet, and laying them out would hold up its picture.
+  const [drawn, setDrawn] = useState<PDFDocumentProxy>();
+  const isShowing = document !== undefined && drawn === document;
+  const onDrawn = useCallback(() => {
+    setDrawn(document);
+    loadRest?.();
+  }, [document, loadRest]);
 
   const look = useCallback(() => {
     const spot = scroller.current && middleOf(scroller.current, pages);
@@ -142,12 +149,14 @@ export function PdfPages({
                   replacing={replacing}
                   width={width}
                   scroller={scroller}
-                  onDrawn={loadRest}
+                  onDrawn={onDrawn}
                 >
-                  <PlacedAnswers answers={answers} page={index} pageSize={sizeOf(page)} />
-                  {overlay?.(index, sizeOf(page))}
+                  {isShowing && (
+                    <PlacedAnswers answers={answers} page={index} pageSize={sizeOf(page)} />
+                  )}
+                  {isShowing && overlay?.(index, sizeOf(page))}
                 </PdfPage>
-                {below && (
+                {isShowing && below && (
                   <div class="pdf-below" style={{ width: `${Math.min(width, room)}px` }}>
                     {below(index)}
                   </div>
@@ -156,7 +165,7 @@ export function PdfPages({
             ))}
         </div>
       </div>
-      {pages.length > 0 && (
+      {isShowing && (
         <div class="pdf-controls">
           {pageCount > 1 && (
             <span class="pdf-position">{text.position(current + 1, pageCount)}</span>

@@ -28,6 +28,7 @@ interface Props {
   /** Above the title, and beside it. */
   brand?: ComponentChildren;
   action?: ComponentChildren;
+  /** Until they come there is nothing to answer. */
   bytes: Bytes | undefined;
   replacing: Field[];
   filling: Filling;
@@ -86,10 +87,18 @@ export function Desk({
         <footer class="desk-bar" aria-label={text.bar.label}>
           {filling.current && <CheckboxLabels fields={[filling.current]} filling={filling} />}
           <p role="status">{awaitsTurn ? text.bar.awaitsTurn : status}</p>
-          <Button variant="plain" onClick={() => filling.open({ name: 'decline' })}>
+          <Button
+            variant="plain"
+            disabled={!pages.bytes}
+            onClick={() => filling.open({ name: 'decline' })}
+          >
             {text.bar.decline}
           </Button>
-          {!awaitsTurn && <Button onClick={filling.goOn}>{wayOn(filling)}</Button>}
+          {!awaitsTurn && (
+            <Button disabled={!pages.bytes} onClick={filling.goOn}>
+              {wayOn(filling)}
+            </Button>
+          )}
         </footer>
         <DeskDialog occasion={occasion} filling={filling} pageSizes={pageSizes} />
       </div>

@@ -1,5 +1,6 @@
 import { reportViewed } from '@glassine/core/api/contracts/signing';
 import { isApiError } from '@glassine/core/api/errors';
+import type { Bytes } from '@glassine/core/bytes';
 import { isTurnOf } from '@glassine/core/rules/signatureStatus';
 import { placeAnswers } from '@glassine/core/signatures/formats/placedAnswers';
 import type { Filled } from '@glassine/core/signatures/formats/submission';
@@ -22,12 +23,12 @@ import { useDraft } from './useDraft';
 import { useFilling } from './useFilling';
 
 /** Getting here took a code from the signer's mailbox, so a mail scanner never does. */
-function useViewReport({ link }: Signing): void {
-  const isPreview = previewing.value;
+function useViewReport({ link }: Signing, hasDocument: boolean): void {
+  const isViewed = hasDocument && !previewing.value;
   useEffect(() => {
     // If this is lost, signing or declining records the view.
-    if (!isPreview) link.api.call(reportViewed).catch(() => null);
-  }, [link, isPreview]);
+    if (isViewed) link.api.call(reportViewed).catch(() => null);
+  }, [link, isViewed]);
 }
 
 interface NoticeProps {
@@ -47,16 +48,18 @@ function NoticeDialog({ words, onCarryOn, onClose }: NoticeProps): JSX.Element {
 
 interface Props {
   signing: Signing;
+  /** Undefined while the document is on its way. */
+  bytes: Bytes | undefined;
   send: (answer: Answer) => Promise<void>;
 }
 
 /** The desk of someone who signs through their own link. */
-export function LinkDesk({ signing, send }: Props): JSX.Element {
+export function LinkDesk({ signing, bytes, send }: Props): JSX.Element {
   const { link, terms, fields, progress } = signing;
   const filling = useFilling(fields, useDraft(link, fields));
   const [wasOvertaken, setOvertaken] = useState(false);
   useDocumentTitle(terms.title.text);
-  useViewReport(signing);
+  useViewReport(signing, bytes !== undefined);
 
   const sender = senderOf(link);
   const role = roleOf(terms, progress.seat);
@@ -94,7 +97,7 @@ export function LinkDesk({ signing, send }: Props): JSX.Element {
         )}
         brand={<BrandMark />}
         action={<OriginalDownload signing={signing} look="icon" />}
-        bytes={signing.original}
+        bytes={bytes}
         replacing={replacingFields(terms)}
         filling={filling}
         occasion={{

@@ -1,4 +1,5 @@
 import { isApiError } from '@glassine/core/api/errors';
+import type { Bytes } from '@glassine/core/bytes';
 import {
   maySign,
   openSigning,
@@ -30,7 +31,7 @@ function Withdrawn(): JSX.Element {
   return <MessagePage icon={banOutline} tone="muted" title={title} body={body(senderOf(link))} />;
 }
 
-function OpenedRequest({ signing }: { signing: Signing }): JSX.Element {
+function OpenedRequest({ signing, bytes }: { signing: Signing; bytes?: Bytes }): JSX.Element {
   const [progress, setProgress] = useState<PageProgress | 'withdrawn'>(signing.progress);
   const [tracker] = useState(() => trackAnswer(signing));
   const refresh = (): Promise<void> =>
@@ -45,7 +46,7 @@ function OpenedRequest({ signing }: { signing: Signing }): JSX.Element {
 
   if (progress === 'withdrawn') return <Withdrawn />;
   return maySign(progress) ? (
-    <LinkDesk signing={{ ...signing, progress }} send={send} />
+    <LinkDesk signing={{ ...signing, progress }} bytes={bytes} send={send} />
   ) : (
     <Outcome signing={signing} progress={progress} />
   );
@@ -53,13 +54,12 @@ function OpenedRequest({ signing }: { signing: Signing }): JSX.Element {
 
 export function SignPage(): JSX.Element {
   const link = useLink();
-  const {
-    value: signing,
-    error,
-    retry,
-  } = useAsync(useCallback(() => openSigning(link, takeFetched()), [link]));
-  if (signing) return <OpenedRequest signing={signing} />;
-  if (!error) return <LoadingPage />;
+  const opening = useAsync(useCallback(() => openSigning(link, takeFetched()), [link]));
+  const { value: signing, retry } = opening;
+  const original = useAsync(useCallback(async () => signing?.original, [signing]));
+  const error = opening.error ?? original.error;
+  if (!error)
+    return signing ? <OpenedRequest signing={signing} bytes={original.value} /> : <LoadingPage />;
   if (isWithdrawal(error)) return <Withdrawn />;
   return <FailurePage title={text.failed} error={error} retry={retry} />;
 }
