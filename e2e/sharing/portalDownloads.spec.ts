@@ -15,6 +15,7 @@ import {
   TITLE,
   zipHashes,
 } from '../support/portal';
+import { swallow } from '../uploads/support';
 
 test('a client downloads one original, everything, and their favourites at web size', async ({
   page,
@@ -101,6 +102,23 @@ test('a streamed ZIP can be cancelled, never looks complete when damaged, and re
   await expect(heading(page, 'Download complete')).toBeVisible();
   expect(zipHashes(zip.bytes)).toEqual({ [scan.name]: sha256(scan.bytes) });
   expect(fates).toEqual([]);
+});
+
+test('a file’s later ranges are asked for without waiting for each other', async ({
+  page,
+  server,
+}) => {
+  const { url } = await galleryOf(server, [{ name: 'Scan.psd', bytes: randomBytes(8 * MB) }]);
+  // At the server, since a route in the browser would turn off the cache that lines them up.
+  const letThrough = swallow(server, /\/original$/, 1);
+  let ranges = 0;
+  server.app.server.on('request', (request) => request.headers.range && ranges++);
+
+  await page.goto(url);
+  await button(page, 'Download').click();
+  await button(page, 'Download ZIP').click();
+  await expect.poll(() => ranges).toBe(4);
+  letThrough();
 });
 
 test('a browser that cannot stream gets numbered ZIPs', async ({ anotherBrowser, server }) => {
