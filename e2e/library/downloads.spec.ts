@@ -8,6 +8,7 @@ import { interceptFromStart } from '../support/failures';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/library';
 import { openLibraryOf } from '../support/viewer';
+import { swallow } from '../uploads/support';
 
 /** Large enough to be streamed to disk by the service worker. */
 const LARGE_BYTES = 34_000_000;
@@ -67,4 +68,20 @@ test('a download that is cancelled or damaged never looks complete', async ({ pa
   );
   await expect(page.getByText('The download didn’t finish.')).toBeVisible();
   expect(await damaged.failure()).not.toBeNull();
+});
+
+test('a file’s later ranges are asked for without waiting for each other', async ({
+  page,
+  server,
+}) => {
+  await openLibraryOf(page, server, [{ name: 'Rushes.bin', bytes: randomBytes(8_000_000) }]);
+  // At the server, since a route in the browser would turn off the cache that lines them up.
+  const letThrough = swallow(server, /\/original$/, 1);
+  let ranges = 0;
+  server.app.server.on('request', (request) => request.headers.range && ranges++);
+
+  await button(page, 'Rushes.bin').click({ button: 'right' });
+  await page.getByRole('menuitem', { name: 'Download' }).click();
+  await expect.poll(() => ranges).toBe(4);
+  letThrough();
 });

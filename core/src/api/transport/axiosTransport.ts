@@ -27,8 +27,10 @@ export const axiosTransport: Transport = {
   },
   bytes: (request) =>
     untilSilent(request.signal, async (signal, heard) => {
+      // Through its cache, Chromium sends each range of a file only once the last has been answered.
+      const headers = { ...request.headers, 'cache-control': 'no-cache' };
       const { status, data } = await axios.request<ArrayBuffer>({
-        ...toConfig({ ...request, signal }),
+        ...toConfig({ ...request, headers, signal }),
         responseType: 'arraybuffer',
         onDownloadProgress: heard,
       });
