@@ -2,7 +2,7 @@
 import { openVault } from '@glassine/core/accounts/vault';
 import { saveReplyDraft } from '@glassine/core/activity/savedReplyDrafts';
 import type { TaskDevice } from '@glassine/core/background/tasks';
-import { toBase64, type Bytes } from '@glassine/core/bytes';
+import type { Bytes } from '@glassine/core/bytes';
 import { MINUTE } from '@glassine/core/clock';
 import { newSeed } from '@glassine/core/crypto/formSeed';
 import { Exporter } from '@glassine/core/exporting/exporter';
@@ -14,7 +14,7 @@ import { syncJournal } from '@glassine/core/restoring/journal';
 import { pickDocument, startFrom } from '@glassine/core/signatures/draft';
 import { requestIdOf } from '@glassine/core/signatures/inPerson/release';
 import { openReleaseStore } from '@glassine/core/signatures/inPerson/releaseStore';
-import { saveRun } from '@glassine/core/signatures/inPerson/run';
+import { keepCopyOpen, saveRun } from '@glassine/core/signatures/inPerson/run';
 import { saveDraft } from '@glassine/core/signatures/savedDrafts';
 import { TiedFolders } from '@glassine/core/uploads/folders/tiedFolders';
 import { placeUploads } from '@glassine/core/uploads/galleries/placeUploads';
@@ -29,6 +29,7 @@ import { draftGallery } from '../testing/sharing';
 import { drawAgreement } from '../testing/signaturesDocuments';
 import { createManualClock } from '../testing/uploadsClock';
 import { galleryDevice, photoAt } from '../testing/uploadsGallery';
+import { encodeStore } from './recording';
 import { idOf, type Studio } from './studio';
 
 /** Each of a device's stores, and the folder that it exports to, as base 64 by key. */
@@ -62,6 +63,7 @@ async function signOffline(
   await saveRun(vault, run);
   const release = await signRelease(run, { name: 'Luca Ferrante' });
   await openReleaseStore(account, memoryStore(releases)).save(requestIdOf(release), release);
+  await keepCopyOpen(vault, requestIdOf(release));
 
   const pdf = sourceFromBytes('Licence.pdf', '', await drawAgreement('Licence'));
   const { values, fields } = startFrom(undefined, ['press@exam']);
@@ -109,7 +111,7 @@ export async function fillPhone(studio: Studio): Promise<RecordedPhone> {
   await uploadBrunch(studio, device);
   await saveReplyDraft(device.vault, 'thread', { text: 'Half a rep', seed: newSeed(primitives) });
   await syncJournal(account, device.vault);
-  const encoded = (held: Map<string, Bytes>): Record<string, string> =>
-    Object.fromEntries([...held].map(([key, bytes]) => [key, toBase64(bytes)]));
-  return Object.fromEntries(Object.entries(stores).map(([name, held]) => [name, encoded(held)]));
+  return Object.fromEntries(
+    Object.entries(stores).map(([name, held]) => [name, encodeStore(held)]),
+  );
 }

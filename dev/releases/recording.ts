@@ -5,6 +5,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 
 import type { Account } from '@glassine/core/accounts/account';
 import { recoverAccount, unlockOnServer } from '@glassine/core/accounts/keys';
 import { getProfile } from '@glassine/core/api/contracts/accounts';
+import { fromBase64, toBase64, type Bytes } from '@glassine/core/bytes';
 import { currentRendition } from '@glassine/core/crypto/renditions';
 import { isFile, type Item } from '@glassine/core/library/item';
 import type { OpenWorkspace } from '@glassine/core/workspaces/openWorkspace';
@@ -44,6 +45,12 @@ export const releasesWith = (file: string): string[] =>
 
 export const readRecorded = <Value>(release: string, file: string): Value =>
   JSON.parse(readFileSync(pathOf(release, file), 'utf8')) as Value;
+
+export const encodeStore = (held: Map<string, Bytes>): Record<string, string> =>
+  Object.fromEntries([...held].map(([key, bytes]) => [key, toBase64(bytes)]));
+
+export const decodeStore = (encoded: Record<string, string>): Map<string, Bytes> =>
+  new Map(Object.entries(encoded).map(([key, text]) => [key, fromBase64(text)]));
 
 async function describeItem(open: OpenWorkspace, item: Item): Promise<object> {
   const { id, kind, parentId, record, createdAt, deletedAt, deletedWithId, isHeld } = item;

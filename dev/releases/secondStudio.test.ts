@@ -5,10 +5,9 @@ import { getProfile } from '@glassine/core/api/contracts/accounts';
 import { listHidden } from '@glassine/core/api/contracts/audiences';
 import { readOwnPicks } from '@glassine/core/api/contracts/clientActions';
 import { listArrivals } from '@glassine/core/api/contracts/requests';
-import { getPause } from '@glassine/core/api/contracts/restoring';
+import { getPause, listPlacings } from '@glassine/core/api/contracts/restoring';
 import * as review from '@glassine/core/api/contracts/reviewVisits';
 import { loadBrand } from '@glassine/core/brand/brand';
-import { fromBase64 } from '@glassine/core/bytes';
 import { HOUR, MINUTE } from '@glassine/core/clock';
 import { currentRendition } from '@glassine/core/crypto/renditions';
 import { Exporter } from '@glassine/core/exporting/exporter';
@@ -18,7 +17,7 @@ import { loadPresets } from '@glassine/core/presets/presets';
 import { openInvitation } from '@glassine/core/requests/drop';
 import { resume } from '@glassine/core/restoring/pause';
 import { openReleaseStore } from '@glassine/core/signatures/inPerson/releaseStore';
-import { loadRun } from '@glassine/core/signatures/inPerson/run';
+import { loadRun, openCopyIds } from '@glassine/core/signatures/inPerson/run';
 import { uploadRelease } from '@glassine/core/signatures/inPerson/uploadRelease';
 import { verifySignedPdf } from '@glassine/core/signatures/pdf/verifySignedPdf';
 import { loadDraft } from '@glassine/core/signatures/savedDrafts';
@@ -45,7 +44,13 @@ import { readBack } from '../testing/uploads';
 import { createManualClock } from '../testing/uploadsClock';
 import { galleryDevice, photoAt } from '../testing/uploadsGallery';
 import { keyedBy, startFrom } from './playback';
-import { describeLibrary, readRecorded, releasesWith, signInWithPhrase } from './recording';
+import {
+  decodeStore,
+  describeLibrary,
+  readRecorded,
+  releasesWith,
+  signInWithPhrase,
+} from './recording';
 
 // `fillSecondStudio.ts` and `fillPhone.ts` tell what happened.
 describe.each(releasesWith('secondStudio.json'))('the second studio recorded in %s', (release) => {
@@ -75,7 +80,11 @@ describe.each(releasesWith('secondStudio.json'))('the second studio recorded in 
       const cover = open.library.get(idOf('IMG_1.jpg'));
       expect(cover).toMatchObject({
         record: { credits: { creator: 'Iris Fern', copyright: '© Fern Studio' } },
-        studio: { camera: { serial: '0421' }, marks: { stars: 4, keywords: ['veil'] } },
+        studio: {
+          camera: { serial: '0421' },
+          marks: { stars: 4, keywords: ['veil'] },
+          exportedFrom: { name: '5O0A0412.CR3', isFormer: true },
+        },
       });
       expect(Object.keys(cover.pictures).sort().join(' ')).toBe(
         'cover marked-cover marked-preview marked-thumbnail preview thumbnail',
@@ -216,13 +225,7 @@ describe.each(releasesWith('secondStudio.json'))('the second studio recorded in 
   });
 
   describe('carries on, with its phone', () => {
-    const held = (store) =>
-      new Map(
-        Object.entries(readRecorded(release, 'phone.json')[store]).map(([key, text]) => [
-          key,
-          fromBase64(text),
-        ]),
-      );
+    const held = (store) => decodeStore(readRecorded(release, 'phone.json')[store]);
     let phone;
     startFrom(release, openStudio);
     beforeAll(async () => {
@@ -238,6 +241,11 @@ describe.each(releasesWith('secondStudio.json'))('the second studio recorded in 
       const { restoredAt } = await owner.api.call(getPause);
       await resume(phone, { restoredAt, exceptIds: [] });
       expect(await namesSeen(await visit(server, urlOf('tables')))).toEqual(['IMG_2.jpg']);
+      const ofWorkspace = { params: { id: recorded.workspaceId }, query: {} };
+      const { placings } = await owner.api.call(listPlacings, ofWorkspace);
+      expect(placings.filter(({ to }) => to === 'version')).toMatchObject([
+        { photos: [{ id: idOf('IMG_2.jpg'), fileId: idOf('IMG_2-Edit.jpg') }] },
+      ]);
       open = await openWorkspace(owner, recorded.workspaceId);
     });
 
@@ -252,6 +260,7 @@ describe.each(releasesWith('secondStudio.json'))('the second studio recorded in 
     test('a waiting release goes up, and its run takes another signer', async () => {
       const releases = openReleaseStore(owner, memoryStore(held('releases')));
       const [id] = await releases.ids();
+      expect(await openCopyIds(phone.vault)).toEqual([id]);
       await releases.upload(id, (waiting) => uploadRelease(owner, open.workspace, waiting));
       await settleAndRead(open, { id });
       await signInPerson(open, await loadRun(phone.vault), { name: 'Noor Haddad' });

@@ -27,14 +27,37 @@ export async function signInByCode(
   return api.call(accounts.verifyEmailSignIn, { body: { email, code, device } });
 }
 
+export function lockedAccount(
+  service: Service,
+  { token, profile }: accounts.SignedIn,
+): LockedAccount {
+  return { userId: profile.id, email: profile.email, api: apiFor(service, token), primitives };
+}
+
+export const tokenOf = ({ api }: LockedAccount): string =>
+  String(api.headers().authorization).replace('Bearer ', '');
+
 /** A session that has proved its mailbox and nothing more. */
 export async function signInLocked(
   service: Service,
   email = newEmail(),
   device?: accounts.DeviceLabel,
 ): Promise<LockedAccount> {
-  const { token, profile } = await signInByCode(service, email, device);
-  return { userId: profile.id, email: profile.email, api: apiFor(service, token), primitives };
+  return lockedAccount(service, await signInByCode(service, email, device));
+}
+
+/** What follows a first sign-in, up to a saved Emergency Kit. */
+export async function setUpKeys(
+  service: Service,
+  signedIn: accounts.SignedIn,
+  phrase?: string,
+): Promise<Account> {
+  const entropy = phrase === undefined ? undefined : readPhrase(phrase);
+  const { account, stored } = await makeAccountKeys(lockedAccount(service, signedIn), entropy);
+  await account.api.call(accounts.putAccountKeys, { body: stored });
+  await unlockOnServer(account);
+  await account.api.call(accounts.confirmKit);
+  return account;
 }
 
 /** A new, unlocked account whose Emergency Kit is saved. It has no workspace yet. */
@@ -44,11 +67,7 @@ export async function signUp(
   displayName?: string,
   phrase?: string,
 ): Promise<Account> {
-  const entropy = phrase === undefined ? undefined : readPhrase(phrase);
-  const { account, stored } = await makeAccountKeys(await signInLocked(service, email), entropy);
-  await account.api.call(accounts.putAccountKeys, { body: stored });
-  await unlockOnServer(account);
-  await account.api.call(accounts.confirmKit);
+  const account = await setUpKeys(service, await signInByCode(service, email), phrase);
   if (displayName) await account.api.call(accounts.updateProfile, { body: { displayName } });
   return account;
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { Account } from '@glassine/core/accounts/account';
+import { tokenOf } from './accounts';
 import { startTestServer, type TestServer } from './server';
 
 interface Plan {
@@ -14,8 +15,7 @@ export async function serveToJest(prepare: (server: TestServer) => Promise<Plan>
   const server = await startTestServer();
   try {
     const { account, report, ...rest } = await prepare(server);
-    const { api, userId, email, keys } = account;
-    const token = String(api.headers().authorization).replace('Bearer ', '');
+    const { userId, email, keys } = account;
     process.on(
       'message',
       (about: string) => void report?.(about).then((answer) => process.send?.(answer)),
@@ -23,7 +23,7 @@ export async function serveToJest(prepare: (server: TestServer) => Promise<Plan>
     process.send?.({
       ...rest,
       serverUrl: server.url,
-      session: { token, userId, email },
+      session: { token: tokenOf(account), userId, email },
       secret: [...keys.secret],
     });
     await released;

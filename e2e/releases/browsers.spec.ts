@@ -4,6 +4,7 @@ import {
   releasesWith,
   serveRecording,
   signInWithPhrase,
+  type Access,
   type RecordedStudio,
 } from '../../dev/releases/recording';
 import { openWorkspace } from '../../dev/testing/library';
@@ -12,9 +13,11 @@ import { readBack } from '../../dev/testing/uploads';
 import { BUILT_PAGES, expect, test as base } from '../support/fixtures';
 import { folderCard } from '../support/library';
 import { button, drawnWidths, tile, viewer } from '../support/portal';
+import { phoneWithSheet } from '../support/shareSheet';
 import { tab } from '../support/sharing';
 import { expectUploaded, uploadTray } from '../support/uploads';
 import { chooseAgain, partsReceived } from '../uploads/support';
+import { firstComment, firstPick, handTo, tagging } from './family';
 import { plantStorage, stalledFilm, TALL_WINDOW } from './support';
 
 const OWNER = 'mara@studio.example';
@@ -132,5 +135,42 @@ for (const release of releasesWith('reviewer.json')) {
         { text: 'Pinned with no signal', pin: 1, mark: near(3000, 6000) },
         { text: 'And this', pin: 2, mark: near(7000, 4000) },
       ]);
+  });
+}
+
+for (const release of releasesWith('family.json')) {
+  const test = testOn(release);
+
+  test(`the shared phone recorded in ${release} has everyone’s work`, async ({
+    server,
+    anotherBrowser,
+  }) => {
+    const { links, signatures } = readRecorded<Access>(release, 'looseEnds.json');
+    const { page } = await phoneWithSheet(anotherBrowser, { viewport: TALL_WINDOW });
+    const open = async (url: string) => {
+      await page.goto(`${server.url}/health`);
+      await page.goto(url.replace(/^http:..[^/]+/, server.url));
+    };
+    await page.clock.setSystemTime(server.clock.now());
+    await plantStorage(page, server.url, readRecorded(release, 'family.json'));
+
+    const sending = page.waitForResponse('**/visit/actions');
+    await open(links.family.url);
+    expect(await (await sending).json()).toMatchObject({ refused: [] });
+    await expect(firstPick(page)).toHaveAccessibleName('Pick for Prints');
+    await expect(firstPick(page)).toHaveAttribute('aria-pressed', 'true');
+    await expect(await firstComment(page)).toHaveValue('Ben was typing');
+
+    await open(links.family.url);
+    await handTo(page, 'Ana');
+    await expect(await firstComment(page)).toHaveValue('Ana was typing');
+
+    await open(links.family.url);
+    await button(page, 'Download').click();
+    await expect(page.getByText('10 of 12 already saved')).toBeVisible();
+
+    await open(signatures.release.urls[0]);
+    await expect(tagging(page)).toBeChecked();
+    await expect(button(page, 'Name: Ana Silva')).toBeVisible();
   });
 }

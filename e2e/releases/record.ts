@@ -1,6 +1,7 @@
 // `npm run record-release` keeps what this version stores, so that later versions must open it.
 import { getProfile } from '@glassine/core/api/contracts/accounts';
 import type { Page } from '@playwright/test';
+import { fillLooseEnds } from '../../dev/releases/fillLooseEnds';
 import { fillPhone } from '../../dev/releases/fillPhone';
 import { fillSecondStudio } from '../../dev/releases/fillSecondStudio';
 import { fillStudio, leaveWorkUnfinished } from '../../dev/releases/fillStudio';
@@ -11,27 +12,33 @@ import {
   type RecordedStudio,
 } from '../../dev/releases/recording';
 import type { Studio } from '../../dev/releases/studio';
+import { startLoopbackIdentity, type LoopbackIdentity } from '../../dev/standIns/loopbackIdentity';
 import { drawPhoto } from '../../dev/testing/pictures';
 import type { TestServer } from '../../dev/testing/server';
 import manifest from '../../package.json' with { type: 'json' };
 import { giveName } from '../support/activity';
-import { expect, test } from '../support/fixtures';
+import { expect, test as base } from '../support/fixtures';
 import { folderCard, untilIndexSaved } from '../support/library';
 import { button, tile, viewer } from '../support/portal';
 import { markAt } from '../support/review';
 import { enterPhrase, signInByEmail, trustBrowser } from '../support/signIn';
 import { pickFiles, uploadTray } from '../support/uploads';
 import { fileRows, onDisk, partsReceived, swallow } from '../uploads/support';
+import { recordFamily } from './family';
 import { allowKeyExport, readStorage, stalledFilm, TALL_WINDOW } from './support';
 
-/** Only release 1.0 wrote the last. The others are still as it made them. */
-const MAY_BE_EMPTY = [
-  'identities',
-  'revoked_sessions',
-  'sign_in_attempts',
-  'stopped_uploads',
-  'replaced_files',
-];
+/** Only release 1.0 wrote to it. */
+const MAY_BE_EMPTY = ['replaced_files'];
+
+const test = base.extend<{ providers: LoopbackIdentity }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern.
+  providers: async ({}, use) => {
+    const providers = await startLoopbackIdentity();
+    await use(providers);
+    await providers.close();
+  },
+  adapters: ({ providers }, use) => use({ identity: providers.identity }),
+});
 
 /** A trusted browser with an index, pictures, and a batch of which one file of two has arrived. */
 async function recordOwner(page: Page, { server, open, access }: Studio) {
@@ -123,7 +130,7 @@ async function emptyTables({ pool }: TestServer): Promise<string[]> {
   return empty.filter((name) => !MAY_BE_EMPTY.includes(name));
 }
 
-test(`record release ${manifest.version}`, async ({ server, page, anotherBrowser }) => {
+test(`record release ${manifest.version}`, async ({ server, providers, page, anotherBrowser }) => {
   test.slow();
   server.clock.advance(RECORDING_DAY - server.clock.now());
   const second = await fillSecondStudio(server);
@@ -132,6 +139,8 @@ test(`record release ${manifest.version}`, async ({ server, page, anotherBrowser
   const owner = await recordOwner(page, studio);
   const client = await recordClient(await anotherBrowser({ viewport: TALL_WINDOW }), studio);
   const reviewer = await recordReviewer(await anotherBrowser({ viewport: TALL_WINDOW }), second);
+  const looseEnds = await fillLooseEnds(server, providers);
+  const family = await recordFamily(anotherBrowser, server, looseEnds);
   await leaveWorkUnfinished(studio);
   await server.jobsDone();
 
@@ -142,5 +151,7 @@ test(`record release ${manifest.version}`, async ({ server, page, anotherBrowser
     'secondStudio.json': await describeStudio(second),
     'phone.json': phone,
     'reviewer.json': reviewer,
+    'looseEnds.json': looseEnds,
+    'family.json': family,
   });
 });

@@ -5,6 +5,7 @@ import { deviceSecret } from '@glassine/core/crypto/accountKeys';
 import { label } from '@glassine/core/crypto/labels';
 import { newKey } from '@glassine/core/crypto/random';
 import type { Page } from '@playwright/test';
+import { tokenOf } from '../../dev/testing/accounts';
 import { primitives } from '../../dev/testing/primitives';
 
 interface Trust {
@@ -32,7 +33,6 @@ async function plantTrust({ sessionKey, session, rawKey, wrapped }: Trust) {
 /** Opens the app at `path`, unlocked, in the same session as `account`. It stays so on reload. */
 export async function openApp(page: Page, account: Account, path = '/') {
   const { api, userId, email, keys } = account;
-  const token = String(api.headers().authorization).replace('Bearer ', '');
   const rawKey = newKey(primitives);
   const key = createHmac('sha256', rawKey).update(label('browser key', userId)).digest();
   const wrapped = await deviceSecret.seal(primitives, new Uint8Array(key), userId, keys.secret);
@@ -40,7 +40,7 @@ export async function openApp(page: Page, account: Account, path = '/') {
   await page.goto(`${api.baseUrl}/health`);
   await page.evaluate(plantTrust, {
     sessionKey: SAVED_SESSION_KEY,
-    session: { token, userId, email },
+    session: { token: tokenOf(account), userId, email },
     rawKey: [...rawKey],
     wrapped,
   });

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { makeAccountKeys, proveKey, unlockOnServer } from '@glassine/core/accounts/keys';
 import {
   deleteAccount,
@@ -9,7 +9,6 @@ import {
   listProviders,
   PROVIDERS,
   signInWith,
-  startRelay,
   type Provider,
 } from '@glassine/core/api/contracts/accountsIdentity';
 import { exportJWK, generateKeyPair, UnsecuredJWT, decodeJwt } from 'jose';
@@ -17,6 +16,7 @@ import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startLoopbackIdentity } from '../../../dev/standIns/loopbackIdentity';
 import { newEmail, signUp } from '../../../dev/testing/accounts';
 import { primitives } from '../../../dev/testing/primitives';
+import { beginRelay, newNonce, postBack, VERIFIER } from '../../../dev/testing/providers';
 import { startTestServer } from '../../../dev/testing/server';
 import { apiFor } from '../../../dev/testing/service';
 import { identityEnvironment, identityFromEnvironment } from '../adapters/identity/environment';
@@ -26,22 +26,9 @@ const server = await startTestServer({ adapters: { identity: loopback.identity }
 afterAll(() => Promise.all([server.close(), loopback.close()]));
 
 const api = apiFor(server);
-const verifier = 'a-verifier-that-only-this-device-knows-0123456789';
-const challenge = createHash('sha256').update(verifier).digest('base64url');
-
-function begin(provider: Provider, returnTo = 'glassine://signed-in') {
-  const query = { redirect_uri: returnTo, state: 'appState', code_challenge: challenge };
-  return fetch(api.url(startRelay, { params: { provider }, query }), { redirect: 'manual' });
-}
-
-async function newNonce(provider: Provider) {
-  return String(
-    new URL(String((await begin(provider)).headers.get('location'))).searchParams.get('nonce'),
-  );
-}
 
 async function tokenFor(provider: Provider, claims: object = {}) {
-  const nonce = await newNonce(provider);
+  const nonce = await newNonce(server, provider);
   return loopback.signToken(provider, {
     sub: randomUUID(),
     email: newEmail(),
@@ -51,16 +38,7 @@ async function tokenFor(provider: Provider, claims: object = {}) {
   });
 }
 
-async function postBack(provider: Provider, fields: Record<string, string>) {
-  const request = {
-    method: 'POST',
-    body: new URLSearchParams(fields),
-    redirect: 'manual',
-  } as const;
-  return (await fetch(`${server.url}/auth/${provider}/callback`, request)).headers.get('location');
-}
-
-const signIn = (provider: Provider, idToken: string, proof = verifier): Promise<any> =>
+const signIn = (provider: Provider, idToken: string, proof = VERIFIER): Promise<any> =>
   api.call(signInWith[provider], { body: { idToken, verifier: proof } });
 
 const REFUSED = { status: 401, code: 'sign_in_failed' };
@@ -142,20 +120,22 @@ test('asks for a code when Google does not run the mailbox', async () => {
 });
 
 test('the relay returns only to the app, and passes on that someone backed out', async () => {
-  expect((await begin('apple', 'https://elsewhere.example/signed-in')).status).toBe(400);
-  const fields = { state: await newNonce('apple'), error: 'user_cancelled_authorize' };
-  expect(await postBack('apple', fields)).toBe(
+  expect((await beginRelay(server, 'apple', 'https://elsewhere.example/signed-in')).status).toBe(
+    400,
+  );
+  const fields = { state: await newNonce(server, 'apple'), error: 'user_cancelled_authorize' };
+  expect(await postBack(server, 'apple', fields)).toBe(
     'glassine://signed-in#state=appState&error=access_denied',
   );
 });
 
 test('takes the name from Apple’s form, and revokes Apple’s grant with the account', async () => {
-  const nonce = await newNonce('apple');
+  const nonce = await newNonce(server, 'apple');
   const idToken = await tokenFor('apple', { nonce });
   const user = JSON.stringify({ name: { firstName: 'Zoë', lastName: 'Ōta' } });
-  expect(await postBack('apple', { state: nonce, id_token: idToken, code: 'grant', user })).toBe(
-    `glassine://signed-in#state=appState&id_token=${idToken}`,
-  );
+  expect(
+    await postBack(server, 'apple', { state: nonce, id_token: idToken, code: 'grant', user }),
+  ).toBe(`glassine://signed-in#state=appState&id_token=${idToken}`);
   const { token, profile } = await signIn('apple', idToken);
   expect(profile.displayName).toBe('Zoë Ōta');
 
