@@ -14,11 +14,7 @@ const shared = {
   hookTimeout: 300_000,
   expect: { poll: { timeout: 60_000 } },
   setupFiles: 'dev/testing/seedProperties.ts',
-  env: {
-    AWS_EC2_METADATA_DISABLED: 'true',
-    // It warns that later releases than the pinned one drop Node 20.
-    AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true',
-  },
+  env: { AWS_EC2_METADATA_DISABLED: 'true' },
   experimental: { fsModuleCache: true },
 };
 

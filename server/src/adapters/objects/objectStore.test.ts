@@ -1,3 +1,4 @@
+import { execFile } from 'node:child_process';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -6,6 +7,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 import {
   CreateBucketCommand,
   DeleteBucketCommand,
@@ -179,6 +181,16 @@ test('an upload that the bucket cuts off is thrown, and not written to the conso
   const putting = storeAt(bucket).put('ab.1', Readable.from([randomBytes(10)]), 10);
   await expect(putting.finally(() => bucket.close())).rejects.toThrow();
   expect(warn).not.toHaveBeenCalled();
+});
+
+test('opening a bucket prints no notice about Node’s version', async () => {
+  const open = `import { createS3Client } from './s3Objects.ts'; createS3Client({ region: 'a' });`;
+  const { stderr } = await promisify(execFile)(
+    process.execPath,
+    ['--import=tsx', '--input-type=module', '--eval', open],
+    { cwd: import.meta.dirname, env: {} },
+  );
+  expect(stderr).toBe('');
 });
 
 test('the disk store refuses a key that would leave its folder', async () => {

@@ -22,6 +22,8 @@ const ignore = (): void => undefined;
 
 export function createS3Client(settings: S3Settings): S3Client {
   const { endpoint, region, accessKeyId, secretAccessKey } = settings;
+  // It would warn, outside our log, that releases later than the pinned one drop Node 20.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED ??= 'true';
   // Each transfer holds a socket for as long as its device takes, so a cap would queue them.
   const agent = { keepAlive: true, maxSockets: Infinity };
   return new S3Client({
