@@ -45,3 +45,8 @@ export const chromiumOptions = {
     `--disable-features=${UNWANTED_FEATURES.join()}`,
   ],
 };
+
+/** Chromium without its windows and profiles, which opens a page for less. A setting comes first. */
+export const headlessShell = process.env.CHROMIUM_PATH
+  ? null
+  : which.sync('chromium-headless-shell', { nothrow: true });
