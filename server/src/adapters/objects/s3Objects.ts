@@ -7,6 +7,7 @@ import {
   paginateListObjectsV2,
 } from '@aws-sdk/client-s3';
 import { MINUTE, SECOND } from '@glassine/core/clock';
+import { ignoreFailure } from '@glassine/core/pacing';
 import { LostObjectError, StoreFullError, requireSize, type ObjectStore } from './objectStore';
 import { s3Deleting } from './s3Deleting';
 
@@ -17,8 +18,6 @@ export interface S3Settings {
   accessKeyId: string;
   secretAccessKey: string;
 }
-
-const ignore = (): void => undefined;
 
 export function createS3Client(settings: S3Settings): S3Client {
   const { endpoint, region, accessKeyId, secretAccessKey } = settings;
@@ -32,7 +31,12 @@ export function createS3Client(settings: S3Settings): S3Client {
     credentials: { accessKeyId, secretAccessKey },
     forcePathStyle: true,
     // Without one the SDK writes to the console. Its failures are thrown, and logged by our callers.
-    logger: { debug: ignore, info: ignore, warn: ignore, error: ignore },
+    logger: {
+      debug: ignoreFailure,
+      info: ignoreFailure,
+      warn: ignoreFailure,
+      error: ignoreFailure,
+    },
     // Trailing checksums are not understood by every S3-compatible store.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
