@@ -9,6 +9,7 @@ import { namesSeen } from '../../dev/testing/sharingStudio';
 import { uploadFiles } from '../../dev/testing/uploads';
 import { openApp } from '../support/accounts';
 import { giveName } from '../support/activity';
+import { answerInstead, interceptFromStart, UNAVAILABLE } from '../support/failures';
 import { expect, test } from '../support/fixtures';
 import { choose } from '../support/library';
 import {
@@ -44,12 +45,17 @@ test('a folder of retouched photos reaches the client’s open page, and the ZIP
   await button(client, 'Send 2 photos').click();
   await button(client.getByRole('dialog', { name: 'Selection sent' }), 'Close').click();
 
+  await interceptFromStart(page);
   await openApp(page, studio.account, `/gallery/${gallery.id}/activity`);
   await expect(button(page, 'Review selection')).toBeVisible();
   await button(page, 'More').click();
   await choose(page, 'Add retouched versions');
   await page.getByRole('checkbox', { name: 'Finals' }).click();
   await button(page, 'Choose 1 item').click();
+  const recover = await answerInstead(page, /\/galleries\/[^/]+$/);
+  await button(page, 'Replace 2 photos').click();
+  await expect(page.getByText(UNAVAILABLE)).toBeVisible();
+  await recover();
   await button(page, 'Replace 2 photos').click();
 
   await expect(button(tile(client, edits[1]!.name), 'Favourite')).toHaveAttribute(

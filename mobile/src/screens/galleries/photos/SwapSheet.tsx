@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { CheckboxFace } from '../../../components/controls/Checkbox';
 import { Banner } from '../../../components/feedback/Banner';
+import { toast } from '../../../components/feedback/toast';
+import { useSubmit } from '../../../components/form/useSubmit';
 import { Icon } from '../../../components/Icon';
 import { List } from '../../../components/List';
 import { Sheet } from '../../../components/sheet/Sheet';
@@ -12,7 +14,6 @@ import { useClosing } from '../../../components/sheet/useClosing';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useAttempt } from '../../../state/useAttempt';
 import { radius, space } from '../../../theme';
 import { selectionOf, toggled } from '../../library/selection';
 import { Thumbnail } from '../../previews/Thumbnail';
@@ -54,16 +55,20 @@ function PairRow(props: { pair: SwapPair; isTicked: boolean; onPress(): void }):
 /** Shows each photo beside the file that would replace it, and lets any pair be left out. */
 export function SwapSheet({ photos, swap }: { photos: Photos; swap: ProposedSwap }): ReactNode {
   const { t } = useTranslation('galleries', { keyPrefix: 'retouched' });
-  const attempt = useAttempt();
   const makeSwap = useSwap(photos);
   const closing = useClosing(() => photos.setOpenStep(null));
   const [leftOut, setLeftOut] = useState(selectionOf([]));
   const pairs = swap.pairs.filter(({ old }) => !leftOut.ids.has(old.id));
   const [unmatched] = swap.unmatched;
+  const saving = useSubmit(() => makeSwap({ ...swap, pairs }), {
+    onSuccess: closing.onClose,
+    onError: toast.error,
+  });
 
   function replace(): void {
-    closing.onClose();
-    attempt(() => makeSwap({ ...swap, pairs }));
+    // Copying can take minutes, and the upload tray shows it.
+    if (swap.needsCopying) closing.onClose();
+    void saving.submit();
   }
 
   const notes = (
@@ -91,7 +96,8 @@ export function SwapSheet({ photos, swap }: { photos: Photos; swap: ProposedSwap
       footer={
         <Button
           label={t('confirm', { count: pairs.length })}
-          disabled={pairs.length === 0 || !closing.visible}
+          busy={saving.isPending}
+          disabled={pairs.length === 0}
           onPress={replace}
         />
       }
