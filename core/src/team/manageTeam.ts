@@ -69,7 +69,10 @@ async function rewrite(
   edit: Edit | undefined,
   send: (rosters: RosterChange[]) => Promise<unknown>,
 ): Promise<void> {
-  await retryIfStale(async () => send(await planRosters(account, await loadTeam(account), edit)));
+  await retryIfStale(async () => {
+    const team = await loadTeam(account, { needsRosters: edit?.rotatesAll });
+    return send(await planRosters(account, team, edit));
+  });
 }
 
 function putRosters(account: Account, edit?: Edit, decisions?: LinkDecision[]): Promise<void> {

@@ -109,12 +109,12 @@ async function openTeammate(
     : { ...joined, status: 'member', access: accessOf(rosters, person.userId) };
 }
 
-/** The account's own team, decrypted. */
-export function loadTeam(account: Account): Promise<Team> {
+/** The account's own team, decrypted. Someone who has always worked alone gets rosters only by asking. */
+export function loadTeam(account: Account, { needsRosters = false } = {}): Promise<Team> {
   return retryIfStale(async () => {
     const rows = await account.api.call(getTeam);
     const worksAlone = rows.teammates.length === 0 && rows.rosters.length === 0;
-    const workspaces = worksAlone ? [] : await loadOwnWorkspaces(account);
+    const workspaces = worksAlone && !needsRosters ? [] : await loadOwnWorkspaces(account);
     const rosters = await Promise.all(
       workspaces.map(async ({ id, keyring }) => {
         const row = rows.rosters.find(({ workspaceId }) => workspaceId === id);

@@ -81,3 +81,19 @@ test('resuming fails if its call is lost, and succeeds if only its reply is', as
   expect(await outcome(device.resume(doubtful.linkId))).toBe('works');
   expect([await opening(url), await opening(doubtful.url)]).toEqual(['works', 'link_paused']);
 });
+
+test('an owner with no team replaces the key once, since a member may have joined after the backup', async () => {
+  const { open, owner, url } = await publishShoot(server);
+  const restore = await backUp(server);
+  await newMember(server, open);
+  await restore();
+
+  const device = deviceOf(owner);
+  await device.resume();
+  await device.review();
+  await device.hub.refresh();
+  expect(device.hub.workspaces[0].keyring.keyVersion).toBe(2);
+  const journal = await owner.api.call(api.readJournal, { query: { since: 0 } });
+  expect(journal.rotationsOwed).toBe(0);
+  expect(await opening(url)).toBe('works');
+});
