@@ -6,7 +6,7 @@ import { newId } from '../crypto/random';
 import type { Keyring } from '../crypto/workspaceKeys';
 import { createListeners } from '../listeners';
 import { ignoreFailure, oneAtATime, paced } from '../pacing';
-import { noteMissingWork } from '../restoring/missingWork';
+import { noteMissingWork, type Unmet } from '../restoring/missingWork';
 import { SyncedRows } from '../sync/syncedRows';
 import { loadWorkspace } from '../workspaces/loadWorkspaces';
 import type { OpenWorkspace } from '../workspaces/openWorkspace';
@@ -149,11 +149,12 @@ export class SyncedWorkspace implements OpenWorkspace {
   }
 
   /** The name of each one's folder, or at the top its own. */
-  #placesOfFiles(ids: string[]): string[] {
+  #placesOfFiles(ids: string[]): Unmet[] {
     const { tree } = this.#replica;
-    return filesAmong(tree, ids).map(
-      ({ parentId, name }) => tree.get(parentId ?? '')?.name ?? name,
-    );
+    return filesAmong(tree, ids).map(({ parentId, name, createdAt }) => ({
+      name: tree.get(parentId ?? '')?.name ?? name,
+      createdAt,
+    }));
   }
 
   #snapshot(error: unknown): Library {

@@ -27,6 +27,12 @@ export interface MissingWork {
   names: string[];
 }
 
+/** Something that a sync from the start did not meet again. */
+export interface Unmet {
+  name: string;
+  createdAt: number;
+}
+
 interface Device {
   account: Account;
   clock: Clock;
@@ -42,17 +48,29 @@ export const watchMissingWork = (vault: Vault, listener: () => void): (() => voi
 const firstFew = (names: string[]): string[] =>
   [...new Set(names)].filter(Boolean).slice(0, MOST_NAMES);
 
-/** For what a sync from the start did not meet again, with one name for each. It never fails the sync. */
+/** The rest were deleted while this device was away: the backup had them, or they are newer than the restore. */
+function lostAmong(unmet: Unmet[], metTimes: number[], restoredAt: number): Unmet[] {
+  const newestInBackup = metTimes.reduce(
+    (newest, time) => (time < restoredAt ? Math.max(newest, time) : newest),
+    0,
+  );
+  return unmet.filter(({ createdAt }) => createdAt >= newestInBackup && createdAt <= restoredAt);
+}
+
+/** `metTimes` say when the things that the sync did meet were made. It never fails the sync. */
 export async function noteMissingWork(
   { account, clock, vault }: Device,
   workspaceId: string,
   kind: MissingWork['kind'],
-  names: string[],
+  unmet: Unmet[],
+  metTimes: number[] = [],
 ): Promise<void> {
-  if (!vault || names.length === 0) return;
+  if (!vault || unmet.length === 0) return;
   const restoredAt = (await account.api.call(getPause).catch(ignoreFailure))?.restoredAt;
   // Without a recent restore, they were deleted while this device was away.
   if (!restoredAt || restoredAt < clock.now() - JOURNAL_KEPT_MS) return;
+  const names = lostAmong(unmet, metTimes, restoredAt).map(({ name }) => name);
+  if (names.length === 0) return;
   const work: MissingWork = { kind, count: names.length, names: firstFew(names) };
   await vault.setJson(`${PREFIX}${workspaceId}/${restoredAt}/${kind}`, work).catch(ignoreFailure);
   changesIn(vault).tell();

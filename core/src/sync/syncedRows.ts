@@ -9,7 +9,7 @@ import type { Device } from '../library/syncedWorkspace';
 import { createListeners } from '../listeners';
 import { groupBy } from '../lists';
 import { ignoreFailure, oneAtATime, paced } from '../pacing';
-import { MISSING_KINDS, noteMissingWork } from '../restoring/missingWork';
+import { MISSING_KINDS, noteMissingWork, type Unmet } from '../restoring/missingWork';
 import { isAtLeast } from '../rules/roles';
 import { loadWorkspace } from '../workspaces/loadWorkspaces';
 import type { Workspace } from '../workspaces/workspace';
@@ -53,9 +53,12 @@ const NO_ROWS: KindSnapshot = { timed: [], leftOutUpTo: null };
 const isDamaged = ({ value }: HeldRow): boolean =>
   isUnreadable(value) && value.unreadable === 'damaged';
 
-function nameOf({ value }: HeldRow): string {
-  const { title, name } = value as { title?: string; name?: string | null };
-  return title ?? name ?? '';
+const createdAtOf = ({ sent }: HeldRow): number =>
+  (sent.row as { createdAt?: number } | null)?.createdAt ?? 0;
+
+function toUnmet(row: HeldRow): Unmet {
+  const { title, name } = row.value as { title?: string; name?: string | null };
+  return { name: title ?? name ?? '', createdAt: createdAtOf(row) };
 }
 
 /**
@@ -209,8 +212,10 @@ export class SyncedRows {
       if (hasMore) this.#showNewest();
     }
     if (!from) {
-      const unmet = this.#index.everyRow().filter(({ sent }) => earlier.has(sent));
-      await this.#noteMissing(unmet);
+      const held = this.#index.everyRow();
+      const unmet = held.filter(({ sent }) => earlier.has(sent));
+      const metTimes = held.filter(({ sent }) => !earlier.has(sent)).map(createdAtOf);
+      await this.#noteMissing(unmet, metTimes);
       this.#index.apply(
         [],
         unmet.map(({ sent }) => sent),
@@ -221,11 +226,11 @@ export class SyncedRows {
     this.#cursor = cursor;
   }
 
-  async #noteMissing(unmet: HeldRow[]): Promise<void> {
+  async #noteMissing(unmet: HeldRow[], metTimes: number[]): Promise<void> {
     for (const kind of MISSING_KINDS) {
       if (kind === 'files' || !this.#maySee(kind)) continue;
-      const names = unmet.filter(({ sent }) => sent.kind === kind).map(nameOf);
-      await noteMissingWork(this.#device, this.workspace.id, kind, names);
+      const ofKind = unmet.filter(({ sent }) => sent.kind === kind).map(toUnmet);
+      await noteMissingWork(this.#device, this.workspace.id, kind, ofKind, metTimes);
     }
   }
 

@@ -1,3 +1,4 @@
+import { deleteGallery } from '@glassine/core/api/contracts/galleries';
 import { createFolder } from '@glassine/core/library/createFolder';
 import { forgetMissingWork, readMissingWork } from '@glassine/core/restoring/missingWork';
 import { trashItems } from '@glassine/core/trash/trashItems';
@@ -34,5 +35,24 @@ test('a device tells what it had that the backup lacks, until it is dismissed', 
     { kind: 'links', count: 1, names: [] },
   ]);
   await forgetMissingWork(vault);
+  expect(await readMissingWork(vault)).toEqual([]);
+});
+
+test('what was deleted while a device was away, before the backup or since, is not missing', async () => {
+  const { open, owner, photos, gallery } = await publishShoot(server);
+  const publish = async (title) => (await publishGallery(open, { title, itemIds: photos })).gallery;
+  const deletedLater = await publish('Deleted later');
+  await publish('Newest');
+  const { hub, vault } = deviceOf(owner);
+  await hub.refresh();
+  await hub.syncRows();
+
+  await owner.api.call(deleteGallery, { params: gallery });
+  await (
+    await backUp(server)
+  )();
+  await owner.api.call(deleteGallery, { params: deletedLater });
+  await hub.syncRows();
+  expect(hub.list('galleries').rows.map(({ title }) => title)).toEqual(['Newest']);
   expect(await readMissingWork(vault)).toEqual([]);
 });
