@@ -41,6 +41,7 @@ test('a kept folder and gallery open after a cold start offline, and leak nothin
   const gallery = await draftGallery(open, { title: 'Private portraits', itemIds: [shown!.id] });
   await openApp(page, open.account, `/gallery/${gallery.id}/photos`);
   await keepOnDevice(page, 'Previews');
+  await expect.poll(() => storedKeys(page)).toContainEqual(expect.stringMatching(/\/tallies$/));
   await page.goto(`/library/${folder.id}`);
   await keepOnDevice(page, 'With originals');
   await untilIndexSaved(page);
@@ -59,6 +60,8 @@ test('a kept folder and gallery open after a cold start offline, and leak nothin
     );
   }
   await expectPreview(`/gallery/${gallery.id}/photos`, 'Portrait.jpg');
+  await viewer(page).getByRole('button', { name: 'Comments' }).first().click();
+  await expect(page.getByText('No comments on this photo.')).toBeVisible();
   await expectPreview(`/library/${folder.id}`, 'First kiss.jpg');
   await page.keyboard.press('ArrowRight');
   await expect(viewer(page).getByText('This file can’t be shown here')).toBeInViewport();

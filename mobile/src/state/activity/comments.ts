@@ -1,6 +1,6 @@
 import type { Account } from '@glassine/core/accounts/account';
 import { bodyOf, commentBody, withText, type WithText } from '@glassine/core/activity/comments';
-import { savedThreads } from '@glassine/core/activity/savedComments';
+import { savedTallies, savedThreads } from '@glassine/core/activity/savedComments';
 import {
   type readPhotoThreads,
   replyToClient,
@@ -8,6 +8,7 @@ import {
   type ThreadComment,
 } from '@glassine/core/api/contracts/activity';
 import type { EndpointOutput } from '@glassine/core/api/contracts/endpoint';
+import { isTemporary } from '@glassine/core/api/errors';
 import { idFrom, type FormSeed } from '@glassine/core/crypto/formSeed';
 import type { Gallery } from '@glassine/core/galleries/gallery';
 import { ignoreFailure } from '@glassine/core/pacing';
@@ -18,8 +19,9 @@ import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack
 import { useCallback } from 'react';
 import { toast } from '../../components/feedback/toast';
 import { useAccount } from '../accounts/useAccount';
+import { useSavedRead } from '../workspaces/useSavedRead';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
-import { useActivityQuery, useMarkRead } from './news';
+import { ACTIVITY_KEY, useMarkRead } from './news';
 import { useAnswer } from './useAnswer';
 
 /** Undefined while there is none, and null for text that cannot be read. */
@@ -48,11 +50,29 @@ type Threads = Omit<EndpointOutput<typeof readPhotoThreads>, 'comments'> & {
   comments: OpenedComment[];
 };
 
+/** A tally does not say who hearted a photo, so its hearts are left out. */
+const NO_THREADS: Threads = { comments: [], deletedPins: [], next: null, heartedBy: [], hearts: 0 };
+
 export function useThreads(gallery: Gallery, photoId: string): UseQueryResult<Threads> {
   const { name, read } = savedThreads(gallery.id, photoId);
-  return useActivityQuery(gallery.id, name, async (account) => {
+  const savedRead = useSavedRead();
+  async function readOpened(account: Account): Promise<Threads> {
     const reply = await read(account);
     return { ...reply, comments: await openComments(account, gallery, reply.comments) };
+  }
+  return useQuery({
+    queryKey: [...ACTIVITY_KEY, gallery.id, name],
+    async queryFn(context) {
+      try {
+        return await savedRead(context, { subjectId: gallery.id, name, read: readOpened });
+      } catch (error) {
+        if (!isTemporary(error)) throw error;
+        // A kept gallery saves threads only for the photos whose tallies count a comment.
+        const tallies = await savedRead(context, savedTallies(gallery.id));
+        if (tallies.some(({ id, comments }) => id === photoId && comments > 0)) throw error;
+        return NO_THREADS;
+      }
+    },
   });
 }
 
