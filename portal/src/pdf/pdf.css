@@ -59,6 +59,12 @@
   border-radius: inherit;
 }
 
+.pdf-picture:not(:has(canvas)) {
+  box-sizing: border-box;
+  padding: 8%;
+  text-wrap: balance;
+}
+
 /* These rules, and the variables in them, are what pdf.js's text layer expects. */
 .pdf-text {
   --scale-round-x: 1px;

@@ -9,13 +9,18 @@ import {
 import { daysLeft, isPending, standingAt } from '@glassine/core/rules/signatureStatus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Row } from '../../components/rows/Row';
+import { Stack } from '../../components/Stack';
 import { formatAgo, formatDate, joinFacts } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAccount } from '../../state/accounts/useAccount';
 import { useOtherWorkspaceName } from '../../state/workspaces/useWorkspace';
 import { StagePill } from './StagePill';
 import { whoSigns } from './whoSigns';
+
+/** In a narrower window, a pill beside the words leaves too little room for the addresses. */
+const PILL_BESIDE_FROM = { one: 360, several: 480 };
 
 interface Props {
   request: SignatureRequest;
@@ -29,6 +34,8 @@ export function SignatureRow({ request, namesSigners }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { id, title, signers } = request;
   const elsewhere = useOtherWorkspaceName(request.workspaceId);
+  const addresses = namesSigners && request.emails.length > 1 ? 'several' : 'one';
+  const isNarrow = useWindowDimensions().width < PILL_BESIDE_FROM[addresses];
   const now = Date.now();
   const who = whoSigns(request);
 
@@ -50,13 +57,17 @@ export function SignatureRow({ request, namesSigners }: Props): ReactNode {
     ? joinFacts(latestNews(), t('daysLeft', { count: daysLeft(request.expiresAt, now) }))
     : joinFacts(who, formatDate(dateOf(request)));
 
+  const pill = <StagePill request={request} />;
+
   return (
     <Row
       icon="create-outline"
       title={title}
       subtitle={joinFacts(elsewhere, subtitle)}
-      trailing={<StagePill request={request} />}
+      trailing={!isNarrow && pill}
       onPress={() => navigation.navigate('Signature', { id })}
-    />
+    >
+      {isNarrow && <Stack row>{pill}</Stack>}
+    </Row>
   );
 }

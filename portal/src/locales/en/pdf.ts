@@ -2,7 +2,7 @@ export const pdf = {
   opening: 'Opening the document…',
   needsPassword: 'This PDF needs a password. Download it to open it.',
   unreadable: 'This PDF can’t be shown here. Download it to open it.',
-  unreadablePage: 'This page can’t be shown.',
+  unreadablePage: 'This page can’t be shown. Download the document to read it.',
   page: (number: number) => `Page ${number}`,
   position: (number: number, count: number) => `${number} of ${count}`,
   box: (ticked: boolean, label?: string) =>
