@@ -279,6 +279,10 @@ export class UploadQueue {
   }
 
   /** Stops working and leaves what is saved as it is, for the next queue to take up. */
+  get closing(): AbortSignal {
+    return this.#life.signal;
+  }
+
   close(): void {
     this.#life.abort();
     this.#runner.abortAll();

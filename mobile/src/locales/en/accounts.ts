@@ -1,4 +1,9 @@
 export const accounts = {
+  dropped: {
+    title: 'The files that you chose weren’t added',
+    later: 'Your session had ended. Choose them again once you’re back in.',
+    chooseAgain: 'Your session had ended. Choose them again.',
+  },
   welcome: {
     title: 'Your work, for your client’s eyes only.',
     phone:

@@ -11,6 +11,7 @@ import {
   useStartedSession,
 } from '../../state/accounts/useSession';
 import { useUniversalLinks } from '../../state/activity/useUniversalLinks';
+import { useTellOfDropped } from '../../state/uploads/droppedPicks';
 import { FirstKitStep } from './kit/FirstKitStep';
 import { SignInSteps } from './signIn/SignInSteps';
 import { GuardStep } from './unlock/GuardStep';
@@ -59,6 +60,7 @@ export function SessionGate({ children }: PropsWithChildren): ReactNode {
   const step = useUpdateStep() ?? STEPS[stage];
   const isCovered = running && step !== null;
   useLockedOverlays(running, isCovered);
+  useTellOfDropped(running && !isCovered);
 
   return (
     <SessionContext value={session}>

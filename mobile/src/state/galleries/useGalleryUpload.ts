@@ -16,6 +16,7 @@ import { prompt } from '../../components/sheet/ask';
 import { i18n } from '../../locales/i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/useServices';
+import { unlessDropped } from '../uploads/droppedPicks';
 import { useUploads, type Uploads } from '../uploads/useUploads';
 import { useRefreshRows } from '../workspaces/useRows';
 import { useOpenWorkspace } from '../workspaces/useWorkspace';
@@ -25,12 +26,14 @@ import { arrangementKey } from './useGalleries';
 export type UploadToGallery = (files: Promise<SourceFile[]>, sectionId?: string) => void;
 
 async function upload(
-  { pickingFor }: Uploads,
+  { queue, pickingFor }: Uploads,
   open: OpenWorkspace,
   to: GalleryDestination,
   files: SourceFile[],
 ): Promise<string | undefined> {
-  const outcome = await queueForGallery(pickingFor(open, to.title), to, files);
+  const outcome = await unlessDropped(queue, () =>
+    queueForGallery(pickingFor(open, to.title), to, files),
+  );
   if (outcome === 'nothingThere') toast.info(i18n.t('uploads:nothingForGallery'));
   if (outcome === 'nothingThere' || outcome === null) return undefined;
   if (outcome.unchanged > 0) toast.info(i18n.t('uploads:unchanged', { count: outcome.unchanged }));

@@ -14,6 +14,7 @@ import { useServices } from '../../services/useServices';
 import { useAppDispatch } from '../store';
 import { useWorkspaceHub } from '../workspaces/useWorkspace';
 import type { DeviceQueue } from './deviceQueue';
+import { unlessDropped } from './droppedPicks';
 import {
   looseQuestion,
   namesakesQuestion,
@@ -47,7 +48,8 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
     async function choose(kind: PickKind): Promise<Picked> {
       dispatch(pickingSet(true));
       const picked = await services.uploader.pick(kind).finally(() => dispatch(pickingSet(false)));
-      if (picked !== 'denied') return picked;
+      if (picked !== 'denied' && picked.files.length === 0) return picked;
+      if (picked !== 'denied') return (await unlessDropped(queue, () => picked)) ?? { files: [] };
       const answer = await ask(photosDeniedQuestion());
       if (answer === 'settings') await services.openSettings?.();
       return answer === 'files' ? choose('files') : { files: [] };
@@ -89,7 +91,7 @@ export function useUploadActions({ queue, thumbnailOf }: DeviceQueue, ask: Ask):
       const open = hub.open(workspaceId);
       if (!open) throw notFound('workspace');
       const picking = { ...pickingFor(open, labelOf({ open, folderId })), folderId };
-      const outcome = await queuePicked(picking, picked);
+      const outcome = await unlessDropped(queue, () => queuePicked(picking, picked));
       if (outcome === 'nothingThere') toast.info(i18n.t('uploads:nothingToUpload'));
       if (outcome === 'nothingThere' || outcome === null) return [];
       if ('folders' in outcome) {
