@@ -278,11 +278,11 @@ export class UploadQueue {
     return this.#listeners.subscribe(listener);
   }
 
-  /** Stops working and leaves what is saved as it is, for the next queue to take up. */
   get closing(): AbortSignal {
     return this.#life.signal;
   }
 
+  /** Stops working and leaves what is saved as it is, for the next queue to take up. */
   close(): void {
     this.#life.abort();
     this.#runner.abortAll();
