@@ -47,6 +47,7 @@ export default defineConfig<object, { engine: string }>({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
+    navigationTimeout: 90_000,
     screenshot: 'only-on-failure',
   },
   projects: [

@@ -1,4 +1,4 @@
-// This file comes first by name, so that 1.0 builds while the other worker runs the rest.
+// This file comes first by name, so that 1.0 builds while other workers run the rest.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { readClientPicks } from '@glassine/core/api/contracts/activity';
 import { listReceiptKeys } from '@glassine/core/api/contracts/signing';
@@ -16,6 +16,7 @@ import { readBack } from '../../dev/testing/uploads';
 import { button, downloadBy, sha256, viewer } from '../support/portal';
 import { enterPhrase, signInByEmail, trustBrowser } from '../support/signIn';
 import { expectUploaded, pickFiles, uploadTray } from '../support/uploads';
+import { untilServiceWorker } from '../support/viewer';
 import { chooseAgain } from '../uploads/support';
 import { copyCheckout, documentedSteps, shell } from './documented';
 import { test } from './fixtures';
@@ -68,6 +69,13 @@ async function fillStudio(service, photoBytes) {
   };
 }
 
+/** Runs in the page. Each release's service worker keeps a shell of its own. */
+async function workerState() {
+  const shells = (await caches.keys()).filter((name) => name.startsWith('shell-')).length;
+  const { installing, waiting, active } = await navigator.serviceWorker.ready;
+  return { shells, state: (installing ?? waiting ?? active).state };
+}
+
 test('a running 1.0 is upgraded by the documented steps, and loses nothing', async ({
   deploy,
   nginxFor,
@@ -102,6 +110,7 @@ test('a running 1.0 is upgraded by the documented steps, and loses nothing', asy
   await enterPhrase(page, studio.phrase);
   await trustBrowser(page);
   await expect(button(page, /^Lake\.jpg/)).toBeVisible();
+  await untilServiceWorker(page);
 
   /** The services are this test's own processes, and the release has been installed and built already. */
   async function follow(steps: string, whileStopped?: () => Promise<void>) {
@@ -138,6 +147,12 @@ test('a running 1.0 is upgraded by the documented steps, and loses nothing', asy
     const stored = (await open.sync()).children(null).find(({ name }) => name === 'Ridge.jpg');
     expect(sha256(await readBack(open, stored))).toBe(sha256(readFileSync(queued)));
   });
+
+  // Chromium can lose a navigation that comes just as one worker gives way to the next.
+  await test.step('the new release’s service worker takes over', () =>
+    expect
+      .poll(() => page.evaluate(workerState), { timeout: 60_000 })
+      .toEqual({ shells: 2, state: 'activated' }));
 
   await test.step('its links open, behind the same gates', async () => {
     const client = await browser.newPage();
