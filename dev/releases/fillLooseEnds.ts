@@ -85,8 +85,9 @@ async function signOutTwice({
 async function missFiles({ server, open }: Studio, vault: Vault): Promise<void> {
   const { account, workspace } = open;
   const { pool, clock } = server;
+  const lost = { name: 'Vows', createdAt: clock.now() };
   await pool.query('update installation set restored_at = $1', [new Date(clock.now())]);
-  await noteMissingWork({ account, clock, vault }, workspace.id, 'files', ['Vows', 'Vows']);
+  await noteMissingWork({ account, clock, vault }, workspace.id, 'files', [lost, lost]);
   await pool.query('update installation set restored_at = null');
 }
 
