@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -38,6 +38,9 @@ export function QuestionDialog({ question, next }: Props): ReactNode {
   });
   const submit = handleSubmit(({ text }) => sending.submit(text));
   const isOpen = answer === undefined;
+  // Its sheet can close while it leaves, and the next in line must not ask again.
+  const passOn = useEffectEvent(() => isOpen || question.answer(answer));
+  useEffect(() => () => void passOn(), []);
   // A stray tap beside the dialog may cost a name, but not a paragraph.
   const dismiss = (): void =>
     entry?.input?.multiline && formState.isDirty

@@ -117,3 +117,21 @@ test('a prompt keeps what was typed until it is accepted', async () => {
   await press('Create');
   await waitFor(() => expect(answered).toHaveBeenCalledWith('Selects'));
 });
+
+test('an answered question is not asked again when its sheet goes before it has left', async () => {
+  let removeSheet = () => {};
+  function Host() {
+    const [isThere, setThere] = useState(true);
+    removeSheet = () => setThere(false);
+    return isThere && <Sheet visible title="Share" onClose={jest.fn()} />;
+  }
+  await renderWithApp(<Host />);
+  const answered = jest.fn();
+  await act(async () => void confirm({ title: 'Revoke?', confirmLabel: 'Revoke' }).then(answered));
+
+  await press('Revoke');
+  await act(async () => removeSheet());
+
+  expect(answered.mock.calls).toEqual([[true]]);
+  expect(screen.queryByText('Revoke?')).not.toBeOnTheScreen();
+});
