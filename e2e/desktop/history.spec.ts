@@ -58,7 +58,8 @@ test('Back closes a sheet before it leaves the screen, and asks about what was t
 
   await pressBack(page);
   await button(page, 'Discard').click();
-  await expect(title).toBeHidden();
+  // A sheet is hidden as soon as a question covers it, but takes Back until it has gone.
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   await expect(page).toHaveURL('/clients/requests');
   await pressBack(page);
   await expect(page).toHaveURL('/clients');
